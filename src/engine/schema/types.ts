@@ -1,0 +1,18 @@
+export type KeywordProfile = 'subset' | 'full';
+
+export type SchemaOptions = { profile: KeywordProfile; annotationKeywords?: string[] };
+
+export type SchemaPair = SchemaOptions & { baselineText: string; candidateText: string };
+
+export type SchemaSide = 'baseline' | 'candidate';
+
+/** One reason why a schema fails closed. */
+export type UnsupportedKeyword = {
+  /** The location of the keyword in the schema document, such as `/dependentSchemas`. */
+  pointer: string;
+  keyword: string;
+  /** Text for users. */
+  reason: string;
+  /** The project setting that removes this entry, if one does. */
+  remedy: 'fullProfile' | 'annotationKeyword' | null;
+};

@@ -1,0 +1,14 @@
+import { MAX_DOCUMENT_BYTES } from '../engine/limits';
+
+export const LIMITS = {
+  documentBytes: MAX_DOCUMENT_BYTES,
+  payloadCount: 2000,
+  captureBytes: 50 * 1024 * 1024,
+  packageBytes: 0xffffffff,
+  packageEntryCount: 0xffff,
+  projectNameLength: 80,
+  snapshotLabelLength: 60,
+  fileNameLength: 255,
+} as const;
+
+export type LimitName = keyof typeof LIMITS;

@@ -1,0 +1,1 @@
+export type Progress = { completedCount: number; totalCount: number };

@@ -1,0 +1,22 @@
+import type { SchemaOptions } from '../engine/schema/types';
+import type { VerdictCounts } from './replay';
+
+export type ProjectSchemaOptions = Required<SchemaOptions>;
+
+export type Project = {
+  id: string;
+  name: string;
+  createdAt: string;
+  updatedAt: string;
+  lastReplayAt: string | null;
+  replayStale: boolean;
+  schemaOptions: ProjectSchemaOptions;
+  payloadCount: number;
+  /** The counts of the latest replay run. */
+  verdictCounts: VerdictCounts | null;
+};
+
+export const DEFAULT_SCHEMA_OPTIONS: ProjectSchemaOptions = {
+  profile: 'subset',
+  annotationKeywords: [],
+};

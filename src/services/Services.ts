@@ -1,0 +1,29 @@
+import type { EditorHost } from './EditorHost';
+import type { EngineWorker } from './EngineWorker';
+import type { FileService } from './FileService';
+import type { ShareService } from './ShareService';
+import type { SqlDriver } from './SqlDriver';
+
+export type Hasher = {
+  /** Returns 64 lowercase hexadecimal digits. */
+  computeSha256(bytes: Uint8Array): string;
+};
+
+export type Clipboard = { readText(): Promise<string>; writeText(text: string): void };
+
+export type Clock = { getIsoTimestamp(): string };
+
+export type IdGenerator = { generateId(): string };
+
+/** Everything that the app needs from its platform. The entry point hands it to `App`. */
+export type Services = {
+  sqlDriver: SqlDriver;
+  hasher: Hasher;
+  fileService: FileService;
+  shareService: ShareService;
+  engineWorker: EngineWorker;
+  EditorHost: EditorHost;
+  clipboard: Clipboard;
+  clock: Clock;
+  idGenerator: IdGenerator;
+};

@@ -1,0 +1,21 @@
+import * as payloadTasks from './payloadTasks';
+
+// A task is a synchronous function of one argument. Its input and output are copied between
+// threads, so they hold only JSON values and Uint8Arrays, and no keys that come from user data.
+const WORKER_TASKS = { ...payloadTasks };
+
+type WorkerTasks = typeof WORKER_TASKS;
+
+export type TaskName = keyof WorkerTasks;
+export type TaskInput<Name extends TaskName> = Parameters<WorkerTasks[Name]>[0];
+export type TaskOutput<Name extends TaskName> = ReturnType<WorkerTasks[Name]>;
+
+type TaskTable = { [Name in TaskName]: (input: TaskInput<Name>) => TaskOutput<Name> };
+
+export function runWorkerTask<Name extends TaskName>(
+  name: Name,
+  input: TaskInput<Name>,
+): TaskOutput<Name> {
+  const taskTable: TaskTable = WORKER_TASKS;
+  return taskTable[name](input);
+}

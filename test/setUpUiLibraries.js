@@ -1,0 +1,6 @@
+require('@shopify/flash-list/jestSetup');
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
