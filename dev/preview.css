@@ -1,0 +1,49 @@
+@font-face {
+  font-family: 'Inter-Regular';
+  src: url('../assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Medium';
+  src: url('../assets/fonts/Inter-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src: url('../assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Bold';
+  src: url('../assets/fonts/Inter-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'JetBrainsMono-Regular';
+  src: url('../assets/fonts/JetBrainsMono-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+.preview-notice {
+  margin: auto;
+  padding: 24px;
+  font: 15px/20px 'Inter-Regular';
+  text-align: center;
+}
