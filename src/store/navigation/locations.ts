@@ -1,0 +1,45 @@
+import type { Location, Section } from './types';
+
+export const INITIAL_LOCATION: Location = {
+  screen: 'projects',
+  projectId: null,
+  section: 'corpus',
+  details: [],
+  returnLocation: null,
+};
+
+export function getSectionKey(section: Section): string {
+  return `section-${section}`;
+}
+
+/** The keys of the workspace pages that are open at `location`. */
+export function getPageKeys({ screen, section, details }: Location): string[] {
+  return screen === 'workspace' ? [getSectionKey(section), ...details.map(({ key }) => key)] : [];
+}
+
+export function getProjectListLocation(location: Location): Location {
+  return { ...location, screen: 'projects', details: [], returnLocation: null };
+}
+
+export function getLinkedLocation(location: Location, section: Section): Location {
+  const returnLocation = { section: location.section, details: location.details };
+  return {
+    ...location,
+    section,
+    details: [],
+    returnLocation: section === location.section ? location.returnLocation : returnLocation,
+  };
+}
+
+export function getPreviousLocation(location: Location): Location {
+  if (location.screen === 'licences') {
+    return { ...location, screen: 'settings' };
+  }
+  if (location.details.length > 0) {
+    return { ...location, details: location.details.slice(0, -1) };
+  }
+  if (location.returnLocation) {
+    return { ...location, ...location.returnLocation, returnLocation: null };
+  }
+  return getProjectListLocation(location);
+}

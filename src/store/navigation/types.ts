@@ -1,0 +1,54 @@
+import type { SourceRange } from '../../engine/json/types';
+import type { SchemaSide } from '../../engine/schema/types';
+import type { LocalFile } from '../../services/FileService';
+
+export type Screen = 'projects' | 'workspace' | 'settings' | 'licences';
+
+export type Section =
+  'corpus' | 'schemas' | 'diff' | 'replay' | 'patch' | 'snapshots' | 'reports' | 'more';
+
+export type RevealTarget = { pointer: string } | { range: SourceRange };
+
+export type DocumentSource = { sha256: string } | { text: string };
+
+/** The props of each detail page. */
+export type DetailParams = {
+  /** `payloadId` is null for a payload that is not stored yet. */
+  payloadEditor: { payloadId: string | null; reveal?: RevealTarget };
+  evidence: { payloadId: string };
+  dryRun: Record<never, never>;
+  patchRun: { patchRunId: string };
+  /** `entryIndex` separates entries that share a pointer and a keyword, such as required names. */
+  counterexample: { pointer: string; keyword: string; entryIndex: number };
+  document: { title: string; subtitle?: string; source: DocumentSource; reveal?: RevealTarget };
+  captureImport: { files: LocalFile[] };
+  schemaImport: { side: SchemaSide; files: LocalFile[] };
+};
+
+export type DetailKind = keyof DetailParams;
+
+export type Detail = { [Kind in DetailKind]: { kind: Kind } & DetailParams[Kind] }[DetailKind];
+
+export type DetailEntry = { key: string; detail: Detail };
+
+export type SectionLocation = { section: Section; details: DetailEntry[] };
+
+export type Location = SectionLocation & {
+  screen: Screen;
+  /** Kept after the workspace closes, because its page renders until the transition ends. */
+  projectId: string | null;
+  /** Where Back leads from a section that was opened by a link. */
+  returnLocation: SectionLocation | null;
+};
+
+export type NavigationState = {
+  location: Location;
+  /** The keys of the open pages that hold unsaved text. */
+  unsavedPageKeys: string[];
+  /** A destination that waits until the user has decided about unsaved text. */
+  pendingLocation: Location | null;
+  schemaSide: SchemaSide;
+  /** A new object for each request, so that the same pointer can be revealed twice. */
+  schemaReveal: { pointer: string } | null;
+  nextDetailId: number;
+};

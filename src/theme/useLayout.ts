@@ -1,0 +1,31 @@
+import { useWindowDimensions } from 'react-native';
+import { spacing } from './metrics';
+
+export const BREAKPOINTS = { sidebarWidth: 700, splitWidth: 1050, shortHeight: 500 } as const;
+
+const LARGE_FONT_SCALE = 1.3;
+
+export type Layout = {
+  /** Bottom tabs and bottom sheets, instead of the sidebar and centered dialogs. */
+  isCompact: boolean;
+  /** A detail is beside its list, instead of pushed on the stack. */
+  isSplit: boolean;
+  /** A phone in landscape. */
+  isShort: boolean;
+  /** Rows of text side by side should stack. */
+  hasLargeText: boolean;
+  /** What a frame adds to `PAGE_PADDING` to reach the screen margin. */
+  frameMargin: number;
+};
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const isCompact = width < BREAKPOINTS.sidebarWidth;
+  return {
+    isCompact,
+    isSplit: width >= BREAKPOINTS.splitWidth,
+    isShort: height < BREAKPOINTS.shortHeight,
+    hasLargeText: fontScale > LARGE_FONT_SCALE,
+    frameMargin: isCompact ? 0 : spacing.sm,
+  };
+}
