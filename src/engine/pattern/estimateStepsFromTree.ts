@@ -1,0 +1,105 @@
+import type { AST } from '@eslint-community/regexpp';
+import {
+  areFirstSetsDisjoint,
+  createFirstSetFinder,
+  EMPTY_FIRST_SET,
+  type FirstSet,
+  uniteFirstSets,
+} from './firstSets';
+
+/** Upper bounds for one part of a pattern, entered once and backtracked to exhaustion. */
+type Cost = {
+  stepCount: number;
+  /** How often the rest of the pattern is entered and does not fail on its first character. */
+  exitCount: number;
+};
+
+/** First sets describe left-to-right matching, so they do not apply inside a lookbehind. */
+type Context = { followSet: FirstSet; isBackward: boolean };
+
+function isAnchoredAtStart(alternative: AST.Alternative): boolean {
+  const element: AST.Element | undefined = alternative.elements[0];
+  if (element?.type === 'Group' || element?.type === 'CapturingGroup') {
+    return element.alternatives.every(isAnchoredAtStart);
+  }
+  return element?.type === 'Assertion' && element.kind === 'start';
+}
+
+/** An upper bound on the steps that a backtracking engine takes on a text of `textLength`. */
+export function estimateStepsFromTree(alternatives: AST.Alternative[], textLength: number): number {
+  const { findForAlternative, findForElement } = createFirstSetFinder();
+
+  function estimateSequence({ elements }: AST.Alternative, context: Context): Cost {
+    const { isBackward } = context;
+    let { followSet } = context;
+    let stepCount = 1;
+    let exitCount = 1;
+    // From the element that runs last to the one that runs first.
+    for (const element of isBackward ? elements : elements.slice().reverse()) {
+      const cost = estimateElement(element, { followSet, isBackward });
+      stepCount = cost.stepCount + cost.exitCount * stepCount;
+      exitCount *= cost.exitCount;
+      const isEnd = element.type === 'Assertion' && element.kind === 'end';
+      followSet = isEnd ? EMPTY_FIRST_SET : findForElement(element, followSet);
+    }
+    return { stepCount, exitCount };
+  }
+
+  function estimateDisjunction(branches: AST.Alternative[], context: Context): Cost {
+    let stepCount = 0;
+    let totalExitCount = 0;
+    let maxExitCount = 0;
+    let precedingSet = EMPTY_FIRST_SET;
+    let isDeterministic = !context.isBackward;
+    for (const branch of branches) {
+      const cost = estimateSequence(branch, context);
+      const firstSet = findForAlternative(branch);
+      stepCount += cost.stepCount;
+      totalExitCount += cost.exitCount;
+      maxExitCount = Math.max(maxExitCount, cost.exitCount);
+      isDeterministic &&= areFirstSetsDisjoint(precedingSet, firstSet);
+      precedingSet = uniteFirstSets(precedingSet, firstSet);
+    }
+    return { stepCount, exitCount: isDeterministic ? maxExitCount : totalExitCount };
+  }
+
+  function estimateRepetition({ element, min, max }: AST.Quantifier, context: Context): Cost {
+    const { followSet, isBackward } = context;
+    const bodySet = findForElement(element, null);
+    const bodyFollowSet = max > 1 ? uniteFirstSets(bodySet, followSet) : followSet;
+    const body = estimateElement(element, { followSet: bodyFollowSet, isBackward });
+    // Only the first `min` iterations can be empty (ECMA-262, RepeatMatcher).
+    const iterationCount = Math.max(1, Math.min(max, min + textLength));
+    const entryCount = body.exitCount === 1 ? 1 : body.exitCount ** (iterationCount - 1);
+    const isDeterministic = !isBackward && areFirstSetsDisjoint(bodySet, followSet);
+    const stopCount = isDeterministic ? 1 : Math.min(max - min, textLength) + 1;
+    return {
+      stepCount: iterationCount * entryCount * (body.stepCount + 1),
+      exitCount: entryCount * body.exitCount * stopCount,
+    };
+  }
+
+  function estimateElement(element: AST.Element, context: Context): Cost {
+    if (element.type === 'Quantifier') {
+      return estimateRepetition(element, context);
+    }
+    if (element.type === 'Group' || element.type === 'CapturingGroup') {
+      return estimateDisjunction(element.alternatives, context);
+    }
+    if (element.type === 'Assertion' && 'alternatives' in element) {
+      const isBackward = element.kind === 'lookbehind';
+      const body = estimateDisjunction(element.alternatives, {
+        followSet: EMPTY_FIRST_SET,
+        isBackward,
+      });
+      return { stepCount: body.stepCount, exitCount: 1 };
+    }
+    return { stepCount: element.type === 'Backreference' ? textLength + 1 : 1, exitCount: 1 };
+  }
+
+  return alternatives.reduce((totalStepCount, alternative) => {
+    const cost = estimateSequence(alternative, { followSet: EMPTY_FIRST_SET, isBackward: false });
+    const startCount = isAnchoredAtStart(alternative) ? 1 : textLength + 1;
+    return totalStepCount + startCount * cost.stepCount;
+  }, 0);
+}

@@ -1,0 +1,50 @@
+import { type AST, RegExpParser } from '@eslint-community/regexpp';
+
+/** A node that consumes exactly one character. */
+export type CharacterNode =
+  AST.Character | AST.CharacterClass | AST.CharacterSet | AST.ExpressionCharacterClass;
+
+export type ParsedPattern = {
+  alternatives: AST.Alternative[];
+  isUnicode: boolean;
+  /** Returns a native expression that finds one character that `node` accepts. */
+  getCharacterRegExp: (node: CharacterNode) => RegExp;
+};
+
+/** Bounds the recursion of every function that traverses the syntax tree. */
+const MAX_GROUP_COUNT = 1000;
+
+function formatCharacterNode(node: CharacterNode, isUnicode: boolean): string {
+  if (node.type !== 'Character') {
+    return node.raw;
+  }
+  // The source text of a character, such as `\1` or `{`, can depend on its context.
+  const digits = node.value.toString(16).padStart(4, '0');
+  return isUnicode ? `\\u{${digits}}` : `\\u${digits}`;
+}
+
+/** Returns null for a pattern that is too large or uses syntax later than ECMAScript 2024. */
+export function parsePattern(source: string, isUnicode: boolean): ParsedPattern | null {
+  if (source.split('(').length > MAX_GROUP_COUNT) {
+    return null;
+  }
+  const characterRegExps = new Map<string, RegExp>();
+
+  function getCharacterRegExp(node: CharacterNode): RegExp {
+    const characterSource = formatCharacterNode(node, isUnicode);
+    let regExp = characterRegExps.get(characterSource);
+    if (regExp === undefined) {
+      regExp = new RegExp(characterSource, isUnicode ? 'u' : '');
+      characterRegExps.set(characterSource, regExp);
+    }
+    return regExp;
+  }
+
+  try {
+    const parser = new RegExpParser({ ecmaVersion: 2024 });
+    const { alternatives } = parser.parsePattern(source, 0, source.length, { unicode: isUnicode });
+    return { alternatives, isUnicode, getCharacterRegExp };
+  } catch {
+    return null;
+  }
+}
