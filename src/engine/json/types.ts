@@ -1,3 +1,15 @@
+import type { ExactNumber } from './ExactNumber';
+
+/** A `number` stands for the decimal that `String` gives for it. Any other decimal is exact. */
+export type JsonNumber = number | ExactNumber;
+
+/** Test members with `Object.hasOwn` and write them with `setMember`. */
+export type JsonObject = { [key: string]: JsonValue };
+
+export type JsonValue = null | boolean | string | JsonNumber | JsonValue[] | JsonObject;
+
+export type JsonType = 'null' | 'boolean' | 'string' | 'number' | 'array' | 'object';
+
 /** Offsets count UTF-16 code units; `endOffset` is exclusive. */
 export type SourceRange = { startOffset: number; endOffset: number };
 
@@ -24,3 +36,13 @@ export type ExcerptLine = {
   text: string;
   mark: 'none' | 'error' | 'removed' | 'added';
 };
+
+export type ParsedJson = { value: JsonValue; hasExactNumbers: boolean };
+
+export type ParseResult = ({ ok: true } & ParsedJson) | { ok: false; error: ParseError };
+
+/** `keyRange` includes the quotes. It is null for an array item and for the root. */
+export type SourceLocation = { valueRange: SourceRange; keyRange: SourceRange | null };
+
+/** A member or an item. `key` is unescaped, and null for an item. */
+export type SourceChild = SourceLocation & { key: string | null };

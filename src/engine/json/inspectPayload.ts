@@ -1,0 +1,9 @@
+import { parseJson } from './parseJson';
+import type { PayloadInspection } from './types';
+
+export function inspectPayload(text: string): PayloadInspection {
+  const result = parseJson(text);
+  return result.ok
+    ? { parseError: null, hasExactNumbers: result.hasExactNumbers }
+    : { parseError: result.error, hasExactNumbers: false };
+}

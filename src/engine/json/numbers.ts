@@ -1,0 +1,74 @@
+import { compareDecimals, isDecimalMultiple, parseDecimal, type Decimal } from './decimal';
+import { ExactNumber } from './ExactNumber';
+import type { JsonNumber } from './types';
+
+/** Every decimal of up to 15 digits survives the round trip through a double. */
+const SAFE_MAGNITUDE = 1e15;
+
+function convertToDecimal(value: JsonNumber): Decimal {
+  return typeof value === 'number' ? parseDecimal(String(value)) : value.decimal;
+}
+
+/** `numberText` is a valid JSON number. The result is plain unless a double would round it. */
+export function parseNumber(numberText: string): JsonNumber {
+  const double = Number(numberText);
+  if (String(double) === numberText) {
+    return double;
+  }
+  const exactNumber = new ExactNumber(numberText);
+  return Number.isFinite(double) && compareNumbers(exactNumber, double) === 0
+    ? double
+    : exactNumber;
+}
+
+export function isJsonNumber(value: unknown): value is JsonNumber {
+  return typeof value === 'number' || value instanceof ExactNumber;
+}
+
+export function formatNumber(value: JsonNumber): string {
+  return typeof value === 'number' ? String(value) : value.text;
+}
+
+/** Returns the nearest double, which can be infinite. */
+export function convertToDouble(value: JsonNumber): number {
+  return typeof value === 'number' ? value : Number(value.text);
+}
+
+/** Returns -1, 0 or 1. */
+export function compareNumbers(left: JsonNumber, right: JsonNumber): number {
+  if (typeof left !== 'number' || typeof right !== 'number') {
+    return compareDecimals(convertToDecimal(left), convertToDecimal(right));
+  }
+  if (left === right) {
+    return 0;
+  }
+  return left < right ? -1 : 1;
+}
+
+export function isIntegerNumber(value: JsonNumber): boolean {
+  return typeof value === 'number' ? Number.isInteger(value) : value.decimal.exponent[0] !== '-';
+}
+
+/** Scales both numbers to integers. Returns null when those would be too large to be exact. */
+function testScaledMultiple(value: number, divisor: number): boolean | null {
+  for (let scale = 1; scale < SAFE_MAGNITUDE; scale *= 10) {
+    const scaledDivisor = Math.round(divisor * scale);
+    if (scaledDivisor / scale === divisor) {
+      const scaledValue = Math.round(value * scale);
+      if (Math.abs(scaledValue) >= SAFE_MAGNITUDE || Math.abs(scaledDivisor) >= SAFE_MAGNITUDE) {
+        return null;
+      }
+      return scaledValue / scale === value && (value === 0 || scaledValue % scaledDivisor === 0);
+    }
+  }
+  return null;
+}
+
+/** Divides the decimal values, so 0.07 is a multiple of 0.01. */
+export function isMultipleOf(value: JsonNumber, divisor: JsonNumber): boolean {
+  const scaledResult =
+    typeof value === 'number' && typeof divisor === 'number'
+      ? testScaledMultiple(value, divisor)
+      : null;
+  return scaledResult ?? isDecimalMultiple(convertToDecimal(value), convertToDecimal(divisor));
+}

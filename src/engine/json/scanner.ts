@@ -1,0 +1,91 @@
+// Token boundaries. Each function takes the offset where something starts and returns the offset
+// where it ends. Native `indexOf` and sticky patterns do the scanning, because a loop over
+// characters is several times slower on Hermes.
+
+const SPACE = 0x20;
+const BACKSLASH = 0x5c;
+
+const WHITESPACE = /[ \n\r\t]*/y;
+const WORD = /[^\s,:"[\]{}/]*/y;
+// The repetition is bounded so that the backtracking stack stays small on any input.
+const TEXT_WITHOUT_BRACKETS = /[^"[\]{}]*(?:"[^"\\]*"[^"[\]{}]*){0,256}/y;
+
+/** `pattern` is sticky and also matches the empty string. */
+export function skipPattern(pattern: RegExp, text: string, offset: number): number {
+  pattern.lastIndex = offset;
+  return pattern.test(text) ? pattern.lastIndex : offset;
+}
+
+export function skipWhitespace(text: string, offset: number): number {
+  const code = text.charCodeAt(offset);
+  if (code > SPACE) {
+    return offset;
+  }
+  if (code === SPACE && text.charCodeAt(offset + 1) > SPACE) {
+    return offset + 1;
+  }
+  return skipPattern(WHITESPACE, text, offset);
+}
+
+/** Skips a number, a literal or any other unquoted text. */
+export function skipWord(text: string, offset: number): number {
+  return skipPattern(WORD, text, offset);
+}
+
+function isEscaped(text: string, offset: number): boolean {
+  let runStart = offset;
+  while (text.charCodeAt(runStart - 1) === BACKSLASH) {
+    runStart--;
+  }
+  return (offset - runStart) % 2 === 1;
+}
+
+/** Returns the offset of the quote that closes the string at `offset`, or -1. */
+export function findClosingQuote(text: string, offset: number): number {
+  let quoteOffset = text.indexOf('"', offset + 1);
+  while (text[quoteOffset - 1] === '\\' && isEscaped(text, quoteOffset)) {
+    quoteOffset = text.indexOf('"', quoteOffset + 1);
+  }
+  return quoteOffset;
+}
+
+/** An unterminated string extends to the end of `text`. */
+export function skipString(text: string, offset: number): number {
+  const quoteOffset = findClosingQuote(text, offset);
+  return quoteOffset === -1 ? text.length : quoteOffset + 1;
+}
+
+/** Skips past the bracket that closes the container in which `offset` lies. The text is valid. */
+export function skipRestOfContainer(text: string, offset: number): number {
+  let depth = 1;
+  let end = offset;
+  while (depth > 0 && end < text.length) {
+    end = skipPattern(TEXT_WITHOUT_BRACKETS, text, end);
+    const character = text[end];
+    if (character === '"') {
+      end = skipString(text, end);
+    } else {
+      depth += character === '{' || character === '[' ? 1 : -1;
+      end++;
+    }
+  }
+  return end;
+}
+
+/** Skips any value of a valid text. */
+export function skipValue(text: string, offset: number): number {
+  const character = text[offset];
+  if (character === '"') {
+    return skipString(text, offset);
+  }
+  if (character === '{' || character === '[') {
+    return skipRestOfContainer(text, offset + 1);
+  }
+  return skipWord(text, offset);
+}
+
+/** Returns the value of the valid string whose quotes span the two offsets. */
+export function decodeString(text: string, startOffset: number, endOffset: number): string {
+  const content = text.slice(startOffset + 1, endOffset - 1);
+  return content.includes('\\') ? JSON.parse(`"${content}"`) : content;
+}

@@ -1,0 +1,13 @@
+export function escapeToken(token: string): string {
+  return token.includes('~') || token.includes('/')
+    ? token.replace(/~/g, '~0').replace(/\//g, '~1')
+    : token;
+}
+
+export function appendToken(pointer: string, token: string | number): string {
+  return pointer + '/' + (typeof token === 'number' ? token : escapeToken(token));
+}
+
+export function formatPointer(tokens: readonly (string | number)[]): string {
+  return tokens.reduce<string>(appendToken, '');
+}

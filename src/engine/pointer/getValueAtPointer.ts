@@ -1,0 +1,16 @@
+import { isJsonObject } from '../json/isJsonObject';
+import type { JsonValue } from '../json/types';
+import { parseArrayIndex, parsePointer } from './parsePointer';
+
+function getChildValue(parent: JsonValue | undefined, token: string): JsonValue | undefined {
+  if (Array.isArray(parent)) {
+    const index = parseArrayIndex(token);
+    return index === null ? undefined : parent[index];
+  }
+  return isJsonObject(parent) && Object.hasOwn(parent, token) ? parent[token] : undefined;
+}
+
+/** Returns undefined when `pointer` is malformed or refers to no value. */
+export function getValueAtPointer(root: JsonValue, pointer: string): JsonValue | undefined {
+  return parsePointer(pointer)?.reduce<JsonValue | undefined>(getChildValue, root);
+}

@@ -1,0 +1,26 @@
+const INVALID_ESCAPE = /~(?![01])/;
+const ARRAY_INDEX = /^(?:0|[1-9]\d*)$/;
+
+function unescapeToken(token: string): string {
+  return token.replace(/~1/g, '/').replace(/~0/g, '~');
+}
+
+/** Returns the unescaped reference tokens (RFC 6901), or null when `pointer` is malformed. */
+export function parsePointer(pointer: string): string[] | null {
+  if (pointer === '') {
+    return [];
+  }
+  if (pointer[0] !== '/') {
+    return null;
+  }
+  const tokens = pointer.slice(1).split('/');
+  if (!pointer.includes('~')) {
+    return tokens;
+  }
+  return INVALID_ESCAPE.test(pointer) ? null : tokens.map(unescapeToken);
+}
+
+/** Returns null for a token that is no index, such as `-` or `01`. */
+export function parseArrayIndex(token: string): number | null {
+  return ARRAY_INDEX.test(token) ? Number(token) : null;
+}
