@@ -1,0 +1,191 @@
+import { isJsonObject } from '../../json/isJsonObject';
+import type { JsonObject, JsonValue } from '../../json/types';
+import { appendToken } from '../../pointer/formatPointer';
+import { getValueAtPointer } from '../../pointer/getValueAtPointer';
+import { parsePointer } from '../../pointer/parsePointer';
+import { DEFAULT_DRAFT, type Draft } from './drafts';
+import { forEachSubschema } from './forEachSubschema';
+import { getAnchorName, identifyResource } from './identifyResource';
+import { getKeywordSyntax, type ValueKind } from './keywordSyntax';
+import { decodeFragment, resolveUri } from './resolveUri';
+import type { SchemaNode, SchemaResource } from './SchemaNode';
+
+/** One `$ref` or `$dynamicRef`. `target` is null when the document does not contain it. */
+export type SchemaReference = {
+  node: SchemaNode;
+  keyword: string;
+  value: string;
+  target: SchemaNode | null;
+};
+
+export type SchemaDocument = {
+  root: SchemaNode;
+  /**
+   * Every subschema that is an object, parents first, including the reference targets that are
+   * outside schema positions. Such a node is unique; one for `true` or `false` is made on demand.
+   */
+  nodes: SchemaNode[];
+  /** By URI. Of two resources with the same URI, the first is listed. */
+  resources: Map<string, SchemaResource>;
+  references: SchemaReference[];
+  /** Returns the node at a JSON Pointer, or null when no object or boolean is there. */
+  findNode(pointer: string): SchemaNode | null;
+  /** Returns the subschema that `keyword` holds, at `key` if it holds several. It must exist. */
+  getSubschema(node: SchemaNode, keyword: string, key?: string | number): SchemaNode;
+  /** Resolves the value of a `$ref` that stands in `node`. */
+  resolveReference(node: SchemaNode, reference: string): SchemaNode | null;
+};
+
+/** The retrieval URI, and the draft of a document without `$schema`. */
+export type DocumentOrigin = { uri: string; draft: Draft };
+
+/** Indexes a parsed schema. It accepts any value: `compileSchema` reports what is malformed. */
+export function createSchemaDocument(
+  rootSchema: JsonValue,
+  origin: DocumentOrigin = { uri: '', draft: DEFAULT_DRAFT },
+): SchemaDocument {
+  const nodes: SchemaNode[] = [];
+  const nodesBySchema = new Map<JsonValue, SchemaNode>();
+  const resources = new Map<string, SchemaResource>();
+  const references: SchemaReference[] = [];
+  const targetsByResource = new Map<SchemaResource, Map<string, SchemaNode | null>>();
+
+  function createNode(schema: JsonValue, parent: SchemaNode | null, path: string[]): SchemaNode {
+    const enclosing = parent?.resource ?? createOriginResource(rootSchema, origin);
+    const node = { schema, parent, path, resource: enclosing };
+    if (!isJsonObject(schema)) {
+      return node;
+    }
+    if (parent === null || schema.$id !== undefined || schema.id !== undefined) {
+      node.resource = identifyResource(schema, enclosing, parent === null);
+      if (!resources.has(node.resource.uri)) {
+        resources.set(node.resource.uri, node.resource);
+      }
+    }
+    nodes.push(node);
+    nodesBySchema.set(schema, node);
+    indexKeywords(node, schema);
+    return node;
+  }
+
+  function indexKeywords(node: SchemaNode, schema: JsonObject): void {
+    const { draft } = node.resource;
+    for (const keyword in schema) {
+      const syntax = getKeywordSyntax(keyword, draft);
+      const value = schema[keyword];
+      if (syntax === null || syntax.role === 'annotation') {
+        continue;
+      }
+      if (typeof value === 'object') {
+        indexSubschemas(node, keyword, value, syntax.valueKind);
+      } else if (typeof value === 'string' && syntax.valueKind === 'reference') {
+        references.push({ node, keyword, value, target: null });
+      } else if (typeof value === 'string' && syntax.role === 'identifier') {
+        indexAnchor(node, keyword, value);
+      }
+    }
+  }
+
+  function indexSubschemas(
+    node: SchemaNode,
+    keyword: string,
+    value: JsonValue,
+    kind: ValueKind,
+  ): void {
+    forEachSubschema(value, kind, (subschema, key) => {
+      getNode(subschema, node, key === null ? [keyword] : [keyword, key]);
+    });
+  }
+
+  function getNode(schema: JsonValue, parent: SchemaNode, path: string[]): SchemaNode {
+    return nodesBySchema.get(schema) ?? createNode(schema, parent, path);
+  }
+
+  function findDescendant(start: SchemaNode, pointer: string): SchemaNode | null {
+    const tokens = parsePointer(pointer);
+    if (tokens === null) {
+      return null;
+    }
+    let ancestor = start;
+    let path: string[] = [];
+    let value: JsonValue | undefined = start.schema;
+    for (const token of tokens) {
+      value = getValueAtPointer(value, appendToken('', token));
+      if (value === undefined) {
+        return null;
+      }
+      const node = nodesBySchema.get(value);
+      path = node === undefined ? path.concat(token) : [];
+      ancestor = node ?? ancestor;
+    }
+    if (path.length === 0) {
+      return ancestor;
+    }
+    return typeof value === 'boolean' || isJsonObject(value)
+      ? getNode(value, ancestor, path)
+      : null;
+  }
+
+  function findTarget(base: SchemaResource, reference: string): SchemaNode | null {
+    const resolved = resolveUri(base.uri, reference);
+    const fragment = resolved && decodeFragment(resolved.fragment);
+    if (resolved === null || fragment === null) {
+      return null;
+    }
+    const resource = resolved.uri === base.uri ? base : resources.get(resolved.uri);
+    if (resource === undefined) {
+      return null;
+    }
+    if (fragment === '' || fragment.startsWith('/')) {
+      return findDescendant(nodesBySchema.get(resource.rootSchema) ?? root, fragment);
+    }
+    return resource.anchors.get(fragment) ?? null;
+  }
+
+  function resolveReference({ resource }: SchemaNode, reference: string): SchemaNode | null {
+    const targets = targetsByResource.get(resource) ?? new Map<string, SchemaNode | null>();
+    let target = targets.get(reference);
+    if (target === undefined) {
+      target = findTarget(resource, reference);
+      targetsByResource.set(resource, targets.set(reference, target));
+    }
+    return target;
+  }
+
+  function getSubschema(node: SchemaNode, keyword: string, key?: string | number): SchemaNode {
+    const value = (node.schema as JsonObject)[keyword];
+    return key === undefined
+      ? getNode(value, node, [keyword])
+      : getNode((value as JsonObject)[key], node, [keyword, String(key)]);
+  }
+
+  const root = createNode(rootSchema, null, []);
+  if (!resources.has(origin.uri)) {
+    resources.set(origin.uri, root.resource);
+  }
+  // A target outside the schema positions is indexed when it is found, which extends this list.
+  for (let index = 0; index < references.length; index++) {
+    references[index].target = resolveReference(references[index].node, references[index].value);
+  }
+
+  const findNode = (pointer: string): SchemaNode | null => findDescendant(root, pointer);
+  return { root, nodes, resources, references, findNode, getSubschema, resolveReference };
+}
+
+function createOriginResource(rootSchema: JsonValue, origin: DocumentOrigin): SchemaResource {
+  return { ...origin, rootSchema, anchors: new Map(), dynamicAnchors: new Map() };
+}
+
+function indexAnchor(node: SchemaNode, keyword: string, value: string): void {
+  const name = getAnchorName(node, keyword, value);
+  if (name === null) {
+    return;
+  }
+  const { anchors, dynamicAnchors } = node.resource;
+  if (!anchors.has(name)) {
+    anchors.set(name, node);
+  }
+  if (keyword === '$dynamicAnchor') {
+    dynamicAnchors.set(name, node);
+  }
+}

@@ -1,0 +1,43 @@
+import type { JsonObject } from '../../json/types';
+import { getIdKeyword, identifyDraft, ignoresReferenceSiblings } from './drafts';
+import { decodeFragment, resolveUri } from './resolveUri';
+import type { SchemaNode, SchemaResource } from './SchemaNode';
+
+/**
+ * Returns the resource that `schema` starts, or `enclosing` when it starts none. The document root
+ * always starts one.
+ */
+export function identifyResource(
+  schema: JsonObject,
+  enclosing: SchemaResource,
+  isRoot: boolean,
+): SchemaResource {
+  const declaredDraft = schema.$schema === undefined ? null : identifyDraft(schema.$schema);
+  const draft = declaredDraft ?? enclosing.draft;
+  const id = schema[getIdKeyword(draft)];
+  // The `$id` of a whole file is its retrieval URI, so it holds even beside `$ref`.
+  const isFile = isRoot || declaredDraft !== null;
+  const isIdIgnored = !isFile && schema.$ref !== undefined && ignoresReferenceSiblings(draft);
+  const uri =
+    typeof id === 'string' && !isIdIgnored
+      ? (resolveUri(enclosing.uri, id)?.uri ?? id)
+      : enclosing.uri;
+  if (uri === enclosing.uri && !isRoot) {
+    return enclosing;
+  }
+  return { uri, draft, rootSchema: schema, anchors: new Map(), dynamicAnchors: new Map() };
+}
+
+/** Returns the plain name that an identifier keyword gives to `node`, or null. */
+export function getAnchorName(node: SchemaNode, keyword: string, value: string): string | null {
+  if (keyword === '$anchor' || keyword === '$dynamicAnchor') {
+    return value;
+  }
+  // Before 2019-09, the fragment of `$id` is an anchor.
+  const { draft } = node.resource;
+  if (keyword !== getIdKeyword(draft) || !ignoresReferenceSiblings(draft)) {
+    return null;
+  }
+  const name = decodeFragment(value.split('#')[1] ?? '');
+  return name === null || name === '' || name.startsWith('/') ? null : name;
+}
