@@ -1,3 +1,14 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'react-native-worklets/plugin',
+      {
+        bundleMode: true,
+        strictGlobal: true,
+        // A worklet in src/device imports the engine on its own runtime instead of capturing it.
+        importForwarding: { relativePaths: ['src/device'] },
+      },
+    ],
+  ],
 };
