@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { ExcerptLine } from '../engine/json/types';
+import { createStylesHook } from '../theme/createStylesHook';
+import { spacing } from '../theme/metrics';
+import { JsonText } from './JsonText';
+import { Text } from './Text';
+
+const DIGIT_WIDTH = 8;
+
+const MARKS: Record<ExcerptLine['mark'], { sign: string | null; description: string }> = {
+  none: { sign: null, description: '' },
+  error: { sign: null, description: ', error' },
+  removed: { sign: '-', description: ', removed' },
+  added: { sign: '+', description: ', added' },
+};
+
+/** Marked lines wrap, so that the value in question is visible. Context lines are truncated. */
+export function SourceExcerpt({ lines }: { lines: ExcerptLine[] }): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const digitCount = lines.reduce((count, line) => Math.max(count, `${line.lineNumber}`.length), 2);
+  const gutterStyle = { minWidth: digitCount * DIGIT_WIDTH * fontScale };
+  return (
+    <View style={styles.excerpt}>
+      {lines.map(({ lineNumber, text, mark }, index) => (
+        <View
+          key={index}
+          accessible
+          aria-label={`Line ${lineNumber}${MARKS[mark].description}: ${text.trim()}`}
+          style={[styles.line, styles[mark]]}
+        >
+          <Text variant="code" color="textSecondary" style={[styles.gutter, gutterStyle]}>
+            {MARKS[mark].sign ?? lineNumber}
+          </Text>
+          <JsonText
+            text={text}
+            truncate={mark === 'none' ? 'tail' : undefined}
+            style={styles.text}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => {
+  const removed = { backgroundColor: colors.regressionSurface, borderColor: colors.regression };
+  return {
+    excerpt: { paddingVertical: spacing.sm },
+    line: {
+      flexDirection: 'row',
+      gap: spacing.md,
+      paddingLeft: spacing.sm,
+      paddingRight: spacing.md,
+      borderLeftWidth: 3,
+    },
+    none: { borderColor: 'transparent' },
+    error: removed,
+    removed,
+    added: { backgroundColor: colors.stableSurface, borderColor: colors.stable },
+    gutter: { flexShrink: 0, textAlign: 'right' },
+    text: { flex: 1 },
+  };
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from './hooks/useAnnouncement';
+import { Input, type InputProps } from './Input';
+import { Text } from './Text';
+
+type TextFieldProps = InputProps & { label: string; hint?: string; error?: string | null };
+
+export function TextField({ label, hint, error, ...inputProps }: TextFieldProps): ReactElement {
+  useAnnouncement(error);
+  const note = error ?? hint;
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="captionStrong" color="textSecondary">
+        {label}
+      </Text>
+      <Input aria-label={label} isInvalid={Boolean(error)} {...inputProps} />
+      {note ? (
+        <Text variant="caption" color={error ? 'regression' : 'textSecondary'}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Dialog } from './Dialog';
+import { DialogButtons } from './DialogButtons';
+
+type ConfirmDialogProps = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Called after `onClose`. */
+  onConfirm(): void;
+  onClose(): void;
+  children?: ReactNode;
+};
+
+export function ConfirmDialog({
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+  ...content
+}: ConfirmDialogProps): ReactElement {
+  function confirmAction(): void {
+    content.onClose();
+    onConfirm();
+  }
+  return (
+    <Dialog
+      {...content}
+      footer={
+        <DialogButtons
+          cancelLabel={cancelLabel}
+          onCancel={content.onClose}
+          confirm={{
+            label: confirmLabel,
+            variant: isDestructive ? 'destructive' : 'primary',
+            onPress: confirmAction,
+          }}
+        />
+      }
+    />
+  );
+}

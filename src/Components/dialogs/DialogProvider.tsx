@@ -1,0 +1,56 @@
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DialogContext, type DialogContent, type DialogRegistry } from './DialogContext';
+import { DialogOverlay } from './DialogOverlay';
+
+type DialogEntry = { dialogId: string; content: DialogContent; isOpen: boolean };
+
+/**
+ * Draws dialogs above the app as ordinary views. React Native's Modal is not used because iOS
+ * cannot present another Modal, a file picker or a share sheet while one is being dismissed.
+ */
+export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
+  const [entries, setEntries] = useState<DialogEntry[]>([]);
+
+  const registry = useMemo<DialogRegistry>(
+    () => ({
+      showDialog(dialogId, content) {
+        const shownEntry = { dialogId, content, isOpen: true };
+        setEntries(current =>
+          current.some(entry => entry.dialogId === dialogId)
+            ? current.map(entry => (entry.dialogId === dialogId ? shownEntry : entry))
+            : [...current, shownEntry],
+        );
+      },
+      closeDialog(dialogId) {
+        setEntries(current =>
+          current.map(entry => (entry.dialogId === dialogId ? { ...entry, isOpen: false } : entry)),
+        );
+      },
+    }),
+    [],
+  );
+
+  const removeDialog = useCallback((dialogId: string) => {
+    setEntries(current => current.filter(entry => entry.dialogId !== dialogId));
+  }, []);
+
+  const topEntry = entries.filter(entry => entry.isOpen).pop();
+  return (
+    <DialogContext value={registry}>
+      <View aria-hidden={topEntry !== undefined} collapsable={false} style={styles.app}>
+        {children}
+      </View>
+      {entries.map(entry => (
+        <DialogOverlay
+          key={entry.dialogId}
+          {...entry}
+          isTopmost={entry === topEntry}
+          onClosed={removeDialog}
+        />
+      ))}
+    </DialogContext>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });
