@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import { LIMITS } from '../../models/limits';
+import { sanitizeName } from '../../models/names';
+import { DEFAULT_SCHEMA_OPTIONS } from '../../models/project';
+
+export const IdSchema = v.pipe(v.string(), v.regex(/^[ -~]{1,128}$/));
+
+export const Sha256Schema = v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/));
+
+export const IndexSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
+/** Text that has a UTF-8 encoding. */
+export const TextSchema = v.pipe(
+  v.string(),
+  v.check(text => text.isWellFormed()),
+);
+
+/** The database orders timestamps as text, so every one is converted to UTC. */
+export const TimestampSchema = v.pipe(
+  v.string(),
+  v.regex(/^\d{4}-\d\d-\d\d/),
+  v.toDate(),
+  v.transform(date => date.toISOString()),
+);
+
+export const SchemaOptionsSchema = v.optional(
+  v.object({
+    profile: v.picklist(['subset', 'full']),
+    annotationKeywords: v.array(v.string()),
+  }),
+  DEFAULT_SCHEMA_OPTIONS,
+);
+
+export function createNameSchema(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.transform(name => sanitizeName(name, maxLength)),
+  );
+}
+
+export const FileNameSchema = createNameSchema(LIMITS.fileNameLength);
+
+export function hasMember(input: unknown, memberName: string): boolean {
+  return typeof input === 'object' && input !== null && memberName in input;
+}

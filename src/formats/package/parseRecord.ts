@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+import { LIMITS } from '../../models/limits';
+import { tryDecodeUtf8 } from '../../models/utf8';
+import { formatInteger } from '../formatCount';
+import { FormatError } from '../FormatError';
+import type { NamedBytes } from '../zip/types';
+
+export function createNotUtf8Error(entryName: string): FormatError {
+  return new FormatError(`“${entryName}” is not UTF-8 text.`);
+}
+
+export function parseRecordJson({ name, bytes }: NamedBytes): unknown {
+  const text = tryDecodeUtf8(bytes);
+  if (text === null) {
+    throw createNotUtf8Error(name);
+  }
+  try {
+    return JSON.parse(text.startsWith('\ufeff') ? text.slice(1) : text);
+  } catch {
+    throw new FormatError(`“${name}” is not valid JSON.`);
+  }
+}
+
+export function validateRecord<Schema extends v.GenericSchema>(
+  schema: Schema,
+  entryName: string,
+  value: unknown,
+): v.InferOutput<Schema> {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  if (result.success) {
+    return result.output;
+  }
+  const [issue] = result.issues;
+  const pointer = (issue.path ?? []).map(segment => `/${String(segment.key)}`).join('');
+  const problem = issue.input === undefined ? 'is missing a value' : 'has an unexpected value';
+  throw new FormatError(`“${entryName}” ${problem} at ${pointer || 'its top level'}.`);
+}
+
+export function parseRecord<Schema extends v.GenericSchema>(
+  schema: Schema,
+  file: NamedBytes,
+): v.InferOutput<Schema> {
+  return validateRecord(schema, file.name, parseRecordJson(file));
+}
+
+/** `undefined` stands for a record that has no ID. */
+export function assertUniqueIds(entryName: string, ids: (string | undefined)[]): void {
+  const presentIds = ids.filter(id => id !== undefined);
+  if (new Set(presentIds).size < presentIds.length) {
+    throw new FormatError(`“${entryName}” uses the same ID more than once.`);
+  }
+}
+
+export function assertPayloadCount(entryName: string, payloadCount: number): void {
+  if (payloadCount > LIMITS.payloadCount) {
+    throw new FormatError(
+      `“${entryName}” has ${formatInteger(payloadCount)} payloads. The limit is ${formatInteger(LIMITS.payloadCount)}.`,
+    );
+  }
+}

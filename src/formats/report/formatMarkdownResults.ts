@@ -1,0 +1,44 @@
+import type { EvidenceError } from '../../engine/replay/types';
+import type { SchemaSide } from '../../engine/schema/types';
+import { type ReplayResultWithEvidence, VERDICT_COUNT_KEYS } from '../../models/replay';
+import { formatCount, formatInteger } from '../formatCount';
+import { formatCodeSpan, formatPointer, formatProse } from './markdownText';
+import { VERDICT_LABELS } from './reportText';
+import type { ResultChunk } from './types';
+
+const SIDE_LABELS: Record<SchemaSide, string> = { baseline: 'Baseline', candidate: 'Candidate' };
+
+export function formatMarkdownResults(chunk: ResultChunk): string {
+  const { results, previousVerdict, scopeCounts } = chunk;
+  return results
+    .map((result, index) => {
+      const { verdict } = result;
+      if (verdict === (index === 0 ? previousVerdict : results[index - 1].verdict)) {
+        return formatResult(result);
+      }
+      const count = formatInteger(scopeCounts[VERDICT_COUNT_KEYS[verdict]]);
+      return `\n### ${VERDICT_LABELS[verdict]} (${count})\n\n${formatResult(result)}`;
+    })
+    .join('');
+}
+
+function formatResult(result: ReplayResultWithEvidence): string {
+  const { fileName, payloadSha, parseError, errors, omittedErrorCounts } = result;
+  let text = `- **${formatCodeSpan(fileName)}** · SHA-256 \`${payloadSha}\`\n`;
+  if (parseError !== null) {
+    text += `  - Line ${parseError.line}, column ${parseError.column}: ${formatProse(parseError.message)}\n`;
+  }
+  text += errors.map(formatError).join('');
+  text += formatOmittedCount('baseline', omittedErrorCounts.baseline);
+  return text + formatOmittedCount('candidate', omittedErrorCounts.candidate);
+}
+
+function formatError(error: EvidenceError): string {
+  const problem = `${formatPointer(error.instancePointer)} ${formatProse(error.message)}`;
+  const origin = `${formatCodeSpan(error.keyword)} at ${formatPointer(error.schemaPointer)}`;
+  return `  - ${SIDE_LABELS[error.side]}: ${problem} (${origin})\n`;
+}
+
+function formatOmittedCount(side: SchemaSide, count: number): string {
+  return count === 0 ? '' : `  - ${SIDE_LABELS[side]}: ${formatCount(count, 'more error')}\n`;
+}

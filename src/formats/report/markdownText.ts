@@ -1,0 +1,45 @@
+// Backslash escapes do not stop GitHub from creating autolinks, mentions and issue references. A
+// code span does. Callers keep this text out of tables, where renderers disagree about `\|`, and
+// never begin a line with it.
+
+/** Control characters, line separators and the characters that reorder bidirectional text. */
+// eslint-disable-next-line no-control-regex
+const INVISIBLE_CHARACTER_PATTERN = /[\x00-\x1f\x7f-\x9f\u2028-\u202e\u2066-\u2069\ufeff]/g;
+
+/** Words, short numbers and comparison operators, which no renderer treats as markup. */
+const PLAIN_WORD_PATTERN = /^(?:(?:[A-Za-z]+|-?\d{1,6}(?:\.\d{1,6})?)[,.]?|[<>]=?|[≤≥])$/;
+
+export function formatCodeSpan(text: string): string {
+  const visibleText = text.replace(INVISIBLE_CHARACTER_PATTERN, escapeCharacter) || ' ';
+  const backtickRuns: string[] = visibleText.match(/`+/g) ?? [];
+  const fence = '`'.repeat(backtickRuns.reduce((max, run) => Math.max(max, run.length), 0) + 1);
+  // CommonMark 6.1 removes one space from both ends, unless the span has only spaces.
+  const padding = /^[ `]|[ `]$/.test(visibleText) && /[^ ]/.test(visibleText) ? ' ' : '';
+  return fence + padding + visibleText + padding + fence;
+}
+
+/** Keeps the plain words at both ends of `text` as prose and puts the rest in one code span. */
+export function formatProse(text: string): string {
+  const words = text.split(' ');
+  let startIndex = 0;
+  let endIndex = words.length;
+  while (startIndex < endIndex && PLAIN_WORD_PATTERN.test(words[startIndex])) {
+    startIndex += 1;
+  }
+  if (startIndex === endIndex) {
+    return text;
+  }
+  while (PLAIN_WORD_PATTERN.test(words[endIndex - 1])) {
+    endIndex -= 1;
+  }
+  const codeSpan = formatCodeSpan(words.slice(startIndex, endIndex).join(' '));
+  return words.slice(0, startIndex).concat(codeSpan, words.slice(endIndex)).join(' ');
+}
+
+export function formatPointer(pointer: string): string {
+  return pointer === '' ? '(root)' : formatCodeSpan(pointer);
+}
+
+function escapeCharacter(character: string): string {
+  return `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+}

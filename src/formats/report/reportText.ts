@@ -1,0 +1,18 @@
+import type { Verdict } from '../../engine/replay/types';
+import type { KeywordProfile } from '../../engine/schema/types';
+
+export const REPORT_DISCLAIMER =
+  'Replay verdicts are informational only and do not replace release testing.';
+
+export const VERDICT_LABELS: Record<Verdict, string> = {
+  regression: 'Regression',
+  still_failing: 'Still failing',
+  recovered: 'Recovered',
+  stable: 'Stable',
+  parse_error: 'Parse error',
+};
+
+export const PROFILE_LABELS: Record<KeywordProfile, string> = {
+  subset: 'Strict subset',
+  full: 'Full JSON Schema',
+};

@@ -1,0 +1,44 @@
+import type { Verdict } from '../../engine/replay/types';
+import type {
+  CauseSummary,
+  ReplayResultWithEvidence,
+  ReplayRun,
+  VerdictCounts,
+} from '../../models/replay';
+
+export type ReportFormat = 'markdown' | 'json';
+
+export type ReportScope =
+  { kind: 'all' } | { kind: 'verdict'; verdict: Verdict } | { kind: 'payloads'; label: string };
+
+/** Everything in a report except its results. */
+export type ReportSummary = {
+  projectName: string;
+  generatedAt: string;
+  run: ReplayRun;
+  isStale: boolean;
+  scope: ReportScope;
+  /** The verdicts of the results in the scope. `run.counts` covers the whole run. */
+  scopeCounts: VerdictCounts;
+  /** The most frequent causes of the regressions in the scope, the most frequent first. */
+  causes: CauseSummary[];
+  /** The number of distinct causes in the scope, which can exceed `causes.length`. */
+  causeCount: number;
+};
+
+/** Consecutive results of a report, in which results are ordered as `VERDICTS` is. */
+export type ResultChunk = {
+  results: ReplayResultWithEvidence[];
+  /** The verdict of the result before this chunk, or null for the first chunk. */
+  previousVerdict: Verdict | null;
+  scopeCounts: VerdictCounts;
+};
+
+/** A report is its header, any number of result chunks, and its footer. */
+export type ReportFormatter = {
+  fileExtension: string;
+  mimeType: string;
+  formatHeader(summary: ReportSummary): string;
+  formatResults(chunk: ResultChunk): string;
+  formatFooter(summary: ReportSummary): string;
+};

@@ -1,0 +1,37 @@
+import { catchFormatError, type FormatResult } from '../formats/FormatError';
+import { type Manifest, parseManifest } from '../formats/package/manifest';
+import {
+  parsePatchRuns,
+  parsePatchTargets,
+  type PatchRunRecord,
+} from '../formats/package/patchRunRecords';
+import {
+  parseSnapshotCorpus,
+  parseSnapshots,
+  type SnapshotPayloadRecord,
+  type SnapshotRecord,
+} from '../formats/package/snapshotRecords';
+import type { NamedBytes } from '../formats/zip/types';
+import type { PatchTarget } from '../models/patchRun';
+
+export function parsePackageManifest(file: NamedBytes): FormatResult<Manifest> {
+  return catchFormatError(() => parseManifest(file));
+}
+
+export function parsePackageSnapshots(file: NamedBytes): FormatResult<SnapshotRecord[]> {
+  return catchFormatError(() => parseSnapshots(file));
+}
+
+export function parsePackageSnapshotCorpus(
+  file: NamedBytes,
+): FormatResult<SnapshotPayloadRecord[]> {
+  return catchFormatError(() => parseSnapshotCorpus(file));
+}
+
+export function parsePackagePatchRuns(file: NamedBytes): FormatResult<PatchRunRecord[]> {
+  return catchFormatError(() => parsePatchRuns(file));
+}
+
+export function parsePackagePatchTargets(file: NamedBytes): FormatResult<PatchTarget[]> {
+  return catchFormatError(() => parsePatchTargets(file));
+}

@@ -1,0 +1,92 @@
+import fc from 'fast-check';
+import MarkdownIt from 'markdown-it';
+import { formatCodeSpan, formatProse } from '../../../src/formats/report/markdownText';
+import { getPropertyParameters } from '../../support/getPropertyParameters';
+import { createReport, createResult } from './createReport';
+
+const markdown = new MarkdownIt({ html: true, linkify: true });
+
+const MARKUP_SAMPLES = [
+  ...['a|b', 'a\\|b', '|---|', '`', '``', '\\', '*', '**', '_', '~~', '#', '-', '>', '<', '1.'],
+  ...['[link](https://example.com)', '![image](x.png)', '<img src=x>', '<!--', '&amp;', '$x$'],
+  ...['https://example.com', 'www.example.com', 'a@example.com', '@octocat', '#12', 'GH-12'],
+  ...[':smile:', '[^1]', 'word', 'é', ' ', '    '],
+];
+const LINE_BREAK_SAMPLES = ['\n', '\r', '\n\n# Heading', '\u2028', '\0'];
+
+function createTextArbitrary(samples) {
+  return fc.array(fc.constantFrom(...samples), { minLength: 1 }).map(parts => parts.join(''));
+}
+
+/** Puts `text` in every position of a report that holds text from the user. */
+function parseReportWithText(text) {
+  const error = { side: 'candidate', instancePointer: text, schemaPointer: text };
+  const report = createReport('markdown', {
+    projectName: text,
+    scope: { kind: 'payloads', label: text },
+    causes: [{ instancePattern: text, message: text, payloadCount: 1 }],
+    run: {
+      schemaOptions: { profile: 'full', annotationKeywords: [text, text] },
+      unsupported: { baseline: [], candidate: [{ pointer: text, reason: text }] },
+    },
+    results: [
+      createResult({
+        fileName: text,
+        parseError: { line: 1, column: 1, message: text },
+        errors: [{ ...error, keyword: text, message: text }],
+      }),
+    ],
+  });
+  return markdown.parse(report, {}).flatMap(token => token.children ?? [token]);
+}
+
+function listMarkupTypes(tokens) {
+  return tokens.map(token => token.type).filter(type => !['text', 'code_inline'].includes(type));
+}
+
+const userText = createTextArbitrary([...MARKUP_SAMPLES, ...LINE_BREAK_SAMPLES]);
+
+test('no user text adds or removes a cell, a link, an image, HTML or any other markup', () => {
+  const expectedTypes = listMarkupTypes(parseReportWithText('word'));
+
+  fc.assert(
+    fc.property(userText, text => {
+      expect(listMarkupTypes(parseReportWithText(text))).toEqual(expectedTypes);
+    }),
+    getPropertyParameters(300),
+  );
+});
+
+test('whatever GitHub turns into a mention, a reference or an emoji stays inside code', () => {
+  fc.assert(
+    fc.property(userText, text => {
+      const prose = parseReportWithText(text).filter(token => token.type === 'text');
+      expect(prose.map(token => token.content).join('\n')).not.toMatch(/[@#$]|GH-|:smile:|example/);
+    }),
+    getPropertyParameters(200),
+  );
+});
+
+test('a code span renders exactly the text that it was given', () => {
+  fc.assert(
+    fc.property(createTextArbitrary(MARKUP_SAMPLES), text => {
+      // markdown-it strips a span of only spaces, which CommonMark leaves whole.
+      fc.pre(text.trim() !== '');
+      const [{ children }] = markdown.parseInline(formatCodeSpan(text), {});
+      expect(children.map(token => token.content)).toEqual([text]);
+    }),
+    getPropertyParameters(300),
+  );
+});
+
+test('a line break in a code span is shown as an escape', () => {
+  expect(formatCodeSpan('a\nb')).toBe('`a\\u000ab`');
+});
+
+test.each([
+  ['must be >= 0.5', 'must be >= 0.5'],
+  ['must have property "sku"', 'must have property `"sku"`'],
+  ['Ask @octocat first', 'Ask `@octocat` first'],
+])('the plain words of %j stay prose', (text, expected) => {
+  expect(formatProse(text)).toBe(expected);
+});
