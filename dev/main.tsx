@@ -19,6 +19,8 @@ async function startPreview(): Promise<void> {
   );
   // Fonts and workers load before the first render, so that the app then needs no request.
   const [services] = await Promise.all([createPreviewServices(), loadFonts()]);
+  // The browser tests fail on any request after this event.
+  window.dispatchEvent(new Event('preview-started'));
   root.render(<App services={services} />);
 }
 

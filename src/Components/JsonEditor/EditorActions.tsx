@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import type { EditorCommand, EditorStatus } from '../../editor/messages';
+import { Icon, type IconName } from '../Icon';
+import { IconButton } from '../IconButton';
+import { EditorKey } from './EditorKey';
+
+type EditorAction = { command: EditorCommand; label: string; icon: IconName; isDisabled?: boolean };
+
+type EditorActionsProps = {
+  status: EditorStatus;
+  isReadOnly: boolean;
+  appearance: 'key' | 'icon';
+  runCommand(command: EditorCommand): void;
+};
+
+const FIND_ACTION: EditorAction = { command: 'find', label: 'Find', icon: 'magnify' };
+
+export function EditorActions({
+  status,
+  isReadOnly,
+  appearance,
+  runCommand,
+}: EditorActionsProps): ReactElement[] {
+  const actions: EditorAction[] = isReadOnly
+    ? [FIND_ACTION]
+    : [
+        { command: 'undo', label: 'Undo', icon: 'undo', isDisabled: !status.canUndo },
+        { command: 'redo', label: 'Redo', icon: 'redo', isDisabled: !status.canRedo },
+        { command: 'format', label: 'Format', icon: 'format-indent-increase' },
+        FIND_ACTION,
+      ];
+
+  return actions.map(({ command, label, icon, isDisabled }) => {
+    const buttonProps = { label, isDisabled, onPress: () => runCommand(command) };
+    return appearance === 'key' ? (
+      <EditorKey key={command} {...buttonProps}>
+        <Icon name={icon} color="text" />
+      </EditorKey>
+    ) : (
+      <IconButton key={command} {...buttonProps} icon={icon} size={20} />
+    );
+  });
+}

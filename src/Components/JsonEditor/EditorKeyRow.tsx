@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { spacing } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { EditorKey } from './EditorKey';
+
+const SYMBOL_KEYS = [
+  { symbol: '{', label: 'Left brace' },
+  { symbol: '}', label: 'Right brace' },
+  { symbol: '[', label: 'Left bracket' },
+  { symbol: ']', label: 'Right bracket' },
+  { symbol: '"', label: 'Quotation mark' },
+  { symbol: ':', label: 'Colon' },
+  { symbol: ',', label: 'Comma' },
+];
+
+type EditorKeyRowProps = {
+  onInsertText(text: string): void;
+  onDismiss(): void;
+  /** Further keys, after the symbols. */
+  children: ReactNode;
+};
+
+export function EditorKeyRow({
+  onInsertText,
+  onDismiss,
+  children,
+}: EditorKeyRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="toolbar" aria-label="Editor keys" style={styles.row}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.keys}
+      >
+        {SYMBOL_KEYS.map(({ symbol, label }) => (
+          <EditorKey key={symbol} label={label} onPress={() => onInsertText(symbol)}>
+            <Text variant="codeLarge" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {symbol}
+            </Text>
+          </EditorKey>
+        ))}
+        {children}
+      </ScrollView>
+      <IconButton
+        icon="keyboard-close-outline"
+        label="Hide keyboard"
+        onPress={onDismiss}
+        style={styles.dismissButton}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { flexDirection: 'row', backgroundColor: colors.surfaceMuted },
+  keys: { paddingHorizontal: spacing.xxs },
+  dismissButton: { borderLeftWidth: 1, borderColor: colors.border },
+}));

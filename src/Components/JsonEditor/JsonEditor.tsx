@@ -1,0 +1,123 @@
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { EDITOR_PAGE_HTML } from '../../editor/generated/editorPageHtml';
+import type { EditorSyntax } from '../../editor/messages';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { radii } from '../../theme/metrics';
+import { MAX_FONT_SCALE, typography } from '../../theme/typography';
+import { useLayout } from '../../theme/useLayout';
+import { useTheme } from '../../theme/useTheme';
+import { EditorActions } from './EditorActions';
+import { EditorErrorBar } from './EditorErrorBar';
+import { EditorHostContext } from './EditorHostContext';
+import { EditorKeyRow } from './EditorKeyRow';
+import { EditorStatusBar } from './EditorStatusBar';
+import { useEditorConnection, type RevealRequest } from './useEditorConnection';
+
+export type { RevealRequest };
+
+type JsonEditorProps = {
+  /** A new value that the editor did not report replaces the text, as an edit that can be undone. */
+  text: string;
+  /** Without it, the editor is read-only. */
+  onChangeText?: (text: string) => void;
+  accessibilityLabel: string;
+  /** Before the system's font scale. */
+  fontSize?: number;
+  syntax?: EditorSyntax;
+  revealRequest?: RevealRequest | null;
+  warningPointers?: string[];
+  /** The trailing end of the status bar. A string gets the status bar's text style. */
+  statusContent?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Fills its parent. Give each document its own `key`, so that it has its own undo history. */
+export function JsonEditor({
+  text,
+  onChangeText,
+  accessibilityLabel,
+  fontSize = typography.code.fontSize,
+  syntax = 'json',
+  revealRequest = null,
+  warningPointers = [],
+  statusContent,
+  style,
+}: JsonEditorProps): ReactElement {
+  const EditorHost = useContext(EditorHostContext);
+  if (EditorHost === null) {
+    throw new Error('JsonEditor must be rendered inside an EditorHostContext provider.');
+  }
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const { isCompact, isShort } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const isReadOnly = onChangeText === undefined;
+  const { status, syntaxError, runCommand, ...connection } = useEditorConnection({
+    text,
+    onChangeText,
+    warningPointers,
+    revealRequest,
+    settings: {
+      syntax,
+      isReadOnly,
+      accessibilityLabel,
+      fontSize: fontSize * Math.min(fontScale, MAX_FONT_SCALE),
+      isDark,
+      colors,
+    },
+  });
+
+  const isTyping = status.isFocused && !isReadOnly;
+  // Above a phone's keyboard there is room for one bar, so the key row also takes the actions.
+  const isStatusBarHidden = isTyping && (isCompact || isShort);
+  const actionProps = { status, isReadOnly, runCommand };
+
+  return (
+    <View style={[styles.editor, isCompact ? styles.edgeToEdge : styles.card, style]}>
+      <View style={styles.host}>
+        <EditorHost
+          key={connection.hostKey}
+          ref={connection.hostRef}
+          html={EDITOR_PAGE_HTML}
+          accessibilityLabel={accessibilityLabel}
+          backgroundColor={colors.surface}
+          onMessage={connection.handleMessage}
+          onTerminated={connection.handleTermination}
+        />
+      </View>
+      {syntaxError !== null && (
+        <EditorErrorBar
+          error={syntaxError}
+          canRemoveBom={!isReadOnly && text.startsWith('\uFEFF')}
+          runCommand={runCommand}
+        />
+      )}
+      {isTyping && (
+        <EditorKeyRow onInsertText={connection.insertText} onDismiss={() => runCommand('blur')}>
+          {isStatusBarHidden && <EditorActions {...actionProps} appearance="key" />}
+        </EditorKeyRow>
+      )}
+      {!isStatusBarHidden && (
+        <EditorStatusBar
+          position={syntax === 'plain' ? null : status}
+          statusContent={statusContent}
+        >
+          <EditorActions {...actionProps} appearance="icon" />
+        </EditorStatusBar>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  editor: {
+    flex: 1,
+    overflow: 'hidden',
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  edgeToEdge: { borderTopWidth: 1 },
+  card: { borderWidth: 1, borderRadius: radii.card },
+  host: { flex: 1 },
+}));

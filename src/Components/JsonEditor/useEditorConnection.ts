@@ -1,0 +1,121 @@
+import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { DocumentSynchronizer } from '../../editor/DocumentSynchronizer';
+import type {
+  EditorCommand,
+  EditorSettings,
+  EditorStatus,
+  HostMessage,
+  PageMessage,
+  RevealTarget,
+} from '../../editor/messages';
+import type { ParseError } from '../../engine/json/types';
+import type { EditorHostHandle } from '../../services/EditorHost';
+
+/** Compared by value. A new `requestId` reveals the same target again. */
+export type RevealRequest = RevealTarget & { requestId?: number };
+
+type EditorConnectionOptions = {
+  text: string;
+  onChangeText: ((text: string) => void) | undefined;
+  settings: EditorSettings;
+  warningPointers: string[];
+  revealRequest: RevealRequest | null;
+};
+
+type EditorConnection = {
+  hostRef: RefObject<EditorHostHandle | null>;
+  /** Changes when the host must be mounted again. */
+  hostKey: number;
+  status: EditorStatus;
+  syntaxError: ParseError | null;
+  handleMessage(message: string): void;
+  handleTermination(): void;
+  insertText(text: string): void;
+  runCommand(command: EditorCommand): void;
+};
+
+const INITIAL_STATUS = { line: 1, column: 1, isFocused: false, canUndo: false, canRedo: false };
+
+/** These commands open the keyboard. */
+const FOCUSING_COMMANDS: EditorCommand[] = ['find', 'revealError'];
+
+/** The app's side of the protocol in src/editor/messages.ts. */
+export function useEditorConnection(options: EditorConnectionOptions): EditorConnection {
+  const { text, onChangeText, settings, warningPointers, revealRequest } = options;
+  const hostRef = useRef<EditorHostHandle>(null);
+  const [hostKey, setHostKey] = useState(0);
+  // Counts the pages that have loaded. Each one starts empty and needs the whole state.
+  const [loadCount, setLoadCount] = useState(0);
+  const isPageReadyRef = useRef(false);
+  const [status, setStatus] = useState<EditorStatus>(INITIAL_STATUS);
+  const [syntaxError, setSyntaxError] = useState<ParseError | null>(null);
+
+  const postJson = useCallback((json: string | null) => {
+    if (isPageReadyRef.current && json !== null) {
+      hostRef.current?.postMessage(json);
+    }
+  }, []);
+  const postMessage = (message: HostMessage): void => postJson(serializeMessage(message));
+  const [synchronizer] = useState(() => new DocumentSynchronizer(text, postMessage));
+
+  // Serialized messages compare by value, so a prop that is a new but equal object sends nothing.
+  const settingsJson = serializeMessage({ type: 'configure', settings });
+  const warningsJson = serializeMessage({ type: 'setWarnings', pointers: warningPointers });
+  const revealJson = revealRequest && serializeMessage({ type: 'reveal', target: revealRequest });
+
+  // The order matters: the page checks the document with the settings, and then reveals in it.
+  useLayoutEffect(() => postJson(settingsJson), [postJson, settingsJson, loadCount]);
+  useLayoutEffect(() => postJson(warningsJson), [postJson, warningsJson, loadCount]);
+  useLayoutEffect(() => {
+    if (loadCount > 0) {
+      synchronizer.sendDocument();
+    }
+  }, [synchronizer, loadCount]);
+  useLayoutEffect(() => synchronizer.receiveOwnerText(text));
+  useLayoutEffect(() => postJson(revealJson), [postJson, revealJson, loadCount]);
+
+  function handleMessage(json: string): void {
+    const message = JSON.parse(json) as PageMessage;
+    switch (message.type) {
+      case 'ready':
+        isPageReadyRef.current = true;
+        return setLoadCount(count => count + 1);
+      case 'change': {
+        const changedText = synchronizer.receiveChange(message);
+        return changedText === null ? undefined : onChangeText?.(changedText);
+      }
+      case 'status':
+        return setStatus(message.status);
+      case 'syntaxError':
+        return setSyntaxError(message.error);
+    }
+  }
+
+  function handleTermination(): void {
+    isPageReadyRef.current = false;
+    setStatus(INITIAL_STATUS);
+    setHostKey(key => key + 1);
+  }
+
+  function runCommand(command: EditorCommand): void {
+    if (FOCUSING_COMMANDS.includes(command)) {
+      hostRef.current?.requestFocus();
+    }
+    postMessage({ type: 'runCommand', command });
+  }
+
+  return {
+    hostRef,
+    hostKey,
+    status,
+    syntaxError,
+    handleMessage,
+    handleTermination,
+    insertText: insertedText => postMessage({ type: 'insertText', text: insertedText }),
+    runCommand,
+  };
+}
+
+function serializeMessage(message: HostMessage): string {
+  return JSON.stringify(message);
+}

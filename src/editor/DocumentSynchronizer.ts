@@ -1,0 +1,61 @@
+import { applyTextChanges } from './applyTextChanges';
+import type { ChangeMessage, HostMessage } from './messages';
+
+/** Each entry can be a 5 MB string. */
+const MAX_UNCONFIRMED_TEXTS = 16;
+
+/** The app's copy of the page's document. It tells the owner's echoes from its replacements. */
+export class DocumentSynchronizer {
+  private text: string;
+  private ownerText: string;
+  /** Texts that were reported to the owner and have not come back from it, oldest first. */
+  private unconfirmedTexts: string[] = [];
+  private documentId = 0;
+  private sequenceNumber = 0;
+  private readonly postMessage: (message: HostMessage) => void;
+
+  constructor(text: string, postMessage: (message: HostMessage) => void) {
+    this.text = text;
+    this.ownerText = text;
+    this.postMessage = postMessage;
+  }
+
+  /** Sends the whole text. Changes that are still in transit then no longer apply. */
+  sendDocument(): void {
+    this.documentId += 1;
+    this.sequenceNumber = 0;
+    this.postMessage({ type: 'setDocument', documentId: this.documentId, text: this.text });
+  }
+
+  /** Returns the text to report to the owner, or null when the change does not apply. */
+  receiveChange(message: ChangeMessage): string | null {
+    if (message.documentId !== this.documentId) {
+      return null;
+    }
+    if (message.sequenceNumber !== this.sequenceNumber + 1) {
+      // After a lost message the offsets refer to an unknown text.
+      this.sendDocument();
+      return null;
+    }
+    this.sequenceNumber = message.sequenceNumber;
+    this.text = applyTextChanges(this.text, message.changes);
+    this.unconfirmedTexts = [...this.unconfirmedTexts, this.text].slice(-MAX_UNCONFIRMED_TEXTS);
+    return this.text;
+  }
+
+  /** Takes the owner's text of each render, which may lag behind the latest reported text. */
+  receiveOwnerText(ownerText: string): void {
+    const hasOwnerTextChanged = ownerText !== this.ownerText;
+    this.ownerText = ownerText;
+    const echoIndex = this.unconfirmedTexts.indexOf(ownerText);
+    if (ownerText === this.text) {
+      this.unconfirmedTexts = [];
+    } else if (hasOwnerTextChanged && echoIndex >= 0) {
+      this.unconfirmedTexts = this.unconfirmedTexts.slice(echoIndex + 1);
+    } else if (hasOwnerTextChanged) {
+      this.text = ownerText;
+      this.unconfirmedTexts = [];
+      this.sendDocument();
+    }
+  }
+}

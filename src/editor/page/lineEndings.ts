@@ -1,0 +1,101 @@
+import {
+  EditorSelection,
+  EditorState,
+  type Extension,
+  type Line,
+  type StateCommand,
+  type Text,
+} from '@codemirror/state';
+import { Decoration, EditorView, keymap, type DecorationSet } from '@codemirror/view';
+
+// CodeMirror normalizes line breaks unless it has one fixed separator. With LF as the separator,
+// the document is the exact text and offsets match the engine's, but the CR of a CRLF is then the
+// last character of its line. This module hides that CR and treats CRLF as one character.
+
+const INDENT_UNIT = '  ';
+const HIDDEN_TEXT = Decoration.replace({});
+
+function endsWithCrlf(doc: Text, line: Line): boolean {
+  return line.number < doc.lines && line.text.endsWith('\r');
+}
+
+function getLineEnding(doc: Text): string {
+  return endsWithCrlf(doc, doc.line(1)) ? '\r\n' : '\n';
+}
+
+/** Starts a line with the current indentation, and one more level after an opening bracket. */
+export const insertLineBreak: StateCommand = ({ state, dispatch }) => {
+  if (state.readOnly) {
+    return false;
+  }
+  const { from, to } = state.selection.main;
+  const textBefore = state.sliceDoc(state.doc.lineAt(from).from, from);
+  const lineBreak = getLineEnding(state.doc) + (/^[ \t]*/.exec(textBefore)?.[0] ?? '');
+  const isAfterOpeningBracket = textBefore.endsWith('{') || textBefore.endsWith('[');
+  const isInEmptyBrackets = isAfterOpeningBracket && /[}\]]/.test(state.sliceDoc(to, to + 1));
+  const indentUnit = lineBreak.endsWith('\t') ? '\t' : INDENT_UNIT;
+  const textBeforeCursor = isAfterOpeningBracket ? lineBreak + indentUnit : lineBreak;
+  dispatch(
+    state.update({
+      changes: { from, to, insert: textBeforeCursor + (isInEmptyBrackets ? lineBreak : '') },
+      selection: { anchor: from + textBeforeCursor.length },
+      scrollIntoView: true,
+      userEvent: 'input',
+    }),
+  );
+  return true;
+};
+
+/** Pasted text keeps its own line endings only when none of the document's remain. */
+export function convertPastedLineEndings(pastedText: string, state: EditorState): string {
+  const { from, to } = state.selection.main;
+  const replacesEveryLineBreak =
+    state.doc.lineAt(from).number === 1 && state.doc.lineAt(to).number === state.doc.lines;
+  return replacesEveryLineBreak
+    ? pastedText
+    : pastedText.replace(/\r?\n/g, getLineEnding(state.doc));
+}
+
+const keepSelectionOutsideCrlf = EditorState.transactionFilter.of(transaction => {
+  const { newDoc, newSelection } = transaction;
+  const [anchor, head] = [newSelection.main.anchor, newSelection.main.head].map(offset =>
+    offset > 0 && newDoc.sliceString(offset - 1, offset + 1) === '\r\n' ? offset - 1 : offset,
+  );
+  if (anchor === newSelection.main.anchor && head === newSelection.main.head) {
+    return transaction;
+  }
+  const selection = EditorSelection.range(anchor, head, newSelection.main.goalColumn);
+  return [transaction, { selection: EditorSelection.create([selection]), sequential: true }];
+});
+
+/** Makes cursor movement and deletion cross the CRLF before or after the cursor in one step. */
+function getAdjacentCrlfRanges({ state: { doc, selection } }: EditorView): DecorationSet {
+  const line = doc.lineAt(selection.main.head);
+  const lines = line.number > 1 ? [doc.line(line.number - 1), line] : [line];
+  return Decoration.set(
+    lines
+      .filter(candidate => endsWithCrlf(doc, candidate))
+      .map(({ to }) => HIDDEN_TEXT.range(to - 1, to + 1)),
+  );
+}
+
+function hideCarriageReturns({ state: { doc }, viewport }: EditorView): DecorationSet {
+  const ranges = [];
+  const lastLineNumber = doc.lineAt(viewport.to).number;
+  for (let number = doc.lineAt(viewport.from).number; number <= lastLineNumber; number += 1) {
+    const line = doc.line(number);
+    if (endsWithCrlf(doc, line)) {
+      ranges.push(HIDDEN_TEXT.range(line.to - 1, line.to));
+    }
+  }
+  return Decoration.set(ranges);
+}
+
+export const lineEndings: Extension = [
+  EditorState.lineSeparator.of('\n'),
+  keepSelectionOutsideCrlf,
+  keymap.of([{ key: 'Enter', run: insertLineBreak, shift: insertLineBreak }]),
+  EditorView.clipboardInputFilter.of(convertPastedLineEndings),
+  EditorView.atomicRanges.of(getAdjacentCrlfRanges),
+  EditorView.decorations.of(hideCarriageReturns),
+];

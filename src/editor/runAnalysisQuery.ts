@@ -1,0 +1,38 @@
+import { formatJson } from '../engine/json/formatJson';
+import { parseJson } from '../engine/json/parseJson';
+import type { SourceRange } from '../engine/json/types';
+import { locatePointers } from '../engine/pointer/locatePointer';
+import type { AnalysisQuery, AnalysisResult } from './analysisMessages';
+import { findSyntaxError } from './findSyntaxError';
+
+export function runAnalysisQuery(text: string, query: AnalysisQuery): AnalysisResult {
+  switch (query.type) {
+    case 'analyze': {
+      const error = findSyntaxError(text, query.syntax);
+      const canLocate = error === null && query.syntax !== 'plain';
+      const warningRanges = canLocate ? findPointerRanges(text, query.warningPointers) : [];
+      return { type: 'analyze', error, warningRanges };
+    }
+    case 'locate': {
+      const ranges = parseJson(text).ok ? findPointerRanges(text, [query.pointer]) : [];
+      return { type: 'locate', range: ranges.at(0) ?? null };
+    }
+    case 'format': {
+      const result = formatJson(text);
+      return { type: 'format', text: result.ok ? result.text : null };
+    }
+  }
+}
+
+/** The range of a member includes its key. A pointer without a value has no range. */
+function findPointerRanges(validText: string, pointers: string[]): SourceRange[] {
+  if (pointers.length === 0) {
+    return [];
+  }
+  return locatePointers(validText, pointers)
+    .filter(location => location !== null)
+    .map(({ keyRange, valueRange }) => ({
+      startOffset: (keyRange ?? valueRange).startOffset,
+      endOffset: valueRange.endOffset,
+    }));
+}

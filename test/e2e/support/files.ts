@@ -1,0 +1,49 @@
+import { readFile } from 'node:fs/promises';
+import type { Locator, Page } from '@playwright/test';
+
+export type TestFile = { name: string; content: string | Uint8Array };
+
+export type DownloadedFile = { name: string; content: Buffer };
+
+/** Clicks `trigger` and picks `files` in the picker that it opens. */
+export async function pickFiles(trigger: Locator, files: TestFile[]): Promise<void> {
+  const [chooser] = await Promise.all([
+    trigger.page().waitForEvent('filechooser'),
+    trigger.click(),
+  ]);
+  await chooser.setFiles(
+    files.map(({ name, content }) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    })),
+  );
+}
+
+/** Clicks `trigger` and cancels the picker that it opens. */
+export async function cancelFilePicker(trigger: Locator): Promise<void> {
+  const [chooser] = await Promise.all([
+    trigger.page().waitForEvent('filechooser'),
+    trigger.click(),
+  ]);
+  await chooser.element().dispatchEvent('cancel');
+}
+
+/** Clicks `trigger` and returns the file that the app then saves or shares. */
+export async function captureDownload(trigger: Locator): Promise<DownloadedFile> {
+  const [download] = await Promise.all([trigger.page().waitForEvent('download'), trigger.click()]);
+  return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
+}
+
+/** Drops `file` on the window, which the preview reports as a file opened from another app. */
+export async function openFile(page: Page, file: TestFile): Promise<void> {
+  await page.evaluate(
+    ({ name, base64 }) => {
+      const bytes = Uint8Array.from(atob(base64), character => character.charCodeAt(0));
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([bytes], name));
+      window.dispatchEvent(new DragEvent('drop', { dataTransfer, cancelable: true }));
+    },
+    { name: file.name, base64: Buffer.from(file.content).toString('base64') },
+  );
+}
