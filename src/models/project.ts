@@ -20,3 +20,11 @@ export const DEFAULT_SCHEMA_OPTIONS: ProjectSchemaOptions = {
   profile: 'subset',
   annotationKeywords: [],
 };
+
+/** Equal options give equal JSON text. */
+export function encodeSchemaOptions({ profile, annotationKeywords }: ProjectSchemaOptions): string {
+  return JSON.stringify({
+    profile,
+    annotationKeywords: Array.from(new Set(annotationKeywords)).sort(),
+  });
+}

@@ -1,4 +1,5 @@
 import type { SchemaSide } from '../engine/schema/types';
+import { encodeSchemaOptions, type ProjectSchemaOptions } from './project';
 
 export const SCHEMA_SIDES: readonly SchemaSide[] = ['baseline', 'candidate'];
 
@@ -6,3 +7,27 @@ export const EMPTY_SCHEMA_TEXT = '{}';
 
 /** A schema without its text, which is stored once per SHA-256. */
 export type Schema = { sha256: string; updatedAt: string };
+
+/** Identifies a pair of stored schemas and how they are read. A run and a snapshot both have one. */
+export type SchemaPairReference = {
+  baselineSha: string;
+  candidateSha: string;
+  schemaOptions: ProjectSchemaOptions;
+};
+
+export function getSchemaPairReference(
+  schemas: Record<SchemaSide, Schema>,
+  schemaOptions: ProjectSchemaOptions,
+): SchemaPairReference {
+  return {
+    baselineSha: schemas.baseline.sha256,
+    candidateSha: schemas.candidate.sha256,
+    schemaOptions,
+  };
+}
+
+/** Equal keys give equal validation results, so this is the key of any cache. */
+export function getSchemaPairKey(reference: SchemaPairReference): string {
+  const { baselineSha, candidateSha, schemaOptions } = reference;
+  return `${baselineSha} ${candidateSha} ${encodeSchemaOptions(schemaOptions)}`;
+}

@@ -1,0 +1,42 @@
+import type { Database } from './createDatabase';
+
+const TABLES_WITH_STAGING = ['Project', 'ReplayRun', 'PatchRun'];
+
+const CONTENT_REFERENCES = [
+  ['Payload', 'sha256'],
+  ['ReplayResult', 'payloadSha'],
+  ['SnapshotPayload', 'sha256'],
+  ['PatchTarget', 'patchSha'],
+  ['PatchTarget', 'inverseSha'],
+  ['PatchTarget', 'operationsSha'],
+  ['PatchRun', 'patchSha'],
+  ['Schema', 'sha256'],
+  ['ReplayRun', 'baselineSha'],
+  ['ReplayRun', 'candidateSha'],
+  ['Snapshot', 'baselineSha'],
+  ['Snapshot', 'candidateSha'],
+];
+
+const IS_UNREFERENCED = CONTENT_REFERENCES.map(
+  ([table, column]) => `NOT EXISTS (SELECT 1 FROM ${table} WHERE ${column} = Content.sha256)`,
+).join(' AND ');
+
+/** Deletes invisible rows and unreferenced content. Call it only while no action is running. */
+export function deleteUnreachableRows(database: Database): Promise<void> {
+  return database.runBatch([
+    ...TABLES_WITH_STAGING.map(table => ({ sql: `DELETE FROM ${table} WHERE NOT isVisible` })),
+    { sql: `DELETE FROM Content WHERE ${IS_UNREFERENCED}` },
+  ]);
+}
+
+/** Empties every table. With `secure_delete` on, SQLite overwrites the rows in the same batch. */
+export function deleteAllRows(database: Database): Promise<void> {
+  return database.runBatch(
+    ['Project', 'Content', 'Setting'].map(table => ({ sql: `DELETE FROM ${table}` })),
+  );
+}
+
+/** Rewrites the file, which drops fragments that earlier page splits left behind. */
+export async function compactDatabase(database: Database): Promise<void> {
+  await database.runQuery('VACUUM');
+}

@@ -1,0 +1,27 @@
+import type { Draft, DraftKey } from '../models/draft';
+import type { SqlStatement } from '../services/SqlDriver';
+import type { Database } from './createDatabase';
+
+export async function listDrafts(database: Database, projectId: string): Promise<Draft[]> {
+  const rows = await database.runQuery<Draft>(
+    'SELECT projectId, draftKey, text FROM Draft WHERE projectId = ?',
+    [projectId],
+  );
+  return rows.map(row => ({ ...row, text: JSON.parse(row.text) }));
+}
+
+/** Stores nothing when the project has been deleted in the meantime. */
+export function buildSetDraft({ projectId, draftKey, text }: Draft): SqlStatement {
+  return {
+    sql: `INSERT OR REPLACE INTO Draft (projectId, draftKey, text)
+      SELECT id, ?, ? FROM Project WHERE id = ?`,
+    params: [draftKey, JSON.stringify(text), projectId],
+  };
+}
+
+export function buildDeleteDrafts(projectId: string, draftKeys: DraftKey[]): SqlStatement {
+  return {
+    sql: 'DELETE FROM Draft WHERE projectId = ? AND draftKey IN (SELECT value FROM json_each(?))',
+    params: [projectId, JSON.stringify(draftKeys)],
+  };
+}

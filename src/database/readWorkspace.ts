@@ -1,0 +1,47 @@
+import type { LatestReplay, Workspace } from '../models/workspace';
+import type { Database } from './createDatabase';
+import { listPatchRuns } from './patchRunRepository';
+import { listPayloads } from './payloadRepository';
+import { readProject } from './projectRepository';
+import { listCauses } from './replayCauseRepository';
+import { listReplayResults } from './replayResultRepository';
+import { readLatestReplayRun } from './replayRunRepository';
+import { readSchemas } from './schemaRepository';
+import { listSnapshots } from './snapshotRepository';
+
+/** A run never changes, so `knownReplay` is returned as it is while it is still the latest. */
+export async function readLatestReplay(
+  database: Database,
+  projectId: string,
+  knownReplay: LatestReplay | null = null,
+): Promise<LatestReplay | null> {
+  const run = await readLatestReplayRun(database, projectId);
+  if (run === null) {
+    return null;
+  }
+  if (run.id === knownReplay?.run.id) {
+    return knownReplay;
+  }
+  const runAddress = { projectId, runId: run.id };
+  const [results, causes] = await Promise.all([
+    listReplayResults(database, runAddress),
+    listCauses(database, runAddress),
+  ]);
+  return { run, results, ...causes };
+}
+
+export async function readWorkspace(
+  database: Database,
+  projectId: string,
+  knownReplay: LatestReplay | null = null,
+): Promise<Workspace> {
+  const [project, payloads, schemas, replay, snapshots, patchRuns] = await Promise.all([
+    readProject(database, projectId),
+    listPayloads(database, projectId),
+    readSchemas(database, projectId),
+    readLatestReplay(database, projectId, knownReplay),
+    listSnapshots(database, projectId),
+    listPatchRuns(database, projectId),
+  ]);
+  return { project, payloads, schemas, replay, snapshots, patchRuns };
+}

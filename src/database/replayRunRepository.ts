@@ -1,0 +1,71 @@
+import { encodeSchemaOptions } from '../models/project';
+import type { ReplayRun } from '../models/replay';
+import type { SqlStatement } from '../services/SqlDriver';
+import type { Database } from './createDatabase';
+
+export type RunAddress = { projectId: string; runId: string };
+
+type ReplayRunRow = Record<keyof ReplayRun, string>;
+
+export async function readLatestReplayRun(
+  database: Database,
+  projectId: string,
+): Promise<ReplayRun | null> {
+  const [row] = await database.runQuery<ReplayRunRow | undefined>(
+    `SELECT id, startedAt, finishedAt, baselineSha, candidateSha, schemaOptions, unsupported, counts
+      FROM ReplayRun WHERE projectId = ? AND isVisible`,
+    [projectId],
+  );
+  if (row === undefined) {
+    return null;
+  }
+  return {
+    ...row,
+    schemaOptions: JSON.parse(row.schemaOptions),
+    unsupported: JSON.parse(row.unsupported),
+    counts: JSON.parse(row.counts),
+  };
+}
+
+export function buildStageReplayRun(
+  projectId: string,
+  run: Omit<ReplayRun, 'finishedAt' | 'counts'>,
+): SqlStatement {
+  return {
+    sql: `INSERT INTO ReplayRun
+      (projectId, id, startedAt, baselineSha, candidateSha, schemaOptions, unsupported)
+      VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    params: [
+      projectId,
+      run.id,
+      run.startedAt,
+      run.baselineSha,
+      run.candidateSha,
+      encodeSchemaOptions(run.schemaOptions),
+      JSON.stringify(run.unsupported),
+    ],
+  };
+}
+
+/**
+ * Makes a staged run the project's only visible one. The previous run is hidden, not deleted, so
+ * that a report being written from it can finish. `inputRevision` is the one the run started with.
+ */
+export function buildPublishReplayRun(
+  projectId: string,
+  run: Pick<ReplayRun, 'id' | 'finishedAt' | 'counts'>,
+  inputRevision: number,
+): SqlStatement[] {
+  return [
+    { sql: 'UPDATE ReplayRun SET isVisible = 0 WHERE projectId = ?', params: [projectId] },
+    {
+      sql: `UPDATE ReplayRun SET isVisible = 1, finishedAt = ?, counts = ?
+        WHERE projectId = ? AND id = ?`,
+      params: [run.finishedAt, JSON.stringify(run.counts), projectId, run.id],
+    },
+    {
+      sql: 'UPDATE Project SET replayStale = (inputRevision != ?), updatedAt = ? WHERE id = ?',
+      params: [inputRevision, run.finishedAt, projectId],
+    },
+  ];
+}

@@ -1,0 +1,26 @@
+import type { SchemaSide } from '../engine/schema/types';
+import { FailureError } from '../models/failure';
+import type { Schema } from '../models/schema';
+import type { SqlStatement } from '../services/SqlDriver';
+import type { Database } from './createDatabase';
+
+export async function readSchemas(
+  database: Database,
+  projectId: string,
+): Promise<Record<SchemaSide, Schema>> {
+  const rows = await database.runQuery<Schema>(
+    'SELECT sha256, updatedAt FROM Schema WHERE projectId = ? ORDER BY side',
+    [projectId],
+  );
+  if (rows.length === 0) {
+    throw new FailureError({ code: 'recordNotFound' });
+  }
+  return { baseline: rows[0], candidate: rows[1] };
+}
+
+export function buildSetSchema(projectId: string, side: SchemaSide, schema: Schema): SqlStatement {
+  return {
+    sql: 'INSERT OR REPLACE INTO Schema (projectId, side, sha256, updatedAt) VALUES (?, ?, ?, ?)',
+    params: [projectId, side, schema.sha256, schema.updatedAt],
+  };
+}

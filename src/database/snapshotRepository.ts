@@ -1,0 +1,121 @@
+import type { Payload } from '../models/payload';
+import { encodeSchemaOptions } from '../models/project';
+import type { Snapshot } from '../models/snapshot';
+import type { ListedSnapshot } from '../models/workspace';
+import type { SqlStatement } from '../services/SqlDriver';
+import type { Database } from './createDatabase';
+import {
+  decodePayload,
+  encodePayload,
+  PAYLOAD_COLUMNS,
+  type PayloadRow,
+} from './payloadRepository';
+
+export type SnapshotAddress = { projectId: string; snapshotId: string };
+
+type SnapshotRow = Omit<Snapshot, 'schemaOptions'> & {
+  schemaOptions: string;
+  equalsCurrentState: number;
+};
+
+export const SNAPSHOT_COLUMNS =
+  'id, label, createdAt, baselineSha, candidateSha, corpusSha, schemaOptions, payloadCount';
+
+// corpusSha ignores payload IDs and file names, so the rows themselves are compared.
+// CASE stops at the first false condition.
+const EQUALS_CURRENT_STATE = `CASE WHEN
+  baselineSha = (SELECT sha256 FROM Schema WHERE projectId = ?1 AND side = 'baseline')
+  AND candidateSha = (SELECT sha256 FROM Schema WHERE projectId = ?1 AND side = 'candidate')
+  AND schemaOptions = (SELECT schemaOptions FROM Project WHERE id = ?1)
+  AND payloadCount = (SELECT count(*) FROM Payload WHERE projectId = ?1)
+  AND NOT EXISTS (
+    SELECT 1 FROM SnapshotPayload LEFT JOIN Payload USING (projectId, id, fileName, sha256)
+    WHERE SnapshotPayload.projectId = ?1 AND snapshotId = Snapshot.id AND Payload.rowid IS NULL
+  ) THEN 1 ELSE 0 END`;
+
+/** The newest snapshot comes first. */
+export async function listSnapshots(
+  database: Database,
+  projectId: string,
+): Promise<ListedSnapshot[]> {
+  const rows = await database.runQuery<SnapshotRow>(
+    `SELECT ${SNAPSHOT_COLUMNS}, ${EQUALS_CURRENT_STATE} AS equalsCurrentState
+      FROM Snapshot WHERE projectId = ?1 ORDER BY createdAt DESC, rowid DESC`,
+    [projectId],
+  );
+  return rows.map(row => ({
+    ...row,
+    schemaOptions: JSON.parse(row.schemaOptions),
+    equalsCurrentState: row.equalsCurrentState === 1,
+  }));
+}
+
+export async function listSnapshotPayloads(
+  database: Database,
+  { projectId, snapshotId }: SnapshotAddress,
+): Promise<Payload[]> {
+  const rows = await database.runQuery<PayloadRow>(
+    `SELECT ${PAYLOAD_COLUMNS} FROM SnapshotPayload WHERE projectId = ? AND snapshotId = ?
+      ORDER BY rowid`,
+    [projectId, snapshotId],
+  );
+  return rows.map(decodePayload);
+}
+
+export function buildInsertSnapshot(projectId: string, snapshot: Snapshot): SqlStatement {
+  return {
+    sql: `INSERT INTO Snapshot (projectId, ${SNAPSHOT_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    params: [
+      projectId,
+      snapshot.id,
+      snapshot.label,
+      snapshot.createdAt,
+      snapshot.baselineSha,
+      snapshot.candidateSha,
+      snapshot.corpusSha,
+      encodeSchemaOptions(snapshot.schemaOptions),
+      snapshot.payloadCount,
+    ],
+  };
+}
+
+export function buildInsertSnapshotPayload(
+  { projectId, snapshotId }: SnapshotAddress,
+  payload: Payload,
+): SqlStatement {
+  return {
+    sql: `INSERT INTO SnapshotPayload (projectId, snapshotId, ${PAYLOAD_COLUMNS})
+      VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    params: [projectId, snapshotId, ...encodePayload(payload)],
+  };
+}
+
+export function buildCopyCorpusToSnapshot({
+  projectId,
+  snapshotId,
+}: SnapshotAddress): SqlStatement {
+  return {
+    sql: `INSERT INTO SnapshotPayload (projectId, snapshotId, ${PAYLOAD_COLUMNS})
+      SELECT projectId, ?, ${PAYLOAD_COLUMNS} FROM Payload WHERE projectId = ? ORDER BY rowid`,
+    params: [snapshotId, projectId],
+  };
+}
+
+export function buildReplaceCorpus({ projectId, snapshotId }: SnapshotAddress): SqlStatement[] {
+  return [
+    { sql: 'DELETE FROM Payload WHERE projectId = ?', params: [projectId] },
+    {
+      sql: `INSERT INTO Payload (projectId, ${PAYLOAD_COLUMNS})
+        SELECT projectId, ${PAYLOAD_COLUMNS} FROM SnapshotPayload
+        WHERE projectId = ? AND snapshotId = ? ORDER BY rowid`,
+      params: [projectId, snapshotId],
+    },
+  ];
+}
+
+export function buildDeleteSnapshot({ projectId, snapshotId }: SnapshotAddress): SqlStatement {
+  return {
+    sql: 'DELETE FROM Snapshot WHERE projectId = ? AND id = ?',
+    params: [projectId, snapshotId],
+  };
+}

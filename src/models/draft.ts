@@ -1,0 +1,9 @@
+import type { SchemaSide } from '../engine/schema/types';
+
+/** Names one editor of a project. */
+export type DraftKey = `schema:${SchemaSide}` | `payload:${string}` | 'newPayload' | 'patch';
+
+export type DraftAddress = { projectId: string; draftKey: DraftKey };
+
+/** Editor text that has not been saved. */
+export type Draft = DraftAddress & { text: string };
