@@ -1,8 +1,18 @@
+import * as packageTasks from './packageTasks';
 import * as payloadTasks from './payloadTasks';
+import * as replayTasks from './replayTasks';
+import * as reportTasks from './reportTasks';
+import * as zipTasks from './zipTasks';
 
 // A task is a synchronous function of one argument. Its input and output are copied between
 // threads, so they hold only JSON values and Uint8Arrays, and no keys that come from user data.
-const WORKER_TASKS = { ...payloadTasks };
+const WORKER_TASKS = {
+  ...packageTasks,
+  ...payloadTasks,
+  ...replayTasks,
+  ...reportTasks,
+  ...zipTasks,
+};
 
 type WorkerTasks = typeof WORKER_TASKS;
 

@@ -1,0 +1,15 @@
+import type { JsonValue } from '../json/types';
+import { formatPointer } from '../pointer/formatPointer';
+import { getValueAtPointer } from '../pointer/getValueAtPointer';
+import { parsePointer } from '../pointer/parsePointer';
+
+/** Replaces each token of `pointer` that indexes an array of `instance` with `*`. */
+export function collapseArrayIndices(instance: JsonValue, pointer: string): string {
+  let parent = instance;
+  const tokens = (parsePointer(pointer) ?? []).map(token => {
+    const isIndex = Array.isArray(parent);
+    parent = getValueAtPointer(parent, formatPointer([token])) ?? null;
+    return isIndex ? '*' : token;
+  });
+  return formatPointer(tokens);
+}

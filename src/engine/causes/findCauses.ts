@@ -1,0 +1,26 @@
+import type { JsonValue } from '../json/types';
+import type { EvidenceError } from '../replay/types';
+import { collapseArrayIndices } from './collapseArrayIndices';
+import type { Cause } from './types';
+
+const NUMERIC_TOKEN = /\/\d+(?:\/|$)/;
+
+/** Equal causes give equal JSON text. */
+export function encodeCause({ instancePattern, keyword, message }: Cause): string {
+  return JSON.stringify({ instancePattern, keyword, message });
+}
+
+/** The distinct causes of the errors of one payload. `payloadText` is valid JSON. */
+export function findCauses(payloadText: string, errors: EvidenceError[]): Cause[] {
+  // Only the instance tells an index from a member named "0". Rounded numbers do not matter here.
+  const needsInstance = errors.some(error => NUMERIC_TOKEN.test(error.instancePointer));
+  const instance: JsonValue = needsInstance ? JSON.parse(payloadText) : null;
+
+  const causes = new Map<string, Cause>();
+  for (const { instancePointer, keyword, message } of errors) {
+    const instancePattern = collapseArrayIndices(instance, instancePointer);
+    const cause = { instancePattern, keyword, message };
+    causes.set(encodeCause(cause), cause);
+  }
+  return Array.from(causes.values());
+}

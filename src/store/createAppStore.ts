@@ -1,0 +1,22 @@
+import { configureStore, type Store } from '@reduxjs/toolkit';
+import type { Services } from '../services/Services';
+import { createThunkContext } from './createThunkContext';
+import { createDraftMiddleware } from './drafts/createDraftMiddleware';
+import { rootReducer } from './rootReducer';
+import type { AppDispatch, RootState } from './types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createAppStore(services: Services): AppStore {
+  return configureStore({
+    reducer: rootReducer,
+    devTools: false,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: createThunkContext(services) },
+        // Both development checks walk the whole state, thousands of rows, on every keystroke.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(createDraftMiddleware()),
+  });
+}

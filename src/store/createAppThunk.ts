@@ -1,0 +1,50 @@
+import { type AsyncThunk, createAsyncThunk } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { convertToFailure, type Failure, FailureError } from '../models/failure';
+import type { ThunkContext } from './createThunkContext';
+import type { AppDispatch, RootState, ThunkApi } from './types';
+
+type ThunkConfig = {
+  state: RootState;
+  dispatch: AppDispatch;
+  extra: ThunkContext;
+  rejectValue: Failure;
+};
+
+/** `unwrap()` resolves to the result or rejects with a Failure. */
+export type AppAsyncThunk<Result, Argument> = AsyncThunk<Result, Argument, ThunkConfig>;
+
+type ThunkBody<Result, Argument> = (argument: Argument, api: ThunkApi) => Promise<Result>;
+
+/** For reading. Any number of calls may run at once. */
+export function createQueryThunk<Result, Argument = void>(
+  typePrefix: string,
+  runBody: ThunkBody<Result, Argument>,
+): AppAsyncThunk<Result, Argument> {
+  return createAsyncThunk<Result, Argument, ThunkConfig>(typePrefix, (argument, api) =>
+    runBody(argument, api).catch(error => api.rejectWithValue(convertToFailure(error))),
+  );
+}
+
+/** For a user's action. While one runs, an equal call, such as a second tap, is `cancelled`. */
+export function createActionThunk<Result, Argument = void>(
+  typePrefix: string,
+  runBody: ThunkBody<Result, Argument>,
+): AppAsyncThunk<Result, Argument> {
+  return createQueryThunk(typePrefix, async (argument: Argument, api) => {
+    const { runningActions } = api.extra;
+    const isRunning = Array.from(runningActions).some(
+      action => action.typePrefix === typePrefix && shallowEqual(action.argument, argument),
+    );
+    if (isRunning) {
+      throw new FailureError({ code: 'cancelled' });
+    }
+    const action = { typePrefix, argument };
+    runningActions.add(action);
+    try {
+      return await runBody(argument, api);
+    } finally {
+      runningActions.delete(action);
+    }
+  });
+}

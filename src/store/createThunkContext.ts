@@ -1,0 +1,28 @@
+import { type CleanupLock, createCleanupLock } from '../database/createCleanupLock';
+import { createDatabase, type Database } from '../database/createDatabase';
+import type { Services } from '../services/Services';
+import { createSerialQueue, type SerialQueue } from './createSerialQueue';
+
+/** The extra argument of every thunk: the services, and what coordinates concurrent actions. */
+export type ThunkContext = Services & {
+  database: Database;
+  cleanupLock: CleanupLock;
+  writeQueue: SerialQueue;
+  refreshQueue: SerialQueue;
+  runningActions: Set<{ typePrefix: string; argument: unknown }>;
+  /** The function that cancels each job, by job ID, for as long as the job can be cancelled. */
+  jobCancellers: Map<string, () => void>;
+};
+
+export function createThunkContext(services: Services): ThunkContext {
+  const database = createDatabase(services.sqlDriver);
+  return {
+    ...services,
+    database,
+    cleanupLock: createCleanupLock(database),
+    writeQueue: createSerialQueue(),
+    refreshQueue: createSerialQueue(),
+    runningActions: new Set(),
+    jobCancellers: new Map(),
+  };
+}

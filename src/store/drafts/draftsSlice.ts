@@ -1,0 +1,66 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Draft, DraftAddress, DraftKey } from '../../models/draft';
+import { forgetAllProjects, forgetProject } from '../workspace/workspaceSlice';
+
+/** `isStored` is true while the Draft table holds this very text. */
+type DraftEntry = Draft & { isStored: boolean };
+
+const initialState: DraftEntry[] = [];
+
+function findEntry(entries: DraftEntry[], address: DraftAddress): DraftEntry | undefined {
+  return entries.find(
+    entry => entry.projectId === address.projectId && entry.draftKey === address.draftKey,
+  );
+}
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    setDraftText(entries, { payload: draft }: PayloadAction<Draft>) {
+      const entry = findEntry(entries, draft);
+      if (entry === undefined) {
+        entries.push({ ...draft, isStored: false });
+      } else {
+        entry.text = draft.text;
+        entry.isStored = false;
+      }
+    },
+    /** Text in memory is never older than stored text, so it is kept. */
+    addStoredDrafts(entries, { payload: drafts }: PayloadAction<Draft[]>) {
+      for (const draft of drafts) {
+        if (findEntry(entries, draft) === undefined) {
+          entries.push({ ...draft, isStored: true });
+        }
+      }
+    },
+    markDraftStored(entries, { payload: draft }: PayloadAction<Draft>) {
+      const entry = findEntry(entries, draft);
+      if (entry?.text === draft.text) {
+        entry.isStored = true;
+      }
+    },
+    removeDrafts: (
+      entries,
+      { payload }: PayloadAction<{ projectId: string; draftKeys: DraftKey[] }>,
+    ) =>
+      entries.filter(
+        entry =>
+          entry.projectId !== payload.projectId || !payload.draftKeys.includes(entry.draftKey),
+      ),
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(forgetProject, (entries, { payload: projectId }) =>
+        entries.filter(entry => entry.projectId !== projectId),
+      )
+      .addCase(forgetAllProjects, () => initialState),
+  selectors: {
+    selectDrafts: entries => entries,
+    selectDraftText: (entries, address: DraftAddress) => findEntry(entries, address)?.text,
+    selectHasDraft: (entries, address: DraftAddress) => findEntry(entries, address) !== undefined,
+  },
+});
+
+export const { setDraftText, addStoredDrafts, markDraftStored, removeDrafts } = draftsSlice.actions;
+export const { selectDrafts, selectDraftText, selectHasDraft } = draftsSlice.selectors;

@@ -1,0 +1,15 @@
+import type { AppThunk } from '../types';
+import { selectReplayJob } from './jobsSlice';
+
+export function cancelJob(jobId: string): AppThunk {
+  return (_dispatch, _getState, { jobCancellers }) => jobCancellers.get(jobId)?.();
+}
+
+export function cancelReplay(projectId: string): AppThunk {
+  return (dispatch, getState) => {
+    const job = selectReplayJob(getState(), projectId);
+    if (job !== undefined) {
+      dispatch(cancelJob(job.id));
+    }
+  };
+}

@@ -1,0 +1,51 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Progress } from '../../models/progress';
+
+/** A replay runs while the user keeps working. Every other kind blocks the screen. */
+export type JobKind =
+  | 'replay'
+  | 'readFiles'
+  | 'importPayloads'
+  | 'inferSchema'
+  | 'dryRun'
+  | 'applyPatch'
+  | 'applyInverse'
+  | 'exportFiles'
+  | 'exportReport'
+  | 'savePackage'
+  | 'openPackage';
+
+export type JobState = {
+  id: string;
+  kind: JobKind;
+  projectId: string | null;
+  /** Null until the total is known. */
+  progress: Progress | null;
+  /** False once the final batch has been sent. */
+  isCancellable: boolean;
+};
+
+const initialState: JobState[] = [];
+
+export const jobsSlice = createSlice({
+  name: 'jobs',
+  initialState,
+  reducers: {
+    addJob(jobs, { payload }: PayloadAction<Pick<JobState, 'id' | 'kind' | 'projectId'>>) {
+      jobs.push({ ...payload, progress: null, isCancellable: true });
+    },
+    updateJob: (jobs, { payload }: PayloadAction<Pick<JobState, 'id'> & Partial<JobState>>) =>
+      jobs.map(job => (job.id === payload.id ? { ...job, ...payload } : job)),
+    removeJob: (jobs, { payload: jobId }: PayloadAction<string>) =>
+      jobs.filter(job => job.id !== jobId),
+  },
+  selectors: {
+    selectJobs: jobs => jobs,
+    selectForegroundJob: jobs => jobs.find(job => job.kind !== 'replay'),
+    selectReplayJob: (jobs, projectId: string) =>
+      jobs.find(job => job.kind === 'replay' && job.projectId === projectId),
+  },
+});
+
+export const { addJob, updateJob, removeJob } = jobsSlice.actions;
+export const { selectJobs, selectForegroundJob, selectReplayJob } = jobsSlice.selectors;

@@ -1,0 +1,58 @@
+import { FailureError } from '../../models/failure';
+import type { SqlStatement } from '../../services/SqlDriver';
+import type { ThunkApi } from '../types';
+import { addJob, type JobKind, removeJob, updateJob } from './jobsSlice';
+
+/** Each method throws once the job has been cancelled, which ends the work. */
+export type Job = {
+  throwIfCancelled(): void;
+  reportProgress(completedCount: number, totalCount: number): void;
+  /** Runs the one batch that makes the job's result visible. Cancel has no effect after this. */
+  commit(statements: SqlStatement[]): Promise<void>;
+};
+
+/**
+ * Runs long work with progress and Cancel. A cancelled job rejects at once, without waiting for
+ * the chunk in flight; `work` ends at its next call to the Job, and cleanup deletes what it staged.
+ */
+export async function runJob<Result>(
+  { dispatch, extra }: ThunkApi,
+  description: { kind: JobKind; projectId: string | null },
+  work: (job: Job) => Promise<Result>,
+): Promise<Result> {
+  const id = extra.idGenerator.generateId();
+  let isCancelled = false;
+
+  const cancellation = new Promise<never>((_resolve, reject) => {
+    extra.jobCancellers.set(id, () => {
+      isCancelled = true;
+      reject(new FailureError({ code: 'cancelled' }));
+    });
+  });
+
+  const job: Job = {
+    throwIfCancelled() {
+      if (isCancelled) {
+        throw new FailureError({ code: 'cancelled' });
+      }
+    },
+    reportProgress(completedCount, totalCount) {
+      job.throwIfCancelled();
+      dispatch(updateJob({ id, progress: { completedCount, totalCount } }));
+    },
+    async commit(statements) {
+      job.throwIfCancelled();
+      extra.jobCancellers.delete(id);
+      dispatch(updateJob({ id, isCancellable: false }));
+      await extra.database.runBatch(statements);
+    },
+  };
+
+  dispatch(addJob({ id, ...description }));
+  try {
+    return await Promise.race([extra.cleanupLock.holdWhile(() => work(job)), cancellation]);
+  } finally {
+    extra.jobCancellers.delete(id);
+    dispatch(removeJob(id));
+  }
+}

@@ -1,0 +1,46 @@
+import { buildInsertContent } from '../../database/contentRepository';
+import { FailureError } from '../../models/failure';
+import type { Payload } from '../../models/payload';
+import type { SqlStatement } from '../../services/SqlDriver';
+import { createContent } from '../content/createContent';
+import type { ThunkContext } from '../createThunkContext';
+
+export type PayloadSource = { id: string; fileName: string; bytes: Uint8Array };
+
+/** `insertContent` must run before, or in the same batch as, the statement that stores `payload`. */
+export type PreparedPayload = { payload: Payload; insertContent: SqlStatement };
+
+/** Inspects and hashes one chunk of documents. The result is null for one that is not UTF-8. */
+export async function preparePayloads(
+  context: ThunkContext,
+  sources: PayloadSource[],
+): Promise<(PreparedPayload | null)[]> {
+  const inspections = await context.engineWorker.runTask(
+    'inspectDocuments',
+    sources.map(source => source.bytes),
+  );
+  const updatedAt = context.clock.getIsoTimestamp();
+  return sources.map(({ id, fileName, bytes }, index) => {
+    const inspection = inspections[index];
+    if (inspection === null) {
+      return null;
+    }
+    const content = createContent(context, bytes);
+    const { sha256 } = content;
+    return {
+      payload: { id, fileName, sha256, sizeBytes: bytes.length, inspection, updatedAt },
+      insertContent: buildInsertContent(content),
+    };
+  });
+}
+
+export async function preparePayload(
+  context: ThunkContext,
+  source: PayloadSource,
+): Promise<PreparedPayload> {
+  const [prepared] = await preparePayloads(context, [source]);
+  if (prepared === null) {
+    throw new FailureError({ code: 'notUtf8', fileName: source.fileName });
+  }
+  return prepared;
+}

@@ -1,0 +1,20 @@
+import { LIMITS } from '../../models/limits';
+import { parseName } from '../../models/names';
+import { EMPTY_SCHEMA_TEXT } from '../../models/schema';
+import { createActionThunk } from '../createAppThunk';
+import { runWrite } from '../runWrite';
+import { buildNewProject } from './buildNewProject';
+
+export const createProject = createActionThunk(
+  'projects/createProject',
+  ({ projectName }: { projectName: string }, api) =>
+    runWrite(api, async () => {
+      const project = {
+        id: api.extra.idGenerator.generateId(),
+        name: parseName(projectName, LIMITS.projectNameLength),
+      };
+      const schemaTexts = { baseline: EMPTY_SCHEMA_TEXT, candidate: EMPTY_SCHEMA_TEXT };
+      await api.extra.database.runBatch(buildNewProject(api.extra, project, schemaTexts));
+      return { projectId: project.id };
+    }),
+);

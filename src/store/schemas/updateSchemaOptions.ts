@@ -1,0 +1,24 @@
+import {
+  buildMarkReplayStale,
+  buildUpdateSchemaOptions,
+  readProject,
+} from '../../database/projectRepository';
+import { encodeSchemaOptions, type ProjectSchemaOptions } from '../../models/project';
+import { createActionThunk } from '../createAppThunk';
+import { runWrite } from '../runWrite';
+
+export const updateSchemaOptions = createActionThunk(
+  'schemas/updateSchemaOptions',
+  ({ projectId, ...changes }: { projectId: string } & Partial<ProjectSchemaOptions>, api) =>
+    runWrite(api, async () => {
+      const { clock, database } = api.extra;
+      const { schemaOptions } = await readProject(database, projectId);
+      const updatedOptions = { ...schemaOptions, ...changes };
+      if (encodeSchemaOptions(updatedOptions) !== encodeSchemaOptions(schemaOptions)) {
+        await database.runBatch([
+          buildUpdateSchemaOptions(projectId, updatedOptions),
+          buildMarkReplayStale(projectId, clock.getIsoTimestamp()),
+        ]);
+      }
+    }),
+);

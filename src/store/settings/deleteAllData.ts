@@ -1,0 +1,23 @@
+import { compactDatabase, deleteAllRows } from '../../database/cleanup';
+import { DEFAULT_SETTINGS } from '../../models/settings';
+import { createActionThunk } from '../createAppThunk';
+import { cancelJob } from '../jobs/cancelJob';
+import { selectJobs } from '../jobs/jobsSlice';
+import { runWrite } from '../runWrite';
+import { forgetAllProjects } from '../workspace/workspaceSlice';
+import { setSettings } from './settingsSlice';
+
+export const deleteAllData = createActionThunk(
+  'settings/deleteAllData',
+  async (_argument: void, api) => {
+    const { dispatch, getState, extra } = api;
+    selectJobs(getState()).forEach(job => dispatch(cancelJob(job.id)));
+    await runWrite(api, async () => {
+      await deleteAllRows(extra.database);
+      dispatch(forgetAllProjects());
+      dispatch(setSettings(DEFAULT_SETTINGS));
+    });
+    await extra.fileService.deleteAllTemporaryFiles();
+    await compactDatabase(extra.database);
+  },
+);

@@ -1,0 +1,28 @@
+import { listPayloads } from '../../database/payloadRepository';
+import { buildCopyCorpusToSnapshot, buildInsertSnapshot } from '../../database/snapshotRepository';
+import { joinPayloadHashes } from '../../models/snapshot';
+import type { SqlStatement } from '../../services/SqlDriver';
+import { createTextContent } from '../content/createContent';
+import type { ThunkContext } from '../createThunkContext';
+import { readCurrentSchemaPairReference } from '../schemas/readSchemaPair';
+
+/** The statements that store the project's saved schemas, options and corpus as a snapshot. */
+export async function buildCurrentSnapshot(
+  context: ThunkContext,
+  projectId: string,
+  label: string,
+): Promise<SqlStatement[]> {
+  const payloads = await listPayloads(context.database, projectId);
+  const snapshot = {
+    ...(await readCurrentSchemaPairReference(context.database, projectId)),
+    id: context.idGenerator.generateId(),
+    label,
+    createdAt: context.clock.getIsoTimestamp(),
+    corpusSha: createTextContent(context, joinPayloadHashes(payloads)).sha256,
+    payloadCount: payloads.length,
+  };
+  return [
+    buildInsertSnapshot(projectId, snapshot),
+    buildCopyCorpusToSnapshot({ projectId, snapshotId: snapshot.id }),
+  ];
+}

@@ -1,0 +1,39 @@
+import { getRequiredRow } from '../../database/createDatabase';
+import { buildMarkReplayStale, buildUpdateSchemaOptions } from '../../database/projectRepository';
+import { buildSetSchema } from '../../database/schemaRepository';
+import {
+  buildReplaceCorpus,
+  listSnapshots,
+  type SnapshotAddress,
+} from '../../database/snapshotRepository';
+import { createActionThunk } from '../createAppThunk';
+import { cancelReplay } from '../jobs/cancelJob';
+import { runWrite } from '../runWrite';
+import { buildCurrentSnapshot } from './buildCurrentSnapshot';
+
+const BACKUP_LABEL = 'Before restore';
+
+/** Keeps the replaced state as a snapshot, unless an identical one exists. Drafts stay. */
+export const restoreSnapshot = createActionThunk(
+  'snapshots/restoreSnapshot',
+  ({ projectId, snapshotId }: SnapshotAddress, api) =>
+    runWrite(api, async () => {
+      const { clock, database } = api.extra;
+      const snapshots = await listSnapshots(database, projectId);
+      const restored = getRequiredRow(snapshots.filter(snapshot => snapshot.id === snapshotId));
+      const needsBackup = !snapshots.some(snapshot => snapshot.equalsCurrentState);
+      const updatedAt = clock.getIsoTimestamp();
+
+      await database.runBatch([
+        ...(needsBackup ? await buildCurrentSnapshot(api.extra, projectId, BACKUP_LABEL) : []),
+        ...buildReplaceCorpus({ projectId, snapshotId }),
+        buildSetSchema(projectId, 'baseline', { sha256: restored.baselineSha, updatedAt }),
+        buildSetSchema(projectId, 'candidate', { sha256: restored.candidateSha, updatedAt }),
+        buildUpdateSchemaOptions(projectId, restored.schemaOptions),
+        buildMarkReplayStale(projectId, updatedAt),
+      ]);
+      // A replay of the replaced state would make "Restore & replay" a duplicate call.
+      api.dispatch(cancelReplay(projectId));
+      return { createdBackup: needsBackup };
+    }),
+);

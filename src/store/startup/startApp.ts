@@ -1,0 +1,24 @@
+import { migrateDatabase } from '../../database/migrateDatabase';
+import { readSettings } from '../../database/settingsRepository';
+import { settleLoad } from '../../models/loadState';
+import { createActionThunk } from '../createAppThunk';
+import { refreshState } from '../refreshState';
+import { setSettings } from '../settings/settingsSlice';
+import type { ThunkApi } from '../types';
+import { setStartupState } from './startupSlice';
+
+async function loadStoredState(api: ThunkApi): Promise<void> {
+  const { cleanupLock, database, fileService } = api.extra;
+  await migrateDatabase(database);
+  api.dispatch(setSettings(await readSettings(database)));
+  // Releasing the lock deletes whatever an interrupted action had staged.
+  await cleanupLock.holdWhile(() => refreshState(api));
+  // A leftover file must not keep the app from starting; the next launch tries again.
+  await fileService.deleteAllTemporaryFiles().catch(() => undefined);
+}
+
+/** Opens the database. The outcome is in `selectStartupState`; dispatch it again to retry. */
+export const startApp = createActionThunk('startup/startApp', async (_argument: void, api) => {
+  api.dispatch(setStartupState({ status: 'loading' }));
+  api.dispatch(setStartupState(await settleLoad(loadStoredState(api))));
+});
