@@ -33,13 +33,13 @@ function createBoundedTest(source: string, regExp: RegExp): (text: string) => bo
     return parsedPattern;
   }
 
-  function getLinearMatcher(): LinearMatcher | null {
+  function testLinearly(text: string): boolean | null {
     if (linearMatcher === undefined) {
       const pattern = getParsedPattern();
       const automaton = pattern && buildAutomaton(pattern);
       linearMatcher = automaton && createLinearMatcher(automaton);
     }
-    return linearMatcher;
+    return linearMatcher && linearMatcher(text);
   }
 
   function isWithinStepLimit(textLength: number, stepLimit: number): boolean {
@@ -55,23 +55,29 @@ function createBoundedTest(source: string, regExp: RegExp): (text: string) => bo
     return isWithinStepLimit(maxLength, BASE_NATIVE_STEPS + NATIVE_STEPS_PER_CHARACTER * maxLength);
   }
 
-  return text => {
-    const bitLength = 32 - Math.clz32(text.length);
-    if (!(isNativeByBitLength[bitLength] ??= isNativePreferred(bitLength))) {
-      const isMatch = getLinearMatcher()?.(text) ?? null;
-      if (isMatch !== null) {
-        return isMatch;
-      }
-      if (!isWithinStepLimit(text.length, MAX_NATIVE_STEPS)) {
-        throw new PatternLimitError(source);
-      }
-    }
+  function testNatively(text: string): boolean | null {
     try {
       return regExp.test(text);
     } catch {
       // The engine ran out of backtracking stack, which is not a mismatch.
+      return null;
+    }
+  }
+
+  function testNativelyWithinLimit(text: string): boolean | null {
+    return isWithinStepLimit(text.length, MAX_NATIVE_STEPS) ? testNatively(text) : null;
+  }
+
+  return text => {
+    const bitLength = 32 - Math.clz32(text.length);
+    const isNative = (isNativeByBitLength[bitLength] ??= isNativePreferred(bitLength));
+    const isMatch = isNative
+      ? (testNatively(text) ?? testLinearly(text))
+      : (testLinearly(text) ?? testNativelyWithinLimit(text));
+    if (isMatch === null) {
       throw new PatternLimitError(source);
     }
+    return isMatch;
   };
 }
 

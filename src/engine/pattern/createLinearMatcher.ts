@@ -11,7 +11,7 @@ type Scanner = (text: string, onMatch: (position: number) => 'continue' | 'stop'
 
 type WorkBudget = { remainingVisitCount: number };
 
-const MAX_VISITS_PER_TEXT = 500_000;
+const MAX_VISITS_PER_TEXT = 300_000;
 const MAX_CACHED_VISITS = 100_000;
 const MAX_CODE_UNIT = 0xffff;
 
