@@ -1,0 +1,79 @@
+import { isJsonObject } from '../json/isJsonObject';
+import type { JsonObject } from '../json/types';
+import { createSchemaDocument } from '../schema/document/createSchemaDocument';
+import { DEFAULT_DRAFT } from '../schema/document/drafts';
+import { createFileFinder } from './createFileFinder';
+import { embedFiles } from './embedFiles';
+import { layOutSchemaText } from './layOutSchemaText';
+import { linkFiles } from './linkFiles';
+import { loadSchemaFile, type ParsedFile } from './loadSchemaFile';
+import type {
+  BundleFailure,
+  BundleInput,
+  BundleResult,
+  FileParseError,
+  MissingReference,
+} from './types';
+
+const CAUSE_DESCRIPTIONS: Record<MissingReference['cause'], string> = {
+  missingFile: 'which is not among the files. Add that file.',
+  ambiguousFile: 'which cannot be told apart from a file of the same name. Import a zip instead.',
+  missingTarget: 'but there is no schema at that location.',
+};
+
+function createFailure(reason: string): BundleFailure {
+  return { ok: false, reason, missingReferences: [], parseErrors: [] };
+}
+
+function createLinkFailure(
+  missingReferences: MissingReference[],
+  parseErrors: FileParseError[],
+): BundleFailure {
+  const parseLines = parseErrors.map(
+    ({ fileName, line, column, message }) =>
+      `${fileName} is not valid JSON at line ${line}, column ${column}: ${message}`,
+  );
+  const referenceLines = missingReferences.map(
+    ({ fileName, reference, cause }) =>
+      `${fileName} refers to ${reference}, ${CAUSE_DESCRIPTIONS[cause]}`,
+  );
+  const reason = parseLines.concat(referenceLines).join('\n');
+  return { ok: false, reason, missingReferences, parseErrors };
+}
+
+/** A stored schema has no file name, so a reference to its own name needs rewriting too. */
+function isSelfContained(root: ParsedFile): boolean {
+  const { references } = createSchemaDocument(root.document.root.schema);
+  return references.every(({ target, value }) => target !== null || value.startsWith('#'));
+}
+
+/** Combines the root and the files that it reaches into one schema. Nothing is fetched. */
+export function bundleSchemas({ rootName, files }: BundleInput): BundleResult {
+  const rootFile = files.find(({ name }) => name === rootName);
+  if (rootFile === undefined) {
+    return createFailure(`${rootName} is not among the files.`);
+  }
+  const root = loadSchemaFile(rootFile, DEFAULT_DRAFT);
+  if (root.document === null) {
+    const { line, column, message } = root.parseError;
+    return createLinkFailure([], [{ fileName: rootName, line, column, message }]);
+  }
+  if (isSelfContained(root)) {
+    return { ok: true, text: root.text };
+  }
+
+  const { schema, resource } = root.document.root;
+  const findFile = createFileFinder(
+    files.map(file => (file === rootFile ? root : loadSchemaFile(file, resource.draft))),
+  );
+  const { linksByFile, missingReferences, parseErrors } = linkFiles(root, findFile);
+  if (missingReferences.length > 0 || parseErrors.length > 0) {
+    return createLinkFailure(missingReferences, parseErrors);
+  }
+  const { $defs = {} } = schema as JsonObject;
+  if (!isJsonObject($defs)) {
+    return createFailure(`$defs in ${rootName} must be an object.`);
+  }
+  const result = layOutSchemaText(embedFiles(root, linksByFile));
+  return result.ok ? result : createFailure(result.reason);
+}

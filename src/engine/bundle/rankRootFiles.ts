@@ -1,0 +1,54 @@
+import { isJsonObject } from '../json/isJsonObject';
+import { DEFAULT_DRAFT } from '../schema/document/drafts';
+import { getKeywordSyntax } from '../schema/document/keywordSyntax';
+import { createFileFinder, type FileFinder } from './createFileFinder';
+import { type LoadedFile, loadSchemaFile } from './loadSchemaFile';
+import type { SchemaFile } from './types';
+
+/** False for data files and for files that only hold definitions. */
+function hasRootAssertion({ document }: LoadedFile): boolean {
+  if (document === null || !isJsonObject(document.root.schema)) {
+    return false;
+  }
+  return Object.keys(document.root.schema).some(keyword => {
+    const role = getKeywordSyntax(keyword, document.root.resource.draft)?.role;
+    return role === 'assertion' || role === 'inPlace';
+  });
+}
+
+function findDependencies(file: LoadedFile, findFile: FileFinder): Set<LoadedFile> {
+  const dependencies = new Set<LoadedFile>();
+  for (const { node, value, target } of file.document?.references ?? []) {
+    const match = target === null ? findFile(file, node.resource.uri, value.split('#')[0]) : null;
+    if (match !== null && typeof match !== 'string' && match.file !== file) {
+      dependencies.add(match.file);
+    }
+  }
+  return dependencies;
+}
+
+/**
+ * Returns every file name, the likeliest root first: a schema that no other file refers to, and
+ * that refers to many. Ties keep the order of `files`.
+ */
+export function rankRootFiles(files: SchemaFile[]): string[] {
+  const loadedFiles = files.map(file => loadSchemaFile(file, DEFAULT_DRAFT));
+  const findFile = createFileFinder(loadedFiles);
+  const dependentCounts = new Map<LoadedFile, number>();
+  const candidates = loadedFiles.map((file, index) => {
+    const dependencies = findDependencies(file, findFile);
+    dependencies.forEach(target =>
+      dependentCounts.set(target, (dependentCounts.get(target) ?? 0) + 1),
+    );
+    return { file, index, isSchema: hasRootAssertion(file), dependencyCount: dependencies.size };
+  });
+  return candidates
+    .sort(
+      (left, right) =>
+        Number(right.isSchema) - Number(left.isSchema) ||
+        (dependentCounts.get(left.file) ?? 0) - (dependentCounts.get(right.file) ?? 0) ||
+        right.dependencyCount - left.dependencyCount ||
+        left.index - right.index,
+    )
+    .map(({ file }) => file.name);
+}
