@@ -1,0 +1,131 @@
+import { isAlias, isScalar, isSeq, parseDocument } from 'yaml';
+import type { Alias, ParsedNode, Scalar, YAMLMap } from 'yaml';
+import { getSourcePosition } from '../../engine/json/getSourcePosition';
+import { MAX_DOCUMENT_BYTES, MAX_NESTING_DEPTH } from '../../engine/limits';
+import { FormatError } from '../FormatError';
+
+/** The JSON text of a node. A merge key needs the `members` of a mapping or a sequence's `items`. */
+type ConvertedNode = { text: string; members?: Map<string, string>; items?: ConvertedNode[] };
+
+/** The total length of text that aliases may repeat. Nested aliases multiply it. */
+const MAX_ALIAS_EXPANSION = 2 * MAX_DOCUMENT_BYTES;
+const DECIMAL_NUMBER = /^([-+]?)(?=\.?\d)0*(\d*)(?:\.(\d*))?([eE][-+]?\d+)?$/;
+const HEXADECIMAL_OR_OCTAL_NUMBER = /^0[xo][\da-fA-F]{1,1000}$/;
+
+/** Respells a number of the YAML core schema for JSON, without rounding. Null if JSON has none. */
+function convertNumber(source: string): string | null {
+  const match = DECIMAL_NUMBER.exec(source);
+  if (match === null) {
+    return HEXADECIMAL_OR_OCTAL_NUMBER.test(source) ? BigInt(source).toString() : null;
+  }
+  const [, sign, integer, fraction, exponent = ''] = match;
+  return `${sign === '-' ? '-' : ''}${integer || '0'}${fraction ? `.${fraction}` : ''}${exponent}`;
+}
+
+/** Converts one YAML document, keeping number text and member order. Throws FormatError. */
+export function convertYamlToJson(yamlText: string): string {
+  const nodesByAnchor = new Map<string, ConvertedNode>();
+  let aliasExpansion = 0;
+
+  function createError(offset: number, message: string): FormatError {
+    const { line, column } = getSourcePosition(yamlText, offset);
+    return new FormatError(`The YAML cannot be read at line ${line}, column ${column}: ${message}`);
+  }
+
+  function convertAlias({ source, range }: Alias.Parsed): ConvertedNode {
+    const target = nodesByAnchor.get(source);
+    if (target === undefined) {
+      throw createError(range[0], `*${source} has no anchor before it, or contains itself`);
+    }
+    aliasExpansion += target.text.length;
+    if (aliasExpansion > MAX_ALIAS_EXPANSION) {
+      throw createError(range[0], `Aliases repeat more than ${MAX_ALIAS_EXPANSION >> 20} MB`);
+    }
+    return target;
+  }
+
+  function convertScalar({ value, source, range }: Scalar.Parsed): ConvertedNode {
+    const text = typeof value === 'number' ? convertNumber(source) : JSON.stringify(value);
+    if (text === null) {
+      throw createError(range[0], `JSON has no number ${source}`);
+    }
+    return { text };
+  }
+
+  function convertMapping(mapping: YAMLMap.Parsed, depth: number): ConvertedNode {
+    const members = new Map<string, string>();
+    const ownNames = new Set<string>();
+    for (const { key, value } of mapping.items) {
+      if (!isScalar(key)) {
+        throw createError((key ?? mapping).range[0], 'A key must be text or a number');
+      }
+      if (key.anchor !== undefined) {
+        convertNode(key, depth);
+      }
+      const child = convertNode(value, depth + 1);
+      const name = key.source;
+      if (name === '<<' && key.type === 'PLAIN') {
+        for (const source of child.items ?? [child]) {
+          if (source.members === undefined) {
+            throw createError(key.range[0], 'Only mappings can be merged with <<');
+          }
+          source.members.forEach((text, member) =>
+            members.set(member, members.get(member) ?? text),
+          );
+        }
+      } else if (ownNames.has(name)) {
+        throw createError(key.range[0], `Duplicate key ${JSON.stringify(name)}`);
+      } else {
+        ownNames.add(name);
+        members.set(name, child.text);
+      }
+    }
+    const parts: string[] = [];
+    members.forEach((text, name) => parts.push(`${JSON.stringify(name)}:${text}`));
+    return { text: `{${parts.join()}}`, members };
+  }
+
+  function convertContent(node: Exclude<ParsedNode, Alias.Parsed>, depth: number): ConvertedNode {
+    if (isScalar(node)) {
+      return convertScalar(node);
+    }
+    if (depth >= MAX_NESTING_DEPTH) {
+      throw createError(node.range[0], `Nesting is deeper than ${MAX_NESTING_DEPTH} levels`);
+    }
+    if (isSeq(node)) {
+      const items = node.items.map(item => convertNode(item, depth + 1));
+      return { text: `[${items.map(item => item.text).join()}]`, items };
+    }
+    return convertMapping(node, depth);
+  }
+
+  function convertNode(node: ParsedNode | null, depth: number): ConvertedNode {
+    if (node === null) {
+      return { text: 'null' };
+    }
+    if (isAlias(node)) {
+      return convertAlias(node);
+    }
+    if (node.anchor === undefined) {
+      return convertContent(node, depth);
+    }
+    nodesByAnchor.delete(node.anchor);
+    const converted = convertContent(node, depth);
+    nodesByAnchor.set(node.anchor, converted);
+    return converted;
+  }
+
+  const document = parseDocument(yamlText, {
+    schema: 'core',
+    merge: false,
+    resolveKnownTags: false,
+    prettyErrors: false,
+    // The library's check takes quadratic time, and does not see that 200 and "200" are equal.
+    uniqueKeys: false,
+  });
+  if (document.errors.length > 0) {
+    const { code, pos, message } = document.errors[0];
+    throw createError(pos[0], code === 'MULTIPLE_DOCS' ? 'A second document starts here' : message);
+  }
+  return convertNode(document.contents, 0).text;
+}
