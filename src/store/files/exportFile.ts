@@ -1,0 +1,70 @@
+import { FailureError, getErrorMessage } from '../../models/failure';
+import type { ThunkContext } from '../createThunkContext';
+import type { JobKind } from '../jobs/jobsSlice';
+import { type Job, runJob } from '../jobs/runJob';
+import type { ThunkApi } from '../types';
+import { deleteLocalFiles } from './localFiles';
+
+/** Rejects once the job has been cancelled. */
+export type AppendBytes = (bytes: Uint8Array) => Promise<void>;
+
+export type FileExport = {
+  jobKind: JobKind;
+  projectId: string;
+  /** Build it with `createSafeFileName`. */
+  fileName: string;
+  destination: { kind: 'save' } | { kind: 'share'; mimeType: string };
+  writeContent(appendBytes: AppendBytes, job: Job): Promise<void>;
+};
+
+/**
+ * Writes a temporary file as a job, then opens the file browser or the share sheet for it.
+ * Dismissing either is `cancelled`. Only a shared file remains, until the next launch, because
+ * its receiver may read it later.
+ */
+export async function exportFile(api: ThunkApi, fileExport: FileExport): Promise<void> {
+  const { fileService, shareService } = api.extra;
+  const { jobKind, projectId, destination } = fileExport;
+  const path = await runJob(api, { kind: jobKind, projectId }, job =>
+    writeTemporaryFile(api.extra, job, fileExport),
+  );
+  let outcome: 'saved' | 'shared' | 'cancelled' | null = null;
+  try {
+    outcome = await (destination.kind === 'save'
+      ? fileService.saveFile(path)
+      : shareService.shareFile(path, destination.mimeType));
+  } finally {
+    if (outcome !== 'shared') {
+      await deleteLocalFiles(api.extra, [{ path }]);
+    }
+  }
+  if (outcome === 'cancelled') {
+    throw new FailureError({ code: 'cancelled' });
+  }
+}
+
+async function writeTemporaryFile(
+  context: ThunkContext,
+  job: Job,
+  { fileName, writeContent }: FileExport,
+): Promise<string> {
+  function throwWriteFailure(error: unknown): never {
+    const isStorageFull = /ENOSPC|No space left/i.test(getErrorMessage(error));
+    throw new FailureError(
+      isStorageFull ? { code: 'storageFull' } : { code: 'fileUnwritable', fileName },
+    );
+  }
+
+  const path = await context.fileService.createTemporaryFile(fileName).catch(throwWriteFailure);
+  try {
+    await writeContent(async bytes => {
+      job.throwIfCancelled();
+      await context.fileService.appendFile(path, bytes).catch(throwWriteFailure);
+    }, job);
+    job.throwIfCancelled();
+    return path;
+  } catch (error) {
+    await deleteLocalFiles(context, [{ path }]);
+    throw error;
+  }
+}
