@@ -1,3 +1,4 @@
+import { DOCUMENT_LIMIT_LABEL } from './documentLimitLabel';
 import { layOutJson } from './layOutJson';
 import { parseJson } from './parseJson';
 import type { ParseError } from './types';
@@ -16,5 +17,10 @@ export function formatJson(text: string): FormatResult {
   const lineBreak = /\r\n?|\n/.exec(text)?.[0] ?? '\n';
   const finalLineBreak = text.endsWith('\n') || text.endsWith('\r') ? lineBreak : '';
   const layout = { lineStart: lineBreak, indentUnit: '  ', colon: ': ', comma: ',' };
-  return { ok: true, text: layOutJson(text, layout) + finalLineBreak };
+  const formattedText = layOutJson(text, layout);
+  if (formattedText === null) {
+    const message = `Formatted, the text would exceed the limit of ${DOCUMENT_LIMIT_LABEL}`;
+    return { ok: false, error: { line: 1, column: 1, startOffset: 0, endOffset: 0, message } };
+  }
+  return { ok: true, text: formattedText + finalLineBreak };
 }

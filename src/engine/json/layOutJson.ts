@@ -1,4 +1,5 @@
-import { skipWhitespace } from './scanner';
+import { MAX_DOCUMENT_BYTES } from '../limits';
+import { isOpeningBracket, skipWhitespace } from './scanner';
 import { readToken } from './tokenizeLine';
 
 export type Layout = {
@@ -9,32 +10,40 @@ export type Layout = {
   comma: string;
 };
 
-/** Replaces the whitespace of a valid text. Every token keeps its spelling. */
-export function layOutJson(text: string, layout: Layout): string {
+/**
+ * Replaces the whitespace of a valid text. Every token keeps its spelling. Returns null as soon as
+ * the result is too long for a document, since indentation can multiply the length.
+ */
+export function layOutJson(text: string, layout: Layout): string | null {
   const lineStarts = [layout.lineStart];
   const parts: string[] = [];
+  let length = 0;
   let depth = 0;
   let offset = skipWhitespace(text, 0);
   while (offset < text.length) {
     const { endOffset } = readToken(text, offset);
-    const token = text.slice(offset, endOffset);
+    let part = text.slice(offset, endOffset);
     offset = skipWhitespace(text, endOffset);
-    const isOpeningBracket = token === '{' || token === '[';
-    if (isOpeningBracket && (text[offset] === '}' || text[offset] === ']')) {
-      parts.push(token, text[offset]);
+    if (isOpeningBracket(part) && (text[offset] === '}' || text[offset] === ']')) {
+      part += text[offset];
       offset = skipWhitespace(text, offset + 1);
-    } else if (isOpeningBracket) {
+    } else if (isOpeningBracket(part)) {
       depth++;
       lineStarts[depth] ??= lineStarts[depth - 1] + layout.indentUnit;
-      parts.push(token, lineStarts[depth]);
-    } else if (token === '}' || token === ']') {
+      part += lineStarts[depth];
+    } else if (part === '}' || part === ']') {
       depth--;
-      parts.push(lineStarts[depth], token);
-    } else if (token === ',') {
-      parts.push(layout.comma, lineStarts[depth]);
-    } else {
-      parts.push(token === ':' ? layout.colon : token);
+      part = lineStarts[depth] + part;
+    } else if (part === ',') {
+      part = layout.comma + lineStarts[depth];
+    } else if (part === ':') {
+      part = layout.colon;
     }
+    length += part.length;
+    if (length > MAX_DOCUMENT_BYTES) {
+      return null;
+    }
+    parts.push(part);
   }
   return parts.join('');
 }

@@ -1,4 +1,4 @@
-import { decodeString, skipString, skipValue, skipWhitespace } from './scanner';
+import { scanChildStart, skipValue, skipWhitespace } from './scanner';
 import type { SourceChild, SourceRange } from './types';
 
 /** Receives one member or item, and returns the offset at which its value ends. */
@@ -17,24 +17,13 @@ export function visitChildren(text: string, offset: number, visitChild: ChildVis
   if (!isObject && text[offset] !== '[') {
     return skipValue(text, offset);
   }
-  const closingBracket = isObject ? '}' : ']';
-  let startOffset = skipWhitespace(text, offset + 1);
-  while (startOffset < text.length && text[startOffset] !== closingBracket) {
-    let valueEnd: number;
-    if (isObject) {
-      const endOffset = skipString(text, startOffset);
-      const valueOffset = skipWhitespace(text, text.indexOf(':', endOffset) + 1);
-      const key = decodeString(text, startOffset, endOffset);
-      valueEnd = visitChild(valueOffset, key, { startOffset, endOffset });
-    } else {
-      valueEnd = visitChild(startOffset, null, null);
-    }
-    startOffset = skipWhitespace(text, valueEnd);
-    if (text[startOffset] === ',') {
-      startOffset = skipWhitespace(text, startOffset + 1);
-    }
+  let child = scanChildStart(text, offset + 1, isObject);
+  while (child.valueOffset !== null) {
+    const { startOffset, keyEndOffset, key, valueOffset } = child;
+    const keyRange = isObject ? { startOffset, endOffset: keyEndOffset } : null;
+    child = scanChildStart(text, visitChild(valueOffset, key, keyRange), isObject);
   }
-  return startOffset + 1;
+  return child.startOffset + 1;
 }
 
 /** Lists the members or items of the value at `offset`, or after whitespace there, in valid text. */

@@ -11,7 +11,7 @@ const WORD = /[^\s,:"[\]{}/]*/y;
 const TEXT_WITHOUT_BRACKETS = /[^"[\]{}]*(?:"[^"\\]*"[^"[\]{}]*){0,256}/y;
 
 /** `pattern` is sticky and also matches the empty string. */
-export function skipPattern(pattern: RegExp, text: string, offset: number): number {
+function skipPattern(pattern: RegExp, text: string, offset: number): number {
   pattern.lastIndex = offset;
   return pattern.test(text) ? pattern.lastIndex : offset;
 }
@@ -55,19 +55,27 @@ export function skipString(text: string, offset: number): number {
   return quoteOffset === -1 ? text.length : quoteOffset + 1;
 }
 
+/** Returns the offset of the next bracket outside a string, or the length of `text`. */
+export function findNextBracket(text: string, offset: number): number {
+  let end = skipPattern(TEXT_WITHOUT_BRACKETS, text, offset);
+  while (text[end] === '"') {
+    end = skipPattern(TEXT_WITHOUT_BRACKETS, text, skipString(text, end));
+  }
+  return end;
+}
+
+export function isOpeningBracket(character: string): boolean {
+  return character === '{' || character === '[';
+}
+
 /** Skips past the bracket that closes the container in which `offset` lies. The text is valid. */
 export function skipRestOfContainer(text: string, offset: number): number {
   let depth = 1;
   let end = offset;
   while (depth > 0 && end < text.length) {
-    end = skipPattern(TEXT_WITHOUT_BRACKETS, text, end);
-    const character = text[end];
-    if (character === '"') {
-      end = skipString(text, end);
-    } else {
-      depth += character === '{' || character === '[' ? 1 : -1;
-      end++;
-    }
+    end = findNextBracket(text, end);
+    depth += isOpeningBracket(text[end]) ? 1 : -1;
+    end++;
   }
   return end;
 }
@@ -78,7 +86,7 @@ export function skipValue(text: string, offset: number): number {
   if (character === '"') {
     return skipString(text, offset);
   }
-  if (character === '{' || character === '[') {
+  if (isOpeningBracket(character)) {
     return skipRestOfContainer(text, offset + 1);
   }
   return skipWord(text, offset);
@@ -88,4 +96,29 @@ export function skipValue(text: string, offset: number): number {
 export function decodeString(text: string, startOffset: number, endOffset: number): string {
   const content = text.slice(startOffset + 1, endOffset - 1);
   return content.includes('\\') ? JSON.parse(`"${content}"`) : content;
+}
+
+/** A member or item up to its value. Without a `valueOffset`, `startOffset` is the closing bracket. */
+export type ChildStart = {
+  startOffset: number;
+  key: string | null;
+  keyEndOffset: number;
+  valueOffset: number | null;
+};
+
+/** Scans on from an opening bracket or from the end of the previous value, in a valid text. */
+export function scanChildStart(text: string, offset: number, isObject: boolean): ChildStart {
+  let startOffset = skipWhitespace(text, offset);
+  if (text[startOffset] === ',') {
+    startOffset = skipWhitespace(text, startOffset + 1);
+  }
+  if (isObject && text[startOffset] === '"') {
+    const keyEndOffset = skipString(text, startOffset);
+    const key = decodeString(text, startOffset, keyEndOffset);
+    const valueOffset = skipWhitespace(text, skipWhitespace(text, keyEndOffset) + 1);
+    return { startOffset, key, keyEndOffset, valueOffset };
+  }
+  const isItem = !isObject && startOffset < text.length && text[startOffset] !== ']';
+  const valueOffset = isItem ? startOffset : null;
+  return { startOffset, key: null, keyEndOffset: startOffset, valueOffset };
 }

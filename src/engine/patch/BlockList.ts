@@ -1,0 +1,78 @@
+const MAX_BLOCK_LENGTH = 512;
+
+/** An item refers to the block that holds it. */
+type BlockItem<Item> = { block: Item[] | null };
+
+/**
+ * A list stored in short blocks. In one long array, each insertion, removal and search would cost
+ * time in proportion to the length, and a patch may edit every child of a wide container.
+ */
+export class BlockList<Item extends BlockItem<Item>> {
+  readonly blocks: Item[][] = [[]];
+  length = 0;
+
+  /** `index` is less than `length`. */
+  getItem(index: number): Item {
+    if (this.blocks.length === 1) {
+      return this.blocks[0][index];
+    }
+    const { blockIndex, position } = this.findPosition(index);
+    return this.blocks[blockIndex][position];
+  }
+
+  findIndex(item: Item): number {
+    let blockIndex = 0;
+    let blockStart = 0;
+    while (this.blocks[blockIndex] !== item.block) {
+      blockStart += this.blocks[blockIndex++].length;
+    }
+    return blockStart + this.blocks[blockIndex].indexOf(item);
+  }
+
+  appendItem(item: Item): void {
+    let block = this.blocks[this.blocks.length - 1];
+    if (block.length >= MAX_BLOCK_LENGTH) {
+      block = [];
+      this.blocks.push(block);
+    }
+    item.block = block;
+    block.push(item);
+    this.length++;
+  }
+
+  insertItem(index: number, item: Item): void {
+    if (index === this.length) {
+      this.appendItem(item);
+      return;
+    }
+    const { blockIndex, position } = this.findPosition(index);
+    const block = this.blocks[blockIndex];
+    item.block = block;
+    block.splice(position, 0, item);
+    this.length++;
+    if (block.length > MAX_BLOCK_LENGTH) {
+      const secondHalf = block.splice(MAX_BLOCK_LENGTH / 2);
+      secondHalf.forEach(movedItem => (movedItem.block = secondHalf));
+      this.blocks.splice(blockIndex + 1, 0, secondHalf);
+    }
+  }
+
+  removeItem(index: number): void {
+    const { blockIndex, position } = this.findPosition(index);
+    this.blocks[blockIndex].splice(position, 1);
+    this.length--;
+    if (this.blocks[blockIndex].length === 0 && this.blocks.length > 1) {
+      this.blocks.splice(blockIndex, 1);
+    }
+  }
+
+  private findPosition(index: number): { blockIndex: number; position: number } {
+    const blocks = this.blocks;
+    let blockIndex = 0;
+    let position = index;
+    while (position >= blocks[blockIndex].length) {
+      position -= blocks[blockIndex++].length;
+    }
+    return { blockIndex, position };
+  }
+}

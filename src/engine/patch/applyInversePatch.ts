@@ -1,0 +1,38 @@
+import { applyOperation } from './applyOperation';
+import { checkDocumentSize } from './checkLimits';
+import { describeParseError } from './describeParseError';
+import { convertToPatchFailure } from './OperationError';
+import { parsePatch } from './parsePatch';
+import { createDocument, getDocumentText } from './sourceTree';
+import type { PatchFailure } from './types';
+
+export type InverseResult = { ok: true; resultText: string } | PatchFailure;
+
+/**
+ * Runs an inverse like any other patch, but records no pre-states and no inverse of its own.
+ * `documentText` is valid JSON.
+ */
+export function applyInversePatch(documentText: string, inversePatchText: string): InverseResult {
+  const patchResult = parsePatch(inversePatchText);
+  if (!patchResult.ok) {
+    const { error } = patchResult;
+    return {
+      ok: false,
+      failedIndex: error.operationIndex,
+      message: describeParseError('patch', error),
+    };
+  }
+  const document = createDocument(documentText);
+  let currentIndex: number | null = null;
+  try {
+    patchResult.patch.operations.forEach((operation, index) => {
+      currentIndex = index;
+      applyOperation(document, operation);
+    });
+    const resultText = getDocumentText(document);
+    checkDocumentSize(resultText);
+    return { ok: true, resultText };
+  } catch (error) {
+    return convertToPatchFailure(error, currentIndex);
+  }
+}

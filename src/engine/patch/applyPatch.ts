@@ -1,0 +1,27 @@
+import { parseJson } from '../json/parseJson';
+import { applyParsedPatch } from './applyParsedPatch';
+import { describeParseError } from './describeParseError';
+import { parsePatch } from './parsePatch';
+import type { PatchResult } from './types';
+
+/** Applies an RFC 6902 patch as edits of the source text: all of its operations, or none. */
+export function applyPatch(documentText: string, patchText: string): PatchResult {
+  const patchResult = parsePatch(patchText);
+  if (!patchResult.ok) {
+    const { error } = patchResult;
+    return {
+      ok: false,
+      failedIndex: error.operationIndex,
+      message: describeParseError('patch', error),
+    };
+  }
+  const documentResult = parseJson(documentText);
+  if (!documentResult.ok) {
+    return {
+      ok: false,
+      failedIndex: null,
+      message: describeParseError('payload', documentResult.error),
+    };
+  }
+  return applyParsedPatch(documentText, patchResult.patch, { expandsWildcards: false });
+}

@@ -1,0 +1,24 @@
+import { applyInversePatch } from './applyInversePatch';
+import { applyParsedPatch } from './applyParsedPatch';
+import type { ParsedPatch, PatchFailure, PatchOptions, PatchSuccess } from './types';
+
+/** `restoredText` is null when the inverse did not apply, which fails the proof. */
+export type ProvenPatchResult = (PatchSuccess & { restoredText: string | null }) | PatchFailure;
+
+/**
+ * Applies a patch, then parses the inverse text and applies it to the result text. The caller
+ * completes the proof by comparing the SHA-256 of `restoredText` with that of `documentText`, which
+ * has passed the strict parser.
+ */
+export function applyPatchWithProof(
+  documentText: string,
+  patch: ParsedPatch,
+  options: PatchOptions,
+): ProvenPatchResult {
+  const result = applyParsedPatch(documentText, patch, options);
+  if (!result.ok) {
+    return result;
+  }
+  const restoration = applyInversePatch(result.resultText, result.inversePatchText);
+  return { ...result, restoredText: restoration.ok ? restoration.resultText : null };
+}

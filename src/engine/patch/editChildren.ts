@@ -1,0 +1,82 @@
+// `insertChild` and `removeChild` are exact inverses: each returns what the other needs to undo it.
+// They account for punctuation and whitespace in `document.length`; callers account for values.
+
+import type { Parent, Target } from './findTarget';
+import { inferChildFormatting, splitLabel } from './inferFormatting';
+import { scanChildren, type Child, type SourceDocument, type SourceNode } from './sourceTree';
+import type { SourceFormatting } from './types';
+
+/** Returns the index of a child, after scanning past it so that it can be changed. */
+export function prepareChildForEdit({ container, child, token }: Target): number {
+  const index = container.childrenByKey ? container.children.findIndex(child) : Number(token);
+  scanChildren(container, index + 2);
+  return index;
+}
+
+/** Returns the formatting with which `insertChild` puts the child back. */
+export function removeChild(
+  document: SourceDocument,
+  target: Target,
+  remainder: string,
+): SourceFormatting {
+  const { container, child } = target;
+  const { children, childrenByKey } = container;
+  const index = prepareChildForEdit(target);
+  const formatting: SourceFormatting = childrenByKey ? { index, ...splitLabel(child.label) } : {};
+  children.removeItem(index);
+  childrenByKey?.delete(child.key);
+  document.length -= child.label.length;
+  if (children.length === 0) {
+    formatting.before = child.gap;
+    formatting.after = container.closingGap;
+    document.length += remainder.length - child.gap.length - container.closingGap.length;
+    container.closingGap = remainder;
+    return formatting;
+  }
+  formatting.comma = child.gap;
+  if (index === 0) {
+    const nextChild = children.getItem(0);
+    formatting.comma = nextChild.gap;
+    nextChild.gap = child.gap;
+  }
+  document.length -= formatting.comma.length;
+  return formatting;
+}
+
+/** `remainder` is the whitespace that the container held while it was empty, and otherwise ''. */
+export type Insertion = { child: Child; remainder: string };
+
+/** The child that is at `index` has been scanned, or the container is complete. */
+export function insertChild(
+  document: SourceDocument,
+  parent: Parent,
+  index: number,
+  value: SourceNode,
+  formatting: SourceFormatting | null,
+): Insertion {
+  const { container, token } = parent;
+  const { children, childrenByKey } = container;
+  const { colon, comma, before, after } = {
+    ...inferChildFormatting(document, parent, index),
+    ...formatting,
+  };
+  const label = childrenByKey ? (formatting?.key ?? JSON.stringify(token)) + colon : '';
+  const child: Child = { gap: comma, key: childrenByKey ? token : null, label, value, block: null };
+  let remainder = '';
+  if (children.length === 0) {
+    remainder = container.closingGap;
+    child.gap = before;
+    container.closingGap = after;
+    document.length += label.length + before.length + after.length - remainder.length;
+  } else {
+    if (index === 0) {
+      const nextChild = children.getItem(0);
+      child.gap = nextChild.gap;
+      nextChild.gap = comma;
+    }
+    document.length += label.length + comma.length;
+  }
+  children.insertItem(index, child);
+  childrenByKey?.set(token, child);
+  return { child, remainder };
+}
