@@ -1,16 +1,26 @@
+import * as diffTasks from './diffTasks';
+import * as evidenceTasks from './evidenceTasks';
+import * as importTasks from './importTasks';
 import * as packageTasks from './packageTasks';
+import * as patchTasks from './patchTasks';
 import * as payloadTasks from './payloadTasks';
 import * as replayTasks from './replayTasks';
 import * as reportTasks from './reportTasks';
+import * as schemaTasks from './schemaTasks';
 import * as zipTasks from './zipTasks';
 
 // A task is a synchronous function of one argument. Its input and output are copied between
 // threads, so they hold only JSON values and Uint8Arrays, and no keys that come from user data.
 const WORKER_TASKS = {
+  ...diffTasks,
+  ...evidenceTasks,
+  ...importTasks,
   ...packageTasks,
+  ...patchTasks,
   ...payloadTasks,
   ...replayTasks,
   ...reportTasks,
+  ...schemaTasks,
   ...zipTasks,
 };
 
