@@ -13,6 +13,7 @@ import {
 } from '../formats/package/snapshotRecords';
 import type { NamedBytes } from '../formats/zip/types';
 import type { PatchTarget } from '../models/patchRun';
+import { tryDecodeUtf8 } from '../models/utf8';
 
 export function parsePackageManifest(file: NamedBytes): FormatResult<Manifest> {
   return catchFormatError(() => parseManifest(file));
@@ -34,4 +35,8 @@ export function parsePackagePatchRuns(file: NamedBytes): FormatResult<PatchRunRe
 
 export function parsePackagePatchTargets(file: NamedBytes): FormatResult<PatchTarget[]> {
   return catchFormatError(() => parsePatchTargets(file));
+}
+
+export function findNonUtf8FileName(files: NamedBytes[]): string | null {
+  return files.find(file => tryDecodeUtf8(file.bytes) === null)?.name ?? null;
 }

@@ -26,3 +26,14 @@ export function isDocumentEntry(entryName: string): boolean {
     entryName === SCHEMA_ENTRIES.candidate
   );
 }
+
+/** Entries that describe the project and refer to the others. */
+export function isRecordEntry(entryName: string): boolean {
+  return (
+    entryName.startsWith(SNAPSHOT_CORPUS_DIRECTORY) ||
+    entryName.startsWith(PATCH_TARGETS_DIRECTORY) ||
+    entryName === MANIFEST_ENTRY ||
+    entryName === SNAPSHOTS_ENTRY ||
+    entryName === PATCH_RUNS_ENTRY
+  );
+}

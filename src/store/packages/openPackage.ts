@@ -1,0 +1,35 @@
+import { FormatError } from '../../formats/FormatError';
+import { FailureError } from '../../models/failure';
+import type { LocalFile } from '../../services/FileService';
+import { createActionThunk } from '../createAppThunk';
+import { deleteLocalFiles, pickLocalFiles } from '../files/localFiles';
+import { runJob } from '../jobs/runJob';
+import { runWrite } from '../runWrite';
+import { importPackage } from './importPackage';
+
+/** Imports a package as a new project. Without `file`, the user picks one. The copy is deleted. */
+export const openPackage = createActionThunk(
+  'packages/openPackage',
+  async ({ file }: { file?: LocalFile }, api) => {
+    const files = file
+      ? [file]
+      : await pickLocalFiles(api.extra, { fileType: 'any', allowsMultiple: false });
+    try {
+      return await runJob(api, { kind: 'openPackage', projectId: null }, job =>
+        runWrite(api, () => importPackage(api.extra, job, files[0]).catch(throwOpenFailure)),
+      );
+    } finally {
+      await deleteLocalFiles(api.extra, files);
+    }
+  },
+);
+
+function throwOpenFailure(error: unknown): never {
+  if (error instanceof FormatError) {
+    throw new FailureError({ code: 'invalidPackage', reason: error.message });
+  }
+  if (error instanceof FailureError && error.failure.code === 'invalidFile') {
+    throw new FailureError({ code: 'invalidPackage', reason: error.failure.reason });
+  }
+  throw error;
+}

@@ -1,0 +1,35 @@
+import { splitIntoChunks } from '../../models/chunks';
+import type { Payload } from '../../models/payload';
+import type { SqlStatement } from '../../services/SqlDriver';
+import type { ThunkContext } from '../createThunkContext';
+import type { Job } from '../jobs/runJob';
+import type { PackageReader } from './createPackageReader';
+import type { StagedContents, StagedDocument } from './stageContents';
+
+/** An import whose content is staged and whose project is still invisible. */
+export type PackageImport = {
+  context: ThunkContext;
+  job: Job;
+  reader: PackageReader;
+  contents: StagedContents;
+  projectId: string;
+  payloads: Payload[];
+};
+
+/** Runs statements that each insert one row of metadata, in bounded batches. */
+export async function stageRows(
+  { context, job }: PackageImport,
+  statements: SqlStatement[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(statements, () => 0)) {
+    job.throwIfCancelled();
+    await context.database.runBatch(chunk);
+  }
+}
+
+export function createPayload(
+  { id, fileName, updatedAt }: Pick<Payload, 'id' | 'fileName' | 'updatedAt'>,
+  { sha256, sizeBytes, inspection }: StagedDocument,
+): Payload {
+  return { id, fileName, sha256, sizeBytes, inspection, updatedAt };
+}

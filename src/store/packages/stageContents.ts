@@ -1,0 +1,75 @@
+import { buildInsertContent } from '../../database/contentRepository';
+import { isDocumentEntry, PATCH_CONTENT_DIRECTORY } from '../../formats/package/layout';
+import { createNotUtf8Error } from '../../formats/package/parseRecord';
+import type { NamedBytes } from '../../formats/zip/types';
+import type { Payload } from '../../models/payload';
+import { createContent } from '../content/createContent';
+import type { ThunkContext } from '../createThunkContext';
+import { preparePayloads } from '../payloads/preparePayloads';
+import type { PackageReader } from './createPackageReader';
+
+/** What the app computed from the bytes of a payload or a schema. */
+export type StagedDocument = Pick<Payload, 'sha256' | 'sizeBytes' | 'inspection'>;
+
+/**
+ * Records refer only to what is listed here, never to other content in the database, so a package
+ * opens the same way on every device.
+ */
+export type StagedContents = {
+  documentsByEntry: Map<string, StagedDocument>;
+  documentsBySha: Map<string, StagedDocument>;
+  patchContentShas: Set<string>;
+};
+
+export async function stageContents(
+  context: ThunkContext,
+  reader: PackageReader,
+): Promise<StagedContents> {
+  const contents: StagedContents = {
+    documentsByEntry: new Map(),
+    documentsBySha: new Map(),
+    patchContentShas: new Set(),
+  };
+  for await (const files of reader.readContentEntries()) {
+    const documentFiles = files.filter(file => isDocumentEntry(file.name));
+    (await stageDocuments(context, documentFiles)).forEach((document, index) => {
+      contents.documentsByEntry.set(documentFiles[index].name, document);
+      contents.documentsBySha.set(document.sha256, document);
+    });
+    const patchFiles = files.filter(file => file.name.startsWith(PATCH_CONTENT_DIRECTORY));
+    for (const sha256 of await stagePatchContents(context, patchFiles)) {
+      contents.patchContentShas.add(sha256);
+    }
+  }
+  return contents;
+}
+
+/** Parses, hashes and stages one chunk of payloads or schemas. */
+export async function stageDocuments(
+  context: ThunkContext,
+  files: NamedBytes[],
+): Promise<StagedDocument[]> {
+  const sources = files.map(({ name, bytes }) => ({ id: name, fileName: name, bytes }));
+  const documents = (await preparePayloads(context, sources)).map((prepared, index) => {
+    if (prepared === null) {
+      throw createNotUtf8Error(files[index].name);
+    }
+    return prepared;
+  });
+  await context.database.runBatch(documents.map(document => document.insertContent));
+  return documents.map(document => document.payload);
+}
+
+/** Hashes and stages one chunk of patches, inverses or operation records. */
+export async function stagePatchContents(
+  context: ThunkContext,
+  files: NamedBytes[],
+): Promise<string[]> {
+  const invalidName = await context.engineWorker.runTask('findNonUtf8FileName', files);
+  if (invalidName !== null) {
+    throw createNotUtf8Error(invalidName);
+  }
+  const contents = files.map(file => createContent(context, file.bytes));
+  await context.database.runBatch(contents.map(buildInsertContent));
+  return contents.map(content => content.sha256);
+}

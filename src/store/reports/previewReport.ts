@@ -1,0 +1,42 @@
+import { createQueryThunk } from '../createAppThunk';
+import type { ThunkContext } from '../createThunkContext';
+import { generateReportText } from './generateReportText';
+import { getReportFileName, readReport, type Report, type ReportRequest } from './readReport';
+
+export const MAX_PREVIEW_LENGTH = 12_000;
+
+export type ReportPreview = {
+  /** The report, or its first lines when `isTruncated`. */
+  text: string;
+  isTruncated: boolean;
+  fileName: string;
+  /** The number of payloads in the exported report. */
+  resultCount: number;
+};
+
+export const previewReport = createQueryThunk(
+  'reports/previewReport',
+  (request: ReportRequest, { extra }): Promise<ReportPreview> =>
+    extra.cleanupLock.holdWhile(async () => {
+      const report = await readReport(extra, request);
+      return {
+        ...(await generatePreviewText(extra, report)),
+        fileName: getReportFileName(report.summary.projectName, request.format),
+        resultCount: report.results.length,
+      };
+    }),
+);
+
+async function generatePreviewText(
+  context: ThunkContext,
+  report: Report,
+): Promise<Pick<ReportPreview, 'text' | 'isTruncated'>> {
+  let text = '';
+  for await (const piece of generateReportText(context, report)) {
+    text += piece.text;
+    if (text.length > MAX_PREVIEW_LENGTH) {
+      return { text: text.slice(0, text.lastIndexOf('\n', MAX_PREVIEW_LENGTH)), isTruncated: true };
+    }
+  }
+  return { text, isTruncated: false };
+}
