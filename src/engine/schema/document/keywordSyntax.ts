@@ -150,3 +150,9 @@ export function isAnnotationKeyword(
   const syntax = getKeywordSyntax(keyword, draft);
   return syntax === null ? annotationKeywords.includes(keyword) : syntax.role === 'annotation';
 }
+
+/** True for a keyword that can affect a result by itself or through its subschemas. */
+export function isAppliedKeyword(keyword: string, draft: Draft): boolean {
+  const role = SYNTAX_TABLES[draft][keyword]?.role;
+  return role === 'assertion' || role === 'inPlace';
+}

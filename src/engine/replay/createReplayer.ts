@@ -1,0 +1,152 @@
+import { parseInspectedPayload } from '../json/parseInspectedPayload';
+import type { JsonValue, PayloadInspection } from '../json/types';
+import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
+import type { ErrorList, ValidationError } from '../schema/evaluation/types';
+import type { SchemaPair, SchemaSide, UnsupportedKeyword } from '../schema/types';
+import { hasOtherBranches } from '../schema/unions/listOtherBranches';
+import { getVerdict } from './getVerdict';
+import { listFailClosedErrors } from './listFailClosedErrors';
+import type { EvidenceError, PayloadReplay } from './types';
+
+/** A branch of a failed `anyOf` or `oneOf` whose errors are not part of the evidence. */
+export type OtherBranch = {
+  /** The location of the branch, after resolving `$ref`. */
+  schemaPointer: string;
+  title: string | null;
+  errors: EvidenceError[];
+  omittedErrorCount: number;
+};
+
+/** In each method, `inspection` is the result of `inspectPayload(text)`. */
+export type Replayer = {
+  /** A side fails closed unless its list is empty. */
+  unsupported: Record<SchemaSide, UnsupportedKeyword[]>;
+  replayPayload(text: string, inspection: PayloadInspection): PayloadReplay;
+  /** Says for each of `errors` whether `listOtherBranches` has any. It costs one replay. */
+  findErrorsWithOtherBranches(
+    text: string,
+    inspection: PayloadInspection,
+    errors: EvidenceError[],
+  ): boolean[];
+  /** Explains the other branches of each union that encloses `error`, the innermost first. */
+  listOtherBranches(
+    text: string,
+    inspection: PayloadInspection,
+    error: EvidenceError,
+  ): OtherBranch[];
+};
+
+type ErrorFinder = (instance: JsonValue) => ErrorList;
+
+function createErrorFinder({ status, validator }: LoadedSchema): ErrorFinder {
+  if (validator !== null) {
+    return validator.findErrors;
+  }
+  const errorList = listFailClosedErrors(status.unsupported);
+  return () => errorList;
+}
+
+function appendEvidence(
+  evidence: EvidenceError[],
+  side: SchemaSide,
+  errors: ValidationError[],
+): EvidenceError[] {
+  for (let index = 0; index < errors.length; index++) {
+    const { instancePointer, schemaPointer, keyword, message } = errors[index];
+    evidence.push({ side, instancePointer, schemaPointer, keyword, message });
+  }
+  return evidence;
+}
+
+function findSameError(
+  { errors }: ErrorList,
+  evidence: EvidenceError,
+): ValidationError | undefined {
+  return errors.find(
+    error =>
+      error.instancePointer === evidence.instancePointer &&
+      error.schemaPointer === evidence.schemaPointer &&
+      error.message === evidence.message,
+  );
+}
+
+export function createReplayer(schemas: SchemaPair): Replayer {
+  const isSameSchema = schemas.baselineText === schemas.candidateText;
+  const baseline = loadSchema(schemas.baselineText, schemas);
+  const candidate = isSameSchema ? baseline : loadSchema(schemas.candidateText, schemas);
+  const findBaselineErrors = createErrorFinder(baseline);
+  const findCandidateErrors = createErrorFinder(candidate);
+
+  function replayPayload(text: string, inspection: PayloadInspection): PayloadReplay {
+    if (inspection.parseError !== null) {
+      return {
+        baselineValid: null,
+        candidateValid: null,
+        verdict: 'parse_error',
+        errors: [],
+        omittedErrorCounts: { baseline: 0, candidate: 0 },
+      };
+    }
+    const instance = parseInspectedPayload(text, inspection);
+    const baselineResult = findBaselineErrors(instance);
+    const candidateResult = isSameSchema ? baselineResult : findCandidateErrors(instance);
+    const baselineValid = baselineResult.errors.length === 0;
+    const candidateValid = candidateResult.errors.length === 0;
+    const errors: EvidenceError[] = [];
+    appendEvidence(errors, 'baseline', baselineResult.errors);
+    appendEvidence(errors, 'candidate', candidateResult.errors);
+    return {
+      baselineValid,
+      candidateValid,
+      verdict: getVerdict(baselineValid, candidateValid),
+      errors,
+      omittedErrorCounts: {
+        baseline: baselineResult.omittedCount,
+        candidate: candidateResult.omittedCount,
+      },
+    };
+  }
+
+  /** Evaluates the payload again, because stored evidence does not say which unions enclose it. */
+  function recoverErrors(
+    text: string,
+    inspection: PayloadInspection,
+    errors: EvidenceError[],
+  ): (ValidationError | undefined)[] {
+    if (inspection.parseError !== null) {
+      return errors.map(() => undefined);
+    }
+    const instance = parseInspectedPayload(text, inspection);
+    const results = {
+      baseline: findBaselineErrors(instance),
+      candidate: findCandidateErrors(instance),
+    };
+    return errors.map(error => findSameError(results[error.side], error));
+  }
+
+  function listOtherBranches(
+    text: string,
+    inspection: PayloadInspection,
+    evidence: EvidenceError,
+  ): OtherBranch[] {
+    const [error] = recoverErrors(text, inspection, [evidence]);
+    const { validator } = evidence.side === 'baseline' ? baseline : candidate;
+    if (error === undefined || validator === null) {
+      return [];
+    }
+    return validator.listOtherBranches(error).map(branch => ({
+      schemaPointer: branch.schemaPointer,
+      title: branch.title,
+      errors: appendEvidence([], evidence.side, branch.errors),
+      omittedErrorCount: branch.omittedCount,
+    }));
+  }
+
+  return {
+    unsupported: { baseline: baseline.status.unsupported, candidate: candidate.status.unsupported },
+    replayPayload,
+    findErrorsWithOtherBranches: (text, inspection, errors) =>
+      recoverErrors(text, inspection, errors).map(error => hasOtherBranches(error?.union ?? null)),
+    listOtherBranches,
+  };
+}

@@ -1,0 +1,65 @@
+import { parseJson } from '../json/parseJson';
+import type { JsonObject, ParseError } from '../json/types';
+import { findUnsupportedKeywords } from './check/findUnsupportedKeywords';
+import { isSchema } from './check/findValueProblem';
+import { createPatternCompiler } from './createPatternCompiler';
+import { createSchemaDocument, type SchemaDocument } from './document/createSchemaDocument';
+import { identifyDraft, type Draft } from './document/drafts';
+import { createValidator, type Validator } from './evaluation/createValidator';
+import { ROOT_KEYWORD } from './rootKeyword';
+import type { SchemaOptions, UnsupportedKeyword } from './types';
+
+/** Plain data, which can leave the worker. */
+export type SchemaStatus = {
+  parseError: ParseError | null;
+  /** The schema fails closed unless this is empty. A parse error is listed here too. */
+  unsupported: UnsupportedKeyword[];
+  /** Null when the text does not parse, or `$schema` names no supported draft. */
+  draft: Draft | null;
+  /** True when the schema uses `format` and the profile accepts it without checking it. */
+  hasUncheckedFormat: boolean;
+};
+
+/** `document` is null when the text is no schema, and `validator` when the schema fails closed. */
+export type LoadedSchema = {
+  status: SchemaStatus;
+  document: SchemaDocument | null;
+  validator: Validator | null;
+};
+
+function rejectDocument(reason: string, parseError: ParseError | null): LoadedSchema {
+  const unsupported = [{ pointer: '', keyword: ROOT_KEYWORD, reason, remedy: null }];
+  const status = { parseError, unsupported, draft: null, hasUncheckedFormat: false };
+  return { status, document: null, validator: null };
+}
+
+/** Like `compileSchema`, but also returns the document and its validator. */
+export function loadSchema(schemaText: string, options: SchemaOptions): LoadedSchema {
+  const parsed = parseJson(schemaText);
+  if (!parsed.ok) {
+    const { line, column, message } = parsed.error;
+    const reason = `Not valid JSON at line ${line}, column ${column}: ${message}`;
+    return rejectDocument(reason, parsed.error);
+  }
+  if (!isSchema(parsed.value)) {
+    return rejectDocument('A schema must be an object, true or false', null);
+  }
+  const document = createSchemaDocument(parsed.value);
+  const compilePattern = createPatternCompiler();
+  const unsupported = findUnsupportedKeywords(document, options, compilePattern);
+  const schemaUri = (parsed.value as JsonObject).$schema;
+  const status = {
+    parseError: null,
+    unsupported,
+    draft: schemaUri === undefined ? document.root.resource.draft : identifyDraft(schemaUri),
+    hasUncheckedFormat:
+      options.profile === 'full' &&
+      document.nodes.some(node => (node.schema as JsonObject).format !== undefined),
+  };
+  const validator = unsupported.length === 0 ? createValidator(document, { compilePattern }) : null;
+  return { status, document, validator };
+}
+
+export function compileSchema(schemaText: string, options: SchemaOptions): SchemaStatus {
+  return loadSchema(schemaText, options).status;
+}

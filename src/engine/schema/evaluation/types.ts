@@ -1,0 +1,80 @@
+import type { JsonType, JsonValue } from '../../json/types';
+import type { PatternCompiler } from '../createPatternCompiler';
+import type { SchemaDocument } from '../document/createSchemaDocument';
+import type { SchemaNode } from '../document/SchemaNode';
+import type { ErrorReporter } from './ErrorReporter';
+
+export type Predicate = (instance: JsonValue) => boolean;
+
+/** A member name or an array index. */
+export type ChildKey = string | number;
+
+/** A compiled keyword. It has either `formatMessage` or `reportErrors`. */
+export type Assertion<Instance = JsonValue> = {
+  /** The methods are called only for instances of this type; all others are valid. */
+  instanceType?: JsonType;
+  /** The boolean pass, which builds no pointers or messages. */
+  isValid(instance: Instance): boolean;
+  formatMessage?(instance: Instance): string;
+  /** The error pass of a keyword that can fail in several places. It also runs when none fails. */
+  reportErrors?(instance: Instance, reporter: ErrorReporter): void;
+  /** For `unevaluated*`: the subschemas applied to `instance` itself whose annotations count. */
+  listAppliedSubschemas?(instance: Instance): Subschema[];
+  /** For `unevaluated*`: whether this keyword evaluates the member or item at `key`. */
+  evaluatesChild?(key: ChildKey, instance: Instance): boolean;
+};
+
+export type KeywordAssertion = { keyword: string; assertion: Assertion };
+
+/** A schema node whose keywords are compiled when an instance first reaches it. */
+export type Subschema = {
+  node: SchemaNode;
+  /** Replaced on first use, so call it as a method instead of keeping the function. */
+  isValid: Predicate;
+  /** A `typeof` result that proves an instance valid, which spares hot loops the call. */
+  acceptedTypeof: string | null;
+  /** True when several paths can lead to it, each of which can fan out again. */
+  isShared: boolean;
+  getAssertions(): KeywordAssertion[];
+};
+
+/** What a keyword can ask about the schema object that contains it. */
+export type KeywordContext = {
+  document: SchemaDocument;
+  node: SchemaNode;
+  usesFastPaths: boolean;
+  compilePattern: PatternCompiler;
+  getSubschema(keyword: string, key?: ChildKey): Subschema;
+  getSubschemaAt(node: SchemaNode): Subschema;
+  /** Returns the outermost `$dynamicAnchor` of this name in the dynamic scope. */
+  findDynamicAnchor(name: string): SchemaNode | undefined;
+};
+
+/** Each compiler declares the type of its value, which `findUnsupportedKeywords` has checked. */
+export type KeywordCompiler = (
+  value: never,
+  context: KeywordContext,
+  keyword: string,
+) => Assertion | null;
+
+/** A failed `anyOf` or `oneOf` that encloses an error. */
+export type FailedUnion = {
+  keyword: string;
+  branches: Subschema[];
+  /** The branch whose errors were reported, or -1 when one error was reported for the union. */
+  selectedIndex: number;
+  instance: JsonValue;
+  instancePointer: string;
+  enclosingUnion: FailedUnion | null;
+};
+
+export type ValidationError = {
+  instancePointer: string;
+  schemaPointer: string;
+  keyword: string;
+  message: string;
+  /** The innermost one. */
+  union: FailedUnion | null;
+};
+
+export type ErrorList = { errors: ValidationError[]; omittedCount: number };

@@ -1,0 +1,12 @@
+import { areValuesEqual } from '../../json/areValuesEqual';
+import type { JsonValue } from '../../json/types';
+import type { Assertion } from '../evaluation/types';
+import { formatSchemaValue } from '../formatSchemaValue';
+
+/** Requires the instance to equal `value` (Validation 2020-12, 6.1.3). */
+export function compileConst(value: JsonValue): Assertion {
+  return {
+    isValid: instance => instance === value || areValuesEqual(value, instance),
+    formatMessage: () => `must be ${formatSchemaValue(value)}`,
+  };
+}

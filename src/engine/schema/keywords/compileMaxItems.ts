@@ -1,0 +1,14 @@
+import { convertToDouble } from '../../json/numbers';
+import type { JsonNumber, JsonValue } from '../../json/types';
+import type { Assertion } from '../evaluation/types';
+import { formatCount } from '../formatSchemaValue';
+
+/** Requires at most `limit` items (Validation 2020-12, 6.4.1). */
+export function compileMaxItems(limit: JsonNumber): Assertion<JsonValue[]> {
+  const count = convertToDouble(limit);
+  return {
+    instanceType: 'array',
+    isValid: instance => instance.length <= count,
+    formatMessage: () => `must have at most ${formatCount(limit, 'item')}`,
+  };
+}

@@ -1,0 +1,16 @@
+import { countCodePoints } from '../../json/countCodePoints';
+import { convertToDouble } from '../../json/numbers';
+import type { JsonNumber } from '../../json/types';
+import type { Assertion } from '../evaluation/types';
+import { formatCount } from '../formatSchemaValue';
+
+/** Requires at most `limit` code points (Validation 2020-12, 6.3.1). */
+export function compileMaxLength(limit: JsonNumber): Assertion<string> {
+  const count = convertToDouble(limit);
+  return {
+    instanceType: 'string',
+    // A code point has at least one code unit, so a short text needs no count.
+    isValid: instance => instance.length <= count || countCodePoints(instance) <= count,
+    formatMessage: () => `must have at most ${formatCount(limit, 'character')}`,
+  };
+}

@@ -1,0 +1,20 @@
+import type { JsonValue } from '../../json/types';
+import type { Assertion, KeywordContext } from '../evaluation/types';
+import { createUnion } from '../unions/createUnion';
+
+/** Requires the instance to pass exactly one subschema (Core 2020-12, 10.2.1.3). */
+export function compileOneOf(schemas: JsonValue[], context: KeywordContext): Assertion {
+  const union = createUnion('oneOf', schemas, context);
+  return {
+    isValid: instance => union.countMatches(instance, 2) === 1,
+    reportErrors: (instance, reporter) => {
+      const matchCount = union.countMatches(instance, 2);
+      if (matchCount === 0) {
+        union.reportMismatch(instance, reporter);
+      } else if (matchCount > 1) {
+        reporter.addError('must match exactly one branch of oneOf, but matches several');
+      }
+    },
+    listAppliedSubschemas: union.listAppliedBranches,
+  };
+}

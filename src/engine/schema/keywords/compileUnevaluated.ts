@@ -1,0 +1,66 @@
+import { getJsonType } from '../../json/getJsonType';
+import type { JsonObject, JsonValue } from '../../json/types';
+import type { Assertion, ChildKey, KeywordContext, Subschema } from '../evaluation/types';
+
+type Container = JsonObject | JsonValue[];
+
+/** Lists the assertions that apply to `instance` itself, here and in the in-place subschemas. */
+function listAppliedAssertions(start: Subschema, instance: Container): Assertion[] {
+  const instanceType = getJsonType(instance);
+  const applied: Assertion[] = [];
+  // Iterating a Set also visits the entries that are added meanwhile.
+  const subschemas = new Set([start]);
+  subschemas.forEach(subschema => {
+    for (const { assertion } of subschema.getAssertions()) {
+      if ((assertion.instanceType ?? instanceType) === instanceType) {
+        applied.push(assertion);
+        assertion.listAppliedSubschemas?.(instance).forEach(inner => subschemas.add(inner));
+      }
+    }
+  });
+  return applied;
+}
+
+/**
+ * Applies to the members or items that no other keyword has evaluated. It serves
+ * `unevaluatedProperties` and `unevaluatedItems` (Core 2020-12, 11).
+ */
+export function compileUnevaluated(
+  _: JsonValue,
+  context: KeywordContext,
+  keyword: string,
+): Assertion<Container> {
+  const subschema = context.getSubschema(keyword);
+  const enclosing = context.getSubschemaAt(context.node);
+
+  function listUnevaluatedKeys(instance: Container): ChildKey[] {
+    let keys: ChildKey[] = Array.isArray(instance)
+      ? instance.map((_item, index) => index)
+      : Object.keys(instance);
+    for (const other of listAppliedAssertions(enclosing, instance)) {
+      if (other !== assertion && other.evaluatesChild !== undefined) {
+        keys = keys.filter(key => !other.evaluatesChild?.(key, instance));
+      }
+    }
+    return keys;
+  }
+
+  const assertion: Assertion<Container> = {
+    instanceType: keyword === 'unevaluatedItems' ? 'array' : 'object',
+    isValid: instance => {
+      for (const key of listUnevaluatedKeys(instance)) {
+        if (!subschema.isValid((instance as JsonObject)[key])) {
+          return false;
+        }
+      }
+      return true;
+    },
+    reportErrors: (instance, reporter) => {
+      for (const key of listUnevaluatedKeys(instance)) {
+        reporter.checkChild(subschema, (instance as JsonObject)[key], key);
+      }
+    },
+    evaluatesChild: () => true,
+  };
+  return assertion;
+}

@@ -1,0 +1,6 @@
+import type { JsonValue } from '../../json/types';
+
+/** True for an object, an array or an exact number, which `===` and `Set` cannot compare. */
+export function isComposite(value: JsonValue): boolean {
+  return typeof value === 'object' && value !== null;
+}

@@ -1,0 +1,51 @@
+import type { JsonObject } from '../../json/types';
+import { getNodePointer } from '../document/SchemaNode';
+import { collectErrors, createErrorCollector } from '../evaluation/ErrorReporter';
+import { convertToLimitEvidence } from '../evaluation/EvaluationLimitError';
+import type { ErrorList, FailedUnion, Subschema } from '../evaluation/types';
+
+const MAX_ERRORS_PER_BRANCH = 20;
+
+export type UnionBranch = ErrorList & {
+  /** The location of the branch, after resolving `$ref`. */
+  schemaPointer: string;
+  title: string | null;
+};
+
+function explainBranch(union: FailedUnion, branch: Subschema): UnionBranch {
+  const collector = createErrorCollector(MAX_ERRORS_PER_BRANCH);
+  try {
+    collectErrors(collector, branch, union.instance, union);
+  } catch (error) {
+    collector.errors.unshift(convertToLimitEvidence(error));
+  }
+  const { title } = branch.node.schema as JsonObject;
+  return {
+    schemaPointer: getNodePointer(branch.node),
+    title: typeof title === 'string' ? title : null,
+    errors: collector.errors,
+    omittedCount: collector.omittedCount,
+  };
+}
+
+export function hasOtherBranches(union: FailedUnion | null): boolean {
+  return (
+    union !== null &&
+    (union.branches.length > 1 ||
+      union.selectedIndex === -1 ||
+      hasOtherBranches(union.enclosingUnion))
+  );
+}
+
+/** Explains the branches that were not selected, in `union` and then in those that enclose it. */
+export function listOtherBranches(innermostUnion: FailedUnion | null): UnionBranch[] {
+  const otherBranches: UnionBranch[] = [];
+  for (let union = innermostUnion; union !== null; union = union.enclosingUnion) {
+    for (let index = 0; index < union.branches.length; index++) {
+      if (index !== union.selectedIndex) {
+        otherBranches.push(explainBranch(union, union.branches[index]));
+      }
+    }
+  }
+  return otherBranches;
+}
