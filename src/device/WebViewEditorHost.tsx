@@ -47,10 +47,13 @@ export function WebViewEditorHost({
       dataDetectorTypes={['none']}
       keyboardDisplayRequiresUserAction={false}
       automaticallyAdjustContentInsets={false}
-      bounces={false}
+      // The editor scrolls inside the page, and has its own key row with a dismiss button.
+      scrollEnabled={false}
+      hideKeyboardAccessoryView
       overScrollMode="never"
       nestedScrollEnabled
       setBuiltInZoomControls={false}
+      // The editor's font size already includes the system font scale.
       textZoom={100}
     />
   );
