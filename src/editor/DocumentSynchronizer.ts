@@ -1,4 +1,4 @@
-import { applyTextChanges } from './applyTextChanges';
+import { EditableText } from './EditableText';
 import type { ChangeMessage, HostMessage } from './messages';
 
 /** Each entry can be a 5 MB string. */
@@ -6,7 +6,7 @@ const MAX_UNCONFIRMED_TEXTS = 16;
 
 /** The app's copy of the page's document. It tells the owner's echoes from its replacements. */
 export class DocumentSynchronizer {
-  private text: string;
+  private document: EditableText;
   private ownerText: string;
   /** Texts that were reported to the owner and have not come back from it, oldest first. */
   private unconfirmedTexts: string[] = [];
@@ -15,7 +15,7 @@ export class DocumentSynchronizer {
   private readonly postMessage: (message: HostMessage) => void;
 
   constructor(text: string, postMessage: (message: HostMessage) => void) {
-    this.text = text;
+    this.document = new EditableText(text);
     this.ownerText = text;
     this.postMessage = postMessage;
   }
@@ -24,7 +24,11 @@ export class DocumentSynchronizer {
   sendDocument(): void {
     this.documentId += 1;
     this.sequenceNumber = 0;
-    this.postMessage({ type: 'setDocument', documentId: this.documentId, text: this.text });
+    this.postMessage({
+      type: 'setDocument',
+      documentId: this.documentId,
+      text: this.document.getText(),
+    });
   }
 
   /** Returns the text to report to the owner, or null when the change does not apply. */
@@ -38,9 +42,10 @@ export class DocumentSynchronizer {
       return null;
     }
     this.sequenceNumber = message.sequenceNumber;
-    this.text = applyTextChanges(this.text, message.changes);
-    this.unconfirmedTexts = [...this.unconfirmedTexts, this.text].slice(-MAX_UNCONFIRMED_TEXTS);
-    return this.text;
+    this.document.applyChanges(message.changes);
+    const text = this.document.getText();
+    this.unconfirmedTexts = [...this.unconfirmedTexts, text].slice(-MAX_UNCONFIRMED_TEXTS);
+    return text;
   }
 
   /** Takes the owner's text of each render, which may lag behind the latest reported text. */
@@ -48,12 +53,12 @@ export class DocumentSynchronizer {
     const hasOwnerTextChanged = ownerText !== this.ownerText;
     this.ownerText = ownerText;
     const echoIndex = this.unconfirmedTexts.indexOf(ownerText);
-    if (ownerText === this.text) {
+    if (ownerText === this.document.getText()) {
       this.unconfirmedTexts = [];
     } else if (hasOwnerTextChanged && echoIndex >= 0) {
       this.unconfirmedTexts = this.unconfirmedTexts.slice(echoIndex + 1);
     } else if (hasOwnerTextChanged) {
-      this.text = ownerText;
+      this.document = new EditableText(ownerText);
       this.unconfirmedTexts = [];
       this.sendDocument();
     }

@@ -1,7 +1,12 @@
-import { inspectPayload } from '../engine/json/inspectPayload';
+import { parseJson } from '../engine/json/parseJson';
 import type { ParseError } from '../engine/json/types';
+import { parsePatch } from '../engine/patch/parsePatch';
 import type { EditorSyntax } from './messages';
 
 export function findSyntaxError(text: string, syntax: EditorSyntax): ParseError | null {
-  return syntax === 'plain' ? null : inspectPayload(text).parseError;
+  if (syntax === 'plain') {
+    return null;
+  }
+  const result = syntax === 'patch' ? parsePatch(text) : parseJson(text);
+  return result.ok ? null : result.error;
 }

@@ -45,3 +45,14 @@ test.each([
 ])('pasted text %s', (_description, markedText, pastedText, expectedText) => {
   expect(convertPastedLineEndings(pastedText, createState(markedText))).toBe(expectedText);
 });
+
+test.each([
+  ['CR', 1],
+  ['LF', 2],
+])('deleting the %s of a CRLF deletes both characters', (_name, offset) => {
+  const changes = { from: offset, to: offset + 1 };
+
+  const { state } = createState('[|\r\n]').update({ changes, userEvent: 'delete' });
+
+  expect(getMarkedText(state)).toBe('[|]');
+});

@@ -29,3 +29,10 @@ test('a pointer is not located in invalid JSON', () => {
 test('invalid JSON is not formatted', () => {
   expect(runAnalysisQuery('[1,]', { type: 'format' }).text).toBeNull();
 });
+
+test('valid JSON that is not a valid patch has an error at the member at fault', () => {
+  expect(analyzeText('[\n{"op": "rename", "path": ""}]', 'patch').error).toMatchObject({
+    line: 2,
+    column: 8,
+  });
+});

@@ -89,7 +89,7 @@ export function JsonEditor({
       {syntaxError !== null && (
         <EditorErrorBar
           error={syntaxError}
-          canRemoveBom={!isReadOnly && text.startsWith('\uFEFF')}
+          canRemoveBom={!isReadOnly && syntaxError.startOffset === 0 && text.startsWith('\uFEFF')}
           runCommand={runCommand}
         />
       )}

@@ -1,16 +1,19 @@
 import type { AnalysisRequest, AnalysisResponse } from '../analysisMessages';
-import { applyTextChanges } from '../applyTextChanges';
+import { EditableText } from '../EditableText';
 import { runAnalysisQuery } from '../runAnalysisQuery';
 
-let text = '';
+const editableText = new EditableText('');
 let changeCount = 0;
 
 self.addEventListener('message', ({ data: request }: MessageEvent<AnalysisRequest>) => {
   if (request.type === 'applyChanges') {
-    text = applyTextChanges(text, request.changes);
+    editableText.applyChanges(request.changes);
     changeCount += 1;
     return;
   }
-  const response: AnalysisResponse = { changeCount, result: runAnalysisQuery(text, request) };
+  const response: AnalysisResponse = {
+    changeCount,
+    result: runAnalysisQuery(editableText.getText(), request),
+  };
   self.postMessage(response);
 });

@@ -65,7 +65,7 @@ function createTextRules({ colors, fontSize, syntax }: EditorSettings): StyleRul
     '.token-number': { color: colors.syntaxNumber },
     '.token-literal': { color: colors.syntaxLiteral },
     '.token-punctuation': { color: colors.syntaxPunctuation },
-    '.range-revealed': { backgroundColor: colors.accent + TINT_ALPHA, borderRadius: '2px' },
+    '.range-revealed': { boxShadow: `0 2px 0 ${colors.accent}` },
     '.range-error': { boxShadow: `0 2px 0 ${colors.regression}` },
   };
 }

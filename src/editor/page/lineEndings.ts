@@ -56,10 +56,14 @@ export function convertPastedLineEndings(pastedText: string, state: EditorState)
     : pastedText.replace(/\r?\n/g, getLineEnding(state.doc));
 }
 
+function isInsideCrlf(doc: Text, offset: number): boolean {
+  return offset > 0 && doc.sliceString(offset - 1, offset + 1) === '\r\n';
+}
+
 const keepSelectionOutsideCrlf = EditorState.transactionFilter.of(transaction => {
   const { newDoc, newSelection } = transaction;
   const [anchor, head] = [newSelection.main.anchor, newSelection.main.head].map(offset =>
-    offset > 0 && newDoc.sliceString(offset - 1, offset + 1) === '\r\n' ? offset - 1 : offset,
+    isInsideCrlf(newDoc, offset) ? offset - 1 : offset,
   );
   if (anchor === newSelection.main.anchor && head === newSelection.main.head) {
     return transaction;
@@ -68,15 +72,29 @@ const keepSelectionOutsideCrlf = EditorState.transactionFilter.of(transaction =>
   return [transaction, { selection: EditorSelection.create([selection]), sequential: true }];
 });
 
-/** Makes cursor movement and deletion cross the CRLF before or after the cursor in one step. */
-function getAdjacentCrlfRanges({ state: { doc, selection } }: EditorView): DecorationSet {
-  const line = doc.lineAt(selection.main.head);
-  const lines = line.number > 1 ? [doc.line(line.number - 1), line] : [line];
-  return Decoration.set(
-    lines
-      .filter(candidate => endsWithCrlf(doc, candidate))
-      .map(({ to }) => HIDDEN_TEXT.range(to - 1, to + 1)),
-  );
+const deleteWholeCrlf = EditorState.transactionFilter.of(transaction => {
+  if (!transaction.isUserEvent('delete')) {
+    return transaction;
+  }
+  const { doc } = transaction.startState;
+  const changes: { from: number; to: number }[] = [];
+  transaction.changes.iterChangedRanges((from, to) => {
+    for (const offset of [from, to].filter(boundary => isInsideCrlf(doc, boundary))) {
+      changes.push({ from: offset - 1, to: offset + 1 });
+    }
+  });
+  return changes.length === 0 ? transaction : [transaction, { changes }];
+});
+
+/** One step to the right would end inside the CRLF, and so be moved back. */
+function moveAcrossCrlf(view: EditorView, extendsSelection: boolean): boolean {
+  const { anchor, head, empty } = view.state.selection.main;
+  if (!isInsideCrlf(view.state.doc, head + 1) || !(empty || extendsSelection)) {
+    return false;
+  }
+  const selection = { anchor: extendsSelection ? anchor : head + 2, head: head + 2 };
+  view.dispatch({ selection, scrollIntoView: true, userEvent: 'select' });
+  return true;
 }
 
 function hideCarriageReturns({ state: { doc }, viewport }: EditorView): DecorationSet {
@@ -94,8 +112,15 @@ function hideCarriageReturns({ state: { doc }, viewport }: EditorView): Decorati
 export const lineEndings: Extension = [
   EditorState.lineSeparator.of('\n'),
   keepSelectionOutsideCrlf,
-  keymap.of([{ key: 'Enter', run: insertLineBreak, shift: insertLineBreak }]),
+  deleteWholeCrlf,
+  keymap.of([
+    { key: 'Enter', run: insertLineBreak, shift: insertLineBreak },
+    {
+      key: 'ArrowRight',
+      run: view => moveAcrossCrlf(view, false),
+      shift: view => moveAcrossCrlf(view, true),
+    },
+  ]),
   EditorView.clipboardInputFilter.of(convertPastedLineEndings),
-  EditorView.atomicRanges.of(getAdjacentCrlfRanges),
   EditorView.decorations.of(hideCarriageReturns),
 ];
