@@ -1,6 +1,7 @@
 import { catchFormatError, type FormatResult } from '../formats/FormatError';
 import { type Manifest, parseManifest } from '../formats/package/manifest';
 import {
+  assertOperationRecords,
   parsePatchRuns,
   parsePatchTargets,
   type PatchRunRecord,
@@ -35,6 +36,10 @@ export function parsePackagePatchRuns(file: NamedBytes): FormatResult<PatchRunRe
 
 export function parsePackagePatchTargets(file: NamedBytes): FormatResult<PatchTarget[]> {
   return catchFormatError(() => parsePatchTargets(file));
+}
+
+export function validatePackageOperations(files: NamedBytes[]): FormatResult<void> {
+  return catchFormatError(() => files.forEach(assertOperationRecords));
 }
 
 export function findNonUtf8FileName(files: NamedBytes[]): string | null {

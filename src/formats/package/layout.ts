@@ -14,8 +14,9 @@ export const SNAPSHOT_CONTENT_DIRECTORY = 'snapshot-content/';
 export const PATCH_TARGETS_DIRECTORY = 'patchruns/';
 export const PATCH_CONTENT_DIRECTORY = 'patch-content/';
 
-/** The limit for an entry that is neither a payload nor a schema. */
-export const MAX_RECORD_BYTES = 50 * 1024 * 1024;
+export function getContentEntryName(directory: string, sha256: string): string {
+  return `${directory}${sha256}.json`;
+}
 
 /** Payloads and schemas, which have the document size limit and are parsed on import. */
 export function isDocumentEntry(entryName: string): boolean {

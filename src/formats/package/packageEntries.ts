@@ -1,8 +1,10 @@
 import { LIMITS } from '../../models/limits';
+import { assertSize } from '../assertSize';
 import { formatInteger } from '../formatCount';
 import { FormatError } from '../FormatError';
+import { MAX_ENTRY_BYTES } from '../zip/groupEntries';
 import type { ZipEntry } from '../zip/types';
-import { CORPUS_DIRECTORY, isDocumentEntry, MANIFEST_ENTRY, MAX_RECORD_BYTES } from './layout';
+import { CORPUS_DIRECTORY, isDocumentEntry, MANIFEST_ENTRY } from './layout';
 import { assertPayloadCount } from './parseRecord';
 
 /** Entries by name, relative to the directory of the manifest. */
@@ -39,15 +41,7 @@ export function getRequiredEntry<Entry>(entries: Map<string, Entry>, name: strin
 }
 
 export function assertEntrySize(name: string, sizeBytes: number): void {
-  assertSize(name, sizeBytes, isDocumentEntry(name) ? LIMITS.documentBytes : MAX_RECORD_BYTES);
-}
-
-export function assertSize(name: string, sizeBytes: number, maxBytes: number): void {
-  if (sizeBytes > maxBytes) {
-    throw new FormatError(
-      `“${name}” is ${formatInteger(sizeBytes)} bytes. The limit is ${maxBytes / 1024 / 1024} MB (${formatInteger(maxBytes)} bytes).`,
-    );
-  }
+  assertSize(name, sizeBytes, isDocumentEntry(name) ? LIMITS.documentBytes : MAX_ENTRY_BYTES);
 }
 
 function createMissingEntryError(name: string): FormatError {

@@ -14,8 +14,11 @@ export function parseRecordJson({ name, bytes }: NamedBytes): unknown {
   if (text === null) {
     throw createNotUtf8Error(name);
   }
+  if (text.startsWith('\ufeff')) {
+    throw new FormatError(`“${name}” begins with a byte order mark. Save it as UTF-8 without BOM.`);
+  }
   try {
-    return JSON.parse(text.startsWith('\ufeff') ? text.slice(1) : text);
+    return JSON.parse(text);
   } catch {
     throw new FormatError(`“${name}” is not valid JSON.`);
   }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { OperationRecord } from '../../engine/patch/types';
 import type { PatchTarget } from '../../models/patchRun';
 import type { NamedBytes } from '../zip/types';
 import {
@@ -55,6 +56,19 @@ const PatchTargetsSchema = v.array(
   ]),
 );
 
+const OperationRecordsSchema: v.GenericSchema<OperationRecord[]> = v.array(
+  v.object({
+    index: IndexSchema,
+    op: v.picklist(['add', 'remove', 'replace', 'move', 'copy', 'test']),
+    path: v.string(),
+    from: v.nullable(v.string()),
+    preState: v.variant('kind', [
+      v.object({ kind: v.literal('absent') }),
+      v.object({ kind: v.literal('value'), text: v.string() }),
+    ]),
+  }),
+);
+
 export type LinkedPatchRunRecord = v.InferOutput<typeof LinkedPatchRunSchema>;
 export type InlinePatchRunRecord = v.InferOutput<typeof InlinePatchRunSchema>;
 export type PatchRunRecord = LinkedPatchRunRecord | InlinePatchRunRecord;
@@ -80,6 +94,10 @@ export function parsePatchTargets(file: NamedBytes): PatchTarget[] {
     targets.map(target => target.payloadId),
   );
   return targets;
+}
+
+export function assertOperationRecords(file: NamedBytes): void {
+  parseRecord(OperationRecordsSchema, file);
 }
 
 /** The fingerprints of the content that `targets` need in order to be shown and reverted. */

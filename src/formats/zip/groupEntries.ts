@@ -1,5 +1,9 @@
 import { MAX_CHUNK_BYTES, MAX_CHUNK_ITEMS } from '../../models/chunks';
+import { LIMITS } from '../../models/limits';
 import type { ZipEntry } from './types';
+
+/** An entry is held in memory whole, and a capture is the largest file that the app reads. */
+export const MAX_ENTRY_BYTES = LIMITS.captureBytes;
 
 /** An entry of more than this many bytes, in the archive or decoded, is read in slices. */
 export const SLICE_BYTES = 2 * 1024 * 1024;

@@ -1,6 +1,12 @@
+import { assertSize } from '../../formats/assertSize';
 import { catchFormatError, type FormatResult } from '../../formats/FormatError';
 import type { DecodedSlice } from '../../formats/zip/createEntryDecoder';
-import { groupEntries, isLargeEntry, SLICE_BYTES } from '../../formats/zip/groupEntries';
+import {
+  groupEntries,
+  isLargeEntry,
+  MAX_ENTRY_BYTES,
+  SLICE_BYTES,
+} from '../../formats/zip/groupEntries';
 import {
   ARCHIVE_HEAD_BYTES,
   ARCHIVE_TAIL_BYTES,
@@ -34,8 +40,8 @@ export async function listZipEntries(context: ThunkContext, file: LocalFile): Pr
 
 /**
  * Yields the verified content of `entries` in archive order and in bounded chunks. A large entry
- * is a chunk of its own, so the caller checks `sizeBytes` against its limit first. Rejects with
- * `invalidFile` when an entry is damaged.
+ * is a chunk of its own. Rejects with `invalidFile` when an entry is damaged or is larger than
+ * MAX_ENTRY_BYTES. A limit on the total is the caller's to check, from `sizeBytes`.
  */
 export async function* readZipEntries(
   context: ThunkContext,
@@ -71,6 +77,10 @@ async function readLargeEntry(
   file: LocalFile,
   entry: ZipEntry,
 ): Promise<Uint8Array> {
+  unwrapResult(
+    file,
+    catchFormatError(() => assertSize(entry.name, entry.sizeBytes, MAX_ENTRY_BYTES)),
+  );
   const content = new Uint8Array(entry.sizeBytes);
   const streamId = context.idGenerator.generateId();
   let contentLength = 0;

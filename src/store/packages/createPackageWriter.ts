@@ -1,4 +1,5 @@
-import { readContentChunks, readContentSizes } from '../../database/contentRepository';
+import { readContentsBySha } from '../../database/readContentsBySha';
+import { getContentEntryName } from '../../formats/package/layout';
 import { assertEntrySize } from '../../formats/package/packageEntries';
 import type { NamedBytes } from '../../formats/zip/types';
 import type { ThunkContext } from '../createThunkContext';
@@ -29,13 +30,11 @@ export function createPackageWriter(
   }
 
   async function addMissingContents(directory: string, shas: string[]): Promise<void> {
-    const missingShas = Array.from(new Set(shas)).filter(sha256 => !writtenShas.has(sha256));
+    const missingShas = shas.filter(sha256 => !writtenShas.has(sha256));
     markContentsWritten(missingShas);
-    const sizes = await readContentSizes(context.database, missingShas);
-    const contents = missingShas.map((sha256, index) => ({ sha256, sizeBytes: sizes[index] }));
-    for await (const chunk of readContentChunks(context.database, contents)) {
+    for await (const chunk of readContentsBySha(context.database, missingShas)) {
       await addFiles(
-        chunk.map(({ sha256, bytes }) => ({ name: `${directory}${sha256}.json`, bytes })),
+        chunk.map(({ sha256, bytes }) => ({ name: getContentEntryName(directory, sha256), bytes })),
       );
     }
   }

@@ -3,8 +3,13 @@ import {
   buildPublishPatchRun,
   buildStagePatchRun,
 } from '../../database/patchRunRepository';
+import { readContentsBySha } from '../../database/readContentsBySha';
 import { FormatError, unwrapFormatResult } from '../../formats/FormatError';
-import { PATCH_RUNS_ENTRY } from '../../formats/package/layout';
+import {
+  getContentEntryName,
+  PATCH_CONTENT_DIRECTORY,
+  PATCH_RUNS_ENTRY,
+} from '../../formats/package/layout';
 import {
   type InlinePatchRunRecord,
   type LinkedPatchRunRecord,
@@ -42,9 +47,10 @@ export async function stagePatchRuns(packageImport: PackageImport): Promise<void
 }
 
 async function readLinkedContent(
-  { context, reader, contents }: PackageImport,
+  packageImport: PackageImport,
   { patchSha, expandsWildcards, targetsEntry }: LinkedPatchRunRecord,
 ): Promise<RunContent> {
+  const { context, reader, contents } = packageImport;
   const file = await reader.readEntry(targetsEntry);
   const targets = unwrapFormatResult(
     await context.engineWorker.runTask('parsePackagePatchTargets', file),
@@ -55,7 +61,26 @@ async function readLinkedContent(
   if (!isComplete) {
     throw new FormatError(`A patch or an inverse of “${targetsEntry}” is missing or was changed.`);
   }
+  await validateOperations(packageImport, targets);
   return { patchSha, expandsWildcards, targets };
+}
+
+/** Patches and inverses are validated when they are applied. Operation records are only shown. */
+async function validateOperations(
+  { context, job }: PackageImport,
+  targets: PatchTarget[],
+): Promise<void> {
+  const shas = targets.flatMap(target =>
+    target.status === 'failed' ? [] : [target.operationsSha],
+  );
+  for await (const chunk of readContentsBySha(context.database, shas)) {
+    job.throwIfCancelled();
+    const files = chunk.map(({ sha256, bytes }) => ({
+      name: getContentEntryName(PATCH_CONTENT_DIRECTORY, sha256),
+      bytes,
+    }));
+    unwrapFormatResult(await context.engineWorker.runTask('validatePackageOperations', files));
+  }
 }
 
 async function stageInlineContent(

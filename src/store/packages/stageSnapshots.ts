@@ -1,7 +1,7 @@
 import { buildInsertSnapshot, buildInsertSnapshotPayload } from '../../database/snapshotRepository';
+import { assertSize } from '../../formats/assertSize';
 import { FormatError, unwrapFormatResult } from '../../formats/FormatError';
 import { SNAPSHOTS_ENTRY } from '../../formats/package/layout';
-import { assertSize } from '../../formats/package/packageEntries';
 import type {
   InlineSnapshotRecord,
   LinkedSnapshotRecord,

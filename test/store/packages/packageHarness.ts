@@ -1,0 +1,66 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import { listPatchTargets } from '../../../src/database/patchRunRepository';
+import { readWorkspace } from '../../../src/database/readWorkspace';
+import { listSnapshotPayloads } from '../../../src/database/snapshotRepository';
+import { openPackage } from '../../../src/store/packages/openPackage';
+import { savePackage } from '../../../src/store/packages/savePackage';
+
+export const MINIMAL_FILES = {
+  'manifest.json': '{"formatVersion":1,"name":"Orders","createdAt":"2026-03-01T10:00:00+02:00"}',
+  'baseline.json': '{}',
+  'candidate.json': '{"type":"object"}',
+  'corpus/a.json': '{"amount":5}',
+  'snapshots.json': '[]',
+  'patchruns.json': '[]',
+};
+
+/** Deflates `files`, which are text or bytes by name. A file that is `undefined` is left out. */
+export function zipFiles(files) {
+  const entries = Object.entries(files)
+    .filter(([, content]) => content !== undefined)
+    .map(([name, content]) => [name, typeof content === 'string' ? strToU8(content) : content]);
+  return zipSync(Object.fromEntries(entries));
+}
+
+export function unzipTexts(bytes) {
+  return Object.fromEntries(
+    Object.entries(unzipSync(bytes)).map(([name, content]) => [
+      name,
+      Buffer.from(content).toString(),
+    ]),
+  );
+}
+
+export async function savePackageBytes({ store, services, projectId }) {
+  await store.dispatch(savePackage({ projectId })).unwrap();
+  return services.fileService.savedFiles.at(-1).bytes;
+}
+
+export function openPackageBytes({ store, services }, content) {
+  services.fileService.pickNext([{ name: 'Orders.jsonforge', content }]);
+  return store.dispatch(openPackage({})).unwrap();
+}
+
+/** Everything that a package preserves. Fingerprints stand for the content, which they key. */
+export function readPackagedState(store, projectId) {
+  return store.dispatch(async (_dispatch, _getState, { database }) => {
+    const { project, payloads, schemas, snapshots, patchRuns } = await readWorkspace(
+      database,
+      projectId,
+    );
+    return {
+      createdAt: project.createdAt,
+      schemaOptions: project.schemaOptions,
+      schemaShas: [schemas.baseline.sha256, schemas.candidate.sha256],
+      payloads,
+      snapshots,
+      snapshotPayloads: await Promise.all(
+        snapshots.map(({ id }) => listSnapshotPayloads(database, { projectId, snapshotId: id })),
+      ),
+      patchRuns,
+      patchTargets: await Promise.all(
+        patchRuns.map(({ id }) => listPatchTargets(database, { projectId, runId: id })),
+      ),
+    };
+  });
+}
