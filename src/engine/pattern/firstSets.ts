@@ -81,6 +81,15 @@ function findForCharacter(node: AST.Node): FirstSet {
   return node.negate ? negateSet(ESCAPE_SETS[node.kind]) : ESCAPE_SETS[node.kind];
 }
 
+function takesConstantTime(assertion: AST.Assertion): boolean {
+  return (
+    !('alternatives' in assertion) ||
+    assertion.alternatives.every(({ elements }) =>
+      elements.every(({ type }) => type.startsWith('Character')),
+    )
+  );
+}
+
 export type FirstSetFinder = {
   /** `followSet` is the first set of whatever comes after `element`. */
   findForElement: (element: AST.Element, followSet: FirstSet) => FirstSet;
@@ -108,7 +117,7 @@ export function createFirstSetFinder(): FirstSetFinder {
 
   function findForElement(element: AST.Element, followSet: FirstSet): FirstSet {
     if (element.type === 'Assertion') {
-      return null;
+      return takesConstantTime(element) ? followSet : null;
     }
     if (element.type === 'Quantifier') {
       const bodySet = findForAtom(element.element);
