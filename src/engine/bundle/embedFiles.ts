@@ -1,18 +1,18 @@
-import { isJsonObject } from '../json/isJsonObject';
 import type { JsonObject } from '../json/types';
 import { formatPointer } from '../pointer/formatPointer';
 import { type Draft, getIdKeyword, identifyDraft } from '../schema/document/drafts';
+import { getDynamicAnchorName } from '../schema/document/getDynamicAnchorName';
 import { getKeywordSyntax } from '../schema/document/keywordSyntax';
-import { decodeFragment } from '../schema/document/resolveUri';
 import {
   getNodePointer,
   type SchemaNode,
   type SchemaResource,
 } from '../schema/document/SchemaNode';
+import { assignDefinitionNames } from './assignDefinitionNames';
 import { editMembers, type MemberEdit } from './editMembers';
-import { listSegmentsFromEnd } from './fileNames';
 import type { Link } from './linkFiles';
 import type { ParsedFile } from './loadSchemaFile';
+import { findCollections, formatCollection, getPointerInCollection } from './schemaCollections';
 
 /** A resource that keeps an `$id` in the bundle. `pointer` is its location there. */
 type BundledResource = { id: string; pointer: string };
@@ -27,23 +27,6 @@ function formatMetaschemaUri(draft: Draft): string {
 
 function encodeFragment(pointer: string): string {
   return encodeURI(pointer).replace(/#/g, '%23');
-}
-
-/** Gives each file a name under `$defs` that neither the root nor another file uses. */
-function assignDefinitionNames(root: ParsedFile, files: ParsedFile[]): Map<ParsedFile, string> {
-  const { $defs } = root.document.root.schema as JsonObject;
-  const usedNames = new Set(isJsonObject($defs) ? Object.keys($defs) : []);
-  const namesByFile = new Map<ParsedFile, string>();
-  for (const file of files) {
-    const stem = (listSegmentsFromEnd(file.name)[0] ?? 'schema').replace(/\.json$/i, '');
-    let name = stem;
-    for (let suffix = 2; usedNames.has(name); suffix++) {
-      name = `${stem}-${suffix}`;
-    }
-    usedNames.add(name);
-    namesByFile.set(file, name);
-  }
-  return namesByFile;
 }
 
 /** Resource boundaries affect the meaning only through the draft and the dynamic scope. */
@@ -67,10 +50,16 @@ export function embedFiles(root: ParsedFile, linksByFile: Map<ParsedFile, Link[]
   const definitionNames = assignDefinitionNames(root, files.slice(1));
   const keepsResources = files.some(file => dependsOnResources(file, rootNode.resource.draft));
   const resources = new Map<SchemaResource, BundledResource>();
+  // A collection loses its root object, so it cannot stay a resource.
+  const collections = findCollections(
+    keepsResources ? [] : Array.from(linksByFile.values()).flat(),
+    root,
+  );
 
   function getBundlePointer(file: ParsedFile, node: SchemaNode): string {
     const name = definitionNames.get(file);
-    return (name === undefined ? '' : formatPointer(['$defs', name])) + getNodePointer(node);
+    const pointer = collections.has(file) ? getPointerInCollection(node) : getNodePointer(node);
+    return (name === undefined ? '' : formatPointer(['$defs', name])) + pointer;
   }
 
   function formatReference({ reference, targetFile, target }: Link): string {
@@ -79,8 +68,7 @@ export function embedFiles(root: ParsedFile, linksByFile: Map<ParsedFile, Link[]
     const { id, pointer } = resource ?? { id: '', pointer: '' };
     const fragment = reference.value.split('#')[1] ?? '';
     const isDynamic =
-      reference.keyword === '$dynamicRef' &&
-      target.resource.dynamicAnchors.has(decodeFragment(fragment) ?? '');
+      reference.keyword === '$dynamicRef' && getDynamicAnchorName(reference.value, target) !== null;
     const relativePointer = getBundlePointer(targetFile, target).slice(pointer.length);
     return `${id}#${isDynamic ? fragment : encodeFragment(relativePointer)}`;
   }
@@ -112,7 +100,9 @@ export function embedFiles(root: ParsedFile, linksByFile: Map<ParsedFile, Link[]
       createSetEdit(link.reference.node, link.reference.keyword, formatReference(link)),
     );
     const identifierEdits = file.document.nodes.flatMap(listIdentifierEdits);
-    return editMembers(file.text, referenceEdits.concat(identifierEdits));
+    const text = editMembers(file.text, referenceEdits.concat(identifierEdits));
+    const entryPointers = collections.get(file);
+    return entryPointers === undefined ? text : formatCollection(text, entryPointers);
   }
 
   for (const file of keepsResources ? files : []) {

@@ -1,3 +1,4 @@
+import { BYTES_PER_MEGABYTE, DOCUMENT_LIMIT_LABEL } from '../json/documentLimitLabel';
 import { getUtf8Length } from '../json/getUtf8Length';
 import { type Layout, layOutJson } from '../json/layOutJson';
 import { parseJson } from '../json/parseJson';
@@ -5,7 +6,6 @@ import { MAX_DOCUMENT_BYTES } from '../limits';
 
 const INDENTED_LAYOUT: Layout = { lineStart: '\n', indentUnit: '  ', colon: ': ', comma: ',' };
 const COMPACT_LAYOUT: Layout = { lineStart: '', indentUnit: '', colon: ':', comma: ',' };
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** Indents a generated schema, unless only its compact form is within the size limit. */
 export function layOutSchemaText(
@@ -18,15 +18,16 @@ export function layOutSchemaText(
       reason: `The combined schema cannot be used: ${parseResult.error.message}`,
     };
   }
-  let sizeBytes = 0;
   for (const layout of [INDENTED_LAYOUT, COMPACT_LAYOUT]) {
-    const resultText = `${layOutJson(text, layout)}\n`;
-    sizeBytes = getUtf8Length(resultText);
-    if (sizeBytes <= MAX_DOCUMENT_BYTES) {
-      return { ok: true, text: resultText };
+    const resultText = layOutJson(text, layout);
+    // The final line break takes one more byte.
+    if (resultText !== null && getUtf8Length(resultText) < MAX_DOCUMENT_BYTES) {
+      return { ok: true, text: `${resultText}\n` };
     }
   }
-  const size = (Math.ceil((10 * sizeBytes) / BYTES_PER_MEGABYTE) / 10).toFixed(1);
-  const limit = MAX_DOCUMENT_BYTES / BYTES_PER_MEGABYTE;
-  return { ok: false, reason: `The combined schema is ${size} MB. The limit is ${limit} MB.` };
+  const size = (Math.ceil((10 * getUtf8Length(text)) / BYTES_PER_MEGABYTE) / 10).toFixed(1);
+  return {
+    ok: false,
+    reason: `The combined schema is ${size} MB. The limit is ${DOCUMENT_LIMIT_LABEL}.`,
+  };
 }

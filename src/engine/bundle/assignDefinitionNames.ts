@@ -1,0 +1,24 @@
+import { isJsonObject } from '../json/isJsonObject';
+import type { JsonObject } from '../json/types';
+import { listSegmentsFromEnd } from './fileNames';
+import type { ParsedFile } from './loadSchemaFile';
+
+/** Gives each file a name under `$defs` that neither the root nor another file uses. */
+export function assignDefinitionNames(
+  root: ParsedFile,
+  files: ParsedFile[],
+): Map<ParsedFile, string> {
+  const { $defs } = root.document.root.schema as JsonObject;
+  const usedNames = new Set(isJsonObject($defs) ? Object.keys($defs) : []);
+  const namesByFile = new Map<ParsedFile, string>();
+  for (const file of files) {
+    const stem = (listSegmentsFromEnd(file.name)[0] ?? 'schema').replace(/\.json$/i, '');
+    let name = stem;
+    for (let suffix = 2; usedNames.has(name); suffix++) {
+      name = `${stem}-${suffix}`;
+    }
+    usedNames.add(name);
+    namesByFile.set(file, name);
+  }
+  return namesByFile;
+}
