@@ -1,8 +1,8 @@
-import { isAlias, isScalar, isSeq, parseDocument } from 'yaml';
+import { isAlias, isScalar, isSeq } from 'yaml';
 import type { Alias, ParsedNode, Scalar, YAMLMap } from 'yaml';
-import { getSourcePosition } from '../../engine/json/getSourcePosition';
-import { MAX_DOCUMENT_BYTES, MAX_NESTING_DEPTH } from '../../engine/limits';
-import { FormatError } from '../FormatError';
+import { MAX_DOCUMENT_BYTES } from '../../engine/limits';
+import type { FormatError } from '../FormatError';
+import { createYamlError, parseYamlDocument } from './parseYamlDocument';
 
 /** The JSON text of a node. A merge key needs the `members` of a mapping or a sequence's `items`. */
 type ConvertedNode = { text: string; members?: Map<string, string>; items?: ConvertedNode[] };
@@ -28,8 +28,7 @@ export function convertYamlToJson(yamlText: string): string {
   let aliasExpansion = 0;
 
   function createError(offset: number, message: string): FormatError {
-    const { line, column } = getSourcePosition(yamlText, offset);
-    return new FormatError(`The YAML cannot be read at line ${line}, column ${column}: ${message}`);
+    return createYamlError(yamlText, offset, message);
   }
 
   function convertAlias({ source, range }: Alias.Parsed): ConvertedNode {
@@ -52,7 +51,7 @@ export function convertYamlToJson(yamlText: string): string {
     return { text };
   }
 
-  function convertMapping(mapping: YAMLMap.Parsed, depth: number): ConvertedNode {
+  function convertMapping(mapping: YAMLMap.Parsed): ConvertedNode {
     const members = new Map<string, string>();
     const ownNames = new Set<string>();
     for (const { key, value } of mapping.items) {
@@ -60,9 +59,9 @@ export function convertYamlToJson(yamlText: string): string {
         throw createError((key ?? mapping).range[0], 'A key must be text or a number');
       }
       if (key.anchor !== undefined) {
-        convertNode(key, depth);
+        convertNode(key);
       }
-      const child = convertNode(value, depth + 1);
+      const child = convertNode(value);
       const name = key.source;
       if (name === '<<' && key.type === 'PLAIN') {
         for (const source of child.items ?? [child]) {
@@ -85,21 +84,18 @@ export function convertYamlToJson(yamlText: string): string {
     return { text: `{${parts.join()}}`, members };
   }
 
-  function convertContent(node: Exclude<ParsedNode, Alias.Parsed>, depth: number): ConvertedNode {
+  function convertContent(node: Exclude<ParsedNode, Alias.Parsed>): ConvertedNode {
     if (isScalar(node)) {
       return convertScalar(node);
     }
-    if (depth >= MAX_NESTING_DEPTH) {
-      throw createError(node.range[0], `Nesting is deeper than ${MAX_NESTING_DEPTH} levels`);
-    }
     if (isSeq(node)) {
-      const items = node.items.map(item => convertNode(item, depth + 1));
+      const items = node.items.map(item => convertNode(item));
       return { text: `[${items.map(item => item.text).join()}]`, items };
     }
-    return convertMapping(node, depth);
+    return convertMapping(node);
   }
 
-  function convertNode(node: ParsedNode | null, depth: number): ConvertedNode {
+  function convertNode(node: ParsedNode | null): ConvertedNode {
     if (node === null) {
       return { text: 'null' };
     }
@@ -107,25 +103,13 @@ export function convertYamlToJson(yamlText: string): string {
       return convertAlias(node);
     }
     if (node.anchor === undefined) {
-      return convertContent(node, depth);
+      return convertContent(node);
     }
     nodesByAnchor.delete(node.anchor);
-    const converted = convertContent(node, depth);
+    const converted = convertContent(node);
     nodesByAnchor.set(node.anchor, converted);
     return converted;
   }
 
-  const document = parseDocument(yamlText, {
-    schema: 'core',
-    merge: false,
-    resolveKnownTags: false,
-    prettyErrors: false,
-    // The library's check takes quadratic time, and does not see that 200 and "200" are equal.
-    uniqueKeys: false,
-  });
-  if (document.errors.length > 0) {
-    const { code, pos, message } = document.errors[0];
-    throw createError(pos[0], code === 'MULTIPLE_DOCS' ? 'A second document starts here' : message);
-  }
-  return convertNode(document.contents, 0).text;
+  return convertNode(parseYamlDocument(yamlText)).text;
 }
