@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import { runCorpusSuite } from './runCorpusSuite';
+import { runParserSuite } from './runParserSuite';
+import { runPatchSuite } from './runPatchSuite';
+import { runSchemaSuite } from './runSchemaSuite';
+import { runValidationEdgeCases } from './runValidationEdgeCases';
+
+const SUITES = [
+  runParserSuite,
+  runPatchSuite,
+  runSchemaSuite,
+  runCorpusSuite,
+  runValidationEdgeCases,
+];
+
+const directory = process.argv[2];
+if (directory === undefined || !existsSync(directory)) {
+  console.error('Usage: npm run test:conformance -- DIRECTORY, where DIRECTORY holds the suites');
+  process.exit(2);
+}
+
+let totalPassedCount = 0;
+let totalFailedCount = 0;
+for (const { name, passedCount, failures } of SUITES.flatMap(runSuite => runSuite(directory))) {
+  console.log(`${name}: ${passedCount} of ${passedCount + failures.length}`);
+  failures.forEach(failure => console.log(`  FAILED ${failure}`));
+  totalPassedCount += passedCount;
+  totalFailedCount += failures.length;
+}
+console.log(`${totalPassedCount} passed, ${totalFailedCount} failed`);
+process.exitCode = totalFailedCount === 0 ? 0 : 1;
