@@ -17,6 +17,8 @@ export type ButtonProps = {
   /** `small` is for headers and toolbars. Its touch target is as large as the regular one's. */
   size?: 'regular' | 'small';
   icon?: IconName;
+  /** Shows only the icon. Screen readers still read the label. */
+  isLabelHidden?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -34,6 +36,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
+  isLabelHidden,
   isDisabled,
   accessibilityLabel = label,
   style,
@@ -50,14 +53,16 @@ export function Button({
     >
       <View style={[styles.shape, styles[size], styles[variant]]}>
         {icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
-        <Text
-          variant="bodyStrong"
-          color={color}
-          maxFontSizeMultiplier={isSmall ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
-          style={[styles.label, isSmall && styles.smallLabel]}
-        >
-          {label}
-        </Text>
+        {!isLabelHidden && (
+          <Text
+            variant="bodyStrong"
+            color={color}
+            maxFontSizeMultiplier={isSmall ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
+            style={[styles.label, isSmall && styles.smallLabel]}
+          >
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

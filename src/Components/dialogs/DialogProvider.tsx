@@ -5,11 +5,17 @@ import { DialogOverlay } from './DialogOverlay';
 
 type DialogEntry = { dialogId: string; content: DialogContent; isOpen: boolean };
 
+type DialogProviderProps = {
+  children: ReactNode;
+  /** Drawn above every dialog. It may open dialogs too. */
+  overlay?: ReactNode;
+};
+
 /**
  * Draws dialogs above the app as ordinary views. React Native's Modal is not used because iOS
  * cannot present another Modal, a file picker or a share sheet while one is being dismissed.
  */
-export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
+export function DialogProvider({ children, overlay }: DialogProviderProps): ReactElement {
   const [entries, setEntries] = useState<DialogEntry[]>([]);
 
   const registry = useMemo<DialogRegistry>(
@@ -49,6 +55,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
           onClosed={removeDialog}
         />
       ))}
+      {overlay}
     </DialogContext>
   );
 }

@@ -7,28 +7,26 @@ import {
   getProjectListLocation,
   INITIAL_LOCATION,
 } from './locations';
-import type { Detail, DetailEntry, Location, NavigationState, Section } from './types';
+import type { Detail, DetailEntry, Location, NavigationState, Section, UnsavedPage } from './types';
 
 const initialState: NavigationState = {
   location: INITIAL_LOCATION,
-  unsavedPageKeys: [],
+  unsavedPages: [],
   pendingLocation: null,
   schemaSide: 'baseline',
   schemaReveal: null,
   nextDetailId: 1,
 };
 
-/** The topmost page with unsaved text that moving to `destination` would close. */
-function findBlockingPageKey(state: NavigationState, destination: Location): string | undefined {
+/** A page with unsaved text that moving to `destination` would close. */
+function findBlockingPage(state: NavigationState, destination: Location): UnsavedPage | undefined {
   const isSameProject = destination.projectId === state.location.projectId;
   const remainingKeys = isSameProject ? getPageKeys(destination) : [];
-  return getPageKeys(state.location)
-    .reverse()
-    .find(key => state.unsavedPageKeys.includes(key) && !remainingKeys.includes(key));
+  return state.unsavedPages.find(({ pageKey }) => !remainingKeys.includes(pageKey));
 }
 
 function moveTo(state: NavigationState, destination: Location): void {
-  if (findBlockingPageKey(state, destination) !== undefined) {
+  if (findBlockingPage(state, destination) !== undefined) {
     state.pendingLocation = destination;
     return;
   }
@@ -37,6 +35,10 @@ function moveTo(state: NavigationState, destination: Location): void {
   if (destination.section !== 'schemas') {
     state.schemaReveal = null;
   }
+}
+
+function areDetailsEqual(first: Detail, second: Detail): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
 }
 
 function createEntry(state: NavigationState, detail: Detail): DetailEntry {
@@ -108,17 +110,12 @@ export const navigationSlice = createSlice({
     goBack(state) {
       moveTo(state, getPreviousLocation(state.location));
     },
-    markPageUnsaved(state, { payload: pageKey }: PayloadAction<string>) {
-      if (!state.unsavedPageKeys.includes(pageKey)) {
-        state.unsavedPageKeys.push(pageKey);
+    /** With no `draftKeys` left, a navigation that waited for the page continues. */
+    setUnsavedDrafts(state, { payload: page }: PayloadAction<UnsavedPage>) {
+      state.unsavedPages = state.unsavedPages.filter(({ pageKey }) => pageKey !== page.pageKey);
+      if (page.draftKeys.length > 0 && getPageKeys(state.location).includes(page.pageKey)) {
+        state.unsavedPages.unshift(page);
       }
-    },
-    /** The page's text was saved or discarded, so a navigation that waited for it continues. */
-    releasePage(state, { payload: pageKey }: PayloadAction<string>) {
-      if (!state.unsavedPageKeys.includes(pageKey)) {
-        return;
-      }
-      state.unsavedPageKeys = state.unsavedPageKeys.filter(key => key !== pageKey);
       if (state.pendingLocation) {
         moveTo(state, state.pendingLocation);
       }
@@ -137,27 +134,23 @@ export const navigationSlice = createSlice({
     selectFirstDetail: (state): Detail | undefined => state.location.details[0]?.detail,
     selectSchemaSide: state => state.schemaSide,
     selectSchemaReveal: state => state.schemaReveal,
-    selectHasUnsavedPage: state => state.unsavedPageKeys.length > 0,
-    selectIsPageUnsaved: (state, pageKey: string) => state.unsavedPageKeys.includes(pageKey),
-    selectBlockingPageKey: state =>
-      state.pendingLocation ? findBlockingPageKey(state, state.pendingLocation) : undefined,
+    selectHasUnsavedPage: state => state.unsavedPages.length > 0,
+    selectIsPageUnsaved: (state, pageKey: string) =>
+      state.unsavedPages.some(page => page.pageKey === pageKey),
+    selectBlockingPage: state =>
+      state.pendingLocation ? findBlockingPage(state, state.pendingLocation) : undefined,
   },
 });
-
-function areDetailsEqual(first: Detail, second: Detail): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
-}
 
 export const {
   cancelPendingNavigation,
   closeDetails,
   goBack,
-  markPageUnsaved,
   pushDetail,
-  releasePage,
   replaceDetail,
   resetNavigation,
   setSchemaSide,
+  setUnsavedDrafts,
   showDetail,
   showLicences,
   showLinkedSection,
@@ -169,7 +162,7 @@ export const {
 } = navigationSlice.actions;
 
 export const {
-  selectBlockingPageKey,
+  selectBlockingPage,
   selectDetailEntries,
   selectFirstDetail,
   selectHasUnsavedPage,

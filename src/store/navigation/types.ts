@@ -1,5 +1,6 @@
 import type { SourceRange } from '../../engine/json/types';
 import type { SchemaSide } from '../../engine/schema/types';
+import type { DraftKey } from '../../models/draft';
 import type { LocalFile } from '../../services/FileService';
 
 export type Screen = 'projects' | 'workspace' | 'settings' | 'licences';
@@ -41,10 +42,12 @@ export type Location = SectionLocation & {
   returnLocation: SectionLocation | null;
 };
 
+/** An open page, and the drafts that leaving it discards. */
+export type UnsavedPage = { pageKey: string; draftKeys: DraftKey[] };
+
 export type NavigationState = {
   location: Location;
-  /** The keys of the open pages that hold unsaved text. */
-  unsavedPageKeys: string[];
+  unsavedPages: UnsavedPage[];
   /** A destination that waits until the user has decided about unsaved text. */
   pendingLocation: Location | null;
   schemaSide: SchemaSide;

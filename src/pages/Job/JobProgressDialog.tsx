@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../Components/Button';
+import { Dialog } from '../../Components/dialogs/Dialog';
+import { ProgressBar } from '../../Components/ProgressBar';
+import { Text } from '../../Components/Text';
+import type { Progress } from '../../models/progress';
+import { useAppDispatch } from '../../store/hooks';
+import { cancelJob } from '../../store/jobs/cancelJob';
+import type { JobKind, JobState } from '../../store/jobs/jobsSlice';
+
+const JOB_TITLES: Record<JobKind, string> = {
+  replay: 'Replaying',
+  readFiles: 'Reading files',
+  importPayloads: 'Importing payloads',
+  inferSchema: 'Inferring a schema',
+  dryRun: 'Running the dry run',
+  applyPatch: 'Applying the patch',
+  applyInverse: 'Applying the inverse',
+  exportFiles: 'Exporting files',
+  exportReport: 'Exporting the report',
+  savePackage: 'Saving the package',
+  openPackage: 'Opening the package',
+};
+
+const NO_PROGRESS: Progress = { completedCount: 0, totalCount: 0 };
+
+function describeProgress({ progress, isCancellable }: JobState): string {
+  if (!isCancellable) {
+    return 'Finishing…';
+  }
+  if (progress === null || progress.totalCount === 0) {
+    return 'Preparing…';
+  }
+  return `${Math.floor((100 * progress.completedCount) / progress.totalCount)}% done`;
+}
+
+export function JobProgressDialog({ job }: { job: JobState }): ReactElement {
+  const dispatch = useAppDispatch();
+  const title = JOB_TITLES[job.kind];
+  const cancelWork = (): void => dispatch(cancelJob(job.id));
+  return (
+    <Dialog
+      title={title}
+      isDismissible={false}
+      onClose={cancelWork}
+      footer={
+        <Button
+          variant="secondary"
+          label="Cancel"
+          isDisabled={!job.isCancellable}
+          onPress={cancelWork}
+        />
+      }
+    >
+      <ProgressBar label={title} progress={job.progress ?? NO_PROGRESS} />
+      <Text variant="caption" color="textSecondary" hasTabularFigures>
+        {describeProgress(job)}
+      </Text>
+    </Dialog>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../Components/Card';
+import { formatQuantity } from '../../Components/formatters/formatCount';
+import { formatRelativeTime } from '../../Components/formatters/formatTime';
+import { formatVerdictCounts } from '../../Components/formatters/formatVerdictCounts';
+import { IconButton } from '../../Components/IconButton';
+import { Tag } from '../../Components/Tag';
+import { Text } from '../../Components/Text';
+import { Touchable } from '../../Components/Touchable';
+import { VerdictBar } from '../../Components/VerdictBar';
+import { VerdictCountTags } from '../../Components/VerdictCountTags';
+import type { Project } from '../../models/project';
+import { spacing } from '../../theme/metrics';
+
+type ProjectCardProps = { project: Project; onOpen(): void; onOpenMenu(): void };
+
+function describeProject({ payloadCount, lastReplayAt, replayStale }: Project): string {
+  const parts = [formatQuantity(payloadCount, 'payload')];
+  if (lastReplayAt !== null) {
+    parts.push(`Replayed ${formatRelativeTime(lastReplayAt)}`);
+    if (replayStale) {
+      parts.push('Stale');
+    }
+  }
+  return parts.join(' · ');
+}
+
+export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): ReactElement {
+  const { name, verdictCounts } = project;
+  const description = describeProject(project);
+  const outcome = verdictCounts && formatVerdictCounts(verdictCounts);
+  const outcomeText = outcome || 'Not replayed yet';
+  return (
+    <Card style={styles.card}>
+      <View style={styles.card}>
+        <Touchable
+          feedback="highlight"
+          aria-label={`${name}, ${description}, ${outcomeText}`}
+          onPress={onOpen}
+          onLongPress={onOpenMenu}
+          style={styles.content}
+        >
+          <View style={styles.titles}>
+            <Text variant="headline">{name}</Text>
+            <Text variant="caption" color="textSecondary">
+              {description}
+            </Text>
+          </View>
+          {verdictCounts && outcome ? (
+            <>
+              <VerdictBar counts={verdictCounts} />
+              <VerdictCountTags counts={verdictCounts} />
+            </>
+          ) : (
+            <Tag label={outcomeText} />
+          )}
+        </Touchable>
+        <IconButton
+          icon="dots-horizontal"
+          size={20}
+          label={`Actions for ${name}`}
+          onPress={onOpenMenu}
+          style={styles.menuButton}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-start',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+  },
+  titles: { paddingRight: spacing.xxl },
+  menuButton: { position: 'absolute', top: spacing.md, right: spacing.xs },
+});

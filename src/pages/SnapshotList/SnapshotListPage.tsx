@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { SectionFrame } from '../frames/SectionFrame';
+
+export function SnapshotListPage(): ReactElement {
+  return <SectionFrame title="Snapshots" />;
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { NameDialog } from '../../Components/dialogs/NameDialog';
+import { showToast } from '../../Components/Toast';
+import { createSnapshot } from '../../store/snapshots/createSnapshot';
+import type { PageAction } from '../hooks/PageAction';
+import { useSubmitName } from '../hooks/useSubmitName';
+import { useWorkspace } from '../hooks/useWorkspace';
+
+export function useCreateSnapshot(): PageAction {
+  const { project, snapshots } = useWorkspace();
+  const submitName = useSubmitName();
+  const [isOpen, setIsOpen] = useState(false);
+  return {
+    start: () => setIsOpen(true),
+    dialog: isOpen && (
+      <NameDialog
+        title="New snapshot"
+        message="Keeps both schemas and the corpus as they are saved now."
+        label="Label"
+        initialName={`Snapshot ${snapshots.length + 1}`}
+        submitLabel="Create"
+        onSubmit={label =>
+          submitName(createSnapshot({ projectId: project.id, label }), () =>
+            showToast('Snapshot created'),
+          )
+        }
+        onClose={() => setIsOpen(false)}
+      />
+    ),
+  };
+}

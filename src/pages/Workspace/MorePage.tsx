@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../Components/Card';
+import { ListRow } from '../../Components/ListRow';
+import { PageScrollView } from '../../Components/PageScrollView';
+import { useAppDispatch } from '../../store/hooks';
+import { showLinkedSection } from '../../store/navigation/navigationSlice';
+import { SectionFrame } from '../frames/SectionFrame';
+import { SECONDARY_SECTIONS, SECTIONS } from './sections';
+
+const DESCRIPTIONS = {
+  patch: 'Migrate payloads with JSON Patch, and undo it exactly',
+  snapshots: 'Keep the schemas and the corpus to return to later',
+  reports: 'Share the evidence as Markdown or JSON',
+};
+
+export function MorePage(): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <SectionFrame title="More">
+      <PageScrollView>
+        <Card>
+          {SECONDARY_SECTIONS.map(section => (
+            <ListRow
+              key={section}
+              hasChevron
+              accessibilityLabel={SECTIONS[section].label}
+              icon={SECTIONS[section].icon}
+              iconColor="accent"
+              title={SECTIONS[section].label}
+              subtitle={DESCRIPTIONS[section]}
+              onPress={() => dispatch(showLinkedSection(section))}
+            />
+          ))}
+        </Card>
+      </PageScrollView>
+    </SectionFrame>
+  );
+}

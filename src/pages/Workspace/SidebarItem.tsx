@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
+import { Icon } from '../../Components/Icon';
+import { Tag } from '../../Components/Tag';
+import { Text } from '../../Components/Text';
+import { Touchable } from '../../Components/Touchable';
+import { useAppDispatch } from '../../store/hooks';
+import { showSection } from '../../store/navigation/navigationSlice';
+import type { Section } from '../../store/navigation/types';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { radii, spacing } from '../../theme/metrics';
+import { SECTIONS } from './sections';
+
+export type SectionCount = { value: number; noun: string; isAlert?: boolean };
+
+type SidebarItemProps = { section: Section; isSelected: boolean; count?: SectionCount };
+
+export function SidebarItem({ section, isSelected, count }: SidebarItemProps): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { label, icon } = SECTIONS[section];
+  const color = isSelected ? 'accent' : 'text';
+  const hasCount = count !== undefined && count.value > 0;
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      accessibilityHint={hasCount ? formatQuantity(count.value, count.noun) : undefined}
+      feedback="highlight"
+      onPress={() => dispatch(showSection(section))}
+      style={[styles.item, isSelected && styles.selectedItem]}
+    >
+      <Icon name={icon} color={color} />
+      <Text variant={isSelected ? 'bodyStrong' : 'bodyMedium'} color={color} style={styles.label}>
+        {label}
+      </Text>
+      {hasCount && count.isAlert && <Tag tone="danger" label={formatCount(count.value)} />}
+      {hasCount && !count.isAlert && (
+        <Text variant="captionMedium" color="textSecondary" hasTabularFigures>
+          {formatCount(count.value)}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.button,
+  },
+  selectedItem: { backgroundColor: colors.accentSurface },
+  label: { flex: 1 },
+}));

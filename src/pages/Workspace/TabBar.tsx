@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardVisible } from '../../Components/hooks/useIsKeyboardVisible';
+import { Icon } from '../../Components/Icon';
+import { Text } from '../../Components/Text';
+import { Touchable } from '../../Components/Touchable';
+import { useAppDispatch } from '../../store/hooks';
+import { showSection } from '../../store/navigation/navigationSlice';
+import type { Section } from '../../store/navigation/types';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { spacing } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { PRIMARY_SECTIONS, SECTIONS } from './sections';
+
+const TABS: Section[] = [...PRIMARY_SECTIONS, 'more'];
+
+export function TabBar({ section }: { section: Section }): ReactElement | null {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  if (useIsKeyboardVisible()) {
+    return null;
+  }
+  const selectedTab = TABS.includes(section) ? section : 'more';
+  const padding = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View role="tablist" aria-label="Sections" style={[styles.bar, padding]}>
+      {TABS.map(tab => {
+        const { label, icon } = SECTIONS[tab];
+        const color = tab === selectedTab ? 'accent' : 'textSecondary';
+        return (
+          <Touchable
+            key={tab}
+            role="tab"
+            aria-label={label}
+            aria-selected={tab === selectedTab}
+            onPress={() => dispatch(showSection(tab))}
+            style={styles.tab}
+          >
+            <Icon name={icon} size={24} color={color} />
+            <Text
+              variant="tab"
+              color={color}
+              truncate="tail"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  // The basis is the label's width, so the longest label gets its room first.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 56,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingVertical: 6,
+  },
+}));

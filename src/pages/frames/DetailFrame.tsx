@@ -1,0 +1,66 @@
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Header } from '../../Components/Header';
+import { IconButton } from '../../Components/IconButton';
+import type { DraftKey } from '../../models/draft';
+import { useAppDispatch } from '../../store/hooks';
+import { goBack } from '../../store/navigation/navigationSlice';
+import { DetailContext } from './DetailContext';
+import { useUnsavedTextGuard } from './useUnsavedTextGuard';
+
+type DetailFrameProps = {
+  title: string;
+  subtitle?: string;
+  /** Small Buttons. */
+  buttons?: ReactNode;
+  /** IconButtons or a MenuButton. */
+  iconButtons?: ReactNode;
+  /** Leaving the page asks first while one of these has a draft. */
+  draftKeys?: DraftKey[];
+  children?: ReactNode;
+};
+
+/** The header and body of a detail, whether it is pushed or beside its list. */
+export function DetailFrame({
+  title,
+  subtitle,
+  buttons,
+  iconButtons,
+  draftKeys,
+  children,
+}: DetailFrameProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const placement = useContext(DetailContext);
+  if (placement === null) {
+    throw new Error('DetailFrame must be rendered inside DetailPage.');
+  }
+  const { pageKey, isFirstInPane } = placement;
+  useUnsavedTextGuard(pageKey, draftKeys);
+
+  const closePage = (): void => {
+    dispatch(goBack());
+  };
+  return (
+    <View style={styles.frame}>
+      <Header
+        title={title}
+        subtitle={subtitle}
+        onBack={isFirstInPane ? undefined : closePage}
+        buttons={buttons}
+        iconButtons={
+          isFirstInPane ? (
+            <>
+              {iconButtons}
+              <IconButton icon="close" label="Close" onPress={closePage} />
+            </>
+          ) : (
+            iconButtons
+          )
+        }
+      />
+      <View style={styles.frame}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

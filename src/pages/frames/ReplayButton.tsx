@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../Components/Button';
+import { useAppDispatch } from '../../store/hooks';
+import { showSection } from '../../store/navigation/navigationSlice';
+import { useReplay } from '../hooks/useReplay';
+import { useWorkspace } from '../hooks/useWorkspace';
+
+export function ReplayButton(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { payloads } = useWorkspace();
+  const { isReplaying, startReplay } = useReplay();
+
+  function replayCorpus(): void {
+    dispatch(showSection('replay'));
+    // Without payloads, the section explains what is missing.
+    if (payloads.length > 0) {
+      startReplay();
+    }
+  }
+
+  return (
+    <Button
+      size="small"
+      icon="play"
+      label="Replay"
+      isDisabled={isReplaying}
+      onPress={replayCorpus}
+    />
+  );
+}

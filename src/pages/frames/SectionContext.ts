@@ -1,0 +1,12 @@
+import { createContext, type ReactNode } from 'react';
+import type { MenuItem } from '../../Components/dialogs/ActionMenu';
+
+/** What the workspace lends to the frame of its current section. */
+export type SectionChrome = {
+  pageKey: string;
+  toolbarItems: MenuItem[];
+  /** Null unless the window is split and a detail is open. */
+  detailPane: ReactNode;
+};
+
+export const SectionContext = createContext<SectionChrome | null>(null);

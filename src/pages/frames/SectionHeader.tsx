@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Button } from '../../Components/Button';
+import type { MenuItem } from '../../Components/dialogs/ActionMenu';
+import { Header } from '../../Components/Header';
+import { MenuButton } from '../../Components/MenuButton';
+import { useAppDispatch } from '../../store/hooks';
+import { goBack } from '../../store/navigation/navigationSlice';
+import { useLayout } from '../../theme/useLayout';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { ReplayButton } from './ReplayButton';
+
+const MIN_WIDTH_FOR_TOOLBAR_LABELS = 1100;
+
+export type SectionHeaderProps = {
+  title: string;
+  /** A short status. On a phone it follows the project's name. */
+  subtitle?: string;
+  /** A small Button that is shown in place of Replay. */
+  primaryButton?: ReactNode;
+  /** The page's own entries in the header's menu. */
+  menuItems?: MenuItem[];
+};
+
+export function SectionHeader({
+  title,
+  subtitle,
+  primaryButton,
+  menuItems = [],
+  toolbarItems,
+}: SectionHeaderProps & { toolbarItems: MenuItem[] }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { project } = useWorkspace();
+  const { isCompact } = useLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const lastButton = primaryButton || <ReplayButton />;
+
+  if (isCompact) {
+    const items = [...menuItems, ...toolbarItems];
+    return (
+      <Header
+        title={title}
+        subtitle={subtitle ? `${project.name} · ${subtitle}` : project.name}
+        onBack={() => dispatch(goBack())}
+        buttons={lastButton}
+        iconButtons={<MenuButton label="More actions" title={project.name} items={items} />}
+      />
+    );
+  }
+
+  const isLabelHidden = width < MIN_WIDTH_FOR_TOOLBAR_LABELS * fontScale;
+  return (
+    <Header
+      isLarge
+      title={title}
+      subtitle={subtitle}
+      buttons={
+        <>
+          {toolbarItems.map(item => (
+            <Button
+              key={item.label}
+              {...item}
+              size="small"
+              variant="secondary"
+              isLabelHidden={isLabelHidden}
+            />
+          ))}
+          {lastButton}
+        </>
+      }
+      iconButtons={
+        menuItems.length > 0 && <MenuButton label="More actions" title={title} items={menuItems} />
+      }
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useReducedMotion } from '../Components/ReducedMotionProvider';
+import { LicencesPage } from '../pages/Licences/LicencesPage';
+import { ProjectListPage } from '../pages/ProjectList/ProjectListPage';
+import { SettingsPage } from '../pages/Settings/SettingsPage';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { goBack, selectLocation } from '../store/navigation/navigationSlice';
+import { useLayout } from '../theme/useLayout';
+import { useTheme } from '../theme/useTheme';
+import { DetailRoute } from './DetailRoute';
+import { getStackRoutes, type StackParams } from './stackRoutes';
+import { WorkspaceRoute } from './WorkspaceRoute';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** The stack follows the store's location. The system's back gestures dispatch `goBack`. */
+export function AppRoutes(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigationRef = useNavigationContainerRef<StackParams>();
+  const location = useAppSelector(selectLocation);
+  const { isSplit } = useLayout();
+  const { isDark, colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady) {
+      const routes = getStackRoutes(location, isSplit);
+      navigationRef.resetRoot({ index: routes.length - 1, routes });
+    }
+  }, [isReady, isSplit, location, navigationRef]);
+
+  const theme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, isDark]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      initialState={{ routes: getStackRoutes(location, isSplit) }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        screenListeners={{
+          beforeRemove: ({ data: { action } }) => {
+            if (action.type !== 'RESET') {
+              dispatch(goBack());
+            }
+          },
+        }}
+      >
+        <Stack.Screen name="ProjectList" component={ProjectListPage} />
+        <Stack.Screen name="Workspace" component={WorkspaceRoute} />
+        <Stack.Screen name="Detail" component={DetailRoute} />
+        <Stack.Screen name="Settings" component={SettingsPage} />
+        <Stack.Screen name="Licences" component={LicencesPage} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

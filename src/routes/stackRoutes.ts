@@ -1,0 +1,41 @@
+import type { DetailEntry, Location } from '../store/navigation/types';
+
+export type StackParams = {
+  ProjectList: undefined;
+  Workspace: { projectId: string };
+  Detail: { projectId: string; entry: DetailEntry };
+  Settings: undefined;
+  Licences: undefined;
+};
+
+export type StackRoute = {
+  [Name in keyof StackParams]: { key: string; name: Name; params?: StackParams[Name] };
+}[keyof StackParams];
+
+const PROJECT_LIST_ROUTE: StackRoute = { key: 'projects', name: 'ProjectList' };
+const SETTINGS_ROUTE: StackRoute = { key: 'settings', name: 'Settings' };
+const LICENCES_ROUTE: StackRoute = { key: 'licences', name: 'Licences' };
+
+/** The native stack for a location. Keys are stable, so a changed list animates as a push or pop. */
+export function getStackRoutes(location: Location, isSplit: boolean): StackRoute[] {
+  const { screen, projectId, details } = location;
+  if (screen === 'settings') {
+    return [PROJECT_LIST_ROUTE, SETTINGS_ROUTE];
+  }
+  if (screen === 'licences') {
+    return [PROJECT_LIST_ROUTE, SETTINGS_ROUTE, LICENCES_ROUTE];
+  }
+  if (screen === 'projects' || projectId === null) {
+    return [PROJECT_LIST_ROUTE];
+  }
+  const pushedEntries = isSplit ? [] : details;
+  return [
+    PROJECT_LIST_ROUTE,
+    { key: `workspace-${projectId}`, name: 'Workspace', params: { projectId } },
+    ...pushedEntries.map((entry): StackRoute => ({
+      key: entry.key,
+      name: 'Detail',
+      params: { projectId, entry },
+    })),
+  ];
+}
