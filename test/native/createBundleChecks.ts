@@ -32,9 +32,9 @@ async function compileBytecode(bundlePath: string) {
 
 function checkSources(bundlePath: string) {
   const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const sources = sourceMap.sources.map(source =>
-    path.relative(resolveProjectPath('.'), source).replaceAll(path.sep, '/'),
-  );
+  const sources = sourceMap.sections
+    .flatMap(section => section.map.sources)
+    .map(source => path.relative(resolveProjectPath('.'), source).replaceAll(path.sep, '/'));
   assert.ok(sources.includes('src/App.tsx'), 'The source map does not list src/App.tsx.');
   assert.deepEqual(
     sources.filter(source => DEVELOPMENT_SOURCE_PATTERN.test(source)),
