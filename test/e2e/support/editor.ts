@@ -2,7 +2,8 @@ import { expect, type FrameLocator, type Locator, type Page } from '@playwright/
 
 /** `label` is the editor's `accessibilityLabel`. Without it, exactly one editor must be visible. */
 export function getEditorFrame(page: Page, label?: string): FrameLocator {
-  const frames = label === undefined ? page.locator('iframe') : page.getByTitle(label);
+  const frames =
+    label === undefined ? page.locator('iframe') : page.getByTitle(label, { exact: true });
   return frames.filter({ visible: true }).contentFrame();
 }
 
