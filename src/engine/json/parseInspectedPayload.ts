@@ -1,5 +1,4 @@
-import { MAX_NESTING_DEPTH } from '../limits';
-import { parseWithScanner } from './parseWithScanner';
+import { parseJson } from './parseJson';
 import type { JsonValue, PayloadInspection } from './types';
 
 /** `inspection` is the result of `inspectPayload(text)` and has no `parseError`. */
@@ -7,7 +6,7 @@ export function parseInspectedPayload(text: string, inspection: PayloadInspectio
   if (!inspection.hasExactNumbers) {
     return JSON.parse(text);
   }
-  const result = parseWithScanner(text, MAX_NESTING_DEPTH);
+  const result = parseJson(text);
   if (!result.ok) {
     throw new Error(`inspection does not belong to text: ${result.error.message}`);
   }

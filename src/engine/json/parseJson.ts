@@ -10,6 +10,8 @@ export function parseJson(text: string): ParseResult {
 
 /** For a format that wraps documents, and so needs more levels than a document may have. */
 export function parseJsonToDepth(text: string, maxDepth: number): ParseResult {
-  const value = parseNatively(text, maxDepth);
-  return value ? { ok: true, value, hasExactNumbers: false } : parseWithScanner(text, maxDepth);
+  const parsed = parseNatively(text, maxDepth);
+  return parsed
+    ? { ok: true, value: parsed.value, hasExactNumbers: parsed.hasExactNumbers }
+    : parseWithScanner(text, maxDepth);
 }

@@ -1,12 +1,9 @@
 // Token boundaries. Each function takes the offset where something starts and returns the offset
-// where it ends. Native `indexOf` and sticky patterns do the scanning, because a loop over
+// where it ends. Native `indexOf` and sticky patterns skip the long runs, because a loop over
 // characters is several times slower on Hermes.
 
-const SPACE = 0x20;
-const BACKSLASH = 0x5c;
-
-const WHITESPACE = /[ \n\r\t]*/y;
-const WORD = /[^\s,:"[\]{}/]*/y;
+// Stray quotes, comments and invisible characters end a word, so that an error can name them.
+const WORD = /[^\s,:"[\]{}/'#\u2000-\u206f]*/y;
 // The repetition is bounded so that the backtracking stack stays small on any input.
 const TEXT_WITHOUT_BRACKETS = /[^"[\]{}]*(?:"[^"\\]*"[^"[\]{}]*){0,256}/y;
 
@@ -17,14 +14,12 @@ function skipPattern(pattern: RegExp, text: string, offset: number): number {
 }
 
 export function skipWhitespace(text: string, offset: number): number {
-  const code = text.charCodeAt(offset);
-  if (code > SPACE) {
-    return offset;
+  let end = offset;
+  let character = text[end];
+  while (character === ' ' || character === '\n' || character === '\r' || character === '\t') {
+    character = text[++end];
   }
-  if (code === SPACE && text.charCodeAt(offset + 1) > SPACE) {
-    return offset + 1;
-  }
-  return skipPattern(WHITESPACE, text, offset);
+  return end;
 }
 
 /** Skips a number, a literal or any other unquoted text. */
@@ -34,7 +29,7 @@ export function skipWord(text: string, offset: number): number {
 
 function isEscaped(text: string, offset: number): boolean {
   let runStart = offset;
-  while (text.charCodeAt(runStart - 1) === BACKSLASH) {
+  while (text[runStart - 1] === '\\') {
     runStart--;
   }
   return (offset - runStart) % 2 === 1;

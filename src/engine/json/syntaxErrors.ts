@@ -73,7 +73,7 @@ export function describeUnexpectedText(
 /** Describes text that stands where a value must, and is not one. */
 export function describeInvalidValue(text: string, offset: number): SyntaxProblem {
   const word = text.slice(offset, skipWord(text, offset));
-  if (/^-?0\d/.test(word) || /^(?:-(?!Infinity|NaN)|[-+.]?\d)/.test(word)) {
+  if (/^(?:-(?!Infinity|NaN)|[-+.]?\d)/.test(word)) {
     const message = /^-?0\d/.test(word)
       ? 'Leading zeros are not allowed'
       : `Invalid number ${quoteText(word)}`;

@@ -12,7 +12,13 @@ import {
 } from './findTarget';
 import { getIndentation, shiftIndentation } from './inferFormatting';
 import { OperationError } from './OperationError';
-import { createNode, getNodeText, type Child, type SourceDocument } from './sourceTree';
+import {
+  createNode,
+  getNodeText,
+  scanChildren,
+  type Child,
+  type SourceDocument,
+} from './sourceTree';
 import type { Operation, OperationEffect, OperationSource, SourceFormatting } from './types';
 
 type Move = Extract<Operation, { from: string }>;
@@ -34,6 +40,11 @@ function canShiftIndex(parent: Parent, tokens: string[], otherTokens: string[]):
     otherTokens.length > tokens.length &&
     isAncestor(tokens.slice(0, -1), otherTokens)
   );
+}
+
+function isAppendingLastItem({ container, child, token }: Target, pathToken: string): boolean {
+  const isAppend = child.key === null && pathToken === '-';
+  return isAppend && Number(token) === scanChildren(container, Infinity) - 1;
 }
 
 /** For a move whose reverse RFC 6902 forbids, or other tools resolve wrongly. */
@@ -122,6 +133,10 @@ export function moveValue(document: SourceDocument, move: Move): OperationEffect
   if (parent === null || isAncestor(pathTokens, fromTokens)) {
     // Overwriting an ancestor removes the source with it.
     return addValue(document, move, createCopyWriter(getNodeText(source.child.value)));
+  }
+
+  if (parent.container === source.container && isAppendingLastItem(source, parent.token)) {
+    return { preState: { kind: 'absent' }, inverse: [] };
   }
 
   const overwriting = findOverwrittenMember(parent)

@@ -155,6 +155,9 @@ function writeNode(node: SourceNode, parts: string[]): void {
 }
 
 export function getNodeText(node: SourceNode): string {
+  if (node.container === null) {
+    return node.source.slice(node.startOffset, findEndOffset(node));
+  }
   const parts: string[] = [];
   writeNode(node, parts);
   return parts.join('');

@@ -1,0 +1,51 @@
+import fc from 'fast-check';
+import { findLineChanges } from '../../../src/engine/patch/findLineChanges';
+import { listChangedLines } from '../../../src/engine/patch/listChangedLines';
+import { getPropertyParameters } from '../../support/getPropertyParameters';
+
+test('a changed line is shown with one line of context on each side', () => {
+  expect(listChangedLines('[\r\n1,\r\n2,\r\n3\r\n]', '[\r\n1,\r\n7,\r\n3\r\n]').hunks).toEqual([
+    [
+      { lineNumber: 2, text: '1,', mark: 'none' },
+      { lineNumber: 3, text: '2,', mark: 'removed' },
+      { lineNumber: 3, text: '7,', mark: 'added' },
+      { lineNumber: 4, text: '3', mark: 'none' },
+    ],
+  ]);
+});
+
+test('equal texts have no hunks', () => {
+  expect(listChangedLines('[1]', '[1]')).toEqual({ hunks: [], omittedLineCount: 0 });
+});
+
+test('a long line is clipped around its first difference', () => {
+  const prefix = `[${'0,'.repeat(9999)}`;
+
+  const { hunks } = listChangedLines(`${prefix}1]`, `${prefix}2]`);
+
+  expect(hunks[0].map(line => line.text)).toEqual(['…0,0,0,0,0,0,0,0,1]', '…0,0,0,0,0,0,0,0,2]']);
+});
+
+test('changed lines beyond ten hunks are only counted', () => {
+  const createText = (value: string) =>
+    Array.from({ length: 25 }, (_, index) => `${index}\n${value}`).join('\n');
+
+  const { hunks, omittedLineCount } = listChangedLines(createText('a'), createText('b'));
+
+  expect([hunks.length, omittedLineCount]).toEqual([10, 30]);
+});
+
+test('the changes turn the lines before into the lines after', () => {
+  const lineLists = fc.array(fc.constantFrom('a', 'b', 'c', 'd'), { maxLength: 12 });
+  const property = fc.property(lineLists, lineLists, (before, after) => {
+    const lines = [...before];
+
+    for (const change of findLineChanges(before, after).reverse()) {
+      const addedLines = after.slice(change.afterStart, change.afterEnd);
+      lines.splice(change.beforeStart, change.beforeEnd - change.beforeStart, ...addedLines);
+    }
+
+    expect(lines).toEqual(after);
+  });
+  fc.assert(property, getPropertyParameters(300));
+});
