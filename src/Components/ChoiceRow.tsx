@@ -70,7 +70,7 @@ export function ChoiceRow({
         <View aria-hidden style={styles.switch}>
           <Switch
             value={isChecked}
-            thumbColor={colors.surface}
+            thumbColor={colors.switchThumb}
             trackColor={{ true: colors.accent, false: colors.syntaxPunctuation }}
           />
         </View>

@@ -39,7 +39,7 @@ export function Header({
       {onBack && (
         <IconButton icon="chevron-left" size={30} color="accent" label="Back" onPress={onBack} />
       )}
-      <View style={styles.titles}>
+      <View style={[styles.titles, isLarge && styles.largeTitles]}>
         <Text
           role="heading"
           variant={isLarge ? largeVariant : 'headline'}
@@ -52,6 +52,7 @@ export function Header({
           <Text
             variant="caption"
             color="textSecondary"
+            style={isLarge && styles.inlineSubtitle}
             truncate="middle"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
@@ -77,5 +78,7 @@ const styles = StyleSheet.create({
   withBackButton: { paddingLeft: spacing.xs },
   withIconButtons: { paddingRight: spacing.xs },
   titles: { flex: 1, paddingRight: spacing.sm },
+  largeTitles: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  inlineSubtitle: { flex: 1 },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -18,7 +18,7 @@ export function SectionHeading({ title, isFirst, action }: SectionHeadingProps):
         role="heading"
         variant="captionStrong"
         color="textSecondary"
-        style={[styles.title, isFirst && styles.firstTitle]}
+        style={action ? undefined : [styles.title, isFirst && styles.firstTitle]}
       >
         {title}
       </Text>
@@ -30,7 +30,7 @@ export function SectionHeading({ title, isFirst, action }: SectionHeadingProps):
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
+    alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.md,
     paddingHorizontal: spacing.xs,

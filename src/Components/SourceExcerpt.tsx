@@ -7,6 +7,7 @@ import { JsonText } from './JsonText';
 import { Text } from './Text';
 
 const DIGIT_WIDTH = 8;
+const MAX_CONTEXT_ROW_COUNT = 2;
 
 const MARKS: Record<ExcerptLine['mark'], { sign: string | null; description: string }> = {
   none: { sign: null, description: '' },
@@ -15,7 +16,7 @@ const MARKS: Record<ExcerptLine['mark'], { sign: string | null; description: str
   added: { sign: '+', description: ', added' },
 };
 
-/** Marked lines wrap, so that the value in question is visible. Context lines are truncated. */
+/** Marked lines wrap in full, so that the value in question is visible. */
 export function SourceExcerpt({ lines }: { lines: ExcerptLine[] }): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -35,7 +36,7 @@ export function SourceExcerpt({ lines }: { lines: ExcerptLine[] }): ReactElement
           </Text>
           <JsonText
             text={text}
-            truncate={mark === 'none' ? 'tail' : undefined}
+            numberOfLines={mark === 'none' ? MAX_CONTEXT_ROW_COUNT : undefined}
             style={styles.text}
           />
         </View>

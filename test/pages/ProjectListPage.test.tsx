@@ -127,7 +127,7 @@ test('a failed action is reported in a toast', async () => {
 
 test('a file that is not a package is refused in a dialog', async () => {
   const { services } = await renderApp();
-  services.fileService.pickNext({ 'notes.jsonforge': 'not a zip' });
+  services.fileService.pickNext([{ name: 'notes.jsonforge', content: 'not a zip' }]);
 
   await press('Open package');
 

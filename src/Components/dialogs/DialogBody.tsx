@@ -1,6 +1,8 @@
 import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { Text } from '../Text';
 import type { DialogContent } from './DialogContext';
 
@@ -9,6 +11,9 @@ type DialogBodyProps = { content: DialogContent; isTopmost: boolean };
 export function DialogBody({ content, isTopmost }: DialogBodyProps): ReactElement {
   const { title, message, children, contentLayout = 'padded', footer } = content;
   const titleRef = useRef<ComponentRef<typeof View>>(null);
+  const { isShort } = useLayout();
+  // Above the keyboard, a phone in landscape has room only for the field and the buttons.
+  const isHeadingHidden = useIsKeyboardVisible() && isShort;
 
   useEffect(() => {
     if (isTopmost && titleRef.current) {
@@ -16,7 +21,9 @@ export function DialogBody({ content, isTopmost }: DialogBodyProps): ReactElemen
     }
   }, [isTopmost]);
 
-  const heading = (
+  const heading = isHeadingHidden ? (
+    <View style={styles.spacer} />
+  ) : (
     <View style={styles.heading}>
       <View ref={titleRef} accessible role="heading">
         <Text variant="headline">{title}</Text>
@@ -41,7 +48,7 @@ export function DialogBody({ content, isTopmost }: DialogBodyProps): ReactElemen
           {children ? <View style={styles[contentLayout]}>{children}</View> : null}
         </ScrollView>
       )}
-      <View style={footer ? styles.footer : styles.emptyFooter}>{footer}</View>
+      <View style={footer ? styles.footer : styles.spacer}>{footer}</View>
     </>
   );
 }
@@ -53,5 +60,5 @@ const styles = StyleSheet.create({
   rows: {},
   list: { flex: 1 },
   footer: { padding: spacing.lg, paddingTop: spacing.md },
-  emptyFooter: { height: spacing.md },
+  spacer: { height: spacing.md },
 });

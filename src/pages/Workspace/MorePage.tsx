@@ -8,9 +8,9 @@ import { SectionFrame } from '../frames/SectionFrame';
 import { SECONDARY_SECTIONS, SECTIONS } from './sections';
 
 const DESCRIPTIONS = {
-  patch: 'Migrate payloads with JSON Patch, and undo it exactly',
-  snapshots: 'Keep the schemas and the corpus to return to later',
-  reports: 'Share the evidence as Markdown or JSON',
+  patch: 'Migrate payloads, with exact undo',
+  snapshots: 'Keep a revision to return to',
+  reports: 'Share as Markdown or JSON',
 };
 
 export function MorePage(): ReactElement {

@@ -40,7 +40,7 @@ export function TabBar({ section }: { section: Section }): ReactElement | null {
             aria-label={label}
             aria-selected={tab === selectedTab}
             onPress={() => dispatch(showSection(tab))}
-            style={styles.tab}
+            style={[styles.tab, tab === 'schemas' && styles.schemasTab]}
           >
             <Icon name={icon} size={24} color={color} />
             <Text
@@ -65,13 +65,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  // The basis is the label's width, so the longest label gets its room first.
-  tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 56,
-    alignItems: 'center',
-    gap: spacing.xxs,
-    paddingVertical: 6,
-  },
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: 6 },
+  // Its label is the only one that does not fit a fifth of the narrowest phone.
+  schemasTab: { minWidth: 76 },
 }));
