@@ -1,11 +1,11 @@
-import { formatInteger } from './formatCount';
+import { formatCount } from './formatCount';
 import { FormatError } from './FormatError';
 
 /** `maxBytes` is a whole number of megabytes. */
 export function assertSize(name: string, sizeBytes: number, maxBytes: number): void {
   if (sizeBytes > maxBytes) {
     throw new FormatError(
-      `“${name}” is ${formatInteger(sizeBytes)} bytes. The limit is ${maxBytes / 1024 / 1024} MB (${formatInteger(maxBytes)} bytes).`,
+      `“${name}” is ${formatCount(sizeBytes)} bytes. The limit is ${maxBytes / 1024 / 1024} MB (${formatCount(maxBytes)} bytes).`,
     );
   }
 }

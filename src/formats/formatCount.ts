@@ -1,8 +1,8 @@
-/** Separates thousands with commas. `toLocaleString` crosses into native code on Hermes. */
-export function formatInteger(value: number): string {
+/** Separates thousands with commas. */
+export function formatCount(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
-export function formatCount(count: number, singularNoun: string): string {
-  return `${formatInteger(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
+export function formatQuantity(count: number, singularNoun: string): string {
+  return `${formatCount(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
 }

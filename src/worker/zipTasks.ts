@@ -38,7 +38,7 @@ export function decodeZipEntries(input: {
   );
 }
 
-// Inflation cannot resume from plain data, so the decoder of the large entry in progress stays here.
+// Inflation cannot resume from plain data, so the decoder of the current large entry stays here.
 // Only a foreground job reads an archive, and one of those runs at a time.
 let activeStream: { streamId: string; decodeSlice: EntryDecoder } | null = null;
 
@@ -57,5 +57,9 @@ export function decodeZipEntrySlice(input: {
     throw new Error(`Stream ${streamId} was replaced before its slice at offset ${offset}.`);
   }
   const { decodeSlice } = activeStream;
-  return catchFormatError(() => decodeSlice(bytes));
+  const result = catchFormatError(() => decodeSlice(bytes));
+  if (!result.ok || result.value.nextOffset === null) {
+    activeStream = null;
+  }
+  return result;
 }

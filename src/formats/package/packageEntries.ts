@@ -1,6 +1,6 @@
 import { LIMITS } from '../../models/limits';
 import { assertSize } from '../assertSize';
-import { formatInteger } from '../formatCount';
+import { formatCount } from '../formatCount';
 import { FormatError } from '../FormatError';
 import { MAX_ENTRY_BYTES } from '../zip/groupEntries';
 import type { ZipEntry } from '../zip/types';
@@ -26,7 +26,7 @@ export function indexPackageEntries(zipEntries: ZipEntry[]): PackageEntries {
   assertPayloadCount(CORPUS_DIRECTORY, payloadCount);
   if (totalSizeBytes > LIMITS.packageBytes) {
     throw new FormatError(
-      `The package expands to ${formatInteger(totalSizeBytes)} bytes. The limit is 4 GB.`,
+      `The package expands to ${formatCount(totalSizeBytes)} bytes. The limit is 4 GB.`,
     );
   }
   return entries;

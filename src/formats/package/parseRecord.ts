@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { LIMITS } from '../../models/limits';
 import { tryDecodeUtf8 } from '../../models/utf8';
-import { formatInteger } from '../formatCount';
+import { formatCount } from '../formatCount';
 import { FormatError } from '../FormatError';
 import type { NamedBytes } from '../zip/types';
 
@@ -57,7 +57,7 @@ export function assertUniqueIds(entryName: string, ids: (string | undefined)[]):
 export function assertPayloadCount(entryName: string, payloadCount: number): void {
   if (payloadCount > LIMITS.payloadCount) {
     throw new FormatError(
-      `“${entryName}” has ${formatInteger(payloadCount)} payloads. The limit is ${formatInteger(LIMITS.payloadCount)}.`,
+      `“${entryName}” has ${formatCount(payloadCount)} payloads. The limit is ${formatCount(LIMITS.payloadCount)}.`,
     );
   }
 }

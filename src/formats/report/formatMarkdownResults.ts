@@ -1,7 +1,7 @@
 import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import { type ReplayResultWithEvidence, VERDICT_COUNT_KEYS } from '../../models/replay';
-import { formatCount, formatInteger } from '../formatCount';
+import { formatCount, formatQuantity } from '../formatCount';
 import { formatCodeSpan, formatPointer, formatProse } from './markdownText';
 import { VERDICT_LABELS } from './reportText';
 import type { ResultChunk } from './types';
@@ -16,7 +16,7 @@ export function formatMarkdownResults(chunk: ResultChunk): string {
       if (verdict === (index === 0 ? previousVerdict : results[index - 1].verdict)) {
         return formatResult(result);
       }
-      const count = formatInteger(scopeCounts[VERDICT_COUNT_KEYS[verdict]]);
+      const count = formatCount(scopeCounts[VERDICT_COUNT_KEYS[verdict]]);
       return `\n### ${VERDICT_LABELS[verdict]} (${count})\n\n${formatResult(result)}`;
     })
     .join('');
@@ -40,5 +40,5 @@ function formatError(error: EvidenceError): string {
 }
 
 function formatOmittedCount(side: SchemaSide, count: number): string {
-  return count === 0 ? '' : `  - ${SIDE_LABELS[side]}: ${formatCount(count, 'more error')}\n`;
+  return count === 0 ? '' : `  - ${SIDE_LABELS[side]}: ${formatQuantity(count, 'more error')}\n`;
 }

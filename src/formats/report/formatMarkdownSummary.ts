@@ -6,7 +6,7 @@ import {
   VERDICTS,
 } from '../../models/replay';
 import { SCHEMA_SIDES } from '../../models/schema';
-import { formatCount, formatInteger } from '../formatCount';
+import { formatCount, formatQuantity } from '../formatCount';
 import { formatCodeSpan, formatPointer, formatProse } from './markdownText';
 import { PROFILE_LABELS, REPORT_DISCLAIMER, VERDICT_LABELS } from './reportText';
 import type { ReportScope, ReportSummary } from './types';
@@ -70,10 +70,10 @@ function formatHeadline({ counts, unsupported }: ReplayRun): string {
     return 'No payload could be validated.';
   }
   const regressions =
-    counts.regression === 0 ? 'No regressions' : formatCount(counts.regression, 'regression');
+    counts.regression === 0 ? 'No regressions' : formatQuantity(counts.regression, 'regression');
   const parseErrors =
-    counts.parseError === 0 ? '' : ` ${formatInteger(counts.parseError)} more did not parse.`;
-  return `${regressions} in ${formatCount(parsedCount, 'payload')}.${parseErrors}`;
+    counts.parseError === 0 ? '' : ` ${formatCount(counts.parseError)} more did not parse.`;
+  return `${regressions} in ${formatQuantity(parsedCount, 'payload')}.${parseErrors}`;
 }
 
 function formatCountTable({ run, scope, scopeCounts }: ReportSummary): string {
@@ -87,7 +87,7 @@ function formatCountTable({ run, scope, scopeCounts }: ReportSummary): string {
       ...columns.map(counts =>
         verdict === 'regression' && run.unsupported.baseline.length > 0
           ? 'unknown'
-          : formatInteger(counts[VERDICT_COUNT_KEYS[verdict]]),
+          : formatCount(counts[VERDICT_COUNT_KEYS[verdict]]),
       ),
     ]),
   ];
@@ -111,7 +111,7 @@ function formatCauses({ causes, causeCount }: ReportSummary): string[] {
   }
   const items = causes.map(
     ({ payloadCount, instancePattern, message }) =>
-      `**${formatCount(payloadCount, 'payload')}:** ${formatPointer(instancePattern)} ${formatProse(message)}`,
+      `**${formatQuantity(payloadCount, 'payload')}:** ${formatPointer(instancePattern)} ${formatProse(message)}`,
   );
   return ['## Causes of regressions', formatPartialList(items, causeCount).join('\n')];
 }
@@ -119,7 +119,7 @@ function formatCauses({ causes, causeCount }: ReportSummary): string[] {
 function formatPartialList(items: string[], totalCount: number): string[] {
   const lines = items.map(item => `- ${item}`);
   const omittedCount = totalCount - items.length;
-  return omittedCount === 0 ? lines : [...lines, `- and ${formatInteger(omittedCount)} more`];
+  return omittedCount === 0 ? lines : [...lines, `- and ${formatCount(omittedCount)} more`];
 }
 
 function sumCounts(counts: VerdictCounts): number {

@@ -1,4 +1,4 @@
-import { formatInteger } from '../formatCount';
+import { formatCount } from '../formatCount';
 import { FormatError } from '../FormatError';
 import {
   createDataView,
@@ -41,12 +41,12 @@ export function locateCentralDirectory(archiveEnds: ArchiveEnds): CentralDirecto
   }
   if (location.entryCount > MAX_ENTRY_COUNT) {
     throw new FormatError(
-      `The zip archive has ${formatInteger(location.entryCount)} files. The limit is 65,535.`,
+      `The zip archive has ${formatCount(location.entryCount)} files. The limit is 65,535.`,
     );
   }
   if (location.length > MAX_DIRECTORY_BYTES) {
     throw new FormatError(
-      `The zip archive’s list of files is ${formatInteger(location.length)} bytes. The limit is 12 MB.`,
+      `The zip archive’s list of files is ${formatCount(location.length)} bytes. The limit is 12 MB.`,
     );
   }
   return location;
