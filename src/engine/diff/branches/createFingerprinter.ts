@@ -1,0 +1,78 @@
+import { getCanonicalKey } from '../../json/getCanonicalKey';
+import type { JsonValue } from '../../json/types';
+import { forEachSubschema } from '../../schema/document/forEachSubschema';
+import { getKeywordSyntax } from '../../schema/document/keywordSyntax';
+import type { SchemaNode } from '../../schema/document/SchemaNode';
+import type { SchemaSide } from '../../schema/types';
+import type { ComparedSchema } from '../createComparedSchema';
+import type { BranchTools, SchemaView } from '../graph/types';
+import { createView, getSlot, inlineReferences } from '../graph/views';
+import { isDefaultValue } from '../keywords/compareAssertions';
+import { getTypeMask } from '../typeMasks';
+import type { Sides } from '../types';
+
+type ChildDescriber = (node: SchemaNode) => string | number;
+
+function listKeywordFeatures(
+  view: SchemaView,
+  keyword: string,
+  describeChild: ChildDescriber,
+): string[] {
+  const { owner, value } = getSlot(view, keyword);
+  const valueKind = getKeywordSyntax(keyword, owner.resource.draft)?.valueKind;
+  if (value === undefined || valueKind === undefined || isDefaultValue(keyword, value)) {
+    return [];
+  }
+  if (keyword === 'type') {
+    return [`type ${getTypeMask(value)}`];
+  }
+  if (keyword === 'required' || keyword === 'enum') {
+    return (value as JsonValue[]).map(item => `${keyword} ${getCanonicalKey(item)}`);
+  }
+  if (keyword === '$ref') {
+    return [`$ref ${describeChild(view.schema.findReferenceTarget(owner) ?? owner)}`];
+  }
+  const features: string[] = [];
+  forEachSubschema(value, valueKind, (_, key) => {
+    const child = view.schema.document.getSubschema(owner, keyword, key ?? undefined);
+    features.push(`${keyword} ${keyword.endsWith('Of') ? '' : key} ${describeChild(child)}`);
+  });
+  return features.length > 0 ? features : [`${keyword} ${getCanonicalKey(value)}`];
+}
+
+/** Describes each keyword, or each part of it, regardless of order, spelling and `$ref`. */
+export function listFeatures(
+  schema: ComparedSchema,
+  node: SchemaNode,
+  describeChild: ChildDescriber,
+): string[] {
+  const view = inlineReferences(createView(schema, schema.resolveAlias(node)));
+  return view.node.schema === false
+    ? ['false']
+    : Object.keys(view.owners).flatMap(name => listKeywordFeatures(view, name, describeChild));
+}
+
+/** Subschemas of either side get the same number when their first `depth` levels look the same. */
+export function createFingerprinter(schemas: Sides<ComparedSchema>): BranchTools['getFingerprint'] {
+  const fingerprintsByText = new Map<string, number>();
+  const fingerprintsByDepth: Map<SchemaNode, number>[] = [];
+
+  function getFingerprint(side: SchemaSide, alias: SchemaNode, depth: number): number {
+    if (depth === 0) {
+      return -1;
+    }
+    const node = schemas[side].resolveAlias(alias);
+    const fingerprints = (fingerprintsByDepth[depth] ??= new Map());
+    let fingerprint = fingerprints.get(node);
+    if (fingerprint === undefined) {
+      const describeChild = (child: SchemaNode): number => getFingerprint(side, child, depth - 1);
+      const text = listFeatures(schemas[side], node, describeChild).sort().join('\n');
+      fingerprint = fingerprintsByText.get(text) ?? fingerprintsByText.size;
+      fingerprintsByText.set(text, fingerprint);
+      fingerprints.set(node, fingerprint);
+    }
+    return fingerprint;
+  }
+
+  return getFingerprint;
+}

@@ -1,0 +1,74 @@
+import { loadSchema } from '../schema/compileSchema';
+import { getKeywordPointer } from '../schema/document/SchemaNode';
+import type { SchemaPair } from '../schema/types';
+import { createComparedSchema, type ComparedSchema } from './createComparedSchema';
+import { buildPairGraph } from './graph/buildPairGraph';
+import type { Change, SchemaPairNode } from './graph/types';
+import { hasInertDifference } from './hasInertDifference';
+import { listDocumentEntries } from './listDocumentEntries';
+import { listGraphEntries, type EntryRecord } from './listGraphEntries';
+import { mapSides, SIDES } from './sides';
+import type { DiffOutcome, SchemaDiff, Sides } from './types';
+
+/** The structure behind a diff, from which impact and counterexamples are derived. */
+export type ComparisonGraph = {
+  schemas: Sides<ComparedSchema>;
+  /** The first pair is that of the roots. */
+  pairs: SchemaPairNode[];
+  /** The index in `entries` of each listed change. */
+  entryIndexes: Map<Change, number>;
+};
+
+/** `graph` is null when the diff has no entries. */
+export type SchemaComparison = { diff: SchemaDiff; graph: ComparisonGraph | null };
+
+function listRecords(schemas: Sides<ComparedSchema>, pairs: SchemaPairNode[]): EntryRecord[] {
+  const documentEntries = listDocumentEntries(schemas);
+  const isListedForDocument = ({ slots: { candidate } }: Change): boolean =>
+    documentEntries.has(getKeywordPointer(candidate.owner, candidate.keyword));
+  return Array.from(documentEntries.values(), (entry): EntryRecord => ({
+    entry,
+    changes: [],
+  })).concat(listGraphEntries(pairs).filter(record => !isListedForDocument(record.changes[0])));
+}
+
+export function compareSchemas(schemaPair: SchemaPair): SchemaComparison {
+  const isSameText = schemaPair.baselineText === schemaPair.candidateText;
+  const baseline = loadSchema(schemaPair.baselineText, schemaPair);
+  const candidate = isSameText ? baseline : loadSchema(schemaPair.candidateText, schemaPair);
+  const loaded = { baseline, candidate };
+  const failClosedSides = SIDES.filter(side => loaded[side].validator === null);
+
+  function createEmptyComparison(outcome: DiffOutcome): SchemaComparison {
+    return { diff: { outcome, entries: [], failClosedSides }, graph: null };
+  }
+
+  if (baseline.document === null || candidate.document === null) {
+    const problems = SIDES.filter(side => loaded[side].document === null).map(side => {
+      return { side, reason: loaded[side].status.unsupported[0].reason };
+    });
+    return createEmptyComparison({ kind: 'cannotCompare', problems });
+  }
+  if (isSameText) {
+    return createEmptyComparison({ kind: 'identical' });
+  }
+  const documents = { baseline: baseline.document, candidate: candidate.document };
+  const schemas = mapSides(documents, (document, side) =>
+    createComparedSchema(document, loaded[side].status.unsupported),
+  );
+  const pairs = buildPairGraph(schemas);
+  const records = listRecords(schemas, pairs);
+  if (records.length === 0) {
+    const kind = hasInertDifference(schemas, pairs) ? 'annotationsOnly' : 'identical';
+    return createEmptyComparison({ kind });
+  }
+  const entryIndexes = new Map<Change, number>();
+  records.forEach(({ changes }, index) =>
+    changes.forEach(change => entryIndexes.set(change, index)),
+  );
+  const entries = records.map(record => record.entry);
+  return {
+    diff: { outcome: { kind: 'different' }, entries, failClosedSides },
+    graph: { schemas, pairs, entryIndexes },
+  };
+}

@@ -1,0 +1,82 @@
+import type { JsonObject, JsonValue } from '../json/types';
+import { PatternLimitError } from '../pattern/PatternLimitError';
+import { createPatternCompiler, type PatternCompiler } from '../schema/createPatternCompiler';
+import type { SchemaDocument } from '../schema/document/createSchemaDocument';
+import { getKeywordValue } from '../schema/document/getKeywordValue';
+import type { SchemaNode } from '../schema/document/SchemaNode';
+import { createAliasResolver } from '../schema/evaluation/createAliasResolver';
+import type { UnsupportedKeyword } from '../schema/types';
+
+/** One side of a comparison. Every keyword of its nodes is well formed, even if it fails closed. */
+export type ComparedSchema = {
+  document: SchemaDocument;
+  /** The document as it is written, with its uninterpretable keywords. */
+  rootValue: JsonValue;
+  unsupported: UnsupportedKeyword[];
+  compilePattern: PatternCompiler;
+  /** Skips the schemas that hold nothing but `$ref`. */
+  resolveAlias(node: SchemaNode): SchemaNode;
+  /** Returns the target of the node's `$ref`, or null when it has none. */
+  findReferenceTarget(node: SchemaNode): SchemaNode | null;
+  /** Returns null when the pattern would take too long. */
+  testPattern(source: string, text: string): boolean | null;
+};
+
+/** True for a keyword that has no meaning in any profile, so only its text can be compared. */
+export function isUninterpretable({ remedy }: UnsupportedKeyword): boolean {
+  return remedy !== 'fullProfile';
+}
+
+export function getOwnerPointer({ pointer }: Pick<UnsupportedKeyword, 'pointer'>): string {
+  return pointer.slice(0, pointer.lastIndexOf('/'));
+}
+
+/** Gives the nodes copies of their schemas, so that the parsed document stays whole. */
+function removeKeywords(document: SchemaDocument, keywords: UnsupportedKeyword[]): void {
+  const owners = keywords.map(keyword => document.findNode(getOwnerPointer(keyword)));
+  new Set(owners).forEach(owner => {
+    if (owner !== null) {
+      owner.schema = Object.fromEntries(Object.entries(owner.schema as JsonObject));
+    }
+  });
+  owners.forEach((owner, index) => {
+    if (owner !== null) {
+      delete (owner.schema as JsonObject)[keywords[index].keyword];
+    }
+  });
+}
+
+/** Takes ownership of `document`. */
+export function createComparedSchema(
+  document: SchemaDocument,
+  unsupported: UnsupportedKeyword[],
+): ComparedSchema {
+  const rootValue = document.root.schema;
+  removeKeywords(document, unsupported.filter(isUninterpretable));
+  const compilePattern = createPatternCompiler();
+  const resolveAlias = createAliasResolver(document);
+  return {
+    document,
+    rootValue,
+    unsupported,
+    compilePattern,
+    // The diff lists `format`, so a schema that has one is more than an alias.
+    resolveAlias: node =>
+      getKeywordValue(node, 'format') === undefined ? resolveAlias(node) : node,
+    findReferenceTarget: node => {
+      const reference = (node.schema as JsonObject).$ref;
+      return reference === undefined ? null : document.resolveReference(node, reference as string);
+    },
+    testPattern: (source, text) => {
+      const pattern = compilePattern(source);
+      try {
+        return pattern.ok ? pattern.test(text) : null;
+      } catch (error) {
+        if (error instanceof PatternLimitError) {
+          return null;
+        }
+        throw error;
+      }
+    },
+  };
+}

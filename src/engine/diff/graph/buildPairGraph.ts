@@ -1,0 +1,118 @@
+import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
+import { createDisjointnessProver } from '../branches/createDisjointnessProver';
+import { createFingerprinter } from '../branches/createFingerprinter';
+import type { ComparedSchema } from '../createComparedSchema';
+import { NO_EFFECT, POSITIVE, type Polarity } from '../effects';
+import { compareKeywords } from '../keywords/compareKeywords';
+import { getTracking } from '../keywords/compareUnevaluated';
+import { mapSides } from '../sides';
+import type { Sides } from '../types';
+import { findSummaryChange } from './findSummaryChange';
+import { propagateEffects, propagatePolarities } from './propagate';
+import type { EdgeOptions, EvaluationTracking, PairBuilder, SchemaPairNode } from './types';
+import { createViews, getSlot, getSlotNode } from './views';
+
+const NO_TRACKING: EvaluationTracking = { members: false, items: false };
+
+function getPositivePolarity(): Polarity {
+  return POSITIVE;
+}
+
+/** Keeps two references to the same definition as they are when only one has other keywords. */
+function resolveAliases(
+  schemas: Sides<ComparedSchema>,
+  nodes: Sides<SchemaNode>,
+): Sides<SchemaNode> {
+  const resolved = mapSides(nodes, (node, side) => schemas[side].resolveAlias(node));
+  if ((resolved.baseline === nodes.baseline) === (resolved.candidate === nodes.candidate)) {
+    return resolved;
+  }
+  const { baseline, candidate } = mapSides(nodes, (node, side) => {
+    const target = schemas[side].findReferenceTarget(node);
+    return target && getNodePointer(schemas[side].resolveAlias(target));
+  });
+  return baseline !== null && baseline === candidate ? nodes : resolved;
+}
+
+/**
+ * Pairs the subschemas that apply to the same values, and compares each pair once, so shared and
+ * recursive definitions cost no more than inline ones. The first pair is that of the roots.
+ */
+export function buildPairGraph(schemas: Sides<ComparedSchema>): SchemaPairNode[] {
+  const pairs: SchemaPairNode[] = [];
+  const pairsByKey = new Map<string, SchemaPairNode>();
+  const nodeIds = new Map<SchemaNode, number>();
+  const branchTools = {
+    getFingerprint: createFingerprinter(schemas),
+    disjointnessProvers: mapSides(schemas, createDisjointnessProver),
+  };
+
+  function getNodeId(node: SchemaNode): number | boolean {
+    if (typeof node.schema === 'boolean') {
+      return node.schema;
+    }
+    const id = nodeIds.get(node) ?? nodeIds.size;
+    nodeIds.set(node, id);
+    return id;
+  }
+
+  function getPair(aliases: Sides<SchemaNode>, tracking: EvaluationTracking): SchemaPairNode {
+    const nodes = resolveAliases(schemas, aliases);
+    const trackingKey = `${tracking.members} ${tracking.items}`;
+    const key = `${getNodeId(nodes.baseline)} ${getNodeId(nodes.candidate)} ${trackingKey}`;
+    let pair = pairsByKey.get(key);
+    if (pair === undefined) {
+      pair = { nodes, tracking, changes: [], edges: [], effect: NO_EFFECT, polarity: 0 };
+      pairsByKey.set(key, pair);
+      pairs.push(pair);
+    }
+    return pair;
+  }
+
+  function createBuilder(pair: SchemaPairNode): PairBuilder {
+    const views = createViews(schemas, pair.nodes);
+    const tracking = getTracking(views, pair.tracking);
+
+    function addEdge(options: EdgeOptions): void {
+      const { slots } = options;
+      const nodes =
+        options.nodes ?? mapSides(slots, (slot, side) => getSlotNode(views[side], slot));
+      const target = getPair(nodes, options.isInPlace ? tracking : NO_TRACKING);
+      pair.edges.push({
+        slots,
+        nodes,
+        target,
+        selector: options.selector,
+        getPolarity: options.getPolarity ?? getPositivePolarity,
+        combiningKeyword: options.combiningKeyword ?? null,
+        evaluationEffect: options.evaluationEffect ?? NO_EFFECT,
+        change: options.change ?? findSummaryChange(schemas, slots, nodes, target),
+      });
+    }
+
+    return {
+      views,
+      tracking,
+      enclosingTracking: pair.tracking,
+      branchTools,
+      hasKeyword: keyword => keyword in views.baseline.owners || keyword in views.candidate.owners,
+      getSlots: (keyword, key) => mapSides(views, view => getSlot(view, keyword, key)),
+      addChange: (slots, effect, key) => {
+        if (effect !== NO_EFFECT) {
+          pair.changes.push({ slots, effect, key: key ?? null });
+        }
+      },
+      addEdge,
+    };
+  }
+
+  const roots = mapSides(schemas, schema => schema.document.root);
+  const rootPair = getPair(roots, NO_TRACKING);
+  // Comparing a pair appends the pairs of its subschemas.
+  for (let index = 0; index < pairs.length; index++) {
+    compareKeywords(createBuilder(pairs[index]));
+  }
+  propagateEffects(pairs);
+  propagatePolarities(rootPair);
+  return pairs;
+}

@@ -1,0 +1,50 @@
+import { getKeywordValue } from '../../schema/document/getKeywordValue';
+import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
+import type { ComparedSchema } from '../createComparedSchema';
+import { mapSides } from '../sides';
+import type { Sides } from '../types';
+import type { Change, KeywordSlot, SchemaPairNode } from './types';
+
+/** True when the candidate refers to a definition that the baseline has too, but does not use here. */
+function isRetargeted(baseline: ComparedSchema, { nodes }: SchemaPairNode): boolean {
+  const candidatePointer = getNodePointer(nodes.candidate);
+  if (candidatePointer === getNodePointer(nodes.baseline)) {
+    return false;
+  }
+  const previousNode = baseline.document.findNode(candidatePointer);
+  return previousNode !== null && baseline.resolveAlias(previousNode) !== nodes.baseline;
+}
+
+/**
+ * Returns one change for a subschema that was added, removed or replaced as a whole, or null when
+ * the differences inside it are listed one by one.
+ */
+export function findSummaryChange(
+  schemas: Sides<ComparedSchema>,
+  slots: Sides<KeywordSlot>,
+  nodes: Sides<SchemaNode>,
+  target: SchemaPairNode,
+): Change | null {
+  const { baseline, candidate } = slots;
+  if (
+    baseline.value === undefined ||
+    candidate.value === undefined ||
+    typeof target.nodes.baseline.schema === 'boolean' ||
+    typeof target.nodes.candidate.schema === 'boolean'
+  ) {
+    return { slots, key: candidate.value === undefined ? baseline.key : candidate.key };
+  }
+  if (candidate.keyword === '$ref') {
+    return isRetargeted(schemas.baseline, target) ? { slots, key: null } : null;
+  }
+  const isAlias = target.nodes.candidate !== nodes.candidate;
+  if (!isAlias || !isRetargeted(schemas.baseline, target)) {
+    return null;
+  }
+  const referenceSlots = mapSides(nodes, owner => {
+    return { owner, keyword: '$ref', key: null, value: getKeywordValue(owner, '$ref') };
+  });
+  return referenceSlots.baseline.value === undefined
+    ? { slots, key: candidate.key }
+    : { slots: referenceSlots, key: null };
+}

@@ -1,0 +1,57 @@
+import { applyPolarity, NO_EFFECT, POSITIVE, type Effect } from '../effects';
+import type { PairEdge, SchemaPairNode } from './types';
+
+type IncomingEdge = { source: SchemaPairNode; edge: PairEdge };
+
+/** Returns the effect of an edge on the pair that it starts from. */
+export function getEdgeEffect(edge: PairEdge): Effect {
+  const effect = edge.target.effect | edge.evaluationEffect;
+  return effect === NO_EFFECT ? NO_EFFECT : applyPolarity(effect, edge.getPolarity());
+}
+
+/** Sets `effect` of each pair. Flags are only ever added, so a pair is queued a few times at most. */
+export function propagateEffects(pairs: SchemaPairNode[]): void {
+  const incomingEdges = new Map<SchemaPairNode, IncomingEdge[]>();
+  const queue: SchemaPairNode[] = [];
+
+  function addEffect(pair: SchemaPairNode, effect: Effect): void {
+    if ((pair.effect | effect) !== pair.effect) {
+      pair.effect |= effect;
+      queue.push(pair);
+    }
+  }
+
+  pairs.forEach(source => {
+    source.changes.forEach(change => addEffect(source, change.effect));
+    source.edges.forEach(edge => {
+      const edges = incomingEdges.get(edge.target) ?? [];
+      edges.push({ source, edge });
+      incomingEdges.set(edge.target, edges);
+      addEffect(source, getEdgeEffect(edge));
+    });
+  });
+  for (let index = 0; index < queue.length; index++) {
+    incomingEdges.get(queue[index])?.forEach(({ source, edge }) => {
+      addEffect(source, getEdgeEffect(edge));
+    });
+  }
+}
+
+/** Sets `polarity` of each pair whose changes are listed. The effects must be known. */
+export function propagatePolarities(root: SchemaPairNode): void {
+  root.polarity = POSITIVE;
+  const queue = [root];
+  for (let index = 0; index < queue.length; index++) {
+    const source = queue[index];
+    source.edges.forEach(({ target, change, getPolarity }) => {
+      if (change !== null || target.effect === NO_EFFECT) {
+        return;
+      }
+      const polarity = target.polarity | applyPolarity(source.polarity, getPolarity());
+      if (polarity !== target.polarity) {
+        target.polarity = polarity;
+        queue.push(target);
+      }
+    });
+  }
+}

@@ -1,0 +1,90 @@
+import type { JsonObject, JsonValue } from '../../json/types';
+import { getKeywordValue } from '../../schema/document/getKeywordValue';
+import { isAppliedKeyword } from '../../schema/document/keywordSyntax';
+import type { SchemaNode } from '../../schema/document/SchemaNode';
+import type { ComparedSchema } from '../createComparedSchema';
+import { mapSides } from '../sides';
+import type { Sides } from '../types';
+import type { KeywordSlot, SchemaView } from './types';
+
+/** The keywords of a group depend on each other, so they cannot come from different schemas. */
+const KEYWORD_GROUPS = [
+  ['properties', 'patternProperties', 'additionalProperties'],
+  ['prefixItems', 'items', 'additionalItems'],
+  ['contains', 'minContains', 'maxContains'],
+  ['if', 'then', 'else'],
+  ['dependencies', 'dependentRequired', 'dependentSchemas'],
+];
+
+export function createView(schema: ComparedSchema, node: SchemaNode): SchemaView {
+  const owners: SchemaView['owners'] = Object.create(null);
+  for (const keyword in node.schema as JsonObject) {
+    const isCompared = keyword === 'format' || isAppliedKeyword(keyword, node.resource.draft);
+    if (isCompared && getKeywordValue(node, keyword) !== undefined) {
+      owners[keyword] = node;
+    }
+  }
+  return { schema, node, owners };
+}
+
+function canInlineKeyword(view: SchemaView, keyword: string): boolean {
+  const group = KEYWORD_GROUPS.find(keywords => keywords.includes(keyword)) ?? [keyword];
+  return (
+    keyword === '$ref' ||
+    (!keyword.startsWith('unevaluated') && group.every(other => view.owners[other] === undefined))
+  );
+}
+
+/** Replaces `$ref` with the keywords of its target, as far as that keeps the meaning. */
+export function inlineReferences(view: SchemaView): SchemaView {
+  const { schema, node, owners } = view;
+  const target = owners.$ref && schema.findReferenceTarget(owners.$ref);
+  if (!target) {
+    return view;
+  }
+  const targetView = createView(schema, schema.resolveAlias(target));
+  const canInline = Object.keys(targetView.owners).every(name => canInlineKeyword(view, name));
+  if (!canInline || targetView.node.schema === false) {
+    return view;
+  }
+  const mergedOwners = Object.assign(Object.create(null), owners);
+  delete mergedOwners.$ref;
+  return inlineReferences({ schema, node, owners: Object.assign(mergedOwners, targetView.owners) });
+}
+
+/** When only one side has a `$ref`, inlines it, so that moving keywords to `$defs` is no change. */
+export function createViews(
+  schemas: Sides<ComparedSchema>,
+  nodes: Sides<SchemaNode>,
+): Sides<SchemaView> {
+  const views = mapSides(nodes, (node, side) => createView(schemas[side], node));
+  const haveSameForm = !views.baseline.owners.$ref === !views.candidate.owners.$ref;
+  return haveSameForm ? views : mapSides(views, inlineReferences);
+}
+
+export function getViewValue(view: SchemaView, keyword: string): JsonValue | undefined {
+  return (view.owners[keyword]?.schema as JsonObject | undefined)?.[keyword];
+}
+
+export function listViewKeys(view: SchemaView, keyword: string): string[] {
+  return Object.keys(getViewValue(view, keyword) ?? {});
+}
+
+export function getSlot(view: SchemaView, keyword: string, key: string | null = null): KeywordSlot {
+  let value = getViewValue(view, keyword);
+  if (key !== null && value !== undefined) {
+    value = Object.hasOwn(value as JsonObject, key) ? (value as JsonObject)[key] : undefined;
+  }
+  return { owner: view.owners[keyword] ?? view.node, keyword, key, value };
+}
+
+/** Returns the subschema in `slot`, or the boolean schema that its absence equals. */
+export function getSlotNode(view: SchemaView, slot: KeywordSlot, absentSchema = true): SchemaNode {
+  return slot.value === undefined
+    ? createBooleanNode(view, absentSchema)
+    : view.schema.document.getSubschema(slot.owner, slot.keyword, slot.key ?? undefined);
+}
+
+export function createBooleanNode({ node }: SchemaView, schema: boolean): SchemaNode {
+  return { schema, parent: node, path: [], resource: node.resource };
+}

@@ -1,0 +1,129 @@
+import type { SchemaNode } from '../../schema/document/SchemaNode';
+import type { SchemaSide } from '../../schema/types';
+import { matchBranches } from '../branches/matchBranches';
+import { CHANGES, createEffect, MIXED, NEGATIVE, POSITIVE, type Polarity } from '../effects';
+import type { KeywordSlot, PairBuilder, SchemaView } from '../graph/types';
+import {
+  createBooleanNode,
+  createView,
+  getSlot,
+  getSlotNode,
+  getViewValue,
+  listViewKeys,
+} from '../graph/views';
+import { getOtherSide, mapSides, SIDES } from '../sides';
+import { getTypeMask, TYPE_MASKS } from '../typeMasks';
+import type { Sides } from '../types';
+import { getPresence } from './compareUnevaluated';
+
+const COMBINATORS = ['allOf', 'anyOf', 'oneOf'];
+const OBJECT_KEYWORD = /^(required|dependen.*|.*[pP]ropert.*)$/;
+
+type Branch = { slot: KeywordSlot; node: SchemaNode };
+
+function listBranches(view: SchemaView, keyword: string): Branch[] {
+  return listViewKeys(view, keyword).map(key => {
+    const slot = getSlot(view, keyword, key);
+    return { slot, node: getSlotNode(view, slot) };
+  });
+}
+
+function acceptsAllNonObjects({ schema }: SchemaView, branch: SchemaNode): boolean {
+  const { node, owners } = createView(schema, schema.resolveAlias(branch));
+  return node.schema !== false && Object.keys(owners).every(name => OBJECT_KEYWORD.test(name));
+}
+
+/** A branch of `oneOf` acts like one of `anyOf` when no instance can match it and another. */
+function findOneOfPolarity(
+  { views, branchTools }: PairBuilder,
+  nodes: Sides<SchemaNode>,
+  allNodes: Sides<SchemaNode[]>,
+): Polarity {
+  const changesOnlyObjects = SIDES.every(side => acceptsAllNonObjects(views[side], nodes[side]));
+  const isDisjoint = SIDES.every(side =>
+    branchTools.disjointnessProvers[side](nodes[side], allNodes[side], {
+      typeMask: changesOnlyObjects
+        ? TYPE_MASKS.object
+        : getTypeMask(getViewValue(views[side], 'type')),
+      requiredNames: (getViewValue(views[side], 'required') ?? []) as string[],
+    }),
+  );
+  return isDisjoint ? POSITIVE : MIXED;
+}
+
+function compareBranches(builder: PairBuilder, keyword: string, branches: Sides<Branch[]>): void {
+  const allNodes = mapSides(branches, list => list.map(branch => branch.node));
+  matchBranches(builder, allNodes).forEach(indexes => {
+    const match = mapSides(builder.views, (view, side): Branch => {
+      const index = indexes[side];
+      // A missing branch equals the one that changes nothing: `true` in `allOf`, else `false`.
+      return index !== null
+        ? branches[side][index]
+        : {
+            slot: { ...getSlot(view, keyword), value: undefined },
+            node: createBooleanNode(view, keyword === 'allOf'),
+          };
+    });
+    const nodes = mapSides(match, branch => branch.node);
+    let polarity = keyword === 'oneOf' ? null : POSITIVE;
+    builder.addEdge({
+      slots: mapSides(match, branch => branch.slot),
+      nodes,
+      selector: { kind: 'self' },
+      getPolarity: () => (polarity ??= findOneOfPolarity(builder, nodes, allNodes)),
+      combiningKeyword: keyword === 'allOf' ? null : keyword,
+      isInPlace: true,
+    });
+  });
+}
+
+export function compareCombinators(builder: PairBuilder): void {
+  COMBINATORS.filter(builder.hasKeyword).forEach(keyword => {
+    const slots = builder.getSlots(keyword);
+    const isPresent = getPresence(slots);
+    if (keyword === 'allOf' || isPresent.baseline === isPresent.candidate) {
+      const branches = mapSides(builder.views, view => listBranches(view, keyword));
+      return compareBranches(builder, keyword, branches);
+    }
+    const isTracked = builder.tracking.members || builder.tracking.items;
+    const effect = createEffect(isPresent.candidate, isPresent.baseline);
+    builder.addChange(slots, isTracked ? CHANGES : effect);
+  });
+}
+
+function findWrappingKeyword(views: Sides<SchemaView>, side: SchemaSide): string | undefined {
+  const keyword = COMBINATORS.find(name => name in views[side].owners);
+  if (keyword === undefined || Object.keys(views[side].owners).length > 1) {
+    return undefined;
+  }
+  const otherKeywords = Object.keys(views[getOtherSide(side)].owners);
+  const isPlain = otherKeywords.every(name => !COMBINATORS.includes(name));
+  return isPlain && otherKeywords.length > 0 ? keyword : undefined;
+}
+
+/**
+ * When one side is nothing but a combinator, as after making a value nullable, compares the other
+ * side as its only branch. Returns false when that is not the case.
+ */
+export function compareWrappedSchema(builder: PairBuilder): boolean {
+  const { views } = builder;
+  const keyword = findWrappingKeyword(views, 'baseline') ?? findWrappingKeyword(views, 'candidate');
+  if (keyword === undefined) {
+    return false;
+  }
+  const branches = mapSides(views, view =>
+    keyword in view.owners
+      ? listBranches(view, keyword)
+      : [{ slot: { ...getSlot(view, keyword), value: view.node.schema }, node: view.node }],
+  );
+  compareBranches(builder, keyword, branches);
+  return true;
+}
+
+export function compareNot(builder: PairBuilder): void {
+  if (builder.hasKeyword('not')) {
+    const slots = builder.getSlots('not');
+    const nodes = mapSides(slots, (slot, side) => getSlotNode(builder.views[side], slot, false));
+    builder.addEdge({ slots, nodes, selector: { kind: 'self' }, getPolarity: () => NEGATIVE });
+  }
+}

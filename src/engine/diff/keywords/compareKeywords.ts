@@ -1,0 +1,43 @@
+import { ROOT_KEYWORD } from '../../schema/rootKeyword';
+import { createEffect } from '../effects';
+import type { PairBuilder } from '../graph/types';
+import { mapSides } from '../sides';
+import { compareAssertions, compareRequired } from './compareAssertions';
+import { compareCombinators, compareNot, compareWrappedSchema } from './compareCombinators';
+import { compareConditionals } from './compareConditionals';
+import { compareDependencies } from './compareDependencies';
+import { compareContains, compareItems } from './compareItems';
+import { compareMembers, comparePropertyNames } from './compareMembers';
+import { compareReferences } from './compareReferences';
+import { compareUnevaluated } from './compareUnevaluated';
+
+/**
+ * A schema is the conjunction of its keywords, so if each keyword accepts no more than before, the
+ * schema does too. Keywords that depend on each other are compared together.
+ */
+export function compareKeywords(builder: PairBuilder): void {
+  const { views } = builder;
+  const isBaselineFalse = views.baseline.node.schema === false;
+  const isCandidateFalse = views.candidate.node.schema === false;
+  if (isBaselineFalse || isCandidateFalse) {
+    const slots = mapSides(views, ({ node }) => {
+      return { owner: node, keyword: ROOT_KEYWORD, key: null, value: node.schema };
+    });
+    return builder.addChange(slots, createEffect(!isBaselineFalse, !isCandidateFalse));
+  }
+  if (compareWrappedSchema(builder)) {
+    return;
+  }
+  compareRequired(builder);
+  compareAssertions(builder);
+  compareMembers(builder);
+  comparePropertyNames(builder);
+  compareDependencies(builder);
+  compareItems(builder);
+  compareContains(builder);
+  compareReferences(builder);
+  compareCombinators(builder);
+  compareNot(builder);
+  compareConditionals(builder);
+  compareUnevaluated(builder);
+}

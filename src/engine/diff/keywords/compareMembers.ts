@@ -1,0 +1,108 @@
+import type { SchemaSide } from '../../schema/types';
+import { CHANGES } from '../effects';
+import type { KeywordSlot, PairBuilder, Selector } from '../graph/types';
+import { createBooleanNode, getSlot, getSlotNode, listViewKeys } from '../graph/views';
+import { mapSides, mergeNames } from '../sides';
+import type { Sides } from '../types';
+import { getEvaluationEffect, getPresence, getRestSlot } from './compareUnevaluated';
+
+const MEMBER_KEYWORDS = [
+  'properties',
+  'patternProperties',
+  'additionalProperties',
+  'unevaluatedProperties',
+];
+
+/** Returns the side that lacks a value, or null when both have one. */
+export function findAbsentSide({ baseline, candidate }: Sides<KeywordSlot>): SchemaSide | null {
+  if (baseline.value === undefined) {
+    return 'baseline';
+  }
+  return candidate.value === undefined ? 'candidate' : null;
+}
+
+/** A name or pattern that one side does not declare is compared with what applied there instead. */
+export function compareMembers(builder: PairBuilder): void {
+  if (!MEMBER_KEYWORDS.some(builder.hasKeyword)) {
+    return;
+  }
+  const { views, tracking } = builder;
+  const names = mapSides(views, view => listViewKeys(view, 'properties'));
+  const patterns = mapSides(views, view => listViewKeys(view, 'patternProperties'));
+  const restSlots = mapSides(views, view =>
+    getRestSlot(views, view, 'additionalProperties', 'unevaluatedProperties'),
+  );
+  const hasRest = getPresence(restSlots);
+
+  function testName(pattern: string, name: string): boolean | null {
+    return views.baseline.schema.testPattern(pattern, name);
+  }
+
+  function isDeclared(side: SchemaSide, name: string): boolean {
+    return (
+      getSlot(views[side], 'properties', name).value !== undefined ||
+      patterns[side].some(pattern => testName(pattern, name))
+    );
+  }
+
+  /** With `usesRest`, the side without a value has its `additionalProperties`, and else `true`. */
+  function addMemberEdge(slots: Sides<KeywordSlot>, selector: Selector, usesRest: boolean): void {
+    const isPresent = getPresence(slots);
+    const nodes = mapSides(views, (view, side) =>
+      isPresent[side] || usesRest
+        ? getSlotNode(view, isPresent[side] ? slots[side] : restSlots[side])
+        : createBooleanNode(view, true),
+    );
+    const evaluates = mapSides(isPresent, (value, side) => value || !usesRest || hasRest[side]);
+    const evaluationEffect = getEvaluationEffect(tracking.members, evaluates);
+    builder.addEdge({ slots, selector, nodes, evaluationEffect });
+  }
+
+  function compareProperty(name: string): void {
+    const slots = builder.getSlots('properties', name);
+    const absentSide = findAbsentSide(slots);
+    if (absentSide === null) {
+      return builder.addEdge({ slots, selector: { kind: 'member', name } });
+    }
+    if (patterns[absentSide].some(pattern => testName(pattern, name) === null)) {
+      return builder.addChange(slots, CHANGES, name);
+    }
+    addMemberEdge(slots, { kind: 'member', name }, !isDeclared(absentSide, name));
+  }
+
+  function comparePattern(pattern: string): void {
+    const slots = builder.getSlots('patternProperties', pattern);
+    const absentSide = findAbsentSide(slots);
+    const createSelector = (isIncluded: (name: string) => boolean): Selector => ({
+      kind: 'members',
+      pattern,
+      matchesName: name => testName(pattern, name) !== false && isIncluded(name),
+    });
+    if (absentSide === null) {
+      return builder.addEdge({ slots, selector: createSelector(() => true) });
+    }
+    const undeclaredNames = createSelector(name => !isDeclared(absentSide, name));
+    addMemberEdge(slots, undeclaredNames, true);
+    const canOverlap =
+      patterns[absentSide].length > 0 ||
+      names[absentSide].some(name => testName(pattern, name) !== false);
+    if (canOverlap) {
+      const declaredNames = createSelector(name => isDeclared(absentSide, name));
+      addMemberEdge(slots, declaredNames, false);
+    }
+  }
+
+  mergeNames(names).forEach(compareProperty);
+  mergeNames(patterns).forEach(comparePattern);
+  if (hasRest.baseline || hasRest.candidate) {
+    const matchesName = (name: string): boolean =>
+      !isDeclared('baseline', name) && !isDeclared('candidate', name);
+    addMemberEdge(restSlots, { kind: 'members', pattern: null, matchesName }, true);
+  }
+}
+
+export function comparePropertyNames(builder: PairBuilder): void {
+  if (builder.hasKeyword('propertyNames')) {
+    builder.addEdge({ slots: builder.getSlots('propertyNames'), selector: { kind: 'names' } });
+  }
+}

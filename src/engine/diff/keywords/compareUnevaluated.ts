@@ -1,0 +1,86 @@
+import { getKeywordSyntax } from '../../schema/document/keywordSyntax';
+import { createEffect, NO_EFFECT, type Effect } from '../effects';
+import type {
+  EvaluationTracking,
+  KeywordSlot,
+  PairBuilder,
+  SchemaView,
+  Selector,
+} from '../graph/types';
+import { getSlot, getViewValue } from '../graph/views';
+import { SIDES } from '../sides';
+import type { Sides } from '../types';
+
+export type UnevaluatedKeyword = 'unevaluatedProperties' | 'unevaluatedItems';
+
+const ALL_MEMBERS: Selector = { kind: 'members', pattern: null, matchesName: () => true };
+export const ALL_ITEMS: Selector = { kind: 'items', startIndex: 0, endIndex: Infinity };
+
+function hasOtherEvaluators({ owners }: SchemaView): boolean {
+  return Object.entries(owners).some(
+    ([keyword, owner]) =>
+      keyword === 'contains' ||
+      (owner !== undefined && getKeywordSyntax(keyword, owner.resource.draft)?.role === 'inPlace'),
+  );
+}
+
+/** False when `keyword` is absent, or acts like `additionalProperties` or `items` on both sides. */
+function dependsOnSubschemas(views: Sides<SchemaView>, keyword: UnevaluatedKeyword): boolean {
+  const isPresent = keyword in views.baseline.owners || keyword in views.candidate.owners;
+  return isPresent && SIDES.some(side => hasOtherEvaluators(views[side]));
+}
+
+export function getTracking(
+  views: Sides<SchemaView>,
+  enclosing: EvaluationTracking,
+): EvaluationTracking {
+  const restrictsChildren = (keyword: UnevaluatedKeyword): boolean =>
+    dependsOnSubschemas(views, keyword) &&
+    SIDES.some(side => (getViewValue(views[side], keyword) ?? true) !== true);
+  return {
+    members: enclosing.members || restrictsChildren('unevaluatedProperties'),
+    items: enclosing.items || restrictsChildren('unevaluatedItems'),
+  };
+}
+
+/** Returns the slot for the undeclared members or items: `keyword`, else its equivalent. */
+export function getRestSlot(
+  views: Sides<SchemaView>,
+  view: SchemaView,
+  keyword: string,
+  unevaluatedKeyword: UnevaluatedKeyword,
+): KeywordSlot {
+  const usesUnevaluated =
+    !(keyword in view.owners) &&
+    unevaluatedKeyword in view.owners &&
+    !dependsOnSubschemas(views, unevaluatedKeyword);
+  return getSlot(view, usesUnevaluated ? unevaluatedKeyword : keyword);
+}
+
+/** A side that evaluates more members or items leaves fewer for `unevaluated*` to reject. */
+export function getEvaluationEffect(isTracked: boolean, evaluates: Sides<boolean>): Effect {
+  return isTracked && evaluates.baseline !== evaluates.candidate
+    ? createEffect(evaluates.baseline, evaluates.candidate)
+    : NO_EFFECT;
+}
+
+export function getPresence({ baseline, candidate }: Sides<KeywordSlot>): Sides<boolean> {
+  return { baseline: baseline.value !== undefined, candidate: candidate.value !== undefined };
+}
+
+export function compareUnevaluated(builder: PairBuilder): void {
+  function compareKeyword(
+    keyword: UnevaluatedKeyword,
+    selector: Selector,
+    isTracked: boolean,
+  ): void {
+    if (dependsOnSubschemas(builder.views, keyword)) {
+      const slots = builder.getSlots(keyword);
+      const evaluationEffect = getEvaluationEffect(isTracked, getPresence(slots));
+      builder.addEdge({ slots, selector, combiningKeyword: keyword, evaluationEffect });
+    }
+  }
+
+  compareKeyword('unevaluatedProperties', ALL_MEMBERS, builder.enclosingTracking.members);
+  compareKeyword('unevaluatedItems', ALL_ITEMS, builder.enclosingTracking.items);
+}

@@ -1,0 +1,64 @@
+import { areValuesEqual } from '../json/areValuesEqual';
+import { getValueAtPointer } from '../pointer/getValueAtPointer';
+import type { SchemaSide, UnsupportedKeyword } from '../schema/types';
+import { getOwnerPointer, isUninterpretable, type ComparedSchema } from './createComparedSchema';
+import { getCategory } from './listGraphEntries';
+import { getOtherSide, mapSides, SIDES } from './sides';
+import type { DiffEntry, Sides } from './types';
+
+function createEntry(
+  schemas: Sides<ComparedSchema>,
+  location: Pick<UnsupportedKeyword, 'pointer' | 'keyword'>,
+  failClosedSide: SchemaSide | null,
+): DiffEntry {
+  const pointer = getOwnerPointer(location);
+  const values = mapSides(schemas, schema => getValueAtPointer(schema.rootValue, location.pointer));
+  return {
+    pointer,
+    keyword: location.keyword,
+    key: null,
+    category: getCategory(location.keyword),
+    direction: 'change',
+    before: values.baseline,
+    after: values.candidate,
+    sourcePointers: mapSides(values, (value, side) => {
+      const hasOwner = getValueAtPointer(schemas[side].rootValue, pointer) !== undefined;
+      const fallbackPointer = hasOwner ? pointer : '';
+      return value === undefined ? fallbackPointer : location.pointer;
+    }),
+    failClosedSide,
+  };
+}
+
+function hasEqualValues({ before, after }: DiffEntry): boolean {
+  return before !== undefined && after !== undefined && areValuesEqual(before, after);
+}
+
+/**
+ * Lists the changes that concern a whole document, by the pointer of their keyword: the draft, each
+ * keyword that makes only one side fail closed, and each edit of an uninterpretable keyword.
+ */
+export function listDocumentEntries(schemas: Sides<ComparedSchema>): Map<string, DiffEntry> {
+  const entries = new Map<string, DiffEntry>();
+  const drafts = mapSides(schemas, schema => schema.document.root.resource.draft);
+  if (drafts.baseline !== drafts.candidate) {
+    entries.set(
+      '/$schema',
+      createEntry(schemas, { pointer: '/$schema', keyword: '$schema' }, null),
+    );
+  }
+  for (const side of SIDES) {
+    const isOnlyFailingSide = schemas[getOtherSide(side)].unsupported.length === 0;
+    schemas[side].unsupported.forEach(unsupported => {
+      if (isOnlyFailingSide) {
+        entries.set(unsupported.pointer, createEntry(schemas, unsupported, side));
+      } else if (isUninterpretable(unsupported)) {
+        const entry = createEntry(schemas, unsupported, null);
+        if (!hasEqualValues(entry)) {
+          entries.set(unsupported.pointer, entry);
+        }
+      }
+    });
+  }
+  return entries;
+}

@@ -1,0 +1,67 @@
+import { getCanonicalKey } from '../json/getCanonicalKey';
+import type { JsonObject } from '../json/types';
+import { appendToken } from '../pointer/formatPointer';
+import { getKeywordPointer, getNodePointer } from '../schema/document/SchemaNode';
+import { applyPolarity, getDirection, NO_EFFECT, type Effect } from './effects';
+import { getEdgeEffect } from './graph/propagate';
+import type { Change, KeywordSlot, SchemaPairNode } from './graph/types';
+import { mapSides } from './sides';
+import type { DiffCategory, DiffEntry } from './types';
+
+/** An entry and the changes that it lists. A shared definition can be part of several pairs. */
+export type EntryRecord = { entry: DiffEntry; changes: Change[] };
+
+export function getCategory(keyword: string): DiffCategory {
+  return keyword === 'required' || keyword === 'type' ? keyword : 'constraint';
+}
+
+function getSourcePointer({ owner, keyword, key, value }: KeywordSlot): string {
+  if ((owner.schema as JsonObject)[keyword] === undefined) {
+    return getNodePointer(owner);
+  }
+  const pointer = getKeywordPointer(owner, keyword);
+  return key === null || value === undefined ? pointer : appendToken(pointer, key);
+}
+
+function createEntry({ slots, key }: Change): DiffEntry {
+  const { baseline, candidate } = slots;
+  const { keyword } = candidate.value === undefined ? baseline : candidate;
+  return {
+    pointer: getNodePointer(candidate.owner),
+    keyword,
+    key,
+    category: getCategory(keyword),
+    direction: 'change',
+    before: baseline.value,
+    after: candidate.value,
+    sourcePointers: mapSides(slots, getSourcePointer),
+    failClosedSide: null,
+  };
+}
+
+/** Lists each change once, with the direction that all its uses have in common. */
+export function listGraphEntries(pairs: SchemaPairNode[]): EntryRecord[] {
+  const recordsByKey = new Map<string, EntryRecord & { effect: Effect }>();
+
+  function addChange(pair: SchemaPairNode, change: Change | null, effect: Effect): void {
+    if (change === null || effect === NO_EFFECT) {
+      return;
+    }
+    const entry = createEntry(change);
+    const before = entry.before === undefined ? [] : [entry.before];
+    const key = getCanonicalKey([entry.sourcePointers.candidate, entry.keyword, entry.key, before]);
+    const record = recordsByKey.get(key) ?? { entry, changes: [], effect: NO_EFFECT };
+    record.changes.push(change);
+    record.effect |= applyPolarity(effect, pair.polarity);
+    record.entry.direction = getDirection(record.effect);
+    recordsByKey.set(key, record);
+  }
+
+  pairs.forEach(pair => {
+    if (pair.polarity !== 0) {
+      pair.changes.forEach(change => addChange(pair, change, change.effect));
+      pair.edges.forEach(edge => addChange(pair, edge.change, getEdgeEffect(edge)));
+    }
+  });
+  return Array.from(recordsByKey.values(), ({ entry, changes }) => ({ entry, changes }));
+}

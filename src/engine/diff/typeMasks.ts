@@ -1,0 +1,38 @@
+import { getJsonType } from '../json/getJsonType';
+import { isIntegerNumber, isJsonNumber } from '../json/numbers';
+import type { JsonValue } from '../json/types';
+import { listTypeNames, type TypeValue } from '../schema/keywords/compileType';
+
+/** A set of types. `number` is two flags, so that it contains `integer`. */
+export type TypeMask = number;
+
+export const TYPE_MASKS = {
+  null: 1,
+  boolean: 2,
+  string: 4,
+  integer: 8,
+  fraction: 16,
+  number: 24,
+  array: 32,
+  object: 64,
+};
+
+export const ALL_TYPES = 127;
+
+/** `typeValue` is the value of a `type` keyword, or undefined when there is none. */
+export function getTypeMask(typeValue: JsonValue | undefined): TypeMask {
+  if (typeValue === undefined) {
+    return ALL_TYPES;
+  }
+  return listTypeNames(typeValue as TypeValue).reduce(
+    (mask, name) => mask | TYPE_MASKS[name as keyof typeof TYPE_MASKS],
+    0,
+  );
+}
+
+export function getInstanceTypeMask(instance: JsonValue): TypeMask {
+  if (isJsonNumber(instance)) {
+    return isIntegerNumber(instance) ? TYPE_MASKS.integer : TYPE_MASKS.fraction;
+  }
+  return TYPE_MASKS[getJsonType(instance)];
+}
