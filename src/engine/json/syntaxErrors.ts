@@ -22,6 +22,9 @@ const INVISIBLE_CHARACTER = /^(?:[^ -~\u00ae-\uffff]|[\u1680\u2000-\u200f\u2028-
 
 const VALID_NUMBER_PREFIX = /^-?(?:(?:0|[1-9]\d*)(?:\.(?!\d)|(?:\.\d+)?(?:[eE][-+]?\d*)?))?/;
 
+/** A backslash, a control character or a surrogate. */
+const SPECIAL_CHARACTER = /[^ -[\]-\ud7ff\ue000-\uffff]/;
+
 // Valid escapes and surrogate pairs match first, so that the group captures only what is invalid.
 const STRING_SPECIAL = new RegExp(
   [
@@ -29,7 +32,7 @@ const STRING_SPECIAL = new RegExp(
     /\\u[dD][89abAB][\da-fA-F]{2}\\u[dD][c-fC-F][\da-fA-F]{2}/,
     /\\u(?![dD][89a-fA-F])[\da-fA-F]{4}/,
     /[\ud800-\udbff][\udc00-\udfff]/,
-    /(\\u[\da-fA-F]{0,4}|[^ -[\]-\ud7ff\ue000-\uffff])/,
+    new RegExp(`(\\\\u[\\da-fA-F]{0,4}|${SPECIAL_CHARACTER.source})`),
   ]
     .map(pattern => pattern.source)
     .join('|'),
@@ -105,6 +108,9 @@ function describeInvalidCharacters(characters: string, offset: number): SyntaxPr
 
 /** Checks the text between the quotes of a string. `contentOffset` is its offset in the document. */
 export function findStringProblem(content: string, contentOffset: number): SyntaxProblem | null {
+  if (!SPECIAL_CHARACTER.test(content)) {
+    return null;
+  }
   STRING_SPECIAL.lastIndex = 0;
   for (let match = STRING_SPECIAL.exec(content); match; match = STRING_SPECIAL.exec(content)) {
     if (match[1] !== undefined) {

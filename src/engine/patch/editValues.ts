@@ -1,6 +1,7 @@
 // The three edits from which every operation is built.
 
 import { isOpeningBracket } from '../json/scanner';
+import { MAX_DOCUMENT_BYTES } from '../limits';
 import { checkNestingDepth } from './checkLimits';
 import { insertChild, prepareChildForEdit, removeChild, type Insertion } from './editChildren';
 import {
@@ -10,7 +11,13 @@ import {
   findTarget,
   type Parent,
 } from './findTarget';
-import { createNode, getNodeText, type SourceDocument, type SourceNode } from './sourceTree';
+import {
+  createNode,
+  getNodeText,
+  scanChildren,
+  type SourceDocument,
+  type SourceNode,
+} from './sourceTree';
 import type { Operation, OperationEffect } from './types';
 
 /** Gives the text of a value for the position after `gap`, which is null for the root. */
@@ -19,8 +26,11 @@ export type ValueWriter = (gap: string | null) => string;
 type Destination = Pick<Operation, 'path' | 'pathTokens' | 'formatting'>;
 
 function createValue(document: SourceDocument, text: string, pathTokens: string[]): SourceNode {
-  checkNestingDepth(text, pathTokens.length);
   document.length += text.length;
+  // An oversized document is refused when the operation ends, so its depth need not be measured.
+  if (document.length <= MAX_DOCUMENT_BYTES) {
+    checkNestingDepth(text, pathTokens.length);
+  }
   return createNode(text);
 }
 
@@ -43,17 +53,16 @@ export function replaceValue(
   { path, pathTokens }: Destination,
   writeValue: ValueWriter,
 ): OperationEffect {
-  let text: string;
-  if (pathTokens.length === 0) {
-    text = getNodeText(document.root);
-    document.root = createValue(document, writeValue(null), pathTokens);
-  } else {
-    const target = findTarget(document, pathTokens);
-    prepareChildForEdit(target);
-    text = getNodeText(target.child.value);
-    target.child.value = createValue(document, writeValue(target.child.gap), pathTokens);
-  }
+  const target = pathTokens.length === 0 ? null : findTarget(document, pathTokens);
+  const text = getNodeText(target?.child.value ?? document.root);
   document.length -= text.length;
+  const value = createValue(document, writeValue(target?.child.gap ?? null), pathTokens);
+  if (target) {
+    prepareChildForEdit(target);
+    target.child.value = value;
+  } else {
+    document.root = value;
+  }
   const formatting = isOpeningBracket(text[0]) ? {} : null;
   return {
     preState: { kind: 'value', text },
@@ -68,9 +77,10 @@ export function insertNode(
   { path, pathTokens, formatting }: Destination,
   node: SourceNode,
 ): { insertion: Insertion; path: string } {
-  const { children, childrenByKey } = parent.container;
+  const { childrenByKey } = parent.container;
+  const memberIndex = formatting?.index ?? Infinity;
   const index = childrenByKey
-    ? Math.min(formatting?.index ?? Infinity, children.length)
+    ? Math.min(memberIndex, scanChildren(parent.container, memberIndex + 1))
     : findInsertionIndex(parent.container, pathTokens);
   const isAppend = !childrenByKey && parent.token === '-';
   return {

@@ -118,6 +118,14 @@ test.each([
   expect(JSON.parse(inversePatchText)).toMatchObject(expectedInverse);
 });
 
+test('a move with empty sourceFormatting keeps the members after the one it overwrites', () => {
+  const move = { op: 'move', from: '/a', path: '/b', sourceFormatting: {} };
+
+  expect(applyValidPatch('{"a":1,"b":2,"c":3,"d":4}', [move]).resultText).toBe(
+    '{"c":3,"d":4,"b":1}',
+  );
+});
+
 test('a pre-state tells the string "absent" from an absent member', () => {
   const { operations } = applyValidPatch('{"a":"absent"}', [
     { op: 'copy', from: '/a', path: '/b' },
