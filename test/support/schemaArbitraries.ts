@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import type { JsonValue } from '../../src/engine/json/types';
+import { createSchemaDocument } from '../../src/engine/schema/document/createSchemaDocument';
 
 // Schemas and instances draw on the same few names and values, so that keywords often apply.
 const NAMES = ['a', 'b', 'c', 'kind'];
@@ -184,4 +186,31 @@ export function createSchemaArbitrary(
       createSubschemaArbitrary(options, 1, { child, sibling: [] }),
     )
     .map(([root, shared]) => ({ ...declaration, ...root, $defs: { shared } }));
+}
+
+/** Lists the schema objects of a generated schema, itself first. */
+function listSchemaObjects(schema: GeneratedSchema) {
+  return createSchemaDocument(schema as JsonValue).nodes.map(
+    node => node.schema as Record<string, unknown>,
+  );
+}
+
+/** A schema and a copy in which one subschema gained, lost or changed keywords, in either order. */
+export function createSchemaPairArbitrary(options: SchemaArbitraryOptions = {}) {
+  const additions = createSubschemaArbitrary(options, 1, { child: ['#'], sibling: [] });
+  return fc
+    .tuple(createSchemaArbitrary(options), fc.nat(), fc.option(additions), fc.boolean())
+    .map(([original, position, addition, isReversed]) => {
+      const edited = JSON.parse(JSON.stringify(original));
+      const subschemas = listSchemaObjects(edited);
+      const subschema = subschemas[position % subschemas.length];
+      const keywords = Object.keys(subschema).filter(keyword => !keyword.startsWith('$'));
+      if (addition === null) {
+        delete subschema[keywords[position % keywords.length]];
+      }
+      Object.assign(subschema, addition);
+      return isReversed
+        ? { baseline: edited, candidate: original }
+        : { baseline: original, candidate: edited };
+    });
 }

@@ -1,6 +1,7 @@
 import { parseInspectedPayload } from '../json/parseInspectedPayload';
-import type { JsonValue, PayloadInspection } from '../json/types';
+import type { PayloadInspection } from '../json/types';
 import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
+import type { ErrorFinder } from '../schema/evaluation/createValidator';
 import type { ErrorList, ValidationError } from '../schema/evaluation/types';
 import type { SchemaPair, SchemaSide, UnsupportedKeyword } from '../schema/types';
 import { hasOtherBranches } from '../schema/unions/listOtherBranches';
@@ -35,8 +36,6 @@ export type Replayer = {
     error: EvidenceError,
   ): OtherBranch[];
 };
-
-type ErrorFinder = (instance: JsonValue) => ErrorList;
 
 function createErrorFinder({ status, validator }: LoadedSchema): ErrorFinder {
   if (validator !== null) {
@@ -76,6 +75,10 @@ export function createReplayer(schemas: SchemaPair): Replayer {
   const candidate = isSameSchema ? baseline : loadSchema(schemas.candidateText, schemas);
   const findBaselineErrors = createErrorFinder(baseline);
   const findCandidateErrors = createErrorFinder(candidate);
+  const findRegressionErrors =
+    baseline.validator && candidate.validator
+      ? candidate.validator.createResidualErrorFinder(baseline.validator)
+      : findCandidateErrors;
 
   function replayPayload(text: string, inspection: PayloadInspection): PayloadReplay {
     if (inspection.parseError !== null) {
@@ -89,12 +92,15 @@ export function createReplayer(schemas: SchemaPair): Replayer {
     }
     const instance = parseInspectedPayload(text, inspection);
     const baselineResult = findBaselineErrors(instance);
-    const candidateResult = isSameSchema ? baselineResult : findCandidateErrors(instance);
     const baselineValid = baselineResult.errors.length === 0;
+    const findErrors = baselineValid ? findRegressionErrors : findCandidateErrors;
+    const candidateResult = isSameSchema ? baselineResult : findErrors(instance);
     const candidateValid = candidateResult.errors.length === 0;
     const errors: EvidenceError[] = [];
-    appendEvidence(errors, 'baseline', baselineResult.errors);
-    appendEvidence(errors, 'candidate', candidateResult.errors);
+    if (!baselineValid || !candidateValid) {
+      appendEvidence(errors, 'baseline', baselineResult.errors);
+      appendEvidence(errors, 'candidate', candidateResult.errors);
+    }
     return {
       baselineValid,
       candidateValid,

@@ -69,7 +69,7 @@ export function findUnsupportedKeywords(
         return findPatternProblem(Object.keys(value as JsonObject));
       case 'reference':
         return document.resolveReference(node, value as string) === null
-          ? `${formatSchemaValue(value)} does not refer to a schema in this document`
+          ? `${formatSchemaValue(value)} does not identify one schema in this document`
           : null;
       default:
         return null;

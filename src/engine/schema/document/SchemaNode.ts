@@ -8,8 +8,8 @@ export type SchemaResource = {
   uri: string;
   draft: Draft;
   rootSchema: JsonValue;
-  /** The targets of plain-name fragments, including the dynamic anchors. */
-  anchors: Map<string, SchemaNode>;
+  /** The targets of plain-name fragments, including dynamic ones. Null for an ambiguous name. */
+  anchors: Map<string, SchemaNode | null>;
   dynamicAnchors: Map<string, SchemaNode>;
 };
 

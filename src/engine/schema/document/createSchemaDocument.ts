@@ -1,3 +1,4 @@
+import { areValuesEqual } from '../../json/areValuesEqual';
 import { isJsonObject } from '../../json/isJsonObject';
 import type { JsonObject, JsonValue } from '../../json/types';
 import { appendToken } from '../../pointer/formatPointer';
@@ -5,12 +6,12 @@ import { getValueAtPointer } from '../../pointer/getValueAtPointer';
 import { parsePointer } from '../../pointer/parsePointer';
 import { DEFAULT_DRAFT, type Draft } from './drafts';
 import { forEachSubschema } from './forEachSubschema';
-import { getAnchorName, identifyResource } from './identifyResource';
+import { identifyResource, indexAnchor } from './identifyResource';
 import { getKeywordSyntax, type ValueKind } from './keywordSyntax';
 import { decodeFragment, resolveUri } from './resolveUri';
 import type { SchemaNode, SchemaResource } from './SchemaNode';
 
-/** One `$ref` or `$dynamicRef`. `target` is null when the document does not contain it. */
+/** One `$ref` or `$dynamicRef`. `target` is null unless the document has exactly one. */
 export type SchemaReference = {
   node: SchemaNode;
   keyword: string;
@@ -47,6 +48,7 @@ export function createSchemaDocument(
   const nodes: SchemaNode[] = [];
   const nodesBySchema = new Map<JsonValue, SchemaNode>();
   const resources = new Map<string, SchemaResource>();
+  const ambiguousUris = new Set<string>();
   const references: SchemaReference[] = [];
   const targetsByResource = new Map<SchemaResource, Map<string, SchemaNode | null>>();
 
@@ -58,14 +60,21 @@ export function createSchemaDocument(
     }
     if (parent === null || schema.$id !== undefined || schema.id !== undefined) {
       node.resource = identifyResource(schema, enclosing, parent === null);
-      if (!resources.has(node.resource.uri)) {
-        resources.set(node.resource.uri, node.resource);
-      }
+      indexResource(node.resource);
     }
     nodes.push(node);
     nodesBySchema.set(schema, node);
     indexKeywords(node, schema);
     return node;
+  }
+
+  function indexResource(resource: SchemaResource): void {
+    const first = resources.get(resource.uri);
+    if (first === undefined) {
+      resources.set(resource.uri, resource);
+    } else if (!areValuesEqual(first.rootSchema, resource.rootSchema)) {
+      ambiguousUris.add(resource.uri);
+    }
   }
 
   function indexKeywords(node: SchemaNode, schema: JsonObject): void {
@@ -133,7 +142,7 @@ export function createSchemaDocument(
       return null;
     }
     const resource = resolved.uri === base.uri ? base : resources.get(resolved.uri);
-    if (resource === undefined) {
+    if (resource === undefined || (resource !== base && ambiguousUris.has(resolved.uri))) {
       return null;
     }
     if (fragment === '' || fragment.startsWith('/')) {
@@ -174,18 +183,4 @@ export function createSchemaDocument(
 
 function createOriginResource(rootSchema: JsonValue, origin: DocumentOrigin): SchemaResource {
   return { ...origin, rootSchema, anchors: new Map(), dynamicAnchors: new Map() };
-}
-
-function indexAnchor(node: SchemaNode, keyword: string, value: string): void {
-  const name = getAnchorName(node, keyword, value);
-  if (name === null) {
-    return;
-  }
-  const { anchors, dynamicAnchors } = node.resource;
-  if (!anchors.has(name)) {
-    anchors.set(name, node);
-  }
-  if (keyword === '$dynamicAnchor') {
-    dynamicAnchors.set(name, node);
-  }
 }

@@ -1,3 +1,4 @@
+import { areValuesEqual } from '../../json/areValuesEqual';
 import type { JsonObject } from '../../json/types';
 import { getIdKeyword, identifyDraft, ignoresReferenceSiblings } from './drafts';
 import { decodeFragment, resolveUri } from './resolveUri';
@@ -29,7 +30,7 @@ export function identifyResource(
 }
 
 /** Returns the plain name that an identifier keyword gives to `node`, or null. */
-export function getAnchorName(node: SchemaNode, keyword: string, value: string): string | null {
+function getAnchorName(node: SchemaNode, keyword: string, value: string): string | null {
   if (keyword === '$anchor' || keyword === '$dynamicAnchor') {
     return value;
   }
@@ -40,4 +41,22 @@ export function getAnchorName(node: SchemaNode, keyword: string, value: string):
   }
   const name = decodeFragment(value.split('#')[1] ?? '');
   return name === null || name === '' || name.startsWith('/') ? null : name;
+}
+
+/** Adds the anchor that an identifier keyword of `node` declares, if any, to its resource. */
+export function indexAnchor(node: SchemaNode, keyword: string, value: string): void {
+  const name = getAnchorName(node, keyword, value);
+  if (name === null) {
+    return;
+  }
+  const { anchors, dynamicAnchors } = node.resource;
+  const first = anchors.get(name);
+  if (first === undefined) {
+    anchors.set(name, node);
+  } else if (first !== null && !areValuesEqual(first.schema, node.schema)) {
+    anchors.set(name, null);
+  }
+  if (keyword === '$dynamicAnchor') {
+    dynamicAnchors.set(name, node);
+  }
 }

@@ -1,21 +1,12 @@
-import type { JsonValue } from '../../json/types';
 import type { PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
 import { compileKeywords } from '../keywords/compileKeywords';
-import type { TypeValue } from '../keywords/compileType';
-import {
-  combineAssertions,
-  combineAssertionsByType,
-  findAcceptedTypeof,
-  rejectInstance,
-} from './combineAssertions';
-import { createAliasResolver } from './createAliasResolver';
+import { createAliasResolver, type AliasResolver } from './createAliasResolver';
+import { createSubschema, type CompiledKeywords } from './createSubschema';
+import { createSubschemaLinker, type MemoizingLinker } from './createSubschemaLinker';
 import { createDynamicScope, enterScope, type DynamicScope } from './dynamicScopes';
-import { findSharedNodes } from './findSharedNodes';
-import { fuseMemberAssertions } from './fuseMemberAssertions';
-import type { KeywordAssertion, KeywordContext, Predicate, Subschema } from './types';
+import type { KeywordContext, Subschema } from './types';
 
 export type CompilerOptions = {
   compilePattern: PatternCompiler;
@@ -23,10 +14,13 @@ export type CompilerOptions = {
   usesFastPaths?: boolean;
 };
 
+/** `getSubschema` and `createContext` use the dynamic scope of the root. */
 export type SubschemaCompiler = {
+  document: SchemaDocument;
+  linker: MemoizingLinker;
+  resolveAlias: AliasResolver;
   getSubschema(node: SchemaNode): Subschema;
-  /** Releases the memoized results, which refer to the instance that was evaluated last. */
-  clearMemos(): void;
+  createContext(node: SchemaNode): KeywordContext;
 };
 
 /** Compiles on demand, so that a replay pays only for the subschemas that its payloads reach. */
@@ -35,22 +29,7 @@ export function createSubschemaCompiler(
   { compilePattern, usesFastPaths = true }: CompilerOptions,
 ): SubschemaCompiler {
   const resolveAlias = createAliasResolver(document);
-  const sharedNodes = findSharedNodes(document, resolveAlias);
-  const filledMemos: Map<JsonValue, boolean>[] = [];
-
-  function memoizePredicate(isValid: Predicate): Predicate {
-    const results = new Map<JsonValue, boolean>();
-    return instance => {
-      let result = results.get(instance);
-      if (result === undefined) {
-        result = isValid(instance);
-        if (results.set(instance, result).size === 1) {
-          filledMemos.push(results);
-        }
-      }
-      return result;
-    };
-  }
+  const linker = createSubschemaLinker(document, resolveAlias);
 
   function createContext(node: SchemaNode, scope: DynamicScope): KeywordContext {
     return {
@@ -65,36 +44,9 @@ export function createSubschemaCompiler(
     };
   }
 
-  function linkSubschema(subschema: Subschema, context: KeywordContext): void {
-    const { node } = subschema;
-    const assertions = subschema.getAssertions();
-    if (node.schema === false) {
-      subschema.isValid = rejectInstance;
-    } else if (usesFastPaths) {
-      const typeValue = getKeywordValue(node, 'type') as TypeValue | undefined;
-      const isValid = combineAssertionsByType(fuseMemberAssertions(assertions, context), typeValue);
-      subschema.isValid = subschema.isShared ? memoizePredicate(isValid) : isValid;
-      subschema.acceptedTypeof = findAcceptedTypeof(assertions, typeValue);
-    } else {
-      subschema.isValid = combineAssertions(assertions);
-    }
-  }
-
-  function createSubschema(node: SchemaNode, scope: DynamicScope): Subschema {
-    let context: KeywordContext | undefined;
-    let assertions: KeywordAssertion[] | undefined;
-    const getContext = (): KeywordContext => (context ??= createContext(node, scope));
-    const subschema: Subschema = {
-      node,
-      acceptedTypeof: null,
-      isShared: sharedNodes.has(node),
-      getAssertions: () => (assertions ??= compileKeywords(getContext())),
-      isValid: instance => {
-        linkSubschema(subschema, getContext());
-        return subschema.isValid(instance);
-      },
-    };
-    return subschema;
+  function compileNode(node: SchemaNode, scope: DynamicScope): CompiledKeywords {
+    const context = createContext(node, scope);
+    return { context, assertions: compileKeywords(context) };
   }
 
   function getSubschema(nodeOrAlias: SchemaNode, outerScope: DynamicScope): Subschema {
@@ -102,7 +54,7 @@ export function createSubschemaCompiler(
     const scope = enterScope(outerScope, node);
     let subschema = scope.subschemas.get(node);
     if (subschema === undefined) {
-      subschema = createSubschema(node, scope);
+      subschema = createSubschema(node, () => compileNode(node, scope), linker);
       // The node of a boolean schema is not unique, so it would only fill the cache.
       if (typeof node.schema !== 'boolean') {
         scope.subschemas.set(node, subschema);
@@ -113,11 +65,10 @@ export function createSubschemaCompiler(
 
   const rootScope = enterScope(createDynamicScope(), document.root);
   return {
+    document,
+    linker,
+    resolveAlias,
     getSubschema: node => getSubschema(node, rootScope),
-    clearMemos: () => {
-      while (filledMemos.length > 0) {
-        filledMemos.pop()?.clear();
-      }
-    },
+    createContext: node => createContext(node, rootScope),
   };
 }

@@ -6,7 +6,9 @@ import type { Assertion, KeywordAssertion, KeywordContext } from './types';
 const SMALL_NAME_COUNT = 16;
 const MAX_NAMES_PER_KEY = 3;
 
-const FUSED_KEYWORDS = ['required', 'properties', 'additionalProperties'];
+function findAssertion(assertions: KeywordAssertion[], name: string): Assertion | undefined {
+  return assertions.find(({ keyword }) => keyword === name)?.assertion;
+}
 
 /**
  * A fast path for the boolean pass. It replaces `required`, `properties` and `additionalProperties`
@@ -15,19 +17,27 @@ const FUSED_KEYWORDS = ['required', 'properties', 'additionalProperties'];
 export function fuseMemberAssertions(
   assertions: KeywordAssertion[],
   context: KeywordContext,
-): KeywordAssertion[] {
-  const [required, properties, additional] = FUSED_KEYWORDS.map(
-    name => assertions.find(({ keyword }) => keyword === name)?.assertion,
-  );
+): Assertion[] {
+  const separateAssertions = assertions.map(({ assertion }) => assertion);
+  const properties = findAssertion(assertions, 'properties');
   if (properties === undefined) {
-    return assertions;
+    return separateAssertions;
   }
-  const names = Object.keys(getKeywordValue(context.node, 'properties') as JsonObject);
+  const required = findAssertion(assertions, 'required');
+  const additional = findAssertion(assertions, 'additionalProperties');
+  const requiredNames = new Set(
+    required && (getKeywordValue(context.node, 'required') as string[]),
+  );
+  const names = Object.keys(getKeywordValue(context.node, 'properties') as JsonObject).filter(
+    name =>
+      additional ||
+      requiredNames.has(name) ||
+      context.getSubschema('properties', name).node.schema !== true,
+  );
   // The loop reads members without Object.hasOwn, so it would see an inherited one.
   if (names.some(name => name in Object.prototype)) {
-    return assertions;
+    return separateAssertions;
   }
-  const requiredNames = new Set(getKeywordValue(context.node, 'required') as string[] | undefined);
   const subschemas = names.map(name => context.getSubschema('properties', name));
   const isRequired = names.map(name => requiredNames.has(name));
   const hasUndeclaredRequired = isRequired.filter(Boolean).length < requiredNames.size;
@@ -68,7 +78,7 @@ export function fuseMemberAssertions(
     },
   };
 
-  return assertions
-    .filter(({ keyword }) => keyword === 'properties' || !FUSED_KEYWORDS.includes(keyword))
-    .map(entry => (entry.assertion === properties ? { ...entry, assertion: fused } : entry));
+  return separateAssertions
+    .filter(assertion => assertion !== required && assertion !== additional)
+    .map(assertion => (assertion === properties ? fused : assertion));
 }

@@ -15,7 +15,11 @@ export type Assertion<Instance = JsonValue> = {
   instanceType?: JsonType;
   /** The boolean pass, which builds no pointers or messages. */
   isValid(instance: Instance): boolean;
-  formatMessage?(instance: Instance): string;
+  /** `isValid` holds for any number or length above this one, so a fast path can skip the call. */
+  safeAbove?: number;
+  /** Likewise for any below this one. */
+  safeBelow?: number;
+  formatMessage?(): string;
   /** The error pass of a keyword that can fail in several places. It also runs when none fails. */
   reportErrors?(instance: Instance, reporter: ErrorReporter): void;
   /** For `unevaluated*`: the subschemas applied to `instance` itself whose annotations count. */
@@ -24,16 +28,21 @@ export type Assertion<Instance = JsonValue> = {
   evaluatesChild?(key: ChildKey, instance: Instance): boolean;
 };
 
-export type KeywordAssertion = { keyword: string; assertion: Assertion };
+/** The keyword that an error belongs to. The optional fields are cached on its first error. */
+export type ErrorSource = { node: SchemaNode; keyword: string; pointer?: string; message?: string };
+
+export type KeywordAssertion = ErrorSource & { assertion: Assertion };
 
 /** A schema node whose keywords are compiled when an instance first reaches it. */
 export type Subschema = {
   node: SchemaNode;
+  /** Cached on the first error of a `false` schema. */
+  pointer: string | null;
   /** Replaced on first use, so call it as a method instead of keeping the function. */
   isValid: Predicate;
   /** A `typeof` result that proves an instance valid, which spares hot loops the call. */
   acceptedTypeof: string | null;
-  /** True when several paths can lead to it, each of which can fan out again. */
+  /** True when several paths lead to it, so that it could report the same error twice. */
   isShared: boolean;
   getAssertions(): KeywordAssertion[];
 };
@@ -59,7 +68,7 @@ export type KeywordCompiler = (
 
 /** A failed `anyOf` or `oneOf` that encloses an error. */
 export type FailedUnion = {
-  keyword: string;
+  source: ErrorSource;
   branches: Subschema[];
   /** The branch whose errors were reported, or -1 when one error was reported for the union. */
   selectedIndex: number;

@@ -6,9 +6,10 @@ import { formatCount } from '../formatSchemaValue';
 
 /** Counts the matching items, for `minContains` and `maxContains` too (Core 2020-12, 10.3.1.3). */
 export function compileContains(_: JsonValue, context: KeywordContext): Assertion<JsonValue[]> {
+  const { node } = context;
   const subschema = context.getSubschema('contains');
-  const minLimit = getKeywordValue(context.node, 'minContains') as JsonNumber | undefined;
-  const maxLimit = getKeywordValue(context.node, 'maxContains') as JsonNumber | undefined;
+  const minLimit = getKeywordValue(node, 'minContains') as JsonNumber | undefined;
+  const maxLimit = getKeywordValue(node, 'maxContains') as JsonNumber | undefined;
   const minCount = convertToDouble(minLimit ?? 1);
   const maxCount = convertToDouble(maxLimit ?? Infinity);
   const sufficientCount = maxLimit === undefined ? minCount : Infinity;
@@ -31,16 +32,17 @@ export function compileContains(_: JsonValue, context: KeywordContext): Assertio
       const matchCount = countMatches(items);
       if (matchCount < minCount) {
         const message = `must contain at least ${formatCount(minLimit ?? 1, 'matching item')}`;
-        reporter
-          .selectKeyword(minLimit === undefined ? 'contains' : 'minContains')
-          .addError(message);
+        reporter.addError(message, undefined, {
+          node,
+          keyword: minLimit === undefined ? 'contains' : 'minContains',
+        });
       } else if (maxLimit !== undefined && matchCount > maxCount) {
         const message = `must contain at most ${formatCount(maxLimit, 'matching item')}`;
-        reporter.selectKeyword('maxContains').addError(message);
+        reporter.addError(message, undefined, { node, keyword: 'maxContains' });
       }
     },
     // In 2019-09, `unevaluatedItems` does not see the items that `contains` matched.
     evaluatesChild: (index, items) =>
-      context.node.resource.draft === '2020-12' && subschema.isValid(items[index as number]),
+      node.resource.draft === '2020-12' && subschema.isValid(items[index as number]),
   };
 }

@@ -36,7 +36,7 @@ import { compileUnevaluated } from './compileUnevaluated';
 import { compileUniqueItems } from './compileUniqueItems';
 
 /**
- * In the order of evaluation: cheap keywords first, and `unevaluated*` last. `if` compiles `then`
+ * In the order of evaluation: `type` first, then cheap keywords, and `unevaluated*` last. `if` compiles `then`
  * and `else`, and `contains` compiles `minContains` and `maxContains`.
  */
 const KEYWORD_COMPILERS: Record<string, KeywordCompiler> = {
@@ -81,12 +81,15 @@ const KEYWORD_COMPILERS: Record<string, KeywordCompiler> = {
 
 const KEYWORDS = Object.keys(KEYWORD_COMPILERS);
 
-export function compileKeywords(context: KeywordContext): KeywordAssertion[] {
+export function compileKeywords(
+  context: KeywordContext,
+  isIncluded?: (keyword: string) => boolean,
+): KeywordAssertion[] {
   const { node } = context;
   const assertions: KeywordAssertion[] = [];
   const ranks = Object.keys(node.schema as JsonObject)
     .map(keyword => KEYWORDS.indexOf(keyword))
-    .filter(rank => rank !== -1)
+    .filter(rank => rank !== -1 && (isIncluded?.(KEYWORDS[rank]) ?? true))
     .sort((left, right) => left - right);
   for (let index = 0; index < ranks.length; index++) {
     const keyword = KEYWORDS[ranks[index]];
@@ -94,7 +97,7 @@ export function compileKeywords(context: KeywordContext): KeywordAssertion[] {
     const assertion =
       value === undefined ? null : KEYWORD_COMPILERS[keyword](value as never, context, keyword);
     if (assertion !== null) {
-      assertions.push({ keyword, assertion });
+      assertions.push({ node, keyword, assertion });
     }
   }
   return assertions;

@@ -9,6 +9,7 @@ export function compileMaxItems(limit: JsonNumber): Assertion<JsonValue[]> {
   return {
     instanceType: 'array',
     isValid: instance => instance.length <= count,
+    safeBelow: count + 1,
     formatMessage: () => `must have at most ${formatCount(limit, 'item')}`,
   };
 }

@@ -11,6 +11,7 @@ export function compileMaxLength(limit: JsonNumber): Assertion<string> {
     instanceType: 'string',
     // A code point has at least one code unit, so a short text needs no count.
     isValid: instance => instance.length <= count || countCodePoints(instance) <= count,
+    safeBelow: count + 1,
     formatMessage: () => `must have at most ${formatCount(limit, 'character')}`,
   };
 }

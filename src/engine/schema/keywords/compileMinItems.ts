@@ -9,6 +9,7 @@ export function compileMinItems(limit: JsonNumber): Assertion<JsonValue[]> {
   return {
     instanceType: 'array',
     isValid: instance => instance.length >= count,
+    safeAbove: count - 1,
     formatMessage: () => `must have at least ${formatCount(limit, 'item')}`,
   };
 }

@@ -11,6 +11,7 @@ export function compileMinLength(limit: JsonNumber): Assertion<string> {
     instanceType: 'string',
     // A code point has at most two code units, so a long text needs no count.
     isValid: instance => instance.length >= 2 * count || countCodePoints(instance) >= count,
+    safeAbove: 2 * count - 1,
     formatMessage: () => `must have at least ${formatCount(limit, 'character')}`,
   };
 }

@@ -5,9 +5,8 @@ import { formatSchemaValue } from '../formatSchemaValue';
 /** Requires the instance to fail the subschema (Core 2020-12, 10.2.1.4). */
 export function compileNot(schema: JsonValue, context: KeywordContext): Assertion {
   const subschema = context.getSubschema('not');
-  let message: string | undefined;
   return {
     isValid: instance => !subschema.isValid(instance),
-    formatMessage: () => (message ??= `must not match ${formatSchemaValue(schema)}`),
+    formatMessage: () => `must not match ${formatSchemaValue(schema)}`,
   };
 }

@@ -2,7 +2,12 @@ import type { JsonObject } from '../../json/types';
 import type { Assertion } from '../evaluation/types';
 import { formatSchemaValue } from '../formatSchemaValue';
 
-export function requireMembers(names: string[], messageSuffix: string): Assertion<JsonObject> {
+export function requireMembers(
+  listedNames: string[],
+  messageSuffix: string,
+): Assertion<JsonObject> {
+  const names = Array.from(new Set(listedNames));
+  const messages: (string | undefined)[] = [];
   return {
     instanceType: 'object',
     isValid: instance => {
@@ -14,11 +19,13 @@ export function requireMembers(names: string[], messageSuffix: string): Assertio
       return true;
     },
     reportErrors: (instance, reporter) => {
-      const missingNames = names.filter(name => !Object.hasOwn(instance, name));
-      if (missingNames.length > 0) {
-        new Set(missingNames).forEach(name => {
-          reporter.addError(`must have property ${formatSchemaValue(name)}${messageSuffix}`);
-        });
+      for (let index = 0; index < names.length; index++) {
+        if (!Object.hasOwn(instance, names[index])) {
+          reporter.addError(
+            (messages[index] ??=
+              `must have property ${formatSchemaValue(names[index])}${messageSuffix}`),
+          );
+        }
       }
     },
   };

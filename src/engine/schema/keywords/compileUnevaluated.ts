@@ -4,15 +4,20 @@ import type { Assertion, ChildKey, KeywordContext, Subschema } from '../evaluati
 
 type Container = JsonObject | JsonValue[];
 
-/** Lists the assertions that apply to `instance` itself, here and in the in-place subschemas. */
-function listAppliedAssertions(start: Subschema, instance: Container): Assertion[] {
+/** Lists the assertions for `instance` in `start`, except `ownKeyword`, and in place below it. */
+function listAppliedAssertions(
+  start: Subschema,
+  ownKeyword: string,
+  instance: Container,
+): Assertion[] {
   const instanceType = getJsonType(instance);
   const applied: Assertion[] = [];
   // Iterating a Set also visits the entries that are added meanwhile.
   const subschemas = new Set([start]);
   subschemas.forEach(subschema => {
-    for (const { assertion } of subschema.getAssertions()) {
-      if ((assertion.instanceType ?? instanceType) === instanceType) {
+    for (const { keyword, assertion } of subschema.getAssertions()) {
+      const isOwn = subschema === start && keyword === ownKeyword;
+      if (!isOwn && (assertion.instanceType ?? instanceType) === instanceType) {
         applied.push(assertion);
         assertion.listAppliedSubschemas?.(instance).forEach(inner => subschemas.add(inner));
       }
@@ -37,15 +42,15 @@ export function compileUnevaluated(
     let keys: ChildKey[] = Array.isArray(instance)
       ? instance.map((_item, index) => index)
       : Object.keys(instance);
-    for (const other of listAppliedAssertions(enclosing, instance)) {
-      if (other !== assertion && other.evaluatesChild !== undefined) {
+    for (const other of listAppliedAssertions(enclosing, keyword, instance)) {
+      if (other.evaluatesChild !== undefined) {
         keys = keys.filter(key => !other.evaluatesChild?.(key, instance));
       }
     }
     return keys;
   }
 
-  const assertion: Assertion<Container> = {
+  return {
     instanceType: keyword === 'unevaluatedItems' ? 'array' : 'object',
     isValid: instance => {
       for (const key of listUnevaluatedKeys(instance)) {
@@ -62,5 +67,4 @@ export function compileUnevaluated(
     },
     evaluatesChild: () => true,
   };
-  return assertion;
 }

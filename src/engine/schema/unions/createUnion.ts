@@ -63,24 +63,20 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
   }
 
   function reportMismatch(instance: JsonValue, reporter: ErrorReporter): void {
-    if (reporter.collector.isTrial) {
+    if (reporter.isTrial) {
       // Selecting here would make the work exponential in the depth of nested unions.
       return reporter.addError(keyword);
     }
     const selection = selectBranch(getAnalysis(), instance);
-    const branchReporter = reporter.enterUnion({
-      keyword,
-      branches,
-      selectedIndex: typeof selection === 'number' ? selection : -1,
-      instance,
-      instancePointer: reporter.instancePointer,
-      enclosingUnion: reporter.union,
-    });
+    const { source, instancePointer, union: enclosingUnion } = reporter;
+    const selectedIndex = typeof selection === 'number' ? selection : -1;
+    reporter.union = { source, branches, selectedIndex, instance, instancePointer, enclosingUnion };
     if (typeof selection === 'number') {
-      branchReporter.checkInPlace(branches[selection], instance);
+      reporter.reportSubschema(branches[selection], instance);
     } else {
-      branchReporter.addError(selection);
+      reporter.addError(selection);
     }
+    reporter.union = enclosingUnion;
   }
 
   function listAppliedBranches(instance: JsonValue): Subschema[] {

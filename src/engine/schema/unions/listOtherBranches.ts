@@ -1,6 +1,6 @@
 import type { JsonObject } from '../../json/types';
 import { getNodePointer } from '../document/SchemaNode';
-import { collectErrors, createErrorCollector } from '../evaluation/ErrorReporter';
+import { ErrorReporter } from '../evaluation/ErrorReporter';
 import { convertToLimitEvidence } from '../evaluation/EvaluationLimitError';
 import type { ErrorList, FailedUnion, Subschema } from '../evaluation/types';
 
@@ -13,18 +13,19 @@ export type UnionBranch = ErrorList & {
 };
 
 function explainBranch(union: FailedUnion, branch: Subschema): UnionBranch {
-  const collector = createErrorCollector(MAX_ERRORS_PER_BRANCH);
+  const reporter = new ErrorReporter(union.source, MAX_ERRORS_PER_BRANCH);
+  reporter.instancePointer = union.instancePointer;
   try {
-    collectErrors(collector, branch, union.instance, union);
+    reporter.checkInPlace(branch, union.instance);
   } catch (error) {
-    collector.errors.unshift(convertToLimitEvidence(error));
+    reporter.errors.unshift(convertToLimitEvidence(error));
   }
   const { title } = branch.node.schema as JsonObject;
   return {
     schemaPointer: getNodePointer(branch.node),
     title: typeof title === 'string' ? title : null,
-    errors: collector.errors,
-    omittedCount: collector.omittedCount,
+    errors: reporter.errors,
+    omittedCount: reporter.omittedCount,
   };
 }
 

@@ -1,7 +1,7 @@
 import { isJsonObject } from '../../json/isJsonObject';
 import { isJsonNumber } from '../../json/numbers';
 import type { JsonValue } from '../../json/types';
-import { collectErrors, createErrorCollector } from '../evaluation/ErrorReporter';
+import { ErrorReporter } from '../evaluation/ErrorReporter';
 import type { Subschema } from '../evaluation/types';
 import { formatAllowedValues, formatSchemaValue } from '../formatSchemaValue';
 import { formatTypeNames, matchesType } from '../keywords/compileType';
@@ -31,9 +31,10 @@ function countDeclaredMembers({ propertyOwners }: BranchDescription, instance: J
 }
 
 function measureCloseness(union: UnionAnalysis, index: number, instance: JsonValue): Closeness {
-  const trial = createErrorCollector(1, true);
-  const site = { keyword: union.keyword, instancePointer: '' };
-  collectErrors(trial, union.branches[index], instance, site);
+  const branch = union.branches[index];
+  const trial = new ErrorReporter({ node: branch.node, keyword: union.keyword }, 1);
+  trial.isTrial = true;
+  trial.reportSubschema(branch, instance);
   return {
     index,
     declaredCount: countDeclaredMembers(union.descriptions[index], instance),

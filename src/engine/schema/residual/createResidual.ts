@@ -1,0 +1,112 @@
+import type { JsonObject } from '../../json/types';
+import { getKeywordValue } from '../document/getKeywordValue';
+import type { SchemaNode } from '../document/SchemaNode';
+import { createSubschema, type CompiledKeywords } from '../evaluation/createSubschema';
+import type { SubschemaCompiler } from '../evaluation/createSubschemaCompiler';
+import type { ChildKey, KeywordContext, Subschema } from '../evaluation/types';
+import { compileKeywords } from '../keywords/compileKeywords';
+import { pairSubschemas, type SubschemaPair } from './pairSubschemas';
+
+/** The siblings whose names or lengths decide which members or items a keyword applies to. */
+const SELECTING_SIBLINGS: Record<string, string[] | undefined> = {
+  additionalProperties: ['properties', 'patternProperties'],
+  items: ['prefixItems'],
+  additionalItems: ['items'],
+};
+
+/** The siblings that a keyword evaluates as part of itself. */
+const EVALUATED_SIBLINGS: Record<string, string[] | undefined> = {
+  if: ['then', 'else'],
+  contains: ['minContains', 'maxContains'],
+};
+
+/** A valid instance has passed every subschema that these keywords applied. */
+const CONJUNCTIVE_KEYWORDS = [
+  'properties',
+  'patternProperties',
+  'additionalProperties',
+  'prefixItems',
+  'items',
+  'allOf',
+];
+
+function hasEditedSelection({ editedKeywords }: SubschemaPair, keyword: string): boolean {
+  return SELECTING_SIBLINGS[keyword]?.some(sibling => editedKeywords.includes(sibling)) ?? false;
+}
+
+function canFail(pair: SubschemaPair, keyword: string): boolean {
+  const { changedKeywords } = pair;
+  return (
+    changedKeywords.includes(keyword) ||
+    hasEditedSelection(pair, keyword) ||
+    (EVALUATED_SIBLINGS[keyword]?.some(sibling => changedKeywords.includes(sibling)) ?? false) ||
+    (keyword.startsWith('unevaluated') && changedKeywords.length > 0)
+  );
+}
+
+/** True when the baseline applied its subschema at `key` wherever the candidate applies its own. */
+function hasCounterpart(pair: SubschemaPair, keyword: string, key?: ChildKey): boolean {
+  const value = getKeywordValue(pair.baseline, keyword);
+  if (!CONJUNCTIVE_KEYWORDS.includes(keyword) || value === undefined) {
+    return false;
+  }
+  if (key === undefined) {
+    return !Array.isArray(value) && !hasEditedSelection(pair, keyword);
+  }
+  return (
+    Array.isArray(value) === (typeof key === 'number') && Object.hasOwn(value as JsonObject, key)
+  );
+}
+
+function hasDynamicReference({ document }: SubschemaCompiler): boolean {
+  return document.references.some(({ keyword }) => keyword === '$dynamicRef');
+}
+
+/**
+ * A fast path: returns the part of the candidate that an instance can still fail after it has passed
+ * the baseline. For such an instance it gives the same errors as the whole candidate. It leaves out
+ * unchanged keywords only through conjunctions; a changed union, `not` or `if` is kept whole.
+ */
+export function createResidual(
+  baseline: SubschemaCompiler,
+  candidate: SubschemaCompiler,
+): Subschema {
+  if (hasDynamicReference(baseline) || hasDynamicReference(candidate)) {
+    return candidate.getSubschema(candidate.document.root);
+  }
+  const findPair = pairSubschemas(baseline, candidate);
+  const residuals = new Map<SubschemaPair, Subschema>();
+  const emptyResidual = candidate.getSubschema({ ...candidate.document.root, schema: true });
+
+  function compileResidual(pair: SubschemaPair): CompiledKeywords {
+    const wholeContext = candidate.createContext(pair.candidate);
+    const context: KeywordContext = {
+      ...wholeContext,
+      getSubschema: (keyword, key) =>
+        hasCounterpart(pair, keyword, key)
+          ? getResidual(
+              baseline.document.getSubschema(pair.baseline, keyword, key),
+              candidate.document.getSubschema(pair.candidate, keyword, key),
+            )
+          : wholeContext.getSubschema(keyword, key),
+    };
+    return { context, assertions: compileKeywords(context, keyword => canFail(pair, keyword)) };
+  }
+
+  function getResidual(baselineNode: SchemaNode, candidateNode: SchemaNode): Subschema {
+    const pair = findPair(baselineNode, candidateNode);
+    if (pair === null) {
+      return candidate.getSubschema(candidateNode);
+    }
+    if (pair.changedKeywords.length === 0) {
+      return emptyResidual;
+    }
+    const residual =
+      residuals.get(pair) ??
+      createSubschema(pair.candidate, () => compileResidual(pair), candidate.linker);
+    residuals.set(pair, residual);
+    return residual;
+  }
+
+  return getResidual(baseline.document.root, candidate.document.root);
+}

@@ -1,0 +1,141 @@
+import { areValuesEqual } from '../../json/areValuesEqual';
+import type { JsonObject, JsonValue } from '../../json/types';
+import { forEachSubschema } from '../document/forEachSubschema';
+import { getKeywordValue } from '../document/getKeywordValue';
+import { getKeywordSyntax, isAppliedKeyword, type ValueKind } from '../document/keywordSyntax';
+import type { SchemaNode } from '../document/SchemaNode';
+import type { SubschemaCompiler } from '../evaluation/createSubschemaCompiler';
+
+/** Two subschemas that the same path of keywords leads to in the baseline and in the candidate. */
+export type SubschemaPair = {
+  baseline: SchemaNode;
+  candidate: SchemaNode;
+  /** The keywords whose own values differ, apart from what is inside their subschemas. */
+  editedKeywords: string[];
+  /** The edited keywords and those with a changed subschema. Empty when the two are equivalent. */
+  changedKeywords: string[];
+  /** The pairs that apply this one, and the keyword through which each does. */
+  uses: { pair: SubschemaPair; keyword: string }[];
+};
+
+/** Returns the pair of two subschemas, or null when they were not compared with each other. */
+export type PairFinder = (baseline: SchemaNode, candidate: SchemaNode) => SubschemaPair | null;
+
+function listSubschemaKeys(value: JsonValue, kind: ValueKind): (string | null)[] {
+  const keys: (string | null)[] = [];
+  forEachSubschema(value, kind, (_, key) => keys.push(key));
+  return keys;
+}
+
+/** Adds `keyword` to the changes of `changedPair`, and propagates that to whatever applies it. */
+function markChanged(changedPair: SubschemaPair, changedKeyword: string): void {
+  const pending = [{ pair: changedPair, keyword: changedKeyword }];
+  for (let use = pending.pop(); use !== undefined; use = pending.pop()) {
+    const { changedKeywords, uses } = use.pair;
+    if (changedKeywords.length === 0) {
+      uses.forEach(outerUse => pending.push(outerUse));
+    }
+    if (!changedKeywords.includes(use.keyword)) {
+      changedKeywords.push(use.keyword);
+    }
+  }
+}
+
+/** Compares two documents without `$dynamicRef`, from their roots down. */
+export function pairSubschemas(
+  baseline: SubschemaCompiler,
+  candidate: SubschemaCompiler,
+): PairFinder {
+  const pairs = new Map<SchemaNode, SubschemaPair>();
+
+  const findPair: PairFinder = (baselineNode, candidateNode) => {
+    const pair = pairs.get(candidate.resolveAlias(candidateNode));
+    return pair?.baseline === baseline.resolveAlias(baselineNode) ? pair : null;
+  };
+
+  /** A candidate node keeps its first counterpart, so that the number of pairs is linear. */
+  function addPair(baselineNode: SchemaNode, candidateNode: SchemaNode): SubschemaPair | null {
+    const left = baseline.resolveAlias(baselineNode);
+    const right = candidate.resolveAlias(candidateNode);
+    let pair = pairs.get(right);
+    const isComparable =
+      typeof left.schema === 'object' &&
+      typeof right.schema === 'object' &&
+      left.resource.draft === right.resource.draft;
+    if (pair === undefined && isComparable) {
+      pair = {
+        baseline: left,
+        candidate: right,
+        editedKeywords: [],
+        changedKeywords: [],
+        uses: [],
+      };
+      pairs.set(right, pair);
+    }
+    return pair?.baseline === left ? pair : null;
+  }
+
+  function compareSubschemas(
+    pair: SubschemaPair,
+    keyword: string,
+    left: SchemaNode | null,
+    right: SchemaNode | null,
+  ): void {
+    if (typeof left?.schema === 'boolean' && left.schema === right?.schema) {
+      return;
+    }
+    const innerPair = left && right && addPair(left, right);
+    innerPair?.uses.push({ pair, keyword });
+    if (innerPair === null || innerPair.changedKeywords.length > 0) {
+      markChanged(pair, keyword);
+    }
+  }
+
+  /** Returns false when the keyword is edited. */
+  function compareKeyword(pair: SubschemaPair, keyword: string): boolean {
+    const left = getKeywordValue(pair.baseline, keyword);
+    const right = getKeywordValue(pair.candidate, keyword);
+    const kind = getKeywordSyntax(keyword, pair.candidate.resource.draft)?.valueKind;
+    if (left === undefined || right === undefined || kind === undefined) {
+      return left === right;
+    }
+    if (kind === 'reference') {
+      const leftTarget = baseline.document.resolveReference(pair.baseline, left as string);
+      const rightTarget = candidate.document.resolveReference(pair.candidate, right as string);
+      compareSubschemas(pair, keyword, leftTarget, rightTarget);
+      return true;
+    }
+    const rightKeys = listSubschemaKeys(right, kind);
+    if (rightKeys.length === 0) {
+      return areValuesEqual(left, right);
+    }
+    const leftKeys = new Set(listSubschemaKeys(left, kind));
+    const commonKeys = rightKeys.filter(key => leftKeys.has(key));
+    commonKeys.forEach(key => {
+      const leftNode = baseline.document.getSubschema(pair.baseline, keyword, key ?? undefined);
+      const rightNode = candidate.document.getSubschema(pair.candidate, keyword, key ?? undefined);
+      compareSubschemas(pair, keyword, leftNode, rightNode);
+    });
+    // `dependencies` also holds lists of names, which are no subschemas.
+    const hasSameKeys = commonKeys.length === leftKeys.size && leftKeys.size === rightKeys.length;
+    return hasSameKeys && (kind !== 'schemaOrNamesMap' || areValuesEqual(left, right));
+  }
+
+  function comparePair(pair: SubschemaPair): void {
+    const { draft } = pair.candidate.resource;
+    for (const keyword in {
+      ...(pair.baseline.schema as JsonObject),
+      ...(pair.candidate.schema as JsonObject),
+    }) {
+      if (isAppliedKeyword(keyword, draft) && !compareKeyword(pair, keyword)) {
+        pair.editedKeywords.push(keyword);
+        markChanged(pair, keyword);
+      }
+    }
+  }
+
+  addPair(baseline.document.root, candidate.document.root);
+  // Iterating a Map also visits the entries that are added meanwhile.
+  pairs.forEach(comparePair);
+  return findPair;
+}

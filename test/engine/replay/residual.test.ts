@@ -1,0 +1,118 @@
+import fc from 'fast-check';
+import { createReplayer } from '../../../src/engine/replay/createReplayer';
+import { findEvidence } from '../../support/findEvidence';
+import { getPropertyParameters } from '../../support/getPropertyParameters';
+import { replayText } from '../../support/replayText';
+import {
+  createInstanceArbitrary,
+  createSchemaPairArbitrary,
+} from '../../support/schemaArbitraries';
+
+const DRAFT_07 = 'http://json-schema.org/draft-07/schema#';
+
+function createFullReplayer(baseline, candidate) {
+  return createReplayer({
+    baselineText: JSON.stringify(baseline),
+    candidateText: JSON.stringify(candidate),
+    profile: 'full',
+  });
+}
+
+test.each(['subset', '2020-12', 'draft-07'])(
+  "the candidate's errors do not depend on the baseline, for %s schemas",
+  dialect => {
+    const instanceLists = fc.array(createInstanceArbitrary(), { minLength: 20, maxLength: 20 });
+    const property = fc.property(
+      createSchemaPairArbitrary({ dialect }),
+      instanceLists,
+      ({ baseline, candidate }, instances) => {
+        const listCandidateErrors = replayer =>
+          instances.map(instance =>
+            replayText(replayer, JSON.stringify(instance)).errors.filter(
+              ({ side }) => side === 'candidate',
+            ),
+          );
+
+        expect(listCandidateErrors(createFullReplayer(baseline, candidate))).toEqual(
+          listCandidateErrors(createFullReplayer(false, candidate)),
+        );
+      },
+    );
+    fc.assert(property, getPropertyParameters(150));
+  },
+);
+
+test.each([
+  [
+    'a property is no longer declared',
+    { properties: { a: {} }, additionalProperties: false },
+    { properties: {}, additionalProperties: false },
+    { a: 1 },
+  ],
+  [
+    'a pattern is no longer declared',
+    { patternProperties: { a: {} }, additionalProperties: { type: 'null' } },
+    { additionalProperties: { type: 'null' } },
+    { a: 1 },
+  ],
+  [
+    'prefixItems is shorter',
+    { prefixItems: [{}], items: { type: 'null' } },
+    { items: { type: 'null' } },
+    [1],
+  ],
+  [
+    'a tuple becomes a list',
+    { $schema: DRAFT_07, items: [{ type: 'number' }] },
+    { $schema: DRAFT_07, items: { type: 'number' } },
+    [1, 'a'],
+  ],
+  [
+    'a tuple is shorter',
+    { $schema: DRAFT_07, items: [{}, {}], additionalItems: false },
+    { $schema: DRAFT_07, items: [{}], additionalItems: false },
+    [1, 2],
+  ],
+  [
+    'a branch of oneOf is loosened',
+    { oneOf: [{ minimum: 10 }, { maximum: 6 }] },
+    { oneOf: [{}, { maximum: 6 }] },
+    6,
+  ],
+  [
+    'a definition under not is loosened',
+    { not: { $ref: '#/$defs/a' }, $defs: { a: { minimum: 5 } } },
+    { not: { $ref: '#/$defs/a' }, $defs: { a: {} } },
+    1,
+  ],
+  ['only then changes', { if: {}, then: {} }, { if: {}, then: { minimum: 2 } }, 1],
+  ['minContains is removed', { contains: false, minContains: 0 }, { contains: false }, []],
+  [
+    'a member is no longer evaluated',
+    { allOf: [{ properties: { a: {} } }], unevaluatedProperties: false },
+    { allOf: [{}], unevaluatedProperties: false },
+    { a: 1 },
+  ],
+  [
+    'the draft makes a sibling of $ref apply',
+    { $schema: DRAFT_07, $ref: '#/$defs/a', minimum: 2, $defs: { a: {} } },
+    { $ref: '#/$defs/a', minimum: 2, $defs: { a: {} } },
+    1,
+  ],
+  [
+    'two subschemas merge into one definition',
+    { properties: { a: { minimum: 2 }, b: {} } },
+    {
+      properties: { a: { $ref: '#/$defs/a' }, b: { $ref: '#/$defs/a' } },
+      $defs: { a: { minimum: 2 } },
+    },
+    { b: 1 },
+  ],
+])('a payload regresses when %s', (_, baseline, candidate, payload) => {
+  expect(
+    replayText(createFullReplayer(baseline, candidate), JSON.stringify(payload)),
+  ).toMatchObject({
+    verdict: 'regression',
+    errors: findEvidence(candidate, payload),
+  });
+});

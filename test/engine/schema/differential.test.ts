@@ -1,0 +1,104 @@
+import Ajv from 'ajv';
+import Ajv2020 from 'ajv/dist/2020';
+import fc from 'fast-check';
+import { createPatternCompiler } from '../../../src/engine/schema/createPatternCompiler';
+import { loadSchema } from '../../../src/engine/schema/compileSchema';
+import { createValidator } from '../../../src/engine/schema/evaluation/createValidator';
+import { getPropertyParameters } from '../../support/getPropertyParameters';
+import { createInstanceArbitrary, createSchemaArbitrary } from '../../support/schemaArbitraries';
+
+const AJV_OPTIONS = {
+  strict: false,
+  validateSchema: false,
+  meta: false,
+  allErrors: true,
+  code: { optimize: false },
+};
+
+// Ajv departs from the standard for these: its `unevaluated*` sees annotations of failed subschemas
+// and none of `contains`.
+const KEYWORDS_AJV_DIFFERS_ON = ['unevaluatedItems', 'unevaluatedProperties'];
+
+const instanceLists = fc.array(createInstanceArbitrary(), { minLength: 12, maxLength: 12 });
+
+function loadValidators(schema) {
+  const { document, validator } = loadSchema(JSON.stringify(schema), { profile: 'full' });
+  const options = { compilePattern: createPatternCompiler(), usesFastPaths: false };
+  return { validator, plainValidator: createValidator(document, options) };
+}
+
+function compileWithAjv(AjvClass, schema) {
+  const ajv = new AjvClass(AJV_OPTIONS);
+  // The code that tracks evaluated members can throw, even without an `unevaluated*` keyword.
+  ajv.opts.unevaluated = false;
+  return ajv.compile(schema);
+}
+
+function describeErrors({ errors }) {
+  return errors.map(error => [error.instancePointer, error.schemaPointer, error.message]);
+}
+
+test.each([
+  ['subset', Ajv2020],
+  ['2020-12', Ajv2020],
+  ['draft-07', Ajv],
+])('the validator agrees with Ajv on generated %s schemas', (dialect, AjvClass) => {
+  const schemas = createSchemaArbitrary({ dialect, omittedKeywords: KEYWORDS_AJV_DIFFERS_ON });
+  const property = fc.property(schemas, instanceLists, (schema, instances) => {
+    const { validator } = loadValidators(schema);
+    const isValidForAjv = compileWithAjv(AjvClass, schema);
+
+    expect(instances.map(instance => validator.checkInstance(instance) === 'valid')).toEqual(
+      instances.map(instance => isValidForAjv(instance)),
+    );
+  });
+  fc.assert(property, getPropertyParameters(60));
+});
+
+describe.each(['2020-12', 'draft-07'])('on generated %s schemas', dialect => {
+  const schemas = createSchemaArbitrary({ dialect });
+
+  test('the fast paths give the errors of the plain paths', () => {
+    const property = fc.property(schemas, instanceLists, (schema, instances) => {
+      const { validator, plainValidator } = loadValidators(schema);
+
+      expect(instances.map(instance => describeErrors(validator.findErrors(instance)))).toEqual(
+        instances.map(instance => describeErrors(plainValidator.findErrors(instance))),
+      );
+    });
+    fc.assert(property, getPropertyParameters(150));
+  });
+
+  test('the error pass finds an error exactly when the boolean pass fails', () => {
+    const property = fc.property(schemas, instanceLists, (schema, instances) => {
+      const { validator, plainValidator } = loadValidators(schema);
+
+      expect(instances.map(instance => validator.findErrors(instance).errors.length === 0)).toEqual(
+        instances.map(instance => plainValidator.checkInstance(instance) === 'valid'),
+      );
+    });
+    fc.assert(property, getPropertyParameters(150));
+  });
+});
+
+test('the fused member loop agrees with the plain path on wide object schemas', () => {
+  const names = Array.from({ length: 30 }, (_, index) => `p${index}`);
+  const schemas = fc.record({
+    properties: fc
+      .subarray(names, { minLength: 15 })
+      .map(declared => Object.fromEntries(declared.map(name => [name, { type: 'number' }]))),
+    required: fc.subarray(names, { maxLength: 1 }),
+    additionalProperties: fc.constantFrom(true, false, { minimum: 1 }),
+  });
+  const instances = fc.dictionary(
+    fc.constantFrom(...names),
+    fc.constantFrom(0, 1, 1, 1, 1, 1, 1, 'a'),
+    { maxKeys: 14, size: 'max' },
+  );
+  const property = fc.property(schemas, instances, (schema, instance) => {
+    const { validator, plainValidator } = loadValidators(schema);
+
+    expect(validator.checkInstance(instance)).toBe(plainValidator.checkInstance(instance));
+  });
+  fc.assert(property, getPropertyParameters(200));
+});

@@ -1,0 +1,128 @@
+import { MAX_NESTING_DEPTH } from '../../../src/engine/limits';
+import { createReplayer } from '../../../src/engine/replay/createReplayer';
+import { findEvidence } from '../../support/findEvidence';
+import { replayText } from '../../support/replayText';
+
+/** Each of `length` definitions refers to the next one through `link`. The last requires a string. */
+function createChain(length, link) {
+  const definitions = Array.from({ length }, (_, index) => [
+    index,
+    link({ $ref: `#/$defs/${index + 1}` }),
+  ]);
+  return {
+    $ref: '#/$defs/0',
+    $defs: { ...Object.fromEntries(definitions), [length]: { type: 'string' } },
+  };
+}
+
+function nestValue(depth, wrap, innermost) {
+  return Array.from({ length: depth }).reduce(value => wrap(value), innermost);
+}
+
+function replayCandidate(schema, payload) {
+  const replayer = createReplayer({
+    baselineText: '{}',
+    candidateText: JSON.stringify(schema),
+    profile: 'full',
+  });
+  return replayText(replayer, JSON.stringify(payload));
+}
+
+test('a chain of 20,000 references is evaluated', () => {
+  expect(
+    findEvidence(
+      createChain(20000, next => next),
+      1,
+    ),
+  ).toMatchObject([{ schemaPointer: '/$defs/20000/type' }]);
+});
+
+test.each(['a', 1])(
+  'a chain that exhausts the stack fails closed for %j, even under not',
+  payload => {
+    const schema = createChain(20000, next => ({ not: { not: next } }));
+
+    expect(findEvidence(schema, payload)).toMatchObject([
+      { keyword: '$ref', message: 'could not be checked: the references are nested too deeply' },
+    ]);
+  },
+);
+
+test('a schema and a payload at the nesting limit are evaluated', () => {
+  const schema = nestValue(MAX_NESTING_DEPTH - 1, items => ({ items }), { type: 'string' });
+  const payload = nestValue(MAX_NESTING_DEPTH - 1, item => [item], 1);
+
+  expect(findEvidence(schema, payload)).toMatchObject([
+    { instancePointer: '/0'.repeat(255), keyword: 'type' },
+  ]);
+});
+
+test.each([
+  ['allOf', 'a', 0],
+  ['allOf', 1, 1],
+  ['anyOf', 1, 1],
+  ['oneOf', 'a', 1],
+])('2^60 paths through %s give %j %i errors', (keyword, payload, errorCount) => {
+  const schema = createChain(60, next => ({ [keyword]: [next, next] }));
+
+  expect(findEvidence(schema, payload)).toHaveLength(errorCount);
+});
+
+test('2^60 paths into a nested payload give one error', () => {
+  const schema = createChain(60, next => ({ allOf: [{ items: next }, { items: next }] }));
+
+  expect(
+    findEvidence(
+      schema,
+      nestValue(60, item => [item, []], 1),
+    ).filter(error => error.instancePointer === '/0'.repeat(60)),
+  ).toHaveLength(1);
+});
+
+test('a recursive union without a discriminator locates an error 100 levels down', () => {
+  const branch = { type: 'array', items: { $ref: '#' } };
+  const payload = nestValue(100, item => [item], 1);
+
+  expect(findEvidence({ anyOf: [branch, branch] }, payload)).toMatchObject([
+    { instancePointer: '/0'.repeat(100) },
+  ]);
+});
+
+test('unevaluatedProperties follows 2^60 paths', () => {
+  const schema = createChain(60, next => ({ anyOf: [next, next], unevaluatedProperties: false }));
+  schema.$defs[60] = { properties: { a: {} } };
+
+  expect(findEvidence(schema, { a: 1 })).toEqual([]);
+});
+
+test.each([
+  [{ pattern: '^(a+)+\\1$' }, '/pattern'],
+  [{ not: { pattern: '^(a+)+\\1$' } }, '/not/pattern'],
+  [{ if: { pattern: '^(a+)+\\1$' }, then: false }, '/if/pattern'],
+])('a pattern that takes too long fails closed in %j', (schema, schemaPointer) => {
+  expect(findEvidence(schema, `${'a'.repeat(60)}!`)).toEqual([
+    {
+      instancePointer: '',
+      schemaPointer,
+      keyword: 'pattern',
+      message: 'could not be checked: the pattern ^(a+)+\\1$ takes too long',
+    },
+  ]);
+});
+
+test('errors beyond 200 are only counted', () => {
+  const { errors, omittedErrorCounts } = replayCandidate({ items: false }, Array(250).fill(0));
+
+  expect([errors.length, omittedErrorCounts.candidate]).toEqual([200, 50]);
+});
+
+test('errors below a huge key are only counted, after the first', () => {
+  const payload = { ['k'.repeat(200000)]: [0, 0, 0] };
+
+  const { errors, omittedErrorCounts } = replayCandidate(
+    { additionalProperties: { items: false } },
+    payload,
+  );
+
+  expect([errors.length, omittedErrorCounts.candidate]).toEqual([1, 2]);
+});
