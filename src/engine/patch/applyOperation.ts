@@ -3,7 +3,7 @@ import { clipText } from '../json/clipText';
 import { stringifyJson } from '../json/stringifyJson';
 import type { JsonValue } from '../json/types';
 import { MAX_DOCUMENT_BYTES } from '../limits';
-import { checkDocumentSize } from './checkLimits';
+import { checkDocumentSize, checkNestingDepth, findDeepeningValue } from './checkLimits';
 import { describeLocation } from './describeLocation';
 import { addValue, removeValue, replaceValue, type ValueWriter } from './editValues';
 import { findNode } from './findTarget';
@@ -64,10 +64,14 @@ function editDocument(document: SourceDocument, operation: Operation): Operation
 
 /** Throws an OperationError on failure, after which `document` must be discarded. */
 export function applyOperation(document: SourceDocument, operation: Operation): OperationEffect {
+  const deepeningValue = findDeepeningValue(document, operation);
   const effect = editDocument(document, operation);
   // A code unit takes at least one byte, so this stops a growing document without encoding it.
   if (document.length > MAX_DOCUMENT_BYTES) {
     checkDocumentSize(getDocumentText(document));
+  }
+  if (deepeningValue !== null) {
+    checkNestingDepth(document, operation, deepeningValue);
   }
   return effect;
 }

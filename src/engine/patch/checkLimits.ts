@@ -2,7 +2,10 @@ import { DOCUMENT_LIMIT_LABEL } from '../json/documentLimitLabel';
 import { getUtf8Length } from '../json/getUtf8Length';
 import { measureDepth } from '../json/measureDepth';
 import { MAX_DOCUMENT_BYTES, MAX_NESTING_DEPTH } from '../limits';
+import { findNode } from './findTarget';
 import { OperationError } from './OperationError';
+import { getDocumentText, getNodeText, type SourceDocument } from './sourceTree';
+import type { Operation } from './types';
 
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
@@ -19,16 +22,39 @@ export function checkDocumentSize(text: string): void {
   }
 }
 
-/** Checks a value that is about to be placed inside `parentCount` containers. */
-export function checkNestingDepth(valueText: string, parentCount: number): void {
-  // Each level takes two brackets, so a short text needs no scan.
-  if (parentCount + valueText.length / 2 <= MAX_NESTING_DEPTH) {
-    return;
+/** Returns the value that `operation` is about to place, unless it cannot deepen the document. */
+export function findDeepeningValue(document: SourceDocument, operation: Operation): string | null {
+  if (operation.from === null) {
+    return operation.op === 'test' ? null : operation.valueText;
   }
-  const depth = parentCount + measureDepth(valueText);
+  return operation.pathTokens.length > operation.fromTokens.length
+    ? getNodeText(findNode(document, operation.fromTokens))
+    : null;
+}
+
+/** Checks `document` after `operation` has placed `valueText`. It scans only when no bound decides. */
+export function checkNestingDepth(
+  document: SourceDocument,
+  { from, fromTokens, pathTokens }: Operation,
+  valueText: string,
+): void {
+  const { depthBound } = document;
+  // Each level takes two brackets, and a value from the document already fits where it came from.
+  const sourceBound =
+    from === null || depthBound === null ? Infinity : depthBound - fromTokens.length;
+  let depth = pathTokens.length + Math.min(Math.floor(valueText.length / 2), sourceBound);
+  if (depth > MAX_NESTING_DEPTH && from !== null && depthBound === null) {
+    depth = measureDepth(getDocumentText(document));
+    document.depthBound = depth;
+  } else if (depth > MAX_NESTING_DEPTH) {
+    depth = pathTokens.length + measureDepth(valueText);
+  }
   if (depth > MAX_NESTING_DEPTH) {
     throw new OperationError(
       `The result would be nested ${depth} levels deep; the limit is ${MAX_NESTING_DEPTH}`,
     );
+  }
+  if (depthBound !== null) {
+    document.depthBound = Math.max(depthBound, depth);
   }
 }

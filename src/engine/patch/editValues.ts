@@ -1,8 +1,6 @@
 // The three edits from which every operation is built.
 
 import { isOpeningBracket } from '../json/scanner';
-import { MAX_DOCUMENT_BYTES } from '../limits';
-import { checkNestingDepth } from './checkLimits';
 import { insertChild, prepareChildForEdit, removeChild, type Insertion } from './editChildren';
 import {
   findInsertionIndex,
@@ -25,12 +23,8 @@ export type ValueWriter = (gap: string | null) => string;
 
 type Destination = Pick<Operation, 'path' | 'pathTokens' | 'formatting'>;
 
-function createValue(document: SourceDocument, text: string, pathTokens: string[]): SourceNode {
+function createValue(document: SourceDocument, text: string): SourceNode {
   document.length += text.length;
-  // An oversized document is refused when the operation ends, so its depth need not be measured.
-  if (document.length <= MAX_DOCUMENT_BYTES) {
-    checkNestingDepth(text, pathTokens.length);
-  }
   return createNode(text);
 }
 
@@ -56,7 +50,7 @@ export function replaceValue(
   const target = pathTokens.length === 0 ? null : findTarget(document, pathTokens);
   const text = getNodeText(target?.child.value ?? document.root);
   document.length -= text.length;
-  const value = createValue(document, writeValue(target?.child.gap ?? null), pathTokens);
+  const value = createValue(document, writeValue(target?.child.gap ?? null));
   if (target) {
     prepareChildForEdit(target);
     target.child.value = value;
@@ -102,7 +96,7 @@ export function addValue(
   // The layout of the value depends on the gap, which exists only once the child is inserted.
   const { insertion, path } = insertNode(document, parent, destination, createNode(''));
   const { child, remainder } = insertion;
-  child.value = createValue(document, writeValue(child.gap), pathTokens);
+  child.value = createValue(document, writeValue(child.gap));
   const formatting = remainder === '' ? null : { remainder };
   return {
     preState: { kind: 'absent' },

@@ -1,5 +1,4 @@
 import { isAncestor } from '../pointer/isAncestor';
-import { checkNestingDepth } from './checkLimits';
 import { removeChild } from './editChildren';
 import { addValue, insertNode, removeValue, type ValueWriter } from './editValues';
 import {
@@ -88,9 +87,6 @@ function moveChild(
   overwrittenFormatting: SourceFormatting | null,
 ): OperationSource {
   const { value, gap } = source.child;
-  if (move.pathTokens.length > move.fromTokens.length) {
-    checkNestingDepth(getNodeText(value), move.pathTokens.length);
-  }
   const reverseFormatting = removeChild(document, source, move.formatting?.remainder ?? '');
   // A renamed member keeps its position.
   const isRename = parent.container === source.container && source.child.key !== null;

@@ -48,6 +48,8 @@ export type SourceDocument = {
   trailingWhitespace: string;
   /** The length of the current text, in UTF-16 code units. */
   length: number;
+  /** The nesting depth is at most this. Null until a large value is copied or moved. */
+  depthBound: number | null;
 };
 
 /** `valueText` is one valid value without whitespace around it. */
@@ -65,6 +67,7 @@ export function createDocument(text: string): SourceDocument {
     root: { source: text, startOffset, endOffset, container: null },
     trailingWhitespace: text.slice(endOffset),
     length: text.length,
+    depthBound: null,
   };
 }
 

@@ -64,6 +64,15 @@ test.each([
   });
 });
 
+test('repeated copies stop at the operation that passes 256 levels', () => {
+  const operations = Array(300).fill({ op: 'copy', from: '', path: '/0' });
+
+  expect(applyOperations(`{"0":"${'x'.repeat(600)}"}`, operations)).toMatchObject({
+    failedIndex: 255,
+    message: 'The result would be nested 257 levels deep; the limit is 256',
+  });
+});
+
 test('copying and removing a large value repeatedly stops before memory runs out', () => {
   const operationPair = [
     { op: 'copy', from: '/0', path: '/1' },
