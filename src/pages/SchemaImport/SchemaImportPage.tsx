@@ -1,7 +1,88 @@
 import type { ReactElement } from 'react';
+import { BottomActionBar } from '../../Components/BottomActionBar';
+import { Button } from '../../Components/Button';
+import { formatQuantity } from '../../Components/formatters/formatCount';
+import { useAppDispatch } from '../../store/hooks';
+import { replaceDetail } from '../../store/navigation/navigationSlice';
 import type { DetailParams } from '../../store/navigation/types';
+import { buildImportedSchema } from '../../store/schemaImport/buildImportedSchema';
+import { readSchemaFiles } from '../../store/schemaImport/readSchemaFiles';
+import type { PendingImport } from '../../store/schemaImport/types';
 import { DetailFrame } from '../frames/DetailFrame';
+import { useQuery } from '../hooks/useQuery';
+import { useRunAction } from '../hooks/useRunAction';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { BuildProblems } from './BuildProblems';
+import { BuildSummary } from './BuildSummary';
+import { ImportChoiceList } from './ImportChoiceList';
+import { SkippedFilesBanner } from './SkippedFilesBanner';
+import { useReplaceSchema } from './useReplaceSchema';
 
-export function SchemaImportPage({ side }: DetailParams['schemaImport']): ReactElement {
-  return <DetailFrame title="Import schema" subtitle={side} />;
+function describeSource(pendingImport: PendingImport): string {
+  return pendingImport.kind === 'openApi'
+    ? `OpenAPI ${pendingImport.version} · ${pendingImport.fileName}`
+    : formatQuantity(pendingImport.names.length, 'file');
+}
+
+export function SchemaImportPage(params: DetailParams['schemaImport']): ReactElement {
+  const { side, pendingImport, selectedName } = params;
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const projectId = useWorkspace().project.id;
+  const { requestReplacement, dialog } = useReplaceSchema();
+  const build = useQuery(
+    buildImportedSchema,
+    selectedName === null ? null : { importId: pendingImport.importId, name: selectedName },
+  );
+  const schema = build.status === 'ready' ? build.value : null;
+
+  function updateParams(changes: Partial<DetailParams['schemaImport']>): void {
+    dispatch(replaceDetail({ ...params, ...changes, kind: 'schemaImport' }));
+  }
+
+  function importText(text: string, sourceName = selectedName ?? ''): void {
+    requestReplacement({ projectId, side, text, sourceName });
+  }
+
+  async function addFiles(): Promise<void> {
+    const result = await runAction(readSchemaFiles({ projectId, baseImport: pendingImport }));
+    if (!result.ok) {
+      return;
+    }
+    const outcome = result.value;
+    if (outcome.kind === 'document') {
+      importText(outcome.text, outcome.fileName);
+    } else {
+      const keptName = outcome.names.find(name => name === selectedName) ?? null;
+      updateParams({ pendingImport: outcome, selectedName: keptName });
+    }
+  }
+
+  return (
+    <DetailFrame title="Import schema" subtitle={describeSource(pendingImport)}>
+      <ImportChoiceList
+        choices={pendingImport}
+        selectedName={selectedName}
+        onSelect={name => updateParams({ selectedName: name })}
+        header={<SkippedFilesBanner failures={pendingImport.skippedFiles} />}
+      />
+      {selectedName !== null &&
+        (schema?.ok === false ? (
+          <BuildProblems failure={schema} onImportRoot={importText} />
+        ) : (
+          <BuildSummary name={selectedName} build={build} />
+        ))}
+      <BottomActionBar>
+        {pendingImport.kind === 'files' && (
+          <Button variant="secondary" label="Add files" icon="plus" onPress={addFiles} />
+        )}
+        <Button
+          label={`Import as ${side}`}
+          isDisabled={schema?.ok !== true}
+          onPress={() => schema?.ok && importText(schema.text)}
+        />
+      </BottomActionBar>
+      {dialog}
+    </DetailFrame>
+  );
 }

@@ -2,6 +2,7 @@ import type { SourceRange } from '../../engine/json/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { DraftKey } from '../../models/draft';
 import type { LocalFile } from '../../services/FileService';
+import type { PendingImport } from '../schemaImport/types';
 
 export type Screen = 'projects' | 'workspace' | 'settings' | 'licences';
 
@@ -23,7 +24,8 @@ export type DetailParams = {
   counterexample: { pointer: string; keyword: string; entryIndex: number };
   document: { title: string; subtitle?: string; source: DocumentSource; reveal?: RevealTarget };
   captureImport: { files: LocalFile[] };
-  schemaImport: { side: SchemaSide; files: LocalFile[] };
+  /** `selectedName` is the root file or the OpenAPI component. */
+  schemaImport: { side: SchemaSide; pendingImport: PendingImport; selectedName: string | null };
 };
 
 export type DetailKind = keyof DetailParams;

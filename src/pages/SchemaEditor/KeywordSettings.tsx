@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../Components/Card';
+import { ChoiceRow } from '../../Components/ChoiceRow';
+import { LinkButton } from '../../Components/LinkButton';
+import { ListRow } from '../../Components/ListRow';
+import { SectionHeading } from '../../Components/SectionHeading';
+import { Text } from '../../Components/Text';
+import type { KeywordProfile } from '../../engine/schema/types';
+import { spacing } from '../../theme/metrics';
+import { PROFILE_LABELS } from '../text/labels';
+import { useSchemaOptions } from './useSchemaOptions';
+
+const PROFILES: { value: KeywordProfile; description: string }[] = [
+  { value: 'subset', description: 'The core keywords of 2020-12 and nothing else' },
+  { value: 'full', description: 'Every keyword of 2020-12, draft-07 and draft-06' },
+];
+
+/** The project's keyword profile and the keywords that the user has marked as annotations. */
+export function KeywordSettings(): ReactElement {
+  const { profile, annotationKeywords, setProfile, unmarkKeyword } = useSchemaOptions();
+  return (
+    <>
+      <Card>
+        {PROFILES.map(({ value, description }) => (
+          <ChoiceRow
+            key={value}
+            role="radio"
+            title={PROFILE_LABELS[value]}
+            subtitle={description}
+            isChecked={value === profile}
+            onPress={() => setProfile(value)}
+          />
+        ))}
+      </Card>
+      {annotationKeywords.length > 0 && (
+        <>
+          <SectionHeading title="Marked as annotations" />
+          <Card>
+            {annotationKeywords.map(keyword => (
+              <ListRow
+                key={keyword}
+                title={keyword}
+                titleVariant="code"
+                truncate="middle"
+                accessory={
+                  <LinkButton
+                    label="Unmark"
+                    accessibilityLabel={`Unmark ${keyword}`}
+                    onPress={() => unmarkKeyword(keyword)}
+                    style={styles.link}
+                  />
+                }
+              />
+            ))}
+          </Card>
+          <Text variant="caption" color="textSecondary" style={styles.note}>
+            {profile === 'full'
+              ? 'These keywords are ignored in both schemas.'
+              : 'These marks apply only with Full JSON Schema.'}
+          </Text>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { paddingHorizontal: spacing.md },
+  note: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+});

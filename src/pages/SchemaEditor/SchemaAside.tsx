@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../Components/Button';
+import { ButtonRow } from '../../Components/ButtonRow';
+import { PAGE_PADDING, spacing } from '../../theme/metrics';
+import { EmptySchemaCard } from './EmptySchemaCard';
+import { SchemaStatusList } from './SchemaStatusList';
+import type { SchemaActions } from './useSchemaActions';
+import type { SideState } from './useSideState';
+
+type SchemaAsideProps = { sideState: SideState; actions: SchemaActions };
+
+/** The panel beside the editor in a wide window. */
+export function SchemaAside({ sideState, actions }: SchemaAsideProps): ReactElement {
+  return (
+    <>
+      <SchemaStatusList
+        sideState={sideState}
+        header={sideState.isPristine && <EmptySchemaCard side={sideState.side} actions={actions} />}
+      />
+      <View style={styles.buttons}>
+        <Button {...actions.copyBaseline} variant="secondary" />
+        <ButtonRow>
+          <Button {...actions.swapSides} variant="secondary" />
+          <Button {...actions.importFiles} variant="secondary" />
+        </ButtonRow>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm, paddingHorizontal: PAGE_PADDING, paddingVertical: spacing.md },
+});

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../Components/Button';
+import { Dialog } from '../../Components/dialogs/Dialog';
+import { Icon } from '../../Components/Icon';
+import { Text } from '../../Components/Text';
+import { Touchable } from '../../Components/Touchable';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { PAGE_PADDING, radii, spacing } from '../../theme/metrics';
+import { TONES } from '../../theme/tones';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+import { SIDE_LABELS } from '../text/labels';
+import { describeCompilation } from './describeCompilation';
+import { FullProfileLink } from './FullProfileLink';
+import { SchemaStatusList } from './SchemaStatusList';
+import type { SideState } from './useSideState';
+
+type SchemaStatusButtonProps = { sideState: SideState; placement: 'edge' | 'card' | 'inline' };
+
+/** The compile status in one line, for windows without a side panel. It opens the details. */
+export function SchemaStatusButton({
+  sideState,
+  placement,
+}: SchemaStatusButtonProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isOpen, setIsOpen] = useState(false);
+  const { tone, icon, title, summary } = describeCompilation(sideState);
+  const { foreground, surface } = TONES[tone];
+  const isProblem = tone === 'warning' || tone === 'danger';
+  const detail = sideState.isUnsaved ? 'Save to check your changes' : summary;
+  const closeDialog = (): void => setIsOpen(false);
+  const textProps = { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
+
+  return (
+    <View style={[styles[placement], { backgroundColor: colors[isProblem ? surface : 'surface'] }]}>
+      <Touchable
+        aria-label={`Schema status: ${title}${detail ? `, ${detail}` : ''}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <Icon name={icon} color={foreground} />
+        <Text
+          {...textProps}
+          variant="caption"
+          color={isProblem ? foreground : 'textSecondary'}
+          numberOfLines={2}
+          style={styles.label}
+        >
+          <Text {...textProps} variant="captionStrong" color={isProblem ? foreground : 'text'}>
+            {title}
+          </Text>
+          {detail && ` · ${detail}`}
+        </Text>
+        <Icon name="chevron-right" color={isProblem ? foreground : 'textSecondary'} />
+      </Touchable>
+      {placement !== 'inline' && (
+        <FullProfileLink sideState={sideState} color={foreground} style={styles.link} />
+      )}
+      {isOpen && (
+        <Dialog
+          title={`${SIDE_LABELS[sideState.side]} status`}
+          contentLayout="list"
+          onClose={closeDialog}
+          footer={<Button variant="secondary" label="Done" onPress={closeDialog} />}
+        >
+          <SchemaStatusList sideState={sideState} onReveal={closeDialog} />
+        </Dialog>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  edge: { borderTopWidth: 1, borderColor: colors.border },
+  card: { borderWidth: 1, borderColor: colors.border, borderRadius: radii.card },
+  inline: { flex: 1, marginBottom: spacing.xs, borderRadius: radii.button },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: PAGE_PADDING,
+    paddingRight: spacing.md,
+  },
+  label: { flex: 1 },
+  link: { paddingLeft: PAGE_PADDING + 28, borderTopWidth: 1, borderColor: colors.border },
+}));

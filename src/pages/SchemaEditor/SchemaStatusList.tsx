@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { CardSegment } from '../../Components/CardSegment';
+import { formatCount } from '../../Components/formatters/formatCount';
+import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
+import { SectionHeading } from '../../Components/SectionHeading';
+import { Text } from '../../Components/Text';
+import type { UnsupportedKeyword } from '../../engine/schema/types';
+import { useAppDispatch } from '../../store/hooks';
+import { showSchema } from '../../store/navigation/navigationSlice';
+import { spacing } from '../../theme/metrics';
+import { CompilationCard } from './CompilationCard';
+import { KeywordSettings } from './KeywordSettings';
+import { UnsupportedKeywordRow } from './UnsupportedKeywordRow';
+import { useSchemaOptions } from './useSchemaOptions';
+import type { SideState } from './useSideState';
+
+type SchemaStatusListProps = {
+  sideState: SideState;
+  /** Takes the place of the compile status. */
+  header?: ReactNode;
+  /** Called when a row sends the editor to its line. */
+  onReveal?(): void;
+};
+
+const NO_KEYWORDS: UnsupportedKeyword[] = [];
+
+/** The compile status, the unsupported keywords and the project's keyword settings. */
+export function SchemaStatusList({
+  sideState,
+  header,
+  onReveal,
+}: SchemaStatusListProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { markKeyword } = useSchemaOptions();
+  const { side, compilation } = sideState;
+  const status = compilation.status === 'ready' ? compilation.value : null;
+  const isListed = status !== null && status.parseError === null;
+  const keywords = isListed ? status.unsupported : NO_KEYWORDS;
+  const totalCount = isListed ? status.unsupportedCount : 0;
+
+  function revealPointer(pointer: string): void {
+    onReveal?.();
+    dispatch(showSchema({ side, pointer }));
+  }
+
+  return (
+    <FlashList
+      key={side}
+      data={keywords}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={PAGE_CONTENT_STYLE}
+      ListHeaderComponent={
+        <>
+          {header || <CompilationCard sideState={sideState} />}
+          {totalCount > 0 && (
+            <SectionHeading title={`Unsupported keywords · ${formatCount(totalCount)}`} />
+          )}
+        </>
+      }
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === keywords.length - 1}>
+          <UnsupportedKeywordRow entry={item} onReveal={revealPointer} onMark={markKeyword} />
+        </CardSegment>
+      )}
+      ListFooterComponent={
+        <>
+          {totalCount > keywords.length && (
+            <Text variant="caption" color="textSecondary" style={styles.note}>
+              {`The first ${formatCount(keywords.length)} are listed.`}
+            </Text>
+          )}
+          <SectionHeading title="Keyword profile of this project" />
+          <KeywordSettings />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ note: { padding: spacing.xs, paddingTop: spacing.sm } });

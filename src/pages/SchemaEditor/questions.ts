@@ -1,0 +1,29 @@
+import type { SchemaSide } from '../../engine/schema/types';
+import type { SideStates } from './useSideState';
+
+/** The text of a confirmation. */
+export type Question = { title: string; message: string; confirmLabel: string };
+
+export const INFER_QUESTION: Question = {
+  title: 'Replace your unsaved baseline?',
+  message: 'The inferred schema replaces your unsaved changes. The saved baseline stays as it is.',
+  confirmLabel: 'Replace',
+};
+
+export function createCopyQuestion({ baseline, candidate }: SideStates): Question {
+  const target = candidate.isUnsaved ? 'candidate and your unsaved changes to it' : 'candidate';
+  const note = baseline.isUnsaved ? ' Your unsaved changes to the baseline are not copied.' : '';
+  return {
+    title: 'Copy baseline to candidate?',
+    message: `The saved baseline replaces the ${target}.${note}`,
+    confirmLabel: 'Copy',
+  };
+}
+
+export function createDiscardQuestion(side: SchemaSide): Question {
+  return {
+    title: 'Discard unsaved changes?',
+    message: `The ${side} goes back to its saved version.`,
+    confirmLabel: 'Discard',
+  };
+}

@@ -1,0 +1,135 @@
+import { useState, type ReactNode } from 'react';
+import type { MenuItem } from '../../Components/dialogs/ActionMenu';
+import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
+import { formatQuantity } from '../../Components/formatters/formatCount';
+import { showToast } from '../../Components/Toast';
+import type { SchemaSide } from '../../engine/schema/types';
+import { discardDrafts } from '../../store/drafts/discardDrafts';
+import { useAppDispatch } from '../../store/hooks';
+import { setSchemaSide } from '../../store/navigation/navigationSlice';
+import {
+  replaceCandidateWithBaseline,
+  saveSchemaDraft,
+  swapSchemasAndDrafts,
+} from '../../store/schemas/editSchemas';
+import { inferBaseline } from '../../store/schemas/inferBaseline';
+import { useRunAction } from '../hooks/useRunAction';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { useSchemaImport } from '../SchemaImport/useSchemaImport';
+import {
+  INFER_QUESTION,
+  createCopyQuestion,
+  createDiscardQuestion,
+  type Question,
+} from './questions';
+import { KeywordSettingsDialog } from './KeywordSettingsDialog';
+import type { SideStates } from './useSideState';
+
+export type SchemaActions = {
+  saveDraft(): void;
+  importFiles: MenuItem;
+  copyBaseline: MenuItem;
+  swapSides: MenuItem;
+  inferFromCorpus: MenuItem;
+  menuItems: MenuItem[];
+  dialog: ReactNode;
+};
+
+/** `side` is the visible side. */
+export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaActions {
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const { project, payloads } = useWorkspace();
+  const schemaImport = useSchemaImport();
+  const [question, setQuestion] = useState<(Question & { onConfirm(): void }) | null>(null);
+  const [areSettingsOpen, setAreSettingsOpen] = useState(false);
+  const { baseline, candidate } = sides;
+  const projectId = project.id;
+
+  async function runCopy(): Promise<void> {
+    if ((await runAction(replaceCandidateWithBaseline({ projectId }))).ok) {
+      dispatch(setSchemaSide('candidate'));
+      showToast('Copied the baseline to the candidate.', 'success');
+    }
+  }
+
+  async function runSwap(): Promise<void> {
+    if ((await runAction(swapSchemasAndDrafts({ projectId }))).ok) {
+      showToast('Swapped the baseline and the candidate.', 'success');
+    }
+  }
+
+  async function runInference(): Promise<void> {
+    const result = await runAction(inferBaseline({ projectId }));
+    if (result.ok) {
+      dispatch(setSchemaSide('baseline'));
+      const source = formatQuantity(result.value.payloadCount, 'payload');
+      showToast(`Drafted a baseline from ${source}. Review it, then save.`, 'success');
+    }
+  }
+
+  const importFiles: MenuItem = {
+    label: 'Import from file',
+    description: `JSON Schema, zip or OpenAPI, as the ${side}`,
+    icon: 'file-import-outline',
+    onPress: () => schemaImport.startImport({ projectId, side }),
+  };
+  const copyBaseline: MenuItem = {
+    label: 'Copy baseline to candidate',
+    icon: 'content-duplicate',
+    isDisabled: baseline.sha256 === candidate.sha256 && !candidate.isUnsaved,
+    onPress: () =>
+      candidate.isPristine && !baseline.isUnsaved
+        ? runCopy()
+        : setQuestion({ ...createCopyQuestion(sides), onConfirm: runCopy }),
+  };
+  const swapSides: MenuItem = {
+    label: 'Swap',
+    icon: 'swap-horizontal',
+    isDisabled: baseline.isPristine && candidate.isPristine,
+    onPress: runSwap,
+  };
+  const inferFromCorpus: MenuItem = {
+    label: 'Infer baseline from corpus',
+    icon: 'auto-fix',
+    isDisabled: !payloads.some(({ inspection }) => inspection.parseError === null),
+    onPress: () =>
+      baseline.isUnsaved
+        ? setQuestion({ ...INFER_QUESTION, onConfirm: runInference })
+        : runInference(),
+  };
+  const openSettings: MenuItem = {
+    label: 'Keyword profile',
+    icon: 'tune-variant',
+    onPress: () => setAreSettingsOpen(true),
+  };
+  const discardDraft: MenuItem = {
+    label: 'Discard changes',
+    icon: 'restore',
+    isDestructive: true,
+    onPress: () =>
+      setQuestion({
+        ...createDiscardQuestion(side),
+        onConfirm: () => runAction(discardDrafts({ projectId, draftKeys: [`schema:${side}`] })),
+      }),
+  };
+  const menuItems = [importFiles, copyBaseline, swapSides, inferFromCorpus, openSettings];
+
+  return {
+    saveDraft: () => runAction(saveSchemaDraft({ projectId, side })),
+    importFiles,
+    copyBaseline,
+    swapSides,
+    inferFromCorpus,
+    menuItems: sides[side].isUnsaved ? [...menuItems, discardDraft] : menuItems,
+    dialog: (
+      <>
+        {schemaImport.dialog}
+        {question && (
+          <ConfirmDialog {...question} isDestructive onClose={() => setQuestion(null)} />
+        )}
+        {areSettingsOpen && <KeywordSettingsDialog onClose={() => setAreSettingsOpen(false)} />}
+      </>
+    ),
+  };
+}

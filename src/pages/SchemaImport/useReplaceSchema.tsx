@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'react-redux';
+import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
+import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
+import { showToast } from '../../Components/Toast';
+import type { SchemaSide } from '../../engine/schema/types';
+import { closeDetails } from '../../store/navigation/navigationSlice';
+import { replaceSchema } from '../../store/schemas/editSchemas';
+import { selectHasSchemaDraft, selectIsSchemaPristine } from '../../store/schemas/schemaSelectors';
+import type { RootState } from '../../store/types';
+import { useRunAction } from '../hooks/useRunAction';
+
+type Replacement = { projectId: string; side: SchemaSide; text: string; sourceName: string };
+
+type SchemaReplacer = { requestReplacement(replacement: Replacement): void; dialog: ReactNode };
+
+const MAX_NAME_LENGTH = 60;
+
+function quoteName(name: string): string {
+  return `“${truncateMiddle(name, MAX_NAME_LENGTH)}”`;
+}
+
+/** The last step of every import. It asks first, unless the side has nothing to lose. */
+export function useReplaceSchema(): SchemaReplacer {
+  const store = useStore<RootState>();
+  const runAction = useRunAction();
+  const [request, setRequest] = useState<(Replacement & { hasDraft: boolean }) | null>(null);
+
+  async function storeReplacement({
+    projectId,
+    side,
+    text,
+    sourceName,
+  }: Replacement): Promise<void> {
+    const result = await runAction(replaceSchema({ projectId, side, text }));
+    if (result.ok) {
+      store.dispatch(closeDetails());
+      showToast(`Imported ${quoteName(sourceName)} as the ${side}.`, 'success');
+    }
+  }
+
+  function requestReplacement(replacement: Replacement): void {
+    const state = store.getState();
+    if (selectIsSchemaPristine(state, replacement.side)) {
+      storeReplacement(replacement);
+    } else {
+      setRequest({ ...replacement, hasDraft: selectHasSchemaDraft(state, replacement.side) });
+    }
+  }
+
+  const dialog = request && (
+    <ConfirmDialog
+      title={`Replace the ${request.side}?`}
+      message={`${quoteName(request.sourceName)} replaces the saved ${request.side}${
+        request.hasDraft ? ' and your unsaved changes to it' : ''
+      }.`}
+      confirmLabel="Replace"
+      isDestructive
+      onConfirm={() => storeReplacement(request)}
+      onClose={() => setRequest(null)}
+    />
+  );
+  return { requestReplacement, dialog };
+}

@@ -1,0 +1,106 @@
+import type { NamedBytes } from '../../formats/zip/types';
+import { FailureError } from '../../models/failure';
+import { LIMITS } from '../../models/limits';
+import type { LocalFile } from '../../services/FileService';
+import { createActionThunk } from '../createAppThunk';
+import type { ThunkContext } from '../createThunkContext';
+import { deleteLocalFiles, pickLocalFiles, readLocalFile } from '../files/localFiles';
+import { readZipEntries } from '../files/readZipFile';
+import { type Job, runJob } from '../jobs/runJob';
+import { listSchemaSources, type SchemaSource } from './listSchemaSources';
+import type { ImportOutcome, PendingImport } from './types';
+
+export type SchemaFileSource = {
+  projectId: string;
+  /** Without them, the user picks files. */
+  files?: LocalFile[];
+};
+
+type ReadSchemaFilesArguments = SchemaFileSource & {
+  /** The import that the files are added to. */
+  baseImport?: PendingImport;
+};
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/** Hands the files to the worker and deletes their temporary copies. Nothing is stored yet. */
+export const readSchemaFiles = createActionThunk(
+  'schemaImport/readSchemaFiles',
+  async ({ projectId, files: givenFiles, baseImport }: ReadSchemaFilesArguments, api) => {
+    const files =
+      givenFiles ?? (await pickLocalFiles(api.extra, { fileType: 'any', allowsMultiple: true }));
+    try {
+      return await runJob(api, { kind: 'readFiles', projectId }, job =>
+        loadSchemaFiles(api.extra, job, files, baseImport),
+      );
+    } finally {
+      await deleteLocalFiles(api.extra, files);
+    }
+  },
+);
+
+async function loadSchemaFiles(
+  context: ThunkContext,
+  job: Job,
+  files: LocalFile[],
+  baseImport: PendingImport | undefined,
+): Promise<ImportOutcome> {
+  const { engineWorker, idGenerator } = context;
+  const { sources, fileCount, skippedFiles, ...listing } = await listSchemaSources(context, files);
+  const sizeBytes = listing.sizeBytes + (baseImport?.sizeBytes ?? 0);
+  assertTotalSize(sizeBytes);
+
+  const importId = idGenerator.generateId();
+  const baseImportId = baseImport?.importId ?? null;
+  await engineWorker.runTask('beginSchemaImport', { importId, baseImportId });
+  let readCount = 0;
+  let decodedCount = 0;
+  for await (const chunk of readSources(context, job, sources)) {
+    const names = await engineWorker.runTask('addSchemaImportFiles', { importId, files: chunk });
+    names.forEach(fileName => skippedFiles.push({ code: 'notUtf8', fileName }));
+    readCount += chunk.length;
+    decodedCount += chunk.length - names.length;
+    // The inspection is the last step.
+    job.reportProgress(readCount, fileCount + 1);
+  }
+  if (decodedCount === 0) {
+    throw new FailureError(skippedFiles[0]);
+  }
+
+  const inspection = await engineWorker.runTask('inspectSchemaImport', { importId });
+  if (inspection.kind === 'invalid') {
+    const { fileName, reason } = inspection;
+    throw new FailureError({ code: 'invalidFile', fileName, reason });
+  }
+  const details = { importId, sizeBytes, skippedFiles };
+  if (inspection.kind !== 'document') {
+    return { ...inspection, ...details };
+  }
+  // A skipped file may be the intended root, so the user sees what is left before it is stored.
+  return skippedFiles.length === 0
+    ? inspection
+    : { kind: 'files', names: [inspection.fileName], ...details };
+}
+
+function assertTotalSize(sizeBytes: number): void {
+  if (sizeBytes > LIMITS.captureBytes) {
+    const actual = Math.ceil(sizeBytes / BYTES_PER_MEGABYTE);
+    const limit = LIMITS.captureBytes / BYTES_PER_MEGABYTE;
+    const reason = `These files are ${actual} MB uncompressed. The limit for one import is ${limit} MB.`;
+    throw new FailureError({ code: 'invalidInput', reason });
+  }
+}
+
+async function* readSources(
+  context: ThunkContext,
+  job: Job,
+  sources: SchemaSource[],
+): AsyncGenerator<NamedBytes[]> {
+  for (const { file, entries } of sources) {
+    if (entries === null) {
+      yield [{ name: file.name, bytes: await readLocalFile(context, file) }];
+    } else {
+      yield* readZipEntries(context, job, file, entries);
+    }
+  }
+}

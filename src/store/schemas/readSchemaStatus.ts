@@ -1,0 +1,15 @@
+import { readContent } from '../../database/contentRepository';
+import type { ProjectSchemaOptions } from '../../models/project';
+import { createQueryThunk } from '../createAppThunk';
+
+export type { SchemaStatusSummary } from '../../worker/schemas/summarizeSchemaStatus';
+
+type ReadSchemaStatusArguments = { sha256: string; schemaOptions: ProjectSchemaOptions };
+
+export const readSchemaStatus = createQueryThunk(
+  'schemas/readSchemaStatus',
+  async ({ sha256, schemaOptions }: ReadSchemaStatusArguments, { extra }) => {
+    const bytes = await readContent(extra.database, sha256);
+    return extra.engineWorker.runTask('compileStoredSchema', { bytes, schemaOptions });
+  },
+);

@@ -1,0 +1,47 @@
+import { expect, type Page } from '@playwright/test';
+import { setEditorText } from './editor';
+import { pickFiles, type TestFile } from './files';
+
+type SideLabel = 'Baseline' | 'Candidate';
+
+export async function openSchema(page: Page, side: SideLabel): Promise<void> {
+  await page.getByRole('tab', { name: 'Schema Bay' }).click();
+  await page.getByRole('tab', { name: side }).click();
+}
+
+/** Opens Schema Bay, replaces the side's text and saves it. */
+export async function setSchema(page: Page, side: SideLabel, text: string): Promise<void> {
+  await openSchema(page, side);
+  await setEditorText(page, text, `${side} schema`);
+  const saveButton = page.getByRole('button', { name: 'Save', exact: true });
+  await saveButton.click();
+  await expect(saveButton).toBeHidden();
+}
+
+/** Opens Schema Bay and picks `files` for the side. The import continues on its own. */
+export async function pickSchemaFiles(
+  page: Page,
+  side: SideLabel,
+  files: TestFile[],
+): Promise<void> {
+  await openSchema(page, side);
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await pickFiles(
+    page.getByRole('dialog').getByRole('button', { name: 'Import from file' }),
+    files,
+  );
+}
+
+/** Imports one self-contained file into a side that is still empty. */
+export async function importSchemaFile(page: Page, side: SideLabel, file: TestFile): Promise<void> {
+  await pickSchemaFiles(page, side, [file]);
+  await expect(
+    page.getByText(`Imported “${file.name}” as the ${side.toLowerCase()}.`),
+  ).toBeVisible();
+}
+
+export async function acceptFullProfile(page: Page): Promise<void> {
+  const offer = page.getByRole('button', { name: 'Use full JSON Schema for this project' });
+  await offer.click();
+  await expect(offer).toBeHidden();
+}
