@@ -1,3 +1,4 @@
+import type { SchemaSide } from '../schema/types';
 import type { DiffDirection } from './types';
 
 /** A set of the flags below: what a change can do to the set of valid instances. */
@@ -40,4 +41,9 @@ export function getDirection(effect: Effect): DiffDirection {
     default:
       return 'change';
   }
+}
+
+/** The flag of a change that can make `side` reject what the other side accepts. */
+export function getRejectionEffect(side: SchemaSide): Effect {
+  return side === 'candidate' ? TIGHTENS : LOOSENS;
 }

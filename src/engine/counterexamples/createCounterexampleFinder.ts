@@ -1,0 +1,107 @@
+import type { SchemaComparison } from '../diff/compareSchemas';
+import { getOtherSide, mapSides } from '../diff/sides';
+import { createEvaluator } from '../impact/createEvaluator';
+import { createImpactAnalyzer } from '../impact/createImpactAnalyzer';
+import { getUtf8Length } from '../json/getUtf8Length';
+import { inspectPayload } from '../json/inspectPayload';
+import { stringifyJson } from '../json/stringifyJson';
+import type { JsonValue } from '../json/types';
+import { MAX_DOCUMENT_BYTES } from '../limits';
+import { findTargets, type Target } from './findTargets';
+import { BudgetExceededError, Search } from './instances/Search';
+import { visitInstances } from './instances/visitInstances';
+import { listAttempts, type Attempt, type CorpusPayload } from './listAttempts';
+import type { Counterexample } from './types';
+
+const MAX_STEPS_PER_ATTEMPT = 30_000;
+const MAX_STEPS_PER_ENTRY = 120_000;
+const STEPS_PER_CONFIRMATION = 50;
+const SEED_CHARACTERS_PER_STEP = 5000;
+
+export type CounterexampleSearch = { counterexample: Counterexample | null; stepCount: number };
+
+/** A null counterexample means that none was found, not that none exists. */
+export type CounterexampleFinder = (
+  entryIndex: number,
+  corpus: CorpusPayload[],
+) => CounterexampleSearch;
+
+/** Returns null when the text breaks a limit of payloads. */
+function formatPayload(instance: JsonValue): string | null {
+  const isWithinLimit = (text: string): boolean => getUtf8Length(text) <= MAX_DOCUMENT_BYTES;
+  const indentedText = stringifyJson(instance, 2) + '\n';
+  const text = isWithinLimit(indentedText) ? indentedText : stringifyJson(instance);
+  return isWithinLimit(text) && inspectPayload(text).parseError === null ? text : null;
+}
+
+export function createCounterexampleFinder(comparison: SchemaComparison): CounterexampleFinder {
+  const { diff, graph } = comparison;
+  if (graph === null || diff.failClosedSides.length > 0) {
+    return () => ({ counterexample: null, stepCount: 0 });
+  }
+  const analyzeImpact = createImpactAnalyzer(comparison);
+
+  const roots = mapSides(graph.schemas, schema => {
+    return { schema, evaluator: createEvaluator(schema), node: schema.document.root };
+  });
+  const validators = mapSides(roots, root => root.evaluator.validator);
+  const targetsByEntry = diff.entries.map((): Target[] => []);
+  findTargets(graph.pairs[0]).forEach((targets, change) => {
+    targets.forEach(target => targetsByEntry[graph.entryIndexes.get(change) ?? -1]?.push(target));
+  });
+
+  function runAttempt(
+    search: Search,
+    { goal, validSide }: Attempt,
+    entryIndex: number,
+  ): string | null {
+    let payloadText: string | null = null;
+    try {
+      visitInstances(search, goal, instance => {
+        search.spendSteps(STEPS_PER_CONFIRMATION);
+        const isConfirmed =
+          validators[validSide].checkInstance(instance) === 'valid' &&
+          validators[getOtherSide(validSide)].checkInstance(instance) === 'invalid' &&
+          analyzeImpact(instance)?.entryIndexes.includes(entryIndex);
+        payloadText = isConfirmed ? formatPayload(instance) : null;
+        return payloadText !== null;
+      });
+    } catch (error) {
+      // A RangeError is a stack overflow, which a very long route can cause.
+      if (!(error instanceof BudgetExceededError || error instanceof RangeError)) {
+        throw error;
+      }
+    }
+    return payloadText;
+  }
+
+  return (entryIndex, corpus) => {
+    const { pointer, keyword } = diff.entries[entryIndex];
+    let stepCount = 0;
+    for (const attempt of listAttempts(roots, targetsByEntry[entryIndex], corpus)) {
+      const { validSide, payload } = attempt;
+      // An attempt from a payload gets less, so that it leaves steps for those without one.
+      const maxStepCount = MAX_STEPS_PER_ATTEMPT / (payload === null ? 1 : 2);
+      const containerCost = 2 + (payload?.textLength ?? 0) / SEED_CHARACTERS_PER_STEP;
+      const search = new Search(maxStepCount, containerCost);
+      const payloadText = runAttempt(search, attempt, entryIndex);
+      stepCount += search.stepCount;
+      if (payloadText !== null) {
+        const corpusIndex = payload?.index ?? null;
+        const counterexample = {
+          pointer,
+          keyword,
+          entryIndex,
+          payloadText,
+          validSide,
+          corpusIndex,
+        };
+        return { counterexample, stepCount };
+      }
+      if (stepCount >= MAX_STEPS_PER_ENTRY) {
+        break;
+      }
+    }
+    return { counterexample: null, stepCount };
+  };
+}

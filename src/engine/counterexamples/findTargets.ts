@@ -1,0 +1,82 @@
+import { getRejectionEffect, NEGATIVE, POSITIVE } from '../diff/effects';
+import { getEdgeEffect } from '../diff/graph/propagate';
+import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../diff/graph/types';
+import { getOtherSide, SIDES } from '../diff/sides';
+import type { SchemaSide } from '../schema/types';
+
+const MAX_ROUTES_PER_PAIR = 6;
+const MAX_INNER_ROUTE_COUNT = 40;
+const MAX_INNER_TARGET_COUNT = 6;
+
+/** A path through the pair graph, as a linked list from its end back to the root. */
+export type Route = {
+  pair: SchemaPairNode;
+  /** The side on which the value at the end of the path is to fail. */
+  rejectingSide: SchemaSide;
+  previous: { route: Route; edge: PairEdge } | null;
+};
+
+/** Where to violate which keyword. Without `change`, any value at the end of the route can do. */
+export type Target = { route: Route; change: ValueChange | null };
+
+function extendRoute(route: Route, edge: PairEdge): Route[] {
+  const { rejectingSide } = route;
+  if (!(getEdgeEffect(edge) & getRejectionEffect(rejectingSide))) {
+    return [];
+  }
+  return [rejectingSide, getOtherSide(rejectingSide)]
+    .filter(side => edge.getPolarity() & (side === rejectingSide ? POSITIVE : NEGATIVE))
+    .filter(side => (edge.target.effect | edge.evaluationEffect) & getRejectionEffect(side))
+    .map(side => ({ pair: edge.target, rejectingSide: side, previous: { route, edge } }));
+}
+
+function listOwnTargets(route: Route): Target[] {
+  return route.pair.changes
+    .filter(change => change.effect & getRejectionEffect(route.rejectingSide))
+    .map(change => ({ route, change }));
+}
+
+/** Lists the nearest keywords to violate in a subschema that was added, removed or replaced. */
+export function listInnerTargets(start: Route): Target[] {
+  let routes = [start];
+  for (let index = 0; index < routes.length && routes.length < MAX_INNER_ROUTE_COUNT; index++) {
+    const route = routes[index];
+    routes = routes.concat(route.pair.edges.flatMap(edge => extendRoute(route, edge)));
+  }
+  return routes
+    .flatMap(listOwnTargets)
+    .slice(0, MAX_INNER_TARGET_COUNT)
+    .concat({ route: start, change: null });
+}
+
+/** Finds the shortest routes to each listed change. A shared definition has one for each use. */
+export function findTargets(rootPair: SchemaPairNode): Map<Change, Target[]> {
+  const targetsByChange = new Map<Change, Target[]>();
+  const routeCounts = new Map<SchemaPairNode, number>();
+
+  function addTarget(change: Change, target: Target): void {
+    targetsByChange.set(change, (targetsByChange.get(change) ?? []).concat(target));
+  }
+
+  // A payload that the candidate rejects is the more useful example, so its routes come first.
+  for (const rejectingSide of SIDES.slice().reverse()) {
+    const queue: Route[] = [{ pair: rootPair, rejectingSide, previous: null }];
+    routeCounts.clear();
+    for (let index = 0; index < queue.length; index++) {
+      const route = queue[index];
+      listOwnTargets(route).forEach(target => addTarget(target.change as Change, target));
+      route.pair.edges.forEach(edge => {
+        for (const nextRoute of extendRoute(route, edge)) {
+          const routeCount = routeCounts.get(edge.target) ?? 0;
+          if (edge.change !== null) {
+            addTarget(edge.change, { route: nextRoute, change: null });
+          } else if (routeCount < MAX_ROUTES_PER_PAIR) {
+            routeCounts.set(edge.target, routeCount + 1);
+            queue.push(nextRoute);
+          }
+        }
+      });
+    }
+  }
+  return targetsByChange;
+}

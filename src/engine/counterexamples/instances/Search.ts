@@ -1,0 +1,38 @@
+import { isComposite } from '../../schema/keywords/isComposite';
+import type { JsonValue } from '../../json/types';
+import type { SchemaNode } from '../../schema/document/SchemaNode';
+import type { Constraint } from './types';
+
+export class BudgetExceededError extends Error {}
+
+/** The state of one search. Steps, not time, bound it, so its result is the same on any device. */
+export class Search {
+  stepCount = 0;
+  /** The subschemas whose instances are being generated, so that recursion ends. */
+  readonly activeNodes = new Set<SchemaNode>();
+  readonly textsByPattern = new Map<string, string | null>();
+
+  /** `containerCost` is the number of steps for validating an object or an array. */
+  constructor(
+    private readonly maxStepCount: number,
+    private readonly containerCost: number,
+  ) {}
+
+  /** Call it before allocating, so that the budget bounds the size of a value too. */
+  spendSteps(stepCount: number): void {
+    this.stepCount += stepCount;
+    if (this.stepCount > this.maxStepCount) {
+      this.stepCount = this.maxStepCount;
+      throw new BudgetExceededError(`The search exceeded maxStepCount ${this.maxStepCount}`);
+    }
+  }
+
+  passesConstraint({ evaluator, node }: Constraint, instance: JsonValue): boolean {
+    this.spendSteps(isComposite(instance) ? this.containerCost : 1);
+    return evaluator.isValid(node, instance);
+  }
+
+  passesConstraints(constraints: Constraint[], instance: JsonValue): boolean {
+    return constraints.every(constraint => this.passesConstraint(constraint, instance));
+  }
+}

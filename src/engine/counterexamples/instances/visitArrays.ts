@@ -1,0 +1,98 @@
+import { getCanonicalKey } from '../../json/getCanonicalKey';
+import type { JsonValue } from '../../json/types';
+import { listItemConstraints, listSubschema } from './constraints';
+import { readCount } from './requirements';
+import type { Constraint, InstanceVisitor, ResolvedGoal } from './types';
+
+/** `fixedItem` is the item that has a goal of its own. */
+type ArrayLayout = { length: number; fixedItem?: { index: number; value: JsonValue } };
+
+/** One constraint for each item that `contains` asks for. */
+function listContainedConstraints({ conjuncts, search }: ResolvedGoal): Constraint[] {
+  return conjuncts.flatMap(parent =>
+    listSubschema(parent, 'contains').flatMap(constraint => {
+      const count = readCount(parent.node, 'minContains') ?? 1;
+      search.spendSteps(count);
+      return new Array<Constraint>(count).fill(constraint);
+    }),
+  );
+}
+
+/** The last items each pass one of `contained`. Returns null when an item cannot be generated. */
+function buildArray(
+  resolved: ResolvedGoal,
+  { length, fixedItem }: ArrayLayout,
+  contained: Constraint[],
+): JsonValue[] | null {
+  const { search, goal, conjuncts, requirements } = resolved;
+  const seedItems = Array.isArray(goal.seed) ? goal.seed : [];
+  const usedKeys = new Set(fixedItem ? [getCanonicalKey(fixedItem.value)] : []);
+  const isAvailable = (item: JsonValue): boolean =>
+    !requirements.hasUniqueItems || !usedKeys.has(getCanonicalKey(item));
+
+  function findItem(index: number): JsonValue | undefined {
+    if (index === fixedItem?.index) {
+      return fixedItem.value;
+    }
+    const constraints = listItemConstraints(conjuncts, index).concat(
+      contained[length - 1 - index] ?? [],
+    );
+    const seedItem = seedItems[index];
+    if (
+      index < seedItems.length &&
+      search.passesConstraints(constraints, seedItem) &&
+      isAvailable(seedItem)
+    ) {
+      return seedItem;
+    }
+    const variant = (goal.variant ?? 0) + (requirements.hasUniqueItems ? index : 0);
+    return resolved.findInstance({ constraints, variant }, isAvailable);
+  }
+
+  const items: JsonValue[] = [];
+  for (let index = 0; index < length; index++) {
+    const isDuplicate = requirements.hasDuplicateItems && index === length - 1;
+    const value = isDuplicate ? items[index - 1] : findItem(index);
+    if (value === undefined) {
+      return null;
+    }
+    if (requirements.hasUniqueItems) {
+      usedKeys.add(getCanonicalKey(value));
+    }
+    items.push(value);
+  }
+  return items;
+}
+
+export function visitArrays(resolved: ResolvedGoal, visit: InstanceVisitor): boolean {
+  const { goal, conjuncts, requirements } = resolved;
+  const { minItems, maxItems } = requirements;
+  const seedLength = Array.isArray(goal.seed) ? Math.min(goal.seed.length, maxItems) : 0;
+  const contained = listContainedConstraints(resolved);
+
+  function visitArray(layout: ArrayLayout, containedConstraints: Constraint[]): boolean {
+    const items = layout.length <= maxItems && buildArray(resolved, layout, containedConstraints);
+    return Array.isArray(items) && visit(items);
+  }
+
+  function visitLengths(fixedItem?: ArrayLayout['fixedItem']): boolean {
+    const keptLength = Math.max(seedLength, fixedItem ? fixedItem.index + 1 : 0);
+    const length = Math.max(minItems, keptLength);
+    const containingLength = Math.max(minItems, keptLength + contained.length);
+    return (
+      visitArray({ length, fixedItem }, []) ||
+      (contained.length > 0 && visitArray({ length: containingLength, fixedItem }, contained)) ||
+      visitArray({ length: length + 1, fixedItem }, [])
+    );
+  }
+
+  const { child } = goal;
+  if (child?.selector.kind !== 'items') {
+    return visitLengths();
+  }
+  const index = Number(child.preferredKey ?? child.selector.startIndex);
+  const constraints = child.goal.constraints.concat(listItemConstraints(conjuncts, index));
+  return resolved.visitInstances({ ...child.goal, constraints }, value =>
+    visitLengths({ index, value }),
+  );
+}

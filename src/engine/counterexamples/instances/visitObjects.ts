@@ -1,0 +1,137 @@
+import { isJsonObject } from '../../json/isJsonObject';
+import { setMember } from '../../json/setMember';
+import type { JsonObject, JsonValue } from '../../json/types';
+import { listMemberConstraints } from './constraints';
+import {
+  createNameGoal,
+  listDeclaredNames,
+  listDependentNames,
+  listUndeclaredNames,
+} from './memberNames';
+import type { ChildGoal, InstanceVisitor, ResolvedGoal } from './types';
+
+const MAX_OPTIONAL_NAME_COUNT = 12;
+const MAX_CHILD_NAME_COUNT = 3;
+
+type Members = Map<string, JsonValue>;
+
+function createObject(members: Members): JsonObject {
+  const object: JsonObject = {};
+  members.forEach((value, name) => setMember(object, name, value));
+  return object;
+}
+
+/** Adds `names` and the names that depend on them. Returns false when a value cannot be found. */
+function addMembers(resolved: ResolvedGoal, members: Members, names: string[]): boolean {
+  const { conjuncts, goal, requirements } = resolved;
+  const allNames = new Set(names);
+  allNames.forEach(name => listDependentNames(resolved, name).forEach(n => allNames.add(n)));
+  return Array.from(allNames).every(name => {
+    if (members.has(name)) {
+      return true;
+    }
+    const constraints = listMemberConstraints(conjuncts, name);
+    const value = requirements.omittedNames.includes(name)
+      ? undefined
+      : resolved.findInstance({ constraints, variant: goal.variant });
+    if (value !== undefined) {
+      members.set(name, value);
+    }
+    return value !== undefined;
+  });
+}
+
+/** Keeps the members of the seed that are still valid, in their order. */
+function readSeedMembers({ search, goal, conjuncts, requirements }: ResolvedGoal): Members {
+  const entries = isJsonObject(goal.seed) ? Object.entries(goal.seed) : [];
+  return new Map(
+    entries.filter(
+      ([name, value]) =>
+        !requirements.omittedNames.includes(name) &&
+        search.passesConstraints(listMemberConstraints(conjuncts, name), value),
+    ),
+  );
+}
+
+function fitMemberCount(resolved: ResolvedGoal, members: Members, keptNames: string[]): void {
+  const { minProperties, maxProperties } = resolved.requirements;
+  const addIfTooFew = (name: string): void => {
+    if (members.size < minProperties) {
+      addMembers(resolved, members, [name]);
+    }
+  };
+  if (members.size < minProperties) {
+    listDeclaredNames(resolved).forEach(addIfTooFew);
+  }
+  for (let variant = 0; members.size < minProperties && variant < minProperties; variant++) {
+    resolved.search.spendSteps(1);
+    listUndeclaredNames(resolved, variant).forEach(addIfTooFew);
+  }
+  if (members.size > maxProperties) {
+    const kept = new Set(keptNames);
+    const removableNames = Array.from(members.keys()).filter(name => !kept.has(name));
+    removableNames.slice(0, members.size - maxProperties).forEach(name => members.delete(name));
+  }
+}
+
+/** Visits the smallest object, then those with one more member, which can tell branches apart. */
+function visitCompletions(
+  resolved: ResolvedGoal,
+  members: Members,
+  fixedNames: string[],
+  visit: InstanceVisitor,
+): boolean {
+  const keptNames = resolved.requirements.requiredNames.concat(fixedNames);
+  if (!addMembers(resolved, members, keptNames)) {
+    return false;
+  }
+  fitMemberCount(resolved, members, keptNames);
+  const visitWithMember = (name: string): boolean => {
+    const extended = new Map(members);
+    resolved.search.spendSteps(members.size / 16);
+    return addMembers(resolved, extended, [name]) && visit(createObject(extended));
+  };
+  const isAbsent = (name: string): boolean => !members.has(name);
+  return (
+    visit(createObject(members)) ||
+    listDeclaredNames(resolved)
+      .filter(isAbsent)
+      .slice(0, MAX_OPTIONAL_NAME_COUNT)
+      .some(visitWithMember) ||
+    listUndeclaredNames(resolved, 0).filter(isAbsent).some(visitWithMember)
+  );
+}
+
+function listChildNames(resolved: ResolvedGoal, child: ChildGoal): string[] {
+  const { selector, preferredKey } = child;
+  if (selector.kind !== 'members') {
+    return selector.kind === 'member' ? [selector.name] : [];
+  }
+  return (preferredKey === undefined ? [] : [String(preferredKey)])
+    .concat(listUndeclaredNames(resolved, 0, selector.pattern), listDeclaredNames(resolved))
+    .filter(selector.matchesName)
+    .slice(0, MAX_CHILD_NAME_COUNT);
+}
+
+export function visitObjects(resolved: ResolvedGoal, visit: InstanceVisitor): boolean {
+  const { goal, conjuncts, requirements } = resolved;
+  const { child } = goal;
+  if (requirements.omittedNames.some(name => requirements.requiredNames.includes(name))) {
+    return false;
+  }
+  const members = readSeedMembers(resolved);
+  if (child === undefined) {
+    return visitCompletions(resolved, members, [], visit);
+  }
+  if (child.selector.kind === 'names') {
+    return resolved.visitInstances(createNameGoal(resolved, child.goal), name =>
+      visitCompletions(resolved, new Map(members), [name as string], visit),
+    );
+  }
+  return listChildNames(resolved, child).some(name => {
+    const constraints = child.goal.constraints.concat(listMemberConstraints(conjuncts, name));
+    return resolved.visitInstances({ ...child.goal, constraints }, value =>
+      visitCompletions(resolved, new Map(members).set(name, value), [name], visit),
+    );
+  });
+}

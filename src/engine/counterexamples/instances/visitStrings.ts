@@ -1,0 +1,60 @@
+import { generateMatchingText } from '../../pattern/generateMatchingText';
+import type { InstanceVisitor, ResolvedGoal } from './types';
+
+const CHARACTERS_PER_STEP = 100;
+const STEPS_PER_PATTERN = 100;
+const SAMPLE_TEXTS = ['other', 'A', '0', '-', ' ', '', 'A longer text, with 2 parts!'];
+
+/** `format` asserts nothing, but a payload that follows it is easier to read and to reuse. */
+const FORMAT_SAMPLES = new Map<unknown, string>([
+  ['date-time', '2024-01-15T09:30:00Z'],
+  ['date', '2024-01-15'],
+  ['time', '09:30:00Z'],
+  ['email', 'user@example.com'],
+  ['hostname', 'example.com'],
+  ['uri', 'https://example.com/'],
+  ['uuid', '00000000-0000-4000-8000-000000000000'],
+]);
+
+export function findMatchingText(
+  { search }: ResolvedGoal,
+  pattern: string,
+  minLength = 0,
+  maxLength = Infinity,
+): string | null {
+  const key = `${minLength} ${maxLength} ${pattern}`;
+  let text = search.textsByPattern.get(key);
+  if (text === undefined) {
+    search.spendSteps(STEPS_PER_PATTERN + minLength / 10);
+    text = generateMatchingText(pattern, { minLength, maxLength });
+    search.textsByPattern.set(key, text);
+  }
+  return text;
+}
+
+export function visitStrings(resolved: ResolvedGoal, visit: InstanceVisitor): boolean {
+  const { minLength, maxLength, patterns, format } = resolved.requirements;
+  const { seed, variant = 0 } = resolved.goal;
+
+  function visitFittedText(text: string): boolean {
+    resolved.search.spendSteps(Math.max(minLength, text.length) / CHARACTERS_PER_STEP);
+    const characters = Array.from(text).slice(0, maxLength);
+    const padding = 'x'.repeat(Math.max(minLength - characters.length, 0));
+    return visit(characters.join('') + padding);
+  }
+
+  function visitMatchingText(pattern: string, extraLength: number): boolean {
+    const text = findMatchingText(resolved, pattern, minLength + extraLength, maxLength);
+    return text !== null && visit(text);
+  }
+
+  const preferredText = typeof seed === 'string' ? seed : (FORMAT_SAMPLES.get(format) ?? 'text');
+  return (
+    minLength <= maxLength &&
+    (visitFittedText(variant === 0 ? preferredText : variant.toString(36) + preferredText) ||
+      [variant + 1, 0, variant + 8, variant + 40].some(extraLength =>
+        patterns.some(pattern => visitMatchingText(pattern, extraLength)),
+      ) ||
+      SAMPLE_TEXTS.some(visitFittedText))
+  );
+}

@@ -1,0 +1,67 @@
+import type { Sides } from '../diff/types';
+import { parseJson } from '../json/parseJson';
+import type { JsonValue } from '../json/types';
+import type { SchemaSide } from '../schema/types';
+import { attachSeed, countGoalLevels } from './attachSeed';
+import { createGoal } from './createGoal';
+import { listInnerTargets, type Target } from './findTargets';
+import type { Constraint, Goal } from './instances/types';
+
+const MAX_GOAL_COUNT = 24;
+const MAX_SEEDED_GOAL_COUNT = 3;
+
+export type CorpusPayload = { index: number; textLength: number; instance: JsonValue };
+
+/** One search for a counterexample. `payload` is the corpus payload that it starts from. */
+export type Attempt = { goal: Goal; validSide: SchemaSide; payload: CorpusPayload | null };
+
+/** Returns the texts that parse, the shortest first, because a short example is easier to read. */
+export function parseCorpus(corpusTexts: string[]): CorpusPayload[] {
+  return corpusTexts
+    .flatMap((text, index) => {
+      const result = parseJson(text);
+      return result.ok ? [{ index, textLength: text.length, instance: result.value }] : [];
+    })
+    .sort((left, right) => left.textLength - right.textLength || left.index - right.index);
+}
+
+/** Uses the payload that has the most levels of the goal. `missingCount` counts the others. */
+function seedAttempt(
+  attempt: Attempt,
+  corpus: CorpusPayload[],
+): { attempt: Attempt; missingCount: number } {
+  const levelCount = countGoalLevels(attempt.goal);
+  let best = { attempt, missingCount: levelCount };
+  corpus.some(payload => {
+    const { goal, depth } = attachSeed(attempt.goal, payload.instance);
+    if (levelCount - depth < best.missingCount) {
+      best = { attempt: { ...attempt, goal, payload }, missingCount: levelCount - depth };
+    }
+    return best.missingCount === 0;
+  });
+  return best;
+}
+
+/** Lists the searches for one entry: first those that start from a corpus payload. */
+export function listAttempts(
+  roots: Sides<Constraint>,
+  targets: Target[],
+  corpus: CorpusPayload[],
+): Attempt[] {
+  const attempts = targets
+    .slice(0, MAX_GOAL_COUNT)
+    .flatMap(target => (target.change === null ? listInnerTargets(target.route) : target))
+    .slice(0, MAX_GOAL_COUNT)
+    .map((target): Attempt => ({ ...createGoal(roots, target), payload: null }));
+  // A regression is the more useful example, even when it is wholly generated.
+  return (['baseline', 'candidate'] as const).flatMap(side => {
+    const sideAttempts = attempts.filter(attempt => attempt.validSide === side);
+    return sideAttempts
+      .map((attempt, index) => ({ ...seedAttempt(attempt, corpus), index }))
+      .filter(({ attempt }) => attempt.payload !== null)
+      .sort((left, right) => left.missingCount - right.missingCount || left.index - right.index)
+      .slice(0, MAX_SEEDED_GOAL_COUNT)
+      .map(({ attempt }) => attempt)
+      .concat(sideAttempts);
+  });
+}

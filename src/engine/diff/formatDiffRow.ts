@@ -1,0 +1,40 @@
+import { clipText } from '../json/clipText';
+import { getCanonicalKey } from '../json/getCanonicalKey';
+import { stringifyJson } from '../json/stringifyJson';
+import type { JsonValue } from '../json/types';
+import type { DiffEntry } from './types';
+
+const MAX_TEXT_LENGTH = 400;
+
+/** An entry whose values are one line of JSON text, clipped with an ellipsis. Null means absent. */
+export type DiffRow = Omit<DiffEntry, 'before' | 'after'> & {
+  beforeText: string | null;
+  afterText: string | null;
+  /** For an edited `enum`, whose long lists can look the same once clipped. Null means no values. */
+  enumChange: { removedText: string | null; addedText: string | null } | null;
+};
+
+function formatValue(value: JsonValue | undefined): string | null {
+  return value === undefined ? null : clipText(stringifyJson(value), MAX_TEXT_LENGTH);
+}
+
+function formatMissingValues(values: JsonValue[], otherValues: JsonValue[]): string | null {
+  const otherKeys = new Set(otherValues.map(getCanonicalKey));
+  const missingValues = values.filter(value => !otherKeys.has(getCanonicalKey(value)));
+  return missingValues.length === 0 ? null : formatValue(missingValues);
+}
+
+export function formatDiffRow({ before, after, ...entry }: DiffEntry): DiffRow {
+  const isEnumEdit = entry.keyword === 'enum' && Array.isArray(before) && Array.isArray(after);
+  return {
+    ...entry,
+    beforeText: formatValue(before),
+    afterText: formatValue(after),
+    enumChange: isEnumEdit
+      ? {
+          removedText: formatMissingValues(before, after),
+          addedText: formatMissingValues(after, before),
+        }
+      : null,
+  };
+}

@@ -1,0 +1,44 @@
+import type { ComparedSchema } from '../diff/createComparedSchema';
+import { getJsonType } from '../json/getJsonType';
+import type { JsonValue } from '../json/types';
+import type { SchemaNode } from '../schema/document/SchemaNode';
+import { createValidator, type Validator } from '../schema/evaluation/createValidator';
+import { convertToLimitEvidence } from '../schema/evaluation/EvaluationLimitError';
+
+/** Evaluates the parts of a schema separately. An undecided result counts as a failure. */
+export type Evaluator = {
+  validator: Validator;
+  isValid(node: SchemaNode, instance: JsonValue): boolean;
+  /** True too when `node` has no such keyword. */
+  passesKeyword(node: SchemaNode, keyword: string, instance: JsonValue): boolean;
+};
+
+export function createEvaluator({ document, compilePattern }: ComparedSchema): Evaluator {
+  const validator = createValidator(document, { compilePattern });
+  const { getSubschema, linker } = validator.compiler;
+
+  function passesKeyword(node: SchemaNode, keyword: string, instance: JsonValue): boolean {
+    try {
+      const assertions = getSubschema(node).getAssertions();
+      const assertion = assertions.find(other => other.keyword === keyword)?.assertion;
+      const instanceType = getJsonType(instance);
+      return (
+        assertion === undefined ||
+        (assertion.instanceType ?? instanceType) !== instanceType ||
+        assertion.isValid(instance)
+      );
+    } catch (error) {
+      // This throws any error that is not an exceeded limit.
+      convertToLimitEvidence(error);
+      return false;
+    } finally {
+      linker.clearMemos();
+    }
+  }
+
+  return {
+    validator,
+    isValid: (node, instance) => validator.checkInstance(instance, node) === 'valid',
+    passesKeyword,
+  };
+}
