@@ -1,1 +1,56 @@
-export {};
+import { createExcerpt, createExcerpts } from '../engine/json/createExcerpt';
+import { inspectPayload } from '../engine/json/inspectPayload';
+import type { ExcerptLine, SourceRange } from '../engine/json/types';
+import { locatePointers } from '../engine/pointer/locatePointer';
+import type { OtherBranch } from '../engine/replay/createReplayer';
+import type { EvidenceError } from '../engine/replay/types';
+import { decodeUtf8 } from '../models/utf8';
+import { replayerCache } from './replayerCache';
+
+export type ErrorDetails = {
+  /** Empty when the payload has no value at the error's pointer. */
+  excerpt: ExcerptLine[];
+  hasOtherBranches: boolean;
+};
+
+type ReplayedPayload = { replayerKey: string; bytes: Uint8Array };
+
+const TEXT_START: SourceRange = { startOffset: 0, endOffset: 0 };
+
+/** Returns the details of each of `errors`, in their order. The payload is valid JSON. */
+export function describeErrors(
+  input: ReplayedPayload & { errors: EvidenceError[] },
+): ErrorDetails[] {
+  const text = decodeUtf8(input.bytes);
+  const locations = locatePointers(
+    text,
+    input.errors.map(error => error.instancePointer),
+  );
+  const excerpts = createExcerpts(
+    text,
+    locations.map(location => location?.keyRange ?? location?.valueRange ?? TEXT_START),
+  );
+  const branchFlags = replayerCache
+    .getValue(input.replayerKey)
+    .findErrorsWithOtherBranches(text, inspectPayload(text), input.errors);
+  return locations.map((location, index) => ({
+    excerpt: location === null ? [] : excerpts[index],
+    hasOtherBranches: branchFlags[index],
+  }));
+}
+
+export function listOtherBranches(
+  input: ReplayedPayload & { error: EvidenceError },
+): OtherBranch[] {
+  const text = decodeUtf8(input.bytes);
+  return replayerCache
+    .getValue(input.replayerKey)
+    .listOtherBranches(text, inspectPayload(text), input.error);
+}
+
+export function createPayloadExcerpt(input: {
+  bytes: Uint8Array;
+  range: SourceRange;
+}): ExcerptLine[] {
+  return createExcerpt(decodeUtf8(input.bytes), input.range);
+}

@@ -1,6 +1,50 @@
 import type { ReactElement } from 'react';
+import { useAppSelector } from '../../store/hooks';
+import { selectFilteredResults } from '../../store/replay/replaySelectors';
+import { useLayout } from '../../theme/useLayout';
+import { EvidencePreview } from '../Evidence/EvidencePreview';
 import { SectionFrame } from '../frames/SectionFrame';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { ImpactMatrix } from './ImpactMatrix';
+import { NoResultsState } from './NoResultsState';
+import { ReplayBanners } from './ReplayBanners';
+import { ReplayOverview } from './ReplayOverview';
+import { VerdictFilterChips } from './VerdictFilterChips';
 
 export function ReplayPage(): ReactElement {
-  return <SectionFrame title="Replay" />;
+  const { isSplit } = useLayout();
+  const { payloads, replay } = useWorkspace();
+  const results = useAppSelector(selectFilteredResults);
+
+  if (payloads.length === 0 || replay === null || replay.results.length === 0) {
+    return (
+      <SectionFrame title="Replay">
+        <NoResultsState />
+      </SectionFrame>
+    );
+  }
+
+  const chips = <VerdictFilterChips replay={replay} />;
+  const top = (
+    <>
+      <ReplayBanners />
+      {chips}
+    </>
+  );
+  const header = (
+    <>
+      {!isSplit && <ReplayBanners />}
+      <ReplayOverview replay={replay} />
+      {!isSplit && chips}
+    </>
+  );
+  return (
+    <SectionFrame
+      title="Replay"
+      top={isSplit && top}
+      aside={results.length > 0 && <EvidencePreview payloadId={results[0].payloadId} />}
+    >
+      <ImpactMatrix results={results} header={header} />
+    </SectionFrame>
+  );
 }

@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReplayFilter } from '../../models/replay';
+import { addJob } from '../jobs/jobsSlice';
 import { forgetAllProjects, startLoadingWorkspace } from '../workspace/workspaceSlice';
-import { runReplay } from './runReplay';
 
 type ReplayState = {
   filter: ReplayFilter;
@@ -18,22 +18,21 @@ export const replaySlice = createSlice({
     setReplayFilter(state, { payload: filter }: PayloadAction<ReplayFilter>) {
       state.filter = filter;
     },
+    markReplayCancelled(state, { payload: projectId }: PayloadAction<string>) {
+      state.cancelledProjectId = projectId;
+    },
+    markReplayFinished(state) {
+      // A list of payloads describes the run that it was taken from.
+      if (state.filter.kind === 'payloads') {
+        state.filter = initialState.filter;
+      }
+    },
   },
   extraReducers: builder =>
     builder
-      .addCase(runReplay.pending, state => {
-        state.cancelledProjectId = null;
-      })
-      .addCase(runReplay.rejected, (state, { payload: failure, meta }) => {
-        if (failure?.code === 'cancelled') {
-          state.cancelledProjectId = meta.arg.projectId;
-        }
-      })
-      .addCase(runReplay.fulfilled, state => {
-        state.cancelledProjectId = null;
-        // A list of payloads describes the run that it was taken from.
-        if (state.filter.kind === 'payloads') {
-          state.filter = initialState.filter;
+      .addCase(addJob, (state, { payload: job }) => {
+        if (job.kind === 'replay') {
+          state.cancelledProjectId = null;
         }
       })
       .addMatcher(isAnyOf(startLoadingWorkspace, forgetAllProjects), () => initialState),
@@ -43,5 +42,5 @@ export const replaySlice = createSlice({
   },
 });
 
-export const { setReplayFilter } = replaySlice.actions;
+export const { markReplayCancelled, markReplayFinished, setReplayFilter } = replaySlice.actions;
 export const { selectReplayFilter, selectWasReplayCancelled } = replaySlice.selectors;

@@ -9,6 +9,7 @@ import {
   type RunAddress,
 } from '../../database/replayRunRepository';
 import type { Verdict } from '../../engine/replay/types';
+import { convertToFailure } from '../../models/failure';
 import type { Payload } from '../../models/payload';
 import { countVerdicts, type VerdictCounts } from '../../models/replay';
 import { createActionThunk } from '../createAppThunk';
@@ -17,7 +18,9 @@ import { mapInWorker } from '../jobs/mapInWorker';
 import { type Job, runJob } from '../jobs/runJob';
 import { refreshState } from '../refreshState';
 import { readCurrentSchemaPairReference } from '../schemas/readSchemaPair';
+import type { ThunkApi } from '../types';
 import { prepareReplayer } from './prepareReplayer';
+import { markReplayCancelled, markReplayFinished } from './replaySlice';
 
 async function stageResults(
   { database, engineWorker }: ThunkContext,
@@ -48,36 +51,50 @@ async function stageResults(
   return countVerdicts(verdicts);
 }
 
+async function replayCorpus(api: ThunkApi, job: Job, projectId: string): Promise<VerdictCounts> {
+  const { clock, database, idGenerator } = api.extra;
+  const id = idGenerator.generateId();
+  const startedAt = clock.getIsoTimestamp();
+
+  // The revision is read first, so a change between these reads also leaves the run stale.
+  const inputRevision = await readInputRevision(database, projectId);
+  const schemaPair = await readCurrentSchemaPairReference(database, projectId);
+  const payloads = await listPayloads(database, projectId);
+  job.reportProgress(0, payloads.length);
+
+  const { replayerKey, unsupported } = await prepareReplayer(api.extra, schemaPair);
+  job.throwIfCancelled();
+  await database.runBatch([
+    buildStageReplayRun(projectId, { id, startedAt, unsupported, ...schemaPair }),
+  ]);
+  const counts = await stageResults(api.extra, job, {
+    projectId,
+    runId: id,
+    replayerKey,
+    payloads,
+  });
+
+  const finishedAt = clock.getIsoTimestamp();
+  await job.commit(buildPublishReplayRun(projectId, { id, finishedAt, counts }, inputRevision));
+  await refreshState(api);
+  api.dispatch(markReplayFinished());
+  return counts;
+}
+
 /** Runs outside the write queue, so that the user can keep editing. An edit leaves it stale. */
 export const runReplay = createActionThunk(
   'replay/runReplay',
-  ({ projectId }: { projectId: string }, api) =>
-    runJob(api, { kind: 'replay', projectId }, async job => {
-      const { clock, database, idGenerator } = api.extra;
-      const id = idGenerator.generateId();
-      const startedAt = clock.getIsoTimestamp();
-
-      // The revision is read first, so a change between these reads also leaves the run stale.
-      const inputRevision = await readInputRevision(database, projectId);
-      const schemaPair = await readCurrentSchemaPairReference(database, projectId);
-      const payloads = await listPayloads(database, projectId);
-      job.reportProgress(0, payloads.length);
-
-      const { replayerKey, unsupported } = await prepareReplayer(api.extra, schemaPair);
-      job.throwIfCancelled();
-      await database.runBatch([
-        buildStageReplayRun(projectId, { id, startedAt, unsupported, ...schemaPair }),
-      ]);
-      const counts = await stageResults(api.extra, job, {
-        projectId,
-        runId: id,
-        replayerKey,
-        payloads,
-      });
-
-      const finishedAt = clock.getIsoTimestamp();
-      await job.commit(buildPublishReplayRun(projectId, { id, finishedAt, counts }, inputRevision));
-      await refreshState(api);
-      return counts;
-    }),
+  async ({ projectId }: { projectId: string }, api) => {
+    try {
+      return await runJob(api, { kind: 'replay', projectId }, job =>
+        replayCorpus(api, job, projectId),
+      );
+    } catch (error) {
+      // A duplicate call is also rejected as `cancelled`, but it never enters this body.
+      if (convertToFailure(error).code === 'cancelled') {
+        api.dispatch(markReplayCancelled(projectId));
+      }
+      throw error;
+    }
+  },
 );

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tag } from '../../Components/Tag';
+import { Text } from '../../Components/Text';
+import type { EvidenceError } from '../../engine/replay/types';
+import { spacing } from '../../theme/metrics';
+import { formatLongPointer } from './formatLongPointer';
+
+export function ErrorTitle({ error }: { error: EvidenceError }): ReactElement {
+  return (
+    <View style={styles.title}>
+      <View style={styles.location}>
+        <Text variant="codeLarge">{formatLongPointer(error.instancePointer)}</Text>
+        <Tag label={error.keyword} />
+      </View>
+      <Text>{error.message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1, gap: spacing.xs },
+  location: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+});

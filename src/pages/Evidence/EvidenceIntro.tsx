@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../Components/Banner';
+import { Text } from '../../Components/Text';
+import { VERDICT_APPEARANCE } from '../../Components/verdictAppearance';
+import { VerdictTag } from '../../Components/VerdictTag';
+import { spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
+import { useReplay } from '../hooks/useReplay';
+import { StaleBanner } from '../Workspace/StaleBanner';
+import type { ReplayedPayload } from './findReplayedPayload';
+import { useShowReplayedText } from './useShowReplayedText';
+
+function ChangeBanner({ payload }: { payload: ReplayedPayload }): ReactElement | null {
+  const { isSplit } = useLayout();
+  const { isReplaying, startReplay } = useReplay();
+  const showReplayedText = useShowReplayedText(payload);
+  // Beside the matrix, Replay already shows the stale banner and the progress.
+  if (payload.status === 'unchanged' || isReplaying) {
+    return isSplit ? null : <StaleBanner />;
+  }
+  const isDeleted = payload.status === 'deleted';
+  const viewAction = { label: 'View text', onPress: () => showReplayedText() };
+  return (
+    <Banner
+      tone="warning"
+      icon={isDeleted ? 'delete-outline' : 'pencil-outline'}
+      title={isDeleted ? 'Deleted since this replay.' : 'Edited since this replay.'}
+      message="The evidence shows the payload as it was."
+      action={isDeleted || isSplit ? viewAction : { label: 'Replay now', onPress: startReplay }}
+      style={styles.banner}
+    />
+  );
+}
+
+/** The verdict, after anything that has outdated it. */
+export function EvidenceIntro({ payload }: { payload: ReplayedPayload }): ReactElement {
+  const { verdict } = payload.result;
+  return (
+    <>
+      <ChangeBanner payload={payload} />
+      <View style={styles.verdict}>
+        <VerdictTag verdict={verdict} />
+        <Text variant="caption" color="textSecondary">
+          {VERDICT_APPEARANCE[verdict].description}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.md },
+  verdict: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+});

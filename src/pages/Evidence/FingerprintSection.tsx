@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../Components/Card';
+import { FingerprintRow } from '../../Components/FingerprintRow';
+import { SectionHeading } from '../../Components/SectionHeading';
+import { useCopyText } from '../hooks/useCopyText';
+import { SIDE_LABELS } from '../text/labels';
+import type { ReplayedPayload } from './findReplayedPayload';
+
+export function FingerprintSection({ payload }: { payload: ReplayedPayload }): ReactElement {
+  const copyFingerprint = useCopyText('Fingerprint');
+  const { payloadSha, baselineSha, candidateSha } = payload.reference;
+  return (
+    <>
+      <SectionHeading title="Fingerprints (SHA-256)" />
+      <Card>
+        <FingerprintRow label="Payload" sha256={payloadSha} onCopy={copyFingerprint} />
+        <FingerprintRow
+          label={SIDE_LABELS.baseline}
+          sha256={baselineSha}
+          onCopy={copyFingerprint}
+        />
+        <FingerprintRow
+          label={SIDE_LABELS.candidate}
+          sha256={candidateSha}
+          onCopy={copyFingerprint}
+        />
+      </Card>
+    </>
+  );
+}

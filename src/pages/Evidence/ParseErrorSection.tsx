@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../Components/Card';
+import { formatCount } from '../../Components/formatters/formatCount';
+import { ListRow } from '../../Components/ListRow';
+import { SectionHeading } from '../../Components/SectionHeading';
+import { SourceExcerpt } from '../../Components/SourceExcerpt';
+import type { ParseError } from '../../engine/json/types';
+import { readPayloadExcerpt } from '../../store/evidence/evidenceQueries';
+import { useQuery } from '../hooks/useQuery';
+import type { ReplayedPayload } from './findReplayedPayload';
+import { QueryErrorBanner } from './QueryErrorBanner';
+import { useShowReplayedText } from './useShowReplayedText';
+
+type ParseErrorSectionProps = { payload: ReplayedPayload; parseError: ParseError };
+
+export function ParseErrorSection({ payload, parseError }: ParseErrorSectionProps): ReactElement {
+  const showReplayedText = useShowReplayedText(payload);
+  const { line, column, message, startOffset, endOffset } = parseError;
+  const range = { startOffset, endOffset };
+  const excerpt = useQuery(readPayloadExcerpt, { payloadSha: payload.result.payloadSha, range });
+  return (
+    <>
+      <QueryErrorBanner title="The source lines could not be loaded." query={excerpt} />
+      <SectionHeading title="Syntax" />
+      <Card>
+        <ListRow
+          title={message}
+          titleVariant="body"
+          subtitle={`Line ${formatCount(line)}, column ${formatCount(column)}`}
+          hasChevron
+          onPress={() => showReplayedText({ range })}
+        />
+        {excerpt.status === 'ready' && <SourceExcerpt lines={excerpt.value} />}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../Components/Banner';
+import { spacing } from '../../theme/metrics';
+import type { Query } from '../hooks/useQuery';
+
+type QueryErrorBannerProps = { title: string; query: Query<unknown> };
+
+/** For a part of the evidence that the page works without. Renders nothing unless `query` failed. */
+export function QueryErrorBanner({ title, query }: QueryErrorBannerProps): ReactElement | null {
+  if (query.status !== 'error') {
+    return null;
+  }
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      title={title}
+      action={{ label: 'Try again', onPress: query.retry }}
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginTop: spacing.sm } });

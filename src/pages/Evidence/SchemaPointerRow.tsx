@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../Components/Row';
+import { Text } from '../../Components/Text';
+import type { EvidenceError } from '../../engine/replay/types';
+import { formatLongPointer } from './formatLongPointer';
+
+type SchemaPointerRowProps = { error: EvidenceError; onPress(): void };
+
+export function SchemaPointerRow({ error, onPress }: SchemaPointerRowProps): ReactElement {
+  const pointer = formatLongPointer(error.schemaPointer);
+  return (
+    <Row accessibilityLabel={`Show ${pointer} in the ${error.side}`} hasChevron onPress={onPress}>
+      <Text variant="code" color="textSecondary" style={styles.pointer}>
+        {pointer}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ pointer: { flex: 1, fontSize: 12, lineHeight: 18 } });

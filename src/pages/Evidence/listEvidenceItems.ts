@@ -1,0 +1,75 @@
+import { formatQuantity } from '../../Components/formatters/formatCount';
+import type { OtherBranch } from '../../engine/replay/createReplayer';
+import type { SchemaSide } from '../../engine/schema/types';
+import type { Evidence, ReplayRun } from '../../models/replay';
+import { SIDE_LABELS } from '../text/labels';
+
+/** `errorIndex` is an index into `Evidence.errors`. */
+export type EvidenceItem = { key: string } & (
+  | { kind: 'heading'; title: string }
+  | { kind: 'noErrors' }
+  | { kind: 'error'; errorIndex: number; isFirst: boolean }
+  | { kind: 'branchStatus' }
+  | { kind: 'branch'; side: SchemaSide; branch: OtherBranch; isFirst: boolean; isLast: boolean }
+  | { kind: 'omitted'; message: string }
+);
+
+/** `branches` is null until they have loaded. */
+export type Expansion = { errorIndex: number; branches: OtherBranch[] | null };
+
+function listBranchItems(side: SchemaSide, { errorIndex, branches }: Expansion): EvidenceItem[] {
+  if (branches === null) {
+    return [{ key: `branchStatus-${errorIndex}`, kind: 'branchStatus' }];
+  }
+  return branches.map((branch, index) => ({
+    key: `branch-${errorIndex}-${index}`,
+    kind: 'branch',
+    side,
+    branch,
+    isFirst: index === 0,
+    isLast: index === branches.length - 1,
+  }));
+}
+
+/** Flattens both sides into the rows of one virtualized list, starting with a side that fails. */
+export function listEvidenceItems(
+  { errors, omittedErrorCounts }: Evidence,
+  run: ReplayRun,
+  expansion: Expansion | null,
+): EvidenceItem[] {
+  function listSideItems(side: SchemaSide): EvidenceItem[] {
+    const errorIndices = errors.flatMap((error, index) => (error.side === side ? [index] : []));
+    if (errorIndices.length === 0) {
+      return [
+        { key: side, kind: 'heading', title: SIDE_LABELS[side] },
+        { key: `noErrors-${side}`, kind: 'noErrors' },
+      ];
+    }
+    const failsClosed = run.unsupported[side].length > 0;
+    const omittedCount = omittedErrorCounts[side];
+    const status = failsClosed
+      ? 'fails closed'
+      : formatQuantity(errorIndices.length + omittedCount, 'error');
+    const items: EvidenceItem[] = [
+      { key: side, kind: 'heading', title: `${SIDE_LABELS[side]} · ${status}` },
+    ];
+    for (const errorIndex of errorIndices) {
+      const isFirst = errorIndex === errorIndices[0];
+      items.push({ key: `error-${errorIndex}`, kind: 'error', errorIndex, isFirst });
+      if (errorIndex === expansion?.errorIndex) {
+        listBranchItems(side, expansion).forEach(item => items.push(item));
+      }
+    }
+    if (omittedCount > 0) {
+      const message = failsClosed
+        ? `Schema Bay lists ${formatQuantity(omittedCount, 'more problem')}.`
+        : `${formatQuantity(omittedCount, 'more error')} omitted. A replay keeps the first ${errorIndices.length} on each side.`;
+      items.push({ key: `omitted-${side}`, kind: 'omitted', message });
+    }
+    return items;
+  }
+
+  const isRecovered = errors.length > 0 && errors.every(({ side }) => side === 'baseline');
+  const sides: SchemaSide[] = isRecovered ? ['baseline', 'candidate'] : ['candidate', 'baseline'];
+  return sides.flatMap(listSideItems);
+}

@@ -1,0 +1,87 @@
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../Components/Card';
+import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
+import { formatPointer } from '../../Components/formatters/formatPointer';
+import { Icon } from '../../Components/Icon';
+import { Row } from '../../Components/Row';
+import { SectionHeading } from '../../Components/SectionHeading';
+import { Tag } from '../../Components/Tag';
+import { Text } from '../../Components/Text';
+import { encodeCause } from '../../engine/causes/findCauses';
+import type { Cause } from '../../engine/causes/types';
+import type { LatestReplay } from '../../models/workspace';
+import { readCausePayloadIds } from '../../store/replay/readCausePayloadIds';
+import { useRunAction } from '../hooks/useRunAction';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { CauseText } from './CauseText';
+import { useSetFilter } from './useSetFilter';
+
+const COLLAPSED_CAUSE_COUNT = 3;
+
+function formatCause({ instancePattern, message }: Cause): string {
+  return `${formatPointer(instancePattern)} ${message}`;
+}
+
+function formatExpandLabel({ causes, causeCount }: LatestReplay): string {
+  return causes.length < causeCount
+    ? `Show the top ${formatCount(causes.length)}`
+    : `Show all ${formatQuantity(causeCount, 'cause')}`;
+}
+
+export const CauseList = memo(function CauseList({
+  replay,
+}: {
+  replay: LatestReplay;
+}): ReactElement {
+  const runAction = useRunAction();
+  const setFilter = useSetFilter();
+  const projectId = useWorkspace().project.id;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { run, causes, causeCount } = replay;
+
+  // The toggle takes one row, so it never hides just one.
+  const isCollapsible = causes.length > COLLAPSED_CAUSE_COUNT + 1;
+  const visibleCauses =
+    isCollapsible && !isExpanded ? causes.slice(0, COLLAPSED_CAUSE_COUNT) : causes;
+  const title =
+    visibleCauses.length < causeCount
+      ? `Causes · top ${formatCount(visibleCauses.length)} of ${formatCount(causeCount)}`
+      : 'Causes';
+
+  async function filterByCause(cause: Cause): Promise<void> {
+    const result = await runAction(readCausePayloadIds({ projectId, runId: run.id, cause }));
+    if (result.ok) {
+      setFilter({ kind: 'payloads', label: formatCause(cause), payloadIds: result.value, cause });
+    }
+  }
+
+  return (
+    <>
+      <SectionHeading title={title} />
+      <Card>
+        {visibleCauses.map(({ payloadCount, ...cause }) => (
+          <Row
+            key={encodeCause(cause)}
+            accessibilityLabel={`${formatCause(cause)}: ${formatQuantity(payloadCount, 'payload')}`}
+            hasChevron
+            onPress={() => filterByCause(cause)}
+          >
+            <CauseText cause={cause} />
+            <Tag tone="danger" label={formatCount(payloadCount)} />
+          </Row>
+        ))}
+        {isCollapsible && (
+          <Row onPress={() => setIsExpanded(!isExpanded)}>
+            <Text variant="captionStrong" color="accent" style={styles.toggleLabel}>
+              {isExpanded ? 'Show fewer' : formatExpandLabel(replay)}
+            </Text>
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="accent" />
+          </Row>
+        )}
+      </Card>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ toggleLabel: { flex: 1 } });

@@ -1,0 +1,57 @@
+import { readContent } from '../../database/contentRepository';
+import { readEvidence } from '../../database/replayResultRepository';
+import type { RunAddress } from '../../database/replayRunRepository';
+import type { SourceRange } from '../../engine/json/types';
+import type { EvidenceError } from '../../engine/replay/types';
+import type { SchemaPairReference } from '../../models/schema';
+import { createQueryThunk } from '../createAppThunk';
+import type { ThunkContext } from '../createThunkContext';
+import { prepareReplayer } from '../replay/prepareReplayer';
+
+export type { ErrorDetails } from '../../worker/evidenceTasks';
+
+/** One result of a run. The fingerprints name the texts that were replayed, not the current ones. */
+export type ResultReference = RunAddress &
+  SchemaPairReference & { payloadId: string; payloadSha: string };
+
+async function prepareReplayedPayload(
+  context: ThunkContext,
+  reference: ResultReference,
+): Promise<{ replayerKey: string; bytes: Uint8Array }> {
+  const bytes = await readContent(context.database, reference.payloadSha);
+  const { replayerKey } = await prepareReplayer(context, reference);
+  return { replayerKey, bytes };
+}
+
+/** Needs no worker, so the errors appear at once even for a 5 MB payload. */
+export const readResultEvidence = createQueryThunk(
+  'evidence/readResultEvidence',
+  (reference: ResultReference, { extra }) =>
+    readEvidence(extra.database, reference, reference.payloadId),
+);
+
+/** Returns one entry for each error of the result's evidence, in the same order. */
+export const readErrorDetails = createQueryThunk(
+  'evidence/readErrorDetails',
+  async (reference: ResultReference, { extra }) => {
+    const { errors } = await readEvidence(extra.database, reference, reference.payloadId);
+    const payload = await prepareReplayedPayload(extra, reference);
+    return extra.engineWorker.runTask('describeErrors', { ...payload, errors });
+  },
+);
+
+export const readOtherBranches = createQueryThunk(
+  'evidence/readOtherBranches',
+  async ({ reference, error }: { reference: ResultReference; error: EvidenceError }, { extra }) => {
+    const payload = await prepareReplayedPayload(extra, reference);
+    return extra.engineWorker.runTask('listOtherBranches', { ...payload, error });
+  },
+);
+
+export const readPayloadExcerpt = createQueryThunk(
+  'evidence/readPayloadExcerpt',
+  async ({ payloadSha, range }: { payloadSha: string; range: SourceRange }, { extra }) => {
+    const bytes = await readContent(extra.database, payloadSha);
+    return extra.engineWorker.runTask('createPayloadExcerpt', { bytes, range });
+  },
+);

@@ -1,0 +1,10 @@
+import { listCausePayloadIds } from '../../database/replayCauseRepository';
+import type { RunAddress } from '../../database/replayRunRepository';
+import type { Cause } from '../../engine/causes/types';
+import { createQueryThunk } from '../createAppThunk';
+
+export const readCausePayloadIds = createQueryThunk(
+  'replay/readCausePayloadIds',
+  ({ cause, ...runAddress }: RunAddress & { cause: Cause }, { extra }) =>
+    listCausePayloadIds(extra.database, runAddress, cause),
+);

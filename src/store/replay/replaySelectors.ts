@@ -1,0 +1,11 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { filterResults } from '../../models/replay';
+import type { RootState } from '../types';
+import { selectWorkspace } from '../workspace/workspaceSlice';
+import { selectReplayFilter } from './replaySlice';
+
+/** The rows of the impact matrix, which Evidence also steps through. */
+export const selectFilteredResults = createSelector(
+  [(state: RootState) => selectWorkspace(state)?.replay?.results, selectReplayFilter],
+  (results, filter) => filterResults(results ?? [], filter),
+);

@@ -1,0 +1,38 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+/** Presses Replay in the header of any section, and waits until the results are current. */
+export async function runReplay(page: Page): Promise<void> {
+  const replayButton = page.getByRole('button', { name: 'Replay', exact: true });
+  await replayButton.click();
+  await expect(getVerdictChip(page, 'All')).toBeVisible();
+  await expect(page.getByText('Results are stale.').filter({ visible: true })).toBeHidden();
+  await expect(replayButton).toBeEnabled();
+}
+
+/** `label` is "All" or a verdict such as "Regression". The chip's text ends with its count. */
+export function getVerdictChip(page: Page, label: string): Locator {
+  return page.getByRole('radio', { name: new RegExp(`^${label} [\\d,]+$`) });
+}
+
+/** The row's accessible name is the file name, the verdict and the result on each side. */
+export function getMatrixRow(page: Page, fileName: string): Locator {
+  return page
+    .getByRole('button', { name: `${fileName}, ` })
+    .and(page.getByRole('button', { name: /\. (Passes|Fails|Not valid) / }));
+}
+
+export async function openEvidence(page: Page, fileName: string): Promise<void> {
+  await getMatrixRow(page, fileName).click();
+  await expect(page.getByRole('heading', { name: fileName, exact: true })).toBeVisible();
+}
+
+/** `cause` is the pointer and the message, such as "/amount must be > 0". */
+export async function filterByCause(page: Page, cause: string): Promise<void> {
+  await page.getByRole('button', { name: `${cause}: ` }).click();
+  await expect(page.getByRole('button', { name: 'Clear filter' })).toBeVisible();
+}
+
+export async function draftPatchFromCause(page: Page, cause: string): Promise<void> {
+  await filterByCause(page, cause);
+  await page.getByRole('button', { name: 'Draft a patch for this cause' }).click();
+}
