@@ -1,8 +1,12 @@
 import { parseInspectedPayload } from '../json/parseInspectedPayload';
-import type { PayloadInspection } from '../json/types';
+import type { JsonValue, PayloadInspection } from '../json/types';
 import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
-import type { ErrorFinder } from '../schema/evaluation/createValidator';
+import { isSameError } from '../schema/evaluation/isSameError';
 import type { ErrorList, ValidationError } from '../schema/evaluation/types';
+import {
+  createCandidateErrorFinder,
+  type CandidateErrorFinder,
+} from '../schema/residual/createCandidateErrorFinder';
 import type { SchemaPair, SchemaSide, UnsupportedKeyword } from '../schema/types';
 import { hasOtherBranches } from '../schema/unions/listOtherBranches';
 import { getVerdict } from './getVerdict';
@@ -37,7 +41,10 @@ export type Replayer = {
   ): OtherBranch[];
 };
 
-function createErrorFinder({ status, validator }: LoadedSchema): ErrorFinder {
+function createErrorFinder({
+  status,
+  validator,
+}: LoadedSchema): (instance: JsonValue) => ErrorList {
   if (validator !== null) {
     return validator.findErrors;
   }
@@ -57,16 +64,18 @@ function appendEvidence(
   return evidence;
 }
 
-function findSameError(
-  { errors }: ErrorList,
-  evidence: EvidenceError,
-): ValidationError | undefined {
-  return errors.find(
-    error =>
-      error.instancePointer === evidence.instancePointer &&
-      error.schemaPointer === evidence.schemaPointer &&
-      error.message === evidence.message,
-  );
+function selectCandidateErrorFinder(
+  baseline: LoadedSchema,
+  candidate: LoadedSchema,
+): CandidateErrorFinder {
+  if (baseline === candidate) {
+    return (_, baselineErrors) => baselineErrors;
+  }
+  if (baseline.validator !== null && candidate.validator !== null) {
+    return createCandidateErrorFinder(baseline.validator, candidate.validator);
+  }
+  const findErrors = createErrorFinder(candidate);
+  return instance => findErrors(instance);
 }
 
 export function createReplayer(schemas: SchemaPair): Replayer {
@@ -74,11 +83,7 @@ export function createReplayer(schemas: SchemaPair): Replayer {
   const baseline = loadSchema(schemas.baselineText, schemas);
   const candidate = isSameSchema ? baseline : loadSchema(schemas.candidateText, schemas);
   const findBaselineErrors = createErrorFinder(baseline);
-  const findCandidateErrors = createErrorFinder(candidate);
-  const findRegressionErrors =
-    baseline.validator && candidate.validator
-      ? candidate.validator.createResidualErrorFinder(baseline.validator)
-      : findCandidateErrors;
+  const findCandidateErrors = selectCandidateErrorFinder(baseline, candidate);
 
   function replayPayload(text: string, inspection: PayloadInspection): PayloadReplay {
     if (inspection.parseError !== null) {
@@ -93,8 +98,7 @@ export function createReplayer(schemas: SchemaPair): Replayer {
     const instance = parseInspectedPayload(text, inspection);
     const baselineResult = findBaselineErrors(instance);
     const baselineValid = baselineResult.errors.length === 0;
-    const findErrors = baselineValid ? findRegressionErrors : findCandidateErrors;
-    const candidateResult = isSameSchema ? baselineResult : findErrors(instance);
+    const candidateResult = findCandidateErrors(instance, baselineResult);
     const candidateValid = candidateResult.errors.length === 0;
     const errors: EvidenceError[] = [];
     if (!baselineValid || !candidateValid) {
@@ -123,11 +127,14 @@ export function createReplayer(schemas: SchemaPair): Replayer {
       return errors.map(() => undefined);
     }
     const instance = parseInspectedPayload(text, inspection);
+    const baselineResult = findBaselineErrors(instance);
     const results = {
-      baseline: findBaselineErrors(instance),
-      candidate: findCandidateErrors(instance),
+      baseline: baselineResult,
+      candidate: findCandidateErrors(instance, baselineResult),
     };
-    return errors.map(error => findSameError(results[error.side], error));
+    return errors.map(evidence =>
+      results[evidence.side].errors.find(error => isSameError(error, evidence)),
+    );
   }
 
   function listOtherBranches(

@@ -27,14 +27,15 @@ test.each(['subset', '2020-12', 'draft-07'])(
       instanceLists,
       ({ baseline, candidate }, instances) => {
         const listCandidateErrors = replayer =>
-          instances.map(instance =>
-            replayText(replayer, JSON.stringify(instance)).errors.filter(
-              ({ side }) => side === 'candidate',
-            ),
-          );
+          instances.map(instance => {
+            const { errors } = replayText(replayer, JSON.stringify(instance));
+            return new Set(
+              errors.filter(({ side }) => side === 'candidate').map(error => JSON.stringify(error)),
+            );
+          });
 
         expect(listCandidateErrors(createFullReplayer(baseline, candidate))).toEqual(
-          listCandidateErrors(createFullReplayer(false, candidate)),
+          listCandidateErrors(createFullReplayer(candidate, candidate)),
         );
       },
     );
@@ -115,4 +116,33 @@ test.each([
     verdict: 'regression',
     errors: findEvidence(candidate, payload),
   });
+});
+
+test("the candidate's new errors come before those that it shares with the baseline", () => {
+  const replayer = createFullReplayer(
+    { required: ['id'] },
+    { required: ['id'], properties: { amount: { minimum: 1 } } },
+  );
+
+  const { errors } = replayText(replayer, '{"amount":0}');
+
+  expect(errors.map(({ side, keyword }) => `${side} ${keyword}`)).toEqual([
+    'baseline required',
+    'candidate minimum',
+    'candidate required',
+  ]);
+});
+
+test('an error in a definition that was renamed has the location of each side', () => {
+  const replayer = createFullReplayer(
+    { items: { $ref: '#/$defs/a' }, $defs: { a: { minimum: 1 } } },
+    { items: { $ref: '#/$defs/b' }, $defs: { b: { minimum: 1 } } },
+  );
+
+  const { errors } = replayText(replayer, '[0]');
+
+  expect(errors.map(error => error.schemaPointer)).toEqual([
+    '/$defs/a/minimum',
+    '/$defs/b/minimum',
+  ]);
 });

@@ -1,5 +1,6 @@
 import { MAX_NESTING_DEPTH } from '../../../src/engine/limits';
 import { createReplayer } from '../../../src/engine/replay/createReplayer';
+import { compileSchema } from '../../../src/engine/schema/compileSchema';
 import { findEvidence } from '../../support/findEvidence';
 import { replayText } from '../../support/replayText';
 
@@ -125,4 +126,10 @@ test('errors below a huge key are only counted, after the first', () => {
   );
 
   expect([errors.length, omittedErrorCounts.candidate]).toEqual([1, 2]);
+});
+
+test('the list of unsupported keywords ends when its pointers repeat a huge name', () => {
+  const schema = { properties: { ['k'.repeat(1500000)]: { a: 1, b: 1, c: 1 } } };
+
+  expect(compileSchema(JSON.stringify(schema), { profile: 'full' }).unsupported).toHaveLength(2);
 });

@@ -12,6 +12,9 @@ import { findValueProblem } from './findValueProblem';
 
 type Problem = Pick<UnsupportedKeyword, 'reason' | 'remedy'>;
 
+/** In UTF-16 code units. The list ends here, because every pointer can repeat a huge name. */
+const MAX_LIST_TEXT_LENGTH = 2_000_000;
+
 const CYCLE_REASON = 'Leads back to itself without descending into the payload';
 
 function findDraftProblem(node: SchemaNode, schemaUri: JsonValue): string | null {
@@ -39,17 +42,20 @@ function findUnknownKeywordProblem(
     : { reason: `${reason}. Full JSON Schema lets you mark it as an annotation`, remedy: null };
 }
 
-/** Lists every reason why `document` fails closed, whether or not a payload can reach it. */
+/** Lists the reasons why `document` fails closed, whether or not a payload can reach them. */
 export function findUnsupportedKeywords(
   document: SchemaDocument,
   options: SchemaOptions,
   compilePattern: PatternCompiler,
 ): UnsupportedKeyword[] {
   const unsupported: UnsupportedKeyword[] = [];
+  let textLength = 0;
 
   function addProblem(node: SchemaNode, keyword: string, problem: Problem | null): void {
-    if (problem !== null) {
-      unsupported.push({ pointer: getKeywordPointer(node, keyword), keyword, ...problem });
+    if (problem !== null && textLength <= MAX_LIST_TEXT_LENGTH) {
+      const pointer = getKeywordPointer(node, keyword);
+      textLength += pointer.length + problem.reason.length;
+      unsupported.push({ pointer, keyword, ...problem });
     }
   }
 

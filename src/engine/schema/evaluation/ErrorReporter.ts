@@ -2,6 +2,7 @@ import { getJsonType } from '../../json/getJsonType';
 import type { JsonValue } from '../../json/types';
 import { appendToken } from '../../pointer/formatPointer';
 import { getKeywordPointer, getNodePointer, type SchemaNode } from '../document/SchemaNode';
+import { isSameError } from './isSameError';
 import type {
   ChildKey,
   ErrorList,
@@ -13,47 +14,56 @@ import type {
 
 /** In UTF-16 code units. A pointer can contain a huge key, so a count alone is no bound. */
 const MAX_ERROR_TEXT_LENGTH = 100_000;
+const COUNTED_POINTER_LENGTH = 2000;
 
 /** One error pass. It tracks the keyword and the instance location that are being evaluated. */
 export class ErrorReporter implements ErrorList {
-  errors: ValidationError[];
-  omittedCount: number;
+  errors: ValidationError[] = [];
+  omittedCount = 0;
   /** A trial measures how close a branch comes, and counts each union in it as one error. */
-  isTrial: boolean;
+  isTrial = false;
   /** The current keyword. It also names the error of a `false` subschema that it applies. */
   source: ErrorSource;
-  instancePointer: string;
-  union: FailedUnion | null;
+  instancePointer = '';
+  union: FailedUnion | null = null;
   private maxErrorCount: number;
-  private textLength: number;
+  private textLength = 0;
   /** The instance pointers at which each shared subschema has already reported its errors. */
-  private reportedPointers: Map<SchemaNode, Set<string>> | null;
+  private reportedPointers: Map<SchemaNode, Set<string>> | null = null;
 
   constructor(source: ErrorSource, maxErrorCount: number) {
-    this.errors = [];
-    this.omittedCount = 0;
-    this.isTrial = false;
     this.source = source;
-    this.instancePointer = '';
-    this.union = null;
     this.maxErrorCount = maxErrorCount;
-    this.textLength = 0;
-    this.reportedPointers = null;
   }
 
   /** Adds an error at the instance, or at its member or item `key`. */
   addError(message: string, key?: ChildKey, source = this.source): void {
-    const pointer =
-      key === undefined ? this.instancePointer : appendToken(this.instancePointer, key);
+    const pointer = key === undefined ? this.instancePointer : this.getChildPointer(key);
     source.pointer ??= getKeywordPointer(source.node, source.keyword);
-    this.storeError(pointer, source.pointer, source.keyword, message);
+    this.storeError({
+      instancePointer: pointer,
+      schemaPointer: source.pointer,
+      keyword: source.keyword,
+      message,
+      union: this.union,
+    });
+  }
+
+  /** Adds errors from another pass, except those that this one has found too. */
+  addKnownErrors(knownErrors: ValidationError[]): void {
+    for (let index = 0; index < knownErrors.length; index++) {
+      const knownError = knownErrors[index];
+      if (!this.errors.some(error => isSameError(error, knownError))) {
+        this.storeError(knownError);
+      }
+    }
   }
 
   /** Reports why `child`, the member or item at `key`, fails `subschema`, if it does. */
   checkChild(subschema: Subschema, child: JsonValue, key: ChildKey): void {
     if (typeof child !== subschema.acceptedTypeof && !subschema.isValid(child)) {
       const { instancePointer } = this;
-      this.instancePointer = appendToken(instancePointer, key);
+      this.instancePointer = this.getChildPointer(key);
       this.reportSubschema(subschema, child);
       this.instancePointer = instancePointer;
     }
@@ -72,12 +82,13 @@ export class ErrorReporter implements ErrorList {
     const outerSource = this.source;
     if (node.schema === false) {
       subschema.pointer ??= getNodePointer(node);
-      return this.storeError(
-        this.instancePointer,
-        subschema.pointer,
-        outerSource.keyword,
-        'is not allowed',
-      );
+      return this.storeError({
+        instancePointer: this.instancePointer,
+        schemaPointer: subschema.pointer,
+        keyword: outerSource.keyword,
+        message: 'is not allowed',
+        union: this.union,
+      });
     }
     if (subschema.isShared && !this.registerVisit(node)) {
       return;
@@ -100,6 +111,16 @@ export class ErrorReporter implements ErrorList {
     this.source = outerSource;
   }
 
+  /** Once errors are only counted, a pointer just tells locations apart, and its end suffices. */
+  private getChildPointer(key: ChildKey): string {
+    const { instancePointer } = this;
+    const isShortened = this.omittedCount > 0 && instancePointer.length > COUNTED_POINTER_LENGTH;
+    return appendToken(
+      isShortened ? instancePointer.slice(-COUNTED_POINTER_LENGTH) : instancePointer,
+      key,
+    );
+  }
+
   /** Returns true the first time that it sees `node` at the current instance location. */
   private registerVisit(node: SchemaNode): boolean {
     this.reportedPointers ??= new Map();
@@ -109,20 +130,16 @@ export class ErrorReporter implements ErrorList {
     return isFirstVisit;
   }
 
-  private storeError(
-    instancePointer: string,
-    schemaPointer: string,
-    keyword: string,
-    message: string,
-  ): void {
+  private storeError(error: ValidationError): void {
     const errorCount = this.errors.length;
-    this.textLength += instancePointer.length + schemaPointer.length + message.length;
+    this.textLength +=
+      error.instancePointer.length + error.schemaPointer.length + error.message.length;
     // The first error is kept at any length, so that an invalid payload always has evidence.
     if (
       errorCount === 0 ||
       (errorCount < this.maxErrorCount && this.textLength <= MAX_ERROR_TEXT_LENGTH)
     ) {
-      this.errors.push({ instancePointer, schemaPointer, keyword, message, union: this.union });
+      this.errors.push(error);
     } else {
       this.omittedCount++;
     }

@@ -88,7 +88,9 @@ export function combineAssertionsByType(
   }
   if (typeValue === 'object') {
     const isValidObject = conjoinForType(assertions, 'object');
-    return instance => isJsonObject(instance) && isValidObject(instance);
+    // Reading `constructor` is much cheaper than the full test, and proves most objects to be one.
+    return instance =>
+      (instance?.constructor === Object || isJsonObject(instance)) && isValidObject(instance);
   }
   if (typeValue === undefined && assertions.every(assertion => !assertion.instanceType)) {
     return conjoinPredicates(assertions.map(assertion => assertion.isValid));

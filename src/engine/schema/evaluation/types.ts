@@ -86,4 +86,9 @@ export type ValidationError = {
   union: FailedUnion | null;
 };
 
-export type ErrorList = { errors: ValidationError[]; omittedCount: number };
+export type ErrorList = {
+  errors: ValidationError[];
+  omittedCount: number;
+  /** True when a limit ended the evaluation, which the first error then describes. */
+  isAborted?: boolean;
+};

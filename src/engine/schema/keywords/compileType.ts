@@ -9,7 +9,7 @@ export function listTypeNames(value: TypeValue): string[] {
   return typeof value === 'string' ? [value] : value;
 }
 
-export function matchesType(instance: JsonValue, typeNames: string[]): boolean {
+function matchesType(instance: JsonValue, typeNames: string[]): boolean {
   const type = getJsonType(instance);
   return (
     typeNames.includes(type) ||

@@ -20,7 +20,7 @@ const EVALUATED_SIBLINGS: Record<string, string[] | undefined> = {
   contains: ['minContains', 'maxContains'],
 };
 
-/** A valid instance has passed every subschema that these keywords applied. */
+/** The errors of these keywords are exactly those of the subschemas that they apply. */
 const CONJUNCTIVE_KEYWORDS = [
   'properties',
   'patternProperties',
@@ -34,9 +34,11 @@ function hasEditedSelection({ editedKeywords }: SubschemaPair, keyword: string):
   return SELECTING_SIBLINGS[keyword]?.some(sibling => editedKeywords.includes(sibling)) ?? false;
 }
 
-function canFail(pair: SubschemaPair, keyword: string): boolean {
+function isInResidual(pair: SubschemaPair, keyword: string): boolean {
   const { changedKeywords } = pair;
   return (
+    // `type` costs nothing, because it selects the fast path for that type.
+    keyword === 'type' ||
     changedKeywords.includes(keyword) ||
     hasEditedSelection(pair, keyword) ||
     (EVALUATED_SIBLINGS[keyword]?.some(sibling => changedKeywords.includes(sibling)) ?? false) ||
@@ -63,9 +65,9 @@ function hasDynamicReference({ document }: SubschemaCompiler): boolean {
 }
 
 /**
- * A fast path: returns the part of the candidate that an instance can still fail after it has passed
- * the baseline. For such an instance it gives the same errors as the whole candidate. It leaves out
- * unchanged keywords only through conjunctions; a changed union, `not` or `if` is kept whole.
+ * Returns the part of `candidate` that `baseline` does not have. What it leaves out gives the same
+ * errors in both, for any instance. It leaves out unchanged keywords only through conjunctions; a
+ * changed union, `not` or `if` is kept whole. Swapping the arguments gives the baseline's residual.
  */
 export function createResidual(
   baseline: SubschemaCompiler,
@@ -90,7 +92,10 @@ export function createResidual(
             )
           : wholeContext.getSubschema(keyword, key),
     };
-    return { context, assertions: compileKeywords(context, keyword => canFail(pair, keyword)) };
+    return {
+      context,
+      assertions: compileKeywords(context, keyword => isInResidual(pair, keyword)),
+    };
   }
 
   function getResidual(baselineNode: SchemaNode, candidateNode: SchemaNode): Subschema {

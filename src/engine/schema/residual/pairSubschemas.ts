@@ -6,7 +6,7 @@ import { getKeywordSyntax, isAppliedKeyword, type ValueKind } from '../document/
 import type { SchemaNode } from '../document/SchemaNode';
 import type { SubschemaCompiler } from '../evaluation/createSubschemaCompiler';
 
-/** Two subschemas that the same path of keywords leads to in the baseline and in the candidate. */
+/** The subschemas at one location in the baseline and in the candidate. */
 export type SubschemaPair = {
   baseline: SchemaNode;
   candidate: SchemaNode;
@@ -27,7 +27,28 @@ function listSubschemaKeys(value: JsonValue, kind: ValueKind): (string | null)[]
   return keys;
 }
 
-/** Adds `keyword` to the changes of `changedPair`, and propagates that to whatever applies it. */
+function hasSameLocation(left: SchemaNode | null, right: SchemaNode | null): boolean {
+  if (left === null || right === null) {
+    return left === right;
+  }
+  return (
+    left.path.length === right.path.length &&
+    left.path.every((token, index) => token === right.path[index]) &&
+    hasSameLocation(left.parent, right.parent)
+  );
+}
+
+/** Errors name their location, so a subschema that has moved counts as changed. */
+function areComparable(left: SchemaNode, right: SchemaNode): boolean {
+  return (
+    typeof left.schema === 'object' &&
+    typeof right.schema === 'object' &&
+    left.resource.draft === right.resource.draft &&
+    hasSameLocation(left, right)
+  );
+}
+
+/** Adds `changedKeyword` to the changes of `changedPair`, and propagates that to whatever applies it. */
 function markChanged(changedPair: SubschemaPair, changedKeyword: string): void {
   const pending = [{ pair: changedPair, keyword: changedKeyword }];
   for (let use = pending.pop(); use !== undefined; use = pending.pop()) {
@@ -53,16 +74,11 @@ export function pairSubschemas(
     return pair?.baseline === baseline.resolveAlias(baselineNode) ? pair : null;
   };
 
-  /** A candidate node keeps its first counterpart, so that the number of pairs is linear. */
   function addPair(baselineNode: SchemaNode, candidateNode: SchemaNode): SubschemaPair | null {
     const left = baseline.resolveAlias(baselineNode);
     const right = candidate.resolveAlias(candidateNode);
     let pair = pairs.get(right);
-    const isComparable =
-      typeof left.schema === 'object' &&
-      typeof right.schema === 'object' &&
-      left.resource.draft === right.resource.draft;
-    if (pair === undefined && isComparable) {
+    if (pair === undefined && areComparable(left, right)) {
       pair = {
         baseline: left,
         candidate: right,
@@ -81,7 +97,11 @@ export function pairSubschemas(
     left: SchemaNode | null,
     right: SchemaNode | null,
   ): void {
-    if (typeof left?.schema === 'boolean' && left.schema === right?.schema) {
+    if (
+      typeof left?.schema === 'boolean' &&
+      left.schema === right?.schema &&
+      hasSameLocation(left, right)
+    ) {
       return;
     }
     const innerPair = left && right && addPair(left, right);
@@ -116,9 +136,10 @@ export function pairSubschemas(
       const rightNode = candidate.document.getSubschema(pair.candidate, keyword, key ?? undefined);
       compareSubschemas(pair, keyword, leftNode, rightNode);
     });
-    // `dependencies` also holds lists of names, which are no subschemas.
     const hasSameKeys = commonKeys.length === leftKeys.size && leftKeys.size === rightKeys.length;
-    return hasSameKeys && (kind !== 'schemaOrNamesMap' || areValuesEqual(left, right));
+    // `dependencies` also holds lists of names, and the message of `not` quotes its whole value.
+    const isComparedWhole = keyword === 'dependencies' || keyword === 'not';
+    return hasSameKeys && (!isComparedWhole || areValuesEqual(left, right));
   }
 
   function comparePair(pair: SubschemaPair): void {

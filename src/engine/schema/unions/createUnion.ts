@@ -30,7 +30,14 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
         describeBranch(document, document.getSubschema(node, keyword, index)),
       );
       const discriminator = findDiscriminator(document, descriptions);
-      analysis = { keyword, branches, descriptions, discriminator };
+      analysis = {
+        keyword,
+        branches,
+        descriptions,
+        discriminator,
+        indexesByType: {},
+        messages: {},
+      };
     }
     return analysis;
   }
@@ -39,7 +46,7 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
 
   /** A fast path: leaves out the branches that the discriminator's value rules out. */
   function listPossibleIndexes(instance: JsonValue): number[] {
-    if (!isDispatched || !isJsonObject(instance)) {
+    if (!isJsonObject(instance)) {
       return allIndexes;
     }
     const { discriminator } = analysis ?? getAnalysis();
@@ -52,10 +59,11 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
   }
 
   function countMatches(instance: JsonValue, maxCount: number): number {
-    const indexes = listPossibleIndexes(instance);
+    const indexes = isDispatched ? listPossibleIndexes(instance) : allIndexes;
     let matchCount = 0;
     for (let position = 0; position < indexes.length && matchCount < maxCount; position++) {
-      if (branches[indexes[position]].isValid(instance)) {
+      const branch = branches[indexes[position]];
+      if (typeof instance === branch.acceptedTypeof || branch.isValid(instance)) {
         matchCount++;
       }
     }
@@ -80,7 +88,7 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
   }
 
   function listAppliedBranches(instance: JsonValue): Subschema[] {
-    const matches = listPossibleIndexes(instance)
+    const matches = (isDispatched ? listPossibleIndexes(instance) : allIndexes)
       .map(index => branches[index])
       .filter(branch => branch.isValid(instance));
     // Without a match the schema fails anyway, and its members need no second error as unevaluated.

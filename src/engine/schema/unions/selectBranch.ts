@@ -1,10 +1,10 @@
+import { getJsonType } from '../../json/getJsonType';
 import { isJsonObject } from '../../json/isJsonObject';
-import { isJsonNumber } from '../../json/numbers';
-import type { JsonValue } from '../../json/types';
+import type { JsonType, JsonValue } from '../../json/types';
 import { ErrorReporter } from '../evaluation/ErrorReporter';
 import type { Subschema } from '../evaluation/types';
 import { formatAllowedValues, formatSchemaValue } from '../formatSchemaValue';
-import { formatTypeNames, matchesType } from '../keywords/compileType';
+import { formatTypeNames } from '../keywords/compileType';
 import { getDeclaredProperties, type BranchDescription } from './describeBranch';
 import type { Discriminator } from './findDiscriminator';
 
@@ -13,6 +13,9 @@ export type UnionAnalysis = {
   branches: Subschema[];
   descriptions: BranchDescription[];
   discriminator: Discriminator | null;
+  /** Caches of what depends only on the schema. */
+  indexesByType: Partial<Record<JsonType, number[]>>;
+  messages: { discriminator?: string; type?: string };
 };
 
 /** The index of the intended branch, or the message that says why there is none. */
@@ -73,9 +76,22 @@ function selectClosest(
     : formatNoMatch(union);
 }
 
-function acceptsType({ typeNames }: BranchDescription, instance: JsonValue): boolean {
+function acceptsType({ typeNames }: BranchDescription, type: JsonType): boolean {
   // A fraction was still meant for an `integer` branch rather than for one of another type.
-  return typeNames === null || matchesType(isJsonNumber(instance) ? 0 : instance, typeNames);
+  return (
+    typeNames === null ||
+    typeNames.includes(type) ||
+    (type === 'number' && typeNames.includes('integer'))
+  );
+}
+
+function formatDiscriminatorMismatch({ name, indexesByValue }: Discriminator): string {
+  const values = formatAllowedValues(Array.from(indexesByValue.keys()));
+  return `must have ${formatSchemaValue(name)} set to ${values}`;
+}
+
+function formatTypeMismatch({ descriptions }: UnionAnalysis): string {
+  return `must be ${formatTypeNames(descriptions.flatMap(({ typeNames }) => typeNames ?? []))}`;
 }
 
 /**
@@ -83,23 +99,23 @@ function acceptsType({ typeNames }: BranchDescription, instance: JsonValue): boo
  * else by type, else by the closest match.
  */
 export function selectBranch(union: UnionAnalysis, instance: JsonValue): BranchSelection {
-  const { descriptions, discriminator } = union;
-  const isTypeAccepted = (index: number): boolean => acceptsType(descriptions[index], instance);
+  const { descriptions, discriminator, messages } = union;
+  const type = getJsonType(instance);
+  const isTypeAccepted = (index: number): boolean => acceptsType(descriptions[index], type);
 
   if (discriminator && isJsonObject(instance) && Object.hasOwn(instance, discriminator.name)) {
     const { name, indexesByValue, unrestrictedIndexes } = discriminator;
     const indexes =
       indexesByValue.get(instance[name]) ?? unrestrictedIndexes.filter(isTypeAccepted);
-    if (indexes.length > 0) {
-      return selectClosest(union, indexes, instance);
-    }
-    const values = formatAllowedValues(Array.from(indexesByValue.keys()));
-    return `must have ${formatSchemaValue(name)} set to ${values}`;
+    return indexes.length > 0
+      ? selectClosest(union, indexes, instance)
+      : (messages.discriminator ??= formatDiscriminatorMismatch(discriminator));
   }
 
-  const indexes = descriptions.map((_, index) => index).filter(isTypeAccepted);
-  if (indexes.length > 0) {
-    return selectClosest(union, indexes, instance);
-  }
-  return `must be ${formatTypeNames(descriptions.flatMap(({ typeNames }) => typeNames ?? []))}`;
+  const indexes = (union.indexesByType[type] ??= descriptions
+    .map((_, index) => index)
+    .filter(isTypeAccepted));
+  return indexes.length > 0
+    ? selectClosest(union, indexes, instance)
+    : (messages.type ??= formatTypeMismatch(union));
 }
