@@ -2,8 +2,11 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { draftsSlice } from './drafts/draftsSlice';
 import { jobsSlice } from './jobs/jobsSlice';
 import { navigationSlice } from './navigation/navigationSlice';
+import { openedFilesSlice } from './openedFiles/openedFilesSlice';
+import { patchesSlice } from './patches/patchesSlice';
 import { projectsSlice } from './projects/projectsSlice';
 import { replaySlice } from './replay/replaySlice';
+import { reportsSlice } from './reports/reportsSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { startupSlice } from './startup/startupSlice';
 import { workspaceSlice } from './workspace/workspaceSlice';
@@ -12,8 +15,11 @@ export const rootReducer = combineSlices(
   draftsSlice,
   jobsSlice,
   navigationSlice,
+  openedFilesSlice,
+  patchesSlice,
   projectsSlice,
   replaySlice,
+  reportsSlice,
   settingsSlice,
   startupSlice,
   workspaceSlice,

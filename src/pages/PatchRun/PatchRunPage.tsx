@@ -1,7 +1,45 @@
 import type { ReactElement } from 'react';
+import { EmptyState } from '../../Components/EmptyState';
+import { ErrorState } from '../../Components/ErrorState';
+import { LoadingState } from '../../Components/LoadingState';
 import type { DetailParams } from '../../store/navigation/types';
+import { readPatchTargets } from '../../store/patches/readPatchTargets';
 import { DetailFrame } from '../frames/DetailFrame';
+import { useQuery } from '../hooks/useQuery';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { describeFailure } from '../text/describeFailure';
+import { PatchRunDetail } from './PatchRunDetail';
 
 export function PatchRunPage({ patchRunId }: DetailParams['patchRun']): ReactElement {
-  return <DetailFrame title="Patch run" subtitle={patchRunId} />;
+  const { project, patchRuns } = useWorkspace();
+  const run = patchRuns.find(({ id }) => id === patchRunId);
+  const query = useQuery(
+    readPatchTargets,
+    { projectId: project.id, runId: patchRunId },
+    `${run?.targetCounts.reverted}`,
+  );
+
+  if (run === undefined) {
+    return (
+      <DetailFrame title="Patch run">
+        <EmptyState icon="history" tone="neutral" title="This run was deleted" />
+      </DetailFrame>
+    );
+  }
+  if (query.status === 'ready') {
+    return <PatchRunDetail run={run} targets={query.value} />;
+  }
+  return (
+    <DetailFrame title="Patch run">
+      {query.status === 'loading' ? (
+        <LoadingState label="Loading the run" />
+      ) : (
+        <ErrorState
+          title="The run could not be loaded"
+          message={describeFailure(query.failure)}
+          onRetry={query.retry}
+        />
+      )}
+    </DetailFrame>
+  );
 }

@@ -1,0 +1,33 @@
+import { describeParseError } from '../patch/describeParseError';
+import { parsePatch } from '../patch/parsePatch';
+import type { ParsedPatch } from '../patch/types';
+
+/**
+ * A patch whose operations may have the member `onlyIfFails`. It names a keyword, and limits the
+ * operation to the locations that fail that keyword of the candidate schema.
+ */
+export type ConditionalPatch = ParsedPatch & {
+  /** The keyword of each conditional operation, by operation index. */
+  conditions: Map<number, string>;
+};
+
+type ConditionalPatchResult = { ok: true; patch: ConditionalPatch } | { ok: false; reason: string };
+
+export function parseConditionalPatch(patchText: string): ConditionalPatchResult {
+  const result = parsePatch(patchText);
+  if (!result.ok) {
+    return { ok: false, reason: `${describeParseError('patch', result.error)}.` };
+  }
+  const operations: { onlyIfFails?: unknown }[] = JSON.parse(patchText);
+  const conditions = new Map<number, string>();
+  for (let index = 0; index < operations.length; index++) {
+    const keyword = operations[index].onlyIfFails;
+    if (typeof keyword === 'string') {
+      conditions.set(index, keyword);
+    } else if (keyword !== undefined) {
+      const reason = `"onlyIfFails" of operation ${index} must name a keyword, such as "required".`;
+      return { ok: false, reason };
+    }
+  }
+  return { ok: true, patch: { ...result.patch, conditions } };
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { BottomActionBar } from '../../Components/BottomActionBar';
+import { Button } from '../../Components/Button';
+import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
+import { Dialog } from '../../Components/dialogs/Dialog';
+import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
+import type { Failure } from '../../models/failure';
+import { discardDrafts } from '../../store/drafts/discardDrafts';
+import { useAppDispatch } from '../../store/hooks';
+import { replaceDetail } from '../../store/navigation/navigationSlice';
+import { applyPatch } from '../../store/patches/applyPatch';
+import { INITIAL_PATCH_SETUP, updatePatchSetup } from '../../store/patches/patchesSlice';
+import type { DryRun } from '../../store/patches/types';
+import { settleAction } from '../hooks/settleAction';
+import { describeFailure } from '../text/describeFailure';
+import { showFailureToast } from '../text/showFailureToast';
+import { countOutcomes } from './summarizeDryRun';
+
+export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): ReactElement {
+  const dispatch = useAppDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [proofFailure, setProofFailure] = useState<Failure | null>(null);
+  const { failed, unproven } = countOutcomes(targets);
+  const applicableCount = targets.length - failed;
+
+  async function applyRequest(): Promise<void> {
+    const result = await settleAction(dispatch, applyPatch(request));
+    if (!result.ok) {
+      const showFailure =
+        result.failure.code === 'proofFailed' ? setProofFailure : showFailureToast;
+      showFailure(result.failure);
+      return;
+    }
+    dispatch(replaceDetail({ kind: 'patchRun', patchRunId: result.value.patchRunId }));
+    // The run now holds the text. After a failure it stays in the editor, to be corrected.
+    if (result.value.failedCount === 0) {
+      dispatch(discardDrafts({ projectId: request.projectId, draftKeys: ['patch'] }));
+      dispatch(updatePatchSetup(INITIAL_PATCH_SETUP));
+    }
+  }
+
+  return (
+    <>
+      <BottomActionBar>
+        {applicableCount === 0 ? (
+          <Button variant="secondary" label="Apply and record the failure" onPress={applyRequest} />
+        ) : (
+          <Button
+            label={`Apply to ${formatQuantity(applicableCount, 'payload')}`}
+            isDisabled={unproven > 0}
+            onPress={() => (failed > 0 ? setIsConfirming(true) : applyRequest())}
+          />
+        )}
+      </BottomActionBar>
+      {isConfirming && (
+        <ConfirmDialog
+          title={`Apply to ${formatCount(applicableCount)}, leave ${formatCount(failed)} unchanged?`}
+          message={`The patch fails for ${formatQuantity(failed, 'payload')}, so the run is marked failed. You can still apply its inverse.`}
+          confirmLabel={`Apply to ${formatCount(applicableCount)}`}
+          onConfirm={applyRequest}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+      {proofFailure && (
+        <Dialog
+          title="Proof failed"
+          message={describeFailure(proofFailure)}
+          onClose={() => setProofFailure(null)}
+          footer={<Button label="OK" onPress={() => setProofFailure(null)} />}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../Components/Button';
+import { Dialog } from '../../Components/dialogs/Dialog';
+import { ListRow } from '../../Components/ListRow';
+import { Tag } from '../../Components/Tag';
+import { VerdictTag } from '../../Components/VerdictTag';
+import type { DryRunTarget } from '../../store/patches/types';
+import { FileSearchList } from '../PatchEditor/FileSearchList';
+import { describeFailedIndex } from '../PatchRun/targetAppearance';
+
+type TargetListDialogProps = {
+  title: string;
+  targets: DryRunTarget[];
+  onSelect(target: DryRunTarget): void;
+  onClose(): void;
+};
+
+function OutcomeTag({ target: { outcome, verdicts } }: { target: DryRunTarget }): ReactElement {
+  switch (outcome.status) {
+    case 'failed':
+      return <Tag tone="danger" label={describeFailedIndex('Fails', outcome.failedIndex)} />;
+    case 'unproven':
+      return <Tag tone="danger" label="Proof failed" />;
+    case 'unchanged':
+      return <Tag label="No change" />;
+    case 'changed':
+      return verdicts ? <VerdictTag verdict={verdicts.after} /> : <Tag label="Changes" />;
+  }
+}
+
+export function TargetListDialog(props: TargetListDialogProps): ReactElement {
+  const { title, targets, onSelect, onClose } = props;
+  return (
+    <Dialog
+      title={title}
+      contentLayout="list"
+      onClose={onClose}
+      footer={<Button variant="secondary" label="Cancel" onPress={onClose} />}
+    >
+      <FileSearchList
+        items={targets}
+        getKey={target => target.payloadId}
+        renderRow={target => (
+          <ListRow
+            title={target.fileName}
+            truncate="middle"
+            trailing={<OutcomeTag target={target} />}
+            onPress={() => {
+              onClose();
+              onSelect(target);
+            }}
+          />
+        )}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../Components/EmptyState';
+import { SearchField } from '../../Components/SearchField';
+import { spacing } from '../../theme/metrics';
+
+type FileSearchListProps<Item> = {
+  items: Item[];
+  getKey(item: Item): string;
+  renderRow(item: Item): ReactElement;
+  /** A row above the matches, while there are any. */
+  renderFirstRow?(matches: Item[]): ReactElement;
+};
+
+/** The content of a dialog: rows that a search field filters by file name. */
+export function FileSearchList<Item extends { fileName: string }>({
+  items,
+  getKey,
+  renderRow,
+  renderFirstRow,
+}: FileSearchListProps<Item>): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const query = searchText.trim().toLowerCase();
+  const matches = items.filter(item => item.fileName.toLowerCase().includes(query));
+  return (
+    <FlashList
+      data={matches}
+      keyExtractor={getKey}
+      renderItem={({ item }) => renderRow(item)}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <>
+          <View style={styles.search}>
+            <SearchField label="Search payloads" value={searchText} onChangeText={setSearchText} />
+          </View>
+          {matches.length > 0 && renderFirstRow?.(matches)}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState isInline icon="magnify" title="No matches" message="Try another file name." />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

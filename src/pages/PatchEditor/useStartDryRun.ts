@@ -1,0 +1,17 @@
+import { Keyboard } from 'react-native';
+import { useAppDispatch } from '../../store/hooks';
+import { showDetail } from '../../store/navigation/navigationSlice';
+import { runDryRun } from '../../store/patches/runDryRun';
+import type { PatchRequest } from '../../store/patches/types';
+import { useRunAction } from '../hooks/useRunAction';
+
+export function useStartDryRun(): (request: PatchRequest) => Promise<void> {
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  return async request => {
+    Keyboard.dismiss();
+    if ((await runAction(runDryRun(request))).ok) {
+      dispatch(showDetail({ kind: 'dryRun' }));
+    }
+  };
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { BottomActionBar } from '../../Components/BottomActionBar';
+import { Button } from '../../Components/Button';
+import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
+import { formatQuantity } from '../../Components/formatters/formatCount';
+import { applyInverse } from '../../store/patches/applyInverse';
+import { useRunAction } from '../hooks/useRunAction';
+import { useWorkspace } from '../hooks/useWorkspace';
+
+type InverseBarProps = { runId: string; revertibleCount: number; conflictCount: number };
+
+export function InverseBar({
+  runId,
+  revertibleCount,
+  conflictCount,
+}: InverseBarProps): ReactElement {
+  const runAction = useRunAction();
+  const projectId = useWorkspace().project.id;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const conflictNote =
+    conflictCount > 0 ? ` It skips ${formatQuantity(conflictCount, 'conflict')}.` : '';
+  return (
+    <>
+      <BottomActionBar>
+        <Button
+          label="Apply inverse"
+          icon="undo-variant"
+          isDisabled={revertibleCount === 0}
+          onPress={() => setIsConfirming(true)}
+        />
+      </BottomActionBar>
+      {isConfirming && (
+        <ConfirmDialog
+          title={`Revert ${formatQuantity(revertibleCount, 'payload')}?`}
+          message={`The inverse restores the exact text from before this patch.${conflictNote}`}
+          confirmLabel="Revert"
+          onConfirm={() => runAction(applyInverse({ projectId, runId }))}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../Components/Banner';
+import { Card } from '../../Components/Card';
+import { CardSegment } from '../../Components/CardSegment';
+import { FilterChips } from '../../Components/FilterChips';
+import { formatQuantity } from '../../Components/formatters/formatCount';
+import { formatDateTime } from '../../Components/formatters/formatTime';
+import { ListRow } from '../../Components/ListRow';
+import { MenuButton } from '../../Components/MenuButton';
+import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
+import { SectionHeading } from '../../Components/SectionHeading';
+import type { ChangedPatchTarget, PatchRun, PatchTarget } from '../../models/patchRun';
+import { useAppDispatch } from '../../store/hooks';
+import { pushDetail } from '../../store/navigation/navigationSlice';
+import { classifyTargets, type TargetState } from '../../store/patches/classifyTargets';
+import { spacing } from '../../theme/metrics';
+import { OutcomeCard } from '../DryRun/OutcomeCard';
+import { DetailFrame } from '../frames/DetailFrame';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { describeRunOutcome } from './describeRunOutcome';
+import { InverseBar } from './InverseBar';
+import { TARGET_APPEARANCE, TARGET_STATES } from './targetAppearance';
+import { TargetDialog } from './TargetDialog';
+import { TargetRow } from './TargetRow';
+import { usePatchRunMenu } from './usePatchRunMenu';
+
+type PatchRunDetailProps = { run: PatchRun; targets: PatchTarget[] };
+
+export function PatchRunDetail({ run, targets }: PatchRunDetailProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { payloads } = useWorkspace();
+  const entries = useMemo(() => classifyTargets(targets, payloads), [targets, payloads]);
+  const menu = usePatchRunMenu(run, entries);
+  const [filter, setFilter] = useState<TargetState | 'all'>('all');
+  const [openTarget, setOpenTarget] = useState<ChangedPatchTarget | null>(null);
+
+  const groups = TARGET_STATES.map(state => ({
+    state,
+    entries: entries.filter(entry => entry.state === state),
+  })).filter(group => group.entries.length > 0);
+  const selectedGroup = groups.find(group => group.state === filter);
+  const visibleEntries = selectedGroup?.entries ?? groups.flatMap(group => group.entries);
+  const conflictCount = groups.find(group => group.state === 'conflict')?.entries.length ?? 0;
+  const time = formatDateTime(run.appliedAt);
+
+  function showPatch(): void {
+    const source = { sha256: run.patchSha };
+    dispatch(pushDetail({ kind: 'document', title: 'Patch', subtitle: time, source }));
+  }
+
+  const header = (
+    <>
+      <OutcomeCard {...describeRunOutcome(run, targets)} />
+      {conflictCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert"
+          title={`${formatQuantity(conflictCount, 'conflict')}.`}
+          message="The inverse skips a payload that changed after this run. Undo that change to revert it too."
+          style={styles.block}
+        />
+      )}
+      <Card style={styles.block}>
+        <ListRow
+          hasChevron
+          accessibilityLabel="View patch"
+          title="View patch"
+          subtitle={run.expandsWildcards ? 'Wildcards were on' : undefined}
+          onPress={showPatch}
+        />
+      </Card>
+      <SectionHeading title="Targets" />
+      {groups.length > 1 && (
+        <FilterChips<TargetState | 'all'>
+          label="Targets"
+          selectedValue={selectedGroup?.state ?? 'all'}
+          onSelect={setFilter}
+          chips={[
+            { value: 'all', label: 'All', count: entries.length },
+            ...groups.map(group => ({
+              ...TARGET_APPEARANCE[group.state],
+              value: group.state,
+              count: group.entries.length,
+            })),
+          ]}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <DetailFrame
+      title="Patch run"
+      subtitle={time}
+      iconButtons={<MenuButton label="Run actions" title="Patch run" items={menu.items} />}
+    >
+      <FlashList
+        data={visibleEntries}
+        keyExtractor={entry => entry.target.payloadId}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={PAGE_CONTENT_STYLE}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={groups.length > 1 ? styles.filteredHeader : undefined}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === visibleEntries.length - 1}>
+            <TargetRow entry={item} onOpen={setOpenTarget} />
+          </CardSegment>
+        )}
+      />
+      {run.targetCounts.applied > 0 && (
+        <InverseBar
+          runId={run.id}
+          revertibleCount={run.targetCounts.applied - conflictCount}
+          conflictCount={conflictCount}
+        />
+      )}
+      {openTarget && <TargetDialog target={openTarget} onClose={() => setOpenTarget(null)} />}
+      {menu.dialogs}
+    </DetailFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { marginTop: spacing.sm },
+  filteredHeader: { paddingBottom: spacing.xs },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../Components/Banner';
+import { Button } from '../../Components/Button';
+import { Card } from '../../Components/Card';
+import { Dialog } from '../../Components/dialogs/Dialog';
+import { FingerprintRow } from '../../Components/FingerprintRow';
+import { ListRow } from '../../Components/ListRow';
+import { LoadingState } from '../../Components/LoadingState';
+import type { ChangedPatchTarget } from '../../models/patchRun';
+import { useAppDispatch } from '../../store/hooks';
+import { pushDetail } from '../../store/navigation/navigationSlice';
+import { readTargetOperations } from '../../store/patches/readPatchTargets';
+import { OperationList } from '../DryRun/OperationList';
+import { useCopyText } from '../hooks/useCopyText';
+import { useQuery } from '../hooks/useQuery';
+import { describeFailure } from '../text/describeFailure';
+
+type TargetDialogProps = { target: ChangedPatchTarget; onClose(): void };
+
+/** What a run recorded for one payload. */
+export function TargetDialog({ target, onClose }: TargetDialogProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const copyFingerprint = useCopyText('Fingerprint');
+  const query = useQuery(readTargetOperations, { operationsSha: target.operationsSha });
+
+  function showDocument(title: string, sha256: string): void {
+    onClose();
+    dispatch(
+      pushDetail({ kind: 'document', title, subtitle: target.fileName, source: { sha256 } }),
+    );
+  }
+
+  return (
+    <Dialog
+      title={target.fileName}
+      onClose={onClose}
+      footer={<Button variant="secondary" label="Done" onPress={onClose} />}
+    >
+      {query.status === 'loading' && <LoadingState label="Loading operations" />}
+      {query.status === 'ready' && <OperationList summary={query.value} />}
+      {query.status === 'error' && (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title={describeFailure(query.failure)}
+          action={{ label: 'Try again', onPress: query.retry }}
+        />
+      )}
+      <Card>
+        <FingerprintRow label="Before" sha256={target.beforeSha} onCopy={copyFingerprint} />
+        <FingerprintRow label="After" sha256={target.afterSha} onCopy={copyFingerprint} />
+      </Card>
+      <Card>
+        <ListRow
+          hasChevron
+          title="View patch"
+          onPress={() => showDocument('Patch', target.patchSha)}
+        />
+        <ListRow
+          hasChevron
+          title="View inverse"
+          onPress={() => showDocument('Inverse', target.inverseSha)}
+        />
+      </Card>
+    </Dialog>
+  );
+}

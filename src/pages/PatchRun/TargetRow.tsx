@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { formatFingerprintPrefix } from '../../Components/formatters/formatFingerprint';
+import { ListRow } from '../../Components/ListRow';
+import { Tag } from '../../Components/Tag';
+import type { ChangedPatchTarget } from '../../models/patchRun';
+import type { ClassifiedTarget } from '../../store/patches/classifyTargets';
+import { TARGET_APPEARANCE } from './targetAppearance';
+
+type TargetRowProps = { entry: ClassifiedTarget; onOpen(target: ChangedPatchTarget): void };
+
+function describeEntry({ state, target, payload }: ClassifiedTarget): string {
+  if (state === 'failed') {
+    const { failedIndex, message } = target;
+    return failedIndex === null ? message : `Index ${failedIndex}: ${message}`;
+  }
+  if (state === 'conflict') {
+    return payload === null ? 'Deleted since this run' : 'Changed since this run';
+  }
+  const [before, after] = [target.beforeSha, target.afterSha].map(formatFingerprintPrefix);
+  return state === 'applied' ? `${before} → ${after}` : `${after} → ${before}`;
+}
+
+export function TargetRow({ entry, onOpen }: TargetRowProps): ReactElement {
+  const { state, target } = entry;
+  const appearance = TARGET_APPEARANCE[state];
+  const description = describeEntry(entry);
+  return (
+    <ListRow
+      accessibilityLabel={`${target.fileName}, ${appearance.label}, ${description}`}
+      title={target.fileName}
+      truncate="middle"
+      subtitle={description}
+      subtitleVariant={state === 'applied' || state === 'reverted' ? 'code' : 'caption'}
+      trailing={<Tag {...appearance} />}
+      hasChevron
+      onPress={target.status === 'failed' ? undefined : () => onOpen(target)}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import { useState, type ReactNode } from 'react';
+import type { MenuItem } from '../../Components/dialogs/ActionMenu';
+import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
+import { formatQuantity } from '../../Components/formatters/formatCount';
+import { showToast } from '../../Components/Toast';
+import type { PatchRun } from '../../models/patchRun';
+import { readContentText } from '../../store/content/readContentText';
+import { useAppDispatch } from '../../store/hooks';
+import { goBack } from '../../store/navigation/navigationSlice';
+import type { ClassifiedTarget } from '../../store/patches/classifyTargets';
+import { deletePatchRun } from '../../store/patches/deletePatchRun';
+import { exportPatchRun, type PatchExportKind } from '../../store/patches/exportPatchRun';
+import { useRunAction } from '../hooks/useRunAction';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { useOpenPatch } from '../PatchEditor/useOpenPatch';
+
+export function usePatchRunMenu(
+  run: PatchRun,
+  entries: ClassifiedTarget[],
+): { items: MenuItem[]; dialogs: ReactNode } {
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const patchOpener = useOpenPatch();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const address = { projectId: useWorkspace().project.id, runId: run.id };
+  const patchedCount = run.targetCounts.applied + run.targetCounts.reverted;
+  const migratedCount = entries.filter(entry => entry.state === 'applied').length;
+
+  async function exportFiles(kind: PatchExportKind): Promise<void> {
+    const result = await runAction(exportPatchRun({ ...address, kind }));
+    if (result.ok) {
+      showToast(`Saved ${result.value.fileName}`);
+    }
+  }
+
+  async function editPatch(): Promise<void> {
+    const result = await runAction(readContentText({ sha256: run.patchSha }));
+    if (result.ok) {
+      const payloadIds = entries.map(entry => entry.target.payloadId);
+      patchOpener.openPatch(result.value, {
+        selection: { kind: 'payloads', payloadIds, label: null },
+        expandsWildcards: false,
+        draftedOp: null,
+      });
+    }
+  }
+
+  async function deleteRun(): Promise<void> {
+    if ((await runAction(deletePatchRun(address))).ok) {
+      dispatch(goBack());
+      showToast('Patch run deleted');
+    }
+  }
+
+  const items: MenuItem[] = [
+    {
+      label: 'Export migrated payloads',
+      description: `${formatQuantity(migratedCount, 'payload')} with this run’s result`,
+      icon: 'file-export-outline',
+      isDisabled: migratedCount === 0,
+      onPress: () => exportFiles('migrated-payloads'),
+    },
+    {
+      label: 'Export inverses',
+      description: 'One JSON Patch per payload, to roll back',
+      icon: 'undo-variant',
+      isDisabled: patchedCount === 0,
+      onPress: () => exportFiles('inverses'),
+    },
+    {
+      label: 'Export patches',
+      description: 'One JSON Patch per payload, without wildcards',
+      icon: 'code-json',
+      isDisabled: patchedCount === 0,
+      onPress: () => exportFiles('patches'),
+    },
+    { label: 'Copy to the editor', icon: 'pencil-outline', onPress: editPatch },
+    {
+      label: 'Delete run',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => setIsConfirmingDelete(true),
+    },
+  ];
+
+  const { applied } = run.targetCounts;
+  const dialogs = (
+    <>
+      {patchOpener.dialog}
+      {isConfirmingDelete && (
+        <ConfirmDialog
+          isDestructive
+          title="Delete this patch run?"
+          message={
+            applied > 0
+              ? `Its inverse is deleted too, so you can no longer revert ${formatQuantity(applied, 'payload')}.`
+              : 'It is removed from the history. No payload changes.'
+          }
+          confirmLabel="Delete"
+          onConfirm={deleteRun}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </>
+  );
+  return { items, dialogs };
+}

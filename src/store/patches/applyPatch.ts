@@ -1,0 +1,118 @@
+import { buildInsertContent } from '../../database/contentRepository';
+import {
+  buildInsertPatchTarget,
+  buildPublishPatchRun,
+  buildStagePatchRun,
+} from '../../database/patchRunRepository';
+import type { Content } from '../../models/content';
+import { FailureError } from '../../models/failure';
+import type { PatchTarget } from '../../models/patchRun';
+import type { Payload } from '../../models/payload';
+import { createContent } from '../content/createContent';
+import { createActionThunk } from '../createAppThunk';
+import type { ThunkContext } from '../createThunkContext';
+import { runJob } from '../jobs/runJob';
+import { runWrite } from '../runWrite';
+import { buildPayloadChanges } from './buildPayloadChanges';
+import { patchTargets, type PatchedTarget } from './patchTargets';
+import { preparePatch } from './preparePatch';
+import type { PatchRequest } from './types';
+
+type TargetRecords = { target: PatchTarget; contents: Content[]; changedPayload: Payload | null };
+
+function createTargetRecords(
+  context: ThunkContext,
+  run: { patchSha: string; appliedAt: string },
+  { payload, result, isProven }: PatchedTarget,
+): TargetRecords {
+  const { id: payloadId, fileName, sha256: beforeSha } = payload;
+  const identity = { payloadId, fileName, beforeSha };
+  if (!result.ok) {
+    const { failedIndex, message } = result;
+    const target: PatchTarget = { ...identity, status: 'failed', failedIndex, message };
+    return { target, contents: [], changedPayload: null };
+  }
+  if (!isProven) {
+    throw new FailureError({ code: 'proofFailed', fileName });
+  }
+  const after = createContent(context, result.resultBytes);
+  const inverse = createContent(context, result.inverseBytes);
+  const operations = createContent(context, result.operationsBytes);
+  const plainPatch = result.plainPatchBytes && createContent(context, result.plainPatchBytes);
+  const patchedPayload = {
+    ...payload,
+    sha256: after.sha256,
+    sizeBytes: after.bytes.length,
+    inspection: result.inspection,
+    updatedAt: run.appliedAt,
+  };
+  return {
+    target: {
+      ...identity,
+      status: 'applied',
+      afterSha: after.sha256,
+      patchSha: plainPatch?.sha256 ?? run.patchSha,
+      inverseSha: inverse.sha256,
+      operationsSha: operations.sha256,
+    },
+    contents: [after, inverse, operations, plainPatch].filter(content => content !== null),
+    changedPayload: after.sha256 === beforeSha ? null : patchedPayload,
+  };
+}
+
+/** The payloads of one run often share their inverse and their operation records. */
+function listDistinctContents(records: TargetRecords[]): Content[] {
+  const contentsBySha = new Map<string, Content>();
+  for (const record of records) {
+    record.contents.forEach(content => contentsBySha.set(content.sha256, content));
+  }
+  return Array.from(contentsBySha.values());
+}
+
+/**
+ * Patches each target that the patch applies to, and records the others as failed. If one proof
+ * fails, nothing is stored.
+ */
+export const applyPatch = createActionThunk('patches/applyPatch', (request: PatchRequest, api) =>
+  runJob(api, { kind: 'applyPatch', projectId: request.projectId }, job =>
+    runWrite(api, async () => {
+      const { extra } = api;
+      const { projectId } = request;
+      const { keys, patchContent } = await preparePatch(extra, request);
+      const run = {
+        id: extra.idGenerator.generateId(),
+        patchSha: keys.patchSha,
+        expandsWildcards: request.expandsWildcards,
+        appliedAt: extra.clock.getIsoTimestamp(),
+      };
+      const address = { projectId, runId: run.id };
+      await extra.database.runBatch([
+        buildInsertContent(patchContent),
+        buildStagePatchRun(projectId, run),
+      ]);
+
+      const changedPayloads: Payload[] = [];
+      const counts = { applied: 0, failed: 0, reverted: 0 };
+      const options = { ...request, keys, includesVerdicts: false };
+      for await (const chunk of patchTargets(extra, job, options)) {
+        const records = chunk.map(target => createTargetRecords(extra, run, target));
+        await extra.database.runBatch([
+          ...listDistinctContents(records).map(buildInsertContent),
+          ...records.map(({ target }) => buildInsertPatchTarget(address, target)),
+        ]);
+        for (const { target, changedPayload } of records) {
+          counts[target.status] += 1;
+          if (changedPayload !== null) {
+            changedPayloads.push(changedPayload);
+          }
+        }
+      }
+
+      await job.commit([
+        ...buildPayloadChanges(projectId, changedPayloads),
+        buildPublishPatchRun(address),
+      ]);
+      return { patchRunId: run.id, appliedCount: counts.applied, failedCount: counts.failed };
+    }),
+  ),
+);

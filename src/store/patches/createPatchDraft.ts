@@ -1,0 +1,32 @@
+import { readContent } from '../../database/contentRepository';
+import { readPayload } from '../../database/payloadRepository';
+import type { DraftSubject } from '../../engine/draftPatch/types';
+import { FailureError } from '../../models/failure';
+import { createActionThunk } from '../createAppThunk';
+import { readCurrentSchemaPairReference, readSchemaPair } from '../schemas/readSchemaPair';
+import { readCauseTargetIds } from './listCauseTargets';
+
+export type DraftSource =
+  | Extract<DraftSubject, { kind: 'cause' }>
+  | (Extract<DraftSubject, { kind: 'error' }> & { payloadId: string });
+
+/** Returns a draft and its targets. It changes neither the editor nor any payload. */
+export const createPatchDraft = createActionThunk(
+  'patches/createPatchDraft',
+  async ({ projectId, source }: { projectId: string; source: DraftSource }, api) => {
+    const { database, engineWorker } = api.extra;
+    const payloadIds =
+      source.kind === 'cause' ? await readCauseTargetIds(api, source.cause) : [source.payloadId];
+    const payload = await readPayload(database, projectId, payloadIds[0]);
+    const schemaPair = await readCurrentSchemaPairReference(database, projectId);
+    const result = await engineWorker.runTask('draftPayloadPatch', {
+      schemas: await readSchemaPair(database, schemaPair),
+      payloadBytes: await readContent(database, payload.sha256),
+      subject: source,
+    });
+    if (!result.ok) {
+      throw new FailureError({ code: 'invalidInput', reason: result.reason });
+    }
+    return { ...result.draft, payloadIds };
+  },
+);

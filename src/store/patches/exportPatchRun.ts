@@ -1,0 +1,60 @@
+import { readContentChunks, readContentSizes } from '../../database/contentRepository';
+import { readProject } from '../../database/projectRepository';
+import type { RunAddress } from '../../database/replayRunRepository';
+import { createSafeFileName } from '../../formats/createSafeFileName';
+import { createEntryName } from '../../formats/zip/createEntryName';
+import { createActionThunk } from '../createAppThunk';
+import { createZipWriter } from '../files/createZipWriter';
+import { exportFile } from '../files/exportFile';
+import type { ClassifiedTarget } from './classifyTargets';
+import { readClassifiedTargets } from './readPatchTargets';
+
+export type PatchExportKind = 'inverses' | 'patches' | 'migrated-payloads';
+
+/** A run does not keep its results, so only a payload that still is one can be exported. */
+function findExportedSha(entry: ClassifiedTarget, kind: PatchExportKind): string | null {
+  if (entry.state === 'failed') {
+    return null;
+  }
+  if (kind === 'migrated-payloads') {
+    return entry.state === 'applied' ? entry.target.afterSha : null;
+  }
+  return kind === 'inverses' ? entry.target.inverseSha : entry.target.patchSha;
+}
+
+/** Saves a zip with one file per payload. A payload has the same entry name in every kind. */
+export const exportPatchRun = createActionThunk(
+  'patches/exportPatchRun',
+  async ({ kind, ...address }: RunAddress & { kind: PatchExportKind }, api) => {
+    const { database } = api.extra;
+    const project = await readProject(database, address.projectId);
+    const fileName = `${createSafeFileName(project.name)}-${kind}.zip`;
+    await exportFile(api, {
+      jobKind: 'exportFiles',
+      projectId: address.projectId,
+      fileName,
+      destination: { kind: 'save' },
+      async writeContent(appendBytes, job) {
+        const files = (await readClassifiedTargets(database, address)).flatMap((entry, index) => {
+          const sha256 = findExportedSha(entry, kind);
+          const name = createEntryName(index, entry.target.fileName);
+          return sha256 === null ? [] : [{ name, sha256 }];
+        });
+        const sizes = await readContentSizes(
+          database,
+          files.map(file => file.sha256),
+        );
+        const sizedFiles = files.map((file, index) => ({ ...file, sizeBytes: sizes[index] }));
+        const zipWriter = createZipWriter(api.extra, appendBytes);
+        let completedCount = 0;
+        for await (const chunk of readContentChunks(database, sizedFiles)) {
+          await zipWriter.addFiles(chunk.map(({ name, bytes }) => ({ name, bytes })));
+          completedCount += chunk.length;
+          job.reportProgress(completedCount, files.length);
+        }
+        await zipWriter.finishArchive();
+      },
+    });
+    return { fileName };
+  },
+);

@@ -1,0 +1,61 @@
+import { createSlice, freeze, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { forgetAllProjects, startLoadingWorkspace } from '../workspace/workspaceSlice';
+import { runDryRun } from './runDryRun';
+import type { DryRun, PatchSetup } from './types';
+
+export type PatchTab = 'editor' | 'history';
+
+type PatchesState = {
+  setup: PatchSetup;
+  tab: PatchTab;
+  dryRun: DryRun | null;
+  /** The index in `dryRun.targets` of the target that is on screen. */
+  targetIndex: number;
+};
+
+/** No target is chosen at first, so a draft from an earlier launch cannot reach the whole corpus. */
+export const INITIAL_PATCH_SETUP: PatchSetup = {
+  selection: { kind: 'payloads', payloadIds: [], label: null },
+  expandsWildcards: false,
+  draftedOp: null,
+};
+
+const initialState: PatchesState = {
+  setup: INITIAL_PATCH_SETUP,
+  tab: 'editor',
+  dryRun: null,
+  targetIndex: 0,
+};
+
+export const patchesSlice = createSlice({
+  name: 'patches',
+  initialState,
+  reducers: {
+    updatePatchSetup(state, { payload: changes }: PayloadAction<Partial<PatchSetup>>) {
+      Object.assign(state.setup, changes);
+    },
+    setPatchTab(state, { payload: tab }: PayloadAction<PatchTab>) {
+      state.tab = tab;
+    },
+    setTargetIndex(state, { payload: targetIndex }: PayloadAction<number>) {
+      state.targetIndex = targetIndex;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(runDryRun.fulfilled, (state, { payload: dryRun }) => {
+        state.dryRun = freeze(dryRun);
+        state.targetIndex = 0;
+      })
+      .addMatcher(isAnyOf(startLoadingWorkspace, forgetAllProjects), () => initialState),
+  selectors: {
+    selectPatchSetup: state => state.setup,
+    selectPatchTab: state => state.tab,
+    selectDryRun: state => state.dryRun,
+    selectTargetIndex: state => state.targetIndex,
+  },
+});
+
+export const { updatePatchSetup, setPatchTab, setTargetIndex } = patchesSlice.actions;
+export const { selectPatchSetup, selectPatchTab, selectDryRun, selectTargetIndex } =
+  patchesSlice.selectors;

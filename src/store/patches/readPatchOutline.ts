@@ -1,0 +1,9 @@
+import { readContent } from '../../database/contentRepository';
+import { createQueryThunk } from '../createAppThunk';
+
+/** The first operation of a stored patch and the number of its operations, to name a run. */
+export const readPatchOutline = createQueryThunk(
+  'patches/readPatchOutline',
+  async ({ patchSha }: { patchSha: string }, { extra }) =>
+    extra.engineWorker.runTask('outlinePatch', await readContent(extra.database, patchSha)),
+);

@@ -1,0 +1,41 @@
+import { createActionThunk } from '../createAppThunk';
+import type { ThunkContext } from '../createThunkContext';
+import { runJob } from '../jobs/runJob';
+import { patchTargets, type PatchedTarget } from './patchTargets';
+import { preparePatch } from './preparePatch';
+import type { DryRun, DryRunTarget, PatchRequest } from './types';
+
+function getOutcome(
+  { hasher }: ThunkContext,
+  { payload, result, isProven }: PatchedTarget,
+): DryRunTarget['outcome'] {
+  if (!result.ok) {
+    return { status: 'failed', failedIndex: result.failedIndex, message: result.message };
+  }
+  if (!isProven) {
+    return { status: 'unproven' };
+  }
+  const isUnchanged =
+    result.resultBytes.length === payload.sizeBytes &&
+    hasher.computeSha256(result.resultBytes) === payload.sha256;
+  return { status: isUnchanged ? 'unchanged' : 'changed' };
+}
+
+/** Patches, proves and replays every target, and stores nothing. */
+export const runDryRun = createActionThunk('patches/runDryRun', (request: PatchRequest, api) =>
+  runJob(api, { kind: 'dryRun', projectId: request.projectId }, async (job): Promise<DryRun> => {
+    const { extra } = api;
+    const { keys, failClosedSides } = await preparePatch(extra, request);
+    const options = { ...request, keys, includesVerdicts: failClosedSides.length === 0 };
+    const targets: DryRunTarget[] = [];
+    for await (const chunk of patchTargets(extra, job, options)) {
+      for (const target of chunk) {
+        const { id: payloadId, fileName, sha256: beforeSha } = target.payload;
+        const outcome = getOutcome(extra, target);
+        targets.push({ payloadId, fileName, beforeSha, verdicts: target.verdicts, outcome });
+      }
+    }
+    const id = extra.idGenerator.generateId();
+    return { id, request, schemaPairKey: keys.replayerKey, failClosedSides, targets };
+  }),
+);

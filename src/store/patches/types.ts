@@ -1,0 +1,40 @@
+import type { Fix } from '../../engine/draftPatch/types';
+import type { PatchFailure } from '../../engine/patch/types';
+import type { SchemaSide } from '../../engine/schema/types';
+import type { OperationSummary, VerdictChange } from '../../worker/patchTasks';
+
+export type { OperationSummary };
+
+/** `label` is text for users that names the verdict or the cause that the payloads share. */
+export type TargetSelection =
+  { kind: 'all' } | { kind: 'payloads'; payloadIds: string[]; label: string | null };
+
+export type PatchSource = { projectId: string; patchText: string; expandsWildcards: boolean };
+
+export type PatchRequest = PatchSource & { payloadIds: string[] };
+
+export type DryRunTarget = {
+  payloadId: string;
+  fileName: string;
+  beforeSha: string;
+  verdicts: VerdictChange | null;
+  outcome:
+    | { status: 'changed' | 'unchanged' | 'unproven' }
+    | ({ status: 'failed' } & Omit<PatchFailure, 'ok'>);
+};
+
+export type DryRun = {
+  id: string;
+  request: PatchRequest;
+  schemaPairKey: string;
+  failClosedSides: SchemaSide[];
+  targets: DryRunTarget[];
+};
+
+/** The choices beside the editor. The patch text itself is a draft. */
+export type PatchSetup = {
+  selection: TargetSelection;
+  expandsWildcards: boolean;
+  /** The operation that the app drafted, until the user edits the text. */
+  draftedOp: Fix['op'] | null;
+};
