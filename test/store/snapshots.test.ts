@@ -1,3 +1,4 @@
+import { selectDrafts, setDraftText } from '../../src/store/drafts/draftsSlice';
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { renamePayload } from '../../src/store/payloads/renamePayload';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
@@ -72,4 +73,16 @@ test('a renamed payload makes the state differ from a snapshot', async () => {
   await store.dispatch(renamePayload({ projectId, payloadId, fileName: 'settled.json' }));
 
   expect(getWorkspace(store).snapshots[0].equalsCurrentState).toBe(false);
+});
+
+test('Restore discards only the drafts that would hide the restored text', async () => {
+  const { store, projectId, snapshotId } = await startWithSnapshot();
+  for (const draftKey of ['schema:baseline', 'payload:a', 'newPayload', 'patch'] as const) {
+    store.dispatch(setDraftText({ projectId, draftKey, text: '[' }));
+  }
+
+  await store.dispatch(restoreSnapshot({ projectId, snapshotId }));
+
+  const draftKeys = selectDrafts(store.getState()).map(draft => draft.draftKey);
+  expect(draftKeys).toEqual(['newPayload', 'patch']);
 });

@@ -7,13 +7,18 @@ import {
   type SnapshotAddress,
 } from '../../database/snapshotRepository';
 import { createActionThunk } from '../createAppThunk';
+import { discardDrafts } from '../drafts/discardDrafts';
 import { cancelReplay } from '../jobs/cancelJob';
 import { runWrite } from '../runWrite';
 import { buildCurrentSnapshot } from './buildCurrentSnapshot';
+import { selectReplacedDraftKeys } from './selectReplacedDraftKeys';
 
-const BACKUP_LABEL = 'Before restore';
+export const BACKUP_LABEL = 'Before restore';
 
-/** Keeps the replaced state as a snapshot, unless an identical one exists. Drafts stay. */
+/**
+ * Keeps the replaced state as a snapshot, unless an identical one exists. Discards the drafts that
+ * would hide the restored text, so the caller asks first.
+ */
 export const restoreSnapshot = createActionThunk(
   'snapshots/restoreSnapshot',
   ({ projectId, snapshotId }: SnapshotAddress, api) =>
@@ -34,6 +39,8 @@ export const restoreSnapshot = createActionThunk(
       ]);
       // A replay of the replaced state would make "Restore & replay" a duplicate call.
       api.dispatch(cancelReplay(projectId));
+      const draftKeys = selectReplacedDraftKeys(api.getState(), projectId);
+      await api.dispatch(discardDrafts({ projectId, draftKeys }));
       return { createdBackup: needsBackup };
     }),
 );

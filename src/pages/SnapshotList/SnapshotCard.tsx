@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../Components/Button';
+import { ButtonRow } from '../../Components/ButtonRow';
+import { Card } from '../../Components/Card';
+import { formatQuantity } from '../../Components/formatters/formatCount';
+import { formatDateTime } from '../../Components/formatters/formatTime';
+import { IconButton } from '../../Components/IconButton';
+import { Tag } from '../../Components/Tag';
+import { Text } from '../../Components/Text';
+import type { ListedSnapshot } from '../../models/workspace';
+import { spacing } from '../../theme/metrics';
+import { PROFILE_LABELS } from '../text/labels';
+import { SnapshotFingerprints } from './SnapshotFingerprints';
+
+const MIN_BUTTON_WIDTH = 120;
+
+type SnapshotCardProps = {
+  snapshot: ListedSnapshot;
+  onRestore(): void;
+  onRestoreAndReplay(): void;
+  onOpenMenu(): void;
+};
+
+export function SnapshotCard({
+  snapshot,
+  onRestore,
+  onRestoreAndReplay,
+  onOpenMenu,
+}: SnapshotCardProps): ReactElement {
+  const { label, createdAt, payloadCount, schemaOptions, equalsCurrentState } = snapshot;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.summary}>
+          <Text role="heading" variant="headline">
+            {label}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatDateTime(createdAt)} · {formatQuantity(payloadCount, 'payload')}
+          </Text>
+          <View style={styles.tags}>
+            {equalsCurrentState && (
+              <Tag tone="accent" icon="check" label="Equal to the current state" />
+            )}
+            <Tag label={PROFILE_LABELS[schemaOptions.profile]} />
+          </View>
+        </View>
+        <IconButton icon="dots-vertical" label={`Actions for ${label}`} onPress={onOpenMenu} />
+      </View>
+      <SnapshotFingerprints snapshot={snapshot} />
+      <View style={styles.actions}>
+        <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH}>
+          <Button
+            size="small"
+            variant="secondary"
+            label="Restore"
+            accessibilityLabel={`Restore ${label}`}
+            isDisabled={equalsCurrentState}
+            onPress={onRestore}
+          />
+          <Button
+            size="small"
+            variant="secondary"
+            label="Restore & replay"
+            accessibilityLabel={`Restore & replay ${label}`}
+            isDisabled={payloadCount === 0}
+            onPress={onRestoreAndReplay}
+          />
+        </ButtonRow>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  header: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start', padding: spacing.xxs },
+  summary: { flex: 1, gap: spacing.xxs, paddingLeft: 14, paddingVertical: 11 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  actions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

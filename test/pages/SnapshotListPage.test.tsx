@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+import { selectDrafts, setDraftText } from '../../src/store/drafts/draftsSlice';
+import { saveSchema } from '../../src/store/schemas/saveSchema';
+import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
+import { computeSha256 } from '../fakes/createFakeServices';
+import { AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
+import { findToast, press, renderWorkspace, settle, typeText } from '../support/renderApp';
+import { getWorkspace } from '../support/startStore';
+
+async function renderWithSnapshot() {
+  const app = await renderWorkspace({ ...AMOUNT_PROJECT, section: 'snapshots' });
+  await settle(() => app.store.dispatch(createSnapshot({ projectId: app.projectId, label: 'v1' })));
+  return app;
+}
+
+async function renderWithEditedCandidate() {
+  const app = await renderWithSnapshot();
+  const { store, projectId } = app;
+  await settle(() => store.dispatch(saveSchema({ projectId, side: 'candidate', text: 'true' })));
+  return app;
+}
+
+function getLabels(store) {
+  return getWorkspace(store).snapshots.map(snapshot => snapshot.label);
+}
+
+test('a new snapshot is listed as equal to the current state', async () => {
+  await renderWorkspace({ ...AMOUNT_PROJECT, section: 'snapshots' });
+
+  await press('Create snapshot');
+  await typeText('Label', 'Release 4');
+  await press('Create');
+
+  expect(await screen.findByRole('heading', { name: 'Release 4' })).toBeOnTheScreen();
+  expect(screen.getByText(/2 payloads/)).toBeOnTheScreen();
+  expect(screen.getByText('Equal to the current state')).toBeOnTheScreen();
+});
+
+test('a label of 61 characters is refused beside the field', async () => {
+  await renderWorkspace({ section: 'snapshots' });
+
+  await press('Create snapshot');
+  await typeText('Label', 'x'.repeat(61));
+  await press('Create');
+
+  expect(screen.getByText('Use at most 60 characters. This has 61.')).toBeOnTheScreen();
+});
+
+test('a fingerprint is copied in full', async () => {
+  const { services } = await renderWithSnapshot();
+
+  await press(/^Copy Candidate fingerprint/);
+
+  expect(await services.clipboard.readText()).toBe(computeSha256(AMOUNT_CANDIDATE));
+});
+
+test('Restore announces the "Before restore" snapshot, and keeps it', async () => {
+  const { store } = await renderWithEditedCandidate();
+
+  await press('Restore v1');
+  expect(screen.getByText(/is kept as a “Before restore” snapshot/)).toBeOnTheScreen();
+  await press('Restore');
+
+  expect(getLabels(store)).toEqual(['Before restore', 'v1']);
+});
+
+test('Restore names the unsaved edits that it would discard, and Cancel keeps them', async () => {
+  const { store, projectId } = await renderWithEditedCandidate();
+  for (const draftKey of ['schema:candidate', 'payload:a', 'patch'] as const) {
+    await settle(() => store.dispatch(setDraftText({ projectId, draftKey, text: '[' })));
+  }
+
+  await press('Restore v1');
+  expect(screen.getByText(/your edits to the candidate and 1 payload,/)).toBeOnTheScreen();
+  await press('Cancel');
+
+  expect(selectDrafts(store.getState())).toHaveLength(3);
+});
+
+test('a restore that cannot be written is reported and starts no replay', async () => {
+  const { store, services } = await renderWithEditedCandidate();
+
+  await press('Restore & replay v1');
+  services.sqlDriver.failNextWrite('database or disk is full');
+  await press('Restore & replay');
+
+  expect((await findToast()).getByText(/^Storage is full/)).toBeOnTheScreen();
+  expect(getWorkspace(store).replay).toBeNull();
+});
+
+test("a snapshot's schema can be read without restoring it", async () => {
+  await renderWithEditedCandidate();
+
+  await press('Actions for v1');
+  await press('View candidate');
+
+  expect(await screen.findByDisplayValue(AMOUNT_CANDIDATE)).toBeOnTheScreen();
+});
+
+test('Delete asks first', async () => {
+  const { store } = await renderWithSnapshot();
+
+  await press('Actions for v1');
+  await press('Delete');
+  expect(getLabels(store)).toEqual(['v1']);
+  await press('Delete');
+
+  expect(await screen.findByText('No snapshots yet')).toBeOnTheScreen();
+});
