@@ -1,6 +1,91 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { BottomActionBar } from '../../Components/BottomActionBar';
+import { Button } from '../../Components/Button';
+import { formatRelativeTime } from '../../Components/formatters/formatTime';
+import { PAGE_PADDING, spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { SectionFrame } from '../frames/SectionFrame';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { StaleBanner } from '../Workspace/StaleBanner';
+import { NoReportState } from './NoReportState';
+import { ReportOptionsBar } from './ReportOptionsBar';
+import { ReportOptionsPanel } from './ReportOptionsPanel';
+import { ReportPreview } from './ReportPreview';
+import { useExportReport } from './useExportReport';
+
+function ExportBar(): ReactElement {
+  const { start } = useExportReport();
+  return (
+    <BottomActionBar>
+      <Button label="Export" icon="export-variant" onPress={start} />
+    </BottomActionBar>
+  );
+}
+
+function SideBySideReport(): ReactElement {
+  return (
+    <View style={styles.columns}>
+      <View style={styles.optionsColumn}>
+        <ReportOptionsPanel />
+        <ExportBar />
+      </View>
+      <View style={styles.previewColumn}>
+        <ReportPreview />
+      </View>
+    </View>
+  );
+}
+
+/** It scrolls only when large text would otherwise leave no room for the preview. */
+function StackedReport(): ReactElement {
+  const { isCompact } = useLayout();
+  return (
+    <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.stack}>
+        <View style={styles.padded}>
+          <StaleBanner />
+        </View>
+        <ReportOptionsBar />
+        <View style={[styles.stackedPreview, !isCompact && styles.padded]}>
+          <ReportPreview />
+        </View>
+      </ScrollView>
+      <ExportBar />
+    </>
+  );
+}
 
 export function ReportPage(): ReactElement {
-  return <SectionFrame title="Reports" />;
+  const { replay } = useWorkspace();
+  const { isSplit, isShort } = useLayout();
+  if (replay === null) {
+    return (
+      <SectionFrame title="Reports">
+        <NoReportState />
+      </SectionFrame>
+    );
+  }
+  return (
+    <SectionFrame
+      title="Reports"
+      subtitle={`replayed ${formatRelativeTime(replay.run.finishedAt)}`}
+    >
+      {isSplit || isShort ? <SideBySideReport /> : <StackedReport />}
+    </SectionFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  optionsColumn: { flex: 2, minWidth: 260 },
+  previewColumn: {
+    flex: 3,
+    paddingTop: spacing.xs,
+    paddingRight: PAGE_PADDING,
+    paddingBottom: spacing.md,
+  },
+  stack: { flexGrow: 1 },
+  stackedPreview: { flexGrow: 1, minHeight: 180 },
+  padded: { paddingHorizontal: PAGE_PADDING },
+});

@@ -1,9 +1,27 @@
-import { useAppDispatch } from '../../store/hooks';
-import { showLinkedSection } from '../../store/navigation/navigationSlice';
+import { showToast } from '../../Components/Toast';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSection, showLinkedSection } from '../../store/navigation/navigationSlice';
+import { exportReport } from '../../store/reports/exportReport';
 import type { PageAction } from '../hooks/PageAction';
+import { useRunAction } from '../hooks/useRunAction';
+import { useReportRequest } from './useReportRequest';
 
-/** Opens Reports, where the user chooses the format and the scope. */
+/** Exports the report that Reports shows. From any other section, it opens Reports first. */
 export function useExportReport(): PageAction {
   const dispatch = useAppDispatch();
-  return { start: () => dispatch(showLinkedSection('reports')), dialog: null };
+  const runAction = useRunAction();
+  const request = useReportRequest();
+  const isReportVisible = useAppSelector(selectSection) === 'reports';
+
+  async function exportAndReport(): Promise<void> {
+    const result = await runAction(exportReport(request));
+    if (result.ok) {
+      showToast(`Exported “${result.value.fileName}”`);
+    }
+  }
+
+  return {
+    start: isReportVisible ? exportAndReport : () => dispatch(showLinkedSection('reports')),
+    dialog: null,
+  };
 }

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../Components/Card';
+import { ChoiceRow } from '../../Components/ChoiceRow';
+import { PageScrollView } from '../../Components/PageScrollView';
+import { SectionHeading } from '../../Components/SectionHeading';
+import { Text } from '../../Components/Text';
+import { REPORT_DISCLAIMER } from '../../formats/report/reportText';
+import { useAppDispatch } from '../../store/hooks';
+import { setReportFormat } from '../../store/reports/reportsSlice';
+import { spacing } from '../../theme/metrics';
+import { StaleBanner } from '../Workspace/StaleBanner';
+import { REPORT_FORMATS } from './reportFormats';
+import { ScopeChoices } from './ScopeChoices';
+import { useReportRequest } from './useReportRequest';
+
+/** Every format and scope, beside the preview. */
+export function ReportOptionsPanel(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { format } = useReportRequest();
+  return (
+    <PageScrollView>
+      <StaleBanner />
+      <SectionHeading isFirst title="Format" />
+      <Card>
+        {REPORT_FORMATS.map(({ value, label, description }) => (
+          <ChoiceRow
+            key={value}
+            role="radio"
+            title={label}
+            subtitle={description}
+            isChecked={value === format}
+            onPress={() => dispatch(setReportFormat(value))}
+          />
+        ))}
+      </Card>
+      <SectionHeading title="Scope" />
+      <ScopeChoices />
+      <Text variant="caption" color="textSecondary" style={styles.note}>
+        {REPORT_DISCLAIMER}
+      </Text>
+    </PageScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.xs, paddingTop: spacing.md },
+});

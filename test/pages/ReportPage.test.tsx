@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+import { addPayload } from '../../src/store/payloads/addPayload';
+import { setReplayFilter } from '../../src/store/replay/replaySlice';
+import { AMOUNT_PROJECT } from '../support/orderFixtures';
+import {
+  findToast,
+  PHONE,
+  press,
+  renderWorkspace,
+  settle,
+  TABLET_LANDSCAPE,
+} from '../support/renderApp';
+import { getPayloadId } from '../support/startStore';
+
+function renderReports(size = PHONE) {
+  return renderWorkspace({ ...AMOUNT_PROJECT, section: 'reports', isReplayed: true, size });
+}
+
+function listExportedFileNames(services) {
+  const report = JSON.parse(Buffer.from(services.shareService.sharedFiles[0].bytes).toString());
+  return report.results.map(result => result.fileName);
+}
+
+test('before the first replay, Replay now leads to the preview', async () => {
+  await renderWorkspace({ ...AMOUNT_PROJECT, section: 'reports' });
+
+  await press('Replay now');
+
+  expect(await screen.findByDisplayValue(/free\.json/)).toBeOnTheScreen();
+});
+
+test('the scope follows the current filter', async () => {
+  const { store, services } = await renderReports();
+  const payloadIds = [getPayloadId(store, 'free.json')];
+  const filter = { kind: 'payloads', label: '/amount', payloadIds, cause: null } as const;
+  await settle(() => store.dispatch(setReplayFilter(filter)));
+
+  await press('JSON', 'tab');
+  await press('Export');
+
+  expect(listExportedFileNames(services)).toEqual(['free.json']);
+});
+
+test('All verdicts overrides the current filter', async () => {
+  const { store, services } = await renderReports();
+  await settle(() => store.dispatch(setReplayFilter({ kind: 'verdict', verdict: 'stable' })));
+
+  await press('JSON', 'tab');
+  await press('Scope: Stable');
+  await press('All verdicts', 'radio');
+  await press('Export');
+
+  expect(listExportedFileNames(services)).toEqual(['free.json', 'paid.json']);
+});
+
+test('a change after the replay marks the page and the preview as stale', async () => {
+  const { store, projectId } = await renderReports();
+
+  await settle(() => store.dispatch(addPayload({ projectId, fileName: 'new.json', text: '1' })));
+
+  expect(screen.getByText('Results are stale.')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue(/\*\*.*stale/i)).toBeOnTheScreen();
+});
+
+test('a preview that failed can be retried', async () => {
+  const { services } = await renderReports();
+  services.engineWorker.failNextTask('formatReportResults');
+  await press('JSON', 'tab');
+
+  await press('Try again');
+
+  expect(await screen.findByDisplayValue(/"verdict": ?"regression"/)).toBeOnTheScreen();
+});
+
+test('dismissing the share sheet leaves no file and no message', async () => {
+  const { services } = await renderReports();
+  services.shareService.cancelNextShare();
+
+  await press('Export');
+
+  expect(services.fileService.countTemporaryFiles()).toBe(0);
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test("on Reports, the toolbar's Export report exports the chosen report", async () => {
+  await renderReports(TABLET_LANDSCAPE);
+
+  await press('JSON', 'radio');
+  await press('Export report');
+
+  expect((await findToast()).getByText('Exported “Orders-report.json”')).toBeOnTheScreen();
+});
+
+describe('the toolbar', () => {
+  const renderToolbar = () => renderWorkspace({ ...AMOUNT_PROJECT, size: TABLET_LANDSCAPE });
+
+  test('Snapshot stores a snapshot from any section', async () => {
+    await renderToolbar();
+
+    await press('Snapshot');
+    await press('Create');
+
+    expect((await findToast()).getByText('Snapshot created')).toBeOnTheScreen();
+  });
+
+  test('Save package names the saved file', async () => {
+    await renderToolbar();
+
+    await press('Save package');
+
+    expect((await findToast()).getByText('Saved “Orders.jsonforge”')).toBeOnTheScreen();
+  });
+
+  test('cancelling the file browser saves nothing and shows nothing', async () => {
+    const { services } = await renderToolbar();
+    services.fileService.cancelNextSave();
+
+    await press('Save package');
+
+    expect(services.fileService.savedFiles).toEqual([]);
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
