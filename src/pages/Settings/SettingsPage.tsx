@@ -1,6 +1,78 @@
 import type { ReactElement } from 'react';
+import { version } from '../../../package.json';
+import { Card } from '../../Components/Card';
+import { ListRow } from '../../Components/ListRow';
+import { PageScrollView } from '../../Components/PageScrollView';
+import { SectionHeading } from '../../Components/SectionHeading';
+import { Text } from '../../Components/Text';
+import { REPORT_DISCLAIMER } from '../../formats/report/reportText';
+import { useAppDispatch } from '../../store/hooks';
+import { showLicences } from '../../store/navigation/navigationSlice';
 import { ScreenFrame } from '../frames/ScreenFrame';
+import { FontSizeCard } from './FontSizeCard';
+import { useDeleteAllData } from './useDeleteAllData';
 
 export function SettingsPage(): ReactElement {
-  return <ScreenFrame title="Settings" />;
+  const dispatch = useAppDispatch();
+  const deletion = useDeleteAllData();
+  return (
+    <ScreenFrame title="Settings">
+      <PageScrollView>
+        <SectionHeading isFirst title="Editor" />
+        <FontSizeCard />
+
+        <SectionHeading title="Verdicts" />
+        <Card>
+          <ListRow
+            icon="shield-alert-outline"
+            title="Validation fails closed"
+            subtitle="A schema with a keyword that Schemaproof cannot check never passes a payload: every payload counts as invalid on that side. Schema Bay lists each such keyword."
+          />
+          <ListRow
+            icon="information-outline"
+            title="Informational only"
+            subtitle={REPORT_DISCLAIMER}
+          />
+        </Card>
+
+        <SectionHeading title="Privacy and backup" />
+        <Card>
+          <ListRow
+            icon="shield-lock-outline"
+            title="Everything stays on this device"
+            subtitle="Schemaproof has no account and no network client. Data leaves only in a file that you save or share."
+          />
+          <ListRow
+            icon="package-variant-closed"
+            title="A saved package is your only backup"
+            subtitle="Projects are excluded from iCloud and Android backups. Use Save package in each project before you change devices or remove the app."
+          />
+          <ListRow
+            accessibilityLabel="Delete all data"
+            icon="trash-can-outline"
+            iconColor="regression"
+            title="Delete all data"
+            titleColor="regression"
+            onPress={deletion.start}
+          />
+        </Card>
+
+        <SectionHeading title="About" />
+        <Card>
+          <ListRow
+            accessibilityLabel={`Version ${version}`}
+            title="Version"
+            trailing={<Text color="textSecondary">{version}</Text>}
+          />
+          <ListRow
+            hasChevron
+            accessibilityLabel="Licences"
+            title="Licences"
+            onPress={() => dispatch(showLicences())}
+          />
+        </Card>
+      </PageScrollView>
+      {deletion.dialog}
+    </ScreenFrame>
+  );
 }

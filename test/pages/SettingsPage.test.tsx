@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+import { version } from '../../package.json';
+import { showSettings } from '../../src/store/navigation/navigationSlice';
+import { saveSettings } from '../../src/store/settings/saveSettings';
+import { selectEditorFontSize } from '../../src/store/settings/settingsSlice';
+import { press, renderWorkspace, settle } from '../support/renderApp';
+import { getProjects, restartStore } from '../support/startStore';
+
+async function renderSettings() {
+  const app = await renderWorkspace();
+  await settle(() => app.store.dispatch(showSettings()));
+  return app;
+}
+
+test('the sample follows the font size', async () => {
+  await renderSettings();
+
+  await press('Increase font size');
+
+  expect(screen.getByText('"paid": true')).toHaveStyle({ fontSize: 14 });
+});
+
+test('the font size survives a restart', async () => {
+  const { services } = await renderSettings();
+
+  await press('Decrease font size');
+
+  const { store } = await restartStore(services);
+  expect(selectEditorFontSize(store.getState())).toBe(12);
+});
+
+test('the font size stops at 24', async () => {
+  const { store } = await renderSettings();
+
+  await settle(() => store.dispatch(saveSettings({ editorFontSize: 24 })));
+
+  expect(screen.getByRole('button', { name: 'Increase font size' })).toBeDisabled();
+});
+
+test('the version is that of package.json', async () => {
+  await renderSettings();
+
+  expect(screen.getByLabelText(`Version ${version}`)).toBeOnTheScreen();
+});
+
+test('Delete all data asks first, then leads to the empty project list', async () => {
+  const { store } = await renderSettings();
+
+  await press('Delete all data');
+  expect(getProjects(store)).toHaveLength(1);
+  await press('Delete all');
+
+  expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
+});
+
+test('a licence opens with its text', async () => {
+  await renderSettings();
+
+  await press('Licences');
+  await press('Inter, OFL-1.1');
+
+  expect(screen.getByText(/The Inter Project Authors/)).toBeOnTheScreen();
+});
