@@ -4,18 +4,24 @@ import { Dialog } from '../../Components/dialogs/Dialog';
 import { showToast } from '../../Components/Toast';
 import { useAppDispatch } from '../../store/hooks';
 import { showProject } from '../../store/navigation/navigationSlice';
+import type { LocalFile } from '../../store/openedFiles/types';
 import { openPackage } from '../../store/packages/openPackage';
 import type { PageAction } from '../hooks/PageAction';
 import { settleAction } from '../hooks/settleAction';
 import { showFailureToast } from '../text/showFailureToast';
 
-export function useOpenPackage(): PageAction {
+type OpenPackageAction = PageAction & {
+  /** Opens a file that the app has received, without the picker, and deletes the copy. */
+  openFile(file: LocalFile): Promise<void>;
+};
+
+export function useOpenPackage(): OpenPackageAction {
   const dispatch = useAppDispatch();
   const [invalidReason, setInvalidReason] = useState<string | null>(null);
   const closeDialog = (): void => setInvalidReason(null);
 
-  async function openAndShowProject(): Promise<void> {
-    const result = await settleAction(dispatch, openPackage({}));
+  async function openAndShowProject(file?: LocalFile): Promise<void> {
+    const result = await settleAction(dispatch, openPackage({ file }));
     if (result.ok) {
       showToast(`Opened “${result.value.projectName}”`);
       dispatch(showProject({ projectId: result.value.projectId }));
@@ -27,7 +33,8 @@ export function useOpenPackage(): PageAction {
   }
 
   return {
-    start: openAndShowProject,
+    start: () => openAndShowProject(),
+    openFile: openAndShowProject,
     dialog: invalidReason !== null && (
       <Dialog
         title="Not a valid project package"

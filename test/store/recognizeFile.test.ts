@@ -1,0 +1,49 @@
+import { selectNextOpenedFile } from '../../src/store/openedFiles/openedFilesSlice';
+import { subscribeToOpenedFiles } from '../../src/store/openedFiles/subscribeToOpenedFiles';
+import type { FakeFile } from '../fakes/createFakeFileService';
+import { startStore } from '../support/startStore';
+import { MINIMAL_FILES, zipFiles } from './packages/packageHarness';
+
+const PACKAGE_BYTES = zipFiles(MINIMAL_FILES);
+const HAR_TEXT = '{"log":{"version":"1.2","entries":[]}}';
+const LONG_TEXT = JSON.stringify({ log: { note: '注'.repeat(50_000) } });
+
+async function receiveFile(file: FakeFile) {
+  const { store, services } = await startStore();
+  store.dispatch(subscribeToOpenedFiles());
+  await new Promise<void>(resolve => {
+    store.subscribe(resolve);
+    services.fileService.openFromAnotherApp(file);
+  });
+  return { openedFile: selectNextOpenedFile(store.getState()), services };
+}
+
+test.each([
+  ['Orders.JSONFORGE', 'package', 'Orders.JSONFORGE', 'damaged'],
+  ['Orders.zip', 'package', 'Orders.zip', PACKAGE_BYTES],
+  ['1042', 'package', '1042.zip', PACKAGE_BYTES],
+  ['1042', 'archive', '1042.zip', zipFiles({ 'manifest.json': '{}' })],
+  ['broken.json', 'json', 'broken.json', 'not JSON'],
+  ['1042', 'json', '1042', '\uFEFF\r\n{\r\n  "a": [1]\r\n}\r\n'],
+  ['long', 'json', 'long', LONG_TEXT],
+  ['calls.NDJSON', 'capture', 'calls.NDJSON', '1\n2'],
+  ['calls', 'capture', 'calls.jsonl', '{"a":1}\r\n{"a":2}'],
+  ['calls.json', 'capture', 'calls.json.har', HAR_TEXT],
+  ['api.yml', 'yaml', 'api.yml', 'openapi: 3.1.0'],
+])('%s is recognized as %s and named %s', async (name, kind, expectedName, content) => {
+  const { openedFile } = await receiveFile({ name, content });
+
+  expect(openedFile).toMatchObject({ kind, file: { name: expectedName } });
+});
+
+test.each([
+  [{ name: 'empty.json', content: '' }, { reason: 'It is empty.' }],
+  [{ name: 'photo', content: Uint8Array.of(0xff, 0xd8, 0x20) }, { code: 'invalidFile' }],
+  [{ name: 'cut', content: PACKAGE_BYTES.slice(0, 99) }, { code: 'invalidFile' }],
+  [{ name: 'a.json', content: '1', isUnreadable: true }, { code: 'fileUnreadable' }],
+])('unusable file %# is refused and its copy is deleted', async (file, failure) => {
+  const { openedFile, services } = await receiveFile(file);
+
+  expect(openedFile).toMatchObject({ kind: 'unusable', failure });
+  expect(services.fileService.countTemporaryFiles()).toBe(0);
+});
