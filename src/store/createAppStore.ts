@@ -2,6 +2,7 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
 import { createThunkContext } from './createThunkContext';
 import { createDraftMiddleware } from './drafts/createDraftMiddleware';
+import { createCaptureCleanupMiddleware } from './imports/createCaptureCleanupMiddleware';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, RootState } from './types';
 
@@ -17,6 +18,6 @@ export function createAppStore(services: Services): AppStore {
         // Both development checks walk the whole state, thousands of rows, on every keystroke.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createDraftMiddleware()),
+      }).concat(createDraftMiddleware(), createCaptureCleanupMiddleware()),
   });
 }

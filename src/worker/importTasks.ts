@@ -1,1 +1,42 @@
-export {};
+import { CaptureReader } from '../formats/capture/CaptureReader';
+import type {
+  CaptureChunk,
+  CaptureOptions,
+  CaptureSlice,
+  CaptureSummary,
+} from '../formats/capture/types';
+
+// A capture is larger than a message may be, so its reader stays here until `closeCaptureReader`.
+const readers = new Map<string, CaptureReader>();
+
+function getReader(readerId: string): CaptureReader {
+  const reader = readers.get(readerId);
+  if (reader === undefined) {
+    throw new Error(`No capture reader has readerId ${readerId}.`);
+  }
+  return reader;
+}
+
+export function openCaptureReader(input: { readerId: string; options: CaptureOptions }): null {
+  readers.set(input.readerId, new CaptureReader(input.options));
+  return null;
+}
+
+export function addCaptureSlices(input: { readerId: string; slices: CaptureSlice[] }): null {
+  const reader = getReader(input.readerId);
+  input.slices.forEach(slice => reader.addSlice(slice));
+  return null;
+}
+
+export function readCaptureChunk(input: {
+  readerId: string;
+  maxPayloadCount: number;
+}): CaptureChunk {
+  return getReader(input.readerId).readChunk(input.maxPayloadCount);
+}
+
+export function closeCaptureReader({ readerId }: { readerId: string }): CaptureSummary {
+  const { summary } = getReader(readerId);
+  readers.delete(readerId);
+  return summary;
+}

@@ -1,7 +1,133 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BottomActionBar } from '../../Components/BottomActionBar';
+import { Button } from '../../Components/Button';
+import { Card } from '../../Components/Card';
+import { ErrorState } from '../../Components/ErrorState';
+import { formatBytes } from '../../Components/formatters/formatBytes';
+import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
+import { PageScrollView } from '../../Components/PageScrollView';
+import { ProgressBar } from '../../Components/ProgressBar';
+import { Text } from '../../Components/Text';
+import { showToast } from '../../Components/Toast';
+import { parsePointer } from '../../engine/pointer/parsePointer';
+import { DEFAULT_CAPTURE_OPTIONS } from '../../formats/capture/defaultCaptureOptions';
+import type { CaptureOptions } from '../../formats/capture/types';
+import { useAppDispatch } from '../../store/hooks';
+import { importCapture } from '../../store/imports/importCapture';
+import type { CaptureOutcome } from '../../store/imports/selectCapturePayloads';
+import { goBack, replaceDetail } from '../../store/navigation/navigationSlice';
 import type { DetailParams } from '../../store/navigation/types';
+import { PAGE_PADDING, spacing } from '../../theme/metrics';
+import { describeImport } from '../Corpus/describeImport';
 import { DetailFrame } from '../frames/DetailFrame';
+import { useRunAction } from '../hooks/useRunAction';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { describeFailure } from '../text/describeFailure';
+import { CaptureDetails } from './CaptureDetails';
+import { CaptureOptionsForm } from './CaptureOptionsForm';
+import { CaptureSummaryCard } from './CaptureSummaryCard';
+import { useCapturePreview } from './useCapturePreview';
 
-export function CaptureImportPage({ files }: DetailParams['captureImport']): ReactElement {
-  return <DetailFrame title="Import capture" subtitle={files[0]?.name} />;
+type CaptureImportProps = DetailParams['captureImport'];
+
+const POINTER_ERROR = 'Start with a slash, as in /body. Write ~ as ~0, and / in a name as ~1.';
+
+function describeFiles(files: CaptureImportProps['files']): string {
+  const sizeBytes = files.reduce((total, file) => total + file.sizeBytes, 0);
+  const name = files.length === 1 ? files[0].name : formatQuantity(files.length, 'file');
+  return `${name} · ${formatBytes(sizeBytes)}`;
 }
+
+function getImportLabel(outcome: CaptureOutcome | null): string {
+  if (outcome === null || outcome.payloadCount === 0) {
+    return 'Import';
+  }
+  return outcome.excessCount > 0
+    ? `Import first ${formatCount(outcome.payloadCount)}`
+    : `Import ${formatQuantity(outcome.payloadCount, 'payload')}`;
+}
+
+export function CaptureImportPage(props: CaptureImportProps): ReactElement {
+  const { files } = props;
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const { project } = useWorkspace();
+  const [options, setOptions] = useState(props.options ?? DEFAULT_CAPTURE_OPTIONS);
+  const [isImporting, setIsImporting] = useState(false);
+  const selection = { projectId: project.id, files, options };
+  const pointerError = parsePointer(options.envelopePointer) === null ? POINTER_ERROR : null;
+  const isPaused = pointerError !== null || isImporting;
+  const preview = useCapturePreview(isPaused ? null : selection, project.updatedAt);
+  const { outcome, failure, isCurrent } = preview;
+
+  function changeOptions(changedOptions: CaptureOptions): void {
+    setOptions(changedOptions);
+    // A resize remounts the page, which then starts from these.
+    dispatch(replaceDetail({ kind: 'captureImport', files, options: changedOptions }));
+  }
+
+  async function importPayloads(): Promise<void> {
+    setIsImporting(true);
+    const result = await runAction(importCapture(selection));
+    if (result.ok) {
+      showToast(describeImport(result.value));
+      dispatch(goBack());
+    } else {
+      setIsImporting(false);
+    }
+  }
+
+  const frameProps = { title: 'Import capture', subtitle: describeFiles(files) };
+  if (failure !== null) {
+    return (
+      <DetailFrame {...frameProps}>
+        <ErrorState
+          title="This capture could not be read"
+          message={describeFailure(failure)}
+          onRetry={failure.code === 'invalidFile' ? undefined : preview.retry}
+        />
+      </DetailFrame>
+    );
+  }
+  const progressBar = <ProgressBar label="Reading the capture" progress={preview.progress} />;
+  return (
+    <DetailFrame {...frameProps}>
+      <PageScrollView>
+        {outcome === null ? (
+          <Card isPadded style={styles.readingCard}>
+            <Text variant="title">Reading the capture…</Text>
+            {progressBar}
+          </Card>
+        ) : (
+          <>
+            <CaptureSummaryCard outcome={outcome} skipsDuplicates={options.skipsDuplicates} />
+            <CaptureOptionsForm
+              outcome={outcome}
+              options={options}
+              pointerError={pointerError}
+              onChange={changeOptions}
+            />
+            <CaptureDetails outcome={outcome} />
+          </>
+        )}
+      </PageScrollView>
+      {outcome !== null && !isCurrent && !isPaused && (
+        <View style={styles.progress}>{progressBar}</View>
+      )}
+      <BottomActionBar>
+        <Button variant="secondary" label="Cancel" onPress={() => dispatch(goBack())} />
+        <Button
+          label={getImportLabel(outcome)}
+          isDisabled={!isCurrent || outcome?.payloadCount === 0}
+          onPress={importPayloads}
+        />
+      </BottomActionBar>
+    </DetailFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  readingCard: { gap: spacing.md },
+  progress: { paddingHorizontal: PAGE_PADDING, paddingTop: spacing.sm },
+});

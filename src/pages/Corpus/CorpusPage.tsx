@@ -1,6 +1,31 @@
 import type { ReactElement } from 'react';
+import { formatQuantity } from '../../Components/formatters/formatCount';
 import { SectionFrame } from '../frames/SectionFrame';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { CorpusAside } from './CorpusAside';
+import { EmptyCorpus } from './EmptyCorpus';
+import { PayloadBrowser } from './PayloadBrowser';
+import { useAddMenu } from './useAddMenu';
+import { useSetupSteps } from './useSetupSteps';
 
 export function CorpusPage(): ReactElement {
-  return <SectionFrame title="Corpus" />;
+  const { payloads } = useWorkspace();
+  const addMenu = useAddMenu();
+  const setupSteps = useSetupSteps();
+  const isEmpty = payloads.length === 0;
+  return (
+    <SectionFrame
+      title="Corpus"
+      subtitle={isEmpty ? undefined : formatQuantity(payloads.length, 'payload')}
+      aside={isEmpty ? undefined : <CorpusAside setupSteps={setupSteps} />}
+      asideWidth="wide"
+    >
+      {isEmpty ? (
+        <EmptyCorpus setupSteps={setupSteps} onAdd={addMenu.start} />
+      ) : (
+        <PayloadBrowser setupSteps={setupSteps} onAdd={addMenu.start} />
+      )}
+      {addMenu.dialog}
+    </SectionFrame>
+  );
 }

@@ -1,5 +1,6 @@
 import type { SourceRange } from '../../engine/json/types';
 import type { SchemaSide } from '../../engine/schema/types';
+import type { CaptureOptions } from '../../formats/capture/types';
 import type { DraftKey } from '../../models/draft';
 import type { LocalFile } from '../../services/FileService';
 import type { PendingImport } from '../schemaImport/types';
@@ -23,7 +24,7 @@ export type DetailParams = {
   /** `entryIndex` separates entries that share a pointer and a keyword, such as required names. */
   counterexample: { pointer: string; keyword: string; entryIndex: number };
   document: { title: string; subtitle?: string; source: DocumentSource; reveal?: RevealTarget };
-  captureImport: { files: LocalFile[] };
+  captureImport: { files: LocalFile[]; options?: CaptureOptions };
   /** `selectedName` is the root file or the OpenAPI component. */
   schemaImport: { side: SchemaSide; pendingImport: PendingImport; selectedName: string | null };
 };

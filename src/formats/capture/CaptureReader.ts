@@ -1,0 +1,133 @@
+import { getUtf8Length } from '../../engine/json/getUtf8Length';
+import { MAX_CHUNK_BYTES, MAX_CHUNK_ITEMS } from '../../models/chunks';
+import { LIMITS } from '../../models/limits';
+import { encodeUtf8, tryDecodeUtf8 } from '../../models/utf8';
+import { concatenateBytes } from '../concatenateBytes';
+import { openCaptureFile } from './openCaptureFile';
+import { addSkippedItem, createOversizedItem, type SkippedItem } from './skippedItems';
+import type {
+  CaptureChunk,
+  CaptureEntry,
+  CaptureOptions,
+  CaptureSlice,
+  CaptureSummary,
+  CaptureText,
+  ValueCount,
+} from './types';
+import { unwrapEnvelope } from './unwrapEnvelope';
+
+/** Bounds the time of a chunk whose entries are only counted. */
+const MAX_ENTRIES_PER_CHUNK = 10_000;
+const MAX_COUNTED_VALUES = 30;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+function countValue(counts: ValueCount[], value: string): void {
+  const valueCount = counts.find(candidate => candidate.value === value);
+  if (valueCount !== undefined) {
+    valueCount.count++;
+  } else if (counts.length < MAX_COUNTED_VALUES) {
+    counts.push({ value, count: 1 });
+  }
+}
+
+function isTooLarge(text: string): boolean {
+  return (
+    text.length * MAX_BYTES_PER_CODE_UNIT > LIMITS.documentBytes &&
+    getUtf8Length(text) > LIMITS.documentBytes
+  );
+}
+
+/** Turns files into payloads. Its memory depends on their size, not on their number of entries. */
+export class CaptureReader {
+  readonly summary: CaptureSummary = {
+    formats: [],
+    skipGroups: [],
+    excessCount: 0,
+    jsonStringCount: 0,
+    methods: [],
+    statuses: [],
+  };
+  private readonly options: CaptureOptions;
+  private readonly openFiles: { entries: Iterator<CaptureEntry>; textLength: number }[] = [];
+  private pendingSlices: Uint8Array[] = [];
+
+  constructor(options: CaptureOptions) {
+    this.options = options;
+  }
+
+  addSlice({ fileName, bytes, isLastSlice, isArchived }: CaptureSlice): void {
+    this.pendingSlices.push(bytes);
+    if (!isLastSlice) {
+      return;
+    }
+    const text = tryDecodeUtf8(concatenateBytes(this.pendingSlices));
+    this.pendingSlices = [];
+    if (text === null) {
+      this.skipItem({ name: fileName, reason: 'notUtf8' });
+      return;
+    }
+    const { format, entries } = openCaptureFile({ fileName, text, isArchived }, this.options);
+    this.openFiles.push({ entries, textLength: text.length });
+    if (!this.summary.formats.includes(format)) {
+      this.summary.formats.push(format);
+    }
+  }
+
+  /** Returns at most `maxPayloadCount` payloads. When that is 0, it counts them as excess. */
+  readChunk(maxPayloadCount: number): CaptureChunk {
+    const payloads: CaptureChunk['payloads'] = [];
+    const fullCount = Math.min(maxPayloadCount || Infinity, MAX_CHUNK_ITEMS);
+    let readFraction = 0;
+    let readLength = 0;
+    for (let entryCount = 0; this.openFiles.length > 0; entryCount++) {
+      const isFull = payloads.length === fullCount || readLength > MAX_CHUNK_BYTES;
+      if (isFull || entryCount === MAX_ENTRIES_PER_CHUNK) {
+        return { payloads, readFraction, isComplete: false };
+      }
+      const { entries, textLength } = this.openFiles[0];
+      const next = entries.next();
+      if (next.done) {
+        this.openFiles.shift();
+        continue;
+      }
+      readFraction = next.value.endOffset / Math.max(textLength, 1);
+      const payload = this.extractPayload(next.value);
+      if (payload !== null && maxPayloadCount === 0) {
+        this.summary.excessCount++;
+      } else if (payload !== null) {
+        payloads.push({ name: payload.name, bytes: encodeUtf8(payload.text) });
+      }
+      readLength += payload?.text.length ?? 0;
+    }
+    return { payloads, readFraction: 1, isComplete: true };
+  }
+
+  /** Returns null for an entry that is skipped. */
+  private extractPayload({ content, exchange }: CaptureEntry): CaptureText | null {
+    if (exchange !== undefined) {
+      countValue(this.summary.methods, exchange.method);
+      countValue(this.summary.statuses, exchange.status);
+    }
+    if ('reason' in content) {
+      return this.skipItem(content);
+    }
+    const { name } = content;
+    const value = unwrapEnvelope(content.text, this.options.envelopePointer);
+    if (value === null) {
+      return this.skipItem({ name, reason: 'pointerNotFound' });
+    }
+    let text = value.sourceText;
+    if (value.decodedText !== null) {
+      this.summary.jsonStringCount++;
+      text = this.options.decodesJsonStrings ? value.decodedText : text;
+    }
+    return isTooLarge(text)
+      ? this.skipItem(createOversizedItem(name, 'payloadTooLarge', getUtf8Length(text)))
+      : { name, text };
+  }
+
+  private skipItem(item: SkippedItem): null {
+    addSkippedItem(this.summary.skipGroups, item);
+    return null;
+  }
+}

@@ -1,0 +1,10 @@
+import type { CaptureOptions } from './types';
+
+/** Duplicates are kept, so that verdict counts equal the counts of the capture. */
+export const DEFAULT_CAPTURE_OPTIONS: CaptureOptions = {
+  envelopePointer: '',
+  decodesJsonStrings: true,
+  splitsArray: true,
+  skipsDuplicates: false,
+  har: { bodySide: 'response', method: null, status: null, pathSubstring: '' },
+};

@@ -1,0 +1,29 @@
+// A payload's name has at most 255 characters, and the number at its end must not be cut off.
+export const MAX_NAME_STEM_LENGTH = 200;
+
+// Some browsers and mail programs append `.json` or `.txt` to an extension that they do not know.
+export function isLinesFileName(fileName: string): boolean {
+  return /\.(jsonl|ndjson)(\.json|\.txt)?$/i.test(fileName);
+}
+
+export function isHarFileName(fileName: string): boolean {
+  return /\.har(\.json|\.txt)?$/i.test(fileName);
+}
+
+export function isZipFileName(fileName: string): boolean {
+  return /\.zip$/i.test(fileName);
+}
+
+/** Whether the file holds many payloads, and so cannot be stored as one. */
+export function isCaptureFileName(fileName: string): boolean {
+  return isLinesFileName(fileName) || isHarFileName(fileName) || isZipFileName(fileName);
+}
+
+/** Whether a file in an archive is read. This includes extensions such as `.geojson`. */
+export function isJsonFileName(fileName: string): boolean {
+  return /\.[a-z]*json$/i.test(fileName) || isLinesFileName(fileName) || isHarFileName(fileName);
+}
+
+export function getNameStem(fileName: string): string {
+  return fileName.replace(/\.[^./]*$/, '').slice(0, MAX_NAME_STEM_LENGTH);
+}

@@ -1,0 +1,63 @@
+// A capture is too large to parse as a whole, so these functions check only the punctuation
+// between values. Each value is parsed later, by itself.
+
+import { getSourcePosition } from '../../engine/json/getSourcePosition';
+import { skipString, skipValue, skipWhitespace } from '../../engine/json/scanner';
+import type { SourceRange } from '../../engine/json/types';
+import { formatCount } from '../formatCount';
+import { FormatError } from '../FormatError';
+
+function throwSyntaxError(text: string, offset: number): never {
+  if (offset >= text.length) {
+    throw new FormatError('The file ends too early.');
+  }
+  const { line, column } = getSourcePosition(text, offset);
+  throw new FormatError(
+    `Unreadable from line ${formatCount(line)}, column ${formatCount(column)}.`,
+  );
+}
+
+/** Yields the items of the array at `arrayOffset`, and returns the offset at which it ends. */
+export function* scanItems(text: string, arrayOffset: number): Generator<SourceRange, number> {
+  let offset = skipWhitespace(text, arrayOffset + 1);
+  let hasItem = text[offset] !== ']';
+  while (hasItem) {
+    const endOffset = skipValue(text, offset);
+    if (endOffset === offset) {
+      throwSyntaxError(text, offset);
+    }
+    yield { startOffset: offset, endOffset };
+    offset = skipWhitespace(text, endOffset);
+    hasItem = text[offset] === ',';
+    offset = hasItem ? skipWhitespace(text, offset + 1) : offset;
+  }
+  return text[offset] === ']' ? offset + 1 : throwSyntaxError(text, offset);
+}
+
+/** Yields the items of the array that is all of `text`. */
+export function* scanRootItems(text: string): Generator<SourceRange> {
+  const endOffset = skipWhitespace(text, yield* scanItems(text, skipWhitespace(text, 0)));
+  if (endOffset < text.length) {
+    throwSyntaxError(text, endOffset);
+  }
+}
+
+/** Returns the offset of a member's value, or null. `key` has no characters that need an escape. */
+export function findMemberValue(text: string, objectOffset: number, key: string): number | null {
+  let offset = objectOffset;
+  let separator = '{';
+  while (text[offset] === separator) {
+    const keyOffset = skipWhitespace(text, offset + 1);
+    const colonOffset = skipWhitespace(text, skipString(text, keyOffset));
+    if (text[keyOffset] !== '"' || text[colonOffset] !== ':') {
+      return null;
+    }
+    const valueOffset = skipWhitespace(text, colonOffset + 1);
+    if (text.startsWith(`"${key}"`, keyOffset)) {
+      return valueOffset;
+    }
+    offset = skipWhitespace(text, skipValue(text, valueOffset));
+    separator = ',';
+  }
+  return null;
+}

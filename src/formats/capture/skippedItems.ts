@@ -1,0 +1,49 @@
+import { formatQuantity } from '../formatCount';
+
+export type SkipReason =
+  | 'payloadTooLarge'
+  | 'captureTooLarge'
+  | 'projectFull'
+  | 'notUtf8'
+  | 'notJsonFile'
+  | 'notJsonBody'
+  | 'noBody'
+  | 'filteredOut'
+  | 'pointerNotFound'
+  | 'malformed';
+
+/** `detail` is text for users. */
+export type SkippedItem = { name: string; reason: SkipReason; detail?: string };
+
+/** `items` holds the first MAX_LISTED_ITEMS of the `count` items with this reason. */
+export type SkipGroup = { reason: SkipReason; count: number; items: SkippedItem[] };
+
+const MAX_LISTED_ITEMS = 100;
+
+export function addSkipGroup(groups: SkipGroup[], { reason, count, items }: SkipGroup): void {
+  const group = groups.find(candidate => candidate.reason === reason);
+  if (group === undefined) {
+    groups.push({ reason, count, items });
+    return;
+  }
+  group.count += count;
+  if (group.items.length < MAX_LISTED_ITEMS) {
+    group.items = group.items.concat(items).slice(0, MAX_LISTED_ITEMS);
+  }
+}
+
+export function addSkippedItem(groups: SkipGroup[], item: SkippedItem): void {
+  addSkipGroup(groups, { reason: item.reason, count: 1, items: [item] });
+}
+
+export function countSkippedItems(groups: SkipGroup[]): number {
+  return groups.reduce((total, group) => total + group.count, 0);
+}
+
+export function createOversizedItem(
+  name: string,
+  reason: 'payloadTooLarge' | 'captureTooLarge',
+  sizeBytes: number,
+): SkippedItem {
+  return { name, reason, detail: formatQuantity(sizeBytes, 'byte') };
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FilterChips } from '../../Components/FilterChips';
+import { formatCount } from '../../Components/formatters/formatCount';
+import { SectionHeading } from '../../Components/SectionHeading';
+import { SegmentedControl } from '../../Components/SegmentedControl';
+import { TextField } from '../../Components/TextField';
+import type { CaptureSummary, HarOptions, ValueCount } from '../../formats/capture/types';
+import { spacing } from '../../theme/metrics';
+
+const BODY_SIDES = [
+  { value: 'response', label: 'Responses' },
+  { value: 'request', label: 'Requests' },
+] as const;
+
+// No method or status is the empty string.
+const ANY_VALUE = '';
+
+type ValueFilterProps = {
+  label: string;
+  anyLabel: string;
+  counts: ValueCount[];
+  selectedValue: string | null;
+  onSelect(value: string | null): void;
+};
+
+function ValueFilter(props: ValueFilterProps): ReactElement {
+  const valueChips = [...props.counts]
+    .sort((first, second) => (first.value < second.value ? -1 : 1))
+    .map(({ value, count }) => ({ value, label: `${value} (${formatCount(count)})` }));
+  return (
+    <FilterChips
+      label={props.label}
+      chips={[{ value: ANY_VALUE, label: props.anyLabel }, ...valueChips]}
+      selectedValue={props.selectedValue ?? ANY_VALUE}
+      onSelect={value => props.onSelect(value === ANY_VALUE ? null : value)}
+    />
+  );
+}
+
+type HarFiltersProps = {
+  summary: CaptureSummary;
+  options: HarOptions;
+  onChange(options: HarOptions): void;
+};
+
+export function HarFilters({ summary, options, onChange }: HarFiltersProps): ReactElement {
+  return (
+    <>
+      <SectionHeading title="Bodies to import" />
+      <SegmentedControl
+        label="Bodies to import"
+        segments={BODY_SIDES}
+        selectedValue={options.bodySide}
+        onSelect={bodySide => onChange({ ...options, bodySide })}
+      />
+      <ValueFilter
+        label="Method"
+        anyLabel="Any method"
+        counts={summary.methods}
+        selectedValue={options.method}
+        onSelect={method => onChange({ ...options, method })}
+      />
+      <ValueFilter
+        label="Status"
+        anyLabel="Any status"
+        counts={summary.statuses}
+        selectedValue={options.status}
+        onSelect={status => onChange({ ...options, status })}
+      />
+      <View style={styles.path}>
+        <TextField
+          isMonospace
+          label="Path contains"
+          placeholder="/v1/orders"
+          hint="Headers, cookies and query strings are never stored."
+          enterKeyHint="done"
+          value={options.pathSubstring}
+          onChangeText={pathSubstring => onChange({ ...options, pathSubstring })}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ path: { marginTop: spacing.sm } });

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { BottomActionBar } from '../../Components/BottomActionBar';
+import { Button } from '../../Components/Button';
+import { ButtonRow } from '../../Components/ButtonRow';
+import { formatCount } from '../../Components/formatters/formatCount';
+import { LIMITS } from '../../models/limits';
+import { useWorkspace } from '../hooks/useWorkspace';
+import type { PayloadSelection } from './usePayloadSelection';
+
+// Two buttons stay in one row on the narrowest phone, where the list needs the height.
+const MIN_BUTTON_WIDTH = 136;
+
+type CorpusActionBarProps = { selection: PayloadSelection; onAdd(): void; onDelete(): void };
+
+export function CorpusActionBar({
+  selection,
+  onAdd,
+  onDelete,
+}: CorpusActionBarProps): ReactElement {
+  const isFull = useWorkspace().payloads.length >= LIMITS.payloadCount;
+  const selectedCount = selection.selectedPayloads.length;
+  return (
+    <BottomActionBar>
+      {selection.isActive ? (
+        <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH}>
+          <Button
+            variant="secondary"
+            label={selection.isAllSelected ? 'Deselect all' : 'Select all'}
+            onPress={selection.toggleAll}
+          />
+          <Button
+            variant="destructive"
+            label={selectedCount === 0 ? 'Delete' : `Delete ${formatCount(selectedCount)}`}
+            isDisabled={selectedCount === 0}
+            onPress={onDelete}
+          />
+        </ButtonRow>
+      ) : (
+        <Button icon="plus" label="Add payloads" isDisabled={isFull} onPress={onAdd} />
+      )}
+    </BottomActionBar>
+  );
+}

@@ -1,0 +1,13 @@
+import { formatQuantity } from '../../Components/formatters/formatCount';
+import type { ImportSummary } from '../../store/imports/types';
+
+/** For example "Imported 12 payloads, 1 with a parse error". */
+export function describeImport({ payloadCount, parseErrorCount }: ImportSummary): string {
+  if (payloadCount === 0) {
+    return 'Nothing was imported';
+  }
+  const total = `Imported ${formatQuantity(payloadCount, 'payload')}`;
+  return parseErrorCount === 0
+    ? total
+    : `${total}, ${formatQuantity(parseErrorCount, 'with a parse error', 'with parse errors')}`;
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../Components/Button';
+import { Dialog } from '../../Components/dialogs/Dialog';
+import { formatQuantity } from '../../Components/formatters/formatCount';
+import { showToast } from '../../Components/Toast';
+import { isCaptureFileName } from '../../formats/capture/fileNames';
+import { countSkippedItems } from '../../formats/capture/skippedItems';
+import { useAppDispatch } from '../../store/hooks';
+import { importFiles } from '../../store/imports/importFiles';
+import type { FileSelection, ImportSummary } from '../../store/imports/types';
+import { showDetail } from '../../store/navigation/navigationSlice';
+import { useRunAction } from '../hooks/useRunAction';
+import { describeImport } from './describeImport';
+import { SkipGroupList } from './SkipGroupList';
+
+type FileImport = { startImport(selection: FileSelection): Promise<void>; dialog: ReactNode };
+
+/** Imports files into the open project, or previews them when one is a capture. */
+export function useImportFiles(): FileImport {
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const [summary, setSummary] = useState<ImportSummary | null>(null);
+  const closeSummary = (): void => setSummary(null);
+
+  async function startImport({ projectId, files }: FileSelection): Promise<void> {
+    if (files.some(file => isCaptureFileName(file.name))) {
+      dispatch(showDetail({ kind: 'captureImport', files }));
+      return;
+    }
+    const result = await runAction(importFiles({ projectId, files }));
+    if (!result.ok) {
+      return;
+    }
+    if (result.value.skipGroups.length === 0) {
+      showToast(describeImport(result.value));
+    } else {
+      setSummary(result.value);
+    }
+  }
+
+  return {
+    startImport,
+    dialog: summary && (
+      <Dialog
+        title={describeImport(summary)}
+        message={`${formatQuantity(countSkippedItems(summary.skipGroups), 'file was', 'files were')} skipped.`}
+        onClose={closeSummary}
+        footer={<Button label="Done" onPress={closeSummary} />}
+      >
+        <SkipGroupList groups={summary.skipGroups} />
+      </Dialog>
+    ),
+  };
+}

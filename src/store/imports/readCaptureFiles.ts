@@ -1,0 +1,62 @@
+import {
+  addSkipGroup,
+  addSkippedItem,
+  type SkipGroup,
+  type SkippedItem,
+} from '../../formats/capture/skippedItems';
+import type { CaptureSummary } from '../../formats/capture/types';
+import type { NamedBytes } from '../../formats/zip/types';
+import type { ThunkContext } from '../createThunkContext';
+import { readCaptureSlices } from './readCaptureSlices';
+import type { CaptureSelection, ProgressMonitor } from './types';
+
+export type PayloadReceiver = {
+  /** How many more payloads it takes. Once that is 0, the rest are only counted. */
+  getFreeCount(): number;
+  receivePayloads(payloads: NamedBytes[]): Promise<void>;
+};
+
+/** Passes the payloads of the files to `receiver` in bounded chunks. The worker keeps nothing. */
+export async function readCaptureFiles(
+  context: ThunkContext,
+  monitor: ProgressMonitor,
+  { files, options }: CaptureSelection,
+  receiver: PayloadReceiver,
+): Promise<CaptureSummary> {
+  const { engineWorker, idGenerator } = context;
+  const readerId = idGenerator.generateId();
+  const skipGroups: SkipGroup[] = [];
+  const skipItem = (item: SkippedItem): void => addSkippedItem(skipGroups, item);
+
+  /** Reads the slices that the worker has, while progress moves between two counts of files. */
+  async function readChunks(startCount: number, endCount: number): Promise<void> {
+    let isComplete = false;
+    while (!isComplete) {
+      const maxPayloadCount = receiver.getFreeCount();
+      const chunk = await engineWorker.runTask('readCaptureChunk', { readerId, maxPayloadCount });
+      const completedCount = startCount + chunk.readFraction * (endCount - startCount);
+      monitor.reportProgress(completedCount, files.length);
+      if (chunk.payloads.length > 0) {
+        await receiver.receivePayloads(chunk.payloads);
+      }
+      isComplete = chunk.isComplete;
+    }
+  }
+
+  let summary: CaptureSummary;
+  await engineWorker.runTask('openCaptureReader', { readerId, options });
+  try {
+    for (const [fileIndex, file] of files.entries()) {
+      let completedCount = fileIndex;
+      for await (const batch of readCaptureSlices({ context, monitor, file, skipItem })) {
+        await engineWorker.runTask('addCaptureSlices', { readerId, slices: batch.slices });
+        await readChunks(completedCount, fileIndex + batch.readFraction);
+        completedCount = fileIndex + batch.readFraction;
+      }
+    }
+  } finally {
+    summary = await engineWorker.runTask('closeCaptureReader', { readerId });
+  }
+  summary.skipGroups.forEach(group => addSkipGroup(skipGroups, group));
+  return { ...summary, skipGroups };
+}

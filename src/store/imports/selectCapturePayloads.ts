@@ -1,0 +1,59 @@
+import { listPayloads } from '../../database/payloadRepository';
+import type { CaptureSummary } from '../../formats/capture/types';
+import { LIMITS } from '../../models/limits';
+import type { Payload } from '../../models/payload';
+import { decodeUtf8 } from '../../models/utf8';
+import type { ThunkContext } from '../createThunkContext';
+import type { PreparedPayload } from '../payloads/preparePayloads';
+import { readCaptureFiles } from './readCaptureFiles';
+import { countParseErrors, prepareImportedFiles } from './storePayloads';
+import type { CaptureSelection, ImportSummary, ProgressMonitor } from './types';
+
+const SAMPLE_LENGTH = 300;
+
+export type CaptureOutcome = CaptureSummary &
+  ImportSummary & {
+    /** Payloads with the text of an earlier one or a stored one, whether or not they are skipped. */
+    duplicateCount: number;
+    /** The start of the first payload. */
+    sample: { name: string; text: string } | null;
+  };
+
+/** Decides which payloads a capture adds. The preview and the import share it, and so agree. */
+export async function selectCapturePayloads(
+  context: ThunkContext,
+  monitor: ProgressMonitor,
+  selection: CaptureSelection,
+  stageChunk?: (chunk: PreparedPayload[]) => Promise<void>,
+): Promise<{ payloads: Payload[]; outcome: CaptureOutcome }> {
+  const storedPayloads = await listPayloads(context.database, selection.projectId);
+  const knownShas = new Set(storedPayloads.map(payload => payload.sha256));
+  const payloads: Payload[] = [];
+  let duplicateCount = 0;
+  let sample: CaptureOutcome['sample'] = null;
+
+  function acceptPayload(prepared: PreparedPayload | null): prepared is PreparedPayload {
+    if (prepared === null) {
+      throw new Error('The capture reader returned bytes that are not UTF-8.');
+    }
+    const isDuplicate = knownShas.has(prepared.payload.sha256);
+    duplicateCount += isDuplicate ? 1 : 0;
+    if (isDuplicate && selection.options.skipsDuplicates) {
+      return false;
+    }
+    knownShas.add(prepared.payload.sha256);
+    payloads.push(prepared.payload);
+    return true;
+  }
+
+  const summary = await readCaptureFiles(context, monitor, selection, {
+    getFreeCount: () => Math.max(LIMITS.payloadCount - storedPayloads.length - payloads.length, 0),
+    async receivePayloads(files) {
+      sample ??= { name: files[0].name, text: decodeUtf8(files[0].bytes).slice(0, SAMPLE_LENGTH) };
+      const chunk = (await prepareImportedFiles(context, files)).filter(acceptPayload);
+      await stageChunk?.(chunk);
+    },
+  });
+  const counts = { payloadCount: payloads.length, parseErrorCount: countParseErrors(payloads) };
+  return { payloads, outcome: { ...summary, ...counts, duplicateCount, sample } };
+}

@@ -1,0 +1,52 @@
+import { buildInsertPayload } from '../../database/payloadRepository';
+import { buildMarkReplayStale } from '../../database/projectRepository';
+import type { NamedBytes } from '../../formats/zip/types';
+import { LIMITS } from '../../models/limits';
+import { sanitizeName } from '../../models/names';
+import type { Payload } from '../../models/payload';
+import type { ThunkContext } from '../createThunkContext';
+import type { Job } from '../jobs/runJob';
+import { type PreparedPayload, preparePayloads } from '../payloads/preparePayloads';
+
+/** Names, inspects and hashes one chunk. The result is null for a file that is not UTF-8. */
+export function prepareImportedFiles(
+  context: ThunkContext,
+  files: NamedBytes[],
+): Promise<(PreparedPayload | null)[]> {
+  return preparePayloads(
+    context,
+    files.map(({ name, bytes }) => ({
+      id: context.idGenerator.generateId(),
+      fileName: sanitizeName(name, LIMITS.fileNameLength),
+      bytes,
+    })),
+  );
+}
+
+/** Stores the text of one chunk, which no query sees before `publishPayloads`. */
+export async function stagePayloads(
+  { database }: ThunkContext,
+  chunk: PreparedPayload[],
+): Promise<void> {
+  if (chunk.length > 0) {
+    await database.runBatch(chunk.map(prepared => prepared.insertContent));
+  }
+}
+
+export async function publishPayloads(
+  { clock }: ThunkContext,
+  job: Job,
+  projectId: string,
+  payloads: Payload[],
+): Promise<void> {
+  if (payloads.length > 0) {
+    await job.commit([
+      ...payloads.map(payload => buildInsertPayload(projectId, payload)),
+      buildMarkReplayStale(projectId, clock.getIsoTimestamp()),
+    ]);
+  }
+}
+
+export function countParseErrors(payloads: Payload[]): number {
+  return payloads.filter(payload => payload.inspection.parseError !== null).length;
+}
