@@ -1,4 +1,5 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { diffSlice } from './diff/diffSlice';
 import { draftsSlice } from './drafts/draftsSlice';
 import { jobsSlice } from './jobs/jobsSlice';
 import { navigationSlice } from './navigation/navigationSlice';
@@ -12,6 +13,7 @@ import { startupSlice } from './startup/startupSlice';
 import { workspaceSlice } from './workspace/workspaceSlice';
 
 export const rootReducer = combineSlices(
+  diffSlice,
   draftsSlice,
   jobsSlice,
   navigationSlice,

@@ -1,7 +1,57 @@
 import type { ReactElement } from 'react';
+import { EmptyState } from '../../Components/EmptyState';
+import { ErrorState } from '../../Components/ErrorState';
+import { LoadingState } from '../../Components/LoadingState';
+import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import type { DetailParams } from '../../store/navigation/types';
+import { useDiff } from '../Diff/useDiff';
 import { DetailFrame } from '../frames/DetailFrame';
+import { describeFailure } from '../text/describeFailure';
+import { CounterexampleSearch } from './CounterexampleSearch';
 
-export function CounterexamplePage({ pointer }: DetailParams['counterexample']): ReactElement {
-  return <DetailFrame title="Example" subtitle={pointer} />;
+type CounterexamplePageProps = DetailParams['counterexample'];
+
+/** Back can return here after a schema was edited, which moves or removes entries. */
+function findEntryIndex(rows: DiffRow[], props: CounterexamplePageProps): number {
+  const isMatch = (row: DiffRow | undefined): boolean =>
+    row?.pointer === props.pointer && row.keyword === props.keyword;
+  return isMatch(rows[props.entryIndex]) ? props.entryIndex : rows.findIndex(isMatch);
+}
+
+export function CounterexamplePage(props: CounterexamplePageProps): ReactElement {
+  const diff = useDiff();
+
+  function renderBody(): ReactElement {
+    if (diff.status === 'loading') {
+      return <LoadingState label="Comparing the schemas" />;
+    }
+    if (diff.status === 'error') {
+      return (
+        <ErrorState
+          title="The diff could not be computed"
+          message={describeFailure(diff.failure)}
+          onRetry={diff.retry}
+        />
+      );
+    }
+    const entryIndex = findEntryIndex(diff.value.rows, props);
+    if (entryIndex === -1) {
+      return (
+        <EmptyState
+          icon="compare-remove"
+          title="This change is no longer in the diff"
+          message="A schema was edited after you opened it."
+        />
+      );
+    }
+    return (
+      <CounterexampleSearch diff={diff.value} reference={diff.reference} entryIndex={entryIndex} />
+    );
+  }
+
+  return (
+    <DetailFrame title="Example" subtitle="Diff">
+      {renderBody()}
+    </DetailFrame>
+  );
 }

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { BottomActionBar } from '../../Components/BottomActionBar';
+import { Button } from '../../Components/Button';
+import { formatFingerprintPrefix } from '../../Components/formatters/formatFingerprint';
+import { showToast } from '../../Components/Toast';
+import type { DiffRow } from '../../engine/diff/formatDiffRow';
+import { createSafeFileName } from '../../formats/createSafeFileName';
+import type { ExplainedCounterexample } from '../../store/diff/types';
+import { addPayload } from '../../store/payloads/addPayload';
+import { useCopyText } from '../hooks/useCopyText';
+import { useRunAction } from '../hooks/useRunAction';
+import { useWorkspace } from '../hooks/useWorkspace';
+
+type CounterexampleActionsProps = { counterexample: ExplainedCounterexample; row: DiffRow };
+
+export function CounterexampleActions({
+  counterexample: { payloadText, sha256 },
+  row,
+}: CounterexampleActionsProps): ReactElement {
+  const runAction = useRunAction();
+  const copyText = useCopyText('Payload');
+  const { project, payloads } = useWorkspace();
+  const isInCorpus = payloads.some(payload => payload.sha256 === sha256);
+
+  // The name depends only on the example, so a second tap is an equal action and is dropped.
+  async function addToCorpus(): Promise<void> {
+    const fileName = `generated-${createSafeFileName(row.keyword)}-${formatFingerprintPrefix(sha256)}.json`;
+    const result = await runAction(
+      addPayload({ projectId: project.id, fileName, text: payloadText }),
+    );
+    if (result.ok) {
+      showToast(`Added ${fileName}`);
+    }
+  }
+
+  return (
+    <BottomActionBar>
+      <Button
+        label="Copy"
+        icon="content-copy"
+        variant="secondary"
+        onPress={() => copyText(payloadText)}
+      />
+      <Button
+        label={isInCorpus ? 'In the corpus' : 'Add to corpus'}
+        icon={isInCorpus ? 'check' : 'plus'}
+        variant={isInCorpus ? 'secondary' : 'primary'}
+        isDisabled={isInCorpus}
+        onPress={addToCorpus}
+      />
+    </BottomActionBar>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../Components/Card';
+import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
+import { ListRow } from '../../Components/ListRow';
+import { Row } from '../../Components/Row';
+import { SectionHeading } from '../../Components/SectionHeading';
+import { SourceExcerpt } from '../../Components/SourceExcerpt';
+import type { ExplainedCounterexample } from '../../store/diff/types';
+import { useAppDispatch } from '../../store/hooks';
+import { pushDetail, showSchema } from '../../store/navigation/navigationSlice';
+import { ErrorTitle } from '../Evidence/ErrorTitle';
+import { SchemaPointerRow } from '../Evidence/SchemaPointerRow';
+import { SIDE_LABELS } from '../text/labels';
+import { ConsequenceCard } from './ConsequenceCard';
+
+type CounterexampleResultProps = { counterexample: ExplainedCounterexample };
+
+export function CounterexampleResult({ counterexample }: CounterexampleResultProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { payloadText, validSide, sourceFileName, error, errorCount, preview } = counterexample;
+  const origin =
+    sourceFileName === null ? 'Built from the schemas alone' : `Started from ${sourceFileName}`;
+  const errorPosition = errorCount > 1 ? ` · 1 of ${formatCount(errorCount)}` : '';
+
+  function showPayload(): void {
+    dispatch(
+      pushDetail({
+        kind: 'document',
+        title: 'Generated payload',
+        subtitle: origin,
+        source: { text: payloadText },
+        reveal: { pointer: error.instancePointer },
+      }),
+    );
+  }
+
+  return (
+    <>
+      <ConsequenceCard validSide={validSide} />
+      <SectionHeading title={`${SIDE_LABELS[error.side]} error${errorPosition}`} />
+      <Card>
+        <Row>
+          <ErrorTitle error={error} />
+        </Row>
+        <SchemaPointerRow
+          error={error}
+          onPress={() => dispatch(showSchema({ side: error.side, pointer: error.schemaPointer }))}
+        />
+      </Card>
+      <SectionHeading title="Generated payload" />
+      <Card>
+        <ListRow
+          title={origin}
+          titleVariant="captionMedium"
+          subtitle={
+            preview.lines.length < preview.lineCount
+              ? `Open all ${formatQuantity(preview.lineCount, 'line')}`
+              : undefined
+          }
+          hasChevron
+          onPress={showPayload}
+        />
+        <SourceExcerpt lines={preview.lines} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../Components/EmptyState';
+import { Banner } from '../../Components/Banner';
+import { LoadingState } from '../../Components/LoadingState';
+import { PageScrollView } from '../../Components/PageScrollView';
+import type { SchemaPairReference } from '../../models/schema';
+import { findCounterexample } from '../../store/diff/findCounterexample';
+import type { FormattedDiff } from '../../store/diff/types';
+import { spacing } from '../../theme/metrics';
+import { FailClosedBanner } from '../Diff/FailClosedBanner';
+import { useQuery } from '../hooks/useQuery';
+import { describeFailure } from '../text/describeFailure';
+import { ChangeCard } from './ChangeCard';
+import { CounterexampleActions } from './CounterexampleActions';
+import { CounterexampleResult } from './CounterexampleResult';
+
+type CounterexampleSearchProps = {
+  diff: FormattedDiff;
+  reference: SchemaPairReference;
+  entryIndex: number;
+};
+
+export function CounterexampleSearch({
+  diff,
+  reference,
+  entryIndex,
+}: CounterexampleSearchProps): ReactElement {
+  const failsClosed = diff.failClosedSides.length > 0;
+  const search = useQuery(findCounterexample, failsClosed ? null : { reference, entryIndex });
+
+  function renderOutcome(): ReactElement {
+    if (failsClosed) {
+      return <FailClosedBanner sides={diff.failClosedSides} style={styles.banner} />;
+    }
+    if (search.status === 'loading') {
+      return <LoadingState label="Searching for an example" />;
+    }
+    if (search.status === 'error') {
+      return (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title="The search could not finish."
+          message={describeFailure(search.failure)}
+          action={{ label: 'Try again', onPress: search.retry }}
+          style={styles.banner}
+        />
+      );
+    }
+    if (search.value === null) {
+      return (
+        <EmptyState
+          isInline
+          icon="help-circle-outline"
+          tone="warning"
+          title="No example found"
+          message="The search is limited, so a payload that this change affects may still exist. Review the change, or add a payload that reaches it and replay."
+        />
+      );
+    }
+    return <CounterexampleResult counterexample={search.value} />;
+  }
+
+  return (
+    <>
+      <PageScrollView contentContainerStyle={styles.content}>
+        <ChangeCard diff={diff} entryIndex={entryIndex} />
+        {renderOutcome()}
+      </PageScrollView>
+      {search.status === 'ready' && search.value !== null && (
+        <CounterexampleActions counterexample={search.value} row={diff.rows[entryIndex]} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 }, banner: { marginTop: spacing.md } });

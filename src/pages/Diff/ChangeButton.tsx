@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Tag } from '../../Components/Tag';
+import { Text } from '../../Components/Text';
+import { Touchable } from '../../Components/Touchable';
+import type { DiffRow } from '../../engine/diff/formatDiffRow';
+import { useAppDispatch } from '../../store/hooks';
+import { showSchema } from '../../store/navigation/navigationSlice';
+import { spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
+import { formatLongPointer } from '../Evidence/formatLongPointer';
+import { ChangeValues } from './ChangeValues';
+import { describeChange } from './describeChange';
+import { DIRECTION_APPEARANCE } from './directionAppearance';
+
+type ChangeButtonProps = { row: DiffRow; style?: StyleProp<ViewStyle> };
+
+/** The pointer, direction and values of a change. It opens the side that has the keyword. */
+export function ChangeButton({ row, style }: ChangeButtonProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { hasLargeText } = useLayout();
+  const side = row.failClosedSide ?? (row.afterText === null ? 'baseline' : 'candidate');
+  return (
+    <Touchable
+      feedback="highlight"
+      aria-label={describeChange(row)}
+      accessibilityHint={`Opens the ${side} at this keyword`}
+      onPress={() => dispatch(showSchema({ side, pointer: row.sourcePointers[side] }))}
+      style={[styles.button, style]}
+    >
+      <View style={hasLargeText ? styles.stackedHeading : styles.heading}>
+        <Text variant="code" style={styles.pointer}>
+          {formatLongPointer(row.pointer)}
+        </Text>
+        <Tag {...DIRECTION_APPEARANCE[row.direction]} />
+      </View>
+      <ChangeValues row={row} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  stackedHeading: { flexDirection: 'column-reverse', gap: spacing.xs },
+  pointer: { paddingVertical: 1 },
+});

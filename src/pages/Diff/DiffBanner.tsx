@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../Components/Banner';
+import type { SchemaSide } from '../../engine/schema/types';
+import { loadImpact } from '../../store/diff/loadImpact';
+import { useAppDispatch } from '../../store/hooks';
+import { spacing } from '../../theme/metrics';
+import { describeFailure } from '../text/describeFailure';
+import { StaleBanner } from '../Workspace/StaleBanner';
+import { FailClosedBanner } from './FailClosedBanner';
+import type { ImpactState } from './useImpact';
+
+type DiffBannerProps = { failClosedSides: SchemaSide[]; impact: ImpactState };
+
+/** Says why the rows have no payload counts. Renders nothing when they have them. */
+export function DiffBanner({ failClosedSides, impact }: DiffBannerProps): ReactElement {
+  const dispatch = useAppDispatch();
+  if (impact.status === 'failsClosed') {
+    return <FailClosedBanner sides={failClosedSides} style={styles.banner} />;
+  }
+  if (impact.status === 'error') {
+    return (
+      <Banner
+        tone="danger"
+        icon="alert-circle-outline"
+        title="The impact could not be measured."
+        message={describeFailure(impact.failure)}
+        action={{ label: 'Try again', onPress: () => dispatch(loadImpact()) }}
+        style={styles.banner}
+      />
+    );
+  }
+  return <StaleBanner />;
+}
+
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.sm } });

@@ -1,0 +1,72 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { FilterChips } from '../../Components/FilterChips';
+import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
+import { SectionHeading } from '../../Components/SectionHeading';
+import { setDiffFilter } from '../../store/diff/diffSlice';
+import type { FormattedDiff } from '../../store/diff/types';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectFirstDetail } from '../../store/navigation/navigationSlice';
+import { useLayout } from '../../theme/useLayout';
+import { DiffBanner } from './DiffBanner';
+import { DiffEntryRow } from './DiffEntryRow';
+import { filterEntries, listDiffItems, type DiffItem } from './listDiffItems';
+import { useDiffFilter } from './useDiffFilter';
+import { useImpact } from './useImpact';
+import { useScrollRestoration } from './useScrollRestoration';
+
+export function DiffList({
+  diff,
+  diffKey,
+}: {
+  diff: FormattedDiff;
+  diffKey: string;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const { isSplit, hasLargeText } = useLayout();
+  const { rows, failClosedSides } = diff;
+  const impact = useImpact(diff);
+  const measuredImpact = impact.status === 'ready' ? impact.value : null;
+  const { filter, chips } = useDiffFilter(rows, measuredImpact);
+  const items = useMemo(
+    () => listDiffItems(rows, filterEntries(rows, filter, measuredImpact)),
+    [rows, filter, measuredImpact],
+  );
+  const { listRef, initialScrollIndex } = useScrollRestoration(`${diffKey} ${filter}`);
+  const detail = useAppSelector(selectFirstDetail);
+  const selectedIndex = isSplit && detail?.kind === 'counterexample' ? detail.entryIndex : null;
+  const isWide = isSplit && detail === undefined && !hasLargeText;
+
+  function renderItem({ item, index }: { item: DiffItem; index: number }): ReactElement {
+    if (item.kind === 'heading') {
+      return <SectionHeading title={item.title} isFirst={index === 0} />;
+    }
+    const isSelected = item.entryIndex === selectedIndex;
+    return <DiffEntryRow item={item} impact={impact} isWide={isWide} isSelected={isSelected} />;
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={item => (item.kind === 'heading' ? item.title : String(item.entryIndex))}
+      getItemType={item => item.kind}
+      initialScrollIndex={initialScrollIndex}
+      contentContainerStyle={PAGE_CONTENT_STYLE}
+      ListHeaderComponent={
+        <>
+          <DiffBanner failClosedSides={failClosedSides} impact={impact} />
+          {chips.length > 0 && (
+            <FilterChips
+              label="Filter changes"
+              chips={chips}
+              selectedValue={filter}
+              onSelect={value => dispatch(setDiffFilter(value))}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

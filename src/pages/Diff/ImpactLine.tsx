@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LinkButton } from '../../Components/LinkButton';
+import { Text } from '../../Components/Text';
+import type { DiffRow } from '../../engine/diff/formatDiffRow';
+import { useAppDispatch } from '../../store/hooks';
+import { showDetail } from '../../store/navigation/navigationSlice';
+import type { ColorName } from '../../theme/colors';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { useReplay } from '../hooks/useReplay';
+import { AffectedPayloadLinks } from './AffectedPayloadLinks';
+import { formatChangeName } from './describeChange';
+import type { ImpactState } from './useImpact';
+
+type ImpactLineProps = { row: DiffRow; entryIndex: number; impact: ImpactState };
+
+/** As high as a link, so that rows do not move when their impact arrives. */
+function Note({
+  text,
+  color = 'textSecondary',
+}: {
+  text: string;
+  color?: ColorName;
+}): ReactElement {
+  return (
+    <View style={styles.note}>
+      <Text variant="captionMedium" color={color}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function ReplayLink(): ReactElement {
+  const { startReplay } = useReplay();
+  return <LinkButton icon="play" label="Replay to see the impact" onPress={startReplay} />;
+}
+
+export function ImpactLine({ row, entryIndex, impact }: ImpactLineProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { pointer, keyword, failClosedSide } = row;
+
+  function renderCounterexampleLink(label: string): ReactElement {
+    return (
+      <LinkButton
+        label={label}
+        accessibilityLabel={`${label}: ${formatChangeName(row)}`}
+        hasChevron
+        onPress={() =>
+          dispatch(showDetail({ kind: 'counterexample', pointer, keyword, entryIndex }))
+        }
+      />
+    );
+  }
+
+  if (failClosedSide !== null) {
+    return <Note text={`Makes the ${failClosedSide} fail closed`} color="stillFailing" />;
+  }
+  if (keyword === 'format') {
+    return <Note text="Format is not checked" />;
+  }
+  switch (impact.status) {
+    case 'failsClosed':
+    case 'error':
+      return <Note text="Impact unknown" />;
+    case 'noPayloads':
+      return renderCounterexampleLink('No payloads yet · See an example');
+    case 'needsReplay':
+      return <ReplayLink />;
+    case 'replaying':
+      return <Note text="Replaying…" />;
+    case 'loading':
+      return <Note text="Counting payloads…" />;
+    case 'ready': {
+      const entryImpact = impact.value[entryIndex];
+      return entryImpact === undefined ? (
+        renderCounterexampleLink('No payload hits this · See an example')
+      ) : (
+        <AffectedPayloadLinks row={row} impact={entryImpact} />
+      );
+    }
+  }
+}
+
+const styles = StyleSheet.create({ note: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });

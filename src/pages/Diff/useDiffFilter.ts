@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import type { FilterChip } from '../../Components/FilterChips';
+import type { DiffRow } from '../../engine/diff/formatDiffRow';
+import { selectDiffFilter } from '../../store/diff/diffSlice';
+import type { DiffFilter, DiffImpact } from '../../store/diff/types';
+import { useAppSelector } from '../../store/hooks';
+import { DIRECTION_APPEARANCE, DIRECTIONS } from './directionAppearance';
+import { filterEntries } from './listDiffItems';
+
+/** A shorter diff is read at a glance. */
+const MIN_FILTERABLE_ROW_COUNT = 7;
+
+const CHIPS: FilterChip<DiffFilter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'affecting', label: 'With impact', tone: 'danger' },
+  ...DIRECTIONS.map(value => {
+    const { label, tone } = DIRECTION_APPEARANCE[value];
+    return { value, label, tone };
+  }),
+];
+
+/** Offers only filters that match an entry. A chosen filter that matches none gives way to `all`. */
+export function useDiffFilter(
+  rows: DiffRow[],
+  impact: DiffImpact | null,
+): { filter: DiffFilter; chips: FilterChip<DiffFilter>[] } {
+  const chosenFilter = useAppSelector(selectDiffFilter);
+  const chips = useMemo(() => {
+    if (rows.length < MIN_FILTERABLE_ROW_COUNT) {
+      return [];
+    }
+    return CHIPS.map(chip => ({
+      ...chip,
+      count: filterEntries(rows, chip.value, impact).length,
+    })).filter(chip => chip.count > 0);
+  }, [rows, impact]);
+  return { chips, filter: chips.some(chip => chip.value === chosenFilter) ? chosenFilter : 'all' };
+}

@@ -1,0 +1,99 @@
+import { readContents } from '../../database/contentRepository';
+import type { Counterexample } from '../../engine/counterexamples/types';
+import { splitIntoChunks } from '../../models/chunks';
+import { FailureError } from '../../models/failure';
+import type { Payload } from '../../models/payload';
+import type { Evidence } from '../../models/replay';
+import { getSchemaPairKey, type SchemaPairReference } from '../../models/schema';
+import type { Workspace } from '../../models/workspace';
+import { createTextContent } from '../content/createContent';
+import { createQueryThunk } from '../createAppThunk';
+import type { ThunkContext } from '../createThunkContext';
+import { prepareReplayer } from '../replay/prepareReplayer';
+import { selectWorkspace } from '../workspace/workspaceSlice';
+import { createPayloadPreview } from './createPayloadPreview';
+import { prepareDiff } from './prepareDiff';
+import type { ExplainedCounterexample } from './types';
+
+type FindCounterexampleArguments = { reference: SchemaPairReference; entryIndex: number };
+
+/** One chunk of small payloads. Stable ones are preferred, because they need only one edit. */
+function listStartingPayloads({ payloads, replay }: Workspace): Payload[] {
+  const stableShas = new Set(
+    replay?.results.filter(result => result.verdict === 'stable').map(result => result.payloadSha),
+  );
+  const parsedPayloads = payloads.filter(payload => payload.inspection.parseError === null);
+  const stablePayloads = parsedPayloads.filter(payload => stableShas.has(payload.sha256));
+  const sortedPayloads = (stablePayloads.length > 0 ? stablePayloads : parsedPayloads).sort(
+    (left, right) => left.sizeBytes - right.sizeBytes,
+  );
+  return splitIntoChunks(sortedPayloads, payload => payload.sizeBytes)[0] ?? [];
+}
+
+/** Replays the counterexample as a stored payload would be, to get the rejecting side's error. */
+async function explainCounterexample(
+  context: ThunkContext,
+  reference: SchemaPairReference,
+  { payloadText, validSide }: Counterexample,
+): Promise<Omit<ExplainedCounterexample, 'sourceFileName'>> {
+  const { engineWorker } = context;
+  const { bytes, sha256 } = createTextContent(context, payloadText);
+  const [inspection] = await engineWorker.runTask('inspectDocuments', [bytes]);
+  if (inspection === null) {
+    throw new Error('The payloadText of a counterexample is not valid UTF-8');
+  }
+  const { replayerKey } = await prepareReplayer(context, reference);
+  const [{ evidenceJson }] = await engineWorker.runTask('replayPayloads', {
+    replayerKey,
+    payloads: [{ bytes, inspection }],
+  });
+  const { errors, omittedErrorCounts }: Evidence = JSON.parse(evidenceJson);
+  const [error] = errors;
+  const [{ excerpt }] = await engineWorker.runTask('describeErrors', {
+    replayerKey,
+    bytes,
+    errors: [error],
+  });
+  const errorLineNumber = excerpt.find(line => line.mark === 'error')?.lineNumber ?? 0;
+  return {
+    payloadText,
+    sha256,
+    validSide,
+    error,
+    errorCount: errors.length + omittedErrorCounts[error.side],
+    preview: createPayloadPreview(payloadText, errorLineNumber),
+  };
+}
+
+/** Null means that the search found none, not that none exists. */
+export const findCounterexample = createQueryThunk(
+  'diff/findCounterexample',
+  async (
+    { reference, entryIndex }: FindCounterexampleArguments,
+    { getState, extra },
+  ): Promise<ExplainedCounterexample | null> => {
+    const workspace = selectWorkspace(getState());
+    if (workspace === null) {
+      throw new FailureError({ code: 'recordNotFound' });
+    }
+    const payloads = listStartingPayloads(workspace);
+    const corpus = await readContents(
+      extra.database,
+      payloads.map(payload => payload.sha256),
+    );
+    await prepareDiff(extra, reference);
+    const counterexample = await extra.engineWorker.runTask('findEntryCounterexample', {
+      diffKey: getSchemaPairKey(reference),
+      entryIndex,
+      corpus,
+    });
+    if (counterexample === null) {
+      return null;
+    }
+    const { corpusIndex } = counterexample;
+    return {
+      ...(await explainCounterexample(extra, reference, counterexample)),
+      sourceFileName: corpusIndex === null ? null : payloads[corpusIndex].fileName,
+    };
+  },
+);

@@ -1,0 +1,30 @@
+import type { DiffRow } from '../../engine/diff/formatDiffRow';
+import type { DiffDirection, SchemaDiff } from '../../engine/diff/types';
+import type { ExcerptLine } from '../../engine/json/types';
+import type { EvidenceError } from '../../engine/replay/types';
+import type { SchemaSide } from '../../engine/schema/types';
+
+/** The index of a row is the `entryIndex` that impacts and counterexamples refer to. */
+export type FormattedDiff = Omit<SchemaDiff, 'entries'> & { rows: DiffRow[] };
+
+export type EntryImpact = { brokenPayloadIds: string[]; recoveredPayloadIds: string[] };
+
+/** By entry index. An entry that changes no verdict is absent. */
+export type DiffImpact = Partial<Record<number, EntryImpact>>;
+
+/** `affecting` selects the entries that break or recover a payload. */
+export type DiffFilter = 'all' | 'affecting' | DiffDirection;
+
+export type PayloadPreview = { lines: ExcerptLine[]; lineCount: number };
+
+export type ExplainedCounterexample = {
+  payloadText: string;
+  sha256: string;
+  validSide: SchemaSide;
+  /** The corpus payload that it was derived from. Null when it was built from the schemas alone. */
+  sourceFileName: string | null;
+  /** The first error of the rejecting side. */
+  error: EvidenceError;
+  errorCount: number;
+  preview: PayloadPreview;
+};
