@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from '../../Components/Card';
 import { Icon } from '../../Components/Icon';
 import { LinkButton } from '../../Components/LinkButton';
@@ -10,11 +10,21 @@ import { describeCompilation } from './describeCompilation';
 import { FullProfileLink } from './FullProfileLink';
 import type { SideState } from './useSideState';
 
-export function CompilationCard({ sideState }: { sideState: SideState }): ReactElement {
-  const { compilation, isUnsaved } = sideState;
+type CompilationCardProps = {
+  sideState: SideState;
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function CompilationCard({
+  sideState,
+  children,
+  style,
+}: CompilationCardProps): ReactElement {
+  const { compilation } = sideState;
   const { tone, icon, title, explanation } = describeCompilation(sideState);
   return (
-    <Card isPadded>
+    <Card isPadded style={style}>
       <View style={styles.heading}>
         <Icon name={icon} color={TONES[tone].foreground} />
         <Text role="heading" variant="bodyStrong">
@@ -24,9 +34,7 @@ export function CompilationCard({ sideState }: { sideState: SideState }): ReactE
       <Text variant="caption" color="textSecondary">
         {explanation}
       </Text>
-      {isUnsaved && (
-        <Text variant="captionMedium">This is the saved version. Save to check your changes.</Text>
-      )}
+      {children ? <View style={styles.buttons}>{children}</View> : null}
       <FullProfileLink sideState={sideState} style={styles.link} />
       {compilation.status === 'error' && (
         <LinkButton label="Try again" onPress={compilation.retry} style={styles.link} />
@@ -37,5 +45,6 @@ export function CompilationCard({ sideState }: { sideState: SideState }): ReactE
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  buttons: { marginTop: spacing.sm },
   link: { marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

@@ -12,8 +12,8 @@ import { PROFILE_LABELS } from '../text/labels';
 import { useSchemaOptions } from './useSchemaOptions';
 
 const PROFILES: { value: KeywordProfile; description: string }[] = [
-  { value: 'subset', description: 'The core keywords of 2020-12 and nothing else' },
-  { value: 'full', description: 'Every keyword of 2020-12, draft-07 and draft-06' },
+  { value: 'subset', description: 'Only the core keywords of 2020-12' },
+  { value: 'full', description: 'All of drafts 2020-12, 7 and 6' },
 ];
 
 /** The project's keyword profile and the keywords that the user has marked as annotations. */

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Button';
 import { ButtonRow } from '../../Components/ButtonRow';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
-import { EmptySchemaCard } from './EmptySchemaCard';
 import { SchemaStatusList } from './SchemaStatusList';
+import { StartButtons } from './StartButtons';
 import type { SchemaActions } from './useSchemaActions';
 import type { SideState } from './useSideState';
 
@@ -16,7 +16,9 @@ export function SchemaAside({ sideState, actions }: SchemaAsideProps): ReactElem
     <>
       <SchemaStatusList
         sideState={sideState}
-        header={sideState.isPristine && <EmptySchemaCard side={sideState.side} actions={actions} />}
+        statusButtons={
+          sideState.isPristine && <StartButtons side={sideState.side} actions={actions} />
+        }
       />
       <View style={styles.buttons}>
         <Button {...actions.copyBaseline} variant="secondary" />

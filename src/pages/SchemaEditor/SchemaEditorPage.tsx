@@ -11,16 +11,17 @@ import { useLayout } from '../../theme/useLayout';
 import { SectionFrame } from '../frames/SectionFrame';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { StaleBanner } from '../Workspace/StaleBanner';
-import { EmptySchemaCard } from './EmptySchemaCard';
+import { CompilationCard } from './CompilationCard';
 import { SchemaAside } from './SchemaAside';
 import { SchemaSideEditor } from './SchemaSideEditor';
 import { SchemaStatusButton } from './SchemaStatusButton';
 import { SchemaTabs } from './SchemaTabs';
+import { StartButtons } from './StartButtons';
 import { useSchemaActions } from './useSchemaActions';
 import { useSideState, type SideStates } from './useSideState';
 
-/** In a lower window the subtitle reports staleness, so that the editor keeps most of the height. */
-const MIN_HEIGHT_FOR_BANNER = 700;
+/** A lower window omits the stale banner and the profile offer, to leave the height to the editor. */
+const MIN_TALL_HEIGHT = 700;
 
 function describeUnsavedSides(
   sides: SideStates,
@@ -32,24 +33,24 @@ function describeUnsavedSides(
 
 export function SchemaEditorPage(): ReactElement {
   const { project, replay } = useWorkspace();
-  const { isCompact, isShort, isSplit } = useLayout();
+  const { isCompact, isShort, isSplit, hasLargeText } = useLayout();
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const sides = { baseline: useSideState('baseline'), candidate: useSideState('candidate') };
   const current = sides[useAppSelector(selectSchemaSide)];
   const actions = useSchemaActions(sides, current.side);
 
-  const hasBanner = height >= MIN_HEIGHT_FOR_BANNER * fontScale && !isKeyboardVisible;
+  const isTall = height >= MIN_TALL_HEIGHT * fontScale;
+  const hasBanner = isTall && !isKeyboardVisible;
   const isStale = project.replayStale && replay !== null;
   const subtitle =
-    describeUnsavedSides(sides, current.isUnsaved) ??
-    (isStale && !hasBanner ? 'results are stale' : undefined);
+    describeUnsavedSides(sides, current.isUnsaved) ?? (isStale && !hasBanner ? 'stale' : undefined);
   const hasFooter = !isSplit && !isShort && !isKeyboardVisible;
 
   return (
     <SectionFrame
       title="Schema Bay"
-      subtitle={isCompact || isShort ? subtitle : undefined}
+      subtitle={isCompact || !isTall ? subtitle : undefined}
       draftKeys={SCHEMA_DRAFT_KEYS}
       primaryButton={
         current.isUnsaved && <Button size="small" label="Save" onPress={actions.saveDraft} />
@@ -69,10 +70,16 @@ export function SchemaEditorPage(): ReactElement {
           <SchemaSideEditor key={side} sideState={sides[side]} isVisible={side === current.side} />
         ))}
         {hasFooter &&
-          (current.isPristine ? (
-            <EmptySchemaCard side={current.side} actions={actions} isEdgeToEdge={isCompact} />
+          (current.isPristine && !hasLargeText ? (
+            <CompilationCard sideState={current} style={isCompact && styles.edgeToEdge}>
+              <StartButtons side={current.side} actions={actions} />
+            </CompilationCard>
           ) : (
-            <SchemaStatusButton sideState={current} placement={isCompact ? 'edge' : 'card'} />
+            <SchemaStatusButton
+              sideState={current}
+              placement={isCompact ? 'edge' : 'card'}
+              hasOffer={isTall && !current.isUnsaved}
+            />
           ))}
       </View>
       {actions.dialog}
@@ -89,5 +96,6 @@ const styles = StyleSheet.create({
   },
   spacedTabRow: { paddingBottom: spacing.sm },
   body: { flex: 1 },
+  edgeToEdge: { borderRadius: 0, borderWidth: 0, borderTopWidth: 1 },
   paddedBody: { gap: spacing.md, paddingHorizontal: PAGE_PADDING, paddingBottom: spacing.md },
 });

@@ -16,12 +16,18 @@ import { FullProfileLink } from './FullProfileLink';
 import { SchemaStatusList } from './SchemaStatusList';
 import type { SideState } from './useSideState';
 
-type SchemaStatusButtonProps = { sideState: SideState; placement: 'edge' | 'card' | 'inline' };
+type SchemaStatusButtonProps = {
+  sideState: SideState;
+  placement: 'edge' | 'card' | 'inline';
+  /** Offers the full profile below the status. The details always offer it. */
+  hasOffer?: boolean;
+};
 
 /** The compile status in one line, for windows without a side panel. It opens the details. */
 export function SchemaStatusButton({
   sideState,
   placement,
+  hasOffer,
 }: SchemaStatusButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -29,14 +35,14 @@ export function SchemaStatusButton({
   const { tone, icon, title, summary } = describeCompilation(sideState);
   const { foreground, surface } = TONES[tone];
   const isProblem = tone === 'warning' || tone === 'danger';
-  const detail = sideState.isUnsaved ? 'Save to check your changes' : summary;
+  const backgroundColor = colors[isProblem ? surface : 'surface'];
   const closeDialog = (): void => setIsOpen(false);
   const textProps = { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
   return (
-    <View style={[styles[placement], { backgroundColor: colors[isProblem ? surface : 'surface'] }]}>
+    <View style={[styles[placement], placement !== 'inline' && { backgroundColor }]}>
       <Touchable
-        aria-label={`Schema status: ${title}${detail ? `, ${detail}` : ''}`}
+        aria-label={`Schema status: ${title}${summary ? `, ${summary}` : ''}`}
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
@@ -51,13 +57,11 @@ export function SchemaStatusButton({
           <Text {...textProps} variant="captionStrong" color={isProblem ? foreground : 'text'}>
             {title}
           </Text>
-          {detail && ` · ${detail}`}
+          {summary && ` · ${summary}`}
         </Text>
         <Icon name="chevron-right" color={isProblem ? foreground : 'textSecondary'} />
       </Touchable>
-      {placement !== 'inline' && (
-        <FullProfileLink sideState={sideState} color={foreground} style={styles.link} />
-      )}
+      {hasOffer && <FullProfileLink sideState={sideState} color={foreground} style={styles.link} />}
       {isOpen && (
         <Dialog
           title={`${SIDE_LABELS[sideState.side]} status`}
@@ -75,7 +79,7 @@ export function SchemaStatusButton({
 const useStyles = createStylesHook(({ colors }) => ({
   edge: { borderTopWidth: 1, borderColor: colors.border },
   card: { borderWidth: 1, borderColor: colors.border, borderRadius: radii.card },
-  inline: { flex: 1, marginBottom: spacing.xs, borderRadius: radii.button },
+  inline: { flex: 1 },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

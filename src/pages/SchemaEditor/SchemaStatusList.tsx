@@ -18,8 +18,8 @@ import type { SideState } from './useSideState';
 
 type SchemaStatusListProps = {
   sideState: SideState;
-  /** Takes the place of the compile status. */
-  header?: ReactNode;
+  /** Shown in the status card. */
+  statusButtons?: ReactNode;
   /** Called when a row sends the editor to its line. */
   onReveal?(): void;
 };
@@ -29,7 +29,7 @@ const NO_KEYWORDS: UnsupportedKeyword[] = [];
 /** The compile status, the unsupported keywords and the project's keyword settings. */
 export function SchemaStatusList({
   sideState,
-  header,
+  statusButtons,
   onReveal,
 }: SchemaStatusListProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -53,7 +53,7 @@ export function SchemaStatusList({
       contentContainerStyle={PAGE_CONTENT_STYLE}
       ListHeaderComponent={
         <>
-          {header || <CompilationCard sideState={sideState} />}
+          <CompilationCard sideState={sideState}>{statusButtons}</CompilationCard>
           {totalCount > 0 && (
             <SectionHeading title={`Unsupported keywords · ${formatCount(totalCount)}`} />
           )}

@@ -1,6 +1,7 @@
 import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
 import type { IconName } from '../../Components/Icon';
 import type { Draft } from '../../engine/schema/document/drafts';
+import type { SchemaSide } from '../../engine/schema/types';
 import type { SchemaStatusSummary } from '../../store/schemas/readSchemaStatus';
 import type { Tone } from '../../theme/tones';
 import { describeFailure } from '../text/describeFailure';
@@ -15,8 +16,13 @@ export type CompilationDescription = {
   explanation: string;
 };
 
+const PURPOSES: Record<SchemaSide, string> = {
+  baseline: 'the schema that is in use today',
+  candidate: 'the schema that you plan to release',
+};
+
 function formatDraft(draft: Draft | null): string {
-  return (draft ?? '').replace(/^(draft-)?/, 'Draft ');
+  return (draft ?? '').replace(/^(draft-0)?/, 'Draft ');
 }
 
 function describeStatus(status: SchemaStatusSummary): CompilationDescription {
@@ -53,7 +59,33 @@ function describeStatus(status: SchemaStatusSummary): CompilationDescription {
   };
 }
 
-export function describeCompilation({ compilation }: SideState): CompilationDescription {
+function describeUnsavedSide({ compilation }: SideState): CompilationDescription {
+  const failsClosed = compilation.status === 'ready' && compilation.value.unsupportedCount > 0;
+  return {
+    tone: 'neutral',
+    icon: 'pencil-outline',
+    title: 'Not compiled yet',
+    summary: 'Save to check',
+    explanation: `Save to check your changes. Until then, replays use the saved version${
+      failsClosed ? ', which fails closed' : ''
+    }.`,
+  };
+}
+
+export function describeCompilation(sideState: SideState): CompilationDescription {
+  const { side, isUnsaved, isPristine, compilation } = sideState;
+  if (isUnsaved) {
+    return describeUnsavedSide(sideState);
+  }
+  if (isPristine) {
+    return {
+      tone: 'accent',
+      icon: 'code-braces',
+      title: `No ${side} yet`,
+      summary: null,
+      explanation: `An empty schema accepts every payload. Paste ${PURPOSES[side]}, or import a JSON Schema or OpenAPI file.`,
+    };
+  }
   switch (compilation.status) {
     case 'ready':
       return describeStatus(compilation.value);

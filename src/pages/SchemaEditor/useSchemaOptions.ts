@@ -1,3 +1,5 @@
+import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
+import { showToast } from '../../Components/Toast';
 import type { KeywordProfile } from '../../engine/schema/types';
 import type { ProjectSchemaOptions } from '../../models/project';
 import { setAnnotationKeyword } from '../../store/schemas/setAnnotationKeyword';
@@ -11,14 +13,23 @@ type SchemaOptionsEditor = ProjectSchemaOptions & {
   unmarkKeyword(keyword: string): void;
 };
 
+const MAX_KEYWORD_LENGTH = 40;
+
 export function useSchemaOptions(): SchemaOptionsEditor {
   const runAction = useRunAction();
   const { id: projectId, schemaOptions } = useWorkspace().project;
+
+  async function markKeyword(keyword: string): Promise<void> {
+    if ((await runAction(setAnnotationKeyword({ projectId, keyword, isAnnotation: true }))).ok) {
+      const name = truncateMiddle(keyword, MAX_KEYWORD_LENGTH);
+      showToast(`“${name}” is now ignored. Undo this in Keyword profile.`, 'success');
+    }
+  }
+
   return {
     ...schemaOptions,
     setProfile: profile => runAction(updateSchemaOptions({ projectId, profile })),
-    markKeyword: keyword =>
-      runAction(setAnnotationKeyword({ projectId, keyword, isAnnotation: true })),
+    markKeyword,
     unmarkKeyword: keyword =>
       runAction(setAnnotationKeyword({ projectId, keyword, isAnnotation: false })),
   };

@@ -47,7 +47,7 @@ export function BuildProblems({ failure, onImportRoot }: BuildProblemsProps): Re
 const useStyles = createStylesHook(({ colors }) => ({
   panel: {
     flexGrow: 0,
-    maxHeight: '40%',
+    maxHeight: '38%',
     marginHorizontal: PAGE_PADDING,
     marginTop: spacing.sm,
     borderRadius: radii.button,

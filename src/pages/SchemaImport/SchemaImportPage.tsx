@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { BottomActionBar } from '../../Components/BottomActionBar';
 import { Button } from '../../Components/Button';
 import { formatQuantity } from '../../Components/formatters/formatCount';
+import { useIsKeyboardVisible } from '../../Components/hooks/useIsKeyboardVisible';
 import { useAppDispatch } from '../../store/hooks';
 import { replaceDetail } from '../../store/navigation/navigationSlice';
 import type { DetailParams } from '../../store/navigation/types';
@@ -29,6 +31,8 @@ export function SchemaImportPage(params: DetailParams['schemaImport']): ReactEle
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const projectId = useWorkspace().project.id;
+  // While the user searches, the list takes all the height above the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { requestReplacement, dialog } = useReplaceSchema();
   const build = useQuery(
     buildImportedSchema,
@@ -38,6 +42,11 @@ export function SchemaImportPage(params: DetailParams['schemaImport']): ReactEle
 
   function updateParams(changes: Partial<DetailParams['schemaImport']>): void {
     dispatch(replaceDetail({ ...params, ...changes, kind: 'schemaImport' }));
+  }
+
+  function selectName(name: string): void {
+    Keyboard.dismiss();
+    updateParams({ selectedName: name });
   }
 
   function importText(text: string, sourceName = selectedName ?? ''): void {
@@ -59,29 +68,37 @@ export function SchemaImportPage(params: DetailParams['schemaImport']): ReactEle
   }
 
   return (
-    <DetailFrame title="Import schema" subtitle={describeSource(pendingImport)}>
+    <DetailFrame
+      title="Import schema"
+      subtitle={describeSource(pendingImport)}
+      buttons={
+        pendingImport.kind === 'files' && (
+          <Button size="small" variant="secondary" label="Add files" onPress={addFiles} />
+        )
+      }
+    >
       <ImportChoiceList
         choices={pendingImport}
         selectedName={selectedName}
-        onSelect={name => updateParams({ selectedName: name })}
+        onSelect={selectName}
         header={<SkippedFilesBanner failures={pendingImport.skippedFiles} />}
       />
       {selectedName !== null &&
+        !isKeyboardVisible &&
         (schema?.ok === false ? (
           <BuildProblems failure={schema} onImportRoot={importText} />
         ) : (
           <BuildSummary name={selectedName} build={build} />
         ))}
-      <BottomActionBar>
-        {pendingImport.kind === 'files' && (
-          <Button variant="secondary" label="Add files" icon="plus" onPress={addFiles} />
-        )}
-        <Button
-          label={`Import as ${side}`}
-          isDisabled={schema?.ok !== true}
-          onPress={() => schema?.ok && importText(schema.text)}
-        />
-      </BottomActionBar>
+      {!isKeyboardVisible && (
+        <BottomActionBar>
+          <Button
+            label={`Import as ${side}`}
+            isDisabled={schema?.ok !== true}
+            onPress={() => schema?.ok && importText(schema.text)}
+          />
+        </BottomActionBar>
+      )}
       {dialog}
     </DetailFrame>
   );

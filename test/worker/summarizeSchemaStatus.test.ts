@@ -1,0 +1,19 @@
+import { summarizeSchemaStatus } from '../../src/worker/schemas/summarizeSchemaStatus';
+
+test.each([
+  ['a keyword outside the subset', '{"minProperties":1}', true],
+  ['an unknown keyword, which the user could then mark', '{"tsType":"Order"}', true],
+  ['a malformed value', '{"minLength":-1}', false],
+  ['a parse error', '{', false],
+  ['a schema that compiles', '{"type":"object"}', false],
+])('whether the full profile is offered for %s', (_name, text, expected) => {
+  expect(summarizeSchemaStatus(text, { profile: 'subset' }).canFullProfileHelp).toBe(expected);
+});
+
+test('unsupported keywords beyond the listed 5,000 are counted', () => {
+  const text = JSON.stringify({ allOf: Array(5001).fill({ minProperties: 1 }) });
+
+  const status = summarizeSchemaStatus(text, { profile: 'subset' });
+
+  expect([status.unsupported.length, status.unsupportedCount]).toEqual([5000, 5001]);
+});
