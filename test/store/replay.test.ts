@@ -1,6 +1,7 @@
 import { cancelReplay } from '../../src/store/jobs/cancelJob';
 import { savePayload } from '../../src/store/payloads/savePayload';
 import { deleteProject } from '../../src/store/projects/deleteProject';
+import { selectWasReplayCancelled } from '../../src/store/replay/replaySlice';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
@@ -120,4 +121,14 @@ test('a worker that throws keeps the previous run', async () => {
 
   await expect(replay.unwrap()).rejects.toMatchObject({ code: 'unexpected' });
   expect(getWorkspace(store).replay).toEqual(previousReplay);
+});
+
+test('a duplicate call does not mark the running replay as cancelled', async () => {
+  const { store, projectId, replay, resume } = await startPausedReplay();
+
+  await store.dispatch(runReplay({ projectId }));
+
+  expect(selectWasReplayCancelled(store.getState(), projectId)).toBe(false);
+  resume();
+  await replay;
 });

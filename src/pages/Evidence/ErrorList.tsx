@@ -43,8 +43,6 @@ export function ErrorList({ payload, evidence, onDraftPatch }: ErrorListProps): 
   const loadedBranches = branches.status === 'ready' ? branches.value : null;
   const expansion =
     expandedIndex === null ? null : { errorIndex: expandedIndex, branches: loadedBranches };
-  // The button below the list already drafts a patch for a single error.
-  const hasPatchLinks = errors.length > 1 && status !== 'deleted';
 
   function renderError(errorIndex: number, isFirst: boolean): ReactElement {
     const error = errors[errorIndex];
@@ -53,6 +51,8 @@ export function ErrorList({ payload, evidence, onDraftPatch }: ErrorListProps): 
     if (run.unsupported[error.side].length > 0) {
       return <UnsupportedKeywordCard error={error} onShowSchema={showSchema} style={style} />;
     }
+    // The button below the list already drafts a patch for a single error.
+    const hasSiblings = errors.some(other => other !== error && other.side === error.side);
     const isExpanded = errorIndex === expandedIndex;
     return (
       <ErrorCard
@@ -62,7 +62,7 @@ export function ErrorList({ payload, evidence, onDraftPatch }: ErrorListProps): 
         onToggleBranches={() => setExpandedIndex(isExpanded ? null : errorIndex)}
         onShowPayload={() => showReplayedText({ pointer: error.instancePointer })}
         onShowSchema={showSchema}
-        onDraftPatch={hasPatchLinks ? () => onDraftPatch(error) : undefined}
+        onDraftPatch={hasSiblings && status !== 'deleted' ? () => onDraftPatch(error) : undefined}
         style={style}
       />
     );

@@ -11,6 +11,9 @@ import { StaleBanner } from '../Workspace/StaleBanner';
 import type { ReplayedPayload } from './findReplayedPayload';
 import { useShowReplayedText } from './useShowReplayedText';
 
+/** The header can truncate a longer name, so the page repeats it in full. */
+const MAX_TITLE_LENGTH = 26;
+
 function ChangeBanner({ payload }: { payload: ReplayedPayload }): ReactElement | null {
   const { isSplit } = useLayout();
   const { isReplaying, startReplay } = useReplay();
@@ -35,10 +38,15 @@ function ChangeBanner({ payload }: { payload: ReplayedPayload }): ReactElement |
 
 /** The verdict, after anything that has outdated it. */
 export function EvidenceIntro({ payload }: { payload: ReplayedPayload }): ReactElement {
-  const { verdict } = payload.result;
+  const { verdict, fileName } = payload.result;
   return (
     <>
       <ChangeBanner payload={payload} />
+      {fileName.length > MAX_TITLE_LENGTH && (
+        <Text variant="caption" style={styles.fileName}>
+          {fileName}
+        </Text>
+      )}
       <View style={styles.verdict}>
         <VerdictTag verdict={verdict} />
         <Text variant="caption" color="textSecondary">
@@ -51,5 +59,6 @@ export function EvidenceIntro({ payload }: { payload: ReplayedPayload }): ReactE
 
 const styles = StyleSheet.create({
   banner: { marginBottom: spacing.md },
+  fileName: { marginBottom: spacing.sm },
   verdict: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

@@ -11,6 +11,7 @@ import { SectionHeading } from '../../Components/SectionHeading';
 import { Text } from '../../Components/Text';
 import type { ReplayFilter } from '../../models/replay';
 import { spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { useDraftPatch } from '../PatchEditor/useDraftPatch';
 import { CauseText } from './CauseText';
 import { useSetFilter } from './useSetFilter';
@@ -19,6 +20,7 @@ type PayloadFilterCardProps = { filter: Extract<ReplayFilter, { kind: 'payloads'
 
 /** Names the cause or the schema change whose payloads the matrix shows. */
 export function PayloadFilterCard({ filter }: PayloadFilterCardProps): ReactElement {
+  const { isSplit } = useLayout();
   const setFilter = useSetFilter();
   const { draftFromCause, dialog } = useDraftPatch();
   const { label, payloadIds, cause } = filter;
@@ -44,6 +46,7 @@ export function PayloadFilterCard({ filter }: PayloadFilterCardProps): ReactElem
         {cause && (
           <View style={styles.action}>
             <Button
+              variant={isSplit ? 'secondary' : 'primary'}
               icon="auto-fix"
               label="Draft a patch"
               accessibilityLabel="Draft a patch for this cause"

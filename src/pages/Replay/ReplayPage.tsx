@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { showDetail } from '../../store/navigation/navigationSlice';
 import { selectFilteredResults } from '../../store/replay/replaySelectors';
 import { useLayout } from '../../theme/useLayout';
-import { EvidencePreview } from '../Evidence/EvidencePreview';
+import { EvidencePane } from '../Evidence/EvidencePane';
 import { SectionFrame } from '../frames/SectionFrame';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { ImpactMatrix } from './ImpactMatrix';
@@ -12,6 +13,7 @@ import { ReplayOverview } from './ReplayOverview';
 import { VerdictFilterChips } from './VerdictFilterChips';
 
 export function ReplayPage(): ReactElement {
+  const dispatch = useAppDispatch();
   const { isSplit } = useLayout();
   const { payloads, replay } = useWorkspace();
   const results = useAppSelector(selectFilteredResults);
@@ -38,12 +40,15 @@ export function ReplayPage(): ReactElement {
       {!isSplit && chips}
     </>
   );
+  // It is shown without navigating, so that Back and rotation behave as if nothing were open.
+  const firstEvidence = results.length > 0 && (
+    <EvidencePane
+      payloadId={results[0].payloadId}
+      onShowPayload={payloadId => dispatch(showDetail({ kind: 'evidence', payloadId }))}
+    />
+  );
   return (
-    <SectionFrame
-      title="Replay"
-      top={isSplit && top}
-      aside={results.length > 0 && <EvidencePreview payloadId={results[0].payloadId} />}
-    >
+    <SectionFrame title="Replay" top={isSplit && top} aside={firstEvidence}>
       <ImpactMatrix results={results} header={header} />
     </SectionFrame>
   );

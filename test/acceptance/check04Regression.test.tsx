@@ -1,0 +1,35 @@
+import { screen, within } from '@testing-library/react-native';
+import { AMOUNT_BASELINE, AMOUNT_CANDIDATE } from '../support/orderFixtures';
+import { press, renderWorkspace, typeText } from '../support/renderApp';
+
+async function enterSchema(side: string, text: string) {
+  await press('Schema Bay', 'tab');
+  await press(new RegExp(`^${side}`), 'tab');
+  await typeText(`${side} schema`, text);
+  await press('Save');
+}
+
+async function enterPayload(text: string) {
+  await press('Corpus', 'tab');
+  await press('Add payloads');
+  await press('New payload');
+  await typeText('Payload text', text);
+  await press('Save');
+  await press('Back');
+}
+
+test('Check 4: Regression', async () => {
+  await renderWorkspace();
+  await enterSchema('Baseline', AMOUNT_BASELINE);
+  await enterSchema('Candidate', AMOUNT_CANDIDATE);
+  await enterPayload('{"amount":5}');
+  await enterPayload('{"amount":0}');
+
+  await press('Replay');
+
+  expect(await screen.findByRole('button', { name: /^payload-1\.json, Stable/ })).toBeVisible();
+  await press(/^payload-2\.json, Regression/);
+  const error = within(await screen.findByRole('button', { name: /must be > 0/ }));
+  expect(error.getByText('/amount')).toBeVisible();
+  expect(error.getByText('exclusiveMinimum')).toBeVisible();
+});

@@ -1,0 +1,16 @@
+import { expect, test } from '../support/fixtures';
+import { getMatrixRow, openEvidence, runReplay } from '../support/replay';
+import { seedAmountProject } from '../support/seedAmountProject';
+
+test('Check 4: Regression', async ({ page }) => {
+  await seedAmountProject(page);
+
+  await runReplay(page);
+
+  await expect(getMatrixRow(page, 'paid.json')).toContainText('Stable');
+  await expect(getMatrixRow(page, 'free.json')).toContainText('Regression');
+  await openEvidence(page, 'free.json');
+  const error = page.getByRole('button', { name: 'exclusiveMinimum must be > 0' });
+  await expect(error.getByText('/amount', { exact: true })).toBeVisible();
+  await expect(error.getByText('exclusiveMinimum', { exact: true })).toBeVisible();
+});

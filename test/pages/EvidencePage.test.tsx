@@ -1,0 +1,196 @@
+import { screen } from '@testing-library/react-native';
+import { listEvidenceItems } from '../../src/pages/Evidence/listEvidenceItems';
+import { selectLocation, selectSchemaReveal } from '../../src/store/navigation/navigationSlice';
+import { deletePayloads } from '../../src/store/payloads/deletePayloads';
+import { savePayload } from '../../src/store/payloads/savePayload';
+import { runReplay } from '../../src/store/replay/runReplay';
+import { saveSchema } from '../../src/store/schemas/saveSchema';
+import { computeSha256 } from '../fakes/createFakeServices';
+import { AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
+import { press, renderWorkspace, settle } from '../support/renderApp';
+import { getPayloadId, type ProjectSeed } from '../support/startStore';
+
+const SCHEMA_LINK = 'Show /properties/amount/exclusiveMinimum in the candidate';
+
+function renderReplay(seed: ProjectSeed = {}) {
+  return renderWorkspace({ ...AMOUNT_PROJECT, section: 'replay', isReplayed: true, ...seed });
+}
+
+/** Opens the evidence of `free.json`. */
+async function renderEvidence(seed: ProjectSeed = {}) {
+  const { store, services, projectId } = await renderReplay(seed);
+  await press(/^free\.json, /);
+  await screen.findByText('Fingerprints (SHA-256)');
+  return {
+    store,
+    services,
+    projectId,
+    payloadId: getPayloadId(store, 'free.json'),
+    getTopDetail: () => selectLocation(store.getState()).details.at(-1)?.detail,
+  };
+}
+
+describe('an error', () => {
+  test('opens the payload at its pointer', async () => {
+    const { getTopDetail } = await renderEvidence();
+
+    await press(/must be > 0/);
+
+    expect(getTopDetail()).toMatchObject({ kind: 'payloadEditor', reveal: { pointer: '/amount' } });
+  });
+
+  test('opens Schema Bay at its keyword', async () => {
+    const { store } = await renderEvidence();
+
+    await press(SCHEMA_LINK);
+
+    expect(selectSchemaReveal(store.getState())).toEqual({
+      pointer: '/properties/amount/exclusiveMinimum',
+    });
+  });
+
+  test('opens the replayed schema once that side has changed', async () => {
+    const { store, projectId, getTopDetail } = await renderEvidence();
+    await settle(() => store.dispatch(saveSchema({ projectId, side: 'candidate', text: '{}' })));
+
+    await press(SCHEMA_LINK);
+
+    expect(getTopDetail()).toMatchObject({
+      kind: 'document',
+      source: { sha256: computeSha256(AMOUNT_CANDIDATE) },
+    });
+  });
+
+  test('drafts a patch', async () => {
+    const { store } = await renderEvidence();
+
+    await press('Draft a patch');
+
+    expect(selectLocation(store.getState()).section).toBe('patch');
+  });
+
+  test('in a union expands to the errors of the other branches', async () => {
+    const oneOf = ['card', 'iban'].map(kind => ({
+      properties: { kind: { const: kind } },
+      required: [kind],
+    }));
+    await renderEvidence({
+      candidate: JSON.stringify({ oneOf }),
+      payloads: { 'free.json': '{"kind":"card"}' },
+    });
+    expect(screen.queryByText(/must have property "iban"/)).toBeNull();
+
+    await press('Show other branches');
+
+    expect(await screen.findByText('(root) must have property "iban"')).toBeVisible();
+  });
+
+  test('stays readable when its source lines fail, and they can be retried', async () => {
+    const { services } = await renderReplay();
+    services.engineWorker.failNextTask('describeErrors');
+    await press(/^free\.json, /);
+    expect(await screen.findByText('exclusiveMinimum')).toBeVisible();
+
+    await press('Try again');
+
+    expect(await screen.findByLabelText('Line 1, error: {"amount":0}')).toBeVisible();
+  });
+});
+
+test('a parse error has its position and its source line', async () => {
+  await renderEvidence({ payloads: { 'free.json': '[1,2,]' } });
+
+  expect(screen.getByText('Line 1, column 5')).toBeVisible();
+  expect(await screen.findByLabelText('Line 1, error: [1,2,]')).toBeVisible();
+});
+
+test('a side that fails closed offers no patch', async () => {
+  await renderEvidence({ candidate: '{"dependentSchemas":{}}' });
+
+  expect(screen.getByText('Candidate · fails closed')).toBeVisible();
+  expect(screen.queryByText('Draft a patch')).toBeNull();
+});
+
+test('omitted errors are counted in the heading and after the last error', () => {
+  const error = {
+    side: 'candidate',
+    instancePointer: '',
+    schemaPointer: '',
+    keyword: '',
+    message: '',
+  };
+  const evidence = {
+    errors: Array(200).fill(error),
+    omittedErrorCounts: { baseline: 0, candidate: 60 },
+  };
+
+  const items = listEvidenceItems(evidence, { unsupported: { baseline: [], candidate: [] } }, null);
+
+  expect(items[0].title).toBe('Candidate · 260 errors');
+  expect(items[201].message).toBe(
+    '60 more errors omitted. A replay keeps the first 200 on each side.',
+  );
+});
+
+test('a fingerprint is copied in full', async () => {
+  const { services } = await renderEvidence();
+
+  await press(/^Copy Payload fingerprint/);
+
+  expect(await services.clipboard.readText()).toBe(computeSha256('{"amount":0}'));
+});
+
+test('Next stays within the filter', async () => {
+  await renderReplay({ payloads: { ...AMOUNT_PROJECT.payloads, 'refund.json': '{"amount":-1}' } });
+  await press('Regression 2', 'radio');
+  await press(/^free\.json, /);
+
+  await press('Next payload');
+
+  expect(screen.getByText('Evidence · 2 of 2')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Next payload' })).toBeDisabled();
+});
+
+describe('after the payload has changed', () => {
+  test('the source lines are those that were replayed', async () => {
+    const { store, projectId } = await renderReplay();
+    const payloadId = getPayloadId(store, 'free.json');
+    await settle(() => store.dispatch(savePayload({ projectId, payloadId, text: '{"amount":9}' })));
+
+    await press(/^free\.json, /);
+
+    expect(await screen.findByLabelText('Line 1, error: {"amount":0}')).toBeVisible();
+    expect(screen.getByText('Edited since this replay.')).toBeVisible();
+  });
+
+  test('Replay now shows the new verdict', async () => {
+    const { store, projectId, payloadId } = await renderEvidence();
+    await settle(() => store.dispatch(savePayload({ projectId, payloadId, text: '{"amount":9}' })));
+
+    await press('Replay now');
+
+    expect(await screen.findByText('Passes baseline and candidate')).toBeVisible();
+  });
+
+  test('a deleted payload can be viewed but not edited', async () => {
+    const { store, projectId, payloadId, getTopDetail } = await renderEvidence();
+    await settle(() => store.dispatch(deletePayloads({ projectId, payloadIds: [payloadId] })));
+    expect(screen.queryByText('Edit payload')).toBeNull();
+
+    await press('View text');
+
+    expect(getTopDetail()).toMatchObject({
+      kind: 'document',
+      source: { sha256: computeSha256('{"amount":0}') },
+    });
+  });
+
+  test('a deleted payload has no evidence in the next run', async () => {
+    const { store, projectId, payloadId } = await renderEvidence();
+    await settle(() => store.dispatch(deletePayloads({ projectId, payloadIds: [payloadId] })));
+
+    await settle(() => store.dispatch(runReplay({ projectId })));
+
+    expect(await screen.findByText('Not in the latest replay')).toBeVisible();
+  });
+});

@@ -1,0 +1,193 @@
+import { screen } from '@testing-library/react-native';
+import { selectLocation, selectSchemaReveal } from '../../src/store/navigation/navigationSlice';
+import { setReplayFilter } from '../../src/store/replay/replaySlice';
+import { saveSchema } from '../../src/store/schemas/saveSchema';
+import { AMOUNT_BASELINE, AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
+import { press, renderWorkspace, settle, TABLET_LANDSCAPE } from '../support/renderApp';
+import { getPayloadId } from '../support/startStore';
+
+const OUTSIDE_SUBSET = '{"dependentSchemas":{}}';
+
+function renderReplay(options: Parameters<typeof renderWorkspace>[0] = {}) {
+  return renderWorkspace({ ...AMOUNT_PROJECT, section: 'replay', isReplayed: true, ...options });
+}
+
+function listMatrixRows() {
+  return screen
+    .queryAllByLabelText(/\.json, /)
+    .map(row => row.props.accessibilityLabel.replace(/\. .*/, ''));
+}
+
+async function startPausedReplay(options: Parameters<typeof renderWorkspace>[0]) {
+  const { services } = await renderReplay(options);
+  const { resume } = services.engineWorker.pauseNextTask('replayPayloads');
+  await press('Replay');
+  return resume;
+}
+
+describe('without results', () => {
+  test('a project without payloads leads to Corpus', async () => {
+    const { store } = await renderReplay({ payloads: {}, isReplayed: false });
+
+    await press('Go to Corpus');
+
+    expect(selectLocation(store.getState()).section).toBe('corpus');
+  });
+
+  test('the first replay fills the matrix, regressions first', async () => {
+    await renderReplay({ isReplayed: false });
+
+    await press('Replay 2 payloads');
+
+    await screen.findByText('1 payload would break');
+    expect(listMatrixRows()).toEqual(['free.json, Regression', 'paid.json, Stable']);
+  });
+});
+
+describe('while running', () => {
+  test('the progress counts payloads', async () => {
+    const resume = await startPausedReplay({ isReplayed: false });
+
+    expect(screen.getByText('0 of 2 payloads')).toBeVisible();
+    await settle(resume);
+  });
+
+  test('Cancel keeps the previous results and says so', async () => {
+    const resume = await startPausedReplay({ isReplayed: true });
+
+    await press('Cancel');
+    await settle(resume);
+
+    expect(screen.getByText('Replay cancelled. These are the previous results.')).toBeVisible();
+    expect(listMatrixRows()).toHaveLength(2);
+  });
+});
+
+describe('the summary of a run without regressions', () => {
+  test.each([
+    ['No regressions', { payloads: { 'paid.json': '{"amount":5}' } }],
+    ['Regressions cannot be detected', { baseline: OUTSIDE_SUBSET }],
+    ['No payload passes the baseline', { baseline: '{"type":"array"}' }],
+    ['Nothing could be checked', { payloads: { 'broken.json': '[1,]' } }],
+    ['Both schemas are empty', { baseline: '{}', candidate: '{ }\n' }],
+    ['The candidate is empty', { candidate: '{}' }],
+    ['Both schemas are the same', { candidate: AMOUNT_BASELINE }],
+  ])('reads "%s"', async (headline, seed) => {
+    await renderReplay(seed);
+
+    expect(await screen.findByText(headline)).toBeVisible();
+  });
+});
+
+describe('a side that fails closed', () => {
+  test('links to the keyword', async () => {
+    const { store } = await renderReplay({ candidate: OUTSIDE_SUBSET });
+
+    await press(/^\/dependentSchemas/);
+
+    expect(selectSchemaReveal(store.getState())).toEqual({ pointer: '/dependentSchemas' });
+  });
+
+  test('is replayed with the full profile in one tap', async () => {
+    await renderReplay({ candidate: OUTSIDE_SUBSET });
+
+    await press('Replay with Full JSON Schema');
+
+    expect(await screen.findByText('No regressions')).toBeVisible();
+  });
+
+  test('has no offer that the full profile would not honor', async () => {
+    await renderReplay({ candidate: '{"minimum":"0"}' });
+
+    expect(screen.getByText('The candidate fails closed.')).toBeVisible();
+    expect(screen.queryByText('Replay with Full JSON Schema')).toBeNull();
+  });
+});
+
+describe('filters', () => {
+  test('a chip shows the rows of its verdict', async () => {
+    await renderReplay();
+
+    await press('Stable 1', 'radio');
+
+    expect(listMatrixRows()).toEqual(['paid.json, Stable']);
+  });
+
+  test('a filter without matches offers all payloads', async () => {
+    await renderReplay();
+    await press('Recovered 0', 'radio');
+
+    await press('Show all payloads');
+
+    expect(listMatrixRows()).toHaveLength(2);
+  });
+
+  test('a cause shows its payloads', async () => {
+    await renderReplay();
+
+    await press('/amount must be > 0: 1 payload');
+
+    expect(listMatrixRows()).toEqual(['free.json, Regression']);
+  });
+
+  test('a cause drafts a patch', async () => {
+    const { store } = await renderReplay();
+    await press('/amount must be > 0: 1 payload');
+
+    await press('Draft a patch for this cause');
+
+    expect(selectLocation(store.getState()).section).toBe('patch');
+  });
+
+  test('a filter from Diff shows its label until it is cleared', async () => {
+    const { store } = await renderReplay();
+    const payloadIds = [getPayloadId(store, 'free.json')];
+    await settle(() =>
+      store.dispatch(
+        setReplayFilter({ kind: 'payloads', label: 'A change', payloadIds, cause: null }),
+      ),
+    );
+    expect(screen.getByText('A change')).toBeVisible();
+
+    await press('Clear filter');
+
+    expect(screen.queryByText('A change')).toBeNull();
+    expect(listMatrixRows()).toHaveLength(2);
+  });
+});
+
+test('the causes expand from the first three', async () => {
+  await renderReplay({ candidate: '{"required":["a","b","c","d","e"]}' });
+  expect(screen.getByText('Causes · top 3 of 5')).toBeVisible();
+
+  await press(/Show all 5 causes/);
+
+  expect(screen.getAllByText(/^must have property/)).toHaveLength(5);
+});
+
+test('a schema edit shows the stale banner', async () => {
+  const { store, projectId } = await renderReplay();
+
+  await settle(() =>
+    store.dispatch(saveSchema({ projectId, side: 'baseline', text: AMOUNT_CANDIDATE })),
+  );
+
+  expect(screen.getByText('Results are stale.')).toBeVisible();
+});
+
+describe('in a split window', () => {
+  test('the first row is explained without a tap', async () => {
+    await renderReplay({ size: TABLET_LANDSCAPE });
+
+    expect(await screen.findByText('Evidence · 1 of 2')).toBeVisible();
+  });
+
+  test('a new filter replaces the open evidence with its first row', async () => {
+    await renderReplay({ size: TABLET_LANDSCAPE });
+    await press(/^free\.json, /);
+
+    await press('Stable 1', 'radio');
+
+    expect(screen.getByRole('heading', { name: 'paid.json' })).toBeVisible();
+  });
+});

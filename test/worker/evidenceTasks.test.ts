@@ -1,0 +1,30 @@
+import { encodeUtf8 } from '../../src/models/utf8';
+import { createReplayer } from '../../src/engine/replay/createReplayer';
+import { inspectPayload } from '../../src/engine/json/inspectPayload';
+import { describeErrors } from '../../src/worker/evidenceTasks';
+import { replayerCache } from '../../src/worker/replayerCache';
+import { AMOUNT_CANDIDATE } from '../support/orderFixtures';
+
+function describeAmountErrors(text: string) {
+  const replayer = replayerCache.prepareValue('amount', () =>
+    createReplayer({ profile: 'subset', baselineText: '{}', candidateText: AMOUNT_CANDIDATE }),
+  );
+  const { errors } = replayer.replayPayload(text, inspectPayload(text));
+  return describeErrors({ replayerKey: 'amount', bytes: encodeUtf8(text), errors });
+}
+
+test('an excerpt marks the line of the member, between its neighbors', () => {
+  const [{ excerpt }] = describeAmountErrors('{\r\n  "名前": "é",\r\n  "amount": 0\r\n}');
+
+  expect(excerpt).toEqual([
+    { lineNumber: 2, text: '  "名前": "é",', mark: 'none' },
+    { lineNumber: 3, text: '  "amount": 0', mark: 'error' },
+    { lineNumber: 4, text: '}', mark: 'none' },
+  ]);
+});
+
+test('an excerpt of one 5 MB line is clipped around the member', () => {
+  const [{ excerpt }] = describeAmountErrors(`{"note":"${'x'.repeat(5_000_000)}","amount":0}`);
+
+  expect(excerpt).toEqual([{ lineNumber: 1, text: '…xxxxxxxxxxxxxx","amount":0}', mark: 'error' }]);
+});
