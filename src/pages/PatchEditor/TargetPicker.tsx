@@ -36,7 +36,12 @@ export function TargetPicker({ onClose }: { onClose(): void }): ReactElement {
       footer={<Button label="Done" onPress={onClose} />}
     >
       <View style={styles.tabs}>
-        <SegmentedControl label="Choose" segments={TABS} selectedValue={tab} onSelect={value => setTab(value)} />
+        <SegmentedControl
+          label="Choose"
+          segments={TABS}
+          selectedValue={tab}
+          onSelect={value => setTab(value)}
+        />
       </View>
       {tab === 'payload' ? (
         <PayloadChoices targets={targets} onSelect={selectTargets} />

@@ -1,7 +1,8 @@
 import type { Fix } from '../../engine/draftPatch/types';
 import type { PatchFailure } from '../../engine/patch/types';
 import type { SchemaSide } from '../../engine/schema/types';
-import type { OperationSummary, VerdictChange } from '../../worker/patchTasks';
+import type { VerdictChange } from '../../worker/patchTasks';
+import type { OperationSummary } from '../../worker/summarizeOperations';
 
 export type { OperationSummary };
 

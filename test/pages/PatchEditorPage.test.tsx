@@ -1,0 +1,312 @@
+import { screen } from '@testing-library/react-native';
+import { selectDraftText, setDraftText } from '../../src/store/drafts/draftsSlice';
+import { storeDrafts } from '../../src/store/drafts/storeDrafts';
+import { showProject, showSection } from '../../src/store/navigation/navigationSlice';
+import { savePayload } from '../../src/store/payloads/savePayload';
+import { corruptInverses } from '../support/corruptInverses';
+import { AMOUNT_PROJECT } from '../support/orderFixtures';
+import { applyInverse, chooseTarget, startDryRun } from '../support/patchSteps';
+import {
+  findToast,
+  press,
+  renderApp,
+  renderWorkspace,
+  settle,
+  TABLET_LANDSCAPE,
+  typeText,
+} from '../support/renderApp';
+import { getPayloadId, getWorkspace, readPayloadTexts, restartStore } from '../support/startStore';
+
+const SET_AMOUNT = '[{"op":"replace","path":"/amount","value":10}]';
+
+function renderPatchLab(options: Parameters<typeof renderWorkspace>[0] = {}) {
+  return renderWorkspace({ ...AMOUNT_PROJECT, section: 'patch', ...options });
+}
+
+function getEditorText(label = 'Patch editor') {
+  return screen.getByLabelText(label).props.value;
+}
+
+async function expectText(text: string | RegExp) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+async function expectButton(name: string | RegExp) {
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+}
+
+describe('the editor', () => {
+  test('leads to the corpus when there is no payload', async () => {
+    await renderPatchLab({ payloads: {} });
+
+    await expectButton('Open Corpus');
+  });
+
+  test('inserts a snippet', async () => {
+    await renderPatchLab();
+
+    await press('Insert remove operation');
+
+    expect(JSON.parse(getEditorText())).toEqual([{ op: 'remove', path: '/member' }]);
+  });
+
+  test('locates an invalid operation and refuses to run it', async () => {
+    await renderPatchLab();
+
+    await startDryRun('[\n{"op":"add","path":"a","value":1}]');
+
+    await expectText('Line 2, column 20');
+    expect((await findToast()).getByText(/"path" must be empty or start with/)).toBeOnTheScreen();
+  });
+
+  test('keeps the patch after leaving the page', async () => {
+    const { store } = await renderPatchLab();
+    await typeText('Patch editor', SET_AMOUNT);
+
+    await settle(() => store.dispatch(showSection('more')));
+    await settle(() => store.dispatch(showSection('patch')));
+
+    expect(getEditorText()).toBe(SET_AMOUNT);
+  });
+
+  test('keeps the patch after a restart', async () => {
+    const { store, services, projectId } = await renderPatchLab();
+    await typeText('Patch editor', SET_AMOUNT);
+    await settle(() => store.dispatch(storeDrafts()));
+    screen.unmount();
+
+    const restarted = await renderApp({ services: (await restartStore(services)).services });
+    await settle(() => restarted.store.dispatch(showProject({ projectId, section: 'patch' })));
+
+    expect(await screen.findByDisplayValue(SET_AMOUNT)).toBeOnTheScreen();
+  });
+});
+
+describe('the target picker', () => {
+  test('opens instead of a dry run without targets', async () => {
+    await renderPatchLab();
+    await typeText('Patch editor', SET_AMOUNT);
+
+    await press('Dry run');
+
+    await expectText('Choose targets');
+  });
+
+  test('leaves unparseable payloads out of all payloads, and says so', async () => {
+    await renderPatchLab({ payloads: { ...AMOUNT_PROJECT.payloads, 'broken.json': '{' } });
+
+    await chooseTarget('All payloads');
+
+    await expectButton('Targets: All 2 payloads');
+    await expectText('Leaves out 1 parse error');
+  });
+
+  test('chooses the matches of a search', async () => {
+    await renderPatchLab();
+    await press(/^Targets:/);
+
+    await typeText('Search payloads', 'PAID');
+    await press('All matches', 'checkbox');
+    await press('Done');
+
+    await expectButton('Targets: paid.json');
+  });
+
+  test.each([
+    ['By verdict', 'Regression'],
+    ['By cause', '/amount'],
+  ])('chooses the payloads of a replay %s', async (tab, choice) => {
+    await renderPatchLab({ isReplayed: true });
+    await press(/^Targets:/);
+
+    await press(tab, 'tab');
+    await press(choice, 'radio');
+    await press('Done');
+
+    await expectButton('Targets: free.json');
+  });
+});
+
+describe('the dry run', () => {
+  test('steps through the pre-states and changed lines of its targets', async () => {
+    await renderPatchLab();
+    await startDryRun(SET_AMOUNT);
+
+    await press('Next payload');
+
+    expect(await screen.findByLabelText('Operation 0, replace /amount, was 0')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Line 1, added: {"amount":10}')).toBeOnTheScreen();
+  });
+
+  test('counts the verdicts of the whole corpus after a current replay', async () => {
+    await renderPatchLab({ payloads: { a: '{"amount":0}', b: '{"amount":0}' }, isReplayed: true });
+
+    await startDryRun(SET_AMOUNT, 'a');
+
+    expect(await screen.findByLabelText('Regressions: 2 before, 1 after')).toBeOnTheScreen();
+  });
+
+  test('compares no verdicts while a schema fails closed', async () => {
+    await renderPatchLab({ baseline: '{"unknown":1}' });
+
+    await startDryRun(SET_AMOUNT);
+
+    await expectText('Verdicts are not compared, because the baseline schema fails closed.');
+  });
+
+  test('opens the resulting document', async () => {
+    await renderPatchLab();
+    await startDryRun(SET_AMOUNT, 'free.json');
+
+    await press(/View resulting document/);
+
+    expect(await screen.findByDisplayValue('{"amount":10}')).toBeOnTheScreen();
+  });
+
+  test('warns of a target with unsaved edits', async () => {
+    const { store, projectId } = await renderPatchLab();
+    const draftKey = `payload:${getPayloadId(store, 'free.json')}` as const;
+    await settle(() => store.dispatch(setDraftText({ projectId, draftKey, text: '{}' })));
+
+    await startDryRun(SET_AMOUNT);
+
+    await expectText('Unsaved edits in 1 target.');
+  });
+
+  test('cannot be applied once the patch beside it has been edited', async () => {
+    await renderPatchLab({ size: TABLET_LANDSCAPE });
+    await startDryRun(SET_AMOUNT);
+
+    await typeText('Patch editor', SET_AMOUNT.replace('10', '11'));
+
+    await expectText('This dry run is out of date');
+    expect(screen.queryByRole('button', { name: /^Apply/ })).toBeNull();
+  });
+
+  test('cannot be applied when its proof failed', async () => {
+    const { services } = await renderPatchLab();
+    corruptInverses(services);
+
+    await startDryRun(SET_AMOUNT);
+
+    await expectText('Proof failed');
+    expect(screen.getByRole('button', { name: 'Apply to 2 payloads' })).toBeDisabled();
+  });
+});
+
+describe('Apply', () => {
+  test('asks about a mixed outcome, and the failed run offers its inverse', async () => {
+    await renderPatchLab({ payloads: { ...AMOUNT_PROJECT.payloads, 'empty.json': '{}' } });
+    await startDryRun(SET_AMOUNT);
+
+    await press('Apply to 2 payloads');
+    await expectText('Apply to 2, leave 1 unchanged?');
+    await press('Apply to 2');
+
+    await expectText('Failed at index 0');
+    await expectButton('Apply inverse');
+  });
+
+  test('reports a failed proof', async () => {
+    const { services } = await renderPatchLab();
+    await startDryRun(SET_AMOUNT);
+    corruptInverses(services);
+
+    await press('Apply to 2 payloads');
+
+    await expectText(
+      'The inverse patch did not restore “paid.json” exactly, so nothing was changed.',
+    );
+  });
+});
+
+describe('a stored run', () => {
+  async function renderAppliedRun() {
+    const app = await renderPatchLab();
+    await startDryRun(SET_AMOUNT);
+    await press('Apply to 2 payloads');
+    return app;
+  }
+
+  test('is listed in the history', async () => {
+    await renderAppliedRun();
+
+    await press('Back');
+    await press('History', 'tab');
+
+    await expectButton(/^replace \/amount, Applied, 2 applied/);
+  });
+
+  test('lists a conflict and reverts the other targets', async () => {
+    const { store, projectId } = await renderAppliedRun();
+    const payloadId = getPayloadId(store, 'paid.json');
+    await settle(() => store.dispatch(savePayload({ projectId, payloadId, text: '{}' })));
+
+    await applyInverse();
+
+    await expectButton('paid.json, Conflict, Changed since this run');
+    expect(await readPayloadTexts(store)).toEqual({
+      'paid.json': '{}',
+      'free.json': '{"amount":0}',
+    });
+  });
+
+  test('shows the pre-states that it recorded', async () => {
+    await renderAppliedRun();
+
+    await press(/^paid.json, Applied/);
+
+    expect(await screen.findByLabelText('Operation 0, replace /amount, was 5')).toBeOnTheScreen();
+  });
+
+  test('is deleted after a question', async () => {
+    const { store } = await renderAppliedRun();
+
+    await press('Run actions');
+    await press('Delete run');
+    await press('Delete');
+
+    expect(getWorkspace(store).patchRuns).toEqual([]);
+  });
+});
+
+describe('Draft a patch', () => {
+  async function renderCause(candidate: string) {
+    const app = await renderWorkspace({
+      candidate,
+      payloads: { a: '[{}]' },
+      section: 'replay',
+      isReplayed: true,
+    });
+    await press(/must have property "sku"/);
+    return app;
+  }
+
+  test('leaves wildcards off, and says that they are', async () => {
+    await renderCause('{"items":{"required":["sku"],"properties":{"sku":{"default":""}}}}');
+
+    await press('Draft a patch for this cause');
+
+    await expectText('Wildcards are off.');
+    expect(screen.getByRole('switch', { name: 'Wildcards' })).not.toBeChecked();
+  });
+
+  test('asks for a value that the schema does not suggest', async () => {
+    await renderCause('{"items":{"required":["sku"]}}');
+
+    await press('Draft a patch for this cause');
+
+    await expectText('Replace FILL_IN with a value.');
+  });
+
+  test('keeps an existing patch unless the user agrees to replace it', async () => {
+    const { store, projectId } = await renderCause('{"items":{"required":["sku"]}}');
+    const address = { projectId, draftKey: 'patch' } as const;
+    await settle(() => store.dispatch(setDraftText({ ...address, text: SET_AMOUNT })));
+
+    await press('Draft a patch for this cause');
+    await press('Cancel');
+
+    expect(selectDraftText(store.getState(), address)).toBe(SET_AMOUNT);
+  });
+});

@@ -1,0 +1,53 @@
+import { buildInsertPayload } from '../../../src/database/payloadRepository';
+import { applyInverse } from '../../../src/store/patches/applyInverse';
+import { applyPatch } from '../../../src/store/patches/applyPatch';
+import { readPatchTargets } from '../../../src/store/patches/readPatchTargets';
+import { runDryRun } from '../../../src/store/patches/runDryRun';
+import { preparePayloads } from '../../../src/store/payloads/preparePayloads';
+import { runWrite } from '../../../src/store/runWrite';
+import { getWorkspace, startStoreWithProject, type ProjectSeed } from '../../support/startStore';
+
+export const SET_AMOUNT = [{ op: 'replace', path: '/amount', value: 10 }];
+
+/** A project, and the patch actions with all of its payloads as targets. */
+export async function startPatchHarness({ payloads = {}, ...seed }: ProjectSeed) {
+  const { store, services, projectId } = await startStoreWithProject(seed);
+
+  // One batch stores 2,000 payloads much faster than one action for each.
+  await store.dispatch((dispatch, getState, extra) =>
+    runWrite({ dispatch, getState, extra }, async () => {
+      const sources = Object.entries(payloads).map(([fileName, text]) => ({
+        id: fileName,
+        fileName,
+        bytes: new TextEncoder().encode(text),
+      }));
+      const prepared = await preparePayloads(extra, sources);
+      await extra.database.runBatch(
+        prepared.flatMap(({ insertContent, payload }) => [
+          insertContent,
+          buildInsertPayload(projectId, payload),
+        ]),
+      );
+    }),
+  );
+
+  function createRequest(operations: unknown[], expandsWildcards = false) {
+    const payloadIds = getWorkspace(store).payloads.map(payload => payload.id);
+    return { projectId, patchText: JSON.stringify(operations), expandsWildcards, payloadIds };
+  }
+  const getRunAddress = () => ({ projectId, runId: getWorkspace(store).patchRuns[0].id });
+
+  return {
+    store,
+    services,
+    projectId,
+    getRunAddress,
+    runDryRun: (operations: unknown[], expandsWildcards?: boolean) =>
+      store.dispatch(runDryRun(createRequest(operations, expandsWildcards))).unwrap(),
+    applyPatch: (operations: unknown[], expandsWildcards?: boolean) =>
+      store.dispatch(applyPatch(createRequest(operations, expandsWildcards))).unwrap(),
+    applyInverse: (address = getRunAddress()) => store.dispatch(applyInverse(address)).unwrap(),
+    readTargets: () => store.dispatch(readPatchTargets(getRunAddress())).unwrap(),
+    listFingerprints: () => getWorkspace(store).payloads.map(payload => payload.sha256),
+  };
+}
