@@ -1,6 +1,6 @@
 import type { SchemaComparison } from '../diff/compareSchemas';
 import { getOtherSide, mapSides } from '../diff/sides';
-import { createEvaluator } from '../impact/createEvaluator';
+import { createEvaluator } from '../diff/createEvaluator';
 import { createImpactAnalyzer } from '../impact/createImpactAnalyzer';
 import { getUtf8Length } from '../json/getUtf8Length';
 import { inspectPayload } from '../json/inspectPayload';
@@ -13,10 +13,9 @@ import { visitInstances } from './instances/visitInstances';
 import { listAttempts, type Attempt, type CorpusPayload } from './listAttempts';
 import type { Counterexample } from './types';
 
-const MAX_STEPS_PER_ATTEMPT = 30_000;
-const MAX_STEPS_PER_ENTRY = 120_000;
+const MAX_STEPS_PER_ATTEMPT = 16_000;
+const MAX_STEPS_PER_ENTRY = 48_000;
 const STEPS_PER_CONFIRMATION = 50;
-const SEED_CHARACTERS_PER_STEP = 5000;
 
 export type CounterexampleSearch = { counterexample: Counterexample | null; stepCount: number };
 
@@ -82,8 +81,8 @@ export function createCounterexampleFinder(comparison: SchemaComparison): Counte
       const { validSide, payload } = attempt;
       // An attempt from a payload gets less, so that it leaves steps for those without one.
       const maxStepCount = MAX_STEPS_PER_ATTEMPT / (payload === null ? 1 : 2);
-      const containerCost = 2 + (payload?.textLength ?? 0) / SEED_CHARACTERS_PER_STEP;
-      const search = new Search(maxStepCount, containerCost);
+      const search = new Search(maxStepCount);
+      search.recordContainerSize(payload?.textLength ?? 0);
       const payloadText = runAttempt(search, attempt, entryIndex);
       stepCount += search.stepCount;
       if (payloadText !== null) {

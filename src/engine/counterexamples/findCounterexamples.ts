@@ -4,7 +4,7 @@ import { createCounterexampleFinder } from './createCounterexampleFinder';
 import { parseCorpus } from './listAttempts';
 import type { Counterexample } from './types';
 
-const MAX_TOTAL_STEP_COUNT = 5_000_000;
+const MAX_TOTAL_STEP_COUNT = 2_000_000;
 const MAX_TOTAL_TEXT_LENGTH = 50_000_000;
 
 /**

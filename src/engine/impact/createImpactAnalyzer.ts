@@ -4,8 +4,8 @@ import { getOtherSide, mapSides, SIDES } from '../diff/sides';
 import type { JsonValue } from '../json/types';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
 import type { SchemaSide } from '../schema/types';
-import { createEvaluator } from './createEvaluator';
-import { findResponsibleChanges } from './findResponsibleChanges';
+import { createEvaluator } from '../diff/createEvaluator';
+import { findResponsibleChanges, type ListedPairs } from './findResponsibleChanges';
 
 /** The entries break the payload when it is valid on the baseline, and otherwise recover it. */
 export type PayloadImpact = { validSide: SchemaSide; entryIndexes: number[] };
@@ -33,19 +33,28 @@ export function createImpactAnalyzer({ diff, graph }: SchemaComparison): ImpactA
   const draftIndex = entries.findIndex(entry => entry.keyword === '$schema');
   const failClosedIndexes = entries.flatMap((entry, index) => (entry.failClosedSide ? index : []));
 
+  const listedPairs: ListedPairs = new Map();
+  graph.pairs
+    .filter(pair => pair.polarity !== 0)
+    .forEach(pair => SIDES.forEach(side => listedPairs.set(pair.nodes[side], pair)));
+
   const listEntryIndexes = (instance: JsonValue, rejectingSide: SchemaSide): number[] => {
     if (failClosedSides.includes(rejectingSide)) {
       return failClosedIndexes;
     }
     const disagreement = { evaluators, pair: graph.pairs[0], instance, rejectingSide };
     const indexes = new Set<number>();
-    findResponsibleChanges(disagreement).forEach(change => {
-      indexes.add(graph.entryIndexes.get(change) ?? -1);
+    findResponsibleChanges(disagreement, listedPairs).forEach(change => {
+      const index = graph.entryIndexes.get(change);
+      if (index === undefined) {
+        return;
+      }
+      indexes.add(index);
       if (draftIndex !== -1 && dependsOnDraft(graph, change)) {
         indexes.add(draftIndex);
       }
     });
-    indexes.delete(-1);
+
     return Array.from(indexes).sort((left, right) => left - right);
   };
 

@@ -6,7 +6,7 @@ import { isJsonObject } from '../json/isJsonObject';
 import type { JsonObject, JsonValue } from '../json/types';
 import { ROOT_KEYWORD } from '../schema/rootKeyword';
 import type { SchemaSide } from '../schema/types';
-import type { Evaluator } from './createEvaluator';
+import type { Evaluator } from '../diff/createEvaluator';
 import { listSelectedKeys } from './listSelectedKeys';
 
 /** An instance that one side of a pair rejects and the other side accepts. */

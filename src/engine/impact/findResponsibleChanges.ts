@@ -1,8 +1,10 @@
 import { CHANGES, getRejectionEffect } from '../diff/effects';
 import { getEdgeEffect } from '../diff/graph/propagate';
 import type { Change, PairEdge, SchemaPairNode } from '../diff/graph/types';
-import { getOtherSide } from '../diff/sides';
+import { getOtherSide, SIDES } from '../diff/sides';
 import type { JsonValue } from '../json/types';
+import type { SchemaNode } from '../schema/document/SchemaNode';
+import type { SchemaSide } from '../schema/types';
 import {
   failsChange,
   failsCombiningKeyword,
@@ -11,6 +13,9 @@ import {
   type Disagreement,
 } from './disagreements';
 import { isInPlaceSelector } from './listSelectedKeys';
+
+/** A pair whose changes are listed, by each of its two nodes. */
+export type ListedPairs = Map<SchemaNode, SchemaPairNode>;
 
 /** Why a pair disagrees: changes of its own, and disagreements of its subschemas. */
 type Explanation = { changes: Change[]; inner: Disagreement[] };
@@ -24,9 +29,7 @@ function listRelevantEdges({ rejectingSide }: Disagreement, pair: SchemaPairNode
 
 function explainEdge(disagreement: Disagreement, edge: PairEdge): Explanation {
   const inner = listInnerDisagreements(disagreement, edge);
-  return edge.change !== null && inner.length > 0
-    ? { changes: [edge.change], inner: [] }
-    : { changes: [], inner };
+  return { changes: edge.change !== null && inner.length > 0 ? [edge.change] : [], inner };
 }
 
 /** A failing `unevaluated*` also depends on in-place subschemas that pass on both sides. */
@@ -98,11 +101,28 @@ function listChangesBelow(start: SchemaPairNode): Change[] {
 }
 
 /**
+ * A subschema that was added or replaced as a whole can use a definition that was edited too. The
+ * edits are listed with the definition's own pair, so that pair is examined as well.
+ */
+function listDefinitionDisagreements(
+  disagreement: Disagreement,
+  listedPairs: ListedPairs,
+): Disagreement[] {
+  const { evaluators, instance, rejectingSide } = disagreement;
+  const isValid = (pair: SchemaPairNode, side: SchemaSide): boolean =>
+    evaluators[side].isValid(pair.nodes[side], instance);
+  return SIDES.flatMap(side => listedPairs.get(disagreement.pair.nodes[side]) ?? [])
+    .filter(pair => pair !== disagreement.pair)
+    .filter(pair => !isValid(pair, rejectingSide) && isValid(pair, getOtherSide(rejectingSide)))
+    .map(pair => ({ ...disagreement, pair }));
+}
+
+/**
  * Finds the changes behind a disagreement. It evaluates both sides and descends only where their
  * results differ, so unions, `not` and `if` cannot hide a change, and a change in a branch that
  * fails anyway is not included.
  */
-export function findResponsibleChanges(root: Disagreement): Set<Change> {
+export function findResponsibleChanges(root: Disagreement, listedPairs: ListedPairs): Set<Change> {
   const responsibleChanges = new Set<Change>();
   const visitedInstances = new Map<SchemaPairNode, Set<JsonValue>>();
   const queue = [root];
@@ -125,6 +145,9 @@ export function findResponsibleChanges(root: Disagreement): Set<Change> {
       responsibleChanges.add(change),
     );
     inner.forEach(enqueueDisagreement);
+    if (queue[index].pair.polarity === 0) {
+      listDefinitionDisagreements(queue[index], listedPairs).forEach(enqueueDisagreement);
+    }
   }
   return responsibleChanges;
 }

@@ -3,6 +3,9 @@ import type { JsonValue } from '../../json/types';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import type { Constraint } from './types';
 
+const MIN_CONTAINER_COST = 2;
+const CHARACTERS_PER_STEP = 1000;
+
 export class BudgetExceededError extends Error {}
 
 /** The state of one search. Steps, not time, bound it, so its result is the same on any device. */
@@ -12,11 +15,15 @@ export class Search {
   readonly activeNodes = new Set<SchemaNode>();
   readonly textsByPattern = new Map<string, string | null>();
 
-  /** `containerCost` is the number of steps for validating an object or an array. */
-  constructor(
-    private readonly maxStepCount: number,
-    private readonly containerCost: number,
-  ) {}
+  /** The number of steps for validating an object or an array. */
+  private containerCost = MIN_CONTAINER_COST;
+
+  constructor(private readonly maxStepCount: number) {}
+
+  /** Announces a large container, which makes each later validation cost more steps. */
+  recordContainerSize(textLength: number): void {
+    this.containerCost = Math.max(this.containerCost, textLength / CHARACTERS_PER_STEP);
+  }
 
   /** Call it before allocating, so that the budget bounds the size of a value too. */
   spendSteps(stepCount: number): void {

@@ -1,8 +1,15 @@
 import { getCanonicalKey } from '../../json/getCanonicalKey';
+import { stringifyJson } from '../../json/stringifyJson';
 import type { JsonValue } from '../../json/types';
+import { MAX_DOCUMENT_BYTES } from '../../limits';
 import { listItemConstraints, listSubschema } from './constraints';
 import { readCount } from './requirements';
+import type { Search } from './Search';
 import type { Constraint, InstanceVisitor, ResolvedGoal } from './types';
+
+/** Longer than any usual tuple. */
+const MIN_REPEAT_INDEX = 16;
+const REPEATED_ITEMS_PER_STEP = 50;
 
 /** `fixedItem` is the item that has a goal of its own. */
 type ArrayLayout = { length: number; fixedItem?: { index: number; value: JsonValue } };
@@ -16,6 +23,17 @@ function listContainedConstraints({ conjuncts, search }: ResolvedGoal): Constrai
       return new Array<Constraint>(count).fill(constraint);
     }),
   );
+}
+
+function repeatLastItem(search: Search, items: JsonValue[], length: number): JsonValue[] | null {
+  const lastItem = items[items.length - 1];
+  const textLength = length * (stringifyJson(lastItem).length + 1);
+  if (textLength > MAX_DOCUMENT_BYTES) {
+    return null;
+  }
+  search.recordContainerSize(textLength);
+  search.spendSteps(length / REPEATED_ITEMS_PER_STEP);
+  return items.concat(new Array<JsonValue>(length - items.length).fill(lastItem));
 }
 
 /** The last items each pass one of `contained`. Returns null when an item cannot be generated. */
@@ -49,8 +67,14 @@ function buildArray(
     return resolved.findInstance({ constraints, variant }, isAvailable);
   }
 
+  // Generating each item of a long array would exhaust the budget.
+  const repeatIndex = Math.max(MIN_REPEAT_INDEX, seedItems.length, (fixedItem?.index ?? 0) + 1);
+  const canRepeat = !requirements.hasUniqueItems && contained.length === 0;
   const items: JsonValue[] = [];
   for (let index = 0; index < length; index++) {
+    if (canRepeat && index > repeatIndex) {
+      return repeatLastItem(search, items, length);
+    }
     const isDuplicate = requirements.hasDuplicateItems && index === length - 1;
     const value = isDuplicate ? items[index - 1] : findItem(index);
     if (value === undefined) {

@@ -1,7 +1,7 @@
 import { isJsonObject } from '../../json/isJsonObject';
 import { setMember } from '../../json/setMember';
 import type { JsonObject, JsonValue } from '../../json/types';
-import { listMemberConstraints } from './constraints';
+import { listKeys, listMemberConstraints, listSubschema } from './constraints';
 import {
   createNameGoal,
   listDeclaredNames,
@@ -74,6 +74,29 @@ function fitMemberCount(resolved: ResolvedGoal, members: Members, keptNames: str
   }
 }
 
+/** Visits objects with a member that fails an `if`, which selects `else`, or that fails a `not`. */
+function visitFailedConditions(
+  resolved: ResolvedGoal,
+  members: Members,
+  fixedNames: string[],
+  visit: InstanceVisitor,
+): boolean {
+  const { conjuncts } = resolved;
+  const conditions = conjuncts.flatMap(parent =>
+    listSubschema(parent, 'if').concat(listSubschema(parent, 'not')),
+  );
+  return conditions.some(condition =>
+    listKeys(condition, 'properties')
+      .filter(name => !fixedNames.includes(name))
+      .some(name => {
+        const [violated] = listSubschema(condition, 'properties', name);
+        const constraints = listMemberConstraints(conjuncts, name);
+        const value = resolved.findInstance({ constraints, violated });
+        return value !== undefined && visit(createObject(new Map(members).set(name, value)));
+      }),
+  );
+}
+
 /** Visits the smallest object, then those with one more member, which can tell branches apart. */
 function visitCompletions(
   resolved: ResolvedGoal,
@@ -94,6 +117,7 @@ function visitCompletions(
   const isAbsent = (name: string): boolean => !members.has(name);
   return (
     visit(createObject(members)) ||
+    visitFailedConditions(resolved, members, fixedNames, visit) ||
     listDeclaredNames(resolved)
       .filter(isAbsent)
       .slice(0, MAX_OPTIONAL_NAME_COUNT)
@@ -107,9 +131,11 @@ function listChildNames(resolved: ResolvedGoal, child: ChildGoal): string[] {
   if (selector.kind !== 'members') {
     return selector.kind === 'member' ? [selector.name] : [];
   }
+  const isAllowed = (name: string): boolean =>
+    listMemberConstraints(resolved.conjuncts, name).every(({ node }) => node.schema !== false);
   return (preferredKey === undefined ? [] : [String(preferredKey)])
     .concat(listUndeclaredNames(resolved, 0, selector.pattern), listDeclaredNames(resolved))
-    .filter(selector.matchesName)
+    .filter(name => selector.matchesName(name) && isAllowed(name))
     .slice(0, MAX_CHILD_NAME_COUNT);
 }
 

@@ -1,4 +1,4 @@
-import type { ComparedSchema } from '../diff/createComparedSchema';
+import type { ComparedSchema } from './createComparedSchema';
 import { getJsonType } from '../json/getJsonType';
 import type { JsonValue } from '../json/types';
 import type { SchemaNode } from '../schema/document/SchemaNode';
