@@ -27,11 +27,17 @@ function loadValidators(schema) {
   return { validator, plainValidator: createValidator(document, options) };
 }
 
+/** In a loop, Ajv's `contains` gives an empty array the result of the previous array. */
+function addImpliedMinItems(_, value) {
+  const needsItem = value?.contains !== undefined && value.minContains !== 0;
+  return needsItem ? { ...value, minItems: Math.max(1, value.minItems ?? 0) } : value;
+}
+
 function compileWithAjv(AjvClass, schema) {
   const ajv = new AjvClass(AJV_OPTIONS);
   // The code that tracks evaluated members can throw, even without an `unevaluated*` keyword.
   ajv.opts.unevaluated = false;
-  return ajv.compile(schema);
+  return ajv.compile(JSON.parse(JSON.stringify(schema, addImpliedMinItems)));
 }
 
 function describeErrors({ errors }) {

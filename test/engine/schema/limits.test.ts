@@ -44,7 +44,10 @@ test.each(['a', 1])(
     const schema = createChain(20000, next => ({ not: { not: next } }));
 
     expect(findEvidence(schema, payload)).toMatchObject([
-      { keyword: '$ref', message: 'could not be checked: the references are nested too deeply' },
+      {
+        keyword: 'schema',
+        message: 'could not be checked: the schema or the payload is nested too deeply',
+      },
     ]);
   },
 );
@@ -132,4 +135,10 @@ test('the list of unsupported keywords ends when its pointers repeat a huge name
   const schema = { properties: { ['k'.repeat(1500000)]: { a: 1, b: 1, c: 1 } } };
 
   expect(compileSchema(JSON.stringify(schema), { profile: 'full' }).unsupported).toHaveLength(2);
+});
+
+test('100 nested unions with unevaluatedProperties are evaluated', () => {
+  const addLevel = inner => ({ anyOf: [inner], unevaluatedProperties: false });
+
+  expect(findEvidence(nestValue(100, addLevel, { properties: { a: {} } }), { a: 1 })).toEqual([]);
 });

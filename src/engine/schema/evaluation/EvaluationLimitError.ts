@@ -1,3 +1,4 @@
+import { ROOT_KEYWORD } from '../rootKeyword';
 import type { ValidationError } from './types';
 
 /**
@@ -22,8 +23,8 @@ export function convertToLimitEvidence(error: unknown): ValidationError {
     return { instancePointer: '', schemaPointer, keyword, message, union: null };
   }
   if (error instanceof RangeError) {
-    const message = 'could not be checked: the references are nested too deeply';
-    return { instancePointer: '', schemaPointer: '', keyword: '$ref', message, union: null };
+    const message = 'could not be checked: the schema or the payload is nested too deeply';
+    return { instancePointer: '', schemaPointer: '', keyword: ROOT_KEYWORD, message, union: null };
   }
   throw error;
 }

@@ -1,4 +1,4 @@
-import type { JsonValue } from '../../json/types';
+import type { JsonObject, JsonValue } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import type { SchemaNode } from '../document/SchemaNode';
 import type { AliasResolver } from './createAliasResolver';
@@ -9,6 +9,9 @@ export type MemoizingLinker = SubschemaLinker & {
   /** Releases the memoized results, which refer to the instance that was evaluated last. */
   clearMemos(): void;
 };
+
+/** The error pass evaluates the rest of a chain again at each link, which is quadratic. */
+const MAX_UNMEMOIZED_REFERENCE_COUNT = 500;
 
 function isDefinition({ parent, path }: SchemaNode): boolean {
   return parent === null || path[0] === '$defs' || path[0] === 'definitions';
@@ -42,7 +45,11 @@ function findReferringNodes(document: SchemaDocument): Set<SchemaNode> {
   return referringNodes;
 }
 
-/** Only a shared node that refers to others can multiply the paths, so only those are memoized. */
+function hasUnevaluatedKeyword(node: SchemaNode): boolean {
+  const { unevaluatedItems, unevaluatedProperties } = node.schema as JsonObject;
+  return unevaluatedItems !== undefined || unevaluatedProperties !== undefined;
+}
+
 export function createSubschemaLinker(
   document: SchemaDocument,
   resolveAlias: AliasResolver,
@@ -50,6 +57,16 @@ export function createSubschemaLinker(
   const sharedNodes = findSharedNodes(document, resolveAlias);
   const referringNodes = findReferringNodes(document);
   const filledMemos: Map<JsonValue, boolean>[] = [];
+  const allowsLongChains = document.references.length > MAX_UNMEMOIZED_REFERENCE_COUNT;
+
+  /**
+   * A memo costs time, so only the nodes that can multiply the evaluations have one: a shared node
+   * that refers to others, and one with `unevaluated*`, which evaluates its siblings a second time.
+   */
+  function needsMemo(node: SchemaNode): boolean {
+    const isRevisited = sharedNodes.has(node) || (allowsLongChains && isDefinition(node));
+    return (isRevisited && referringNodes.has(node)) || hasUnevaluatedKeyword(node);
+  }
 
   function memoizePredicate(isValid: Predicate): Predicate {
     const results = new Map<JsonValue, boolean>();
@@ -67,8 +84,7 @@ export function createSubschemaLinker(
 
   return {
     isShared: node => sharedNodes.has(node),
-    memoizeIfNeeded: (node, isValid) =>
-      sharedNodes.has(node) && referringNodes.has(node) ? memoizePredicate(isValid) : isValid,
+    memoizeIfNeeded: (node, isValid) => (needsMemo(node) ? memoizePredicate(isValid) : isValid),
     clearMemos: () => {
       while (filledMemos.length > 0) {
         filledMemos.pop()?.clear();

@@ -5,7 +5,7 @@ import { createSubschema, type CompiledKeywords } from '../evaluation/createSubs
 import type { SubschemaCompiler } from '../evaluation/createSubschemaCompiler';
 import type { ChildKey, KeywordContext, Subschema } from '../evaluation/types';
 import { compileKeywords } from '../keywords/compileKeywords';
-import { pairSubschemas, type SubschemaPair } from './pairSubschemas';
+import { pairSubschemas, type PairFinder, type SubschemaPair } from './pairSubschemas';
 
 /** The siblings whose names or lengths decide which members or items a keyword applies to. */
 const SELECTING_SIBLINGS: Record<string, string[] | undefined> = {
@@ -64,6 +64,25 @@ function hasDynamicReference({ document }: SubschemaCompiler): boolean {
   return document.references.some(({ keyword }) => keyword === '$dynamicRef');
 }
 
+/** Returns null for documents that cannot be compared, whose residual is the whole candidate. */
+function tryPairSubschemas(
+  baseline: SubschemaCompiler,
+  candidate: SubschemaCompiler,
+): PairFinder | null {
+  if (hasDynamicReference(baseline) || hasDynamicReference(candidate)) {
+    return null;
+  }
+  try {
+    return pairSubschemas(baseline, candidate);
+  } catch (error) {
+    // Comparing deeply nested values can exhaust the stack.
+    if (error instanceof RangeError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
 /**
  * Returns the part of `candidate` that `baseline` does not have. What it leaves out gives the same
  * errors in both, for any instance. It leaves out unchanged keywords only through conjunctions; a
@@ -73,10 +92,7 @@ export function createResidual(
   baseline: SubschemaCompiler,
   candidate: SubschemaCompiler,
 ): Subschema {
-  if (hasDynamicReference(baseline) || hasDynamicReference(candidate)) {
-    return candidate.getSubschema(candidate.document.root);
-  }
-  const findPair = pairSubschemas(baseline, candidate);
+  const findPair = tryPairSubschemas(baseline, candidate);
   const residuals = new Map<SubschemaPair, Subschema>();
   const emptyResidual = candidate.getSubschema({ ...candidate.document.root, schema: true });
 
@@ -99,7 +115,7 @@ export function createResidual(
   }
 
   function getResidual(baselineNode: SchemaNode, candidateNode: SchemaNode): Subschema {
-    const pair = findPair(baselineNode, candidateNode);
+    const pair = findPair?.(baselineNode, candidateNode) ?? null;
     if (pair === null) {
       return candidate.getSubschema(candidateNode);
     }
