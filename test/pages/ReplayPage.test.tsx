@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { ImpactMatrix } from '../../src/pages/Replay/ImpactMatrix';
+import { selectReplayJob, updateJob } from '../../src/store/jobs/jobsSlice';
 import { selectLocation, selectSchemaReveal } from '../../src/store/navigation/navigationSlice';
 import { setReplayFilter } from '../../src/store/replay/replaySlice';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
@@ -12,6 +14,10 @@ function renderReplay(options: Parameters<typeof renderWorkspace>[0] = {}) {
   return renderWorkspace({ ...AMOUNT_PROJECT, section: 'replay', isReplayed: true, ...options });
 }
 
+function getMatrixList() {
+  return screen.UNSAFE_getByType(ImpactMatrix).find(node => 'renderItem' in node.props);
+}
+
 function listMatrixRows() {
   return screen
     .queryAllByLabelText(/\.json, /)
@@ -19,10 +25,10 @@ function listMatrixRows() {
 }
 
 async function startPausedReplay(options: Parameters<typeof renderWorkspace>[0]) {
-  const { services } = await renderReplay(options);
+  const { store, services, projectId } = await renderReplay(options);
   const { resume } = services.engineWorker.pauseNextTask('replayPayloads');
   await press('Replay');
-  return resume;
+  return { store, projectId, resume };
 }
 
 describe('without results', () => {
@@ -46,14 +52,28 @@ describe('without results', () => {
 
 describe('while running', () => {
   test('the progress counts payloads', async () => {
-    const resume = await startPausedReplay({ isReplayed: false });
+    const { resume } = await startPausedReplay({ isReplayed: false });
 
     expect(screen.getByText('0 of 2 payloads')).toBeVisible();
     await settle(resume);
   });
 
+  test('a progress update does not render the matrix', async () => {
+    const { store, projectId, resume } = await startPausedReplay({ isReplayed: true });
+    const { id } = selectReplayJob(store.getState(), projectId);
+    const matrixProps = getMatrixList().props;
+
+    await settle(() =>
+      store.dispatch(updateJob({ id, progress: { completedCount: 1, totalCount: 2 } })),
+    );
+
+    expect(screen.getByText('1 of 2 payloads')).toBeVisible();
+    expect(getMatrixList().props).toBe(matrixProps);
+    await settle(resume);
+  });
+
   test('Cancel keeps the previous results and says so', async () => {
-    const resume = await startPausedReplay({ isReplayed: true });
+    const { resume } = await startPausedReplay({ isReplayed: true });
 
     await press('Cancel');
     await settle(resume);

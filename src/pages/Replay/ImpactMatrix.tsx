@@ -15,7 +15,12 @@ import { MatrixRow } from './MatrixRow';
 import { useMatrixScrolling } from './useMatrixScrolling';
 import { useSetFilter } from './useSetFilter';
 
-type ImpactMatrixProps = { results: ReplayResult[]; header: ReactNode };
+type ImpactMatrixProps = {
+  allResults: ReplayResult[];
+  /** Those that match the filter. */
+  results: ReplayResult[];
+  header: ReactNode;
+};
 
 function NoMatchesState(): ReactElement {
   const setFilter = useSetFilter();
@@ -35,11 +40,14 @@ function NoMatchesState(): ReactElement {
   );
 }
 
-export function ImpactMatrix({ results, header }: ImpactMatrixProps): ReactElement {
+export function ImpactMatrix({ allResults, results, header }: ImpactMatrixProps): ReactElement {
   const { isSplit } = useLayout();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [listWidth, setListWidth] = useState(windowWidth);
-  const layout = useMemo(() => getMatrixLayout(listWidth, fontScale), [listWidth, fontScale]);
+  const layout = useMemo(
+    () => getMatrixLayout(allResults, listWidth, fontScale),
+    [allResults, listWidth, fontScale],
+  );
 
   const detail = useAppSelector(state => (isSplit ? selectFirstDetail(state) : undefined));
   const openIndex =

@@ -49,7 +49,7 @@ export function ReplayPage(): ReactElement {
   );
   return (
     <SectionFrame title="Replay" top={isSplit && top} aside={firstEvidence}>
-      <ImpactMatrix results={results} header={header} />
+      <ImpactMatrix allResults={replay.results} results={results} header={header} />
     </SectionFrame>
   );
 }

@@ -1,4 +1,5 @@
 import type { SchemaSide } from '../../engine/schema/types';
+import type { ReplayResult } from '../../models/replay';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import { SIDE_LABELS } from '../text/labels';
 
@@ -10,22 +11,47 @@ export type MatrixLayout = {
 
 const SHORT_SIDE_LABELS = { baseline: 'Base', candidate: 'Cand.' };
 
-// Both are widths of the list at a font scale of 1.
-const MIN_COLUMNS_WIDTH = 370;
-const MIN_FULL_LABELS_WIDTH = 500;
+/** Widest first. The widths are those at a font scale of 1. */
+const COLUMN_SETS = [
+  { sideLabels: SIDE_LABELS, baseline: 64, candidate: 76, verdict: 102 },
+  { sideLabels: SHORT_SIDE_LABELS, baseline: 38, candidate: 42, verdict: 102 },
+];
 
-const VERDICT_COLUMN_WIDTH = 102;
+/** The page's padding, the row's padding and the gap after the name. */
+const TOTAL_PADDING = 70;
+const CHARACTER_WIDTH = 7;
+/** Shorter names get this much room anyway, and longer ones are truncated. */
+const MIN_NAME_LENGTH = 16;
+const MAX_NAME_LENGTH = 32;
 
-export function getMatrixLayout(listWidth: number, fontScale: number): MatrixLayout {
+/** The width that the average file name needs at a font scale of 1. */
+function estimateNameWidth(results: ReplayResult[]): number {
+  const totalLength = results.reduce((sum, result) => sum + result.fileName.length, 0);
+  const averageLength = totalLength / results.length;
+  return CHARACTER_WIDTH * Math.min(Math.max(averageLength, MIN_NAME_LENGTH), MAX_NAME_LENGTH);
+}
+
+/** `results` are all those of the run, so that a filter does not change the layout. */
+export function getMatrixLayout(
+  results: ReplayResult[],
+  listWidth: number,
+  fontScale: number,
+): MatrixLayout {
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
-  const verdict = VERDICT_COLUMN_WIDTH * scale;
-  if (listWidth < MIN_COLUMNS_WIDTH * scale) {
+  const availableWidth = (listWidth - TOTAL_PADDING) / scale - estimateNameWidth(results);
+  const columns = COLUMN_SETS.find(
+    ({ baseline, candidate, verdict }) => baseline + candidate + verdict <= availableWidth,
+  );
+  if (columns === undefined) {
     return { sideLabels: SHORT_SIDE_LABELS, columnWidths: null };
   }
-  if (listWidth < MIN_FULL_LABELS_WIDTH * scale) {
-    const columnWidths = { baseline: 38 * scale, candidate: 42 * scale, verdict };
-    return { sideLabels: SHORT_SIDE_LABELS, columnWidths };
-  }
-  const columnWidths = { baseline: 64 * scale, candidate: 76 * scale, verdict };
-  return { sideLabels: SIDE_LABELS, columnWidths };
+  const { sideLabels, baseline, candidate, verdict } = columns;
+  return {
+    sideLabels,
+    columnWidths: {
+      baseline: baseline * scale,
+      candidate: candidate * scale,
+      verdict: verdict * scale,
+    },
+  };
 }

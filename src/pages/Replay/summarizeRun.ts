@@ -15,7 +15,7 @@ export function summarizeRun(run: ReplayRun, emptySides: EmptySides | null): Run
     return { headline: 'Regressions cannot be detected' };
   }
   if (unsupported.candidate.length > 0) {
-    return { headline: 'The candidate was not checked' };
+    return { headline: 'Candidate not checked' };
   }
   if (counts.regression > 0) {
     return { headline: `${formatQuantity(counts.regression, 'payload')} would break` };
