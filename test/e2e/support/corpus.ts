@@ -1,0 +1,55 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { pickFiles, type TestFile } from './files';
+
+type AddMenuLabel = 'Paste' | 'New payload' | 'Import files' | 'Import a capture';
+
+export function getPayloadRow(page: Page, fileName: string): Locator {
+  const escapedName = fileName.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  return page.getByRole('button', { name: new RegExp(`^${escapedName}, `) });
+}
+
+/** Opens the Corpus and its Add menu, and returns one of the menu's items. */
+export async function openAddMenu(page: Page, label: AddMenuLabel): Promise<Locator> {
+  await page.getByRole('tab', { name: 'Corpus' }).click();
+  await page.getByRole('button', { name: 'Add payloads', exact: true }).click();
+  return page.getByRole('dialog').getByRole('button', { name: label, exact: true });
+}
+
+/** Waits for the toast with this text and dismisses it, since it covers the header. */
+export async function dismissToast(page: Page, text: string | RegExp): Promise<void> {
+  const toast = page.getByRole('alert').filter({ hasText: text });
+  await toast.dispatchEvent('click');
+  await expect(toast).toBeHidden();
+}
+
+/** Leaves the open detail, whether it is pushed or beside its list. */
+export async function closeDetail(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^(Back|Close)$/ }).click();
+}
+
+/** Pastes and saves `text` as payload-1.json, payload-2.json and so on. It ends on the list. */
+export async function pastePayload(page: Page, text: string): Promise<void> {
+  await page.evaluate(clipboardText => navigator.clipboard.writeText(clipboardText), text);
+  await (await openAddMenu(page, 'Paste')).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await dismissToast(page, /Added/);
+  await closeDetail(page);
+}
+
+/** Imports JSON files of which none is skipped. */
+export async function importFiles(page: Page, files: TestFile[]): Promise<void> {
+  await pickFiles(await openAddMenu(page, 'Import files'), files);
+  await dismissToast(page, /Imported/);
+}
+
+/** Picks a capture, which opens its preview. */
+export async function pickCapture(page: Page, file: TestFile): Promise<void> {
+  await pickFiles(await openAddMenu(page, 'Import a capture'), [file]);
+}
+
+/** Imports a capture with the default options. */
+export async function importCapture(page: Page, file: TestFile): Promise<void> {
+  await pickCapture(page, file);
+  await page.getByRole('button', { name: /^Import .*\d/ }).click();
+  await dismissToast(page, /Imported/);
+}

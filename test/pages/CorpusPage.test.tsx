@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+import { selectLocation } from '../../src/store/navigation/navigationSlice';
+import { createNumberLines } from '../store/imports/importHarness';
+import { findToast, press, renderWorkspace, typeText } from '../support/renderApp';
+import { getWorkspace, readPayloadTexts } from '../support/startStore';
+
+const PAYLOADS = { 'order-1.json': '{}', 'order-2.json': '[]', 'refund.json': '1' };
+
+function getFileNames(store) {
+  return getWorkspace(store).payloads.map(payload => payload.fileName);
+}
+
+async function addPayloads(menuLabel: string) {
+  await press('Add payloads');
+  await press(menuLabel);
+}
+
+test('a row has the name, size, fingerprint and parse status', async () => {
+  await renderWorkspace({ payloads: PAYLOADS });
+
+  expect(
+    await screen.findByRole('button', { name: 'order-1.json, 2 B, 44136fa3, Valid JSON' }),
+  ).toBeOnTheScreen();
+});
+
+test('with payloads added, the next step opens the schema that is still empty', async () => {
+  const { store } = await renderWorkspace({ payloads: PAYLOADS, baseline: 'true' });
+
+  await press(/^Step 2: Set the schemas/);
+
+  expect(selectLocation(store.getState()).section).toBe('schemas');
+  expect(store.getState().navigation.schemaSide).toBe('candidate');
+});
+
+test('the steps are gone after a replay with schemas', async () => {
+  await renderWorkspace({ payloads: PAYLOADS, baseline: 'true', isReplayed: true });
+
+  expect(screen.queryByLabelText(/^Step/)).toBeNull();
+});
+
+test('Paste opens an editor for pasting into when the clipboard cannot be read', async () => {
+  const { store, services } = await renderWorkspace();
+  jest.spyOn(services.clipboard, 'readText').mockRejectedValue(new Error('Permission denied'));
+
+  await addPayloads('Paste');
+  await typeText('Payload text', '[1]');
+  await press('Save');
+
+  expect(await readPayloadTexts(store)).toEqual({ 'payload-1.json': '[1]' });
+});
+
+test('an import with a skipped file shows it with its reason', async () => {
+  const { services } = await renderWorkspace();
+  services.fileService.pickNext([
+    { name: 'a.json', content: '[1,]' },
+    { name: 'latin.json', content: Uint8Array.of(0xe9) },
+  ]);
+
+  await addPayloads('Import files');
+
+  expect(await screen.findByText('Imported 1 payload, 1 with a parse error')).toBeOnTheScreen();
+  expect(screen.getByText('Not UTF-8 text')).toBeOnTheScreen();
+  expect(screen.getByText('latin.json')).toBeOnTheScreen();
+});
+
+test('a read failure names the file', async () => {
+  const { services } = await renderWorkspace();
+  services.fileService.pickNext([{ name: 'a.json', content: '{}', isUnreadable: true }]);
+
+  await addPayloads('Import files');
+
+  expect(
+    (await findToast()).getByText('“a.json” could not be read, so nothing was imported.'),
+  ).toBeOnTheScreen();
+});
+
+test('a search without matches says so', async () => {
+  await renderWorkspace({ payloads: PAYLOADS });
+
+  await typeText('Search payloads', 'invoice');
+
+  expect(screen.getByText('No matches')).toBeOnTheScreen();
+});
+
+test('Select all and Delete remove only the matches of the search', async () => {
+  const { store } = await renderWorkspace({ payloads: PAYLOADS });
+
+  await typeText('Search payloads', 'ORDER');
+  await press('Select');
+  await press('Select all');
+  await press('Delete 2');
+  await press('Delete');
+
+  expect(getFileNames(store)).toEqual(['refund.json']);
+});
+
+test("a row's menu renames the payload", async () => {
+  const { store } = await renderWorkspace({ payloads: { 'a.json': '{}' } });
+
+  await press('Actions for a.json');
+  await press('Rename');
+  await typeText('File name', 'b.json');
+  await press('Rename');
+
+  expect(getFileNames(store)).toEqual(['b.json']);
+});
+
+test('a full project says so and takes no more payloads', async () => {
+  const { services } = await renderWorkspace();
+  services.fileService.pickNext([{ name: 'A.JSONL', content: createNumberLines(2001) }]);
+
+  await addPayloads('Import files');
+  await press('Import first 2,000');
+
+  expect(await screen.findByText('This project is full.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add payloads' })).toBeDisabled();
+});

@@ -1,0 +1,142 @@
+import { strToU8, zipSync } from 'fflate';
+import { previewCapture } from '../../../src/store/imports/previewCapture';
+import { cancelJob } from '../../../src/store/jobs/cancelJob';
+import { selectForegroundJob } from '../../../src/store/jobs/jobsSlice';
+import {
+  cancelPendingNavigation,
+  setUnsavedDrafts,
+  showDetail,
+  showProject,
+  showSection,
+} from '../../../src/store/navigation/navigationSlice';
+import { runWorkerTask } from '../../../src/worker/runWorkerTask';
+import { createHar, createHarEntry } from '../../support/harFixtures';
+import { getWorkspace, readPayloadTexts, waitUntilIdle } from '../../support/startStore';
+import { createNumberLines, startImportHarness } from './importHarness';
+
+const REPEATED_LINES = { name: 'a.jsonl', content: '1\n2\n2\n3\n' };
+
+function createZip(texts: Record<string, string>) {
+  const entries = Object.entries(texts).map(([name, text]) => [name, strToU8(text)]);
+  return { name: 'A.ZIP', content: zipSync(Object.fromEntries(entries), { level: 1 }) };
+}
+
+test.each([
+  [false, 4],
+  [true, 2],
+])('with skipsDuplicates %s, %i payloads are added', async (skipsDuplicates, payloadCount) => {
+  const { runCaptureImport } = await startImportHarness({ payloads: { 'stored.json': '1' } });
+
+  const outcome = await runCaptureImport(REPEATED_LINES, { skipsDuplicates });
+
+  expect(outcome).toMatchObject({ payloadCount, duplicateCount: 2 });
+});
+
+test('the payloads that fit are added, and the rest are counted', async () => {
+  const { store, runCaptureImport } = await startImportHarness({ payloads: { 'b.json': '{}' } });
+
+  const outcome = await runCaptureImport({ name: 'a.jsonl', content: createNumberLines(30_000) });
+
+  expect([getWorkspace(store).payloads.length, outcome.excessCount]).toEqual([2000, 28_001]);
+});
+
+test('a preview counts the payloads and stores nothing', async () => {
+  const { store, services, selectFiles } = await startImportHarness();
+  const monitor = { throwIfCancelled() {}, reportProgress() {} };
+  const selection = selectFiles([{ name: 'a.jsonl', content: '1\n{\n' }]);
+
+  const outcome = await store.dispatch(previewCapture({ ...selection, monitor })).unwrap();
+
+  expect(outcome).toMatchObject({ payloadCount: 2, parseErrorCount: 1 });
+  expect(services.sqlDriver.countRows('Payload')).toBe(0);
+});
+
+test('a character across two slices of a file stays whole', async () => {
+  const { store, runCaptureImport } = await startImportHarness();
+
+  await runCaptureImport({ name: 'a.jsonl', content: `${' '.repeat(1024 * 1024 - 3)}\n"😀"` });
+
+  expect(await readPayloadTexts(store)).toEqual({ 'a-line-2.json': '"😀"' });
+});
+
+test('a zip gives its JSON files whole and the lines of its captures', async () => {
+  const { store, runCaptureImport } = await startImportHarness();
+
+  await runCaptureImport(createZip({ 'v1/a.JSON': '[1, 2]\n', 'b.jsonl': '3\n', 'c.md': '#' }));
+
+  expect(await readPayloadTexts(store)).toEqual({ 'v1/a.JSON': '[1, 2]\n', 'b-line-1.json': '3' });
+});
+
+test('a zip that expands beyond the capture limit is skipped', async () => {
+  const { runCaptureImport } = await startImportHarness();
+  const zip = createZip({ 'a.json': '{}' });
+  const directoryOffset = Buffer.from(zip.content).indexOf('PK\x01\x02');
+  // Offset 24 of a central directory header is the uncompressed size.
+  new DataView(zip.content.buffer).setUint32(directoryOffset + 24, 60_000_000, true);
+
+  const { skipGroups } = await runCaptureImport(zip);
+
+  expect(skipGroups[0].items).toEqual([
+    { name: 'A.ZIP', reason: 'captureTooLarge', detail: '60,000,000 bytes' },
+  ]);
+});
+
+test('a file over the capture limit is skipped without being read', async () => {
+  const { runCaptureImport } = await startImportHarness();
+  const file = { name: 'a.har', content: new Uint8Array(52_428_801), isUnreadable: true };
+
+  const { skipGroups } = await runCaptureImport(file);
+
+  expect(skipGroups[0].items).toEqual([
+    { name: 'a.har', reason: 'captureTooLarge', detail: '52,428,801 bytes' },
+  ]);
+});
+
+test('no header, cookie or query string of a HAR file reaches the database', async () => {
+  const { services, runCaptureImport } = await startImportHarness();
+
+  await runCaptureImport({ name: 'a.har', content: createHar([createHarEntry()]) });
+
+  const databaseText = Buffer.from(services.sqlDriver.exportFile()).toString('latin1');
+  expect(['GET /orders', 'secret'].map(text => databaseText.includes(text))).toEqual([true, false]);
+});
+
+test('the worker drops its reader after Cancel', async () => {
+  const { store, services, runCaptureImport } = await startImportHarness();
+  const runTask = jest.spyOn(services.engineWorker, 'runTask');
+  const task = services.engineWorker.pauseNextTask('readCaptureChunk');
+  const result = runCaptureImport(REPEATED_LINES);
+  await task.started;
+
+  store.dispatch(cancelJob(selectForegroundJob(store.getState()).id));
+  await expect(result).rejects.toEqual({ code: 'cancelled' });
+  task.resume();
+  await waitUntilIdle(store);
+
+  const [, { readerId }] = runTask.mock.calls[0];
+  expect(() => runWorkerTask('closeCaptureReader', { readerId })).toThrow('No capture reader');
+});
+
+test('the copies are deleted when their page closes', async () => {
+  const { store, services, projectId, selectFiles } = await startImportHarness();
+  store.dispatch(showProject({ projectId }));
+  store.dispatch(showDetail({ kind: 'captureImport', files: selectFiles([REPEATED_LINES]).files }));
+  expect(services.fileService.countTemporaryFiles()).toBe(1);
+
+  store.dispatch(showSection('diff'));
+
+  expect(services.fileService.countTemporaryFiles()).toBe(0);
+});
+
+test('the copies are deleted when unsaved text keeps their page from opening', async () => {
+  const { store, services, projectId, selectFiles } = await startImportHarness();
+  store.dispatch(showProject({ projectId }));
+  store.dispatch(showDetail({ kind: 'payloadEditor', payloadId: null }));
+  store.dispatch(setUnsavedDrafts({ pageKey: 'detail-1', draftKeys: ['newPayload'] }));
+  store.dispatch(showDetail({ kind: 'captureImport', files: selectFiles([REPEATED_LINES]).files }));
+  expect(services.fileService.countTemporaryFiles()).toBe(1);
+
+  store.dispatch(cancelPendingNavigation());
+
+  expect(services.fileService.countTemporaryFiles()).toBe(0);
+});

@@ -1,0 +1,27 @@
+import { DEFAULT_CAPTURE_OPTIONS } from '../../../src/formats/capture/defaultCaptureOptions';
+import type { CaptureOptions } from '../../../src/formats/capture/types';
+import { importCapture } from '../../../src/store/imports/importCapture';
+import { importFiles } from '../../../src/store/imports/importFiles';
+import type { FakeFile } from '../../fakes/createFakeFileService';
+import { type ProjectSeed, startStoreWithProject } from '../../support/startStore';
+
+export function createNumberLines(lineCount: number) {
+  return Array.from({ length: lineCount }, (_value, index) => index).join('\n');
+}
+
+export async function startImportHarness(seed?: ProjectSeed) {
+  const app = await startStoreWithProject(seed);
+  const { store, services, projectId } = app;
+  const selectFiles = (files: FakeFile[], options: Partial<CaptureOptions> = {}) => ({
+    projectId,
+    files: files.map(services.fileService.copyFile),
+    options: { ...DEFAULT_CAPTURE_OPTIONS, ...options },
+  });
+  return {
+    ...app,
+    selectFiles,
+    runFileImport: (files: FakeFile[]) => store.dispatch(importFiles(selectFiles(files))).unwrap(),
+    runCaptureImport: (file: FakeFile, options?: Partial<CaptureOptions>) =>
+      store.dispatch(importCapture(selectFiles([file], options))).unwrap(),
+  };
+}
