@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { useStore } from 'react-redux';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
 import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import { showToast } from '../../Components/Toast';
 import type { SchemaSide } from '../../engine/schema/types';
+import { useAppStore } from '../../store/hooks';
 import { closeDetails } from '../../store/navigation/navigationSlice';
 import { replaceSchema } from '../../store/schemas/editSchemas';
 import { selectHasSchemaDraft, selectIsSchemaPristine } from '../../store/schemas/schemaSelectors';
-import type { RootState } from '../../store/types';
 import { useRunAction } from '../hooks/useRunAction';
 
 type Replacement = { projectId: string; side: SchemaSide; text: string; sourceName: string };
@@ -22,7 +21,7 @@ function quoteName(name: string): string {
 
 /** The last step of every import. It asks first, unless the side has nothing to lose. */
 export function useReplaceSchema(): SchemaReplacer {
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const runAction = useRunAction();
   const [request, setRequest] = useState<(Replacement & { hasDraft: boolean }) | null>(null);
 

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { dismissToast } from './corpus';
 import { setEditorText } from './editor';
 import { pickFiles, type TestFile } from './files';
 
@@ -35,13 +36,26 @@ export async function pickSchemaFiles(
 /** Imports one self-contained file into a side that is still empty. */
 export async function importSchemaFile(page: Page, side: SideLabel, file: TestFile): Promise<void> {
   await pickSchemaFiles(page, side, [file]);
-  await expect(
-    page.getByText(`Imported “${file.name}” as the ${side.toLowerCase()}.`),
-  ).toBeVisible();
+  await dismissToast(page, `Imported “${file.name}” as the ${side.toLowerCase()}.`);
 }
 
 export async function acceptFullProfile(page: Page): Promise<void> {
   const offer = page.getByRole('button', { name: 'Use full JSON Schema for this project' });
   await offer.click();
   await expect(offer).toBeHidden();
+}
+
+/** From this width the status is beside the editor. Below it, the status opens in a dialog. */
+const SPLIT_WIDTH = 1050;
+
+export async function openSchemaStatus(page: Page): Promise<void> {
+  if (page.viewportSize()!.width < SPLIT_WIDTH) {
+    await page.getByRole('button', { name: 'Schema status' }).click();
+  }
+}
+
+export async function closeSchemaStatus(page: Page): Promise<void> {
+  if (page.viewportSize()!.width < SPLIT_WIDTH) {
+    await page.getByRole('button', { name: 'Done' }).click();
+  }
 }

@@ -1,0 +1,114 @@
+import type { Page } from '@playwright/test';
+import { strToU8, zipSync } from 'fflate';
+import { dismissToast } from './support/corpus';
+import { getEditorFrame, getEditorText, setEditorText } from './support/editor';
+import { pickFiles } from './support/files';
+import { expect, reloadApp, test } from './support/fixtures';
+import {
+  acceptFullProfile,
+  importSchemaFile,
+  openSchema,
+  openSchemaStatus,
+  pickSchemaFiles,
+  setSchema,
+} from './support/schemas';
+import { getDialogButton } from './support/sections';
+
+const OBJECT = '{"type":"object"}';
+const ARRAY = '{"type":"array"}';
+
+async function runMenuAction(page: Page, name: string) {
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await getDialogButton(page, name).click();
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.getByRole('button', { name: 'New project' }).click();
+  await page.getByRole('textbox', { name: 'Project name' }).fill('Orders');
+  await getDialogButton(page, 'Create').click();
+});
+
+test('a side keeps its undo history while the other side is shown', async ({ page }) => {
+  await importSchemaFile(page, 'Baseline', { name: 'order.json', content: OBJECT });
+  await openSchema(page, 'Candidate');
+  await openSchema(page, 'Baseline');
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  expect(await getEditorText(page)).toBe('{}');
+});
+
+test('a swapped draft is on its new side after a restart', async ({ page }) => {
+  await setSchema(page, 'Baseline', OBJECT);
+  await setEditorText(page, ARRAY);
+  await runMenuAction(page, 'Swap');
+  await dismissToast(page, 'Swapped');
+
+  await reloadApp(page);
+  await page.getByRole('button', { name: /^Orders/ }).click();
+  await openSchema(page, 'Candidate');
+
+  expect(await getEditorText(page, 'Candidate schema')).toBe(ARRAY);
+});
+
+test('an unsupported keyword scrolls the editor to its line', async ({ page }) => {
+  const schema = { enum: Array.from({ length: 500 }, (_, index) => index), minProperties: 1 };
+  await importSchemaFile(page, 'Candidate', {
+    name: 'order.json',
+    content: JSON.stringify(schema, null, 2),
+  });
+
+  await openSchemaStatus(page);
+  await page.getByRole('button', { name: 'minProperties at /minProperties' }).click();
+
+  await expect(getEditorFrame(page).getByText('"minProperties"')).toBeInViewport();
+});
+
+test('the offer of the full profile makes a draft-07 schema compile', async ({ page }) => {
+  await setSchema(
+    page,
+    'Baseline',
+    '{"$schema":"http://json-schema.org/draft-07/schema#","format":"email"}',
+  );
+
+  await acceptFullProfile(page);
+
+  await expect(page.getByText(/Draft 7.*format.* is not checked/)).toBeVisible();
+});
+
+test('a zip is bundled once its missing file has been added', async ({ page }) => {
+  const content = zipSync({
+    'common/id.json': strToU8('{"type":"string"}'),
+    'order.json': strToU8('{"allOf":[{"$ref":"common/id.json"},{"$ref":"short.json"}]}'),
+  });
+  await pickSchemaFiles(page, 'Candidate', [{ name: 'schemas.zip', content }]);
+  await expect(page.getByText('order.json refers to short.json')).toBeVisible();
+
+  await pickFiles(page.getByRole('button', { name: 'Add files' }), [
+    { name: 'short.json', content: '{"maxLength":8}' },
+  ]);
+  await page.getByRole('button', { name: 'Import as candidate' }).click();
+  await dismissToast(page, 'Imported');
+
+  expect(JSON.parse(await getEditorText(page)).$defs).toEqual({
+    id: { type: 'string' },
+    short: { maxLength: 8 },
+  });
+});
+
+test('an OpenAPI component is found by name and keeps its number text', async ({ page }) => {
+  const content = `openapi: 3.0.3
+components:
+  schemas:
+    Order: { type: object }
+    Amount: { minimum: 9007199254740993, exclusiveMinimum: true }
+`;
+  await pickSchemaFiles(page, 'Baseline', [{ name: 'api.yaml', content }]);
+
+  await page.getByRole('searchbox', { name: 'Search components' }).fill('amo');
+  await page.getByRole('radio', { name: 'Amount' }).click();
+  await page.getByRole('button', { name: 'Import as baseline' }).click();
+  await dismissToast(page, 'Imported');
+
+  expect(await getEditorText(page)).toContain('"exclusiveMinimum": 9007199254740993');
+});
