@@ -1,6 +1,24 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { OpenedFilePrompt } from '../pages/OpenedFile/OpenedFilePrompt';
+import { useOpenedFileFlows } from '../pages/OpenedFile/useOpenedFileFlows';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectNextOpenedFile } from '../store/openedFiles/openedFilesSlice';
+import { subscribeToOpenedFiles } from '../store/openedFiles/subscribeToOpenedFiles';
 
-/** Leads a file that another app opened in Schemaproof to the matching flow. */
-export function OpenedFileHandler(): ReactNode {
-  return null;
+/** Leads the files that other apps open in Schemaproof to their flows, one at a time. */
+export function OpenedFileHandler(): ReactElement {
+  const dispatch = useAppDispatch();
+  const openedFile = useAppSelector(selectNextOpenedFile);
+  const flows = useOpenedFileFlows();
+
+  useEffect(() => dispatch(subscribeToOpenedFiles()), [dispatch]);
+
+  return (
+    <>
+      {flows.dialog}
+      {openedFile && !flows.isBusy && (
+        <OpenedFilePrompt key={openedFile.id} openedFile={openedFile} flows={flows} />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { dismissOpenedFile } from '../../store/openedFiles/dismissOpenedFile';
+import { selectWaitReason } from '../../store/openedFiles/selectWaitReason';
+import type { OpenedFile } from '../../store/openedFiles/types';
+import { DestinationDialog } from './DestinationDialog';
+import { UnusableFileDialog } from './UnusableFileDialog';
+import type { OpenedFileFlows } from './useOpenedFileFlows';
+import { WaitingFileDialog } from './WaitingFileDialog';
+
+type OpenedFilePromptProps = { openedFile: OpenedFile; flows: OpenedFileFlows };
+
+/** Asks what one file needs before its flow starts. A package needs nothing. */
+export function OpenedFilePrompt({
+  openedFile,
+  flows,
+}: OpenedFilePromptProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const waitReason = useAppSelector(selectWaitReason);
+  const dismissFile = (): void => dispatch(dismissOpenedFile(openedFile));
+
+  const openIfPackage = useEffectEvent(() => {
+    if (openedFile.kind === 'package') {
+      flows.openPackageFile(openedFile);
+    }
+  });
+  useEffect(() => {
+    if (waitReason === null) {
+      openIfPackage();
+    }
+  }, [waitReason]);
+
+  if (openedFile.kind === 'unusable') {
+    return waitReason === 'job' ? null : (
+      <UnusableFileDialog failure={openedFile.failure} onClose={dismissFile} />
+    );
+  }
+  if (waitReason !== null) {
+    return <WaitingFileDialog file={openedFile.file} reason={waitReason} onDismiss={dismissFile} />;
+  }
+  if (openedFile.kind === 'package') {
+    return null;
+  }
+  return (
+    <DestinationDialog
+      file={openedFile.file}
+      kind={openedFile.kind}
+      onChoose={destination => flows.importFile(openedFile, destination)}
+      onDismiss={dismissFile}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { Dialog } from '../../Components/dialogs/Dialog';
+import { DialogButtons } from '../../Components/dialogs/DialogButtons';
+import type { WaitReason } from '../../store/openedFiles/selectWaitReason';
+import type { LocalFile } from '../../store/openedFiles/types';
+import { quoteFileName } from './quoteFileName';
+
+type WaitingFileDialogProps = { file: LocalFile; reason: WaitReason; onDismiss(): void };
+
+const MESSAGES = {
+  unsavedText: 'It opens as soon as you save or discard the changes that you are editing.',
+  unfinishedImport: 'It opens as soon as you finish or leave the import that is open.',
+};
+
+/** Says once why the file has not opened yet. A job has its own dialog. */
+export function WaitingFileDialog({
+  file,
+  reason,
+  onDismiss,
+}: WaitingFileDialogProps): ReactElement | null {
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
+  const acknowledgeMessage = (): void => setIsAcknowledged(true);
+  if (isAcknowledged || reason === 'job') {
+    return null;
+  }
+  return (
+    <Dialog
+      title={`${quoteFileName(file)} is waiting`}
+      message={MESSAGES[reason]}
+      onClose={acknowledgeMessage}
+      footer={
+        <DialogButtons
+          cancelLabel="Don’t open it"
+          onCancel={onDismiss}
+          confirm={{ label: 'OK', onPress: acknowledgeMessage }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import type { SchemaSide } from '../../engine/schema/types';
+import type { OpenedFileKind } from '../../store/openedFiles/types';
+import { SIDE_LABELS } from '../text/labels';
+
+export type FileRole = 'payload' | SchemaSide;
+
+export type FileDestination = { projectId: string; role: FileRole };
+
+type RoleOption = { value: FileRole; label: string };
+
+const SCHEMA_ROLES: RoleOption[] = [
+  { value: 'baseline', label: SIDE_LABELS.baseline },
+  { value: 'candidate', label: SIDE_LABELS.candidate },
+];
+
+/** What each kind of file can become in a project. The first role is the default. */
+export const FILE_ROLES: Record<Exclude<OpenedFileKind, 'package'>, RoleOption[]> = {
+  json: [{ value: 'payload', label: 'Payload' }, ...SCHEMA_ROLES],
+  archive: [{ value: 'payload', label: 'Payloads' }, ...SCHEMA_ROLES],
+  capture: [{ value: 'payload', label: 'Payloads' }],
+  yaml: SCHEMA_ROLES,
+};

@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+import { selectDrafts } from '../../src/store/drafts/draftsSlice';
+import { selectFirstDetail } from '../../src/store/navigation/navigationSlice';
+import { savePackage } from '../../src/store/packages/savePackage';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { MINIMAL_FILES, zipFiles } from '../store/packages/packageHarness';
+import { press, renderApp, renderWorkspace, settle, typeText } from '../support/renderApp';
+import { getProjects, getWorkspace, readPayloadTexts, readText } from '../support/startStore';
+
+const ORDER_FILE = { name: 'order.json', content: '{"amount":5}' };
+const PACKAGE_FILE = { name: 'Orders.jsonforge', content: zipFiles(MINIMAL_FILES) };
+
+async function openFiles(services, ...files) {
+  await settle(() => files.forEach(services.fileService.openFromAnotherApp));
+  await settle();
+}
+
+test('a package that launches the app opens as a project', async () => {
+  const services = await createFakeServices();
+  services.fileService.subscribeToOpenedFiles = listener => {
+    listener.onFile(services.fileService.copyFile(PACKAGE_FILE));
+    return () => {};
+  };
+
+  await renderApp({ services });
+
+  expect(await screen.findByRole('button', { name: /^a\.json, / })).toBeOnTheScreen();
+  expect(services.fileService.countTemporaryFiles()).toBe(0);
+});
+
+test('a JSON file becomes a payload of the open project', async () => {
+  const { store, services } = await renderWorkspace();
+  await openFiles(services, ORDER_FILE);
+
+  await press('Continue');
+
+  expect(await readPayloadTexts(store)).toEqual({ 'order.json': '{"amount":5}' });
+  expect(services.fileService.countTemporaryFiles()).toBe(0);
+});
+
+test('a JSON file becomes the candidate of a new project that is named after it', async () => {
+  const { store, services } = await renderWorkspace();
+  await openFiles(services, { name: 'invoice.json', content: '{"type":"object"}' });
+
+  await press('Candidate', 'tab');
+  await press('New project', 'radio');
+  await press('Continue');
+  await press('Create');
+
+  const { project, schemas } = getWorkspace(store);
+  expect(project.name).toBe('invoice');
+  expect(await readText(store, schemas.candidate.sha256)).toBe('{"type":"object"}');
+});
+
+test('a capture opens its preview, and the next file waits for it', async () => {
+  const { store, services } = await renderWorkspace();
+  await openFiles(services, { name: 'calls', content: '[1]\n[2]\n' }, ORDER_FILE);
+
+  await press('Continue');
+
+  expect(selectFirstDetail(store.getState())).toMatchObject({ kind: 'captureImport' });
+  expect(screen.getByText('“order.json” is waiting')).toBeOnTheScreen();
+});
+
+test('Cancel deletes the copy', async () => {
+  const { services } = await renderWorkspace();
+  await openFiles(services, ORDER_FILE);
+
+  await press('Cancel');
+
+  expect(services.fileService.countTemporaryFiles()).toBe(0);
+});
+
+test('an unusable file is named with the reason', async () => {
+  const { services } = await renderApp();
+
+  await openFiles(services, { name: 'notes.json', content: '' });
+
+  expect(screen.getByText('“notes.json” cannot be used. It is empty.')).toBeOnTheScreen();
+});
+
+test('a file waits until unsaved text is saved', async () => {
+  const { store, services } = await renderWorkspace({ section: 'schemas' });
+  await typeText('Baseline schema', 'true');
+  await openFiles(services, PACKAGE_FILE);
+  await press('OK');
+  expect(selectDrafts(store.getState())).toMatchObject([{ text: 'true' }]);
+
+  await press('Save');
+  await settle();
+
+  expect(getWorkspace(store).project.name).toBe('Orders (2)');
+});
+
+test('a file waits until a job has ended', async () => {
+  const { store, services, projectId } = await renderWorkspace();
+  const task = services.engineWorker.pauseNextTask('encodeZipEntries');
+  await settle(() => store.dispatch(savePackage({ projectId })));
+  await openFiles(services, PACKAGE_FILE);
+  expect(getProjects(store)).toHaveLength(1);
+
+  await settle(task.resume);
+  await settle();
+
+  expect(services.fileService.savedFiles).toHaveLength(1);
+  expect(getProjects(store)).toHaveLength(2);
+});
