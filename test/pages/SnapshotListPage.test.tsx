@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { selectDrafts, setDraftText } from '../../src/store/drafts/draftsSlice';
+import { runReplay } from '../../src/store/replay/runReplay';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { computeSha256 } from '../fakes/createFakeServices';
@@ -86,6 +87,18 @@ test('a restore that cannot be written is reported and starts no replay', async 
 
   expect((await findToast()).getByText(/^Storage is full/)).toBeOnTheScreen();
   expect(getWorkspace(store).replay).toBeNull();
+});
+
+test('Restore & replay replaces a replay that is still running', async () => {
+  const { store, services, projectId } = await renderWithEditedCandidate();
+  const task = services.engineWorker.pauseNextTask('replayPayloads');
+  await settle(() => store.dispatch(runReplay({ projectId })));
+
+  await press('Restore & replay v1');
+  await press('Restore & replay');
+  await settle(task.resume);
+
+  expect(getWorkspace(store).replay.run.candidateSha).toBe(computeSha256(AMOUNT_CANDIDATE));
 });
 
 test("a snapshot's schema can be read without restoring it", async () => {

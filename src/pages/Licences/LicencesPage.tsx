@@ -24,7 +24,11 @@ export function LicencesPage(): ReactElement {
             hasChevron
             accessibilityLabel={`${licence.name}, ${licence.licenceId}`}
             title={licence.name}
-            subtitle={licence.licenceId}
+            trailing={
+              <Text variant="caption" color="textSecondary">
+                {licence.licenceId}
+              </Text>
+            }
             onPress={() => setOpenLicence(licence)}
           />
         </CardSegment>
