@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState } from '../../Components/EmptyState';
 import { Banner } from '../../Components/Banner';
+import { EmptyState } from '../../Components/EmptyState';
 import { LoadingState } from '../../Components/LoadingState';
 import { PageScrollView } from '../../Components/PageScrollView';
 import type { SchemaPairReference } from '../../models/schema';

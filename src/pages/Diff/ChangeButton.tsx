@@ -15,6 +15,14 @@ import { DIRECTION_APPEARANCE } from './directionAppearance';
 
 type ChangeButtonProps = { row: DiffRow; style?: StyleProp<ViewStyle> };
 
+const MAX_UNBROKEN_POINTER_LENGTH = 24;
+
+/** A zero-width space before each token lets a long pointer wrap between tokens. */
+function formatWrappablePointer(pointer: string): string {
+  const text = formatLongPointer(pointer);
+  return text.length > MAX_UNBROKEN_POINTER_LENGTH ? text.replace(/(?!^)\//g, '\u200b/') : text;
+}
+
 /** The pointer, direction and values of a change. It opens the side that has the keyword. */
 export function ChangeButton({ row, style }: ChangeButtonProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -30,7 +38,7 @@ export function ChangeButton({ row, style }: ChangeButtonProps): ReactElement {
     >
       <View style={hasLargeText ? styles.stackedHeading : styles.heading}>
         <Text variant="code" style={styles.pointer}>
-          {formatLongPointer(row.pointer)}
+          {formatWrappablePointer(row.pointer)}
         </Text>
         <Tag {...DIRECTION_APPEARANCE[row.direction]} />
       </View>

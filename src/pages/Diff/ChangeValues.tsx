@@ -10,7 +10,7 @@ import { ABSENT_VALUE_LABEL, formatKeyword } from './describeChange';
 
 const MAX_INLINE_LENGTH = 36;
 const MAX_VALUE_LENGTH = 300;
-const LABEL_WIDTH = 64;
+const LABEL_WIDTH = 70;
 
 type ValueProps = { text: string | null; isMuted?: boolean; lineCount?: number };
 

@@ -39,7 +39,7 @@ export function DiffList({
 
   function renderItem({ item, index }: { item: DiffItem; index: number }): ReactElement {
     if (item.kind === 'heading') {
-      return <SectionHeading title={item.title} isFirst={index === 0} />;
+      return <SectionHeading title={item.title} isFirst={index === 0 && chips.length === 0} />;
     }
     const isSelected = item.entryIndex === selectedIndex;
     return <DiffEntryRow item={item} impact={impact} isWide={isWide} isSelected={isSelected} />;

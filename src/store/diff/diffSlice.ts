@@ -3,7 +3,7 @@ import type { LoadState } from '../../models/loadState';
 import { forgetAllProjects, startLoadingWorkspace } from '../workspace/workspaceSlice';
 import type { DiffFilter, DiffImpact, FormattedDiff } from './types';
 
-export const MAX_CACHED_DIFF_COUNT = 4;
+const MAX_CACHED_DIFF_COUNT = 4;
 
 type CachedDiff = { diffKey: string; loadState: LoadState<FormattedDiff> };
 

@@ -1,5 +1,6 @@
 import { readContents } from '../../database/contentRepository';
 import type { Counterexample } from '../../engine/counterexamples/types';
+import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import { splitIntoChunks } from '../../models/chunks';
 import { FailureError } from '../../models/failure';
 import type { Payload } from '../../models/payload';
@@ -12,6 +13,7 @@ import type { ThunkContext } from '../createThunkContext';
 import { prepareReplayer } from '../replay/prepareReplayer';
 import { selectWorkspace } from '../workspace/workspaceSlice';
 import { createPayloadPreview } from './createPayloadPreview';
+import { findClosestError } from './findClosestError';
 import { prepareDiff } from './prepareDiff';
 import type { ExplainedCounterexample } from './types';
 
@@ -34,6 +36,7 @@ function listStartingPayloads({ payloads, replay }: Workspace): Payload[] {
 async function explainCounterexample(
   context: ThunkContext,
   reference: SchemaPairReference,
+  row: DiffRow,
   { payloadText, validSide }: Counterexample,
 ): Promise<Omit<ExplainedCounterexample, 'sourceFileName'>> {
   const { engineWorker } = context;
@@ -48,7 +51,7 @@ async function explainCounterexample(
     payloads: [{ bytes, inspection }],
   });
   const { errors, omittedErrorCounts }: Evidence = JSON.parse(evidenceJson);
-  const [error] = errors;
+  const error = findClosestError(row, errors);
   const [{ excerpt }] = await engineWorker.runTask('describeErrors', {
     replayerKey,
     bytes,
@@ -81,7 +84,7 @@ export const findCounterexample = createQueryThunk(
       extra.database,
       payloads.map(payload => payload.sha256),
     );
-    await prepareDiff(extra, reference);
+    const { rows } = await prepareDiff(extra, reference);
     const counterexample = await extra.engineWorker.runTask('findEntryCounterexample', {
       diffKey: getSchemaPairKey(reference),
       entryIndex,
@@ -92,7 +95,7 @@ export const findCounterexample = createQueryThunk(
     }
     const { corpusIndex } = counterexample;
     return {
-      ...(await explainCounterexample(extra, reference, counterexample)),
+      ...(await explainCounterexample(extra, reference, rows[entryIndex], counterexample)),
       sourceFileName: corpusIndex === null ? null : payloads[corpusIndex].fileName,
     };
   },

@@ -23,7 +23,7 @@ export type ExplainedCounterexample = {
   validSide: SchemaSide;
   /** The corpus payload that it was derived from. Null when it was built from the schemas alone. */
   sourceFileName: string | null;
-  /** The first error of the rejecting side. */
+  /** The rejecting side's error for this entry. */
   error: EvidenceError;
   errorCount: number;
   preview: PayloadPreview;

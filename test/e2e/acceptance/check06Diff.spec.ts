@@ -1,0 +1,15 @@
+import { getChangeRows, openDiff } from '../support/diff';
+import { expect, test } from '../support/fixtures';
+import { seedAmountProject } from '../support/seedAmountProject';
+
+test('Check 6: Diff', async ({ page }) => {
+  await seedAmountProject(page);
+
+  await openDiff(page);
+
+  await expect(page.getByRole('heading', { name: 'Constraint' })).toBeVisible();
+  const rows = getChangeRows(page);
+  await expect(rows).toHaveCount(1);
+  await expect(rows.getByText('/properties/amount', { exact: true })).toBeVisible();
+  await expect(rows.getByText('Tighten', { exact: true })).toBeVisible();
+});

@@ -1,0 +1,167 @@
+import { MAX_CHUNK_ITEMS } from '../../../src/models/chunks';
+import { getSchemaPairKey, getSchemaPairReference } from '../../../src/models/schema';
+import { selectDiffState, selectImpactState } from '../../../src/store/diff/diffSlice';
+import { findCounterexample } from '../../../src/store/diff/findCounterexample';
+import { loadDiff } from '../../../src/store/diff/loadDiff';
+import { loadImpact } from '../../../src/store/diff/loadImpact';
+import { runReplay } from '../../../src/store/replay/runReplay';
+import { saveSchema } from '../../../src/store/schemas/saveSchema';
+import { deleteAllData } from '../../../src/store/settings/deleteAllData';
+import { AMOUNT_PROJECT } from '../../support/orderFixtures';
+import { getPayloadId, getWorkspace, startStoreWithProject } from '../../support/startStore';
+
+function getReference(store) {
+  const { schemas, project } = getWorkspace(store);
+  return getSchemaPairReference(schemas, project.schemaOptions);
+}
+
+function getDiffState(store, reference = getReference(store)) {
+  return selectDiffState(store.getState(), getSchemaPairKey(reference));
+}
+
+function getImpactState(store) {
+  return selectImpactState(store.getState(), getWorkspace(store).replay.run.id);
+}
+
+async function startReplayedStore(seed) {
+  const started = await startStoreWithProject(seed);
+  await started.store.dispatch(runReplay({ projectId: started.projectId })).unwrap();
+  return started;
+}
+
+function saveCandidate(store, projectId, text) {
+  return store.dispatch(saveSchema({ projectId, side: 'candidate', text })).unwrap();
+}
+
+describe('loadDiff', () => {
+  test('needs no worker for a pair that it has compared', async () => {
+    const { store, services } = await startStoreWithProject(AMOUNT_PROJECT);
+    await store.dispatch(loadDiff(getReference(store)));
+    services.engineWorker.failNextTask('prepareDiff');
+
+    await store.dispatch(loadDiff(getReference(store)));
+
+    expect(getDiffState(store).value.rows).toMatchObject([{ keyword: 'exclusiveMinimum' }]);
+  });
+
+  test('keeps the four most recent pairs', async () => {
+    const { store, projectId } = await startStoreWithProject();
+    const references = [];
+    for (const minimum of [1, 2, 3, 4, 5]) {
+      await saveCandidate(store, projectId, `{"minimum":${minimum}}`);
+      references.push(getReference(store));
+      await store.dispatch(loadDiff(getReference(store)));
+    }
+
+    const statuses = references.map(reference => getDiffState(store, reference)?.status);
+
+    expect(statuses).toEqual([undefined, 'ready', 'ready', 'ready', 'ready']);
+  });
+
+  test('drops a result that arrives after all data was deleted', async () => {
+    const { store, services } = await startStoreWithProject(AMOUNT_PROJECT);
+    const reference = getReference(store);
+    const pause = services.engineWorker.pauseNextTask('prepareDiff');
+    const loading = store.dispatch(loadDiff(reference));
+    await pause.started;
+
+    await store.dispatch(deleteAllData()).unwrap();
+    pause.resume();
+    await loading;
+
+    expect(getDiffState(store, reference)).toBeUndefined();
+  });
+});
+
+describe('loadImpact', () => {
+  test('separates the payloads that one entry breaks from those that it recovers', async () => {
+    const { store } = await startReplayedStore({
+      baseline: '{"type":"string"}',
+      candidate: '{"type":"number"}',
+      payloads: { 'text.json': '"a"', 'number.json': '1', 'null.json': 'null' },
+    });
+
+    await store.dispatch(loadImpact());
+
+    expect(getImpactState(store).value).toEqual({
+      0: {
+        brokenPayloadIds: [getPayloadId(store, 'text.json')],
+        recoveredPayloadIds: [getPayloadId(store, 'number.json')],
+      },
+    });
+  });
+
+  test('counts the payloads of every chunk', async () => {
+    const names = Array.from({ length: MAX_CHUNK_ITEMS + 1 }, (_, index) => `${index}.json`);
+    const payloads = Object.fromEntries(names.map(name => [name, '{"amount":0}']));
+    const { store } = await startReplayedStore({ ...AMOUNT_PROJECT, payloads });
+
+    await store.dispatch(loadImpact());
+
+    expect(getImpactState(store).value[0].brokenPayloadIds).toHaveLength(251);
+  });
+
+  test('stops when the run becomes stale', async () => {
+    const { store, services, projectId } = await startReplayedStore(AMOUNT_PROJECT);
+    const pause = services.engineWorker.pauseNextTask('findPayloadImpacts');
+    const loading = store.dispatch(loadImpact());
+    await pause.started;
+
+    await saveCandidate(store, projectId, '{}');
+    pause.resume();
+    await loading;
+
+    expect(getImpactState(store)).toEqual({ status: 'error', failure: { code: 'cancelled' } });
+  });
+});
+
+describe('findCounterexample', () => {
+  const SCHEMAS = {
+    baseline: '{"properties":{"id":{"type":"string","maxLength":4}}}',
+    candidate: '{"properties":{"id":{"type":"string","maxLength":2}}}',
+  };
+
+  function findFirstCounterexample(store) {
+    return store
+      .dispatch(findCounterexample({ reference: getReference(store), entryIndex: 0 }))
+      .unwrap();
+  }
+
+  test('starts from a stable payload, even when a failing one is smaller', async () => {
+    const payloads = { 'failing.json': '{"id":1}', 'stable.json': '{"id":"a","paid":true}' };
+    const { store } = await startReplayedStore({ ...SCHEMAS, payloads });
+
+    const counterexample = await findFirstCounterexample(store);
+
+    expect(counterexample.sourceFileName).toBe('stable.json');
+  });
+
+  test('has the error of its own entry when it also violates another', async () => {
+    const { store } = await startStoreWithProject({
+      baseline: '{"type":"object","additionalProperties":false}',
+      candidate:
+        '{"type":"object","additionalProperties":false,"required":["id"],"properties":{"id":true,"note":true}}',
+    });
+    const reference = getReference(store);
+    await store.dispatch(loadDiff(reference));
+    const entryIndex = getDiffState(store).value.rows.findIndex(row => row.key === 'note');
+
+    const counterexample = await store
+      .dispatch(findCounterexample({ reference, entryIndex }))
+      .unwrap();
+
+    expect(counterexample).toMatchObject({ errorCount: 2, error: { instancePointer: '/note' } });
+  });
+
+  test('has the error of the side that rejects it', async () => {
+    const { store } = await startStoreWithProject(SCHEMAS);
+
+    const counterexample = await findFirstCounterexample(store);
+
+    expect(counterexample).toMatchObject({
+      validSide: 'baseline',
+      errorCount: 1,
+      error: { side: 'candidate', instancePointer: '/id', keyword: 'maxLength' },
+    });
+  });
+});
