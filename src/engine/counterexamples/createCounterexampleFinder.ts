@@ -7,6 +7,7 @@ import { inspectPayload } from '../json/inspectPayload';
 import { stringifyJson } from '../json/stringifyJson';
 import type { JsonValue } from '../json/types';
 import { MAX_DOCUMENT_BYTES } from '../limits';
+import { countGoalLevels } from './attachSeed';
 import { findTargets, type Target } from './findTargets';
 import { BudgetExceededError, Search } from './instances/Search';
 import { visitInstances } from './instances/visitInstances';
@@ -15,7 +16,7 @@ import type { Counterexample } from './types';
 
 const MAX_STEPS_PER_ATTEMPT = 16_000;
 const MAX_STEPS_PER_ENTRY = 48_000;
-const STEPS_PER_CONFIRMATION = 50;
+const STEPS_PER_CONFIRMED_LEVEL = 25;
 
 export type CounterexampleSearch = { counterexample: Counterexample | null; stepCount: number };
 
@@ -57,13 +58,14 @@ export function createCounterexampleFinder(comparison: SchemaComparison): Counte
     let payloadText: string | null = null;
     try {
       visitInstances(search, goal, instance => {
-        search.spendSteps(STEPS_PER_CONFIRMATION);
+        search.spendSteps(STEPS_PER_CONFIRMED_LEVEL * countGoalLevels(goal));
         const isConfirmed =
           validators[validSide].checkInstance(instance) === 'valid' &&
           validators[getOtherSide(validSide)].checkInstance(instance) === 'invalid' &&
           analyzeImpact(instance)?.entryIndexes.includes(entryIndex);
+        // Later values are larger, so a value that breaks a limit ends the attempt too.
         payloadText = isConfirmed ? formatPayload(instance) : null;
-        return payloadText !== null;
+        return isConfirmed === true;
       });
     } catch (error) {
       // A RangeError is a stack overflow, which a very long route can cause.

@@ -1,6 +1,7 @@
 import type { Sides } from '../diff/types';
 import { parseJson } from '../json/parseJson';
 import type { JsonValue } from '../json/types';
+import { MAX_NESTING_DEPTH } from '../limits';
 import type { SchemaSide } from '../schema/types';
 import { attachSeed, countGoalLevels } from './attachSeed';
 import { createGoal } from './createGoal';
@@ -52,7 +53,8 @@ export function listAttempts(
     .slice(0, MAX_GOAL_COUNT)
     .flatMap(target => (target.change === null ? listInnerTargets(target.route) : target))
     .slice(0, MAX_GOAL_COUNT)
-    .map((target): Attempt => ({ ...createGoal(roots, target), payload: null }));
+    .map((target): Attempt => ({ ...createGoal(roots, target), payload: null }))
+    .filter(({ goal }) => countGoalLevels(goal) <= MAX_NESTING_DEPTH + 1);
   // A regression is the more useful example, even when it is wholly generated.
   return (['baseline', 'candidate'] as const).flatMap(side => {
     const sideAttempts = attempts.filter(attempt => attempt.validSide === side);

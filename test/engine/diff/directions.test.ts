@@ -150,6 +150,15 @@ describe('under oneOf', () => {
     expect(listBranchDirections(branch, otherBranch)).toEqual(['change']);
   });
 
+  test('a definition that 1,000 tagged branches share keeps its direction', () => {
+    const oneOf = Array.from({ length: 1000 }, (_, tag) =>
+      createTaggedBranch(tag, { ...object, additionalProperties: { $ref: '#/$defs/id' } }),
+    );
+    const createSchema = minimum => ({ oneOf, $defs: { id: { minimum } } });
+
+    expect(listDirections(createSchema(0), createSchema(1))).toEqual(['tighten']);
+  });
+
   test('adding a disjoint branch loosens', () => {
     const branches = ['a', 'b'].map(tag => createTaggedBranch(tag, object));
 

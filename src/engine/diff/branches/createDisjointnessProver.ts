@@ -2,14 +2,15 @@ import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { createValidator } from '../../schema/evaluation/createValidator';
 import type { Validity } from '../../schema/evaluation/runPasses';
-import { getDeclaredProperties } from '../../schema/unions/describeBranch';
+import { describeBranch, getDeclaredProperties } from '../../schema/unions/describeBranch';
+import { findDiscriminator, type Discriminator } from '../../schema/unions/findDiscriminator';
 import type { ComparedSchema } from '../createComparedSchema';
 import type { DisjointnessProver, UnionContext } from '../graph/types';
 import { ALL_TYPES, TYPE_MASKS } from '../typeMasks';
 import { createOutline, type Outline } from './createOutline';
 
-/** The proofs are quadratic in the number of branches. Beyond this budget, nothing is proven. */
-const MAX_STEP_COUNT = 150_000;
+/** Without a discriminator, proofs are quadratic in the branches. Beyond this, none succeeds. */
+const MAX_STEP_COUNT = 300_000;
 const MAX_PROOF_DEPTH = 3;
 const NO_CONTEXT: UnionContext = { typeMask: ALL_TYPES, requiredNames: [] };
 
@@ -20,6 +21,7 @@ export function createDisjointnessProver(schema: ComparedSchema): DisjointnessPr
   // The result of a subschema with `$dynamicRef` depends on the path that leads to it.
   const canValidateAlone = document.references.every(({ keyword }) => keyword === '$ref');
   const outlines = new Map<SchemaNode, Outline>();
+  const discriminators = new Map<SchemaNode[], Discriminator | null>();
   let remainingStepCount = MAX_STEP_COUNT;
 
   function getOutline(alias: SchemaNode): Outline {
@@ -101,7 +103,44 @@ export function createDisjointnessProver(schema: ComparedSchema): DisjointnessPr
     );
   }
 
+  function getDiscriminator(branches: SchemaNode[]): Discriminator | null {
+    if (!discriminators.has(branches)) {
+      discriminators.set(
+        branches,
+        findDiscriminator(
+          document,
+          branches.map(node => describeBranch(document, node)),
+        ),
+      );
+    }
+    return discriminators.get(branches) ?? null;
+  }
+
+  /** Leaves out the branches that a required discriminator excludes, so a tagged union is linear. */
+  function listPossibleOverlaps(
+    branch: SchemaNode,
+    branches: SchemaNode[],
+    context: UnionContext,
+  ): SchemaNode[] {
+    const outline = getOutline(branch);
+    const discriminator = getDiscriminator(branches);
+    if (discriminator === null || (outline.typeMask & context.typeMask) !== TYPE_MASKS.object) {
+      return branches;
+    }
+    const { name, indexesByValue, unrestrictedIndexes } = discriminator;
+    const [values] = listMemberNodes(outline, name).map(node => getOutline(node).allowedValues);
+    if (!values || !outline.requiredNames.concat(context.requiredNames).includes(name)) {
+      return branches;
+    }
+    return values
+      .flatMap(value => indexesByValue.get(value) ?? [])
+      .concat(unrestrictedIndexes)
+      .map(index => branches[index]);
+  }
+
   return (branch, branches, context) =>
     branch.schema === false ||
-    branches.every(other => other === branch || areDisjoint(branch, other, context, 0));
+    listPossibleOverlaps(branch, branches, context).every(
+      other => other === branch || areDisjoint(branch, other, context, 0),
+    );
 }

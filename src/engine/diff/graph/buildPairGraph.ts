@@ -2,8 +2,8 @@ import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNod
 import { createDisjointnessProver } from '../branches/createDisjointnessProver';
 import { createFingerprinter } from '../branches/createFingerprinter';
 import type { ComparedSchema } from '../createComparedSchema';
-import { NO_EFFECT, POSITIVE, type Polarity } from '../effects';
-import { compareKeywords } from '../keywords/compareKeywords';
+import { CHANGES, NO_EFFECT, POSITIVE, type Polarity } from '../effects';
+import { addSchemaChange, compareKeywords } from '../keywords/compareKeywords';
 import { getTracking } from '../keywords/compareUnevaluated';
 import { mapSides } from '../sides';
 import type { Sides } from '../types';
@@ -11,6 +11,13 @@ import { findSummaryChange } from './findSummaryChange';
 import { propagateEffects, propagatePolarities } from './propagate';
 import type { EdgeOptions, EvaluationTracking, PairBuilder, SchemaPairNode } from './types';
 import { createViews, getSlot, getSlotNode } from './views';
+
+/**
+ * Contrived schemas can pair each subschema with every other. Beyond this budget, a pair counts as
+ * changed in an unknown direction. Ordinary schemas need about one edge per node.
+ */
+const BASE_EDGE_COUNT = 50_000;
+const EDGES_PER_NODE = 8;
 
 const NO_TRACKING: EvaluationTracking = { members: false, items: false };
 
@@ -46,6 +53,10 @@ export function buildPairGraph(schemas: Sides<ComparedSchema>): SchemaPairNode[]
     getFingerprint: createFingerprinter(schemas),
     disjointnessProvers: mapSides(schemas, createDisjointnessProver),
   };
+
+  const nodeCount =
+    schemas.baseline.document.nodes.length + schemas.candidate.document.nodes.length;
+  let remainingEdgeCount = BASE_EDGE_COUNT + EDGES_PER_NODE * nodeCount;
 
   function getNodeId(node: SchemaNode): number | boolean {
     if (typeof node.schema === 'boolean') {
@@ -106,11 +117,28 @@ export function buildPairGraph(schemas: Sides<ComparedSchema>): SchemaPairNode[]
     };
   }
 
+  function comparePair(pair: SchemaPairNode): void {
+    const builder = createBuilder(pair);
+    if (remainingEdgeCount > 0) {
+      compareKeywords(builder);
+      remainingEdgeCount -= pair.edges.length;
+    } else {
+      addSchemaChange(builder, CHANGES);
+    }
+  }
+
   const roots = mapSides(schemas, schema => schema.document.root);
   const rootPair = getPair(roots, NO_TRACKING);
-  // Comparing a pair appends the pairs of its subschemas.
+  // The listed pairs get the budget first. Both collections grow while they are iterated.
+  const listedPairs = new Set([rootPair]);
+  listedPairs.forEach(pair => {
+    comparePair(pair);
+    pair.edges.filter(edge => edge.change === null).forEach(edge => listedPairs.add(edge.target));
+  });
   for (let index = 0; index < pairs.length; index++) {
-    compareKeywords(createBuilder(pairs[index]));
+    if (!listedPairs.has(pairs[index])) {
+      comparePair(pairs[index]);
+    }
   }
   propagateEffects(pairs);
   propagatePolarities(rootPair);

@@ -1,5 +1,5 @@
 import { ROOT_KEYWORD } from '../../schema/rootKeyword';
-import { createEffect } from '../effects';
+import { createEffect, type Effect } from '../effects';
 import type { PairBuilder } from '../graph/types';
 import { mapSides } from '../sides';
 import { compareAssertions, compareRequired } from './compareAssertions';
@@ -11,6 +11,14 @@ import { compareMembers, comparePropertyNames } from './compareMembers';
 import { compareReferences } from './compareReferences';
 import { compareUnevaluated } from './compareUnevaluated';
 
+/** Adds a change of the schema as a whole. */
+export function addSchemaChange(builder: PairBuilder, effect: Effect): void {
+  const slots = mapSides(builder.views, ({ node }) => {
+    return { owner: node, keyword: ROOT_KEYWORD, key: null, value: node.schema };
+  });
+  builder.addChange(slots, effect);
+}
+
 /**
  * A schema is the conjunction of its keywords, so if each keyword accepts no more than before, the
  * schema does too. Keywords that depend on each other are compared together.
@@ -20,10 +28,7 @@ export function compareKeywords(builder: PairBuilder): void {
   const isBaselineFalse = views.baseline.node.schema === false;
   const isCandidateFalse = views.candidate.node.schema === false;
   if (isBaselineFalse || isCandidateFalse) {
-    const slots = mapSides(views, ({ node }) => {
-      return { owner: node, keyword: ROOT_KEYWORD, key: null, value: node.schema };
-    });
-    return builder.addChange(slots, createEffect(!isBaselineFalse, !isCandidateFalse));
+    return addSchemaChange(builder, createEffect(!isBaselineFalse, !isCandidateFalse));
   }
   if (compareWrappedSchema(builder)) {
     return;
