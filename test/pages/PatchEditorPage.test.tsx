@@ -207,6 +207,17 @@ describe('Apply', () => {
     await expectButton('Apply inverse');
   });
 
+  test('keeps only the failed payloads as targets after a mixed outcome', async () => {
+    await renderPatchLab({ payloads: { ...AMOUNT_PROJECT.payloads, 'empty.json': '{}' } });
+    await startDryRun(SET_AMOUNT);
+    await press('Apply to 2 payloads');
+    await press('Apply to 2');
+
+    await press('Back');
+
+    await expectButton('Targets: empty.json');
+  });
+
   test('reports a failed proof', async () => {
     const { services } = await renderPatchLab();
     await startDryRun(SET_AMOUNT);

@@ -32,10 +32,16 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
       return;
     }
     dispatch(replaceDetail({ kind: 'patchRun', patchRunId: result.value.patchRunId }));
-    // The run now holds the text. After a failure it stays in the editor, to be corrected.
-    if (result.value.failedCount === 0) {
+    // The run now holds the text. It stays in the editor only for the targets that failed.
+    const payloadIds = targets
+      .filter(target => target.outcome.status === 'failed')
+      .map(target => target.payloadId);
+    if (payloadIds.length === 0) {
       dispatch(discardDrafts({ projectId: request.projectId, draftKeys: ['patch'] }));
       dispatch(updatePatchSetup(INITIAL_PATCH_SETUP));
+    } else if (applicableCount > 0) {
+      const label = 'Failed in the last run';
+      dispatch(updatePatchSetup({ selection: { kind: 'payloads', payloadIds, label } }));
     }
   }
 

@@ -92,7 +92,7 @@ export function DryRunSummary({ dryRun }: { dryRun: DryRun }): ReactElement {
   const corpusCounts = replay === null || project.replayStale ? null : replay.run.counts;
   return (
     <OutcomeCard {...outcome}>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.heading}>
         {`Verdicts of ${corpusCounts ? 'the corpus' : 'the targets'}, before and after`}
       </Text>
       {listVerdictCountChanges(targets, corpusCounts).map(change => (
@@ -104,5 +104,6 @@ export function DryRunSummary({ dryRun }: { dryRun: DryRun }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: { marginTop: spacing.xs },
   label: { flex: 1 },
 });

@@ -32,11 +32,11 @@ function OperationRow({ record }: { record: OperationRecord }): ReactElement {
       <View style={styles.details}>
         <Text variant="code">{pointers.join(' → ')}</Text>
         <Text variant="caption" color="textSecondary">
-          {'was '}
+          was
           {valueText === null ? (
-            'absent'
+            ' absent'
           ) : (
-            <JsonText text={valueText} maxLength={MAX_PRE_STATE_LENGTH} />
+            <JsonText text={` ${valueText}`} maxLength={MAX_PRE_STATE_LENGTH} />
           )}
         </Text>
       </View>

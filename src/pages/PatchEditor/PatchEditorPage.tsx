@@ -6,7 +6,7 @@ import { EmptyState } from '../../Components/EmptyState';
 import { useIsKeyboardVisible } from '../../Components/hooks/useIsKeyboardVisible';
 import { SegmentedControl } from '../../Components/SegmentedControl';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { showSection } from '../../store/navigation/navigationSlice';
+import { selectFirstDetail, showSection } from '../../store/navigation/navigationSlice';
 import { isPatchable } from '../../store/patches/listTargets';
 import { selectPatchTab, setPatchTab } from '../../store/patches/patchesSlice';
 import { useLayout } from '../../theme/useLayout';
@@ -50,6 +50,7 @@ export function PatchEditorPage(): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const storedTab = useAppSelector(selectPatchTab);
+  const hasDetail = useAppSelector(selectFirstDetail) !== undefined;
   const { targets, request, hasText } = usePatchInput();
   const startDryRun = useStartDryRun();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -60,6 +61,7 @@ export function PatchEditorPage(): ReactElement {
   const dryRunButton = (
     <Button
       label="Dry run"
+      variant={isSplit && hasDetail ? 'secondary' : 'primary'}
       size={hasActionBar ? 'regular' : 'small'}
       isDisabled={!hasText}
       onPress={() => (targets.length === 0 ? setIsPickerOpen(true) : startDryRun(request))}

@@ -4,6 +4,7 @@ import { VALUE_PLACEHOLDER } from '../../engine/draftPatch/formatDraft';
 import type { Fix } from '../../engine/draftPatch/types';
 import type { PatchSetup } from '../../store/patches/types';
 
+const EMPTY_PATCH = /^[\s[\]]*$/;
 const WILDCARD_TOKEN = /\/\*["/]/;
 
 const DRAFT_MESSAGES: Record<Fix['op'], string> = {
@@ -25,6 +26,16 @@ export function PatchHint({
   setup,
   onRevealPlaceholder,
 }: PatchHintProps): ReactElement | null {
+  if (EMPTY_PATCH.test(text)) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="flask-outline"
+        title="Write a JSON Patch (RFC 6902)."
+        message="Start with an operation above. Nothing changes until you apply its dry run."
+      />
+    );
+  }
   const placeholderPrefix = '"value": ';
   const prefixOffset = text.indexOf(placeholderPrefix + VALUE_PLACEHOLDER);
   if (prefixOffset !== -1) {

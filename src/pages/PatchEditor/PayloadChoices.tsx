@@ -46,7 +46,7 @@ export function PayloadChoices({ targets, onSelect }: PayloadChoicesProps): Reac
     if (!isPatchable(payload)) {
       return <VerdictTag verdict="parse_error" />;
     }
-    return unsavedIds.has(payload.id) ? <Tag label="Unsaved edits" tone="warning" /> : null;
+    return unsavedIds.has(payload.id) ? <Tag label="Unsaved" tone="accent" /> : null;
   }
 
   return (

@@ -6,7 +6,7 @@ import { showToast } from '../../Components/Toast';
 import type { PatchRun } from '../../models/patchRun';
 import { readContentText } from '../../store/content/readContentText';
 import { useAppDispatch } from '../../store/hooks';
-import { goBack } from '../../store/navigation/navigationSlice';
+import { closeDetails } from '../../store/navigation/navigationSlice';
 import type { ClassifiedTarget } from '../../store/patches/classifyTargets';
 import { deletePatchRun } from '../../store/patches/deletePatchRun';
 import { exportPatchRun, type PatchExportKind } from '../../store/patches/exportPatchRun';
@@ -47,7 +47,7 @@ export function usePatchRunMenu(
 
   async function deleteRun(): Promise<void> {
     if ((await runAction(deletePatchRun(address))).ok) {
-      dispatch(goBack());
+      dispatch(closeDetails());
       showToast('Patch run deleted');
     }
   }

@@ -1,0 +1,89 @@
+import type { Page } from '@playwright/test';
+import { strFromU8, unzipSync } from 'fflate';
+import { closeDetail } from './support/corpus';
+import { getEditorContent, setEditorText } from './support/editor';
+import { captureDownload } from './support/files';
+import { expect, test } from './support/fixtures';
+import {
+  applyDryRun,
+  applyInverse,
+  dryRunPatch,
+  openLatestPatchRun,
+  readPayloadText,
+  startDryRun,
+} from './support/patch';
+import { draftPatchFromCause, getVerdictChip, runReplay } from './support/replay';
+import { getDialogButton, openSecondarySection } from './support/sections';
+import { seedAmountProject } from './support/seedAmountProject';
+
+const SET_AMOUNT = '[{"op":"replace","path":"/amount","value":10}]';
+
+async function draftMissingSku(page: Page) {
+  await page.getByRole('button', { name: 'Try a sample project' }).click();
+  await draftPatchFromCause(page, '/items/* must have property "sku"');
+  await page.getByRole('switch', { name: 'Wildcards' }).click();
+  await startDryRun(page);
+}
+
+async function expectRegressionCount(page: Page, count: number) {
+  await closeDetail(page);
+  await page.getByRole('tab', { name: 'Replay' }).click();
+  await runReplay(page);
+  await expect(getVerdictChip(page, 'Regression')).toHaveText(`Regression ${count}`);
+}
+
+test('a cause in the sample project leads to a patch, fewer regressions and its inverse', async ({
+  page,
+}) => {
+  await draftMissingSku(page);
+  await expect(page.getByLabel('Regressions: 8 before, 5 after')).toBeVisible();
+
+  await applyDryRun(page);
+  await expectRegressionCount(page, 5);
+
+  await openLatestPatchRun(page);
+  await applyInverse(page);
+  await expectRegressionCount(page, 8);
+});
+
+test('a draft for a missing member keeps the members that other items have', async ({ page }) => {
+  await draftMissingSku(page);
+
+  await applyDryRun(page);
+
+  await closeDetail(page);
+  const { items } = JSON.parse(await readPayloadText(page, 'order-10503.json'));
+  expect(items.map(item => item.sku)).toEqual(['KTL-110', 'UNLISTED']);
+});
+
+test('a snippet is added to the text in the editor', async ({ page }) => {
+  await seedAmountProject(page);
+  await openSecondarySection(page, 'Patch Lab');
+  await setEditorText(page, SET_AMOUNT, 'Patch editor');
+
+  await page.getByRole('button', { name: 'Insert remove operation' }).click();
+
+  await expect(getEditorContent(page, 'Patch editor')).toContainText(/"replace".*"remove"/);
+});
+
+test('the dry run opens the resulting document in the viewer', async ({ page }) => {
+  await seedAmountProject(page);
+  await dryRunPatch(page, SET_AMOUNT, 'free.json');
+
+  await page.getByRole('button', { name: 'View resulting document' }).click();
+
+  await expect(getEditorContent(page, 'Document text')).toHaveText('{"amount":10}');
+});
+
+test('the inverses of a run are saved as a zip of JSON Patches', async ({ page }) => {
+  await seedAmountProject(page);
+  await dryRunPatch(page, SET_AMOUNT);
+  await applyDryRun(page);
+
+  await page.getByRole('button', { name: 'Run actions' }).click();
+  const file = await captureDownload(getDialogButton(page, 'Export inverses'));
+
+  expect(file.name).toBe('Orders-inverses.zip');
+  const inverse = JSON.parse(strFromU8(unzipSync(file.content)['0002-free.json']));
+  expect(inverse).toMatchObject([{ op: 'replace', path: '/amount', value: 0 }]);
+});
