@@ -13,6 +13,11 @@ function hasSeveralJsonLines(text: string): boolean {
   );
 }
 
+/** Some tools export an array under a JSON Lines extension. */
+function isIndentedArray(text: string): boolean {
+  return /^\s*\[\{?\r?\n/.test(text) && text.trimEnd().endsWith(']');
+}
+
 /** The extension decides, or else the content. A JSON file in an archive is one payload. */
 export function detectCaptureFormat(
   fileName: string,
@@ -20,7 +25,7 @@ export function detectCaptureFormat(
   isArchived: boolean,
 ): CaptureFormat {
   if (isLinesFileName(fileName)) {
-    return 'lines';
+    return isIndentedArray(text) ? 'array' : 'lines';
   }
   if (isHarFileName(fileName) || findHarEntries(text) !== null) {
     return 'har';

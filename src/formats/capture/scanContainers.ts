@@ -7,14 +7,12 @@ import type { SourceRange } from '../../engine/json/types';
 import { formatCount } from '../formatCount';
 import { FormatError } from '../FormatError';
 
-function throwSyntaxError(text: string, offset: number): never {
+function throwSyntaxError(text: string, offset: number, problem: string): never {
   if (offset >= text.length) {
     throw new FormatError('The file ends too early.');
   }
   const { line, column } = getSourcePosition(text, offset);
-  throw new FormatError(
-    `Unreadable from line ${formatCount(line)}, column ${formatCount(column)}.`,
-  );
+  throw new FormatError(`Line ${formatCount(line)}, column ${formatCount(column)}: ${problem}`);
 }
 
 /** Yields the items of the array at `arrayOffset`, and returns the offset at which it ends. */
@@ -24,21 +22,23 @@ export function* scanItems(text: string, arrayOffset: number): Generator<SourceR
   while (hasItem) {
     const endOffset = skipValue(text, offset);
     if (endOffset === offset) {
-      throwSyntaxError(text, offset);
+      throwSyntaxError(text, offset, 'Expected an item after the comma or bracket.');
     }
     yield { startOffset: offset, endOffset };
     offset = skipWhitespace(text, endOffset);
     hasItem = text[offset] === ',';
     offset = hasItem ? skipWhitespace(text, offset + 1) : offset;
   }
-  return text[offset] === ']' ? offset + 1 : throwSyntaxError(text, offset);
+  return text[offset] === ']'
+    ? offset + 1
+    : throwSyntaxError(text, offset, 'Expected a comma or the end of the array.');
 }
 
 /** Yields the items of the array that is all of `text`. */
 export function* scanRootItems(text: string): Generator<SourceRange> {
   const endOffset = skipWhitespace(text, yield* scanItems(text, skipWhitespace(text, 0)));
   if (endOffset < text.length) {
-    throwSyntaxError(text, endOffset);
+    throwSyntaxError(text, endOffset, 'Unexpected text after the array.');
   }
 }
 

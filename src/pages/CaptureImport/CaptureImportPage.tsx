@@ -79,6 +79,9 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
   }
 
   const frameProps = { title: 'Import capture', subtitle: describeFiles(files) };
+  const cancelButton = (
+    <Button variant="secondary" label="Cancel" onPress={() => dispatch(goBack())} />
+  );
   if (failure !== null) {
     return (
       <DetailFrame {...frameProps}>
@@ -87,6 +90,7 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
           message={describeFailure(failure)}
           onRetry={failure.code === 'invalidFile' ? undefined : preview.retry}
         />
+        <BottomActionBar>{cancelButton}</BottomActionBar>
       </DetailFrame>
     );
   }
@@ -102,12 +106,14 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
         ) : (
           <>
             <CaptureSummaryCard outcome={outcome} skipsDuplicates={options.skipsDuplicates} />
-            <CaptureOptionsForm
-              outcome={outcome}
-              options={options}
-              pointerError={pointerError}
-              onChange={changeOptions}
-            />
+            {outcome.formats.length > 0 && (
+              <CaptureOptionsForm
+                outcome={outcome}
+                options={options}
+                pointerError={pointerError}
+                onChange={changeOptions}
+              />
+            )}
             <CaptureDetails outcome={outcome} />
           </>
         )}
@@ -116,7 +122,7 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
         <View style={styles.progress}>{progressBar}</View>
       )}
       <BottomActionBar>
-        <Button variant="secondary" label="Cancel" onPress={() => dispatch(goBack())} />
+        {cancelButton}
         <Button
           label={getImportLabel(outcome)}
           isDisabled={!isCurrent || outcome?.payloadCount === 0}

@@ -42,8 +42,8 @@ export function CaptureOptionsForm({
         title="Skip duplicates"
         subtitle={
           skipsDuplicates
-            ? 'Identical payloads count once in the verdicts'
-            : 'Identical payloads each count in the verdicts'
+            ? 'Copies count once in the verdicts'
+            : 'Every copy counts in the verdicts'
         }
         isChecked={skipsDuplicates}
         onPress={() => onChange({ ...options, skipsDuplicates: !skipsDuplicates })}
@@ -74,8 +74,8 @@ export function CaptureOptionsForm({
         <TextField
           isMonospace
           label="Envelope pointer (optional)"
-          placeholder="/body"
-          hint="Imports only the value at this JSON Pointer in each entry."
+          placeholder="e.g. /body"
+          hint="Imports only the value at this JSON Pointer."
           enterKeyHint="done"
           error={pointerError}
           value={options.envelopePointer}

@@ -39,7 +39,7 @@ export function CaptureSummaryCard({
         </Text>
         <Text variant="caption" color="textSecondary">
           {formats.length === 0
-            ? 'No JSON was found'
+            ? 'No usable JSON was found'
             : `Read as ${formats.map(format => FORMAT_LABELS[format]).join(' and ')}`}
         </Text>
         <View style={styles.tags}>

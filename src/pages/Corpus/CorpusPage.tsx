@@ -11,7 +11,7 @@ import { useSetupSteps } from './useSetupSteps';
 export function CorpusPage(): ReactElement {
   const { payloads } = useWorkspace();
   const addMenu = useAddMenu();
-  const setupSteps = useSetupSteps();
+  const setupSteps = useSetupSteps(addMenu.start);
   const isEmpty = payloads.length === 0;
   return (
     <SectionFrame

@@ -4,6 +4,7 @@ import { Card } from '../../Components/Card';
 import type { IconName } from '../../Components/Icon';
 import { ListRow } from '../../Components/ListRow';
 import { SectionHeading } from '../../Components/SectionHeading';
+import { createStylesHook } from '../../theme/createStylesHook';
 import type { SetupStep } from './useSetupSteps';
 
 const STEP_ICONS: IconName[] = [
@@ -19,6 +20,7 @@ type SetupChecklistProps = {
 };
 
 export function SetupChecklist({ steps, isCollapsed }: SetupChecklistProps): ReactElement {
+  const styles = useStyles();
   const nextIndex = steps.findIndex(step => !step.isDone);
   const rows = steps.map(({ title, description, isDone, start }, index) => {
     const pendingColor = index === nextIndex ? 'accent' : 'textSecondary';
@@ -36,7 +38,7 @@ export function SetupChecklist({ steps, isCollapsed }: SetupChecklistProps): Rea
     );
   });
   if (isCollapsed) {
-    return <Card>{rows[nextIndex]}</Card>;
+    return <Card style={styles.nextStep}>{rows[nextIndex]}</Card>;
   }
   return (
     <View>
@@ -45,3 +47,7 @@ export function SetupChecklist({ steps, isCollapsed }: SetupChecklistProps): Rea
     </View>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  nextStep: { backgroundColor: colors.accentSurface, borderColor: colors.accentSurface },
+}));

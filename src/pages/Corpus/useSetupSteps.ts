@@ -9,7 +9,7 @@ import { useWorkspace } from '../hooks/useWorkspace';
 export type SetupStep = { title: string; description: string; isDone: boolean; start?(): void };
 
 /** What a new project needs before its first useful replay. It is null once that has run. */
-export function useSetupSteps(): SetupStep[] | null {
+export function useSetupSteps(onAdd: () => void): SetupStep[] | null {
   const dispatch = useAppDispatch();
   const { payloads, replay } = useWorkspace();
   const { startReplay } = useReplay();
@@ -40,6 +40,7 @@ export function useSetupSteps(): SetupStep[] | null {
         ? `${formatQuantity(payloads.length, 'payload')} added`
         : 'Real JSON from your API',
       isDone: hasPayloads,
+      start: hasPayloads ? undefined : onAdd,
     },
     {
       title: 'Set the schemas',

@@ -11,8 +11,10 @@ import { readCaptureSlices } from './readCaptureSlices';
 import type { CaptureSelection, ProgressMonitor } from './types';
 
 export type PayloadReceiver = {
-  /** How many more payloads it takes. Once that is 0, the rest are only counted. */
+  /** How many more payloads it takes. */
   getFreeCount(): number;
+  /** Whether reading goes on once it takes no more, to count the rest. */
+  countsExcess: boolean;
   receivePayloads(payloads: NamedBytes[]): Promise<void>;
 };
 
@@ -27,11 +29,12 @@ export async function readCaptureFiles(
   const readerId = idGenerator.generateId();
   const skipGroups: SkipGroup[] = [];
   const skipItem = (item: SkippedItem): void => addSkippedItem(skipGroups, item);
+  const canStop = (): boolean => !receiver.countsExcess && receiver.getFreeCount() === 0;
 
   /** Reads the slices that the worker has, while progress moves between two counts of files. */
   async function readChunks(startCount: number, endCount: number): Promise<void> {
     let isComplete = false;
-    while (!isComplete) {
+    while (!isComplete && !canStop()) {
       const maxPayloadCount = receiver.getFreeCount();
       const chunk = await engineWorker.runTask('readCaptureChunk', { readerId, maxPayloadCount });
       const completedCount = startCount + chunk.readFraction * (endCount - startCount);
@@ -43,17 +46,24 @@ export async function readCaptureFiles(
     }
   }
 
-  let summary: CaptureSummary;
-  await engineWorker.runTask('openCaptureReader', { readerId, options });
-  try {
+  async function readFiles(): Promise<void> {
     for (const [fileIndex, file] of files.entries()) {
       let completedCount = fileIndex;
       for await (const batch of readCaptureSlices({ context, monitor, file, skipItem })) {
         await engineWorker.runTask('addCaptureSlices', { readerId, slices: batch.slices });
         await readChunks(completedCount, fileIndex + batch.readFraction);
+        if (canStop()) {
+          return;
+        }
         completedCount = fileIndex + batch.readFraction;
       }
     }
+  }
+
+  let summary: CaptureSummary;
+  await engineWorker.runTask('openCaptureReader', { readerId, options });
+  try {
+    await readFiles();
   } finally {
     summary = await engineWorker.runTask('closeCaptureReader', { readerId });
   }

@@ -19,7 +19,10 @@ export type CaptureOutcome = CaptureSummary &
     sample: { name: string; text: string } | null;
   };
 
-/** Decides which payloads a capture adds. The preview and the import share it, and so agree. */
+/**
+ * Decides which payloads a capture adds. The preview and the import share it, and so agree.
+ * An import passes `stageChunk`, and stops reading once the project is full.
+ */
 export async function selectCapturePayloads(
   context: ThunkContext,
   monitor: ProgressMonitor,
@@ -48,6 +51,7 @@ export async function selectCapturePayloads(
 
   const summary = await readCaptureFiles(context, monitor, selection, {
     getFreeCount: () => Math.max(LIMITS.payloadCount - storedPayloads.length - payloads.length, 0),
+    countsExcess: stageChunk === undefined,
     async receivePayloads(files) {
       sample ??= { name: files[0].name, text: decodeUtf8(files[0].bytes).slice(0, SAMPLE_LENGTH) };
       const chunk = (await prepareImportedFiles(context, files)).filter(acceptPayload);

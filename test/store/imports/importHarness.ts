@@ -2,6 +2,7 @@ import { DEFAULT_CAPTURE_OPTIONS } from '../../../src/formats/capture/defaultCap
 import type { CaptureOptions } from '../../../src/formats/capture/types';
 import { importCapture } from '../../../src/store/imports/importCapture';
 import { importFiles } from '../../../src/store/imports/importFiles';
+import { previewCapture } from '../../../src/store/imports/previewCapture';
 import type { FakeFile } from '../../fakes/createFakeFileService';
 import { type ProjectSeed, startStoreWithProject } from '../../support/startStore';
 
@@ -21,6 +22,10 @@ export async function startImportHarness(seed?: ProjectSeed) {
     ...app,
     selectFiles,
     runFileImport: (files: FakeFile[]) => store.dispatch(importFiles(selectFiles(files))).unwrap(),
+    runCapturePreview(file: FakeFile) {
+      const monitor = { throwIfCancelled() {}, reportProgress() {} };
+      return store.dispatch(previewCapture({ ...selectFiles([file]), monitor })).unwrap();
+    },
     runCaptureImport: (file: FakeFile, options?: Partial<CaptureOptions>) =>
       store.dispatch(importCapture(selectFiles([file], options))).unwrap(),
   };
