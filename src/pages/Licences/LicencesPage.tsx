@@ -24,6 +24,7 @@ export function LicencesPage(): ReactElement {
             hasChevron
             accessibilityLabel={`${licence.name}, ${licence.licenceId}`}
             title={licence.name}
+            truncate="middle"
             trailing={
               <Text variant="caption" color="textSecondary">
                 {licence.licenceId}

@@ -24,9 +24,10 @@ function ExportBar(): ReactElement {
 }
 
 function SideBySideReport(): ReactElement {
+  const { isSplit } = useLayout();
   return (
     <View style={styles.columns}>
-      <View style={styles.optionsColumn}>
+      <View style={isSplit ? styles.narrowOptions : styles.wideOptions}>
         <ReportOptionsPanel />
         <ExportBar />
       </View>
@@ -78,7 +79,8 @@ export function ReportPage(): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  optionsColumn: { flex: 2, minWidth: 260 },
+  narrowOptions: { flex: 2 },
+  wideOptions: { flex: 4 },
   previewColumn: {
     flex: 3,
     paddingTop: spacing.xs,

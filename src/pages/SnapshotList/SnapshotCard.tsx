@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Button';
-import { ButtonRow } from '../../Components/ButtonRow';
 import { Card } from '../../Components/Card';
 import { formatQuantity } from '../../Components/formatters/formatCount';
 import { formatDateTime } from '../../Components/formatters/formatTime';
@@ -12,8 +11,6 @@ import type { ListedSnapshot } from '../../models/workspace';
 import { spacing } from '../../theme/metrics';
 import { PROFILE_LABELS } from '../text/labels';
 import { SnapshotFingerprints } from './SnapshotFingerprints';
-
-const MIN_BUTTON_WIDTH = 120;
 
 type SnapshotCardProps = {
   snapshot: ListedSnapshot;
@@ -50,24 +47,24 @@ export function SnapshotCard({
       </View>
       <SnapshotFingerprints snapshot={snapshot} />
       <View style={styles.actions}>
-        <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH}>
-          <Button
-            size="small"
-            variant="secondary"
-            label="Restore"
-            accessibilityLabel={`Restore ${label}`}
-            isDisabled={equalsCurrentState}
-            onPress={onRestore}
-          />
-          <Button
-            size="small"
-            variant="secondary"
-            label="Restore & replay"
-            accessibilityLabel={`Restore & replay ${label}`}
-            isDisabled={payloadCount === 0}
-            onPress={onRestoreAndReplay}
-          />
-        </ButtonRow>
+        <Button
+          size="small"
+          style={styles.button}
+          variant="secondary"
+          label="Restore"
+          accessibilityLabel={`Restore ${label}`}
+          isDisabled={equalsCurrentState}
+          onPress={onRestore}
+        />
+        <Button
+          size="small"
+          style={styles.button}
+          variant="secondary"
+          label="Restore & replay"
+          accessibilityLabel={`Restore & replay ${label}`}
+          isDisabled={payloadCount === 0}
+          onPress={onRestoreAndReplay}
+        />
       </View>
     </Card>
   );
@@ -78,5 +75,13 @@ const styles = StyleSheet.create({
   header: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start', padding: spacing.xxs },
   summary: { flex: 1, gap: spacing.xxs, paddingLeft: 14, paddingVertical: 11 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
-  actions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  // Widths follow the labels, so that the longer one stays on one line at 320 points.
+  button: { flexGrow: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

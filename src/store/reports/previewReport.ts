@@ -3,7 +3,7 @@ import type { ThunkContext } from '../createThunkContext';
 import { generateReportText } from './generateReportText';
 import { getReportFileName, readReport, type Report, type ReportRequest } from './readReport';
 
-export const MAX_PREVIEW_LENGTH = 12_000;
+export const MAX_PREVIEW_LENGTH = 24_000;
 
 export type ReportPreview = {
   /** The report, or its first lines when `isTruncated`. */
