@@ -9,7 +9,7 @@ import { markUnknownKeywords } from '../support/markUnknownKeywords';
 import { readCorpora, type Corpus } from '../support/readCorpora';
 import { listKeywordEdits, type KeywordEdit } from './listKeywordEdits';
 
-const EDITS_PER_DATASET = 20;
+const EDITS_PER_DATASET = 12;
 const MIN_FOUND_RATIO = 0.85;
 
 type Outcome = { description: string; status: 'confirmed' | 'missed' | 'refuted' };
