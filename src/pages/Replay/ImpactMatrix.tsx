@@ -22,6 +22,9 @@ type ImpactMatrixProps = {
   header: ReactNode;
 };
 
+/** How far beyond the viewport rows are rendered. A filter renders all of them again. */
+const DRAW_DISTANCE = 200;
+
 function NoMatchesState(): ReactElement {
   const setFilter = useSetFilter();
   return (
@@ -63,7 +66,9 @@ export function ImpactMatrix({ allResults, results, header }: ImpactMatrixProps)
       <FlashList
         ref={listRef}
         data={results}
-        keyExtractor={result => result.payloadId}
+        // Rows have no state, so a new filter updates each one where it is instead of moving it.
+        keyExtractor={(_result, index) => String(index)}
+        drawDistance={DRAW_DISTANCE}
         renderItem={({ item, index }) => (
           <MatrixRow
             result={item}
