@@ -7,6 +7,7 @@ const ESM_PACKAGES = [
   'react-redux',
   'immer',
   '@reduxjs',
+  'yaml',
 ];
 
 // The worklets plugin in babel.config.js is for Metro only.
