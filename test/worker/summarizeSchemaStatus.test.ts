@@ -10,10 +10,10 @@ test.each([
   expect(summarizeSchemaStatus(text, { profile: 'subset' }).canFullProfileHelp).toBe(expected);
 });
 
-test('unsupported keywords beyond the listed 5,000 are counted', () => {
+test('the list is truncated at 5,000 unsupported keywords', () => {
   const text = JSON.stringify({ allOf: Array(5001).fill({ minProperties: 1 }) });
 
   const status = summarizeSchemaStatus(text, { profile: 'subset' });
 
-  expect([status.unsupported.length, status.unsupportedCount]).toEqual([5000, 5001]);
+  expect([status.unsupported.length, status.isTruncated]).toEqual([5000, true]);
 });

@@ -11,6 +11,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { showSchema } from '../../store/navigation/navigationSlice';
 import { spacing } from '../../theme/metrics';
 import { CompilationCard } from './CompilationCard';
+import { formatUnsupportedCount } from './describeCompilation';
 import { KeywordSettings } from './KeywordSettings';
 import { UnsupportedKeywordRow } from './UnsupportedKeywordRow';
 import { useSchemaOptions } from './useSchemaOptions';
@@ -38,7 +39,6 @@ export function SchemaStatusList({
   const status = compilation.status === 'ready' ? compilation.value : null;
   const isListed = status !== null && status.parseError === null;
   const keywords = isListed ? status.unsupported : NO_KEYWORDS;
-  const totalCount = isListed ? status.unsupportedCount : 0;
 
   function revealPointer(pointer: string): void {
     onReveal?.();
@@ -54,8 +54,8 @@ export function SchemaStatusList({
       ListHeaderComponent={
         <>
           <CompilationCard sideState={sideState}>{statusButtons}</CompilationCard>
-          {totalCount > 0 && (
-            <SectionHeading title={`Unsupported keywords · ${formatCount(totalCount)}`} />
+          {isListed && keywords.length > 0 && (
+            <SectionHeading title={`Unsupported keywords · ${formatUnsupportedCount(status)}`} />
           )}
         </>
       }
@@ -66,7 +66,7 @@ export function SchemaStatusList({
       )}
       ListFooterComponent={
         <>
-          {totalCount > keywords.length && (
+          {status?.isTruncated && (
             <Text variant="caption" color="textSecondary" style={styles.note}>
               {`The first ${formatCount(keywords.length)} are listed.`}
             </Text>

@@ -18,7 +18,7 @@ function createSegment({ side, isUnsaved, compilation }: SideState): Segment {
   if (isUnsaved) {
     return { ...segment, icon: 'circle-medium', accessibilityLabel: `${label}, unsaved` };
   }
-  if (compilation.status === 'ready' && compilation.value.unsupportedCount > 0) {
+  if (compilation.status === 'ready' && compilation.value.unsupported.length > 0) {
     const accessibilityLabel = `${label}, fails closed`;
     return { ...segment, icon: 'shield-alert-outline', accessibilityLabel };
   }

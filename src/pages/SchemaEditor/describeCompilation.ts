@@ -1,4 +1,4 @@
-import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
+import { formatCount } from '../../Components/formatters/formatCount';
 import type { IconName } from '../../Components/Icon';
 import type { Draft } from '../../engine/schema/document/drafts';
 import type { SchemaSide } from '../../engine/schema/types';
@@ -25,8 +25,13 @@ function formatDraft(draft: Draft | null): string {
   return (draft ?? '').replace(/^(draft-0)?/, 'Draft ');
 }
 
+/** For example "83" or "5,000+". */
+export function formatUnsupportedCount({ unsupported, isTruncated }: SchemaStatusSummary): string {
+  return `${formatCount(unsupported.length)}${isTruncated ? '+' : ''}`;
+}
+
 function describeStatus(status: SchemaStatusSummary): CompilationDescription {
-  const { parseError, unsupportedCount, draft, hasUncheckedFormat } = status;
+  const { parseError, unsupported, draft, hasUncheckedFormat } = status;
   if (parseError !== null) {
     const position = `line ${formatCount(parseError.line)}, column ${formatCount(parseError.column)}`;
     return {
@@ -37,14 +42,14 @@ function describeStatus(status: SchemaStatusSummary): CompilationDescription {
       explanation: `Every payload counts as invalid on this side until the JSON error at ${position} is fixed.`,
     };
   }
-  if (unsupportedCount > 0) {
-    const subject = unsupportedCount === 1 ? 'keyword below is' : 'keywords below are';
+  if (unsupported.length > 0) {
+    const [noun, verb] = unsupported.length === 1 ? ['keyword', 'is'] : ['keywords', 'are'];
     return {
       tone: 'warning',
       icon: 'shield-alert-outline',
       title: 'Fails closed',
-      summary: formatQuantity(unsupportedCount, 'unsupported keyword'),
-      explanation: `Every payload counts as invalid on this side until the ${subject} removed or supported.`,
+      summary: `${formatUnsupportedCount(status)} unsupported ${noun}`,
+      explanation: `Every payload counts as invalid on this side until the ${noun} below ${verb} removed or supported.`,
     };
   }
   const draftLabel = formatDraft(draft);
@@ -60,7 +65,7 @@ function describeStatus(status: SchemaStatusSummary): CompilationDescription {
 }
 
 function describeUnsavedSide({ compilation }: SideState): CompilationDescription {
-  const failsClosed = compilation.status === 'ready' && compilation.value.unsupportedCount > 0;
+  const failsClosed = compilation.status === 'ready' && compilation.value.unsupported.length > 0;
   return {
     tone: 'neutral',
     icon: 'pencil-outline',

@@ -1,12 +1,12 @@
 import { compileSchema, type SchemaStatus } from '../../engine/schema/compileSchema';
 import type { SchemaOptions } from '../../engine/schema/types';
 
-/** Bounds the worker's message: a 5 MB schema can have hundreds of thousands of entries. */
-export const MAX_LISTED_KEYWORDS = 5000;
+/** Bounds the worker's message: a 5 MB schema can have tens of thousands of entries. */
+const MAX_LISTED_KEYWORDS = 5000;
 
 export type SchemaStatusSummary = SchemaStatus & {
-  /** Can exceed `unsupported.length`. */
-  unsupportedCount: number;
+  /** True when the schema has more unsupported keywords than are listed. */
+  isTruncated: boolean;
   /** True when the full profile accepts a listed keyword, or lets the user mark it. */
   canFullProfileHelp: boolean;
 };
@@ -24,7 +24,7 @@ export function summarizeSchemaStatus(text: string, options: SchemaOptions): Sch
   return {
     ...status,
     unsupported: unsupported.slice(0, MAX_LISTED_KEYWORDS),
-    unsupportedCount: unsupported.length,
+    isTruncated: unsupported.length > MAX_LISTED_KEYWORDS,
     canFullProfileHelp,
   };
 }
