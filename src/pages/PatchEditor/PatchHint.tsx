@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../Components/Banner';
 import { VALUE_PLACEHOLDER } from '../../engine/draftPatch/formatDraft';
 import type { Fix } from '../../engine/draftPatch/types';
+import { useAppDispatch } from '../../store/hooks';
+import { updatePatchSetup } from '../../store/patches/patchesSlice';
 import type { PatchSetup } from '../../store/patches/types';
 
 const EMPTY_PATCH = /^[\s[\]]*$/;
@@ -26,13 +28,14 @@ export function PatchHint({
   setup,
   onRevealPlaceholder,
 }: PatchHintProps): ReactElement | null {
+  const dispatch = useAppDispatch();
   if (EMPTY_PATCH.test(text)) {
     return (
       <Banner
         tone="neutral"
         icon="flask-outline"
-        title="Write a JSON Patch (RFC 6902)."
-        message="Start with an operation above. Nothing changes until you apply its dry run."
+        title="Write a JSON Patch."
+        message="A dry run shows its effect first."
       />
     );
   }
@@ -56,7 +59,11 @@ export function PatchHint({
         tone="warning"
         icon="asterisk"
         title="Wildcards are off."
-        message="Turn them on below if * should mean the items of an array."
+        message="This patch has a * in a path."
+        action={{
+          label: 'Turn on',
+          onPress: () => dispatch(updatePatchSetup({ expandsWildcards: true })),
+        }}
       />
     );
   }
@@ -66,7 +73,7 @@ export function PatchHint({
         tone="info"
         icon="filter-outline"
         title="Valid items stay as they are."
-        message="“onlyIfFails” limits an operation to the items that fail that keyword of the candidate."
+        message="“onlyIfFails” selects the items that fail that keyword."
       />
     );
   }

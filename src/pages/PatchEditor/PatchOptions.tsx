@@ -46,7 +46,7 @@ export function PatchOptions({ targets, onChooseTargets }: PatchOptionsProps): R
       <ChoiceRow
         role="switch"
         title="Wildcards"
-        subtitle="* in a path means every array item"
+        subtitle="* means every array item"
         isChecked={expandsWildcards}
         onPress={() => dispatch(updatePatchSetup({ expandsWildcards: !expandsWildcards }))}
       />
