@@ -16,7 +16,7 @@ test('a row opens the schema at its line', async ({ page }) => {
 
   await getChangeRows(page).filter({ hasText: 'exclusiveMinimum' }).click();
 
-  await expect(getEditorFrame(page, 'Candidate schema').locator('.cm-activeLine')).toContainText(
+  await expect(getEditorFrame(page, 'Candidate schema').locator('.line-revealed')).toContainText(
     '"exclusiveMinimum": 0',
   );
 });
@@ -35,7 +35,7 @@ test('an example that was added to the corpus exercises its change', async ({ pa
   await openCounterexample(page, 'maxLength at /properties/id');
 
   await page.getByRole('button', { name: 'Add to corpus' }).click();
-  await dismissToast(page, /^Added generated-/);
+  await dismissToast(page, 'Added generated-');
   await closeDetail(page);
   await page.getByRole('button', { name: 'Replay now' }).click();
 

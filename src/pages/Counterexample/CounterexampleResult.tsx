@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../Components/Card';
 import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
+import { LinkButton } from '../../Components/LinkButton';
 import { ListRow } from '../../Components/ListRow';
 import { Row } from '../../Components/Row';
 import { SectionHeading } from '../../Components/SectionHeading';
@@ -10,6 +11,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { pushDetail, showSchema } from '../../store/navigation/navigationSlice';
 import { ErrorTitle } from '../Evidence/ErrorTitle';
 import { SchemaPointerRow } from '../Evidence/SchemaPointerRow';
+import { useCopyText } from '../hooks/useCopyText';
 import { SIDE_LABELS } from '../text/labels';
 import { ConsequenceCard } from './ConsequenceCard';
 
@@ -17,6 +19,7 @@ type CounterexampleResultProps = { counterexample: ExplainedCounterexample };
 
 export function CounterexampleResult({ counterexample }: CounterexampleResultProps): ReactElement {
   const dispatch = useAppDispatch();
+  const copyText = useCopyText('Payload');
   const { payloadText, validSide, sourceFileName, error, errorCount, preview } = counterexample;
   const origin =
     sourceFileName === null ? 'Built from the schemas alone' : `Started from ${sourceFileName}`;
@@ -47,7 +50,12 @@ export function CounterexampleResult({ counterexample }: CounterexampleResultPro
           onPress={() => dispatch(showSchema({ side: error.side, pointer: error.schemaPointer }))}
         />
       </Card>
-      <SectionHeading title="Generated payload" />
+      <SectionHeading
+        title="Generated payload"
+        action={
+          <LinkButton icon="content-copy" label="Copy" onPress={() => copyText(payloadText)} />
+        }
+      />
       <Card>
         <ListRow
           title={origin}

@@ -11,8 +11,8 @@ import { spacing } from '../../theme/metrics';
 import { FailClosedBanner } from '../Diff/FailClosedBanner';
 import { useQuery } from '../hooks/useQuery';
 import { describeFailure } from '../text/describeFailure';
+import { AddToCorpusBar } from './AddToCorpusBar';
 import { ChangeCard } from './ChangeCard';
-import { CounterexampleActions } from './CounterexampleActions';
 import { CounterexampleResult } from './CounterexampleResult';
 
 type CounterexampleSearchProps = {
@@ -69,7 +69,7 @@ export function CounterexampleSearch({
         {renderOutcome()}
       </PageScrollView>
       {search.status === 'ready' && search.value !== null && (
-        <CounterexampleActions counterexample={search.value} row={diff.rows[entryIndex]} />
+        <AddToCorpusBar counterexample={search.value} row={diff.rows[entryIndex]} />
       )}
     </>
   );

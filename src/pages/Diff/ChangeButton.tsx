@@ -15,7 +15,7 @@ import { DIRECTION_APPEARANCE } from './directionAppearance';
 
 type ChangeButtonProps = { row: DiffRow; style?: StyleProp<ViewStyle> };
 
-const MAX_UNBROKEN_POINTER_LENGTH = 24;
+const MAX_UNBROKEN_POINTER_LENGTH = 20;
 
 /** A zero-width space before each token lets a long pointer wrap between tokens. */
 function formatWrappablePointer(pointer: string): string {

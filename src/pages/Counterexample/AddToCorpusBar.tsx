@@ -7,18 +7,16 @@ import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import type { ExplainedCounterexample } from '../../store/diff/types';
 import { addPayload } from '../../store/payloads/addPayload';
-import { useCopyText } from '../hooks/useCopyText';
 import { useRunAction } from '../hooks/useRunAction';
 import { useWorkspace } from '../hooks/useWorkspace';
 
-type CounterexampleActionsProps = { counterexample: ExplainedCounterexample; row: DiffRow };
+type AddToCorpusBarProps = { counterexample: ExplainedCounterexample; row: DiffRow };
 
-export function CounterexampleActions({
+export function AddToCorpusBar({
   counterexample: { payloadText, sha256 },
   row,
-}: CounterexampleActionsProps): ReactElement {
+}: AddToCorpusBarProps): ReactElement {
   const runAction = useRunAction();
-  const copyText = useCopyText('Payload');
   const { project, payloads } = useWorkspace();
   const isInCorpus = payloads.some(payload => payload.sha256 === sha256);
 
@@ -35,12 +33,6 @@ export function CounterexampleActions({
 
   return (
     <BottomActionBar>
-      <Button
-        label="Copy"
-        icon="content-copy"
-        variant="secondary"
-        onPress={() => copyText(payloadText)}
-      />
       <Button
         label={isInCorpus ? 'In the corpus' : 'Add to corpus'}
         icon={isInCorpus ? 'check' : 'plus'}
