@@ -12,7 +12,7 @@ import type { ReplayedPayload } from './findReplayedPayload';
 import { useShowReplayedText } from './useShowReplayedText';
 
 /** The header can truncate a longer name, so the page repeats it in full. */
-const MAX_TITLE_LENGTH = 26;
+const MAX_TITLE_LENGTH = 30;
 
 function ChangeBanner({ payload }: { payload: ReplayedPayload }): ReactElement | null {
   const { isSplit } = useLayout();

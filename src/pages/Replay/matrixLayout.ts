@@ -19,7 +19,7 @@ const COLUMN_SETS = [
 
 /** The page's padding, the row's padding and the gap after the name. */
 const TOTAL_PADDING = 70;
-const CHARACTER_WIDTH = 7;
+const CHARACTER_WIDTH = 7.3;
 /** Shorter names get this much room anyway, and longer ones are truncated. */
 const MIN_NAME_LENGTH = 16;
 const MAX_NAME_LENGTH = 32;
