@@ -91,7 +91,7 @@ export function PayloadRow(props: PayloadRowProps): ReactElement {
 
 type PayloadCheckboxRowProps = PayloadProps & { isChecked: boolean; onPress(): void };
 
-/** Has the height of PayloadRow, so that the list does not move when a selection starts. */
+/** The row during a selection. */
 export function PayloadCheckboxRow(props: PayloadCheckboxRowProps): ReactElement {
   const { payload, isUnsaved, isChecked } = props;
   return (

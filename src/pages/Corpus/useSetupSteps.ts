@@ -32,7 +32,7 @@ export function useSetupSteps(onAdd: () => void): SetupStep[] | null {
 
   const missingSchema = hasAnySchema
     ? `The ${emptySide} is still empty`
-    : 'The current one and the proposed one';
+    : 'Baseline and candidate';
   return [
     {
       title: 'Add payloads',
