@@ -30,12 +30,10 @@ export function useSetupSteps(onAdd: () => void): SetupStep[] | null {
     startReplay();
   }
 
-  const missingSchema = hasAnySchema
-    ? `The ${emptySide} is still empty`
-    : 'Baseline and candidate';
+  const missingSchema = hasAnySchema ? `The ${emptySide} is still empty` : 'Baseline and candidate';
   return [
     {
-      title: 'Add payloads',
+      title: 'Add your payloads',
       description: hasPayloads
         ? `${formatQuantity(payloads.length, 'payload')} added`
         : 'Real JSON from your API',
