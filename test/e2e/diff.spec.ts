@@ -16,9 +16,9 @@ test('a row opens the schema at its line', async ({ page }) => {
 
   await getChangeRows(page).filter({ hasText: 'exclusiveMinimum' }).click();
 
-  await expect(getEditorFrame(page, 'Candidate schema').locator('.line-revealed')).toContainText(
-    '"exclusiveMinimum": 0',
-  );
+  await expect(
+    getEditorFrame(page, 'Candidate schema').locator('.cm-line.line-revealed'),
+  ).toContainText('"exclusiveMinimum": 0');
 });
 
 test('a count opens its payloads in Replay', async ({ page }) => {

@@ -32,7 +32,7 @@ export function DiffList({
     () => listDiffItems(rows, filterEntries(rows, filter, measuredImpact)),
     [rows, filter, measuredImpact],
   );
-  const { listRef, initialScrollIndex } = useScrollRestoration(`${diffKey} ${filter}`);
+  const { listRef, initialScrollProps } = useScrollRestoration(`${diffKey} ${filter}`);
   const detail = useAppSelector(selectFirstDetail);
   const selectedIndex = isSplit && detail?.kind === 'counterexample' ? detail.entryIndex : null;
   const isWide = isSplit && detail === undefined && !hasLargeText;
@@ -52,7 +52,7 @@ export function DiffList({
       renderItem={renderItem}
       keyExtractor={item => (item.kind === 'heading' ? item.title : String(item.entryIndex))}
       getItemType={item => item.kind}
-      initialScrollIndex={initialScrollIndex}
+      {...initialScrollProps}
       contentContainerStyle={PAGE_CONTENT_STYLE}
       ListHeaderComponent={
         <>

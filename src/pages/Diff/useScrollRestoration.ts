@@ -1,4 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { selectDiffScrollPosition, setDiffScrollPosition } from '../../store/diff/diffSlice';
 import { useAppStore } from '../../store/hooks';
@@ -6,10 +6,13 @@ import type { DiffItem } from './listDiffItems';
 
 type ScrollRestoration = {
   listRef: RefObject<FlashListRef<DiffItem> | null>;
-  initialScrollIndex: number | undefined;
+  initialScrollProps: Pick<
+    FlashListProps<DiffItem>,
+    'initialScrollIndex' | 'initialScrollIndexParams'
+  >;
 };
 
-/** Following a link unmounts the list. This returns it to the item that was at the top. */
+/** Following a link unmounts the list. This restores its scroll position. */
 export function useScrollRestoration(listKey: string): ScrollRestoration {
   const store = useAppStore();
   const listRef = useRef<FlashListRef<DiffItem>>(null);
@@ -19,12 +22,24 @@ export function useScrollRestoration(listKey: string): ScrollRestoration {
     const list = listRef.current;
     return () => {
       const itemIndex = list?.getFirstVisibleIndex() ?? 0;
-      store.dispatch(setDiffScrollPosition(itemIndex > 0 ? { listKey, itemIndex } : null));
+      if (list === null || itemIndex <= 0) {
+        store.dispatch(setDiffScrollPosition(null));
+        return;
+      }
+      const itemOffset = list.getFirstItemOffset() + (list.getLayout(itemIndex)?.y ?? 0);
+      const viewOffset = list.getAbsoluteLastScrollOffset() - itemOffset;
+      store.dispatch(setDiffScrollPosition({ listKey, itemIndex, viewOffset }));
     };
   }, [store, listKey]);
 
   return {
     listRef,
-    initialScrollIndex: position?.listKey === listKey ? position.itemIndex : undefined,
+    initialScrollProps:
+      position?.listKey === listKey
+        ? {
+            initialScrollIndex: position.itemIndex,
+            initialScrollIndexParams: { viewOffset: position.viewOffset },
+          }
+        : {},
   };
 }

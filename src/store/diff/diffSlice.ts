@@ -15,7 +15,7 @@ type DiffState = {
   impact: CachedImpact | null;
   filter: DiffFilter;
   /** The first visible item when the list was last left. `listKey` identifies its contents. */
-  scrollPosition: { listKey: string; itemIndex: number } | null;
+  scrollPosition: { listKey: string; itemIndex: number; viewOffset: number } | null;
 };
 
 const initialState: DiffState = { diffs: [], impact: null, filter: 'all', scrollPosition: null };
