@@ -60,9 +60,10 @@ test.describe('with 2,000 changes', () => {
   test('the list keeps its position after a visit to the schema', async ({ page }) => {
     const row = getChangeRows(page).filter({ hasText: '"field40"' });
     await getChangeRows(page).first().hover();
+    // A click on a row outside the viewport would scroll and leave before the scroll event fires.
     await expect(async () => {
-      await page.mouse.wheel(0, 500);
-      await expect(row).toBeAttached({ timeout: 200 });
+      await page.mouse.wheel(0, 400);
+      await expect(row).toBeInViewport({ ratio: 1, timeout: 200 });
     }).toPass({ intervals: [0] });
 
     await row.click();
