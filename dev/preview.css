@@ -47,3 +47,12 @@ body,
   font: 15px/20px 'Inter-Regular';
   text-align: center;
 }
+
+/*
+ * The web stack hides a covered screen with `display: none`, while a device keeps its layout.
+ * Without a layout, FlashList measures every row as empty and mounts all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
