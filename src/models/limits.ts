@@ -4,7 +4,8 @@ export const LIMITS = {
   documentBytes: MAX_DOCUMENT_BYTES,
   payloadCount: 2000,
   captureBytes: 50 * 1024 * 1024,
-  packageBytes: 0xffffffff,
+  // react-native-fs on Android cannot read at an offset of 2 GiB or more.
+  packageBytes: 2 ** 31 - 1,
   packageEntryCount: 0xffff,
   projectNameLength: 80,
   snapshotLabelLength: 60,

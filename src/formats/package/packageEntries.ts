@@ -26,7 +26,7 @@ export function indexPackageEntries(zipEntries: ZipEntry[]): PackageEntries {
   assertPayloadCount(CORPUS_DIRECTORY, payloadCount);
   if (totalSizeBytes > LIMITS.packageBytes) {
     throw new FormatError(
-      `The package expands to ${formatCount(totalSizeBytes)} bytes. The limit is 4 GB.`,
+      `The package expands to ${formatCount(totalSizeBytes)} bytes. The limit is 2 GB.`,
     );
   }
   return entries;

@@ -1,4 +1,5 @@
 import { assertSize } from '../../formats/assertSize';
+import { formatCount } from '../../formats/formatCount';
 import { catchFormatError, type FormatResult } from '../../formats/FormatError';
 import type { DecodedSlice } from '../../formats/zip/createEntryDecoder';
 import {
@@ -14,6 +15,7 @@ import {
 } from '../../formats/zip/locateCentralDirectory';
 import type { NamedBytes, ZipEntry } from '../../formats/zip/types';
 import { FailureError } from '../../models/failure';
+import { LIMITS } from '../../models/limits';
 import type { LocalFile } from '../../services/FileService';
 import type { ThunkContext } from '../createThunkContext';
 import type { Job } from '../jobs/runJob';
@@ -24,6 +26,10 @@ import { readLocalFile } from './localFiles';
  * metadata. Rejects with `invalidFile` when the archive is damaged or unsupported.
  */
 export async function listZipEntries(context: ThunkContext, file: LocalFile): Promise<ZipEntry[]> {
+  if (file.sizeBytes > LIMITS.packageBytes) {
+    const reason = `The zip archive is ${formatCount(file.sizeBytes)} bytes. The limit is 2 GB.`;
+    throw new FailureError({ code: 'invalidFile', fileName: file.name, reason });
+  }
   const tailOffset = Math.max(file.sizeBytes - ARCHIVE_TAIL_BYTES, 0);
   const head = await readRange(context, file, 0, Math.min(ARCHIVE_HEAD_BYTES, file.sizeBytes));
   const tail = await readRange(context, file, tailOffset, file.sizeBytes);
