@@ -1,5 +1,5 @@
-import { listPayloadCauses } from '../../database/listPayloadCauses';
 import { readProject } from '../../database/projectRepository';
+import { listCauses } from '../../database/replayCauseRepository';
 import { listReplayResults } from '../../database/replayResultRepository';
 import { readLatestReplayRun, type RunAddress } from '../../database/replayRunRepository';
 import { createSafeFileName } from '../../formats/createSafeFileName';
@@ -53,7 +53,7 @@ export async function readReport(
     isStale: project.replayStale,
     scope: filter.kind === 'payloads' ? { kind: 'payloads', label: filter.label } : filter,
     scopeCounts: countVerdicts(results.map(result => result.verdict)),
-    ...(await listPayloadCauses(database, runAddress, payloadIds, MAX_CAUSE_COUNTS[format])),
+    ...(await listCauses(database, runAddress, { payloadIds, maxCount: MAX_CAUSE_COUNTS[format] })),
   };
   return { format, runAddress, summary, results };
 }
