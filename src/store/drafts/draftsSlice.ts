@@ -34,9 +34,9 @@ export const draftsSlice = createSlice({
         }
       }
     },
-    markDraftStored(entries, { payload: draft }: PayloadAction<Draft>) {
-      const entry = findEntry(entries, draft);
-      if (entry?.text === draft.text) {
+    markDraftStored(entries, { payload: address }: PayloadAction<DraftAddress>) {
+      const entry = findEntry(entries, address);
+      if (entry !== undefined) {
         entry.isStored = true;
       }
     },

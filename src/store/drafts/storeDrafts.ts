@@ -2,12 +2,19 @@ import { buildSetDraft } from '../../database/draftRepository';
 import { createQueryThunk } from '../createAppThunk';
 import { markDraftStored, selectDrafts } from './draftsSlice';
 
-/** Copies changed drafts to the database. One that fails stays in memory for the next call. */
+/**
+ * Copies changed drafts to the database. One that fails stays in memory for the next call. It waits
+ * for earlier writes, or it could store a draft again that one of them has just deleted.
+ */
 export const storeDrafts = createQueryThunk(
   'drafts/storeDrafts',
-  async (_argument: void, { dispatch, getState, extra }) => {
-    const changedDrafts = selectDrafts(getState()).filter(draft => !draft.isStored);
-    await extra.database.runBatch(changedDrafts.map(buildSetDraft));
-    changedDrafts.forEach(draft => dispatch(markDraftStored(draft)));
-  },
+  (_argument: void, { dispatch, getState, extra }) =>
+    extra.writeQueue.runTask(async () => {
+      const changedDrafts = selectDrafts(getState()).filter(draft => !draft.isStored);
+      await extra.database.runBatch(changedDrafts.map(buildSetDraft));
+      // An entry that was discarded and typed again in the meantime is another object.
+      selectDrafts(getState())
+        .filter(draft => changedDrafts.includes(draft))
+        .forEach(draft => dispatch(markDraftStored(draft)));
+    }),
 );

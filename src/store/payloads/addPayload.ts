@@ -5,17 +5,16 @@ import { LIMITS } from '../../models/limits';
 import { parseName } from '../../models/names';
 import { encodeDocumentText } from '../content/createContent';
 import { createActionThunk } from '../createAppThunk';
-import { discardSavedDraft } from '../drafts/discardDrafts';
-import { runWrite } from '../runWrite';
+import { runDraftWrite, selectSavedDraftChange } from '../drafts/runDraftWrite';
 import { preparePayload } from './preparePayloads';
 
 type AddPayloadArguments = { projectId: string; fileName: string; text: string };
 
 export const addPayload = createActionThunk(
   'payloads/addPayload',
-  async ({ projectId, fileName, text }: AddPayloadArguments, api) => {
-    const { database, idGenerator } = api.extra;
-    const addedPayload = await runWrite(api, async () => {
+  ({ projectId, fileName, text }: AddPayloadArguments, api) =>
+    runDraftWrite(api, async commit => {
+      const { database, idGenerator } = api.extra;
       const name = parseName(fileName, LIMITS.fileNameLength);
       const { payloadCount } = await readProject(database, projectId);
       assertWithinLimit('payloadCount', payloadCount + 1, name);
@@ -24,14 +23,14 @@ export const addPayload = createActionThunk(
         fileName: name,
         bytes: encodeDocumentText(text, name),
       });
-      await database.runBatch([
-        insertContent,
-        buildInsertPayload(projectId, payload),
-        buildMarkReplayStale(projectId, payload.updatedAt),
-      ]);
+      await commit(
+        [
+          insertContent,
+          buildInsertPayload(projectId, payload),
+          buildMarkReplayStale(projectId, payload.updatedAt),
+        ],
+        selectSavedDraftChange(api.getState(), { projectId, draftKey: 'newPayload', text }),
+      );
       return payload;
-    });
-    await discardSavedDraft(api, { projectId, draftKey: 'newPayload', text });
-    return addedPayload;
-  },
+    }),
 );

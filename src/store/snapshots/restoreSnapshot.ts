@@ -7,9 +7,8 @@ import {
   type SnapshotAddress,
 } from '../../database/snapshotRepository';
 import { createActionThunk } from '../createAppThunk';
-import { discardDrafts } from '../drafts/discardDrafts';
+import { runDraftWrite } from '../drafts/runDraftWrite';
 import { cancelReplay } from '../jobs/cancelJob';
-import { runWrite } from '../runWrite';
 import { buildCurrentSnapshot } from './buildCurrentSnapshot';
 import { selectReplacedDraftKeys } from './selectReplacedDraftKeys';
 
@@ -22,25 +21,26 @@ export const BACKUP_LABEL = 'Before restore';
 export const restoreSnapshot = createActionThunk(
   'snapshots/restoreSnapshot',
   ({ projectId, snapshotId }: SnapshotAddress, api) =>
-    runWrite(api, async () => {
+    runDraftWrite(api, async commit => {
       const { clock, database } = api.extra;
       const snapshots = await listSnapshots(database, projectId);
       const restored = getRequiredRow(snapshots.filter(snapshot => snapshot.id === snapshotId));
       const needsBackup = !snapshots.some(snapshot => snapshot.equalsCurrentState);
       const updatedAt = clock.getIsoTimestamp();
 
-      await database.runBatch([
-        ...(needsBackup ? await buildCurrentSnapshot(api.extra, projectId, BACKUP_LABEL) : []),
-        ...buildReplaceCorpus({ projectId, snapshotId }),
-        buildSetSchema(projectId, 'baseline', { sha256: restored.baselineSha, updatedAt }),
-        buildSetSchema(projectId, 'candidate', { sha256: restored.candidateSha, updatedAt }),
-        buildUpdateSchemaOptions(projectId, restored.schemaOptions),
-        buildMarkReplayStale(projectId, updatedAt),
-      ]);
+      await commit(
+        [
+          ...(needsBackup ? await buildCurrentSnapshot(api.extra, projectId, BACKUP_LABEL) : []),
+          ...buildReplaceCorpus({ projectId, snapshotId }),
+          buildSetSchema(projectId, 'baseline', { sha256: restored.baselineSha, updatedAt }),
+          buildSetSchema(projectId, 'candidate', { sha256: restored.candidateSha, updatedAt }),
+          buildUpdateSchemaOptions(projectId, restored.schemaOptions),
+          buildMarkReplayStale(projectId, updatedAt),
+        ],
+        { projectId, draftKeys: selectReplacedDraftKeys(api.getState(), projectId) },
+      );
       // A replay of the replaced state would make "Restore & replay" a duplicate call.
       api.dispatch(cancelReplay(projectId));
-      const draftKeys = selectReplacedDraftKeys(api.getState(), projectId);
-      await api.dispatch(discardDrafts({ projectId, draftKeys }));
       return { createdBackup: needsBackup };
     }),
 );

@@ -1,0 +1,59 @@
+import { buildDeleteDrafts, buildSetDraft } from '../../database/draftRepository';
+import type { Draft, DraftKey } from '../../models/draft';
+import type { SqlStatement } from '../../services/SqlDriver';
+import { runWrite } from '../runWrite';
+import type { RootState, ThunkApi } from '../types';
+import { addStoredDrafts, removeDrafts, selectDrafts, selectDraftText } from './draftsSlice';
+
+/** Drops the drafts of `draftKeys`, then adds `addedDrafts`. */
+export type DraftChange = { projectId: string; draftKeys: DraftKey[]; addedDrafts?: Draft[] };
+
+type CommitWithDrafts = (statements: SqlStatement[], change: DraftChange) => Promise<void>;
+
+/** A save drops its draft, unless the user has typed on since `savedDraft` was sent. */
+export function selectSavedDraftChange(state: RootState, savedDraft: Draft): DraftChange {
+  const { projectId, draftKey, text } = savedDraft;
+  return { projectId, draftKeys: selectDraftText(state, savedDraft) === text ? [draftKey] : [] };
+}
+
+/**
+ * A `runWrite` whose batch also changes drafts, so that no outdated draft can hide the saved text
+ * after a restart. The state drops them after the refresh, so an editor never shows the old text.
+ */
+export function runDraftWrite<Result>(
+  api: ThunkApi,
+  work: (commit: CommitWithDrafts) => Promise<Result>,
+): Promise<Result> {
+  const { dispatch, getState, extra } = api;
+  let updateState = (): void => undefined;
+
+  const commit: CommitWithDrafts = async (
+    statements,
+    { projectId, draftKeys, addedDrafts = [] },
+  ) => {
+    const droppedDrafts = selectDrafts(getState()).filter(
+      draft => draft.projectId === projectId && draftKeys.includes(draft.draftKey),
+    );
+    await extra.database.runBatch([
+      ...statements,
+      buildDeleteDrafts(projectId, draftKeys),
+      ...addedDrafts.map(buildSetDraft),
+    ]);
+    updateState = () => {
+      // Text that was typed during the batch stays.
+      const unchangedDrafts = droppedDrafts.filter(
+        draft => selectDraftText(getState(), draft) === draft.text,
+      );
+      dispatch(
+        removeDrafts({ projectId, draftKeys: unchangedDrafts.map(draft => draft.draftKey) }),
+      );
+      dispatch(addStoredDrafts(addedDrafts));
+    };
+  };
+
+  return runWrite(
+    api,
+    () => work(commit),
+    () => updateState(),
+  );
+}
