@@ -36,7 +36,17 @@ export function deleteAllRows(database: Database): Promise<void> {
   );
 }
 
-/** Rewrites the file, which drops fragments that earlier page splits left behind. */
-export async function compactDatabase(database: Database): Promise<void> {
-  await database.runQuery('VACUUM');
+/**
+ * Rewrites a file without projects, which drops fragments that earlier page splits left behind.
+ * Never rejects: the rows are deleted already, and the next launch tries again.
+ */
+export async function compactEmptyDatabase(database: Database): Promise<void> {
+  try {
+    const projects = await database.runQuery('SELECT 1 FROM Project LIMIT 1');
+    if (projects.length === 0) {
+      await database.runQuery('VACUUM');
+    }
+  } catch {
+    // VACUUM needs free storage for its journal.
+  }
 }

@@ -1,5 +1,4 @@
 import { type AsyncThunk, createAsyncThunk } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 import { convertToFailure, type Failure, FailureError } from '../models/failure';
 import type { ThunkContext } from './createThunkContext';
 import type { AppDispatch, RootState, ThunkApi } from './types';
@@ -26,6 +25,11 @@ export function createQueryThunk<Result, Argument = void>(
   );
 }
 
+/** Compares by value, because each tap builds its lists and options anew. */
+function areArgumentsEqual(left: unknown, right: unknown): boolean {
+  return JSON.stringify(left) === JSON.stringify(right);
+}
+
 /** For a user's action. While one runs, an equal call, such as a second tap, is `cancelled`. */
 export function createActionThunk<Result, Argument = void>(
   typePrefix: string,
@@ -34,7 +38,7 @@ export function createActionThunk<Result, Argument = void>(
   return createQueryThunk(typePrefix, async (argument: Argument, api) => {
     const { runningActions } = api.extra;
     const isRunning = Array.from(runningActions).some(
-      action => action.typePrefix === typePrefix && shallowEqual(action.argument, argument),
+      action => action.typePrefix === typePrefix && areArgumentsEqual(action.argument, argument),
     );
     if (isRunning) {
       throw new FailureError({ code: 'cancelled' });

@@ -48,9 +48,12 @@ export async function runJob<Result>(
     },
   };
 
+  // Cancelling work that has ended would drop its result, such as a file that must be deleted.
+  const runWork = (): Promise<Result> => work(job).finally(() => extra.jobCancellers.delete(id));
+
   dispatch(addJob({ id, ...description }));
   try {
-    return await Promise.race([extra.cleanupLock.holdWhile(() => work(job)), cancellation]);
+    return await Promise.race([extra.cleanupLock.holdWhile(runWork), cancellation]);
   } finally {
     extra.jobCancellers.delete(id);
     dispatch(removeJob(id));

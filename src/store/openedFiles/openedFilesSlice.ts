@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { forgetAllProjects } from '../workspace/workspaceSlice';
 import type { OpenedFile } from './types';
 
 const initialState: OpenedFile[] = [];
@@ -15,6 +16,8 @@ export const openedFilesSlice = createSlice({
     removeOpenedFile: (files, { payload: id }: PayloadAction<string>) =>
       files.filter(file => file.id !== id),
   },
+  // "Delete all data" deletes the copies.
+  extraReducers: builder => builder.addCase(forgetAllProjects, () => initialState),
   selectors: { selectNextOpenedFile: (files): OpenedFile | undefined => files[0] },
 });
 

@@ -1,4 +1,4 @@
-import { buildRenameProject } from '../../database/projectRepository';
+import { buildRenameProject, readProject } from '../../database/projectRepository';
 import { LIMITS } from '../../models/limits';
 import { parseName } from '../../models/names';
 import { createActionThunk } from '../createAppThunk';
@@ -10,6 +10,8 @@ export const renameProject = createActionThunk(
     runWrite(api, async () => {
       const { clock, database } = api.extra;
       const name = parseName(projectName, LIMITS.projectNameLength);
+      // An UPDATE of a deleted project would succeed without storing anything.
+      await readProject(database, projectId);
       await database.runBatch([buildRenameProject(projectId, name, clock.getIsoTimestamp())]);
     }),
 );

@@ -1,4 +1,4 @@
-import { compactDatabase, deleteAllRows } from '../../database/cleanup';
+import { compactEmptyDatabase, deleteAllRows } from '../../database/cleanup';
 import { DEFAULT_SETTINGS } from '../../models/settings';
 import { createActionThunk } from '../createAppThunk';
 import { cancelJob } from '../jobs/cancelJob';
@@ -13,11 +13,12 @@ export const deleteAllData = createActionThunk(
     const { dispatch, getState, extra } = api;
     selectJobs(getState()).forEach(job => dispatch(cancelJob(job.id)));
     await runWrite(api, async () => {
+      // The files go first, so that a failure leaves every project as it was.
+      await extra.fileService.deleteAllTemporaryFiles();
       await deleteAllRows(extra.database);
       dispatch(forgetAllProjects());
       dispatch(setSettings(DEFAULT_SETTINGS));
     });
-    await extra.fileService.deleteAllTemporaryFiles();
-    await compactDatabase(extra.database);
+    await compactEmptyDatabase(extra.database);
   },
 );

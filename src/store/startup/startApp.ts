@@ -1,3 +1,4 @@
+import { compactEmptyDatabase } from '../../database/cleanup';
 import { migrateDatabase } from '../../database/migrateDatabase';
 import { readSettings } from '../../database/settingsRepository';
 import { settleLoad } from '../../models/loadState';
@@ -13,6 +14,8 @@ async function loadStoredState(api: ThunkApi): Promise<void> {
   api.dispatch(setSettings(await readSettings(database)));
   // Releasing the lock deletes whatever an interrupted action had staged.
   await cleanupLock.holdWhile(() => refreshState(api));
+  // Completes a "Delete all data" that was interrupted after its batch.
+  await compactEmptyDatabase(database);
   // A leftover file must not keep the app from starting; the next launch tries again.
   await fileService.deleteAllTemporaryFiles().catch(() => undefined);
 }
