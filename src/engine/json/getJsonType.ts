@@ -1,14 +1,17 @@
 import { ExactNumber } from './ExactNumber';
 import type { JsonType, JsonValue } from './types';
 
+const { isArray } = Array;
+
 export function getJsonType(value: JsonValue): JsonType {
-  if (typeof value !== 'object') {
-    return typeof value as 'boolean' | 'string' | 'number';
+  const type = typeof value;
+  if (type !== 'object') {
+    return type as 'boolean' | 'string' | 'number';
   }
   if (value === null) {
     return 'null';
   }
-  if (Array.isArray(value)) {
+  if (isArray(value)) {
     return 'array';
   }
   return value instanceof ExactNumber ? 'number' : 'object';

@@ -41,7 +41,7 @@ export type Replayer = {
   ): OtherBranch[];
 };
 
-function createErrorFinder({
+function selectErrorFinder({
   status,
   validator,
 }: LoadedSchema): (instance: JsonValue) => ErrorList {
@@ -74,7 +74,7 @@ function selectCandidateErrorFinder(
   if (baseline.validator !== null && candidate.validator !== null) {
     return createCandidateErrorFinder(baseline.validator, candidate.validator);
   }
-  const findErrors = createErrorFinder(candidate);
+  const findErrors = selectErrorFinder(candidate);
   return instance => findErrors(instance);
 }
 
@@ -82,7 +82,7 @@ export function createReplayer(schemas: SchemaPair): Replayer {
   const isSameSchema = schemas.baselineText === schemas.candidateText;
   const baseline = loadSchema(schemas.baselineText, schemas);
   const candidate = isSameSchema ? baseline : loadSchema(schemas.candidateText, schemas);
-  const findBaselineErrors = createErrorFinder(baseline);
+  const findBaselineErrors = selectErrorFinder(baseline);
   const findCandidateErrors = selectCandidateErrorFinder(baseline, candidate);
 
   function replayPayload(text: string, inspection: PayloadInspection): PayloadReplay {
@@ -101,8 +101,10 @@ export function createReplayer(schemas: SchemaPair): Replayer {
     const candidateResult = findCandidateErrors(instance, baselineResult);
     const candidateValid = candidateResult.errors.length === 0;
     const errors: EvidenceError[] = [];
-    if (!baselineValid || !candidateValid) {
+    if (!baselineValid) {
       appendEvidence(errors, 'baseline', baselineResult.errors);
+    }
+    if (!candidateValid) {
       appendEvidence(errors, 'candidate', candidateResult.errors);
     }
     return {

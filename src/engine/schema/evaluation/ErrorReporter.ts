@@ -16,7 +16,7 @@ import type {
 const MAX_ERROR_TEXT_LENGTH = 100_000;
 const COUNTED_POINTER_LENGTH = 2000;
 
-/** One error pass. It tracks the keyword and the instance location that are being evaluated. */
+/** Runs error passes. It tracks the keyword and the instance location that are being evaluated. */
 export class ErrorReporter implements ErrorList {
   errors: ValidationError[] = [];
   omittedCount = 0;
@@ -26,19 +26,36 @@ export class ErrorReporter implements ErrorList {
   source: ErrorSource;
   instancePointer = '';
   union: FailedUnion | null = null;
-  private maxErrorCount: number;
+  private readonly rootSource: ErrorSource;
+  private readonly maxErrorCount: number;
   private textLength = 0;
   /** The instance pointers at which each shared subschema has already reported its errors. */
   private reportedPointers: Map<SchemaNode, Set<string>> | null = null;
 
   constructor(source: ErrorSource, maxErrorCount: number) {
     this.source = source;
+    this.rootSource = source;
     this.maxErrorCount = maxErrorCount;
   }
 
+  /** Returns the errors and prepares for the next pass, which is cheaper than a new reporter. */
+  finishPass(): ErrorList {
+    const errorList = { errors: this.errors, omittedCount: this.omittedCount };
+    this.errors = [];
+    this.omittedCount = 0;
+    this.source = this.rootSource;
+    this.instancePointer = '';
+    this.union = null;
+    this.textLength = 0;
+    this.reportedPointers = null;
+    return errorList;
+  }
+
   /** Adds an error at the instance, or at its member or item `key`. */
-  addError(message: string, key?: ChildKey, source = this.source): void {
-    const pointer = key === undefined ? this.instancePointer : this.getChildPointer(key);
+  addError(message: string, key?: ChildKey, otherSource?: ErrorSource): void {
+    const source = otherSource ?? this.source;
+    const pointer =
+      key === undefined ? this.instancePointer : appendToken(this.instancePointer, key);
     source.pointer ??= getKeywordPointer(source.node, source.keyword);
     this.storeError({
       instancePointer: pointer,
@@ -62,11 +79,19 @@ export class ErrorReporter implements ErrorList {
   /** Reports why `child`, the member or item at `key`, fails `subschema`, if it does. */
   checkChild(subschema: Subschema, child: JsonValue, key: ChildKey): void {
     if (typeof child !== subschema.acceptedTypeof && !subschema.isValid(child)) {
-      const { instancePointer } = this;
-      this.instancePointer = this.getChildPointer(key);
-      this.reportSubschema(subschema, child);
-      this.instancePointer = instancePointer;
+      this.reportChild(subschema, child, appendToken('', key));
     }
+  }
+
+  /** For a child that is known to fail. `relativePointer` leads from the instance to it. */
+  reportChild(subschema: Subschema, child: JsonValue, relativePointer: string): void {
+    const { instancePointer } = this;
+    // Once errors are only counted, a pointer just tells locations apart, and its end suffices.
+    const isShortened = this.omittedCount > 0 && instancePointer.length > COUNTED_POINTER_LENGTH;
+    const prefix = isShortened ? instancePointer.slice(-COUNTED_POINTER_LENGTH) : instancePointer;
+    this.instancePointer = prefix + relativePointer;
+    this.reportSubschema(subschema, child);
+    this.instancePointer = instancePointer;
   }
 
   /** Reports why the instance itself fails `subschema`, if it does. */
@@ -93,32 +118,20 @@ export class ErrorReporter implements ErrorList {
     if (subschema.isShared && !this.registerVisit(node)) {
       return;
     }
-    const instanceType = getJsonType(instance);
-    const assertions = subschema.getAssertions();
-    for (let index = 0; index < assertions.length; index++) {
+    const assertions = subschema.getAssertionsForType(getJsonType(instance));
+    const { length } = assertions;
+    const isKnownToFail = length === 1;
+    for (let index = 0; index < length; index++) {
       const source = assertions[index];
       const { assertion } = source;
-      if (assertion.instanceType !== undefined && assertion.instanceType !== instanceType) {
-        continue;
-      }
       this.source = source;
       if (assertion.reportErrors !== undefined) {
-        assertion.reportErrors(instance, this);
-      } else if (assertion.formatMessage !== undefined && !assertion.isValid(instance)) {
-        this.addError((source.message ??= assertion.formatMessage()));
+        assertion.reportErrors(instance, this, isKnownToFail);
+      } else if (isKnownToFail || !assertion.isValid(instance)) {
+        this.addError((source.message ??= assertion.formatMessage?.() ?? ''));
       }
     }
     this.source = outerSource;
-  }
-
-  /** Once errors are only counted, a pointer just tells locations apart, and its end suffices. */
-  private getChildPointer(key: ChildKey): string {
-    const { instancePointer } = this;
-    const isShortened = this.omittedCount > 0 && instancePointer.length > COUNTED_POINTER_LENGTH;
-    return appendToken(
-      isShortened ? instancePointer.slice(-COUNTED_POINTER_LENGTH) : instancePointer,
-      key,
-    );
   }
 
   /** Returns true the first time that it sees `node` at the current instance location. */

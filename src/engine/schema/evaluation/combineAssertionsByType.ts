@@ -18,6 +18,10 @@ type TypeChecks = {
   isOtherwiseValid: Predicate | null;
 };
 
+// Hermes reads a captured variable faster than a property of a global.
+const { isArray } = Array;
+const ObjectConstructor = Object;
+
 function selectAssertions(assertions: Assertion[], type: JsonType): Assertion[] {
   return assertions.filter(assertion => (assertion.instanceType ?? type) === type);
 }
@@ -38,19 +42,30 @@ function createTypeChecks(assertions: Assertion[], type: JsonType): TypeChecks {
 
 function combineForString(assertions: Assertion[]): Predicate {
   const { above, below, isInBounds, isOtherwiseValid } = createTypeChecks(assertions, 'string');
-  return instance =>
-    typeof instance === 'string' &&
-    ((instance.length > above && instance.length < below) || isInBounds(instance)) &&
-    (isOtherwiseValid === null || isOtherwiseValid(instance));
+  return instance => {
+    if (typeof instance !== 'string') {
+      return false;
+    }
+    const { length } = instance;
+    return (
+      ((length > above && length < below) || isInBounds(instance)) &&
+      (isOtherwiseValid === null || isOtherwiseValid(instance))
+    );
+  };
 }
 
 function combineForArray(assertions: Assertion[]): Predicate {
   const { above, below, isInBounds, isOtherwiseValid } = createTypeChecks(assertions, 'array');
-  const { isArray } = Array;
-  return instance =>
-    isArray(instance) &&
-    ((instance.length > above && instance.length < below) || isInBounds(instance)) &&
-    (isOtherwiseValid === null || isOtherwiseValid(instance));
+  return instance => {
+    if (!isArray(instance)) {
+      return false;
+    }
+    const { length } = instance;
+    return (
+      ((length > above && length < below) || isInBounds(instance)) &&
+      (isOtherwiseValid === null || isOtherwiseValid(instance))
+    );
+  };
 }
 
 function combineForNumber(assertions: Assertion[], allowsFractions: boolean): Predicate {
@@ -90,7 +105,8 @@ export function combineAssertionsByType(
     const isValidObject = conjoinForType(assertions, 'object');
     // Reading `constructor` is much cheaper than the full test, and proves most objects to be one.
     return instance =>
-      (instance?.constructor === Object || isJsonObject(instance)) && isValidObject(instance);
+      (instance?.constructor === ObjectConstructor || isJsonObject(instance)) &&
+      isValidObject(instance);
   }
   if (typeValue === undefined && assertions.every(assertion => !assertion.instanceType)) {
     return conjoinPredicates(assertions.map(assertion => assertion.isValid));

@@ -1,10 +1,11 @@
+import type { JsonType } from '../../json/types';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
 import type { TypeValue } from '../keywords/compileType';
 import { combineAssertions, rejectInstance } from './combineAssertions';
 import { combineAssertionsByType, findAcceptedTypeof } from './combineAssertionsByType';
 import { fuseMemberAssertions } from './fuseMemberAssertions';
-import type { KeywordAssertion, KeywordContext, Predicate, Subschema } from './types';
+import type { Assertion, KeywordAssertion, KeywordContext, Predicate, Subschema } from './types';
 
 /** What the subschemas of one document have in common. */
 export type SubschemaLinker = {
@@ -14,6 +15,10 @@ export type SubschemaLinker = {
 };
 
 export type CompiledKeywords = { context: KeywordContext; assertions: KeywordAssertion[] };
+
+function canFail({ instanceType, acceptedTypes }: Assertion, type: JsonType): boolean {
+  return (instanceType ?? type) === type && !acceptedTypes?.includes(type);
+}
 
 function linkSubschema(
   subschema: Subschema,
@@ -42,12 +47,17 @@ export function createSubschema(
   linker: SubschemaLinker,
 ): Subschema {
   let compiled: CompiledKeywords | undefined;
+  let assertionsByType: Partial<Record<JsonType, KeywordAssertion[]>> | undefined;
   const subschema: Subschema = {
     node,
     pointer: null,
     acceptedTypeof: null,
     isShared: linker.isShared(node),
     getAssertions: () => (compiled ??= compile()).assertions,
+    getAssertionsForType: type =>
+      ((assertionsByType ??= {})[type] ??= subschema
+        .getAssertions()
+        .filter(source => canFail(source.assertion, type))),
     isValid: instance => {
       linkSubschema(subschema, (compiled ??= compile()), linker);
       return subschema.isValid(instance);

@@ -7,7 +7,7 @@ import {
   type CompilerOptions,
   type SubschemaCompiler,
 } from './createSubschemaCompiler';
-import { runBooleanPass, runBothPasses, type Validity } from './runPasses';
+import { createErrorFinder, NO_ERRORS, runBooleanPass, type Validity } from './runPasses';
 import type { ErrorList, ValidationError } from './types';
 
 /** `node` is the root by default. `document.findNode` turns a pointer into a node. */
@@ -25,12 +25,13 @@ export function createValidator(document: SchemaDocument, options: CompilerOptio
   const compiler = createSubschemaCompiler(document, options);
   const { getSubschema, linker } = compiler;
   const root = getSubschema(document.root);
+  const findRootErrors = createErrorFinder(root, linker);
   return {
     compiler,
     checkInstance: (instance, node) =>
       runBooleanPass(node ? getSubschema(node) : root, instance, linker),
     findErrors: (instance, node) =>
-      runBothPasses(node ? getSubschema(node) : root, instance, linker),
+      (node ? createErrorFinder(getSubschema(node), linker) : findRootErrors)(instance, NO_ERRORS),
     listOtherBranches: error => {
       const branches = listOtherBranches(error.union);
       linker.clearMemos();

@@ -2,9 +2,8 @@ import type { JsonObject } from '../../json/types';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { Assertion, KeywordAssertion, KeywordContext, Subschema } from './types';
 
-/** Up to this many declared names, looking each one up is cheaper than listing the instance's. */
-const SMALL_NAME_COUNT = 8;
-const MAX_NAMES_PER_KEY = 2;
+/** Up to this many optional names, looking each one up is cheaper than listing the instance's. */
+const MAX_LOOKED_UP_OPTIONAL_COUNT = 8;
 
 /** The members form a linked list, because Hermes follows a field faster than it indexes an array. */
 type DeclaredMember = {
@@ -14,93 +13,82 @@ type DeclaredMember = {
   next: DeclaredMember | null;
 };
 
-/** Both loops return the number of declared members in the instance, or this. */
-const INVALID = -1;
+type ObjectPredicate = (instance: JsonObject) => boolean;
 
-function checkDeclaredNames(instance: JsonObject, firstMember: DeclaredMember | null): number {
-  let declaredCount = 0;
-  for (let member = firstMember; member !== null; member = member.next) {
-    const value = instance[member.name];
-    if (value !== undefined) {
-      const { subschema } = member;
-      if (typeof value !== subschema.acceptedTypeof && !subschema.isValid(value)) {
-        return INVALID;
-      }
-      declaredCount++;
-    } else if (member.isRequired) {
-      return INVALID;
-    }
-  }
-  return declaredCount;
-}
-
-/** For an instance that has few of the declared members. It does not check `required`. */
-function checkInstanceKeys(
-  instance: JsonObject,
-  keys: string[],
-  members: Map<string, DeclaredMember>,
-): number {
-  let declaredCount = 0;
-  for (let index = 0; index < keys.length; index++) {
-    const member = members.get(keys[index]);
-    if (member !== undefined) {
-      const { name, subschema } = member;
-      const value = instance[name];
-      if (typeof value !== subschema.acceptedTypeof && !subschema.isValid(value)) {
-        return INVALID;
-      }
-      declaredCount++;
-    }
-  }
-  return declaredCount;
-}
-
-function fuseAssertions(
-  names: string[],
-  required: Assertion | undefined,
+/** Looks up each declared name in the instance. It would take an inherited member for an own one. */
+function createDeclaredNameLoop(
+  members: DeclaredMember[],
   additional: Assertion | undefined,
-  context: KeywordContext,
-): Assertion<JsonObject> {
-  const requiredNames = new Set(
-    required && (getKeywordValue(context.node, 'required') as string[]),
-  );
-  const members = new Map<string, DeclaredMember>();
-  let firstMember: DeclaredMember | null = null;
-  for (let index = names.length - 1; index >= 0; index--) {
-    const name = names[index];
-    const subschema = context.getSubschema('properties', name);
-    const isRequired = requiredNames.delete(name);
-    // A member that accepts anything matters only to `required` and `additionalProperties`.
-    if (subschema.node.schema !== true || isRequired || additional !== undefined) {
-      firstMember = { name, subschema, isRequired, next: firstMember };
-      members.set(name, firstMember);
-    }
-  }
-  const hasUndeclaredRequired = requiredNames.size > 0;
-  const sparseKeyCount = members.size > SMALL_NAME_COUNT ? members.size / MAX_NAMES_PER_KEY : 0;
-  const needsKeys = additional !== undefined || sparseKeyCount > 0;
-
-  return {
-    instanceType: 'object',
-    isValid: instance => {
-      const keys = needsKeys ? Object.keys(instance) : null;
-      const isSparse = keys !== null && keys.length < sparseKeyCount;
-      if (
-        required !== undefined &&
-        (isSparse || hasUndeclaredRequired) &&
-        !required.isValid(instance)
-      ) {
+): ObjectPredicate {
+  const firstMember = members[0] ?? null;
+  return instance => {
+    let declaredCount = 0;
+    for (let member: DeclaredMember | null = firstMember; member !== null; member = member.next) {
+      const value = instance[member.name];
+      if (value !== undefined) {
+        const { subschema } = member;
+        if (typeof value !== subschema.acceptedTypeof && !subschema.isValid(value)) {
+          return false;
+        }
+        declaredCount++;
+      } else if (member.isRequired) {
         return false;
       }
-      const declaredCount = isSparse
-        ? checkInstanceKeys(instance, keys, members)
-        : checkDeclaredNames(instance, firstMember);
-      return (
-        declaredCount !== INVALID &&
-        (additional === undefined || declaredCount === keys?.length || additional.isValid(instance))
-      );
-    },
+    }
+    return (
+      additional === undefined ||
+      declaredCount === Object.keys(instance).length ||
+      additional.isValid(instance)
+    );
   };
+}
+
+/** Looks up each of the instance's names among the declared ones. */
+function createInstanceNameLoop(
+  members: DeclaredMember[],
+  additional: Assertion | undefined,
+): ObjectPredicate {
+  const requiredCount = members.filter(member => member.isRequired).length;
+  const membersByName: Record<string, DeclaredMember | undefined> = Object.create(null);
+  members.forEach(member => (membersByName[member.name] = member));
+  return instance => {
+    let missingCount = requiredCount;
+    let hasUndeclaredName = false;
+    for (const name in instance) {
+      const member = membersByName[name];
+      if (member === undefined) {
+        hasUndeclaredName = true;
+        continue;
+      }
+      const value = instance[name];
+      const { subschema } = member;
+      if (typeof value !== subschema.acceptedTypeof && !subschema.isValid(value)) {
+        return false;
+      }
+      if (member.isRequired) {
+        missingCount--;
+      }
+    }
+    return missingCount === 0 && (!hasUndeclaredName || (additional?.isValid(instance) ?? true));
+  };
+}
+
+function listDeclaredMembers(
+  context: KeywordContext,
+  requiredNames: Set<string>,
+  hasAdditional: boolean,
+): DeclaredMember[] {
+  const members = Object.keys(getKeywordValue(context.node, 'properties') as JsonObject)
+    .map<DeclaredMember>(name => ({
+      name,
+      subschema: context.getSubschema('properties', name),
+      isRequired: requiredNames.has(name),
+      next: null,
+    }))
+    // A member that accepts anything matters only to `required` and `additionalProperties`.
+    .filter(member => member.subschema.node.schema !== true || member.isRequired || hasAdditional);
+  members.forEach((member, index) => (member.next = members[index + 1] ?? null));
+  return members;
 }
 
 function findAssertion(assertions: KeywordAssertion[], name: string): Assertion | undefined {
@@ -117,16 +105,31 @@ export function fuseMemberAssertions(
 ): Assertion[] {
   const separateAssertions = assertions.map(({ assertion }) => assertion);
   const properties = findAssertion(assertions, 'properties');
-  const names =
-    properties && Object.keys(getKeywordValue(context.node, 'properties') as JsonObject);
-  // The loop reads members without Object.hasOwn, so it would see an inherited one.
-  if (names === undefined || names.some(name => name in Object.prototype)) {
+  if (properties === undefined) {
     return separateAssertions;
   }
   const required = findAssertion(assertions, 'required');
+  const requiredNames = new Set(
+    required && (getKeywordValue(context.node, 'required') as string[]),
+  );
   const additional = findAssertion(assertions, 'additionalProperties');
-  const fused = fuseAssertions(names, required, additional, context);
+  const limitsAdditional = getKeywordValue(context.node, 'additionalProperties') !== true;
+  const effectiveAdditional = limitsAdditional ? additional : undefined;
+
+  const members = listDeclaredMembers(context, requiredNames, effectiveAdditional !== undefined);
+  const optionalCount = members.filter(member => !member.isRequired).length;
+  const requiredCount = members.length - optionalCount;
+  const looksUpDeclaredNames =
+    optionalCount <= Math.max(MAX_LOOKED_UP_OPTIONAL_COUNT, requiredCount) &&
+    !members.some(({ name }) => name in Object.prototype);
+  const createLoop = looksUpDeclaredNames ? createDeclaredNameLoop : createInstanceNameLoop;
+  const fused: Assertion<JsonObject> = {
+    instanceType: 'object',
+    isValid: createLoop(members, effectiveAdditional),
+  };
+
+  const coversRequired = requiredCount === requiredNames.size;
   return separateAssertions
-    .filter(assertion => assertion !== required && assertion !== additional)
+    .filter(assertion => assertion !== additional && !(assertion === required && coversRequired))
     .map(assertion => (assertion === properties ? fused : assertion));
 }

@@ -13,6 +13,8 @@ export type ChildKey = string | number;
 export type Assertion<Instance = JsonValue> = {
   /** The methods are called only for instances of this type; all others are valid. */
   instanceType?: JsonType;
+  /** The assertion holds for every instance of these types. */
+  acceptedTypes?: string[];
   /** The boolean pass, which builds no pointers or messages. */
   isValid(instance: Instance): boolean;
   /** `isValid` holds for any number or length above this one, so a fast path can skip the call. */
@@ -20,8 +22,11 @@ export type Assertion<Instance = JsonValue> = {
   /** Likewise for any below this one. */
   safeBelow?: number;
   formatMessage?(): string;
-  /** The error pass of a keyword that can fail in several places. It also runs when none fails. */
-  reportErrors?(instance: Instance, reporter: ErrorReporter): void;
+  /**
+   * The error pass of a keyword that can fail in several places. It also runs when none fails,
+   * unless `isKnownToFail` is true.
+   */
+  reportErrors?(instance: Instance, reporter: ErrorReporter, isKnownToFail?: boolean): void;
   /** For `unevaluated*`: the subschemas applied to `instance` itself whose annotations count. */
   listAppliedSubschemas?(instance: Instance): Subschema[];
   /** For `unevaluated*`: whether this keyword evaluates the member or item at `key`. */
@@ -45,6 +50,8 @@ export type Subschema = {
   /** True when several paths lead to it, so that it could report the same error twice. */
   isShared: boolean;
   getAssertions(): KeywordAssertion[];
+  /** Lists the assertions that an instance of `type` can fail. */
+  getAssertionsForType(type: JsonType): KeywordAssertion[];
 };
 
 /** What a keyword can ask about the schema object that contains it. */

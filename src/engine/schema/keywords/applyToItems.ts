@@ -6,7 +6,8 @@ export function applyToItems(subschema: Subschema, startIndex: number): Assertio
   return {
     instanceType: 'array',
     isValid: items => {
-      for (let index = startIndex; index < items.length; index++) {
+      const { length } = items;
+      for (let index = startIndex; index < length; index++) {
         const item = items[index];
         if (typeof item !== subschema.acceptedTypeof && !subschema.isValid(item)) {
           return false;

@@ -20,5 +20,8 @@ export function compileAdditionalProperties(
       (patternTests.length > 0 && patternTests.some(test => test(name)));
     return isDeclared ? undefined : subschema;
   });
-  return schema === true ? { ...assertion, isValid: () => true } : assertion;
+  if (schema === true) {
+    return { ...assertion, isValid: () => true, reportErrors: () => {} };
+  }
+  return assertion;
 }

@@ -7,8 +7,8 @@ export function compileAnyOf(schemas: JsonValue[], context: KeywordContext): Ass
   const union = createUnion('anyOf', schemas, context);
   return {
     isValid: instance => union.countMatches(instance, 1) === 1,
-    reportErrors: (instance, reporter) => {
-      if (union.countMatches(instance, 1) === 0) {
+    reportErrors: (instance, reporter, isKnownToFail) => {
+      if (isKnownToFail || union.countMatches(instance, 1) === 0) {
         union.reportMismatch(instance, reporter);
       }
     },

@@ -7,8 +7,9 @@ export function compileOneOf(schemas: JsonValue[], context: KeywordContext): Ass
   const union = createUnion('oneOf', schemas, context);
   return {
     isValid: instance => union.countMatches(instance, 2) === 1,
-    reportErrors: (instance, reporter) => {
-      const matchCount = union.countMatches(instance, 2);
+    reportErrors: (instance, reporter, isKnownToFail) => {
+      const matchesNone = isKnownToFail && union.listPossibleBranches(instance).length <= 1;
+      const matchCount = matchesNone ? 0 : union.countMatches(instance, 2);
       if (matchCount === 0) {
         union.reportMismatch(instance, reporter);
       } else if (matchCount > 1) {

@@ -15,5 +15,5 @@ export function compileReference(
   const anchorName = keyword === '$dynamicRef' ? getDynamicAnchorName(reference, target) : null;
   const dynamicTarget = anchorName === null ? undefined : context.findDynamicAnchor(anchorName);
   const subschema = context.getSubschemaAt(dynamicTarget ?? target);
-  return applyInPlace(() => subschema);
+  return { ...applyInPlace(() => subschema), isValid: instance => subschema.isValid(instance) };
 }

@@ -28,6 +28,7 @@ export function formatTypeNames(typeNames: string[]): string {
 export function compileType(value: TypeValue): Assertion {
   const typeNames = listTypeNames(value);
   return {
+    acceptedTypes: typeNames,
     isValid: instance => matchesType(instance, typeNames),
     formatMessage: () => `must be ${formatTypeNames(typeNames)}`,
   };

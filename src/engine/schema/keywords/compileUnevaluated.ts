@@ -15,9 +15,8 @@ function listAppliedAssertions(
   // Iterating a Set also visits the entries that are added meanwhile.
   const subschemas = new Set([start]);
   subschemas.forEach(subschema => {
-    for (const { keyword, assertion } of subschema.getAssertions()) {
-      const isOwn = subschema === start && keyword === ownKeyword;
-      if (!isOwn && (assertion.instanceType ?? instanceType) === instanceType) {
+    for (const { keyword, assertion } of subschema.getAssertionsForType(instanceType)) {
+      if (subschema !== start || keyword !== ownKeyword) {
         applied.push(assertion);
         assertion.listAppliedSubschemas?.(instance).forEach(inner => subschemas.add(inner));
       }

@@ -1,25 +1,45 @@
+import { areValuesEqual } from '../../json/areValuesEqual';
 import { getCanonicalKey } from '../../json/getCanonicalKey';
 import type { JsonValue } from '../../json/types';
-import type { Assertion } from '../evaluation/types';
+import type { Assertion, KeywordContext } from '../evaluation/types';
 import { isComposite } from './isComposite';
 
-function hasUniqueItems(items: JsonValue[]): boolean {
-  if (items.length < 2) {
-    return true;
+/** Up to this many items, comparing every pair is cheaper than building a set. */
+const MAX_PAIRWISE_ITEM_COUNT = 8;
+
+function hasUniquePairs(items: JsonValue[]): boolean {
+  const { length } = items;
+  for (let index = 1; index < length; index++) {
+    const item = items[index];
+    for (let earlierIndex = 0; earlierIndex < index; earlierIndex++) {
+      if (areValuesEqual(item, items[earlierIndex])) {
+        return false;
+      }
+    }
   }
+  return true;
+}
+
+function hasUniqueKeys(items: JsonValue[]): boolean {
   return (
     new Set(items.some(isComposite) ? items.map(getCanonicalKey) : items).size === items.length
   );
 }
 
 /** Requires that no two items are equal (Validation 2020-12, 6.4.3). */
-export function compileUniqueItems(isRequired: boolean): Assertion<JsonValue[]> | null {
+export function compileUniqueItems(
+  isRequired: boolean,
+  { usesFastPaths }: KeywordContext,
+): Assertion<JsonValue[]> | null {
   if (!isRequired) {
     return null;
   }
   return {
     instanceType: 'array',
-    isValid: hasUniqueItems,
+    isValid: items =>
+      usesFastPaths && items.length <= MAX_PAIRWISE_ITEM_COUNT
+        ? hasUniquePairs(items)
+        : hasUniqueKeys(items),
     formatMessage: () => 'must not have duplicate items',
   };
 }

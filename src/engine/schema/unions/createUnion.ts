@@ -1,7 +1,7 @@
-import { isJsonObject } from '../../json/isJsonObject';
 import type { JsonValue } from '../../json/types';
 import type { ErrorReporter } from '../evaluation/ErrorReporter';
 import type { KeywordContext, Subschema } from '../evaluation/types';
+import { createBranchDispatcher } from './createBranchDispatcher';
 import { describeBranch } from './describeBranch';
 import { findDiscriminator } from './findDiscriminator';
 import { selectBranch, type UnionAnalysis } from './selectBranch';
@@ -11,6 +11,8 @@ const MIN_DISPATCHED_BRANCH_COUNT = 3;
 
 /** What `anyOf` and `oneOf` share. */
 export type Union = {
+  /** Leaves out branches that `instance` cannot pass. */
+  listPossibleBranches(instance: JsonValue): Subschema[];
   /** Counts the branches that `instance` passes, and stops at `maxCount`. */
   countMatches(instance: JsonValue, maxCount: number): number;
   /** Reports the errors of the intended branch, for an instance that passes none. */
@@ -21,12 +23,11 @@ export type Union = {
 export function createUnion(keyword: string, schemas: JsonValue[], context: KeywordContext): Union {
   const { document, node } = context;
   const branches = schemas.map((_, index) => context.getSubschema(keyword, index));
-  const allIndexes = branches.map((_, index) => index);
   let analysis: UnionAnalysis | undefined;
 
   function getAnalysis(): UnionAnalysis {
     if (analysis === undefined) {
-      const descriptions = allIndexes.map(index =>
+      const descriptions = branches.map((_, index) =>
         describeBranch(document, document.getSubschema(node, keyword, index)),
       );
       const discriminator = findDiscriminator(document, descriptions);
@@ -42,27 +43,17 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
     return analysis;
   }
 
-  const isDispatched = context.usesFastPaths && branches.length >= MIN_DISPATCHED_BRANCH_COUNT;
-
-  /** A fast path: leaves out the branches that the discriminator's value rules out. */
-  function listPossibleIndexes(instance: JsonValue): number[] {
-    if (!isJsonObject(instance)) {
-      return allIndexes;
-    }
-    const { discriminator } = analysis ?? getAnalysis();
-    if (discriminator === null || !Object.hasOwn(instance, discriminator.name)) {
-      return allIndexes;
-    }
-    const { name, indexesByValue, unrestrictedIndexes } = discriminator;
-    const indexes = indexesByValue.get(instance[name]) ?? [];
-    return unrestrictedIndexes.length === 0 ? indexes : indexes.concat(unrestrictedIndexes);
-  }
+  const listPossibleBranches =
+    context.usesFastPaths && branches.length >= MIN_DISPATCHED_BRANCH_COUNT
+      ? createBranchDispatcher(getAnalysis())
+      : () => branches;
 
   function countMatches(instance: JsonValue, maxCount: number): number {
-    const indexes = isDispatched ? listPossibleIndexes(instance) : allIndexes;
+    const possibleBranches = listPossibleBranches(instance);
+    const { length } = possibleBranches;
     let matchCount = 0;
-    for (let position = 0; position < indexes.length && matchCount < maxCount; position++) {
-      const branch = branches[indexes[position]];
+    for (let index = 0; index < length && matchCount < maxCount; index++) {
+      const branch = possibleBranches[index];
       if (typeof instance === branch.acceptedTypeof || branch.isValid(instance)) {
         matchCount++;
       }
@@ -88,12 +79,10 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
   }
 
   function listAppliedBranches(instance: JsonValue): Subschema[] {
-    const matches = (isDispatched ? listPossibleIndexes(instance) : allIndexes)
-      .map(index => branches[index])
-      .filter(branch => branch.isValid(instance));
+    const matches = listPossibleBranches(instance).filter(branch => branch.isValid(instance));
     // Without a match the schema fails anyway, and its members need no second error as unevaluated.
     return matches.length > 0 ? matches : branches;
   }
 
-  return { countMatches, reportMismatch, listAppliedBranches };
+  return { listPossibleBranches, countMatches, reportMismatch, listAppliedBranches };
 }

@@ -21,16 +21,34 @@ export type UnionAnalysis = {
 /** The index of the intended branch, or the message that says why there is none. */
 export type BranchSelection = number | string;
 
-type Closeness = { index: number; declaredCount: number; errorCount: number; isNested: boolean };
+type Closeness = { index: number; errorCount: number; isNested: boolean };
 
 function formatNoMatch({ keyword, branches }: UnionAnalysis): string {
   return `must match one of the ${branches.length} branches of ${keyword}`;
 }
 
-function countDeclaredMembers({ propertyOwners }: BranchDescription, instance: JsonValue): number {
-  const declarations = propertyOwners.map(getDeclaredProperties);
-  const names = isJsonObject(instance) ? Object.keys(instance) : [];
-  return names.filter(name => declarations.some(declared => Object.hasOwn(declared, name))).length;
+function countDeclaredMembers({ propertyOwners }: BranchDescription, names: string[]): number {
+  let declaredCount = 0;
+  for (let nameIndex = 0; nameIndex < names.length; nameIndex++) {
+    for (let ownerIndex = 0; ownerIndex < propertyOwners.length; ownerIndex++) {
+      if (Object.hasOwn(getDeclaredProperties(propertyOwners[ownerIndex]), names[nameIndex])) {
+        declaredCount++;
+        break;
+      }
+    }
+  }
+  return declaredCount;
+}
+
+/** Lists the branches that declare the most members of `instance`. It is empty if none has any. */
+function listMostDeclaring(union: UnionAnalysis, indexes: number[], instance: JsonValue): number[] {
+  if (!isJsonObject(instance)) {
+    return [];
+  }
+  const names = Object.keys(instance);
+  const counts = indexes.map(index => countDeclaredMembers(union.descriptions[index], names));
+  const maxCount = counts.reduce((left, right) => Math.max(left, right), 1);
+  return indexes.filter((_, position) => counts[position] === maxCount);
 }
 
 function measureCloseness(union: UnionAnalysis, index: number, instance: JsonValue): Closeness {
@@ -40,21 +58,16 @@ function measureCloseness(union: UnionAnalysis, index: number, instance: JsonVal
   trial.reportSubschema(branch, instance);
   return {
     index,
-    declaredCount: countDeclaredMembers(union.descriptions[index], instance),
     errorCount: trial.errors.length + trial.omittedCount,
     isNested: trial.errors[0].instancePointer !== '',
   };
 }
 
-/** Prefers the branch that declares the most members, then fewer errors, then errors further in. */
 function compareCloseness(left: Closeness, right: Closeness): number {
-  return (
-    right.declaredCount - left.declaredCount ||
-    left.errorCount - right.errorCount ||
-    Number(right.isNested) - Number(left.isNested)
-  );
+  return left.errorCount - right.errorCount || Number(right.isNested) - Number(left.isNested);
 }
 
+/** Prefers the branch that declares the most members, then fewer errors, then errors further in. */
 function selectClosest(
   union: UnionAnalysis,
   indexes: number[],
@@ -63,11 +76,15 @@ function selectClosest(
   if (indexes.length === 1) {
     return indexes[0];
   }
-  const [best, second] = indexes
+  const declaringIndexes = listMostDeclaring(union, indexes, instance);
+  if (declaringIndexes.length === 1) {
+    return declaringIndexes[0];
+  }
+  const isDeclared = declaringIndexes.length > 0;
+  const [best, second] = (isDeclared ? declaringIndexes : indexes)
     .map(index => measureCloseness(union, index, instance))
     .sort((left, right) => compareCloseness(left, right) || left.index - right.index);
-  const isPlausible = best.declaredCount > 0 || best.isNested || compareCloseness(best, second) < 0;
-  if (isPlausible) {
+  if (isDeclared || best.isNested || compareCloseness(best, second) < 0) {
     return best.index;
   }
   const valueLists = indexes.map(index => union.descriptions[index].allowedValues);
@@ -83,6 +100,12 @@ function acceptsType({ typeNames }: BranchDescription, type: JsonType): boolean 
     typeNames.includes(type) ||
     (type === 'number' && typeNames.includes('integer'))
   );
+}
+
+export function listIndexesForType(union: UnionAnalysis, type: JsonType): number[] {
+  return (union.indexesByType[type] ??= union.descriptions.flatMap((description, index) =>
+    acceptsType(description, type) ? [index] : [],
+  ));
 }
 
 function formatDiscriminatorMismatch({ name, indexesByValue }: Discriminator): string {
@@ -101,20 +124,18 @@ function formatTypeMismatch({ descriptions }: UnionAnalysis): string {
 export function selectBranch(union: UnionAnalysis, instance: JsonValue): BranchSelection {
   const { descriptions, discriminator, messages } = union;
   const type = getJsonType(instance);
-  const isTypeAccepted = (index: number): boolean => acceptsType(descriptions[index], type);
 
   if (discriminator && isJsonObject(instance) && Object.hasOwn(instance, discriminator.name)) {
     const { name, indexesByValue, unrestrictedIndexes } = discriminator;
     const indexes =
-      indexesByValue.get(instance[name]) ?? unrestrictedIndexes.filter(isTypeAccepted);
+      indexesByValue.get(instance[name]) ??
+      unrestrictedIndexes.filter(index => acceptsType(descriptions[index], type));
     return indexes.length > 0
       ? selectClosest(union, indexes, instance)
       : (messages.discriminator ??= formatDiscriminatorMismatch(discriminator));
   }
 
-  const indexes = (union.indexesByType[type] ??= descriptions
-    .map((_, index) => index)
-    .filter(isTypeAccepted));
+  const indexes = listIndexesForType(union, type);
   return indexes.length > 0
     ? selectClosest(union, indexes, instance)
     : (messages.type ??= formatTypeMismatch(union));

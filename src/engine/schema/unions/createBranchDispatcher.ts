@@ -1,0 +1,28 @@
+import { getJsonType } from '../../json/getJsonType';
+import type { JsonObject, JsonType, JsonValue } from '../../json/types';
+import type { Subschema } from '../evaluation/types';
+import { listIndexesForType, type UnionAnalysis } from './selectBranch';
+
+/** A fast path: leaves out the branches that the instance's type or discriminator rules out. */
+export function createBranchDispatcher(union: UnionAnalysis): (instance: JsonValue) => Subschema[] {
+  const { branches, discriminator } = union;
+  const getBranches = (indexes: number[]): Subschema[] => indexes.map(index => branches[index]);
+  const branchesByType: Partial<Record<JsonType, Subschema[]>> = {};
+  const unrestrictedBranches = getBranches(discriminator?.unrestrictedIndexes ?? []);
+  const branchesByValue = new Map<JsonValue, Subschema[]>();
+  discriminator?.indexesByValue.forEach((indexes, value) =>
+    branchesByValue.set(value, getBranches(indexes)),
+  );
+
+  return instance => {
+    const type = getJsonType(instance);
+    const object = instance as JsonObject;
+    if (type !== 'object' || discriminator === null || !Object.hasOwn(object, discriminator.name)) {
+      return (branchesByType[type] ??= getBranches(listIndexesForType(union, type)));
+    }
+    const listedBranches = branchesByValue.get(object[discriminator.name]) ?? [];
+    return unrestrictedBranches.length === 0
+      ? listedBranches
+      : listedBranches.concat(unrestrictedBranches);
+  };
+}
