@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { formatCount } from '../models/formatCount';
 import { createStylesHook } from '../theme/createStylesHook';
 import { PAGE_PADDING, radii, spacing } from '../theme/metrics';
 import { TONES, type Tone } from '../theme/tones';
 import { useTheme } from '../theme/useTheme';
-import { formatCount } from './formatters/formatCount';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

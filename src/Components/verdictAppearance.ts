@@ -1,6 +1,7 @@
 import type { Verdict } from '../engine/replay/types';
+import { formatQuantity } from '../models/formatCount';
+import { VERDICT_LABELS } from '../models/labels';
 import type { Tone } from '../theme/tones';
-import { formatQuantity } from './formatters/formatCount';
 import type { IconName } from './Icon';
 
 type VerdictAppearance = {
@@ -14,7 +15,7 @@ type VerdictAppearance = {
 
 export const VERDICT_APPEARANCE: Record<Verdict, VerdictAppearance> = {
   regression: {
-    label: 'Regression',
+    label: VERDICT_LABELS.regression,
     description: 'Passes baseline, fails candidate',
     tone: 'danger',
     icon: 'arrow-down-bold-circle',
@@ -22,7 +23,7 @@ export const VERDICT_APPEARANCE: Record<Verdict, VerdictAppearance> = {
     plural: 'regressions',
   },
   still_failing: {
-    label: 'Still failing',
+    label: VERDICT_LABELS.still_failing,
     description: 'Fails baseline and candidate',
     tone: 'warning',
     icon: 'minus-circle',
@@ -30,7 +31,7 @@ export const VERDICT_APPEARANCE: Record<Verdict, VerdictAppearance> = {
     plural: 'still failing',
   },
   recovered: {
-    label: 'Recovered',
+    label: VERDICT_LABELS.recovered,
     description: 'Fails baseline, passes candidate',
     tone: 'info',
     icon: 'arrow-up-bold-circle',
@@ -38,7 +39,7 @@ export const VERDICT_APPEARANCE: Record<Verdict, VerdictAppearance> = {
     plural: 'recovered',
   },
   stable: {
-    label: 'Stable',
+    label: VERDICT_LABELS.stable,
     description: 'Passes baseline and candidate',
     tone: 'success',
     icon: 'check-circle',
@@ -46,7 +47,7 @@ export const VERDICT_APPEARANCE: Record<Verdict, VerdictAppearance> = {
     plural: 'stable',
   },
   parse_error: {
-    label: 'Parse error',
+    label: VERDICT_LABELS.parse_error,
     description: 'Not valid JSON, so it was not validated',
     tone: 'neutral',
     icon: 'alert-circle',

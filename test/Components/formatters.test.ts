@@ -1,7 +1,7 @@
 import { formatBytes } from '../../src/Components/formatters/formatBytes';
-import { formatQuantity } from '../../src/Components/formatters/formatCount';
 import { formatRelativeTime } from '../../src/Components/formatters/formatTime';
 import { truncateMiddle } from '../../src/Components/formatters/truncateMiddle';
+import { formatQuantity } from '../../src/models/formatCount';
 
 test.each([
   [0, '0 payloads'],

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
-import { formatQuantity } from './formatCount';
+import { formatQuantity } from '../../models/formatCount';
 
 const MINUTES_PER_HOUR = 60;
 const DAYS_PER_WEEK = 7;

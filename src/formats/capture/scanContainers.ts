@@ -4,7 +4,7 @@
 import { getSourcePosition } from '../../engine/json/getSourcePosition';
 import { skipString, skipValue, skipWhitespace } from '../../engine/json/scanner';
 import type { SourceRange } from '../../engine/json/types';
-import { formatCount } from '../formatCount';
+import { formatCount } from '../../models/formatCount';
 import { FormatError } from '../FormatError';
 
 function throwSyntaxError(text: string, offset: number, problem: string): never {

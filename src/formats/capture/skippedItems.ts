@@ -1,4 +1,4 @@
-import { formatQuantity } from '../formatCount';
+import { formatQuantity } from '../../models/formatCount';
 
 export type SkipReason =
   | 'payloadTooLarge'

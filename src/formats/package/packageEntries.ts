@@ -1,6 +1,6 @@
+import { formatCount } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';
 import { assertSize } from '../assertSize';
-import { formatCount } from '../formatCount';
 import { FormatError } from '../FormatError';
 import { MAX_ENTRY_BYTES } from '../zip/groupEntries';
 import type { ZipEntry } from '../zip/types';

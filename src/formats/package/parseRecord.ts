@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { formatCount } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';
 import { tryDecodeUtf8 } from '../../models/utf8';
-import { formatCount } from '../formatCount';
 import { FormatError } from '../FormatError';
 import type { NamedBytes } from '../zip/types';
 

@@ -1,6 +1,6 @@
 import type { UnsupportedKeyword } from '../../engine/schema/types';
+import { REPORT_DISCLAIMER } from '../../models/labels';
 import type { ReplayResultWithEvidence } from '../../models/replay';
-import { REPORT_DISCLAIMER } from './reportText';
 import type { ReportSummary, ResultChunk } from './types';
 
 // Members are listed one by one, so that a change to an internal type cannot change the format.

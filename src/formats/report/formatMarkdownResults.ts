@@ -1,9 +1,9 @@
 import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaSide } from '../../engine/schema/types';
+import { formatCount, formatQuantity } from '../../models/formatCount';
+import { VERDICT_LABELS } from '../../models/labels';
 import { type ReplayResultWithEvidence, VERDICT_COUNT_KEYS } from '../../models/replay';
-import { formatCount, formatQuantity } from '../formatCount';
 import { formatCodeSpan, formatPointer, formatProse } from './markdownText';
-import { VERDICT_LABELS } from './reportText';
 import type { ResultChunk } from './types';
 
 const SIDE_LABELS: Record<SchemaSide, string> = { baseline: 'Baseline', candidate: 'Candidate' };

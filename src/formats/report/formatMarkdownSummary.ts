@@ -1,4 +1,6 @@
 import type { SchemaSide } from '../../engine/schema/types';
+import { formatCount, formatQuantity } from '../../models/formatCount';
+import { PROFILE_LABELS, REPORT_DISCLAIMER, VERDICT_LABELS } from '../../models/labels';
 import {
   type ReplayRun,
   VERDICT_COUNT_KEYS,
@@ -6,9 +8,7 @@ import {
   VERDICTS,
 } from '../../models/replay';
 import { SCHEMA_SIDES } from '../../models/schema';
-import { formatCount, formatQuantity } from '../formatCount';
 import { formatCodeSpan, formatPointer, formatProse } from './markdownText';
-import { PROFILE_LABELS, REPORT_DISCLAIMER, VERDICT_LABELS } from './reportText';
 import type { ReportScope, ReportSummary } from './types';
 
 const MAX_LISTED_KEYWORD_COUNT = 20;

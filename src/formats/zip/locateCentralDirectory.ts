@@ -1,4 +1,4 @@
-import { formatCount } from '../formatCount';
+import { formatCount } from '../../models/formatCount';
 import { FormatError } from '../FormatError';
 import {
   createDataView,

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FilterChips } from '../../Components/FilterChips';
-import { formatCount } from '../../Components/formatters/formatCount';
 import { SectionHeading } from '../../Components/SectionHeading';
 import { SegmentedControl } from '../../Components/SegmentedControl';
 import { TextField } from '../../Components/TextField';
 import type { CaptureSummary, HarOptions, ValueCount } from '../../formats/capture/types';
+import { formatCount } from '../../models/formatCount';
 import { spacing } from '../../theme/metrics';
 
 const BODY_SIDES = [

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { BottomActionBar } from '../../Components/BottomActionBar';
 import { Button } from '../../Components/Button';
 import { ButtonRow } from '../../Components/ButtonRow';
-import { formatCount } from '../../Components/formatters/formatCount';
+import { formatCount } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';
 import { useWorkspace } from '../hooks/useWorkspace';
 import type { PayloadSelection } from './usePayloadSelection';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner } from '../../Components/Banner';
-import { formatCount } from '../../Components/formatters/formatCount';
+import { formatCount } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';
 import { selectHasDraft } from '../../store/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatQuantity } from '../../Components/formatters/formatCount';
+import { formatQuantity } from '../../models/formatCount';
 import { SectionFrame } from '../frames/SectionFrame';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { CorpusAside } from './CorpusAside';

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../Components/Card';
 import { formatBytes } from '../../Components/formatters/formatBytes';
-import { formatCount } from '../../Components/formatters/formatCount';
 import { LinkButton } from '../../Components/LinkButton';
 import { Tag } from '../../Components/Tag';
 import { Text } from '../../Components/Text';
 import type { SkipGroup, SkipReason } from '../../formats/capture/skippedItems';
+import { formatCount } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';
 import { spacing } from '../../theme/metrics';
 

@@ -1,4 +1,4 @@
-import { formatQuantity } from '../../Components/formatters/formatCount';
+import { formatQuantity } from '../../models/formatCount';
 import type { ImportSummary } from '../../store/imports/types';
 
 /** For example "Imported 12 payloads, 1 with a parse error". */

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../Components/Button';
 import { Dialog } from '../../Components/dialogs/Dialog';
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { showToast } from '../../Components/Toast';
 import { isCaptureFileName } from '../../formats/capture/fileNames';
 import { countSkippedItems } from '../../formats/capture/skippedItems';
+import { formatQuantity } from '../../models/formatCount';
 import { useAppDispatch } from '../../store/hooks';
 import { importFiles } from '../../store/imports/importFiles';
 import type { FileSelection, ImportSummary } from '../../store/imports/types';

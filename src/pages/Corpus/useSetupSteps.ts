@@ -1,4 +1,4 @@
-import { formatQuantity } from '../../Components/formatters/formatCount';
+import { formatQuantity } from '../../models/formatCount';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { showSchema, showSection } from '../../store/navigation/navigationSlice';

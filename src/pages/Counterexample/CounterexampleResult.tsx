@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../Components/Card';
-import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
 import { LinkButton } from '../../Components/LinkButton';
 import { ListRow } from '../../Components/ListRow';
 import { Row } from '../../Components/Row';
 import { SectionHeading } from '../../Components/SectionHeading';
 import { SourceExcerpt } from '../../Components/SourceExcerpt';
+import { formatCount, formatQuantity } from '../../models/formatCount';
+import { SIDE_LABELS } from '../../models/labels';
 import type { ExplainedCounterexample } from '../../store/diff/types';
 import { useAppDispatch } from '../../store/hooks';
 import { pushDetail, showSchema } from '../../store/navigation/navigationSlice';
 import { ErrorTitle } from '../Evidence/ErrorTitle';
 import { SchemaPointerRow } from '../Evidence/SchemaPointerRow';
 import { useCopyText } from '../hooks/useCopyText';
-import { SIDE_LABELS } from '../text/labels';
 import { ConsequenceCard } from './ConsequenceCard';
 
 type CounterexampleResultProps = { counterexample: ExplainedCounterexample };

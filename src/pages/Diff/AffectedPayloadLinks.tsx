@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { LinkButton } from '../../Components/LinkButton';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
+import { formatQuantity } from '../../models/formatCount';
 import type { EntryImpact } from '../../store/diff/types';
 import { useAppDispatch } from '../../store/hooks';
 import { showLinkedSection } from '../../store/navigation/navigationSlice';

@@ -1,6 +1,6 @@
-import { formatCount } from '../../Components/formatters/formatCount';
 import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
+import { formatCount } from '../../models/formatCount';
 import { formatLongPointer } from '../Evidence/formatLongPointer';
 import { DIRECTION_APPEARANCE, DIRECTIONS } from './directionAppearance';
 

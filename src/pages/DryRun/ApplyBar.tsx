@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { BottomActionBar } from '../../Components/BottomActionBar';
 import { Button } from '../../Components/Button';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
-import { Dialog } from '../../Components/dialogs/Dialog';
-import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
+import { NoticeDialog } from '../../Components/dialogs/NoticeDialog';
 import type { Failure } from '../../models/failure';
+import { formatCount, formatQuantity } from '../../models/formatCount';
 import { discardDrafts } from '../../store/drafts/discardDrafts';
 import { useAppDispatch } from '../../store/hooks';
 import { replaceDetail } from '../../store/navigation/navigationSlice';
@@ -68,11 +68,10 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
         />
       )}
       {proofFailure && (
-        <Dialog
+        <NoticeDialog
           title="Proof failed"
           message={describeFailure(proofFailure)}
           onClose={() => setProofFailure(null)}
-          footer={<Button label="OK" onPress={() => setProofFailure(null)} />}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../Components/Button';
 import { EmptyState } from '../../Components/EmptyState';
-import { formatQuantity } from '../../Components/formatters/formatCount';
+import { formatQuantity } from '../../models/formatCount';
 import { getSchemaPairKey, getSchemaPairReference } from '../../models/schema';
 import { useAppSelector } from '../../store/hooks';
 import { selectForegroundJob } from '../../store/jobs/jobsSlice';

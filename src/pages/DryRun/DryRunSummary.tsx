@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
 import { Icon } from '../../Components/Icon';
 import { Text } from '../../Components/Text';
 import { VERDICT_APPEARANCE } from '../../Components/verdictAppearance';
+import { formatCount, formatQuantity } from '../../models/formatCount';
 import type { DryRun, DryRunTarget } from '../../store/patches/types';
 import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';

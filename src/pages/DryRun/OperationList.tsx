@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../Components/Card';
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { formatPointer } from '../../Components/formatters/formatPointer';
 import { JsonText } from '../../Components/JsonText';
 import { Row } from '../../Components/Row';
 import { Tag } from '../../Components/Tag';
 import { Text } from '../../Components/Text';
 import type { OperationRecord } from '../../engine/patch/types';
+import { formatQuantity } from '../../models/formatCount';
 import type { OperationSummary } from '../../store/patches/types';
 import { spacing } from '../../theme/metrics';
 

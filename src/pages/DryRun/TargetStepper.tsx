@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../Components/formatters/formatCount';
 import { Icon } from '../../Components/Icon';
 import { IconButton } from '../../Components/IconButton';
 import { SectionHeading } from '../../Components/SectionHeading';
 import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
+import { formatCount } from '../../models/formatCount';
 import { spacing } from '../../theme/metrics';
 
 type TargetStepperProps = {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../Components/CardSegment';
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { Icon } from '../../Components/Icon';
 import { Row } from '../../Components/Row';
 import { Text } from '../../Components/Text';
 import type { OtherBranch } from '../../engine/replay/createReplayer';
+import { formatQuantity } from '../../models/formatCount';
 import { spacing } from '../../theme/metrics';
 import { formatLongPointer } from './formatLongPointer';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Card } from '../../Components/Card';
 import { FingerprintRow } from '../../Components/FingerprintRow';
 import { SectionHeading } from '../../Components/SectionHeading';
+import { SIDE_LABELS } from '../../models/labels';
 import { useCopyText } from '../hooks/useCopyText';
-import { SIDE_LABELS } from '../text/labels';
 import type { ReplayedPayload } from './findReplayedPayload';
 
 export function FingerprintSection({ payload }: { payload: ReplayedPayload }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../Components/Card';
-import { formatCount } from '../../Components/formatters/formatCount';
 import { ListRow } from '../../Components/ListRow';
 import { SectionHeading } from '../../Components/SectionHeading';
 import { SourceExcerpt } from '../../Components/SourceExcerpt';
 import type { ParseError } from '../../engine/json/types';
+import { formatCount } from '../../models/formatCount';
 import { readPayloadExcerpt } from '../../store/evidence/evidenceQueries';
 import { useQuery } from '../hooks/useQuery';
 import type { ReplayedPayload } from './findReplayedPayload';

@@ -1,8 +1,8 @@
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import type { OtherBranch } from '../../engine/replay/createReplayer';
 import type { SchemaSide } from '../../engine/schema/types';
+import { formatQuantity } from '../../models/formatCount';
+import { SIDE_LABELS } from '../../models/labels';
 import type { Evidence, ReplayRun } from '../../models/replay';
-import { SIDE_LABELS } from '../text/labels';
 
 /** `errorIndex` is an index into `Evidence.errors`. */
 export type EvidenceItem = { key: string } & (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { formatCount } from '../../Components/formatters/formatCount';
 import type { IconName } from '../../Components/Icon';
 import { IconButton } from '../../Components/IconButton';
+import { formatCount } from '../../models/formatCount';
 import type { ReplayResult } from '../../models/replay';
 import { useAppSelector } from '../../store/hooks';
 import { selectFilteredResults } from '../../store/replay/replaySelectors';

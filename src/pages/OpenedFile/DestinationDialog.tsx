@@ -15,9 +15,9 @@ import { createProject } from '../../store/projects/createProject';
 import { selectProjectListState } from '../../store/projects/projectsSlice';
 import { selectOpenProjectId } from '../../store/workspace/workspaceSlice';
 import { useSubmitName } from '../hooks/useSubmitName';
+import { quoteName } from '../text/quoteName';
 import { FILE_ROLES, type FileDestination, type FileRole } from './fileRoles';
 import { ProjectChoices } from './ProjectChoices';
-import { quoteFileName } from './quoteFileName';
 
 type DestinationDialogProps = {
   file: LocalFile;
@@ -69,7 +69,7 @@ export function DestinationDialog({
   const size = formatBytes(file.sizeBytes);
   return (
     <Dialog
-      title={`Import ${quoteFileName(file)}`}
+      title={`Import ${quoteName(file.name)}`}
       message={kind === 'capture' ? `A capture of payloads · ${size}` : size}
       onClose={onDismiss}
       footer={

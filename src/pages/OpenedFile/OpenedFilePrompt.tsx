@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { NoticeDialog } from '../../Components/dialogs/NoticeDialog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { dismissOpenedFile } from '../../store/openedFiles/dismissOpenedFile';
 import { selectWaitReason } from '../../store/openedFiles/selectWaitReason';
 import type { OpenedFile } from '../../store/openedFiles/types';
+import { describeFailure } from '../text/describeFailure';
 import { DestinationDialog } from './DestinationDialog';
-import { UnusableFileDialog } from './UnusableFileDialog';
 import type { OpenedFileFlows } from './useOpenedFileFlows';
 import { WaitingFileDialog } from './WaitingFileDialog';
 
@@ -32,7 +33,11 @@ export function OpenedFilePrompt({
 
   if (openedFile.kind === 'unusable') {
     return waitReason === 'job' ? null : (
-      <UnusableFileDialog failure={openedFile.failure} onClose={dismissFile} />
+      <NoticeDialog
+        title="This file cannot be opened"
+        message={describeFailure(openedFile.failure)}
+        onClose={dismissFile}
+      />
     );
   }
   if (waitReason !== null) {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../Components/Card';
 import { ChoiceRow } from '../../Components/ChoiceRow';
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { Text } from '../../Components/Text';
+import { formatQuantity } from '../../models/formatCount';
 import type { Project } from '../../models/project';
 
 type ProjectChoicesProps = {

@@ -3,7 +3,7 @@ import { Dialog } from '../../Components/dialogs/Dialog';
 import { DialogButtons } from '../../Components/dialogs/DialogButtons';
 import type { WaitReason } from '../../store/openedFiles/selectWaitReason';
 import type { LocalFile } from '../../store/openedFiles/types';
-import { quoteFileName } from './quoteFileName';
+import { quoteName } from '../text/quoteName';
 
 type WaitingFileDialogProps = { file: LocalFile; reason: WaitReason; onDismiss(): void };
 
@@ -25,7 +25,7 @@ export function WaitingFileDialog({
   }
   return (
     <Dialog
-      title={`${quoteFileName(file)} is waiting`}
+      title={`${quoteName(file.name)} is waiting`}
       message={MESSAGES[reason]}
       onClose={acknowledgeMessage}
       footer={

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Button } from '../../Components/Button';
-import { Dialog } from '../../Components/dialogs/Dialog';
+import { NoticeDialog } from '../../Components/dialogs/NoticeDialog';
 import { showToast } from '../../Components/Toast';
 import { useAppDispatch } from '../../store/hooks';
 import { showProject } from '../../store/navigation/navigationSlice';
@@ -36,11 +35,10 @@ export function useOpenPackage(): OpenPackageAction {
     start: () => openAndShowProject(),
     openFile: openAndShowProject,
     dialog: invalidReason !== null && (
-      <Dialog
+      <NoticeDialog
         title="Not a valid project package"
         message={`${invalidReason} Nothing was imported.`}
         onClose={closeDialog}
-        footer={<Button label="OK" onPress={closeDialog} />}
       />
     ),
   };

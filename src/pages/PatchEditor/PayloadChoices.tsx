@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ChoiceRow } from '../../Components/ChoiceRow';
-import { formatCount } from '../../Components/formatters/formatCount';
 import { Tag } from '../../Components/Tag';
 import { Text } from '../../Components/Text';
 import { VerdictTag } from '../../Components/VerdictTag';
+import { formatCount } from '../../models/formatCount';
 import type { Payload } from '../../models/payload';
 import { isPatchable } from '../../store/patches/listTargets';
 import type { TargetSelection } from '../../store/patches/types';

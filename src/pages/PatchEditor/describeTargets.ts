@@ -1,6 +1,6 @@
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { formatPointer } from '../../Components/formatters/formatPointer';
 import type { Cause } from '../../engine/causes/types';
+import { formatQuantity } from '../../models/formatCount';
 import type { Payload } from '../../models/payload';
 import type { TargetSelection } from '../../store/patches/types';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { BottomActionBar } from '../../Components/BottomActionBar';
 import { Button } from '../../Components/Button';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
-import { formatQuantity } from '../../Components/formatters/formatCount';
+import { formatQuantity } from '../../models/formatCount';
 import { applyInverse } from '../../store/patches/applyInverse';
 import { useRunAction } from '../hooks/useRunAction';
 import { useWorkspace } from '../hooks/useWorkspace';

@@ -1,4 +1,4 @@
-import { formatQuantity } from '../../Components/formatters/formatCount';
+import { formatQuantity } from '../../models/formatCount';
 import { getPatchRunStatus, type PatchRun, type PatchTarget } from '../../models/patchRun';
 import type { Outcome } from '../DryRun/OutcomeCard';
 import { describeFailedIndex, TARGET_APPEARANCE } from './targetAppearance';

@@ -1,5 +1,5 @@
-import { formatCount } from '../../Components/formatters/formatCount';
 import type { IconName } from '../../Components/Icon';
+import { formatCount } from '../../models/formatCount';
 import type { TargetState } from '../../store/patches/classifyTargets';
 import type { Tone } from '../../theme/tones';
 

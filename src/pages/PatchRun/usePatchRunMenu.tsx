@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { showToast } from '../../Components/Toast';
+import { formatQuantity } from '../../models/formatCount';
 import type { PatchRun } from '../../models/patchRun';
 import { readContentText } from '../../store/content/readContentText';
 import { useAppDispatch } from '../../store/hooks';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../Components/Card';
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { formatRelativeTime } from '../../Components/formatters/formatTime';
 import { formatVerdictCounts } from '../../Components/formatters/formatVerdictCounts';
 import { IconButton } from '../../Components/IconButton';
@@ -10,6 +9,7 @@ import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
 import { VerdictBar } from '../../Components/VerdictBar';
 import { VerdictCountTags } from '../../Components/VerdictCountTags';
+import { formatQuantity } from '../../models/formatCount';
 import type { Project } from '../../models/project';
 import { spacing } from '../../theme/metrics';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { BottomActionBar } from '../../Components/BottomActionBar';
 import { Button } from '../../Components/Button';
+import { CardGrid } from '../../Components/CardGrid';
 import { ErrorState } from '../../Components/ErrorState';
 import { Header } from '../../Components/Header';
 import { IconButton } from '../../Components/IconButton';
@@ -15,9 +16,11 @@ import { useLayout } from '../../theme/useLayout';
 import { useOpenPackage } from '../Package/useOpenPackage';
 import { describeFailure } from '../text/describeFailure';
 import { FirstLaunchState } from './FirstLaunchState';
-import { ProjectGrid } from './ProjectGrid';
+import { ProjectCard } from './ProjectCard';
 import { useCreateProject } from './useCreateProject';
 import { useProjectMenu } from './useProjectMenu';
+
+const MIN_CARD_WIDTH = 350;
 
 function ProjectListContent({ onOpenMenu }: { onOpenMenu(project: Project): void }): ReactElement {
   const dispatch = useAppDispatch();
@@ -42,7 +45,19 @@ function ProjectListContent({ onOpenMenu }: { onOpenMenu(project: Project): void
   if (listState.value.length === 0) {
     return <FirstLaunchState />;
   }
-  return <ProjectGrid projects={listState.value} onOpen={openProject} onOpenMenu={onOpenMenu} />;
+  return (
+    <CardGrid
+      items={listState.value}
+      minColumnWidth={MIN_CARD_WIDTH}
+      renderCard={project => (
+        <ProjectCard
+          project={project}
+          onOpen={() => openProject(project)}
+          onOpenMenu={() => onOpenMenu(project)}
+        />
+      )}
+    />
+  );
 }
 
 export function ProjectListPage(): ReactElement {

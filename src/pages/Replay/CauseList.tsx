@@ -1,7 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../Components/Card';
-import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
 import { formatPointer } from '../../Components/formatters/formatPointer';
 import { Icon } from '../../Components/Icon';
 import { Row } from '../../Components/Row';
@@ -10,6 +9,7 @@ import { Tag } from '../../Components/Tag';
 import { Text } from '../../Components/Text';
 import { encodeCause } from '../../engine/causes/findCauses';
 import type { Cause } from '../../engine/causes/types';
+import { formatCount, formatQuantity } from '../../models/formatCount';
 import type { LatestReplay } from '../../models/workspace';
 import { readCausePayloadIds } from '../../store/replay/readCausePayloadIds';
 import { useRunAction } from '../hooks/useRunAction';

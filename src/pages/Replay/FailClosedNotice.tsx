@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../Components/Banner';
 import { Button } from '../../Components/Button';
 import { Card } from '../../Components/Card';
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { formatPointer } from '../../Components/formatters/formatPointer';
 import { ListRow } from '../../Components/ListRow';
 import type { SchemaSide, UnsupportedKeyword } from '../../engine/schema/types';
+import { formatQuantity } from '../../models/formatCount';
+import { PROFILE_LABELS, SIDE_LABELS } from '../../models/labels';
 import type { ReplayRun } from '../../models/replay';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { updateSchemaOptions } from '../../store/schemas/updateSchemaOptions';
@@ -14,7 +15,6 @@ import { spacing } from '../../theme/metrics';
 import { useReplay } from '../hooks/useReplay';
 import { useRunAction } from '../hooks/useRunAction';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { PROFILE_LABELS, SIDE_LABELS } from '../text/labels';
 import { useShowRunSchema } from './useShowRunSchema';
 
 const CONSEQUENCES: Record<SchemaSide, string> = {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../Components/Button';
 import { EmptyState } from '../../Components/EmptyState';
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { PageScrollView } from '../../Components/PageScrollView';
+import { formatQuantity } from '../../models/formatCount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { showSection } from '../../store/navigation/navigationSlice';
 import { selectWasReplayCancelled } from '../../store/replay/replaySlice';

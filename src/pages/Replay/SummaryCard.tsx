@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../Components/Card';
-import { formatCount } from '../../Components/formatters/formatCount';
 import { formatRelativeTime } from '../../Components/formatters/formatTime';
 import { Row } from '../../Components/Row';
 import { Text } from '../../Components/Text';
 import { VerdictBar } from '../../Components/VerdictBar';
+import { formatCount } from '../../models/formatCount';
 import type { LatestReplay } from '../../models/workspace';
 import { useAppDispatch } from '../../store/hooks';
 import { showLinkedSection, showSchema } from '../../store/navigation/navigationSlice';

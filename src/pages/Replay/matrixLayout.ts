@@ -1,7 +1,7 @@
 import type { SchemaSide } from '../../engine/schema/types';
+import { SIDE_LABELS } from '../../models/labels';
 import type { ReplayResult } from '../../models/replay';
 import { MAX_FONT_SCALE } from '../../theme/typography';
-import { SIDE_LABELS } from '../text/labels';
 
 export type MatrixLayout = {
   sideLabels: Record<SchemaSide, string>;

@@ -1,4 +1,4 @@
-import { formatQuantity } from '../../Components/formatters/formatCount';
+import { formatQuantity } from '../../models/formatCount';
 import type { ReplayRun } from '../../models/replay';
 import type { EmptySides } from '../../store/replay/readEmptySides';
 

@@ -1,9 +1,9 @@
 import type { SchemaSide } from '../../engine/schema/types';
+import { SIDE_LABELS } from '../../models/labels';
 import type { ReplayRun } from '../../models/replay';
 import { useAppDispatch } from '../../store/hooks';
 import { pushDetail, showSchema } from '../../store/navigation/navigationSlice';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { SIDE_LABELS } from '../text/labels';
 
 /** Opens Schema Bay at `pointer`, or the replayed text when that side has changed since `run`. */
 export function useShowRunSchema(run: ReplayRun): (side: SchemaSide, pointer: string) => void {

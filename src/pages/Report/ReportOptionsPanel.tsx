@@ -5,7 +5,7 @@ import { ChoiceRow } from '../../Components/ChoiceRow';
 import { PageScrollView } from '../../Components/PageScrollView';
 import { SectionHeading } from '../../Components/SectionHeading';
 import { Text } from '../../Components/Text';
-import { REPORT_DISCLAIMER } from '../../formats/report/reportText';
+import { REPORT_DISCLAIMER } from '../../models/labels';
 import { useAppDispatch } from '../../store/hooks';
 import { setReportFormat } from '../../store/reports/reportsSlice';
 import { spacing } from '../../theme/metrics';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ErrorState } from '../../Components/ErrorState';
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { JsonEditor } from '../../Components/JsonEditor/JsonEditor';
+import { formatQuantity } from '../../models/formatCount';
 import { useAppSelector } from '../../store/hooks';
 import { previewReport, type ReportPreview as Preview } from '../../store/reports/previewReport';
 import { selectEditorFontSize } from '../../store/settings/settingsSlice';

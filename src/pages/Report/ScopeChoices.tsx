@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../Components/Card';
 import { ChoiceRow } from '../../Components/ChoiceRow';
-import { formatCount } from '../../Components/formatters/formatCount';
 import { Text } from '../../Components/Text';
+import { formatCount } from '../../models/formatCount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectReplayFilter } from '../../store/replay/replaySlice';
 import { setReportScope } from '../../store/reports/reportsSlice';

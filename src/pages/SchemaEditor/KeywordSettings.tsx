@@ -7,8 +7,8 @@ import { ListRow } from '../../Components/ListRow';
 import { SectionHeading } from '../../Components/SectionHeading';
 import { Text } from '../../Components/Text';
 import type { KeywordProfile } from '../../engine/schema/types';
+import { PROFILE_LABELS } from '../../models/labels';
 import { spacing } from '../../theme/metrics';
-import { PROFILE_LABELS } from '../text/labels';
 import { useSchemaOptions } from './useSchemaOptions';
 
 const PROFILES: { value: KeywordProfile; description: string }[] = [

@@ -4,6 +4,7 @@ import { ErrorState } from '../../Components/ErrorState';
 import { formatFingerprintPrefix } from '../../Components/formatters/formatFingerprint';
 import { JsonEditor, type RevealRequest } from '../../Components/JsonEditor/JsonEditor';
 import { LoadingState } from '../../Components/LoadingState';
+import { SIDE_LABELS } from '../../models/labels';
 import { readContentText } from '../../store/content/readContentText';
 import { useAppSelector } from '../../store/hooks';
 import { selectSchemaReveal } from '../../store/navigation/navigationSlice';
@@ -12,7 +13,6 @@ import { useLayout } from '../../theme/useLayout';
 import { useDraft } from '../hooks/useDraft';
 import { useQuery } from '../hooks/useQuery';
 import { describeFailure } from '../text/describeFailure';
-import { SIDE_LABELS } from '../text/labels';
 import type { SideState } from './useSideState';
 
 type SchemaSideEditorProps = { sideState: SideState; isVisible: boolean };

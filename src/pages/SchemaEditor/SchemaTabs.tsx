@@ -2,10 +2,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../Components/SegmentedControl';
 import type { SchemaSide } from '../../engine/schema/types';
+import { SIDE_LABELS } from '../../models/labels';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { useAppDispatch } from '../../store/hooks';
 import { setSchemaSide } from '../../store/navigation/navigationSlice';
-import { SIDE_LABELS } from '../text/labels';
 import type { SideState, SideStates } from './useSideState';
 
 type SchemaTabsProps = { sides: SideStates; selectedSide: SchemaSide };

@@ -1,7 +1,7 @@
-import { formatCount } from '../../Components/formatters/formatCount';
 import type { IconName } from '../../Components/Icon';
 import type { Draft } from '../../engine/schema/document/drafts';
 import type { SchemaSide } from '../../engine/schema/types';
+import { formatCount } from '../../models/formatCount';
 import type { SchemaStatusSummary } from '../../store/schemas/readSchemaStatus';
 import type { Tone } from '../../theme/tones';
 import { describeFailure } from '../text/describeFailure';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { showToast } from '../../Components/Toast';
 import type { SchemaSide } from '../../engine/schema/types';
+import { formatQuantity } from '../../models/formatCount';
 import { discardDrafts } from '../../store/drafts/discardDrafts';
 import { useAppDispatch } from '../../store/hooks';
 import { setSchemaSide } from '../../store/navigation/navigationSlice';

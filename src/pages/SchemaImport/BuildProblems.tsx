@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
 import { useAnnouncement } from '../../Components/hooks/useAnnouncement';
 import { Icon } from '../../Components/Icon';
 import { LinkButton } from '../../Components/LinkButton';
 import { Text } from '../../Components/Text';
+import { formatCount, formatQuantity } from '../../models/formatCount';
 import type { BuildFailure } from '../../store/schemaImport/types';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { PAGE_PADDING, radii, spacing } from '../../theme/metrics';

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../Components/CardSegment';
 import { ChoiceRow } from '../../Components/ChoiceRow';
 import { EmptyState } from '../../Components/EmptyState';
-import { formatCount } from '../../Components/formatters/formatCount';
 import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
 import { SearchField } from '../../Components/SearchField';
 import { SectionHeading } from '../../Components/SectionHeading';
 import { Text } from '../../Components/Text';
+import { formatCount } from '../../models/formatCount';
 import type { PendingImport } from '../../store/schemaImport/types';
 import { spacing } from '../../theme/metrics';
 

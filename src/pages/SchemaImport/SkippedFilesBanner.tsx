@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../Components/Banner';
-import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
 import type { Failure } from '../../models/failure';
+import { formatCount, formatQuantity } from '../../models/formatCount';
 import { describeFailure } from '../text/describeFailure';
 
 const MAX_LISTED_FILES = 10;

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
-import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import { showToast } from '../../Components/Toast';
 import type { SchemaSide } from '../../engine/schema/types';
 import { useAppStore } from '../../store/hooks';
@@ -8,16 +7,11 @@ import { closeDetails } from '../../store/navigation/navigationSlice';
 import { replaceSchema } from '../../store/schemas/editSchemas';
 import { selectHasSchemaDraft, selectIsSchemaPristine } from '../../store/schemas/schemaSelectors';
 import { useRunAction } from '../hooks/useRunAction';
+import { quoteName } from '../text/quoteName';
 
 type Replacement = { projectId: string; side: SchemaSide; text: string; sourceName: string };
 
 type SchemaReplacer = { requestReplacement(replacement: Replacement): void; dialog: ReactNode };
-
-const MAX_NAME_LENGTH = 60;
-
-function quoteName(name: string): string {
-  return `“${truncateMiddle(name, MAX_NAME_LENGTH)}”`;
-}
 
 /** The last step of every import. It asks first, unless the side has nothing to lose. */
 export function useReplaceSchema(): SchemaReplacer {
@@ -34,7 +28,7 @@ export function useReplaceSchema(): SchemaReplacer {
     const result = await runAction(replaceSchema({ projectId, side, text }));
     if (result.ok) {
       store.dispatch(closeDetails());
-      showToast(`Imported ${quoteName(sourceName)} as the ${side}.`, 'success');
+      showToast(`Imported ${quoteName(sourceName)} as the ${side}`);
     }
   }
 

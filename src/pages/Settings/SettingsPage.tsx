@@ -5,7 +5,7 @@ import { ListRow } from '../../Components/ListRow';
 import { PageScrollView } from '../../Components/PageScrollView';
 import { SectionHeading } from '../../Components/SectionHeading';
 import { Text } from '../../Components/Text';
-import { REPORT_DISCLAIMER } from '../../formats/report/reportText';
+import { REPORT_DISCLAIMER } from '../../models/labels';
 import { useAppDispatch } from '../../store/hooks';
 import { showLicences } from '../../store/navigation/navigationSlice';
 import { ScreenFrame } from '../frames/ScreenFrame';

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Button';
 import { Card } from '../../Components/Card';
-import { formatQuantity } from '../../Components/formatters/formatCount';
 import { formatDateTime } from '../../Components/formatters/formatTime';
 import { IconButton } from '../../Components/IconButton';
 import { Tag } from '../../Components/Tag';
 import { Text } from '../../Components/Text';
+import { formatQuantity } from '../../models/formatCount';
+import { PROFILE_LABELS } from '../../models/labels';
 import type { ListedSnapshot } from '../../models/workspace';
 import { spacing } from '../../theme/metrics';
-import { PROFILE_LABELS } from '../text/labels';
 import { SnapshotFingerprints } from './SnapshotFingerprints';
 
 type SnapshotCardProps = {

@@ -4,10 +4,10 @@ import { formatFingerprintPrefix } from '../../Components/formatters/formatFinge
 import { Icon } from '../../Components/Icon';
 import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
+import { SIDE_LABELS } from '../../models/labels';
 import type { Snapshot } from '../../models/snapshot';
 import { spacing } from '../../theme/metrics';
 import { useCopyText } from '../hooks/useCopyText';
-import { SIDE_LABELS } from '../text/labels';
 
 /** The three fingerprints side by side, so that they line up from one card to the next. */
 export function SnapshotFingerprints({ snapshot }: { snapshot: Snapshot }): ReactElement {

@@ -3,7 +3,7 @@ import { BottomActionBar } from '../../Components/BottomActionBar';
 import { Button } from '../../Components/Button';
 import { CardGrid } from '../../Components/CardGrid';
 import { EmptyState } from '../../Components/EmptyState';
-import { formatCount } from '../../Components/formatters/formatCount';
+import { formatCount } from '../../models/formatCount';
 import { useLayout } from '../../theme/useLayout';
 import { SectionFrame } from '../frames/SectionFrame';
 import { useWorkspace } from '../hooks/useWorkspace';

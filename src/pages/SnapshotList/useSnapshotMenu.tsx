@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ActionMenu, type MenuItem } from '../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
 import { showToast } from '../../Components/Toast';
+import { SIDE_LABELS } from '../../models/labels';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { Snapshot } from '../../models/snapshot';
 import { useAppDispatch } from '../../store/hooks';
@@ -9,7 +10,6 @@ import { showDetail } from '../../store/navigation/navigationSlice';
 import { deleteSnapshot } from '../../store/snapshots/deleteSnapshot';
 import { useRunAction } from '../hooks/useRunAction';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { SIDE_LABELS } from '../text/labels';
 
 type SnapshotMenu = { open(snapshot: Snapshot): void; dialog: ReactNode };
 

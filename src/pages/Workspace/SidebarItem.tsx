@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { formatCount, formatQuantity } from '../../Components/formatters/formatCount';
 import { Icon } from '../../Components/Icon';
 import { Tag } from '../../Components/Tag';
 import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
+import { formatCount, formatQuantity } from '../../models/formatCount';
 import { useAppDispatch } from '../../store/hooks';
 import { showSection } from '../../store/navigation/navigationSlice';
 import type { Section } from '../../store/navigation/types';

@@ -1,10 +1,8 @@
 import { formatBytes } from '../../Components/formatters/formatBytes';
-import { formatCount } from '../../Components/formatters/formatCount';
-import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import type { Failure } from '../../models/failure';
+import { formatCount } from '../../models/formatCount';
 import { LIMITS, type LimitName } from '../../models/limits';
-
-const MAX_FILE_NAME_LENGTH = 60;
+import { quoteName } from './quoteName';
 
 type LimitText = { subject: string; unit: string; scope: string };
 
@@ -19,10 +17,6 @@ const LIMIT_TEXTS: Record<LimitName, LimitText> = {
   fileNameLength: { subject: 'This name', unit: 'characters', scope: 'a file name' },
 };
 
-function quoteFileName(fileName: string): string {
-  return `“${truncateMiddle(fileName, MAX_FILE_NAME_LENGTH)}”`;
-}
-
 function describeLimit(limitName: LimitName, actualValue: number, fileName: string | null): string {
   const { subject, unit, scope } = LIMIT_TEXTS[limitName];
   const limit = LIMITS[limitName];
@@ -35,7 +29,7 @@ function describeLimit(limitName: LimitName, actualValue: number, fileName: stri
     formatBytes(actualValue) === formatBytes(limit)
       ? (byteCount: number) => `${formatCount(byteCount)} bytes`
       : formatBytes;
-  const actual = `${fileName === null ? subject : quoteFileName(fileName)} is ${formatSize(actualValue)}`;
+  const actual = `${fileName === null ? subject : quoteName(fileName)} is ${formatSize(actualValue)}`;
   return `${actual}. The limit for ${scope} is ${formatSize(limit)}.`;
 }
 
@@ -57,13 +51,13 @@ export function describeFailure(failure: Failure): string {
     case 'shareUnavailable':
       return 'The share sheet could not be opened. Try again.';
     case 'fileUnreadable':
-      return `${quoteFileName(failure.fileName)} could not be read, so nothing was imported.`;
+      return `${quoteName(failure.fileName)} could not be read, so nothing was imported.`;
     case 'fileUnwritable':
-      return `${quoteFileName(failure.fileName)} could not be written. Check the free space and try again.`;
+      return `${quoteName(failure.fileName)} could not be written. Check the free space and try again.`;
     case 'notUtf8':
-      return `${quoteFileName(failure.fileName)} is not UTF-8 text. Save it as UTF-8 and try again.`;
+      return `${quoteName(failure.fileName)} is not UTF-8 text. Save it as UTF-8 and try again.`;
     case 'invalidFile':
-      return `${quoteFileName(failure.fileName)} cannot be used. ${failure.reason}`;
+      return `${quoteName(failure.fileName)} cannot be used. ${failure.reason}`;
     case 'invalidPackage':
       return `Not a valid project package. ${failure.reason}`;
     case 'invalidName':
@@ -74,7 +68,7 @@ export function describeFailure(failure: Failure): string {
     case 'limitExceeded':
       return describeLimit(failure.limitName, failure.actualValue, failure.fileName);
     case 'proofFailed':
-      return `The inverse patch did not restore ${quoteFileName(failure.fileName)} exactly, so nothing was changed.`;
+      return `The inverse patch did not restore ${quoteName(failure.fileName)} exactly, so nothing was changed.`;
     case 'unexpected':
       return 'Something went wrong. Try again, or restart the app.';
   }

@@ -1,5 +1,4 @@
 import { assertSize } from '../../formats/assertSize';
-import { formatCount } from '../../formats/formatCount';
 import { catchFormatError, type FormatResult } from '../../formats/FormatError';
 import type { DecodedSlice } from '../../formats/zip/createEntryDecoder';
 import {
@@ -15,6 +14,7 @@ import {
 } from '../../formats/zip/locateCentralDirectory';
 import type { NamedBytes, ZipEntry } from '../../formats/zip/types';
 import { FailureError } from '../../models/failure';
+import { formatCount } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';
 import type { LocalFile } from '../../services/FileService';
 import type { ThunkContext } from '../createThunkContext';

@@ -1,9 +1,6 @@
-// The interface is in English, so figures are too.
-const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
-
-/** For example "1,240". */
+/** For example "1,240". The interface and the reports are in English, so figures are too. */
 export function formatCount(count: number): string {
-  return NUMBER_FORMAT.format(count);
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** For example "1 payload" or "1,240 payloads". */

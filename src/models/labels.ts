@@ -1,0 +1,23 @@
+import type { Verdict } from '../engine/replay/types';
+import type { KeywordProfile, SchemaSide } from '../engine/schema/types';
+
+export const SIDE_LABELS: Record<SchemaSide, string> = {
+  baseline: 'Baseline',
+  candidate: 'Candidate',
+};
+
+export const PROFILE_LABELS: Record<KeywordProfile, string> = {
+  subset: 'Strict subset',
+  full: 'Full JSON Schema',
+};
+
+export const VERDICT_LABELS: Record<Verdict, string> = {
+  regression: 'Regression',
+  still_failing: 'Still failing',
+  recovered: 'Recovered',
+  stable: 'Stable',
+  parse_error: 'Parse error',
+};
+
+export const REPORT_DISCLAIMER =
+  'Replay verdicts are informational only and do not replace release testing.';
