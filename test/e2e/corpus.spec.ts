@@ -1,3 +1,4 @@
+import { getButton } from './support/controls';
 import { getPayloadRow, importFiles, openAddMenu } from './support/corpus';
 import { getEditorContent, getEditorText, setEditorText } from './support/editor';
 import { pickFiles } from './support/files';
@@ -22,7 +23,7 @@ test('Remove BOM and Save turn a parse error into valid JSON', async ({ page }) 
   await getPayloadRow(page, 'order.json').click();
 
   await page.getByRole('button', { name: 'Remove BOM' }).click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
 
   await expect(page.getByText('Valid JSON · 2 B · 44136fa3')).toBeVisible();
 });
@@ -53,7 +54,7 @@ test('selected payloads are deleted after a confirmation', async ({ page }) => {
     { name: 'b.json', content: '2' },
   ]);
 
-  await page.getByRole('button', { name: 'Select', exact: true }).click();
+  await getButton(page, 'Select').click();
   await page.getByRole('checkbox', { name: /^a\.json/ }).click();
   await page.getByRole('button', { name: 'Delete 1' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();

@@ -1,14 +1,15 @@
-import { closeDetail, dismissToast } from './support/corpus';
-import { getChangeRows, openCounterexample, openDiff } from './support/diff';
+import { dismissToast } from './support/controls';
+import { getChangeRows, openCounterexample } from './support/diff';
 import { getEditorFrame } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { createProject } from './support/projects';
+import { closeDetail, openSection } from './support/navigation';
+import { createProject, openSampleProject } from './support/projects';
 import { getMatrixRow } from './support/replay';
 import { setSchema } from './support/schemas';
 
 async function openSampleDiff(page) {
-  await page.getByRole('button', { name: 'Try a sample project' }).click();
-  await openDiff(page);
+  await openSampleProject(page);
+  await openSection(page, 'Diff');
 }
 
 test('a row opens the schema at its line', async ({ page }) => {
@@ -47,7 +48,7 @@ test.describe('with 2,000 changes', () => {
     const required = Array.from({ length: 2000 }, (_, index) => `field${index}`);
     await createProject(page, 'Orders');
     await setSchema(page, 'Candidate', JSON.stringify({ required }, null, 2));
-    await openDiff(page);
+    await openSection(page, 'Diff');
     await expect(page.getByRole('radio', { name: 'All 2,000' })).toBeVisible();
   });
 
@@ -68,7 +69,7 @@ test.describe('with 2,000 changes', () => {
 
     await row.click();
     await expect(page.getByRole('tab', { name: 'Candidate' })).toBeVisible();
-    await openDiff(page);
+    await openSection(page, 'Diff');
 
     await expect(row).toBeInViewport();
   });

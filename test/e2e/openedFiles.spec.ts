@@ -1,9 +1,10 @@
+import { getButton, getDialogButton } from './support/controls';
 import { getPayloadRow } from './support/corpus';
 import { getEditorText, setEditorText } from './support/editor';
 import { captureDownload, openFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { getDialogButton, revealToolbarButton } from './support/sections';
-import { seedAmountProject } from './support/seedAmountProject';
+import { revealToolbarButton } from './support/navigation';
+import { seedAmountProject } from './support/projects';
 
 test('a JSON file without an extension becomes a payload of a new project', async ({ page }) => {
   await page.getByText('No projects yet').waitFor();
@@ -23,7 +24,7 @@ test('a package waits for unsaved text, then opens as a project', async ({ page 
   await openFile(page, packageFile);
   await getDialogButton(page, 'OK').click();
   expect(await getEditorText(page, 'Candidate schema')).toBe('true');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
 
   await expect(page.getByText('Opened “Orders (2)”')).toBeVisible();
   await expect(getPayloadRow(page, 'free.json')).toBeVisible();

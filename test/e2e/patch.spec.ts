@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
-import { closeDetail } from './support/corpus';
+import { getDialogButton } from './support/controls';
 import { getEditorContent, setEditorText } from './support/editor';
 import { captureDownload } from './support/files';
 import { expect, test } from './support/fixtures';
+import { closeDetail, openSection } from './support/navigation';
 import {
   applyDryRun,
   applyInverse,
@@ -12,14 +13,13 @@ import {
   readPayloadText,
   startDryRun,
 } from './support/patch';
+import { openSampleProject, seedAmountProject } from './support/projects';
 import { draftPatchFromCause, getVerdictChip, runReplay } from './support/replay';
-import { getDialogButton, openSecondarySection } from './support/sections';
-import { seedAmountProject } from './support/seedAmountProject';
 
 const SET_AMOUNT = '[{"op":"replace","path":"/amount","value":10}]';
 
 async function draftMissingSku(page: Page) {
-  await page.getByRole('button', { name: 'Try a sample project' }).click();
+  await openSampleProject(page);
   await draftPatchFromCause(page, '/items/* must have property "sku"');
   await page.getByRole('switch', { name: 'Wildcards' }).click();
   await startDryRun(page);
@@ -27,7 +27,7 @@ async function draftMissingSku(page: Page) {
 
 async function expectRegressionCount(page: Page, count: number) {
   await closeDetail(page);
-  await page.getByRole('tab', { name: 'Replay' }).click();
+  await openSection(page, 'Replay');
   await runReplay(page);
   await expect(getVerdictChip(page, 'Regression')).toHaveText(`Regression ${count}`);
 }
@@ -58,7 +58,7 @@ test('a draft for a missing member keeps the members that other items have', asy
 
 test('a snippet is added to the text in the editor', async ({ page }) => {
   await seedAmountProject(page);
-  await openSecondarySection(page, 'Patch Lab');
+  await openSection(page, 'Patch Lab');
   await setEditorText(page, SET_AMOUNT, 'Patch editor');
 
   await page.getByRole('button', { name: 'Insert remove operation' }).click();

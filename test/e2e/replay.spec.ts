@@ -3,6 +3,7 @@ import { AMOUNT_CANDIDATE } from '../support/orderFixtures';
 import { importCapture, importFiles } from './support/corpus';
 import { getEditorText } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { seedAmountProject } from './support/projects';
 import {
   filterByCause,
   getMatrixRow,
@@ -11,7 +12,6 @@ import {
   runReplay,
 } from './support/replay';
 import { setSchema } from './support/schemas';
-import { seedAmountProject } from './support/seedAmountProject';
 
 function getMatrixRows(page: Page) {
   return page.getByRole('button', { name: /\.json, .*\. (Passes|Fails) / });

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 import { strToU8, zipSync } from 'fflate';
-import { dismissToast } from './support/corpus';
+import { dismissToast } from './support/controls';
 import { getEditorFrame, getEditorText, setEditorText } from './support/editor';
 import { pickFiles } from './support/files';
 import { expect, reloadApp, test } from './support/fixtures';
+import { runMenuAction } from './support/navigation';
+import { createProject } from './support/projects';
 import {
   acceptFullProfile,
   importSchemaFile,
@@ -12,21 +14,11 @@ import {
   pickSchemaFiles,
   setSchema,
 } from './support/schemas';
-import { getDialogButton } from './support/sections';
 
 const OBJECT = '{"type":"object"}';
 const ARRAY = '{"type":"array"}';
 
-async function runMenuAction(page: Page, name: string) {
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await getDialogButton(page, name).click();
-}
-
-test.beforeEach(async ({ page }) => {
-  await page.getByRole('button', { name: 'New project' }).click();
-  await page.getByRole('textbox', { name: 'Project name' }).fill('Orders');
-  await getDialogButton(page, 'Create').click();
-});
+test.beforeEach(({ page }) => createProject(page, 'Orders'));
 
 test('a side keeps its undo history while the other side is shown', async ({ page }) => {
   await importSchemaFile(page, 'Baseline', { name: 'order.json', content: OBJECT });

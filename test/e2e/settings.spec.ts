@@ -1,8 +1,9 @@
+import { getDialogButton } from './support/controls';
 import { getEditorContent } from './support/editor';
 import { expect, reloadApp, test } from './support/fixtures';
+import { leaveProject } from './support/navigation';
+import { openSampleProject, seedAmountProject } from './support/projects';
 import { openSchema } from './support/schemas';
-import { getDialogButton, leaveProject } from './support/sections';
-import { seedAmountProject } from './support/seedAmountProject';
 
 test('the font size reaches the editor after a restart', async ({ page }) => {
   await page.getByRole('button', { name: 'Settings' }).click();
@@ -10,7 +11,7 @@ test('the font size reaches the editor after a restart', async ({ page }) => {
   await expect(page.getByText('14 pt')).toBeVisible();
 
   await reloadApp(page);
-  await page.getByRole('button', { name: 'Try a sample project' }).click();
+  await openSampleProject(page);
   await openSchema(page, 'Baseline');
 
   await expect(getEditorContent(page, 'Baseline schema')).toHaveCSS('font-size', '14px');

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
+import { seedAmountProject } from '../support/projects';
 import { getMatrixRow, openEvidence, runReplay } from '../support/replay';
-import { seedAmountProject } from '../support/seedAmountProject';
 
 test('Check 4: Regression', async ({ page }) => {
   await seedAmountProject(page);

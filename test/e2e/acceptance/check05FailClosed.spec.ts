@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
+import { seedAmountProject } from '../support/projects';
 import { getMatrixRow, runReplay } from '../support/replay';
 import { closeSchemaStatus, openSchemaStatus, setSchema } from '../support/schemas';
-import { seedAmountProject } from '../support/seedAmountProject';
 
 test('Check 5: Fail closed', async ({ page }) => {
   await seedAmountProject(page);

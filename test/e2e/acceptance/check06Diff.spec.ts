@@ -1,11 +1,12 @@
-import { getChangeRows, openDiff } from '../support/diff';
+import { getChangeRows } from '../support/diff';
 import { expect, test } from '../support/fixtures';
-import { seedAmountProject } from '../support/seedAmountProject';
+import { openSection } from '../support/navigation';
+import { seedAmountProject } from '../support/projects';
 
 test('Check 6: Diff', async ({ page }) => {
   await seedAmountProject(page);
 
-  await openDiff(page);
+  await openSection(page, 'Diff');
 
   await expect(page.getByRole('heading', { name: 'Constraint' })).toBeVisible();
   const rows = getChangeRows(page);

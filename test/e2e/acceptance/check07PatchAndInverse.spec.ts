@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { closeDetail, getPayloadRow } from '../support/corpus';
+import { getPayloadRow } from '../support/corpus';
 import { expect, test } from '../support/fixtures';
+import { closeDetail } from '../support/navigation';
 import {
   applyDryRun,
   applyInverse,
@@ -9,7 +10,7 @@ import {
   openLatestPatchRun,
   readPayloadText,
 } from '../support/patch';
-import { seedAmountProject } from '../support/seedAmountProject';
+import { seedAmountProject } from '../support/projects';
 
 async function expectStoredText(page: Page, text: string) {
   await closeDetail(page);

@@ -1,7 +1,7 @@
-import { closeDetail } from '../support/corpus';
 import { expect, test } from '../support/fixtures';
+import { closeDetail } from '../support/navigation';
 import { applyDryRun, dryRunPatch, readPayloadText } from '../support/patch';
-import { seedAmountProject } from '../support/seedAmountProject';
+import { seedAmountProject } from '../support/projects';
 
 const PATCH_TEXT =
   '[{"op":"test","path":"/amount","value":99},{"op":"replace","path":"/amount","value":10}]';

@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 import { AMOUNT_CANDIDATE } from '../../support/orderFixtures';
+import { getDialogButton } from '../support/controls';
 import { getEditorText } from '../support/editor';
 import { expect, test } from '../support/fixtures';
+import { openSection } from '../support/navigation';
+import { seedAmountProject } from '../support/projects';
 import { getMatrixRow, openEvidence, runReplay } from '../support/replay';
 import { openSchema, setSchema } from '../support/schemas';
-import { getDialogButton, openSecondarySection } from '../support/sections';
-import { seedAmountProject } from '../support/seedAmountProject';
 import { createSnapshot } from '../support/snapshots';
 
 test('Check 9: Snapshots', async ({ page }) => {
@@ -14,11 +15,11 @@ test('Check 9: Snapshots', async ({ page }) => {
   await seedAmountProject(page);
   await createSnapshot(page, 'v1');
   await setSchema(page, 'Candidate', 'true');
-  await page.getByRole('tab', { name: 'Replay' }).click();
+  await openSection(page, 'Replay');
   await runReplay(page);
   await expect(getMatrixRow(page, 'free.json')).toHaveAccessibleName(/Stable/);
 
-  await openSecondarySection(page, 'Snapshots');
+  await openSection(page, 'Snapshots');
   await expect(fingerprint).toBeVisible();
   await page.getByRole('button', { name: 'Restore & replay v1' }).click();
   await getDialogButton(page, 'Restore & replay').click();
@@ -26,7 +27,7 @@ test('Check 9: Snapshots', async ({ page }) => {
   await expect(getMatrixRow(page, 'free.json')).toHaveAccessibleName(/Regression/);
   await openSchema(page, 'Candidate');
   await expect.poll(() => getEditorText(page, 'Candidate schema')).toBe(AMOUNT_CANDIDATE);
-  await page.getByRole('tab', { name: 'Replay' }).click();
+  await openSection(page, 'Replay');
   await openEvidence(page, 'free.json');
   await expect(fingerprint).toBeVisible();
 });

@@ -1,31 +1,21 @@
 import type { Page } from '@playwright/test';
 import { AMOUNT_BASELINE, AMOUNT_CANDIDATE } from '../../support/orderFixtures';
+import { getDialogButton } from '../support/controls';
 import { getPayloadRow } from '../support/corpus';
 import { getEditorText } from '../support/editor';
 import { captureDownload, pickFiles } from '../support/files';
 import { expect, test } from '../support/fixtures';
-import {
-  applyDryRun,
-  applyInverse,
-  closePatchRun,
-  dryRunPatch,
-  openLatestPatchRun,
-} from '../support/patch';
+import { closeDetail, leaveProject, openSection, revealToolbarButton } from '../support/navigation';
+import { applyDryRun, applyInverse, dryRunPatch, openLatestPatchRun } from '../support/patch';
+import { seedAmountProject } from '../support/projects';
 import { openSchema } from '../support/schemas';
-import {
-  getDialogButton,
-  leaveProject,
-  openSecondarySection,
-  revealToolbarButton,
-} from '../support/sections';
-import { seedAmountProject } from '../support/seedAmountProject';
 import { createSnapshot } from '../support/snapshots';
 
 async function expectPayloadText(page: Page, fileName: string, text: string) {
-  await page.getByRole('tab', { name: 'Corpus' }).click();
+  await openSection(page, 'Corpus');
   await getPayloadRow(page, fileName).click();
   await expect.poll(() => getEditorText(page, 'Payload text')).toBe(text);
-  await page.getByRole('button', { name: /^(Back|Close)$/ }).click();
+  await closeDetail(page);
 }
 
 test('Check 10: Package round trip', async ({ page }) => {
@@ -34,7 +24,7 @@ test('Check 10: Package round trip', async ({ page }) => {
   await createSnapshot(page, 'v1');
   await dryRunPatch(page, '[{"op":"replace","path":"/amount","value":10}]', 'free.json');
   await applyDryRun(page);
-  await closePatchRun(page);
+  await closeDetail(page);
   const packageFile = await captureDownload(await revealToolbarButton(page, 'Save package'));
   expect(packageFile.name).toBe('Orders.jsonforge');
   await leaveProject(page);
@@ -52,12 +42,12 @@ test('Check 10: Package round trip', async ({ page }) => {
   await expect.poll(() => getEditorText(page, 'Baseline schema')).toBe(AMOUNT_BASELINE);
   await openSchema(page, 'Candidate');
   await expect.poll(() => getEditorText(page, 'Candidate schema')).toBe(AMOUNT_CANDIDATE);
-  await openSecondarySection(page, 'Snapshots');
+  await openSection(page, 'Snapshots');
   await expect(page.getByRole('heading', { name: 'v1' })).toBeVisible();
 
   await openLatestPatchRun(page);
   await applyInverse(page);
-  await closePatchRun(page);
+  await closeDetail(page);
 
   await expectPayloadText(page, 'free.json', '{"amount":0}');
 });

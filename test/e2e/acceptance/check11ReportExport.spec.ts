@@ -1,15 +1,16 @@
+import { getButton } from '../support/controls';
 import { captureDownload } from '../support/files';
 import { expect, test } from '../support/fixtures';
+import { revealToolbarButton } from '../support/navigation';
+import { seedAmountProject } from '../support/projects';
 import { runReplay } from '../support/replay';
-import { revealToolbarButton } from '../support/sections';
-import { seedAmountProject } from '../support/seedAmountProject';
 
 test('Check 11: Report export', async ({ page }) => {
   await seedAmountProject(page);
   await runReplay(page);
   await (await revealToolbarButton(page, 'Export report')).click();
 
-  const report = await captureDownload(page.getByRole('button', { name: 'Export', exact: true }));
+  const report = await captureDownload(getButton(page, 'Export'));
 
   const text = report.content.toString();
   expect(report.name).toBe('Orders-report.md');

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { dismissToast, getButton, getDialogButton } from './controls';
 import { pickFiles, type TestFile } from './files';
+import { closeDetail, openSection } from './navigation';
 
 type AddMenuLabel = 'Paste' | 'New payload' | 'Import files' | 'Import a capture';
 
@@ -10,28 +12,16 @@ export function getPayloadRow(page: Page, fileName: string): Locator {
 
 /** Opens the Corpus and its Add menu, and returns one of the menu's items. */
 export async function openAddMenu(page: Page, label: AddMenuLabel): Promise<Locator> {
-  await page.getByRole('tab', { name: 'Corpus' }).click();
-  await page.getByRole('button', { name: 'Add payloads', exact: true }).click();
-  return page.getByRole('dialog').getByRole('button', { name: label, exact: true });
-}
-
-/** Waits for the toast with this text and dismisses it, since it covers the header. */
-export async function dismissToast(page: Page, text: string | RegExp): Promise<void> {
-  const toast = page.getByRole('alert').filter({ hasText: text });
-  await toast.dispatchEvent('click');
-  await expect(toast).toBeHidden();
-}
-
-/** Leaves the open detail, whether it is pushed or beside its list. */
-export async function closeDetail(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /^(Back|Close)$/ }).click();
+  await openSection(page, 'Corpus');
+  await getButton(page, 'Add payloads').click();
+  return getDialogButton(page, label);
 }
 
 /** Pastes and saves `text` as payload-1.json, payload-2.json and so on. It ends on the list. */
 export async function pastePayload(page: Page, text: string): Promise<void> {
   await page.evaluate(clipboardText => navigator.clipboard.writeText(clipboardText), text);
   await (await openAddMenu(page, 'Paste')).click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
   await dismissToast(page, /Added/);
   await closeDetail(page);
 }

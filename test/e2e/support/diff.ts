@@ -1,9 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
 
-export async function openDiff(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Diff' }).click();
-}
-
 /** A row's name is like "Tighten: maxLength at /properties/id, from 64 to 32". */
 export function getChangeRows(page: Page): Locator {
   return page.getByRole('button', { name: /^(Tighten|Loosen|Change): / });

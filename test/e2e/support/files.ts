@@ -5,11 +5,17 @@ export type TestFile = { name: string; content: string | Uint8Array };
 
 export type DownloadedFile = { name: string; content: Buffer };
 
-/** Clicks `trigger` and picks `files` in the picker that it opens. */
-export async function pickFiles(trigger: Locator, files: TestFile[]): Promise<void> {
+type PressMethod = 'click' | 'tap';
+
+/** Presses `trigger` and picks `files` in the picker that it opens. */
+export async function pickFiles(
+  trigger: Locator,
+  files: TestFile[],
+  method: PressMethod = 'click',
+): Promise<void> {
   const [chooser] = await Promise.all([
     trigger.page().waitForEvent('filechooser'),
-    trigger.click(),
+    trigger[method](),
   ]);
   await chooser.setFiles(
     files.map(({ name, content }) => ({
@@ -29,9 +35,15 @@ export async function cancelFilePicker(trigger: Locator): Promise<void> {
   await chooser.element().dispatchEvent('cancel');
 }
 
-/** Clicks `trigger` and returns the file that the app then saves or shares. */
-export async function captureDownload(trigger: Locator): Promise<DownloadedFile> {
-  const [download] = await Promise.all([trigger.page().waitForEvent('download'), trigger.click()]);
+/** Presses `trigger` and returns the file that the app then saves or shares. */
+export async function captureDownload(
+  trigger: Locator,
+  method: PressMethod = 'click',
+): Promise<DownloadedFile> {
+  const [download] = await Promise.all([
+    trigger.page().waitForEvent('download'),
+    trigger[method](),
+  ]);
   return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }
 

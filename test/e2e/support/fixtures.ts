@@ -1,8 +1,8 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 /**
- * Its `page` has the app open. A test fails on a console error, an uncaught exception, a request
- * to another origin, or any request between the app's first render and the next page load.
+ * Its `page` has the app open and is offline. A test fails on a console error, an uncaught
+ * exception, a WebSocket, or any request other than those that load the preview itself.
  */
 export const test = baseTest.extend({
   page: async ({ page, baseURL }, runTest) => {
@@ -21,6 +21,7 @@ export const test = baseTest.extend({
       }
     });
     page.on('pageerror', error => problems.push(`Uncaught exception: ${error.stack}`));
+    page.on('websocket', socket => problems.push(`Unexpected WebSocket: ${socket.url()}`));
     page.on('request', request => {
       const url = request.url();
       if (request.isNavigationRequest() && request.frame() === page.mainFrame()) {
@@ -32,21 +33,19 @@ export const test = baseTest.extend({
       }
     });
 
-    await page.goto('/');
-    await waitForApp(page);
+    await reloadApp(page);
     await runTest(page);
 
     expect(problems).toEqual([]);
   },
 });
 
+/** The browser is online only until the preview has loaded. */
 export async function reloadApp(page: Page): Promise<void> {
-  await page.reload();
-  await waitForApp(page);
-}
-
-async function waitForApp(page: Page): Promise<void> {
+  await page.context().setOffline(false);
+  await page.goto('/');
   await page.locator('#root > div').first().waitFor({ state: 'attached' });
+  await page.context().setOffline(true);
 }
 
 export { expect };

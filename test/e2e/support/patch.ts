@@ -1,11 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { closeDetail, getPayloadRow } from './corpus';
+import { getButton } from './controls';
+import { getPayloadRow } from './corpus';
 import { getEditorContent, getEditorText, setEditorText } from './editor';
-import { openSecondarySection } from './sections';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import { closeDetail, openSection } from './navigation';
 
 /** `choice` is a file name or "All payloads". */
 export async function chooseTarget(page: Page, choice: string): Promise<void> {
@@ -25,7 +22,7 @@ export async function dryRunPatch(
   patchText: string,
   choice = 'All payloads',
 ): Promise<void> {
-  await openSecondarySection(page, 'Patch Lab');
+  await openSection(page, 'Patch Lab');
   await setEditorText(page, patchText, 'Patch editor');
   await chooseTarget(page, choice);
   await startDryRun(page);
@@ -39,7 +36,7 @@ export async function applyDryRun(page: Page): Promise<void> {
 
 /** From any section. */
 export async function openLatestPatchRun(page: Page): Promise<void> {
-  await openSecondarySection(page, 'Patch Lab');
+  await openSection(page, 'Patch Lab');
   const historyTab = page.getByRole('tab', { name: 'History' });
   await historyTab.or(page.getByRole('heading', { name: 'History' })).click();
   await getButton(page, /, (Applied|Failed|Reverted), /)
@@ -56,7 +53,7 @@ export async function applyInverse(page: Page): Promise<void> {
 
 /** Reads a payload that is not empty in its editor. It ends on the Corpus. */
 export async function readPayloadText(page: Page, fileName: string): Promise<string> {
-  await page.getByRole('tab', { name: 'Corpus' }).click();
+  await openSection(page, 'Corpus');
   await getPayloadRow(page, fileName).click();
   await expect(getEditorContent(page, 'Payload text')).not.toBeEmpty();
   const text = await getEditorText(page, 'Payload text');

@@ -1,8 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { getButton, scrollUntilVisible } from './controls';
 
 /** Presses Replay in the header of any section, and waits until the results are current. */
 export async function runReplay(page: Page): Promise<void> {
-  const replayButton = page.getByRole('button', { name: 'Replay', exact: true });
+  const replayButton = getButton(page, 'Replay');
   await replayButton.click();
   await expect(getVerdictChip(page, 'All')).toBeVisible();
   await expect(page.getByText('Results are stale.').filter({ visible: true })).toBeHidden();
@@ -21,9 +22,20 @@ export function getMatrixRow(page: Page, fileName: string): Locator {
     .and(page.getByRole('button', { name: /\. (Passes|Fails|Not valid) / }));
 }
 
+async function openMatrixRow(page: Page, row: Locator): Promise<void> {
+  await getVerdictChip(page, 'All').hover();
+  await scrollUntilVisible(row);
+  await row.click();
+}
+
 export async function openEvidence(page: Page, fileName: string): Promise<void> {
-  await getMatrixRow(page, fileName).click();
+  await openMatrixRow(page, getMatrixRow(page, fileName));
   await expect(page.getByRole('heading', { name: fileName, exact: true })).toBeVisible();
+}
+
+export async function openFirstEvidence(page: Page, verdictLabel = 'Regression'): Promise<void> {
+  await openMatrixRow(page, getButton(page, new RegExp(`, ${verdictLabel}\\. `)).first());
+  await expect(getButton(page, 'Next payload')).toBeVisible();
 }
 
 /** `cause` is the pointer and the message, such as "/amount must be > 0". */

@@ -1,12 +1,13 @@
 import { expect, type Page } from '@playwright/test';
-import { dismissToast } from './corpus';
+import { dismissToast, getButton } from './controls';
 import { setEditorText } from './editor';
 import { pickFiles, type TestFile } from './files';
+import { isSplit, openHeaderMenu, openSection } from './navigation';
 
 type SideLabel = 'Baseline' | 'Candidate';
 
 export async function openSchema(page: Page, side: SideLabel): Promise<void> {
-  await page.getByRole('tab', { name: 'Schema Bay' }).click();
+  await openSection(page, 'Schema Bay');
   await page.getByRole('tab', { name: side }).click();
 }
 
@@ -14,7 +15,7 @@ export async function openSchema(page: Page, side: SideLabel): Promise<void> {
 export async function setSchema(page: Page, side: SideLabel, text: string): Promise<void> {
   await openSchema(page, side);
   await setEditorText(page, text, `${side} schema`);
-  const saveButton = page.getByRole('button', { name: 'Save', exact: true });
+  const saveButton = getButton(page, 'Save');
   await saveButton.click();
   await expect(saveButton).toBeHidden();
 }
@@ -26,11 +27,7 @@ export async function pickSchemaFiles(
   files: TestFile[],
 ): Promise<void> {
   await openSchema(page, side);
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await pickFiles(
-    page.getByRole('dialog').getByRole('button', { name: 'Import from file' }),
-    files,
-  );
+  await pickFiles(await openHeaderMenu(page, 'Import from file'), files);
 }
 
 /** Imports one self-contained file into a side that is still empty. */
@@ -45,17 +42,15 @@ export async function acceptFullProfile(page: Page): Promise<void> {
   await expect(offer).toBeHidden();
 }
 
-/** From this width the status is beside the editor. Below it, the status opens in a dialog. */
-const SPLIT_WIDTH = 1050;
-
+/** In a split window the status is beside the editor. Otherwise it opens in a dialog. */
 export async function openSchemaStatus(page: Page): Promise<void> {
-  if (page.viewportSize()!.width < SPLIT_WIDTH) {
+  if (!isSplit(page)) {
     await page.getByRole('button', { name: 'Schema status' }).click();
   }
 }
 
 export async function closeSchemaStatus(page: Page): Promise<void> {
-  if (page.viewportSize()!.width < SPLIT_WIDTH) {
+  if (!isSplit(page)) {
     await page.getByRole('button', { name: 'Done' }).click();
   }
 }

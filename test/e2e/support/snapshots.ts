@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { getDialogButton, revealToolbarButton } from './sections';
+import { getDialogButton } from './controls';
+import { revealToolbarButton } from './navigation';
 
 /** From any section. */
 export async function createSnapshot(page: Page, label: string): Promise<void> {

@@ -1,0 +1,20 @@
+import { CORPUS_SCENARIOS } from './corpusScenarios';
+import { DIFF_SCENARIOS } from './diffScenarios';
+import { MAIN_SCENARIOS } from './mainScenarios';
+import { PATCH_SCENARIOS } from './patchScenarios';
+import { PROJECT_SCENARIOS } from './projectScenarios';
+import { REPLAY_SCENARIOS } from './replayScenarios';
+import type { Scenario } from './runScenario';
+import { SCHEMA_SCENARIOS } from './schemaScenarios';
+import { SNAPSHOT_AND_REPORT_SCENARIOS } from './snapshotAndReportScenarios';
+
+export const SCENARIOS: Scenario[] = [
+  ...MAIN_SCENARIOS,
+  ...PROJECT_SCENARIOS,
+  ...CORPUS_SCENARIOS,
+  ...SCHEMA_SCENARIOS,
+  ...DIFF_SCENARIOS,
+  ...REPLAY_SCENARIOS,
+  ...PATCH_SCENARIOS,
+  ...SNAPSHOT_AND_REPORT_SCENARIOS,
+];

@@ -1,0 +1,124 @@
+import { createHar, createHarEntry, createJsonBody } from '../../support/harFixtures';
+import { getButton, getDialogButton } from '../support/controls';
+import { getPayloadRow, importFiles, openAddMenu, pickCapture } from '../support/corpus';
+import { getEditorContent, setEditorText } from '../support/editor';
+import { keepNextToast, simulateFullStorage, suspendEngine } from '../support/faults';
+import { pickFiles } from '../support/files';
+import { closeDetail } from '../support/navigation';
+import { createProject, openProject } from '../support/projects';
+import {
+  createList,
+  createOrder,
+  createOrderProject,
+  formatJson,
+  LONG_FILE_NAME,
+} from './projectContents';
+import type { Scenario } from './runScenario';
+
+const LARGE_PAYLOAD = `[\n${'"abcdefghijkl",\n'.repeat(327_679)}"abcdefghij"\n]`;
+
+const HAR_TEXT = createHar([
+  ...createList(14, index =>
+    createHarEntry({
+      method: index % 3 === 0 ? 'POST' : 'GET',
+      url: `https://api.example.com/v1/orders/${index}`,
+      status: index % 5 === 0 ? 422 : 200,
+      content: createJsonBody(JSON.stringify(createOrder(index % 11))),
+    }),
+  ),
+  createHarEntry({ content: { mimeType: 'text/javascript', text: 'var a' } }),
+  createHarEntry({ method: 'OPTIONS', status: 204, content: {} }),
+]);
+
+const EVENT_LINES = createList(2500, index =>
+  index === 3 ? '{"body":' : JSON.stringify({ sequence: index, body: createOrder(index) }),
+).join('\n');
+
+export const CORPUS_SCENARIOS: Scenario[] = [
+  {
+    name: 'corpus: import and manage',
+    async run(page, reportState) {
+      await openProject(page, createOrderProject(3));
+      const importItem = await openAddMenu(page, 'Import files');
+      await reportState('corpus-add-menu');
+      const resumeEngine = await suspendEngine(page);
+      await pickFiles(importItem, [
+        { name: LONG_FILE_NAME, content: '{"a":1,"a":2}' },
+        { name: 'dump.json', content: ' '.repeat(5_500_000) },
+        { name: 'windows-export.json', content: Buffer.from('\uFEFF{}', 'utf16le') },
+      ]);
+      await reportState('corpus-import-progress', { isBusy: true });
+      await resumeEngine();
+      await reportState('corpus-import-summary', { text: 'Imported 1 payload' });
+      await getDialogButton(page, 'Done').click();
+      await getButton(page, 'Actions for order-10481.json').click();
+      await reportState('corpus-row-menu');
+      await getDialogButton(page, 'Rename').click();
+      await reportState('corpus-rename');
+      await getDialogButton(page, 'Cancel').click();
+      await page.getByRole('searchbox').fill('refund');
+      await reportState('corpus-no-matches');
+      await page.getByRole('searchbox').clear();
+      await getButton(page, 'Select').click();
+      await page.getByRole('checkbox', { name: /^order-10480/ }).click();
+      await page.getByRole('checkbox', { name: /^order-10482/ }).click();
+      await reportState('corpus-selection');
+      await getButton(page, 'Delete 2').click();
+      await reportState('corpus-delete-confirmation');
+    },
+  },
+  {
+    name: 'corpus: payload editor',
+    async run(page, reportState) {
+      await openProject(page, createOrderProject(3));
+      await page.evaluate(text => navigator.clipboard.writeText(text), formatJson(createOrder(7)));
+      await (await openAddMenu(page, 'Paste')).click();
+      await reportState('corpus-paste', { text: 'Not in the corpus yet' });
+      await setEditorText(page, '{\n  "id": "ord_10481",\n  "amount": 5,\n}');
+      await reportState('payload-parse-error', { text: 'Trailing comma' });
+      await setEditorText(page, '{\n  "id": "ord_10481",\n  "city": "東京"\n}');
+      await getEditorContent(page).click();
+      await reportState('payload-unsaved');
+      await getEditorContent(page).blur();
+      await closeDetail(page);
+      await reportState('payload-discard-confirmation', { text: 'Discard unsaved changes?' });
+      await getDialogButton(page, 'Discard').click();
+      await importFiles(page, [{ name: 'catalog.json', content: LARGE_PAYLOAD }]);
+      await getPayloadRow(page, 'catalog.json').click();
+      await reportState('payload-5-mb', { text: /^Valid JSON · / });
+      await closeDetail(page);
+      await getPayloadRow(page, 'order-10480.json').click();
+      await setEditorText(page, '{"amount":5}');
+      await simulateFullStorage(page);
+      await keepNextToast(page);
+      await getButton(page, 'Save').click();
+      await reportState('payload-storage-full', { toast: 'Storage is full' });
+    },
+  },
+  {
+    name: 'corpus: capture import',
+    async run(page, reportState) {
+      await createProject(page, 'Orders');
+      await pickCapture(page, { name: 'checkout-session.har', content: HAR_TEXT });
+      await reportState('capture-har', { text: 'to add' });
+      await page.getByText('No body was recorded').scrollIntoViewIfNeeded();
+      await reportState('capture-skipped-entries');
+      await getButton(page, 'Cancel').click();
+      await pickCapture(page, { name: 'truncated.zip', content: 'PK\x03\x04' });
+      await reportState('capture-error');
+      await closeDetail(page);
+      const resumeEngine = await suspendEngine(page);
+      await pickCapture(page, { name: 'events.ndjson', content: EVENT_LINES });
+      await reportState('capture-reading', { isBusy: true });
+      await resumeEngine();
+      const pointerField = page.getByRole('textbox', { name: 'Envelope pointer' });
+      await pointerField.fill('body');
+      await reportState('capture-pointer-error');
+      await pointerField.fill('/body');
+      await getButton(page, /^Import first/).click({ trial: true });
+      await reportState('capture-over-limit');
+      await getButton(page, /^Import first/).click();
+      await reportState('corpus-limit-reached', { text: 'This project is full.' });
+    },
+  },
+];

@@ -1,0 +1,64 @@
+import type { Page } from '@playwright/test';
+import { getButton, scrollUntilVisible, waitForText } from '../support/controls';
+import { getChangeRows, openCounterexample } from '../support/diff';
+import { keepNextToast } from '../support/faults';
+import { closeDetail, leaveProject, openSection } from '../support/navigation';
+import { openProject, openSampleProject } from '../support/projects';
+import { setSchema } from '../support/schemas';
+import { createList, formatJson, LONG_DIFF_PROJECT } from './projectContents';
+import type { Scenario } from './runScenario';
+
+async function openDiffWithCandidate(page: Page, candidate: string): Promise<void> {
+  await setSchema(page, 'Candidate', candidate);
+  await openSection(page, 'Diff');
+}
+
+export const DIFF_SCENARIOS: Scenario[] = [
+  {
+    name: 'diff: impact and counterexample',
+    async run(page, reportState) {
+      await openSampleProject(page);
+      await openSection(page, 'Diff');
+      await openCounterexample(page, 'maxLength at /properties/id');
+      await reportState('counterexample-found', { text: /^This payload would/ });
+      await keepNextToast(page);
+      await getButton(page, 'Add to corpus').click();
+      await reportState('counterexample-added', { toast: 'Added' });
+      await closeDetail(page);
+      await reportState('diff-stale');
+      await leaveProject(page);
+      await openProject(page, LONG_DIFF_PROJECT);
+      await openSection(page, 'Diff');
+      await reportState('diff-never-replayed');
+      await getButton(page, 'Replay to see the impact').first().click();
+      await waitForText(page, /^Breaks /);
+      await getChangeRows(page).first().hover();
+      await scrollUntilVisible(getChangeRows(page).filter({ hasText: 'not-applicable' }));
+      await reportState('diff-long-values');
+    },
+  },
+  {
+    name: 'diff: special cases',
+    async run(page, reportState) {
+      await openProject(page, {
+        baseline: '{"title":"Order","pattern":"^aa*$"}',
+        candidate: '{"title":"Purchase","pattern":"^aa*$"}',
+        payloads: { 'name.json': '"aaa"' },
+      });
+      await openSection(page, 'Diff');
+      await reportState('diff-only-annotations', { text: 'Only annotations' });
+      await openDiffWithCandidate(page, '{"type":"object",}');
+      await reportState('diff-cannot-compare', { text: 'Schemas cannot be compared' });
+      await openDiffWithCandidate(page, '{"minLength":2,"dependentSchemas":{}}');
+      await reportState('diff-fails-closed');
+      await openDiffWithCandidate(page, '{"pattern":"^a+$"}');
+      await getButton(page, 'Replay to see the impact').first().click();
+      await getButton(page, /See an example: pattern/).click();
+      await reportState('counterexample-not-found', { text: 'No example found' });
+      await closeDetail(page);
+      const required = createList(2000, index => `field${index}`);
+      await openDiffWithCandidate(page, formatJson({ pattern: '^aa*$', required }));
+      await reportState('diff-2000-rows', { text: '2,000' });
+    },
+  },
+];

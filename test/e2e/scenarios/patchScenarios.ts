@@ -1,0 +1,113 @@
+import type { Page } from '@playwright/test';
+import { getButton, getDialogButton, getTab } from '../support/controls';
+import { setEditorText } from '../support/editor';
+import { corruptInverses } from '../support/faults';
+import { closeDetail, isSplit, openSection } from '../support/navigation';
+import { applyDryRun, chooseTarget, dryRunPatch, startDryRun } from '../support/patch';
+import { openProject, openSampleProject } from '../support/projects';
+import { draftPatchFromCause } from '../support/replay';
+import { createOrderProject } from './projectContents';
+import type { Scenario } from './runScenario';
+
+const REPLACE_ZERO_AMOUNT = `[
+  { "op": "test", "path": "/amount", "value": 0 },
+  { "op": "replace", "path": "/amount", "value": 10 }
+]`;
+
+async function showPatchTab(page: Page, name: 'Editor' | 'History'): Promise<void> {
+  if (!isSplit(page)) {
+    await getTab(page, name).click();
+  }
+}
+
+export const PATCH_SCENARIOS: Scenario[] = [
+  {
+    name: 'patch: editor and targets',
+    async run(page, reportState) {
+      await openSampleProject(page);
+      await openSection(page, 'Patch Lab');
+      await reportState('patch-empty');
+      await showPatchTab(page, 'History');
+      await reportState('patch-no-history');
+      await showPatchTab(page, 'Editor');
+      await setEditorText(page, '[\n  { "op": "add", "path": "amount" }\n]', 'Patch editor');
+      await reportState('patch-invalid');
+      await getButton(page, /^Targets:/).click();
+      await page.getByRole('checkbox', { name: 'order-10476.json' }).click();
+      await reportState('patch-target-picker');
+      await getTab(page, 'By verdict').click();
+      await reportState('patch-targets-by-verdict');
+      await getTab(page, 'By cause').click();
+      await reportState('patch-targets-by-cause');
+      await getDialogButton(page, 'Done').click();
+      await openSection(page, 'Replay');
+      await draftPatchFromCause(page, '/amount must be > 0');
+      await reportState('patch-draft-replace-confirmation');
+      await getDialogButton(page, 'Replace').click();
+      await reportState('patch-draft-placeholder');
+    },
+  },
+  {
+    name: 'patch: draft, apply and revert',
+    async run(page, reportState) {
+      await openSampleProject(page);
+      await draftPatchFromCause(page, '/items/* must have property "sku"');
+      await reportState('patch-draft-wildcards');
+      await page.getByRole('switch', { name: 'Wildcards' }).click();
+      await startDryRun(page);
+      await reportState('patch-dry-run-impact');
+      await getButton(page, 'View resulting document').click();
+      await reportState('document-default');
+      await getButton(page, 'Back').last().click();
+      await applyDryRun(page);
+      await reportState('patch-applied');
+      await getButton(page, /^order-10503\.json, Applied/).click();
+      await reportState('patch-run-target');
+      await getDialogButton(page, 'Done').click();
+      await getButton(page, 'Run actions').click();
+      await reportState('patch-run-menu');
+      await getDialogButton(page, 'Cancel').click();
+      await getButton(page, 'Apply inverse').click();
+      await reportState('patch-revert-confirmation');
+      await getDialogButton(page, 'Revert').click();
+      await reportState('patch-reverted', { text: /^Reverted \d/ });
+    },
+  },
+  {
+    name: 'patch: failures and conflicts',
+    async run(page, reportState) {
+      await openProject(page, createOrderProject(7));
+      await dryRunPatch(page, REPLACE_ZERO_AMOUNT);
+      await reportState('patch-mixed-outcome');
+      await getButton(page, /^Apply to/).click();
+      await reportState('patch-mixed-confirmation');
+      await getDialogButton(page, /^Apply to/).click();
+      await reportState('patch-partly-failed', { text: 'Failed at index 0' });
+      await closeDetail(page);
+      await startDryRun(page);
+      await reportState('patch-dry-run-all-fail');
+      await applyDryRun(page);
+      await reportState('patch-failed-at-index', { text: 'Failed at index 0' });
+      await closeDetail(page);
+      await setEditorText(page, '[{"op":"add","path":"/version","value":2}]', 'Patch editor');
+      await chooseTarget(page, 'All payloads');
+      await startDryRun(page);
+      await applyDryRun(page);
+      await closeDetail(page);
+      await showPatchTab(page, 'History');
+      await reportState('patch-history');
+      await getButton(page, /, Failed, /)
+        .last()
+        .click();
+      await reportState('patch-inverse-conflict', { text: '3 conflicts.' });
+      await closeDetail(page);
+      await showPatchTab(page, 'Editor');
+      await setEditorText(page, '[{"op":"remove","path":"/version"}]', 'Patch editor');
+      await startDryRun(page);
+      await getButton(page, /^Apply to/).click({ trial: true });
+      await corruptInverses(page);
+      await getButton(page, /^Apply to/).click();
+      await reportState('patch-proof-failed', { text: 'Proof failed' });
+    },
+  },
+];

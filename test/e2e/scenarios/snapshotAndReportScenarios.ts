@@ -1,0 +1,58 @@
+import { dismissToast, getButton, getDialogButton, getRadio, getTab } from '../support/controls';
+import { suspendEngine } from '../support/faults';
+import { isSplit, openSection, revealToolbarButton } from '../support/navigation';
+import { openProject, openSampleProject } from '../support/projects';
+import { setSchema } from '../support/schemas';
+import { createSnapshot } from '../support/snapshots';
+import { createOrderProject } from './projectContents';
+import type { Scenario } from './runScenario';
+
+export const SNAPSHOT_AND_REPORT_SCENARIOS: Scenario[] = [
+  {
+    name: 'snapshots',
+    async run(page, reportState) {
+      await openSampleProject(page);
+      await openSection(page, 'Snapshots');
+      await reportState('snapshots-empty', { text: 'No snapshots yet' });
+      await (await revealToolbarButton(page, 'Snapshot')).click();
+      await page.getByRole('textbox', { name: 'Label' }).fill('Release 4.2');
+      await reportState('snapshots-create-dialog');
+      await getDialogButton(page, 'Create').click();
+      await setSchema(page, 'Candidate', 'true');
+      await createSnapshot(page, 'Перед миграцией валют: staging and production, second try');
+      await openSection(page, 'Snapshots');
+      await reportState('snapshots-populated', { text: 'Equal to the current state' });
+      await getButton(page, 'Restore & replay Release 4.2').click();
+      await reportState('snapshots-restore-confirmation');
+      await getDialogButton(page, 'Cancel').click();
+      await getButton(page, 'Actions for Release 4.2').click();
+      await reportState('snapshots-menu');
+      await getDialogButton(page, 'Delete').click();
+      await reportState('snapshots-delete-confirmation');
+    },
+  },
+  {
+    name: 'reports',
+    async run(page, reportState) {
+      await openProject(page, createOrderProject(12));
+      await openSection(page, 'Reports');
+      await reportState('reports-never-run', { text: 'Nothing to report yet' });
+      await getButton(page, 'Replay now').click();
+      await getRadio(page, /^JSON/).or(getTab(page, 'JSON')).click();
+      await reportState('reports-json');
+      if (!isSplit(page)) {
+        await getButton(page, 'Scope: All verdicts').click();
+        await reportState('reports-scope-dialog');
+        await getDialogButton(page, 'Cancel').click();
+      }
+      const resumeEngine = await suspendEngine(page);
+      await getButton(page, 'Export').click();
+      await reportState('reports-exporting', { isBusy: true, text: 'Exporting the report' });
+      await resumeEngine();
+      await dismissToast(page, 'Exported');
+      await setSchema(page, 'Candidate', 'true');
+      await openSection(page, 'Reports');
+      await reportState('reports-stale', { text: /stale/ });
+    },
+  },
+];

@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+import { reloadApp } from './fixtures';
+
+// Each fault intercepts the Comlink messages between the preview and its workers, until the next
+// page load. A call is `{ id, path: [methodName], argumentList }`, and its reply has the same `id`.
+
+function rejectWorkerCalls({ methodName, message }): void {
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (call, transferList) {
+    if (call.path?.[0] !== methodName) {
+      return postMessage.call(this, call, transferList);
+    }
+    const value = { isError: true, value: { name: 'Error', message } };
+    const data = { id: call.id, type: 'HANDLER', name: 'throw', value };
+    setTimeout(() => this.dispatchEvent(new MessageEvent('message', { data })));
+  };
+}
+
+/** Every later transaction fails with SQLITE_FULL. */
+export async function simulateFullStorage(page: Page): Promise<void> {
+  await page.evaluate(rejectWorkerCalls, {
+    methodName: 'runBatch',
+    message: 'database or disk is full',
+  });
+}
+
+/** Restarts the app with a database whose queries fail with SQLITE_NOTADB. */
+export async function restartWithCorruptDatabase(page: Page): Promise<void> {
+  await page.addInitScript(rejectWorkerCalls, {
+    methodName: 'runQuery',
+    message: 'file is not a database',
+  });
+  await reloadApp(page);
+}
+
+/** Every later inverse restores an equal value with one more byte. */
+export async function corruptInverses(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (call, transferList) {
+      if (call.argumentList?.[0]?.value === 'applyInverses') {
+        const appendSpaces = ({ data }) => {
+          if (data.id === call.id) {
+            data.value = data.value.map(bytes => Uint8Array.of(...bytes, 0x20));
+          }
+        };
+        // A capturing listener runs before Comlink's.
+        this.addEventListener('message', appendSpaces, { capture: true });
+      }
+      postMessage.call(this, call, transferList);
+    };
+  });
+}
+
+/** Queues the engine's tasks after the next `allowedCount`. Returns the function that resumes. */
+export async function suspendEngine(page: Page, allowedCount = 0): Promise<() => Promise<void>> {
+  const suspension = await page.evaluateHandle(remainingCount => {
+    const { postMessage } = Worker.prototype;
+    const queuedCalls = [];
+    Worker.prototype.postMessage = function (call, transferList) {
+      const sendCall = () => postMessage.call(this, call, transferList);
+      if (call.path?.[0] === 'runTask' && remainingCount-- <= 0) {
+        queuedCalls.push(sendCall);
+      } else {
+        sendCall();
+      }
+    };
+    return {
+      resumeEngine() {
+        Worker.prototype.postMessage = postMessage;
+        queuedCalls.forEach(sendCall => sendCall());
+      },
+    };
+  }, allowedCount);
+  return () => suspension.evaluate(({ resumeEngine }) => resumeEngine());
+}
+
+/** The next toast stays until it is pressed. */
+export async function keepNextToast(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const MIN_TOAST_DURATION_MS = 2500;
+    const originalSetTimeout = window.setTimeout;
+    window.setTimeout = (callback, delay, ...callbackArguments) => {
+      if (delay >= MIN_TOAST_DURATION_MS) {
+        window.setTimeout = originalSetTimeout;
+        return 0;
+      }
+      return originalSetTimeout(callback, delay, ...callbackArguments);
+    };
+  });
+}
