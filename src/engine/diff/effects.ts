@@ -5,8 +5,8 @@ import type { DiffDirection } from './types';
 export type Effect = number;
 
 export const NO_EFFECT = 0;
-export const TIGHTENS = 1;
-export const LOOSENS = 2;
+const TIGHTENS = 1;
+const LOOSENS = 2;
 export const CHANGES = TIGHTENS | LOOSENS;
 /** A change that is listed although it asserts nothing, such as one of `format`. */
 export const INFORMS = 4;

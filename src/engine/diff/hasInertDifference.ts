@@ -61,7 +61,8 @@ export function hasInertDifference(
   pairs: SchemaPairNode[],
 ): boolean {
   const edges = pairs.flatMap(pair => pair.edges);
-  const nodePairs = edges.map(edge => edge.nodes).concat(mapSides(schemas, s => s.document.root));
+  const roots = mapSides(schemas, schema => schema.document.root);
+  const nodePairs = edges.map(edge => edge.nodes).concat(roots);
   const isDifferent = (describe: (side: SchemaSide) => string): boolean =>
     describe('baseline') !== describe('candidate');
   return (

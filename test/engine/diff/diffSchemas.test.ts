@@ -139,6 +139,28 @@ describe('references', () => {
     });
   });
 
+  test('a keyword added beside a reference to a moved definition is one entry', () => {
+    const item = { required: ['id'] };
+    const baseline = { items: createReference('a'), $defs: { a: item } };
+    const candidate = {
+      items: { ...createReference('a'), required: ['sku'] },
+      $defs: { a: createReference('b'), b: item },
+    };
+
+    expect(listLocations(baseline, candidate)).toEqual([['/items', 'required', 'sku']]);
+  });
+
+  test('a new definition that extends the previous target lists only its own keywords', () => {
+    const a = { required: ['id'] };
+    const baseline = { items: createReference('a'), $defs: { a } };
+    const candidate = {
+      items: createReference('b'),
+      $defs: { a, b: { ...createReference('a'), required: ['sku'] } },
+    };
+
+    expect(listLocations(baseline, candidate)).toEqual([['/$defs/b', 'required', 'sku']]);
+  });
+
   test('a reference to another existing definition is one $ref entry', () => {
     const $defs = { count: { type: 'integer', minimum: 0 }, amount: { type: 'number' } };
     const pair = createPair(
@@ -196,6 +218,15 @@ describe('outcome', () => {
       'a partial move into $defs',
       { type: 'string', minLength: 1 },
       { $ref: '#/$defs/a', minLength: 1, $defs: { a: { type: 'string' } } },
+    ],
+    [
+      'a partial move of a $ref and its sibling into $defs',
+      { $ref: '#/$defs/a', maxLength: 9, minLength: 1, $defs: { a: { type: 'string' } } },
+      {
+        $ref: '#/$defs/b',
+        minLength: 1,
+        $defs: { a: { type: 'string' }, b: { $ref: '#/$defs/a', maxLength: 9 } },
+      },
     ],
   ])('schemas that differ in %s are identical', (_, baseline, candidate) => {
     expect(getOutcomeKind(baseline, candidate)).toBe('identical');

@@ -118,6 +118,12 @@ describe('under oneOf', () => {
       { ...object, required: ['a'] },
       { properties: {}, additionalProperties: false },
     ],
+    ['a negated required name', { ...object, required: ['a'] }, { not: { required: ['a'] } }],
+    [
+      'a member that is not: {}',
+      { ...object, required: ['a'] },
+      { properties: { a: { not: {} } } },
+    ],
     [
       'a negated discriminator',
       createTaggedBranch('a'),
@@ -141,6 +147,7 @@ describe('under oneOf', () => {
   test.each([
     ['an optional discriminator', optionalTag('a'), optionalTag('b')],
     ['the same tag', createTaggedBranch('a', { minProperties: 1 }), createTaggedBranch('a')],
+    ['a negation of two names', { ...object, required: ['a'] }, { not: { required: ['a', 'b'] } }],
     [
       'a negation of another tag',
       createTaggedBranch('a'),

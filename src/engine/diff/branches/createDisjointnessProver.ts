@@ -6,8 +6,9 @@ import { describeBranch, getDeclaredProperties } from '../../schema/unions/descr
 import { findDiscriminator, type Discriminator } from '../../schema/unions/findDiscriminator';
 import type { ComparedSchema } from '../createComparedSchema';
 import type { DisjointnessProver, UnionContext } from '../graph/types';
+import { isEmptySchema } from '../graph/views';
 import { ALL_TYPES, TYPE_MASKS } from '../typeMasks';
-import { createOutline, type Outline } from './createOutline';
+import { summarizeBranch, type BranchSummary } from './summarizeBranch';
 
 /** Without a discriminator, proofs are quadratic in the branches. Beyond this, none succeeds. */
 const MAX_STEP_COUNT = 300_000;
@@ -20,20 +21,20 @@ export function createDisjointnessProver(schema: ComparedSchema): DisjointnessPr
   const validator = createValidator(document, schema);
   // The result of a subschema with `$dynamicRef` depends on the path that leads to it.
   const canValidateAlone = document.references.every(({ keyword }) => keyword === '$ref');
-  const outlines = new Map<SchemaNode, Outline>();
+  const summaries = new Map<SchemaNode, BranchSummary>();
   const discriminators = new Map<SchemaNode[], Discriminator | null>();
   let remainingStepCount = MAX_STEP_COUNT;
 
-  function getOutline(alias: SchemaNode): Outline {
+  function getSummary(alias: SchemaNode): BranchSummary {
     const node = schema.resolveAlias(alias);
-    const outline = outlines.get(node) ?? createOutline(schema, node);
-    outlines.set(node, outline);
-    return outline;
+    const summary = summaries.get(node) ?? summarizeBranch(schema, node);
+    summaries.set(node, summary);
+    return summary;
   }
 
   /** True when `source` allows only listed values, and `target` gives `validity` for them all. */
   function haveValidity(source: SchemaNode, target: SchemaNode, validity: Validity): boolean {
-    const { allowedValues } = getOutline(source);
+    const { allowedValues } = getSummary(source);
     remainingStepCount -= allowedValues?.length ?? 0;
     return (
       canValidateAlone &&
@@ -42,7 +43,7 @@ export function createDisjointnessProver(schema: ComparedSchema): DisjointnessPr
     );
   }
 
-  function listMemberNodes({ propertyOwners }: Outline, name: string): SchemaNode[] {
+  function listMemberNodes({ propertyOwners }: BranchSummary, name: string): SchemaNode[] {
     return propertyOwners.flatMap(owner => {
       if (Object.hasOwn(getDeclaredProperties(owner), name)) {
         return document.getSubschema(owner, 'properties', name);
@@ -54,21 +55,28 @@ export function createDisjointnessProver(schema: ComparedSchema): DisjointnessPr
     });
   }
 
-  function excludesMember(outline: Outline, name: string, otherNodes: SchemaNode[]): boolean {
-    const excluded = outline.excludedMember;
-    return otherNodes.some(
-      node =>
-        node.schema === false ||
-        (excluded?.name === name && haveValidity(node, excluded.node, 'valid')),
+  /** True when the `not` of `summary` rejects each member `name` that passes `otherNodes`. */
+  function excludesMember(summary: BranchSummary, name: string, otherNodes: SchemaNode[]): boolean {
+    const excluded = summary.excludedMember;
+    return (
+      excluded?.name === name &&
+      (isEmptySchema(schema, excluded.node) ||
+        otherNodes.some(node => haveValidity(node, excluded.node, 'valid')))
     );
   }
 
   /** True when no object with the member `name` passes both. */
-  function isMemberDisjoint(left: Outline, right: Outline, name: string, depth: number): boolean {
+  function isMemberDisjoint(
+    left: BranchSummary,
+    right: BranchSummary,
+    name: string,
+    depth: number,
+  ): boolean {
     remainingStepCount--;
     const leftNodes = listMemberNodes(left, name);
     const rightNodes = listMemberNodes(right, name);
     return (
+      leftNodes.concat(rightNodes).some(node => getSummary(node).typeMask === 0) ||
       excludesMember(left, name, rightNodes) ||
       excludesMember(right, name, leftNodes) ||
       leftNodes.some(a => rightNodes.some(b => areDisjoint(a, b, NO_CONTEXT, depth)))
@@ -84,12 +92,12 @@ export function createDisjointnessProver(schema: ComparedSchema): DisjointnessPr
     if (depth > MAX_PROOF_DEPTH || --remainingStepCount < 0) {
       return false;
     }
-    const left = getOutline(leftNode);
-    const right = getOutline(rightNode);
+    const left = getSummary(leftNode);
+    const right = getSummary(rightNode);
     const typeMask = left.typeMask & right.typeMask & context.typeMask;
     const separatesObjects = (names: string[]): boolean =>
       names.some(name => isMemberDisjoint(left, right, name, depth + 1));
-    const excludesAlternatives = ({ alternatives }: Outline, other: SchemaNode): boolean =>
+    const excludesAlternatives = ({ alternatives }: BranchSummary, other: SchemaNode): boolean =>
       alternatives.length > 0 &&
       alternatives.every(node => areDisjoint(node, other, { ...context, typeMask }, depth + 1));
     return (
@@ -122,14 +130,14 @@ export function createDisjointnessProver(schema: ComparedSchema): DisjointnessPr
     branches: SchemaNode[],
     context: UnionContext,
   ): SchemaNode[] {
-    const outline = getOutline(branch);
+    const summary = getSummary(branch);
     const discriminator = getDiscriminator(branches);
-    if (discriminator === null || (outline.typeMask & context.typeMask) !== TYPE_MASKS.object) {
+    if (discriminator === null || (summary.typeMask & context.typeMask) !== TYPE_MASKS.object) {
       return branches;
     }
     const { name, indexesByValue, unrestrictedIndexes } = discriminator;
-    const [values] = listMemberNodes(outline, name).map(node => getOutline(node).allowedValues);
-    if (!values || !outline.requiredNames.concat(context.requiredNames).includes(name)) {
+    const [values] = listMemberNodes(summary, name).map(node => getSummary(node).allowedValues);
+    if (!values || !summary.requiredNames.concat(context.requiredNames).includes(name)) {
       return branches;
     }
     return values

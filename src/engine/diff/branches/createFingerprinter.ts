@@ -5,7 +5,7 @@ import { getKeywordSyntax } from '../../schema/document/keywordSyntax';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import type { SchemaSide } from '../../schema/types';
 import type { ComparedSchema } from '../createComparedSchema';
-import type { BranchTools, SchemaView } from '../graph/types';
+import type { BranchContext, SchemaView } from '../graph/types';
 import { createView, getSlot, inlineReferences } from '../graph/views';
 import { isDefaultValue } from '../keywords/compareAssertions';
 import { getTypeMask } from '../typeMasks';
@@ -53,7 +53,9 @@ export function listFeatures(
 }
 
 /** Subschemas of either side get the same number when their first `depth` levels look the same. */
-export function createFingerprinter(schemas: Sides<ComparedSchema>): BranchTools['getFingerprint'] {
+export function createFingerprinter(
+  schemas: Sides<ComparedSchema>,
+): BranchContext['getFingerprint'] {
   const fingerprintsByText = new Map<string, number>();
   const fingerprintsByDepth: Map<SchemaNode, number>[] = [];
 

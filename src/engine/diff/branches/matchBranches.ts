@@ -22,7 +22,7 @@ function measureSimilarity(left: Set<string>, right: Set<string>): number {
   return (sharedCount + 1) / (left.size + right.size - sharedCount + 1);
 }
 
-function createKeyFunctions({ views, branchTools }: PairBuilder): KeyFunction[] {
+function createKeyFunctions({ views, branchContext }: PairBuilder): KeyFunction[] {
   const getDefinitionPointer: KeyFunction = (node, side) => {
     const target = views[side].schema.resolveAlias(node);
     return target === node ? null : getNodePointer(target);
@@ -30,7 +30,7 @@ function createKeyFunctions({ views, branchTools }: PairBuilder): KeyFunction[] 
   const getText: KeyFunction = (node, side) =>
     getCanonicalKey(views[side].schema.resolveAlias(node).schema);
   const getFingerprint: KeyFunction = (node, side) =>
-    branchTools.getFingerprint(side, node, FINGERPRINT_DEPTH);
+    branchContext.getFingerprint(side, node, FINGERPRINT_DEPTH);
   const getDiscriminatorValues: KeyFunction = (node, side) => {
     const { document } = views[side].schema;
     const constants = describeBranch(document, node).propertyOwners.flatMap(owner =>
@@ -46,7 +46,7 @@ function createKeyFunctions({ views, branchTools }: PairBuilder): KeyFunction[] 
 }
 
 /**
- * Pairs the branches that correspond, from the surest evidence to the weakest. Any pairing gives
+ * Pairs the branches that correspond, by the most specific key first. Any pairing gives
  * true directions; a better one gives fewer entries.
  */
 export function matchBranches(builder: PairBuilder, nodes: Sides<SchemaNode[]>): BranchMatch[] {
@@ -77,11 +77,14 @@ export function matchBranches(builder: PairBuilder, nodes: Sides<SchemaNode[]>):
   function matchBySimilarity(): void {
     const { baseline, candidate } = mapSides(unmatched, (indexes, side) =>
       Array.from(indexes, index => {
-        const list = (depth: number): string[] =>
+        const listAtDepth = (depth: number): string[] =>
           listFeatures(builder.views[side].schema, nodes[side][index], child =>
-            builder.branchTools.getFingerprint(side, child, depth),
+            builder.branchContext.getFingerprint(side, child, depth),
           );
-        return { index, features: new Set(list(0).concat(list(FINGERPRINT_DEPTH - 1))) };
+        return {
+          index,
+          features: new Set(listAtDepth(0).concat(listAtDepth(FINGERPRINT_DEPTH - 1))),
+        };
       }),
     );
     baseline

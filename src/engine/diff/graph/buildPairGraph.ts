@@ -5,7 +5,7 @@ import type { ComparedSchema } from '../createComparedSchema';
 import { CHANGES, NO_EFFECT, POSITIVE, type Polarity } from '../effects';
 import { addSchemaChange, compareKeywords } from '../keywords/compareKeywords';
 import { getTracking } from '../keywords/compareUnevaluated';
-import { mapSides } from '../sides';
+import { getOtherSide, mapSides } from '../sides';
 import type { Sides } from '../types';
 import { findSummaryChange } from './findSummaryChange';
 import { propagateEffects, propagatePolarities } from './propagate';
@@ -25,20 +25,25 @@ function getPositivePolarity(): Polarity {
   return POSITIVE;
 }
 
-/** Keeps two references to the same definition as they are when only one has other keywords. */
+/** Returns the pointer of the target of the node's `$ref`, before and after resolving aliases. */
+function listTargetPointers(schema: ComparedSchema, node: SchemaNode): string[] {
+  const target = schema.findReferenceTarget(node);
+  return target === null ? [] : [target, schema.resolveAlias(target)].map(getNodePointer);
+}
+
+/** Keeps an alias when the other side refers to the same definition beside other keywords. */
 function resolveAliases(
   schemas: Sides<ComparedSchema>,
   nodes: Sides<SchemaNode>,
 ): Sides<SchemaNode> {
   const resolved = mapSides(nodes, (node, side) => schemas[side].resolveAlias(node));
-  if ((resolved.baseline === nodes.baseline) === (resolved.candidate === nodes.candidate)) {
-    return resolved;
-  }
-  const { baseline, candidate } = mapSides(nodes, (node, side) => {
-    const target = schemas[side].findReferenceTarget(node);
-    return target && getNodePointer(schemas[side].resolveAlias(target));
+  return mapSides(nodes, (node, side) => {
+    const otherSide = getOtherSide(side);
+    const sharesTarget = listTargetPointers(schemas[otherSide], resolved[otherSide]).some(pointer =>
+      listTargetPointers(schemas[side], node).includes(pointer),
+    );
+    return sharesTarget ? node : resolved[side];
   });
-  return baseline !== null && baseline === candidate ? nodes : resolved;
 }
 
 /**
@@ -49,7 +54,7 @@ export function buildPairGraph(schemas: Sides<ComparedSchema>): SchemaPairNode[]
   const pairs: SchemaPairNode[] = [];
   const pairsByKey = new Map<string, SchemaPairNode>();
   const nodeIds = new Map<SchemaNode, number>();
-  const branchTools = {
+  const branchContext = {
     getFingerprint: createFingerprinter(schemas),
     disjointnessProvers: mapSides(schemas, createDisjointnessProver),
   };
@@ -105,7 +110,7 @@ export function buildPairGraph(schemas: Sides<ComparedSchema>): SchemaPairNode[]
       views,
       tracking,
       enclosingTracking: pair.tracking,
-      branchTools,
+      branchContext,
       hasKeyword: keyword => keyword in views.baseline.owners || keyword in views.candidate.owners,
       getSlots: (keyword, key) => mapSides(views, view => getSlot(view, keyword, key)),
       addChange: (slots, effect, key) => {

@@ -82,7 +82,7 @@ export type PairBuilder = {
   /** Covers the pair's own `unevaluated*` keywords too, unlike `enclosingTracking`. */
   tracking: EvaluationTracking;
   enclosingTracking: EvaluationTracking;
-  branchTools: BranchTools;
+  branchContext: BranchContext;
   hasKeyword(keyword: string): boolean;
   getSlots(keyword: string, key?: string): Sides<KeywordSlot>;
   /** Does nothing when `effect` is empty. */
@@ -91,7 +91,7 @@ export type PairBuilder = {
 };
 
 /** State that the comparisons of all combinators share. */
-export type BranchTools = {
+export type BranchContext = {
   getFingerprint(side: SchemaSide, node: SchemaNode, depth: number): number;
   disjointnessProvers: Sides<DisjointnessProver>;
 };

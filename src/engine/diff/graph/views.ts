@@ -1,9 +1,9 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import { isAppliedKeyword } from '../../schema/document/keywordSyntax';
-import type { SchemaNode } from '../../schema/document/SchemaNode';
+import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
 import type { ComparedSchema } from '../createComparedSchema';
-import { mapSides } from '../sides';
+import { getOtherSide, mapSides, SIDES } from '../sides';
 import type { Sides } from '../types';
 import type { KeywordSlot, SchemaView } from './types';
 
@@ -25,6 +25,11 @@ export function createView(schema: ComparedSchema, node: SchemaNode): SchemaView
     }
   }
   return { schema, node, owners };
+}
+
+/** True for `true`, and for a schema that has nothing but annotations. */
+export function isEmptySchema(schema: ComparedSchema, node: SchemaNode): boolean {
+  return node.schema !== false && Object.keys(createView(schema, node).owners).length === 0;
 }
 
 function canInlineKeyword(view: SchemaView, keyword: string): boolean {
@@ -52,13 +57,25 @@ export function inlineReferences(view: SchemaView): SchemaView {
   return inlineReferences({ schema, node, owners: Object.assign(mergedOwners, targetView.owners) });
 }
 
-/** When only one side has a `$ref`, inlines it, so that moving keywords to `$defs` is no change. */
+/** True when the `$ref` of `view` leads to a definition that `other` lacks and that has a `$ref`. */
+function hasExtraReference({ schema, owners }: SchemaView, other: ComparedSchema): boolean {
+  const alias = owners.$ref && schema.findReferenceTarget(owners.$ref);
+  const target = alias && schema.resolveAlias(alias);
+  if (!target || schema.findReferenceTarget(target) === null) {
+    return false;
+  }
+  return other.document.findNode(getNodePointer(target)) === null;
+}
+
+/** When one side has a `$ref` more, inlines it, so that moving keywords to `$defs` is no change. */
 export function createViews(
   schemas: Sides<ComparedSchema>,
   nodes: Sides<SchemaNode>,
 ): Sides<SchemaView> {
   const views = mapSides(nodes, (node, side) => createView(schemas[side], node));
-  const haveSameForm = !views.baseline.owners.$ref === !views.candidate.owners.$ref;
+  const haveSameForm =
+    !views.baseline.owners.$ref === !views.candidate.owners.$ref &&
+    !SIDES.some(side => hasExtraReference(views[side], schemas[getOtherSide(side)]));
   return haveSameForm ? views : mapSides(views, inlineReferences);
 }
 

@@ -35,13 +35,13 @@ function acceptsAllNonObjects({ schema }: SchemaView, branch: SchemaNode): boole
 
 /** A branch of `oneOf` acts like one of `anyOf` when no instance can match it and another. */
 function findOneOfPolarity(
-  { views, branchTools }: PairBuilder,
+  { views, branchContext }: PairBuilder,
   nodes: Sides<SchemaNode>,
   allNodes: Sides<SchemaNode[]>,
 ): Polarity {
   const changesOnlyObjects = SIDES.every(side => acceptsAllNonObjects(views[side], nodes[side]));
   const isDisjoint = SIDES.every(side =>
-    branchTools.disjointnessProvers[side](nodes[side], allNodes[side], {
+    branchContext.disjointnessProvers[side](nodes[side], allNodes[side], {
       typeMask: changesOnlyObjects
         ? TYPE_MASKS.object
         : getTypeMask(getViewValue(views[side], 'type')),

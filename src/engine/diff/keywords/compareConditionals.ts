@@ -16,17 +16,22 @@ export function compareConditionals(builder: PairBuilder): void {
   );
   const isTracked = tracking.members || tracking.items;
   const isOnBothSides = hasCondition.baseline && hasCondition.candidate;
-  const common = { combiningKeyword: 'if', isInPlace: true };
+  const sharedOptions = { combiningKeyword: 'if', isInPlace: true };
 
   if (isOnBothSides && (isTracked || builder.hasKeyword('then') || builder.hasKeyword('else'))) {
     const getPolarity = (): number => MIXED;
-    builder.addEdge({ ...common, slots: conditionSlots, selector: { kind: 'self' }, getPolarity });
+    builder.addEdge({
+      ...sharedOptions,
+      slots: conditionSlots,
+      selector: { kind: 'self' },
+      getPolarity,
+    });
   } else if (isTracked) {
     builder.addChange(conditionSlots, CHANGES);
   }
   for (const keyword of ['then', 'else']) {
     const edge: EdgeOptions = {
-      ...common,
+      ...sharedOptions,
       // Without `if`, the other two keywords have no effect.
       slots: mapSides(builder.getSlots(keyword), (slot, side) =>
         hasCondition[side] ? slot : { ...slot, value: undefined },

@@ -4,10 +4,10 @@ import { getSlot, listViewKeys } from '../graph/views';
 import { mapSides, mergeNames } from '../sides';
 import { compareAllowedValues } from './compareAssertions';
 
-export const DEPENDENCY_KEYWORDS = ['dependencies', 'dependentRequired', 'dependentSchemas'];
+const DEPENDENCY_KEYWORDS = ['dependencies', 'dependentRequired', 'dependentSchemas'];
 
 /** Draft-07's `dependencies` holds both the name lists and the schemas of its two successors. */
-export function getDependencySlot(
+function getDependencySlot(
   view: SchemaView,
   keyword: 'dependentRequired' | 'dependentSchemas',
   name: string,

@@ -14,7 +14,7 @@ const MEMBER_KEYWORDS = [
 ];
 
 /** Returns the side that lacks a value, or null when both have one. */
-export function findAbsentSide({ baseline, candidate }: Sides<KeywordSlot>): SchemaSide | null {
+function findAbsentSide({ baseline, candidate }: Sides<KeywordSlot>): SchemaSide | null {
   if (baseline.value === undefined) {
     return 'baseline';
   }
