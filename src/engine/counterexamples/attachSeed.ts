@@ -20,13 +20,15 @@ export function attachSeed(goal: Goal, instance: JsonValue): SeededGoal {
     return best;
   }
   const levelCount = countGoalLevels(goal);
-  listSelectedKeys(child.selector, instance).some(preferredKey => {
+  for (const preferredKey of listSelectedKeys(child.selector, instance)) {
     const inner = attachSeed(child.goal, (instance as JsonObject)[preferredKey]);
     if (inner.depth >= best.depth) {
       const seededChild = { selector: child.selector, goal: inner.goal, preferredKey };
       best = { goal: { ...best.goal, child: seededChild }, depth: inner.depth + 1 };
     }
-    return best.depth === levelCount;
-  });
+    if (best.depth === levelCount) {
+      break;
+    }
+  }
   return best;
 }

@@ -1,7 +1,7 @@
 import { getRejectionEffect, NEGATIVE, POSITIVE } from '../diff/effects';
 import { getEdgeEffect } from '../diff/graph/propagate';
 import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../diff/graph/types';
-import { getOtherSide, SIDES } from '../diff/sides';
+import { getOtherSide } from '../diff/sides';
 import type { SchemaSide } from '../schema/types';
 
 const MAX_ROUTES_PER_PAIR = 6;
@@ -16,7 +16,7 @@ export type Route = {
   previous: { route: Route; edge: PairEdge } | null;
 };
 
-/** Where to violate which keyword. Without `change`, any value at the end of the route can do. */
+/** Where to violate which keyword. Without `change`, any value at the end of the route is tried. */
 export type Target = { route: Route; change: ValueChange | null };
 
 function extendRoute(route: Route, edge: PairEdge): Route[] {
@@ -52,16 +52,15 @@ export function listInnerTargets(start: Route): Target[] {
 /** Finds the shortest routes to each listed change. A shared definition has one for each use. */
 export function findTargets(rootPair: SchemaPairNode): Map<Change, Target[]> {
   const targetsByChange = new Map<Change, Target[]>();
-  const routeCounts = new Map<SchemaPairNode, number>();
 
   function addTarget(change: Change, target: Target): void {
     targetsByChange.set(change, (targetsByChange.get(change) ?? []).concat(target));
   }
 
   // A payload that the candidate rejects is the more useful example, so its routes come first.
-  for (const rejectingSide of SIDES.slice().reverse()) {
+  for (const rejectingSide of ['candidate', 'baseline'] as const) {
     const queue: Route[] = [{ pair: rootPair, rejectingSide, previous: null }];
-    routeCounts.clear();
+    const routeCounts = new Map<SchemaPairNode, number>();
     for (let index = 0; index < queue.length; index++) {
       const route = queue[index];
       listOwnTargets(route).forEach(target => addTarget(target.change as Change, target));

@@ -7,7 +7,7 @@ import type { Requirements } from './instances/types';
 
 const { string, number, array, object } = TYPE_MASKS;
 
-/** Steers the generators towards a value that fails the changed keyword on `rejectingSide`. */
+/** Returns the requirements for a value that fails the changed keyword on `rejectingSide`. */
 export function getViolation(
   change: ValueChange,
   rejectingSide: SchemaSide,

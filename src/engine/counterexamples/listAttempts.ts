@@ -33,13 +33,15 @@ function seedAttempt(
 ): { attempt: Attempt; missingCount: number } {
   const levelCount = countGoalLevels(attempt.goal);
   let best = { attempt, missingCount: levelCount };
-  corpus.some(payload => {
+  for (const payload of corpus) {
     const { goal, depth } = attachSeed(attempt.goal, payload.instance);
     if (levelCount - depth < best.missingCount) {
       best = { attempt: { ...attempt, goal, payload }, missingCount: levelCount - depth };
     }
-    return best.missingCount === 0;
-  });
+    if (best.missingCount === 0) {
+      break;
+    }
+  }
   return best;
 }
 

@@ -31,6 +31,19 @@ const TIGHTENING_EDITS = [
   ['minLength', { pattern: '^[A-Z]+$' }, { minLength: 2 }],
   ['maxLength', { pattern: '^id_\\d+$' }, { maxLength: 32 }],
   ['pattern', STRING, { pattern: '^[a-z]+$' }],
+  ['pattern to a smaller class', { pattern: '^[a-z]+$' }, { pattern: '^[a-y]+$' }],
+  ['pattern to exclude a character', STRING, { pattern: '^[^/]*$' }],
+  ['enum of a fixed-length code', { ...STRING, pattern: '^[A-Z]{3}$' }, { enum: ['AAA', 'USD'] }],
+  [
+    'maxItems of unique fixed-length codes',
+    { uniqueItems: true, items: { ...STRING, pattern: '^[A-Z]{2}$' } },
+    { maxItems: 10 },
+  ],
+  [
+    'additionalProperties beside a wide pattern',
+    { patternProperties: { '^[\\w.-]+$': STRING } },
+    { additionalProperties: false },
+  ],
   ['minItems', { minItems: 1, items: STRING }, { minItems: 2 }],
   ['maxItems of unique items', { uniqueItems: true, items: { type: 'object' } }, { maxItems: 5 }],
   ['a large maxItems', { items: { type: 'object', required: ['a', 'b'] } }, { maxItems: 10_000 }],
@@ -106,6 +119,12 @@ test('a bound that a double would round gives an exact number', () => {
   );
 
   expect(findCounterexamples(pair, [])[0].payloadText).toBe('9007199254740993\n');
+});
+
+test('a multiple that is also one in binary arithmetic is preferred', () => {
+  const price = { type: 'number', multipleOf: 0.01 };
+
+  expect(listPayloads(price, { ...price, maximum: 0.06 })).toEqual([0.08]);
 });
 
 describe('with a corpus', () => {

@@ -27,7 +27,12 @@ function listExactNeighbors(bound: JsonNumber): JsonNumber[] {
   return [bound].concat(neighbors);
 }
 
-/** Lists numbers at and around the bounds, the plainest first. */
+/** Validators that divide doubles reject some exact multiples, such as 0.07 of 0.01. */
+function isBinaryMultiple(value: number, divisors: number[]): boolean {
+  return divisors.every(divisor => Number.isInteger(value / divisor));
+}
+
+/** Lists numbers at and around the bounds. Those that every validator reads alike come first. */
 export function listNumbers({ requirements, goal }: ResolvedGoal): JsonNumber[] {
   const bounds = requirements.bounds.slice(0, MAX_BOUND_COUNT);
   const variant = goal.variant ?? 0;
@@ -40,13 +45,18 @@ export function listNumbers({ requirements, goal }: ResolvedGoal): JsonNumber[] 
   const multiples = steps.flatMap(step =>
     anchors.concat(step).flatMap(anchor => {
       const factor = Math.round(anchor / step);
-      return [variant, -variant].flatMap(shift => OFFSETS.map(o => (factor + o + shift) * step));
+      return [variant, -variant].flatMap(shift =>
+        OFFSETS.map(offset => (factor + offset + shift) * step),
+      );
     }),
   );
   const midpoints = anchors.flatMap(left => anchors.map(right => (left + right) / 2));
   const doubles = multiples.concat(midpoints, SAMPLE_NUMBERS).map(roundResult);
   // Twice a large bound exceeds it even for a consumer that rounds both to doubles.
   const distantNumbers = bounds.map(bound => 2 * convertToDouble(bound));
-  const plainNumbers: JsonNumber[] = doubles.concat(distantNumbers).filter(Number.isFinite);
-  return Array.from(new Set(plainNumbers)).concat(bounds.flatMap(listExactNeighbors));
+  const finiteNumbers = doubles.concat(distantNumbers).filter(Number.isFinite);
+  const binaryMultiples = finiteNumbers.filter(value => isBinaryMultiple(value, divisors));
+  return Array.from(new Set<JsonNumber>(binaryMultiples.concat(finiteNumbers))).concat(
+    bounds.flatMap(listExactNeighbors),
+  );
 }

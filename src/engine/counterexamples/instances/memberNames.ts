@@ -6,7 +6,7 @@ import type { Goal, ResolvedGoal } from './types';
 import { findMatchingText } from './visitStrings';
 
 const MAX_PATTERN_COUNT = 4;
-const SAMPLE_NAMES = ['extra', 'X', '0', '-'];
+const SAMPLE_NAMES = ['extra', 'X', '0', '-', 'extra member!', ''];
 
 export function createNameGoal({ conjuncts }: ResolvedGoal, goal: Goal): Goal {
   const constraints = conjuncts.flatMap(parent => listSubschema(parent, 'propertyNames'));

@@ -10,7 +10,7 @@ import type { Search } from './Search';
 /** A subschema of either side. */
 export type Constraint = { schema: ComparedSchema; evaluator: Evaluator; node: SchemaNode };
 
-/** What the generators aim for. It only steers them: the validator checks every result. */
+/** Hints for the generators. They can be incomplete, because the validator checks every result. */
 export type Requirements = {
   typeMask: TypeMask;
   allowedValues: JsonValue[] | null;
@@ -39,7 +39,7 @@ export type Goal = {
   violated?: Constraint;
   requirements?: Partial<Requirements>;
   child?: ChildGoal;
-  /** A value to stay close to. */
+  /** The corpus value that is changed as little as possible. */
   seed?: JsonValue;
   /** Different numbers lead to different values, for the items of a `uniqueItems` array. */
   variant?: number;

@@ -15,9 +15,9 @@ import { visitStrings } from './visitStrings';
 /** How many failed values of one conjunction get a retry with the conditionals that they trigger. */
 const MAX_RETRY_COUNT = 2;
 
-type Generator = (resolved: ResolvedGoal, visit: InstanceVisitor) => boolean;
+type InstanceGenerator = (resolved: ResolvedGoal, visit: InstanceVisitor) => boolean;
 
-const GENERATORS: { typeMask: TypeMask; generate: Generator }[] = [
+const GENERATORS: { typeMask: TypeMask; generate: InstanceGenerator }[] = [
   { typeMask: TYPE_MASKS.string, generate: visitStrings },
   { typeMask: TYPE_MASKS.number, generate: (resolved, visit) => listNumbers(resolved).some(visit) },
   { typeMask: TYPE_MASKS.boolean, generate: (_, visit) => visit(true) || visit(false) },
@@ -104,7 +104,9 @@ export function visitInstances(search: Search, goal: Goal, visit: InstanceVisito
     function retryWithTriggeredSchemas(instance: JsonValue): boolean {
       const triggered = conjuncts
         .flatMap(parent => listTriggeredSchemas(search, parent, instance))
-        .filter(({ node }) => isJsonObject(node.schema) && !conjuncts.some(c => c.node === node));
+        .filter(
+          ({ node }) => isJsonObject(node.schema) && !conjuncts.some(other => other.node === node),
+        );
       if (triggered.length === 0) {
         return false;
       }

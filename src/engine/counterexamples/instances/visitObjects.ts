@@ -25,7 +25,9 @@ function createObject(members: Members): JsonObject {
 function addMembers(resolved: ResolvedGoal, members: Members, names: string[]): boolean {
   const { conjuncts, goal, requirements } = resolved;
   const allNames = new Set(names);
-  allNames.forEach(name => listDependentNames(resolved, name).forEach(n => allNames.add(n)));
+  allNames.forEach(name =>
+    listDependentNames(resolved, name).forEach(other => allNames.add(other)),
+  );
   return Array.from(allNames).every(name => {
     if (members.has(name)) {
       return true;

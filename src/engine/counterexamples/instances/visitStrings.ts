@@ -4,6 +4,7 @@ import type { InstanceVisitor, ResolvedGoal } from './types';
 const CHARACTERS_PER_STEP = 100;
 const STEPS_PER_PATTERN = 100;
 const SAMPLE_TEXTS = ['other', 'A', '0', '-', ' ', '', 'A longer text, with 2 parts!'];
+const SUBSTITUTE_CHARACTERS = Array.from('abcdefxyzABCDEFXYZ0123456789-_./: ');
 
 /** `format` asserts nothing, but a payload that follows it is easier to read and to reuse. */
 const FORMAT_SAMPLES = new Map<unknown, string>([
@@ -32,6 +33,33 @@ export function findMatchingText(
   return text;
 }
 
+/** Lists the texts that differ from `text` in its last or its first character. */
+function listSubstitutions(text: string): string[] {
+  const characters = Array.from(text);
+  const prefix = characters.slice(0, -1).join('');
+  const suffix = characters.slice(1).join('');
+  const texts = SUBSTITUTE_CHARACTERS.map(character => prefix + character).concat(
+    SUBSTITUTE_CHARACTERS.map(character => character + suffix),
+  );
+  return Array.from(new Set(texts));
+}
+
+/** A pattern gives one text for each length, so other texts of that length are substitutions. */
+function visitSubstitution(
+  { search, goal }: ResolvedGoal,
+  text: string,
+  visit: InstanceVisitor,
+): boolean {
+  const { constraints, violated, variant = 0 } = goal;
+  search.spendSteps(text.length);
+  const texts = listSubstitutions(text).filter(
+    other =>
+      search.passesConstraints(constraints, other) &&
+      !(violated && search.passesConstraint(violated, other)),
+  );
+  return texts.length > 0 && visit(texts[variant % texts.length]);
+}
+
 export function visitStrings(resolved: ResolvedGoal, visit: InstanceVisitor): boolean {
   const { minLength, maxLength, patterns, format } = resolved.requirements;
   const { seed, variant = 0 } = resolved.goal;
@@ -48,6 +76,14 @@ export function visitStrings(resolved: ResolvedGoal, visit: InstanceVisitor): bo
     return text !== null && visit(text);
   }
 
+  function visitSubstitutedText(text: string): boolean {
+    const matchingText =
+      patterns.length === 0
+        ? text
+        : findMatchingText(resolved, patterns[0], Math.max(minLength, 1), maxLength);
+    return matchingText !== null && visitSubstitution(resolved, matchingText, visit);
+  }
+
   const preferredText = typeof seed === 'string' ? seed : (FORMAT_SAMPLES.get(format) ?? 'text');
   return (
     minLength <= maxLength &&
@@ -55,6 +91,7 @@ export function visitStrings(resolved: ResolvedGoal, visit: InstanceVisitor): bo
       [variant + 1, 0, variant + 8, variant + 40].some(extraLength =>
         patterns.some(pattern => visitMatchingText(pattern, extraLength)),
       ) ||
-      SAMPLE_TEXTS.some(visitFittedText))
+      SAMPLE_TEXTS.some(visitFittedText) ||
+      visitSubstitutedText(preferredText))
   );
 }
