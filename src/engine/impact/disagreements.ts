@@ -1,6 +1,6 @@
 import { NEGATIVE, POSITIVE } from '../diff/effects';
 import type { PairEdge, SchemaPairNode, ValueChange } from '../diff/graph/types';
-import { getOtherSide, SIDES } from '../diff/sides';
+import { SIDES } from '../diff/sides';
 import type { Sides } from '../diff/types';
 import { isJsonObject } from '../json/isJsonObject';
 import type { JsonObject, JsonValue } from '../json/types';
@@ -90,7 +90,7 @@ export function listInnerDisagreements(outer: Disagreement, edge: PairEdge): Dis
       return [];
     }
     const rejectingSide = isBaselineValid ? 'candidate' : 'baseline';
-    const polarity = rejectingSide === getOtherSide(outer.rejectingSide) ? NEGATIVE : POSITIVE;
+    const polarity = rejectingSide === outer.rejectingSide ? POSITIVE : NEGATIVE;
     return edge.getPolarity() & polarity
       ? [{ evaluators, pair: edge.target, instance, rejectingSide }]
       : [];

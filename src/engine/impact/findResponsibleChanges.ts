@@ -92,7 +92,9 @@ function explainDisagreement(disagreement: Disagreement): Explanation[] {
 
 function listChangesBelow(start: SchemaPairNode): Change[] {
   const pairs = new Set([start]);
-  pairs.forEach(pair => pair.edges.forEach(edge => edge.change ?? pairs.add(edge.target)));
+  pairs.forEach(pair =>
+    pair.edges.filter(edge => edge.change === null).forEach(edge => pairs.add(edge.target)),
+  );
   return Array.from(pairs).flatMap(({ changes, edges }) =>
     edges
       .flatMap(edge => (getEdgeEffect(edge) & CHANGES ? (edge.change ?? []) : []))

@@ -1,5 +1,6 @@
 import { isAlias, isScalar, isSeq } from 'yaml';
 import type { Alias, ParsedNode, Scalar, YAMLMap } from 'yaml';
+import { BYTES_PER_MEGABYTE } from '../../engine/json/documentLimitLabel';
 import { MAX_DOCUMENT_BYTES } from '../../engine/limits';
 import type { FormatError } from '../FormatError';
 import { createYamlError, parseYamlDocument } from './parseYamlDocument';
@@ -38,7 +39,8 @@ export function convertYamlToJson(yamlText: string): string {
     }
     aliasExpansion += target.text.length;
     if (aliasExpansion > MAX_ALIAS_EXPANSION) {
-      throw createError(range[0], `Aliases repeat more than ${MAX_ALIAS_EXPANSION >> 20} MB`);
+      const megabytes = MAX_ALIAS_EXPANSION / BYTES_PER_MEGABYTE;
+      throw createError(range[0], `Aliases repeat more than ${megabytes} MB`);
     }
     return target;
   }
