@@ -1,5 +1,7 @@
 import { existsSync } from 'node:fs';
 import { runCorpusSuite } from './runCorpusSuite';
+import { runCounterexampleSuite } from './runCounterexampleSuite';
+import { runDiffSuite } from './runDiffSuite';
 import { runParserSuite } from './runParserSuite';
 import { runPatchSuite } from './runPatchSuite';
 import { runSchemaSuite } from './runSchemaSuite';
@@ -11,6 +13,8 @@ const SUITES = [
   runSchemaSuite,
   runCorpusSuite,
   runValidationEdgeCases,
+  runDiffSuite,
+  runCounterexampleSuite,
 ];
 
 const directory = process.argv[2];
