@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { strToU8, zipSync } from 'fflate';
 import { dismissToast } from './support/controls';
 import { getEditorFrame, getEditorText, setEditorText } from './support/editor';

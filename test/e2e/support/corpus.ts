@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { dismissToast, getButton, getDialogButton } from './controls';
 import { pickFiles, type TestFile } from './files';
 import { closeDetail, openSection } from './navigation';

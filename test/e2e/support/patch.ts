@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { getButton } from './controls';
 import { getPayloadRow } from './corpus';
 import { getEditorContent, getEditorText, setEditorText } from './editor';
