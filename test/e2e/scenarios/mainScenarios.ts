@@ -2,7 +2,7 @@ import { getButton } from '../support/controls';
 import { closeDetail, leaveProject, openSection } from '../support/navigation';
 import { dryRunPatch } from '../support/patch';
 import { openProject, openSampleProject } from '../support/projects';
-import { openEvidence, openFirstEvidence, runReplay } from '../support/replay';
+import { closeEvidence, openEvidence, openFirstEvidence, runReplay } from '../support/replay';
 import { openSchema } from '../support/schemas';
 import { createSnapshot } from '../support/snapshots';
 import { AWKWARD_PROJECT, LONG_FILE_NAME } from './projectContents';
@@ -18,7 +18,7 @@ export const MAIN_SCENARIOS: Scenario[] = [
       await reportState('replay-regressions');
       await openFirstEvidence(page);
       await reportState('evidence-regression');
-      await closeDetail(page);
+      await closeEvidence(page);
       await openSection(page, 'Corpus');
       await reportState('corpus-populated');
       await getButton(page, /^order-\d+\.json, /)
@@ -56,7 +56,7 @@ export const MAIN_SCENARIOS: Scenario[] = [
       await reportState('replay-awkward');
       await openEvidence(page, LONG_FILE_NAME);
       await reportState('evidence-deep-pointer');
-      await closeDetail(page);
+      await closeEvidence(page);
       await openSection(page, 'Diff');
       await reportState('diff-awkward');
       await openSection(page, 'Reports');

@@ -103,6 +103,7 @@ export const PATCH_SCENARIOS: Scenario[] = [
       await closeDetail(page);
       await showPatchTab(page, 'Editor');
       await setEditorText(page, '[{"op":"remove","path":"/version"}]', 'Patch editor');
+      await chooseTarget(page, 'All payloads');
       await startDryRun(page);
       await getButton(page, /^Apply to/).click({ trial: true });
       await corruptInverses(page);

@@ -5,6 +5,7 @@ import { suspendEngine } from '../support/faults';
 import { closeDetail, openSection } from '../support/navigation';
 import { openProject, openSampleProject } from '../support/projects';
 import {
+  closeEvidence,
   filterByCause,
   getVerdictChip,
   openEvidence,
@@ -34,7 +35,7 @@ export const REPLAY_SCENARIOS: Scenario[] = [
         await getVerdictChip(page, label).click();
         await openFirstEvidence(page, label);
         await reportState(`evidence-${stateName}`);
-        await closeDetail(page);
+        await closeEvidence(page);
       }
     },
   },
@@ -47,7 +48,7 @@ export const REPLAY_SCENARIOS: Scenario[] = [
       await openEvidence(page, '注文-東京-заказ.json');
       await getButton(page, 'Show other branches').click();
       await reportState('evidence-other-branches');
-      await closeDetail(page);
+      await closeEvidence(page);
       await openEvidence(page, 'many-errors.json');
       await reportState('evidence-200-errors');
       await page.getByText('Candidate · 260 errors').hover();
@@ -78,7 +79,7 @@ export const REPLAY_SCENARIOS: Scenario[] = [
       await reportState('evidence-edited', { text: 'Edited since this replay.' });
       await getButton(page, 'Next payload').click();
       await reportState('evidence-deleted', { text: 'Deleted since this replay.' });
-      await closeDetail(page);
+      await closeEvidence(page);
       await runReplay(page);
       await reportState('replay-no-regressions');
       await getVerdictChip(page, 'Regression').click();

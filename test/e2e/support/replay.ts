@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { getButton, scrollUntilVisible } from './controls';
+import { closeDetail, isSplit } from './navigation';
 
 /** Presses Replay in the header of any section, and waits until the results are current. */
 export async function runReplay(page: Page): Promise<void> {
@@ -47,4 +48,11 @@ export async function filterByCause(page: Page, cause: string): Promise<void> {
 export async function draftPatchFromCause(page: Page, cause: string): Promise<void> {
   await filterByCause(page, cause);
   await page.getByRole('button', { name: 'Draft a patch for this cause' }).click();
+}
+
+/** In a split window the evidence is a permanent pane, which has no Close button. */
+export async function closeEvidence(page: Page): Promise<void> {
+  if (!isSplit(page)) {
+    await closeDetail(page);
+  }
 }
