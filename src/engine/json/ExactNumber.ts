@@ -4,10 +4,17 @@ import { parseDecimal, type Decimal } from './decimal';
 export class ExactNumber {
   /** The source text. */
   readonly text: string;
-  readonly decimal: Decimal;
+  /** The nearest double, which can be infinite. */
+  readonly double: number;
+  private parsedDecimal: Decimal | null = null;
 
   constructor(text: string) {
     this.text = text;
-    this.decimal = parseDecimal(text);
+    this.double = Number(text);
+  }
+
+  /** Parsed on demand, because most exact numbers are only compared, which `double` decides. */
+  get decimal(): Decimal {
+    return (this.parsedDecimal ??= parseDecimal(this.text));
   }
 }

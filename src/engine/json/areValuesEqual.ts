@@ -3,12 +3,32 @@ import { isJsonObject } from './isJsonObject';
 import { compareNumbers } from './numbers';
 import type { JsonObject, JsonValue } from './types';
 
+// Recursion uses loops: Hermes allows too few nested calls of native methods such as `every`.
+
 function areObjectsEqual(left: JsonObject, right: JsonObject): boolean {
   const keys = Object.keys(left);
-  return (
-    keys.length === Object.keys(right).length &&
-    keys.every(key => Object.hasOwn(right, key) && areValuesEqual(left[key], right[key]))
-  );
+  if (keys.length !== Object.keys(right).length) {
+    return false;
+  }
+  for (let index = 0; index < keys.length; index++) {
+    const key = keys[index];
+    if (!Object.hasOwn(right, key) || !areValuesEqual(left[key], right[key])) {
+      return false;
+    }
+  }
+  return true;
+}
+
+function areArraysEqual(left: JsonValue[], right: JsonValue[]): boolean {
+  if (left.length !== right.length) {
+    return false;
+  }
+  for (let index = 0; index < left.length; index++) {
+    if (!areValuesEqual(left[index], right[index])) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /** Equality as RFC 6902, 4.6 defines it: member order and number spelling do not matter. */
@@ -20,11 +40,7 @@ export function areValuesEqual(left: JsonValue, right: JsonValue): boolean {
     return false;
   }
   if (Array.isArray(left)) {
-    return (
-      Array.isArray(right) &&
-      left.length === right.length &&
-      left.every((item, index) => areValuesEqual(item, right[index]))
-    );
+    return Array.isArray(right) && areArraysEqual(left, right);
   }
   if (left instanceof ExactNumber) {
     return right instanceof ExactNumber && compareNumbers(left, right) === 0;

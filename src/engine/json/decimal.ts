@@ -15,6 +15,8 @@ export type Decimal = { sign: -1 | 0 | 1; digits: string; exponent: string };
 
 const ZERO: Decimal = { sign: 0, digits: '', exponent: '0' };
 const USUAL_FACTOR_COUNT = 20;
+/** Long division takes the quotient's digits times the divisor's; this many take under a second. */
+const MAX_DIGIT_PRODUCT = 200_000_000;
 
 /** `numberText` is a valid JSON number. */
 export function parseDecimal(numberText: string): Decimal {
@@ -53,7 +55,8 @@ function getFactorCountBound(digits: string): number {
   return hasManyFactors ? 4 * digits.length : USUAL_FACTOR_COUNT;
 }
 
-export function isDecimalMultiple(value: Decimal, divisor: Decimal): boolean {
+/** Returns null when the division would exceed MAX_DIGIT_PRODUCT. */
+export function isDecimalMultiple(value: Decimal, divisor: Decimal): boolean | null {
   if (value.sign === 0) {
     return true;
   }
@@ -63,5 +66,8 @@ export function isDecimalMultiple(value: Decimal, divisor: Decimal): boolean {
   // A zero supplies only the factors 2 and 5, so zeros beyond the divisor's count change nothing.
   const factorCount = getFactorCountBound(divisor.digits);
   const zeroCount = getBoundedDifference(value.exponent, divisor.exponent, factorCount);
-  return isDivisible(value.digits + '0'.repeat(zeroCount), divisor.digits);
+  const quotientLength = value.digits.length + zeroCount - divisor.digits.length;
+  return quotientLength * divisor.digits.length > MAX_DIGIT_PRODUCT
+    ? null
+    : isDivisible(value.digits + '0'.repeat(zeroCount), divisor.digits);
 }

@@ -1,4 +1,5 @@
 import { ExactNumber } from './ExactNumber';
+import { mapInLoop } from './mapInLoop';
 import type { JsonValue } from './types';
 
 /** Returns a string that two values share exactly when `areValuesEqual` holds for them. */
@@ -10,14 +11,15 @@ export function getCanonicalKey(value: JsonValue): string {
     return String(value);
   }
   if (Array.isArray(value)) {
-    return `[${value.map(getCanonicalKey).join(',')}]`;
+    return `[${mapInLoop(value, getCanonicalKey).join(',')}]`;
   }
   if (value instanceof ExactNumber) {
     const { sign, digits, exponent } = value.decimal;
     return `${sign < 0 ? '-' : ''}${digits}E${exponent}`;
   }
-  const members = Object.keys(value)
-    .sort()
-    .map(key => JSON.stringify(key) + ':' + getCanonicalKey(value[key]));
+  const members = mapInLoop(
+    Object.keys(value).sort(),
+    key => JSON.stringify(key) + ':' + getCanonicalKey(value[key]),
+  );
   return `{${members.join(',')}}`;
 }

@@ -4,21 +4,30 @@ import type { JsonNumber } from './types';
 
 /** Every decimal of up to 15 digits survives the round trip through a double. */
 const SAFE_MAGNITUDE = 1e15;
+const EXPONENT_MARK = /[eE]/;
 
 function convertToDecimal(value: JsonNumber): Decimal {
   return typeof value === 'number' ? parseDecimal(String(value)) : value.decimal;
 }
 
+/** `numberText` is a valid JSON number, and `doubleText` is what `String` gives for its double. */
+export function isSameDecimal(numberText: string, doubleText: string): boolean {
+  if (numberText === doubleText) {
+    return true;
+  }
+  // Without an exponent or a trailing zero, a decimal has only one spelling.
+  const hasOneSpelling = !numberText.endsWith('0') && !EXPONENT_MARK.test(numberText + doubleText);
+  return (
+    !hasOneSpelling &&
+    !doubleText.endsWith('Infinity') &&
+    compareDecimals(parseDecimal(numberText), parseDecimal(doubleText)) === 0
+  );
+}
+
 /** `numberText` is a valid JSON number. The result is plain unless a double would round it. */
 export function parseNumber(numberText: string): JsonNumber {
   const double = Number(numberText);
-  if (String(double) === numberText) {
-    return double;
-  }
-  const exactNumber = new ExactNumber(numberText);
-  return Number.isFinite(double) && compareNumbers(exactNumber, double) === 0
-    ? double
-    : exactNumber;
+  return isSameDecimal(numberText, String(double)) ? double : new ExactNumber(numberText);
 }
 
 export function isJsonNumber(value: unknown): value is JsonNumber {
@@ -31,18 +40,21 @@ export function formatNumber(value: JsonNumber): string {
 
 /** Returns the nearest double, which can be infinite. */
 export function convertToDouble(value: JsonNumber): number {
-  return typeof value === 'number' ? value : Number(value.text);
+  return typeof value === 'number' ? value : value.double;
 }
 
 /** Returns -1, 0 or 1. */
 export function compareNumbers(left: JsonNumber, right: JsonNumber): number {
-  if (typeof left !== 'number' || typeof right !== 'number') {
-    return compareDecimals(convertToDecimal(left), convertToDecimal(right));
-  }
   if (left === right) {
     return 0;
   }
-  return left < right ? -1 : 1;
+  // Rounding keeps the order, so only numbers that round to the same double need their decimals.
+  const leftDouble = convertToDouble(left);
+  const rightDouble = convertToDouble(right);
+  if (leftDouble === rightDouble) {
+    return compareDecimals(convertToDecimal(left), convertToDecimal(right));
+  }
+  return leftDouble < rightDouble ? -1 : 1;
 }
 
 export function isIntegerNumber(value: JsonNumber): boolean {
@@ -64,11 +76,19 @@ function testScaledMultiple(value: number, divisor: number): boolean | null {
   return null;
 }
 
-/** Divides the decimal values, so 0.07 is a multiple of 0.01. */
-export function isMultipleOf(value: JsonNumber, divisor: JsonNumber): boolean {
+/**
+ * Divides the decimal values, so 0.07 is a multiple of 0.01. Returns null when both numbers have so
+ * many digits that the division would take too long.
+ */
+export function decideMultiple(value: JsonNumber, divisor: JsonNumber): boolean | null {
   const scaledResult =
     typeof value === 'number' && typeof divisor === 'number'
       ? testScaledMultiple(value, divisor)
       : null;
   return scaledResult ?? isDecimalMultiple(convertToDecimal(value), convertToDecimal(divisor));
+}
+
+/** Returns true only when `decideMultiple` proves it. */
+export function isMultipleOf(value: JsonNumber, divisor: JsonNumber): boolean {
+  return decideMultiple(value, divisor) === true;
 }

@@ -1,5 +1,6 @@
 import { getSourcePosition } from './getSourcePosition';
 import { parseNumber } from './numbers';
+import { parseRun } from './parseRun';
 import { decodeString, findClosingQuote, skipWhitespace, skipWord } from './scanner';
 import { setMember } from './setMember';
 import {
@@ -13,7 +14,18 @@ import {
 import type { JsonObject, JsonValue, ParseResult } from './types';
 import { getWordKind } from './getWordKind';
 
-type Cursor = { text: string; offset: number; maxDepth: number; hasExactNumbers: boolean };
+type Cursor = {
+  text: string;
+  offset: number;
+  maxDepth: number;
+  hasExactNumbers: boolean;
+  runLength: number;
+  /** No run is tried before this offset. */
+  nextRunOffset: number;
+};
+
+/** After a run has failed, this part of its length is scanned, which bounds the repeated work. */
+const RUN_RETRY_FRACTION = 1 / 8;
 
 const VALUE_START = /^(?:[{["\d-]|true|false|null)/;
 
@@ -107,11 +119,47 @@ function readKey(cursor: Cursor, object: JsonObject): string {
   return key;
 }
 
+function addChildren(container: JsonObject | JsonValue[], run: JsonValue): boolean {
+  if (Array.isArray(container)) {
+    (run as JsonValue[]).forEach(item => container.push(item));
+    return true;
+  }
+  const keys = Object.keys(run as JsonObject);
+  if (keys.some(key => Object.hasOwn(container, key))) {
+    return false;
+  }
+  keys.forEach(key => setMember(container, key, (run as JsonObject)[key]));
+  return true;
+}
+
+/** A fast path: reads many valid children in one native call. Returns false when it reads none. */
+function readRun(cursor: Cursor, container: JsonObject | JsonValue[], depth: number): boolean {
+  const { text, offset, runLength } = cursor;
+  if (offset < cursor.nextRunOffset) {
+    return false;
+  }
+  const brackets = Array.isArray(container) ? '[]' : '{}';
+  const run = parseRun(
+    text.slice(offset, offset + runLength),
+    brackets,
+    cursor.maxDepth - depth + 1,
+  );
+  if (run === null || !addChildren(container, run.value)) {
+    cursor.nextRunOffset = offset + runLength * RUN_RETRY_FRACTION;
+    return false;
+  }
+  cursor.offset += run.length;
+  cursor.hasExactNumbers ||= run.hasExactNumbers;
+  return true;
+}
+
 function readObject(cursor: Cursor, depth: number): JsonObject {
   const object: JsonObject = {};
   if (!consumeCharacter(cursor, '}')) {
     do {
-      setMember(object, readKey(cursor, object), readValue(cursor, depth));
+      if (!readRun(cursor, object, depth)) {
+        setMember(object, readKey(cursor, object), readValue(cursor, depth));
+      }
     } while (readSeparator(cursor, '}'));
   }
   return object;
@@ -121,7 +169,9 @@ function readArray(cursor: Cursor, depth: number): JsonValue[] {
   const items: JsonValue[] = [];
   if (!consumeCharacter(cursor, ']')) {
     do {
-      items.push(readValue(cursor, depth));
+      if (!readRun(cursor, items, depth)) {
+        items.push(readValue(cursor, depth));
+      }
     } while (readSeparator(cursor, ']'));
   }
   return items;
@@ -164,17 +214,33 @@ function readDocument(cursor: Cursor): JsonValue {
   );
 }
 
-/** The reference parser: it decides every text, and locates the first error. */
-export function parseWithScanner(text: string, maxDepth: number): ParseResult {
-  const cursor: Cursor = { text, offset: 0, maxDepth, hasExactNumbers: false };
+function describeFailure(failure: unknown, { offset }: Cursor): SyntaxProblem {
+  if (failure instanceof ParseFailure) {
+    return failure.problem;
+  }
+  // Hermes holds at most 196,607 members in one object.
+  if (failure instanceof RangeError) {
+    return createProblem('An object has more members than this device can hold', offset, offset);
+  }
+  throw failure;
+}
+
+/**
+ * The reference parser: it decides every text, and locates the first error. With a finite
+ * `runLength`, it passes over valid children natively, up to that many code units at a time.
+ */
+export function parseWithScanner(
+  text: string,
+  maxDepth: number,
+  runLength = Infinity,
+): ParseResult {
+  const nextRunOffset = runLength * RUN_RETRY_FRACTION;
+  const cursor = { text, offset: 0, maxDepth, hasExactNumbers: false, runLength, nextRunOffset };
   try {
     const value = readDocument(cursor);
     return { ok: true, value, hasExactNumbers: cursor.hasExactNumbers };
   } catch (failure) {
-    if (!(failure instanceof ParseFailure)) {
-      throw failure;
-    }
-    const { offset, ...markedRange } = failure.problem;
+    const { offset, ...markedRange } = describeFailure(failure, cursor);
     return { ok: false, error: { ...getSourcePosition(text, offset), ...markedRange } };
   }
 }

@@ -6,6 +6,12 @@
 const WORD = /[^\s,:"[\]{}/'#\u2000-\u206f]*/y;
 // The repetition is bounded so that the backtracking stack stays small on any input.
 const TEXT_WITHOUT_BRACKETS = /[^"[\]{}]*(?:"[^"\\]*"[^"[\]{}]*){0,256}/y;
+const FLAT_TEXT = TEXT_WITHOUT_BRACKETS.source;
+/** Also passes over containers that hold no others, which spares two calls for each. */
+const TEXT_WITH_FLAT_CONTAINERS = new RegExp(
+  `${FLAT_TEXT}(?:[[{]${FLAT_TEXT}[\\]}]${FLAT_TEXT}){0,64}`,
+  'y',
+);
 
 /** `pattern` is sticky and also matches the empty string. */
 function skipPattern(pattern: RegExp, text: string, offset: number): number {
@@ -50,13 +56,22 @@ export function skipString(text: string, offset: number): number {
   return quoteOffset === -1 ? text.length : quoteOffset + 1;
 }
 
-/** Returns the offset of the next bracket outside a string, or the length of `text`. */
-export function findNextBracket(text: string, offset: number): number {
-  let end = skipPattern(TEXT_WITHOUT_BRACKETS, text, offset);
+function skipToBracket(pattern: RegExp, text: string, offset: number): number {
+  let end = skipPattern(pattern, text, offset);
   while (text[end] === '"') {
-    end = skipPattern(TEXT_WITHOUT_BRACKETS, text, skipString(text, end));
+    end = skipPattern(pattern, text, skipString(text, end));
   }
   return end;
+}
+
+/** Returns the offset of the next bracket outside a string, or the length of `text`. */
+export function findNextBracket(text: string, offset: number): number {
+  return skipToBracket(TEXT_WITHOUT_BRACKETS, text, offset);
+}
+
+/** Like `findNextBracket`, but may pass over whole containers, which leaves the depth unchanged. */
+export function findNextDepthChange(text: string, offset: number): number {
+  return skipToBracket(TEXT_WITH_FLAT_CONTAINERS, text, offset);
 }
 
 export function isOpeningBracket(character: string): boolean {
@@ -68,7 +83,7 @@ export function skipRestOfContainer(text: string, offset: number): number {
   let depth = 1;
   let end = offset;
   while (depth > 0 && end < text.length) {
-    end = findNextBracket(text, end);
+    end = findNextDepthChange(text, end);
     depth += isOpeningBracket(text[end]) ? 1 : -1;
     end++;
   }

@@ -1,4 +1,5 @@
 import { ExactNumber } from './ExactNumber';
+import { mapInLoop } from './mapInLoop';
 import type { JsonValue } from './types';
 
 function stringifyValue(value: JsonValue, indentUnit: string, lineStart: string): string {
@@ -13,8 +14,11 @@ function stringifyValue(value: JsonValue, indentUnit: string, lineStart: string)
   const stringifyChild = (child: JsonValue): string =>
     stringifyValue(child, indentUnit, childLineStart);
   const children = Array.isArray(value)
-    ? value.map(stringifyChild)
-    : Object.keys(value).map(key => JSON.stringify(key) + colon + stringifyChild(value[key]));
+    ? mapInLoop(value, stringifyChild)
+    : mapInLoop(
+        Object.keys(value),
+        key => JSON.stringify(key) + colon + stringifyChild(value[key]),
+      );
   const content =
     children.length === 0 ? '' : childLineStart + children.join(',' + childLineStart) + lineStart;
   return Array.isArray(value) ? `[${content}]` : `{${content}}`;

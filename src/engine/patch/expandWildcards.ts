@@ -48,10 +48,10 @@ function collectMatches(search: Search, node: SourceNode | undefined, match: Mat
     collectMatches(search, findChildNode(node, token), { tokens: tokens.concat(token), indices });
     return;
   }
-  itemIndices.forEach(index => {
+  for (const index of itemIndices) {
     const itemMatch = { tokens: tokens.concat(String(index)), indices: indices.concat(index) };
     collectMatches(search, findChildNode(node, String(index)), itemMatch);
-  });
+  }
 }
 
 function listMatches(root: SourceNode, query: Omit<Search, 'matches'>): Match[] {

@@ -1,4 +1,4 @@
-import { type AST, RegExpParser } from '@eslint-community/regexpp';
+import { type AST, RegExpParser, visitRegExpAST } from '@eslint-community/regexpp';
 
 /** A node that consumes exactly one character. */
 export type CharacterNode =
@@ -11,8 +11,19 @@ export type ParsedPattern = {
   getCharacterRegExp: (node: CharacterNode) => RegExp;
 };
 
-/** Bounds the recursion of every function that traverses the syntax tree. */
 const MAX_GROUP_COUNT = 1000;
+/** Traversals of the syntax tree recurse through native methods, of which Hermes allows few levels. */
+const MAX_GROUP_DEPTH = 50;
+
+function measureGroupDepth(pattern: AST.Pattern): number {
+  let depth = -1;
+  let maxDepth = 0;
+  visitRegExpAST(pattern, {
+    onAlternativeEnter: () => (maxDepth = Math.max(maxDepth, ++depth)),
+    onAlternativeLeave: () => depth--,
+  });
+  return maxDepth;
+}
 
 function formatCharacterNode(node: CharacterNode, isUnicode: boolean): string {
   if (node.type !== 'Character') {
@@ -42,8 +53,10 @@ export function parsePattern(source: string, isUnicode: boolean): ParsedPattern 
 
   try {
     const parser = new RegExpParser({ ecmaVersion: 2024 });
-    const { alternatives } = parser.parsePattern(source, 0, source.length, { unicode: isUnicode });
-    return { alternatives, isUnicode, getCharacterRegExp };
+    const pattern = parser.parsePattern(source, 0, source.length, { unicode: isUnicode });
+    return measureGroupDepth(pattern) > MAX_GROUP_DEPTH
+      ? null
+      : { alternatives: pattern.alternatives, isUnicode, getCharacterRegExp };
   } catch {
     return null;
   }

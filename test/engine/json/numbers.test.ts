@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { compareDecimals, parseDecimal } from '../../../src/engine/json/decimal';
 import { addToInteger, isDivisible } from '../../../src/engine/json/integerText';
 import {
   compareNumbers,
@@ -77,6 +78,17 @@ test.each([
 
 test('a number of 100,000 digits is divided exactly', () => {
   expect(isMultipleOf(parseNumber('7'.repeat(100000)), 77)).toBe(true);
+});
+
+test('parseNumber is plain exactly when the double has the same decimal value', () => {
+  const numberTexts = fc.stringMatching(/^-?(0|[1-9][09]{0,22})(\.[019]{1,20})?([eE]-?\d{1,2})?$/);
+  const property = fc.property(numberTexts, text => {
+    const isSameDecimal =
+      compareDecimals(parseDecimal(text), parseDecimal(String(Number(text)))) === 0;
+
+    expect(typeof parseNumber(text) === 'number').toBe(isSameDecimal);
+  });
+  fc.assert(property, getPropertyParameters(500));
 });
 
 test('an exact number is formatted as its source text', () => {

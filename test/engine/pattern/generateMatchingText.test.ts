@@ -30,3 +30,10 @@ test.each([
 ])('there is no text for %s within %j', (source, bounds) => {
   expect(generateMatchingText(source, bounds)).toBeNull();
 });
+
+test.each([
+  [50, 'a'],
+  [51, null],
+])('a pattern with %i nested groups gives %j', (depth, expected) => {
+  expect(generateMatchingText(`^${'('.repeat(depth)}a${')'.repeat(depth)}$`)).toBe(expected);
+});

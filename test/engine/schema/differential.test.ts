@@ -93,7 +93,7 @@ test('the fused member loop agrees with the plain path on wide object schemas', 
     properties: fc
       .subarray(names, { minLength: 15 })
       .map(declared => Object.fromEntries(declared.map(name => [name, { type: 'number' }]))),
-    required: fc.subarray(names, { maxLength: 1 }),
+    required: fc.subarray(names, { maxLength: 2 }),
     additionalProperties: fc.constantFrom(true, false, { minimum: 1 }),
   });
   const instances = fc.dictionary(
@@ -105,6 +105,14 @@ test('the fused member loop agrees with the plain path on wide object schemas', 
     const { validator, plainValidator } = loadValidators(schema);
 
     expect(validator.checkInstance(instance)).toBe(plainValidator.checkInstance(instance));
+  });
+  fc.assert(property, getPropertyParameters(200));
+});
+
+test('comparing pairs of items agrees with the plain path of uniqueItems', () => {
+  const { validator, plainValidator } = loadValidators({ uniqueItems: true });
+  const property = fc.property(fc.array(createInstanceArbitrary(), { maxLength: 10 }), items => {
+    expect(validator.checkInstance(items)).toBe(plainValidator.checkInstance(items));
   });
   fc.assert(property, getPropertyParameters(200));
 });

@@ -114,6 +114,21 @@ test.each([
   ]);
 });
 
+test('a division of 100,000 digits by 50,000 fails closed, even under not', () => {
+  const replayer = createReplayer({
+    baselineText: '{}',
+    candidateText: `{"not":{"multipleOf":${'3'.repeat(50000)}}}`,
+    profile: 'full',
+  });
+
+  expect(replayText(replayer, '7'.repeat(100000)).errors).toMatchObject([
+    {
+      schemaPointer: '/not/multipleOf',
+      message: 'could not be checked: the number and multipleOf have too many digits',
+    },
+  ]);
+});
+
 test('errors beyond 200 are only counted', () => {
   const { errors, omittedErrorCounts } = replayCandidate({ items: false }, Array(250).fill(0));
 

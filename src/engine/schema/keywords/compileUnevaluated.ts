@@ -4,6 +4,8 @@ import type { Assertion, ChildKey, KeywordContext, Subschema } from '../evaluati
 
 type Container = JsonObject | JsonValue[];
 
+// Evaluation recurses through these loops, deeper than Hermes allows through native methods.
+
 /** Lists the assertions for `instance` in `start`, except `ownKeyword`, and in place below it. */
 function listAppliedAssertions(
   start: Subschema,
@@ -14,15 +16,24 @@ function listAppliedAssertions(
   const applied: Assertion[] = [];
   // Iterating a Set also visits the entries that are added meanwhile.
   const subschemas = new Set([start]);
-  subschemas.forEach(subschema => {
+  for (const subschema of subschemas) {
     for (const { keyword, assertion } of subschema.getAssertionsForType(instanceType)) {
       if (subschema !== start || keyword !== ownKeyword) {
         applied.push(assertion);
         assertion.listAppliedSubschemas?.(instance).forEach(inner => subschemas.add(inner));
       }
     }
-  });
+  }
   return applied;
+}
+
+function isEvaluated(assertions: Assertion[], key: ChildKey, instance: Container): boolean {
+  for (let index = 0; index < assertions.length; index++) {
+    if (assertions[index].evaluatesChild?.(key, instance)) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /**
@@ -38,15 +49,17 @@ export function compileUnevaluated(
   const enclosing = context.getSubschemaAt(context.node);
 
   function listUnevaluatedKeys(instance: Container): ChildKey[] {
-    let keys: ChildKey[] = Array.isArray(instance)
+    const keys: ChildKey[] = Array.isArray(instance)
       ? instance.map((_item, index) => index)
       : Object.keys(instance);
-    for (const other of listAppliedAssertions(enclosing, keyword, instance)) {
-      if (other.evaluatesChild !== undefined) {
-        keys = keys.filter(key => !other.evaluatesChild?.(key, instance));
+    const others = listAppliedAssertions(enclosing, keyword, instance);
+    const unevaluatedKeys: ChildKey[] = [];
+    for (let index = 0; index < keys.length; index++) {
+      if (!isEvaluated(others, keys[index], instance)) {
+        unevaluatedKeys.push(keys[index]);
       }
     }
-    return keys;
+    return unevaluatedKeys;
   }
 
   return {

@@ -79,7 +79,13 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
   }
 
   function listAppliedBranches(instance: JsonValue): Subschema[] {
-    const matches = listPossibleBranches(instance).filter(branch => branch.isValid(instance));
+    // A loop, because `isValid` can recurse deeper than Hermes allows through `filter`.
+    const matches: Subschema[] = [];
+    for (const branch of listPossibleBranches(instance)) {
+      if (branch.isValid(instance)) {
+        matches.push(branch);
+      }
+    }
     // Without a match the schema fails anyway, and its members need no second error as unevaluated.
     return matches.length > 0 ? matches : branches;
   }
