@@ -4,7 +4,10 @@ import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { renamePayload } from '../../src/store/payloads/renamePayload';
 import { savePayload } from '../../src/store/payloads/savePayload';
 import { runReplay } from '../../src/store/replay/runReplay';
-import { copyBaselineToCandidate, swapSchemas } from '../../src/store/schemas/rearrangeSchemas';
+import {
+  replaceCandidateWithBaseline,
+  swapSchemasAndDrafts,
+} from '../../src/store/schemas/editSchemas';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
@@ -30,8 +33,8 @@ test.each<[string, CreateAction]>([
   ['editing a payload', ids => savePayload({ ...ids, text: '1' })],
   ['deleting a payload', ids => deletePayloads({ ...ids, payloadIds: [ids.payloadId] })],
   ['editing a schema', ids => saveSchema({ ...ids, side: 'baseline', text: 'true' })],
-  ['copying the baseline', ids => copyBaselineToCandidate(ids)],
-  ['swapping the schemas', ids => swapSchemas(ids)],
+  ['copying the baseline', ids => replaceCandidateWithBaseline(ids)],
+  ['swapping the schemas', ids => swapSchemasAndDrafts(ids)],
   ['changing the profile', ids => updateSchemaOptions({ ...ids, profile: 'full' })],
   ['marking an annotation', ids => updateSchemaOptions({ ...ids, annotationKeywords: ['a'] })],
   ['restoring a snapshot', ids => restoreSnapshot(ids)],

@@ -1,8 +1,7 @@
 import { buildDeleteDrafts } from '../../database/draftRepository';
-import type { Draft, DraftKey } from '../../models/draft';
+import type { DraftKey } from '../../models/draft';
 import { createQueryThunk } from '../createAppThunk';
-import type { ThunkApi } from '../types';
-import { removeDrafts, selectDraftText } from './draftsSlice';
+import { removeDrafts } from './draftsSlice';
 
 type DraftSelection = { projectId: string; draftKeys: DraftKey[] };
 
@@ -14,11 +13,3 @@ export const discardDrafts = createQueryThunk(
     await extra.database.runBatch([buildDeleteDrafts(selection.projectId, selection.draftKeys)]);
   },
 );
-
-/** After a save: drops the draft, unless the user has typed on since `savedDraft` was sent. */
-export async function discardSavedDraft(api: ThunkApi, savedDraft: Draft): Promise<void> {
-  const { projectId, draftKey, text } = savedDraft;
-  if (selectDraftText(api.getState(), savedDraft) === text) {
-    await api.dispatch(discardDrafts({ projectId, draftKeys: [draftKey] }));
-  }
-}

@@ -31,7 +31,7 @@ export function runDraftWrite<Result>(
     statements,
     { projectId, draftKeys, addedDrafts = [] },
   ) => {
-    const droppedDrafts = selectDrafts(getState()).filter(
+    const droppedDrafts: Draft[] = selectDrafts(getState()).filter(
       draft => draft.projectId === projectId && draftKeys.includes(draft.draftKey),
     );
     await extra.database.runBatch([
@@ -40,13 +40,12 @@ export function runDraftWrite<Result>(
       ...addedDrafts.map(buildSetDraft),
     ]);
     updateState = () => {
-      // Text that was typed during the batch stays.
-      const unchangedDrafts = droppedDrafts.filter(
-        draft => selectDraftText(getState(), draft) === draft.text,
-      );
-      dispatch(
-        removeDrafts({ projectId, draftKeys: unchangedDrafts.map(draft => draft.draftKey) }),
-      );
+      // Text that was typed during the batch stays, unless an added draft takes its editor.
+      const removedKeys = droppedDrafts
+        .filter(draft => selectDraftText(getState(), draft) === draft.text)
+        .concat(addedDrafts)
+        .map(draft => draft.draftKey);
+      dispatch(removeDrafts({ projectId, draftKeys: removedKeys }));
       dispatch(addStoredDrafts(addedDrafts));
     };
   };

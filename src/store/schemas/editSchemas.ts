@@ -1,12 +1,14 @@
-import { buildDeleteDrafts, buildSetDraft } from '../../database/draftRepository';
+import { readSchemas } from '../../database/schemaRepository';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { Draft, DraftKey } from '../../models/draft';
 import { FailureError, type Failure } from '../../models/failure';
+import type { SqlStatement } from '../../services/SqlDriver';
 import { createActionThunk } from '../createAppThunk';
-import { discardDrafts } from '../drafts/discardDrafts';
-import { removeDrafts, selectDraftText, setDraftText } from '../drafts/draftsSlice';
-import { copyBaselineToCandidate, swapSchemas } from './rearrangeSchemas';
-import { saveSchema } from './saveSchema';
+import type { ThunkContext } from '../createThunkContext';
+import { selectDraftText } from '../drafts/draftsSlice';
+import { runDraftWrite } from '../drafts/runDraftWrite';
+import { buildSchemaChanges } from './buildSchemaChanges';
+import { buildSaveSchema, saveSchema, type SchemaText } from './saveSchema';
 
 // Each of these pairs a change of the saved schemas with its effect on the drafts.
 
@@ -16,6 +18,20 @@ export const SCHEMA_DRAFT_KEYS: DraftKey[] = ['schema:baseline', 'schema:candida
 
 function rethrowFailure(failure: Failure): never {
   throw new FailureError(failure);
+}
+
+/** Gives each side the saved text of the side that `sources` names for it. */
+async function buildRearrangeSchemas(
+  { clock, database }: ThunkContext,
+  projectId: string,
+  sources: Record<SchemaSide, SchemaSide>,
+): Promise<SqlStatement[]> {
+  const schemas = await readSchemas(database, projectId);
+  const shas = {
+    baseline: schemas[sources.baseline].sha256,
+    candidate: schemas[sources.candidate].sha256,
+  };
+  return buildSchemaChanges(projectId, schemas, shas, clock.getIsoTimestamp());
 }
 
 export const saveSchemaDraft = createActionThunk(
@@ -29,38 +45,37 @@ export const saveSchemaDraft = createActionThunk(
 );
 
 /** The side's draft is discarded only once `text` is stored. */
-export const replaceSchema = createActionThunk(
-  'schemas/replaceSchema',
-  async ({ projectId, side, text }: SchemaAddress & { text: string }, { dispatch }) => {
-    await dispatch(saveSchema({ projectId, side, text })).unwrap().catch(rethrowFailure);
-    await dispatch(discardDrafts({ projectId, draftKeys: [`schema:${side}`] }));
-  },
+export const replaceSchema = createActionThunk('schemas/replaceSchema', (schema: SchemaText, api) =>
+  runDraftWrite(api, async commit => {
+    const { projectId, side } = schema;
+    const statements = await buildSaveSchema(api.extra, schema);
+    await commit(statements, { projectId, draftKeys: [`schema:${side}`] });
+  }),
 );
 
 /** Copies the saved baseline and discards the candidate's draft. The baseline keeps its draft. */
 export const replaceCandidateWithBaseline = createActionThunk(
   'schemas/replaceCandidateWithBaseline',
-  async ({ projectId }: { projectId: string }, { dispatch }) => {
-    await dispatch(copyBaselineToCandidate({ projectId })).unwrap().catch(rethrowFailure);
-    await dispatch(discardDrafts({ projectId, draftKeys: ['schema:candidate'] }));
-  },
+  ({ projectId }: { projectId: string }, api) =>
+    runDraftWrite(api, async commit => {
+      const sources = { baseline: 'baseline', candidate: 'baseline' } as const;
+      const statements = await buildRearrangeSchemas(api.extra, projectId, sources);
+      await commit(statements, { projectId, draftKeys: ['schema:candidate'] });
+    }),
 );
 
 /** Each draft follows its schema to the other side. */
 export const swapSchemasAndDrafts = createActionThunk(
   'schemas/swapSchemasAndDrafts',
-  async ({ projectId }: { projectId: string }, { dispatch, getState, extra }) => {
-    await dispatch(swapSchemas({ projectId })).unwrap().catch(rethrowFailure);
-    const swappedDrafts = SCHEMA_DRAFT_KEYS.flatMap((draftKey, index): Draft[] => {
-      const sourceKey = SCHEMA_DRAFT_KEYS[1 - index];
-      const text = selectDraftText(getState(), { projectId, draftKey: sourceKey });
-      return text === undefined ? [] : [{ projectId, draftKey, text }];
-    });
-    dispatch(removeDrafts({ projectId, draftKeys: SCHEMA_DRAFT_KEYS }));
-    swappedDrafts.forEach(draft => dispatch(setDraftText(draft)));
-    await extra.database.runBatch([
-      buildDeleteDrafts(projectId, SCHEMA_DRAFT_KEYS),
-      ...swappedDrafts.map(buildSetDraft),
-    ]);
-  },
+  ({ projectId }: { projectId: string }, api) =>
+    runDraftWrite(api, async commit => {
+      const sources = { baseline: 'candidate', candidate: 'baseline' } as const;
+      const statements = await buildRearrangeSchemas(api.extra, projectId, sources);
+      const addedDrafts = SCHEMA_DRAFT_KEYS.flatMap((draftKey, index): Draft[] => {
+        const sourceKey = SCHEMA_DRAFT_KEYS[1 - index];
+        const text = selectDraftText(api.getState(), { projectId, draftKey: sourceKey });
+        return text === undefined ? [] : [{ projectId, draftKey, text }];
+      });
+      await commit(statements, { projectId, draftKeys: SCHEMA_DRAFT_KEYS, addedDrafts });
+    }),
 );

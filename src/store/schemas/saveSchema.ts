@@ -1,27 +1,34 @@
 import { buildInsertContent } from '../../database/contentRepository';
 import { readSchemas } from '../../database/schemaRepository';
 import type { SchemaSide } from '../../engine/schema/types';
+import type { SqlStatement } from '../../services/SqlDriver';
 import { createContent, encodeDocumentText } from '../content/createContent';
 import { createActionThunk } from '../createAppThunk';
-import { discardSavedDraft } from '../drafts/discardDrafts';
-import { runWrite } from '../runWrite';
+import type { ThunkContext } from '../createThunkContext';
+import { runDraftWrite, selectSavedDraftChange } from '../drafts/runDraftWrite';
 import { buildSchemaChanges } from './buildSchemaChanges';
 
-type SaveSchemaArguments = { projectId: string; side: SchemaSide; text: string };
+export type SchemaText = { projectId: string; side: SchemaSide; text: string };
 
-export const saveSchema = createActionThunk(
-  'schemas/saveSchema',
-  async ({ projectId, side, text }: SaveSchemaArguments, api) => {
-    const { clock, database } = api.extra;
-    await runWrite(api, async () => {
-      const content = createContent(api.extra, encodeDocumentText(text, null));
-      const schemas = await readSchemas(database, projectId);
-      const shas = { [side]: content.sha256 };
-      await database.runBatch([
-        buildInsertContent(content),
-        ...buildSchemaChanges(projectId, schemas, shas, clock.getIsoTimestamp()),
-      ]);
-    });
-    await discardSavedDraft(api, { projectId, draftKey: `schema:${side}`, text });
-  },
+export async function buildSaveSchema(
+  context: ThunkContext,
+  { projectId, side, text }: SchemaText,
+): Promise<SqlStatement[]> {
+  const content = createContent(context, encodeDocumentText(text, null));
+  const schemas = await readSchemas(context.database, projectId);
+  const shas = { [side]: content.sha256 };
+  return [
+    buildInsertContent(content),
+    ...buildSchemaChanges(projectId, schemas, shas, context.clock.getIsoTimestamp()),
+  ];
+}
+
+export const saveSchema = createActionThunk('schemas/saveSchema', (schema: SchemaText, api) =>
+  runDraftWrite(api, async commit => {
+    const { projectId, side, text } = schema;
+    await commit(
+      await buildSaveSchema(api.extra, schema),
+      selectSavedDraftChange(api.getState(), { projectId, draftKey: `schema:${side}`, text }),
+    );
+  }),
 );
