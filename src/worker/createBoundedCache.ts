@@ -5,9 +5,17 @@ export type BoundedCache<Value> = {
   getValue(key: string): Value;
 };
 
+/** The values of every cache. Each cache is created once, when its module loads. */
+const allValues: Map<string, unknown>[] = [];
+
+export function clearBoundedCaches(): void {
+  allValues.forEach(values => values.clear());
+}
+
 /** Evicts the least recently used value once it holds more than `capacity`. */
 export function createBoundedCache<Value>(capacity: number): BoundedCache<Value> {
   const values = new Map<string, Value>();
+  allValues.push(values);
 
   function prepareValue(key: string, createValue: () => Value): Value {
     const value = values.get(key) ?? createValue();

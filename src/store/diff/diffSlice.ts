@@ -1,6 +1,10 @@
-import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { LoadState } from '../../models/loadState';
-import { forgetAllProjects, startLoadingWorkspace } from '../workspace/workspaceSlice';
+import {
+  forgetAllProjects,
+  forgetProject,
+  startLoadingWorkspace,
+} from '../workspace/workspaceSlice';
 import type { DiffFilter, DiffImpact, FormattedDiff } from './types';
 
 const MAX_CACHED_DIFF_COUNT = 4;
@@ -55,7 +59,7 @@ export const diffSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(startLoadingWorkspace, state => ({ ...initialState, diffs: state.diffs }))
-      .addCase(forgetAllProjects, () => initialState),
+      .addMatcher(isAnyOf(forgetProject, forgetAllProjects), () => initialState),
   selectors: {
     selectDiffState: (state, diffKey: string) =>
       state.diffs.find(diff => diff.diffKey === diffKey)?.loadState,

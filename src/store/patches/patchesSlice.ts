@@ -1,5 +1,9 @@
 import { createSlice, freeze, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { forgetAllProjects, startLoadingWorkspace } from '../workspace/workspaceSlice';
+import {
+  forgetAllProjects,
+  forgetProject,
+  startLoadingWorkspace,
+} from '../workspace/workspaceSlice';
 import { runDryRun } from './runDryRun';
 import type { DryRun, PatchSetup } from './types';
 
@@ -47,7 +51,10 @@ export const patchesSlice = createSlice({
         state.dryRun = freeze(dryRun);
         state.targetIndex = 0;
       })
-      .addMatcher(isAnyOf(startLoadingWorkspace, forgetAllProjects), () => initialState),
+      .addMatcher(
+        isAnyOf(startLoadingWorkspace, forgetProject, forgetAllProjects),
+        () => initialState,
+      ),
   selectors: {
     selectPatchSetup: state => state.setup,
     selectPatchTab: state => state.tab,

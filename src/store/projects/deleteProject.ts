@@ -1,6 +1,7 @@
 import { buildDeleteProject } from '../../database/projectRepository';
 import { createActionThunk } from '../createAppThunk';
 import { cancelReplay } from '../jobs/cancelJob';
+import { clearWorkerCaches } from '../jobs/clearWorkerCaches';
 import { runWrite } from '../runWrite';
 import { forgetProject } from '../workspace/workspaceSlice';
 
@@ -11,5 +12,6 @@ export const deleteProject = createActionThunk(
       api.dispatch(cancelReplay(projectId));
       await api.extra.database.runBatch([buildDeleteProject(projectId)]);
       api.dispatch(forgetProject(projectId));
+      clearWorkerCaches(api);
     }),
 );

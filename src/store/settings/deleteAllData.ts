@@ -2,6 +2,7 @@ import { compactEmptyDatabase, deleteAllRows } from '../../database/cleanup';
 import { DEFAULT_SETTINGS } from '../../models/settings';
 import { createActionThunk } from '../createAppThunk';
 import { cancelJob } from '../jobs/cancelJob';
+import { clearWorkerCaches } from '../jobs/clearWorkerCaches';
 import { selectJobs } from '../jobs/jobsSlice';
 import { runWrite } from '../runWrite';
 import { forgetAllProjects } from '../workspace/workspaceSlice';
@@ -19,6 +20,7 @@ export const deleteAllData = createActionThunk(
       dispatch(forgetAllProjects());
       dispatch(setSettings(DEFAULT_SETTINGS));
     });
+    clearWorkerCaches(api);
     await compactEmptyDatabase(extra.database);
   },
 );
