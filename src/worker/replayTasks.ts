@@ -1,9 +1,10 @@
-import { encodeCause, findCauses } from '../engine/causes/findCauses';
+import { findCauses } from '../engine/causes/findCauses';
 import type { PayloadInspection } from '../engine/json/types';
 import { createReplayer } from '../engine/replay/createReplayer';
 import { mapUntilChunkIsFull } from '../models/chunks';
 import type { Evidence, ReplayResult, ReplayRun } from '../models/replay';
 import { decodeUtf8 } from '../models/utf8';
+import { clipErrorPointers, encodeClippedCauses } from './clipEvidence';
 import { decodeSchemaPair, type EncodedSchemaPair } from './decodeSchemaPair';
 import { replayerCache } from './replayerCache';
 
@@ -36,13 +37,17 @@ export function replayPayloads(input: {
     const text = decodeUtf8(bytes);
     const { baselineValid, candidateValid, verdict, errors, omittedErrorCounts } =
       replayer.replayPayload(text, inspection);
-    const evidence: Evidence = { errors, omittedErrorCounts, parseError: inspection.parseError };
+    const evidence: Evidence = {
+      errors: errors.map(clipErrorPointers),
+      omittedErrorCounts,
+      parseError: inspection.parseError,
+    };
     return {
       baselineValid,
       candidateValid,
       verdict,
       evidenceJson: JSON.stringify(evidence),
-      encodedCauses: verdict === 'regression' ? findCauses(text, errors).map(encodeCause) : [],
+      encodedCauses: verdict === 'regression' ? encodeClippedCauses(findCauses(text, errors)) : [],
     };
   }
 

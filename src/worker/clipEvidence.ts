@@ -1,0 +1,33 @@
+import { encodeCause } from '../engine/causes/findCauses';
+import type { Cause } from '../engine/causes/types';
+import { clipText } from '../engine/json/clipText';
+import type { EvidenceError } from '../engine/replay/types';
+
+// A pointer can contain a key of megabytes. Both lengths are in UTF-16 code units.
+const MAX_POINTER_LENGTH = 100_000;
+/** Shorter, because one query reads up to 1,000 causes. */
+const MAX_PATTERN_LENGTH = 2000;
+
+export function clipErrorPointers(error: EvidenceError): EvidenceError {
+  const { instancePointer, schemaPointer } = error;
+  if (instancePointer.length + schemaPointer.length <= MAX_POINTER_LENGTH) {
+    return error;
+  }
+  return {
+    ...error,
+    instancePointer: clipText(instancePointer, MAX_POINTER_LENGTH),
+    schemaPointer: clipText(schemaPointer, MAX_POINTER_LENGTH),
+  };
+}
+
+/** Causes that differ only in what is clipped become one. */
+export function encodeClippedCauses(causes: Cause[]): string[] {
+  const encodedCauses = causes.map(({ instancePattern, keyword, message }) =>
+    encodeCause({
+      instancePattern: clipText(instancePattern, MAX_PATTERN_LENGTH),
+      keyword,
+      message,
+    }),
+  );
+  return encodedCauses.length > 1 ? Array.from(new Set(encodedCauses)) : encodedCauses;
+}
