@@ -1,0 +1,76 @@
+/** A plain in-memory account of one project. Every payload is `{"amount": N}` or does not parse. */
+export type ModelPayload = { id: string; fileName: string; text: string };
+
+type ModelInputs = { payloads: ModelPayload[]; minimum: number };
+
+type ModelTarget = { payloadId: string; beforeText: string; afterText: string; status: string };
+
+export type ProjectModel = ModelInputs & {
+  /** The newest comes first, in both lists. */
+  snapshots: (ModelInputs & { label: string })[];
+  patchRuns: ModelTarget[][];
+  isStale: boolean;
+  /** "file name: verdict", sorted. Null before the first replay. */
+  verdicts: string[] | null;
+};
+
+const AMOUNT = /^(\s*\{\s*"amount":\s*)(\d+)(.*\}\s*)$/s;
+
+export function createSchemaText(minimum: number) {
+  return `{"properties":{"amount":{"minimum":${minimum}}}}`;
+}
+
+function copyInputs({ payloads, minimum }: ModelInputs): ModelInputs {
+  return { payloads: payloads.map(payload => ({ ...payload })), minimum };
+}
+
+export function setPayloadText(model: ProjectModel, payload: ModelPayload, text: string) {
+  model.isStale ||= payload.text !== text;
+  payload.text = text;
+}
+
+export function patchModel(model: ProjectModel, payloads: ModelPayload[], amount: number) {
+  const targets = payloads.map(payload => {
+    const beforeText = payload.text;
+    const afterText = beforeText.replace(AMOUNT, (_text, head, _old, tail) => head + amount + tail);
+    setPayloadText(model, payload, afterText);
+    const status = AMOUNT.test(beforeText) ? 'applied' : 'failed';
+    return { payloadId: payload.id, beforeText, afterText, status };
+  });
+  model.patchRuns.unshift(targets);
+}
+
+export function invertModelRun(model: ProjectModel, runIndex: number) {
+  for (const target of model.patchRuns[runIndex]) {
+    const payload = model.payloads.find(({ id }) => id === target.payloadId);
+    if (target.status === 'applied' && payload?.text === target.afterText) {
+      setPayloadText(model, payload, target.beforeText);
+      target.status = 'reverted';
+    }
+  }
+}
+
+export function addModelSnapshot(model: ProjectModel, label: string) {
+  model.snapshots.unshift({ label, ...copyInputs(model) });
+}
+
+export function restoreModelSnapshot(model: ProjectModel, snapshotIndex: number) {
+  const restoredInputs = copyInputs(model.snapshots[snapshotIndex]);
+  const currentText = JSON.stringify(copyInputs(model));
+  if (!model.snapshots.some(snapshot => JSON.stringify(copyInputs(snapshot)) === currentText)) {
+    addModelSnapshot(model, 'Before restore');
+  }
+  Object.assign(model, restoredInputs, { isStale: true });
+}
+
+export function replayModel(model: ProjectModel) {
+  function getVerdict(text: string) {
+    const match = AMOUNT.exec(text);
+    if (match === null) {
+      return 'parse_error';
+    }
+    return Number(match[2]) >= model.minimum ? 'stable' : 'regression';
+  }
+  model.verdicts = model.payloads.map(item => `${item.fileName}: ${getVerdict(item.text)}`).sort();
+  model.isStale = false;
+}

@@ -1,0 +1,166 @@
+// The app wrote these files in format version 1. Users keep such files, so never regenerate them:
+// a new format version gets new fixtures beside them.
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { readEvidence } from '../../src/database/replayResultRepository';
+import { selectDrafts } from '../../src/store/drafts/draftsSlice';
+import { applyInverse } from '../../src/store/patches/applyInverse';
+import { readPatchTargets, readTargetOperations } from '../../src/store/patches/readPatchTargets';
+import { runReplay } from '../../src/store/replay/runReplay';
+import { selectEditorFontSize } from '../../src/store/settings/settingsSlice';
+import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
+import { openProject } from '../../src/store/workspace/openProject';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { openPackageBytes } from '../store/packages/packageHarness';
+import {
+  getPayloadId,
+  getProjects,
+  getWorkspace,
+  readPayloadTexts,
+  readText,
+  startStore,
+} from '../support/startStore';
+import { listIntegrityProblems } from './readStoredState';
+
+const ORIGINAL_TEXTS = {
+  'free.json': '{\r\n\t"amount": 0,\r\n\t"id": 9007199254740993\r\n}\r\n',
+  'paid.json': '{"id":"é😀", "\\u0061mount" : 1.50}',
+};
+const UNPATCHED_TEXTS = {
+  'broken.json': '{"amount":1,}',
+  'refund.json': '{"amount":0,"total":0,"id":3}',
+};
+const VERDICT_COUNTS = { stable: 0, regression: 1, recovered: 1, stillFailing: 1, parseError: 1 };
+
+function readFixture(fileName: string) {
+  return new Uint8Array(readFileSync(join(__dirname, '../fixtures/storedFormats', fileName)));
+}
+
+async function openOnlyProject(app: Awaited<ReturnType<typeof startStore>>) {
+  const [{ id: projectId }] = getProjects(app.store);
+  await app.store.dispatch(openProject({ projectId })).unwrap();
+  return { ...app, projectId };
+}
+
+/** The default fake IDs could equal those in the files. */
+async function startApp(databaseBytes?: Uint8Array) {
+  const services = await createFakeServices({ databaseBytes });
+  return startStore({ ...services, idGenerator: { generateId: randomUUID } });
+}
+
+async function openDatabaseFixture() {
+  return openOnlyProject(await startApp(readFixture('version1.sqlite')));
+}
+
+async function openPackageFixture() {
+  const app = await startApp();
+  await openPackageBytes(app, readFixture('version1.jsonforge'));
+  return openOnlyProject(app);
+}
+
+describe.each([
+  ['database', openDatabaseFixture],
+  ['package', openPackageFixture],
+])('a version 1 %s', (_format, openFixture) => {
+  test('has content that matches every fingerprint', async () => {
+    expect(await listIntegrityProblems((await openFixture()).services)).toEqual([]);
+  });
+
+  test('gives the project with its profile and its schemas', async () => {
+    const { store } = await openFixture();
+
+    const { project, schemas } = getWorkspace(store);
+    expect(project).toMatchObject({
+      name: 'Café orders',
+      schemaOptions: { profile: 'full', annotationKeywords: ['x-owner'] },
+    });
+    expect(await readText(store, schemas.baseline.sha256)).toBe('{"required":["amount"]}');
+    expect(await readText(store, schemas.candidate.sha256)).toBe(
+      '{"x-owner":"billing","properties":{"total":{"minimum":1}},"dependentRequired":{"total":["id"]}}',
+    );
+  });
+
+  test('gives every payload byte for byte', async () => {
+    const { store } = await openFixture();
+
+    expect(await readPayloadTexts(store)).toEqual({
+      'free.json': '{\r\n\t"total": 0,\r\n\t"id": 9007199254740993\r\n}\r\n',
+      'paid.json': '{"id":"é😀", "total" : 1.50}',
+      ...UNPATCHED_TEXTS,
+    });
+  });
+
+  test('replays with the verdicts that it had', async () => {
+    const { store, projectId } = await openFixture();
+
+    expect(await store.dispatch(runReplay({ projectId })).unwrap()).toEqual(VERDICT_COUNTS);
+  });
+
+  test('gives the record of its patch run', async () => {
+    const { store, projectId } = await openFixture();
+    const runId = getWorkspace(store).patchRuns[0].id;
+
+    const targets = await store.dispatch(readPatchTargets({ projectId, runId })).unwrap();
+    const { records } = await store.dispatch(readTargetOperations(targets[0])).unwrap();
+
+    expect(targets.map(target => target.status)).toEqual(['applied', 'applied', 'failed']);
+    expect(records).toMatchObject([{ op: 'move', from: '/amount', path: '/total' }]);
+  });
+
+  test('has inverses that restore the original bytes', async () => {
+    const { store, projectId } = await openFixture();
+    const runId = getWorkspace(store).patchRuns[0].id;
+
+    await store.dispatch(applyInverse({ projectId, runId })).unwrap();
+
+    expect(await readPayloadTexts(store)).toEqual({ ...ORIGINAL_TEXTS, ...UNPATCHED_TEXTS });
+  });
+
+  test.each([
+    ['Subset', 'subset', ORIGINAL_TEXTS],
+    ['Before patch', 'full', { ...ORIGINAL_TEXTS, 'broken.json': '{"amount":1,}' }],
+  ])('restores the snapshot "%s"', async (label, profile, texts) => {
+    const { store, projectId } = await openFixture();
+    const { id: snapshotId } = getWorkspace(store).snapshots.find(item => item.label === label);
+
+    await store.dispatch(restoreSnapshot({ projectId, snapshotId })).unwrap();
+
+    expect(getWorkspace(store).project.schemaOptions.profile).toBe(profile);
+    expect(await readPayloadTexts(store)).toEqual(texts);
+  });
+});
+
+describe('a version 1 database also', () => {
+  test('gives its replay with causes and evidence', async () => {
+    const { store, projectId } = await openDatabaseFixture();
+    const { run, causes } = getWorkspace(store).replay;
+
+    const { errors } = await store.dispatch((_dispatch, _getState, { database }) =>
+      readEvidence(database, { projectId, runId: run.id }, getPayloadId(store, 'refund.json')),
+    );
+
+    expect(run.counts).toEqual(VERDICT_COUNTS);
+    expect(causes).toMatchObject([{ instancePattern: '/total', payloadCount: 1 }]);
+    expect(errors).toMatchObject([
+      { side: 'candidate', schemaPointer: '/properties/total/minimum' },
+    ]);
+  });
+
+  test('gives its drafts', async () => {
+    const { store } = await openDatabaseFixture();
+
+    const drafts = selectDrafts(store.getState()).map(({ draftKey, text }) => [draftKey, text]);
+
+    expect(Object.fromEntries(drafts)).toEqual({
+      'schema:candidate': '{"type": \u0000',
+      patch: '[{"op":',
+    });
+  });
+
+  test('gives its settings', async () => {
+    const { store } = await openDatabaseFixture();
+
+    expect(selectEditorFontSize(store.getState())).toBe(16);
+  });
+});
