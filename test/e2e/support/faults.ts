@@ -39,13 +39,9 @@ export async function corruptInverses(page: Page): Promise<void> {
     const { postMessage } = Worker.prototype;
     Worker.prototype.postMessage = function (call, transferList) {
       if (call.argumentList?.[0]?.value === 'applyInverses') {
-        const appendSpaces = ({ data }) => {
-          if (data.id === call.id) {
-            data.value = data.value.map(bytes => Uint8Array.of(...bytes, 0x20));
-          }
-        };
-        // A capturing listener runs before Comlink's.
-        this.addEventListener('message', appendSpaces, { capture: true });
+        for (const document of call.argumentList[1].value) {
+          document.bytes = Uint8Array.of(...document.bytes, 0x20);
+        }
       }
       postMessage.call(this, call, transferList);
     };
