@@ -72,5 +72,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  monospace: { fontFamily: FONT_FAMILIES.monospace, fontVariant: ['no-contextual'] },
+  monospace: { fontFamily: FONT_FAMILIES.monospace },
 }));

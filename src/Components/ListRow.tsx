@@ -33,8 +33,11 @@ export function ListRow({
   trailing,
   ...rowProps
 }: ListRowProps): ReactElement {
+  // A label replaces the text that screen readers read, so the subtitle becomes the hint.
+  const hint = rowProps.accessibilityLabel === title ? subtitle : undefined;
+
   return (
-    <Row {...rowProps}>
+    <Row accessibilityHint={hint} {...rowProps}>
       {icon && <Icon name={icon} size={22} color={iconColor} />}
       <View style={styles.texts}>
         <Text variant={titleVariant} color={titleColor} truncate={truncate}>

@@ -11,6 +11,7 @@ export type RowProps = {
   onLongPress?(): void;
   /** Without it, screen readers read the row's text. */
   accessibilityLabel?: string;
+  accessibilityHint?: string;
   hasChevron?: boolean;
   isSelected?: boolean;
   isDisabled?: boolean;
@@ -25,6 +26,7 @@ export function Row({
   onPress,
   onLongPress,
   accessibilityLabel,
+  accessibilityHint,
   hasChevron,
   isSelected,
   isDisabled,
@@ -40,6 +42,7 @@ export function Row({
           feedback="highlight"
           aria-label={accessibilityLabel}
           aria-selected={isSelected}
+          accessibilityHint={accessibilityHint}
           isDisabled={isDisabled}
           onPress={() => onPress()}
           onLongPress={onLongPress}

@@ -14,7 +14,12 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
       <Text aria-hidden variant="captionStrong" color="textSecondary">
         {label}
       </Text>
-      <Input aria-label={label} isInvalid={Boolean(error)} {...inputProps} />
+      <Input
+        aria-label={label}
+        accessibilityHint={note}
+        isInvalid={Boolean(error)}
+        {...inputProps}
+      />
       {note ? (
         <Text variant="caption" color={error ? 'regression' : 'textSecondary'}>
           {note}

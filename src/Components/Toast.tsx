@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
   showMessage,
@@ -8,6 +8,7 @@ import FlashMessage, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/createStylesHook';
 import { radii, spacing } from '../theme/metrics';
+import { announceMessage } from './announceMessage';
 import { Icon } from './Icon';
 import { useReducedMotion } from './ReducedMotionProvider';
 import { Text } from './Text';
@@ -17,7 +18,7 @@ const DURATION_MILLISECONDS = { success: 2500, danger: 7000 };
 export function showToast(message: string, type: 'success' | 'danger' = 'success'): void {
   showMessage({ message, type, duration: DURATION_MILLISECONDS[type] });
   // react-native-flash-message announces nothing itself.
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 function Toast({ message }: MessageComponentProps): ReactElement {

@@ -1,6 +1,11 @@
 import type { TextStyle } from 'react-native';
 
-/** PostScript names. Each weight is its own family, so no style sets `fontWeight`. */
+/**
+ * PostScript names. Each weight is its own family, so no style sets `fontWeight`.
+ *
+ * Each file has an emptied `calt` feature, which would draw `!=` and `->` in users' text as one symbol.
+ * A style cannot turn it off: the native renderer rejects `fontVariant: ['no-contextual']`.
+ */
 export const FONT_FAMILIES = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
@@ -16,23 +21,20 @@ export const MAX_BAR_FONT_SCALE = 1.3;
 
 const { regular, medium, semiBold, bold, monospace } = FONT_FAMILIES;
 
-// Contextual alternates would draw `!=` and `->` in users' text as single symbols.
-const NO_LIGATURES: TextStyle = { fontVariant: ['no-contextual'] };
-
 export const typography = {
   largeTitle: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   title: { fontFamily: bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   headline: { fontFamily: semiBold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
-  body: { fontFamily: regular, fontSize: 15, lineHeight: 20, ...NO_LIGATURES },
+  body: { fontFamily: regular, fontSize: 15, lineHeight: 20 },
   bodyMedium: { fontFamily: medium, fontSize: 15, lineHeight: 20 },
   bodyStrong: { fontFamily: semiBold, fontSize: 15, lineHeight: 20 },
-  caption: { fontFamily: regular, fontSize: 13, lineHeight: 18, ...NO_LIGATURES },
+  caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   captionMedium: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
   tag: { fontFamily: semiBold, fontSize: 12, lineHeight: 16 },
   tab: { fontFamily: medium, fontSize: 11, lineHeight: 14 },
-  code: { fontFamily: monospace, fontSize: 13, lineHeight: 20, ...NO_LIGATURES },
-  codeLarge: { fontFamily: monospace, fontSize: 15, lineHeight: 22, ...NO_LIGATURES },
+  code: { fontFamily: monospace, fontSize: 13, lineHeight: 20 },
+  codeLarge: { fontFamily: monospace, fontSize: 15, lineHeight: 22 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

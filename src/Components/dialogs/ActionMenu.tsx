@@ -4,6 +4,7 @@ import { Button } from '../Button';
 import type { IconName } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Dialog } from './Dialog';
+import { useCloseThenRun } from './useCloseThenRun';
 
 export type MenuItem = {
   label: string;
@@ -18,6 +19,8 @@ export type MenuItem = {
 type ActionMenuProps = { title: string; message?: string; items: MenuItem[]; onClose(): void };
 
 export function ActionMenu({ title, message, items, onClose }: ActionMenuProps): ReactElement {
+  const closeThenRun = useCloseThenRun(onClose);
+
   return (
     <Dialog
       title={title}
@@ -36,10 +39,7 @@ export function ActionMenu({ title, message, items, onClose }: ActionMenuProps):
           icon={icon}
           iconColor={isDestructive ? 'regression' : 'accent'}
           isDisabled={isDisabled}
-          onPress={() => {
-            onClose();
-            onPress();
-          }}
+          onPress={() => closeThenRun(onPress)}
           style={styles.item}
         />
       ))}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Dialog } from './Dialog';
 import { DialogButtons } from './DialogButtons';
+import { useCloseThenRun } from './useCloseThenRun';
 
 type ConfirmDialogProps = {
   title: string;
@@ -8,7 +9,7 @@ type ConfirmDialogProps = {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  /** Called after `onClose`. */
+  /** Called once, after `onClose`. */
   onConfirm(): void;
   onClose(): void;
   children?: ReactNode;
@@ -21,10 +22,7 @@ export function ConfirmDialog({
   onConfirm,
   ...content
 }: ConfirmDialogProps): ReactElement {
-  function confirmAction(): void {
-    content.onClose();
-    onConfirm();
-  }
+  const closeThenRun = useCloseThenRun(content.onClose);
   return (
     <Dialog
       {...content}
@@ -35,7 +33,7 @@ export function ConfirmDialog({
           confirm={{
             label: confirmLabel,
             variant: isDestructive ? 'destructive' : 'primary',
-            onPress: confirmAction,
+            onPress: () => closeThenRun(onConfirm),
           }}
         />
       }

@@ -14,6 +14,7 @@ import { radii, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { useBackButton } from '../hooks/useBackButton';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useInitialKeyboardOverlap } from '../hooks/useInitialKeyboardOverlap';
 import { useReducedMotion } from '../ReducedMotionProvider';
 import { DialogBody } from './DialogBody';
 import type { DialogContent } from './DialogContext';
@@ -40,6 +41,8 @@ export function DialogOverlay({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  // `Keyboard.dismiss` blurs only a TextInput, so the keyboard of an editor can still be open.
+  const keyboardOverlap = useInitialKeyboardOverlap();
   const { height } = useWindowDimensions();
   const { isCompact } = useLayout();
   const isMotionReduced = useReducedMotion();
@@ -84,7 +87,7 @@ export function DialogOverlay({
           style={[
             styles.placement,
             !isCompact && styles.centeredPlacement,
-            { paddingTop: insets.top + spacing.sm },
+            { paddingTop: insets.top + spacing.sm, marginBottom: keyboardOverlap },
           ]}
         >
           <Pressable

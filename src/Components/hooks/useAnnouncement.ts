@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../announceMessage';
 
 /** Has the screen reader speak `message` when it appears or changes. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     }
   }, [message]);
 }

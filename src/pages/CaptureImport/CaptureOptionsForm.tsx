@@ -74,7 +74,7 @@ export function CaptureOptionsForm({
         <TextField
           isMonospace
           label="Envelope pointer (optional)"
-          placeholder="e.g. /body"
+          placeholder="For example, /body"
           hint="Imports only the value at this JSON Pointer."
           enterKeyHint="done"
           error={pointerError}

@@ -72,7 +72,7 @@ export function HarFilters({ summary, options, onChange }: HarFiltersProps): Rea
         <TextField
           isMonospace
           label="Path contains"
-          placeholder="e.g. /v1/orders"
+          placeholder="For example, /v1/orders"
           hint="Headers, cookies and query strings are never stored."
           enterKeyHint="done"
           value={options.pathSubstring}

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../Components/EmptyState';
-import { ErrorState } from '../../Components/ErrorState';
 import { LoadingState } from '../../Components/LoadingState';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import type { DetailParams } from '../../store/navigation/types';
+import { DiffErrorState } from '../Diff/DiffErrorState';
 import { useDiff } from '../Diff/useDiff';
 import { DetailFrame } from '../frames/DetailFrame';
-import { describeFailure } from '../text/describeFailure';
 import { CounterexampleSearch } from './CounterexampleSearch';
 
 type CounterexamplePageProps = DetailParams['counterexample'];
@@ -26,13 +25,7 @@ export function CounterexamplePage(props: CounterexamplePageProps): ReactElement
       return <LoadingState label="Comparing the schemas" />;
     }
     if (diff.status === 'error') {
-      return (
-        <ErrorState
-          title="The diff could not be computed"
-          message={describeFailure(diff.failure)}
-          onRetry={diff.retry}
-        />
-      );
+      return <DiffErrorState failure={diff.failure} onRetry={diff.retry} />;
     }
     const entryIndex = findEntryIndex(diff.value.rows, props);
     if (entryIndex === -1) {

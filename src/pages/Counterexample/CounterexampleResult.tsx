@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../Components/Card';
 import { LinkButton } from '../../Components/LinkButton';
 import { ListRow } from '../../Components/ListRow';
-import { Row } from '../../Components/Row';
+import { SchemaErrorCard } from '../../Components/SchemaErrorCard';
 import { SectionHeading } from '../../Components/SectionHeading';
 import { SourceExcerpt } from '../../Components/SourceExcerpt';
 import { formatCount, formatQuantity } from '../../models/formatCount';
@@ -10,8 +10,6 @@ import { SIDE_LABELS } from '../../models/labels';
 import type { ExplainedCounterexample } from '../../store/diff/types';
 import { useAppDispatch } from '../../store/hooks';
 import { pushDetail, showSchema } from '../../store/navigation/navigationSlice';
-import { ErrorTitle } from '../Evidence/ErrorTitle';
-import { SchemaPointerRow } from '../Evidence/SchemaPointerRow';
 import { useCopyText } from '../hooks/useCopyText';
 import { ConsequenceCard } from './ConsequenceCard';
 
@@ -41,15 +39,12 @@ export function CounterexampleResult({ counterexample }: CounterexampleResultPro
     <>
       <ConsequenceCard validSide={validSide} />
       <SectionHeading title={`${SIDE_LABELS[error.side]} error${errorPosition}`} />
-      <Card>
-        <Row>
-          <ErrorTitle error={error} />
-        </Row>
-        <SchemaPointerRow
-          error={error}
-          onPress={() => dispatch(showSchema({ side: error.side, pointer: error.schemaPointer }))}
-        />
-      </Card>
+      <SchemaErrorCard
+        error={error}
+        onShowSchema={() =>
+          dispatch(showSchema({ side: error.side, pointer: error.schemaPointer }))
+        }
+      />
       <SectionHeading
         title="Generated payload"
         action={

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../Components/Banner';
 import { EmptyState } from '../../Components/EmptyState';
+import { ErrorBanner } from '../../Components/ErrorBanner';
 import { LoadingState } from '../../Components/LoadingState';
 import { PageScrollView } from '../../Components/PageScrollView';
 import type { SchemaPairReference } from '../../models/schema';
@@ -38,12 +38,10 @@ export function CounterexampleSearch({
     }
     if (search.status === 'error') {
       return (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
+        <ErrorBanner
           title="The search could not finish."
           message={describeFailure(search.failure)}
-          action={{ label: 'Try again', onPress: search.retry }}
+          onRetry={search.retry}
           style={styles.banner}
         />
       );

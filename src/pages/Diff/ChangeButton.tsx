@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { formatLongPointer } from '../../Components/formatters/formatLongPointer';
 import { Tag } from '../../Components/Tag';
 import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
@@ -8,7 +9,6 @@ import { useAppDispatch } from '../../store/hooks';
 import { showSchema } from '../../store/navigation/navigationSlice';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
-import { formatLongPointer } from '../Evidence/formatLongPointer';
 import { ChangeValues } from './ChangeValues';
 import { describeChange } from './describeChange';
 import { DIRECTION_APPEARANCE } from './directionAppearance';

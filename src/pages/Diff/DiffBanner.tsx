@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../Components/Banner';
+import { ErrorBanner } from '../../Components/ErrorBanner';
 import type { SchemaSide } from '../../engine/schema/types';
 import { loadImpact } from '../../store/diff/loadImpact';
 import { useAppDispatch } from '../../store/hooks';
@@ -20,12 +20,10 @@ export function DiffBanner({ failClosedSides, impact }: DiffBannerProps): ReactE
   }
   if (impact.status === 'error') {
     return (
-      <Banner
-        tone="danger"
-        icon="alert-circle-outline"
+      <ErrorBanner
         title="The impact could not be measured."
         message={describeFailure(impact.failure)}
-        action={{ label: 'Try again', onPress: () => dispatch(loadImpact()) }}
+        onRetry={() => dispatch(loadImpact())}
         style={styles.banner}
       />
     );

@@ -1,7 +1,7 @@
+import { formatLongPointer } from '../../Components/formatters/formatLongPointer';
 import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import { formatCount } from '../../models/formatCount';
-import { formatLongPointer } from '../Evidence/formatLongPointer';
 import { DIRECTION_APPEARANCE, DIRECTIONS } from './directionAppearance';
 
 const MAX_NAME_LENGTH = 80;

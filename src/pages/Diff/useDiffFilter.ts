@@ -7,7 +7,7 @@ import { useAppSelector } from '../../store/hooks';
 import { DIRECTION_APPEARANCE, DIRECTIONS } from './directionAppearance';
 import { filterEntries } from './listDiffItems';
 
-/** A shorter diff is read at a glance. */
+/** A diff with fewer rows shows no filter. */
 const MIN_FILTERABLE_ROW_COUNT = 7;
 
 const CHIPS: FilterChip<DiffFilter>[] = [
@@ -19,7 +19,7 @@ const CHIPS: FilterChip<DiffFilter>[] = [
   }),
 ];
 
-/** Offers only filters that match an entry. A chosen filter that matches none gives way to `all`. */
+/** Offers only filters that match an entry. A chosen filter that matches none falls back to `all`. */
 export function useDiffFilter(
   rows: DiffRow[],
   impact: DiffImpact | null,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../Components/Banner';
 import { Card } from '../../Components/Card';
+import { ErrorBanner } from '../../Components/ErrorBanner';
 import { Icon } from '../../Components/Icon';
 import { ListRow } from '../../Components/ListRow';
 import { LoadingState } from '../../Components/LoadingState';
@@ -48,12 +49,10 @@ export function TargetPreview({ dryRunId, target }: TargetPreviewProps): ReactEl
   }
   if (query.status === 'error') {
     return (
-      <Banner
-        tone="danger"
-        icon="alert-circle"
+      <ErrorBanner
         title="The result could not be shown."
         message={describeFailure(query.failure)}
-        action={{ label: 'Try again', onPress: query.retry }}
+        onRetry={query.retry}
       />
     );
   }

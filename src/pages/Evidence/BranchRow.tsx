@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../Components/CardSegment';
+import { formatLongPointer } from '../../Components/formatters/formatLongPointer';
 import { Icon } from '../../Components/Icon';
 import { Row } from '../../Components/Row';
 import { Text } from '../../Components/Text';
 import type { OtherBranch } from '../../engine/replay/createReplayer';
 import { formatQuantity } from '../../models/formatCount';
 import { spacing } from '../../theme/metrics';
-import { formatLongPointer } from './formatLongPointer';
 
 type BranchRowProps = { branch: OtherBranch; isFirst: boolean; isLast: boolean; onPress(): void };
 

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from '../../Components/Card';
+import { ErrorTitle } from '../../Components/ErrorTitle';
+import { formatLongPointer } from '../../Components/formatters/formatLongPointer';
 import { Icon } from '../../Components/Icon';
 import { LinkButton } from '../../Components/LinkButton';
+import { SchemaPointerRow } from '../../Components/SchemaPointerRow';
 import { SourceExcerpt } from '../../Components/SourceExcerpt';
 import { Touchable } from '../../Components/Touchable';
 import type { EvidenceError } from '../../engine/replay/types';
 import type { ErrorDetails } from '../../store/evidence/evidenceQueries';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
-import { ErrorTitle } from './ErrorTitle';
-import { formatLongPointer } from './formatLongPointer';
-import { SchemaPointerRow } from './SchemaPointerRow';
 
 type ErrorCardProps = {
   error: EvidenceError;

@@ -5,6 +5,7 @@ import { Card } from '../../Components/Card';
 import { ListRow } from '../../Components/ListRow';
 import { LoadingState } from '../../Components/LoadingState';
 import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
+import { SchemaErrorCard } from '../../Components/SchemaErrorCard';
 import { SectionHeading } from '../../Components/SectionHeading';
 import { Text } from '../../Components/Text';
 import type { EvidenceError } from '../../engine/replay/types';
@@ -20,7 +21,6 @@ import type { ReplayedPayload } from './findReplayedPayload';
 import { FingerprintSection } from './FingerprintSection';
 import { listEvidenceItems, type EvidenceItem } from './listEvidenceItems';
 import { QueryErrorBanner } from './QueryErrorBanner';
-import { UnsupportedKeywordCard } from './UnsupportedKeywordCard';
 import { useShowReplayedText } from './useShowReplayedText';
 
 type ErrorListProps = {
@@ -49,7 +49,8 @@ export function ErrorList({ payload, evidence, onDraftPatch }: ErrorListProps): 
     const style = !isFirst && styles.followingCard;
     const showSchema = (): void => showRunSchema(error.side, error.schemaPointer);
     if (run.unsupported[error.side].length > 0) {
-      return <UnsupportedKeywordCard error={error} onShowSchema={showSchema} style={style} />;
+      // The side fails closed, so the payload is not at fault.
+      return <SchemaErrorCard error={error} onShowSchema={showSchema} style={style} />;
     }
     // The button below the list already drafts a patch for a single error.
     const hasSiblings = errors.some(other => other !== error && other.side === error.side);

@@ -12,7 +12,7 @@ import type { ReplayedPayload } from './findReplayedPayload';
 import { useShowReplayedText } from './useShowReplayedText';
 
 /** The header can truncate a longer name, so the page repeats it in full. */
-const MAX_TITLE_LENGTH = 30;
+const MAX_TITLE_LENGTHS = { narrow: 30, wide: 60 };
 
 function ChangeBanner({ payload }: { payload: ReplayedPayload }): ReactElement | null {
   const { isSplit } = useLayout();
@@ -39,10 +39,12 @@ function ChangeBanner({ payload }: { payload: ReplayedPayload }): ReactElement |
 /** The verdict, after anything that has outdated it. */
 export function EvidenceIntro({ payload }: { payload: ReplayedPayload }): ReactElement {
   const { verdict, fileName } = payload.result;
+  const { isCompact, isSplit, hasLargeText } = useLayout();
+  const headerWidth = isCompact || isSplit || hasLargeText ? 'narrow' : 'wide';
   return (
     <>
       <ChangeBanner payload={payload} />
-      {fileName.length > MAX_TITLE_LENGTH && (
+      {fileName.length > MAX_TITLE_LENGTHS[headerWidth] && (
         <Text variant="caption" style={styles.fileName}>
           {fileName}
         </Text>

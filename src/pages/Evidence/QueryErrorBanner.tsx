@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../Components/Banner';
+import { ErrorBanner } from '../../Components/ErrorBanner';
 import { spacing } from '../../theme/metrics';
 import type { Query } from '../hooks/useQuery';
 
@@ -11,15 +11,7 @@ export function QueryErrorBanner({ title, query }: QueryErrorBannerProps): React
   if (query.status !== 'error') {
     return null;
   }
-  return (
-    <Banner
-      tone="danger"
-      icon="alert-circle-outline"
-      title={title}
-      action={{ label: 'Try again', onPress: query.retry }}
-      style={styles.banner}
-    />
-  );
+  return <ErrorBanner title={title} onRetry={query.retry} style={styles.banner} />;
 }
 
 const styles = StyleSheet.create({ banner: { marginTop: spacing.sm } });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../Components/EmptyState';
 import { SearchField } from '../../Components/SearchField';
 import { spacing } from '../../theme/metrics';
+import { filterByName } from '../text/filterByName';
 
 type FileSearchListProps<Item> = {
   items: Item[];
@@ -21,14 +22,14 @@ export function FileSearchList<Item extends { fileName: string }>({
   renderFirstRow,
 }: FileSearchListProps<Item>): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const query = searchText.trim().toLowerCase();
-  const matches = items.filter(item => item.fileName.toLowerCase().includes(query));
+  const matches = filterByName(items, searchText, item => item.fileName);
   return (
     <FlashList
       data={matches}
       keyExtractor={getKey}
       renderItem={({ item }) => renderRow(item)}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>

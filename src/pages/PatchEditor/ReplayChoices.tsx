@@ -108,7 +108,7 @@ export function ReplayChoices({
         <Banner
           tone="warning"
           icon="clock-alert-outline"
-          title="The replay is stale."
+          title="Results are stale."
           message="Payloads that changed since are left out."
           action={{ label: replayLabel, onPress: startReplay }}
           style={styles.banner}

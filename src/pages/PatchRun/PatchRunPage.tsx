@@ -35,7 +35,7 @@ export function PatchRunPage({ patchRunId }: DetailParams['patchRun']): ReactEle
         <LoadingState label="Loading the run" />
       ) : (
         <ErrorState
-          title="The run could not be loaded"
+          title="This run could not be loaded"
           message={describeFailure(query.failure)}
           onRetry={query.retry}
         />

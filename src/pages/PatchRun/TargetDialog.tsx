@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../Components/Banner';
 import { Button } from '../../Components/Button';
 import { Card } from '../../Components/Card';
 import { Dialog } from '../../Components/dialogs/Dialog';
+import { ErrorBanner } from '../../Components/ErrorBanner';
 import { FingerprintRow } from '../../Components/FingerprintRow';
 import { ListRow } from '../../Components/ListRow';
 import { LoadingState } from '../../Components/LoadingState';
@@ -39,12 +39,7 @@ export function TargetDialog({ target, onClose }: TargetDialogProps): ReactEleme
       {query.status === 'loading' && <LoadingState label="Loading operations" />}
       {query.status === 'ready' && <OperationList summary={query.value} />}
       {query.status === 'error' && (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
-          title={describeFailure(query.failure)}
-          action={{ label: 'Try again', onPress: query.retry }}
-        />
+        <ErrorBanner title={describeFailure(query.failure)} onRetry={query.retry} />
       )}
       <Card>
         <FingerprintRow label="Before" sha256={target.beforeSha} onCopy={copyFingerprint} />

@@ -29,7 +29,7 @@ export function usePatchRunMenu(
   async function exportFiles(kind: PatchExportKind): Promise<void> {
     const result = await runAction(exportPatchRun({ ...address, kind }));
     if (result.ok) {
-      showToast(`Saved ${result.value.fileName}`);
+      showToast(`Saved “${result.value.fileName}”`);
     }
   }
 

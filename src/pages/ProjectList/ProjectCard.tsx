@@ -49,7 +49,10 @@ export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): 
           </View>
           {verdictCounts && outcome ? (
             <>
-              <VerdictBar counts={verdictCounts} />
+              {/* On Android, an accessible view inside a button is a second stop. */}
+              <View aria-hidden>
+                <VerdictBar counts={verdictCounts} />
+              </View>
               <VerdictCountTags counts={verdictCounts} />
             </>
           ) : (

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../Components/ErrorState';
 import { formatFingerprintPrefix } from '../../Components/formatters/formatFingerprint';
 import { JsonEditor, type RevealRequest } from '../../Components/JsonEditor/JsonEditor';
@@ -73,7 +73,8 @@ export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps
       <JsonEditor
         accessibilityLabel={`${SIDE_LABELS[side]} schema`}
         text={text}
-        onChangeText={setText}
+        // A read-only editor gives up the focus, so keystrokes cannot reach the hidden side.
+        onChangeText={isVisible ? setText : undefined}
         fontSize={fontSize}
         warningPointers={warningPointers}
         revealRequest={isVisible ? revealRequest : null}
@@ -82,7 +83,22 @@ export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps
     );
   }
 
-  return <View style={isVisible ? styles.visible : styles.hidden}>{renderContent()}</View>;
+  return (
+    <View
+      aria-hidden={!isVisible}
+      collapsable={false}
+      style={isVisible ? styles.visible : styles.hidden}
+    >
+      {renderContent()}
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  // iOS destroys the native views below `display: 'none'`, and with them the editor's page.
+  hidden:
+    Platform.OS === 'ios'
+      ? { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' }
+      : { display: 'none' },
+});

@@ -17,11 +17,11 @@ import { useRunAction } from '../hooks/useRunAction';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { useSchemaImport } from '../SchemaImport/useSchemaImport';
 import {
-  INFER_QUESTION,
-  createCopyQuestion,
-  createDiscardQuestion,
-  type Question,
-} from './questions';
+  INFER_CONFIRMATION,
+  createCopyConfirmation,
+  createDiscardConfirmation,
+  type Confirmation,
+} from './confirmations';
 import { KeywordSettingsDialog } from './KeywordSettingsDialog';
 import type { SideStates } from './useSideState';
 
@@ -41,7 +41,9 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
   const runAction = useRunAction();
   const { project, payloads } = useWorkspace();
   const schemaImport = useSchemaImport();
-  const [question, setQuestion] = useState<(Question & { onConfirm(): void }) | null>(null);
+  const [confirmation, setConfirmation] = useState<(Confirmation & { onConfirm(): void }) | null>(
+    null,
+  );
   const [areSettingsOpen, setAreSettingsOpen] = useState(false);
   const { baseline, candidate } = sides;
   const projectId = project.id;
@@ -49,13 +51,13 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
   async function runCopy(): Promise<void> {
     if ((await runAction(replaceCandidateWithBaseline({ projectId }))).ok) {
       dispatch(setSchemaSide('candidate'));
-      showToast('Copied the baseline to the candidate.', 'success');
+      showToast('Copied the baseline to the candidate');
     }
   }
 
   async function runSwap(): Promise<void> {
     if ((await runAction(swapSchemasAndDrafts({ projectId }))).ok) {
-      showToast('Swapped the baseline and the candidate.', 'success');
+      showToast('Swapped the baseline and the candidate');
     }
   }
 
@@ -64,7 +66,7 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
     if (result.ok) {
       dispatch(setSchemaSide('baseline'));
       const source = formatQuantity(result.value.payloadCount, 'payload');
-      showToast(`Drafted a baseline from ${source}. Review it, then save.`, 'success');
+      showToast(`Drafted a baseline from ${source}. Review it, then save.`);
     }
   }
 
@@ -81,7 +83,7 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
     onPress: () =>
       candidate.isPristine && !baseline.isUnsaved
         ? runCopy()
-        : setQuestion({ ...createCopyQuestion(sides), onConfirm: runCopy }),
+        : setConfirmation({ ...createCopyConfirmation(sides), onConfirm: runCopy }),
   };
   const swapSides: MenuItem = {
     label: 'Swap',
@@ -95,7 +97,7 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
     isDisabled: !payloads.some(({ inspection }) => inspection.parseError === null),
     onPress: () =>
       baseline.isUnsaved
-        ? setQuestion({ ...INFER_QUESTION, onConfirm: runInference })
+        ? setConfirmation({ ...INFER_CONFIRMATION, onConfirm: runInference })
         : runInference(),
   };
   const openSettings: MenuItem = {
@@ -108,8 +110,8 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
     icon: 'restore',
     isDestructive: true,
     onPress: () =>
-      setQuestion({
-        ...createDiscardQuestion(side),
+      setConfirmation({
+        ...createDiscardConfirmation(side),
         onConfirm: () => runAction(discardDrafts({ projectId, draftKeys: [`schema:${side}`] })),
       }),
   };
@@ -125,8 +127,8 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
     dialog: (
       <>
         {schemaImport.dialog}
-        {question && (
-          <ConfirmDialog {...question} isDestructive onClose={() => setQuestion(null)} />
+        {confirmation && (
+          <ConfirmDialog {...confirmation} isDestructive onClose={() => setConfirmation(null)} />
         )}
         {areSettingsOpen && <KeywordSettingsDialog onClose={() => setAreSettingsOpen(false)} />}
       </>

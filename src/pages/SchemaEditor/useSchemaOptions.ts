@@ -22,7 +22,7 @@ export function useSchemaOptions(): SchemaOptionsEditor {
   async function markKeyword(keyword: string): Promise<void> {
     if ((await runAction(setAnnotationKeyword({ projectId, keyword, isAnnotation: true }))).ok) {
       const name = truncateMiddle(keyword, MAX_KEYWORD_LENGTH);
-      showToast(`“${name}” is now ignored. Undo this in Keyword profile.`, 'success');
+      showToast(`“${name}” is now ignored. Undo this in Keyword profile.`);
     }
   }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../Components/Banner';
+import { ErrorBanner } from '../../Components/ErrorBanner';
 import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import type { BuiltSchema } from '../../store/schemaImport/types';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
@@ -15,12 +16,10 @@ export function BuildSummary({ name, build }: BuildSummaryProps): ReactElement {
   const title = truncateMiddle(name, MAX_NAME_LENGTH);
   if (build.status === 'error') {
     return (
-      <Banner
-        tone="danger"
-        icon="alert-circle-outline"
+      <ErrorBanner
         title="The files could not be checked."
         message="If this happens again, start the import over."
-        action={{ label: 'Try again', onPress: build.retry }}
+        onRetry={build.retry}
         style={styles.banner}
       />
     );

@@ -11,6 +11,7 @@ import { Text } from '../../Components/Text';
 import { formatCount } from '../../models/formatCount';
 import type { PendingImport } from '../../store/schemaImport/types';
 import { spacing } from '../../theme/metrics';
+import { filterByName } from '../text/filterByName';
 
 type ImportChoiceListProps = {
   choices: PendingImport;
@@ -44,10 +45,7 @@ export function ImportChoiceList({
 }: ImportChoiceListProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const labels = LABELS[kind];
-  const matches = useMemo(() => {
-    const query = searchText.trim().toLowerCase();
-    return names.filter(name => name.toLowerCase().includes(query));
-  }, [names, searchText]);
+  const matches = useMemo(() => filterByName(names, searchText, name => name), [names, searchText]);
 
   return (
     <FlashList

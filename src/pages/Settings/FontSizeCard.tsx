@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { announceMessage } from '../../Components/announceMessage';
 import { Card } from '../../Components/Card';
 import { IconButton } from '../../Components/IconButton';
 import { JsonText } from '../../Components/JsonText';
@@ -22,7 +23,7 @@ export function FontSizeCard(): ReactElement {
 
   async function changeFontSize(editorFontSize: number): Promise<void> {
     if ((await runAction(saveSettings({ editorFontSize }))).ok) {
-      AccessibilityInfo.announceForAccessibility(`Font size ${editorFontSize}`);
+      announceMessage(`Font size ${editorFontSize}`);
     }
   }
 

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Header } from '../../Components/Header';
 import { IconButton } from '../../Components/IconButton';
 import type { DraftKey } from '../../models/draft';
-import { useAppDispatch } from '../../store/hooks';
-import { goBack } from '../../store/navigation/navigationSlice';
 import { DetailContext } from './DetailContext';
+import { useGoBack } from './useGoBack';
 import { useUnsavedTextGuard } from './useUnsavedTextGuard';
 
 type DetailFrameProps = {
@@ -29,7 +28,7 @@ export function DetailFrame({
   draftKeys,
   children,
 }: DetailFrameProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const closePage = useGoBack();
   const placement = useContext(DetailContext);
   if (placement === null) {
     throw new Error('DetailFrame must be rendered inside DetailPage.');
@@ -37,9 +36,6 @@ export function DetailFrame({
   const { pageKey, isFirstInPane } = placement;
   useUnsavedTextGuard(pageKey, draftKeys);
 
-  const closePage = (): void => {
-    dispatch(goBack());
-  };
   return (
     <View style={styles.frame}>
       <Header

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Header } from '../../Components/Header';
 import { Screen } from '../../Components/Screen';
-import { useAppDispatch } from '../../store/hooks';
-import { goBack } from '../../store/navigation/navigationSlice';
+import { useGoBack } from './useGoBack';
 
 const MAX_CONTENT_WIDTH = 720;
 
@@ -10,10 +9,10 @@ type ScreenFrameProps = { title: string; subtitle?: string; children?: ReactNode
 
 /** The header and body of a pushed page outside a project. */
 export function ScreenFrame({ title, subtitle, children }: ScreenFrameProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const closePage = useGoBack();
   return (
     <Screen maxWidth={MAX_CONTENT_WIDTH}>
-      <Header title={title} subtitle={subtitle} onBack={() => dispatch(goBack())} />
+      <Header title={title} subtitle={subtitle} onBack={closePage} />
       {children}
     </Screen>
   );

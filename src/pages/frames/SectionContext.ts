@@ -1,7 +1,7 @@
 import { createContext, type ReactNode } from 'react';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
 
-/** What the workspace lends to the frame of its current section. */
+/** What the workspace passes to the frame of its current section. */
 export type SectionChrome = {
   pageKey: string;
   toolbarItems: MenuItem[];

@@ -2,15 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../../Components/Button';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
+import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import { Header } from '../../Components/Header';
 import { MenuButton } from '../../Components/MenuButton';
-import { useAppDispatch } from '../../store/hooks';
-import { goBack } from '../../store/navigation/navigationSlice';
 import { useLayout } from '../../theme/useLayout';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { ReplayButton } from './ReplayButton';
+import { useGoBack } from './useGoBack';
 
 const MIN_WIDTH_FOR_TOOLBAR_LABELS = 1100;
+const MAX_NAME_LENGTH_BEFORE_SUBTITLE = 16;
 
 export type SectionHeaderProps = {
   title: string;
@@ -29,7 +30,7 @@ export function SectionHeader({
   menuItems = [],
   toolbarItems,
 }: SectionHeaderProps & { toolbarItems: MenuItem[] }): ReactElement {
-  const dispatch = useAppDispatch();
+  const closePage = useGoBack();
   const { project } = useWorkspace();
   const { isCompact } = useLayout();
   const { width, fontScale } = useWindowDimensions();
@@ -40,8 +41,12 @@ export function SectionHeader({
     return (
       <Header
         title={title}
-        subtitle={subtitle ? `${project.name} · ${subtitle}` : project.name}
-        onBack={() => dispatch(goBack())}
+        subtitle={
+          subtitle
+            ? `${truncateMiddle(project.name, MAX_NAME_LENGTH_BEFORE_SUBTITLE)} · ${subtitle}`
+            : project.name
+        }
+        onBack={closePage}
         buttons={lastButton}
         iconButtons={<MenuButton label="More actions" title={project.name} items={items} />}
       />

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../../Components/announceMessage';
 import { formatVerdictCounts } from '../../Components/formatters/formatVerdictCounts';
 import { showToast } from '../../Components/Toast';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
@@ -27,7 +27,7 @@ export function useReplay(): ReplayControls {
     const message = `Replay finished: ${formatVerdictCounts(result.value) || 'no payloads'}`;
     const { screen, section } = selectLocation(store.getState());
     if (screen === 'workspace' && section === 'replay') {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     } else {
       showToast(message);
     }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Tag } from '../../Components/Tag';
-import { Text } from '../../Components/Text';
-import type { EvidenceError } from '../../engine/replay/types';
-import { spacing } from '../../theme/metrics';
-import { formatLongPointer } from './formatLongPointer';
+import { formatLongPointer } from './formatters/formatLongPointer';
+import { Tag } from './Tag';
+import { Text } from './Text';
+import type { EvidenceError } from '../engine/replay/types';
+import { spacing } from '../theme/metrics';
 
 export function ErrorTitle({ error }: { error: EvidenceError }): ReactElement {
   return (

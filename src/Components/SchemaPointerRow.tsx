@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '../../Components/Row';
-import { Text } from '../../Components/Text';
-import type { EvidenceError } from '../../engine/replay/types';
-import { formatLongPointer } from './formatLongPointer';
+import { formatLongPointer } from './formatters/formatLongPointer';
+import { Row } from './Row';
+import { Text } from './Text';
+import type { EvidenceError } from '../engine/replay/types';
 
 type SchemaPointerRowProps = { error: EvidenceError; onPress(): void };
 

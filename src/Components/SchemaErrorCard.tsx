@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Card } from '../../Components/Card';
-import { Row } from '../../Components/Row';
-import type { EvidenceError } from '../../engine/replay/types';
+import { Card } from './Card';
 import { ErrorTitle } from './ErrorTitle';
+import { Row } from './Row';
 import { SchemaPointerRow } from './SchemaPointerRow';
+import type { EvidenceError } from '../engine/replay/types';
 
-type UnsupportedKeywordCardProps = {
+type SchemaErrorCardProps = {
   error: EvidenceError;
   onShowSchema(): void;
   style?: StyleProp<ViewStyle>;
 };
 
-/** An error of a side that fails closed. The payload is not at fault, so only the schema is linked. */
-export function UnsupportedKeywordCard({
+/** An error that links only to its schema keyword, not to a payload. */
+export function SchemaErrorCard({
   error,
   onShowSchema,
   style,
-}: UnsupportedKeywordCardProps): ReactElement {
+}: SchemaErrorCardProps): ReactElement {
   return (
     <Card style={style}>
       <Row>

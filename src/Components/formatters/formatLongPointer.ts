@@ -1,5 +1,5 @@
-import { formatPointer } from '../../Components/formatters/formatPointer';
-import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
+import { formatPointer } from './formatPointer';
+import { truncateMiddle } from './truncateMiddle';
 
 /** A pointer wraps in full up to this length. One member name can be megabytes long. */
 const MAX_POINTER_LENGTH = 240;

@@ -1,16 +1,15 @@
 import type { SchemaSide } from '../../engine/schema/types';
 import type { SideStates } from './useSideState';
 
-/** The text of a confirmation. */
-export type Question = { title: string; message: string; confirmLabel: string };
+export type Confirmation = { title: string; message: string; confirmLabel: string };
 
-export const INFER_QUESTION: Question = {
+export const INFER_CONFIRMATION: Confirmation = {
   title: 'Replace your unsaved baseline?',
   message: 'The inferred schema replaces your unsaved changes. The saved baseline stays as it is.',
   confirmLabel: 'Replace',
 };
 
-export function createCopyQuestion({ baseline, candidate }: SideStates): Question {
+export function createCopyConfirmation({ baseline, candidate }: SideStates): Confirmation {
   const target = candidate.isUnsaved ? 'candidate and your unsaved changes to it' : 'candidate';
   const note = baseline.isUnsaved ? ' Your unsaved changes to the baseline are not copied.' : '';
   return {
@@ -20,7 +19,7 @@ export function createCopyQuestion({ baseline, candidate }: SideStates): Questio
   };
 }
 
-export function createDiscardQuestion(side: SchemaSide): Question {
+export function createDiscardConfirmation(side: SchemaSide): Confirmation {
   return {
     title: 'Discard unsaved changes?',
     message: `The ${side} goes back to its saved version.`,

@@ -1,0 +1,14 @@
+/** Apple's file systems store accented names decomposed, while keyboards compose them. */
+export function normalizeSearchText(text: string): string {
+  return text.normalize().toLowerCase();
+}
+
+/** The items whose name contains `searchText`, ignoring case and surrounding spaces. */
+export function filterByName<Item>(
+  items: Item[],
+  searchText: string,
+  getName: (item: Item) => string,
+): Item[] {
+  const query = normalizeSearchText(searchText.trim());
+  return items.filter(item => normalizeSearchText(getName(item)).includes(query));
+}

@@ -1,0 +1,234 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { selectDrafts, setDraftText } from '../../src/store/drafts/draftsSlice';
+import { selectLocation, showDetail } from '../../src/store/navigation/navigationSlice';
+import { updatePatchSetup } from '../../src/store/patches/patchesSlice';
+import { mockAndroidBackButton } from '../support/mockAndroidBackButton';
+import {
+  findToast,
+  press,
+  renderApp,
+  renderWorkspace,
+  settle,
+  typeText,
+} from '../support/renderApp';
+import { getWorkspace } from '../support/startStore';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function pressTwice(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await settle(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+function getEditor() {
+  return screen.getByLabelText('Payload text');
+}
+
+async function renderUnsavedPayload() {
+  const app = await renderWorkspace();
+  await settle(() => app.store.dispatch(showDetail({ kind: 'payloadEditor', payloadId: null })));
+  await typeText('Payload text', '[1]');
+  return app;
+}
+
+test('a terminated editor comes back with its unsaved text', async () => {
+  await renderUnsavedPayload();
+
+  await settle(() => fireEvent(getEditor(), 'terminated'));
+
+  expect(getEditor().props.value).toBe('[1]');
+});
+
+describe('two taps in one frame', () => {
+  test('create one project', async () => {
+    const { services } = await renderApp();
+    await press('New project');
+    await typeText('Project name', 'Orders');
+
+    await pressTwice('Create');
+
+    expect(services.sqlDriver.countRows('Project')).toBe(1);
+  });
+
+  test('create one sample project', async () => {
+    const { services } = await renderApp();
+
+    await pressTwice('Try a sample project');
+
+    await screen.findByRole('tab', { name: 'Replay', selected: true });
+    expect(services.sqlDriver.countRows('Project')).toBe(1);
+  });
+
+  test('add one payload, whose text stays in the editor', async () => {
+    const { store } = await renderUnsavedPayload();
+
+    await pressTwice('Save');
+
+    expect(getWorkspace(store).payloads).toHaveLength(1);
+    expect(getEditor().props.value).toBe('[1]');
+  });
+
+  test('swap the schemas once', async () => {
+    const { store } = await renderWorkspace({
+      section: 'schemas',
+      baseline: 'true',
+      candidate: 'false',
+    });
+    const { baseline } = getWorkspace(store).schemas;
+    await press('More actions');
+
+    await pressTwice('Swap');
+
+    expect(getWorkspace(store).schemas.candidate.sha256).toBe(baseline.sha256);
+  });
+
+  test('save one package', async () => {
+    const { services } = await renderWorkspace({ section: 'more' });
+    await press('More actions');
+
+    await pressTwice('Save package');
+
+    expect(services.fileService.savedFiles).toHaveLength(1);
+  });
+
+  test('export one report', async () => {
+    const { services } = await renderWorkspace({
+      section: 'reports',
+      payloads: { 'one.json': '1' },
+      isReplayed: true,
+    });
+
+    await pressTwice('Export');
+
+    expect(services.shareService.sharedFiles).toHaveLength(1);
+  });
+
+  test('apply a patch once', async () => {
+    const { store, projectId } = await renderWorkspace({
+      section: 'patch',
+      payloads: { 'list.json': '[]' },
+    });
+    const text = '[{"op": "add", "path": "/-", "value": 1}]';
+    await settle(() => {
+      store.dispatch(setDraftText({ projectId, draftKey: 'patch', text }));
+      store.dispatch(updatePatchSetup({ selection: { kind: 'all' } }));
+    });
+    await pressTwice('Dry run');
+
+    await pressTwice('Apply to 1 payload');
+
+    expect(getWorkspace(store).patchRuns).toHaveLength(1);
+  });
+
+  test('on Back close one page', async () => {
+    const { store } = await renderWorkspace();
+    await settle(() => store.dispatch(showDetail({ kind: 'payloadEditor', payloadId: null })));
+
+    await pressTwice('Back');
+
+    expect(selectLocation(store.getState())).toMatchObject({ screen: 'workspace', details: [] });
+  });
+});
+
+describe('a worker that throws', () => {
+  test('is reported, and the payload stays a draft', async () => {
+    const { store, services } = await renderUnsavedPayload();
+    jest.spyOn(services.engineWorker, 'runTask').mockRejectedValue(new Error('Worker failed'));
+
+    await press('Save');
+
+    expect((await findToast()).getByText(/^Something went wrong/)).toBeOnTheScreen();
+    expect(selectDrafts(store.getState())).toMatchObject([{ text: '[1]' }]);
+  });
+
+  test('leaves a replay that can be started again', async () => {
+    const { store, services } = await renderWorkspace({
+      section: 'more',
+      payloads: { 'one.json': '1' },
+    });
+    const runTask = jest
+      .spyOn(services.engineWorker, 'runTask')
+      .mockRejectedValue(new Error('Worker failed'));
+    await press('Replay');
+    await findToast();
+    runTask.mockRestore();
+
+    await press('Replay');
+
+    expect(getWorkspace(store).replay?.run.counts.stable).toBe(1);
+  });
+});
+
+test('after a page throws, the project list returns and the draft is kept', async () => {
+  const { store, projectId } = await renderWorkspace();
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await settle(() => {
+    store.dispatch(setDraftText({ projectId, draftKey: 'patch', text: '[1]' }));
+    store.dispatch(showDetail({ kind: 'document', title: 'No source', source: null }));
+  });
+
+  await press('Back to projects');
+
+  expect(screen.getByText('Orders')).toBeVisible();
+  expect(selectDrafts(store.getState())).toMatchObject([{ text: '[1]' }]);
+});
+
+describe("Android's back button", () => {
+  let pressBackButton: () => boolean;
+  beforeEach(() => {
+    pressBackButton = mockAndroidBackButton();
+  });
+
+  test('closes a detail', async () => {
+    const { store } = await renderWorkspace();
+    await settle(() => store.dispatch(showDetail({ kind: 'payloadEditor', payloadId: null })));
+
+    await settle(pressBackButton);
+
+    expect(selectLocation(store.getState())).toMatchObject({ screen: 'workspace', details: [] });
+  });
+
+  test('returns from a linked section to the page with the link', async () => {
+    await renderWorkspace({ section: 'more' });
+    await press('Snapshots');
+
+    await settle(pressBackButton);
+
+    expect(screen.getByRole('heading', { name: 'More' })).toBeVisible();
+  });
+
+  test('leaves a project for the project list', async () => {
+    await renderWorkspace({ section: 'more' });
+
+    await settle(pressBackButton);
+
+    expect(screen.getByRole('heading', { name: 'Projects' })).toBeVisible();
+  });
+
+  test('is left to the system on the project list', async () => {
+    await renderApp();
+
+    expect(pressBackButton()).toBe(false);
+  });
+
+  test('asks before leaving unsaved text', async () => {
+    await renderUnsavedPayload();
+
+    await settle(pressBackButton);
+
+    expect(screen.getByText('Discard unsaved changes?')).toBeOnTheScreen();
+  });
+
+  test('closes that question and keeps the text', async () => {
+    await renderUnsavedPayload();
+    await settle(pressBackButton);
+
+    await settle(pressBackButton);
+
+    expect(getEditor().props.value).toBe('[1]');
+  });
+});
