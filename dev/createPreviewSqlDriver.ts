@@ -7,7 +7,14 @@ const PERSISTENCE_MEASURE_NAME = 'preview-persistence';
 
 const READ_ONLY_SQL = /^\s*SELECT\b/i;
 
-/** A write resolves once IndexedDB has it, so that a reload right after a save loses nothing. */
+/**
+ * A batch of only these statements stages rows, which the app would delete at its next launch.
+ * The batch that makes them visible also writes to Project or Snapshot, or updates a run.
+ */
+const STAGING_SQL =
+  /^INSERT INTO (Content|Payload|SnapshotPayload|Replay(Run|Result|Cause)|Patch(Run|Target))\b/;
+
+/** A visible write resolves once IndexedDB has it, so that a reload after a save loses nothing. */
 export async function createPreviewSqlDriver(): Promise<SqlDriver> {
   const worker = new Worker(new URL('./database.worker.ts', import.meta.url), { type: 'module' });
   const database = wrap<StoredDatabase>(worker);
@@ -28,8 +35,10 @@ export async function createPreviewSqlDriver(): Promise<SqlDriver> {
       return rows;
     },
     async runBatch(statements) {
-      await database.runBatch(statements);
-      await persistDatabase();
+      const hasChangedRows = await database.runBatch(statements);
+      if (hasChangedRows && !statements.every(({ sql }) => STAGING_SQL.test(sql))) {
+        await persistDatabase();
+      }
     },
   };
 }

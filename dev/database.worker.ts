@@ -21,8 +21,12 @@ class StoredDatabase {
     return runSqlJsQuery(await this.databasePromise, statement);
   }
 
-  async runBatch(statements: SqlStatement[]): Promise<void> {
-    runSqlJsBatch(await this.databasePromise, statements);
+  /** Resolves to whether the batch inserted, updated or deleted a row. */
+  async runBatch(statements: SqlStatement[]): Promise<boolean> {
+    const database = await this.databasePromise;
+    const previousChangeCount = readChangeCount(database);
+    runSqlJsBatch(database, statements);
+    return readChangeCount(database) > previousChangeCount;
   }
 
   async persistDatabase(): Promise<void> {
@@ -36,6 +40,11 @@ async function openDatabase(): Promise<Database> {
     get<Uint8Array>(STORAGE_KEY),
   ]);
   return new sqlJs.Database(storedBytes);
+}
+
+function readChangeCount(database: Database): number {
+  const [row] = runSqlJsQuery(database, { sql: 'SELECT total_changes() AS changeCount' });
+  return Number(row.changeCount);
 }
 
 function exportDatabase(database: Database): Uint8Array {
