@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
+import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import { getDialogButton } from './support/controls';
 import { getEditorContent, setEditorText } from './support/editor';
 import { captureDownload } from './support/files';
@@ -13,7 +14,7 @@ import {
   readPayloadText,
   startDryRun,
 } from './support/patch';
-import { openSampleProject, seedAmountProject } from './support/projects';
+import { openProject, openSampleProject } from './support/projects';
 import { draftPatchFromCause, getVerdictChip, runReplay } from './support/replay';
 
 const SET_AMOUNT = '[{"op":"replace","path":"/amount","value":10}]';
@@ -57,7 +58,7 @@ test('a draft for a missing member keeps the members that other items have', asy
 });
 
 test('a snippet is added to the text in the editor', async ({ page }) => {
-  await seedAmountProject(page);
+  await openProject(page, AMOUNT_PROJECT);
   await openSection(page, 'Patch Lab');
   await setEditorText(page, SET_AMOUNT, 'Patch editor');
 
@@ -67,7 +68,7 @@ test('a snippet is added to the text in the editor', async ({ page }) => {
 });
 
 test('the dry run opens the resulting document in the viewer', async ({ page }) => {
-  await seedAmountProject(page);
+  await openProject(page, AMOUNT_PROJECT);
   await dryRunPatch(page, SET_AMOUNT, 'free.json');
 
   await page.getByRole('button', { name: 'View resulting document' }).click();
@@ -76,7 +77,7 @@ test('the dry run opens the resulting document in the viewer', async ({ page }) 
 });
 
 test('the inverses of a run are saved as a zip of JSON Patches', async ({ page }) => {
-  await seedAmountProject(page);
+  await openProject(page, AMOUNT_PROJECT);
   await dryRunPatch(page, SET_AMOUNT);
   await applyDryRun(page);
 

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import { AMOUNT_CANDIDATE } from '../support/orderFixtures';
+import { AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
 import { importCapture, importFiles } from './support/corpus';
 import { getEditorText } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { seedAmountProject } from './support/projects';
+import { openProject } from './support/projects';
 import {
   filterByCause,
   getMatrixRow,
@@ -17,7 +17,7 @@ function getMatrixRows(page: Page) {
   return page.getByRole('button', { name: /\.json, .*\. (Passes|Fails) / });
 }
 
-test.beforeEach(({ page }) => seedAmountProject(page));
+test.beforeEach(({ page }) => openProject(page, AMOUNT_PROJECT));
 
 test('a cause filters the matrix to its payloads', async ({ page }) => {
   await runReplay(page);

@@ -1,8 +1,9 @@
+import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import { getDialogButton } from './support/controls';
 import { getEditorContent } from './support/editor';
 import { expect, reloadApp, test } from './support/fixtures';
 import { leaveProject } from './support/navigation';
-import { openSampleProject, seedAmountProject } from './support/projects';
+import { openProject, openSampleProject } from './support/projects';
 import { openSchema } from './support/schemas';
 
 test('the font size reaches the editor after a restart', async ({ page }) => {
@@ -18,7 +19,7 @@ test('the font size reaches the editor after a restart', async ({ page }) => {
 });
 
 test('no project returns after Delete all data and a restart', async ({ page }) => {
-  await seedAmountProject(page);
+  await openProject(page, AMOUNT_PROJECT);
   await leaveProject(page);
   await page.getByRole('button', { name: 'Settings' }).click();
 
