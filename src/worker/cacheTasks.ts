@@ -1,7 +1,7 @@
 import { clearBoundedCaches } from './createBoundedCache';
 
 /** Drops the schemas, patches and imported files that earlier tasks prepared. */
-export function clearCaches(_input: null): null {
+export function clearCaches(): null {
   clearBoundedCaches();
   return null;
 }

@@ -7,6 +7,6 @@ import { selectJobs } from './jobsSlice';
  */
 export function clearWorkerCaches({ getState, extra }: ThunkApi): void {
   if (selectJobs(getState()).length === 0) {
-    extra.engineWorker.runTask('clearCaches', null).catch(() => undefined);
+    extra.engineWorker.runTask('clearCaches', undefined).catch(() => undefined);
   }
 }
