@@ -10,31 +10,30 @@ const ESM_PACKAGES = [
   'yaml',
 ];
 
-// The worklets plugin in babel.config.js is for Metro only.
-const transform = {
-  '\\.[cm]?[jt]sx?$': [
-    'babel-jest',
-    { configFile: false, presets: ['module:@react-native/babel-preset'] },
-  ],
+const sharedOptions = {
+  transform: { '\\.[cm]?[jt]sx?$': '<rootDir>/test/support/transformSource.js' },
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  // Reading a global inside Jest's sandbox is slow. These become parameters of each module.
+  sandboxInjectedGlobals: 'Array Error JSON Map Math Number Object Set String Symbol'.split(' '),
 };
-const transformIgnorePatterns = [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`];
 
 module.exports = {
   testTimeout: 30000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
+      ...sharedOptions,
       displayName: 'logic',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      transform,
-      transformIgnorePatterns,
     },
     {
+      ...sharedOptions,
       displayName: 'ui',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       setupFiles: ['<rootDir>/test/setUpUiLibraries.js'],
-      transform,
-      transformIgnorePatterns,
+      setupFilesAfterEnv: ['<rootDir>/test/setUpUiTests.js'],
     },
   ],
 };

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { spacing } from './metrics';
 
-export const BREAKPOINTS = { sidebarWidth: 700, splitWidth: 1050, shortHeight: 500 } as const;
+const BREAKPOINTS = { sidebarWidth: 700, splitWidth: 1050, shortHeight: 500 } as const;
 
 const LARGE_FONT_SCALE = 1.3;
 

@@ -108,13 +108,6 @@ export function createJsonTextArbitrary(options: JsonTextOptions = {}): fc.Arbit
     );
 }
 
-/** Values as `JSON.parse` returns them, so without exact numbers. */
-export function createJsonValueArbitrary(options: Pick<JsonTextOptions, 'hasPrototypeKeys'> = {}) {
-  return createJsonTextArbitrary({ ...options, hasExactNumbers: false }).map(text =>
-    JSON.parse(text),
-  );
-}
-
 const MUTATION_FRAGMENTS = [
   ...['', '"', '\\', ',', ':', '{', '}', '[', ']', '0', '-', '+', '.', 'e', ' ', '\n', "'", '/'],
   ...['\\u', '\\ud800', '\\udc00', '\ud800', '\u0000', '\ufeff', '\u00a0', 'null', '"a":1,', '"a"'],

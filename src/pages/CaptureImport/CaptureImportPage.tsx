@@ -21,6 +21,7 @@ import type { DetailParams } from '../../store/navigation/types';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { describeImport } from '../Corpus/describeImport';
 import { DetailFrame } from '../frames/DetailFrame';
+import { useGoBack } from '../frames/useGoBack';
 import { useRunAction } from '../hooks/useRunAction';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { describeFailure } from '../text/describeFailure';
@@ -52,6 +53,7 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
   const { files } = props;
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
+  const closePage = useGoBack();
   const { project } = useWorkspace();
   const [options, setOptions] = useState(props.options ?? DEFAULT_CAPTURE_OPTIONS);
   const [isImporting, setIsImporting] = useState(false);
@@ -79,9 +81,7 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
   }
 
   const frameProps = { title: 'Import capture', subtitle: describeFiles(files) };
-  const cancelButton = (
-    <Button variant="secondary" label="Cancel" onPress={() => dispatch(goBack())} />
-  );
+  const cancelButton = <Button variant="secondary" label="Cancel" onPress={closePage} />;
   if (failure !== null) {
     return (
       <DetailFrame {...frameProps}>

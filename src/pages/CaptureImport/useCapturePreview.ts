@@ -11,7 +11,7 @@ const DEBOUNCE_MILLISECONDS = 200;
 
 const NO_PROGRESS: Progress = { completedCount: 0, totalCount: 0 };
 
-export type CapturePreview = {
+type CapturePreview = {
   /** The latest outcome, which stays on the screen while the next one is computed. */
   outcome: CaptureOutcome | null;
   isCurrent: boolean;

@@ -8,7 +8,7 @@ import type { Verdict } from '../../engine/replay/types';
 import type { Payload } from '../../models/payload';
 import type { DryRun, DryRunTarget, PatchRequest } from '../../store/patches/types';
 
-export type FailureGroup = { failedIndex: number | null; message: string; targets: DryRunTarget[] };
+type FailureGroup = { failedIndex: number | null; message: string; targets: DryRunTarget[] };
 
 export type VerdictCountChange = { verdict: Verdict; before: number; after: number };
 

@@ -15,7 +15,7 @@ export type EvidenceItem = { key: string } & (
 );
 
 /** `branches` is null until they have loaded. */
-export type Expansion = { errorIndex: number; branches: OtherBranch[] | null };
+type Expansion = { errorIndex: number; branches: OtherBranch[] | null };
 
 function listBranchItems(side: SchemaSide, { errorIndex, branches }: Expansion): EvidenceItem[] {
   if (branches === null) {

@@ -1,7 +1,7 @@
 import { VERDICT_APPEARANCE } from '../../Components/verdictAppearance';
 import { filterResults, VERDICTS, type ReplayFilter, type ReplayResult } from '../../models/replay';
 
-export type ScopeOption = {
+type ScopeOption = {
   filter: ReplayFilter;
   label: string;
   resultCount: number;

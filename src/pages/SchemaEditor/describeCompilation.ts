@@ -7,7 +7,7 @@ import type { Tone } from '../../theme/tones';
 import { describeFailure } from '../text/describeFailure';
 import type { SideState } from './useSideState';
 
-export type CompilationDescription = {
+type CompilationDescription = {
   tone: Tone;
   icon: IconName;
   title: string;

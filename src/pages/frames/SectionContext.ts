@@ -2,7 +2,7 @@ import { createContext, type ReactNode } from 'react';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
 
 /** What the workspace passes to the frame of its current section. */
-export type SectionChrome = {
+type SectionChrome = {
   pageKey: string;
   toolbarItems: MenuItem[];
   /** Null unless the window is split and a detail is open. */

@@ -1,5 +1,5 @@
 /** Apple's file systems store accented names decomposed, while keyboards compose them. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text.normalize().toLowerCase();
 }
 

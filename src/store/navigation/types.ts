@@ -12,7 +12,7 @@ export type Section =
 
 export type RevealTarget = { pointer: string } | { range: SourceRange };
 
-export type DocumentSource = { sha256: string } | { text: string };
+type DocumentSource = { sha256: string } | { text: string };
 
 /** The props of each detail page. */
 export type DetailParams = {
@@ -29,13 +29,13 @@ export type DetailParams = {
   schemaImport: { side: SchemaSide; pendingImport: PendingImport; selectedName: string | null };
 };
 
-export type DetailKind = keyof DetailParams;
+type DetailKind = keyof DetailParams;
 
 export type Detail = { [Kind in DetailKind]: { kind: Kind } & DetailParams[Kind] }[DetailKind];
 
 export type DetailEntry = { key: string; detail: Detail };
 
-export type SectionLocation = { section: Section; details: DetailEntry[] };
+type SectionLocation = { section: Section; details: DetailEntry[] };
 
 export type Location = SectionLocation & {
   screen: Screen;
