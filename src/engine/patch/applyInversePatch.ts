@@ -3,17 +3,23 @@ import { checkDocumentSize } from './checkLimits';
 import { describeParseError } from './describeParseError';
 import { convertToPatchFailure } from './OperationError';
 import { parsePatch } from './parsePatch';
+import { readFormattedPatch } from './readFormattedPatch';
 import { createDocument, getDocumentText } from './sourceTree';
-import type { PatchFailure } from './types';
+import type { PatchFailure, PatchParseResult } from './types';
 
 export type InverseResult = { ok: true; resultText: string } | PatchFailure;
+
+function parseInverse(text: string): PatchParseResult {
+  const operations = readFormattedPatch(text);
+  return operations ? { ok: true, patch: { text, operations } } : parsePatch(text);
+}
 
 /**
  * Runs an inverse like any other patch, but records no pre-states and no inverse of its own.
  * `documentText` is valid JSON.
  */
 export function applyInversePatch(documentText: string, inversePatchText: string): InverseResult {
-  const patchResult = parsePatch(inversePatchText);
+  const patchResult = parseInverse(inversePatchText);
   if (!patchResult.ok) {
     const { error } = patchResult;
     return {

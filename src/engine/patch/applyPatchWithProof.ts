@@ -20,5 +20,5 @@ export function applyPatchWithProof(
     return result;
   }
   const restoration = applyInversePatch(result.resultText, result.inversePatchText);
-  return { ...result, restoredText: restoration.ok ? restoration.resultText : null };
+  return Object.assign(result, { restoredText: restoration.ok ? restoration.resultText : null });
 }

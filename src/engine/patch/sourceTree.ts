@@ -81,8 +81,8 @@ function findEndOffset(node: SourceNode): number {
   return node.endOffset;
 }
 
-/** Scans one more child, or completes the container. */
-function scanChild(container: Container): void {
+/** Scans one more child and returns it, or completes the container. */
+function scanChild(container: Container): Child | null {
   const { node, frontier, childrenByKey } = container;
   const { source } = node;
   const offset = frontier ? findEndOffset(frontier) : node.startOffset + 1;
@@ -92,13 +92,14 @@ function scanChild(container: Container): void {
     container.frontier = null;
     container.closingGap = gap;
     node.endOffset = startOffset + 1;
-    return;
+    return null;
   }
   const value = { source, startOffset: valueOffset, endOffset: null, container: null };
   const child = { gap, key, label: source.slice(startOffset, valueOffset), value, block: null };
   container.frontier = value;
   container.children.appendItem(child);
   childrenByKey?.set(key, child);
+  return child;
 }
 
 /** Returns null for a scalar. */
@@ -124,8 +125,8 @@ export function scanChildren(container: Container, childCount: number): number {
 export function findMember(container: Container, key: string): Child | undefined {
   let member = container.childrenByKey?.get(key);
   while (!member && container.frontier) {
-    scanChild(container);
-    member = container.childrenByKey?.get(key);
+    const child = scanChild(container);
+    member = child?.key === key ? child : undefined;
   }
   return member;
 }

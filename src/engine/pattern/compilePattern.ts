@@ -1,6 +1,7 @@
 import { buildAutomaton } from './buildAutomaton';
 import { createLinearMatcher, type LinearMatcher } from './createLinearMatcher';
 import { createNativeRegExp } from './createNativeRegExp';
+import { createNativeTest } from './createNativeTest';
 import { estimateStepsFromSource } from './estimateStepsFromSource';
 import { estimateStepsFromTree } from './estimateStepsFromTree';
 import { type ParsedPattern, parsePattern } from './parsePattern';
@@ -20,9 +21,12 @@ const NATIVE_STEPS_PER_CHARACTER = 32;
 /** The limit when the linear matcher has no answer, as with a backreference. */
 const MAX_NATIVE_STEPS = 50_000_000;
 
+const { clz32 } = Math;
+
 function createBoundedTest(source: string, regExp: RegExp): (text: string) => boolean {
   /** Indexed by the bit length of the text's length, so that each estimate serves many texts. */
   const isNativeByBitLength: (boolean | undefined)[] = [];
+  const testNatively = createNativeTest(regExp);
   let parsedPattern: ParsedPattern | null | undefined;
   let linearMatcher: LinearMatcher | null | undefined;
 
@@ -55,21 +59,12 @@ function createBoundedTest(source: string, regExp: RegExp): (text: string) => bo
     return isWithinStepLimit(maxLength, BASE_NATIVE_STEPS + NATIVE_STEPS_PER_CHARACTER * maxLength);
   }
 
-  function testNatively(text: string): boolean | null {
-    try {
-      return regExp.test(text);
-    } catch {
-      // The engine ran out of backtracking stack, which is not a mismatch.
-      return null;
-    }
-  }
-
   function testNativelyWithinLimit(text: string): boolean | null {
     return isWithinStepLimit(text.length, MAX_NATIVE_STEPS) ? testNatively(text) : null;
   }
 
   return text => {
-    const bitLength = 32 - Math.clz32(text.length);
+    const bitLength = 32 - clz32(text.length);
     const isNative = (isNativeByBitLength[bitLength] ??= isNativePreferred(bitLength));
     const isMatch = isNative
       ? (testNatively(text) ?? testLinearly(text))

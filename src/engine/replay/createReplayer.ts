@@ -2,6 +2,7 @@ import { parseInspectedPayload } from '../json/parseInspectedPayload';
 import type { JsonValue, PayloadInspection } from '../json/types';
 import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
 import { isSameError } from '../schema/evaluation/isSameError';
+import { NO_ERRORS } from '../schema/evaluation/runPasses';
 import type { ErrorList, ValidationError } from '../schema/evaluation/types';
 import {
   createCandidateErrorFinder,
@@ -39,6 +40,15 @@ export type Replayer = {
     inspection: PayloadInspection,
     error: EvidenceError,
   ): OtherBranch[];
+};
+
+/** Most payloads have this result, so they share one. */
+export const STABLE_REPLAY: PayloadReplay = {
+  baselineValid: true,
+  candidateValid: true,
+  verdict: 'stable',
+  errors: [],
+  omittedErrorCounts: { baseline: 0, candidate: 0 },
 };
 
 function selectErrorFinder({
@@ -97,9 +107,12 @@ export function createReplayer(schemas: SchemaPair): Replayer {
     }
     const instance = parseInspectedPayload(text, inspection);
     const baselineResult = findBaselineErrors(instance);
-    const baselineValid = baselineResult.errors.length === 0;
     const candidateResult = findCandidateErrors(instance, baselineResult);
-    const candidateValid = candidateResult.errors.length === 0;
+    const baselineValid = baselineResult === NO_ERRORS;
+    const candidateValid = candidateResult === NO_ERRORS;
+    if (baselineValid && candidateValid) {
+      return STABLE_REPLAY;
+    }
     const errors: EvidenceError[] = [];
     if (!baselineValid) {
       appendEvidence(errors, 'baseline', baselineResult.errors);
