@@ -56,3 +56,8 @@ body,
   display: flex !important;
   visibility: hidden;
 }
+
+/* The Tab key would otherwise reach the controls of a detail that another one covers. */
+[data-testid='covered-detail'] {
+  visibility: hidden;
+}

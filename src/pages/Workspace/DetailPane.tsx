@@ -7,13 +7,23 @@ import { DetailPage } from './DetailPage';
 export function DetailPane({ entries }: { entries: DetailEntry[] }): ReactElement {
   return (
     <>
-      {entries.map((entry, index) => (
-        <View key={entry.key} style={index === entries.length - 1 ? styles.top : styles.covered}>
-          <DetailPage entry={entry} isFirstInPane={index === 0} />
-        </View>
-      ))}
+      {entries.map((entry, index) => {
+        const isCovered = index < entries.length - 1;
+        return (
+          <View
+            key={entry.key}
+            aria-hidden={isCovered}
+            collapsable={false}
+            testID={isCovered ? 'covered-detail' : undefined}
+            style={[StyleSheet.absoluteFill, isCovered && styles.covered]}
+          >
+            <DetailPage entry={entry} isFirstInPane={index === 0} />
+          </View>
+        );
+      })}
     </>
   );
 }
 
-const styles = StyleSheet.create({ top: { flex: 1 }, covered: { display: 'none' } });
+// With `display: 'none'` a FlashList would measure every row as empty, and mount all of them.
+const styles = StyleSheet.create({ covered: { opacity: 0, pointerEvents: 'none' } });
