@@ -5,17 +5,18 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useReducedMotion } from '../Components/ReducedMotionProvider';
 import { LicencesPage } from '../pages/Licences/LicencesPage';
 import { ProjectListPage } from '../pages/ProjectList/ProjectListPage';
 import { SettingsPage } from '../pages/Settings/SettingsPage';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppStore } from '../store/hooks';
 import { goBack, selectLocation } from '../store/navigation/navigationSlice';
 import { useLayout } from '../theme/useLayout';
 import { useTheme } from '../theme/useTheme';
 import { DetailRoute } from './DetailRoute';
 import { getStackRoutes, type StackParams } from './stackRoutes';
+import { StackSynchronizer } from './StackSynchronizer';
 import { WorkspaceRoute } from './WorkspaceRoute';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -24,18 +25,11 @@ const Stack = createNativeStackNavigator<StackParams>();
 export function AppRoutes(): ReactElement {
   const dispatch = useAppDispatch();
   const navigationRef = useNavigationContainerRef<StackParams>();
-  const location = useAppSelector(selectLocation);
+  const store = useAppStore();
   const { isSplit } = useLayout();
   const { isDark, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
-
-  useEffect(() => {
-    if (isReady) {
-      const routes = getStackRoutes(location, isSplit);
-      navigationRef.resetRoot({ index: routes.length - 1, routes });
-    }
-  }, [isReady, isSplit, location, navigationRef]);
 
   const theme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -46,7 +40,7 @@ export function AppRoutes(): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      initialState={{ routes: getStackRoutes(location, isSplit) }}
+      initialState={{ routes: getStackRoutes(selectLocation(store.getState()), isSplit) }}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
@@ -66,6 +60,7 @@ export function AppRoutes(): ReactElement {
         <Stack.Screen name="Settings" component={SettingsPage} />
         <Stack.Screen name="Licences" component={LicencesPage} />
       </Stack.Navigator>
+      {isReady && <StackSynchronizer navigation={navigationRef} />}
     </NavigationContainer>
   );
 }

@@ -1,9 +1,35 @@
+import type { Database } from '../database/createDatabase';
 import { listProjects } from '../database/projectRepository';
 import { readWorkspace } from '../database/readWorkspace';
 import { settleLoad } from '../models/loadState';
+import type { Payload } from '../models/payload';
+import type { Workspace } from '../models/workspace';
 import { setProjectList } from './projects/projectsSlice';
 import type { ThunkApi } from './types';
 import { selectOpenProjectId, selectWorkspace, setWorkspace } from './workspace/workspaceSlice';
+
+/** The other fields of a payload follow from its content. */
+function arePayloadsEqual(left: Payload, right: Payload): boolean {
+  return (
+    left.id === right.id &&
+    left.sha256 === right.sha256 &&
+    left.fileName === right.fileName &&
+    left.updatedAt === right.updatedAt
+  );
+}
+
+/** An unchanged list keeps its identity, so that no row and nothing derived from it renders again. */
+async function rereadWorkspace(
+  database: Database,
+  projectId: string,
+  known: Workspace | null,
+): Promise<Workspace> {
+  const workspace = await readWorkspace(database, projectId, known?.replay);
+  const hasSamePayloads =
+    known?.payloads.length === workspace.payloads.length &&
+    known.payloads.every((payload, index) => arePayloadsEqual(payload, workspace.payloads[index]));
+  return hasSamePayloads ? { ...workspace, payloads: known.payloads } : workspace;
+}
 
 /**
  * Reads the project list and the open project from the database again. Reducers never mirror a
@@ -14,8 +40,8 @@ export function refreshState({ dispatch, getState, extra }: ThunkApi): Promise<v
     const projectList = await settleLoad(listProjects(extra.database));
     const projectId = selectOpenProjectId(getState());
     if (projectId !== null) {
-      const knownReplay = selectWorkspace(getState())?.replay;
-      const loadState = await settleLoad(readWorkspace(extra.database, projectId, knownReplay));
+      const known = selectWorkspace(getState());
+      const loadState = await settleLoad(rereadWorkspace(extra.database, projectId, known));
       dispatch(setWorkspace({ projectId, loadState }));
     }
     dispatch(setProjectList(projectList));

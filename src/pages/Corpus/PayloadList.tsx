@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
-import { CardSegment } from '../../Components/CardSegment';
+import { LIST_RENDERING_PROPS } from '../../Components/listRendering';
 import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
 import type { Payload } from '../../models/payload';
 import { selectDrafts } from '../../store/drafts/draftsSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectFirstDetail, showDetail } from '../../store/navigation/navigationSlice';
+import { useAppSelector } from '../../store/hooks';
+import { selectFirstDetail } from '../../store/navigation/navigationSlice';
 import { useLayout } from '../../theme/useLayout';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { PayloadCheckboxRow, PayloadRow } from './PayloadRow';
+import { PayloadListItem } from './PayloadListItem';
 import type { PayloadSelection } from './usePayloadSelection';
 
 type PayloadListProps = {
@@ -27,7 +27,6 @@ export function PayloadList({
   emptyState,
   onOpenMenu,
 }: PayloadListProps): ReactElement {
-  const dispatch = useAppDispatch();
   const { isSplit } = useLayout();
   const projectId = useWorkspace().project.id;
   const openPayloadId = useAppSelector(state => {
@@ -42,28 +41,9 @@ export function PayloadList({
     shallowEqual,
   );
 
-  function renderRow(payload: Payload): ReactElement {
-    const rowProps = { payload, isUnsaved: draftKeys.includes(`payload:${payload.id}`) };
-    const togglePayload = (): void => selection.togglePayload(payload);
-    return selection.isActive ? (
-      <PayloadCheckboxRow
-        {...rowProps}
-        isChecked={selection.isSelected(payload)}
-        onPress={togglePayload}
-      />
-    ) : (
-      <PayloadRow
-        {...rowProps}
-        isOpen={payload.id === openPayloadId}
-        onPress={() => dispatch(showDetail({ kind: 'payloadEditor', payloadId: payload.id }))}
-        onLongPress={togglePayload}
-        onOpenMenu={() => onOpenMenu(payload)}
-      />
-    );
-  }
-
   return (
     <FlashList
+      {...LIST_RENDERING_PROPS}
       data={payloads}
       keyExtractor={payload => payload.id}
       // A search replaces the rows, and must not scroll to follow one of them.
@@ -73,9 +53,16 @@ export function PayloadList({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === payloads.length - 1}>
-          {renderRow(item)}
-        </CardSegment>
+        <PayloadListItem
+          payload={item}
+          isFirst={index === 0}
+          isLast={index === payloads.length - 1}
+          isUnsaved={draftKeys.includes(`payload:${item.id}`)}
+          isOpen={item.id === openPayloadId}
+          isChecked={selection.isActive ? selection.isSelected(item) : null}
+          onToggle={selection.togglePayload}
+          onOpenMenu={onOpenMenu}
+        />
       )}
     />
   );

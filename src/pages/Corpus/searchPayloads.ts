@@ -3,9 +3,12 @@ import type { Payload } from '../../models/payload';
 // Fewer digits would match fingerprints by chance while the user types a number from a name.
 const MIN_FINGERPRINT_PREFIX_LENGTH = 6;
 
+const NON_ASCII_CHARACTER = /[^ -~]/;
+
 /** Apple's file systems store accented names decomposed, while keyboards compose them. */
 function normalizeText(text: string): string {
-  return text.normalize().toLowerCase();
+  // Hermes normalizes through the platform's library, a native call for each name.
+  return (NON_ASCII_CHARACTER.test(text) ? text.normalize() : text).toLowerCase();
 }
 
 /** Matches a part of the name or the start of the fingerprint, in any letter case. */

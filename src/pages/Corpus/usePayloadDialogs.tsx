@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ActionMenu } from '../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
 import { NameDialog } from '../../Components/dialogs/NameDialog';
@@ -43,6 +43,7 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
   const projectId = useWorkspace().project.id;
   const [openDialog, setOpenDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
+  const openMenu = useCallback((payload: Payload) => setOpenDialog({ kind: 'menu', payload }), []);
   const confirmDeletion = (payloads: Payload[]): void =>
     setOpenDialog({ kind: 'delete', payloads });
 
@@ -116,7 +117,7 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
   }
 
   return {
-    openMenu: payload => setOpenDialog({ kind: 'menu', payload }),
+    openMenu,
     confirmDeletion,
     dialog: openDialog && renderDialog(openDialog),
   };

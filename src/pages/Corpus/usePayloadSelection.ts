@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useBackButton } from '../../Components/hooks/useBackButton';
 import type { Payload } from '../../models/payload';
 
@@ -25,13 +25,15 @@ export function usePayloadSelection(listedPayloads: Payload[]): PayloadSelection
   const endSelection = (): void => setSelectedIds(null);
   useBackButton(isActive, endSelection);
 
-  function togglePayload({ id }: Payload): void {
-    const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(id)) {
-      nextIds.add(id);
-    }
-    setSelectedIds(nextIds);
-  }
+  const togglePayload = useCallback(({ id }: Payload) => {
+    setSelectedIds(currentIds => {
+      const nextIds = new Set(currentIds);
+      if (!nextIds.delete(id)) {
+        nextIds.add(id);
+      }
+      return nextIds;
+    });
+  }, []);
 
   return {
     isActive,

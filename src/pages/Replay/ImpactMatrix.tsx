@@ -3,10 +3,12 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../Components/Button';
 import { EmptyState } from '../../Components/EmptyState';
+import { LIST_RENDERING_PROPS } from '../../Components/listRendering';
 import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
 import type { ReplayResult } from '../../models/replay';
 import { useAppSelector } from '../../store/hooks';
 import { selectFirstDetail } from '../../store/navigation/navigationSlice';
+import { selectFilteredResults } from '../../store/replay/replaySelectors';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { MatrixHeading } from './MatrixHeading';
@@ -15,15 +17,7 @@ import { MatrixRow } from './MatrixRow';
 import { useMatrixScrolling } from './useMatrixScrolling';
 import { useSetFilter } from './useSetFilter';
 
-type ImpactMatrixProps = {
-  allResults: ReplayResult[];
-  /** Those that match the filter. */
-  results: ReplayResult[];
-  header: ReactNode;
-};
-
-/** How far beyond the viewport rows are rendered. A filter renders all of them again. */
-const DRAW_DISTANCE = 200;
+type ImpactMatrixProps = { allResults: ReplayResult[]; header: ReactNode };
 
 function NoMatchesState(): ReactElement {
   const setFilter = useSetFilter();
@@ -43,7 +37,8 @@ function NoMatchesState(): ReactElement {
   );
 }
 
-export function ImpactMatrix({ allResults, results, header }: ImpactMatrixProps): ReactElement {
+export function ImpactMatrix({ allResults, header }: ImpactMatrixProps): ReactElement {
+  const results = useAppSelector(selectFilteredResults);
   const { isSplit } = useLayout();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [listWidth, setListWidth] = useState(windowWidth);
@@ -64,11 +59,11 @@ export function ImpactMatrix({ allResults, results, header }: ImpactMatrixProps)
   return (
     <View style={styles.container} onLayout={event => setListWidth(event.nativeEvent.layout.width)}>
       <FlashList
+        {...LIST_RENDERING_PROPS}
         ref={listRef}
         data={results}
         // Rows have no state, so a new filter updates each one where it is instead of moving it.
         keyExtractor={(_result, index) => String(index)}
-        drawDistance={DRAW_DISTANCE}
         renderItem={({ item, index }) => (
           <MatrixRow
             result={item}

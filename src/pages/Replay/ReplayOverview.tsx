@@ -14,7 +14,10 @@ import { SummaryCard } from './SummaryCard';
 /** What precedes the matrix: the answer, then its causes or the one that is selected. */
 export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactElement {
   const { isReplaying } = useReplay();
-  const filter = useAppSelector(selectReplayFilter);
+  const payloadFilter = useAppSelector(state => {
+    const filter = selectReplayFilter(state);
+    return filter.kind === 'payloads' ? filter : null;
+  });
   // The causes of a candidate that fails closed only repeat the notice.
   const hasCauses = replay.causes.length > 0 && replay.run.unsupported.candidate.length === 0;
   return (
@@ -27,8 +30,8 @@ export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactEleme
           <SummaryCard replay={replay} />
         </>
       )}
-      {filter.kind === 'payloads' && <PayloadFilterCard filter={filter} />}
-      {filter.kind !== 'payloads' && hasCauses && <CauseList replay={replay} />}
+      {payloadFilter !== null && <PayloadFilterCard filter={payloadFilter} />}
+      {payloadFilter === null && hasCauses && <CauseList replay={replay} />}
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { showDetail } from '../../store/navigation/navigationSlice';
+import { DeferredMount } from '../../Components/DeferredMount';
+import { useAppSelector } from '../../store/hooks';
 import { selectFilteredResults } from '../../store/replay/replaySelectors';
 import { useLayout } from '../../theme/useLayout';
-import { EvidencePane } from '../Evidence/EvidencePane';
 import { SectionFrame } from '../frames/SectionFrame';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { FirstEvidencePane } from './FirstEvidencePane';
 import { ImpactMatrix } from './ImpactMatrix';
 import { NoResultsState } from './NoResultsState';
 import { ReplayBanners } from './ReplayBanners';
@@ -13,10 +13,9 @@ import { ReplayOverview } from './ReplayOverview';
 import { VerdictFilterChips } from './VerdictFilterChips';
 
 export function ReplayPage(): ReactElement {
-  const dispatch = useAppDispatch();
   const { isSplit } = useLayout();
   const { payloads, replay } = useWorkspace();
-  const results = useAppSelector(selectFilteredResults);
+  const hasMatches = useAppSelector(state => selectFilteredResults(state).length > 0);
 
   if (payloads.length === 0 || replay === null || replay.results.length === 0) {
     return (
@@ -40,16 +39,11 @@ export function ReplayPage(): ReactElement {
       {!isSplit && chips}
     </>
   );
-  // It is shown without navigating, so that Back and rotation behave as if nothing were open.
-  const firstEvidence = results.length > 0 && (
-    <EvidencePane
-      payloadId={results[0].payloadId}
-      onShowPayload={payloadId => dispatch(showDetail({ kind: 'evidence', payloadId }))}
-    />
-  );
   return (
-    <SectionFrame title="Replay" top={isSplit && top} aside={firstEvidence}>
-      <ImpactMatrix allResults={replay.results} results={results} header={header} />
+    <SectionFrame title="Replay" top={isSplit && top} aside={hasMatches && <FirstEvidencePane />}>
+      <DeferredMount>
+        <ImpactMatrix allResults={replay.results} header={header} />
+      </DeferredMount>
     </SectionFrame>
   );
 }

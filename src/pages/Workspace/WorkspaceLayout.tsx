@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
 import { Screen } from '../../Components/Screen';
 import { useAppSelector } from '../../store/hooks';
@@ -22,15 +22,16 @@ import { MorePage } from './MorePage';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
 
-const SECTION_PAGES: Record<Section, ComponentType> = {
-  corpus: CorpusPage,
-  schemas: SchemaEditorPage,
-  diff: DiffPage,
-  replay: ReplayPage,
-  patch: PatchEditorPage,
-  snapshots: SnapshotListPage,
-  reports: ReportPage,
-  more: MorePage,
+/** React skips a constant element, so a dialog or a detail does not render the section again. */
+const SECTION_PAGES: Record<Section, ReactElement> = {
+  corpus: <CorpusPage />,
+  schemas: <SchemaEditorPage />,
+  diff: <DiffPage />,
+  replay: <ReplayPage />,
+  patch: <PatchEditorPage />,
+  snapshots: <SnapshotListPage />,
+  reports: <ReportPage />,
+  more: <MorePage />,
 };
 
 export function WorkspaceLayout(): ReactElement {
@@ -43,7 +44,6 @@ export function WorkspaceLayout(): ReactElement {
 
   // The sidebar has no More, so it shows the first section behind it.
   const section = storedSection === 'more' && !isCompact ? 'patch' : storedSection;
-  const SectionPage = SECTION_PAGES[section];
   const toolbarItems: MenuItem[] = [
     { label: 'Snapshot', icon: 'camera-outline', onPress: createSnapshot.start },
     { label: 'Save package', icon: 'package-variant-closed', onPress: savePackage.start },
@@ -57,7 +57,7 @@ export function WorkspaceLayout(): ReactElement {
       tabBar={isCompact && <TabBar section={section} />}
     >
       <SectionContext value={{ pageKey: getSectionKey(storedSection), toolbarItems, detailPane }}>
-        <SectionPage />
+        {SECTION_PAGES[section]}
       </SectionContext>
       {createSnapshot.dialog}
       {savePackage.dialog}
