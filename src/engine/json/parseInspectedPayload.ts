@@ -1,10 +1,17 @@
+import { markExactNumbers } from './exactNumberMarkers';
 import { parseJson } from './parseJson';
+import { parseMarkedText } from './parseNatively';
 import type { JsonValue, PayloadInspection } from './types';
 
 /** `inspection` is the result of `inspectPayload(text)` and has no `parseError`. */
 export function parseInspectedPayload(text: string, inspection: PayloadInspection): JsonValue {
   if (!inspection.hasExactNumbers) {
     return JSON.parse(text);
+  }
+  // The text is known to be valid, so the other checks of `parseJson` are only a fallback.
+  const exactValue = parseMarkedText(markExactNumbers(text));
+  if (exactValue !== null) {
+    return exactValue;
   }
   const result = parseJson(text);
   if (!result.ok) {

@@ -49,6 +49,12 @@ function tryParseContainer(text: string): JsonContainer | null {
   }
 }
 
+/** Parses a result of `markExactNumbers`. Returns null unless it is a valid object or array. */
+export function parseMarkedText(markedText: string): JsonValue | null {
+  const markedValue = tryParseContainer(markedText);
+  return markedValue && restoreExactNumbers(markedValue);
+}
+
 /**
  * Returns true when `JSON.stringify` writes `value` as `text`, which proves in one native call that
  * no number was rounded. It tries only if the first unusual number suggests such a writer.
@@ -86,6 +92,6 @@ export function parseNatively(text: string, maxDepth: number): ParsedJson | null
   if (markedText === text) {
     return { value, hasExactNumbers: false };
   }
-  const markedValue = tryParseContainer(markedText);
-  return markedValue && { value: restoreExactNumbers(markedValue), hasExactNumbers: true };
+  const exactValue = parseMarkedText(markedText);
+  return exactValue === null ? null : { value: exactValue, hasExactNumbers: true };
 }

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { formatJson } from '../../../src/engine/json/formatJson';
+import { inspectPayload } from '../../../src/engine/json/inspectPayload';
+import { parseInspectedPayload } from '../../../src/engine/json/parseInspectedPayload';
 import { parseJson } from '../../../src/engine/json/parseJson';
 import { parseWithScanner } from '../../../src/engine/json/parseWithScanner';
 import { stringifyJson } from '../../../src/engine/json/stringifyJson';
@@ -72,6 +74,13 @@ test('the native fast path agrees with the scanner on arrays of long numbers', (
     const text = `[${items}]`;
 
     expect(parseJson(text)).toEqual(parseWithScanner(text, MAX_NESTING_DEPTH));
+  });
+  fc.assert(property, getPropertyParameters(300));
+});
+
+test('an inspected payload has the value that the strict parser gives', () => {
+  const property = fc.property(VALID_TEXTS, text => {
+    expect(parseInspectedPayload(text, inspectPayload(text))).toEqual(parseValidJson(text));
   });
   fc.assert(property, getPropertyParameters(300));
 });
