@@ -49,7 +49,7 @@ test.describe('with 2,000 changes', () => {
     await createProject(page, 'Orders');
     await setSchema(page, 'Candidate', JSON.stringify({ required }, null, 2));
     await openSection(page, 'Diff');
-    await expect(page.getByRole('radio', { name: 'All 2,000' })).toBeVisible();
+    await expect(page.getByText('2,000 tighten')).toBeVisible();
   });
 
   test('only the rows near the screen are rendered', async ({ page }) => {

@@ -30,7 +30,7 @@ export const DIFF_SCENARIOS: Scenario[] = [
       await openProject(page, LONG_DIFF_PROJECT);
       await openSection(page, 'Diff');
       await reportState('diff-never-replayed');
-      await getButton(page, 'Replay to see the impact').first().click();
+      await getButton(page, 'Replay now').click();
       await waitForText(page, /^Breaks /);
       await getChangeRows(page).first().hover();
       await scrollUntilVisible(getChangeRows(page).filter({ hasText: 'not-applicable' }));
@@ -52,7 +52,7 @@ export const DIFF_SCENARIOS: Scenario[] = [
       await openDiffWithCandidate(page, '{"minLength":2,"dependentSchemas":{}}');
       await reportState('diff-fails-closed');
       await openDiffWithCandidate(page, '{"pattern":"^a+$"}');
-      await getButton(page, 'Replay to see the impact').first().click();
+      await getButton(page, 'Replay now').click();
       await getButton(page, /See an example: pattern/).click();
       await reportState('counterexample-not-found', { text: 'No example found' });
       await closeDetail(page);

@@ -82,7 +82,7 @@ export const PATCH_SCENARIOS: Scenario[] = [
       await getButton(page, /^Apply to/).click();
       await reportState('patch-mixed-confirmation');
       await getDialogButton(page, /^Apply to/).click();
-      await reportState('patch-partly-failed', { text: 'Failed at index 0' });
+      await reportState('patch-partly-failed', { text: 'Partly applied, failed at index 0' });
       await closeDetail(page);
       await startDryRun(page);
       await reportState('patch-dry-run-all-fail');

@@ -30,23 +30,11 @@ export async function dismissVisibleToasts(page: Page): Promise<void> {
   await page.getByRole('alert').evaluateAll(toasts => toasts.forEach(toast => toast.click()));
 }
 
-/** An init script. On a busy machine a toast can appear and end between two polls of a locator. */
-export function recordToasts(): void {
-  window.latestToastText = '';
-  new MutationObserver(() => {
-    const toast = document.querySelector('[role="alert"]');
-    window.latestToastText = toast?.textContent ?? window.latestToastText;
-  }).observe(document, { subtree: true, childList: true, characterData: true });
-}
-
-/** Waits until a toast with this text has appeared, and dismisses it. */
+/** Waits for the toast with this text and dismisses it. */
 export async function dismissToast(page: Page, text: string | RegExp): Promise<void> {
-  await expect.poll(() => page.evaluate(() => window.latestToastText)).toMatch(text);
+  await expect(getToast(page, text)).toBeVisible();
   await dismissVisibleToasts(page);
   await expect(getToast(page, text)).toBeHidden();
-  await page.evaluate(() => {
-    window.latestToastText = '';
-  });
 }
 
 /** Scrolls the virtualized list under the pointer until `target` is rendered, then into view. */

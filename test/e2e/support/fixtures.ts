@@ -1,5 +1,4 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
-import { recordToasts } from './controls';
 
 /**
  * Its `page` has the app open and is offline. A test fails on a console error, an uncaught
@@ -16,7 +15,6 @@ export const test = baseTest.extend({
     await page.addInitScript(() =>
       window.addEventListener('preview-started', () => window.reportAppStarted()),
     );
-    await page.addInitScript(recordToasts);
     page.on('console', message => {
       if (message.type() === 'error') {
         problems.push(`Console error: ${message.text()}`);

@@ -33,7 +33,7 @@ export async function pickSchemaFiles(
 /** Imports one self-contained file into a side that is still empty. */
 export async function importSchemaFile(page: Page, side: SideLabel, file: TestFile): Promise<void> {
   await pickSchemaFiles(page, side, [file]);
-  await dismissToast(page, `Imported “${file.name}” as the ${side.toLowerCase()}.`);
+  await dismissToast(page, `Imported “${file.name}” as the ${side.toLowerCase()}`);
 }
 
 export async function acceptFullProfile(page: Page): Promise<void> {
