@@ -67,7 +67,8 @@ function appendEvidence(
   side: SchemaSide,
   errors: ValidationError[],
 ): EvidenceError[] {
-  for (let index = 0; index < errors.length; index++) {
+  const { length } = errors;
+  for (let index = 0; index < length; index++) {
     const { instancePointer, schemaPointer, keyword, message } = errors[index];
     evidence.push({ side, instancePointer, schemaPointer, keyword, message });
   }

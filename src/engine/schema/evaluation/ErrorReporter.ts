@@ -147,11 +147,10 @@ export class ErrorReporter implements ErrorList {
     const errorCount = this.errors.length;
     this.textLength +=
       error.instancePointer.length + error.schemaPointer.length + error.message.length;
-    // The first error is kept at any length, so that an invalid payload always has evidence.
-    if (
-      errorCount === 0 ||
-      (errorCount < this.maxErrorCount && this.textLength <= MAX_ERROR_TEXT_LENGTH)
-    ) {
+    if (errorCount === 0) {
+      // The first error is kept at any length, so that an invalid payload always has evidence.
+      this.errors = [error];
+    } else if (errorCount < this.maxErrorCount && this.textLength <= MAX_ERROR_TEXT_LENGTH) {
       this.errors.push(error);
     } else {
       this.omittedCount++;
