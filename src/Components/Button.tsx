@@ -4,6 +4,7 @@ import type { ColorName } from '../theme/colors';
 import { createStylesHook } from '../theme/createStylesHook';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../theme/metrics';
 import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../theme/typography';
+import { useLayout } from '../theme/useLayout';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -42,6 +43,8 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
+  const isIconVisible = isLabelHidden || !isNarrow;
   const isSmall = size === 'small';
   const color = CONTENT_COLORS[variant];
   return (
@@ -52,7 +55,7 @@ export function Button({
       style={style}
     >
       <View style={[styles.shape, styles[size], styles[variant]]}>
-        {icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
+        {icon && isIconVisible && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
         {!isLabelHidden && (
           <Text
             variant="bodyStrong"

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics';
 import type { TextVariant } from '../theme/typography';
-import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
+import { SwitchMark } from './SwitchMark';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,7 +36,6 @@ export function ChoiceRow({
   isDisabled,
   onPress,
 }: ChoiceRowProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <Touchable
       role={role}
@@ -66,15 +65,7 @@ export function ChoiceRow({
         ) : null}
       </View>
       {trailing}
-      {role === 'switch' && (
-        <View aria-hidden style={styles.switch}>
-          <Switch
-            value={isChecked}
-            thumbColor={colors.switchThumb}
-            trackColor={{ true: colors.accent, false: colors.syntaxPunctuation }}
-          />
-        </View>
-      )}
+      {role === 'switch' && <SwitchMark isChecked={isChecked} />}
     </Touchable>
   );
 }
@@ -88,5 +79,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1, gap: spacing.xxs },
-  switch: { pointerEvents: 'none' },
 });

@@ -1,34 +1,16 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import type { Progress } from '../models/progress';
 import { createStylesHook } from '../theme/createStylesHook';
-import { useReducedMotion } from './ReducedMotionProvider';
-
-const ANIMATION_MILLISECONDS = 180;
+import { useAnimatedNumber } from './hooks/useAnimatedNumber';
 
 type ProgressBarProps = { label: string; progress: Progress };
 
 export function ProgressBar({ label, progress }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
   const { completedCount, totalCount } = progress;
   const fraction = totalCount > 0 ? Math.min(1, completedCount / totalCount) : 0;
-  const [animatedFraction] = useState(() => new Animated.Value(fraction));
-
-  useEffect(() => {
-    if (isMotionReduced) {
-      return undefined;
-    }
-    const animation = Animated.timing(animatedFraction, {
-      toValue: fraction,
-      duration: ANIMATION_MILLISECONDS,
-      useNativeDriver: true,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [animatedFraction, fraction, isMotionReduced]);
-
-  const scaleX = isMotionReduced ? fraction : animatedFraction;
+  const scaleX = useAnimatedNumber(fraction);
   return (
     <View
       accessible

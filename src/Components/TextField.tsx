@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/metrics';
 import { useAnnouncement } from './hooks/useAnnouncement';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
@@ -11,7 +12,7 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
   const note = error ?? hint;
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="captionStrong" color="textSecondary">
+      <Text aria-hidden variant="captionStrong" color="textSecondary" style={styles.text}>
         {label}
       </Text>
       <Input
@@ -21,7 +22,7 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
         {...inputProps}
       />
       {note ? (
-        <Text variant="caption" color={error ? 'regression' : 'textSecondary'}>
+        <Text variant="caption" color={error ? 'regression' : 'textSecondary'} style={styles.text}>
           {note}
         </Text>
       ) : null}
@@ -29,4 +30,4 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+const styles = StyleSheet.create({ field: { gap: 6 }, text: { paddingHorizontal: spacing.xs } });

@@ -8,12 +8,19 @@ import FlashMessage, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/createStylesHook';
 import { radii, spacing } from '../theme/metrics';
+import { useLayout } from '../theme/useLayout';
 import { announceMessage } from './announceMessage';
+import { useIsKeyboardVisible } from './hooks/useIsKeyboardVisible';
 import { Icon } from './Icon';
 import { useReducedMotion } from './ReducedMotionProvider';
 import { Text } from './Text';
 
 const DURATION_MILLISECONDS = { success: 2500, danger: 7000 };
+
+// The bars that a toast stays clear of, each with its margin.
+const HEADER_HEIGHT = 68;
+const ACTION_BAR_HEIGHT = 76;
+const TAB_BAR_HEIGHT = 48;
 
 export function showToast(message: string, type: 'success' | 'danger' = 'success'): void {
   showMessage({ message, type, duration: DURATION_MILLISECONDS[type] });
@@ -24,24 +31,36 @@ export function showToast(message: string, type: 'success' | 'danger' = 'success
 function Toast({ message }: MessageComponentProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isCompact } = useLayout();
   const isError = message.type === 'danger';
-  const margins = { marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right };
+  const color = isError ? 'onAccent' : 'background';
+  const padding = {
+    paddingTop: insets.top + HEADER_HEIGHT,
+    paddingRight: insets.right + spacing.lg,
+    paddingBottom: insets.bottom + ACTION_BAR_HEIGHT + (isCompact ? TAB_BAR_HEIGHT : 0),
+    paddingLeft: insets.left + spacing.lg,
+  };
   return (
-    <View style={[layoutStyles.container, margins]}>
-      <Pressable role="alert" onPress={() => hideMessage()} style={styles.toast}>
-        <Icon
-          name={isError ? 'alert-circle' : 'check-circle'}
-          color={isError ? 'regression' : 'stable'}
-        />
-        <Text variant="bodyMedium">{message.message}</Text>
+    <View style={[layoutStyles.container, padding]}>
+      <Pressable
+        role="alert"
+        onPress={() => hideMessage()}
+        style={[styles.toast, isError && styles.errorToast]}
+      >
+        <Icon name={isError ? 'alert-circle' : 'check-circle'} color={color} />
+        <Text variant="bodyMedium" color={color}>
+          {message.message}
+        </Text>
       </Pressable>
     </View>
   );
 }
 
+/** Shows toasts above the bottom bars, or below the header while the keyboard covers those. */
 export function ToastHost(): ReactElement {
   const isMotionReduced = useReducedMotion();
-  return <FlashMessage position="top" animated={!isMotionReduced} MessageComponent={Toast} />;
+  const position = useIsKeyboardVisible() ? 'top' : 'bottom';
+  return <FlashMessage position={position} animated={!isMotionReduced} MessageComponent={Toast} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
@@ -52,18 +71,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceSelected,
+    backgroundColor: colors.text,
     boxShadow: '0 6px 24px rgba(0, 0, 0, 0.18)',
   },
+  errorToast: { backgroundColor: colors.regression },
 }));
 
 const layoutStyles = StyleSheet.create({
-  container: {
-    alignItems: 'center',
-    paddingTop: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    pointerEvents: 'box-none',
-  },
+  container: { alignItems: 'center', pointerEvents: 'box-none' },
 });

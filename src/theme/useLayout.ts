@@ -1,11 +1,18 @@
 import { useWindowDimensions } from 'react-native';
 import { spacing } from './metrics';
 
-const BREAKPOINTS = { sidebarWidth: 700, splitWidth: 1050, shortHeight: 500 } as const;
+const BREAKPOINTS = {
+  narrowWidth: 360,
+  sidebarWidth: 700,
+  splitWidth: 1050,
+  shortHeight: 500,
+} as const;
 
 const LARGE_FONT_SCALE = 1.3;
 
 export type Layout = {
+  /** The smallest phones, where two buttons share a row only without their icons. */
+  isNarrow: boolean;
   /** Bottom tabs and bottom sheets, instead of the sidebar and centered dialogs. */
   isCompact: boolean;
   /** A detail is beside its list, instead of pushed on the stack. */
@@ -22,6 +29,7 @@ export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const isCompact = width < BREAKPOINTS.sidebarWidth;
   return {
+    isNarrow: width < BREAKPOINTS.narrowWidth,
     isCompact,
     isSplit: width >= BREAKPOINTS.splitWidth,
     isShort: height < BREAKPOINTS.shortHeight,

@@ -74,3 +74,12 @@ test('a damaged zip is refused by name', async () => {
 
   expect(await screen.findByText(/^“a\.zip” cannot be used/)).toBeOnTheScreen();
 });
+
+test('another file can be chosen after a capture is refused', async () => {
+  const { services } = await renderCapture({ name: 'a.zip', content: 'not an archive' });
+  services.fileService.pickNext([REPEATED_LINES]);
+
+  await press('Choose another file');
+
+  expect(await screen.findByText('3 payloads to add')).toBeOnTheScreen();
+});

@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { spacing } from '../../theme/metrics';
 import { Button } from '../Button';
 import type { IconName } from '../Icon';
 import { ListRow } from '../ListRow';
@@ -12,6 +14,8 @@ export type MenuItem = {
   icon: IconName;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  /** Draws a divider above the item. */
+  startsGroup?: boolean;
   /** Called after the menu's `onClose`. It may open another dialog or a system sheet. */
   onPress(): void;
 };
@@ -19,6 +23,7 @@ export type MenuItem = {
 type ActionMenuProps = { title: string; message?: string; items: MenuItem[]; onClose(): void };
 
 export function ActionMenu({ title, message, items, onClose }: ActionMenuProps): ReactElement {
+  const styles = useStyles();
   const closeThenRun = useCloseThenRun(onClose);
 
   return (
@@ -29,22 +34,29 @@ export function ActionMenu({ title, message, items, onClose }: ActionMenuProps):
       onClose={onClose}
       footer={<Button variant="secondary" label="Cancel" onPress={onClose} />}
     >
-      {items.map(({ label, description, icon, isDestructive, isDisabled, onPress }) => (
-        <ListRow
-          key={label}
-          accessibilityLabel={label}
-          title={label}
-          titleColor={isDestructive ? 'regression' : 'text'}
-          subtitle={description}
-          icon={icon}
-          iconColor={isDestructive ? 'regression' : 'accent'}
-          isDisabled={isDisabled}
-          onPress={() => closeThenRun(onPress)}
-          style={styles.item}
-        />
-      ))}
+      {items.map(
+        ({ label, description, icon, isDestructive, isDisabled, startsGroup, onPress }) => (
+          <Fragment key={label}>
+            {startsGroup && <View style={styles.divider} />}
+            <ListRow
+              accessibilityLabel={label}
+              title={label}
+              titleColor={isDestructive ? 'regression' : 'text'}
+              subtitle={description}
+              icon={icon}
+              iconColor={isDestructive ? 'regression' : 'accent'}
+              isDisabled={isDisabled}
+              onPress={() => closeThenRun(onPress)}
+              style={styles.item}
+            />
+          </Fragment>
+        ),
+      )}
     </Dialog>
   );
 }
 
-const styles = StyleSheet.create({ item: { minHeight: 50 } });
+const useStyles = createStylesHook(({ colors }) => ({
+  item: { minHeight: 50 },
+  divider: { height: 1, marginVertical: spacing.xs, backgroundColor: colors.border },
+}));

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '../Button';
-import { ButtonRow } from '../ButtonRow';
+import { ButtonRow, MIN_TEXT_BUTTON_WIDTH } from '../ButtonRow';
 
 type DialogButtonsProps = { confirm: ButtonProps; cancelLabel?: string; onCancel(): void };
-
-const MIN_BUTTON_WIDTH = 136;
 
 /** The usual footer of a dialog. */
 export function DialogButtons({
@@ -13,7 +11,7 @@ export function DialogButtons({
   onCancel,
 }: DialogButtonsProps): ReactElement {
   return (
-    <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH}>
+    <ButtonRow minButtonWidth={MIN_TEXT_BUTTON_WIDTH}>
       <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
       <Button {...confirm} />
     </ButtonRow>

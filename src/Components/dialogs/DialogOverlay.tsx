@@ -44,7 +44,7 @@ export function DialogOverlay({
   // `Keyboard.dismiss` blurs only a TextInput, so the keyboard of an editor can still be open.
   const keyboardOverlap = useInitialKeyboardOverlap();
   const { height } = useWindowDimensions();
-  const { isCompact } = useLayout();
+  const { isCompact, isShort } = useLayout();
   const isMotionReduced = useReducedMotion();
   const [visibility] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
 
@@ -77,6 +77,7 @@ export function DialogOverlay({
     inputRange: [0, 1],
     outputRange: [isCompact ? height / 2 : spacing.lg, 0],
   });
+  const topMargin = isCompact && !isShort ? spacing.xxl : spacing.sm;
   const panelInsets = isCompact
     ? { paddingBottom: bottomInset, paddingLeft: insets.left, paddingRight: insets.right }
     : { marginBottom: bottomInset + spacing.sm };
@@ -87,7 +88,7 @@ export function DialogOverlay({
           style={[
             styles.placement,
             !isCompact && styles.centeredPlacement,
-            { paddingTop: insets.top + spacing.sm, marginBottom: keyboardOverlap },
+            { paddingTop: insets.top + topMargin, marginBottom: keyboardOverlap },
           ]}
         >
           <Pressable
@@ -128,6 +129,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   sheet: { borderTopLeftRadius: radii.dialog, borderTopRightRadius: radii.dialog },
   centeredPanel: {
     width: 440,
+    maxHeight: 680,
     borderRadius: radii.dialog,
     borderWidth: 1,
     borderColor: colors.border,

@@ -26,6 +26,13 @@ type DestinationDialogProps = {
   onDismiss(): void;
 };
 
+const KIND_LABELS: Record<DestinationDialogProps['kind'], string> = {
+  json: 'JSON file',
+  archive: 'Zip archive',
+  capture: 'Capture of payloads',
+  yaml: 'YAML file',
+};
+
 /** Asks which project the file belongs to, and what it is there. */
 export function DestinationDialog({
   file,
@@ -70,7 +77,7 @@ export function DestinationDialog({
   return (
     <Dialog
       title={`Import ${quoteName(file.name)}`}
-      message={kind === 'capture' ? `A capture of payloads · ${size}` : size}
+      message={`${KIND_LABELS[kind]} · ${size}`}
       onClose={onDismiss}
       footer={
         <DialogButtons

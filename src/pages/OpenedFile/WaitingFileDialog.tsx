@@ -9,7 +9,7 @@ type WaitingFileDialogProps = { file: LocalFile; reason: WaitReason; onDismiss()
 
 const MESSAGES = {
   unsavedText: 'It opens as soon as you save or discard the changes that you are editing.',
-  unfinishedImport: 'It opens as soon as you finish or leave the import that is open.',
+  unfinishedImport: 'It opens as soon as you finish or leave the current import.',
 };
 
 /** Says once why the file has not opened yet. A job has its own dialog. */

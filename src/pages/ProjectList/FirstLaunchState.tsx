@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../Components/Button';
 import { EmptyState } from '../../Components/EmptyState';
 import { useAppDispatch } from '../../store/hooks';
@@ -6,7 +6,8 @@ import { showProject } from '../../store/navigation/navigationSlice';
 import { createSampleProject } from '../../store/sample/createSampleProject';
 import { useRunAction } from '../hooks/useRunAction';
 
-export function FirstLaunchState(): ReactElement {
+/** `children` are buttons, shown above the one for the sample project. */
+export function FirstLaunchState({ children }: { children?: ReactNode }): ReactElement {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const [isCreating, setIsCreating] = useState(false);
@@ -26,6 +27,7 @@ export function FirstLaunchState(): ReactElement {
       title="No projects yet"
       message="Replay real payloads against two versions of a JSON Schema to see what a change would break. Everything stays on this device."
     >
+      {children}
       <Button
         variant="secondary"
         icon="flask-outline"

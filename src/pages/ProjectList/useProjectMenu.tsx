@@ -81,7 +81,7 @@ export function useProjectMenu(): ProjectMenu {
           <ConfirmDialog
             isDestructive
             title={`Delete “${project.name}”?`}
-            message={`This deletes its ${formatQuantity(project.payloadCount, 'payload')}, schemas, snapshots and patch history from this device. It cannot be undone.`}
+            message={`Its schemas, snapshots, patch history and ${formatQuantity(project.payloadCount, 'payload')} are deleted from this device. This cannot be undone.`}
             confirmLabel="Delete"
             onConfirm={() => deleteAndReport(project)}
             onClose={closeDialog}

@@ -19,7 +19,11 @@ export function NoReportState(): ReactElement {
     <EmptyState
       icon="file-document-outline"
       title="Nothing to report yet"
-      message="A report lists the verdicts and the evidence of the latest replay."
+      message={
+        hasPayloads
+          ? 'A report lists the verdicts and the evidence of the latest replay.'
+          : 'Add payloads and replay them to get a report.'
+      }
     >
       {hasPayloads ? (
         <Button label="Replay now" icon="play" onPress={startReplay} />

@@ -9,6 +9,7 @@ import { REPORT_DISCLAIMER } from '../../models/labels';
 import { useAppDispatch } from '../../store/hooks';
 import { setReportFormat } from '../../store/reports/reportsSlice';
 import { spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { StaleBanner } from '../Workspace/StaleBanner';
 import { REPORT_FORMATS } from './reportFormats';
 import { ScopeChoices } from './ScopeChoices';
@@ -17,10 +18,12 @@ import { useReportRequest } from './useReportRequest';
 /** Every format and scope, beside the preview. */
 export function ReportOptionsPanel(): ReactElement {
   const dispatch = useAppDispatch();
+  const { isSplit } = useLayout();
   const { format } = useReportRequest();
   return (
     <PageScrollView>
-      <StaleBanner />
+      {/* A split window has the banner above both columns. */}
+      {!isSplit && <StaleBanner />}
       <SectionHeading isFirst title="Format" />
       <Card>
         {REPORT_FORMATS.map(({ value, label, description }) => (

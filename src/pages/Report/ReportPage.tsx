@@ -71,6 +71,7 @@ export function ReportPage(): ReactElement {
     <SectionFrame
       title="Reports"
       subtitle={`replayed ${formatRelativeTime(replay.run.finishedAt)}`}
+      top={isSplit && <StaleBanner />}
     >
       {isSplit || isShort ? <SideBySideReport /> : <StackedReport />}
     </SectionFrame>

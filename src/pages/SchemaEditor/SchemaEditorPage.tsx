@@ -58,6 +58,7 @@ export function SchemaEditorPage(): ReactElement {
       menuItems={actions.menuItems}
       top={hasBanner && <StaleBanner />}
       aside={<SchemaAside sideState={current} actions={actions} />}
+      asideWidth="narrow"
     >
       {!(isShort && isKeyboardVisible) && (
         <View style={[styles.tabRow, !isShort && styles.spacedTabRow]}>

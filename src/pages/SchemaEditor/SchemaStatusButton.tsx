@@ -1,11 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../Components/Button';
-import { Dialog } from '../../Components/dialogs/Dialog';
 import { Icon } from '../../Components/Icon';
 import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
-import { SIDE_LABELS } from '../../models/labels';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { PAGE_PADDING, radii, spacing } from '../../theme/metrics';
 import { TONES } from '../../theme/tones';
@@ -13,7 +10,7 @@ import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import { describeCompilation } from './describeCompilation';
 import { FullProfileLink } from './FullProfileLink';
-import { SchemaStatusList } from './SchemaStatusList';
+import { SchemaStatusDialog } from './SchemaStatusDialog';
 import type { SideState } from './useSideState';
 
 type SchemaStatusButtonProps = {
@@ -35,8 +32,8 @@ export function SchemaStatusButton({
   const { tone, icon, title, summary } = describeCompilation(sideState);
   const { foreground, surface } = TONES[tone];
   const isProblem = tone === 'warning' || tone === 'danger';
-  const backgroundColor = colors[isProblem ? surface : 'surface'];
-  const closeDialog = (): void => setIsOpen(false);
+  // A parse error already has the editor's red bar, just above this one.
+  const backgroundColor = colors[tone === 'warning' ? surface : 'surface'];
   const textProps = { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
   return (
@@ -62,16 +59,7 @@ export function SchemaStatusButton({
         <Icon name="chevron-right" color={isProblem ? foreground : 'textSecondary'} />
       </Touchable>
       {hasOffer && <FullProfileLink sideState={sideState} color={foreground} style={styles.link} />}
-      {isOpen && (
-        <Dialog
-          title={`${SIDE_LABELS[sideState.side]} status`}
-          contentLayout="list"
-          onClose={closeDialog}
-          footer={<Button variant="secondary" label="Done" onPress={closeDialog} />}
-        >
-          <SchemaStatusList sideState={sideState} onReveal={closeDialog} />
-        </Dialog>
-      )}
+      {isOpen && <SchemaStatusDialog sideState={sideState} onClose={() => setIsOpen(false)} />}
     </View>
   );
 }

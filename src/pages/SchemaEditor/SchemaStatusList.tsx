@@ -27,6 +27,20 @@ type SchemaStatusListProps = {
 
 const NO_KEYWORDS: UnsupportedKeyword[] = [];
 
+export function listUnsupportedKeywords({ compilation }: SideState): UnsupportedKeyword[] {
+  const isParsed = compilation.status === 'ready' && compilation.value.parseError === null;
+  return isParsed ? compilation.value.unsupported : NO_KEYWORDS;
+}
+
+export function KeywordSettingsSection(): ReactElement {
+  return (
+    <>
+      <SectionHeading title="Keyword profile of this project" />
+      <KeywordSettings />
+    </>
+  );
+}
+
 /** The compile status, the unsupported keywords and the project's keyword settings. */
 export function SchemaStatusList({
   sideState,
@@ -37,8 +51,7 @@ export function SchemaStatusList({
   const { markKeyword } = useSchemaOptions();
   const { side, compilation } = sideState;
   const status = compilation.status === 'ready' ? compilation.value : null;
-  const isListed = status !== null && status.parseError === null;
-  const keywords = isListed ? status.unsupported : NO_KEYWORDS;
+  const keywords = listUnsupportedKeywords(sideState);
 
   function revealPointer(pointer: string): void {
     onReveal?.();
@@ -54,7 +67,7 @@ export function SchemaStatusList({
       ListHeaderComponent={
         <>
           <CompilationCard sideState={sideState}>{statusButtons}</CompilationCard>
-          {isListed && keywords.length > 0 && (
+          {status !== null && keywords.length > 0 && (
             <SectionHeading title={`Unsupported keywords · ${formatUnsupportedCount(status)}`} />
           )}
         </>
@@ -71,8 +84,7 @@ export function SchemaStatusList({
               {`The first ${formatCount(keywords.length)} are listed.`}
             </Text>
           )}
-          <SectionHeading title="Keyword profile of this project" />
-          <KeywordSettings />
+          <KeywordSettingsSection />
         </>
       }
     />

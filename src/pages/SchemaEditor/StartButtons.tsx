@@ -6,8 +6,6 @@ import type { SchemaActions } from './useSchemaActions';
 
 type StartButtonsProps = { side: SchemaSide; actions: SchemaActions };
 
-const MIN_BUTTON_WIDTH = 150;
-
 /** The ways to fill a side that is still `{}`. */
 export function StartButtons({ side, actions }: StartButtonsProps): ReactElement {
   const shortcut =
@@ -15,7 +13,7 @@ export function StartButtons({ side, actions }: StartButtonsProps): ReactElement
       ? { ...actions.inferFromCorpus, label: 'Infer from corpus' }
       : { ...actions.copyBaseline, label: 'Copy baseline' };
   return (
-    <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH}>
+    <ButtonRow>
       {!shortcut.isDisabled && (
         <Button variant="secondary" label={shortcut.label} onPress={shortcut.onPress} />
       )}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { version } from '../../../package.json';
 import { Card } from '../../Components/Card';
+import type { IconName } from '../../Components/Icon';
 import { ListRow } from '../../Components/ListRow';
 import { PageScrollView } from '../../Components/PageScrollView';
 import { SectionHeading } from '../../Components/SectionHeading';
@@ -8,9 +10,15 @@ import { Text } from '../../Components/Text';
 import { REPORT_DISCLAIMER } from '../../models/labels';
 import { useAppDispatch } from '../../store/hooks';
 import { showLicences } from '../../store/navigation/navigationSlice';
+import { spacing } from '../../theme/metrics';
 import { ScreenFrame } from '../frames/ScreenFrame';
 import { FontSizeCard } from './FontSizeCard';
 import { useDeleteAllData } from './useDeleteAllData';
+
+/** An explanation of several lines, with its icon beside the title. */
+function NoteRow(props: { icon: IconName; title: string; subtitle: string }): ReactElement {
+  return <ListRow {...props} style={styles.note} />;
+}
 
 export function SettingsPage(): ReactElement {
   const dispatch = useAppDispatch();
@@ -23,12 +31,12 @@ export function SettingsPage(): ReactElement {
 
         <SectionHeading title="Verdicts" />
         <Card>
-          <ListRow
+          <NoteRow
             icon="shield-alert-outline"
             title="Validation fails closed"
             subtitle="A schema with a keyword that Schemaproof cannot check never passes a payload: every payload counts as invalid on that side. Schema Bay lists each such keyword."
           />
-          <ListRow
+          <NoteRow
             icon="information-outline"
             title="Informational only"
             subtitle={REPORT_DISCLAIMER}
@@ -37,12 +45,12 @@ export function SettingsPage(): ReactElement {
 
         <SectionHeading title="Privacy and backup" />
         <Card>
-          <ListRow
+          <NoteRow
             icon="shield-lock-outline"
             title="Everything stays on this device"
             subtitle="Schemaproof has no account and no network client. Data leaves only in a file that you save or share."
           />
-          <ListRow
+          <NoteRow
             icon="package-variant-closed"
             title="A saved package is your only backup"
             subtitle="Projects are excluded from iCloud and Android backups. Use Save package in each project before you change devices or remove the app."
@@ -76,3 +84,7 @@ export function SettingsPage(): ReactElement {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { alignItems: 'flex-start', paddingVertical: spacing.md },
+});

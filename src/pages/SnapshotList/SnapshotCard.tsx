@@ -43,7 +43,7 @@ export function SnapshotCard({
             <Tag label={PROFILE_LABELS[schemaOptions.profile]} />
           </View>
         </View>
-        <IconButton icon="dots-vertical" label={`Actions for ${label}`} onPress={onOpenMenu} />
+        <IconButton icon="dots-horizontal" label={`Actions for ${label}`} onPress={onOpenMenu} />
       </View>
       <SnapshotFingerprints snapshot={snapshot} />
       <View style={styles.actions}>

@@ -3,7 +3,7 @@ import { BottomActionBar } from '../../Components/BottomActionBar';
 import { Button } from '../../Components/Button';
 import { CardGrid } from '../../Components/CardGrid';
 import { EmptyState } from '../../Components/EmptyState';
-import { formatCount } from '../../models/formatCount';
+import { formatQuantity } from '../../models/formatCount';
 import { useLayout } from '../../theme/useLayout';
 import { SectionFrame } from '../frames/SectionFrame';
 import { useWorkspace } from '../hooks/useWorkspace';
@@ -28,7 +28,7 @@ export function SnapshotListPage(): ReactElement {
   return (
     <SectionFrame
       title="Snapshots"
-      subtitle={isEmpty ? undefined : `${formatCount(snapshots.length)} kept`}
+      subtitle={isEmpty ? undefined : formatQuantity(snapshots.length, 'snapshot')}
     >
       {isEmpty ? (
         <EmptyState

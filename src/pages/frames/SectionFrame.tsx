@@ -12,8 +12,8 @@ type SectionFrameProps = SectionHeaderProps & {
   top?: ReactNode;
   /** Fills the second pane of a split window while no detail is open. */
   aside?: ReactNode;
-  /** `wide` gives the second pane more room than the first, for an editor. */
-  asideWidth?: 'narrow' | 'wide';
+  /** `wide` is for an editor in the second pane, and `narrow` for one in the first. */
+  asideWidth?: 'narrow' | 'regular' | 'wide';
   /** Leaving the section asks first while one of these has a draft. */
   draftKeys?: DraftKey[];
   children?: ReactNode;
@@ -23,7 +23,7 @@ type SectionFrameProps = SectionHeaderProps & {
 export function SectionFrame({
   top,
   aside,
-  asideWidth = 'narrow',
+  asideWidth = 'regular',
   draftKeys,
   children,
   ...headerProps
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   firstPane: { flex: 4 },
   // Both panes pad their content, which together is wider than the gap between them should be.
   secondPane: { marginLeft: -spacing.sm },
-  narrow: { flex: 3.1 },
+  narrow: { flex: 2.6 },
+  regular: { flex: 3.1 },
   wide: { flex: 5.5 },
 });

@@ -15,13 +15,17 @@ const MAX_NAME_LENGTH_BEFORE_SUBTITLE = 16;
 
 export type SectionHeaderProps = {
   title: string;
-  /** A short status. On a phone it follows the project's name. */
+  /** A short status in lower case. On a phone it follows the project's name. */
   subtitle?: string;
   /** A small Button that is shown in place of Replay. */
   primaryButton?: ReactNode;
   /** The page's own entries in the header's menu. */
   menuItems?: MenuItem[];
 };
+
+function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
 
 export function SectionHeader({
   title,
@@ -37,7 +41,10 @@ export function SectionHeader({
   const lastButton = primaryButton || <ReplayButton />;
 
   if (isCompact) {
-    const items = [...menuItems, ...toolbarItems];
+    const items = [...menuItems, ...toolbarItems].map((item, index) => ({
+      ...item,
+      startsGroup: index > 0 && index === menuItems.length,
+    }));
     return (
       <Header
         title={title}
@@ -58,7 +65,7 @@ export function SectionHeader({
     <Header
       isLarge
       title={title}
-      subtitle={subtitle}
+      subtitle={subtitle && capitalizeFirstLetter(subtitle)}
       buttons={
         <>
           {toolbarItems.map(item => (
