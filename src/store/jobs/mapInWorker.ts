@@ -1,8 +1,6 @@
-/**
- * Yields each item with its output, in bounded groups. `runTask` is a worker task that may answer
- * for only a prefix of its items (see `mapUntilChunkIsFull`).
- */
-export async function* mapInWorker<Item, Output>(
+import { prefetchItems } from './prefetchItems';
+
+async function* mapChunks<Item, Output>(
   chunks: AsyncIterable<Item[]>,
   runTask: (items: Item[]) => Promise<Output[]>,
 ): AsyncGenerator<{ item: Item; output: Output }[]> {
@@ -15,4 +13,16 @@ export async function* mapInWorker<Item, Output>(
       startIndex += outputs.length;
     }
   }
+}
+
+/**
+ * Yields each item with its output, in bounded groups. `runTask` is a worker task that may answer
+ * for only a prefix of its items (see `mapUntilChunkIsFull`). The worker computes the next group
+ * while the caller stores the current one.
+ */
+export function mapInWorker<Item, Output>(
+  chunks: AsyncIterable<Item[]>,
+  runTask: (items: Item[]) => Promise<Output[]>,
+): AsyncGenerator<{ item: Item; output: Output }[]> {
+  return prefetchItems(mapChunks(chunks, runTask));
 }
