@@ -12,10 +12,12 @@ export async function listDrafts(database: Database, projectId: string): Promise
 
 /** Stores nothing when the project has been deleted in the meantime. */
 export function buildSetDraft({ projectId, draftKey, text }: Draft): SqlStatement {
+  // Quoting 5 MB would stall the main thread, so SQLite quotes any text that the driver can bind.
+  const isBindable = text.isWellFormed() && !text.includes('\0');
   return {
     sql: `INSERT OR REPLACE INTO Draft (projectId, draftKey, text)
-      SELECT id, ?, ? FROM Project WHERE id = ?`,
-    params: [draftKey, JSON.stringify(text), projectId],
+      SELECT id, ?, ${isBindable ? 'json_quote(?)' : '?'} FROM Project WHERE id = ?`,
+    params: [draftKey, isBindable ? text : JSON.stringify(text), projectId],
   };
 }
 

@@ -26,6 +26,23 @@ test('a draft survives a restart once typing has paused', async () => {
   expect(await readDraftAfterRestart(services, projectId)).toBe('{"a\u0000\ud800');
 });
 
+test.each([
+  ['a byte order mark', '\uFEFF{}'],
+  ['quotes, backslashes and line breaks', '{"a\\"\r\n\t\u0001'],
+  ['characters beyond ASCII', '"é東😀'],
+  ['only digits', '007'],
+  ['no characters', ''],
+  ['a NUL', 'a\u0000b'],
+  ['a lone surrogate', 'a\ud800b'],
+])('a draft with %s is stored exactly', async (_description, text) => {
+  const { store, services, projectId } = await startStoreWithProject();
+
+  store.dispatch(setDraftText({ projectId, draftKey, text }));
+  await store.dispatch(storeDrafts());
+
+  expect(await readDraftAfterRestart(services, projectId)).toBe(text);
+});
+
 test('a saved draft is gone after a restart', async () => {
   const { store, services, projectId } = await startStoreWithProject();
   store.dispatch(setDraftText({ projectId, draftKey, text: 'true' }));
