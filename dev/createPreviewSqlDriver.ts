@@ -7,12 +7,9 @@ const PERSISTENCE_MEASURE_NAME = 'preview-persistence';
 
 const READ_ONLY_SQL = /^\s*SELECT\b/i;
 
-/**
- * A batch of only these statements stages rows, which the app would delete at its next launch.
- * The batch that makes them visible also writes to Project or Snapshot, or updates a run.
- */
+/** A batch of only these statements stages rows, which the app would delete at its next launch. */
 const STAGING_SQL =
-  /^INSERT INTO (Content|Payload|SnapshotPayload|Replay(Run|Result|Cause)|Patch(Run|Target))\b/;
+  /^INSERT INTO (Content|SnapshotPayload|Replay(Run|Result|Cause)|Patch(Run|Target))\b/;
 
 /** A visible write resolves once IndexedDB has it, so that a reload after a save loses nothing. */
 export async function createPreviewSqlDriver(): Promise<SqlDriver> {

@@ -7,6 +7,7 @@ import type {
 } from '../models/patchRun';
 import type { SqlStatement, SqlValue } from '../services/SqlDriver';
 import type { Database } from './createDatabase';
+import { readJsonList } from './readJsonList';
 import type { RunAddress } from './replayRunRepository';
 
 type PatchRunRow = Pick<PatchRun, 'id' | 'patchSha' | 'appliedAt'> &
@@ -69,11 +70,11 @@ export async function listPatchTargets(
   database: Database,
   { projectId, runId }: RunAddress,
 ): Promise<PatchTarget[]> {
-  const rows = await database.runQuery<PatchTargetRow>(
-    `SELECT ${PATCH_TARGET_COLUMNS} FROM PatchTarget WHERE projectId = ? AND runId = ?
-      ORDER BY rowid`,
-    [projectId, runId],
-  );
+  const rows = await readJsonList<PatchTargetRow>(database, {
+    columns: PATCH_TARGET_COLUMNS,
+    source: 'PatchTarget WHERE projectId = ? AND runId = ?',
+    params: [projectId, runId],
+  });
   return rows.map(decodePatchTarget);
 }
 

@@ -1,28 +1,28 @@
 import type { Payload } from '../models/payload';
 import type { SqlStatement, SqlValue } from '../services/SqlDriver';
 import { type Database, getRequiredRow } from './createDatabase';
+import { readJsonList } from './readJsonList';
 
-export type PayloadRow = Omit<Payload, 'inspection'> & { inspection: string };
-
-/** The columns that Payload and SnapshotPayload share, in the order of `encodePayload`. */
+/** The columns that Payload and SnapshotPayload share. */
 export const PAYLOAD_COLUMNS = 'id, fileName, sha256, sizeBytes, inspection, updatedAt';
 
-export function encodePayload(payload: Payload): SqlValue[] {
-  const { id, fileName, sha256, sizeBytes, inspection, updatedAt } = payload;
-  return [id, fileName, sha256, sizeBytes, JSON.stringify(inspection), updatedAt];
-}
+/** Selects PAYLOAD_COLUMNS from a parameter that is a JSON array of payloads, in its order. */
+export const PAYLOAD_VALUES_FROM_JSON = `value ->> 'id', value ->> 'fileName', value ->> 'sha256',
+  value ->> 'sizeBytes', value -> 'inspection', value ->> 'updatedAt' FROM json_each(?) ORDER BY key`;
 
-export function decodePayload(row: PayloadRow): Payload {
-  return { ...row, inspection: JSON.parse(row.inspection) };
+/** `source` is Payload or SnapshotPayload, with a WHERE clause. */
+export function readPayloadList(
+  database: Database,
+  source: string,
+  params: SqlValue[],
+): Promise<Payload[]> {
+  const conversions = { inspection: 'json(inspection)' };
+  return readJsonList(database, { columns: PAYLOAD_COLUMNS, conversions, source, params });
 }
 
 /** In the order in which the payloads were added. */
-export async function listPayloads(database: Database, projectId: string): Promise<Payload[]> {
-  const rows = await database.runQuery<PayloadRow>(
-    `SELECT ${PAYLOAD_COLUMNS} FROM Payload WHERE projectId = ? ORDER BY rowid`,
-    [projectId],
-  );
-  return rows.map(decodePayload);
+export function listPayloads(database: Database, projectId: string): Promise<Payload[]> {
+  return readPayloadList(database, 'Payload WHERE projectId = ?', [projectId]);
 }
 
 export async function readPayload(
@@ -30,25 +30,28 @@ export async function readPayload(
   projectId: string,
   payloadId: string,
 ): Promise<Payload> {
-  const rows = await database.runQuery<PayloadRow>(
-    `SELECT ${PAYLOAD_COLUMNS} FROM Payload WHERE projectId = ? AND id = ?`,
-    [projectId, payloadId],
+  return getRequiredRow(
+    await readPayloadList(database, 'Payload WHERE projectId = ? AND id = ?', [
+      projectId,
+      payloadId,
+    ]),
   );
-  return decodePayload(getRequiredRow(rows));
 }
 
-export function buildInsertPayload(projectId: string, payload: Payload): SqlStatement {
+export function buildInsertPayloads(projectId: string, payloads: Payload[]): SqlStatement {
   return {
-    sql: `INSERT INTO Payload (projectId, ${PAYLOAD_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    params: [projectId, ...encodePayload(payload)],
+    sql: `INSERT INTO Payload (projectId, ${PAYLOAD_COLUMNS}) SELECT ?, ${PAYLOAD_VALUES_FROM_JSON}`,
+    params: [projectId, JSON.stringify(payloads)],
   };
 }
 
-export function buildUpdatePayload(projectId: string, payload: Payload): SqlStatement {
+/** Each of `payloads` is stored already. An upsert finds it by the primary key, without a join. */
+export function buildUpdatePayloads(projectId: string, payloads: Payload[]): SqlStatement {
+  const { sql, params } = buildInsertPayloads(projectId, payloads);
   return {
-    sql: `UPDATE Payload SET fileName = ?3, sha256 = ?4, sizeBytes = ?5, inspection = ?6,
-      updatedAt = ?7 WHERE projectId = ?1 AND id = ?2`,
-    params: [projectId, ...encodePayload(payload)],
+    sql: `${sql} ON CONFLICT DO UPDATE SET fileName = excluded.fileName, sha256 = excluded.sha256,
+      sizeBytes = excluded.sizeBytes, inspection = excluded.inspection, updatedAt = excluded.updatedAt`,
+    params,
   };
 }
 

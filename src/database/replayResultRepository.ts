@@ -7,24 +7,20 @@ import {
 } from '../models/replay';
 import type { SqlStatement } from '../services/SqlDriver';
 import { type Database, getRequiredRow } from './createDatabase';
+import { readJsonList } from './readJsonList';
 import type { RunAddress } from './replayRunRepository';
-
-type ReplayResultRow = Omit<ReplayResult, 'baselineValid' | 'candidateValid'> & {
-  baselineValid: number | null;
-  candidateValid: number | null;
-};
 
 export const REPLAY_RESULT_COLUMNS =
   'payloadId, fileName, payloadSha, baselineValid, candidateValid, verdict';
 
-const FROM_RUN = 'FROM ReplayResult WHERE projectId = ? AND runId = ?';
+const RESULTS_OF_RUN = 'ReplayResult WHERE projectId = ? AND runId = ?';
 
 function encodeValidity(isValid: boolean | null): number | null {
   return isValid === null ? null : Number(isValid);
 }
 
-function decodeValidity(value: number | null): boolean | null {
-  return value === null ? null : value === 1;
+function selectValidity(column: string): string {
+  return `json(CASE ${column} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
 }
 
 /** In the order of VERDICTS, then in corpus order. */
@@ -32,15 +28,16 @@ export async function listReplayResults(
   database: Database,
   { projectId, runId }: RunAddress,
 ): Promise<ReplayResult[]> {
-  const rows = await database.runQuery<ReplayResultRow>(
-    `SELECT ${REPLAY_RESULT_COLUMNS} ${FROM_RUN} ORDER BY rowid`,
-    [projectId, runId],
-  );
-  return VERDICTS.flatMap(verdict => rows.filter(row => row.verdict === verdict)).map(row => ({
-    ...row,
-    baselineValid: decodeValidity(row.baselineValid),
-    candidateValid: decodeValidity(row.candidateValid),
-  }));
+  const results = await readJsonList<ReplayResult>(database, {
+    columns: REPLAY_RESULT_COLUMNS,
+    conversions: {
+      baselineValid: selectValidity('baselineValid'),
+      candidateValid: selectValidity('candidateValid'),
+    },
+    source: RESULTS_OF_RUN,
+    params: [projectId, runId],
+  });
+  return VERDICTS.flatMap(verdict => results.filter(result => result.verdict === verdict));
 }
 
 export async function readEvidence(
@@ -49,7 +46,7 @@ export async function readEvidence(
   payloadId: string,
 ): Promise<Evidence> {
   const rows = await database.runQuery<{ evidence: string }>(
-    `SELECT evidence ${FROM_RUN} AND payloadId = ?`,
+    `SELECT evidence FROM ${RESULTS_OF_RUN} AND payloadId = ?`,
     [projectId, runId, payloadId],
   );
   return JSON.parse(getRequiredRow(rows).evidence);

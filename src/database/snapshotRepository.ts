@@ -4,12 +4,7 @@ import type { Snapshot } from '../models/snapshot';
 import type { ListedSnapshot } from '../models/workspace';
 import type { SqlStatement } from '../services/SqlDriver';
 import type { Database } from './createDatabase';
-import {
-  decodePayload,
-  encodePayload,
-  PAYLOAD_COLUMNS,
-  type PayloadRow,
-} from './payloadRepository';
+import { PAYLOAD_COLUMNS, PAYLOAD_VALUES_FROM_JSON, readPayloadList } from './payloadRepository';
 
 export type SnapshotAddress = { projectId: string; snapshotId: string };
 
@@ -50,16 +45,14 @@ export async function listSnapshots(
   }));
 }
 
-export async function listSnapshotPayloads(
+export function listSnapshotPayloads(
   database: Database,
   { projectId, snapshotId }: SnapshotAddress,
 ): Promise<Payload[]> {
-  const rows = await database.runQuery<PayloadRow>(
-    `SELECT ${PAYLOAD_COLUMNS} FROM SnapshotPayload WHERE projectId = ? AND snapshotId = ?
-      ORDER BY rowid`,
-    [projectId, snapshotId],
-  );
-  return rows.map(decodePayload);
+  return readPayloadList(database, 'SnapshotPayload WHERE projectId = ? AND snapshotId = ?', [
+    projectId,
+    snapshotId,
+  ]);
 }
 
 export function buildInsertSnapshot(projectId: string, snapshot: Snapshot): SqlStatement {
@@ -79,14 +72,14 @@ export function buildInsertSnapshot(projectId: string, snapshot: Snapshot): SqlS
   };
 }
 
-export function buildInsertSnapshotPayload(
+export function buildInsertSnapshotPayloads(
   { projectId, snapshotId }: SnapshotAddress,
-  payload: Payload,
+  payloads: Payload[],
 ): SqlStatement {
   return {
     sql: `INSERT INTO SnapshotPayload (projectId, snapshotId, ${PAYLOAD_COLUMNS})
-      VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-    params: [projectId, snapshotId, ...encodePayload(payload)],
+      SELECT ?, ?, ${PAYLOAD_VALUES_FROM_JSON}`,
+    params: [projectId, snapshotId, JSON.stringify(payloads)],
   };
 }
 

@@ -1,4 +1,4 @@
-import { buildInsertPayload } from '../../database/payloadRepository';
+import { buildInsertPayloads } from '../../database/payloadRepository';
 import { buildMarkReplayStale } from '../../database/projectRepository';
 import type { NamedBytes } from '../../formats/zip/types';
 import { LIMITS } from '../../models/limits';
@@ -41,7 +41,7 @@ export async function publishPayloads(
 ): Promise<void> {
   if (payloads.length > 0) {
     await job.commit([
-      ...payloads.map(payload => buildInsertPayload(projectId, payload)),
+      buildInsertPayloads(projectId, payloads),
       buildMarkReplayStale(projectId, clock.getIsoTimestamp()),
     ]);
   }

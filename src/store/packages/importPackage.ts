@@ -1,4 +1,4 @@
-import { buildInsertPayload } from '../../database/payloadRepository';
+import { buildInsertPayloads } from '../../database/payloadRepository';
 import { buildPublishProject, buildStageProject } from '../../database/projectRepository';
 import { buildSetSchema } from '../../database/schemaRepository';
 import { unwrapFormatResult } from '../../formats/FormatError';
@@ -51,7 +51,7 @@ export async function importPackage(
       const { sha256 } = getRequiredEntry(contents.documentsByEntry, SCHEMA_ENTRIES[side]);
       return buildSetSchema(projectId, side, { sha256, updatedAt });
     }),
-    ...payloads.map(payload => buildInsertPayload(projectId, payload)),
+    buildInsertPayloads(projectId, payloads),
   ]);
 
   // The app writes an index and both of these entries, so their absence there means lost history.

@@ -16,7 +16,7 @@ export type PackageImport = {
   payloads: Payload[];
 };
 
-/** Runs statements that each insert one row of metadata, in bounded batches. */
+/** Runs statements that insert metadata, in bounded batches. */
 export async function stageRows(
   { context, job }: PackageImport,
   statements: SqlStatement[],

@@ -1,4 +1,7 @@
-import { buildInsertSnapshot, buildInsertSnapshotPayload } from '../../database/snapshotRepository';
+import {
+  buildInsertSnapshot,
+  buildInsertSnapshotPayloads,
+} from '../../database/snapshotRepository';
 import { assertSize } from '../../formats/assertSize';
 import { FormatError, unwrapFormatResult } from '../../formats/FormatError';
 import { SNAPSHOTS_ENTRY } from '../../formats/package/layout';
@@ -38,7 +41,7 @@ export async function stageSnapshots(packageImport: PackageImport): Promise<void
         corpusSha: createTextContent(context, joinPayloadHashes(payloads)).sha256,
         payloadCount: payloads.length,
       }),
-      ...payloads.map(payload => buildInsertSnapshotPayload({ projectId, snapshotId }, payload)),
+      buildInsertSnapshotPayloads({ projectId, snapshotId }, payloads),
     ]);
   }
 }

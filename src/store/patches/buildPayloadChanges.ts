@@ -1,4 +1,4 @@
-import { buildUpdatePayload } from '../../database/payloadRepository';
+import { buildUpdatePayloads } from '../../database/payloadRepository';
 import { buildMarkReplayStale } from '../../database/projectRepository';
 import type { Payload } from '../../models/payload';
 import type { SqlStatement } from '../../services/SqlDriver';
@@ -9,7 +9,7 @@ export function buildPayloadChanges(projectId: string, changedPayloads: Payload[
     return [];
   }
   return [
-    ...changedPayloads.map(payload => buildUpdatePayload(projectId, payload)),
+    buildUpdatePayloads(projectId, changedPayloads),
     buildMarkReplayStale(projectId, changedPayloads[0].updatedAt),
   ];
 }

@@ -1,4 +1,4 @@
-import { buildInsertPayload } from '../../database/payloadRepository';
+import { buildInsertPayloads } from '../../database/payloadRepository';
 import { buildMarkReplayStale, readProject } from '../../database/projectRepository';
 import { assertWithinLimit } from '../../models/assertWithinLimit';
 import { LIMITS } from '../../models/limits';
@@ -26,7 +26,7 @@ export const addPayload = createActionThunk(
       await commit(
         [
           insertContent,
-          buildInsertPayload(projectId, payload),
+          buildInsertPayloads(projectId, [payload]),
           buildMarkReplayStale(projectId, payload.updatedAt),
         ],
         selectSavedDraftChange(api.getState(), { projectId, draftKey: 'newPayload', text }),

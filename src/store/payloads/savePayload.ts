@@ -1,4 +1,4 @@
-import { buildUpdatePayload, readPayload } from '../../database/payloadRepository';
+import { buildUpdatePayloads, readPayload } from '../../database/payloadRepository';
 import { buildMarkReplayStale } from '../../database/projectRepository';
 import { encodeDocumentText } from '../content/createContent';
 import { createActionThunk } from '../createAppThunk';
@@ -17,7 +17,7 @@ export const savePayload = createActionThunk(
       const { payload, insertContent } = await preparePayload(api.extra, source);
       const changes = [
         insertContent,
-        buildUpdatePayload(projectId, payload),
+        buildUpdatePayloads(projectId, [payload]),
         buildMarkReplayStale(projectId, payload.updatedAt),
       ];
       await commit(

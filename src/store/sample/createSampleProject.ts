@@ -1,4 +1,4 @@
-import { buildInsertPayload } from '../../database/payloadRepository';
+import { buildInsertPayloads } from '../../database/payloadRepository';
 import { encodeUtf8 } from '../../models/utf8';
 import { createActionThunk } from '../createAppThunk';
 import { preparePayloads } from '../payloads/preparePayloads';
@@ -30,7 +30,7 @@ export const createSampleProject = createActionThunk(
           .filter(prepared => prepared !== null)
           .flatMap(({ insertContent, payload }) => [
             insertContent,
-            buildInsertPayload(projectId, payload),
+            buildInsertPayloads(projectId, [payload]),
           ]),
       ]);
     });

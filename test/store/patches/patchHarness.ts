@@ -1,4 +1,4 @@
-import { buildInsertPayload } from '../../../src/database/payloadRepository';
+import { buildInsertPayloads } from '../../../src/database/payloadRepository';
 import { applyInverse } from '../../../src/store/patches/applyInverse';
 import { applyPatch } from '../../../src/store/patches/applyPatch';
 import { readPatchTargets } from '../../../src/store/patches/readPatchTargets';
@@ -25,7 +25,7 @@ export async function startPatchHarness({ payloads = {}, ...seed }: ProjectSeed)
       await extra.database.runBatch(
         prepared.flatMap(({ insertContent, payload }) => [
           insertContent,
-          buildInsertPayload(projectId, payload),
+          buildInsertPayloads(projectId, [payload]),
         ]),
       );
     }),
