@@ -9,7 +9,7 @@ import type { Validator } from '../schema/evaluation/createValidator';
 import type { ValidationError } from '../schema/evaluation/types';
 import type { SchemaPair } from '../schema/types';
 import { formatDraft, type DraftOperation } from './formatDraft';
-import { listFixes } from './listFixes';
+import { listFixes, MISSING_MEMBER_KEYWORDS } from './listFixes';
 import type { DraftResult, DraftSubject, Fix } from './types';
 
 const MAX_TESTED_VALUE_LENGTH = 80;
@@ -48,7 +48,9 @@ function guardFix(fix: Fix, instance: JsonValue): DraftOperation[] {
 /** Payloads fail at different indices, so the operation names all items and selects by keyword. */
 function generalizeFix(fix: Fix, instance: JsonValue, keyword: string): DraftOperation {
   const path = collapseArrayIndices(instance, fix.path);
-  if (path === fix.path) {
+  // Another payload with the forbidden old name can also have the new one, which a move replaces.
+  const canOverwrite = fix.op === 'move' && !MISSING_MEMBER_KEYWORDS.includes(keyword);
+  if (path === fix.path && !canOverwrite) {
     return fix;
   }
   const from = fix.op === 'move' ? collapseArrayIndices(instance, fix.from) : undefined;

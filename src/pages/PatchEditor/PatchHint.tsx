@@ -34,8 +34,8 @@ export function PatchHint({
       <Banner
         tone="neutral"
         icon="flask-outline"
-        title="Write a JSON Patch."
-        message="A dry run shows its effect first."
+        title="Tap an operation, or write a JSON Patch."
+        message="A dry run shows its effect before anything changes."
       />
     );
   }
@@ -53,13 +53,15 @@ export function PatchHint({
       />
     );
   }
-  if (!setup.expandsWildcards && WILDCARD_TOKEN.test(text)) {
+  const hasWildcard = WILDCARD_TOKEN.test(text);
+  const hasCondition = text.includes('"onlyIfFails"');
+  if (!setup.expandsWildcards && (hasWildcard || hasCondition)) {
     return (
       <Banner
         tone="warning"
         icon="asterisk"
         title="Wildcards are off."
-        message="This patch has a * in a path."
+        message={hasWildcard ? 'This patch has a * in a path.' : '“onlyIfFails” needs them.'}
         action={{
           label: 'Turn on',
           onPress: () => dispatch(updatePatchSetup({ expandsWildcards: true })),
@@ -67,13 +69,13 @@ export function PatchHint({
       />
     );
   }
-  if (text.includes('"onlyIfFails"')) {
+  if (hasCondition) {
     return (
       <Banner
         tone="info"
         icon="filter-outline"
-        title="Valid items stay as they are."
-        message="“onlyIfFails” selects the items that fail that keyword."
+        title="Valid values stay as they are."
+        message="“onlyIfFails” selects those that fail that keyword."
       />
     );
   }

@@ -1,5 +1,7 @@
 import { findCauses } from '../../../src/engine/causes/findCauses';
+import { applyConditionalPatch } from '../../../src/engine/draftPatch/applyConditionalPatch';
 import { draftPatch } from '../../../src/engine/draftPatch/draftPatch';
+import { parseConditionalPatch } from '../../../src/engine/draftPatch/parseConditionalPatch';
 import { parsePatch } from '../../../src/engine/patch/parsePatch';
 import { createReplayer } from '../../../src/engine/replay/createReplayer';
 import { replayText } from '../../support/replayText';
@@ -120,18 +122,34 @@ describe('a bad value', () => {
 describe('a rename', () => {
   const TEXT = { type: 'string' };
 
-  test.each([{ required: ['fullName'] }, { additionalProperties: false }])(
-    'that fails %j is a move',
-    keywords => {
-      const operations = draftOperations('cause', {
-        baseline: { properties: { name: TEXT } },
-        candidate: { properties: { fullName: TEXT }, ...keywords },
-        payload: { name: 'Ada' },
-      });
+  function createRenameScenario(keywords: object): Scenario {
+    return {
+      baseline: { properties: { name: TEXT } },
+      candidate: { properties: { fullName: TEXT }, ...keywords },
+      payload: { name: 'Ada' },
+    };
+  }
 
-      expect(operations).toEqual([{ op: 'move', from: '/name', path: '/fullName' }]);
-    },
-  );
+  test('whose new name is required is a move', () => {
+    const operations = draftOperations('cause', createRenameScenario({ required: ['fullName'] }));
+
+    expect(operations).toEqual([{ op: 'move', from: '/name', path: '/fullName' }]);
+  });
+
+  test.each([
+    ['{"name":"Ada"}', '{"fullName":"Ada"}'],
+    ['{"name":"Ada","fullName":"Ada King"}', '{"name":"Ada","fullName":"Ada King"}'],
+  ])('whose old name is forbidden turns %s into %s', (payloadText, expectedText) => {
+    const scenario = createRenameScenario({ additionalProperties: false });
+    const { patch } = parseConditionalPatch(createDraft('cause', scenario));
+    const replayer = createReplayer({
+      baselineText: '{}',
+      candidateText: JSON.stringify(scenario.candidate),
+      profile: 'full',
+    });
+
+    expect(applyConditionalPatch(payloadText, patch, replayer).resultText).toBe(expectedText);
+  });
 
   test('among several is paired by spelling', () => {
     const operations = draftOperations('cause', {
