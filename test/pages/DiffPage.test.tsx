@@ -87,6 +87,12 @@ describe('changes', () => {
     expect(screen.getAllByRole('button', { name: /^(Tighten|Loosen): / })).toHaveLength(1);
   });
 
+  test('a long diff in one direction has no filter', async () => {
+    await renderDiff({ candidate: '{"required":["a","b","c","d","e","f","g"]}' });
+
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
   test.each([
     ['{ }', 'Schemas are structurally identical'],
     ['{"title":"Order"}', 'Only annotations or unused definitions differ'],
@@ -130,20 +136,20 @@ describe('impact', () => {
     expect(await findButton(/^Recovers 2 payloads:/)).toBeOnTheScreen();
   });
 
-  test('without a run, a row replays and then shows its count', async () => {
+  test('without a run, the banner replays and a row then shows its count', async () => {
     await renderDiff(AMOUNT_PROJECT);
 
-    await press('Replay to see the impact');
+    await press('Replay now');
 
     expect(await findButton(/^Breaks 1 payload:/)).toBeOnTheScreen();
   });
 
-  test('with a stale run, a row offers Replay instead of a count', async () => {
+  test('with a stale run, the page offers Replay instead of a count', async () => {
     const app = await renderDiff({ ...AMOUNT_PROJECT, isReplayed: true });
 
     await saveCandidate(app, `${AMOUNT_PROJECT.candidate}\n`);
 
-    expect(await findButton('Replay to see the impact')).toBeOnTheScreen();
+    expect(await findButton('Replay now')).toBeOnTheScreen();
     expect(screen.queryByText('Breaks 1 payload')).toBeNull();
   });
 
@@ -151,7 +157,7 @@ describe('impact', () => {
     const { services } = await renderDiff(AMOUNT_PROJECT);
     services.engineWorker.pauseNextTask('findPayloadImpacts');
 
-    await press('Replay to see the impact');
+    await press('Replay now');
 
     expect(await screen.findByText('Counting payloads…')).toBeOnTheScreen();
     expect(screen.getByText('/properties/amount')).toBeOnTheScreen();
@@ -160,7 +166,7 @@ describe('impact', () => {
   test('a failed count can be tried again', async () => {
     const { services } = await renderDiff(AMOUNT_PROJECT);
     services.engineWorker.failNextTask('findPayloadImpacts');
-    await press('Replay to see the impact');
+    await press('Replay now');
 
     await press('Try again');
 
@@ -223,6 +229,25 @@ describe('counterexample', () => {
     await press(/See an example/);
 
     expect(screen.getByRole('progressbar', { name: 'Searching for an example' })).toBeOnTheScreen();
+  });
+
+  test('Cancel leaves a search in progress', async () => {
+    const { services } = await renderDiff({ candidate: '{"minimum":1}' });
+    services.engineWorker.pauseNextTask('findEntryCounterexample');
+    await press(/See an example/);
+
+    await press('Cancel');
+
+    expect(await findButton(/See an example/)).toBeOnTheScreen();
+  });
+
+  test('an added payload can be replayed from the example', async () => {
+    await openCounterexample(UNEXERCISED_PROJECT);
+    await press('Add to corpus');
+
+    await press('See the impact');
+
+    expect(await findButton(/^Breaks 1 payload:/)).toBeOnTheScreen();
   });
 
   test('a failed search can be tried again', async () => {

@@ -5,8 +5,11 @@ import { formatFingerprintPrefix } from '../../Components/formatters/formatFinge
 import { showToast } from '../../Components/Toast';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import { createSafeFileName } from '../../formats/createSafeFileName';
+import { selectCurrentReplay } from '../../store/diff/loadImpact';
 import type { ExplainedCounterexample } from '../../store/diff/types';
+import { useAppSelector } from '../../store/hooks';
 import { addPayload } from '../../store/payloads/addPayload';
+import { useReplay } from '../hooks/useReplay';
 import { useRunAction } from '../hooks/useRunAction';
 import { useWorkspace } from '../hooks/useWorkspace';
 
@@ -19,6 +22,8 @@ export function AddToCorpusBar({
   const runAction = useRunAction();
   const { project, payloads } = useWorkspace();
   const isInCorpus = payloads.some(payload => payload.sha256 === sha256);
+  const isReplayed = useAppSelector(state => Boolean(selectCurrentReplay(state)));
+  const { isReplaying, startReplay } = useReplay();
 
   // The name depends only on the example, so a second tap is an equal action and is dropped.
   async function addToCorpus(): Promise<void> {
@@ -40,6 +45,9 @@ export function AddToCorpusBar({
         isDisabled={isInCorpus}
         onPress={addToCorpus}
       />
+      {isInCorpus && !isReplayed && (
+        <Button label="See the impact" icon="play" isDisabled={isReplaying} onPress={startReplay} />
+      )}
     </BottomActionBar>
   );
 }

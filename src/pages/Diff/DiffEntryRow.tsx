@@ -26,13 +26,17 @@ export function DiffEntryRow({
 }: DiffEntryRowProps): ReactElement {
   const styles = useStyles();
   const { row, entryIndex, isFirst, isLast } = item;
+  // The banner above the list offers the replay once, for every row.
+  const hasImpact = impact.status !== 'needsReplay';
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <View style={[isWide && styles.wideRow, isSelected && styles.selected]}>
-        <ChangeButton row={row} style={isWide ? styles.wideChange : styles.change} />
-        <View style={[styles.impact, isWide && styles.impactColumn]}>
-          <ImpactLine row={row} entryIndex={entryIndex} impact={impact} />
-        </View>
+        <ChangeButton row={row} style={isWide ? styles.wideChange : hasImpact && styles.change} />
+        {hasImpact && (
+          <View style={[styles.impact, isWide && styles.impactColumn]}>
+            <ImpactLine row={row} entryIndex={entryIndex} impact={impact} />
+          </View>
+        )}
       </View>
     </CardSegment>
   );

@@ -7,12 +7,15 @@ import { useAppDispatch } from '../../store/hooks';
 import { showDetail } from '../../store/navigation/navigationSlice';
 import type { ColorName } from '../../theme/colors';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { useReplay } from '../hooks/useReplay';
 import { AffectedPayloadLinks } from './AffectedPayloadLinks';
 import { formatChangeName } from './describeChange';
 import type { ImpactState } from './useImpact';
 
-type ImpactLineProps = { row: DiffRow; entryIndex: number; impact: ImpactState };
+type ImpactLineProps = {
+  row: DiffRow;
+  entryIndex: number;
+  impact: Exclude<ImpactState, { status: 'needsReplay' }>;
+};
 
 /** As high as a link, so that rows do not move when their impact arrives. */
 function Note({
@@ -29,11 +32,6 @@ function Note({
       </Text>
     </View>
   );
-}
-
-function ReplayLink(): ReactElement {
-  const { startReplay } = useReplay();
-  return <LinkButton icon="play" label="Replay to see the impact" onPress={startReplay} />;
 }
 
 export function ImpactLine({ row, entryIndex, impact }: ImpactLineProps): ReactElement {
@@ -65,10 +63,6 @@ export function ImpactLine({ row, entryIndex, impact }: ImpactLineProps): ReactE
       return <Note text="Impact unknown" />;
     case 'noPayloads':
       return renderCounterexampleLink('No payloads yet · See an example');
-    case 'needsReplay':
-      return <ReplayLink />;
-    case 'replaying':
-      return <Note text="Replaying…" />;
     case 'loading':
       return <Note text="Counting payloads…" />;
     case 'ready': {

@@ -19,7 +19,10 @@ const CHIPS: FilterChip<DiffFilter>[] = [
   }),
 ];
 
-/** Offers only filters that match an entry. A chosen filter that matches none falls back to `all`. */
+/**
+ * Offers only filters that match an entry, and none unless one of them shortens the list. A chosen
+ * filter that is not offered falls back to `all`.
+ */
 export function useDiffFilter(
   rows: DiffRow[],
   impact: DiffImpact | null,
@@ -29,10 +32,11 @@ export function useDiffFilter(
     if (rows.length < MIN_FILTERABLE_ROW_COUNT) {
       return [];
     }
-    return CHIPS.map(chip => ({
+    const matchingChips = CHIPS.map(chip => ({
       ...chip,
       count: filterEntries(rows, chip.value, impact).length,
     })).filter(chip => chip.count > 0);
+    return matchingChips.some(chip => chip.count < rows.length) ? matchingChips : [];
   }, [rows, impact]);
   return { chips, filter: chips.some(chip => chip.value === chosenFilter) ? chosenFilter : 'all' };
 }

@@ -4,17 +4,15 @@ import { selectImpactState } from '../../store/diff/diffSlice';
 import { loadImpact, selectCurrentReplay } from '../../store/diff/loadImpact';
 import type { DiffImpact, FormattedDiff } from '../../store/diff/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useReplay } from '../hooks/useReplay';
 import { useWorkspace } from '../hooks/useWorkspace';
 
 export type ImpactState =
-  LoadState<DiffImpact> | { status: 'failsClosed' | 'noPayloads' | 'needsReplay' | 'replaying' };
+  LoadState<DiffImpact> | { status: 'failsClosed' | 'noPayloads' } | { status: 'needsReplay' };
 
 /** The payloads that each entry of `diff` breaks or recovers, or the reason why that is unknown. */
 export function useImpact(diff: FormattedDiff): ImpactState {
   const dispatch = useAppDispatch();
   const { payloads } = useWorkspace();
-  const { isReplaying } = useReplay();
   const runId = useAppSelector(state => selectCurrentReplay(state)?.run.id);
   const loadState = useAppSelector(state =>
     runId === undefined ? undefined : selectImpactState(state, runId),
@@ -34,7 +32,7 @@ export function useImpact(diff: FormattedDiff): ImpactState {
     return { status: 'noPayloads' };
   }
   if (runId === undefined) {
-    return { status: isReplaying ? 'replaying' : 'needsReplay' };
+    return { status: 'needsReplay' };
   }
   return loadState ?? { status: 'loading' };
 }
