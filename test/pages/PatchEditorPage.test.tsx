@@ -39,7 +39,7 @@ describe('the editor', () => {
   test('leads to the corpus when there is no payload', async () => {
     await renderPatchLab({ payloads: {} });
 
-    await expectButton('Open Corpus');
+    await expectButton('Go to Corpus');
   });
 
   test('inserts a snippet', async () => {
@@ -203,7 +203,7 @@ describe('Apply', () => {
     await expectText('Apply to 2, leave 1 unchanged?');
     await press('Apply to 2');
 
-    await expectText('Failed at index 0');
+    await expectText('Partly applied, failed at index 0');
     await expectButton('Apply inverse');
   });
 
@@ -216,6 +216,18 @@ describe('Apply', () => {
     await press('Back');
 
     await expectButton('Targets: empty.json');
+  });
+
+  test('lists a mixed outcome in the history as failed and partly applied', async () => {
+    await renderPatchLab({ payloads: { ...AMOUNT_PROJECT.payloads, 'empty.json': '{}' } });
+    await startDryRun(SET_AMOUNT);
+    await press('Apply to 2 payloads');
+    await press('Apply to 2');
+
+    await press('Back');
+    await press('History', 'tab');
+
+    await expectButton(/^replace \/amount, Failed, Partly applied, 2 applied, 1 failed/);
   });
 
   test('reports a failed proof', async () => {

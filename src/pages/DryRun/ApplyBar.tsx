@@ -1,23 +1,29 @@
 import { useState, type ReactElement } from 'react';
 import { BottomActionBar } from '../../Components/BottomActionBar';
 import { Button } from '../../Components/Button';
+import { ButtonRow } from '../../Components/ButtonRow';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
 import { NoticeDialog } from '../../Components/dialogs/NoticeDialog';
 import type { Failure } from '../../models/failure';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { discardDrafts } from '../../store/drafts/discardDrafts';
 import { useAppDispatch } from '../../store/hooks';
-import { replaceDetail } from '../../store/navigation/navigationSlice';
+import { goBack, replaceDetail } from '../../store/navigation/navigationSlice';
 import { applyPatch } from '../../store/patches/applyPatch';
 import { INITIAL_PATCH_SETUP, updatePatchSetup } from '../../store/patches/patchesSlice';
 import type { DryRun } from '../../store/patches/types';
+import { useLayout } from '../../theme/useLayout';
 import { settleAction } from '../hooks/settleAction';
 import { describeFailure } from '../text/describeFailure';
 import { showFailureToast } from '../text/showFailureToast';
 import { countOutcomes } from './summarizeDryRun';
 
+/** Keeps "Apply and record the failure" on one line. */
+const MIN_FAILURE_BUTTON_WIDTH = 240;
+
 export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): ReactElement {
   const dispatch = useAppDispatch();
+  const { isSplit } = useLayout();
   const [isConfirming, setIsConfirming] = useState(false);
   const [proofFailure, setProofFailure] = useState<Failure | null>(null);
   const { failed, unproven } = countOutcomes(targets);
@@ -49,7 +55,20 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
     <>
       <BottomActionBar>
         {applicableCount === 0 ? (
-          <Button variant="secondary" label="Apply and record the failure" onPress={applyRequest} />
+          <ButtonRow minButtonWidth={MIN_FAILURE_BUTTON_WIDTH}>
+            <Button
+              variant="secondary"
+              label="Apply and record the failure"
+              onPress={applyRequest}
+            />
+            {!isSplit && (
+              <Button
+                label="Edit the patch"
+                icon="pencil-outline"
+                onPress={() => dispatch(goBack())}
+              />
+            )}
+          </ButtonRow>
         ) : (
           <Button
             label={`Apply to ${formatQuantity(applicableCount, 'payload')}`}

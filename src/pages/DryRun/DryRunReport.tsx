@@ -52,7 +52,9 @@ export function DryRunReport({ dryRun }: { dryRun: DryRun }): ReactElement {
                   key={title}
                   hasChevron
                   title={title}
-                  subtitle={group.message}
+                  subtitle={
+                    group.targets.length > 1 ? `First payload · ${group.message}` : group.message
+                  }
                   trailing={<Tag tone="danger" label={formatCount(group.targets.length)} />}
                   onPress={() => setOpenList({ title, targets: group.targets })}
                 />

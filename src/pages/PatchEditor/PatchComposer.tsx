@@ -46,7 +46,7 @@ export function PatchComposer({ actionBar, onChooseTargets }: PatchComposerProps
 
   return (
     <View style={[styles.fill, isShort && styles.columns]}>
-      <View style={styles.fill}>
+      <View style={[styles.fill, isShort && !isKeyboardVisible && styles.editorBeside]}>
         {!(isShort && isKeyboardVisible) && <SnippetBar onInsert={insertSnippet} />}
         <JsonEditor
           syntax="patch"
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   edgeToEdgeEditor: { marginTop: spacing.xs, borderBottomWidth: 1 },
   insetEditor: { marginTop: spacing.xs, marginHorizontal: PAGE_PADDING },
+  editorBeside: { paddingBottom: spacing.md },
   optionsBelow: { flexGrow: 0, maxHeight: '45%' },
   optionsBeside: { flexGrow: 0, width: '45%' },
   options: { gap: spacing.sm, paddingHorizontal: PAGE_PADDING, paddingTop: spacing.md },

@@ -37,7 +37,7 @@ export function PatchOptions({ targets, onChooseTargets }: PatchOptionsProps): R
             {description}
           </Text>
           {note !== null && (
-            <Text variant="caption" color="textSecondary" truncate="middle" style={styles.text}>
+            <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.text}>
               {note}
             </Text>
           )}

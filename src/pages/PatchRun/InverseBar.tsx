@@ -23,6 +23,7 @@ export function InverseBar({
     <>
       <BottomActionBar>
         <Button
+          variant="secondary"
           label="Apply inverse"
           icon="undo-variant"
           isDisabled={revertibleCount === 0}

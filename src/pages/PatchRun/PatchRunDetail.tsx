@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../Components/Banner';
 import { Card } from '../../Components/Card';
 import { CardSegment } from '../../Components/CardSegment';
@@ -19,6 +19,7 @@ import { spacing } from '../../theme/metrics';
 import { OutcomeCard } from '../DryRun/OutcomeCard';
 import { DetailFrame } from '../frames/DetailFrame';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { StaleBanner } from '../Workspace/StaleBanner';
 import { describeRunOutcome } from './describeRunOutcome';
 import { InverseBar } from './InverseBar';
 import { TARGET_APPEARANCE, TARGET_STATES } from './targetAppearance';
@@ -52,7 +53,10 @@ export function PatchRunDetail({ run, targets }: PatchRunDetailProps): ReactElem
 
   const header = (
     <>
-      <OutcomeCard {...describeRunOutcome(run, targets)} />
+      <View style={styles.block}>
+        <OutcomeCard {...describeRunOutcome(run, targets)} />
+      </View>
+      {run.targetCounts.applied > conflictCount && <StaleBanner />}
       {conflictCount > 0 && (
         <Banner
           tone="warning"
@@ -62,7 +66,7 @@ export function PatchRunDetail({ run, targets }: PatchRunDetailProps): ReactElem
           style={styles.block}
         />
       )}
-      <Card style={styles.block}>
+      <Card>
         <ListRow
           hasChevron
           accessibilityLabel="View patch"
@@ -123,6 +127,6 @@ export function PatchRunDetail({ run, targets }: PatchRunDetailProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  block: { marginTop: spacing.sm },
+  block: { marginBottom: spacing.sm },
   filteredHeader: { paddingBottom: spacing.xs },
 });

@@ -11,7 +11,7 @@ type TargetRowProps = { entry: ClassifiedTarget; onOpen(target: ChangedPatchTarg
 function describeEntry({ state, target, payload }: ClassifiedTarget): string {
   if (state === 'failed') {
     const { failedIndex, message } = target;
-    return failedIndex === null ? message : `Index ${failedIndex}: ${message}`;
+    return failedIndex === null ? message : `Index ${failedIndex} · ${message}`;
   }
   if (state === 'conflict') {
     return payload === null ? 'Deleted since this run' : 'Changed since this run';

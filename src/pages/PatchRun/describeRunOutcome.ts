@@ -1,7 +1,12 @@
 import { formatQuantity } from '../../models/formatCount';
 import { getPatchRunStatus, type PatchRun, type PatchTarget } from '../../models/patchRun';
 import type { Outcome } from '../DryRun/OutcomeCard';
-import { describeFailedIndex, TARGET_APPEARANCE } from './targetAppearance';
+import {
+  describeFailedIndex,
+  isPartlyApplied,
+  PARTLY_APPLIED_APPEARANCE,
+  TARGET_APPEARANCE,
+} from './targetAppearance';
 
 function describeFailedIndices(targets: PatchTarget[]): string {
   const indices = targets.flatMap(target =>
@@ -24,7 +29,7 @@ export function describeRunOutcome(run: PatchRun, targets: PatchTarget[]): Outco
         icon,
         tone,
         title: `Applied to ${patchedPayloads}`,
-        message: 'Apply inverse restores the original text, byte for byte.',
+        message: 'The inverse restores the exact original text.',
       };
     case 'reverted':
       return {
@@ -33,15 +38,16 @@ export function describeRunOutcome(run: PatchRun, targets: PatchTarget[]): Outco
         title: `Reverted ${patchedPayloads}`,
         message: 'The inverse restored every original fingerprint.',
       };
-    case 'failed':
-      return {
-        icon,
-        tone,
-        title: describeFailedIndices(targets),
-        message:
-          applied === 0
-            ? 'No payload was changed.'
-            : `Applied to ${patchedPayloads}. Left ${formatQuantity(failed, 'payload')} unchanged.`,
-      };
+    case 'failed': {
+      const failure = describeFailedIndices(targets);
+      return isPartlyApplied(run)
+        ? {
+            icon: PARTLY_APPLIED_APPEARANCE.icon,
+            tone: PARTLY_APPLIED_APPEARANCE.tone,
+            title: `${PARTLY_APPLIED_APPEARANCE.label}, ${failure.toLowerCase()}`,
+            message: `Applied to ${patchedPayloads}. Left ${formatQuantity(failed, 'payload')} unchanged.`,
+          }
+        : { icon, tone, title: failure, message: 'No payload was changed.' };
+    }
   }
 }

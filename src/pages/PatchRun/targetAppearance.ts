@@ -1,5 +1,6 @@
 import type { IconName } from '../../Components/Icon';
 import { formatCount } from '../../models/formatCount';
+import type { PatchRun } from '../../models/patchRun';
 import type { TargetState } from '../../store/patches/classifyTargets';
 import type { Tone } from '../../theme/tones';
 
@@ -13,6 +14,17 @@ export const TARGET_APPEARANCE: Record<TargetState, { label: string; tone: Tone;
     conflict: { label: 'Conflict', tone: 'warning', icon: 'alert' },
     reverted: { label: 'Reverted', tone: 'neutral', icon: 'undo-variant' },
   };
+
+export const PARTLY_APPLIED_APPEARANCE = {
+  label: 'Partly applied',
+  tone: 'warning',
+  icon: 'circle-half-full',
+} as const;
+
+/** Such a run has the status `failed`, although some payloads have its result. */
+export function isPartlyApplied({ targetCounts }: PatchRun): boolean {
+  return targetCounts.applied > 0 && targetCounts.failed > 0;
+}
 
 /** For example "Failed at index 0". The index is that of the operation in the patch. */
 export function describeFailedIndex(verb: 'Fails' | 'Failed', failedIndex: number | null): string {
