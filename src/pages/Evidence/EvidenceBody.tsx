@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { BottomActionBar } from '../../Components/BottomActionBar';
 import { Button } from '../../Components/Button';
 import { EmptyState } from '../../Components/EmptyState';
 import { ErrorState } from '../../Components/ErrorState';
@@ -9,12 +8,13 @@ import type { EvidenceError } from '../../engine/replay/types';
 import type { Evidence } from '../../models/replay';
 import { readResultEvidence } from '../../store/evidence/evidenceQueries';
 import { useAppDispatch } from '../../store/hooks';
-import { closeDetails, pushDetail } from '../../store/navigation/navigationSlice';
+import { closeDetails } from '../../store/navigation/navigationSlice';
 import { useQuery } from '../hooks/useQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { useDraftPatch } from '../PatchEditor/useDraftPatch';
 import { describeFailure } from '../text/describeFailure';
 import { ErrorList } from './ErrorList';
+import { EvidenceActionBar } from './EvidenceActionBar';
 import { EvidenceIntro } from './EvidenceIntro';
 import { findReplayedPayload, type ReplayedPayload } from './findReplayedPayload';
 import { FingerprintSection } from './FingerprintSection';
@@ -29,10 +29,9 @@ function findPatchableError({ payload, evidence }: LoadedEvidenceProps): Evidenc
 }
 
 function LoadedEvidence({ payload, evidence }: LoadedEvidenceProps): ReactElement {
-  const dispatch = useAppDispatch();
   const { draftFromError, dialog } = useDraftPatch();
-  const { payloadId } = payload.result;
-  const patchableError = findPatchableError({ payload, evidence });
+  const draftPatch = (error: EvidenceError): void =>
+    draftFromError(payload.result.payloadId, error);
   return (
     <>
       {evidence.parseError ? (
@@ -42,28 +41,14 @@ function LoadedEvidence({ payload, evidence }: LoadedEvidenceProps): ReactElemen
           <FingerprintSection payload={payload} />
         </PageScrollView>
       ) : (
-        <ErrorList
-          payload={payload}
-          evidence={evidence}
-          onDraftPatch={error => draftFromError(payloadId, error)}
-        />
+        <ErrorList payload={payload} evidence={evidence} onDraftPatch={draftPatch} />
       )}
       {payload.status !== 'deleted' && (
-        <BottomActionBar>
-          <Button
-            variant="secondary"
-            icon="pencil-outline"
-            label="Edit payload"
-            onPress={() => dispatch(pushDetail({ kind: 'payloadEditor', payloadId }))}
-          />
-          {patchableError && (
-            <Button
-              icon="auto-fix"
-              label="Draft a patch"
-              onPress={() => draftFromError(payloadId, patchableError)}
-            />
-          )}
-        </BottomActionBar>
+        <EvidenceActionBar
+          result={payload.result}
+          patchableError={findPatchableError({ payload, evidence })}
+          onDraftPatch={draftPatch}
+        />
       )}
       {dialog}
     </>

@@ -29,7 +29,7 @@ function ChangeBanner({ payload }: { payload: ReplayedPayload }): ReactElement |
       tone="warning"
       icon={isDeleted ? 'delete-outline' : 'pencil-outline'}
       title={isDeleted ? 'Deleted since this replay.' : 'Edited since this replay.'}
-      message="Shown as it was."
+      message="This is the text that was replayed."
       action={isDeleted || isSplit ? viewAction : { label: 'Replay now', onPress: startReplay }}
       style={styles.banner}
     />
