@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatLongPointer } from './formatters/formatLongPointer';
+import { formatWrappablePointer } from './formatters/formatWrappablePointer';
 import { Tag } from './Tag';
 import { Text } from './Text';
 import type { EvidenceError } from '../engine/replay/types';
@@ -10,7 +10,7 @@ export function ErrorTitle({ error }: { error: EvidenceError }): ReactElement {
   return (
     <View style={styles.title}>
       <View style={styles.location}>
-        <Text variant="codeLarge">{formatLongPointer(error.instancePointer)}</Text>
+        <Text variant="codeLarge">{formatWrappablePointer(error.instancePointer)}</Text>
         <Tag label={error.keyword} />
       </View>
       <Text>{error.message}</Text>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatLongPointer } from './formatters/formatLongPointer';
+import { formatWrappablePointer } from './formatters/formatWrappablePointer';
 import { Row } from './Row';
 import { Text } from './Text';
 import type { EvidenceError } from '../engine/replay/types';
@@ -12,7 +13,7 @@ export function SchemaPointerRow({ error, onPress }: SchemaPointerRowProps): Rea
   return (
     <Row accessibilityLabel={`Show ${pointer} in the ${error.side}`} hasChevron onPress={onPress}>
       <Text variant="code" color="textSecondary" style={styles.pointer}>
-        {pointer}
+        {formatWrappablePointer(error.schemaPointer)}
       </Text>
     </Row>
   );

@@ -65,7 +65,7 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     left: 0,
     right: 0,
     borderRadius: radii.button,
-    backgroundColor: isDark ? colors.surface : colors.parseErrorSurface,
+    backgroundColor: isDark ? colors.surfaceMuted : colors.parseErrorSurface,
   },
   target: { flex: 1, paddingVertical: spacing.xs + 3 },
   segment: {

@@ -36,7 +36,7 @@ export const DARK_COLORS: Colors = {
   background: '#0D0D12',
   surface: '#17171E',
   surfaceMuted: '#21212A',
-  surfaceSelected: '#2C2C37',
+  surfaceSelected: '#3A3A47',
   border: '#2C2C37',
   scrim: '#000000A6',
   switchTrack: '#6A6A78',

@@ -1,5 +1,6 @@
 import { formatBytes } from '../../src/Components/formatters/formatBytes';
 import { formatRelativeTime } from '../../src/Components/formatters/formatTime';
+import { formatWrappablePointer } from '../../src/Components/formatters/formatWrappablePointer';
 import { truncateMiddle } from '../../src/Components/formatters/truncateMiddle';
 import { formatQuantity } from '../../src/models/formatCount';
 
@@ -39,4 +40,11 @@ test.each([
   ['😀😁😂😃😄😅', '😀😁…😄😅'],
 ])('truncateMiddle shortens %j to %j', (text, expected) => {
   expect(truncateMiddle(text, 5)).toBe(expected);
+});
+
+test.each([
+  ['/items/0', '/items/0'],
+  ['/properties/amount/minimum', '/properties\u200b/amount\u200b/minimum'],
+])('formatWrappablePointer writes %j as %j', (pointer, expected) => {
+  expect(formatWrappablePointer(pointer)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { formatLongPointer } from '../../Components/formatters/formatLongPointer';
+import { formatWrappablePointer } from '../../Components/formatters/formatWrappablePointer';
 import { Tag } from '../../Components/Tag';
 import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
@@ -14,14 +14,6 @@ import { describeChange } from './describeChange';
 import { DIRECTION_APPEARANCE } from './directionAppearance';
 
 type ChangeButtonProps = { row: DiffRow; style?: StyleProp<ViewStyle> };
-
-const MAX_UNBROKEN_POINTER_LENGTH = 20;
-
-/** A zero-width space before each token lets a long pointer wrap between tokens. */
-function formatWrappablePointer(pointer: string): string {
-  const text = formatLongPointer(pointer);
-  return text.length > MAX_UNBROKEN_POINTER_LENGTH ? text.replace(/(?!^)\//g, '\u200b/') : text;
-}
 
 /** The pointer, direction and values of a change. It opens the side that has the keyword. */
 export function ChangeButton({ row, style }: ChangeButtonProps): ReactElement {

@@ -37,7 +37,7 @@ export function useOpenPackage(): OpenPackageAction {
     dialog: invalidReason !== null && (
       <NoticeDialog
         title="Not a valid project package"
-        message={`${invalidReason} Nothing was imported. Choose a file that was made with Save package.`}
+        message={`${invalidReason} Nothing was imported. Choose another file, or save the package again.`}
         onClose={closeDialog}
       />
     ),

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Button';
-import { ButtonRow } from '../../Components/ButtonRow';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { SchemaStatusList } from './SchemaStatusList';
 import { StartButtons } from './StartButtons';
@@ -21,11 +20,9 @@ export function SchemaAside({ sideState, actions }: SchemaAsideProps): ReactElem
         }
       />
       <View style={styles.buttons}>
+        <Button {...actions.importFiles} variant="secondary" />
         <Button {...actions.copyBaseline} variant="secondary" />
-        <ButtonRow>
-          <Button {...actions.swapSides} variant="secondary" />
-          <Button {...actions.importFiles} variant="secondary" />
-        </ButtonRow>
+        <Button {...actions.swapSides} variant="secondary" />
       </View>
     </>
   );

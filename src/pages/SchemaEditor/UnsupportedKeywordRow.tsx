@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPointer } from '../../Components/formatters/formatPointer';
+import { formatWrappablePointer } from '../../Components/formatters/formatWrappablePointer';
 import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import { LinkButton } from '../../Components/LinkButton';
 import { Row } from '../../Components/Row';
@@ -36,7 +37,7 @@ export function UnsupportedKeywordRow({
         <View style={styles.texts}>
           <Text variant="bodyStrong">{keyword}</Text>
           <Text variant="code" color="textSecondary">
-            {pointer}
+            {formatWrappablePointer(pointer)}
           </Text>
           <Text variant="caption" color="textSecondary">
             {entry.reason}

@@ -31,7 +31,9 @@ export function BuildProblems({ failure, onImportRoot }: BuildProblemsProps): Re
         {omittedProblemCount > 0 && (
           <Text variant="caption">{`And ${formatCount(omittedProblemCount)} more.`}</Text>
         )}
-        {rootText !== null && (
+        {rootText === null ? (
+          <Text variant="caption">Choose another schema, or fix the file and import it again.</Text>
+        ) : (
           <LinkButton
             label="Import the root alone"
             color="stillFailing"

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../../Components/Button';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
-import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import { Header } from '../../Components/Header';
 import { MenuButton } from '../../Components/MenuButton';
 import { useLayout } from '../../theme/useLayout';
@@ -11,11 +10,11 @@ import { ReplayButton } from './ReplayButton';
 import { useGoBack } from './useGoBack';
 
 const MIN_WIDTH_FOR_TOOLBAR_LABELS = 1100;
-const MAX_NAME_LENGTH_BEFORE_SUBTITLE = 16;
+const MAX_NAME_LENGTH_BEFORE_SUBTITLE = 12;
 
 export type SectionHeaderProps = {
   title: string;
-  /** A short status in lower case. On a phone it follows the project's name. */
+  /** A short status in lower case. On a phone it follows the project's name, or replaces a long one. */
   subtitle?: string;
   /** A small Button that is shown in place of Replay. */
   primaryButton?: ReactNode;
@@ -27,6 +26,18 @@ function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+function formatCompactSubtitle(
+  projectName: string,
+  status: string | undefined,
+  isNarrow: boolean,
+): string {
+  if (!status) {
+    return projectName;
+  }
+  const canShowBoth = !isNarrow && projectName.length <= MAX_NAME_LENGTH_BEFORE_SUBTITLE;
+  return canShowBoth ? `${projectName} · ${status}` : capitalizeFirstLetter(status);
+}
+
 export function SectionHeader({
   title,
   subtitle,
@@ -36,7 +47,7 @@ export function SectionHeader({
 }: SectionHeaderProps & { toolbarItems: MenuItem[] }): ReactElement {
   const closePage = useGoBack();
   const { project } = useWorkspace();
-  const { isCompact } = useLayout();
+  const { isCompact, isNarrow } = useLayout();
   const { width, fontScale } = useWindowDimensions();
   const lastButton = primaryButton || <ReplayButton />;
 
@@ -48,11 +59,7 @@ export function SectionHeader({
     return (
       <Header
         title={title}
-        subtitle={
-          subtitle
-            ? `${truncateMiddle(project.name, MAX_NAME_LENGTH_BEFORE_SUBTITLE)} · ${subtitle}`
-            : project.name
-        }
+        subtitle={formatCompactSubtitle(project.name, subtitle, isNarrow)}
         onBack={closePage}
         buttons={lastButton}
         iconButtons={<MenuButton label="More actions" title={project.name} items={items} />}
