@@ -63,7 +63,11 @@ export function PatchComposer({ actionBar, onChooseTargets }: PatchComposerProps
           <ScrollView
             alwaysBounceVertical={false}
             style={isShort ? styles.optionsBeside : styles.optionsBelow}
-            contentContainerStyle={[styles.options, !actionBar && styles.lastOptions]}
+            contentContainerStyle={[
+              styles.options,
+              !actionBar && styles.lastOptions,
+              isShort && !isCompact && styles.optionsBesideInset,
+            ]}
           >
             <PatchHint
               text={request.patchText}
@@ -90,5 +94,6 @@ const styles = StyleSheet.create({
   optionsBelow: { flexGrow: 0, maxHeight: '45%' },
   optionsBeside: { flexGrow: 0, width: '45%' },
   options: { gap: spacing.sm, paddingHorizontal: PAGE_PADDING, paddingTop: spacing.md },
+  optionsBesideInset: { paddingLeft: 0, paddingTop: spacing.sm },
   lastOptions: { paddingBottom: spacing.md },
 });
