@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../Components/Card';
 import { formatPointer } from '../../Components/formatters/formatPointer';
+import { formatWrappablePointer } from '../../Components/formatters/formatWrappablePointer';
 import { JsonText } from '../../Components/JsonText';
 import { Row } from '../../Components/Row';
 import { Tag } from '../../Components/Tag';
@@ -15,12 +16,12 @@ const MAX_PRE_STATE_LENGTH = 160;
 
 function OperationRow({ record }: { record: OperationRecord }): ReactElement {
   const { index, op, path, from, preState } = record;
-  const pointers = (from === null ? [path] : [from, path]).map(formatPointer);
+  const pointers = from === null ? [path] : [from, path];
   // JSON has line breaks only between tokens, so this changes no value.
   const valueText = preState.kind === 'value' ? preState.text.replace(/\s*[\r\n]\s*/g, ' ') : null;
   return (
     <Row
-      accessibilityLabel={`Operation ${index}, ${op} ${pointers.join(' to ')}, was ${valueText ?? 'absent'}`}
+      accessibilityLabel={`Operation ${index}, ${op} ${pointers.map(formatPointer).join(' to ')}, was ${valueText ?? 'absent'}`}
       style={styles.row}
     >
       <View style={styles.name}>
@@ -30,7 +31,7 @@ function OperationRow({ record }: { record: OperationRecord }): ReactElement {
         <Tag label={op} tone="accent" />
       </View>
       <View style={styles.details}>
-        <Text variant="code">{pointers.join(' → ')}</Text>
+        <Text variant="code">{pointers.map(formatWrappablePointer).join(' → ')}</Text>
         <Text variant="caption" color="textSecondary">
           was
           {valueText === null ? (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../Components/CardSegment';
-import { formatLongPointer } from '../../Components/formatters/formatLongPointer';
+import { formatWrappablePointer } from '../../Components/formatters/formatWrappablePointer';
 import { Icon } from '../../Components/Icon';
 import { Row } from '../../Components/Row';
 import { Text } from '../../Components/Text';
@@ -26,13 +26,13 @@ export function BranchRow({ branch, isFirst, isLast, onPress }: BranchRowProps):
                 </Text>
               ) : null}
               <Text variant="code" color="accent" style={styles.pointer}>
-                {formatLongPointer(schemaPointer)}
+                {formatWrappablePointer(schemaPointer)}
               </Text>
             </View>
             {errors.map(({ instancePointer, message }, index) => (
               <Text key={index} variant="caption" color="textSecondary">
                 <Text variant="code" style={styles.pointer}>
-                  {formatLongPointer(instancePointer)}
+                  {formatWrappablePointer(instancePointer)}
                 </Text>
                 {` ${message}`}
               </Text>
