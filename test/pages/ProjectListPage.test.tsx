@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { findToast, press, renderApp, renderWorkspace, typeText } from '../support/renderApp';
+import {
+  findToast,
+  press,
+  renderApp,
+  renderWorkspace,
+  TABLET_LANDSCAPE,
+  typeText,
+} from '../support/renderApp';
 import { getProjects } from '../support/startStore';
 
 async function renderProjectList(options: Parameters<typeof renderWorkspace>[0] = {}) {
@@ -152,4 +159,12 @@ test('a database from a later version asks for an update', async () => {
   await renderApp({ services });
 
   expect(screen.getByText('Update Schemaproof')).toBeVisible();
+});
+
+test('a tablet without projects offers New project once', async () => {
+  await renderApp({ size: TABLET_LANDSCAPE });
+
+  await screen.findByText('No projects yet');
+
+  expect(screen.getAllByRole('button', { name: 'New project' })).toHaveLength(1);
 });

@@ -120,3 +120,12 @@ test('Delete asks first', async () => {
 
   expect(await screen.findByText('No snapshots yet')).toBeOnTheScreen();
 });
+
+test('the count replaces a long project name in the subtitle', async () => {
+  const name = 'Billing webhooks in production';
+  const { store, projectId } = await renderWorkspace({ name, section: 'snapshots' });
+
+  await settle(() => store.dispatch(createSnapshot({ projectId, label: 'v1' })));
+
+  expect(screen.getByText('1 snapshot')).toBeVisible();
+});
