@@ -6,13 +6,14 @@ export const MAX_CHUNK_ITEMS = 250;
 export function splitIntoChunks<Item>(
   items: Item[],
   getSizeBytes: (item: Item) => number,
+  maxItemCount = MAX_CHUNK_ITEMS,
 ): Item[][] {
   const chunks: Item[][] = [];
   let chunk: Item[] = [];
   let chunkBytes = 0;
   for (const item of items) {
     const sizeBytes = getSizeBytes(item);
-    const isFull = chunk.length === MAX_CHUNK_ITEMS || chunkBytes + sizeBytes > MAX_CHUNK_BYTES;
+    const isFull = chunk.length === maxItemCount || chunkBytes + sizeBytes > MAX_CHUNK_BYTES;
     if (isFull && chunk.length > 0) {
       chunks.push(chunk);
       chunk = [];

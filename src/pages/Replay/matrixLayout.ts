@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { SchemaSide } from '../../engine/schema/types';
 import { SIDE_LABELS } from '../../models/labels';
 import type { ReplayResult } from '../../models/replay';
@@ -31,17 +32,10 @@ function estimateNameWidth(results: ReplayResult[]): number {
   return CHARACTER_WIDTH * Math.min(Math.max(averageLength, MIN_NAME_LENGTH), MAX_NAME_LENGTH);
 }
 
-/** `results` are all those of the run, so that a filter does not change the layout. */
-export function getMatrixLayout(
-  results: ReplayResult[],
-  listWidth: number,
-  fontScale: number,
-): MatrixLayout {
-  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
-  const availableWidth = (listWidth - TOTAL_PADDING) / scale - estimateNameWidth(results);
-  const columns = COLUMN_SETS.find(
-    ({ baseline, candidate, verdict }) => baseline + candidate + verdict <= availableWidth,
-  );
+type ColumnSet = (typeof COLUMN_SETS)[number];
+
+/** A width that fits the same columns gives the same object, so the rows do not render again. */
+const createLayout = lruMemoize((columns: ColumnSet | undefined, scale: number): MatrixLayout => {
   if (columns === undefined) {
     return { sideLabels: SHORT_SIDE_LABELS, columnWidths: null };
   }
@@ -54,4 +48,18 @@ export function getMatrixLayout(
       verdict: verdict * scale,
     },
   };
+});
+
+/** `results` are all those of the run, so that a filter does not change the layout. */
+export function getMatrixLayout(
+  results: ReplayResult[],
+  listWidth: number,
+  fontScale: number,
+): MatrixLayout {
+  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const availableWidth = (listWidth - TOTAL_PADDING) / scale - estimateNameWidth(results);
+  const columns = COLUMN_SETS.find(
+    ({ baseline, candidate, verdict }) => baseline + candidate + verdict <= availableWidth,
+  );
+  return createLayout(columns, scale);
 }

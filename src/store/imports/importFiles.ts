@@ -23,6 +23,9 @@ import {
 } from './storePayloads';
 import type { FileSelection, ImportSummary } from './types';
 
+/** The reads of a chunk all start in one main-thread task. */
+const MAX_CONCURRENT_READS = 100;
+
 /** Stores each file as one payload, and deletes the copies. A read failure stores nothing. */
 export const importFiles = createActionThunk(
   'imports/importFiles',
@@ -56,7 +59,8 @@ async function storeFiles(
   }
   const readableFiles = files.filter(file => file.sizeBytes <= LIMITS.documentBytes);
   let completedCount = 0;
-  for (const chunk of splitIntoChunks(readableFiles, file => file.sizeBytes)) {
+  const chunks = splitIntoChunks(readableFiles, file => file.sizeBytes, MAX_CONCURRENT_READS);
+  for (const chunk of chunks) {
     job.reportProgress(completedCount, readableFiles.length);
     const contents = await Promise.all(chunk.map(file => readFile(context, file)));
     const acceptedPayloads: PreparedPayload[] = [];
