@@ -1,6 +1,6 @@
 import { applyOperation } from './applyOperation';
 import { checkDocumentSize } from './checkLimits';
-import { describeParseError } from './describeParseError';
+import { createPatchParseFailure } from './describeParseError';
 import { convertToPatchFailure } from './OperationError';
 import { parsePatch } from './parsePatch';
 import { readFormattedPatch } from './readFormattedPatch';
@@ -21,12 +21,7 @@ function parseInverse(text: string): PatchParseResult {
 export function applyInversePatch(documentText: string, inversePatchText: string): InverseResult {
   const patchResult = parseInverse(inversePatchText);
   if (!patchResult.ok) {
-    const { error } = patchResult;
-    return {
-      ok: false,
-      failedIndex: error.operationIndex,
-      message: describeParseError('patch', error),
-    };
+    return createPatchParseFailure(patchResult.error);
   }
   const document = createDocument(documentText);
   let currentIndex: number | null = null;

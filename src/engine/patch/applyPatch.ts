@@ -1,6 +1,6 @@
 import { parseJson } from '../json/parseJson';
 import { applyParsedPatch } from './applyParsedPatch';
-import { describeParseError } from './describeParseError';
+import { createPatchParseFailure, describeParseError } from './describeParseError';
 import { parsePatch } from './parsePatch';
 import type { PatchResult } from './types';
 
@@ -8,12 +8,7 @@ import type { PatchResult } from './types';
 export function applyPatch(documentText: string, patchText: string): PatchResult {
   const patchResult = parsePatch(patchText);
   if (!patchResult.ok) {
-    const { error } = patchResult;
-    return {
-      ok: false,
-      failedIndex: error.operationIndex,
-      message: describeParseError('patch', error),
-    };
+    return createPatchParseFailure(patchResult.error);
   }
   const documentResult = parseJson(documentText);
   if (!documentResult.ok) {

@@ -1,5 +1,14 @@
 import type { ParseError } from '../json/types';
+import type { PatchFailure, PatchParseError } from './types';
 
 export function describeParseError(subject: 'patch' | 'payload', error: ParseError): string {
   return `${error.message} (line ${error.line}, column ${error.column} of the ${subject})`;
+}
+
+export function createPatchParseFailure(error: PatchParseError): PatchFailure {
+  return {
+    ok: false,
+    failedIndex: error.operationIndex,
+    message: describeParseError('patch', error),
+  };
 }

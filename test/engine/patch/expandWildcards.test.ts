@@ -1,4 +1,4 @@
-import { applyPatchWithProof } from '../../../src/engine/patch/applyPatchWithProof';
+import { applyPatchWithProof } from '../../support/applyPatchWithProof';
 import { applyValidPatch, parseValidPatch } from './patchHelpers';
 
 function applyWithWildcards(documentText: string, operations: object[]) {

@@ -1,4 +1,4 @@
-import { applyPatchWithProof } from '../../../src/engine/patch/applyPatchWithProof';
+import { applyPatchWithProof } from '../../support/applyPatchWithProof';
 import { parseValidPatch } from './patchHelpers';
 
 const LIMIT_BYTES = 5_242_880;

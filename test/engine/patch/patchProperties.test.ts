@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { applyPatch as applyReferencePatch } from 'fast-json-patch';
 import { applyOperation } from '../../../src/engine/patch/applyOperation';
 import { applyPatch } from '../../../src/engine/patch/applyPatch';
-import { applyPatchWithProof } from '../../../src/engine/patch/applyPatchWithProof';
+import { applyPatchWithProof } from '../../support/applyPatchWithProof';
 import { parsePatch } from '../../../src/engine/patch/parsePatch';
 import { createDocument, getDocumentText } from '../../../src/engine/patch/sourceTree';
 import { getPropertyParameters } from '../../support/getPropertyParameters';

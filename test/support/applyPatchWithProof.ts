@@ -1,6 +1,11 @@
-import { applyInversePatch } from './applyInversePatch';
-import { applyParsedPatch } from './applyParsedPatch';
-import type { ParsedPatch, PatchFailure, PatchOptions, PatchSuccess } from './types';
+import { applyInversePatch } from '../../src/engine/patch/applyInversePatch';
+import { applyParsedPatch } from '../../src/engine/patch/applyParsedPatch';
+import type {
+  ParsedPatch,
+  PatchFailure,
+  PatchOptions,
+  PatchSuccess,
+} from '../../src/engine/patch/types';
 
 /** `restoredText` is null when the inverse did not apply, which fails the proof. */
 export type ProvenPatchResult = (PatchSuccess & { restoredText: string | null }) | PatchFailure;
