@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { ExcerptLine } from '../engine/json/types';
 import { createStylesHook } from '../theme/createStylesHook';
 import { spacing } from '../theme/metrics';
+import { trimSharedIndentation } from './formatters/trimSharedIndentation';
 import { JsonText } from './JsonText';
 import { Text } from './Text';
 
@@ -22,6 +23,7 @@ export function SourceExcerpt({ lines }: { lines: ExcerptLine[] }): ReactElement
   const { fontScale } = useWindowDimensions();
   const digitCount = lines.reduce((count, line) => Math.max(count, `${line.lineNumber}`.length), 2);
   const gutterStyle = { minWidth: digitCount * DIGIT_WIDTH * fontScale };
+  const visibleTexts = trimSharedIndentation(lines.map(line => line.text));
   return (
     <View style={styles.excerpt}>
       {lines.map(({ lineNumber, text, mark }, index) => (
@@ -35,7 +37,7 @@ export function SourceExcerpt({ lines }: { lines: ExcerptLine[] }): ReactElement
             {MARKS[mark].sign ?? lineNumber}
           </Text>
           <JsonText
-            text={text}
+            text={visibleTexts[index]}
             numberOfLines={mark === 'none' ? MAX_CONTEXT_ROW_COUNT : undefined}
             style={styles.text}
           />

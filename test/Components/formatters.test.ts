@@ -1,6 +1,7 @@
 import { formatBytes } from '../../src/Components/formatters/formatBytes';
 import { formatRelativeTime } from '../../src/Components/formatters/formatTime';
 import { formatWrappablePointer } from '../../src/Components/formatters/formatWrappablePointer';
+import { trimSharedIndentation } from '../../src/Components/formatters/trimSharedIndentation';
 import { truncateMiddle } from '../../src/Components/formatters/truncateMiddle';
 import { formatQuantity } from '../../src/models/formatCount';
 
@@ -47,4 +48,17 @@ test.each([
   ['/properties/amount/minimum', '/properties\u200b/amount\u200b/minimum'],
 ])('formatWrappablePointer writes %j as %j', (pointer, expected) => {
   expect(formatWrappablePointer(pointer)).toBe(expected);
+});
+
+test.each([
+  [
+    ['      {', '        1', ''],
+    ['  {', '    1', ''],
+  ],
+  [
+    ['{', '      1'],
+    ['{', '      1'],
+  ],
+])('trimSharedIndentation turns %j into %j', (lines, expected) => {
+  expect(trimSharedIndentation(lines)).toEqual(expected);
 });

@@ -1,7 +1,4 @@
-/** Apple's file systems store accented names decomposed, while keyboards compose them. */
-function normalizeSearchText(text: string): string {
-  return text.normalize().toLowerCase();
-}
+import { normalizeSearchText } from './normalizeSearchText';
 
 /** The items whose name contains `searchText`, ignoring case and surrounding spaces. */
 export function filterByName<Item>(
