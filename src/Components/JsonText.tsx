@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
-import { tokenizeLine } from '../engine/json/tokenizeLine';
+import { tokenizeClippedLine } from '../engine/json/tokenizeClippedLine';
 import type { TokenKind } from '../engine/json/types';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
@@ -30,7 +30,7 @@ export function JsonText({
   const visibleText = truncateMiddle(text, maxLength);
   const spans: ReactNode[] = [];
   let offset = 0;
-  for (const { kind, startOffset, endOffset } of tokenizeLine(visibleText)) {
+  for (const { kind, startOffset, endOffset } of tokenizeClippedLine(visibleText)) {
     spans.push(
       visibleText.slice(offset, startOffset),
       <NativeText key={startOffset} style={{ color: colors[TOKEN_COLORS[kind]] }}>
