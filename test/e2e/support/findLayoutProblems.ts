@@ -14,13 +14,6 @@ function inspectDocument(): string[] {
     return element.checkVisibility({ visibilityProperty: true });
   }
 
-  /** Part of an enclosing control, such as a row's switch, that no touch or screen reader reaches. */
-  function isDecoration(element: Element): boolean {
-    const hiddenAncestor = element.closest('[aria-hidden="true"]');
-    const isInsideControl = Boolean(hiddenAncestor?.parentElement.closest(CONTROL_SELECTOR));
-    return isInsideControl && getComputedStyle(element).pointerEvents === 'none';
-  }
-
   /** Icons are private-use characters, which are no label. */
   function getLabel(element: HTMLInputElement): string {
     const label = element.ariaLabel ?? (element.labels?.[0] ?? element).innerText ?? '';
@@ -52,9 +45,7 @@ function inspectDocument(): string[] {
     .filter(element => isOverflowing(element) && !isOverflowing(element.parentElement))
     .map(element => `Horizontal overflow: ${describeElement(element)}`);
 
-  const controls = [...document.querySelectorAll(CONTROL_SELECTOR)].filter(
-    element => isRendered(element) && !isDecoration(element),
-  );
+  const controls = [...document.querySelectorAll(CONTROL_SELECTOR)].filter(isRendered);
   for (const control of controls) {
     if (getLabel(control) === '') {
       problems.push(`No label: ${control.cloneNode().outerHTML.slice(0, 200)}`);
