@@ -37,11 +37,13 @@ async function rereadWorkspace(
  */
 export function refreshState({ dispatch, getState, extra }: ThunkApi): Promise<void> {
   return extra.refreshQueue.runTask(async () => {
-    const projectList = await settleLoad(listProjects(extra.database));
     const projectId = selectOpenProjectId(getState());
-    if (projectId !== null) {
-      const known = selectWorkspace(getState());
-      const loadState = await settleLoad(rereadWorkspace(extra.database, projectId, known));
+    const known = selectWorkspace(getState());
+    const [projectList, loadState] = await Promise.all([
+      settleLoad(listProjects(extra.database)),
+      projectId === null ? null : settleLoad(rereadWorkspace(extra.database, projectId, known)),
+    ]);
+    if (loadState !== null) {
       dispatch(setWorkspace({ projectId, loadState }));
     }
     dispatch(setProjectList(projectList));

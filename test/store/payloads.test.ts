@@ -1,5 +1,6 @@
 import { addPayload } from '../../src/store/payloads/addPayload';
 import { savePayload } from '../../src/store/payloads/savePayload';
+import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { computeSha256 } from '../fakes/createFakeServices';
 import {
   getPayloadId,
@@ -61,4 +62,13 @@ test('a save on a full disk keeps the stored text', async () => {
 
   await expect(saving.unwrap()).rejects.toEqual({ code: 'storageFull' });
   expect(await readPayloadTexts(store)).toEqual({ a: '1' });
+});
+
+test('a write that changes no payload keeps the identity of the payload list', async () => {
+  const { store, projectId } = await startStoreWithProject({ payloads: { 'a.json': '1' } });
+  const { payloads } = getWorkspace(store);
+
+  await store.dispatch(createSnapshot({ projectId, label: 'v1' })).unwrap();
+
+  expect(getWorkspace(store).payloads).toBe(payloads);
 });
