@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Pressable, StyleSheet } from 'react-native';
 import FlashMessage, {
   hideMessage,
   showMessage,
@@ -10,9 +10,9 @@ import { createStylesHook } from '../theme/createStylesHook';
 import { radii, spacing } from '../theme/metrics';
 import { useLayout } from '../theme/useLayout';
 import { announceMessage } from './announceMessage';
+import { useAnimatedNumber } from './hooks/useAnimatedNumber';
 import { useIsKeyboardVisible } from './hooks/useIsKeyboardVisible';
 import { Icon } from './Icon';
-import { useReducedMotion } from './ReducedMotionProvider';
 import { Text } from './Text';
 
 const DURATION_MILLISECONDS = { success: 2500, danger: 7000 };
@@ -32,6 +32,7 @@ function Toast({ message }: MessageComponentProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
+  const opacity = useAnimatedNumber(1, 0);
   const isError = message.type === 'danger';
   const color = isError ? 'onAccent' : 'background';
   const padding = {
@@ -41,7 +42,7 @@ function Toast({ message }: MessageComponentProps): ReactElement {
     paddingLeft: insets.left + spacing.lg,
   };
   return (
-    <View style={[layoutStyles.container, padding]}>
+    <Animated.View style={[layoutStyles.container, padding, { opacity }]}>
       <Pressable
         role="alert"
         onPress={() => hideMessage()}
@@ -52,15 +53,15 @@ function Toast({ message }: MessageComponentProps): ReactElement {
           {message.message}
         </Text>
       </Pressable>
-    </View>
+    </Animated.View>
   );
 }
 
 /** Shows toasts above the bottom bars, or below the header while the keyboard covers those. */
 export function ToastHost(): ReactElement {
-  const isMotionReduced = useReducedMotion();
   const position = useIsKeyboardVisible() ? 'top' : 'bottom';
-  return <FlashMessage position={position} animated={!isMotionReduced} MessageComponent={Toast} />;
+  // The end of the library's hide animation clears any message that has arrived in the meantime.
+  return <FlashMessage position={position} animated={false} MessageComponent={Toast} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

@@ -5,9 +5,9 @@ import { useReducedMotion } from '../ReducedMotionProvider';
 const ANIMATION_MILLISECONDS = 180;
 
 /** Follows `value`, for a transform or an opacity. With reduced motion it is `value` itself. */
-export function useAnimatedNumber(value: number): Animated.Value | number {
+export function useAnimatedNumber(value: number, initialValue = value): Animated.Value | number {
   const isMotionReduced = useReducedMotion();
-  const [animatedValue] = useState(() => new Animated.Value(value));
+  const [animatedValue] = useState(() => new Animated.Value(initialValue));
 
   useEffect(() => {
     if (isMotionReduced) {

@@ -25,7 +25,7 @@ export async function waitForText(page: Page, text: string | RegExp): Promise<vo
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
-/** A toast covers the header until it is pressed or its duration ends. */
+/** A toast covers part of the page until it is pressed or its duration ends. */
 export async function dismissVisibleToasts(page: Page): Promise<void> {
   await page.getByRole('alert').evaluateAll(toasts => toasts.forEach(toast => toast.click()));
 }
