@@ -1,10 +1,12 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Animated } from 'react-native';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Animated } from 'react-native';
+import { ReducedMotionProvider } from '../../src/Components/ReducedMotionProvider';
 import { showToast, ToastHost } from '../../src/Components/Toast';
 
 afterEach(() => jest.restoreAllMocks());
 
-test('a toast that follows a dismissed one stays visible', () => {
+test('a toast that follows a dismissed one stays visible', async () => {
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(false);
   // Each animation ends only when the test says so.
   const endCallbacks: Animated.EndCallback[] = [];
   jest.spyOn(Animated, 'timing').mockReturnValue({
@@ -12,7 +14,7 @@ test('a toast that follows a dismissed one stays visible', () => {
     stop() {},
     reset() {},
   });
-  render(<ToastHost />);
+  await renderAsync(<ToastHost />, { wrapper: ReducedMotionProvider });
   act(() => showToast('Saved'));
   fireEvent.press(screen.getByText('Saved'));
 
