@@ -185,6 +185,15 @@ test('the causes expand from the first three', async () => {
   expect(screen.getAllByText(/^must have property/)).toHaveLength(5);
 });
 
+test('a small phone shows only the first of three causes', async () => {
+  await renderReplay({
+    candidate: '{"required":["a","b","c"]}',
+    size: { width: 320, height: 568 },
+  });
+
+  expect(screen.getByText('Causes · top 1 of 3')).toBeVisible();
+});
+
 test('a schema edit shows the stale banner', async () => {
   const { store, projectId } = await renderReplay();
 

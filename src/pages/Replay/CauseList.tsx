@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../Components/Card';
 import { formatPointer } from '../../Components/formatters/formatPointer';
 import { Icon } from '../../Components/Icon';
@@ -17,7 +17,9 @@ import { useWorkspace } from '../hooks/useWorkspace';
 import { CauseText } from './CauseText';
 import { useSetFilter } from './useSetFilter';
 
-const COLLAPSED_CAUSE_COUNT = 3;
+const COLLAPSED_CAUSE_COUNTS = { short: 1, tall: 3 };
+/** In a lower window, three causes would push the whole matrix off the screen. */
+const MIN_TALL_WINDOW_HEIGHT = 640;
 
 function formatCause({ instancePattern, message }: Cause): string {
   return `${formatPointer(instancePattern)} ${message}`;
@@ -39,11 +41,12 @@ export const CauseList = memo(function CauseList({
   const projectId = useWorkspace().project.id;
   const [isExpanded, setIsExpanded] = useState(false);
   const { run, causes, causeCount } = replay;
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const collapsedCount = COLLAPSED_CAUSE_COUNTS[isTall ? 'tall' : 'short'];
 
   // The toggle takes one row, so it never hides just one.
-  const isCollapsible = causes.length > COLLAPSED_CAUSE_COUNT + 1;
-  const visibleCauses =
-    isCollapsible && !isExpanded ? causes.slice(0, COLLAPSED_CAUSE_COUNT) : causes;
+  const isCollapsible = causes.length > collapsedCount + 1;
+  const visibleCauses = isCollapsible && !isExpanded ? causes.slice(0, collapsedCount) : causes;
   const title =
     visibleCauses.length < causeCount
       ? `Causes · top ${formatCount(visibleCauses.length)} of ${formatCount(causeCount)}`

@@ -20,6 +20,13 @@ export function NoResultsState(): ReactElement {
     return (
       <PageScrollView>
         <ReplayProgressCard />
+        <EmptyState
+          isInline
+          icon="table-clock"
+          tone="neutral"
+          title="The results will appear here"
+          message="You can use the other sections meanwhile."
+        />
       </PageScrollView>
     );
   }

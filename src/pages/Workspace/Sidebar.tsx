@@ -105,7 +105,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'flex-start',
     paddingHorizontal: spacing.xs,
   },
-  projectName: { flexShrink: 0, paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
+  projectName: { flexShrink: 0, paddingHorizontal: spacing.md, marginBottom: spacing.lg },
   items: { flexGrow: 1 },
   spacedItems: { gap: spacing.xxs },
   privacyNote: {
