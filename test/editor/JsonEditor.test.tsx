@@ -1,6 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Text } from 'react-native';
+import { dismissKeyboard } from '../../src/Components/JsonEditor/dismissKeyboard';
 import { EditorHostContext } from '../../src/Components/JsonEditor/EditorHostContext';
 import { JsonEditor } from '../../src/Components/JsonEditor/JsonEditor';
 import { FakeEditorHost } from '../fakes/FakeEditorHost';
@@ -64,6 +65,15 @@ test('edits after a termination reach the owner', () => {
   fireEvent.changeText(getInput(), '[2]');
 
   expect(getOwnerText()).toBe('[2]');
+});
+
+test('dismissKeyboard blurs the focused editor', () => {
+  renderEditor(<ControlledEditor initialText="{}" />);
+  fireEvent(getInput(), 'focus');
+
+  act(() => dismissKeyboard());
+
+  expect(getInput().props.editorState.lastCommand).toBe('blur');
 });
 
 test('pressing the error bar jumps to the error', () => {

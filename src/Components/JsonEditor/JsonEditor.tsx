@@ -1,4 +1,4 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { EDITOR_PAGE_HTML } from '../../editor/generated/editorPageHtml';
 import type { EditorSyntax } from '../../editor/messages';
@@ -7,6 +7,7 @@ import { radii } from '../../theme/metrics';
 import { MAX_FONT_SCALE, typography } from '../../theme/typography';
 import { useLayout } from '../../theme/useLayout';
 import { useTheme } from '../../theme/useTheme';
+import { registerFocusedEditor } from './dismissKeyboard';
 import { EditorActions } from './EditorActions';
 import { EditorErrorBar } from './EditorErrorBar';
 import { EditorHostContext } from './EditorHostContext';
@@ -69,6 +70,9 @@ export function JsonEditor({
   });
 
   const isTyping = status.isFocused && !isReadOnly;
+  const blurEditor = useEffectEvent(() => runCommand('blur'));
+  useEffect(() => (isTyping ? registerFocusedEditor(() => blurEditor()) : undefined), [isTyping]);
+
   // Above a phone's keyboard there is room for one bar, so the key row also takes the actions.
   const isStatusBarHidden = isTyping && (isCompact || isShort);
   const actionProps = { status, isReadOnly, runCommand };

@@ -1,4 +1,4 @@
-import { Keyboard } from 'react-native';
+import { dismissKeyboard } from '../../Components/JsonEditor/dismissKeyboard';
 import { useAppDispatch } from '../../store/hooks';
 import { showDetail } from '../../store/navigation/navigationSlice';
 import { runDryRun } from '../../store/patches/runDryRun';
@@ -9,7 +9,7 @@ export function useStartDryRun(): (request: PatchRequest) => Promise<void> {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   return async request => {
-    Keyboard.dismiss();
+    dismissKeyboard();
     if ((await runAction(runDryRun(request))).ok) {
       dispatch(showDetail({ kind: 'dryRun' }));
     }
