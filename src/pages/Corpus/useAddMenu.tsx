@@ -6,6 +6,7 @@ import { selectHasDraft, setDraftText } from '../../store/drafts/draftsSlice';
 import { useAppDispatch, useAppStore } from '../../store/hooks';
 import { pickImportFiles } from '../../store/imports/pickImportFiles';
 import { showDetail } from '../../store/navigation/navigationSlice';
+import { usePickCapture } from '../CaptureImport/usePickCapture';
 import type { PageAction } from '../hooks/PageAction';
 import { settleAction } from '../hooks/settleAction';
 import { useRunAction } from '../hooks/useRunAction';
@@ -18,6 +19,7 @@ export function useAddMenu(): PageAction {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const fileImport = useImportFiles();
+  const pickCapture = usePickCapture();
   const projectId = useWorkspace().project.id;
   const [isOpen, setIsOpen] = useState(false);
 
@@ -43,13 +45,6 @@ export function useAddMenu(): PageAction {
     const result = await runAction(pickImportFiles());
     if (result.ok) {
       await fileImport.startImport({ projectId, files: result.value });
-    }
-  }
-
-  async function pickCapture(): Promise<void> {
-    const result = await runAction(pickImportFiles());
-    if (result.ok) {
-      dispatch(showDetail({ kind: 'captureImport', files: result.value }));
     }
   }
 
