@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { MAX_FONT_SCALE, typography, type TextVariant } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
@@ -28,12 +28,19 @@ export function Text({
       numberOfLines={truncate ? 1 : undefined}
       ellipsizeMode={truncate}
       style={[
-        typography[variant],
-        { color: colors[color], flexShrink: 1 },
-        hasTabularFigures && { fontVariant: ['tabular-nums'] },
+        styles.text,
+        styles[variant],
+        { color: colors[color] },
+        hasTabularFigures && styles.tabularFigures,
         style,
       ]}
       {...nativeProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...typography,
+  text: { flexShrink: 1 },
+  tabularFigures: { fontVariant: ['tabular-nums'] },
+});

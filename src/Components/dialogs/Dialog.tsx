@@ -1,5 +1,5 @@
 import { useContext, useId, useLayoutEffect } from 'react';
-import { Keyboard } from 'react-native';
+import { dismissKeyboard } from '../JsonEditor/dismissKeyboard';
 import { DialogContext, type DialogContent } from './DialogContext';
 
 /**
@@ -14,7 +14,7 @@ export function Dialog(content: DialogContent): null {
   }
 
   useLayoutEffect(() => {
-    Keyboard.dismiss();
+    dismissKeyboard();
     return () => registry.closeDialog(dialogId);
   }, [registry, dialogId]);
 

@@ -41,7 +41,7 @@ export function DialogOverlay({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  // `Keyboard.dismiss` blurs only a TextInput, so the keyboard of an editor can still be open.
+  // An editor's WebView blurs asynchronously, so its keyboard can still be open.
   const keyboardOverlap = useInitialKeyboardOverlap();
   const { height } = useWindowDimensions();
   const { isCompact, isShort } = useLayout();

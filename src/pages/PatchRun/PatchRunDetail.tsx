@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../Components/Banner';
 import { Card } from '../../Components/Card';
 import { CardSegment } from '../../Components/CardSegment';
+import { DeferredMount } from '../../Components/DeferredMount';
 import { FilterChips } from '../../Components/FilterChips';
 import { formatDateTime } from '../../Components/formatters/formatTime';
+import { LIST_RENDERING_PROPS } from '../../Components/listRendering';
 import { ListRow } from '../../Components/ListRow';
 import { MenuButton } from '../../Components/MenuButton';
 import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
@@ -100,19 +102,24 @@ export function PatchRunDetail({ run, targets }: PatchRunDetailProps): ReactElem
       subtitle={time}
       iconButtons={<MenuButton label="Run actions" title="Patch run" items={menu.items} />}
     >
-      <FlashList
-        data={visibleEntries}
-        keyExtractor={entry => entry.target.payloadId}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={PAGE_CONTENT_STYLE}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={groups.length > 1 ? styles.filteredHeader : undefined}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === visibleEntries.length - 1}>
-            <TargetRow entry={item} onOpen={setOpenTarget} />
-          </CardSegment>
-        )}
-      />
+      <View style={styles.list}>
+        <DeferredMount>
+          <FlashList
+            {...LIST_RENDERING_PROPS}
+            data={visibleEntries}
+            keyExtractor={entry => entry.target.payloadId}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={PAGE_CONTENT_STYLE}
+            ListHeaderComponent={header}
+            ListHeaderComponentStyle={groups.length > 1 ? styles.filteredHeader : undefined}
+            renderItem={({ item, index }) => (
+              <CardSegment isFirst={index === 0} isLast={index === visibleEntries.length - 1}>
+                <TargetRow entry={item} onOpen={setOpenTarget} />
+              </CardSegment>
+            )}
+          />
+        </DeferredMount>
+      </View>
       {run.targetCounts.applied > 0 && (
         <InverseBar
           runId={run.id}
@@ -127,6 +134,7 @@ export function PatchRunDetail({ run, targets }: PatchRunDetailProps): ReactElem
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   block: { marginBottom: spacing.sm },
   filteredHeader: { paddingBottom: spacing.xs },
 });
