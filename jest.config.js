@@ -26,6 +26,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'logic',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/clearTimersAfterAll.js'],
     },
     {
       ...sharedOptions,
@@ -33,7 +34,10 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       setupFiles: ['<rootDir>/test/setUpUiLibraries.js'],
-      setupFilesAfterEnv: ['<rootDir>/test/setUpUiTests.js'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/clearTimersAfterAll.js',
+        '<rootDir>/test/setUpUiTests.js',
+      ],
     },
   ],
 };

@@ -1,1 +1,3 @@
 export type Progress = { completedCount: number; totalCount: number };
+
+export const NO_PROGRESS: Progress = { completedCount: 0, totalCount: 0 };

@@ -1,7 +1,11 @@
 import { cancelReplay } from '../../src/store/jobs/cancelJob';
 import { savePayload } from '../../src/store/payloads/savePayload';
 import { deleteProject } from '../../src/store/projects/deleteProject';
-import { selectWasReplayCancelled } from '../../src/store/replay/replaySlice';
+import {
+  selectReplayFilter,
+  selectWasReplayCancelled,
+  setReplayFilter,
+} from '../../src/store/replay/replaySlice';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
@@ -131,4 +135,13 @@ test('a duplicate call does not mark the running replay as cancelled', async () 
   expect(selectWasReplayCancelled(store.getState(), projectId)).toBe(false);
   resume();
   await replay;
+});
+
+test('deleting a project drops its filter', async () => {
+  const { store, projectId } = await startStoreWithProject(AMOUNT_PROJECT);
+  store.dispatch(setReplayFilter({ kind: 'verdict', verdict: 'stable' }));
+
+  await store.dispatch(deleteProject({ projectId })).unwrap();
+
+  expect(selectReplayFilter(store.getState())).toEqual({ kind: 'all' });
 });

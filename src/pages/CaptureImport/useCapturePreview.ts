@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { type Failure, FailureError } from '../../models/failure';
-import type { Progress } from '../../models/progress';
+import { NO_PROGRESS, type Progress } from '../../models/progress';
 import { useAppDispatch } from '../../store/hooks';
 import { previewCapture } from '../../store/imports/previewCapture';
 import type { CaptureOutcome } from '../../store/imports/selectCapturePayloads';
@@ -8,8 +8,6 @@ import type { CaptureSelection, ProgressMonitor } from '../../store/imports/type
 import { settleAction, type ActionResult } from '../hooks/settleAction';
 
 const DEBOUNCE_MILLISECONDS = 200;
-
-const NO_PROGRESS: Progress = { completedCount: 0, totalCount: 0 };
 
 type CapturePreview = {
   /** The latest outcome, which stays on the screen while the next one is computed. */

@@ -3,7 +3,7 @@ import { Button } from '../../Components/Button';
 import { Dialog } from '../../Components/dialogs/Dialog';
 import { ProgressBar } from '../../Components/ProgressBar';
 import { Text } from '../../Components/Text';
-import type { Progress } from '../../models/progress';
+import { NO_PROGRESS } from '../../models/progress';
 import { useAppDispatch } from '../../store/hooks';
 import { cancelJob } from '../../store/jobs/cancelJob';
 import type { JobKind, JobState } from '../../store/jobs/jobsSlice';
@@ -21,8 +21,6 @@ const JOB_TITLES: Record<JobKind, string> = {
   savePackage: 'Saving the package',
   openPackage: 'Opening the package',
 };
-
-const NO_PROGRESS: Progress = { completedCount: 0, totalCount: 0 };
 
 function describeProgress({ progress, isCancellable }: JobState): string {
   if (!isCancellable) {

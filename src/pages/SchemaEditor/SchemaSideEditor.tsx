@@ -30,13 +30,17 @@ function useRevealRequest(): RevealRequest | null {
   return latest.reveal && { ...latest.reveal, requestId: latest.requestId };
 }
 
-/** A hidden side stays mounted, so that it keeps its cursor and its undo history. */
+/** The editor starts when its side is first shown. It then stays, with its cursor and undo history. */
 export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps): ReactElement {
   const { side, sha256, compilation } = sideState;
   const { isCompact } = useLayout();
   const fontSize = useAppSelector(selectEditorFontSize);
   const revealRequest = useRevealRequest();
   const savedText = useQuery(readContentText, { sha256 });
+  const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
+  if (isVisible && !hasBeenVisible) {
+    setHasBeenVisible(true);
+  }
 
   // After a save the draft is gone before the new content is read. The editor keeps its text.
   const [shownText, setShownText] = useState<string | null>(null);
@@ -89,7 +93,7 @@ export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps
       collapsable={false}
       style={isVisible ? styles.visible : styles.hidden}
     >
-      {renderContent()}
+      {hasBeenVisible && renderContent()}
     </View>
   );
 }

@@ -1,7 +1,11 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReplayFilter } from '../../models/replay';
 import { addJob } from '../jobs/jobsSlice';
-import { forgetAllProjects, startLoadingWorkspace } from '../workspace/workspaceSlice';
+import {
+  forgetAllProjects,
+  forgetProject,
+  startLoadingWorkspace,
+} from '../workspace/workspaceSlice';
 
 type ReplayState = {
   filter: ReplayFilter;
@@ -35,7 +39,10 @@ export const replaySlice = createSlice({
           state.cancelledProjectId = null;
         }
       })
-      .addMatcher(isAnyOf(startLoadingWorkspace, forgetAllProjects), () => initialState),
+      .addMatcher(
+        isAnyOf(startLoadingWorkspace, forgetProject, forgetAllProjects),
+        () => initialState,
+      ),
   selectors: {
     selectReplayFilter: state => state.filter,
     selectWasReplayCancelled: (state, projectId: string) => state.cancelledProjectId === projectId,
