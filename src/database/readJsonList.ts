@@ -4,7 +4,7 @@ import type { Database } from './createDatabase';
 type ListQuery = {
   /** Comma-separated. Each becomes a field of an item. */
   columns: string;
-  /** By column, an SQL expression to read in its place, such as `json(column)` for a JSON column. */
+  /** By column, an SQL expression to read instead of it, such as `json(column)` for a JSON column. */
   conversions?: Partial<Record<string, string>>;
   /** What follows FROM: one table and its WHERE clause. */
   source: string;

@@ -10,7 +10,7 @@ import { readSchemas } from './schemaRepository';
 import { listSnapshots } from './snapshotRepository';
 
 /** A run never changes, so `knownReplay` is returned as it is while it is still the latest. */
-export async function readLatestReplay(
+async function readLatestReplay(
   database: Database,
   projectId: string,
   knownReplay: LatestReplay | null = null,

@@ -22,7 +22,7 @@ export function checkDocumentSize(text: string): void {
   }
 }
 
-/** Returns the value that `operation` is about to place, unless it cannot deepen the document. */
+/** Returns the value that `operation` is about to insert, unless it cannot deepen the document. */
 export function findDeepeningValue(document: SourceDocument, operation: Operation): string | null {
   if (operation.from === null) {
     return operation.op === 'test' ? null : operation.valueText;

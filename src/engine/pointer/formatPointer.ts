@@ -1,4 +1,4 @@
-export function escapeToken(token: string): string {
+function escapeToken(token: string): string {
   return token.includes('~') || token.includes('/')
     ? token.replace(/~/g, '~0').replace(/\//g, '~1')
     : token;

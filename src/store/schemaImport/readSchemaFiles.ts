@@ -1,3 +1,4 @@
+import { BYTES_PER_MEGABYTE } from '../../engine/json/documentLimitLabel';
 import type { NamedBytes } from '../../formats/zip/types';
 import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
@@ -20,8 +21,6 @@ type ReadSchemaFilesArguments = SchemaFileSource & {
   /** The import that the files are added to. */
   baseImport?: PendingImport;
 };
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** Hands the files to the worker and deletes their temporary copies. Nothing is stored yet. */
 export const readSchemaFiles = createActionThunk(

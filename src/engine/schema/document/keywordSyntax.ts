@@ -141,16 +141,6 @@ export function getKeywordSyntax(keyword: string, draft: Draft): KeywordSyntax |
   return SYNTAX_TABLES[draft][keyword] ?? (keyword.startsWith('x-') ? ANNOTATION_SYNTAX : null);
 }
 
-/** `annotationKeywords` covers only keywords that `draft` does not define. */
-export function isAnnotationKeyword(
-  keyword: string,
-  draft: Draft,
-  annotationKeywords: readonly string[] = [],
-): boolean {
-  const syntax = getKeywordSyntax(keyword, draft);
-  return syntax === null ? annotationKeywords.includes(keyword) : syntax.role === 'annotation';
-}
-
 /** True for a keyword that can affect a result by itself or through its subschemas. */
 export function isAppliedKeyword(keyword: string, draft: Draft): boolean {
   const role = SYNTAX_TABLES[draft][keyword]?.role;

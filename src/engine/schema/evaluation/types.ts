@@ -23,7 +23,7 @@ export type Assertion<Instance = JsonValue> = {
   safeBelow?: number;
   formatMessage?(): string;
   /**
-   * The error pass of a keyword that can fail in several places. It also runs when none fails,
+   * The error pass of a keyword that can fail at several locations. It also runs when none fails,
    * unless `isKnownToFail` is true.
    */
   reportErrors?(instance: Instance, reporter: ErrorReporter, isKnownToFail?: boolean): void;
