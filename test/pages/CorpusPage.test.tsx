@@ -58,7 +58,7 @@ test('an import with a skipped file shows it with its reason', async () => {
 
   await addPayloads('Import files');
 
-  expect(await screen.findByText('Imported 1 payload, 1 with a parse error')).toBeOnTheScreen();
+  expect(await screen.findByText('Imported 1 payload with a parse error')).toBeOnTheScreen();
   expect(screen.getByText('Not UTF-8 text')).toBeOnTheScreen();
   expect(screen.getByText('latin.json')).toBeOnTheScreen();
 });

@@ -167,7 +167,7 @@ describe('compile status', () => {
     const baseline = '{"$schema":"http://json-schema.org/draft-07/schema#","format":"email"}';
     await renderSchemas({ size: PHONE, baseline });
 
-    await press('Use full JSON Schema for this project');
+    await press('Use Full JSON Schema for this project');
 
     expect(await screen.findByText('Compiled · Draft 7 · format is not checked')).toBeVisible();
   });

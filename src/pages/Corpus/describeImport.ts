@@ -6,6 +6,9 @@ export function describeImport({ payloadCount, parseErrorCount }: ImportSummary)
   if (payloadCount === 0) {
     return 'Nothing was imported';
   }
+  if (payloadCount === 1 && parseErrorCount === 1) {
+    return 'Imported 1 payload with a parse error';
+  }
   const total = `Imported ${formatQuantity(payloadCount, 'payload')}`;
   return parseErrorCount === 0
     ? total

@@ -1,7 +1,7 @@
 import { formatLongPointer } from '../../Components/formatters/formatLongPointer';
 import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
-import { formatCount } from '../../models/formatCount';
+import { formatCount, formatQuantity } from '../../models/formatCount';
 import { DIRECTION_APPEARANCE, DIRECTIONS } from './directionAppearance';
 
 const MAX_NAME_LENGTH = 80;
@@ -33,10 +33,15 @@ export function describeChange(row: DiffRow): string {
   return `${label}: ${formatChangeName(row)}, ${values}`;
 }
 
-/** For example "3 tighten, 1 loosen". */
+/** For example "3 tighten, 1 loosen, 2 changes". */
 export function formatDirectionCounts(rows: DiffRow[]): string {
   return DIRECTIONS.flatMap(direction => {
     const count = rows.filter(row => row.direction === direction).length;
-    return count === 0 ? [] : `${formatCount(count)} ${direction}`;
+    if (count === 0) {
+      return [];
+    }
+    return direction === 'change'
+      ? formatQuantity(count, 'change')
+      : `${formatCount(count)} ${direction}`;
   }).join(', ');
 }

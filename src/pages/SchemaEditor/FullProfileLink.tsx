@@ -23,7 +23,7 @@ export function FullProfileLink({
   return (
     <LinkButton
       {...linkProps}
-      label="Use full JSON Schema for this project"
+      label="Use Full JSON Schema for this project"
       onPress={() => setProfile('full')}
     />
   );

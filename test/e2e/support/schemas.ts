@@ -37,7 +37,7 @@ export async function importSchemaFile(page: Page, side: SideLabel, file: TestFi
 }
 
 export async function acceptFullProfile(page: Page): Promise<void> {
-  const offer = page.getByRole('button', { name: 'Use full JSON Schema for this project' });
+  const offer = page.getByRole('button', { name: 'Use Full JSON Schema for this project' });
   await offer.click();
   await expect(offer).toBeHidden();
 }
