@@ -7,16 +7,18 @@ import type { OperationName } from '../../engine/patch/types';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { PAGE_PADDING, radii, spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { useLayout } from '../../theme/useLayout';
 import { OPERATION_NAMES } from './appendSnippet';
 
 export function SnippetBar({ onInsert }: { onInsert(op: OperationName): void }): ReactElement {
   const styles = useStyles();
+  const { isCompact, isShort } = useLayout();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
-      style={styles.scroller}
+      style={[styles.scroller, isShort && !isCompact && styles.scrollerBesideOptions]}
       contentContainerStyle={styles.content}
     >
       {OPERATION_NAMES.map(op => (
@@ -35,6 +37,7 @@ export function SnippetBar({ onInsert }: { onInsert(op: OperationName): void }):
 
 const useStyles = createStylesHook(({ colors }) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
+  scrollerBesideOptions: { marginRight: PAGE_PADDING },
   content: { gap: 6, paddingHorizontal: PAGE_PADDING },
   chip: {
     flexDirection: 'row',
