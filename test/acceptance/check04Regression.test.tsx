@@ -1,21 +1,21 @@
 import { screen, within } from '@testing-library/react-native';
 import { AMOUNT_BASELINE, AMOUNT_CANDIDATE } from '../support/orderFixtures';
-import { press, renderWorkspace, typeText } from '../support/renderApp';
+import { pressControl, renderWorkspace, typeText } from '../support/renderApp';
 
 async function enterSchema(side: string, text: string) {
-  await press('Schema Bay', 'tab');
-  await press(new RegExp(`^${side}`), 'tab');
+  await pressControl('Schema Bay', 'tab');
+  await pressControl(new RegExp(`^${side}`), 'tab');
   await typeText(`${side} schema`, text);
-  await press('Save');
+  await pressControl('Save');
 }
 
 async function enterPayload(text: string) {
-  await press('Corpus', 'tab');
-  await press('Add payloads');
-  await press('New payload');
+  await pressControl('Corpus', 'tab');
+  await pressControl('Add payloads');
+  await pressControl('New payload');
   await typeText('Payload text', text);
-  await press('Save');
-  await press('Back');
+  await pressControl('Save');
+  await pressControl('Back');
 }
 
 test('Check 4: Regression', async () => {
@@ -25,10 +25,10 @@ test('Check 4: Regression', async () => {
   await enterPayload('{"amount":5}');
   await enterPayload('{"amount":0}');
 
-  await press('Replay');
+  await pressControl('Replay');
 
   expect(await screen.findByRole('button', { name: /^payload-1\.json, Stable/ })).toBeVisible();
-  await press(/^payload-2\.json, Regression/);
+  await pressControl(/^payload-2\.json, Regression/);
   const error = within(await screen.findByRole('button', { name: /must be > 0/ }));
   expect(error.getByText('/amount')).toBeVisible();
   expect(error.getByText('exclusiveMinimum')).toBeVisible();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import { applyInverse, startDryRun } from '../support/patchSteps';
-import { PHONE, press, renderWorkspace, TABLET_LANDSCAPE } from '../support/renderApp';
+import { PHONE, pressControl, renderWorkspace, TABLET_LANDSCAPE } from '../support/renderApp';
 import { getWorkspace, readPayloadTexts } from '../support/startStore';
 
 describe.each([PHONE, TABLET_LANDSCAPE])('at width $width', size => {
@@ -10,7 +10,7 @@ describe.each([PHONE, TABLET_LANDSCAPE])('at width $width', size => {
     const { store } = await renderWorkspace({ ...AMOUNT_PROJECT, section: 'patch', size });
 
     await startDryRun('[{"op":"replace","path":"/amount","value":10}]', 'free.json');
-    await press('Apply to 1 payload');
+    await pressControl('Apply to 1 payload');
 
     expect(await screen.findByText('Applied to 1 payload')).toBeOnTheScreen();
     expect(await readPayloadTexts(store)).toEqual({

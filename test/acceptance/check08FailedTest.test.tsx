@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getPatchRunStatus } from '../../src/models/patchRun';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import { startDryRun } from '../support/patchSteps';
-import { PHONE, press, renderWorkspace, TABLET_LANDSCAPE } from '../support/renderApp';
+import { PHONE, pressControl, renderWorkspace, TABLET_LANDSCAPE } from '../support/renderApp';
 import { getWorkspace, readPayloadTexts } from '../support/startStore';
 
 const PATCH_TEXT =
@@ -13,7 +13,7 @@ describe.each([PHONE, TABLET_LANDSCAPE])('at width $width', size => {
     const { store } = await renderWorkspace({ ...AMOUNT_PROJECT, section: 'patch', size });
 
     await startDryRun(PATCH_TEXT, 'free.json');
-    await press('Apply and record the failure');
+    await pressControl('Apply and record the failure');
 
     expect(await screen.findByText('Failed at index 0')).toBeOnTheScreen();
     expect(getWorkspace(store).patchRuns.map(getPatchRunStatus)).toEqual(['failed']);

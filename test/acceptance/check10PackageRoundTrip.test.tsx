@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { AMOUNT_BASELINE, AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
 import { applyInverse, startDryRun } from '../support/patchSteps';
-import { press, renderWorkspace, TABLET_LANDSCAPE, typeText } from '../support/renderApp';
+import { pressControl, renderWorkspace, TABLET_LANDSCAPE, typeText } from '../support/renderApp';
 import { getWorkspace, readPayloadTexts } from '../support/startStore';
 
 test('Check 10: Package round trip', async () => {
@@ -11,23 +11,23 @@ test('Check 10: Package round trip', async () => {
     section: 'patch',
     size: TABLET_LANDSCAPE,
   });
-  await press('Snapshot');
+  await pressControl('Snapshot');
   await typeText('Label', 'v1');
-  await press('Create');
+  await pressControl('Create');
   await startDryRun('[{"op":"replace","path":"/amount","value":10}]', 'free.json');
-  await press('Apply to 1 payload');
-  await press('Save package');
-  await press('Back to projects');
-  await press('Actions for Orders');
-  await press('Delete');
-  await press('Delete');
+  await pressControl('Apply to 1 payload');
+  await pressControl('Save package');
+  await pressControl('Back to projects');
+  await pressControl('Actions for Orders');
+  await pressControl('Delete');
+  await pressControl('Delete');
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
 
   const [{ name, bytes }] = services.fileService.savedFiles;
   services.fileService.pickNext([{ name, content: bytes }]);
-  await press('Open package');
+  await pressControl('Open package');
 
-  await press('Snapshots', 'tab');
+  await pressControl('Snapshots', 'tab');
   expect(await screen.findByRole('heading', { name: 'v1' })).toBeOnTheScreen();
   expect(getWorkspace(store).schemas).toMatchObject({
     baseline: { sha256: computeSha256(AMOUNT_BASELINE) },
@@ -38,8 +38,8 @@ test('Check 10: Package round trip', async () => {
     'free.json': '{"amount":10}',
   });
 
-  await press('Patch Lab', 'tab');
-  await press(/, Applied, /);
+  await pressControl('Patch Lab', 'tab');
+  await pressControl(/, Applied, /);
   await applyInverse();
 
   expect(await readPayloadTexts(store)).toEqual(AMOUNT_PROJECT.payloads);

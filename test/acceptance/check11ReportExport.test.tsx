@@ -1,13 +1,13 @@
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
-import { press, renderWorkspace } from '../support/renderApp';
+import { pressControl, renderWorkspace } from '../support/renderApp';
 
 test('Check 11: Report export', async () => {
   const { services } = await renderWorkspace({ ...AMOUNT_PROJECT, isReplayed: true });
 
-  await press('More actions');
-  await press('Export report');
-  await press('Markdown', 'tab');
-  await press('Export');
+  await pressControl('More actions');
+  await pressControl('Export report');
+  await pressControl('Markdown', 'tab');
+  await pressControl('Export');
 
   const [{ name, bytes }] = services.shareService.sharedFiles;
   const text = Buffer.from(bytes).toString();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import { applyInverse, startDryRun } from '../support/patchSteps';
-import { press, renderWorkspace, TABLET_LANDSCAPE, typeText } from '../support/renderApp';
+import { pressControl, renderWorkspace, TABLET_LANDSCAPE, typeText } from '../support/renderApp';
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 
@@ -16,42 +16,42 @@ test('Check 12: No network', async () => {
   const { services } = await renderWorkspace({ ...AMOUNT_PROJECT, size: TABLET_LANDSCAPE });
 
   services.fileService.pickNext([{ name: 'orders.jsonl', content: '{"amount":-1}\n{"amount":2}' }]);
-  await press('Add payloads');
-  await press('Import a capture');
-  await press('Import 2 payloads');
+  await pressControl('Add payloads');
+  await pressControl('Import a capture');
+  await pressControl('Import 2 payloads');
 
-  await press('Schema Bay', 'tab');
-  await press('Candidate', 'tab');
+  await pressControl('Schema Bay', 'tab');
+  await pressControl('Candidate', 'tab');
   await typeText('Candidate schema', '{"properties":{"amount":{"type":"number","minimum":1}}}');
-  await press('Save');
+  await pressControl('Save');
 
-  await press(/^Replay/, 'tab');
-  await press('Replay');
-  await press(/^free\.json, Regression/);
-  await press(/^Diff/, 'tab');
+  await pressControl(/^Replay/, 'tab');
+  await pressControl('Replay');
+  await pressControl(/^free\.json, Regression/);
+  await pressControl(/^Diff/, 'tab');
   expect(await screen.findByRole('button', { name: /^Breaks 2 payloads/ })).toBeOnTheScreen();
 
-  await press('Snapshot');
+  await pressControl('Snapshot');
   await typeText('Label', 'v1');
-  await press('Create');
-  await press(/^Patch Lab/, 'tab');
+  await pressControl('Create');
+  await pressControl(/^Patch Lab/, 'tab');
   await startDryRun('[{"op":"replace","path":"/amount","value":10}]');
-  await press('Apply to 4 payloads');
+  await pressControl('Apply to 4 payloads');
   await applyInverse();
-  await press(/^Snapshots/, 'tab');
-  await press('Restore & replay v1');
-  await press('Restore & replay');
+  await pressControl(/^Snapshots/, 'tab');
+  await pressControl('Restore & replay v1');
+  await pressControl('Restore & replay');
 
-  await press('Export report');
-  await press('Export');
+  await pressControl('Export report');
+  await pressControl('Export');
   const [report] = services.shareService.sharedFiles;
   expect(Buffer.from(report.bytes).toString()).toContain('| Regression | 2 |');
 
-  await press('Save package');
+  await pressControl('Save package');
   const [{ name, bytes }] = services.fileService.savedFiles;
-  await press('Back to projects');
+  await pressControl('Back to projects');
   services.fileService.pickNext([{ name, content: bytes }]);
-  await press('Open package');
+  await pressControl('Open package');
   expect(await screen.findByRole('button', { name: /^orders-line-2\.json, / })).toBeOnTheScreen();
 
   expect(accessNetwork).not.toHaveBeenCalled();

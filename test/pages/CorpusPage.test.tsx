@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { selectLocation } from '../../src/store/navigation/navigationSlice';
 import { createNumberLines } from '../store/imports/importHarness';
-import { findToast, press, renderWorkspace, typeText } from '../support/renderApp';
+import { findToast, pressControl, renderWorkspace, typeText } from '../support/renderApp';
 import { getWorkspace, readPayloadTexts } from '../support/startStore';
 
 const PAYLOADS = { 'order-1.json': '{}', 'order-2.json': '[]', 'refund.json': '1' };
@@ -11,8 +11,8 @@ function getFileNames(store) {
 }
 
 async function addPayloads(menuLabel: string) {
-  await press('Add payloads');
-  await press(menuLabel);
+  await pressControl('Add payloads');
+  await pressControl(menuLabel);
 }
 
 test('a row has the name, size, fingerprint and parse status', async () => {
@@ -26,7 +26,7 @@ test('a row has the name, size, fingerprint and parse status', async () => {
 test('with payloads added, the next step opens the schema that is still empty', async () => {
   const { store } = await renderWorkspace({ payloads: PAYLOADS, baseline: 'true' });
 
-  await press(/^Step 2: Set the schemas/);
+  await pressControl(/^Step 2: Set the schemas/);
 
   expect(selectLocation(store.getState()).section).toBe('schemas');
   expect(store.getState().navigation.schemaSide).toBe('candidate');
@@ -44,7 +44,7 @@ test('Paste opens an editor for pasting into when the clipboard cannot be read',
 
   await addPayloads('Paste');
   await typeText('Payload text', '[1]');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await readPayloadTexts(store)).toEqual({ 'payload-1.json': '[1]' });
 });
@@ -86,10 +86,10 @@ test('Select all and Delete remove only the matches of the search', async () => 
   const { store } = await renderWorkspace({ payloads: PAYLOADS });
 
   await typeText('Search payloads', 'ORDER');
-  await press('Select');
-  await press('Select all');
-  await press('Delete 2');
-  await press('Delete');
+  await pressControl('Select');
+  await pressControl('Select all');
+  await pressControl('Delete 2');
+  await pressControl('Delete');
 
   expect(getFileNames(store)).toEqual(['refund.json']);
 });
@@ -97,10 +97,10 @@ test('Select all and Delete remove only the matches of the search', async () => 
 test("a row's menu renames the payload", async () => {
   const { store } = await renderWorkspace({ payloads: { 'a.json': '{}' } });
 
-  await press('Actions for a.json');
-  await press('Rename');
+  await pressControl('Actions for a.json');
+  await pressControl('Rename');
   await typeText('File name', 'b.json');
-  await press('Rename');
+  await pressControl('Rename');
 
   expect(getFileNames(store)).toEqual(['b.json']);
 });
@@ -110,7 +110,7 @@ test('a full project says so and takes no more payloads', async () => {
   services.fileService.pickNext([{ name: 'A.JSONL', content: createNumberLines(2001) }]);
 
   await addPayloads('Import files');
-  await press('Import first 2,000');
+  await pressControl('Import first 2,000');
 
   expect(await screen.findByText('This project is full.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add payloads' })).toBeDisabled();

@@ -7,7 +7,7 @@ import { runReplay } from '../../src/store/replay/runReplay';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
-import { press, renderWorkspace, settle } from '../support/renderApp';
+import { pressControl, renderWorkspace, waitUntilSettled } from '../support/renderApp';
 import { getPayloadId, type ProjectSeed } from '../support/startStore';
 
 const SCHEMA_LINK = 'Show /properties/amount/exclusiveMinimum in the candidate';
@@ -19,7 +19,7 @@ function renderReplay(seed: ProjectSeed = {}) {
 /** Opens the evidence of `free.json`. */
 async function renderEvidence(seed: ProjectSeed = {}) {
   const { store, services, projectId } = await renderReplay(seed);
-  await press(/^free\.json, /);
+  await pressControl(/^free\.json, /);
   await screen.findByText('Fingerprints (SHA-256)');
   return {
     store,
@@ -34,7 +34,7 @@ describe('an error', () => {
   test('opens the payload at its pointer', async () => {
     const { getTopDetail } = await renderEvidence();
 
-    await press(/must be > 0/);
+    await pressControl(/must be > 0/);
 
     expect(getTopDetail()).toMatchObject({ kind: 'payloadEditor', reveal: { pointer: '/amount' } });
   });
@@ -42,7 +42,7 @@ describe('an error', () => {
   test('opens Schema Bay at its keyword', async () => {
     const { store } = await renderEvidence();
 
-    await press(SCHEMA_LINK);
+    await pressControl(SCHEMA_LINK);
 
     expect(selectSchemaReveal(store.getState())).toEqual({
       pointer: '/properties/amount/exclusiveMinimum',
@@ -51,9 +51,11 @@ describe('an error', () => {
 
   test('opens the replayed schema once that side has changed', async () => {
     const { store, projectId, getTopDetail } = await renderEvidence();
-    await settle(() => store.dispatch(saveSchema({ projectId, side: 'candidate', text: '{}' })));
+    await waitUntilSettled(() =>
+      store.dispatch(saveSchema({ projectId, side: 'candidate', text: '{}' })),
+    );
 
-    await press(SCHEMA_LINK);
+    await pressControl(SCHEMA_LINK);
 
     expect(getTopDetail()).toMatchObject({
       kind: 'document',
@@ -64,7 +66,7 @@ describe('an error', () => {
   test('drafts a patch', async () => {
     const { store } = await renderEvidence();
 
-    await press('Draft a patch');
+    await pressControl('Draft a patch');
 
     expect(selectLocation(store.getState()).section).toBe('patch');
   });
@@ -80,7 +82,7 @@ describe('an error', () => {
     });
     expect(screen.queryByText(/must have property "iban"/)).toBeNull();
 
-    await press('Show other branches');
+    await pressControl('Show other branches');
 
     expect(await screen.findByText('(root) must have property "iban"')).toBeVisible();
   });
@@ -88,10 +90,10 @@ describe('an error', () => {
   test('stays readable when its source lines fail, and they can be retried', async () => {
     const { services } = await renderReplay();
     services.engineWorker.failNextTask('describeErrors');
-    await press(/^free\.json, /);
+    await pressControl(/^free\.json, /);
     expect(await screen.findByText('exclusiveMinimum')).toBeVisible();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByLabelText('Line 1, error: {"amount":0}')).toBeVisible();
   });
@@ -135,17 +137,17 @@ test('omitted errors are counted in the heading and after the last error', () =>
 test('a fingerprint is copied in full', async () => {
   const { services } = await renderEvidence();
 
-  await press(/^Copy Payload fingerprint/);
+  await pressControl(/^Copy Payload fingerprint/);
 
   expect(await services.clipboard.readText()).toBe(computeSha256('{"amount":0}'));
 });
 
 test('Next stays within the filter', async () => {
   await renderReplay({ payloads: { ...AMOUNT_PROJECT.payloads, 'refund.json': '{"amount":-1}' } });
-  await press('Regression 2', 'radio');
-  await press(/^free\.json, /);
+  await pressControl('Regression 2', 'radio');
+  await pressControl(/^free\.json, /);
 
-  await press('Next payload');
+  await pressControl('Next payload');
 
   expect(screen.getByText('Evidence · 2 of 2')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Next payload' })).toBeDisabled();
@@ -155,9 +157,11 @@ describe('after the payload has changed', () => {
   test('the source lines are those that were replayed', async () => {
     const { store, projectId } = await renderReplay();
     const payloadId = getPayloadId(store, 'free.json');
-    await settle(() => store.dispatch(savePayload({ projectId, payloadId, text: '{"amount":9}' })));
+    await waitUntilSettled(() =>
+      store.dispatch(savePayload({ projectId, payloadId, text: '{"amount":9}' })),
+    );
 
-    await press(/^free\.json, /);
+    await pressControl(/^free\.json, /);
 
     expect(await screen.findByLabelText('Line 1, error: {"amount":0}')).toBeVisible();
     expect(screen.getByText('Edited since this replay.')).toBeVisible();
@@ -165,19 +169,23 @@ describe('after the payload has changed', () => {
 
   test('Replay now shows the new verdict', async () => {
     const { store, projectId, payloadId } = await renderEvidence();
-    await settle(() => store.dispatch(savePayload({ projectId, payloadId, text: '{"amount":9}' })));
+    await waitUntilSettled(() =>
+      store.dispatch(savePayload({ projectId, payloadId, text: '{"amount":9}' })),
+    );
 
-    await press('Replay now');
+    await pressControl('Replay now');
 
     expect(await screen.findByText('Passes baseline and candidate')).toBeVisible();
   });
 
   test('a deleted payload can be viewed but not edited', async () => {
     const { store, projectId, payloadId, getTopDetail } = await renderEvidence();
-    await settle(() => store.dispatch(deletePayloads({ projectId, payloadIds: [payloadId] })));
+    await waitUntilSettled(() =>
+      store.dispatch(deletePayloads({ projectId, payloadIds: [payloadId] })),
+    );
     expect(screen.queryByText('Edit payload')).toBeNull();
 
-    await press('View text');
+    await pressControl('View text');
 
     expect(getTopDetail()).toMatchObject({
       kind: 'document',
@@ -187,9 +195,11 @@ describe('after the payload has changed', () => {
 
   test('a deleted payload has no evidence in the next run', async () => {
     const { store, projectId, payloadId } = await renderEvidence();
-    await settle(() => store.dispatch(deletePayloads({ projectId, payloadIds: [payloadId] })));
+    await waitUntilSettled(() =>
+      store.dispatch(deletePayloads({ projectId, payloadIds: [payloadId] })),
+    );
 
-    await settle(() => store.dispatch(runReplay({ projectId })));
+    await waitUntilSettled(() => store.dispatch(runReplay({ projectId })));
 
     expect(await screen.findByText('Not in the latest replay')).toBeVisible();
   });

@@ -4,15 +4,21 @@ import { selectFirstDetail } from '../../src/store/navigation/navigationSlice';
 import { savePackage } from '../../src/store/packages/savePackage';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { MINIMAL_FILES, zipFiles } from '../store/packages/packageHarness';
-import { press, renderApp, renderWorkspace, settle, typeText } from '../support/renderApp';
+import {
+  pressControl,
+  renderApp,
+  renderWorkspace,
+  waitUntilSettled,
+  typeText,
+} from '../support/renderApp';
 import { getProjects, getWorkspace, readPayloadTexts, readText } from '../support/startStore';
 
 const ORDER_FILE = { name: 'order.json', content: '{"amount":5}' };
 const PACKAGE_FILE = { name: 'Orders.jsonforge', content: zipFiles(MINIMAL_FILES) };
 
 async function openFiles(services, ...files) {
-  await settle(() => files.forEach(services.fileService.openFromAnotherApp));
-  await settle();
+  await waitUntilSettled(() => files.forEach(services.fileService.openFromAnotherApp));
+  await waitUntilSettled();
 }
 
 test('a package that launches the app opens as a project', async () => {
@@ -32,7 +38,7 @@ test('a JSON file becomes a payload of the open project', async () => {
   const { store, services } = await renderWorkspace();
   await openFiles(services, ORDER_FILE);
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await readPayloadTexts(store)).toEqual({ 'order.json': '{"amount":5}' });
   expect(services.fileService.countTemporaryFiles()).toBe(0);
@@ -42,10 +48,10 @@ test('a JSON file becomes the candidate of a new project that is named after it'
   const { store, services } = await renderWorkspace();
   await openFiles(services, { name: 'invoice.json', content: '{"type":"object"}' });
 
-  await press('Candidate', 'tab');
-  await press('New project', 'radio');
-  await press('Continue');
-  await press('Create');
+  await pressControl('Candidate', 'tab');
+  await pressControl('New project', 'radio');
+  await pressControl('Continue');
+  await pressControl('Create');
 
   const { project, schemas } = getWorkspace(store);
   expect(project.name).toBe('invoice');
@@ -56,7 +62,7 @@ test('a capture opens its preview, and the next file waits for it', async () => 
   const { store, services } = await renderWorkspace();
   await openFiles(services, { name: 'calls', content: '[1]\n[2]\n' }, ORDER_FILE);
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(selectFirstDetail(store.getState())).toMatchObject({ kind: 'captureImport' });
   expect(screen.getByText('“order.json” is waiting')).toBeOnTheScreen();
@@ -66,7 +72,7 @@ test('Cancel deletes the copy', async () => {
   const { services } = await renderWorkspace();
   await openFiles(services, ORDER_FILE);
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(services.fileService.countTemporaryFiles()).toBe(0);
 });
@@ -83,11 +89,11 @@ test('a file waits until unsaved text is saved', async () => {
   const { store, services } = await renderWorkspace({ section: 'schemas' });
   await typeText('Baseline schema', 'true');
   await openFiles(services, PACKAGE_FILE);
-  await press('OK');
+  await pressControl('OK');
   expect(selectDrafts(store.getState())).toMatchObject([{ text: 'true' }]);
 
-  await press('Save');
-  await settle();
+  await pressControl('Save');
+  await waitUntilSettled();
 
   expect(getWorkspace(store).project.name).toBe('Orders (2)');
 });
@@ -95,12 +101,12 @@ test('a file waits until unsaved text is saved', async () => {
 test('a file waits until a job has ended', async () => {
   const { store, services, projectId } = await renderWorkspace();
   const task = services.engineWorker.pauseNextTask('encodeZipEntries');
-  await settle(() => store.dispatch(savePackage({ projectId })));
+  await waitUntilSettled(() => store.dispatch(savePackage({ projectId })));
   await openFiles(services, PACKAGE_FILE);
   expect(getProjects(store)).toHaveLength(1);
 
-  await settle(task.resume);
-  await settle();
+  await waitUntilSettled(task.resume);
+  await waitUntilSettled();
 
   expect(services.fileService.savedFiles).toHaveLength(1);
   expect(getProjects(store)).toHaveLength(2);

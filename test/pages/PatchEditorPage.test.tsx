@@ -8,10 +8,10 @@ import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import { applyInverse, chooseTarget, startDryRun } from '../support/patchSteps';
 import {
   findToast,
-  press,
+  pressControl,
   renderApp,
   renderWorkspace,
-  settle,
+  waitUntilSettled,
   TABLET_LANDSCAPE,
   typeText,
 } from '../support/renderApp';
@@ -45,7 +45,7 @@ describe('the editor', () => {
   test('inserts a snippet', async () => {
     await renderPatchLab();
 
-    await press('Insert remove operation');
+    await pressControl('Insert remove operation');
 
     expect(JSON.parse(getEditorText())).toEqual([{ op: 'remove', path: '/member' }]);
   });
@@ -63,8 +63,8 @@ describe('the editor', () => {
     const { store } = await renderPatchLab();
     await typeText('Patch editor', SET_AMOUNT);
 
-    await settle(() => store.dispatch(showSection('more')));
-    await settle(() => store.dispatch(showSection('patch')));
+    await waitUntilSettled(() => store.dispatch(showSection('more')));
+    await waitUntilSettled(() => store.dispatch(showSection('patch')));
 
     expect(getEditorText()).toBe(SET_AMOUNT);
   });
@@ -72,11 +72,13 @@ describe('the editor', () => {
   test('keeps the patch after a restart', async () => {
     const { store, services, projectId } = await renderPatchLab();
     await typeText('Patch editor', SET_AMOUNT);
-    await settle(() => store.dispatch(storeDrafts()));
+    await waitUntilSettled(() => store.dispatch(storeDrafts()));
     screen.unmount();
 
     const restarted = await renderApp({ services: (await restartStore(services)).services });
-    await settle(() => restarted.store.dispatch(showProject({ projectId, section: 'patch' })));
+    await waitUntilSettled(() =>
+      restarted.store.dispatch(showProject({ projectId, section: 'patch' })),
+    );
 
     expect(await screen.findByDisplayValue(SET_AMOUNT)).toBeOnTheScreen();
   });
@@ -87,7 +89,7 @@ describe('the target picker', () => {
     await renderPatchLab();
     await typeText('Patch editor', SET_AMOUNT);
 
-    await press('Dry run');
+    await pressControl('Dry run');
 
     await expectText('Choose targets');
   });
@@ -103,11 +105,11 @@ describe('the target picker', () => {
 
   test('chooses the matches of a search', async () => {
     await renderPatchLab();
-    await press(/^Targets:/);
+    await pressControl(/^Targets:/);
 
     await typeText('Search payloads', 'PAID');
-    await press('All matches', 'checkbox');
-    await press('Done');
+    await pressControl('All matches', 'checkbox');
+    await pressControl('Done');
 
     await expectButton('Targets: paid.json');
   });
@@ -117,11 +119,11 @@ describe('the target picker', () => {
     ['By cause', '/amount'],
   ])('chooses the payloads of a replay %s', async (tab, choice) => {
     await renderPatchLab({ isReplayed: true });
-    await press(/^Targets:/);
+    await pressControl(/^Targets:/);
 
-    await press(tab, 'tab');
-    await press(choice, 'radio');
-    await press('Done');
+    await pressControl(tab, 'tab');
+    await pressControl(choice, 'radio');
+    await pressControl('Done');
 
     await expectButton('Targets: free.json');
   });
@@ -132,7 +134,7 @@ describe('the dry run', () => {
     await renderPatchLab();
     await startDryRun(SET_AMOUNT);
 
-    await press('Next payload');
+    await pressControl('Next payload');
 
     expect(await screen.findByLabelText('Operation 0, replace /amount, was 0')).toBeOnTheScreen();
     expect(screen.getByLabelText('Line 1, added: {"amount":10}')).toBeOnTheScreen();
@@ -158,7 +160,7 @@ describe('the dry run', () => {
     await renderPatchLab();
     await startDryRun(SET_AMOUNT, 'free.json');
 
-    await press(/View resulting document/);
+    await pressControl(/View resulting document/);
 
     expect(await screen.findByDisplayValue('{"amount":10}')).toBeOnTheScreen();
   });
@@ -166,7 +168,7 @@ describe('the dry run', () => {
   test('warns of a target with unsaved edits', async () => {
     const { store, projectId } = await renderPatchLab();
     const draftKey = `payload:${getPayloadId(store, 'free.json')}` as const;
-    await settle(() => store.dispatch(setDraftText({ projectId, draftKey, text: '{}' })));
+    await waitUntilSettled(() => store.dispatch(setDraftText({ projectId, draftKey, text: '{}' })));
 
     await startDryRun(SET_AMOUNT);
 
@@ -199,9 +201,9 @@ describe('Apply', () => {
     await renderPatchLab({ payloads: { ...AMOUNT_PROJECT.payloads, 'empty.json': '{}' } });
     await startDryRun(SET_AMOUNT);
 
-    await press('Apply to 2 payloads');
+    await pressControl('Apply to 2 payloads');
     await expectText('Apply to 2, leave 1 unchanged?');
-    await press('Apply to 2');
+    await pressControl('Apply to 2');
 
     await expectText('Partly applied, failed at index 0');
     await expectButton('Apply inverse');
@@ -210,10 +212,10 @@ describe('Apply', () => {
   test('keeps only the failed payloads as targets after a mixed outcome', async () => {
     await renderPatchLab({ payloads: { ...AMOUNT_PROJECT.payloads, 'empty.json': '{}' } });
     await startDryRun(SET_AMOUNT);
-    await press('Apply to 2 payloads');
-    await press('Apply to 2');
+    await pressControl('Apply to 2 payloads');
+    await pressControl('Apply to 2');
 
-    await press('Back');
+    await pressControl('Back');
 
     await expectButton('Targets: empty.json');
   });
@@ -221,11 +223,11 @@ describe('Apply', () => {
   test('lists a mixed outcome in the history as failed and partly applied', async () => {
     await renderPatchLab({ payloads: { ...AMOUNT_PROJECT.payloads, 'empty.json': '{}' } });
     await startDryRun(SET_AMOUNT);
-    await press('Apply to 2 payloads');
-    await press('Apply to 2');
+    await pressControl('Apply to 2 payloads');
+    await pressControl('Apply to 2');
 
-    await press('Back');
-    await press('History', 'tab');
+    await pressControl('Back');
+    await pressControl('History', 'tab');
 
     await expectButton(/^replace \/amount, Failed, Partly applied, 2 applied, 1 failed/);
   });
@@ -235,7 +237,7 @@ describe('Apply', () => {
     await startDryRun(SET_AMOUNT);
     corruptInverses(services);
 
-    await press('Apply to 2 payloads');
+    await pressControl('Apply to 2 payloads');
 
     await expectText(
       'The inverse patch did not restore “paid.json” exactly, so nothing was changed.',
@@ -247,15 +249,15 @@ describe('a stored run', () => {
   async function renderAppliedRun() {
     const app = await renderPatchLab();
     await startDryRun(SET_AMOUNT);
-    await press('Apply to 2 payloads');
+    await pressControl('Apply to 2 payloads');
     return app;
   }
 
   test('is listed in the history', async () => {
     await renderAppliedRun();
 
-    await press('Back');
-    await press('History', 'tab');
+    await pressControl('Back');
+    await pressControl('History', 'tab');
 
     await expectButton(/^replace \/amount, Applied, 2 applied/);
   });
@@ -263,7 +265,7 @@ describe('a stored run', () => {
   test('lists a conflict and reverts the other targets', async () => {
     const { store, projectId } = await renderAppliedRun();
     const payloadId = getPayloadId(store, 'paid.json');
-    await settle(() => store.dispatch(savePayload({ projectId, payloadId, text: '{}' })));
+    await waitUntilSettled(() => store.dispatch(savePayload({ projectId, payloadId, text: '{}' })));
 
     await applyInverse();
 
@@ -277,7 +279,7 @@ describe('a stored run', () => {
   test('shows the pre-states that it recorded', async () => {
     await renderAppliedRun();
 
-    await press(/^paid.json, Applied/);
+    await pressControl(/^paid.json, Applied/);
 
     expect(await screen.findByLabelText('Operation 0, replace /amount, was 5')).toBeOnTheScreen();
   });
@@ -285,9 +287,9 @@ describe('a stored run', () => {
   test('is deleted after a question', async () => {
     const { store } = await renderAppliedRun();
 
-    await press('Run actions');
-    await press('Delete run');
-    await press('Delete');
+    await pressControl('Run actions');
+    await pressControl('Delete run');
+    await pressControl('Delete');
 
     expect(getWorkspace(store).patchRuns).toEqual([]);
   });
@@ -301,14 +303,14 @@ describe('Draft a patch', () => {
       section: 'replay',
       isReplayed: true,
     });
-    await press(/must have property "sku"/);
+    await pressControl(/must have property "sku"/);
     return app;
   }
 
   test('leaves wildcards off, and says that they are', async () => {
     await renderCause('{"items":{"required":["sku"],"properties":{"sku":{"default":""}}}}');
 
-    await press('Draft a patch for this cause');
+    await pressControl('Draft a patch for this cause');
 
     await expectText('Wildcards are off.');
     expect(screen.getByRole('switch', { name: 'Wildcards' })).not.toBeChecked();
@@ -317,7 +319,7 @@ describe('Draft a patch', () => {
   test('asks for a value that the schema does not suggest', async () => {
     await renderCause('{"items":{"required":["sku"]}}');
 
-    await press('Draft a patch for this cause');
+    await pressControl('Draft a patch for this cause');
 
     await expectText('Replace FILL_IN with a value.');
   });
@@ -325,10 +327,10 @@ describe('Draft a patch', () => {
   test('keeps an existing patch unless the user agrees to replace it', async () => {
     const { store, projectId } = await renderCause('{"items":{"required":["sku"]}}');
     const address = { projectId, draftKey: 'patch' } as const;
-    await settle(() => store.dispatch(setDraftText({ ...address, text: SET_AMOUNT })));
+    await waitUntilSettled(() => store.dispatch(setDraftText({ ...address, text: SET_AMOUNT })));
 
-    await press('Draft a patch for this cause');
-    await press('Cancel');
+    await pressControl('Draft a patch for this cause');
+    await pressControl('Cancel');
 
     expect(selectDraftText(store.getState(), address)).toBe(SET_AMOUNT);
   });

@@ -5,7 +5,12 @@ import { selectLocation, selectSchemaReveal } from '../../src/store/navigation/n
 import { setReplayFilter } from '../../src/store/replay/replaySlice';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { AMOUNT_BASELINE, AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
-import { press, renderWorkspace, settle, TABLET_LANDSCAPE } from '../support/renderApp';
+import {
+  pressControl,
+  renderWorkspace,
+  waitUntilSettled,
+  TABLET_LANDSCAPE,
+} from '../support/renderApp';
 import { getPayloadId } from '../support/startStore';
 
 const OUTSIDE_SUBSET = '{"dependentSchemas":{}}';
@@ -27,7 +32,7 @@ function listMatrixRows() {
 async function startPausedReplay(options: Parameters<typeof renderWorkspace>[0]) {
   const { store, services, projectId } = await renderReplay(options);
   const { resume } = services.engineWorker.pauseNextTask('replayPayloads');
-  await press('Replay');
+  await pressControl('Replay');
   return { store, projectId, resume };
 }
 
@@ -35,7 +40,7 @@ describe('without results', () => {
   test('a project without payloads leads to Corpus', async () => {
     const { store } = await renderReplay({ payloads: {}, isReplayed: false });
 
-    await press('Go to Corpus');
+    await pressControl('Go to Corpus');
 
     expect(selectLocation(store.getState()).section).toBe('corpus');
   });
@@ -43,7 +48,7 @@ describe('without results', () => {
   test('the first replay fills the matrix, regressions first', async () => {
     await renderReplay({ isReplayed: false });
 
-    await press('Replay 2 payloads');
+    await pressControl('Replay 2 payloads');
 
     await screen.findByText('1 payload would break');
     expect(listMatrixRows()).toEqual(['free.json, Regression', 'paid.json, Stable']);
@@ -55,7 +60,7 @@ describe('while running', () => {
     const { resume } = await startPausedReplay({ isReplayed: false });
 
     expect(screen.getByText('0 of 2 payloads')).toBeVisible();
-    await settle(resume);
+    await waitUntilSettled(resume);
   });
 
   test('a progress update does not render the matrix', async () => {
@@ -63,20 +68,20 @@ describe('while running', () => {
     const { id } = selectReplayJob(store.getState(), projectId);
     const matrixProps = getMatrixList().props;
 
-    await settle(() =>
+    await waitUntilSettled(() =>
       store.dispatch(updateJob({ id, progress: { completedCount: 1, totalCount: 2 } })),
     );
 
     expect(screen.getByText('1 of 2 payloads')).toBeVisible();
     expect(getMatrixList().props).toBe(matrixProps);
-    await settle(resume);
+    await waitUntilSettled(resume);
   });
 
   test('Cancel keeps the previous results and says so', async () => {
     const { resume } = await startPausedReplay({ isReplayed: true });
 
-    await press('Cancel');
-    await settle(resume);
+    await pressControl('Cancel');
+    await waitUntilSettled(resume);
 
     expect(screen.getByText('Replay cancelled. These are the previous results.')).toBeVisible();
     expect(listMatrixRows()).toHaveLength(2);
@@ -103,7 +108,7 @@ describe('a side that fails closed', () => {
   test('links to the keyword', async () => {
     const { store } = await renderReplay({ candidate: OUTSIDE_SUBSET });
 
-    await press(/^\/dependentSchemas/);
+    await pressControl(/^\/dependentSchemas/);
 
     expect(selectSchemaReveal(store.getState())).toEqual({ pointer: '/dependentSchemas' });
   });
@@ -111,7 +116,7 @@ describe('a side that fails closed', () => {
   test('is replayed with the full profile in one tap', async () => {
     await renderReplay({ candidate: OUTSIDE_SUBSET });
 
-    await press('Replay with Full JSON Schema');
+    await pressControl('Replay with Full JSON Schema');
 
     expect(await screen.findByText('No regressions')).toBeVisible();
   });
@@ -128,16 +133,16 @@ describe('filters', () => {
   test('a chip shows the rows of its verdict', async () => {
     await renderReplay();
 
-    await press('Stable 1', 'radio');
+    await pressControl('Stable 1', 'radio');
 
     expect(listMatrixRows()).toEqual(['paid.json, Stable']);
   });
 
   test('a filter without matches offers all payloads', async () => {
     await renderReplay();
-    await press('Recovered 0', 'radio');
+    await pressControl('Recovered 0', 'radio');
 
-    await press('Show all payloads');
+    await pressControl('Show all payloads');
 
     expect(listMatrixRows()).toHaveLength(2);
   });
@@ -145,16 +150,16 @@ describe('filters', () => {
   test('a cause shows its payloads', async () => {
     await renderReplay();
 
-    await press('/amount must be > 0: 1 payload');
+    await pressControl('/amount must be > 0: 1 payload');
 
     expect(listMatrixRows()).toEqual(['free.json, Regression']);
   });
 
   test('a cause drafts a patch', async () => {
     const { store } = await renderReplay();
-    await press('/amount must be > 0: 1 payload');
+    await pressControl('/amount must be > 0: 1 payload');
 
-    await press('Draft a patch for this cause');
+    await pressControl('Draft a patch for this cause');
 
     expect(selectLocation(store.getState()).section).toBe('patch');
   });
@@ -162,14 +167,14 @@ describe('filters', () => {
   test('a filter from Diff shows its label until it is cleared', async () => {
     const { store } = await renderReplay();
     const payloadIds = [getPayloadId(store, 'free.json')];
-    await settle(() =>
+    await waitUntilSettled(() =>
       store.dispatch(
         setReplayFilter({ kind: 'payloads', label: 'A change', payloadIds, cause: null }),
       ),
     );
     expect(screen.getByText('A change')).toBeVisible();
 
-    await press('Clear filter');
+    await pressControl('Clear filter');
 
     expect(screen.queryByText('A change')).toBeNull();
     expect(listMatrixRows()).toHaveLength(2);
@@ -180,7 +185,7 @@ test('the causes expand from the first three', async () => {
   await renderReplay({ candidate: '{"required":["a","b","c","d","e"]}' });
   expect(screen.getByText('Causes · top 3 of 5')).toBeVisible();
 
-  await press(/Show all 5 causes/);
+  await pressControl(/Show all 5 causes/);
 
   expect(screen.getAllByText(/^must have property/)).toHaveLength(5);
 });
@@ -197,7 +202,7 @@ test('a small phone shows only the first of three causes', async () => {
 test('a schema edit shows the stale banner', async () => {
   const { store, projectId } = await renderReplay();
 
-  await settle(() =>
+  await waitUntilSettled(() =>
     store.dispatch(saveSchema({ projectId, side: 'baseline', text: AMOUNT_CANDIDATE })),
   );
 
@@ -213,9 +218,9 @@ describe('in a split window', () => {
 
   test('a new filter replaces the open evidence with its first row', async () => {
     await renderReplay({ size: TABLET_LANDSCAPE });
-    await press(/^free\.json, /);
+    await pressControl(/^free\.json, /);
 
-    await press('Stable 1', 'radio');
+    await pressControl('Stable 1', 'radio');
 
     expect(screen.getByRole('heading', { name: 'paid.json' })).toBeVisible();
   });

@@ -5,9 +5,9 @@ import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import {
   findToast,
   PHONE,
-  press,
+  pressControl,
   renderWorkspace,
-  settle,
+  waitUntilSettled,
   TABLET_LANDSCAPE,
 } from '../support/renderApp';
 import { getPayloadId } from '../support/startStore';
@@ -24,7 +24,7 @@ function listExportedFileNames(services) {
 test('before the first replay, Replay now leads to the preview', async () => {
   await renderWorkspace({ ...AMOUNT_PROJECT, section: 'reports' });
 
-  await press('Replay now');
+  await pressControl('Replay now');
 
   expect(await screen.findByDisplayValue(/free\.json/)).toBeOnTheScreen();
 });
@@ -33,22 +33,24 @@ test('the scope follows the current filter', async () => {
   const { store, services } = await renderReports();
   const payloadIds = [getPayloadId(store, 'free.json')];
   const filter = { kind: 'payloads', label: '/amount', payloadIds, cause: null } as const;
-  await settle(() => store.dispatch(setReplayFilter(filter)));
+  await waitUntilSettled(() => store.dispatch(setReplayFilter(filter)));
 
-  await press('JSON', 'tab');
-  await press('Export');
+  await pressControl('JSON', 'tab');
+  await pressControl('Export');
 
   expect(listExportedFileNames(services)).toEqual(['free.json']);
 });
 
 test('All verdicts overrides the current filter', async () => {
   const { store, services } = await renderReports();
-  await settle(() => store.dispatch(setReplayFilter({ kind: 'verdict', verdict: 'stable' })));
+  await waitUntilSettled(() =>
+    store.dispatch(setReplayFilter({ kind: 'verdict', verdict: 'stable' })),
+  );
 
-  await press('JSON', 'tab');
-  await press('Scope: Stable');
-  await press('All verdicts', 'radio');
-  await press('Export');
+  await pressControl('JSON', 'tab');
+  await pressControl('Scope: Stable');
+  await pressControl('All verdicts', 'radio');
+  await pressControl('Export');
 
   expect(listExportedFileNames(services)).toEqual(['free.json', 'paid.json']);
 });
@@ -56,7 +58,9 @@ test('All verdicts overrides the current filter', async () => {
 test('a change after the replay marks the page and the preview as stale', async () => {
   const { store, projectId } = await renderReports();
 
-  await settle(() => store.dispatch(addPayload({ projectId, fileName: 'new.json', text: '1' })));
+  await waitUntilSettled(() =>
+    store.dispatch(addPayload({ projectId, fileName: 'new.json', text: '1' })),
+  );
 
   expect(screen.getByText('Results are stale.')).toBeOnTheScreen();
   expect(await screen.findByDisplayValue(/\*\*.*stale/i)).toBeOnTheScreen();
@@ -65,9 +69,9 @@ test('a change after the replay marks the page and the preview as stale', async 
 test('a preview that failed can be retried', async () => {
   const { services } = await renderReports();
   services.engineWorker.failNextTask('formatReportResults');
-  await press('JSON', 'tab');
+  await pressControl('JSON', 'tab');
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByDisplayValue(/"verdict": ?"regression"/)).toBeOnTheScreen();
 });
@@ -76,7 +80,7 @@ test('dismissing the share sheet leaves no file and no message', async () => {
   const { services } = await renderReports();
   services.shareService.cancelNextShare();
 
-  await press('Export');
+  await pressControl('Export');
 
   expect(services.fileService.countTemporaryFiles()).toBe(0);
   expect(screen.queryByRole('alert')).toBeNull();
@@ -85,8 +89,8 @@ test('dismissing the share sheet leaves no file and no message', async () => {
 test("on Reports, the toolbar's Export report exports the chosen report", async () => {
   await renderReports(TABLET_LANDSCAPE);
 
-  await press('JSON', 'radio');
-  await press('Export report');
+  await pressControl('JSON', 'radio');
+  await pressControl('Export report');
 
   expect((await findToast()).getByText('Exported “Orders-report.json”')).toBeOnTheScreen();
 });
@@ -97,8 +101,8 @@ describe('the toolbar', () => {
   test('Snapshot stores a snapshot from any section', async () => {
     await renderToolbar();
 
-    await press('Snapshot');
-    await press('Create');
+    await pressControl('Snapshot');
+    await pressControl('Create');
 
     expect((await findToast()).getByText('Snapshot created')).toBeOnTheScreen();
   });
@@ -106,7 +110,7 @@ describe('the toolbar', () => {
   test('Save package names the saved file', async () => {
     await renderToolbar();
 
-    await press('Save package');
+    await pressControl('Save package');
 
     expect((await findToast()).getByText('Saved “Orders.jsonforge”')).toBeOnTheScreen();
   });
@@ -115,7 +119,7 @@ describe('the toolbar', () => {
     const { services } = await renderToolbar();
     services.fileService.cancelNextSave();
 
-    await press('Save package');
+    await pressControl('Save package');
 
     expect(services.fileService.savedFiles).toEqual([]);
     expect(screen.queryByRole('alert')).toBeNull();

@@ -3,19 +3,19 @@ import { version } from '../../package.json';
 import { showSettings } from '../../src/store/navigation/navigationSlice';
 import { saveSettings } from '../../src/store/settings/saveSettings';
 import { selectEditorFontSize } from '../../src/store/settings/settingsSlice';
-import { press, renderWorkspace, settle } from '../support/renderApp';
+import { pressControl, renderWorkspace, waitUntilSettled } from '../support/renderApp';
 import { getProjects, restartStore } from '../support/startStore';
 
 async function renderSettings() {
   const app = await renderWorkspace();
-  await settle(() => app.store.dispatch(showSettings()));
+  await waitUntilSettled(() => app.store.dispatch(showSettings()));
   return app;
 }
 
 test('the sample follows the font size', async () => {
   await renderSettings();
 
-  await press('Increase font size');
+  await pressControl('Increase font size');
 
   expect(screen.getByText('"paid": true')).toHaveStyle({ fontSize: 14 });
 });
@@ -23,7 +23,7 @@ test('the sample follows the font size', async () => {
 test('the font size survives a restart', async () => {
   const { services } = await renderSettings();
 
-  await press('Decrease font size');
+  await pressControl('Decrease font size');
 
   const { store } = await restartStore(services);
   expect(selectEditorFontSize(store.getState())).toBe(12);
@@ -32,7 +32,7 @@ test('the font size survives a restart', async () => {
 test('the font size stops at 24', async () => {
   const { store } = await renderSettings();
 
-  await settle(() => store.dispatch(saveSettings({ editorFontSize: 24 })));
+  await waitUntilSettled(() => store.dispatch(saveSettings({ editorFontSize: 24 })));
 
   expect(screen.getByRole('button', { name: 'Increase font size' })).toBeDisabled();
 });
@@ -46,9 +46,9 @@ test('the version is that of package.json', async () => {
 test('Delete all data asks first, then leads to the empty project list', async () => {
   const { store } = await renderSettings();
 
-  await press('Delete all data');
+  await pressControl('Delete all data');
   expect(getProjects(store)).toHaveLength(1);
-  await press('Delete all');
+  await pressControl('Delete all');
 
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
 });
@@ -56,8 +56,8 @@ test('Delete all data asks first, then leads to the empty project list', async (
 test('a licence opens with its text', async () => {
   await renderSettings();
 
-  await press('Licences');
-  await press('Inter, OFL-1.1');
+  await pressControl('Licences');
+  await pressControl('Inter, OFL-1.1');
 
   expect(screen.getByText(/The Inter Project Authors/)).toBeOnTheScreen();
 });

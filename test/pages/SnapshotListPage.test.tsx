@@ -5,19 +5,29 @@ import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
-import { findToast, press, renderWorkspace, settle, typeText } from '../support/renderApp';
+import {
+  findToast,
+  pressControl,
+  renderWorkspace,
+  waitUntilSettled,
+  typeText,
+} from '../support/renderApp';
 import { getWorkspace } from '../support/startStore';
 
 async function renderWithSnapshot() {
   const app = await renderWorkspace({ ...AMOUNT_PROJECT, section: 'snapshots' });
-  await settle(() => app.store.dispatch(createSnapshot({ projectId: app.projectId, label: 'v1' })));
+  await waitUntilSettled(() =>
+    app.store.dispatch(createSnapshot({ projectId: app.projectId, label: 'v1' })),
+  );
   return app;
 }
 
 async function renderWithEditedCandidate() {
   const app = await renderWithSnapshot();
   const { store, projectId } = app;
-  await settle(() => store.dispatch(saveSchema({ projectId, side: 'candidate', text: 'true' })));
+  await waitUntilSettled(() =>
+    store.dispatch(saveSchema({ projectId, side: 'candidate', text: 'true' })),
+  );
   return app;
 }
 
@@ -28,9 +38,9 @@ function getLabels(store) {
 test('a new snapshot is listed as equal to the current state', async () => {
   await renderWorkspace({ ...AMOUNT_PROJECT, section: 'snapshots' });
 
-  await press('Create snapshot');
+  await pressControl('Create snapshot');
   await typeText('Label', 'Release 4');
-  await press('Create');
+  await pressControl('Create');
 
   expect(await screen.findByRole('heading', { name: 'Release 4' })).toBeOnTheScreen();
   expect(screen.getByText(/2 payloads/)).toBeOnTheScreen();
@@ -40,9 +50,9 @@ test('a new snapshot is listed as equal to the current state', async () => {
 test('a label of 61 characters is refused beside the field', async () => {
   await renderWorkspace({ section: 'snapshots' });
 
-  await press('Create snapshot');
+  await pressControl('Create snapshot');
   await typeText('Label', 'x'.repeat(61));
-  await press('Create');
+  await pressControl('Create');
 
   expect(screen.getByText('Use at most 60 characters. This has 61.')).toBeOnTheScreen();
 });
@@ -50,7 +60,7 @@ test('a label of 61 characters is refused beside the field', async () => {
 test('a fingerprint is copied in full', async () => {
   const { services } = await renderWithSnapshot();
 
-  await press(/^Copy Candidate fingerprint/);
+  await pressControl(/^Copy Candidate fingerprint/);
 
   expect(await services.clipboard.readText()).toBe(computeSha256(AMOUNT_CANDIDATE));
 });
@@ -58,9 +68,9 @@ test('a fingerprint is copied in full', async () => {
 test('Restore announces the "Before restore" snapshot, and keeps it', async () => {
   const { store } = await renderWithEditedCandidate();
 
-  await press('Restore v1');
+  await pressControl('Restore v1');
   expect(screen.getByText(/is kept as a “Before restore” snapshot/)).toBeOnTheScreen();
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(getLabels(store)).toEqual(['Before restore', 'v1']);
 });
@@ -68,12 +78,12 @@ test('Restore announces the "Before restore" snapshot, and keeps it', async () =
 test('Restore names the unsaved edits that it would discard, and Cancel keeps them', async () => {
   const { store, projectId } = await renderWithEditedCandidate();
   for (const draftKey of ['schema:candidate', 'payload:a', 'patch'] as const) {
-    await settle(() => store.dispatch(setDraftText({ projectId, draftKey, text: '[' })));
+    await waitUntilSettled(() => store.dispatch(setDraftText({ projectId, draftKey, text: '[' })));
   }
 
-  await press('Restore v1');
+  await pressControl('Restore v1');
   expect(screen.getByText(/your edits to the candidate and 1 payload,/)).toBeOnTheScreen();
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(selectDrafts(store.getState())).toHaveLength(3);
 });
@@ -81,9 +91,9 @@ test('Restore names the unsaved edits that it would discard, and Cancel keeps th
 test('a restore that cannot be written is reported and starts no replay', async () => {
   const { store, services } = await renderWithEditedCandidate();
 
-  await press('Restore & replay v1');
+  await pressControl('Restore & replay v1');
   services.sqlDriver.failNextWrite('database or disk is full');
-  await press('Restore & replay');
+  await pressControl('Restore & replay');
 
   expect((await findToast()).getByText(/^Storage is full/)).toBeOnTheScreen();
   expect(getWorkspace(store).replay).toBeNull();
@@ -92,11 +102,11 @@ test('a restore that cannot be written is reported and starts no replay', async 
 test('Restore & replay replaces a replay that is still running', async () => {
   const { store, services, projectId } = await renderWithEditedCandidate();
   const task = services.engineWorker.pauseNextTask('replayPayloads');
-  await settle(() => store.dispatch(runReplay({ projectId })));
+  await waitUntilSettled(() => store.dispatch(runReplay({ projectId })));
 
-  await press('Restore & replay v1');
-  await press('Restore & replay');
-  await settle(task.resume);
+  await pressControl('Restore & replay v1');
+  await pressControl('Restore & replay');
+  await waitUntilSettled(task.resume);
 
   expect(getWorkspace(store).replay.run.candidateSha).toBe(computeSha256(AMOUNT_CANDIDATE));
 });
@@ -104,8 +114,8 @@ test('Restore & replay replaces a replay that is still running', async () => {
 test("a snapshot's schema can be read without restoring it", async () => {
   await renderWithEditedCandidate();
 
-  await press('Actions for v1');
-  await press('View candidate');
+  await pressControl('Actions for v1');
+  await pressControl('View candidate');
 
   expect(await screen.findByDisplayValue(AMOUNT_CANDIDATE)).toBeOnTheScreen();
 });
@@ -113,10 +123,10 @@ test("a snapshot's schema can be read without restoring it", async () => {
 test('Delete asks first', async () => {
   const { store } = await renderWithSnapshot();
 
-  await press('Actions for v1');
-  await press('Delete');
+  await pressControl('Actions for v1');
+  await pressControl('Delete');
   expect(getLabels(store)).toEqual(['v1']);
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(await screen.findByText('No snapshots yet')).toBeOnTheScreen();
 });
@@ -125,7 +135,7 @@ test('the count replaces a long project name in the subtitle', async () => {
   const name = 'Billing webhooks in production';
   const { store, projectId } = await renderWorkspace({ name, section: 'snapshots' });
 
-  await settle(() => store.dispatch(createSnapshot({ projectId, label: 'v1' })));
+  await waitUntilSettled(() => store.dispatch(createSnapshot({ projectId, label: 'v1' })));
 
   expect(screen.getByText('1 snapshot')).toBeVisible();
 });

@@ -5,10 +5,10 @@ import { runJob } from '../../src/store/jobs/runJob';
 import { selectLocation, showDetail } from '../../src/store/navigation/navigationSlice';
 import {
   PHONE,
-  press,
+  pressControl,
   renderWorkspace,
   resizeWindow,
-  settle,
+  waitUntilSettled,
   TABLET_LANDSCAPE,
   TABLET_PORTRAIT,
 } from '../support/renderApp';
@@ -23,13 +23,15 @@ function getTabLabels() {
 /** Reports what the native stack reports after the iOS back swipe. */
 function swipeBack(eventName: 'dismissed' | 'nativeDismissCancelled') {
   const topScreen = screen.UNSAFE_root.findAll(node => node.type === 'RNSScreen').pop();
-  return settle(() => fireEvent(topScreen, eventName, { nativeEvent: { dismissCount: 1 } }));
+  return waitUntilSettled(() =>
+    fireEvent(topScreen, eventName, { nativeEvent: { dismissCount: 1 } }),
+  );
 }
 
 async function renderUnsavedPayload(size = PHONE) {
   const app = await renderWorkspace({ size });
   const { store, projectId } = app;
-  await settle(() => {
+  await waitUntilSettled(() => {
     store.dispatch(showDetail({ kind: 'payloadEditor', payloadId: null }));
     store.dispatch(setDraftText({ projectId, draftKey: 'newPayload', text: '[1]' }));
   });
@@ -60,16 +62,16 @@ test('the tabs are hidden while the keyboard is open', async () => {
   await renderWorkspace({ section: 'more' });
   const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
 
-  await settle(() => DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates }));
+  await waitUntilSettled(() => DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates }));
 
   expect(screen.queryByRole('tab')).toBeNull();
 });
 
 test('Back returns from a section behind More to More', async () => {
   await renderWorkspace({ section: 'more' });
-  await press('Snapshots');
+  await pressControl('Snapshots');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByRole('heading', { name: 'More' })).toBeVisible();
 });
@@ -77,7 +79,7 @@ test('Back returns from a section behind More to More', async () => {
 test('Replay in the header replays the corpus and shows the section', async () => {
   const { store } = await renderWorkspace({ section: 'more', payloads: { 'one.json': '1' } });
 
-  await press('Replay');
+  await pressControl('Replay');
 
   expect(getWorkspace(store).replay?.run.counts.stable).toBe(1);
   expect(screen.getByRole('tab', { name: 'Replay', selected: true })).toBeVisible();
@@ -86,7 +88,7 @@ test('Replay in the header replays the corpus and shows the section', async () =
 test('a detail covers its section on a phone', async () => {
   const { store } = await renderWorkspace();
 
-  await settle(() => store.dispatch(showDetail(DOCUMENT)));
+  await waitUntilSettled(() => store.dispatch(showDetail(DOCUMENT)));
 
   expect(screen.getByRole('heading', { name: 'example.json' })).toBeVisible();
   expect(screen.queryByRole('tab', { name: 'Corpus' })).toBeNull();
@@ -94,7 +96,7 @@ test('a detail covers its section on a phone', async () => {
 
 test('widening the window moves the open detail beside its section', async () => {
   const { store } = await renderWorkspace();
-  await settle(() => store.dispatch(showDetail(DOCUMENT)));
+  await waitUntilSettled(() => store.dispatch(showDetail(DOCUMENT)));
 
   await resizeWindow(TABLET_LANDSCAPE);
 
@@ -104,7 +106,7 @@ test('widening the window moves the open detail beside its section', async () =>
 
 test('the back swipe closes one detail', async () => {
   const { store } = await renderWorkspace();
-  await settle(() => store.dispatch(showDetail(DOCUMENT)));
+  await waitUntilSettled(() => store.dispatch(showDetail(DOCUMENT)));
 
   await swipeBack('dismissed');
 
@@ -121,9 +123,9 @@ test('the back swipe asks before leaving unsaved text', async () => {
 
 test('Keep editing stays on the page with its text', async () => {
   const { store } = await renderUnsavedPayload();
-  await press('Back');
+  await pressControl('Back');
 
-  await press('Keep editing');
+  await pressControl('Keep editing');
 
   expect(selectLocation(store.getState()).details).toHaveLength(1);
   expect(selectDrafts(store.getState())).toMatchObject([{ text: '[1]' }]);
@@ -131,9 +133,9 @@ test('Keep editing stays on the page with its text', async () => {
 
 test('Discard drops the draft and continues to the chosen section', async () => {
   const { store } = await renderUnsavedPayload(TABLET_LANDSCAPE);
-  await press('Snapshots', 'tab');
+  await pressControl('Snapshots', 'tab');
 
-  await press('Discard');
+  await pressControl('Discard');
 
   expect(screen.getByRole('tab', { name: 'Snapshots', selected: true })).toBeVisible();
   expect(selectDrafts(store.getState())).toEqual([]);
@@ -152,7 +154,7 @@ describe('a foreground job', () => {
   async function startEndlessJob() {
     const { store } = await renderWorkspace({ section: 'more' });
     const outcome = { failureCode: null };
-    await settle(() =>
+    await waitUntilSettled(() =>
       store
         .dispatch((dispatch, getState, extra) =>
           runJob(
@@ -175,7 +177,7 @@ describe('a foreground job', () => {
   test('is cancelled from its dialog', async () => {
     const outcome = await startEndlessJob();
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(outcome.failureCode).toBe('cancelled');
   });

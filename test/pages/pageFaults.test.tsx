@@ -5,10 +5,10 @@ import { updatePatchSetup } from '../../src/store/patches/patchesSlice';
 import { mockAndroidBackButton } from '../support/mockAndroidBackButton';
 import {
   findToast,
-  press,
+  pressControl,
   renderApp,
   renderWorkspace,
-  settle,
+  waitUntilSettled,
   typeText,
 } from '../support/renderApp';
 import { getWorkspace } from '../support/startStore';
@@ -17,7 +17,7 @@ afterEach(() => jest.restoreAllMocks());
 
 async function pressTwice(name: string) {
   const button = await screen.findByRole('button', { name });
-  await settle(() => {
+  await waitUntilSettled(() => {
     fireEvent.press(button);
     fireEvent.press(button);
   });
@@ -29,7 +29,9 @@ function getEditor() {
 
 async function renderUnsavedPayload() {
   const app = await renderWorkspace();
-  await settle(() => app.store.dispatch(showDetail({ kind: 'payloadEditor', payloadId: null })));
+  await waitUntilSettled(() =>
+    app.store.dispatch(showDetail({ kind: 'payloadEditor', payloadId: null })),
+  );
   await typeText('Payload text', '[1]');
   return app;
 }
@@ -37,7 +39,7 @@ async function renderUnsavedPayload() {
 test('a terminated editor comes back with its unsaved text', async () => {
   await renderUnsavedPayload();
 
-  await settle(() => fireEvent(getEditor(), 'terminated'));
+  await waitUntilSettled(() => fireEvent(getEditor(), 'terminated'));
 
   expect(getEditor().props.value).toBe('[1]');
 });
@@ -45,7 +47,7 @@ test('a terminated editor comes back with its unsaved text', async () => {
 describe('two taps in one frame', () => {
   test('create one project', async () => {
     const { services } = await renderApp();
-    await press('New project');
+    await pressControl('New project');
     await typeText('Project name', 'Orders');
 
     await pressTwice('Create');
@@ -78,7 +80,7 @@ describe('two taps in one frame', () => {
       candidate: 'false',
     });
     const { baseline } = getWorkspace(store).schemas;
-    await press('More actions');
+    await pressControl('More actions');
 
     await pressTwice('Swap');
 
@@ -87,7 +89,7 @@ describe('two taps in one frame', () => {
 
   test('save one package', async () => {
     const { services } = await renderWorkspace({ section: 'more' });
-    await press('More actions');
+    await pressControl('More actions');
 
     await pressTwice('Save package');
 
@@ -112,7 +114,7 @@ describe('two taps in one frame', () => {
       payloads: { 'list.json': '[]' },
     });
     const text = '[{"op": "add", "path": "/-", "value": 1}]';
-    await settle(() => {
+    await waitUntilSettled(() => {
       store.dispatch(setDraftText({ projectId, draftKey: 'patch', text }));
       store.dispatch(updatePatchSetup({ selection: { kind: 'all' } }));
     });
@@ -125,7 +127,9 @@ describe('two taps in one frame', () => {
 
   test('on Back close one page', async () => {
     const { store } = await renderWorkspace();
-    await settle(() => store.dispatch(showDetail({ kind: 'payloadEditor', payloadId: null })));
+    await waitUntilSettled(() =>
+      store.dispatch(showDetail({ kind: 'payloadEditor', payloadId: null })),
+    );
 
     await pressTwice('Back');
 
@@ -138,7 +142,7 @@ describe('a worker that throws', () => {
     const { store, services } = await renderUnsavedPayload();
     jest.spyOn(services.engineWorker, 'runTask').mockRejectedValue(new Error('Worker failed'));
 
-    await press('Save');
+    await pressControl('Save');
 
     expect((await findToast()).getByText(/^Something went wrong/)).toBeOnTheScreen();
     expect(selectDrafts(store.getState())).toMatchObject([{ text: '[1]' }]);
@@ -152,11 +156,11 @@ describe('a worker that throws', () => {
     const runTask = jest
       .spyOn(services.engineWorker, 'runTask')
       .mockRejectedValue(new Error('Worker failed'));
-    await press('Replay');
+    await pressControl('Replay');
     await findToast();
     runTask.mockRestore();
 
-    await press('Replay');
+    await pressControl('Replay');
 
     expect(getWorkspace(store).replay?.run.counts.stable).toBe(1);
   });
@@ -166,12 +170,12 @@ test('after a page throws, the project list returns and the draft is kept', asyn
   const { store, projectId } = await renderWorkspace();
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  await settle(() => {
+  await waitUntilSettled(() => {
     store.dispatch(setDraftText({ projectId, draftKey: 'patch', text: '[1]' }));
     store.dispatch(showDetail({ kind: 'document', title: 'No source', source: null }));
   });
 
-  await press('Back to projects');
+  await pressControl('Back to projects');
 
   expect(screen.getByText('Orders')).toBeVisible();
   expect(selectDrafts(store.getState())).toMatchObject([{ text: '[1]' }]);
@@ -185,18 +189,20 @@ describe("Android's back button", () => {
 
   test('closes a detail', async () => {
     const { store } = await renderWorkspace();
-    await settle(() => store.dispatch(showDetail({ kind: 'payloadEditor', payloadId: null })));
+    await waitUntilSettled(() =>
+      store.dispatch(showDetail({ kind: 'payloadEditor', payloadId: null })),
+    );
 
-    await settle(pressBackButton);
+    await waitUntilSettled(pressBackButton);
 
     expect(selectLocation(store.getState())).toMatchObject({ screen: 'workspace', details: [] });
   });
 
   test('returns from a linked section to the page with the link', async () => {
     await renderWorkspace({ section: 'more' });
-    await press('Snapshots');
+    await pressControl('Snapshots');
 
-    await settle(pressBackButton);
+    await waitUntilSettled(pressBackButton);
 
     expect(screen.getByRole('heading', { name: 'More' })).toBeVisible();
   });
@@ -204,7 +210,7 @@ describe("Android's back button", () => {
   test('leaves a project for the project list', async () => {
     await renderWorkspace({ section: 'more' });
 
-    await settle(pressBackButton);
+    await waitUntilSettled(pressBackButton);
 
     expect(screen.getByRole('heading', { name: 'Projects' })).toBeVisible();
   });
@@ -218,16 +224,16 @@ describe("Android's back button", () => {
   test('asks before leaving unsaved text', async () => {
     await renderUnsavedPayload();
 
-    await settle(pressBackButton);
+    await waitUntilSettled(pressBackButton);
 
     expect(screen.getByText('Discard unsaved changes?')).toBeOnTheScreen();
   });
 
   test('closes that question and keeps the text', async () => {
     await renderUnsavedPayload();
-    await settle(pressBackButton);
+    await waitUntilSettled(pressBackButton);
 
-    await settle(pressBackButton);
+    await waitUntilSettled(pressBackButton);
 
     expect(getEditor().props.value).toBe('[1]');
   });

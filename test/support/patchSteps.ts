@@ -1,19 +1,19 @@
-import { press, typeText } from './renderApp';
+import { pressControl, typeText } from './renderApp';
 
 /** `choice` is a file name or "All payloads". */
 export async function chooseTarget(choice: string) {
-  await press(/^Targets:/);
-  await press(choice, 'checkbox');
-  await press('Done');
+  await pressControl(/^Targets:/);
+  await pressControl(choice, 'checkbox');
+  await pressControl('Done');
 }
 
 export async function startDryRun(patchText: string, choice = 'All payloads') {
   await typeText('Patch editor', patchText);
   await chooseTarget(choice);
-  await press('Dry run');
+  await pressControl('Dry run');
 }
 
 export async function applyInverse() {
-  await press('Apply inverse');
-  await press('Revert');
+  await pressControl('Apply inverse');
+  await pressControl('Revert');
 }

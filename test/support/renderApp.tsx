@@ -22,7 +22,7 @@ function setWindowSize({ width, height, fontScale = 1 }: WindowSize) {
 }
 
 /** Runs `action`, then everything that it started and that needs no timer, and renders. */
-export function settle(action: () => unknown = () => {}) {
+export function waitUntilSettled(action: () => unknown = () => {}) {
   return act(async () => {
     action();
     await new Promise(resolve => setImmediate(resolve));
@@ -30,13 +30,13 @@ export function settle(action: () => unknown = () => {}) {
 }
 
 export function resizeWindow(size: WindowSize) {
-  return settle(() => setWindowSize(size));
+  return waitUntilSettled(() => setWindowSize(size));
 }
 
 /** Waits for the visible control with this name, and presses it. A dialog hides the page below. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await settle(() => fireEvent.press(control));
+  await waitUntilSettled(() => fireEvent.press(control));
 }
 
 /** Waits for the field or the editor with this label, and replaces its text. */
@@ -46,7 +46,7 @@ export async function typeText(label: string | RegExp, text: string) {
     expect(input).toBeDefined();
     return input;
   });
-  await settle(() => fireEvent.changeText(field, text));
+  await waitUntilSettled(() => fireEvent.changeText(field, text));
 }
 
 export async function findToast() {
@@ -60,7 +60,7 @@ export async function renderApp(options: { size?: WindowSize; services?: FakeSer
   jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
 
   render(<App services={{ ...services, EditorHost: FakeEditorHost }} />);
-  await settle();
+  await waitUntilSettled();
   const store: AppStore = screen.UNSAFE_getByType(Provider).props.store;
   return { store, services };
 }
@@ -80,7 +80,9 @@ export async function renderWorkspace(options: WorkspaceOptions = {}) {
   await waitUntilIdle(seedStore);
 
   const { store } = await renderApp({ services, size: options.size });
-  await settle(() => store.dispatch(showProject({ projectId, section: options.section })));
-  await settle();
+  await waitUntilSettled(() =>
+    store.dispatch(showProject({ projectId, section: options.section })),
+  );
+  await waitUntilSettled();
   return { store, services, projectId };
 }

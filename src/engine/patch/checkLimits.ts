@@ -1,13 +1,11 @@
 import { DOCUMENT_LIMIT_LABEL } from '../json/documentLimitLabel';
-import { getUtf8Length } from '../json/getUtf8Length';
+import { getUtf8Length, MAX_BYTES_PER_CODE_UNIT } from '../json/getUtf8Length';
 import { measureDepth } from '../json/measureDepth';
 import { MAX_DOCUMENT_BYTES, MAX_NESTING_DEPTH } from '../limits';
 import { findNode } from './findTarget';
 import { OperationError } from './OperationError';
 import { getDocumentText, getNodeText, type SourceDocument } from './sourceTree';
 import type { Operation } from './types';
-
-const MAX_BYTES_PER_CODE_UNIT = 3;
 
 export function checkDocumentSize(text: string): void {
   if (text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_DOCUMENT_BYTES) {

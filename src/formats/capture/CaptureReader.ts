@@ -1,4 +1,4 @@
-import { getUtf8Length } from '../../engine/json/getUtf8Length';
+import { getUtf8Length, MAX_BYTES_PER_CODE_UNIT } from '../../engine/json/getUtf8Length';
 import { MAX_CHUNK_BYTES, MAX_CHUNK_ITEMS } from '../../models/chunks';
 import { LIMITS } from '../../models/limits';
 import { encodeUtf8, tryDecodeUtf8 } from '../../models/utf8';
@@ -19,7 +19,6 @@ import { unwrapEnvelope } from './unwrapEnvelope';
 /** Bounds the time of a chunk whose entries are only counted. */
 const MAX_ENTRIES_PER_CHUNK = 10_000;
 const MAX_COUNTED_VALUES = 30;
-const MAX_BYTES_PER_CODE_UNIT = 3;
 
 function countValue(counts: ValueCount[], value: string): void {
   const valueCount = counts.find(candidate => candidate.value === value);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { BottomActionBar } from '../../Components/BottomActionBar';
 import { Button } from '../../Components/Button';
 import { ButtonRow } from '../../Components/ButtonRow';
@@ -7,9 +6,9 @@ import type { EvidenceError } from '../../engine/replay/types';
 import type { ReplayResult } from '../../models/replay';
 import { useAppDispatch } from '../../store/hooks';
 import { pushDetail } from '../../store/navigation/navigationSlice';
+import { useLayout } from '../../theme/useLayout';
 
-/** In a narrower window, the two buttons share a row only without their icons. */
-const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
+/** In a narrow window, the two buttons share a row only without their icons. */
 const MIN_BUTTON_WIDTHS = { withIcon: 156, withoutIcon: 132 };
 
 type EvidenceActionBarProps = {
@@ -25,7 +24,7 @@ export function EvidenceActionBar({
   onDraftPatch,
 }: EvidenceActionBarProps): ReactElement {
   const dispatch = useAppDispatch();
-  const hasIcons = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICONS;
+  const hasIcons = !useLayout().isNarrow;
   return (
     <BottomActionBar>
       <ButtonRow minButtonWidth={MIN_BUTTON_WIDTHS[hasIcons ? 'withIcon' : 'withoutIcon']}>

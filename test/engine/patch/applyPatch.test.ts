@@ -1,5 +1,5 @@
 import { applyPatch } from '../../../src/engine/patch/applyPatch';
-import { applyValidPatch } from './patchHelpers';
+import { applyValidPatch } from './validPatches';
 
 describe.each([
   [

@@ -1,5 +1,5 @@
 import { applyPatchWithProof } from '../../support/applyPatchWithProof';
-import { applyValidPatch, parseValidPatch } from './patchHelpers';
+import { applyValidPatch, parseValidPatch } from './validPatches';
 
 function applyWithWildcards(documentText: string, operations: object[]) {
   return applyPatchWithProof(documentText, parseValidPatch(operations), { expandsWildcards: true });

@@ -1,5 +1,5 @@
 import { applyPatchWithProof } from '../../support/applyPatchWithProof';
-import { parseValidPatch } from './patchHelpers';
+import { parseValidPatch } from './validPatches';
 
 const LIMIT_BYTES = 5_242_880;
 const DEEPEST_TEXT = '['.repeat(256) + ']'.repeat(256);

@@ -9,7 +9,7 @@ import { getPropertyParameters } from '../../support/getPropertyParameters';
 import { createJsonTextArbitrary } from '../../support/jsonArbitraries';
 import { listPointers } from '../../support/listPointers';
 import { createPatchCaseArbitrary } from '../../support/patchArbitraries';
-import { applyValidPatch, parseValidPatch } from './patchHelpers';
+import { applyValidPatch, parseValidPatch } from './validPatches';
 
 const PATCH_CASES = createPatchCaseArbitrary();
 

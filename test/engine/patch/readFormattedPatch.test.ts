@@ -4,7 +4,7 @@ import { readFormattedPatch } from '../../../src/engine/patch/readFormattedPatch
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import { createMutatedJsonTextArbitrary } from '../../support/jsonArbitraries';
 import { createPatchCaseArbitrary } from '../../support/patchArbitraries';
-import { applyValidPatch } from './patchHelpers';
+import { applyValidPatch } from './validPatches';
 
 function formatReplacement(valueText: string) {
   return `[\n  {"op": "replace", "path": "/a", "value": ${valueText}}\n]\n`;
