@@ -1,7 +1,25 @@
 import fc from 'fast-check';
+import { hasEscapedKeyDefect } from './hasEscapedKeyDefect';
+
+// The tests compare with `JSON.parse`, so they need a runtime that reads a backslash key correctly.
+const ESCAPED_KEYS = ['"', hasEscapedKeyDefect() ? '\t' : '\\'];
 
 // Few keys, so that generated pointers and members collide. Most need escaping or special care.
-const COMMON_KEYS = ['a', 'b', 'id', '', '0', '-', '*', 'a/b', 'm~n', '"', '\\', ':', 'é', '🚚'];
+const COMMON_KEYS = [
+  'a',
+  'b',
+  'id',
+  '',
+  '0',
+  '-',
+  '*',
+  'a/b',
+  'm~n',
+  ...ESCAPED_KEYS,
+  ':',
+  'é',
+  '🚚',
+];
 const PROTOTYPE_KEYS = ['__proto__', 'constructor'];
 const TRICKY_STRINGS = ['', 'absent', '\\', '\\"', '":', ': ', ']}', '{[', ',1.,', '\n', '😀'];
 
