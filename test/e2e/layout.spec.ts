@@ -19,8 +19,6 @@ async function checkPhoneSizes(page: Page, stateName: string): Promise<void> {
   }
 }
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 test.describe('no overflow, unlabelled control or small touch target', { tag: '@phone' }, () => {
   for (const scenario of SCENARIOS) {
     test(scenario.name, ({ page }) =>

@@ -7,7 +7,6 @@ function createSizeProject(width: number, height: number, grep?: RegExp) {
 
 export default defineConfig(createPreviewConfig(), {
   testDir: '.',
-  use: { contextOptions: { reducedMotion: 'reduce' } },
   projects: [
     createSizeProject(390, 844),
     createSizeProject(1194, 834),

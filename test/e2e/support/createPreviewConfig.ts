@@ -13,6 +13,8 @@ export function createPreviewConfig(): PlaywrightTestConfig {
     outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
     fullyParallel: true,
     forbidOnly: process.env.CI !== undefined,
+    // The reporter lists a test that passes only on its retry as flaky.
+    retries: process.env.CI === undefined ? 0 : 1,
     workers: 2,
     timeout: 180_000,
     expect: { timeout: 20_000 },
@@ -21,6 +23,8 @@ export function createPreviewConfig(): PlaywrightTestConfig {
       baseURL: url,
       launchOptions: getChromiumLaunchOptions(),
       permissions: ['clipboard-read', 'clipboard-write'],
+      // A sheet that slides between the press and the release of a click can lose that click.
+      contextOptions: { reducedMotion: 'reduce' },
       locale: 'en-US',
       timezoneId: 'UTC',
       actionTimeout: 20_000,
