@@ -1,0 +1,11 @@
+import { isPlainWord } from '../../src/models/isPlainWord';
+
+test.each(['total', 'first_name', 'x-request-id', 'v2', 'sha25', 'a'.repeat(40)])(
+  '%s is a plain word',
+  text => expect(isPlainWord(text)).toBe(true),
+);
+
+test.each(['', 'buyer@example.org', 'tk_9f8e7d', 'two words', '17', '--', 'a'.repeat(41)])(
+  '"%s" is not a plain word',
+  text => expect(isPlainWord(text)).toBe(false),
+);
