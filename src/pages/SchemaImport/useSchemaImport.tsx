@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { SchemaSide } from '../../engine/schema/types';
 import { useAppDispatch } from '../../store/hooks';
 import { setSchemaSide, showDetail } from '../../store/navigation/navigationSlice';
+import { getPreselectedName } from '../../store/schemaImport/getPreselectedName';
 import { readSchemaFiles, type SchemaFileSource } from '../../store/schemaImport/readSchemaFiles';
 import { useRunAction } from '../hooks/useRunAction';
 import { useReplaceSchema } from './useReplaceSchema';
@@ -28,9 +29,7 @@ export function useSchemaImport(): SchemaImport {
       requestReplacement({ projectId, side, text: outcome.text, sourceName: outcome.fileName });
       return;
     }
-    // Roots are ranked, whereas no component is likelier than another.
-    const hasDefault = outcome.kind === 'files' || outcome.names.length === 1;
-    const selectedName = hasDefault ? outcome.names[0] : null;
+    const selectedName = getPreselectedName(outcome);
     dispatch(showDetail({ kind: 'schemaImport', side, pendingImport: outcome, selectedName }));
   }
 

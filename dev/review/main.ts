@@ -1,0 +1,30 @@
+import { type Failure, FailureError } from '../../src/models/failure';
+import { describeFailure } from '../../src/pages/text/describeFailure';
+import { parseReviewOptions, USAGE } from './parseReviewOptions';
+import { runReview } from './runReview';
+
+/** A thunk rejects with a plain Failure, and a stand-in with a FailureError. */
+function describeRefusal(error: unknown): string {
+  if (error instanceof FailureError) {
+    return describeRefusal(error.failure);
+  }
+  if (error instanceof Error) {
+    return `${error.message}\n${USAGE}`;
+  }
+  const failure = error as Failure;
+  return describeFailure(failure) + ('detail' in failure ? ` (${failure.detail})` : '');
+}
+
+async function printReview(): Promise<void> {
+  const { reportText, skipGroups } = await runReview(parseReviewOptions(process.argv.slice(2)));
+  for (const { reason, count, items } of skipGroups) {
+    const { name, detail = '' } = items[0];
+    console.error(`Skipped ${count} (${reason}), starting with ${name}. ${detail}`.trimEnd());
+  }
+  process.stdout.write(reportText);
+}
+
+printReview().catch(error => {
+  console.error(describeRefusal(error));
+  process.exitCode = 1;
+});
