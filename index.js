@@ -1,13 +1,10 @@
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
-import { App } from './src/App';
+import { createApp } from './src/App';
 import { createDeviceServices } from './src/device/createDeviceServices';
 
-// Android can start several activities in one JavaScript runtime. This provider runs for each of
-// them, so each gets the file that it was launched with.
-AppRegistry.registerComponent(appName, () => {
-  const services = createDeviceServices();
-  return function Root() {
-    return <App services={services} />;
-  };
-});
+// Android calls the provider again for each activity that it creates in this JavaScript runtime,
+// for example after a change of font size, so the app is created outside it.
+const App = createApp(createDeviceServices());
+
+AppRegistry.registerComponent(appName, () => App);

@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client';
-import { App } from '../src/App';
+import { createApp } from '../src/App';
 import { acquireDatabaseLock } from './acquireDatabaseLock';
 import { createPreviewServices } from './createPreviewServices';
 
@@ -21,7 +21,8 @@ async function startPreview(): Promise<void> {
   const [services] = await Promise.all([createPreviewServices(), loadFonts()]);
   // The browser tests fail on any request after this event.
   window.dispatchEvent(new Event('preview-started'));
-  root.render(<App services={services} />);
+  const App = createApp(services);
+  root.render(<App />);
 }
 
 async function loadFonts(): Promise<void> {

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Dimensions } from 'react-native';
 import { Provider } from 'react-redux';
-import { App } from '../../src/App';
+import { createApp } from '../../src/App';
 import type { AppStore } from '../../src/store/createAppStore';
 import { showProject } from '../../src/store/navigation/navigationSlice';
 import type { Section } from '../../src/store/navigation/types';
@@ -59,7 +59,8 @@ export async function renderApp(options: { size?: WindowSize; services?: FakeSer
   setWindowSize(options.size ?? PHONE);
   jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
 
-  render(<App services={{ ...services, EditorHost: FakeEditorHost }} />);
+  const App = createApp({ ...services, EditorHost: FakeEditorHost });
+  render(<App />);
   await waitUntilSettled();
   const store: AppStore = screen.UNSAFE_getByType(Provider).props.store;
   return { store, services };

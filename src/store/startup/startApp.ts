@@ -6,7 +6,7 @@ import { createActionThunk } from '../createAppThunk';
 import { refreshState } from '../refreshState';
 import { setSettings } from '../settings/settingsSlice';
 import type { ThunkApi } from '../types';
-import { setStartupState } from './startupSlice';
+import { selectStartupState, setStartupState } from './startupSlice';
 
 async function loadStoredState(api: ThunkApi): Promise<void> {
   const { cleanupLock, database, fileService } = api.extra;
@@ -20,8 +20,14 @@ async function loadStoredState(api: ThunkApi): Promise<void> {
   await fileService.deleteAllTemporaryFiles().catch(() => undefined);
 }
 
-/** Opens the database. The outcome is in `selectStartupState`; dispatch it again to retry. */
+/**
+ * Opens the database. The outcome is in `selectStartupState`; dispatch it again to retry. After a
+ * success it does nothing, because the temporary files are then in use.
+ */
 export const startApp = createActionThunk('startup/startApp', async (_argument: void, api) => {
+  if (selectStartupState(api.getState()).status === 'ready') {
+    return;
+  }
   api.dispatch(setStartupState({ status: 'loading' }));
   api.dispatch(setStartupState(await settleLoad(loadStoredState(api))));
 });
