@@ -23,7 +23,7 @@ export async function createNodeServices(fileService: FileService): Promise<Serv
       },
     },
     EditorHost: () => null,
-    clipboard: { readText: async () => '', writeText: () => {} },
+    clipboard: { readText: async () => '', writeText: async () => {} },
     clock: { getIsoTimestamp: () => new Date().toISOString() },
     idGenerator: { generateId: randomUUID },
   };

@@ -9,6 +9,7 @@ export type Failure =
   | { code: 'recordNotFound' }
   | { code: 'pickerUnavailable' }
   | { code: 'shareUnavailable' }
+  | { code: 'clipboardUnwritable' }
   | { code: 'fileUnreadable'; fileName: string }
   | { code: 'fileUnwritable'; fileName: string }
   | { code: 'notUtf8'; fileName: string }

@@ -9,13 +9,18 @@ export type Hasher = {
   computeSha256(bytes: Uint8Array): string;
 };
 
-export type Clipboard = { readText(): Promise<string>; writeText(text: string): void };
+export type Clipboard = {
+  /** Resolves to an empty string when the clipboard holds no text. */
+  readText(): Promise<string>;
+  /** Rejects when the clipboard has not taken `text`. */
+  writeText(text: string): Promise<void>;
+};
 
 export type Clock = { getIsoTimestamp(): string };
 
 export type IdGenerator = { generateId(): string };
 
-/** Everything that the app needs from its platform. The entry point hands it to `App`. */
+/** Everything that the app needs from its platform. The entry point hands it to `createApp`. */
 export type Services = {
   sqlDriver: SqlDriver;
   hasher: Hasher;

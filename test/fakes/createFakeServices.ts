@@ -47,7 +47,7 @@ export async function createFakeServices(options: { databaseBytes?: Uint8Array }
     EditorHost: (() => null) as EditorHost,
     clipboard: {
       readText: async () => clipboardText,
-      writeText: (text: string) => void (clipboardText = text),
+      writeText: async (text: string) => void (clipboardText = text),
     },
     clock: { getIsoTimestamp: () => new Date(START_TIME + 1000 * secondCount++).toISOString() },
     idGenerator: { generateId: () => `id-${(idCount += 1)}` },

@@ -50,6 +50,8 @@ export function describeFailure(failure: Failure): string {
       return 'The file browser could not be opened. Try again.';
     case 'shareUnavailable':
       return 'The share sheet could not be opened. Try again.';
+    case 'clipboardUnwritable':
+      return 'Nothing was copied. The text may be too large for the clipboard, so copy a part of it.';
     case 'fileUnreadable':
       return `${quoteName(failure.fileName)} could not be read, so nothing was imported.`;
     case 'fileUnwritable':

@@ -1,7 +1,10 @@
+import { FailureError } from '../../models/failure';
 import { createQueryThunk } from '../createAppThunk';
 
-export const copyText = createQueryThunk('clipboard/copyText', async (text: string, { extra }) =>
-  extra.clipboard.writeText(text),
+export const copyText = createQueryThunk('clipboard/copyText', (text: string, { extra }) =>
+  extra.clipboard.writeText(text).catch(() => {
+    throw new FailureError({ code: 'clipboardUnwritable' });
+  }),
 );
 
 export const readClipboardText = createQueryThunk(
