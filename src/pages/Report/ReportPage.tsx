@@ -1,27 +1,16 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { BottomActionBar } from '../../Components/BottomActionBar';
-import { Button } from '../../Components/Button';
 import { formatRelativeTime } from '../../Components/formatters/formatTime';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { SectionFrame } from '../frames/SectionFrame';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { StaleBanner } from '../Workspace/StaleBanner';
+import { ExportBar } from './ExportBar';
 import { NoReportState } from './NoReportState';
 import { ReportOptionsBar } from './ReportOptionsBar';
 import { ReportOptionsPanel } from './ReportOptionsPanel';
 import { ReportPreview } from './ReportPreview';
-import { useExportReport } from './useExportReport';
-
-function ExportBar(): ReactElement {
-  const { start } = useExportReport();
-  return (
-    <BottomActionBar>
-      <Button label="Export" icon="export-variant" onPress={start} />
-    </BottomActionBar>
-  );
-}
 
 function SideBySideReport(): ReactElement {
   const { isSplit } = useLayout();

@@ -15,7 +15,7 @@ export function useExportReport(): PageAction {
 
   async function exportAndReport(): Promise<void> {
     const result = await runAction(exportReport(request));
-    if (result.ok) {
+    if (result.ok && result.value.outcome === 'shared') {
       showToast(`Exported “${result.value.fileName}”`);
     }
   }

@@ -1,4 +1,5 @@
 import { FailureError, getErrorMessage } from '../../models/failure';
+import type { ShareOutcome } from '../../services/ShareService';
 import type { ThunkContext } from '../createThunkContext';
 import type { JobKind } from '../jobs/jobsSlice';
 import { type Job, runJob } from '../jobs/runJob';
@@ -17,30 +18,33 @@ export type FileExport = {
   writeContent(appendBytes: AppendBytes, job: Job): Promise<void>;
 };
 
+export type ExportOutcome = 'saved' | Exclude<ShareOutcome, 'cancelled'>;
+
 /**
  * Writes a temporary file as a job, then opens the file browser or the share sheet for it.
- * Dismissing either is `cancelled`. Only a shared file remains, until the next launch, because
- * its receiver may read it later.
+ * Dismissing either is `cancelled`. A file that may have been shared remains until the next launch,
+ * because its receiver can read it later.
  */
-export async function exportFile(api: ThunkApi, fileExport: FileExport): Promise<void> {
+export async function exportFile(api: ThunkApi, fileExport: FileExport): Promise<ExportOutcome> {
   const { fileService, shareService } = api.extra;
   const { jobKind, projectId, destination } = fileExport;
   const path = await runJob(api, { kind: jobKind, projectId }, job =>
     writeTemporaryFile(api.extra, job, fileExport),
   );
-  let outcome: 'saved' | 'shared' | 'cancelled' | null = null;
+  let outcome: 'saved' | ShareOutcome | null = null;
   try {
     outcome = await (destination.kind === 'save'
       ? fileService.saveFile(path)
       : shareService.shareFile(path, destination.mimeType));
   } finally {
-    if (outcome !== 'shared') {
+    if (outcome !== 'shared' && outcome !== 'unknown') {
       await deleteLocalFiles(api.extra, [{ path }]);
     }
   }
   if (outcome === 'cancelled') {
     throw new FailureError({ code: 'cancelled' });
   }
+  return outcome;
 }
 
 async function writeTemporaryFile(
