@@ -8,7 +8,7 @@ import { findLineChanges, type LineChange } from './findLineChanges';
  */
 export type ChangedLines = { hunks: ExcerptLine[][]; omittedLineCount: number };
 
-const MAX_HUNK_COUNT = 10;
+const MAX_SHOWN_CHANGE_COUNT = 10;
 const MAX_LINES_PER_SIDE = 8;
 const LINE_BREAK = /\r\n|\r|\n/;
 
@@ -42,7 +42,7 @@ function chooseHunkColumn(before: string[], after: string[], change: LineChange)
   return chooseFirstColumn(line, 0, focusOffset);
 }
 
-function createHunk(before: string[], after: string[], change: LineChange): ExcerptLine[] {
+function excerptChange(before: string[], after: string[], change: LineChange): ExcerptLine[] {
   const { beforeStart, beforeEnd, afterStart, afterEnd } = change;
   const firstColumn = chooseHunkColumn(before, after, change);
   const excerptLines = (
@@ -64,12 +64,27 @@ function createHunk(before: string[], after: string[], change: LineChange): Exce
   ].flat();
 }
 
+/** Changes whose context lines touch or overlap share a hunk, so that no line is shown twice. */
+function createHunks(before: string[], after: string[], changes: LineChange[]): ExcerptLine[][] {
+  const hunks: ExcerptLine[][] = [];
+  changes.forEach((change, index) => {
+    const lines = excerptChange(before, after, change);
+    const gapLineCount = index === 0 ? Infinity : change.afterStart - changes[index - 1].afterEnd;
+    if (gapLineCount > 2) {
+      hunks.push(lines);
+    } else {
+      hunks[hunks.length - 1].push(...(gapLineCount === 1 ? lines.slice(1) : lines));
+    }
+  });
+  return hunks;
+}
+
 /** Returns a bounded view of the changes, each with one line of context on both sides. */
 export function listChangedLines(beforeText: string, afterText: string): ChangedLines {
   const before = splitLines(beforeText);
   const after = splitLines(afterText);
   const changes = findLineChanges(before, after);
-  const hunks = changes.slice(0, MAX_HUNK_COUNT).map(change => createHunk(before, after, change));
+  const hunks = createHunks(before, after, changes.slice(0, MAX_SHOWN_CHANGE_COUNT));
   const changedLineCount = changes.reduce(
     (count, { beforeStart, beforeEnd, afterStart, afterEnd }) =>
       count + (beforeEnd - beforeStart) + (afterEnd - afterStart),

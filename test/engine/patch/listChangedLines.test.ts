@@ -14,6 +14,23 @@ test('a changed line is shown with one line of context on each side', () => {
   ]);
 });
 
+test.each([
+  ['one line apart share their context', 'a b C d E f g', [[2, 3, 3, 4, 5, 5, 6]]],
+  ['two lines apart are one hunk', 'a B c d E f g', [[1, 2, 2, 3, 4, 5, 5, 6]]],
+  [
+    'three lines apart are two hunks',
+    'a B c d e F g',
+    [
+      [1, 2, 2, 3],
+      [5, 6, 6, 7],
+    ],
+  ],
+])('changes that are %s', (_title, afterLines, lineNumbers) => {
+  const { hunks } = listChangedLines('a\nb\nc\nd\ne\nf\ng', afterLines.replaceAll(' ', '\n'));
+
+  expect(hunks.map(hunk => hunk.map(line => line.lineNumber))).toEqual(lineNumbers);
+});
+
 test('equal texts have no hunks', () => {
   expect(listChangedLines('[1]', '[1]')).toEqual({ hunks: [], omittedLineCount: 0 });
 });
@@ -28,7 +45,9 @@ test('a long line is clipped around its first difference', () => {
 
 test('changed lines beyond ten hunks are only counted', () => {
   const createText = (value: string) =>
-    Array.from({ length: 25 }, (_, index) => `${index}\n${value}`).join('\n');
+    Array.from({ length: 25 }, (_, index) => `${index}a\n${index}b\n${index}c\n${value}`).join(
+      '\n',
+    );
 
   const { hunks, omittedLineCount } = listChangedLines(createText('a'), createText('b'));
 
