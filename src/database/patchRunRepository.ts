@@ -1,52 +1,71 @@
-import type {
-  ChangedPatchTarget,
-  FailedPatchTarget,
-  PatchRun,
-  PatchStatus,
-  PatchTarget,
+import {
+  UNKNOWN_SHA,
+  type ChangedPatchTarget,
+  type ClassifiedTarget,
+  type FailedPatchTarget,
+  type PatchRun,
+  type PatchTarget,
 } from '../models/patchRun';
 import type { SqlStatement, SqlValue } from '../services/SqlDriver';
 import type { Database } from './createDatabase';
 import { readJsonList } from './readJsonList';
 import type { RunAddress } from './replayRunRepository';
 
-type PatchRunRow = Pick<PatchRun, 'id' | 'patchSha' | 'appliedAt'> &
-  Record<PatchStatus | 'expandsWildcards', number>;
+type PatchRunRow = Pick<PatchRun, 'id' | 'patchSha' | 'appliedAt'> & {
+  expandsWildcards: number;
+  /** A JSON object with a member for each state that a target has. */
+  targetCounts: string;
+};
 
-/** The columns that do not belong to the row's status are NULL. */
+/** The columns that do not belong to the row's state are NULL. */
 type PatchTargetRow = Omit<ChangedPatchTarget, 'status'> &
-  Omit<FailedPatchTarget, 'status'> & { status: PatchStatus };
+  Omit<FailedPatchTarget, 'status'> &
+  Pick<ClassifiedTarget, 'state' | 'currentSha'>;
 
 export const PATCH_TARGET_COLUMNS = `payloadId, fileName, status, beforeSha,
   afterSha, patchSha, inverseSha, operationsSha, failedIndex, message`;
 
+// Both are SQL expressions on a PatchTarget row.
+const CURRENT_SHA = `(SELECT sha256 FROM Payload
+  WHERE Payload.projectId = PatchTarget.projectId AND Payload.id = payloadId)`;
+const TARGET_STATE = `CASE
+  WHEN status = 'failed' THEN 'failed'
+  WHEN beforeSha = '${UNKNOWN_SHA}' THEN iif(status = 'reverted', 'reverted', 'conflict')
+  WHEN beforeSha = afterSha THEN 'unchanged'
+  ELSE CASE ${CURRENT_SHA} WHEN afterSha THEN 'applied' WHEN beforeSha THEN 'reverted' ELSE 'conflict' END
+END`;
+
+const ZERO_COUNTS = { applied: 0, reverted: 0, conflict: 0, unchanged: 0, failed: 0 };
+
 /** The newest run comes first. */
 export async function listPatchRuns(database: Database, projectId: string): Promise<PatchRun[]> {
   const rows = await database.runQuery<PatchRunRow>(
-    `SELECT id, PatchRun.patchSha, expandsWildcards, appliedAt,
-        count(*) FILTER (WHERE status = 'applied') AS applied,
-        count(*) FILTER (WHERE status = 'failed') AS failed,
-        count(*) FILTER (WHERE status = 'reverted') AS reverted
-      FROM PatchRun LEFT JOIN PatchTarget ON PatchTarget.projectId = ?1 AND runId = id
-      WHERE PatchRun.projectId = ?1 AND isVisible
-      GROUP BY id ORDER BY appliedAt DESC, PatchRun.rowid DESC`,
+    `SELECT id, patchSha, expandsWildcards, appliedAt,
+        (SELECT json_group_object(state, targetCount) FROM (
+          SELECT ${TARGET_STATE} AS state, count(*) AS targetCount FROM PatchTarget
+          WHERE projectId = ?1 AND runId = PatchRun.id GROUP BY state
+        )) AS targetCounts
+      FROM PatchRun WHERE projectId = ?1 AND isVisible ORDER BY appliedAt DESC, rowid DESC`,
     [projectId],
   );
-  return rows.map(({ applied, failed, reverted, expandsWildcards, ...run }) => ({
+  return rows.map(({ expandsWildcards, targetCounts, ...run }) => ({
     ...run,
     expandsWildcards: expandsWildcards === 1,
-    targetCounts: { applied, failed, reverted },
+    targetCounts: { ...ZERO_COUNTS, ...JSON.parse(targetCounts) },
   }));
 }
 
-function decodePatchTarget(row: PatchTargetRow): PatchTarget {
-  const { payloadId, fileName, beforeSha, status } = row;
+function decodeClassifiedTarget(row: PatchTargetRow): ClassifiedTarget {
+  const { payloadId, fileName, beforeSha, state, currentSha } = row;
   const identity = { payloadId, fileName, beforeSha };
-  if (status === 'failed') {
-    return { ...identity, status, failedIndex: row.failedIndex, message: JSON.parse(row.message) };
+  if (state === 'failed') {
+    const failure = { failedIndex: row.failedIndex, message: JSON.parse(row.message) };
+    return { state, currentSha, target: { ...identity, status: 'failed', ...failure } };
   }
   const { afterSha, patchSha, inverseSha, operationsSha } = row;
-  return { ...identity, status, afterSha, patchSha, inverseSha, operationsSha };
+  const status = state === 'reverted' ? 'reverted' : 'applied';
+  const shas = { afterSha, patchSha, inverseSha, operationsSha };
+  return { state, currentSha, target: { ...identity, status, ...shas } };
 }
 
 function encodePatchTarget(target: PatchTarget): SqlValue[] {
@@ -66,16 +85,24 @@ function encodePatchTarget(target: PatchTarget): SqlValue[] {
   return [...identity, afterSha, patchSha, inverseSha, operationsSha, null, null];
 }
 
-export async function listPatchTargets(
+export async function listClassifiedTargets(
   database: Database,
   { projectId, runId }: RunAddress,
-): Promise<PatchTarget[]> {
+): Promise<ClassifiedTarget[]> {
   const rows = await readJsonList<PatchTargetRow>(database, {
-    columns: PATCH_TARGET_COLUMNS,
+    columns: `${PATCH_TARGET_COLUMNS}, state, currentSha`,
+    conversions: { state: TARGET_STATE, currentSha: CURRENT_SHA },
     source: 'PatchTarget WHERE projectId = ? AND runId = ?',
     params: [projectId, runId],
   });
-  return rows.map(decodePatchTarget);
+  return rows.map(decodeClassifiedTarget);
+}
+
+export async function listPatchTargets(
+  database: Database,
+  address: RunAddress,
+): Promise<PatchTarget[]> {
+  return (await listClassifiedTargets(database, address)).map(entry => entry.target);
 }
 
 /** The run stays invisible until `buildPublishPatchRun`. */
@@ -105,17 +132,6 @@ export function buildInsertPatchTarget(
     sql: `INSERT INTO PatchTarget (projectId, runId, ${PATCH_TARGET_COLUMNS})
       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     params: [projectId, runId, ...encodePatchTarget(target)],
-  };
-}
-
-export function buildMarkTargetsReverted(
-  { projectId, runId }: RunAddress,
-  payloadIds: string[],
-): SqlStatement {
-  return {
-    sql: `UPDATE PatchTarget SET status = 'reverted'
-      WHERE projectId = ? AND runId = ? AND payloadId IN (SELECT value FROM json_each(?))`,
-    params: [projectId, runId, JSON.stringify(payloadIds)],
   };
 }
 

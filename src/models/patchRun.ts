@@ -1,4 +1,13 @@
-export type PatchStatus = 'applied' | 'failed' | 'reverted';
+/**
+ * Follows from the payload's current fingerprint: `applied` equals the run's result, `reverted`
+ * the original, and `conflict` neither. The run did not change an `unchanged` or `failed` target.
+ */
+export type TargetState = 'applied' | 'reverted' | 'conflict' | 'unchanged' | 'failed';
+
+export type PatchRunStatus = TargetState | 'partlyReverted';
+
+/** Both fingerprints of a target from a package that records none. No payload has it. */
+export const UNKNOWN_SHA = '0'.repeat(64);
 
 export type PatchRun = {
   id: string;
@@ -6,12 +15,13 @@ export type PatchRun = {
   patchSha: string;
   expandsWildcards: boolean;
   appliedAt: string;
-  targetCounts: Record<PatchStatus, number>;
+  targetCounts: Record<TargetState, number>;
 };
 
 type PatchTargetIdentity = { payloadId: string; fileName: string; beforeSha: string };
 
 export type ChangedPatchTarget = PatchTargetIdentity & {
+  /** What a package carries. Only a target with UNKNOWN_SHA takes its state from it. */
   status: 'applied' | 'reverted';
   afterSha: string;
   /** The content that holds the plain RFC 6902 patch of this payload, with wildcards expanded. */
@@ -30,10 +40,36 @@ export type FailedPatchTarget = PatchTargetIdentity & {
 
 export type PatchTarget = ChangedPatchTarget | FailedPatchTarget;
 
+/** `currentSha` is the payload's fingerprint, or null once the payload has been deleted. */
+export type ClassifiedTarget = { currentSha: string | null } & (
+  | { state: Exclude<TargetState, 'failed'>; target: ChangedPatchTarget }
+  | { state: 'failed'; target: FailedPatchTarget }
+);
+
+/** Unlike the state `applied`, this includes a target that the patch made no difference to. */
+export function hasRunResult(entry: ClassifiedTarget): boolean {
+  return entry.state !== 'failed' && entry.currentSha === entry.target.afterSha;
+}
+
+/** Counts the targets that the run changed, whatever their state is now. */
+export function countChangedTargets({ targetCounts }: PatchRun): number {
+  return targetCounts.applied + targetCounts.reverted + targetCounts.conflict;
+}
+
 /** A run is reverted once every target that it changed is, even if other targets failed. */
-export function getPatchRunStatus({ targetCounts }: PatchRun): PatchStatus {
-  if (targetCounts.applied === 0 && targetCounts.reverted > 0) {
+export function getPatchRunStatus(run: PatchRun): PatchRunStatus {
+  const { applied, reverted, conflict, failed } = run.targetCounts;
+  if (reverted > 0 && reverted === countChangedTargets(run)) {
     return 'reverted';
   }
-  return targetCounts.failed > 0 ? 'failed' : 'applied';
+  if (failed > 0) {
+    return 'failed';
+  }
+  if (reverted > 0) {
+    return 'partlyReverted';
+  }
+  if (applied > 0) {
+    return 'applied';
+  }
+  return conflict > 0 ? 'conflict' : 'unchanged';
 }

@@ -276,6 +276,37 @@ describe('a stored run', () => {
     });
   });
 
+  test('says how many payloads a partial revert restored', async () => {
+    const { store, projectId } = await renderAppliedRun();
+    const payloadId = getPayloadId(store, 'paid.json');
+    await waitUntilSettled(() => store.dispatch(savePayload({ projectId, payloadId, text: '{}' })));
+
+    await applyInverse();
+
+    await expectText('Reverted 1 of 2 payloads');
+  });
+
+  test('offers its inverse again once a payload has its result again', async () => {
+    const { store, projectId } = await renderAppliedRun();
+    await applyInverse();
+    const edit = { projectId, payloadId: getPayloadId(store, 'paid.json'), text: '{"amount":10}' };
+
+    await waitUntilSettled(() => store.dispatch(savePayload(edit)));
+
+    await expectButton(/^paid.json, Applied/);
+    expect(screen.getByRole('button', { name: 'Apply inverse' })).toBeEnabled();
+  });
+
+  test('that changed nothing says so, and offers no inverse', async () => {
+    await renderPatchLab({ payloads: { a: '{"amount":10}' } });
+    await startDryRun(SET_AMOUNT);
+
+    await pressControl('Apply and record the run');
+
+    await expectText('Nothing changed');
+    expect(screen.queryByRole('button', { name: 'Apply inverse' })).toBeNull();
+  });
+
   test('shows the pre-states that it recorded', async () => {
     await renderAppliedRun();
 

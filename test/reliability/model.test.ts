@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { listPatchTargets } from '../../src/database/patchRunRepository';
+import { listClassifiedTargets } from '../../src/database/patchRunRepository';
 import { listSnapshotPayloads } from '../../src/database/snapshotRepository';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { getPropertyParameters } from '../support/getPropertyParameters';
@@ -10,7 +10,7 @@ import {
   waitUntilIdle,
 } from '../support/startStore';
 import { MODEL_COMMANDS, type ModelApp } from './modelCommands';
-import { createSchemaText, type ProjectModel } from './projectModel';
+import { createSchemaText, getModelTargetState, type ProjectModel } from './projectModel';
 import { listIntegrityProblems } from './readStoredState';
 
 // Few distinct values make payloads, snapshots and patch results share their content.
@@ -55,10 +55,10 @@ async function readProject({ store, projectId }: ModelApp) {
     )),
   });
   const readTargets = async ({ id: runId }) =>
-    (await listPatchTargets(database, { projectId, runId })).map(
-      ({ payloadId, status, beforeSha, afterSha = beforeSha }) => ({
+    (await listClassifiedTargets(database, { projectId, runId })).map(
+      ({ state, target: { payloadId, beforeSha, afterSha = beforeSha } }) => ({
         payloadId,
-        status,
+        state,
         beforeSha,
         afterSha,
       }),
@@ -75,10 +75,11 @@ async function readProject({ store, projectId }: ModelApp) {
 
 function getExpectedProject(model: ProjectModel) {
   const patchRuns = model.patchRuns.map(targets =>
-    targets.map(({ beforeText, afterText, ...target }) => ({
-      ...target,
-      beforeSha: computeSha256(beforeText),
-      afterSha: computeSha256(afterText),
+    targets.map(target => ({
+      payloadId: target.payloadId,
+      state: getModelTargetState(model, target),
+      beforeSha: computeSha256(target.beforeText),
+      afterSha: computeSha256(target.afterText),
     })),
   );
   return { ...model, patchRuns };

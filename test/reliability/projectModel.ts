@@ -3,7 +3,7 @@ export type ModelPayload = { id: string; fileName: string; text: string };
 
 type ModelInputs = { payloads: ModelPayload[]; minimum: number };
 
-type ModelTarget = { payloadId: string; beforeText: string; afterText: string; status: string };
+type ModelTarget = { payloadId: string; beforeText: string; afterText: string; hasFailed: boolean };
 
 export type ProjectModel = ModelInputs & {
   /** The newest comes first, in both lists. */
@@ -34,18 +34,27 @@ export function patchModel(model: ProjectModel, payloads: ModelPayload[], amount
     const beforeText = payload.text;
     const afterText = beforeText.replace(AMOUNT, (_text, head, _old, tail) => head + amount + tail);
     setPayloadText(model, payload, afterText);
-    const status = AMOUNT.test(beforeText) ? 'applied' : 'failed';
-    return { payloadId: payload.id, beforeText, afterText, status };
+    return { payloadId: payload.id, beforeText, afterText, hasFailed: !AMOUNT.test(beforeText) };
   });
   model.patchRuns.unshift(targets);
+}
+
+export function getModelTargetState(model: ProjectModel, target: ModelTarget) {
+  if (target.beforeText === target.afterText) {
+    return target.hasFailed ? 'failed' : 'unchanged';
+  }
+  const text = model.payloads.find(({ id }) => id === target.payloadId)?.text;
+  if (text === target.afterText) {
+    return 'applied';
+  }
+  return text === target.beforeText ? 'reverted' : 'conflict';
 }
 
 export function invertModelRun(model: ProjectModel, runIndex: number) {
   for (const target of model.patchRuns[runIndex]) {
     const payload = model.payloads.find(({ id }) => id === target.payloadId);
-    if (target.status === 'applied' && payload?.text === target.afterText) {
+    if (payload?.text === target.afterText) {
       setPayloadText(model, payload, target.beforeText);
-      target.status = 'reverted';
     }
   }
 }

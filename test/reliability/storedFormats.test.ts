@@ -101,10 +101,10 @@ describe.each([
     const { store, projectId } = await openFixture();
     const runId = getWorkspace(store).patchRuns[0].id;
 
-    const targets = await store.dispatch(readPatchTargets({ projectId, runId })).unwrap();
-    const { records } = await store.dispatch(readTargetOperations(targets[0])).unwrap();
+    const entries = await store.dispatch(readPatchTargets({ projectId, runId })).unwrap();
+    const { records } = await store.dispatch(readTargetOperations(entries[0].target)).unwrap();
 
-    expect(targets.map(target => target.status)).toEqual(['applied', 'applied', 'failed']);
+    expect(entries.map(entry => entry.state)).toEqual(['applied', 'applied', 'failed']);
     expect(records).toMatchObject([{ op: 'move', from: '/amount', path: '/total' }]);
   });
 

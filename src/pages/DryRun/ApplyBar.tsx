@@ -26,8 +26,8 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
   const { isSplit } = useLayout();
   const [isConfirming, setIsConfirming] = useState(false);
   const [proofFailure, setProofFailure] = useState<Failure | null>(null);
-  const { failed, unproven } = countOutcomes(targets);
-  const applicableCount = targets.length - failed;
+  const { changed, unchanged, failed, unproven } = countOutcomes(targets);
+  const changedCount = changed + unproven;
 
   async function applyRequest(): Promise<void> {
     const result = await settleAction(dispatch, applyPatch(request));
@@ -45,7 +45,7 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
     if (payloadIds.length === 0) {
       dispatch(discardDrafts({ projectId: request.projectId, draftKeys: ['patch'] }));
       dispatch(updatePatchSetup(INITIAL_PATCH_SETUP));
-    } else if (applicableCount > 0) {
+    } else if (changedCount > 0) {
       const label = 'Failed in the last run';
       dispatch(updatePatchSetup({ selection: { kind: 'payloads', payloadIds, label } }));
     }
@@ -54,11 +54,11 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
   return (
     <>
       <BottomActionBar>
-        {applicableCount === 0 ? (
+        {changedCount === 0 ? (
           <ButtonRow minButtonWidth={MIN_FAILURE_BUTTON_WIDTH}>
             <Button
               variant="secondary"
-              label="Apply and record the failure"
+              label={failed > 0 ? 'Apply and record the failure' : 'Apply and record the run'}
               onPress={applyRequest}
             />
             {!isSplit && (
@@ -71,7 +71,7 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
           </ButtonRow>
         ) : (
           <Button
-            label={`Apply to ${formatQuantity(applicableCount, 'payload')}`}
+            label={`Apply to ${formatQuantity(changedCount, 'payload')}`}
             isDisabled={unproven > 0}
             onPress={() => (failed > 0 ? setIsConfirming(true) : applyRequest())}
           />
@@ -79,9 +79,9 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
       </BottomActionBar>
       {isConfirming && (
         <ConfirmDialog
-          title={`Apply to ${formatCount(applicableCount)}, leave ${formatCount(failed)} unchanged?`}
+          title={`Apply to ${formatCount(changedCount)}, leave ${formatCount(failed + unchanged)} unchanged?`}
           message={`The patch fails for ${formatQuantity(failed, 'payload')}, so the run is marked failed. You can still apply its inverse.`}
-          confirmLabel={`Apply to ${formatCount(applicableCount)}`}
+          confirmLabel={`Apply to ${formatCount(changedCount)}`}
           onConfirm={applyRequest}
           onClose={() => setIsConfirming(false)}
         />

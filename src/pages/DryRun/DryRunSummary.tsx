@@ -26,13 +26,16 @@ function describeOutcome(targets: DryRunTarget[]): Outcome {
       failed === 1 ? 'The patch fails' : `The patch fails for all ${formatCount(failed)}`;
     return { icon: 'close-circle', tone: 'danger', title, message: 'No payload would change.' };
   }
+  if (unchanged === targets.length) {
+    return { icon: 'equal', tone: 'neutral', title: 'The patch changes nothing' };
+  }
   const unchangedNote =
     unchanged > 0 ? `It makes no difference to ${formatQuantity(unchanged, 'payload')}.` : '';
   if (failed > 0) {
     return {
       icon: 'alert',
       tone: 'warning',
-      title: `Applies to ${formatCount(changed + unchanged)}, fails for ${formatCount(failed)}`,
+      title: `Applies to ${formatCount(changed)}, fails for ${formatCount(failed)}`,
       message: `The inverse is proven wherever it applies. ${unchangedNote}`.trim(),
     };
   }

@@ -16,7 +16,7 @@ import {
   describeTargetCounts,
   isPartlyApplied,
   PARTLY_APPLIED_APPEARANCE,
-  TARGET_APPEARANCE,
+  RUN_APPEARANCE,
 } from '../PatchRun/targetAppearance';
 
 function usePatchTitle(patchSha: string): { title: string; suffix: string } {
@@ -34,9 +34,9 @@ function usePatchTitle(patchSha: string): { title: string; suffix: string } {
 export function PatchRunRow({ run }: { run: PatchRun }): ReactElement {
   const dispatch = useAppDispatch();
   const { title, suffix } = usePatchTitle(run.patchSha);
-  const status = TARGET_APPEARANCE[getPatchRunStatus(run)];
+  const status = RUN_APPEARANCE[getPatchRunStatus(run)];
   const tags = isPartlyApplied(run) ? [status, PARTLY_APPLIED_APPEARANCE] : [status];
-  const counts = describeTargetCounts(run.targetCounts);
+  const counts = describeTargetCounts(run);
   const time = formatDateTime(run.appliedAt);
   return (
     <Row

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../Components/Banner';
 import { Card } from '../../Components/Card';
@@ -13,14 +13,17 @@ import { MenuButton } from '../../Components/MenuButton';
 import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
 import { SectionHeading } from '../../Components/SectionHeading';
 import { formatQuantity } from '../../models/formatCount';
-import type { ChangedPatchTarget, PatchRun, PatchTarget } from '../../models/patchRun';
+import type {
+  ChangedPatchTarget,
+  ClassifiedTarget,
+  PatchRun,
+  TargetState,
+} from '../../models/patchRun';
 import { useAppDispatch } from '../../store/hooks';
 import { pushDetail } from '../../store/navigation/navigationSlice';
-import { classifyTargets, type TargetState } from '../../store/patches/classifyTargets';
 import { spacing } from '../../theme/metrics';
 import { OutcomeCard } from '../DryRun/OutcomeCard';
 import { DetailFrame } from '../frames/DetailFrame';
-import { useWorkspace } from '../hooks/useWorkspace';
 import { StaleBanner } from '../Workspace/StaleBanner';
 import { describeRunOutcome } from './describeRunOutcome';
 import { InverseBar } from './InverseBar';
@@ -29,12 +32,10 @@ import { TargetDialog } from './TargetDialog';
 import { TargetRow } from './TargetRow';
 import { usePatchRunMenu } from './usePatchRunMenu';
 
-type PatchRunDetailProps = { run: PatchRun; targets: PatchTarget[] };
+type PatchRunDetailProps = { run: PatchRun; entries: ClassifiedTarget[] };
 
-export function PatchRunDetail({ run, targets }: PatchRunDetailProps): ReactElement {
+export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { payloads } = useWorkspace();
-  const entries = useMemo(() => classifyTargets(targets, payloads), [targets, payloads]);
   const menu = usePatchRunMenu(run, entries);
   const [filter, setFilter] = useState<TargetState | 'all'>('all');
   const [openTarget, setOpenTarget] = useState<ChangedPatchTarget | null>(null);
@@ -45,7 +46,7 @@ export function PatchRunDetail({ run, targets }: PatchRunDetailProps): ReactElem
   })).filter(group => group.entries.length > 0);
   const selectedGroup = groups.find(group => group.state === filter);
   const visibleEntries = selectedGroup?.entries ?? groups.flatMap(group => group.entries);
-  const conflictCount = groups.find(group => group.state === 'conflict')?.entries.length ?? 0;
+  const { applied: appliedCount, conflict: conflictCount } = run.targetCounts;
   const time = formatDateTime(run.appliedAt);
 
   function showPatch(): void {
@@ -56,9 +57,9 @@ export function PatchRunDetail({ run, targets }: PatchRunDetailProps): ReactElem
   const header = (
     <>
       <View style={styles.block}>
-        <OutcomeCard {...describeRunOutcome(run, targets)} />
+        <OutcomeCard {...describeRunOutcome(run, entries)} />
       </View>
-      {run.targetCounts.applied > conflictCount && <StaleBanner />}
+      {appliedCount > 0 && <StaleBanner />}
       {conflictCount > 0 && (
         <Banner
           tone="warning"
@@ -120,12 +121,8 @@ export function PatchRunDetail({ run, targets }: PatchRunDetailProps): ReactElem
           />
         </DeferredMount>
       </View>
-      {run.targetCounts.applied > 0 && (
-        <InverseBar
-          runId={run.id}
-          revertibleCount={run.targetCounts.applied - conflictCount}
-          conflictCount={conflictCount}
-        />
+      {appliedCount + conflictCount > 0 && (
+        <InverseBar runId={run.id} revertibleCount={appliedCount} conflictCount={conflictCount} />
       )}
       {openTarget && <TargetDialog target={openTarget} onClose={() => setOpenTarget(null)} />}
       {menu.dialogs}

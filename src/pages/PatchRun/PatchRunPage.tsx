@@ -16,7 +16,7 @@ export function PatchRunPage({ patchRunId }: DetailParams['patchRun']): ReactEle
   const query = useQuery(
     readPatchTargets,
     { projectId: project.id, runId: patchRunId },
-    `${run?.targetCounts.reverted}`,
+    JSON.stringify([project.updatedAt, run?.targetCounts]),
   );
 
   if (run === undefined) {
@@ -27,7 +27,7 @@ export function PatchRunPage({ patchRunId }: DetailParams['patchRun']): ReactEle
     );
   }
   if (query.status === 'ready') {
-    return <PatchRunDetail run={run} targets={query.value} />;
+    return <PatchRunDetail run={run} entries={query.value} />;
   }
   return (
     <DetailFrame title="Patch run">

@@ -2,19 +2,21 @@ import type { ReactElement } from 'react';
 import { formatFingerprintPrefix } from '../../Components/formatters/formatFingerprint';
 import { ListRow } from '../../Components/ListRow';
 import { Tag } from '../../Components/Tag';
-import type { ChangedPatchTarget } from '../../models/patchRun';
-import type { ClassifiedTarget } from '../../store/patches/classifyTargets';
+import type { ChangedPatchTarget, ClassifiedTarget } from '../../models/patchRun';
 import { TARGET_APPEARANCE } from './targetAppearance';
 
 type TargetRowProps = { entry: ClassifiedTarget; onOpen(target: ChangedPatchTarget): void };
 
-function describeEntry({ state, target, payload }: ClassifiedTarget): string {
+function describeEntry({ state, target, currentSha }: ClassifiedTarget): string {
   if (state === 'failed') {
     const { failedIndex, message } = target;
     return failedIndex === null ? message : `Index ${failedIndex} · ${message}`;
   }
   if (state === 'conflict') {
-    return payload === null ? 'Deleted since this run' : 'Changed since this run';
+    return currentSha === null ? 'Deleted since this run' : 'Changed since this run';
+  }
+  if (state === 'unchanged') {
+    return 'The patch made no difference';
   }
   const [before, after] = [target.beforeSha, target.afterSha].map(formatFingerprintPrefix);
   return state === 'applied' ? `${before} → ${after}` : `${after} → ${before}`;

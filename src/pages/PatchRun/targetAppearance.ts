@@ -1,19 +1,31 @@
 import type { IconName } from '../../Components/Icon';
-import { formatCount } from '../../models/formatCount';
-import type { PatchRun } from '../../models/patchRun';
-import type { TargetState } from '../../store/patches/classifyTargets';
+import { formatCount, formatQuantity } from '../../models/formatCount';
+import type { PatchRun, PatchRunStatus, TargetState } from '../../models/patchRun';
 import type { Tone } from '../../theme/tones';
 
 /** In display order: the states that need attention come first. */
-export const TARGET_STATES: readonly TargetState[] = ['conflict', 'failed', 'applied', 'reverted'];
+export const TARGET_STATES: readonly TargetState[] = [
+  'conflict',
+  'failed',
+  'applied',
+  'reverted',
+  'unchanged',
+];
 
-export const TARGET_APPEARANCE: Record<TargetState, { label: string; tone: Tone; icon: IconName }> =
-  {
-    applied: { label: 'Applied', tone: 'success', icon: 'check-circle' },
-    failed: { label: 'Failed', tone: 'danger', icon: 'close-circle' },
-    conflict: { label: 'Conflict', tone: 'warning', icon: 'alert' },
-    reverted: { label: 'Reverted', tone: 'neutral', icon: 'undo-variant' },
-  };
+type Appearance = { label: string; tone: Tone; icon: IconName };
+
+export const TARGET_APPEARANCE: Record<TargetState, Appearance> = {
+  applied: { label: 'Applied', tone: 'success', icon: 'check-circle' },
+  failed: { label: 'Failed', tone: 'danger', icon: 'close-circle' },
+  conflict: { label: 'Conflict', tone: 'warning', icon: 'alert' },
+  reverted: { label: 'Reverted', tone: 'neutral', icon: 'undo-variant' },
+  unchanged: { label: 'No change', tone: 'neutral', icon: 'equal' },
+};
+
+export const RUN_APPEARANCE: Record<PatchRunStatus, Appearance> = {
+  ...TARGET_APPEARANCE,
+  partlyReverted: { label: 'Partly reverted', tone: 'warning', icon: 'undo-variant' },
+};
 
 export const PARTLY_APPLIED_APPEARANCE = {
   label: 'Partly applied',
@@ -31,12 +43,14 @@ export function describeFailedIndex(verb: 'Fails' | 'Failed', failedIndex: numbe
   return failedIndex === null ? verb : `${verb} at index ${failedIndex}`;
 }
 
-/** For example "235 applied, 38 failed". */
-export function describeTargetCounts(
-  counts: Record<'applied' | 'reverted' | 'failed', number>,
-): string {
-  return (['applied', 'reverted', 'failed'] as const)
-    .filter(status => counts[status] > 0)
-    .map(status => `${formatCount(counts[status])} ${status}`)
+/** For example "235 applied, 2 conflicts, 38 failed". */
+export function describeTargetCounts({ targetCounts }: PatchRun): string {
+  return (['applied', 'reverted', 'conflict', 'unchanged', 'failed'] as const)
+    .filter(state => targetCounts[state] > 0)
+    .map(state =>
+      state === 'conflict'
+        ? formatQuantity(targetCounts[state], 'conflict')
+        : `${formatCount(targetCounts[state])} ${state}`,
+    )
     .join(', ');
 }

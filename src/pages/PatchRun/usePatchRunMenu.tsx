@@ -3,11 +3,10 @@ import type { MenuItem } from '../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
 import { showToast } from '../../Components/Toast';
 import { formatQuantity } from '../../models/formatCount';
-import type { PatchRun } from '../../models/patchRun';
+import { hasRunResult, type ClassifiedTarget, type PatchRun } from '../../models/patchRun';
 import { readContentText } from '../../store/content/readContentText';
 import { useAppDispatch } from '../../store/hooks';
 import { closeDetails } from '../../store/navigation/navigationSlice';
-import type { ClassifiedTarget } from '../../store/patches/classifyTargets';
 import { deletePatchRun } from '../../store/patches/deletePatchRun';
 import { exportPatchRun, type PatchExportKind } from '../../store/patches/exportPatchRun';
 import { useRunAction } from '../hooks/useRunAction';
@@ -23,8 +22,8 @@ export function usePatchRunMenu(
   const patchOpener = useOpenPatch();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const address = { projectId: useWorkspace().project.id, runId: run.id };
-  const patchedCount = run.targetCounts.applied + run.targetCounts.reverted;
-  const migratedCount = entries.filter(entry => entry.state === 'applied').length;
+  const patchedCount = entries.length - run.targetCounts.failed;
+  const migratedCount = entries.filter(hasRunResult).length;
 
   async function exportFiles(kind: PatchExportKind): Promise<void> {
     const result = await runAction(exportPatchRun({ ...address, kind }));
@@ -83,7 +82,7 @@ export function usePatchRunMenu(
     },
   ];
 
-  const { applied } = run.targetCounts;
+  const unrevertedCount = run.targetCounts.applied + run.targetCounts.conflict;
   const dialogs = (
     <>
       {patchOpener.dialog}
@@ -92,8 +91,8 @@ export function usePatchRunMenu(
           isDestructive
           title="Delete this patch run?"
           message={
-            applied > 0
-              ? `Its inverse is deleted too, so you can no longer revert ${formatQuantity(applied, 'payload')}.`
+            unrevertedCount > 0
+              ? `Its inverse is deleted too, so you can no longer revert ${formatQuantity(unrevertedCount, 'payload')}.`
               : 'It is removed from the history. No payload changes.'
           }
           confirmLabel="Delete"

@@ -1,8 +1,10 @@
 import { readContents, readContentSizes } from '../../database/contentRepository';
-import { buildMarkTargetsReverted } from '../../database/patchRunRepository';
+import { listClassifiedTargets } from '../../database/patchRunRepository';
+import { listPayloads } from '../../database/payloadRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
 import { splitIntoChunks } from '../../models/chunks';
 import { FailureError } from '../../models/failure';
+import type { ChangedPatchTarget } from '../../models/patchRun';
 import type { Payload } from '../../models/payload';
 import { createActionThunk } from '../createAppThunk';
 import type { ThunkContext } from '../createThunkContext';
@@ -10,17 +12,15 @@ import { runJob } from '../jobs/runJob';
 import { preparePayloads } from '../payloads/preparePayloads';
 import { runWrite } from '../runWrite';
 import { buildPayloadChanges } from './buildPayloadChanges';
-import type { ClassifiedTarget } from './classifyTargets';
-import { readClassifiedTargets } from './readPatchTargets';
 import { runInverses } from './runInverses';
 
-type AppliedTarget = Extract<ClassifiedTarget, { state: 'applied' }>;
+type AppliedTarget = { target: ChangedPatchTarget; payload: Payload };
 
 function throwProofFailure({ payload }: AppliedTarget): never {
   throw new FailureError({ code: 'proofFailed', fileName: payload.fileName });
 }
 
-/** Stages the restored content of one chunk, and returns the payloads that differ from before. */
+/** Stages the restored content of one chunk, and returns its payloads. */
 async function stageRestoredPayloads(
   context: ThunkContext,
   chunk: AppliedTarget[],
@@ -51,9 +51,7 @@ async function stageRestoredPayloads(
       if (prepared?.payload.sha256 !== item.target.beforeSha) {
         throwProofFailure(item);
       }
-      if (item.target.beforeSha !== item.target.afterSha) {
-        changedPayloads.push(prepared.payload);
-      }
+      changedPayloads.push(prepared.payload);
       return prepared.insertContent;
     });
     await database.runBatch(statements);
@@ -66,8 +64,13 @@ export const applyInverse = createActionThunk('patches/applyInverse', (address: 
   runJob(api, { kind: 'applyInverse', projectId: address.projectId }, job =>
     runWrite(api, async () => {
       const { database } = api.extra;
-      const entries = await readClassifiedTargets(database, address);
-      const applied = entries.filter(entry => entry.state === 'applied');
+      const entries = await listClassifiedTargets(database, address);
+      const payloads = await listPayloads(database, address.projectId);
+      const payloadsById = new Map(payloads.map(payload => [payload.id, payload]));
+      const applied = entries.flatMap(({ state, target }) => {
+        const payload = payloadsById.get(target.payloadId);
+        return state === 'applied' && payload ? [{ target, payload }] : [];
+      });
       const inverseSizes = await readContentSizes(
         database,
         applied.map(({ target }) => target.inverseSha),
@@ -85,13 +88,7 @@ export const applyInverse = createActionThunk('patches/applyInverse', (address: 
         completedCount += chunk.length;
       }
 
-      await job.commit([
-        ...buildPayloadChanges(address.projectId, changedPayloads),
-        buildMarkTargetsReverted(
-          address,
-          applied.map(({ payload }) => payload.id),
-        ),
-      ]);
+      await job.commit(buildPayloadChanges(address.projectId, changedPayloads));
       const conflictCount = entries.filter(entry => entry.state === 'conflict').length;
       return { revertedCount: applied.length, conflictCount };
     }),

@@ -92,7 +92,7 @@ export const applyPatch = createActionThunk('patches/applyPatch', (request: Patc
       ]);
 
       const changedPayloads: Payload[] = [];
-      const counts = { applied: 0, failed: 0, reverted: 0 };
+      let failedCount = 0;
       const options = { ...request, keys, includesVerdicts: false };
       for await (const chunk of patchTargets(extra, job, options)) {
         const records = chunk.map(target => createTargetRecords(extra, run, target));
@@ -101,7 +101,7 @@ export const applyPatch = createActionThunk('patches/applyPatch', (request: Patc
           ...records.map(({ target }) => buildInsertPatchTarget(address, target)),
         ]);
         for (const { target, changedPayload } of records) {
-          counts[target.status] += 1;
+          failedCount += Number(target.status === 'failed');
           if (changedPayload !== null) {
             changedPayloads.push(changedPayload);
           }
@@ -112,7 +112,7 @@ export const applyPatch = createActionThunk('patches/applyPatch', (request: Patc
         ...buildPayloadChanges(projectId, changedPayloads),
         buildPublishPatchRun(address),
       ]);
-      return { patchRunId: run.id, appliedCount: counts.applied, failedCount: counts.failed };
+      return { patchRunId: run.id, appliedCount: changedPayloads.length, failedCount };
     }),
   ),
 );

@@ -1,13 +1,13 @@
 import { readContentChunks, readContentSizes } from '../../database/contentRepository';
+import { listClassifiedTargets } from '../../database/patchRunRepository';
 import { readProject } from '../../database/projectRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import { createEntryName } from '../../formats/zip/createEntryName';
+import { hasRunResult, type ClassifiedTarget } from '../../models/patchRun';
 import { createActionThunk } from '../createAppThunk';
 import { createZipWriter } from '../files/createZipWriter';
 import { exportFile } from '../files/exportFile';
-import type { ClassifiedTarget } from './classifyTargets';
-import { readClassifiedTargets } from './readPatchTargets';
 
 export type PatchExportKind = 'inverses' | 'patches' | 'migrated-payloads';
 
@@ -17,7 +17,7 @@ function findExportedSha(entry: ClassifiedTarget, kind: PatchExportKind): string
     return null;
   }
   if (kind === 'migrated-payloads') {
-    return entry.state === 'applied' ? entry.target.afterSha : null;
+    return hasRunResult(entry) ? entry.target.afterSha : null;
   }
   return kind === 'inverses' ? entry.target.inverseSha : entry.target.patchSha;
 }
@@ -35,7 +35,7 @@ export const exportPatchRun = createActionThunk(
       fileName,
       destination: { kind: 'save' },
       async writeContent(appendBytes, job) {
-        const files = (await readClassifiedTargets(database, address)).flatMap((entry, index) => {
+        const files = (await listClassifiedTargets(database, address)).flatMap((entry, index) => {
           const sha256 = findExportedSha(entry, kind);
           const name = createEntryName(index, entry.target.fileName);
           return sha256 === null ? [] : [{ name, sha256 }];

@@ -36,6 +36,7 @@ export async function startPatchHarness({ payloads = {}, ...seed }: ProjectSeed)
     return { projectId, patchText: JSON.stringify(operations), expandsWildcards, payloadIds };
   }
   const getRunAddress = () => ({ projectId, runId: getWorkspace(store).patchRuns[0].id });
+  const readEntries = () => store.dispatch(readPatchTargets(getRunAddress())).unwrap();
 
   return {
     store,
@@ -47,7 +48,8 @@ export async function startPatchHarness({ payloads = {}, ...seed }: ProjectSeed)
     applyPatch: (operations: unknown[], expandsWildcards?: boolean) =>
       store.dispatch(applyPatch(createRequest(operations, expandsWildcards))).unwrap(),
     applyInverse: (address = getRunAddress()) => store.dispatch(applyInverse(address)).unwrap(),
-    readTargets: () => store.dispatch(readPatchTargets(getRunAddress())).unwrap(),
+    readTargets: async () => (await readEntries()).map(entry => entry.target),
+    readTargetStates: async () => (await readEntries()).map(entry => entry.state),
     listFingerprints: () => getWorkspace(store).payloads.map(payload => payload.sha256),
   };
 }

@@ -100,6 +100,15 @@ describe('export', () => {
     expect(await exportEntries(harness, kind)).toEqual({ '0002-b.json': content });
   });
 
+  test('of migrated payloads includes one that needed no change', async () => {
+    const harness = await startPatchHarness({ payloads: { 'a.json': '{"amount":10}' } });
+    await harness.applyPatch(SET_AMOUNT);
+
+    expect(await exportEntries(harness, 'migrated-payloads')).toEqual({
+      '0001-a.json': { amount: 10 },
+    });
+  });
+
   test('of migrated payloads leaves out one that was edited after the run', async () => {
     const harness = await startWithAppliedRun();
     const { store, projectId } = harness;
