@@ -5,7 +5,8 @@ import { DialogProvider } from '../Components/dialogs/DialogProvider';
 import { ErrorBoundary } from '../Components/ErrorBoundary';
 import { ReducedMotionProvider } from '../Components/ReducedMotionProvider';
 import { ToastHost } from '../Components/Toast';
-import { UnsavedTextDialog } from '../pages/frames/UnsavedTextDialog';
+import { DraftPromptDialog } from '../pages/Drafts/DraftPromptDialog';
+import { DraftPromptProvider } from '../pages/Drafts/DraftPromptProvider';
 import { ForegroundJobOverlay } from '../pages/Job/ForegroundJobOverlay';
 import { StartupGate } from '../pages/Startup/StartupGate';
 import { storeDrafts } from '../store/drafts/storeDrafts';
@@ -36,11 +37,13 @@ export function AppRoot(): ReactElement {
       <ReducedMotionProvider>
         <StartupGate>
           <ErrorBoundary onRecover={() => dispatch(resetNavigation())}>
-            <DialogProvider overlay={<ForegroundJobOverlay />}>
-              <AppRoutes />
-              <UnsavedTextDialog />
-              <OpenedFileHandler />
-            </DialogProvider>
+            <DraftPromptProvider>
+              <DialogProvider overlay={<ForegroundJobOverlay />}>
+                <AppRoutes />
+                <DraftPromptDialog />
+                <OpenedFileHandler />
+              </DialogProvider>
+            </DraftPromptProvider>
           </ErrorBoundary>
         </StartupGate>
         <ToastHost />

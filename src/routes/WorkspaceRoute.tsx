@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { WorkspacePage } from '../pages/Workspace/WorkspacePage';
 import { useAppSelector } from '../store/hooks';
-import { selectHasUnsavedPage, selectLocation } from '../store/navigation/navigationSlice';
+import { selectLocation } from '../store/navigation/navigationSlice';
 import type { StackParams } from './stackRoutes';
 import { useKeepRouteOnBack } from './useKeepRouteOnBack';
 
@@ -11,7 +11,7 @@ export function WorkspaceRoute({
 }: NativeStackScreenProps<StackParams, 'Workspace'>): ReactElement {
   const staysOpenOnBack = useAppSelector(state => {
     const { details, returnLocation } = selectLocation(state);
-    return details.length > 0 || returnLocation !== null || selectHasUnsavedPage(state);
+    return details.length > 0 || returnLocation !== null;
   });
   useKeepRouteOnBack(staysOpenOnBack);
   return <WorkspacePage projectId={route.params.projectId} />;

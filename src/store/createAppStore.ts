@@ -3,6 +3,7 @@ import type { Services } from '../services/Services';
 import { createThunkContext } from './createThunkContext';
 import { createDraftMiddleware } from './drafts/createDraftMiddleware';
 import { createCaptureCleanupMiddleware } from './imports/createCaptureCleanupMiddleware';
+import { createSchemaLinkMiddleware } from './navigation/createSchemaLinkMiddleware';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, RootState } from './types';
 
@@ -18,6 +19,10 @@ export function createAppStore(services: Services): AppStore {
         // Both development checks walk the whole state, thousands of rows, on every keystroke.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createDraftMiddleware(), createCaptureCleanupMiddleware()),
+      }).concat(
+        createDraftMiddleware(),
+        createCaptureCleanupMiddleware(),
+        createSchemaLinkMiddleware(),
+      ),
   });
 }

@@ -221,17 +221,17 @@ describe("Android's back button", () => {
     expect(pressBackButton()).toBe(false);
   });
 
-  test('asks before leaving unsaved text', async () => {
+  test('closes an editor and keeps its draft', async () => {
     await renderUnsavedPayload();
 
     await waitUntilSettled(pressBackButton);
 
-    expect(screen.getByText('Discard unsaved changes?')).toBeOnTheScreen();
+    expect(screen.getByText('A new payload is not saved yet.')).toBeOnTheScreen();
   });
 
-  test('closes that question and keeps the text', async () => {
+  test('closes a dialog before the page below it', async () => {
     await renderUnsavedPayload();
-    await waitUntilSettled(pressBackButton);
+    await pressControl('Discard changes');
 
     await waitUntilSettled(pressBackButton);
 

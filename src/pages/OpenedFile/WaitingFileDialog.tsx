@@ -7,11 +7,6 @@ import { quoteName } from '../text/quoteName';
 
 type WaitingFileDialogProps = { file: LocalFile; reason: WaitReason; onDismiss(): void };
 
-const MESSAGES = {
-  unsavedText: 'It opens as soon as you save or discard the changes that you are editing.',
-  unfinishedImport: 'It opens as soon as you finish or leave the current import.',
-};
-
 /** Says once why the file has not opened yet. A job has its own dialog. */
 export function WaitingFileDialog({
   file,
@@ -26,7 +21,7 @@ export function WaitingFileDialog({
   return (
     <Dialog
       title={`${quoteName(file.name)} is waiting`}
-      message={MESSAGES[reason]}
+      message="It opens as soon as you finish or leave the current import."
       onClose={acknowledgeMessage}
       footer={
         <DialogButtons

@@ -1,19 +1,30 @@
 import { showToast } from '../../Components/Toast';
+import { selectHasDraft } from '../../store/drafts/draftsSlice';
+import { useAppSelector } from '../../store/hooks';
 import { savePackage } from '../../store/packages/savePackage';
+import { useDraftPrompt } from '../Drafts/useDraftPrompt';
 import type { PageAction } from '../hooks/PageAction';
 import { useRunAction } from '../hooks/useRunAction';
 import { useWorkspace } from '../hooks/useWorkspace';
 
 export function useSavePackage(): PageAction {
   const runAction = useRunAction();
+  const askAboutDrafts = useDraftPrompt();
   const projectId = useWorkspace().project.id;
+  const hasPatchText = useAppSelector(state =>
+    selectHasDraft(state, { projectId, draftKey: 'patch' }),
+  );
 
   async function saveAndReport(): Promise<void> {
     const result = await runAction(savePackage({ projectId }));
     if (result.ok) {
-      showToast(`Saved “${result.value.fileName}”`);
+      const note = hasPatchText ? ', without the text in Patch Lab’s editor' : '';
+      showToast(`Saved “${result.value.fileName}”${note}`);
     }
   }
 
-  return { start: saveAndReport, dialog: null };
+  return {
+    start: () => askAboutDrafts({ actionName: 'A package', runAction: saveAndReport }),
+    dialog: null,
+  };
 }

@@ -6,7 +6,7 @@ import { formatBytes } from '../../Components/formatters/formatBytes';
 import { formatFingerprintPrefix } from '../../Components/formatters/formatFingerprint';
 import { IconButton } from '../../Components/IconButton';
 import { LoadingState } from '../../Components/LoadingState';
-import type { DraftKey } from '../../models/draft';
+import { getPayloadDraftKey } from '../../models/draft';
 import type { Payload } from '../../models/payload';
 import { readContentText } from '../../store/content/readContentText';
 import type { DetailParams } from '../../store/navigation/types';
@@ -18,6 +18,7 @@ import { useDraft } from '../hooks/useDraft';
 import { useQuery } from '../hooks/useQuery';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { describeFailure } from '../text/describeFailure';
+import { DiscardButton } from './DiscardButton';
 import { useSavePayload } from './useSavePayload';
 
 function describeSavedPayload({ sha256, sizeBytes, inspection }: Payload): string {
@@ -46,7 +47,7 @@ export function PayloadEditorPage({
   reveal,
 }: DetailParams['payloadEditor']): ReactElement {
   const payload = useWorkspace().payloads.find(candidate => candidate.id === payloadId);
-  const draftKey: DraftKey = payloadId === null ? 'newPayload' : `payload:${payloadId}`;
+  const draftKey = getPayloadDraftKey(payloadId);
   const query = useQuery(readContentText, payload ? { sha256: payload.sha256 } : null);
   const { submittedText, isSaving, saveText } = useSavePayload(payload, draftKey);
   const savedText = query.status === 'ready' ? query.value : submittedText;
@@ -87,20 +88,22 @@ export function PayloadEditorPage({
     <DetailFrame
       title={payload?.fileName ?? 'New payload'}
       subtitle={isSaved ? describeSavedPayload(payload) : unsavedSubtitle}
-      draftKeys={[draftKey]}
       buttons={
         !isSaved && (
           <Button size="small" label="Save" isDisabled={isSaving} onPress={() => saveText(text)} />
         )
       }
       iconButtons={
-        payload && (
-          <IconButton
-            icon="dots-vertical"
-            label="Payload actions"
-            onPress={() => openMenu(payload)}
-          />
-        )
+        <>
+          {isUnsaved && <DiscardButton payload={payload} draftKey={draftKey} />}
+          {payload && (
+            <IconButton
+              icon="dots-vertical"
+              label="Payload actions"
+              onPress={() => openMenu(payload)}
+            />
+          )}
+        </>
       }
     >
       {renderBody()}

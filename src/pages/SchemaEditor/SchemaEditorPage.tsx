@@ -5,7 +5,6 @@ import { useIsKeyboardVisible } from '../../Components/hooks/useIsKeyboardVisibl
 import { SCHEMA_SIDES } from '../../models/schema';
 import { useAppSelector } from '../../store/hooks';
 import { selectSchemaSide } from '../../store/navigation/navigationSlice';
-import { SCHEMA_DRAFT_KEYS } from '../../store/schemas/editSchemas';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { SectionFrame } from '../frames/SectionFrame';
@@ -51,7 +50,6 @@ export function SchemaEditorPage(): ReactElement {
     <SectionFrame
       title="Schema Bay"
       subtitle={isCompact || !isTall ? subtitle : undefined}
-      draftKeys={SCHEMA_DRAFT_KEYS}
       primaryButton={
         current.isUnsaved && <Button size="small" label="Save" onPress={actions.saveDraft} />
       }

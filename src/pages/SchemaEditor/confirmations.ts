@@ -1,5 +1,5 @@
 import type { SchemaSide } from '../../engine/schema/types';
-import type { SideStates } from './useSideState';
+import type { SideState } from './useSideState';
 
 export type Confirmation = { title: string; message: string; confirmLabel: string };
 
@@ -9,12 +9,11 @@ export const INFER_CONFIRMATION: Confirmation = {
   confirmLabel: 'Replace',
 };
 
-export function createCopyConfirmation({ baseline, candidate }: SideStates): Confirmation {
+export function createCopyConfirmation(candidate: SideState): Confirmation {
   const target = candidate.isUnsaved ? 'candidate and your unsaved changes to it' : 'candidate';
-  const note = baseline.isUnsaved ? ' Your unsaved changes to the baseline are not copied.' : '';
   return {
     title: 'Copy baseline to candidate?',
-    message: `The saved baseline replaces the ${target}.${note}`,
+    message: `The saved baseline replaces the ${target}.`,
     confirmLabel: 'Copy',
   };
 }

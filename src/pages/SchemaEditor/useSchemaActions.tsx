@@ -13,6 +13,7 @@ import {
   swapSchemasAndDrafts,
 } from '../../store/schemas/editSchemas';
 import { inferBaseline } from '../../store/schemas/inferBaseline';
+import { useDraftPrompt } from '../Drafts/useDraftPrompt';
 import { useRunAction } from '../hooks/useRunAction';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { useSchemaImport } from '../SchemaImport/useSchemaImport';
@@ -40,6 +41,7 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const { project, payloads } = useWorkspace();
+  const askAboutDrafts = useDraftPrompt();
   const schemaImport = useSchemaImport();
   const [confirmation, setConfirmation] = useState<(Confirmation & { onConfirm(): void }) | null>(
     null,
@@ -52,6 +54,14 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
     if ((await runAction(replaceCandidateWithBaseline({ projectId }))).ok) {
       dispatch(setSchemaSide('candidate'));
       showToast('Copied the baseline to the candidate');
+    }
+  }
+
+  function confirmCopy(): void {
+    if (candidate.isPristine) {
+      runCopy();
+    } else {
+      setConfirmation({ ...createCopyConfirmation(candidate), onConfirm: runCopy });
     }
   }
 
@@ -70,6 +80,14 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
     }
   }
 
+  function confirmInference(): void {
+    if (baseline.isUnsaved) {
+      setConfirmation({ ...INFER_CONFIRMATION, onConfirm: runInference });
+    } else {
+      runInference();
+    }
+  }
+
   const importFiles: MenuItem = {
     label: 'Import from file',
     description: `JSON Schema, zip or OpenAPI, as the ${side}`,
@@ -79,11 +97,13 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
   const copyBaseline: MenuItem = {
     label: 'Copy baseline to candidate',
     icon: 'content-duplicate',
-    isDisabled: baseline.sha256 === candidate.sha256 && !candidate.isUnsaved,
+    isDisabled: baseline.sha256 === candidate.sha256 && !baseline.isUnsaved && !candidate.isUnsaved,
     onPress: () =>
-      candidate.isPristine && !baseline.isUnsaved
-        ? runCopy()
-        : setConfirmation({ ...createCopyConfirmation(sides), onConfirm: runCopy }),
+      askAboutDrafts({
+        actionName: 'Copying',
+        readsDocument: ({ draftKey }) => draftKey === 'schema:baseline',
+        runAction: confirmCopy,
+      }),
   };
   const swapSides: MenuItem = {
     label: 'Swap',
@@ -96,9 +116,11 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
     icon: 'auto-fix',
     isDisabled: !payloads.some(({ inspection }) => inspection.parseError === null),
     onPress: () =>
-      baseline.isUnsaved
-        ? setConfirmation({ ...INFER_CONFIRMATION, onConfirm: runInference })
-        : runInference(),
+      askAboutDrafts({
+        actionName: 'Inferring a schema',
+        readsDocument: ({ kind }) => kind === 'payload',
+        runAction: confirmInference,
+      }),
   };
   const openSettings: MenuItem = {
     label: 'Keyword profile',

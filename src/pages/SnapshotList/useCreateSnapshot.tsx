@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { NameDialog } from '../../Components/dialogs/NameDialog';
 import { showToast } from '../../Components/Toast';
 import { createSnapshot } from '../../store/snapshots/createSnapshot';
+import { useDraftPrompt } from '../Drafts/useDraftPrompt';
 import type { PageAction } from '../hooks/PageAction';
 import { useSubmitName } from '../hooks/useSubmitName';
 import { useWorkspace } from '../hooks/useWorkspace';
@@ -9,9 +10,10 @@ import { useWorkspace } from '../hooks/useWorkspace';
 export function useCreateSnapshot(): PageAction {
   const { project, snapshots } = useWorkspace();
   const submitName = useSubmitName();
+  const askAboutDrafts = useDraftPrompt();
   const [isOpen, setIsOpen] = useState(false);
   return {
-    start: () => setIsOpen(true),
+    start: () => askAboutDrafts({ actionName: 'A snapshot', runAction: () => setIsOpen(true) }),
     dialog: isOpen && (
       <NameDialog
         title="New snapshot"

@@ -34,9 +34,6 @@ function renderDetail(detail: Detail): ReactElement {
 type DetailPageProps = { entry: DetailEntry; isFirstInPane?: boolean };
 
 export function DetailPage({ entry, isFirstInPane = false }: DetailPageProps): ReactElement {
-  const placement = useMemo(
-    () => ({ pageKey: entry.key, isFirstInPane }),
-    [entry.key, isFirstInPane],
-  );
+  const placement = useMemo(() => ({ isFirstInPane }), [isFirstInPane]);
   return <DetailContext value={placement}>{renderDetail(entry.detail)}</DetailContext>;
 }

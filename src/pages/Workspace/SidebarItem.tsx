@@ -9,6 +9,8 @@ import { showSection } from '../../store/navigation/navigationSlice';
 import type { Section } from '../../store/navigation/types';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radii, spacing } from '../../theme/metrics';
+import { DraftDot } from '../Drafts/DraftDot';
+import { useUnsavedSections } from '../Drafts/useUnsavedSections';
 import { SECTIONS } from './sections';
 
 export type SectionCount = { value: number; noun: string; isAlert?: boolean };
@@ -21,12 +23,17 @@ export function SidebarItem({ section, isSelected, count }: SidebarItemProps): R
   const { label, icon } = SECTIONS[section];
   const color = isSelected ? 'accent' : 'text';
   const hasCount = count !== undefined && count.value > 0;
+  const isUnsaved = useUnsavedSections().includes(section);
+  const hints = [
+    hasCount && formatQuantity(count.value, count.noun),
+    isUnsaved && 'Unsaved changes',
+  ];
   return (
     <Touchable
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
-      accessibilityHint={hasCount ? formatQuantity(count.value, count.noun) : undefined}
+      accessibilityHint={hints.filter(Boolean).join('. ') || undefined}
       feedback="highlight"
       onPress={() => dispatch(showSection(section))}
       style={[styles.item, isSelected && styles.selectedItem]}
@@ -35,6 +42,7 @@ export function SidebarItem({ section, isSelected, count }: SidebarItemProps): R
       <Text variant={isSelected ? 'bodyStrong' : 'bodyMedium'} color={color} style={styles.label}>
         {label}
       </Text>
+      {isUnsaved && <DraftDot />}
       {hasCount && count.isAlert && <Tag tone="danger" label={formatCount(count.value)} />}
       {hasCount && !count.isAlert && (
         <Text variant="captionMedium" color="textSecondary" hasTabularFigures>

@@ -11,6 +11,8 @@ import type { Section } from '../../store/navigation/types';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { DraftDot } from '../Drafts/DraftDot';
+import { useUnsavedSections } from '../Drafts/useUnsavedSections';
 import { PRIMARY_SECTIONS, SECTIONS } from './sections';
 
 const TABS: Section[] = [...PRIMARY_SECTIONS, 'more'];
@@ -19,6 +21,7 @@ export function TabBar({ section }: { section: Section }): ReactElement | null {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  const unsavedSections = useUnsavedSections();
   if (useIsKeyboardVisible()) {
     return null;
   }
@@ -33,16 +36,19 @@ export function TabBar({ section }: { section: Section }): ReactElement | null {
       {TABS.map(tab => {
         const { label, icon } = SECTIONS[tab];
         const color = tab === selectedTab ? 'accent' : 'textSecondary';
+        const isUnsaved = unsavedSections.includes(tab);
         return (
           <Touchable
             key={tab}
             role="tab"
             aria-label={label}
             aria-selected={tab === selectedTab}
+            accessibilityHint={isUnsaved ? 'Unsaved changes' : undefined}
             onPress={() => dispatch(showSection(tab))}
             style={[styles.tab, tab === 'schemas' && styles.schemasTab]}
           >
             <Icon name={icon} size={24} color={color} />
+            {isUnsaved && <DraftDot style={styles.draftDot} />}
             <Text
               variant="tab"
               color={color}
@@ -66,6 +72,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: 6 },
+  draftDot: { position: 'absolute', top: spacing.xs, left: '50%', marginLeft: spacing.md },
   // Its label is the only one that does not fit a fifth of the narrowest phone.
   schemasTab: { minWidth: 76 },
 }));

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
 import { Screen } from '../../Components/Screen';
 import { useAppSelector } from '../../store/hooks';
-import { getSectionKey } from '../../store/navigation/locations';
 import { selectDetailEntries, selectSection } from '../../store/navigation/navigationSlice';
 import type { Section } from '../../store/navigation/types';
 import { useLayout } from '../../theme/useLayout';
 import { CorpusPage } from '../Corpus/CorpusPage';
 import { DiffPage } from '../Diff/DiffPage';
+import { DraftBanner } from '../Drafts/DraftBanner';
 import { SectionContext } from '../frames/SectionContext';
 import { useSavePackage } from '../Package/useSavePackage';
 import { PatchEditorPage } from '../PatchEditor/PatchEditorPage';
@@ -49,6 +49,7 @@ export function WorkspaceLayout(): ReactElement {
     { label: 'Save package', icon: 'package-variant-closed', onPress: savePackage.start },
     { label: 'Export report', icon: 'export-variant', onPress: exportReport.start },
   ];
+  const banner = <DraftBanner section={section} />;
   const detailPane = paneEntries?.length ? <DetailPane entries={paneEntries} /> : null;
 
   return (
@@ -56,7 +57,7 @@ export function WorkspaceLayout(): ReactElement {
       sidebar={!isCompact && <Sidebar section={section} />}
       tabBar={isCompact && <TabBar section={section} />}
     >
-      <SectionContext value={{ pageKey: getSectionKey(storedSection), toolbarItems, detailPane }}>
+      <SectionContext value={{ banner, toolbarItems, detailPane }}>
         {SECTION_PAGES[section]}
       </SectionContext>
       {createSnapshot.dialog}

@@ -1,9 +1,5 @@
 import type { Workspace } from '../../models/workspace';
-
-function joinWithAnd(items: string[]): string {
-  const lastItem = items[items.length - 1];
-  return items.length === 1 ? lastItem : `${items.slice(0, -1).join(', ')} and ${lastItem}`;
-}
+import { joinWithAnd } from '../text/joinWithAnd';
 
 /** Names the inputs that differ from those of the latest replay. Null when it is not stale. */
 export function describeStaleness(workspace: Workspace): string | null {

@@ -2,10 +2,8 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header } from '../../Components/Header';
 import { IconButton } from '../../Components/IconButton';
-import type { DraftKey } from '../../models/draft';
 import { DetailContext } from './DetailContext';
 import { useGoBack } from './useGoBack';
-import { useUnsavedTextGuard } from './useUnsavedTextGuard';
 
 type DetailFrameProps = {
   title: string;
@@ -14,8 +12,6 @@ type DetailFrameProps = {
   buttons?: ReactNode;
   /** IconButtons or a MenuButton. */
   iconButtons?: ReactNode;
-  /** Leaving the page asks first while one of these has a draft. */
-  draftKeys?: DraftKey[];
   children?: ReactNode;
 };
 
@@ -25,7 +21,6 @@ export function DetailFrame({
   subtitle,
   buttons,
   iconButtons,
-  draftKeys,
   children,
 }: DetailFrameProps): ReactElement {
   const closePage = useGoBack();
@@ -33,8 +28,7 @@ export function DetailFrame({
   if (placement === null) {
     throw new Error('DetailFrame must be rendered inside DetailPage.');
   }
-  const { pageKey, isFirstInPane } = placement;
-  useUnsavedTextGuard(pageKey, draftKeys);
+  const { isFirstInPane } = placement;
 
   return (
     <View style={styles.frame}>

@@ -8,15 +8,10 @@ import { useWorkspace } from '../hooks/useWorkspace';
 export function ReplayButton(): ReactElement {
   const dispatch = useAppDispatch();
   const { payloads } = useWorkspace();
-  const { isReplaying, startReplay } = useReplay();
-
-  function replayCorpus(): void {
+  const showReplay = (): void => {
     dispatch(showSection('replay'));
-    // Without payloads, the section explains what is missing.
-    if (payloads.length > 0) {
-      startReplay();
-    }
-  }
+  };
+  const { isReplaying, startReplay } = useReplay(showReplay);
 
   return (
     <Button
@@ -24,7 +19,8 @@ export function ReplayButton(): ReactElement {
       icon="play"
       label="Replay"
       isDisabled={isReplaying}
-      onPress={replayCorpus}
+      // Without payloads, the section explains what is missing.
+      onPress={payloads.length > 0 ? startReplay : showReplay}
     />
   );
 }

@@ -3,7 +3,8 @@ import type { MenuItem } from '../../Components/dialogs/ActionMenu';
 
 /** What the workspace passes to the frame of its current section. */
 type SectionChrome = {
-  pageKey: string;
+  /** Fixed below the header. */
+  banner: ReactNode;
   toolbarItems: MenuItem[];
   /** Null unless the window is split and a detail is open. */
   detailPane: ReactNode;

@@ -1,11 +1,9 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DraftKey } from '../../models/draft';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { SectionContext } from './SectionContext';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
-import { useUnsavedTextGuard } from './useUnsavedTextGuard';
 
 type SectionFrameProps = SectionHeaderProps & {
   /** Fixed below the header and across both panes, with the page's padding. */
@@ -14,8 +12,6 @@ type SectionFrameProps = SectionHeaderProps & {
   aside?: ReactNode;
   /** `wide` is for an editor in the second pane, and `narrow` for one in the first. */
   asideWidth?: 'narrow' | 'regular' | 'wide';
-  /** Leaving the section asks first while one of these has a draft. */
-  draftKeys?: DraftKey[];
   children?: ReactNode;
 };
 
@@ -24,7 +20,6 @@ export function SectionFrame({
   top,
   aside,
   asideWidth = 'regular',
-  draftKeys,
   children,
   ...headerProps
 }: SectionFrameProps): ReactElement {
@@ -33,13 +28,15 @@ export function SectionFrame({
   if (chrome === null) {
     throw new Error('SectionFrame must be rendered inside WorkspacePage.');
   }
-  useUnsavedTextGuard(chrome.pageKey, draftKeys);
 
   const secondPane = isSplit && (chrome.detailPane ?? aside);
   return (
     <View style={styles.frame}>
       <SectionHeader {...headerProps} toolbarItems={chrome.toolbarItems} />
-      <View style={styles.top}>{top}</View>
+      <View style={styles.top}>
+        {chrome.banner}
+        {top}
+      </View>
       <View style={styles.panes}>
         <View style={styles.firstPane}>{children}</View>
         {secondPane ? (

@@ -6,32 +6,43 @@ import { cancelReplay } from '../../store/jobs/cancelJob';
 import { selectReplayJob } from '../../store/jobs/jobsSlice';
 import { selectLocation } from '../../store/navigation/navigationSlice';
 import { runReplay } from '../../store/replay/runReplay';
+import { useDraftPrompt } from '../Drafts/useDraftPrompt';
 import { useRunAction } from './useRunAction';
 import { useWorkspace } from './useWorkspace';
 
-type ReplayControls = { isReplaying: boolean; startReplay(): Promise<void>; stopReplay(): void };
+type ReplayControls = { isReplaying: boolean; startReplay(): void; stopReplay(): void };
 
-/** Replays the open project without navigating, and reports the outcome. */
-export function useReplay(): ReplayControls {
+/**
+ * Replays the open project without navigating, and reports the outcome. `onStart` is called once
+ * the user has decided about unsaved text.
+ */
+export function useReplay(onStart?: () => void): ReplayControls {
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
+  const askAboutDrafts = useDraftPrompt();
   const projectId = useWorkspace().project.id;
   const isReplaying = useAppSelector(state => selectReplayJob(state, projectId) !== undefined);
 
-  async function startReplay(): Promise<void> {
+  async function replayAndReport(): Promise<void> {
+    onStart?.();
     const result = await runAction(runReplay({ projectId }));
     if (!result.ok) {
       return;
     }
     const message = `Replay finished: ${formatVerdictCounts(result.value) || 'no payloads'}`;
-    const { screen, section } = selectLocation(store.getState());
-    if (screen === 'workspace' && section === 'replay') {
+    const location = selectLocation(store.getState());
+    const isProjectOpen = location.screen === 'workspace' && location.projectId === projectId;
+    if (isProjectOpen && location.section === 'replay') {
       announceMessage(message);
     } else {
       showToast(message);
     }
   }
 
-  return { isReplaying, startReplay, stopReplay: () => dispatch(cancelReplay(projectId)) };
+  return {
+    isReplaying,
+    startReplay: () => askAboutDrafts({ actionName: 'Replay', runAction: replayAndReport }),
+    stopReplay: () => dispatch(cancelReplay(projectId)),
+  };
 }

@@ -3,10 +3,10 @@ import type { LocalFile } from '../../services/FileService';
 import { deleteLocalFiles } from '../files/localFiles';
 import type { AppDispatch, RootState } from '../types';
 
-/** The files of each capture page that is open, that Back returns to, or that waits to open. */
+/** The files of each capture page that is open or that Back returns to. */
 function listCaptureFiles({ navigation }: RootState): LocalFile[] {
-  const { location, pendingLocation } = navigation;
-  return [location, location.returnLocation, pendingLocation]
+  const { location } = navigation;
+  return [location, location.returnLocation]
     .flatMap(candidate => candidate?.details ?? [])
     .flatMap(({ detail }) => (detail.kind === 'captureImport' ? detail.files : []));
 }

@@ -8,15 +8,6 @@ export const INITIAL_LOCATION: Location = {
   returnLocation: null,
 };
 
-export function getSectionKey(section: Section): string {
-  return `section-${section}`;
-}
-
-/** The keys of the workspace pages that are open at `location`. */
-export function getPageKeys({ screen, section, details }: Location): string[] {
-  return screen === 'workspace' ? [getSectionKey(section), ...details.map(({ key }) => key)] : [];
-}
-
 export function getProjectListLocation(location: Location): Location {
   return { ...location, screen: 'projects', details: [], returnLocation: null };
 }

@@ -2,36 +2,21 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SchemaSide } from '../../engine/schema/types';
 import {
   getLinkedLocation,
-  getPageKeys,
   getPreviousLocation,
   getProjectListLocation,
   INITIAL_LOCATION,
 } from './locations';
-import type { Detail, DetailEntry, Location, NavigationState, Section, UnsavedPage } from './types';
+import type { Detail, DetailEntry, Location, NavigationState, Section } from './types';
 
 const initialState: NavigationState = {
   location: INITIAL_LOCATION,
-  unsavedPages: [],
-  pendingLocation: null,
   schemaSide: 'baseline',
   schemaReveal: null,
   nextDetailId: 1,
 };
 
-/** A page with unsaved text that moving to `destination` would close. */
-function findBlockingPage(state: NavigationState, destination: Location): UnsavedPage | undefined {
-  const isSameProject = destination.projectId === state.location.projectId;
-  const remainingKeys = isSameProject ? getPageKeys(destination) : [];
-  return state.unsavedPages.find(({ pageKey }) => !remainingKeys.includes(pageKey));
-}
-
 function moveTo(state: NavigationState, destination: Location): void {
-  if (findBlockingPage(state, destination) !== undefined) {
-    state.pendingLocation = destination;
-    return;
-  }
   state.location = destination;
-  state.pendingLocation = null;
   if (destination.section !== 'schemas') {
     state.schemaReveal = null;
   }
@@ -61,6 +46,9 @@ export const navigationSlice = createSlice({
     },
     showProject(state, { payload }: PayloadAction<{ projectId: string; section?: Section }>) {
       const { projectId, section = 'corpus' } = payload;
+      if (projectId !== state.location.projectId) {
+        state.schemaSide = initialState.schemaSide;
+      }
       state.schemaReveal = null;
       moveTo(state, { ...INITIAL_LOCATION, screen: 'workspace', projectId, section });
     },
@@ -97,7 +85,7 @@ export const navigationSlice = createSlice({
         moveTo(state, { ...state.location, details: [...details, createEntry(state, detail)] });
       }
     },
-    /** Changes the top detail's props without a transition, and without asking about its text. */
+    /** Changes the top detail's props without a transition. */
     replaceDetail(state, { payload: detail }: PayloadAction<Detail>) {
       const { details } = state.location;
       if (details.length > 0) {
@@ -110,20 +98,7 @@ export const navigationSlice = createSlice({
     goBack(state) {
       moveTo(state, getPreviousLocation(state.location));
     },
-    /** With no `draftKeys` left, a navigation that waited for the page continues. */
-    setUnsavedDrafts(state, { payload: page }: PayloadAction<UnsavedPage>) {
-      state.unsavedPages = state.unsavedPages.filter(({ pageKey }) => pageKey !== page.pageKey);
-      if (page.draftKeys.length > 0 && getPageKeys(state.location).includes(page.pageKey)) {
-        state.unsavedPages.unshift(page);
-      }
-      if (state.pendingLocation) {
-        moveTo(state, state.pendingLocation);
-      }
-    },
-    cancelPendingNavigation(state) {
-      state.pendingLocation = null;
-    },
-    /** After a crash: closes every page without asking. Drafts are not touched. */
+    /** After a crash: closes every page. Drafts are not touched. */
     resetNavigation: () => initialState,
   },
   selectors: {
@@ -134,23 +109,16 @@ export const navigationSlice = createSlice({
     selectFirstDetail: (state): Detail | undefined => state.location.details[0]?.detail,
     selectSchemaSide: state => state.schemaSide,
     selectSchemaReveal: state => state.schemaReveal,
-    selectHasUnsavedPage: state => state.unsavedPages.length > 0,
-    selectIsPageUnsaved: (state, pageKey: string) =>
-      state.unsavedPages.some(page => page.pageKey === pageKey),
-    selectBlockingPage: state =>
-      state.pendingLocation ? findBlockingPage(state, state.pendingLocation) : undefined,
   },
 });
 
 export const {
-  cancelPendingNavigation,
   closeDetails,
   goBack,
   pushDetail,
   replaceDetail,
   resetNavigation,
   setSchemaSide,
-  setUnsavedDrafts,
   showDetail,
   showLicences,
   showLinkedSection,
@@ -162,11 +130,8 @@ export const {
 } = navigationSlice.actions;
 
 export const {
-  selectBlockingPage,
   selectDetailEntries,
   selectFirstDetail,
-  selectHasUnsavedPage,
-  selectIsPageUnsaved,
   selectLocation,
   selectSchemaReveal,
   selectSchemaSide,

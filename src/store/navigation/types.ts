@@ -1,7 +1,6 @@
 import type { SourceRange } from '../../engine/json/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { CaptureOptions } from '../../formats/capture/types';
-import type { DraftKey } from '../../models/draft';
 import type { LocalFile } from '../../services/FileService';
 import type { PendingImport } from '../schemaImport/types';
 
@@ -45,14 +44,8 @@ export type Location = SectionLocation & {
   returnLocation: SectionLocation | null;
 };
 
-/** An open page, and the drafts that leaving it discards. */
-export type UnsavedPage = { pageKey: string; draftKeys: DraftKey[] };
-
 export type NavigationState = {
   location: Location;
-  unsavedPages: UnsavedPage[];
-  /** A destination that waits until the user has decided about unsaved text. */
-  pendingLocation: Location | null;
   schemaSide: SchemaSide;
   /** A new object for each request, so that the same pointer can be revealed twice. */
   schemaReveal: { pointer: string } | null;

@@ -1,12 +1,12 @@
 import { readSchemas } from '../../database/schemaRepository';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { Draft, DraftKey } from '../../models/draft';
-import { FailureError, type Failure } from '../../models/failure';
 import type { SqlStatement } from '../../services/SqlDriver';
 import { createActionThunk } from '../createAppThunk';
 import type { ThunkContext } from '../createThunkContext';
 import { selectDraftText } from '../drafts/draftsSlice';
 import { runDraftWrite } from '../drafts/runDraftWrite';
+import { rethrowFailure } from '../rethrowFailure';
 import { buildSchemaChanges } from './buildSchemaChanges';
 import { buildSaveSchema, saveSchema, type SchemaText } from './saveSchema';
 
@@ -14,11 +14,7 @@ import { buildSaveSchema, saveSchema, type SchemaText } from './saveSchema';
 
 type SchemaAddress = { projectId: string; side: SchemaSide };
 
-export const SCHEMA_DRAFT_KEYS: DraftKey[] = ['schema:baseline', 'schema:candidate'];
-
-function rethrowFailure(failure: Failure): never {
-  throw new FailureError(failure);
-}
+const SCHEMA_DRAFT_KEYS: DraftKey[] = ['schema:baseline', 'schema:candidate'];
 
 /** Gives each side the saved text of the side that `sources` names for it. */
 async function buildRearrangeSchemas(

@@ -1,5 +1,6 @@
 import { CORPUS_SCENARIOS } from './corpusScenarios';
 import { DIFF_SCENARIOS } from './diffScenarios';
+import { EDITOR_SCENARIOS } from './editorScenarios';
 import { MAIN_SCENARIOS } from './mainScenarios';
 import { PATCH_SCENARIOS } from './patchScenarios';
 import { PROJECT_SCENARIOS } from './projectScenarios';
@@ -13,6 +14,7 @@ export const SCENARIOS: Scenario[] = [
   ...PROJECT_SCENARIOS,
   ...CORPUS_SCENARIOS,
   ...SCHEMA_SCENARIOS,
+  ...EDITOR_SCENARIOS,
   ...DIFF_SCENARIOS,
   ...REPLAY_SCENARIOS,
   ...PATCH_SCENARIOS,

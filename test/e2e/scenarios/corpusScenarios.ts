@@ -80,7 +80,7 @@ export const CORPUS_SCENARIOS: Scenario[] = [
       await getEditorContent(page).click();
       await reportState('payload-unsaved');
       await getEditorContent(page).blur();
-      await closeDetail(page);
+      await getButton(page, 'Discard changes').click();
       await reportState('payload-discard-confirmation', { text: 'Discard unsaved changes?' });
       await getDialogButton(page, 'Discard').click();
       await importFiles(page, [{ name: 'catalog.json', content: LARGE_PAYLOAD }]);

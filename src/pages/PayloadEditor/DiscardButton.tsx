@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
+import { IconButton } from '../../Components/IconButton';
+import type { DraftKey } from '../../models/draft';
+import type { Payload } from '../../models/payload';
+import { discardDrafts } from '../../store/drafts/discardDrafts';
+import { useGoBack } from '../frames/useGoBack';
+import { useRunAction } from '../hooks/useRunAction';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { quoteName } from '../text/quoteName';
+
+type DiscardButtonProps = { payload: Payload | undefined; draftKey: DraftKey };
+
+/** Drops the editor's draft. Without a stored `payload` no text remains, so the editor closes. */
+export function DiscardButton({ payload, draftKey }: DiscardButtonProps): ReactElement {
+  const runAction = useRunAction();
+  const closePage = useGoBack();
+  const projectId = useWorkspace().project.id;
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function discardDraft(): void {
+    if (payload === undefined) {
+      closePage();
+    }
+    runAction(discardDrafts({ projectId, draftKeys: [draftKey] }));
+  }
+
+  return (
+    <>
+      <IconButton icon="restore" label="Discard changes" onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title="Discard unsaved changes?"
+          message={
+            payload === undefined
+              ? 'This payload is not in the corpus, so its text will be lost.'
+              : `${quoteName(payload.fileName)} goes back to its saved version.`
+          }
+          confirmLabel="Discard"
+          onConfirm={discardDraft}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { getPayloadDraftKey, type Draft, type DraftKey } from '../../models/draft';
+import type { Payload } from '../../models/payload';
+import { createActionThunk } from '../createAppThunk';
+import { replaceDetail, selectDetailEntries } from '../navigation/navigationSlice';
+import { addPayload } from '../payloads/addPayload';
+import { rethrowFailure } from '../rethrowFailure';
+import type { RootState } from '../types';
+import { selectWorkspace } from '../workspace/workspaceSlice';
+import { discardDrafts } from './discardDrafts';
+import { selectDraftText, setDraftText } from './draftsSlice';
+import { findUnusedPayloadName } from './findUnusedPayloadName';
+
+function selectOpenEditorDraftKey(state: RootState): DraftKey | undefined {
+  const detail = selectDetailEntries(state).at(-1)?.detail;
+  return detail?.kind === 'payloadEditor' ? getPayloadDraftKey(detail.payloadId) : undefined;
+}
+
+/**
+ * Adds an editor's text to the corpus of the open project. The editor, and whatever was typed
+ * during the save, then belong to the added payload.
+ */
+export const addEditedPayload = createActionThunk(
+  'drafts/addEditedPayload',
+  async (draft: Draft, { dispatch, getState }): Promise<Payload> => {
+    const { projectId, draftKey, text } = draft;
+    const fileName = findUnusedPayloadName(selectWorkspace(getState())?.payloads ?? []);
+    const payload = await dispatch(addPayload({ projectId, fileName, text }))
+      .unwrap()
+      .catch(rethrowFailure);
+
+    const latestText = selectDraftText(getState(), draft) ?? text;
+    if (latestText !== text) {
+      dispatch(
+        setDraftText({ projectId, draftKey: getPayloadDraftKey(payload.id), text: latestText }),
+      );
+    }
+    if (selectOpenEditorDraftKey(getState()) === draftKey) {
+      dispatch(replaceDetail({ kind: 'payloadEditor', payloadId: payload.id }));
+    }
+    dispatch(discardDrafts({ projectId, draftKeys: [draftKey] }));
+    return payload;
+  },
+);

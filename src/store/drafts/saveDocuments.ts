@@ -1,0 +1,40 @@
+import type { Draft } from '../../models/draft';
+import { createActionThunk } from '../createAppThunk';
+import { savePayload } from '../payloads/savePayload';
+import { rethrowFailure } from '../rethrowFailure';
+import { saveSchema } from '../schemas/saveSchema';
+import type { AppDispatch } from '../types';
+import { addEditedPayload } from './addEditedPayload';
+import { selectDraftText } from './draftsSlice';
+import type { UnsavedDocument } from './unsavedDocuments';
+
+type DocumentSelection = { projectId: string; documents: UnsavedDocument[] };
+
+function saveDocument(
+  dispatch: AppDispatch,
+  document: UnsavedDocument,
+  draft: Draft,
+): Promise<unknown> {
+  const { projectId, text } = draft;
+  if (document.kind === 'schema') {
+    return dispatch(saveSchema({ projectId, side: document.side, text })).unwrap();
+  }
+  if (document.payloadId === null) {
+    return dispatch(addEditedPayload(draft)).unwrap();
+  }
+  return dispatch(savePayload({ projectId, payloadId: document.payloadId, text })).unwrap();
+}
+
+/** Saves each document's draft. The first failure stops it, and the remaining drafts stay. */
+export const saveDocuments = createActionThunk(
+  'drafts/saveDocuments',
+  async ({ projectId, documents }: DocumentSelection, { dispatch, getState }) => {
+    for (const document of documents) {
+      const address = { projectId, draftKey: document.draftKey };
+      const text = selectDraftText(getState(), address);
+      if (text !== undefined) {
+        await saveDocument(dispatch, document, { ...address, text }).catch(rethrowFailure);
+      }
+    }
+  },
+);
