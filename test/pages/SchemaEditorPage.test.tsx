@@ -136,9 +136,7 @@ describe('editing', () => {
     await pressControl('Continue without saving');
 
     expect(
-      screen.getByText(
-        'The saved baseline replaces the candidate and your unsaved changes to it.',
-      ),
+      screen.getByText('The saved baseline replaces the candidate and your unsaved changes to it.'),
     ).toBeOnTheScreen();
   });
 
