@@ -1,4 +1,5 @@
 import { CaptureReader } from '../formats/capture/CaptureReader';
+import { isCaptureContent } from '../formats/capture/isCaptureContent';
 import type {
   CaptureChunk,
   CaptureOptions,
@@ -15,6 +16,11 @@ function getReader(readerId: string): CaptureReader {
     throw new Error(`No capture reader has readerId ${readerId}.`);
   }
   return reader;
+}
+
+/** Each of `contents` is a whole file or its first bytes. */
+export function includesCapture(contents: Uint8Array[]): boolean {
+  return contents.some(isCaptureContent);
 }
 
 export function openCaptureReader(input: { readerId: string; options: CaptureOptions }): null {
@@ -36,7 +42,7 @@ export function readCaptureChunk(input: {
 }
 
 export function closeCaptureReader({ readerId }: { readerId: string }): CaptureSummary {
-  const { summary } = getReader(readerId);
+  const summary = getReader(readerId).getSummary();
   readers.delete(readerId);
   return summary;
 }

@@ -1,5 +1,5 @@
 import { getButton } from './support/controls';
-import { getPayloadRow, importFiles, openAddMenu } from './support/corpus';
+import { getPayloadRow, importCapture, importFiles, openAddMenu } from './support/corpus';
 import { getEditorContent, getEditorText, setEditorText } from './support/editor';
 import { pickFiles } from './support/files';
 import { expect, test } from './support/fixtures';
@@ -61,4 +61,15 @@ test('selected payloads are deleted after a confirmation', async ({ page }) => {
 
   await expect(getPayloadRow(page, 'b.json')).toBeVisible();
   await expect(getPayloadRow(page, 'a.json')).toBeHidden();
+});
+
+test('a search shows its matches from the first one', async ({ page }) => {
+  await importCapture(page, { name: 'a.jsonl', content: '{}\n'.repeat(200) });
+  await getPayloadRow(page, 'a-line-1.json').hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(getPayloadRow(page, 'a-line-1.json')).not.toBeInViewport();
+
+  await page.getByRole('searchbox').fill('line-1');
+
+  await expect(getPayloadRow(page, 'a-line-1.json')).toBeInViewport();
 });

@@ -83,3 +83,59 @@ test('another file can be chosen after a capture is refused', async () => {
 
   expect(await screen.findByText('3 payloads to add')).toBeOnTheScreen();
 });
+
+function createHarFile(paths: string[]) {
+  const entries = paths.map(path => createHarEntry({ url: `https://a.test${path}` }));
+  return { name: 'a.har', content: createHar(entries) };
+}
+
+const MANY_PATHS = [...'abcdefghijkl'].flatMap(letter => [`/users/${letter}`, `/orders/${letter}`]);
+
+test('only the ticked endpoints are imported', async () => {
+  const { store } = await renderCapture(createHarFile(['/orders', '/orders/17/items']));
+
+  await pressControl('GET /orders/{id}/items', 'checkbox');
+  await pressControl('Import 1 payload');
+
+  expect(await readPayloadTexts(store)).toEqual({ 'GET /orders (response 1)': '{}' });
+});
+
+test('a long list of endpoints starts with the most frequent ones', async () => {
+  await renderCapture(createHarFile([...MANY_PATHS, '/refunds/1', '/refunds/2']));
+
+  const rows = await screen.findAllByRole('checkbox');
+
+  expect(rows).toHaveLength(6);
+  expect(rows[0]).toHaveTextContent(/GET \/refunds\/\{id\}a\.test · 2 responses/);
+});
+
+test('Select all under a search ticks only its matches', async () => {
+  await renderCapture(createHarFile(MANY_PATHS));
+  await pressControl('Deselect all');
+
+  await typeText('Search endpoints', 'users');
+  await pressControl('Select all');
+
+  expect(await screen.findByText('12 payloads to add')).toBeOnTheScreen();
+});
+
+test('an array inside an object is split once it is chosen', async () => {
+  const { store } = await renderCapture({ name: 'page.json', content: '{"data":[{},[2]]}' });
+
+  await pressControl('Each item of /data', 'radio');
+  await pressControl('Import 2 payloads');
+
+  expect(await readPayloadTexts(store)).toEqual({
+    'page-item-1.json': '{}',
+    'page-item-2.json': '[2]',
+  });
+});
+
+test('skipped duplicates are not reported as imported', async () => {
+  await renderCapture({ name: 'a.jsonl', content: '1\n1\n2\n' });
+  await pressControl('Skip duplicates', 'switch');
+
+  await pressControl('Import 2 payloads');
+
+  expect((await findToast()).getByText('Imported 2 payloads')).toBeOnTheScreen();
+});

@@ -94,6 +94,54 @@ test('Select all and Delete remove only the matches of the search', async () => 
   expect(getFileNames(store)).toEqual(['refund.json']);
 });
 
+async function selectUnderTwoSearches() {
+  await pressControl('Select');
+  await typeText('Search payloads', 'order');
+  await pressControl('Select all');
+  await typeText('Search payloads', 'refund');
+  await pressControl(/^refund\.json/, 'checkbox');
+}
+
+test('rows selected under different searches are all deleted', async () => {
+  const { store } = await renderWorkspace({ payloads: { ...PAYLOADS, 'user.json': '2' } });
+  await selectUnderTwoSearches();
+
+  await pressControl('Delete 3');
+  await pressControl('Delete');
+
+  expect(getFileNames(store)).toEqual(['user.json']);
+});
+
+test('the confirmation counts the selected rows that the search hides', async () => {
+  await renderWorkspace({ payloads: PAYLOADS });
+  await selectUnderTwoSearches();
+
+  await pressControl('Delete 3');
+
+  expect(screen.getByText(/^This includes 2 payloads that the search hides/)).toBeOnTheScreen();
+});
+
+test('Deselect all keeps the selected rows that the search hides', async () => {
+  await renderWorkspace({ payloads: PAYLOADS });
+  await selectUnderTwoSearches();
+
+  await pressControl('Deselect all');
+
+  expect(screen.getByRole('button', { name: 'Delete 2' })).toBeOnTheScreen();
+});
+
+test('Import files mentions duplicates', async () => {
+  const { services } = await renderWorkspace({ payloads: PAYLOADS });
+  services.fileService.pickNext([
+    { name: 'a.json', content: '{}' },
+    { name: 'b.json', content: '2' },
+  ]);
+
+  await addPayloads('Import files');
+
+  expect((await findToast()).getByText('Imported 2 payloads. 1 is a duplicate.')).toBeOnTheScreen();
+});
+
 test("a row's menu renames the payload", async () => {
   const { store } = await renderWorkspace({ payloads: { 'a.json': '{}' } });
 

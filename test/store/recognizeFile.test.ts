@@ -27,8 +27,10 @@ test.each([
   ['1042', 'json', '1042', '\uFEFF\r\n{\r\n  "a": [1]\r\n}\r\n'],
   ['long', 'json', 'long', LONG_TEXT],
   ['calls.NDJSON', 'capture', 'calls.NDJSON', '1\n2'],
-  ['calls', 'capture', 'calls.jsonl', '{"a":1}\r\n{"a":2}'],
-  ['calls.json', 'capture', 'calls.json.har', HAR_TEXT],
+  ['calls', 'capture', 'calls', '{"a":1}\r\n{"a":2}'],
+  ['calls.json', 'capture', 'calls.json', HAR_TEXT],
+  ['dump.json', 'capture', 'dump.json', '{\n  "a": 1\n}\n{\n  "a": 2\n}'],
+  ['app.log', 'capture', 'app.log', '1}\n{"a":2}\n{"a":3}'],
   ['api.yml', 'yaml', 'api.yml', 'openapi: 3.1.0'],
 ])('%s is recognized as %s and named %s', async (name, kind, expectedName, content) => {
   const { openedFile } = await receiveFile({ name, content });

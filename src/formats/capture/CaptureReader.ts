@@ -3,6 +3,7 @@ import { MAX_CHUNK_BYTES, MAX_CHUNK_ITEMS } from '../../models/chunks';
 import { LIMITS } from '../../models/limits';
 import { encodeUtf8, tryDecodeUtf8 } from '../../models/utf8';
 import { concatenateBytes } from '../concatenateBytes';
+import { ExchangeCounter } from './ExchangeCounter';
 import { openCaptureFile } from './openCaptureFile';
 import { addSkippedItem, createOversizedItem, type SkippedItem } from './skippedItems';
 import type {
@@ -12,22 +13,12 @@ import type {
   CaptureSlice,
   CaptureSummary,
   CaptureText,
-  ValueCount,
+  ExchangeCounts,
 } from './types';
 import { unwrapEnvelope } from './unwrapEnvelope';
 
 /** Bounds the time of a chunk whose entries are only counted. */
 const MAX_ENTRIES_PER_CHUNK = 10_000;
-const MAX_COUNTED_VALUES = 30;
-
-function countValue(counts: ValueCount[], value: string): void {
-  const valueCount = counts.find(candidate => candidate.value === value);
-  if (valueCount !== undefined) {
-    valueCount.count++;
-  } else if (counts.length < MAX_COUNTED_VALUES) {
-    counts.push({ value, count: 1 });
-  }
-}
 
 function isTooLarge(text: string): boolean {
   return (
@@ -38,14 +29,14 @@ function isTooLarge(text: string): boolean {
 
 /** Turns files into payloads. Its memory depends on their size, not on their number of entries. */
 export class CaptureReader {
-  readonly summary: CaptureSummary = {
+  private readonly summary: Omit<CaptureSummary, keyof ExchangeCounts> = {
     formats: [],
+    arrayPointers: [],
     skipGroups: [],
     excessCount: 0,
     jsonStringCount: 0,
-    methods: [],
-    statuses: [],
   };
+  private readonly exchangeCounter = new ExchangeCounter();
   private readonly options: CaptureOptions;
   private readonly openFiles: { entries: Iterator<CaptureEntry>; textLength: number }[] = [];
   private pendingSlices: Uint8Array[] = [];
@@ -65,11 +56,19 @@ export class CaptureReader {
       this.skipItem({ name: fileName, reason: 'notUtf8' });
       return;
     }
-    const { format, entries } = openCaptureFile({ fileName, text, isArchived }, this.options);
+    const file = { fileName, text, isArchived };
+    const { format, entries, arrayPointers = [] } = openCaptureFile(file, this.options);
     this.openFiles.push({ entries, textLength: text.length });
     if (!this.summary.formats.includes(format)) {
       this.summary.formats.push(format);
     }
+    if (this.summary.arrayPointers.length === 0) {
+      this.summary.arrayPointers = arrayPointers;
+    }
+  }
+
+  getSummary(): CaptureSummary {
+    return { ...this.summary, ...this.exchangeCounter.getCounts() };
   }
 
   /** Returns at most `maxPayloadCount` payloads. When that is 0, it counts them as excess. */
@@ -104,8 +103,7 @@ export class CaptureReader {
   /** Returns null for an entry that is skipped. */
   private extractPayload({ content, exchange }: CaptureEntry): CaptureText | null {
     if (exchange !== undefined) {
-      countValue(this.summary.methods, exchange.method);
-      countValue(this.summary.statuses, exchange.status);
+      this.exchangeCounter.addExchange(exchange);
     }
     if ('reason' in content) {
       return this.skipItem(content);

@@ -1,3 +1,4 @@
+import { ALL_ENDPOINTS } from './endpointFilter';
 import type { CaptureOptions } from './types';
 
 /** Duplicates are kept, so that verdict counts equal the counts of the capture. */
@@ -5,6 +6,7 @@ export const DEFAULT_CAPTURE_OPTIONS: CaptureOptions = {
   envelopePointer: '',
   decodesJsonStrings: true,
   splitsArray: true,
+  arrayPointer: null,
   skipsDuplicates: false,
-  har: { bodySide: 'response', method: null, status: null, pathSubstring: '' },
+  har: { bodySide: 'response', method: null, status: null, endpoints: ALL_ENDPOINTS },
 };

@@ -1,40 +1,29 @@
 import { skipWhitespace } from '../../engine/json/scanner';
+import { detectSequenceFormat } from './detectSequenceFormat';
 import { isHarFileName, isLinesFileName } from './fileNames';
-import { isJsonText } from './isJsonText';
-import { findHarEntries } from './readHarEntries';
+import { isHarText } from './scanHarEntries';
 import type { CaptureFormat } from './types';
 
-function hasSeveralJsonLines(text: string): boolean {
-  const breakOffset = text.indexOf('\n', skipWhitespace(text, 0));
-  return (
-    breakOffset !== -1 &&
-    skipWhitespace(text, breakOffset) < text.length &&
-    isJsonText(text.slice(0, breakOffset))
-  );
-}
+/** Some tools export one indented document under a JSON Lines extension. */
+const INDENTED_START = /^\s*[[{]{1,2}[ \t]*[\r\n]/;
 
-/** Some tools export an array under a JSON Lines extension. */
-function isIndentedArray(text: string): boolean {
-  return /^\s*\[\{?\r?\n/.test(text) && text.trimEnd().endsWith(']');
-}
-
-/** The extension decides, or else the content. A JSON file in an archive is one payload. */
+/** The content decides, or else the extension. An array in an archived JSON file is one payload. */
 export function detectCaptureFormat(
   fileName: string,
   text: string,
   isArchived: boolean,
 ): CaptureFormat {
-  if (isLinesFileName(fileName)) {
-    return isIndentedArray(text) ? 'array' : 'lines';
-  }
-  if (isHarFileName(fileName) || findHarEntries(text) !== null) {
+  if (isHarFileName(fileName) || isHarText(text)) {
     return 'har';
   }
-  if (isArchived) {
-    return 'document';
+  const sequenceFormat = detectSequenceFormat(text);
+  if (sequenceFormat !== null) {
+    return sequenceFormat;
   }
-  if (hasSeveralJsonLines(text)) {
+  const hasLinesName = isLinesFileName(fileName);
+  if (hasLinesName && !INDENTED_START.test(text)) {
     return 'lines';
   }
-  return text[skipWhitespace(text, 0)] === '[' ? 'array' : 'document';
+  const isArray = text[skipWhitespace(text, 0)] === '[';
+  return isArray && (hasLinesName || !isArchived) ? 'array' : 'document';
 }

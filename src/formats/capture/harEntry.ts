@@ -29,7 +29,10 @@ export function parseHarEntry(text: string): HarEntry | null {
   }
 }
 
-/** Leaves out credentials, the host, the query, the fragment and parameters such as `;jsessionid`. */
-export function getUrlPath(url: string): string {
-  return /^(?:[a-z][\w+.-]*:)?(?:\/\/[^/?#]*|(?!\/\/))(\/[^?#;]*)?/i.exec(url)?.[1] ?? '/';
+const URL_PARTS = /^(?:[a-z][\w+.-]*:)?(?:\/\/(?:[^/?#]*@)?([^/?#]*)|(?!\/\/))(\/[^?#;]*)?/i;
+
+/** Leaves out credentials, the query, the fragment and parameters such as `;jsessionid`. */
+export function splitUrl(url: string): { host: string; path: string } {
+  const [, host = '', path = '/'] = URL_PARTS.exec(url) ?? [];
+  return { host: host.toLowerCase(), path };
 }

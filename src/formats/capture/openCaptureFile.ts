@@ -1,11 +1,21 @@
+import type { SourceRange } from '../../engine/json/types';
 import { FormatError } from '../FormatError';
 import { detectCaptureFormat } from './detectCaptureFormat';
-import { readArrayItems } from './readArrayItems';
+import { findNestedArrays, listOfferedPointers } from './findNestedArrays';
 import { readHarEntries } from './readHarEntries';
 import { readLines } from './readLines';
+import { readRanges } from './readRanges';
+import { scanItems, scanRootItems } from './scanContainers';
+import { scanCompleteValues } from './scanValues';
 import type { CaptureEntry, CaptureFormat, CaptureOptions } from './types';
 
 export type CaptureFile = { fileName: string; text: string; isArchived: boolean };
+
+type OpenedCaptureFile = {
+  format: CaptureFormat;
+  entries: Iterator<CaptureEntry>;
+  arrayPointers?: string[];
+};
 
 /** Where a file is malformed, the rest of it becomes one skipped entry. */
 function* catchMalformedRest(
@@ -25,23 +35,48 @@ function* catchMalformedRest(
   }
 }
 
-/** A byte order mark belongs to the container, unless the whole file is the payload. */
-export function openCaptureFile(
+function splitFile(
   file: CaptureFile,
-  options: CaptureOptions,
-): { format: CaptureFormat; entries: Iterator<CaptureEntry> } {
-  const { fileName, isArchived } = file;
-  const text = file.text.startsWith('\uFEFF') ? file.text.slice(1) : file.text;
+  ranges: Iterable<SourceRange>,
+  noun: 'item' | 'value',
+): Iterator<CaptureEntry> {
+  return catchMalformedRest(file, readRanges(file.fileName, file.text, ranges, noun));
+}
+
+function listOneEntry(file: CaptureFile, content: CaptureEntry['content']): Iterator<CaptureEntry> {
+  return [{ content, endOffset: file.text.length }].values();
+}
+
+function splitNestedArray(file: CaptureFile, array?: SourceRange): Iterator<CaptureEntry> {
+  return array === undefined
+    ? listOneEntry(file, { name: file.fileName, reason: 'arrayNotFound' })
+    : splitFile(file, scanItems(file.text, array.startOffset), 'item');
+}
+
+/** A byte order mark belongs to the container, unless the whole file is the payload. */
+export function openCaptureFile(source: CaptureFile, options: CaptureOptions): OpenedCaptureFile {
+  const { fileName, isArchived } = source;
+  const text = source.text.startsWith('\uFEFF') ? source.text.slice(1) : source.text;
+  const file = { ...source, text };
   const format = detectCaptureFormat(fileName, text, isArchived);
   if (format === 'lines') {
     return { format, entries: readLines(fileName, text) };
+  }
+  if (format === 'values') {
+    return { format, entries: splitFile(file, scanCompleteValues(text), 'value') };
   }
   if (format === 'har') {
     return { format, entries: catchMalformedRest(file, readHarEntries(text, options.har)) };
   }
   if (format === 'array' && options.splitsArray) {
-    return { format, entries: catchMalformedRest(file, readArrayItems(fileName, text)) };
+    return { format, entries: splitFile(file, scanRootItems(text), 'item') };
   }
-  const content = { name: fileName, text: options.envelopePointer === '' ? file.text : text };
-  return { format, entries: [{ content, endOffset: text.length }].values() };
+  const arrays = format === 'document' ? findNestedArrays(text) : [];
+  const arrayPointers = listOfferedPointers(arrays);
+  if (format === 'document' && options.arrayPointer !== null) {
+    const array = arrays.find(({ pointer }) => pointer === options.arrayPointer);
+    return { format, arrayPointers, entries: splitNestedArray(file, array) };
+  }
+  const content = { name: fileName, text: options.envelopePointer === '' ? source.text : text };
+  return { format, arrayPointers, entries: listOneEntry(file, content) };
 }

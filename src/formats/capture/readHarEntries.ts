@@ -1,52 +1,49 @@
-import { skipWhitespace } from '../../engine/json/scanner';
-import { FormatError } from '../FormatError';
+import { createEndpointMatcher } from './endpointFilter';
 import { MAX_NAME_STEM_LENGTH } from './fileNames';
-import { getUrlPath, type HarEntry, parseHarEntry } from './harEntry';
+import { getPathTemplate } from './getPathTemplate';
+import { type HarEntry, parseHarEntry, splitUrl } from './harEntry';
 import { readHarBody } from './readHarBody';
-import { findMemberValue, scanItems } from './scanContainers';
-import type { CaptureEntry, HarOptions } from './types';
-
-/** Returns the offset of the array at /log/entries, or null. */
-export function findHarEntries(text: string): number | null {
-  const logOffset = findMemberValue(text, skipWhitespace(text, 0), 'log');
-  const entriesOffset = logOffset === null ? null : findMemberValue(text, logOffset, 'entries');
-  return entriesOffset !== null && text[entriesOffset] === '[' ? entriesOffset : null;
-}
+import { scanHarEntries } from './scanHarEntries';
+import type { CaptureEntry, Endpoint, HarOptions } from './types';
 
 function readExchange(
   { request, response }: HarEntry,
   entryNumber: number,
   options: HarOptions,
+  isEndpointSelected: (endpoint: Endpoint) => boolean,
 ): Omit<CaptureEntry, 'endOffset'> {
-  const path = getUrlPath(request.url);
-  const exchange = { method: request.method, status: String(response?.status ?? 0) };
-  const name = `${request.method} ${path.slice(0, MAX_NAME_STEM_LENGTH)} (${options.bodySide} ${entryNumber})`;
-  const isMatch =
-    (options.method === null || options.method === exchange.method) &&
-    (options.status === null || options.status === exchange.status) &&
-    path.toLowerCase().includes(options.pathSubstring.trim().toLowerCase());
-  if (!isMatch) {
-    return { content: { name, reason: 'filteredOut' }, exchange };
+  const { method } = request;
+  const { host, path } = splitUrl(request.url);
+  const clipText = (text: string): string => text.slice(0, MAX_NAME_STEM_LENGTH);
+  const endpoint = { method, host: clipText(host), pathTemplate: clipText(getPathTemplate(path)) };
+  const status = String(response?.status ?? 0);
+  const name = `${method} ${clipText(path)} (${options.bodySide} ${entryNumber})`;
+  const filteredItem = { name, reason: 'filteredOut' } as const;
+  if ((options.method ?? method) !== method || (options.status ?? status) !== status) {
+    return { content: filteredItem, exchange: { endpoint, status, hasJsonBody: false } };
   }
+  // The body of a deselected endpoint is read too, because its row keeps its count.
   const body = options.bodySide === 'request' ? request.postData : response?.content;
-  return { content: readHarBody(name, body ?? null), exchange };
+  const content = readHarBody(name, body ?? null);
+  const hasJsonBody = 'text' in content;
+  return {
+    content: hasJsonBody && !isEndpointSelected(endpoint) ? filteredItem : content,
+    exchange: { endpoint, status, hasJsonBody },
+  };
 }
 
 /** Throws a FormatError, after the entries before it, where the file is malformed. */
 export function* readHarEntries(text: string, options: HarOptions): Generator<CaptureEntry> {
-  const entriesOffset = findHarEntries(text);
-  if (entriesOffset === null) {
-    throw new FormatError('This is not a HAR file: it has no array at /log/entries.');
-  }
+  const isEndpointSelected = createEndpointMatcher(options.endpoints);
   let entryNumber = 0;
-  for (const { startOffset, endOffset } of scanItems(text, entriesOffset)) {
+  for (const { startOffset, endOffset } of scanHarEntries(text)) {
     entryNumber++;
     const entry = parseHarEntry(text.slice(startOffset, endOffset));
     if (entry === null) {
       const detail = 'This is not a valid HAR entry.';
       yield { content: { name: `Entry ${entryNumber}`, reason: 'malformed', detail }, endOffset };
     } else {
-      yield { ...readExchange(entry, entryNumber, options), endOffset };
+      yield { ...readExchange(entry, entryNumber, options, isEndpointSelected), endOffset };
     }
   }
 }

@@ -6,13 +6,29 @@ import { skipString, skipValue, skipWhitespace } from '../../engine/json/scanner
 import type { SourceRange } from '../../engine/json/types';
 import { formatCount } from '../../models/formatCount';
 import { FormatError } from '../FormatError';
+import { isJsonText } from './isJsonText';
 
-function throwSyntaxError(text: string, offset: number, problem: string): never {
+function formatPosition(text: string, offset: number): string {
+  const { line, column } = getSourcePosition(text, offset);
+  return `${formatCount(line)}, column ${formatCount(column)}`;
+}
+
+export function throwSyntaxError(text: string, offset: number, problem: string): never {
   if (offset >= text.length) {
     throw new FormatError('The file ends too early.');
   }
-  const { line, column } = getSourcePosition(text, offset);
-  throw new FormatError(`Line ${formatCount(line)}, column ${formatCount(column)}: ${problem}`);
+  throw new FormatError(`Line ${formatPosition(text, offset)}: ${problem}`);
+}
+
+/** For a value that the end of the file cuts off. */
+export function throwTruncationError(text: string, startOffset: number): never {
+  const position = formatPosition(text, startOffset);
+  throw new FormatError(`The file ends inside the value that starts at line ${position}.`);
+}
+
+/** For an item that extends to the end of the file. A number there may lack digits. */
+function isCompleteItem(itemText: string): boolean {
+  return !/\d$/.test(itemText) && isJsonText(itemText);
 }
 
 /** Yields the items of the array at `arrayOffset`, and returns the offset at which it ends. */
@@ -23,6 +39,9 @@ export function* scanItems(text: string, arrayOffset: number): Generator<SourceR
     const endOffset = skipValue(text, offset);
     if (endOffset === offset) {
       throwSyntaxError(text, offset, 'Expected an item after the comma or bracket.');
+    }
+    if (endOffset >= text.length && !isCompleteItem(text.slice(offset))) {
+      throwTruncationError(text, offset);
     }
     yield { startOffset: offset, endOffset };
     offset = skipWhitespace(text, endOffset);

@@ -10,6 +10,7 @@ export type SkipReason =
   | 'noBody'
   | 'filteredOut'
   | 'pointerNotFound'
+  | 'arrayNotFound'
   | 'malformed';
 
 /** `detail` is text for users. */

@@ -1,7 +1,12 @@
 import type { NamedBytes } from '../zip/types';
 import type { SkipGroup, SkippedItem } from './skippedItems';
 
-export type CaptureFormat = 'lines' | 'har' | 'array' | 'document';
+export type CaptureFormat = 'lines' | 'values' | 'har' | 'array' | 'document';
+
+export type Endpoint = { host: string; method: string; pathTemplate: string };
+
+/** Selects only the endpoints with `keys`, or all but those. */
+export type EndpointFilter = { mode: 'include' | 'exclude'; keys: string[] };
 
 export type HarOptions = {
   bodySide: 'request' | 'response';
@@ -9,7 +14,7 @@ export type HarOptions = {
   method: string | null;
   /** Null matches every status. */
   status: string | null;
-  pathSubstring: string;
+  endpoints: EndpointFilter;
 };
 
 export type CaptureOptions = {
@@ -17,7 +22,10 @@ export type CaptureOptions = {
   envelopePointer: string;
   /** Whether a string at `envelopePointer` that contains a JSON object or array stands for it. */
   decodesJsonStrings: boolean;
+  /** Whether a file that is an array gives its items. */
   splitsArray: boolean;
+  /** The array whose items a file that is one object gives. Null keeps such a file whole. */
+  arrayPointer: string | null;
   skipsDuplicates: boolean;
   har: HarOptions;
 };
@@ -32,12 +40,15 @@ export type CaptureSlice = {
 
 export type CaptureText = { name: string; text: string };
 
-/** A line, an array item, a HAR body or a document. */
+/** `hasJsonBody` is false for an entry that the method or status filter leaves out. */
+export type Exchange = { endpoint: Endpoint; status: string; hasJsonBody: boolean };
+
+/** A line, a value, an array item, a HAR body or a document. */
 export type CaptureEntry = {
   content: CaptureText | SkippedItem;
   /** Where the entry ends in the text of its file. */
   endOffset: number;
-  exchange?: { method: string; status: string };
+  exchange?: Exchange;
 };
 
 export type CaptureChunk = {
@@ -50,14 +61,25 @@ export type CaptureChunk = {
 
 export type ValueCount = { value: string; count: number };
 
-export type CaptureSummary = {
+export type EndpointCount = Endpoint & { count: number };
+
+export type ExchangeCounts = {
+  /** Of all HAR entries, before filtering. */
+  methods: ValueCount[];
+  statuses: ValueCount[];
+  /** Of the JSON bodies that pass the method and status filters, in order of appearance. */
+  endpoints: EndpointCount[];
+  /** Such bodies whose endpoints exceed the length of `endpoints`. */
+  unlistedBodyCount: number;
+};
+
+export type CaptureSummary = ExchangeCounts & {
   formats: CaptureFormat[];
+  /** Values for the option `arrayPointer`, from the first file that has any. */
+  arrayPointers: string[];
   skipGroups: SkipGroup[];
   /** Payloads that were counted but not returned, because the caller had no room for them. */
   excessCount: number;
   /** Entries with a string at the envelope pointer that contains a JSON object or array. */
   jsonStringCount: number;
-  /** Of all HAR entries, before filtering. */
-  methods: ValueCount[];
-  statuses: ValueCount[];
 };

@@ -74,7 +74,8 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
     setIsImporting(true);
     const result = await runAction(importCapture(selection));
     if (result.ok) {
-      showToast(describeImport(result.value));
+      const duplicateCount = options.skipsDuplicates ? 0 : result.value.duplicateCount;
+      showToast(describeImport({ ...result.value, duplicateCount }));
       dispatch(goBack());
     } else {
       setIsImporting(false);

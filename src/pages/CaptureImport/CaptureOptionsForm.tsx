@@ -7,6 +7,7 @@ import type { CaptureOptions } from '../../formats/capture/types';
 import { formatQuantity } from '../../models/formatCount';
 import type { CaptureOutcome } from '../../store/imports/selectCapturePayloads';
 import { spacing } from '../../theme/metrics';
+import { ArrayChoices } from './ArrayChoices';
 import { HarFilters } from './HarFilters';
 
 type CaptureOptionsFormProps = {
@@ -69,6 +70,9 @@ export function CaptureOptionsForm({
           options={options.har}
           onChange={har => onChange({ ...options, har })}
         />
+      )}
+      {outcome.arrayPointers.length > 0 && (
+        <ArrayChoices pointers={outcome.arrayPointers} options={options} onChange={onChange} />
       )}
       <View style={styles.group}>
         <TextField

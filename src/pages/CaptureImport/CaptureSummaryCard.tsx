@@ -14,6 +14,7 @@ import { spacing } from '../../theme/metrics';
 
 const FORMAT_LABELS: Record<CaptureFormat, string> = {
   lines: 'JSON Lines',
+  values: 'JSON values, one after another',
   har: 'HAR',
   array: 'JSON array',
   document: 'JSON files',

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { FilterChips } from '../../Components/FilterChips';
 import { SectionHeading } from '../../Components/SectionHeading';
 import { SegmentedControl } from '../../Components/SegmentedControl';
-import { TextField } from '../../Components/TextField';
 import type { CaptureSummary, HarOptions, ValueCount } from '../../formats/capture/types';
 import { formatCount } from '../../models/formatCount';
-import { spacing } from '../../theme/metrics';
+import { EndpointList } from './EndpointList';
 
 const BODY_SIDES = [
   { value: 'response', label: 'Responses' },
@@ -68,19 +66,12 @@ export function HarFilters({ summary, options, onChange }: HarFiltersProps): Rea
         selectedValue={options.status}
         onSelect={status => onChange({ ...options, status })}
       />
-      <View style={styles.path}>
-        <TextField
-          isMonospace
-          label="Path contains"
-          placeholder="For example, /v1/orders"
-          hint="Headers, cookies and query strings are never stored."
-          enterKeyHint="done"
-          value={options.pathSubstring}
-          onChangeText={pathSubstring => onChange({ ...options, pathSubstring })}
-        />
-      </View>
+      <EndpointList
+        summary={summary}
+        bodySide={options.bodySide}
+        filter={options.endpoints}
+        onChange={endpoints => onChange({ ...options, endpoints })}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({ path: { marginTop: spacing.sm } });

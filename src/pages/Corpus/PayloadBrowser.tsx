@@ -29,13 +29,14 @@ export function PayloadBrowser({ setupSteps, onAdd }: PayloadBrowserProps): Reac
   const isKeyboardVisible = useIsKeyboardVisible();
   const [query, setQuery] = useState('');
   const listedPayloads = useMemo(() => searchPayloads(payloads, query), [payloads, query]);
-  const selection = usePayloadSelection(listedPayloads);
+  const selection = usePayloadSelection(payloads, listedPayloads);
   const { openMenu, confirmDeletion, dialog } = usePayloadDialogs(selection.endSelection);
   const isSearching = query.trim() !== '';
 
   const header = isSearching ? (
     <Text aria-live="polite" variant="caption" color="textSecondary" style={styles.matchCount}>
       {`${formatCount(listedPayloads.length)} of ${formatQuantity(payloads.length, 'payload')}`}
+      {selection.hiddenCount > 0 && ` · ${formatCount(selection.hiddenCount)} selected not shown`}
     </Text>
   ) : (
     <>
@@ -64,6 +65,7 @@ export function PayloadBrowser({ setupSteps, onAdd }: PayloadBrowserProps): Reac
         <DeferredMount>
           <PayloadList
             payloads={listedPayloads}
+            query={query}
             selection={selection}
             header={header}
             emptyState={
@@ -89,7 +91,7 @@ export function PayloadBrowser({ setupSteps, onAdd }: PayloadBrowserProps): Reac
         <CorpusActionBar
           selection={selection}
           onAdd={onAdd}
-          onDelete={() => confirmDeletion(selection.selectedPayloads)}
+          onDelete={() => confirmDeletion(selection.selectedPayloads, selection.hiddenCount)}
         />
       )}
       {dialog}

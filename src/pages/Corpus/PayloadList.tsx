@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { LIST_RENDERING_PROPS } from '../../Components/listRendering';
 import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
@@ -14,6 +14,8 @@ import type { PayloadSelection } from './usePayloadSelection';
 
 type PayloadListProps = {
   payloads: Payload[];
+  /** The search that `payloads` match. The list scrolls to its start when this changes. */
+  query: string;
   selection: PayloadSelection;
   header: ReactElement;
   emptyState: ReactElement;
@@ -22,6 +24,7 @@ type PayloadListProps = {
 
 export function PayloadList({
   payloads,
+  query,
   selection,
   header,
   emptyState,
@@ -41,8 +44,14 @@ export function PayloadList({
     shallowEqual,
   );
 
+  const listRef = useRef<FlashListRef<Payload>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
   return (
     <FlashList
+      ref={listRef}
       {...LIST_RENDERING_PROPS}
       data={payloads}
       keyExtractor={payload => payload.id}

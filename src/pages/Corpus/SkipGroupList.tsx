@@ -15,6 +15,7 @@ const COLLAPSED_ITEM_COUNT = 3;
 const REASON_TEXTS: Record<SkipReason, { title: string; advice?: string }> = {
   payloadTooLarge: {
     title: `Over the ${formatBytes(LIMITS.documentBytes)} limit for a payload`,
+    advice: 'Import a capture can split a file that holds an array.',
   },
   captureTooLarge: {
     title: `Over the ${formatBytes(LIMITS.captureBytes)} limit for a capture`,
@@ -30,6 +31,7 @@ const REASON_TEXTS: Record<SkipReason, { title: string; advice?: string }> = {
   noBody: { title: 'No body was recorded' },
   filteredOut: { title: 'Left out by the filters' },
   pointerNotFound: { title: 'Nothing at the envelope pointer' },
+  arrayNotFound: { title: 'Does not have the chosen array' },
   malformed: { title: 'Could not be read' },
 };
 

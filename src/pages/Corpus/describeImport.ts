@@ -2,7 +2,7 @@ import { formatQuantity } from '../../models/formatCount';
 import type { ImportSummary } from '../../store/imports/types';
 
 /** For example "Imported 12 payloads, 1 with a parse error". */
-export function describeImport({ payloadCount, parseErrorCount }: ImportSummary): string {
+export function describeAddedPayloads({ payloadCount, parseErrorCount }: ImportSummary): string {
   if (payloadCount === 0) {
     return 'Nothing was imported';
   }
@@ -13,4 +13,17 @@ export function describeImport({ payloadCount, parseErrorCount }: ImportSummary)
   return parseErrorCount === 0
     ? total
     : `${total}, ${formatQuantity(parseErrorCount, 'with a parse error', 'with parse errors')}`;
+}
+
+export function describeDuplicates({ payloadCount, duplicateCount }: ImportSummary): string {
+  return payloadCount === 1
+    ? 'It is a duplicate.'
+    : `${formatQuantity(duplicateCount, 'is a duplicate', 'are duplicates')}.`;
+}
+
+/** For example "Imported 12 payloads. 2 are duplicates." */
+export function describeImport(summary: ImportSummary): string {
+  return summary.duplicateCount === 0
+    ? describeAddedPayloads(summary)
+    : `${describeAddedPayloads(summary)}. ${describeDuplicates(summary)}`;
 }

@@ -69,7 +69,7 @@ export function useAddMenu(): PageAction {
     },
     {
       label: 'Import a capture',
-      description: 'JSON Lines, HAR, a zip or a JSON array',
+      description: 'JSON Lines, HAR, a zip or an array to split',
       icon: 'tray-arrow-down',
       onPress: pickCapture,
     },

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../Components/Button';
 import { Dialog } from '../../Components/dialogs/Dialog';
 import { showToast } from '../../Components/Toast';
-import { isCaptureFileName } from '../../formats/capture/fileNames';
 import { countSkippedItems } from '../../formats/capture/skippedItems';
 import { formatQuantity } from '../../models/formatCount';
 import { useAppDispatch } from '../../store/hooks';
@@ -10,10 +9,18 @@ import { importFiles } from '../../store/imports/importFiles';
 import type { FileSelection, ImportSummary } from '../../store/imports/types';
 import { showDetail } from '../../store/navigation/navigationSlice';
 import { useRunAction } from '../hooks/useRunAction';
-import { describeImport } from './describeImport';
+import { describeAddedPayloads, describeDuplicates, describeImport } from './describeImport';
 import { SkipGroupList } from './SkipGroupList';
 
 type FileImport = { startImport(selection: FileSelection): Promise<void>; dialog: ReactNode };
+
+function describeDetails(summary: ImportSummary): string {
+  const skippedCount = countSkippedItems(summary.skipGroups);
+  const skippedText = `${formatQuantity(skippedCount, 'file was', 'files were')} skipped.`;
+  return summary.duplicateCount === 0
+    ? skippedText
+    : `${describeDuplicates(summary)} ${skippedText}`;
+}
 
 /** Imports files into the open project, or previews them when one is a capture. */
 export function useImportFiles(): FileImport {
@@ -23,15 +30,13 @@ export function useImportFiles(): FileImport {
   const closeSummary = (): void => setSummary(null);
 
   async function startImport({ projectId, files }: FileSelection): Promise<void> {
-    if (files.some(file => isCaptureFileName(file.name))) {
-      dispatch(showDetail({ kind: 'captureImport', files }));
-      return;
-    }
     const result = await runAction(importFiles({ projectId, files }));
     if (!result.ok) {
       return;
     }
-    if (result.value.skipGroups.length === 0) {
+    if (result.value.status === 'needsPreview') {
+      dispatch(showDetail({ kind: 'captureImport', files }));
+    } else if (result.value.skipGroups.length === 0) {
       showToast(describeImport(result.value));
     } else {
       setSummary(result.value);
@@ -42,8 +47,8 @@ export function useImportFiles(): FileImport {
     startImport,
     dialog: summary && (
       <Dialog
-        title={describeImport(summary)}
-        message={`${formatQuantity(countSkippedItems(summary.skipGroups), 'file was', 'files were')} skipped.`}
+        title={describeAddedPayloads(summary)}
+        message={describeDetails(summary)}
         onClose={closeSummary}
         footer={<Button label="Done" onPress={closeSummary} />}
       >

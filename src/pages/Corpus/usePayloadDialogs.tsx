@@ -19,11 +19,13 @@ import { useWorkspace } from '../hooks/useWorkspace';
 const MAX_NAME_LENGTH = 60;
 
 type OpenDialog =
-  { kind: 'menu' | 'rename'; payload: Payload } | { kind: 'delete'; payloads: Payload[] };
+  | { kind: 'menu' | 'rename'; payload: Payload }
+  | { kind: 'delete'; payloads: Payload[]; hiddenCount: number };
 
 type PayloadDialogs = {
   openMenu(payload: Payload): void;
-  confirmDeletion(payloads: Payload[]): void;
+  /** `hiddenCount` of the `payloads` are not listed under the current search. */
+  confirmDeletion(payloads: Payload[], hiddenCount?: number): void;
   dialog: ReactElement | null;
 };
 
@@ -31,6 +33,13 @@ function describePayloads(payloads: Payload[]): string {
   return payloads.length === 1
     ? `“${truncateMiddle(payloads[0].fileName, MAX_NAME_LENGTH)}”`
     : formatQuantity(payloads.length, 'payload');
+}
+
+function describeDeletion(hiddenCount: number): string {
+  const warning = 'This cannot be undone. Snapshots keep their own copies.';
+  return hiddenCount === 0
+    ? warning
+    : `This includes ${formatQuantity(hiddenCount, 'payload')} that the search hides. ${warning}`;
 }
 
 /** A payload's menu, and the dialogs that rename and delete. */
@@ -44,8 +53,8 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
   const [openDialog, setOpenDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
   const openMenu = useCallback((payload: Payload) => setOpenDialog({ kind: 'menu', payload }), []);
-  const confirmDeletion = (payloads: Payload[]): void =>
-    setOpenDialog({ kind: 'delete', payloads });
+  const confirmDeletion = (payloads: Payload[], hiddenCount = 0): void =>
+    setOpenDialog({ kind: 'delete', payloads, hiddenCount });
 
   async function deleteAndReport(payloads: Payload[]): Promise<void> {
     const payloadIds = payloads.map(payload => payload.id);
@@ -107,7 +116,7 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
           <ConfirmDialog
             isDestructive
             title={`Delete ${describePayloads(dialog.payloads)}?`}
-            message="This cannot be undone. Snapshots keep their own copies."
+            message={describeDeletion(dialog.hiddenCount)}
             confirmLabel="Delete"
             onConfirm={() => deleteAndReport(dialog.payloads)}
             onClose={closeDialog}

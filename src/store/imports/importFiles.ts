@@ -1,11 +1,12 @@
-import { readProject } from '../../database/projectRepository';
+import { listPayloads } from '../../database/payloadRepository';
+import { isCaptureFileName } from '../../formats/capture/fileNames';
 import {
   addSkippedItem,
   createOversizedItem,
   type SkipGroup,
 } from '../../formats/capture/skippedItems';
 import type { NamedBytes } from '../../formats/zip/types';
-import { splitIntoChunks } from '../../models/chunks';
+import { MAX_CHUNK_BYTES, splitIntoChunks } from '../../models/chunks';
 import { LIMITS } from '../../models/limits';
 import type { Payload } from '../../models/payload';
 import type { LocalFile } from '../../services/FileService';
@@ -21,25 +22,49 @@ import {
   publishPayloads,
   stagePayloads,
 } from './storePayloads';
-import type { FileSelection, ImportSummary } from './types';
+import type { FileImportResult, FileSelection } from './types';
 
 /** The reads of a chunk all start in one main-thread task. */
 const MAX_CONCURRENT_READS = 100;
 
-/** Stores each file as one payload, and deletes the copies. A read failure stores nothing. */
+/**
+ * Stores each file as one payload and deletes the copies, unless the name or the content of one
+ * shows a capture. A read failure stores nothing.
+ */
 export const importFiles = createActionThunk(
   'imports/importFiles',
-  async (selection: FileSelection, api) => {
+  async (selection: FileSelection, api): Promise<FileImportResult> => {
+    if (selection.files.some(file => isCaptureFileName(file.name))) {
+      return { status: 'needsPreview' };
+    }
+    let result: FileImportResult | undefined;
     try {
-      return await runJob(api, { kind: 'importPayloads', projectId: selection.projectId }, job =>
+      result = await runJob(api, { kind: 'importPayloads', projectId: selection.projectId }, job =>
         runWrite(api, () => storeFiles(api.extra, job, selection)),
       );
+      return result;
     } finally {
-      // Deleting thousands of copies must delay neither the result nor Cancel.
-      deleteLocalFiles(api.extra, selection.files);
+      if (result?.status !== 'needsPreview') {
+        // Deleting thousands of copies must delay neither the result nor Cancel.
+        deleteLocalFiles(api.extra, selection.files);
+      }
     }
   },
 );
+
+/** For a file that is too large to be a payload, and so is not read whole. */
+async function startsLikeCapture(context: ThunkContext, file: LocalFile): Promise<boolean> {
+  const head = await readLocalFile(context, file, { offset: 0, length: MAX_CHUNK_BYTES });
+  return context.engineWorker.runTask('includesCapture', [head]);
+}
+
+function countDuplicates(storedPayloads: Payload[], addedPayloads: Payload[]): number {
+  const countTexts = (payloads: Payload[]): number =>
+    new Set(payloads.map(payload => payload.sha256)).size;
+  const newTextCount =
+    countTexts([...storedPayloads, ...addedPayloads]) - countTexts(storedPayloads);
+  return addedPayloads.length - newTextCount;
+}
 
 async function readFile(context: ThunkContext, file: LocalFile): Promise<NamedBytes> {
   return { name: file.name, bytes: await readLocalFile(context, file) };
@@ -49,13 +74,17 @@ async function storeFiles(
   context: ThunkContext,
   job: Job,
   { projectId, files }: FileSelection,
-): Promise<ImportSummary> {
-  const { payloadCount: storedCount } = await readProject(context.database, projectId);
+): Promise<FileImportResult> {
+  const storedPayloads = await listPayloads(context.database, projectId);
   const payloads: Payload[] = [];
   const skipGroups: SkipGroup[] = [];
 
-  for (const { name, sizeBytes } of files.filter(file => file.sizeBytes > LIMITS.documentBytes)) {
-    addSkippedItem(skipGroups, createOversizedItem(name, 'payloadTooLarge', sizeBytes));
+  for (const file of files.filter(({ sizeBytes }) => sizeBytes > LIMITS.documentBytes)) {
+    job.throwIfCancelled();
+    if (await startsLikeCapture(context, file)) {
+      return { status: 'needsPreview' };
+    }
+    addSkippedItem(skipGroups, createOversizedItem(file.name, 'payloadTooLarge', file.sizeBytes));
   }
   const readableFiles = files.filter(file => file.sizeBytes <= LIMITS.documentBytes);
   let completedCount = 0;
@@ -63,12 +92,16 @@ async function storeFiles(
   for (const chunk of chunks) {
     job.reportProgress(completedCount, readableFiles.length);
     const contents = await Promise.all(chunk.map(file => readFile(context, file)));
+    const documents = contents.map(content => content.bytes);
+    if (await context.engineWorker.runTask('includesCapture', documents)) {
+      return { status: 'needsPreview' };
+    }
     const acceptedPayloads: PreparedPayload[] = [];
     (await prepareImportedFiles(context, contents)).forEach((prepared, index) => {
       const { name } = chunk[index];
       if (prepared === null) {
         addSkippedItem(skipGroups, { name, reason: 'notUtf8' });
-      } else if (storedCount + payloads.length >= LIMITS.payloadCount) {
+      } else if (storedPayloads.length + payloads.length >= LIMITS.payloadCount) {
         addSkippedItem(skipGroups, { name, reason: 'projectFull' });
       } else {
         acceptedPayloads.push(prepared);
@@ -79,5 +112,11 @@ async function storeFiles(
     completedCount += chunk.length;
   }
   await publishPayloads(context, job, projectId, payloads);
-  return { payloadCount: payloads.length, parseErrorCount: countParseErrors(payloads), skipGroups };
+  return {
+    status: 'imported',
+    payloadCount: payloads.length,
+    parseErrorCount: countParseErrors(payloads),
+    duplicateCount: countDuplicates(storedPayloads, payloads),
+    skipGroups,
+  };
 }

@@ -13,8 +13,6 @@ const SAMPLE_LENGTH = 300;
 
 export type CaptureOutcome = CaptureSummary &
   ImportSummary & {
-    /** Payloads with the text of an earlier one or a stored one, whether or not they are skipped. */
-    duplicateCount: number;
     /** The start of the first payload. */
     sample: { name: string; text: string } | null;
   };

@@ -1,8 +1,8 @@
-import { detectCaptureFormat } from '../../formats/capture/detectCaptureFormat';
+import { decodeHead } from '../../formats/capture/decodeHead';
 import { isCaptureFileName, isZipFileName } from '../../formats/capture/fileNames';
+import { isCaptureContent } from '../../formats/capture/isCaptureContent';
 import { MANIFEST_ENTRY, PACKAGE_EXTENSION, SCHEMA_ENTRIES } from '../../formats/package/layout';
 import { FailureError } from '../../models/failure';
-import { tryDecodeUtf8 } from '../../models/utf8';
 import type { LocalFile } from '../../services/FileService';
 import type { ThunkContext } from '../createThunkContext';
 import { readLocalFile } from '../files/localFiles';
@@ -10,13 +10,12 @@ import { listZipEntries } from '../files/readZipFile';
 import type { UsableFile } from './types';
 
 const HEAD_BYTES = 64 * 1024;
-const MAX_ASCII_BYTE = 0x7f;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const PACKAGE_ENTRIES = [MANIFEST_ENTRY, SCHEMA_ENTRIES.baseline, SCHEMA_ENTRIES.candidate];
 
 /**
- * A known extension decides, or else the content. The import flows read the format from the name,
- * so a capture that was recognized by its content gains the extension. Rejects for any other file.
+ * A known extension decides, or else the content. The import flows know an archive by its name,
+ * so one that was recognized by its content gains the extension. Rejects for any other file.
  */
 export async function recognizeFile(context: ThunkContext, file: LocalFile): Promise<UsableFile> {
   if (file.sizeBytes === 0) {
@@ -38,8 +37,8 @@ export async function recognizeFile(context: ThunkContext, file: LocalFile): Pro
   const length = Math.min(file.sizeBytes, HEAD_BYTES);
   const head = await readLocalFile(context, file, { offset: 0, length });
   return ZIP_SIGNATURE.every((byte, index) => head[index] === byte)
-    ? recognizeArchive(context, addExtension(file, 'zip'))
-    : recognizeText(file, decodeHead(head));
+    ? recognizeArchive(context, { ...file, name: `${file.name}.zip` })
+    : recognizeText(file, head);
 }
 
 /** Mail and chat apps may rename a package to `.zip`. */
@@ -49,31 +48,16 @@ async function recognizeArchive(context: ThunkContext, file: LocalFile): Promise
   return { kind: isPackage ? 'package' : 'archive', file };
 }
 
-function recognizeText(file: LocalFile, headText: string): UsableFile {
-  if (!/\.json$/i.test(file.name) && !/^[{[]/.test(headText)) {
+function recognizeText(file: LocalFile, head: Uint8Array): UsableFile {
+  if (isCaptureContent(head)) {
+    return { kind: 'capture', file };
+  }
+  if (!/\.json$/i.test(file.name) && !/^[{[]/.test(decodeHead(head))) {
     const reason =
       'Schemaproof opens project packages, JSON, YAML, JSON Lines, HAR and zip files, and this is none of them.';
     throw createUnusableError(file, reason);
   }
-  const format = detectCaptureFormat(file.name, headText, false);
-  if (format === 'lines' || format === 'har') {
-    return { kind: 'capture', file: addExtension(file, format === 'har' ? 'har' : 'jsonl') };
-  }
   return { kind: 'json', file };
-}
-
-/** Without a byte order mark and leading whitespace. Empty unless the bytes are UTF-8. */
-function decodeHead(head: Uint8Array): string {
-  // The head can end inside a character, but never inside an ASCII one.
-  let endOffset = head.length;
-  while (endOffset > 0 && head[endOffset - 1] > MAX_ASCII_BYTE) {
-    endOffset -= 1;
-  }
-  return tryDecodeUtf8(head.subarray(0, endOffset))?.trimStart() ?? '';
-}
-
-function addExtension(file: LocalFile, extension: string): LocalFile {
-  return { ...file, name: `${file.name}.${extension}` };
 }
 
 function createUnusableError(file: LocalFile, reason: string): FailureError {

@@ -66,6 +66,22 @@ test.each(FORMATS.slice(0, 2))(
   },
 );
 
+test('indented values give back the texts that they were built from', () => {
+  const containers = fc.array(fc.jsonValue({ maxDepth: 3 }), { minLength: 1, maxLength: 3 });
+  fc.assert(
+    fc.property(
+      fc.array(containers, { minLength: 2, maxLength: 5 }),
+      fc.constantFrom('', '\n', '\r\n\r\n'),
+      (values, separator) => {
+        const texts = values.map(value => JSON.stringify(value, null, 2));
+
+        expect(readCapture('a.json', texts.join(separator)).texts).toEqual(texts);
+      },
+    ),
+    getPropertyParameters(100),
+  );
+});
+
 test('a mutated HAR file gives no header or cookie', () => {
   const entry = createHarEntry({ url: 'https://a.test/orders' });
   fc.assert(

@@ -24,8 +24,6 @@ test.each<[Partial<HarOptions>, string[]]>([
   [{ bodySide: 'request' }, ['[2]']],
   [{ method: 'POST' }, ['[3]']],
   [{ status: '200' }, ['{ "n": 1.0 }']],
-  [{ pathSubstring: 'refund' }, ['[3]']],
-  [{ pathSubstring: 'orders' }, ['{ "n": 1.0 }']],
 ])('the options %j select the bodies %j', (options, texts) => {
   expect(readHar(ENTRIES, options).texts).toEqual(texts);
 });
@@ -81,7 +79,7 @@ test('a truncated file gives its complete entries and nothing of the incomplete 
 
   expect(readCapture('a.har', text)).toMatchObject({
     texts: ['{ "n": 1.0 }'],
-    skippedItems: [{ name: 'Entry 2' }, { name: 'a.har', detail: 'The file ends too early.' }],
+    skippedItems: [{ name: 'a.har', detail: expect.stringMatching(/^The file ends inside/) }],
   });
 });
 
@@ -89,4 +87,19 @@ test('a file without entries is skipped with the cause', () => {
   expect(readCapture('a.har', '{"log":{}}').skippedItems[0].detail).toBe(
     'This is not a HAR file: it has no array at /log/entries.',
   );
+});
+
+test('HAR files one after another give the bodies of each', () => {
+  const text = ENTRIES.map(entry => createHar([entry])).join('\n');
+
+  expect(readCapture('a.json', text).names).toEqual([
+    'GET /orders (response 1)',
+    'POST /Refunds (response 2)',
+  ]);
+});
+
+test('another object after a HAR file is reported', () => {
+  expect(readCapture('a.json', `${createHar(ENTRIES)}\n{"a":1}`).skippedItems).toMatchObject([
+    { detail: expect.stringMatching(/column 1: Unexpected text after the HAR\.$/) },
+  ]);
 });

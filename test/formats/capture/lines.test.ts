@@ -42,7 +42,7 @@ test('without room, lines are counted in bounded chunks and not returned', () =>
 
   const { payloads, readFraction } = reader.readChunk(0);
 
-  expect([payloads, reader.summary.excessCount]).toEqual([[], 10_000]);
+  expect([payloads, reader.getSummary().excessCount]).toEqual([[], 10_000]);
   expect(readFraction).toBeCloseTo(0.4);
 });
 
@@ -51,3 +51,12 @@ test('skipped lines are all counted, and the first 100 are listed', () => {
 
   expect(skipGroups.map(group => [group.count, group.items.length])).toEqual([[500, 100]]);
 });
+
+test.each(['7,"b":{"c":1}}', 'ext"}', '{"c":1}}', '{"a":"te', '{"a":1,'])(
+  'a log whose first line is cut to %s is read as lines',
+  firstLine => {
+    const texts = [firstLine, '{"a":2}', '{"a":3}'];
+
+    expect(readCapture('app.log', texts.join('\n'))).toMatchObject({ formats: ['lines'], texts });
+  },
+);

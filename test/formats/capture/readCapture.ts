@@ -21,10 +21,11 @@ export function readCapture(...parameters: Parameters<typeof createReader>) {
     chunks.push(reader.readChunk(Infinity));
   }
   const payloads = chunks.flatMap(chunk => chunk.payloads);
+  const summary = reader.getSummary();
   return {
-    ...reader.summary,
+    ...summary,
     names: payloads.map(payload => payload.name),
     texts: payloads.map(payload => decodeUtf8(payload.bytes)),
-    skippedItems: reader.summary.skipGroups.flatMap(group => group.items),
+    skippedItems: summary.skipGroups.flatMap(group => group.items),
   };
 }

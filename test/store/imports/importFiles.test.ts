@@ -71,3 +71,11 @@ test.each([VALID_FILE, UNREADABLE_FILE])('the copy of $name is deleted', async f
 
   expect(services.fileService.countTemporaryFiles()).toBe(0);
 });
+
+test('files with the text of an earlier or a stored payload are imported and counted', async () => {
+  const { runFileImport } = await startImportHarness({ payloads: { 'stored.json': '1' } });
+
+  const summary = await runFileImport([VALID_FILE, VALID_FILE, { name: 'b.json', content: '1' }]);
+
+  expect(summary).toMatchObject({ payloadCount: 3, duplicateCount: 2 });
+});

@@ -1,0 +1,73 @@
+// Splits JSON values that follow one another, as jq and mongoexport write them.
+
+import { skipValue, skipWhitespace } from '../../engine/json/scanner';
+import type { SourceRange } from '../../engine/json/types';
+import { throwTruncationError } from './scanContainers';
+
+const BRACKET_AT_LINE_START = /[\r\n][[{]/g;
+/** Inside a value, an opening bracket follows one of these characters. */
+const NESTING_CHARACTERS = ',:[';
+/** A whole value is followed by the end, an opening bracket, or a line that can start a value. */
+const VALUE_SEPARATOR = /\s*$|[ \t]*[[{]|[ \t]*[\r\n]\s*[^\s,:\]}]/y;
+
+function skipWhitespaceBackwards(text: string, offset: number): number {
+  let startOffset = offset;
+  while (startOffset > 0 && ' \t\r\n'.includes(text[startOffset - 1])) {
+    startOffset--;
+  }
+  return startOffset;
+}
+
+/**
+ * Returns the offset of the next top-level object or array that starts a line, or the length of
+ * `text`. It needs no nesting depth, so `offset` may lie anywhere, also in a malformed value.
+ */
+function findValueBoundary(text: string, offset: number): number {
+  BRACKET_AT_LINE_START.lastIndex = offset;
+  while (BRACKET_AT_LINE_START.test(text)) {
+    const bracketOffset = BRACKET_AT_LINE_START.lastIndex - 1;
+    if (!NESTING_CHARACTERS.includes(text[skipWhitespaceBackwards(text, bracketOffset) - 1])) {
+      return bracketOffset;
+    }
+  }
+  return text.length;
+}
+
+/** Returns the end of the value at `offset`. A malformed one extends to the end of `block`. */
+function findValueEnd(block: string, offset: number): number {
+  const endOffset = skipValue(block, offset);
+  VALUE_SEPARATOR.lastIndex = endOffset;
+  return endOffset > offset && VALUE_SEPARATOR.test(block) ? endOffset : block.length;
+}
+
+/** Yields each top-level value. A malformed one ends at the next boundary, and spoils no other. */
+export function* scanValues(text: string): Generator<SourceRange> {
+  let blockOffset = skipWhitespace(text, 0);
+  while (blockOffset < text.length) {
+    const boundaryOffset = findValueBoundary(text, blockOffset);
+    const block = text.slice(blockOffset, skipWhitespaceBackwards(text, boundaryOffset));
+    let offset = 0;
+    while (offset < block.length) {
+      const endOffset = findValueEnd(block, offset);
+      yield { startOffset: blockOffset + offset, endOffset: blockOffset + endOffset };
+      offset = skipWhitespace(block, endOffset);
+    }
+    blockOffset = boundaryOffset;
+  }
+}
+
+function isUnclosed(valueText: string): boolean {
+  // Only an unclosed string or container extends over the appended space.
+  return skipValue(`${valueText} `, 0) > valueText.length;
+}
+
+/** Like `scanValues`, but throws a FormatError in place of a last value that is never closed. */
+export function* scanCompleteValues(text: string): Generator<SourceRange> {
+  const lastEndOffset = skipWhitespaceBackwards(text, text.length);
+  for (const range of scanValues(text)) {
+    if (range.endOffset === lastEndOffset && isUnclosed(text.slice(range.startOffset))) {
+      throwTruncationError(text, range.startOffset);
+    }
+    yield range;
+  }
+}

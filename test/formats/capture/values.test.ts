@@ -1,0 +1,41 @@
+import { readCapture } from './readCapture';
+
+const FIRST = '{\n  "a": 1.0\n}';
+const SECOND = '{\n  "a": [\n    { "b": "}" }\n  ]\n}';
+
+test.each([
+  ['a line break', 'dump.json', `${FIRST}\n${SECOND}\n`],
+  ['blank lines', 'dump.json', `\n${FIRST}\n\n\n${SECOND}`],
+  ['no separator', 'dump.json', `${FIRST}${SECOND}`],
+  ['a byte order mark', 'dump.json', `\uFEFF${FIRST}\n${SECOND}`],
+  ['a JSON Lines extension', 'dump.jsonl', `${FIRST}\n${SECOND}\n`],
+])('indented values with %s keep their source text', (_description, fileName, text) => {
+  expect(readCapture(fileName, text)).toMatchObject({
+    formats: ['values'],
+    names: ['dump-value-1.json', 'dump-value-2.json'],
+    texts: [FIRST, SECOND],
+  });
+});
+
+test.each([
+  ['CRLF', '\r\n', ['{\r\n  "a": 1\r\n}', '[\r\n  2\r\n]']],
+  ['scalars and empty containers', '\n', ['null', '{}', FIRST, '"a b"', '1.50', '[\n  2\n]']],
+  ['no indentation', '\n', ['[\n{"a":1},\n{"a":2}\n]', '[\n{"a":3}\n]']],
+  ['one line', '', ['{"a":1}', '{"a":2}', '[3]']],
+  ['an unclosed value between others', '\n', [FIRST, '{\n  "a": "x', SECOND]],
+  ['a malformed first value', '\n', ['{\n  "a": 1,\n}', SECOND]],
+  ['a first value without its start', '\n', ['"b": 2\n}', FIRST, SECOND]],
+])('values with %s are split', (_description, separator, texts) => {
+  expect(readCapture('dump.json', texts.join(separator)).texts).toEqual(texts);
+});
+
+test('a last value that is cut off is not a payload, and is located', () => {
+  expect(readCapture('dump.json', `${FIRST}\n{\n  "a": {"b": {}}`)).toMatchObject({
+    texts: [FIRST],
+    skippedItems: [{ detail: 'The file ends inside the value that starts at line 4, column 1.' }],
+  });
+});
+
+test('one indented object with a JSON Lines extension is one payload', () => {
+  expect(readCapture('a.jsonl', SECOND).texts).toEqual([SECOND]);
+});
