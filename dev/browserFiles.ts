@@ -24,17 +24,17 @@ export function downloadFile(file: File): void {
 }
 
 /** Returns the function that unsubscribes. */
-export function subscribeToDroppedFiles(onFile: (file: File) => void): () => void {
+export function subscribeToDroppedFiles(onFiles: (files: File[]) => void): () => void {
   const controller = new AbortController();
   const options = { signal: controller.signal };
   window.addEventListener('dragover', event => event.preventDefault(), options);
   window.addEventListener(
     'drop',
     event => {
-      const file = event.dataTransfer?.files[0];
-      if (file !== undefined) {
+      const files = Array.from(event.dataTransfer?.files ?? []);
+      if (files.length > 0) {
         event.preventDefault();
-        onFile(file);
+        onFiles(files);
       }
     },
     options,

@@ -1,14 +1,23 @@
-import type { FileService, LocalFile } from '../src/services/FileService';
+import type { FileService, IncomingFile } from '../src/services/FileService';
 import { downloadFile, showFilePicker, subscribeToDroppedFiles } from './browserFiles';
 
 /** Keeps temporary files in memory. A file dropped on the window counts as opened by another app. */
 export function createPreviewFileService(): FileService {
   const filesByPath = new Map<string, File>();
 
-  function addFile(file: File): LocalFile {
+  function addFile(file: File): string {
     const path = `/temporary/${crypto.randomUUID()}/${file.name}`;
     filesByPath.set(path, file);
-    return { name: file.name, path, sizeBytes: file.size };
+    return path;
+  }
+
+  function createIncomingFile(file: File): IncomingFile {
+    const details = { name: file.name, sizeBytes: file.size };
+    return {
+      ...details,
+      createCopy: async () => ({ ...details, path: addFile(file) }),
+      discard: async () => {},
+    };
   }
 
   function getFile(path: string): File {
@@ -22,7 +31,7 @@ export function createPreviewFileService(): FileService {
   return {
     async pickFiles({ allowsMultiple }) {
       const files = await showFilePicker(allowsMultiple);
-      return files.map(addFile);
+      return files.map(createIncomingFile);
     },
     async readFile(path, range) {
       const file = getFile(path);
@@ -30,7 +39,7 @@ export function createPreviewFileService(): FileService {
       return new Uint8Array(await blob.arrayBuffer());
     },
     async createTemporaryFile(fileName) {
-      return addFile(new File([], fileName)).path;
+      return addFile(new File([], fileName));
     },
     async appendFile(path, bytes) {
       const file = getFile(path);
@@ -49,6 +58,6 @@ export function createPreviewFileService(): FileService {
       filesByPath.clear();
     },
     subscribeToOpenedFiles: listener =>
-      subscribeToDroppedFiles(file => listener.onFile(addFile(file))),
+      subscribeToDroppedFiles(files => listener.onFiles(files.map(createIncomingFile))),
   };
 }

@@ -7,6 +7,10 @@ export const mockDevice = {
   files: new Map<string, Buffer>(),
   launchUrl: null,
   urlListeners: new Set(),
+  /** The source of each `copyFile` call, in order. */
+  copiedUris: [],
+  /** `copyFile` awaits this after the first half of a file. Nothing else can stop the copy. */
+  onHalfCopied: async () => {},
 };
 
 export function resetDevice(platformName: 'ios' | 'android') {
@@ -14,6 +18,8 @@ export function resetDevice(platformName: 'ios' | 'android') {
   mockDevice.files.clear();
   mockDevice.launchUrl = null;
   mockDevice.urlListeners.clear();
+  mockDevice.copiedUris = [];
+  mockDevice.onHalfCopied = async () => {};
 }
 
 jest.mock('react-native', () => ({
@@ -66,14 +72,22 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     stat: async path => ({ size: getContent(path).length }),
     readFile: async path => getContent(path).toString('base64'),
     writeFile: async (path, base64) => files.set(path, Buffer.from(base64, 'base64')),
-    copyFile: async (source, target) => files.set(target, getContent(source)),
+    async copyFile(source, target) {
+      mockDevice.copiedUris.push(source);
+      const content = getContent(source);
+      files.set(target, content.subarray(0, content.length / 2));
+      await mockDevice.onHalfCopied();
+      files.set(target, content);
+    },
     async read(path, length, offset) {
       return getContent(path).toString('base64', offset, length > 0 ? offset + length : undefined);
     },
     async appendFile(path, base64) {
       files.set(path, Buffer.concat([getContent(path), Buffer.from(base64, 'base64')]));
     },
-    async moveFile(source, target) {
+    async moveFile(sourceAlias, target) {
+      // iOS reports URLs under /private, and the library's constants use the symbolic links to it.
+      const source = sourceAlias.replace(/^\/private/, '');
       files.set(target, getContent(source));
       files.delete(source);
     },

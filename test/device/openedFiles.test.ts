@@ -1,64 +1,165 @@
 import { mockDevice, resetDevice } from './mockFileLibraries';
-import { createFileService } from '../../src/device/files/createFileService';
+import { randomUUID } from 'node:crypto';
+import { cancelJob } from '../../src/store/jobs/cancelJob';
+import { selectForegroundJob } from '../../src/store/jobs/jobsSlice';
+import { subscribeToOpenedFiles } from '../../src/store/openedFiles/subscribeToOpenedFiles';
+import { deleteAllData } from '../../src/store/settings/deleteAllData';
+import { waitUntilIdle } from '../support/startStore';
+import { listAppFiles, pauseNextCopy, startDeviceStore } from './startDeviceStore';
 
-beforeEach(() => {
-  resetDevice('ios');
-  mockDevice.files.set('/documents/Inbox/order.json', Buffer.from('{"id":1}'));
-  mockDevice.launchUrl = 'file:///documents/Inbox/order.json';
-});
+const ORDER = { uri: 'content://downloads/msf%3A42', name: '50% #1 é.json', size: 8 };
+const PACKAGE = { uri: 'content://mail/7', name: 'Orders.jsonforge', size: 2 };
 
-function waitForOpenedFile(fileService) {
-  return new Promise((onFile, onError) => fileService.subscribeToOpenedFiles({ onFile, onError }));
+let store;
+
+/** The URL that FileIntents.kt makes of a VIEW, SEND or SEND_MULTIPLE intent. */
+function createIntentUrl(files) {
+  return `schemaproof-files:${encodeURIComponent(JSON.stringify({ id: randomUUID(), files }))}`;
 }
 
-test('the launch file survives a purge that precedes the subscription', async () => {
-  const fileService = createFileService();
+/** As MainActivity.onNewIntent: the intent also becomes the one that `getInitialURL` reads. */
+function sendIntent(files) {
+  const url = createIntentUrl(files);
+  mockDevice.launchUrl = url;
+  mockDevice.urlListeners.forEach(listener => listener({ url }));
+}
 
-  await fileService.deleteAllTemporaryFiles();
-  const file = await waitForOpenedFile(fileService);
+/** The stand-ins use no timer, so one macrotask ends all the work that has started. */
+async function readOpenedFiles() {
+  await new Promise(resolve => setImmediate(resolve));
+  return store.getState().openedFiles;
+}
 
-  expect(mockDevice.files.get(file.path).toString()).toBe('{"id":1}');
-});
-
-test('the launch file survives a purge that follows its delivery', async () => {
-  const fileService = createFileService();
-
-  const file = await waitForOpenedFile(fileService);
-  await fileService.deleteAllTemporaryFiles();
-
-  expect(mockDevice.files.get(file.path).toString()).toBe('{"id":1}');
-});
-
-test('a second subscription does not receive the launch file again', async () => {
-  const fileService = createFileService();
-  await waitForOpenedFile(fileService);
-  const notifications = [];
-
-  fileService.subscribeToOpenedFiles({
-    onFile: file => notifications.push(file),
-    onError: error => notifications.push(error),
+describe('on iOS', () => {
+  beforeEach(async () => {
+    resetDevice('ios');
+    mockDevice.files.set('/documents/Inbox/order #1.json', Buffer.from('{"id":1}'));
+    mockDevice.launchUrl = 'file:///private/documents/Inbox/order%20%231.json';
+    store = await startDeviceStore();
   });
-  await fileService.deleteAllTemporaryFiles();
 
-  expect(notifications).toEqual([]);
+  test('the launch file survives the purge at start-up', async () => {
+    store.dispatch(subscribeToOpenedFiles());
+
+    const [{ file }] = await readOpenedFiles();
+
+    expect(file.name).toBe('order #1.json');
+    expect(mockDevice.files.get(file.path).toString()).toBe('{"id":1}');
+  });
+
+  test('a second subscription does not receive the launch file again', async () => {
+    store.dispatch(subscribeToOpenedFiles());
+    store.dispatch(subscribeToOpenedFiles());
+
+    expect(await readOpenedFiles()).toHaveLength(1);
+  });
+
+  test('an unreadable launch file is reported by name', async () => {
+    mockDevice.files.clear();
+
+    store.dispatch(subscribeToOpenedFiles());
+
+    expect(await readOpenedFiles()).toMatchObject([
+      { failure: { code: 'fileUnreadable', fileName: 'order #1.json' } },
+    ]);
+  });
 });
 
-test('a file opened while the app runs arrives under its display name', async () => {
-  resetDevice('android');
-  mockDevice.files.set('content://downloads/msf%3A42', Buffer.from('PK'));
-  const filePromise = waitForOpenedFile(createFileService());
+describe('on Android', () => {
+  let unsubscribe;
 
-  mockDevice.urlListeners.forEach(listener =>
-    listener({ url: 'content://downloads/msf%3A42#Orders.jsonforge' }),
-  );
+  beforeEach(async () => {
+    resetDevice('android');
+    mockDevice.files.set(ORDER.uri, Buffer.from('{"id":1}'));
+    mockDevice.files.set(PACKAGE.uri, Buffer.from('PK'));
+    store = await startDeviceStore();
+    unsubscribe = store.dispatch(subscribeToOpenedFiles());
+    await readOpenedFiles();
+  });
 
-  expect(await filePromise).toMatchObject({ name: 'Orders.jsonforge', sizeBytes: 2 });
-});
+  test('shared files arrive in order, under their display names', async () => {
+    sendIntent([ORDER, PACKAGE]);
 
-test('an unreadable launch file is reported by name', async () => {
-  mockDevice.files.clear();
+    expect(await readOpenedFiles()).toMatchObject([
+      { kind: 'json', file: { name: '50% #1 é.json', sizeBytes: 8 } },
+      { kind: 'package', file: { name: 'Orders.jsonforge', sizeBytes: 2 } },
+    ]);
+  });
 
-  await expect(waitForOpenedFile(createFileService())).rejects.toMatchObject({
-    failure: { code: 'fileUnreadable', fileName: 'order.json' },
+  test('a file whose provider refuses the query is named from its URI', async () => {
+    sendIntent([{ uri: ORDER.uri }]);
+
+    expect(await readOpenedFiles()).toMatchObject([{ file: { name: '42', sizeBytes: 8 } }]);
+  });
+
+  test('a share without a file says so', async () => {
+    sendIntent([]);
+
+    const [{ failure }] = await readOpenedFiles();
+
+    expect(failure.reason).toMatch(/^The other app sent no file\./);
+  });
+
+  test.each([
+    ['calls.har', 60_000_000, 'captureBytes'],
+    ['video', 3_000_000_000, 'packageBytes'],
+  ])('%s of %d bytes is refused without a copy', async (name, size, limitName) => {
+    sendIntent([{ ...ORDER, name, size }]);
+
+    expect(await readOpenedFiles()).toMatchObject([
+      { failure: { code: 'limitExceeded', limitName, actualValue: size, fileName: name } },
+    ]);
+    expect(mockDevice.copiedUris).toEqual([]);
+  });
+
+  test('cancelling the copy leaves no file and no message', async () => {
+    const copy = pauseNextCopy();
+    sendIntent([ORDER]);
+    await copy.started;
+
+    store.dispatch(cancelJob(selectForegroundJob(store.getState()).id));
+    copy.resume();
+    await waitUntilIdle(store);
+
+    expect(await readOpenedFiles()).toEqual([]);
+    expect(listAppFiles()).toEqual([]);
+  });
+
+  test('each later activity delivers the file that launched it', async () => {
+    for (let activityCount = 0; activityCount < 2; activityCount += 1) {
+      unsubscribe();
+      mockDevice.launchUrl = createIntentUrl([ORDER]);
+      unsubscribe = store.dispatch(subscribeToOpenedFiles());
+      await readOpenedFiles();
+    }
+
+    expect(await readOpenedFiles()).toHaveLength(2);
+  });
+
+  test('a file that arrives between two activities is delivered once', async () => {
+    unsubscribe();
+
+    sendIntent([ORDER]);
+    store.dispatch(subscribeToOpenedFiles());
+
+    expect(await readOpenedFiles()).toHaveLength(1);
+  });
+
+  test("the previous activity's late unsubscription does not stop deliveries", async () => {
+    store.dispatch(subscribeToOpenedFiles());
+    unsubscribe();
+
+    sendIntent([ORDER]);
+
+    expect(await readOpenedFiles()).toHaveLength(1);
+  });
+
+  test('Delete all data deletes the copy of a file that waits for its import', async () => {
+    sendIntent([ORDER]);
+    await readOpenedFiles();
+
+    await store.dispatch(deleteAllData()).unwrap();
+
+    expect(listAppFiles()).toEqual([]);
   });
 });

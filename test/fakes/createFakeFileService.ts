@@ -1,4 +1,9 @@
-import type { ByteRange, LocalFile, OpenedFileListener } from '../../src/services/FileService';
+import type {
+  ByteRange,
+  IncomingFile,
+  LocalFile,
+  OpenedFileListener,
+} from '../../src/services/FileService';
 
 /** A file of the user's. An unreadable one can be picked, but reading it fails. */
 export type FakeFile = { name: string; content: string | Uint8Array; isUnreadable?: boolean };
@@ -24,6 +29,15 @@ export function createFakeFileService() {
     return { name, path: addFile(name, isUnreadable ? null : [bytes]), sizeBytes: bytes.length };
   }
 
+  function createIncomingFile(file: FakeFile): IncomingFile {
+    return {
+      name: file.name,
+      sizeBytes: Buffer.byteLength(file.content),
+      createCopy: async () => copyFile(file),
+      discard: async () => {},
+    };
+  }
+
   function getChunks(path: string) {
     const chunks = temporaryFiles.get(path)?.chunks;
     if (!chunks) {
@@ -39,7 +53,7 @@ export function createFakeFileService() {
 
   return {
     async pickFiles() {
-      const files = pickedFiles.map(copyFile);
+      const files = pickedFiles.map(createIncomingFile);
       pickedFiles = [];
       return files;
     },
@@ -77,6 +91,7 @@ export function createFakeFileService() {
 
     savedFiles,
     copyFile,
+    createIncomingFile,
     exportFile,
     countTemporaryFiles: () => temporaryFiles.size,
     /** The next picker returns `files`. Without this call, the user cancels it. */
@@ -87,7 +102,7 @@ export function createFakeFileService() {
       isSaveCancelled = true;
     },
     openFromAnotherApp(file: FakeFile) {
-      listeners.forEach(listener => listener.onFile(copyFile(file)));
+      listeners.forEach(listener => listener.onFiles([createIncomingFile(file)]));
     },
   };
 }

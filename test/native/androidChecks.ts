@@ -7,12 +7,27 @@ import { readProjectFile, readProjectJson, resolveProjectPath } from './project'
 
 const SOURCE_DIRECTORY = 'android/app/src';
 const RESOURCE_DIRECTORY = `${SOURCE_DIRECTORY}/main/res`;
+const KOTLIN_DIRECTORY = `${SOURCE_DIRECTORY}/main/java/app/schemaproof`;
+
+const MIME_TYPES = [
+  'application/json',
+  'application/har+json',
+  'application/jsonl',
+  'application/x-ndjson',
+  'application/yaml',
+  'application/x-yaml',
+  'text/yaml',
+  'text/x-yaml',
+  'application/zip',
+  'application/x-zip-compressed',
+  'application/octet-stream',
+];
 
 const xmlParser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: '',
   removeNSPrefix: true,
-  isArray: name => ['uses-permission', 'intent-filter', 'data', 'exclude'].includes(name),
+  isArray: name => ['uses-permission', 'intent-filter', 'action', 'data', 'exclude'].includes(name),
 });
 
 /** Throws when the XML is not well-formed. */
@@ -61,7 +76,14 @@ function listDefinedResources() {
 }
 
 const { application } = readManifest('main');
+const fileIntentsSource = readProjectFile(`${KOTLIN_DIRECTORY}/FileIntents.kt`);
 const buildScript = readProjectFile('android/app/build.gradle');
+
+function findIntentFilter(actionName: string) {
+  return application.activity['intent-filter'].find(filter =>
+    filter.action.some(({ name }) => name === `android.intent.action.${actionName}`),
+  );
+}
 
 export const ANDROID_CHECKS: NativeCheck[] = [
   {
@@ -90,17 +112,25 @@ export const ANDROID_CHECKS: NativeCheck[] = [
       );
     },
   })),
-  {
-    title: 'Android: JSON files and packages open from a content URI',
+  ...[
+    { actionName: 'VIEW', uriData: [{ scheme: 'content' }] },
+    { actionName: 'SEND', uriData: [] },
+    { actionName: 'SEND_MULTIPLE', uriData: [] },
+  ].map(({ actionName, uriData }) => ({
+    title: `Android: ${actionName} delivers packages, JSON, JSON Lines, HAR, YAML and zip files`,
     run() {
-      const filter = application.activity['intent-filter'].find(
-        ({ action }) => action.name === 'android.intent.action.VIEW',
-      );
-      assert.deepEqual(filter.data, [
-        { scheme: 'content' },
-        { mimeType: 'application/json' },
-        { mimeType: 'application/octet-stream' },
-      ]);
+      const { category, data } = findIntentFilter(actionName);
+      assert.equal(category.name, 'android.intent.category.DEFAULT');
+      assert.deepEqual(data, [...uriData, ...MIME_TYPES.map(mimeType => ({ mimeType }))]);
+      assert.ok(fileIntentsSource.includes(`Intent.ACTION_${actionName} ->`));
+    },
+  })),
+  {
+    title: 'Android: the activity forwards files under the URL scheme that JavaScript reads',
+    run() {
+      const [, scheme] = fileIntentsSource.match(/FILES_URL_SCHEME = "(.*)"/);
+      const adapterSource = readProjectFile('src/device/files/createOpenedFileSource.ts');
+      assert.ok(adapterSource.includes(`ANDROID_URL_PREFIX = '${scheme}:'`));
     },
   },
   {

@@ -8,6 +8,13 @@ const ICON_DIRECTORY = 'ios/Schemaproof/Images.xcassets/AppIcon.appiconset';
 const PNG_COLOR_TYPE_OFFSET = 25;
 const PNG_COLOR_TYPE_RGB = 2;
 
+const SYSTEM_TYPE_EXTENSIONS = {
+  'public.json': ['json'],
+  'public.ndjson': ['ndjson'],
+  'public.yaml': ['yaml', 'yml'],
+  'public.zip-archive': ['zip'],
+};
+
 const info = parse(readProjectFile('ios/Schemaproof/Info.plist'));
 const privacyManifest = parse(readProjectFile('ios/Schemaproof/PrivacyInfo.xcprivacy'));
 const pbxproj = readProjectFile('ios/Schemaproof.xcodeproj/project.pbxproj');
@@ -27,6 +34,17 @@ function listBuildSettingValues(name: string) {
 function listObjectNames(prefix: RegExp) {
   const [list] = pbxproj.slice(pbxproj.search(prefix)).split(');');
   return listMatches(list, /\/\* (.*?)(?: in Resources)? \*\/,/g);
+}
+
+/** Returns undefined for a type that neither the system nor the app declares. */
+function listExtensions(typeIdentifier: string) {
+  const declaration = [...info.UTExportedTypeDeclarations, ...info.UTImportedTypeDeclarations].find(
+    type => type.UTTypeIdentifier === typeIdentifier,
+  );
+  return (
+    declaration?.UTTypeTagSpecification['public.filename-extension'] ??
+    SYSTEM_TYPE_EXTENSIONS[typeIdentifier]
+  );
 }
 
 export const IOS_CHECKS: NativeCheck[] = [
@@ -81,18 +99,20 @@ export const IOS_CHECKS: NativeCheck[] = [
     },
   },
   {
-    title: 'iOS: .jsonforge and .json files open as copies',
+    title: 'iOS: packages, JSON, JSON Lines, HAR, YAML and zip files open in the app',
     run() {
-      const [packageType] = info.UTExportedTypeDeclarations;
-      assert.deepEqual(packageType.UTTypeTagSpecification['public.filename-extension'], [
-        'jsonforge',
-      ]);
+      const extensions = info.CFBundleDocumentTypes.flatMap(
+        type => type.LSItemContentTypes,
+      ).flatMap(listExtensions);
       assert.deepEqual(
-        info.CFBundleDocumentTypes.flatMap(type => type.LSItemContentTypes),
-        [packageType.UTTypeIdentifier, 'public.json'],
+        new Set(extensions),
+        new Set(['jsonforge', 'json', 'jsonl', 'ndjson', 'har', 'yaml', 'yml', 'zip']),
       );
-      assert.equal(info.LSSupportsOpeningDocumentsInPlace, false);
     },
+  },
+  {
+    title: 'iOS: files open as copies, which the app may move and delete',
+    run: () => assert.equal(info.LSSupportsOpeningDocumentsInPlace, false),
   },
   {
     title: 'iOS: the database is in Application Support, where the app excludes it from backups',

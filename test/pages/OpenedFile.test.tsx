@@ -24,7 +24,7 @@ async function openFiles(services, ...files) {
 test('a package that launches the app opens as a project', async () => {
   const services = await createFakeServices();
   services.fileService.subscribeToOpenedFiles = listener => {
-    listener.onFile(services.fileService.copyFile(PACKAGE_FILE));
+    listener.onFiles([services.fileService.createIncomingFile(PACKAGE_FILE)]);
     return () => {};
   };
 

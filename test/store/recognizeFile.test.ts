@@ -12,7 +12,7 @@ async function receiveFile(file: FakeFile) {
   const { store, services } = await startStore();
   store.dispatch(subscribeToOpenedFiles());
   await new Promise<void>(resolve => {
-    store.subscribe(resolve);
+    store.subscribe(() => selectNextOpenedFile(store.getState()) && resolve());
     services.fileService.openFromAnotherApp(file);
   });
   return { openedFile: selectNextOpenedFile(store.getState()), services };

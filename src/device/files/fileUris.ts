@@ -20,12 +20,6 @@ export function inferFileName(uri: string): string {
   return getBaseName(segment.slice(segment.indexOf(':') + 1)) || 'Untitled';
 }
 
-/** On Android, MainActivity passes the provider's display name as the fragment of the URL. */
-export function parseOpenedUrl(url: string): { uri: string; name: string } {
-  const [uri, fragment] = url.split('#');
-  return { uri, name: fragment ? decodeUriText(fragment) : inferFileName(uri) };
-}
-
 /** Another app wrote the URI, so its percent-encoding can be malformed. */
 function decodeUriText(text: string): string {
   try {

@@ -1,10 +1,9 @@
 import { type DocumentPickerResponse, pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { FailureError } from '../../models/failure';
-import type { LocalFile, PickOptions } from '../../services/FileService';
-import { inferFileName } from './fileUris';
+import type { IncomingFile, PickOptions } from '../../services/FileService';
+import { createIncomingFile } from './createIncomingFile';
 import { isCancellation } from './pickerErrors';
-import { deleteTemporaryFile, generateTemporaryPath, receiveFile } from './temporaryFiles';
 
 const IOS_TYPES = { json: ['public.json'], any: ['public.data'] };
 
@@ -14,22 +13,8 @@ const ANDROID_TYPES = {
   any: ['*/*'],
 };
 
-export async function pickFiles(options: PickOptions): Promise<LocalFile[]> {
-  const documents = await presentPicker(options);
-
-  // react-native-fs runs its calls on serial native queues, so few files are open at any time.
-  const results = await Promise.allSettled(
-    documents.map(({ uri, name }) =>
-      receiveFile(uri, name ?? inferFileName(uri), generateTemporaryPath()),
-    ),
-  );
-  const files = results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : []));
-  const rejection = results.find(result => result.status === 'rejected');
-  if (rejection) {
-    await Promise.all(files.map(file => deleteTemporaryFile(file.path)));
-    throw rejection.reason;
-  }
-  return files;
+export async function pickFiles(options: PickOptions): Promise<IncomingFile[]> {
+  return (await presentPicker(options)).map(createIncomingFile);
 }
 
 async function presentPicker({

@@ -1,27 +1,21 @@
 import {
   CachesDirectoryPath,
-  copyFile,
   DocumentDirectoryPath,
   exists,
   mkdir,
-  moveFile,
   readdir,
-  stat,
   TemporaryDirectoryPath,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { randomUUID } from 'react-native-quick-crypto';
-import { FailureError } from '../../models/failure';
-import type { LocalFile } from '../../services/FileService';
-import { convertUriToPath } from './fileUris';
 
 // The cache directory is not backed up, and react-native-share's FileProvider can serve it.
 // Each entry has a generated name: a received file, or a directory that holds one export.
 const ROOT_DIRECTORY = `${CachesDirectoryPath}/transfers`;
 
-export function generateTemporaryPath(): string {
+function generateTemporaryPath(): string {
   return `${ROOT_DIRECTORY}/${randomUUID()}`;
 }
 
@@ -34,21 +28,10 @@ export async function createTemporaryFile(fileName: string): Promise<string> {
   return path;
 }
 
-/** Stores a picked or opened file at `path`, a result of `generateTemporaryPath`. */
-export async function receiveFile(uri: string, name: string, path: string): Promise<LocalFile> {
-  try {
-    await mkdir(ROOT_DIRECTORY);
-    if (Platform.OS === 'ios') {
-      // The URI names a copy that the system made in one of the app's Inbox directories.
-      await moveFile(convertUriToPath(uri), path);
-    } else {
-      await copyFile(uri, path);
-    }
-    return { name, path, sizeBytes: (await stat(path)).size };
-  } catch {
-    await deleteTemporaryFile(path);
-    throw new FailureError({ code: 'fileUnreadable', fileName: name });
-  }
+/** Returns a new path for a picked or opened file, in a directory that exists. */
+export async function prepareCopyPath(): Promise<string> {
+  await mkdir(ROOT_DIRECTORY);
+  return generateTemporaryPath();
 }
 
 export async function deleteTemporaryFile(path: string): Promise<void> {
@@ -59,23 +42,24 @@ export async function deleteTemporaryFile(path: string): Promise<void> {
   await deleteIfPresent(`${ROOT_DIRECTORY}/${entryName}`);
 }
 
-export async function deleteTemporaryFilesExcept(
-  retainedPaths: ReadonlySet<string>,
-): Promise<void> {
-  for (const directory of [ROOT_DIRECTORY, ...(await listInboxDirectories())]) {
-    const paths = await listPaths(directory);
-    await Promise.all(paths.filter(path => !retainedPaths.has(path)).map(deleteIfPresent));
+export async function emptyTemporaryDirectories(): Promise<void> {
+  await emptyDirectory(ROOT_DIRECTORY);
+  if (Platform.OS === 'ios') {
+    // The picker's copies remain there when the app exits before it has moved them.
+    const temporaryPaths = await listPaths(TemporaryDirectoryPath);
+    await Promise.all(temporaryPaths.filter(path => path.endsWith('-Inbox')).map(emptyDirectory));
   }
 }
 
-/** iOS leaves its copy in one of these when the app exits before `receiveFile` has moved it. */
-async function listInboxDirectories(): Promise<string[]> {
-  if (Platform.OS !== 'ios') {
-    return [];
+/** iOS copies a file that another app opens into this directory, which backups include. */
+export async function emptyOpenedFileInbox(): Promise<void> {
+  if (Platform.OS === 'ios') {
+    await emptyDirectory(`${DocumentDirectoryPath}/Inbox`);
   }
-  const temporaryPaths = await listPaths(TemporaryDirectoryPath);
-  const pickerInboxes = temporaryPaths.filter(path => path.endsWith('-Inbox'));
-  return [`${DocumentDirectoryPath}/Inbox`, ...pickerInboxes];
+}
+
+async function emptyDirectory(directory: string): Promise<void> {
+  await Promise.all((await listPaths(directory)).map(deleteIfPresent));
 }
 
 async function listPaths(directory: string): Promise<string[]> {
@@ -84,7 +68,7 @@ async function listPaths(directory: string): Promise<string[]> {
 }
 
 /** The system can empty the cache directory at any time, and `unlink` rejects a missing path. */
-async function deleteIfPresent(path: string): Promise<void> {
+export async function deleteIfPresent(path: string): Promise<void> {
   try {
     await unlink(path);
   } catch (error) {

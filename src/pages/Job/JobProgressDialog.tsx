@@ -10,6 +10,7 @@ import type { JobKind, JobState } from '../../store/jobs/jobsSlice';
 
 const JOB_TITLES: Record<JobKind, string> = {
   replay: 'Replaying',
+  copyFiles: 'Copying files',
   readFiles: 'Reading files',
   importPayloads: 'Importing payloads',
   inferSchema: 'Inferring a schema',

@@ -1,9 +1,10 @@
-import { FailureError, getErrorMessage } from '../../models/failure';
+import { FailureError } from '../../models/failure';
 import type { ShareOutcome } from '../../services/ShareService';
 import type { ThunkContext } from '../createThunkContext';
 import type { JobKind } from '../jobs/jobsSlice';
 import { type Job, runJob } from '../jobs/runJob';
 import type { ThunkApi } from '../types';
+import { convertFileError } from './convertFileError';
 import { deleteLocalFiles } from './localFiles';
 
 /** Rejects once the job has been cancelled. */
@@ -53,10 +54,7 @@ async function writeTemporaryFile(
   { fileName, writeContent }: FileExport,
 ): Promise<string> {
   function throwWriteFailure(error: unknown): never {
-    const isStorageFull = /ENOSPC|No space left/i.test(getErrorMessage(error));
-    throw new FailureError(
-      isStorageFull ? { code: 'storageFull' } : { code: 'fileUnwritable', fileName },
-    );
+    throw convertFileError(error, { code: 'fileUnwritable', fileName });
   }
 
   const path = await context.fileService.createTemporaryFile(fileName).catch(throwWriteFailure);

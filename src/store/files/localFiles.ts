@@ -1,17 +1,18 @@
 import { FailureError } from '../../models/failure';
-import type { ByteRange, LocalFile, PickOptions } from '../../services/FileService';
+import { LIMITS } from '../../models/limits';
+import type { ByteRange, LocalFile } from '../../services/FileService';
 import type { ThunkContext } from '../createThunkContext';
 
-/** Resolves to at least one file. Cancelling the picker cancels the action. */
-export async function pickLocalFiles(
-  { fileService }: ThunkContext,
-  options: PickOptions,
-): Promise<LocalFile[]> {
-  const files = await fileService.pickFiles(options);
-  if (files.length === 0) {
-    throw new FailureError({ code: 'cancelled' });
+/** Throws `limitExceeded` for a file that was too large to be copied. */
+export function assertIsCopied(file: LocalFile): asserts file is LocalFile & { path: string } {
+  if (file.path === null) {
+    throw new FailureError({
+      code: 'limitExceeded',
+      limitName: file.sizeBytes > LIMITS.packageBytes ? 'packageBytes' : 'captureBytes',
+      actualValue: file.sizeBytes,
+      fileName: file.name,
+    });
   }
-  return files;
 }
 
 export async function readLocalFile(
@@ -19,6 +20,7 @@ export async function readLocalFile(
   file: LocalFile,
   range?: ByteRange,
 ): Promise<Uint8Array> {
+  assertIsCopied(file);
   try {
     return await fileService.readFile(file.path, range);
   } catch {
@@ -29,7 +31,8 @@ export async function readLocalFile(
 /** Never rejects: the action's outcome is already decided, and the next launch deletes the rest. */
 export async function deleteLocalFiles(
   { fileService }: ThunkContext,
-  files: { path: string }[],
+  files: Pick<LocalFile, 'path'>[],
 ): Promise<void> {
-  await Promise.allSettled(files.map(file => fileService.deleteTemporaryFile(file.path)));
+  const paths = files.map(file => file.path).filter(path => path !== null);
+  await Promise.allSettled(paths.map(path => fileService.deleteTemporaryFile(path)));
 }

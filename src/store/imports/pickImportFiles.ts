@@ -1,8 +1,8 @@
 import { createActionThunk } from '../createAppThunk';
-import { pickLocalFiles } from '../files/localFiles';
+import { pickLocalFiles } from '../files/incomingFiles';
 
-/** A filter for JSON would hide captures, since neither system has a type for `.jsonl` or `.har`. */
+/** A filter for JSON would hide captures, since Android has no type for `.jsonl` or `.har`. */
 export const pickImportFiles = createActionThunk(
   'imports/pickImportFiles',
-  (_argument: void, { extra }) => pickLocalFiles(extra, { fileType: 'any', allowsMultiple: true }),
+  (_argument: void, api) => pickLocalFiles(api, { fileType: 'any', allowsMultiple: true }),
 );

@@ -4,6 +4,7 @@ import type { Progress } from '../../models/progress';
 /** A replay runs while the user keeps working. Every other kind blocks the screen. */
 export type JobKind =
   | 'replay'
+  | 'copyFiles'
   | 'readFiles'
   | 'importPayloads'
   | 'inferSchema'

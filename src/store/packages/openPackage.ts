@@ -1,8 +1,10 @@
 import { FormatError } from '../../formats/FormatError';
 import { FailureError } from '../../models/failure';
+import { LIMITS } from '../../models/limits';
 import type { LocalFile } from '../../services/FileService';
 import { createActionThunk } from '../createAppThunk';
-import { deleteLocalFiles, pickLocalFiles } from '../files/localFiles';
+import { pickLocalFiles } from '../files/incomingFiles';
+import { deleteLocalFiles } from '../files/localFiles';
 import { runJob } from '../jobs/runJob';
 import { runWrite } from '../runWrite';
 import { importPackage } from './importPackage';
@@ -13,7 +15,11 @@ export const openPackage = createActionThunk(
   async ({ file }: { file?: LocalFile }, api) => {
     const files = file
       ? [file]
-      : await pickLocalFiles(api.extra, { fileType: 'any', allowsMultiple: false });
+      : await pickLocalFiles(
+          api,
+          { fileType: 'any', allowsMultiple: false },
+          () => LIMITS.packageBytes,
+        );
     try {
       return await runJob(api, { kind: 'openPackage', projectId: null }, job =>
         runWrite(api, () => importPackage(api.extra, job, files[0]).catch(throwOpenFailure)),

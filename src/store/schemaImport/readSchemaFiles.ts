@@ -5,7 +5,8 @@ import { LIMITS } from '../../models/limits';
 import type { LocalFile } from '../../services/FileService';
 import { createActionThunk } from '../createAppThunk';
 import type { ThunkContext } from '../createThunkContext';
-import { deleteLocalFiles, pickLocalFiles, readLocalFile } from '../files/localFiles';
+import { pickLocalFiles } from '../files/incomingFiles';
+import { deleteLocalFiles, readLocalFile } from '../files/localFiles';
 import { readZipEntries } from '../files/readZipFile';
 import { type Job, runJob } from '../jobs/runJob';
 import { listSchemaSources, type SchemaSource } from './listSchemaSources';
@@ -27,7 +28,7 @@ export const readSchemaFiles = createActionThunk(
   'schemaImport/readSchemaFiles',
   async ({ projectId, files: givenFiles, baseImport }: ReadSchemaFilesArguments, api) => {
     const files =
-      givenFiles ?? (await pickLocalFiles(api.extra, { fileType: 'any', allowsMultiple: true }));
+      givenFiles ?? (await pickLocalFiles(api, { fileType: 'any', allowsMultiple: true }));
     try {
       return await runJob(api, { kind: 'readFiles', projectId }, job =>
         loadSchemaFiles(api.extra, job, files, baseImport),

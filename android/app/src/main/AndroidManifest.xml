@@ -36,12 +36,40 @@
             </intent-filter>
 
             <!-- A content URI need not contain the extension, so files are matched by MIME type.
-                 Providers report .jsonforge, which they do not know, as application/octet-stream. -->
+                 Providers report an extension that they do not know, such as .jsonforge, .har or
+                 .jsonl, as application/octet-stream. -->
             <intent-filter>
                 <action android:name="android.intent.action.VIEW" />
                 <category android:name="android.intent.category.DEFAULT" />
                 <data android:scheme="content" />
                 <data android:mimeType="application/json" />
+                <data android:mimeType="application/har+json" />
+                <data android:mimeType="application/jsonl" />
+                <data android:mimeType="application/x-ndjson" />
+                <data android:mimeType="application/yaml" />
+                <data android:mimeType="application/x-yaml" />
+                <data android:mimeType="text/yaml" />
+                <data android:mimeType="text/x-yaml" />
+                <data android:mimeType="application/zip" />
+                <data android:mimeType="application/x-zip-compressed" />
+                <data android:mimeType="application/octet-stream" />
+            </intent-filter>
+
+            <!-- A share has its URIs in an extra, so a filter with a scheme would not match it. -->
+            <intent-filter>
+                <action android:name="android.intent.action.SEND" />
+                <action android:name="android.intent.action.SEND_MULTIPLE" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:mimeType="application/json" />
+                <data android:mimeType="application/har+json" />
+                <data android:mimeType="application/jsonl" />
+                <data android:mimeType="application/x-ndjson" />
+                <data android:mimeType="application/yaml" />
+                <data android:mimeType="application/x-yaml" />
+                <data android:mimeType="text/yaml" />
+                <data android:mimeType="text/x-yaml" />
+                <data android:mimeType="application/zip" />
+                <data android:mimeType="application/x-zip-compressed" />
                 <data android:mimeType="application/octet-stream" />
             </intent-filter>
         </activity>
