@@ -4,14 +4,19 @@ import {
   assertOperationRecords,
   parsePatchRuns,
   parsePatchTargets,
+  parseStreamedPatchRun,
   type PatchRunRecord,
+  type StreamedPatchRunRecord,
 } from '../formats/package/patchRunRecords';
 import {
   parseSnapshotCorpus,
   parseSnapshots,
+  parseStreamedSnapshot,
   type SnapshotPayloadRecord,
   type SnapshotRecord,
+  type StreamedSnapshotRecord,
 } from '../formats/package/snapshotRecords';
+import { parseStreamIndex } from '../formats/package/streamRecords';
 import type { NamedBytes } from '../formats/zip/types';
 import type { PatchTarget } from '../models/patchRun';
 import { tryDecodeUtf8 } from '../models/utf8';
@@ -36,6 +41,22 @@ export function parsePackagePatchRuns(file: NamedBytes): FormatResult<PatchRunRe
 
 export function parsePackagePatchTargets(file: NamedBytes): FormatResult<PatchTarget[]> {
   return catchFormatError(() => parsePatchTargets(file));
+}
+
+export function parsePackageStreamIndex(file: NamedBytes): FormatResult<string[]> {
+  return catchFormatError(() => parseStreamIndex(file));
+}
+
+export function parsePackageStreamedSnapshot(
+  line: NamedBytes,
+): FormatResult<StreamedSnapshotRecord> {
+  return catchFormatError(() => parseStreamedSnapshot(line));
+}
+
+export function parsePackageStreamedPatchRun(
+  line: NamedBytes,
+): FormatResult<StreamedPatchRunRecord> {
+  return catchFormatError(() => parseStreamedPatchRun(line));
 }
 
 export function validatePackageOperations(files: NamedBytes[]): FormatResult<void> {

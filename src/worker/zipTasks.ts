@@ -5,18 +5,15 @@ import {
   type EntryDecoder,
 } from '../formats/zip/createEntryDecoder';
 import { type EncodedEntries, encodeEntries, type EntryBatch } from '../formats/zip/encodeEntries';
-import { parseCentralDirectory } from '../formats/zip/parseCentralDirectory';
-import type { CentralDirectoryLocation, ZipEntry } from '../formats/zip/types';
+import { type DirectorySlice, parseDirectorySlice } from '../formats/zip/parseCentralDirectory';
+import type { ZipEntry } from '../formats/zip/types';
 
 export function encodeZipEntries(batch: EntryBatch): EncodedEntries {
   return encodeEntries(batch);
 }
 
-export function parseZipDirectory(input: {
-  bytes: Uint8Array;
-  location: CentralDirectoryLocation;
-}): FormatResult<ZipEntry[]> {
-  return catchFormatError(() => parseCentralDirectory(input.bytes, input.location));
+export function parseZipDirectorySlice(bytes: Uint8Array): FormatResult<DirectorySlice> {
+  return catchFormatError(() => parseDirectorySlice(bytes));
 }
 
 /** Decodes one group of small entries. `bytes` starts at the first entry's local header. */

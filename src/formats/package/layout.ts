@@ -1,18 +1,43 @@
 // docs/package-format.md describes these entries.
 
 export const PACKAGE_EXTENSION = 'jsonforge';
-export const FORMAT_VERSION = 1;
+
+/** Version 1 has an entry for each text of the history. Version 2 joins them into streams. */
+export const FORMAT_VERSIONS = [1, 2] as const;
+export type FormatVersion = (typeof FORMAT_VERSIONS)[number];
 
 export const MANIFEST_ENTRY = 'manifest.json';
 export const SCHEMA_ENTRIES = { baseline: 'baseline.json', candidate: 'candidate.json' } as const;
-export const SNAPSHOTS_ENTRY = 'snapshots.json';
-export const PATCH_RUNS_ENTRY = 'patchruns.json';
-
 export const CORPUS_DIRECTORY = 'corpus/';
-export const SNAPSHOT_CORPUS_DIRECTORY = 'snapshots/';
-export const SNAPSHOT_CONTENT_DIRECTORY = 'snapshot-content/';
-export const PATCH_TARGETS_DIRECTORY = 'patchruns/';
-export const PATCH_CONTENT_DIRECTORY = 'patch-content/';
+
+/** The entries of the snapshots or of the patch runs. Rows are payloads or targets. */
+export type HistorySection = {
+  indexEntry: string;
+  /** Holds the rows of each record in version 1, and the parts of the stream in version 2. */
+  directory: string;
+  /** Version 1 only. */
+  contentDirectory: string;
+  /** The member of a version 1 record that names the entry with its rows. */
+  rowsEntryMember: string;
+  /** The member of a version 2 record that holds its rows. */
+  rowsMember: string;
+};
+
+export const SNAPSHOT_SECTION: HistorySection = {
+  indexEntry: 'snapshots.json',
+  directory: 'snapshots/',
+  contentDirectory: 'snapshot-content/',
+  rowsEntryMember: 'corpusEntry',
+  rowsMember: 'corpus',
+};
+
+export const PATCH_RUN_SECTION: HistorySection = {
+  indexEntry: 'patchruns.json',
+  directory: 'patchruns/',
+  contentDirectory: 'patch-content/',
+  rowsEntryMember: 'targetsEntry',
+  rowsMember: 'targets',
+};
 
 export function getContentEntryName(directory: string, sha256: string): string {
   return `${directory}${sha256}.json`;
@@ -22,7 +47,7 @@ export function getContentEntryName(directory: string, sha256: string): string {
 export function isDocumentEntry(entryName: string): boolean {
   return (
     entryName.startsWith(CORPUS_DIRECTORY) ||
-    entryName.startsWith(SNAPSHOT_CONTENT_DIRECTORY) ||
+    entryName.startsWith(SNAPSHOT_SECTION.contentDirectory) ||
     entryName === SCHEMA_ENTRIES.baseline ||
     entryName === SCHEMA_ENTRIES.candidate
   );
@@ -31,10 +56,9 @@ export function isDocumentEntry(entryName: string): boolean {
 /** Entries that describe the project and refer to the others. */
 export function isRecordEntry(entryName: string): boolean {
   return (
-    entryName.startsWith(SNAPSHOT_CORPUS_DIRECTORY) ||
-    entryName.startsWith(PATCH_TARGETS_DIRECTORY) ||
     entryName === MANIFEST_ENTRY ||
-    entryName === SNAPSHOTS_ENTRY ||
-    entryName === PATCH_RUNS_ENTRY
+    [SNAPSHOT_SECTION, PATCH_RUN_SECTION].some(
+      ({ indexEntry, directory }) => entryName === indexEntry || entryName.startsWith(directory),
+    )
   );
 }

@@ -7,15 +7,16 @@ import {
   FileNameSchema,
   IdSchema,
   SchemaOptionsSchema,
+  Sha256Schema,
   TimestampSchema,
 } from './fieldSchemas';
-import { FORMAT_VERSION } from './layout';
+import { FORMAT_VERSIONS } from './layout';
 import { assertUniqueIds, parseRecordJson, validateRecord } from './parseRecord';
 
 const VersionSchema = v.object({ formatVersion: v.number() });
 
-// The index also has each payload's `sha256`, for other tools. The reader computes its own.
 const ManifestSchema = v.object({
+  formatVersion: v.picklist(FORMAT_VERSIONS),
   name: createNameSchema(LIMITS.projectNameLength),
   createdAt: TimestampSchema,
   schemaOptions: SchemaOptionsSchema,
@@ -25,6 +26,8 @@ const ManifestSchema = v.object({
         id: IdSchema,
         fileName: FileNameSchema,
         entry: v.string(),
+        // It only finds an entry that was renamed. The reader computes the payload's own.
+        sha256: v.fallback(v.nullable(Sha256Schema), null),
         updatedAt: v.optional(TimestampSchema),
       }),
     ),
@@ -36,9 +39,9 @@ export type Manifest = v.InferOutput<typeof ManifestSchema>;
 export function parseManifest(file: NamedBytes): Manifest {
   const value = parseRecordJson(file);
   const { formatVersion } = validateRecord(VersionSchema, file.name, value);
-  if (formatVersion !== FORMAT_VERSION) {
+  if (!FORMAT_VERSIONS.some(version => version === formatVersion)) {
     throw new FormatError(
-      `The package has format version ${formatVersion}. This version of Schemaproof opens version ${FORMAT_VERSION}.`,
+      `The package has format version ${formatVersion}. This version of Schemaproof opens versions ${FORMAT_VERSIONS.join(' and ')}.`,
     );
   }
   const manifest = validateRecord(ManifestSchema, file.name, value);

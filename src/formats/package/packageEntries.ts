@@ -4,7 +4,7 @@ import { assertSize } from '../assertSize';
 import { FormatError } from '../FormatError';
 import { MAX_ENTRY_BYTES } from '../zip/groupEntries';
 import type { ZipEntry } from '../zip/types';
-import { CORPUS_DIRECTORY, isDocumentEntry, MANIFEST_ENTRY } from './layout';
+import { CORPUS_DIRECTORY, isDocumentEntry, MANIFEST_ENTRY, SCHEMA_ENTRIES } from './layout';
 import { assertPayloadCount } from './parseRecord';
 
 /** Entries by name, relative to the directory of the manifest. */
@@ -50,10 +50,14 @@ function createMissingEntryError(name: string): FormatError {
 
 /** Compressing an extracted package's directory puts every entry below that directory's name. */
 function findRootDirectory(zipEntries: ZipEntry[]): string {
+  // A payload may be named like the manifest, and an enclosing directory like the corpus.
+  const isCorpusDirectory = (directory: string): boolean =>
+    `/${directory}`.endsWith(`/${CORPUS_DIRECTORY}`) &&
+    !zipEntries.some(({ name }) => name === directory + SCHEMA_ENTRIES.baseline);
   const [rootDirectory] = zipEntries
     .filter(({ name }) => name === MANIFEST_ENTRY || name.endsWith(`/${MANIFEST_ENTRY}`))
     .map(({ name }) => name.slice(0, -MANIFEST_ENTRY.length))
-    .filter(directory => !`/${directory}`.endsWith(`/${CORPUS_DIRECTORY}`))
+    .filter(directory => !isCorpusDirectory(directory))
     .sort((first, second) => first.length - second.length);
   if (rootDirectory === undefined) {
     throw createMissingEntryError(MANIFEST_ENTRY);

@@ -9,6 +9,10 @@ export function createNotUtf8Error(entryName: string): FormatError {
   return new FormatError(`“${entryName}” is not UTF-8 text.`);
 }
 
+export function createDuplicateIdError(entryName: string): FormatError {
+  return new FormatError(`“${entryName}” uses the same ID more than once.`);
+}
+
 export function parseRecordJson({ name, bytes }: NamedBytes): unknown {
   const text = tryDecodeUtf8(bytes);
   if (text === null) {
@@ -46,11 +50,9 @@ export function parseRecord<Schema extends v.GenericSchema>(
   return validateRecord(schema, file.name, parseRecordJson(file));
 }
 
-/** `undefined` stands for a record that has no ID. */
-export function assertUniqueIds(entryName: string, ids: (string | undefined)[]): void {
-  const presentIds = ids.filter(id => id !== undefined);
-  if (new Set(presentIds).size < presentIds.length) {
-    throw new FormatError(`“${entryName}” uses the same ID more than once.`);
+export function assertUniqueIds(entryName: string, ids: string[]): void {
+  if (new Set(ids).size < ids.length) {
+    throw createDuplicateIdError(entryName);
   }
 }
 
@@ -60,4 +62,10 @@ export function assertPayloadCount(entryName: string, payloadCount: number): voi
       `“${entryName}” has ${formatCount(payloadCount)} payloads. The limit is ${formatCount(LIMITS.payloadCount)}.`,
     );
   }
+}
+
+/** Checks the IDs of the corpus of a snapshot or of the targets of a patch run. */
+export function assertPayloadIds(entryName: string, payloadIds: string[]): void {
+  assertPayloadCount(entryName, payloadIds.length);
+  assertUniqueIds(entryName, payloadIds);
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { OperationRecord } from '../../engine/patch/types';
 import type { PatchTarget } from '../../models/patchRun';
+import { MAX_ENTRY_BYTES } from '../zip/groupEntries';
 import type { NamedBytes } from '../zip/types';
 import {
   FileNameSchema,
@@ -11,15 +12,17 @@ import {
   TextSchema,
   TimestampSchema,
 } from './fieldSchemas';
-import { assertPayloadCount, assertUniqueIds, parseRecord } from './parseRecord';
+import { assertPayloadIds, parseRecord } from './parseRecord';
+import { createTextSizesSchema } from './streamRecords';
 
 const COMMON_MEMBERS = { id: v.optional(IdSchema), appliedAt: TimestampSchema };
 
-/** The form that the app writes: text is found by fingerprint, and targets are their own entry. */
+const PATCH_MEMBERS = { patchSha: Sha256Schema, expandsWildcards: v.boolean() };
+
+/** Version 1 as the app writes it: text is found by fingerprint, and targets are their own entry. */
 const LinkedPatchRunSchema = v.object({
   ...COMMON_MEMBERS,
-  patchSha: Sha256Schema,
-  expandsWildcards: v.boolean(),
+  ...PATCH_MEMBERS,
   targetsEntry: v.string(),
 });
 
@@ -56,6 +59,14 @@ const PatchTargetsSchema = v.array(
   ]),
 );
 
+/** One record of a version 2 stream. */
+const StreamedPatchRunSchema = v.object({
+  ...COMMON_MEMBERS,
+  ...PATCH_MEMBERS,
+  targets: PatchTargetsSchema,
+  textSizes: createTextSizesSchema(MAX_ENTRY_BYTES),
+});
+
 const OperationRecordsSchema: v.GenericSchema<OperationRecord[]> = v.array(
   v.object({
     index: IndexSchema,
@@ -69,19 +80,16 @@ const OperationRecordsSchema: v.GenericSchema<OperationRecord[]> = v.array(
   }),
 );
 
+export type StreamedPatchRunRecord = v.InferOutput<typeof StreamedPatchRunSchema>;
 export type LinkedPatchRunRecord = v.InferOutput<typeof LinkedPatchRunSchema>;
 export type InlinePatchRunRecord = v.InferOutput<typeof InlinePatchRunSchema>;
 export type PatchRunRecord = LinkedPatchRunRecord | InlinePatchRunRecord;
 
 export function parsePatchRuns(file: NamedBytes): PatchRunRecord[] {
   const runs = parseRecord(PatchRunsSchema, file);
-  assertUniqueIds(
-    file.name,
-    runs.map(run => run.id),
-  );
   for (const run of runs) {
     if ('targetIds' in run) {
-      assertTargetIds(file.name, run.targetIds);
+      assertPayloadIds(file.name, run.targetIds);
     }
   }
   return runs;
@@ -89,11 +97,20 @@ export function parsePatchRuns(file: NamedBytes): PatchRunRecord[] {
 
 export function parsePatchTargets(file: NamedBytes): PatchTarget[] {
   const targets = parseRecord(PatchTargetsSchema, file);
-  assertTargetIds(
+  assertPayloadIds(
     file.name,
     targets.map(target => target.payloadId),
   );
   return targets;
+}
+
+export function parseStreamedPatchRun(line: NamedBytes): StreamedPatchRunRecord {
+  const run = parseRecord(StreamedPatchRunSchema, line);
+  assertPayloadIds(
+    line.name,
+    run.targets.map(target => target.payloadId),
+  );
+  return run;
 }
 
 export function assertOperationRecords(file: NamedBytes): void {
@@ -105,9 +122,4 @@ export function listTargetContentShas(targets: PatchTarget[]): string[] {
   return targets.flatMap(target =>
     target.status === 'failed' ? [] : [target.patchSha, target.inverseSha, target.operationsSha],
   );
-}
-
-function assertTargetIds(entryName: string, payloadIds: string[]): void {
-  assertPayloadCount(entryName, payloadIds.length);
-  assertUniqueIds(entryName, payloadIds);
 }

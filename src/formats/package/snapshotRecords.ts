@@ -11,7 +11,8 @@ import {
   TextSchema,
   TimestampSchema,
 } from './fieldSchemas';
-import { assertPayloadCount, assertUniqueIds, parseRecord } from './parseRecord';
+import { assertPayloadCount, assertPayloadIds, parseRecord } from './parseRecord';
+import { createTextSizesSchema } from './streamRecords';
 
 const COMMON_MEMBERS = {
   id: v.optional(IdSchema),
@@ -20,11 +21,12 @@ const COMMON_MEMBERS = {
   schemaOptions: SchemaOptionsSchema,
 };
 
-/** The form that the app writes: text is found by fingerprint, and the corpus is its own entry. */
+const SCHEMA_SHA_MEMBERS = { baselineSha: Sha256Schema, candidateSha: Sha256Schema };
+
+/** Version 1 as the app writes it: text is found by fingerprint, and the corpus is its own entry. */
 const LinkedSnapshotSchema = v.object({
   ...COMMON_MEMBERS,
-  baselineSha: Sha256Schema,
-  candidateSha: Sha256Schema,
+  ...SCHEMA_SHA_MEMBERS,
   corpusEntry: v.string(),
 });
 
@@ -46,6 +48,15 @@ const SnapshotPayloadSchema = v.object({
   updatedAt: TimestampSchema,
 });
 
+/** One record of a version 2 stream. */
+const StreamedSnapshotSchema = v.object({
+  ...COMMON_MEMBERS,
+  ...SCHEMA_SHA_MEMBERS,
+  corpus: v.array(SnapshotPayloadSchema),
+  textSizes: createTextSizesSchema(LIMITS.documentBytes),
+});
+
+export type StreamedSnapshotRecord = v.InferOutput<typeof StreamedSnapshotSchema>;
 export type LinkedSnapshotRecord = v.InferOutput<typeof LinkedSnapshotSchema>;
 export type InlineSnapshotRecord = v.InferOutput<typeof InlineSnapshotSchema>;
 export type SnapshotRecord = LinkedSnapshotRecord | InlineSnapshotRecord;
@@ -53,10 +64,6 @@ export type SnapshotPayloadRecord = v.InferOutput<typeof SnapshotPayloadSchema>;
 
 export function parseSnapshots(file: NamedBytes): SnapshotRecord[] {
   const snapshots = parseRecord(SnapshotsSchema, file);
-  assertUniqueIds(
-    file.name,
-    snapshots.map(snapshot => snapshot.id),
-  );
   for (const snapshot of snapshots) {
     if ('corpus' in snapshot) {
       assertPayloadCount(snapshot.label, snapshot.corpus.length);
@@ -67,10 +74,18 @@ export function parseSnapshots(file: NamedBytes): SnapshotRecord[] {
 
 export function parseSnapshotCorpus(file: NamedBytes): SnapshotPayloadRecord[] {
   const payloads = parseRecord(v.array(SnapshotPayloadSchema), file);
-  assertPayloadCount(file.name, payloads.length);
-  assertUniqueIds(
+  assertPayloadIds(
     file.name,
     payloads.map(payload => payload.id),
   );
   return payloads;
+}
+
+export function parseStreamedSnapshot(line: NamedBytes): StreamedSnapshotRecord {
+  const snapshot = parseRecord(StreamedSnapshotSchema, line);
+  assertPayloadIds(
+    line.name,
+    snapshot.corpus.map(payload => payload.id),
+  );
+  return snapshot;
 }

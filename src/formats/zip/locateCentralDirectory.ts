@@ -20,8 +20,11 @@ export const ARCHIVE_HEAD_BYTES = 4;
 export const ARCHIVE_TAIL_BYTES =
   ZIP64_END_RECORD_BYTES + ZIP64_LOCATOR_BYTES + END_RECORD_BYTES + MAX_FIELD_BYTES;
 
-const MAX_DIRECTORY_BYTES = 12 * 1024 * 1024;
-const MAX_ENTRY_COUNT = 0xffff;
+/** Finder adds a metadata entry to each file, so a re-zipped package of 65,535 files needs 25 MB. */
+const MAX_DIRECTORY_BYTES = 32 * 1024 * 1024;
+
+/** Includes directories and metadata, which the limit on files does not count. */
+const MAX_HEADER_COUNT = 200_000;
 
 type ArchiveEnds = {
   head: Uint8Array;
@@ -39,14 +42,14 @@ export function locateCentralDirectory(archiveEnds: ArchiveEnds): CentralDirecto
         : 'The file is not a zip archive.',
     );
   }
-  if (location.entryCount > MAX_ENTRY_COUNT) {
+  if (location.entryCount > MAX_HEADER_COUNT) {
     throw new FormatError(
-      `The zip archive has ${formatCount(location.entryCount)} files. The limit is 65,535.`,
+      `The zip archive has ${formatCount(location.entryCount)} entries. The limit is ${formatCount(MAX_HEADER_COUNT)}.`,
     );
   }
   if (location.length > MAX_DIRECTORY_BYTES) {
     throw new FormatError(
-      `The zip archive’s list of files is ${formatCount(location.length)} bytes. The limit is 12 MB.`,
+      `The zip archive’s list of files is ${formatCount(location.length)} bytes. The limit is 32 MB.`,
     );
   }
   return location;

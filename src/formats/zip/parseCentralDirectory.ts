@@ -1,4 +1,6 @@
 import CRC32 from 'crc-32';
+import { formatCount } from '../../models/formatCount';
+import { LIMITS } from '../../models/limits';
 import { FormatError } from '../FormatError';
 import { decodeEntryName } from './decodeEntryName';
 import { findExtraField } from './findExtraField';
@@ -25,41 +27,73 @@ const ZIP64_PROPERTIES = ['sizeBytes', 'compressedSizeBytes', 'startOffset'] as 
 
 const SYSTEM_FILE_PATTERN = /(?:^|\/)(?:__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/;
 
-/** Lists the files in archive order, without directories and operating system metadata. */
-export function parseCentralDirectory(
-  bytes: Uint8Array,
-  location: CentralDirectoryLocation,
-): ZipEntry[] {
+/** More than the longest header, which has three fields of 64 KB. */
+export const DIRECTORY_SLICE_BYTES = 256 * 1024;
+
+export type DirectorySlice = {
+  /** Without directories and operating system metadata. `endOffset` is not assigned yet. */
+  entries: ZipEntry[];
+  headerCount: number;
+  /** The length of the complete headers. The next slice starts after them. */
+  byteCount: number;
+};
+
+/** `bytes` starts at a header, and has DIRECTORY_SLICE_BYTES or the rest of the directory. */
+export function parseDirectorySlice(bytes: Uint8Array): DirectorySlice {
   const view = createDataView(bytes);
   const entries: ZipEntry[] = [];
   let offset = 0;
-  for (let index = 0; index < location.entryCount; index += 1) {
-    const header = readCentralHeader(bytes, view, offset);
+  let header = readCentralHeader(bytes, view, offset);
+  if (header === null) {
+    throw new FormatError(DAMAGED_DIRECTORY_REASON);
+  }
+  while (header !== null) {
     entries.push(header.entry);
     offset = header.nextOffset;
+    header = readCentralHeader(bytes, view, offset);
   }
-  if (offset !== location.length) {
+  return { entries: entries.filter(isUserFile), headerCount: entries.length, byteCount: offset };
+}
+
+/** Lists the files of a whole directory in archive order. */
+export function joinDirectorySlices(
+  slices: DirectorySlice[],
+  location: CentralDirectoryLocation,
+): ZipEntry[] {
+  if (slices.reduce((sum, slice) => sum + slice.headerCount, 0) !== location.entryCount) {
     throw new FormatError(DAMAGED_DIRECTORY_REASON);
+  }
+  const entries = slices.flatMap(slice => slice.entries);
+  if (entries.length > LIMITS.packageEntryCount) {
+    throw new FormatError(
+      `The zip archive has ${formatCount(entries.length)} files. The limit is ${formatCount(LIMITS.packageEntryCount)}.`,
+    );
   }
   entries.sort((first, second) => first.startOffset - second.startOffset);
   assignEndOffsets(entries, location.offset);
-  const fileEntries = entries.filter(isUserFile);
-  assertUniqueNames(fileEntries);
-  return fileEntries;
+  assertUniqueNames(entries);
+  return entries;
 }
 
-/** APPNOTE 4.3.12. */
+/** APPNOTE 4.3.12. Returns null when the header continues beyond `bytes`. */
 function readCentralHeader(
   bytes: Uint8Array,
   view: DataView,
   offset: number,
-): { entry: ZipEntry; nextOffset: number } {
+): { entry: ZipEntry; nextOffset: number } | null {
   const nameOffset = offset + CENTRAL_HEADER_BYTES;
-  if (nameOffset > bytes.length || view.getUint32(offset, true) !== CENTRAL_HEADER_SIGNATURE) {
+  if (nameOffset > bytes.length) {
+    return null;
+  }
+  if (view.getUint32(offset, true) !== CENTRAL_HEADER_SIGNATURE) {
     throw new FormatError(DAMAGED_DIRECTORY_REASON);
   }
   const extraOffset = nameOffset + view.getUint16(offset + 28, true);
   const commentOffset = extraOffset + view.getUint16(offset + 30, true);
+  const nextOffset = commentOffset + view.getUint16(offset + 32, true);
+  if (nextOffset > bytes.length) {
+    return null;
+  }
   const nameBytes = bytes.subarray(nameOffset, extraOffset);
   const extraFields = bytes.subarray(extraOffset, commentOffset);
   const name = decodeEntryName(nameBytes, extraFields);
@@ -79,7 +113,7 @@ function readCentralHeader(
   if (zip64Field !== null) {
     applyZip64Field(entry, createDataView(zip64Field));
   }
-  return { entry, nextOffset: commentOffset + view.getUint16(offset + 32, true) };
+  return { entry, nextOffset };
 }
 
 function assertSupported(name: string, flags: number, method: number): void {

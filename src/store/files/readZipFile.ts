@@ -12,7 +12,12 @@ import {
   ARCHIVE_TAIL_BYTES,
   locateCentralDirectory,
 } from '../../formats/zip/locateCentralDirectory';
-import type { NamedBytes, ZipEntry } from '../../formats/zip/types';
+import {
+  DIRECTORY_SLICE_BYTES,
+  type DirectorySlice,
+  joinDirectorySlices,
+} from '../../formats/zip/parseCentralDirectory';
+import type { CentralDirectoryLocation, NamedBytes, ZipEntry } from '../../formats/zip/types';
 import { FailureError } from '../../models/failure';
 import { formatCount } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';
@@ -37,11 +42,32 @@ export async function listZipEntries(context: ThunkContext, file: LocalFile): Pr
     file,
     catchFormatError(() => locateCentralDirectory({ head, tail, tailOffset })),
   );
-  const bytes = await readRange(context, file, location.offset, location.offset + location.length);
+  const slices = await readDirectorySlices(context, file, location);
   return unwrapResult(
     file,
-    await context.engineWorker.runTask('parseZipDirectory', { bytes, location }),
+    catchFormatError(() => joinDirectorySlices(slices, location)),
   );
+}
+
+async function readDirectorySlices(
+  context: ThunkContext,
+  file: LocalFile,
+  location: CentralDirectoryLocation,
+): Promise<DirectorySlice[]> {
+  const directoryEndOffset = location.offset + location.length;
+  const slices: DirectorySlice[] = [];
+  let offset = location.offset;
+  while (offset < directoryEndOffset) {
+    const endOffset = Math.min(offset + DIRECTORY_SLICE_BYTES, directoryEndOffset);
+    const bytes = await readRange(context, file, offset, endOffset);
+    const slice = unwrapResult(
+      file,
+      await context.engineWorker.runTask('parseZipDirectorySlice', bytes),
+    );
+    slices.push(slice);
+    offset += slice.byteCount;
+  }
+  return slices;
 }
 
 /**

@@ -5,11 +5,12 @@ import { unwrapFormatResult } from '../../formats/FormatError';
 import {
   CORPUS_DIRECTORY,
   MANIFEST_ENTRY,
-  PATCH_RUNS_ENTRY,
+  PATCH_RUN_SECTION,
   SCHEMA_ENTRIES,
-  SNAPSHOTS_ENTRY,
+  SNAPSHOT_SECTION,
 } from '../../formats/package/layout';
 import type { Manifest } from '../../formats/package/manifest';
+import { listUnlistedFiles, matchCorpusEntries } from '../../formats/package/matchCorpusEntries';
 import { getRequiredEntry } from '../../formats/package/packageEntries';
 import { assertPayloadCount } from '../../formats/package/parseRecord';
 import { LIMITS } from '../../models/limits';
@@ -43,8 +44,8 @@ export async function importPackage(
   const projectName = await chooseProjectName(database, manifest.name);
   const updatedAt = clock.getIsoTimestamp();
   const payloads = listCorpusPayloads(context, manifest, contents, updatedAt);
-  const packageImport = { context, job, reader, contents, projectId, payloads };
-  const { createdAt, schemaOptions } = manifest;
+  const { createdAt, formatVersion, schemaOptions } = manifest;
+  const packageImport = { context, job, reader, contents, formatVersion, projectId, payloads };
   await stageRows(packageImport, [
     buildStageProject({ id: projectId, name: projectName, createdAt, updatedAt, schemaOptions }),
     ...SCHEMA_SIDES.map(side => {
@@ -56,10 +57,10 @@ export async function importPackage(
 
   // The app writes an index and both of these entries, so their absence there means lost history.
   const hasIndex = manifest.payloads !== undefined;
-  if (hasIndex || reader.hasEntry(SNAPSHOTS_ENTRY)) {
+  if (hasIndex || reader.hasEntry(SNAPSHOT_SECTION.indexEntry)) {
     await stageSnapshots(packageImport);
   }
-  if (hasIndex || reader.hasEntry(PATCH_RUNS_ENTRY)) {
+  if (hasIndex || reader.hasEntry(PATCH_RUN_SECTION.indexEntry)) {
     await stagePatchRuns(packageImport);
   }
   await job.commit([buildPublishProject(projectId)]);
@@ -73,17 +74,19 @@ function listCorpusPayloads(
   { documentsByEntry }: StagedContents,
   importedAt: string,
 ): Payload[] {
-  const payloads = index.map(({ id, fileName, entry, updatedAt = importedAt }) =>
-    createPayload({ id, fileName, updatedAt }, getRequiredEntry(documentsByEntry, entry)),
+  const entryNames = matchCorpusEntries(index, documentsByEntry);
+  const payloads = index.map(({ id, fileName, updatedAt = importedAt }, recordIndex) =>
+    createPayload(
+      { id, fileName, updatedAt },
+      getRequiredEntry(documentsByEntry, entryNames[recordIndex]),
+    ),
   );
-  const indexedEntries = new Set(index.map(record => record.entry));
-  documentsByEntry.forEach((document, entry) => {
-    if (entry.startsWith(CORPUS_DIRECTORY) && !indexedEntries.has(entry)) {
-      const fileName = sanitizeName(entry.slice(CORPUS_DIRECTORY.length), LIMITS.fileNameLength);
-      const id = idGenerator.generateId();
-      payloads.push(createPayload({ id, fileName, updatedAt: importedAt }, document));
-    }
-  });
+  for (const [entry, document] of listUnlistedFiles(entryNames, documentsByEntry)) {
+    const name = entry.slice(CORPUS_DIRECTORY.length).normalize('NFC');
+    const fileName = sanitizeName(name, LIMITS.fileNameLength);
+    const id = idGenerator.generateId();
+    payloads.push(createPayload({ id, fileName, updatedAt: importedAt }, document));
+  }
   assertPayloadCount(MANIFEST_ENTRY, payloads.length);
   return payloads;
 }

@@ -1,3 +1,5 @@
+import type { FormatVersion, HistorySection } from '../../formats/package/layout';
+import { createDuplicateIdError } from '../../formats/package/parseRecord';
 import { splitIntoChunks } from '../../models/chunks';
 import type { Payload } from '../../models/payload';
 import type { SqlStatement } from '../../services/SqlDriver';
@@ -12,6 +14,7 @@ export type PackageImport = {
   job: Job;
   reader: PackageReader;
   contents: StagedContents;
+  formatVersion: FormatVersion;
   projectId: string;
   payloads: Payload[];
 };
@@ -25,6 +28,21 @@ export async function stageRows(
     job.throwIfCancelled();
     await context.database.runBatch(chunk);
   }
+}
+
+/** Returns a function that gives each record of `section` its ID, and refuses a repeated one. */
+export function createIdAssigner(
+  { context }: PackageImport,
+  section: HistorySection,
+): (record: { id?: string }) => string {
+  const assignedIds = new Set<string>();
+  return ({ id = context.idGenerator.generateId() }) => {
+    if (assignedIds.has(id)) {
+      throw createDuplicateIdError(section.indexEntry);
+    }
+    assignedIds.add(id);
+    return id;
+  };
 }
 
 export function createPayload(

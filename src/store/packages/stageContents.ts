@@ -1,5 +1,5 @@
 import { buildInsertContent } from '../../database/contentRepository';
-import { isDocumentEntry, PATCH_CONTENT_DIRECTORY } from '../../formats/package/layout';
+import { isDocumentEntry, PATCH_RUN_SECTION } from '../../formats/package/layout';
 import { createNotUtf8Error } from '../../formats/package/parseRecord';
 import type { NamedBytes } from '../../formats/zip/types';
 import type { Payload } from '../../models/payload';
@@ -12,8 +12,8 @@ import type { PackageReader } from './createPackageReader';
 export type StagedDocument = Pick<Payload, 'sha256' | 'sizeBytes' | 'inspection'>;
 
 /**
- * Records refer only to what is listed here, never to other content in the database, so a package
- * opens the same way on every device.
+ * The texts that have an entry of their own. Records refer only to these and to the texts of a
+ * stream, never to other content in the database, so a package opens the same way on every device.
  */
 export type StagedContents = {
   documentsByEntry: Map<string, StagedDocument>;
@@ -36,7 +36,9 @@ export async function stageContents(
       contents.documentsByEntry.set(documentFiles[index].name, document);
       contents.documentsBySha.set(document.sha256, document);
     });
-    const patchFiles = files.filter(file => file.name.startsWith(PATCH_CONTENT_DIRECTORY));
+    const patchFiles = files.filter(file =>
+      file.name.startsWith(PATCH_RUN_SECTION.contentDirectory),
+    );
     for (const sha256 of await stagePatchContents(context, patchFiles)) {
       contents.patchContentShas.add(sha256);
     }

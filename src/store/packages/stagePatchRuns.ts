@@ -5,19 +5,18 @@ import {
 } from '../../database/patchRunRepository';
 import { readContentsBySha } from '../../database/readContentsBySha';
 import { FormatError, unwrapFormatResult } from '../../formats/FormatError';
-import {
-  getContentEntryName,
-  PATCH_CONTENT_DIRECTORY,
-  PATCH_RUNS_ENTRY,
-} from '../../formats/package/layout';
+import { getContentEntryName, PATCH_RUN_SECTION } from '../../formats/package/layout';
 import {
   type InlinePatchRunRecord,
   type LinkedPatchRunRecord,
   listTargetContentShas,
+  type PatchRunRecord,
+  type StreamedPatchRunRecord,
 } from '../../formats/package/patchRunRecords';
 import type { PatchTarget } from '../../models/patchRun';
 import { encodeUtf8 } from '../../models/utf8';
-import { type PackageImport, stageRows } from './packageImport';
+import { createStreamReader } from './createStreamReader';
+import { createIdAssigner, type PackageImport, stageRows } from './packageImport';
 import { stagePatchContents } from './stageContents';
 
 /** An inline run records no fingerprints. No payload has this one, so its inverse never applies. */
@@ -27,22 +26,40 @@ const UNKNOWN_OUTCOME_MESSAGE = 'The package does not record what happened to th
 
 type RunContent = { patchSha: string; expandsWildcards: boolean; targets: PatchTarget[] };
 
+/** A patch run whose texts are staged. */
+type StagedPatchRun = { record: PatchRunRecord | StreamedPatchRunRecord; content: RunContent };
+
 export async function stagePatchRuns(packageImport: PackageImport): Promise<void> {
-  const { context, reader, projectId } = packageImport;
-  const file = await reader.readEntry(PATCH_RUNS_ENTRY);
+  const { formatVersion, projectId } = packageImport;
+  const assignId = createIdAssigner(packageImport, PATCH_RUN_SECTION);
+  const readRuns = formatVersion === 1 ? readListedRuns : readStreamedRuns;
+  for await (const { record, content } of readRuns(packageImport)) {
+    const { patchSha, expandsWildcards, targets } = content;
+    const runId = assignId(record);
+    await stageRows(packageImport, [
+      buildStagePatchRun(projectId, {
+        id: runId,
+        patchSha,
+        expandsWildcards,
+        appliedAt: record.appliedAt,
+      }),
+      ...targets.map(target => buildInsertPatchTarget({ projectId, runId }, target)),
+      buildPublishPatchRun({ projectId, runId }),
+    ]);
+  }
+}
+
+async function* readListedRuns(packageImport: PackageImport): AsyncGenerator<StagedPatchRun> {
+  const { context, reader } = packageImport;
+  const file = await reader.readEntry(PATCH_RUN_SECTION.indexEntry);
   const records = unwrapFormatResult(
     await context.engineWorker.runTask('parsePackagePatchRuns', file),
   );
   for (const record of records) {
-    const { targets, ...run } = await ('targetsEntry' in record
+    const content = await ('targetsEntry' in record
       ? readLinkedContent(packageImport, record)
       : stageInlineContent(packageImport, record));
-    const runId = record.id ?? context.idGenerator.generateId();
-    await stageRows(packageImport, [
-      buildStagePatchRun(projectId, { ...run, id: runId, appliedAt: record.appliedAt }),
-      ...targets.map(target => buildInsertPatchTarget({ projectId, runId }, target)),
-      buildPublishPatchRun({ projectId, runId }),
-    ]);
+    yield { record, content };
   }
 }
 
@@ -55,14 +72,41 @@ async function readLinkedContent(
   const targets = unwrapFormatResult(
     await context.engineWorker.runTask('parsePackagePatchTargets', file),
   );
-  const isComplete = [patchSha, ...listTargetContentShas(targets)].every(
+  const content = { patchSha, expandsWildcards, targets };
+  assertTextsArePresent(
+    targetsEntry,
+    content,
     sha256 => contents.patchContentShas.has(sha256) || contents.documentsBySha.has(sha256),
   );
-  if (!isComplete) {
-    throw new FormatError(`A patch or an inverse of “${targetsEntry}” is missing or was changed.`);
-  }
   await validateOperations(packageImport, targets);
-  return { patchSha, expandsWildcards, targets };
+  return content;
+}
+
+async function* readStreamedRuns(packageImport: PackageImport): AsyncGenerator<StagedPatchRun> {
+  const { context } = packageImport;
+  const stream = await createStreamReader(packageImport, PATCH_RUN_SECTION);
+  for await (const line of stream.readLines()) {
+    const record = unwrapFormatResult(
+      await context.engineWorker.runTask('parsePackageStreamedPatchRun', line),
+    );
+    const textShas = new Set<string>();
+    for await (const texts of stream.readTexts(record.textSizes)) {
+      (await stagePatchContents(context, texts)).forEach(sha256 => textShas.add(sha256));
+    }
+    assertTextsArePresent(line.name, record, sha256 => textShas.has(sha256));
+    await validateOperations(packageImport, record.targets);
+    yield { record, content: record };
+  }
+}
+
+function assertTextsArePresent(
+  entryName: string,
+  { patchSha, targets }: RunContent,
+  hasText: (sha256: string) => boolean,
+): void {
+  if (![patchSha, ...listTargetContentShas(targets)].every(hasText)) {
+    throw new FormatError(`A patch or an inverse of “${entryName}” is missing or was changed.`);
+  }
 }
 
 /** Patches and inverses are validated when they are applied. Operation records are only shown. */
@@ -76,7 +120,7 @@ async function validateOperations(
   for await (const chunk of readContentsBySha(context.database, shas)) {
     job.throwIfCancelled();
     const files = chunk.map(({ sha256, bytes }) => ({
-      name: getContentEntryName(PATCH_CONTENT_DIRECTORY, sha256),
+      name: getContentEntryName(PATCH_RUN_SECTION.contentDirectory, sha256),
       bytes,
     }));
     unwrapFormatResult(await context.engineWorker.runTask('validatePackageOperations', files));
@@ -90,7 +134,7 @@ async function stageInlineContent(
   const [patchSha, inverseSha, operationsSha] = await stagePatchContents(
     context,
     [patchText, inversePatchText, '[]'].map(text => ({
-      name: PATCH_RUNS_ENTRY,
+      name: PATCH_RUN_SECTION.indexEntry,
       bytes: encodeUtf8(text),
     })),
   );

@@ -1,54 +1,32 @@
 import { readContent, readContentChunks } from '../../database/contentRepository';
 import type { Database } from '../../database/createDatabase';
-import { listPatchRuns, listPatchTargets } from '../../database/patchRunRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import { readProject } from '../../database/projectRepository';
 import { readSchemas } from '../../database/schemaRepository';
-import { listSnapshotPayloads, listSnapshots } from '../../database/snapshotRepository';
-import {
-  encodeManifest,
-  encodePatchRuns,
-  encodePatchTargets,
-  encodeSnapshotCorpus,
-  encodeSnapshots,
-  getPayloadEntryName,
-} from '../../formats/package/encodeRecords';
-import {
-  PATCH_CONTENT_DIRECTORY,
-  SCHEMA_ENTRIES,
-  SNAPSHOT_CONTENT_DIRECTORY,
-} from '../../formats/package/layout';
-import { listTargetContentShas } from '../../formats/package/patchRunRecords';
-import type { PatchRun } from '../../models/patchRun';
-import type { Project } from '../../models/project';
+import { encodeManifest, getPayloadEntryName } from '../../formats/package/encodeRecords';
+import { SCHEMA_ENTRIES } from '../../formats/package/layout';
+import type { Payload } from '../../models/payload';
 import { SCHEMA_SIDES } from '../../models/schema';
-import type { Snapshot } from '../../models/snapshot';
+import type { ZipWriter } from '../files/createZipWriter';
 import type { Job } from '../jobs/runJob';
-import type { PackageWriter } from './createPackageWriter';
+import { chooseFormatVersion } from './chooseFormatVersion';
+import { readPatchRunHistory, readSnapshotHistory } from './readHistories';
+import { type PackageOutput, writeLinkedHistory, writeStreamedHistory } from './writeHistory';
 
-type PackageOutput = {
-  database: Database;
-  writer: PackageWriter;
-  project: Project;
-  /** Progress counts payloads: those of the corpus, of each snapshot and of each patch run. */
-  advanceProgress(payloadCount: number): void;
-};
-
-/** Holds the rows of one snapshot or one patch run at a time. */
 export async function writePackage(
   database: Database,
   job: Job,
-  writer: PackageWriter,
+  writer: ZipWriter,
   projectId: string,
 ): Promise<void> {
   const project = await readProject(database, projectId);
-  // Oldest first, so that records with equal timestamps are inserted in their original order.
-  const snapshots = (await listSnapshots(database, projectId)).reverse();
-  const patchRuns = (await listPatchRuns(database, projectId)).reverse();
-  const totalCount = [
-    ...snapshots.map(snapshot => snapshot.payloadCount),
-    ...patchRuns.flatMap(run => Object.values(run.targetCounts)),
-  ].reduce((sum, count) => sum + count, project.payloadCount);
+  const payloads = await listPayloads(database, projectId);
+  const corpusShas = payloads.map(payload => payload.sha256);
+  const histories = [
+    await readSnapshotHistory(database, projectId, corpusShas),
+    await readPatchRunHistory(database, projectId),
+  ];
+  const totalCount = histories.reduce((sum, history) => sum + history.rowCount, payloads.length);
 
   let completedCount = 0;
   function advanceProgress(payloadCount: number): void {
@@ -56,20 +34,27 @@ export async function writePackage(
     job.reportProgress(completedCount, totalCount);
   }
 
-  const output = { database, writer, project, advanceProgress };
+  const output = { database, writer, advanceProgress };
   advanceProgress(0);
-  await writeCorpus(output);
-  await writeSchemas(output);
-  await writeSnapshots(output, snapshots);
-  await writePatchRuns(output, patchRuns);
+  const formatVersion = await chooseFormatVersion(job, corpusShas, histories);
+  const entryNames = payloads.map(getPayloadEntryName);
+  await writer.addFiles([encodeManifest(project, payloads, entryNames, formatVersion)]);
+  await writeCorpus(output, payloads, entryNames);
+  await writeSchemas(output, projectId);
+  const writtenShas = new Set(corpusShas);
+  for (const history of histories) {
+    await (formatVersion === 1
+      ? writeLinkedHistory(output, history, writtenShas)
+      : writeStreamedHistory(output, history));
+  }
   await writer.finishArchive();
 }
 
-async function writeCorpus(output: PackageOutput): Promise<void> {
-  const { database, writer, project } = output;
-  const payloads = await listPayloads(database, project.id);
-  const entryNames = payloads.map(getPayloadEntryName);
-  await writer.addFiles([encodeManifest(project, payloads, entryNames)]);
+async function writeCorpus(
+  { database, writer, advanceProgress }: PackageOutput,
+  payloads: Payload[],
+  entryNames: string[],
+): Promise<void> {
   const files = payloads.map(({ sha256, sizeBytes }, index) => ({
     name: entryNames[index],
     sha256,
@@ -77,43 +62,15 @@ async function writeCorpus(output: PackageOutput): Promise<void> {
   }));
   for await (const chunk of readContentChunks(database, files)) {
     await writer.addFiles(chunk);
-    output.advanceProgress(chunk.length);
+    advanceProgress(chunk.length);
   }
-  writer.markContentsWritten(payloads.map(payload => payload.sha256));
 }
 
 // Snapshots do not share these entries, so a user can edit them in an extracted package.
-async function writeSchemas({ database, writer, project }: PackageOutput): Promise<void> {
-  const schemas = await readSchemas(database, project.id);
+async function writeSchemas({ database, writer }: PackageOutput, projectId: string): Promise<void> {
+  const schemas = await readSchemas(database, projectId);
   for (const side of SCHEMA_SIDES) {
     const bytes = await readContent(database, schemas[side].sha256);
     await writer.addFiles([{ name: SCHEMA_ENTRIES[side], bytes }]);
-  }
-}
-
-async function writeSnapshots(output: PackageOutput, snapshots: Snapshot[]): Promise<void> {
-  const { database, writer, project } = output;
-  await writer.addFiles([encodeSnapshots(snapshots)]);
-  for (const [index, { id, baselineSha, candidateSha }] of snapshots.entries()) {
-    const payloads = await listSnapshotPayloads(database, {
-      projectId: project.id,
-      snapshotId: id,
-    });
-    const shas = [baselineSha, candidateSha, ...payloads.map(payload => payload.sha256)];
-    await writer.addFiles([encodeSnapshotCorpus(index, payloads)]);
-    await writer.addMissingContents(SNAPSHOT_CONTENT_DIRECTORY, shas);
-    output.advanceProgress(payloads.length);
-  }
-}
-
-async function writePatchRuns(output: PackageOutput, runs: PatchRun[]): Promise<void> {
-  const { database, writer, project } = output;
-  await writer.addFiles([encodePatchRuns(runs)]);
-  for (const [index, run] of runs.entries()) {
-    const targets = await listPatchTargets(database, { projectId: project.id, runId: run.id });
-    const shas = [run.patchSha, ...listTargetContentShas(targets)];
-    await writer.addFiles([encodePatchTargets(index, targets)]);
-    await writer.addMissingContents(PATCH_CONTENT_DIRECTORY, shas);
-    output.advanceProgress(targets.length);
   }
 }

@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { deflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
+import { LIMITS } from '../../../src/models/limits';
+import { findLargestTransfer } from '../../reliability/findLargestTransfer';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import { createZipHarness } from './zipHarness';
 
@@ -146,6 +148,35 @@ test('small entries are read in chunks of 250', async () => {
   const chunks = await harness.readChunks(await harness.writeArchive(files));
 
   expect(chunks.map(chunk => chunk.length)).toEqual([250, 250, 100]);
+});
+
+test('a directory of 20,000 files crosses the worker in slices', async () => {
+  const files = Array.from({ length: 20_000 }, (_, i) => ({
+    name: `${i}`.padStart(86, 'a'),
+    bytes: new Uint8Array(0),
+  }));
+  const archive = await harness.writeArchive(files);
+
+  const { sizeBytes } = await findLargestTransfer(harness.services, () =>
+    harness.readChunks(archive),
+  );
+
+  expect(sizeBytes).toBeLessThan(MEGABYTE);
+});
+
+describe('with a limit of two files', () => {
+  beforeEach(() => jest.replaceProperty(LIMITS, 'packageEntryCount', 2));
+  afterEach(() => jest.restoreAllMocks());
+
+  test('directories and metadata do not count', async () => {
+    expect(await harness.readTexts(readFixture('finderLayout'))).toEqual(FIXTURE_TEXTS);
+  });
+
+  test('a third file is refused', async () => {
+    const archive = zipSync({ a: strToU8('1'), b: strToU8('2'), c: strToU8('3') });
+
+    expect(await readRefusalReason(archive)).toBe('The zip archive has 3 files. The limit is 2.');
+  });
 });
 
 test('a cancelled job stops the reading', async () => {

@@ -2,6 +2,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { listPatchTargets } from '../../../src/database/patchRunRepository';
 import { readWorkspace } from '../../../src/database/readWorkspace';
 import { listSnapshotPayloads } from '../../../src/database/snapshotRepository';
+import { LIMITS } from '../../../src/models/limits';
 import { openPackage } from '../../../src/store/packages/openPackage';
 import { savePackage } from '../../../src/store/packages/savePackage';
 
@@ -34,6 +35,18 @@ export function unzipTexts(bytes) {
 export async function savePackageBytes({ store, services, projectId }) {
   await store.dispatch(savePackage({ projectId })).unwrap();
   return services.fileService.savedFiles.at(-1).bytes;
+}
+
+/** Lowers the entry limit, so that a short history crosses it. */
+export async function saveWithEntryLimit(app, entryCount) {
+  const replacedLimit = jest.replaceProperty(LIMITS, 'packageEntryCount', entryCount);
+  return savePackageBytes(app).finally(() => replacedLimit.restore());
+}
+
+/** Saves a project that has a history with one entry fewer than version 1 needs for it. */
+export async function saveVersion2Bytes(app) {
+  const entryCount = Object.keys(unzipSync(await savePackageBytes(app))).length;
+  return saveWithEntryLimit(app, entryCount - 1);
 }
 
 export function openPackageBytes({ store, services }, content) {

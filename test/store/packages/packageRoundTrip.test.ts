@@ -21,6 +21,7 @@ import {
   openPackageBytes,
   readPackagedState,
   savePackageBytes,
+  saveVersion2Bytes,
   unzipTexts,
   zipFiles,
 } from './packageHarness';
@@ -117,13 +118,23 @@ async function openEditedPackage(editFiles) {
   return readPackagedState(app.store, projectId);
 }
 
-test('a round trip to another database preserves everything', async () => {
+test.each([
+  [1, savePackageBytes, []],
+  [
+    2,
+    saveVersion2Bytes,
+    [
+      [createSnapshot, { label: 'Last' }],
+      [applyPatch, PATCH_TEXT],
+    ],
+  ],
+])('a version %i round trip preserves everything', async (_version, saveBytes, lastActions) => {
   await fc.assert(
     fc.asyncProperty(actionsArbitrary, async actions => {
-      const source = await startProjectWithActions(actions);
+      const source = await startProjectWithActions([...actions, ...lastActions]);
       const target = await startStore();
 
-      const opened = await openPackageBytes(target, await savePackageBytes(source));
+      const opened = await openPackageBytes(target, await saveBytes(source));
 
       expect(await readPackagedState(target.store, opened.projectId)).toEqual(
         await readPackagedState(source.store, source.projectId),

@@ -1,0 +1,104 @@
+import type { Database } from '../../database/createDatabase';
+import { excludeOlderSnapshotShas, listStoredPatchRuns } from '../../database/historyRepository';
+import { listPatchTargets } from '../../database/patchRunRepository';
+import { listSnapshotPayloads, listSnapshots } from '../../database/snapshotRepository';
+import {
+  type HistorySection,
+  PATCH_RUN_SECTION,
+  SNAPSHOT_SECTION,
+} from '../../formats/package/layout';
+import { listTargetContentShas } from '../../formats/package/patchRunRecords';
+
+/** One snapshot with its payloads, or one patch run with its targets. */
+export type HistoryItem = {
+  record: object;
+  rows: object[];
+  /** The distinct fingerprints of the texts that are written with this item. */
+  textShas: string[];
+};
+
+/** The snapshots or the patch runs of a project, oldest first, in the form that a package has. */
+export type History = {
+  section: HistorySection;
+  records: object[];
+  /** The sum over all items. */
+  rowCount: number;
+  /** Holds the rows of one item at a time. */
+  readItems(): AsyncGenerator<HistoryItem>;
+};
+
+/** A text belongs to the oldest snapshot that has it, and to none if it is in `corpusShas`. */
+export async function readSnapshotHistory(
+  database: Database,
+  projectId: string,
+  corpusShas: string[],
+): Promise<History> {
+  const snapshots = (await listSnapshots(database, projectId)).reverse();
+  const records = snapshots.map(
+    ({ id, label, createdAt, schemaOptions, baselineSha, candidateSha, corpusSha }) => ({
+      id,
+      label,
+      createdAt,
+      schemaOptions,
+      baselineSha,
+      candidateSha,
+      corpusSha,
+    }),
+  );
+
+  async function* readItems(): AsyncGenerator<HistoryItem> {
+    const corpusAndSchemaShas = new Set(corpusShas);
+    // Most texts are in the previous snapshot, which spares the database their lookup.
+    let previousShas = new Set<string>();
+    for (const record of records) {
+      const address = { projectId, snapshotId: record.id };
+      const payloads = await listSnapshotPayloads(database, address);
+      const rows = payloads.map(({ id, fileName, sha256, updatedAt }) => ({
+        id,
+        fileName,
+        sha256,
+        updatedAt,
+      }));
+      const shas = new Set([
+        record.baselineSha,
+        record.candidateSha,
+        ...rows.map(row => row.sha256),
+      ]);
+      const changedShas = Array.from(shas).filter(
+        sha256 => !corpusAndSchemaShas.has(sha256) && !previousShas.has(sha256),
+      );
+      yield {
+        record,
+        rows,
+        textShas: await excludeOlderSnapshotShas(database, address, changedShas),
+      };
+      corpusAndSchemaShas.add(record.baselineSha).add(record.candidateSha);
+      previousShas = shas;
+    }
+  }
+
+  const rowCount = snapshots.reduce((sum, snapshot) => sum + snapshot.payloadCount, 0);
+  return { section: SNAPSHOT_SECTION, records, rowCount, readItems };
+}
+
+/** Each run has all of its texts, also those that an older run has. */
+export async function readPatchRunHistory(database: Database, projectId: string): Promise<History> {
+  const runs = await listStoredPatchRuns(database, projectId);
+  const records = runs.map(({ id, appliedAt, patchSha, expandsWildcards }) => ({
+    id,
+    appliedAt,
+    patchSha,
+    expandsWildcards,
+  }));
+
+  async function* readItems(): AsyncGenerator<HistoryItem> {
+    for (const record of records) {
+      const rows = await listPatchTargets(database, { projectId, runId: record.id });
+      const shas = new Set([record.patchSha, ...listTargetContentShas(rows)]);
+      yield { record, rows, textShas: Array.from(shas) };
+    }
+  }
+
+  const rowCount = runs.reduce((sum, run) => sum + run.targetCount, 0);
+  return { section: PATCH_RUN_SECTION, records, rowCount, readItems };
+}
