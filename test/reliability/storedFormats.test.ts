@@ -1,5 +1,5 @@
-// The app wrote these files in format version 1. Users keep such files, so never regenerate them:
-// a new format version gets new fixtures beside them.
+// The app wrote these files, which hold one project. Users keep such files, so never regenerate
+// them: a new format version gets new fixtures beside them.
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -12,7 +12,7 @@ import { selectEditorFontSize } from '../../src/store/settings/settingsSlice';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
 import { openProject } from '../../src/store/workspace/openProject';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { openPackageBytes } from '../store/packages/packageHarness';
+import { openPackageBytes, savePackageBytes, unzipTexts } from '../store/packages/packageHarness';
 import {
   getPayloadId,
   getProjects,
@@ -53,16 +53,17 @@ async function openDatabaseFixture() {
   return openOnlyProject(await startApp(readFixture('version1.sqlite')));
 }
 
-async function openPackageFixture() {
+async function openPackageFixture(fileName: string) {
   const app = await startApp();
-  await openPackageBytes(app, readFixture('version1.jsonforge'));
+  await openPackageBytes(app, readFixture(fileName));
   return openOnlyProject(app);
 }
 
 describe.each([
-  ['database', openDatabaseFixture],
-  ['package', openPackageFixture],
-])('a version 1 %s', (_format, openFixture) => {
+  ['version 1 database', openDatabaseFixture],
+  ['version 1 package', () => openPackageFixture('version1.jsonforge')],
+  ['version 2 package', () => openPackageFixture('version2.jsonforge')],
+])('a %s', (_format, openFixture) => {
   test('has content that matches every fingerprint', async () => {
     expect(await listIntegrityProblems((await openFixture()).services)).toEqual([]);
   });
@@ -130,6 +131,15 @@ describe.each([
     expect(await readPayloadTexts(store)).toEqual(texts);
   });
 });
+
+test.each(['version1.jsonforge', 'version2.jsonforge'])(
+  'the short history of %s is saved with the entries of version 1',
+  async fileName => {
+    const savedBytes = await savePackageBytes(await openPackageFixture(fileName));
+
+    expect(unzipTexts(savedBytes)).toEqual(unzipTexts(readFixture('version1.jsonforge')));
+  },
+);
 
 describe('a version 1 database also', () => {
   test('gives its replay with causes and evidence', async () => {
