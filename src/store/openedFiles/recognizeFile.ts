@@ -1,7 +1,8 @@
 import { decodeHead } from '../../formats/capture/decodeHead';
 import { isCaptureFileName, isZipFileName } from '../../formats/capture/fileNames';
 import { isCaptureContent } from '../../formats/capture/isCaptureContent';
-import { MANIFEST_ENTRY, PACKAGE_EXTENSION, SCHEMA_ENTRIES } from '../../formats/package/layout';
+import { PACKAGE_EXTENSION } from '../../formats/package/layout';
+import { isPackageArchive } from '../../formats/package/packageEntries';
 import { FailureError } from '../../models/failure';
 import type { LocalFile } from '../../services/FileService';
 import type { ThunkContext } from '../createThunkContext';
@@ -11,7 +12,6 @@ import type { UsableFile } from './types';
 
 const HEAD_BYTES = 64 * 1024;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-const PACKAGE_ENTRIES = [MANIFEST_ENTRY, SCHEMA_ENTRIES.baseline, SCHEMA_ENTRIES.candidate];
 
 /**
  * A known extension decides, or else the content. The import flows know an archive by its name,
@@ -43,8 +43,7 @@ export async function recognizeFile(context: ThunkContext, file: LocalFile): Pro
 
 /** Mail and chat apps may rename a package to `.zip`. */
 async function recognizeArchive(context: ThunkContext, file: LocalFile): Promise<UsableFile> {
-  const entryNames = (await listZipEntries(context, file)).map(entry => entry.name);
-  const isPackage = PACKAGE_ENTRIES.every(name => entryNames.includes(name));
+  const isPackage = isPackageArchive(await listZipEntries(context, file));
   return { kind: isPackage ? 'package' : 'archive', file };
 }
 

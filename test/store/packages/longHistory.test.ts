@@ -3,7 +3,12 @@ import { saveSchema } from '../../../src/store/schemas/saveSchema';
 import { createSnapshot } from '../../../src/store/snapshots/createSnapshot';
 import { patchCorpus } from '../../reliability/entryRoutes';
 import { findLargestTransfer } from '../../reliability/findLargestTransfer';
-import { getPayloadId, startStore, startStoreWithProject } from '../../support/startStore';
+import {
+  getPayloadId,
+  seedProject,
+  startStore,
+  startStoreWithProject,
+} from '../../support/startStore';
 import {
   openPackageBytes,
   readPackagedState,
@@ -105,6 +110,24 @@ describe('text that returns in a later snapshot', () => {
 
     await expectRoundTrip(app, await saveVersion2Bytes(app));
   });
+});
+
+test('text is written although an older snapshot of another project has it', async () => {
+  const other = await startStoreWithProject({ payloads: { 'a.json': '' } });
+  await snapshotPayloadTexts(other, ['[1]']);
+  const projectId = await seedProject(other.store, { name: 'Next', payloads: { 'a.json': '' } });
+  const app = { ...other, projectId };
+  await snapshotPayloadTexts(app, ['[1]', '[2]']);
+
+  await expectRoundTrip(app, await saveVersion2Bytes(app));
+});
+
+test('snapshots with equal timestamps keep their order and their text', async () => {
+  const app = await startStoreWithProject({ payloads: { 'a.json': '' } });
+  app.services.clock.getIsoTimestamp = () => '2027-01-01T10:00:00.000Z';
+  await snapshotPayloadTexts(app, ['[1]', '[2]', '[1]', '[3]']);
+
+  await expectRoundTrip(app, await saveVersion2Bytes(app));
 });
 
 describe('a history of several parts', () => {

@@ -1,3 +1,5 @@
+import { createThunkContext } from '../../../src/store/createThunkContext';
+import { recognizeFile } from '../../../src/store/openedFiles/recognizeFile';
 import { createSnapshot } from '../../../src/store/snapshots/createSnapshot';
 import { computeSha256 } from '../../fakes/createFakeServices';
 import { startStoreWithProject } from '../../support/startStore';
@@ -93,6 +95,15 @@ test.each(['Cafe\u0301 orders', 'corpus'])(
     expect(await openFiles(entries)).toEqual(expectedState);
   },
 );
+
+test('a zip from another app is recognized as a package inside a directory', async () => {
+  const content = zipFiles(renameEntries(files, name => `Orders/${name}`));
+  const file = app.services.fileService.copyFile({ name: 'Orders.zip', content });
+
+  const { kind } = await recognizeFile(createThunkContext(app.services), file);
+
+  expect(kind).toBe('package');
+});
 
 test('a payload named manifest.json is not taken for the manifest', async () => {
   const entries = {
