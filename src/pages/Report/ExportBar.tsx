@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { BottomActionBar } from '../../Components/BottomActionBar';
 import { Button } from '../../Components/Button';
+import { ButtonRow, MIN_TEXT_BUTTON_WIDTH } from '../../Components/ButtonRow';
 import { showToast } from '../../Components/Toast';
 import { saveReport } from '../../store/reports/exportReport';
 import { useRunAction } from '../hooks/useRunAction';
@@ -21,13 +22,11 @@ export function ExportBar(): ReactElement {
 
   return (
     <BottomActionBar>
-      <Button
-        variant="secondary"
-        label="Save to files"
-        icon="folder-arrow-down-outline"
-        onPress={saveToFiles}
-      />
-      <Button label="Export" icon="export-variant" onPress={exportReport.start} />
+      {/* The narrower minimum keeps both buttons in one row beside the preview in landscape. */}
+      <ButtonRow minButtonWidth={MIN_TEXT_BUTTON_WIDTH}>
+        <Button variant="secondary" label="Save to files" onPress={saveToFiles} />
+        <Button label="Export" icon="export-variant" onPress={exportReport.start} />
+      </ButtonRow>
     </BottomActionBar>
   );
 }
