@@ -6,12 +6,17 @@ import { Text } from './Text';
 import type { EvidenceError } from '../engine/replay/types';
 import { spacing } from '../theme/metrics';
 
-export function ErrorTitle({ error }: { error: EvidenceError }): ReactElement {
+type ErrorTitleProps = { error: EvidenceError; isMarkedNew?: boolean };
+
+export function ErrorTitle({ error, isMarkedNew = false }: ErrorTitleProps): ReactElement {
   return (
     <View style={styles.title}>
       <View style={styles.location}>
         <Text variant="codeLarge">{formatWrappablePointer(error.instancePointer)}</Text>
-        <Tag label={error.keyword} />
+        <View style={styles.tags}>
+          {isMarkedNew && <Tag tone="danger" label="New" />}
+          <Tag label={error.keyword} />
+        </View>
       </View>
       <Text>{error.message}</Text>
     </View>
@@ -20,6 +25,7 @@ export function ErrorTitle({ error }: { error: EvidenceError }): ReactElement {
 
 const styles = StyleSheet.create({
   title: { flex: 1, gap: spacing.xs },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, maxWidth: '100%' },
   location: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,12 +1,11 @@
+import { MAX_PATTERN_LENGTH } from '../engine/causes/causeLimits';
 import { encodeCause } from '../engine/causes/findCauses';
 import type { Cause } from '../engine/causes/types';
 import { clipText } from '../engine/json/clipText';
 import type { EvidenceError } from '../engine/replay/types';
 
-// A pointer can contain a key of megabytes. Both lengths are in UTF-16 code units.
+/** In UTF-16 code units. A pointer can contain a key of megabytes. */
 const MAX_POINTER_LENGTH = 100_000;
-/** Shorter, because one query reads up to 1,000 causes. */
-const MAX_PATTERN_LENGTH = 2000;
 
 export function clipErrorPointers(error: EvidenceError): EvidenceError {
   const { instancePointer, schemaPointer } = error;

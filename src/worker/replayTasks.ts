@@ -1,8 +1,10 @@
 import { findCauses } from '../engine/causes/findCauses';
+import { includeCauseExamples } from '../engine/causes/includeCauseExamples';
 import type { PayloadInspection } from '../engine/json/types';
 import { createReplayer } from '../engine/replay/createReplayer';
+import type { PayloadReplay } from '../engine/replay/types';
 import { mapUntilChunkIsFull } from '../models/chunks';
-import type { Evidence, ReplayResult, ReplayRun } from '../models/replay';
+import type { Evidence, ReplayRun } from '../models/replay';
 import { decodeUtf8 } from '../models/utf8';
 import { clipErrorPointers, encodeClippedCauses } from './clipEvidence';
 import { decodeSchemaPair, type EncodedSchemaPair } from './decodeSchemaPair';
@@ -10,8 +12,14 @@ import { replayerCache } from './replayerCache';
 
 type EncodedPayload = { bytes: Uint8Array; inspection: PayloadInspection };
 
+/** Database version 1 stored no `newErrorCount`. */
+export type StoredEvidence = Evidence & { newErrorCount?: number };
+
 /** Evidence crosses as the text that is stored, so the main thread never walks its errors. */
-type EncodedReplay = Pick<ReplayResult, 'baselineValid' | 'candidateValid' | 'verdict'> & {
+type EncodedReplay = Pick<
+  PayloadReplay,
+  'baselineValid' | 'candidateValid' | 'verdict' | 'newErrorCount' | 'exceedsCauseLimit'
+> & {
   evidenceJson: string;
   encodedCauses: string[];
 };
@@ -35,25 +43,28 @@ export function replayPayloads(input: {
 
   function replayEncodedPayload({ bytes, inspection }: EncodedPayload): EncodedReplay {
     const text = decodeUtf8(bytes);
-    const { baselineValid, candidateValid, verdict, errors, omittedErrorCounts } =
-      replayer.replayPayload(text, inspection);
-    const evidence: Evidence = {
-      errors: errors.map(clipErrorPointers),
+    const { errors, omittedErrorCounts, causeExamples, ...result } = replayer.replayPayload(
+      text,
+      inspection,
+    );
+    const evidence: StoredEvidence = {
+      errors: includeCauseExamples(errors, causeExamples).map(clipErrorPointers),
       omittedErrorCounts,
+      newErrorCount: result.newErrorCount,
       parseError: inspection.parseError,
     };
+    const causes = findCauses(text, causeExamples ?? errors.filter(error => error.isNew));
     return {
-      baselineValid,
-      candidateValid,
-      verdict,
+      ...result,
       evidenceJson: JSON.stringify(evidence),
-      encodedCauses: verdict === 'regression' ? encodeClippedCauses(findCauses(text, errors)) : [],
+      encodedCauses: encodeClippedCauses(causes),
     };
   }
 
-  return mapUntilChunkIsFull(
-    input.payloads,
-    replayEncodedPayload,
-    replay => replay.evidenceJson.length,
+  return mapUntilChunkIsFull(input.payloads, replayEncodedPayload, replay =>
+    replay.encodedCauses.reduce(
+      (length, cause) => length + cause.length,
+      replay.evidenceJson.length,
+    ),
   );
 }

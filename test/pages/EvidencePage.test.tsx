@@ -129,9 +129,50 @@ test('omitted errors are counted in the heading and after the last error', () =>
   const items = listEvidenceItems(evidence, { unsupported: { baseline: [], candidate: [] } }, null);
 
   expect(items[0].title).toBe('Candidate · 260 errors');
-  expect(items[201].message).toBe(
-    '60 more errors omitted. A replay keeps the first 200 on each side.',
-  );
+  expect(items[201].message).toBe('60 more errors omitted. A replay keeps up to 200 on each side.');
+});
+
+describe('a payload that fails both sides', () => {
+  const baseline = '{"required":["id"]}';
+
+  test('has a mark on its new error alone', async () => {
+    await renderEvidence({
+      baseline,
+      candidate: '{"required":["id"],"properties":{"amount":{"minimum":1}}}',
+    });
+
+    expect(screen.getByText('Candidate · 2 errors, 1 new')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'New' })).toHaveTextContent(/must be >= 1/);
+  });
+
+  test('says when no error is new', async () => {
+    await renderEvidence({ baseline, candidate: baseline });
+
+    expect(screen.getByText('Candidate · 1 error, none new')).toBeOnTheScreen();
+  });
+
+  test('claims nothing about new errors in evidence from database version 1', () => {
+    const error = { instancePointer: '', schemaPointer: '/type', keyword: 'type', message: '' };
+    const evidence = {
+      errors: ['baseline', 'candidate'].map(side => ({ side, ...error })),
+      omittedErrorCounts: { baseline: 0, candidate: 0 },
+    };
+    const run = { unsupported: { baseline: [], candidate: [] } };
+
+    expect(listEvidenceItems(evidence, run, null).slice(0, 2)).toMatchObject([
+      { title: 'Candidate · 1 error' },
+      { kind: 'error', isMarkedNew: false },
+    ]);
+  });
+});
+
+test("an error of a cause after the payload's 200th error is shown", async () => {
+  await renderEvidence({
+    candidate: '{"properties":{"list":{"items":false},"amount":{"minimum":1}}}',
+    payloads: { 'free.json': JSON.stringify({ list: Array(300).fill(0), amount: 0 }) },
+  });
+
+  expect(screen.getByRole('button', { name: /must be >= 1/ })).toBeOnTheScreen();
 });
 
 test('a fingerprint is copied in full', async () => {

@@ -10,9 +10,10 @@ import {
 } from '../schema/residual/createCandidateErrorFinder';
 import type { SchemaPair, SchemaSide, UnsupportedKeyword } from '../schema/types';
 import { hasOtherBranches } from '../schema/unions/listOtherBranches';
+import { createErrorComparer } from './createErrorComparer';
 import { getVerdict } from './getVerdict';
 import { listFailClosedErrors } from './listFailClosedErrors';
-import type { EvidenceError, PayloadReplay } from './types';
+import type { ComparedErrors, EvidenceError, PayloadReplay } from './types';
 
 /** A branch of a failed `anyOf` or `oneOf` whose errors are not part of the evidence. */
 export type OtherBranch = {
@@ -49,6 +50,16 @@ export const STABLE_REPLAY: PayloadReplay = {
   verdict: 'stable',
   errors: [],
   omittedErrorCounts: { baseline: 0, candidate: 0 },
+  newErrorCount: 0,
+  causeExamples: null,
+  exceedsCauseLimit: false,
+};
+
+const PARSE_ERROR_REPLAY: PayloadReplay = {
+  ...STABLE_REPLAY,
+  baselineValid: null,
+  candidateValid: null,
+  verdict: 'parse_error',
 };
 
 function selectErrorFinder({
@@ -62,15 +73,25 @@ function selectErrorFinder({
   return () => errorList;
 }
 
-function appendEvidence(
-  evidence: EvidenceError[],
-  side: SchemaSide,
-  errors: ValidationError[],
-): EvidenceError[] {
-  const { length } = errors;
-  for (let index = 0; index < length; index++) {
+function convertToEvidence(side: SchemaSide, errors: ValidationError[]): EvidenceError[] {
+  const evidence: EvidenceError[] = [];
+  for (let index = 0; index < errors.length; index++) {
     const { instancePointer, schemaPointer, keyword, message } = errors[index];
     evidence.push({ side, instancePointer, schemaPointer, keyword, message });
+  }
+  return evidence;
+}
+
+function convertCandidateError(error: ValidationError, isNew: boolean): EvidenceError {
+  const { instancePointer, schemaPointer, keyword, message } = error;
+  return { side: 'candidate', instancePointer, schemaPointer, keyword, message, isNew };
+}
+
+function listEvidence(baseline: ErrorList, candidate: ComparedErrors): EvidenceError[] {
+  const evidence = convertToEvidence('baseline', baseline.errors);
+  const { errors, newErrorCount } = candidate;
+  for (let index = 0; index < errors.length; index++) {
+    evidence.push(convertCandidateError(errors[index], index < newErrorCount));
   }
   return evidence;
 }
@@ -95,16 +116,11 @@ export function createReplayer(schemas: SchemaPair): Replayer {
   const candidate = isSameSchema ? baseline : loadSchema(schemas.candidateText, schemas);
   const findBaselineErrors = selectErrorFinder(baseline);
   const findCandidateErrors = selectCandidateErrorFinder(baseline, candidate);
+  const compareErrors = createErrorComparer(baseline.validator, candidate.validator);
 
   function replayPayload(text: string, inspection: PayloadInspection): PayloadReplay {
     if (inspection.parseError !== null) {
-      return {
-        baselineValid: null,
-        candidateValid: null,
-        verdict: 'parse_error',
-        errors: [],
-        omittedErrorCounts: { baseline: 0, candidate: 0 },
-      };
+      return PARSE_ERROR_REPLAY;
     }
     const instance = parseInspectedPayload(text, inspection);
     const baselineResult = findBaselineErrors(instance);
@@ -114,22 +130,20 @@ export function createReplayer(schemas: SchemaPair): Replayer {
     if (baselineValid && candidateValid) {
       return STABLE_REPLAY;
     }
-    const errors: EvidenceError[] = [];
-    if (!baselineValid) {
-      appendEvidence(errors, 'baseline', baselineResult.errors);
-    }
-    if (!candidateValid) {
-      appendEvidence(errors, 'candidate', candidateResult.errors);
-    }
+    const compared = compareErrors(baselineResult, candidateResult, instance);
     return {
       baselineValid,
       candidateValid,
       verdict: getVerdict(baselineValid, candidateValid),
-      errors,
+      errors: listEvidence(baselineResult, compared),
       omittedErrorCounts: {
         baseline: baselineResult.omittedCount,
-        candidate: candidateResult.omittedCount,
+        candidate: compared.omittedCount,
       },
+      newErrorCount: compared.newErrorCount,
+      causeExamples:
+        compared.causeExamples?.map(error => convertCandidateError(error, true)) ?? null,
+      exceedsCauseLimit: compared.exceedsCauseLimit,
     };
   }
 
@@ -144,12 +158,14 @@ export function createReplayer(schemas: SchemaPair): Replayer {
     }
     const instance = parseInspectedPayload(text, inspection);
     const baselineResult = findBaselineErrors(instance);
-    const results = {
-      baseline: baselineResult,
-      candidate: findCandidateErrors(instance, baselineResult),
+    const candidateResult = findCandidateErrors(instance, baselineResult);
+    const compared = compareErrors(baselineResult, candidateResult, instance);
+    const errorsBySide = {
+      baseline: baselineResult.errors,
+      candidate: compared.errors.concat(compared.causeExamples ?? []),
     };
     return errors.map(evidence =>
-      results[evidence.side].errors.find(error => isSameError(error, evidence)),
+      errorsBySide[evidence.side].find(error => isSameError(error, evidence)),
     );
   }
 
@@ -166,7 +182,7 @@ export function createReplayer(schemas: SchemaPair): Replayer {
     return validator.listOtherBranches(error).map(branch => ({
       schemaPointer: branch.schemaPointer,
       title: branch.title,
-      errors: appendEvidence([], evidence.side, branch.errors),
+      errors: convertToEvidence(evidence.side, branch.errors),
       omittedErrorCount: branch.omittedCount,
     }));
   }

@@ -15,6 +15,7 @@ import { spacing } from '../../theme/metrics';
 
 type ErrorCardProps = {
   error: EvidenceError;
+  isMarkedNew: boolean;
   /** Null until the worker has answered. */
   details: ErrorDetails | null;
   isExpanded: boolean;
@@ -27,6 +28,7 @@ type ErrorCardProps = {
 
 export function ErrorCard({
   error,
+  isMarkedNew,
   details,
   isExpanded,
   onToggleBranches,
@@ -46,7 +48,7 @@ export function ErrorCard({
         onPress={() => onShowPayload()}
       >
         <View style={styles.heading}>
-          <ErrorTitle error={error} />
+          <ErrorTitle error={error} isMarkedNew={isMarkedNew} />
           <Icon name="chevron-right" />
         </View>
         {excerpt.length > 0 && (

@@ -19,7 +19,7 @@ import { ErrorCard } from './ErrorCard';
 import { EvidenceIntro } from './EvidenceIntro';
 import type { ReplayedPayload } from './findReplayedPayload';
 import { FingerprintSection } from './FingerprintSection';
-import { listEvidenceItems, type EvidenceItem } from './listEvidenceItems';
+import { listEvidenceItems, type ErrorItem, type EvidenceItem } from './listEvidenceItems';
 import { QueryErrorBanner } from './QueryErrorBanner';
 import { useShowReplayedText } from './useShowReplayedText';
 
@@ -44,7 +44,7 @@ export function ErrorList({ payload, evidence, onDraftPatch }: ErrorListProps): 
   const expansion =
     expandedIndex === null ? null : { errorIndex: expandedIndex, branches: loadedBranches };
 
-  function renderError(errorIndex: number, isFirst: boolean): ReactElement {
+  function renderError({ errorIndex, isFirst, isMarkedNew }: ErrorItem): ReactElement {
     const error = errors[errorIndex];
     const style = !isFirst && styles.followingCard;
     const showSchema = (): void => showRunSchema(error.side, error.schemaPointer);
@@ -58,6 +58,7 @@ export function ErrorList({ payload, evidence, onDraftPatch }: ErrorListProps): 
     return (
       <ErrorCard
         error={error}
+        isMarkedNew={isMarkedNew}
         details={details.status === 'ready' ? details.value[errorIndex] : null}
         isExpanded={isExpanded}
         onToggleBranches={() => setExpandedIndex(isExpanded ? null : errorIndex)}
@@ -80,7 +81,7 @@ export function ErrorList({ payload, evidence, onDraftPatch }: ErrorListProps): 
           </Card>
         );
       case 'error':
-        return renderError(item.errorIndex, item.isFirst);
+        return renderError(item);
       case 'branchStatus':
         return branches.status === 'error' ? (
           <QueryErrorBanner title="The other branches could not be checked." query={branches} />

@@ -9,6 +9,7 @@ import type { ThunkContext } from '../createThunkContext';
 import { prepareReplayer } from '../replay/prepareReplayer';
 
 export type { ErrorDetails } from '../../worker/evidenceTasks';
+export type { StoredEvidence } from '../../worker/replayTasks';
 
 /** One result of a run. The fingerprints name the texts that were replayed, not the current ones. */
 export type ResultReference = RunAddress &

@@ -57,6 +57,24 @@ export const REPLAY_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'replay: new errors',
+    async run(page, reportState) {
+      await openProject(page, {
+        baseline: '{"required":["id"]}',
+        candidate:
+          '{"required":["id"],"properties":{"note":{"maxLength":3}},"additionalProperties":false}',
+        payloads: {
+          'order.json': '{\n  "note": "Leave at door",\n  "delivery_instructions": 1\n}',
+        },
+      });
+      await openSection(page, 'Replay');
+      await runReplay(page);
+      await reportState('replay-new-errors');
+      await openEvidence(page, 'order.json');
+      await reportState('evidence-new-errors', { text: 'Candidate · 3 errors, 2 new' });
+    },
+  },
+  {
     name: 'replay: changes since the run',
     async run(page, reportState) {
       await openProject(page, createOrderProject(5));

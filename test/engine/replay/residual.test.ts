@@ -30,7 +30,9 @@ test.each(['subset', '2020-12', 'draft-07'])(
           instances.map(instance => {
             const { errors } = replayText(replayer, JSON.stringify(instance));
             return new Set(
-              errors.filter(({ side }) => side === 'candidate').map(error => JSON.stringify(error)),
+              errors
+                .filter(({ side }) => side === 'candidate')
+                .map(error => JSON.stringify({ ...error, isNew: undefined })),
             );
           });
 

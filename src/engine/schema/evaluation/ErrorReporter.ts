@@ -13,7 +13,7 @@ import type {
 } from './types';
 
 /** In UTF-16 code units. A pointer can contain a huge key, so a count alone is no bound. */
-const MAX_ERROR_TEXT_LENGTH = 100_000;
+export const MAX_ERROR_TEXT_LENGTH = 100_000;
 const COUNTED_POINTER_LENGTH = 2000;
 
 /** Runs error passes. It tracks the keyword and the instance location that are being evaluated. */
@@ -79,12 +79,17 @@ export class ErrorReporter implements ErrorList {
   /** Reports why `child`, the member or item at `key`, fails `subschema`, if it does. */
   checkChild(subschema: Subschema, child: JsonValue, key: ChildKey): void {
     if (typeof child !== subschema.acceptedTypeof && !subschema.isValid(child)) {
-      this.reportChild(subschema, child, appendToken('', key));
+      this.reportChild(subschema, child, key);
     }
   }
 
-  /** For a child that is known to fail. `relativePointer` leads from the instance to it. */
-  reportChild(subschema: Subschema, child: JsonValue, relativePointer: string): void {
+  /** For a child that is known to fail. `relativePointer` is `key` as a pointer. */
+  reportChild(
+    subschema: Subschema,
+    child: JsonValue,
+    key: ChildKey,
+    relativePointer = appendToken('', key),
+  ): void {
     const { instancePointer } = this;
     // Once errors are only counted, a pointer just tells locations apart, and its end suffices.
     const isShortened = this.omittedCount > 0 && instancePointer.length > COUNTED_POINTER_LENGTH;
@@ -134,16 +139,8 @@ export class ErrorReporter implements ErrorList {
     this.source = outerSource;
   }
 
-  /** Returns true the first time that it sees `node` at the current instance location. */
-  private registerVisit(node: SchemaNode): boolean {
-    this.reportedPointers ??= new Map();
-    const pointers = this.reportedPointers.get(node) ?? new Set<string>();
-    const isFirstVisit = !pointers.has(this.instancePointer);
-    this.reportedPointers.set(node, pointers.add(this.instancePointer));
-    return isFirstVisit;
-  }
-
-  private storeError(error: ValidationError): void {
+  /** Keeps `error`, or only counts it once a limit is reached. */
+  storeError(error: ValidationError): void {
     const errorCount = this.errors.length;
     this.textLength +=
       error.instancePointer.length + error.schemaPointer.length + error.message.length;
@@ -155,5 +152,14 @@ export class ErrorReporter implements ErrorList {
     } else {
       this.omittedCount++;
     }
+  }
+
+  /** Returns true the first time that it sees `node` at the current instance location. */
+  private registerVisit(node: SchemaNode): boolean {
+    this.reportedPointers ??= new Map();
+    const pointers = this.reportedPointers.get(node) ?? new Set<string>();
+    const isFirstVisit = !pointers.has(this.instancePointer);
+    this.reportedPointers.set(node, pointers.add(this.instancePointer));
+    return isFirstVisit;
   }
 }

@@ -30,7 +30,7 @@ export function compileProperties(
           const { subschema } = property;
           const value = instance[name];
           if (typeof value !== subschema.acceptedTypeof && !subschema.isValid(value)) {
-            reporter.reportChild(subschema, value, property.relativePointer);
+            reporter.reportChild(subschema, value, name, property.relativePointer);
           }
         }
       }
