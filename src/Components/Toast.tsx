@@ -15,14 +15,21 @@ import { useIsKeyboardVisible } from './hooks/useIsKeyboardVisible';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const DURATION_MILLISECONDS = { success: 2500, danger: 7000 };
+/** `warning` reports an action that completed with a result that needs attention. */
+type ToastType = 'success' | 'warning' | 'danger';
+
+const DURATION_MILLISECONDS: Record<ToastType, number> = {
+  success: 2500,
+  warning: 7000,
+  danger: 7000,
+};
 
 // The bars that a toast stays clear of, each with its margin.
 const HEADER_HEIGHT = 68;
 const ACTION_BAR_HEIGHT = 76;
 const TAB_BAR_HEIGHT = 48;
 
-export function showToast(message: string, type: 'success' | 'danger' = 'success'): void {
+export function showToast(message: string, type: ToastType = 'success'): void {
   showMessage({ message, type, duration: DURATION_MILLISECONDS[type] });
   // react-native-flash-message announces nothing itself.
   announceMessage(message);
@@ -48,7 +55,7 @@ function Toast({ message }: MessageComponentProps): ReactElement {
         onPress={() => hideMessage()}
         style={[styles.toast, isError && styles.errorToast]}
       >
-        <Icon name={isError ? 'alert-circle' : 'check-circle'} color={color} />
+        <Icon name={message.type === 'success' ? 'check-circle' : 'alert-circle'} color={color} />
         <Text variant="bodyMedium" color={color}>
           {message.message}
         </Text>

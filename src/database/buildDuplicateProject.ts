@@ -11,7 +11,7 @@ const PROJECT_TABLES = [
   {
     table: 'ReplayRun',
     columns: `id, startedAt, finishedAt, baselineSha, candidateSha, schemaOptions, counts,
-      isVisible, unsupported`,
+      isVisible, unsupported, findings, changes`,
     order: 'rowid',
   },
   { table: 'ReplayResult', columns: `runId, ${REPLAY_RESULT_COLUMNS}, evidence`, order: 'rowid' },

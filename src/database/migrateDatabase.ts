@@ -1,9 +1,10 @@
 import { FailureError } from '../models/failure';
 import type { Database } from './createDatabase';
 import { INITIAL_TABLES } from './migrations/initialTables';
+import { RUN_FINDINGS } from './migrations/runFindings';
 
 /** `PRAGMA user_version` counts the migrations that have run. Append; never edit a released one. */
-const MIGRATIONS = [INITIAL_TABLES];
+const MIGRATIONS = [INITIAL_TABLES, RUN_FINDINGS];
 
 const CONNECTION_PRAGMAS = [
   'PRAGMA foreign_keys = ON',

@@ -1,28 +1,35 @@
+import { getOutcome } from '../models/outcome';
 import { encodeSchemaOptions, type Project, type ProjectSchemaOptions } from '../models/project';
 import type { SqlStatement } from '../services/SqlDriver';
 import { type Database, getRequiredRow } from './createDatabase';
 
-type ProjectRow = Omit<Project, 'replayStale' | 'schemaOptions' | 'verdictCounts'> & {
+type ProjectRow = Omit<Project, 'replayStale' | 'schemaOptions' | 'verdictCounts' | 'outcome'> & {
   replayStale: number;
   schemaOptions: string;
-  verdictCounts: string | null;
+  counts: string | null;
+  findings: string | null;
 };
 
 export type NewProject = Pick<Project, 'id' | 'name' | 'createdAt' | 'updatedAt' | 'schemaOptions'>;
 
 const SELECT_PROJECTS = `
   SELECT Project.id, name, createdAt, updatedAt, replayStale, Project.schemaOptions,
-    finishedAt AS lastReplayAt, counts AS verdictCounts,
+    finishedAt AS lastReplayAt, counts, findings,
     (SELECT count(*) FROM Payload WHERE projectId = Project.id) AS payloadCount
   FROM Project LEFT JOIN ReplayRun ON ReplayRun.projectId = Project.id AND ReplayRun.isVisible
   WHERE Project.isVisible`;
 
-function decodeProject(row: ProjectRow): Project {
+function decodeProject({ counts, findings, ...row }: ProjectRow): Project {
+  const run =
+    counts !== null && findings !== null
+      ? { counts: JSON.parse(counts), findings: JSON.parse(findings) }
+      : null;
   return {
     ...row,
     replayStale: row.replayStale === 1,
     schemaOptions: JSON.parse(row.schemaOptions),
-    verdictCounts: row.verdictCounts === null ? null : JSON.parse(row.verdictCounts),
+    verdictCounts: run && run.counts,
+    outcome: run && getOutcome(run),
   };
 }
 

@@ -1,3 +1,4 @@
+import type { Payload } from '../models/payload';
 import type { LatestReplay, Workspace } from '../models/workspace';
 import type { Database } from './createDatabase';
 import { listPatchRuns } from './patchRunRepository';
@@ -9,7 +10,7 @@ import { readLatestReplayRun } from './replayRunRepository';
 import { readSchemas } from './schemaRepository';
 import { listSnapshots } from './snapshotRepository';
 
-/** A run never changes, so `knownReplay` is returned as it is while it is still the latest. */
+/** `knownReplay` is returned as it is while it is still the latest. */
 async function readLatestReplay(
   database: Database,
   projectId: string,
@@ -30,12 +31,19 @@ async function readLatestReplay(
   return { run, results, ...causes };
 }
 
+function hasOutdatedName({ results }: LatestReplay, payloads: Payload[]): boolean {
+  const namesById = new Map(payloads.map(({ id, fileName }) => [id, fileName]));
+  return results.some(
+    ({ payloadId, fileName }) => (namesById.get(payloadId) ?? fileName) !== fileName,
+  );
+}
+
 export async function readWorkspace(
   database: Database,
   projectId: string,
   knownReplay: LatestReplay | null = null,
 ): Promise<Workspace> {
-  const [project, payloads, schemas, replay, snapshots, patchRuns] = await Promise.all([
+  const [project, payloads, schemas, latestReplay, snapshots, patchRuns] = await Promise.all([
     readProject(database, projectId),
     listPayloads(database, projectId),
     readSchemas(database, projectId),
@@ -43,5 +51,8 @@ export async function readWorkspace(
     listSnapshots(database, projectId),
     listPatchRuns(database, projectId),
   ]);
+  // Names are all that can change in a run.
+  const isRenamed = latestReplay !== null && hasOutdatedName(latestReplay, payloads);
+  const replay = isRenamed ? await readLatestReplay(database, projectId) : latestReplay;
   return { project, payloads, schemas, replay, snapshots, patchRuns };
 }

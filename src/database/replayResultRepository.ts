@@ -11,7 +11,7 @@ import { readJsonList } from './readJsonList';
 import type { RunAddress } from './replayRunRepository';
 
 export const REPLAY_RESULT_COLUMNS =
-  'payloadId, fileName, payloadSha, baselineValid, candidateValid, verdict';
+  'payloadId, fileName, payloadSha, baselineValid, candidateValid, verdict, entryIndexes';
 
 const RESULTS_OF_RUN = 'ReplayResult WHERE projectId = ? AND runId = ?';
 
@@ -33,6 +33,7 @@ export async function listReplayResults(
     conversions: {
       baselineValid: selectValidity('baselineValid'),
       candidateValid: selectValidity('candidateValid'),
+      entryIndexes: 'json(entryIndexes)',
     },
     source: RESULTS_OF_RUN,
     params: [projectId, runId],
@@ -72,13 +73,17 @@ async function readResultValues<Value>(
   return rows.map(row => row.value);
 }
 
+/** A report may read the replayed text of a result that has errors, so a chunk has room for it. */
+const RESULT_SIZE = `octet_length(evidence) + iif(verdict IN ('stable', 'parse_error'), 0,
+  (SELECT length(bytes) FROM Content WHERE sha256 = payloadSha))`;
+
 /** Yields `results` in order and in bounded chunks, each result with its evidence. */
 export async function* readEvidenceChunks(
   database: Database,
   run: RunAddress,
   results: ReplayResult[],
 ): AsyncGenerator<ReplayResultWithEvidence[]> {
-  const sizes = await readResultValues<number>(database, run, 'octet_length(evidence)', results);
+  const sizes = await readResultValues<number>(database, run, RESULT_SIZE, results);
   const sizedResults = results.map((result, index) => ({ result, sizeBytes: sizes[index] }));
   for (const sizedChunk of splitIntoChunks(sizedResults, item => item.sizeBytes)) {
     const chunk = sizedChunk.map(item => item.result);
@@ -94,7 +99,7 @@ export function buildInsertReplayResult(
 ): SqlStatement {
   return {
     sql: `INSERT INTO ReplayResult (projectId, runId, ${REPLAY_RESULT_COLUMNS}, evidence)
-      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     params: [
       projectId,
       runId,
@@ -104,7 +109,18 @@ export function buildInsertReplayResult(
       encodeValidity(result.baselineValid),
       encodeValidity(result.candidateValid),
       result.verdict,
+      JSON.stringify(result.entryIndexes),
       evidenceJson,
     ],
+  };
+}
+
+/** Belongs in every batch that can change a payload's name, and in the one that publishes a run. */
+export function buildUpdateResultNames(projectId: string): SqlStatement {
+  return {
+    sql: `UPDATE ReplayResult SET fileName = Payload.fileName FROM Payload
+      WHERE ReplayResult.projectId = ?1 AND Payload.projectId = ?1 AND Payload.id = payloadId
+        AND ReplayResult.fileName != Payload.fileName`,
+    params: [projectId],
   };
 }

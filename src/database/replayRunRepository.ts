@@ -1,7 +1,7 @@
 import { encodeSchemaOptions } from '../models/project';
-import type { ReplayRun } from '../models/replay';
+import type { ChangeSummary, ReplayRun } from '../models/replay';
 import type { SqlStatement } from '../services/SqlDriver';
-import type { Database } from './createDatabase';
+import { type Database, getRequiredRow } from './createDatabase';
 
 export type RunAddress = { projectId: string; runId: string };
 
@@ -12,8 +12,8 @@ export async function readLatestReplayRun(
   projectId: string,
 ): Promise<ReplayRun | null> {
   const [row] = await database.runQuery<ReplayRunRow | undefined>(
-    `SELECT id, startedAt, finishedAt, baselineSha, candidateSha, schemaOptions, unsupported, counts
-      FROM ReplayRun WHERE projectId = ? AND isVisible`,
+    `SELECT id, startedAt, finishedAt, baselineSha, candidateSha, schemaOptions, unsupported, counts,
+      findings FROM ReplayRun WHERE projectId = ? AND isVisible`,
     [projectId],
   );
   if (row === undefined) {
@@ -24,12 +24,25 @@ export async function readLatestReplayRun(
     schemaOptions: JSON.parse(row.schemaOptions),
     unsupported: JSON.parse(row.unsupported),
     counts: JSON.parse(row.counts),
+    findings: JSON.parse(row.findings),
   };
+}
+
+/** In the order of the diff's entries. */
+export async function listRunChanges(
+  database: Database,
+  { projectId, runId }: RunAddress,
+): Promise<ChangeSummary[]> {
+  const rows = await database.runQuery<{ changes: string }>(
+    'SELECT changes FROM ReplayRun WHERE projectId = ? AND id = ?',
+    [projectId, runId],
+  );
+  return JSON.parse(getRequiredRow(rows).changes);
 }
 
 export function buildStageReplayRun(
   projectId: string,
-  run: Omit<ReplayRun, 'finishedAt' | 'counts'>,
+  run: Omit<ReplayRun, 'finishedAt' | 'counts' | 'findings'>,
 ): SqlStatement {
   return {
     sql: `INSERT INTO ReplayRun
@@ -53,15 +66,22 @@ export function buildStageReplayRun(
  */
 export function buildPublishReplayRun(
   projectId: string,
-  run: Pick<ReplayRun, 'id' | 'finishedAt' | 'counts'>,
+  run: Pick<ReplayRun, 'id' | 'finishedAt' | 'counts' | 'findings'> & { changes: ChangeSummary[] },
   inputRevision: number,
 ): SqlStatement[] {
   return [
     { sql: 'UPDATE ReplayRun SET isVisible = 0 WHERE projectId = ?', params: [projectId] },
     {
-      sql: `UPDATE ReplayRun SET isVisible = 1, finishedAt = ?, counts = ?
+      sql: `UPDATE ReplayRun SET isVisible = 1, finishedAt = ?, counts = ?, findings = ?, changes = ?
         WHERE projectId = ? AND id = ?`,
-      params: [run.finishedAt, JSON.stringify(run.counts), projectId, run.id],
+      params: [
+        run.finishedAt,
+        JSON.stringify(run.counts),
+        JSON.stringify(run.findings),
+        JSON.stringify(run.changes),
+        projectId,
+        run.id,
+      ],
     },
     {
       sql: 'UPDATE Project SET replayStale = (inputRevision != ?), updatedAt = ? WHERE id = ?',

@@ -1,3 +1,4 @@
+import type { Cause } from '../engine/causes/types';
 import type { Verdict } from '../engine/replay/types';
 import type { KeywordProfile, SchemaSide } from '../engine/schema/types';
 
@@ -21,3 +22,7 @@ export const VERDICT_LABELS: Record<Verdict, string> = {
 
 export const REPORT_DISCLAIMER =
   'Replay verdicts are informational only and do not replace release testing.';
+
+export function formatCause({ instancePattern, message }: Cause): string {
+  return `${instancePattern || '(root)'} ${message}`;
+}

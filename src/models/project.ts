@@ -1,4 +1,5 @@
 import type { SchemaOptions } from '../engine/schema/types';
+import type { Outcome } from './outcome';
 import type { VerdictCounts } from './replay';
 
 export type ProjectSchemaOptions = Required<SchemaOptions>;
@@ -12,8 +13,9 @@ export type Project = {
   replayStale: boolean;
   schemaOptions: ProjectSchemaOptions;
   payloadCount: number;
-  /** The counts of the latest replay run. */
+  /** This and `outcome` describe the latest replay run. */
   verdictCounts: VerdictCounts | null;
+  outcome: Outcome | null;
 };
 
 export const DEFAULT_SCHEMA_OPTIONS: ProjectSchemaOptions = {

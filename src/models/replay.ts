@@ -1,4 +1,5 @@
 import type { Cause } from '../engine/causes/types';
+import type { DiffEntry, Severity } from '../engine/diff/types';
 import type { ParseError } from '../engine/json/types';
 import type { PayloadReplay, Verdict } from '../engine/replay/types';
 import type { SchemaSide, UnsupportedKeyword } from '../engine/schema/types';
@@ -37,6 +38,25 @@ export function countVerdicts(verdicts: Verdict[]): VerdictCounts {
   return counts;
 }
 
+/** A schema change as a run saw it. `payloadCount` counts the payloads that it breaks. */
+export type ChangeSummary = Pick<DiffEntry, 'direction' | 'pointer' | 'keyword' | 'key'> & {
+  severity: Severity;
+  payloadCount: number;
+};
+
+/** `unexercised` counts the breaking changes that break no payload. */
+export type ChangeCounts = Record<Severity | 'unexercised', number>;
+
+/** What the outcome needs besides the verdict counts. */
+export type RunFindings = {
+  failClosedSides: SchemaSide[];
+  isCandidateEmpty: boolean;
+  /** Null for a run from database version 1, which did not compare the schemas. */
+  changeCounts: ChangeCounts | null;
+  /** The payloads that fail both sides and violate a change. */
+  newlyFailingCount: number;
+};
+
 export type ReplayRun = {
   id: string;
   startedAt: string;
@@ -47,13 +67,17 @@ export type ReplayRun = {
   /** A side with at least one entry failed closed. */
   unsupported: Record<SchemaSide, UnsupportedKeyword[]>;
   counts: VerdictCounts;
+  findings: RunFindings;
 };
 
-/** One row of the impact matrix. The name and the fingerprint are those at the time of the run. */
+/** One row of the impact matrix. The fingerprint is that of the replayed text. */
 export type ReplayResult = Pick<PayloadReplay, 'baselineValid' | 'candidateValid' | 'verdict'> & {
   payloadId: string;
+  /** The payload's current name, or its last one once it is deleted. */
   fileName: string;
   payloadSha: string;
+  /** The diff entries that break or recover the payload. */
+  entryIndexes: number[];
 };
 
 export type Evidence = Pick<PayloadReplay, 'errors' | 'omittedErrorCounts'> & {

@@ -1,6 +1,35 @@
+import { loadSchema } from '../engine/schema/compileSchema';
+import { listDeclaredNames } from '../engine/schema/document/listDeclaredNames';
+import { maskResult } from '../formats/report/maskPayloadText';
 import { REPORT_FORMATTERS } from '../formats/report/reportFormatters';
 import type { ReportFormat, ResultChunk } from '../formats/report/types';
+import type { Content } from '../models/content';
+import { isPlainWord } from '../models/isPlainWord';
+import { decodeUtf8 } from '../models/utf8';
+import { decodeSchemaPair, type EncodedSchemaPair } from './decodeSchemaPair';
 
-export function formatReportResults(input: { format: ReportFormat; chunk: ResultChunk }): string {
-  return REPORT_FORMATTERS[input.format].formatResults(input.chunk);
+/** The names that a report may show because a schema declares them. It shows plain words anyway. */
+export function listReportableNames(schemas: EncodedSchemaPair): string[] {
+  const schemaPair = decodeSchemaPair(schemas);
+  const names = [schemaPair.baselineText, schemaPair.candidateText].flatMap(text => {
+    const { document } = loadSchema(text, schemaPair);
+    return document === null ? [] : listDeclaredNames(document);
+  });
+  return Array.from(new Set(names)).filter(name => !isPlainWord(name));
+}
+
+/** `payloads` has the replayed text of each result whose pointers may hold an array index. */
+export function formatReportResults(input: {
+  format: ReportFormat;
+  chunk: ResultChunk;
+  payloads: Content[];
+  declaredNames: string[];
+}): string {
+  const declaredNames = new Set(input.declaredNames);
+  const bytesBySha = new Map(input.payloads.map(({ sha256, bytes }) => [sha256, bytes]));
+  const results = input.chunk.results.map(result => {
+    const bytes = bytesBySha.get(result.payloadSha);
+    return maskResult(result, bytes ? JSON.parse(decodeUtf8(bytes)) : null, declaredNames);
+  });
+  return REPORT_FORMATTERS[input.format].formatResults({ ...input.chunk, results });
 }

@@ -90,13 +90,19 @@ describe('while running', () => {
 
 describe('the summary of a run without regressions', () => {
   test.each([
-    ['No regressions', { payloads: { 'paid.json': '{"amount":5}' } }],
-    ['Regressions cannot be detected', { baseline: OUTSIDE_SUBSET }],
-    ['No payload passes the baseline', { baseline: '{"type":"array"}' }],
-    ['Nothing could be checked', { payloads: { 'broken.json': '[1,]' } }],
-    ['Both schemas are empty', { baseline: '{}', candidate: '{ }\n' }],
-    ['The candidate is empty', { candidate: '{}' }],
-    ['Both schemas are the same', { candidate: AMOUNT_BASELINE }],
+    ['1 breaking change that no payload exercises', { payloads: { 'paid.json': '{"amount":5}' } }],
+    ['Not checked: the baseline fails closed', { baseline: OUTSIDE_SUBSET }],
+    [
+      'No payload passes the baseline',
+      { baseline: '{"type":"array"}', candidate: '{"type":"array"}' },
+    ],
+    [
+      'No payload is valid JSON',
+      { candidate: AMOUNT_BASELINE, payloads: { 'broken.json': '[1,]' } },
+    ],
+    ['Not checked: the candidate is empty', { baseline: '{}', candidate: '{ }\n' }],
+    ['Not checked: the candidate is empty', { candidate: '{}' }],
+    ['No changes to validation', { candidate: AMOUNT_BASELINE }],
   ])('reads "%s"', async (headline, seed) => {
     await renderReplay(seed);
 
@@ -118,7 +124,13 @@ describe('a side that fails closed', () => {
 
     await pressControl('Replay with Full JSON Schema');
 
-    expect(await screen.findByText('No regressions')).toBeVisible();
+    expect(await screen.findByText('1 change needs review')).toBeVisible();
+  });
+
+  test('gives the filters no counts', async () => {
+    await renderReplay({ candidate: OUTSIDE_SUBSET });
+
+    expect(screen.getByRole('radio', { name: 'Regression' })).toBeVisible();
   });
 
   test('has no offer that the full profile would not honor', async () => {

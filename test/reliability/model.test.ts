@@ -10,7 +10,12 @@ import {
   waitUntilIdle,
 } from '../support/startStore';
 import { MODEL_COMMANDS, type ModelApp } from './modelCommands';
-import { createSchemaText, getModelTargetState, type ProjectModel } from './projectModel';
+import {
+  createSchemaText,
+  getModelTargetState,
+  type ProjectModel,
+  updateResultNames,
+} from './projectModel';
 import { listIntegrityProblems } from './readStoredState';
 
 // Few distinct values make payloads, snapshots and patch results share their content.
@@ -69,8 +74,12 @@ async function readProject({ store, projectId }: ModelApp) {
     snapshots: await Promise.all(snapshots.map(readSnapshot)),
     patchRuns: await Promise.all(patchRuns.map(readTargets)),
     isStale: project.replayStale,
-    verdicts: replay?.results.map(result => `${result.fileName}: ${result.verdict}`).sort() ?? null,
+    verdicts: formatVerdicts(replay?.results),
   };
+}
+
+function formatVerdicts(results) {
+  return results?.map(({ fileName, verdict }) => `${fileName}: ${verdict}`).sort() ?? null;
 }
 
 function getExpectedProject(model: ProjectModel) {
@@ -82,7 +91,7 @@ function getExpectedProject(model: ProjectModel) {
       afterSha: computeSha256(target.afterText),
     })),
   );
-  return { ...model, patchRuns };
+  return { ...model, patchRuns, verdicts: formatVerdicts(model.verdicts) };
 }
 
 test('after each action of a random sequence, the stored project equals the model', async () => {
@@ -104,6 +113,7 @@ test('after each action of a random sequence, the stored project equals the mode
       if (recordCount > 0) {
         await run(app, { ...input, index: index % recordCount });
         await waitUntilIdle(app.store);
+        updateResultNames(model);
         expect(await readProject(app)).toEqual(getExpectedProject(model));
         expect(await listIntegrityProblems(app.services)).toEqual([]);
       }

@@ -10,8 +10,8 @@ export type ProjectModel = ModelInputs & {
   snapshots: (ModelInputs & { label: string })[];
   patchRuns: ModelTarget[][];
   isStale: boolean;
-  /** "file name: verdict", sorted. Null before the first replay. */
-  verdicts: string[] | null;
+  /** Null before the first replay. */
+  verdicts: { id: string; fileName: string; verdict: string }[] | null;
 };
 
 const AMOUNT = /^(\s*\{\s*"amount":\s*)(\d+)(.*\}\s*)$/s;
@@ -80,6 +80,17 @@ export function replayModel(model: ProjectModel) {
     }
     return Number(match[2]) >= model.minimum ? 'stable' : 'regression';
   }
-  model.verdicts = model.payloads.map(item => `${item.fileName}: ${getVerdict(item.text)}`).sort();
+  model.verdicts = model.payloads.map(({ id, fileName, text }) => ({
+    id,
+    fileName,
+    verdict: getVerdict(text),
+  }));
   model.isStale = false;
+}
+
+/** A result has its payload's current name, and keeps the last one once the payload is deleted. */
+export function updateResultNames({ payloads, verdicts }: ProjectModel) {
+  verdicts?.forEach(result => {
+    result.fileName = payloads.find(({ id }) => id === result.id)?.fileName ?? result.fileName;
+  });
 }

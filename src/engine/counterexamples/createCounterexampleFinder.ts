@@ -62,10 +62,10 @@ export function createCounterexampleFinder(comparison: SchemaComparison): Counte
         const isConfirmed =
           validators[validSide].checkInstance(instance) === 'valid' &&
           validators[getOtherSide(validSide)].checkInstance(instance) === 'invalid' &&
-          analyzeImpact(instance)?.entryIndexes.includes(entryIndex);
+          analyzeImpact(instance).includes(entryIndex);
         // Later values are larger, so a value that breaks a limit ends the attempt too.
         payloadText = isConfirmed ? formatPayload(instance) : null;
-        return isConfirmed === true;
+        return isConfirmed;
       });
     } catch (error) {
       // A RangeError is a stack overflow, which a very long route can cause.

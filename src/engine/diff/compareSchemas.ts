@@ -1,4 +1,4 @@
-import { loadSchema } from '../schema/compileSchema';
+import { type LoadedSchema, loadSchema } from '../schema/compileSchema';
 import { getKeywordPointer } from '../schema/document/SchemaNode';
 import type { SchemaPair } from '../schema/types';
 import { createComparedSchema, type ComparedSchema } from './createComparedSchema';
@@ -20,7 +20,19 @@ export type ComparisonGraph = {
 };
 
 /** `graph` is null when the diff has no entries. */
-export type SchemaComparison = { diff: SchemaDiff; graph: ComparisonGraph | null };
+export type SchemaComparison = {
+  diff: SchemaDiff;
+  graph: ComparisonGraph | null;
+  /** True for a candidate that asserts nothing, such as `{}` or one with only `$defs`. */
+  isCandidateEmpty: boolean;
+};
+
+function isSchemaEmpty({ document, validator }: LoadedSchema): boolean {
+  if (document === null || validator === null || document.root.schema === false) {
+    return false;
+  }
+  return validator.compiler.getSubschema(document.root).getAssertions().length === 0;
+}
 
 function listRecords(schemas: Sides<ComparedSchema>, pairs: SchemaPairNode[]): EntryRecord[] {
   const documentEntries = listDocumentEntries(schemas);
@@ -38,9 +50,10 @@ export function compareSchemas(schemaPair: SchemaPair): SchemaComparison {
   const candidate = isSameText ? baseline : loadSchema(schemaPair.candidateText, schemaPair);
   const loaded = { baseline, candidate };
   const failClosedSides = SIDES.filter(side => loaded[side].validator === null);
+  const isCandidateEmpty = isSchemaEmpty(candidate);
 
   function createEmptyComparison(outcome: DiffOutcome): SchemaComparison {
-    return { diff: { outcome, entries: [], failClosedSides }, graph: null };
+    return { diff: { outcome, entries: [], failClosedSides }, graph: null, isCandidateEmpty };
   }
 
   if (baseline.document === null || candidate.document === null) {
@@ -70,5 +83,6 @@ export function compareSchemas(schemaPair: SchemaPair): SchemaComparison {
   return {
     diff: { outcome: { kind: 'different' }, entries, failClosedSides },
     graph: { schemas, pairs, entryIndexes },
+    isCandidateEmpty,
   };
 }

@@ -2,12 +2,14 @@ import { clipText } from '../json/clipText';
 import { getCanonicalKey } from '../json/getCanonicalKey';
 import { stringifyJson } from '../json/stringifyJson';
 import type { JsonValue } from '../json/types';
-import type { DiffEntry } from './types';
+import type { DiffEntry, Severity } from './types';
 
 const MAX_TEXT_LENGTH = 400;
 
 /** An entry whose values are one line of JSON text, clipped with an ellipsis. Null means absent. */
 export type DiffRow = Omit<DiffEntry, 'before' | 'after'> & {
+  /** Before any payload is considered. See `getObservedSeverity`. */
+  severity: Severity;
   beforeText: string | null;
   afterText: string | null;
   /** For an edited `enum`, whose long lists can look the same once clipped. Null means no values. */
@@ -24,10 +26,11 @@ function formatMissingValues(values: JsonValue[], otherValues: JsonValue[]): str
   return missingValues.length === 0 ? null : formatValue(missingValues);
 }
 
-export function formatDiffRow({ before, after, ...entry }: DiffEntry): DiffRow {
+export function formatDiffRow({ before, after, ...entry }: DiffEntry, severity: Severity): DiffRow {
   const isEnumEdit = entry.keyword === 'enum' && Array.isArray(before) && Array.isArray(after);
   return {
     ...entry,
+    severity,
     beforeText: formatValue(before),
     afterText: formatValue(after),
     enumChange: isEnumEdit

@@ -8,6 +8,8 @@ export type DiffCategory = 'required' | 'type' | 'constraint';
 /** `tighten` never accepts more payloads and `loosen` never fewer. `change` claims neither. */
 export type DiffDirection = 'tighten' | 'loosen' | 'change';
 
+export type Severity = 'breaking' | 'review' | 'safe';
+
 export type DiffEntry = {
   /** The subschema that holds `keyword`, in the candidate and after resolving `$ref`. */
   pointer: string;

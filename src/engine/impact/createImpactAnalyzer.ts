@@ -3,15 +3,12 @@ import type { Change } from '../diff/graph/types';
 import { getOtherSide, mapSides, SIDES } from '../diff/sides';
 import type { JsonValue } from '../json/types';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
-import type { SchemaSide } from '../schema/types';
 import { createEvaluator } from '../diff/createEvaluator';
 import { findResponsibleChanges, type ListedPairs } from './findResponsibleChanges';
+import { findViolatedChanges } from './findViolatedChanges';
 
-/** The entries break the payload when it is valid on the baseline, and otherwise recover it. */
-export type PayloadImpact = { validSide: SchemaSide; entryIndexes: number[] };
-
-/** Returns null for an instance that has the same result on both sides. */
-export type ImpactAnalyzer = (instance: JsonValue) => PayloadImpact | null;
+/** Returns the indexes of the diff entries that break or recover the instance, in order. */
+export type ImpactAnalyzer = (instance: JsonValue) => number[];
 
 /** True when a keyword of the change would have no effect in the other side's draft. */
 function dependsOnDraft({ schemas }: ComparisonGraph, { slots }: Change): boolean {
@@ -23,28 +20,37 @@ function dependsOnDraft({ schemas }: ComparisonGraph, { slots }: Change): boolea
   });
 }
 
-/** Tells which diff entries change the verdict of a payload. A changed verdict has at least one. */
+/**
+ * A changed verdict has at least one entry. An instance that fails both sides has the entries that
+ * it violates in the candidate. Nothing is attributed while a side fails closed.
+ */
 export function createImpactAnalyzer({ diff, graph }: SchemaComparison): ImpactAnalyzer {
-  if (graph === null) {
-    return () => null;
+  if (graph === null || diff.failClosedSides.length > 0) {
+    return () => [];
   }
-  const { entries, failClosedSides } = diff;
   const evaluators = mapSides(graph.schemas, createEvaluator);
-  const draftIndex = entries.findIndex(entry => entry.keyword === '$schema');
-  const failClosedIndexes = entries.flatMap((entry, index) => (entry.failClosedSide ? index : []));
+  const draftIndex = diff.entries.findIndex(entry => entry.keyword === '$schema');
 
   const listedPairs: ListedPairs = new Map();
   graph.pairs
     .filter(pair => pair.polarity !== 0)
     .forEach(pair => SIDES.forEach(side => listedPairs.set(pair.nodes[side], pair)));
 
-  const listEntryIndexes = (instance: JsonValue, rejectingSide: SchemaSide): number[] => {
-    if (failClosedSides.includes(rejectingSide)) {
-      return failClosedIndexes;
+  const findChanges = (instance: JsonValue): Set<Change> => {
+    const rejectingSides = SIDES.filter(
+      side => !evaluators[side].isValid(graph.schemas[side].document.root, instance),
+    );
+    const root = { evaluators, pair: graph.pairs[0], instance };
+    if (rejectingSides.length === SIDES.length) {
+      return findViolatedChanges({ ...root, rejectingSide: 'candidate' }, listedPairs);
     }
-    const disagreement = { evaluators, pair: graph.pairs[0], instance, rejectingSide };
+    const disagreements = rejectingSides.map(rejectingSide => ({ ...root, rejectingSide }));
+    return findResponsibleChanges(disagreements, listedPairs);
+  };
+
+  return instance => {
     const indexes = new Set<number>();
-    findResponsibleChanges(disagreement, listedPairs).forEach(change => {
+    findChanges(instance).forEach(change => {
       const index = graph.entryIndexes.get(change);
       if (index === undefined) {
         return;
@@ -54,19 +60,6 @@ export function createImpactAnalyzer({ diff, graph }: SchemaComparison): ImpactA
         indexes.add(draftIndex);
       }
     });
-
     return Array.from(indexes).sort((left, right) => left - right);
-  };
-
-  return instance => {
-    const validSides = SIDES.filter(
-      side =>
-        !failClosedSides.includes(side) &&
-        evaluators[side].isValid(graph.schemas[side].document.root, instance),
-    );
-    const [validSide] = validSides;
-    return validSides.length === 1
-      ? { validSide, entryIndexes: listEntryIndexes(instance, getOtherSide(validSide)) }
-      : null;
   };
 }

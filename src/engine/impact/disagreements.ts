@@ -9,13 +9,31 @@ import type { SchemaSide } from '../schema/types';
 import type { Evaluator } from '../diff/createEvaluator';
 import { listSelectedKeys } from './listSelectedKeys';
 
-/** An instance that one side of a pair rejects and the other side accepts. */
+/** An instance that one side of a pair rejects. The other accepts it, except in `findViolatedChanges`. */
 export type Disagreement = {
   evaluators: Sides<Evaluator>;
   pair: SchemaPairNode;
   instance: JsonValue;
   rejectingSide: SchemaSide;
 };
+
+/** A growing work list that takes each instance once for each pair. */
+export function createDisagreementQueue(roots: Disagreement[]): {
+  queue: Disagreement[];
+  enqueue(disagreement: Disagreement): void;
+} {
+  const queue: Disagreement[] = [];
+  const visitedInstances = new Map<SchemaPairNode, Set<JsonValue>>();
+  function enqueue(disagreement: Disagreement): void {
+    const instances = visitedInstances.get(disagreement.pair) ?? new Set();
+    if (!instances.has(disagreement.instance)) {
+      visitedInstances.set(disagreement.pair, instances.add(disagreement.instance));
+      queue.push(disagreement);
+    }
+  }
+  roots.forEach(enqueue);
+  return { queue, enqueue };
+}
 
 function hasMember(instance: JsonValue, name: string | null): boolean {
   return name !== null && isJsonObject(instance) && Object.hasOwn(instance, name);

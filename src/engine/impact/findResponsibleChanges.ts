@@ -1,8 +1,7 @@
 import { CHANGES, getRejectionEffect } from '../diff/effects';
 import { getEdgeEffect } from '../diff/graph/propagate';
-import type { Change, PairEdge, SchemaPairNode } from '../diff/graph/types';
+import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../diff/graph/types';
 import { getOtherSide, SIDES } from '../diff/sides';
-import type { JsonValue } from '../json/types';
 import type { SchemaNode } from '../schema/document/SchemaNode';
 import type { SchemaSide } from '../schema/types';
 import {
@@ -10,6 +9,7 @@ import {
   failsCombiningKeyword,
   listInnerDisagreements,
   listSelectedValues,
+  createDisagreementQueue,
   type Disagreement,
 } from './disagreements';
 import { isInPlaceSelector } from './listSelectedKeys';
@@ -23,8 +23,19 @@ type Explanation = { changes: Change[]; inner: Disagreement[] };
 /** Adding or removing one of these as a whole changes which members or items are evaluated. */
 const EVALUATING_KEYWORDS = ['anyOf', 'oneOf', 'if', 'contains', '$dynamicRef'];
 
-function listRelevantEdges({ rejectingSide }: Disagreement, pair: SchemaPairNode): PairEdge[] {
+export function listRelevantEdges(
+  { rejectingSide }: Disagreement,
+  pair: SchemaPairNode,
+): PairEdge[] {
   return pair.edges.filter(edge => getEdgeEffect(edge) & getRejectionEffect(rejectingSide));
+}
+
+/** The pair's own changes that can reject an instance, and that this one fails. */
+export function listFailedChanges(disagreement: Disagreement): ValueChange[] {
+  const effect = getRejectionEffect(disagreement.rejectingSide);
+  return disagreement.pair.changes.filter(
+    change => change.effect & effect && failsChange(disagreement, change),
+  );
 }
 
 function explainEdge(disagreement: Disagreement, edge: PairEdge): Explanation {
@@ -67,10 +78,7 @@ function explainEvaluation(disagreement: Disagreement): Explanation[] {
 
 function explainDisagreement(disagreement: Disagreement): Explanation[] {
   const { pair, rejectingSide } = disagreement;
-  const changes = pair.changes.filter(
-    change =>
-      change.effect & getRejectionEffect(rejectingSide) && failsChange(disagreement, change),
-  );
+  const changes: Change[] = listFailedChanges(disagreement);
   const failedKeywords = new Map<string | null, boolean>();
   const isFailed = (edge: PairEdge): boolean => {
     const keyword = edge.combiningKeyword;
@@ -124,19 +132,12 @@ function listDefinitionDisagreements(
  * results differ, so unions, `not` and `if` cannot hide a change, and a change in a branch that
  * fails anyway is not included.
  */
-export function findResponsibleChanges(root: Disagreement, listedPairs: ListedPairs): Set<Change> {
+export function findResponsibleChanges(
+  roots: Disagreement[],
+  listedPairs: ListedPairs,
+): Set<Change> {
   const responsibleChanges = new Set<Change>();
-  const visitedInstances = new Map<SchemaPairNode, Set<JsonValue>>();
-  const queue = [root];
-
-  function enqueueDisagreement(disagreement: Disagreement): void {
-    const instances = visitedInstances.get(disagreement.pair) ?? new Set();
-    if (!instances.has(disagreement.instance)) {
-      visitedInstances.set(disagreement.pair, instances.add(disagreement.instance));
-      queue.push(disagreement);
-    }
-  }
-
+  const { queue, enqueue } = createDisagreementQueue(roots);
   for (let index = 0; index < queue.length; index++) {
     const explanations = explainDisagreement(queue[index]);
     const changes = explanations.flatMap(explanation => explanation.changes);
@@ -146,9 +147,9 @@ export function findResponsibleChanges(root: Disagreement, listedPairs: ListedPa
     (isExplained ? changes : listChangesBelow(queue[index].pair)).forEach(change =>
       responsibleChanges.add(change),
     );
-    inner.forEach(enqueueDisagreement);
+    inner.forEach(enqueue);
     if (queue[index].pair.polarity === 0) {
-      listDefinitionDisagreements(queue[index], listedPairs).forEach(enqueueDisagreement);
+      listDefinitionDisagreements(queue[index], listedPairs).forEach(enqueue);
     }
   }
   return responsibleChanges;

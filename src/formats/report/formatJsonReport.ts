@@ -1,5 +1,6 @@
 import type { UnsupportedKeyword } from '../../engine/schema/types';
 import { REPORT_DISCLAIMER } from '../../models/labels';
+import { formatOutcomeSentence } from '../../models/outcome';
 import type { ReplayResultWithEvidence } from '../../models/replay';
 import type { ReportSummary, ResultChunk } from './types';
 
@@ -16,6 +17,8 @@ export function formatJsonHeader(summary: ReportSummary): string {
     projectName: summary.projectName,
     generatedAt: summary.generatedAt,
     disclaimer: REPORT_DISCLAIMER,
+    outcome: summary.outcome.kind,
+    outcomeMessage: formatOutcomeSentence(summary.outcome),
     replayedAt: run.finishedAt,
     stale: summary.isStale,
     profile: run.schemaOptions.profile,
@@ -24,6 +27,16 @@ export function formatJsonHeader(summary: ReportSummary): string {
     candidate: describeSchema(run.candidateSha, run.unsupported.candidate),
     counts: run.counts,
     scope: { ...summary.scope, counts: summary.scopeCounts },
+    changes: summary.changes.map(
+      ({ severity, direction, pointer, keyword, key, payloadCount }) => ({
+        severity,
+        direction,
+        pointer,
+        keyword,
+        key,
+        payloadCount,
+      }),
+    ),
     causeCount: summary.causeCount,
     causes: summary.causes.map(({ instancePattern, keyword, message, payloadCount }) => ({
       instancePattern,

@@ -1,12 +1,10 @@
 import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import { formatCount, formatQuantity } from '../../models/formatCount';
-import { VERDICT_LABELS } from '../../models/labels';
+import { SIDE_LABELS, VERDICT_LABELS } from '../../models/labels';
 import { type ReplayResultWithEvidence, VERDICT_COUNT_KEYS } from '../../models/replay';
 import { formatCodeSpan, formatPointer, formatProse } from './markdownText';
 import type { ResultChunk } from './types';
-
-const SIDE_LABELS: Record<SchemaSide, string> = { baseline: 'Baseline', candidate: 'Candidate' };
 
 export function formatMarkdownResults(chunk: ResultChunk): string {
   const { results, previousVerdict, scopeCounts } = chunk;
@@ -16,8 +14,8 @@ export function formatMarkdownResults(chunk: ResultChunk): string {
       if (verdict === (index === 0 ? previousVerdict : results[index - 1].verdict)) {
         return formatResult(result);
       }
-      const count = formatCount(scopeCounts[VERDICT_COUNT_KEYS[verdict]]);
-      return `\n### ${VERDICT_LABELS[verdict]} (${count})\n\n${formatResult(result)}`;
+      const count = scopeCounts && formatCount(scopeCounts[VERDICT_COUNT_KEYS[verdict]]);
+      return `\n### ${VERDICT_LABELS[verdict]} (${count ?? 'not checked'})\n\n${formatResult(result)}`;
     })
     .join('');
 }

@@ -22,14 +22,16 @@ const STALE_WARNING =
   '> **This run is stale.** The schemas, the payloads or the keyword settings changed after it.';
 
 export function formatMarkdownHeader(summary: ReportSummary): string {
+  const { kind, headline, details } = summary.outcome;
+  const isChecked = kind !== 'not_checked';
   const blocks = [
     `# Replay report: ${formatProse(summary.projectName)}`,
     ...SCHEMA_SIDES.flatMap(side => formatFailClosedWarning(summary.run, side)),
     ...(summary.isStale ? [STALE_WARNING] : []),
-    `**${formatHeadline(summary.run)}**`,
-    formatCountTable(summary),
+    [`**${headline}.**`, ...details].join(' '),
+    ...(isChecked ? [formatCountTable(summary)] : []),
     `Scope: ${formatScope(summary.scope)}`,
-    ...formatCauses(summary),
+    ...(isChecked ? formatCauses(summary) : []),
     '## Evidence',
     ...(sumCounts(summary.scopeCounts) === 0 ? ['No payload is in this scope.'] : []),
   ];
@@ -61,21 +63,6 @@ function formatFailClosedWarning(run: ReplayRun, side: SchemaSide): string[] {
   return [[`> ${warning}`, '>', ...lines.map(line => `> ${line}`)].join('\n')];
 }
 
-function formatHeadline({ counts, unsupported }: ReplayRun): string {
-  if (unsupported.baseline.length > 0) {
-    return 'Regressions cannot be detected until the baseline schema compiles.';
-  }
-  const parsedCount = sumCounts(counts) - counts.parseError;
-  if (parsedCount === 0) {
-    return 'No payload could be validated.';
-  }
-  const regressions =
-    counts.regression === 0 ? 'No regressions' : formatQuantity(counts.regression, 'regression');
-  const parseErrors =
-    counts.parseError === 0 ? '' : ` ${formatCount(counts.parseError)} more did not parse.`;
-  return `${regressions} in ${formatQuantity(parsedCount, 'payload')}.${parseErrors}`;
-}
-
 function formatCountTable({ run, scope, scopeCounts }: ReportSummary): string {
   const isFiltered = scope.kind !== 'all';
   const columns = isFiltered ? [run.counts, scopeCounts] : [run.counts];
@@ -84,11 +71,7 @@ function formatCountTable({ run, scope, scopeCounts }: ReportSummary): string {
     ['---', ...columns.map(() => '---:')],
     ...VERDICTS.map(verdict => [
       VERDICT_LABELS[verdict],
-      ...columns.map(counts =>
-        verdict === 'regression' && run.unsupported.baseline.length > 0
-          ? 'unknown'
-          : formatCount(counts[VERDICT_COUNT_KEYS[verdict]]),
-      ),
+      ...columns.map(counts => formatCount(counts[VERDICT_COUNT_KEYS[verdict]])),
     ]),
   ];
   return rows.map(cells => `| ${cells.join(' | ')} |`).join('\n');
@@ -113,7 +96,7 @@ function formatCauses({ causes, causeCount }: ReportSummary): string[] {
     ({ payloadCount, instancePattern, message }) =>
       `**${formatQuantity(payloadCount, 'payload')}:** ${formatPointer(instancePattern)} ${formatProse(message)}`,
   );
-  return ['## Causes of regressions', formatPartialList(items, causeCount).join('\n')];
+  return ['## Causes', formatPartialList(items, causeCount).join('\n')];
 }
 
 function formatPartialList(items: string[], totalCount: number): string[] {

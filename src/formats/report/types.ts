@@ -1,6 +1,8 @@
 import type { Verdict } from '../../engine/replay/types';
+import type { Outcome } from '../../models/outcome';
 import type {
   CauseSummary,
+  ChangeSummary,
   ReplayResultWithEvidence,
   ReplayRun,
   VerdictCounts,
@@ -16,11 +18,13 @@ export type ReportSummary = {
   projectName: string;
   generatedAt: string;
   run: ReplayRun;
+  outcome: Outcome;
+  changes: ChangeSummary[];
   isStale: boolean;
   scope: ReportScope;
   /** The verdicts of the results in the scope. `run.counts` covers the whole run. */
   scopeCounts: VerdictCounts;
-  /** The most frequent causes of the regressions in the scope, the most frequent first. */
+  /** The most frequent causes in the scope, the most frequent first. */
   causes: CauseSummary[];
   /** The number of distinct causes in the scope, which can exceed `causes.length`. */
   causeCount: number;
@@ -31,7 +35,8 @@ export type ResultChunk = {
   results: ReplayResultWithEvidence[];
   /** The verdict of the result before this chunk, or null for the first chunk. */
   previousVerdict: Verdict | null;
-  scopeCounts: VerdictCounts;
+  /** Null when nothing was checked, so that the counts are no findings. */
+  scopeCounts: VerdictCounts | null;
 };
 
 /** A report is its header, any number of result chunks, and its footer. */

@@ -5,10 +5,10 @@ import { formatFingerprintPrefix } from '../../Components/formatters/formatFinge
 import { showToast } from '../../Components/Toast';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import { createSafeFileName } from '../../formats/createSafeFileName';
-import { selectCurrentReplay } from '../../store/diff/loadImpact';
 import type { ExplainedCounterexample } from '../../store/diff/types';
 import { useAppSelector } from '../../store/hooks';
 import { addPayload } from '../../store/payloads/addPayload';
+import { selectCurrentReplay } from '../../store/replay/replaySelectors';
 import { useReplay } from '../hooks/useReplay';
 import { useRunAction } from '../hooks/useRunAction';
 import { useWorkspace } from '../hooks/useWorkspace';

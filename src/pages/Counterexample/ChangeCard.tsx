@@ -20,7 +20,7 @@ export function ChangeCard({ diff, entryIndex }: ChangeCardProps): ReactElement 
     impact.status === 'noPayloads' || (impact.status === 'ready' && entryImpact === undefined);
   return (
     <Card>
-      <ChangeButton row={row} />
+      <ChangeButton row={row} impact={entryImpact} />
       {entryImpact && (
         <View style={styles.links}>
           <AffectedPayloadLinks row={row} impact={entryImpact} />

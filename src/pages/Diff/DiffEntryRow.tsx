@@ -28,10 +28,15 @@ export function DiffEntryRow({
   const { row, entryIndex, isFirst, isLast } = item;
   // The banner above the list offers the replay once, for every row.
   const hasImpact = impact.status !== 'needsReplay';
+  const entryImpact = impact.status === 'ready' ? impact.value[entryIndex] : undefined;
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <View style={[isWide && styles.wideRow, isSelected && styles.selected]}>
-        <ChangeButton row={row} style={isWide ? styles.wideChange : hasImpact && styles.change} />
+        <ChangeButton
+          row={row}
+          impact={entryImpact}
+          style={isWide ? styles.wideChange : hasImpact && styles.change}
+        />
         {hasImpact && (
           <View style={[styles.impact, isWide && styles.impactColumn]}>
             <ImpactLine row={row} entryIndex={entryIndex} impact={impact} />

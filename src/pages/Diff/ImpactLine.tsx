@@ -17,7 +17,7 @@ type ImpactLineProps = {
   impact: Exclude<ImpactState, { status: 'needsReplay' }>;
 };
 
-/** As high as a link, so that rows do not move when their impact arrives. */
+/** As high as a link, so that every row has the same height. */
 function Note({
   text,
   color = 'textSecondary',
@@ -59,12 +59,9 @@ export function ImpactLine({ row, entryIndex, impact }: ImpactLineProps): ReactE
   }
   switch (impact.status) {
     case 'failsClosed':
-    case 'error':
       return <Note text="Impact unknown" />;
     case 'noPayloads':
       return renderCounterexampleLink('No payloads yet · See an example');
-    case 'loading':
-      return <Note text="Counting payloads…" />;
     case 'ready': {
       const entryImpact = impact.value[entryIndex];
       return entryImpact === undefined ? (

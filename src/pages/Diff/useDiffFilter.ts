@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import type { FilterChip } from '../../Components/FilterChips';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
+import type { DiffImpact } from '../../models/diffImpact';
 import { selectDiffFilter } from '../../store/diff/diffSlice';
-import type { DiffFilter, DiffImpact } from '../../store/diff/types';
+import type { DiffFilter } from '../../store/diff/types';
 import { useAppSelector } from '../../store/hooks';
 import { DIRECTION_APPEARANCE, DIRECTIONS } from './directionAppearance';
 import { filterEntries } from './listDiffItems';

@@ -4,14 +4,15 @@ import { Card } from '../../Components/Card';
 import { formatRelativeTime } from '../../Components/formatters/formatTime';
 import { formatVerdictCounts } from '../../Components/formatters/formatVerdictCounts';
 import { IconButton } from '../../Components/IconButton';
-import { Tag } from '../../Components/Tag';
 import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
 import { VerdictBar } from '../../Components/VerdictBar';
 import { VerdictCountTags } from '../../Components/VerdictCountTags';
 import { formatQuantity } from '../../models/formatCount';
+import { formatOutcomeSentence } from '../../models/outcome';
 import type { Project } from '../../models/project';
 import { spacing } from '../../theme/metrics';
+import { NO_OUTCOME_TEXT, ProjectOutcome } from './ProjectOutcome';
 
 type ProjectCardProps = { project: Project; onOpen(): void; onOpenMenu(): void };
 
@@ -27,16 +28,17 @@ function describeProject({ payloadCount, lastReplayAt, replayStale }: Project): 
 }
 
 export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): ReactElement {
-  const { name, verdictCounts } = project;
+  const { name, outcome } = project;
   const description = describeProject(project);
-  const outcome = verdictCounts && formatVerdictCounts(verdictCounts);
-  const outcomeText = outcome || 'Not replayed yet';
+  const verdictCounts = outcome?.kind === 'not_checked' ? null : project.verdictCounts;
+  const countText = verdictCounts && formatVerdictCounts(verdictCounts);
+  const outcomeText = outcome === null ? NO_OUTCOME_TEXT : formatOutcomeSentence(outcome);
   return (
     <Card style={styles.card}>
       <View style={styles.card}>
         <Touchable
           feedback="highlight"
-          aria-label={`${name}, ${description}, ${outcomeText}`}
+          aria-label={`${name}, ${description}, ${outcomeText} ${countText ?? ''}`.trimEnd()}
           onPress={onOpen}
           onLongPress={onOpenMenu}
           style={styles.content}
@@ -47,7 +49,8 @@ export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): 
               {description}
             </Text>
           </View>
-          {verdictCounts && outcome ? (
+          <ProjectOutcome project={project} />
+          {verdictCounts && countText !== '' && (
             <>
               {/* On Android, an accessible view inside a button is a second stop. */}
               <View aria-hidden>
@@ -55,8 +58,6 @@ export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): 
               </View>
               <VerdictCountTags counts={verdictCounts} />
             </>
-          ) : (
-            <Tag label={outcomeText} />
           )}
         </Touchable>
         <IconButton

@@ -1,7 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../Components/Card';
-import { formatPointer } from '../../Components/formatters/formatPointer';
 import { Icon } from '../../Components/Icon';
 import { Row } from '../../Components/Row';
 import { SectionHeading } from '../../Components/SectionHeading';
@@ -10,6 +9,7 @@ import { Text } from '../../Components/Text';
 import { encodeCause } from '../../engine/causes/findCauses';
 import type { Cause } from '../../engine/causes/types';
 import { formatCount, formatQuantity } from '../../models/formatCount';
+import { formatCause } from '../../models/labels';
 import type { LatestReplay } from '../../models/workspace';
 import { readCausePayloadIds } from '../../store/replay/readCausePayloadIds';
 import { useRunAction } from '../hooks/useRunAction';
@@ -20,10 +20,6 @@ import { useSetFilter } from './useSetFilter';
 const COLLAPSED_CAUSE_COUNTS = { short: 1, tall: 3 };
 /** In a lower window, three causes would push the whole matrix off the screen. */
 const MIN_TALL_WINDOW_HEIGHT = 640;
-
-function formatCause({ instancePattern, message }: Cause): string {
-  return `${formatPointer(instancePattern)} ${message}`;
-}
 
 function formatExpandLabel({ causes, causeCount }: LatestReplay): string {
   return causes.length < causeCount

@@ -2,74 +2,71 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../Components/Card';
 import { formatRelativeTime } from '../../Components/formatters/formatTime';
+import { OUTCOME_APPEARANCE } from '../../Components/outcomeAppearance';
 import { Row } from '../../Components/Row';
+import { Tag } from '../../Components/Tag';
 import { Text } from '../../Components/Text';
 import { VerdictBar } from '../../Components/VerdictBar';
 import { formatCount } from '../../models/formatCount';
+import { getOutcome } from '../../models/outcome';
 import type { LatestReplay } from '../../models/workspace';
 import { useAppDispatch } from '../../store/hooks';
 import { showLinkedSection, showSchema } from '../../store/navigation/navigationSlice';
-import { readEmptySides } from '../../store/replay/readEmptySides';
 import { spacing } from '../../theme/metrics';
-import { useQuery } from '../hooks/useQuery';
-import { summarizeRun, type RunSummary } from './summarizeRun';
+import { getFollowUp } from './getFollowUp';
 
-const LINK_LABELS = {
-  baseline: 'Edit the baseline',
-  candidate: 'Edit the candidate',
-  diff: 'Review the changes',
-};
-
-function CaveatRow({ message, link }: NonNullable<RunSummary['caveat']>): ReactElement {
+export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay }): ReactElement {
   const dispatch = useAppDispatch();
-  const messageText = (
+  const { kind, headline, details } = getOutcome(run);
+  const followUp = getFollowUp(run);
+  const detailText = details.length > 0 && (
     <Text variant="caption" color="textSecondary">
-      {message}
+      {details.join(' ')}
     </Text>
   );
-  if (link === null) {
-    return <Row>{messageText}</Row>;
-  }
-  return (
-    <Row
-      hasChevron
-      onPress={() =>
-        dispatch(link === 'diff' ? showLinkedSection('diff') : showSchema({ side: link }))
-      }
-    >
-      <View style={styles.caveat}>
-        {messageText}
-        <Text variant="captionStrong" color="accent">
-          {LINK_LABELS[link]}
-        </Text>
-      </View>
-    </Row>
-  );
-}
-
-export function SummaryCard({ replay }: { replay: LatestReplay }): ReactElement {
-  const { run, results } = replay;
-  const { baselineSha, candidateSha } = run;
-  const query = useQuery(readEmptySides, { baselineSha, candidateSha });
-  const { headline, caveat } = summarizeRun(run, query.status === 'ready' ? query.value : null);
   return (
     <Card>
       <View style={styles.summary}>
+        {kind !== 'not_checked' && <Tag {...OUTCOME_APPEARANCE[kind]} />}
         <Text role="heading" variant="title">
           {headline}
         </Text>
-        <Text variant="caption" color="textSecondary" style={styles.caption}>
+        <Text variant="caption" color="textSecondary">
           {`${formatCount(results.length)} replayed ${formatRelativeTime(run.finishedAt)} · informational only`}
         </Text>
-        <VerdictBar counts={run.counts} />
+        {kind !== 'not_checked' && (
+          <View style={styles.bar}>
+            <VerdictBar counts={run.counts} />
+          </View>
+        )}
       </View>
-      {caveat && <CaveatRow {...caveat} />}
+      {followUp === null ? (
+        detailText && <Row>{detailText}</Row>
+      ) : (
+        <Row
+          hasChevron
+          onPress={() =>
+            dispatch(
+              followUp.target === 'diff'
+                ? showLinkedSection('diff')
+                : showSchema({ side: followUp.target }),
+            )
+          }
+        >
+          <View style={styles.followUp}>
+            {detailText}
+            <Text variant="captionStrong" color="accent">
+              {followUp.label}
+            </Text>
+          </View>
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  caption: { marginTop: spacing.xxs, marginBottom: spacing.sm },
-  caveat: { flex: 1, gap: spacing.xxs },
+  summary: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  bar: { marginTop: spacing.xs },
+  followUp: { flex: 1, gap: spacing.xxs },
 });

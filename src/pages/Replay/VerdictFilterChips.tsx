@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FilterChips, type FilterChip } from '../../Components/FilterChips';
 import { VERDICT_APPEARANCE } from '../../Components/verdictAppearance';
 import type { Verdict } from '../../engine/replay/types';
+import { getOutcome } from '../../models/outcome';
 import { VERDICT_COUNT_KEYS, VERDICTS, type ReplayFilter } from '../../models/replay';
 import type { LatestReplay } from '../../models/workspace';
 import { useAppSelector } from '../../store/hooks';
@@ -22,13 +23,18 @@ function getChipValue(filter: ReplayFilter): ChipValue | null {
 export function VerdictFilterChips({ replay }: { replay: LatestReplay }): ReactElement {
   const filter = useAppSelector(selectReplayFilter);
   const setFilter = useSetFilter();
+  // Without a check, the verdicts follow from the schema alone, so their counts are no findings.
+  const isChecked = getOutcome(replay.run).kind !== 'not_checked';
   const chips: FilterChip<ChipValue>[] = [
     { value: 'all', label: 'All', count: replay.results.length },
     ...VERDICTS.map(verdict => ({
       value: verdict,
       label: VERDICT_APPEARANCE[verdict].label,
       tone: VERDICT_APPEARANCE[verdict].tone,
-      count: replay.run.counts[VERDICT_COUNT_KEYS[verdict]],
+      count:
+        isChecked || verdict === 'parse_error'
+          ? replay.run.counts[VERDICT_COUNT_KEYS[verdict]]
+          : undefined,
     })),
   ];
   return (

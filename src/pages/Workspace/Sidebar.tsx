@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../Components/Icon';
+import { getOutcomeAppearance } from '../../Components/outcomeAppearance';
 import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
 import { useAppDispatch } from '../../store/hooks';
@@ -22,11 +23,10 @@ export function Sidebar({ section }: { section: Section }): ReactElement {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const { isSplit, isShort, hasLargeText } = useLayout();
-  const { project, payloads, replay, snapshots } = useWorkspace();
+  const { project, payloads, snapshots } = useWorkspace();
   const counts: Partial<Record<Section, SectionCount>> = {
     corpus: { value: payloads.length, noun: 'payload' },
     diff: { value: useDiffCount() ?? 0, noun: 'change' },
-    replay: { value: replay?.run.counts.regression ?? 0, noun: 'regression', isAlert: true },
     snapshots: { value: snapshots.length, noun: 'snapshot' },
   };
   const width = hasLargeText ? WIDTHS.largeText : WIDTHS[isSplit ? 'wide' : 'regular'];
@@ -79,6 +79,7 @@ export function Sidebar({ section }: { section: Section }): ReactElement {
               section={item}
               isSelected={item === section}
               count={counts[item]}
+              status={item === 'replay' ? getOutcomeAppearance(project) : undefined}
             />
           ))}
         </View>

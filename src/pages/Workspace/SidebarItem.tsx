@@ -9,15 +9,26 @@ import { showSection } from '../../store/navigation/navigationSlice';
 import type { Section } from '../../store/navigation/types';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radii, spacing } from '../../theme/metrics';
+import type { Tone } from '../../theme/tones';
 import { DraftDot } from '../Drafts/DraftDot';
 import { useUnsavedSections } from '../Drafts/useUnsavedSections';
 import { SECTIONS } from './sections';
 
-export type SectionCount = { value: number; noun: string; isAlert?: boolean };
+export type SectionCount = { value: number; noun: string };
 
-type SidebarItemProps = { section: Section; isSelected: boolean; count?: SectionCount };
+type SidebarItemProps = {
+  section: Section;
+  isSelected: boolean;
+  count?: SectionCount;
+  status?: { label: string; tone: Tone };
+};
 
-export function SidebarItem({ section, isSelected, count }: SidebarItemProps): ReactElement {
+export function SidebarItem({
+  section,
+  isSelected,
+  count,
+  status,
+}: SidebarItemProps): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { label, icon } = SECTIONS[section];
@@ -26,6 +37,7 @@ export function SidebarItem({ section, isSelected, count }: SidebarItemProps): R
   const isUnsaved = useUnsavedSections().includes(section);
   const hints = [
     hasCount && formatQuantity(count.value, count.noun),
+    status?.label,
     isUnsaved && 'Unsaved changes',
   ];
   return (
@@ -43,8 +55,8 @@ export function SidebarItem({ section, isSelected, count }: SidebarItemProps): R
         {label}
       </Text>
       {isUnsaved && <DraftDot />}
-      {hasCount && count.isAlert && <Tag tone="danger" label={formatCount(count.value)} />}
-      {hasCount && !count.isAlert && (
+      {status && <Tag label={status.label} tone={status.tone} />}
+      {hasCount && (
         <Text variant="captionMedium" color="textSecondary" hasTabularFigures>
           {formatCount(count.value)}
         </Text>

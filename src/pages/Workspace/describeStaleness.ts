@@ -8,6 +8,9 @@ export function describeStaleness(workspace: Workspace): string | null {
     return null;
   }
   const { run, results } = replay;
+  if (run.findings.changeCounts === null) {
+    return 'An earlier version of Schemaproof ran the last replay.';
+  }
   const replayedHashes = new Map(results.map(result => [result.payloadId, result.payloadSha]));
   const hasChanged = {
     baseline: schemas.baseline.sha256 !== run.baselineSha,

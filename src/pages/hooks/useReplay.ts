@@ -1,10 +1,11 @@
 import { announceMessage } from '../../Components/announceMessage';
-import { formatVerdictCounts } from '../../Components/formatters/formatVerdictCounts';
 import { showToast } from '../../Components/Toast';
+import { formatOutcomeSentence } from '../../models/outcome';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { cancelReplay } from '../../store/jobs/cancelJob';
 import { selectReplayJob } from '../../store/jobs/jobsSlice';
 import { selectLocation } from '../../store/navigation/navigationSlice';
+import { selectProjectOutcome } from '../../store/projects/projectsSlice';
 import { runReplay } from '../../store/replay/runReplay';
 import { useDraftPrompt } from '../Drafts/useDraftPrompt';
 import { useRunAction } from './useRunAction';
@@ -27,16 +28,17 @@ export function useReplay(onStart?: () => void): ReplayControls {
   async function replayAndReport(): Promise<void> {
     onStart?.();
     const result = await runAction(runReplay({ projectId }));
-    if (!result.ok) {
+    const outcome = selectProjectOutcome(store.getState(), projectId);
+    if (!result.ok || !outcome) {
       return;
     }
-    const message = `Replay finished: ${formatVerdictCounts(result.value) || 'no payloads'}`;
+    const message = formatOutcomeSentence(outcome);
     const location = selectLocation(store.getState());
     const isProjectOpen = location.screen === 'workspace' && location.projectId === projectId;
     if (isProjectOpen && location.section === 'replay') {
       announceMessage(message);
     } else {
-      showToast(message);
+      showToast(message, outcome.kind === 'compatible' ? 'success' : 'warning');
     }
   }
 

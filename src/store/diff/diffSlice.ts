@@ -5,24 +5,21 @@ import {
   forgetProject,
   startLoadingWorkspace,
 } from '../workspace/workspaceSlice';
-import type { DiffFilter, DiffImpact, FormattedDiff } from './types';
+import type { DiffFilter, FormattedDiff } from './types';
 
 const MAX_CACHED_DIFF_COUNT = 4;
 
 type CachedDiff = { diffKey: string; loadState: LoadState<FormattedDiff> };
 
-type CachedImpact = { runId: string; loadState: LoadState<DiffImpact> };
-
 type DiffState = {
   /** By `getSchemaPairKey`, the oldest first. */
   diffs: CachedDiff[];
-  impact: CachedImpact | null;
   filter: DiffFilter;
   /** The first visible item when the list was last left. `listKey` identifies its contents. */
   scrollPosition: { listKey: string; itemIndex: number; viewOffset: number } | null;
 };
 
-const initialState: DiffState = { diffs: [], impact: null, filter: 'all', scrollPosition: null };
+const initialState: DiffState = { diffs: [], filter: 'all', scrollPosition: null };
 
 // Results are frozen so that Immer does not walk thousands of rows. A result that is no longer
 // awaited is dropped.
@@ -41,14 +38,6 @@ export const diffSlice = createSlice({
         diff.diffKey === payload.diffKey ? freeze(payload) : diff,
       );
     },
-    startLoadingImpact(state, { payload: runId }: PayloadAction<string>) {
-      state.impact = { runId, loadState: { status: 'loading' } };
-    },
-    setImpact(state, { payload }: PayloadAction<CachedImpact>) {
-      if (state.impact?.runId === payload.runId) {
-        state.impact = freeze(payload);
-      }
-    },
     setDiffFilter(state, { payload: filter }: PayloadAction<DiffFilter>) {
       state.filter = filter;
     },
@@ -63,21 +52,12 @@ export const diffSlice = createSlice({
   selectors: {
     selectDiffState: (state, diffKey: string) =>
       state.diffs.find(diff => diff.diffKey === diffKey)?.loadState,
-    selectImpactState: ({ impact }, runId: string) =>
-      impact?.runId === runId ? impact.loadState : undefined,
     selectDiffFilter: state => state.filter,
     selectDiffScrollPosition: state => state.scrollPosition,
   },
 });
 
-export const {
-  setDiff,
-  setDiffFilter,
-  setDiffScrollPosition,
-  setImpact,
-  startLoadingDiff,
-  startLoadingImpact,
-} = diffSlice.actions;
+export const { setDiff, setDiffFilter, setDiffScrollPosition, startLoadingDiff } =
+  diffSlice.actions;
 
-export const { selectDiffFilter, selectDiffScrollPosition, selectDiffState, selectImpactState } =
-  diffSlice.selectors;
+export const { selectDiffFilter, selectDiffScrollPosition, selectDiffState } = diffSlice.selectors;

@@ -5,12 +5,10 @@ import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaSide } from '../../engine/schema/types';
 
 /** The index of a row is the `entryIndex` that impacts and counterexamples refer to. */
-export type FormattedDiff = Omit<SchemaDiff, 'entries'> & { rows: DiffRow[] };
-
-export type EntryImpact = { brokenPayloadIds: string[]; recoveredPayloadIds: string[] };
-
-/** By entry index. An entry that changes no verdict is absent. */
-export type DiffImpact = Partial<Record<number, EntryImpact>>;
+export type FormattedDiff = Omit<SchemaDiff, 'entries'> & {
+  rows: DiffRow[];
+  isCandidateEmpty: boolean;
+};
 
 /** `affecting` selects the entries that break or recover a payload. */
 export type DiffFilter = 'all' | 'affecting' | DiffDirection;

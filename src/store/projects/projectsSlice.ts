@@ -10,8 +10,12 @@ export const projectsSlice = createSlice({
   reducers: {
     setProjectList: (_state, { payload }: PayloadAction<LoadState<Project[]>>) => payload,
   },
-  selectors: { selectProjectListState: state => state },
+  selectors: {
+    selectProjectListState: state => state,
+    selectProjectOutcome: (state, projectId: string) =>
+      state.status === 'ready' ? state.value.find(({ id }) => id === projectId)?.outcome : null,
+  },
 });
 
 export const { setProjectList } = projectsSlice.actions;
-export const { selectProjectListState } = projectsSlice.selectors;
+export const { selectProjectListState, selectProjectOutcome } = projectsSlice.selectors;

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { filterResults } from '../../models/replay';
+import type { LatestReplay } from '../../models/workspace';
 import type { RootState } from '../types';
 import { selectWorkspace } from '../workspace/workspaceSlice';
 import { selectReplayFilter } from './replaySlice';
@@ -9,3 +10,9 @@ export const selectFilteredResults = createSelector(
   [(state: RootState) => selectWorkspace(state)?.replay?.results, selectReplayFilter],
   (results, filter) => filterResults(results ?? [], filter),
 );
+
+/** The latest replay of the open project, unless it is stale. */
+export function selectCurrentReplay(state: RootState): LatestReplay | null {
+  const workspace = selectWorkspace(state);
+  return workspace === null || workspace.project.replayStale ? null : workspace.replay;
+}

@@ -1,4 +1,6 @@
+import { readContents } from '../../database/contentRepository';
 import { readEvidenceChunks } from '../../database/replayResultRepository';
+import { hasNumericToken } from '../../formats/report/maskPayloadText';
 import { REPORT_FORMATTERS } from '../../formats/report/reportFormatters';
 import type { ThunkContext } from '../createThunkContext';
 import type { Report } from './readReport';
@@ -6,7 +8,7 @@ import type { Report } from './readReport';
 /** Yields the report in bounded pieces, each with the number of results written so far. */
 export async function* generateReportText(
   { database, engineWorker }: ThunkContext,
-  { format, runAddress, summary, results }: Report,
+  { format, runAddress, summary, results, declaredNames }: Report,
 ): AsyncGenerator<{ text: string; completedCount: number }> {
   const formatter = REPORT_FORMATTERS[format];
   let completedCount = 0;
@@ -15,9 +17,19 @@ export async function* generateReportText(
     const chunk = {
       results: chunkResults,
       previousVerdict: completedCount === 0 ? null : results[completedCount - 1].verdict,
-      scopeCounts: summary.scopeCounts,
+      scopeCounts: summary.outcome.kind === 'not_checked' ? null : summary.scopeCounts,
     };
-    const text = await engineWorker.runTask('formatReportResults', { format, chunk });
+    const shas = chunkResults
+      .filter(({ errors }) => hasNumericToken(errors))
+      .map(result => result.payloadSha);
+    const contents = await readContents(database, shas);
+    const payloads = shas.map((sha256, index) => ({ sha256, bytes: contents[index] }));
+    const text = await engineWorker.runTask('formatReportResults', {
+      format,
+      chunk,
+      payloads,
+      declaredNames,
+    });
     completedCount += chunkResults.length;
     yield { text, completedCount };
   }

@@ -1,11 +1,18 @@
 import { readProject } from '../../database/projectRepository';
 import { listCauses } from '../../database/replayCauseRepository';
 import { listReplayResults } from '../../database/replayResultRepository';
-import { readLatestReplayRun, type RunAddress } from '../../database/replayRunRepository';
+import {
+  listRunChanges,
+  readLatestReplayRun,
+  type RunAddress,
+} from '../../database/replayRunRepository';
 import { createSafeFileName } from '../../formats/createSafeFileName';
+import { maskCause } from '../../formats/report/maskPayloadText';
 import { REPORT_FORMATTERS } from '../../formats/report/reportFormatters';
-import type { ReportFormat, ReportSummary } from '../../formats/report/types';
+import type { ReportFormat, ReportScope, ReportSummary } from '../../formats/report/types';
 import { FailureError } from '../../models/failure';
+import { formatCause } from '../../models/labels';
+import { getOutcome } from '../../models/outcome';
 import {
   countVerdicts,
   filterResults,
@@ -13,6 +20,7 @@ import {
   type ReplayResult,
 } from '../../models/replay';
 import type { ThunkContext } from '../createThunkContext';
+import { readSchemaPair } from '../schemas/readSchemaPair';
 
 const MAX_CAUSE_COUNTS: Record<ReportFormat, number> = { markdown: 50, json: 1000 };
 
@@ -24,15 +32,26 @@ export type Report = {
   runAddress: RunAddress;
   summary: ReportSummary;
   results: ReplayResult[];
+  /** The member names that the report shows although they are not plain words. */
+  declaredNames: string[];
 };
 
 export function getReportFileName(projectName: string, format: ReportFormat): string {
   return `${createSafeFileName(projectName)}-report.${REPORT_FORMATTERS[format].fileExtension}`;
 }
 
+/** The label of a cause can name a member of a payload, so it is built again from the masked one. */
+function getScope(filter: ReplayFilter, declaredNames: ReadonlySet<string>): ReportScope {
+  if (filter.kind !== 'payloads') {
+    return filter;
+  }
+  const { cause, label } = filter;
+  return { kind: 'payloads', label: cause ? formatCause(maskCause(cause, declaredNames)) : label };
+}
+
 /** Call it while holding the cleanup lock, which keeps the run when a new one replaces it. */
 export async function readReport(
-  { clock, database }: ThunkContext,
+  { clock, database, engineWorker }: ThunkContext,
   { projectId, format, filter }: ReportRequest,
 ): Promise<Report> {
   // Both queries are queued together, so no replay can be published between them.
@@ -46,14 +65,22 @@ export async function readReport(
   const runAddress = { projectId, runId: run.id };
   const results = filterResults(await listReplayResults(database, runAddress), filter);
   const payloadIds = results.map(result => result.payloadId);
+  const schemas = await readSchemaPair(database, run);
+  const declaredNames = await engineWorker.runTask('listReportableNames', schemas);
+  const declaredNameSet = new Set(declaredNames);
+  const maxCount = MAX_CAUSE_COUNTS[format];
+  const { causes, causeCount } = await listCauses(database, runAddress, { payloadIds, maxCount });
   const summary: ReportSummary = {
     projectName: project.name,
     generatedAt: clock.getIsoTimestamp(),
     run,
+    outcome: getOutcome(run),
+    changes: await listRunChanges(database, runAddress),
     isStale: project.replayStale,
-    scope: filter.kind === 'payloads' ? { kind: 'payloads', label: filter.label } : filter,
+    scope: getScope(filter, declaredNameSet),
     scopeCounts: countVerdicts(results.map(result => result.verdict)),
-    ...(await listCauses(database, runAddress, { payloadIds, maxCount: MAX_CAUSE_COUNTS[format] })),
+    causes: causes.map(cause => maskCause(cause, declaredNameSet)),
+    causeCount,
   };
-  return { format, runAddress, summary, results };
+  return { format, runAddress, summary, results, declaredNames };
 }

@@ -1,5 +1,6 @@
 import { getRequiredRow } from '../../database/createDatabase';
 import { buildMarkReplayStale, buildUpdateSchemaOptions } from '../../database/projectRepository';
+import { buildUpdateResultNames } from '../../database/replayResultRepository';
 import { buildSetSchema } from '../../database/schemaRepository';
 import {
   buildReplaceCorpus,
@@ -32,6 +33,7 @@ export const restoreSnapshot = createActionThunk(
         [
           ...(needsBackup ? await buildCurrentSnapshot(api.extra, projectId, BACKUP_LABEL) : []),
           ...buildReplaceCorpus({ projectId, snapshotId }),
+          buildUpdateResultNames(projectId),
           buildSetSchema(projectId, 'baseline', { sha256: restored.baselineSha, updatedAt }),
           buildSetSchema(projectId, 'candidate', { sha256: restored.candidateSha, updatedAt }),
           buildUpdateSchemaOptions(projectId, restored.schemaOptions),

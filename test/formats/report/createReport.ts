@@ -1,4 +1,5 @@
 import { REPORT_FORMATTERS } from '../../../src/formats/report/reportFormatters';
+import { getOutcome } from '../../../src/models/outcome';
 import { countVerdicts } from '../../../src/models/replay';
 
 export const PAYLOAD_SHA = 'a'.repeat(64);
@@ -31,7 +32,16 @@ export function createResult(overrides = {}) {
 /** Formats a whole report, with each result in a chunk of its own. */
 export function createReport(format, { results = [createResult()], run = {}, ...overrides } = {}) {
   const scopeCounts = countVerdicts(results.map(result => result.verdict));
+  const unsupported = run.unsupported ?? { baseline: [], candidate: [] };
+  const findings = {
+    failClosedSides: Object.keys(unsupported).filter(side => unsupported[side].length > 0),
+    isCandidateEmpty: false,
+    changeCounts: { breaking: 0, unexercised: 0, review: 0, safe: 1 },
+    newlyFailingCount: 0,
+  };
   const summary = {
+    outcome: getOutcome({ counts: run.counts ?? scopeCounts, findings }),
+    changes: [],
     projectName: 'Orders',
     generatedAt: '2026-03-01T10:05:00.000Z',
     isStale: false,
@@ -44,7 +54,7 @@ export function createReport(format, { results = [createResult()], run = {}, ...
       baselineSha: BASELINE_SHA,
       candidateSha: CANDIDATE_SHA,
       schemaOptions: { profile: 'subset', annotationKeywords: [] },
-      unsupported: { baseline: [], candidate: [] },
+      unsupported,
       counts: scopeCounts,
       ...run,
     },

@@ -18,7 +18,7 @@ test('a report has the counts, then the causes, then the evidence, then the run'
 
   expect(report).toBe(`# Replay report: Orders
 
-**1 regression in 2 payloads.**
+**1 payload would break.**
 
 | Verdict | Payloads |
 | --- | ---: |
@@ -30,7 +30,7 @@ test('a report has the counts, then the causes, then the evidence, then the run'
 
 Scope: all verdicts
 
-## Causes of regressions
+## Causes
 
 - **1 payload:** \`/amount\` must be > 0
 
@@ -74,13 +74,14 @@ test('a baseline that fails closed never reads as having no regressions', () => 
   });
 
   expect(report).not.toMatch(/(no|0) regressions/i);
-  expect(report).toContain('| Regression | unknown |');
+  expect(report).toContain('**Not checked: the baseline fails closed.**');
+  expect(report).not.toContain('| Regression |');
 });
 
 test('a corpus of parse errors never reads as having no regressions', () => {
   const results = [createResult({ verdict: 'parse_error', errors: [] })];
 
-  expect(createReport('markdown', { results })).toContain('**No payload could be validated.**');
+  expect(createReport('markdown', { results })).toContain('**No payload is valid JSON.**');
 });
 
 test('a stale run is reported before the counts', () => {

@@ -1,0 +1,71 @@
+import { isInPlaceSelector } from '../impact/listSelectedKeys';
+import { isJsonObject } from '../json/isJsonObject';
+import { getKeywordValue } from '../schema/document/getKeywordValue';
+import type { ComparisonGraph } from './compareSchemas';
+import type { PairEdge, SchemaPairNode } from './graph/types';
+
+type PairLister = (pair: SchemaPairNode) => SchemaPairNode[];
+
+function listReachablePairs(starts: SchemaPairNode[], listNextPairs: PairLister): SchemaPairNode[] {
+  // Iterating a Set also visits the entries that are added meanwhile.
+  const pairs = new Set(starts);
+  pairs.forEach(pair => listNextPairs(pair).forEach(nextPair => pairs.add(nextPair)));
+  return Array.from(pairs);
+}
+
+function listInPlaceEdges(pair: SchemaPairNode): PairEdge[] {
+  return pair.edges.filter(edge => isInPlaceSelector(edge.selector));
+}
+
+/** The lister returns the pairs that describe the same object as its argument, and the argument. */
+function createObjectPartLister(pairs: SchemaPairNode[]): PairLister {
+  const parents = new Map(pairs.map(pair => [pair, [] as SchemaPairNode[]]));
+  pairs.forEach(pair =>
+    listInPlaceEdges(pair).forEach(edge => parents.get(edge.target)?.push(pair)),
+  );
+  return start => {
+    const ancestors = listReachablePairs([start], pair => parents.get(pair) ?? []);
+    // The other branches of an enclosing union describe other objects.
+    return listReachablePairs(ancestors, pair =>
+      listInPlaceEdges(pair)
+        .filter(edge => pair === start || edge.combiningKeyword === null)
+        .map(edge => edge.target),
+    );
+  };
+}
+
+function isKnownToBaseline(pair: SchemaPairNode, name: string): boolean {
+  const requiredNames = getKeywordValue(pair.nodes.baseline, 'required');
+  return (
+    (Array.isArray(requiredNames) && requiredNames.includes(name)) ||
+    pair.edges.some(({ selector, slots, nodes }) => {
+      const selectsName =
+        (selector.kind === 'member' && selector.name === name) ||
+        (selector.kind === 'members' && selector.pattern !== null && selector.matchesName(name));
+      const { schema } = nodes.baseline;
+      const isConstrained = isJsonObject(schema) && Object.keys(schema).length > 0;
+      return selectsName && (slots.baseline.value !== undefined || isConstrained);
+    })
+  );
+}
+
+/**
+ * Returns the indexes of the entries that declare a property of which the baseline says nothing.
+ * Declaring one that another part of the object has, such as an `allOf` sibling, narrows it instead.
+ */
+export function findNewPropertyEntries({ pairs, entryIndexes }: ComparisonGraph): Set<number> {
+  const listObjectParts = createObjectPartLister(pairs);
+  const isNewByIndex = new Map<number, boolean>();
+  for (const pair of pairs) {
+    for (const { change, selector, nodes } of pair.edges) {
+      const index = change === null ? undefined : entryIndexes.get(change);
+      if (index !== undefined && selector.kind === 'member') {
+        const isNew =
+          nodes.candidate.schema !== false &&
+          !listObjectParts(pair).some(part => isKnownToBaseline(part, selector.name));
+        isNewByIndex.set(index, isNew && isNewByIndex.get(index) !== false);
+      }
+    }
+  }
+  return new Set(Array.from(isNewByIndex.keys()).filter(index => isNewByIndex.get(index)));
+}

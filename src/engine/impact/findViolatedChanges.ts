@@ -1,0 +1,79 @@
+import { POSITIVE } from '../diff/effects';
+import type { Change, PairEdge, ValueChange } from '../diff/graph/types';
+import {
+  createDisagreementQueue,
+  type Disagreement,
+  failsChange,
+  failsCombiningKeyword,
+  listInnerDisagreements,
+  listSelectedValues,
+} from './disagreements';
+import {
+  findResponsibleChanges,
+  listFailedChanges,
+  type ListedPairs,
+  listRelevantEdges,
+} from './findResponsibleChanges';
+
+/** A value that fails both versions of an edited keyword has no new error. */
+function failsOnBaseline(failure: Disagreement, change: ValueChange): boolean {
+  return failsChange({ ...failure, rejectingSide: 'baseline' }, change);
+}
+
+/** True when the edge leads to the union branch whose errors the candidate's evidence shows. */
+function isReportedBranch({ evaluators, instance }: Disagreement, edge: PairEdge): boolean {
+  const { errors } = evaluators.candidate.validator.findErrors(
+    instance,
+    edge.slots.candidate.owner,
+  );
+  return errors.some(error => {
+    for (let union = error.union; union !== null; union = union.enclosingUnion) {
+      if (union.branches[union.selectedIndex]?.node === edge.nodes.candidate) {
+        return true;
+      }
+    }
+    return false;
+  });
+}
+
+/** Lists the values that the edge's subschemas reject on both sides, which fails the parent too. */
+function listSharedFailures(outer: Disagreement, edge: PairEdge): Disagreement[] {
+  const { baseline, candidate } = outer.evaluators;
+  const isDecisive =
+    edge.combiningKeyword === null
+      ? edge.getPolarity() === POSITIVE
+      : isReportedBranch(outer, edge);
+  return (isDecisive ? listSelectedValues(outer, edge) : [])
+    .filter(instance => !candidate.isValid(edge.nodes.candidate, instance))
+    .filter(instance => !baseline.isValid(edge.nodes.baseline, instance))
+    .map(instance => ({ ...outer, pair: edge.target, instance }));
+}
+
+/**
+ * Finds the changes that an instance violates although the baseline rejects it too. It descends
+ * where both sides fail, until it reaches values that only the candidate rejects.
+ */
+export function findViolatedChanges(root: Disagreement, listedPairs: ListedPairs): Set<Change> {
+  const changes = new Set<Change>();
+  const disagreements: Disagreement[] = [];
+  const { queue, enqueue } = createDisagreementQueue([root]);
+  for (let index = 0; index < queue.length; index++) {
+    const failure = queue[index];
+    listFailedChanges(failure)
+      .filter(change => !failsOnBaseline(failure, change))
+      .forEach(change => changes.add(change));
+    for (const edge of listRelevantEdges(failure, failure.pair)) {
+      if (!failsCombiningKeyword(failure, edge)) {
+        continue;
+      }
+      const inner = listInnerDisagreements(failure, edge);
+      if (edge.change !== null && inner.length > 0) {
+        changes.add(edge.change);
+      }
+      inner.forEach(disagreement => disagreements.push(disagreement));
+      listSharedFailures(failure, edge).forEach(enqueue);
+    }
+  }
+  findResponsibleChanges(disagreements, listedPairs).forEach(change => changes.add(change));
+  return changes;
+}

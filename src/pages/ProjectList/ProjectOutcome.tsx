@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../Components/Icon';
+import { getOutcomeAppearance } from '../../Components/outcomeAppearance';
+import { Tag } from '../../Components/Tag';
+import { Text } from '../../Components/Text';
+import type { Project } from '../../models/project';
+import { spacing } from '../../theme/metrics';
+import { TONES } from '../../theme/tones';
+
+export const NO_OUTCOME_TEXT = 'Not replayed yet';
+
+export function ProjectOutcome({ project }: { project: Project }): ReactElement {
+  const { outcome, replayStale } = project;
+  const appearance = getOutcomeAppearance(project);
+  if (outcome === null || appearance === undefined) {
+    return <Tag label={NO_OUTCOME_TEXT} />;
+  }
+  return (
+    <View style={styles.row}>
+      <Icon name={appearance.icon} size={20} color={TONES[appearance.tone].foreground} />
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" color={replayStale ? 'textSecondary' : 'text'}>
+          {outcome.headline}
+        </Text>
+        {outcome.details.length > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {outcome.details.join(' ')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  texts: { flex: 1 },
+});

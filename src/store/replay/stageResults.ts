@@ -1,0 +1,72 @@
+import { readContentChunks } from '../../database/contentRepository';
+import { buildInsertCause } from '../../database/replayCauseRepository';
+import { buildInsertReplayResult } from '../../database/replayResultRepository';
+import type { RunAddress } from '../../database/replayRunRepository';
+import type { Payload } from '../../models/payload';
+import type { ReplayResult } from '../../models/replay';
+import type { EngineWorker } from '../../services/EngineWorker';
+import type { ThunkContext } from '../createThunkContext';
+import { mapInWorker } from '../jobs/mapInWorker';
+import type { Job } from '../jobs/runJob';
+
+type ReplayedPayload = { result: ReplayResult; evidenceJson: string; encodedCauses: string[] };
+
+/** Answers for a prefix of `chunk`. The replayer and the diff of `schemaPairKey` are prepared. */
+async function replayChunk(
+  engineWorker: EngineWorker,
+  schemaPairKey: string,
+  chunk: (Payload & { bytes: Uint8Array })[],
+): Promise<ReplayedPayload[]> {
+  const payloads = chunk.map(({ bytes, inspection }) => ({ bytes, inspection }));
+  const replays = await engineWorker.runTask('replayPayloads', {
+    replayerKey: schemaPairKey,
+    payloads,
+  });
+  const affectedIndexes = replays.flatMap(({ verdict }, index) =>
+    verdict === 'stable' || verdict === 'parse_error' ? [] : index,
+  );
+  const impacts = await engineWorker.runTask('findPayloadImpacts', {
+    diffKey: schemaPairKey,
+    payloads: affectedIndexes.map(index => payloads[index]),
+  });
+  const impactsByIndex = new Map(affectedIndexes.map((index, rank) => [index, impacts[rank]]));
+  return replays.map(
+    ({ baselineValid, candidateValid, verdict, evidenceJson, encodedCauses }, index) => {
+      const { id: payloadId, fileName, sha256: payloadSha } = chunk[index];
+      const entryIndexes = impactsByIndex.get(index) ?? [];
+      const result = {
+        payloadId,
+        fileName,
+        payloadSha,
+        baselineValid,
+        candidateValid,
+        verdict,
+        entryIndexes,
+      };
+      return { result, evidenceJson, encodedCauses };
+    },
+  );
+}
+
+/** Replays `run.payloads` and stores their results and causes under the staged run. */
+export async function stageResults(
+  { database, engineWorker }: ThunkContext,
+  job: Job,
+  run: RunAddress & { schemaPairKey: string; payloads: Payload[] },
+): Promise<ReplayResult[]> {
+  const results: ReplayResult[] = [];
+  const replayedChunks = mapInWorker(readContentChunks(database, run.payloads), chunk =>
+    replayChunk(engineWorker, run.schemaPairKey, chunk),
+  );
+  for await (const replayedChunk of replayedChunks) {
+    replayedChunk.forEach(({ output }) => results.push(output.result));
+    job.reportProgress(results.length, run.payloads.length);
+    await database.runBatch(
+      replayedChunk.flatMap(({ output: { result, evidenceJson, encodedCauses } }) => [
+        buildInsertReplayResult(run, result, evidenceJson),
+        ...encodedCauses.map(cause => buildInsertCause(run, result.payloadId, cause)),
+      ]),
+    );
+  }
+  return results;
+}

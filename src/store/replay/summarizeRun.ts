@@ -1,0 +1,49 @@
+import type { DiffRow } from '../../engine/diff/formatDiffRow';
+import { getObservedSeverity } from '../../engine/diff/listSeverities';
+import type { Severity } from '../../engine/diff/types';
+import { getDiffImpact } from '../../models/diffImpact';
+import {
+  type ChangeCounts,
+  type ChangeSummary,
+  countVerdicts,
+  type ReplayResult,
+  type ReplayRun,
+} from '../../models/replay';
+import type { FormattedDiff } from '../diff/types';
+
+function summarizeChanges(rows: DiffRow[], results: ReplayResult[]): ChangeSummary[] {
+  const impact = getDiffImpact(results);
+  return rows.map(({ severity, direction, pointer, keyword, key }, entryIndex) => {
+    const payloadCount = impact[entryIndex]?.brokenPayloadIds.length ?? 0;
+    const observedSeverity = getObservedSeverity(severity, payloadCount);
+    return { severity: observedSeverity, direction, pointer, keyword, key, payloadCount };
+  });
+}
+
+function countChanges(changes: ChangeSummary[]): ChangeCounts {
+  const listChanges = (severity: Severity): ChangeSummary[] =>
+    changes.filter(change => change.severity === severity);
+  return {
+    breaking: listChanges('breaking').length,
+    unexercised: listChanges('breaking').filter(change => change.payloadCount === 0).length,
+    review: listChanges('review').length,
+    safe: listChanges('safe').length,
+  };
+}
+
+/** What is stored with a run, so that its outcome needs neither its results nor a new diff. */
+export function summarizeRun(
+  { rows, failClosedSides, isCandidateEmpty }: FormattedDiff,
+  results: ReplayResult[],
+): Pick<ReplayRun, 'counts' | 'findings'> & { changes: ChangeSummary[] } {
+  const changes = summarizeChanges(rows, results);
+  const changeCounts = countChanges(changes);
+  const newlyFailingCount = results.filter(
+    ({ verdict, entryIndexes }) => verdict === 'still_failing' && entryIndexes.length > 0,
+  ).length;
+  return {
+    counts: countVerdicts(results.map(result => result.verdict)),
+    findings: { failClosedSides, isCandidateEmpty, changeCounts, newlyFailingCount },
+    changes,
+  };
+}

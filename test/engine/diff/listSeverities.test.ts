@@ -1,0 +1,60 @@
+import { compareSchemas } from '../../../src/engine/diff/compareSchemas';
+import { listSeverities } from '../../../src/engine/diff/listSeverities';
+import { createPair } from './schemaPairs';
+
+const TEXT = { type: 'string' };
+const CLOSED = { additionalProperties: false };
+
+test.each([
+  ['a tightening', { maxLength: 5 }, { maxLength: 3 }, ['breaking']],
+  ['a loosening', { maxLength: 3 }, { maxLength: 5 }, ['safe']],
+  ['an edited pattern', { pattern: 'a' }, { pattern: 'b' }, ['review']],
+  ['an added enum value', { enum: ['a'] }, { enum: ['a', 'b'] }, ['safe']],
+  ['an optional property on an open object', {}, { properties: { a: TEXT } }, ['safe']],
+  [
+    'an optional property on a closed object',
+    CLOSED,
+    { ...CLOSED, properties: { a: TEXT } },
+    ['safe'],
+  ],
+  ['a property removed from an open object', { properties: { a: TEXT } }, {}, ['review']],
+  [
+    'a property removed from a closed object',
+    { ...CLOSED, properties: { a: TEXT } },
+    CLOSED,
+    ['breaking'],
+  ],
+  ['a required property', {}, { required: ['a'], properties: { a: TEXT } }, ['breaking', 'safe']],
+  ['a forbidden property', {}, { properties: { a: false } }, ['breaking']],
+  [
+    'a type for a name that was required',
+    { required: ['a'] },
+    { required: ['a'], properties: { a: TEXT } },
+    ['breaking'],
+  ],
+  [
+    'a narrower member of a map',
+    { additionalProperties: TEXT },
+    { additionalProperties: TEXT, properties: { a: { ...TEXT, maxLength: 1 } } },
+    ['breaking'],
+  ],
+  [
+    'a property that narrows that of an allOf sibling',
+    { allOf: [{ properties: { a: TEXT } }, { type: 'object' }] },
+    { allOf: [{ properties: { a: TEXT } }, { type: 'object', properties: { a: { const: 'x' } } }] },
+    ['breaking'],
+  ],
+  [
+    'a property that only another union branch has',
+    { anyOf: [{ required: ['x'], properties: { a: TEXT } }, { required: ['y'] }] },
+    {
+      anyOf: [
+        { required: ['x'], properties: { a: TEXT } },
+        { required: ['y'], properties: { a: TEXT } },
+      ],
+    },
+    ['safe'],
+  ],
+])('the severity of %s', (_name, baseline, candidate, expected) => {
+  expect(listSeverities(compareSchemas(createPair(baseline, candidate)))).toEqual(expected);
+});
