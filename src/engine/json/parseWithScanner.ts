@@ -42,6 +42,15 @@ function throwUnexpectedText({ text, offset }: Cursor, defaultMessage: string): 
   throw new ParseFailure(describeUnexpectedText(text, offset, defaultMessage));
 }
 
+/** A value at the cursor is correct and only lacks the separator before it, so it is not marked. */
+function throwMissingSeparator(cursor: Cursor, message: string): never {
+  const { text, offset } = cursor;
+  if (VALUE_START.test(text.slice(offset))) {
+    throw new ParseFailure(createProblem(message, offset, offset));
+  }
+  return throwUnexpectedText(cursor, message);
+}
+
 /** Skips whitespace and returns the character that follows it. */
 function peekCharacter(cursor: Cursor): string | undefined {
   cursor.offset = skipWhitespace(cursor.text, cursor.offset);
@@ -65,8 +74,7 @@ function readString(cursor: Cursor): string {
     throw new ParseFailure(problem);
   }
   if (quoteOffset === -1) {
-    const unclosedString = createProblem('String is not closed', offset, text.length);
-    throw new ParseFailure({ ...unclosedString, offset: text.length });
+    throw new ParseFailure(createProblem('String is not closed', text.length, text.length));
   }
   cursor.offset = quoteOffset + 1;
   return decodeString(text, offset, cursor.offset);
@@ -98,7 +106,7 @@ function readSeparator(cursor: Cursor, closingBracket: string): boolean {
     return true;
   }
   if (!consumeCharacter(cursor, closingBracket)) {
-    throwUnexpectedText(cursor, `Expected a comma or ${closingBracket}`);
+    throwMissingSeparator(cursor, `Expected a comma or ${closingBracket}`);
   }
   return false;
 }
@@ -114,7 +122,11 @@ function readKey(cursor: Cursor, object: JsonObject): string {
     throw new ParseFailure({ ...problem, offset: cursor.offset - 1 });
   }
   if (!consumeCharacter(cursor, ':')) {
-    throwUnexpectedText(cursor, 'Expected a colon after the key');
+    throwMissingSeparator(cursor, 'Expected a colon after the key');
+  }
+  const character = peekCharacter(cursor);
+  if (character === ',' || character === '}') {
+    throw new ParseFailure(createProblem('Expected a value', cursor.offset, cursor.offset));
   }
   return key;
 }
@@ -205,13 +217,11 @@ function readDocument(cursor: Cursor): JsonValue {
   if (/^,\s*$/.test(remainingText)) {
     throwUnexpectedText(cursor, 'Trailing comma');
   }
-  const hasSecondValue = VALUE_START.test(remainingText.replace(/^,\s*/, ''));
-  return throwUnexpectedText(
-    cursor,
-    hasSecondValue
-      ? 'Several values; a document holds only one'
-      : 'Unexpected text after the value',
-  );
+  if (VALUE_START.test(remainingText.replace(/^,\s*/, ''))) {
+    const message = 'Several values; a document holds only one';
+    throw new ParseFailure(createProblem(message, cursor.offset, cursor.text.length));
+  }
+  return throwUnexpectedText(cursor, 'Unexpected text after the value');
 }
 
 function describeFailure(failure: unknown, { offset }: Cursor): SyntaxProblem {

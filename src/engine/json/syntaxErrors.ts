@@ -2,17 +2,20 @@ import { clipText } from './clipText';
 import { skipWord } from './scanner';
 import type { SourceRange } from './types';
 
-/** `offset` is the offending character, and the range is the text that an editor marks. */
+/**
+ * `offset` is the offending character. The range is the text to delete or replace, which an editor
+ * marks and selects. It is empty where something is missing.
+ */
 export type SyntaxProblem = SourceRange & { offset: number; message: string };
 
 const MAX_QUOTED_LENGTH = 40;
 
-/** Causes that the text at the offending character identifies, whatever was expected there. */
+/** Causes that the offending text identifies, whatever was expected there. The match is marked. */
 const KNOWN_CAUSES: [RegExp, string][] = [
   [/^\ufeff/, 'Byte order mark (BOM) is not allowed'],
   [/^[“”„‘’]/, 'Curly quotes are not allowed; use straight double quotes'],
   [/^'/, 'Single quotes are not allowed; use double quotes'],
-  [/^(\/[/*]|#)/, 'Comments are not allowed'],
+  [/^(?:(?:\/\/|#).*|\/\*(?:[^]*?\*\/)?)/, 'Comments are not allowed'],
   [/^[\u00a0\u2007\u202f]/, 'Non-breaking space is not allowed; use an ordinary space'],
   [/^[-+]?NaN\b/, 'NaN is not a JSON number'],
   [/^[-+]?Infinity\b/, 'Infinity is not a JSON number'],
@@ -32,7 +35,7 @@ const STRING_SPECIAL = new RegExp(
     /\\u[dD][89abAB][\da-fA-F]{2}\\u[dD][c-fC-F][\da-fA-F]{2}/,
     /\\u(?![dD][89a-fA-F])[\da-fA-F]{4}/,
     /[\ud800-\udbff][\udc00-\udfff]/,
-    new RegExp(`(\\\\u[\\da-fA-F]{0,4}|${SPECIAL_CHARACTER.source})`),
+    new RegExp(`(\\\\u[\\da-fA-F]{0,4}|\\r\\n|${SPECIAL_CHARACTER.source})`),
   ]
     .map(pattern => pattern.source)
     .join('|'),
@@ -61,16 +64,21 @@ export function describeUnexpectedText(
   if (offset >= text.length) {
     return createProblem(`Unexpected end of text. ${defaultMessage}`, offset, offset);
   }
-  const endOffset = Math.max(skipWord(text, offset), offset + 1);
-  const sample = text.slice(offset, offset + MAX_QUOTED_LENGTH);
-  const knownCause = KNOWN_CAUSES.find(([pattern]) => pattern.test(sample));
-  if (knownCause) {
-    return createProblem(knownCause[1], offset, endOffset);
+  const remainingText = text.slice(offset);
+  for (const [pattern, message] of KNOWN_CAUSES) {
+    const match = pattern.exec(remainingText);
+    if (match) {
+      return createProblem(message, offset, offset + match[0].length);
+    }
   }
-  if (INVISIBLE_CHARACTER.test(sample)) {
-    return createProblem(`Invisible character ${formatCodeUnit(sample)}`, offset, offset + 1);
+  if (INVISIBLE_CHARACTER.test(remainingText)) {
+    return createProblem(
+      `Invisible character ${formatCodeUnit(remainingText)}`,
+      offset,
+      offset + 1,
+    );
   }
-  return createProblem(defaultMessage, offset, endOffset);
+  return createProblem(defaultMessage, offset, Math.max(skipWord(text, offset), offset + 1));
 }
 
 /** Describes text that stands where a value must, and is not one. */
@@ -99,7 +107,7 @@ function describeInvalidCharacters(characters: string, offset: number): SyntaxPr
     const message = 'Invalid escape; write a backslash as \\\\';
     return { ...createProblem(message, offset, endOffset), offset: endOffset };
   }
-  if (characters === '\n' || characters === '\r') {
+  if (/^[\r\n]/.test(characters)) {
     return createProblem('Line break in a string; close the string or use \\n', offset, endOffset);
   }
   const name = characters === '\t' ? 'Tab' : `Control character ${formatCodeUnit(characters)}`;

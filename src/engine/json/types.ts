@@ -16,7 +16,7 @@ export type SourceRange = { startOffset: number; endOffset: number };
 /** Both are 1-based and count code points. CRLF is one line break. */
 export type SourcePosition = { line: number; column: number };
 
-/** The position is the offending character. The range is the text that an editor marks. */
+/** The position is the offending character. The range is the text to delete or replace. */
 export type ParseError = SourcePosition & SourceRange & { message: string };
 
 /** The result of the strict parse at import or save. It is plain data, stored with the payload. */
