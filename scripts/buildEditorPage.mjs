@@ -8,6 +8,15 @@ const PROJECT_DIRECTORY = path.join(import.meta.dirname, '..');
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src/editor/generated/editorPageHtml.ts');
 const FONT_FAMILY = 'JetBrainsMono-Regular';
 
+// The WebKit of the iOS deployment target, and the first Chromium with all of ES2021. Android 7,
+// the minSdkVersion, updates its WebView separately, up to Chromium 119.
+const OLDEST_WEB_VIEWS = ['safari15.1', 'chrome85'];
+
+// This is ES5 and a script of its own, so that it runs where the page's script does not parse.
+const ERROR_REPORT_SCRIPT = `addEventListener('error', function () {
+  ReactNativeWebView.postMessage('{"type":"scriptError"}');
+});`;
+
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
   "script-src 'unsafe-inline'",
@@ -26,7 +35,9 @@ async function bundleScript(fileName, define = {}) {
     bundle: true,
     minify: true,
     format: 'iife',
-    target: ['safari15', 'chrome100'],
+    target: OLDEST_WEB_VIEWS,
+    // By default, esbuild defers such a pattern to a `new RegExp` that throws in the WebView.
+    logOverride: { 'unsupported-regexp': 'error' },
     define,
     write: false,
   });
@@ -49,7 +60,7 @@ html, body { height: 100%; margin: 0; overflow: hidden; background: transparent;
 html { -webkit-text-size-adjust: none; -webkit-tap-highlight-color: transparent; }
 </style>
 </head>
-<body><script>${script}</script></body>
+<body><script>${ERROR_REPORT_SCRIPT}</script><script>${script}</script></body>
 </html>`;
 }
 

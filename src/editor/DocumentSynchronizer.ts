@@ -1,5 +1,5 @@
 import { EditableText } from './EditableText';
-import type { ChangeMessage, HostMessage } from './messages';
+import type { ChangeMessage, DocumentVersion, HostMessage, ViewState } from './messages';
 
 /** Each entry can be a 5 MB string. */
 const MAX_UNCONFIRMED_TEXTS = 16;
@@ -21,14 +21,21 @@ export class DocumentSynchronizer {
   }
 
   /** Sends the whole text. Changes that are still in transit then no longer apply. */
-  sendDocument(): void {
+  sendDocument(viewState?: ViewState): void {
     this.documentId += 1;
     this.sequenceNumber = 0;
     this.postMessage({
       type: 'setDocument',
       documentId: this.documentId,
       text: this.document.getText(),
+      viewState,
     });
+  }
+
+  /** Returns the text of `version`, or null when that is no longer the current one. */
+  getCurrentText({ documentId, sequenceNumber }: DocumentVersion): string | null {
+    const isCurrent = documentId === this.documentId && sequenceNumber === this.sequenceNumber;
+    return isCurrent ? this.document.getText() : null;
   }
 
   /** Returns the text to report to the owner, or null when the change does not apply. */

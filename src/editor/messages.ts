@@ -9,6 +9,8 @@ export type EditorSettings = {
   syntax: EditorSyntax;
   isReadOnly: boolean;
   accessibilityLabel: string;
+  /** Shown while the text is empty, which is then not an error. */
+  placeholder: string | null;
   fontSize: number;
   isDark: boolean;
   colors: Colors;
@@ -27,26 +29,31 @@ export type EditorStatus = {
   canRedo: boolean;
 };
 
+/** The selection, the marks and the undo history, as JSON that only the page reads. */
+export type ViewState = Record<string, unknown>;
+
+/** `sequenceNumber` counts the user's edits since the `setDocument` with this `documentId`. */
+export type DocumentVersion = { documentId: number; sequenceNumber: number };
+
 /** From the app to the page, as JSON. The app sends nothing before the page's `ready`. */
 export type HostMessage =
   | { type: 'configure'; settings: EditorSettings }
-  | { type: 'setDocument'; documentId: number; text: string }
+  | { type: 'setDocument'; documentId: number; text: string; viewState?: ViewState }
   | { type: 'setWarnings'; pointers: string[] }
   | { type: 'reveal'; target: RevealTarget }
   | { type: 'insertText'; text: string }
   | { type: 'runCommand'; command: EditorCommand };
 
-/** One edit by the user. `sequenceNumber` restarts at 1 after each `setDocument`. */
-export type ChangeMessage = {
-  type: 'change';
-  documentId: number;
-  sequenceNumber: number;
-  changes: TextChange[];
-};
+/** One edit by the user, and the version that it produced. */
+export type ChangeMessage = DocumentVersion & { type: 'change'; changes: TextChange[] };
 
 /** From the page to the app, as JSON. */
 export type PageMessage =
   | { type: 'ready' }
   | ChangeMessage
   | { type: 'status'; status: EditorStatus }
-  | { type: 'syntaxError'; error: ParseError | null };
+  | { type: 'syntaxError'; error: ParseError | null }
+  | (DocumentVersion & { type: 'viewState'; viewState: ViewState })
+  | { type: 'analysisError' }
+  /** An uncaught exception. The script in scripts/buildEditorPage.mjs sends it. */
+  | { type: 'scriptError' };

@@ -15,7 +15,7 @@ export function runAnalysisQuery(text: string, query: AnalysisQuery): AnalysisRe
     }
     case 'locate': {
       const ranges = parseJson(text).ok ? findPointerRanges(text, [query.pointer]) : [];
-      return { type: 'locate', range: ranges.at(0) ?? null };
+      return { type: 'locate', range: ranges[0] ?? null };
     }
     case 'format': {
       const result = formatJson(text);

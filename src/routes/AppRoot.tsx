@@ -5,6 +5,7 @@ import { DialogProvider } from '../Components/dialogs/DialogProvider';
 import { ErrorBoundary } from '../Components/ErrorBoundary';
 import { ReducedMotionProvider } from '../Components/ReducedMotionProvider';
 import { ToastHost } from '../Components/Toast';
+import { EditorSessionProvider } from '../pages/Document/EditorSessionProvider';
 import { DraftPromptDialog } from '../pages/Drafts/DraftPromptDialog';
 import { DraftPromptProvider } from '../pages/Drafts/DraftPromptProvider';
 import { ForegroundJobOverlay } from '../pages/Job/ForegroundJobOverlay';
@@ -39,7 +40,9 @@ export function AppRoot(): ReactElement {
           <ErrorBoundary onRecover={() => dispatch(resetNavigation())}>
             <DraftPromptProvider>
               <DialogProvider overlay={<ForegroundJobOverlay />}>
-                <AppRoutes />
+                <EditorSessionProvider>
+                  <AppRoutes />
+                </EditorSessionProvider>
                 <DraftPromptDialog />
                 <OpenedFileHandler />
               </DialogProvider>

@@ -9,6 +9,7 @@ type EditorAction = { command: EditorCommand; label: string; icon: IconName; isD
 type EditorActionsProps = {
   status: EditorStatus;
   isReadOnly: boolean;
+  canFormat: boolean;
   appearance: 'key' | 'icon';
   runCommand(command: EditorCommand): void;
 };
@@ -18,6 +19,7 @@ const FIND_ACTION: EditorAction = { command: 'find', label: 'Find', icon: 'magni
 export function EditorActions({
   status,
   isReadOnly,
+  canFormat,
   appearance,
   runCommand,
 }: EditorActionsProps): ReactElement[] {
@@ -26,7 +28,12 @@ export function EditorActions({
     : [
         { command: 'undo', label: 'Undo', icon: 'undo', isDisabled: !status.canUndo },
         { command: 'redo', label: 'Redo', icon: 'redo', isDisabled: !status.canRedo },
-        { command: 'format', label: 'Format', icon: 'format-indent-increase' },
+        {
+          command: 'format',
+          label: 'Format',
+          icon: 'format-indent-increase',
+          isDisabled: !canFormat,
+        },
         FIND_ACTION,
       ];
 

@@ -26,7 +26,7 @@ export function EditorErrorBar({
   return (
     <View aria-live="polite" style={styles.bar}>
       <Touchable
-        accessibilityHint="Moves the cursor to the error"
+        accessibilityHint="Selects the error in the text"
         onPress={() => runCommand('revealError')}
         style={styles.error}
       >

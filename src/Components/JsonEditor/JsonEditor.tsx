@@ -1,4 +1,11 @@
-import { useContext, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { EDITOR_PAGE_HTML } from '../../editor/generated/editorPageHtml';
 import type { EditorSyntax } from '../../editor/messages';
@@ -10,8 +17,10 @@ import { useTheme } from '../../theme/useTheme';
 import { registerFocusedEditor } from './dismissKeyboard';
 import { EditorActions } from './EditorActions';
 import { EditorErrorBar } from './EditorErrorBar';
+import { EditorFailureBanner } from './EditorFailureBanner';
 import { EditorHostContext } from './EditorHostContext';
 import { EditorKeyRow } from './EditorKeyRow';
+import { createEditorSession, type EditorSession } from './EditorSession';
 import { EditorStatusBar } from './EditorStatusBar';
 import { useEditorConnection, type RevealRequest } from './useEditorConnection';
 
@@ -23,6 +32,10 @@ type JsonEditorProps = {
   /** Without it, the editor is read-only. */
   onChangeText?: (text: string) => void;
   accessibilityLabel: string;
+  /** Shown while the text is empty, which is then not an error. */
+  placeholder?: string;
+  /** For an editor that can be mounted again, and should then keep its cursor and undo history. */
+  session?: EditorSession;
   /** Before the system's font scale. */
   fontSize?: number;
   syntax?: EditorSyntax;
@@ -38,6 +51,8 @@ export function JsonEditor({
   text,
   onChangeText,
   accessibilityLabel,
+  placeholder,
+  session,
   fontSize = typography.code.fontSize,
   syntax = 'json',
   revealRequest = null,
@@ -54,15 +69,18 @@ export function JsonEditor({
   const { isCompact, isShort } = useLayout();
   const { fontScale } = useWindowDimensions();
   const isReadOnly = onChangeText === undefined;
-  const { status, syntaxError, runCommand, ...connection } = useEditorConnection({
+  const [ownSession] = useState(createEditorSession);
+  const { status, syntaxError, failure, runCommand, ...connection } = useEditorConnection({
     text,
     onChangeText,
     warningPointers,
     revealRequest,
+    session: session ?? ownSession,
     settings: {
       syntax,
       isReadOnly,
       accessibilityLabel,
+      placeholder: placeholder ?? null,
       fontSize: fontSize * Math.min(fontScale, MAX_FONT_SCALE),
       isDark,
       colors,
@@ -75,7 +93,7 @@ export function JsonEditor({
 
   // Above a phone's keyboard there is room for one bar, so the key row also takes the actions.
   const isStatusBarHidden = isTyping && (isCompact || isShort);
-  const actionProps = { status, isReadOnly, runCommand };
+  const actionProps = { status, isReadOnly, canFormat: failure === null, runCommand };
 
   return (
     <View style={[styles.editor, isCompact ? styles.edgeToEdge : styles.card, style]}>
@@ -87,9 +105,12 @@ export function JsonEditor({
           accessibilityLabel={accessibilityLabel}
           backgroundColor={colors.surface}
           onMessage={connection.handleMessage}
-          onTerminated={connection.handleTermination}
+          onTerminated={connection.restartPage}
         />
       </View>
+      {failure !== null && (
+        <EditorFailureBanner failure={failure} onRestart={connection.restartPage} />
+      )}
       {syntaxError !== null && (
         <EditorErrorBar
           error={syntaxError}

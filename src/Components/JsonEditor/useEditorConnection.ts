@@ -1,4 +1,11 @@
-import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import {
+  useCallback,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import { DocumentSynchronizer } from '../../editor/DocumentSynchronizer';
 import type {
   EditorCommand,
@@ -10,6 +17,8 @@ import type {
 } from '../../editor/messages';
 import type { ParseError } from '../../engine/json/types';
 import type { EditorHostHandle } from '../../services/EditorHost';
+import type { EditorFailure } from './EditorFailureBanner';
+import type { EditorSession } from './EditorSession';
 
 /** Compared by value. A new `requestId` reveals the same target again. */
 export type RevealRequest = RevealTarget & { requestId?: number };
@@ -20,6 +29,7 @@ type EditorConnectionOptions = {
   settings: EditorSettings;
   warningPointers: string[];
   revealRequest: RevealRequest | null;
+  session: EditorSession;
 };
 
 type EditorConnection = {
@@ -28,8 +38,9 @@ type EditorConnection = {
   hostKey: number;
   status: EditorStatus;
   syntaxError: ParseError | null;
+  failure: EditorFailure | null;
   handleMessage(message: string): void;
-  handleTermination(): void;
+  restartPage(): void;
   insertText(text: string): void;
   runCommand(command: EditorCommand): void;
 };
@@ -41,7 +52,7 @@ const FOCUSING_COMMANDS: EditorCommand[] = ['find', 'revealError'];
 
 /** The app's side of the protocol in src/editor/messages.ts. */
 export function useEditorConnection(options: EditorConnectionOptions): EditorConnection {
-  const { text, onChangeText, settings, warningPointers, revealRequest } = options;
+  const { text, onChangeText, settings, warningPointers, revealRequest, session } = options;
   const hostRef = useRef<EditorHostHandle>(null);
   const [hostKey, setHostKey] = useState(0);
   // Counts the pages that have loaded. Each one starts empty and needs the whole state.
@@ -49,6 +60,7 @@ export function useEditorConnection(options: EditorConnectionOptions): EditorCon
   const isPageReadyRef = useRef(false);
   const [status, setStatus] = useState<EditorStatus>(INITIAL_STATUS);
   const [syntaxError, setSyntaxError] = useState<ParseError | null>(null);
+  const [failure, setFailure] = useState<EditorFailure | null>(null);
 
   const postJson = useCallback((json: string | null) => {
     if (isPageReadyRef.current && json !== null) {
@@ -63,16 +75,26 @@ export function useEditorConnection(options: EditorConnectionOptions): EditorCon
   const warningsJson = serializeMessage({ type: 'setWarnings', pointers: warningPointers });
   const revealJson = revealRequest && serializeMessage({ type: 'reveal', target: revealRequest });
 
+  const sendDocument = useEffectEvent(() => {
+    const { snapshot } = session;
+    synchronizer.sendDocument(snapshot?.text === text ? snapshot.viewState : undefined);
+  });
+
   // The order matters: the page checks the document with the settings, and then reveals in it.
   useLayoutEffect(() => postJson(settingsJson), [postJson, settingsJson, loadCount]);
   useLayoutEffect(() => postJson(warningsJson), [postJson, warningsJson, loadCount]);
   useLayoutEffect(() => {
     if (loadCount > 0) {
-      synchronizer.sendDocument();
+      sendDocument();
     }
-  }, [synchronizer, loadCount]);
+  }, [loadCount]);
   useLayoutEffect(() => synchronizer.receiveOwnerText(text));
-  useLayoutEffect(() => postJson(revealJson), [postJson, revealJson, loadCount]);
+  useLayoutEffect(() => {
+    if (isPageReadyRef.current && session.revealJson !== revealJson) {
+      session.revealJson = revealJson;
+      postJson(revealJson);
+    }
+  }, [postJson, session, revealJson, loadCount]);
 
   function handleMessage(json: string): void {
     const message = JSON.parse(json) as PageMessage;
@@ -88,12 +110,25 @@ export function useEditorConnection(options: EditorConnectionOptions): EditorCon
         return setStatus(message.status);
       case 'syntaxError':
         return setSyntaxError(message.error);
+      case 'viewState': {
+        const currentText = synchronizer.getCurrentText(message);
+        session.snapshot =
+          currentText === null ? null : { text: currentText, viewState: message.viewState };
+        return;
+      }
+      case 'analysisError':
+        setSyntaxError(null);
+        return setFailure('analysis');
+      case 'scriptError':
+        // An exception in one event handler of a running page leaves the page usable.
+        return isPageReadyRef.current ? undefined : setFailure('startup');
     }
   }
 
-  function handleTermination(): void {
+  function restartPage(): void {
     isPageReadyRef.current = false;
     setStatus(INITIAL_STATUS);
+    setFailure(null);
     setHostKey(key => key + 1);
   }
 
@@ -109,8 +144,9 @@ export function useEditorConnection(options: EditorConnectionOptions): EditorCon
     hostKey,
     status,
     syntaxError,
+    failure,
     handleMessage,
-    handleTermination,
+    restartPage,
     insertText: insertedText => postMessage({ type: 'insertText', text: insertedText }),
     runCommand,
   };

@@ -1,8 +1,8 @@
 import { isolateHistory } from '@codemirror/commands';
 import type { EditorView } from '@codemirror/view';
-import type { ParseError } from '../../engine/json/types';
 import type { TextChange } from '../applyTextChanges';
-import type { EditorSyntax } from '../messages';
+import type { EditorSettings, PageMessage } from '../messages';
+import type { SourceRange } from '../../engine/json/types';
 import type { AnalysisRequest, AnalysisResponse, AnalysisResult } from '../analysisMessages';
 import { revealError, revealRange, setMarks } from './marks';
 
@@ -11,19 +11,21 @@ declare const ANALYSIS_WORKER_SOURCE: string;
 
 const ANALYSIS_DELAY_MS = 300;
 
+type AnalysisSettings = Pick<EditorSettings, 'syntax' | 'placeholder'>;
+
 /** Runs the engine in a Web Worker, so that parsing a large document never delays a keystroke. */
 export class DocumentAnalyzer {
   private readonly view: EditorView;
-  private readonly onSyntaxError: (error: ParseError | null) => void;
+  private readonly postMessage: (message: PageMessage) => void;
   private readonly worker: Worker;
-  private syntax: EditorSyntax = 'plain';
+  private settings: AnalysisSettings = { syntax: 'plain', placeholder: null };
   private warningPointers: string[] = [];
   private changeCount = 0;
   private analysisTimer: number | undefined;
 
-  constructor(view: EditorView, onSyntaxError: (error: ParseError | null) => void) {
+  constructor(view: EditorView, postMessage: (message: PageMessage) => void) {
     this.view = view;
-    this.onSyntaxError = onSyntaxError;
+    this.postMessage = postMessage;
     const workerScript = new Blob([ANALYSIS_WORKER_SOURCE], { type: 'text/javascript' });
     this.worker = new Worker(window.URL.createObjectURL(workerScript));
     this.worker.addEventListener('message', ({ data }: MessageEvent<AnalysisResponse>) => {
@@ -32,10 +34,14 @@ export class DocumentAnalyzer {
         this.applyResult(data.result);
       }
     });
+    this.worker.addEventListener('error', event => {
+      event.preventDefault();
+      this.handleWorkerError();
+    });
   }
 
-  setSyntax(syntax: EditorSyntax): void {
-    this.syntax = syntax;
+  setSettings(settings: AnalysisSettings): void {
+    this.settings = settings;
     this.scheduleAnalysis();
   }
 
@@ -52,7 +58,9 @@ export class DocumentAnalyzer {
 
   analyzeDocument(): void {
     clearTimeout(this.analysisTimer);
-    const { syntax, warningPointers } = this;
+    const { settings, warningPointers } = this;
+    const showsPlaceholder = settings.placeholder !== null && this.view.state.doc.length === 0;
+    const syntax = showsPlaceholder ? 'plain' : settings.syntax;
     this.postRequest({ type: 'analyze', syntax, warningPointers });
   }
 
@@ -73,16 +81,27 @@ export class DocumentAnalyzer {
     this.worker.postMessage(request);
   }
 
+  /** After an exception the worker's copy of the text is unreliable, so no later result counts. */
+  private handleWorkerError(): void {
+    this.worker.terminate();
+    this.showMarks([], []);
+    this.postMessage({ type: 'analysisError' });
+  }
+
+  private showMarks(errorRanges: SourceRange[], warningRanges: SourceRange[]): void {
+    this.view.dispatch({
+      effects: [
+        setMarks.of({ kind: 'error', ranges: errorRanges }),
+        setMarks.of({ kind: 'warning', ranges: warningRanges }),
+      ],
+    });
+  }
+
   private applyResult(result: AnalysisResult): void {
     switch (result.type) {
       case 'analyze':
-        this.view.dispatch({
-          effects: [
-            setMarks.of({ kind: 'error', ranges: result.error === null ? [] : [result.error] }),
-            setMarks.of({ kind: 'warning', ranges: result.warningRanges }),
-          ],
-        });
-        return this.onSyntaxError(result.error);
+        this.showMarks(result.error === null ? [] : [result.error], result.warningRanges);
+        return this.postMessage({ type: 'syntaxError', error: result.error });
       case 'locate':
         return result.range === null ? undefined : revealRange(this.view, result.range);
       case 'format':

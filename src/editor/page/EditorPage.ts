@@ -1,13 +1,22 @@
 import { isolateHistory, redo, undo } from '@codemirror/commands';
 import { openSearchPanel } from '@codemirror/search';
-import { Compartment, Transaction } from '@codemirror/state';
+import { Compartment, Transaction, type Extension } from '@codemirror/state';
 import { EditorView, type ViewUpdate } from '@codemirror/view';
-import type { EditorCommand, EditorSettings, HostMessage, PageMessage } from '../messages';
+import type {
+  EditorCommand,
+  EditorSettings,
+  HostMessage,
+  PageMessage,
+  ViewState,
+} from '../messages';
 import { createBaseExtensions, createSettingsExtensions } from './createExtensions';
 import { DocumentAnalyzer } from './DocumentAnalyzer';
 import { getEditorStatus } from './getEditorStatus';
 import { getTextChanges } from './getTextChanges';
-import { revealError, revealRange } from './marks';
+import { revealError, revealRange, scrollToCursor } from './marks';
+import { restoreViewState, serializeViewState } from './viewState';
+
+const VIEW_STATE_DELAY_MS = 200;
 
 /** Connects CodeMirror to the app: runs the app's messages and reports the user's edits. */
 export class EditorPage {
@@ -17,20 +26,15 @@ export class EditorPage {
   private readonly postMessage: (message: PageMessage) => void;
   private documentId: number | null = null;
   private sequenceNumber = 0;
+  private viewStateTimer: number | undefined;
 
   constructor(parent: HTMLElement, postMessage: (message: PageMessage) => void) {
     this.postMessage = postMessage;
     this.view = new EditorView({
       parent,
-      extensions: [
-        createBaseExtensions(),
-        this.settingsCompartment.of(EditorView.editable.of(false)),
-        EditorView.updateListener.of(update => this.handleUpdate(update)),
-      ],
+      extensions: this.createExtensions(EditorView.editable.of(false)),
     });
-    this.analyzer = new DocumentAnalyzer(this.view, error =>
-      postMessage({ type: 'syntaxError', error }),
-    );
+    this.analyzer = new DocumentAnalyzer(this.view, postMessage);
     window.addEventListener('resize', () => this.keepCursorVisible());
   }
 
@@ -39,7 +43,7 @@ export class EditorPage {
       case 'configure':
         return this.applySettings(message.settings);
       case 'setDocument':
-        return this.setDocument(message.documentId, message.text);
+        return this.setDocument(message.documentId, message.text, message.viewState);
       case 'setWarnings':
         return this.analyzer.setWarningPointers(message.pointers);
       case 'reveal':
@@ -56,28 +60,54 @@ export class EditorPage {
     }
   }
 
+  private createExtensions(settingsExtensions: Extension): Extension {
+    return [
+      createBaseExtensions(),
+      this.settingsCompartment.of(settingsExtensions),
+      EditorView.updateListener.of(update => this.handleUpdate(update)),
+    ];
+  }
+
   private applySettings(settings: EditorSettings): void {
     const extensions = createSettingsExtensions(settings);
     this.view.dispatch({ effects: this.settingsCompartment.reconfigure(extensions) });
-    this.analyzer.setSyntax(settings.syntax);
+    this.analyzer.setSettings(settings);
   }
 
-  /** The user can undo a replacement, such as an imported file, but not the first document. */
-  private setDocument(documentId: number, text: string): void {
+  private setDocument(documentId: number, text: string, viewState: ViewState | undefined): void {
     const isFirstDocument = this.documentId === null;
     this.documentId = documentId;
     this.sequenceNumber = 0;
+    if (viewState === undefined) {
+      // The user can undo a replacement, such as an imported file, but not the first document.
+      this.replaceText(text, !isFirstDocument);
+    } else {
+      this.restoreDocument(text, viewState);
+    }
+    this.analyzer.analyzeDocument();
+  }
+
+  private replaceText(text: string, isUndoable: boolean): void {
     const { doc, selection } = this.view.state;
     this.view.dispatch({
       changes: { from: 0, to: doc.length, insert: text },
       selection: { anchor: Math.min(selection.main.head, text.length) },
       annotations: [
         Transaction.remote.of(true),
-        Transaction.addToHistory.of(!isFirstDocument),
+        Transaction.addToHistory.of(isUndoable),
         isolateHistory.of('full'),
       ],
     });
-    this.analyzer.analyzeDocument();
+  }
+
+  /** `setState` calls no update listener, so this informs the analyzer and the app itself. */
+  private restoreDocument(text: string, viewState: ViewState): void {
+    const { state } = this.view;
+    const extensions = this.createExtensions(this.settingsCompartment.get(state) ?? []);
+    this.view.setState(restoreViewState(text, viewState, extensions));
+    this.analyzer.applyChanges([{ startOffset: 0, endOffset: state.doc.length, text }]);
+    scrollToCursor(this.view);
+    this.postMessage({ type: 'status', status: getEditorStatus(this.view) });
   }
 
   private runCommand(command: EditorCommand): void {
@@ -105,6 +135,19 @@ export class EditorPage {
     }
     if (update.docChanged || update.selectionSet || update.focusChanged) {
       this.postMessage({ type: 'status', status: getEditorStatus(this.view) });
+    }
+    if (update.docChanged || update.selectionSet) {
+      clearTimeout(this.viewStateTimer);
+      this.viewStateTimer = setTimeout(() => this.postViewState(), VIEW_STATE_DELAY_MS);
+    }
+  }
+
+  /** The page gets no notice before it is destroyed, so the app always holds a recent state. */
+  private postViewState(): void {
+    const { documentId, sequenceNumber } = this;
+    if (documentId !== null) {
+      const viewState = serializeViewState(this.view.state);
+      this.postMessage({ type: 'viewState', documentId, sequenceNumber, viewState });
     }
   }
 

@@ -89,8 +89,8 @@ export class FindPanel implements Panel {
 
   private selectFirstMatch(): void {
     const cursorOffset = this.view.state.selection.main.from;
-    const match = this.matches.find(({ from }) => from >= cursorOffset) ?? this.matches.at(0);
-    if (match !== undefined) {
+    if (this.matches.length > 0) {
+      const match = this.matches.find(({ from }) => from >= cursorOffset) ?? this.matches[0];
       const selection = EditorSelection.range(match.from, match.to);
       const effects = EditorView.scrollIntoView(selection, { y: 'center' });
       this.view.dispatch({ selection, effects });

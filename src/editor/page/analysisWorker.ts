@@ -1,3 +1,4 @@
+import './polyfills';
 import type { AnalysisRequest, AnalysisResponse } from '../analysisMessages';
 import { EditableText } from '../EditableText';
 import { runAnalysisQuery } from '../runAnalysisQuery';

@@ -59,6 +59,7 @@ function createTextRules({ colors, fontSize, syntax }: EditorSettings): StyleRul
       minWidth: `calc(2ch + ${spacing.md + spacing.sm}px)`,
       padding: `0 ${spacing.sm}px 0 ${spacing.md}px`,
     },
+    '.cm-placeholder': { color: colors.textSecondary },
     '.cm-specialChar': { color: colors.regression },
     '.token-key': { color: colors.syntaxKey },
     '.token-string': { color: colors.syntaxString },

@@ -1,7 +1,13 @@
 import { history, historyKeymap, standardKeymap } from '@codemirror/commands';
 import { closeSearchPanel, openSearchPanel, search } from '@codemirror/search';
 import { EditorState, type Extension } from '@codemirror/state';
-import { EditorView, highlightSpecialChars, keymap, lineNumbers } from '@codemirror/view';
+import {
+  EditorView,
+  highlightSpecialChars,
+  keymap,
+  lineNumbers,
+  placeholder,
+} from '@codemirror/view';
 import type { EditorSettings } from '../messages';
 import { createEditorTheme } from './createEditorTheme';
 import { FindPanel } from './FindPanel';
@@ -39,6 +45,7 @@ export function createSettingsExtensions(settings: EditorSettings): Extension {
     EditorState.readOnly.of(settings.isReadOnly),
     EditorView.editable.of(!settings.isReadOnly),
     EditorView.contentAttributes.of({ 'aria-label': settings.accessibilityLabel, tabindex: '0' }),
+    settings.placeholder === null ? [] : placeholder(settings.placeholder),
     settings.syntax === 'plain' ? EditorView.lineWrapping : [lineNumbers(), syntaxColors],
   ];
 }

@@ -1,3 +1,4 @@
+import './polyfills';
 import type { HostMessage, PageMessage } from '../messages';
 import { EditorPage } from './EditorPage';
 

@@ -38,6 +38,8 @@ export const marksField = StateField.define<Mark[]>({
     }
     return marks;
   },
+  toJSON: marks => marks,
+  fromJSON: marks => marks,
   provide: field => [
     EditorView.decorations.compute([field], createDecorations),
     gutterLineClass.compute([field], createGutterMarkers),
@@ -72,11 +74,16 @@ function createGutterMarkers(state: EditorState): RangeSet<GutterMarker> {
   return RangeSet.of(markers, true);
 }
 
-function moveCursor(view: EditorView, offset: number): void {
+export function scrollToCursor(view: EditorView): void {
+  const cursorOffset = view.state.selection.main.head;
   view.dispatch({
-    selection: { anchor: offset },
-    effects: EditorView.scrollIntoView(offset, { y: 'center', xMargin: 120 }),
+    effects: EditorView.scrollIntoView(cursorOffset, { y: 'center', xMargin: 120 }),
   });
+}
+
+function selectRange(view: EditorView, startOffset: number, endOffset: number): void {
+  view.dispatch({ selection: { anchor: endOffset, head: startOffset } });
+  scrollToCursor(view);
 }
 
 /** Leaves the focus as it is, so that the keyboard does not cover the range. */
@@ -84,13 +91,15 @@ export function revealRange(view: EditorView, range: SourceRange): void {
   const startOffset = Math.min(range.startOffset, view.state.doc.length);
   const ranges = [{ startOffset, endOffset: Math.min(range.endOffset, view.state.doc.length) }];
   view.dispatch({ effects: setMarks.of({ kind: 'revealed', ranges }) });
-  moveCursor(view, startOffset);
+  selectRange(view, startOffset, startOffset);
 }
 
+/** Selects the offending text, so that Backspace deletes it and typing replaces it. */
 export function revealError(view: EditorView): void {
   const errorMark = view.state.field(marksField).find(mark => mark.kind === 'error');
   if (errorMark !== undefined) {
     view.focus();
-    moveCursor(view, errorMark.startOffset);
+    // An edit since the analysis can have replaced the whole range.
+    selectRange(view, errorMark.startOffset, Math.max(errorMark.startOffset, errorMark.endOffset));
   }
 }

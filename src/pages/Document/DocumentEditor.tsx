@@ -5,14 +5,26 @@ import { useAppSelector } from '../../store/hooks';
 import { selectEditorFontSize } from '../../store/settings/settingsSlice';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
+import { useEditorSession } from './EditorSessionProvider';
 
-type DocumentEditorProps = Omit<ComponentProps<typeof JsonEditor>, 'fontSize' | 'style'>;
+type DocumentEditorProps = Omit<
+  ComponentProps<typeof JsonEditor>,
+  'fontSize' | 'session' | 'style'
+>;
 
 /** An editor that fills a detail page, in the font size from Settings. */
 export function DocumentEditor(props: DocumentEditorProps): ReactElement {
   const { isCompact } = useLayout();
   const fontSize = useAppSelector(selectEditorFontSize);
-  return <JsonEditor {...props} fontSize={fontSize} style={!isCompact && styles.card} />;
+  const session = useEditorSession();
+  return (
+    <JsonEditor
+      {...props}
+      session={session}
+      fontSize={fontSize}
+      style={!isCompact && styles.card}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -75,6 +75,7 @@ export function PayloadEditorPage({
     return (
       <DocumentEditor
         accessibilityLabel="Payload text"
+        placeholder={payload === undefined ? 'Type or paste JSON' : undefined}
         text={text}
         revealRequest={reveal}
         onChangeText={setText}

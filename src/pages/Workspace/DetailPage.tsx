@@ -34,6 +34,9 @@ function renderDetail(detail: Detail): ReactElement {
 type DetailPageProps = { entry: DetailEntry; isFirstInPane?: boolean };
 
 export function DetailPage({ entry, isFirstInPane = false }: DetailPageProps): ReactElement {
-  const placement = useMemo(() => ({ isFirstInPane }), [isFirstInPane]);
+  const placement = useMemo(
+    () => ({ pageKey: entry.key, isFirstInPane }),
+    [entry.key, isFirstInPane],
+  );
   return <DetailContext value={placement}>{renderDetail(entry.detail)}</DetailContext>;
 }
