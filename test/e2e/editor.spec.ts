@@ -8,7 +8,7 @@ import {
   prependWorkerScript,
 } from './support/editorFaults';
 import { expect, test } from './support/fixtures';
-import { openSection } from './support/navigation';
+import { closeDetail, openSection } from './support/navigation';
 import { createProject } from './support/projects';
 
 const PORTRAIT = { width: 834, height: 1194 };
@@ -61,15 +61,19 @@ test.describe('after a tap on the error @phone', () => {
 });
 
 test.describe('rotating @phone', () => {
+  async function rotateToLandscape(page: Page): Promise<void> {
+    await page.waitForTimeout(SETTLE_MS);
+    await page.setViewportSize(LANDSCAPE);
+    await getButton(page, 'Save package').waitFor();
+    await expect(page.locator('iframe')).toHaveCount(1);
+  }
+
   /** Types at offset 1 and leaves the cursor after it. */
   async function typeAndRotate(page: Page, text: string): Promise<void> {
     await getEditorContent(page).press('ControlOrMeta+Home');
     await page.keyboard.press('ArrowRight');
     await page.keyboard.type(text);
-    await page.waitForTimeout(SETTLE_MS);
-    await page.setViewportSize(LANDSCAPE);
-    await getButton(page, 'Save package').waitFor();
-    await expect(page.locator('iframe')).toHaveCount(1);
+    await rotateToLandscape(page);
   }
 
   test.beforeEach(({ page }) => page.setViewportSize(PORTRAIT));
@@ -100,6 +104,19 @@ test.describe('rotating @phone', () => {
     await getButton(page, 'Undo').click();
 
     await expect.poll(() => getEditorText(page)).toBe('[1]');
+  });
+
+  test('keeps the value that Evidence marked', async ({ page }) => {
+    await openPayload(page, '[1,]');
+    await closeDetail(page);
+    await getButton(page, 'Replay').click();
+    await getPayloadRow(page, 'a.json').click();
+    await getButton(page, /Trailing comma/).click();
+    await expect(getEditorFrame(page).locator('.range-revealed')).toHaveText(',');
+
+    await rotateToLandscape(page);
+
+    await expect(getEditorFrame(page).locator('.range-revealed')).toHaveText(',');
   });
 
   test('keeps the undo history of a schema', async ({ page }) => {

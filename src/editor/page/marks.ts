@@ -38,7 +38,6 @@ export const marksField = StateField.define<Mark[]>({
     }
     return marks;
   },
-  toJSON: marks => marks,
   fromJSON: marks => marks,
   provide: field => [
     EditorView.decorations.compute([field], createDecorations),

@@ -3,8 +3,6 @@ import { EditorState, type Extension } from '@codemirror/state';
 import type { ViewState } from '../messages';
 import { marksField } from './marks';
 
-const FIELDS = { history: historyField, marks: marksField };
-
 /** The state crosses the bridge at each pause in typing, and one event can hold 5 MB of text. */
 const MAX_BRANCH_LENGTH = 250_000;
 
@@ -22,10 +20,13 @@ function trimBranch(events: unknown[]): unknown[] {
 
 /** It leaves out the text, which the app already has. */
 export function serializeViewState(state: EditorState): ViewState {
-  const { selection, marks, history } = state.toJSON(FIELDS);
+  // `toJSON` always joins the lines of the document, so it is called on a state without any.
+  const { history } = EditorState.create({
+    extensions: historyField.init(() => state.field(historyField)),
+  }).toJSON({ history: historyField });
   return {
-    selection,
-    marks,
+    selection: state.selection.toJSON(),
+    marks: state.field(marksField),
     history: { done: trimBranch(history.done), undone: trimBranch(history.undone) },
   };
 }
@@ -35,5 +36,6 @@ export function restoreViewState(
   viewState: ViewState,
   extensions: Extension,
 ): EditorState {
-  return EditorState.fromJSON({ ...viewState, doc: text }, { extensions }, FIELDS);
+  const fields = { history: historyField, marks: marksField };
+  return EditorState.fromJSON({ ...viewState, doc: text }, { extensions }, fields);
 }

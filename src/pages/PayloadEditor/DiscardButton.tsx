@@ -9,10 +9,10 @@ import { useRunAction } from '../hooks/useRunAction';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { quoteName } from '../text/quoteName';
 
-type DiscardButtonProps = { payload: Payload | undefined; draftKey: DraftKey };
+type DiscardButtonProps = { payload: Payload | undefined; draftKey: DraftKey; isDisabled: boolean };
 
 /** Drops the editor's draft. Without a stored `payload` no text remains, so the editor closes. */
-export function DiscardButton({ payload, draftKey }: DiscardButtonProps): ReactElement {
+export function DiscardButton({ payload, draftKey, isDisabled }: DiscardButtonProps): ReactElement {
   const runAction = useRunAction();
   const closePage = useGoBack();
   const projectId = useWorkspace().project.id;
@@ -27,7 +27,12 @@ export function DiscardButton({ payload, draftKey }: DiscardButtonProps): ReactE
 
   return (
     <>
-      <IconButton icon="restore" label="Discard changes" onPress={() => setIsConfirming(true)} />
+      <IconButton
+        icon="restore"
+        label="Discard changes"
+        isDisabled={isDisabled}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmDialog
           isDestructive

@@ -96,7 +96,9 @@ export function PayloadEditorPage({
       }
       iconButtons={
         <>
-          {isUnsaved && <DiscardButton payload={payload} draftKey={draftKey} />}
+          {!isSaved && (
+            <DiscardButton payload={payload} draftKey={draftKey} isDisabled={!isUnsaved} />
+          )}
           {payload && (
             <IconButton
               icon="dots-vertical"
