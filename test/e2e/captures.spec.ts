@@ -52,3 +52,14 @@ test('a capture larger than the project offers the payloads that fit', async ({ 
 
   await expect(page.getByText('This project is full.')).toBeVisible();
 });
+
+test('a HAR file named .json under Import files gives the ticked endpoints', async ({ page }) => {
+  const urls = ['https://a.test/api/orders', 'https://a.test/api/orders/17/items'];
+  const content = createHar(urls.map(url => createHarEntry({ url })));
+  await pickFiles(await openAddMenu(page, 'Import files'), [{ name: 'traffic.json', content }]);
+
+  await page.getByRole('checkbox', { name: 'GET /api/orders/{id}/items' }).click();
+  await page.getByRole('button', { name: 'Import 1 payload' }).click();
+
+  await expect(getPayloadRow(page, 'GET /api/orders (response 1)')).toBeVisible();
+});

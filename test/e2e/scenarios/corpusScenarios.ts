@@ -30,6 +30,22 @@ const HAR_TEXT = createHar([
   createHarEntry({ method: 'OPTIONS', status: 204, content: {} }),
 ]);
 
+const RESOURCE_NAMES = ['orders', 'customers', 'refunds', 'subscription_schedules', 'invoices'];
+
+const LARGE_HAR_TEXT = createHar(
+  createList(400, index =>
+    createHarEntry({
+      method: index % 7 === 0 ? 'POST' : 'GET',
+      url: `https://${index % 4 === 0 ? 'eu.' : ''}api.example.com/v${index % 3}/${RESOURCE_NAMES[index % 5]}/${index}${index % 11 < 4 ? '/items' : ''}`,
+    }),
+  ),
+);
+
+const PAGE_TEXT = formatJson({
+  data: createList(12, createOrder),
+  links: { next: ['/orders?page=2'] },
+});
+
 const EVENT_LINES = createList(2500, index =>
   index === 3 ? '{"body":' : JSON.stringify({ sequence: index, body: createOrder(index) }),
 ).join('\n');
@@ -44,12 +60,13 @@ export const CORPUS_SCENARIOS: Scenario[] = [
       const resumeEngine = await suspendEngine(page);
       await pickFiles(importItem, [
         { name: LONG_FILE_NAME, content: '{"a":1,"a":2}' },
+        { name: 'copy.json', content: '{"a":1,"a":2}' },
         { name: 'dump.json', content: ' '.repeat(5_500_000) },
         { name: 'windows-export.json', content: Buffer.from('\uFEFF{}', 'utf16le') },
       ]);
       await reportState('corpus-import-progress', { isBusy: true });
       await resumeEngine();
-      await reportState('corpus-import-summary', { text: 'Imported 1 payload' });
+      await reportState('corpus-import-summary', { text: 'Imported 2 payloads' });
       await getDialogButton(page, 'Done').click();
       await getButton(page, 'Actions for order-10481.json').click();
       await reportState('corpus-row-menu');
@@ -65,6 +82,11 @@ export const CORPUS_SCENARIOS: Scenario[] = [
       await reportState('corpus-selection');
       await getButton(page, 'Delete 2').click();
       await reportState('corpus-delete-confirmation');
+      await getDialogButton(page, 'Cancel').click();
+      await page.getByRole('searchbox').fill('10480');
+      await reportState('corpus-selection-under-search', { text: 'selected not shown' });
+      await getButton(page, 'Delete 2').click();
+      await reportState('corpus-delete-hidden-rows');
     },
   },
   {
@@ -119,6 +141,32 @@ export const CORPUS_SCENARIOS: Scenario[] = [
       await reportState('capture-over-limit');
       await getButton(page, /^Import first/).click();
       await reportState('corpus-limit-reached', { text: 'This project is full.' });
+    },
+  },
+  {
+    name: 'corpus: capture choices',
+    async run(page, reportState) {
+      await createProject(page, 'Orders');
+      await pickCapture(page, { name: 'traffic.json', content: LARGE_HAR_TEXT });
+      await getButton(page, 'Show more').scrollIntoViewIfNeeded();
+      await reportState('capture-endpoints');
+      await getButton(page, 'Deselect all').click();
+      await page.getByRole('searchbox').fill('subscription_schedules/{id}/items');
+      await page.getByRole('checkbox').first().click();
+      await getButton(page, /^Import \d{1,2} payload/).click({ trial: true });
+      await reportState('capture-endpoint-search');
+      await page.getByRole('searchbox').fill('payouts');
+      await reportState('capture-endpoint-no-matches');
+      await page.getByRole('tab', { name: 'Requests' }).click();
+      await reportState('capture-no-endpoints', { text: 'No request with a JSON body' });
+      await getButton(page, 'Cancel').click();
+      await pickCapture(page, { name: 'page-1.json', content: PAGE_TEXT });
+      await page.getByRole('radio', { name: 'Each item of /data' }).click();
+      await reportState('capture-nested-array', { text: '12 payloads to add' });
+      await getButton(page, 'Cancel').click();
+      const valuesText = createList(4, index => formatJson(createOrder(index))).join('\n');
+      await pickCapture(page, { name: 'dump.json', content: valuesText.slice(0, -20) });
+      await reportState('capture-truncated-values', { text: '3 payloads to add' });
     },
   },
 ];
