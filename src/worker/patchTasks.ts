@@ -9,9 +9,12 @@ import type { PayloadInspection } from '../engine/json/types';
 import { applyInversePatch } from '../engine/patch/applyInversePatch';
 import { applyParsedPatch } from '../engine/patch/applyParsedPatch';
 import { describeParseError } from '../engine/patch/describeParseError';
+import { hasWildcard } from '../engine/patch/expandWildcards';
 import { listChangedLines, type ChangedLines } from '../engine/patch/listChangedLines';
 import type { PatchFailure, PatchResult } from '../engine/patch/types';
 import type { Verdict } from '../engine/replay/types';
+import { loadSchema } from '../engine/schema/compileSchema';
+import type { Validator } from '../engine/schema/evaluation/createValidator';
 import { mapUntilChunkIsFull } from '../models/chunks';
 import { decodeUtf8, encodeUtf8 } from '../models/utf8';
 import { createBoundedCache } from './createBoundedCache';
@@ -34,6 +37,9 @@ export type PatchOutput = {
 
 const patchCache = createBoundedCache<ConditionalPatch>(2);
 
+/** The candidate's validator for `onlyIfFails`, by `replayerKey`. */
+const validatorCache = createBoundedCache<Validator>(2);
+
 function applyPreparedPatch(
   keys: PatchKeys,
   text: string,
@@ -44,20 +50,41 @@ function applyPreparedPatch(
   }
   const patch = patchCache.getValue(keys.patchSha);
   return patch.conditions.size > 0
-    ? applyConditionalPatch(text, patch, replayerCache.getValue(keys.replayerKey))
+    ? applyConditionalPatch(text, patch, validatorCache.getValue(keys.replayerKey))
     : applyParsedPatch(text, patch, keys);
 }
 
 export function preparePatch(input: {
   patchSha: string;
   patchBytes: Uint8Array;
-}): { ok: true; hasConditions: boolean } | { ok: false; reason: string } {
+}): { ok: true; hasConditions: boolean; hasWildcards: boolean } | { ok: false; reason: string } {
   const result = parseConditionalPatch(decodeUtf8(input.patchBytes));
   if (!result.ok) {
     return result;
   }
   patchCache.prepareValue(input.patchSha, () => result.patch);
-  return { ok: true, hasConditions: result.patch.conditions.size > 0 };
+  const { conditions, operations } = result.patch;
+  return {
+    ok: true,
+    hasConditions: conditions.size > 0,
+    hasWildcards: operations.some(hasWildcard),
+  };
+}
+
+/** A patch with conditions needs this too. The candidate must not fail closed. */
+export function prepareConditions(input: {
+  replayerKey: string;
+  schemas: EncodedSchemaPair;
+}): null {
+  validatorCache.prepareValue(input.replayerKey, () => {
+    const schemas = decodeSchemaPair(input.schemas);
+    const { validator } = loadSchema(schemas.candidateText, schemas);
+    if (validator === null) {
+      throw new Error(`The candidate of replayerKey ${input.replayerKey} fails closed`);
+    }
+    return validator;
+  });
+  return null;
 }
 
 /** Answers for a prefix of `payloads`. */

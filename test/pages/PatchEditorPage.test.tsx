@@ -355,6 +355,32 @@ describe('Draft a patch', () => {
     await expectText('Replace FILL_IN with a value.');
   });
 
+  describe('for a member that may have been renamed', () => {
+    async function renderChoices() {
+      await renderWorkspace({
+        baseline: '{"properties":{"first":{}}}',
+        candidate: '{"properties":{"firstName":{}},"additionalProperties":false}',
+        payloads: { a: '{"first":"Ada"}' },
+        section: 'replay',
+        isReplayed: true,
+      });
+      await pressControl(/^\/first is not allowed/);
+      await pressControl('Draft a patch for this cause');
+    }
+
+    test.each([
+      ['Rename “first” to “firstName”', 'Line 1, added: {"firstName":"Ada"}'],
+      ['Remove “first”', 'Line 1, added: {}'],
+    ])('drafts the choice %s', async (choice, resultLine) => {
+      await renderChoices();
+
+      await pressControl(choice);
+      await pressControl('Dry run');
+
+      expect(await screen.findByLabelText(resultLine)).toBeOnTheScreen();
+    });
+  });
+
   test('keeps an existing patch unless the user agrees to replace it', async () => {
     const { store, projectId } = await renderCause('{"items":{"required":["sku"]}}');
     const address = { projectId, draftKey: 'patch' } as const;

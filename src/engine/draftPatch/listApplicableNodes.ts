@@ -1,16 +1,21 @@
 import { isJsonObject } from '../json/isJsonObject';
 import type { JsonValue } from '../json/types';
+import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import type { SchemaDocument } from '../schema/document/createSchemaDocument';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
 import type { SchemaNode } from '../schema/document/SchemaNode';
+import { getParentPointer } from './splitPointer';
+import type { FixContext } from './types';
 
-const IN_PLACE_KEYWORDS = ['allOf', 'anyOf', 'oneOf', 'then', 'else', 'dependentSchemas'];
+export const IN_PLACE_KEYWORDS = ['allOf', 'anyOf', 'oneOf', 'then', 'else', 'dependentSchemas'];
+
+export function findReferenceTarget(document: SchemaDocument, node: SchemaNode): SchemaNode | null {
+  const reference = getKeywordValue(node, '$ref');
+  return typeof reference === 'string' ? document.resolveReference(node, reference) : null;
+}
 
 /** Lists `startNodes` and the subschemas that are certain to apply to the same instance. */
-export function listApplicableNodes(
-  document: SchemaDocument,
-  startNodes: SchemaNode[],
-): SchemaNode[] {
+function listApplicableNodes(document: SchemaDocument, startNodes: SchemaNode[]): SchemaNode[] {
   const nodes = new Set<SchemaNode>();
 
   function visitNode(node: SchemaNode | null): void {
@@ -18,10 +23,7 @@ export function listApplicableNodes(
       return;
     }
     nodes.add(node);
-    const reference = getKeywordValue(node, '$ref');
-    if (typeof reference === 'string') {
-      visitNode(document.resolveReference(node, reference));
-    }
+    visitNode(findReferenceTarget(document, node));
     const branches = getKeywordValue(node, 'allOf');
     if (Array.isArray(branches)) {
       branches.forEach((_branch, index) => visitNode(document.getSubschema(node, 'allOf', index)));
@@ -33,6 +35,16 @@ export function listApplicableNodes(
 
   startNodes.forEach(visitNode);
   return Array.from(nodes);
+}
+
+/** Lists the subschema whose keyword reports the error, and those that apply with it. */
+export function listNodesOfError({ document, error }: FixContext): SchemaNode[] {
+  // The error of a `false` schema points at that schema instead of at a keyword.
+  const isFalseSchema = getValueAtPointer(document.root.schema, error.schemaPointer) === false;
+  const node = isFalseSchema
+    ? document.findNode(error.schemaPointer)?.parent
+    : document.findNode(getParentPointer(error.schemaPointer));
+  return listApplicableNodes(document, node ? [node] : []);
 }
 
 export function listKeywordValues(nodes: SchemaNode[], keyword: string): JsonValue[] {

@@ -3,42 +3,59 @@ import { parseJson } from '../json/parseJson';
 import { stringifyJson } from '../json/stringifyJson';
 import type { JsonValue } from '../json/types';
 import type { SchemaNode } from '../schema/document/SchemaNode';
-import { listKeywordValues } from './listApplicableNodes';
+import { findOnlyRespelling } from './isRespelling';
+import { listKeywordValues, listNodesOfError, listPropertyNodes } from './listApplicableNodes';
+import { listPossibleNodes } from './listPossibleNodes';
+import type { FixContext } from './types';
 
-function listEnums(nodes: SchemaNode[]): JsonValue[][] {
-  return listKeywordValues(nodes, 'enum').filter(value => Array.isArray(value));
+/** Another type would only evade any other keyword: `"0"` passes `exclusiveMinimum: 0`. */
+const CONVERSION_KEYWORDS = ['type', 'enum', 'const'];
+
+function listAllowedValues(nodes: SchemaNode[]): JsonValue[] {
+  const enumValues = listKeywordValues(nodes, 'enum').flatMap(values => values as JsonValue[]);
+  return listKeywordValues(nodes, 'const').concat(enumValues);
 }
 
-/** The only value that `nodes` allow, if there is one, and then their default. */
-export function listDeclaredValues(nodes: SchemaNode[]): JsonValue[] {
-  const onlyValues = listEnums(nodes).flatMap(values => (values.length === 1 ? values : []));
-  return listKeywordValues(nodes, 'const').concat(onlyValues, listKeywordValues(nodes, 'default'));
+/** The values for the missing member `name`: its default, or else the only value that it allows. */
+export function listDeclaredValues(context: FixContext, name: string): JsonValue[] {
+  const nodes = listPropertyNodes(context.document, listNodesOfError(context), name);
+  const allowedValues = listAllowedValues(nodes);
+  // In a union, a missing constant can be the tag that would have identified the branch.
+  const isOnlyValue = allowedValues.length === 1 && context.error.union === null;
+  return listKeywordValues(nodes, 'default').concat(isOnlyValue ? allowedValues : []);
 }
 
-/** The nearest value within a bound. Beside an exclusive bound, only an integer has one. */
-export function listBoundValues(nodes: SchemaNode[], keyword: string): JsonValue[] {
-  const bounds = listKeywordValues(nodes, keyword);
-  if (keyword === 'minimum' || keyword === 'maximum') {
-    return bounds;
+function isNumberOrBoolean(value: JsonValue): boolean {
+  return ['number', 'boolean'].includes(getJsonType(value));
+}
+
+/** Converts to or from a string, if converting back gives `value`. `"007"` has no number. */
+function listConversions(value: JsonValue): JsonValue[] {
+  if (typeof value !== 'string') {
+    return isNumberOrBoolean(value) ? [stringifyJson(value)] : [];
   }
-  const isExclusive = keyword === 'exclusiveMinimum' || keyword === 'exclusiveMaximum';
-  if (!isExclusive || !listKeywordValues(nodes, 'type').includes('integer')) {
+  const parsed = parseJson(value);
+  return parsed.ok && isNumberOrBoolean(parsed.value) && stringifyJson(parsed.value) === value
+    ? [parsed.value]
+    : [];
+}
+
+function listRespellings(context: FixContext, value: JsonValue): string[] {
+  if (typeof value !== 'string') {
     return [];
   }
-  return bounds
-    .filter(bound => typeof bound === 'number')
-    .map(bound => (keyword === 'exclusiveMinimum' ? Math.floor(bound) + 1 : Math.ceil(bound) - 1));
+  const otherNodes = listPossibleNodes(context.otherDocument, context.error.instancePointer);
+  const oldValues = new Set(listAllowedValues(otherNodes));
+  const newValues = listAllowedValues(listNodesOfError(context))
+    .filter(allowed => typeof allowed === 'string')
+    .filter(allowed => !oldValues.has(allowed));
+  const respelling = findOnlyRespelling(value, newValues);
+  return respelling === null ? [] : [respelling];
 }
 
-/** The source texts of `value` in another type or letter case, such as `33.40` for `"33.40"`. */
-export function listConvertedTexts(nodes: SchemaNode[], value: JsonValue): string[] {
-  if (typeof value !== 'string') {
-    const isConvertible = ['number', 'boolean'].includes(getJsonType(value));
-    return isConvertible ? [JSON.stringify(stringifyJson(value))] : [];
-  }
-  const sameLetterTexts = listEnums(nodes)
-    .flat()
-    .filter(allowed => typeof allowed === 'string' && allowed.toLowerCase() === value.toLowerCase())
-    .map(allowed => stringifyJson(allowed));
-  return parseJson(value).ok ? sameLetterTexts.concat(value.trim()) : sameLetterTexts;
+/** The values that mean the same as the failing `value`. A default or a bound never does. */
+export function listEquivalentValues(context: FixContext, value: JsonValue): JsonValue[] {
+  return CONVERSION_KEYWORDS.includes(context.error.keyword)
+    ? listConversions(value).concat(listRespellings(context, value))
+    : [];
 }

@@ -1,46 +1,23 @@
-import { getJsonType } from '../json/getJsonType';
 import { isJsonObject } from '../json/isJsonObject';
+import { parseJson } from '../json/parseJson';
 import { stringifyJson } from '../json/stringifyJson';
 import type { JsonValue } from '../json/types';
+import { applyPatch } from '../patch/applyPatch';
 import { appendToken } from '../pointer/formatPointer';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
-import { parsePointer } from '../pointer/parsePointer';
-import type { EvidenceError } from '../replay/types';
-import type { SchemaDocument } from '../schema/document/createSchemaDocument';
-import type { SchemaNode } from '../schema/document/SchemaNode';
-import { formatSchemaValue } from '../schema/formatSchemaValue';
-import { findRename } from './findRename';
-import { getParentPointer } from './getParentPointer';
-import { listApplicableNodes, listPropertyNodes } from './listApplicableNodes';
-import { listBoundValues, listConvertedTexts, listDeclaredValues } from './listEvidentValues';
-import type { Fix } from './types';
+import type { ValidationError } from '../schema/evaluation/types';
+import { formatDraft } from './formatDraft';
+import { listDeclaredValues, listEquivalentValues } from './listEvidentValues';
+import { listMatchingErrors } from './listMatchingErrors';
+import { listRenames } from './listRenames';
+import { MISSING_MEMBER_KEYWORDS, reportsMissingMember } from './reportsMissingMember';
+import { getLastToken, getParentPointer } from './splitPointer';
+import type { Fix, FixContext } from './types';
 
-export type FixContext = {
-  instance: JsonValue;
-  error: EvidenceError;
-  /** The schema that reports `error`. */
-  document: SchemaDocument;
-  otherDocument: SchemaDocument | null;
-  /** False when the fix will also be applied to payloads that have other values. */
-  isForOnePayload: boolean;
-};
-
-/** `fallback` is for when none of `proposals`, which are in order of preference, is valid. */
-type FixOptions = { proposals: Fix[]; fallback: Fix };
-
-/** These keywords report a missing member at the containing object. */
-export const MISSING_MEMBER_KEYWORDS = ['required', 'dependentRequired', 'dependencies'];
-
-/** Another type would only evade any other keyword: `"0"` passes `exclusiveMinimum: 0`. */
-const CONVERSION_KEYWORDS = ['type', 'enum', 'const'];
+const MAX_TESTED_VALUE_LENGTH = 80;
 
 function getKeywordValueOfError({ document, error }: FixContext): JsonValue | undefined {
   return getValueAtPointer(document.root.schema, error.schemaPointer);
-}
-
-function listNodesOfError({ document, error }: FixContext): SchemaNode[] {
-  const node = document.findNode(getParentPointer(error.schemaPointer));
-  return listApplicableNodes(document, node === null ? [] : [node]);
 }
 
 function findMissingName(context: FixContext): string | undefined {
@@ -54,74 +31,60 @@ function findMissingName(context: FixContext): string | undefined {
   return nameLists
     .flatMap(names => (Array.isArray(names) ? names : []))
     .filter(name => typeof name === 'string')
-    .find(name => !Object.hasOwn(object, name) && error.message.includes(formatSchemaValue(name)));
+    .find(name => !Object.hasOwn(object, name) && reportsMissingMember(error, name));
 }
 
-function listMoves(context: FixContext, objectPointer: string, name: string): Fix[] {
-  const object = getValueAtPointer(context.instance, objectPointer);
-  if (context.otherDocument === null || !isJsonObject(object)) {
-    return [];
+/** Returns the first of `values` that `op` can write without an error at or below `path`. */
+function findValidValueText(
+  { payloadText, validator }: FixContext,
+  { op, path }: { op: 'add' | 'replace'; path: string },
+  values: JsonValue[],
+): string | null {
+  function isValid(valueText: string): boolean {
+    const patched = applyPatch(payloadText, formatDraft([{ op, path, valueText }]));
+    const parsed = patched.ok ? parseJson(patched.resultText) : patched;
+    const isAtPath = ({ instancePointer }: ValidationError): boolean =>
+      `${instancePointer}/`.startsWith(`${path}/`);
+    return parsed.ok && listMatchingErrors(validator, parsed.value, isAtPath)?.length === 0;
   }
-  const rename = findRename({
-    oldDocument: context.otherDocument,
-    newDocument: context.document,
-    objectSchemaPointer: getParentPointer(context.error.schemaPointer),
-    object,
-    name,
-  });
-  if (rename === null) {
-    return [];
-  }
-  const from = appendToken(objectPointer, rename.oldName);
-  return [{ op: 'move', from, path: appendToken(objectPointer, rename.newName) }];
+  return values.map(value => stringifyJson(value)).find(isValid) ?? null;
 }
 
-function listAdditions(context: FixContext, name: string): FixOptions {
+function listMissingMemberFixes(context: FixContext, name: string): Fix[] {
   const objectPointer = context.error.instancePointer;
-  const path = appendToken(objectPointer, name);
-  const nodes = listPropertyNodes(context.document, listNodesOfError(context), name);
-  const additions = listDeclaredValues(nodes).map((value): Fix => {
-    return { op: 'add', path, valueText: stringifyJson(value) };
-  });
-  return {
-    proposals: listMoves(context, objectPointer, name).concat(additions),
-    fallback: { op: 'add', path, valueText: null },
-  };
-}
-
-function listRemovals(context: FixContext): FixOptions {
-  const path = context.error.instancePointer;
-  const name = parsePointer(path)?.pop() ?? '';
-  return {
-    proposals: listMoves(context, getParentPointer(path), name),
-    fallback: { op: 'remove', path },
-  };
-}
-
-function listReplacements(context: FixContext): FixOptions {
-  const { instancePointer: path, keyword } = context.error;
-  const value = getValueAtPointer(context.instance, path) ?? null;
-  const fallback: Fix = { op: 'replace', path, valueText: null };
-  if (['object', 'array'].includes(getJsonType(value))) {
-    // A default would discard the contents.
-    return { proposals: [], fallback };
+  const { isEvident, moves } = listRenames(context, objectPointer, { newName: name });
+  if (isEvident) {
+    return moves;
   }
-  const nodes = listNodesOfError(context);
-  const schemaValues = listBoundValues(nodes, keyword).concat(listDeclaredValues(nodes));
-  const isConvertible = context.isForOnePayload && CONVERSION_KEYWORDS.includes(keyword);
-  const valueTexts = (isConvertible ? listConvertedTexts(nodes, value) : []).concat(
-    schemaValues.map(schemaValue => stringifyJson(schemaValue)),
-  );
-  return { proposals: valueTexts.map(valueText => ({ op: 'replace', path, valueText })), fallback };
+  const addition = { op: 'add', path: appendToken(objectPointer, name) } as const;
+  const valueText = findValidValueText(context, addition, listDeclaredValues(context, name));
+  return moves.concat({ ...addition, valueText });
 }
 
-export function listFixes(context: FixContext): FixOptions {
+function listForbiddenMemberFixes(context: FixContext): Fix[] {
+  const path = context.error.instancePointer;
+  const member = { oldName: getLastToken(path) };
+  const { isEvident, moves } = listRenames(context, getParentPointer(path), member);
+  return isEvident ? moves : moves.concat({ op: 'remove', path });
+}
+
+function createReplacement(context: FixContext): Fix {
+  const replacement = { op: 'replace', path: context.error.instancePointer } as const;
+  const value = getValueAtPointer(context.instance, replacement.path) ?? null;
+  const currentText = stringifyJson(value);
+  const valueText = findValidValueText(context, replacement, listEquivalentValues(context, value));
+  const isTested = valueText !== null || currentText.length <= MAX_TESTED_VALUE_LENGTH;
+  return { ...replacement, valueText, testedText: isTested ? currentText : null };
+}
+
+/** Lists the alternative fixes of an error. There is at least one. */
+export function listFixes(context: FixContext): Fix[] {
   const { keyword, instancePointer } = context.error;
   const missingName = findMissingName(context);
   if (missingName !== undefined) {
-    return listAdditions(context, missingName);
+    return listMissingMemberFixes(context, missingName);
   }
   const isFalseSchema = keyword !== 'const' && getKeywordValueOfError(context) === false;
   const isForbidden = instancePointer !== '' && (isFalseSchema || keyword === 'propertyNames');
-  return isForbidden ? listRemovals(context) : listReplacements(context);
+  return isForbidden ? listForbiddenMemberFixes(context) : [createReplacement(context)];
 }

@@ -3,11 +3,11 @@ import { parsePatch } from '../patch/parsePatch';
 import type { ParsedPatch } from '../patch/types';
 
 /**
- * A patch whose operations may have the member `onlyIfFails`. It names a keyword, and limits the
- * operation to the locations that fail that keyword of the candidate schema.
+ * A patch whose operations may have the member `onlyIfFails`. It is the name of a keyword, or the
+ * pointer of one in the candidate schema, and limits the operation to the locations that fail it.
  */
 export type ConditionalPatch = ParsedPatch & {
-  /** The keyword of each conditional operation, by operation index. */
+  /** The condition of each conditional operation, by operation index. */
   conditions: Map<number, string>;
 };
 
@@ -21,10 +21,10 @@ export function parseConditionalPatch(patchText: string): ConditionalPatchResult
   const operations: { onlyIfFails?: unknown }[] = JSON.parse(patchText);
   const conditions = new Map<number, string>();
   for (let index = 0; index < operations.length; index++) {
-    const keyword = operations[index].onlyIfFails;
-    if (typeof keyword === 'string') {
-      conditions.set(index, keyword);
-    } else if (keyword !== undefined) {
+    const condition = operations[index].onlyIfFails;
+    if (typeof condition === 'string') {
+      conditions.set(index, condition);
+    } else if (condition !== undefined) {
       const reason = `"onlyIfFails" of operation ${index} must name a keyword, such as "required".`;
       return { ok: false, reason };
     }

@@ -33,8 +33,8 @@ export function PatchComposer({ actionBar, onChooseTargets }: PatchComposerProps
 
   function changeText(text: string): void {
     setText(text);
-    if (setup.draftedOp !== null) {
-      dispatch(updatePatchSetup({ draftedOp: null }));
+    if (setup.draftedFix !== null) {
+      dispatch(updatePatchSetup({ draftedFix: null }));
     }
   }
 

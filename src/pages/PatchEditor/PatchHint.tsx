@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../Components/Banner';
 import { VALUE_PLACEHOLDER } from '../../engine/draftPatch/formatDraft';
-import type { Fix } from '../../engine/draftPatch/types';
 import { useAppDispatch } from '../../store/hooks';
 import { updatePatchSetup } from '../../store/patches/patchesSlice';
 import type { PatchSetup } from '../../store/patches/types';
+import { describeFix } from './describeFix';
 
 const EMPTY_PATCH = /^[\s[\]]*$/;
 const WILDCARD_TOKEN = /\/\*["/]/;
-
-const DRAFT_MESSAGES: Record<Fix['op'], string> = {
-  add: 'It adds the value that the schema declares.',
-  remove: 'It removes what the schema does not allow.',
-  replace: 'It sets a value that the schema accepts.',
-  move: 'The schema change looks like a rename.',
-};
 
 type PatchHintProps = {
   text: string;
@@ -39,6 +32,7 @@ export function PatchHint({
       />
     );
   }
+  const fixDescription = setup.draftedFix && describeFix(setup.draftedFix);
   const placeholderPrefix = '"value": ';
   const prefixOffset = text.indexOf(placeholderPrefix + VALUE_PLACEHOLDER);
   if (prefixOffset !== -1) {
@@ -48,20 +42,18 @@ export function PatchHint({
         tone="warning"
         icon="pencil-outline"
         title={`Replace ${VALUE_PLACEHOLDER} with a value.`}
-        message="The schema does not suggest one."
+        message={fixDescription ?? 'A draft does not guess one.'}
         action={{ label: 'Show', onPress: () => onRevealPlaceholder(offset) }}
       />
     );
   }
-  const hasWildcard = WILDCARD_TOKEN.test(text);
-  const hasCondition = text.includes('"onlyIfFails"');
-  if (!setup.expandsWildcards && (hasWildcard || hasCondition)) {
+  if (!setup.expandsWildcards && WILDCARD_TOKEN.test(text)) {
     return (
       <Banner
         tone="warning"
         icon="asterisk"
         title="Wildcards are off."
-        message={hasWildcard ? 'This patch has a * in a path.' : '“onlyIfFails” needs them.'}
+        message="This patch has a * in a path."
         action={{
           label: 'Turn on',
           onPress: () => dispatch(updatePatchSetup({ expandsWildcards: true })),
@@ -69,7 +61,12 @@ export function PatchHint({
       />
     );
   }
-  if (hasCondition) {
+  if (fixDescription !== null) {
+    return (
+      <Banner tone="info" icon="auto-fix" title="Check this draft." message={fixDescription} />
+    );
+  }
+  if (text.includes('"onlyIfFails"')) {
     return (
       <Banner
         tone="info"
@@ -78,10 +75,6 @@ export function PatchHint({
         message="“onlyIfFails” selects those that fail that keyword."
       />
     );
-  }
-  if (setup.draftedOp !== null) {
-    const message = DRAFT_MESSAGES[setup.draftedOp];
-    return <Banner tone="info" icon="auto-fix" title="Check this draft." message={message} />;
   }
   return null;
 }

@@ -60,7 +60,8 @@ function CauseChoices({ selection, onSelect }: ChoicesProps): ReactElement | Rea
   }
 
   if (causes.length === 0) {
-    const message = 'Causes group regressions, and the last replay found none.';
+    const message =
+      'Causes group the errors that only the candidate reports, and the last replay found none.';
     return <EmptyState isInline icon="format-list-group" title="No causes" message={message} />;
   }
   return causes.map(cause => (

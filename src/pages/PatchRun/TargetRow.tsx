@@ -15,10 +15,10 @@ function describeEntry({ state, target, currentSha }: ClassifiedTarget): string 
   if (state === 'conflict') {
     return currentSha === null ? 'Deleted since this run' : 'Changed since this run';
   }
-  if (state === 'unchanged') {
-    return 'The patch made no difference';
-  }
   const [before, after] = [target.beforeSha, target.afterSha].map(formatFingerprintPrefix);
+  if (state === 'unchanged') {
+    return before;
+  }
   return state === 'applied' ? `${before} → ${after}` : `${after} → ${before}`;
 }
 
@@ -32,7 +32,7 @@ export function TargetRow({ entry, onOpen }: TargetRowProps): ReactElement {
       title={target.fileName}
       truncate="middle"
       subtitle={description}
-      subtitleVariant={state === 'applied' || state === 'reverted' ? 'code' : 'caption'}
+      subtitleVariant={state === 'failed' || state === 'conflict' ? 'caption' : 'code'}
       trailing={<Tag {...appearance} />}
       hasChevron
       onPress={target.status === 'failed' ? undefined : () => onOpen(target)}

@@ -39,7 +39,7 @@ export function usePatchRunMenu(
       patchOpener.openPatch(result.value, {
         selection: { kind: 'payloads', payloadIds, label: null },
         expandsWildcards: false,
-        draftedOp: null,
+        draftedFix: null,
       });
     }
   }

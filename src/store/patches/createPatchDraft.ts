@@ -10,7 +10,7 @@ export type DraftSource =
   | Extract<DraftSubject, { kind: 'cause' }>
   | (Extract<DraftSubject, { kind: 'error' }> & { payloadId: string });
 
-/** Returns a draft and its targets. It changes neither the editor nor any payload. */
+/** Returns a draft, or the drafts to choose from, and their targets. It changes neither the editor nor any payload. */
 export const createPatchDraft = createActionThunk(
   'patches/createPatchDraft',
   async ({ projectId, source }: { projectId: string; source: DraftSource }, api) => {
@@ -27,6 +27,6 @@ export const createPatchDraft = createActionThunk(
     if (!result.ok) {
       throw new FailureError({ code: 'invalidInput', reason: result.reason });
     }
-    return { ...result.draft, payloadIds };
+    return { proposal: result.proposal, payloadIds };
   },
 );

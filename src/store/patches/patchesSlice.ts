@@ -21,7 +21,7 @@ type PatchesState = {
 export const INITIAL_PATCH_SETUP: PatchSetup = {
   selection: { kind: 'payloads', payloadIds: [], label: null },
   expandsWildcards: false,
-  draftedOp: null,
+  draftedFix: null,
 };
 
 const initialState: PatchesState = {

@@ -6,7 +6,7 @@ import type { PatchKeys } from '../../worker/patchTasks';
 import { createContent, encodeDocumentText } from '../content/createContent';
 import type { ThunkContext } from '../createThunkContext';
 import { prepareReplayer } from '../replay/prepareReplayer';
-import { readCurrentSchemaPairReference } from '../schemas/readSchemaPair';
+import { readCurrentSchemaPairReference, readSchemaPair } from '../schemas/readSchemaPair';
 import type { PatchSource } from './types';
 
 type PreparedPatch = { keys: PatchKeys; patchContent: Content; failClosedSides: SchemaSide[] };
@@ -29,15 +29,19 @@ export async function preparePatch(
   if (!parsed.ok) {
     refusePatch(parsed.reason);
   }
-  if (parsed.hasConditions && !expandsWildcards) {
+  if (parsed.hasConditions && parsed.hasWildcards && !expandsWildcards) {
     refusePatch('This patch selects array items with "onlyIfFails". Turn on Wildcards to run it.');
   }
 
   const schemaPair = await readCurrentSchemaPairReference(context.database, projectId);
   const { replayerKey, unsupported } = await prepareReplayer(context, schemaPair);
   const failClosedSides = SCHEMA_SIDES.filter(side => unsupported[side].length > 0);
-  if (parsed.hasConditions && failClosedSides.includes('candidate')) {
-    refusePatch('The candidate schema fails closed, so "onlyIfFails" cannot select any items.');
+  if (parsed.hasConditions) {
+    if (failClosedSides.includes('candidate')) {
+      refusePatch('The candidate schema fails closed, so "onlyIfFails" cannot select any items.');
+    }
+    const schemas = await readSchemaPair(context.database, schemaPair);
+    await context.engineWorker.runTask('prepareConditions', { replayerKey, schemas });
   }
   return { keys: { patchSha, expandsWildcards, replayerKey }, patchContent, failClosedSides };
 }

@@ -36,6 +36,6 @@ export type DryRun = {
 export type PatchSetup = {
   selection: TargetSelection;
   expandsWildcards: boolean;
-  /** The operation that the app drafted, until the user edits the text. */
-  draftedOp: Fix['op'] | null;
+  /** What the app drafted, until the user edits the text. */
+  draftedFix: Fix | null;
 };

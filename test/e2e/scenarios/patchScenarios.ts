@@ -5,7 +5,7 @@ import { corruptInverses } from '../support/faults';
 import { closeDetail, isSplit, openSection } from '../support/navigation';
 import { applyDryRun, chooseTarget, dryRunPatch, startDryRun } from '../support/patch';
 import { openProject, openSampleProject } from '../support/projects';
-import { draftPatchFromCause } from '../support/replay';
+import { draftPatchFromCause, runReplay } from '../support/replay';
 import { createOrderProject } from './projectContents';
 import type { Scenario } from './runScenario';
 
@@ -13,6 +13,28 @@ const REPLACE_ZERO_AMOUNT = `[
   { "op": "test", "path": "/amount", "value": 0 },
   { "op": "replace", "path": "/amount", "value": 10 }
 ]`;
+
+const REPLACE_LINES_3_AND_5 = `[
+  { "op": "replace", "path": "/first", "value": "Anonymous" },
+  { "op": "replace", "path": "/amount", "value": 1 }
+]`;
+
+const formatOrder = (id: number, first: string, amount: string) =>
+  JSON.stringify({ id, first, paid: true, amount }, null, 2);
+
+const MIGRATION_PROJECT = {
+  baseline: JSON.stringify({
+    properties: { id: {}, first: {}, paid: {}, amount: { type: 'string' } },
+  }),
+  candidate: JSON.stringify({
+    properties: { id: {}, firstName: {}, paid: {}, amount: { type: 'number', default: 0 } },
+    additionalProperties: false,
+  }),
+  payloads: {
+    'order-1.json': formatOrder(1, 'Ada', '19.99'),
+    'order-2.json': formatOrder(2, 'Grace', '7.5'),
+  },
+};
 
 async function showPatchTab(page: Page, name: 'Editor' | 'History'): Promise<void> {
   if (!isSplit(page)) {
@@ -71,6 +93,52 @@ export const PATCH_SCENARIOS: Scenario[] = [
       await reportState('patch-revert-confirmation');
       await getDialogButton(page, 'Revert').click();
       await reportState('patch-reverted', { text: /^Reverted \d/ });
+    },
+  },
+  {
+    name: 'patch: undecided drafts',
+    async run(page, reportState) {
+      await openProject(page, MIGRATION_PROJECT);
+      await openSection(page, 'Replay');
+      await runReplay(page);
+      await draftPatchFromCause(page, '/first is not allowed');
+      await reportState('patch-draft-choice', { text: '“first” is not allowed' });
+      await getDialogButton(page, /^Rename/).click();
+      await reportState('patch-draft-rename', { text: 'Check this draft.' });
+      await startDryRun(page);
+      await applyDryRun(page);
+      await closeDetail(page);
+      await openSection(page, 'Replay');
+      await runReplay(page);
+      await draftPatchFromCause(page, '/amount must be a number');
+      await reportState('patch-draft-conversion', { text: 'Check this draft.' });
+      await startDryRun(page);
+      await reportState('patch-dry-run-conversion');
+    },
+  },
+  {
+    name: 'patch: no change and a partial revert',
+    async run(page, reportState) {
+      await openProject(page, MIGRATION_PROJECT);
+      await dryRunPatch(page, '[{"op":"move","from":"/id","path":"/id"}]');
+      await reportState('patch-dry-run-no-change', { text: 'The patch changes nothing' });
+      await applyDryRun(page);
+      await reportState('patch-no-change', { text: 'Nothing changed' });
+      await closeDetail(page);
+      await dryRunPatch(page, REPLACE_LINES_3_AND_5);
+      await reportState('patch-dry-run-near-lines');
+      await applyDryRun(page);
+      await closeDetail(page);
+      await dryRunPatch(page, '[{"op":"remove","path":"/id"}]', 'order-1.json');
+      await applyDryRun(page);
+      await closeDetail(page);
+      await showPatchTab(page, 'History');
+      await getButton(page, /^replace \/first/).click();
+      await getButton(page, 'Apply inverse').click();
+      await getDialogButton(page, 'Revert').click();
+      await reportState('patch-partly-reverted', { text: 'Reverted 1 of 2 payloads' });
+      await closeDetail(page);
+      await reportState('patch-history-states');
     },
   },
   {

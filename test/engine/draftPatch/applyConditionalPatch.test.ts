@@ -1,21 +1,14 @@
 import fc from 'fast-check';
-import { applyConditionalPatch } from '../../../src/engine/draftPatch/applyConditionalPatch';
 import { parseConditionalPatch } from '../../../src/engine/draftPatch/parseConditionalPatch';
 import { applyPatch } from '../../../src/engine/patch/applyPatch';
-import { createReplayer } from '../../../src/engine/replay/createReplayer';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
+import { applyDraft } from './draftHarness';
 
 const REQUIRES_SKU = { items: { required: ['sku'] } };
 const ADD_SKU = { op: 'add', path: '/*/sku', value: '-', onlyIfFails: 'required' };
 
 function patchValue(candidate: unknown, payload: unknown, operations: unknown[]) {
-  const replayer = createReplayer({
-    baselineText: '{}',
-    candidateText: JSON.stringify(candidate),
-    profile: 'full',
-  });
-  const { patch } = parseConditionalPatch(JSON.stringify(operations));
-  return applyConditionalPatch(JSON.stringify(payload), patch, replayer);
+  return applyDraft(candidate, payload, JSON.stringify(operations));
 }
 
 test('a member is added exactly where it is missing, and the inverse restores the text', () => {
@@ -112,16 +105,34 @@ test('more failing items than one validation lists are all repaired', () => {
   expect(JSON.parse(result.resultText)).toEqual(Array(450).fill({ sku: '-' }));
 });
 
-test('the patch fails when other errors hide the failing items', () => {
+test('a failing item behind many other errors is repaired', () => {
   const candidate = { items: { type: 'object', required: ['sku'] } };
 
-  const result = patchValue(candidate, [...Array(200).fill(0), {}], [ADD_SKU]);
+  const result = patchValue(candidate, [...Array(6000).fill(0), {}], [ADD_SKU]);
 
-  expect(result).toMatchObject({
-    ok: false,
-    failedIndex: 0,
-    message: expect.stringContaining('too many errors'),
-  });
+  expect(JSON.parse(result.resultText).at(-1)).toEqual({ sku: '-' });
+});
+
+test('an item that lacks only another member does not get this one', () => {
+  const result = patchValue({ items: { required: ['name'] } }, [{}], [ADD_SKU]);
+
+  expect(result.resultText).toBe('[{}]');
+});
+
+test('a move to a missing member skips an item without the source', () => {
+  const operation = { op: 'move', from: '/*/code', path: '/*/sku', onlyIfFails: 'required' };
+
+  const result = patchValue(REQUIRES_SKU, [{}, { code: 1 }], [operation]);
+
+  expect(result.resultText).toBe('[{},{"sku":1}]');
+});
+
+test('a pointer selects the failures of one keyword among those with its name', () => {
+  const candidate = { prefixItems: [{ required: ['sku'] }], items: { required: ['sku'] } };
+
+  const result = patchValue(candidate, [{}, {}], [{ ...ADD_SKU, onlyIfFails: '/items/required' }]);
+
+  expect(result.resultText).toBe('[{},{"sku":"-"}]');
 });
 
 test('a condition that is not a keyword is refused', () => {

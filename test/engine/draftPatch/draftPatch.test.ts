@@ -1,72 +1,72 @@
-import { findCauses } from '../../../src/engine/causes/findCauses';
-import { applyConditionalPatch } from '../../../src/engine/draftPatch/applyConditionalPatch';
 import { draftPatch } from '../../../src/engine/draftPatch/draftPatch';
-import { parseConditionalPatch } from '../../../src/engine/draftPatch/parseConditionalPatch';
+import { isRespelling } from '../../../src/engine/draftPatch/isRespelling';
 import { parsePatch } from '../../../src/engine/patch/parsePatch';
-import { createReplayer } from '../../../src/engine/replay/createReplayer';
-import { replayText } from '../../support/replayText';
+import { listProposals, patchPayload, type Scenario } from './draftHarness';
 
-type Scenario = { baseline?: unknown; candidate: unknown; payload: unknown };
+const TEXT = { type: 'string' };
 
-function createDraft(kind: 'cause' | 'error', { baseline = {}, candidate, payload }: Scenario) {
-  const schemas = {
-    baselineText: JSON.stringify(baseline),
-    candidateText: JSON.stringify(candidate),
-    profile: 'full' as const,
-  };
-  const text = JSON.stringify(payload);
-  const { errors } = replayText(createReplayer(schemas), text);
-  const subject =
-    kind === 'cause' ? { kind, cause: findCauses(text, errors)[0] } : { kind, error: errors[0] };
-  return draftPatch(schemas, text, subject).draft.patchText;
+function createDraft(scenario: Scenario, kind: 'cause' | 'error' = 'cause') {
+  return listProposals(kind, scenario)[0].draft;
 }
 
-function draftOperations(kind: 'cause' | 'error', scenario: Scenario) {
-  return JSON.parse(createDraft(kind, scenario).replace('FILL_IN', '"FILL_IN"'));
+function listChoices(scenario: Scenario) {
+  return listProposals('cause', scenario)[0].choices.map(choice => choice.fix);
+}
+
+/** Applies the draft for the scenario's first cause to `payload`. */
+function migratePayload(scenario: Scenario, payload = scenario.payload) {
+  return patchPayload(scenario.candidate, payload, createDraft(scenario).patchText);
 }
 
 describe('a missing member', () => {
   test.each([
-    ['its default', { properties: { a: { default: 7 } } }, 7],
-    ['its const', { properties: { a: { const: 'v2' } } }, 'v2'],
+    ['its default', { properties: { a: { default: 7 } } }, '7'],
+    ['its const', { properties: { a: { const: 'v2' } } }, '"v2"'],
     [
       'the default behind a $ref',
       { properties: { a: { $ref: '#/$defs/a' } }, $defs: { a: { default: null } } },
-      null,
+      'null',
     ],
-    ['a placeholder without a default', {}, 'FILL_IN'],
-    [
-      'a placeholder when the default is invalid',
-      { properties: { a: { type: 'string', default: 1 } } },
-      'FILL_IN',
-    ],
-  ])('is added with %s', (_title, schema, value) => {
-    const operations = draftOperations('cause', {
-      candidate: { required: ['a'], ...schema },
-      payload: {},
-    });
+    ['a placeholder without a default', {}, null],
+    ['a placeholder for an invalid default', { properties: { a: { ...TEXT, default: 1 } } }, null],
+  ])('is added with %s', (_title, schema, valueText) => {
+    const { fix } = createDraft({ candidate: { required: ['a'], ...schema }, payload: {} });
 
-    expect(operations).toEqual([{ op: 'add', path: '/a', value }]);
+    expect(fix).toEqual({ op: 'add', path: '/a', valueText });
   });
 
   test('takes its default from beside the allOf that requires it', () => {
     const candidate = { properties: { a: { default: 1 } }, allOf: [{ required: ['a'] }] };
 
-    expect(draftOperations('cause', { candidate, payload: {} })).toEqual([
-      { op: 'add', path: '/a', value: 1 },
-    ]);
+    expect(migratePayload({ candidate, payload: {} })).toEqual({ a: 1 });
   });
 
   test('is found through dependentRequired, and its name is escaped', () => {
     const candidate = { dependentRequired: { card: ['a/b'] } };
 
-    expect(draftOperations('cause', { candidate, payload: { card: 1 } })[0].path).toBe('/a~1b');
+    expect(createDraft({ candidate, payload: { card: 1 } }).fix.path).toBe('/a~1b');
   });
 
   test('with a placeholder is not a patch that could be applied', () => {
-    const patchText = createDraft('cause', { candidate: { required: ['a'] }, payload: {} });
+    const { patchText } = createDraft({ candidate: { required: ['a'] }, payload: {} });
 
     expect(parsePatch(patchText).ok).toBe(false);
+  });
+
+  test('is not overwritten in a payload that has it', () => {
+    const candidate = { required: ['a'], properties: { a: { default: 0 } } };
+
+    expect(migratePayload({ candidate, payload: {} }, { a: 5 })).toEqual({ a: 5 });
+  });
+
+  test('of the baseline is not overwritten in a payload that has it', () => {
+    const baseline = { required: ['a'], properties: { a: { default: 0 } } };
+    const { patchText } = createDraft({ baseline, candidate: {}, payload: {} }, 'error');
+
+    expect([{}, { a: 5 }].map(payload => patchPayload({}, payload, patchText))).toEqual([
+      { a: 0 },
+      { a: 5 },
+    ]);
   });
 });
 
@@ -74,104 +74,171 @@ test.each([
   { additionalProperties: false },
   { properties: { debug: false } },
   { propertyNames: { maxLength: 2 } },
-])('a member that %j forbids is removed', candidate => {
-  expect(draftOperations('cause', { candidate, payload: { debug: true } })).toEqual([
+])('a member that %j forbids is removed only by choice', candidate => {
+  expect(listChoices({ candidate, payload: { debug: true } })).toEqual([
     { op: 'remove', path: '/debug' },
   ]);
 });
 
-describe('a bad value', () => {
-  test.each([
-    [{ minimum: 1 }, 0, 1],
-    [{ maximum: 9 }, 10, 9],
-    [{ type: 'integer', exclusiveMinimum: 0 }, 0, 1],
-    [{ type: 'number', exclusiveMinimum: 0 }, 0, 'FILL_IN'],
-    [{ const: false }, true, false],
-    [{ enum: ['a', 'b'], default: 'b' }, 'c', 'b'],
-    [{ enum: ['a', 'b'] }, 'c', 'FILL_IN'],
-    [{ minimum: 1, multipleOf: 5 }, 0, 'FILL_IN'],
-    [{ maxItems: 1, default: [] }, [1, 2], 'FILL_IN'],
-    [{ type: 'number' }, '33.4', 'FILL_IN'],
-  ])('of a cause under %j, such as %j, becomes %j', (schema, current, value) => {
-    const operations = draftOperations('cause', {
+describe('a failing value', () => {
+  function createScenario(schema: object, value: unknown, baselineSchema = {}): Scenario {
+    return {
+      baseline: { properties: { a: baselineSchema } },
       candidate: { properties: { a: schema } },
-      payload: { a: current },
-    });
+      payload: { a: value },
+    };
+  }
 
-    expect(operations).toEqual([{ op: 'replace', path: '/a', value }]);
+  test.each([
+    [{ minimum: 1 }, 0],
+    [{ type: 'integer', exclusiveMinimum: 0 }, 0],
+    [{ const: false }, true],
+    [{ enum: ['new', 'cancelled'], default: 'new' }, 'refunded'],
+    [{ enum: ['Paid', 'PAID'] }, 'paid'],
+    [{ maxItems: 1, default: [] }, [1, 2]],
+    [{ type: 'integer', default: 0 }, '007'],
+    [{ type: 'number', default: 0 }, '33.40'],
+    [{ type: 'number', default: 0 }, ' 5'],
+    [{ type: 'string', default: '' }, null],
+  ])('under %j, such as %j, is left to the user', (schema, value) => {
+    expect(createDraft(createScenario(schema, value)).fix).toEqual({
+      op: 'replace',
+      path: '/a',
+      testedText: JSON.stringify(value),
+      valueText: null,
+    });
   });
 
   test.each([
-    [{ type: 'number' }, '33.4', 33.4],
+    [{ type: 'number', default: 0 }, '19.99', 19.99],
     [{ type: 'string' }, 42, '42'],
+    [{ type: 'boolean' }, 'true', true],
     [{ enum: ['EUR', 'USD'] }, 'usd', 'USD'],
-    [{ exclusiveMinimum: 0 }, 0, 'FILL_IN'],
-  ])('of one payload under %j is tested to be %j and becomes %j', (schema, current, value) => {
-    const operations = draftOperations('error', {
-      candidate: { properties: { a: schema } },
-      payload: { a: current },
-    });
+    [{ enum: ['new', 'cancelled'], default: 'new' }, 'canceled', 'cancelled'],
+  ])('under %j, %j becomes %j', (schema, value, expected) => {
+    expect(migratePayload(createScenario(schema, value))).toEqual({ a: expected });
+  });
 
-    expect(operations).toEqual([
-      { op: 'test', path: '/a', value: current },
-      { op: 'replace', path: '/a', value },
-    ]);
+  test('is not mapped to a similar value that the baseline allowed too', () => {
+    const scenario = createScenario({ enum: ['sender'] }, 'tender', { enum: ['sender', 'tender'] });
+
+    expect(createDraft(scenario).fix.valueText).toBeNull();
+  });
+
+  test('of another payload stays as it is', () => {
+    const scenario = createScenario({ type: 'number', default: 0 }, '19.99');
+
+    expect(migratePayload(scenario, { a: '7.5' })).toEqual({ a: '7.5' });
+  });
+
+  test('of another item keeps its whole payload unchanged', () => {
+    const payload = [...Array(300).fill('1'), '2'];
+
+    expect(migratePayload({ candidate: { items: { type: 'number' } }, payload })).toEqual(payload);
   });
 });
 
 describe('a rename', () => {
-  const TEXT = { type: 'string' };
-
-  function createRenameScenario(keywords: object): Scenario {
+  function createScenario(oldName: string, newName: string, keywords: object): Scenario {
     return {
-      baseline: { properties: { name: TEXT } },
-      candidate: { properties: { fullName: TEXT }, ...keywords },
-      payload: { name: 'Ada' },
+      baseline: { $ref: '#/$defs/V1', $defs: { V1: { properties: { [oldName]: TEXT } } } },
+      candidate: {
+        $ref: '#/$defs/V2',
+        $defs: { V2: { properties: { [newName]: TEXT }, ...keywords } },
+      },
+      payload: { [oldName]: 'Ada' },
     };
   }
 
-  test('whose new name is required is a move', () => {
-    const operations = draftOperations('cause', createRenameScenario({ required: ['fullName'] }));
+  describe.each([{ required: ['userId'] }, { additionalProperties: false }])(
+    'under %j',
+    keywords => {
+      const scenario = createScenario('user_id', 'userId', keywords);
 
-    expect(operations).toEqual([{ op: 'move', from: '/name', path: '/fullName' }]);
+      test('is drafted for a respelled name', () => {
+        expect(migratePayload(scenario)).toEqual({ userId: 'Ada' });
+      });
+
+      test('skips a payload that has both names', () => {
+        const payload = { user_id: 'Ada', userId: 'Grace' };
+
+        expect(migratePayload(scenario, payload)).toEqual(payload);
+      });
+    },
+  );
+
+  test('of a forbidden member to another name is a choice beside its removal', () => {
+    const scenario = createScenario('first', 'firstName', { additionalProperties: false });
+
+    expect(listChoices(scenario)).toEqual([
+      { op: 'move', from: '/first', path: '/firstName' },
+      { op: 'remove', path: '/first' },
+    ]);
   });
 
-  test.each([
-    ['{"name":"Ada"}', '{"fullName":"Ada"}'],
-    ['{"name":"Ada","fullName":"Ada King"}', '{"name":"Ada","fullName":"Ada King"}'],
-  ])('whose old name is forbidden turns %s into %s', (payloadText, expectedText) => {
-    const scenario = createRenameScenario({ additionalProperties: false });
-    const { patch } = parseConditionalPatch(createDraft('cause', scenario));
-    const replayer = createReplayer({
-      baselineText: '{}',
-      candidateText: JSON.stringify(scenario.candidate),
-      profile: 'full',
-    });
+  test('of a dropped member to a missing one is a choice beside its addition', () => {
+    const scenario = createScenario('note', 'currency', { required: ['currency'] });
 
-    expect(applyConditionalPatch(payloadText, patch, replayer).resultText).toBe(expectedText);
+    expect(listChoices(scenario)).toEqual([
+      { op: 'move', from: '/note', path: '/currency' },
+      { op: 'add', path: '/currency', valueText: null },
+    ]);
   });
 
   test('among several is paired by spelling', () => {
-    const operations = draftOperations('cause', {
+    const { fix } = createDraft({
       baseline: { properties: { shop_id: TEXT, user_id: TEXT } },
       candidate: { properties: { shopId: TEXT, userId: TEXT }, required: ['userId'] },
       payload: { shop_id: 's', user_id: 'u' },
     });
 
-    expect(operations).toEqual([{ op: 'move', from: '/user_id', path: '/userId' }]);
+    expect(fix).toEqual({ op: 'move', from: '/user_id', path: '/userId' });
   });
 
-  test.each([
-    ['two new properties fit', { first: TEXT, last: TEXT }],
-    ['the type differs', { first: { type: 'number' } }],
-  ])('is not assumed when %s', (_title, properties) => {
-    const operations = draftOperations('cause', {
-      baseline: { properties: { name: TEXT } },
-      candidate: { properties, required: ['first'] },
-      payload: { name: 'Ada' },
+  test('is undecided when two new names are respellings', () => {
+    const [proposal] = listProposals('cause', {
+      baseline: { properties: { user_id: TEXT } },
+      candidate: { properties: { userId: TEXT, userID: TEXT }, required: ['userId'] },
+      payload: { user_id: 'u' },
     });
 
-    expect(operations[0].op).toBe('add');
+    expect(proposal.status).toBe('undecided');
+  });
+});
+
+test.each([
+  ['user_id', 'userId', true],
+  ['in-progress', 'IN_PROGRESS', true],
+  ['canceled', 'cancelled', true],
+  ['grey_scale', 'gray_scale', true],
+  ['date', 'rate', false],
+  ['line1', 'line2', false],
+  ['1.10', '11.0', false],
+  ['first', 'firstName', false],
+])('isRespelling(%j, %j) is %s', (left, right, expected) => {
+  expect(isRespelling(left, right)).toBe(expected);
+});
+
+describe('an error in a union branch', () => {
+  const createBranch = (kind: string, name: string, defaultValue: string) => ({
+    properties: { kind: { const: kind }, [name]: { default: defaultValue } },
+    required: ['kind', name],
+  });
+
+  test.each(['code', 'isbn'])('leaves alone the items of a branch that lack %s', otherName => {
+    const oneOf = [createBranch('book', 'isbn', 'UNKNOWN'), createBranch('fee', otherName, 'F0')];
+    const payload = [{ kind: 'book' }, { kind: 'fee' }];
+
+    expect(migratePayload({ candidate: { items: { oneOf } }, payload })).toEqual([
+      { kind: 'book', isbn: 'UNKNOWN' },
+      { kind: 'fee' },
+    ]);
+  });
+
+  test('does not invent the tag', () => {
+    const oneOf = [createBranch('book', 'isbn', 'UNKNOWN'), createBranch('fee', 'code', 'F0')];
+
+    expect(createDraft({ candidate: { oneOf }, payload: { isbn: '1' } }).fix.valueText).toBeNull();
   });
 });
 
@@ -181,14 +248,32 @@ describe('an error in an array item', () => {
     payload: [{ sku: 'A' }, {}],
   };
 
-  test('as a cause gives a wildcard that is limited to the failing items', () => {
-    expect(draftOperations('cause', scenario)).toEqual([
-      { op: 'add', path: '/*/sku', value: '-', onlyIfFails: 'required' },
+  test.each([
+    ['cause', '/*/sku'],
+    ['error', '/1/sku'],
+  ] as const)('as the subject %s gives the path %s', (kind, path) => {
+    expect(JSON.parse(createDraft(scenario, kind).patchText)).toEqual([
+      { op: 'add', path, value: '-', onlyIfFails: '/items/required' },
     ]);
   });
 
-  test('in one payload gives the index of that item', () => {
-    expect(draftOperations('error', scenario)).toEqual([{ op: 'add', path: '/1/sku', value: '-' }]);
+  test('is drafted behind more errors than evidence keeps', () => {
+    const candidate = { items: { ...scenario.candidate.items, type: 'object' } };
+    const schemas = {
+      baselineText: '{}',
+      candidateText: JSON.stringify(candidate),
+      profile: 'full',
+    };
+    const cause = {
+      instancePattern: '/*',
+      keyword: 'required',
+      message: 'must have property "sku"',
+    };
+    const payloadText = JSON.stringify([...Array(300).fill(0), {}]);
+
+    const { proposal } = draftPatch(schemas, payloadText, { kind: 'cause', cause });
+
+    expect(proposal.draft.fix).toEqual({ op: 'add', path: '/300/sku', valueText: '"-"' });
   });
 });
 

@@ -1,3 +1,4 @@
+import { applyPatch as applyRequest } from '../../../src/store/patches/applyPatch';
 import { createPatchDraft } from '../../../src/store/patches/createPatchDraft';
 import { savePayload } from '../../../src/store/payloads/savePayload';
 import { runReplay } from '../../../src/store/replay/runReplay';
@@ -21,7 +22,7 @@ async function startReplayedProject() {
 test('a draft for a cause repairs items at different indices and keeps the valid ones', async () => {
   const { store, createDraft, applyPatch } = await startReplayedProject();
 
-  await applyPatch(JSON.parse((await createDraft()).patchText), true);
+  await applyPatch(JSON.parse((await createDraft()).proposal.draft.patchText), true);
 
   expect(await readPayloadTexts(store)).toEqual({
     a: '[{"sku":"A"},{"sku":"-"}]',
@@ -41,4 +42,39 @@ test('a payload that was edited after the replay is not a target', async () => {
   await store.dispatch(savePayload({ projectId, payloadId: 'a', text: '[]' }));
 
   expect((await createDraft()).payloadIds).toEqual(['b']);
+});
+
+test('drafts migrate payloads that fail both sides, one cause after another', async () => {
+  const createSchema = (properties: object) =>
+    JSON.stringify({ properties, required: Object.keys(properties), additionalProperties: false });
+  const { store, projectId } = await startPatchHarness({
+    baseline: createSchema({ id: {}, user_id: {}, status: { enum: ['canceled', 'new'] } }),
+    candidate: createSchema({
+      id: {},
+      userId: {},
+      status: { enum: ['cancelled', 'new'] },
+      currency: { default: 'USD' },
+    }),
+    payloads: {
+      regression: '{"id":1,"user_id":7,"status":"canceled"}',
+      withoutId: '{"user_id":8,"status":"canceled"}',
+    },
+  });
+  async function replayCauses() {
+    await store.dispatch(runReplay({ projectId })).unwrap();
+    return getWorkspace(store).replay.causes;
+  }
+
+  for (let stepIndex = 0; stepIndex < 3; stepIndex++) {
+    const source = { kind: 'cause', cause: (await replayCauses())[0] } as const;
+    const draft = await store.dispatch(createPatchDraft({ projectId, source })).unwrap();
+    const request = { projectId, payloadIds: draft.payloadIds, expandsWildcards: false };
+    await store.dispatch(applyRequest({ ...request, ...draft.proposal.draft })).unwrap();
+  }
+
+  expect(await replayCauses()).toEqual([]);
+  expect(await readPayloadTexts(store)).toEqual({
+    regression: '{"id":1,"userId":7,"status":"cancelled","currency":"USD"}',
+    withoutId: '{"userId":8,"status":"cancelled","currency":"USD"}',
+  });
 });

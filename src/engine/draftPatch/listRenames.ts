@@ -1,0 +1,86 @@
+import { isJsonObject } from '../json/isJsonObject';
+import type { JsonObject } from '../json/types';
+import { appendToken } from '../pointer/formatPointer';
+import { getValueAtPointer } from '../pointer/getValueAtPointer';
+import { findOnlyRespelling, isRespelling } from './isRespelling';
+import { listNodesOfError, listPropertyNames } from './listApplicableNodes';
+import { listPossibleNodes } from './listPossibleNodes';
+import type { Fix, FixContext } from './types';
+
+const MAX_RENAME_CHOICE_COUNT = 6;
+
+type Rename = { oldName: string; newName: string };
+
+/** `moves` has one item when `isEvident`. Otherwise they are choices, the likeliest first. */
+export type Renames = { isEvident: boolean; moves: Fix[] };
+
+/** The member that an error concerns: the forbidden `oldName`, or the missing `newName`. */
+type RenamedMember = { oldName: string } | { newName: string };
+
+/** Lists the names that only one of the two schemas declares at the object. */
+function listChangedNames(
+  context: FixContext,
+  { objectPointer, object }: { objectPointer: string; object: JsonObject },
+  member: RenamedMember,
+): { oldNames: string[]; newNames: string[] } {
+  const otherNames = listPropertyNames(listPossibleNodes(context.otherDocument, objectPointer));
+  const ownNames = listPropertyNames(listPossibleNodes(context.document, objectPointer));
+  if ('oldName' in member) {
+    // The error's subschemas leave out the names of other union branches.
+    const branchNames = Array.from(listPropertyNames(listNodesOfError(context)));
+    const newNames = branchNames.filter(
+      name => name !== member.oldName && ownNames.has(name) && !otherNames.has(name),
+    );
+    return { oldNames: [member.oldName], newNames };
+  }
+  const similarNames = Object.keys(object).filter(name => isRespelling(name, member.newName));
+  const sourceNames = new Set([...otherNames, ...similarNames]);
+  return {
+    oldNames: Array.from(sourceNames).filter(name => !ownNames.has(name)),
+    newNames: Array.from(new Set(ownNames).add(member.newName)).filter(
+      name => !otherNames.has(name),
+    ),
+  };
+}
+
+/** A rename is evident only when each of its names is the only respelling of the other. */
+export function listRenames(
+  context: FixContext,
+  objectPointer: string,
+  member: RenamedMember,
+): Renames {
+  const object = getValueAtPointer(context.instance, objectPointer);
+  if (!isJsonObject(object)) {
+    return { isEvident: false, moves: [] };
+  }
+  const { oldNames, newNames } = listChangedNames(context, { objectPointer, object }, member);
+  const isPending = ({ oldName, newName }: Rename): boolean =>
+    Object.hasOwn(object, oldName) && !Object.hasOwn(object, newName);
+  const getLikeness = ({ oldName, newName }: Rename): number =>
+    Number(isRespelling(oldName, newName));
+  const convertToMove = ({ oldName, newName }: Rename): Fix => ({
+    op: 'move',
+    from: appendToken(objectPointer, oldName),
+    path: appendToken(objectPointer, newName),
+  });
+
+  const renames = newNames
+    .filter(newName => 'oldName' in member || newName === member.newName)
+    .flatMap(newName => oldNames.map(oldName => ({ oldName, newName })))
+    // An old name that has its respelling is no choice for another new name.
+    .filter(({ oldName, newName }) =>
+      [null, newName].includes(findOnlyRespelling(oldName, newNames)),
+    )
+    .filter(rename => isPending(rename) || !context.isForOnePayload);
+  const evidentRename = renames.find(
+    rename =>
+      isPending(rename) &&
+      findOnlyRespelling(rename.oldName, newNames) === rename.newName &&
+      findOnlyRespelling(rename.newName, oldNames) === rename.oldName,
+  );
+  if (evidentRename !== undefined) {
+    return { isEvident: true, moves: [convertToMove(evidentRename)] };
+  }
+  renames.sort((left, right) => getLikeness(right) - getLikeness(left));
+  return { isEvident: false, moves: renames.slice(0, MAX_RENAME_CHOICE_COUNT).map(convertToMove) };
+}

@@ -1,0 +1,69 @@
+import { parseJson } from '../json/parseJson';
+import { expandWildcards } from '../patch/expandWildcards';
+import { findChild, findParent } from '../patch/findTarget';
+import { OperationError } from '../patch/OperationError';
+import { getDocumentText, type SourceDocument } from '../patch/sourceTree';
+import type { Operation } from '../patch/types';
+import type { Validator } from '../schema/evaluation/createValidator';
+import type { ValidationError } from '../schema/evaluation/types';
+import { listMatchingErrors } from './listMatchingErrors';
+import { MISSING_MEMBER_KEYWORDS, reportsMissingMember } from './reportsMissingMember';
+import { getLastToken, getParentPointer } from './splitPointer';
+
+type ErrorsByPointer = Map<string, ValidationError[]>;
+
+function findFailures(text: string, condition: string, validator: Validator): ErrorsByPointer {
+  const parsed = parseJson(text);
+  const isMatch = ({ keyword, schemaPointer }: ValidationError): boolean =>
+    keyword === condition || schemaPointer === condition;
+  const errors = parsed.ok ? listMatchingErrors(validator, parsed.value, isMatch) : null;
+  if (errors === null) {
+    throw new OperationError('The candidate cannot check this payload, which "onlyIfFails" needs');
+  }
+  const errorsByPointer: ErrorsByPointer = new Map();
+  for (const error of errors) {
+    const pointerErrors = errorsByPointer.get(error.instancePointer) ?? [];
+    pointerErrors.push(error);
+    errorsByPointer.set(error.instancePointer, pointerErrors);
+  }
+  return errorsByPointer;
+}
+
+function isAbsent(document: SourceDocument, tokens: string[]): boolean {
+  if (tokens.length === 0) {
+    return false;
+  }
+  const { container, token } = findParent(document, tokens);
+  return findChild(container, token) === undefined;
+}
+
+/** No selected step overwrites a value that passes the condition. */
+function isStepSelected(
+  document: SourceDocument,
+  step: Operation,
+  failures: ErrorsByPointer,
+): boolean {
+  const { path, pathTokens, from, fromTokens } = step;
+  const isValueFailing = (pointer: string): boolean =>
+    (failures.get(pointer) ?? []).some(error => !MISSING_MEMBER_KEYWORDS.includes(error.keyword));
+
+  const parentErrors = failures.get(getParentPointer(path)) ?? [];
+  if (parentErrors.some(error => reportsMissingMember(error, getLastToken(path)))) {
+    const hasSource = from === null || !isAbsent(document, fromTokens);
+    return hasSource && isAbsent(document, pathTokens);
+  }
+  const isSourceFailing = from !== null && isValueFailing(from);
+  return isValueFailing(path) || (isSourceFailing && isAbsent(document, pathTokens));
+}
+
+/** Expands `operation` to the locations that fail `condition`, a keyword's name or pointer. */
+export function selectFailingSteps(
+  document: SourceDocument,
+  operation: Operation,
+  { condition, validator }: { condition: string; validator: Validator },
+): Operation[] {
+  const failures = findFailures(getDocumentText(document), condition, validator);
+  return expandWildcards(document, operation).filter(step =>
+    isStepSelected(document, step, failures),
+  );
+}
