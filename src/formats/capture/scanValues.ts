@@ -7,8 +7,8 @@ import { throwTruncationError } from './scanContainers';
 const BRACKET_AT_LINE_START = /[\r\n][[{]/g;
 /** Inside a value, an opening bracket follows one of these characters. */
 const NESTING_CHARACTERS = ',:[';
-/** A whole value is followed by the end, an opening bracket, or a line that can start a value. */
-const VALUE_SEPARATOR = /\s*$|[ \t]*[[{]|[ \t]*[\r\n]\s*[^\s,:\]}]/y;
+/** What follows a whole value: the end, a container after a container, or a value's first line. */
+const VALUE_SEPARATOR = /\s*$|(?<=[\]}])[ \t]*[[{]|[ \t]*[\r\n]\s*[^\s,:\]}]/y;
 
 function skipWhitespaceBackwards(text: string, offset: number): number {
   let startOffset = offset;
@@ -40,7 +40,7 @@ function findValueEnd(block: string, offset: number): number {
   return endOffset > offset && VALUE_SEPARATOR.test(block) ? endOffset : block.length;
 }
 
-/** Yields each top-level value. A malformed one ends at the next boundary, and spoils no other. */
+/** Yields each top-level value. A malformed one ends at the next boundary, so later ones stay whole. */
 export function* scanValues(text: string): Generator<SourceRange> {
   let blockOffset = skipWhitespace(text, 0);
   while (blockOffset < text.length) {

@@ -15,7 +15,7 @@ const COLLAPSED_ITEM_COUNT = 3;
 const REASON_TEXTS: Record<SkipReason, { title: string; advice?: string }> = {
   payloadTooLarge: {
     title: `Over the ${formatBytes(LIMITS.documentBytes)} limit for a payload`,
-    advice: 'Import a capture can split a file that holds an array.',
+    advice: 'If it holds an array, “Import a capture” can split it.',
   },
   captureTooLarge: {
     title: `Over the ${formatBytes(LIMITS.captureBytes)} limit for a capture`,

@@ -24,6 +24,7 @@ test.each([
   ['one line', '', ['{"a":1}', '{"a":2}', '[3]']],
   ['an unclosed value between others', '\n', [FIRST, '{\n  "a": "x', SECOND]],
   ['a malformed first value', '\n', ['{\n  "a": 1,\n}', SECOND]],
+  ['a first value that starts inside a string', '\n', ['7{/name}"\n}', FIRST, SECOND]],
   ['a first value without its start', '\n', ['"b": 2\n}', FIRST, SECOND]],
 ])('values with %s are split', (_description, separator, texts) => {
   expect(readCapture('dump.json', texts.join(separator)).texts).toEqual(texts);
