@@ -4,6 +4,7 @@ import { runCounterexampleSuite } from './runCounterexampleSuite';
 import { runDiffSuite } from './runDiffSuite';
 import { runParserSuite } from './runParserSuite';
 import { runPatchSuite } from './runPatchSuite';
+import { runReviewSuite } from './runReviewSuite';
 import { runSchemaSuite } from './runSchemaSuite';
 import { runValidationEdgeCases } from './runValidationEdgeCases';
 
@@ -15,6 +16,7 @@ const SUITES = [
   runValidationEdgeCases,
   runDiffSuite,
   runCounterexampleSuite,
+  runReviewSuite,
 ];
 
 const directory = process.argv[2];
@@ -23,13 +25,19 @@ if (directory === undefined || !existsSync(directory)) {
   process.exit(2);
 }
 
-let totalPassedCount = 0;
-let totalFailedCount = 0;
-for (const { name, passedCount, failures } of SUITES.flatMap(runSuite => runSuite(directory))) {
-  console.log(`${name}: ${passedCount} of ${passedCount + failures.length}`);
-  failures.forEach(failure => console.log(`  FAILED ${failure}`));
-  totalPassedCount += passedCount;
-  totalFailedCount += failures.length;
+async function runConformance() {
+  let totalPassedCount = 0;
+  let totalFailedCount = 0;
+  for (const runSuite of SUITES) {
+    for (const { name, passedCount, failures } of await runSuite(directory)) {
+      console.log(`${name}: ${passedCount} of ${passedCount + failures.length}`);
+      failures.forEach(failure => console.log(`  FAILED ${failure}`));
+      totalPassedCount += passedCount;
+      totalFailedCount += failures.length;
+    }
+  }
+  console.log(`${totalPassedCount} passed, ${totalFailedCount} failed`);
+  process.exitCode = totalFailedCount === 0 ? 0 : 1;
 }
-console.log(`${totalPassedCount} passed, ${totalFailedCount} failed`);
-process.exitCode = totalFailedCount === 0 ? 0 : 1;
+
+runConformance();
