@@ -6,13 +6,14 @@ export const RUN_FINDINGS = [
 
   // A version 1 run did not compare the schemas, so its change counts are unknown and it is stale.
   `UPDATE ReplayRun SET findings = json_object(
-    'failClosedSides', (SELECT json_group_array(key) FROM json_each(unsupported)
-      WHERE json_array_length(value) > 0),
+    'failClosedSides', json((SELECT json_group_array(key) FROM json_each(unsupported)
+      WHERE json_array_length(value) > 0)),
     'isCandidateEmpty', json(iif(
       (SELECT trim(CAST(bytes AS TEXT), char(9, 10, 13, 32)) FROM Content WHERE sha256 = candidateSha)
         IN ('{}', 'true'), 'true', 'false')),
     'changeCounts', NULL,
-    'newlyFailingCount', 0)`,
+    'newlyFailingCount', 0,
+    'hasOmittedCauses', json('false'))`,
   `UPDATE Project SET replayStale = 1 WHERE id IN (SELECT projectId FROM ReplayRun WHERE isVisible)`,
 
   // Version 1 left a renamed payload's earlier name in its result.

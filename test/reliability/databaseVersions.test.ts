@@ -1,0 +1,89 @@
+// The app wrote these files. Users keep such files, so never regenerate them.
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import initSqlJs from 'sql.js';
+import { describeStaleness } from '../../src/pages/Workspace/describeStaleness';
+import { previewReport } from '../../src/store/reports/previewReport';
+import { openProject } from '../../src/store/workspace/openProject';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { getProjects, getWorkspace, startStore } from '../support/startStore';
+
+/** `sql` brings the copy in memory into another state that its version could store. */
+async function openFixture(fileName: string, sql = '') {
+  const database = new (await initSqlJs()).Database(
+    readFileSync(join(__dirname, '../fixtures/storedFormats', fileName)),
+  );
+  database.exec(sql);
+  const services = await createFakeServices({ databaseBytes: database.export() });
+  const { store } = await startStore({ ...services, idGenerator: { generateId: randomUUID } });
+  const [{ id: projectId }] = getProjects(store);
+  await store.dispatch(openProject({ projectId })).unwrap();
+  return { store, projectId, workspace: getWorkspace(store) };
+}
+
+describe('a run from version 1', () => {
+  test('is stale, because it did not compare the schemas', async () => {
+    const { workspace } = await openFixture(
+      'version1.sqlite',
+      'UPDATE Project SET replayStale = 0',
+    );
+
+    expect(describeStaleness(workspace)).toBe(
+      'An earlier version of Schemaproof ran the last replay.',
+    );
+  });
+
+  test('with a regression is breaking', async () => {
+    const { workspace } = await openFixture('version1.sqlite');
+
+    expect(workspace.project.outcome).toMatchObject({
+      kind: 'breaking',
+      headline: '1 payload would break',
+    });
+  });
+
+  test('without a regression is not called compatible', async () => {
+    const { workspace } = await openFixture(
+      'version1.sqlite',
+      `UPDATE ReplayRun SET counts = json_set(counts, '$.regression', 0, '$.stable', 1)`,
+    );
+
+    expect(workspace.project.outcome.kind).toBe('needs_review');
+  });
+
+  test.each([
+    [
+      'Not checked: the baseline fails closed',
+      `UPDATE ReplayRun SET unsupported = '{"baseline":[{"pointer":"/if"}],"candidate":[]}'`,
+    ],
+    [
+      'Not checked: the candidate is empty',
+      `INSERT INTO Content VALUES ('empty', CAST('{}' || char(10) AS BLOB));
+        UPDATE ReplayRun SET candidateSha = 'empty'`,
+    ],
+  ])('can be "%s"', async (headline, sql) => {
+    const { workspace } = await openFixture('version1.sqlite', sql);
+
+    expect(workspace.project.outcome.headline).toBe(headline);
+  });
+
+  test('takes the name of a payload that was renamed', async () => {
+    const { workspace } = await openFixture(
+      'version1.sqlite',
+      `UPDATE Payload SET fileName = 'renamed.json' WHERE fileName = 'refund.json'`,
+    );
+
+    expect(workspace.replay.results[0].fileName).toBe('renamed.json');
+  });
+
+  test('can be reported', async () => {
+    const { store, projectId } = await openFixture('version1.sqlite');
+
+    const { text } = await store
+      .dispatch(previewReport({ projectId, format: 'json', filter: { kind: 'all' } }))
+      .unwrap();
+
+    expect(JSON.parse(text)).toMatchObject({ outcome: 'breaking', stale: true, causeCount: 1 });
+  });
+});
