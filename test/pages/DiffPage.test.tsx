@@ -66,7 +66,7 @@ describe('changes', () => {
   test('a removed keyword opens the baseline', async () => {
     await renderDiff({ baseline: '{"minimum":1}' });
 
-    await pressControl('Loosen: minimum at (root), from 1 to none. Safe');
+    await pressControl('Loosen: minimum at (root), from 1 to none. Review');
 
     expect(getRevealedPointer('Baseline schema')).toBe('/minimum');
   });

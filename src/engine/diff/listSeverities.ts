@@ -14,10 +14,17 @@ function getSeverity({ direction, keyword, after }: DiffEntry, isNewProperty: bo
   }
 }
 
-/** What each entry means for those who send payloads, as far as the schemas alone can tell. */
-export function listSeverities({ diff, graph }: SchemaComparison): Severity[] {
+/**
+ * What each entry means for those who send payloads, as far as the schemas alone can tell. None is
+ * safe while a side fails closed or the candidate is empty.
+ */
+export function listSeverities({ diff, graph, isCandidateEmpty }: SchemaComparison): Severity[] {
   const newPropertyIndexes = graph === null ? new Set() : findNewPropertyEntries(graph);
-  return diff.entries.map((entry, index) => getSeverity(entry, newPropertyIndexes.has(index)));
+  const isChecked = diff.failClosedSides.length === 0 && !isCandidateEmpty;
+  return diff.entries.map((entry, index) => {
+    const severity = getSeverity(entry, newPropertyIndexes.has(index));
+    return severity === 'safe' && !isChecked ? 'review' : severity;
+  });
 }
 
 /** A change that a payload violates is breaking, whatever the schemas alone suggested. */

@@ -1,12 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { FilterChips } from '../../Components/FilterChips';
 import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
 import { SectionHeading } from '../../Components/SectionHeading';
+import { Text } from '../../Components/Text';
 import { setDiffFilter } from '../../store/diff/diffSlice';
 import type { FormattedDiff } from '../../store/diff/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectFirstDetail } from '../../store/navigation/navigationSlice';
+import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { DiffBanner } from './DiffBanner';
 import { DiffEntryRow } from './DiffEntryRow';
@@ -14,6 +17,9 @@ import { filterEntries, listDiffItems, type DiffItem } from './listDiffItems';
 import { useDiffFilter } from './useDiffFilter';
 import { useImpact } from './useImpact';
 import { useScrollRestoration } from './useScrollRestoration';
+
+const SEVERITY_NOTE =
+  'Severities are for payloads that you receive, such as requests. In a response, a change that loosens can break its readers.';
 
 export function DiffList({
   diff,
@@ -54,6 +60,11 @@ export function DiffList({
       getItemType={item => item.kind}
       {...initialScrollProps}
       contentContainerStyle={PAGE_CONTENT_STYLE}
+      ListFooterComponent={
+        <Text variant="caption" color="textSecondary" style={styles.note}>
+          {SEVERITY_NOTE}
+        </Text>
+      }
       ListHeaderComponent={
         <>
           <DiffBanner failClosedSides={failClosedSides} impact={impact} />
@@ -70,3 +81,5 @@ export function DiffList({
     />
   );
 }
+
+const styles = StyleSheet.create({ note: { marginTop: spacing.md } });

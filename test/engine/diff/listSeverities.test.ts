@@ -8,6 +8,13 @@ const CLOSED = { additionalProperties: false };
 test.each([
   ['a tightening', { maxLength: 5 }, { maxLength: 3 }, ['breaking']],
   ['a loosening', { maxLength: 3 }, { maxLength: 5 }, ['safe']],
+  ['a loosening to an empty candidate', { maxLength: 3 }, {}, ['review']],
+  [
+    'a loosening in schemas that fail closed',
+    { vendor: 1, maxLength: 3 },
+    { vendor: 1, maxLength: 5 },
+    ['review'],
+  ],
   ['an edited pattern', { pattern: 'a' }, { pattern: 'b' }, ['review']],
   ['an added enum value', { enum: ['a'] }, { enum: ['a', 'b'] }, ['safe']],
   ['an optional property on an open object', {}, { properties: { a: TEXT } }, ['safe']],
@@ -17,7 +24,12 @@ test.each([
     { ...CLOSED, properties: { a: TEXT } },
     ['safe'],
   ],
-  ['a property removed from an open object', { properties: { a: TEXT } }, {}, ['review']],
+  [
+    'a property removed from an open object',
+    { type: 'object', properties: { a: TEXT } },
+    { type: 'object' },
+    ['review'],
+  ],
   [
     'a property removed from a closed object',
     { ...CLOSED, properties: { a: TEXT } },
