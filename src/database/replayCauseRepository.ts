@@ -6,25 +6,43 @@ import type { Database } from './createDatabase';
 import type { RunAddress } from './replayRunRepository';
 
 const MAX_LISTED_CAUSES = 100;
+const ROWS_PER_CHUNK = 1000;
 
-/** The most frequent causes. With `payloadIds`, only those payloads count. */
+/** The most frequent causes. */
 export async function listCauses(
   database: Database,
   { projectId, runId }: RunAddress,
-  { payloadIds, maxCount = MAX_LISTED_CAUSES }: { payloadIds?: string[]; maxCount?: number } = {},
 ): Promise<Pick<LatestReplay, 'causes' | 'causeCount'>> {
-  // The unary plus stops SQLite from probing the primary key once per cause and payload ID.
   const rows = await database.runQuery<{ cause: string; payloadCount: number; causeCount: number }>(
     `SELECT cause, count(*) AS payloadCount, count(*) OVER () AS causeCount FROM ReplayCause
-      WHERE projectId = ?1 AND runId = ?2
-        AND (?3 IS NULL OR +payloadId IN (SELECT value FROM json_each(?3)))
-      GROUP BY cause ORDER BY payloadCount DESC, cause LIMIT ?4`,
-    [projectId, runId, payloadIds === undefined ? null : JSON.stringify(payloadIds), maxCount],
+      WHERE projectId = ? AND runId = ? GROUP BY cause ORDER BY payloadCount DESC, cause LIMIT ?`,
+    [projectId, runId, MAX_LISTED_CAUSES],
   );
   return {
     causes: rows.map(row => ({ ...JSON.parse(row.cause), payloadCount: row.payloadCount })),
     causeCount: rows.length === 0 ? 0 : rows[0].causeCount,
   };
+}
+
+/** Yields every pair of a cause and one of its payloads, in bounded chunks. */
+export async function* readCauseChunks(
+  database: Database,
+  { projectId, runId }: RunAddress,
+): AsyncGenerator<{ cause: Cause; payloadId: string }[]> {
+  let lastRow = { cause: '', payloadId: '' };
+  for (;;) {
+    const rows = await database.runQuery<typeof lastRow>(
+      `SELECT cause, payloadId FROM ReplayCause
+        WHERE projectId = ? AND runId = ? AND (cause, payloadId) > (?, ?)
+        ORDER BY cause, payloadId LIMIT ?`,
+      [projectId, runId, lastRow.cause, lastRow.payloadId, ROWS_PER_CHUNK],
+    );
+    if (rows.length === 0) {
+      return;
+    }
+    yield rows.map(({ cause, payloadId }) => ({ cause: JSON.parse(cause), payloadId }));
+    lastRow = rows[rows.length - 1];
+  }
 }
 
 export async function listCausePayloadIds(

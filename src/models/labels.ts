@@ -1,6 +1,8 @@
+import { MAX_CAUSES_PER_PAYLOAD } from '../engine/causes/causeLimits';
 import type { Cause } from '../engine/causes/types';
 import type { Verdict } from '../engine/replay/types';
 import type { KeywordProfile, SchemaSide } from '../engine/schema/types';
+import { formatCount } from './formatCount';
 
 export const SIDE_LABELS: Record<SchemaSide, string> = {
   baseline: 'Baseline',
@@ -26,3 +28,5 @@ export const REPORT_DISCLAIMER =
 export function formatCause({ instancePattern, message }: Cause): string {
   return `${instancePattern || '(root)'} ${message}`;
 }
+
+export const OMITTED_CAUSES_NOTE = `Some causes are missing: a replay keeps up to ${formatCount(MAX_CAUSES_PER_PAYLOAD)} for each payload.`;

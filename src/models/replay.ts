@@ -53,8 +53,10 @@ export type RunFindings = {
   isCandidateEmpty: boolean;
   /** Null for a run from database version 1, which did not compare the schemas. */
   changeCounts: ChangeCounts | null;
-  /** The payloads that fail both sides and violate a change. */
+  /** The payloads that fail both sides and have an error that only the candidate reports. */
   newlyFailingCount: number;
+  /** True when a payload has more causes than a replay keeps. */
+  hasOmittedCauses: boolean;
 };
 
 export type ReplayRun = {

@@ -5,6 +5,11 @@ import type { Cause } from './types';
 
 const NUMERIC_TOKEN = /\/\d+(?:\/|$)/;
 
+/** Only the instance tells whether such a token is an index or a member named "0". */
+export function hasNumericToken(errors: EvidenceError[]): boolean {
+  return errors.some(error => NUMERIC_TOKEN.test(error.instancePointer));
+}
+
 /** Equal causes give equal JSON text. */
 export function encodeCause({ instancePattern, keyword, message }: Cause): string {
   return JSON.stringify({ instancePattern, keyword, message });
@@ -12,10 +17,8 @@ export function encodeCause({ instancePattern, keyword, message }: Cause): strin
 
 /** The distinct causes of the errors of one payload. `payloadText` is valid JSON. */
 export function findCauses(payloadText: string, errors: EvidenceError[]): Cause[] {
-  // Only the instance tells an index from a member named "0". Rounded numbers do not matter here.
-  const needsInstance = errors.some(error => NUMERIC_TOKEN.test(error.instancePointer));
-  const instance: JsonValue = needsInstance ? JSON.parse(payloadText) : null;
-
+  // Rounded numbers do not matter here.
+  const instance: JsonValue = hasNumericToken(errors) ? JSON.parse(payloadText) : null;
   const causes = new Map<string, Cause>();
   for (const { instancePointer, keyword, message } of errors) {
     const instancePattern = collapseArrayIndices(instance, instancePointer);

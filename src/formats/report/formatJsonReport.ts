@@ -38,6 +38,7 @@ export function formatJsonHeader(summary: ReportSummary): string {
       }),
     ),
     causeCount: summary.causeCount,
+    hasOmittedCauses: run.findings.hasOmittedCauses,
     causes: summary.causes.map(({ instancePattern, keyword, message, payloadCount }) => ({
       instancePattern,
       keyword,
@@ -84,13 +85,16 @@ function describeResult(result: ReplayResultWithEvidence): object {
       column: parseError.column,
       message: parseError.message,
     },
-    errors: result.errors.map(({ side, instancePointer, schemaPointer, keyword, message }) => ({
-      side,
-      instancePointer,
-      schemaPointer,
-      keyword,
-      message,
-    })),
+    errors: result.errors.map(
+      ({ side, instancePointer, schemaPointer, keyword, message, isNew }) => ({
+        side,
+        instancePointer,
+        schemaPointer,
+        keyword,
+        message,
+        isNew,
+      }),
+    ),
     omittedErrorCounts: result.omittedErrorCounts,
   };
 }

@@ -26,15 +26,17 @@ function formatResult(result: ReplayResultWithEvidence): string {
   if (parseError !== null) {
     text += `  - Line ${parseError.line}, column ${parseError.column}: ${formatProse(parseError.message)}\n`;
   }
-  text += errors.map(formatError).join('');
+  text += errors.map(error => formatError(error, result.verdict === 'still_failing')).join('');
   text += formatOmittedCount('baseline', omittedErrorCounts.baseline);
   return text + formatOmittedCount('candidate', omittedErrorCounts.candidate);
 }
 
-function formatError(error: EvidenceError): string {
+/** Every error of a regression is new, so only a payload that fails both sides has marks. */
+function formatError(error: EvidenceError, marksNewErrors: boolean): string {
+  const mark = marksNewErrors && error.isNew ? ', new' : '';
   const problem = `${formatPointer(error.instancePointer)} ${formatProse(error.message)}`;
   const origin = `${formatCodeSpan(error.keyword)} at ${formatPointer(error.schemaPointer)}`;
-  return `  - ${SIDE_LABELS[error.side]}: ${problem} (${origin})\n`;
+  return `  - ${SIDE_LABELS[error.side]}${mark}: ${problem} (${origin})\n`;
 }
 
 function formatOmittedCount(side: SchemaSide, count: number): string {

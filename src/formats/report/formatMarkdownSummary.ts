@@ -1,6 +1,11 @@
 import type { SchemaSide } from '../../engine/schema/types';
 import { formatCount, formatQuantity } from '../../models/formatCount';
-import { PROFILE_LABELS, REPORT_DISCLAIMER, VERDICT_LABELS } from '../../models/labels';
+import {
+  OMITTED_CAUSES_NOTE,
+  PROFILE_LABELS,
+  REPORT_DISCLAIMER,
+  VERDICT_LABELS,
+} from '../../models/labels';
 import {
   type ReplayRun,
   VERDICT_COUNT_KEYS,
@@ -88,7 +93,7 @@ function formatScope(scope: ReportScope): string {
   }
 }
 
-function formatCauses({ causes, causeCount }: ReportSummary): string[] {
+function formatCauses({ run, causes, causeCount }: ReportSummary): string[] {
   if (causeCount === 0) {
     return [];
   }
@@ -96,7 +101,8 @@ function formatCauses({ causes, causeCount }: ReportSummary): string[] {
     ({ payloadCount, instancePattern, message }) =>
       `**${formatQuantity(payloadCount, 'payload')}:** ${formatPointer(instancePattern)} ${formatProse(message)}`,
   );
-  return ['## Causes', formatPartialList(items, causeCount).join('\n')];
+  const notes = run.findings.hasOmittedCauses ? [OMITTED_CAUSES_NOTE] : [];
+  return ['## Causes', formatPartialList(items, causeCount).join('\n'), ...notes];
 }
 
 function formatPartialList(items: string[], totalCount: number): string[] {

@@ -4,23 +4,16 @@ import type { Cause } from '../../engine/causes/types';
 import type { JsonValue } from '../../engine/json/types';
 import { formatPointer } from '../../engine/pointer/formatPointer';
 import { parsePointer } from '../../engine/pointer/parsePointer';
-import type { EvidenceError } from '../../engine/replay/types';
 import { isPlainWord } from '../../models/isPlainWord';
 import type { ReplayResultWithEvidence } from '../../models/replay';
 
 const MASK = '*';
-const NUMERIC_TOKEN = /\/\d+(?:\/|$)/;
 
 /** The name of a payload from a HAR file, such as `GET /orders/17 (response 3)`. */
 const HAR_NAME = /^([A-Z][A-Z_-]* )(\/.*?)( \((?:request|response) \d+\))?$/;
 
 /** The parser quotes the offending text last, as in `Invalid number "4111-1111"`. */
 const QUOTED_TEXT = /(?:, not)? ".*$/s;
-
-/** Only the instance tells whether such a token is an index or a member named "0". */
-export function hasNumericToken(errors: EvidenceError[]): boolean {
-  return errors.some(error => NUMERIC_TOKEN.test(error.instancePointer));
-}
 
 function maskName(name: string, declaredNames: ReadonlySet<string>): string {
   return isPlainWord(name) || declaredNames.has(name) ? name : MASK;
@@ -53,10 +46,7 @@ function maskFileName(fileName: string): string {
   });
 }
 
-export function maskCause<Masked extends Cause>(
-  cause: Masked,
-  declaredNames: ReadonlySet<string>,
-): Masked {
+export function maskCause(cause: Cause, declaredNames: ReadonlySet<string>): Cause {
   const tokens = listTokens(cause.instancePattern).map(token => maskName(token, declaredNames));
   return { ...cause, instancePattern: formatPointer(tokens) };
 }

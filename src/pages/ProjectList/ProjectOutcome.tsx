@@ -25,7 +25,7 @@ export function ProjectOutcome({ project }: { project: Project }): ReactElement 
         </Text>
         {outcome.details.length > 0 && (
           <Text variant="caption" color="textSecondary">
-            {outcome.details.join(' ')}
+            {outcome.details.join('\n')}
           </Text>
         )}
       </View>

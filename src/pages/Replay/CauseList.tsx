@@ -9,7 +9,7 @@ import { Text } from '../../Components/Text';
 import { encodeCause } from '../../engine/causes/findCauses';
 import type { Cause } from '../../engine/causes/types';
 import { formatCount, formatQuantity } from '../../models/formatCount';
-import { formatCause } from '../../models/labels';
+import { formatCause, OMITTED_CAUSES_NOTE } from '../../models/labels';
 import type { LatestReplay } from '../../models/workspace';
 import { readCausePayloadIds } from '../../store/replay/readCausePayloadIds';
 import { useRunAction } from '../hooks/useRunAction';
@@ -76,6 +76,13 @@ export const CauseList = memo(function CauseList({
               {isExpanded ? 'Show fewer' : formatExpandLabel(replay)}
             </Text>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="accent" />
+          </Row>
+        )}
+        {run.findings.hasOmittedCauses && (
+          <Row>
+            <Text variant="caption" color="textSecondary">
+              {OMITTED_CAUSES_NOTE}
+            </Text>
           </Row>
         )}
       </Card>

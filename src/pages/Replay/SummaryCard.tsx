@@ -21,7 +21,7 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
   const followUp = getFollowUp(run);
   const detailText = details.length > 0 && (
     <Text variant="caption" color="textSecondary">
-      {details.join(' ')}
+      {details.join('\n')}
     </Text>
   );
   return (

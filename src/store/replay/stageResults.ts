@@ -2,6 +2,7 @@ import { readContentChunks } from '../../database/contentRepository';
 import { buildInsertCause } from '../../database/replayCauseRepository';
 import { buildInsertReplayResult } from '../../database/replayResultRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
+import type { PayloadReplay } from '../../engine/replay/types';
 import type { Payload } from '../../models/payload';
 import type { ReplayResult } from '../../models/replay';
 import type { EngineWorker } from '../../services/EngineWorker';
@@ -9,7 +10,11 @@ import type { ThunkContext } from '../createThunkContext';
 import { mapInWorker } from '../jobs/mapInWorker';
 import type { Job } from '../jobs/runJob';
 
-type ReplayedPayload = { result: ReplayResult; evidenceJson: string; encodedCauses: string[] };
+/** A result, and what the run's findings need of its evidence. */
+export type StagedResult = ReplayResult &
+  Pick<PayloadReplay, 'newErrorCount' | 'exceedsCauseLimit'>;
+
+type ReplayedPayload = { result: StagedResult; evidenceJson: string; encodedCauses: string[] };
 
 /** Answers for a prefix of `chunk`. The replayer and the diff of `schemaPairKey` are prepared. */
 async function replayChunk(
@@ -22,30 +27,20 @@ async function replayChunk(
     replayerKey: schemaPairKey,
     payloads,
   });
-  const affectedIndexes = replays.flatMap(({ verdict }, index) =>
-    verdict === 'stable' || verdict === 'parse_error' ? [] : index,
+  const affectedIndexes = replays.flatMap(({ verdict, newErrorCount }, index) =>
+    verdict === 'recovered' || newErrorCount > 0 ? index : [],
   );
   const impacts = await engineWorker.runTask('findPayloadImpacts', {
     diffKey: schemaPairKey,
     payloads: affectedIndexes.map(index => payloads[index]),
   });
   const impactsByIndex = new Map(affectedIndexes.map((index, rank) => [index, impacts[rank]]));
-  return replays.map(
-    ({ baselineValid, candidateValid, verdict, evidenceJson, encodedCauses }, index) => {
-      const { id: payloadId, fileName, sha256: payloadSha } = chunk[index];
-      const entryIndexes = impactsByIndex.get(index) ?? [];
-      const result = {
-        payloadId,
-        fileName,
-        payloadSha,
-        baselineValid,
-        candidateValid,
-        verdict,
-        entryIndexes,
-      };
-      return { result, evidenceJson, encodedCauses };
-    },
-  );
+  return replays.map(({ evidenceJson, encodedCauses, ...replay }, index) => {
+    const { id: payloadId, fileName, sha256: payloadSha } = chunk[index];
+    const entryIndexes = impactsByIndex.get(index) ?? [];
+    const result = { ...replay, payloadId, fileName, payloadSha, entryIndexes };
+    return { result, evidenceJson, encodedCauses };
+  });
 }
 
 /** Replays `run.payloads` and stores their results and causes under the staged run. */
@@ -53,8 +48,8 @@ export async function stageResults(
   { database, engineWorker }: ThunkContext,
   job: Job,
   run: RunAddress & { schemaPairKey: string; payloads: Payload[] },
-): Promise<ReplayResult[]> {
-  const results: ReplayResult[] = [];
+): Promise<StagedResult[]> {
+  const results: StagedResult[] = [];
   const replayedChunks = mapInWorker(readContentChunks(database, run.payloads), chunk =>
     replayChunk(engineWorker, run.schemaPairKey, chunk),
   );

@@ -10,6 +10,7 @@ import {
   type ReplayRun,
 } from '../../models/replay';
 import type { FormattedDiff } from '../diff/types';
+import type { StagedResult } from './stageResults';
 
 function summarizeChanges(rows: DiffRow[], results: ReplayResult[]): ChangeSummary[] {
   const impact = getDiffImpact(results);
@@ -34,16 +35,23 @@ function countChanges(changes: ChangeSummary[]): ChangeCounts {
 /** What is stored with a run, so that its outcome needs neither its results nor a new diff. */
 export function summarizeRun(
   { rows, failClosedSides, isCandidateEmpty }: FormattedDiff,
-  results: ReplayResult[],
+  results: StagedResult[],
 ): Pick<ReplayRun, 'counts' | 'findings'> & { changes: ChangeSummary[] } {
   const changes = summarizeChanges(rows, results);
   const changeCounts = countChanges(changes);
   const newlyFailingCount = results.filter(
-    ({ verdict, entryIndexes }) => verdict === 'still_failing' && entryIndexes.length > 0,
+    ({ verdict, newErrorCount }) => verdict === 'still_failing' && newErrorCount > 0,
   ).length;
+  const hasOmittedCauses = results.some(result => result.exceedsCauseLimit);
   return {
     counts: countVerdicts(results.map(result => result.verdict)),
-    findings: { failClosedSides, isCandidateEmpty, changeCounts, newlyFailingCount },
+    findings: {
+      failClosedSides,
+      isCandidateEmpty,
+      changeCounts,
+      newlyFailingCount,
+      hasOmittedCauses,
+    },
     changes,
   };
 }

@@ -1,6 +1,6 @@
 import { readContents } from '../../database/contentRepository';
 import { readEvidenceChunks } from '../../database/replayResultRepository';
-import { hasNumericToken } from '../../formats/report/maskPayloadText';
+import { hasNumericToken } from '../../engine/causes/findCauses';
 import { REPORT_FORMATTERS } from '../../formats/report/reportFormatters';
 import type { ThunkContext } from '../createThunkContext';
 import type { Report } from './readReport';

@@ -1,5 +1,4 @@
 import { readProject } from '../../database/projectRepository';
-import { listCauses } from '../../database/replayCauseRepository';
 import { listReplayResults } from '../../database/replayResultRepository';
 import {
   listRunChanges,
@@ -21,6 +20,7 @@ import {
 } from '../../models/replay';
 import type { ThunkContext } from '../createThunkContext';
 import { readSchemaPair } from '../schemas/readSchemaPair';
+import { readReportCauses } from './readReportCauses';
 
 const MAX_CAUSE_COUNTS: Record<ReportFormat, number> = { markdown: 50, json: 1000 };
 
@@ -64,12 +64,10 @@ export async function readReport(
   }
   const runAddress = { projectId, runId: run.id };
   const results = filterResults(await listReplayResults(database, runAddress), filter);
-  const payloadIds = results.map(result => result.payloadId);
   const schemas = await readSchemaPair(database, run);
   const declaredNames = await engineWorker.runTask('listReportableNames', schemas);
   const declaredNameSet = new Set(declaredNames);
-  const maxCount = MAX_CAUSE_COUNTS[format];
-  const { causes, causeCount } = await listCauses(database, runAddress, { payloadIds, maxCount });
+  const causes = await readReportCauses(database, runAddress, results, declaredNameSet);
   const summary: ReportSummary = {
     projectName: project.name,
     generatedAt: clock.getIsoTimestamp(),
@@ -79,8 +77,8 @@ export async function readReport(
     isStale: project.replayStale,
     scope: getScope(filter, declaredNameSet),
     scopeCounts: countVerdicts(results.map(result => result.verdict)),
-    causes: causes.map(cause => maskCause(cause, declaredNameSet)),
-    causeCount,
+    causes: causes.slice(0, MAX_CAUSE_COUNTS[format]),
+    causeCount: causes.length,
   };
   return { format, runAddress, summary, results, declaredNames };
 }

@@ -2,7 +2,7 @@ import { getButton, getDialogButton, scrollUntilVisible, waitForText } from '../
 import { getPayloadRow } from '../support/corpus';
 import { setEditorText } from '../support/editor';
 import { suspendEngine } from '../support/faults';
-import { closeDetail, openSection } from '../support/navigation';
+import { closeDetail, leaveProject, openSection } from '../support/navigation';
 import { openProject, openSampleProject } from '../support/projects';
 import {
   closeEvidence,
@@ -109,6 +109,34 @@ export const REPLAY_SCENARIOS: Scenario[] = [
       await reportState('replay-fails-closed');
       await openFirstEvidence(page);
       await reportState('evidence-fails-closed');
+    },
+  },
+  {
+    name: 'replay: outcomes',
+    async run(page, reportState) {
+      await openProject(page, {
+        baseline: '{"required":["id"],"properties":{"id":{"maxLength":4}}}',
+        candidate: '{"required":["id"],"properties":{"id":{"maxLength":8}}}',
+        payloads: { 'paid.json': '{"id":"a1"}', 'draft.json': '{}', 'cut.json': '{"id":' },
+      });
+      await openSection(page, 'Replay');
+      await runReplay(page);
+      await reportState('replay-compatible', { text: 'No breaking changes' });
+      await setSchema(
+        page,
+        'Candidate',
+        '{"required":["id"],"properties":{"id":{"maxLength":4,"pattern":"^a"}}}',
+      );
+      await getButton(page, 'Replay').click();
+      await reportState('replay-unexercised-change', {
+        text: /^1 breaking change that no payload/,
+      });
+      await setSchema(page, 'Candidate', '{}');
+      await openSection(page, 'Replay');
+      await runReplay(page);
+      await reportState('replay-empty-candidate', { text: 'Not checked: the candidate is empty' });
+      await leaveProject(page);
+      await reportState('projects-not-checked');
     },
   },
   {

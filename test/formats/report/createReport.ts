@@ -38,6 +38,7 @@ export function createReport(format, { results = [createResult()], run = {}, ...
     isCandidateEmpty: false,
     changeCounts: { breaking: 0, unexercised: 0, review: 0, safe: 1 },
     newlyFailingCount: 0,
+    hasOmittedCauses: false,
   };
   const summary = {
     outcome: getOutcome({ counts: run.counts ?? scopeCounts, findings }),
@@ -55,6 +56,7 @@ export function createReport(format, { results = [createResult()], run = {}, ...
       candidateSha: CANDIDATE_SHA,
       schemaOptions: { profile: 'subset', annotationKeywords: [] },
       unsupported,
+      findings,
       counts: scopeCounts,
       ...run,
     },

@@ -19,6 +19,7 @@ test('a JSON report has the documented members', () => {
     outcome: 'breaking',
     outcomeMessage: '1 payload would break.',
     changes: [],
+    hasOmittedCauses: false,
     replayedAt: '2026-03-01T10:00:00.000Z',
     stale: false,
     profile: 'subset',

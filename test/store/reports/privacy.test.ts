@@ -77,3 +77,17 @@ test.each([
 ])('the name %s is reported as %s', async (fileName, expected) => {
   expect((await readFirstResult({ [fileName]: '{}' })).fileName).toBe(expected);
 });
+
+test('causes that differ only in a masked name count each payload once', async () => {
+  const manyKeys = Array.from({ length: 700 }, (_value, index) => [`${index}@example.org`, 1]);
+  const text = JSON.stringify(Object.fromEntries(manyKeys));
+  const { readReport } = await startReplayedProject({
+    'one.json': text,
+    'two.json': text,
+    'three.json': '{"other@example.org":1}',
+  });
+
+  expect(await readReport('markdown')).toContain(
+    '## Causes\n\n- **3 payloads:** `/*` must be an array\n\n',
+  );
+});

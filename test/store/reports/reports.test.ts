@@ -122,3 +122,18 @@ describe('with more results than one chunk holds', () => {
     expect((await project.exportText('markdown')).startsWith(`${text}\n`)).toBe(true);
   });
 });
+
+test('a report says when a payload has more causes than a replay keeps', async () => {
+  const members = Array.from({ length: 1200 }, (_value, index) => [`key${index}`, 1]);
+  const { store, projectId } = await startStoreWithProject({
+    candidate: '{"additionalProperties":false}',
+    payloads: { 'map.json': JSON.stringify(Object.fromEntries(members)) },
+  });
+  await store.dispatch(runReplay({ projectId })).unwrap();
+
+  const { text } = await store
+    .dispatch(previewReport({ projectId, format: 'markdown', filter: { kind: 'all' } }))
+    .unwrap();
+
+  expect(text).toContain('Some causes are missing: a replay keeps up to 1,000 for each payload.');
+});
