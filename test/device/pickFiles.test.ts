@@ -76,8 +76,7 @@ describe('a file above the limit', () => {
     expect(mockDevice.copiedUris).toEqual(['content://files/1']);
   });
 
-  // importFiles reads the head of every file above 5 MB, also of one that has no copy.
-  test.failing('is skipped by name, and the other files are imported', async () => {
+  test('is skipped by name, and the other files are imported', async () => {
     const projectId = await seedProject(store);
     pickNext([VIDEO, ORDER]);
 

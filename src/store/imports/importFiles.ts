@@ -81,7 +81,7 @@ async function storeFiles(
 
   for (const file of files.filter(({ sizeBytes }) => sizeBytes > LIMITS.documentBytes)) {
     job.throwIfCancelled();
-    if (await startsLikeCapture(context, file)) {
+    if (file.path !== null && (await startsLikeCapture(context, file))) {
       return { status: 'needsPreview' };
     }
     addSkippedItem(skipGroups, createOversizedItem(file.name, 'payloadTooLarge', file.sizeBytes));
