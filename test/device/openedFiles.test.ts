@@ -41,7 +41,11 @@ describe('on iOS', () => {
   test('the launch file survives the purge at start-up', async () => {
     store.dispatch(subscribeToOpenedFiles());
 
-    const [{ file }] = await readOpenedFiles();
+    const [
+      {
+        files: [file],
+      },
+    ] = await readOpenedFiles();
 
     expect(file.name).toBe('order #1.json');
     expect(mockDevice.files.get(file.path).toString()).toBe('{"id":1}');
@@ -81,15 +85,15 @@ describe('on Android', () => {
     sendIntent([ORDER, PACKAGE]);
 
     expect(await readOpenedFiles()).toMatchObject([
-      { kind: 'json', file: { name: '50% #1 é.json', sizeBytes: 8 } },
-      { kind: 'package', file: { name: 'Orders.jsonforge', sizeBytes: 2 } },
+      { kind: 'json', files: [{ name: '50% #1 é.json', sizeBytes: 8 }] },
+      { kind: 'package', files: [{ name: 'Orders.jsonforge', sizeBytes: 2 }] },
     ]);
   });
 
   test('a file whose provider refuses the query is named from its URI', async () => {
     sendIntent([{ uri: ORDER.uri }]);
 
-    expect(await readOpenedFiles()).toMatchObject([{ file: { name: '42', sizeBytes: 8 } }]);
+    expect(await readOpenedFiles()).toMatchObject([{ files: [{ name: '42', sizeBytes: 8 }] }]);
   });
 
   test('a share without a file says so', async () => {

@@ -101,6 +101,9 @@ export function createFakeFileService() {
     cancelNextSave() {
       isSaveCancelled = true;
     },
+    shareFromAnotherApp(files: FakeFile[]) {
+      listeners.forEach(listener => listener.onFiles(files.map(createIncomingFile)));
+    },
     openFromAnotherApp(file: FakeFile) {
       listeners.forEach(listener => listener.onFiles([createIncomingFile(file)]));
     },

@@ -68,6 +68,20 @@ test('a capture opens its preview, and the next file waits for it', async () => 
   expect(screen.getByText('“order.json” is waiting')).toBeOnTheScreen();
 });
 
+test('JSON files that are shared together are imported after one question', async () => {
+  const { store, services } = await renderWorkspace();
+  const files = [ORDER_FILE, { name: 'refund.json', content: '{}' }];
+  await waitUntilSettled(() => services.fileService.shareFromAnotherApp(files));
+  await screen.findByText('Import 2 files');
+
+  await pressControl('Continue');
+
+  expect(await readPayloadTexts(store)).toEqual({
+    'order.json': '{"amount":5}',
+    'refund.json': '{}',
+  });
+});
+
 test('Cancel deletes the copy', async () => {
   const { services } = await renderWorkspace();
   await openFiles(services, ORDER_FILE);

@@ -35,7 +35,7 @@ test.each([
 ])('%s is recognized as %s and named %s', async (name, kind, expectedName, content) => {
   const { openedFile } = await receiveFile({ name, content });
 
-  expect(openedFile).toMatchObject({ kind, file: { name: expectedName } });
+  expect(openedFile).toMatchObject({ kind, files: [{ name: expectedName }] });
 });
 
 test.each([

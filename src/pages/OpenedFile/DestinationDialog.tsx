@@ -15,12 +15,12 @@ import { createProject } from '../../store/projects/createProject';
 import { selectProjectListState } from '../../store/projects/projectsSlice';
 import { selectOpenProjectId } from '../../store/workspace/workspaceSlice';
 import { useSubmitName } from '../hooks/useSubmitName';
-import { quoteName } from '../text/quoteName';
+import { describeFiles } from './describeFiles';
 import { FILE_ROLES, type FileDestination, type FileRole } from './fileRoles';
 import { ProjectChoices } from './ProjectChoices';
 
 type DestinationDialogProps = {
-  file: LocalFile;
+  files: LocalFile[];
   kind: keyof typeof FILE_ROLES;
   onChoose(destination: FileDestination): void;
   onDismiss(): void;
@@ -35,7 +35,7 @@ const KIND_LABELS: Record<DestinationDialogProps['kind'], string> = {
 
 /** Asks which project the file belongs to, and what it is there. */
 export function DestinationDialog({
-  file,
+  files,
   kind,
   onChoose,
   onDismiss,
@@ -64,7 +64,7 @@ export function DestinationDialog({
       <NameDialog
         title="New project"
         label="Project name"
-        initialName={sanitizeName(getNameStem(file.name), LIMITS.projectNameLength)}
+        initialName={sanitizeName(getNameStem(files[0].name), LIMITS.projectNameLength)}
         submitLabel="Create"
         onSubmit={projectName =>
           submitName(createProject({ projectName }), project => onChoose({ ...project, role }))
@@ -73,11 +73,12 @@ export function DestinationDialog({
       />
     );
   }
-  const size = formatBytes(file.sizeBytes);
+  const size = formatBytes(files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0));
+  const kindLabel = files.length === 1 ? KIND_LABELS[kind] : 'JSON files';
   return (
     <Dialog
-      title={`Import ${quoteName(file.name)}`}
-      message={`${KIND_LABELS[kind]} · ${size}`}
+      title={`Import ${describeFiles(files)}`}
+      message={`${kindLabel} · ${size}`}
       onClose={onDismiss}
       footer={
         <DialogButtons

@@ -41,14 +41,16 @@ export function OpenedFilePrompt({
     );
   }
   if (waitReason !== null) {
-    return <WaitingFileDialog file={openedFile.file} reason={waitReason} onDismiss={dismissFile} />;
+    return (
+      <WaitingFileDialog files={openedFile.files} reason={waitReason} onDismiss={dismissFile} />
+    );
   }
   if (openedFile.kind === 'package') {
     return null;
   }
   return (
     <DestinationDialog
-      file={openedFile.file}
+      files={openedFile.files}
       kind={openedFile.kind}
       onChoose={destination => flows.importFile(openedFile, destination)}
       onDismiss={dismissFile}

@@ -3,13 +3,13 @@ import { Dialog } from '../../Components/dialogs/Dialog';
 import { DialogButtons } from '../../Components/dialogs/DialogButtons';
 import type { WaitReason } from '../../store/openedFiles/selectWaitReason';
 import type { LocalFile } from '../../store/openedFiles/types';
-import { quoteName } from '../text/quoteName';
+import { describeFiles } from './describeFiles';
 
-type WaitingFileDialogProps = { file: LocalFile; reason: WaitReason; onDismiss(): void };
+type WaitingFileDialogProps = { files: LocalFile[]; reason: WaitReason; onDismiss(): void };
 
 /** Says once why the file has not opened yet. A job has its own dialog. */
 export function WaitingFileDialog({
-  file,
+  files,
   reason,
   onDismiss,
 }: WaitingFileDialogProps): ReactElement | null {
@@ -20,7 +20,7 @@ export function WaitingFileDialog({
   }
   return (
     <Dialog
-      title={`${quoteName(file.name)} is waiting`}
+      title={`${files.length === 1 ? '' : 'An import of '}${describeFiles(files)} is waiting`}
       message="It opens as soon as you finish or leave the current import."
       onClose={acknowledgeMessage}
       footer={

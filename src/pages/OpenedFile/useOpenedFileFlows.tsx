@@ -9,7 +9,7 @@ import { useOpenPackage } from '../Package/useOpenPackage';
 import { useSchemaImport } from '../SchemaImport/useSchemaImport';
 import type { FileDestination } from './fileRoles';
 
-type QueuedFile = { id: string; file: LocalFile };
+type QueuedFile = { id: string; files: LocalFile[] };
 
 export type OpenedFileFlows = {
   /** True while a flow runs or has a dialog open. */
@@ -34,19 +34,22 @@ export function useOpenedFileFlows(): OpenedFileFlows {
     setIsRunning(false);
   }
 
-  async function startImport(file: LocalFile, { projectId, role }: FileDestination): Promise<void> {
+  async function startImport(
+    files: LocalFile[],
+    { projectId, role }: FileDestination,
+  ): Promise<void> {
     const loading = dispatch(openProject({ projectId }));
     dispatch(showProject({ projectId, section: role === 'payload' ? 'corpus' : 'schemas' }));
     await loading;
     await (role === 'payload'
-      ? payloadFlow.startImport({ projectId, files: [file] })
-      : schemaFlow.startImport({ projectId, side: role, files: [file] }));
+      ? payloadFlow.startImport({ projectId, files })
+      : schemaFlow.startImport({ projectId, side: role, files }));
   }
 
   return {
     isBusy: isRunning || [packageFlow, payloadFlow, schemaFlow].some(flow => flow.dialog),
-    openPackageFile: ({ id, file }) => runFlow(id, () => packageFlow.openFile(file)),
-    importFile: ({ id, file }, destination) => runFlow(id, () => startImport(file, destination)),
+    openPackageFile: ({ id, files }) => runFlow(id, () => packageFlow.openFile(files[0])),
+    importFile: ({ id, files }, destination) => runFlow(id, () => startImport(files, destination)),
     dialog: (
       <>
         {packageFlow.dialog}

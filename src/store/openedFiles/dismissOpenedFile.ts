@@ -8,7 +8,7 @@ export function dismissOpenedFile(openedFile: OpenedFile): AppThunk {
   return (dispatch, _getState, extra) => {
     dispatch(removeOpenedFile(openedFile.id));
     if (openedFile.kind !== 'unusable') {
-      deleteLocalFiles(extra, [openedFile.file]);
+      deleteLocalFiles(extra, openedFile.files);
     }
   };
 }

@@ -8,10 +8,21 @@ import { assertIsCopied, deleteLocalFiles } from '../files/localFiles';
 import type { AppThunk } from '../types';
 import { addOpenedFile } from './openedFilesSlice';
 import { recognizeFile } from './recognizeFile';
+import type { FileGroup, UsableFile } from './types';
 
 /** Any other name may be that of a package, which only its content shows. */
 function getMaxOpenedBytes(fileName: string): number {
   return isJsonFileName(fileName) ? LIMITS.captureBytes : LIMITS.packageBytes;
+}
+
+function groupFiles(usableFiles: UsableFile[]): FileGroup[] {
+  const jsonFiles = usableFiles.filter(({ kind }) => kind === 'json').map(({ file }) => file);
+  const otherGroups = usableFiles
+    .filter(({ kind }) => kind !== 'json')
+    .map(({ kind, file }) => ({ kind, files: [file] }));
+  return jsonFiles.length === 0
+    ? otherGroups
+    : [{ kind: 'json', files: jsonFiles }, ...otherGroups];
 }
 
 /** Queues each file that another app opens. Returns the function that unsubscribes. */
@@ -27,21 +38,28 @@ export function subscribeToOpenedFiles(): AppThunk<() => void> {
       }
     }
 
-    async function addFile(file: LocalFile): Promise<void> {
+    async function recognizeOrRefuse(file: LocalFile): Promise<UsableFile | null> {
       try {
         assertIsCopied(file);
-        const usableFile = await recognizeFile(extra, file);
-        dispatch(addOpenedFile({ id: idGenerator.generateId(), ...usableFile }));
+        return await recognizeFile(extra, file);
       } catch (error) {
         await deleteLocalFiles(extra, [file]);
         addFailure(error);
+        return null;
       }
     }
 
     async function addFiles(files: IncomingFile[]): Promise<void> {
       const api = { dispatch, getState, extra };
+      const usableFiles: UsableFile[] = [];
       for (const file of await copyIncomingFiles(api, files, getMaxOpenedBytes)) {
-        await addFile(file);
+        const usableFile = await recognizeOrRefuse(file);
+        if (usableFile !== null) {
+          usableFiles.push(usableFile);
+        }
+      }
+      for (const group of groupFiles(usableFiles)) {
+        dispatch(addOpenedFile({ id: idGenerator.generateId(), ...group }));
       }
     }
 

@@ -8,5 +8,8 @@ export type OpenedFileKind = 'package' | 'json' | 'capture' | 'archive' | 'yaml'
 
 export type UsableFile = { kind: OpenedFileKind; file: LocalFile };
 
+/** JSON files that were sent together form one group. Any other group has one file. */
+export type FileGroup = { kind: OpenedFileKind; files: LocalFile[] };
+
 /** What another app opened in this one. An unusable file's copy is already deleted. */
-export type OpenedFile = { id: string } & (UsableFile | { kind: 'unusable'; failure: Failure });
+export type OpenedFile = { id: string } & (FileGroup | { kind: 'unusable'; failure: Failure });
