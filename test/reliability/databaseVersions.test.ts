@@ -87,3 +87,29 @@ describe('a run from version 1', () => {
     expect(JSON.parse(text)).toMatchObject({ outcome: 'breaking', stale: true, causeCount: 1 });
   });
 });
+
+describe('a run from version 2', () => {
+  test('gives its outcome', async () => {
+    const { workspace } = await openFixture('version2.sqlite');
+
+    expect(workspace.project.outcome).toEqual({
+      kind: 'breaking',
+      headline: '1 payload would break',
+      details: [
+        '1 breaking change that no payload exercises.',
+        '1 payload fails the baseline, so it could not show a regression.',
+        'Of those, 1 has new errors.',
+      ],
+    });
+  });
+
+  test('gives the changes of each result', async () => {
+    const { workspace } = await openFixture('version2.sqlite');
+
+    expect(workspace.replay.results).toMatchObject([
+      { fileName: 'free.json', entryIndexes: [0] },
+      { fileName: 'draft.json', entryIndexes: [0] },
+      { fileName: 'paid.json', entryIndexes: [] },
+    ]);
+  });
+});
