@@ -5,7 +5,13 @@ test.each(['total', 'first_name', 'x-request-id', 'v2', 'sha25', 'a'.repeat(40)]
   text => expect(isPlainWord(text)).toBe(true),
 );
 
-test.each(['', 'buyer@example.org', 'tk_9f8e7d', 'two words', '17', '--', 'a'.repeat(41)])(
-  '"%s" is not a plain word',
-  text => expect(isPlainWord(text)).toBe(false),
-);
+test.each([
+  '',
+  'buyer@example.org',
+  'tk_9f8e7d',
+  'cus_NffrFeUfNV2Hib',
+  'two words',
+  '17',
+  '--',
+  'a'.repeat(41),
+])('"%s" is not a plain word', text => expect(isPlainWord(text)).toBe(false));

@@ -28,7 +28,8 @@ export async function patchCorpus({ store, projectId }: ImportApp, patchText: st
   const { patchRunId } = await store
     .dispatch(applyPatch({ projectId, patchText, payloadIds, expandsWildcards: false }))
     .unwrap();
-  return store.dispatch(readPatchTargets({ projectId, runId: patchRunId })).unwrap();
+  const entries = await store.dispatch(readPatchTargets({ projectId, runId: patchRunId })).unwrap();
+  return entries.map(({ target }) => target);
 }
 
 /** The ways in which text becomes a payload of an empty project, apart from a patch. */

@@ -3,8 +3,8 @@ import { isPlainWord } from '../../models/isPlainWord';
 const ID_PLACEHOLDER = '{id}';
 const VERSION = /^v\d[\d.]*$/;
 const ADDRESS = /@|%40/;
-/** IDs with so few digits that they pass as words, such as `order_7` and `cus_NffrFeUfNV2Hib`. */
-const PREFIXED_ID = /^[a-z]+[_-](?:\d+|(?=.*[A-Z])\w{10,})$/;
+/** An ID with so few digits that it passes as a word, such as `order_7`. */
+const PREFIXED_ID = /^[a-z]+[_-]\d+$/;
 
 function replaceId(part: string): string {
   return isPlainWord(part) && !PREFIXED_ID.test(part) ? part : ID_PLACEHOLDER;

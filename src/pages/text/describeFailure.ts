@@ -30,7 +30,9 @@ function describeLimit(limitName: LimitName, actualValue: number, fileName: stri
       ? (byteCount: number) => `${formatCount(byteCount)} bytes`
       : formatBytes;
   const actual = `${fileName === null ? subject : quoteName(fileName)} is ${formatSize(actualValue)}`;
-  return `${actual}. The limit for ${scope} is ${formatSize(limit)}.`;
+  const advice =
+    limitName === 'packageBytes' ? ' Deleting snapshots or patch runs makes it smaller.' : '';
+  return `${actual}. The limit for ${scope} is ${formatSize(limit)}.${advice}`;
 }
 
 /** What happened and what to do, as text for users. It is empty for `cancelled`. */

@@ -13,14 +13,11 @@ import {
   type PatchRunRecord,
   type StreamedPatchRunRecord,
 } from '../../formats/package/patchRunRecords';
-import type { PatchTarget } from '../../models/patchRun';
+import { type PatchTarget, UNKNOWN_SHA } from '../../models/patchRun';
 import { encodeUtf8 } from '../../models/utf8';
 import { createStreamReader } from './createStreamReader';
 import { createIdAssigner, type PackageImport, stageRows } from './packageImport';
 import { stagePatchContents } from './stageContents';
-
-/** An inline run records no fingerprints. No payload has this one, so its inverse never applies. */
-const UNKNOWN_SHA = '0'.repeat(64);
 
 const UNKNOWN_OUTCOME_MESSAGE = 'The package does not record what happened to this payload.';
 
