@@ -171,6 +171,7 @@ describe('the dry run', () => {
     await waitUntilSettled(() => store.dispatch(setDraftText({ projectId, draftKey, text: '{}' })));
 
     await startDryRun(SET_AMOUNT);
+    await pressControl('Continue without saving');
 
     await expectText('Unsaved edits in 1 target.');
   });

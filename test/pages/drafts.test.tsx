@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { DraftKey } from '../../src/models/draft';
 import { selectDrafts, setDraftText } from '../../src/store/drafts/draftsSlice';
 import { showDetail } from '../../src/store/navigation/navigationSlice';
+import { applyPatch } from '../../src/store/patches/applyPatch';
 import {
   findToast,
   pressControl,
@@ -190,6 +191,39 @@ test.each([
   await pressMenuItem(label);
 
   expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
+});
+
+test('Duplicate first offers to save a draft', async () => {
+  await renderWithDrafts({ 'a.json': '1' });
+  await pressControl('Back');
+
+  await pressControl(/^Actions for /);
+  await pressControl('Duplicate');
+
+  expect(await screen.findByRole('button', { name: 'a.json, unsaved' })).toBeOnTheScreen();
+});
+
+test('Apply inverse first offers to save the draft of a target', async () => {
+  const { store, projectId } = await renderWithDrafts({ 'a.json': '1' }, { section: 'patch' });
+  const patchText = '[{"op":"remove","path":"/n"}]';
+  const payloadIds = [getPayloadId(store, 'a.json')];
+  await waitUntilSettled(async () => {
+    const request = { projectId, patchText, payloadIds, expandsWildcards: false };
+    const { patchRunId } = await store.dispatch(applyPatch(request)).unwrap();
+    store.dispatch(showDetail({ kind: 'patchRun', patchRunId }));
+  });
+
+  await pressControl('Apply inverse');
+
+  expect(screen.getByRole('button', { name: 'a.json, unsaved' })).toBeOnTheScreen();
+});
+
+test('the matrix marks a payload with a draft', async () => {
+  await renderWithDrafts({ 'a.json': '1' }, { section: 'replay', isReplayed: true });
+
+  const row = await screen.findByRole('button', { name: /^a\.json, Regression/ });
+
+  expect(row).toHaveProp('accessibilityHint', 'Unsaved changes');
 });
 
 test('Save package says that it leaves out the text of a patch', async () => {

@@ -4,19 +4,36 @@ import { Button } from '../../Components/Button';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
 import { formatQuantity } from '../../models/formatCount';
 import { applyInverse } from '../../store/patches/applyInverse';
+import { useDraftPrompt } from '../Drafts/useDraftPrompt';
 import { useRunAction } from '../hooks/useRunAction';
 import { useWorkspace } from '../hooks/useWorkspace';
 
-type InverseBarProps = { runId: string; revertibleCount: number; conflictCount: number };
+type InverseBarProps = { runId: string; revertiblePayloadIds: string[]; conflictCount: number };
 
 export function InverseBar({
   runId,
-  revertibleCount,
+  revertiblePayloadIds,
   conflictCount,
 }: InverseBarProps): ReactElement {
   const runAction = useRunAction();
   const projectId = useWorkspace().project.id;
   const [isConfirming, setIsConfirming] = useState(false);
+  const askAboutDrafts = useDraftPrompt();
+  const revertibleCount = revertiblePayloadIds.length;
+  // Saving a draft turns its target into a conflict, which can leave nothing to revert.
+  if (isConfirming && revertibleCount === 0) {
+    setIsConfirming(false);
+  }
+
+  function startInverse(): void {
+    askAboutDrafts({
+      actionName: 'The inverse',
+      readsDocument: document =>
+        document.kind === 'payload' && revertiblePayloadIds.some(id => id === document.payloadId),
+      runAction: () => setIsConfirming(true),
+    });
+  }
+
   const conflictNote =
     conflictCount > 0 ? ` It skips ${formatQuantity(conflictCount, 'conflict')}.` : '';
   return (
@@ -27,7 +44,7 @@ export function InverseBar({
           label="Apply inverse"
           icon="undo-variant"
           isDisabled={revertibleCount === 0}
-          onPress={() => setIsConfirming(true)}
+          onPress={startInverse}
         />
       </BottomActionBar>
       {isConfirming && (

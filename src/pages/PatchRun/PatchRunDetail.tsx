@@ -47,6 +47,9 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
   const selectedGroup = groups.find(group => group.state === filter);
   const visibleEntries = selectedGroup?.entries ?? groups.flatMap(group => group.entries);
   const { applied: appliedCount, conflict: conflictCount } = run.targetCounts;
+  const appliedPayloadIds = entries
+    .filter(({ state }) => state === 'applied')
+    .map(({ target }) => target.payloadId);
   const time = formatDateTime(run.appliedAt);
 
   function showPatch(): void {
@@ -122,7 +125,11 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
         </DeferredMount>
       </View>
       {appliedCount + conflictCount > 0 && (
-        <InverseBar runId={run.id} revertibleCount={appliedCount} conflictCount={conflictCount} />
+        <InverseBar
+          runId={run.id}
+          revertiblePayloadIds={appliedPayloadIds}
+          conflictCount={conflictCount}
+        />
       )}
       {openTarget && <TargetDialog target={openTarget} onClose={() => setOpenTarget(null)} />}
       {menu.dialogs}

@@ -8,6 +8,8 @@ import type { Project } from '../../models/project';
 import { deleteProject } from '../../store/projects/deleteProject';
 import { duplicateProject } from '../../store/projects/duplicateProject';
 import { renameProject } from '../../store/projects/renameProject';
+import { openProject } from '../../store/workspace/openProject';
+import { useDraftPrompt } from '../Drafts/useDraftPrompt';
 import { useRunAction } from '../hooks/useRunAction';
 import { useSubmitName } from '../hooks/useSubmitName';
 
@@ -19,6 +21,7 @@ type ProjectMenu = { openMenu(project: Project): void; dialog: ReactElement | nu
 export function useProjectMenu(): ProjectMenu {
   const runAction = useRunAction();
   const submitName = useSubmitName();
+  const askAboutDrafts = useDraftPrompt();
   const [openDialog, setOpenDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 
@@ -27,6 +30,12 @@ export function useProjectMenu(): ProjectMenu {
     if (result.ok) {
       showToast(`Created “${result.value.projectName}”`);
     }
+  }
+
+  async function startDuplication(project: Project): Promise<void> {
+    // Only a loaded project has its drafts in the store.
+    await runAction(openProject({ projectId: project.id }));
+    askAboutDrafts({ actionName: 'A duplicate', runAction: () => duplicateAndReport(project) });
   }
 
   async function deleteAndReport(project: Project): Promise<void> {
@@ -52,7 +61,7 @@ export function useProjectMenu(): ProjectMenu {
               {
                 label: 'Duplicate',
                 icon: 'content-duplicate',
-                onPress: () => duplicateAndReport(project),
+                onPress: () => startDuplication(project),
               },
               {
                 label: 'Delete',

@@ -46,7 +46,7 @@ export function FailClosedNotice({ run }: { run: ReplayRun }): ReactElement | nu
   async function replayWithFullProfile(): Promise<void> {
     const result = await runAction(updateSchemaOptions({ projectId: project.id, profile: 'full' }));
     if (result.ok) {
-      await startReplay();
+      startReplay();
     }
   }
 

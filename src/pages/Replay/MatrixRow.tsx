@@ -6,11 +6,14 @@ import { Row } from '../../Components/Row';
 import { Text } from '../../Components/Text';
 import { VERDICT_APPEARANCE } from '../../Components/verdictAppearance';
 import { VerdictTag } from '../../Components/VerdictTag';
+import { getPayloadDraftKey } from '../../models/draft';
 import type { ReplayResult } from '../../models/replay';
 import { SCHEMA_SIDES } from '../../models/schema';
-import { useAppDispatch } from '../../store/hooks';
+import { selectUnsavedDocuments } from '../../store/drafts/unsavedDocuments';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { showDetail } from '../../store/navigation/navigationSlice';
 import { spacing } from '../../theme/metrics';
+import { DraftDot } from '../Drafts/DraftDot';
 import type { MatrixLayout } from './matrixLayout';
 
 type MatrixRowProps = {
@@ -38,14 +41,21 @@ export const MatrixRow = memo(function MatrixRow({
   const { sideLabels, columnWidths } = layout;
   const { label, description } = VERDICT_APPEARANCE[verdict];
   const validity = { baseline: result.baselineValid, candidate: result.candidateValid };
+  const isUnsaved = useAppSelector(state =>
+    selectUnsavedDocuments(state).some(
+      ({ draftKey }) => draftKey === getPayloadDraftKey(payloadId),
+    ),
+  );
   return (
     <CardSegment isFirst={false} isLast={isLast}>
       <Row
         accessibilityLabel={`${fileName}, ${label}. ${description}`}
+        accessibilityHint={isUnsaved ? 'Unsaved changes' : undefined}
         isSelected={isSelected}
         onPress={() => dispatch(showDetail({ kind: 'evidence', payloadId }))}
         style={styles.row}
       >
+        {isUnsaved && <DraftDot style={styles.draftDot} />}
         {columnWidths ? (
           <>
             <Text truncate="middle" style={styles.name}>
@@ -87,6 +97,7 @@ export const MatrixRow = memo(function MatrixRow({
 
 const styles = StyleSheet.create({
   row: { gap: 0, paddingRight: spacing.md },
+  draftDot: { marginRight: spacing.xs },
   name: { flex: 1, marginRight: spacing.sm, fontSize: 14 },
   stack: { flex: 1, gap: spacing.xs },
   stackedCells: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },

@@ -24,7 +24,7 @@ export function useRestoreSnapshot(): RestoreAction {
     showToast(`Restored “${snapshot.label}”`);
     if (replaysAfterwards) {
       dispatch(showLinkedSection('replay'));
-      await startReplay();
+      startReplay();
     }
   }
 
