@@ -20,8 +20,11 @@ const COUNTED_POINTER_LENGTH = 2000;
 export class ErrorReporter implements ErrorList {
   errors: ValidationError[] = [];
   omittedCount = 0;
-  /** A trial measures how close a branch comes, and counts each union in it as one error. */
-  isTrial = false;
+  /**
+   * Set in a trial, which measures how close one alternative of a union comes. It follows the
+   * alternative's choices, and counts any other union as one error.
+   */
+  trialChoices: Map<JsonValue[], number> | null = null;
   /** The current keyword. It also names the error of a `false` subschema that it applies. */
   source: ErrorSource;
   instancePointer = '';

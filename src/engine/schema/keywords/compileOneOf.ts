@@ -1,6 +1,7 @@
 import type { JsonValue } from '../../json/types';
 import type { Assertion, KeywordContext } from '../evaluation/types';
 import { createUnion } from '../unions/createUnion';
+import { formatBranches } from '../unions/formatBranches';
 
 /** Requires the instance to pass exactly one subschema (Core 2020-12, 10.2.1.3). */
 export function compileOneOf(schemas: JsonValue[], context: KeywordContext): Assertion {
@@ -13,7 +14,10 @@ export function compileOneOf(schemas: JsonValue[], context: KeywordContext): Ass
       if (matchCount === 0) {
         union.reportMismatch(instance, reporter);
       } else if (matchCount > 1) {
-        reporter.addError('must match exactly one branch of oneOf, but matches several');
+        const matches = formatBranches(union.branches, union.listAppliedBranches(instance));
+        reporter.addError(
+          `must match exactly one branch of oneOf, but matches branches ${matches}`,
+        );
       }
     },
     listAppliedSubschemas: union.listAppliedBranches,

@@ -1,11 +1,19 @@
 import { getJsonType } from '../../json/getJsonType';
 import type { JsonObject, JsonType, JsonValue } from '../../json/types';
+import type { SchemaDocument } from '../document/createSchemaDocument';
+import type { SchemaNode } from '../document/SchemaNode';
 import type { Subschema } from '../evaluation/types';
-import { listIndexesForType, type UnionAnalysis } from './selectBranch';
+import { acceptsType, describeBranch } from './describeBranch';
+import { findDiscriminator } from './findDiscriminator';
 
 /** A fast path: leaves out the branches that the instance's type or discriminator rules out. */
-export function createBranchDispatcher(union: UnionAnalysis): (instance: JsonValue) => Subschema[] {
-  const { branches, discriminator } = union;
+export function createBranchDispatcher(
+  document: SchemaDocument,
+  branchNodes: SchemaNode[],
+  branches: Subschema[],
+): (instance: JsonValue) => Subschema[] {
+  const descriptions = branchNodes.map(node => describeBranch(document, node));
+  const discriminator = findDiscriminator(document, descriptions);
   const getBranches = (indexes: number[]): Subschema[] => indexes.map(index => branches[index]);
   const branchesByType: Partial<Record<JsonType, Subschema[]>> = {};
   const unrestrictedBranches = getBranches(discriminator?.unrestrictedIndexes ?? []);
@@ -18,7 +26,9 @@ export function createBranchDispatcher(union: UnionAnalysis): (instance: JsonVal
     const type = getJsonType(instance);
     const object = instance as JsonObject;
     if (type !== 'object' || discriminator === null || !Object.hasOwn(object, discriminator.name)) {
-      return (branchesByType[type] ??= getBranches(listIndexesForType(union, type)));
+      return (branchesByType[type] ??= branches.filter((_, index) =>
+        acceptsType(descriptions[index], type),
+      ));
     }
     const listedBranches = branchesByValue.get(object[discriminator.name]) ?? [];
     return unrestrictedBranches.length === 0

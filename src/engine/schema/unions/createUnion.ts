@@ -1,16 +1,16 @@
 import type { JsonValue } from '../../json/types';
+import type { SchemaNode } from '../document/SchemaNode';
 import type { ErrorReporter } from '../evaluation/ErrorReporter';
 import type { KeywordContext, Subschema } from '../evaluation/types';
 import { createBranchDispatcher } from './createBranchDispatcher';
-import { describeBranch } from './describeBranch';
-import { findDiscriminator } from './findDiscriminator';
-import { selectBranch, type UnionAnalysis } from './selectBranch';
+import { createBranchSelector, type BranchSelector } from './createBranchSelector';
 
 /** With fewer branches, finding and reading a discriminator costs more than it saves. */
 const MIN_DISPATCHED_BRANCH_COUNT = 3;
 
 /** What `anyOf` and `oneOf` share. */
 export type Union = {
+  branches: Subschema[];
   /** Leaves out branches that `instance` cannot pass. */
   listPossibleBranches(instance: JsonValue): Subschema[];
   /** Counts the branches that `instance` passes, and stops at `maxCount`. */
@@ -23,29 +23,13 @@ export type Union = {
 export function createUnion(keyword: string, schemas: JsonValue[], context: KeywordContext): Union {
   const { document, node } = context;
   const branches = schemas.map((_, index) => context.getSubschema(keyword, index));
-  let analysis: UnionAnalysis | undefined;
-
-  function getAnalysis(): UnionAnalysis {
-    if (analysis === undefined) {
-      const descriptions = branches.map((_, index) =>
-        describeBranch(document, document.getSubschema(node, keyword, index)),
-      );
-      const discriminator = findDiscriminator(document, descriptions);
-      analysis = {
-        keyword,
-        branches,
-        descriptions,
-        discriminator,
-        indexesByType: {},
-        messages: {},
-      };
-    }
-    return analysis;
-  }
+  const listBranchNodes = (): SchemaNode[] =>
+    schemas.map((_, index) => document.getSubschema(node, keyword, index));
+  let selectBranch: BranchSelector | undefined;
 
   const listPossibleBranches =
     context.usesFastPaths && branches.length >= MIN_DISPATCHED_BRANCH_COUNT
-      ? createBranchDispatcher(getAnalysis())
+      ? createBranchDispatcher(document, listBranchNodes(), branches)
       : () => branches;
 
   function countMatches(instance: JsonValue, maxCount: number): number {
@@ -62,11 +46,16 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
   }
 
   function reportMismatch(instance: JsonValue, reporter: ErrorReporter): void {
-    if (reporter.isTrial) {
+    if (reporter.trialChoices !== null) {
       // Selecting here would make the work exponential in the depth of nested unions.
-      return reporter.addError(keyword);
+      const index =
+        reporter.instancePointer === '' ? reporter.trialChoices.get(schemas) : undefined;
+      return index === undefined
+        ? reporter.addError(keyword)
+        : reporter.reportSubschema(branches[index], instance);
     }
-    const selection = selectBranch(getAnalysis(), instance);
+    selectBranch ??= createBranchSelector(document, listBranchNodes(), { keyword, branches });
+    const selection = selectBranch(instance);
     const { source, instancePointer, union: enclosingUnion } = reporter;
     const selectedIndex = typeof selection === 'number' ? selection : -1;
     reporter.union = { source, branches, selectedIndex, instance, instancePointer, enclosingUnion };
@@ -90,5 +79,5 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
     return matches.length > 0 ? matches : branches;
   }
 
-  return { listPossibleBranches, countMatches, reportMismatch, listAppliedBranches };
+  return { branches, listPossibleBranches, countMatches, reportMismatch, listAppliedBranches };
 }

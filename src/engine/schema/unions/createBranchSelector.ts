@@ -1,0 +1,67 @@
+import { getJsonType } from '../../json/getJsonType';
+import type { JsonType, JsonValue } from '../../json/types';
+import { formatPointer } from '../../pointer/formatPointer';
+import type { SchemaDocument } from '../document/createSchemaDocument';
+import type { SchemaNode } from '../document/SchemaNode';
+import { formatAllowedValues, formatSchemaValue } from '../formatSchemaValue';
+import { formatTypeNames } from '../keywords/compileType';
+import { acceptsType } from './describeBranch';
+import { findTags, type Tag } from './findTags';
+import { listAlternatives, type Alternative } from './listAlternatives';
+import { readTagValue } from './readTagValue';
+import { selectClosestBranch, type BranchSelection, type FlatUnion } from './selectClosestBranch';
+
+/** Chooses the branch that `instance`, which fails them all, was meant for. */
+export type BranchSelector = (instance: JsonValue) => BranchSelection;
+
+function formatTagMismatch({ path, alternativesByValue }: Tag): string {
+  const [key] = path;
+  const location = path.length === 1 && typeof key === 'string' ? key : formatPointer(path);
+  const values = formatAllowedValues(Array.from(alternativesByValue.keys()));
+  return `must have ${formatSchemaValue(location)} set to ${values}`;
+}
+
+function formatTypeMismatch(alternatives: Alternative[]): string {
+  return `must be ${formatTypeNames(alternatives.flatMap(({ typeNames }) => typeNames ?? []))}`;
+}
+
+/** The selector narrows the union's alternatives by its tag or else by type, then takes the closest. */
+export function createBranchSelector(
+  document: SchemaDocument,
+  branchNodes: SchemaNode[],
+  { keyword, branches }: Pick<FlatUnion, 'keyword' | 'branches'>,
+): BranchSelector {
+  const alternatives = branchNodes.flatMap((node, branchIndex) =>
+    listAlternatives(document, [node], branchIndex),
+  );
+  const tags = findTags(document, alternatives);
+  const union: FlatUnion = { keyword, branches, tags };
+  const tag = tags.length > 0 && !tags[0].isInner ? tags[0] : null;
+
+  const alternativesByType: Partial<Record<JsonType, Alternative[]>> = {};
+  let tagMessage: string | undefined;
+  let typeMessage: string | undefined;
+
+  function listForType(type: JsonType): Alternative[] {
+    return (alternativesByType[type] ??= alternatives.filter(alternative =>
+      acceptsType(alternative, type),
+    ));
+  }
+
+  return instance => {
+    const typeMatches = listForType(getJsonType(instance));
+    if (typeMatches.length === 0) {
+      return (typeMessage ??= formatTypeMismatch(alternatives));
+    }
+    const value = tag === null ? undefined : readTagValue(instance, tag);
+    if (tag === null || value === undefined) {
+      return selectClosestBranch(union, typeMatches, instance);
+    }
+    const tagMatches =
+      tag.alternativesByValue.get(value) ??
+      typeMatches.filter(alternative => !tag.valuesByAlternative.has(alternative));
+    return tagMatches.length === 0
+      ? (tagMessage ??= formatTagMismatch(tag))
+      : selectClosestBranch(union, tagMatches, instance);
+  };
+}
