@@ -1,4 +1,4 @@
-import { parseJson } from '../engine/json/parseJson';
+import { parseJson } from '../engine/json/parsing/parseJson';
 import type { ParseError } from '../engine/json/types';
 import { parsePatch } from '../engine/patch/parsePatch';
 import type { EditorSyntax } from './messages';

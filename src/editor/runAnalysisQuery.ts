@@ -1,5 +1,5 @@
-import { formatJson } from '../engine/json/formatJson';
-import { parseJson } from '../engine/json/parseJson';
+import { formatJson } from '../engine/json/display/formatJson';
+import { parseJson } from '../engine/json/parsing/parseJson';
 import type { SourceRange } from '../engine/json/types';
 import { locatePointers } from '../engine/pointer/locatePointer';
 import type { AnalysisQuery, AnalysisResult } from './analysisMessages';

@@ -1,5 +1,5 @@
-import { skipString, skipWhitespace } from '../engine/json/scanner';
-import { readToken } from '../engine/json/tokenizeLine';
+import { readToken } from '../engine/json/display/tokenizeLine';
+import { skipString, skipWhitespace } from '../engine/json/parsing/scanner';
 import type { SourceRange, SourceToken } from '../engine/json/types';
 
 /** Longer than the numbers and literals of real documents. */

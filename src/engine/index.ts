@@ -2,7 +2,7 @@
 
 export { findCounterexamples } from './counterexamples/findCounterexamples';
 export { diffSchemas } from './diff/diffSchemas';
-export { inspectPayload } from './json/inspectPayload';
+export { inspectPayload } from './json/parsing/inspectPayload';
 export { applyPatch } from './patch/applyPatch';
 export { createReplayer } from './replay/createReplayer';
 export { compileSchema } from './schema/compileSchema';

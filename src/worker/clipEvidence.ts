@@ -1,8 +1,8 @@
 import { MAX_PATTERN_LENGTH } from '../engine/causes/causeLimits';
 import { encodeCause } from '../engine/causes/findCauses';
 import type { Cause } from '../engine/causes/types';
-import { clipText } from '../engine/json/clipText';
 import type { EvidenceError } from '../engine/replay/types';
+import { clipText } from '../engine/text/clipText';
 
 /** In UTF-16 code units. A pointer can contain a key of megabytes. */
 const MAX_POINTER_LENGTH = 100_000;

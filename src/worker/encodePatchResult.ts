@@ -1,5 +1,5 @@
 import { BYTES_PER_MEGABYTE } from '../engine/json/documentLimitLabel';
-import { inspectPayload } from '../engine/json/inspectPayload';
+import { inspectPayload } from '../engine/json/parsing/inspectPayload';
 import type { PayloadInspection } from '../engine/json/types';
 import type { PatchFailure, PatchResult } from '../engine/patch/types';
 import { encodeUtf8 } from '../models/utf8';

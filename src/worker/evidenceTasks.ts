@@ -1,5 +1,5 @@
-import { createExcerpt, createExcerpts } from '../engine/json/createExcerpt';
-import { inspectPayload } from '../engine/json/inspectPayload';
+import { createExcerpt, createExcerpts } from '../engine/json/display/createExcerpt';
+import { inspectPayload } from '../engine/json/parsing/inspectPayload';
 import type { ExcerptLine, SourceRange } from '../engine/json/types';
 import { locatePointers } from '../engine/pointer/locatePointer';
 import type { OtherBranch } from '../engine/replay/createReplayer';

@@ -1,4 +1,4 @@
-import { inspectPayload } from '../engine/json/inspectPayload';
+import { inspectPayload } from '../engine/json/parsing/inspectPayload';
 import type { PayloadInspection } from '../engine/json/types';
 import { tryDecodeUtf8 } from '../models/utf8';
 

@@ -1,5 +1,5 @@
-import { clipText } from '../engine/json/clipText';
 import type { OperationRecord } from '../engine/patch/types';
+import { clipText } from '../engine/text/clipText';
 
 /** The first operations of a payload, with their texts clipped for display. */
 export type OperationSummary = { records: OperationRecord[]; totalCount: number };

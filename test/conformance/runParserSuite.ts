@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseJson } from '../../src/engine/json/parseJson';
+import { parseJson } from '../../src/engine/json/parsing/parseJson';
 import { tryDecodeUtf8 } from '../../src/models/utf8';
 import { readEdgeCases, readJsonFile, runSuites } from './suiteCases';
 

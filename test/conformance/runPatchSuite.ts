@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { areValuesEqual } from '../../src/engine/json/areValuesEqual';
+import { areValuesEqual } from '../../src/engine/json/values/areValuesEqual';
 import { applyPatch } from '../../src/engine/patch/applyPatch';
 import { parseValidJson } from '../support/parseValidJson';
 import { readEdgeCases, readJsonFile, runSuites } from './suiteCases';

@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
 import { bundleSchemas } from '../../src/engine/bundle/bundleSchemas';
-import { isJsonObject } from '../../src/engine/json/isJsonObject';
-import { stringifyJson } from '../../src/engine/json/stringifyJson';
 import type { JsonValue } from '../../src/engine/json/types';
+import { isJsonObject } from '../../src/engine/json/values/isJsonObject';
+import { stringifyJson } from '../../src/engine/json/values/stringifyJson';
 import { createReplayer } from '../../src/engine/replay/createReplayer';
 import type { SchemaOptions } from '../../src/engine/schema/types';
 import { markUnknownKeywords } from '../support/markUnknownKeywords';

@@ -2,7 +2,7 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 import { findSyntaxError } from '../../src/editor/findSyntaxError';
 import type { EditorCommand, HostMessage, PageMessage } from '../../src/editor/messages';
-import { formatJson } from '../../src/engine/json/formatJson';
+import { formatJson } from '../../src/engine/json/display/formatJson';
 import type { EditorHostProps } from '../../src/services/EditorHost';
 
 /**

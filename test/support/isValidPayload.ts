@@ -1,4 +1,4 @@
-import { inspectPayload } from '../../src/engine/json/inspectPayload';
+import { inspectPayload } from '../../src/engine/json/parsing/inspectPayload';
 import { createReplayer } from '../../src/engine/replay/createReplayer';
 
 export function isValidPayload(schemaText, payloadText, profile) {

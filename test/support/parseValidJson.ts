@@ -1,4 +1,4 @@
-import { parseJson } from '../../src/engine/json/parseJson';
+import { parseJson } from '../../src/engine/json/parsing/parseJson';
 
 /** Returns the strictly parsed value of `text`, and throws when it does not parse. */
 export function parseValidJson(text: string) {

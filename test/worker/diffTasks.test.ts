@@ -1,4 +1,4 @@
-import { inspectPayload } from '../../src/engine/json/inspectPayload';
+import { inspectPayload } from '../../src/engine/json/parsing/inspectPayload';
 import { encodeUtf8 } from '../../src/models/utf8';
 import { runWorkerTask } from '../../src/worker/runWorkerTask';
 

@@ -1,6 +1,6 @@
-import { encodeUtf8 } from '../../src/models/utf8';
+import { inspectPayload } from '../../src/engine/json/parsing/inspectPayload';
 import { createReplayer } from '../../src/engine/replay/createReplayer';
-import { inspectPayload } from '../../src/engine/json/inspectPayload';
+import { encodeUtf8 } from '../../src/models/utf8';
 import { describeErrors } from '../../src/worker/evidenceTasks';
 import { replayerCache } from '../../src/worker/replayerCache';
 import { AMOUNT_CANDIDATE } from '../support/orderFixtures';

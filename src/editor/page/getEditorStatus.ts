@@ -1,6 +1,6 @@
 import { redoDepth, undoDepth } from '@codemirror/commands';
 import type { EditorView } from '@codemirror/view';
-import { getSourcePosition } from '../../engine/json/getSourcePosition';
+import { getSourcePosition } from '../../engine/json/parsing/getSourcePosition';
 import type { EditorStatus } from '../messages';
 
 export function getEditorStatus({ state, hasFocus }: EditorView): EditorStatus {

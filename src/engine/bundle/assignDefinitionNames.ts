@@ -1,5 +1,5 @@
-import { isJsonObject } from '../json/isJsonObject';
 import type { JsonObject } from '../json/types';
+import { isJsonObject } from '../json/values/isJsonObject';
 import { listSegmentsFromEnd } from './fileNames';
 import type { ParsedFile } from './loadSchemaFile';
 

@@ -1,5 +1,5 @@
-import { isJsonObject } from '../json/isJsonObject';
 import type { JsonObject } from '../json/types';
+import { isJsonObject } from '../json/values/isJsonObject';
 import { createSchemaDocument } from '../schema/document/createSchemaDocument';
 import { DEFAULT_DRAFT } from '../schema/document/drafts';
 import { createFileFinder } from './createFileFinder';

@@ -1,5 +1,5 @@
-import { visitChildren } from '../json/listChildren';
-import { skipValue, skipWhitespace } from '../json/scanner';
+import { visitChildren } from '../json/parsing/listChildren';
+import { skipValue, skipWhitespace } from '../json/parsing/scanner';
 import { parsePointer } from '../pointer/parsePointer';
 
 /** A change to the member `key` of the object at `pointer`. `set` appends a missing member. */

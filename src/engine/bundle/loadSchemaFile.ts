@@ -1,4 +1,4 @@
-import { parseJson } from '../json/parseJson';
+import { parseJson } from '../json/parsing/parseJson';
 import type { ParseError } from '../json/types';
 import { createSchemaDocument, type SchemaDocument } from '../schema/document/createSchemaDocument';
 import type { Draft } from '../schema/document/drafts';

@@ -1,4 +1,4 @@
-import { isJsonObject } from '../json/isJsonObject';
+import { isJsonObject } from '../json/values/isJsonObject';
 import { DEFAULT_DRAFT } from '../schema/document/drafts';
 import { getKeywordSyntax } from '../schema/document/keywordSyntax';
 import { createFileFinder, type FileFinder } from './createFileFinder';

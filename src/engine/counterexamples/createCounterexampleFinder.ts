@@ -1,12 +1,12 @@
 import type { SchemaComparison } from '../diff/compareSchemas';
-import { getOtherSide, mapSides } from '../diff/sides';
 import { createEvaluator } from '../diff/createEvaluator';
+import { getOtherSide, mapSides } from '../diff/sides';
 import { createImpactAnalyzer } from '../impact/createImpactAnalyzer';
-import { getUtf8Length } from '../json/getUtf8Length';
-import { inspectPayload } from '../json/inspectPayload';
-import { stringifyJson } from '../json/stringifyJson';
+import { inspectPayload } from '../json/parsing/inspectPayload';
 import type { JsonValue } from '../json/types';
+import { stringifyJson } from '../json/values/stringifyJson';
 import { MAX_DOCUMENT_BYTES } from '../limits';
+import { getUtf8Length } from '../text/getUtf8Length';
 import { countGoalLevels } from './attachSeed';
 import { findTargets, type Target } from './findTargets';
 import { BudgetExceededError, Search } from './instances/Search';

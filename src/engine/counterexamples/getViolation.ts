@@ -1,6 +1,6 @@
 import type { ValueChange } from '../diff/graph/types';
 import { ALL_TYPES, getTypeMask, TYPE_MASKS } from '../diff/typeMasks';
-import { convertToDouble } from '../json/numbers';
+import { convertToDouble } from '../json/numbers/numbers';
 import type { JsonNumber } from '../json/types';
 import type { SchemaSide } from '../schema/types';
 import type { Requirements } from './instances/types';

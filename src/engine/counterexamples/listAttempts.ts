@@ -1,5 +1,5 @@
 import type { Sides } from '../diff/types';
-import { parseJson } from '../json/parseJson';
+import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue } from '../json/types';
 import { MAX_NESTING_DEPTH } from '../limits';
 import type { SchemaSide } from '../schema/types';

@@ -1,5 +1,5 @@
 import { isInPlaceSelector } from '../impact/listSelectedKeys';
-import { isJsonObject } from '../json/isJsonObject';
+import { isJsonObject } from '../json/values/isJsonObject';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
 import type { ComparisonGraph } from './compareSchemas';
 import type { PairEdge, SchemaPairNode } from './graph/types';

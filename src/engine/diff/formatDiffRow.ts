@@ -1,7 +1,7 @@
-import { clipText } from '../json/clipText';
-import { getCanonicalKey } from '../json/getCanonicalKey';
-import { stringifyJson } from '../json/stringifyJson';
 import type { JsonValue } from '../json/types';
+import { getCanonicalKey } from '../json/values/getCanonicalKey';
+import { stringifyJson } from '../json/values/stringifyJson';
+import { clipText } from '../text/clipText';
 import type { DiffEntry, Severity } from './types';
 
 const MAX_TEXT_LENGTH = 400;

@@ -1,5 +1,5 @@
-import { getCanonicalKey } from '../json/getCanonicalKey';
 import type { JsonObject } from '../json/types';
+import { getCanonicalKey } from '../json/values/getCanonicalKey';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
 import { isAppliedKeyword } from '../schema/document/keywordSyntax';
 import type { SchemaNode } from '../schema/document/SchemaNode';

@@ -1,4 +1,4 @@
-import { areValuesEqual } from '../json/areValuesEqual';
+import { areValuesEqual } from '../json/values/areValuesEqual';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import type { SchemaSide, UnsupportedKeyword } from '../schema/types';
 import { getOwnerPointer, isUninterpretable, type ComparedSchema } from './createComparedSchema';

@@ -1,5 +1,5 @@
-import { getCanonicalKey } from '../json/getCanonicalKey';
 import type { JsonObject } from '../json/types';
+import { getCanonicalKey } from '../json/values/getCanonicalKey';
 import { appendToken } from '../pointer/formatPointer';
 import { getKeywordPointer, getNodePointer } from '../schema/document/SchemaNode';
 import { applyPolarity, getDirection, NO_EFFECT, type Effect } from './effects';

@@ -1,6 +1,6 @@
-import { getJsonType } from '../json/getJsonType';
-import { isIntegerNumber, isJsonNumber } from '../json/numbers';
+import { isIntegerNumber, isJsonNumber } from '../json/numbers/numbers';
 import type { JsonValue } from '../json/types';
+import { getJsonType } from '../json/values/getJsonType';
 import { listTypeNames, type TypeValue } from '../schema/keywords/compileType';
 
 /** A set of types. `number` is two flags, so that it contains `integer`. */

@@ -1,5 +1,5 @@
 import { collapseArrayIndices } from '../causes/collapseArrayIndices';
-import { parseJson } from '../json/parseJson';
+import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue } from '../json/types';
 import { loadSchema } from '../schema/compileSchema';
 import type { ValidationError } from '../schema/evaluation/types';

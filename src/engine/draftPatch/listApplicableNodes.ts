@@ -1,5 +1,5 @@
-import { isJsonObject } from '../json/isJsonObject';
 import type { JsonValue } from '../json/types';
+import { isJsonObject } from '../json/values/isJsonObject';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import type { SchemaDocument } from '../schema/document/createSchemaDocument';
 import { getKeywordValue } from '../schema/document/getKeywordValue';

@@ -1,7 +1,7 @@
-import { getJsonType } from '../json/getJsonType';
-import { parseJson } from '../json/parseJson';
-import { stringifyJson } from '../json/stringifyJson';
+import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue } from '../json/types';
+import { getJsonType } from '../json/values/getJsonType';
+import { stringifyJson } from '../json/values/stringifyJson';
 import type { SchemaNode } from '../schema/document/SchemaNode';
 import { findOnlyRespelling } from './isRespelling';
 import { listKeywordValues, listNodesOfError, listPropertyNodes } from './listApplicableNodes';

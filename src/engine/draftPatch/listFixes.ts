@@ -1,7 +1,7 @@
-import { isJsonObject } from '../json/isJsonObject';
-import { parseJson } from '../json/parseJson';
-import { stringifyJson } from '../json/stringifyJson';
+import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue } from '../json/types';
+import { isJsonObject } from '../json/values/isJsonObject';
+import { stringifyJson } from '../json/values/stringifyJson';
 import { applyPatch } from '../patch/applyPatch';
 import { appendToken } from '../pointer/formatPointer';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';

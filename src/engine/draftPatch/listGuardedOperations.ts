@@ -1,6 +1,6 @@
 import { collapseArrayIndices } from '../causes/collapseArrayIndices';
-import { stringifyJson } from '../json/stringifyJson';
 import type { JsonValue } from '../json/types';
+import { stringifyJson } from '../json/values/stringifyJson';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import type { SchemaSide } from '../schema/types';
 import type { DraftOperation } from './formatDraft';

@@ -1,5 +1,5 @@
-import { isJsonObject } from '../json/isJsonObject';
 import type { JsonObject } from '../json/types';
+import { isJsonObject } from '../json/values/isJsonObject';
 import { appendToken } from '../pointer/formatPointer';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import { findOnlyRespelling, isRespelling } from './isRespelling';

@@ -1,4 +1,4 @@
-import { parseJson } from '../json/parseJson';
+import { parseJson } from '../json/parsing/parseJson';
 import { expandWildcards } from '../patch/expandWildcards';
 import { findChild, findParent } from '../patch/findTarget';
 import { OperationError } from '../patch/OperationError';

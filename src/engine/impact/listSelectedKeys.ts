@@ -1,6 +1,6 @@
 import type { Selector } from '../diff/graph/types';
-import { isJsonObject } from '../json/isJsonObject';
 import type { JsonValue } from '../json/types';
+import { isJsonObject } from '../json/values/isJsonObject';
 import type { ChildKey } from '../schema/evaluation/types';
 
 /** Lists the members or items of `instance` that `selector` leads to. */

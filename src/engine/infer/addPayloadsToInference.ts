@@ -1,7 +1,7 @@
-import { getJsonType } from '../json/getJsonType';
-import { isIntegerNumber } from '../json/numbers';
-import { parseJson } from '../json/parseJson';
+import { isIntegerNumber } from '../json/numbers/numbers';
+import { parseJson } from '../json/parsing/parseJson';
 import type { JsonNumber, JsonObject, JsonValue } from '../json/types';
+import { getJsonType } from '../json/values/getJsonType';
 import {
   convertToMap,
   convertToOpaque,

@@ -1,7 +1,7 @@
-import { getUtf8Length } from '../json/getUtf8Length';
-import { setMember } from '../json/setMember';
 import type { JsonObject } from '../json/types';
+import { setMember } from '../json/values/setMember';
 import { MAX_DOCUMENT_BYTES } from '../limits';
+import { getUtf8Length } from '../text/getUtf8Length';
 import { type InferenceState, MAX_SHAPE_DEPTH } from './addPayloadsToInference';
 import type { Shape, ShapeType } from './shape';
 

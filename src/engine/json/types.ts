@@ -1,4 +1,4 @@
-import type { ExactNumber } from './ExactNumber';
+import type { ExactNumber } from './numbers/ExactNumber';
 
 /** A `number` stands for the decimal that `String` gives for it. Any other decimal is exact. */
 export type JsonNumber = number | ExactNumber;

@@ -1,8 +1,8 @@
-import { areValuesEqual } from '../json/areValuesEqual';
-import { clipText } from '../json/clipText';
-import { stringifyJson } from '../json/stringifyJson';
 import type { JsonValue } from '../json/types';
+import { areValuesEqual } from '../json/values/areValuesEqual';
+import { stringifyJson } from '../json/values/stringifyJson';
 import { MAX_DOCUMENT_BYTES } from '../limits';
+import { clipText } from '../text/clipText';
 import { checkDocumentSize, checkNestingDepth, findDeepeningValue } from './checkLimits';
 import { describeLocation } from './describeLocation';
 import { addValue, removeValue, replaceValue, type ValueWriter } from './editValues';

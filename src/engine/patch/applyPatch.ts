@@ -1,4 +1,4 @@
-import { parseJson } from '../json/parseJson';
+import { parseJson } from '../json/parsing/parseJson';
 import { applyParsedPatch } from './applyParsedPatch';
 import { createPatchParseFailure, describeParseError } from './describeParseError';
 import { parsePatch } from './parsePatch';

@@ -1,7 +1,7 @@
 import { DOCUMENT_LIMIT_LABEL } from '../json/documentLimitLabel';
-import { getUtf8Length, MAX_BYTES_PER_CODE_UNIT } from '../json/getUtf8Length';
-import { measureDepth } from '../json/measureDepth';
+import { measureDepth } from '../json/parsing/measureDepth';
 import { MAX_DOCUMENT_BYTES, MAX_NESTING_DEPTH } from '../limits';
+import { getUtf8Length, MAX_BYTES_PER_CODE_UNIT } from '../text/getUtf8Length';
 import { findNode } from './findTarget';
 import { OperationError } from './OperationError';
 import { getDocumentText, getNodeText, type SourceDocument } from './sourceTree';

@@ -1,5 +1,5 @@
-import { clipText } from '../json/clipText';
 import { formatPointer } from '../pointer/formatPointer';
+import { clipText } from '../text/clipText';
 
 const MAX_POINTER_LENGTH = 120;
 

@@ -1,6 +1,6 @@
 // The three edits from which every operation is built.
 
-import { isOpeningBracket } from '../json/scanner';
+import { isOpeningBracket } from '../json/parsing/scanner';
 import { insertChild, prepareChildForEdit, removeChild, type Insertion } from './editChildren';
 import {
   findInsertionIndex,

@@ -1,7 +1,7 @@
-import { isJsonObject } from '../json/isJsonObject';
-import { parseJson } from '../json/parseJson';
-import { quoteText } from '../json/syntaxErrors';
+import { parseJson } from '../json/parsing/parseJson';
+import { quoteText } from '../json/parsing/syntaxErrors';
 import type { JsonValue } from '../json/types';
+import { isJsonObject } from '../json/values/isJsonObject';
 
 const WHITESPACE = /^[ \n\r\t]*$/;
 

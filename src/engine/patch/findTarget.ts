@@ -1,7 +1,7 @@
-import { quoteText } from '../json/syntaxErrors';
+import { quoteText } from '../json/parsing/syntaxErrors';
 import { parseArrayIndex } from '../pointer/parsePointer';
-import { OperationError } from './OperationError';
 import { describeLocation } from './describeLocation';
+import { OperationError } from './OperationError';
 import {
   findMember,
   openContainer,

@@ -1,7 +1,7 @@
 // New text follows its siblings, and the style of the document where there is no sibling to follow.
 
-import { layOutJson, type Layout } from '../json/layOutJson';
-import { isOpeningBracket } from '../json/scanner';
+import { layOutJson, type Layout } from '../json/display/layOutJson';
+import { isOpeningBracket } from '../json/parsing/scanner';
 import { MAX_DOCUMENT_BYTES } from '../limits';
 import type { Parent } from './findTarget';
 import type { SourceDocument } from './sourceTree';

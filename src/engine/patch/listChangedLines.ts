@@ -1,4 +1,4 @@
-import { chooseFirstColumn, clipLine } from '../json/clipLines';
+import { chooseFirstColumn, clipLine } from '../json/display/clipLines';
 import type { ExcerptLine } from '../json/types';
 import { findLineChanges, type LineChange } from './findLineChanges';
 

@@ -1,9 +1,9 @@
-import { getSourcePosition } from '../json/getSourcePosition';
-import { isJsonObject } from '../json/isJsonObject';
-import { visitChildren } from '../json/listChildren';
-import { parseJsonToDepth } from '../json/parseJson';
-import { skipValue, skipWhitespace } from '../json/scanner';
+import { getSourcePosition } from '../json/parsing/getSourcePosition';
+import { visitChildren } from '../json/parsing/listChildren';
+import { parseJsonToDepth } from '../json/parsing/parseJson';
+import { skipValue, skipWhitespace } from '../json/parsing/scanner';
 import type { ParseResult } from '../json/types';
+import { isJsonObject } from '../json/values/isJsonObject';
 import { MAX_NESTING_DEPTH } from '../limits';
 import { locatePointers } from '../pointer/locatePointer';
 import { readOperation, type OperationProblem } from './readOperation';

@@ -1,5 +1,5 @@
-import { isJsonObject } from '../json/isJsonObject';
 import type { JsonObject, JsonValue } from '../json/types';
+import { isJsonObject } from '../json/values/isJsonObject';
 import { isAncestor } from '../pointer/isAncestor';
 import { parsePointer } from '../pointer/parsePointer';
 import { findFormattingProblem } from './findFormattingProblem';

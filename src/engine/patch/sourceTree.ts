@@ -8,7 +8,7 @@ import {
   skipRestOfContainer,
   skipValue,
   skipWhitespace,
-} from '../json/scanner';
+} from '../json/parsing/scanner';
 import { BlockList } from './BlockList';
 
 export type SourceNode = {

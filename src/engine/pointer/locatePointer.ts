@@ -1,5 +1,5 @@
-import { visitChildren } from '../json/listChildren';
-import { skipValue, skipWhitespace } from '../json/scanner';
+import { visitChildren } from '../json/parsing/listChildren';
+import { skipValue, skipWhitespace } from '../json/parsing/scanner';
 import type { SourceLocation, SourceRange } from '../json/types';
 import { parsePointer } from './parsePointer';
 

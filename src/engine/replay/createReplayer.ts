@@ -1,4 +1,4 @@
-import { parseInspectedPayload } from '../json/parseInspectedPayload';
+import { parseInspectedPayload } from '../json/parsing/parseInspectedPayload';
 import type { JsonValue, PayloadInspection } from '../json/types';
 import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
 import { isSameError } from '../schema/evaluation/isSameError';

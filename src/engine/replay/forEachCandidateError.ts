@@ -1,5 +1,4 @@
 import { MAX_PATTERN_LENGTH } from '../causes/causeLimits';
-import { clipText } from '../json/clipText';
 import type { JsonObject, JsonValue } from '../json/types';
 import { appendToken } from '../pointer/formatPointer';
 import type { Validator } from '../schema/evaluation/createValidator';
@@ -7,6 +6,7 @@ import { MAX_ERROR_TEXT_LENGTH } from '../schema/evaluation/ErrorReporter';
 import { findOwnErrors, type FailedSubschema } from '../schema/evaluation/findOwnErrors';
 import type { ChildKey, ValidationError } from '../schema/evaluation/types';
 import { ROOT_KEYWORD } from '../schema/rootKeyword';
+import { clipText } from '../text/clipText';
 import { selectNewErrors } from './selectNewErrors';
 
 export type ErrorVisitor = (

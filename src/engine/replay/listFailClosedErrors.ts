@@ -1,6 +1,6 @@
-import { clipText } from '../json/clipText';
 import type { ErrorList, ValidationError } from '../schema/evaluation/types';
 import type { UnsupportedKeyword } from '../schema/types';
+import { clipText } from '../text/clipText';
 
 /** Every payload stores these errors, so there are few and they are short. */
 const MAX_ERROR_COUNT = 20;

@@ -1,4 +1,4 @@
-import { parseJson } from '../json/parseJson';
+import { parseJson } from '../json/parsing/parseJson';
 import type { JsonObject, ParseError } from '../json/types';
 import { findUnsupportedKeywords } from './check/findUnsupportedKeywords';
 import { isSchema } from './check/findValueProblem';

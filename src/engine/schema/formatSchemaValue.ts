@@ -1,6 +1,6 @@
-import { clipText } from '../json/clipText';
-import { stringifyJson } from '../json/stringifyJson';
 import type { JsonValue } from '../json/types';
+import { stringifyJson } from '../json/values/stringifyJson';
+import { clipText } from '../text/clipText';
 
 const MAX_VALUE_LENGTH = 120;
 const MAX_LISTED_VALUE_COUNT = 8;

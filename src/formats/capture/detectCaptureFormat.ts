@@ -1,4 +1,4 @@
-import { skipWhitespace } from '../../engine/json/scanner';
+import { skipWhitespace } from '../../engine/json/parsing/scanner';
 import { detectSequenceFormat } from './detectSequenceFormat';
 import { isHarFileName, isLinesFileName } from './fileNames';
 import { isHarText } from './scanHarEntries';

@@ -1,4 +1,4 @@
-import { skipValue, skipWhitespace } from '../../engine/json/scanner';
+import { skipValue, skipWhitespace } from '../../engine/json/parsing/scanner';
 import { isJsonText } from './isJsonText';
 import { scanValues } from './scanValues';
 

@@ -1,5 +1,5 @@
-import { visitChildren } from '../../engine/json/listChildren';
-import { skipValue, skipWhitespace } from '../../engine/json/scanner';
+import { visitChildren } from '../../engine/json/parsing/listChildren';
+import { skipValue, skipWhitespace } from '../../engine/json/parsing/scanner';
 import type { SourceRange } from '../../engine/json/types';
 import { appendToken } from '../../engine/pointer/formatPointer';
 

@@ -1,8 +1,8 @@
 // A capture is too large to parse as a whole, so these functions check only the punctuation
 // between values. Each value is parsed later, by itself.
 
-import { getSourcePosition } from '../../engine/json/getSourcePosition';
-import { skipString, skipValue, skipWhitespace } from '../../engine/json/scanner';
+import { getSourcePosition } from '../../engine/json/parsing/getSourcePosition';
+import { skipString, skipValue, skipWhitespace } from '../../engine/json/parsing/scanner';
 import type { SourceRange } from '../../engine/json/types';
 import { formatCount } from '../../models/formatCount';
 import { FormatError } from '../FormatError';

@@ -1,4 +1,4 @@
-import { skipRestOfContainer, skipWhitespace } from '../../engine/json/scanner';
+import { skipRestOfContainer, skipWhitespace } from '../../engine/json/parsing/scanner';
 import type { SourceRange } from '../../engine/json/types';
 import { FormatError } from '../FormatError';
 import { findMemberValue, scanItems, throwSyntaxError } from './scanContainers';

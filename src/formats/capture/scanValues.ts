@@ -1,6 +1,6 @@
 // Splits JSON values that follow one another, as jq and mongoexport write them.
 
-import { skipValue, skipWhitespace } from '../../engine/json/scanner';
+import { skipValue, skipWhitespace } from '../../engine/json/parsing/scanner';
 import type { SourceRange } from '../../engine/json/types';
 import { throwTruncationError } from './scanContainers';
 

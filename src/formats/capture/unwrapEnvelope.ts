@@ -1,4 +1,4 @@
-import { parseJsonToDepth } from '../../engine/json/parseJson';
+import { parseJsonToDepth } from '../../engine/json/parsing/parseJson';
 import { MAX_NESTING_DEPTH } from '../../engine/limits';
 import { locatePointer } from '../../engine/pointer/locatePointer';
 import { isJsonContainerText } from './isJsonText';

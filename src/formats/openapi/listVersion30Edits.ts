@@ -1,5 +1,5 @@
 import type { MemberEdit } from '../../engine/bundle/editMembers';
-import { isJsonNumber } from '../../engine/json/numbers';
+import { isJsonNumber } from '../../engine/json/numbers/numbers';
 import type { JsonObject } from '../../engine/json/types';
 import { getNodePointer, type SchemaNode } from '../../engine/schema/document/SchemaNode';
 

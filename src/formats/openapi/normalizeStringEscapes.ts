@@ -1,4 +1,4 @@
-import { decodeString, skipString } from '../../engine/json/scanner';
+import { decodeString, skipString } from '../../engine/json/parsing/scanner';
 
 /** Spells every string of a valid text as `JSON.stringify` does, which is how YAML's arrive. */
 export function normalizeStringEscapes(text: string): string {

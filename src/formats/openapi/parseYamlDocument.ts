@@ -1,5 +1,5 @@
 import { Composer, type CST, Lexer, type ParsedNode, Parser } from 'yaml';
-import { getSourcePosition } from '../../engine/json/getSourcePosition';
+import { getSourcePosition } from '../../engine/json/parsing/getSourcePosition';
 import { MAX_NESTING_DEPTH } from '../../engine/limits';
 import { FormatError } from '../FormatError';
 

@@ -1,5 +1,5 @@
-import { listChildren } from '../../engine/json/listChildren';
-import { parseJson } from '../../engine/json/parseJson';
+import { listChildren } from '../../engine/json/parsing/listChildren';
+import { parseJson } from '../../engine/json/parsing/parseJson';
 import type { SourceLocation } from '../../engine/json/types';
 import { locatePointers } from '../../engine/pointer/locatePointer';
 import { catchFormatError, FormatError, type FormatResult } from '../FormatError';

@@ -1,8 +1,8 @@
 import { editMembers, type MemberEdit } from '../../engine/bundle/editMembers';
 import type { SchemaFile } from '../../engine/bundle/types';
-import { isJsonObject } from '../../engine/json/isJsonObject';
-import { parseJson } from '../../engine/json/parseJson';
+import { parseJson } from '../../engine/json/parsing/parseJson';
 import type { JsonObject, JsonValue } from '../../engine/json/types';
+import { isJsonObject } from '../../engine/json/values/isJsonObject';
 import { formatPointer } from '../../engine/pointer/formatPointer';
 import { getValueAtPointer } from '../../engine/pointer/getValueAtPointer';
 import { locatePointers } from '../../engine/pointer/locatePointer';

@@ -4,7 +4,7 @@ import { Icon } from '../../Components/Icon';
 import { JsonText } from '../../Components/JsonText';
 import { Text } from '../../Components/Text';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
-import { clipText } from '../../engine/json/clipText';
+import { clipText } from '../../engine/text/clipText';
 import { spacing } from '../../theme/metrics';
 import { ABSENT_VALUE_LABEL, formatKeyword } from './describeChange';
 

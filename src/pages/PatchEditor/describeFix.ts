@@ -1,6 +1,6 @@
 import { getLastToken } from '../../engine/draftPatch/splitPointer';
 import type { Fix } from '../../engine/draftPatch/types';
-import { clipText } from '../../engine/json/clipText';
+import { clipText } from '../../engine/text/clipText';
 
 const MAX_QUOTED_LENGTH = 40;
 

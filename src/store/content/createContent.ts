@@ -1,4 +1,4 @@
-import { getSourcePosition } from '../../engine/json/getSourcePosition';
+import { getSourcePosition } from '../../engine/json/parsing/getSourcePosition';
 import { assertWithinLimit } from '../../models/assertWithinLimit';
 import type { Content } from '../../models/content';
 import { FailureError } from '../../models/failure';

@@ -1,4 +1,4 @@
-import { clipText } from '../../engine/json/clipText';
+import { clipText } from '../../engine/text/clipText';
 import type { PayloadPreview } from './types';
 
 const MAX_LINE_COUNT = 16;

@@ -1,4 +1,4 @@
-import { createExcerpt } from '../../../src/engine/json/createExcerpt';
+import { createExcerpt } from '../../../src/engine/json/display/createExcerpt';
 
 function createExcerptAt(text: string, token: string) {
   const startOffset = text.indexOf(token);

@@ -1,4 +1,4 @@
-import { parseJson } from '../../../src/engine/json/parseJson';
+import { parseJson } from '../../../src/engine/json/parsing/parseJson';
 
 /** Returns `text` with the range of its error between ‹ and ›. */
 function markErrorRange(text: string) {

@@ -1,4 +1,4 @@
-import { formatJson } from '../../../src/engine/json/formatJson';
+import { formatJson } from '../../../src/engine/json/display/formatJson';
 
 test('formatJson keeps spelling and member order', () => {
   expect(formatJson('{"2":1.50,"1":["\\u0041",{ }]}')).toEqual({

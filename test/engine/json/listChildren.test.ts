@@ -1,4 +1,4 @@
-import { listChildren } from '../../../src/engine/json/listChildren';
+import { listChildren } from '../../../src/engine/json/parsing/listChildren';
 
 function listValueTexts(text: string) {
   return listChildren(text, 0).map(({ valueRange }) =>

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
-import { compareDecimals, parseDecimal } from '../../../src/engine/json/decimal';
-import { addToInteger, isDivisible } from '../../../src/engine/json/integerText';
+import { compareDecimals, parseDecimal } from '../../../src/engine/json/numbers/decimal';
+import { addToInteger, isDivisible } from '../../../src/engine/json/numbers/integerText';
 import {
   compareNumbers,
   formatNumber,
   isIntegerNumber,
   isMultipleOf,
   parseNumber,
-} from '../../../src/engine/json/numbers';
+} from '../../../src/engine/json/numbers/numbers';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 
 const LONG_EXPONENT = `1${'0'.repeat(999)}`;

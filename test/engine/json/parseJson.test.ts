@@ -1,7 +1,7 @@
-import { ExactNumber } from '../../../src/engine/json/ExactNumber';
-import { inspectPayload } from '../../../src/engine/json/inspectPayload';
-import { parseInspectedPayload } from '../../../src/engine/json/parseInspectedPayload';
-import { parseJson } from '../../../src/engine/json/parseJson';
+import { ExactNumber } from '../../../src/engine/json/numbers/ExactNumber';
+import { inspectPayload } from '../../../src/engine/json/parsing/inspectPayload';
+import { parseInspectedPayload } from '../../../src/engine/json/parsing/parseInspectedPayload';
+import { parseJson } from '../../../src/engine/json/parsing/parseJson';
 import { parseValidJson } from '../../support/parseValidJson';
 
 test.each([

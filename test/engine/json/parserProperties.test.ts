@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { formatJson } from '../../../src/engine/json/formatJson';
-import { inspectPayload } from '../../../src/engine/json/inspectPayload';
-import { parseInspectedPayload } from '../../../src/engine/json/parseInspectedPayload';
-import { parseJson } from '../../../src/engine/json/parseJson';
-import { parseWithScanner } from '../../../src/engine/json/parseWithScanner';
-import { stringifyJson } from '../../../src/engine/json/stringifyJson';
+import { formatJson } from '../../../src/engine/json/display/formatJson';
+import { inspectPayload } from '../../../src/engine/json/parsing/inspectPayload';
+import { parseInspectedPayload } from '../../../src/engine/json/parsing/parseInspectedPayload';
+import { parseJson } from '../../../src/engine/json/parsing/parseJson';
+import { parseWithScanner } from '../../../src/engine/json/parsing/parseWithScanner';
+import { stringifyJson } from '../../../src/engine/json/values/stringifyJson';
 import { MAX_NESTING_DEPTH } from '../../../src/engine/limits';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import {

@@ -1,4 +1,4 @@
-import { tokenizeClippedLine } from '../../../src/engine/json/tokenizeClippedLine';
+import { tokenizeClippedLine } from '../../../src/engine/json/display/tokenizeClippedLine';
 
 function listKinds(lineText: string) {
   return tokenizeClippedLine(lineText).map(token => token.kind);

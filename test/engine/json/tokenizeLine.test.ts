@@ -1,4 +1,4 @@
-import { tokenizeLine } from '../../../src/engine/json/tokenizeLine';
+import { tokenizeLine } from '../../../src/engine/json/display/tokenizeLine';
 
 function describeTokens(line: string) {
   return tokenizeLine(line)

@@ -1,9 +1,9 @@
-import { areValuesEqual } from '../../../src/engine/json/areValuesEqual';
-import { countCodePoints } from '../../../src/engine/json/countCodePoints';
-import { getCanonicalKey } from '../../../src/engine/json/getCanonicalKey';
-import { getJsonType } from '../../../src/engine/json/getJsonType';
-import { getUtf8Length } from '../../../src/engine/json/getUtf8Length';
-import { stringifyJson } from '../../../src/engine/json/stringifyJson';
+import { areValuesEqual } from '../../../src/engine/json/values/areValuesEqual';
+import { getCanonicalKey } from '../../../src/engine/json/values/getCanonicalKey';
+import { getJsonType } from '../../../src/engine/json/values/getJsonType';
+import { stringifyJson } from '../../../src/engine/json/values/stringifyJson';
+import { countCodePoints } from '../../../src/engine/text/countCodePoints';
+import { getUtf8Length } from '../../../src/engine/text/getUtf8Length';
 import { parseValidJson } from '../../support/parseValidJson';
 
 describe.each([

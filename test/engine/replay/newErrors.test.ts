@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { inspectPayload } from '../../../src/engine/json/parsing/inspectPayload';
 import { createReplayer } from '../../../src/engine/replay/createReplayer';
-import { inspectPayload } from '../../../src/engine/json/inspectPayload';
 import { sampleCandidateErrors } from '../../../src/engine/replay/sampleCandidateErrors';
 import { loadSchema } from '../../../src/engine/schema/compileSchema';
 import { getPropertyParameters } from '../../support/getPropertyParameters';

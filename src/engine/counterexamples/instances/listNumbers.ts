@@ -1,6 +1,11 @@
-import { parseDecimal } from '../../json/decimal';
-import { addToInteger } from '../../json/integerText';
-import { convertToDouble, formatNumber, isJsonNumber, parseNumber } from '../../json/numbers';
+import { parseDecimal } from '../../json/numbers/decimal';
+import { addToInteger } from '../../json/numbers/integerText';
+import {
+  convertToDouble,
+  formatNumber,
+  isJsonNumber,
+  parseNumber,
+} from '../../json/numbers/numbers';
 import type { JsonNumber } from '../../json/types';
 import type { ResolvedGoal } from './types';
 

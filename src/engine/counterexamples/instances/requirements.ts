@@ -1,5 +1,5 @@
 import { ALL_TYPES, getTypeMask } from '../../diff/typeMasks';
-import { convertToDouble } from '../../json/numbers';
+import { convertToDouble } from '../../json/numbers/numbers';
 import type { JsonNumber, JsonValue } from '../../json/types';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import type { SchemaNode } from '../../schema/document/SchemaNode';

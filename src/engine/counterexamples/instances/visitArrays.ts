@@ -1,6 +1,6 @@
-import { getCanonicalKey } from '../../json/getCanonicalKey';
-import { stringifyJson } from '../../json/stringifyJson';
 import type { JsonValue } from '../../json/types';
+import { getCanonicalKey } from '../../json/values/getCanonicalKey';
+import { stringifyJson } from '../../json/values/stringifyJson';
 import { MAX_DOCUMENT_BYTES } from '../../limits';
 import { listItemConstraints, listSubschema } from './constraints';
 import { readCount } from './requirements';

@@ -1,6 +1,6 @@
 import { getInstanceTypeMask, TYPE_MASKS, type TypeMask } from '../../diff/typeMasks';
-import { isJsonObject } from '../../json/isJsonObject';
 import type { JsonObject, JsonValue } from '../../json/types';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import { listKeys, listSubschema } from './constraints';
 import { listNumbers } from './listNumbers';

@@ -1,6 +1,6 @@
-import { isJsonObject } from '../../json/isJsonObject';
-import { setMember } from '../../json/setMember';
 import type { JsonObject, JsonValue } from '../../json/types';
+import { isJsonObject } from '../../json/values/isJsonObject';
+import { setMember } from '../../json/values/setMember';
 import { listKeys, listMemberConstraints, listSubschema } from './constraints';
 import {
   createNameGoal,

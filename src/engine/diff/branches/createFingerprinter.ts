@@ -1,5 +1,5 @@
-import { getCanonicalKey } from '../../json/getCanonicalKey';
 import type { JsonValue } from '../../json/types';
+import { getCanonicalKey } from '../../json/values/getCanonicalKey';
 import { forEachSubschema } from '../../schema/document/forEachSubschema';
 import { getKeywordSyntax } from '../../schema/document/keywordSyntax';
 import type { SchemaNode } from '../../schema/document/SchemaNode';

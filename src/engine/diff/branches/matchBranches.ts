@@ -1,4 +1,4 @@
-import { getCanonicalKey } from '../../json/getCanonicalKey';
+import { getCanonicalKey } from '../../json/values/getCanonicalKey';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
 import type { SchemaSide } from '../../schema/types';
 import { describeBranch, getDeclaredProperties } from '../../schema/unions/describeBranch';

@@ -1,7 +1,7 @@
-import { areValuesEqual } from '../../json/areValuesEqual';
-import { getCanonicalKey } from '../../json/getCanonicalKey';
-import { compareNumbers, isMultipleOf } from '../../json/numbers';
+import { compareNumbers, isMultipleOf } from '../../json/numbers/numbers';
 import type { JsonNumber, JsonValue } from '../../json/types';
+import { areValuesEqual } from '../../json/values/areValuesEqual';
+import { getCanonicalKey } from '../../json/values/getCanonicalKey';
 import { CHANGES, createEffect, INFORMS, NO_EFFECT, type Effect } from '../effects';
 import type { PairBuilder } from '../graph/types';
 import { mapSides, mergeNames } from '../sides';

@@ -1,6 +1,6 @@
-import { isJsonObject } from '../../json/isJsonObject';
-import { compareNumbers, isIntegerNumber, isJsonNumber } from '../../json/numbers';
+import { compareNumbers, isIntegerNumber, isJsonNumber } from '../../json/numbers/numbers';
 import type { JsonValue } from '../../json/types';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import type { ValueKind } from '../document/keywordSyntax';
 
 const TYPE_NAMES: JsonValue[] = [

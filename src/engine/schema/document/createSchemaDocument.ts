@@ -1,6 +1,6 @@
-import { areValuesEqual } from '../../json/areValuesEqual';
-import { isJsonObject } from '../../json/isJsonObject';
 import type { JsonObject, JsonValue } from '../../json/types';
+import { areValuesEqual } from '../../json/values/areValuesEqual';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import { appendToken } from '../../pointer/formatPointer';
 import { getValueAtPointer } from '../../pointer/getValueAtPointer';
 import { parsePointer } from '../../pointer/parsePointer';

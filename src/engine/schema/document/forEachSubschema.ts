@@ -1,5 +1,5 @@
-import { isJsonObject } from '../../json/isJsonObject';
 import type { JsonValue } from '../../json/types';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import type { ValueKind } from './keywordSyntax';
 
 /** `key` is the member name or array index, or null when the keyword's value is the subschema. */

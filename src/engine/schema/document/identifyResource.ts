@@ -1,5 +1,5 @@
-import { areValuesEqual } from '../../json/areValuesEqual';
 import type { JsonObject } from '../../json/types';
+import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { getIdKeyword, identifyDraft, ignoresReferenceSiblings } from './drafts';
 import { decodeFragment, resolveUri } from './resolveUri';
 import type { SchemaNode, SchemaResource } from './SchemaNode';

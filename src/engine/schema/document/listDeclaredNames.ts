@@ -1,5 +1,5 @@
-import { isJsonObject } from '../../json/isJsonObject';
 import type { JsonValue } from '../../json/types';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import type { SchemaDocument } from './createSchemaDocument';
 import { getKeywordValue } from './getKeywordValue';
 

@@ -1,5 +1,5 @@
-import { getJsonType } from '../../json/getJsonType';
 import type { JsonValue } from '../../json/types';
+import { getJsonType } from '../../json/values/getJsonType';
 import { appendToken } from '../../pointer/formatPointer';
 import { getKeywordPointer, getNodePointer, type SchemaNode } from '../document/SchemaNode';
 import { isSameError } from './isSameError';

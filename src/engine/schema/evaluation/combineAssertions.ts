@@ -1,4 +1,4 @@
-import { getJsonType } from '../../json/getJsonType';
+import { getJsonType } from '../../json/values/getJsonType';
 import type { KeywordAssertion, Predicate } from './types';
 
 const acceptInstance: Predicate = () => true;

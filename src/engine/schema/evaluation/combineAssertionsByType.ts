@@ -1,8 +1,8 @@
-import { ExactNumber } from '../../json/ExactNumber';
-import { getJsonType } from '../../json/getJsonType';
-import { isJsonObject } from '../../json/isJsonObject';
-import { isIntegerNumber } from '../../json/numbers';
+import { ExactNumber } from '../../json/numbers/ExactNumber';
+import { isIntegerNumber } from '../../json/numbers/numbers';
 import type { JsonType } from '../../json/types';
+import { getJsonType } from '../../json/values/getJsonType';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import { listTypeNames, type TypeValue } from '../keywords/compileType';
 import { conjoinPredicates, rejectInstance } from './combineAssertions';
 import type { Assertion, Predicate } from './types';

@@ -1,5 +1,5 @@
-import { areValuesEqual } from '../../json/areValuesEqual';
 import type { JsonValue } from '../../json/types';
+import { areValuesEqual } from '../../json/values/areValuesEqual';
 import type { Assertion } from '../evaluation/types';
 import { formatSchemaValue } from '../formatSchemaValue';
 

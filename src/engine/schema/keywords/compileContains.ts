@@ -1,4 +1,4 @@
-import { convertToDouble } from '../../json/numbers';
+import { convertToDouble } from '../../json/numbers/numbers';
 import type { JsonNumber, JsonValue } from '../../json/types';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { Assertion, KeywordContext } from '../evaluation/types';

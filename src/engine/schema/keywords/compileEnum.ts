@@ -1,5 +1,5 @@
-import { getCanonicalKey } from '../../json/getCanonicalKey';
 import type { JsonValue } from '../../json/types';
+import { getCanonicalKey } from '../../json/values/getCanonicalKey';
 import type { Assertion } from '../evaluation/types';
 import { formatAllowedValues } from '../formatSchemaValue';
 import { isComposite } from './isComposite';

@@ -1,4 +1,4 @@
-import { compareNumbers } from '../../json/numbers';
+import { compareNumbers } from '../../json/numbers/numbers';
 import type { JsonNumber } from '../../json/types';
 import type { Assertion } from '../evaluation/types';
 import { formatSchemaValue } from '../formatSchemaValue';

@@ -1,4 +1,4 @@
-import { convertToDouble } from '../../json/numbers';
+import { convertToDouble } from '../../json/numbers/numbers';
 import type { JsonNumber, JsonObject } from '../../json/types';
 import type { Assertion } from '../evaluation/types';
 import { formatCount } from '../formatSchemaValue';

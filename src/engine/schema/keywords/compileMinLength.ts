@@ -1,6 +1,6 @@
-import { countCodePoints } from '../../json/countCodePoints';
-import { convertToDouble } from '../../json/numbers';
+import { convertToDouble } from '../../json/numbers/numbers';
 import type { JsonNumber } from '../../json/types';
+import { countCodePoints } from '../../text/countCodePoints';
 import type { Assertion } from '../evaluation/types';
 import { formatCount } from '../formatSchemaValue';
 

@@ -1,4 +1,4 @@
-import { decideMultiple } from '../../json/numbers';
+import { decideMultiple } from '../../json/numbers/numbers';
 import type { JsonNumber } from '../../json/types';
 import { getKeywordPointer } from '../document/SchemaNode';
 import { EvaluationLimitError } from '../evaluation/EvaluationLimitError';

@@ -1,6 +1,6 @@
-import { getJsonType } from '../../json/getJsonType';
-import { isIntegerNumber } from '../../json/numbers';
+import { isIntegerNumber } from '../../json/numbers/numbers';
 import type { JsonNumber, JsonValue } from '../../json/types';
+import { getJsonType } from '../../json/values/getJsonType';
 import type { Assertion } from '../evaluation/types';
 
 export type TypeValue = string | string[];

@@ -1,5 +1,5 @@
-import { getJsonType } from '../../json/getJsonType';
 import type { JsonObject, JsonValue } from '../../json/types';
+import { getJsonType } from '../../json/values/getJsonType';
 import type { Assertion, ChildKey, KeywordContext, Subschema } from '../evaluation/types';
 
 type Container = JsonObject | JsonValue[];

@@ -1,6 +1,6 @@
-import { areValuesEqual } from '../../json/areValuesEqual';
-import { getCanonicalKey } from '../../json/getCanonicalKey';
 import type { JsonValue } from '../../json/types';
+import { areValuesEqual } from '../../json/values/areValuesEqual';
+import { getCanonicalKey } from '../../json/values/getCanonicalKey';
 import type { Assertion, KeywordContext } from '../evaluation/types';
 import { isComposite } from './isComposite';
 

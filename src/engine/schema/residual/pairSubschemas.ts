@@ -1,5 +1,5 @@
-import { areValuesEqual } from '../../json/areValuesEqual';
 import type { JsonObject, JsonValue } from '../../json/types';
+import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { forEachSubschema } from '../document/forEachSubschema';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { getKeywordSyntax, isAppliedKeyword, type ValueKind } from '../document/keywordSyntax';

@@ -1,5 +1,5 @@
-import { getJsonType } from '../../json/getJsonType';
 import type { JsonObject, JsonType, JsonValue } from '../../json/types';
+import { getJsonType } from '../../json/values/getJsonType';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import type { SchemaNode } from '../document/SchemaNode';
 import type { Subschema } from '../evaluation/types';

@@ -1,5 +1,5 @@
-import { getJsonType } from '../../json/getJsonType';
 import type { JsonType, JsonValue } from '../../json/types';
+import { getJsonType } from '../../json/values/getJsonType';
 import { formatPointer } from '../../pointer/formatPointer';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import type { SchemaNode } from '../document/SchemaNode';

@@ -1,5 +1,5 @@
-import { isJsonObject } from '../../json/isJsonObject';
 import type { JsonValue } from '../../json/types';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import type { Tag } from './findTags';
 
 /** Returns undefined when `instance` has no value at the tag's location. */

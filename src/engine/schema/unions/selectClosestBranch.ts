@@ -1,5 +1,5 @@
-import { isJsonObject } from '../../json/isJsonObject';
 import type { JsonValue } from '../../json/types';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import { ErrorReporter } from '../evaluation/ErrorReporter';
 import type { Subschema } from '../evaluation/types';
 import { formatAllowedValues } from '../formatSchemaValue';

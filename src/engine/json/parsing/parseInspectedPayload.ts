@@ -1,7 +1,7 @@
+import type { JsonValue, PayloadInspection } from '../types';
 import { markExactNumbers } from './exactNumberMarkers';
 import { parseJson } from './parseJson';
 import { parseMarkedText } from './parseNatively';
-import type { JsonValue, PayloadInspection } from './types';
 
 /** `inspection` is the result of `inspectPayload(text)` and has no `parseError`. */
 export function parseInspectedPayload(text: string, inspection: PayloadInspection): JsonValue {

@@ -1,5 +1,5 @@
+import type { SourceChild, SourceRange } from '../types';
 import { scanChildStart, skipValue, skipWhitespace } from './scanner';
-import type { SourceChild, SourceRange } from './types';
 
 /** Receives one member or item, and returns the offset at which its value ends. */
 export type ChildVisitor = (

@@ -1,6 +1,6 @@
-import { getWordKind } from './getWordKind';
-import { skipString, skipWhitespace, skipWord } from './scanner';
-import type { SourceToken } from './types';
+import { getWordKind } from '../parsing/getWordKind';
+import { skipString, skipWhitespace, skipWord } from '../parsing/scanner';
+import type { SourceToken } from '../types';
 
 /** Reads the token at `startOffset`, which is not whitespace. Any text is accepted. */
 export function readToken(text: string, startOffset: number): SourceToken {

@@ -1,10 +1,10 @@
 // `JSON.parse` rounds numbers, so those that must stay exact pass through it as marked strings.
 
-import { ExactNumber } from './ExactNumber';
+import { ExactNumber } from '../numbers/ExactNumber';
+import { isSameDecimal } from '../numbers/numbers';
+import type { JsonObject, JsonValue } from '../types';
+import { setMember } from '../values/setMember';
 import { getWordKind } from './getWordKind';
-import { isSameDecimal } from './numbers';
-import { setMember } from './setMember';
-import type { JsonObject, JsonValue } from './types';
 
 // A number that a double could round (16 digits or an exponent), or that is malformed in a way that
 // some versions of Hermes accept (`1.`, `-.5`, `-01`). It can also match inside a string.

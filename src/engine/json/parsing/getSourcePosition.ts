@@ -1,6 +1,6 @@
-import { countCodePoints } from './countCodePoints';
-import { listLineStarts } from './lineIndex';
-import type { SourcePosition } from './types';
+import { countCodePoints } from '../../text/countCodePoints';
+import { listLineStarts } from '../../text/lineIndex';
+import type { SourcePosition } from '../types';
 
 export function getSourcePosition(text: string, offset: number): SourcePosition {
   const precedingText = text.slice(0, offset);

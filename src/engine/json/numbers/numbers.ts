@@ -1,6 +1,6 @@
+import type { JsonNumber } from '../types';
 import { compareDecimals, isDecimalMultiple, parseDecimal, type Decimal } from './decimal';
 import { ExactNumber } from './ExactNumber';
-import type { JsonNumber } from './types';
 
 /** Every decimal of up to 15 digits survives the round trip through a double. */
 const SAFE_MAGNITUDE = 1e15;

@@ -1,6 +1,6 @@
-import { ExactNumber } from './ExactNumber';
+import { ExactNumber } from '../numbers/ExactNumber';
+import type { JsonValue } from '../types';
 import { mapInLoop } from './mapInLoop';
-import type { JsonValue } from './types';
 
 /** Returns a string that two values share exactly when `areValuesEqual` holds for them. */
 export function getCanonicalKey(value: JsonValue): string {

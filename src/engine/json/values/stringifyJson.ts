@@ -1,6 +1,6 @@
-import { ExactNumber } from './ExactNumber';
+import { ExactNumber } from '../numbers/ExactNumber';
+import type { JsonValue } from '../types';
 import { mapInLoop } from './mapInLoop';
-import type { JsonValue } from './types';
 
 function stringifyValue(value: JsonValue, indentUnit: string, lineStart: string): string {
   if (typeof value !== 'object' || value === null) {

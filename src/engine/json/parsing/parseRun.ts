@@ -1,6 +1,6 @@
+import type { ParsedJson } from '../types';
 import { parseNatively } from './parseNatively';
 import { findNextDepthChange, isOpeningBracket } from './scanner';
-import type { ParsedJson } from './types';
 
 /** Consecutive members or items, as an object or an array. `length` is that of their text. */
 export type ParsedRun = ParsedJson & { length: number };

@@ -1,5 +1,5 @@
+import type { PayloadInspection } from '../types';
 import { parseJson } from './parseJson';
-import type { PayloadInspection } from './types';
 
 export function inspectPayload(text: string): PayloadInspection {
   const result = parseJson(text);

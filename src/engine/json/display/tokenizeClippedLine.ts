@@ -1,6 +1,6 @@
-import { ELLIPSIS } from './clipText';
+import { ELLIPSIS } from '../../text/clipText';
+import type { SourceToken } from '../types';
 import { tokenizeLine } from './tokenizeLine';
-import type { SourceToken } from './types';
 
 /** The first quote is followed by what follows a string, so it closes one. */
 const STARTS_INSIDE_STRING = /^(?:[^"\\]|\\.)*"\s*(?:[,:}\]]|$)/;

@@ -1,6 +1,6 @@
-import { alignToCodePoint, ELLIPSIS } from './clipText';
-import { skipWhitespace } from './scanner';
-import type { SourceRange } from './types';
+import { alignToCodePoint, ELLIPSIS } from '../../text/clipText';
+import { skipWhitespace } from '../parsing/scanner';
+import type { SourceRange } from '../types';
 
 const MAX_LINE_LENGTH = 120;
 /** A focus beyond this column would start outside a phone's 40 visible columns, or at their edge. */

@@ -1,7 +1,7 @@
-import { MAX_NESTING_DEPTH } from '../limits';
+import { MAX_NESTING_DEPTH } from '../../limits';
+import type { ParseResult } from '../types';
 import { parseNatively } from './parseNatively';
 import { parseWithScanner } from './parseWithScanner';
-import type { ParseResult } from './types';
 
 /** In a long text, the scanner reads only about this many code units around an error. */
 const RUN_LENGTH = 32_768;

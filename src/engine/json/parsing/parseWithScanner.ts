@@ -1,8 +1,10 @@
+import { parseNumber } from '../numbers/numbers';
+import type { JsonObject, JsonValue, ParseResult } from '../types';
+import { setMember } from '../values/setMember';
 import { getSourcePosition } from './getSourcePosition';
-import { parseNumber } from './numbers';
+import { getWordKind } from './getWordKind';
 import { parseRun } from './parseRun';
 import { decodeString, findClosingQuote, skipWhitespace, skipWord } from './scanner';
-import { setMember } from './setMember';
 import {
   createProblem,
   describeInvalidValue,
@@ -11,8 +13,6 @@ import {
   quoteText,
   type SyntaxProblem,
 } from './syntaxErrors';
-import type { JsonObject, JsonValue, ParseResult } from './types';
-import { getWordKind } from './getWordKind';
 
 type Cursor = {
   text: string;

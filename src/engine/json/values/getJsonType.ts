@@ -1,5 +1,5 @@
-import { ExactNumber } from './ExactNumber';
-import type { JsonType, JsonValue } from './types';
+import { ExactNumber } from '../numbers/ExactNumber';
+import type { JsonType, JsonValue } from '../types';
 
 const { isArray } = Array;
 

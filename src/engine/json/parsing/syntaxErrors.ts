@@ -1,6 +1,6 @@
-import { clipText } from './clipText';
+import { clipText } from '../../text/clipText';
+import type { SourceRange } from '../types';
 import { skipWord } from './scanner';
-import type { SourceRange } from './types';
 
 /**
  * `offset` is the offending character. The range is the text to delete or replace, which an editor

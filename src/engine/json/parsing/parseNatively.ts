@@ -1,6 +1,6 @@
+import type { JsonObject, JsonValue, ParsedJson } from '../types';
 import { findUnusualNumber, markExactNumbers, restoreExactNumbers } from './exactNumberMarkers';
 import { findClosingQuote, skipWhitespace } from './scanner';
-import type { JsonObject, JsonValue, ParsedJson } from './types';
 
 type JsonContainer = JsonObject | JsonValue[];
 

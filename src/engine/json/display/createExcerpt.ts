@@ -1,6 +1,6 @@
+import { findLineIndex, getLineEnd, listLineStarts } from '../../text/lineIndex';
+import type { ExcerptLine, SourceRange } from '../types';
 import { chooseFirstColumn, clipLine } from './clipLines';
-import { findLineIndex, getLineEnd, listLineStarts } from './lineIndex';
-import type { ExcerptLine, SourceRange } from './types';
 
 function createIndexedExcerpt(text: string, lineStarts: number[], offset: number): ExcerptLine[] {
   const markedIndex = findLineIndex(lineStarts, offset);

@@ -1,5 +1,5 @@
-import { MAX_DOCUMENT_BYTES } from '../limits';
-import { isOpeningBracket, skipWhitespace } from './scanner';
+import { MAX_DOCUMENT_BYTES } from '../../limits';
+import { isOpeningBracket, skipWhitespace } from '../parsing/scanner';
 import { readToken } from './tokenizeLine';
 
 export type Layout = {

@@ -1,5 +1,5 @@
-import { ExactNumber } from './ExactNumber';
-import type { JsonObject } from './types';
+import { ExactNumber } from '../numbers/ExactNumber';
+import type { JsonObject } from '../types';
 
 export function isJsonObject(value: unknown): value is JsonObject {
   return (

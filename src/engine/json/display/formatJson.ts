@@ -1,7 +1,7 @@
-import { DOCUMENT_LIMIT_LABEL } from './documentLimitLabel';
+import { DOCUMENT_LIMIT_LABEL } from '../documentLimitLabel';
+import { parseJson } from '../parsing/parseJson';
+import type { ParseError } from '../types';
 import { layOutJson } from './layOutJson';
-import { parseJson } from './parseJson';
-import type { ParseError } from './types';
 
 export type FormatResult = { ok: true; text: string } | { ok: false; error: ParseError };
 

@@ -1,7 +1,7 @@
-import { ExactNumber } from './ExactNumber';
+import { ExactNumber } from '../numbers/ExactNumber';
+import { compareNumbers } from '../numbers/numbers';
+import type { JsonObject, JsonValue } from '../types';
 import { isJsonObject } from './isJsonObject';
-import { compareNumbers } from './numbers';
-import type { JsonObject, JsonValue } from './types';
 
 // Recursion uses loops: Hermes allows too few nested calls of native methods such as `every`.
 
