@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { AppState, StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ReducedMotionProvider } from '../Components/accessibility/ReducedMotionProvider';
 import { DialogProvider } from '../Components/dialogs/DialogProvider';
-import { ErrorBoundary } from '../Components/ErrorBoundary';
-import { ReducedMotionProvider } from '../Components/ReducedMotionProvider';
-import { ToastHost } from '../Components/Toast';
+import { ErrorBoundary } from '../Components/feedback/ErrorBoundary';
+import { ToastHost } from '../Components/feedback/Toast';
 import { EditorSessionProvider } from '../pages/Document/EditorSessionProvider';
 import { DraftPromptDialog } from '../pages/Drafts/DraftPromptDialog';
 import { DraftPromptProvider } from '../pages/Drafts/DraftPromptProvider';

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useReducedMotion } from '../Components/ReducedMotionProvider';
+import { useReducedMotion } from '../Components/accessibility/ReducedMotionProvider';
 import { LicencesPage } from '../pages/Licences/LicencesPage';
 import { ProjectListPage } from '../pages/ProjectList/ProjectListPage';
 import { SettingsPage } from '../pages/Settings/SettingsPage';

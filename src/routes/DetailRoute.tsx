@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { Screen } from '../Components/Screen';
+import { Screen } from '../Components/layout/Screen';
 import { DetailPage } from '../pages/Workspace/DetailPage';
 import { WorkspaceGate } from '../pages/Workspace/WorkspaceGate';
 import type { StackParams } from './stackRoutes';

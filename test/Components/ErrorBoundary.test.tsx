@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { ErrorBoundary } from '../../src/Components/ErrorBoundary';
+import { ErrorBoundary } from '../../src/Components/feedback/ErrorBoundary';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
-import { ReducedMotionProvider } from '../../src/Components/ReducedMotionProvider';
-import { showToast, ToastHost } from '../../src/Components/Toast';
+import { ReducedMotionProvider } from '../../src/Components/accessibility/ReducedMotionProvider';
+import { showToast, ToastHost } from '../../src/Components/feedback/Toast';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { EditorCommand, EditorStatus } from '../../editor/messages';
-import { Icon, type IconName } from '../Icon';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../controls/IconButton';
+import { Icon, type IconName } from '../primitives/Icon';
 import { EditorKey } from './EditorKey';
 
 type EditorAction = { command: EditorCommand; label: string; icon: IconName; isDisabled?: boolean };

@@ -5,9 +5,9 @@ import type { ParseError } from '../../engine/json/types';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
-import { Icon } from '../Icon';
-import { Text, type TextProps } from '../Text';
-import { Touchable } from '../Touchable';
+import { Icon } from '../primitives/Icon';
+import { Text, type TextProps } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
 
 type EditorErrorBarProps = {
   error: ParseError;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { Banner } from '../Banner';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAnnouncement } from '../accessibility/useAnnouncement';
+import { Banner } from '../feedback/Banner';
 
 /** `startup`: the page's script threw before it was ready. `analysis`: its worker threw. */
 export type EditorFailure = 'startup' | 'analysis';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radii, spacing } from '../../theme/metrics';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../primitives/Touchable';
 
 type EditorKeyProps = { label: string; onPress(): void; isDisabled?: boolean; children: ReactNode };
 

@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../primitives/Text';
 import { EditorKey } from './EditorKey';
 
 const SYMBOL_KEYS = [

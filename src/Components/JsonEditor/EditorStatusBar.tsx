@@ -4,7 +4,7 @@ import type { SourcePosition } from '../../engine/json/types';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
-import { Text } from '../Text';
+import { Text } from '../primitives/Text';
 
 type EditorStatusBarProps = {
   position: SourcePosition | null;

@@ -2,9 +2,9 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
-import { Button } from '../Button';
-import type { IconName } from '../Icon';
-import { ListRow } from '../ListRow';
+import { Button } from '../controls/Button';
+import { ListRow } from '../layout/ListRow';
+import type { IconName } from '../primitives/Icon';
 import { Dialog } from './Dialog';
 import { useCloseThenRun } from './useCloseThenRun';
 

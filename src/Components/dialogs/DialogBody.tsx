@@ -3,7 +3,7 @@ import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import { Text } from '../Text';
+import { Text } from '../primitives/Text';
 import type { DialogContent } from './DialogContext';
 
 type DialogBodyProps = { content: DialogContent; isTopmost: boolean };

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button, type ButtonProps } from '../Button';
-import { ButtonRow, MIN_TEXT_BUTTON_WIDTH } from '../ButtonRow';
+import { Button, type ButtonProps } from '../controls/Button';
+import { ButtonRow, MIN_TEXT_BUTTON_WIDTH } from '../controls/ButtonRow';
 
 type DialogButtonsProps = { confirm: ButtonProps; cancelLabel?: string; onCancel(): void };
 

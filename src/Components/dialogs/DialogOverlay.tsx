@@ -12,10 +12,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radii, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
+import { useReducedMotion } from '../accessibility/ReducedMotionProvider';
 import { useBackButton } from '../hooks/useBackButton';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useInitialKeyboardOverlap } from '../hooks/useInitialKeyboardOverlap';
-import { useReducedMotion } from '../ReducedMotionProvider';
 import { DialogBody } from './DialogBody';
 import type { DialogContent } from './DialogContext';
 

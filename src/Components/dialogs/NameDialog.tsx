@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { TextField } from '../TextField';
+import { TextField } from '../controls/TextField';
 import { Dialog } from './Dialog';
 import { DialogButtons } from './DialogButtons';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
 import { Dialog } from './Dialog';
 
 type NoticeDialogProps = { title: string; message: string; onClose(): void };

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../Components/Card';
-import { ChoiceRow } from '../../Components/ChoiceRow';
-import { SectionHeading } from '../../Components/SectionHeading';
+import { Card } from '../../Components/layout/Card';
+import { ChoiceRow } from '../../Components/layout/ChoiceRow';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
 import type { CaptureOptions } from '../../formats/capture/types';
 
 const TITLE = 'One payload is';

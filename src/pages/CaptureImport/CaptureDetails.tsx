@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../Components/Card';
-import { JsonText } from '../../Components/JsonText';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { Text } from '../../Components/Text';
+import { Card } from '../../Components/layout/Card';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { Text } from '../../Components/primitives/Text';
+import { JsonText } from '../../Components/source/JsonText';
 import type { CaptureOutcome } from '../../store/imports/selectCapturePayloads';
 import { SkipGroupList } from '../Corpus/SkipGroupList';
 

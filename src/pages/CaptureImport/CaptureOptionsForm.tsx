@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../Components/Card';
-import { ChoiceRow } from '../../Components/ChoiceRow';
-import { TextField } from '../../Components/TextField';
+import { TextField } from '../../Components/controls/TextField';
+import { Card } from '../../Components/layout/Card';
+import { ChoiceRow } from '../../Components/layout/ChoiceRow';
 import type { CaptureOptions } from '../../formats/capture/types';
 import { formatQuantity } from '../../models/formatCount';
 import type { CaptureOutcome } from '../../store/imports/selectCapturePayloads';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../Components/Banner';
-import { Card } from '../../Components/Card';
-import { useAnnouncement } from '../../Components/hooks/useAnnouncement';
-import { Tag } from '../../Components/Tag';
-import { Text } from '../../Components/Text';
+import { useAnnouncement } from '../../Components/accessibility/useAnnouncement';
+import { Banner } from '../../Components/feedback/Banner';
+import { Card } from '../../Components/layout/Card';
+import { Tag } from '../../Components/primitives/Tag';
+import { Text } from '../../Components/primitives/Text';
 import { countSkippedItems } from '../../formats/capture/skippedItems';
 import type { CaptureFormat } from '../../formats/capture/types';
 import { formatCount, formatQuantity } from '../../models/formatCount';

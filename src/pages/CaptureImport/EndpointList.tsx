@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../Components/Card';
-import { ChoiceRow } from '../../Components/ChoiceRow';
-import { LinkButton } from '../../Components/LinkButton';
-import { SearchField } from '../../Components/SearchField';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { Text } from '../../Components/Text';
+import { LinkButton } from '../../Components/controls/LinkButton';
+import { SearchField } from '../../Components/controls/SearchField';
+import { Card } from '../../Components/layout/Card';
+import { ChoiceRow } from '../../Components/layout/ChoiceRow';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { Text } from '../../Components/primitives/Text';
 import {
   ALL_ENDPOINTS,
   createEndpointMatcher,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { FilterChips } from '../../Components/FilterChips';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { SegmentedControl } from '../../Components/SegmentedControl';
+import { FilterChips } from '../../Components/controls/FilterChips';
+import { SegmentedControl } from '../../Components/controls/SegmentedControl';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
 import type { CaptureSummary, HarOptions, ValueCount } from '../../formats/capture/types';
 import { formatCount } from '../../models/formatCount';
 import { EndpointList } from './EndpointList';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../Components/EmptyState';
-import { PageScrollView } from '../../Components/PageScrollView';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { PageScrollView } from '../../Components/layout/PageScrollView';
 import { SetupChecklist } from './SetupChecklist';
 import type { SetupStep } from './useSetupSteps';
 

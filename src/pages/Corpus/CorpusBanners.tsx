@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Banner } from '../../Components/Banner';
+import { Banner } from '../../Components/feedback/Banner';
 import { formatCount } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';
 import { selectHasDraft } from '../../store/drafts/draftsSlice';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../Components/Button';
-import { EmptyState } from '../../Components/EmptyState';
-import { PageScrollView } from '../../Components/PageScrollView';
+import { Button } from '../../Components/controls/Button';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { PageScrollView } from '../../Components/layout/PageScrollView';
 import { spacing } from '../../theme/metrics';
 import { CorpusBanners } from './CorpusBanners';
 import { SetupChecklist } from './SetupChecklist';

@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../Components/Button';
-import { DeferredMount } from '../../Components/DeferredMount';
-import { EmptyState } from '../../Components/EmptyState';
+import { Button } from '../../Components/controls/Button';
+import { LinkButton } from '../../Components/controls/LinkButton';
+import { SearchField } from '../../Components/controls/SearchField';
+import { EmptyState } from '../../Components/feedback/EmptyState';
 import { useIsKeyboardVisible } from '../../Components/hooks/useIsKeyboardVisible';
-import { LinkButton } from '../../Components/LinkButton';
-import { SearchField } from '../../Components/SearchField';
-import { Text } from '../../Components/Text';
+import { DeferredMount } from '../../Components/layout/DeferredMount';
+import { Text } from '../../Components/primitives/Text';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';

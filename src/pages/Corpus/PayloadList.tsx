@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
-import { LIST_RENDERING_PROPS } from '../../Components/listRendering';
-import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
+import { LIST_RENDERING_PROPS } from '../../Components/layout/listRendering';
+import { PAGE_CONTENT_STYLE } from '../../Components/layout/PageScrollView';
 import type { Payload } from '../../models/payload';
 import { selectDrafts } from '../../store/drafts/draftsSlice';
 import { useAppSelector } from '../../store/hooks';

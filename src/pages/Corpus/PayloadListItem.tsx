@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { CardSegment } from '../../Components/CardSegment';
+import { CardSegment } from '../../Components/layout/CardSegment';
 import type { Payload } from '../../models/payload';
 import { useAppDispatch } from '../../store/hooks';
 import { showDetail } from '../../store/navigation/navigationSlice';

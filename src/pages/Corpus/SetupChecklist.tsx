@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../Components/Card';
-import type { IconName } from '../../Components/Icon';
-import { ListRow } from '../../Components/ListRow';
-import { SectionHeading } from '../../Components/SectionHeading';
+import { Card } from '../../Components/layout/Card';
+import { ListRow } from '../../Components/layout/ListRow';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import type { IconName } from '../../Components/primitives/Icon';
 import { createStylesHook } from '../../theme/createStylesHook';
 import type { SetupStep } from './useSetupSteps';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../Components/Card';
+import { LinkButton } from '../../Components/controls/LinkButton';
 import { formatBytes } from '../../Components/formatters/formatBytes';
-import { LinkButton } from '../../Components/LinkButton';
-import { Tag } from '../../Components/Tag';
-import { Text } from '../../Components/Text';
+import { Card } from '../../Components/layout/Card';
+import { Tag } from '../../Components/primitives/Tag';
+import { Text } from '../../Components/primitives/Text';
 import type { SkipGroup, SkipReason } from '../../formats/capture/skippedItems';
 import { formatCount } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ActionMenu, type MenuItem } from '../../Components/dialogs/ActionMenu';
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import { readClipboardText } from '../../store/clipboard/clipboard';
 import { selectHasDraft, setDraftText } from '../../store/drafts/draftsSlice';
 import { useAppDispatch, useAppStore } from '../../store/hooks';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../Components/Button';
+import { Button } from '../../Components/controls/Button';
 import { Dialog } from '../../Components/dialogs/Dialog';
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import { countSkippedItems } from '../../formats/capture/skippedItems';
 import { formatQuantity } from '../../models/formatCount';
 import { useAppDispatch } from '../../store/hooks';

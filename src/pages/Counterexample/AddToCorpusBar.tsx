@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { BottomActionBar } from '../../Components/BottomActionBar';
-import { Button } from '../../Components/Button';
+import { Button } from '../../Components/controls/Button';
+import { showToast } from '../../Components/feedback/Toast';
 import { formatFingerprintPrefix } from '../../Components/formatters/formatFingerprint';
-import { showToast } from '../../Components/Toast';
+import { BottomActionBar } from '../../Components/layout/BottomActionBar';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import type { ExplainedCounterexample } from '../../store/diff/types';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../Components/Card';
-import { Row } from '../../Components/Row';
-import { Text } from '../../Components/Text';
+import { Card } from '../../Components/layout/Card';
+import { Row } from '../../Components/layout/Row';
+import { Text } from '../../Components/primitives/Text';
 import type { FormattedDiff } from '../../store/diff/types';
 import { spacing } from '../../theme/metrics';
 import { AffectedPayloadLinks } from '../Diff/AffectedPayloadLinks';

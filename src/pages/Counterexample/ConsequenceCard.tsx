@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../Components/Card';
-import { useAnnouncement } from '../../Components/hooks/useAnnouncement';
-import { Tag } from '../../Components/Tag';
-import { Text } from '../../Components/Text';
+import { useAnnouncement } from '../../Components/accessibility/useAnnouncement';
+import { Card } from '../../Components/layout/Card';
+import { Tag } from '../../Components/primitives/Tag';
+import { Text } from '../../Components/primitives/Text';
 import type { SchemaSide } from '../../engine/schema/types';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { spacing } from '../../theme/metrics';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../Components/EmptyState';
-import { LoadingState } from '../../Components/LoadingState';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { LoadingState } from '../../Components/feedback/LoadingState';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import type { DetailParams } from '../../store/navigation/types';
 import { DiffErrorState } from '../Diff/DiffErrorState';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../Components/Card';
-import { LinkButton } from '../../Components/LinkButton';
-import { ListRow } from '../../Components/ListRow';
-import { SchemaErrorCard } from '../../Components/SchemaErrorCard';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { SourceExcerpt } from '../../Components/SourceExcerpt';
+import { LinkButton } from '../../Components/controls/LinkButton';
+import { Card } from '../../Components/layout/Card';
+import { ListRow } from '../../Components/layout/ListRow';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { SchemaErrorCard } from '../../Components/source/SchemaErrorCard';
+import { SourceExcerpt } from '../../Components/source/SourceExcerpt';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { SIDE_LABELS } from '../../models/labels';
 import type { ExplainedCounterexample } from '../../store/diff/types';

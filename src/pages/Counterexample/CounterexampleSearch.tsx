@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { BottomActionBar } from '../../Components/BottomActionBar';
-import { Button } from '../../Components/Button';
-import { EmptyState } from '../../Components/EmptyState';
-import { ErrorBanner } from '../../Components/ErrorBanner';
-import { LoadingState } from '../../Components/LoadingState';
-import { PageScrollView } from '../../Components/PageScrollView';
+import { Button } from '../../Components/controls/Button';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { ErrorBanner } from '../../Components/feedback/ErrorBanner';
+import { LoadingState } from '../../Components/feedback/LoadingState';
+import { BottomActionBar } from '../../Components/layout/BottomActionBar';
+import { PageScrollView } from '../../Components/layout/PageScrollView';
 import type { SchemaPairReference } from '../../models/schema';
 import { findCounterexample } from '../../store/diff/findCounterexample';
 import type { FormattedDiff } from '../../store/diff/types';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LinkButton } from '../../Components/LinkButton';
+import { LinkButton } from '../../Components/controls/LinkButton';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import type { EntryImpact } from '../../models/diffImpact';
 import { formatQuantity } from '../../models/formatCount';

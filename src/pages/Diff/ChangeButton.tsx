@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatWrappablePointer } from '../../Components/formatters/formatWrappablePointer';
-import { SEVERITY_APPEARANCE } from '../../Components/outcomeAppearance';
-import { Tag } from '../../Components/Tag';
-import { Text } from '../../Components/Text';
-import { Touchable } from '../../Components/Touchable';
+import { Tag } from '../../Components/primitives/Tag';
+import { Text } from '../../Components/primitives/Text';
+import { Touchable } from '../../Components/primitives/Touchable';
+import { SEVERITY_APPEARANCE } from '../../Components/verdicts/outcomeAppearance';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import { getObservedSeverity } from '../../engine/diff/listSeverities';
 import type { EntryImpact } from '../../models/diffImpact';

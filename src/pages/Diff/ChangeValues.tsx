@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon } from '../../Components/Icon';
-import { JsonText } from '../../Components/JsonText';
-import { Text } from '../../Components/Text';
+import { Icon } from '../../Components/primitives/Icon';
+import { Text } from '../../Components/primitives/Text';
+import { JsonText } from '../../Components/source/JsonText';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import { clipText } from '../../engine/text/clipText';
 import { spacing } from '../../theme/metrics';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CardSegment } from '../../Components/CardSegment';
+import { CardSegment } from '../../Components/layout/CardSegment';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
 import { ChangeButton } from './ChangeButton';

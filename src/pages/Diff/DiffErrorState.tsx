@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../Components/ErrorState';
+import { ErrorState } from '../../Components/feedback/ErrorState';
 import type { Failure } from '../../models/failure';
 import { describeFailure } from '../text/describeFailure';
 

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { FilterChips } from '../../Components/FilterChips';
-import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { Text } from '../../Components/Text';
+import { FilterChips } from '../../Components/controls/FilterChips';
+import { PAGE_CONTENT_STYLE } from '../../Components/layout/PageScrollView';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { Text } from '../../Components/primitives/Text';
 import { setDiffFilter } from '../../store/diff/diffSlice';
 import type { FormattedDiff } from '../../store/diff/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

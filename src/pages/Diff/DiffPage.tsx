@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { LoadingState } from '../../Components/LoadingState';
+import { LoadingState } from '../../Components/feedback/LoadingState';
 import { formatQuantity } from '../../models/formatCount';
 import { getSchemaPairKey } from '../../models/schema';
 import { useLayout } from '../../theme/useLayout';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../Components/Button';
-import { EmptyState } from '../../Components/EmptyState';
+import { Button } from '../../Components/controls/Button';
+import { EmptyState } from '../../Components/feedback/EmptyState';
 import type { ComparisonProblem, DiffOutcome } from '../../engine/diff/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import { useAppDispatch } from '../../store/hooks';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Banner } from '../../Components/Banner';
+import { Banner } from '../../Components/feedback/Banner';
 import type { SchemaSide } from '../../engine/schema/types';
 import { useAppDispatch } from '../../store/hooks';
 import { showSchema } from '../../store/navigation/navigationSlice';

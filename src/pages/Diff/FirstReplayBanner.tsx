@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Banner } from '../../Components/Banner';
+import { Banner } from '../../Components/feedback/Banner';
 import { useReplay } from '../hooks/useReplay';
 
 /** For a project that has payloads and no replay yet. */

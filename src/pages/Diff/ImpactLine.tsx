@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LinkButton } from '../../Components/LinkButton';
-import { Text } from '../../Components/Text';
+import { LinkButton } from '../../Components/controls/LinkButton';
+import { Text } from '../../Components/primitives/Text';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import { useAppDispatch } from '../../store/hooks';
 import { showDetail } from '../../store/navigation/navigationSlice';

@@ -1,4 +1,4 @@
-import type { IconName } from '../../Components/Icon';
+import type { IconName } from '../../Components/primitives/Icon';
 import type { DiffDirection } from '../../engine/diff/types';
 import type { Tone } from '../../theme/tones';
 

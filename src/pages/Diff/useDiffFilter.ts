@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { FilterChip } from '../../Components/FilterChips';
+import type { FilterChip } from '../../Components/controls/FilterChips';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import type { DiffImpact } from '../../models/diffImpact';
 import { selectDiffFilter } from '../../store/diff/diffSlice';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../Components/ErrorState';
-import { IconButton } from '../../Components/IconButton';
-import { LoadingState } from '../../Components/LoadingState';
+import { IconButton } from '../../Components/controls/IconButton';
+import { ErrorState } from '../../Components/feedback/ErrorState';
+import { LoadingState } from '../../Components/feedback/LoadingState';
 import { readContentText } from '../../store/content/readContentText';
 import type { DetailParams } from '../../store/navigation/types';
 import { DetailFrame } from '../frames/DetailFrame';

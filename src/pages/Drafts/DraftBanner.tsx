@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../Components/Banner';
+import { Banner } from '../../Components/feedback/Banner';
 import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import { formatCount } from '../../models/formatCount';
 import { saveDocuments } from '../../store/drafts/saveDocuments';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../Components/Button';
-import { ButtonRow } from '../../Components/ButtonRow';
+import { Button } from '../../Components/controls/Button';
+import { ButtonRow } from '../../Components/controls/ButtonRow';
 import { Dialog } from '../../Components/dialogs/Dialog';
 import { useCloseThenRun } from '../../Components/dialogs/useCloseThenRun';
-import { ListRow } from '../../Components/ListRow';
-import { Tag } from '../../Components/Tag';
+import { ListRow } from '../../Components/layout/ListRow';
+import { Tag } from '../../Components/primitives/Tag';
 import { saveDocuments } from '../../store/drafts/saveDocuments';
 import type { UnsavedDocument } from '../../store/drafts/unsavedDocuments';
 import { useAppDispatch } from '../../store/hooks';

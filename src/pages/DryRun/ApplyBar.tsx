@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { BottomActionBar } from '../../Components/BottomActionBar';
-import { Button } from '../../Components/Button';
-import { ButtonRow } from '../../Components/ButtonRow';
+import { Button } from '../../Components/controls/Button';
+import { ButtonRow } from '../../Components/controls/ButtonRow';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
 import { NoticeDialog } from '../../Components/dialogs/NoticeDialog';
+import { BottomActionBar } from '../../Components/layout/BottomActionBar';
 import type { Failure } from '../../models/failure';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { discardDrafts } from '../../store/drafts/discardDrafts';

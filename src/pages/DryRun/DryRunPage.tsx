@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../Components/Button';
-import { EmptyState } from '../../Components/EmptyState';
+import { Button } from '../../Components/controls/Button';
+import { EmptyState } from '../../Components/feedback/EmptyState';
 import { formatQuantity } from '../../models/formatCount';
 import { getSchemaPairKey, getSchemaPairReference } from '../../models/schema';
 import { useAppSelector } from '../../store/hooks';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../Components/Banner';
-import { Card } from '../../Components/Card';
-import { ListRow } from '../../Components/ListRow';
-import { PageScrollView } from '../../Components/PageScrollView';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { Tag } from '../../Components/Tag';
+import { Banner } from '../../Components/feedback/Banner';
+import { Card } from '../../Components/layout/Card';
+import { ListRow } from '../../Components/layout/ListRow';
+import { PageScrollView } from '../../Components/layout/PageScrollView';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { Tag } from '../../Components/primitives/Tag';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTargetIndex, setTargetIndex } from '../../store/patches/patchesSlice';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../Components/Icon';
-import { Text } from '../../Components/Text';
-import { VERDICT_APPEARANCE } from '../../Components/verdictAppearance';
+import { Icon } from '../../Components/primitives/Icon';
+import { Text } from '../../Components/primitives/Text';
+import { VERDICT_APPEARANCE } from '../../Components/verdicts/verdictAppearance';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import type { DryRun, DryRunTarget } from '../../store/patches/types';
 import type { ColorName } from '../../theme/colors';

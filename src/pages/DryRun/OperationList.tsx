@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../Components/Card';
 import { formatPointer } from '../../Components/formatters/formatPointer';
 import { formatWrappablePointer } from '../../Components/formatters/formatWrappablePointer';
-import { JsonText } from '../../Components/JsonText';
-import { Row } from '../../Components/Row';
-import { Tag } from '../../Components/Tag';
-import { Text } from '../../Components/Text';
+import { Card } from '../../Components/layout/Card';
+import { Row } from '../../Components/layout/Row';
+import { Tag } from '../../Components/primitives/Tag';
+import { Text } from '../../Components/primitives/Text';
+import { JsonText } from '../../Components/source/JsonText';
 import type { OperationRecord } from '../../engine/patch/types';
 import { formatQuantity } from '../../models/formatCount';
 import type { OperationSummary } from '../../store/patches/types';

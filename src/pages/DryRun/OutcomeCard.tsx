@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../Components/Card';
-import { useAnnouncement } from '../../Components/hooks/useAnnouncement';
-import { Icon, type IconName } from '../../Components/Icon';
-import { Text } from '../../Components/Text';
+import { useAnnouncement } from '../../Components/accessibility/useAnnouncement';
+import { Card } from '../../Components/layout/Card';
+import { Icon, type IconName } from '../../Components/primitives/Icon';
+import { Text } from '../../Components/primitives/Text';
 import { spacing } from '../../theme/metrics';
 import { TONES, type Tone } from '../../theme/tones';
 

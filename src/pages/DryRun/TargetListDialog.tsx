@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../Components/Button';
+import { Button } from '../../Components/controls/Button';
 import { Dialog } from '../../Components/dialogs/Dialog';
-import { ListRow } from '../../Components/ListRow';
-import { Tag } from '../../Components/Tag';
-import { VerdictTag } from '../../Components/VerdictTag';
+import { ListRow } from '../../Components/layout/ListRow';
+import { Tag } from '../../Components/primitives/Tag';
+import { VerdictTag } from '../../Components/verdicts/VerdictTag';
 import type { DryRunTarget } from '../../store/patches/types';
 import { FileSearchList } from '../PatchEditor/FileSearchList';
 import { describeFailedIndex } from '../PatchRun/targetAppearance';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../Components/Icon';
-import { IconButton } from '../../Components/IconButton';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { Text } from '../../Components/Text';
-import { Touchable } from '../../Components/Touchable';
+import { IconButton } from '../../Components/controls/IconButton';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { Icon } from '../../Components/primitives/Icon';
+import { Text } from '../../Components/primitives/Text';
+import { Touchable } from '../../Components/primitives/Touchable';
 import { formatCount } from '../../models/formatCount';
 import { spacing } from '../../theme/metrics';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardSegment } from '../../Components/CardSegment';
 import { formatWrappablePointer } from '../../Components/formatters/formatWrappablePointer';
-import { Icon } from '../../Components/Icon';
-import { Row } from '../../Components/Row';
-import { Text } from '../../Components/Text';
+import { CardSegment } from '../../Components/layout/CardSegment';
+import { Row } from '../../Components/layout/Row';
+import { Icon } from '../../Components/primitives/Icon';
+import { Text } from '../../Components/primitives/Text';
 import type { OtherBranch } from '../../engine/replay/createReplayer';
 import { formatQuantity } from '../../models/formatCount';
 import { spacing } from '../../theme/metrics';

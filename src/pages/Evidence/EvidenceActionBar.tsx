@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { BottomActionBar } from '../../Components/BottomActionBar';
-import { Button } from '../../Components/Button';
-import { ButtonRow } from '../../Components/ButtonRow';
+import { Button } from '../../Components/controls/Button';
+import { ButtonRow } from '../../Components/controls/ButtonRow';
+import { BottomActionBar } from '../../Components/layout/BottomActionBar';
 import type { EvidenceError } from '../../engine/replay/types';
 import type { ReplayResult } from '../../models/replay';
 import { useAppDispatch } from '../../store/hooks';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../Components/Button';
-import { EmptyState } from '../../Components/EmptyState';
-import { ErrorState } from '../../Components/ErrorState';
-import { LoadingState } from '../../Components/LoadingState';
-import { PageScrollView } from '../../Components/PageScrollView';
+import { Button } from '../../Components/controls/Button';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { ErrorState } from '../../Components/feedback/ErrorState';
+import { LoadingState } from '../../Components/feedback/LoadingState';
+import { PageScrollView } from '../../Components/layout/PageScrollView';
 import type { EvidenceError } from '../../engine/replay/types';
 import type { Evidence } from '../../models/replay';
 import { readResultEvidence } from '../../store/evidence/evidenceQueries';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../Components/Banner';
-import { Text } from '../../Components/Text';
-import { VERDICT_APPEARANCE } from '../../Components/verdictAppearance';
-import { VerdictTag } from '../../Components/VerdictTag';
+import { Banner } from '../../Components/feedback/Banner';
+import { Text } from '../../Components/primitives/Text';
+import { VERDICT_APPEARANCE } from '../../Components/verdicts/verdictAppearance';
+import { VerdictTag } from '../../Components/verdicts/VerdictTag';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { useReplay } from '../hooks/useReplay';

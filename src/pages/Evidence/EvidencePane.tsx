@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Header } from '../../Components/Header';
+import { Header } from '../../Components/layout/Header';
 import { EvidenceBody } from './EvidenceBody';
 import { useEvidenceHeader } from './useEvidenceHeader';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../Components/Card';
-import { FingerprintRow } from '../../Components/FingerprintRow';
-import { SectionHeading } from '../../Components/SectionHeading';
+import { Card } from '../../Components/layout/Card';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { FingerprintRow } from '../../Components/source/FingerprintRow';
 import { SIDE_LABELS } from '../../models/labels';
 import { useCopyText } from '../hooks/useCopyText';
 import type { ReplayedPayload } from './findReplayedPayload';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../Components/Card';
-import { ListRow } from '../../Components/ListRow';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { SourceExcerpt } from '../../Components/SourceExcerpt';
+import { Card } from '../../Components/layout/Card';
+import { ListRow } from '../../Components/layout/ListRow';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { SourceExcerpt } from '../../Components/source/SourceExcerpt';
 import type { ParseError } from '../../engine/json/types';
 import { formatCount } from '../../models/formatCount';
 import { readPayloadExcerpt } from '../../store/evidence/evidenceQueries';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ErrorBanner } from '../../Components/ErrorBanner';
+import { ErrorBanner } from '../../Components/feedback/ErrorBanner';
 import { spacing } from '../../theme/metrics';
 import type { Query } from '../hooks/useQuery';
 

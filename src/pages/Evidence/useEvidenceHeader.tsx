@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { IconName } from '../../Components/Icon';
-import { IconButton } from '../../Components/IconButton';
+import { IconButton } from '../../Components/controls/IconButton';
+import type { IconName } from '../../Components/primitives/Icon';
 import { formatCount } from '../../models/formatCount';
 import type { ReplayResult } from '../../models/replay';
 import { useAppSelector } from '../../store/hooks';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../Components/Button';
+import { Button } from '../../Components/controls/Button';
 import { Dialog } from '../../Components/dialogs/Dialog';
-import { ProgressBar } from '../../Components/ProgressBar';
-import { Text } from '../../Components/Text';
+import { ProgressBar } from '../../Components/feedback/ProgressBar';
+import { Text } from '../../Components/primitives/Text';
 import { NO_PROGRESS } from '../../models/progress';
 import { useAppDispatch } from '../../store/hooks';
 import { cancelJob } from '../../store/jobs/cancelJob';

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../Components/Button';
-import { CardSegment } from '../../Components/CardSegment';
+import { Button } from '../../Components/controls/Button';
 import { Dialog } from '../../Components/dialogs/Dialog';
-import { ListRow } from '../../Components/ListRow';
-import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { Text } from '../../Components/Text';
+import { CardSegment } from '../../Components/layout/CardSegment';
+import { ListRow } from '../../Components/layout/ListRow';
+import { PAGE_CONTENT_STYLE } from '../../Components/layout/PageScrollView';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { Text } from '../../Components/primitives/Text';
 import { ScreenFrame } from '../frames/ScreenFrame';
 import { getLicenceParagraphs, LICENCES, type Licence } from './licences';
 

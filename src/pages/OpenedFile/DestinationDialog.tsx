@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { SegmentedControl } from '../../Components/controls/SegmentedControl';
 import { Dialog } from '../../Components/dialogs/Dialog';
 import { DialogButtons } from '../../Components/dialogs/DialogButtons';
 import { NameDialog } from '../../Components/dialogs/NameDialog';
 import { formatBytes } from '../../Components/formatters/formatBytes';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { SegmentedControl } from '../../Components/SegmentedControl';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
 import { getNameStem } from '../../formats/capture/fileNames';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../Components/Card';
-import { ChoiceRow } from '../../Components/ChoiceRow';
-import { Text } from '../../Components/Text';
+import { Card } from '../../Components/layout/Card';
+import { ChoiceRow } from '../../Components/layout/ChoiceRow';
+import { Text } from '../../Components/primitives/Text';
 import { formatQuantity } from '../../models/formatCount';
 import type { Project } from '../../models/project';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { NoticeDialog } from '../../Components/dialogs/NoticeDialog';
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import { useAppDispatch } from '../../store/hooks';
 import { showProject } from '../../store/navigation/navigationSlice';
 import type { LocalFile } from '../../store/openedFiles/types';

@@ -1,4 +1,4 @@
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import { selectHasDraft } from '../../store/drafts/draftsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { savePackage } from '../../store/packages/savePackage';

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../Components/EmptyState';
-import { SearchField } from '../../Components/SearchField';
+import { SearchField } from '../../Components/controls/SearchField';
+import { EmptyState } from '../../Components/feedback/EmptyState';
 import { spacing } from '../../theme/metrics';
 import { filterByName } from '../text/filterByName';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { BottomActionBar } from '../../Components/BottomActionBar';
-import { Button } from '../../Components/Button';
-import { EmptyState } from '../../Components/EmptyState';
+import { Button } from '../../Components/controls/Button';
+import { SegmentedControl } from '../../Components/controls/SegmentedControl';
+import { EmptyState } from '../../Components/feedback/EmptyState';
 import { useIsKeyboardVisible } from '../../Components/hooks/useIsKeyboardVisible';
-import { SegmentedControl } from '../../Components/SegmentedControl';
+import { BottomActionBar } from '../../Components/layout/BottomActionBar';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectFirstDetail, showSection } from '../../store/navigation/navigationSlice';
 import { isPatchable } from '../../store/patches/listTargets';

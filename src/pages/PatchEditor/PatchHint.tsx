@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../Components/Banner';
+import { Banner } from '../../Components/feedback/Banner';
 import { VALUE_PLACEHOLDER } from '../../engine/draftPatch/formatDraft';
 import { useAppDispatch } from '../../store/hooks';
 import { updatePatchSetup } from '../../store/patches/patchesSlice';

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../Components/Button';
-import { CardSegment } from '../../Components/CardSegment';
-import { EmptyState } from '../../Components/EmptyState';
-import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
-import { SectionHeading } from '../../Components/SectionHeading';
+import { Button } from '../../Components/controls/Button';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { CardSegment } from '../../Components/layout/CardSegment';
+import { PAGE_CONTENT_STYLE } from '../../Components/layout/PageScrollView';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
 import { useAppDispatch } from '../../store/hooks';
 import { setPatchTab } from '../../store/patches/patchesSlice';
 import { spacing } from '../../theme/metrics';

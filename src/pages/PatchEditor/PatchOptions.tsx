@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../Components/Card';
-import { ChoiceRow } from '../../Components/ChoiceRow';
-import { Row } from '../../Components/Row';
-import { Text } from '../../Components/Text';
+import { Card } from '../../Components/layout/Card';
+import { ChoiceRow } from '../../Components/layout/ChoiceRow';
+import { Row } from '../../Components/layout/Row';
+import { Text } from '../../Components/primitives/Text';
 import { formatQuantity } from '../../models/formatCount';
 import type { Payload } from '../../models/payload';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ChoiceRow } from '../../Components/ChoiceRow';
-import { Tag } from '../../Components/Tag';
-import { Text } from '../../Components/Text';
-import { VerdictTag } from '../../Components/VerdictTag';
+import { ChoiceRow } from '../../Components/layout/ChoiceRow';
+import { Tag } from '../../Components/primitives/Tag';
+import { Text } from '../../Components/primitives/Text';
+import { VerdictTag } from '../../Components/verdicts/VerdictTag';
 import { formatCount } from '../../models/formatCount';
 import type { Payload } from '../../models/payload';
 import { isPatchable } from '../../store/patches/listTargets';

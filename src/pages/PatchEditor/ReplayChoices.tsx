@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../../Components/Button';
-import { ChoiceRow } from '../../Components/ChoiceRow';
-import { EmptyState } from '../../Components/EmptyState';
+import { Button } from '../../Components/controls/Button';
+import { Banner } from '../../Components/feedback/Banner';
+import { EmptyState } from '../../Components/feedback/EmptyState';
 import { formatPointer } from '../../Components/formatters/formatPointer';
-import { Banner } from '../../Components/Banner';
-import { Tag } from '../../Components/Tag';
-import { VERDICT_APPEARANCE } from '../../Components/verdictAppearance';
+import { ChoiceRow } from '../../Components/layout/ChoiceRow';
+import { Tag } from '../../Components/primitives/Tag';
+import { VERDICT_APPEARANCE } from '../../Components/verdicts/verdictAppearance';
 import { encodeCause } from '../../engine/causes/findCauses';
 import type { Cause } from '../../engine/causes/types';
 import { formatCount } from '../../models/formatCount';

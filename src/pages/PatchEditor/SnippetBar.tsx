@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Icon } from '../../Components/Icon';
-import { Text } from '../../Components/Text';
-import { Touchable } from '../../Components/Touchable';
+import { Icon } from '../../Components/primitives/Icon';
+import { Text } from '../../Components/primitives/Text';
+import { Touchable } from '../../Components/primitives/Touchable';
 import type { OperationName } from '../../engine/patch/types';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { PAGE_PADDING, radii, spacing } from '../../theme/metrics';

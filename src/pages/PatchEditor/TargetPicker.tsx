@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../Components/Button';
+import { Button } from '../../Components/controls/Button';
+import { SegmentedControl } from '../../Components/controls/SegmentedControl';
 import { Dialog } from '../../Components/dialogs/Dialog';
-import { SegmentedControl } from '../../Components/SegmentedControl';
 import { formatQuantity } from '../../models/formatCount';
 import { useAppDispatch } from '../../store/hooks';
 import { updatePatchSetup } from '../../store/patches/patchesSlice';

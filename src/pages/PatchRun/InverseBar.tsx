@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { BottomActionBar } from '../../Components/BottomActionBar';
-import { Button } from '../../Components/Button';
+import { Button } from '../../Components/controls/Button';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
+import { BottomActionBar } from '../../Components/layout/BottomActionBar';
 import { formatQuantity } from '../../models/formatCount';
 import { applyInverse } from '../../store/patches/applyInverse';
 import { useDraftPrompt } from '../Drafts/useDraftPrompt';

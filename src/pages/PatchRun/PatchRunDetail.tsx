@@ -1,17 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../Components/Banner';
-import { Card } from '../../Components/Card';
-import { CardSegment } from '../../Components/CardSegment';
-import { DeferredMount } from '../../Components/DeferredMount';
-import { FilterChips } from '../../Components/FilterChips';
+import { FilterChips } from '../../Components/controls/FilterChips';
+import { MenuButton } from '../../Components/dialogs/MenuButton';
+import { Banner } from '../../Components/feedback/Banner';
 import { formatDateTime } from '../../Components/formatters/formatTime';
-import { LIST_RENDERING_PROPS } from '../../Components/listRendering';
-import { ListRow } from '../../Components/ListRow';
-import { MenuButton } from '../../Components/MenuButton';
-import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
-import { SectionHeading } from '../../Components/SectionHeading';
+import { Card } from '../../Components/layout/Card';
+import { CardSegment } from '../../Components/layout/CardSegment';
+import { DeferredMount } from '../../Components/layout/DeferredMount';
+import { LIST_RENDERING_PROPS } from '../../Components/layout/listRendering';
+import { ListRow } from '../../Components/layout/ListRow';
+import { PAGE_CONTENT_STYLE } from '../../Components/layout/PageScrollView';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
 import { formatQuantity } from '../../models/formatCount';
 import type {
   ChangedPatchTarget,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../Components/EmptyState';
-import { ErrorState } from '../../Components/ErrorState';
-import { LoadingState } from '../../Components/LoadingState';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { ErrorState } from '../../Components/feedback/ErrorState';
+import { LoadingState } from '../../Components/feedback/LoadingState';
 import type { DetailParams } from '../../store/navigation/types';
 import { readPatchTargets } from '../../store/patches/readPatchTargets';
 import { DetailFrame } from '../frames/DetailFrame';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../Components/Button';
-import { Card } from '../../Components/Card';
+import { Button } from '../../Components/controls/Button';
 import { Dialog } from '../../Components/dialogs/Dialog';
-import { ErrorBanner } from '../../Components/ErrorBanner';
-import { FingerprintRow } from '../../Components/FingerprintRow';
-import { ListRow } from '../../Components/ListRow';
-import { LoadingState } from '../../Components/LoadingState';
+import { ErrorBanner } from '../../Components/feedback/ErrorBanner';
+import { LoadingState } from '../../Components/feedback/LoadingState';
+import { Card } from '../../Components/layout/Card';
+import { ListRow } from '../../Components/layout/ListRow';
+import { FingerprintRow } from '../../Components/source/FingerprintRow';
 import type { ChangedPatchTarget } from '../../models/patchRun';
 import { useAppDispatch } from '../../store/hooks';
 import { pushDetail } from '../../store/navigation/navigationSlice';

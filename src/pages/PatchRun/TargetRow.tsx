@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatFingerprintPrefix } from '../../Components/formatters/formatFingerprint';
-import { ListRow } from '../../Components/ListRow';
-import { Tag } from '../../Components/Tag';
+import { ListRow } from '../../Components/layout/ListRow';
+import { Tag } from '../../Components/primitives/Tag';
 import type { ChangedPatchTarget, ClassifiedTarget } from '../../models/patchRun';
 import { TARGET_APPEARANCE } from './targetAppearance';
 

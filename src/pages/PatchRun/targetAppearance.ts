@@ -1,4 +1,4 @@
-import type { IconName } from '../../Components/Icon';
+import type { IconName } from '../../Components/primitives/Icon';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import type { PatchRun, PatchRunStatus, TargetState } from '../../models/patchRun';
 import type { Tone } from '../../theme/tones';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import { formatQuantity } from '../../models/formatCount';
 import { hasRunResult, type ClassifiedTarget, type PatchRun } from '../../models/patchRun';
 import { readContentText } from '../../store/content/readContentText';

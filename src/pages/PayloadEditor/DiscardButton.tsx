@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { IconButton } from '../../Components/controls/IconButton';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
-import { IconButton } from '../../Components/IconButton';
 import type { DraftKey } from '../../models/draft';
 import type { Payload } from '../../models/payload';
 import { discardDrafts } from '../../store/drafts/discardDrafts';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../Components/Button';
-import { EmptyState } from '../../Components/EmptyState';
-import { ErrorState } from '../../Components/ErrorState';
+import { Button } from '../../Components/controls/Button';
+import { IconButton } from '../../Components/controls/IconButton';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { ErrorState } from '../../Components/feedback/ErrorState';
+import { LoadingState } from '../../Components/feedback/LoadingState';
 import { formatBytes } from '../../Components/formatters/formatBytes';
 import { formatFingerprintPrefix } from '../../Components/formatters/formatFingerprint';
-import { IconButton } from '../../Components/IconButton';
-import { LoadingState } from '../../Components/LoadingState';
 import { getPayloadDraftKey } from '../../models/draft';
 import type { Payload } from '../../models/payload';
 import { readContentText } from '../../store/content/readContentText';

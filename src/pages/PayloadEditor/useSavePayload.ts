@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import type { DraftKey } from '../../models/draft';
 import type { Payload } from '../../models/payload';
 import { addEditedPayload } from '../../store/drafts/addEditedPayload';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '../../Components/Button';
-import { EmptyState } from '../../Components/EmptyState';
+import { Button } from '../../Components/controls/Button';
+import { EmptyState } from '../../Components/feedback/EmptyState';
 import { useAppDispatch } from '../../store/hooks';
 import { showProject } from '../../store/navigation/navigationSlice';
 import { createSampleProject } from '../../store/sample/createSampleProject';

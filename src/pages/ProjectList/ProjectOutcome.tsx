@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../Components/Icon';
-import { getOutcomeAppearance } from '../../Components/outcomeAppearance';
-import { Tag } from '../../Components/Tag';
-import { Text } from '../../Components/Text';
+import { Icon } from '../../Components/primitives/Icon';
+import { Tag } from '../../Components/primitives/Tag';
+import { Text } from '../../Components/primitives/Text';
+import { getOutcomeAppearance } from '../../Components/verdicts/outcomeAppearance';
 import type { Project } from '../../models/project';
 import { spacing } from '../../theme/metrics';
 import { TONES } from '../../theme/tones';

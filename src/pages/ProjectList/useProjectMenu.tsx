@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ActionMenu } from '../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
 import { NameDialog } from '../../Components/dialogs/NameDialog';
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import { formatQuantity } from '../../models/formatCount';
 import type { Project } from '../../models/project';
 import { deleteProject } from '../../store/projects/deleteProject';

@@ -1,11 +1,11 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Card } from '../../Components/Card';
-import { Icon } from '../../Components/Icon';
-import { Row } from '../../Components/Row';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { Tag } from '../../Components/Tag';
-import { Text } from '../../Components/Text';
+import { Card } from '../../Components/layout/Card';
+import { Row } from '../../Components/layout/Row';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { Icon } from '../../Components/primitives/Icon';
+import { Tag } from '../../Components/primitives/Tag';
+import { Text } from '../../Components/primitives/Text';
 import { encodeCause } from '../../engine/causes/findCauses';
 import type { Cause } from '../../engine/causes/types';
 import { formatCount, formatQuantity } from '../../models/formatCount';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPointer } from '../../Components/formatters/formatPointer';
-import { Text } from '../../Components/Text';
+import { Text } from '../../Components/primitives/Text';
 import type { Cause } from '../../engine/causes/types';
 
 const MAX_MESSAGE_LINE_COUNT = 2;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../Components/Banner';
-import { Button } from '../../Components/Button';
-import { Card } from '../../Components/Card';
+import { Button } from '../../Components/controls/Button';
+import { Banner } from '../../Components/feedback/Banner';
 import { formatPointer } from '../../Components/formatters/formatPointer';
-import { ListRow } from '../../Components/ListRow';
+import { Card } from '../../Components/layout/Card';
+import { ListRow } from '../../Components/layout/ListRow';
 import type { SchemaSide, UnsupportedKeyword } from '../../engine/schema/types';
 import { formatQuantity } from '../../models/formatCount';
 import { PROFILE_LABELS, SIDE_LABELS } from '../../models/labels';

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '../../Components/Button';
-import { EmptyState } from '../../Components/EmptyState';
-import { LIST_RENDERING_PROPS } from '../../Components/listRendering';
-import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
+import { Button } from '../../Components/controls/Button';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { LIST_RENDERING_PROPS } from '../../Components/layout/listRendering';
+import { PAGE_CONTENT_STYLE } from '../../Components/layout/PageScrollView';
 import type { ReplayResult } from '../../models/replay';
 import { useAppSelector } from '../../store/hooks';
 import { selectFirstDetail } from '../../store/navigation/navigationSlice';

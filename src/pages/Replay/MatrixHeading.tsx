@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardSegment } from '../../Components/CardSegment';
-import { Text } from '../../Components/Text';
+import { CardSegment } from '../../Components/layout/CardSegment';
+import { Text } from '../../Components/primitives/Text';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { spacing } from '../../theme/metrics';
 import type { MatrixLayout } from './matrixLayout';

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardSegment } from '../../Components/CardSegment';
-import { Icon } from '../../Components/Icon';
-import { Row } from '../../Components/Row';
-import { Text } from '../../Components/Text';
-import { VERDICT_APPEARANCE } from '../../Components/verdictAppearance';
-import { VerdictTag } from '../../Components/VerdictTag';
+import { CardSegment } from '../../Components/layout/CardSegment';
+import { Row } from '../../Components/layout/Row';
+import { Icon } from '../../Components/primitives/Icon';
+import { Text } from '../../Components/primitives/Text';
+import { VERDICT_APPEARANCE } from '../../Components/verdicts/verdictAppearance';
+import { VerdictTag } from '../../Components/verdicts/VerdictTag';
 import { getPayloadDraftKey } from '../../models/draft';
 import type { ReplayResult } from '../../models/replay';
 import { SCHEMA_SIDES } from '../../models/schema';

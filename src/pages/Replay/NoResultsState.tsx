@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../Components/Button';
-import { EmptyState } from '../../Components/EmptyState';
-import { PageScrollView } from '../../Components/PageScrollView';
+import { Button } from '../../Components/controls/Button';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { PageScrollView } from '../../Components/layout/PageScrollView';
 import { formatQuantity } from '../../models/formatCount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { showSection } from '../../store/navigation/navigationSlice';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../Components/Banner';
+import { Banner } from '../../Components/feedback/Banner';
 import { useAppSelector } from '../../store/hooks';
 import { selectWasReplayCancelled } from '../../store/replay/replaySlice';
 import { spacing } from '../../theme/metrics';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DeferredMount } from '../../Components/DeferredMount';
+import { DeferredMount } from '../../Components/layout/DeferredMount';
 import { useAppSelector } from '../../store/hooks';
 import { selectFilteredResults } from '../../store/replay/replaySelectors';
 import { useLayout } from '../../theme/useLayout';

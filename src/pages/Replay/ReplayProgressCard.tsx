@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../Components/Button';
-import { Card } from '../../Components/Card';
-import { ProgressBar } from '../../Components/ProgressBar';
-import { Text } from '../../Components/Text';
+import { Button } from '../../Components/controls/Button';
+import { ProgressBar } from '../../Components/feedback/ProgressBar';
+import { Card } from '../../Components/layout/Card';
+import { Text } from '../../Components/primitives/Text';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { useAppSelector } from '../../store/hooks';
 import { selectReplayJob } from '../../store/jobs/jobsSlice';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../Components/Card';
 import { formatRelativeTime } from '../../Components/formatters/formatTime';
-import { OUTCOME_APPEARANCE } from '../../Components/outcomeAppearance';
-import { Row } from '../../Components/Row';
-import { Tag } from '../../Components/Tag';
-import { Text } from '../../Components/Text';
-import { VerdictBar } from '../../Components/VerdictBar';
+import { Card } from '../../Components/layout/Card';
+import { Row } from '../../Components/layout/Row';
+import { Tag } from '../../Components/primitives/Tag';
+import { Text } from '../../Components/primitives/Text';
+import { OUTCOME_APPEARANCE } from '../../Components/verdicts/outcomeAppearance';
+import { VerdictBar } from '../../Components/verdicts/VerdictBar';
 import { formatCount } from '../../models/formatCount';
 import { getOutcome } from '../../models/outcome';
 import type { LatestReplay } from '../../models/workspace';

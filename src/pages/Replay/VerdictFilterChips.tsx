@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FilterChips, type FilterChip } from '../../Components/FilterChips';
-import { VERDICT_APPEARANCE } from '../../Components/verdictAppearance';
+import { FilterChips, type FilterChip } from '../../Components/controls/FilterChips';
+import { VERDICT_APPEARANCE } from '../../Components/verdicts/verdictAppearance';
 import type { Verdict } from '../../engine/replay/types';
 import { getOutcome } from '../../models/outcome';
 import { VERDICT_COUNT_KEYS, VERDICTS, type ReplayFilter } from '../../models/replay';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { BottomActionBar } from '../../Components/BottomActionBar';
-import { Button } from '../../Components/Button';
-import { ButtonRow, MIN_TEXT_BUTTON_WIDTH } from '../../Components/ButtonRow';
-import { showToast } from '../../Components/Toast';
+import { Button } from '../../Components/controls/Button';
+import { ButtonRow, MIN_TEXT_BUTTON_WIDTH } from '../../Components/controls/ButtonRow';
+import { showToast } from '../../Components/feedback/Toast';
+import { BottomActionBar } from '../../Components/layout/BottomActionBar';
 import { saveReport } from '../../store/reports/exportReport';
 import { useRunAction } from '../hooks/useRunAction';
 import { useExportReport } from './useExportReport';

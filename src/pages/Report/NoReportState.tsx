@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../Components/Button';
-import { EmptyState } from '../../Components/EmptyState';
-import { LoadingState } from '../../Components/LoadingState';
+import { Button } from '../../Components/controls/Button';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { LoadingState } from '../../Components/feedback/LoadingState';
 import { useAppDispatch } from '../../store/hooks';
 import { showLinkedSection } from '../../store/navigation/navigationSlice';
 import { useReplay } from '../hooks/useReplay';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../Components/Button';
-import { Card } from '../../Components/Card';
+import { Button } from '../../Components/controls/Button';
+import { SegmentedControl } from '../../Components/controls/SegmentedControl';
 import { Dialog } from '../../Components/dialogs/Dialog';
-import { Row } from '../../Components/Row';
-import { SegmentedControl } from '../../Components/SegmentedControl';
-import { Text } from '../../Components/Text';
+import { Card } from '../../Components/layout/Card';
+import { Row } from '../../Components/layout/Row';
+import { Text } from '../../Components/primitives/Text';
 import { useAppDispatch } from '../../store/hooks';
 import { setReportFormat } from '../../store/reports/reportsSlice';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../Components/ErrorState';
+import { ErrorState } from '../../Components/feedback/ErrorState';
 import { JsonEditor } from '../../Components/JsonEditor/JsonEditor';
 import { formatQuantity } from '../../models/formatCount';
 import { useAppSelector } from '../../store/hooks';

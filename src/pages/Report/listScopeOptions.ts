@@ -1,4 +1,4 @@
-import { VERDICT_APPEARANCE } from '../../Components/verdictAppearance';
+import { VERDICT_APPEARANCE } from '../../Components/verdicts/verdictAppearance';
 import { filterResults, VERDICTS, type ReplayFilter, type ReplayResult } from '../../models/replay';
 
 type ScopeOption = {

@@ -1,4 +1,4 @@
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSection, showLinkedSection } from '../../store/navigation/navigationSlice';
 import { exportReport } from '../../store/reports/exportReport';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Card } from '../../Components/Card';
-import { Icon } from '../../Components/Icon';
-import { LinkButton } from '../../Components/LinkButton';
-import { Text } from '../../Components/Text';
+import { LinkButton } from '../../Components/controls/LinkButton';
+import { Card } from '../../Components/layout/Card';
+import { Icon } from '../../Components/primitives/Icon';
+import { Text } from '../../Components/primitives/Text';
 import { spacing } from '../../theme/metrics';
 import { TONES } from '../../theme/tones';
 import { describeCompilation } from './describeCompilation';

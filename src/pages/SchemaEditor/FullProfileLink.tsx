@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { LinkButton } from '../../Components/LinkButton';
+import { LinkButton } from '../../Components/controls/LinkButton';
 import type { ColorName } from '../../theme/colors';
 import { useSchemaOptions } from './useSchemaOptions';
 import type { SideState } from './useSideState';

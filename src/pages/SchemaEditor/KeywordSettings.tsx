@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../Components/Card';
-import { ChoiceRow } from '../../Components/ChoiceRow';
-import { LinkButton } from '../../Components/LinkButton';
-import { ListRow } from '../../Components/ListRow';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { Text } from '../../Components/Text';
+import { LinkButton } from '../../Components/controls/LinkButton';
+import { Card } from '../../Components/layout/Card';
+import { ChoiceRow } from '../../Components/layout/ChoiceRow';
+import { ListRow } from '../../Components/layout/ListRow';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { Text } from '../../Components/primitives/Text';
 import type { KeywordProfile } from '../../engine/schema/types';
 import { PROFILE_LABELS } from '../../models/labels';
 import { spacing } from '../../theme/metrics';

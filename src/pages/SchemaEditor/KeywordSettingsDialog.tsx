@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../Components/Button';
+import { Button } from '../../Components/controls/Button';
 import { Dialog } from '../../Components/dialogs/Dialog';
 import { KeywordSettings } from './KeywordSettings';
 

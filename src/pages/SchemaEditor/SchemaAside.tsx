@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../Components/Button';
+import { Button } from '../../Components/controls/Button';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { SchemaStatusList } from './SchemaStatusList';
 import { StartButtons } from './StartButtons';

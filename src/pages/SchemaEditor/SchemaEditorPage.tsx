@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '../../Components/Button';
+import { Button } from '../../Components/controls/Button';
 import { useIsKeyboardVisible } from '../../Components/hooks/useIsKeyboardVisible';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { useAppSelector } from '../../store/hooks';

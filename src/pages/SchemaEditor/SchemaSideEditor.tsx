@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { ErrorState } from '../../Components/ErrorState';
+import { ErrorState } from '../../Components/feedback/ErrorState';
+import { LoadingState } from '../../Components/feedback/LoadingState';
 import { formatFingerprintPrefix } from '../../Components/formatters/formatFingerprint';
 import { JsonEditor, type RevealRequest } from '../../Components/JsonEditor/JsonEditor';
-import { LoadingState } from '../../Components/LoadingState';
 import { SIDE_LABELS } from '../../models/labels';
 import { readContentText } from '../../store/content/readContentText';
 import { useAppSelector } from '../../store/hooks';

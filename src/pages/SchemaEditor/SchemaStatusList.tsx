@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CardSegment } from '../../Components/CardSegment';
-import { PAGE_CONTENT_STYLE } from '../../Components/PageScrollView';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { Text } from '../../Components/Text';
+import { CardSegment } from '../../Components/layout/CardSegment';
+import { PAGE_CONTENT_STYLE } from '../../Components/layout/PageScrollView';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { Text } from '../../Components/primitives/Text';
 import type { UnsupportedKeyword } from '../../engine/schema/types';
 import { formatCount } from '../../models/formatCount';
 import { useAppDispatch } from '../../store/hooks';

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SegmentedControl } from '../../Components/SegmentedControl';
+import { SegmentedControl } from '../../Components/controls/SegmentedControl';
 import type { SchemaSide } from '../../engine/schema/types';
 import { SIDE_LABELS } from '../../models/labels';
 import { SCHEMA_SIDES } from '../../models/schema';

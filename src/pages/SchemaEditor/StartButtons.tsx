@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../Components/Button';
-import { ButtonRow } from '../../Components/ButtonRow';
+import { Button } from '../../Components/controls/Button';
+import { ButtonRow } from '../../Components/controls/ButtonRow';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { SchemaActions } from './useSchemaActions';
 

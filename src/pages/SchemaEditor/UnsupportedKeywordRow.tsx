@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LinkButton } from '../../Components/controls/LinkButton';
 import { formatPointer } from '../../Components/formatters/formatPointer';
 import { formatWrappablePointer } from '../../Components/formatters/formatWrappablePointer';
 import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
-import { LinkButton } from '../../Components/LinkButton';
-import { Row } from '../../Components/Row';
-import { Text } from '../../Components/Text';
+import { Row } from '../../Components/layout/Row';
+import { Text } from '../../Components/primitives/Text';
 import type { UnsupportedKeyword } from '../../engine/schema/types';
 import { spacing } from '../../theme/metrics';
 

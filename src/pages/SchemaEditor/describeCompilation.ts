@@ -1,4 +1,4 @@
-import type { IconName } from '../../Components/Icon';
+import type { IconName } from '../../Components/primitives/Icon';
 import type { Draft } from '../../engine/schema/document/drafts';
 import type { SchemaSide } from '../../engine/schema/types';
 import { formatCount } from '../../models/formatCount';

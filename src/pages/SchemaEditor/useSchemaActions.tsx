@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import type { SchemaSide } from '../../engine/schema/types';
 import { formatQuantity } from '../../models/formatCount';
 import { discardDrafts } from '../../store/drafts/discardDrafts';

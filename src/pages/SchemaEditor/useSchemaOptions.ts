@@ -1,5 +1,5 @@
+import { showToast } from '../../Components/feedback/Toast';
 import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
-import { showToast } from '../../Components/Toast';
 import type { KeywordProfile } from '../../engine/schema/types';
 import type { ProjectSchemaOptions } from '../../models/project';
 import { setAnnotationKeyword } from '../../store/schemas/setAnnotationKeyword';

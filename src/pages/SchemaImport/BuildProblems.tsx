@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useAnnouncement } from '../../Components/hooks/useAnnouncement';
-import { Icon } from '../../Components/Icon';
-import { LinkButton } from '../../Components/LinkButton';
-import { Text } from '../../Components/Text';
+import { useAnnouncement } from '../../Components/accessibility/useAnnouncement';
+import { LinkButton } from '../../Components/controls/LinkButton';
+import { Icon } from '../../Components/primitives/Icon';
+import { Text } from '../../Components/primitives/Text';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import type { BuildFailure } from '../../store/schemaImport/types';
 import { createStylesHook } from '../../theme/createStylesHook';

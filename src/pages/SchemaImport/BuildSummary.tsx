@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../Components/Banner';
-import { ErrorBanner } from '../../Components/ErrorBanner';
+import { Banner } from '../../Components/feedback/Banner';
+import { ErrorBanner } from '../../Components/feedback/ErrorBanner';
 import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import type { BuiltSchema } from '../../store/schemaImport/types';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { BottomActionBar } from '../../Components/BottomActionBar';
-import { Button } from '../../Components/Button';
+import { Button } from '../../Components/controls/Button';
 import { useIsKeyboardVisible } from '../../Components/hooks/useIsKeyboardVisible';
+import { BottomActionBar } from '../../Components/layout/BottomActionBar';
 import { formatQuantity } from '../../models/formatCount';
 import { useAppDispatch } from '../../store/hooks';
 import { replaceDetail } from '../../store/navigation/navigationSlice';

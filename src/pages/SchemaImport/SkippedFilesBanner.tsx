@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../Components/Banner';
+import { Banner } from '../../Components/feedback/Banner';
 import type { Failure } from '../../models/failure';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { describeFailure } from '../text/describeFailure';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import type { SchemaSide } from '../../engine/schema/types';
 import { useAppStore } from '../../store/hooks';
 import { closeDetails } from '../../store/navigation/navigationSlice';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { announceMessage } from '../../Components/announceMessage';
-import { Card } from '../../Components/Card';
-import { IconButton } from '../../Components/IconButton';
-import { JsonText } from '../../Components/JsonText';
-import { Text } from '../../Components/Text';
+import { announceMessage } from '../../Components/accessibility/announceMessage';
+import { IconButton } from '../../Components/controls/IconButton';
+import { Card } from '../../Components/layout/Card';
+import { Text } from '../../Components/primitives/Text';
+import { JsonText } from '../../Components/source/JsonText';
 import { MAX_EDITOR_FONT_SIZE, MIN_EDITOR_FONT_SIZE } from '../../models/settings';
 import { useAppSelector } from '../../store/hooks';
 import { saveSettings } from '../../store/settings/saveSettings';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { version } from '../../../package.json';
-import { Card } from '../../Components/Card';
-import type { IconName } from '../../Components/Icon';
-import { ListRow } from '../../Components/ListRow';
-import { PageScrollView } from '../../Components/PageScrollView';
-import { SectionHeading } from '../../Components/SectionHeading';
-import { Text } from '../../Components/Text';
+import { Card } from '../../Components/layout/Card';
+import { ListRow } from '../../Components/layout/ListRow';
+import { PageScrollView } from '../../Components/layout/PageScrollView';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import type { IconName } from '../../Components/primitives/Icon';
+import { Text } from '../../Components/primitives/Text';
 import { REPORT_DISCLAIMER } from '../../models/labels';
 import { useAppDispatch } from '../../store/hooks';
 import { showLicences } from '../../store/navigation/navigationSlice';

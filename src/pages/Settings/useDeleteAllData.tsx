@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import { useAppDispatch } from '../../store/hooks';
 import { showProjectList } from '../../store/navigation/navigationSlice';
 import { deleteAllData } from '../../store/settings/deleteAllData';

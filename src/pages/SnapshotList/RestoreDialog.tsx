@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
-import { Banner } from '../../Components/Banner';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
+import { Banner } from '../../Components/feedback/Banner';
 import type { DraftKey } from '../../models/draft';
 import { formatQuantity } from '../../models/formatCount';
 import { SCHEMA_SIDES } from '../../models/schema';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../Components/Button';
-import { Card } from '../../Components/Card';
+import { Button } from '../../Components/controls/Button';
+import { IconButton } from '../../Components/controls/IconButton';
 import { formatDateTime } from '../../Components/formatters/formatTime';
-import { IconButton } from '../../Components/IconButton';
-import { Tag } from '../../Components/Tag';
-import { Text } from '../../Components/Text';
+import { Card } from '../../Components/layout/Card';
+import { Tag } from '../../Components/primitives/Tag';
+import { Text } from '../../Components/primitives/Text';
 import { formatQuantity } from '../../models/formatCount';
 import { PROFILE_LABELS } from '../../models/labels';
 import type { ListedSnapshot } from '../../models/workspace';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatFingerprintPrefix } from '../../Components/formatters/formatFingerprint';
-import { Icon } from '../../Components/Icon';
-import { Text } from '../../Components/Text';
-import { Touchable } from '../../Components/Touchable';
+import { Icon } from '../../Components/primitives/Icon';
+import { Text } from '../../Components/primitives/Text';
+import { Touchable } from '../../Components/primitives/Touchable';
 import { SIDE_LABELS } from '../../models/labels';
 import type { Snapshot } from '../../models/snapshot';
 import { spacing } from '../../theme/metrics';

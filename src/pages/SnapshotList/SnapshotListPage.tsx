@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { BottomActionBar } from '../../Components/BottomActionBar';
-import { Button } from '../../Components/Button';
-import { CardGrid } from '../../Components/CardGrid';
-import { EmptyState } from '../../Components/EmptyState';
+import { Button } from '../../Components/controls/Button';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { BottomActionBar } from '../../Components/layout/BottomActionBar';
+import { CardGrid } from '../../Components/layout/CardGrid';
 import { formatQuantity } from '../../models/formatCount';
 import { useLayout } from '../../theme/useLayout';
 import { SectionFrame } from '../frames/SectionFrame';

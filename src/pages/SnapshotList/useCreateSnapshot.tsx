@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { NameDialog } from '../../Components/dialogs/NameDialog';
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import { createSnapshot } from '../../store/snapshots/createSnapshot';
 import { useDraftPrompt } from '../Drafts/useDraftPrompt';
 import type { PageAction } from '../hooks/PageAction';

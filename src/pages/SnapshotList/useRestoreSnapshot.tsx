@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import { useAppDispatch } from '../../store/hooks';
 import { showLinkedSection } from '../../store/navigation/navigationSlice';
 import { restoreSnapshot } from '../../store/snapshots/restoreSnapshot';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ActionMenu, type MenuItem } from '../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import { SIDE_LABELS } from '../../models/labels';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { Snapshot } from '../../models/snapshot';

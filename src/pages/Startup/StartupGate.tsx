@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { EmptyState } from '../../Components/EmptyState';
-import { ErrorState } from '../../Components/ErrorState';
-import { LoadingState } from '../../Components/LoadingState';
-import { Screen } from '../../Components/Screen';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { ErrorState } from '../../Components/feedback/ErrorState';
+import { LoadingState } from '../../Components/feedback/LoadingState';
+import { Screen } from '../../Components/layout/Screen';
 import type { Failure } from '../../models/failure';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { startApp } from '../../store/startup/startApp';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../Components/Card';
-import { ListRow } from '../../Components/ListRow';
-import { PageScrollView } from '../../Components/PageScrollView';
+import { Card } from '../../Components/layout/Card';
+import { ListRow } from '../../Components/layout/ListRow';
+import { PageScrollView } from '../../Components/layout/PageScrollView';
 import { useAppDispatch } from '../../store/hooks';
 import { showLinkedSection } from '../../store/navigation/navigationSlice';
 import { SectionFrame } from '../frames/SectionFrame';

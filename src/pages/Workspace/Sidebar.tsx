@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../../Components/Icon';
-import { getOutcomeAppearance } from '../../Components/outcomeAppearance';
-import { Text } from '../../Components/Text';
-import { Touchable } from '../../Components/Touchable';
+import { Icon } from '../../Components/primitives/Icon';
+import { Text } from '../../Components/primitives/Text';
+import { Touchable } from '../../Components/primitives/Touchable';
+import { getOutcomeAppearance } from '../../Components/verdicts/outcomeAppearance';
 import { useAppDispatch } from '../../store/hooks';
 import { showProjectList } from '../../store/navigation/navigationSlice';
 import type { Section } from '../../store/navigation/types';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Icon } from '../../Components/Icon';
-import { Tag } from '../../Components/Tag';
-import { Text } from '../../Components/Text';
-import { Touchable } from '../../Components/Touchable';
+import { Icon } from '../../Components/primitives/Icon';
+import { Tag } from '../../Components/primitives/Tag';
+import { Text } from '../../Components/primitives/Text';
+import { Touchable } from '../../Components/primitives/Touchable';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { useAppDispatch } from '../../store/hooks';
 import { showSection } from '../../store/navigation/navigationSlice';

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../Components/Banner';
+import { Banner } from '../../Components/feedback/Banner';
 import { spacing } from '../../theme/metrics';
 import { useReplay } from '../hooks/useReplay';
 import { useWorkspace } from '../hooks/useWorkspace';

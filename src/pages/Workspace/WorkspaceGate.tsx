@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ErrorState } from '../../Components/ErrorState';
-import { LoadingState } from '../../Components/LoadingState';
+import { ErrorState } from '../../Components/feedback/ErrorState';
+import { LoadingState } from '../../Components/feedback/LoadingState';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { openProject } from '../../store/workspace/openProject';
 import { selectOpenProjectId, selectWorkspaceState } from '../../store/workspace/workspaceSlice';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
-import { Screen } from '../../Components/Screen';
+import { Screen } from '../../Components/layout/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { selectDetailEntries, selectSection } from '../../store/navigation/navigationSlice';
 import type { Section } from '../../store/navigation/types';

@@ -1,4 +1,4 @@
-import type { IconName } from '../../Components/Icon';
+import type { IconName } from '../../Components/primitives/Icon';
 import type { Section } from '../../store/navigation/types';
 
 export const SECTIONS: Record<Section, { label: string; icon: IconName }> = {

@@ -1,7 +1,7 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Header } from '../../Components/Header';
-import { IconButton } from '../../Components/IconButton';
+import { IconButton } from '../../Components/controls/IconButton';
+import { Header } from '../../Components/layout/Header';
 import { DetailContext } from './DetailContext';
 import { useGoBack } from './useGoBack';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../Components/Button';
+import { Button } from '../../Components/controls/Button';
 import { useAppDispatch } from '../../store/hooks';
 import { showSection } from '../../store/navigation/navigationSlice';
 import { useReplay } from '../hooks/useReplay';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Header } from '../../Components/Header';
-import { Screen } from '../../Components/Screen';
+import { Header } from '../../Components/layout/Header';
+import { Screen } from '../../Components/layout/Screen';
 import { useGoBack } from './useGoBack';
 
 const MAX_CONTENT_WIDTH = 720;

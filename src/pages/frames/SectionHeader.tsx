@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Button } from '../../Components/Button';
+import { Button } from '../../Components/controls/Button';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
-import { Header } from '../../Components/Header';
-import { MenuButton } from '../../Components/MenuButton';
+import { MenuButton } from '../../Components/dialogs/MenuButton';
+import { Header } from '../../Components/layout/Header';
 import { useLayout } from '../../theme/useLayout';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { ReplayButton } from './ReplayButton';

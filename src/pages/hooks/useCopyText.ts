@@ -1,4 +1,4 @@
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import { copyText } from '../../store/clipboard/clipboard';
 import { useRunAction } from './useRunAction';
 

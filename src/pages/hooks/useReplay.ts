@@ -1,5 +1,5 @@
-import { announceMessage } from '../../Components/announceMessage';
-import { showToast } from '../../Components/Toast';
+import { announceMessage } from '../../Components/accessibility/announceMessage';
+import { showToast } from '../../Components/feedback/Toast';
 import { formatOutcomeSentence } from '../../models/outcome';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { cancelReplay } from '../../store/jobs/cancelJob';

@@ -1,4 +1,4 @@
-import { showToast } from '../../Components/Toast';
+import { showToast } from '../../Components/feedback/Toast';
 import type { Failure } from '../../models/failure';
 import { describeFailure } from './describeFailure';
 

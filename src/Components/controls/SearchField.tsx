@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Icon } from '../primitives/Icon';
+import { IconButton } from './IconButton';
+import { Input } from './Input';
+
+type SearchFieldProps = { label: string; value: string; onChangeText(text: string): void };
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+  return (
+    <Input
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      enterKeyHint="search"
+      value={value}
+      onChangeText={onChangeText}
+      leading={<Icon name="magnify" />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon="close-circle"
+            size={18}
+            label="Clear search"
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { EvidenceError } from '../../engine/replay/types';
+import { formatLongPointer } from '../formatters/formatLongPointer';
+import { formatWrappablePointer } from '../formatters/formatWrappablePointer';
+import { Row } from '../layout/Row';
+import { Text } from '../primitives/Text';
+
+type SchemaPointerRowProps = { error: EvidenceError; onPress(): void };
+
+export function SchemaPointerRow({ error, onPress }: SchemaPointerRowProps): ReactElement {
+  const pointer = formatLongPointer(error.schemaPointer);
+  return (
+    <Row accessibilityLabel={`Show ${pointer} in the ${error.side}`} hasChevron onPress={onPress}>
+      <Text variant="code" color="textSecondary" style={styles.pointer}>
+        {formatWrappablePointer(error.schemaPointer)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ pointer: { flex: 1, fontSize: 12, lineHeight: 18 } });

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { VerdictCounts } from '../../models/replay';
+import { spacing } from '../../theme/metrics';
+import { TONES } from '../../theme/tones';
+import { useTheme } from '../../theme/useTheme';
+import { formatVerdictCounts, listVerdictCounts } from './formatVerdictCounts';
+import { VERDICT_APPEARANCE } from './verdictAppearance';
+
+export function VerdictBar({ counts }: { counts: VerdictCounts }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View accessible role="img" aria-label={formatVerdictCounts(counts)} style={styles.bar}>
+      {listVerdictCounts(counts).map(({ verdict, count }) => {
+        const backgroundColor = colors[TONES[VERDICT_APPEARANCE[verdict].tone].foreground];
+        return (
+          <View key={verdict} style={[styles.segment, { flexGrow: count, backgroundColor }]} />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: spacing.xxs, height: 8, borderRadius: 4, overflow: 'hidden' },
+  // The basis keeps one payload in 2,000 visible.
+  segment: { flexBasis: 6 },
+});

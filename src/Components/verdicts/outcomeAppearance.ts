@@ -1,0 +1,34 @@
+import type { Severity } from '../../engine/diff/types';
+import type { OutcomeKind } from '../../models/outcome';
+import type { Project } from '../../models/project';
+import type { Tone } from '../../theme/tones';
+import type { IconName } from '../primitives/Icon';
+
+type Appearance = { label: string; tone: Tone; icon: IconName };
+
+export const SEVERITY_APPEARANCE: Record<Severity, Appearance> = {
+  breaking: { label: 'Breaking', tone: 'danger', icon: 'alert-octagon' },
+  review: { label: 'Review', tone: 'warning', icon: 'help-circle' },
+  safe: { label: 'Safe', tone: 'success', icon: 'check-circle' },
+};
+
+export const OUTCOME_APPEARANCE: Record<OutcomeKind, Appearance> = {
+  not_checked: { label: 'Not checked', tone: 'neutral', icon: 'shield-alert-outline' },
+  breaking: SEVERITY_APPEARANCE.breaking,
+  needs_review: { ...SEVERITY_APPEARANCE.review, label: 'Needs review' },
+  compatible: { ...SEVERITY_APPEARANCE.safe, label: 'Compatible' },
+};
+
+const STALE_APPEARANCE: Appearance = {
+  label: 'Stale',
+  tone: 'neutral',
+  icon: 'clock-alert-outline',
+};
+
+/** A stale outcome describes other inputs, so it loses its color. Undefined before the first run. */
+export function getOutcomeAppearance({ outcome, replayStale }: Project): Appearance | undefined {
+  if (outcome === null) {
+    return undefined;
+  }
+  return replayStale ? STALE_APPEARANCE : OUTCOME_APPEARANCE[outcome.kind];
+}
