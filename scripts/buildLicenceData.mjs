@@ -5,7 +5,7 @@ import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
 
 const PROJECT_DIRECTORY = path.join(import.meta.dirname, '..');
-const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src/pages/Licences/licenceData.json');
+const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src/pages/settings/licences/licenceData.json');
 const CRYPTO_SOURCES = 'node_modules/react-native-quick-crypto/deps';
 
 /** Transitive dependencies that run only during a build or in development. */

@@ -1,5 +1,5 @@
 import { type Failure, FailureError } from '../../src/models/failure';
-import { describeFailure } from '../../src/pages/text/describeFailure';
+import { describeFailure } from '../../src/pages/shared/actions/describeFailure';
 import { parseReviewOptions, USAGE } from './parseReviewOptions';
 import { runReview } from './runReview';
 

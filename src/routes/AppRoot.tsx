@@ -5,11 +5,11 @@ import { ReducedMotionProvider } from '../Components/accessibility/ReducedMotion
 import { DialogProvider } from '../Components/dialogs/DialogProvider';
 import { ErrorBoundary } from '../Components/feedback/ErrorBoundary';
 import { ToastHost } from '../Components/feedback/Toast';
-import { EditorSessionProvider } from '../pages/Document/EditorSessionProvider';
-import { DraftPromptDialog } from '../pages/Drafts/DraftPromptDialog';
-import { DraftPromptProvider } from '../pages/Drafts/DraftPromptProvider';
-import { ForegroundJobOverlay } from '../pages/Job/ForegroundJobOverlay';
-import { StartupGate } from '../pages/Startup/StartupGate';
+import { EditorSessionProvider } from '../pages/document/EditorSessionProvider';
+import { ForegroundJobOverlay } from '../pages/jobs/ForegroundJobOverlay';
+import { DraftPromptDialog } from '../pages/shared/drafts/DraftPromptDialog';
+import { DraftPromptProvider } from '../pages/shared/drafts/DraftPromptProvider';
+import { StartupGate } from '../pages/startup/StartupGate';
 import { storeDrafts } from '../store/drafts/storeDrafts';
 import { useAppDispatch } from '../store/hooks';
 import { resetNavigation } from '../store/navigation/navigationSlice';

@@ -7,9 +7,9 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useReducedMotion } from '../Components/accessibility/ReducedMotionProvider';
-import { LicencesPage } from '../pages/Licences/LicencesPage';
-import { ProjectListPage } from '../pages/ProjectList/ProjectListPage';
-import { SettingsPage } from '../pages/Settings/SettingsPage';
+import { ProjectListPage } from '../pages/projects/ProjectListPage';
+import { LicencesPage } from '../pages/settings/licences/LicencesPage';
+import { SettingsPage } from '../pages/settings/SettingsPage';
 import { useAppDispatch, useAppStore } from '../store/hooks';
 import { goBack, selectLocation } from '../store/navigation/navigationSlice';
 import { useLayout } from '../theme/useLayout';

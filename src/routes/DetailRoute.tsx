@@ -1,8 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Screen } from '../Components/layout/Screen';
-import { DetailPage } from '../pages/Workspace/DetailPage';
-import { WorkspaceGate } from '../pages/Workspace/WorkspaceGate';
+import { DetailPage } from '../pages/workspace/DetailPage';
+import { WorkspaceGate } from '../pages/workspace/WorkspaceGate';
 import type { StackParams } from './stackRoutes';
 
 export function DetailRoute({

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { OpenedFilePrompt } from '../pages/OpenedFile/OpenedFilePrompt';
-import { useOpenedFileFlows } from '../pages/OpenedFile/useOpenedFileFlows';
+import { OpenedFilePrompt } from '../pages/openedFiles/OpenedFilePrompt';
+import { useOpenedFileFlows } from '../pages/openedFiles/useOpenedFileFlows';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectNextOpenedFile } from '../store/openedFiles/openedFilesSlice';
 import { subscribeToOpenedFiles } from '../store/openedFiles/subscribeToOpenedFiles';

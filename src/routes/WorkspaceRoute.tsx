@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { WorkspacePage } from '../pages/Workspace/WorkspacePage';
+import { WorkspacePage } from '../pages/workspace/WorkspacePage';
 import { useAppSelector } from '../store/hooks';
 import { selectLocation } from '../store/navigation/navigationSlice';
 import type { StackParams } from './stackRoutes';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listEvidenceItems } from '../../src/pages/Evidence/listEvidenceItems';
+import { listEvidenceItems } from '../../src/pages/replay/evidence/listEvidenceItems';
 import { selectLocation, selectSchemaReveal } from '../../src/store/navigation/navigationSlice';
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { savePayload } from '../../src/store/payloads/savePayload';

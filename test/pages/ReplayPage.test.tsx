@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { ImpactMatrix } from '../../src/pages/Replay/ImpactMatrix';
+import { ImpactMatrix } from '../../src/pages/replay/matrix/ImpactMatrix';
 import { selectReplayJob, updateJob } from '../../src/store/jobs/jobsSlice';
 import { selectLocation, selectSchemaReveal } from '../../src/store/navigation/navigationSlice';
 import { setReplayFilter } from '../../src/store/replay/replaySlice';

@@ -1,5 +1,5 @@
 import { parsePatch } from '../../src/engine/patch/parsePatch';
-import { appendSnippet, OPERATION_NAMES } from '../../src/pages/PatchEditor/appendSnippet';
+import { appendSnippet, OPERATION_NAMES } from '../../src/pages/patches/editor/appendSnippet';
 
 const REMOVAL = '{"op":"remove","path":"/a"}';
 

@@ -1,4 +1,4 @@
-import { describeFailure } from '../../src/pages/text/describeFailure';
+import { describeFailure } from '../../src/pages/shared/actions/describeFailure';
 
 test.each([
   [

@@ -1,4 +1,4 @@
-import { describeStaleness } from '../../src/pages/Workspace/describeStaleness';
+import { describeStaleness } from '../../src/pages/shared/replay/describeStaleness';
 import { addPayload } from '../../src/store/payloads/addPayload';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { saveSchema } from '../../src/store/schemas/saveSchema';

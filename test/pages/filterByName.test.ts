@@ -1,4 +1,4 @@
-import { filterByName } from '../../src/pages/text/filterByName';
+import { filterByName } from '../../src/pages/shared/search/filterByName';
 
 test('a search ignores case and surrounding spaces', () => {
   expect(filterByName(['Order.json', 'user.json'], ' ORD ', name => name)).toEqual(['Order.json']);

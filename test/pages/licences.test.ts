@@ -1,5 +1,5 @@
 import { dependencies } from '../../package.json';
-import { getLicenceParagraphs, LICENCES } from '../../src/pages/Licences/licences';
+import { getLicenceParagraphs, LICENCES } from '../../src/pages/settings/licences/licences';
 
 test('every direct dependency is listed (run scripts/buildLicenceData.mjs if not)', () => {
   const listedNames = LICENCES.map(licence => licence.name);

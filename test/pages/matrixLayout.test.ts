@@ -1,4 +1,4 @@
-import { getMatrixLayout } from '../../src/pages/Replay/matrixLayout';
+import { getMatrixLayout } from '../../src/pages/replay/matrix/matrixLayout';
 
 test.each([
   { fileName: 'order-10482.json', listWidth: 390, fontScale: 1, hasColumns: true },

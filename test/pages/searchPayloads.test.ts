@@ -1,4 +1,4 @@
-import { searchPayloads } from '../../src/pages/Corpus/searchPayloads';
+import { searchPayloads } from '../../src/pages/corpus/list/searchPayloads';
 
 const PAYLOADS = [
   { fileName: 'Cafe\u0301.json', sha256: '12345678' },

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import initSqlJs from 'sql.js';
-import { describeStaleness } from '../../src/pages/Workspace/describeStaleness';
+import { describeStaleness } from '../../src/pages/shared/replay/describeStaleness';
 import { previewReport } from '../../src/store/reports/previewReport';
 import { openProject } from '../../src/store/workspace/openProject';
 import { createFakeServices } from '../fakes/createFakeServices';

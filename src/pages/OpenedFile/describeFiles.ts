@@ -1,8 +1,0 @@
-import { formatQuantity } from '../../models/formatCount';
-import type { LocalFile } from '../../store/openedFiles/types';
-import { quoteName } from '../text/quoteName';
-
-/** The quoted name of one file, or the count of several. */
-export function describeFiles(files: LocalFile[]): string {
-  return files.length === 1 ? quoteName(files[0].name) : formatQuantity(files.length, 'file');
-}

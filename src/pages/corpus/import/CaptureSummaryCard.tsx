@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../Components/accessibility/useAnnouncement';
+import { Banner } from '../../../Components/feedback/Banner';
+import { Card } from '../../../Components/layout/Card';
+import { Tag } from '../../../Components/primitives/Tag';
+import { Text } from '../../../Components/primitives/Text';
+import { countSkippedItems } from '../../../formats/capture/skippedItems';
+import type { CaptureFormat } from '../../../formats/capture/types';
+import { formatCount, formatQuantity } from '../../../models/formatCount';
+import { LIMITS } from '../../../models/limits';
+import type { CaptureOutcome } from '../../../store/imports/selectCapturePayloads';
+import { spacing } from '../../../theme/metrics';
+
+const FORMAT_LABELS: Record<CaptureFormat, string> = {
+  lines: 'JSON Lines',
+  values: 'JSON values, one after another',
+  har: 'HAR',
+  array: 'JSON array',
+  document: 'JSON files',
+};
+
+type CaptureSummaryCardProps = { outcome: CaptureOutcome; skipsDuplicates: boolean };
+
+export function CaptureSummaryCard({
+  outcome,
+  skipsDuplicates,
+}: CaptureSummaryCardProps): ReactElement {
+  const { payloadCount, parseErrorCount, duplicateCount, excessCount, formats } = outcome;
+  const skippedCount = countSkippedItems(outcome.skipGroups);
+  const title =
+    payloadCount === 0 ? 'Nothing to add' : `${formatQuantity(payloadCount, 'payload')} to add`;
+  useAnnouncement(title);
+  const duplicates = `${formatQuantity(duplicateCount, 'duplicate')} ${skipsDuplicates ? 'skipped' : 'included'}`;
+  return (
+    <>
+      <Card isPadded>
+        <Text role="heading" variant="title" hasTabularFigures>
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {formats.length === 0
+            ? 'No usable JSON was found'
+            : `Read as ${formats.map(format => FORMAT_LABELS[format]).join(' and ')}`}
+        </Text>
+        <View style={styles.tags}>
+          {duplicateCount > 0 && <Tag tone="info" label={duplicates} />}
+          {duplicateCount === 0 && payloadCount > 0 && <Tag label="No duplicates" />}
+          {parseErrorCount > 0 && (
+            <Tag tone="danger" label={formatQuantity(parseErrorCount, 'parse error')} />
+          )}
+          {skippedCount > 0 && (
+            <Tag tone="warning" label={`${formatCount(skippedCount)} skipped`} />
+          )}
+        </View>
+      </Card>
+      {excessCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          title={`${formatQuantity(excessCount, 'more payload does', 'more payloads do')} not fit.`}
+          message={`A project holds ${formatCount(LIMITS.payloadCount)}. ${payloadCount === 0 ? 'Delete some payloads to make room.' : 'You can import those that fit.'}`}
+          style={styles.banner}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
+  banner: { marginTop: spacing.md },
+});

@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LinkButton } from '../../../Components/controls/LinkButton';
+import { formatBytes } from '../../../Components/formatters/formatBytes';
+import { Card } from '../../../Components/layout/Card';
+import { Tag } from '../../../Components/primitives/Tag';
+import { Text } from '../../../Components/primitives/Text';
+import type { SkipGroup, SkipReason } from '../../../formats/capture/skippedItems';
+import { formatCount } from '../../../models/formatCount';
+import { LIMITS } from '../../../models/limits';
+import { spacing } from '../../../theme/metrics';
+
+const COLLAPSED_ITEM_COUNT = 3;
+
+const REASON_TEXTS: Record<SkipReason, { title: string; advice?: string }> = {
+  payloadTooLarge: {
+    title: `Over the ${formatBytes(LIMITS.documentBytes)} limit for a payload`,
+    advice: 'If it holds an array, “Import a capture” can split it.',
+  },
+  captureTooLarge: {
+    title: `Over the ${formatBytes(LIMITS.captureBytes)} limit for a capture`,
+    advice: 'Split it into smaller files. The limit applies uncompressed.',
+  },
+  projectFull: {
+    title: `Over the limit of ${formatCount(LIMITS.payloadCount)} payloads`,
+    advice: 'Delete some payloads, or import these into another project.',
+  },
+  notUtf8: { title: 'Not UTF-8 text', advice: 'Save as UTF-8 and import again.' },
+  notJsonFile: { title: 'Not a JSON file' },
+  notJsonBody: { title: 'Body is not JSON' },
+  noBody: { title: 'No body was recorded' },
+  filteredOut: { title: 'Left out by the filters' },
+  pointerNotFound: { title: 'Nothing at the envelope pointer' },
+  arrayNotFound: { title: 'Does not have the chosen array' },
+  malformed: { title: 'Could not be read' },
+};
+
+function SkipGroupRow({ group }: { group: SkipGroup }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { title, advice } = REASON_TEXTS[group.reason];
+  const items = isExpanded ? group.items : group.items.slice(0, COLLAPSED_ITEM_COUNT);
+  const hiddenCount = group.count - items.length;
+  const canExpand = items.length < group.items.length;
+  return (
+    <View style={[styles.group, canExpand && styles.aboveLink]}>
+      <View style={styles.heading}>
+        <Text variant="bodyMedium">{title}</Text>
+        <Tag label={formatCount(group.count)} />
+      </View>
+      {advice && (
+        <Text variant="caption" color="textSecondary">
+          {advice}
+        </Text>
+      )}
+      {items.map(({ name, detail }, index) => (
+        <View key={index}>
+          <Text variant="code" truncate="middle">
+            {name}
+          </Text>
+          {detail && (
+            <Text variant="caption" color="textSecondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+      ))}
+      {canExpand && (
+        <LinkButton
+          label="Show more"
+          accessibilityLabel={`Show more: ${title}`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      {!canExpand && hiddenCount > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {`and ${formatCount(hiddenCount)} more`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** What an import leaves out, by reason. */
+export function SkipGroupList({ groups }: { groups: SkipGroup[] }): ReactElement {
+  return (
+    <Card>
+      {groups.map(group => (
+        <SkipGroupRow key={group.reason} group={group} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  aboveLink: { paddingBottom: 0 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+});

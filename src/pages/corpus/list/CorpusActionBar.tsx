@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../Components/controls/Button';
+import { ButtonRow } from '../../../Components/controls/ButtonRow';
+import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
+import { formatCount } from '../../../models/formatCount';
+import { LIMITS } from '../../../models/limits';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+import type { PayloadSelection } from './usePayloadSelection';
+
+// Two buttons stay in one row on the narrowest phone, where the list needs the height.
+const MIN_BUTTON_WIDTH = 136;
+
+type CorpusActionBarProps = { selection: PayloadSelection; onAdd(): void; onDelete(): void };
+
+export function CorpusActionBar({
+  selection,
+  onAdd,
+  onDelete,
+}: CorpusActionBarProps): ReactElement {
+  const isFull = useWorkspace().payloads.length >= LIMITS.payloadCount;
+  const selectedCount = selection.selectedPayloads.length;
+  return (
+    <BottomActionBar>
+      {selection.isActive ? (
+        <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH}>
+          <Button
+            variant="secondary"
+            label={selection.isAllSelected ? 'Deselect all' : 'Select all'}
+            onPress={selection.toggleAll}
+          />
+          <Button
+            variant="destructive"
+            label={selectedCount === 0 ? 'Delete' : `Delete ${formatCount(selectedCount)}`}
+            isDisabled={selectedCount === 0}
+            onPress={onDelete}
+          />
+        </ButtonRow>
+      ) : (
+        <Button icon="plus" label="Add payloads" isDisabled={isFull} onPress={onAdd} />
+      )}
+    </BottomActionBar>
+  );
+}

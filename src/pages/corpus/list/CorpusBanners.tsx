@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Banner } from '../../../Components/feedback/Banner';
+import { formatCount } from '../../../models/formatCount';
+import { LIMITS } from '../../../models/limits';
+import { selectHasDraft } from '../../../store/drafts/draftsSlice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectFirstDetail, showDetail } from '../../../store/navigation/navigationSlice';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+
+export function CorpusBanners({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { project, payloads } = useWorkspace();
+  const hasClosedDraft = useAppSelector(state => {
+    const detail = selectFirstDetail(state);
+    const isOpen = detail?.kind === 'payloadEditor' && detail.payloadId === null;
+    return !isOpen && selectHasDraft(state, { projectId: project.id, draftKey: 'newPayload' });
+  });
+  return (
+    <>
+      {hasClosedDraft && (
+        <Banner
+          style={style}
+          tone="accent"
+          icon="pencil-outline"
+          title="A new payload is not saved yet."
+          action={{
+            label: 'Continue',
+            onPress: () => dispatch(showDetail({ kind: 'payloadEditor', payloadId: null })),
+          }}
+        />
+      )}
+      {payloads.length >= LIMITS.payloadCount && (
+        <Banner
+          style={style}
+          tone="warning"
+          icon="alert-outline"
+          title="This project is full."
+          message={`It holds the limit of ${formatCount(LIMITS.payloadCount)} payloads. Delete some to add more.`}
+        />
+      )}
+    </>
+  );
+}

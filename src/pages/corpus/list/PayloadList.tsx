@@ -1,0 +1,78 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
+import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
+import type { Payload } from '../../../models/payload';
+import { selectDrafts } from '../../../store/drafts/draftsSlice';
+import { useAppSelector } from '../../../store/hooks';
+import { selectFirstDetail } from '../../../store/navigation/navigationSlice';
+import { useLayout } from '../../../theme/useLayout';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { PayloadListItem } from './PayloadListItem';
+import type { PayloadSelection } from './usePayloadSelection';
+
+type PayloadListProps = {
+  payloads: Payload[];
+  /** The search that `payloads` match. The list scrolls to its start when this changes. */
+  query: string;
+  selection: PayloadSelection;
+  header: ReactElement;
+  emptyState: ReactElement;
+  onOpenMenu(payload: Payload): void;
+};
+
+export function PayloadList({
+  payloads,
+  query,
+  selection,
+  header,
+  emptyState,
+  onOpenMenu,
+}: PayloadListProps): ReactElement {
+  const { isSplit } = useLayout();
+  const projectId = useWorkspace().project.id;
+  const openPayloadId = useAppSelector(state => {
+    const detail = selectFirstDetail(state);
+    return isSplit && detail?.kind === 'payloadEditor' ? detail.payloadId : null;
+  });
+  const draftKeys = useAppSelector(
+    state =>
+      selectDrafts(state)
+        .filter(draft => draft.projectId === projectId)
+        .map(draft => draft.draftKey),
+    shallowEqual,
+  );
+
+  const listRef = useRef<FlashListRef<Payload>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      {...LIST_RENDERING_PROPS}
+      data={payloads}
+      keyExtractor={payload => payload.id}
+      // A search replaces the rows, and must not scroll to follow one of them.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={PAGE_CONTENT_STYLE}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      renderItem={({ item, index }) => (
+        <PayloadListItem
+          payload={item}
+          isFirst={index === 0}
+          isLast={index === payloads.length - 1}
+          isUnsaved={draftKeys.includes(`payload:${item.id}`)}
+          isOpen={item.id === openPayloadId}
+          isChecked={selection.isActive ? selection.isSelected(item) : null}
+          onToggle={selection.togglePayload}
+          onOpenMenu={onOpenMenu}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { ActionMenu, type MenuItem } from '../../../Components/dialogs/ActionMenu';
+import { showToast } from '../../../Components/feedback/Toast';
+import { readClipboardText } from '../../../store/clipboard/clipboard';
+import { selectHasDraft, setDraftText } from '../../../store/drafts/draftsSlice';
+import { useAppDispatch, useAppStore } from '../../../store/hooks';
+import { pickImportFiles } from '../../../store/imports/pickImportFiles';
+import { showDetail } from '../../../store/navigation/navigationSlice';
+import type { PageAction } from '../../shared/actions/PageAction';
+import { settleAction } from '../../shared/actions/settleAction';
+import { useRunAction } from '../../shared/actions/useRunAction';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePickCapture } from '../import/usePickCapture';
+import { useImportFiles } from './useImportFiles';
+
+/** The menu of ways to add payloads, and the dialogs that it leads to. */
+export function useAddMenu(): PageAction {
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const fileImport = useImportFiles();
+  const pickCapture = usePickCapture();
+  const projectId = useWorkspace().project.id;
+  const [isOpen, setIsOpen] = useState(false);
+
+  function showNewPayload(): void {
+    dispatch(showDetail({ kind: 'payloadEditor', payloadId: null }));
+  }
+
+  async function pastePayload(): Promise<void> {
+    const address = { projectId, draftKey: 'newPayload' } as const;
+    const result = await settleAction(dispatch, readClipboardText());
+    if (selectHasDraft(store.getState(), address)) {
+      showToast('Save or discard this unsaved payload first.', 'danger');
+    } else if (result.ok && result.value !== '') {
+      dispatch(setDraftText({ ...address, text: result.value }));
+    } else {
+      // The system's own Paste works even when the app may not read the clipboard.
+      showToast('No text could be read from the clipboard. Paste it into the editor.', 'danger');
+    }
+    showNewPayload();
+  }
+
+  async function pickFiles(): Promise<void> {
+    const result = await runAction(pickImportFiles());
+    if (result.ok) {
+      await fileImport.startImport({ projectId, files: result.value });
+    }
+  }
+
+  const items: MenuItem[] = [
+    {
+      label: 'Paste',
+      description: 'The text on the clipboard',
+      icon: 'content-paste',
+      onPress: pastePayload,
+    },
+    {
+      label: 'New payload',
+      description: 'Start with an empty editor',
+      icon: 'file-plus-outline',
+      onPress: showNewPayload,
+    },
+    {
+      label: 'Import files',
+      description: 'Each JSON file becomes one payload',
+      icon: 'file-multiple-outline',
+      onPress: pickFiles,
+    },
+    {
+      label: 'Import a capture',
+      description: 'JSON Lines, HAR, a zip or an array to split',
+      icon: 'tray-arrow-down',
+      onPress: pickCapture,
+    },
+  ];
+
+  return {
+    start: () => setIsOpen(true),
+    dialog: (
+      <>
+        {isOpen && (
+          <ActionMenu title="Add payloads" items={items} onClose={() => setIsOpen(false)} />
+        )}
+        {fileImport.dialog}
+      </>
+    ),
+  };
+}

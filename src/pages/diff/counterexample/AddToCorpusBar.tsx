@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../Components/controls/Button';
+import { showToast } from '../../../Components/feedback/Toast';
+import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
+import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
+import type { DiffRow } from '../../../engine/diff/formatDiffRow';
+import { createSafeFileName } from '../../../formats/createSafeFileName';
+import type { ExplainedCounterexample } from '../../../store/diff/types';
+import { useAppSelector } from '../../../store/hooks';
+import { addPayload } from '../../../store/payloads/addPayload';
+import { selectCurrentReplay } from '../../../store/replay/replaySelectors';
+import { useRunAction } from '../../shared/actions/useRunAction';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useReplay } from '../../shared/replay/useReplay';
+
+type AddToCorpusBarProps = { counterexample: ExplainedCounterexample; row: DiffRow };
+
+export function AddToCorpusBar({
+  counterexample: { payloadText, sha256 },
+  row,
+}: AddToCorpusBarProps): ReactElement {
+  const runAction = useRunAction();
+  const { project, payloads } = useWorkspace();
+  const isInCorpus = payloads.some(payload => payload.sha256 === sha256);
+  const isReplayed = useAppSelector(state => Boolean(selectCurrentReplay(state)));
+  const { isReplaying, startReplay } = useReplay();
+
+  // The name depends only on the example, so a second tap is an equal action and is dropped.
+  async function addToCorpus(): Promise<void> {
+    const fileName = `generated-${createSafeFileName(row.keyword)}-${formatFingerprintPrefix(sha256)}.json`;
+    const result = await runAction(
+      addPayload({ projectId: project.id, fileName, text: payloadText }),
+    );
+    if (result.ok) {
+      showToast(`Added ${fileName}`);
+    }
+  }
+
+  return (
+    <BottomActionBar>
+      <Button
+        label={isInCorpus ? 'In the corpus' : 'Add to corpus'}
+        icon={isInCorpus ? 'check' : 'plus'}
+        variant={isInCorpus ? 'secondary' : 'primary'}
+        isDisabled={isInCorpus}
+        onPress={addToCorpus}
+      />
+      {isInCorpus && !isReplayed && (
+        <Button label="See the impact" icon="play" isDisabled={isReplaying} onPress={startReplay} />
+      )}
+    </BottomActionBar>
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { createEditorSession, type EditorSession } from '../../Components/JsonEditor/EditorSession';
+import { useAppSelector } from '../../store/hooks';
+import { selectDetailEntries } from '../../store/navigation/navigationSlice';
+import { DetailContext } from '../shared/frames/DetailContext';
+
+/** By the key of the detail. */
+const EditorSessionContext = createContext<Map<string, EditorSession> | null>(null);
+
+/**
+ * Holds the editor session of each open detail. A rotation can move a detail between the native
+ * stack and the second pane, which mounts its editor again.
+ */
+export function EditorSessionProvider({ children }: { children: ReactNode }): ReactElement {
+  const [sessions] = useState(() => new Map<string, EditorSession>());
+  const entries = useAppSelector(selectDetailEntries);
+
+  useEffect(() => {
+    for (const pageKey of sessions.keys()) {
+      if (!entries.some(entry => entry.key === pageKey)) {
+        sessions.delete(pageKey);
+      }
+    }
+  }, [sessions, entries]);
+
+  return <EditorSessionContext value={sessions}>{children}</EditorSessionContext>;
+}
+
+/** The session of the detail in which it is called. */
+export function useEditorSession(): EditorSession {
+  const sessions = useContext(EditorSessionContext);
+  const pageKey = useContext(DetailContext)?.pageKey;
+  if (sessions === null || pageKey === undefined) {
+    throw new Error(
+      'useEditorSession must be called in a DetailPage inside EditorSessionProvider.',
+    );
+  }
+  const [session] = useState(() => sessions.get(pageKey) ?? createEditorSession());
+  useEffect(() => {
+    sessions.set(pageKey, session);
+  }, [sessions, pageKey, session]);
+  return session;
+}

@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { NoticeDialog } from '../../Components/dialogs/NoticeDialog';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { dismissOpenedFile } from '../../store/openedFiles/dismissOpenedFile';
+import { selectWaitReason } from '../../store/openedFiles/selectWaitReason';
+import type { OpenedFile } from '../../store/openedFiles/types';
+import { describeFailure } from '../shared/actions/describeFailure';
+import { DestinationDialog } from './DestinationDialog';
+import type { OpenedFileFlows } from './useOpenedFileFlows';
+import { WaitingFileDialog } from './WaitingFileDialog';
+
+type OpenedFilePromptProps = { openedFile: OpenedFile; flows: OpenedFileFlows };
+
+/** Asks what one file needs before its flow starts. A package needs nothing. */
+export function OpenedFilePrompt({
+  openedFile,
+  flows,
+}: OpenedFilePromptProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const waitReason = useAppSelector(selectWaitReason);
+  const dismissFile = (): void => dispatch(dismissOpenedFile(openedFile));
+
+  const openIfPackage = useEffectEvent(() => {
+    if (openedFile.kind === 'package') {
+      flows.openPackageFile(openedFile);
+    }
+  });
+  useEffect(() => {
+    if (waitReason === null) {
+      openIfPackage();
+    }
+  }, [waitReason]);
+
+  if (openedFile.kind === 'unusable') {
+    return waitReason === 'job' ? null : (
+      <NoticeDialog
+        title="This file cannot be opened"
+        message={describeFailure(openedFile.failure)}
+        onClose={dismissFile}
+      />
+    );
+  }
+  if (waitReason !== null) {
+    return (
+      <WaitingFileDialog files={openedFile.files} reason={waitReason} onDismiss={dismissFile} />
+    );
+  }
+  if (openedFile.kind === 'package') {
+    return null;
+  }
+  return (
+    <DestinationDialog
+      files={openedFile.files}
+      kind={openedFile.kind}
+      onChoose={destination => flows.importFile(openedFile, destination)}
+      onDismiss={dismissFile}
+    />
+  );
+}

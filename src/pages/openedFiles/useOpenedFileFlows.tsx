@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { useAppDispatch } from '../../store/hooks';
+import { showProject } from '../../store/navigation/navigationSlice';
+import { removeOpenedFile } from '../../store/openedFiles/openedFilesSlice';
+import type { LocalFile } from '../../store/openedFiles/types';
+import { openProject } from '../../store/workspace/openProject';
+import { useImportFiles } from '../corpus/list/useImportFiles';
+import { useOpenPackage } from '../projects/useOpenPackage';
+import { useSchemaImport } from '../schemas/import/useSchemaImport';
+import type { FileDestination } from './fileRoles';
+
+type QueuedFile = { id: string; files: LocalFile[] };
+
+export type OpenedFileFlows = {
+  /** True while a flow runs or has a dialog open. */
+  isBusy: boolean;
+  openPackageFile(queuedFile: QueuedFile): void;
+  importFile(queuedFile: QueuedFile, destination: FileDestination): void;
+  dialog: ReactNode;
+};
+
+/** Takes a file from the queue and hands it to a flow, which deletes the copy when it ends. */
+export function useOpenedFileFlows(): OpenedFileFlows {
+  const dispatch = useAppDispatch();
+  const packageFlow = useOpenPackage();
+  const payloadFlow = useImportFiles();
+  const schemaFlow = useSchemaImport();
+  const [isRunning, setIsRunning] = useState(false);
+
+  async function runFlow(id: string, startFlow: () => Promise<void>): Promise<void> {
+    setIsRunning(true);
+    dispatch(removeOpenedFile(id));
+    await startFlow();
+    setIsRunning(false);
+  }
+
+  async function startImport(
+    files: LocalFile[],
+    { projectId, role }: FileDestination,
+  ): Promise<void> {
+    const loading = dispatch(openProject({ projectId }));
+    dispatch(showProject({ projectId, section: role === 'payload' ? 'corpus' : 'schemas' }));
+    await loading;
+    await (role === 'payload'
+      ? payloadFlow.startImport({ projectId, files })
+      : schemaFlow.startImport({ projectId, side: role, files }));
+  }
+
+  return {
+    isBusy: isRunning || [packageFlow, payloadFlow, schemaFlow].some(flow => flow.dialog),
+    openPackageFile: ({ id, files }) => runFlow(id, () => packageFlow.openFile(files[0])),
+    importFile: ({ id, files }, destination) => runFlow(id, () => startImport(files, destination)),
+    dialog: (
+      <>
+        {packageFlow.dialog}
+        {payloadFlow.dialog}
+        {schemaFlow.dialog}
+      </>
+    ),
+  };
+}

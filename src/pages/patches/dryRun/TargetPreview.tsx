@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../../Components/feedback/Banner';
+import { ErrorBanner } from '../../../Components/feedback/ErrorBanner';
+import { LoadingState } from '../../../Components/feedback/LoadingState';
+import { Card } from '../../../Components/layout/Card';
+import { ListRow } from '../../../Components/layout/ListRow';
+import { Row } from '../../../Components/layout/Row';
+import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import { Icon } from '../../../Components/primitives/Icon';
+import { Text } from '../../../Components/primitives/Text';
+import { SourceExcerpt } from '../../../Components/source/SourceExcerpt';
+import { VerdictTag } from '../../../Components/verdicts/VerdictTag';
+import { formatQuantity } from '../../../models/formatCount';
+import { useAppDispatch } from '../../../store/hooks';
+import { pushDetail } from '../../../store/navigation/navigationSlice';
+import { previewDryRunTarget } from '../../../store/patches/previewDryRunTarget';
+import type { DryRunTarget } from '../../../store/patches/types';
+import { spacing } from '../../../theme/metrics';
+import { describeFailure } from '../../shared/actions/describeFailure';
+import { useQuery } from '../../shared/queries/useQuery';
+import { OperationList } from '../common/OperationList';
+import { describeFailedIndex } from '../common/targetAppearance';
+
+type TargetPreviewProps = { dryRunId: string; target: DryRunTarget };
+
+/** What the patch does to one payload. */
+export function TargetPreview({ dryRunId, target }: TargetPreviewProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { payloadId, fileName, outcome, verdicts } = target;
+  const query = useQuery(
+    previewDryRunTarget,
+    outcome.status === 'failed' ? null : { payloadId },
+    dryRunId,
+  );
+
+  if (outcome.status === 'failed') {
+    return (
+      <Banner
+        tone="danger"
+        icon="close-circle"
+        title={`${describeFailedIndex('Fails', outcome.failedIndex)}.`}
+        message={`${outcome.message}. This payload stays unchanged.`}
+      />
+    );
+  }
+  if (query.status === 'loading') {
+    return <LoadingState label="Patching" />;
+  }
+  if (query.status === 'error') {
+    return (
+      <ErrorBanner
+        title="The result could not be shown."
+        message={describeFailure(query.failure)}
+        onRetry={query.retry}
+      />
+    );
+  }
+
+  const { operations, changedLines, resultText } = query.value;
+  const { hunks, omittedLineCount } = changedLines;
+  const note =
+    hunks.length === 0
+      ? 'No line changes.'
+      : `and ${formatQuantity(omittedLineCount, 'more changed line')}`;
+  const showDocument = (): void => {
+    const source = { text: resultText };
+    dispatch(pushDetail({ kind: 'document', title: fileName, subtitle: 'Dry run result', source }));
+  };
+  return (
+    <>
+      <OperationList summary={operations} />
+      <SectionHeading title="Result" />
+      <Card>
+        {verdicts !== null && verdicts.before !== verdicts.after && (
+          <Row style={styles.verdicts}>
+            <VerdictTag verdict={verdicts.before} />
+            <Icon name="arrow-right" size={16} />
+            <VerdictTag verdict={verdicts.after} />
+          </Row>
+        )}
+        {hunks.map((lines, index) => (
+          <SourceExcerpt key={index} lines={lines} />
+        ))}
+        {(hunks.length === 0 || omittedLineCount > 0) && (
+          <Row>
+            <Text variant="caption" color="textSecondary">
+              {note}
+            </Text>
+          </Row>
+        )}
+        <ListRow hasChevron title="View resulting document" onPress={showDocument} />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  verdicts: { flexWrap: 'wrap', alignContent: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,99 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
+import { JsonEditor, type RevealRequest } from '../../../Components/JsonEditor/JsonEditor';
+import { VALUE_PLACEHOLDER } from '../../../engine/draftPatch/formatDraft';
+import type { SourceRange } from '../../../engine/json/types';
+import type { OperationName } from '../../../engine/patch/types';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { updatePatchSetup } from '../../../store/patches/patchesSlice';
+import { selectEditorFontSize } from '../../../store/settings/settingsSlice';
+import { PAGE_PADDING, spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
+import { appendSnippet } from './appendSnippet';
+import { PatchHint } from './PatchHint';
+import { PatchOptions } from './PatchOptions';
+import { SnippetBar } from './SnippetBar';
+import { usePatchInput } from './usePatchInput';
+
+type PatchComposerProps = { actionBar: ReactNode; onChooseTargets(): void };
+
+/** The editor and its options. In a short window they are side by side. */
+export function PatchComposer({ actionBar, onChooseTargets }: PatchComposerProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { isCompact, isShort } = useLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const fontSize = useAppSelector(selectEditorFontSize);
+  const { setup, targets, request, setText } = usePatchInput();
+  const [revealRequest, setRevealRequest] = useState<RevealRequest | null>(null);
+
+  function revealRange(range: SourceRange): void {
+    setRevealRequest({ range, requestId: (revealRequest?.requestId ?? 0) + 1 });
+  }
+
+  function changeText(text: string): void {
+    setText(text);
+    if (setup.draftedFix !== null) {
+      dispatch(updatePatchSetup({ draftedFix: null }));
+    }
+  }
+
+  function insertSnippet(op: OperationName): void {
+    const { text, range } = appendSnippet(request.patchText, op);
+    changeText(text);
+    revealRange(range);
+  }
+
+  return (
+    <View style={[styles.fill, isShort && styles.columns]}>
+      <View style={[styles.fill, isShort && !isKeyboardVisible && styles.editorBeside]}>
+        {!(isShort && isKeyboardVisible) && <SnippetBar onInsert={insertSnippet} />}
+        <JsonEditor
+          syntax="patch"
+          accessibilityLabel="Patch editor"
+          text={request.patchText}
+          onChangeText={changeText}
+          fontSize={fontSize}
+          revealRequest={revealRequest}
+          style={isCompact ? styles.edgeToEdgeEditor : styles.insetEditor}
+        />
+      </View>
+      {!isKeyboardVisible && (
+        <>
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={isShort ? styles.optionsBeside : styles.optionsBelow}
+            contentContainerStyle={[
+              styles.options,
+              !actionBar && styles.lastOptions,
+              isShort && !isCompact && styles.optionsBesideInset,
+            ]}
+          >
+            <PatchHint
+              text={request.patchText}
+              setup={setup}
+              onRevealPlaceholder={startOffset =>
+                revealRange({ startOffset, endOffset: startOffset + VALUE_PLACEHOLDER.length })
+              }
+            />
+            <PatchOptions targets={targets} onChooseTargets={onChooseTargets} />
+          </ScrollView>
+          {actionBar}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  edgeToEdgeEditor: { marginTop: spacing.xs, borderBottomWidth: 1 },
+  insetEditor: { marginTop: spacing.xs, marginHorizontal: PAGE_PADDING },
+  editorBeside: { paddingBottom: spacing.md },
+  optionsBelow: { flexGrow: 0, maxHeight: '45%' },
+  optionsBeside: { flexGrow: 0, width: '45%' },
+  options: { gap: spacing.sm, paddingHorizontal: PAGE_PADDING, paddingTop: spacing.md },
+  optionsBesideInset: { paddingLeft: 0, paddingTop: spacing.sm },
+  lastOptions: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatPointer } from '../../../Components/formatters/formatPointer';
+import { formatDateTime } from '../../../Components/formatters/formatTime';
+import { Row } from '../../../Components/layout/Row';
+import { Tag } from '../../../Components/primitives/Tag';
+import { Text } from '../../../Components/primitives/Text';
+import { formatQuantity } from '../../../models/formatCount';
+import { getPatchRunStatus, type PatchRun } from '../../../models/patchRun';
+import { useAppDispatch } from '../../../store/hooks';
+import { showDetail } from '../../../store/navigation/navigationSlice';
+import { readPatchOutline } from '../../../store/patches/readPatchOutline';
+import { spacing } from '../../../theme/metrics';
+import { useQuery } from '../../shared/queries/useQuery';
+import {
+  describeTargetCounts,
+  isPartlyApplied,
+  PARTLY_APPLIED_APPEARANCE,
+  RUN_APPEARANCE,
+} from '../common/targetAppearance';
+
+function usePatchTitle(patchSha: string): { title: string; suffix: string } {
+  const query = useQuery(readPatchOutline, { patchSha });
+  if (query.status !== 'ready' || query.value === null) {
+    return { title: 'Patch', suffix: '' };
+  }
+  const { op, path, operationCount } = query.value;
+  return {
+    title: `${op} ${formatPointer(path)}`,
+    suffix: operationCount > 1 ? ` · ${formatQuantity(operationCount, 'operation')}` : '',
+  };
+}
+
+export function PatchRunRow({ run }: { run: PatchRun }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { title, suffix } = usePatchTitle(run.patchSha);
+  const status = RUN_APPEARANCE[getPatchRunStatus(run)];
+  const tags = isPartlyApplied(run) ? [status, PARTLY_APPLIED_APPEARANCE] : [status];
+  const counts = describeTargetCounts(run);
+  const time = formatDateTime(run.appliedAt);
+  return (
+    <Row
+      hasChevron
+      accessibilityLabel={[title + suffix, ...tags.map(tag => tag.label), counts, time].join(', ')}
+      onPress={() => dispatch(showDetail({ kind: 'patchRun', patchRunId: run.id }))}
+    >
+      <View style={styles.texts}>
+        <Text variant="code" truncate="middle">
+          {title}
+          <Text variant="caption" color="textSecondary">
+            {suffix}
+          </Text>
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {`${counts} · ${time}`}
+        </Text>
+        <View style={styles.tags}>
+          {tags.map(tag => (
+            <Tag key={tag.label} {...tag} />
+          ))}
+        </View>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1, gap: spacing.xxs },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+});

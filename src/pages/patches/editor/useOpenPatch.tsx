@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
+import { selectDraftText, setDraftText } from '../../../store/drafts/draftsSlice';
+import { useAppStore } from '../../../store/hooks';
+import { showLinkedSection } from '../../../store/navigation/navigationSlice';
+import { setPatchTab, updatePatchSetup } from '../../../store/patches/patchesSlice';
+import type { PatchSetup } from '../../../store/patches/types';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+
+type PatchOpener = { openPatch(text: string, setup: PatchSetup): void; dialog: ReactNode };
+
+/** Puts a patch into the editor and shows it. It asks before it replaces another patch. */
+export function useOpenPatch(): PatchOpener {
+  const store = useAppStore();
+  const address = { projectId: useWorkspace().project.id, draftKey: 'patch' } as const;
+  const [pendingPatch, setPendingPatch] = useState<{ text: string; setup: PatchSetup } | null>(
+    null,
+  );
+
+  function showPatch(text: string, setup: PatchSetup): void {
+    store.dispatch(setDraftText({ ...address, text }));
+    store.dispatch(updatePatchSetup(setup));
+    store.dispatch(setPatchTab('editor'));
+    store.dispatch(showLinkedSection('patch'));
+  }
+
+  function openPatch(text: string, setup: PatchSetup): void {
+    const currentText = selectDraftText(store.getState(), address) ?? '';
+    if (currentText.trim() === '' || currentText === text) {
+      showPatch(text, setup);
+    } else {
+      setPendingPatch({ text, setup });
+    }
+  }
+
+  return {
+    openPatch,
+    dialog: pendingPatch && (
+      <ConfirmDialog
+        isDestructive
+        title="Replace the patch in Patch Lab?"
+        message="The editor already holds a patch. Its text and its targets will be replaced."
+        confirmLabel="Replace"
+        onConfirm={() => showPatch(pendingPatch.text, pendingPatch.setup)}
+        onClose={() => setPendingPatch(null)}
+      />
+    ),
+  };
+}

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+import type { Payload } from '../../../models/payload';
+import { useAppSelector } from '../../../store/hooks';
+import { listTargets } from '../../../store/patches/listTargets';
+import { selectPatchSetup } from '../../../store/patches/patchesSlice';
+import type { PatchRequest, PatchSetup } from '../../../store/patches/types';
+import { useDraft } from '../../shared/drafts/useDraft';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+
+const EMPTY_PATCH_TEXT = '[]\n';
+
+type PatchInput = {
+  setup: PatchSetup;
+  targets: Payload[];
+  request: PatchRequest;
+  hasText: boolean;
+  setText(text: string): void;
+};
+
+/** What the editor and its options hold now. */
+export function usePatchInput(): PatchInput {
+  const { project, payloads } = useWorkspace();
+  const setup = useAppSelector(selectPatchSetup);
+  const { text, isUnsaved, setText } = useDraft('patch', EMPTY_PATCH_TEXT);
+  const { selection, expandsWildcards } = setup;
+  const targets = useMemo(() => listTargets(payloads, selection), [payloads, selection]);
+  const payloadIds = useMemo(() => targets.map(target => target.id), [targets]);
+  const request = { projectId: project.id, patchText: text, expandsWildcards, payloadIds };
+  return { setup, targets, request, hasText: isUnsaved, setText };
+}

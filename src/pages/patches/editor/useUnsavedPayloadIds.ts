@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+import { selectDrafts } from '../../../store/drafts/draftsSlice';
+import { useAppSelector } from '../../../store/hooks';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+
+const KEY_PREFIX = 'payload:';
+
+/** The payloads whose editor holds unsaved text. A patch changes only their saved text. */
+export function useUnsavedPayloadIds(): Set<string> {
+  const projectId = useWorkspace().project.id;
+  const payloadIds = useAppSelector(
+    state =>
+      selectDrafts(state)
+        .filter(draft => draft.projectId === projectId && draft.draftKey.startsWith(KEY_PREFIX))
+        .map(draft => draft.draftKey.slice(KEY_PREFIX.length)),
+    shallowEqual,
+  );
+  return useMemo(() => new Set(payloadIds), [payloadIds]);
+}

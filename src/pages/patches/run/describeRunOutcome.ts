@@ -1,0 +1,67 @@
+import { formatCount, formatQuantity } from '../../../models/formatCount';
+import {
+  countChangedTargets,
+  getPatchRunStatus,
+  type ClassifiedTarget,
+  type PatchRun,
+} from '../../../models/patchRun';
+import type { Outcome } from '../common/OutcomeCard';
+import {
+  describeFailedIndex,
+  describeTargetCounts,
+  isPartlyApplied,
+  PARTLY_APPLIED_APPEARANCE,
+  RUN_APPEARANCE,
+} from '../common/targetAppearance';
+
+function describeFailedIndices(entries: ClassifiedTarget[]): string {
+  const indices = entries.flatMap(({ state, target }) =>
+    state === 'failed' && target.failedIndex !== null ? [target.failedIndex] : [],
+  );
+  const distinctIndices = Array.from(new Set(indices)).sort((left, right) => left - right);
+  return distinctIndices.length > 1
+    ? `Failed at indices ${distinctIndices.join(', ')}`
+    : describeFailedIndex('Failed', distinctIndices[0] ?? null);
+}
+
+/** For example "3 payloads" or "2 of 3 payloads". */
+function formatShare(count: number, totalCount: number): string {
+  const total = formatQuantity(totalCount, 'payload');
+  return count === totalCount ? total : `${formatCount(count)} of ${total}`;
+}
+
+/** Describes the targets as they are now, not as the run left them. */
+export function describeRunOutcome(run: PatchRun, entries: ClassifiedTarget[]): Outcome {
+  const status = getPatchRunStatus(run);
+  const { icon, tone } = RUN_APPEARANCE[status];
+  const { applied, reverted } = run.targetCounts;
+  const changedCount = countChangedTargets(run);
+  const counts = `${describeTargetCounts(run)}.`;
+  switch (status) {
+    case 'applied': {
+      const title = `Applied to ${formatShare(applied, entries.length)}`;
+      return { icon, tone, title, message: 'The inverse restores the exact original text.' };
+    }
+    case 'reverted': {
+      const title = `Reverted ${formatQuantity(reverted, 'payload')}`;
+      return { icon, tone, title, message: 'Each has its original fingerprint again.' };
+    }
+    case 'partlyReverted': {
+      const title = `Reverted ${formatShare(reverted, changedCount)}`;
+      return { icon, tone, title, message: counts };
+    }
+    case 'conflict':
+      return { icon, tone, title: 'Changed since this run', message: counts };
+    case 'unchanged':
+      return { icon, tone, title: 'Nothing changed', message: 'The patch made no difference.' };
+    case 'failed': {
+      const failure = describeFailedIndices(entries);
+      if (!isPartlyApplied(run)) {
+        const message = changedCount > 0 ? counts : 'No payload was changed.';
+        return { icon, tone, title: failure, message };
+      }
+      const { label, ...appearance } = PARTLY_APPLIED_APPEARANCE;
+      return { ...appearance, title: `${label}, ${failure.toLowerCase()}`, message: counts };
+    }
+  }
+}

@@ -1,0 +1,106 @@
+import { useState, type ReactNode } from 'react';
+import type { MenuItem } from '../../../Components/dialogs/ActionMenu';
+import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
+import { showToast } from '../../../Components/feedback/Toast';
+import { formatQuantity } from '../../../models/formatCount';
+import { hasRunResult, type ClassifiedTarget, type PatchRun } from '../../../models/patchRun';
+import { readContentText } from '../../../store/content/readContentText';
+import { useAppDispatch } from '../../../store/hooks';
+import { closeDetails } from '../../../store/navigation/navigationSlice';
+import { deletePatchRun } from '../../../store/patches/deletePatchRun';
+import { exportPatchRun, type PatchExportKind } from '../../../store/patches/exportPatchRun';
+import { useRunAction } from '../../shared/actions/useRunAction';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useOpenPatch } from '../editor/useOpenPatch';
+
+export function usePatchRunMenu(
+  run: PatchRun,
+  entries: ClassifiedTarget[],
+): { items: MenuItem[]; dialogs: ReactNode } {
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const patchOpener = useOpenPatch();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const address = { projectId: useWorkspace().project.id, runId: run.id };
+  const patchedCount = entries.length - run.targetCounts.failed;
+  const migratedCount = entries.filter(hasRunResult).length;
+
+  async function exportFiles(kind: PatchExportKind): Promise<void> {
+    const result = await runAction(exportPatchRun({ ...address, kind }));
+    if (result.ok) {
+      showToast(`Saved “${result.value.fileName}”`);
+    }
+  }
+
+  async function editPatch(): Promise<void> {
+    const result = await runAction(readContentText({ sha256: run.patchSha }));
+    if (result.ok) {
+      const payloadIds = entries.map(entry => entry.target.payloadId);
+      patchOpener.openPatch(result.value, {
+        selection: { kind: 'payloads', payloadIds, label: null },
+        expandsWildcards: false,
+        draftedFix: null,
+      });
+    }
+  }
+
+  async function deleteRun(): Promise<void> {
+    if ((await runAction(deletePatchRun(address))).ok) {
+      dispatch(closeDetails());
+      showToast('Patch run deleted');
+    }
+  }
+
+  const items: MenuItem[] = [
+    {
+      label: 'Export migrated payloads',
+      description: `${formatQuantity(migratedCount, 'payload')} with this run’s result`,
+      icon: 'file-export-outline',
+      isDisabled: migratedCount === 0,
+      onPress: () => exportFiles('migrated-payloads'),
+    },
+    {
+      label: 'Export inverses',
+      description: 'One JSON Patch per payload, to roll back',
+      icon: 'undo-variant',
+      isDisabled: patchedCount === 0,
+      onPress: () => exportFiles('inverses'),
+    },
+    {
+      label: 'Export patches',
+      description: 'One JSON Patch per payload, without wildcards',
+      icon: 'code-json',
+      isDisabled: patchedCount === 0,
+      onPress: () => exportFiles('patches'),
+    },
+    { label: 'Copy to the editor', icon: 'pencil-outline', onPress: editPatch },
+    {
+      label: 'Delete run',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => setIsConfirmingDelete(true),
+    },
+  ];
+
+  const unrevertedCount = run.targetCounts.applied + run.targetCounts.conflict;
+  const dialogs = (
+    <>
+      {patchOpener.dialog}
+      {isConfirmingDelete && (
+        <ConfirmDialog
+          isDestructive
+          title="Delete this patch run?"
+          message={
+            unrevertedCount > 0
+              ? `Its inverse is deleted too, so you can no longer revert ${formatQuantity(unrevertedCount, 'payload')}.`
+              : 'It is removed from the history. No payload changes.'
+          }
+          confirmLabel="Delete"
+          onConfirm={deleteRun}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </>
+  );
+  return { items, dialogs };
+}

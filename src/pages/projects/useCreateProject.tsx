@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { NameDialog } from '../../Components/dialogs/NameDialog';
+import { useAppDispatch } from '../../store/hooks';
+import { showProject } from '../../store/navigation/navigationSlice';
+import { createProject } from '../../store/projects/createProject';
+import type { PageAction } from '../shared/actions/PageAction';
+import { useSubmitName } from '../shared/actions/useSubmitName';
+
+export function useCreateProject(): PageAction {
+  const dispatch = useAppDispatch();
+  const submitName = useSubmitName();
+  const [isOpen, setIsOpen] = useState(false);
+  return {
+    start: () => setIsOpen(true),
+    dialog: isOpen && (
+      <NameDialog
+        title="New project"
+        message="A project holds one contract: two schemas and the payloads to replay."
+        label="Project name"
+        placeholder="For example, Orders API"
+        submitLabel="Create"
+        onSubmit={projectName =>
+          submitName(createProject({ projectName }), ({ projectId }) =>
+            dispatch(showProject({ projectId })),
+          )
+        }
+        onClose={() => setIsOpen(false)}
+      />
+    ),
+  };
+}

@@ -1,0 +1,130 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { LoadingState } from '../../../Components/feedback/LoadingState';
+import { Card } from '../../../Components/layout/Card';
+import { ListRow } from '../../../Components/layout/ListRow';
+import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
+import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import { Text } from '../../../Components/primitives/Text';
+import { SchemaErrorCard } from '../../../Components/source/SchemaErrorCard';
+import type { EvidenceError } from '../../../engine/replay/types';
+import type { Evidence } from '../../../models/replay';
+import { readErrorDetails, readOtherBranches } from '../../../store/evidence/evidenceQueries';
+import { spacing } from '../../../theme/metrics';
+import { useQuery } from '../../shared/queries/useQuery';
+import { BranchRow } from './BranchRow';
+import { ErrorCard } from './ErrorCard';
+import { EvidenceIntro } from './EvidenceIntro';
+import type { ReplayedPayload } from './findReplayedPayload';
+import { FingerprintSection } from './FingerprintSection';
+import { listEvidenceItems, type ErrorItem, type EvidenceItem } from './listEvidenceItems';
+import { QueryErrorBanner } from './QueryErrorBanner';
+import { useShowReplayedText } from './useShowReplayedText';
+import { useShowRunSchema } from './useShowRunSchema';
+
+type ErrorListProps = {
+  payload: ReplayedPayload;
+  evidence: Evidence;
+  onDraftPatch(error: EvidenceError): void;
+};
+
+export function ErrorList({ payload, evidence, onDraftPatch }: ErrorListProps): ReactElement {
+  const { run, reference, status } = payload;
+  const { errors } = evidence;
+  const showReplayedText = useShowReplayedText(payload);
+  const showRunSchema = useShowRunSchema(run);
+  const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
+  const details = useQuery(readErrorDetails, errors.length > 0 ? reference : null);
+  const branches = useQuery(
+    readOtherBranches,
+    expandedIndex === null ? null : { reference, error: errors[expandedIndex] },
+  );
+  const loadedBranches = branches.status === 'ready' ? branches.value : null;
+  const expansion =
+    expandedIndex === null ? null : { errorIndex: expandedIndex, branches: loadedBranches };
+
+  function renderError({ errorIndex, isFirst, isMarkedNew }: ErrorItem): ReactElement {
+    const error = errors[errorIndex];
+    const style = !isFirst && styles.followingCard;
+    const showSchema = (): void => showRunSchema(error.side, error.schemaPointer);
+    if (run.unsupported[error.side].length > 0) {
+      // The side fails closed, so the payload is not at fault.
+      return <SchemaErrorCard error={error} onShowSchema={showSchema} style={style} />;
+    }
+    // The button below the list already drafts a patch for a single error.
+    const hasSiblings = errors.some(other => other !== error && other.side === error.side);
+    const isExpanded = errorIndex === expandedIndex;
+    return (
+      <ErrorCard
+        error={error}
+        isMarkedNew={isMarkedNew}
+        details={details.status === 'ready' ? details.value[errorIndex] : null}
+        isExpanded={isExpanded}
+        onToggleBranches={() => setExpandedIndex(isExpanded ? null : errorIndex)}
+        onShowPayload={() => showReplayedText({ pointer: error.instancePointer })}
+        onShowSchema={showSchema}
+        onDraftPatch={hasSiblings && status !== 'deleted' ? () => onDraftPatch(error) : undefined}
+        style={style}
+      />
+    );
+  }
+
+  function renderItem({ item }: { item: EvidenceItem }): ReactElement {
+    switch (item.kind) {
+      case 'heading':
+        return <SectionHeading title={item.title} />;
+      case 'noErrors':
+        return (
+          <Card>
+            <ListRow icon="check-circle" iconColor="stable" title="No errors" titleVariant="body" />
+          </Card>
+        );
+      case 'error':
+        return renderError(item);
+      case 'branchStatus':
+        return branches.status === 'error' ? (
+          <QueryErrorBanner title="The other branches could not be checked." query={branches} />
+        ) : (
+          <LoadingState label="Checking the other branches" />
+        );
+      case 'branch':
+        return (
+          <BranchRow
+            branch={item.branch}
+            isFirst={item.isFirst}
+            isLast={item.isLast}
+            onPress={() => showRunSchema(item.side, item.branch.schemaPointer)}
+          />
+        );
+      case 'omitted':
+        return (
+          <Text variant="caption" color="textSecondary" style={styles.omitted}>
+            {item.message}
+          </Text>
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      data={listEvidenceItems(evidence, run, expansion)}
+      keyExtractor={item => item.key}
+      getItemType={item => item.kind}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        <>
+          <EvidenceIntro payload={payload} />
+          <QueryErrorBanner title="The source lines could not be loaded." query={details} />
+        </>
+      }
+      ListFooterComponent={<FingerprintSection payload={payload} />}
+      contentContainerStyle={PAGE_CONTENT_STYLE}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  followingCard: { marginTop: spacing.md },
+  omitted: { paddingHorizontal: spacing.xs, paddingTop: spacing.md },
+});

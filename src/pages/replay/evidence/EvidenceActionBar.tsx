@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../Components/controls/Button';
+import { ButtonRow } from '../../../Components/controls/ButtonRow';
+import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
+import type { EvidenceError } from '../../../engine/replay/types';
+import type { ReplayResult } from '../../../models/replay';
+import { useAppDispatch } from '../../../store/hooks';
+import { pushDetail } from '../../../store/navigation/navigationSlice';
+import { useLayout } from '../../../theme/useLayout';
+
+/** In a narrow window, the two buttons share a row only without their icons. */
+const MIN_BUTTON_WIDTHS = { withIcon: 156, withoutIcon: 132 };
+
+type EvidenceActionBarProps = {
+  result: ReplayResult;
+  patchableError: EvidenceError | undefined;
+  onDraftPatch(error: EvidenceError): void;
+};
+
+/** The primary button, if there is one, makes the payload pass the candidate. */
+export function EvidenceActionBar({
+  result: { payloadId, verdict },
+  patchableError,
+  onDraftPatch,
+}: EvidenceActionBarProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const hasIcons = !useLayout().isNarrow;
+  return (
+    <BottomActionBar>
+      <ButtonRow minButtonWidth={MIN_BUTTON_WIDTHS[hasIcons ? 'withIcon' : 'withoutIcon']}>
+        <Button
+          variant={verdict === 'parse_error' ? 'primary' : 'secondary'}
+          icon={hasIcons ? 'pencil-outline' : undefined}
+          label="Edit payload"
+          onPress={() => dispatch(pushDetail({ kind: 'payloadEditor', payloadId }))}
+        />
+        {patchableError && (
+          <Button
+            variant={patchableError.side === 'candidate' ? 'primary' : 'secondary'}
+            icon={hasIcons ? 'auto-fix' : undefined}
+            label="Draft a patch"
+            onPress={() => onDraftPatch(patchableError)}
+          />
+        )}
+      </ButtonRow>
+    </BottomActionBar>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReplayResult, ReplayRun } from '../../../models/replay';
+import type { Workspace } from '../../../models/workspace';
+import type { ResultReference } from '../../../store/evidence/evidenceQueries';
+
+export type ReplayedPayload = {
+  run: ReplayRun;
+  result: ReplayResult;
+  reference: ResultReference;
+  /** What has happened to the payload since the run. */
+  status: 'unchanged' | 'edited' | 'deleted';
+};
+
+function getStatus({ payloads }: Workspace, result: ReplayResult): ReplayedPayload['status'] {
+  const payload = payloads.find(({ id }) => id === result.payloadId);
+  if (payload === undefined) {
+    return 'deleted';
+  }
+  return payload.sha256 === result.payloadSha ? 'unchanged' : 'edited';
+}
+
+export function findReplayedPayload(
+  workspace: Workspace,
+  payloadId: string,
+): ReplayedPayload | null {
+  const { project, replay } = workspace;
+  const result = replay?.results.find(candidate => candidate.payloadId === payloadId);
+  if (replay === null || result === undefined) {
+    return null;
+  }
+  const { run } = replay;
+  const reference = {
+    projectId: project.id,
+    runId: run.id,
+    baselineSha: run.baselineSha,
+    candidateSha: run.candidateSha,
+    schemaOptions: run.schemaOptions,
+    payloadId,
+    payloadSha: result.payloadSha,
+  };
+  return { run, result, reference, status: getStatus(workspace, result) };
+}

@@ -1,0 +1,32 @@
+import { getPayloadDraftKey } from '../../../models/draft';
+import { selectHasDraft } from '../../../store/drafts/draftsSlice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { pushDetail } from '../../../store/navigation/navigationSlice';
+import type { RevealTarget } from '../../../store/navigation/types';
+import type { ReplayedPayload } from './findReplayedPayload';
+
+/** Opens the payload's editor if it shows the replayed text, and otherwise that text read-only. */
+export function useShowReplayedText({
+  result,
+  reference: { projectId },
+  status,
+}: ReplayedPayload): (reveal?: RevealTarget) => void {
+  const dispatch = useAppDispatch();
+  const draftKey = getPayloadDraftKey(result.payloadId);
+  const hasDraft = useAppSelector(state => selectHasDraft(state, { projectId, draftKey }));
+  return reveal => {
+    if (status === 'unchanged' && !hasDraft) {
+      dispatch(pushDetail({ kind: 'payloadEditor', payloadId: result.payloadId, reveal }));
+      return;
+    }
+    dispatch(
+      pushDetail({
+        kind: 'document',
+        title: result.fileName,
+        subtitle: 'As it was replayed',
+        source: { sha256: result.payloadSha },
+        reveal,
+      }),
+    );
+  };
+}

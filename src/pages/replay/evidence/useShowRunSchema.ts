@@ -1,0 +1,28 @@
+import type { SchemaSide } from '../../../engine/schema/types';
+import { SIDE_LABELS } from '../../../models/labels';
+import type { ReplayRun } from '../../../models/replay';
+import { useAppDispatch } from '../../../store/hooks';
+import { pushDetail, showSchema } from '../../../store/navigation/navigationSlice';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+
+/** Opens Schema Bay at `pointer`, or the replayed text when that side has changed since `run`. */
+export function useShowRunSchema(run: ReplayRun): (side: SchemaSide, pointer: string) => void {
+  const dispatch = useAppDispatch();
+  const { schemas } = useWorkspace();
+  return (side, pointer) => {
+    const sha256 = side === 'baseline' ? run.baselineSha : run.candidateSha;
+    if (sha256 === schemas[side].sha256) {
+      dispatch(showSchema({ side, pointer }));
+      return;
+    }
+    dispatch(
+      pushDetail({
+        kind: 'document',
+        title: SIDE_LABELS[side],
+        subtitle: 'As it was replayed',
+        source: { sha256 },
+        reveal: { pointer },
+      }),
+    );
+  };
+}

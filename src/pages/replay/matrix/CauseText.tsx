@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatPointer } from '../../../Components/formatters/formatPointer';
+import { Text } from '../../../Components/primitives/Text';
+import type { Cause } from '../../../engine/causes/types';
+
+const MAX_MESSAGE_LINE_COUNT = 2;
+
+export function CauseText({ cause }: { cause: Cause }): ReactElement {
+  return (
+    <View style={styles.texts}>
+      <Text variant="code" truncate="middle">
+        {formatPointer(cause.instancePattern)}
+      </Text>
+      <Text variant="caption" color="textSecondary" numberOfLines={MAX_MESSAGE_LINE_COUNT}>
+        {cause.message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { flex: 1 } });

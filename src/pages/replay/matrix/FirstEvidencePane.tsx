@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { showDetail } from '../../../store/navigation/navigationSlice';
+import { selectFilteredResults } from '../../../store/replay/replaySelectors';
+import { EvidencePane } from '../evidence/EvidencePane';
+
+/** It is shown without navigating, so that Back and rotation behave as if nothing were open. */
+export function FirstEvidencePane(): ReactElement {
+  const dispatch = useAppDispatch();
+  const payloadId = useAppSelector(state => selectFilteredResults(state).at(0)?.payloadId);
+  return (
+    <>
+      {payloadId !== undefined && (
+        <EvidencePane
+          payloadId={payloadId}
+          onShowPayload={id => dispatch(showDetail({ kind: 'evidence', payloadId: id }))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { DeferredMount } from '../../../Components/layout/DeferredMount';
+import { useAppSelector } from '../../../store/hooks';
+import { selectFilteredResults } from '../../../store/replay/replaySelectors';
+import { useLayout } from '../../../theme/useLayout';
+import { SectionFrame } from '../../shared/frames/SectionFrame';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { FirstEvidencePane } from './FirstEvidencePane';
+import { ImpactMatrix } from './ImpactMatrix';
+import { NoResultsState } from './NoResultsState';
+import { ReplayBanners } from './ReplayBanners';
+import { ReplayOverview } from './ReplayOverview';
+import { VerdictFilterChips } from './VerdictFilterChips';
+
+export function ReplayPage(): ReactElement {
+  const { isSplit } = useLayout();
+  const { payloads, replay } = useWorkspace();
+  const hasMatches = useAppSelector(state => selectFilteredResults(state).length > 0);
+
+  if (payloads.length === 0 || replay === null || replay.results.length === 0) {
+    return (
+      <SectionFrame title="Replay">
+        <NoResultsState />
+      </SectionFrame>
+    );
+  }
+
+  const chips = <VerdictFilterChips replay={replay} />;
+  const top = (
+    <>
+      <ReplayBanners />
+      {chips}
+    </>
+  );
+  const header = (
+    <>
+      {!isSplit && <ReplayBanners />}
+      <ReplayOverview replay={replay} />
+      {!isSplit && chips}
+    </>
+  );
+  return (
+    <SectionFrame title="Replay" top={isSplit && top} aside={hasMatches && <FirstEvidencePane />}>
+      <DeferredMount>
+        <ImpactMatrix allResults={replay.results} header={header} />
+      </DeferredMount>
+    </SectionFrame>
+  );
+}

@@ -1,0 +1,42 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type RefObject } from 'react';
+import type { ReplayResult } from '../../../models/replay';
+import { useAppSelector } from '../../../store/hooks';
+import { selectReplayFilter } from '../../../store/replay/replaySlice';
+import { useLayout } from '../../../theme/useLayout';
+import { useReplay } from '../../shared/replay/useReplay';
+
+/** Keeps in view what changed: the progress, a new filter, or the row that Evidence moved to. */
+export function useMatrixScrolling(
+  openIndex: number,
+): RefObject<FlashListRef<ReplayResult> | null> {
+  const listRef = useRef<FlashListRef<ReplayResult>>(null);
+  const { isReplaying } = useReplay();
+  const filter = useAppSelector(selectReplayFilter);
+  const { isSplit } = useLayout();
+  // In a single pane the chips scroll with the list, and must stay under the user's finger.
+  const scrollResetFilter = isSplit || filter.kind === 'payloads' ? filter : null;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetFilter]);
+
+  useEffect(() => {
+    if (isReplaying) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [isReplaying]);
+
+  useEffect(() => {
+    const list = listRef.current;
+    if (list === null || openIndex === -1) {
+      return;
+    }
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    if (openIndex < startIndex || openIndex > endIndex) {
+      list.scrollToIndex({ index: openIndex, viewPosition: 0.5, animated: false });
+    }
+  }, [openIndex]);
+
+  return listRef;
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { ErrorState } from '../../Components/feedback/ErrorState';
+import { JsonEditor } from '../../Components/JsonEditor/JsonEditor';
+import { formatQuantity } from '../../models/formatCount';
+import { useAppSelector } from '../../store/hooks';
+import { previewReport, type ReportPreview as Preview } from '../../store/reports/previewReport';
+import { selectEditorFontSize } from '../../store/settings/settingsSlice';
+import { describeFailure } from '../shared/actions/describeFailure';
+import { useQuery } from '../shared/queries/useQuery';
+import { useWorkspace } from '../shared/queries/useWorkspace';
+import { useReportRequest } from './useReportRequest';
+
+function describePreview({ resultCount, isTruncated }: Preview): string {
+  const count = formatQuantity(resultCount, 'payload');
+  return isTruncated ? `Start of the report · exports ${count}` : `Whole report · ${count}`;
+}
+
+export function ReportPreview(): ReactElement {
+  const { project, replay } = useWorkspace();
+  const request = useReportRequest();
+  const fontSize = useAppSelector(selectEditorFontSize);
+  const query = useQuery(previewReport, request, `${replay?.run.id} ${project.replayStale}`);
+
+  if (query.status === 'error') {
+    return (
+      <ErrorState
+        title="The preview could not be created"
+        message={describeFailure(query.failure)}
+        onRetry={query.retry}
+      />
+    );
+  }
+  // The editor stays mounted while a preview loads, because starting its WebView takes longer.
+  const preview = query.status === 'ready' ? query.value : null;
+  // The editor would mark the end of truncated JSON as a syntax error.
+  const isJsonDocument = request.format === 'json' && preview?.isTruncated === false;
+  return (
+    <JsonEditor
+      accessibilityLabel="Report preview"
+      text={preview?.text ?? ''}
+      syntax={isJsonDocument ? 'json' : 'plain'}
+      fontSize={fontSize}
+      statusContent={preview ? describePreview(preview) : 'Preparing the preview…'}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../Components/layout/Card';
+import { ChoiceRow } from '../../Components/layout/ChoiceRow';
+import { Text } from '../../Components/primitives/Text';
+import { formatCount } from '../../models/formatCount';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectReplayFilter } from '../../store/replay/replaySlice';
+import { setReportScope } from '../../store/reports/reportsSlice';
+import { useWorkspace } from '../shared/queries/useWorkspace';
+import { listScopeOptions } from './listScopeOptions';
+import { useReportRequest } from './useReportRequest';
+
+export function ScopeChoices({ onChosen }: { onChosen?(): void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const results = useWorkspace().replay?.results ?? [];
+  const replayFilter = useAppSelector(selectReplayFilter);
+  const options = listScopeOptions(results, useReportRequest().filter, replayFilter);
+  return (
+    <Card>
+      {options.map(({ filter, label, resultCount, isSelected, isCurrentFilter }, index) => (
+        <ChoiceRow
+          key={index}
+          role="radio"
+          title={label}
+          subtitle={isCurrentFilter ? 'The current filter in Replay' : undefined}
+          trailing={
+            <Text variant="caption" color="textSecondary" hasTabularFigures>
+              {formatCount(resultCount)}
+            </Text>
+          }
+          isChecked={isSelected}
+          onPress={() => {
+            dispatch(setReportScope(filter));
+            onChosen?.();
+          }}
+        />
+      ))}
+    </Card>
+  );
+}

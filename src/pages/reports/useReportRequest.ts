@@ -1,0 +1,14 @@
+import { useAppSelector } from '../../store/hooks';
+import { selectReplayFilter } from '../../store/replay/replaySlice';
+import type { ReportRequest } from '../../store/reports/readReport';
+import { selectReportFormat, selectReportScopeOverride } from '../../store/reports/reportsSlice';
+import { useWorkspace } from '../shared/queries/useWorkspace';
+
+/** The report that the current choices describe. */
+export function useReportRequest(): ReportRequest {
+  return {
+    projectId: useWorkspace().project.id,
+    format: useAppSelector(selectReportFormat),
+    filter: useAppSelector(state => selectReportScopeOverride(state) ?? selectReplayFilter(state)),
+  };
+}

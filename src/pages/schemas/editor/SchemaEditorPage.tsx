@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../../Components/controls/Button';
+import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
+import { SCHEMA_SIDES } from '../../../models/schema';
+import { useAppSelector } from '../../../store/hooks';
+import { selectSchemaSide } from '../../../store/navigation/navigationSlice';
+import { PAGE_PADDING, spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
+import { SectionFrame } from '../../shared/frames/SectionFrame';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { StaleBanner } from '../../shared/replay/StaleBanner';
+import { CompilationCard } from './CompilationCard';
+import { SchemaAside } from './SchemaAside';
+import { SchemaSideEditor } from './SchemaSideEditor';
+import { SchemaStatusButton } from './SchemaStatusButton';
+import { SchemaTabs } from './SchemaTabs';
+import { StartButtons } from './StartButtons';
+import { useSchemaActions } from './useSchemaActions';
+import { useSideState, type SideStates } from './useSideState';
+
+/** A lower window omits the stale banner and the profile offer, to leave the height to the editor. */
+const MIN_TALL_HEIGHT = 700;
+
+function describeUnsavedSides(
+  sides: SideStates,
+  isVisibleSideUnsaved: boolean,
+): string | undefined {
+  const unsavedSide = SCHEMA_SIDES.find(side => sides[side].isUnsaved);
+  return isVisibleSideUnsaved ? 'unsaved changes' : unsavedSide && `unsaved ${unsavedSide}`;
+}
+
+export function SchemaEditorPage(): ReactElement {
+  const { project, replay } = useWorkspace();
+  const { isCompact, isShort, isSplit, hasLargeText } = useLayout();
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const sides = { baseline: useSideState('baseline'), candidate: useSideState('candidate') };
+  const current = sides[useAppSelector(selectSchemaSide)];
+  const actions = useSchemaActions(sides, current.side);
+
+  const isTall = height >= MIN_TALL_HEIGHT * fontScale;
+  const hasBanner = isTall && !isKeyboardVisible;
+  const isStale = project.replayStale && replay !== null;
+  const subtitle =
+    describeUnsavedSides(sides, current.isUnsaved) ?? (isStale && !hasBanner ? 'stale' : undefined);
+  const hasFooter = !isSplit && !isShort && !isKeyboardVisible;
+
+  return (
+    <SectionFrame
+      title="Schema Bay"
+      subtitle={isCompact || !isTall ? subtitle : undefined}
+      primaryButton={
+        current.isUnsaved && <Button size="small" label="Save" onPress={actions.saveDraft} />
+      }
+      menuItems={actions.menuItems}
+      top={hasBanner && <StaleBanner />}
+      aside={<SchemaAside sideState={current} actions={actions} />}
+      asideWidth="narrow"
+    >
+      {!(isShort && isKeyboardVisible) && (
+        <View style={[styles.tabRow, !isShort && styles.spacedTabRow]}>
+          <SchemaTabs sides={sides} selectedSide={current.side} />
+          {isShort && !isSplit && <SchemaStatusButton sideState={current} placement="inline" />}
+        </View>
+      )}
+      <View style={[styles.body, !isCompact && styles.paddedBody]}>
+        {SCHEMA_SIDES.map(side => (
+          <SchemaSideEditor key={side} sideState={sides[side]} isVisible={side === current.side} />
+        ))}
+        {hasFooter &&
+          (current.isPristine && !hasLargeText ? (
+            <CompilationCard sideState={current} style={isCompact && styles.edgeToEdge}>
+              <StartButtons side={current.side} actions={actions} />
+            </CompilationCard>
+          ) : (
+            <SchemaStatusButton
+              sideState={current}
+              placement={isCompact ? 'edge' : 'card'}
+              hasOffer={isTall && !current.isUnsaved}
+            />
+          ))}
+      </View>
+      {actions.dialog}
+    </SectionFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: PAGE_PADDING,
+  },
+  spacedTabRow: { paddingBottom: spacing.sm },
+  body: { flex: 1 },
+  edgeToEdge: { borderRadius: 0, borderWidth: 0, borderTopWidth: 1 },
+  paddedBody: { gap: spacing.md, paddingHorizontal: PAGE_PADDING, paddingBottom: spacing.md },
+});

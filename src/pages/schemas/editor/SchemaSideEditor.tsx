@@ -1,0 +1,108 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { ErrorState } from '../../../Components/feedback/ErrorState';
+import { LoadingState } from '../../../Components/feedback/LoadingState';
+import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
+import { JsonEditor, type RevealRequest } from '../../../Components/JsonEditor/JsonEditor';
+import { SIDE_LABELS } from '../../../models/labels';
+import { readContentText } from '../../../store/content/readContentText';
+import { useAppSelector } from '../../../store/hooks';
+import { selectSchemaReveal } from '../../../store/navigation/navigationSlice';
+import { selectEditorFontSize } from '../../../store/settings/settingsSlice';
+import { useLayout } from '../../../theme/useLayout';
+import { describeFailure } from '../../shared/actions/describeFailure';
+import { useDraft } from '../../shared/drafts/useDraft';
+import { useQuery } from '../../shared/queries/useQuery';
+import type { SideState } from './useSideState';
+
+type SchemaSideEditorProps = { sideState: SideState; isVisible: boolean };
+
+/** The editor sends its pointers with each render and locates them after each edit. */
+const MAX_MARKED_LINES = 200;
+
+/** Numbers the store's requests, because the editor compares them by value. */
+function useRevealRequest(): RevealRequest | null {
+  const reveal = useAppSelector(selectSchemaReveal);
+  const [latest, setLatest] = useState({ reveal, requestId: 0 });
+  if (latest.reveal !== reveal) {
+    setLatest({ reveal, requestId: latest.requestId + 1 });
+  }
+  return latest.reveal && { ...latest.reveal, requestId: latest.requestId };
+}
+
+/** The editor starts when its side is first shown. It then stays, with its cursor and undo history. */
+export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps): ReactElement {
+  const { side, sha256, compilation } = sideState;
+  const { isCompact } = useLayout();
+  const fontSize = useAppSelector(selectEditorFontSize);
+  const revealRequest = useRevealRequest();
+  const savedText = useQuery(readContentText, { sha256 });
+  const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
+  if (isVisible && !hasBeenVisible) {
+    setHasBeenVisible(true);
+  }
+
+  // After a save the draft is gone before the new content is read. The editor keeps its text.
+  const [shownText, setShownText] = useState<string | null>(null);
+  const baseText = savedText.status === 'ready' ? savedText.value : shownText;
+  const { text, isUnsaved, setText } = useDraft(`schema:${side}`, baseText ?? '');
+  if (baseText !== null && text !== shownText) {
+    setShownText(text);
+  }
+
+  const status = compilation.status === 'ready' ? compilation.value : null;
+  const warningPointers = useMemo(
+    () =>
+      status === null || status.parseError !== null
+        ? []
+        : status.unsupported.slice(0, MAX_MARKED_LINES).map(({ pointer }) => pointer),
+    [status],
+  );
+
+  function renderContent(): ReactElement {
+    if (savedText.status === 'error') {
+      return (
+        <ErrorState
+          title={`The ${side} could not be loaded`}
+          message={describeFailure(savedText.failure)}
+          onRetry={savedText.retry}
+        />
+      );
+    }
+    if (baseText === null) {
+      return <LoadingState label={`Loading the ${side}`} />;
+    }
+    const savedLabel = isCompact ? 'Saved' : `${formatFingerprintPrefix(sha256)} · Saved`;
+    return (
+      <JsonEditor
+        accessibilityLabel={`${SIDE_LABELS[side]} schema`}
+        text={text}
+        // A read-only editor gives up the focus, so keystrokes cannot reach the hidden side.
+        onChangeText={isVisible ? setText : undefined}
+        fontSize={fontSize}
+        warningPointers={warningPointers}
+        revealRequest={isVisible ? revealRequest : null}
+        statusContent={isUnsaved ? 'Unsaved' : savedLabel}
+      />
+    );
+  }
+
+  return (
+    <View
+      aria-hidden={!isVisible}
+      collapsable={false}
+      style={isVisible ? styles.visible : styles.hidden}
+    >
+      {hasBeenVisible && renderContent()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  // iOS destroys the native views below `display: 'none'`, and with them the editor's page.
+  hidden:
+    Platform.OS === 'ios'
+      ? { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' }
+      : { display: 'none' },
+});

@@ -1,0 +1,114 @@
+import type { IconName } from '../../../Components/primitives/Icon';
+import type { Draft } from '../../../engine/schema/document/drafts';
+import type { SchemaSide } from '../../../engine/schema/types';
+import { formatCount } from '../../../models/formatCount';
+import type { SchemaStatusSummary } from '../../../store/schemas/readSchemaStatus';
+import type { Tone } from '../../../theme/tones';
+import { describeFailure } from '../../shared/actions/describeFailure';
+import type { SideState } from './useSideState';
+
+type CompilationDescription = {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  /** A few words that follow the title on one line. */
+  summary: string | null;
+  explanation: string;
+};
+
+const PURPOSES: Record<SchemaSide, string> = {
+  baseline: 'the schema that is in use today',
+  candidate: 'the schema that you plan to release',
+};
+
+function formatDraft(draft: Draft | null): string {
+  return (draft ?? '').replace(/^(draft-0)?/, 'Draft ');
+}
+
+/** For example "83" or "5,000+". */
+export function formatUnsupportedCount({ unsupported, isTruncated }: SchemaStatusSummary): string {
+  return `${formatCount(unsupported.length)}${isTruncated ? '+' : ''}`;
+}
+
+function describeStatus(status: SchemaStatusSummary): CompilationDescription {
+  const { parseError, unsupported, draft, hasUncheckedFormat } = status;
+  if (parseError !== null) {
+    const position = `line ${formatCount(parseError.line)}, column ${formatCount(parseError.column)}`;
+    return {
+      tone: 'danger',
+      icon: 'shield-alert-outline',
+      title: 'Fails closed',
+      summary: 'Not valid JSON',
+      explanation: `Every payload counts as invalid on this side until the JSON error at ${position} is fixed.`,
+    };
+  }
+  if (unsupported.length > 0) {
+    const [noun, verb] = unsupported.length === 1 ? ['keyword', 'is'] : ['keywords', 'are'];
+    return {
+      tone: 'warning',
+      icon: 'shield-alert-outline',
+      title: 'Fails closed',
+      summary: `${formatUnsupportedCount(status)} unsupported ${noun}`,
+      explanation: `Every payload counts as invalid on this side until the ${noun} below ${verb} removed or supported.`,
+    };
+  }
+  const draftLabel = formatDraft(draft);
+  return {
+    tone: 'success',
+    icon: 'check-circle',
+    title: 'Compiled',
+    summary: hasUncheckedFormat ? `${draftLabel} · format is not checked` : draftLabel,
+    explanation: hasUncheckedFormat
+      ? `${draftLabel}. “format” is not checked, so a malformed date or email still passes.`
+      : `${draftLabel}. Every keyword is supported.`,
+  };
+}
+
+function describeUnsavedSide({ compilation }: SideState): CompilationDescription {
+  const failsClosed = compilation.status === 'ready' && compilation.value.unsupported.length > 0;
+  return {
+    tone: 'neutral',
+    icon: 'pencil-outline',
+    title: 'Not compiled yet',
+    summary: 'Save to check',
+    explanation: `Save to check your changes. Until then, replays use the saved version${
+      failsClosed ? ', which fails closed' : ''
+    }.`,
+  };
+}
+
+export function describeCompilation(sideState: SideState): CompilationDescription {
+  const { side, isUnsaved, isPristine, compilation } = sideState;
+  if (isUnsaved) {
+    return describeUnsavedSide(sideState);
+  }
+  if (isPristine) {
+    return {
+      tone: 'accent',
+      icon: 'code-braces',
+      title: `No ${side} yet`,
+      summary: null,
+      explanation: `An empty schema accepts every payload. Paste ${PURPOSES[side]}, or import a JSON Schema or OpenAPI file.`,
+    };
+  }
+  switch (compilation.status) {
+    case 'ready':
+      return describeStatus(compilation.value);
+    case 'loading':
+      return {
+        tone: 'neutral',
+        icon: 'timer-sand',
+        title: 'Compiling…',
+        summary: null,
+        explanation: 'Checking every keyword.',
+      };
+    case 'error':
+      return {
+        tone: 'danger',
+        icon: 'alert-circle-outline',
+        title: 'Could not compile',
+        summary: null,
+        explanation: describeFailure(compilation.failure),
+      };
+  }
+}

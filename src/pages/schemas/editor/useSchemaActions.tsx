@@ -1,0 +1,159 @@
+import { useState, type ReactNode } from 'react';
+import type { MenuItem } from '../../../Components/dialogs/ActionMenu';
+import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
+import { showToast } from '../../../Components/feedback/Toast';
+import type { SchemaSide } from '../../../engine/schema/types';
+import { formatQuantity } from '../../../models/formatCount';
+import { discardDrafts } from '../../../store/drafts/discardDrafts';
+import { useAppDispatch } from '../../../store/hooks';
+import { setSchemaSide } from '../../../store/navigation/navigationSlice';
+import {
+  replaceCandidateWithBaseline,
+  saveSchemaDraft,
+  swapSchemasAndDrafts,
+} from '../../../store/schemas/editSchemas';
+import { inferBaseline } from '../../../store/schemas/inferBaseline';
+import { useRunAction } from '../../shared/actions/useRunAction';
+import { useDraftPrompt } from '../../shared/drafts/useDraftPrompt';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useSchemaImport } from '../import/useSchemaImport';
+import {
+  INFER_CONFIRMATION,
+  createCopyConfirmation,
+  createDiscardConfirmation,
+  type Confirmation,
+} from './confirmations';
+import { KeywordSettingsDialog } from './KeywordSettingsDialog';
+import type { SideStates } from './useSideState';
+
+export type SchemaActions = {
+  saveDraft(): void;
+  importFiles: MenuItem;
+  copyBaseline: MenuItem;
+  swapSides: MenuItem;
+  inferFromCorpus: MenuItem;
+  menuItems: MenuItem[];
+  dialog: ReactNode;
+};
+
+/** `side` is the visible side. */
+export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaActions {
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const { project, payloads } = useWorkspace();
+  const askAboutDrafts = useDraftPrompt();
+  const schemaImport = useSchemaImport();
+  const [confirmation, setConfirmation] = useState<(Confirmation & { onConfirm(): void }) | null>(
+    null,
+  );
+  const [areSettingsOpen, setAreSettingsOpen] = useState(false);
+  const { baseline, candidate } = sides;
+  const projectId = project.id;
+
+  async function runCopy(): Promise<void> {
+    if ((await runAction(replaceCandidateWithBaseline({ projectId }))).ok) {
+      dispatch(setSchemaSide('candidate'));
+      showToast('Copied the baseline to the candidate');
+    }
+  }
+
+  function confirmCopy(): void {
+    if (candidate.isPristine) {
+      runCopy();
+    } else {
+      setConfirmation({ ...createCopyConfirmation(candidate), onConfirm: runCopy });
+    }
+  }
+
+  async function runSwap(): Promise<void> {
+    if ((await runAction(swapSchemasAndDrafts({ projectId }))).ok) {
+      showToast('Swapped the baseline and the candidate');
+    }
+  }
+
+  async function runInference(): Promise<void> {
+    const result = await runAction(inferBaseline({ projectId }));
+    if (result.ok) {
+      dispatch(setSchemaSide('baseline'));
+      const source = formatQuantity(result.value.payloadCount, 'payload');
+      showToast(`Drafted a baseline from ${source}. Review it, then save.`);
+    }
+  }
+
+  function confirmInference(): void {
+    if (baseline.isUnsaved) {
+      setConfirmation({ ...INFER_CONFIRMATION, onConfirm: runInference });
+    } else {
+      runInference();
+    }
+  }
+
+  const importFiles: MenuItem = {
+    label: 'Import from file',
+    description: `JSON Schema, zip or OpenAPI, as the ${side}`,
+    icon: 'file-import-outline',
+    onPress: () => schemaImport.startImport({ projectId, side }),
+  };
+  const copyBaseline: MenuItem = {
+    label: 'Copy baseline to candidate',
+    icon: 'content-duplicate',
+    isDisabled: baseline.sha256 === candidate.sha256 && !baseline.isUnsaved && !candidate.isUnsaved,
+    onPress: () =>
+      askAboutDrafts({
+        actionName: 'Copying',
+        readsDocument: ({ draftKey }) => draftKey === 'schema:baseline',
+        runAction: confirmCopy,
+      }),
+  };
+  const swapSides: MenuItem = {
+    label: 'Swap',
+    icon: 'swap-horizontal',
+    isDisabled: baseline.isPristine && candidate.isPristine,
+    onPress: runSwap,
+  };
+  const inferFromCorpus: MenuItem = {
+    label: 'Infer baseline from corpus',
+    icon: 'auto-fix',
+    isDisabled: !payloads.some(({ inspection }) => inspection.parseError === null),
+    onPress: () =>
+      askAboutDrafts({
+        actionName: 'Inferring a schema',
+        readsDocument: ({ kind }) => kind === 'payload',
+        runAction: confirmInference,
+      }),
+  };
+  const openSettings: MenuItem = {
+    label: 'Keyword profile',
+    icon: 'tune-variant',
+    onPress: () => setAreSettingsOpen(true),
+  };
+  const discardDraft: MenuItem = {
+    label: 'Discard changes',
+    icon: 'restore',
+    isDestructive: true,
+    onPress: () =>
+      setConfirmation({
+        ...createDiscardConfirmation(side),
+        onConfirm: () => runAction(discardDrafts({ projectId, draftKeys: [`schema:${side}`] })),
+      }),
+  };
+  const menuItems = [importFiles, copyBaseline, swapSides, inferFromCorpus, openSettings];
+
+  return {
+    saveDraft: () => runAction(saveSchemaDraft({ projectId, side })),
+    importFiles,
+    copyBaseline,
+    swapSides,
+    inferFromCorpus,
+    menuItems: sides[side].isUnsaved ? [...menuItems, discardDraft] : menuItems,
+    dialog: (
+      <>
+        {schemaImport.dialog}
+        {confirmation && (
+          <ConfirmDialog {...confirmation} isDestructive onClose={() => setConfirmation(null)} />
+        )}
+        {areSettingsOpen && <KeywordSettingsDialog onClose={() => setAreSettingsOpen(false)} />}
+      </>
+    ),
+  };
+}

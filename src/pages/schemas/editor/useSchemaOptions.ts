@@ -1,0 +1,36 @@
+import { showToast } from '../../../Components/feedback/Toast';
+import { truncateMiddle } from '../../../Components/formatters/truncateMiddle';
+import type { KeywordProfile } from '../../../engine/schema/types';
+import type { ProjectSchemaOptions } from '../../../models/project';
+import { setAnnotationKeyword } from '../../../store/schemas/setAnnotationKeyword';
+import { updateSchemaOptions } from '../../../store/schemas/updateSchemaOptions';
+import { useRunAction } from '../../shared/actions/useRunAction';
+import { useWorkspace } from '../../shared/queries/useWorkspace';
+
+type SchemaOptionsEditor = ProjectSchemaOptions & {
+  setProfile(profile: KeywordProfile): void;
+  markKeyword(keyword: string): void;
+  unmarkKeyword(keyword: string): void;
+};
+
+const MAX_KEYWORD_LENGTH = 40;
+
+export function useSchemaOptions(): SchemaOptionsEditor {
+  const runAction = useRunAction();
+  const { id: projectId, schemaOptions } = useWorkspace().project;
+
+  async function markKeyword(keyword: string): Promise<void> {
+    if ((await runAction(setAnnotationKeyword({ projectId, keyword, isAnnotation: true }))).ok) {
+      const name = truncateMiddle(keyword, MAX_KEYWORD_LENGTH);
+      showToast(`“${name}” is now ignored. Undo this in Keyword profile.`);
+    }
+  }
+
+  return {
+    ...schemaOptions,
+    setProfile: profile => runAction(updateSchemaOptions({ projectId, profile })),
+    markKeyword,
+    unmarkKeyword: keyword =>
+      runAction(setAnnotationKeyword({ projectId, keyword, isAnnotation: false })),
+  };
+}

@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SearchField } from '../../../Components/controls/SearchField';
+import { EmptyState } from '../../../Components/feedback/EmptyState';
+import { CardSegment } from '../../../Components/layout/CardSegment';
+import { ChoiceRow } from '../../../Components/layout/ChoiceRow';
+import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
+import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import { Text } from '../../../Components/primitives/Text';
+import { formatCount } from '../../../models/formatCount';
+import type { PendingImport } from '../../../store/schemaImport/types';
+import { spacing } from '../../../theme/metrics';
+import { filterByName } from '../../shared/search/filterByName';
+
+type ImportChoiceListProps = {
+  choices: PendingImport;
+  selectedName: string | null;
+  onSelect(name: string): void;
+  header: ReactNode;
+};
+
+const MIN_SEARCHABLE_FILE_COUNT = 8;
+
+const LABELS = {
+  files: {
+    instruction: 'Choose the root schema. The files it refers to are bundled into it.',
+    search: 'Search files',
+    heading: 'Files',
+    noMatch: 'No file matches',
+  },
+  openApi: {
+    instruction: 'Choose a component. It is imported with the components it refers to.',
+    search: 'Search components',
+    heading: 'Components',
+    noMatch: 'No component matches',
+  },
+};
+
+export function ImportChoiceList({
+  choices: { kind, names },
+  selectedName,
+  onSelect,
+  header,
+}: ImportChoiceListProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const labels = LABELS[kind];
+  const matches = useMemo(() => filterByName(names, searchText, name => name), [names, searchText]);
+
+  return (
+    <FlashList
+      data={matches}
+      extraData={selectedName}
+      keyExtractor={name => name}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={PAGE_CONTENT_STYLE}
+      ListHeaderComponent={
+        <>
+          <View style={styles.header}>
+            <Text color="textSecondary">{labels.instruction}</Text>
+            {header}
+            {(kind === 'openApi' || names.length >= MIN_SEARCHABLE_FILE_COUNT) && (
+              <SearchField label={labels.search} value={searchText} onChangeText={setSearchText} />
+            )}
+          </View>
+          {matches.length > 0 && (
+            <SectionHeading title={`${labels.heading} · ${formatCount(matches.length)}`} />
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          isInline
+          icon="magnify"
+          tone="neutral"
+          title={labels.noMatch}
+          message="Try a shorter part of the name."
+        />
+      }
+      renderItem={({ item: name, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
+          <ChoiceRow
+            role="radio"
+            title={name}
+            isChecked={name === selectedName}
+            onPress={() => onSelect(name)}
+          />
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.md } });

@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Button } from '../../../Components/controls/Button';
+import type { MenuItem } from '../../../Components/dialogs/ActionMenu';
+import { MenuButton } from '../../../Components/dialogs/MenuButton';
+import { Header } from '../../../Components/layout/Header';
+import { useLayout } from '../../../theme/useLayout';
+import { useWorkspace } from '../queries/useWorkspace';
+import { ReplayButton } from './ReplayButton';
+import { useGoBack } from './useGoBack';
+
+const MIN_WIDTH_FOR_TOOLBAR_LABELS = 1100;
+const MAX_NAME_LENGTH_BEFORE_SUBTITLE = 12;
+
+export type SectionHeaderProps = {
+  title: string;
+  /** A short status in lower case. On a phone it follows the project's name, or replaces a long one. */
+  subtitle?: string;
+  /** A small Button that is shown in place of Replay. */
+  primaryButton?: ReactNode;
+  /** The page's own entries in the header's menu. */
+  menuItems?: MenuItem[];
+};
+
+function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function formatCompactSubtitle(
+  projectName: string,
+  status: string | undefined,
+  isNarrow: boolean,
+): string {
+  if (!status) {
+    return projectName;
+  }
+  const canShowBoth = !isNarrow && projectName.length <= MAX_NAME_LENGTH_BEFORE_SUBTITLE;
+  return canShowBoth ? `${projectName} · ${status}` : capitalizeFirstLetter(status);
+}
+
+export function SectionHeader({
+  title,
+  subtitle,
+  primaryButton,
+  menuItems = [],
+  toolbarItems,
+}: SectionHeaderProps & { toolbarItems: MenuItem[] }): ReactElement {
+  const closePage = useGoBack();
+  const { project } = useWorkspace();
+  const { isCompact, isNarrow } = useLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const lastButton = primaryButton || <ReplayButton />;
+
+  if (isCompact) {
+    const items = [...menuItems, ...toolbarItems].map((item, index) => ({
+      ...item,
+      startsGroup: index > 0 && index === menuItems.length,
+    }));
+    return (
+      <Header
+        title={title}
+        subtitle={formatCompactSubtitle(project.name, subtitle, isNarrow)}
+        onBack={closePage}
+        buttons={lastButton}
+        iconButtons={<MenuButton label="More actions" title={project.name} items={items} />}
+      />
+    );
+  }
+
+  const isLabelHidden = width < MIN_WIDTH_FOR_TOOLBAR_LABELS * fontScale;
+  return (
+    <Header
+      isLarge
+      title={title}
+      subtitle={subtitle && capitalizeFirstLetter(subtitle)}
+      buttons={
+        <>
+          {toolbarItems.map(item => (
+            <Button
+              key={item.label}
+              {...item}
+              size="small"
+              variant="secondary"
+              isLabelHidden={isLabelHidden}
+            />
+          ))}
+          {lastButton}
+        </>
+      }
+      iconButtons={
+        menuItems.length > 0 && <MenuButton label="More actions" title={title} items={menuItems} />
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../../Components/feedback/Banner';
+import { spacing } from '../../../theme/metrics';
+import { useWorkspace } from '../queries/useWorkspace';
+import { describeStaleness } from './describeStaleness';
+import { useReplay } from './useReplay';
+
+/** Renders nothing unless the latest replay is stale. It has its own margin below. */
+export function StaleBanner(): ReactElement | null {
+  const workspace = useWorkspace();
+  const { isReplaying, startReplay, stopReplay } = useReplay();
+  const message = useMemo(() => describeStaleness(workspace), [workspace]);
+  if (message === null) {
+    return null;
+  }
+  if (isReplaying) {
+    return (
+      <Banner
+        tone="accent"
+        icon="play-circle-outline"
+        title="Replaying…"
+        message="The results update when it finishes."
+        action={{ label: 'Cancel', onPress: stopReplay }}
+        style={styles.banner}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon="clock-alert-outline"
+      title="Results are stale."
+      message={message}
+      action={
+        workspace.payloads.length > 0 ? { label: 'Replay now', onPress: startReplay } : undefined
+      }
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.sm } });

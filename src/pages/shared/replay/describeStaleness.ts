@@ -1,0 +1,30 @@
+import { joinWithAnd } from '../../../Components/formatters/joinWithAnd';
+import type { Workspace } from '../../../models/workspace';
+
+/** Names the inputs that differ from those of the latest replay. Null when it is not stale. */
+export function describeStaleness(workspace: Workspace): string | null {
+  const { project, payloads, schemas, replay } = workspace;
+  if (replay === null || !project.replayStale) {
+    return null;
+  }
+  const { run, results } = replay;
+  if (run.findings.changeCounts === null) {
+    return 'An earlier version of Schemaproof ran the last replay.';
+  }
+  const replayedHashes = new Map(results.map(result => [result.payloadId, result.payloadSha]));
+  const hasChanged = {
+    baseline: schemas.baseline.sha256 !== run.baselineSha,
+    candidate: schemas.candidate.sha256 !== run.candidateSha,
+    corpus:
+      payloads.length !== results.length ||
+      payloads.some(payload => replayedHashes.get(payload.id) !== payload.sha256),
+    'keyword settings':
+      project.schemaOptions.profile !== run.schemaOptions.profile ||
+      JSON.stringify(project.schemaOptions.annotationKeywords) !==
+        JSON.stringify(run.schemaOptions.annotationKeywords),
+  };
+  const inputNames = Object.entries(hasChanged).flatMap(([name, isChanged]) =>
+    isChanged ? [name] : [],
+  );
+  return `The ${inputNames.length > 0 ? joinWithAnd(inputNames) : 'project'} changed since the last replay.`;
+}

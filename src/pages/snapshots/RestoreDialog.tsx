@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
+import { Banner } from '../../Components/feedback/Banner';
+import type { DraftKey } from '../../models/draft';
+import { formatQuantity } from '../../models/formatCount';
+import { SCHEMA_SIDES } from '../../models/schema';
+import type { Snapshot } from '../../models/snapshot';
+import { useAppSelector } from '../../store/hooks';
+import { BACKUP_LABEL } from '../../store/snapshots/restoreSnapshot';
+import { selectReplacedDraftKeys } from '../../store/snapshots/selectReplacedDraftKeys';
+import { useWorkspace } from '../shared/queries/useWorkspace';
+
+export type RestoreRequest = { snapshot: Snapshot; replaysAfterwards: boolean };
+
+type RestoreDialogProps = RestoreRequest & { onConfirm(): void; onClose(): void };
+
+/** For example "the candidate and 2 payloads". */
+function describeDrafts(draftKeys: DraftKey[]): string {
+  const sides = SCHEMA_SIDES.filter(side => draftKeys.includes(`schema:${side}`));
+  const payloadCount = draftKeys.length - sides.length;
+  return [
+    ...sides.map(side => `the ${side}`),
+    ...(payloadCount > 0 ? [formatQuantity(payloadCount, 'payload')] : []),
+  ].join(' and ');
+}
+
+export function RestoreDialog({
+  snapshot,
+  replaysAfterwards,
+  ...handlers
+}: RestoreDialogProps): ReactElement {
+  const { project, snapshots } = useWorkspace();
+  const draftKeys = useAppSelector(
+    state => selectReplacedDraftKeys(state, project.id),
+    shallowEqual,
+  );
+  const existingBackup = snapshots.find(({ equalsCurrentState }) => equalsCurrentState);
+  const backupMessage = existingBackup
+    ? `The current state is already kept as “${existingBackup.label}”.`
+    : `The current state is kept as a “${BACKUP_LABEL}” snapshot.`;
+  return (
+    <ConfirmDialog
+      title={`Restore “${snapshot.label}”?`}
+      message={`This replaces both schemas, the keyword profile and the corpus. ${backupMessage}`}
+      confirmLabel={replaysAfterwards ? 'Restore & replay' : 'Restore'}
+      isDestructive={draftKeys.length > 0}
+      {...handlers}
+    >
+      {draftKeys.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          title="Unsaved edits will be discarded."
+          message={`To keep your edits to ${describeDrafts(draftKeys)}, cancel and save them first.`}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { NameDialog } from '../../Components/dialogs/NameDialog';
+import { showToast } from '../../Components/feedback/Toast';
+import { createSnapshot } from '../../store/snapshots/createSnapshot';
+import type { PageAction } from '../shared/actions/PageAction';
+import { useSubmitName } from '../shared/actions/useSubmitName';
+import { useDraftPrompt } from '../shared/drafts/useDraftPrompt';
+import { useWorkspace } from '../shared/queries/useWorkspace';
+
+export function useCreateSnapshot(): PageAction {
+  const { project, snapshots } = useWorkspace();
+  const submitName = useSubmitName();
+  const askAboutDrafts = useDraftPrompt();
+  const [isOpen, setIsOpen] = useState(false);
+  return {
+    start: () => askAboutDrafts({ actionName: 'A snapshot', runAction: () => setIsOpen(true) }),
+    dialog: isOpen && (
+      <NameDialog
+        title="New snapshot"
+        message="Keeps both schemas and the corpus as they are saved now."
+        label="Label"
+        initialName={`Snapshot ${snapshots.length + 1}`}
+        submitLabel="Create"
+        onSubmit={label =>
+          submitName(createSnapshot({ projectId: project.id, label }), () =>
+            showToast('Snapshot created'),
+          )
+        }
+        onClose={() => setIsOpen(false)}
+      />
+    ),
+  };
+}

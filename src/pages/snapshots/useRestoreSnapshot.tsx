@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { showToast } from '../../Components/feedback/Toast';
+import { useAppDispatch } from '../../store/hooks';
+import { showLinkedSection } from '../../store/navigation/navigationSlice';
+import { restoreSnapshot } from '../../store/snapshots/restoreSnapshot';
+import { useRunAction } from '../shared/actions/useRunAction';
+import { useWorkspace } from '../shared/queries/useWorkspace';
+import { useReplay } from '../shared/replay/useReplay';
+import { RestoreDialog, type RestoreRequest } from './RestoreDialog';
+
+type RestoreAction = { start(request: RestoreRequest): void; dialog: ReactNode };
+
+export function useRestoreSnapshot(): RestoreAction {
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const { startReplay } = useReplay();
+  const projectId = useWorkspace().project.id;
+  const [request, setRequest] = useState<RestoreRequest | null>(null);
+
+  async function restoreAndReport({ snapshot, replaysAfterwards }: RestoreRequest): Promise<void> {
+    if (!(await runAction(restoreSnapshot({ projectId, snapshotId: snapshot.id }))).ok) {
+      return;
+    }
+    showToast(`Restored “${snapshot.label}”`);
+    if (replaysAfterwards) {
+      dispatch(showLinkedSection('replay'));
+      startReplay();
+    }
+  }
+
+  return {
+    start: setRequest,
+    dialog: request && (
+      <RestoreDialog
+        {...request}
+        onConfirm={() => restoreAndReport(request)}
+        onClose={() => setRequest(null)}
+      />
+    ),
+  };
+}

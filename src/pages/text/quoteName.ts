@@ -1,8 +1,0 @@
-import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
-
-const MAX_NAME_LENGTH = 60;
-
-/** A file name inside a sentence. */
-export function quoteName(name: string): string {
-  return `“${truncateMiddle(name, MAX_NAME_LENGTH)}”`;
-}

@@ -1,0 +1,42 @@
+import { useMemo, type ReactElement } from 'react';
+import type { Detail, DetailEntry } from '../../store/navigation/types';
+import { PayloadEditorPage } from '../corpus/editor/PayloadEditorPage';
+import { CaptureImportPage } from '../corpus/import/CaptureImportPage';
+import { CounterexamplePage } from '../diff/counterexample/CounterexamplePage';
+import { DocumentPage } from '../document/DocumentPage';
+import { DryRunPage } from '../patches/dryRun/DryRunPage';
+import { PatchRunPage } from '../patches/run/PatchRunPage';
+import { EvidencePage } from '../replay/evidence/EvidencePage';
+import { SchemaImportPage } from '../schemas/import/SchemaImportPage';
+import { DetailContext } from '../shared/frames/DetailContext';
+
+function renderDetail(detail: Detail): ReactElement {
+  switch (detail.kind) {
+    case 'payloadEditor':
+      return <PayloadEditorPage {...detail} />;
+    case 'evidence':
+      return <EvidencePage {...detail} />;
+    case 'dryRun':
+      return <DryRunPage />;
+    case 'patchRun':
+      return <PatchRunPage {...detail} />;
+    case 'counterexample':
+      return <CounterexamplePage {...detail} />;
+    case 'document':
+      return <DocumentPage {...detail} />;
+    case 'captureImport':
+      return <CaptureImportPage {...detail} />;
+    case 'schemaImport':
+      return <SchemaImportPage {...detail} />;
+  }
+}
+
+type DetailPageProps = { entry: DetailEntry; isFirstInPane?: boolean };
+
+export function DetailPage({ entry, isFirstInPane = false }: DetailPageProps): ReactElement {
+  const placement = useMemo(
+    () => ({ pageKey: entry.key, isFirstInPane }),
+    [entry.key, isFirstInPane],
+  );
+  return <DetailContext value={placement}>{renderDetail(entry.detail)}</DetailContext>;
+}

@@ -1,0 +1,30 @@
+import { showToast } from '../../Components/feedback/Toast';
+import { selectHasDraft } from '../../store/drafts/draftsSlice';
+import { useAppSelector } from '../../store/hooks';
+import { savePackage } from '../../store/packages/savePackage';
+import type { PageAction } from '../shared/actions/PageAction';
+import { useRunAction } from '../shared/actions/useRunAction';
+import { useDraftPrompt } from '../shared/drafts/useDraftPrompt';
+import { useWorkspace } from '../shared/queries/useWorkspace';
+
+export function useSavePackage(): PageAction {
+  const runAction = useRunAction();
+  const askAboutDrafts = useDraftPrompt();
+  const projectId = useWorkspace().project.id;
+  const hasPatchText = useAppSelector(state =>
+    selectHasDraft(state, { projectId, draftKey: 'patch' }),
+  );
+
+  async function saveAndReport(): Promise<void> {
+    const result = await runAction(savePackage({ projectId }));
+    if (result.ok) {
+      const note = hasPatchText ? ', without the text in Patch Lab’s editor' : '';
+      showToast(`Saved “${result.value.fileName}”${note}`);
+    }
+  }
+
+  return {
+    start: () => askAboutDrafts({ actionName: 'A package', runAction: saveAndReport }),
+    dialog: null,
+  };
+}
