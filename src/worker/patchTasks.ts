@@ -5,16 +5,16 @@ import {
   type ConditionalPatch,
 } from '../engine/draftPatch/parseConditionalPatch';
 import type { DraftResult, DraftSubject } from '../engine/draftPatch/types';
+import { listChangedLines, type ChangedLines } from '../engine/json/display/listChangedLines';
 import type { PayloadInspection } from '../engine/json/types';
 import { applyInversePatch } from '../engine/patch/applyInversePatch';
 import { applyParsedPatch } from '../engine/patch/applyParsedPatch';
 import { describeParseError } from '../engine/patch/describeParseError';
-import { hasWildcard } from '../engine/patch/expandWildcards';
-import { listChangedLines, type ChangedLines } from '../engine/patch/listChangedLines';
 import type { PatchFailure, PatchResult } from '../engine/patch/types';
 import type { Verdict } from '../engine/replay/types';
 import { loadSchema } from '../engine/schema/compileSchema';
 import type { Validator } from '../engine/schema/evaluation/createValidator';
+import { hasWildcard } from '../engine/wildcards/expandWildcards';
 import { mapUntilChunkIsFull } from '../models/chunks';
 import { decodeUtf8, encodeUtf8 } from '../models/utf8';
 import { createBoundedCache } from './createBoundedCache';

@@ -1,11 +1,11 @@
 import { applyOperation } from '../patch/applyOperation';
 import { applyParsedPatch } from '../patch/applyParsedPatch';
-import { expandWildcards } from '../patch/expandWildcards';
 import { formatOperation, formatPatch } from '../patch/formatPatch';
 import { convertToPatchFailure } from '../patch/OperationError';
 import { createDocument } from '../patch/sourceTree';
 import type { Operation, PatchResult } from '../patch/types';
 import type { Validator } from '../schema/evaluation/createValidator';
+import { expandWildcards } from '../wildcards/expandWildcards';
 import type { ConditionalPatch } from './parseConditionalPatch';
 import { selectFailingSteps } from './selectFailingSteps';
 

@@ -1,11 +1,11 @@
 import { parseJson } from '../json/parsing/parseJson';
-import { expandWildcards } from '../patch/expandWildcards';
 import { findChild, findParent } from '../patch/findTarget';
 import { OperationError } from '../patch/OperationError';
 import { getDocumentText, type SourceDocument } from '../patch/sourceTree';
 import type { Operation } from '../patch/types';
 import type { Validator } from '../schema/evaluation/createValidator';
 import type { ValidationError } from '../schema/evaluation/types';
+import { expandWildcards } from '../wildcards/expandWildcards';
 import { listMatchingErrors } from './listMatchingErrors';
 import { MISSING_MEMBER_KEYWORDS, reportsMissingMember } from './reportsMissingMember';
 import { getLastToken, getParentPointer } from './splitPointer';

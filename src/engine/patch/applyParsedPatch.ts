@@ -1,7 +1,7 @@
 import { BYTES_PER_MEGABYTE } from '../json/documentLimitLabel';
+import { expandWildcards, hasWildcard } from '../wildcards/expandWildcards';
 import { applyOperation } from './applyOperation';
 import { checkDocumentSize } from './checkLimits';
-import { expandWildcards, hasWildcard } from './expandWildcards';
 import { formatOperation, formatPatch } from './formatPatch';
 import { convertToPatchFailure, OperationError } from './OperationError';
 import { createDocument, getDocumentText } from './sourceTree';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { findLineChanges } from '../../../src/engine/patch/findLineChanges';
-import { listChangedLines } from '../../../src/engine/patch/listChangedLines';
+import { findLineChanges } from '../../../src/engine/json/display/findLineChanges';
+import { listChangedLines } from '../../../src/engine/json/display/listChangedLines';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 
 test('a changed line is shown with one line of context on each side', () => {

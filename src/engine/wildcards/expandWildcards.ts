@@ -1,7 +1,12 @@
+import { findChild } from '../patch/findTarget';
+import {
+  openContainer,
+  scanChildren,
+  type SourceDocument,
+  type SourceNode,
+} from '../patch/sourceTree';
+import type { Operation } from '../patch/types';
 import { formatPointer } from '../pointer/formatPointer';
-import { findChild } from './findTarget';
-import { openContainer, scanChildren, type SourceDocument, type SourceNode } from './sourceTree';
-import type { Operation } from './types';
 
 const WILDCARD = '*';
 

@@ -1,5 +1,5 @@
-import { chooseFirstColumn, clipLine } from '../json/display/clipLines';
-import type { ExcerptLine } from '../json/types';
+import type { ExcerptLine } from '../types';
+import { chooseFirstColumn, clipLine } from './clipLines';
 import { findLineChanges, type LineChange } from './findLineChanges';
 
 /**

@@ -1,5 +1,5 @@
 import { applyPatchWithProof } from '../../support/applyPatchWithProof';
-import { applyValidPatch, parseValidPatch } from './validPatches';
+import { applyValidPatch, parseValidPatch } from '../patch/validPatches';
 
 function applyWithWildcards(documentText: string, operations: object[]) {
   return applyPatchWithProof(documentText, parseValidPatch(operations), { expandsWildcards: true });
