@@ -1,6 +1,6 @@
-import { readToken } from '../engine/json/display/tokenizeLine';
+import { readToken, type SourceToken } from '../engine/json/display/tokenizeLine';
 import { skipString, skipWhitespace } from '../engine/json/parsing/scanner';
-import type { SourceRange, SourceToken } from '../engine/json/types';
+import type { SourceRange } from '../engine/json/types';
 
 /** Longer than the numbers and literals of real documents. */
 const MAX_WORD_LENGTH = 256;

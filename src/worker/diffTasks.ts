@@ -5,7 +5,7 @@ import { formatDiffRow, type DiffRow } from '../engine/diff/formatDiffRow';
 import { listSeverities } from '../engine/diff/listSeverities';
 import type { SchemaDiff } from '../engine/diff/types';
 import { createImpactAnalyzer } from '../engine/impact/createImpactAnalyzer';
-import { parseInspectedPayload } from '../engine/json/parsing/parseInspectedPayload';
+import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
 import type { PayloadInspection } from '../engine/json/types';
 import { decodeUtf8 } from '../models/utf8';
 import type { EncodedSchemaPair } from './decodeSchemaPair';

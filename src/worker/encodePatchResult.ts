@@ -1,6 +1,6 @@
-import { BYTES_PER_MEGABYTE } from '../engine/json/documentLimitLabel';
 import { inspectPayload } from '../engine/json/parsing/inspectPayload';
 import type { PayloadInspection } from '../engine/json/types';
+import { BYTES_PER_MEGABYTE } from '../engine/limits';
 import type { PatchFailure, PatchResult } from '../engine/patch/types';
 import { encodeUtf8 } from '../models/utf8';
 import { clipForDisplay } from './summarizeOperations';

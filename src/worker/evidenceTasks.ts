@@ -1,6 +1,7 @@
+import type { ExcerptLine } from '../engine/json/display/clipLines';
 import { createExcerpt, createExcerpts } from '../engine/json/display/createExcerpt';
 import { inspectPayload } from '../engine/json/parsing/inspectPayload';
-import type { ExcerptLine, SourceRange } from '../engine/json/types';
+import type { SourceRange } from '../engine/json/types';
 import { locatePointers } from '../engine/pointer/locatePointer';
 import type { OtherBranch } from '../engine/replay/createReplayer';
 import type { EvidenceError } from '../engine/replay/types';

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
-import { tokenizeClippedLine } from '../../engine/json/display/tokenizeClippedLine';
-import type { TokenKind } from '../../engine/json/types';
+import { tokenizeClippedLine, type TokenKind } from '../../engine/json/display/tokenizeLine';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
 import { truncateMiddle } from '../formatters/truncateMiddle';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import type { ExcerptLine } from '../../engine/json/types';
+import type { ExcerptLine } from '../../engine/json/display/clipLines';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
 import { trimSharedIndentation } from '../formatters/trimSharedIndentation';

@@ -1,8 +1,7 @@
-import { type Layout, layOutJson } from '../json/display/layOutJson';
-import { BYTES_PER_MEGABYTE, DOCUMENT_LIMIT_LABEL } from '../json/documentLimitLabel';
+import { layOutJson, type Layout } from '../json/display/layOutJson';
 import { parseJson } from '../json/parsing/parseJson';
-import { MAX_DOCUMENT_BYTES } from '../limits';
-import { getUtf8Length } from '../text/getUtf8Length';
+import { BYTES_PER_MEGABYTE, DOCUMENT_LIMIT_LABEL, MAX_DOCUMENT_BYTES } from '../limits';
+import { getUtf8Length } from '../text/textLength';
 
 const INDENTED_LAYOUT: Layout = { lineStart: '\n', indentUnit: '  ', colon: ': ', comma: ',' };
 const COMPACT_LAYOUT: Layout = { lineStart: '', indentUnit: '', colon: ':', comma: ',' };

@@ -6,7 +6,7 @@ import { inspectPayload } from '../json/parsing/inspectPayload';
 import type { JsonValue } from '../json/types';
 import { stringifyJson } from '../json/values/stringifyJson';
 import { MAX_DOCUMENT_BYTES } from '../limits';
-import { getUtf8Length } from '../text/getUtf8Length';
+import { getUtf8Length } from '../text/textLength';
 import { countGoalLevels } from './attachSeed';
 import { findTargets, type Target } from './findTargets';
 import { BudgetExceededError, Search } from './instances/Search';

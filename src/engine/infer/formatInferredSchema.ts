@@ -1,8 +1,8 @@
 import type { JsonObject } from '../json/types';
 import { setMember } from '../json/values/setMember';
 import { MAX_DOCUMENT_BYTES } from '../limits';
-import { getUtf8Length } from '../text/getUtf8Length';
-import { type InferenceState, MAX_SHAPE_DEPTH } from './addPayloadsToInference';
+import { getUtf8Length } from '../text/textLength';
+import { MAX_SHAPE_DEPTH, type InferenceState } from './addPayloadsToInference';
 import type { Shape, ShapeType } from './shape';
 
 const METASCHEMA_URI = 'https://json-schema.org/draft/2020-12/schema';

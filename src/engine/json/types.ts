@@ -1,7 +1,6 @@
-import type { ExactNumber } from './numbers/ExactNumber';
+import type { JsonNumber } from './numbers/ExactNumber';
 
-/** A `number` stands for the decimal that `String` gives for it. Any other decimal is exact. */
-export type JsonNumber = number | ExactNumber;
+export type { JsonNumber };
 
 /** Test members with `Object.hasOwn` and write them with `setMember`. */
 export type JsonObject = { [key: string]: JsonValue };
@@ -26,23 +25,9 @@ export type PayloadInspection = {
   hasExactNumbers: boolean;
 };
 
-export type TokenKind = 'key' | 'string' | 'number' | 'literal' | 'punctuation' | 'invalid';
-
-export type SourceToken = SourceRange & { kind: TokenKind };
-
-/** One line of a short, clipped view of a document. */
-export type ExcerptLine = {
-  lineNumber: number;
-  text: string;
-  mark: 'none' | 'error' | 'removed' | 'added';
-};
-
 export type ParsedJson = { value: JsonValue; hasExactNumbers: boolean };
 
 export type ParseResult = ({ ok: true } & ParsedJson) | { ok: false; error: ParseError };
 
 /** `keyRange` includes the quotes. It is null for an array item and for the root. */
 export type SourceLocation = { valueRange: SourceRange; keyRange: SourceRange | null };
-
-/** A member or an item. `key` is unescaped, and null for an item. */
-export type SourceChild = SourceLocation & { key: string | null };

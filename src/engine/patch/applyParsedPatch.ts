@@ -1,4 +1,4 @@
-import { BYTES_PER_MEGABYTE } from '../json/documentLimitLabel';
+import { BYTES_PER_MEGABYTE } from '../limits';
 import { expandWildcards, hasWildcard } from '../wildcards/expandWildcards';
 import { applyOperation } from './applyOperation';
 import { checkDocumentSize } from './checkLimits';

@@ -1,7 +1,6 @@
-import { DOCUMENT_LIMIT_LABEL } from '../json/documentLimitLabel';
-import { measureDepth } from '../json/parsing/measureDepth';
-import { MAX_DOCUMENT_BYTES, MAX_NESTING_DEPTH } from '../limits';
-import { getUtf8Length, MAX_BYTES_PER_CODE_UNIT } from '../text/getUtf8Length';
+import { measureDepth } from '../json/parsing/scanner';
+import { DOCUMENT_LIMIT_LABEL, MAX_DOCUMENT_BYTES, MAX_NESTING_DEPTH } from '../limits';
+import { getUtf8Length, MAX_BYTES_PER_CODE_UNIT } from '../text/textLength';
 import { findNode } from './findTarget';
 import { OperationError } from './OperationError';
 import { getDocumentText, getNodeText, type SourceDocument } from './sourceTree';

@@ -1,7 +1,7 @@
 import { parseJson } from '../json/parsing/parseJson';
-import { quoteText } from '../json/parsing/syntaxErrors';
 import type { JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
+import { quoteText } from '../text/clipText';
 
 const WHITESPACE = /^[ \n\r\t]*$/;
 

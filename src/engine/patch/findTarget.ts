@@ -1,7 +1,6 @@
-import { quoteText } from '../json/parsing/syntaxErrors';
 import { parseArrayIndex } from '../pointer/parsePointer';
-import { describeLocation } from './describeLocation';
-import { OperationError } from './OperationError';
+import { quoteText } from '../text/clipText';
+import { describeLocation, OperationError } from './OperationError';
 import {
   findMember,
   openContainer,

@@ -1,4 +1,4 @@
-import { isAncestor } from '../pointer/isAncestor';
+import { isAncestor } from '../pointer/parsePointer';
 import { removeChild } from './editChildren';
 import { addValue, insertNode, removeValue, type ValueWriter } from './editValues';
 import {

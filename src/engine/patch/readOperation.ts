@@ -1,7 +1,6 @@
 import type { JsonObject, JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
-import { isAncestor } from '../pointer/isAncestor';
-import { parsePointer } from '../pointer/parsePointer';
+import { isAncestor, parsePointer } from '../pointer/parsePointer';
 import { findFormattingProblem } from './findFormattingProblem';
 import { MOVE_INTO_DESCENDANT_MESSAGE } from './moveValue';
 import type { Operation, SourceFormatting } from './types';

@@ -24,3 +24,11 @@ export function parsePointer(pointer: string): string[] | null {
 export function parseArrayIndex(token: string): number | null {
   return ARRAY_INDEX.test(token) ? Number(token) : null;
 }
+
+/** Returns true when `ancestorTokens` is a proper prefix of `tokens`. */
+export function isAncestor(ancestorTokens: string[], tokens: string[]): boolean {
+  return (
+    ancestorTokens.length < tokens.length &&
+    ancestorTokens.every((token, index) => token === tokens[index])
+  );
+}

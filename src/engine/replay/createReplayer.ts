@@ -1,4 +1,4 @@
-import { parseInspectedPayload } from '../json/parsing/parseInspectedPayload';
+import { parseInspectedPayload } from '../json/parsing/inspectPayload';
 import type { JsonValue, PayloadInspection } from '../json/types';
 import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
 import { isSameError } from '../schema/evaluation/isSameError';

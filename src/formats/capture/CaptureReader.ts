@@ -1,4 +1,4 @@
-import { getUtf8Length, MAX_BYTES_PER_CODE_UNIT } from '../../engine/text/getUtf8Length';
+import { getUtf8Length, MAX_BYTES_PER_CODE_UNIT } from '../../engine/text/textLength';
 import { MAX_CHUNK_BYTES, MAX_CHUNK_ITEMS } from '../../models/chunks';
 import { LIMITS } from '../../models/limits';
 import { encodeUtf8, tryDecodeUtf8 } from '../../models/utf8';

@@ -1,7 +1,13 @@
-import { isAlias, isScalar, isSeq } from 'yaml';
-import type { Alias, ParsedNode, Scalar, YAMLMap } from 'yaml';
-import { BYTES_PER_MEGABYTE } from '../../engine/json/documentLimitLabel';
-import { MAX_DOCUMENT_BYTES } from '../../engine/limits';
+import {
+  isAlias,
+  isScalar,
+  isSeq,
+  type Alias,
+  type ParsedNode,
+  type Scalar,
+  type YAMLMap,
+} from 'yaml';
+import { BYTES_PER_MEGABYTE, MAX_DOCUMENT_BYTES } from '../../engine/limits';
 import type { FormatError } from '../FormatError';
 import { createYamlError, parseYamlDocument } from './parseYamlDocument';
 

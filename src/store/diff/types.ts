@@ -1,6 +1,6 @@
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import type { DiffDirection, SchemaDiff } from '../../engine/diff/types';
-import type { ExcerptLine } from '../../engine/json/types';
+import type { ExcerptLine } from '../../engine/json/display/clipLines';
 import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaSide } from '../../engine/schema/types';
 

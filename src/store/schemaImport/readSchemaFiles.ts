@@ -1,4 +1,4 @@
-import { BYTES_PER_MEGABYTE } from '../../engine/json/documentLimitLabel';
+import { BYTES_PER_MEGABYTE } from '../../engine/limits';
 import type { NamedBytes } from '../../formats/zip/types';
 import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
@@ -8,7 +8,7 @@ import type { ThunkContext } from '../createThunkContext';
 import { pickLocalFiles } from '../files/incomingFiles';
 import { deleteLocalFiles, readLocalFile } from '../files/localFiles';
 import { readZipEntries } from '../files/readZipFile';
-import { type Job, runJob } from '../jobs/runJob';
+import { runJob, type Job } from '../jobs/runJob';
 import { listSchemaSources, type SchemaSource } from './listSchemaSources';
 import type { ImportOutcome, PendingImport } from './types';
 

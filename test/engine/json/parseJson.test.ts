@@ -1,6 +1,8 @@
 import { ExactNumber } from '../../../src/engine/json/numbers/ExactNumber';
-import { inspectPayload } from '../../../src/engine/json/parsing/inspectPayload';
-import { parseInspectedPayload } from '../../../src/engine/json/parsing/parseInspectedPayload';
+import {
+  inspectPayload,
+  parseInspectedPayload,
+} from '../../../src/engine/json/parsing/inspectPayload';
 import { parseJson } from '../../../src/engine/json/parsing/parseJson';
 import { parseValidJson } from '../../support/parseValidJson';
 

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { formatJson } from '../../../src/engine/json/display/formatJson';
-import { inspectPayload } from '../../../src/engine/json/parsing/inspectPayload';
-import { parseInspectedPayload } from '../../../src/engine/json/parsing/parseInspectedPayload';
+import {
+  inspectPayload,
+  parseInspectedPayload,
+} from '../../../src/engine/json/parsing/inspectPayload';
 import { parseJson } from '../../../src/engine/json/parsing/parseJson';
 import { parseWithScanner } from '../../../src/engine/json/parsing/parseWithScanner';
 import { stringifyJson } from '../../../src/engine/json/values/stringifyJson';

@@ -1,4 +1,4 @@
-import { tokenizeClippedLine } from '../../../src/engine/json/display/tokenizeClippedLine';
+import { tokenizeClippedLine } from '../../../src/engine/json/display/tokenizeLine';
 
 function listKinds(lineText: string) {
   return tokenizeClippedLine(lineText).map(token => token.kind);

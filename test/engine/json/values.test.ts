@@ -2,8 +2,7 @@ import { areValuesEqual } from '../../../src/engine/json/values/areValuesEqual';
 import { getCanonicalKey } from '../../../src/engine/json/values/getCanonicalKey';
 import { getJsonType } from '../../../src/engine/json/values/getJsonType';
 import { stringifyJson } from '../../../src/engine/json/values/stringifyJson';
-import { countCodePoints } from '../../../src/engine/text/countCodePoints';
-import { getUtf8Length } from '../../../src/engine/text/getUtf8Length';
+import { countCodePoints, getUtf8Length } from '../../../src/engine/text/textLength';
 import { parseValidJson } from '../../support/parseValidJson';
 
 describe.each([

@@ -2,6 +2,13 @@ import { alignToCodePoint, ELLIPSIS } from '../../text/clipText';
 import { skipWhitespace } from '../parsing/scanner';
 import type { SourceRange } from '../types';
 
+/** One line of a short, clipped view of a document. */
+export type ExcerptLine = {
+  lineNumber: number;
+  text: string;
+  mark: 'none' | 'error' | 'removed' | 'added';
+};
+
 const MAX_LINE_LENGTH = 120;
 /** A focus beyond this column would start outside a phone's 40 visible columns, or at their edge. */
 const MAX_FOCUS_COLUMN = 28;

@@ -1,6 +1,6 @@
 import { findLineIndex, getLineEnd, listLineStarts } from '../../text/lineIndex';
-import type { ExcerptLine, SourceRange } from '../types';
-import { chooseFirstColumn, clipLine } from './clipLines';
+import type { SourceRange } from '../types';
+import { chooseFirstColumn, clipLine, type ExcerptLine } from './clipLines';
 
 function createIndexedExcerpt(text: string, lineStarts: number[], offset: number): ExcerptLine[] {
   const markedIndex = findLineIndex(lineStarts, offset);

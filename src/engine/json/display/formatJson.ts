@@ -1,4 +1,4 @@
-import { DOCUMENT_LIMIT_LABEL } from '../documentLimitLabel';
+import { DOCUMENT_LIMIT_LABEL } from '../../limits';
 import { parseJson } from '../parsing/parseJson';
 import type { ParseError } from '../types';
 import { layOutJson } from './layOutJson';

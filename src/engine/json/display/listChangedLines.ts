@@ -1,5 +1,4 @@
-import type { ExcerptLine } from '../types';
-import { chooseFirstColumn, clipLine } from './clipLines';
+import { chooseFirstColumn, clipLine, type ExcerptLine } from './clipLines';
 import { findLineChanges, type LineChange } from './findLineChanges';
 
 /**

@@ -1,6 +1,10 @@
-import { getWordKind } from '../parsing/getWordKind';
-import { skipString, skipWhitespace, skipWord } from '../parsing/scanner';
-import type { SourceToken } from '../types';
+import { ELLIPSIS } from '../../text/clipText';
+import { getWordKind, skipString, skipWhitespace, skipWord } from '../parsing/scanner';
+import type { SourceRange } from '../types';
+
+export type TokenKind = 'key' | 'string' | 'number' | 'literal' | 'punctuation' | 'invalid';
+
+export type SourceToken = SourceRange & { kind: TokenKind };
 
 /** Reads the token at `startOffset`, which is not whitespace. Any text is accepted. */
 export function readToken(text: string, startOffset: number): SourceToken {
@@ -27,4 +31,13 @@ export function tokenizeLine(lineText: string): SourceToken[] {
     offset = skipWhitespace(lineText, token.endOffset);
   }
   return tokens;
+}
+
+/** The first quote is followed by what follows a string, so it closes one. */
+const STARTS_INSIDE_STRING = /^(?:[^"\\]|\\.)*"\s*(?:[,:}\]]|$)/;
+
+/** Like `tokenizeLine`, for a line whose leading ellipsis may have replaced an opening quote. */
+export function tokenizeClippedLine(lineText: string): SourceToken[] {
+  const lacksOpeningQuote = lineText.startsWith(ELLIPSIS) && STARTS_INSIDE_STRING.test(lineText);
+  return tokenizeLine(lacksOpeningQuote ? `"${lineText.slice(ELLIPSIS.length)}` : lineText);
 }

@@ -1,5 +1,8 @@
 import { parseDecimal, type Decimal } from './decimal';
 
+/** A `number` stands for the decimal that `String` gives for it. Any other decimal is exact. */
+export type JsonNumber = number | ExactNumber;
+
 /** A number that a double would round. It never equals a plain number. See `parseNumber`. */
 export class ExactNumber {
   /** The source text. */

@@ -1,6 +1,5 @@
-import type { JsonNumber } from '../types';
 import { compareDecimals, isDecimalMultiple, parseDecimal, type Decimal } from './decimal';
-import { ExactNumber } from './ExactNumber';
+import { ExactNumber, type JsonNumber } from './ExactNumber';
 
 /** Every decimal of up to 15 digits survives the round trip through a double. */
 const SAFE_MAGNITUDE = 1e15;

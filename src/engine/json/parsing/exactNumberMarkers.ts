@@ -4,7 +4,7 @@ import { ExactNumber } from '../numbers/ExactNumber';
 import { isSameDecimal } from '../numbers/numbers';
 import type { JsonObject, JsonValue } from '../types';
 import { setMember } from '../values/setMember';
-import { getWordKind } from './getWordKind';
+import { getWordKind } from './scanner';
 
 // A number that a double could round (16 digits or an exponent), or that is malformed in a way that
 // some versions of Hermes accept (`1.`, `-.5`, `-01`). It can also match inside a string.

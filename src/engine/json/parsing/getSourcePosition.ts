@@ -1,5 +1,5 @@
-import { countCodePoints } from '../../text/countCodePoints';
 import { listLineStarts } from '../../text/lineIndex';
+import { countCodePoints } from '../../text/textLength';
 import type { SourcePosition } from '../types';
 
 export function getSourcePosition(text: string, offset: number): SourcePosition {

@@ -1,9 +1,28 @@
-import type { PayloadInspection } from '../types';
+import type { JsonValue, PayloadInspection } from '../types';
+import { markExactNumbers } from './exactNumberMarkers';
 import { parseJson } from './parseJson';
+import { parseMarkedText } from './parseNatively';
 
 export function inspectPayload(text: string): PayloadInspection {
   const result = parseJson(text);
   return result.ok
     ? { parseError: null, hasExactNumbers: result.hasExactNumbers }
     : { parseError: result.error, hasExactNumbers: false };
+}
+
+/** `inspection` is the result of `inspectPayload(text)` and has no `parseError`. */
+export function parseInspectedPayload(text: string, inspection: PayloadInspection): JsonValue {
+  if (!inspection.hasExactNumbers) {
+    return JSON.parse(text);
+  }
+  // The text is known to be valid, so the other checks of `parseJson` are only a fallback.
+  const exactValue = parseMarkedText(markExactNumbers(text));
+  if (exactValue !== null) {
+    return exactValue;
+  }
+  const result = parseJson(text);
+  if (!result.ok) {
+    throw new Error(`inspection does not belong to text: ${result.error.message}`);
+  }
+  return result.value;
 }

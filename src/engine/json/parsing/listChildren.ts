@@ -1,5 +1,8 @@
-import type { SourceChild, SourceRange } from '../types';
+import type { SourceLocation, SourceRange } from '../types';
 import { scanChildStart, skipValue, skipWhitespace } from './scanner';
+
+/** A member or an item. `key` is unescaped, and null for an item. */
+export type SourceChild = SourceLocation & { key: string | null };
 
 /** Receives one member or item, and returns the offset at which its value ends. */
 export type ChildVisitor = (

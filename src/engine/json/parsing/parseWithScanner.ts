@@ -1,16 +1,15 @@
+import { quoteText } from '../../text/clipText';
 import { parseNumber } from '../numbers/numbers';
 import type { JsonObject, JsonValue, ParseResult } from '../types';
 import { setMember } from '../values/setMember';
 import { getSourcePosition } from './getSourcePosition';
-import { getWordKind } from './getWordKind';
 import { parseRun } from './parseRun';
-import { decodeString, findClosingQuote, skipWhitespace, skipWord } from './scanner';
+import { decodeString, findClosingQuote, getWordKind, skipWhitespace, skipWord } from './scanner';
 import {
   createProblem,
   describeInvalidValue,
   describeUnexpectedText,
   findStringProblem,
-  quoteText,
   type SyntaxProblem,
 } from './syntaxErrors';
 

@@ -4,6 +4,7 @@
 
 // Stray quotes, comments and invisible characters end a word, so that an error can name them.
 const WORD = /[^\s,:"[\]{}/'#\u2000-\u206f]*/y;
+const NUMBER = /^-?(?:0|[1-9]\d*)(?:\.\d+)?(?:[eE][-+]?\d+)?$/;
 // The repetition is bounded so that the backtracking stack stays small on any input.
 const TEXT_WITHOUT_BRACKETS = /[^"[\]{}]*(?:"[^"\\]*"[^"[\]{}]*){0,256}/y;
 const FLAT_TEXT = TEXT_WITHOUT_BRACKETS.source;
@@ -65,7 +66,7 @@ function skipToBracket(pattern: RegExp, text: string, offset: number): number {
 }
 
 /** Returns the offset of the next bracket outside a string, or the length of `text`. */
-export function findNextBracket(text: string, offset: number): number {
+function findNextBracket(text: string, offset: number): number {
   return skipToBracket(TEXT_WITHOUT_BRACKETS, text, offset);
 }
 
@@ -131,4 +132,25 @@ export function scanChildStart(text: string, offset: number, isObject: boolean):
   const isItem = !isObject && startOffset < text.length && text[startOffset] !== ']';
   const valueOffset = isItem ? startOffset : null;
   return { startOffset, key: null, keyEndOffset: startOffset, valueOffset };
+}
+
+/** Classifies the unquoted text that `skipWord` spans. */
+export function getWordKind(word: string): 'literal' | 'number' | 'invalid' {
+  if (word === 'true' || word === 'false' || word === 'null') {
+    return 'literal';
+  }
+  return NUMBER.test(word) ? 'number' : 'invalid';
+}
+
+/** Returns the nesting depth of a valid text: 0 for a scalar, 1 for `[]`. */
+export function measureDepth(text: string): number {
+  let depth = 0;
+  let maxDepth = 0;
+  let offset = findNextBracket(text, 0);
+  while (offset < text.length) {
+    depth += isOpeningBracket(text[offset]) ? 1 : -1;
+    maxDepth = Math.max(maxDepth, depth);
+    offset = findNextBracket(text, offset + 1);
+  }
+  return maxDepth;
 }

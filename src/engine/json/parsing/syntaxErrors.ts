@@ -1,4 +1,4 @@
-import { clipText } from '../../text/clipText';
+import { quoteText } from '../../text/clipText';
 import type { SourceRange } from '../types';
 import { skipWord } from './scanner';
 
@@ -7,8 +7,6 @@ import { skipWord } from './scanner';
  * marks and selects. It is empty where something is missing.
  */
 export type SyntaxProblem = SourceRange & { offset: number; message: string };
-
-const MAX_QUOTED_LENGTH = 40;
 
 /** Causes that the offending text identifies, whatever was expected there. The match is marked. */
 const KNOWN_CAUSES: [RegExp, string][] = [
@@ -41,11 +39,6 @@ const STRING_SPECIAL = new RegExp(
     .join('|'),
   'g',
 );
-
-/** Quotes a key or a pointer for a message. */
-export function quoteText(text: string): string {
-  return JSON.stringify(clipText(text, MAX_QUOTED_LENGTH));
-}
 
 export function createProblem(message: string, offset: number, endOffset: number): SyntaxProblem {
   return { message, offset, startOffset: offset, endOffset };

@@ -1,6 +1,6 @@
 import { convertToDouble } from '../../json/numbers/numbers';
 import type { JsonNumber } from '../../json/types';
-import { countCodePoints } from '../../text/countCodePoints';
+import { countCodePoints } from '../../text/textLength';
 import type { Assertion } from '../evaluation/types';
 import { formatCount } from '../formatSchemaValue';
 

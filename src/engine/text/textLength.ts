@@ -4,3 +4,9 @@ export const MAX_BYTES_PER_CODE_UNIT = 3;
 export function getUtf8Length(text: string): number {
   return new TextEncoder().encode(text).length;
 }
+
+const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
+
+export function countCodePoints(text: string): number {
+  return text.replace(SURROGATE_PAIR, '_').length;
+}

@@ -1,5 +1,0 @@
-import { MAX_DOCUMENT_BYTES } from '../limits';
-
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
-
-export const DOCUMENT_LIMIT_LABEL = `${MAX_DOCUMENT_BYTES / BYTES_PER_MEGABYTE} MB`;
