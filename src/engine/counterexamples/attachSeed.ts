@@ -1,4 +1,4 @@
-import { listSelectedKeys } from '../impact/listSelectedKeys';
+import { listSelectedKeys } from '../diff/selectors';
 import type { JsonObject, JsonValue } from '../json/types';
 import type { Goal } from './instances/types';
 

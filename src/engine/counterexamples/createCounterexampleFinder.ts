@@ -1,6 +1,6 @@
 import type { SchemaComparison } from '../diff/compareSchemas';
-import { createEvaluator } from '../diff/createEvaluator';
 import { getOtherSide, mapSides } from '../diff/sides';
+import { createEvaluator } from '../impact/createEvaluator';
 import { createImpactAnalyzer } from '../impact/createImpactAnalyzer';
 import { inspectPayload } from '../json/parsing/inspectPayload';
 import type { JsonValue } from '../json/types';

@@ -1,9 +1,9 @@
 import { getRejectionEffect } from '../diff/effects';
 import type { Selector } from '../diff/graph/types';
+import { isInPlaceSelector } from '../diff/selectors';
 import { getOtherSide } from '../diff/sides';
 import { TYPE_MASKS } from '../diff/typeMasks';
 import type { Sides } from '../diff/types';
-import { isInPlaceSelector } from '../impact/listSelectedKeys';
 import type { SchemaSide } from '../schema/types';
 import type { Route, Target } from './findTargets';
 import { getViolation } from './getViolation';

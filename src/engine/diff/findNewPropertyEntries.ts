@@ -1,8 +1,8 @@
-import { isInPlaceSelector } from '../impact/listSelectedKeys';
 import { isJsonObject } from '../json/values/isJsonObject';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
 import type { ComparisonGraph } from './compareSchemas';
 import type { PairEdge, SchemaPairNode } from './graph/types';
+import { isInPlaceSelector } from './selectors';
 
 type PairLister = (pair: SchemaPairNode) => SchemaPairNode[];
 

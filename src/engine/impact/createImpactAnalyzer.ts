@@ -3,7 +3,7 @@ import type { Change } from '../diff/graph/types';
 import { getOtherSide, mapSides, SIDES } from '../diff/sides';
 import type { JsonValue } from '../json/types';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
-import { createEvaluator } from '../diff/createEvaluator';
+import { createEvaluator } from './createEvaluator';
 import { findResponsibleChanges, type ListedPairs } from './findResponsibleChanges';
 import { findViolatedChanges } from './findViolatedChanges';
 

@@ -1,13 +1,13 @@
-import type { Evaluator } from '../diff/createEvaluator';
 import { NEGATIVE, POSITIVE } from '../diff/effects';
 import type { PairEdge, SchemaPairNode, ValueChange } from '../diff/graph/types';
+import { listSelectedKeys } from '../diff/selectors';
 import { SIDES } from '../diff/sides';
 import type { Sides } from '../diff/types';
 import type { JsonObject, JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
 import { ROOT_KEYWORD } from '../schema/rootKeyword';
 import type { SchemaSide } from '../schema/types';
-import { listSelectedKeys } from './listSelectedKeys';
+import type { Evaluator } from './createEvaluator';
 
 /** An instance that one side of a pair rejects. The other accepts it, except in `findViolatedChanges`. */
 export type Disagreement = {

@@ -1,6 +1,7 @@
 import { CHANGES, getRejectionEffect } from '../diff/effects';
 import { getEdgeEffect } from '../diff/graph/propagate';
 import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../diff/graph/types';
+import { isInPlaceSelector } from '../diff/selectors';
 import { getOtherSide, SIDES } from '../diff/sides';
 import type { SchemaNode } from '../schema/document/SchemaNode';
 import type { SchemaSide } from '../schema/types';
@@ -12,7 +13,6 @@ import {
   createDisagreementQueue,
   type Disagreement,
 } from './disagreements';
-import { isInPlaceSelector } from './listSelectedKeys';
 
 /** A pair whose changes are listed, by each of its two nodes. */
 export type ListedPairs = Map<SchemaNode, SchemaPairNode>;

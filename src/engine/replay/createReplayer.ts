@@ -2,6 +2,7 @@ import { parseInspectedPayload } from '../json/parsing/inspectPayload';
 import type { JsonValue, PayloadInspection } from '../json/types';
 import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
 import { isSameError } from '../schema/evaluation/isSameError';
+import { hasOtherBranches } from '../schema/evaluation/listOtherBranches';
 import { NO_ERRORS } from '../schema/evaluation/runPasses';
 import type { ErrorList, ValidationError } from '../schema/evaluation/types';
 import {
@@ -9,7 +10,6 @@ import {
   type CandidateErrorFinder,
 } from '../schema/residual/createCandidateErrorFinder';
 import type { SchemaPair, SchemaSide, UnsupportedKeyword } from '../schema/types';
-import { hasOtherBranches } from '../schema/unions/listOtherBranches';
 import { createErrorComparer } from './createErrorComparer';
 import { getVerdict } from './getVerdict';
 import { listFailClosedErrors } from './listFailClosedErrors';

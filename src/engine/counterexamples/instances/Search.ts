@@ -1,5 +1,5 @@
-import { isComposite } from '../../schema/keywords/isComposite';
 import type { JsonValue } from '../../json/types';
+import { isComposite } from '../../json/values/isComposite';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import type { Constraint } from './types';
 

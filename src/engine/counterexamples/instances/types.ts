@@ -1,7 +1,7 @@
 import type { ComparedSchema } from '../../diff/createComparedSchema';
 import type { Selector } from '../../diff/graph/types';
 import type { TypeMask } from '../../diff/typeMasks';
-import type { Evaluator } from '../../diff/createEvaluator';
+import type { Evaluator } from '../../impact/createEvaluator';
 import type { JsonNumber, JsonValue } from '../../json/types';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import type { ChildKey } from '../../schema/evaluation/types';

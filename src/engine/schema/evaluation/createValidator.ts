@@ -1,12 +1,12 @@
 import type { JsonValue } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import type { SchemaNode } from '../document/SchemaNode';
-import { listOtherBranches, type UnionBranch } from '../unions/listOtherBranches';
 import {
   createSubschemaCompiler,
   type CompilerOptions,
   type SubschemaCompiler,
 } from './createSubschemaCompiler';
+import { listOtherBranches, type UnionBranch } from './listOtherBranches';
 import { createErrorFinder, NO_ERRORS, runBooleanPass, type Validity } from './runPasses';
 import type { ErrorList, ValidationError } from './types';
 

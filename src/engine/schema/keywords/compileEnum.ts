@@ -1,8 +1,8 @@
 import type { JsonValue } from '../../json/types';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
+import { isComposite } from '../../json/values/isComposite';
 import type { Assertion } from '../evaluation/types';
 import { formatAllowedValues } from '../formatSchemaValue';
-import { isComposite } from './isComposite';
 
 /** Requires the instance to equal one of `values` (Validation 2020-12, 6.1.2). */
 export function compileEnum(values: JsonValue[]): Assertion {

@@ -1,8 +1,8 @@
 import type { JsonValue } from '../../json/types';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
+import { isComposite } from '../../json/values/isComposite';
 import type { Assertion, KeywordContext } from '../evaluation/types';
-import { isComposite } from './isComposite';
 
 /** Up to this many items, comparing every pair is cheaper than building a set. */
 const MAX_PAIRWISE_ITEM_COUNT = 8;

@@ -1,6 +1,6 @@
 import type { JsonValue } from '../../json/types';
+import { isComposite } from '../../json/values/isComposite';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import { isComposite } from '../keywords/isComposite';
 import { describeBranch, getDeclaredProperties, type BranchDescription } from './describeBranch';
 
 /** Candidates come from the first branches only, which keeps the search linear in the schema. */

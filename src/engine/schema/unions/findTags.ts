@@ -1,7 +1,7 @@
 import type { JsonValue } from '../../json/types';
+import { isComposite } from '../../json/values/isComposite';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import type { ChildKey } from '../evaluation/types';
-import { isComposite } from '../keywords/isComposite';
 import type { Alternative } from './listAlternatives';
 import { listInnerLocations, type Location } from './listInnerLocations';
 

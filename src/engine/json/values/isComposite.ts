@@ -1,4 +1,4 @@
-import type { JsonValue } from '../../json/types';
+import type { JsonValue } from '../types';
 
 /** True for an object, an array or an exact number, which `===` and `Set` cannot compare. */
 export function isComposite(value: JsonValue): boolean {

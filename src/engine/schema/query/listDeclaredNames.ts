@@ -1,7 +1,7 @@
 import type { JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
-import type { SchemaDocument } from './createSchemaDocument';
-import { getKeywordValue } from './getKeywordValue';
+import type { SchemaDocument } from '../document/createSchemaDocument';
+import { getKeywordValue } from '../document/getKeywordValue';
 
 /** The keywords whose member names, or whose items, are property names. */
 const NAMING_KEYWORDS = [

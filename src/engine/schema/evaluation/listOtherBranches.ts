@@ -1,8 +1,8 @@
 import type { JsonObject } from '../../json/types';
 import { getNodePointer } from '../document/SchemaNode';
-import { ErrorReporter } from '../evaluation/ErrorReporter';
-import { convertToLimitEvidence } from '../evaluation/EvaluationLimitError';
-import type { ErrorList, FailedUnion, Subschema } from '../evaluation/types';
+import { ErrorReporter } from './ErrorReporter';
+import { convertToLimitEvidence } from './EvaluationLimitError';
+import type { ErrorList, FailedUnion, Subschema } from './types';
 
 const MAX_ERRORS_PER_BRANCH = 20;
 
