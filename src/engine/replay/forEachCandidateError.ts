@@ -3,7 +3,7 @@ import type { JsonObject, JsonValue } from '../json/types';
 import { appendToken } from '../pointer/formatPointer';
 import type { Validator } from '../schema/evaluation/createValidator';
 import { MAX_ERROR_TEXT_LENGTH } from '../schema/evaluation/ErrorReporter';
-import { findOwnErrors, type FailedSubschema } from '../schema/evaluation/findOwnErrors';
+import { ShallowReporter, type FailedSubschema } from '../schema/evaluation/ShallowReporter';
 import type { ChildKey, ValidationError } from '../schema/evaluation/types';
 import { ROOT_KEYWORD } from '../schema/rootKeyword';
 import { clipText } from '../text/clipText';
@@ -39,18 +39,21 @@ export function forEachCandidateError(
   root: JsonValue,
   visitError: ErrorVisitor,
 ): void {
+  const candidateRootFailures = listRootFailures(candidate);
+  const reporter = new ShallowReporter(candidateRootFailures[0].source, Infinity);
   let totalPointerLength = 0;
 
   function visitValue(value: FailedValue): void {
     const { instance, pointer, pattern, baselineFailures, candidateFailures } = value;
-    const baselineResult = baselineFailures && findOwnErrors(baselineFailures, instance, pointer);
-    const { errors, childFailures } = findOwnErrors(candidateFailures, instance, pointer);
-    const newErrors = new Set(selectNewErrors(baselineResult?.errors ?? [], errors));
+    const baselineResult =
+      baselineFailures && reporter.findOwnErrors(baselineFailures, instance, pointer);
+    const { errors, childFailures } = reporter.findOwnErrors(candidateFailures, instance, pointer);
+    const newErrors = baselineResult && new Set(selectNewErrors(baselineResult.errors, errors));
     for (const error of errors) {
       totalPointerLength += error.instancePointer.length;
       // An error of `propertyNames` points at a member of the value.
       const errorPattern = pattern + error.instancePointer.slice(pointer.length);
-      visitError(error, clipText(errorPattern, MAX_PATTERN_LENGTH), newErrors.has(error));
+      visitError(error, clipText(errorPattern, MAX_PATTERN_LENGTH), newErrors?.has(error) ?? true);
     }
     if (childFailures === null) {
       return;
@@ -82,7 +85,7 @@ export function forEachCandidateError(
       pointer: '',
       pattern: '',
       baselineFailures: baseline === null ? undefined : listRootFailures(baseline),
-      candidateFailures: listRootFailures(candidate),
+      candidateFailures: candidateRootFailures,
     });
   } finally {
     baseline?.compiler.linker.clearMemos();
