@@ -1,4 +1,4 @@
-import type { Draft, DraftKey } from '../models/draft';
+import type { Draft, DraftKey } from '../models/editorDraft';
 import type { SqlStatement } from '../services/SqlDriver';
 import type { Database } from './createDatabase';
 

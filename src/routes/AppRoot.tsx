@@ -12,7 +12,7 @@ import { DraftPromptProvider } from '../pages/shared/drafts/DraftPromptProvider'
 import { StartupGate } from '../pages/startup/StartupGate';
 import { storeDrafts } from '../store/drafts/storeDrafts';
 import { useAppDispatch } from '../store/hooks';
-import { resetNavigation } from '../store/navigation/navigationSlice';
+import { resetNavigation } from '../store/state/navigationSlice';
 import { useTheme } from '../theme/useTheme';
 import { AppRoutes } from './AppRoutes';
 import { OpenedFileHandler } from './OpenedFileHandler';

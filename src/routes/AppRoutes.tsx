@@ -11,7 +11,7 @@ import { ProjectListPage } from '../pages/projects/ProjectListPage';
 import { LicencesPage } from '../pages/settings/licences/LicencesPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
 import { useAppDispatch, useAppStore } from '../store/hooks';
-import { goBack, selectLocation } from '../store/navigation/navigationSlice';
+import { goBack, selectLocation } from '../store/state/navigationSlice';
 import { useLayout } from '../theme/useLayout';
 import { useTheme } from '../theme/useTheme';
 import { DetailRoute } from './DetailRoute';

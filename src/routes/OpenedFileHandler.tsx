@@ -2,8 +2,8 @@ import { useEffect, type ReactElement } from 'react';
 import { OpenedFilePrompt } from '../pages/openedFiles/OpenedFilePrompt';
 import { useOpenedFileFlows } from '../pages/openedFiles/useOpenedFileFlows';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectNextOpenedFile } from '../store/openedFiles/openedFilesSlice';
 import { subscribeToOpenedFiles } from '../store/openedFiles/subscribeToOpenedFiles';
+import { selectNextOpenedFile } from '../store/state/openedFilesSlice';
 
 /** Leads the files that other apps open in Schemaproof to their flows, one at a time. */
 export function OpenedFileHandler(): ReactElement {

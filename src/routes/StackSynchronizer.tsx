@@ -2,7 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../store/hooks';
-import { selectLocation } from '../store/navigation/navigationSlice';
+import { selectLocation } from '../store/state/navigationSlice';
 import { useLayout } from '../theme/useLayout';
 import { getStackRoutes, type StackParams } from './stackRoutes';
 

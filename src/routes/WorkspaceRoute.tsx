@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { WorkspacePage } from '../pages/workspace/WorkspacePage';
 import { useAppSelector } from '../store/hooks';
-import { selectLocation } from '../store/navigation/navigationSlice';
+import { selectLocation } from '../store/state/navigationSlice';
 import type { StackParams } from './stackRoutes';
 import { useKeepRouteOnBack } from './useKeepRouteOnBack';
 

@@ -1,4 +1,4 @@
-import type { DetailEntry, Location } from '../store/navigation/types';
+import type { DetailEntry, Location } from '../store/state/navigationTypes';
 
 export type StackParams = {
   ProjectList: undefined;

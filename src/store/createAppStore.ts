@@ -1,11 +1,11 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
-import { createThunkContext } from './createThunkContext';
+import { createThunkContext } from './core/createThunkContext';
+import type { AppDispatch, RootState } from './core/types';
 import { createDraftMiddleware } from './drafts/createDraftMiddleware';
 import { createCaptureCleanupMiddleware } from './imports/createCaptureCleanupMiddleware';
 import { createSchemaLinkMiddleware } from './navigation/createSchemaLinkMiddleware';
-import { rootReducer } from './rootReducer';
-import type { AppDispatch, RootState } from './types';
+import { rootReducer } from './state/rootReducer';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector, useStore } from 'react-redux';
+import type { AppDispatch, RootState } from './core/types';
 import type { AppStore } from './createAppStore';
-import type { AppDispatch, RootState } from './types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();

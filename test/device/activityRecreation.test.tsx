@@ -3,7 +3,7 @@ import { AppRegistry } from 'react-native';
 import { Provider } from 'react-redux';
 import { MAX_CHUNK_ITEMS } from '../../src/models/chunks';
 import { importFiles } from '../../src/store/imports/importFiles';
-import { showProject } from '../../src/store/navigation/navigationSlice';
+import { showProject } from '../../src/store/state/navigationSlice';
 import { FakeEditorHost } from '../fakes/FakeEditorHost';
 import { waitUntilSettled } from '../support/renderApp';
 import { getProjects, startStoreWithProject } from '../support/startStore';

@@ -1,10 +1,10 @@
-import { mockDevice, resetDevice } from './mockFileLibraries';
 import { randomUUID } from 'node:crypto';
 import { cancelJob } from '../../src/store/jobs/cancelJob';
-import { selectForegroundJob } from '../../src/store/jobs/jobsSlice';
 import { subscribeToOpenedFiles } from '../../src/store/openedFiles/subscribeToOpenedFiles';
 import { deleteAllData } from '../../src/store/settings/deleteAllData';
+import { selectForegroundJob } from '../../src/store/state/jobsSlice';
 import { waitUntilIdle } from '../support/startStore';
+import { mockDevice, resetDevice } from './mockFileLibraries';
 import { listAppFiles, pauseNextCopy, startDeviceStore } from './startDeviceStore';
 
 const ORDER = { uri: 'content://downloads/msf%3A42', name: '50% #1 é.json', size: 8 };

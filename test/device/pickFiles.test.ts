@@ -1,11 +1,11 @@
-import { mockDevice, resetDevice } from './mockFileLibraries';
 import { pick } from '@react-native-documents/picker';
 import { importFiles } from '../../src/store/imports/importFiles';
 import { pickImportFiles } from '../../src/store/imports/pickImportFiles';
 import { cancelJob } from '../../src/store/jobs/cancelJob';
-import { selectForegroundJob } from '../../src/store/jobs/jobsSlice';
 import { openPackage } from '../../src/store/packages/openPackage';
+import { selectForegroundJob } from '../../src/store/state/jobsSlice';
 import { seedProject, waitUntilIdle } from '../support/startStore';
+import { mockDevice, resetDevice } from './mockFileLibraries';
 import { listAppFiles, pauseNextCopy, startDeviceStore, waitForState } from './startDeviceStore';
 
 const LARGE_TEXT = ' '.repeat(4_000_000);

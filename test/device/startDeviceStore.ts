@@ -1,8 +1,8 @@
 import './mockShareLibrary';
 import { createFileService } from '../../src/device/files/createFileService';
 import { shareFile } from '../../src/device/files/shareFile';
+import type { RootState } from '../../src/store/core/types';
 import type { AppStore } from '../../src/store/createAppStore';
-import type { RootState } from '../../src/store/types';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { startStore } from '../support/startStore';
 import { mockDevice } from './mockFileLibraries';

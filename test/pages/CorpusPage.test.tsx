@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { selectLocation } from '../../src/store/navigation/navigationSlice';
+import { selectLocation } from '../../src/store/state/navigationSlice';
 import { createNumberLines } from '../store/imports/importHarness';
 import { findToast, pressControl, renderWorkspace, typeText } from '../support/renderApp';
 import { getWorkspace, readPayloadTexts } from '../support/startStore';

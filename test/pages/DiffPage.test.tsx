@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { selectLocation } from '../../src/store/navigation/navigationSlice';
-import { selectReplayFilter } from '../../src/store/replay/replaySlice';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
+import { selectLocation } from '../../src/store/state/navigationSlice';
+import { selectReplayFilter } from '../../src/store/state/replaySlice';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import {
   pressControl,

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { listEvidenceItems } from '../../src/pages/replay/evidence/listEvidenceItems';
-import { selectLocation, selectSchemaReveal } from '../../src/store/navigation/navigationSlice';
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { savePayload } from '../../src/store/payloads/savePayload';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
+import { selectLocation, selectSchemaReveal } from '../../src/store/state/navigationSlice';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
 import { pressControl, renderWorkspace, waitUntilSettled } from '../support/renderApp';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { selectDrafts } from '../../src/store/drafts/draftsSlice';
-import { selectFirstDetail } from '../../src/store/navigation/navigationSlice';
 import { savePackage } from '../../src/store/packages/savePackage';
+import { selectDrafts } from '../../src/store/state/draftsSlice';
+import { selectFirstDetail } from '../../src/store/state/navigationSlice';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { MINIMAL_FILES, zipFiles } from '../store/packages/packageHarness';
 import {

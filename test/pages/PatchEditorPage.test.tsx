@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { selectDraftText, setDraftText } from '../../src/store/drafts/draftsSlice';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
-import { showProject, showSection } from '../../src/store/navigation/navigationSlice';
 import { savePayload } from '../../src/store/payloads/savePayload';
+import { selectDraftText, setDraftText } from '../../src/store/state/draftsSlice';
+import { showProject, showSection } from '../../src/store/state/navigationSlice';
 import { corruptInverses } from '../support/corruptInverses';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import { applyInverse, chooseTarget, startDryRun } from '../support/patchSteps';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
-import { showDetail, showProject } from '../../src/store/navigation/navigationSlice';
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
+import { showDetail, showProject } from '../../src/store/state/navigationSlice';
 import { computeSha256 } from '../fakes/createFakeServices';
 import {
   findToast,

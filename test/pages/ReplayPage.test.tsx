@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { ImpactMatrix } from '../../src/pages/replay/matrix/ImpactMatrix';
-import { selectReplayJob, updateJob } from '../../src/store/jobs/jobsSlice';
-import { selectLocation, selectSchemaReveal } from '../../src/store/navigation/navigationSlice';
-import { setReplayFilter } from '../../src/store/replay/replaySlice';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
+import { selectReplayJob, updateJob } from '../../src/store/state/jobsSlice';
+import { selectLocation, selectSchemaReveal } from '../../src/store/state/navigationSlice';
+import { setReplayFilter } from '../../src/store/state/replaySlice';
 import { AMOUNT_BASELINE, AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
 import {
   pressControl,

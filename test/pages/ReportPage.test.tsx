@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addPayload } from '../../src/store/payloads/addPayload';
-import { setReplayFilter } from '../../src/store/replay/replaySlice';
+import { setReplayFilter } from '../../src/store/state/replaySlice';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import {
   findToast,

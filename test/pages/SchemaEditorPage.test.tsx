@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { showSchema } from '../../src/store/navigation/navigationSlice';
+import { showSchema } from '../../src/store/state/navigationSlice';
 import {
   findToast,
   PHONE,

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { version } from '../../package.json';
-import { showSettings } from '../../src/store/navigation/navigationSlice';
 import { saveSettings } from '../../src/store/settings/saveSettings';
-import { selectEditorFontSize } from '../../src/store/settings/settingsSlice';
+import { showSettings } from '../../src/store/state/navigationSlice';
+import { selectEditorFontSize } from '../../src/store/state/settingsSlice';
 import { pressControl, renderWorkspace, waitUntilSettled } from '../support/renderApp';
 import { getProjects, restartStore } from '../support/startStore';
 

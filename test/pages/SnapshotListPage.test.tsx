@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { selectDrafts, setDraftText } from '../../src/store/drafts/draftsSlice';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
+import { selectDrafts, setDraftText } from '../../src/store/state/draftsSlice';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
 import {

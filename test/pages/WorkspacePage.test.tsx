@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { selectDrafts, setDraftText } from '../../src/store/drafts/draftsSlice';
 import { runJob } from '../../src/store/jobs/runJob';
-import { selectLocation, showDetail } from '../../src/store/navigation/navigationSlice';
+import { selectDrafts, setDraftText } from '../../src/store/state/draftsSlice';
+import { selectLocation, showDetail } from '../../src/store/state/navigationSlice';
 import {
   pressControl,
   renderWorkspace,

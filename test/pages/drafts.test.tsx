@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import type { DraftKey } from '../../src/models/draft';
-import { selectDrafts, setDraftText } from '../../src/store/drafts/draftsSlice';
-import { showDetail } from '../../src/store/navigation/navigationSlice';
+import type { DraftKey } from '../../src/models/editorDraft';
 import { applyPatch } from '../../src/store/patches/applyPatch';
+import { selectDrafts, setDraftText } from '../../src/store/state/draftsSlice';
+import { showDetail } from '../../src/store/state/navigationSlice';
 import {
   findToast,
   pressControl,

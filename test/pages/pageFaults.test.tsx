@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { selectDrafts, setDraftText } from '../../src/store/drafts/draftsSlice';
-import { selectLocation, showDetail } from '../../src/store/navigation/navigationSlice';
-import { updatePatchSetup } from '../../src/store/patches/patchesSlice';
+import { selectDrafts, setDraftText } from '../../src/store/state/draftsSlice';
+import { selectLocation, showDetail } from '../../src/store/state/navigationSlice';
+import { updatePatchSetup } from '../../src/store/state/patchesSlice';
 import { mockAndroidBackButton } from '../support/mockAndroidBackButton';
 import {
   findToast,

@@ -1,5 +1,5 @@
 import { constants, deflateRawSync } from 'node:zlib';
-import { createThunkContext } from '../../src/store/createThunkContext';
+import { createThunkContext } from '../../src/store/core/createThunkContext';
 import { createZipWriter } from '../../src/store/files/createZipWriter';
 import { openPackage } from '../../src/store/packages/openPackage';
 import { createFakeServices } from '../fakes/createFakeServices';

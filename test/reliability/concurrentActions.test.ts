@@ -1,7 +1,7 @@
-import { selectJobs } from '../../src/store/jobs/jobsSlice';
 import { deleteProject } from '../../src/store/projects/deleteProject';
 import { renameProject } from '../../src/store/projects/renameProject';
 import { runReplay } from '../../src/store/replay/runReplay';
+import { selectJobs } from '../../src/store/state/jobsSlice';
 import { getProjects, restartStore, waitUntilIdle } from '../support/startStore';
 import { listIntegrityProblems, readStoredState } from './readStoredState';
 import { type Base, type BaseApp, createBase, startBaseApp } from './startBaseApp';

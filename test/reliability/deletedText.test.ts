@@ -1,15 +1,15 @@
 import { getSchemaPairKey } from '../../src/models/schema';
 import { loadDiff } from '../../src/store/diff/loadDiff';
-import { setDraftText } from '../../src/store/drafts/draftsSlice';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { subscribeToOpenedFiles } from '../../src/store/openedFiles/subscribeToOpenedFiles';
-import { selectNextOpenedFile } from '../../src/store/openedFiles/openedFilesSlice';
 import { applyPatch } from '../../src/store/patches/applyPatch';
 import { runDryRun } from '../../src/store/patches/runDryRun';
 import { deleteProject } from '../../src/store/projects/deleteProject';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { deleteAllData } from '../../src/store/settings/deleteAllData';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
+import { setDraftText } from '../../src/store/state/draftsSlice';
+import { selectNextOpenedFile } from '../../src/store/state/openedFilesSlice';
 import { replayerCache } from '../../src/worker/replayerCache';
 import {
   getWorkspace,

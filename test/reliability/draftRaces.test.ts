@@ -1,8 +1,8 @@
-import { selectDraftText, setDraftText } from '../../src/store/drafts/draftsSlice';
 import { discardDrafts } from '../../src/store/drafts/discardDrafts';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { savePayload } from '../../src/store/payloads/savePayload';
+import { selectDraftText, setDraftText } from '../../src/store/state/draftsSlice';
 import { computeSha256 } from '../fakes/createFakeServices';
 import {
   getPayloadId,

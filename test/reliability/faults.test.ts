@@ -1,6 +1,6 @@
 import type { Failure } from '../../src/models/failure';
 import { cancelJob } from '../../src/store/jobs/cancelJob';
-import { selectJobs } from '../../src/store/jobs/jobsSlice';
+import { selectJobs } from '../../src/store/state/jobsSlice';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { getPropertyParameters } from '../support/getPropertyParameters';
 import { restartStore, startStore } from '../support/startStore';

@@ -1,9 +1,9 @@
-import { setDraftText } from '../../src/store/drafts/draftsSlice';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { applyPatch } from '../../src/store/patches/applyPatch';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { saveSettings } from '../../src/store/settings/saveSettings';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
+import { setDraftText } from '../../src/store/state/draftsSlice';
 import { openProject } from '../../src/store/workspace/openProject';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { savePackageBytes } from '../store/packages/packageHarness';

@@ -1,6 +1,5 @@
 import { DEFAULT_CAPTURE_OPTIONS } from '../../src/formats/capture/defaultCaptureOptions';
 import { discardDrafts } from '../../src/store/drafts/discardDrafts';
-import { setDraftText } from '../../src/store/drafts/draftsSlice';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { importCapture } from '../../src/store/imports/importCapture';
 import { importFiles } from '../../src/store/imports/importFiles';
@@ -35,6 +34,7 @@ import { saveSettings } from '../../src/store/settings/saveSettings';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { deleteSnapshot } from '../../src/store/snapshots/deleteSnapshot';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
+import { setDraftText } from '../../src/store/state/draftsSlice';
 import type { FakeFile } from '../fakes/createFakeFileService';
 import {
   type BaseApp,

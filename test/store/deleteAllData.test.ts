@@ -1,7 +1,7 @@
-import { setDraftText } from '../../src/store/drafts/draftsSlice';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { deleteAllData } from '../../src/store/settings/deleteAllData';
+import { setDraftText } from '../../src/store/state/draftsSlice';
 import { startStoreWithProject } from '../support/startStore';
 
 test('no deleted text stays in the database file', async () => {

@@ -1,7 +1,7 @@
 import { DRAFT_DEBOUNCE_MS } from '../../src/store/drafts/createDraftMiddleware';
-import { selectDraftText, setDraftText } from '../../src/store/drafts/draftsSlice';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
+import { selectDraftText, setDraftText } from '../../src/store/state/draftsSlice';
 import { openProject } from '../../src/store/workspace/openProject';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { restartStore, startStoreWithProject } from '../support/startStore';

@@ -8,7 +8,7 @@ import {
   showProject,
   showProjectList,
   showSchema,
-} from '../../src/store/navigation/navigationSlice';
+} from '../../src/store/state/navigationSlice';
 
 const EVIDENCE = { kind: 'evidence', payloadId: 'payload-1' } as const;
 const EDITOR = { kind: 'payloadEditor', payloadId: 'payload-1' } as const;

@@ -1,5 +1,5 @@
-import { selectNextOpenedFile } from '../../src/store/openedFiles/openedFilesSlice';
 import { subscribeToOpenedFiles } from '../../src/store/openedFiles/subscribeToOpenedFiles';
+import { selectNextOpenedFile } from '../../src/store/state/openedFilesSlice';
 import type { FakeFile } from '../fakes/createFakeFileService';
 import { startStore } from '../support/startStore';
 import { MINIMAL_FILES, zipFiles } from './packages/packageHarness';

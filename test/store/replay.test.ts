@@ -1,12 +1,12 @@
 import { cancelReplay } from '../../src/store/jobs/cancelJob';
 import { savePayload } from '../../src/store/payloads/savePayload';
 import { deleteProject } from '../../src/store/projects/deleteProject';
+import { runReplay } from '../../src/store/replay/runReplay';
 import {
   selectReplayFilter,
   selectWasReplayCancelled,
   setReplayFilter,
-} from '../../src/store/replay/replaySlice';
-import { runReplay } from '../../src/store/replay/runReplay';
+} from '../../src/store/state/replaySlice';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import {

@@ -1,10 +1,10 @@
-import { selectDrafts, setDraftText } from '../../src/store/drafts/draftsSlice';
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { renamePayload } from '../../src/store/payloads/renamePayload';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
+import { selectDrafts, setDraftText } from '../../src/store/state/draftsSlice';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import {

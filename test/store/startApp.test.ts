@@ -1,6 +1,6 @@
-import { selectEditorFontSize } from '../../src/store/settings/settingsSlice';
 import { saveSettings } from '../../src/store/settings/saveSettings';
-import { selectStartupState } from '../../src/store/startup/startupSlice';
+import { selectEditorFontSize } from '../../src/store/state/settingsSlice';
+import { selectStartupState } from '../../src/store/state/startupSlice';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { restartStore, startStore } from '../support/startStore';
 

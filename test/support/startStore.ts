@@ -3,11 +3,11 @@ import { readContentText } from '../../src/store/content/readContentText';
 import { type AppStore, createAppStore } from '../../src/store/createAppStore';
 import { addPayload } from '../../src/store/payloads/addPayload';
 import { createProject } from '../../src/store/projects/createProject';
-import { selectProjectListState } from '../../src/store/projects/projectsSlice';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { startApp } from '../../src/store/startup/startApp';
+import { selectProjectListState } from '../../src/store/state/projectsSlice';
+import { selectWorkspace } from '../../src/store/state/workspaceSlice';
 import { openProject } from '../../src/store/workspace/openProject';
-import { selectWorkspace } from '../../src/store/workspace/workspaceSlice';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 
 export type ProjectSeed = Partial<Record<SchemaSide, string>> & {

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { JsonEditor } from '../../Components/JsonEditor/JsonEditor';
 import { useAppSelector } from '../../store/hooks';
-import { selectEditorFontSize } from '../../store/settings/settingsSlice';
+import { selectEditorFontSize } from '../../store/state/settingsSlice';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { useEditorSession } from './EditorSessionProvider';

@@ -3,7 +3,7 @@ import { IconButton } from '../../Components/controls/IconButton';
 import { ErrorState } from '../../Components/feedback/ErrorState';
 import { LoadingState } from '../../Components/feedback/LoadingState';
 import { readContentText } from '../../store/content/readContentText';
-import type { DetailParams } from '../../store/navigation/types';
+import type { DetailParams } from '../../store/state/navigationTypes';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { useCopyText } from '../shared/actions/useCopyText';
 import { DetailFrame } from '../shared/frames/DetailFrame';

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { createEditorSession, type EditorSession } from '../../Components/JsonEditor/EditorSession';
 import { useAppSelector } from '../../store/hooks';
-import { selectDetailEntries } from '../../store/navigation/navigationSlice';
+import { selectDetailEntries } from '../../store/state/navigationSlice';
 import { DetailContext } from '../shared/frames/DetailContext';
 
 /** By the key of the detail. */

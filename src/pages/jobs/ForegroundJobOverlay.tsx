@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { InputBlocker } from '../../Components/dialogs/InputBlocker';
 import { useAppSelector } from '../../store/hooks';
-import { selectForegroundJob, type JobState } from '../../store/jobs/jobsSlice';
+import { selectForegroundJob, type JobState } from '../../store/state/jobsSlice';
 import { JobProgressDialog } from './JobProgressDialog';
 
 const DIALOG_DELAY_MILLISECONDS = 300;

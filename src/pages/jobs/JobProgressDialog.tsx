@@ -6,7 +6,7 @@ import { Text } from '../../Components/primitives/Text';
 import { NO_PROGRESS } from '../../models/progress';
 import { useAppDispatch } from '../../store/hooks';
 import { cancelJob } from '../../store/jobs/cancelJob';
-import type { JobKind, JobState } from '../../store/jobs/jobsSlice';
+import type { JobKind, JobState } from '../../store/state/jobsSlice';
 
 const JOB_TITLES: Record<JobKind, string> = {
   replay: 'Replaying',

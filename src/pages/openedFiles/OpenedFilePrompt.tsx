@@ -3,7 +3,7 @@ import { NoticeDialog } from '../../Components/dialogs/NoticeDialog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { dismissOpenedFile } from '../../store/openedFiles/dismissOpenedFile';
 import { selectWaitReason } from '../../store/openedFiles/selectWaitReason';
-import type { OpenedFile } from '../../store/openedFiles/types';
+import type { OpenedFile } from '../../store/state/openedFileTypes';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { DestinationDialog } from './DestinationDialog';
 import type { OpenedFileFlows } from './useOpenedFileFlows';

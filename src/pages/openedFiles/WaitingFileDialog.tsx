@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Dialog } from '../../Components/dialogs/Dialog';
 import { DialogButtons } from '../../Components/dialogs/DialogButtons';
 import type { WaitReason } from '../../store/openedFiles/selectWaitReason';
-import type { LocalFile } from '../../store/openedFiles/types';
+import type { LocalFile } from '../../store/state/openedFileTypes';
 import { describeFiles } from './describeFiles';
 
 type WaitingFileDialogProps = { files: LocalFile[]; reason: WaitReason; onDismiss(): void };

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useAppDispatch } from '../../store/hooks';
-import { showProject } from '../../store/navigation/navigationSlice';
-import { removeOpenedFile } from '../../store/openedFiles/openedFilesSlice';
-import type { LocalFile } from '../../store/openedFiles/types';
+import { showProject } from '../../store/state/navigationSlice';
+import { removeOpenedFile } from '../../store/state/openedFilesSlice';
+import type { LocalFile } from '../../store/state/openedFileTypes';
 import { openProject } from '../../store/workspace/openProject';
 import { useImportFiles } from '../corpus/list/useImportFiles';
 import { useOpenPackage } from '../projects/useOpenPackage';

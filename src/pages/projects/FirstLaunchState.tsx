@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../Components/controls/Button';
 import { EmptyState } from '../../Components/feedback/EmptyState';
 import { useAppDispatch } from '../../store/hooks';
-import { showProject } from '../../store/navigation/navigationSlice';
 import { createSampleProject } from '../../store/sample/createSampleProject';
+import { showProject } from '../../store/state/navigationSlice';
 import { useRunAction } from '../shared/actions/useRunAction';
 
 /** `children` are buttons, shown above the one for the sample project. */

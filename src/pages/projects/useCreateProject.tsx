@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { NameDialog } from '../../Components/dialogs/NameDialog';
 import { useAppDispatch } from '../../store/hooks';
-import { showProject } from '../../store/navigation/navigationSlice';
 import { createProject } from '../../store/projects/createProject';
+import { showProject } from '../../store/state/navigationSlice';
 import type { PageAction } from '../shared/actions/PageAction';
 import { useSubmitName } from '../shared/actions/useSubmitName';
 

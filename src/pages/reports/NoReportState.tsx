@@ -3,7 +3,7 @@ import { Button } from '../../Components/controls/Button';
 import { EmptyState } from '../../Components/feedback/EmptyState';
 import { LoadingState } from '../../Components/feedback/LoadingState';
 import { useAppDispatch } from '../../store/hooks';
-import { showLinkedSection } from '../../store/navigation/navigationSlice';
+import { showLinkedSection } from '../../store/state/navigationSlice';
 import { useWorkspace } from '../shared/queries/useWorkspace';
 import { useReplay } from '../shared/replay/useReplay';
 

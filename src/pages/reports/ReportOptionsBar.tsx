@@ -7,7 +7,7 @@ import { Card } from '../../Components/layout/Card';
 import { Row } from '../../Components/layout/Row';
 import { Text } from '../../Components/primitives/Text';
 import { useAppDispatch } from '../../store/hooks';
-import { setReportFormat } from '../../store/reports/reportsSlice';
+import { setReportFormat } from '../../store/state/reportsSlice';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { getScopeLabel } from './listScopeOptions';
 import { REPORT_FORMATS } from './reportFormats';

@@ -7,7 +7,7 @@ import { SectionHeading } from '../../Components/layout/SectionHeading';
 import { Text } from '../../Components/primitives/Text';
 import { REPORT_DISCLAIMER } from '../../models/labels';
 import { useAppDispatch } from '../../store/hooks';
-import { setReportFormat } from '../../store/reports/reportsSlice';
+import { setReportFormat } from '../../store/state/reportsSlice';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { StaleBanner } from '../shared/replay/StaleBanner';

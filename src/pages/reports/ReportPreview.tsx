@@ -4,7 +4,7 @@ import { JsonEditor } from '../../Components/JsonEditor/JsonEditor';
 import { formatQuantity } from '../../models/formatCount';
 import { useAppSelector } from '../../store/hooks';
 import { previewReport, type ReportPreview as Preview } from '../../store/reports/previewReport';
-import { selectEditorFontSize } from '../../store/settings/settingsSlice';
+import { selectEditorFontSize } from '../../store/state/settingsSlice';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { useQuery } from '../shared/queries/useQuery';
 import { useWorkspace } from '../shared/queries/useWorkspace';

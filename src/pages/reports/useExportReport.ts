@@ -1,7 +1,7 @@
 import { showToast } from '../../Components/feedback/Toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSection, showLinkedSection } from '../../store/navigation/navigationSlice';
 import { exportReport } from '../../store/reports/exportReport';
+import { selectSection, showLinkedSection } from '../../store/state/navigationSlice';
 import type { PageAction } from '../shared/actions/PageAction';
 import { useRunAction } from '../shared/actions/useRunAction';
 import { useReportRequest } from './useReportRequest';

@@ -1,7 +1,7 @@
 import { useAppSelector } from '../../store/hooks';
-import { selectReplayFilter } from '../../store/replay/replaySlice';
 import type { ReportRequest } from '../../store/reports/readReport';
-import { selectReportFormat, selectReportScopeOverride } from '../../store/reports/reportsSlice';
+import { selectReplayFilter } from '../../store/state/replaySlice';
+import { selectReportFormat, selectReportScopeOverride } from '../../store/state/reportsSlice';
 import { useWorkspace } from '../shared/queries/useWorkspace';
 
 /** The report that the current choices describe. */

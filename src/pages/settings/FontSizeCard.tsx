@@ -8,7 +8,7 @@ import { JsonText } from '../../Components/source/JsonText';
 import { MAX_EDITOR_FONT_SIZE, MIN_EDITOR_FONT_SIZE } from '../../models/settings';
 import { useAppSelector } from '../../store/hooks';
 import { saveSettings } from '../../store/settings/saveSettings';
-import { selectEditorFontSize } from '../../store/settings/settingsSlice';
+import { selectEditorFontSize } from '../../store/state/settingsSlice';
 import { spacing } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 import { useRunAction } from '../shared/actions/useRunAction';

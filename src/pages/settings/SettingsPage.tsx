@@ -9,7 +9,7 @@ import type { IconName } from '../../Components/primitives/Icon';
 import { Text } from '../../Components/primitives/Text';
 import { REPORT_DISCLAIMER } from '../../models/labels';
 import { useAppDispatch } from '../../store/hooks';
-import { showLicences } from '../../store/navigation/navigationSlice';
+import { showLicences } from '../../store/state/navigationSlice';
 import { spacing } from '../../theme/metrics';
 import { ScreenFrame } from '../shared/frames/ScreenFrame';
 import { FontSizeCard } from './FontSizeCard';

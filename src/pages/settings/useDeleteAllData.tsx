@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
 import { showToast } from '../../Components/feedback/Toast';
 import { useAppDispatch } from '../../store/hooks';
-import { showProjectList } from '../../store/navigation/navigationSlice';
 import { deleteAllData } from '../../store/settings/deleteAllData';
+import { showProjectList } from '../../store/state/navigationSlice';
 import type { PageAction } from '../shared/actions/PageAction';
 import { useRunAction } from '../shared/actions/useRunAction';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
 import { Banner } from '../../Components/feedback/Banner';
-import type { DraftKey } from '../../models/draft';
+import type { DraftKey } from '../../models/editorDraft';
 import { formatQuantity } from '../../models/formatCount';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { Snapshot } from '../../models/snapshot';

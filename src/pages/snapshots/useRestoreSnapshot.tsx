@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { showToast } from '../../Components/feedback/Toast';
 import { useAppDispatch } from '../../store/hooks';
-import { showLinkedSection } from '../../store/navigation/navigationSlice';
 import { restoreSnapshot } from '../../store/snapshots/restoreSnapshot';
+import { showLinkedSection } from '../../store/state/navigationSlice';
 import { useRunAction } from '../shared/actions/useRunAction';
 import { useWorkspace } from '../shared/queries/useWorkspace';
 import { useReplay } from '../shared/replay/useReplay';

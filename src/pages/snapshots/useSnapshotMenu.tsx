@@ -6,8 +6,8 @@ import { SIDE_LABELS } from '../../models/labels';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { Snapshot } from '../../models/snapshot';
 import { useAppDispatch } from '../../store/hooks';
-import { showDetail } from '../../store/navigation/navigationSlice';
 import { deleteSnapshot } from '../../store/snapshots/deleteSnapshot';
+import { showDetail } from '../../store/state/navigationSlice';
 import { useRunAction } from '../shared/actions/useRunAction';
 import { useWorkspace } from '../shared/queries/useWorkspace';
 

@@ -6,7 +6,7 @@ import { Screen } from '../../Components/layout/Screen';
 import type { Failure } from '../../models/failure';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { startApp } from '../../store/startup/startApp';
-import { selectStartupState } from '../../store/startup/startupSlice';
+import { selectStartupState } from '../../store/state/startupSlice';
 import { describeFailure } from '../shared/actions/describeFailure';
 
 function StartupFailure({ failure }: { failure: Failure }): ReactNode {

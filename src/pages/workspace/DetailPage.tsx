@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import type { Detail, DetailEntry } from '../../store/navigation/types';
+import type { Detail, DetailEntry } from '../../store/state/navigationTypes';
 import { PayloadEditorPage } from '../corpus/editor/PayloadEditorPage';
 import { CaptureImportPage } from '../corpus/import/CaptureImportPage';
 import { CounterexamplePage } from '../diff/counterexample/CounterexamplePage';

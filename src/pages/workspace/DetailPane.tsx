@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DetailEntry } from '../../store/navigation/types';
+import type { DetailEntry } from '../../store/state/navigationTypes';
 import { DetailPage } from './DetailPage';
 
 /** Shows the top detail. Those below it stay mounted, as they do on the native stack. */

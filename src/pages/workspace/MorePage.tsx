@@ -3,7 +3,7 @@ import { Card } from '../../Components/layout/Card';
 import { ListRow } from '../../Components/layout/ListRow';
 import { PageScrollView } from '../../Components/layout/PageScrollView';
 import { useAppDispatch } from '../../store/hooks';
-import { showLinkedSection } from '../../store/navigation/navigationSlice';
+import { showLinkedSection } from '../../store/state/navigationSlice';
 import { SectionFrame } from '../shared/frames/SectionFrame';
 import { SECONDARY_SECTIONS, SECTIONS } from './sections';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ErrorState } from '../../Components/feedback/ErrorState';
 import { LoadingState } from '../../Components/feedback/LoadingState';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectOpenProjectId, selectWorkspaceState } from '../../store/state/workspaceSlice';
 import { openProject } from '../../store/workspace/openProject';
-import { selectOpenProjectId, selectWorkspaceState } from '../../store/workspace/workspaceSlice';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { ScreenFrame } from '../shared/frames/ScreenFrame';
 

@@ -1,5 +1,5 @@
 import type { IconName } from '../../Components/primitives/Icon';
-import type { Section } from '../../store/navigation/types';
+import type { Section } from '../../store/state/navigationTypes';
 
 export const SECTIONS: Record<Section, { label: string; icon: IconName }> = {
   corpus: { label: 'Corpus', icon: 'file-multiple-outline' },

@@ -1,7 +1,7 @@
 import { showToast } from '../../Components/feedback/Toast';
-import { selectHasDraft } from '../../store/drafts/draftsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { savePackage } from '../../store/packages/savePackage';
+import { selectHasDraft } from '../../store/state/draftsSlice';
 import type { PageAction } from '../shared/actions/PageAction';
 import { useRunAction } from '../shared/actions/useRunAction';
 import { useDraftPrompt } from '../shared/drafts/useDraftPrompt';

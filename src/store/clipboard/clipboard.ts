@@ -1,5 +1,5 @@
 import { FailureError } from '../../models/failure';
-import { createQueryThunk } from '../createAppThunk';
+import { createQueryThunk } from '../core/createAppThunk';
 
 export const copyText = createQueryThunk('clipboard/copyText', (text: string, { extra }) =>
   extra.clipboard.writeText(text).catch(() => {

@@ -3,7 +3,7 @@ import { assertWithinLimit } from '../../models/assertWithinLimit';
 import type { Content } from '../../models/content';
 import { FailureError } from '../../models/failure';
 import { encodeUtf8 } from '../../models/utf8';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 
 const LONE_SURROGATE = /[\ud800-\udfff]/u;
 

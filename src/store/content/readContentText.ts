@@ -1,6 +1,6 @@
 import { readContent } from '../../database/contentRepository';
 import { decodeUtf8 } from '../../models/utf8';
-import { createQueryThunk } from '../createAppThunk';
+import { createQueryThunk } from '../core/createAppThunk';
 
 export const readContentText = createQueryThunk(
   'content/readContentText',

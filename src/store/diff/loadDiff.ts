@@ -1,7 +1,7 @@
 import { settleLoad } from '../../models/loadState';
 import { getSchemaPairKey, type SchemaPairReference } from '../../models/schema';
-import type { AppThunk } from '../types';
-import { selectDiffState, setDiff, startLoadingDiff } from './diffSlice';
+import type { AppThunk } from '../core/types';
+import { selectDiffState, setDiff, startLoadingDiff } from '../state/diffSlice';
 import { prepareDiff } from './prepareDiff';
 
 /** Does nothing while the diff of this pair is cached or loading. A failed load is repeated. */

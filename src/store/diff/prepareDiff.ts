@@ -1,5 +1,5 @@
 import { getSchemaPairKey, type SchemaPairReference } from '../../models/schema';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { readSchemaPair } from '../schemas/readSchemaPair';
 import type { FormattedDiff } from './types';
 

@@ -1,13 +1,13 @@
-import { getPayloadDraftKey, type Draft, type DraftKey } from '../../models/draft';
+import { getPayloadDraftKey, type Draft, type DraftKey } from '../../models/editorDraft';
 import type { Payload } from '../../models/payload';
-import { createActionThunk } from '../createAppThunk';
-import { replaceDetail, selectDetailEntries } from '../navigation/navigationSlice';
+import { createActionThunk } from '../core/createAppThunk';
+import { rethrowFailure } from '../core/rethrowFailure';
+import type { RootState } from '../core/types';
 import { addPayload } from '../payloads/addPayload';
-import { rethrowFailure } from '../rethrowFailure';
-import type { RootState } from '../types';
-import { selectWorkspace } from '../workspace/workspaceSlice';
+import { selectDraftText, setDraftText } from '../state/draftsSlice';
+import { replaceDetail, selectDetailEntries } from '../state/navigationSlice';
+import { selectWorkspace } from '../state/workspaceSlice';
 import { discardDrafts } from './discardDrafts';
-import { selectDraftText, setDraftText } from './draftsSlice';
 import { findUnusedPayloadName } from './findUnusedPayloadName';
 
 function selectOpenEditorDraftKey(state: RootState): DraftKey | undefined {

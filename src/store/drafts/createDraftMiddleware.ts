@@ -1,6 +1,6 @@
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
-import type { AppDispatch, RootState } from '../types';
-import { setDraftText } from './draftsSlice';
+import type { AppDispatch, RootState } from '../core/types';
+import { setDraftText } from '../state/draftsSlice';
 import { storeDrafts } from './storeDrafts';
 
 export const DRAFT_DEBOUNCE_MS = 500;

@@ -1,7 +1,7 @@
 import { buildDeleteDrafts } from '../../database/draftRepository';
-import type { DraftKey } from '../../models/draft';
-import { createQueryThunk } from '../createAppThunk';
-import { removeDrafts } from './draftsSlice';
+import type { DraftKey } from '../../models/editorDraft';
+import { createQueryThunk } from '../core/createAppThunk';
+import { removeDrafts } from '../state/draftsSlice';
 
 type DraftSelection = { projectId: string; draftKeys: DraftKey[] };
 

@@ -1,11 +1,11 @@
-import type { Draft } from '../../models/draft';
-import { createActionThunk } from '../createAppThunk';
+import type { Draft } from '../../models/editorDraft';
+import { createActionThunk } from '../core/createAppThunk';
+import { rethrowFailure } from '../core/rethrowFailure';
+import type { AppDispatch } from '../core/types';
 import { savePayload } from '../payloads/savePayload';
-import { rethrowFailure } from '../rethrowFailure';
 import { saveSchema } from '../schemas/saveSchema';
-import type { AppDispatch } from '../types';
+import { selectDraftText } from '../state/draftsSlice';
 import { addEditedPayload } from './addEditedPayload';
-import { selectDraftText } from './draftsSlice';
 import type { UnsavedDocument } from './unsavedDocuments';
 
 type DocumentSelection = { projectId: string; documents: UnsavedDocument[] };

@@ -1,6 +1,6 @@
 import { buildSetDraft } from '../../database/draftRepository';
-import { createQueryThunk } from '../createAppThunk';
-import { markDraftStored, selectDrafts } from './draftsSlice';
+import { createQueryThunk } from '../core/createAppThunk';
+import { markDraftStored, selectDrafts } from '../state/draftsSlice';
 
 /**
  * Copies changed drafts to the database. One that fails stays in memory for the next call. It waits

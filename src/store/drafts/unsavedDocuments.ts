@@ -1,12 +1,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { SchemaSide } from '../../engine/schema/types';
-import type { DraftKey } from '../../models/draft';
+import type { DraftKey } from '../../models/editorDraft';
 import { SIDE_LABELS } from '../../models/labels';
 import { SCHEMA_SIDES } from '../../models/schema';
-import type { RootState } from '../types';
-import { selectOpenProjectId, selectWorkspace } from '../workspace/workspaceSlice';
-import { selectDrafts } from './draftsSlice';
+import type { RootState } from '../core/types';
+import { selectDrafts } from '../state/draftsSlice';
+import { selectOpenProjectId, selectWorkspace } from '../state/workspaceSlice';
 
 /** A schema or a payload with a draft. `payloadId` is null for a payload that is not stored yet. */
 export type UnsavedDocument = { draftKey: DraftKey; name: string } & (

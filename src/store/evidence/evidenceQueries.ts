@@ -4,8 +4,8 @@ import type { RunAddress } from '../../database/replayRunRepository';
 import type { SourceRange } from '../../engine/json/types';
 import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaPairReference } from '../../models/schema';
-import { createQueryThunk } from '../createAppThunk';
-import type { ThunkContext } from '../createThunkContext';
+import { createQueryThunk } from '../core/createAppThunk';
+import type { ThunkContext } from '../core/createThunkContext';
 import { prepareReplayer } from '../replay/prepareReplayer';
 
 export type { ErrorDetails } from '../../worker/evidenceTasks';

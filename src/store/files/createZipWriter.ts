@@ -3,7 +3,7 @@ import { END_RECORD_BYTES } from '../../formats/zip/records';
 import type { NamedBytes } from '../../formats/zip/types';
 import { assertWithinLimit } from '../../models/assertWithinLimit';
 import { splitIntoChunks } from '../../models/chunks';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import type { AppendBytes } from './exportFile';
 
 /** Await each call before the next. */

@@ -1,9 +1,9 @@
 import { FailureError } from '../../models/failure';
 import type { ShareOutcome } from '../../services/ShareService';
-import type { ThunkContext } from '../createThunkContext';
-import type { JobKind } from '../jobs/jobsSlice';
+import type { ThunkContext } from '../core/createThunkContext';
+import type { ThunkApi } from '../core/types';
 import { type Job, runJob } from '../jobs/runJob';
-import type { ThunkApi } from '../types';
+import type { JobKind } from '../state/jobsSlice';
 import { convertFileError } from './convertFileError';
 import { deleteLocalFiles } from './localFiles';
 

@@ -3,9 +3,9 @@ import { MAX_CHUNK_BYTES, splitIntoChunks } from '../../models/chunks';
 import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import type { IncomingFile, LocalFile, PickOptions } from '../../services/FileService';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
+import type { ThunkApi } from '../core/types';
 import { type Job, runJob } from '../jobs/runJob';
-import type { ThunkApi } from '../types';
 import { convertFileError } from './convertFileError';
 import { deleteLocalFiles } from './localFiles';
 

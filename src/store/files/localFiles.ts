@@ -1,7 +1,7 @@
 import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import type { ByteRange, LocalFile } from '../../services/FileService';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 
 /** Throws `limitExceeded` for a file that was too large to be copied. */
 export function assertIsCopied(file: LocalFile): asserts file is LocalFile & { path: string } {

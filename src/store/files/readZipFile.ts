@@ -22,7 +22,7 @@ import { FailureError } from '../../models/failure';
 import { formatCount } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';
 import type { LocalFile } from '../../services/FileService';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import type { Job } from '../jobs/runJob';
 import { readLocalFile } from './localFiles';
 

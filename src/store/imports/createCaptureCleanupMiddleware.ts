@@ -1,7 +1,7 @@
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
 import type { LocalFile } from '../../services/FileService';
+import type { AppDispatch, RootState } from '../core/types';
 import { deleteLocalFiles } from '../files/localFiles';
-import type { AppDispatch, RootState } from '../types';
 
 /** The files of each capture page that is open or that Back returns to. */
 function listCaptureFiles({ navigation }: RootState): LocalFile[] {

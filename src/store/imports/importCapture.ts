@@ -1,6 +1,6 @@
-import { createActionThunk } from '../createAppThunk';
+import { createActionThunk } from '../core/createAppThunk';
+import { runWrite } from '../core/runWrite';
 import { runJob } from '../jobs/runJob';
-import { runWrite } from '../runWrite';
 import { selectCapturePayloads } from './selectCapturePayloads';
 import { publishPayloads, stagePayloads } from './storePayloads';
 import type { CaptureSelection } from './types';

@@ -10,12 +10,12 @@ import { MAX_CHUNK_BYTES, splitIntoChunks } from '../../models/chunks';
 import { LIMITS } from '../../models/limits';
 import type { Payload } from '../../models/payload';
 import type { LocalFile } from '../../services/FileService';
-import { createActionThunk } from '../createAppThunk';
-import type { ThunkContext } from '../createThunkContext';
+import { createActionThunk } from '../core/createAppThunk';
+import type { ThunkContext } from '../core/createThunkContext';
+import { runWrite } from '../core/runWrite';
 import { deleteLocalFiles, readLocalFile } from '../files/localFiles';
 import { type Job, runJob } from '../jobs/runJob';
 import type { PreparedPayload } from '../payloads/preparePayloads';
-import { runWrite } from '../runWrite';
 import {
   countParseErrors,
   prepareImportedFiles,

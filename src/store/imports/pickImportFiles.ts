@@ -1,4 +1,4 @@
-import { createActionThunk } from '../createAppThunk';
+import { createActionThunk } from '../core/createAppThunk';
 import { pickLocalFiles } from '../files/incomingFiles';
 
 /** A filter for JSON would hide captures, since Android has no type for `.jsonl` or `.har`. */

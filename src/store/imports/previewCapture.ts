@@ -1,4 +1,4 @@
-import { createQueryThunk } from '../createAppThunk';
+import { createQueryThunk } from '../core/createAppThunk';
 import { selectCapturePayloads } from './selectCapturePayloads';
 import type { CaptureSelection, ProgressMonitor } from './types';
 

@@ -6,7 +6,7 @@ import {
 } from '../../formats/capture/skippedItems';
 import type { CaptureSummary } from '../../formats/capture/types';
 import type { NamedBytes } from '../../formats/zip/types';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { readCaptureSlices } from './readCaptureSlices';
 import type { CaptureSelection, ProgressMonitor } from './types';
 

@@ -5,7 +5,7 @@ import type { NamedBytes } from '../../formats/zip/types';
 import { MAX_CHUNK_BYTES, splitIntoChunks } from '../../models/chunks';
 import { LIMITS } from '../../models/limits';
 import type { ByteRange, LocalFile } from '../../services/FileService';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { readLocalFile } from '../files/localFiles';
 import { listZipEntries, readZipEntries } from '../files/readZipFile';
 import type { ProgressMonitor } from './types';

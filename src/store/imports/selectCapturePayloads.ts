@@ -3,7 +3,7 @@ import type { CaptureSummary } from '../../formats/capture/types';
 import { LIMITS } from '../../models/limits';
 import type { Payload } from '../../models/payload';
 import { decodeUtf8 } from '../../models/utf8';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import type { PreparedPayload } from '../payloads/preparePayloads';
 import { readCaptureFiles } from './readCaptureFiles';
 import { countParseErrors, prepareImportedFiles } from './storePayloads';

@@ -4,7 +4,7 @@ import type { NamedBytes } from '../../formats/zip/types';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
 import type { Payload } from '../../models/payload';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import type { Job } from '../jobs/runJob';
 import { type PreparedPayload, preparePayloads } from '../payloads/preparePayloads';
 

@@ -1,5 +1,5 @@
-import type { AppThunk } from '../types';
-import { selectReplayJob } from './jobsSlice';
+import type { AppThunk } from '../core/types';
+import { selectReplayJob } from '../state/jobsSlice';
 
 export function cancelJob(jobId: string): AppThunk {
   return (_dispatch, _getState, { jobCancellers }) => jobCancellers.get(jobId)?.();

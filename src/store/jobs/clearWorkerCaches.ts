@@ -1,5 +1,5 @@
-import type { ThunkApi } from '../types';
-import { selectJobs } from './jobsSlice';
+import type { ThunkApi } from '../core/types';
+import { selectJobs } from '../state/jobsSlice';
 
 /**
  * After a deletion, drops the text that the worker has prepared, unless a running job needs it.

@@ -1,7 +1,7 @@
 import { FailureError } from '../../models/failure';
 import type { SqlStatement } from '../../services/SqlDriver';
-import type { ThunkApi } from '../types';
-import { addJob, type JobKind, removeJob, updateJob } from './jobsSlice';
+import type { ThunkApi } from '../core/types';
+import { addJob, type JobKind, removeJob, updateJob } from '../state/jobsSlice';
 
 /** Each method throws once the job has been cancelled, which ends the work. */
 export type Job = {

@@ -1,9 +1,9 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import { SIDE_LABELS } from '../../models/labels';
+import type { RootState } from '../core/types';
 import { selectHasSchemaDraft } from '../schemas/schemaSelectors';
-import type { RootState } from '../types';
-import { selectWorkspace } from '../workspace/workspaceSlice';
-import { pushDetail, selectSection, showSchema } from './navigationSlice';
+import { pushDetail, selectSection, showSchema } from '../state/navigationSlice';
+import { selectWorkspace } from '../state/workspaceSlice';
 
 /**
  * A pointer from another section describes the saved schema. While that side has a draft, Schema

@@ -1,7 +1,7 @@
+import type { AppThunk } from '../core/types';
 import { deleteLocalFiles } from '../files/localFiles';
-import type { AppThunk } from '../types';
-import { removeOpenedFile } from './openedFilesSlice';
-import type { OpenedFile } from './types';
+import { removeOpenedFile } from '../state/openedFilesSlice';
+import type { OpenedFile } from '../state/openedFileTypes';
 
 /** Deletes the app's copy. The original belongs to the other app. */
 export function dismissOpenedFile(openedFile: OpenedFile): AppThunk {

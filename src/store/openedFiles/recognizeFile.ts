@@ -5,10 +5,10 @@ import { PACKAGE_EXTENSION } from '../../formats/package/layout';
 import { isPackageArchive } from '../../formats/package/packageEntries';
 import { FailureError } from '../../models/failure';
 import type { LocalFile } from '../../services/FileService';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { readLocalFile } from '../files/localFiles';
 import { listZipEntries } from '../files/readZipFile';
-import type { UsableFile } from './types';
+import type { UsableFile } from '../state/openedFileTypes';
 
 const HEAD_BYTES = 64 * 1024;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];

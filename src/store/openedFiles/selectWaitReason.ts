@@ -1,6 +1,6 @@
-import { selectForegroundJob } from '../jobs/jobsSlice';
-import { selectDetailEntries } from '../navigation/navigationSlice';
-import type { RootState } from '../types';
+import type { RootState } from '../core/types';
+import { selectForegroundJob } from '../state/jobsSlice';
+import { selectDetailEntries } from '../state/navigationSlice';
 
 export type WaitReason = 'job' | 'unfinishedImport';
 

@@ -2,13 +2,13 @@ import { isJsonFileName } from '../../formats/capture/fileNames';
 import { convertToFailure } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import type { IncomingFile, LocalFile } from '../../services/FileService';
-import { createSerialQueue } from '../createSerialQueue';
+import { createSerialQueue } from '../core/createSerialQueue';
+import type { AppThunk } from '../core/types';
 import { copyIncomingFiles } from '../files/incomingFiles';
 import { assertIsCopied, deleteLocalFiles } from '../files/localFiles';
-import type { AppThunk } from '../types';
-import { addOpenedFile } from './openedFilesSlice';
+import { addOpenedFile } from '../state/openedFilesSlice';
+import type { FileGroup, UsableFile } from '../state/openedFileTypes';
 import { recognizeFile } from './recognizeFile';
-import type { FileGroup, UsableFile } from './types';
 
 /** Any other name may be that of a package, which only its content shows. */
 function getMaxOpenedBytes(fileName: string): number {

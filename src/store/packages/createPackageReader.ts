@@ -2,7 +2,7 @@ import { isRecordEntry } from '../../formats/package/layout';
 import { getRequiredEntry, indexPackageEntries } from '../../formats/package/packageEntries';
 import type { NamedBytes, ZipEntry } from '../../formats/zip/types';
 import type { LocalFile } from '../../services/FileService';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { listZipEntries, readZipEntries } from '../files/readZipFile';
 import type { Job } from '../jobs/runJob';
 

@@ -1,5 +1,5 @@
 import { assertEntrySize } from '../../formats/package/packageEntries';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { createZipWriter, type ZipWriter } from '../files/createZipWriter';
 import type { AppendBytes } from '../files/exportFile';
 

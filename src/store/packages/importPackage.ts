@@ -18,7 +18,7 @@ import { sanitizeName } from '../../models/names';
 import type { Payload } from '../../models/payload';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { LocalFile } from '../../services/FileService';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import type { Job } from '../jobs/runJob';
 import { chooseProjectName } from '../projects/chooseProjectName';
 import { createPackageReader } from './createPackageReader';

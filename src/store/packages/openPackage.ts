@@ -2,11 +2,11 @@ import { FormatError } from '../../formats/FormatError';
 import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import type { LocalFile } from '../../services/FileService';
-import { createActionThunk } from '../createAppThunk';
+import { createActionThunk } from '../core/createAppThunk';
+import { runWrite } from '../core/runWrite';
 import { pickLocalFiles } from '../files/incomingFiles';
 import { deleteLocalFiles } from '../files/localFiles';
 import { runJob } from '../jobs/runJob';
-import { runWrite } from '../runWrite';
 import { importPackage } from './importPackage';
 
 /** Imports a package as a new project. Without `file`, the user picks one. The copy is deleted. */

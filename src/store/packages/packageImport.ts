@@ -3,7 +3,7 @@ import { createDuplicateIdError } from '../../formats/package/parseRecord';
 import { splitIntoChunks } from '../../models/chunks';
 import type { Payload } from '../../models/payload';
 import type { SqlStatement } from '../../services/SqlDriver';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import type { Job } from '../jobs/runJob';
 import type { PackageReader } from './createPackageReader';
 import type { StagedContents, StagedDocument } from './stageContents';

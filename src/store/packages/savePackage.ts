@@ -3,7 +3,7 @@ import { createSafeFileName } from '../../formats/createSafeFileName';
 import { FormatError } from '../../formats/FormatError';
 import { PACKAGE_EXTENSION } from '../../formats/package/layout';
 import { FailureError } from '../../models/failure';
-import { createActionThunk } from '../createAppThunk';
+import { createActionThunk } from '../core/createAppThunk';
 import { exportFile } from '../files/exportFile';
 import { createPackageWriter } from './createPackageWriter';
 import { writePackage } from './writePackage';

@@ -4,7 +4,7 @@ import { createNotUtf8Error } from '../../formats/package/parseRecord';
 import type { NamedBytes } from '../../formats/zip/types';
 import type { Payload } from '../../models/payload';
 import { createContent } from '../content/createContent';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { preparePayloads } from '../payloads/preparePayloads';
 import type { PackageReader } from './createPackageReader';
 

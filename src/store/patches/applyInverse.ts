@@ -6,11 +6,11 @@ import { splitIntoChunks } from '../../models/chunks';
 import { FailureError } from '../../models/failure';
 import type { ChangedPatchTarget } from '../../models/patchRun';
 import type { Payload } from '../../models/payload';
-import { createActionThunk } from '../createAppThunk';
-import type { ThunkContext } from '../createThunkContext';
+import { createActionThunk } from '../core/createAppThunk';
+import type { ThunkContext } from '../core/createThunkContext';
+import { runWrite } from '../core/runWrite';
 import { runJob } from '../jobs/runJob';
 import { preparePayloads } from '../payloads/preparePayloads';
-import { runWrite } from '../runWrite';
 import { buildPayloadChanges } from './buildPayloadChanges';
 import { runInverses } from './runInverses';
 

@@ -9,14 +9,14 @@ import { FailureError } from '../../models/failure';
 import type { PatchTarget } from '../../models/patchRun';
 import type { Payload } from '../../models/payload';
 import { createContent } from '../content/createContent';
-import { createActionThunk } from '../createAppThunk';
-import type { ThunkContext } from '../createThunkContext';
+import { createActionThunk } from '../core/createAppThunk';
+import type { ThunkContext } from '../core/createThunkContext';
+import { runWrite } from '../core/runWrite';
 import { runJob } from '../jobs/runJob';
-import { runWrite } from '../runWrite';
+import type { PatchRequest } from '../state/patchTypes';
 import { buildPayloadChanges } from './buildPayloadChanges';
 import { patchTargets, type PatchedTarget } from './patchTargets';
 import { preparePatch } from './preparePatch';
-import type { PatchRequest } from './types';
 
 type TargetRecords = { target: PatchTarget; contents: Content[]; changedPayload: Payload | null };
 

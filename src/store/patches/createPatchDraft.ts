@@ -2,7 +2,7 @@ import { readContent } from '../../database/contentRepository';
 import { readPayload } from '../../database/payloadRepository';
 import type { DraftSubject } from '../../engine/draftPatch/types';
 import { FailureError } from '../../models/failure';
-import { createActionThunk } from '../createAppThunk';
+import { createActionThunk } from '../core/createAppThunk';
 import { readCurrentSchemaPairReference, readSchemaPair } from '../schemas/readSchemaPair';
 import { readCauseTargetIds } from './listCauseTargets';
 

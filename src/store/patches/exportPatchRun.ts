@@ -5,7 +5,7 @@ import type { RunAddress } from '../../database/replayRunRepository';
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import { createEntryName } from '../../formats/zip/createEntryName';
 import { hasRunResult, type ClassifiedTarget } from '../../models/patchRun';
-import { createActionThunk } from '../createAppThunk';
+import { createActionThunk } from '../core/createAppThunk';
 import { createZipWriter } from '../files/createZipWriter';
 import { exportFile } from '../files/exportFile';
 

@@ -1,9 +1,9 @@
 import { listCausePayloadIds } from '../../database/replayCauseRepository';
 import type { Cause } from '../../engine/causes/types';
 import { FailureError } from '../../models/failure';
-import { createQueryThunk } from '../createAppThunk';
-import type { ThunkApi } from '../types';
-import { selectWorkspace } from '../workspace/workspaceSlice';
+import { createQueryThunk } from '../core/createAppThunk';
+import type { ThunkApi } from '../core/types';
+import { selectWorkspace } from '../state/workspaceSlice';
 import { listCurrentResults } from './listTargets';
 
 /** The payloads of the open project that have `cause` and are unchanged since the replay. */

@@ -1,7 +1,7 @@
 import type { Payload } from '../../models/payload';
 import type { ReplayResult } from '../../models/replay';
 import type { Workspace } from '../../models/workspace';
-import type { TargetSelection } from './types';
+import type { TargetSelection } from '../state/patchTypes';
 
 export function isPatchable(payload: Payload): boolean {
   return payload.inspection.parseError === null;

@@ -3,7 +3,7 @@ import { listPayloads } from '../../database/payloadRepository';
 import { FailureError } from '../../models/failure';
 import type { Payload } from '../../models/payload';
 import type { PatchKeys, PatchOutput } from '../../worker/patchTasks';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { mapInWorker } from '../jobs/mapInWorker';
 import type { Job } from '../jobs/runJob';
 import { runInverses } from './runInverses';

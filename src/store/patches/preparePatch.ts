@@ -4,10 +4,10 @@ import { FailureError } from '../../models/failure';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { PatchKeys } from '../../worker/patchTasks';
 import { createContent, encodeDocumentText } from '../content/createContent';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { prepareReplayer } from '../replay/prepareReplayer';
 import { readCurrentSchemaPairReference, readSchemaPair } from '../schemas/readSchemaPair';
-import type { PatchSource } from './types';
+import type { PatchSource } from '../state/patchTypes';
 
 type PreparedPatch = { keys: PatchKeys; patchContent: Content; failClosedSides: SchemaSide[] };
 

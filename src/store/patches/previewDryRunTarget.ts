@@ -1,8 +1,8 @@
 import { readContent } from '../../database/contentRepository';
 import { readPayload } from '../../database/payloadRepository';
 import { FailureError } from '../../models/failure';
-import { createQueryThunk } from '../createAppThunk';
-import { selectDryRun } from './patchesSlice';
+import { createQueryThunk } from '../core/createAppThunk';
+import { selectDryRun } from '../state/patchesSlice';
 import { preparePatch } from './preparePatch';
 
 /** A dry run keeps no documents, so the target that is on screen is patched again. */

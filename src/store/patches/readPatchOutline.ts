@@ -1,5 +1,5 @@
 import { readContent } from '../../database/contentRepository';
-import { createQueryThunk } from '../createAppThunk';
+import { createQueryThunk } from '../core/createAppThunk';
 
 /** The first operation of a stored patch and the number of its operations, to name a run. */
 export const readPatchOutline = createQueryThunk(

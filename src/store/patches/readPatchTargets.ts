@@ -1,7 +1,7 @@
 import { readContent } from '../../database/contentRepository';
 import { listClassifiedTargets } from '../../database/patchRunRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
-import { createQueryThunk } from '../createAppThunk';
+import { createQueryThunk } from '../core/createAppThunk';
 
 export const readPatchTargets = createQueryThunk(
   'patches/readPatchTargets',

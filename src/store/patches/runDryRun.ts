@@ -1,9 +1,9 @@
-import { createActionThunk } from '../createAppThunk';
-import type { ThunkContext } from '../createThunkContext';
+import { createActionThunk } from '../core/createAppThunk';
+import type { ThunkContext } from '../core/createThunkContext';
 import { runJob } from '../jobs/runJob';
+import type { DryRun, DryRunTarget, PatchRequest } from '../state/patchTypes';
 import { patchTargets, type PatchedTarget } from './patchTargets';
 import { preparePatch } from './preparePatch';
-import type { DryRun, DryRunTarget, PatchRequest } from './types';
 
 function getOutcome(
   { hasher }: ThunkContext,

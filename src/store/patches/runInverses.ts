@@ -1,4 +1,4 @@
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { mapInWorker } from '../jobs/mapInWorker';
 
 export type InvertibleDocument = { bytes: Uint8Array; inverseBytes: Uint8Array };

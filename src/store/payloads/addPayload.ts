@@ -4,8 +4,8 @@ import { assertWithinLimit } from '../../models/assertWithinLimit';
 import { LIMITS } from '../../models/limits';
 import { parseName } from '../../models/names';
 import { encodeDocumentText } from '../content/createContent';
-import { createActionThunk } from '../createAppThunk';
-import { runDraftWrite, selectSavedDraftChange } from '../drafts/runDraftWrite';
+import { createActionThunk } from '../core/createAppThunk';
+import { runDraftWrite, selectSavedDraftChange } from '../core/runDraftWrite';
 import { preparePayload } from './preparePayloads';
 
 type AddPayloadArguments = { projectId: string; fileName: string; text: string };

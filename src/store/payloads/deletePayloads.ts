@@ -1,8 +1,8 @@
 import { buildDeletePayloads } from '../../database/payloadRepository';
 import { buildMarkReplayStale } from '../../database/projectRepository';
-import type { DraftKey } from '../../models/draft';
-import { createActionThunk } from '../createAppThunk';
-import { runDraftWrite } from '../drafts/runDraftWrite';
+import type { DraftKey } from '../../models/editorDraft';
+import { createActionThunk } from '../core/createAppThunk';
+import { runDraftWrite } from '../core/runDraftWrite';
 
 export const deletePayloads = createActionThunk(
   'payloads/deletePayloads',

@@ -3,7 +3,7 @@ import { FailureError } from '../../models/failure';
 import type { Payload } from '../../models/payload';
 import type { SqlStatement } from '../../services/SqlDriver';
 import { createContent } from '../content/createContent';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 
 export type PayloadSource = { id: string; fileName: string; bytes: Uint8Array };
 

@@ -2,8 +2,8 @@ import { buildUpdatePayloads, readPayload } from '../../database/payloadReposito
 import { buildUpdateResultNames } from '../../database/replayResultRepository';
 import { LIMITS } from '../../models/limits';
 import { parseName } from '../../models/names';
-import { createActionThunk } from '../createAppThunk';
-import { runWrite } from '../runWrite';
+import { createActionThunk } from '../core/createAppThunk';
+import { runWrite } from '../core/runWrite';
 
 type RenamePayloadArguments = { projectId: string; payloadId: string; fileName: string };
 

@@ -1,8 +1,8 @@
 import { buildUpdatePayloads, readPayload } from '../../database/payloadRepository';
 import { buildMarkReplayStale } from '../../database/projectRepository';
 import { encodeDocumentText } from '../content/createContent';
-import { createActionThunk } from '../createAppThunk';
-import { runDraftWrite, selectSavedDraftChange } from '../drafts/runDraftWrite';
+import { createActionThunk } from '../core/createAppThunk';
+import { runDraftWrite, selectSavedDraftChange } from '../core/runDraftWrite';
 import { preparePayload } from './preparePayloads';
 
 type SavePayloadArguments = { projectId: string; payloadId: string; text: string };

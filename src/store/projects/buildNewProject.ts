@@ -6,7 +6,7 @@ import { DEFAULT_SCHEMA_OPTIONS } from '../../models/project';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { SqlStatement } from '../../services/SqlDriver';
 import { createTextContent } from '../content/createContent';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 
 export function buildNewProject(
   context: ThunkContext,

@@ -1,8 +1,8 @@
 import { LIMITS } from '../../models/limits';
 import { parseName } from '../../models/names';
 import { EMPTY_SCHEMA_TEXT } from '../../models/schema';
-import { createActionThunk } from '../createAppThunk';
-import { runWrite } from '../runWrite';
+import { createActionThunk } from '../core/createAppThunk';
+import { runWrite } from '../core/runWrite';
 import { buildNewProject } from './buildNewProject';
 
 export const createProject = createActionThunk(

@@ -1,9 +1,9 @@
 import { buildDeleteProject } from '../../database/projectRepository';
-import { createActionThunk } from '../createAppThunk';
+import { createActionThunk } from '../core/createAppThunk';
+import { runWrite } from '../core/runWrite';
 import { cancelReplay } from '../jobs/cancelJob';
 import { clearWorkerCaches } from '../jobs/clearWorkerCaches';
-import { runWrite } from '../runWrite';
-import { forgetProject } from '../workspace/workspaceSlice';
+import { forgetProject } from '../state/workspaceSlice';
 
 export const deleteProject = createActionThunk(
   'projects/deleteProject',

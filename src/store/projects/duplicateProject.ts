@@ -1,7 +1,7 @@
 import { buildDuplicateProject } from '../../database/buildDuplicateProject';
 import { readProject } from '../../database/projectRepository';
-import { createActionThunk } from '../createAppThunk';
-import { runWrite } from '../runWrite';
+import { createActionThunk } from '../core/createAppThunk';
+import { runWrite } from '../core/runWrite';
 import { chooseProjectName } from './chooseProjectName';
 
 export const duplicateProject = createActionThunk(

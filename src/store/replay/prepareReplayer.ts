@@ -1,6 +1,6 @@
 import type { ReplayRun } from '../../models/replay';
 import { getSchemaPairKey, type SchemaPairReference } from '../../models/schema';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { readSchemaPair } from '../schemas/readSchemaPair';
 
 /** Compiles both schemas in the worker. Tasks then find the replayer by `replayerKey`. */

@@ -1,7 +1,7 @@
 import { listCausePayloadIds } from '../../database/replayCauseRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
 import type { Cause } from '../../engine/causes/types';
-import { createQueryThunk } from '../createAppThunk';
+import { createQueryThunk } from '../core/createAppThunk';
 
 export const readCausePayloadIds = createQueryThunk(
   'replay/readCausePayloadIds',

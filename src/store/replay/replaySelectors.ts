@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { filterResults } from '../../models/replay';
 import type { LatestReplay } from '../../models/workspace';
-import type { RootState } from '../types';
-import { selectWorkspace } from '../workspace/workspaceSlice';
-import { selectReplayFilter } from './replaySlice';
+import type { RootState } from '../core/types';
+import { selectReplayFilter } from '../state/replaySlice';
+import { selectWorkspace } from '../state/workspaceSlice';
 
 /** The rows of the impact matrix, which Evidence also steps through. */
 export const selectFilteredResults = createSelector(

@@ -4,14 +4,14 @@ import { buildUpdateResultNames } from '../../database/replayResultRepository';
 import { buildPublishReplayRun, buildStageReplayRun } from '../../database/replayRunRepository';
 import { convertToFailure } from '../../models/failure';
 import type { VerdictCounts } from '../../models/replay';
-import { createActionThunk } from '../createAppThunk';
+import { createActionThunk } from '../core/createAppThunk';
+import { refreshState } from '../core/refreshState';
+import type { ThunkApi } from '../core/types';
 import { prepareDiff } from '../diff/prepareDiff';
 import { type Job, runJob } from '../jobs/runJob';
-import { refreshState } from '../refreshState';
 import { readCurrentSchemaPairReference } from '../schemas/readSchemaPair';
-import type { ThunkApi } from '../types';
+import { markReplayCancelled, markReplayFinished } from '../state/replaySlice';
 import { prepareReplayer } from './prepareReplayer';
-import { markReplayCancelled, markReplayFinished } from './replaySlice';
 import { stageResults } from './stageResults';
 import { summarizeRun } from './summarizeRun';
 

@@ -6,7 +6,7 @@ import type { PayloadReplay } from '../../engine/replay/types';
 import type { Payload } from '../../models/payload';
 import type { ReplayResult } from '../../models/replay';
 import type { EngineWorker } from '../../services/EngineWorker';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { mapInWorker } from '../jobs/mapInWorker';
 import type { Job } from '../jobs/runJob';
 

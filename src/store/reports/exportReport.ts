@@ -1,9 +1,9 @@
 import { readProject } from '../../database/projectRepository';
 import { REPORT_FORMATTERS } from '../../formats/report/reportFormatters';
 import { encodeUtf8 } from '../../models/utf8';
-import { createActionThunk } from '../createAppThunk';
+import { createActionThunk } from '../core/createAppThunk';
+import type { ThunkApi } from '../core/types';
 import { exportFile, type ExportOutcome, type FileExport } from '../files/exportFile';
-import type { ThunkApi } from '../types';
 import { generateReportText } from './generateReportText';
 import { getReportFileName, readReport, type ReportRequest } from './readReport';
 

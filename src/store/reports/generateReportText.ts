@@ -2,7 +2,7 @@ import { readContents } from '../../database/contentRepository';
 import { readEvidenceChunks } from '../../database/replayResultRepository';
 import { hasNumericToken } from '../../engine/causes/findCauses';
 import { REPORT_FORMATTERS } from '../../formats/report/reportFormatters';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import type { Report } from './readReport';
 
 /** Yields the report in bounded pieces, each with the number of results written so far. */

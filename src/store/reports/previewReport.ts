@@ -1,5 +1,5 @@
-import { createQueryThunk } from '../createAppThunk';
-import type { ThunkContext } from '../createThunkContext';
+import { createQueryThunk } from '../core/createAppThunk';
+import type { ThunkContext } from '../core/createThunkContext';
 import { generateReportText } from './generateReportText';
 import { getReportFileName, readReport, type Report, type ReportRequest } from './readReport';
 

@@ -18,7 +18,7 @@ import {
   type ReplayFilter,
   type ReplayResult,
 } from '../../models/replay';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { readSchemaPair } from '../schemas/readSchemaPair';
 import { readReportCauses } from './readReportCauses';
 

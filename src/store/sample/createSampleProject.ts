@@ -1,11 +1,11 @@
 import { buildInsertPayloads } from '../../database/payloadRepository';
 import { encodeUtf8 } from '../../models/utf8';
-import { createActionThunk } from '../createAppThunk';
+import { createActionThunk } from '../core/createAppThunk';
+import { runWrite } from '../core/runWrite';
 import { preparePayloads } from '../payloads/preparePayloads';
 import { buildNewProject } from '../projects/buildNewProject';
 import { chooseProjectName } from '../projects/chooseProjectName';
 import { runReplay } from '../replay/runReplay';
-import { runWrite } from '../runWrite';
 import { SAMPLE_PAYLOADS } from './samplePayloads';
 import { SAMPLE_BASELINE_TEXT, SAMPLE_CANDIDATE_TEXT } from './sampleSchemas';
 

@@ -1,4 +1,4 @@
-import { createQueryThunk } from '../createAppThunk';
+import { createQueryThunk } from '../core/createAppThunk';
 
 /** Bundles the root file, or extracts the component, that `name` names. Nothing is stored. */
 export const buildImportedSchema = createQueryThunk(

@@ -1,4 +1,4 @@
-import type { PendingImport } from './types';
+import type { PendingImport } from '../state/schemaImportTypes';
 
 /** Root files are ranked, whereas no OpenAPI component is likelier than another. */
 export function getPreselectedName({ kind, names }: PendingImport): string | null {

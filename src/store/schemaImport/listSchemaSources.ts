@@ -2,7 +2,7 @@ import type { ZipEntry } from '../../formats/zip/types';
 import { FailureError, type Failure } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import type { LocalFile } from '../../services/FileService';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { listZipEntries } from '../files/readZipFile';
 
 /** `entries` is null unless `file` is an archive. */

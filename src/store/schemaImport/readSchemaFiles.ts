@@ -3,14 +3,14 @@ import type { NamedBytes } from '../../formats/zip/types';
 import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import type { LocalFile } from '../../services/FileService';
-import { createActionThunk } from '../createAppThunk';
-import type { ThunkContext } from '../createThunkContext';
+import { createActionThunk } from '../core/createAppThunk';
+import type { ThunkContext } from '../core/createThunkContext';
 import { pickLocalFiles } from '../files/incomingFiles';
 import { deleteLocalFiles, readLocalFile } from '../files/localFiles';
 import { readZipEntries } from '../files/readZipFile';
 import { runJob, type Job } from '../jobs/runJob';
+import type { ImportOutcome, PendingImport } from '../state/schemaImportTypes';
 import { listSchemaSources, type SchemaSource } from './listSchemaSources';
-import type { ImportOutcome, PendingImport } from './types';
 
 export type SchemaFileSource = {
   projectId: string;

@@ -1,12 +1,12 @@
 import { readSchemas } from '../../database/schemaRepository';
 import type { SchemaSide } from '../../engine/schema/types';
-import type { Draft, DraftKey } from '../../models/draft';
+import type { Draft, DraftKey } from '../../models/editorDraft';
 import type { SqlStatement } from '../../services/SqlDriver';
-import { createActionThunk } from '../createAppThunk';
-import type { ThunkContext } from '../createThunkContext';
-import { selectDraftText } from '../drafts/draftsSlice';
-import { runDraftWrite } from '../drafts/runDraftWrite';
-import { rethrowFailure } from '../rethrowFailure';
+import { createActionThunk } from '../core/createAppThunk';
+import type { ThunkContext } from '../core/createThunkContext';
+import { rethrowFailure } from '../core/rethrowFailure';
+import { runDraftWrite } from '../core/runDraftWrite';
+import { selectDraftText } from '../state/draftsSlice';
 import { buildSchemaChanges } from './buildSchemaChanges';
 import { buildSaveSchema, saveSchema, type SchemaText } from './saveSchema';
 

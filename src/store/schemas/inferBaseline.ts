@@ -2,9 +2,9 @@ import { readContentChunks } from '../../database/contentRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import { createInferenceState } from '../../engine/infer/addPayloadsToInference';
 import { FailureError } from '../../models/failure';
-import { createActionThunk } from '../createAppThunk';
-import { setDraftText } from '../drafts/draftsSlice';
+import { createActionThunk } from '../core/createAppThunk';
 import { runJob } from '../jobs/runJob';
+import { setDraftText } from '../state/draftsSlice';
 
 /** Replaces the baseline's draft with a schema that accepts every parseable payload. */
 export const inferBaseline = createActionThunk(

@@ -1,6 +1,6 @@
 import { readContent } from '../../database/contentRepository';
 import type { ProjectSchemaOptions } from '../../models/project';
-import { createQueryThunk } from '../createAppThunk';
+import { createQueryThunk } from '../core/createAppThunk';
 
 export type { SchemaStatusSummary } from '../../worker/schemas/summarizeSchemaStatus';
 

@@ -3,9 +3,9 @@ import { readSchemas } from '../../database/schemaRepository';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { SqlStatement } from '../../services/SqlDriver';
 import { createContent, encodeDocumentText } from '../content/createContent';
-import { createActionThunk } from '../createAppThunk';
-import type { ThunkContext } from '../createThunkContext';
-import { runDraftWrite, selectSavedDraftChange } from '../drafts/runDraftWrite';
+import { createActionThunk } from '../core/createAppThunk';
+import type { ThunkContext } from '../core/createThunkContext';
+import { runDraftWrite, selectSavedDraftChange } from '../core/runDraftWrite';
 import { buildSchemaChanges } from './buildSchemaChanges';
 
 export type SchemaText = { projectId: string; side: SchemaSide; text: string };

@@ -3,8 +3,8 @@ import {
   buildUpdateSchemaOptions,
   readProject,
 } from '../../database/projectRepository';
-import { createActionThunk } from '../createAppThunk';
-import { runWrite } from '../runWrite';
+import { createActionThunk } from '../core/createAppThunk';
+import { runWrite } from '../core/runWrite';
 
 type SetAnnotationKeywordArguments = { projectId: string; keyword: string; isAnnotation: boolean };
 

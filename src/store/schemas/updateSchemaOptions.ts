@@ -4,8 +4,8 @@ import {
   readProject,
 } from '../../database/projectRepository';
 import { encodeSchemaOptions, type ProjectSchemaOptions } from '../../models/project';
-import { createActionThunk } from '../createAppThunk';
-import { runWrite } from '../runWrite';
+import { createActionThunk } from '../core/createAppThunk';
+import { runWrite } from '../core/runWrite';
 
 export const updateSchemaOptions = createActionThunk(
   'schemas/updateSchemaOptions',

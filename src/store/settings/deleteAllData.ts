@@ -1,12 +1,12 @@
 import { compactEmptyDatabase, deleteAllRows } from '../../database/cleanup';
 import { DEFAULT_SETTINGS } from '../../models/settings';
-import { createActionThunk } from '../createAppThunk';
+import { createActionThunk } from '../core/createAppThunk';
+import { runWrite } from '../core/runWrite';
 import { cancelJob } from '../jobs/cancelJob';
 import { clearWorkerCaches } from '../jobs/clearWorkerCaches';
-import { selectJobs } from '../jobs/jobsSlice';
-import { runWrite } from '../runWrite';
-import { forgetAllProjects } from '../workspace/workspaceSlice';
-import { setSettings } from './settingsSlice';
+import { selectJobs } from '../state/jobsSlice';
+import { setSettings } from '../state/settingsSlice';
+import { forgetAllProjects } from '../state/workspaceSlice';
 
 export const deleteAllData = createActionThunk(
   'settings/deleteAllData',

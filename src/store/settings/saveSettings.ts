@@ -1,7 +1,7 @@
 import { buildSetSettings } from '../../database/settingsRepository';
 import type { Settings } from '../../models/settings';
-import { createActionThunk } from '../createAppThunk';
-import { setSettings } from './settingsSlice';
+import { createActionThunk } from '../core/createAppThunk';
+import { setSettings } from '../state/settingsSlice';
 
 export const saveSettings = createActionThunk(
   'settings/saveSettings',

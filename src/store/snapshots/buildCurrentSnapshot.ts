@@ -3,7 +3,7 @@ import { buildCopyCorpusToSnapshot, buildInsertSnapshot } from '../../database/s
 import { joinPayloadHashes } from '../../models/snapshot';
 import type { SqlStatement } from '../../services/SqlDriver';
 import { createTextContent } from '../content/createContent';
-import type { ThunkContext } from '../createThunkContext';
+import type { ThunkContext } from '../core/createThunkContext';
 import { readCurrentSchemaPairReference } from '../schemas/readSchemaPair';
 
 /** The statements that store the project's saved schemas, options and corpus as a snapshot. */

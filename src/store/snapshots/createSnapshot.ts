@@ -1,7 +1,7 @@
 import { LIMITS } from '../../models/limits';
 import { parseName } from '../../models/names';
-import { createActionThunk } from '../createAppThunk';
-import { runWrite } from '../runWrite';
+import { createActionThunk } from '../core/createAppThunk';
+import { runWrite } from '../core/runWrite';
 import { buildCurrentSnapshot } from './buildCurrentSnapshot';
 
 export const createSnapshot = createActionThunk(

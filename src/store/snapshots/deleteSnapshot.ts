@@ -1,6 +1,6 @@
 import { buildDeleteSnapshot, type SnapshotAddress } from '../../database/snapshotRepository';
-import { createActionThunk } from '../createAppThunk';
-import { runWrite } from '../runWrite';
+import { createActionThunk } from '../core/createAppThunk';
+import { runWrite } from '../core/runWrite';
 
 export const deleteSnapshot = createActionThunk(
   'snapshots/deleteSnapshot',

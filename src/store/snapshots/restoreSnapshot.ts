@@ -7,8 +7,8 @@ import {
   listSnapshots,
   type SnapshotAddress,
 } from '../../database/snapshotRepository';
-import { createActionThunk } from '../createAppThunk';
-import { runDraftWrite } from '../drafts/runDraftWrite';
+import { createActionThunk } from '../core/createAppThunk';
+import { runDraftWrite } from '../core/runDraftWrite';
 import { cancelReplay } from '../jobs/cancelJob';
 import { buildCurrentSnapshot } from './buildCurrentSnapshot';
 import { selectReplacedDraftKeys } from './selectReplacedDraftKeys';

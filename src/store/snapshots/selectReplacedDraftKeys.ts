@@ -1,6 +1,6 @@
-import type { DraftKey } from '../../models/draft';
-import { selectDrafts } from '../drafts/draftsSlice';
-import type { RootState } from '../types';
+import type { DraftKey } from '../../models/editorDraft';
+import type { RootState } from '../core/types';
+import { selectDrafts } from '../state/draftsSlice';
 
 /** The drafts of the schemas and the stored payloads, which are the texts that a restore replaces. */
 export function selectReplacedDraftKeys(state: RootState, projectId: string): DraftKey[] {

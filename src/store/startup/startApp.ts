@@ -2,11 +2,11 @@ import { compactEmptyDatabase } from '../../database/cleanup';
 import { migrateDatabase } from '../../database/migrateDatabase';
 import { readSettings } from '../../database/settingsRepository';
 import { settleLoad } from '../../models/loadState';
-import { createActionThunk } from '../createAppThunk';
-import { refreshState } from '../refreshState';
-import { setSettings } from '../settings/settingsSlice';
-import type { ThunkApi } from '../types';
-import { selectStartupState, setStartupState } from './startupSlice';
+import { createActionThunk } from '../core/createAppThunk';
+import { refreshState } from '../core/refreshState';
+import type { ThunkApi } from '../core/types';
+import { setSettings } from '../state/settingsSlice';
+import { selectStartupState, setStartupState } from '../state/startupSlice';
 
 async function loadStoredState(api: ThunkApi): Promise<void> {
   const { cleanupLock, database, fileService } = api.extra;

@@ -1,14 +1,14 @@
 import { listDrafts } from '../../database/draftRepository';
 import { settleLoad } from '../../models/loadState';
-import { createQueryThunk } from '../createAppThunk';
-import { addStoredDrafts } from '../drafts/draftsSlice';
-import { refreshState } from '../refreshState';
+import { createQueryThunk } from '../core/createAppThunk';
+import { refreshState } from '../core/refreshState';
+import { addStoredDrafts } from '../state/draftsSlice';
 import {
   selectOpenProjectId,
   selectWorkspace,
   setWorkspace,
   startLoadingWorkspace,
-} from './workspaceSlice';
+} from '../state/workspaceSlice';
 
 /** Loads a project into `selectWorkspaceState`, unless it is loaded already. */
 export const openProject = createQueryThunk(

@@ -1,12 +1,12 @@
 import { MAX_CHUNK_BYTES } from '../../../src/models/chunks';
 import { getDiffImpact } from '../../../src/models/diffImpact';
 import { getSchemaPairKey, getSchemaPairReference } from '../../../src/models/schema';
-import { selectDiffState } from '../../../src/store/diff/diffSlice';
 import { findCounterexample } from '../../../src/store/diff/findCounterexample';
 import { loadDiff } from '../../../src/store/diff/loadDiff';
 import { runReplay } from '../../../src/store/replay/runReplay';
 import { saveSchema } from '../../../src/store/schemas/saveSchema';
 import { deleteAllData } from '../../../src/store/settings/deleteAllData';
+import { selectDiffState } from '../../../src/store/state/diffSlice';
 import { AMOUNT_PROJECT } from '../../support/orderFixtures';
 import { getPayloadId, getWorkspace, startStoreWithProject } from '../../support/startStore';
 

@@ -1,7 +1,7 @@
-import { createActionThunk } from '../../../src/store/createAppThunk';
+import { createActionThunk } from '../../../src/store/core/createAppThunk';
 import { exportFile } from '../../../src/store/files/exportFile';
 import { cancelJob } from '../../../src/store/jobs/cancelJob';
-import { selectForegroundJob } from '../../../src/store/jobs/jobsSlice';
+import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
 import { startStore, waitUntilIdle } from '../../support/startStore';
 
 const SAVE = { kind: 'save' };

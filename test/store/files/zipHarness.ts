@@ -1,4 +1,4 @@
-import { createThunkContext } from '../../../src/store/createThunkContext';
+import { createThunkContext } from '../../../src/store/core/createThunkContext';
 import { createZipWriter } from '../../../src/store/files/createZipWriter';
 import { listZipEntries, readZipEntries } from '../../../src/store/files/readZipFile';
 import { createFakeServices } from '../../fakes/createFakeServices';

@@ -1,11 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { cancelJob } from '../../../src/store/jobs/cancelJob';
-import { selectForegroundJob } from '../../../src/store/jobs/jobsSlice';
-import {
-  showDetail,
-  showProject,
-  showSection,
-} from '../../../src/store/navigation/navigationSlice';
+import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
+import { showDetail, showProject, showSection } from '../../../src/store/state/navigationSlice';
 import { runWorkerTask } from '../../../src/worker/runWorkerTask';
 import { createHar, createHarEntry } from '../../support/harFixtures';
 import { getWorkspace, readPayloadTexts, waitUntilIdle } from '../../support/startStore';

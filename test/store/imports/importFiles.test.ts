@@ -1,5 +1,5 @@
 import { cancelJob } from '../../../src/store/jobs/cancelJob';
-import { selectForegroundJob } from '../../../src/store/jobs/jobsSlice';
+import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
 import { getWorkspace, readPayloadTexts, waitUntilIdle } from '../../support/startStore';
 import { createNumberLines, startImportHarness } from './importHarness';
 

@@ -1,6 +1,6 @@
 import { cancelJob } from '../../../src/store/jobs/cancelJob';
-import { selectForegroundJob } from '../../../src/store/jobs/jobsSlice';
 import { openPackage } from '../../../src/store/packages/openPackage';
+import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
 import { openProject } from '../../../src/store/workspace/openProject';
 import { computeSha256 } from '../../fakes/createFakeServices';
 import {

@@ -1,4 +1,4 @@
-import { createThunkContext } from '../../../src/store/createThunkContext';
+import { createThunkContext } from '../../../src/store/core/createThunkContext';
 import { recognizeFile } from '../../../src/store/openedFiles/recognizeFile';
 import { createSnapshot } from '../../../src/store/snapshots/createSnapshot';
 import { computeSha256 } from '../../fakes/createFakeServices';

@@ -1,7 +1,7 @@
 import { getPatchRunStatus } from '../../../src/models/patchRun';
 import { cancelJob } from '../../../src/store/jobs/cancelJob';
-import { selectForegroundJob } from '../../../src/store/jobs/jobsSlice';
 import { runReplay } from '../../../src/store/replay/runReplay';
+import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
 import { corruptInverses } from '../../support/corruptInverses';
 import { AMOUNT_PROJECT } from '../../support/orderFixtures';
 import { getWorkspace, readPayloadTexts, readText, waitUntilIdle } from '../../support/startStore';

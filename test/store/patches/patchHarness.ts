@@ -1,10 +1,10 @@
 import { buildInsertPayloads } from '../../../src/database/payloadRepository';
+import { runWrite } from '../../../src/store/core/runWrite';
 import { applyInverse } from '../../../src/store/patches/applyInverse';
 import { applyPatch } from '../../../src/store/patches/applyPatch';
 import { readPatchTargets } from '../../../src/store/patches/readPatchTargets';
 import { runDryRun } from '../../../src/store/patches/runDryRun';
 import { preparePayloads } from '../../../src/store/payloads/preparePayloads';
-import { runWrite } from '../../../src/store/runWrite';
 import { getWorkspace, startStoreWithProject, type ProjectSeed } from '../../support/startStore';
 
 export const SET_AMOUNT = [{ op: 'replace', path: '/amount', value: 10 }];

@@ -1,4 +1,3 @@
-import { selectDraftText, setDraftText } from '../../../src/store/drafts/draftsSlice';
 import { storeDrafts } from '../../../src/store/drafts/storeDrafts';
 import {
   replaceCandidateWithBaseline,
@@ -6,6 +5,7 @@ import {
   swapSchemasAndDrafts,
 } from '../../../src/store/schemas/editSchemas';
 import { setAnnotationKeyword } from '../../../src/store/schemas/setAnnotationKeyword';
+import { selectDraftText, setDraftText } from '../../../src/store/state/draftsSlice';
 import { openProject } from '../../../src/store/workspace/openProject';
 import {
   getWorkspace,

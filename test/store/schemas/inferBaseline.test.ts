@@ -1,7 +1,7 @@
-import { selectDraftText } from '../../../src/store/drafts/draftsSlice';
 import { cancelJob } from '../../../src/store/jobs/cancelJob';
-import { selectForegroundJob } from '../../../src/store/jobs/jobsSlice';
 import { inferBaseline } from '../../../src/store/schemas/inferBaseline';
+import { selectDraftText } from '../../../src/store/state/draftsSlice';
+import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
 import { startStoreWithProject, waitUntilIdle } from '../../support/startStore';
 
 function getDraftText(store, projectId) {

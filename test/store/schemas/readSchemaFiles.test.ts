@@ -1,8 +1,8 @@
 import { strToU8, zipSync } from 'fflate';
 import { cancelJob } from '../../../src/store/jobs/cancelJob';
-import { selectForegroundJob } from '../../../src/store/jobs/jobsSlice';
 import { buildImportedSchema } from '../../../src/store/schemaImport/buildImportedSchema';
 import { readSchemaFiles } from '../../../src/store/schemaImport/readSchemaFiles';
+import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
 import { startStoreWithProject } from '../../support/startStore';
 
 const ORDER = { name: 'order.json', content: '{"properties":{"total":{"$ref":"money.json"}}}' };

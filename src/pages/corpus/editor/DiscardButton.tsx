@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../../Components/controls/IconButton';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { quoteName } from '../../../Components/formatters/quoteName';
-import type { DraftKey } from '../../../models/draft';
+import type { DraftKey } from '../../../models/editorDraft';
 import type { Payload } from '../../../models/payload';
 import { discardDrafts } from '../../../store/drafts/discardDrafts';
 import { useRunAction } from '../../shared/actions/useRunAction';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { showToast } from '../../../Components/feedback/Toast';
-import type { DraftKey } from '../../../models/draft';
+import type { DraftKey } from '../../../models/editorDraft';
 import type { Payload } from '../../../models/payload';
 import { addEditedPayload } from '../../../store/drafts/addEditedPayload';
 import { savePayload } from '../../../store/payloads/savePayload';

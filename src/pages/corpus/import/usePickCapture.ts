@@ -1,6 +1,6 @@
 import { useAppDispatch } from '../../../store/hooks';
 import { pickImportFiles } from '../../../store/imports/pickImportFiles';
-import { showDetail } from '../../../store/navigation/navigationSlice';
+import { showDetail } from '../../../store/state/navigationSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
 
 /** Returns a function that opens the file picker, then the preview of the picked capture. */

@@ -3,9 +3,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner } from '../../../Components/feedback/Banner';
 import { formatCount } from '../../../models/formatCount';
 import { LIMITS } from '../../../models/limits';
-import { selectHasDraft } from '../../../store/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectFirstDetail, showDetail } from '../../../store/navigation/navigationSlice';
+import { selectHasDraft } from '../../../store/state/draftsSlice';
+import { selectFirstDetail, showDetail } from '../../../store/state/navigationSlice';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 
 export function CorpusBanners({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {

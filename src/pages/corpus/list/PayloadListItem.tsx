@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { CardSegment } from '../../../Components/layout/CardSegment';
 import type { Payload } from '../../../models/payload';
 import { useAppDispatch } from '../../../store/hooks';
-import { showDetail } from '../../../store/navigation/navigationSlice';
+import { showDetail } from '../../../store/state/navigationSlice';
 import { PayloadCheckboxRow, PayloadRow } from './PayloadRow';
 
 type PayloadListItemProps = {

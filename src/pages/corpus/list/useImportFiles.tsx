@@ -7,7 +7,7 @@ import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
 import { importFiles } from '../../../store/imports/importFiles';
 import type { FileSelection, ImportSummary } from '../../../store/imports/types';
-import { showDetail } from '../../../store/navigation/navigationSlice';
+import { showDetail } from '../../../store/state/navigationSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import {
   describeAddedPayloads,

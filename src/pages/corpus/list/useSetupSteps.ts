@@ -1,8 +1,8 @@
 import { formatQuantity } from '../../../models/formatCount';
 import { SCHEMA_SIDES } from '../../../models/schema';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { showSchema, showSection } from '../../../store/navigation/navigationSlice';
 import { selectIsSchemaEmpty } from '../../../store/schemas/schemaSelectors';
+import { showSchema, showSection } from '../../../store/state/navigationSlice';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 import { useReplay } from '../../shared/replay/useReplay';
 

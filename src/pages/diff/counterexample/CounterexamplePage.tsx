@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import type { DiffRow } from '../../../engine/diff/formatDiffRow';
-import type { DetailParams } from '../../../store/navigation/types';
+import type { DetailParams } from '../../../store/state/navigationTypes';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { DiffErrorState } from '../list/DiffErrorState';
 import { useDiff } from '../list/useDiff';

@@ -9,7 +9,7 @@ import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { SIDE_LABELS } from '../../../models/labels';
 import type { ExplainedCounterexample } from '../../../store/diff/types';
 import { useAppDispatch } from '../../../store/hooks';
-import { pushDetail, showSchema } from '../../../store/navigation/navigationSlice';
+import { pushDetail, showSchema } from '../../../store/state/navigationSlice';
 import { useCopyText } from '../../shared/actions/useCopyText';
 import { ConsequenceCard } from './ConsequenceCard';
 

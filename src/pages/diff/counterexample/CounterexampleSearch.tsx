@@ -10,7 +10,7 @@ import type { SchemaPairReference } from '../../../models/schema';
 import { findCounterexample } from '../../../store/diff/findCounterexample';
 import type { FormattedDiff } from '../../../store/diff/types';
 import { useAppDispatch } from '../../../store/hooks';
-import { goBack, showLinkedSection } from '../../../store/navigation/navigationSlice';
+import { goBack, showLinkedSection } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import { useQuery } from '../../shared/queries/useQuery';

@@ -5,8 +5,8 @@ import type { DiffRow } from '../../../engine/diff/formatDiffRow';
 import type { EntryImpact } from '../../../models/diffImpact';
 import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
-import { showLinkedSection } from '../../../store/navigation/navigationSlice';
-import { setReplayFilter } from '../../../store/replay/replaySlice';
+import { showLinkedSection } from '../../../store/state/navigationSlice';
+import { setReplayFilter } from '../../../store/state/replaySlice';
 import { spacing } from '../../../theme/metrics';
 import { formatChangeName } from './describeChange';
 

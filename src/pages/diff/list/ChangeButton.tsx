@@ -9,7 +9,7 @@ import type { DiffRow } from '../../../engine/diff/formatDiffRow';
 import { getObservedSeverity } from '../../../engine/diff/listSeverities';
 import type { EntryImpact } from '../../../models/diffImpact';
 import { useAppDispatch } from '../../../store/hooks';
-import { showSchema } from '../../../store/navigation/navigationSlice';
+import { showSchema } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { ChangeValues } from './ChangeValues';

@@ -4,7 +4,7 @@ import { EmptyState } from '../../../Components/feedback/EmptyState';
 import type { ComparisonProblem, DiffOutcome } from '../../../engine/diff/types';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { useAppDispatch } from '../../../store/hooks';
-import { showSchema } from '../../../store/navigation/navigationSlice';
+import { showSchema } from '../../../store/state/navigationSlice';
 
 function describeProblem({ side, reason }: ComparisonProblem): string {
   return `The ${side} could not be read. ${reason.replace(/\.?$/, '.')}`;

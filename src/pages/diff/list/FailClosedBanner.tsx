@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner } from '../../../Components/feedback/Banner';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { useAppDispatch } from '../../../store/hooks';
-import { showSchema } from '../../../store/navigation/navigationSlice';
+import { showSchema } from '../../../store/state/navigationSlice';
 
 type FailClosedBannerProps = { sides: SchemaSide[]; style?: StyleProp<ViewStyle> };
 

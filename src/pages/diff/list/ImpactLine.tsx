@@ -4,7 +4,7 @@ import { LinkButton } from '../../../Components/controls/LinkButton';
 import { Text } from '../../../Components/primitives/Text';
 import type { DiffRow } from '../../../engine/diff/formatDiffRow';
 import { useAppDispatch } from '../../../store/hooks';
-import { showDetail } from '../../../store/navigation/navigationSlice';
+import { showDetail } from '../../../store/state/navigationSlice';
 import type { ColorName } from '../../../theme/colors';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { AffectedPayloadLinks } from './AffectedPayloadLinks';

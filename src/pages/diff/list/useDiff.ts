@@ -5,10 +5,10 @@ import {
   getSchemaPairReference,
   type SchemaPairReference,
 } from '../../../models/schema';
-import { selectDiffState } from '../../../store/diff/diffSlice';
 import { loadDiff } from '../../../store/diff/loadDiff';
 import type { FormattedDiff } from '../../../store/diff/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectDiffState } from '../../../store/state/diffSlice';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 
 type DiffQuery = LoadState<FormattedDiff> & { reference: SchemaPairReference; retry(): void };

@@ -1,7 +1,7 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
-import { selectDiffScrollPosition, setDiffScrollPosition } from '../../../store/diff/diffSlice';
 import { useAppStore } from '../../../store/hooks';
+import { selectDiffScrollPosition, setDiffScrollPosition } from '../../../store/state/diffSlice';
 import type { DiffItem } from './listDiffItems';
 
 type ScrollRestoration = {

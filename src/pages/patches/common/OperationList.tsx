@@ -9,7 +9,7 @@ import { Text } from '../../../Components/primitives/Text';
 import { JsonText } from '../../../Components/source/JsonText';
 import type { OperationRecord } from '../../../engine/patch/types';
 import { formatQuantity } from '../../../models/formatCount';
-import type { OperationSummary } from '../../../store/patches/types';
+import type { OperationSummary } from '../../../store/state/patchTypes';
 import { spacing } from '../../../theme/metrics';
 
 const MAX_PRE_STATE_LENGTH = 160;

@@ -4,7 +4,7 @@ import { Icon } from '../../../Components/primitives/Icon';
 import { Text } from '../../../Components/primitives/Text';
 import { VERDICT_APPEARANCE } from '../../../Components/verdicts/verdictAppearance';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
-import type { DryRun, DryRunTarget } from '../../../store/patches/types';
+import type { DryRun, DryRunTarget } from '../../../store/state/patchTypes';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
 import { useWorkspace } from '../../shared/queries/useWorkspace';

@@ -4,7 +4,7 @@ import { Dialog } from '../../../Components/dialogs/Dialog';
 import { ListRow } from '../../../Components/layout/ListRow';
 import { Tag } from '../../../Components/primitives/Tag';
 import { VerdictTag } from '../../../Components/verdicts/VerdictTag';
-import type { DryRunTarget } from '../../../store/patches/types';
+import type { DryRunTarget } from '../../../store/state/patchTypes';
 import { describeFailedIndex } from '../common/targetAppearance';
 import { FileSearchList } from '../editor/FileSearchList';
 

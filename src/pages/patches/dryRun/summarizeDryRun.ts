@@ -6,7 +6,7 @@ import {
   VERDICTS,
   type VerdictCounts,
 } from '../../../models/replay';
-import type { DryRun, DryRunTarget, PatchRequest } from '../../../store/patches/types';
+import type { DryRun, DryRunTarget, PatchRequest } from '../../../store/state/patchTypes';
 
 type FailureGroup = { failedIndex: number | null; message: string; targets: DryRunTarget[] };
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../../Components/feedback/Banner';
 import { VALUE_PLACEHOLDER } from '../../../engine/draftPatch/formatDraft';
 import { useAppDispatch } from '../../../store/hooks';
-import { updatePatchSetup } from '../../../store/patches/patchesSlice';
-import type { PatchSetup } from '../../../store/patches/types';
+import { updatePatchSetup } from '../../../store/state/patchesSlice';
+import type { PatchSetup } from '../../../store/state/patchTypes';
 import { describeFix } from './describeFix';
 
 const EMPTY_PATCH = /^[\s[\]]*$/;

@@ -7,7 +7,7 @@ import { CardSegment } from '../../../Components/layout/CardSegment';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { useAppDispatch } from '../../../store/hooks';
-import { setPatchTab } from '../../../store/patches/patchesSlice';
+import { setPatchTab } from '../../../store/state/patchesSlice';
 import { spacing } from '../../../theme/metrics';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 import { PatchRunRow } from './PatchRunRow';

@@ -7,7 +7,7 @@ import { Text } from '../../../Components/primitives/Text';
 import { formatQuantity } from '../../../models/formatCount';
 import type { Payload } from '../../../models/payload';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectPatchSetup, updatePatchSetup } from '../../../store/patches/patchesSlice';
+import { selectPatchSetup, updatePatchSetup } from '../../../store/state/patchesSlice';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 import { describeTargets } from './describeTargets';
 

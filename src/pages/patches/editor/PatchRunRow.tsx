@@ -8,8 +8,8 @@ import { Text } from '../../../Components/primitives/Text';
 import { formatQuantity } from '../../../models/formatCount';
 import { getPatchRunStatus, type PatchRun } from '../../../models/patchRun';
 import { useAppDispatch } from '../../../store/hooks';
-import { showDetail } from '../../../store/navigation/navigationSlice';
 import { readPatchOutline } from '../../../store/patches/readPatchOutline';
+import { showDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { useQuery } from '../../shared/queries/useQuery';
 import {

@@ -6,7 +6,7 @@ import { VerdictTag } from '../../../Components/verdicts/VerdictTag';
 import { formatCount } from '../../../models/formatCount';
 import type { Payload } from '../../../models/payload';
 import { isPatchable } from '../../../store/patches/listTargets';
-import type { TargetSelection } from '../../../store/patches/types';
+import type { TargetSelection } from '../../../store/state/patchTypes';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 import { FileSearchList } from './FileSearchList';
 import { useUnsavedPayloadIds } from './useUnsavedPayloadIds';

@@ -13,7 +13,7 @@ import { formatCount } from '../../../models/formatCount';
 import { VERDICTS } from '../../../models/replay';
 import { listCauseTargets } from '../../../store/patches/listCauseTargets';
 import { listCurrentResults } from '../../../store/patches/listTargets';
-import type { TargetSelection } from '../../../store/patches/types';
+import type { TargetSelection } from '../../../store/state/patchTypes';
 import { spacing } from '../../../theme/metrics';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useWorkspace } from '../../shared/queries/useWorkspace';

@@ -5,8 +5,8 @@ import { SegmentedControl } from '../../../Components/controls/SegmentedControl'
 import { Dialog } from '../../../Components/dialogs/Dialog';
 import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
-import { updatePatchSetup } from '../../../store/patches/patchesSlice';
-import type { TargetSelection } from '../../../store/patches/types';
+import { updatePatchSetup } from '../../../store/state/patchesSlice';
+import type { TargetSelection } from '../../../store/state/patchTypes';
 import { spacing } from '../../../theme/metrics';
 import { PayloadChoices } from './PayloadChoices';
 import { ReplayChoices } from './ReplayChoices';

@@ -2,7 +2,7 @@ import { formatPointer } from '../../../Components/formatters/formatPointer';
 import type { Cause } from '../../../engine/causes/types';
 import { formatQuantity } from '../../../models/formatCount';
 import type { Payload } from '../../../models/payload';
-import type { TargetSelection } from '../../../store/patches/types';
+import type { TargetSelection } from '../../../store/state/patchTypes';
 
 export function describeCause({ instancePattern, message }: Cause): string {
   return `${formatPointer(instancePattern)} ${message}`;

@@ -3,7 +3,7 @@ import type { Cause } from '../../../engine/causes/types';
 import type { PatchDraft } from '../../../engine/draftPatch/types';
 import type { EvidenceError } from '../../../engine/replay/types';
 import { createPatchDraft, type DraftSource } from '../../../store/patches/createPatchDraft';
-import type { TargetSelection } from '../../../store/patches/types';
+import type { TargetSelection } from '../../../store/state/patchTypes';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 import { describeCause } from './describeTargets';

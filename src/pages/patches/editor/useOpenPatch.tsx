@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
-import { selectDraftText, setDraftText } from '../../../store/drafts/draftsSlice';
 import { useAppStore } from '../../../store/hooks';
-import { showLinkedSection } from '../../../store/navigation/navigationSlice';
-import { setPatchTab, updatePatchSetup } from '../../../store/patches/patchesSlice';
-import type { PatchSetup } from '../../../store/patches/types';
+import { selectDraftText, setDraftText } from '../../../store/state/draftsSlice';
+import { showLinkedSection } from '../../../store/state/navigationSlice';
+import { setPatchTab, updatePatchSetup } from '../../../store/state/patchesSlice';
+import type { PatchSetup } from '../../../store/state/patchTypes';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 
 type PatchOpener = { openPatch(text: string, setup: PatchSetup): void; dialog: ReactNode };

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import type { Payload } from '../../../models/payload';
 import { useAppSelector } from '../../../store/hooks';
 import { listTargets } from '../../../store/patches/listTargets';
-import { selectPatchSetup } from '../../../store/patches/patchesSlice';
-import type { PatchRequest, PatchSetup } from '../../../store/patches/types';
+import { selectPatchSetup } from '../../../store/state/patchesSlice';
+import type { PatchRequest, PatchSetup } from '../../../store/state/patchTypes';
 import { useDraft } from '../../shared/drafts/useDraft';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 

@@ -1,8 +1,8 @@
 import { dismissKeyboard } from '../../../Components/JsonEditor/dismissKeyboard';
 import { useAppDispatch } from '../../../store/hooks';
-import { showDetail } from '../../../store/navigation/navigationSlice';
 import { runDryRun } from '../../../store/patches/runDryRun';
-import type { PatchRequest } from '../../../store/patches/types';
+import { showDetail } from '../../../store/state/navigationSlice';
+import type { PatchRequest } from '../../../store/state/patchTypes';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useDraftPrompt } from '../../shared/drafts/useDraftPrompt';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { selectDrafts } from '../../../store/drafts/draftsSlice';
 import { useAppSelector } from '../../../store/hooks';
+import { selectDrafts } from '../../../store/state/draftsSlice';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 
 const KEY_PREFIX = 'payload:';

@@ -20,7 +20,7 @@ import type {
   TargetState,
 } from '../../../models/patchRun';
 import { useAppDispatch } from '../../../store/hooks';
-import { pushDetail } from '../../../store/navigation/navigationSlice';
+import { pushDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { StaleBanner } from '../../shared/replay/StaleBanner';

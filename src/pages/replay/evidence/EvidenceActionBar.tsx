@@ -5,7 +5,7 @@ import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import type { EvidenceError } from '../../../engine/replay/types';
 import type { ReplayResult } from '../../../models/replay';
 import { useAppDispatch } from '../../../store/hooks';
-import { pushDetail } from '../../../store/navigation/navigationSlice';
+import { pushDetail } from '../../../store/state/navigationSlice';
 import { useLayout } from '../../../theme/useLayout';
 
 /** In a narrow window, the two buttons share a row only without their icons. */

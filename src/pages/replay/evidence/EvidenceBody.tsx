@@ -8,7 +8,7 @@ import type { EvidenceError } from '../../../engine/replay/types';
 import type { Evidence } from '../../../models/replay';
 import { readResultEvidence } from '../../../store/evidence/evidenceQueries';
 import { useAppDispatch } from '../../../store/hooks';
-import { closeDetails } from '../../../store/navigation/navigationSlice';
+import { closeDetails } from '../../../store/state/navigationSlice';
 import { useDraftPatch } from '../../patches/editor/useDraftPatch';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import { useQuery } from '../../shared/queries/useQuery';

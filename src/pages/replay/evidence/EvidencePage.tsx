@@ -1,7 +1,7 @@
 import { useContext, type ReactElement } from 'react';
 import { useAppDispatch } from '../../../store/hooks';
-import { replaceDetail } from '../../../store/navigation/navigationSlice';
-import type { DetailParams } from '../../../store/navigation/types';
+import { replaceDetail } from '../../../store/state/navigationSlice';
+import type { DetailParams } from '../../../store/state/navigationTypes';
 import { DetailContext } from '../../shared/frames/DetailContext';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { EvidenceBody } from './EvidenceBody';

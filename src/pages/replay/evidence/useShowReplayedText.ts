@@ -1,8 +1,8 @@
-import { getPayloadDraftKey } from '../../../models/draft';
-import { selectHasDraft } from '../../../store/drafts/draftsSlice';
+import { getPayloadDraftKey } from '../../../models/editorDraft';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { pushDetail } from '../../../store/navigation/navigationSlice';
-import type { RevealTarget } from '../../../store/navigation/types';
+import { selectHasDraft } from '../../../store/state/draftsSlice';
+import { pushDetail } from '../../../store/state/navigationSlice';
+import type { RevealTarget } from '../../../store/state/navigationTypes';
 import type { ReplayedPayload } from './findReplayedPayload';
 
 /** Opens the payload's editor if it shows the replayed text, and otherwise that text read-only. */

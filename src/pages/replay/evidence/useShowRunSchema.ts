@@ -2,7 +2,7 @@ import type { SchemaSide } from '../../../engine/schema/types';
 import { SIDE_LABELS } from '../../../models/labels';
 import type { ReplayRun } from '../../../models/replay';
 import { useAppDispatch } from '../../../store/hooks';
-import { pushDetail, showSchema } from '../../../store/navigation/navigationSlice';
+import { pushDetail, showSchema } from '../../../store/state/navigationSlice';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 
 /** Opens Schema Bay at `pointer`, or the replayed text when that side has changed since `run`. */

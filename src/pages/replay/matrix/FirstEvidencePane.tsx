@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { showDetail } from '../../../store/navigation/navigationSlice';
 import { selectFilteredResults } from '../../../store/replay/replaySelectors';
+import { showDetail } from '../../../store/state/navigationSlice';
 import { EvidencePane } from '../evidence/EvidencePane';
 
 /** It is shown without navigating, so that Back and rotation behave as if nothing were open. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../Components/feedback/Banner';
 import { useAppSelector } from '../../../store/hooks';
-import { selectWasReplayCancelled } from '../../../store/replay/replaySlice';
+import { selectWasReplayCancelled } from '../../../store/state/replaySlice';
 import { spacing } from '../../../theme/metrics';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 import { StaleBanner } from '../../shared/replay/StaleBanner';

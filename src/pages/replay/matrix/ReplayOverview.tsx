@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppSelector } from '../../../store/hooks';
-import { selectReplayFilter } from '../../../store/replay/replaySlice';
+import { selectReplayFilter } from '../../../store/state/replaySlice';
 import { spacing } from '../../../theme/metrics';
 import { useReplay } from '../../shared/replay/useReplay';
 import { CauseList } from './CauseList';

@@ -6,7 +6,7 @@ import { Card } from '../../../Components/layout/Card';
 import { Text } from '../../../Components/primitives/Text';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { useAppSelector } from '../../../store/hooks';
-import { selectReplayJob } from '../../../store/jobs/jobsSlice';
+import { selectReplayJob } from '../../../store/state/jobsSlice';
 import { spacing } from '../../../theme/metrics';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
 import { useReplay } from '../../shared/replay/useReplay';

@@ -11,7 +11,7 @@ import { formatCount } from '../../../models/formatCount';
 import { getOutcome } from '../../../models/outcome';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppDispatch } from '../../../store/hooks';
-import { showLinkedSection, showSchema } from '../../../store/navigation/navigationSlice';
+import { showLinkedSection, showSchema } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { getFollowUp } from './getFollowUp';
 

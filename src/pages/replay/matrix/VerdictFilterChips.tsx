@@ -7,7 +7,7 @@ import { getOutcome } from '../../../models/outcome';
 import { VERDICT_COUNT_KEYS, VERDICTS, type ReplayFilter } from '../../../models/replay';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppSelector } from '../../../store/hooks';
-import { selectReplayFilter } from '../../../store/replay/replaySlice';
+import { selectReplayFilter } from '../../../store/state/replaySlice';
 import { spacing } from '../../../theme/metrics';
 import { useSetFilter } from './useSetFilter';
 

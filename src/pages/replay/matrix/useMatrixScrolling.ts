@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
 import type { ReplayResult } from '../../../models/replay';
 import { useAppSelector } from '../../../store/hooks';
-import { selectReplayFilter } from '../../../store/replay/replaySlice';
+import { selectReplayFilter } from '../../../store/state/replaySlice';
 import { useLayout } from '../../../theme/useLayout';
 import { useReplay } from '../../shared/replay/useReplay';
 

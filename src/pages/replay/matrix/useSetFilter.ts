@@ -1,7 +1,7 @@
 import type { ReplayFilter } from '../../../models/replay';
 import { useAppStore } from '../../../store/hooks';
-import { closeDetails, selectDetailEntries } from '../../../store/navigation/navigationSlice';
-import { setReplayFilter } from '../../../store/replay/replaySlice';
+import { closeDetails, selectDetailEntries } from '../../../store/state/navigationSlice';
+import { setReplayFilter } from '../../../store/state/replaySlice';
 
 /** Also closes the evidence beside the matrix, so that the pane shows the first row that matches. */
 export function useSetFilter(): (filter: ReplayFilter) => void {

@@ -4,7 +4,7 @@ import { Button } from '../../../Components/controls/Button';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
 import { SCHEMA_SIDES } from '../../../models/schema';
 import { useAppSelector } from '../../../store/hooks';
-import { selectSchemaSide } from '../../../store/navigation/navigationSlice';
+import { selectSchemaSide } from '../../../store/state/navigationSlice';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { SectionFrame } from '../../shared/frames/SectionFrame';

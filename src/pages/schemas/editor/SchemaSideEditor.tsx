@@ -7,8 +7,8 @@ import { JsonEditor, type RevealRequest } from '../../../Components/JsonEditor/J
 import { SIDE_LABELS } from '../../../models/labels';
 import { readContentText } from '../../../store/content/readContentText';
 import { useAppSelector } from '../../../store/hooks';
-import { selectSchemaReveal } from '../../../store/navigation/navigationSlice';
-import { selectEditorFontSize } from '../../../store/settings/settingsSlice';
+import { selectSchemaReveal } from '../../../store/state/navigationSlice';
+import { selectEditorFontSize } from '../../../store/state/settingsSlice';
 import { useLayout } from '../../../theme/useLayout';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import { useDraft } from '../../shared/drafts/useDraft';

@@ -8,7 +8,7 @@ import { Text } from '../../../Components/primitives/Text';
 import type { UnsupportedKeyword } from '../../../engine/schema/types';
 import { formatCount } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
-import { showSchema } from '../../../store/navigation/navigationSlice';
+import { showSchema } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { CompilationCard } from './CompilationCard';
 import { formatUnsupportedCount } from './describeCompilation';

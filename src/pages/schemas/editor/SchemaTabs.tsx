@@ -5,7 +5,7 @@ import type { SchemaSide } from '../../../engine/schema/types';
 import { SIDE_LABELS } from '../../../models/labels';
 import { SCHEMA_SIDES } from '../../../models/schema';
 import { useAppDispatch } from '../../../store/hooks';
-import { setSchemaSide } from '../../../store/navigation/navigationSlice';
+import { setSchemaSide } from '../../../store/state/navigationSlice';
 import type { SideState, SideStates } from './useSideState';
 
 type SchemaTabsProps = { sides: SideStates; selectedSide: SchemaSide };

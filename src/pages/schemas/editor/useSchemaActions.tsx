@@ -6,13 +6,13 @@ import type { SchemaSide } from '../../../engine/schema/types';
 import { formatQuantity } from '../../../models/formatCount';
 import { discardDrafts } from '../../../store/drafts/discardDrafts';
 import { useAppDispatch } from '../../../store/hooks';
-import { setSchemaSide } from '../../../store/navigation/navigationSlice';
 import {
   replaceCandidateWithBaseline,
   saveSchemaDraft,
   swapSchemasAndDrafts,
 } from '../../../store/schemas/editSchemas';
 import { inferBaseline } from '../../../store/schemas/inferBaseline';
+import { setSchemaSide } from '../../../store/state/navigationSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useDraftPrompt } from '../../shared/drafts/useDraftPrompt';
 import { useWorkspace } from '../../shared/queries/useWorkspace';

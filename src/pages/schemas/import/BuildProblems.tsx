@@ -5,7 +5,7 @@ import { LinkButton } from '../../../Components/controls/LinkButton';
 import { Icon } from '../../../Components/primitives/Icon';
 import { Text } from '../../../Components/primitives/Text';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
-import type { BuildFailure } from '../../../store/schemaImport/types';
+import type { BuildFailure } from '../../../store/state/schemaImportTypes';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { PAGE_PADDING, radii, spacing } from '../../../theme/metrics';
 

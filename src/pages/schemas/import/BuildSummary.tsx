@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../../Components/feedback/Banner';
 import { ErrorBanner } from '../../../Components/feedback/ErrorBanner';
 import { truncateMiddle } from '../../../Components/formatters/truncateMiddle';
-import type { BuiltSchema } from '../../../store/schemaImport/types';
+import type { BuiltSchema } from '../../../store/state/schemaImportTypes';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import type { Query } from '../../shared/queries/useQuery';
 

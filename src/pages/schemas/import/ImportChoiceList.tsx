@@ -9,7 +9,7 @@ import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { Text } from '../../../Components/primitives/Text';
 import { formatCount } from '../../../models/formatCount';
-import type { PendingImport } from '../../../store/schemaImport/types';
+import type { PendingImport } from '../../../store/state/schemaImportTypes';
 import { spacing } from '../../../theme/metrics';
 import { filterByName } from '../../shared/search/filterByName';
 

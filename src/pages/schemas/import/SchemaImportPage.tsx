@@ -5,11 +5,11 @@ import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVis
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
-import { replaceDetail } from '../../../store/navigation/navigationSlice';
-import type { DetailParams } from '../../../store/navigation/types';
 import { buildImportedSchema } from '../../../store/schemaImport/buildImportedSchema';
 import { readSchemaFiles } from '../../../store/schemaImport/readSchemaFiles';
-import type { PendingImport } from '../../../store/schemaImport/types';
+import { replaceDetail } from '../../../store/state/navigationSlice';
+import type { DetailParams } from '../../../store/state/navigationTypes';
+import type { PendingImport } from '../../../store/state/schemaImportTypes';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useQuery } from '../../shared/queries/useQuery';

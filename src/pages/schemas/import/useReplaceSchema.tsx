@@ -4,12 +4,12 @@ import { showToast } from '../../../Components/feedback/Toast';
 import { quoteName } from '../../../Components/formatters/quoteName';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { useAppStore } from '../../../store/hooks';
-import { closeDetails } from '../../../store/navigation/navigationSlice';
 import { replaceSchema } from '../../../store/schemas/editSchemas';
 import {
   selectHasSchemaDraft,
   selectIsSchemaPristine,
 } from '../../../store/schemas/schemaSelectors';
+import { closeDetails } from '../../../store/state/navigationSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
 
 type Replacement = { projectId: string; side: SchemaSide; text: string; sourceName: string };

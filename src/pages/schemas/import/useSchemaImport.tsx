@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { useAppDispatch } from '../../../store/hooks';
-import { setSchemaSide, showDetail } from '../../../store/navigation/navigationSlice';
 import { getPreselectedName } from '../../../store/schemaImport/getPreselectedName';
 import {
   readSchemaFiles,
   type SchemaFileSource,
 } from '../../../store/schemaImport/readSchemaFiles';
+import { setSchemaSide, showDetail } from '../../../store/state/navigationSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useReplaceSchema } from './useReplaceSchema';
 

@@ -1,5 +1,5 @@
 import type { Failure } from '../../../models/failure';
-import type { AppDispatch, AppThunk } from '../../../store/types';
+import type { AppDispatch, AppThunk } from '../../../store/core/types';
 
 /** The result of calling an async thunk's action creator. */
 export type AsyncAction<Value> = AppThunk<{ unwrap(): Promise<Value> }>;

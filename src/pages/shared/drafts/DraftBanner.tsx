@@ -10,8 +10,8 @@ import {
   type UnsavedDocument,
 } from '../../../store/drafts/unsavedDocuments';
 import { useAppSelector } from '../../../store/hooks';
-import { selectDetailEntries } from '../../../store/navigation/navigationSlice';
-import type { Section } from '../../../store/navigation/types';
+import { selectDetailEntries } from '../../../store/state/navigationSlice';
+import type { Section } from '../../../store/state/navigationTypes';
 import { spacing } from '../../../theme/metrics';
 import { useRunAction } from '../actions/useRunAction';
 import { useWorkspace } from '../queries/useWorkspace';

@@ -8,7 +8,7 @@ import { Tag } from '../../../Components/primitives/Tag';
 import { saveDocuments } from '../../../store/drafts/saveDocuments';
 import type { UnsavedDocument } from '../../../store/drafts/unsavedDocuments';
 import { useAppDispatch } from '../../../store/hooks';
-import { showDetail, showProject, showSchema } from '../../../store/navigation/navigationSlice';
+import { showDetail, showProject, showSchema } from '../../../store/state/navigationSlice';
 import { settleAction } from '../actions/settleAction';
 import { showFailureToast } from '../actions/showFailureToast';
 import { useDraftPromptState, type DraftPrompt } from './DraftPromptProvider';

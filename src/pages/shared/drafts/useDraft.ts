@@ -1,7 +1,7 @@
-import type { DraftKey } from '../../../models/draft';
+import type { DraftKey } from '../../../models/editorDraft';
 import { discardDrafts } from '../../../store/drafts/discardDrafts';
-import { selectDraftText, setDraftText } from '../../../store/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectDraftText, setDraftText } from '../../../store/state/draftsSlice';
 import { useWorkspace } from '../queries/useWorkspace';
 
 type DraftEditor = { text: string; isUnsaved: boolean; setText(text: string): void };

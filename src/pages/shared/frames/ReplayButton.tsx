@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../Components/controls/Button';
 import { useAppDispatch } from '../../../store/hooks';
-import { showSection } from '../../../store/navigation/navigationSlice';
+import { showSection } from '../../../store/state/navigationSlice';
 import { useWorkspace } from '../queries/useWorkspace';
 import { useReplay } from '../replay/useReplay';
 

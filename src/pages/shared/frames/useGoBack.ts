@@ -1,5 +1,5 @@
 import { useAppSelector, useAppStore } from '../../../store/hooks';
-import { goBack, selectLocation } from '../../../store/navigation/navigationSlice';
+import { goBack, selectLocation } from '../../../store/state/navigationSlice';
 
 /** For a Back button. A second tap before the next render does not close the page below too. */
 export function useGoBack(): () => void {

@@ -1,6 +1,6 @@
 import type { Workspace } from '../../../models/workspace';
 import { useAppSelector } from '../../../store/hooks';
-import { selectWorkspace } from '../../../store/workspace/workspaceSlice';
+import { selectWorkspace } from '../../../store/state/workspaceSlice';
 
 /** The open project. Sections and details render only once it is loaded. */
 export function useWorkspace(): Workspace {

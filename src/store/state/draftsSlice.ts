@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Draft, DraftAddress, DraftKey } from '../../models/draft';
-import { forgetAllProjects, forgetProject } from '../workspace/workspaceSlice';
+import type { Draft, DraftAddress, DraftKey } from '../../models/editorDraft';
+import { forgetAllProjects, forgetProject } from './workspaceSlice';
 
 /** `isStored` is true while the Draft table holds this very text. */
 type DraftEntry = Draft & { isStored: boolean };

@@ -1,8 +1,8 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReportFormat } from '../../formats/report/types';
 import type { ReplayFilter } from '../../models/replay';
-import { setReplayFilter } from '../replay/replaySlice';
-import { startLoadingWorkspace } from '../workspace/workspaceSlice';
+import { setReplayFilter } from './replaySlice';
+import { startLoadingWorkspace } from './workspaceSlice';
 
 type ReportsState = {
   format: ReportFormat;

@@ -1,11 +1,7 @@
 import { createSlice, freeze, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import {
-  forgetAllProjects,
-  forgetProject,
-  startLoadingWorkspace,
-} from '../workspace/workspaceSlice';
-import { runDryRun } from './runDryRun';
-import type { DryRun, PatchSetup } from './types';
+import { runDryRun } from '../patches/runDryRun';
+import type { DryRun, PatchSetup } from './patchTypes';
+import { forgetAllProjects, forgetProject, startLoadingWorkspace } from './workspaceSlice';
 
 export type PatchTab = 'editor' | 'history';
 

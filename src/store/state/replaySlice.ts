@@ -1,11 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReplayFilter } from '../../models/replay';
-import { addJob } from '../jobs/jobsSlice';
-import {
-  forgetAllProjects,
-  forgetProject,
-  startLoadingWorkspace,
-} from '../workspace/workspaceSlice';
+import { addJob } from './jobsSlice';
+import { forgetAllProjects, forgetProject, startLoadingWorkspace } from './workspaceSlice';
 
 type ReplayState = {
   filter: ReplayFilter;

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { forgetAllProjects } from '../workspace/workspaceSlice';
-import type { OpenedFile } from './types';
+import type { OpenedFile } from './openedFileTypes';
+import { forgetAllProjects } from './workspaceSlice';
 
 const initialState: OpenedFile[] = [];
 

@@ -1,11 +1,7 @@
 import { createSlice, freeze, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { LoadState } from '../../models/loadState';
-import {
-  forgetAllProjects,
-  forgetProject,
-  startLoadingWorkspace,
-} from '../workspace/workspaceSlice';
-import type { DiffFilter, FormattedDiff } from './types';
+import type { DiffFilter, FormattedDiff } from '../diff/types';
+import { forgetAllProjects, forgetProject, startLoadingWorkspace } from './workspaceSlice';
 
 const MAX_CACHED_DIFF_COUNT = 4;
 

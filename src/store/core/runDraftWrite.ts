@@ -1,9 +1,9 @@
 import { buildDeleteDrafts, buildSetDraft } from '../../database/draftRepository';
-import type { Draft, DraftKey } from '../../models/draft';
+import type { Draft, DraftKey } from '../../models/editorDraft';
 import type { SqlStatement } from '../../services/SqlDriver';
-import { runWrite } from '../runWrite';
-import type { RootState, ThunkApi } from '../types';
-import { addStoredDrafts, removeDrafts, selectDrafts, selectDraftText } from './draftsSlice';
+import { addStoredDrafts, removeDrafts, selectDrafts, selectDraftText } from '../state/draftsSlice';
+import { runWrite } from './runWrite';
+import type { RootState, ThunkApi } from './types';
 
 /** Drops the drafts of `draftKeys`, then adds `addedDrafts`. */
 export type DraftChange = { projectId: string; draftKeys: DraftKey[]; addedDrafts?: Draft[] };

@@ -1,4 +1,4 @@
-import type { Location, Section } from './types';
+import type { Location, Section } from './navigationTypes';
 
 export const INITIAL_LOCATION: Location = {
   screen: 'projects',

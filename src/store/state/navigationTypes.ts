@@ -2,7 +2,7 @@ import type { SourceRange } from '../../engine/json/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { CaptureOptions } from '../../formats/capture/types';
 import type { LocalFile } from '../../services/FileService';
-import type { PendingImport } from '../schemaImport/types';
+import type { PendingImport } from './schemaImportTypes';
 
 export type Screen = 'projects' | 'workspace' | 'settings' | 'licences';
 

@@ -1,5 +1,5 @@
 import { type AsyncThunk, createAsyncThunk } from '@reduxjs/toolkit';
-import { convertToFailure, type Failure, FailureError } from '../models/failure';
+import { convertToFailure, type Failure, FailureError } from '../../models/failure';
 import type { ThunkContext } from './createThunkContext';
 import type { AppDispatch, RootState, ThunkApi } from './types';
 

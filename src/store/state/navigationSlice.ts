@@ -6,7 +6,7 @@ import {
   getProjectListLocation,
   INITIAL_LOCATION,
 } from './locations';
-import type { Detail, DetailEntry, Location, NavigationState, Section } from './types';
+import type { Detail, DetailEntry, Location, NavigationState, Section } from './navigationTypes';
 
 const initialState: NavigationState = {
   location: INITIAL_LOCATION,

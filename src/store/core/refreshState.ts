@@ -1,12 +1,12 @@
-import type { Database } from '../database/createDatabase';
-import { listProjects } from '../database/projectRepository';
-import { readWorkspace } from '../database/readWorkspace';
-import { settleLoad } from '../models/loadState';
-import type { Payload } from '../models/payload';
-import type { Workspace } from '../models/workspace';
-import { setProjectList } from './projects/projectsSlice';
+import type { Database } from '../../database/createDatabase';
+import { listProjects } from '../../database/projectRepository';
+import { readWorkspace } from '../../database/readWorkspace';
+import { settleLoad } from '../../models/loadState';
+import type { Payload } from '../../models/payload';
+import type { Workspace } from '../../models/workspace';
+import { setProjectList } from '../state/projectsSlice';
+import { selectOpenProjectId, selectWorkspace, setWorkspace } from '../state/workspaceSlice';
 import type { ThunkApi } from './types';
-import { selectOpenProjectId, selectWorkspace, setWorkspace } from './workspace/workspaceSlice';
 
 /** The other fields of a payload follow from its content. */
 function arePayloadsEqual(left: Payload, right: Payload): boolean {

@@ -1,6 +1,6 @@
-import { type CleanupLock, createCleanupLock } from '../database/createCleanupLock';
-import { createDatabase, type Database } from '../database/createDatabase';
-import type { Services } from '../services/Services';
+import { type CleanupLock, createCleanupLock } from '../../database/createCleanupLock';
+import { createDatabase, type Database } from '../../database/createDatabase';
+import type { Services } from '../../services/Services';
 import { createSerialQueue, type SerialQueue } from './createSerialQueue';
 
 /** The extra argument of every thunk: the services, and what coordinates concurrent actions. */
