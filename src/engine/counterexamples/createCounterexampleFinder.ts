@@ -1,11 +1,11 @@
 import type { SchemaComparison } from '../diff/compareSchemas';
-import { getOtherSide, mapSides } from '../diff/sides';
 import { createEvaluator } from '../impact/createEvaluator';
 import { createImpactAnalyzer } from '../impact/createImpactAnalyzer';
 import { inspectPayload } from '../json/parsing/inspectPayload';
 import type { JsonValue } from '../json/types';
 import { stringifyJson } from '../json/values/stringifyJson';
 import { MAX_DOCUMENT_BYTES } from '../limits';
+import { getOtherSide, mapSides } from '../schema/comparison/sides';
 import { getUtf8Length } from '../text/textLength';
 import { countGoalLevels } from './attachSeed';
 import { findTargets, type Target } from './findTargets';

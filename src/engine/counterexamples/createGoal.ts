@@ -1,9 +1,8 @@
-import { getRejectionEffect } from '../diff/effects';
-import type { Selector } from '../diff/graph/types';
 import { isInPlaceSelector } from '../diff/selectors';
-import { getOtherSide } from '../diff/sides';
-import { TYPE_MASKS } from '../diff/typeMasks';
-import type { Sides } from '../diff/types';
+import { getRejectionEffect } from '../schema/comparison/effects';
+import { getOtherSide, type Sides } from '../schema/comparison/sides';
+import type { Selector } from '../schema/comparison/types';
+import { TYPE_MASKS } from '../schema/typeMasks';
 import type { SchemaSide } from '../schema/types';
 import type { Route, Target } from './findTargets';
 import { getViolation } from './getViolation';

@@ -1,7 +1,7 @@
-import { getRejectionEffect, NEGATIVE, POSITIVE } from '../diff/effects';
 import { getEdgeEffect } from '../diff/graph/propagate';
-import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../diff/graph/types';
-import { getOtherSide } from '../diff/sides';
+import { getRejectionEffect, NEGATIVE, POSITIVE } from '../schema/comparison/effects';
+import { getOtherSide } from '../schema/comparison/sides';
+import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
 import type { SchemaSide } from '../schema/types';
 
 const MAX_ROUTES_PER_PAIR = 6;

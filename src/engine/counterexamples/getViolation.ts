@@ -1,7 +1,7 @@
-import type { ValueChange } from '../diff/graph/types';
-import { ALL_TYPES, getTypeMask, TYPE_MASKS } from '../diff/typeMasks';
 import { convertToDouble } from '../json/numbers/numbers';
 import type { JsonNumber } from '../json/types';
+import type { ValueChange } from '../schema/comparison/types';
+import { ALL_TYPES, getTypeMask, TYPE_MASKS } from '../schema/typeMasks';
 import type { SchemaSide } from '../schema/types';
 import type { Requirements } from './instances/types';
 

@@ -1,7 +1,7 @@
-import type { Sides } from '../diff/types';
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue } from '../json/types';
 import { MAX_NESTING_DEPTH } from '../limits';
+import type { Sides } from '../schema/comparison/sides';
 import type { SchemaSide } from '../schema/types';
 import { attachSeed, countGoalLevels } from './attachSeed';
 import { createGoal } from './createGoal';

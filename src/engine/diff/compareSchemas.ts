@@ -1,14 +1,17 @@
-import { type LoadedSchema, loadSchema } from '../schema/compileSchema';
+import {
+  createComparedSchema,
+  type ComparedSchema,
+} from '../schema/comparison/createComparedSchema';
+import { mapSides, SIDES, type Sides } from '../schema/comparison/sides';
+import type { Change, SchemaPairNode } from '../schema/comparison/types';
+import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
 import { getKeywordPointer } from '../schema/document/SchemaNode';
 import type { SchemaPair } from '../schema/types';
-import { createComparedSchema, type ComparedSchema } from './createComparedSchema';
 import { buildPairGraph } from './graph/buildPairGraph';
-import type { Change, SchemaPairNode } from './graph/types';
-import { hasInertDifference } from './hasInertDifference';
+import { hasAnnotationDifference } from './hasAnnotationDifference';
 import { listDocumentEntries } from './listDocumentEntries';
 import { listGraphEntries, type EntryRecord } from './listGraphEntries';
-import { mapSides, SIDES } from './sides';
-import type { DiffOutcome, SchemaDiff, Sides } from './types';
+import type { DiffOutcome, SchemaDiff } from './types';
 
 /** The structure behind a diff, from which impact and counterexamples are derived. */
 export type ComparisonGraph = {
@@ -72,7 +75,7 @@ export function compareSchemas(schemaPair: SchemaPair): SchemaComparison {
   const pairs = buildPairGraph(schemas);
   const records = listRecords(schemas, pairs);
   if (records.length === 0) {
-    const kind = hasInertDifference(schemas, pairs) ? 'annotationsOnly' : 'identical';
+    const kind = hasAnnotationDifference(schemas, pairs) ? 'annotationsOnly' : 'identical';
     return createEmptyComparison({ kind });
   }
   const entryIndexes = new Map<Change, number>();

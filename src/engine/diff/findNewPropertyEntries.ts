@@ -1,7 +1,7 @@
 import { isJsonObject } from '../json/values/isJsonObject';
+import type { PairEdge, SchemaPairNode } from '../schema/comparison/types';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
 import type { ComparisonGraph } from './compareSchemas';
-import type { PairEdge, SchemaPairNode } from './graph/types';
 import { isInPlaceSelector } from './selectors';
 
 type PairLister = (pair: SchemaPairNode) => SchemaPairNode[];

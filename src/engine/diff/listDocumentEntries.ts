@@ -1,10 +1,14 @@
 import { areValuesEqual } from '../json/values/areValuesEqual';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
+import {
+  getOwnerPointer,
+  isUninterpretable,
+  type ComparedSchema,
+} from '../schema/comparison/createComparedSchema';
+import { getOtherSide, mapSides, SIDES, type Sides } from '../schema/comparison/sides';
 import type { SchemaSide, UnsupportedKeyword } from '../schema/types';
-import { getOwnerPointer, isUninterpretable, type ComparedSchema } from './createComparedSchema';
 import { getCategory } from './listGraphEntries';
-import { getOtherSide, mapSides, SIDES } from './sides';
-import type { DiffEntry, Sides } from './types';
+import type { DiffEntry } from './types';
 
 function createEntry(
   schemas: Sides<ComparedSchema>,

@@ -1,11 +1,11 @@
 import type { JsonObject } from '../json/types';
 import { getCanonicalKey } from '../json/values/getCanonicalKey';
 import { appendToken } from '../pointer/formatPointer';
+import { applyPolarity, getDirection, NO_EFFECT, type Effect } from '../schema/comparison/effects';
+import { mapSides } from '../schema/comparison/sides';
+import type { Change, KeywordSlot, SchemaPairNode } from '../schema/comparison/types';
 import { getKeywordPointer, getNodePointer } from '../schema/document/SchemaNode';
-import { applyPolarity, getDirection, NO_EFFECT, type Effect } from './effects';
 import { getEdgeEffect } from './graph/propagate';
-import type { Change, KeywordSlot, SchemaPairNode } from './graph/types';
-import { mapSides } from './sides';
 import type { DiffCategory, DiffEntry } from './types';
 
 /** An entry and the changes that it lists. A shared definition can be part of several pairs. */

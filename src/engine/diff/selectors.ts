@@ -1,7 +1,7 @@
 import type { JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
+import type { Selector } from '../schema/comparison/types';
 import type { ChildKey } from '../schema/evaluation/types';
-import type { Selector } from './graph/types';
 
 /** Lists the members or items of `instance` that `selector` leads to. */
 export function listSelectedKeys(selector: Selector, instance: JsonValue): ChildKey[] {

@@ -1,7 +1,6 @@
 import type { JsonValue } from '../json/types';
+import type { Sides } from '../schema/comparison/sides';
 import type { SchemaSide } from '../schema/types';
-
-export type Sides<Value> = Record<SchemaSide, Value>;
 
 export type DiffCategory = 'required' | 'type' | 'constraint';
 

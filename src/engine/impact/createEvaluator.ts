@@ -1,6 +1,6 @@
-import type { ComparedSchema } from '../diff/createComparedSchema';
 import type { JsonValue } from '../json/types';
 import { getJsonType } from '../json/values/getJsonType';
+import type { ComparedSchema } from '../schema/comparison/createComparedSchema';
 import type { SchemaNode } from '../schema/document/SchemaNode';
 import { createValidator, type Validator } from '../schema/evaluation/createValidator';
 import { convertToLimitEvidence } from '../schema/evaluation/EvaluationLimitError';

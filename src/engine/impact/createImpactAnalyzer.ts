@@ -1,7 +1,7 @@
 import type { ComparisonGraph, SchemaComparison } from '../diff/compareSchemas';
-import type { Change } from '../diff/graph/types';
-import { getOtherSide, mapSides, SIDES } from '../diff/sides';
 import type { JsonValue } from '../json/types';
+import { getOtherSide, mapSides, SIDES } from '../schema/comparison/sides';
+import type { Change } from '../schema/comparison/types';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
 import { createEvaluator } from './createEvaluator';
 import { findResponsibleChanges, type ListedPairs } from './findResponsibleChanges';

@@ -1,10 +1,9 @@
-import { NEGATIVE, POSITIVE } from '../diff/effects';
-import type { PairEdge, SchemaPairNode, ValueChange } from '../diff/graph/types';
 import { listSelectedKeys } from '../diff/selectors';
-import { SIDES } from '../diff/sides';
-import type { Sides } from '../diff/types';
 import type { JsonObject, JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
+import { NEGATIVE, POSITIVE } from '../schema/comparison/effects';
+import { SIDES, type Sides } from '../schema/comparison/sides';
+import type { PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
 import { ROOT_KEYWORD } from '../schema/rootKeyword';
 import type { SchemaSide } from '../schema/types';
 import type { Evaluator } from './createEvaluator';

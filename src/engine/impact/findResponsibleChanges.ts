@@ -1,8 +1,8 @@
-import { CHANGES, getRejectionEffect } from '../diff/effects';
 import { getEdgeEffect } from '../diff/graph/propagate';
-import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../diff/graph/types';
 import { isInPlaceSelector } from '../diff/selectors';
-import { getOtherSide, SIDES } from '../diff/sides';
+import { CHANGES, getRejectionEffect } from '../schema/comparison/effects';
+import { getOtherSide, SIDES } from '../schema/comparison/sides';
+import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
 import type { SchemaNode } from '../schema/document/SchemaNode';
 import type { SchemaSide } from '../schema/types';
 import {

@@ -1,5 +1,5 @@
-import { POSITIVE } from '../diff/effects';
-import type { Change, PairEdge, ValueChange } from '../diff/graph/types';
+import { POSITIVE } from '../schema/comparison/effects';
+import type { Change, PairEdge, ValueChange } from '../schema/comparison/types';
 import {
   createDisagreementQueue,
   type Disagreement,

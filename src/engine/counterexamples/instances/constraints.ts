@@ -1,6 +1,6 @@
-import { createView } from '../../diff/graph/views';
-import { getItemKeywords } from '../../diff/keywords/compareItems';
 import type { JsonObject } from '../../json/types';
+import { getItemKeywords } from '../../schema/comparison/compareItems';
+import { createView } from '../../schema/comparison/views';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import type { Constraint } from './types';

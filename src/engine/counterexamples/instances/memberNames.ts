@@ -1,6 +1,6 @@
-import { TYPE_MASKS } from '../../diff/typeMasks';
 import type { JsonObject } from '../../json/types';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
+import { TYPE_MASKS } from '../../schema/typeMasks';
 import { listKeys, listSubschema } from './constraints';
 import type { Goal, ResolvedGoal } from './types';
 import { findMatchingText } from './visitStrings';

@@ -1,8 +1,8 @@
-import { ALL_TYPES, getTypeMask } from '../../diff/typeMasks';
 import { convertToDouble } from '../../json/numbers/numbers';
 import type { JsonNumber, JsonValue } from '../../json/types';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
+import { ALL_TYPES, getTypeMask } from '../../schema/typeMasks';
 import type { Requirements } from './types';
 
 const BOUND_KEYWORDS = ['minimum', 'exclusiveMinimum', 'maximum', 'exclusiveMaximum'];

@@ -1,10 +1,10 @@
-import type { ComparedSchema } from '../../diff/createComparedSchema';
-import type { Selector } from '../../diff/graph/types';
-import type { TypeMask } from '../../diff/typeMasks';
 import type { Evaluator } from '../../impact/createEvaluator';
 import type { JsonNumber, JsonValue } from '../../json/types';
+import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
+import type { Selector } from '../../schema/comparison/types';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import type { ChildKey } from '../../schema/evaluation/types';
+import type { TypeMask } from '../../schema/typeMasks';
 import type { Search } from './Search';
 
 /** A subschema of either side. */

@@ -1,7 +1,7 @@
-import { getSlot, createView } from '../../diff/graph/views';
-import { listReferenceTargets } from '../../diff/keywords/compareReferences';
-import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import type { JsonValue } from '../../json/types';
+import { listReferenceTargets } from '../../schema/comparison/compareReferences';
+import { getSlot, createView } from '../../schema/comparison/views';
+import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import { createConstraint, listBranches } from './constraints';
 import { mergeRequirements, readRequirements } from './requirements';
 import type { Search } from './Search';

@@ -1,7 +1,7 @@
-import { getInstanceTypeMask, TYPE_MASKS, type TypeMask } from '../../diff/typeMasks';
 import type { JsonObject, JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
+import { getInstanceTypeMask, TYPE_MASKS, type TypeMask } from '../../schema/typeMasks';
 import { listKeys, listSubschema } from './constraints';
 import { listNumbers } from './listNumbers';
 import { mergeRequirements, NO_REQUIREMENTS } from './requirements';

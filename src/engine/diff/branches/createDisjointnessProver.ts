@@ -1,13 +1,13 @@
+import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
+import type { DisjointnessProver, UnionContext } from '../../schema/comparison/types';
+import { isEmptySchema } from '../../schema/comparison/views';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { createValidator } from '../../schema/evaluation/createValidator';
 import type { Validity } from '../../schema/evaluation/runPasses';
+import { ALL_TYPES, TYPE_MASKS } from '../../schema/typeMasks';
 import { describeBranch, getDeclaredProperties } from '../../schema/unions/describeBranch';
 import { findDiscriminator, type Discriminator } from '../../schema/unions/findDiscriminator';
-import type { ComparedSchema } from '../createComparedSchema';
-import type { DisjointnessProver, UnionContext } from '../graph/types';
-import { isEmptySchema } from '../graph/views';
-import { ALL_TYPES, TYPE_MASKS } from '../typeMasks';
 import { summarizeBranch, type BranchSummary } from './summarizeBranch';
 
 /** Without a discriminator, proofs are quadratic in the branches. Beyond this, none succeeds. */

@@ -1,15 +1,15 @@
 import type { JsonValue } from '../../json/types';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
+import { isDefaultValue } from '../../schema/comparison/compareAssertions';
+import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
+import type { Sides } from '../../schema/comparison/sides';
+import type { BranchContext, SchemaView } from '../../schema/comparison/types';
+import { createView, getSlot, inlineReferences } from '../../schema/comparison/views';
 import { forEachSubschema } from '../../schema/document/forEachSubschema';
 import { getKeywordSyntax } from '../../schema/document/keywordSyntax';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
+import { getTypeMask } from '../../schema/typeMasks';
 import type { SchemaSide } from '../../schema/types';
-import type { ComparedSchema } from '../createComparedSchema';
-import type { BranchContext, SchemaView } from '../graph/types';
-import { createView, getSlot, inlineReferences } from '../graph/views';
-import { isDefaultValue } from '../keywords/compareAssertions';
-import { getTypeMask } from '../typeMasks';
-import type { Sides } from '../types';
 
 type ChildDescriber = (node: SchemaNode) => string | number;
 

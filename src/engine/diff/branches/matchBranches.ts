@@ -1,10 +1,9 @@
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
+import { mapSides, type Sides } from '../../schema/comparison/sides';
+import type { PairBuilder } from '../../schema/comparison/types';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
 import type { SchemaSide } from '../../schema/types';
 import { describeBranch, getDeclaredProperties } from '../../schema/unions/describeBranch';
-import type { PairBuilder } from '../graph/types';
-import { mapSides } from '../sides';
-import type { Sides } from '../types';
 import { listFeatures } from './createFingerprinter';
 
 const FINGERPRINT_DEPTH = 8;

@@ -1,8 +1,5 @@
 import type { JsonValue } from '../../json/types';
-import { getKeywordValue } from '../../schema/document/getKeywordValue';
-import type { SchemaNode } from '../../schema/document/SchemaNode';
-import { describeBranch } from '../../schema/unions/describeBranch';
-import type { ComparedSchema } from '../createComparedSchema';
+import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import {
   createView,
   getSlot,
@@ -10,8 +7,11 @@ import {
   getViewValue,
   isEmptySchema,
   listViewKeys,
-} from '../graph/views';
-import { ALL_TYPES, getInstanceTypeMask, getTypeMask, TYPE_MASKS } from '../typeMasks';
+} from '../../schema/comparison/views';
+import { getKeywordValue } from '../../schema/document/getKeywordValue';
+import type { SchemaNode } from '../../schema/document/SchemaNode';
+import { ALL_TYPES, getInstanceTypeMask, getTypeMask, TYPE_MASKS } from '../../schema/typeMasks';
+import { describeBranch } from '../../schema/unions/describeBranch';
 
 const MEMBER_TEST_KEYWORDS = ['properties', 'required', 'type'];
 

@@ -1,16 +1,20 @@
+import { getTracking } from '../../schema/comparison/compareUnevaluated';
+import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
+import { CHANGES, NO_EFFECT, POSITIVE, type Polarity } from '../../schema/comparison/effects';
+import { getOtherSide, mapSides, type Sides } from '../../schema/comparison/sides';
+import type {
+  EdgeOptions,
+  EvaluationTracking,
+  PairBuilder,
+  SchemaPairNode,
+} from '../../schema/comparison/types';
+import { createViews, getSlot, getSlotNode } from '../../schema/comparison/views';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
 import { createDisjointnessProver } from '../branches/createDisjointnessProver';
 import { createFingerprinter } from '../branches/createFingerprinter';
-import type { ComparedSchema } from '../createComparedSchema';
-import { CHANGES, NO_EFFECT, POSITIVE, type Polarity } from '../effects';
-import { addSchemaChange, compareKeywords } from '../keywords/compareKeywords';
-import { getTracking } from '../keywords/compareUnevaluated';
-import { getOtherSide, mapSides } from '../sides';
-import type { Sides } from '../types';
+import { addSchemaChange, compareKeywords } from './compareKeywords';
 import { findSummaryChange } from './findSummaryChange';
 import { propagateEffects, propagatePolarities } from './propagate';
-import type { EdgeOptions, EvaluationTracking, PairBuilder, SchemaPairNode } from './types';
-import { createViews, getSlot, getSlotNode } from './views';
 
 /**
  * Contrived schemas can pair each subschema with every other. Beyond this budget, a pair counts as

@@ -1,9 +1,8 @@
+import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
+import { mapSides, type Sides } from '../../schema/comparison/sides';
+import type { Change, KeywordSlot, SchemaPairNode } from '../../schema/comparison/types';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
-import type { ComparedSchema } from '../createComparedSchema';
-import { mapSides } from '../sides';
-import type { Sides } from '../types';
-import type { Change, KeywordSlot, SchemaPairNode } from './types';
 
 /** True when the candidate refers to a definition that the baseline has too, but does not use here. */
 function isRetargeted(baseline: ComparedSchema, { nodes }: SchemaPairNode): boolean {

@@ -1,5 +1,5 @@
-import { applyPolarity, NO_EFFECT, POSITIVE, type Effect } from '../effects';
-import type { PairEdge, SchemaPairNode } from './types';
+import { applyPolarity, NO_EFFECT, POSITIVE, type Effect } from '../../schema/comparison/effects';
+import type { PairEdge, SchemaPairNode } from '../../schema/comparison/types';
 
 type IncomingEdge = { source: SchemaPairNode; edge: PairEdge };
 

@@ -1,7 +1,7 @@
 import type { PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import type { SchemaNode } from '../document/SchemaNode';
-import { compileKeywords } from '../keywords/compileKeywords';
+import { compileKeywords } from './compileKeywords';
 import { createAliasResolver, type AliasResolver } from './createAliasResolver';
 import { createSubschema, type CompiledKeywords } from './createSubschema';
 import { createSubschemaLinker, type MemoizingLinker } from './createSubschemaLinker';

@@ -1,10 +1,10 @@
 import type { JsonObject } from '../../json/types';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
+import { compileKeywords } from '../evaluation/compileKeywords';
 import { createSubschema, type CompiledKeywords } from '../evaluation/createSubschema';
 import type { SubschemaCompiler } from '../evaluation/createSubschemaCompiler';
 import type { ChildKey, KeywordContext, Subschema } from '../evaluation/types';
-import { compileKeywords } from '../keywords/compileKeywords';
 import { pairSubschemas, type PairFinder, type SubschemaPair } from './pairSubschemas';
 
 /** The siblings whose names or lengths decide which members or items a keyword applies to. */

@@ -1,15 +1,8 @@
-import { getKeywordSyntax } from '../../schema/document/keywordSyntax';
-import { createEffect, NO_EFFECT, type Effect } from '../effects';
-import type {
-  EvaluationTracking,
-  KeywordSlot,
-  PairBuilder,
-  SchemaView,
-  Selector,
-} from '../graph/types';
-import { getSlot, getViewValue } from '../graph/views';
-import { SIDES } from '../sides';
-import type { Sides } from '../types';
+import { getKeywordSyntax } from '../document/keywordSyntax';
+import { createEffect, NO_EFFECT, type Effect } from './effects';
+import { SIDES, type Sides } from './sides';
+import type { EvaluationTracking, KeywordSlot, PairBuilder, SchemaView, Selector } from './types';
+import { getSlot, getViewValue } from './views';
 
 export type UnevaluatedKeyword = 'unevaluatedProperties' | 'unevaluatedItems';
 

@@ -2,10 +2,10 @@ import { compareNumbers, isMultipleOf } from '../../json/numbers/numbers';
 import type { JsonNumber, JsonValue } from '../../json/types';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
-import { CHANGES, createEffect, INFORMS, NO_EFFECT, type Effect } from '../effects';
-import type { PairBuilder } from '../graph/types';
-import { mapSides, mergeNames } from '../sides';
 import { ALL_TYPES, getTypeMask } from '../typeMasks';
+import { CHANGES, createEffect, INFORMS, NO_EFFECT, type Effect } from './effects';
+import { mapSides, mergeNames } from './sides';
+import type { PairBuilder } from './types';
 
 /** Each comparison declares the type of its values, which are well formed. */
 type ValueComparison = (before: never, after: never) => Effect;

@@ -1,10 +1,10 @@
-import { getDynamicAnchorName } from '../../schema/document/getDynamicAnchorName';
-import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
-import type { ComparedSchema } from '../createComparedSchema';
-import { CHANGES } from '../effects';
-import type { KeywordSlot, PairBuilder, SchemaView } from '../graph/types';
-import { createBooleanNode } from '../graph/views';
-import { mapSides } from '../sides';
+import { getDynamicAnchorName } from '../document/getDynamicAnchorName';
+import { getNodePointer, type SchemaNode } from '../document/SchemaNode';
+import type { ComparedSchema } from './createComparedSchema';
+import { CHANGES } from './effects';
+import { mapSides } from './sides';
+import type { KeywordSlot, PairBuilder, SchemaView } from './types';
+import { createBooleanNode } from './views';
 
 const scopeKeys = new WeakMap<ComparedSchema, string>();
 

@@ -1,13 +1,12 @@
 import type { JsonObject } from '../json/types';
 import { getCanonicalKey } from '../json/values/getCanonicalKey';
+import type { ComparedSchema } from '../schema/comparison/createComparedSchema';
+import { mapSides, type Sides } from '../schema/comparison/sides';
+import type { PairEdge, SchemaPairNode } from '../schema/comparison/types';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
 import { isAppliedKeyword } from '../schema/document/keywordSyntax';
 import type { SchemaNode } from '../schema/document/SchemaNode';
 import type { SchemaSide } from '../schema/types';
-import type { ComparedSchema } from './createComparedSchema';
-import type { PairEdge, SchemaPairNode } from './graph/types';
-import { mapSides } from './sides';
-import type { Sides } from './types';
 
 const MAX_REFERENCE_CHAIN_LENGTH = 16;
 const DEFINITION_KEYWORDS = ['$defs', 'definitions'];
@@ -56,7 +55,7 @@ function declaresMemberOnOneSide({ slots: { baseline, candidate } }: PairEdge): 
  * For schemas without a diff entry: true when they differ in annotations, in unused definitions,
  * or in a property declaration that constrains nothing.
  */
-export function hasInertDifference(
+export function hasAnnotationDifference(
   schemas: Sides<ComparedSchema>,
   pairs: SchemaPairNode[],
 ): boolean {

@@ -1,7 +1,7 @@
 import { isIntegerNumber, isJsonNumber } from '../json/numbers/numbers';
 import type { JsonValue } from '../json/types';
 import { getJsonType } from '../json/values/getJsonType';
-import { listTypeNames, type TypeValue } from '../schema/keywords/compileType';
+import { listTypeNames, type TypeValue } from './keywords/compileType';
 
 /** A set of types. `number` is two flags, so that it contains `integer`. */
 export type TypeMask = number;

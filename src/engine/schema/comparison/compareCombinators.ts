@@ -1,8 +1,11 @@
-import type { SchemaNode } from '../../schema/document/SchemaNode';
-import type { SchemaSide } from '../../schema/types';
-import { matchBranches } from '../branches/matchBranches';
-import { CHANGES, createEffect, MIXED, NEGATIVE, POSITIVE, type Polarity } from '../effects';
-import type { KeywordSlot, PairBuilder, SchemaView } from '../graph/types';
+import { matchBranches } from '../../diff/branches/matchBranches';
+import type { SchemaNode } from '../document/SchemaNode';
+import { getTypeMask, TYPE_MASKS } from '../typeMasks';
+import type { SchemaSide } from '../types';
+import { getPresence } from './compareUnevaluated';
+import { CHANGES, createEffect, MIXED, NEGATIVE, POSITIVE, type Polarity } from './effects';
+import { getOtherSide, mapSides, SIDES, type Sides } from './sides';
+import type { KeywordSlot, PairBuilder, SchemaView } from './types';
 import {
   createBooleanNode,
   createView,
@@ -10,11 +13,7 @@ import {
   getSlotNode,
   getViewValue,
   listViewKeys,
-} from '../graph/views';
-import { getOtherSide, mapSides, SIDES } from '../sides';
-import { getTypeMask, TYPE_MASKS } from '../typeMasks';
-import type { Sides } from '../types';
-import { getPresence } from './compareUnevaluated';
+} from './views';
 
 const COMBINATORS = ['allOf', 'anyOf', 'oneOf'];
 const OBJECT_KEYWORD = /^(required|dependen.*|.*[pP]ropert.*)$/;

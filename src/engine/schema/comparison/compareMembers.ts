@@ -1,10 +1,9 @@
-import type { SchemaSide } from '../../schema/types';
-import { CHANGES } from '../effects';
-import type { KeywordSlot, PairBuilder, Selector } from '../graph/types';
-import { createBooleanNode, getSlot, getSlotNode, listViewKeys } from '../graph/views';
-import { mapSides, mergeNames } from '../sides';
-import type { Sides } from '../types';
+import type { SchemaSide } from '../types';
 import { getEvaluationEffect, getPresence, getRestSlot } from './compareUnevaluated';
+import { CHANGES } from './effects';
+import { mapSides, mergeNames, type Sides } from './sides';
+import type { KeywordSlot, PairBuilder, Selector } from './types';
+import { createBooleanNode, getSlot, getSlotNode, listViewKeys } from './views';
 
 const MEMBER_KEYWORDS = [
   'properties',

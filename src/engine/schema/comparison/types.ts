@@ -1,9 +1,9 @@
 import type { JsonValue } from '../../json/types';
-import type { SchemaNode } from '../../schema/document/SchemaNode';
-import type { SchemaSide } from '../../schema/types';
-import type { ComparedSchema } from '../createComparedSchema';
-import type { Effect, Polarity } from '../effects';
-import type { Sides } from '../types';
+import type { SchemaNode } from '../document/SchemaNode';
+import type { SchemaSide } from '../types';
+import type { ComparedSchema } from './createComparedSchema';
+import type { Effect, Polarity } from './effects';
+import type { Sides } from './sides';
 
 /** The keywords in effect at a node, each with the node that holds it. See `createViews`. */
 export type SchemaView = {

@@ -1,11 +1,11 @@
-import type { JsonObject, JsonValue } from '../json/types';
-import { PatternLimitError } from '../pattern/PatternLimitError';
-import { createPatternCompiler, type PatternCompiler } from '../schema/createPatternCompiler';
-import type { SchemaDocument } from '../schema/document/createSchemaDocument';
-import { getKeywordValue } from '../schema/document/getKeywordValue';
-import type { SchemaNode } from '../schema/document/SchemaNode';
-import { createAliasResolver } from '../schema/evaluation/createAliasResolver';
-import type { UnsupportedKeyword } from '../schema/types';
+import type { JsonObject, JsonValue } from '../../json/types';
+import { PatternLimitError } from '../../pattern/PatternLimitError';
+import { createPatternCompiler, type PatternCompiler } from '../createPatternCompiler';
+import type { SchemaDocument } from '../document/createSchemaDocument';
+import { getKeywordValue } from '../document/getKeywordValue';
+import type { SchemaNode } from '../document/SchemaNode';
+import { createAliasResolver } from '../evaluation/createAliasResolver';
+import type { UnsupportedKeyword } from '../types';
 
 /** One side of a comparison. Every keyword of its nodes is well formed, even if it fails closed. */
 export type ComparedSchema = {

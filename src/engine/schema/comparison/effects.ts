@@ -1,5 +1,5 @@
-import type { SchemaSide } from '../schema/types';
-import type { DiffDirection } from './types';
+import type { DiffDirection } from '../../diff/types';
+import type { SchemaSide } from '../types';
 
 /** A set of the flags below: what a change can do to the set of valid instances. */
 export type Effect = number;

@@ -1,11 +1,10 @@
 import type { JsonNumber, JsonValue } from '../../json/types';
-import { CHANGES, createEffect, MIXED, POSITIVE } from '../effects';
-import type { KeywordSlot, PairBuilder, SchemaView } from '../graph/types';
-import { getSlot, getSlotNode, getViewValue } from '../graph/views';
-import { mapSides } from '../sides';
-import type { Sides } from '../types';
 import { compareLowerBounds, compareUpperBounds, compareValues } from './compareAssertions';
 import { ALL_ITEMS, getEvaluationEffect, getPresence, getRestSlot } from './compareUnevaluated';
+import { CHANGES, createEffect, MIXED, POSITIVE } from './effects';
+import { mapSides, type Sides } from './sides';
+import type { KeywordSlot, PairBuilder, SchemaView } from './types';
+import { getSlot, getSlotNode, getViewValue } from './views';
 
 const ITEM_KEYWORDS = ['prefixItems', 'items', 'unevaluatedItems'];
 

@@ -1,8 +1,8 @@
 import type { JsonValue } from '../../json/types';
-import type { KeywordSlot, PairBuilder, SchemaView } from '../graph/types';
-import { getSlot, listViewKeys } from '../graph/views';
-import { mapSides, mergeNames } from '../sides';
 import { compareAllowedValues } from './compareAssertions';
+import { mapSides, mergeNames } from './sides';
+import type { KeywordSlot, PairBuilder, SchemaView } from './types';
+import { getSlot, listViewKeys } from './views';
 
 const DEPENDENCY_KEYWORDS = ['dependencies', 'dependentRequired', 'dependentSchemas'];
 

@@ -1,10 +1,9 @@
 import type { JsonObject, JsonValue } from '../../json/types';
-import { getKeywordValue } from '../../schema/document/getKeywordValue';
-import { isAppliedKeyword } from '../../schema/document/keywordSyntax';
-import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
-import type { ComparedSchema } from '../createComparedSchema';
-import { getOtherSide, mapSides, SIDES } from '../sides';
-import type { Sides } from '../types';
+import { getKeywordValue } from '../document/getKeywordValue';
+import { isAppliedKeyword } from '../document/keywordSyntax';
+import { getNodePointer, type SchemaNode } from '../document/SchemaNode';
+import type { ComparedSchema } from './createComparedSchema';
+import { getOtherSide, mapSides, SIDES, type Sides } from './sides';
 import type { KeywordSlot, SchemaView } from './types';
 
 /** The keywords of a group depend on each other, so they cannot come from different schemas. */

@@ -1,5 +1,6 @@
-import type { SchemaSide } from '../schema/types';
-import type { Sides } from './types';
+import type { SchemaSide } from '../types';
+
+export type Sides<Value> = Record<SchemaSide, Value>;
 
 export const SIDES: readonly SchemaSide[] = ['baseline', 'candidate'];
 

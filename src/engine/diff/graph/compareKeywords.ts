@@ -1,15 +1,19 @@
+import { compareAssertions, compareRequired } from '../../schema/comparison/compareAssertions';
+import {
+  compareCombinators,
+  compareNot,
+  compareWrappedSchema,
+} from '../../schema/comparison/compareCombinators';
+import { compareConditionals } from '../../schema/comparison/compareConditionals';
+import { compareDependencies } from '../../schema/comparison/compareDependencies';
+import { compareContains, compareItems } from '../../schema/comparison/compareItems';
+import { compareMembers, comparePropertyNames } from '../../schema/comparison/compareMembers';
+import { compareReferences } from '../../schema/comparison/compareReferences';
+import { compareUnevaluated } from '../../schema/comparison/compareUnevaluated';
+import { createEffect, type Effect } from '../../schema/comparison/effects';
+import { mapSides } from '../../schema/comparison/sides';
+import type { PairBuilder } from '../../schema/comparison/types';
 import { ROOT_KEYWORD } from '../../schema/rootKeyword';
-import { createEffect, type Effect } from '../effects';
-import type { PairBuilder } from '../graph/types';
-import { mapSides } from '../sides';
-import { compareAssertions, compareRequired } from './compareAssertions';
-import { compareCombinators, compareNot, compareWrappedSchema } from './compareCombinators';
-import { compareConditionals } from './compareConditionals';
-import { compareDependencies } from './compareDependencies';
-import { compareContains, compareItems } from './compareItems';
-import { compareMembers, comparePropertyNames } from './compareMembers';
-import { compareReferences } from './compareReferences';
-import { compareUnevaluated } from './compareUnevaluated';
 
 /** Adds a change of the schema as a whole. */
 export function addSchemaChange(builder: PairBuilder, effect: Effect): void {

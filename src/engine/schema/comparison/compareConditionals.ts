@@ -1,8 +1,8 @@
-import { CHANGES, MIXED } from '../effects';
-import type { EdgeOptions, PairBuilder } from '../graph/types';
-import { getSlotNode } from '../graph/views';
-import { mapSides } from '../sides';
 import { getPresence } from './compareUnevaluated';
+import { CHANGES, MIXED } from './effects';
+import { mapSides } from './sides';
+import type { EdgeOptions, PairBuilder } from './types';
+import { getSlotNode } from './views';
 
 export function compareConditionals(builder: PairBuilder): void {
   if (!builder.hasKeyword('if')) {
