@@ -9,12 +9,12 @@ import { listChangedLines, type ChangedLines } from '../engine/json/display/list
 import type { PayloadInspection } from '../engine/json/types';
 import { applyInversePatch } from '../engine/patch/applyInversePatch';
 import { applyParsedPatch } from '../engine/patch/applyParsedPatch';
-import { describeParseError } from '../engine/patch/describeParseError';
+import { createPayloadParseFailure } from '../engine/patch/describeParseError';
 import type { PatchFailure, PatchResult } from '../engine/patch/types';
 import type { Verdict } from '../engine/replay/types';
 import { loadSchema } from '../engine/schema/compileSchema';
 import type { Validator } from '../engine/schema/evaluation/createValidator';
-import { hasWildcard } from '../engine/wildcards/expandWildcards';
+import { applyWildcardPatch, hasWildcard } from '../engine/wildcards/expandWildcards';
 import { mapUntilChunkIsFull } from '../models/chunks';
 import { decodeUtf8, encodeUtf8 } from '../models/utf8';
 import { createBoundedCache } from './createBoundedCache';
@@ -46,12 +46,13 @@ function applyPreparedPatch(
   { parseError }: PayloadInspection,
 ): PatchResult {
   if (parseError !== null) {
-    return { ok: false, failedIndex: null, message: describeParseError('payload', parseError) };
+    return createPayloadParseFailure(parseError);
   }
   const patch = patchCache.getValue(keys.patchSha);
-  return patch.conditions.size > 0
-    ? applyConditionalPatch(text, patch, validatorCache.getValue(keys.replayerKey))
-    : applyParsedPatch(text, patch, keys);
+  if (patch.conditions.size > 0) {
+    return applyConditionalPatch(text, patch, validatorCache.getValue(keys.replayerKey));
+  }
+  return keys.expandsWildcards ? applyWildcardPatch(text, patch) : applyParsedPatch(text, patch);
 }
 
 export function preparePatch(input: {

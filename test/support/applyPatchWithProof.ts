@@ -1,11 +1,7 @@
 import { applyInversePatch } from '../../src/engine/patch/applyInversePatch';
 import { applyParsedPatch } from '../../src/engine/patch/applyParsedPatch';
-import type {
-  ParsedPatch,
-  PatchFailure,
-  PatchOptions,
-  PatchSuccess,
-} from '../../src/engine/patch/types';
+import type { ParsedPatch, PatchFailure, PatchSuccess } from '../../src/engine/patch/types';
+import { applyWildcardPatch } from '../../src/engine/wildcards/expandWildcards';
 
 /** `restoredText` is null when the inverse did not apply, which fails the proof. */
 export type ProvenPatchResult = (PatchSuccess & { restoredText: string | null }) | PatchFailure;
@@ -18,9 +14,11 @@ export type ProvenPatchResult = (PatchSuccess & { restoredText: string | null })
 export function applyPatchWithProof(
   documentText: string,
   patch: ParsedPatch,
-  options: PatchOptions,
+  { expandsWildcards }: { expandsWildcards: boolean },
 ): ProvenPatchResult {
-  const result = applyParsedPatch(documentText, patch, options);
+  const result = expandsWildcards
+    ? applyWildcardPatch(documentText, patch)
+    : applyParsedPatch(documentText, patch);
   if (!result.ok) {
     return result;
   }

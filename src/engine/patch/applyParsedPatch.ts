@@ -1,25 +1,33 @@
 import { BYTES_PER_MEGABYTE } from '../limits';
-import { expandWildcards, hasWildcard } from '../wildcards/expandWildcards';
 import { applyOperation } from './applyOperation';
-import { checkDocumentSize } from './checkLimits';
 import { formatOperation, formatPatch } from './formatPatch';
-import { convertToPatchFailure, OperationError } from './OperationError';
-import { createDocument, getDocumentText } from './sourceTree';
+import { OperationError } from './OperationError';
+import { runOperations } from './runOperations';
+import type { SourceDocument } from './sourceTree';
 import type {
   Operation,
   OperationEffect,
   OperationRecord,
   ParsedPatch,
-  PatchOptions,
   PatchResult,
 } from './types';
+
+/**
+ * Gives the plain RFC 6902 operations for which an operation stands in the document as it is now.
+ * It may throw an OperationError.
+ */
+export type OperationExpander = (
+  document: SourceDocument,
+  operation: Operation,
+  index: number,
+) => Operation[];
 
 /** A short patch that copies and removes a large value again and again would exhaust memory. */
 const MAX_LOG_MEGABYTES = 64;
 
 type PatchLog = {
   records: OperationRecord[];
-  /** Null unless the patch has a wildcard to expand. */
+  /** Null unless operations are expanded. */
   plainTexts: string[] | null;
   /** In the reverse of the order in which they must run. */
   inverseTexts: string[];
@@ -53,37 +61,26 @@ function logOperation(
   }
 }
 
-/** `documentText` has passed the strict parser. It is not parsed again. */
+/** Applies `patch` and records its inverse. `documentText` has passed the strict parser. */
 export function applyParsedPatch(
   documentText: string,
   patch: ParsedPatch,
-  options: PatchOptions,
+  expandOperation?: OperationExpander,
 ): PatchResult {
-  const document = createDocument(documentText);
-  const isExpanding = options.expandsWildcards && patch.operations.some(hasWildcard);
-  const log: PatchLog = {
-    records: [],
-    plainTexts: isExpanding ? [] : null,
-    inverseTexts: [],
-    length: 0,
-  };
-  let currentIndex: number | null = null;
-  try {
-    patch.operations.forEach((operation, index) => {
-      currentIndex = index;
-      const steps = isExpanding ? expandWildcards(document, operation) : [operation];
-      steps.forEach(step => logOperation(log, index, step, applyOperation(document, step)));
-    });
-    const resultText = getDocumentText(document);
-    checkDocumentSize(resultText);
-    return {
-      ok: true,
-      resultText,
-      plainPatchText: log.plainTexts ? formatPatch(log.plainTexts) : patch.text,
-      inversePatchText: formatPatch(log.inverseTexts.reverse()),
-      operations: log.records,
-    };
-  } catch (error) {
-    return convertToPatchFailure(error, currentIndex);
+  const plainTexts = expandOperation ? [] : null;
+  const log: PatchLog = { records: [], plainTexts, inverseTexts: [], length: 0 };
+  const result = runOperations(documentText, patch.operations, (document, operation, index) => {
+    const steps = expandOperation?.(document, operation, index) ?? [operation];
+    steps.forEach(step => logOperation(log, index, step, applyOperation(document, step)));
+  });
+  if (!result.ok) {
+    return result;
   }
+  return {
+    ok: true,
+    resultText: result.resultText,
+    plainPatchText: plainTexts ? formatPatch(plainTexts) : patch.text,
+    inversePatchText: formatPatch(log.inverseTexts.reverse()),
+    operations: log.records,
+  };
 }

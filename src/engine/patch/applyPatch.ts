@@ -1,6 +1,6 @@
 import { parseJson } from '../json/parsing/parseJson';
 import { applyParsedPatch } from './applyParsedPatch';
-import { createPatchParseFailure, describeParseError } from './describeParseError';
+import { createPatchParseFailure, createPayloadParseFailure } from './describeParseError';
 import { parsePatch } from './parsePatch';
 import type { PatchResult } from './types';
 
@@ -12,11 +12,7 @@ export function applyPatch(documentText: string, patchText: string): PatchResult
   }
   const documentResult = parseJson(documentText);
   if (!documentResult.ok) {
-    return {
-      ok: false,
-      failedIndex: null,
-      message: describeParseError('payload', documentResult.error),
-    };
+    return createPayloadParseFailure(documentResult.error);
   }
-  return applyParsedPatch(documentText, patchResult.patch, { expandsWildcards: false });
+  return applyParsedPatch(documentText, patchResult.patch);
 }

@@ -12,3 +12,7 @@ export function createPatchParseFailure(error: PatchParseError): PatchFailure {
     message: describeParseError('patch', error),
   };
 }
+
+export function createPayloadParseFailure(error: ParseError): PatchFailure {
+  return { ok: false, failedIndex: null, message: describeParseError('payload', error) };
+}

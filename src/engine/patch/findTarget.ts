@@ -31,6 +31,11 @@ export function findChild(container: Container, token: string): Child | undefine
     : undefined;
 }
 
+export function findChildNode(node: SourceNode | undefined, token: string): SourceNode | undefined {
+  const container = node && openContainer(node);
+  return container ? findChild(container, token)?.value : undefined;
+}
+
 function describeMissingChild(container: Container, token: string, location: string): string {
   if (container.childrenByKey) {
     return `No member ${quoteText(token)} at ${location}`;

@@ -46,7 +46,7 @@ export type PatchParseResult =
 /** What `path` held before an operation. An insertion into an array overwrites nothing. */
 export type PreState = { kind: 'absent' } | { kind: 'value'; text: string };
 
-/** `index` counts the user's operations, so the expansions of one wildcard share it. */
+/** `index` counts the user's operations, so the steps that one expands to share it. */
 export type OperationRecord = {
   index: number;
   op: OperationName;
@@ -64,12 +64,10 @@ export type PatchFailure = { ok: false; failedIndex: number | null; message: str
 export type PatchSuccess = {
   ok: true;
   resultText: string;
-  /** The plain RFC 6902 patch of this document: the user's text, unless wildcards were expanded. */
+  /** The plain RFC 6902 patch of this document: the user's text, unless it was expanded. */
   plainPatchText: string;
   inversePatchText: string;
   operations: OperationRecord[];
 };
 
 export type PatchResult = PatchSuccess | PatchFailure;
-
-export type PatchOptions = { expandsWildcards: boolean };

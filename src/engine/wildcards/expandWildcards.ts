@@ -1,11 +1,12 @@
-import { findChild } from '../patch/findTarget';
+import { applyParsedPatch } from '../patch/applyParsedPatch';
+import { findChildNode } from '../patch/findTarget';
 import {
   openContainer,
   scanChildren,
   type SourceDocument,
   type SourceNode,
 } from '../patch/sourceTree';
-import type { Operation } from '../patch/types';
+import type { Operation, ParsedPatch, PatchResult } from '../patch/types';
 import { formatPointer } from '../pointer/formatPointer';
 
 const WILDCARD = '*';
@@ -33,11 +34,6 @@ function listIndices(search: Search, node: SourceNode, match: Match): number[] |
   const indices = Array.from({ length: scanChildren(container, Infinity) }, (_, index) => index);
   const isFinal = match.tokens.length === search.tokens.length - 1;
   return isFinal && search.isDescending ? indices.reverse() : indices;
-}
-
-function findChildNode(node: SourceNode, token: string): SourceNode | undefined {
-  const container = openContainer(node);
-  return container ? findChild(container, token)?.value : undefined;
 }
 
 /** Where a value is missing, the remaining tokens stay as written, and the operation reports it. */
@@ -100,4 +96,11 @@ export function expandWildcards({ root }: SourceDocument, operation: Operation):
       return expanded;
     });
   });
+}
+
+/** Without a wildcard, the plain patch stays the user's text. */
+export function applyWildcardPatch(documentText: string, patch: ParsedPatch): PatchResult {
+  return patch.operations.some(hasWildcard)
+    ? applyParsedPatch(documentText, patch, expandWildcards)
+    : applyParsedPatch(documentText, patch);
 }
