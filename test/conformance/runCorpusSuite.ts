@@ -3,6 +3,7 @@ import type { SchemaOptions } from '../../src/engine/schema/types';
 import { markUnknownKeywords } from '../support/markUnknownKeywords';
 import { readCorpora, type Corpus } from '../support/readCorpora';
 import { replayText } from '../support/replayText';
+import type { TestData } from '../support/testData';
 import { runSuites, type SuiteCase } from './suiteCases';
 
 function createLineCases(corpus: Corpus, options: SchemaOptions): SuiteCase[] {
@@ -39,9 +40,9 @@ function createFullCases(corpus: Corpus) {
   return createLineCases(corpus, markUnknownKeywords([corpus.baselineText, corpus.candidateText]));
 }
 
-export function runCorpusSuite(directory: string) {
+export function runCorpusSuite(testData: TestData) {
   return (['datasets', 'revisions'] as const).flatMap(kind => {
-    const corpora = readCorpora(directory, kind);
+    const corpora = readCorpora(testData, kind);
     return runSuites({
       [`${kind}, full profile`]: corpora.flatMap(createFullCases),
       [`${kind}, strict subset`]: corpora.flatMap(createSubsetCases),

@@ -7,6 +7,7 @@ import { diffSchemas } from '../../src/engine/diff/diffSchemas';
 import { getPropertyParameters } from '../support/getPropertyParameters';
 import { markUnknownKeywords } from '../support/markUnknownKeywords';
 import { readCorpora, type Corpus } from '../support/readCorpora';
+import type { TestData } from '../support/testData';
 import { listKeywordEdits, type KeywordEdit } from './listKeywordEdits';
 
 const EDITS_PER_DATASET = 12;
@@ -72,8 +73,8 @@ function summarizeOutcomes(label: string, outcomes: Outcome[]) {
   return { name, passedCount, failures };
 }
 
-export function runCounterexampleSuite(directory: string) {
-  const outcomes = readCorpora(directory, 'datasets').flatMap(checkDataset);
+export function runCounterexampleSuite(testData: TestData) {
+  const outcomes = readCorpora(testData, 'datasets').flatMap(checkDataset);
   return ['without a corpus', 'with a corpus'].map((label, index) =>
     summarizeOutcomes(
       label,

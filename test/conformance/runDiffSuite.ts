@@ -1,4 +1,5 @@
 import { diffSchemas } from '../../src/engine/diff/diffSchemas';
+import type { TestData } from '../support/testData';
 import { readEdgeCases, runSuites } from './suiteCases';
 
 type DiffCase = {
@@ -14,8 +15,8 @@ function findFailure({ baselineText, candidateText, expected }: DiffCase) {
   return directions === expected.directions.join() ? null : `got the directions [${directions}]`;
 }
 
-export function runDiffSuite(directory: string) {
-  const cases = readEdgeCases<DiffCase>(directory, 'diff').map(edgeCase => ({
+export function runDiffSuite(testData: TestData) {
+  const cases = readEdgeCases<DiffCase>(testData, 'diff').map(edgeCase => ({
     name: edgeCase.id,
     findFailure: () => findFailure(edgeCase),
   }));

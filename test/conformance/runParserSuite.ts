@@ -1,8 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { parseJson } from '../../src/engine/json/parsing/parseJson';
-import { tryDecodeUtf8 } from '../../src/models/utf8';
-import { readEdgeCases, readJsonFile, runSuites } from './suiteCases';
+import type { TestData } from '../support/testData';
+import { readEdgeCases, runSuites } from './suiteCases';
 
 type ParseEdgeCase = {
   id: string;
@@ -10,8 +8,7 @@ type ParseEdgeCase = {
   expected: { ok: boolean; line?: number; column?: number };
 };
 
-function findFileFailure(path: string, expected: string) {
-  const text = tryDecodeUtf8(readFileSync(path));
+function findFileFailure(text: string | null, expected: string) {
   const actual = text !== null && parseJson(text).ok ? 'accept' : 'reject';
   return actual === expected ? null : `expected ${expected}, got ${actual}`;
 }
@@ -25,17 +22,16 @@ function findEdgeCaseFailure({ text, expected }: ParseEdgeCase) {
     : `expected ${expectedOutcome}, got ${actualOutcome}`;
 }
 
-export function runParserSuite(directory: string) {
-  const suiteDirectory = join(directory, 'json-parsing');
-  const expectations: Record<string, { expected: string }> = readJsonFile(
-    join(suiteDirectory, 'expected.json'),
+export function runParserSuite(testData: TestData) {
+  const expectations: Record<string, { expected: string }> = JSON.parse(
+    testData['json-parsing/expected.json'],
   );
   return runSuites({
     JSONTestSuite: Object.entries(expectations).map(([name, { expected }]) => ({
       name,
-      findFailure: () => findFileFailure(join(suiteDirectory, 'test_parsing', name), expected),
+      findFailure: () => findFileFailure(testData[`json-parsing/test_parsing/${name}`], expected),
     })),
-    'Parser edge cases': readEdgeCases<ParseEdgeCase>(directory, 'parse').map(edgeCase => ({
+    'Parser edge cases': readEdgeCases<ParseEdgeCase>(testData, 'parse').map(edgeCase => ({
       name: edgeCase.id,
       findFailure: () => findEdgeCaseFailure(edgeCase),
     })),

@@ -1,8 +1,8 @@
-import { join } from 'node:path';
 import { areValuesEqual } from '../../src/engine/json/values/areValuesEqual';
 import { applyPatch } from '../../src/engine/patch/applyPatch';
 import { parseValidJson } from '../support/parseValidJson';
-import { readEdgeCases, readJsonFile, runSuites } from './suiteCases';
+import type { TestData } from '../support/testData';
+import { readEdgeCases, runSuites } from './suiteCases';
 
 type PatchCase = {
   documentText: string;
@@ -48,9 +48,9 @@ function convertRecord(record: PatchRecord): PatchCase {
   };
 }
 
-export function runPatchSuite(directory: string) {
+export function runPatchSuite(testData: TestData) {
   const records: PatchRecord[] = ['tests.json', 'spec_tests.json'].flatMap(fileName =>
-    readJsonFile(join(directory, 'json-patch-tests', fileName)),
+    JSON.parse(testData[`json-patch-tests/${fileName}`]),
   );
   return runSuites({
     'json-patch-tests': records
@@ -59,7 +59,7 @@ export function runPatchSuite(directory: string) {
         name: record.comment ?? JSON.stringify(record.patch),
         findFailure: () => findPatchFailure(convertRecord(record)),
       })),
-    'Patch edge cases': readEdgeCases<PatchCase & { id: string }>(directory, 'patch').map(
+    'Patch edge cases': readEdgeCases<PatchCase & { id: string }>(testData, 'patch').map(
       edgeCase => ({
         name: edgeCase.id,
         findFailure: () => findPatchFailure(edgeCase),

@@ -1,9 +1,10 @@
-import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { runReview } from '../../dev/review/runReview';
-import { readJsonFile, runSuites, type SuiteCase } from './suiteCases';
+import type { TestData } from '../support/testData';
+import { runSuites, type SuiteCase } from './suiteCases';
 
 /** The other areas of the file describe features that the app does not have. */
 const SUPPORTED_AREAS = ['report'];
@@ -54,9 +55,8 @@ function findFailure(report, expectations) {
 }
 
 /** Runs the optional `review-cases.json` beside the test data directory through the review script. */
-export async function runReviewSuite(directory: string) {
-  const path = join(directory, '..', 'review-cases.json');
-  const reviewCases = existsSync(path) ? readJsonFile(path) : [];
+export async function runReviewSuite(testData: TestData) {
+  const reviewCases = JSON.parse(testData['../review-cases.json'] ?? '[]');
   const suites: Record<string, SuiteCase[]> = {};
   for (const reviewCase of reviewCases.filter(({ area }) => SUPPORTED_AREAS.includes(area))) {
     const report = await readReport(reviewCase);

@@ -1,5 +1,3 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join, sep } from 'node:path';
 import { bundleSchemas } from '../../src/engine/bundle/bundleSchemas';
 import type { JsonValue } from '../../src/engine/json/types';
 import { isJsonObject } from '../../src/engine/json/values/isJsonObject';
@@ -9,7 +7,8 @@ import type { SchemaOptions } from '../../src/engine/schema/types';
 import { markUnknownKeywords } from '../support/markUnknownKeywords';
 import { parseValidJson } from '../support/parseValidJson';
 import { replayText } from '../support/replayText';
-import { readJsonFile, runSuites, type SuiteCase } from './suiteCases';
+import { listFiles, type TestData } from '../support/testData';
+import { runSuites, type SuiteCase } from './suiteCases';
 
 type GroupIndexEntry = {
   file: string;
@@ -24,6 +23,7 @@ type TestGroup = GroupIndexEntry & {
 };
 type SchemaFile = { name: string; text: string };
 
+const SUITE_DIRECTORY = 'json-schema-test-suite';
 const REMOTE_BASE_URI = 'http://localhost:1234/';
 const DRAFT_07_URI = 'http://json-schema.org/draft-07/schema#';
 
@@ -31,21 +31,20 @@ const DRAFT_07_URI = 'http://json-schema.org/draft-07/schema#';
 const EXCLUDED_FEATURES = ['metaschema_ref', 'vocabulary'];
 
 /** Uses the strict parser, because `JSON.parse` would round the numbers of some tests. */
-function readGroups(suiteDirectory: string, draft: string): TestGroup[] {
-  return readJsonFile(join(suiteDirectory, 'groups.json'))[draft].map((entry: GroupIndexEntry) => {
-    const text = readFileSync(join(suiteDirectory, 'tests', draft, entry.file), 'utf8');
-    return { ...entry, ...(parseValidJson(text) as object[])[entry.groupIndex] };
-  });
+function readGroups(testData: TestData, draft: string): TestGroup[] {
+  return JSON.parse(testData[`${SUITE_DIRECTORY}/groups.json`])[draft].map(
+    (entry: GroupIndexEntry) => {
+      const text = testData[`${SUITE_DIRECTORY}/tests/${draft}/${entry.file}`];
+      return { ...entry, ...(parseValidJson(text) as object[])[entry.groupIndex] };
+    },
+  );
 }
 
-function readRemotes(suiteDirectory: string): SchemaFile[] {
-  const remoteDirectory = join(suiteDirectory, 'remotes');
-  return readdirSync(remoteDirectory, { recursive: true, encoding: 'utf8' })
+function readRemotes(testData: TestData): SchemaFile[] {
+  const remoteDirectory = `${SUITE_DIRECTORY}/remotes`;
+  return listFiles(testData, remoteDirectory)
     .filter(path => path.endsWith('.json'))
-    .map(path => ({
-      name: REMOTE_BASE_URI + path.replaceAll(sep, '/'),
-      text: readFileSync(join(remoteDirectory, path), 'utf8'),
-    }));
+    .map(path => ({ name: REMOTE_BASE_URI + path, text: testData[`${remoteDirectory}/${path}`] }));
 }
 
 function createCases(
@@ -100,11 +99,10 @@ function declareDraft07(group: TestGroup): TestGroup {
   return isJsonObject(schema) ? { ...group, schema: { $schema: DRAFT_07_URI, ...schema } } : group;
 }
 
-export function runSchemaSuite(directory: string) {
-  const suiteDirectory = join(directory, 'json-schema-test-suite');
-  const remotes = readRemotes(suiteDirectory);
-  const groups = readGroups(suiteDirectory, 'draft2020-12');
-  const draft07Groups = readGroups(suiteDirectory, 'draft7').map(declareDraft07);
+export function runSchemaSuite(testData: TestData) {
+  const remotes = readRemotes(testData);
+  const groups = readGroups(testData, 'draft2020-12');
+  const draft07Groups = readGroups(testData, 'draft7').map(declareDraft07);
   return runSuites({
     '2020-12, strict subset': groups
       .filter(group => group.insideSpecSubset)

@@ -1,5 +1,6 @@
 import { createReplayer } from '../../src/engine/replay/createReplayer';
 import { replayText } from '../support/replayText';
+import type { TestData } from '../support/testData';
 import { readEdgeCases, runSuites } from './suiteCases';
 
 type ValidationCase = {
@@ -23,8 +24,8 @@ function findFailure({ schemaText, payloadText, expected }: ValidationCase) {
   return isExpected ? null : `got the errors ${JSON.stringify(errors)}`;
 }
 
-export function runValidationEdgeCases(directory: string) {
-  const cases = readEdgeCases<ValidationCase>(directory, 'validate').map(edgeCase => ({
+export function runValidationEdgeCases(testData: TestData) {
+  const cases = readEdgeCases<ValidationCase>(testData, 'validate').map(edgeCase => ({
     name: edgeCase.id,
     findFailure: () => findFailure(edgeCase),
   }));

@@ -1,17 +1,11 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import type { TestData } from '../support/testData';
 
 /** `findFailure` returns why the case fails, or null when it passes. */
 export type SuiteCase = { name: string; findFailure: () => string | null };
 
-export function readJsonFile(path: string) {
-  return JSON.parse(readFileSync(path, 'utf8'));
-}
-
 /** Reads the cases of one kind from the optional file beside the test data directory. */
-export function readEdgeCases<EdgeCase>(directory: string, kind: string): EdgeCase[] {
-  const path = join(directory, '..', 'edge-cases.json');
-  const edgeCases = existsSync(path) ? readJsonFile(path) : [];
+export function readEdgeCases<EdgeCase>(testData: TestData, kind: string): EdgeCase[] {
+  const edgeCases = JSON.parse(testData['../edge-cases.json'] ?? '[]');
   return edgeCases.filter((edgeCase: { kind: string }) => edgeCase.kind === kind);
 }
 
@@ -26,4 +20,19 @@ export function runSuites(suites: Record<string, SuiteCase[]>) {
       });
       return { name, passedCount: cases.length - failures.length, failures };
     });
+}
+
+/** Prints a line for each suite and each failure, then the totals. Returns whether all passed. */
+export function printResults(
+  results: ReturnType<typeof runSuites>,
+  printLine: (line: string) => void,
+) {
+  for (const { name, passedCount, failures } of results) {
+    printLine(`${name}: ${passedCount} of ${passedCount + failures.length}`);
+    failures.forEach(failure => printLine(`  FAILED ${failure}`));
+  }
+  const passedCount = results.reduce((sum, result) => sum + result.passedCount, 0);
+  const failedCount = results.flatMap(result => result.failures).length;
+  printLine(`${passedCount} passed, ${failedCount} failed`);
+  return failedCount === 0;
 }

@@ -1,5 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { listFiles, type TestData } from './testData';
 
 export type Corpus = {
   name: string;
@@ -15,10 +14,10 @@ export type Corpus = {
 };
 
 /** Reads the public corpora. A dataset has one schema, which stands on both sides. */
-export function readCorpora(directory: string, kind: 'datasets' | 'revisions'): Corpus[] {
-  return readdirSync(join(directory, kind)).map(name => {
-    const readText = (fileName: string) =>
-      readFileSync(join(directory, kind, name, fileName), 'utf8');
+export function readCorpora(testData: TestData, kind: 'datasets' | 'revisions'): Corpus[] {
+  const names = new Set(listFiles(testData, kind).map(path => path.split('/')[0]));
+  return Array.from(names, name => {
+    const readText = (fileName: string) => testData[`${kind}/${name}/${fileName}`];
     return {
       name,
       baselineText: readText(kind === 'datasets' ? 'schema.json' : 'baseline.json'),

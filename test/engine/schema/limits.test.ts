@@ -1,20 +1,9 @@
 import { MAX_NESTING_DEPTH } from '../../../src/engine/limits';
 import { createReplayer } from '../../../src/engine/replay/createReplayer';
 import { compileSchema } from '../../../src/engine/schema/compileSchema';
+import { createReferenceChain } from '../../support/createReferenceChain';
 import { findEvidence } from '../../support/findEvidence';
 import { replayText } from '../../support/replayText';
-
-/** Each of `length` definitions refers to the next one through `link`. The last requires a string. */
-function createChain(length, link) {
-  const definitions = Array.from({ length }, (_, index) => [
-    index,
-    link({ $ref: `#/$defs/${index + 1}` }),
-  ]);
-  return {
-    $ref: '#/$defs/0',
-    $defs: { ...Object.fromEntries(definitions), [length]: { type: 'string' } },
-  };
-}
 
 function nestValue(depth, wrap, innermost) {
   return Array.from({ length: depth }).reduce(value => wrap(value), innermost);
@@ -32,7 +21,7 @@ function replayCandidate(schema, payload) {
 test('a chain of 20,000 references is evaluated', () => {
   expect(
     findEvidence(
-      createChain(20000, next => next),
+      createReferenceChain(20000, next => next),
       1,
     ),
   ).toMatchObject([{ schemaPointer: '/$defs/20000/type' }]);
@@ -41,7 +30,7 @@ test('a chain of 20,000 references is evaluated', () => {
 test.each(['a', 1])(
   'a chain that exhausts the stack fails closed for %j, even under not',
   payload => {
-    const schema = createChain(20000, next => ({ not: { not: next } }));
+    const schema = createReferenceChain(20000, next => ({ not: { not: next } }));
 
     expect(findEvidence(schema, payload)).toMatchObject([
       {
@@ -67,13 +56,13 @@ test.each([
   ['anyOf', 1, 1],
   ['oneOf', 'a', 1],
 ])('2^60 paths through %s give %j %i errors', (keyword, payload, errorCount) => {
-  const schema = createChain(60, next => ({ [keyword]: [next, next] }));
+  const schema = createReferenceChain(60, next => ({ [keyword]: [next, next] }));
 
   expect(findEvidence(schema, payload)).toHaveLength(errorCount);
 });
 
 test('2^60 paths into a nested payload give one error', () => {
-  const schema = createChain(60, next => ({ allOf: [{ items: next }, { items: next }] }));
+  const schema = createReferenceChain(60, next => ({ allOf: [{ items: next }, { items: next }] }));
 
   expect(
     findEvidence(
@@ -93,7 +82,10 @@ test('a recursive union without a discriminator locates an error 100 levels down
 });
 
 test('unevaluatedProperties follows 2^60 paths', () => {
-  const schema = createChain(60, next => ({ anyOf: [next, next], unevaluatedProperties: false }));
+  const schema = createReferenceChain(60, next => ({
+    anyOf: [next, next],
+    unevaluatedProperties: false,
+  }));
   schema.$defs[60] = { properties: { a: {} } };
 
   expect(findEvidence(schema, { a: 1 })).toEqual([]);
