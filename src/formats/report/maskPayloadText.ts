@@ -10,7 +10,7 @@ import type { ReplayResultWithEvidence } from '../../models/replay';
 const MASK = '*';
 
 /** The name of a payload from a HAR file, such as `GET /orders/17 (response 3)`. */
-const HAR_NAME = /^([A-Z][A-Z_-]* )(\/.*?)( \((?:request|response) \d+\))?$/;
+const HAR_NAME = /^([\w-]+ )(\/.*?)( \((?:request|response) \d+\))?$/s;
 
 /** The parser quotes the offending text last, as in `Invalid number "4111-1111"`. */
 const QUOTED_TEXT = /(?:, not)? ".*$/s;

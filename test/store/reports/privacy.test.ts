@@ -72,6 +72,7 @@ test.each([
 test.each([
   ['GET /v1/orders/17/items (response 3)', 'GET /v1/orders/*/items (response 3)'],
   ['POST /users/a%40b.org/ (request 12)', 'POST /users/*/ (request 12)'],
+  ['GET2 /a\u2028b/secret987 (response 1)', 'GET2 /*/* (response 1)'],
   ['GET /reset/tk_9f8e7d6c', 'GET /reset/*'],
   ['captures/2026-01-17.json', 'captures/2026-01-17.json'],
 ])('the name %s is reported as %s', async (fileName, expected) => {
