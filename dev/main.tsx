@@ -21,6 +21,8 @@ async function startPreview(): Promise<void> {
   const [services] = await Promise.all([createPreviewServices(), loadFonts()]);
   // The browser tests fail on any request after this event.
   window.dispatchEvent(new Event('preview-started'));
+  // React Navigation would replace the title with the name of each route.
+  Object.defineProperty(document, 'title', { set: () => {} });
   const App = createApp(services);
   root.render(<App />);
 }

@@ -58,6 +58,12 @@ body,
 }
 
 /* The Tab key would otherwise reach the controls of a detail that another one covers. */
-[data-testid='covered-detail'] {
+[aria-hidden='true'][style*='opacity: 0;'] {
   visibility: hidden;
+}
+
+/* The box around a field shows the focus, as on a device. */
+input:focus,
+textarea:focus {
+  outline: none;
 }

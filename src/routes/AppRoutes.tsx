@@ -41,7 +41,6 @@ export function AppRoutes(): ReactElement {
       ref={navigationRef}
       theme={theme}
       initialState={{ routes: getStackRoutes(selectLocation(store.getState()), isSplit) }}
-      documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator

@@ -68,9 +68,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     color: colors.text,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 15,
-    // The box's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   monospace: { fontFamily: FONT_FAMILIES.monospace },
 }));

@@ -14,8 +14,8 @@ export function DetailPane({ entries }: { entries: DetailEntry[] }): ReactElemen
             key={entry.key}
             aria-hidden={isCovered}
             collapsable={false}
-            testID={isCovered ? 'covered-detail' : undefined}
-            style={[StyleSheet.absoluteFill, isCovered && styles.covered]}
+            // With `display: 'none'` a FlashList would measure every row as empty, and mount all.
+            style={[StyleSheet.absoluteFill, isCovered && { opacity: 0, pointerEvents: 'none' }]}
           >
             <DetailPage entry={entry} isFirstInPane={index === 0} />
           </View>
@@ -24,6 +24,3 @@ export function DetailPane({ entries }: { entries: DetailEntry[] }): ReactElemen
     </>
   );
 }
-
-// With `display: 'none'` a FlashList would measure every row as empty, and mount all of them.
-const styles = StyleSheet.create({ covered: { opacity: 0, pointerEvents: 'none' } });
