@@ -1,5 +1,6 @@
 import { getOutcome } from '../models/outcome';
-import { encodeSchemaOptions, type Project, type ProjectSchemaOptions } from '../models/project';
+import { type Project } from '../models/project';
+import { encodeSchemaOptions, type ProjectSchemaOptions } from '../models/schemaOptions';
 import type { SqlStatement } from '../services/SqlDriver';
 import { type Database, getRequiredRow } from './createDatabase';
 

@@ -1,5 +1,5 @@
-import { encodeSchemaOptions } from '../models/project';
 import type { ChangeSummary, ReplayRun } from '../models/replay';
+import { encodeSchemaOptions } from '../models/schemaOptions';
 import type { SqlStatement } from '../services/SqlDriver';
 import { type Database, getRequiredRow } from './createDatabase';
 

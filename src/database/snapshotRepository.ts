@@ -1,5 +1,5 @@
 import type { Payload } from '../models/payload';
-import { encodeSchemaOptions } from '../models/project';
+import { encodeSchemaOptions } from '../models/schemaOptions';
 import type { Snapshot } from '../models/snapshot';
 import type { ListedSnapshot } from '../models/workspace';
 import type { SqlStatement } from '../services/SqlDriver';

@@ -25,8 +25,13 @@ export const VERDICT_LABELS: Record<Verdict, string> = {
 export const REPORT_DISCLAIMER =
   'Replay verdicts are informational only and do not replace release testing.';
 
+/** The pointer of the whole document is the empty string, which a user could not see. */
+export function formatPointerLabel(pointer: string): string {
+  return pointer === '' ? '(root)' : pointer;
+}
+
 export function formatCause({ instancePattern, message }: Cause): string {
-  return `${instancePattern || '(root)'} ${message}`;
+  return `${formatPointerLabel(instancePattern)} ${message}`;
 }
 
 export const OMITTED_CAUSES_NOTE = `Some causes are missing: a replay keeps up to ${formatCount(MAX_CAUSES_PER_PAYLOAD)} for each payload.`;

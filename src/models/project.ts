@@ -1,8 +1,6 @@
-import type { SchemaOptions } from '../engine/schema/types';
 import type { Outcome } from './outcome';
 import type { VerdictCounts } from './replay';
-
-export type ProjectSchemaOptions = Required<SchemaOptions>;
+import type { ProjectSchemaOptions } from './schemaOptions';
 
 export type Project = {
   id: string;
@@ -17,16 +15,3 @@ export type Project = {
   verdictCounts: VerdictCounts | null;
   outcome: Outcome | null;
 };
-
-export const DEFAULT_SCHEMA_OPTIONS: ProjectSchemaOptions = {
-  profile: 'subset',
-  annotationKeywords: [],
-};
-
-/** Equal options give equal JSON text. */
-export function encodeSchemaOptions({ profile, annotationKeywords }: ProjectSchemaOptions): string {
-  return JSON.stringify({
-    profile,
-    annotationKeywords: Array.from(new Set(annotationKeywords)).sort(),
-  });
-}

@@ -3,7 +3,7 @@ import type { DiffEntry, Severity } from '../engine/diff/types';
 import type { ParseError } from '../engine/json/types';
 import type { PayloadReplay, Verdict } from '../engine/replay/types';
 import type { SchemaSide, UnsupportedKeyword } from '../engine/schema/types';
-import type { ProjectSchemaOptions } from './project';
+import type { ProjectSchemaOptions } from './schemaOptions';
 
 /** In display order: the verdicts that need attention come first. */
 export const VERDICTS: readonly Verdict[] = [

@@ -1,5 +1,5 @@
 import type { SchemaSide } from '../engine/schema/types';
-import { encodeSchemaOptions, type ProjectSchemaOptions } from './project';
+import { encodeSchemaOptions, type ProjectSchemaOptions } from './schemaOptions';
 
 export const SCHEMA_SIDES: readonly SchemaSide[] = ['baseline', 'candidate'];
 

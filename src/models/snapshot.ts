@@ -1,4 +1,4 @@
-import type { ProjectSchemaOptions } from './project';
+import type { ProjectSchemaOptions } from './schemaOptions';
 
 export type Snapshot = {
   id: string;

@@ -1,5 +1,5 @@
 import type { SchemaPair } from '../engine/schema/types';
-import type { ProjectSchemaOptions } from '../models/project';
+import type { ProjectSchemaOptions } from '../models/schemaOptions';
 import { decodeUtf8 } from '../models/utf8';
 
 export type EncodedSchemaPair = {

@@ -4,7 +4,7 @@ import {
 } from '../engine/infer/addPayloadsToInference';
 import { formatInferredSchema } from '../engine/infer/formatInferredSchema';
 import type { NamedBytes } from '../formats/zip/types';
-import type { ProjectSchemaOptions } from '../models/project';
+import type { ProjectSchemaOptions } from '../models/schemaOptions';
 import { decodeUtf8, tryDecodeUtf8 } from '../models/utf8';
 import { createBoundedCache } from './createBoundedCache';
 import { buildSchemaFromContent } from './schemas/buildSchemaFromContent';

@@ -1,6 +1,6 @@
 import { formatBytes } from '../../src/Components/formatters/formatBytes';
+import { formatWrappablePointer } from '../../src/Components/formatters/formatLongPointer';
 import { formatRelativeTime } from '../../src/Components/formatters/formatTime';
-import { formatWrappablePointer } from '../../src/Components/formatters/formatWrappablePointer';
 import { trimSharedIndentation } from '../../src/Components/formatters/trimSharedIndentation';
 import { truncateMiddle } from '../../src/Components/formatters/truncateMiddle';
 import { formatQuantity } from '../../src/models/formatCount';

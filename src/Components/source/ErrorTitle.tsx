@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EvidenceError } from '../../engine/replay/types';
 import { spacing } from '../../theme/metrics';
-import { formatWrappablePointer } from '../formatters/formatWrappablePointer';
+import { formatWrappablePointer } from '../formatters/formatLongPointer';
 import { Tag } from '../primitives/Tag';
 import { Text } from '../primitives/Text';
 

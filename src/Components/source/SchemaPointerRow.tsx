@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { EvidenceError } from '../../engine/replay/types';
-import { formatLongPointer } from '../formatters/formatLongPointer';
-import { formatWrappablePointer } from '../formatters/formatWrappablePointer';
+import { formatLongPointer, formatWrappablePointer } from '../formatters/formatLongPointer';
 import { Row } from '../layout/Row';
 import { Text } from '../primitives/Text';
 

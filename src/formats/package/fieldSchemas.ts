@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
-import { DEFAULT_SCHEMA_OPTIONS } from '../../models/project';
+import { DEFAULT_SCHEMA_OPTIONS } from '../../models/schemaOptions';
 
 export const IdSchema = v.pipe(v.string(), v.regex(/^[ -~]{1,128}$/));
 

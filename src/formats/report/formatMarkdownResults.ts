@@ -3,7 +3,7 @@ import type { SchemaSide } from '../../engine/schema/types';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { SIDE_LABELS, VERDICT_LABELS } from '../../models/labels';
 import { type ReplayResultWithEvidence, VERDICT_COUNT_KEYS } from '../../models/replay';
-import { formatCodeSpan, formatPointer, formatProse } from './markdownText';
+import { formatCodeSpan, formatPointerSpan, formatProse } from './markdownText';
 import type { ResultChunk } from './types';
 
 export function formatMarkdownResults(chunk: ResultChunk): string {
@@ -34,8 +34,8 @@ function formatResult(result: ReplayResultWithEvidence): string {
 /** Every error of a regression is new, so only a payload that fails both sides has marks. */
 function formatError(error: EvidenceError, marksNewErrors: boolean): string {
   const mark = marksNewErrors && error.isNew ? ', new' : '';
-  const problem = `${formatPointer(error.instancePointer)} ${formatProse(error.message)}`;
-  const origin = `${formatCodeSpan(error.keyword)} at ${formatPointer(error.schemaPointer)}`;
+  const problem = `${formatPointerSpan(error.instancePointer)} ${formatProse(error.message)}`;
+  const origin = `${formatCodeSpan(error.keyword)} at ${formatPointerSpan(error.schemaPointer)}`;
   return `  - ${SIDE_LABELS[error.side]}${mark}: ${problem} (${origin})\n`;
 }
 

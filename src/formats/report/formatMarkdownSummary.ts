@@ -13,7 +13,7 @@ import {
   VERDICTS,
 } from '../../models/replay';
 import { SCHEMA_SIDES } from '../../models/schema';
-import { formatCodeSpan, formatPointer, formatProse } from './markdownText';
+import { formatCodeSpan, formatPointerSpan, formatProse } from './markdownText';
 import type { ReportScope, ReportSummary } from './types';
 
 const MAX_LISTED_KEYWORD_COUNT = 20;
@@ -62,7 +62,7 @@ function formatFailClosedWarning(run: ReplayRun, side: SchemaSide): string[] {
   }
   const items = run.unsupported[side]
     .slice(0, MAX_LISTED_KEYWORD_COUNT)
-    .map(({ pointer, reason }) => `${formatPointer(pointer)}: ${formatProse(reason)}`);
+    .map(({ pointer, reason }) => `${formatPointerSpan(pointer)}: ${formatProse(reason)}`);
   const lines = formatPartialList(items, run.unsupported[side].length);
   const warning = `**Warning: the ${side} schema fails closed.** ${FAIL_CLOSED_EFFECTS[side]}`;
   return [[`> ${warning}`, '>', ...lines.map(line => `> ${line}`)].join('\n')];
@@ -99,7 +99,7 @@ function formatCauses({ run, causes, causeCount }: ReportSummary): string[] {
   }
   const items = causes.map(
     ({ payloadCount, instancePattern, message }) =>
-      `**${formatQuantity(payloadCount, 'payload')}:** ${formatPointer(instancePattern)} ${formatProse(message)}`,
+      `**${formatQuantity(payloadCount, 'payload')}:** ${formatPointerSpan(instancePattern)} ${formatProse(message)}`,
   );
   const notes = run.findings.hasOmittedCauses ? [OMITTED_CAUSES_NOTE] : [];
   return ['## Causes', formatPartialList(items, causeCount).join('\n'), ...notes];

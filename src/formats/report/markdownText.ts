@@ -1,3 +1,5 @@
+import { formatPointerLabel } from '../../models/labels';
+
 // Backslash escapes do not stop GitHub from creating autolinks, mentions and issue references. A
 // code span does. Callers keep this text out of tables, where renderers disagree about `\|`, and
 // never begin a line with it.
@@ -36,8 +38,8 @@ export function formatProse(text: string): string {
   return words.slice(0, startIndex).concat(codeSpan, words.slice(endIndex)).join(' ');
 }
 
-export function formatPointer(pointer: string): string {
-  return pointer === '' ? '(root)' : formatCodeSpan(pointer);
+export function formatPointerSpan(pointer: string): string {
+  return pointer === '' ? formatPointerLabel(pointer) : formatCodeSpan(pointer);
 }
 
 function escapeCharacter(character: string): string {

@@ -1,5 +1,5 @@
 import { readContent } from '../../database/contentRepository';
-import type { ProjectSchemaOptions } from '../../models/project';
+import type { ProjectSchemaOptions } from '../../models/schemaOptions';
 import { createQueryThunk } from '../core/createAppThunk';
 
 export type { SchemaStatusSummary } from '../../worker/schemas/summarizeSchemaStatus';

@@ -3,7 +3,7 @@ import {
   buildUpdateSchemaOptions,
   readProject,
 } from '../../database/projectRepository';
-import { encodeSchemaOptions, type ProjectSchemaOptions } from '../../models/project';
+import { encodeSchemaOptions, type ProjectSchemaOptions } from '../../models/schemaOptions';
 import { createActionThunk } from '../core/createAppThunk';
 import { runWrite } from '../core/runWrite';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { formatWrappablePointer } from '../../../Components/formatters/formatWrappablePointer';
+import { formatWrappablePointer } from '../../../Components/formatters/formatLongPointer';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import { Touchable } from '../../../Components/primitives/Touchable';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPointer } from '../../../Components/formatters/formatPointer';
-import { formatWrappablePointer } from '../../../Components/formatters/formatWrappablePointer';
+import { formatWrappablePointer } from '../../../Components/formatters/formatLongPointer';
 import { Card } from '../../../Components/layout/Card';
 import { Row } from '../../../Components/layout/Row';
 import { Tag } from '../../../Components/primitives/Tag';
@@ -9,6 +8,7 @@ import { Text } from '../../../Components/primitives/Text';
 import { JsonText } from '../../../Components/source/JsonText';
 import type { OperationRecord } from '../../../engine/patch/types';
 import { formatQuantity } from '../../../models/formatCount';
+import { formatPointerLabel } from '../../../models/labels';
 import type { OperationSummary } from '../../../store/state/patchTypes';
 import { spacing } from '../../../theme/metrics';
 
@@ -21,7 +21,7 @@ function OperationRow({ record }: { record: OperationRecord }): ReactElement {
   const valueText = preState.kind === 'value' ? preState.text.replace(/\s*[\r\n]\s*/g, ' ') : null;
   return (
     <Row
-      accessibilityLabel={`Operation ${index}, ${op} ${pointers.map(formatPointer).join(' to ')}, was ${valueText ?? 'absent'}`}
+      accessibilityLabel={`Operation ${index}, ${op} ${pointers.map(formatPointerLabel).join(' to ')}, was ${valueText ?? 'absent'}`}
       style={styles.row}
     >
       <View style={styles.name}>

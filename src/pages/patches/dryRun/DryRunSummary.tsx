@@ -8,10 +8,10 @@ import type { DryRun, DryRunTarget } from '../../../store/state/patchTypes';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
 import { useWorkspace } from '../../shared/queries/useWorkspace';
-import { OutcomeCard, type Outcome } from '../common/OutcomeCard';
+import { PatchStatusCard, type PatchStatusSummary } from '../common/PatchStatusCard';
 import { countOutcomes, listVerdictCountChanges, type VerdictCountChange } from './summarizeDryRun';
 
-function describeOutcome(targets: DryRunTarget[]): Outcome {
+function describeDryRunStatus(targets: DryRunTarget[]): PatchStatusSummary {
   const { changed, unchanged, unproven, failed } = countOutcomes(targets);
   if (unproven > 0) {
     return {
@@ -79,29 +79,29 @@ function VerdictCountRow({ change }: { change: VerdictCountChange }): ReactEleme
 export function DryRunSummary({ dryRun }: { dryRun: DryRun }): ReactElement {
   const { project, replay } = useWorkspace();
   const { targets, failClosedSides } = dryRun;
-  const outcome = describeOutcome(targets);
-  if (outcome.tone === 'danger') {
-    return <OutcomeCard {...outcome} />;
+  const summary = describeDryRunStatus(targets);
+  if (summary.tone === 'danger') {
+    return <PatchStatusCard {...summary} />;
   }
   if (failClosedSides.length > 0) {
     return (
-      <OutcomeCard {...outcome}>
+      <PatchStatusCard {...summary}>
         <Text variant="caption" color="stillFailing">
           {`Verdicts are not compared, because the ${failClosedSides[0]} schema fails closed.`}
         </Text>
-      </OutcomeCard>
+      </PatchStatusCard>
     );
   }
   const corpusCounts = replay === null || project.replayStale ? null : replay.run.counts;
   return (
-    <OutcomeCard {...outcome}>
+    <PatchStatusCard {...summary}>
       <Text variant="caption" color="textSecondary" style={styles.heading}>
         {`Verdicts of ${corpusCounts ? 'the corpus' : 'the targets'}, before and after`}
       </Text>
       {listVerdictCountChanges(targets, corpusCounts).map(change => (
         <VerdictCountRow key={change.verdict} change={change} />
       ))}
-    </OutcomeCard>
+    </PatchStatusCard>
   );
 }
 

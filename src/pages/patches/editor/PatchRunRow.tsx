@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPointer } from '../../../Components/formatters/formatPointer';
 import { formatDateTime } from '../../../Components/formatters/formatTime';
 import { Row } from '../../../Components/layout/Row';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import { formatQuantity } from '../../../models/formatCount';
+import { formatPointerLabel } from '../../../models/labels';
 import { getPatchRunStatus, type PatchRun } from '../../../models/patchRun';
 import { useAppDispatch } from '../../../store/hooks';
 import { readPatchOutline } from '../../../store/patches/readPatchOutline';
@@ -26,7 +26,7 @@ function usePatchTitle(patchSha: string): { title: string; suffix: string } {
   }
   const { op, path, operationCount } = query.value;
   return {
-    title: `${op} ${formatPointer(path)}`,
+    title: `${op} ${formatPointerLabel(path)}`,
     suffix: operationCount > 1 ? ` · ${formatQuantity(operationCount, 'operation')}` : '',
   };
 }

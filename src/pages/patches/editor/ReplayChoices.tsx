@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { Banner } from '../../../Components/feedback/Banner';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
-import { formatPointer } from '../../../Components/formatters/formatPointer';
 import { ChoiceRow } from '../../../Components/layout/ChoiceRow';
 import { Tag } from '../../../Components/primitives/Tag';
 import { VERDICT_APPEARANCE } from '../../../Components/verdicts/verdictAppearance';
 import { encodeCause } from '../../../engine/causes/findCauses';
 import type { Cause } from '../../../engine/causes/types';
 import { formatCount } from '../../../models/formatCount';
+import { formatPointerLabel } from '../../../models/labels';
 import { VERDICTS } from '../../../models/replay';
 import { listCauseTargets } from '../../../store/patches/listCauseTargets';
 import { listCurrentResults } from '../../../store/patches/listTargets';
@@ -68,7 +68,7 @@ function CauseChoices({ selection, onSelect }: ChoicesProps): ReactElement | Rea
     <ChoiceRow
       key={encodeCause(cause)}
       role="radio"
-      title={formatPointer(cause.instancePattern)}
+      title={formatPointerLabel(cause.instancePattern)}
       titleVariant="code"
       truncate="middle"
       subtitle={cause.message}

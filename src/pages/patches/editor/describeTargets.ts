@@ -1,11 +1,11 @@
-import { formatPointer } from '../../../Components/formatters/formatPointer';
 import type { Cause } from '../../../engine/causes/types';
 import { formatQuantity } from '../../../models/formatCount';
+import { formatPointerLabel } from '../../../models/labels';
 import type { Payload } from '../../../models/payload';
 import type { TargetSelection } from '../../../store/state/patchTypes';
 
 export function describeCause({ instancePattern, message }: Cause): string {
-  return `${formatPointer(instancePattern)} ${message}`;
+  return `${formatPointerLabel(instancePattern)} ${message}`;
 }
 
 /** For example "order-1.json", "29 payloads" or "All 1,240 payloads". */

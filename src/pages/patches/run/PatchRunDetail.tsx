@@ -24,9 +24,9 @@ import { pushDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { StaleBanner } from '../../shared/replay/StaleBanner';
-import { OutcomeCard } from '../common/OutcomeCard';
+import { PatchStatusCard } from '../common/PatchStatusCard';
 import { TARGET_APPEARANCE, TARGET_STATES } from '../common/targetAppearance';
-import { describeRunOutcome } from './describeRunOutcome';
+import { describeRunStatus } from './describeRunStatus';
 import { InverseBar } from './InverseBar';
 import { TargetDialog } from './TargetDialog';
 import { TargetRow } from './TargetRow';
@@ -60,7 +60,7 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
   const header = (
     <>
       <View style={styles.block}>
-        <OutcomeCard {...describeRunOutcome(run, entries)} />
+        <PatchStatusCard {...describeRunStatus(run, entries)} />
       </View>
       {appliedCount > 0 && <StaleBanner />}
       {conflictCount > 0 && (

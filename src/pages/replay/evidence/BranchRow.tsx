@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatWrappablePointer } from '../../../Components/formatters/formatWrappablePointer';
+import { formatWrappablePointer } from '../../../Components/formatters/formatLongPointer';
 import { CardSegment } from '../../../Components/layout/CardSegment';
 import { Row } from '../../../Components/layout/Row';
 import { Icon } from '../../../Components/primitives/Icon';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPointer } from '../../../Components/formatters/formatPointer';
 import { Text } from '../../../Components/primitives/Text';
 import type { Cause } from '../../../engine/causes/types';
+import { formatPointerLabel } from '../../../models/labels';
 
 const MAX_MESSAGE_LINE_COUNT = 2;
 
@@ -10,7 +10,7 @@ export function CauseText({ cause }: { cause: Cause }): ReactElement {
   return (
     <View style={styles.texts}>
       <Text variant="code" truncate="middle">
-        {formatPointer(cause.instancePattern)}
+        {formatPointerLabel(cause.instancePattern)}
       </Text>
       <Text variant="caption" color="textSecondary" numberOfLines={MAX_MESSAGE_LINE_COUNT}>
         {cause.message}

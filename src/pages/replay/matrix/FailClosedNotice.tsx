@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { Banner } from '../../../Components/feedback/Banner';
-import { formatPointer } from '../../../Components/formatters/formatPointer';
 import { Card } from '../../../Components/layout/Card';
 import { ListRow } from '../../../Components/layout/ListRow';
 import type { SchemaSide, UnsupportedKeyword } from '../../../engine/schema/types';
 import { formatQuantity } from '../../../models/formatCount';
-import { PROFILE_LABELS, SIDE_LABELS } from '../../../models/labels';
+import { formatPointerLabel, PROFILE_LABELS, SIDE_LABELS } from '../../../models/labels';
 import type { ReplayRun } from '../../../models/replay';
 import { SCHEMA_SIDES } from '../../../models/schema';
 import { updateSchemaOptions } from '../../../store/schemas/updateSchemaOptions';
@@ -66,7 +65,7 @@ export function FailClosedNotice({ run }: { run: ReplayRun }): ReactElement | nu
       {sides.map(side => (
         <ListRow
           key={side}
-          title={formatPointer(run.unsupported[side][0].pointer)}
+          title={formatPointerLabel(run.unsupported[side][0].pointer)}
           titleVariant="code"
           truncate="middle"
           subtitle={describeKeywords(side, run.unsupported[side])}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '../../../Components/controls/LinkButton';
-import { formatPointer } from '../../../Components/formatters/formatPointer';
-import { formatWrappablePointer } from '../../../Components/formatters/formatWrappablePointer';
+import { formatWrappablePointer } from '../../../Components/formatters/formatLongPointer';
 import { truncateMiddle } from '../../../Components/formatters/truncateMiddle';
 import { Row } from '../../../Components/layout/Row';
 import { Text } from '../../../Components/primitives/Text';
 import type { UnsupportedKeyword } from '../../../engine/schema/types';
+import { formatPointerLabel } from '../../../models/labels';
 import { spacing } from '../../../theme/metrics';
 
 type UnsupportedKeywordRowProps = {
@@ -24,7 +24,7 @@ export function UnsupportedKeywordRow({
   onMark,
 }: UnsupportedKeywordRowProps): ReactElement {
   const keyword = truncateMiddle(entry.keyword, MAX_KEYWORD_LENGTH);
-  const pointer = truncateMiddle(formatPointer(entry.pointer), MAX_POINTER_LENGTH);
+  const pointer = truncateMiddle(formatPointerLabel(entry.pointer), MAX_POINTER_LENGTH);
   const canMark = entry.remedy === 'annotationKeyword';
   return (
     <>

@@ -1,7 +1,7 @@
 import { showToast } from '../../../Components/feedback/Toast';
 import { truncateMiddle } from '../../../Components/formatters/truncateMiddle';
 import type { KeywordProfile } from '../../../engine/schema/types';
-import type { ProjectSchemaOptions } from '../../../models/project';
+import type { ProjectSchemaOptions } from '../../../models/schemaOptions';
 import { setAnnotationKeyword } from '../../../store/schemas/setAnnotationKeyword';
 import { updateSchemaOptions } from '../../../store/schemas/updateSchemaOptions';
 import { useRunAction } from '../../shared/actions/useRunAction';

@@ -5,7 +5,7 @@ import {
   type ClassifiedTarget,
   type PatchRun,
 } from '../../../models/patchRun';
-import type { Outcome } from '../common/OutcomeCard';
+import type { PatchStatusSummary } from '../common/PatchStatusCard';
 import {
   describeFailedIndex,
   describeTargetCounts,
@@ -31,7 +31,7 @@ function formatShare(count: number, totalCount: number): string {
 }
 
 /** Describes the targets as they are now, not as the run left them. */
-export function describeRunOutcome(run: PatchRun, entries: ClassifiedTarget[]): Outcome {
+export function describeRunStatus(run: PatchRun, entries: ClassifiedTarget[]): PatchStatusSummary {
   const status = getPatchRunStatus(run);
   const { icon, tone } = RUN_APPEARANCE[status];
   const { applied, reverted } = run.targetCounts;

@@ -7,16 +7,16 @@ import { Text } from '../../../Components/primitives/Text';
 import { spacing } from '../../../theme/metrics';
 import { TONES, type Tone } from '../../../theme/tones';
 
-export type Outcome = { icon: IconName; tone: Tone; title: string; message?: string };
+export type PatchStatusSummary = { icon: IconName; tone: Tone; title: string; message?: string };
 
 /** The headline of a dry run or of a stored run. */
-export function OutcomeCard({
+export function PatchStatusCard({
   icon,
   tone,
   title,
   message,
   children,
-}: Outcome & { children?: ReactNode }): ReactElement {
+}: PatchStatusSummary & { children?: ReactNode }): ReactElement {
   useAnnouncement(title);
   return (
     <Card isPadded style={styles.card}>

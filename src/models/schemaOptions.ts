@@ -1,0 +1,16 @@
+import type { SchemaOptions } from '../engine/schema/types';
+
+export type ProjectSchemaOptions = Required<SchemaOptions>;
+
+export const DEFAULT_SCHEMA_OPTIONS: ProjectSchemaOptions = {
+  profile: 'subset',
+  annotationKeywords: [],
+};
+
+/** Equal options give equal JSON text. */
+export function encodeSchemaOptions({ profile, annotationKeywords }: ProjectSchemaOptions): string {
+  return JSON.stringify({
+    profile,
+    annotationKeywords: Array.from(new Set(annotationKeywords)).sort(),
+  });
+}
