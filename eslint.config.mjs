@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -22,12 +24,50 @@ const ALLOWED_IMPORTS = {
   device: ['services', 'worker', 'models'],
 };
 
-const layerZones = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({
-  target: `./src/${directory}`,
-  from: './src',
-  except: [directory, ...allowedDirectories].map(name => `./${name}`),
-  message: `src/${directory} may import only: ${allowedDirectories.join(', ') || 'itself'}.`,
-}));
+/** The same for the features in src/pages. */
+const ALLOWED_PAGE_IMPORTS = {
+  shared: [],
+  document: ['shared'],
+  corpus: ['shared', 'document'],
+  schemas: ['shared'],
+  diff: ['shared'],
+  patches: ['shared'],
+  replay: ['shared', 'patches'],
+  reports: ['shared'],
+  snapshots: ['shared'],
+  projects: ['shared'],
+  settings: ['shared'],
+  startup: ['shared'],
+  jobs: ['shared'],
+  openedFiles: ['shared', 'corpus', 'schemas', 'projects'],
+  workspace: [
+    'shared',
+    'document',
+    'corpus',
+    'schemas',
+    'diff',
+    'patches',
+    'replay',
+    'reports',
+    'snapshots',
+  ],
+};
+
+/** A directory of `parent` that `allowedImports` does not list may import none of its siblings. */
+function createZones(parent, allowedImports) {
+  const directories = readdirSync(join(import.meta.dirname, parent), {
+    withFileTypes: true,
+  }).filter(entry => entry.isDirectory());
+  return directories.map(({ name: directory }) => {
+    const allowedDirectories = allowedImports[directory] ?? [];
+    return {
+      target: `./${parent}/${directory}`,
+      from: `./${parent}`,
+      except: [directory, ...allowedDirectories].map(name => `./${name}`),
+      message: `${parent}/${directory} may import only: ${allowedDirectories.join(', ') || 'itself'}.`,
+    };
+  });
+}
 
 const DEVICE_LIBRARIES = {
   group: [
@@ -85,7 +125,8 @@ export default defineConfig(
         'error',
         {
           zones: [
-            ...layerZones,
+            ...createZones('src', ALLOWED_IMPORTS),
+            ...createZones('src/pages', ALLOWED_PAGE_IMPORTS),
             { target: './src/App.tsx', from: './src/device' },
             { target: './src', from: ['./dev', './test', './bench'] },
           ],
