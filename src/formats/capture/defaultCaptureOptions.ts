@@ -10,3 +10,9 @@ export const DEFAULT_CAPTURE_OPTIONS: CaptureOptions = {
   skipsDuplicates: false,
   har: { bodySide: 'response', method: null, status: null, endpoints: ALL_ENDPOINTS },
 };
+
+/** For the preview that Import files or a share leads to: there, each JSON file is one payload. */
+export const FILE_IMPORT_OPTIONS: CaptureOptions = {
+  ...DEFAULT_CAPTURE_OPTIONS,
+  splitsArray: false,
+};

@@ -1,7 +1,7 @@
 import { skipWhitespace } from '../../engine/json/parsing/scanner';
 import { detectSequenceFormat } from './detectSequenceFormat';
 import { isHarFileName, isLinesFileName } from './fileNames';
-import { isHarText } from './scanHarEntries';
+import { containsHar } from './scanHarEntries';
 import type { CaptureFormat } from './types';
 
 /** Some tools export one indented document under a JSON Lines extension. */
@@ -13,7 +13,7 @@ export function detectCaptureFormat(
   text: string,
   isArchived: boolean,
 ): CaptureFormat {
-  if (isHarFileName(fileName) || isHarText(text)) {
+  if (isHarFileName(fileName) || containsHar(text)) {
     return 'har';
   }
   const sequenceFormat = detectSequenceFormat(text);

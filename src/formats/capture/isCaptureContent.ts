@@ -1,9 +1,9 @@
 import { decodeHead } from './decodeHead';
 import { detectSequenceFormat } from './detectSequenceFormat';
-import { isHarText } from './scanHarEntries';
+import { containsHar } from './scanHarEntries';
 
 /** Whether a file, or its first bytes, holds HAR entries or several values and so is no payload. */
 export function isCaptureContent(bytes: Uint8Array): boolean {
   const text = decodeHead(bytes);
-  return isHarText(text) || detectSequenceFormat(text) !== null;
+  return containsHar(text) || detectSequenceFormat(text) !== null;
 }

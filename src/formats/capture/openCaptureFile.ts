@@ -1,8 +1,8 @@
 import type { SourceRange } from '../../engine/json/types';
-import { FormatError } from '../FormatError';
+import { catchMalformedRest } from './catchMalformedRest';
 import { detectCaptureFormat } from './detectCaptureFormat';
 import { findNestedArrays, listOfferedPointers } from './findNestedArrays';
-import { readHarEntries } from './readHarEntries';
+import { readHarFile } from './readHarFile';
 import { readLines } from './readLines';
 import { readRanges } from './readRanges';
 import { scanItems, scanRootItems } from './scanContainers';
@@ -17,21 +17,18 @@ type OpenedCaptureFile = {
   arrayPointers?: string[];
 };
 
-/** Where a file is malformed, the rest of it becomes one skipped entry. */
-function* catchMalformedRest(
+/** Adds a skipped entry for a malformed rest, and for a file without entries, such as `[]`. */
+function* reportUnreadText(
   { fileName, text }: CaptureFile,
   entries: Iterable<CaptureEntry>,
 ): Generator<CaptureEntry> {
-  try {
-    yield* entries;
-  } catch (error) {
-    if (!(error instanceof FormatError)) {
-      throw error;
-    }
-    yield {
-      content: { name: fileName, reason: 'malformed', detail: error.message },
-      endOffset: text.length,
-    };
+  let isEmpty = true;
+  for (const entry of catchMalformedRest(fileName, text.length, entries)) {
+    isEmpty = false;
+    yield entry;
+  }
+  if (isEmpty) {
+    yield { content: { name: fileName, reason: 'empty' }, endOffset: text.length };
   }
 }
 
@@ -40,7 +37,7 @@ function splitFile(
   ranges: Iterable<SourceRange>,
   noun: 'item' | 'value',
 ): Iterator<CaptureEntry> {
-  return catchMalformedRest(file, readRanges(file.fileName, file.text, ranges, noun));
+  return reportUnreadText(file, readRanges(file.fileName, file.text, ranges, noun));
 }
 
 function listOneEntry(file: CaptureFile, content: CaptureEntry['content']): Iterator<CaptureEntry> {
@@ -60,13 +57,13 @@ export function openCaptureFile(source: CaptureFile, options: CaptureOptions): O
   const file = { ...source, text };
   const format = detectCaptureFormat(fileName, text, isArchived);
   if (format === 'lines') {
-    return { format, entries: readLines(fileName, text) };
+    return { format, entries: reportUnreadText(file, readLines(fileName, text)) };
   }
   if (format === 'values') {
     return { format, entries: splitFile(file, scanCompleteValues(text), 'value') };
   }
   if (format === 'har') {
-    return { format, entries: catchMalformedRest(file, readHarEntries(text, options.har)) };
+    return { format, entries: reportUnreadText(file, readHarFile(fileName, text, options.har)) };
   }
   if (format === 'array' && options.splitsArray) {
     return { format, entries: splitFile(file, scanRootItems(text), 'item') };

@@ -1,18 +1,17 @@
 import { getNameStem } from './fileNames';
+import { assertIsNotTruncated } from './scanContainers';
+import { scanLines } from './scanLines';
 import type { CaptureEntry } from './types';
 
-/** Yields each line that is not blank, without its line break. */
+/** Throws a FormatError in place of a last indented value that is never closed. */
 export function* readLines(fileName: string, text: string): Generator<CaptureEntry> {
   const nameStem = getNameStem(fileName);
-  const lineBreak = text.includes('\n') ? '\n' : '\r';
-  let startOffset = 0;
-  for (let lineNumber = 1; startOffset < text.length; lineNumber++) {
-    const breakOffset = text.indexOf(lineBreak, startOffset);
-    const endOffset = breakOffset === -1 ? text.length : breakOffset;
-    const line = text.slice(startOffset, text[endOffset - 1] === '\r' ? endOffset - 1 : endOffset);
-    if (line.trim() !== '') {
-      yield { content: { name: `${nameStem}-line-${lineNumber}.json`, text: line }, endOffset };
+  for (const range of scanLines(text)) {
+    if (range.isIndentedValue) {
+      assertIsNotTruncated(text, range);
     }
-    startOffset = endOffset + 1;
+    const { startOffset, endOffset, lineNumber } = range;
+    const name = `${nameStem}-line-${lineNumber}.json`;
+    yield { content: { name, text: text.slice(startOffset, endOffset) }, endOffset };
   }
 }

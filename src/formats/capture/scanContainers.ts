@@ -13,7 +13,7 @@ function formatPosition(text: string, offset: number): string {
   return `${formatCount(line)}, column ${formatCount(column)}`;
 }
 
-export function throwSyntaxError(text: string, offset: number, problem: string): never {
+function throwSyntaxError(text: string, offset: number, problem: string): never {
   if (offset >= text.length) {
     throw new FormatError('The file ends too early.');
   }
@@ -21,9 +21,29 @@ export function throwSyntaxError(text: string, offset: number, problem: string):
 }
 
 /** For a value that the end of the file cuts off. */
-export function throwTruncationError(text: string, startOffset: number): never {
+function throwTruncationError(text: string, startOffset: number): never {
   const position = formatPosition(text, startOffset);
   throw new FormatError(`The file ends inside the value that starts at line ${position}.`);
+}
+
+/** Throws a FormatError for a value that is the last of `text` and is never closed. */
+export function assertIsNotTruncated(text: string, { startOffset, endOffset }: SourceRange): void {
+  if (skipWhitespace(text, endOffset) < text.length) {
+    return;
+  }
+  const valueText = text.slice(startOffset);
+  // Only an unclosed string or container extends over the appended space.
+  if (skipValue(`${valueText} `, 0) > valueText.length) {
+    throwTruncationError(text, startOffset);
+  }
+}
+
+export function skipWhitespaceBackwards(text: string, offset: number): number {
+  let startOffset = offset;
+  while (startOffset > 0 && ' \t\r\n'.includes(text[startOffset - 1])) {
+    startOffset--;
+  }
+  return startOffset;
 }
 
 /** For an item that extends to the end of the file. A number there may lack digits. */

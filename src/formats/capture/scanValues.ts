@@ -2,21 +2,17 @@
 
 import { skipValue, skipWhitespace } from '../../engine/json/parsing/scanner';
 import type { SourceRange } from '../../engine/json/types';
-import { throwTruncationError } from './scanContainers';
+import { isJsonText } from './isJsonText';
+import { assertIsNotTruncated, skipWhitespaceBackwards } from './scanContainers';
+import { scanLines } from './scanLines';
 
 const BRACKET_AT_LINE_START = /[\r\n][[{]/g;
 /** Inside a value, an opening bracket follows one of these characters. */
 const NESTING_CHARACTERS = ',:[';
 /** What follows a whole value: the end, a container after a container, or a value's first line. */
 const VALUE_SEPARATOR = /\s*$|(?<=[\]}])[ \t]*[[{]|[ \t]*[\r\n]\s*[^\s,:\]}]/y;
-
-function skipWhitespaceBackwards(text: string, offset: number): number {
-  let startOffset = offset;
-  while (startOffset > 0 && ' \t\r\n'.includes(text[startOffset - 1])) {
-    startOffset--;
-  }
-  return startOffset;
-}
+/** A first line with more than brackets, and a second line that is not indented. */
+const TWO_RECORD_LINES = /^[[{].{2,}\r?\n(\S.*)/;
 
 /**
  * Returns the offset of the next top-level object or array that starts a line, or the length of
@@ -56,18 +52,27 @@ export function* scanValues(text: string): Generator<SourceRange> {
   }
 }
 
-function isUnclosed(valueText: string): boolean {
-  // Only an unclosed string or container extends over the appended space.
-  return skipValue(`${valueText} `, 0) > valueText.length;
+/** Whether a malformed line of JSON Lines has taken the records after it. */
+function startsWithMalformedLine(valueText: string): boolean {
+  const secondLine = TWO_RECORD_LINES.exec(valueText)?.[1];
+  return secondLine !== undefined && isJsonText(secondLine) && !isJsonText(valueText);
 }
 
 /** Like `scanValues`, but throws a FormatError in place of a last value that is never closed. */
 export function* scanCompleteValues(text: string): Generator<SourceRange> {
-  const lastEndOffset = skipWhitespaceBackwards(text, text.length);
   for (const range of scanValues(text)) {
-    if (range.endOffset === lastEndOffset && isUnclosed(text.slice(range.startOffset))) {
-      throwTruncationError(text, range.startOffset);
+    const { startOffset, endOffset } = range;
+    const valueText = text.slice(startOffset, endOffset);
+    if (startsWithMalformedLine(valueText)) {
+      for (const line of scanLines(valueText)) {
+        yield {
+          startOffset: startOffset + line.startOffset,
+          endOffset: startOffset + line.endOffset,
+        };
+      }
+    } else {
+      assertIsNotTruncated(text, range);
+      yield range;
     }
-    yield range;
   }
 }

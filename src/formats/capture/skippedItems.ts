@@ -11,6 +11,7 @@ export type SkipReason =
   | 'filteredOut'
   | 'pointerNotFound'
   | 'arrayNotFound'
+  | 'empty'
   | 'malformed';
 
 /** `detail` is text for users. */

@@ -88,3 +88,12 @@ describe('an array inside an object', () => {
     ]);
   });
 });
+
+test.each([
+  ['a.json', '[]', {}],
+  ['a.json', '{"data":[]}', { arrayPointer: '/data' }],
+  ['a.jsonl', '\n', {}],
+  ['a.har', '{"log":{"entries":[]}}', {}],
+])('%s with the text %j is listed as empty', (name, text, options) => {
+  expect(readCapture(name, text, options).skippedItems).toEqual([{ name, reason: 'empty' }]);
+});

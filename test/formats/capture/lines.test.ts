@@ -60,3 +60,9 @@ test.each(['7,"b":{"c":1}}', 'ext"}', '{"c":1}}', '{"a":"te', '{"a":1,'])(
     expect(readCapture('app.log', texts.join('\n'))).toMatchObject({ formats: ['lines'], texts });
   },
 );
+
+test('the lines of an indented value count toward later line numbers', () => {
+  const { names } = readCapture('a.jsonl', `${'1\n'.repeat(20)}[\n  2\n]\n3\n`);
+
+  expect(names.slice(20)).toEqual(['a-line-21.json', 'a-line-24.json']);
+});

@@ -40,3 +40,36 @@ test('a last value that is cut off is not a payload, and is located', () => {
 test('one indented object with a JSON Lines extension is one payload', () => {
   expect(readCapture('a.jsonl', SECOND).texts).toEqual([SECOND]);
 });
+
+describe.each([0, 1, 20, 500])('after %i values on one line each', count => {
+  const nulls = Array(count).fill('null');
+
+  test.each(['\n', '\r\n'])('indented values are whole with the line break %j', lineBreak => {
+    const texts = [...nulls, FIRST, '[\n\t2\n]', '{}', SECOND].map(text =>
+      text.replaceAll('\n', lineBreak),
+    );
+
+    expect(readCapture('dump.json', texts.join(lineBreak)).texts).toEqual(texts);
+  });
+
+  test('a malformed indented value is one payload', () => {
+    const texts = [...nulls, '{\n  "a": "x', FIRST, SECOND];
+
+    expect(readCapture('dump.json', texts.join('\n')).texts).toEqual(texts);
+  });
+
+  test('an indented value that is cut off is skipped', () => {
+    const texts = [...nulls, FIRST];
+
+    expect(readCapture('dump.json', [...texts, '[\n  1,\n  2'].join('\n'))).toMatchObject({
+      texts,
+      skippedItems: [{ reason: 'malformed' }],
+    });
+  });
+
+  test.each(['{"a":1,', '{"a":', '{"a":[', '{"a":"x'])('the line %s takes no neighbour', line => {
+    const texts = [...nulls, FIRST, '{"b":1}', line, '{"b":2}', 'null', SECOND];
+
+    expect(readCapture('dump.json', texts.join('\n')).texts).toEqual(texts);
+  });
+});

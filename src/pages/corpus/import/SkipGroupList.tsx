@@ -32,6 +32,7 @@ const REASON_TEXTS: Record<SkipReason, { title: string; advice?: string }> = {
   filteredOut: { title: 'Left out by the filters' },
   pointerNotFound: { title: 'Nothing at the envelope pointer' },
   arrayNotFound: { title: 'Does not have the chosen array' },
+  empty: { title: 'Has no items' },
   malformed: { title: 'Could not be read' },
 };
 

@@ -1,9 +1,9 @@
+import type { SourceRange } from '../../engine/json/types';
 import { createEndpointMatcher } from './endpointFilter';
 import { MAX_NAME_STEM_LENGTH } from './fileNames';
 import { getPathTemplate } from './getPathTemplate';
 import { type HarEntry, parseHarEntry, splitUrl } from './harEntry';
 import { readHarBody } from './readHarBody';
-import { scanHarEntries } from './scanHarEntries';
 import type { CaptureEntry, Endpoint, HarOptions } from './types';
 
 function readExchange(
@@ -32,18 +32,23 @@ function readExchange(
   };
 }
 
-/** Throws a FormatError, after the entries before it, where the file is malformed. */
-export function* readHarEntries(text: string, options: HarOptions): Generator<CaptureEntry> {
+/** Returns a function that reads entries of `text`, and numbers them across its calls. */
+export function createHarEntryReader(
+  text: string,
+  options: HarOptions,
+): (ranges: Iterable<SourceRange>) => Generator<CaptureEntry> {
   const isEndpointSelected = createEndpointMatcher(options.endpoints);
   let entryNumber = 0;
-  for (const { startOffset, endOffset } of scanHarEntries(text)) {
-    entryNumber++;
-    const entry = parseHarEntry(text.slice(startOffset, endOffset));
-    if (entry === null) {
-      const detail = 'This is not a valid HAR entry.';
-      yield { content: { name: `Entry ${entryNumber}`, reason: 'malformed', detail }, endOffset };
-    } else {
-      yield { ...readExchange(entry, entryNumber, options, isEndpointSelected), endOffset };
+  return function* readEntries(ranges) {
+    for (const { startOffset, endOffset } of ranges) {
+      entryNumber++;
+      const entry = parseHarEntry(text.slice(startOffset, endOffset));
+      if (entry === null) {
+        const detail = 'This is not a valid HAR entry.';
+        yield { content: { name: `Entry ${entryNumber}`, reason: 'malformed', detail }, endOffset };
+      } else {
+        yield { ...readExchange(entry, entryNumber, options, isEndpointSelected), endOffset };
+      }
     }
-  }
+  };
 }
