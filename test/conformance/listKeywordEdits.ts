@@ -1,5 +1,6 @@
 import { createSchemaDocument } from '../../src/engine/schema/document/createSchemaDocument';
 import { getNodePointer } from '../../src/engine/schema/document/SchemaNode';
+import { DIALECTS_BY_DRAFT } from '../../src/engine/schema/keywords/dialects';
 
 /** Sets `keyword` of the subschema at `pointer`. */
 export type KeywordEdit = { pointer: string; keyword: string; value: unknown };
@@ -31,7 +32,7 @@ function listEditedValues(schema): Record<string, unknown[]> {
 
 /** Lists edits of one keyword that are meant to tighten, at every subschema of `rootSchema`. */
 export function listKeywordEdits(rootSchema): KeywordEdit[] {
-  return createSchemaDocument(rootSchema).nodes.flatMap(node =>
+  return createSchemaDocument(rootSchema, DIALECTS_BY_DRAFT).nodes.flatMap(node =>
     Object.entries(listEditedValues(node.schema)).flatMap(([keyword, values]) =>
       values.map(value => ({ pointer: getNodePointer(node), keyword, value })),
     ),

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import type { JsonValue } from '../../src/engine/json/types';
 import { createSchemaDocument } from '../../src/engine/schema/document/createSchemaDocument';
+import { DIALECTS_BY_DRAFT } from '../../src/engine/schema/keywords/dialects';
 
 // Schemas and instances draw on the same few names and values, so that keywords often apply.
 const NAMES = ['a', 'b', 'c', 'kind'];
@@ -190,7 +191,7 @@ export function createSchemaArbitrary(
 
 /** Lists the schema objects of a generated schema, itself first. */
 function listSchemaObjects(schema: GeneratedSchema) {
-  return createSchemaDocument(schema as JsonValue).nodes.map(
+  return createSchemaDocument(schema as JsonValue, DIALECTS_BY_DRAFT).nodes.map(
     node => node.schema as Record<string, unknown>,
   );
 }

@@ -2,6 +2,7 @@ import type { JsonObject } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
 import { createSchemaDocument } from '../schema/document/createSchemaDocument';
 import { DEFAULT_DRAFT } from '../schema/document/drafts';
+import { DIALECTS_BY_DRAFT } from '../schema/keywords/dialects';
 import { createFileFinder } from './createFileFinder';
 import { embedFiles } from './embedFiles';
 import { layOutSchemaText } from './layOutSchemaText';
@@ -43,7 +44,7 @@ function createLinkFailure(
 
 /** A stored schema has no file name, so a reference to its own name needs rewriting too. */
 function isSelfContained(root: ParsedFile): boolean {
-  const { references } = createSchemaDocument(root.document.root.schema);
+  const { references } = createSchemaDocument(root.document.root.schema, DIALECTS_BY_DRAFT);
   return references.every(({ target, value }) => target !== null || value.startsWith('#'));
 }
 

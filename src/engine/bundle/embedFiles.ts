@@ -1,9 +1,9 @@
 import type { JsonObject } from '../json/types';
 import { formatPointer } from '../pointer/formatPointer';
-import { type Draft, getIdKeyword, identifyDraft } from '../schema/document/drafts';
+import { getIdKeyword, identifyDraft, type SchemaDraft } from '../schema/document/drafts';
 import { getDynamicAnchorName } from '../schema/document/getDynamicAnchorName';
-import { getKeywordSyntax } from '../schema/document/keywordSyntax';
 import {
+  getKeywordSyntax,
   getNodePointer,
   type SchemaNode,
   type SchemaResource,
@@ -17,9 +17,7 @@ import { findCollections, formatCollection, getPointerInCollection } from './sch
 /** A resource that keeps an `$id` in the bundle. `pointer` is its location there. */
 type BundledResource = { id: string; pointer: string };
 
-const IDENTIFIER_KEYWORDS = ['$schema', '$id', 'id', '$anchor', '$dynamicAnchor'];
-
-function formatMetaschemaUri(draft: Draft): string {
+function formatMetaschemaUri(draft: SchemaDraft): string {
   return draft.startsWith('draft-')
     ? `http://json-schema.org/${draft}/schema#`
     : `https://json-schema.org/draft/${draft}/schema`;
@@ -30,7 +28,7 @@ function encodeFragment(pointer: string): string {
 }
 
 /** Resource boundaries affect the meaning only through the draft and the dynamic scope. */
-function dependsOnResources({ document }: ParsedFile, rootDraft: Draft): boolean {
+function dependsOnResources({ document }: ParsedFile, rootDraft: SchemaDraft): boolean {
   return (
     document.references.some(({ keyword }) => keyword === '$dynamicRef') ||
     document.nodes.some(({ schema }) => {
@@ -81,8 +79,11 @@ export function embedFiles(root: ParsedFile, linksByFile: Map<ParsedFile, Link[]
     const schema = node.schema as JsonObject;
     const { draft, rootSchema } = node.resource;
     const keptKeywords = keepsResources || node === rootNode ? ['$schema', '$dynamicAnchor'] : [];
-    const edits = IDENTIFIER_KEYWORDS.filter(key => typeof schema[key] === 'string')
-      .filter(key => getKeywordSyntax(key, draft) !== null && !keptKeywords.includes(key))
+    const edits = Object.keys(schema)
+      .filter(key => typeof schema[key] === 'string')
+      .filter(
+        key => getKeywordSyntax(node, key)?.role === 'identifier' && !keptKeywords.includes(key),
+      )
       .filter(key => node !== rootNode || key !== getIdKeyword(draft))
       .map((key): MemberEdit => ({ kind: 'remove', pointer: getNodePointer(node), key }));
     const resource = schema === rootSchema ? resources.get(node.resource) : undefined;

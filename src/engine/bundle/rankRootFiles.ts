@@ -1,8 +1,8 @@
 import { isJsonObject } from '../json/values/isJsonObject';
 import { DEFAULT_DRAFT } from '../schema/document/drafts';
-import { getKeywordSyntax } from '../schema/document/keywordSyntax';
+import { isAppliedKeyword } from '../schema/document/SchemaNode';
 import { createFileFinder, type FileFinder } from './createFileFinder';
-import { type LoadedFile, loadSchemaFile } from './loadSchemaFile';
+import { loadSchemaFile, type LoadedFile } from './loadSchemaFile';
 import type { SchemaFile } from './types';
 
 /** False for data files and for files that only hold definitions. */
@@ -10,10 +10,9 @@ function hasRootAssertion({ document }: LoadedFile): boolean {
   if (document === null || !isJsonObject(document.root.schema)) {
     return false;
   }
-  return Object.keys(document.root.schema).some(keyword => {
-    const role = getKeywordSyntax(keyword, document.root.resource.draft)?.role;
-    return role === 'assertion' || role === 'inPlace';
-  });
+  return Object.keys(document.root.schema).some(keyword =>
+    isAppliedKeyword(document.root, keyword),
+  );
 }
 
 function findDependencies(file: LoadedFile, findFile: FileFinder): Set<LoadedFile> {

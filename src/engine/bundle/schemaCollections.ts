@@ -2,8 +2,7 @@
 // its names would be unknown keywords, so the entries in use move under `$defs`.
 import { formatPointer } from '../pointer/formatPointer';
 import { locatePointers } from '../pointer/locatePointer';
-import { getKeywordSyntax } from '../schema/document/keywordSyntax';
-import { getNodePointer, type SchemaNode } from '../schema/document/SchemaNode';
+import { getKeywordSyntax, getNodePointer, type SchemaNode } from '../schema/document/SchemaNode';
 import type { Link } from './linkFiles';
 import type { ParsedFile } from './loadSchemaFile';
 
@@ -27,10 +26,7 @@ export function findCollections(links: Link[], root: ParsedFile): Map<ParsedFile
   const collections = new Map<ParsedFile, string[]>();
   entriesByFile.forEach((entries, file) => {
     const isUsedAsSchema = file === root || entries.some(({ parent }) => parent === null);
-    if (
-      !isUsedAsSchema &&
-      entries.some(({ path, resource }) => getKeywordSyntax(path[0], resource.draft) === null)
-    ) {
+    if (!isUsedAsSchema && entries.some(entry => getKeywordSyntax(entry, entry.path[0]) === null)) {
       collections.set(file, Array.from(new Set(entries.map(getNodePointer))));
     }
   });

@@ -3,14 +3,17 @@ import { getCanonicalKey } from '../json/values/getCanonicalKey';
 import type { ComparedSchema } from '../schema/comparison/createComparedSchema';
 import { mapSides, type Sides } from '../schema/comparison/sides';
 import type { PairEdge, SchemaPairNode } from '../schema/comparison/types';
+import { getIdKeyword } from '../schema/document/drafts';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
-import { isAppliedKeyword } from '../schema/document/keywordSyntax';
-import type { SchemaNode } from '../schema/document/SchemaNode';
+import {
+  getKeywordSyntax,
+  isAppliedKeyword,
+  isDefinition,
+  type SchemaNode,
+} from '../schema/document/SchemaNode';
 import type { SchemaSide } from '../schema/types';
 
 const MAX_REFERENCE_CHAIN_LENGTH = 16;
-const DEFINITION_KEYWORDS = ['$defs', 'definitions'];
-const STRUCTURAL_KEYWORDS = DEFINITION_KEYWORDS.concat('$schema', '$anchor', '$dynamicAnchor');
 
 function listReferenceChain(schema: ComparedSchema, start: SchemaNode): SchemaNode[] {
   const chain: SchemaNode[] = [];
@@ -22,16 +25,19 @@ function listReferenceChain(schema: ComparedSchema, start: SchemaNode): SchemaNo
   return chain;
 }
 
-function isInertKeyword(node: SchemaNode, keyword: string): boolean {
-  return isAppliedKeyword(keyword, node.resource.draft)
-    ? getKeywordValue(node, keyword) === undefined
-    : !STRUCTURAL_KEYWORDS.includes(keyword);
+/** True for an annotation, an `$id`, and a keyword that `$ref` overrides. */
+function hasNoEffect(node: SchemaNode, keyword: string): boolean {
+  if (isAppliedKeyword(node, keyword)) {
+    return getKeywordValue(node, keyword) === undefined;
+  }
+  const role = getKeywordSyntax(node, keyword)?.role ?? 'annotation';
+  return role === 'annotation' || keyword === getIdKeyword(node.resource.draft);
 }
 
 function describeAnnotations(schema: ComparedSchema, start: SchemaNode): string {
   const annotations = listReferenceChain(schema, start).flatMap(node =>
     Object.entries(node.schema as JsonObject)
-      .filter(([keyword]) => isInertKeyword(node, keyword))
+      .filter(([keyword]) => hasNoEffect(node, keyword))
       .map(getCanonicalKey),
   );
   return annotations.sort().join();
@@ -40,14 +46,15 @@ function describeAnnotations(schema: ComparedSchema, start: SchemaNode): string 
 function describeUnusedDefinitions(schema: ComparedSchema, usedNodes: SchemaNode[]): string {
   const used = new Set(usedNodes.flatMap(node => listReferenceChain(schema, node)));
   return schema.document.nodes
-    .filter(node => DEFINITION_KEYWORDS.includes(node.path[0]) && !used.has(node))
+    .filter(node => isDefinition(node) && !used.has(node))
     .map(node => getCanonicalKey([node.path[1], node.schema]))
     .sort()
     .join();
 }
 
-function declaresMemberOnOneSide({ slots: { baseline, candidate } }: PairEdge): boolean {
-  const declaresMember = ['properties', 'patternProperties'].includes(candidate.keyword);
+function declaresMemberOnOneSide({ selector, slots: { baseline, candidate } }: PairEdge): boolean {
+  const declaresMember =
+    selector.kind === 'member' || (selector.kind === 'members' && selector.pattern !== null);
   return declaresMember && (baseline.value === undefined || candidate.value === undefined);
 }
 

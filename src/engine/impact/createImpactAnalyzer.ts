@@ -14,8 +14,8 @@ export type ImpactAnalyzer = (instance: JsonValue) => number[];
 function dependsOnDraft({ schemas }: ComparisonGraph, { slots }: Change): boolean {
   return SIDES.some(side => {
     const { owner, keyword, value } = slots[side];
-    const { draft } = schemas[getOtherSide(side)].document.root.resource;
-    const ownerInOtherDraft = { ...owner, resource: { ...owner.resource, draft } };
+    const { draft, dialect } = schemas[getOtherSide(side)].document.root.resource;
+    const ownerInOtherDraft = { ...owner, resource: { ...owner.resource, draft, dialect } };
     return value !== undefined && getKeywordValue(ownerInOtherDraft, keyword) === undefined;
   });
 }

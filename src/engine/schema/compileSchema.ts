@@ -1,11 +1,12 @@
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonObject, ParseError } from '../json/types';
 import { findUnsupportedKeywords } from './check/findUnsupportedKeywords';
-import { isSchema } from './check/findValueProblem';
 import { createPatternCompiler } from './createPatternCompiler';
 import { createSchemaDocument, type SchemaDocument } from './document/createSchemaDocument';
-import { identifyDraft, type Draft } from './document/drafts';
+import { identifyDraft, type SchemaDraft } from './document/drafts';
 import { createValidator, type Validator } from './evaluation/createValidator';
+import { DIALECTS_BY_DRAFT } from './keywords/dialects';
+import { SCHEMA } from './keywords/valueForms';
 import { ROOT_KEYWORD } from './rootKeyword';
 import type { SchemaOptions, UnsupportedKeyword } from './types';
 
@@ -15,7 +16,7 @@ export type SchemaStatus = {
   /** The schema fails closed unless this is empty. A parse error is listed here too. */
   unsupported: UnsupportedKeyword[];
   /** Null when the text does not parse, or `$schema` names no supported draft. */
-  draft: Draft | null;
+  draft: SchemaDraft | null;
   /** True when the schema uses `format` and the profile accepts it without checking it. */
   hasUncheckedFormat: boolean;
 };
@@ -41,10 +42,10 @@ export function loadSchema(schemaText: string, options: SchemaOptions): LoadedSc
     const reason = `Not valid JSON at line ${line}, column ${column}: ${message}`;
     return rejectDocument(reason, parsed.error);
   }
-  if (!isSchema(parsed.value)) {
+  if (!SCHEMA.accepts(parsed.value)) {
     return rejectDocument('A schema must be an object, true or false', null);
   }
-  const document = createSchemaDocument(parsed.value);
+  const document = createSchemaDocument(parsed.value, DIALECTS_BY_DRAFT);
   const compilePattern = createPatternCompiler();
   const unsupported = findUnsupportedKeywords(document, options, compilePattern);
   const schemaUri = (parsed.value as JsonObject).$schema;

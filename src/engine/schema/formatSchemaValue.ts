@@ -22,7 +22,11 @@ export function formatAllowedValues(values: JsonValue[]): string {
   return omittedCount > 0 ? `one of ${list} and ${omittedCount} more` : `one of ${list}`;
 }
 
-export function formatCount(count: JsonValue, singular: string, plural = `${singular}s`): string {
+export function formatSchemaCount(
+  count: JsonValue,
+  singular: string,
+  plural = `${singular}s`,
+): string {
   return `${formatSchemaValue(count)} ${count === 1 ? singular : plural}`;
 }
 

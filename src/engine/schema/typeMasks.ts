@@ -1,7 +1,19 @@
 import { isIntegerNumber, isJsonNumber } from '../json/numbers/numbers';
 import type { JsonValue } from '../json/types';
 import { getJsonType } from '../json/values/getJsonType';
-import { listTypeNames, type TypeValue } from './keywords/compileType';
+
+export type TypeValue = string | string[];
+
+export function listTypeNames(value: TypeValue): string[] {
+  return typeof value === 'string' ? [value] : value;
+}
+
+/** Returns text such as `a string or null`. */
+export function formatTypeNames(typeNames: string[]): string {
+  return Array.from(new Set(typeNames), name =>
+    name === 'null' ? name : `${/^[aio]/.test(name) ? 'an' : 'a'} ${name}`,
+  ).join(' or ');
+}
 
 /** A set of types. `number` is two flags, so that it contains `integer`. */
 export type TypeMask = number;

@@ -13,6 +13,7 @@ import {
 } from '../../engine/schema/document/createSchemaDocument';
 import { decodeFragment } from '../../engine/schema/document/resolveUri';
 import { getNodePointer, type SchemaNode } from '../../engine/schema/document/SchemaNode';
+import { DIALECTS_BY_DRAFT } from '../../engine/schema/keywords/dialects';
 import { FormatError } from '../FormatError';
 import { isBesideReference, listVersion30Edits } from './listVersion30Edits';
 import { normalizeStringEscapes } from './normalizeStringEscapes';
@@ -98,7 +99,7 @@ export function splitIntoSchemaFiles(
     if (!isJsonObject(schema) && typeof schema !== 'boolean') {
       throw new FormatError(`${label} is not a schema in this description.`);
     }
-    const { nodes, references } = createSchemaDocument(schema);
+    const { nodes, references } = createSchemaDocument(schema, DIALECTS_BY_DRAFT);
     const dialect = getValueAtPointer(description, '/jsonSchemaDialect');
     const conversionEdits = nodes.flatMap(node =>
       version === '3.0' ? listVersion30Edits(node) : listDialectEdits(node, dialect),

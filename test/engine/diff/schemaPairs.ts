@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { createSchemaDocument } from '../../../src/engine/schema/document/createSchemaDocument';
+import { DIALECTS_BY_DRAFT } from '../../../src/engine/schema/keywords/dialects';
 import type { KeywordProfile, SchemaPair } from '../../../src/engine/schema/types';
 import { createSchemaArbitrary } from '../../support/schemaArbitraries';
 
@@ -23,7 +24,9 @@ export function copySchema(schema) {
 }
 
 export function listSubschemas(schema) {
-  return createSchemaDocument(schema).nodes.map(node => node.schema as Record<string, unknown>);
+  return createSchemaDocument(schema, DIALECTS_BY_DRAFT).nodes.map(
+    node => node.schema as Record<string, unknown>,
+  );
 }
 
 function pickItem<Item>(items: Item[], number: number) {

@@ -1,20 +1,24 @@
 import { createSchemaDocument } from '../../../src/engine/schema/document/createSchemaDocument';
 import { resolveUri } from '../../../src/engine/schema/document/resolveUri';
 import { getNodePointer } from '../../../src/engine/schema/document/SchemaNode';
+import { DIALECTS_BY_DRAFT } from '../../../src/engine/schema/keywords/dialects';
 
 const DRAFT_07 = 'http://json-schema.org/draft-07/schema#';
 
 function resolveFromRoot(schema, reference) {
-  const document = createSchemaDocument(schema);
+  const document = createSchemaDocument(schema, DIALECTS_BY_DRAFT);
   const target = document.resolveReference(document.root, reference);
   return target && getNodePointer(target);
 }
 
 test('nodes lists the subschemas and no literal values', () => {
-  const { nodes } = createSchemaDocument({
-    properties: { 'a/b': { not: {} } },
-    const: { not: {} },
-  });
+  const { nodes } = createSchemaDocument(
+    {
+      properties: { 'a/b': { not: {} } },
+      const: { not: {} },
+    },
+    DIALECTS_BY_DRAFT,
+  );
 
   expect(nodes.map(getNodePointer)).toEqual(['', '/properties/a~1b', '/properties/a~1b/not']);
 });

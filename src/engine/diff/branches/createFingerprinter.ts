@@ -1,13 +1,11 @@
 import type { JsonValue } from '../../json/types';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
-import { isDefaultValue } from '../../schema/comparison/compareAssertions';
+import { hasDefaultValue } from '../../schema/comparison/compareValues';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import type { Sides } from '../../schema/comparison/sides';
 import type { BranchContext, SchemaView } from '../../schema/comparison/types';
 import { createView, getSlot, inlineReferences } from '../../schema/comparison/views';
-import { forEachSubschema } from '../../schema/document/forEachSubschema';
-import { getKeywordSyntax } from '../../schema/document/keywordSyntax';
-import type { SchemaNode } from '../../schema/document/SchemaNode';
+import { getKeywordSyntax, type SchemaNode } from '../../schema/document/SchemaNode';
 import { getTypeMask } from '../../schema/typeMasks';
 import type { SchemaSide } from '../../schema/types';
 
@@ -18,9 +16,9 @@ function listKeywordFeatures(
   keyword: string,
   describeChild: ChildDescriber,
 ): string[] {
-  const { owner, value } = getSlot(view, keyword);
-  const valueKind = getKeywordSyntax(keyword, owner.resource.draft)?.valueKind;
-  if (value === undefined || valueKind === undefined || isDefaultValue(keyword, value)) {
+  const slot = getSlot(view, keyword);
+  const { owner, value } = slot;
+  if (value === undefined || hasDefaultValue(slot)) {
     return [];
   }
   if (keyword === 'type') {
@@ -33,7 +31,7 @@ function listKeywordFeatures(
     return [`$ref ${describeChild(view.schema.findReferenceTarget(owner) ?? owner)}`];
   }
   const features: string[] = [];
-  forEachSubschema(value, valueKind, (_, key) => {
+  getKeywordSyntax(owner, keyword)?.valueForm.forEachSubschema?.(value, (_, key) => {
     const child = view.schema.document.getSubschema(owner, keyword, key ?? undefined);
     features.push(`${keyword} ${keyword.endsWith('Of') ? '' : key} ${describeChild(child)}`);
   });

@@ -1,6 +1,6 @@
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
 import { mapSides, type Sides } from '../../schema/comparison/sides';
-import type { PairBuilder } from '../../schema/comparison/types';
+import type { BranchMatch, PairBuilder } from '../../schema/comparison/types';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
 import type { SchemaSide } from '../../schema/types';
 import { describeBranch, getDeclaredProperties } from '../../schema/unions/describeBranch';
@@ -9,9 +9,6 @@ import { listFeatures } from './createFingerprinter';
 const FINGERPRINT_DEPTH = 8;
 /** Scoring is quadratic. With more combinations than this, the remaining branches pair in order. */
 const MAX_SCORED_PAIR_COUNT = 2500;
-
-/** The index of a branch on each side. Null means that the branch was added or removed. */
-export type BranchMatch = Sides<number | null>;
 
 /** A branch with a null key takes no part in the round. */
 type KeyFunction = (node: SchemaNode, side: SchemaSide) => string | number | null;

@@ -1,6 +1,6 @@
-import { getTracking } from '../../schema/comparison/compareUnevaluated';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import { CHANGES, NO_EFFECT, POSITIVE, type Polarity } from '../../schema/comparison/effects';
+import { getTracking } from '../../schema/comparison/evaluationTracking';
 import { getOtherSide, mapSides, type Sides } from '../../schema/comparison/sides';
 import type {
   EdgeOptions,
@@ -12,6 +12,7 @@ import { createViews, getSlot, getSlotNode } from '../../schema/comparison/views
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
 import { createDisjointnessProver } from '../branches/createDisjointnessProver';
 import { createFingerprinter } from '../branches/createFingerprinter';
+import { matchBranches } from '../branches/matchBranches';
 import { addSchemaChange, compareKeywords } from './compareKeywords';
 import { findSummaryChange } from './findSummaryChange';
 import { propagateEffects, propagatePolarities } from './propagate';
@@ -60,6 +61,7 @@ export function buildPairGraph(schemas: Sides<ComparedSchema>): SchemaPairNode[]
   const nodeIds = new Map<SchemaNode, number>();
   const branchContext = {
     getFingerprint: createFingerprinter(schemas),
+    matchBranches,
     disjointnessProvers: mapSides(schemas, createDisjointnessProver),
   };
 

@@ -1,18 +1,8 @@
-import { compareAssertions, compareRequired } from '../../schema/comparison/compareAssertions';
-import {
-  compareCombinators,
-  compareNot,
-  compareWrappedSchema,
-} from '../../schema/comparison/compareCombinators';
-import { compareConditionals } from '../../schema/comparison/compareConditionals';
-import { compareDependencies } from '../../schema/comparison/compareDependencies';
-import { compareContains, compareItems } from '../../schema/comparison/compareItems';
-import { compareMembers, comparePropertyNames } from '../../schema/comparison/compareMembers';
-import { compareReferences } from '../../schema/comparison/compareReferences';
-import { compareUnevaluated } from '../../schema/comparison/compareUnevaluated';
+import { compareWrappedSchema } from '../../schema/comparison/compareCombinators';
 import { createEffect, type Effect } from '../../schema/comparison/effects';
-import { mapSides } from '../../schema/comparison/sides';
-import type { PairBuilder } from '../../schema/comparison/types';
+import { mapSides, mergeNames, type Sides } from '../../schema/comparison/sides';
+import type { KeywordComparison, PairBuilder, SchemaView } from '../../schema/comparison/types';
+import { getSlot, type ComparableKeyword } from '../../schema/comparison/views';
 import { ROOT_KEYWORD } from '../../schema/rootKeyword';
 
 /** Adds a change of the schema as a whole. */
@@ -21,6 +11,28 @@ export function addSchemaChange(builder: PairBuilder, effect: Effect): void {
     return { owner: node, keyword: ROOT_KEYWORD, key: null, value: node.schema };
   });
   builder.addChange(slots, effect);
+}
+
+type ComparedKeyword = { keyword: string; definition: ComparableKeyword; order: number };
+
+/**
+ * Lists the keywords of both sides, each with the candidate's definition if it has the keyword.
+ * `required` is first, plain values follow as they are written, and the rest as they are evaluated.
+ */
+function listComparedKeywords(views: Sides<SchemaView>): ComparedKeyword[] {
+  const keywords = mergeNames(mapSides(views, view => Object.keys(view.owners)));
+  const comparedKeywords = keywords.map((keyword, index) => {
+    const { owner } = getSlot(
+      views[keyword in views.candidate.owners ? 'candidate' : 'baseline'],
+      keyword,
+    );
+    const definition = owner.resource.dialect[keyword] as ComparableKeyword;
+    const { valueForm, siblings, rank } = definition;
+    const isPlain = !valueForm.forEachSubschema && !valueForm.isReference && !siblings?.length;
+    const order = isPlain ? index : keywords.length + rank;
+    return { keyword, definition, order: keyword === 'required' ? -1 : order };
+  });
+  return comparedKeywords.sort((left, right) => left.order - right.order);
 }
 
 /**
@@ -37,16 +49,14 @@ export function compareKeywords(builder: PairBuilder): void {
   if (compareWrappedSchema(builder)) {
     return;
   }
-  compareRequired(builder);
-  compareAssertions(builder);
-  compareMembers(builder);
-  comparePropertyNames(builder);
-  compareDependencies(builder);
-  compareItems(builder);
-  compareContains(builder);
-  compareReferences(builder);
-  compareCombinators(builder);
-  compareNot(builder);
-  compareConditionals(builder);
-  compareUnevaluated(builder);
+  const comparisonsByKeyword = new Map<string, KeywordComparison | undefined>();
+  for (const { keyword, definition } of listComparedKeywords(views)) {
+    const { siblings, compare } = definition;
+    const isCompared =
+      Array.isArray(siblings) && siblings.some(name => comparisonsByKeyword.get(name) === compare);
+    if (!isCompared) {
+      compare?.(builder, keyword);
+      comparisonsByKeyword.set(keyword, compare);
+    }
+  }
 }

@@ -1,10 +1,8 @@
 import type { JsonObject } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import { forEachSubschema } from '../document/forEachSubschema';
 import { getDynamicAnchorName } from '../document/getDynamicAnchorName';
 import { getKeywordValue } from '../document/getKeywordValue';
-import { getKeywordSyntax } from '../document/keywordSyntax';
-import type { SchemaNode } from '../document/SchemaNode';
+import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
 
 /** `keyword` of `source` applies `target` to the same instance. */
 export type InPlaceEdge = { source: SchemaNode; keyword: string; target: SchemaNode };
@@ -31,16 +29,16 @@ function listTargets(
 function listInPlaceEdges(document: SchemaDocument, source: SchemaNode): InPlaceEdge[] {
   const edges: InPlaceEdge[] = [];
   for (const keyword in source.schema as JsonObject) {
-    const syntax = getKeywordSyntax(keyword, source.resource.draft);
+    const syntax = getKeywordSyntax(source, keyword);
     const value = syntax?.role === 'inPlace' ? getKeywordValue(source, keyword) : undefined;
     if (syntax === null || value === undefined) {
       continue;
     }
     const addEdge = (target: SchemaNode): number => edges.push({ source, keyword, target });
-    if (syntax.valueKind === 'reference' && typeof value === 'string') {
+    if (syntax.valueForm.isReference && typeof value === 'string') {
       listTargets(document, source, keyword, value).forEach(addEdge);
     }
-    forEachSubschema(value, syntax.valueKind, (_, key) => {
+    syntax.valueForm.forEachSubschema?.(value, (_, key) => {
       addEdge(document.getSubschema(source, keyword, key ?? undefined));
     });
   }
@@ -62,7 +60,7 @@ export function findReferenceCycles(document: SchemaDocument): InPlaceEdge[] {
   }
 
   function followEdge(edge: InPlaceEdge, frame: SearchFrame): void {
-    const isReference = edge.keyword === '$ref' || edge.keyword === '$dynamicRef';
+    const isReference = getKeywordSyntax(edge.source, edge.keyword)?.valueForm.isReference;
     const lastReference = isReference ? edge : frame.lastReference;
     const state = states.get(edge.target);
     if (state === undefined) {

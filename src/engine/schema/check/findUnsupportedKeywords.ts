@@ -1,20 +1,25 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import type { PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import { DRAFTS, identifyDraft } from '../document/drafts';
-import { getKeywordSyntax, type ValueKind } from '../document/keywordSyntax';
-import { getKeywordPointer, type SchemaNode } from '../document/SchemaNode';
+import { identifyDraft } from '../document/drafts';
+import { getKeywordValue } from '../document/getKeywordValue';
+import type { DialectsByDraft, KeywordSyntax, ValueForm } from '../document/keywordSyntax';
+import {
+  getKeywordPointer,
+  getKeywordSyntax,
+  isAppliedKeyword,
+  type SchemaNode,
+} from '../document/SchemaNode';
 import { formatPattern, formatSchemaValue } from '../formatSchemaValue';
 import type { SchemaOptions, UnsupportedKeyword } from '../types';
 import { findReferenceCycles } from './findReferenceCycles';
-import { findSubsetProblem, OUTSIDE_SUBSET_REASON } from './findSubsetProblem';
-import { findValueProblem } from './findValueProblem';
 
 type Problem = Pick<UnsupportedKeyword, 'reason' | 'remedy'>;
 
 /** In UTF-16 code units. The list ends here, because every pointer can repeat a huge name. */
 const MAX_LIST_TEXT_LENGTH = 2_000_000;
 
+const OUTSIDE_SUBSET_REASON = 'Not part of the strict subset';
 const CYCLE_REASON = 'Leads back to itself without descending into the payload';
 
 function findDraftProblem(node: SchemaNode, schemaUri: JsonValue): string | null {
@@ -31,15 +36,40 @@ function findUnknownKeywordProblem(
   node: SchemaNode,
   keyword: string,
   { profile, annotationKeywords }: SchemaOptions,
+  dialects: DialectsByDraft,
 ): Problem | null {
   if (annotationKeywords?.includes(keyword)) {
     return profile === 'full' ? null : { reason: OUTSIDE_SUBSET_REASON, remedy: 'fullProfile' };
   }
-  const isInOtherDraft = DRAFTS.some(draft => getKeywordSyntax(keyword, draft) !== null);
+  const isInOtherDraft = Object.values(dialects).some(dialect => keyword in dialect);
   const reason = `Not a keyword of ${isInOtherDraft ? node.resource.draft : 'JSON Schema'}`;
   return profile === 'full'
     ? { reason, remedy: 'annotationKeyword' }
     : { reason: `${reason}. Full JSON Schema lets you mark it as an annotation`, remedy: null };
+}
+
+/**
+ * Returns why the subset profile refuses a keyword that the full profile accepts, or null. The
+ * subset implements 2020-12 only, so it refuses whatever means something else in the node's draft.
+ */
+function findSubsetProblem(
+  node: SchemaNode,
+  keyword: string,
+  syntax: KeywordSyntax,
+): string | null {
+  if (!syntax.isInSubset) {
+    return OUTSIDE_SUBSET_REASON;
+  }
+  const value = (node.schema as JsonObject)[keyword];
+  const reason = syntax.findSubsetProblem?.(value, node.parent === null) ?? null;
+  if (
+    reason === null &&
+    isAppliedKeyword(node, keyword) &&
+    getKeywordValue(node, keyword) === undefined
+  ) {
+    return `Beside $ref it is ignored in ${node.resource.draft}, but applies in the strict subset`;
+  }
+  return reason;
 }
 
 /** Lists the reasons why `document` fails closed, whether or not a payload can reach them. */
@@ -59,44 +89,41 @@ export function findUnsupportedKeywords(
     }
   }
 
-  function findPatternProblem(sources: string[]): string | null {
-    const source = sources.find(candidate => !compilePattern(candidate).ok);
+  function isInvalidPattern(source: string): boolean {
+    return !compilePattern(source).ok;
+  }
+
+  function findValueProblem(node: SchemaNode, value: JsonValue, form: ValueForm): string | null {
+    if (!form.accepts(value)) {
+      return form.reason;
+    }
+    if (form.isReference && document.resolveReference(node, value as string) === null) {
+      return `${formatSchemaValue(value)} does not identify one schema in this document`;
+    }
+    const source = form.listPatterns?.(value).find(isInvalidPattern);
     return source === undefined
       ? null
       : `${formatPattern(source)} is not a valid regular expression`;
   }
 
-  /** Checks what a well-formed value refers to. */
-  function findMeaningProblem(node: SchemaNode, value: JsonValue, kind: ValueKind): string | null {
-    switch (kind) {
-      case 'pattern':
-        return findPatternProblem([value as string]);
-      case 'patternSchemaMap':
-        return findPatternProblem(Object.keys(value as JsonObject));
-      case 'reference':
-        return document.resolveReference(node, value as string) === null
-          ? `${formatSchemaValue(value)} does not identify one schema in this document`
-          : null;
-      default:
-        return null;
-    }
-  }
-
   function checkKeyword(node: SchemaNode, keyword: string, value: JsonValue): void {
-    const syntax = getKeywordSyntax(keyword, node.resource.draft);
+    const syntax = getKeywordSyntax(node, keyword);
     if (syntax === null) {
-      return addProblem(node, keyword, findUnknownKeywordProblem(node, keyword, options));
+      return addProblem(
+        node,
+        keyword,
+        findUnknownKeywordProblem(node, keyword, options, document.dialects),
+      );
     }
     const reason =
       keyword === '$schema'
         ? findDraftProblem(node, value)
-        : (findValueProblem(value, syntax.valueKind) ??
-          findMeaningProblem(node, value, syntax.valueKind));
+        : findValueProblem(node, value, syntax.valueForm);
     if (reason !== null) {
       return addProblem(node, keyword, { reason, remedy: null });
     }
     const subsetReason =
-      options.profile === 'subset' ? findSubsetProblem(node, keyword, value) : null;
+      options.profile === 'subset' ? findSubsetProblem(node, keyword, syntax) : null;
     if (subsetReason !== null) {
       addProblem(node, keyword, { reason: subsetReason, remedy: 'fullProfile' });
     }

@@ -1,14 +1,13 @@
-import { matchBranches } from '../../diff/branches/matchBranches';
-import type { SchemaNode } from '../document/SchemaNode';
+import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
 import { getTypeMask, TYPE_MASKS } from '../typeMasks';
 import type { SchemaSide } from '../types';
-import { getPresence } from './compareUnevaluated';
-import { CHANGES, createEffect, MIXED, NEGATIVE, POSITIVE, type Polarity } from './effects';
+import { CHANGES, createEffect, MIXED, POSITIVE, type Polarity } from './effects';
 import { getOtherSide, mapSides, SIDES, type Sides } from './sides';
 import type { KeywordSlot, PairBuilder, SchemaView } from './types';
 import {
   createBooleanNode,
   createView,
+  getPresence,
   getSlot,
   getSlotNode,
   getViewValue,
@@ -16,7 +15,6 @@ import {
 } from './views';
 
 const COMBINATORS = ['allOf', 'anyOf', 'oneOf'];
-const OBJECT_KEYWORD = /^(required|dependen.*|.*[pP]ropert.*)$/;
 
 type Branch = { slot: KeywordSlot; node: SchemaNode };
 
@@ -29,7 +27,9 @@ function listBranches(view: SchemaView, keyword: string): Branch[] {
 
 function acceptsAllNonObjects({ schema }: SchemaView, branch: SchemaNode): boolean {
   const { node, owners } = createView(schema, schema.resolveAlias(branch));
-  return node.schema !== false && Object.keys(owners).every(name => OBJECT_KEYWORD.test(name));
+  const appliesToObjects = (keyword: string): boolean =>
+    getKeywordSyntax(node, keyword)?.instanceType === 'object';
+  return node.schema !== false && Object.keys(owners).every(appliesToObjects);
 }
 
 /** A branch of `oneOf` acts like one of `anyOf` when no instance can match it and another. */
@@ -52,7 +52,7 @@ function findOneOfPolarity(
 
 function compareBranches(builder: PairBuilder, keyword: string, branches: Sides<Branch[]>): void {
   const allNodes = mapSides(branches, list => list.map(branch => branch.node));
-  matchBranches(builder, allNodes).forEach(indexes => {
+  builder.branchContext.matchBranches(builder, allNodes).forEach(indexes => {
     const match = mapSides(builder.views, (view, side): Branch => {
       const index = indexes[side];
       // A missing branch equals the one that changes nothing: `true` in `allOf`, else `false`.
@@ -76,18 +76,16 @@ function compareBranches(builder: PairBuilder, keyword: string, branches: Sides<
   });
 }
 
-export function compareCombinators(builder: PairBuilder): void {
-  COMBINATORS.filter(builder.hasKeyword).forEach(keyword => {
-    const slots = builder.getSlots(keyword);
-    const isPresent = getPresence(slots);
-    if (keyword === 'allOf' || isPresent.baseline === isPresent.candidate) {
-      const branches = mapSides(builder.views, view => listBranches(view, keyword));
-      return compareBranches(builder, keyword, branches);
-    }
-    const isTracked = builder.tracking.members || builder.tracking.items;
-    const effect = createEffect(isPresent.candidate, isPresent.baseline);
-    builder.addChange(slots, isTracked ? CHANGES : effect);
-  });
+export function compareCombinator(builder: PairBuilder, keyword: string): void {
+  const slots = builder.getSlots(keyword);
+  const isPresent = getPresence(slots);
+  if (keyword === 'allOf' || isPresent.baseline === isPresent.candidate) {
+    const branches = mapSides(builder.views, view => listBranches(view, keyword));
+    return compareBranches(builder, keyword, branches);
+  }
+  const isTracked = builder.tracking.members || builder.tracking.items;
+  const effect = createEffect(isPresent.candidate, isPresent.baseline);
+  builder.addChange(slots, isTracked ? CHANGES : effect);
 }
 
 function findWrappingKeyword(views: Sides<SchemaView>, side: SchemaSide): string | undefined {
@@ -117,12 +115,4 @@ export function compareWrappedSchema(builder: PairBuilder): boolean {
   );
   compareBranches(builder, keyword, branches);
   return true;
-}
-
-export function compareNot(builder: PairBuilder): void {
-  if (builder.hasKeyword('not')) {
-    const slots = builder.getSlots('not');
-    const nodes = mapSides(slots, (slot, side) => getSlotNode(builder.views[side], slot, false));
-    builder.addEdge({ slots, nodes, selector: { kind: 'self' }, getPolarity: () => NEGATIVE });
-  }
 }

@@ -1,14 +1,10 @@
-import type { JsonNumber, JsonValue } from '../../json/types';
-import { compareLowerBounds, compareUpperBounds, compareValues } from './compareAssertions';
-import { ALL_ITEMS, getEvaluationEffect, getPresence, getRestSlot } from './compareUnevaluated';
-import { CHANGES, createEffect, MIXED, POSITIVE } from './effects';
+import type { JsonValue } from '../../json/types';
+import { getEvaluationEffect, getRestSlot } from './evaluationTracking';
 import { mapSides, type Sides } from './sides';
 import type { KeywordSlot, PairBuilder, SchemaView } from './types';
-import { getSlot, getSlotNode, getViewValue } from './views';
+import { getPresence, getSlot, getSlotNode, getViewValue } from './views';
 
-const ITEM_KEYWORDS = ['prefixItems', 'items', 'unevaluatedItems'];
-
-export type ItemKeywords = { tupleKeyword: string; tupleLength: number; restKeyword: string };
+type ItemKeywords = { tupleKeyword: string; tupleLength: number; restKeyword: string };
 
 /** Before 2020-12, a tuple is an array in `items`, and `additionalItems` applies after it. */
 export function getItemKeywords(view: SchemaView): ItemKeywords {
@@ -21,9 +17,6 @@ export function getItemKeywords(view: SchemaView): ItemKeywords {
 
 /** Compares the subschemas that apply at each index, whichever keyword holds them. */
 export function compareItems(builder: PairBuilder): void {
-  if (!ITEM_KEYWORDS.some(builder.hasKeyword)) {
-    return;
-  }
   const { views, tracking } = builder;
   const keywords = mapSides(views, getItemKeywords);
   const restSlots = mapSides(views, (view, side) =>
@@ -50,37 +43,4 @@ export function compareItems(builder: PairBuilder): void {
     addItemEdge(slots, index, index + 1);
   }
   addItemEdge(restSlots, tupleLength, Infinity);
-}
-
-export function compareContains(builder: PairBuilder): void {
-  if (!builder.hasKeyword('contains')) {
-    return;
-  }
-  const slots = builder.getSlots('contains');
-  const isPresent = getPresence(slots);
-  const isTracked = builder.tracking.items;
-  if (isPresent.baseline !== isPresent.candidate) {
-    const effect = createEffect(isPresent.candidate, isPresent.baseline);
-    return builder.addChange(slots, isTracked ? CHANGES : effect);
-  }
-  // Only in 2020-12 does `contains` evaluate the items that it matches.
-  if (isTracked && slots.baseline.owner.resource.draft !== slots.candidate.owner.resource.draft) {
-    builder.addChange(slots, CHANGES);
-  }
-  const minSlots = builder.getSlots('minContains');
-  const minCounts = mapSides(minSlots, slot => (slot.value ?? 1) as JsonNumber);
-  builder.addChange(minSlots, compareLowerBounds(minCounts.baseline, minCounts.candidate));
-  const maxSlots = builder.getSlots('maxContains');
-  const { baseline, candidate } = mapSides(maxSlots, slot => slot.value);
-  builder.addChange(
-    maxSlots,
-    compareValues('maxContains', baseline, candidate, compareUpperBounds),
-  );
-  const polarity = builder.hasKeyword('maxContains') ? MIXED : POSITIVE;
-  builder.addEdge({
-    slots,
-    selector: ALL_ITEMS,
-    getPolarity: () => polarity,
-    combiningKeyword: 'contains',
-  });
 }

@@ -1,16 +1,9 @@
 import type { SchemaSide } from '../types';
-import { getEvaluationEffect, getPresence, getRestSlot } from './compareUnevaluated';
 import { CHANGES } from './effects';
+import { getEvaluationEffect, getRestSlot } from './evaluationTracking';
 import { mapSides, mergeNames, type Sides } from './sides';
 import type { KeywordSlot, PairBuilder, Selector } from './types';
-import { createBooleanNode, getSlot, getSlotNode, listViewKeys } from './views';
-
-const MEMBER_KEYWORDS = [
-  'properties',
-  'patternProperties',
-  'additionalProperties',
-  'unevaluatedProperties',
-];
+import { createBooleanNode, getPresence, getSlot, getSlotNode, listViewKeys } from './views';
 
 /** Returns the side that lacks a value, or null when both have one. */
 function findAbsentSide({ baseline, candidate }: Sides<KeywordSlot>): SchemaSide | null {
@@ -22,9 +15,6 @@ function findAbsentSide({ baseline, candidate }: Sides<KeywordSlot>): SchemaSide
 
 /** A name or pattern that one side does not declare is compared with what applied there instead. */
 export function compareMembers(builder: PairBuilder): void {
-  if (!MEMBER_KEYWORDS.some(builder.hasKeyword)) {
-    return;
-  }
   const { views, tracking } = builder;
   const names = mapSides(views, view => listViewKeys(view, 'properties'));
   const patterns = mapSides(views, view => listViewKeys(view, 'patternProperties'));
@@ -97,11 +87,5 @@ export function compareMembers(builder: PairBuilder): void {
     const matchesName = (name: string): boolean =>
       !isDeclared('baseline', name) && !isDeclared('candidate', name);
     addMemberEdge(restSlots, { kind: 'members', pattern: null, matchesName }, true);
-  }
-}
-
-export function comparePropertyNames(builder: PairBuilder): void {
-  if (builder.hasKeyword('propertyNames')) {
-    builder.addEdge({ slots: builder.getSlots('propertyNames'), selector: { kind: 'names' } });
   }
 }

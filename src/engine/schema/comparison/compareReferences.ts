@@ -50,10 +50,7 @@ function getScopeKey(schema: ComparedSchema): string {
   return key;
 }
 
-function compareTargets(builder: PairBuilder, keyword: string): void {
-  if (!builder.hasKeyword(keyword)) {
-    return;
-  }
+export function compareReferences(builder: PairBuilder, keyword: string): void {
   const { views } = builder;
   const slots = builder.getSlots(keyword);
   const { baseline, candidate } = mapSides(slots, (slot, side) =>
@@ -71,9 +68,4 @@ function compareTargets(builder: PairBuilder, keyword: string): void {
     const nodes = { baseline: node, candidate: candidate[index] };
     builder.addEdge({ slots, nodes, selector: { kind: 'self' }, isInPlace: true });
   });
-}
-
-export function compareReferences(builder: PairBuilder): void {
-  compareTargets(builder, '$ref');
-  compareTargets(builder, '$dynamicRef');
 }

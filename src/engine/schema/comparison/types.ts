@@ -90,9 +90,16 @@ export type PairBuilder = {
   addEdge(options: EdgeOptions): void;
 };
 
+/** Adds the changes of `keyword`, and the edges to its subschemas, to the pair. */
+export type KeywordComparison = (builder: PairBuilder, keyword: string) => void;
+
+/** The index of a branch on each side. Null means that the branch was added or removed. */
+export type BranchMatch = Sides<number | null>;
+
 /** State that the comparisons of all combinators share. */
 export type BranchContext = {
   getFingerprint(side: SchemaSide, node: SchemaNode, depth: number): number;
+  matchBranches(builder: PairBuilder, nodes: Sides<SchemaNode[]>): BranchMatch[];
   disjointnessProvers: Sides<DisjointnessProver>;
 };
 

@@ -1,25 +1,19 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import { getKeywordValue } from '../document/getKeywordValue';
-import { isAppliedKeyword } from '../document/keywordSyntax';
-import { getNodePointer, type SchemaNode } from '../document/SchemaNode';
+import type { KeywordSyntax } from '../document/keywordSyntax';
+import { getKeywordSyntax, getNodePointer, type SchemaNode } from '../document/SchemaNode';
 import type { ComparedSchema } from './createComparedSchema';
 import { getOtherSide, mapSides, SIDES, type Sides } from './sides';
-import type { KeywordSlot, SchemaView } from './types';
+import type { KeywordComparison, KeywordSlot, SchemaView } from './types';
 
-/** The keywords of a group depend on each other, so they cannot come from different schemas. */
-const KEYWORD_GROUPS = [
-  ['properties', 'patternProperties', 'additionalProperties'],
-  ['prefixItems', 'items', 'additionalItems'],
-  ['contains', 'minContains', 'maxContains'],
-  ['if', 'then', 'else'],
-  ['dependencies', 'dependentRequired', 'dependentSchemas'],
-];
+/** The part of a `Keyword` that the diff uses. */
+export type ComparableKeyword = KeywordSyntax & { rank: number; compare?: KeywordComparison };
 
 export function createView(schema: ComparedSchema, node: SchemaNode): SchemaView {
   const owners: SchemaView['owners'] = Object.create(null);
   for (const keyword in node.schema as JsonObject) {
-    const isCompared = keyword === 'format' || isAppliedKeyword(keyword, node.resource.draft);
-    if (isCompared && getKeywordValue(node, keyword) !== undefined) {
+    const definition: ComparableKeyword | undefined = node.resource.dialect[keyword];
+    if (definition?.compare && getKeywordValue(node, keyword) !== undefined) {
       owners[keyword] = node;
     }
   }
@@ -31,11 +25,21 @@ export function isEmptySchema(schema: ComparedSchema, node: SchemaNode): boolean
   return node.schema !== false && Object.keys(createView(schema, node).owners).length === 0;
 }
 
-function canInlineKeyword(view: SchemaView, keyword: string): boolean {
-  const group = KEYWORD_GROUPS.find(keywords => keywords.includes(keyword)) ?? [keyword];
+function getSiblings(view: SchemaView, keyword: string): string[] | 'all' {
+  return getKeywordSyntax(view.owners[keyword] ?? view.node, keyword)?.siblings ?? [];
+}
+
+/** A keyword of `target` cannot join itself or a sibling in `view`, whichever names the other. */
+function canInlineKeyword(view: SchemaView, target: SchemaView, keyword: string): boolean {
+  const siblings = getSiblings(target, keyword);
+  const isIndependent = (other: string): boolean => {
+    const otherSiblings = getSiblings(view, other);
+    // A keyword that depends on all its siblings already sees those behind `$ref`.
+    const isNamedByOther = otherSiblings !== 'all' && otherSiblings.includes(keyword);
+    return other !== keyword && !siblings.includes(other) && !isNamedByOther;
+  };
   return (
-    keyword === '$ref' ||
-    (!keyword.startsWith('unevaluated') && group.every(other => view.owners[other] === undefined))
+    keyword === '$ref' || (siblings !== 'all' && Object.keys(view.owners).every(isIndependent))
   );
 }
 
@@ -47,7 +51,9 @@ export function inlineReferences(view: SchemaView): SchemaView {
     return view;
   }
   const targetView = createView(schema, schema.resolveAlias(target));
-  const canInline = Object.keys(targetView.owners).every(name => canInlineKeyword(view, name));
+  const canInline = Object.keys(targetView.owners).every(name =>
+    canInlineKeyword(view, targetView, name),
+  );
   if (!canInline || targetView.node.schema === false) {
     return view;
   }
@@ -103,4 +109,8 @@ export function getSlotNode(view: SchemaView, slot: KeywordSlot, absentSchema = 
 
 export function createBooleanNode({ node }: SchemaView, schema: boolean): SchemaNode {
   return { schema, parent: node, path: [], resource: node.resource };
+}
+
+export function getPresence({ baseline, candidate }: Sides<KeywordSlot>): Sides<boolean> {
+  return { baseline: baseline.value !== undefined, candidate: candidate.value !== undefined };
 }

@@ -4,10 +4,14 @@ import { isJsonObject } from '../../json/values/isJsonObject';
 import { appendToken } from '../../pointer/formatPointer';
 import { getValueAtPointer } from '../../pointer/getValueAtPointer';
 import { parsePointer } from '../../pointer/parsePointer';
-import { DEFAULT_DRAFT, type Draft } from './drafts';
-import { forEachSubschema } from './forEachSubschema';
-import { identifyResource, indexAnchor } from './identifyResource';
-import { getKeywordSyntax, type ValueKind } from './keywordSyntax';
+import { DEFAULT_DRAFT } from './drafts';
+import {
+  createResource,
+  identifyResource,
+  indexAnchor,
+  type DocumentOrigin,
+} from './identifyResource';
+import type { DialectsByDraft, ValueForm } from './keywordSyntax';
 import { decodeFragment, resolveUri } from './resolveUri';
 import type { SchemaNode, SchemaResource } from './SchemaNode';
 
@@ -20,6 +24,7 @@ export type SchemaReference = {
 };
 
 export type SchemaDocument = {
+  dialects: DialectsByDraft;
   root: SchemaNode;
   /**
    * Every subschema that is an object, parents first, including the reference targets that are
@@ -37,12 +42,10 @@ export type SchemaDocument = {
   resolveReference(node: SchemaNode, reference: string): SchemaNode | null;
 };
 
-/** The retrieval URI, and the draft of a document without `$schema`. */
-export type DocumentOrigin = { uri: string; draft: Draft };
-
 /** Indexes a parsed schema. It accepts any value: `compileSchema` reports what is malformed. */
 export function createSchemaDocument(
   rootSchema: JsonValue,
+  dialects: DialectsByDraft,
   origin: DocumentOrigin = { uri: '', draft: DEFAULT_DRAFT },
 ): SchemaDocument {
   const nodes: SchemaNode[] = [];
@@ -53,13 +56,13 @@ export function createSchemaDocument(
   const targetsByResource = new Map<SchemaResource, Map<string, SchemaNode | null>>();
 
   function createNode(schema: JsonValue, parent: SchemaNode | null, path: string[]): SchemaNode {
-    const enclosing = parent?.resource ?? createOriginResource(rootSchema, origin);
+    const enclosing = parent?.resource ?? createResource(rootSchema, origin, dialects);
     const node = { schema, parent, path, resource: enclosing };
     if (!isJsonObject(schema)) {
       return node;
     }
     if (parent === null || schema.$id !== undefined || schema.id !== undefined) {
-      node.resource = identifyResource(schema, enclosing, parent === null);
+      node.resource = identifyResource(schema, enclosing, parent === null, dialects);
       indexResource(node.resource);
     }
     nodes.push(node);
@@ -78,16 +81,16 @@ export function createSchemaDocument(
   }
 
   function indexKeywords(node: SchemaNode, schema: JsonObject): void {
-    const { draft } = node.resource;
+    const { dialect } = node.resource;
     for (const keyword in schema) {
-      const syntax = getKeywordSyntax(keyword, draft);
+      const syntax = dialect[keyword];
       const value = schema[keyword];
-      if (syntax === null || syntax.role === 'annotation') {
+      if (syntax === undefined || syntax.role === 'annotation') {
         continue;
       }
       if (typeof value === 'object') {
-        indexSubschemas(node, keyword, value, syntax.valueKind);
-      } else if (typeof value === 'string' && syntax.valueKind === 'reference') {
+        indexSubschemas(node, keyword, value, syntax.valueForm);
+      } else if (typeof value === 'string' && syntax.valueForm.isReference) {
         references.push({ node, keyword, value, target: null });
       } else if (typeof value === 'string' && syntax.role === 'identifier') {
         indexAnchor(node, keyword, value);
@@ -99,9 +102,9 @@ export function createSchemaDocument(
     node: SchemaNode,
     keyword: string,
     value: JsonValue,
-    kind: ValueKind,
+    form: ValueForm,
   ): void {
-    forEachSubschema(value, kind, (subschema, key) => {
+    form.forEachSubschema?.(value, (subschema, key) => {
       getNode(subschema, node, key === null ? [keyword] : [keyword, key]);
     });
   }
@@ -178,9 +181,5 @@ export function createSchemaDocument(
   }
 
   const findNode = (pointer: string): SchemaNode | null => findDescendant(root, pointer);
-  return { root, nodes, resources, references, findNode, getSubschema, resolveReference };
-}
-
-function createOriginResource(rootSchema: JsonValue, origin: DocumentOrigin): SchemaResource {
-  return { ...origin, rootSchema, anchors: new Map(), dynamicAnchors: new Map() };
+  return { dialects, root, nodes, resources, references, findNode, getSubschema, resolveReference };
 }

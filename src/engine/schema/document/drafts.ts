@@ -1,24 +1,24 @@
 /** The drafts that `$schema` can name, oldest first. */
 export const DRAFTS = ['draft-04', 'draft-06', 'draft-07', '2019-09', '2020-12'] as const;
 
-export type Draft = (typeof DRAFTS)[number];
+export type SchemaDraft = (typeof DRAFTS)[number];
 
 /** The draft of a document without `$schema`. */
-export const DEFAULT_DRAFT: Draft = '2020-12';
+export const DEFAULT_DRAFT: SchemaDraft = '2020-12';
 
 const METASCHEMA_URI = /^https?:\/\/json-schema\.org\/(?:draft\/)?([^/]+)\/schema#?$/;
 
 /** Returns the draft that a `$schema` value names, or null when it names none. */
-export function identifyDraft(schemaUri: unknown): Draft | null {
+export function identifyDraft(schemaUri: unknown): SchemaDraft | null {
   const name = typeof schemaUri === 'string' ? METASCHEMA_URI.exec(schemaUri)?.[1] : null;
   return DRAFTS.find(draft => draft === name) ?? null;
 }
 
 /** Before 2019-09, every keyword beside `$ref` is ignored. */
-export function ignoresReferenceSiblings(draft: Draft): boolean {
+export function ignoresReferenceSiblings(draft: SchemaDraft): boolean {
   return draft !== '2020-12' && draft !== '2019-09';
 }
 
-export function getIdKeyword(draft: Draft): 'id' | '$id' {
+export function getIdKeyword(draft: SchemaDraft): 'id' | '$id' {
   return draft === 'draft-04' ? 'id' : '$id';
 }

@@ -1,7 +1,6 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import { ignoresReferenceSiblings } from './drafts';
-import { getKeywordSyntax } from './keywordSyntax';
-import type { SchemaNode } from './SchemaNode';
+import { getKeywordSyntax, type SchemaNode } from './SchemaNode';
 
 /**
  * Returns the value of a keyword that is in effect. It is undefined when the keyword is absent, is
@@ -10,11 +9,12 @@ import type { SchemaNode } from './SchemaNode';
 export function getKeywordValue(node: SchemaNode, keyword: string): JsonValue | undefined {
   const schema = node.schema as JsonObject;
   const value = schema[keyword];
-  const { draft } = node.resource;
-  if (value === undefined || getKeywordSyntax(keyword, draft) === null) {
+  if (value === undefined || getKeywordSyntax(node, keyword) === null) {
     return undefined;
   }
   const isOverridden =
-    keyword !== '$ref' && schema.$ref !== undefined && ignoresReferenceSiblings(draft);
+    keyword !== '$ref' &&
+    schema.$ref !== undefined &&
+    ignoresReferenceSiblings(node.resource.draft);
   return isOverridden ? undefined : value;
 }

@@ -1,8 +1,21 @@
-import type { JsonObject } from '../../json/types';
+import type { JsonObject, JsonValue } from '../../json/types';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
-import { getIdKeyword, identifyDraft, ignoresReferenceSiblings } from './drafts';
+import { getIdKeyword, identifyDraft, ignoresReferenceSiblings, type SchemaDraft } from './drafts';
+import type { DialectsByDraft } from './keywordSyntax';
 import { decodeFragment, resolveUri } from './resolveUri';
 import type { SchemaNode, SchemaResource } from './SchemaNode';
+
+/** The retrieval URI, and the draft of a document without `$schema`. */
+export type DocumentOrigin = { uri: string; draft: SchemaDraft };
+
+export function createResource(
+  rootSchema: JsonValue,
+  { uri, draft }: DocumentOrigin,
+  dialects: DialectsByDraft,
+): SchemaResource {
+  const dialect = dialects[draft];
+  return { uri, draft, dialect, rootSchema, anchors: new Map(), dynamicAnchors: new Map() };
+}
 
 /**
  * Returns the resource that `schema` starts, or `enclosing` when it starts none. The document root
@@ -12,6 +25,7 @@ export function identifyResource(
   schema: JsonObject,
   enclosing: SchemaResource,
   isRoot: boolean,
+  dialects: DialectsByDraft,
 ): SchemaResource {
   const declaredDraft = schema.$schema === undefined ? null : identifyDraft(schema.$schema);
   const draft = declaredDraft ?? enclosing.draft;
@@ -26,7 +40,7 @@ export function identifyResource(
   if (uri === enclosing.uri && !isRoot) {
     return enclosing;
   }
-  return { uri, draft, rootSchema: schema, anchors: new Map(), dynamicAnchors: new Map() };
+  return createResource(schema, { uri, draft }, dialects);
 }
 
 /** Returns the plain name that an identifier keyword gives to `node`, or null. */

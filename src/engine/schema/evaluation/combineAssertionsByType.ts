@@ -3,7 +3,7 @@ import { isIntegerNumber } from '../../json/numbers/numbers';
 import type { JsonType } from '../../json/types';
 import { getJsonType } from '../../json/values/getJsonType';
 import { isJsonObject } from '../../json/values/isJsonObject';
-import { listTypeNames, type TypeValue } from '../keywords/compileType';
+import { listTypeNames, type TypeValue } from '../typeMasks';
 import { conjoinPredicates, rejectInstance } from './combineAssertions';
 import type { Assertion, Predicate } from './types';
 

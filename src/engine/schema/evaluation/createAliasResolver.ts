@@ -1,8 +1,7 @@
 import type { JsonObject } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
-import { isAppliedKeyword } from '../document/keywordSyntax';
-import type { SchemaNode } from '../document/SchemaNode';
+import { isAppliedKeyword, type SchemaNode } from '../document/SchemaNode';
 
 export type AliasResolver = (node: SchemaNode) => SchemaNode;
 
@@ -16,7 +15,7 @@ function findAliasTarget(document: SchemaDocument, node: SchemaNode): SchemaNode
   for (const keyword in schema) {
     if (
       keyword !== '$ref' &&
-      isAppliedKeyword(keyword, node.resource.draft) &&
+      isAppliedKeyword(node, keyword) &&
       getKeywordValue(node, keyword) !== undefined
     ) {
       return null;

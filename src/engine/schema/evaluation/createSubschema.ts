@@ -1,7 +1,7 @@
 import type { JsonType } from '../../json/types';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
-import type { TypeValue } from '../keywords/compileType';
+import type { TypeValue } from '../typeMasks';
 import { combineAssertions, rejectInstance } from './combineAssertions';
 import { combineAssertionsByType, findAcceptedTypeof } from './combineAssertionsByType';
 import { fuseMemberAssertions } from './fuseMemberAssertions';

@@ -11,7 +11,7 @@ export type ChildKey = string | number;
 
 /** A compiled keyword. It has either `formatMessage` or `reportErrors`. */
 export type Assertion<Instance = JsonValue> = {
-  /** The methods are called only for instances of this type; all others are valid. */
+  /** Copied from the keyword. The methods are called only for instances of this type. */
   instanceType?: JsonType;
   /** The assertion holds for every instance of these types. */
   acceptedTypes?: string[];
@@ -65,13 +65,6 @@ export type KeywordContext = {
   /** Returns the outermost `$dynamicAnchor` of this name in the dynamic scope. */
   findDynamicAnchor(name: string): SchemaNode | undefined;
 };
-
-/** Each compiler declares the type of its value, which `findUnsupportedKeywords` has checked. */
-export type KeywordCompiler = (
-  value: never,
-  context: KeywordContext,
-  keyword: string,
-) => Assertion | null;
 
 /** A failed `anyOf` or `oneOf` that encloses an error. */
 export type FailedUnion = {

@@ -1,16 +1,8 @@
-import type { JsonValue } from '../../json/types';
+import type { JsonObject, JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
-
-/** The keywords whose member names, or whose items, are property names. */
-const NAMING_KEYWORDS = [
-  'properties',
-  'required',
-  'dependentRequired',
-  'dependentSchemas',
-  'dependencies',
-];
+import { getKeywordSyntax } from '../document/SchemaNode';
 
 function listNames(value: JsonValue | undefined): string[] {
   if (Array.isArray(value)) {
@@ -22,6 +14,8 @@ function listNames(value: JsonValue | undefined): string[] {
 /** The property names that the document spells out, in any of its subschemas. */
 export function listDeclaredNames({ nodes }: SchemaDocument): string[] {
   return nodes.flatMap(node =>
-    NAMING_KEYWORDS.flatMap(keyword => listNames(getKeywordValue(node, keyword))),
+    Object.keys(node.schema as JsonObject)
+      .filter(keyword => getKeywordSyntax(node, keyword)?.holdsPropertyNames)
+      .flatMap(keyword => listNames(getKeywordValue(node, keyword))),
   );
 }

@@ -1,9 +1,8 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
-import { forEachSubschema } from '../document/forEachSubschema';
 import { getKeywordValue } from '../document/getKeywordValue';
-import { getKeywordSyntax, isAppliedKeyword, type ValueKind } from '../document/keywordSyntax';
-import type { SchemaNode } from '../document/SchemaNode';
+import type { ValueForm } from '../document/keywordSyntax';
+import { getKeywordSyntax, isAppliedKeyword, type SchemaNode } from '../document/SchemaNode';
 import type { SubschemaCompiler } from '../evaluation/createSubschemaCompiler';
 
 /** The subschemas at one location in the baseline and in the candidate. */
@@ -21,9 +20,9 @@ export type SubschemaPair = {
 /** Returns the pair of two subschemas, or null when they were not compared with each other. */
 export type PairFinder = (baseline: SchemaNode, candidate: SchemaNode) => SubschemaPair | null;
 
-function listSubschemaKeys(value: JsonValue, kind: ValueKind): (string | null)[] {
+function listSubschemaKeys(value: JsonValue, form: ValueForm): (string | null)[] {
   const keys: (string | null)[] = [];
-  forEachSubschema(value, kind, (_, key) => keys.push(key));
+  form.forEachSubschema?.(value, (_, key) => keys.push(key));
   return keys;
 }
 
@@ -115,21 +114,21 @@ export function pairSubschemas(
   function compareKeyword(pair: SubschemaPair, keyword: string): boolean {
     const left = getKeywordValue(pair.baseline, keyword);
     const right = getKeywordValue(pair.candidate, keyword);
-    const kind = getKeywordSyntax(keyword, pair.candidate.resource.draft)?.valueKind;
-    if (left === undefined || right === undefined || kind === undefined) {
+    const form = getKeywordSyntax(pair.candidate, keyword)?.valueForm;
+    if (left === undefined || right === undefined || form === undefined) {
       return left === right;
     }
-    if (kind === 'reference') {
+    if (form.isReference) {
       const leftTarget = baseline.document.resolveReference(pair.baseline, left as string);
       const rightTarget = candidate.document.resolveReference(pair.candidate, right as string);
       compareSubschemas(pair, keyword, leftTarget, rightTarget);
       return true;
     }
-    const rightKeys = listSubschemaKeys(right, kind);
+    const rightKeys = listSubschemaKeys(right, form);
     if (rightKeys.length === 0) {
       return areValuesEqual(left, right);
     }
-    const leftKeys = new Set(listSubschemaKeys(left, kind));
+    const leftKeys = new Set(listSubschemaKeys(left, form));
     const commonKeys = rightKeys.filter(key => leftKeys.has(key));
     commonKeys.forEach(key => {
       const leftNode = baseline.document.getSubschema(pair.baseline, keyword, key ?? undefined);
@@ -143,12 +142,11 @@ export function pairSubschemas(
   }
 
   function comparePair(pair: SubschemaPair): void {
-    const { draft } = pair.candidate.resource;
     for (const keyword in {
       ...(pair.baseline.schema as JsonObject),
       ...(pair.candidate.schema as JsonObject),
     }) {
-      if (isAppliedKeyword(keyword, draft) && !compareKeyword(pair, keyword)) {
+      if (isAppliedKeyword(pair.candidate, keyword) && !compareKeyword(pair, keyword)) {
         pair.editedKeywords.push(keyword);
         markChanged(pair, keyword);
       }

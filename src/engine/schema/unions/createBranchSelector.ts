@@ -4,7 +4,7 @@ import { formatPointer } from '../../pointer/formatPointer';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import type { SchemaNode } from '../document/SchemaNode';
 import { formatAllowedValues, formatSchemaValue } from '../formatSchemaValue';
-import { formatTypeNames } from '../keywords/compileType';
+import { formatTypeNames } from '../typeMasks';
 import { acceptsType } from './describeBranch';
 import { findTags, type Tag } from './findTags';
 import { listAlternatives, type Alternative } from './listAlternatives';

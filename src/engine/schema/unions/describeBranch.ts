@@ -2,7 +2,7 @@ import type { JsonObject, JsonType, JsonValue } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
-import { listTypeNames, type TypeValue } from '../keywords/compileType';
+import { listTypeNames, type TypeValue } from '../typeMasks';
 
 /** A description may leave out any constraint, so this bound only affects speed and evidence. */
 const MAX_CONJUNCT_COUNT = 32;

@@ -1,5 +1,5 @@
 import type { IconName } from '../../../Components/primitives/Icon';
-import type { Draft } from '../../../engine/schema/document/drafts';
+import type { SchemaDraft } from '../../../engine/schema/document/drafts';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { formatCount } from '../../../models/formatCount';
 import type { SchemaStatusSummary } from '../../../store/schemas/readSchemaStatus';
@@ -21,7 +21,7 @@ const PURPOSES: Record<SchemaSide, string> = {
   candidate: 'the schema that you plan to release',
 };
 
-function formatDraft(draft: Draft | null): string {
+function formatDraft(draft: SchemaDraft | null): string {
   return (draft ?? '').replace(/^(draft-0)?/, 'Draft ');
 }
 

@@ -1,0 +1,59 @@
+import type { JsonNumber } from '../../json/numbers/ExactNumber';
+import { compareNumbers } from '../../json/numbers/numbers';
+import type { JsonValue } from '../../json/types';
+import { areValuesEqual } from '../../json/values/areValuesEqual';
+import { getCanonicalKey } from '../../json/values/getCanonicalKey';
+import { getKeywordSyntax } from '../document/SchemaNode';
+import { CHANGES, createEffect, NO_EFFECT, type Effect } from './effects';
+import type { Sides } from './sides';
+import type { KeywordComparison, KeywordSlot } from './types';
+
+/** Compares two values of a keyword, neither of which equals the keyword's absence. */
+export type ValueComparison<Value> = (before: Value, after: Value) => Effect;
+
+export function compareLowerBounds(before: JsonNumber, after: JsonNumber): Effect {
+  const order = compareNumbers(after, before);
+  return createEffect(order > 0, order < 0);
+}
+
+export function compareUpperBounds(before: JsonNumber, after: JsonNumber): Effect {
+  return compareLowerBounds(after, before);
+}
+
+export function compareAllowedValues(before: JsonValue[], after: JsonValue[]): Effect {
+  const beforeKeys = new Set(before.map(getCanonicalKey));
+  const afterKeys = new Set(after.map(getCanonicalKey));
+  const sharedCount = Array.from(beforeKeys).filter(key => afterKeys.has(key)).length;
+  return createEffect(sharedCount < beforeKeys.size, sharedCount < afterKeys.size);
+}
+
+export function compareForEquality(before: JsonValue, after: JsonValue): Effect {
+  return areValuesEqual(before, after) ? NO_EFFECT : CHANGES;
+}
+
+/** True when the keyword is absent, or has the value that its absence implies. */
+export function hasDefaultValue({ owner, keyword, value }: KeywordSlot): boolean {
+  return value === undefined || (getKeywordSyntax(owner, keyword)?.isDefault?.(value) ?? false);
+}
+
+export function compareSlots<Value>(
+  { baseline, candidate }: Sides<KeywordSlot>,
+  compare: ValueComparison<Value>,
+): Effect {
+  if (baseline.value === candidate.value) {
+    return NO_EFFECT;
+  }
+  const assertsBefore = !hasDefaultValue(baseline);
+  const assertsAfter = !hasDefaultValue(candidate);
+  return assertsBefore && assertsAfter
+    ? compare(baseline.value as Value, candidate.value as Value)
+    : createEffect(assertsAfter, assertsBefore);
+}
+
+/** Builds the comparison of a keyword that holds no subschemas and depends on no other keyword. */
+export function compareByValue<Value>(compare: ValueComparison<Value>): KeywordComparison {
+  return (builder, keyword) => {
+    const slots = builder.getSlots(keyword);
+    builder.addChange(slots, compareSlots(slots, compare));
+  };
+}

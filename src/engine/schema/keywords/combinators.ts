@@ -1,0 +1,107 @@
+import type { JsonValue } from '../../json/types';
+import { compareCombinator } from '../comparison/compareCombinators';
+import { NEGATIVE } from '../comparison/effects';
+import { mapSides } from '../comparison/sides';
+import { getSlotNode } from '../comparison/views';
+import { formatSchemaValue } from '../formatSchemaValue';
+import { createUnion } from '../unions/createUnion';
+import { formatBranches } from '../unions/formatBranches';
+import type { Keyword } from './Keyword';
+import { SCHEMA, SCHEMA_ARRAY } from './valueForms';
+
+/** Requires the instance to pass every subschema (Core 2020-12, 10.2.1.1). */
+export const ALL_OF: Keyword<JsonValue[]> = {
+  role: 'inPlace',
+  valueForm: SCHEMA_ARRAY,
+  isInSubset: true,
+  siblings: [],
+  compile: (schemas, context) => {
+    const subschemas = schemas.map((_, index) => context.getSubschema('allOf', index));
+    return {
+      isValid: instance => {
+        for (let index = 0; index < subschemas.length; index++) {
+          if (!subschemas[index].isValid(instance)) {
+            return false;
+          }
+        }
+        return true;
+      },
+      reportErrors: (instance, reporter) => {
+        for (let index = 0; index < subschemas.length; index++) {
+          reporter.checkInPlace(subschemas[index], instance);
+        }
+      },
+      listAppliedSubschemas: () => subschemas,
+    };
+  },
+  compare: compareCombinator,
+};
+
+/** Requires the instance to pass at least one subschema (Core 2020-12, 10.2.1.2). */
+export const ANY_OF: Keyword<JsonValue[]> = {
+  role: 'inPlace',
+  valueForm: SCHEMA_ARRAY,
+  isInSubset: true,
+  siblings: [],
+  compile: (schemas, context) => {
+    const union = createUnion('anyOf', schemas, context);
+    return {
+      isValid: instance => union.countMatches(instance, 1) === 1,
+      reportErrors: (instance, reporter, isKnownToFail) => {
+        if (isKnownToFail || union.countMatches(instance, 1) === 0) {
+          union.reportMismatch(instance, reporter);
+        }
+      },
+      listAppliedSubschemas: union.listAppliedBranches,
+    };
+  },
+  compare: compareCombinator,
+};
+
+/** Requires the instance to pass exactly one subschema (Core 2020-12, 10.2.1.3). */
+export const ONE_OF: Keyword<JsonValue[]> = {
+  role: 'inPlace',
+  valueForm: SCHEMA_ARRAY,
+  isInSubset: true,
+  siblings: [],
+  compile: (schemas, context) => {
+    const union = createUnion('oneOf', schemas, context);
+    return {
+      isValid: instance => union.countMatches(instance, 2) === 1,
+      reportErrors: (instance, reporter, isKnownToFail) => {
+        const matchesNone = isKnownToFail && union.listPossibleBranches(instance).length <= 1;
+        const matchCount = matchesNone ? 0 : union.countMatches(instance, 2);
+        if (matchCount === 0) {
+          union.reportMismatch(instance, reporter);
+        } else if (matchCount > 1) {
+          const matches = formatBranches(union.branches, union.listAppliedBranches(instance));
+          reporter.addError(
+            `must match exactly one branch of oneOf, but matches branches ${matches}`,
+          );
+        }
+      },
+      listAppliedSubschemas: union.listAppliedBranches,
+    };
+  },
+  compare: compareCombinator,
+};
+
+/** Requires the instance to fail the subschema (Core 2020-12, 10.2.1.4). */
+export const NOT: Keyword = {
+  role: 'inPlace',
+  valueForm: SCHEMA,
+  isInSubset: true,
+  siblings: [],
+  compile: (schema, context) => {
+    const subschema = context.getSubschema('not');
+    return {
+      isValid: instance => !subschema.isValid(instance),
+      formatMessage: () => `must not match ${formatSchemaValue(schema)}`,
+    };
+  },
+  compare: builder => {
+    const slots = builder.getSlots('not');
+    const nodes = mapSides(slots, (slot, side) => getSlotNode(builder.views[side], slot, false));
+    builder.addEdge({ slots, nodes, selector: { kind: 'self' }, getPolarity: () => NEGATIVE });
+  },
+};
