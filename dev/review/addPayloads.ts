@@ -1,4 +1,4 @@
-import { DEFAULT_CAPTURE_OPTIONS } from '../../src/formats/capture/defaultCaptureOptions';
+import { FILE_IMPORT_OPTIONS } from '../../src/formats/capture/defaultCaptureOptions';
 import type { AppStore } from '../../src/store/createAppStore';
 import { importCapture } from '../../src/store/imports/importCapture';
 import { importFiles } from '../../src/store/imports/importFiles';
@@ -12,5 +12,5 @@ export async function addPayloads(
   const result = await store.dispatch(importFiles(selection)).unwrap();
   return result.status === 'imported'
     ? result
-    : store.dispatch(importCapture({ ...selection, options: DEFAULT_CAPTURE_OPTIONS })).unwrap();
+    : store.dispatch(importCapture({ ...selection, options: FILE_IMPORT_OPTIONS })).unwrap();
 }

@@ -4,13 +4,18 @@ import {
 } from '../engine/infer/addPayloadsToInference';
 import { formatInferredSchema } from '../engine/infer/formatInferredSchema';
 import type { NamedBytes } from '../formats/zip/types';
+import type { Failure } from '../models/failure';
 import type { ProjectSchemaOptions } from '../models/schemaOptions';
 import { decodeUtf8, tryDecodeUtf8 } from '../models/utf8';
 import { createBoundedCache } from './createBoundedCache';
 import { buildSchemaFromContent } from './schemas/buildSchemaFromContent';
 import { inspectImportContent } from './schemas/inspectImportContent';
+import { isHarInsteadOfSchema } from './schemas/isHarInsteadOfSchema';
 import { type SchemaStatusSummary, summarizeSchemaStatus } from './schemas/summarizeSchemaStatus';
 import type { BuiltSchema, ImportContent, ImportInspection } from './schemas/types';
+
+const HAR_REASON =
+  'It is a HAR file, not a schema. To add its bodies, choose Corpus → Add payloads → Import a capture.';
 
 /** By import ID: the import on the screen, and the one being read. */
 const importCache = createBoundedCache<ImportContent>(2);
@@ -40,21 +45,23 @@ export function beginSchemaImport(input: { importId: string; baseImportId: strin
   return null;
 }
 
-/** A file replaces an earlier one of its name. Returns the names of those that are not UTF-8. */
-export function addSchemaImportFiles(input: { importId: string; files: NamedBytes[] }): string[] {
+/** A file replaces an earlier one of its name. Returns why each skipped file is skipped. */
+export function addSchemaImportFiles(input: { importId: string; files: NamedBytes[] }): Failure[] {
   const content = importCache.getValue(input.importId);
   const filesByName = new Map(content.files.map(file => [file.name, file]));
-  const undecodedNames: string[] = [];
+  const failures: Failure[] = [];
   for (const { name, bytes } of input.files) {
     const text = tryDecodeUtf8(bytes);
     if (text === null) {
-      undecodedNames.push(name);
+      failures.push({ code: 'notUtf8', fileName: name });
+    } else if (isHarInsteadOfSchema(text)) {
+      failures.push({ code: 'invalidFile', fileName: name, reason: HAR_REASON });
     } else {
       filesByName.set(name, { name, text });
     }
   }
   content.files = Array.from(filesByName.values());
-  return undecodedNames;
+  return failures;
 }
 
 export function inspectSchemaImport(input: { importId: string }): ImportInspection {

@@ -1,4 +1,3 @@
-import { pick } from '@react-native-documents/picker';
 import { importFiles } from '../../src/store/imports/importFiles';
 import { pickImportFiles } from '../../src/store/imports/pickImportFiles';
 import { cancelJob } from '../../src/store/jobs/cancelJob';
@@ -7,6 +6,9 @@ import { selectForegroundJob } from '../../src/store/state/jobsSlice';
 import { seedProject, waitUntilIdle } from '../support/startStore';
 import { mockDevice, resetDevice } from './mockFileLibraries';
 import { listAppFiles, pauseNextCopy, startDeviceStore, waitForState } from './startDeviceStore';
+
+// An import would load the real library before mockFileLibraries replaces it.
+const { pick } = jest.requireMock('@react-native-documents/picker');
 
 const LARGE_TEXT = ' '.repeat(4_000_000);
 
@@ -130,6 +132,19 @@ test('progress moves while one large file is copied', async () => {
   await picking;
 
   expect(progress).toEqual({ completedCount: 2_000_000, totalCount: 4_000_000 });
+});
+
+test('the copy job names its files', async () => {
+  pickNext([{ name: 'calls.har', text: LARGE_TEXT }]);
+  const copy = pauseNextCopy();
+  const picking = runPicker();
+
+  await waitForState(store, state => selectForegroundJob(state)?.progress?.completedCount);
+  const { fileNames } = selectForegroundJob(store.getState());
+  copy.resume();
+  await picking;
+
+  expect(fileNames).toEqual(['calls.har']);
 });
 
 describe('Cancel', () => {

@@ -82,6 +82,17 @@ test('JSON files that are shared together are imported after one question', asyn
   });
 });
 
+test('the question about several files names them', async () => {
+  const { services } = await renderWorkspace();
+  const files = ['a', 'b', 'c', 'd', 'e'].map(stem => ({ name: `${stem}.json`, content: '{}' }));
+
+  await waitUntilSettled(() => services.fileService.shareFromAnotherApp(files));
+
+  expect(
+    await screen.findByText('“a.json”, “b.json”, “c.json” and 2 more · 10 B'),
+  ).toBeOnTheScreen();
+});
+
 test('Cancel deletes the copy', async () => {
   const { services } = await renderWorkspace();
   await openFiles(services, ORDER_FILE);

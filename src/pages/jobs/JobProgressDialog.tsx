@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../Components/controls/Button';
 import { Dialog } from '../../Components/dialogs/Dialog';
 import { ProgressBar } from '../../Components/feedback/ProgressBar';
+import { listNames } from '../../Components/formatters/listNames';
 import { Text } from '../../Components/primitives/Text';
 import { NO_PROGRESS } from '../../models/progress';
 import { useAppDispatch } from '../../store/hooks';
@@ -40,6 +41,7 @@ export function JobProgressDialog({ job }: { job: JobState }): ReactElement {
   return (
     <Dialog
       title={title}
+      message={job.fileNames && listNames(job.fileNames)}
       isDismissible={false}
       onClose={cancelWork}
       footer={

@@ -5,6 +5,7 @@ import { Dialog } from '../../Components/dialogs/Dialog';
 import { DialogButtons } from '../../Components/dialogs/DialogButtons';
 import { NameDialog } from '../../Components/dialogs/NameDialog';
 import { formatBytes } from '../../Components/formatters/formatBytes';
+import { listNames } from '../../Components/formatters/listNames';
 import { SectionHeading } from '../../Components/layout/SectionHeading';
 import { getNameStem } from '../../formats/capture/fileNames';
 import { LIMITS } from '../../models/limits';
@@ -74,11 +75,11 @@ export function DestinationDialog({
     );
   }
   const size = formatBytes(files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0));
-  const kindLabel = files.length === 1 ? KIND_LABELS[kind] : 'JSON files';
+  const subject = files.length === 1 ? KIND_LABELS[kind] : listNames(files.map(file => file.name));
   return (
     <Dialog
       title={`Import ${describeFiles(files)}`}
-      message={`${kindLabel} · ${size}`}
+      message={`${subject} · ${size}`}
       onClose={onDismiss}
       footer={
         <DialogButtons

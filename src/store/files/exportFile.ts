@@ -48,10 +48,11 @@ export async function exportFile(api: ThunkApi, fileExport: FileExport): Promise
   return outcome;
 }
 
-async function writeTemporaryFile(
+/** Resolves to its path. A failure or Cancel leaves no file. */
+export async function writeTemporaryFile(
   context: ThunkContext,
   job: Job,
-  { fileName, writeContent }: FileExport,
+  { fileName, writeContent }: Pick<FileExport, 'fileName' | 'writeContent'>,
 ): Promise<string> {
   function throwWriteFailure(error: unknown): never {
     throw convertFileError(error, { code: 'fileUnwritable', fileName });

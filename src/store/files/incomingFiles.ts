@@ -45,7 +45,8 @@ export function copyIncomingFiles(
   const isOversized = (file: IncomingFile): boolean =>
     file.sizeBytes !== null && file.sizeBytes > getMaxBytes(file.name);
 
-  return runJob(api, { kind: 'copyFiles', projectId: null }, async job => {
+  const fileNames = files.map(file => file.name);
+  return runJob(api, { kind: 'copyFiles', projectId: null, fileNames }, async job => {
     await discardFiles(files.filter(isOversized));
     const acceptedFiles = files.filter(file => !isOversized(file));
     const copies = await copyAllOrNone(api.extra, job, acceptedFiles);

@@ -1,7 +1,7 @@
 import { FailureError } from '../../models/failure';
 import type { SqlStatement } from '../../services/SqlDriver';
 import type { ThunkApi } from '../core/types';
-import { addJob, type JobKind, removeJob, updateJob } from '../state/jobsSlice';
+import { addJob, type JobDescription, removeJob, updateJob } from '../state/jobsSlice';
 
 /** Each method throws once the job has been cancelled, which ends the work. */
 export type Job = {
@@ -17,7 +17,7 @@ export type Job = {
  */
 export async function runJob<Result>(
   { dispatch, extra }: ThunkApi,
-  description: { kind: JobKind; projectId: string | null },
+  description: JobDescription,
   work: (job: Job) => Promise<Result>,
 ): Promise<Result> {
   const id = extra.idGenerator.generateId();

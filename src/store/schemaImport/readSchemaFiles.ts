@@ -54,16 +54,16 @@ async function loadSchemaFiles(
   const baseImportId = baseImport?.importId ?? null;
   await engineWorker.runTask('beginSchemaImport', { importId, baseImportId });
   let readCount = 0;
-  let decodedCount = 0;
+  let acceptedCount = 0;
   for await (const chunk of readSources(context, job, sources)) {
-    const names = await engineWorker.runTask('addSchemaImportFiles', { importId, files: chunk });
-    names.forEach(fileName => skippedFiles.push({ code: 'notUtf8', fileName }));
+    const failures = await engineWorker.runTask('addSchemaImportFiles', { importId, files: chunk });
+    skippedFiles.push(...failures);
     readCount += chunk.length;
-    decodedCount += chunk.length - names.length;
+    acceptedCount += chunk.length - failures.length;
     // The inspection is the last step.
     job.reportProgress(readCount, fileCount + 1);
   }
-  if (decodedCount === 0) {
+  if (acceptedCount === 0) {
     throw new FailureError(skippedFiles[0]);
   }
 

@@ -16,10 +16,15 @@ export type JobKind =
   | 'savePackage'
   | 'openPackage';
 
-export type JobState = {
-  id: string;
+export type JobDescription = {
   kind: JobKind;
   projectId: string | null;
+  /** The files that the progress dialog names. */
+  fileNames?: string[];
+};
+
+export type JobState = JobDescription & {
+  id: string;
   /** Null until the total is known. */
   progress: Progress | null;
   /** False once the final batch has been sent. */
@@ -32,7 +37,7 @@ export const jobsSlice = createSlice({
   name: 'jobs',
   initialState,
   reducers: {
-    addJob(jobs, { payload }: PayloadAction<Pick<JobState, 'id' | 'kind' | 'projectId'>>) {
+    addJob(jobs, { payload }: PayloadAction<JobDescription & { id: string }>) {
       jobs.push({ ...payload, progress: null, isCancellable: true });
     },
     updateJob: (jobs, { payload }: PayloadAction<Pick<JobState, 'id'> & Partial<JobState>>) =>

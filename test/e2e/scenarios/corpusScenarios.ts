@@ -6,6 +6,7 @@ import { keepNextToast, simulateFullStorage, suspendEngine } from '../support/fa
 import { pickFiles } from '../support/files';
 import { closeDetail } from '../support/navigation';
 import { createProject, openProject } from '../support/projects';
+import { pickSchemaFiles } from '../support/schemas';
 import {
   createList,
   createOrder,
@@ -167,6 +168,29 @@ export const CORPUS_SCENARIOS: Scenario[] = [
       const valuesText = createList(4, index => formatJson(createOrder(index))).join('\n');
       await pickCapture(page, { name: 'dump.json', content: valuesText.slice(0, -20) });
       await reportState('capture-truncated-values', { text: '3 payloads to add' });
+    },
+  },
+  {
+    name: 'corpus: captures by other routes',
+    async run(page, reportState) {
+      await createProject(page, 'Orders');
+      await page.evaluate(text => navigator.clipboard.writeText(text), HAR_TEXT);
+      await (await openAddMenu(page, 'Paste')).click();
+      await reportState('capture-pasted', { text: '14 payloads to add' });
+      await getButton(page, 'Cancel').click();
+      await pickFiles(await openAddMenu(page, 'Import files'), [
+        { name: 'list1.json', content: '[{"id":1},{"id":2},{"id":3}]' },
+        { name: 'list2.json', content: '[]' },
+        { name: 'twice.json', content: '{"a":1}{"a":1}' },
+      ]);
+      await reportState('capture-whole-arrays', { text: '4 payloads to add' });
+      await page.getByRole('switch', { name: /^Split the array/ }).click();
+      await page.getByText('Has no items').scrollIntoViewIfNeeded();
+      await reportState('capture-empty-array', { text: 'Has no items' });
+      await getButton(page, 'Cancel').click();
+      await keepNextToast(page);
+      await pickSchemaFiles(page, 'Baseline', [{ name: 'traffic.har', content: HAR_TEXT }]);
+      await reportState('schema-import-har', { toast: 'not a schema' });
     },
   },
 ];

@@ -71,6 +71,10 @@ export const PROJECT_SCENARIOS: Scenario[] = [
       await openFile(page, { name: LONG_FILE_NAME, content: '{"amount":1}' });
       await reportState('open-with-json', { text: 'Use as' });
       await getDialogButton(page, 'Cancel').click();
+      const fileNames = ['order.json', LONG_FILE_NAME, 'refund.json', 'invoice.json'];
+      await openFile(page, ...fileNames.map(name => ({ name, content: '{}' })));
+      await reportState('open-with-several-files', { text: 'Import 4 files' });
+      await getDialogButton(page, 'Cancel').click();
       await openFile(page, { name: 'photo.gif', content: 'GIF89a' });
       await reportState('open-with-unusable', { text: 'This file cannot be opened' });
       await getDialogButton(page, 'OK').click();

@@ -38,15 +38,17 @@ export async function captureDownload(
   return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }
 
-/** Drops `file` on the window, which the preview reports as a file opened from another app. */
-export async function openFile(page: Page, file: TestFile): Promise<void> {
+/** Drops `files` on the window, which the preview reports as files opened from another app. */
+export async function openFile(page: Page, ...files: TestFile[]): Promise<void> {
   await page.evaluate(
-    ({ name, base64 }) => {
-      const bytes = Uint8Array.from(atob(base64), character => character.charCodeAt(0));
+    encodedFiles => {
       const dataTransfer = new DataTransfer();
-      dataTransfer.items.add(new File([bytes], name));
+      for (const { name, base64 } of encodedFiles) {
+        const bytes = Uint8Array.from(atob(base64), character => character.charCodeAt(0));
+        dataTransfer.items.add(new File([bytes], name));
+      }
       window.dispatchEvent(new DragEvent('drop', { dataTransfer, cancelable: true }));
     },
-    { name: file.name, base64: Buffer.from(file.content).toString('base64') },
+    files.map(({ name, content }) => ({ name, base64: Buffer.from(content).toString('base64') })),
   );
 }

@@ -3,6 +3,7 @@ import { cancelJob } from '../../../src/store/jobs/cancelJob';
 import { buildImportedSchema } from '../../../src/store/schemaImport/buildImportedSchema';
 import { readSchemaFiles } from '../../../src/store/schemaImport/readSchemaFiles';
 import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
+import { createHar, createHarEntry } from '../../support/harFixtures';
 import { startStoreWithProject } from '../../support/startStore';
 
 const ORDER = { name: 'order.json', content: '{"properties":{"total":{"$ref":"money.json"}}}' };
@@ -161,4 +162,34 @@ test('cancelling ends the import without waiting for the worker, and deletes the
 
   await expect(reading).rejects.toEqual({ code: 'cancelled' });
   expect(services.fileService.countTemporaryFiles()).toBe(0);
+});
+
+test.each([
+  ['traffic.har', createHar([createHarEntry()])],
+  ['entries.json', JSON.stringify([createHarEntry()])],
+])('the HAR in %s is refused with a pointer to the capture import', async (name, content) => {
+  const { readFiles } = await startImporter();
+
+  await expect(readFiles([{ name, content }])).rejects.toEqual({
+    code: 'invalidFile',
+    fileName: name,
+    reason: expect.stringContaining('Import a capture'),
+  });
+});
+
+test('a HAR among schemas is skipped, and cannot be the root', async () => {
+  const { readFiles } = await startImporter();
+  const har = { name: 'traffic.json', content: createHar([createHarEntry()]) };
+
+  expect(await readFiles([createZip([MONEY, har])])).toMatchObject({
+    names: ['money.json'],
+    skippedFiles: [{ code: 'invalidFile', fileName: 'traffic.json' }],
+  });
+});
+
+test('a schema with a HAR entry as its example is imported', async () => {
+  const { readFiles } = await startImporter();
+  const text = JSON.stringify({ type: 'object', examples: [createHarEntry()] });
+
+  expect(await readFiles([{ name: 'entry.json', content: text }])).toMatchObject({ text });
 });

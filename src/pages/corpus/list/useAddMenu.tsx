@@ -3,6 +3,7 @@ import { ActionMenu, type MenuItem } from '../../../Components/dialogs/ActionMen
 import { showToast } from '../../../Components/feedback/Toast';
 import { readClipboardText } from '../../../store/clipboard/clipboard';
 import { useAppDispatch, useAppStore } from '../../../store/hooks';
+import { copyPastedCapture } from '../../../store/imports/copyPastedCapture';
 import { pickImportFiles } from '../../../store/imports/pickImportFiles';
 import { selectHasDraft, setDraftText } from '../../../store/state/draftsSlice';
 import { showDetail } from '../../../store/state/navigationSlice';
@@ -27,18 +28,31 @@ export function useAddMenu(): PageAction {
     dispatch(showDetail({ kind: 'payloadEditor', payloadId: null }));
   }
 
-  async function pastePayload(): Promise<void> {
+  function showPastedPayload(text: string): void {
     const address = { projectId, draftKey: 'newPayload' } as const;
-    const result = await settleAction(dispatch, readClipboardText());
     if (selectHasDraft(store.getState(), address)) {
       showToast('Save or discard this unsaved payload first.', 'danger');
-    } else if (result.ok && result.value !== '') {
-      dispatch(setDraftText({ ...address, text: result.value }));
+    } else if (text !== '') {
+      dispatch(setDraftText({ ...address, text }));
     } else {
       // The system's own Paste works even when the app may not read the clipboard.
       showToast('No text could be read from the clipboard. Paste it into the editor.', 'danger');
     }
     showNewPayload();
+  }
+
+  async function pasteText(): Promise<void> {
+    const clipboard = await settleAction(dispatch, readClipboardText());
+    const text = clipboard.ok ? clipboard.value : '';
+    const capture = await runAction(copyPastedCapture(text));
+    if (!capture.ok) {
+      return;
+    }
+    if (capture.value === null) {
+      showPastedPayload(text);
+    } else {
+      dispatch(showDetail({ kind: 'captureImport', files: [capture.value] }));
+    }
   }
 
   async function pickFiles(): Promise<void> {
@@ -51,9 +65,9 @@ export function useAddMenu(): PageAction {
   const items: MenuItem[] = [
     {
       label: 'Paste',
-      description: 'The text on the clipboard',
+      description: 'A payload or a capture on the clipboard',
       icon: 'content-paste',
-      onPress: pastePayload,
+      onPress: pasteText,
     },
     {
       label: 'New payload',

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../../Components/controls/Button';
 import { Dialog } from '../../../Components/dialogs/Dialog';
 import { showToast } from '../../../Components/feedback/Toast';
+import { FILE_IMPORT_OPTIONS } from '../../../formats/capture/defaultCaptureOptions';
 import { countSkippedItems } from '../../../formats/capture/skippedItems';
 import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
@@ -39,7 +40,7 @@ export function useImportFiles(): FileImport {
       return;
     }
     if (result.value.status === 'needsPreview') {
-      dispatch(showDetail({ kind: 'captureImport', files }));
+      dispatch(showDetail({ kind: 'captureImport', files, options: FILE_IMPORT_OPTIONS }));
     } else if (result.value.skipGroups.length === 0) {
       showToast(describeImport(result.value));
     } else {
