@@ -1,4 +1,6 @@
 import { compileSchema, diffSchemas } from '../../../src/engine';
+import { compareSchemas } from '../../../src/engine/diff/compareSchemas';
+import { createImpactAnalyzer } from '../../../src/engine/impact/createImpactAnalyzer';
 import {
   compareByValue,
   compareUpperBounds,
@@ -55,6 +57,12 @@ describe('a keyword that is added to a dialect', () => {
     [{ pattern: 'a', maxWords: 3 }, { pattern: 'a', maxWords: 2 }, 'maxWords tighten'],
   ])('is in the diff from %j to %j', (baseline, candidate, direction) => {
     expect(listDirections(baseline, candidate)).toEqual([direction]);
+  });
+
+  test('is responsible for the instances that its change breaks', () => {
+    const comparison = compareSchemas(createPair({ maxWords: 3 }, { maxWords: 2 }));
+
+    expect(['a b', 'a b c'].map(createImpactAnalyzer(comparison))).toEqual([[], [0]]);
   });
 
   test('is not merged with a sibling behind $ref', () => {

@@ -2,7 +2,8 @@ import { compareWrappedSchema } from '../../schema/comparison/compareCombinators
 import { createEffect, type Effect } from '../../schema/comparison/effects';
 import { mapSides, mergeNames, type Sides } from '../../schema/comparison/sides';
 import type { KeywordComparison, PairBuilder, SchemaView } from '../../schema/comparison/types';
-import { getSlot, type ComparableKeyword } from '../../schema/comparison/views';
+import type { KeywordSyntax } from '../../schema/document/keywordSyntax';
+import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { ROOT_KEYWORD } from '../../schema/rootKeyword';
 
 /** Adds a change of the schema as a whole. */
@@ -13,6 +14,9 @@ export function addSchemaChange(builder: PairBuilder, effect: Effect): void {
   builder.addChange(slots, effect);
 }
 
+/** The part of a `Keyword` that the diff uses. Every keyword of a view has it. */
+type ComparableKeyword = KeywordSyntax & { rank: number; compare: KeywordComparison };
+
 type ComparedKeyword = { keyword: string; definition: ComparableKeyword; order: number };
 
 /**
@@ -22,10 +26,7 @@ type ComparedKeyword = { keyword: string; definition: ComparableKeyword; order: 
 function listComparedKeywords(views: Sides<SchemaView>): ComparedKeyword[] {
   const keywords = mergeNames(mapSides(views, view => Object.keys(view.owners)));
   const comparedKeywords = keywords.map((keyword, index) => {
-    const { owner } = getSlot(
-      views[keyword in views.candidate.owners ? 'candidate' : 'baseline'],
-      keyword,
-    );
+    const owner = (views.candidate.owners[keyword] ?? views.baseline.owners[keyword]) as SchemaNode;
     const definition = owner.resource.dialect[keyword] as ComparableKeyword;
     const { valueForm, siblings, rank } = definition;
     const isPlain = !valueForm.forEachSubschema && !valueForm.isReference && !siblings?.length;
@@ -49,13 +50,13 @@ export function compareKeywords(builder: PairBuilder): void {
   if (compareWrappedSchema(builder)) {
     return;
   }
-  const comparisonsByKeyword = new Map<string, KeywordComparison | undefined>();
+  const comparisonsByKeyword = new Map<string, KeywordComparison>();
   for (const { keyword, definition } of listComparedKeywords(views)) {
     const { siblings, compare } = definition;
     const isCompared =
       Array.isArray(siblings) && siblings.some(name => comparisonsByKeyword.get(name) === compare);
     if (!isCompared) {
-      compare?.(builder, keyword);
+      compare(builder, keyword);
       comparisonsByKeyword.set(keyword, compare);
     }
   }

@@ -5,7 +5,7 @@ import { getKeywordValue } from '../document/getKeywordValue';
 import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
 
 /** `keyword` of `source` applies `target` to the same instance. */
-export type InPlaceEdge = { source: SchemaNode; keyword: string; target: SchemaNode };
+type InPlaceEdge = { source: SchemaNode; keyword: string; target: SchemaNode };
 
 type SearchFrame = { node: SchemaNode; edges: InPlaceEdge[]; lastReference: InPlaceEdge | null };
 

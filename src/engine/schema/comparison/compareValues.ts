@@ -9,7 +9,7 @@ import type { Sides } from './sides';
 import type { KeywordComparison, KeywordSlot } from './types';
 
 /** Compares two values of a keyword, neither of which equals the keyword's absence. */
-export type ValueComparison<Value> = (before: Value, after: Value) => Effect;
+type ValueComparison<Value> = (before: Value, after: Value) => Effect;
 
 export function compareLowerBounds(before: JsonNumber, after: JsonNumber): Effect {
   const order = compareNumbers(after, before);

@@ -1,12 +1,12 @@
 import { getKeywordSyntax } from '../document/SchemaNode';
 import { createEffect, NO_EFFECT, type Effect } from './effects';
 import { SIDES, type Sides } from './sides';
-import type { EvaluationTracking, KeywordSlot, SchemaView, Selector } from './types';
-import { getSlot, getViewValue } from './views';
+import type { EvaluationTracking, KeywordSlot, PairBuilder, SchemaView, Selector } from './types';
+import { getPresence, getSlot, getViewValue } from './views';
 
 type UnevaluatedKeyword = 'unevaluatedProperties' | 'unevaluatedItems';
 
-export const ALL_MEMBERS: Selector = { kind: 'members', pattern: null, matchesName: () => true };
+const ALL_MEMBERS: Selector = { kind: 'members', pattern: null, matchesName: () => true };
 export const ALL_ITEMS: Selector = { kind: 'items', startIndex: 0, endIndex: Infinity };
 
 function hasOtherEvaluators({ owners }: SchemaView): boolean {
@@ -18,10 +18,7 @@ function hasOtherEvaluators({ owners }: SchemaView): boolean {
 }
 
 /** False when `keyword` is absent, or acts like `additionalProperties` or `items` on both sides. */
-export function dependsOnSubschemas(
-  views: Sides<SchemaView>,
-  keyword: UnevaluatedKeyword,
-): boolean {
+function dependsOnSubschemas(views: Sides<SchemaView>, keyword: UnevaluatedKeyword): boolean {
   const isPresent = keyword in views.baseline.owners || keyword in views.candidate.owners;
   return isPresent && SIDES.some(side => hasOtherEvaluators(views[side]));
 }
@@ -58,4 +55,19 @@ export function getEvaluationEffect(isTracked: boolean, evaluates: Sides<boolean
   return isTracked && evaluates.baseline !== evaluates.candidate
     ? createEffect(evaluates.baseline, evaluates.candidate)
     : NO_EFFECT;
+}
+
+/** Adds the edge of `keyword`, unless `getRestSlot` has taken it for its equivalent. */
+export function compareUnevaluated(builder: PairBuilder, keyword: UnevaluatedKeyword): void {
+  if (dependsOnSubschemas(builder.views, keyword)) {
+    const { items, members } = builder.enclosingTracking;
+    const isForItems = keyword === 'unevaluatedItems';
+    const slots = builder.getSlots(keyword);
+    builder.addEdge({
+      slots,
+      selector: isForItems ? ALL_ITEMS : ALL_MEMBERS,
+      combiningKeyword: keyword,
+      evaluationEffect: getEvaluationEffect(isForItems ? items : members, getPresence(slots)),
+    });
+  }
 }

@@ -1,19 +1,15 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import { getKeywordValue } from '../document/getKeywordValue';
-import type { KeywordSyntax } from '../document/keywordSyntax';
 import { getKeywordSyntax, getNodePointer, type SchemaNode } from '../document/SchemaNode';
 import type { ComparedSchema } from './createComparedSchema';
 import { getOtherSide, mapSides, SIDES, type Sides } from './sides';
-import type { KeywordComparison, KeywordSlot, SchemaView } from './types';
-
-/** The part of a `Keyword` that the diff uses. */
-export type ComparableKeyword = KeywordSyntax & { rank: number; compare?: KeywordComparison };
+import type { KeywordSlot, SchemaView } from './types';
 
 export function createView(schema: ComparedSchema, node: SchemaNode): SchemaView {
   const owners: SchemaView['owners'] = Object.create(null);
   for (const keyword in node.schema as JsonObject) {
-    const definition: ComparableKeyword | undefined = node.resource.dialect[keyword];
-    if (definition?.compare && getKeywordValue(node, keyword) !== undefined) {
+    const definition = node.resource.dialect[keyword];
+    if (definition && 'compare' in definition && getKeywordValue(node, keyword) !== undefined) {
       owners[keyword] = node;
     }
   }

@@ -1,7 +1,7 @@
 import { resolve } from 'fast-uri';
 
 /** `fragment` is still percent-encoded, and is empty when the reference has none. */
-export type ResolvedUri = { uri: string; fragment: string };
+type ResolvedUri = { uri: string; fragment: string };
 
 /** Without a known scheme, fast-uri skips the host normalization that needs the `URL` global. */
 const SCHEME_NEUTRAL_OPTIONS = { scheme: 'null' };

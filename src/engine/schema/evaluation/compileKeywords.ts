@@ -4,10 +4,10 @@ import type { KeywordSyntax } from '../document/keywordSyntax';
 import { isAppliedKeyword } from '../document/SchemaNode';
 import type { Assertion, KeywordAssertion, KeywordContext } from './types';
 
-/** The part of a `Keyword` that the validator uses. */
+/** The part of a `Keyword` that the validator uses. Every applied keyword has it. */
 type CompilableKeyword = KeywordSyntax & {
   rank: number;
-  compile?(value: JsonValue, context: KeywordContext, keyword: string): Assertion | null;
+  compile(value: JsonValue, context: KeywordContext, keyword: string): Assertion | null;
 };
 
 /** Returns the assertions of the node's keywords, in its dialect's order of evaluation. */
@@ -25,8 +25,8 @@ export function compileKeywords(
     const keyword = keywords[index];
     const definition = dialect[keyword];
     const value = getKeywordValue(node, keyword);
-    const assertion = value === undefined ? null : definition.compile?.(value, context, keyword);
-    if (assertion) {
+    const assertion = value === undefined ? null : definition.compile(value, context, keyword);
+    if (assertion !== null) {
       assertion.instanceType = definition.instanceType;
       assertions.push({ node, keyword, assertion });
     }

@@ -12,7 +12,7 @@ import { formatAllowedValues, formatSchemaValue } from '../formatSchemaValue';
 import type { Keyword } from './Keyword';
 import { ARRAY } from './valueForms';
 
-/** Requires the instance to equal `value` (Validation 2020-12, 6.1.3). */
+/** Requires the instance to equal the value (Validation 2020-12, 6.1.3). */
 export const CONST: Keyword = {
   role: 'assertion',
   valueForm: ANY,
@@ -25,7 +25,7 @@ export const CONST: Keyword = {
   compare: compareByValue(compareForEquality),
 };
 
-/** Requires the instance to equal one of `values` (Validation 2020-12, 6.1.2). */
+/** Requires the instance to equal one of the values (Validation 2020-12, 6.1.2). */
 export const ENUM: Keyword<JsonValue[]> = {
   role: 'assertion',
   valueForm: ARRAY,

@@ -2,14 +2,7 @@ import type { JsonObject, JsonValue } from '../../json/types';
 import { getJsonType } from '../../json/values/getJsonType';
 import { compareItems } from '../comparison/compareItems';
 import { compareMembers } from '../comparison/compareMembers';
-import {
-  ALL_ITEMS,
-  ALL_MEMBERS,
-  dependsOnSubschemas,
-  getEvaluationEffect,
-} from '../comparison/evaluationTracking';
-import type { EvaluationTracking, PairBuilder, Selector } from '../comparison/types';
-import { getPresence } from '../comparison/views';
+import { compareUnevaluated } from '../comparison/evaluationTracking';
 import type { Assertion, ChildKey, KeywordContext, Subschema } from '../evaluation/types';
 import { ITEM_KEYWORDS } from './items';
 import type { Keyword } from './Keyword';
@@ -94,21 +87,6 @@ function compileUnevaluated(
   };
 }
 
-function addUnevaluatedEdge(
-  builder: PairBuilder,
-  keyword: string,
-  selector: Selector,
-  children: keyof EvaluationTracking,
-): void {
-  const slots = builder.getSlots(keyword);
-  const isTracked = builder.enclosingTracking[children];
-  const evaluationEffect = getEvaluationEffect(isTracked, getPresence(slots));
-  builder.addEdge({ slots, selector, combiningKeyword: keyword, evaluationEffect });
-}
-
-// Unless its meaning depends on subschemas, each keyword is compared as one for the remaining
-// members or items. A sibling for those has already run that comparison.
-
 export const UNEVALUATED_PROPERTIES: Keyword = {
   role: 'assertion',
   valueForm: SCHEMA,
@@ -117,11 +95,11 @@ export const UNEVALUATED_PROPERTIES: Keyword = {
   instanceType: 'object',
   compile: compileUnevaluated,
   compare: builder => {
-    if (dependsOnSubschemas(builder.views, 'unevaluatedProperties')) {
-      addUnevaluatedEdge(builder, 'unevaluatedProperties', ALL_MEMBERS, 'members');
-    } else if (!MEMBER_KEYWORDS.some(builder.hasKeyword)) {
+    // It can stand for `additionalProperties`, so the members are compared even without a sibling.
+    if (!MEMBER_KEYWORDS.some(builder.hasKeyword)) {
       compareMembers(builder);
     }
+    compareUnevaluated(builder, 'unevaluatedProperties');
   },
 };
 
@@ -129,10 +107,9 @@ export const UNEVALUATED_ITEMS: Keyword = {
   ...UNEVALUATED_PROPERTIES,
   instanceType: 'array',
   compare: builder => {
-    if (dependsOnSubschemas(builder.views, 'unevaluatedItems')) {
-      addUnevaluatedEdge(builder, 'unevaluatedItems', ALL_ITEMS, 'items');
-    } else if (!ITEM_KEYWORDS.some(builder.hasKeyword)) {
+    if (!ITEM_KEYWORDS.some(builder.hasKeyword)) {
       compareItems(builder);
     }
+    compareUnevaluated(builder, 'unevaluatedItems');
   },
 };
