@@ -1,9 +1,10 @@
 import type { SchemaSide } from '../../src/engine/schema/types';
 import { FailureError } from '../../src/models/failure';
 import type { LocalFile } from '../../src/services/FileService';
+import { fetchQuery } from '../../src/store/core/queries';
 import type { AppStore } from '../../src/store/createAppStore';
-import { buildImportedSchema } from '../../src/store/schemaImport/buildImportedSchema';
 import { getPreselectedName } from '../../src/store/schemaImport/getPreselectedName';
+import { importedSchemaQuery } from '../../src/store/schemaImport/importedSchemaQuery';
 import { readSchemaFiles } from '../../src/store/schemaImport/readSchemaFiles';
 import { replaceSchema } from '../../src/store/schemas/editSchemas';
 
@@ -23,7 +24,7 @@ async function readSchemaText(store: AppStore, { projectId, file }: SchemaFile):
     throw createRefusal('It has several components, and the app asks which one to import.');
   }
   const { importId } = outcome;
-  const schema = await store.dispatch(buildImportedSchema({ importId, name })).unwrap();
+  const schema = await fetchQuery(store.dispatch, importedSchemaQuery, { importId, name });
   if (!schema.ok) {
     throw createRefusal(schema.problems.join(' '));
   }

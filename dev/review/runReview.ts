@@ -9,7 +9,7 @@ import { openPackage } from '../../src/store/packages/openPackage';
 import { createProject } from '../../src/store/projects/createProject';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { exportReport } from '../../src/store/reports/exportReport';
-import { startApp } from '../../src/store/startup/startApp';
+import { startupQuery } from '../../src/store/startup/startupQuery';
 import { addPayloads } from './addPayloads';
 import { createNodeFileService, type NodeFileService } from './createNodeFileService';
 import { createNodeServices } from './createNodeServices';
@@ -46,7 +46,7 @@ async function reviewInDirectory(options: ReviewOptions, directory: string): Pro
     review.reportText = await readFile(path, 'utf8');
   });
   const store = createAppStore(await createNodeServices(fileService));
-  await store.dispatch(startApp()).unwrap();
+  await store.dispatch(startupQuery.initiate()).unwrap();
 
   const { projectId } = await loadProject(store, fileService, options);
   for (const path of options.payloadPaths) {

@@ -1,10 +1,13 @@
 import { FailureError, getErrorMessage } from '../models/failure';
 import type { SqlDriver, SqlStatement, SqlValue } from '../services/SqlDriver';
+import { findWrittenTable, type Table, TABLES } from './tables';
 
-/** The driver with typed rows. Both methods reject with a FailureError. */
+/** The driver with typed rows. Its promises reject with a FailureError. */
 export type Database = {
   runQuery<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
   runBatch(statements: SqlStatement[]): Promise<void>;
+  /** The tables of the batches that were sent since the previous call. */
+  takeWrittenTables(): Table[];
 };
 
 function throwDatabaseFailure(error: unknown): never {
@@ -17,14 +20,21 @@ function throwDatabaseFailure(error: unknown): never {
 }
 
 export function createDatabase(sqlDriver: SqlDriver): Database {
+  const writtenTables = new Set<Table | undefined>();
   return {
     async runQuery<Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> {
       return (await sqlDriver.runQuery({ sql, params }).catch(throwDatabaseFailure)) as Row[];
     },
     async runBatch(statements: SqlStatement[]): Promise<void> {
       if (statements.length > 0) {
+        statements.forEach(statement => writtenTables.add(findWrittenTable(statement)));
         await sqlDriver.runBatch(statements).catch(throwDatabaseFailure);
       }
+    },
+    takeWrittenTables() {
+      const tables = TABLES.filter(table => writtenTables.has(table));
+      writtenTables.clear();
+      return tables;
     },
   };
 }

@@ -1,9 +1,9 @@
-import type { Draft, DraftKey } from '../models/editorDraft';
+import type { EditorDraft, DraftKey } from '../models/editorDraft';
 import type { SqlStatement } from '../services/SqlDriver';
 import type { Database } from './createDatabase';
 
-export async function listDrafts(database: Database, projectId: string): Promise<Draft[]> {
-  const rows = await database.runQuery<Draft>(
+export async function listDrafts(database: Database, projectId: string): Promise<EditorDraft[]> {
+  const rows = await database.runQuery<EditorDraft>(
     'SELECT projectId, draftKey, text FROM Draft WHERE projectId = ?',
     [projectId],
   );
@@ -11,7 +11,7 @@ export async function listDrafts(database: Database, projectId: string): Promise
 }
 
 /** Stores nothing when the project has been deleted in the meantime. */
-export function buildSetDraft({ projectId, draftKey, text }: Draft): SqlStatement {
+export function buildSetDraft({ projectId, draftKey, text }: EditorDraft): SqlStatement {
   // Quoting 5 MB would stall the main thread, so SQLite quotes any text that the driver can bind.
   const isBindable = text.isWellFormed() && !text.includes('\0');
   return {

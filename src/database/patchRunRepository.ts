@@ -37,16 +37,24 @@ END`;
 
 const ZERO_COUNTS = { applied: 0, reverted: 0, conflict: 0, unchanged: 0, failed: 0 };
 
-/** The newest run comes first. */
-export async function listPatchRuns(database: Database, projectId: string): Promise<PatchRun[]> {
+/**
+ * The newest run comes first. It classifies every target of every run, which takes a second in a
+ * long history. With `runId`, it lists only that run.
+ */
+export async function listPatchRuns(
+  database: Database,
+  projectId: string,
+  runId: string | null = null,
+): Promise<PatchRun[]> {
   const rows = await database.runQuery<PatchRunRow>(
     `SELECT id, patchSha, expandsWildcards, appliedAt,
         (SELECT json_group_object(state, targetCount) FROM (
           SELECT ${TARGET_STATE} AS state, count(*) AS targetCount FROM PatchTarget
           WHERE projectId = ?1 AND runId = PatchRun.id GROUP BY state
         )) AS targetCounts
-      FROM PatchRun WHERE projectId = ?1 AND isVisible ORDER BY appliedAt DESC, rowid DESC`,
-    [projectId],
+      FROM PatchRun WHERE projectId = ?1 AND isVisible AND id = coalesce(?2, id)
+      ORDER BY appliedAt DESC, rowid DESC`,
+    [projectId, runId],
   );
   return rows.map(({ expandsWildcards, targetCounts, ...run }) => ({
     ...run,

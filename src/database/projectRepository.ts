@@ -1,8 +1,9 @@
 import { getOutcome } from '../models/outcome';
-import { type Project } from '../models/project';
+import type { Project } from '../models/project';
 import { encodeSchemaOptions, type ProjectSchemaOptions } from '../models/schemaOptions';
 import type { SqlStatement } from '../services/SqlDriver';
 import { type Database, getRequiredRow } from './createDatabase';
+import type { Table } from './tables';
 
 type ProjectRow = Omit<Project, 'replayStale' | 'schemaOptions' | 'verdictCounts' | 'outcome'> & {
   replayStale: number;
@@ -12,6 +13,9 @@ type ProjectRow = Omit<Project, 'replayStale' | 'schemaOptions' | 'verdictCounts
 };
 
 export type NewProject = Pick<Project, 'id' | 'name' | 'createdAt' | 'updatedAt' | 'schemaOptions'>;
+
+/** The tables that a `Project` is read from. */
+export const PROJECT_SUMMARY_TABLES: Table[] = ['Project', 'Payload', 'ReplayRun'];
 
 const SELECT_PROJECTS = `
   SELECT Project.id, name, createdAt, updatedAt, replayStale, Project.schemaOptions,

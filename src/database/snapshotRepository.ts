@@ -1,7 +1,6 @@
 import type { Payload } from '../models/payload';
 import { encodeSchemaOptions } from '../models/schemaOptions';
-import type { Snapshot } from '../models/snapshot';
-import type { ListedSnapshot } from '../models/workspace';
+import type { ListedSnapshot, Snapshot } from '../models/snapshot';
 import type { SqlStatement } from '../services/SqlDriver';
 import type { Database } from './createDatabase';
 import { PAYLOAD_COLUMNS, PAYLOAD_VALUES_FROM_JSON, readPayloadList } from './payloadRepository';
@@ -28,7 +27,7 @@ const EQUALS_CURRENT_STATE = `CASE WHEN
     WHERE SnapshotPayload.projectId = ?1 AND snapshotId = Snapshot.id AND Payload.rowid IS NULL
   ) THEN 1 ELSE 0 END`;
 
-/** The newest snapshot comes first. */
+/** The newest snapshot comes first. Each may be compared with the whole corpus. */
 export async function listSnapshots(
   database: Database,
   projectId: string,
@@ -43,6 +42,14 @@ export async function listSnapshots(
     schemaOptions: JSON.parse(row.schemaOptions),
     equalsCurrentState: row.equalsCurrentState === 1,
   }));
+}
+
+export async function countSnapshots(database: Database, projectId: string): Promise<number> {
+  const [{ snapshotCount }] = await database.runQuery<{ snapshotCount: number }>(
+    'SELECT count(*) AS snapshotCount FROM Snapshot WHERE projectId = ?',
+    [projectId],
+  );
+  return snapshotCount;
 }
 
 export function listSnapshotPayloads(

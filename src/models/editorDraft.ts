@@ -11,4 +11,4 @@ export function getPayloadDraftKey(payloadId: string | null): DraftKey {
 export type DraftAddress = { projectId: string; draftKey: DraftKey };
 
 /** Editor text that has not been saved. */
-export type Draft = DraftAddress & { text: string };
+export type EditorDraft = DraftAddress & { text: string };

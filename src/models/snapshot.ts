@@ -12,6 +12,8 @@ export type Snapshot = {
   payloadCount: number;
 };
 
+export type ListedSnapshot = Snapshot & { equalsCurrentState: boolean };
+
 /** The text that `corpusSha` covers: sorted, with duplicates, without a trailing newline. */
 export function joinPayloadHashes(payloads: { sha256: string }[]): string {
   return payloads

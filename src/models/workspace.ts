@@ -1,10 +1,8 @@
 import type { SchemaSide } from '../engine/schema/types';
-import type { PatchRun } from './patchRun';
 import type { Payload } from './payload';
 import type { Project } from './project';
 import type { CauseSummary, ReplayResult, ReplayRun } from './replay';
 import type { Schema } from './schema';
-import type { Snapshot } from './snapshot';
 
 export type LatestReplay = {
   run: ReplayRun;
@@ -16,14 +14,11 @@ export type LatestReplay = {
   causeCount: number;
 };
 
-export type ListedSnapshot = Snapshot & { equalsCurrentState: boolean };
-
-/** The metadata of the open project. Text is read on demand. */
+/** The metadata of the open project. Text and history are read by the page that shows them. */
 export type Workspace = {
   project: Project;
   payloads: Payload[];
   schemas: Record<SchemaSide, Schema>;
   replay: LatestReplay | null;
-  snapshots: ListedSnapshot[];
-  patchRuns: PatchRun[];
+  snapshotCount: number;
 };

@@ -5,6 +5,7 @@ import type { AppDispatch, RootState } from './core/types';
 import { createDraftMiddleware } from './drafts/createDraftMiddleware';
 import { createCaptureCleanupMiddleware } from './imports/createCaptureCleanupMiddleware';
 import { createSchemaLinkMiddleware } from './navigation/createSchemaLinkMiddleware';
+import { queryApi } from './state/queryApi';
 import { rootReducer } from './state/rootReducer';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -20,9 +21,12 @@ export function createAppStore(services: Services): AppStore {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(
+        queryApi.middleware,
         createDraftMiddleware(),
         createCaptureCleanupMiddleware(),
         createSchemaLinkMiddleware(),
       ),
+    // The default would show each query's result one frame later.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }

@@ -3,7 +3,7 @@ import { getPatchRunStatus } from '../../src/models/patchRun';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import { startDryRun } from '../support/patchSteps';
 import { PHONE, pressControl, renderWorkspace, TABLET_LANDSCAPE } from '../support/renderApp';
-import { getWorkspace, readPayloadTexts } from '../support/startStore';
+import { readPatchRuns, readPayloadTexts } from '../support/startStore';
 
 const PATCH_TEXT =
   '[{"op":"test","path":"/amount","value":99},{"op":"replace","path":"/amount","value":10}]';
@@ -16,7 +16,7 @@ describe.each([PHONE, TABLET_LANDSCAPE])('at width $width', size => {
     await pressControl('Apply and record the failure');
 
     expect(await screen.findByText('Failed at index 0')).toBeOnTheScreen();
-    expect(getWorkspace(store).patchRuns.map(getPatchRunStatus)).toEqual(['failed']);
+    expect((await readPatchRuns(store)).map(getPatchRunStatus)).toEqual(['failed']);
     expect(await readPayloadTexts(store)).toEqual(AMOUNT_PROJECT.payloads);
   });
 });

@@ -11,11 +11,11 @@ import {
   pressControl,
   renderApp,
   renderWorkspace,
-  waitUntilSettled,
   TABLET_LANDSCAPE,
   typeText,
+  waitUntilSettled,
 } from '../support/renderApp';
-import { getPayloadId, getWorkspace, readPayloadTexts, restartStore } from '../support/startStore';
+import { getPayloadId, readPatchRuns, readPayloadTexts, restartStore } from '../support/startStore';
 
 const SET_AMOUNT = '[{"op":"replace","path":"/amount","value":10}]';
 
@@ -323,7 +323,7 @@ describe('a stored run', () => {
     await pressControl('Delete run');
     await pressControl('Delete');
 
-    expect(getWorkspace(store).patchRuns).toEqual([]);
+    expect(await readPatchRuns(store)).toEqual([]);
   });
 });
 

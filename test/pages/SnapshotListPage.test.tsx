@@ -9,10 +9,10 @@ import {
   findToast,
   pressControl,
   renderWorkspace,
-  waitUntilSettled,
   typeText,
+  waitUntilSettled,
 } from '../support/renderApp';
-import { getWorkspace } from '../support/startStore';
+import { getWorkspace, readSnapshots } from '../support/startStore';
 
 async function renderWithSnapshot() {
   const app = await renderWorkspace({ ...AMOUNT_PROJECT, section: 'snapshots' });
@@ -31,8 +31,8 @@ async function renderWithEditedCandidate() {
   return app;
 }
 
-function getLabels(store) {
-  return getWorkspace(store).snapshots.map(snapshot => snapshot.label);
+async function readLabels(store) {
+  return (await readSnapshots(store)).map(snapshot => snapshot.label);
 }
 
 test('a new snapshot is listed as equal to the current state', async () => {
@@ -72,7 +72,7 @@ test('Restore announces the "Before restore" snapshot, and keeps it', async () =
   expect(screen.getByText(/is kept as a “Before restore” snapshot/)).toBeOnTheScreen();
   await pressControl('Restore');
 
-  expect(getLabels(store)).toEqual(['Before restore', 'v1']);
+  expect(await readLabels(store)).toEqual(['Before restore', 'v1']);
 });
 
 test('Restore names the unsaved edits that it would discard, and Cancel keeps them', async () => {
@@ -125,7 +125,7 @@ test('Delete asks first', async () => {
 
   await pressControl('Actions for v1');
   await pressControl('Delete');
-  expect(getLabels(store)).toEqual(['v1']);
+  expect(await readLabels(store)).toEqual(['v1']);
   await pressControl('Delete');
 
   expect(await screen.findByText('No snapshots yet')).toBeOnTheScreen();

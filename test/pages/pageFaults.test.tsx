@@ -8,10 +8,10 @@ import {
   pressControl,
   renderApp,
   renderWorkspace,
-  waitUntilSettled,
   typeText,
+  waitUntilSettled,
 } from '../support/renderApp';
-import { getWorkspace } from '../support/startStore';
+import { getWorkspace, readPatchRuns } from '../support/startStore';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -122,7 +122,7 @@ describe('two taps in one frame', () => {
 
     await pressTwice('Apply to 1 payload');
 
-    expect(getWorkspace(store).patchRuns).toHaveLength(1);
+    expect(await readPatchRuns(store)).toHaveLength(1);
   });
 
   test('on Back close one page', async () => {

@@ -2,12 +2,12 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import initSqlJs from 'sql.js';
 import { describeStaleness } from '../../src/pages/shared/replay/describeStaleness';
-import { previewReport } from '../../src/store/reports/previewReport';
+import { reportPreviewQuery } from '../../src/store/reports/reportPreviewQuery';
 import { openProject } from '../../src/store/workspace/openProject';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { getProjects, getWorkspace, startStore } from '../support/startStore';
+import { getProjects, getWorkspace, readQuery, startStore } from '../support/startStore';
+import initSqlJs from 'sql.js';
 
 /** `sql` brings the copy in memory into another state that its version could store. */
 async function openFixture(fileName: string, sql = '') {
@@ -80,9 +80,11 @@ describe('a run from version 1', () => {
   test('can be reported', async () => {
     const { store, projectId } = await openFixture('version1.sqlite');
 
-    const { text } = await store
-      .dispatch(previewReport({ projectId, format: 'json', filter: { kind: 'all' } }))
-      .unwrap();
+    const { text } = await readQuery(store, reportPreviewQuery, {
+      projectId,
+      format: 'json',
+      filter: { kind: 'all' },
+    });
 
     expect(JSON.parse(text)).toMatchObject({ outcome: 'breaking', stale: true, causeCount: 1 });
   });

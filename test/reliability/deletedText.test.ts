@@ -1,5 +1,6 @@
 import { getSchemaPairKey } from '../../src/models/schema';
-import { loadDiff } from '../../src/store/diff/loadDiff';
+import { fetchQuery } from '../../src/store/core/queries';
+import { diffQuery } from '../../src/store/diff/diffQuery';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { subscribeToOpenedFiles } from '../../src/store/openedFiles/subscribeToOpenedFiles';
 import { applyPatch } from '../../src/store/patches/applyPatch';
@@ -13,6 +14,8 @@ import { selectNextOpenedFile } from '../../src/store/state/openedFilesSlice';
 import { replayerCache } from '../../src/worker/replayerCache';
 import {
   getWorkspace,
+  readPayloadTexts,
+  readWorkspaceWithHistory,
   seedProject,
   startStoreWithProject,
   waitUntilIdle,
@@ -40,7 +43,9 @@ async function startWithSecretProject() {
   await store.dispatch(runDryRun(request)).unwrap();
   await store.dispatch(applyPatch(request)).unwrap();
   const { run } = getWorkspace(store).replay;
-  await store.dispatch(loadDiff(run));
+  await fetchQuery(store.dispatch, diffQuery, run);
+  await readWorkspaceWithHistory(store);
+  await readPayloadTexts(store);
   store.dispatch(setDraftText({ projectId, draftKey: 'patch', text: 'SECRET draft' }));
   await store.dispatch(storeDrafts());
   return { store, services, projectId, replayerKey: getSchemaPairKey(run) };

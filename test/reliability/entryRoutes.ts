@@ -1,12 +1,12 @@
 import { zipSync } from 'fflate';
 import { applyPatch } from '../../src/store/patches/applyPatch';
-import { readPatchTargets } from '../../src/store/patches/readPatchTargets';
+import { patchRunQuery } from '../../src/store/patches/patchQueries';
 import { addPayload } from '../../src/store/payloads/addPayload';
 import { savePayload } from '../../src/store/payloads/savePayload';
 import { openProject } from '../../src/store/workspace/openProject';
 import type { startImportHarness } from '../store/imports/importHarness';
 import { MINIMAL_FILES, openPackageBytes } from '../store/packages/packageHarness';
-import { getWorkspace } from '../support/startStore';
+import { getWorkspace, readQuery } from '../support/startStore';
 
 export type ImportApp = Awaited<ReturnType<typeof startImportHarness>>;
 
@@ -28,7 +28,7 @@ export async function patchCorpus({ store, projectId }: ImportApp, patchText: st
   const { patchRunId } = await store
     .dispatch(applyPatch({ projectId, patchText, payloadIds, expandsWildcards: false }))
     .unwrap();
-  const entries = await store.dispatch(readPatchTargets({ projectId, runId: patchRunId })).unwrap();
+  const { entries } = await readQuery(store, patchRunQuery, { projectId, runId: patchRunId });
   return entries.map(({ target }) => target);
 }
 

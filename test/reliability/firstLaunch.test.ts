@@ -1,5 +1,5 @@
 import { createAppStore } from '../../src/store/createAppStore';
-import { startApp } from '../../src/store/startup/startApp';
+import { startupQuery } from '../../src/store/startup/startupQuery';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { getWorkspace, restartStore, seedProject, waitUntilIdle } from '../support/startStore';
 import { observeServices } from './observeServices';
@@ -12,7 +12,7 @@ test('the second launch works, whichever call of the first launch failed', async
       callCount++ === faultIndex ? Promise.reject(new Error('I/O error')) : call.run(),
     );
     const firstStore = createAppStore(services);
-    await firstStore.dispatch(startApp());
+    await firstStore.dispatch(startupQuery.initiate());
     await waitUntilIdle(firstStore);
 
     const { store } = await restartStore(services);

@@ -4,8 +4,8 @@ import { listSnapshotPayloads } from '../../src/database/snapshotRepository';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { getPropertyParameters } from '../support/getPropertyParameters';
 import {
-  getWorkspace,
   readText,
+  readWorkspaceWithHistory,
   startStoreWithProject,
   waitUntilIdle,
 } from '../support/startStore';
@@ -40,7 +40,8 @@ const commandArbitrary = fc.record({
 /** Reads the open project in the form of the model, with fingerprints for a patch run's texts. */
 async function readProject({ store, projectId }: ModelApp) {
   const database = store.dispatch((_dispatch, _getState, extra) => extra.database);
-  const { project, payloads, schemas, snapshots, patchRuns, replay } = getWorkspace(store);
+  const { project, payloads, schemas, snapshots, patchRuns, replay } =
+    await readWorkspaceWithHistory(store);
 
   const readInputs = async (inputPayloads: typeof payloads, candidateSha: string) => ({
     minimum: JSON.parse(await readText(store, candidateSha)).properties.amount.minimum,

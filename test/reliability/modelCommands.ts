@@ -15,7 +15,13 @@ import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
 import { openProject } from '../../src/store/workspace/openProject';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { openPackageBytes, savePackageBytes } from '../store/packages/packageHarness';
-import { getWorkspace, startStore, type startStoreWithProject } from '../support/startStore';
+import {
+  getWorkspace,
+  readPatchRuns,
+  readSnapshots,
+  startStore,
+  type startStoreWithProject,
+} from '../support/startStore';
 import {
   addModelSnapshot,
   createSchemaText,
@@ -105,7 +111,7 @@ export const MODEL_COMMANDS: Record<string, Command> = {
   inverse: {
     requiredList: 'patchRuns',
     async run({ store, projectId, model }, { index }) {
-      const runId = getWorkspace(store).patchRuns[index].id;
+      const runId = (await readPatchRuns(store))[index].id;
       await store.dispatch(applyInverse({ projectId, runId })).unwrap();
       invertModelRun(model, index);
     },
@@ -113,7 +119,7 @@ export const MODEL_COMMANDS: Record<string, Command> = {
   deleteRun: {
     requiredList: 'patchRuns',
     async run({ store, projectId, model }, { index }) {
-      const runId = getWorkspace(store).patchRuns[index].id;
+      const runId = (await readPatchRuns(store))[index].id;
       await store.dispatch(deletePatchRun({ projectId, runId })).unwrap();
       model.patchRuns.splice(index, 1);
     },
@@ -127,7 +133,7 @@ export const MODEL_COMMANDS: Record<string, Command> = {
   restore: {
     requiredList: 'snapshots',
     async run({ store, projectId, model }, { index }) {
-      const snapshotId = getWorkspace(store).snapshots[index].id;
+      const snapshotId = (await readSnapshots(store))[index].id;
       await store.dispatch(restoreSnapshot({ projectId, snapshotId })).unwrap();
       restoreModelSnapshot(model, index);
     },
@@ -135,7 +141,7 @@ export const MODEL_COMMANDS: Record<string, Command> = {
   deleteSnapshot: {
     requiredList: 'snapshots',
     async run({ store, projectId, model }, { index }) {
-      const snapshotId = getWorkspace(store).snapshots[index].id;
+      const snapshotId = (await readSnapshots(store))[index].id;
       await store.dispatch(deleteSnapshot({ projectId, snapshotId })).unwrap();
       model.snapshots.splice(index, 1);
     },

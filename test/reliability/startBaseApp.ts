@@ -9,6 +9,7 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { savePackageBytes } from '../store/packages/packageHarness';
 import {
   getWorkspace,
+  readWorkspaceWithHistory,
   startStore,
   startStoreWithProject,
   waitUntilIdle,
@@ -71,7 +72,7 @@ export async function startBaseApp({ projectId, packageBytes, databaseBytes }: B
     idGenerator: { generateId: () => `generated-${(idCount += 1)}` },
   });
   await store.dispatch(openProject({ projectId })).unwrap();
-  const { payloads, snapshots, patchRuns } = getWorkspace(store);
+  const { payloads, snapshots, patchRuns } = await readWorkspaceWithHistory(store);
   return {
     store,
     services,

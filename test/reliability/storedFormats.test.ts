@@ -5,7 +5,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readEvidence } from '../../src/database/replayResultRepository';
 import { applyInverse } from '../../src/store/patches/applyInverse';
-import { readPatchTargets, readTargetOperations } from '../../src/store/patches/readPatchTargets';
+import { patchRunQuery, targetOperationsQuery } from '../../src/store/patches/patchQueries';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
 import { selectDrafts } from '../../src/store/state/draftsSlice';
@@ -17,7 +17,10 @@ import {
   getPayloadId,
   getProjects,
   getWorkspace,
+  readPatchRuns,
   readPayloadTexts,
+  readQuery,
+  readSnapshots,
   readText,
   startStore,
 } from '../support/startStore';
@@ -100,10 +103,10 @@ describe.each([
 
   test('gives the record of its patch run', async () => {
     const { store, projectId } = await openFixture();
-    const runId = getWorkspace(store).patchRuns[0].id;
+    const runId = (await readPatchRuns(store))[0].id;
 
-    const entries = await store.dispatch(readPatchTargets({ projectId, runId })).unwrap();
-    const { records } = await store.dispatch(readTargetOperations(entries[0].target)).unwrap();
+    const { entries } = await readQuery(store, patchRunQuery, { projectId, runId });
+    const { records } = await readQuery(store, targetOperationsQuery, entries[0].target);
 
     expect(entries.map(entry => entry.state)).toEqual(['applied', 'applied', 'failed']);
     expect(records).toMatchObject([{ op: 'move', from: '/amount', path: '/total' }]);
@@ -111,7 +114,7 @@ describe.each([
 
   test('has inverses that restore the original bytes', async () => {
     const { store, projectId } = await openFixture();
-    const runId = getWorkspace(store).patchRuns[0].id;
+    const runId = (await readPatchRuns(store))[0].id;
 
     await store.dispatch(applyInverse({ projectId, runId })).unwrap();
 
@@ -123,7 +126,7 @@ describe.each([
     ['Before patch', 'full', { ...ORIGINAL_TEXTS, 'broken.json': '{"amount":1,}' }],
   ])('restores the snapshot "%s"', async (label, profile, texts) => {
     const { store, projectId } = await openFixture();
-    const { id: snapshotId } = getWorkspace(store).snapshots.find(item => item.label === label);
+    const { id: snapshotId } = (await readSnapshots(store)).find(item => item.label === label);
 
     await store.dispatch(restoreSnapshot({ projectId, snapshotId })).unwrap();
 

@@ -3,7 +3,7 @@ import { runReplay } from '../../src/store/replay/runReplay';
 import { exportReport } from '../../src/store/reports/exportReport';
 import { startImportHarness } from '../store/imports/importHarness';
 import { openPackageBytes, savePackageBytes } from '../store/packages/packageHarness';
-import { getWorkspace } from '../support/startStore';
+import { getWorkspace, readPatchRuns } from '../support/startStore';
 import { type ImportApp, patchCorpus } from './entryRoutes';
 import { findLargestTransfer } from './findLargestTransfer';
 
@@ -28,7 +28,7 @@ test('6 MB of payloads pass through every workflow in transfers of less than 2 M
     await app.runFileImport(files);
     await replayAndExportReports(app);
     await patchCorpus(app, '[{"op":"remove","path":"/note"}]');
-    const runId = getWorkspace(store).patchRuns[0].id;
+    const runId = (await readPatchRuns(store))[0].id;
     await store.dispatch(applyInverse({ projectId, runId })).unwrap();
     await openPackageBytes(app, await savePackageBytes(app));
   });

@@ -11,6 +11,7 @@ import {
   getProjects,
   getWorkspace,
   readText,
+  readWorkspaceWithHistory,
   startStore,
   startStoreWithProject,
   waitUntilIdle,
@@ -60,12 +61,12 @@ test('a duplicate has the same payloads, results and snapshots', async () => {
   const { store, projectId } = await startStoreWithProject(AMOUNT_PROJECT);
   await store.dispatch(runReplay({ projectId }));
   await store.dispatch(createSnapshot({ projectId, label: 'v1' }));
-  const original = getWorkspace(store);
+  const original = await readWorkspaceWithHistory(store);
 
   const copy = await store.dispatch(duplicateProject({ projectId })).unwrap();
 
   await store.dispatch(openProject({ projectId: copy.projectId }));
-  expect(getWorkspace(store)).toEqual({
+  expect(await readWorkspaceWithHistory(store)).toEqual({
     ...original,
     project: expect.objectContaining({ id: copy.projectId, name: 'Orders (2)' }),
   });

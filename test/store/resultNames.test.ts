@@ -1,10 +1,16 @@
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { renamePayload } from '../../src/store/payloads/renamePayload';
 import { runReplay } from '../../src/store/replay/runReplay';
-import { previewReport } from '../../src/store/reports/previewReport';
+import { reportPreviewQuery } from '../../src/store/reports/reportPreviewQuery';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
-import { getPayloadId, getWorkspace, startStoreWithProject } from '../support/startStore';
+import {
+  getPayloadId,
+  getWorkspace,
+  readQuery,
+  readSnapshots,
+  startStoreWithProject,
+} from '../support/startStore';
 
 async function startProject() {
   const started = await startStoreWithProject({ payloads: { 'old.json': '1' } });
@@ -35,7 +41,7 @@ test('a report has the name of a payload that was renamed after the run', async 
   await renameToNew();
 
   const request = { projectId, format: 'json', filter: { kind: 'all' } };
-  const { text } = await store.dispatch(previewReport(request)).unwrap();
+  const { text } = await readQuery(store, reportPreviewQuery, request);
 
   expect(JSON.parse(text)).toMatchObject({ stale: false, results: [{ fileName: 'new.json' }] });
 });
@@ -67,7 +73,7 @@ test('a result keeps the last name of a deleted payload', async () => {
 test('a result has the name that a snapshot restores', async () => {
   const { store, projectId, replayProject, renameToNew, getResultName } = await startProject();
   await store.dispatch(createSnapshot({ projectId, label: 'Before' })).unwrap();
-  const snapshotId = getWorkspace(store).snapshots[0].id;
+  const snapshotId = (await readSnapshots(store))[0].id;
   await renameToNew();
   await replayProject();
 

@@ -11,20 +11,21 @@ import {
   getPayloadId,
   getWorkspace,
   type ProjectSeed,
+  readSnapshots,
   startStoreWithProject,
 } from '../support/startStore';
 
 async function startWithSnapshot(seed: ProjectSeed = AMOUNT_PROJECT) {
   const { store, projectId } = await startStoreWithProject(seed);
   await store.dispatch(createSnapshot({ projectId, label: 'v1' })).unwrap();
-  return { store, projectId, snapshotId: getWorkspace(store).snapshots[0].id };
+  return { store, projectId, snapshotId: (await readSnapshots(store))[0].id };
 }
 
 test('corpusSha covers the sorted hashes, with duplicates and no trailing newline', async () => {
   const { store } = await startWithSnapshot({ payloads: { a: '2', b: '1', c: '2' } });
 
   const sortedHashes = [computeSha256('1'), computeSha256('2'), computeSha256('2')];
-  expect(getWorkspace(store).snapshots[0].corpusSha).toBe(computeSha256(sortedHashes.join('\n')));
+  expect((await readSnapshots(store))[0].corpusSha).toBe(computeSha256(sortedHashes.join('\n')));
 });
 
 test('Restore returns deleted payloads with their IDs', async () => {
@@ -52,7 +53,7 @@ test('Restore keeps the replaced state as a "Before restore" snapshot', async ()
 
   await store.dispatch(restoreSnapshot({ projectId, snapshotId }));
 
-  expect(getWorkspace(store).snapshots).toMatchObject([
+  expect(await readSnapshots(store)).toMatchObject([
     { label: 'Before restore', candidateSha: computeSha256('true'), equalsCurrentState: false },
     { label: 'v1', equalsCurrentState: true },
   ]);
@@ -63,7 +64,7 @@ test('Restore adds no snapshot when an identical one exists', async () => {
 
   await store.dispatch(restoreSnapshot({ projectId, snapshotId }));
 
-  expect(getWorkspace(store).snapshots.map(snapshot => snapshot.label)).toEqual(['v1']);
+  expect((await readSnapshots(store)).map(snapshot => snapshot.label)).toEqual(['v1']);
 });
 
 test('a renamed payload makes the state differ from a snapshot', async () => {
@@ -72,7 +73,7 @@ test('a renamed payload makes the state differ from a snapshot', async () => {
 
   await store.dispatch(renamePayload({ projectId, payloadId, fileName: 'settled.json' }));
 
-  expect(getWorkspace(store).snapshots[0].equalsCurrentState).toBe(false);
+  expect((await readSnapshots(store))[0].equalsCurrentState).toBe(false);
 });
 
 test('Restore discards only the drafts that would hide the restored text', async () => {

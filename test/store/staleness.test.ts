@@ -13,7 +13,12 @@ import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
 import { AMOUNT_BASELINE, AMOUNT_PROJECT } from '../support/orderFixtures';
-import { getPayloadId, getWorkspace, startStoreWithProject } from '../support/startStore';
+import {
+  getPayloadId,
+  getWorkspace,
+  readSnapshots,
+  startStoreWithProject,
+} from '../support/startStore';
 
 type Ids = { projectId: string; payloadId: string; snapshotId: string };
 type CreateAction = (ids: Ids) => Parameters<AppStore['dispatch']>[0];
@@ -23,7 +28,7 @@ async function getStalenessAfter(createAction: CreateAction) {
   await store.dispatch(createSnapshot({ projectId, label: 'v1' }));
   await store.dispatch(runReplay({ projectId }));
   const payloadId = getPayloadId(store, 'paid.json');
-  const snapshotId = getWorkspace(store).snapshots[0].id;
+  const snapshotId = (await readSnapshots(store))[0].id;
   await store.dispatch(createAction({ projectId, payloadId, snapshotId })).unwrap();
   return getWorkspace(store).project.replayStale;
 }

@@ -1,8 +1,8 @@
 import { saveSettings } from '../../src/store/settings/saveSettings';
+import { startupQuery } from '../../src/store/startup/startupQuery';
 import { selectEditorFontSize } from '../../src/store/state/settingsSlice';
-import { selectStartupState } from '../../src/store/state/startupSlice';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { restartStore, startStore } from '../support/startStore';
+import { getQueryState, restartStore, startStore } from '../support/startStore';
 
 async function createServicesWithLaterDatabase() {
   const services = await createFakeServices();
@@ -13,7 +13,7 @@ async function createServicesWithLaterDatabase() {
 test('a database from a later version is refused', async () => {
   const { store } = await startStore(await createServicesWithLaterDatabase());
 
-  expect(selectStartupState(store.getState())).toEqual({
+  expect(getQueryState(store, startupQuery)).toEqual({
     status: 'error',
     failure: { code: 'databaseTooNew' },
   });
@@ -33,7 +33,7 @@ test('a damaged database gives an error state', async () => {
 
   const { store } = await startStore(services);
 
-  expect(selectStartupState(store.getState())).toEqual({
+  expect(getQueryState(store, startupQuery)).toEqual({
     status: 'error',
     failure: { code: 'databaseError', detail: 'file is not a database' },
   });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../Components/controls/IconButton';
 import { ErrorState } from '../../Components/feedback/ErrorState';
 import { LoadingState } from '../../Components/feedback/LoadingState';
-import { readContentText } from '../../store/content/readContentText';
+import { contentTextQuery } from '../../store/content/contentTextQuery';
 import type { DetailParams } from '../../store/state/navigationTypes';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { useCopyText } from '../shared/actions/useCopyText';
@@ -17,7 +17,7 @@ export function DocumentPage({
   reveal,
 }: DetailParams['document']): ReactElement {
   const copyText = useCopyText('Text');
-  const query = useQuery(readContentText, 'sha256' in source ? source : null);
+  const query = useQuery(contentTextQuery, 'sha256' in source ? source : null);
   const state = 'text' in source ? ({ status: 'ready', value: source.text } as const) : query;
   return (
     <DetailFrame

@@ -4,13 +4,13 @@ import { EmptyState } from '../../Components/feedback/EmptyState';
 import { LoadingState } from '../../Components/feedback/LoadingState';
 import { useAppDispatch } from '../../store/hooks';
 import { showLinkedSection } from '../../store/state/navigationSlice';
-import { useWorkspace } from '../shared/queries/useWorkspace';
+import { usePayloadCount } from '../shared/queries/workspaceHooks';
 import { useReplay } from '../shared/replay/useReplay';
 
 /** For a project that has never been replayed. */
 export function NoReportState(): ReactElement {
   const dispatch = useAppDispatch();
-  const hasPayloads = useWorkspace().payloads.length > 0;
+  const hasPayloads = usePayloadCount() > 0;
   const { isReplaying, startReplay } = useReplay();
   if (isReplaying) {
     return <LoadingState label="Replaying" />;

@@ -4,7 +4,7 @@ import { formatRelativeTime } from '../../Components/formatters/formatTime';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { SectionFrame } from '../shared/frames/SectionFrame';
-import { useWorkspace } from '../shared/queries/useWorkspace';
+import { useLatestReplay } from '../shared/queries/workspaceHooks';
 import { StaleBanner } from '../shared/replay/StaleBanner';
 import { ExportBar } from './ExportBar';
 import { NoReportState } from './NoReportState';
@@ -47,7 +47,7 @@ function StackedReport(): ReactElement {
 }
 
 export function ReportPage(): ReactElement {
-  const { replay } = useWorkspace();
+  const replay = useLatestReplay();
   const { isSplit, isShort } = useLayout();
   if (replay === null) {
     return (

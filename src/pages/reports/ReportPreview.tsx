@@ -3,11 +3,14 @@ import { ErrorState } from '../../Components/feedback/ErrorState';
 import { JsonEditor } from '../../Components/JsonEditor/JsonEditor';
 import { formatQuantity } from '../../models/formatCount';
 import { useAppSelector } from '../../store/hooks';
-import { previewReport, type ReportPreview as Preview } from '../../store/reports/previewReport';
+import {
+  type ReportPreview as Preview,
+  reportPreviewQuery,
+} from '../../store/reports/reportPreviewQuery';
 import { selectEditorFontSize } from '../../store/state/settingsSlice';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { useQuery } from '../shared/queries/useQuery';
-import { useWorkspace } from '../shared/queries/useWorkspace';
+import { useLatestReplay, useProject } from '../shared/queries/workspaceHooks';
 import { useReportRequest } from './useReportRequest';
 
 function describePreview({ resultCount, isTruncated }: Preview): string {
@@ -16,10 +19,12 @@ function describePreview({ resultCount, isTruncated }: Preview): string {
 }
 
 export function ReportPreview(): ReactElement {
-  const { project, replay } = useWorkspace();
+  const project = useProject();
+  const replay = useLatestReplay();
   const request = useReportRequest();
   const fontSize = useAppSelector(selectEditorFontSize);
-  const query = useQuery(previewReport, request, `${replay?.run.id} ${project.replayStale}`);
+  const revision = `${replay?.run.id} ${project.replayStale}`;
+  const query = useQuery(reportPreviewQuery, { ...request, revision });
 
   if (query.status === 'error') {
     return (

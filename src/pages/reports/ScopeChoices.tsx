@@ -6,13 +6,13 @@ import { formatCount } from '../../models/formatCount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectReplayFilter } from '../../store/state/replaySlice';
 import { setReportScope } from '../../store/state/reportsSlice';
-import { useWorkspace } from '../shared/queries/useWorkspace';
+import { useLatestReplay } from '../shared/queries/workspaceHooks';
 import { listScopeOptions } from './listScopeOptions';
 import { useReportRequest } from './useReportRequest';
 
 export function ScopeChoices({ onChosen }: { onChosen?(): void }): ReactElement {
   const dispatch = useAppDispatch();
-  const results = useWorkspace().replay?.results ?? [];
+  const results = useLatestReplay()?.results ?? [];
   const replayFilter = useAppSelector(selectReplayFilter);
   const options = listScopeOptions(results, useReportRequest().filter, replayFilter);
   return (

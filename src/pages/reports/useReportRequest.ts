@@ -2,12 +2,12 @@ import { useAppSelector } from '../../store/hooks';
 import type { ReportRequest } from '../../store/reports/readReport';
 import { selectReplayFilter } from '../../store/state/replaySlice';
 import { selectReportFormat, selectReportScopeOverride } from '../../store/state/reportsSlice';
-import { useWorkspace } from '../shared/queries/useWorkspace';
+import { useProjectId } from '../shared/queries/workspaceHooks';
 
 /** The report that the current choices describe. */
 export function useReportRequest(): ReportRequest {
   return {
-    projectId: useWorkspace().project.id,
+    projectId: useProjectId(),
     format: useAppSelector(selectReportFormat),
     filter: useAppSelector(state => selectReportScopeOverride(state) ?? selectReplayFilter(state)),
   };

@@ -9,11 +9,16 @@ import type { Snapshot } from '../../models/snapshot';
 import { useAppSelector } from '../../store/hooks';
 import { BACKUP_LABEL } from '../../store/snapshots/restoreSnapshot';
 import { selectReplacedDraftKeys } from '../../store/snapshots/selectReplacedDraftKeys';
-import { useWorkspace } from '../shared/queries/useWorkspace';
+import { useProjectId } from '../shared/queries/workspaceHooks';
 
 export type RestoreRequest = { snapshot: Snapshot; replaysAfterwards: boolean };
 
-type RestoreDialogProps = RestoreRequest & { onConfirm(): void; onClose(): void };
+type RestoreDialogProps = RestoreRequest & {
+  /** A snapshot that equals the current state. */
+  existingBackup: Snapshot | undefined;
+  onConfirm(): void;
+  onClose(): void;
+};
 
 /** For example "the candidate and 2 payloads". */
 function describeDrafts(draftKeys: DraftKey[]): string {
@@ -28,14 +33,15 @@ function describeDrafts(draftKeys: DraftKey[]): string {
 export function RestoreDialog({
   snapshot,
   replaysAfterwards,
+  existingBackup,
   ...handlers
 }: RestoreDialogProps): ReactElement {
-  const { project, snapshots } = useWorkspace();
+  const projectId = useProjectId();
   const draftKeys = useAppSelector(
-    state => selectReplacedDraftKeys(state, project.id),
+    state => selectReplacedDraftKeys(state, projectId),
     shallowEqual,
   );
-  const existingBackup = snapshots.find(({ equalsCurrentState }) => equalsCurrentState);
+
   const backupMessage = existingBackup
     ? `The current state is already kept as “${existingBackup.label}”.`
     : `The current state is kept as a “${BACKUP_LABEL}” snapshot.`;

@@ -8,7 +8,7 @@ import { Tag } from '../../Components/primitives/Tag';
 import { Text } from '../../Components/primitives/Text';
 import { formatQuantity } from '../../models/formatCount';
 import { PROFILE_LABELS } from '../../models/labels';
-import type { ListedSnapshot } from '../../models/workspace';
+import type { ListedSnapshot } from '../../models/snapshot';
 import { spacing } from '../../theme/metrics';
 import { SnapshotFingerprints } from './SnapshotFingerprints';
 

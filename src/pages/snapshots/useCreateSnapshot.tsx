@@ -5,10 +5,11 @@ import { createSnapshot } from '../../store/snapshots/createSnapshot';
 import type { PageAction } from '../shared/actions/PageAction';
 import { useSubmitName } from '../shared/actions/useSubmitName';
 import { useDraftPrompt } from '../shared/drafts/useDraftPrompt';
-import { useWorkspace } from '../shared/queries/useWorkspace';
+import { useProjectId, useSnapshotCount } from '../shared/queries/workspaceHooks';
 
 export function useCreateSnapshot(): PageAction {
-  const { project, snapshots } = useWorkspace();
+  const projectId = useProjectId();
+  const snapshotCount = useSnapshotCount();
   const submitName = useSubmitName();
   const askAboutDrafts = useDraftPrompt();
   const [isOpen, setIsOpen] = useState(false);
@@ -19,12 +20,10 @@ export function useCreateSnapshot(): PageAction {
         title="New snapshot"
         message="Keeps both schemas and the corpus as they are saved now."
         label="Label"
-        initialName={`Snapshot ${snapshots.length + 1}`}
+        initialName={`Snapshot ${snapshotCount + 1}`}
         submitLabel="Create"
         onSubmit={label =>
-          submitName(createSnapshot({ projectId: project.id, label }), () =>
-            showToast('Snapshot created'),
-          )
+          submitName(createSnapshot({ projectId, label }), () => showToast('Snapshot created'))
         }
         onClose={() => setIsOpen(false)}
       />

@@ -1,20 +1,21 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { showToast } from '../../Components/feedback/Toast';
+import type { ListedSnapshot } from '../../models/snapshot';
 import { useAppDispatch } from '../../store/hooks';
 import { restoreSnapshot } from '../../store/snapshots/restoreSnapshot';
 import { showLinkedSection } from '../../store/state/navigationSlice';
 import { useRunAction } from '../shared/actions/useRunAction';
-import { useWorkspace } from '../shared/queries/useWorkspace';
+import { useProjectId } from '../shared/queries/workspaceHooks';
 import { useReplay } from '../shared/replay/useReplay';
 import { RestoreDialog, type RestoreRequest } from './RestoreDialog';
 
 type RestoreAction = { start(request: RestoreRequest): void; dialog: ReactNode };
 
-export function useRestoreSnapshot(): RestoreAction {
+export function useRestoreSnapshot(snapshots: ListedSnapshot[]): RestoreAction {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const { startReplay } = useReplay();
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const [request, setRequest] = useState<RestoreRequest | null>(null);
 
   async function restoreAndReport({ snapshot, replaysAfterwards }: RestoreRequest): Promise<void> {
@@ -33,6 +34,7 @@ export function useRestoreSnapshot(): RestoreAction {
     dialog: request && (
       <RestoreDialog
         {...request}
+        existingBackup={snapshots.find(snapshot => snapshot.equalsCurrentState)}
         onConfirm={() => restoreAndReport(request)}
         onClose={() => setRequest(null)}
       />

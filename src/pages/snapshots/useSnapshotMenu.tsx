@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ActionMenu, type MenuItem } from '../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../Components/dialogs/ConfirmDialog';
 import { showToast } from '../../Components/feedback/Toast';
@@ -9,14 +9,14 @@ import { useAppDispatch } from '../../store/hooks';
 import { deleteSnapshot } from '../../store/snapshots/deleteSnapshot';
 import { showDetail } from '../../store/state/navigationSlice';
 import { useRunAction } from '../shared/actions/useRunAction';
-import { useWorkspace } from '../shared/queries/useWorkspace';
+import { useProjectId } from '../shared/queries/workspaceHooks';
 
 type SnapshotMenu = { open(snapshot: Snapshot): void; dialog: ReactNode };
 
 export function useSnapshotMenu(): SnapshotMenu {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const [menuTarget, setMenuTarget] = useState<Snapshot | null>(null);
   const [deletionTarget, setDeletionTarget] = useState<Snapshot | null>(null);
 

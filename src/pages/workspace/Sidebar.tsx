@@ -12,9 +12,9 @@ import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { useDiffCount } from '../diff/list/useDiffCount';
-import { useWorkspace } from '../shared/queries/useWorkspace';
+import { useProject, useSnapshotCount } from '../shared/queries/workspaceHooks';
 import { PRIMARY_SECTIONS, SECONDARY_SECTIONS } from './sections';
-import { SidebarItem, type SectionCount } from './SidebarItem';
+import { type SectionCount, SidebarItem } from './SidebarItem';
 
 const WIDTHS = { regular: 220, wide: 256, largeText: 300 };
 
@@ -23,11 +23,11 @@ export function Sidebar({ section }: { section: Section }): ReactElement {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const { isSplit, isShort, hasLargeText } = useLayout();
-  const { project, payloads, snapshots } = useWorkspace();
+  const project = useProject();
   const counts: Partial<Record<Section, SectionCount>> = {
-    corpus: { value: payloads.length, noun: 'payload' },
+    corpus: { value: project.payloadCount, noun: 'payload' },
     diff: { value: useDiffCount() ?? 0, noun: 'change' },
-    snapshots: { value: snapshots.length, noun: 'snapshot' },
+    snapshots: { value: useSnapshotCount(), noun: 'snapshot' },
   };
   const width = hasLargeText ? WIDTHS.largeText : WIDTHS[isSplit ? 'wide' : 'regular'];
 

@@ -5,12 +5,12 @@ import { selectHasDraft } from '../../store/state/draftsSlice';
 import type { PageAction } from '../shared/actions/PageAction';
 import { useRunAction } from '../shared/actions/useRunAction';
 import { useDraftPrompt } from '../shared/drafts/useDraftPrompt';
-import { useWorkspace } from '../shared/queries/useWorkspace';
+import { useProjectId } from '../shared/queries/workspaceHooks';
 
 export function useSavePackage(): PageAction {
   const runAction = useRunAction();
   const askAboutDrafts = useDraftPrompt();
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const hasPatchText = useAppSelector(state =>
     selectHasDraft(state, { projectId, draftKey: 'patch' }),
   );

@@ -1,13 +1,13 @@
 import { FailureError } from '../../models/failure';
-import { createQueryThunk } from '../core/createAppThunk';
+import { createAppThunk } from '../core/createAppThunk';
 
-export const copyText = createQueryThunk('clipboard/copyText', (text: string, { extra }) =>
+export const copyText = createAppThunk('clipboard/copyText', (text: string, { extra }) =>
   extra.clipboard.writeText(text).catch(() => {
     throw new FailureError({ code: 'clipboardUnwritable' });
   }),
 );
 
-export const readClipboardText = createQueryThunk(
+export const readClipboardText = createAppThunk(
   'clipboard/readClipboardText',
   (_argument: void, { extra }) => extra.clipboard.readText(),
 );

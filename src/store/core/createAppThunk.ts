@@ -15,8 +15,8 @@ export type AppAsyncThunk<Result, Argument> = AsyncThunk<Result, Argument, Thunk
 
 type ThunkBody<Result, Argument> = (argument: Argument, api: ThunkApi) => Promise<Result>;
 
-/** For reading. Any number of calls may run at once. */
-export function createQueryThunk<Result, Argument = void>(
+/** Converts a thrown error to a Failure. Any number of calls may run at once. */
+export function createAppThunk<Result, Argument = void>(
   typePrefix: string,
   runBody: ThunkBody<Result, Argument>,
 ): AppAsyncThunk<Result, Argument> {
@@ -35,7 +35,7 @@ export function createActionThunk<Result, Argument = void>(
   typePrefix: string,
   runBody: ThunkBody<Result, Argument>,
 ): AppAsyncThunk<Result, Argument> {
-  return createQueryThunk(typePrefix, async (argument: Argument, api) => {
+  return createAppThunk(typePrefix, async (argument: Argument, api) => {
     const { runningActions } = api.extra;
     const isRunning = Array.from(runningActions).some(
       action => action.typePrefix === typePrefix && areArgumentsEqual(action.argument, argument),
@@ -51,4 +51,9 @@ export function createActionThunk<Result, Argument = void>(
       runningActions.delete(action);
     }
   });
+}
+
+/** For a thunk that awaits another: `unwrap()` rejects with a Failure, which is not an Error. */
+export function rethrowFailure(failure: Failure): never {
+  throw new FailureError(failure);
 }

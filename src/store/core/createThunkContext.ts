@@ -8,7 +8,8 @@ export type ThunkContext = Services & {
   database: Database;
   cleanupLock: CleanupLock;
   writeQueue: SerialQueue;
-  refreshQueue: SerialQueue;
+  /** Keeps the open project in the query cache. */
+  workspaceSubscription: { unsubscribe(): void } | null;
   runningActions: Set<{ typePrefix: string; argument: unknown }>;
   /** The function that cancels each job, by job ID, for as long as the job can be cancelled. */
   jobCancellers: Map<string, () => void>;
@@ -21,7 +22,7 @@ export function createThunkContext(services: Services): ThunkContext {
     database,
     cleanupLock: createCleanupLock(database),
     writeQueue: createSerialQueue(),
-    refreshQueue: createSerialQueue(),
+    workspaceSubscription: null,
     runningActions: new Set(),
     jobCancellers: new Map(),
   };

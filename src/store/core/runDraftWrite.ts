@@ -1,24 +1,24 @@
 import { buildDeleteDrafts, buildSetDraft } from '../../database/draftRepository';
-import type { Draft, DraftKey } from '../../models/editorDraft';
+import type { EditorDraft, DraftKey } from '../../models/editorDraft';
 import type { SqlStatement } from '../../services/SqlDriver';
 import { addStoredDrafts, removeDrafts, selectDrafts, selectDraftText } from '../state/draftsSlice';
 import { runWrite } from './runWrite';
 import type { RootState, ThunkApi } from './types';
 
 /** Drops the drafts of `draftKeys`, then adds `addedDrafts`. */
-export type DraftChange = { projectId: string; draftKeys: DraftKey[]; addedDrafts?: Draft[] };
+export type DraftChange = { projectId: string; draftKeys: DraftKey[]; addedDrafts?: EditorDraft[] };
 
 type CommitWithDrafts = (statements: SqlStatement[], change: DraftChange) => Promise<void>;
 
 /** A save drops its draft, unless the user has typed on since `savedDraft` was sent. */
-export function selectSavedDraftChange(state: RootState, savedDraft: Draft): DraftChange {
+export function selectSavedDraftChange(state: RootState, savedDraft: EditorDraft): DraftChange {
   const { projectId, draftKey, text } = savedDraft;
   return { projectId, draftKeys: selectDraftText(state, savedDraft) === text ? [draftKey] : [] };
 }
 
 /**
  * A `runWrite` whose batch also changes drafts, so that no outdated draft can hide the saved text
- * after a restart. The state drops them after the refresh, so an editor never shows the old text.
+ * after a restart. The state drops them after the refetch, so an editor never shows the old text.
  */
 export function runDraftWrite<Result>(
   api: ThunkApi,
@@ -31,7 +31,7 @@ export function runDraftWrite<Result>(
     statements,
     { projectId, draftKeys, addedDrafts = [] },
   ) => {
-    const droppedDrafts: Draft[] = selectDrafts(getState()).filter(
+    const droppedDrafts: EditorDraft[] = selectDrafts(getState()).filter(
       draft => draft.projectId === projectId && draftKeys.includes(draft.draftKey),
     );
     await extra.database.runBatch([

@@ -1,22 +1,42 @@
-import { refreshState } from './refreshState';
+import type { Table } from '../../database/tables';
+import { queryApi } from '../state/queryApi';
 import type { ThunkApi } from './types';
+
+/** Removes the unused results that depend on `tables`, and waits until the others are read again. */
+async function refetchQueries({ dispatch, getState }: ThunkApi, tables: Table[]): Promise<void> {
+  const { getRunningQueriesThunk, invalidateTags, selectInvalidatedBy } = queryApi.util;
+  const entries = selectInvalidatedBy(getState(), [...tables, 'Workspace']);
+  const cacheKeys = new Set(entries.map(entry => entry.queryCacheKey));
+  const listRefetches = (): Promise<unknown>[] =>
+    dispatch(getRunningQueriesThunk()).filter(query => cacheKeys.has(query.queryCacheKey));
+
+  dispatch(invalidateTags(tables));
+  // The workspace is assembled from cached parts, so the outdated ones have to be removed first.
+  dispatch(invalidateTags(['Workspace']));
+  // A query that was running already starts again when it ends.
+  while (listRefetches().length > 0) {
+    await Promise.all(listRefetches());
+  }
+}
 
 /**
  * Runs `work` after every earlier write, so that what it reads still holds when it writes, and
- * then refreshes the state. `work` makes its change visible in one batch. Do not nest calls.
- * `onRefreshed` runs before the next write starts.
+ * then refetches the queries of the tables that it wrote. `work` makes its change visible in one
+ * batch. Do not nest calls. `onRefetched` runs before the next write starts.
  */
 export function runWrite<Result>(
   api: ThunkApi,
   work: () => Promise<Result>,
-  onRefreshed?: () => void,
+  onRefetched?: () => void,
 ): Promise<Result> {
-  const { cleanupLock, writeQueue } = api.extra;
+  const { cleanupLock, database, writeQueue } = api.extra;
   return cleanupLock.holdWhile(() =>
     writeQueue.runTask(async () => {
+      // Between writes, batches only stage or clean up rows that no query sees.
+      database.takeWrittenTables();
       const result = await work();
-      await refreshState(api);
-      onRefreshed?.();
+      await refetchQueries(api, database.takeWrittenTables());
+      onRefetched?.();
       return result;
     }),
   );

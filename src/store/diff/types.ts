@@ -1,5 +1,5 @@
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
-import type { DiffDirection, SchemaDiff } from '../../engine/diff/types';
+import type { SchemaDiff } from '../../engine/diff/types';
 import type { ExcerptLine } from '../../engine/json/display/clipLines';
 import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaSide } from '../../engine/schema/types';
@@ -9,9 +9,6 @@ export type FormattedDiff = Omit<SchemaDiff, 'entries'> & {
   rows: DiffRow[];
   isCandidateEmpty: boolean;
 };
-
-/** `affecting` selects the entries that break or recover a payload. */
-export type DiffFilter = 'all' | 'affecting' | DiffDirection;
 
 export type PayloadPreview = { lines: ExcerptLine[]; lineCount: number };
 

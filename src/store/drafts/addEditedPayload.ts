@@ -1,12 +1,11 @@
-import { getPayloadDraftKey, type Draft, type DraftKey } from '../../models/editorDraft';
+import { type DraftKey, type EditorDraft, getPayloadDraftKey } from '../../models/editorDraft';
 import type { Payload } from '../../models/payload';
-import { createActionThunk } from '../core/createAppThunk';
-import { rethrowFailure } from '../core/rethrowFailure';
+import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { RootState } from '../core/types';
 import { addPayload } from '../payloads/addPayload';
 import { selectDraftText, setDraftText } from '../state/draftsSlice';
 import { replaceDetail, selectDetailEntries } from '../state/navigationSlice';
-import { selectWorkspace } from '../state/workspaceSlice';
+import { selectWorkspace } from '../workspace/workspaceQuery';
 import { discardDrafts } from './discardDrafts';
 import { findUnusedPayloadName } from './findUnusedPayloadName';
 
@@ -21,7 +20,7 @@ function selectOpenEditorDraftKey(state: RootState): DraftKey | undefined {
  */
 export const addEditedPayload = createActionThunk(
   'drafts/addEditedPayload',
-  async (draft: Draft, { dispatch, getState }): Promise<Payload> => {
+  async (draft: EditorDraft, { dispatch, getState }): Promise<Payload> => {
     const { projectId, draftKey, text } = draft;
     const fileName = findUnusedPayloadName(selectWorkspace(getState())?.payloads ?? []);
     const payload = await dispatch(addPayload({ projectId, fileName, text }))

@@ -1,12 +1,12 @@
 import { buildDeleteDrafts } from '../../database/draftRepository';
 import type { DraftKey } from '../../models/editorDraft';
-import { createQueryThunk } from '../core/createAppThunk';
+import { createAppThunk } from '../core/createAppThunk';
 import { removeDrafts } from '../state/draftsSlice';
 
 type DraftSelection = { projectId: string; draftKeys: DraftKey[] };
 
 /** Drops unsaved text from the state at once, then from the database. */
-export const discardDrafts = createQueryThunk(
+export const discardDrafts = createAppThunk(
   'drafts/discardDrafts',
   async (selection: DraftSelection, { dispatch, extra }) => {
     dispatch(removeDrafts(selection));

@@ -1,6 +1,5 @@
-import type { Draft } from '../../models/editorDraft';
-import { createActionThunk } from '../core/createAppThunk';
-import { rethrowFailure } from '../core/rethrowFailure';
+import type { EditorDraft } from '../../models/editorDraft';
+import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { AppDispatch } from '../core/types';
 import { savePayload } from '../payloads/savePayload';
 import { saveSchema } from '../schemas/saveSchema';
@@ -13,7 +12,7 @@ type DocumentSelection = { projectId: string; documents: UnsavedDocument[] };
 function saveDocument(
   dispatch: AppDispatch,
   document: UnsavedDocument,
-  draft: Draft,
+  draft: EditorDraft,
 ): Promise<unknown> {
   const { projectId, text } = draft;
   if (document.kind === 'schema') {

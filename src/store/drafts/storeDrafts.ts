@@ -1,12 +1,12 @@
 import { buildSetDraft } from '../../database/draftRepository';
-import { createQueryThunk } from '../core/createAppThunk';
+import { createAppThunk } from '../core/createAppThunk';
 import { markDraftStored, selectDrafts } from '../state/draftsSlice';
 
 /**
  * Copies changed drafts to the database. One that fails stays in memory for the next call. It waits
  * for earlier writes, or it could store a draft again that one of them has just deleted.
  */
-export const storeDrafts = createQueryThunk(
+export const storeDrafts = createAppThunk(
   'drafts/storeDrafts',
   (_argument: void, { dispatch, getState, extra }) =>
     extra.writeQueue.runTask(async () => {

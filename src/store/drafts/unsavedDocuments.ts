@@ -6,7 +6,8 @@ import { SIDE_LABELS } from '../../models/labels';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { RootState } from '../core/types';
 import { selectDrafts } from '../state/draftsSlice';
-import { selectOpenProjectId, selectWorkspace } from '../state/workspaceSlice';
+import { selectOpenProjectId } from '../state/openProjectSlice';
+import { selectWorkspace } from '../workspace/workspaceQuery';
 
 /** A schema or a payload with a draft. `payloadId` is null for a payload that is not stored yet. */
 export type UnsavedDocument = { draftKey: DraftKey; name: string } & (

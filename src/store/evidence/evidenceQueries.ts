@@ -4,8 +4,8 @@ import type { RunAddress } from '../../database/replayRunRepository';
 import type { SourceRange } from '../../engine/json/types';
 import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaPairReference } from '../../models/schema';
-import { createQueryThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
+import { defineQuery } from '../core/queries';
 import { prepareReplayer } from '../replay/prepareReplayer';
 
 export type { ErrorDetails } from '../../worker/evidenceTasks';
@@ -25,15 +25,13 @@ async function prepareReplayedPayload(
 }
 
 /** Needs no worker, so the errors appear at once even for a 5 MB payload. */
-export const readResultEvidence = createQueryThunk(
-  'evidence/readResultEvidence',
-  (reference: ResultReference, { extra }) =>
-    readEvidence(extra.database, reference, reference.payloadId),
+export const evidenceQuery = defineQuery('evidence', (reference: ResultReference, { extra }) =>
+  readEvidence(extra.database, reference, reference.payloadId),
 );
 
 /** Returns one entry for each error of the result's evidence, in the same order. */
-export const readErrorDetails = createQueryThunk(
-  'evidence/readErrorDetails',
+export const errorDetailsQuery = defineQuery(
+  'errorDetails',
   async (reference: ResultReference, { extra }) => {
     const { errors } = await readEvidence(extra.database, reference, reference.payloadId);
     const payload = await prepareReplayedPayload(extra, reference);
@@ -41,16 +39,16 @@ export const readErrorDetails = createQueryThunk(
   },
 );
 
-export const readOtherBranches = createQueryThunk(
-  'evidence/readOtherBranches',
+export const otherBranchesQuery = defineQuery(
+  'otherBranches',
   async ({ reference, error }: { reference: ResultReference; error: EvidenceError }, { extra }) => {
     const payload = await prepareReplayedPayload(extra, reference);
     return extra.engineWorker.runTask('listOtherBranches', { ...payload, error });
   },
 );
 
-export const readPayloadExcerpt = createQueryThunk(
-  'evidence/readPayloadExcerpt',
+export const payloadExcerptQuery = defineQuery(
+  'payloadExcerpt',
   async ({ payloadSha, range }: { payloadSha: string; range: SourceRange }, { extra }) => {
     const bytes = await readContent(extra.database, payloadSha);
     return extra.engineWorker.runTask('createPayloadExcerpt', { bytes, range });

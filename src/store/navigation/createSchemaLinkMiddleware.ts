@@ -3,7 +3,7 @@ import { SIDE_LABELS } from '../../models/labels';
 import type { RootState } from '../core/types';
 import { selectHasSchemaDraft } from '../schemas/schemaSelectors';
 import { pushDetail, selectSection, showSchema } from '../state/navigationSlice';
-import { selectWorkspace } from '../state/workspaceSlice';
+import { selectWorkspace } from '../workspace/workspaceQuery';
 
 /**
  * A pointer from another section describes the saved schema. While that side has a draft, Schema

@@ -1,9 +1,9 @@
 import { listCausePayloadIds } from '../../database/replayCauseRepository';
 import type { Cause } from '../../engine/causes/types';
 import { FailureError } from '../../models/failure';
-import { createQueryThunk } from '../core/createAppThunk';
+import { createAppThunk } from '../core/createAppThunk';
 import type { ThunkApi } from '../core/types';
-import { selectWorkspace } from '../state/workspaceSlice';
+import { selectWorkspace } from '../workspace/workspaceQuery';
 import { listCurrentResults } from './listTargets';
 
 /** The payloads of the open project that have `cause` and are unchanged since the replay. */
@@ -24,6 +24,6 @@ export async function readCauseTargetIds(api: ThunkApi, cause: Cause): Promise<s
   return payloadIds;
 }
 
-export const listCauseTargets = createQueryThunk('patches/listCauseTargets', (cause: Cause, api) =>
+export const listCauseTargets = createAppThunk('patches/listCauseTargets', (cause: Cause, api) =>
   readCauseTargetIds(api, cause),
 );

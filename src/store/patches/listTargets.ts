@@ -14,7 +14,10 @@ export function listTargets(payloads: Payload[], selection: TargetSelection): Pa
 }
 
 /** A payload that was edited after the replay may be fixed already, so its result is left out. */
-export function listCurrentResults({ payloads, replay }: Workspace): ReplayResult[] {
+export function listCurrentResults({
+  payloads,
+  replay,
+}: Pick<Workspace, 'payloads' | 'replay'>): ReplayResult[] {
   const shasById = new Map(payloads.map(payload => [payload.id, payload.sha256]));
   return (replay?.results ?? []).filter(
     result => shasById.get(result.payloadId) === result.payloadSha,

@@ -1,11 +1,12 @@
 import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runJob } from '../jobs/runJob';
+import { setDryRun } from '../state/patchesSlice';
 import type { DryRun, DryRunTarget, PatchRequest } from '../state/patchTypes';
-import { patchTargets, type PatchedTarget } from './patchTargets';
+import { type PatchedTarget, patchTargets } from './patchTargets';
 import { preparePatch } from './preparePatch';
 
-function getOutcome(
+function getTargetOutcome(
   { hasher }: ThunkContext,
   { payload, result, isProven }: PatchedTarget,
 ): DryRunTarget['outcome'] {
@@ -22,20 +23,29 @@ function getOutcome(
 }
 
 /** Patches, proves and replays every target, and stores nothing. */
-export const runDryRun = createActionThunk('patches/runDryRun', (request: PatchRequest, api) =>
-  runJob(api, { kind: 'dryRun', projectId: request.projectId }, async (job): Promise<DryRun> => {
-    const { extra } = api;
-    const { keys, failClosedSides } = await preparePatch(extra, request);
-    const options = { ...request, keys, includesVerdicts: failClosedSides.length === 0 };
-    const targets: DryRunTarget[] = [];
-    for await (const chunk of patchTargets(extra, job, options)) {
-      for (const target of chunk) {
-        const { id: payloadId, fileName, sha256: beforeSha } = target.payload;
-        const outcome = getOutcome(extra, target);
-        targets.push({ payloadId, fileName, beforeSha, verdicts: target.verdicts, outcome });
-      }
-    }
-    const id = extra.idGenerator.generateId();
-    return { id, request, schemaPairKey: keys.replayerKey, failClosedSides, targets };
-  }),
+export const runDryRun = createActionThunk(
+  'patches/runDryRun',
+  async (request: PatchRequest, api) => {
+    const dryRun = await runJob(
+      api,
+      { kind: 'dryRun', projectId: request.projectId },
+      async (job): Promise<DryRun> => {
+        const { extra } = api;
+        const { keys, failClosedSides } = await preparePatch(extra, request);
+        const options = { ...request, keys, includesVerdicts: failClosedSides.length === 0 };
+        const targets: DryRunTarget[] = [];
+        for await (const chunk of patchTargets(extra, job, options)) {
+          for (const target of chunk) {
+            const { id: payloadId, fileName, sha256: beforeSha } = target.payload;
+            const outcome = getTargetOutcome(extra, target);
+            targets.push({ payloadId, fileName, beforeSha, verdicts: target.verdicts, outcome });
+          }
+        }
+        const id = extra.idGenerator.generateId();
+        return { id, request, schemaPairKey: keys.replayerKey, failClosedSides, targets };
+      },
+    );
+    api.dispatch(setDryRun(dryRun));
+    return dryRun;
+  },
 );

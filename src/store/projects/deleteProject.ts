@@ -2,8 +2,8 @@ import { buildDeleteProject } from '../../database/projectRepository';
 import { createActionThunk } from '../core/createAppThunk';
 import { runWrite } from '../core/runWrite';
 import { cancelReplay } from '../jobs/cancelJob';
-import { clearWorkerCaches } from '../jobs/clearWorkerCaches';
-import { forgetProject } from '../state/workspaceSlice';
+import { clearProjectState } from '../state/openProjectSlice';
+import { clearDeletedText } from '../workspace/clearDeletedText';
 
 export const deleteProject = createActionThunk(
   'projects/deleteProject',
@@ -11,7 +11,7 @@ export const deleteProject = createActionThunk(
     runWrite(api, async () => {
       api.dispatch(cancelReplay(projectId));
       await api.extra.database.runBatch([buildDeleteProject(projectId)]);
-      api.dispatch(forgetProject(projectId));
-      clearWorkerCaches(api);
+      api.dispatch(clearProjectState(projectId));
+      clearDeletedText(api);
     }),
 );

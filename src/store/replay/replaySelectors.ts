@@ -3,7 +3,7 @@ import { filterResults } from '../../models/replay';
 import type { LatestReplay } from '../../models/workspace';
 import type { RootState } from '../core/types';
 import { selectReplayFilter } from '../state/replaySlice';
-import { selectWorkspace } from '../state/workspaceSlice';
+import { selectWorkspace } from '../workspace/workspaceQuery';
 
 /** The rows of the impact matrix, which Evidence also steps through. */
 export const selectFilteredResults = createSelector(

@@ -5,12 +5,13 @@ import { buildPublishReplayRun, buildStageReplayRun } from '../../database/repla
 import { convertToFailure } from '../../models/failure';
 import type { VerdictCounts } from '../../models/replay';
 import { createActionThunk } from '../core/createAppThunk';
-import { refreshState } from '../core/refreshState';
+import { runWrite } from '../core/runWrite';
 import type { ThunkApi } from '../core/types';
 import { prepareDiff } from '../diff/prepareDiff';
 import { type Job, runJob } from '../jobs/runJob';
 import { readCurrentSchemaPairReference } from '../schemas/readSchemaPair';
-import { markReplayCancelled, markReplayFinished } from '../state/replaySlice';
+import { selectOpenProjectId } from '../state/openProjectSlice';
+import { clearPayloadFilter, markReplayCancelled } from '../state/replaySlice';
 import { prepareReplayer } from './prepareReplayer';
 import { stageResults } from './stageResults';
 import { summarizeRun } from './summarizeRun';
@@ -41,16 +42,19 @@ async function replayCorpus(api: ThunkApi, job: Job, projectId: string): Promise
   });
 
   const run = { id, finishedAt: clock.getIsoTimestamp(), ...summarizeRun(diff, results) };
-  await job.commit([
-    ...buildPublishReplayRun(projectId, run, inputRevision),
-    buildUpdateResultNames(projectId),
-  ]);
-  await refreshState(api);
-  api.dispatch(markReplayFinished());
+  await runWrite(api, () =>
+    job.commit([
+      ...buildPublishReplayRun(projectId, run, inputRevision),
+      buildUpdateResultNames(projectId),
+    ]),
+  );
+  if (selectOpenProjectId(api.getState()) === projectId) {
+    api.dispatch(clearPayloadFilter());
+  }
   return run.counts;
 }
 
-/** Runs outside the write queue, so that the user can keep editing. An edit leaves it stale. */
+/** Only its last batch is in the write queue, so that the user can keep editing. An edit leaves it stale. */
 export const runReplay = createActionThunk(
   'replay/runReplay',
   async ({ projectId }: { projectId: string }, api) => {

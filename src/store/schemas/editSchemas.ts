@@ -1,10 +1,9 @@
 import { readSchemas } from '../../database/schemaRepository';
 import type { SchemaSide } from '../../engine/schema/types';
-import type { Draft, DraftKey } from '../../models/editorDraft';
+import type { DraftKey, EditorDraft } from '../../models/editorDraft';
 import type { SqlStatement } from '../../services/SqlDriver';
-import { createActionThunk } from '../core/createAppThunk';
+import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
-import { rethrowFailure } from '../core/rethrowFailure';
 import { runDraftWrite } from '../core/runDraftWrite';
 import { selectDraftText } from '../state/draftsSlice';
 import { buildSchemaChanges } from './buildSchemaChanges';
@@ -67,7 +66,7 @@ export const swapSchemasAndDrafts = createActionThunk(
     runDraftWrite(api, async commit => {
       const sources = { baseline: 'candidate', candidate: 'baseline' } as const;
       const statements = await buildRearrangeSchemas(api.extra, projectId, sources);
-      const addedDrafts = SCHEMA_DRAFT_KEYS.flatMap((draftKey, index): Draft[] => {
+      const addedDrafts = SCHEMA_DRAFT_KEYS.flatMap((draftKey, index): EditorDraft[] => {
         const sourceKey = SCHEMA_DRAFT_KEYS[1 - index];
         const text = selectDraftText(api.getState(), { projectId, draftKey: sourceKey });
         return text === undefined ? [] : [{ projectId, draftKey, text }];

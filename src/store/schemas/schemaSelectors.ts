@@ -1,7 +1,8 @@
 import type { SchemaSide } from '../../engine/schema/types';
 import type { RootState } from '../core/types';
 import { selectHasDraft } from '../state/draftsSlice';
-import { selectOpenProjectId, selectWorkspace } from '../state/workspaceSlice';
+import { selectOpenProjectId } from '../state/openProjectSlice';
+import { selectWorkspace } from '../workspace/workspaceQuery';
 
 /** The SHA-256 of EMPTY_SCHEMA_TEXT. */
 const EMPTY_SCHEMA_SHA = '44136fa355b3678a1146ad16f7e8649e94fb4fc21fe77e8310c060f61caaff8a';

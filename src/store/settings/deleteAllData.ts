@@ -3,10 +3,10 @@ import { DEFAULT_SETTINGS } from '../../models/settings';
 import { createActionThunk } from '../core/createAppThunk';
 import { runWrite } from '../core/runWrite';
 import { cancelJob } from '../jobs/cancelJob';
-import { clearWorkerCaches } from '../jobs/clearWorkerCaches';
 import { selectJobs } from '../state/jobsSlice';
+import { clearAllProjectStates } from '../state/openProjectSlice';
 import { setSettings } from '../state/settingsSlice';
-import { forgetAllProjects } from '../state/workspaceSlice';
+import { clearDeletedText } from '../workspace/clearDeletedText';
 
 export const deleteAllData = createActionThunk(
   'settings/deleteAllData',
@@ -17,10 +17,11 @@ export const deleteAllData = createActionThunk(
       // The files go first, so that a failure leaves every project as it was.
       await extra.fileService.deleteAllTemporaryFiles();
       await deleteAllRows(extra.database);
-      dispatch(forgetAllProjects());
+      dispatch(clearAllProjectStates());
       dispatch(setSettings(DEFAULT_SETTINGS));
+      clearDeletedText(api);
     });
-    clearWorkerCaches(api);
+
     await compactEmptyDatabase(extra.database);
   },
 );

@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Draft, DraftAddress, DraftKey } from '../../models/editorDraft';
-import { forgetAllProjects, forgetProject } from './workspaceSlice';
+import type { DraftAddress, DraftKey, EditorDraft } from '../../models/editorDraft';
+import { clearAllProjectStates, clearProjectState } from './openProjectSlice';
 
 /** `isStored` is true while the Draft table holds this very text. */
-type DraftEntry = Draft & { isStored: boolean };
+type DraftEntry = EditorDraft & { isStored: boolean };
 
 const initialState: DraftEntry[] = [];
 
@@ -17,7 +17,7 @@ export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    setDraftText(entries, { payload: draft }: PayloadAction<Draft>) {
+    setDraftText(entries, { payload: draft }: PayloadAction<EditorDraft>) {
       const entry = findEntry(entries, draft);
       if (entry === undefined) {
         entries.push({ ...draft, isStored: false });
@@ -27,7 +27,7 @@ export const draftsSlice = createSlice({
       }
     },
     /** Text in memory is never older than stored text, so it is kept. */
-    addStoredDrafts(entries, { payload: drafts }: PayloadAction<Draft[]>) {
+    addStoredDrafts(entries, { payload: drafts }: PayloadAction<EditorDraft[]>) {
       for (const draft of drafts) {
         if (findEntry(entries, draft) === undefined) {
           entries.push({ ...draft, isStored: true });
@@ -51,10 +51,10 @@ export const draftsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(forgetProject, (entries, { payload: projectId }) =>
+      .addCase(clearProjectState, (entries, { payload: projectId }) =>
         entries.filter(entry => entry.projectId !== projectId),
       )
-      .addCase(forgetAllProjects, () => initialState),
+      .addCase(clearAllProjectStates, () => initialState),
   selectors: {
     selectDrafts: entries => entries,
     selectDraftText: (entries, address: DraftAddress) => findEntry(entries, address)?.text,

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { OpenedFile } from './openedFileTypes';
-import { forgetAllProjects } from './workspaceSlice';
+import { clearAllProjectStates } from './openProjectSlice';
 
 const initialState: OpenedFile[] = [];
 
@@ -17,7 +17,7 @@ export const openedFilesSlice = createSlice({
       files.filter(file => file.id !== id),
   },
   // "Delete all data" deletes the copies.
-  extraReducers: builder => builder.addCase(forgetAllProjects, () => initialState),
+  extraReducers: builder => builder.addCase(clearAllProjectStates, () => initialState),
   selectors: { selectNextOpenedFile: (files): OpenedFile | undefined => files[0] },
 });
 

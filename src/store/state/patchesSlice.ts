@@ -1,7 +1,6 @@
-import { createSlice, freeze, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { runDryRun } from '../patches/runDryRun';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import { isProjectStateReset } from './openProjectSlice';
 import type { DryRun, PatchSetup } from './patchTypes';
-import { forgetAllProjects, forgetProject, startLoadingWorkspace } from './workspaceSlice';
 
 export type PatchTab = 'editor' | 'history';
 
@@ -37,20 +36,16 @@ export const patchesSlice = createSlice({
     setPatchTab(state, { payload: tab }: PayloadAction<PatchTab>) {
       state.tab = tab;
     },
+    setDryRun(state, { payload: dryRun }: PayloadAction<DryRun>) {
+      // Immer does not descend into a frozen value, which spares a walk over thousands of targets.
+      state.dryRun = freeze(dryRun);
+      state.targetIndex = 0;
+    },
     setTargetIndex(state, { payload: targetIndex }: PayloadAction<number>) {
       state.targetIndex = targetIndex;
     },
   },
-  extraReducers: builder =>
-    builder
-      .addCase(runDryRun.fulfilled, (state, { payload: dryRun }) => {
-        state.dryRun = freeze(dryRun);
-        state.targetIndex = 0;
-      })
-      .addMatcher(
-        isAnyOf(startLoadingWorkspace, forgetProject, forgetAllProjects),
-        () => initialState,
-      ),
+  extraReducers: builder => builder.addMatcher(isProjectStateReset, () => initialState),
   selectors: {
     selectPatchSetup: state => state.setup,
     selectPatchTab: state => state.tab,
@@ -59,6 +54,6 @@ export const patchesSlice = createSlice({
   },
 });
 
-export const { updatePatchSetup, setPatchTab, setTargetIndex } = patchesSlice.actions;
+export const { updatePatchSetup, setPatchTab, setDryRun, setTargetIndex } = patchesSlice.actions;
 export const { selectPatchSetup, selectPatchTab, selectDryRun, selectTargetIndex } =
   patchesSlice.selectors;

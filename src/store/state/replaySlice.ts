@@ -1,7 +1,7 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReplayFilter } from '../../models/replay';
 import { addJob } from './jobsSlice';
-import { forgetAllProjects, forgetProject, startLoadingWorkspace } from './workspaceSlice';
+import { isProjectStateReset } from './openProjectSlice';
 
 type ReplayState = {
   filter: ReplayFilter;
@@ -21,8 +21,8 @@ export const replaySlice = createSlice({
     markReplayCancelled(state, { payload: projectId }: PayloadAction<string>) {
       state.cancelledProjectId = projectId;
     },
-    markReplayFinished(state) {
-      // A list of payloads describes the run that it was taken from.
+    /** A list of payloads describes the run that it was taken from, so a new run ends it. */
+    clearPayloadFilter(state) {
       if (state.filter.kind === 'payloads') {
         state.filter = initialState.filter;
       }
@@ -35,15 +35,12 @@ export const replaySlice = createSlice({
           state.cancelledProjectId = null;
         }
       })
-      .addMatcher(
-        isAnyOf(startLoadingWorkspace, forgetProject, forgetAllProjects),
-        () => initialState,
-      ),
+      .addMatcher(isProjectStateReset, () => initialState),
   selectors: {
     selectReplayFilter: state => state.filter,
     selectWasReplayCancelled: (state, projectId: string) => state.cancelledProjectId === projectId,
   },
 });
 
-export const { markReplayCancelled, markReplayFinished, setReplayFilter } = replaySlice.actions;
+export const { markReplayCancelled, clearPayloadFilter, setReplayFilter } = replaySlice.actions;
 export const { selectReplayFilter, selectWasReplayCancelled } = replaySlice.selectors;

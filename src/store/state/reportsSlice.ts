@@ -1,8 +1,8 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReportFormat } from '../../formats/report/types';
 import type { ReplayFilter } from '../../models/replay';
+import { setOpenProjectId } from './openProjectSlice';
 import { setReplayFilter } from './replaySlice';
-import { startLoadingWorkspace } from './workspaceSlice';
 
 type ReportsState = {
   format: ReportFormat;
@@ -25,7 +25,7 @@ export const reportsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(setReplayFilter, startLoadingWorkspace), state => {
+    builder.addMatcher(isAnyOf(setReplayFilter, setOpenProjectId), state => {
       state.scopeOverride = null;
     }),
   selectors: {

@@ -1,28 +1,28 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { capturePreviewSlice } from './capturePreviewSlice';
 import { diffSlice } from './diffSlice';
 import { draftsSlice } from './draftsSlice';
 import { jobsSlice } from './jobsSlice';
 import { navigationSlice } from './navigationSlice';
 import { openedFilesSlice } from './openedFilesSlice';
+import { openProjectSlice } from './openProjectSlice';
 import { patchesSlice } from './patchesSlice';
-import { projectsSlice } from './projectsSlice';
+import { queryApi } from './queryApi';
 import { replaySlice } from './replaySlice';
 import { reportsSlice } from './reportsSlice';
 import { settingsSlice } from './settingsSlice';
-import { startupSlice } from './startupSlice';
-import { workspaceSlice } from './workspaceSlice';
 
 export const rootReducer = combineSlices(
+  capturePreviewSlice,
   diffSlice,
   draftsSlice,
   jobsSlice,
   navigationSlice,
   openedFilesSlice,
+  openProjectSlice,
   patchesSlice,
-  projectsSlice,
+  queryApi,
   replaySlice,
   reportsSlice,
   settingsSlice,
-  startupSlice,
-  workspaceSlice,
 );

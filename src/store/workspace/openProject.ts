@@ -1,30 +1,31 @@
-import { listDrafts } from '../../database/draftRepository';
-import { settleLoad } from '../../models/loadState';
-import { createQueryThunk } from '../core/createAppThunk';
-import { refreshState } from '../core/refreshState';
-import { addStoredDrafts } from '../state/draftsSlice';
-import {
-  selectOpenProjectId,
-  selectWorkspace,
-  setWorkspace,
-  startLoadingWorkspace,
-} from '../state/workspaceSlice';
+import { createAppThunk } from '../core/createAppThunk';
+import type { ThunkApi } from '../core/types';
+import { setOpenProjectId } from '../state/openProjectSlice';
+import { QUERY_TAGS, queryApi } from '../state/queryApi';
+import { selectWorkspace, workspaceQuery } from './workspaceQuery';
+
+/** Removes the open project's results from the query cache. Call it inside the write queue. */
+export function closeWorkspace({ dispatch, extra }: ThunkApi): void {
+  extra.workspaceSubscription?.unsubscribe();
+  extra.workspaceSubscription = null;
+  dispatch(queryApi.util.invalidateTags([...QUERY_TAGS]));
+}
 
 /** Loads a project into `selectWorkspaceState`, unless it is loaded already. */
-export const openProject = createQueryThunk(
+export const openProject = createAppThunk(
   'workspace/openProject',
   async ({ projectId }: { projectId: string }, api) => {
     const { dispatch, getState, extra } = api;
-    if (selectOpenProjectId(getState()) === projectId && selectWorkspace(getState()) !== null) {
+    if (selectWorkspace(getState())?.project.id === projectId) {
       return;
     }
-    dispatch(startLoadingWorkspace(projectId));
-    const drafts = await settleLoad(listDrafts(extra.database, projectId));
-    if (drafts.status === 'ready') {
-      dispatch(addStoredDrafts(drafts.value));
-      await refreshState(api);
-    } else {
-      dispatch(setWorkspace({ projectId, loadState: drafts }));
-    }
+    dispatch(setOpenProjectId(projectId));
+    // In the queue, no write can come between the reads of the parts.
+    await extra.writeQueue.runTask(async () => {
+      closeWorkspace(api);
+      const subscription = dispatch(workspaceQuery.initiate(projectId));
+      extra.workspaceSubscription = subscription;
+      await subscription;
+    });
   },
 );

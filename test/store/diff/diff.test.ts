@@ -1,14 +1,18 @@
 import { MAX_CHUNK_BYTES } from '../../../src/models/chunks';
 import { getDiffImpact } from '../../../src/models/diffImpact';
-import { getSchemaPairKey, getSchemaPairReference } from '../../../src/models/schema';
-import { findCounterexample } from '../../../src/store/diff/findCounterexample';
-import { loadDiff } from '../../../src/store/diff/loadDiff';
+import { getSchemaPairReference } from '../../../src/models/schema';
+import { counterexampleQuery } from '../../../src/store/diff/counterexampleQuery';
+import { diffQuery } from '../../../src/store/diff/diffQuery';
 import { runReplay } from '../../../src/store/replay/runReplay';
-import { saveSchema } from '../../../src/store/schemas/saveSchema';
 import { deleteAllData } from '../../../src/store/settings/deleteAllData';
-import { selectDiffState } from '../../../src/store/state/diffSlice';
 import { AMOUNT_PROJECT } from '../../support/orderFixtures';
-import { getPayloadId, getWorkspace, startStoreWithProject } from '../../support/startStore';
+import {
+  getPayloadId,
+  getQueryState,
+  getWorkspace,
+  readQuery,
+  startStoreWithProject,
+} from '../../support/startStore';
 
 function getReference(store) {
   const { schemas, project } = getWorkspace(store);
@@ -16,7 +20,11 @@ function getReference(store) {
 }
 
 function getDiffState(store, reference = getReference(store)) {
-  return selectDiffState(store.getState(), getSchemaPairKey(reference));
+  return getQueryState(store, diffQuery, reference);
+}
+
+function loadDiff(reference) {
+  return diffQuery.initiate(reference, { subscribe: false });
 }
 
 function getImpact(store) {
@@ -29,11 +37,9 @@ async function startReplayedStore(seed) {
   return started;
 }
 
-function saveCandidate(store, projectId, text) {
-  return store.dispatch(saveSchema({ projectId, side: 'candidate', text })).unwrap();
-}
+describe('diffQuery', () => {
+  afterEach(() => jest.useRealTimers());
 
-describe('loadDiff', () => {
   test('needs no worker for a pair that it has compared', async () => {
     const { store, services } = await startStoreWithProject(AMOUNT_PROJECT);
     await store.dispatch(loadDiff(getReference(store)));
@@ -44,18 +50,14 @@ describe('loadDiff', () => {
     expect(getDiffState(store).value.rows).toMatchObject([{ keyword: 'exclusiveMinimum' }]);
   });
 
-  test('keeps the four most recent pairs', async () => {
-    const { store, projectId } = await startStoreWithProject();
-    const references = [];
-    for (const minimum of [1, 2, 3, 4, 5]) {
-      await saveCandidate(store, projectId, `{"minimum":${minimum}}`);
-      references.push(getReference(store));
-      await store.dispatch(loadDiff(getReference(store)));
-    }
+  test('drops a result that no page has shown for five minutes', async () => {
+    jest.useFakeTimers();
+    const { store } = await startStoreWithProject(AMOUNT_PROJECT);
+    await store.dispatch(loadDiff(getReference(store)));
 
-    const statuses = references.map(reference => getDiffState(store, reference)?.status);
+    jest.advanceTimersByTime(300_000);
 
-    expect(statuses).toEqual([undefined, 'ready', 'ready', 'ready', 'ready']);
+    expect(getDiffState(store)).toEqual({ status: 'loading' });
   });
 
   test('drops a result that arrives after all data was deleted', async () => {
@@ -69,7 +71,7 @@ describe('loadDiff', () => {
     pause.resume();
     await loading;
 
-    expect(getDiffState(store, reference)).toBeUndefined();
+    expect(diffQuery.select(reference)(store.getState()).isUninitialized).toBe(true);
   });
 });
 
@@ -98,16 +100,14 @@ describe('the impact of a run', () => {
   });
 });
 
-describe('findCounterexample', () => {
+describe('counterexampleQuery', () => {
   const SCHEMAS = {
     baseline: '{"properties":{"id":{"type":"string","maxLength":4}}}',
     candidate: '{"properties":{"id":{"type":"string","maxLength":2}}}',
   };
 
   function findFirstCounterexample(store) {
-    return store
-      .dispatch(findCounterexample({ reference: getReference(store), entryIndex: 0 }))
-      .unwrap();
+    return readQuery(store, counterexampleQuery, { reference: getReference(store), entryIndex: 0 });
   }
 
   test('starts from a stable payload, even when a failing one is smaller', async () => {
@@ -129,9 +129,7 @@ describe('findCounterexample', () => {
     await store.dispatch(loadDiff(reference));
     const entryIndex = getDiffState(store).value.rows.findIndex(row => row.key === 'note');
 
-    const counterexample = await store
-      .dispatch(findCounterexample({ reference, entryIndex }))
-      .unwrap();
+    const counterexample = await readQuery(store, counterexampleQuery, { reference, entryIndex });
 
     expect(counterexample).toMatchObject({ errorCount: 2, error: { instancePointer: '/note' } });
   });

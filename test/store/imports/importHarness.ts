@@ -1,10 +1,10 @@
 import { DEFAULT_CAPTURE_OPTIONS } from '../../../src/formats/capture/defaultCaptureOptions';
 import type { CaptureOptions } from '../../../src/formats/capture/types';
+import { capturePreviewQuery } from '../../../src/store/imports/capturePreviewQuery';
 import { importCapture } from '../../../src/store/imports/importCapture';
 import { importFiles } from '../../../src/store/imports/importFiles';
-import { previewCapture } from '../../../src/store/imports/previewCapture';
 import type { FakeFile } from '../../fakes/createFakeFileService';
-import { type ProjectSeed, startStoreWithProject } from '../../support/startStore';
+import { type ProjectSeed, readQuery, startStoreWithProject } from '../../support/startStore';
 
 export function createNumberLines(lineCount: number) {
   return Array.from({ length: lineCount }, (_value, index) => index).join('\n');
@@ -22,10 +22,8 @@ export async function startImportHarness(seed?: ProjectSeed) {
     ...app,
     selectFiles,
     runFileImport: (files: FakeFile[]) => store.dispatch(importFiles(selectFiles(files))).unwrap(),
-    runCapturePreview(file: FakeFile) {
-      const monitor = { throwIfCancelled() {}, reportProgress() {} };
-      return store.dispatch(previewCapture({ ...selectFiles([file]), monitor })).unwrap();
-    },
+    runCapturePreview: (file: FakeFile) =>
+      readQuery(store, capturePreviewQuery, selectFiles([file])),
     runCaptureImport: (file: FakeFile, options?: Partial<CaptureOptions>) =>
       store.dispatch(importCapture(selectFiles([file], options))).unwrap(),
   };

@@ -5,9 +5,9 @@ import { openProject } from '../../../src/store/workspace/openProject';
 import { computeSha256 } from '../../fakes/createFakeServices';
 import {
   getProjects,
-  getWorkspace,
   readPayloadTexts,
   readText,
+  readWorkspaceWithHistory,
   startStore,
   waitUntilIdle,
 } from '../../support/startStore';
@@ -43,7 +43,7 @@ beforeEach(async () => {
 async function openFiles(files) {
   const { projectId } = await openPackageBytes(app, zipFiles(files));
   await app.store.dispatch(openProject({ projectId })).unwrap();
-  return getWorkspace(app.store);
+  return readWorkspaceWithHistory(app.store);
 }
 
 async function countStoredRows() {

@@ -1,7 +1,9 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
-import { listPatchTargets } from '../../../src/database/patchRunRepository';
-import { readWorkspace } from '../../../src/database/readWorkspace';
-import { listSnapshotPayloads } from '../../../src/database/snapshotRepository';
+import { listPatchRuns, listPatchTargets } from '../../../src/database/patchRunRepository';
+import { listPayloads } from '../../../src/database/payloadRepository';
+import { readProject } from '../../../src/database/projectRepository';
+import { readSchemas } from '../../../src/database/schemaRepository';
+import { listSnapshotPayloads, listSnapshots } from '../../../src/database/snapshotRepository';
 import { LIMITS } from '../../../src/models/limits';
 import { openPackage } from '../../../src/store/packages/openPackage';
 import { savePackage } from '../../../src/store/packages/savePackage';
@@ -57,9 +59,10 @@ export function openPackageBytes({ store, services }, content) {
 /** Everything that a package preserves. Fingerprints stand for the content, which they key. */
 export function readPackagedState(store, projectId) {
   return store.dispatch(async (_dispatch, _getState, { database }) => {
-    const { project, payloads, schemas, snapshots, patchRuns } = await readWorkspace(
-      database,
-      projectId,
+    const [project, payloads, schemas, snapshots, patchRuns] = await Promise.all(
+      [readProject, listPayloads, readSchemas, listSnapshots, listPatchRuns].map(read =>
+        read(database, projectId),
+      ),
     );
     return {
       createdAt: project.createdAt,

@@ -11,6 +11,7 @@ import { computeSha256 } from '../../fakes/createFakeServices';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import {
   getWorkspace,
+  readPatchRuns,
   readPayloadTexts,
   seedProject,
   startStore,
@@ -95,7 +96,7 @@ async function startProjectWithActions(actions) {
 /** Opens the project and applies the inverse of each run, latest first. */
 async function revertAllRuns(store, projectId) {
   await store.dispatch(openProject({ projectId })).unwrap();
-  for (const { id } of getWorkspace(store).patchRuns) {
+  for (const { id } of await readPatchRuns(store)) {
     await store.dispatch(applyInverse({ projectId, runId: id })).unwrap();
   }
 }

@@ -4,7 +4,13 @@ import { runReplay } from '../../../src/store/replay/runReplay';
 import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
 import { corruptInverses } from '../../support/corruptInverses';
 import { AMOUNT_PROJECT } from '../../support/orderFixtures';
-import { getWorkspace, readPayloadTexts, readText, waitUntilIdle } from '../../support/startStore';
+import {
+  getWorkspace,
+  readPatchRuns,
+  readPayloadTexts,
+  readText,
+  waitUntilIdle,
+} from '../../support/startStore';
 import { SET_AMOUNT, startPatchHarness } from './patchHarness';
 
 type Harness = Awaited<ReturnType<typeof startPatchHarness>>;
@@ -206,16 +212,16 @@ test('renaming a member across 2,000 indented payloads applies to those that hav
     );
   const harness = await startPatchHarness({ payloads: createCorpus('name') });
   const originalFingerprints = harness.listFingerprints();
-  const getStatus = () => getPatchRunStatus(getWorkspace(harness.store).patchRuns[0]);
+  const readStatus = async () => getPatchRunStatus((await readPatchRuns(harness.store))[0]);
 
   const result = await harness.applyPatch([{ op: 'move', from: '/name', path: '/fullName' }]);
 
   expect(result).toMatchObject({ appliedCount: 1750, failedCount: 250 });
-  expect(getStatus()).toBe('failed');
+  expect(await readStatus()).toBe('failed');
   expect(await readPayloadTexts(harness.store)).toEqual(createCorpus('fullName'));
 
   await harness.applyInverse();
 
   expect(harness.listFingerprints()).toEqual(originalFingerprints);
-  expect(getStatus()).toBe('reverted');
+  expect(await readStatus()).toBe('reverted');
 });

@@ -2,10 +2,16 @@ import { buildInsertPayloads } from '../../../src/database/payloadRepository';
 import { runWrite } from '../../../src/store/core/runWrite';
 import { applyInverse } from '../../../src/store/patches/applyInverse';
 import { applyPatch } from '../../../src/store/patches/applyPatch';
-import { readPatchTargets } from '../../../src/store/patches/readPatchTargets';
+import { patchRunQuery } from '../../../src/store/patches/patchQueries';
 import { runDryRun } from '../../../src/store/patches/runDryRun';
 import { preparePayloads } from '../../../src/store/payloads/preparePayloads';
-import { getWorkspace, startStoreWithProject, type ProjectSeed } from '../../support/startStore';
+import {
+  getWorkspace,
+  type ProjectSeed,
+  readPatchRuns,
+  readQuery,
+  startStoreWithProject,
+} from '../../support/startStore';
 
 export const SET_AMOUNT = [{ op: 'replace', path: '/amount', value: 10 }];
 
@@ -35,19 +41,21 @@ export async function startPatchHarness({ payloads = {}, ...seed }: ProjectSeed)
     const payloadIds = getWorkspace(store).payloads.map(payload => payload.id);
     return { projectId, patchText: JSON.stringify(operations), expandsWildcards, payloadIds };
   }
-  const getRunAddress = () => ({ projectId, runId: getWorkspace(store).patchRuns[0].id });
-  const readEntries = () => store.dispatch(readPatchTargets(getRunAddress())).unwrap();
+  const readRunAddress = async () => ({ projectId, runId: (await readPatchRuns(store))[0].id });
+  const readEntries = async () =>
+    (await readQuery(store, patchRunQuery, await readRunAddress())).entries;
 
   return {
     store,
     services,
     projectId,
-    getRunAddress,
+    readRunAddress,
     runDryRun: (operations: unknown[], expandsWildcards?: boolean) =>
       store.dispatch(runDryRun(createRequest(operations, expandsWildcards))).unwrap(),
     applyPatch: (operations: unknown[], expandsWildcards?: boolean) =>
       store.dispatch(applyPatch(createRequest(operations, expandsWildcards))).unwrap(),
-    applyInverse: (address = getRunAddress()) => store.dispatch(applyInverse(address)).unwrap(),
+    applyInverse: async (address?) =>
+      store.dispatch(applyInverse(address ?? (await readRunAddress()))).unwrap(),
     readTargets: async () => (await readEntries()).map(entry => entry.target),
     readTargetStates: async () => (await readEntries()).map(entry => entry.state),
     listFingerprints: () => getWorkspace(store).payloads.map(payload => payload.sha256),

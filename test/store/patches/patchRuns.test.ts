@@ -6,7 +6,7 @@ import { savePayload } from '../../../src/store/payloads/savePayload';
 import { runReplay } from '../../../src/store/replay/runReplay';
 import { corruptInverses } from '../../support/corruptInverses';
 import { AMOUNT_PROJECT } from '../../support/orderFixtures';
-import { getWorkspace, readPayloadTexts } from '../../support/startStore';
+import { getWorkspace, readPatchRuns, readPayloadTexts } from '../../support/startStore';
 import { SET_AMOUNT, startPatchHarness } from './patchHarness';
 
 const PATCHED_TEXTS = { 'paid.json': '{"amount":10}', 'free.json': '{"amount":10}' };
@@ -42,7 +42,7 @@ describe('Apply inverse', () => {
 
   test('reverts a conflict once the later run has been reverted', async () => {
     const harness = await startWithAppliedRun();
-    const firstRun = harness.getRunAddress();
+    const firstRun = await harness.readRunAddress();
     await harness.applyPatch([{ op: 'add', path: '/note', value: '' }]);
     await harness.applyInverse(firstRun);
 
@@ -72,17 +72,17 @@ describe('Apply inverse', () => {
 });
 
 test('deleting a run keeps its results in the corpus', async () => {
-  const { store, getRunAddress } = await startWithAppliedRun();
+  const { store, readRunAddress } = await startWithAppliedRun();
 
-  await store.dispatch(deletePatchRun(getRunAddress())).unwrap();
+  await store.dispatch(deletePatchRun(await readRunAddress())).unwrap();
 
-  expect(getWorkspace(store).patchRuns).toEqual([]);
+  expect(await readPatchRuns(store)).toEqual([]);
   expect(await readPayloadTexts(store)).toEqual(PATCHED_TEXTS);
 });
 
 describe('export', () => {
-  async function exportEntries({ store, services, getRunAddress }, kind: PatchExportKind) {
-    await store.dispatch(exportPatchRun({ ...getRunAddress(), kind })).unwrap();
+  async function exportEntries({ store, services, readRunAddress }, kind: PatchExportKind) {
+    await store.dispatch(exportPatchRun({ ...(await readRunAddress()), kind })).unwrap();
     const entries = Object.entries(unzipSync(services.fileService.savedFiles[0].bytes));
     return Object.fromEntries(entries.map(([name, bytes]) => [name, JSON.parse(strFromU8(bytes))]));
   }

@@ -3,7 +3,7 @@ import { deletePayloads } from '../../../src/store/payloads/deletePayloads';
 import { savePayload } from '../../../src/store/payloads/savePayload';
 import { createSnapshot } from '../../../src/store/snapshots/createSnapshot';
 import { restoreSnapshot } from '../../../src/store/snapshots/restoreSnapshot';
-import { getWorkspace, readPayloadTexts } from '../../support/startStore';
+import { readPatchRuns, readPayloadTexts, readSnapshots } from '../../support/startStore';
 import { SET_AMOUNT, startPatchHarness } from './patchHarness';
 
 const PAYLOADS = { a: '{"amount":1}', b: '{"amount":2}' };
@@ -14,7 +14,7 @@ async function startWithAppliedRun(payloads: Record<string, string> = PAYLOADS) 
   await harness.applyPatch(SET_AMOUNT);
   return {
     ...harness,
-    getRun: () => getWorkspace(store).patchRuns[0],
+    readRun: async () => (await readPatchRuns(store))[0],
     saveText: (payloadId: string, text: string) =>
       store.dispatch(savePayload({ projectId, payloadId, text })).unwrap(),
   };
@@ -25,16 +25,16 @@ describe('after apply, snapshot, revert and restore', () => {
     const harness = await startWithAppliedRun();
     const { store, projectId } = harness;
     await store.dispatch(createSnapshot({ projectId, label: 'Patched' })).unwrap();
-    const snapshotId = getWorkspace(store).snapshots[0].id;
+    const snapshotId = (await readSnapshots(store))[0].id;
     await harness.applyInverse();
     await store.dispatch(restoreSnapshot({ projectId, snapshotId })).unwrap();
     return harness;
   }
 
   test('the run is applied', async () => {
-    const { getRun } = await startWithRestoredResults();
+    const { readRun } = await startWithRestoredResults();
 
-    expect(getPatchRunStatus(getRun())).toBe('applied');
+    expect(getPatchRunStatus(await readRun())).toBe('applied');
   });
 
   test('the inverse applies again', async () => {
@@ -69,28 +69,28 @@ test('a deleted target is a conflict', async () => {
 });
 
 test('a run whose inverse skipped a conflict is partly reverted', async () => {
-  const { applyInverse, saveText, getRun } = await startWithAppliedRun();
+  const { applyInverse, saveText, readRun } = await startWithAppliedRun();
   await saveText('a', '{}');
 
   await applyInverse();
 
-  expect(getRun().targetCounts).toMatchObject({ applied: 0, reverted: 1, conflict: 1 });
-  expect(getPatchRunStatus(getRun())).toBe('partlyReverted');
+  expect((await readRun()).targetCounts).toMatchObject({ applied: 0, reverted: 1, conflict: 1 });
+  expect(getPatchRunStatus(await readRun())).toBe('partlyReverted');
 });
 
 test('a run that changed nothing is unchanged, also after an edit', async () => {
-  const { saveText, getRun } = await startWithAppliedRun({ a: '{"amount":10}' });
+  const { saveText, readRun } = await startWithAppliedRun({ a: '{"amount":10}' });
 
   await saveText('a', '{}');
 
-  expect(getPatchRunStatus(getRun())).toBe('unchanged');
+  expect(getPatchRunStatus(await readRun())).toBe('unchanged');
 });
 
 test('the inverse counts only the targets that the run changed', async () => {
-  const { applyInverse, getRun } = await startWithAppliedRun({ ...PAYLOADS, c: '{"amount":10}' });
+  const { applyInverse, readRun } = await startWithAppliedRun({ ...PAYLOADS, c: '{"amount":10}' });
 
   expect(await applyInverse()).toEqual({ revertedCount: 2, conflictCount: 0 });
-  expect(getPatchRunStatus(getRun())).toBe('reverted');
+  expect(getPatchRunStatus(await readRun())).toBe('reverted');
 });
 
 test('the status that a package carries follows from the fingerprint', async () => {

@@ -1,6 +1,6 @@
 import { runReplay } from '../../../src/store/replay/runReplay';
-import { previewReport } from '../../../src/store/reports/previewReport';
-import { getWorkspace, startStoreWithProject } from '../../support/startStore';
+import { reportPreviewQuery } from '../../../src/store/reports/reportPreviewQuery';
+import { getWorkspace, readQuery, startStoreWithProject } from '../../support/startStore';
 
 const MAP_SCHEMAS = {
   baseline: '{"additionalProperties":{"type":["number","array"]}}',
@@ -12,7 +12,7 @@ async function startReplayedProject(payloads) {
   const { store, projectId } = await startStoreWithProject({ ...MAP_SCHEMAS, payloads });
   await store.dispatch(runReplay({ projectId })).unwrap();
   async function readReport(format, filter = { kind: 'all' }) {
-    return (await store.dispatch(previewReport({ projectId, format, filter })).unwrap()).text;
+    return (await readQuery(store, reportPreviewQuery, { projectId, format, filter })).text;
   }
   return { store, readReport };
 }

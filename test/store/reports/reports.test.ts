@@ -2,8 +2,11 @@ import { addPayload } from '../../../src/store/payloads/addPayload';
 import { renameProject } from '../../../src/store/projects/renameProject';
 import { runReplay } from '../../../src/store/replay/runReplay';
 import { exportReport } from '../../../src/store/reports/exportReport';
-import { MAX_PREVIEW_LENGTH, previewReport } from '../../../src/store/reports/previewReport';
-import { getPayloadId, startStoreWithProject } from '../../support/startStore';
+import {
+  MAX_PREVIEW_LENGTH,
+  reportPreviewQuery,
+} from '../../../src/store/reports/reportPreviewQuery';
+import { getPayloadId, readQuery, startStoreWithProject } from '../../support/startStore';
 
 const ORDERS = {
   baseline: '{"properties":{"amount":{"type":"number"}}}',
@@ -30,7 +33,7 @@ async function startReplayedProject(seed = ORDERS) {
   }
   function readPreview() {
     const request = { projectId, format: 'markdown', filter: { kind: 'all' } };
-    return store.dispatch(previewReport(request)).unwrap();
+    return readQuery(store, reportPreviewQuery, request);
   }
   return { store, services, projectId, exportText, readPreview };
 }
@@ -131,9 +134,11 @@ test('a report says when a payload has more causes than a replay keeps', async (
   });
   await store.dispatch(runReplay({ projectId })).unwrap();
 
-  const { text } = await store
-    .dispatch(previewReport({ projectId, format: 'markdown', filter: { kind: 'all' } }))
-    .unwrap();
+  const { text } = await readQuery(store, reportPreviewQuery, {
+    projectId,
+    format: 'markdown',
+    filter: { kind: 'all' },
+  });
 
   expect(text).toContain('Some causes are missing: a replay keeps up to 1,000 for each payload.');
 });

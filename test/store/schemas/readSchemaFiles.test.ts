@@ -1,10 +1,10 @@
 import { strToU8, zipSync } from 'fflate';
 import { cancelJob } from '../../../src/store/jobs/cancelJob';
-import { buildImportedSchema } from '../../../src/store/schemaImport/buildImportedSchema';
+import { importedSchemaQuery } from '../../../src/store/schemaImport/importedSchemaQuery';
 import { readSchemaFiles } from '../../../src/store/schemaImport/readSchemaFiles';
 import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
 import { createHar, createHarEntry } from '../../support/harFixtures';
-import { startStoreWithProject } from '../../support/startStore';
+import { readQuery, startStoreWithProject } from '../../support/startStore';
 
 const ORDER = { name: 'order.json', content: '{"properties":{"total":{"$ref":"money.json"}}}' };
 const MONEY = { name: 'money.json', content: '{"type":"number"}' };
@@ -29,8 +29,7 @@ async function startImporter() {
       services.fileService.pickNext(files);
       return store.dispatch(readSchemaFiles({ projectId, baseImport })).unwrap();
     },
-    buildSchema: ({ importId }, name) =>
-      store.dispatch(buildImportedSchema({ importId, name })).unwrap(),
+    buildSchema: ({ importId }, name) => readQuery(store, importedSchemaQuery, { importId, name }),
   };
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { IconButton } from '../../../Components/controls/IconButton';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { quoteName } from '../../../Components/formatters/quoteName';
@@ -7,7 +7,7 @@ import type { Payload } from '../../../models/payload';
 import { discardDrafts } from '../../../store/drafts/discardDrafts';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useGoBack } from '../../shared/frames/useGoBack';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 
 type DiscardButtonProps = { payload: Payload | undefined; draftKey: DraftKey; isDisabled: boolean };
 
@@ -15,7 +15,7 @@ type DiscardButtonProps = { payload: Payload | undefined; draftKey: DraftKey; is
 export function DiscardButton({ payload, draftKey, isDisabled }: DiscardButtonProps): ReactElement {
   const runAction = useRunAction();
   const closePage = useGoBack();
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function discardDraft(): void {

@@ -8,7 +8,7 @@ import { formatBytes } from '../../../Components/formatters/formatBytes';
 import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
 import { getPayloadDraftKey } from '../../../models/editorDraft';
 import type { Payload } from '../../../models/payload';
-import { readContentText } from '../../../store/content/readContentText';
+import { contentTextQuery } from '../../../store/content/contentTextQuery';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import { DocumentEditor } from '../../document/DocumentEditor';
 import { describeFailure } from '../../shared/actions/describeFailure';
@@ -16,7 +16,7 @@ import { useDraft } from '../../shared/drafts/useDraft';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useGoBack } from '../../shared/frames/useGoBack';
 import { useQuery } from '../../shared/queries/useQuery';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloads } from '../../shared/queries/workspaceHooks';
 import { usePayloadDialogs } from '../list/usePayloadDialogs';
 import { DiscardButton } from './DiscardButton';
 import { useSavePayload } from './useSavePayload';
@@ -46,9 +46,9 @@ export function PayloadEditorPage({
   payloadId,
   reveal,
 }: DetailParams['payloadEditor']): ReactElement {
-  const payload = useWorkspace().payloads.find(candidate => candidate.id === payloadId);
+  const payload = usePayloads().find(candidate => candidate.id === payloadId);
   const draftKey = getPayloadDraftKey(payloadId);
-  const query = useQuery(readContentText, payload ? { sha256: payload.sha256 } : null);
+  const query = useQuery(contentTextQuery, payload ? { sha256: payload.sha256 } : null);
   const { submittedText, isSaving, saveText } = useSavePayload(payload, draftKey);
   const savedText = query.status === 'ready' ? query.value : submittedText;
   const { text, isUnsaved, setText } = useDraft(draftKey, savedText ?? '');

@@ -5,7 +5,7 @@ import type { Payload } from '../../../models/payload';
 import { addEditedPayload } from '../../../store/drafts/addEditedPayload';
 import { savePayload } from '../../../store/payloads/savePayload';
 import { useRunAction } from '../../shared/actions/useRunAction';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 
 type PayloadSaver = {
   /** The text of the running or last successful save. The editor shows it until it is read back. */
@@ -17,7 +17,7 @@ type PayloadSaver = {
 /** Saves the text of `payload`, or adds a payload when there is none. */
 export function useSavePayload(payload: Payload | undefined, draftKey: DraftKey): PayloadSaver {
   const runAction = useRunAction();
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const [submittedText, setSubmittedText] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
 

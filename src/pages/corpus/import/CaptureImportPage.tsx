@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
@@ -22,7 +22,7 @@ import { describeFailure } from '../../shared/actions/describeFailure';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useGoBack } from '../../shared/frames/useGoBack';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { CaptureDetails } from './CaptureDetails';
 import { CaptureOptionsForm } from './CaptureOptionsForm';
 import { CaptureSummaryCard } from './CaptureSummaryCard';
@@ -55,13 +55,13 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
   const runAction = useRunAction();
   const closePage = useGoBack();
   const pickCapture = usePickCapture();
-  const { project } = useWorkspace();
+  const projectId = useProjectId();
   const [options, setOptions] = useState(props.options ?? DEFAULT_CAPTURE_OPTIONS);
   const [isImporting, setIsImporting] = useState(false);
-  const selection = { projectId: project.id, files, options };
+  const selection = { projectId, files, options };
   const pointerError = parsePointer(options.envelopePointer) === null ? POINTER_ERROR : null;
   const isPaused = pointerError !== null || isImporting;
-  const preview = useCapturePreview(isPaused ? null : selection, project.updatedAt);
+  const preview = useCapturePreview(selection, isPaused);
   const { outcome, failure, isCurrent } = preview;
 
   function changeOptions(changedOptions: CaptureOptions): void {

@@ -1,11 +1,13 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { type Failure, FailureError } from '../../../models/failure';
+import { useEffect, useState } from 'react';
+import type { Failure } from '../../../models/failure';
 import { NO_PROGRESS, type Progress } from '../../../models/progress';
-import { useAppDispatch } from '../../../store/hooks';
-import { previewCapture } from '../../../store/imports/previewCapture';
+import { useAppSelector } from '../../../store/hooks';
+import { capturePreviewQuery } from '../../../store/imports/capturePreviewQuery';
 import type { CaptureOutcome } from '../../../store/imports/selectCapturePayloads';
-import type { CaptureSelection, ProgressMonitor } from '../../../store/imports/types';
-import { settleAction, type ActionResult } from '../../shared/actions/settleAction';
+import type { CaptureSelection } from '../../../store/imports/types';
+import { selectCapturePreviewProgress } from '../../../store/state/capturePreviewSlice';
+import { useQuery } from '../../shared/queries/useQuery';
+import { useProject } from '../../shared/queries/workspaceHooks';
 
 const DEBOUNCE_MILLISECONDS = 200;
 
@@ -18,57 +20,34 @@ type CapturePreview = {
   retry(): void;
 };
 
-/**
- * Reads the capture again whenever the options or `revision` change, and abandons the earlier read.
- * It reads nothing while `selection` is null.
- */
-export function useCapturePreview(
-  selection: CaptureSelection | null,
-  revision: string,
-): CapturePreview {
-  const dispatch = useAppDispatch();
-  const [attemptCount, setAttemptCount] = useState(0);
-  const [progress, setProgress] = useState(NO_PROGRESS);
-  const [settled, setSettled] = useState<{ key: string; result: ActionResult<CaptureOutcome> }>();
-  const key = JSON.stringify([selection?.options, revision, attemptCount]);
-
-  const getDelay = useEffectEvent(() => (settled === undefined ? 0 : DEBOUNCE_MILLISECONDS));
-  const startPreview = useEffectEvent((monitor: ProgressMonitor) =>
-    selection === null ? null : settleAction(dispatch, previewCapture({ ...selection, monitor })),
-  );
-
+/** `value` once it has stayed the same for DEBOUNCE_MILLISECONDS. The first one is not delayed. */
+function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    let isAbandoned = false;
-    const monitor: ProgressMonitor = {
-      throwIfCancelled() {
-        if (isAbandoned) {
-          throw new FailureError({ code: 'cancelled' });
-        }
-      },
-      reportProgress(completedCount, totalCount) {
-        monitor.throwIfCancelled();
-        setProgress({ completedCount, totalCount });
-      },
-    };
-    const timer = setTimeout(async () => {
-      const result = await startPreview(monitor);
-      if (result !== null && !isAbandoned) {
-        setSettled({ key, result });
-      }
-    }, getDelay());
-    setProgress(NO_PROGRESS);
-    return () => {
-      isAbandoned = true;
-      clearTimeout(timer);
-    };
-  }, [key]);
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MILLISECONDS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}
 
-  const isCurrent = settled?.key === key;
+/** Reads the capture again whenever the options or the corpus change, and abandons the earlier read. */
+export function useCapturePreview(selection: CaptureSelection, isPaused: boolean): CapturePreview {
+  const revision = useProject().updatedAt;
+  const isDebouncing = useDebouncedValue(selection.options) !== selection.options;
+  const query = useQuery(
+    capturePreviewQuery,
+    isPaused || isDebouncing ? null : { ...selection, revision },
+  );
+  const progress = useAppSelector(selectCapturePreviewProgress);
+  const [outcome, setOutcome] = useState<CaptureOutcome | null>(null);
+  if (query.status === 'ready' && query.value !== outcome) {
+    setOutcome(query.value);
+  }
   return {
-    outcome: settled?.result.ok ? settled.result.value : null,
-    failure: isCurrent && !settled.result.ok ? settled.result.failure : null,
-    isCurrent,
-    progress,
-    retry: () => setAttemptCount(count => count + 1),
+    outcome,
+    failure: query.status === 'error' ? query.failure : null,
+    isCurrent: query.status !== 'loading',
+    progress: isDebouncing ? NO_PROGRESS : progress,
+    retry: query.retry,
   };
 }

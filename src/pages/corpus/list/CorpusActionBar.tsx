@@ -4,7 +4,7 @@ import { ButtonRow } from '../../../Components/controls/ButtonRow';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import { formatCount } from '../../../models/formatCount';
 import { LIMITS } from '../../../models/limits';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloadCount } from '../../shared/queries/workspaceHooks';
 import type { PayloadSelection } from './usePayloadSelection';
 
 // Two buttons stay in one row on the narrowest phone, where the list needs the height.
@@ -17,7 +17,7 @@ export function CorpusActionBar({
   onAdd,
   onDelete,
 }: CorpusActionBarProps): ReactElement {
-  const isFull = useWorkspace().payloads.length >= LIMITS.payloadCount;
+  const isFull = usePayloadCount() >= LIMITS.payloadCount;
   const selectedCount = selection.selectedPayloads.length;
   return (
     <BottomActionBar>

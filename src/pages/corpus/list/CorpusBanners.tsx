@@ -6,15 +6,16 @@ import { LIMITS } from '../../../models/limits';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectHasDraft } from '../../../store/state/draftsSlice';
 import { selectFirstDetail, showDetail } from '../../../store/state/navigationSlice';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloads, useProjectId } from '../../shared/queries/workspaceHooks';
 
 export function CorpusBanners({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const dispatch = useAppDispatch();
-  const { project, payloads } = useWorkspace();
+  const projectId = useProjectId();
+  const payloads = usePayloads();
   const hasClosedDraft = useAppSelector(state => {
     const detail = selectFirstDetail(state);
     const isOpen = detail?.kind === 'payloadEditor' && detail.payloadId === null;
-    return !isOpen && selectHasDraft(state, { projectId: project.id, draftKey: 'newPayload' });
+    return !isOpen && selectHasDraft(state, { projectId, draftKey: 'newPayload' });
   });
   return (
     <>

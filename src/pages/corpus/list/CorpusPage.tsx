@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatQuantity } from '../../../models/formatCount';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloadCount } from '../../shared/queries/workspaceHooks';
 import { CorpusAside } from './CorpusAside';
 import { EmptyCorpus } from './EmptyCorpus';
 import { PayloadBrowser } from './PayloadBrowser';
@@ -9,14 +9,14 @@ import { useAddMenu } from './useAddMenu';
 import { useSetupSteps } from './useSetupSteps';
 
 export function CorpusPage(): ReactElement {
-  const { payloads } = useWorkspace();
+  const payloadCount = usePayloadCount();
   const addMenu = useAddMenu();
   const setupSteps = useSetupSteps(addMenu.start);
-  const isEmpty = payloads.length === 0;
+  const isEmpty = payloadCount === 0;
   return (
     <SectionFrame
       title="Corpus"
-      subtitle={isEmpty ? undefined : formatQuantity(payloads.length, 'payload')}
+      subtitle={isEmpty ? undefined : formatQuantity(payloadCount, 'payload')}
       aside={isEmpty ? undefined : <CorpusAside setupSteps={setupSteps} />}
       asideWidth="wide"
     >

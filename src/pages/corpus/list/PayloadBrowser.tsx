@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { LinkButton } from '../../../Components/controls/LinkButton';
@@ -10,7 +10,7 @@ import { Text } from '../../../Components/primitives/Text';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloads } from '../../shared/queries/workspaceHooks';
 import { CorpusActionBar } from './CorpusActionBar';
 import { CorpusBanners } from './CorpusBanners';
 import { PayloadList } from './PayloadList';
@@ -24,7 +24,7 @@ type PayloadBrowserProps = { setupSteps: SetupStep[] | null; onAdd(): void };
 
 /** The list of payloads with its search and selection. */
 export function PayloadBrowser({ setupSteps, onAdd }: PayloadBrowserProps): ReactElement {
-  const { payloads } = useWorkspace();
+  const payloads = usePayloads();
   const { isSplit } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [query, setQuery] = useState('');

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectDrafts } from '../../../store/state/draftsSlice';
 import { selectFirstDetail } from '../../../store/state/navigationSlice';
 import { useLayout } from '../../../theme/useLayout';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { PayloadListItem } from './PayloadListItem';
 import type { PayloadSelection } from './usePayloadSelection';
 
@@ -31,7 +31,7 @@ export function PayloadList({
   onOpenMenu,
 }: PayloadListProps): ReactElement {
   const { isSplit } = useLayout();
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const openPayloadId = useAppSelector(state => {
     const detail = selectFirstDetail(state);
     return isSplit && detail?.kind === 'payloadEditor' ? detail.payloadId : null;

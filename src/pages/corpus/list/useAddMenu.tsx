@@ -10,7 +10,7 @@ import { showDetail } from '../../../store/state/navigationSlice';
 import type { PageAction } from '../../shared/actions/PageAction';
 import { settleAction } from '../../shared/actions/settleAction';
 import { useRunAction } from '../../shared/actions/useRunAction';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { usePickCapture } from '../import/usePickCapture';
 import { useImportFiles } from './useImportFiles';
 
@@ -21,7 +21,7 @@ export function useAddMenu(): PageAction {
   const runAction = useRunAction();
   const fileImport = useImportFiles();
   const pickCapture = usePickCapture();
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const [isOpen, setIsOpen] = useState(false);
 
   function showNewPayload(): void {

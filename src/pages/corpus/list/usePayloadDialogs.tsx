@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { ActionMenu } from '../../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { NameDialog } from '../../../Components/dialogs/NameDialog';
@@ -14,7 +14,7 @@ import { goBack, selectDetailEntries } from '../../../store/state/navigationSlic
 import { useCopyText } from '../../shared/actions/useCopyText';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useSubmitName } from '../../shared/actions/useSubmitName';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -49,7 +49,7 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
   const runAction = useRunAction();
   const submitName = useSubmitName();
   const copyFingerprint = useCopyText('Fingerprint');
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const [openDialog, setOpenDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
   const openMenu = useCallback((payload: Payload) => setOpenDialog({ kind: 'menu', payload }), []);

@@ -3,7 +3,7 @@ import { SCHEMA_SIDES } from '../../../models/schema';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsSchemaEmpty } from '../../../store/schemas/schemaSelectors';
 import { showSchema, showSection } from '../../../store/state/navigationSlice';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useLatestReplay, usePayloadCount } from '../../shared/queries/workspaceHooks';
 import { useReplay } from '../../shared/replay/useReplay';
 
 export type SetupStep = { title: string; description: string; isDone: boolean; start?(): void };
@@ -11,7 +11,8 @@ export type SetupStep = { title: string; description: string; isDone: boolean; s
 /** What a new project needs before its first useful replay. It is null once that has run. */
 export function useSetupSteps(onAdd: () => void): SetupStep[] | null {
   const dispatch = useAppDispatch();
-  const { payloads, replay } = useWorkspace();
+  const payloadCount = usePayloadCount();
+  const replay = useLatestReplay();
   const { startReplay } = useReplay();
   const emptySide = useAppSelector(state =>
     SCHEMA_SIDES.find(side => selectIsSchemaEmpty(state, side)),
@@ -19,7 +20,7 @@ export function useSetupSteps(onAdd: () => void): SetupStep[] | null {
   const hasAnySchema = useAppSelector(state =>
     SCHEMA_SIDES.some(side => !selectIsSchemaEmpty(state, side)),
   );
-  const hasPayloads = payloads.length > 0;
+  const hasPayloads = payloadCount > 0;
   // One side may be `{}` on purpose.
   if (replay !== null && hasAnySchema) {
     return null;
@@ -35,7 +36,7 @@ export function useSetupSteps(onAdd: () => void): SetupStep[] | null {
     {
       title: 'Add your payloads',
       description: hasPayloads
-        ? `${formatQuantity(payloads.length, 'payload')} added`
+        ? `${formatQuantity(payloadCount, 'payload')} added`
         : 'Real JSON from your API',
       isDone: hasPayloads,
       start: hasPayloads ? undefined : onAdd,

@@ -10,7 +10,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { addPayload } from '../../../store/payloads/addPayload';
 import { selectCurrentReplay } from '../../../store/replay/replaySelectors';
 import { useRunAction } from '../../shared/actions/useRunAction';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloads, useProjectId } from '../../shared/queries/workspaceHooks';
 import { useReplay } from '../../shared/replay/useReplay';
 
 type AddToCorpusBarProps = { counterexample: ExplainedCounterexample; row: DiffRow };
@@ -20,7 +20,8 @@ export function AddToCorpusBar({
   row,
 }: AddToCorpusBarProps): ReactElement {
   const runAction = useRunAction();
-  const { project, payloads } = useWorkspace();
+  const projectId = useProjectId();
+  const payloads = usePayloads();
   const isInCorpus = payloads.some(payload => payload.sha256 === sha256);
   const isReplayed = useAppSelector(state => Boolean(selectCurrentReplay(state)));
   const { isReplaying, startReplay } = useReplay();
@@ -28,9 +29,7 @@ export function AddToCorpusBar({
   // The name depends only on the example, so a second tap is an equal action and is dropped.
   async function addToCorpus(): Promise<void> {
     const fileName = `generated-${createSafeFileName(row.keyword)}-${formatFingerprintPrefix(sha256)}.json`;
-    const result = await runAction(
-      addPayload({ projectId: project.id, fileName, text: payloadText }),
-    );
+    const result = await runAction(addPayload({ projectId, fileName, text: payloadText }));
     if (result.ok) {
       showToast(`Added ${fileName}`);
     }

@@ -7,7 +7,7 @@ import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import { PageScrollView } from '../../../Components/layout/PageScrollView';
 import type { SchemaPairReference } from '../../../models/schema';
-import { findCounterexample } from '../../../store/diff/findCounterexample';
+import { counterexampleQuery } from '../../../store/diff/counterexampleQuery';
 import type { FormattedDiff } from '../../../store/diff/types';
 import { useAppDispatch } from '../../../store/hooks';
 import { goBack, showLinkedSection } from '../../../store/state/navigationSlice';
@@ -32,7 +32,7 @@ export function CounterexampleSearch({
 }: CounterexampleSearchProps): ReactElement {
   const dispatch = useAppDispatch();
   const failsClosed = diff.failClosedSides.length > 0;
-  const search = useQuery(findCounterexample, failsClosed ? null : { reference, entryIndex });
+  const search = useQuery(counterexampleQuery, failsClosed ? null : { reference, entryIndex });
 
   function renderOutcome(): ReactElement {
     if (failsClosed) {

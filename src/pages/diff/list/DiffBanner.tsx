@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { spacing } from '../../../theme/metrics';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useLatestReplay } from '../../shared/queries/workspaceHooks';
 import { StaleBanner } from '../../shared/replay/StaleBanner';
 import { FailClosedBanner } from './FailClosedBanner';
 import { FirstReplayBanner } from './FirstReplayBanner';
@@ -12,7 +12,7 @@ type DiffBannerProps = { failClosedSides: SchemaSide[]; impact: ImpactState };
 
 /** Says why the rows have no payload counts. Renders nothing when they have them. */
 export function DiffBanner({ failClosedSides, impact }: DiffBannerProps): ReactElement {
-  const { replay } = useWorkspace();
+  const replay = useLatestReplay();
   if (impact.status === 'failsClosed') {
     return <FailClosedBanner sides={failClosedSides} style={styles.banner} />;
   }

@@ -1,7 +1,7 @@
 import type { DiffRow } from '../../../engine/diff/formatDiffRow';
 import type { DiffCategory } from '../../../engine/diff/types';
 import type { DiffImpact } from '../../../models/diffImpact';
-import type { DiffFilter } from '../../../store/diff/types';
+import type { DiffFilter } from '../../../store/state/diffSlice';
 
 export type DiffEntryItem = {
   kind: 'entry';

@@ -2,9 +2,8 @@ import { useMemo } from 'react';
 import type { FilterChip } from '../../../Components/controls/FilterChips';
 import type { DiffRow } from '../../../engine/diff/formatDiffRow';
 import type { DiffImpact } from '../../../models/diffImpact';
-import type { DiffFilter } from '../../../store/diff/types';
 import { useAppSelector } from '../../../store/hooks';
-import { selectDiffFilter } from '../../../store/state/diffSlice';
+import { type DiffFilter, selectDiffFilter } from '../../../store/state/diffSlice';
 import { DIRECTION_APPEARANCE, DIRECTIONS } from './directionAppearance';
 import { filterEntries } from './listDiffItems';
 

@@ -3,7 +3,7 @@ import { type DiffImpact, getDiffImpact } from '../../../models/diffImpact';
 import type { FormattedDiff } from '../../../store/diff/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCurrentReplay } from '../../../store/replay/replaySelectors';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloadCount } from '../../shared/queries/workspaceHooks';
 
 export type ImpactState =
   | { status: 'ready'; value: DiffImpact }
@@ -12,13 +12,13 @@ export type ImpactState =
 
 /** The payloads that each entry of `diff` breaks or recovers, or the reason why that is unknown. */
 export function useImpact(diff: FormattedDiff): ImpactState {
-  const { payloads } = useWorkspace();
+  const payloadCount = usePayloadCount();
   const results = useAppSelector(state => selectCurrentReplay(state)?.results);
   const impact = useMemo(() => results && getDiffImpact(results), [results]);
   if (diff.failClosedSides.length > 0) {
     return { status: 'failsClosed' };
   }
-  if (payloads.length === 0) {
+  if (payloadCount === 0) {
     return { status: 'noPayloads' };
   }
   return impact === undefined ? { status: 'needsReplay' } : { status: 'ready', value: impact };

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../Components/controls/Button';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { formatQuantity } from '../../../models/formatCount';
-import { getSchemaPairKey, getSchemaPairReference } from '../../../models/schema';
+import { getSchemaPairKey } from '../../../models/schema';
 import { useAppSelector } from '../../../store/hooks';
 import { selectForegroundJob } from '../../../store/state/jobsSlice';
 import { selectDryRun } from '../../../store/state/patchesSlice';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useSchemaPairReference } from '../../shared/queries/workspaceHooks';
 import { usePatchInput } from '../editor/usePatchInput';
 import { useStartDryRun } from '../editor/useStartDryRun';
 import { ApplyBar } from './ApplyBar';
@@ -15,13 +15,12 @@ import { DryRunReport } from './DryRunReport';
 import { isDryRunCurrent } from './summarizeDryRun';
 
 export function DryRunPage(): ReactElement {
-  const { project, schemas } = useWorkspace();
   const dryRun = useAppSelector(selectDryRun);
   // The targets change just before the stored run replaces this page.
   const isApplying = useAppSelector(state => selectForegroundJob(state)?.kind === 'applyPatch');
   const { request, targets } = usePatchInput();
   const startDryRun = useStartDryRun();
-  const schemaPairKey = getSchemaPairKey(getSchemaPairReference(schemas, project.schemaOptions));
+  const schemaPairKey = getSchemaPairKey(useSchemaPairReference());
 
   if (!dryRun || !(isApplying || isDryRunCurrent(dryRun, { request, targets, schemaPairKey }))) {
     return (

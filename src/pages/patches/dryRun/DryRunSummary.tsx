@@ -7,7 +7,7 @@ import { formatCount, formatQuantity } from '../../../models/formatCount';
 import type { DryRun, DryRunTarget } from '../../../store/state/patchTypes';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useLatestReplay, useProject } from '../../shared/queries/workspaceHooks';
 import { PatchStatusCard, type PatchStatusSummary } from '../common/PatchStatusCard';
 import { countOutcomes, listVerdictCountChanges, type VerdictCountChange } from './summarizeDryRun';
 
@@ -77,7 +77,8 @@ function VerdictCountRow({ change }: { change: VerdictCountChange }): ReactEleme
 }
 
 export function DryRunSummary({ dryRun }: { dryRun: DryRun }): ReactElement {
-  const { project, replay } = useWorkspace();
+  const project = useProject();
+  const replay = useLatestReplay();
   const { targets, failClosedSides } = dryRun;
   const summary = describeDryRunStatus(targets);
   if (summary.tone === 'danger') {

@@ -13,7 +13,7 @@ import { SourceExcerpt } from '../../../Components/source/SourceExcerpt';
 import { VerdictTag } from '../../../Components/verdicts/VerdictTag';
 import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
-import { previewDryRunTarget } from '../../../store/patches/previewDryRunTarget';
+import { dryRunTargetQuery } from '../../../store/patches/patchQueries';
 import { pushDetail } from '../../../store/state/navigationSlice';
 import type { DryRunTarget } from '../../../store/state/patchTypes';
 import { spacing } from '../../../theme/metrics';
@@ -29,9 +29,8 @@ export function TargetPreview({ dryRunId, target }: TargetPreviewProps): ReactEl
   const dispatch = useAppDispatch();
   const { payloadId, fileName, outcome, verdicts } = target;
   const query = useQuery(
-    previewDryRunTarget,
-    outcome.status === 'failed' ? null : { payloadId },
-    dryRunId,
+    dryRunTargetQuery,
+    outcome.status === 'failed' ? null : { dryRunId, payloadId },
   );
 
   if (outcome.status === 'failed') {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { SegmentedControl } from '../../../Components/controls/SegmentedControl';
@@ -11,7 +11,7 @@ import { selectFirstDetail, showSection } from '../../../store/state/navigationS
 import { selectPatchTab, setPatchTab } from '../../../store/state/patchesSlice';
 import { useLayout } from '../../../theme/useLayout';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloads } from '../../shared/queries/workspaceHooks';
 import { PatchComposer } from './PatchComposer';
 import { PatchHistory } from './PatchHistory';
 import { TargetPicker } from './TargetPicker';
@@ -45,7 +45,7 @@ function NoTargetsState({ hasPayloads }: { hasPayloads: boolean }): ReactElement
 
 export function PatchEditorPage(): ReactElement {
   const dispatch = useAppDispatch();
-  const { payloads } = useWorkspace();
+  const payloads = usePayloads();
   const { isSplit } = useLayout();
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();

@@ -3,19 +3,38 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
+import { ErrorState } from '../../../Components/feedback/ErrorState';
+import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { CardSegment } from '../../../Components/layout/CardSegment';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { useAppDispatch } from '../../../store/hooks';
+import { patchRunListQuery } from '../../../store/patches/patchQueries';
 import { setPatchTab } from '../../../store/state/patchesSlice';
 import { spacing } from '../../../theme/metrics';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { describeFailure } from '../../shared/actions/describeFailure';
+import { useQuery } from '../../shared/queries/useQuery';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { PatchRunRow } from './PatchRunRow';
 
 /** With `hasHeading`, it is beside the editor instead of in a tab of its own. */
 export function PatchHistory({ hasHeading = false }: { hasHeading?: boolean }): ReactElement {
   const dispatch = useAppDispatch();
-  const { patchRuns } = useWorkspace();
+  const query = useQuery(patchRunListQuery, useProjectId());
+
+  if (query.status === 'loading') {
+    return <LoadingState label="Loading the history" />;
+  }
+  if (query.status === 'error') {
+    return (
+      <ErrorState
+        title="The history could not be loaded"
+        message={describeFailure(query.failure)}
+        onRetry={query.retry}
+      />
+    );
+  }
+  const patchRuns = query.value;
   if (patchRuns.length === 0) {
     return (
       <EmptyState

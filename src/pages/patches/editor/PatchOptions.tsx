@@ -8,7 +8,7 @@ import { formatQuantity } from '../../../models/formatCount';
 import type { Payload } from '../../../models/payload';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectPatchSetup, updatePatchSetup } from '../../../store/state/patchesSlice';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloadCount } from '../../shared/queries/workspaceHooks';
 import { describeTargets } from './describeTargets';
 
 type PatchOptionsProps = { targets: Payload[]; onChooseTargets(): void };
@@ -16,7 +16,7 @@ type PatchOptionsProps = { targets: Payload[]; onChooseTargets(): void };
 export function PatchOptions({ targets, onChooseTargets }: PatchOptionsProps): ReactElement {
   const dispatch = useAppDispatch();
   const { selection, expandsWildcards } = useAppSelector(selectPatchSetup);
-  const unparsedCount = useWorkspace().payloads.length - targets.length;
+  const unparsedCount = usePayloadCount() - targets.length;
   const description = describeTargets(selection, targets);
   const unparsedNote =
     unparsedCount === 0 ? null : `Leaves out ${formatQuantity(unparsedCount, 'parse error')}`;

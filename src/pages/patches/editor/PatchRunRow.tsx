@@ -8,7 +8,7 @@ import { formatQuantity } from '../../../models/formatCount';
 import { formatPointerLabel } from '../../../models/labels';
 import { getPatchRunStatus, type PatchRun } from '../../../models/patchRun';
 import { useAppDispatch } from '../../../store/hooks';
-import { readPatchOutline } from '../../../store/patches/readPatchOutline';
+import { patchOutlineQuery } from '../../../store/patches/patchQueries';
 import { showDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { useQuery } from '../../shared/queries/useQuery';
@@ -20,7 +20,7 @@ import {
 } from '../common/targetAppearance';
 
 function usePatchTitle(patchSha: string): { title: string; suffix: string } {
-  const query = useQuery(readPatchOutline, { patchSha });
+  const query = useQuery(patchOutlineQuery, { patchSha });
   if (query.status !== 'ready' || query.value === null) {
     return { title: 'Patch', suffix: '' };
   }

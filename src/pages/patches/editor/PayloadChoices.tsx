@@ -7,14 +7,14 @@ import { formatCount } from '../../../models/formatCount';
 import type { Payload } from '../../../models/payload';
 import { isPatchable } from '../../../store/patches/listTargets';
 import type { TargetSelection } from '../../../store/state/patchTypes';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloads } from '../../shared/queries/workspaceHooks';
 import { FileSearchList } from './FileSearchList';
 import { useUnsavedPayloadIds } from './useUnsavedPayloadIds';
 
 type PayloadChoicesProps = { targets: Payload[]; onSelect(selection: TargetSelection): void };
 
 export function PayloadChoices({ targets, onSelect }: PayloadChoicesProps): ReactElement {
-  const { payloads } = useWorkspace();
+  const payloads = usePayloads();
   const unsavedIds = useUnsavedPayloadIds();
   const targetIds = new Set(targets.map(target => target.id));
 

@@ -16,7 +16,7 @@ import { listCurrentResults } from '../../../store/patches/listTargets';
 import type { TargetSelection } from '../../../store/state/patchTypes';
 import { spacing } from '../../../theme/metrics';
 import { useRunAction } from '../../shared/actions/useRunAction';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useLatestReplay, usePayloads, useProject } from '../../shared/queries/workspaceHooks';
 import { useReplay } from '../../shared/replay/useReplay';
 import { describeCause } from './describeTargets';
 
@@ -27,7 +27,7 @@ function hasLabel(selection: TargetSelection, label: string): boolean {
 }
 
 function VerdictChoices({ selection, onSelect }: ChoicesProps): ReactElement[] {
-  const results = listCurrentResults(useWorkspace());
+  const results = listCurrentResults({ payloads: usePayloads(), replay: useLatestReplay() });
   return VERDICTS.filter(verdict => verdict !== 'parse_error').map(verdict => {
     const { label, description, tone } = VERDICT_APPEARANCE[verdict];
     const payloadIds = results
@@ -49,7 +49,7 @@ function VerdictChoices({ selection, onSelect }: ChoicesProps): ReactElement[] {
 }
 
 function CauseChoices({ selection, onSelect }: ChoicesProps): ReactElement | ReactElement[] {
-  const causes = useWorkspace().replay?.causes ?? [];
+  const causes = useLatestReplay()?.causes ?? [];
   const runAction = useRunAction();
 
   async function selectCause(cause: Cause): Promise<void> {
@@ -84,7 +84,8 @@ export function ReplayChoices({
   grouping,
   ...choicesProps
 }: ChoicesProps & { grouping: 'verdict' | 'cause' }): ReactElement {
-  const { project, replay } = useWorkspace();
+  const project = useProject();
+  const replay = useLatestReplay();
   const { isReplaying, startReplay } = useReplay();
   const replayLabel = isReplaying ? 'Replaying…' : 'Replay now';
   if (replay === null) {

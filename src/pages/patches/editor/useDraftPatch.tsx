@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { Cause } from '../../../engine/causes/types';
 import type { PatchDraft } from '../../../engine/draftPatch/types';
 import type { EvidenceError } from '../../../engine/replay/types';
 import { createPatchDraft, type DraftSource } from '../../../store/patches/createPatchDraft';
 import type { TargetSelection } from '../../../store/state/patchTypes';
 import { useRunAction } from '../../shared/actions/useRunAction';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { describeCause } from './describeTargets';
 import { DraftChoiceMenu } from './DraftChoiceMenu';
 import { useOpenPatch } from './useOpenPatch';
@@ -21,7 +21,7 @@ type PendingChoice = { choices: PatchDraft[]; selection: TargetSelection };
 
 /** Opens the patch editor with a draft and its targets, after any choice. Wildcards stay off. */
 export function useDraftPatch(): PatchDrafter {
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const runAction = useRunAction();
   const patchOpener = useOpenPatch();
   const [pendingChoice, setPendingChoice] = useState<PendingChoice | null>(null);

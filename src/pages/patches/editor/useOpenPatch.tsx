@@ -1,18 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { useAppStore } from '../../../store/hooks';
 import { selectDraftText, setDraftText } from '../../../store/state/draftsSlice';
 import { showLinkedSection } from '../../../store/state/navigationSlice';
 import { setPatchTab, updatePatchSetup } from '../../../store/state/patchesSlice';
 import type { PatchSetup } from '../../../store/state/patchTypes';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 
 type PatchOpener = { openPatch(text: string, setup: PatchSetup): void; dialog: ReactNode };
 
 /** Puts a patch into the editor and shows it. It asks before it replaces another patch. */
 export function useOpenPatch(): PatchOpener {
   const store = useAppStore();
-  const address = { projectId: useWorkspace().project.id, draftKey: 'patch' } as const;
+  const address = { projectId: useProjectId(), draftKey: 'patch' } as const;
   const [pendingPatch, setPendingPatch] = useState<{ text: string; setup: PatchSetup } | null>(
     null,
   );

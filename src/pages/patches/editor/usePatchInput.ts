@@ -5,7 +5,7 @@ import { listTargets } from '../../../store/patches/listTargets';
 import { selectPatchSetup } from '../../../store/state/patchesSlice';
 import type { PatchRequest, PatchSetup } from '../../../store/state/patchTypes';
 import { useDraft } from '../../shared/drafts/useDraft';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloads, useProjectId } from '../../shared/queries/workspaceHooks';
 
 const EMPTY_PATCH_TEXT = '[]\n';
 
@@ -19,12 +19,13 @@ type PatchInput = {
 
 /** What the editor and its options hold now. */
 export function usePatchInput(): PatchInput {
-  const { project, payloads } = useWorkspace();
+  const projectId = useProjectId();
+  const payloads = usePayloads();
   const setup = useAppSelector(selectPatchSetup);
   const { text, isUnsaved, setText } = useDraft('patch', EMPTY_PATCH_TEXT);
   const { selection, expandsWildcards } = setup;
   const targets = useMemo(() => listTargets(payloads, selection), [payloads, selection]);
   const payloadIds = useMemo(() => targets.map(target => target.id), [targets]);
-  const request = { projectId: project.id, patchText: text, expandsWildcards, payloadIds };
+  const request = { projectId, patchText: text, expandsWildcards, payloadIds };
   return { setup, targets, request, hasText: isUnsaved, setText };
 }

@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDrafts } from '../../../store/state/draftsSlice';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 
 const KEY_PREFIX = 'payload:';
 
 /** The payloads whose editor holds unsaved text. A patch changes only their saved text. */
 export function useUnsavedPayloadIds(): Set<string> {
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const payloadIds = useAppSelector(
     state =>
       selectDrafts(state)

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Button } from '../../../Components/controls/Button';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
@@ -6,7 +6,7 @@ import { formatQuantity } from '../../../models/formatCount';
 import { applyInverse } from '../../../store/patches/applyInverse';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useDraftPrompt } from '../../shared/drafts/useDraftPrompt';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 
 type InverseBarProps = { runId: string; revertiblePayloadIds: string[]; conflictCount: number };
 
@@ -16,7 +16,7 @@ export function InverseBar({
   conflictCount,
 }: InverseBarProps): ReactElement {
   const runAction = useRunAction();
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const [isConfirming, setIsConfirming] = useState(false);
   const askAboutDrafts = useDraftPrompt();
   const revertibleCount = revertiblePayloadIds.length;

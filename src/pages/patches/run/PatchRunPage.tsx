@@ -2,33 +2,28 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { ErrorState } from '../../../Components/feedback/ErrorState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
-import { readPatchTargets } from '../../../store/patches/readPatchTargets';
+import { patchRunQuery } from '../../../store/patches/patchQueries';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useQuery } from '../../shared/queries/useQuery';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { PatchRunDetail } from './PatchRunDetail';
 
 export function PatchRunPage({ patchRunId }: DetailParams['patchRun']): ReactElement {
-  const { project, patchRuns } = useWorkspace();
-  const run = patchRuns.find(({ id }) => id === patchRunId);
-  const query = useQuery(
-    readPatchTargets,
-    { projectId: project.id, runId: patchRunId },
-    JSON.stringify([project.updatedAt, run?.targetCounts]),
-  );
+  const query = useQuery(patchRunQuery, { projectId: useProjectId(), runId: patchRunId });
 
-  if (run === undefined) {
+  if (query.status === 'ready' && query.value !== null) {
+    return <PatchRunDetail {...query.value} />;
+  }
+  if (query.status === 'ready') {
     return (
       <DetailFrame title="Patch run">
         <EmptyState icon="history" tone="neutral" title="This run was deleted" />
       </DetailFrame>
     );
   }
-  if (query.status === 'ready') {
-    return <PatchRunDetail run={run} entries={query.value} />;
-  }
+
   return (
     <DetailFrame title="Patch run">
       {query.status === 'loading' ? (

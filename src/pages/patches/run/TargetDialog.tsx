@@ -8,7 +8,7 @@ import { ListRow } from '../../../Components/layout/ListRow';
 import { FingerprintRow } from '../../../Components/source/FingerprintRow';
 import type { ChangedPatchTarget } from '../../../models/patchRun';
 import { useAppDispatch } from '../../../store/hooks';
-import { readTargetOperations } from '../../../store/patches/readPatchTargets';
+import { targetOperationsQuery } from '../../../store/patches/patchQueries';
 import { pushDetail } from '../../../store/state/navigationSlice';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import { useCopyText } from '../../shared/actions/useCopyText';
@@ -21,7 +21,7 @@ type TargetDialogProps = { target: ChangedPatchTarget; onClose(): void };
 export function TargetDialog({ target, onClose }: TargetDialogProps): ReactElement {
   const dispatch = useAppDispatch();
   const copyFingerprint = useCopyText('Fingerprint');
-  const query = useQuery(readTargetOperations, { operationsSha: target.operationsSha });
+  const query = useQuery(targetOperationsQuery, { operationsSha: target.operationsSha });
 
   function showDocument(title: string, sha256: string): void {
     onClose();

@@ -1,16 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { MenuItem } from '../../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { showToast } from '../../../Components/feedback/Toast';
 import { formatQuantity } from '../../../models/formatCount';
-import { hasRunResult, type ClassifiedTarget, type PatchRun } from '../../../models/patchRun';
-import { readContentText } from '../../../store/content/readContentText';
+import { type ClassifiedTarget, hasRunResult, type PatchRun } from '../../../models/patchRun';
+import { contentTextQuery } from '../../../store/content/contentTextQuery';
 import { useAppDispatch } from '../../../store/hooks';
 import { deletePatchRun } from '../../../store/patches/deletePatchRun';
 import { exportPatchRun, type PatchExportKind } from '../../../store/patches/exportPatchRun';
 import { closeDetails } from '../../../store/state/navigationSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { useOpenPatch } from '../editor/useOpenPatch';
 
 export function usePatchRunMenu(
@@ -21,7 +21,7 @@ export function usePatchRunMenu(
   const runAction = useRunAction();
   const patchOpener = useOpenPatch();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const address = { projectId: useWorkspace().project.id, runId: run.id };
+  const address = { projectId: useProjectId(), runId: run.id };
   const patchedCount = entries.length - run.targetCounts.failed;
   const migratedCount = entries.filter(hasRunResult).length;
 
@@ -33,7 +33,9 @@ export function usePatchRunMenu(
   }
 
   async function editPatch(): Promise<void> {
-    const result = await runAction(readContentText({ sha256: run.patchSha }));
+    const result = await runAction(
+      contentTextQuery.initiate({ sha256: run.patchSha }, { subscribe: false }),
+    );
     if (result.ok) {
       const payloadIds = entries.map(entry => entry.target.payloadId);
       patchOpener.openPatch(result.value, {

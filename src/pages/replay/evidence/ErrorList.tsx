@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { Card } from '../../../Components/layout/Card';
@@ -10,16 +10,16 @@ import { Text } from '../../../Components/primitives/Text';
 import { SchemaErrorCard } from '../../../Components/source/SchemaErrorCard';
 import type { EvidenceError } from '../../../engine/replay/types';
 import type { Evidence } from '../../../models/replay';
-import { readErrorDetails, readOtherBranches } from '../../../store/evidence/evidenceQueries';
+import { errorDetailsQuery, otherBranchesQuery } from '../../../store/evidence/evidenceQueries';
 import { spacing } from '../../../theme/metrics';
 import { useQuery } from '../../shared/queries/useQuery';
 import { BranchRow } from './BranchRow';
 import { ErrorCard } from './ErrorCard';
 import { EvidenceIntro } from './EvidenceIntro';
-import type { ReplayedPayload } from './findReplayedPayload';
 import { FingerprintSection } from './FingerprintSection';
-import { listEvidenceItems, type ErrorItem, type EvidenceItem } from './listEvidenceItems';
+import { type ErrorItem, type EvidenceItem, listEvidenceItems } from './listEvidenceItems';
 import { QueryErrorBanner } from './QueryErrorBanner';
+import type { ReplayedPayload } from './useReplayedPayload';
 import { useShowReplayedText } from './useShowReplayedText';
 import { useShowRunSchema } from './useShowRunSchema';
 
@@ -35,9 +35,9 @@ export function ErrorList({ payload, evidence, onDraftPatch }: ErrorListProps): 
   const showReplayedText = useShowReplayedText(payload);
   const showRunSchema = useShowRunSchema(run);
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
-  const details = useQuery(readErrorDetails, errors.length > 0 ? reference : null);
+  const details = useQuery(errorDetailsQuery, errors.length > 0 ? reference : null);
   const branches = useQuery(
-    readOtherBranches,
+    otherBranchesQuery,
     expandedIndex === null ? null : { reference, error: errors[expandedIndex] },
   );
   const loadedBranches = branches.status === 'ready' ? branches.value : null;

@@ -6,19 +6,18 @@ import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { PageScrollView } from '../../../Components/layout/PageScrollView';
 import type { EvidenceError } from '../../../engine/replay/types';
 import type { Evidence } from '../../../models/replay';
-import { readResultEvidence } from '../../../store/evidence/evidenceQueries';
+import { evidenceQuery } from '../../../store/evidence/evidenceQueries';
 import { useAppDispatch } from '../../../store/hooks';
 import { closeDetails } from '../../../store/state/navigationSlice';
 import { useDraftPatch } from '../../patches/editor/useDraftPatch';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import { useQuery } from '../../shared/queries/useQuery';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
 import { ErrorList } from './ErrorList';
 import { EvidenceActionBar } from './EvidenceActionBar';
 import { EvidenceIntro } from './EvidenceIntro';
-import { findReplayedPayload, type ReplayedPayload } from './findReplayedPayload';
 import { FingerprintSection } from './FingerprintSection';
 import { ParseErrorSection } from './ParseErrorSection';
+import { type ReplayedPayload, useReplayedPayload } from './useReplayedPayload';
 
 type LoadedEvidenceProps = { payload: ReplayedPayload; evidence: Evidence };
 
@@ -57,8 +56,8 @@ function LoadedEvidence({ payload, evidence }: LoadedEvidenceProps): ReactElemen
 
 export function EvidenceBody({ payloadId }: { payloadId: string }): ReactElement {
   const dispatch = useAppDispatch();
-  const payload = findReplayedPayload(useWorkspace(), payloadId);
-  const query = useQuery(readResultEvidence, payload?.reference ?? null);
+  const payload = useReplayedPayload(payloadId);
+  const query = useQuery(evidenceQuery, payload?.reference ?? null);
 
   if (payload === null) {
     return (

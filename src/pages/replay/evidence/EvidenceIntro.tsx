@@ -8,7 +8,7 @@ import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { StaleBanner } from '../../shared/replay/StaleBanner';
 import { useReplay } from '../../shared/replay/useReplay';
-import type { ReplayedPayload } from './findReplayedPayload';
+import type { ReplayedPayload } from './useReplayedPayload';
 import { useShowReplayedText } from './useShowReplayedText';
 
 /** The header can truncate a longer name, so the page repeats it in full. */

@@ -4,7 +4,7 @@ import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { FingerprintRow } from '../../../Components/source/FingerprintRow';
 import { SIDE_LABELS } from '../../../models/labels';
 import { useCopyText } from '../../shared/actions/useCopyText';
-import type { ReplayedPayload } from './findReplayedPayload';
+import type { ReplayedPayload } from './useReplayedPayload';
 
 export function FingerprintSection({ payload }: { payload: ReplayedPayload }): ReactElement {
   const copyFingerprint = useCopyText('Fingerprint');

@@ -5,10 +5,10 @@ import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { SourceExcerpt } from '../../../Components/source/SourceExcerpt';
 import type { ParseError } from '../../../engine/json/types';
 import { formatCount } from '../../../models/formatCount';
-import { readPayloadExcerpt } from '../../../store/evidence/evidenceQueries';
+import { payloadExcerptQuery } from '../../../store/evidence/evidenceQueries';
 import { useQuery } from '../../shared/queries/useQuery';
-import type { ReplayedPayload } from './findReplayedPayload';
 import { QueryErrorBanner } from './QueryErrorBanner';
+import type { ReplayedPayload } from './useReplayedPayload';
 import { useShowReplayedText } from './useShowReplayedText';
 
 type ParseErrorSectionProps = { payload: ReplayedPayload; parseError: ParseError };
@@ -17,7 +17,7 @@ export function ParseErrorSection({ payload, parseError }: ParseErrorSectionProp
   const showReplayedText = useShowReplayedText(payload);
   const { line, column, message, startOffset, endOffset } = parseError;
   const range = { startOffset, endOffset };
-  const excerpt = useQuery(readPayloadExcerpt, { payloadSha: payload.result.payloadSha, range });
+  const excerpt = useQuery(payloadExcerptQuery, { payloadSha: payload.result.payloadSha, range });
   return (
     <>
       <QueryErrorBanner title="The source lines could not be loaded." query={excerpt} />

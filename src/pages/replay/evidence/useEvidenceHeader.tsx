@@ -5,7 +5,7 @@ import { formatCount } from '../../../models/formatCount';
 import type { ReplayResult } from '../../../models/replay';
 import { useAppSelector } from '../../../store/hooks';
 import { selectFilteredResults } from '../../../store/replay/replaySelectors';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useLatestReplay } from '../../shared/queries/workspaceHooks';
 
 type EvidenceHeader = { title: string; subtitle?: string; iconButtons?: ReactElement };
 
@@ -14,7 +14,7 @@ export function useEvidenceHeader(
   payloadId: string,
   showPayload: (payloadId: string) => void,
 ): EvidenceHeader {
-  const { replay } = useWorkspace();
+  const replay = useLatestReplay();
   const filteredResults = useAppSelector(selectFilteredResults);
   const result = replay?.results.find(candidate => candidate.payloadId === payloadId);
   if (result === undefined) {

@@ -3,7 +3,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectHasDraft } from '../../../store/state/draftsSlice';
 import { pushDetail } from '../../../store/state/navigationSlice';
 import type { RevealTarget } from '../../../store/state/navigationTypes';
-import type { ReplayedPayload } from './findReplayedPayload';
+import type { ReplayedPayload } from './useReplayedPayload';
 
 /** Opens the payload's editor if it shows the replayed text, and otherwise that text read-only. */
 export function useShowReplayedText({

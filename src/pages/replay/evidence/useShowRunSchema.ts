@@ -3,12 +3,12 @@ import { SIDE_LABELS } from '../../../models/labels';
 import type { ReplayRun } from '../../../models/replay';
 import { useAppDispatch } from '../../../store/hooks';
 import { pushDetail, showSchema } from '../../../store/state/navigationSlice';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useSchemas } from '../../shared/queries/workspaceHooks';
 
 /** Opens Schema Bay at `pointer`, or the replayed text when that side has changed since `run`. */
 export function useShowRunSchema(run: ReplayRun): (side: SchemaSide, pointer: string) => void {
   const dispatch = useAppDispatch();
-  const { schemas } = useWorkspace();
+  const schemas = useSchemas();
   return (side, pointer) => {
     const sha256 = side === 'baseline' ? run.baselineSha : run.candidateSha;
     if (sha256 === schemas[side].sha256) {

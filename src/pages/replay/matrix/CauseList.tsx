@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../../Components/layout/Card';
 import { Row } from '../../../Components/layout/Row';
@@ -13,7 +13,7 @@ import { formatCause, OMITTED_CAUSES_NOTE } from '../../../models/labels';
 import type { LatestReplay } from '../../../models/workspace';
 import { readCausePayloadIds } from '../../../store/replay/readCausePayloadIds';
 import { useRunAction } from '../../shared/actions/useRunAction';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { CauseText } from './CauseText';
 import { useSetFilter } from './useSetFilter';
 
@@ -34,7 +34,7 @@ export const CauseList = memo(function CauseList({
 }): ReactElement {
   const runAction = useRunAction();
   const setFilter = useSetFilter();
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const [isExpanded, setIsExpanded] = useState(false);
   const { run, causes, causeCount } = replay;
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;

@@ -12,7 +12,7 @@ import { SCHEMA_SIDES } from '../../../models/schema';
 import { updateSchemaOptions } from '../../../store/schemas/updateSchemaOptions';
 import { spacing } from '../../../theme/metrics';
 import { useRunAction } from '../../shared/actions/useRunAction';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProject } from '../../shared/queries/workspaceHooks';
 import { useReplay } from '../../shared/replay/useReplay';
 import { useShowRunSchema } from '../evidence/useShowRunSchema';
 
@@ -30,7 +30,7 @@ function describeKeywords(side: SchemaSide, keywords: UnsupportedKeyword[]): str
 /** Renders nothing unless a side of `run` failed closed. */
 export function FailClosedNotice({ run }: { run: ReplayRun }): ReactElement | null {
   const runAction = useRunAction();
-  const { project } = useWorkspace();
+  const project = useProject();
   const { startReplay } = useReplay();
   const showRunSchema = useShowRunSchema(run);
 

@@ -6,15 +6,16 @@ import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { showSection } from '../../../store/state/navigationSlice';
 import { selectWasReplayCancelled } from '../../../store/state/replaySlice';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloadCount, useProjectId } from '../../shared/queries/workspaceHooks';
 import { useReplay } from '../../shared/replay/useReplay';
 import { ReplayProgressCard } from './ReplayProgressCard';
 
 export function NoResultsState(): ReactElement {
   const dispatch = useAppDispatch();
-  const { project, payloads } = useWorkspace();
+  const projectId = useProjectId();
+  const payloadCount = usePayloadCount();
   const { isReplaying, startReplay } = useReplay();
-  const wasCancelled = useAppSelector(state => selectWasReplayCancelled(state, project.id));
+  const wasCancelled = useAppSelector(state => selectWasReplayCancelled(state, projectId));
 
   if (isReplaying) {
     return (
@@ -30,7 +31,7 @@ export function NoResultsState(): ReactElement {
       </PageScrollView>
     );
   }
-  if (payloads.length === 0) {
+  if (payloadCount === 0) {
     return (
       <EmptyState
         icon="file-multiple-outline"
@@ -44,7 +45,7 @@ export function NoResultsState(): ReactElement {
   const replayButton = (
     <Button
       icon="play"
-      label={`Replay ${formatQuantity(payloads.length, 'payload')}`}
+      label={`Replay ${formatQuantity(payloadCount, 'payload')}`}
       onPress={startReplay}
     />
   );

@@ -4,15 +4,15 @@ import { Banner } from '../../../Components/feedback/Banner';
 import { useAppSelector } from '../../../store/hooks';
 import { selectWasReplayCancelled } from '../../../store/state/replaySlice';
 import { spacing } from '../../../theme/metrics';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { StaleBanner } from '../../shared/replay/StaleBanner';
 import { useReplay } from '../../shared/replay/useReplay';
 
 /** Says when the results are not those of the current inputs, or not of the latest attempt. */
 export function ReplayBanners(): ReactElement | null {
-  const { project } = useWorkspace();
+  const projectId = useProjectId();
   const { isReplaying } = useReplay();
-  const wasCancelled = useAppSelector(state => selectWasReplayCancelled(state, project.id));
+  const wasCancelled = useAppSelector(state => selectWasReplayCancelled(state, projectId));
   if (isReplaying) {
     return null;
   }

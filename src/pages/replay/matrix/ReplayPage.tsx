@@ -4,7 +4,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectFilteredResults } from '../../../store/replay/replaySelectors';
 import { useLayout } from '../../../theme/useLayout';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useLatestReplay, usePayloadCount } from '../../shared/queries/workspaceHooks';
 import { FirstEvidencePane } from './FirstEvidencePane';
 import { ImpactMatrix } from './ImpactMatrix';
 import { NoResultsState } from './NoResultsState';
@@ -14,10 +14,11 @@ import { VerdictFilterChips } from './VerdictFilterChips';
 
 export function ReplayPage(): ReactElement {
   const { isSplit } = useLayout();
-  const { payloads, replay } = useWorkspace();
+  const payloadCount = usePayloadCount();
+  const replay = useLatestReplay();
   const hasMatches = useAppSelector(state => selectFilteredResults(state).length > 0);
 
-  if (payloads.length === 0 || replay === null || replay.results.length === 0) {
+  if (payloadCount === 0 || replay === null || replay.results.length === 0) {
     return (
       <SectionFrame title="Replay">
         <NoResultsState />

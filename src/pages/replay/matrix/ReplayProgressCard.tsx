@@ -8,15 +8,16 @@ import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { useAppSelector } from '../../../store/hooks';
 import { selectReplayJob } from '../../../store/state/jobsSlice';
 import { spacing } from '../../../theme/metrics';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloadCount, useProjectId } from '../../shared/queries/workspaceHooks';
 import { useReplay } from '../../shared/replay/useReplay';
 
 /** The only subscriber to the job's progress, so that an update renders nothing else. */
 export function ReplayProgressCard(): ReactElement {
-  const { project, payloads } = useWorkspace();
+  const projectId = useProjectId();
+  const payloadCount = usePayloadCount();
   const { stopReplay } = useReplay();
-  const job = useAppSelector(state => selectReplayJob(state, project.id));
-  const progress = job?.progress ?? { completedCount: 0, totalCount: payloads.length };
+  const job = useAppSelector(state => selectReplayJob(state, projectId));
+  const progress = job?.progress ?? { completedCount: 0, totalCount: payloadCount };
   return (
     <Card isPadded>
       <View style={styles.row}>

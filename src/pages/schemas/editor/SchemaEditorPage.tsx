@@ -8,7 +8,7 @@ import { selectSchemaSide } from '../../../store/state/navigationSlice';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useLatestReplay, useProject } from '../../shared/queries/workspaceHooks';
 import { StaleBanner } from '../../shared/replay/StaleBanner';
 import { CompilationCard } from './CompilationCard';
 import { SchemaAside } from './SchemaAside';
@@ -17,7 +17,7 @@ import { SchemaStatusButton } from './SchemaStatusButton';
 import { SchemaTabs } from './SchemaTabs';
 import { StartButtons } from './StartButtons';
 import { useSchemaActions } from './useSchemaActions';
-import { useSideState, type SideStates } from './useSideState';
+import { type SideStates, useSideState } from './useSideState';
 
 /** A lower window omits the stale banner and the profile offer, to leave the height to the editor. */
 const MIN_TALL_HEIGHT = 700;
@@ -31,7 +31,8 @@ function describeUnsavedSides(
 }
 
 export function SchemaEditorPage(): ReactElement {
-  const { project, replay } = useWorkspace();
+  const project = useProject();
+  const replay = useLatestReplay();
   const { isCompact, isShort, isSplit, hasLargeText } = useLayout();
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();

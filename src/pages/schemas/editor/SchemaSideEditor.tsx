@@ -5,7 +5,7 @@ import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
 import { JsonEditor, type RevealRequest } from '../../../Components/JsonEditor/JsonEditor';
 import { SIDE_LABELS } from '../../../models/labels';
-import { readContentText } from '../../../store/content/readContentText';
+import { contentTextQuery } from '../../../store/content/contentTextQuery';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSchemaReveal } from '../../../store/state/navigationSlice';
 import { selectEditorFontSize } from '../../../store/state/settingsSlice';
@@ -36,7 +36,7 @@ export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps
   const { isCompact } = useLayout();
   const fontSize = useAppSelector(selectEditorFontSize);
   const revealRequest = useRevealRequest();
-  const savedText = useQuery(readContentText, { sha256 });
+  const savedText = useQuery(contentTextQuery, { sha256 });
   const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
   if (isVisible && !hasBeenVisible) {
     setHasBeenVisible(true);

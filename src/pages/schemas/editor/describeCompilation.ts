@@ -2,7 +2,7 @@ import type { IconName } from '../../../Components/primitives/Icon';
 import type { SchemaDraft } from '../../../engine/schema/document/drafts';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { formatCount } from '../../../models/formatCount';
-import type { SchemaStatusSummary } from '../../../store/schemas/readSchemaStatus';
+import type { SchemaStatusSummary } from '../../../store/schemas/schemaStatusQuery';
 import type { Tone } from '../../../theme/tones';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import type { SideState } from './useSideState';

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { MenuItem } from '../../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { showToast } from '../../../Components/feedback/Toast';
@@ -15,13 +15,13 @@ import { inferBaseline } from '../../../store/schemas/inferBaseline';
 import { setSchemaSide } from '../../../store/state/navigationSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useDraftPrompt } from '../../shared/drafts/useDraftPrompt';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { usePayloads, useProject } from '../../shared/queries/workspaceHooks';
 import { useSchemaImport } from '../import/useSchemaImport';
 import {
-  INFER_CONFIRMATION,
+  type Confirmation,
   createCopyConfirmation,
   createDiscardConfirmation,
-  type Confirmation,
+  INFER_CONFIRMATION,
 } from './confirmations';
 import { KeywordSettingsDialog } from './KeywordSettingsDialog';
 import type { SideStates } from './useSideState';
@@ -40,7 +40,8 @@ export type SchemaActions = {
 export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaActions {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
-  const { project, payloads } = useWorkspace();
+  const project = useProject();
+  const payloads = usePayloads();
   const askAboutDrafts = useDraftPrompt();
   const schemaImport = useSchemaImport();
   const [confirmation, setConfirmation] = useState<(Confirmation & { onConfirm(): void }) | null>(

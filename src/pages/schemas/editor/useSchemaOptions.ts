@@ -5,7 +5,7 @@ import type { ProjectSchemaOptions } from '../../../models/schemaOptions';
 import { setAnnotationKeyword } from '../../../store/schemas/setAnnotationKeyword';
 import { updateSchemaOptions } from '../../../store/schemas/updateSchemaOptions';
 import { useRunAction } from '../../shared/actions/useRunAction';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProject } from '../../shared/queries/workspaceHooks';
 
 type SchemaOptionsEditor = ProjectSchemaOptions & {
   setProfile(profile: KeywordProfile): void;
@@ -17,7 +17,7 @@ const MAX_KEYWORD_LENGTH = 40;
 
 export function useSchemaOptions(): SchemaOptionsEditor {
   const runAction = useRunAction();
-  const { id: projectId, schemaOptions } = useWorkspace().project;
+  const { id: projectId, schemaOptions } = useProject();
 
   async function markKeyword(keyword: string): Promise<void> {
     if ((await runAction(setAnnotationKeyword({ projectId, keyword, isAnnotation: true }))).ok) {

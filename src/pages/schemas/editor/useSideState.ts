@@ -1,15 +1,15 @@
 import type { SchemaSide } from '../../../engine/schema/types';
 import { useAppSelector } from '../../../store/hooks';
 import {
-  readSchemaStatus,
-  type SchemaStatusSummary,
-} from '../../../store/schemas/readSchemaStatus';
-import {
   selectHasSchemaDraft,
   selectIsSchemaPristine,
 } from '../../../store/schemas/schemaSelectors';
-import { useQuery, type Query } from '../../shared/queries/useQuery';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import {
+  schemaStatusQuery,
+  type SchemaStatusSummary,
+} from '../../../store/schemas/schemaStatusQuery';
+import { type Query, useQuery } from '../../shared/queries/useQuery';
+import { useProject, useSchemas } from '../../shared/queries/workspaceHooks';
 
 export type SideState = {
   side: SchemaSide;
@@ -24,13 +24,14 @@ export type SideStates = Record<SchemaSide, SideState>;
 
 /** Everything about a side except its text, so that a keystroke renders only the editor. */
 export function useSideState(side: SchemaSide): SideState {
-  const { project, schemas } = useWorkspace();
+  const project = useProject();
+  const schemas = useSchemas();
   const { sha256 } = schemas[side];
   return {
     side,
     sha256,
     isUnsaved: useAppSelector(state => selectHasSchemaDraft(state, side)),
     isPristine: useAppSelector(state => selectIsSchemaPristine(state, side)),
-    compilation: useQuery(readSchemaStatus, { sha256, schemaOptions: project.schemaOptions }),
+    compilation: useQuery(schemaStatusQuery, { sha256, schemaOptions: project.schemaOptions }),
   };
 }

@@ -5,7 +5,7 @@ import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVis
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
-import { buildImportedSchema } from '../../../store/schemaImport/buildImportedSchema';
+import { importedSchemaQuery } from '../../../store/schemaImport/importedSchemaQuery';
 import { readSchemaFiles } from '../../../store/schemaImport/readSchemaFiles';
 import { replaceDetail } from '../../../store/state/navigationSlice';
 import type { DetailParams } from '../../../store/state/navigationTypes';
@@ -13,7 +13,7 @@ import type { PendingImport } from '../../../store/state/schemaImportTypes';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useQuery } from '../../shared/queries/useQuery';
-import { useWorkspace } from '../../shared/queries/useWorkspace';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { BuildProblems } from './BuildProblems';
 import { BuildSummary } from './BuildSummary';
 import { ImportChoiceList } from './ImportChoiceList';
@@ -30,12 +30,12 @@ export function SchemaImportPage(params: DetailParams['schemaImport']): ReactEle
   const { side, pendingImport, selectedName } = params;
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   // While the user searches, the list takes all the height above the keyboard.
   const isKeyboardVisible = useIsKeyboardVisible();
   const { requestReplacement, dialog } = useReplaceSchema();
   const build = useQuery(
-    buildImportedSchema,
+    importedSchemaQuery,
     selectedName === null ? null : { importId: pendingImport.importId, name: selectedName },
   );
   const schema = build.status === 'ready' ? build.value : null;

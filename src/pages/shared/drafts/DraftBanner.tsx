@@ -14,7 +14,7 @@ import { selectDetailEntries } from '../../../store/state/navigationSlice';
 import type { Section } from '../../../store/state/navigationTypes';
 import { spacing } from '../../../theme/metrics';
 import { useRunAction } from '../actions/useRunAction';
-import { useWorkspace } from '../queries/useWorkspace';
+import { useProjectId } from '../queries/workspaceHooks';
 
 const MAX_NAME_COUNT = 3;
 const MAX_NAME_LENGTH = 32;
@@ -37,7 +37,7 @@ function formatNames(documents: UnsavedDocument[]): string {
 /** Names the drafts that the results in `section` leave out. It has its own margin below. */
 export function DraftBanner({ section }: { section: Section }): ReactElement | null {
   const runAction = useRunAction();
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const documents = useAppSelector(selectUnsavedDocuments).filter(({ kind }) =>
     READ_KINDS[section]?.includes(kind),
   );

@@ -3,7 +3,7 @@ import {
   type UnsavedDocument,
 } from '../../../store/drafts/unsavedDocuments';
 import { useAppStore } from '../../../store/hooks';
-import { selectOpenProjectId } from '../../../store/state/workspaceSlice';
+import { selectOpenProjectId } from '../../../store/state/openProjectSlice';
 import { useDraftPromptState } from './DraftPromptProvider';
 
 type SavedTextAction = {

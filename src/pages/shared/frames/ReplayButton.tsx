@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../Components/controls/Button';
 import { useAppDispatch } from '../../../store/hooks';
 import { showSection } from '../../../store/state/navigationSlice';
-import { useWorkspace } from '../queries/useWorkspace';
+import { usePayloadCount } from '../queries/workspaceHooks';
 import { useReplay } from '../replay/useReplay';
 
 export function ReplayButton(): ReactElement {
   const dispatch = useAppDispatch();
-  const { payloads } = useWorkspace();
+  const payloadCount = usePayloadCount();
   const showReplay = (): void => {
     dispatch(showSection('replay'));
   };
@@ -20,7 +20,7 @@ export function ReplayButton(): ReactElement {
       label="Replay"
       isDisabled={isReplaying}
       // Without payloads, the section explains what is missing.
-      onPress={payloads.length > 0 ? startReplay : showReplay}
+      onPress={payloadCount > 0 ? startReplay : showReplay}
     />
   );
 }

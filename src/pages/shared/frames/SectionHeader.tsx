@@ -5,7 +5,7 @@ import type { MenuItem } from '../../../Components/dialogs/ActionMenu';
 import { MenuButton } from '../../../Components/dialogs/MenuButton';
 import { Header } from '../../../Components/layout/Header';
 import { useLayout } from '../../../theme/useLayout';
-import { useWorkspace } from '../queries/useWorkspace';
+import { useProject } from '../queries/workspaceHooks';
 import { ReplayButton } from './ReplayButton';
 import { useGoBack } from './useGoBack';
 
@@ -46,7 +46,7 @@ export function SectionHeader({
   toolbarItems,
 }: SectionHeaderProps & { toolbarItems: MenuItem[] }): ReactElement {
   const closePage = useGoBack();
-  const { project } = useWorkspace();
+  const project = useProject();
   const { isCompact, isNarrow } = useLayout();
   const { width, fontScale } = useWindowDimensions();
   const lastButton = primaryButton || <ReplayButton />;

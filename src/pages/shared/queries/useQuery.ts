@@ -1,44 +1,19 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import type { LoadState } from '../../../models/loadState';
-import { useAppDispatch } from '../../../store/hooks';
-import { settleAction, type AsyncAction } from '../actions/settleAction';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { type AppQuery, getLoadState, type LoadState } from '../../../store/core/queries';
 
 export type Query<Value> = LoadState<Value> & { retry(): void };
 
 /**
- * Dispatches a query thunk, and again whenever the JSON of `argument` or `revision` changes.
- * `revision` names what else the result depends on, such as a fingerprint. The result for an
- * earlier argument is never returned. With a null `argument` the state stays `loading`.
+ * Subscribes to a query while the component is mounted. The result for an earlier argument is never
+ * returned. With a null `argument` the state stays `loading`.
  */
-export function useQuery<Argument, Value>(
-  createAction: (argument: Argument) => AsyncAction<Value>,
+export function useQuery<Value, Argument>(
+  query: AppQuery<Value, Argument>,
   argument: NoInfer<Argument> | null,
-  revision?: string,
 ): Query<Value> {
-  const dispatch = useAppDispatch();
-  const [attemptCount, setAttemptCount] = useState(0);
-  const [settled, setSettled] = useState<{ key: string; state: LoadState<Value> } | null>(null);
-  const key = JSON.stringify([argument, revision, attemptCount]);
-
-  const startQuery = useEffectEvent(() =>
-    argument === null ? null : settleAction(dispatch, createAction(argument)),
-  );
-
-  useEffect(() => {
-    let isCurrent = true;
-    startQuery()?.then(result => {
-      if (isCurrent) {
-        const state: LoadState<Value> = result.ok
-          ? { status: 'ready', value: result.value }
-          : { status: 'error', failure: result.failure };
-        setSettled({ key, state });
-      }
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [key]);
-
-  const state: LoadState<Value> = settled?.key === key ? settled.state : { status: 'loading' };
-  return { ...state, retry: () => setAttemptCount(count => count + 1) };
+  const { refetch, ...entry } = query.useQuery(argument === null ? skipToken : argument, {
+    // Without the other flags, the start of a refetch renders nothing.
+    selectFromResult: ({ currentData, error, isError }) => ({ data: currentData, error, isError }),
+  });
+  return { ...getLoadState(entry), retry: () => void refetch() };
 }

@@ -1,16 +1,22 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../Components/feedback/Banner';
 import { spacing } from '../../../theme/metrics';
-import { useWorkspace } from '../queries/useWorkspace';
+import { useLatestReplay, usePayloads, useProject, useSchemas } from '../queries/workspaceHooks';
 import { describeStaleness } from './describeStaleness';
 import { useReplay } from './useReplay';
 
 /** Renders nothing unless the latest replay is stale. It has its own margin below. */
 export function StaleBanner(): ReactElement | null {
-  const workspace = useWorkspace();
+  const project = useProject();
+  const payloads = usePayloads();
+  const schemas = useSchemas();
+  const replay = useLatestReplay();
   const { isReplaying, startReplay, stopReplay } = useReplay();
-  const message = useMemo(() => describeStaleness(workspace), [workspace]);
+  const message = useMemo(
+    () => describeStaleness({ project, payloads, schemas, replay }),
+    [project, payloads, schemas, replay],
+  );
   if (message === null) {
     return null;
   }
@@ -32,9 +38,7 @@ export function StaleBanner(): ReactElement | null {
       icon="clock-alert-outline"
       title="Results are stale."
       message={message}
-      action={
-        workspace.payloads.length > 0 ? { label: 'Replay now', onPress: startReplay } : undefined
-      }
+      action={payloads.length > 0 ? { label: 'Replay now', onPress: startReplay } : undefined}
       style={styles.banner}
     />
   );

@@ -1,8 +1,9 @@
 import { joinWithAnd } from '../../../Components/formatters/joinWithAnd';
+import { encodeSchemaOptions } from '../../../models/schemaOptions';
 import type { Workspace } from '../../../models/workspace';
 
 /** Names the inputs that differ from those of the latest replay. Null when it is not stale. */
-export function describeStaleness(workspace: Workspace): string | null {
+export function describeStaleness(workspace: Omit<Workspace, 'snapshotCount'>): string | null {
   const { project, payloads, schemas, replay } = workspace;
   if (replay === null || !project.replayStale) {
     return null;
@@ -19,9 +20,7 @@ export function describeStaleness(workspace: Workspace): string | null {
       payloads.length !== results.length ||
       payloads.some(payload => replayedHashes.get(payload.id) !== payload.sha256),
     'keyword settings':
-      project.schemaOptions.profile !== run.schemaOptions.profile ||
-      JSON.stringify(project.schemaOptions.annotationKeywords) !==
-        JSON.stringify(run.schemaOptions.annotationKeywords),
+      encodeSchemaOptions(project.schemaOptions) !== encodeSchemaOptions(run.schemaOptions),
   };
   const inputNames = Object.entries(hasChanged).flatMap(([name, isChanged]) =>
     isChanged ? [name] : [],

@@ -3,13 +3,13 @@ import { showToast } from '../../../Components/feedback/Toast';
 import { formatOutcomeSentence } from '../../../models/outcome';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../../store/hooks';
 import { cancelReplay } from '../../../store/jobs/cancelJob';
+import { selectProjectOutcome } from '../../../store/projects/projectListQuery';
 import { runReplay } from '../../../store/replay/runReplay';
 import { selectReplayJob } from '../../../store/state/jobsSlice';
 import { selectLocation } from '../../../store/state/navigationSlice';
-import { selectProjectOutcome } from '../../../store/state/projectsSlice';
 import { useRunAction } from '../actions/useRunAction';
 import { useDraftPrompt } from '../drafts/useDraftPrompt';
-import { useWorkspace } from '../queries/useWorkspace';
+import { useProjectId } from '../queries/workspaceHooks';
 
 type ReplayControls = { isReplaying: boolean; startReplay(): void; stopReplay(): void };
 
@@ -22,7 +22,7 @@ export function useReplay(onStart?: () => void): ReplayControls {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const askAboutDrafts = useDraftPrompt();
-  const projectId = useWorkspace().project.id;
+  const projectId = useProjectId();
   const isReplaying = useAppSelector(state => selectReplayJob(state, projectId) !== undefined);
 
   async function replayAndReport(): Promise<void> {

@@ -1,9 +1,9 @@
 import { readContent } from '../../database/contentRepository';
 import { decodeUtf8 } from '../../models/utf8';
-import { createQueryThunk } from '../core/createAppThunk';
+import { defineQuery } from '../core/queries';
 
-export const readContentText = createQueryThunk(
-  'content/readContentText',
+export const contentTextQuery = defineQuery(
+  'contentText',
   async ({ sha256 }: { sha256: string }, { extra }) =>
     decodeUtf8(await readContent(extra.database, sha256)),
 );

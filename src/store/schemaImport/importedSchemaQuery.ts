@@ -1,8 +1,8 @@
-import { createQueryThunk } from '../core/createAppThunk';
+import { defineQuery } from '../core/queries';
 
 /** Bundles the root file, or extracts the component, that `name` names. Nothing is stored. */
-export const buildImportedSchema = createQueryThunk(
-  'schemaImport/buildImportedSchema',
+export const importedSchemaQuery = defineQuery(
+  'importedSchema',
   (choice: { importId: string; name: string }, { extra }) =>
     extra.engineWorker.runTask('buildSchemaImport', choice),
 );

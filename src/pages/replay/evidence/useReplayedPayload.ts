@@ -1,6 +1,7 @@
+import type { Payload } from '../../../models/payload';
 import type { ReplayResult, ReplayRun } from '../../../models/replay';
-import type { Workspace } from '../../../models/workspace';
 import type { ResultReference } from '../../../store/evidence/evidenceQueries';
+import { useLatestReplay, usePayloads, useProjectId } from '../../shared/queries/workspaceHooks';
 
 export type ReplayedPayload = {
   run: ReplayRun;
@@ -10,7 +11,7 @@ export type ReplayedPayload = {
   status: 'unchanged' | 'edited' | 'deleted';
 };
 
-function getStatus({ payloads }: Workspace, result: ReplayResult): ReplayedPayload['status'] {
+function getStatus(payloads: Payload[], result: ReplayResult): ReplayedPayload['status'] {
   const payload = payloads.find(({ id }) => id === result.payloadId);
   if (payload === undefined) {
     return 'deleted';
@@ -18,18 +19,17 @@ function getStatus({ payloads }: Workspace, result: ReplayResult): ReplayedPaylo
   return payload.sha256 === result.payloadSha ? 'unchanged' : 'edited';
 }
 
-export function findReplayedPayload(
-  workspace: Workspace,
-  payloadId: string,
-): ReplayedPayload | null {
-  const { project, replay } = workspace;
+export function useReplayedPayload(payloadId: string): ReplayedPayload | null {
+  const projectId = useProjectId();
+  const payloads = usePayloads();
+  const replay = useLatestReplay();
   const result = replay?.results.find(candidate => candidate.payloadId === payloadId);
   if (replay === null || result === undefined) {
     return null;
   }
   const { run } = replay;
   const reference = {
-    projectId: project.id,
+    projectId,
     runId: run.id,
     baselineSha: run.baselineSha,
     candidateSha: run.candidateSha,
@@ -37,5 +37,5 @@ export function findReplayedPayload(
     payloadId,
     payloadSha: result.payloadSha,
   };
-  return { run, result, reference, status: getStatus(workspace, result) };
+  return { run, result, reference, status: getStatus(payloads, result) };
 }

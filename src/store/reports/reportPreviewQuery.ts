@@ -1,5 +1,5 @@
-import { createQueryThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
+import { defineQuery } from '../core/queries';
 import { generateReportText } from './generateReportText';
 import { getReportFileName, readReport, type Report, type ReportRequest } from './readReport';
 
@@ -14,9 +14,10 @@ export type ReportPreview = {
   resultCount: number;
 };
 
-export const previewReport = createQueryThunk(
-  'reports/previewReport',
-  (request: ReportRequest, { extra }): Promise<ReportPreview> =>
+/** `revision` identifies the run and its staleness, so that an earlier preview is never shown. */
+export const reportPreviewQuery = defineQuery(
+  'reportPreview',
+  (request: ReportRequest & { revision: string }, { extra }): Promise<ReportPreview> =>
     extra.cleanupLock.holdWhile(async () => {
       const report = await readReport(extra, request);
       return {

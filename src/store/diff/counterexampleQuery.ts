@@ -2,16 +2,15 @@ import { readContents } from '../../database/contentRepository';
 import type { Counterexample } from '../../engine/counterexamples/types';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import { splitIntoChunks } from '../../models/chunks';
-import { FailureError } from '../../models/failure';
 import type { Payload } from '../../models/payload';
 import type { Evidence } from '../../models/replay';
 import { getSchemaPairKey, type SchemaPairReference } from '../../models/schema';
 import type { Workspace } from '../../models/workspace';
 import { createTextContent } from '../content/createContent';
-import { createQueryThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
+import { defineQuery } from '../core/queries';
 import { prepareReplayer } from '../replay/prepareReplayer';
-import { selectWorkspace } from '../state/workspaceSlice';
+import { selectLoadedWorkspace } from '../workspace/workspaceQuery';
 import { createPayloadPreview } from './createPayloadPreview';
 import { findClosestError } from './findClosestError';
 import { prepareDiff } from './prepareDiff';
@@ -69,17 +68,13 @@ async function explainCounterexample(
 }
 
 /** Null means that the search found none, not that none exists. */
-export const findCounterexample = createQueryThunk(
-  'diff/findCounterexample',
+export const counterexampleQuery = defineQuery(
+  'counterexample',
   async (
     { reference, entryIndex }: FindCounterexampleArguments,
     { getState, extra },
   ): Promise<ExplainedCounterexample | null> => {
-    const workspace = selectWorkspace(getState());
-    if (workspace === null) {
-      throw new FailureError({ code: 'recordNotFound' });
-    }
-    const payloads = listStartingPayloads(workspace);
+    const payloads = listStartingPayloads(selectLoadedWorkspace(getState()));
     const corpus = await readContents(
       extra.database,
       payloads.map(payload => payload.sha256),
