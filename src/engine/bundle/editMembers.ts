@@ -1,5 +1,8 @@
-import { visitChildren } from '../json/parsing/listChildren';
-import { skipValue, skipWhitespace } from '../json/parsing/scanner';
+import { addValue, removeValue, type Destination } from '../patch/editValues';
+import { findChildNode } from '../patch/findTarget';
+import { moveValue } from '../patch/moveValue';
+import { createDocument, getDocumentText, type SourceDocument } from '../patch/sourceTree';
+import { appendToken } from '../pointer/formatPointer';
 import { parsePointer } from '../pointer/parsePointer';
 
 /** A change to the member `key` of the object at `pointer`. `set` appends a missing member. */
@@ -7,62 +10,37 @@ export type MemberEdit = { pointer: string; key: string } & (
   { kind: 'set'; valueText: string } | { kind: 'rename'; newKey: string } | { kind: 'remove' }
 );
 
-/** A node of the trie of edited pointers. */
-type EditNode = { children: Map<string, EditNode>; editsByKey: Map<string, MemberEdit> };
-
-type RewrittenValue = { text: string; endOffset: number };
-
-function createEditNode(): EditNode {
-  return { children: new Map(), editsByKey: new Map() };
-}
-
-function addChildNode(parent: EditNode, token: string): EditNode {
-  const child = parent.children.get(token) ?? createEditNode();
-  parent.children.set(token, child);
-  return child;
-}
-
-function formatMember(key: string, valueText: string): string {
-  return `${JSON.stringify(key)}:${valueText}`;
-}
-
-function rewriteValue(text: string, offset: number, node: EditNode | undefined): RewrittenValue {
-  if (node === undefined) {
-    const endOffset = skipValue(text, offset);
-    return { text: text.slice(offset, endOffset), endOffset };
+function applyEdit(document: SourceDocument, edit: MemberEdit): void {
+  const { pointer, key } = edit;
+  const tokens = parsePointer(pointer) ?? [];
+  const object = tokens.reduce(findChildNode, document.root);
+  // Another edit may have removed the object, and only `set` applies to a missing member.
+  if (object === undefined || (edit.kind !== 'set' && findChildNode(object, key) === undefined)) {
+    return;
   }
-  const parts: string[] = [];
-  const pendingEdits = new Map(node.editsByKey);
-  const endOffset = visitChildren(text, offset, (valueOffset, key) => {
-    const child = rewriteValue(text, valueOffset, node.children.get(key ?? String(parts.length)));
-    if (key === null) {
-      parts.push(child.text);
-      return child.endOffset;
-    }
-    const edit = pendingEdits.get(key);
-    pendingEdits.delete(key);
-    if (edit?.kind !== 'remove') {
-      const newKey = edit?.kind === 'rename' ? edit.newKey : key;
-      parts.push(formatMember(newKey, edit?.kind === 'set' ? edit.valueText : child.text));
-    }
-    return child.endOffset;
+  const locateMember = (name: string): Destination => ({
+    path: appendToken(pointer, name),
+    pathTokens: tokens.concat(name),
+    formatting: null,
   });
-  pendingEdits.forEach(edit => {
-    if (edit.kind === 'set') {
-      parts.push(formatMember(edit.key, edit.valueText));
-    }
-  });
-  return { text: text[offset] === '{' ? `{${parts.join()}}` : `[${parts.join()}]`, endOffset };
+  const member = locateMember(key);
+  if (edit.kind === 'set') {
+    addValue(document, member, () => edit.valueText);
+  } else if (edit.kind === 'remove') {
+    removeValue(document, member);
+  } else {
+    const source = { from: member.path, fromTokens: member.pathTokens };
+    moveValue(document, { op: 'move', ...source, ...locateMember(edit.newKey), valueText: null });
+  }
 }
 
 /**
- * Applies all edits to a valid text in one pass. Member order and number spelling are kept, which
- * a parsed value would lose; whitespace is not. Of two edits to one member, the later applies.
+ * Edits the source of a valid text, which keeps the member order and number spelling that a parsed
+ * value would lose. Of two edits to one member, only the later applies.
  */
 export function editMembers(text: string, edits: MemberEdit[]): string {
-  const root = createEditNode();
-  for (const edit of edits) {
-    parsePointer(edit.pointer)?.reduce(addChildNode, root).editsByKey.set(edit.key, edit);
-  }
-  return rewriteValue(text, skipWhitespace(text, 0), edits.length > 0 ? root : undefined).text;
+  const document = createDocument(text);
+  const editsByPath = new Map(edits.map(edit => [appendToken(edit.pointer, edit.key), edit]));
+  editsByPath.forEach(edit => applyEdit(document, edit));
+  return getDocumentText(document).trim();
 }

@@ -21,7 +21,7 @@ import type { Operation, OperationEffect } from './types';
 /** Gives the text of a value for the position after `gap`, which is null for the root. */
 export type ValueWriter = (gap: string | null) => string;
 
-type Destination = Pick<Operation, 'path' | 'pathTokens' | 'formatting'>;
+export type Destination = Pick<Operation, 'path' | 'pathTokens' | 'formatting'>;
 
 function createValue(document: SourceDocument, text: string): SourceNode {
   document.length += text.length;
