@@ -7,9 +7,8 @@ import {
 import type { DraftResult, DraftSubject } from '../engine/draftPatch/types';
 import { listChangedLines, type ChangedLines } from '../engine/json/display/listChangedLines';
 import type { PayloadInspection } from '../engine/json/types';
-import { applyInversePatch } from '../engine/patch/applyInversePatch';
 import { applyParsedPatch } from '../engine/patch/applyParsedPatch';
-import { createPayloadParseFailure } from '../engine/patch/describeParseError';
+import { applyInversePatch, createPayloadParseFailure } from '../engine/patch/applyPatch';
 import type { PatchFailure, PatchResult } from '../engine/patch/types';
 import type { Verdict } from '../engine/replay/types';
 import { loadSchema } from '../engine/schema/compileSchema';

@@ -1,5 +1,5 @@
-import { applyInversePatch } from '../../src/engine/patch/applyInversePatch';
 import { applyParsedPatch } from '../../src/engine/patch/applyParsedPatch';
+import { applyInversePatch } from '../../src/engine/patch/applyPatch';
 import type { ParsedPatch, PatchFailure, PatchSuccess } from '../../src/engine/patch/types';
 import { applyWildcardPatch } from '../../src/engine/wildcards/expandWildcards';
 

@@ -9,7 +9,7 @@ import {
 import type { LoadedFile } from './loadSchemaFile';
 
 /** `resourceUri` identifies the resource within `file` that a fragment applies to. */
-export type FileMatch = { file: LoadedFile; resourceUri: string };
+type FileMatch = { file: LoadedFile; resourceUri: string };
 
 /** `location` is a reference without its fragment, and `baseUri` is its base in `source`. */
 export type FileFinder = (

@@ -6,7 +6,7 @@ import type { FileParseError, MissingReference } from './types';
 
 export type Link = { reference: SchemaReference; targetFile: ParsedFile; target: SchemaNode };
 
-export type LinkedFiles = {
+type LinkedFiles = {
   /** Every reachable file with its resolved references, the root first. */
   linksByFile: Map<ParsedFile, Link[]>;
   missingReferences: MissingReference[];

@@ -1,4 +1,4 @@
-import { describeParseError } from '../patch/describeParseError';
+import { describeParseError } from '../patch/applyPatch';
 import { parsePatch } from '../patch/parsePatch';
 import type { ParsedPatch } from '../patch/types';
 

@@ -25,9 +25,8 @@ export type PayloadInspection = {
   hasExactNumbers: boolean;
 };
 
-export type ParsedJson = { value: JsonValue; hasExactNumbers: boolean };
-
-export type ParseResult = ({ ok: true } & ParsedJson) | { ok: false; error: ParseError };
+export type ParseResult =
+  { ok: true; value: JsonValue; hasExactNumbers: boolean } | { ok: false; error: ParseError };
 
 /** `keyRange` includes the quotes. It is null for an array item and for the root. */
 export type SourceLocation = { valueRange: SourceRange; keyRange: SourceRange | null };

@@ -70,7 +70,7 @@ export function applyOperation(document: SourceDocument, operation: Operation): 
     checkDocumentSize(getDocumentText(document));
   }
   if (deepeningValue !== null) {
-    checkNestingDepth(document, operation, deepeningValue);
+    checkNestingDepth(operation.pathTokens, deepeningValue);
   }
   return effect;
 }

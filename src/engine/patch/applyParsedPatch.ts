@@ -16,7 +16,7 @@ import type {
  * Gives the plain RFC 6902 operations for which an operation stands in the document as it is now.
  * It may throw an OperationError.
  */
-export type OperationExpander = (
+type OperationExpander = (
   document: SourceDocument,
   operation: Operation,
   index: number,

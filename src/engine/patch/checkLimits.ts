@@ -3,7 +3,7 @@ import { DOCUMENT_LIMIT_LABEL, MAX_DOCUMENT_BYTES, MAX_NESTING_DEPTH } from '../
 import { getUtf8Length, MAX_BYTES_PER_CODE_UNIT } from '../text/textLength';
 import { findNode } from './findTarget';
 import { OperationError } from './OperationError';
-import { getDocumentText, getNodeText, type SourceDocument } from './sourceTree';
+import { getNodeText, type SourceDocument } from './sourceTree';
 import type { Operation } from './types';
 
 export function checkDocumentSize(text: string): void {
@@ -29,29 +29,16 @@ export function findDeepeningValue(document: SourceDocument, operation: Operatio
     : null;
 }
 
-/** Checks `document` after `operation` has placed `valueText`. It scans only when no bound decides. */
-export function checkNestingDepth(
-  document: SourceDocument,
-  { from, fromTokens, pathTokens }: Operation,
-  valueText: string,
-): void {
-  const { depthBound } = document;
-  // Each level takes two brackets, and a value from the document already fits where it came from.
-  const sourceBound =
-    from === null || depthBound === null ? Infinity : depthBound - fromTokens.length;
-  let depth = pathTokens.length + Math.min(Math.floor(valueText.length / 2), sourceBound);
-  if (depth > MAX_NESTING_DEPTH && from !== null && depthBound === null) {
-    depth = measureDepth(getDocumentText(document));
-    document.depthBound = depth;
-  } else if (depth > MAX_NESTING_DEPTH) {
-    depth = pathTokens.length + measureDepth(valueText);
+/** Checks the depth that `valueText` reaches at `pathTokens`. */
+export function checkNestingDepth(pathTokens: string[], valueText: string): void {
+  // Each level takes two brackets, so a short value needs no scan.
+  if (pathTokens.length + valueText.length / 2 <= MAX_NESTING_DEPTH) {
+    return;
   }
+  const depth = pathTokens.length + measureDepth(valueText);
   if (depth > MAX_NESTING_DEPTH) {
     throw new OperationError(
       `The result would be nested ${depth} levels deep; the limit is ${MAX_NESTING_DEPTH}`,
     );
-  }
-  if (depthBound !== null) {
-    document.depthBound = Math.max(depthBound, depth);
   }
 }

@@ -6,7 +6,7 @@ import { MAX_DOCUMENT_BYTES } from '../limits';
 import type { Parent } from './findTarget';
 import type { SourceDocument } from './sourceTree';
 
-export type ChildFormatting = { colon: string; comma: string; before: string; after: string };
+type ChildFormatting = { colon: string; comma: string; before: string; after: string };
 
 /** The style is read from the start of a document, so that its cost does not depend on the size. */
 const STYLE_SAMPLE_LENGTH = 1024;

@@ -48,8 +48,6 @@ export type SourceDocument = {
   trailingWhitespace: string;
   /** The length of the current text, in UTF-16 code units. */
   length: number;
-  /** The nesting depth is at most this. Null until a large value is copied or moved. */
-  depthBound: number | null;
 };
 
 /** `valueText` is one valid value without whitespace around it. */
@@ -67,7 +65,6 @@ export function createDocument(text: string): SourceDocument {
     root: { source: text, startOffset, endOffset, container: null },
     trailingWhitespace: text.slice(endOffset),
     length: text.length,
-    depthBound: null,
   };
 }
 

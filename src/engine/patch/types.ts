@@ -44,7 +44,7 @@ export type PatchParseResult =
   { ok: true; patch: ParsedPatch } | { ok: false; error: PatchParseError };
 
 /** What `path` held before an operation. An insertion into an array overwrites nothing. */
-export type PreState = { kind: 'absent' } | { kind: 'value'; text: string };
+type PreState = { kind: 'absent' } | { kind: 'value'; text: string };
 
 /** `index` counts the user's operations, so the steps that one expands to share it. */
 export type OperationRecord = {

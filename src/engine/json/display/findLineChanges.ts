@@ -35,7 +35,10 @@ function hasLinesOnBothSides(change: LineChange): boolean {
   return change.beforeStart < change.beforeEnd && change.afterStart < change.afterEnd;
 }
 
-/** A greedy line diff. It takes linear time, and so does not always find the fewest changes. */
+/**
+ * A greedy line diff. It takes linear time, and so does not always find the fewest changes. Libraries
+ * use Myers' algorithm, which is quadratic when a wildcard changes every item of an array.
+ */
 export function findLineChanges(before: string[], after: string[]): LineChange[] {
   const changes: LineChange[] = [];
   const rest = { beforeStart: 0, beforeEnd: before.length, afterStart: 0, afterEnd: after.length };

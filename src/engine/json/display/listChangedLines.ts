@@ -16,19 +16,12 @@ function splitLines(text: string): string[] {
   return lines[lines.length - 1] === '' ? lines.slice(0, -1) : lines;
 }
 
-/** Bisects with native comparisons, because one line can be a whole document. */
 function countCommonPrefix(left: string, right: string): number {
-  let low = 0;
-  let high = Math.min(left.length, right.length);
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (left.slice(low, middle) === right.slice(low, middle)) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
+  let length = 0;
+  while (length < left.length && left[length] === right[length]) {
+    length++;
   }
-  return low;
+  return length;
 }
 
 function chooseHunkColumn(before: string[], after: string[], change: LineChange): number {

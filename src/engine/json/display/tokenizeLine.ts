@@ -6,6 +6,9 @@ export type TokenKind = 'key' | 'string' | 'number' | 'literal' | 'punctuation' 
 
 export type SourceToken = SourceRange & { kind: TokenKind };
 
+/** The first quote is followed by what follows a string, so it closes one. */
+const STARTS_INSIDE_STRING = /^(?:[^"\\]|\\.)*"\s*(?:[,:}\]]|$)/;
+
 /** Reads the token at `startOffset`, which is not whitespace. Any text is accepted. */
 export function readToken(text: string, startOffset: number): SourceToken {
   const character = text[startOffset];
@@ -32,9 +35,6 @@ export function tokenizeLine(lineText: string): SourceToken[] {
   }
   return tokens;
 }
-
-/** The first quote is followed by what follows a string, so it closes one. */
-const STARTS_INSIDE_STRING = /^(?:[^"\\]|\\.)*"\s*(?:[,:}\]]|$)/;
 
 /** Like `tokenizeLine`, for a line whose leading ellipsis may have replaced an opening quote. */
 export function tokenizeClippedLine(lineText: string): SourceToken[] {

@@ -3,30 +3,20 @@ import { ExactNumber, type JsonNumber } from './ExactNumber';
 
 /** Every decimal of up to 15 digits survives the round trip through a double. */
 const SAFE_MAGNITUDE = 1e15;
-const EXPONENT_MARK = /[eE]/;
 
 function convertToDecimal(value: JsonNumber): Decimal {
   return typeof value === 'number' ? parseDecimal(String(value)) : value.decimal;
 }
 
-/** `numberText` is a valid JSON number, and `doubleText` is what `String` gives for its double. */
-export function isSameDecimal(numberText: string, doubleText: string): boolean {
-  if (numberText === doubleText) {
-    return true;
-  }
-  // Without an exponent or a trailing zero, a decimal has only one spelling.
-  const hasOneSpelling = !numberText.endsWith('0') && !EXPONENT_MARK.test(numberText + doubleText);
-  return (
-    !hasOneSpelling &&
-    !doubleText.endsWith('Infinity') &&
-    compareDecimals(parseDecimal(numberText), parseDecimal(doubleText)) === 0
-  );
-}
-
 /** `numberText` is a valid JSON number. The result is plain unless a double would round it. */
 export function parseNumber(numberText: string): JsonNumber {
   const double = Number(numberText);
-  return isSameDecimal(numberText, String(double)) ? double : new ExactNumber(numberText);
+  const doubleText = String(double);
+  const isSameDecimal =
+    numberText === doubleText ||
+    (Number.isFinite(double) &&
+      compareDecimals(parseDecimal(numberText), parseDecimal(doubleText)) === 0);
+  return isSameDecimal ? double : new ExactNumber(numberText);
 }
 
 export function isJsonNumber(value: unknown): value is JsonNumber {

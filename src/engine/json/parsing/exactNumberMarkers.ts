@@ -1,24 +1,29 @@
 // `JSON.parse` rounds numbers, so those that must stay exact pass through it as marked strings.
 
 import { ExactNumber } from '../numbers/ExactNumber';
-import { isSameDecimal } from '../numbers/numbers';
+import { parseNumber } from '../numbers/numbers';
 import type { JsonObject, JsonValue } from '../types';
 import { setMember } from '../values/setMember';
 import { getWordKind } from './scanner';
 
-// A number that a double could round (16 digits or an exponent), or that is malformed in a way that
-// some versions of Hermes accept (`1.`, `-.5`, `-01`). It can also match inside a string.
-const UNUSUAL_NUMBER =
-  /([:,[][ \n\r\t]*)(?=[-\d])((?:[-\d.]{16}|-[.0]|-?\d+(?:\.(?!\d)|(?:\.\d+)?[eE]))[-+\d.eE]*)(?=\s*[,\]}])/;
-const UNUSUAL_NUMBERS = new RegExp(UNUSUAL_NUMBER.source, 'g');
+// Each pattern matches how a number starts.
+const LONG_NUMBER = /[-\d.]{16}/;
+const NUMBER_WITH_EXPONENT = /-?\d+(?:\.\d+)?[eE]/;
+/** Some versions of Hermes accept `1.`, `-.5` and `-01`. */
+const POSSIBLY_MALFORMED_NUMBER = /-?\d+\.(?!\d)|-[.0]/;
+
+const UNUSUAL_START = [LONG_NUMBER, NUMBER_WITH_EXPONENT, POSSIBLY_MALFORMED_NUMBER]
+  .map(pattern => pattern.source)
+  .join('|');
+
+/** Captures the punctuation before such a number, and the number. It can match inside a string. */
+const UNUSUAL_NUMBERS = new RegExp(
+  `([:,[][ \\n\\r\\t]*)(?=[-\\d])((?:${UNUSUAL_START})[-+\\d.eE]*)(?=\\s*[,\\]}])`,
+  'g',
+);
 
 /** No valid string starts with a lone surrogate, so a string that does stands for a number. */
 const NUMBER_MARKER = '\udc00';
-
-/** Returns the first number that `markExactNumbers` would examine. */
-export function findUnusualNumber(text: string): string | null {
-  return UNUSUAL_NUMBER.exec(text)?.[2] ?? null;
-}
 
 /**
  * Turns each number that `JSON.parse` would round into a marked string. A malformed number, and a
@@ -26,19 +31,15 @@ export function findUnusualNumber(text: string): string | null {
  */
 export function markExactNumbers(text: string): string {
   return text.replace(UNUSUAL_NUMBERS, (match: string, prefix: string, numberText: string) => {
-    const doubleText = String(Number(numberText));
-    if (doubleText === numberText) {
-      return match;
-    }
     if (getWordKind(numberText) !== 'number') {
       return `${prefix}\\?`;
     }
-    return isSameDecimal(numberText, doubleText) ? match : `${prefix}"\\udc00${numberText}"`;
+    return typeof parseNumber(numberText) === 'number' ? match : `${prefix}"\\udc00${numberText}"`;
   });
 }
 
 /** Replaces the marked strings in `value` with exact numbers. */
-export function restoreExactNumbers(value: JsonValue): JsonValue {
+function restoreExactNumbers(value: JsonValue): JsonValue {
   if (typeof value === 'string') {
     return value[0] === NUMBER_MARKER ? new ExactNumber(value.slice(1)) : value;
   }
@@ -57,4 +58,13 @@ export function restoreExactNumbers(value: JsonValue): JsonValue {
     }
   }
   return value;
+}
+
+/** Parses a result of `markExactNumbers`. Returns null when `JSON.parse` refuses it. */
+export function parseMarkedText(markedText: string): JsonValue | null {
+  try {
+    return restoreExactNumbers(JSON.parse(markedText));
+  } catch {
+    return null;
+  }
 }

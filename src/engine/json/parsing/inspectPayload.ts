@@ -1,7 +1,6 @@
 import type { JsonValue, PayloadInspection } from '../types';
-import { markExactNumbers } from './exactNumberMarkers';
+import { markExactNumbers, parseMarkedText } from './exactNumberMarkers';
 import { parseJson } from './parseJson';
-import { parseMarkedText } from './parseNatively';
 
 export function inspectPayload(text: string): PayloadInspection {
   const result = parseJson(text);
@@ -15,8 +14,10 @@ export function parseInspectedPayload(text: string, inspection: PayloadInspectio
   if (!inspection.hasExactNumbers) {
     return JSON.parse(text);
   }
-  // The text is known to be valid, so the other checks of `parseJson` are only a fallback.
-  const exactValue = parseMarkedText(markExactNumbers(text));
+  // The text is known to be valid, so the other checks of `parseJson` are only a fallback. A number
+  // at the root has no punctuation before it, and so is never marked.
+  const markedText = markExactNumbers(text);
+  const exactValue = markedText === text ? null : parseMarkedText(markedText);
   if (exactValue !== null) {
     return exactValue;
   }

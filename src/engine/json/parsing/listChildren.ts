@@ -2,10 +2,10 @@ import type { SourceLocation, SourceRange } from '../types';
 import { scanChildStart, skipValue, skipWhitespace } from './scanner';
 
 /** A member or an item. `key` is unescaped, and null for an item. */
-export type SourceChild = SourceLocation & { key: string | null };
+type SourceChild = SourceLocation & { key: string | null };
 
 /** Receives one member or item, and returns the offset at which its value ends. */
-export type ChildVisitor = (
+type ChildVisitor = (
   valueOffset: number,
   key: string | null,
   keyRange: SourceRange | null,

@@ -1,13 +1,11 @@
-import type { JsonObject, JsonValue, ParsedJson } from '../types';
-import { findUnusualNumber, markExactNumbers, restoreExactNumbers } from './exactNumberMarkers';
+import type { JsonObject, JsonValue, ParseResult } from '../types';
+import { markExactNumbers, parseMarkedText } from './exactNumberMarkers';
 import { findClosingQuote, skipWhitespace } from './scanner';
 
 type JsonContainer = JsonObject | JsonValue[];
 
 // A surrogate, or a malformed escape, of which some versions of Hermes accept a few.
 const UNUSUAL_ESCAPE = /\\u(?:[dD][89a-fA-F]|(?![\da-fA-F]{4}))/;
-
-const FIRST_INDENTATION = /^[[{]\n([ \t]+)/;
 
 /** Counts the members of all objects in `container`. Returns NaN when it is nested too deeply. */
 function countMembers(container: JsonContainer, remainingDepth: number): number {
@@ -49,33 +47,11 @@ function tryParseContainer(text: string): JsonContainer | null {
   }
 }
 
-/** Parses a result of `markExactNumbers`. Returns null unless it is a valid object or array. */
-export function parseMarkedText(markedText: string): JsonValue | null {
-  const markedValue = tryParseContainer(markedText);
-  return markedValue && restoreExactNumbers(markedValue);
-}
-
-/**
- * Returns true when `JSON.stringify` writes `value` as `text`, which proves in one native call that
- * no number was rounded. It tries only if the first unusual number suggests such a writer.
- */
-function isStringifiedAs(value: JsonContainer, text: string, unusualNumber: string): boolean {
-  if (String(Number(unusualNumber)) !== unusualNumber) {
-    return false;
-  }
-  try {
-    return JSON.stringify(value, null, FIRST_INDENTATION.exec(text)?.[1]) === text.trimEnd();
-  } catch {
-    // On Hermes it supports fewer levels than `JSON.parse`.
-    return false;
-  }
-}
-
 /**
  * The fast path: uses `JSON.parse` when native scans prove that the strict parser would return the
  * same object or array. Returns null when they do not, even if the text is valid.
  */
-export function parseNatively(text: string, maxDepth: number): ParsedJson | null {
+export function parseNatively(text: string, maxDepth: number): ParseResult | null {
   const value = tryParseContainer(text);
   if (
     value === null ||
@@ -86,12 +62,10 @@ export function parseNatively(text: string, maxDepth: number): ParsedJson | null
   ) {
     return null;
   }
-  const unusualNumber = findUnusualNumber(text);
-  const isPlain = unusualNumber === null || isStringifiedAs(value, text, unusualNumber);
-  const markedText = isPlain ? text : markExactNumbers(text);
+  const markedText = markExactNumbers(text);
   if (markedText === text) {
-    return { value, hasExactNumbers: false };
+    return { ok: true, value, hasExactNumbers: false };
   }
   const exactValue = parseMarkedText(markedText);
-  return exactValue === null ? null : { value: exactValue, hasExactNumbers: true };
+  return exactValue === null ? null : { ok: true, value: exactValue, hasExactNumbers: true };
 }

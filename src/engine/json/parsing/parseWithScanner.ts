@@ -3,7 +3,6 @@ import { parseNumber } from '../numbers/numbers';
 import type { JsonObject, JsonValue, ParseResult } from '../types';
 import { setMember } from '../values/setMember';
 import { getSourcePosition } from './getSourcePosition';
-import { parseRun } from './parseRun';
 import { decodeString, findClosingQuote, getWordKind, skipWhitespace, skipWord } from './scanner';
 import {
   createProblem,
@@ -13,18 +12,7 @@ import {
   type SyntaxProblem,
 } from './syntaxErrors';
 
-type Cursor = {
-  text: string;
-  offset: number;
-  maxDepth: number;
-  hasExactNumbers: boolean;
-  runLength: number;
-  /** No run is tried before this offset. */
-  nextRunOffset: number;
-};
-
-/** After a run has failed, this part of its length is scanned, which bounds the repeated work. */
-const RUN_RETRY_FRACTION = 1 / 8;
+type Cursor = { text: string; offset: number; maxDepth: number; hasExactNumbers: boolean };
 
 const VALUE_START = /^(?:[{["\d-]|true|false|null)/;
 
@@ -130,47 +118,11 @@ function readKey(cursor: Cursor, object: JsonObject): string {
   return key;
 }
 
-function addChildren(container: JsonObject | JsonValue[], run: JsonValue): boolean {
-  if (Array.isArray(container)) {
-    (run as JsonValue[]).forEach(item => container.push(item));
-    return true;
-  }
-  const keys = Object.keys(run as JsonObject);
-  if (keys.some(key => Object.hasOwn(container, key))) {
-    return false;
-  }
-  keys.forEach(key => setMember(container, key, (run as JsonObject)[key]));
-  return true;
-}
-
-/** A fast path: reads many valid children in one native call. Returns false when it reads none. */
-function readRun(cursor: Cursor, container: JsonObject | JsonValue[], depth: number): boolean {
-  const { text, offset, runLength } = cursor;
-  if (offset < cursor.nextRunOffset) {
-    return false;
-  }
-  const brackets = Array.isArray(container) ? '[]' : '{}';
-  const run = parseRun(
-    text.slice(offset, offset + runLength),
-    brackets,
-    cursor.maxDepth - depth + 1,
-  );
-  if (run === null || !addChildren(container, run.value)) {
-    cursor.nextRunOffset = offset + runLength * RUN_RETRY_FRACTION;
-    return false;
-  }
-  cursor.offset += run.length;
-  cursor.hasExactNumbers ||= run.hasExactNumbers;
-  return true;
-}
-
 function readObject(cursor: Cursor, depth: number): JsonObject {
   const object: JsonObject = {};
   if (!consumeCharacter(cursor, '}')) {
     do {
-      if (!readRun(cursor, object, depth)) {
-        setMember(object, readKey(cursor, object), readValue(cursor, depth));
-      }
+      setMember(object, readKey(cursor, object), readValue(cursor, depth));
     } while (readSeparator(cursor, '}'));
   }
   return object;
@@ -180,9 +132,7 @@ function readArray(cursor: Cursor, depth: number): JsonValue[] {
   const items: JsonValue[] = [];
   if (!consumeCharacter(cursor, ']')) {
     do {
-      if (!readRun(cursor, items, depth)) {
-        items.push(readValue(cursor, depth));
-      }
+      items.push(readValue(cursor, depth));
     } while (readSeparator(cursor, ']'));
   }
   return items;
@@ -234,17 +184,9 @@ function describeFailure(failure: unknown, { offset }: Cursor): SyntaxProblem {
   throw failure;
 }
 
-/**
- * The reference parser: it decides every text, and locates the first error. With a finite
- * `runLength`, it passes over valid children natively, up to that many code units at a time.
- */
-export function parseWithScanner(
-  text: string,
-  maxDepth: number,
-  runLength = Infinity,
-): ParseResult {
-  const nextRunOffset = runLength * RUN_RETRY_FRACTION;
-  const cursor = { text, offset: 0, maxDepth, hasExactNumbers: false, runLength, nextRunOffset };
+/** The reference parser: it decides every text, and locates the first error. */
+export function parseWithScanner(text: string, maxDepth: number): ParseResult {
+  const cursor = { text, offset: 0, maxDepth, hasExactNumbers: false };
   try {
     const value = readDocument(cursor);
     return { ok: true, value, hasExactNumbers: cursor.hasExactNumbers };

@@ -71,7 +71,7 @@ function findNextBracket(text: string, offset: number): number {
 }
 
 /** Like `findNextBracket`, but may pass over whole containers, which leaves the depth unchanged. */
-export function findNextDepthChange(text: string, offset: number): number {
+function findNextDepthChange(text: string, offset: number): number {
   return skipToBracket(TEXT_WITH_FLAT_CONTAINERS, text, offset);
 }
 
@@ -110,7 +110,7 @@ export function decodeString(text: string, startOffset: number, endOffset: numbe
 }
 
 /** A member or item up to its value. Without a `valueOffset`, `startOffset` is the closing bracket. */
-export type ChildStart = {
+type ChildStart = {
   startOffset: number;
   key: string | null;
   keyEndOffset: number;
