@@ -1,5 +1,5 @@
 import { loadSchema } from '../engine/schema/compileSchema';
-import { listDeclaredNames } from '../engine/schema/query/listDeclaredNames';
+import { listDeclaredNames } from '../engine/schema/query/keywordValues';
 import { maskResult } from '../formats/report/maskPayloadText';
 import { REPORT_FORMATTERS } from '../formats/report/reportFormatters';
 import type { ReportFormat, ResultChunk } from '../formats/report/types';

@@ -2,12 +2,11 @@ import { isInPlaceSelector } from '../diff/selectors';
 import { getRejectionEffect } from '../schema/comparison/effects';
 import { getOtherSide, type Sides } from '../schema/comparison/sides';
 import type { Selector } from '../schema/comparison/types';
-import { TYPE_MASKS } from '../schema/typeMasks';
+import { ALL_TYPES, TYPE_MASKS } from '../schema/typeMasks';
 import type { SchemaSide } from '../schema/types';
 import type { Route, Target } from './findTargets';
 import { getViolation } from './getViolation';
 import { createConstraint } from './instances/constraints';
-import { mergeRequirements, NO_REQUIREMENTS } from './instances/requirements';
 import type { Constraint, Goal } from './instances/types';
 
 /** Makes the subschema behind an in-place selector apply to the value. */
@@ -18,9 +17,8 @@ function addCondition(
   side: SchemaSide,
 ): Goal {
   if (selector.kind === 'dependent') {
-    const current = mergeRequirements(NO_REQUIREMENTS, goal.requirements ?? {});
-    const presence = { typeMask: TYPE_MASKS.object, requiredNames: [selector.name] };
-    return { ...goal, requirements: mergeRequirements(current, presence) };
+    const typeMask = (goal.typeMask ?? ALL_TYPES) & TYPE_MASKS.object;
+    return { ...goal, typeMask, requiredNames: (goal.requiredNames ?? []).concat(selector.name) };
   }
   const condition = selector.kind === 'conditional' && selector.isThen && selector.conditions[side];
   return condition
@@ -46,14 +44,14 @@ export function createGoal(
 ): { goal: Goal; validSide: SchemaSide } {
   let { route } = target;
   const requirements = target.change ? getViolation(target.change, route.rejectingSide) : {};
-  let goal = addPair(roots, { constraints: [], requirements }, route);
+  let goal = addPair(roots, { ...requirements, constraints: [] }, route);
   while (route.previous !== null) {
     const { selector } = route.previous.edge;
     route = route.previous.route;
     const typeMask = selector.kind === 'items' ? TYPE_MASKS.array : TYPE_MASKS.object;
     const parentGoal = isInPlaceSelector(selector)
       ? addCondition(roots, goal, selector, route.rejectingSide)
-      : { constraints: [], requirements: { typeMask }, child: { selector, goal } };
+      : { constraints: [], typeMask, child: { selector, goal } };
     goal = addPair(roots, parentGoal, route);
   }
   return { goal, validSide: getOtherSide(route.rejectingSide) };

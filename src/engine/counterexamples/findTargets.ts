@@ -1,3 +1,4 @@
+import { getOrInsert, listReachable } from '../collections';
 import { getEdgeEffect } from '../diff/graph/propagate';
 import { getRejectionEffect, NEGATIVE, POSITIVE } from '../schema/comparison/effects';
 import { getOtherSide } from '../schema/comparison/sides';
@@ -38,12 +39,9 @@ function listOwnTargets(route: Route): Target[] {
 
 /** Lists the nearest keywords to violate in a subschema that was added, removed or replaced. */
 export function listInnerTargets(start: Route): Target[] {
-  let routes = [start];
-  for (let index = 0; index < routes.length && routes.length < MAX_INNER_ROUTE_COUNT; index++) {
-    const route = routes[index];
-    routes = routes.concat(route.pair.edges.flatMap(edge => extendRoute(route, edge)));
-  }
-  return routes
+  const listNextRoutes = (route: Route): Route[] =>
+    route.pair.edges.flatMap(edge => extendRoute(route, edge));
+  return listReachable([start], listNextRoutes, MAX_INNER_ROUTE_COUNT)
     .flatMap(listOwnTargets)
     .slice(0, MAX_INNER_TARGET_COUNT)
     .concat({ route: start, change: null });
@@ -54,15 +52,14 @@ export function findTargets(rootPair: SchemaPairNode): Map<Change, Target[]> {
   const targetsByChange = new Map<Change, Target[]>();
 
   function addTarget(change: Change, target: Target): void {
-    targetsByChange.set(change, (targetsByChange.get(change) ?? []).concat(target));
+    getOrInsert(targetsByChange, change, () => []).push(target);
   }
 
   // A payload that the candidate rejects is the more useful example, so its routes come first.
   for (const rejectingSide of ['candidate', 'baseline'] as const) {
     const queue: Route[] = [{ pair: rootPair, rejectingSide, previous: null }];
     const routeCounts = new Map<SchemaPairNode, number>();
-    for (let index = 0; index < queue.length; index++) {
-      const route = queue[index];
+    for (const route of queue) {
       listOwnTargets(route).forEach(target => addTarget(target.change as Change, target));
       route.pair.edges.forEach(edge => {
         for (const nextRoute of extendRoute(route, edge)) {

@@ -1,17 +1,11 @@
+import { listReachable } from '../collections';
 import { isJsonObject } from '../json/values/isJsonObject';
 import type { PairEdge, SchemaPairNode } from '../schema/comparison/types';
-import { getKeywordValue } from '../schema/document/getKeywordValue';
+import { listRequiredNames } from '../schema/query/keywordValues';
 import type { ComparisonGraph } from './compareSchemas';
 import { isInPlaceSelector } from './selectors';
 
 type PairLister = (pair: SchemaPairNode) => SchemaPairNode[];
-
-function listReachablePairs(starts: SchemaPairNode[], listNextPairs: PairLister): SchemaPairNode[] {
-  // Iterating a Set also visits the entries that are added meanwhile.
-  const pairs = new Set(starts);
-  pairs.forEach(pair => listNextPairs(pair).forEach(nextPair => pairs.add(nextPair)));
-  return Array.from(pairs);
-}
 
 function listInPlaceEdges(pair: SchemaPairNode): PairEdge[] {
   return pair.edges.filter(edge => isInPlaceSelector(edge.selector));
@@ -24,9 +18,9 @@ function createObjectPartLister(pairs: SchemaPairNode[]): PairLister {
     listInPlaceEdges(pair).forEach(edge => parents.get(edge.target)?.push(pair)),
   );
   return start => {
-    const ancestors = listReachablePairs([start], pair => parents.get(pair) ?? []);
+    const ancestors = listReachable([start], pair => parents.get(pair) ?? []);
     // The other branches of an enclosing union describe other objects.
-    return listReachablePairs(ancestors, pair =>
+    return listReachable(ancestors, pair =>
       listInPlaceEdges(pair)
         .filter(edge => pair === start || edge.combiningKeyword === null)
         .map(edge => edge.target),
@@ -35,9 +29,8 @@ function createObjectPartLister(pairs: SchemaPairNode[]): PairLister {
 }
 
 function isKnownToBaseline(pair: SchemaPairNode, name: string): boolean {
-  const requiredNames = getKeywordValue(pair.nodes.baseline, 'required');
   return (
-    (Array.isArray(requiredNames) && requiredNames.includes(name)) ||
+    listRequiredNames([pair.nodes.baseline]).includes(name) ||
     pair.edges.some(({ selector, slots, nodes }) => {
       const selectsName =
         (selector.kind === 'member' && selector.name === name) ||

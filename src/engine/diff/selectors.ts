@@ -3,19 +3,20 @@ import { isJsonObject } from '../json/values/isJsonObject';
 import type { Selector } from '../schema/comparison/types';
 import type { ChildKey } from '../schema/evaluation/types';
 
+export function hasMember(instance: JsonValue, name: string | null): boolean {
+  return name !== null && isJsonObject(instance) && Object.hasOwn(instance, name);
+}
+
 /** Lists the members or items of `instance` that `selector` leads to. */
 export function listSelectedKeys(selector: Selector, instance: JsonValue): ChildKey[] {
   if (selector.kind === 'items' && Array.isArray(instance)) {
     const { startIndex, endIndex } = selector;
     return instance.slice(startIndex, endIndex).map((_, offset) => startIndex + offset);
   }
-  if (!isJsonObject(instance)) {
-    return [];
+  if (selector.kind === 'members' && isJsonObject(instance)) {
+    return Object.keys(instance).filter(selector.matchesName);
   }
-  if (selector.kind === 'member') {
-    return Object.hasOwn(instance, selector.name) ? [selector.name] : [];
-  }
-  return selector.kind === 'members' ? Object.keys(instance).filter(selector.matchesName) : [];
+  return selector.kind === 'member' && hasMember(instance, selector.name) ? [selector.name] : [];
 }
 
 export function isInPlaceSelector({ kind }: Selector): boolean {

@@ -3,22 +3,25 @@ import type { JsonValue } from '../json/types';
 import { getJsonType } from '../json/values/getJsonType';
 import { stringifyJson } from '../json/values/stringifyJson';
 import type { SchemaNode } from '../schema/document/SchemaNode';
+import { listDeclaredSchemas } from '../schema/query/childSchemas';
+import { listConjuncts } from '../schema/query/inPlaceSchemas';
+import { getAllowedValues, listKeywordValues } from '../schema/query/keywordValues';
+import { listOtherSchemas, listSchemasOfError } from './contextSchemas';
 import { findOnlyRespelling } from './isRespelling';
-import { listKeywordValues, listNodesOfError, listPropertyNodes } from './listApplicableNodes';
-import { listPossibleNodes } from './listPossibleNodes';
 import type { FixContext } from './types';
 
 /** Another type would only evade any other keyword: `"0"` passes `exclusiveMinimum: 0`. */
 const CONVERSION_KEYWORDS = ['type', 'enum', 'const'];
 
 function listAllowedValues(nodes: SchemaNode[]): JsonValue[] {
-  const enumValues = listKeywordValues(nodes, 'enum').flatMap(values => values as JsonValue[]);
-  return listKeywordValues(nodes, 'const').concat(enumValues);
+  return nodes.flatMap(node => getAllowedValues(node) ?? []);
 }
 
 /** The values for the missing member `name`: its default, or else the only value that it allows. */
 export function listDeclaredValues(context: FixContext, name: string): JsonValue[] {
-  const nodes = listPropertyNodes(context.document, listNodesOfError(context), name);
+  const { document } = context;
+  const declared = listDeclaredSchemas(document, listSchemasOfError(context), name);
+  const nodes = listConjuncts(document, declared);
   const allowedValues = listAllowedValues(nodes);
   // In a union, a missing constant can be the tag that would have identified the branch.
   const isOnlyValue = allowedValues.length === 1 && context.error.union === null;
@@ -44,9 +47,9 @@ function listRespellings(context: FixContext, value: JsonValue): string[] {
   if (typeof value !== 'string') {
     return [];
   }
-  const otherNodes = listPossibleNodes(context.otherDocument, context.error.instancePointer);
+  const otherNodes = listOtherSchemas(context, context.error.instancePointer);
   const oldValues = new Set(listAllowedValues(otherNodes));
-  const newValues = listAllowedValues(listNodesOfError(context))
+  const newValues = listAllowedValues(listSchemasOfError(context))
     .filter(allowed => typeof allowed === 'string')
     .filter(allowed => !oldValues.has(allowed));
   const respelling = findOnlyRespelling(value, newValues);

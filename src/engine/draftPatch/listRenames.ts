@@ -2,9 +2,10 @@ import type { JsonObject } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
 import { appendToken } from '../pointer/formatPointer';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
+import { listPossibleSchemasAt } from '../schema/query/childSchemas';
+import { listKeys } from '../schema/query/keywordValues';
+import { listOtherSchemas, listSchemasOfError } from './contextSchemas';
 import { findOnlyRespelling, isRespelling } from './isRespelling';
-import { listNodesOfError, listPropertyNames } from './listApplicableNodes';
-import { listPossibleNodes } from './listPossibleNodes';
 import type { Fix, FixContext } from './types';
 
 const MAX_RENAME_CHOICE_COUNT = 6;
@@ -23,11 +24,12 @@ function listChangedNames(
   { objectPointer, object }: { objectPointer: string; object: JsonObject },
   member: RenamedMember,
 ): { oldNames: string[]; newNames: string[] } {
-  const otherNames = listPropertyNames(listPossibleNodes(context.otherDocument, objectPointer));
-  const ownNames = listPropertyNames(listPossibleNodes(context.document, objectPointer));
+  const otherNames = new Set(listKeys(listOtherSchemas(context, objectPointer), 'properties'));
+  const ownSchemas = listPossibleSchemasAt(context.document, objectPointer);
+  const ownNames = new Set(listKeys(ownSchemas, 'properties'));
   if ('oldName' in member) {
     // The error's subschemas leave out the names of other union branches.
-    const branchNames = Array.from(listPropertyNames(listNodesOfError(context)));
+    const branchNames = listKeys(listSchemasOfError(context), 'properties');
     const newNames = branchNames.filter(
       name => name !== member.oldName && ownNames.has(name) && !otherNames.has(name),
     );

@@ -36,7 +36,7 @@ export function createImpactAnalyzer({ diff, graph }: SchemaComparison): ImpactA
     .filter(pair => pair.polarity !== 0)
     .forEach(pair => SIDES.forEach(side => listedPairs.set(pair.nodes[side], pair)));
 
-  const findChanges = (instance: JsonValue): Set<Change> => {
+  const findChanges = (instance: JsonValue): Change[] => {
     const rejectingSides = SIDES.filter(
       side => !evaluators[side].isValid(graph.schemas[side].document.root, instance),
     );

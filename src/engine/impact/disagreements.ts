@@ -1,9 +1,11 @@
-import { listSelectedKeys } from '../diff/selectors';
+import { getOrInsert } from '../collections';
+import { getEdgeEffect } from '../diff/graph/propagate';
+import { hasMember, listSelectedKeys } from '../diff/selectors';
 import type { JsonObject, JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
-import { NEGATIVE, POSITIVE } from '../schema/comparison/effects';
+import { getRejectionEffect, NEGATIVE, POSITIVE } from '../schema/comparison/effects';
 import { SIDES, type Sides } from '../schema/comparison/sides';
-import type { PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
+import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
 import { ROOT_KEYWORD } from '../schema/rootKeyword';
 import type { SchemaSide } from '../schema/types';
 import type { Evaluator } from './createEvaluator';
@@ -16,26 +18,34 @@ export type Disagreement = {
   rejectingSide: SchemaSide;
 };
 
-/** A growing work list that takes each instance once for each pair. */
-export function createDisagreementQueue(roots: Disagreement[]): {
-  queue: Disagreement[];
-  enqueue(disagreement: Disagreement): void;
-} {
-  const queue: Disagreement[] = [];
-  const visitedInstances = new Map<SchemaPairNode, Set<JsonValue>>();
-  function enqueue(disagreement: Disagreement): void {
-    const instances = visitedInstances.get(disagreement.pair) ?? new Set();
-    if (!instances.has(disagreement.instance)) {
-      visitedInstances.set(disagreement.pair, instances.add(disagreement.instance));
-      queue.push(disagreement);
-    }
-  }
-  roots.forEach(enqueue);
-  return { queue, enqueue };
+/** Why a pair disagrees: changes of its own, and disagreements of its subschemas. */
+export type Explanation = { changes: Change[]; inner: Disagreement[] };
+
+export function mergeExplanations(explanations: Explanation[]): Explanation {
+  return {
+    changes: explanations.flatMap(({ changes }) => changes),
+    inner: explanations.flatMap(({ inner }) => inner),
+  };
 }
 
-function hasMember(instance: JsonValue, name: string | null): boolean {
-  return name !== null && isJsonObject(instance) && Object.hasOwn(instance, name);
+/** Explains `roots` and then their inner disagreements, each instance once for each pair. */
+export function collectChanges(
+  roots: Disagreement[],
+  explain: (disagreement: Disagreement) => Explanation,
+): Change[] {
+  const allChanges = new Set<Change>();
+  const visitedInstances = new Map<SchemaPairNode, Set<JsonValue>>();
+  const queue = roots.slice();
+  for (const disagreement of queue) {
+    const instances = getOrInsert(visitedInstances, disagreement.pair, () => new Set());
+    if (!instances.has(disagreement.instance)) {
+      instances.add(disagreement.instance);
+      const { changes, inner } = explain(disagreement);
+      changes.forEach(change => allChanges.add(change));
+      inner.forEach(next => queue.push(next));
+    }
+  }
+  return Array.from(allChanges);
 }
 
 /** True when the changed keyword, or the changed part of it, fails on the rejecting side. */
@@ -74,6 +84,29 @@ export function failsCombiningKeyword(disagreement: Disagreement, edge: PairEdge
   );
 }
 
+/** The pair's own changes that can reject an instance, and that this one fails. */
+export function listFailedChanges(disagreement: Disagreement): ValueChange[] {
+  const effect = getRejectionEffect(disagreement.rejectingSide);
+  return disagreement.pair.changes.filter(
+    change => change.effect & effect && failsChange(disagreement, change),
+  );
+}
+
+export function listRelevantEdges(
+  { rejectingSide }: Disagreement,
+  pair: SchemaPairNode,
+): PairEdge[] {
+  return pair.edges.filter(edge => getEdgeEffect(edge) & getRejectionEffect(rejectingSide));
+}
+
+/** Evaluates each combining keyword once, however many branches it has. */
+export function listFailedEdges(disagreement: Disagreement): PairEdge[] {
+  const results = new Map<string | null, boolean>();
+  return listRelevantEdges(disagreement, disagreement.pair).filter(edge =>
+    getOrInsert(results, edge.combiningKeyword, () => failsCombiningKeyword(disagreement, edge)),
+  );
+}
+
 /** Lists the values that the subschemas of `edge` are applied to, on at least one side. */
 export function listSelectedValues(
   { evaluators, instance }: Disagreement,
@@ -98,10 +131,10 @@ export function listSelectedValues(
   }
 }
 
-/** Lists the disagreements of the edge's subschemas that can cause that of their parent. */
-export function listInnerDisagreements(outer: Disagreement, edge: PairEdge): Disagreement[] {
+/** Finds the disagreements of the edge's subschemas that can cause that of their parent. */
+export function explainEdge(outer: Disagreement, edge: PairEdge): Explanation {
   const { evaluators } = outer;
-  return listSelectedValues(outer, edge).flatMap(instance => {
+  const inner = listSelectedValues(outer, edge).flatMap((instance): Disagreement[] => {
     const isBaselineValid = evaluators.baseline.isValid(edge.nodes.baseline, instance);
     if (isBaselineValid === evaluators.candidate.isValid(edge.nodes.candidate, instance)) {
       return [];
@@ -112,4 +145,5 @@ export function listInnerDisagreements(outer: Disagreement, edge: PairEdge): Dis
       ? [{ evaluators, pair: edge.target, instance, rejectingSide }]
       : [];
   });
+  return { changes: edge.change !== null && inner.length > 0 ? [edge.change] : [], inner };
 }

@@ -1,47 +1,29 @@
+import { listReachable } from '../collections';
 import { getEdgeEffect } from '../diff/graph/propagate';
 import { isInPlaceSelector } from '../diff/selectors';
 import { CHANGES, getRejectionEffect } from '../schema/comparison/effects';
 import { getOtherSide, SIDES } from '../schema/comparison/sides';
-import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
+import type { Change, SchemaPairNode } from '../schema/comparison/types';
 import type { SchemaNode } from '../schema/document/SchemaNode';
 import type { SchemaSide } from '../schema/types';
 import {
-  failsChange,
+  collectChanges,
+  explainEdge,
   failsCombiningKeyword,
-  listInnerDisagreements,
+  listFailedChanges,
+  listFailedEdges,
+  listRelevantEdges,
   listSelectedValues,
-  createDisagreementQueue,
+  mergeExplanations,
   type Disagreement,
+  type Explanation,
 } from './disagreements';
 
 /** A pair whose changes are listed, by each of its two nodes. */
 export type ListedPairs = Map<SchemaNode, SchemaPairNode>;
 
-/** Why a pair disagrees: changes of its own, and disagreements of its subschemas. */
-type Explanation = { changes: Change[]; inner: Disagreement[] };
-
 /** Adding or removing one of these as a whole changes which members or items are evaluated. */
 const EVALUATING_KEYWORDS = ['anyOf', 'oneOf', 'if', 'contains', '$dynamicRef'];
-
-export function listRelevantEdges(
-  { rejectingSide }: Disagreement,
-  pair: SchemaPairNode,
-): PairEdge[] {
-  return pair.edges.filter(edge => getEdgeEffect(edge) & getRejectionEffect(rejectingSide));
-}
-
-/** The pair's own changes that can reject an instance, and that this one fails. */
-export function listFailedChanges(disagreement: Disagreement): ValueChange[] {
-  const effect = getRejectionEffect(disagreement.rejectingSide);
-  return disagreement.pair.changes.filter(
-    change => change.effect & effect && failsChange(disagreement, change),
-  );
-}
-
-function explainEdge(disagreement: Disagreement, edge: PairEdge): Explanation {
-  const inner = listInnerDisagreements(disagreement, edge);
-  return { changes: edge.change !== null && inner.length > 0 ? [edge.change] : [], inner };
-}
 
 /** A failing `unevaluated*` also depends on in-place subschemas that pass on both sides. */
 function explainEvaluation(disagreement: Disagreement): Explanation[] {
@@ -76,34 +58,26 @@ function explainEvaluation(disagreement: Disagreement): Explanation[] {
   return explanations;
 }
 
-function explainDisagreement(disagreement: Disagreement): Explanation[] {
+function explainDisagreement(disagreement: Disagreement): Explanation {
   const { pair, rejectingSide } = disagreement;
-  const changes: Change[] = listFailedChanges(disagreement);
-  const failedKeywords = new Map<string | null, boolean>();
-  const isFailed = (edge: PairEdge): boolean => {
-    const keyword = edge.combiningKeyword;
-    const result = failedKeywords.get(keyword) ?? failsCombiningKeyword(disagreement, edge);
-    failedKeywords.set(keyword, result);
-    return result;
-  };
   const failsUnevaluated = pair.edges.some(
     edge =>
       edge.combiningKeyword?.startsWith('unevaluated') &&
       edge.slots[rejectingSide].value !== undefined &&
-      isFailed(edge),
+      failsCombiningKeyword(disagreement, edge),
   );
-  return listRelevantEdges(disagreement, pair)
-    .filter(isFailed)
-    .map(edge => explainEdge(disagreement, edge))
-    .concat({ changes, inner: [] }, failsUnevaluated ? explainEvaluation(disagreement) : []);
+  return mergeExplanations([
+    { changes: listFailedChanges(disagreement), inner: [] },
+    ...listFailedEdges(disagreement).map(edge => explainEdge(disagreement, edge)),
+    ...(failsUnevaluated ? explainEvaluation(disagreement) : []),
+  ]);
 }
 
 function listChangesBelow(start: SchemaPairNode): Change[] {
-  const pairs = new Set([start]);
-  pairs.forEach(pair =>
-    pair.edges.filter(edge => edge.change === null).forEach(edge => pairs.add(edge.target)),
+  const pairs = listReachable([start], pair =>
+    pair.edges.filter(edge => edge.change === null).map(edge => edge.target),
   );
-  return Array.from(pairs).flatMap(({ changes, edges }) =>
+  return pairs.flatMap(({ changes, edges }) =>
     edges
       .flatMap(edge => (getEdgeEffect(edge) & CHANGES ? (edge.change ?? []) : []))
       .concat(changes.filter(change => change.effect & CHANGES)),
@@ -132,25 +106,16 @@ function listDefinitionDisagreements(
  * results differ, so unions, `not` and `if` cannot hide a change, and a change in a branch that
  * fails anyway is not included.
  */
-export function findResponsibleChanges(
-  roots: Disagreement[],
-  listedPairs: ListedPairs,
-): Set<Change> {
-  const responsibleChanges = new Set<Change>();
-  const { queue, enqueue } = createDisagreementQueue(roots);
-  for (let index = 0; index < queue.length; index++) {
-    const explanations = explainDisagreement(queue[index]);
-    const changes = explanations.flatMap(explanation => explanation.changes);
-    const inner = explanations.flatMap(explanation => explanation.inner);
-    // An evaluation limit or a dynamic scope can conceal the cause. Then no change is ruled out.
-    const isExplained = changes.length + inner.length > 0;
-    (isExplained ? changes : listChangesBelow(queue[index].pair)).forEach(change =>
-      responsibleChanges.add(change),
-    );
-    inner.forEach(enqueue);
-    if (queue[index].pair.polarity === 0) {
-      listDefinitionDisagreements(queue[index], listedPairs).forEach(enqueue);
-    }
-  }
-  return responsibleChanges;
+export function findResponsibleChanges(roots: Disagreement[], listedPairs: ListedPairs): Change[] {
+  return collectChanges(roots, disagreement => {
+    const { pair } = disagreement;
+    const { changes, inner } = explainDisagreement(disagreement);
+    return {
+      // An evaluation limit or a dynamic scope can conceal the cause. Then no change is ruled out.
+      changes: changes.length + inner.length > 0 ? changes : listChangesBelow(pair),
+      inner: inner.concat(
+        pair.polarity === 0 ? listDefinitionDisagreements(disagreement, listedPairs) : [],
+      ),
+    };
+  });
 }

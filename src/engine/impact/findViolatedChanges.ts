@@ -1,19 +1,16 @@
 import { POSITIVE } from '../schema/comparison/effects';
 import type { Change, PairEdge, ValueChange } from '../schema/comparison/types';
 import {
-  createDisagreementQueue,
-  type Disagreement,
+  collectChanges,
+  explainEdge,
   failsChange,
-  failsCombiningKeyword,
-  listInnerDisagreements,
-  listSelectedValues,
-} from './disagreements';
-import {
-  findResponsibleChanges,
   listFailedChanges,
-  type ListedPairs,
-  listRelevantEdges,
-} from './findResponsibleChanges';
+  listFailedEdges,
+  listSelectedValues,
+  mergeExplanations,
+  type Disagreement,
+} from './disagreements';
+import { findResponsibleChanges, type ListedPairs } from './findResponsibleChanges';
 
 /** A value that fails both versions of an edited keyword has no new error. */
 function failsOnBaseline(failure: Disagreement, change: ValueChange): boolean {
@@ -53,27 +50,19 @@ function listSharedFailures(outer: Disagreement, edge: PairEdge): Disagreement[]
  * Finds the changes that an instance violates although the baseline rejects it too. It descends
  * where both sides fail, until it reaches values that only the candidate rejects.
  */
-export function findViolatedChanges(root: Disagreement, listedPairs: ListedPairs): Set<Change> {
-  const changes = new Set<Change>();
+export function findViolatedChanges(root: Disagreement, listedPairs: ListedPairs): Change[] {
   const disagreements: Disagreement[] = [];
-  const { queue, enqueue } = createDisagreementQueue([root]);
-  for (let index = 0; index < queue.length; index++) {
-    const failure = queue[index];
-    listFailedChanges(failure)
-      .filter(change => !failsOnBaseline(failure, change))
-      .forEach(change => changes.add(change));
-    for (const edge of listRelevantEdges(failure, failure.pair)) {
-      if (!failsCombiningKeyword(failure, edge)) {
-        continue;
-      }
-      const inner = listInnerDisagreements(failure, edge);
-      if (edge.change !== null && inner.length > 0) {
-        changes.add(edge.change);
-      }
-      inner.forEach(disagreement => disagreements.push(disagreement));
-      listSharedFailures(failure, edge).forEach(enqueue);
-    }
-  }
-  findResponsibleChanges(disagreements, listedPairs).forEach(change => changes.add(change));
-  return changes;
+  const sharedChanges = collectChanges([root], failure => {
+    const edges = listFailedEdges(failure);
+    const { changes, inner } = mergeExplanations(edges.map(edge => explainEdge(failure, edge)));
+    inner.forEach(disagreement => disagreements.push(disagreement));
+    const ownChanges = listFailedChanges(failure).filter(
+      change => !failsOnBaseline(failure, change),
+    );
+    return {
+      changes: changes.concat(ownChanges),
+      inner: edges.flatMap(edge => listSharedFailures(failure, edge)),
+    };
+  });
+  return sharedChanges.concat(findResponsibleChanges(disagreements, listedPairs));
 }

@@ -1,58 +1,51 @@
-import type { JsonObject } from '../../json/types';
-import { getItemKeywords } from '../../schema/comparison/compareItems';
-import { createView } from '../../schema/comparison/views';
-import { getKeywordValue } from '../../schema/document/getKeywordValue';
+import type { JsonNumber } from '../../json/numbers/ExactNumber';
+import { convertToDouble } from '../../json/numbers/numbers';
+import type { SchemaDocument } from '../../schema/document/createSchemaDocument';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
-import type { Constraint } from './types';
+import type { ChildKey } from '../../schema/evaluation/types';
+import { getUnevaluatedKeyword, listChildSchemas } from '../../schema/query/childSchemas';
+import { listKeywordValues } from '../../schema/query/keywordValues';
+import { listSubschemas } from '../../schema/query/subschemas';
+import type { Constraint, ResolvedGoal } from './types';
 
 export function createConstraint({ schema, evaluator }: Constraint, node: SchemaNode): Constraint {
   return { schema, evaluator, node: schema.resolveAlias(node) };
 }
 
-export function listKeys({ node }: Constraint, keyword: string): string[] {
-  return Object.keys(getKeywordValue(node, keyword) ?? {});
-}
-
-/** Returns the subschema that `keyword` holds, at `key` if it holds several, in a list of 0 or 1. */
-export function listSubschema(parent: Constraint, keyword: string, key?: string): Constraint[] {
-  const value = getKeywordValue(parent.node, keyword);
-  if (value === undefined || (key !== undefined && !Object.hasOwn(value as JsonObject, key))) {
-    return [];
-  }
-  return [createConstraint(parent, parent.schema.document.getSubschema(parent.node, keyword, key))];
-}
-
-export function listBranches(parent: Constraint, keyword: string): Constraint[] {
-  return listKeys(parent, keyword).flatMap(key => listSubschema(parent, keyword, key));
-}
-
-/** Adds the `unevaluated*` subschemas for a member or item that nothing else evaluates. */
-function addUnevaluated(
-  found: Constraint[],
-  conjuncts: Constraint[],
-  keyword: string,
+/** Asks each of `parents` for subschemas, which stay on the side of their parent. */
+export function selectConstraints(
+  parents: Constraint[],
+  select: (document: SchemaDocument, node: SchemaNode) => SchemaNode[],
 ): Constraint[] {
-  return found.length > 0 ? found : conjuncts.flatMap(parent => listSubschema(parent, keyword));
+  return parents.flatMap(parent =>
+    select(parent.schema.document, parent.node).map(node => createConstraint(parent, node)),
+  );
 }
 
-export function listMemberConstraints(conjuncts: Constraint[], name: string): Constraint[] {
-  const found = conjuncts.flatMap(parent => {
-    const declared = listKeys(parent, 'patternProperties')
-      .filter(pattern => parent.schema.testPattern(pattern, name))
-      .flatMap(pattern => listSubschema(parent, 'patternProperties', pattern))
-      .concat(listSubschema(parent, 'properties', name));
-    return declared.length > 0 ? declared : listSubschema(parent, 'additionalProperties');
-  });
-  return addUnevaluated(found, conjuncts, 'unevaluatedProperties');
+export function listConstraints(parents: Constraint[], keyword: string): Constraint[] {
+  return selectConstraints(parents, (document, node) => listSubschemas(document, node, keyword));
 }
 
-export function listItemConstraints(conjuncts: Constraint[], index: number): Constraint[] {
-  const found = conjuncts.flatMap(parent => {
-    const view = createView(parent.schema, parent.node);
-    const { tupleKeyword, tupleLength, restKeyword } = getItemKeywords(view);
-    return index < tupleLength
-      ? listSubschema(parent, tupleKeyword, String(index))
-      : listSubschema(parent, restKeyword);
-  });
-  return addUnevaluated(found, conjuncts, 'unevaluatedItems');
+/** `unevaluated*` is taken to apply to a member or item that nothing else evaluates. */
+export function listChildConstraints({ conjuncts }: ResolvedGoal, key: ChildKey): Constraint[] {
+  const children = conjuncts.flatMap(parent =>
+    listChildSchemas(parent.schema, parent.node, key).map(node => createConstraint(parent, node)),
+  );
+  return children.length > 0 ? children : listConstraints(conjuncts, getUnevaluatedKeyword(key));
+}
+
+export function listNumericValues(nodes: SchemaNode[], keyword: string): number[] {
+  return (listKeywordValues(nodes, keyword) as JsonNumber[]).map(convertToDouble);
+}
+
+/** Combines the size that the goal asks for with the limits of its constraints. */
+export function getSizeRange(
+  { goal, nodes }: ResolvedGoal,
+  minKeyword: string,
+  maxKeyword: string,
+): [min: number, max: number] {
+  return [
+    Math.max(goal.minSize ?? 0, ...listNumericValues(nodes, minKeyword)),
+    Math.min(goal.maxSize ?? Infinity, ...listNumericValues(nodes, maxKeyword)),
+  ];
 }

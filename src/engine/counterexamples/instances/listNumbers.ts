@@ -1,4 +1,5 @@
 import { parseDecimal } from '../../json/numbers/decimal';
+import type { JsonNumber } from '../../json/numbers/ExactNumber';
 import { addToInteger } from '../../json/numbers/integerText';
 import {
   convertToDouble,
@@ -6,9 +7,11 @@ import {
   isJsonNumber,
   parseNumber,
 } from '../../json/numbers/numbers';
-import type { JsonNumber } from '../../json/types';
+import { listKeywordValues } from '../../schema/query/keywordValues';
+import { listNumericValues } from './constraints';
 import type { ResolvedGoal } from './types';
 
+const BOUND_KEYWORDS = ['minimum', 'exclusiveMinimum', 'maximum', 'exclusiveMaximum'];
 const MAX_BOUND_COUNT = 8;
 const MAX_EXPANDED_EXPONENT = 40;
 const OFFSETS = [0, 1, -1, 2, -2, 0.5, -0.5];
@@ -38,14 +41,15 @@ function isBinaryMultiple(value: number, divisors: number[]): boolean {
 }
 
 /** Lists numbers at and around the bounds. Those that every validator reads alike come first. */
-export function listNumbers({ requirements, goal }: ResolvedGoal): JsonNumber[] {
-  const bounds = requirements.bounds.slice(0, MAX_BOUND_COUNT);
+export function listNumbers({ goal, nodes }: ResolvedGoal): JsonNumber[] {
+  const keywordBounds = BOUND_KEYWORDS.flatMap(keyword => listKeywordValues(nodes, keyword));
+  const bounds = [goal.bound, ...keywordBounds].filter(isJsonNumber).slice(0, MAX_BOUND_COUNT);
   const variant = goal.variant ?? 0;
   const anchors = bounds
     .concat(isJsonNumber(goal.seed) ? goal.seed : [])
     .map(convertToDouble)
     .filter(anchor => Math.abs(anchor) <= Number.MAX_SAFE_INTEGER);
-  const divisors = requirements.divisors.slice(0, MAX_BOUND_COUNT).map(convertToDouble);
+  const divisors = listNumericValues(nodes, 'multipleOf').slice(0, MAX_BOUND_COUNT);
   const steps = divisors.concat(divisors.length > 1 ? divisors[0] * divisors[1] : [], 1);
   const multiples = steps.flatMap(step =>
     anchors.concat(step).flatMap(anchor => {

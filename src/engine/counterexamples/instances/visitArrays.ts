@@ -2,8 +2,13 @@ import type { JsonValue } from '../../json/types';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
 import { stringifyJson } from '../../json/values/stringifyJson';
 import { MAX_DOCUMENT_BYTES } from '../../limits';
-import { listItemConstraints, listSubschema } from './constraints';
-import { readCount } from './requirements';
+import { listKeywordValues } from '../../schema/query/keywordValues';
+import {
+  getSizeRange,
+  listChildConstraints,
+  listConstraints,
+  listNumericValues,
+} from './constraints';
 import type { Search } from './Search';
 import type { Constraint, InstanceVisitor, ResolvedGoal } from './types';
 
@@ -17,8 +22,8 @@ type ArrayLayout = { length: number; fixedItem?: { index: number; value: JsonVal
 /** One constraint for each item that `contains` asks for. */
 function listContainedConstraints({ conjuncts, search }: ResolvedGoal): Constraint[] {
   return conjuncts.flatMap(parent =>
-    listSubschema(parent, 'contains').flatMap(constraint => {
-      const count = readCount(parent.node, 'minContains') ?? 1;
+    listConstraints([parent], 'contains').flatMap(constraint => {
+      const [count = 1] = listNumericValues([parent.node], 'minContains');
       search.spendSteps(count);
       return new Array<Constraint>(count).fill(constraint);
     }),
@@ -42,17 +47,18 @@ function buildArray(
   { length, fixedItem }: ArrayLayout,
   contained: Constraint[],
 ): JsonValue[] | null {
-  const { search, goal, conjuncts, requirements } = resolved;
+  const { search, goal, nodes } = resolved;
+  const hasUniqueItems = listKeywordValues(nodes, 'uniqueItems').includes(true);
   const seedItems = Array.isArray(goal.seed) ? goal.seed : [];
   const usedKeys = new Set(fixedItem ? [getCanonicalKey(fixedItem.value)] : []);
   const isAvailable = (item: JsonValue): boolean =>
-    !requirements.hasUniqueItems || !usedKeys.has(getCanonicalKey(item));
+    !hasUniqueItems || !usedKeys.has(getCanonicalKey(item));
 
   function findItem(index: number): JsonValue | undefined {
     if (index === fixedItem?.index) {
       return fixedItem.value;
     }
-    const constraints = listItemConstraints(conjuncts, index).concat(
+    const constraints = listChildConstraints(resolved, index).concat(
       contained[length - 1 - index] ?? [],
     );
     const seedItem = seedItems[index];
@@ -63,24 +69,24 @@ function buildArray(
     ) {
       return seedItem;
     }
-    const variant = (goal.variant ?? 0) + (requirements.hasUniqueItems ? index : 0);
+    const variant = (goal.variant ?? 0) + (hasUniqueItems ? index : 0);
     return resolved.findInstance({ constraints, variant }, isAvailable);
   }
 
   // Generating each item of a long array would exhaust the budget.
   const repeatIndex = Math.max(MIN_REPEAT_INDEX, seedItems.length, (fixedItem?.index ?? 0) + 1);
-  const canRepeat = !requirements.hasUniqueItems && contained.length === 0;
+  const canRepeat = !hasUniqueItems && contained.length === 0;
   const items: JsonValue[] = [];
   for (let index = 0; index < length; index++) {
     if (canRepeat && index > repeatIndex) {
       return repeatLastItem(search, items, length);
     }
-    const isDuplicate = requirements.hasDuplicateItems && index === length - 1;
+    const isDuplicate = goal.hasDuplicateItems && index === length - 1;
     const value = isDuplicate ? items[index - 1] : findItem(index);
     if (value === undefined) {
       return null;
     }
-    if (requirements.hasUniqueItems) {
+    if (hasUniqueItems) {
       usedKeys.add(getCanonicalKey(value));
     }
     items.push(value);
@@ -89,8 +95,8 @@ function buildArray(
 }
 
 export function visitArrays(resolved: ResolvedGoal, visit: InstanceVisitor): boolean {
-  const { goal, conjuncts, requirements } = resolved;
-  const { minItems, maxItems } = requirements;
+  const { goal } = resolved;
+  const [minItems, maxItems] = getSizeRange(resolved, 'minItems', 'maxItems');
   const seedLength = Array.isArray(goal.seed) ? Math.min(goal.seed.length, maxItems) : 0;
   const contained = listContainedConstraints(resolved);
 
@@ -115,7 +121,7 @@ export function visitArrays(resolved: ResolvedGoal, visit: InstanceVisitor): boo
     return visitLengths();
   }
   const index = Number(child.preferredKey ?? child.selector.startIndex);
-  const constraints = child.goal.constraints.concat(listItemConstraints(conjuncts, index));
+  const constraints = child.goal.constraints.concat(listChildConstraints(resolved, index));
   return resolved.visitInstances({ ...child.goal, constraints }, value =>
     visitLengths({ index, value }),
   );

@@ -1,26 +1,17 @@
 import type { JsonValue } from '../../json/types';
-import { listReferenceTargets } from '../../schema/comparison/compareReferences';
-import { getSlot, createView } from '../../schema/comparison/views';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
-import { createConstraint, listBranches } from './constraints';
-import { mergeRequirements, readRequirements } from './requirements';
+import { listConjuncts } from '../../schema/query/inPlaceSchemas';
+import { UNION_KEYWORDS } from '../../schema/query/keywordValues';
+import { getTypeMask, type TypeMask } from '../../schema/typeMasks';
+import { listConstraints, selectConstraints } from './constraints';
 import type { Search } from './Search';
-import type { Constraint, Requirements } from './types';
+import type { Constraint } from './types';
 
 /** Subschemas that all apply to one value, and the unions among them that are still undecided. */
-export type Conjunction = {
-  conjuncts: Constraint[];
-  requirements: Requirements;
-  unions: Constraint[][];
-};
+export type Conjunction = { conjuncts: Constraint[]; typeMask: TypeMask; unions: Constraint[][] };
 
-function listReferencedSchemas(parent: Constraint, keyword: string): Constraint[] {
-  if (getKeywordValue(parent.node, keyword) === undefined) {
-    return [];
-  }
-  const view = createView(parent.schema, parent.node);
-  return [createConstraint(parent, listReferenceTargets(view, getSlot(view, keyword))[0])];
-}
+/** A `$dynamicRef` whose target depends on the dynamic scope is a choice too. */
+const CHOICE_KEYWORDS = UNION_KEYWORDS.concat('$dynamicRef');
 
 /** Adds `constraints` and what they include through references and `allOf`. */
 export function extendConjunction(
@@ -28,29 +19,25 @@ export function extendConjunction(
   base: Conjunction,
   constraints: Constraint[],
 ): Conjunction {
-  let { requirements, unions } = base;
-  let pending = constraints;
+  let { typeMask, unions } = base;
   const conjuncts = base.conjuncts.slice();
   const nodes = new Set(conjuncts.map(conjunct => conjunct.node));
-  while (pending.length > 0) {
-    search.spendSteps(pending.length + conjuncts.length / 16);
-    pending = pending.flatMap(conjunct => {
-      if (nodes.has(conjunct.node)) {
-        return [];
-      }
-      nodes.add(conjunct.node);
+  const included = selectConstraints(constraints, (document, node) =>
+    listConjuncts(document, [node]),
+  );
+  search.spendSteps(included.length + conjuncts.length / 16);
+  for (const conjunct of included) {
+    const { node } = conjunct;
+    if (!nodes.has(node)) {
+      nodes.add(node);
       conjuncts.push(conjunct);
-      requirements = mergeRequirements(requirements, readRequirements(conjunct.node));
-      const ownUnions = [listBranches(conjunct, 'oneOf'), listBranches(conjunct, 'anyOf')];
-      search.spendSteps((ownUnions[0].length + ownUnions[1].length) / 4);
+      typeMask &= node.schema === false ? 0 : getTypeMask(getKeywordValue(node, 'type'));
+      const ownUnions = CHOICE_KEYWORDS.map(keyword => listConstraints([conjunct], keyword));
+      search.spendSteps(ownUnions.flat().length / 4);
       unions = unions.concat(ownUnions.filter(branches => branches.length > 0));
-      return listBranches(conjunct, 'allOf').concat(
-        listReferencedSchemas(conjunct, '$ref'),
-        listReferencedSchemas(conjunct, '$dynamicRef'),
-      );
-    });
+    }
   }
-  return { conjuncts, requirements, unions };
+  return { conjuncts, typeMask, unions };
 }
 
 /** Visits each choice of one branch per union. The branches that `seed` passes come first. */
@@ -60,14 +47,14 @@ export function visitConjunctions(
   seed: JsonValue | undefined,
   visit: (conjunction: Conjunction) => boolean,
 ): boolean {
-  const { conjuncts, requirements, unions } = conjunction;
-  if (requirements.typeMask === 0) {
+  const { conjuncts, typeMask, unions } = conjunction;
+  if (typeMask === 0) {
     return false;
   }
   if (unions.length === 0) {
     return visit(conjunction);
   }
-  const rest = { conjuncts, requirements, unions: unions.slice(1) };
+  const rest = { conjuncts, typeMask, unions: unions.slice(1) };
   const nodes = new Set(conjuncts.map(conjunct => conjunct.node));
   if (unions[0].some(branch => nodes.has(branch.node))) {
     return visitConjunctions(search, rest, seed, visit);

@@ -1,11 +1,18 @@
+import { listReachable } from '../../collections';
 import type { JsonObject, JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import { setMember } from '../../json/values/setMember';
-import { listKeys, listMemberConstraints, listSubschema } from './constraints';
+import { listKeys, listRequiredNames } from '../../schema/query/keywordValues';
+import {
+  createConstraint,
+  getSizeRange,
+  listChildConstraints,
+  listConstraints,
+} from './constraints';
 import {
   createNameGoal,
-  listDeclaredNames,
   listDependentNames,
+  listPropertyNames,
   listUndeclaredNames,
 } from './memberNames';
 import type { ChildGoal, InstanceVisitor, ResolvedGoal } from './types';
@@ -21,21 +28,20 @@ function createObject(members: Members): JsonObject {
   return object;
 }
 
+function listRequiredMembers({ goal, nodes }: ResolvedGoal): string[] {
+  return (goal.requiredNames ?? []).concat(listRequiredNames(nodes));
+}
+
 /** Adds `names` and the names that depend on them. Returns false when a value cannot be found. */
 function addMembers(resolved: ResolvedGoal, members: Members, names: string[]): boolean {
-  const { conjuncts, goal, requirements } = resolved;
-  const allNames = new Set(names);
-  allNames.forEach(name =>
-    listDependentNames(resolved, name).forEach(other => allNames.add(other)),
-  );
-  return Array.from(allNames).every(name => {
+  const { omittedName, variant } = resolved.goal;
+  return listReachable(names, name => listDependentNames(resolved, name)).every(name => {
     if (members.has(name)) {
       return true;
     }
-    const constraints = listMemberConstraints(conjuncts, name);
-    const value = requirements.omittedNames.includes(name)
-      ? undefined
-      : resolved.findInstance({ constraints, variant: goal.variant });
+    const constraints = listChildConstraints(resolved, name);
+    const value =
+      name === omittedName ? undefined : resolved.findInstance({ constraints, variant });
     if (value !== undefined) {
       members.set(name, value);
     }
@@ -44,26 +50,27 @@ function addMembers(resolved: ResolvedGoal, members: Members, names: string[]): 
 }
 
 /** Keeps the members of the seed that are still valid, in their order. */
-function readSeedMembers({ search, goal, conjuncts, requirements }: ResolvedGoal): Members {
+function readSeedMembers(resolved: ResolvedGoal): Members {
+  const { search, goal } = resolved;
   const entries = isJsonObject(goal.seed) ? Object.entries(goal.seed) : [];
   return new Map(
     entries.filter(
       ([name, value]) =>
-        !requirements.omittedNames.includes(name) &&
-        search.passesConstraints(listMemberConstraints(conjuncts, name), value),
+        name !== goal.omittedName &&
+        search.passesConstraints(listChildConstraints(resolved, name), value),
     ),
   );
 }
 
 function fitMemberCount(resolved: ResolvedGoal, members: Members, keptNames: string[]): void {
-  const { minProperties, maxProperties } = resolved.requirements;
+  const [minProperties, maxProperties] = getSizeRange(resolved, 'minProperties', 'maxProperties');
   const addIfTooFew = (name: string): void => {
     if (members.size < minProperties) {
       addMembers(resolved, members, [name]);
     }
   };
   if (members.size < minProperties) {
-    listDeclaredNames(resolved).forEach(addIfTooFew);
+    listPropertyNames(resolved).forEach(addIfTooFew);
   }
   for (let variant = 0; members.size < minProperties && variant < minProperties; variant++) {
     resolved.search.spendSteps(1);
@@ -83,16 +90,14 @@ function visitFailedConditions(
   fixedNames: string[],
   visit: InstanceVisitor,
 ): boolean {
-  const { conjuncts } = resolved;
-  const conditions = conjuncts.flatMap(parent =>
-    listSubschema(parent, 'if').concat(listSubschema(parent, 'not')),
-  );
+  const conditions = ['if', 'not'].flatMap(keyword => listConstraints(resolved.conjuncts, keyword));
   return conditions.some(condition =>
-    listKeys(condition, 'properties')
+    listKeys([condition.node], 'properties')
       .filter(name => !fixedNames.includes(name))
       .some(name => {
-        const [violated] = listSubschema(condition, 'properties', name);
-        const constraints = listMemberConstraints(conjuncts, name);
+        const member = condition.schema.document.getSubschema(condition.node, 'properties', name);
+        const violated = createConstraint(condition, member);
+        const constraints = listChildConstraints(resolved, name);
         const value = resolved.findInstance({ constraints, violated });
         return value !== undefined && visit(createObject(new Map(members).set(name, value)));
       }),
@@ -106,7 +111,7 @@ function visitCompletions(
   fixedNames: string[],
   visit: InstanceVisitor,
 ): boolean {
-  const keptNames = resolved.requirements.requiredNames.concat(fixedNames);
+  const keptNames = listRequiredMembers(resolved).concat(fixedNames);
   if (!addMembers(resolved, members, keptNames)) {
     return false;
   }
@@ -120,7 +125,7 @@ function visitCompletions(
   return (
     visit(createObject(members)) ||
     visitFailedConditions(resolved, members, fixedNames, visit) ||
-    listDeclaredNames(resolved)
+    listPropertyNames(resolved)
       .filter(isAbsent)
       .slice(0, MAX_OPTIONAL_NAME_COUNT)
       .some(visitWithMember) ||
@@ -134,17 +139,16 @@ function listChildNames(resolved: ResolvedGoal, child: ChildGoal): string[] {
     return selector.kind === 'member' ? [selector.name] : [];
   }
   const isAllowed = (name: string): boolean =>
-    listMemberConstraints(resolved.conjuncts, name).every(({ node }) => node.schema !== false);
+    listChildConstraints(resolved, name).every(({ node }) => node.schema !== false);
   return (preferredKey === undefined ? [] : [String(preferredKey)])
-    .concat(listUndeclaredNames(resolved, 0, selector.pattern), listDeclaredNames(resolved))
+    .concat(listUndeclaredNames(resolved, 0, selector.pattern), listPropertyNames(resolved))
     .filter(name => selector.matchesName(name) && isAllowed(name))
     .slice(0, MAX_CHILD_NAME_COUNT);
 }
 
 export function visitObjects(resolved: ResolvedGoal, visit: InstanceVisitor): boolean {
-  const { goal, conjuncts, requirements } = resolved;
-  const { child } = goal;
-  if (requirements.omittedNames.some(name => requirements.requiredNames.includes(name))) {
+  const { child, omittedName } = resolved.goal;
+  if (listRequiredMembers(resolved).some(name => name === omittedName)) {
     return false;
   }
   const members = readSeedMembers(resolved);
@@ -157,7 +161,7 @@ export function visitObjects(resolved: ResolvedGoal, visit: InstanceVisitor): bo
     );
   }
   return listChildNames(resolved, child).some(name => {
-    const constraints = child.goal.constraints.concat(listMemberConstraints(conjuncts, name));
+    const constraints = child.goal.constraints.concat(listChildConstraints(resolved, name));
     return resolved.visitInstances({ ...child.goal, constraints }, value =>
       visitCompletions(resolved, new Map(members).set(name, value), [name], visit),
     );

@@ -1,4 +1,7 @@
+import { getOrInsert } from '../../collections';
 import { generateMatchingText } from '../../pattern/generateMatchingText';
+import { listKeywordValues } from '../../schema/query/keywordValues';
+import { getSizeRange } from './constraints';
 import type { InstanceVisitor, ResolvedGoal } from './types';
 
 const CHARACTERS_PER_STEP = 100;
@@ -23,14 +26,10 @@ export function findMatchingText(
   minLength = 0,
   maxLength = Infinity,
 ): string | null {
-  const key = `${minLength} ${maxLength} ${pattern}`;
-  let text = search.textsByPattern.get(key);
-  if (text === undefined) {
+  return getOrInsert(search.textsByPattern, `${minLength} ${maxLength} ${pattern}`, () => {
     search.spendSteps(STEPS_PER_PATTERN + minLength / 10);
-    text = generateMatchingText(pattern, { minLength, maxLength });
-    search.textsByPattern.set(key, text);
-  }
-  return text;
+    return generateMatchingText(pattern, { minLength, maxLength });
+  });
 }
 
 /** Lists the texts that differ from `text` in its last or its first character. */
@@ -61,7 +60,9 @@ function visitSubstitution(
 }
 
 export function visitStrings(resolved: ResolvedGoal, visit: InstanceVisitor): boolean {
-  const { minLength, maxLength, patterns, format } = resolved.requirements;
+  const [minLength, maxLength] = getSizeRange(resolved, 'minLength', 'maxLength');
+  const patterns = listKeywordValues(resolved.nodes, 'pattern') as string[];
+  const [format] = listKeywordValues(resolved.nodes, 'format');
   const { seed, variant = 0 } = resolved.goal;
 
   function visitFittedText(text: string): boolean {

@@ -1,12 +1,14 @@
+import { getOrInsert } from '../../collections';
+import { isComposite } from '../../json/values/isComposite';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import type { DisjointnessProver, UnionContext } from '../../schema/comparison/types';
 import { isEmptySchema } from '../../schema/comparison/views';
-import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { createValidator } from '../../schema/evaluation/createValidator';
 import type { Validity } from '../../schema/evaluation/runPasses';
+import { listChildSchemas } from '../../schema/query/childSchemas';
+import { findPropertyValues } from '../../schema/query/describeSchemas';
 import { ALL_TYPES, TYPE_MASKS } from '../../schema/typeMasks';
-import { describeBranch, getDeclaredProperties } from '../../schema/unions/describeBranch';
 import { findDiscriminator, type Discriminator } from '../../schema/unions/findDiscriminator';
 import { summarizeBranch, type BranchSummary } from './summarizeBranch';
 
@@ -22,37 +24,31 @@ export function createDisjointnessProver(schema: ComparedSchema): DisjointnessPr
   // The result of a subschema with `$dynamicRef` depends on the path that leads to it.
   const canValidateAlone = document.references.every(({ keyword }) => keyword === '$ref');
   const summaries = new Map<SchemaNode, BranchSummary>();
-  const discriminators = new Map<SchemaNode[], Discriminator | null>();
+  const discriminators = new Map<SchemaNode[], Discriminator<SchemaNode> | null>();
+  const memberSchemas = new Map<BranchSummary, Map<string, SchemaNode[]>>();
   let remainingStepCount = MAX_STEP_COUNT;
 
   function getSummary(alias: SchemaNode): BranchSummary {
     const node = schema.resolveAlias(alias);
-    const summary = summaries.get(node) ?? summarizeBranch(schema, node);
-    summaries.set(node, summary);
-    return summary;
+    return getOrInsert(summaries, node, () => summarizeBranch(schema, node));
   }
 
-  /** True when `source` allows only listed values, and `target` gives `validity` for them all. */
-  function haveValidity(source: SchemaNode, target: SchemaNode, validity: Validity): boolean {
+  /** True when `source` allows only listed values, and `target` gives `expected` for them all. */
+  function checkAllowedValues(source: SchemaNode, target: SchemaNode, expected: Validity): boolean {
     const { allowedValues } = getSummary(source);
     remainingStepCount -= allowedValues?.length ?? 0;
     return (
       canValidateAlone &&
       allowedValues !== null &&
-      allowedValues.every(value => validator.checkInstance(value, target) === validity)
+      allowedValues.every(value => validator.checkInstance(value, target) === expected)
     );
   }
 
-  function listMemberNodes({ propertyOwners }: BranchSummary, name: string): SchemaNode[] {
-    return propertyOwners.flatMap(owner => {
-      if (Object.hasOwn(getDeclaredProperties(owner), name)) {
-        return document.getSubschema(owner, 'properties', name);
-      }
-      const isClosed =
-        getKeywordValue(owner, 'additionalProperties') === false &&
-        getKeywordValue(owner, 'patternProperties') === undefined;
-      return isClosed ? document.getSubschema(owner, 'additionalProperties') : [];
-    });
+  function listMemberNodes(summary: BranchSummary, name: string): SchemaNode[] {
+    const schemasByName = getOrInsert(memberSchemas, summary, () => new Map());
+    return getOrInsert(schemasByName, name, () =>
+      summary.conjuncts.flatMap(node => listChildSchemas(schema, node, name)),
+    );
   }
 
   /** True when the `not` of `summary` rejects each member `name` that passes `otherNodes`. */
@@ -61,7 +57,7 @@ export function createDisjointnessProver(schema: ComparedSchema): DisjointnessPr
     return (
       excluded?.name === name &&
       (isEmptySchema(schema, excluded.node) ||
-        otherNodes.some(node => haveValidity(node, excluded.node, 'valid')))
+        otherNodes.some(node => checkAllowedValues(node, excluded.node, 'valid')))
     );
   }
 
@@ -102,26 +98,13 @@ export function createDisjointnessProver(schema: ComparedSchema): DisjointnessPr
       alternatives.every(node => areDisjoint(node, other, { ...context, typeMask }, depth + 1));
     return (
       typeMask === 0 ||
-      haveValidity(leftNode, rightNode, 'invalid') ||
-      haveValidity(rightNode, leftNode, 'invalid') ||
+      checkAllowedValues(leftNode, rightNode, 'invalid') ||
+      checkAllowedValues(rightNode, leftNode, 'invalid') ||
       (typeMask === TYPE_MASKS.object &&
         [context.requiredNames, left.requiredNames, right.requiredNames].some(separatesObjects)) ||
       excludesAlternatives(left, rightNode) ||
       excludesAlternatives(right, leftNode)
     );
-  }
-
-  function getDiscriminator(branches: SchemaNode[]): Discriminator | null {
-    if (!discriminators.has(branches)) {
-      discriminators.set(
-        branches,
-        findDiscriminator(
-          document,
-          branches.map(node => describeBranch(document, node)),
-        ),
-      );
-    }
-    return discriminators.get(branches) ?? null;
   }
 
   /** Leaves out the branches that a required discriminator excludes, so a tagged union is linear. */
@@ -131,19 +114,22 @@ export function createDisjointnessProver(schema: ComparedSchema): DisjointnessPr
     context: UnionContext,
   ): SchemaNode[] {
     const summary = getSummary(branch);
-    const discriminator = getDiscriminator(branches);
+    const discriminator = getOrInsert(discriminators, branches, () =>
+      findDiscriminator(document, branches, branches.map(getSummary)),
+    );
     if (discriminator === null || (summary.typeMask & context.typeMask) !== TYPE_MASKS.object) {
       return branches;
     }
-    const { name, indexesByValue, unrestrictedIndexes } = discriminator;
-    const [values] = listMemberNodes(summary, name).map(node => getSummary(node).allowedValues);
-    if (!values || !summary.requiredNames.concat(context.requiredNames).includes(name)) {
+    const { name, branchesByValue, unrestrictedBranches } = discriminator;
+    const values = findPropertyValues(document, summary, name);
+    if (
+      !values ||
+      values.some(isComposite) ||
+      !summary.requiredNames.concat(context.requiredNames).includes(name)
+    ) {
       return branches;
     }
-    return values
-      .flatMap(value => indexesByValue.get(value) ?? [])
-      .concat(unrestrictedIndexes)
-      .map(index => branches[index]);
+    return values.flatMap(value => branchesByValue.get(value) ?? []).concat(unrestrictedBranches);
   }
 
   return (branch, branches, context) =>

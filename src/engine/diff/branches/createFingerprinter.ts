@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../collections';
 import type { JsonValue } from '../../json/types';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
 import { hasDefaultValue } from '../../schema/comparison/compareValues';
@@ -62,16 +63,11 @@ export function createFingerprinter(
       return -1;
     }
     const node = schemas[side].resolveAlias(alias);
-    const fingerprints = (fingerprintsByDepth[depth] ??= new Map());
-    let fingerprint = fingerprints.get(node);
-    if (fingerprint === undefined) {
+    return getOrInsert((fingerprintsByDepth[depth] ??= new Map()), node, () => {
       const describeChild = (child: SchemaNode): number => getFingerprint(side, child, depth - 1);
       const text = listFeatures(schemas[side], node, describeChild).sort().join('\n');
-      fingerprint = fingerprintsByText.get(text) ?? fingerprintsByText.size;
-      fingerprintsByText.set(text, fingerprint);
-      fingerprints.set(node, fingerprint);
-    }
-    return fingerprint;
+      return getOrInsert(fingerprintsByText, text, () => fingerprintsByText.size);
+    });
   }
 
   return getFingerprint;

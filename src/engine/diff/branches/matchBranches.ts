@@ -1,9 +1,11 @@
+import { getOrInsert } from '../../collections';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
 import { mapSides, type Sides } from '../../schema/comparison/sides';
 import type { BranchMatch, PairBuilder } from '../../schema/comparison/types';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
+import { describeSchemas, findPropertyValues } from '../../schema/query/describeSchemas';
+import { listKeys } from '../../schema/query/keywordValues';
 import type { SchemaSide } from '../../schema/types';
-import { describeBranch, getDeclaredProperties } from '../../schema/unions/describeBranch';
 import { listFeatures } from './createFingerprinter';
 
 const FINGERPRINT_DEPTH = 8;
@@ -29,13 +31,11 @@ function createKeyFunctions({ views, branchContext }: PairBuilder): KeyFunction[
     branchContext.getFingerprint(side, node, FINGERPRINT_DEPTH);
   const getDiscriminatorValues: KeyFunction = (node, side) => {
     const { document } = views[side].schema;
-    const constants = describeBranch(document, node).propertyOwners.flatMap(owner =>
-      Object.keys(getDeclaredProperties(owner)).flatMap(name => {
-        const member = document.getSubschema(owner, 'properties', name);
-        const values = describeBranch(document, member).allowedValues;
-        return values?.length === 1 ? [getCanonicalKey([name, values[0]])] : [];
-      }),
-    );
+    const branch = describeSchemas(document, [node]);
+    const constants = listKeys(branch.conjuncts, 'properties').flatMap(name => {
+      const values = findPropertyValues(document, branch, name);
+      return values?.length === 1 ? [getCanonicalKey([name, values[0]])] : [];
+    });
     return constants.length === 0 ? null : constants.sort().join();
   };
   return [getDefinitionPointer, getText, getFingerprint, getDiscriminatorValues];
@@ -59,10 +59,7 @@ export function matchBranches(builder: PairBuilder, nodes: Sides<SchemaNode[]>):
   function matchByKey(getKey: KeyFunction): void {
     const indexesByKey = new Map<ReturnType<KeyFunction>, number[]>();
     for (const index of Array.from(unmatched.baseline).reverse()) {
-      const key = getKey(nodes.baseline[index], 'baseline');
-      const indexes = indexesByKey.get(key) ?? [];
-      indexes.push(index);
-      indexesByKey.set(key, indexes);
+      getOrInsert(indexesByKey, getKey(nodes.baseline[index], 'baseline'), () => []).push(index);
     }
     indexesByKey.delete(null);
     unmatched.candidate.forEach(index => {

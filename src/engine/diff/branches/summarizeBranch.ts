@@ -1,4 +1,3 @@
-import type { JsonValue } from '../../json/types';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import {
   createView,
@@ -8,10 +7,11 @@ import {
   isEmptySchema,
   listViewKeys,
 } from '../../schema/comparison/views';
-import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
+import { describeSchemas, type SchemaDescription } from '../../schema/query/describeSchemas';
+import { findUnionKeyword, listRequiredNames } from '../../schema/query/keywordValues';
+import { listSubschemas } from '../../schema/query/subschemas';
 import { ALL_TYPES, getInstanceTypeMask, getTypeMask, TYPE_MASKS } from '../../schema/typeMasks';
-import { describeBranch } from '../../schema/unions/describeBranch';
 
 const MEMBER_TEST_KEYWORDS = ['properties', 'required', 'type'];
 
@@ -19,11 +19,9 @@ const MEMBER_TEST_KEYWORDS = ['properties', 'required', 'type'];
 type ExcludedMember = { name: string; node: SchemaNode };
 
 /** Conditions that every valid instance meets. */
-export type BranchSummary = {
+export type BranchSummary = SchemaDescription & {
   typeMask: number;
-  allowedValues: JsonValue[] | null;
   requiredNames: string[];
-  propertyOwners: SchemaNode[];
   /** The branches of a union, of which the instance matches at least one. */
   alternatives: SchemaNode[];
   excludedMember: ExcludedMember | null;
@@ -44,32 +42,20 @@ function findExcludedMember(schema: ComparedSchema, negated: SchemaNode): Exclud
     : null;
 }
 
-function findNegatedSchema(schema: ComparedSchema, node: SchemaNode): SchemaNode | null {
-  return getKeywordValue(node, 'not') === undefined
-    ? null
-    : schema.resolveAlias(schema.document.getSubschema(node, 'not'));
-}
-
 export function summarizeBranch(schema: ComparedSchema, node: SchemaNode): BranchSummary {
-  const { typeNames, allowedValues, propertyOwners } = describeBranch(schema.document, node);
+  const description = describeSchemas(schema.document, [node]);
+  const { conjuncts, typeNames, allowedValues } = description;
   const valueMask =
     allowedValues?.reduce<number>((mask, value) => mask | getInstanceTypeMask(value), 0) ??
     ALL_TYPES;
-  const unionKeyword = getKeywordValue(node, 'oneOf') === undefined ? 'anyOf' : 'oneOf';
-  const branches = (getKeywordValue(node, unionKeyword) ?? []) as JsonValue[];
-  const requiredNames = propertyOwners
-    .concat(node)
-    .flatMap(owner => (getKeywordValue(owner, 'required') ?? []) as string[]);
-  const negated = findNegatedSchema(schema, node);
-  const rejectsAll = node.schema === false || (negated !== null && isEmptySchema(schema, negated));
+  const unionKeyword = findUnionKeyword(node);
+  const negated = listSubschemas(schema.document, node, 'not').map(schema.resolveAlias);
+  const rejectsAll = node.schema === false || negated.some(other => isEmptySchema(schema, other));
   return {
+    ...description,
     typeMask: rejectsAll ? 0 : getTypeMask(typeNames ?? undefined) & valueMask,
-    allowedValues,
-    requiredNames: Array.from(new Set(requiredNames)),
-    propertyOwners,
-    alternatives: branches.map((_, index) =>
-      schema.document.getSubschema(node, unionKeyword, index),
-    ),
-    excludedMember: negated && findExcludedMember(schema, negated),
+    requiredNames: listRequiredNames(conjuncts),
+    alternatives: unionKeyword ? listSubschemas(schema.document, node, unionKeyword) : [],
+    excludedMember: negated.length > 0 ? findExcludedMember(schema, negated[0]) : null,
   };
 }

@@ -2,22 +2,21 @@ import type { JsonType, JsonValue } from '../../json/types';
 import { getJsonType } from '../../json/values/getJsonType';
 import { formatPointer } from '../../pointer/formatPointer';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import type { SchemaNode } from '../document/SchemaNode';
+import type { Subschema } from '../evaluation/types';
 import { formatAllowedValues, formatSchemaValue } from '../formatSchemaValue';
-import { formatTypeNames } from '../typeMasks';
-import { acceptsType } from './describeBranch';
-import { findTags, type Tag } from './findTags';
+import { formatTypeNames } from '../keywords/compileType';
+import { acceptsType } from '../query/describeSchemas';
+import { findTags, readTagValue, type Tag } from './findTags';
 import { listAlternatives, type Alternative } from './listAlternatives';
-import { readTagValue } from './readTagValue';
 import { selectClosestBranch, type BranchSelection, type FlatUnion } from './selectClosestBranch';
 
 /** Chooses the branch that `instance`, which fails them all, was meant for. */
 export type BranchSelector = (instance: JsonValue) => BranchSelection;
 
-function formatTagMismatch({ path, alternativesByValue }: Tag): string {
+function formatTagMismatch({ path, branchesByValue }: Tag): string {
   const [key] = path;
   const location = path.length === 1 && typeof key === 'string' ? key : formatPointer(path);
-  const values = formatAllowedValues(Array.from(alternativesByValue.keys()));
+  const values = formatAllowedValues(Array.from(branchesByValue.keys()));
   return `must have ${formatSchemaValue(location)} set to ${values}`;
 }
 
@@ -28,11 +27,12 @@ function formatTypeMismatch(alternatives: Alternative[]): string {
 /** The selector narrows the union's alternatives by its tag or else by type, then takes the closest. */
 export function createBranchSelector(
   document: SchemaDocument,
-  branchNodes: SchemaNode[],
-  { keyword, branches }: Pick<FlatUnion, 'keyword' | 'branches'>,
+  keyword: string,
+  branches: Subschema[],
 ): BranchSelector {
-  const alternatives = branchNodes.flatMap((node, branchIndex) =>
-    listAlternatives(document, [node], branchIndex),
+  const alternatives = listAlternatives(
+    document,
+    branches.map(({ node }) => node),
   );
   const tags = findTags(document, alternatives);
   const union: FlatUnion = { keyword, branches, tags };
@@ -42,14 +42,11 @@ export function createBranchSelector(
   let tagMessage: string | undefined;
   let typeMessage: string | undefined;
 
-  function listForType(type: JsonType): Alternative[] {
-    return (alternativesByType[type] ??= alternatives.filter(alternative =>
+  return instance => {
+    const type = getJsonType(instance);
+    const typeMatches = (alternativesByType[type] ??= alternatives.filter(alternative =>
       acceptsType(alternative, type),
     ));
-  }
-
-  return instance => {
-    const typeMatches = listForType(getJsonType(instance));
     if (typeMatches.length === 0) {
       return (typeMessage ??= formatTypeMismatch(alternatives));
     }
@@ -58,8 +55,8 @@ export function createBranchSelector(
       return selectClosestBranch(union, typeMatches, instance);
     }
     const tagMatches =
-      tag.alternativesByValue.get(value) ??
-      typeMatches.filter(alternative => !tag.valuesByAlternative.has(alternative));
+      tag.branchesByValue.get(value) ??
+      typeMatches.filter(alternative => !tag.valuesByBranch.has(alternative));
     return tagMatches.length === 0
       ? (tagMessage ??= formatTagMismatch(tag))
       : selectClosestBranch(union, tagMatches, instance);

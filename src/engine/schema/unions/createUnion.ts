@@ -1,5 +1,4 @@
 import type { JsonValue } from '../../json/types';
-import type { SchemaNode } from '../document/SchemaNode';
 import type { ErrorReporter } from '../evaluation/ErrorReporter';
 import type { KeywordContext, Subschema } from '../evaluation/types';
 import { createBranchDispatcher } from './createBranchDispatcher';
@@ -21,15 +20,13 @@ export type Union = {
 };
 
 export function createUnion(keyword: string, schemas: JsonValue[], context: KeywordContext): Union {
-  const { document, node } = context;
+  const { document } = context;
   const branches = schemas.map((_, index) => context.getSubschema(keyword, index));
-  const listBranchNodes = (): SchemaNode[] =>
-    schemas.map((_, index) => document.getSubschema(node, keyword, index));
   let selectBranch: BranchSelector | undefined;
 
   const listPossibleBranches =
     context.usesFastPaths && branches.length >= MIN_DISPATCHED_BRANCH_COUNT
-      ? createBranchDispatcher(document, listBranchNodes(), branches)
+      ? createBranchDispatcher(document, branches)
       : () => branches;
 
   function countMatches(instance: JsonValue, maxCount: number): number {
@@ -54,7 +51,7 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
         ? reporter.addError(keyword)
         : reporter.reportSubschema(branches[index], instance);
     }
-    selectBranch ??= createBranchSelector(document, listBranchNodes(), { keyword, branches });
+    selectBranch ??= createBranchSelector(document, keyword, branches);
     const selection = selectBranch(instance);
     const { source, instancePointer, union: enclosingUnion } = reporter;
     const selectedIndex = typeof selection === 'number' ? selection : -1;

@@ -1,9 +1,12 @@
+import { getOrInsert } from '../../collections';
 import type { JsonValue } from '../../json/types';
-import { isComposite } from '../../json/values/isComposite';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import type { ChildKey } from '../evaluation/types';
-import type { Alternative } from './listAlternatives';
-import { listInnerLocations, type Location } from './listInnerLocations';
+import { listDeclaredKeys, listDeclaredSchemas } from '../query/childSchemas';
+import type { SchemaDescription } from '../query/describeSchemas';
+import { indexByValue, type ValueIndex } from './indexByValue';
+import { flattenUnions, mergeAllowedValues, type Alternative } from './listAlternatives';
 
 /** A recursive schema has endless locations. The search goes breadth first and stops here. */
 const MAX_SEARCHED_SCHEMA_COUNT = 1000;
@@ -14,11 +17,8 @@ const MAX_TAG_COUNT = 8;
  * A location in the instance that the alternatives of a union restrict to listed values, with no
  * value that all of them list.
  */
-export type Tag = {
+export type Tag = ValueIndex<Alternative> & {
   path: ChildKey[];
-  /** The alternatives that restrict the location. */
-  valuesByAlternative: Map<Alternative, JsonValue[]>;
-  alternativesByValue: Map<JsonValue, Alternative[]>;
   /**
    * True when a nested union lists a value that another branch lists too, as many events of a
    * webhook have the action "created". The tag then tells only the inner branches apart.
@@ -26,21 +26,54 @@ export type Tag = {
   isInner: boolean;
 };
 
-function convertToTag({ path, descriptions }: Location): Tag | null {
-  const valuesByAlternative = new Map<Alternative, JsonValue[]>();
-  const alternativesByValue = new Map<JsonValue, Alternative[]>();
-  descriptions.forEach(({ allowedValues }, alternative) => {
-    if (allowedValues !== null && !allowedValues.some(isComposite)) {
-      valuesByAlternative.set(alternative, allowedValues);
-      new Set(allowedValues).forEach(value => {
-        const listing = alternativesByValue.get(value) ?? [];
-        listing.push(alternative);
-        alternativesByValue.set(value, listing);
-      });
+/** What each alternative that declares the location at `path` says about it. */
+type Location = { path: ChildKey[]; declarations: Declaration[] };
+type Declaration = { alternative: Alternative; description: SchemaDescription };
+
+/** Reads a union of constants as one list of values, and a nullable schema as the schema. */
+function describeChild(
+  document: SchemaDocument,
+  parent: SchemaDescription,
+  key: ChildKey,
+): SchemaDescription | null {
+  const schemas = flattenUnions(document, listDeclaredSchemas(document, parent.conjuncts, key));
+  const allowedValues = mergeAllowedValues(schemas);
+  if (allowedValues !== null) {
+    return { ...schemas[0], allowedValues };
+  }
+  const notNull = schemas.filter(({ typeNames }) => typeNames?.join() !== 'null');
+  return notNull.length === 1 ? notNull[0] : null;
+}
+
+/** Lists the members and tuple items that at least two alternatives declare. */
+function listInnerLocations(
+  document: SchemaDocument,
+  { path, declarations }: Location,
+): Location[] {
+  const parentsByKey = new Map<ChildKey, Declaration[]>();
+  for (const parent of declarations) {
+    for (const key of listDeclaredKeys(parent.description.conjuncts)) {
+      getOrInsert(parentsByKey, key, () => []).push(parent);
     }
-  });
-  const listings = Array.from(alternativesByValue.values());
-  if (listings.length === 0 || listings.some(({ length }) => length === valuesByAlternative.size)) {
+  }
+  return Array.from(parentsByKey)
+    .filter(([, parents]) => parents.length > 1)
+    .map(([key, parents]) => ({
+      path: path.concat(key),
+      declarations: parents.flatMap(({ alternative, description: parent }) => {
+        const description = describeChild(document, parent, key);
+        return description === null ? [] : { alternative, description };
+      }),
+    }));
+}
+
+function convertToTag({ path, declarations }: Location): Tag | null {
+  const { valuesByBranch, branchesByValue } = indexByValue(
+    declarations.map(({ alternative }) => alternative),
+    declarations.map(({ description }) => description.allowedValues),
+  );
+  const listings = Array.from(branchesByValue.values());
+  if (listings.length === 0 || listings.some(({ length }) => length === valuesByBranch.size)) {
     return null;
   }
   const isInner = listings.some(
@@ -48,31 +81,27 @@ function convertToTag({ path, descriptions }: Location): Tag | null {
       listing.some(({ choices }) => choices.size > 0) &&
       listing.some(({ branchIndex }) => branchIndex !== listing[0].branchIndex),
   );
-  return { path, valuesByAlternative, alternativesByValue, isInner };
+  return { path, valuesByBranch, branchesByValue, isInner };
 }
 
 /** The number of alternatives that one value of the tag can leave undecided. */
 function measureAmbiguity(tag: Tag, alternativeCount: number): number {
-  const largestListing = Array.from(tag.alternativesByValue.values()).reduce(
+  const largestListing = Array.from(tag.branchesByValue.values()).reduce(
     (length, listing) => Math.max(length, listing.length),
     0,
   );
-  return largestListing + alternativeCount - tag.valuesByAlternative.size;
+  return largestListing + alternativeCount - tag.valuesByBranch.size;
 }
 
 /** Returns the tags of a union, starting with the one that best tells its alternatives apart. */
 export function findTags(document: SchemaDocument, alternatives: Alternative[]): Tag[] {
   const found: { tag: Tag; ambiguity: number; order: number }[] = [];
-  const queue: Location[] = [
-    {
-      path: [],
-      descriptions: new Map(alternatives.map(alternative => [alternative, alternative])),
-    },
-  ];
+  const declarations = alternatives.map(alternative => ({ alternative, description: alternative }));
+  const queue: Location[] = [{ path: [], declarations }];
   let searchedCount = 0;
   for (const outerLocation of queue) {
     for (const location of listInnerLocations(document, outerLocation)) {
-      searchedCount += location.descriptions.size;
+      searchedCount += location.declarations.length;
       const tag = convertToTag(location);
       if (tag !== null) {
         const ambiguity = measureAmbiguity(tag, alternatives.length);
@@ -90,9 +119,19 @@ export function findTags(document: SchemaDocument, alternatives: Alternative[]):
     .sort(
       (left, right) =>
         left.ambiguity - right.ambiguity ||
-        left.tag.alternativesByValue.size - right.tag.alternativesByValue.size ||
+        left.tag.branchesByValue.size - right.tag.branchesByValue.size ||
         left.order - right.order,
     )
     .slice(0, MAX_TAG_COUNT)
     .map(({ tag }) => tag);
+}
+
+/** Returns undefined when `instance` has no value at the tag's location. */
+export function readTagValue(instance: JsonValue, { path }: Tag): JsonValue | undefined {
+  return path.reduce<JsonValue | undefined>((parent, key) => {
+    if (typeof key === 'number') {
+      return Array.isArray(parent) ? parent[key] : undefined;
+    }
+    return isJsonObject(parent) && Object.hasOwn(parent, key) ? parent[key] : undefined;
+  }, instance);
 }

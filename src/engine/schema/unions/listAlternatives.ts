@@ -2,66 +2,68 @@ import type { JsonValue } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
-import { describeConjuncts, listConjuncts, type BranchDescription } from './describeBranch';
+import {
+  describeConjuncts,
+  MAX_DESCRIBED_COUNT,
+  type SchemaDescription,
+} from '../query/describeSchemas';
+import { listConjuncts } from '../query/inPlaceSchemas';
+import { findUnionKeyword, listKeys } from '../query/keywordValues';
+import { listSubschemas } from '../query/subschemas';
 
 /** Nested unions multiply. Beyond these bounds a union stays whole, which only affects evidence. */
 const MAX_UNION_DEPTH = 4;
 const MAX_ALTERNATIVE_COUNT = 500;
 
 /** One way to pass a schema: the schema together with one branch of each union nested in it. */
-export type Alternative = BranchDescription & {
-  /** The branch of the outermost union that the schema is. */
-  branchIndex: number;
+type FlatSchema = SchemaDescription & {
   /** The index of the branch taken, by the array that is the union's value in the schema. */
   choices: Map<JsonValue[], number>;
 };
 
-type UnionLocation = { owner: SchemaNode; keyword: string; schemas: JsonValue[] };
-
-function findUnion(conjuncts: SchemaNode[]): UnionLocation | null {
-  for (const owner of conjuncts) {
-    for (const keyword of ['oneOf', 'anyOf']) {
-      const schemas = getKeywordValue(owner, keyword) as JsonValue[] | undefined;
-      if (schemas !== undefined) {
-        return { owner, keyword, schemas };
-      }
-    }
-  }
-  return null;
-}
+/** One way to pass the branch at `branchIndex` of the outermost union. */
+export type Alternative = FlatSchema & { branchIndex: number; propertyNames: Set<string> };
 
 /** Flattens the unions in `nodes`, which all apply to one value. */
-export function listAlternatives(
-  document: SchemaDocument,
-  nodes: SchemaNode[],
-  branchIndex = 0,
-): Alternative[] {
-  const alternatives: Alternative[] = [];
+export function flattenUnions(document: SchemaDocument, nodes: SchemaNode[]): FlatSchema[] {
+  const flatSchemas: FlatSchema[] = [];
 
   function expandNodes(
     innerNodes: SchemaNode[],
     outerConjuncts: SchemaNode[],
-    choices: Alternative['choices'],
+    choices: FlatSchema['choices'],
   ): void {
-    const innerConjuncts = listConjuncts(document, innerNodes);
+    const innerConjuncts = listConjuncts(document, innerNodes, MAX_DESCRIBED_COUNT);
     const conjuncts = innerConjuncts.concat(outerConjuncts);
+    const owner = innerConjuncts.find(node => findUnionKeyword(node) !== undefined);
+    const keyword = owner && findUnionKeyword(owner);
     const isExpandable =
-      choices.size < MAX_UNION_DEPTH && alternatives.length < MAX_ALTERNATIVE_COUNT;
-    const union = isExpandable ? findUnion(innerConjuncts) : null;
-    if (union === null) {
-      alternatives.push({ ...describeConjuncts(conjuncts), branchIndex, choices });
+      choices.size < MAX_UNION_DEPTH && flatSchemas.length < MAX_ALTERNATIVE_COUNT;
+    if (!owner || !keyword || !isExpandable) {
+      flatSchemas.push({ ...describeConjuncts(conjuncts), choices });
       return;
     }
-    const { owner, keyword, schemas } = union;
-    schemas.forEach((_, index) =>
-      expandNodes(
-        [document.getSubschema(owner, keyword, index)],
-        conjuncts,
-        new Map(choices).set(schemas, index),
-      ),
+    const schemas = getKeywordValue(owner, keyword) as JsonValue[];
+    listSubschemas(document, owner, keyword).forEach((branch, index) =>
+      expandNodes([branch], conjuncts, new Map(choices).set(schemas, index)),
     );
   }
 
   expandNodes(nodes, [], new Map());
-  return alternatives;
+  return flatSchemas;
+}
+
+export function listAlternatives(document: SchemaDocument, branches: SchemaNode[]): Alternative[] {
+  return branches.flatMap((branch, branchIndex) =>
+    flattenUnions(document, [branch]).map(schema => {
+      const propertyNames = new Set(listKeys(schema.conjuncts, 'properties'));
+      return { ...schema, branchIndex, propertyNames };
+    }),
+  );
+}
+
+/** Returns the values that any of `alternatives` allows, or null when one does not list them. */
+export function mergeAllowedValues(alternatives: SchemaDescription[]): JsonValue[] | null {
+  const valueLists = alternatives.map(({ allowedValues }) => allowedValues);
+  return valueLists.every(values => values !== null) ? valueLists.flat() : null;
 }

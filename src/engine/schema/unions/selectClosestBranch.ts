@@ -3,10 +3,8 @@ import { isJsonObject } from '../../json/values/isJsonObject';
 import { ErrorReporter } from '../evaluation/ErrorReporter';
 import type { Subschema } from '../evaluation/types';
 import { formatAllowedValues } from '../formatSchemaValue';
-import { getDeclaredProperties } from './describeBranch';
-import type { Tag } from './findTags';
-import type { Alternative } from './listAlternatives';
-import { readTagValue } from './readTagValue';
+import { readTagValue, type Tag } from './findTags';
+import { mergeAllowedValues, type Alternative } from './listAlternatives';
 
 /** Less than one member, because the members say more about the outer branch than such a tag. */
 const INNER_TAG_PENALTY = 0.5;
@@ -18,35 +16,14 @@ export type BranchSelection = number | string;
 
 type Fit = { alternative: Alternative; declaredCount: number; tagPenalty: number };
 
-type Trial = Fit & { branchIndex: number; errorCount: number; isNested: boolean };
+type Trial = { fit: Fit; branchIndex: number; errorCount: number; isNested: boolean };
 
-function countDeclaredMembers({ propertyOwners }: Alternative, names: string[]): number {
-  let declaredCount = 0;
-  for (let nameIndex = 0; nameIndex < names.length; nameIndex++) {
-    for (let ownerIndex = 0; ownerIndex < propertyOwners.length; ownerIndex++) {
-      if (Object.hasOwn(getDeclaredProperties(propertyOwners[ownerIndex]), names[nameIndex])) {
-        declaredCount++;
-        break;
-      }
-    }
+function getTagPenalty(tag: Tag, alternative: Alternative, value: JsonValue | undefined): number {
+  const allowedValues = tag.valuesByBranch.get(alternative);
+  if (value === undefined || allowedValues === undefined || allowedValues.includes(value)) {
+    return 0;
   }
-  return declaredCount;
-}
-
-function sumTagPenalties(
-  alternative: Alternative,
-  tags: Tag[],
-  tagValues: (JsonValue | undefined)[],
-): number {
-  let penalty = 0;
-  for (let index = 0; index < tags.length; index++) {
-    const value = tagValues[index];
-    const allowedValues = tags[index].valuesByAlternative.get(alternative);
-    if (value !== undefined && allowedValues !== undefined && !allowedValues.includes(value)) {
-      penalty += tags[index].isInner ? INNER_TAG_PENALTY : 1;
-    }
-  }
-  return penalty;
+  return tag.isInner ? INNER_TAG_PENALTY : 1;
 }
 
 /** Each member that an alternative declares counts for it, and each tag that it rejects against it. */
@@ -55,8 +32,11 @@ function listBestFits(tags: Tag[], alternatives: Alternative[], instance: JsonVa
   const tagValues = tags.map(tag => readTagValue(instance, tag));
   const fits = alternatives.map(alternative => ({
     alternative,
-    declaredCount: countDeclaredMembers(alternative, names),
-    tagPenalty: sumTagPenalties(alternative, tags, tagValues),
+    declaredCount: names.filter(name => alternative.propertyNames.has(name)).length,
+    tagPenalty: tags.reduce(
+      (sum, tag, index) => sum + getTagPenalty(tag, alternative, tagValues[index]),
+      0,
+    ),
   }));
   const getScore = (fit: Fit): number => fit.declaredCount - fit.tagPenalty;
   const bestScore = fits.reduce((score, fit) => Math.max(score, getScore(fit)), -Infinity);
@@ -69,28 +49,22 @@ function runTrial({ keyword, branches }: FlatUnion, fit: Fit, instance: JsonValu
   const reporter = new ErrorReporter({ node: branch.node, keyword }, 1);
   reporter.trialChoices = choices;
   reporter.reportSubschema(branch, instance);
-  return {
-    alternative: fit.alternative,
-    declaredCount: fit.declaredCount,
-    tagPenalty: fit.tagPenalty,
-    branchIndex,
-    errorCount: reporter.errors.length + reporter.omittedCount,
-    isNested: reporter.errors[0].instancePointer !== '',
-  };
+  const errorCount = reporter.errors.length + reporter.omittedCount;
+  return { fit, branchIndex, errorCount, isNested: reporter.errors[0].instancePointer !== '' };
 }
 
 function compareTrials(left: Trial, right: Trial): number {
   return (
     left.errorCount - right.errorCount ||
-    left.tagPenalty - right.tagPenalty ||
+    left.fit.tagPenalty - right.fit.tagPenalty ||
     Number(right.isNested) - Number(left.isNested)
   );
 }
 
 function formatTie({ keyword, branches }: FlatUnion, alternatives: Alternative[]): string {
-  const valueLists = alternatives.map(({ allowedValues }) => allowedValues);
-  return valueLists.every(values => values !== null) && valueLists.flat().length > 0
-    ? `must be ${formatAllowedValues(valueLists.flat())}`
+  const values = mergeAllowedValues(alternatives) ?? [];
+  return values.length > 0
+    ? `must be ${formatAllowedValues(values)}`
     : `must match one of the ${branches.length} branches of ${keyword}`;
 }
 
@@ -114,7 +88,7 @@ export function selectClosestBranch(
   const isTied = others.some(
     other => other.branchIndex !== best.branchIndex && compareTrials(best, other) === 0,
   );
-  return isTied && best.declaredCount === 0 && !best.isNested
+  return isTied && best.fit.declaredCount === 0 && !best.isNested
     ? formatTie(union, alternatives)
     : best.branchIndex;
 }

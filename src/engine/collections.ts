@@ -1,0 +1,27 @@
+/** Returns the value at `key`, after inserting the result of `createValue` if there is none. */
+export function getOrInsert<Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
+  createValue: () => NoInfer<Value>,
+): Value {
+  if (!map.has(key)) {
+    map.set(key, createValue());
+  }
+  return map.get(key) as Value;
+}
+
+/** Searches breadth first, and lists each item once. It stops expanding at `maxCount` items. */
+export function listReachable<Item>(
+  starts: Item[],
+  listNext: (item: Item) => Item[],
+  maxCount = Infinity,
+): Item[] {
+  const items = new Set(starts);
+  // Iterating a Set also visits the entries that are added meanwhile.
+  items.forEach(item => {
+    if (items.size < maxCount) {
+      listNext(item).forEach(next => items.add(next));
+    }
+  });
+  return Array.from(items);
+}

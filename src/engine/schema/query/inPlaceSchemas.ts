@@ -1,0 +1,56 @@
+import { listReachable } from '../../collections';
+import type { JsonObject } from '../../json/types';
+import type { SchemaDocument } from '../document/createSchemaDocument';
+import { getKeywordValue } from '../document/getKeywordValue';
+import { getKeywordSyntax } from '../document/keywordSyntax';
+import type { SchemaNode } from '../document/SchemaNode';
+import { findReferenceTarget, findSubschema, listSubschemas } from './subschemas';
+
+/** These test the instance, but do not describe it. */
+const CONDITION_KEYWORDS = ['if', 'not'];
+
+function describesSameInstance({ resource }: SchemaNode, keyword: string): boolean {
+  const role = getKeywordSyntax(keyword, resource.draft)?.role;
+  return role === 'inPlace' && !CONDITION_KEYWORDS.includes(keyword);
+}
+
+/**
+ * Lists `nodes` and the subschemas that certainly apply with them, through references and `allOf`.
+ * The list is incomplete from `maxCount` subschemas on.
+ */
+export function listConjuncts(
+  document: SchemaDocument,
+  nodes: SchemaNode[],
+  maxCount = Infinity,
+): SchemaNode[] {
+  function listIncludedSchemas(node: SchemaNode): SchemaNode[] {
+    const included = [
+      findReferenceTarget(document, node, '$ref'),
+      findReferenceTarget(document, node, '$dynamicRef'),
+    ];
+    const allOf = getKeywordValue(node, 'allOf');
+    if (Array.isArray(allOf)) {
+      allOf
+        .slice(0, maxCount)
+        .forEach((_, index) => included.push(findSubschema(document, node, 'allOf', index)));
+    }
+    return included.filter(subschema => subschema !== null);
+  }
+  return listReachable(nodes, listIncludedSchemas, maxCount);
+}
+
+/** Lists `nodes` and the subschemas that can apply with them, in any branch of a union or an `if`. */
+export function listPossibleSchemas(document: SchemaDocument, nodes: SchemaNode[]): SchemaNode[] {
+  return listReachable(nodes, node =>
+    Object.keys(node.schema as JsonObject)
+      .filter(keyword => describesSameInstance(node, keyword))
+      .flatMap(keyword => listSubschemas(document, node, keyword)),
+  );
+}
+
+/** Lists `start` and the schemas that it is a branch of, which apply to the same instance. */
+export function listEnclosingSchemas(start: SchemaNode): SchemaNode[] {
+  return listReachable([start], ({ parent, path }) =>
+    parent !== null && describesSameInstance(parent, path[0]) ? [parent] : [],
+  );
+}
