@@ -1,7 +1,7 @@
 import { listReachable } from '../collections';
 import { isJsonObject } from '../json/values/isJsonObject';
 import type { PairEdge, SchemaPairNode } from '../schema/comparison/types';
-import { listRequiredNames } from '../schema/query/keywordValues';
+import { listNames } from '../schema/query/keywordValues';
 import type { ComparisonGraph } from './compareSchemas';
 import { isInPlaceSelector } from './selectors';
 
@@ -30,7 +30,7 @@ function createObjectPartLister(pairs: SchemaPairNode[]): PairLister {
 
 function isKnownToBaseline(pair: SchemaPairNode, name: string): boolean {
   return (
-    listRequiredNames([pair.nodes.baseline]).includes(name) ||
+    listNames([pair.nodes.baseline], 'required').includes(name) ||
     pair.edges.some(({ selector, slots, nodes }) => {
       const selectsName =
         (selector.kind === 'member' && selector.name === name) ||

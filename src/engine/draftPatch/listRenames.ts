@@ -3,7 +3,7 @@ import { isJsonObject } from '../json/values/isJsonObject';
 import { appendToken } from '../pointer/formatPointer';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import { listPossibleSchemasAt } from '../schema/query/childSchemas';
-import { listKeys } from '../schema/query/keywordValues';
+import { listNames } from '../schema/query/keywordValues';
 import { listOtherSchemas, listSchemasOfError } from './contextSchemas';
 import { findOnlyRespelling, isRespelling } from './isRespelling';
 import type { Fix, FixContext } from './types';
@@ -24,12 +24,12 @@ function listChangedNames(
   { objectPointer, object }: { objectPointer: string; object: JsonObject },
   member: RenamedMember,
 ): { oldNames: string[]; newNames: string[] } {
-  const otherNames = new Set(listKeys(listOtherSchemas(context, objectPointer), 'properties'));
+  const otherNames = new Set(listNames(listOtherSchemas(context, objectPointer), 'properties'));
   const ownSchemas = listPossibleSchemasAt(context.document, objectPointer);
-  const ownNames = new Set(listKeys(ownSchemas, 'properties'));
+  const ownNames = new Set(listNames(ownSchemas, 'properties'));
   if ('oldName' in member) {
     // The error's subschemas leave out the names of other union branches.
-    const branchNames = listKeys(listSchemasOfError(context), 'properties');
+    const branchNames = listNames(listSchemasOfError(context), 'properties');
     const newNames = branchNames.filter(
       name => name !== member.oldName && ownNames.has(name) && !otherNames.has(name),
     );

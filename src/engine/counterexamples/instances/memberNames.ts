@@ -1,6 +1,6 @@
 import type { JsonObject } from '../../json/types';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
-import { listKeys } from '../../schema/query/keywordValues';
+import { listNames } from '../../schema/query/keywordValues';
 import { TYPE_MASKS } from '../../schema/typeMasks';
 import { listConstraints } from './constraints';
 import type { Goal, ResolvedGoal } from './types';
@@ -15,7 +15,7 @@ export function createNameGoal({ conjuncts }: ResolvedGoal, goal: Goal): Goal {
 }
 
 export function listPropertyNames({ nodes, search }: ResolvedGoal): string[] {
-  const names = listKeys(nodes, 'properties');
+  const names = listNames(nodes, 'properties');
   search.spendSteps(names.length / 16);
   return names;
 }
@@ -27,7 +27,7 @@ export function listUndeclaredNames(
   pattern: string | null = null,
 ): string[] {
   const nameGoal = createNameGoal(resolved, { constraints: [], variant });
-  const patterns = pattern === null ? listKeys(resolved.nodes, 'patternProperties') : [pattern];
+  const patterns = pattern === null ? listNames(resolved.nodes, 'patternProperties') : [pattern];
   const matchingNames = patterns
     .slice(0, MAX_PATTERN_COUNT)
     .flatMap(source =>

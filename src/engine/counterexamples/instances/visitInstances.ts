@@ -2,7 +2,7 @@ import { hasMember } from '../../diff/selectors';
 import type { JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import { describeConjuncts } from '../../schema/query/describeSchemas';
-import { listKeys, listKeywordValues } from '../../schema/query/keywordValues';
+import { listKeywordValues, listNames } from '../../schema/query/keywordValues';
 import { findSubschema } from '../../schema/query/subschemas';
 import { ALL_TYPES, getInstanceTypeMask, TYPE_MASKS, type TypeMask } from '../../schema/typeMasks';
 import { createConstraint, listConstraints } from './constraints';
@@ -64,7 +64,7 @@ function listTriggeredSchemas(
     listConstraints([parent], search.passesConstraint(condition, instance) ? 'then' : 'else'),
   );
   const dependents = ['dependencies', 'dependentSchemas']
-    .flatMap(keyword => listKeys([parent.node], keyword).map(name => ({ keyword, name })))
+    .flatMap(keyword => listNames([parent.node], keyword).map(name => ({ keyword, name })))
     .filter(({ name }) => hasMember(instance, name))
     .flatMap(
       ({ keyword, name }) =>

@@ -2,7 +2,7 @@ import { listReachable } from '../../collections';
 import type { JsonObject, JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import { setMember } from '../../json/values/setMember';
-import { listKeys, listRequiredNames } from '../../schema/query/keywordValues';
+import { listNames } from '../../schema/query/keywordValues';
 import {
   createConstraint,
   getSizeRange,
@@ -29,7 +29,7 @@ function createObject(members: Members): JsonObject {
 }
 
 function listRequiredMembers({ goal, nodes }: ResolvedGoal): string[] {
-  return (goal.requiredNames ?? []).concat(listRequiredNames(nodes));
+  return (goal.requiredNames ?? []).concat(listNames(nodes, 'required'));
 }
 
 /** Adds `names` and the names that depend on them. Returns false when a value cannot be found. */
@@ -92,7 +92,7 @@ function visitFailedConditions(
 ): boolean {
   const conditions = ['if', 'not'].flatMap(keyword => listConstraints(resolved.conjuncts, keyword));
   return conditions.some(condition =>
-    listKeys([condition.node], 'properties')
+    listNames([condition.node], 'properties')
       .filter(name => !fixedNames.includes(name))
       .some(name => {
         const member = condition.schema.document.getSubschema(condition.node, 'properties', name);

@@ -4,7 +4,7 @@ import { mapSides, type Sides } from '../../schema/comparison/sides';
 import type { BranchMatch, PairBuilder } from '../../schema/comparison/types';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
 import { describeSchemas, findPropertyValues } from '../../schema/query/describeSchemas';
-import { listKeys } from '../../schema/query/keywordValues';
+import { listNames } from '../../schema/query/keywordValues';
 import type { SchemaSide } from '../../schema/types';
 import { listFeatures } from './createFingerprinter';
 
@@ -32,7 +32,7 @@ function createKeyFunctions({ views, branchContext }: PairBuilder): KeyFunction[
   const getDiscriminatorValues: KeyFunction = (node, side) => {
     const { document } = views[side].schema;
     const branch = describeSchemas(document, [node]);
-    const constants = listKeys(branch.conjuncts, 'properties').flatMap(name => {
+    const constants = listNames(branch.conjuncts, 'properties').flatMap(name => {
       const values = findPropertyValues(document, branch, name);
       return values?.length === 1 ? [getCanonicalKey([name, values[0]])] : [];
     });

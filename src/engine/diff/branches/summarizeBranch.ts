@@ -9,7 +9,7 @@ import {
 } from '../../schema/comparison/views';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { describeSchemas, type SchemaDescription } from '../../schema/query/describeSchemas';
-import { findUnionKeyword, listRequiredNames } from '../../schema/query/keywordValues';
+import { findUnionKeyword, listNames } from '../../schema/query/keywordValues';
 import { listSubschemas } from '../../schema/query/subschemas';
 import { ALL_TYPES, getInstanceTypeMask, getTypeMask, TYPE_MASKS } from '../../schema/typeMasks';
 
@@ -54,7 +54,7 @@ export function summarizeBranch(schema: ComparedSchema, node: SchemaNode): Branc
   return {
     ...description,
     typeMask: rejectsAll ? 0 : getTypeMask(typeNames ?? undefined) & valueMask,
-    requiredNames: listRequiredNames(conjuncts),
+    requiredNames: listNames(conjuncts, 'required'),
     alternatives: unionKeyword ? listSubschemas(schema.document, node, unionKeyword) : [],
     excludedMember: negated.length > 0 ? findExcludedMember(schema, negated[0]) : null,
   };

@@ -1,10 +1,11 @@
 import type { JsonObject, JsonValue } from '../../json/types';
-import { PatternLimitError } from '../../pattern/PatternLimitError';
 import { createPatternCompiler, type PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
 import { createAliasResolver } from '../evaluation/createAliasResolver';
+import { testPattern } from '../query/childSchemas';
+import { findReferenceTarget } from '../query/subschemas';
 import type { UnsupportedKeyword } from '../types';
 
 /** One side of a comparison. Every keyword of its nodes is well formed, even if it fails closed. */
@@ -63,20 +64,7 @@ export function createComparedSchema(
     // The diff lists `format`, so a schema that has one is more than an alias.
     resolveAlias: node =>
       getKeywordValue(node, 'format') === undefined ? resolveAlias(node) : node,
-    findReferenceTarget: node => {
-      const reference = (node.schema as JsonObject).$ref;
-      return reference === undefined ? null : document.resolveReference(node, reference as string);
-    },
-    testPattern: (source, text) => {
-      const pattern = compilePattern(source);
-      try {
-        return pattern.ok ? pattern.test(text) : null;
-      } catch (error) {
-        if (error instanceof PatternLimitError) {
-          return null;
-        }
-        throw error;
-      }
-    },
+    findReferenceTarget: node => findReferenceTarget(document, node),
+    testPattern: (source, text) => testPattern(compilePattern(source), text),
   };
 }

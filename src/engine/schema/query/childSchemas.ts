@@ -6,7 +6,7 @@ import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
 import { listPossibleSchemas } from './inPlaceSchemas';
-import { listKeys } from './keywordValues';
+import { listNames } from './keywordValues';
 import { findSubschema, listSubschemas } from './subschemas';
 
 /** A member name or an array index. */
@@ -43,7 +43,7 @@ export function listDeclaredKeys(nodes: SchemaNode[]): Key[] {
     const tuple = getKeywordValue(node, getItemKeywords(node).tupleKeyword);
     return Array.isArray(tuple) ? tuple.map((_, index) => index) : [];
   });
-  return [...listKeys(nodes, 'properties'), ...new Set(indexes)];
+  return [...listNames(nodes, 'properties'), ...new Set(indexes)];
 }
 
 /** Lists the subschemas that `nodes` declare for `key`, in `properties` or in a tuple. */
@@ -70,7 +70,7 @@ export function listChildSchemas(
       ? declared
       : listSubschemas(document, node, getItemKeywords(node).restKeyword);
   }
-  const patterns = listKeys([node], 'patternProperties');
+  const patterns = listNames([node], 'patternProperties');
   const matches = patterns.map(source => testPattern(compilePattern(source), key));
   if (declared.length === 0 && matches.every(isMatch => isMatch === false)) {
     return listSubschemas(document, node, 'additionalProperties');

@@ -2,6 +2,7 @@ import type { JsonType, JsonValue } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
+import { listTypeNames, type TypeValue } from '../typeMasks';
 import { listDeclaredSchemas } from './childSchemas';
 import { listConjuncts } from './inPlaceSchemas';
 import { getAllowedValues } from './keywordValues';
@@ -30,7 +31,7 @@ export function describeConjuncts(conjuncts: SchemaNode[]): SchemaDescription {
       allowedValues = values;
     }
   }
-  const typeNames = typeof type === 'string' ? [type] : ((type ?? null) as string[] | null);
+  const typeNames = type === undefined ? null : listTypeNames(type as TypeValue);
   return { conjuncts, typeNames, allowedValues };
 }
 

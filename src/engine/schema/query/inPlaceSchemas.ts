@@ -2,16 +2,21 @@ import { listReachable } from '../../collections';
 import type { JsonObject } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
-import { getKeywordSyntax } from '../document/keywordSyntax';
-import type { SchemaNode } from '../document/SchemaNode';
+import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
 import { findReferenceTarget, findSubschema, listSubschemas } from './subschemas';
 
 /** These test the instance, but do not describe it. */
 const CONDITION_KEYWORDS = ['if', 'not'];
 
-function describesSameInstance({ resource }: SchemaNode, keyword: string): boolean {
-  const role = getKeywordSyntax(keyword, resource.draft)?.role;
-  return role === 'inPlace' && !CONDITION_KEYWORDS.includes(keyword);
+function describesSameInstance(node: SchemaNode, keyword: string): boolean {
+  return (
+    getKeywordSyntax(node, keyword)?.role === 'inPlace' && !CONDITION_KEYWORDS.includes(keyword)
+  );
+}
+
+function hasIncludedSchemas({ schema }: SchemaNode): boolean {
+  const { $ref, $dynamicRef, allOf } = schema as JsonObject;
+  return ($ref ?? $dynamicRef ?? allOf) !== undefined;
 }
 
 /**
@@ -24,10 +29,9 @@ export function listConjuncts(
   maxCount = Infinity,
 ): SchemaNode[] {
   function listIncludedSchemas(node: SchemaNode): SchemaNode[] {
-    const included = [
-      findReferenceTarget(document, node, '$ref'),
-      findReferenceTarget(document, node, '$dynamicRef'),
-    ];
+    const included = ['$ref', '$dynamicRef'].map(keyword =>
+      findReferenceTarget(document, node, keyword),
+    );
     const allOf = getKeywordValue(node, 'allOf');
     if (Array.isArray(allOf)) {
       allOf
@@ -36,7 +40,10 @@ export function listConjuncts(
     }
     return included.filter(subschema => subschema !== null);
   }
-  return listReachable(nodes, listIncludedSchemas, maxCount);
+  // Most schemas include none, and a large union asks about thousands of them.
+  return nodes.some(hasIncludedSchemas)
+    ? listReachable(nodes, listIncludedSchemas, maxCount)
+    : nodes;
 }
 
 /** Lists `nodes` and the subschemas that can apply with them, in any branch of a union or an `if`. */

@@ -1,8 +1,8 @@
-import type { JsonValue } from '../../json/types';
+import type { JsonObject, JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
-import type { SchemaNode } from '../document/SchemaNode';
+import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
 
 // These functions skip a value of the wrong form, so they also read a schema that fails closed.
 
@@ -12,22 +12,25 @@ export function listKeywordValues(nodes: SchemaNode[], keyword: string): JsonVal
   return nodes.map(node => getKeywordValue(node, keyword)).filter(value => value !== undefined);
 }
 
-/** Lists the distinct member names in the values of `keyword`, such as those of `properties`. */
-export function listKeys(nodes: SchemaNode[], keyword: string): string[] {
-  const objects = listKeywordValues(nodes, keyword).filter(isJsonObject);
-  return Array.from(new Set(objects.flatMap(object => Object.keys(object))));
-}
-
-export function listRequiredNames(nodes: SchemaNode[]): string[] {
-  const names = listKeywordValues(nodes, 'required').filter(Array.isArray).flat();
-  return Array.from(new Set(names.filter(name => typeof name === 'string')));
+/** Lists the distinct names that `keyword` has: as members, like `properties`, or as items. */
+export function listNames(nodes: SchemaNode[], keyword: string): string[] {
+  const names = new Set<unknown>();
+  for (const value of listKeywordValues(nodes, keyword)) {
+    const items = isJsonObject(value) ? Object.keys(value) : value;
+    if (Array.isArray(items)) {
+      items.forEach(item => names.add(item));
+    }
+  }
+  return Array.from(names).filter(name => typeof name === 'string');
 }
 
 /** Lists the property names that the document spells out, in any of its subschemas. */
 export function listDeclaredNames({ nodes }: SchemaDocument): string[] {
-  return ['properties', 'dependentRequired', 'dependentSchemas', 'dependencies']
-    .flatMap(keyword => listKeys(nodes, keyword))
-    .concat(listRequiredNames(nodes));
+  return nodes.flatMap(node =>
+    Object.keys(node.schema as JsonObject)
+      .filter(keyword => getKeywordSyntax(node, keyword)?.holdsPropertyNames)
+      .flatMap(keyword => listNames([node], keyword)),
+  );
 }
 
 export function findUnionKeyword(node: SchemaNode): string | undefined {

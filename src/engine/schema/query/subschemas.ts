@@ -1,11 +1,13 @@
-import type { JsonObject } from '../../json/types';
-import { isSchema } from '../check/findValueProblem';
+import type { JsonObject, JsonValue } from '../../json/types';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import { forEachSubschema } from '../document/forEachSubschema';
 import { getDynamicAnchorName } from '../document/getDynamicAnchorName';
 import { getKeywordValue } from '../document/getKeywordValue';
-import { getKeywordSyntax } from '../document/keywordSyntax';
-import type { SchemaNode } from '../document/SchemaNode';
+import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
+
+export function isSchema(value: JsonValue): value is JsonObject | boolean {
+  return typeof value === 'boolean' || isJsonObject(value);
+}
 
 /** Returns the subschema at `key` in the value of `keyword`, or null when there is none. */
 export function findSubschema(
@@ -27,16 +29,16 @@ export function listSubschemas(
   keyword: string,
 ): SchemaNode[] {
   const value = getKeywordValue(node, keyword);
-  const valueKind = getKeywordSyntax(keyword, node.resource.draft)?.valueKind;
-  if (value === undefined || valueKind === undefined) {
+  const syntax = getKeywordSyntax(node, keyword);
+  if (value === undefined || syntax === null) {
     return [];
   }
-  if (valueKind === 'reference') {
+  if (syntax.valueForm.isReference) {
     const target = resolveTarget(document, node, keyword) ?? [];
     return typeof target === 'string' ? listDynamicAnchors(document, target) : [target].flat();
   }
   const subschemas: SchemaNode[] = [];
-  forEachSubschema(value, valueKind, (schema, key) => {
+  syntax.valueForm.forEachSubschema?.(value, (schema, key) => {
     if (isSchema(schema)) {
       subschemas.push(document.getSubschema(node, keyword, key ?? undefined));
     }

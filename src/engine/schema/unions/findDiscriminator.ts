@@ -3,7 +3,7 @@ import { isComposite } from '../../json/values/isComposite';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { findPropertyValues, type SchemaDescription } from '../query/describeSchemas';
-import { listKeys } from '../query/keywordValues';
+import { listNames } from '../query/keywordValues';
 import { indexByValue } from './indexByValue';
 
 /** Candidates come from the first branches only, which keeps the search linear in the schema. */
@@ -23,7 +23,7 @@ function listCandidateNames(document: SchemaDocument, branches: SchemaDescriptio
   const candidates = branches
     .slice(0, SAMPLED_BRANCH_COUNT)
     .flatMap(branch =>
-      listKeys(branch.conjuncts, 'properties').map(name => ({
+      listNames(branch.conjuncts, 'properties').map(name => ({
         name,
         values: findPropertyValues(document, branch, name) ?? [],
       })),

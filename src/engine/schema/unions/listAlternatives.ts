@@ -8,7 +8,7 @@ import {
   type SchemaDescription,
 } from '../query/describeSchemas';
 import { listConjuncts } from '../query/inPlaceSchemas';
-import { findUnionKeyword, listKeys } from '../query/keywordValues';
+import { findUnionKeyword, listNames } from '../query/keywordValues';
 import { listSubschemas } from '../query/subschemas';
 
 /** Nested unions multiply. Beyond these bounds a union stays whole, which only affects evidence. */
@@ -56,7 +56,7 @@ export function flattenUnions(document: SchemaDocument, nodes: SchemaNode[]): Fl
 export function listAlternatives(document: SchemaDocument, branches: SchemaNode[]): Alternative[] {
   return branches.flatMap((branch, branchIndex) =>
     flattenUnions(document, [branch]).map(schema => {
-      const propertyNames = new Set(listKeys(schema.conjuncts, 'properties'));
+      const propertyNames = new Set(listNames(schema.conjuncts, 'properties'));
       return { ...schema, branchIndex, propertyNames };
     }),
   );

@@ -18,12 +18,30 @@ type Fit = { alternative: Alternative; declaredCount: number; tagPenalty: number
 
 type Trial = { fit: Fit; branchIndex: number; errorCount: number; isNested: boolean };
 
-function getTagPenalty(tag: Tag, alternative: Alternative, value: JsonValue | undefined): number {
-  const allowedValues = tag.valuesByBranch.get(alternative);
-  if (value === undefined || allowedValues === undefined || allowedValues.includes(value)) {
-    return 0;
+// These two run for each alternative of each failing value, where a callback is slow on Hermes.
+
+function countDeclaredMembers({ propertyNames }: Alternative, names: string[]): number {
+  let declaredCount = 0;
+  for (let index = 0; index < names.length; index++) {
+    declaredCount += propertyNames.has(names[index]) ? 1 : 0;
   }
-  return tag.isInner ? INNER_TAG_PENALTY : 1;
+  return declaredCount;
+}
+
+function sumTagPenalties(
+  alternative: Alternative,
+  tags: Tag[],
+  tagValues: (JsonValue | undefined)[],
+): number {
+  let penalty = 0;
+  for (let index = 0; index < tags.length; index++) {
+    const value = tagValues[index];
+    const allowedValues = tags[index].valuesByBranch.get(alternative);
+    if (value !== undefined && allowedValues !== undefined && !allowedValues.includes(value)) {
+      penalty += tags[index].isInner ? INNER_TAG_PENALTY : 1;
+    }
+  }
+  return penalty;
 }
 
 /** Each member that an alternative declares counts for it, and each tag that it rejects against it. */
@@ -32,11 +50,8 @@ function listBestFits(tags: Tag[], alternatives: Alternative[], instance: JsonVa
   const tagValues = tags.map(tag => readTagValue(instance, tag));
   const fits = alternatives.map(alternative => ({
     alternative,
-    declaredCount: names.filter(name => alternative.propertyNames.has(name)).length,
-    tagPenalty: tags.reduce(
-      (sum, tag, index) => sum + getTagPenalty(tag, alternative, tagValues[index]),
-      0,
-    ),
+    declaredCount: countDeclaredMembers(alternative, names),
+    tagPenalty: sumTagPenalties(alternative, tags, tagValues),
   }));
   const getScore = (fit: Fit): number => fit.declaredCount - fit.tagPenalty;
   const bestScore = fits.reduce((score, fit) => Math.max(score, getScore(fit)), -Infinity);
