@@ -1,6 +1,7 @@
 import { createPatternCompiler } from '../../../src/engine/schema/createPatternCompiler';
 import { createSchemaDocument } from '../../../src/engine/schema/document/createSchemaDocument';
 import { getNodePointer } from '../../../src/engine/schema/document/SchemaNode';
+import { DIALECTS_BY_DRAFT } from '../../../src/engine/schema/keywords/dialects';
 import {
   listChildSchemas,
   listPossibleSchemasAt,
@@ -8,19 +9,23 @@ import {
 import { describeSchemas } from '../../../src/engine/schema/query/describeSchemas';
 import { listConjuncts } from '../../../src/engine/schema/query/inPlaceSchemas';
 
+function createDocument(schema) {
+  return createSchemaDocument(schema, DIALECTS_BY_DRAFT);
+}
+
 function listConjunctPointers(schema) {
-  const document = createSchemaDocument(schema);
+  const document = createDocument(schema);
   return listConjuncts(document, [document.root]).map(getNodePointer);
 }
 
 function listChildPointers(schema, key) {
-  const document = createSchemaDocument(schema);
+  const document = createDocument(schema);
   const compilePattern = createPatternCompiler();
   return listChildSchemas({ document, compilePattern }, document.root, key).map(getNodePointer);
 }
 
 function listPossiblePointers(schema, instancePointer) {
-  return listPossibleSchemasAt(createSchemaDocument(schema), instancePointer).map(getNodePointer);
+  return listPossibleSchemasAt(createDocument(schema), instancePointer).map(getNodePointer);
 }
 
 describe('listConjuncts', () => {
@@ -115,7 +120,7 @@ describe('listPossibleSchemasAt', () => {
 });
 
 test('describeSchemas takes the shortest list of allowed values', () => {
-  const document = createSchemaDocument({ enum: ['card', 'cash'], allOf: [{ const: 'card' }] });
+  const document = createDocument({ enum: ['card', 'cash'], allOf: [{ const: 'card' }] });
 
   expect(describeSchemas(document, [document.root]).allowedValues).toEqual(['card']);
 });
