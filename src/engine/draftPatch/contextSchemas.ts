@@ -1,8 +1,8 @@
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
+import { getParentPointer } from '../pointer/splitPointer';
 import type { SchemaNode } from '../schema/document/SchemaNode';
 import { listPossibleSchemasAt } from '../schema/query/childSchemas';
 import { listConjuncts, listEnclosingSchemas } from '../schema/query/inPlaceSchemas';
-import { getParentPointer } from './splitPointer';
 import type { FixContext } from './types';
 
 /** Lists the subschema whose keyword reports the error, and those that certainly apply with it. */

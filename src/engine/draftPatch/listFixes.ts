@@ -5,13 +5,13 @@ import { stringifyJson } from '../json/values/stringifyJson';
 import { applyPatch } from '../patch/applyPatch';
 import { appendToken } from '../pointer/formatPointer';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
+import { getLastToken, getParentPointer } from '../pointer/splitPointer';
 import type { ValidationError } from '../schema/evaluation/types';
 import { listDeclaredValues, listEquivalentValues } from './fixValues';
 import { formatDraft } from './formatDraft';
 import { listMatchingErrors } from './listMatchingErrors';
 import { listRenames } from './listRenames';
 import { MISSING_MEMBER_KEYWORDS, reportsMissingMember } from './reportsMissingMember';
-import { getLastToken, getParentPointer } from './splitPointer';
 import type { Fix, FixContext } from './types';
 
 const MAX_TESTED_VALUE_LENGTH = 80;

@@ -2,9 +2,9 @@ import { collapseArrayIndices } from '../causes/collapseArrayIndices';
 import type { JsonValue } from '../json/types';
 import { stringifyJson } from '../json/values/stringifyJson';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
+import { getParentPointer } from '../pointer/splitPointer';
 import type { SchemaSide } from '../schema/types';
 import type { DraftOperation } from './formatDraft';
-import { getParentPointer } from './splitPointer';
 import type { Fix, FixContext } from './types';
 
 /** Tests the value that `fix` replaces, so that a payload with another value stays unchanged. */

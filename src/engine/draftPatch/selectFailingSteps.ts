@@ -3,12 +3,12 @@ import { findChild, findParent } from '../patch/findTarget';
 import { OperationError } from '../patch/OperationError';
 import { getDocumentText, type SourceDocument } from '../patch/sourceTree';
 import type { Operation } from '../patch/types';
+import { getLastToken, getParentPointer } from '../pointer/splitPointer';
 import type { Validator } from '../schema/evaluation/createValidator';
 import type { ValidationError } from '../schema/evaluation/types';
 import { expandWildcards } from '../wildcards/expandWildcards';
 import { listMatchingErrors } from './listMatchingErrors';
 import { MISSING_MEMBER_KEYWORDS, reportsMissingMember } from './reportsMissingMember';
-import { getLastToken, getParentPointer } from './splitPointer';
 
 type ErrorsByPointer = Map<string, ValidationError[]>;
 

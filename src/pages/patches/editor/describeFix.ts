@@ -1,5 +1,5 @@
-import { getLastToken } from '../../../engine/draftPatch/splitPointer';
 import type { Fix } from '../../../engine/draftPatch/types';
+import { getLastToken } from '../../../engine/pointer/splitPointer';
 import { clipText } from '../../../engine/text/clipText';
 
 const MAX_QUOTED_LENGTH = 40;

@@ -1,4 +1,4 @@
-import { parsePointer } from '../pointer/parsePointer';
+import { parsePointer } from './parsePointer';
 
 /** The root is its own parent. */
 export function getParentPointer(pointer: string): string {
