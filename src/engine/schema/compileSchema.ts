@@ -6,7 +6,7 @@ import { createSchemaDocument, type SchemaDocument } from './document/createSche
 import { identifyDraft, type SchemaDraft } from './document/drafts';
 import { createValidator, type Validator } from './evaluation/createValidator';
 import { DIALECTS_BY_DRAFT } from './keywords/dialects';
-import { SCHEMA } from './keywords/valueForms';
+import { isSchema } from './query/subschemas';
 import { ROOT_KEYWORD } from './rootKeyword';
 import type { SchemaOptions, UnsupportedKeyword } from './types';
 
@@ -42,7 +42,7 @@ export function loadSchema(schemaText: string, options: SchemaOptions): LoadedSc
     const reason = `Not valid JSON at line ${line}, column ${column}: ${message}`;
     return rejectDocument(reason, parsed.error);
   }
-  if (!SCHEMA.accepts(parsed.value)) {
+  if (!isSchema(parsed.value)) {
     return rejectDocument('A schema must be an object, true or false', null);
   }
   const document = createSchemaDocument(parsed.value, DIALECTS_BY_DRAFT);

@@ -3,6 +3,7 @@ import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getDynamicAnchorName } from '../document/getDynamicAnchorName';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
+import { listDynamicAnchors, listSubschemas } from '../query/subschemas';
 
 /** `keyword` of `source` applies `target` to the same instance. */
 type InPlaceEdge = { source: SchemaNode; keyword: string; target: SchemaNode };
@@ -10,39 +11,21 @@ type InPlaceEdge = { source: SchemaNode; keyword: string; target: SchemaNode };
 type SearchFrame = { node: SchemaNode; edges: InPlaceEdge[]; lastReference: InPlaceEdge | null };
 
 /** A `$dynamicRef` can reach every anchor of its name. */
-function listTargets(
-  document: SchemaDocument,
-  source: SchemaNode,
-  keyword: string,
-  reference: string,
-): SchemaNode[] {
-  const target = document.resolveReference(source, reference);
-  const name = target && keyword === '$dynamicRef' ? getDynamicAnchorName(reference, target) : null;
-  if (name === null) {
-    return target === null ? [] : [target];
-  }
-  return Array.from(document.resources.values()).flatMap(
-    resource => resource.dynamicAnchors.get(name) ?? [],
-  );
+function listTargets(document: SchemaDocument, source: SchemaNode, keyword: string): SchemaNode[] {
+  const targets = listSubschemas(document, source, keyword);
+  const name =
+    keyword === '$dynamicRef' && targets.length > 0
+      ? getDynamicAnchorName(getKeywordValue(source, keyword) as string, targets[0])
+      : null;
+  return name === null ? targets : listDynamicAnchors(document, name);
 }
 
 function listInPlaceEdges(document: SchemaDocument, source: SchemaNode): InPlaceEdge[] {
-  const edges: InPlaceEdge[] = [];
-  for (const keyword in source.schema as JsonObject) {
-    const syntax = getKeywordSyntax(source, keyword);
-    const value = syntax?.role === 'inPlace' ? getKeywordValue(source, keyword) : undefined;
-    if (syntax === null || value === undefined) {
-      continue;
-    }
-    const addEdge = (target: SchemaNode): number => edges.push({ source, keyword, target });
-    if (syntax.valueForm.isReference && typeof value === 'string') {
-      listTargets(document, source, keyword, value).forEach(addEdge);
-    }
-    syntax.valueForm.forEachSubschema?.(value, (_, key) => {
-      addEdge(document.getSubschema(source, keyword, key ?? undefined));
-    });
-  }
-  return edges;
+  return Object.keys(source.schema as JsonObject)
+    .filter(keyword => getKeywordSyntax(source, keyword)?.role === 'inPlace')
+    .flatMap(keyword =>
+      listTargets(document, source, keyword).map(target => ({ source, keyword, target })),
+    );
 }
 
 /**

@@ -1,24 +1,13 @@
-import type { JsonValue } from '../../json/types';
+import { getItemKeywords } from '../query/childSchemas';
 import { getEvaluationEffect, getRestSlot } from './evaluationTracking';
 import { mapSides, type Sides } from './sides';
-import type { KeywordSlot, PairBuilder, SchemaView } from './types';
-import { getPresence, getSlot, getSlotNode, getViewValue } from './views';
-
-type ItemKeywords = { tupleKeyword: string; tupleLength: number; restKeyword: string };
-
-/** Before 2020-12, a tuple is an array in `items`, and `additionalItems` applies after it. */
-export function getItemKeywords(view: SchemaView): ItemKeywords {
-  const isLegacyTuple = Array.isArray(getViewValue(view, 'items'));
-  const tupleKeyword = isLegacyTuple ? 'items' : 'prefixItems';
-  const tuple = (getViewValue(view, tupleKeyword) ?? []) as JsonValue[];
-  const restKeyword = isLegacyTuple ? 'additionalItems' : 'items';
-  return { tupleKeyword, tupleLength: tuple.length, restKeyword };
-}
+import type { KeywordSlot, PairBuilder } from './types';
+import { getPresence, getSlot, getSlotNode, listViewKeys } from './views';
 
 /** Compares the subschemas that apply at each index, whichever keyword holds them. */
 export function compareItems(builder: PairBuilder): void {
   const { views, tracking } = builder;
-  const keywords = mapSides(views, getItemKeywords);
+  const keywords = mapSides(views, ({ owners, node }) => getItemKeywords(owners.items ?? node));
   const restSlots = mapSides(views, (view, side) =>
     getRestSlot(views, view, keywords[side].restKeyword, 'unevaluatedItems'),
   );
@@ -35,7 +24,8 @@ export function compareItems(builder: PairBuilder): void {
     });
   }
 
-  const tupleLength = Math.max(keywords.baseline.tupleLength, keywords.candidate.tupleLength);
+  const tuples = mapSides(views, (view, side) => listViewKeys(view, keywords[side].tupleKeyword));
+  const tupleLength = Math.max(tuples.baseline.length, tuples.candidate.length);
   for (let index = 0; index < tupleLength; index++) {
     const slots = mapSides(views, (view, side) =>
       getSlot(view, keywords[side].tupleKeyword, String(index)),

@@ -1,5 +1,5 @@
-import { getDynamicAnchorName } from '../document/getDynamicAnchorName';
 import { getNodePointer, type SchemaNode } from '../document/SchemaNode';
+import { listSubschemas } from '../query/subschemas';
 import type { ComparedSchema } from './createComparedSchema';
 import { CHANGES } from './effects';
 import { mapSides } from './sides';
@@ -9,24 +9,9 @@ import { createBooleanNode } from './views';
 const scopeKeys = new WeakMap<ComparedSchema, string>();
 
 /** Lists the schemas that a reference can lead to. An absent reference equals `true`. */
-export function listReferenceTargets(view: SchemaView, slot: KeywordSlot): SchemaNode[] {
-  const { document } = view.schema;
-  const reference = slot.value as string | undefined;
-  const target = reference === undefined ? null : document.resolveReference(slot.owner, reference);
-  if (reference === undefined || target === null) {
-    return [createBooleanNode(view, true)];
-  }
-  const name = slot.keyword === '$dynamicRef' ? getDynamicAnchorName(reference, target) : null;
-  if (name === null) {
-    return [target];
-  }
-  // The root resource is the outermost one of every dynamic scope.
-  const rootAnchor = document.root.resource.dynamicAnchors.get(name);
-  return rootAnchor !== undefined
-    ? [rootAnchor]
-    : Array.from(new Set(document.resources.values())).flatMap(
-        resource => resource.dynamicAnchors.get(name) ?? [],
-      );
+function listTargets(view: SchemaView, { owner, keyword, value }: KeywordSlot): SchemaNode[] {
+  const targets = value === undefined ? [] : listSubschemas(view.schema.document, owner, keyword);
+  return targets.length > 0 ? targets : [createBooleanNode(view, true)];
 }
 
 /** Two documents with the same key have the same dynamic scopes at each location. */
@@ -53,9 +38,7 @@ function getScopeKey(schema: ComparedSchema): string {
 export function compareReferences(builder: PairBuilder, keyword: string): void {
   const { views } = builder;
   const slots = builder.getSlots(keyword);
-  const { baseline, candidate } = mapSides(slots, (slot, side) =>
-    listReferenceTargets(views[side], slot),
-  );
+  const { baseline, candidate } = mapSides(slots, (slot, side) => listTargets(views[side], slot));
   const dependsOnScope = baseline.length > 1 || candidate.length > 1;
   const haveSameScopes = (): boolean =>
     slots.baseline.value === slots.candidate.value &&

@@ -3,10 +3,7 @@ import { compareNumbers, isIntegerNumber, isJsonNumber } from '../../json/number
 import type { JsonObject, JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import type { SubschemaVisitor, ValueForm } from '../document/keywordSyntax';
-
-function isSchema(value: JsonValue): value is JsonObject | boolean {
-  return typeof value === 'boolean' || isJsonObject(value);
-}
+import { isSchema } from '../query/subschemas';
 
 function isString(value: JsonValue): value is string {
   return typeof value === 'string';

@@ -72,7 +72,7 @@ function resolveTarget(
   return name === null ? target : (document.root.resource.dynamicAnchors.get(name) ?? name);
 }
 
-function listDynamicAnchors({ resources }: SchemaDocument, name: string): SchemaNode[] {
+export function listDynamicAnchors({ resources }: SchemaDocument, name: string): SchemaNode[] {
   return Array.from(new Set(resources.values())).flatMap(
     resource => resource.dynamicAnchors.get(name) ?? [],
   );

@@ -1,16 +1,16 @@
 import type { JsonObject } from '../../json/types';
-import type { SchemaNode } from '../document/SchemaNode';
+import { isDefinition, type SchemaNode } from '../document/SchemaNode';
 import type { Subschema } from '../evaluation/types';
 import { formatSchemaValue } from '../formatSchemaValue';
 
 const MAX_NAMED_BRANCH_COUNT = 5;
 
-function findBranchName({ schema, path }: SchemaNode): string | null {
-  const { title } = schema as JsonObject;
+function findBranchName(node: SchemaNode): string | null {
+  const { title } = node.schema as JsonObject;
   if (typeof title === 'string') {
     return title;
   }
-  return path[0] === '$defs' || path[0] === 'definitions' ? path[1] : null;
+  return isDefinition(node) ? node.path[1] : null;
 }
 
 function formatBranch({ node }: Subschema, index: number): string {
