@@ -1,13 +1,14 @@
+import { Mutex } from 'async-mutex';
 import { type CleanupLock, createCleanupLock } from '../../database/createCleanupLock';
 import { createDatabase, type Database } from '../../database/createDatabase';
 import type { Services } from '../../services/Services';
-import { createSerialQueue, type SerialQueue } from './createSerialQueue';
 
 /** The extra argument of every thunk: the services, and what coordinates concurrent actions. */
 export type ThunkContext = Services & {
   database: Database;
   cleanupLock: CleanupLock;
-  writeQueue: SerialQueue;
+  /** Runs writes one at a time, in the order of the calls. */
+  writeQueue: Mutex;
   /** Keeps the open project in the query cache. */
   workspaceSubscription: { unsubscribe(): void } | null;
   runningActions: Set<{ typePrefix: string; argument: unknown }>;
@@ -21,7 +22,7 @@ export function createThunkContext(services: Services): ThunkContext {
     ...services,
     database,
     cleanupLock: createCleanupLock(database),
-    writeQueue: createSerialQueue(),
+    writeQueue: new Mutex(),
     workspaceSubscription: null,
     runningActions: new Set(),
     jobCancellers: new Map(),

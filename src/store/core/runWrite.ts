@@ -31,7 +31,7 @@ export function runWrite<Result>(
 ): Promise<Result> {
   const { cleanupLock, database, writeQueue } = api.extra;
   return cleanupLock.holdWhile(() =>
-    writeQueue.runTask(async () => {
+    writeQueue.runExclusive(async () => {
       // Between writes, batches only stage or clean up rows that no query sees.
       database.takeWrittenTables();
       const result = await work();

@@ -9,7 +9,7 @@ import { markDraftStored, selectDrafts } from '../state/draftsSlice';
 export const storeDrafts = createAppThunk(
   'drafts/storeDrafts',
   (_argument: void, { dispatch, getState, extra }) =>
-    extra.writeQueue.runTask(async () => {
+    extra.writeQueue.runExclusive(async () => {
       const changedDrafts = selectDrafts(getState()).filter(draft => !draft.isStored);
       await extra.database.runBatch(changedDrafts.map(buildSetDraft));
       // An entry that was discarded and typed again in the meantime is another object.

@@ -1,8 +1,8 @@
+import { Mutex } from 'async-mutex';
 import { isJsonFileName } from '../../formats/capture/fileNames';
 import { convertToFailure } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import type { IncomingFile, LocalFile } from '../../services/FileService';
-import { createSerialQueue } from '../core/createSerialQueue';
 import type { AppThunk } from '../core/types';
 import { copyIncomingFiles } from '../files/incomingFiles';
 import { assertIsCopied, deleteLocalFiles } from '../files/localFiles';
@@ -29,7 +29,7 @@ function groupFiles(usableFiles: UsableFile[]): FileGroup[] {
 export function subscribeToOpenedFiles(): AppThunk<() => void> {
   return (dispatch, getState, extra) => {
     const { fileService, idGenerator } = extra;
-    const arrivalQueue = createSerialQueue();
+    const arrivalQueue = new Mutex();
 
     function addFailure(error: unknown): void {
       const failure = convertToFailure(error);
@@ -64,7 +64,7 @@ export function subscribeToOpenedFiles(): AppThunk<() => void> {
     }
 
     return fileService.subscribeToOpenedFiles({
-      onFiles: files => arrivalQueue.runTask(() => addFiles(files)).catch(addFailure),
+      onFiles: files => arrivalQueue.runExclusive(() => addFiles(files)).catch(addFailure),
       onError: addFailure,
     });
   };

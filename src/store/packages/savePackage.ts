@@ -21,7 +21,7 @@ export const savePackage = createActionThunk(
       destination: { kind: 'save' },
       // The write queue keeps the project unchanged from the first entry to the last.
       writeContent: (appendBytes, job) =>
-        writeQueue.runTask(() =>
+        writeQueue.runExclusive(() =>
           writePackage(database, job, createPackageWriter(api.extra, appendBytes), projectId),
         ),
     }).catch(throwSaveFailure);

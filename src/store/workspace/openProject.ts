@@ -21,7 +21,7 @@ export const openProject = createAppThunk(
     }
     dispatch(setOpenProjectId(projectId));
     // In the queue, no write can come between the reads of the parts.
-    await extra.writeQueue.runTask(async () => {
+    await extra.writeQueue.runExclusive(async () => {
       closeWorkspace(api);
       const subscription = dispatch(workspaceQuery.initiate(projectId));
       extra.workspaceSubscription = subscription;
