@@ -1,5 +1,6 @@
-import { deleteUnreachableRows } from './cleanup';
 import type { Database } from './createDatabase';
+
+const TABLES_WITH_STAGING = ['Project', 'ReplayRun', 'PatchRun'];
 
 export type CleanupLock = {
   /**
@@ -11,9 +12,34 @@ export type CleanupLock = {
   waitUntilReleased(): Promise<void>;
 };
 
+async function needsCleanup(database: Database): Promise<boolean> {
+  const sources = [
+    'CleanupCandidate',
+    ...TABLES_WITH_STAGING.map(table => `${table} WHERE NOT isVisible`),
+  ];
+  const selects = sources.map(source => `SELECT 1 FROM ${source}`);
+  const rows = await database.runQuery(`${selects.join(' UNION ALL ')} LIMIT 1`);
+  return rows.length > 0;
+}
+
+function deleteUnreachableRows(database: Database): Promise<void> {
+  return database.runBatch([
+    ...TABLES_WITH_STAGING.map(table => ({ sql: `DELETE FROM ${table} WHERE NOT isVisible` })),
+    { sql: 'DELETE FROM Content WHERE sha256 IN UnreferencedContent' },
+    { sql: 'DELETE FROM CleanupCandidate' },
+  ]);
+}
+
 export function createCleanupLock(database: Database): CleanupLock {
   const holders = new Set<Promise<unknown>>();
   let lastCleanup = Promise.resolve();
+
+  async function runCleanup(): Promise<void> {
+    // A holder that has started during the query runs the cleanup when it ends.
+    if ((await needsCleanup(database)) && holders.size === 0) {
+      await deleteUnreachableRows(database);
+    }
+  }
 
   return {
     async holdWhile(work) {
@@ -25,7 +51,7 @@ export function createCleanupLock(database: Database): CleanupLock {
         holders.delete(holder);
         if (holders.size === 0) {
           // No query sees these rows, and the next action or launch retries a failed cleanup.
-          lastCleanup = deleteUnreachableRows(database).catch(() => undefined);
+          lastCleanup = runCleanup().catch(() => undefined);
         }
       }
     },

@@ -19,8 +19,10 @@ export async function readSchemas(
 }
 
 export function buildSetSchema(projectId: string, side: SchemaSide, schema: Schema): SqlStatement {
+  // REPLACE would fire no trigger for the earlier content, which cleanup would then never examine.
   return {
-    sql: 'INSERT OR REPLACE INTO Schema (projectId, side, sha256, updatedAt) VALUES (?, ?, ?, ?)',
+    sql: `INSERT INTO Schema (projectId, side, sha256, updatedAt) VALUES (?, ?, ?, ?)
+      ON CONFLICT DO UPDATE SET sha256 = excluded.sha256, updatedAt = excluded.updatedAt`,
     params: [projectId, side, schema.sha256, schema.updatedAt],
   };
 }

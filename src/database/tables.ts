@@ -1,6 +1,7 @@
 import type { SqlStatement } from '../services/SqlDriver';
 
 export const TABLES = [
+  'CleanupCandidate',
   'Content',
   'Draft',
   'PatchRun',

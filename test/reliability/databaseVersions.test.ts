@@ -6,7 +6,13 @@ import { describeStaleness } from '../../src/pages/shared/replay/describeStalene
 import { reportPreviewQuery } from '../../src/store/reports/reportPreviewQuery';
 import { openProject } from '../../src/store/workspace/openProject';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { getProjects, getWorkspace, readQuery, startStore } from '../support/startStore';
+import {
+  getProjects,
+  getWorkspace,
+  readPayloadTexts,
+  readQuery,
+  startStore,
+} from '../support/startStore';
 import initSqlJs from 'sql.js';
 
 /** `sql` brings the copy in memory into another state that its version could store. */
@@ -19,7 +25,7 @@ async function openFixture(fileName: string, sql = '') {
   const { store } = await startStore({ ...services, idGenerator: { generateId: randomUUID } });
   const [{ id: projectId }] = getProjects(store);
   await store.dispatch(openProject({ projectId })).unwrap();
-  return { store, projectId, workspace: getWorkspace(store) };
+  return { store, services, projectId, workspace: getWorkspace(store) };
 }
 
 describe('a run from version 1', () => {
@@ -113,5 +119,28 @@ describe('a run from version 2', () => {
       { fileName: 'draft.json', entryIndexes: [0] },
       { fileName: 'paid.json', entryIndexes: [] },
     ]);
+  });
+});
+
+test('text that version 2 left without a reference is deleted', async () => {
+  const { services } = await openFixture(
+    'version2.sqlite',
+    `INSERT INTO Content VALUES ('orphan', CAST('SECRET' AS BLOB))`,
+  );
+
+  expect(Buffer.from(services.sqlDriver.exportFile()).includes('SECRET')).toBe(false);
+});
+
+describe('a version 3 database whose process ended before a cleanup', () => {
+  test('keeps its payloads', async () => {
+    const { store } = await openFixture('version3.sqlite');
+
+    expect(await readPayloadTexts(store)).toEqual({ 'paid.json': '{"amount":1.50}' });
+  });
+
+  test('loses the text of its deleted payload', async () => {
+    const { services } = await openFixture('version3.sqlite');
+
+    expect(Buffer.from(services.sqlDriver.exportFile()).includes('DELETED')).toBe(false);
   });
 });

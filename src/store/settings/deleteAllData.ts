@@ -1,4 +1,4 @@
-import { compactEmptyDatabase, deleteAllRows } from '../../database/cleanup';
+import { compactEmptyDatabase, deleteAllRows } from '../../database/deleteAllRows';
 import { DEFAULT_SETTINGS } from '../../models/settings';
 import { createActionThunk } from '../core/createAppThunk';
 import { runWrite } from '../core/runWrite';

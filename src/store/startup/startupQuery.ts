@@ -1,4 +1,4 @@
-import { compactEmptyDatabase } from '../../database/cleanup';
+import { compactEmptyDatabase } from '../../database/deleteAllRows';
 import { migrateDatabase } from '../../database/migrateDatabase';
 import { readSettings } from '../../database/settingsRepository';
 import { defineQuery } from '../core/queries';

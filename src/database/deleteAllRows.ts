@@ -1,0 +1,25 @@
+import type { Database } from './createDatabase';
+
+/** Empties every table. With `secure_delete` on, SQLite overwrites the rows in the same batch. */
+export function deleteAllRows(database: Database): Promise<void> {
+  return database.runBatch(
+    ['Project', 'Content', 'CleanupCandidate', 'Setting'].map(table => ({
+      sql: `DELETE FROM ${table}`,
+    })),
+  );
+}
+
+/**
+ * Rewrites a file without projects, which drops fragments that earlier page splits left behind.
+ * Never rejects: the rows are deleted already, and the next launch tries again.
+ */
+export async function compactEmptyDatabase(database: Database): Promise<void> {
+  try {
+    const projects = await database.runQuery('SELECT 1 FROM Project LIMIT 1');
+    if (projects.length === 0) {
+      await database.runQuery('VACUUM');
+    }
+  } catch {
+    // VACUUM needs free storage for its journal.
+  }
+}

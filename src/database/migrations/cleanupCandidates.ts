@@ -1,0 +1,46 @@
+// Version 3 lets SQLite record which content may have no reference, so that cleanup examines only
+// that. A later column that refers to Content needs both triggers and a condition in the view.
+
+/** The likeliest reference comes first, because the view stops at the first one that it finds. */
+const CONTENT_REFERENCES = [
+  ['Payload', 'sha256'],
+  ['ReplayResult', 'payloadSha'],
+  ['SnapshotPayload', 'sha256'],
+  ['PatchTarget', 'patchSha'],
+  ['PatchTarget', 'inverseSha'],
+  ['PatchTarget', 'operationsSha'],
+  ['PatchRun', 'patchSha'],
+  ['Schema', 'sha256'],
+  ['ReplayRun', 'baselineSha'],
+  ['ReplayRun', 'candidateSha'],
+  ['Snapshot', 'baselineSha'],
+  ['Snapshot', 'candidateSha'],
+];
+
+/** `sha256` is an SQL expression on the `new` or the `old` row, and may be NULL. */
+function buildTrigger(name: string, event: string, sha256: string): string {
+  return `CREATE TRIGGER ${name} AFTER ${event} BEGIN
+    INSERT INTO CleanupCandidate SELECT ${sha256} WHERE ${sha256} IS NOT NULL ON CONFLICT DO NOTHING;
+  END`;
+}
+
+const IS_UNREFERENCED = CONTENT_REFERENCES.map(
+  ([table, column]) =>
+    `NOT EXISTS (SELECT 1 FROM ${table} WHERE ${column} = CleanupCandidate.sha256)`,
+).join(' AND ');
+
+export const CLEANUP_CANDIDATES = [
+  'CREATE TABLE CleanupCandidate (sha256 TEXT PRIMARY KEY NOT NULL) STRICT, WITHOUT ROWID',
+  `CREATE VIEW UnreferencedContent AS SELECT sha256 FROM CleanupCandidate WHERE ${IS_UNREFERENCED}`,
+  // An earlier version may have ended before its cleanup.
+  'INSERT INTO CleanupCandidate SELECT sha256 FROM Content',
+  buildTrigger('Content_insert', 'INSERT ON Content', 'new.sha256'),
+  ...CONTENT_REFERENCES.flatMap(([table, column]) => [
+    buildTrigger(`${table}_${column}_delete`, `DELETE ON ${table}`, `old.${column}`),
+    buildTrigger(
+      `${table}_${column}_update`,
+      `UPDATE OF ${column} ON ${table}`,
+      `nullif(old.${column}, new.${column})`,
+    ),
+  ]),
+];
