@@ -10,3 +10,15 @@ export type Payload = {
   inspection: PayloadInspection;
   updatedAt: string;
 };
+
+/** What a worker task needs of a payload. */
+export type EncodedPayload = { bytes: Uint8Array; inspection: PayloadInspection };
+
+/** Drops the other members, which would be copied to the worker too. */
+export function getEncodedPayload({ bytes, inspection }: EncodedPayload): EncodedPayload {
+  return { bytes, inspection };
+}
+
+export function isValidJson(payload: Payload): boolean {
+  return payload.inspection.parseError === null;
+}

@@ -1,8 +1,8 @@
 /** Holds what a job prepares once and then uses for each of its chunks. */
 export type BoundedCache<Value> = {
   prepareValue(key: string, createValue: () => Value): Value;
-  /** Throws when `key` has not been prepared, or has been evicted since. */
-  getValue(key: string): Value;
+  /** Undefined when `key` has not been prepared, or has been evicted since. */
+  findValue(key: string): Value | undefined;
 };
 
 /** The values of every cache. Each cache is created once, when its module loads. */
@@ -31,9 +31,9 @@ export function createBoundedCache<Value>(capacity: number): BoundedCache<Value>
 
   return {
     prepareValue,
-    getValue: key =>
-      prepareValue(key, () => {
-        throw new Error(`The worker has no prepared value for key ${key}`);
-      }),
+    findValue(key) {
+      const value = values.get(key);
+      return value === undefined ? undefined : prepareValue(key, () => value);
+    },
   };
 }

@@ -6,7 +6,7 @@ import { locatePointers } from '../engine/pointer/locatePointer';
 import type { OtherBranch } from '../engine/replay/createReplayer';
 import type { EvidenceError } from '../engine/replay/types';
 import { decodeUtf8 } from '../models/utf8';
-import { replayerCache } from './replayerCache';
+import { defineSchemaTask } from './defineSchemaTask';
 
 export type ErrorDetails = {
   /** Empty when the payload has no value at the error's pointer. */
@@ -14,40 +14,36 @@ export type ErrorDetails = {
   hasOtherBranches: boolean;
 };
 
-type ReplayedPayload = { replayerKey: string; bytes: Uint8Array };
-
 const TEXT_START: SourceRange = { startOffset: 0, endOffset: 0 };
 
 /** Returns the details of each of `errors`, in their order. The payload is valid JSON. */
-export function describeErrors(
-  input: ReplayedPayload & { errors: EvidenceError[] },
-): ErrorDetails[] {
-  const text = decodeUtf8(input.bytes);
-  const locations = locatePointers(
-    text,
-    input.errors.map(error => error.instancePointer),
-  );
-  const excerpts = createExcerpts(
-    text,
-    locations.map(location => location?.keyRange ?? location?.valueRange ?? TEXT_START),
-  );
-  const branchFlags = replayerCache
-    .getValue(input.replayerKey)
-    .findErrorsWithOtherBranches(text, inspectPayload(text), input.errors);
-  return locations.map((location, index) => ({
-    excerpt: location === null ? [] : excerpts[index],
-    hasOtherBranches: branchFlags[index],
-  }));
-}
+export const describeErrors = defineSchemaTask(
+  (pair, input: { bytes: Uint8Array; errors: EvidenceError[] }): ErrorDetails[] => {
+    const text = decodeUtf8(input.bytes);
+    const locations = locatePointers(
+      text,
+      input.errors.map(error => error.instancePointer),
+    );
+    const excerpts = createExcerpts(
+      text,
+      locations.map(location => location?.keyRange ?? location?.valueRange ?? TEXT_START),
+    );
+    const branchFlags = pair
+      .getReplayer()
+      .findErrorsWithOtherBranches(text, inspectPayload(text), input.errors);
+    return locations.map((location, index) => ({
+      excerpt: location === null ? [] : excerpts[index],
+      hasOtherBranches: branchFlags[index],
+    }));
+  },
+);
 
-export function listOtherBranches(
-  input: ReplayedPayload & { error: EvidenceError },
-): OtherBranch[] {
-  const text = decodeUtf8(input.bytes);
-  return replayerCache
-    .getValue(input.replayerKey)
-    .listOtherBranches(text, inspectPayload(text), input.error);
-}
+export const listOtherBranches = defineSchemaTask(
+  (pair, input: { bytes: Uint8Array; error: EvidenceError }): OtherBranch[] => {
+    const text = decodeUtf8(input.bytes);
+    return pair.getReplayer().listOtherBranches(text, inspectPayload(text), input.error);
+  },
+);
 
 export function createPayloadExcerpt(input: {
   bytes: Uint8Array;

@@ -1,31 +1,28 @@
 import { applyConditionalPatch } from '../engine/draftPatch/applyConditionalPatch';
 import { draftPatch } from '../engine/draftPatch/draftPatch';
 import {
-  parseConditionalPatch,
   type ConditionalPatch,
+  parseConditionalPatch,
 } from '../engine/draftPatch/parseConditionalPatch';
 import type { DraftResult, DraftSubject } from '../engine/draftPatch/types';
-import { listChangedLines, type ChangedLines } from '../engine/json/display/listChangedLines';
+import { type ChangedLines, listChangedLines } from '../engine/json/display/listChangedLines';
 import type { PayloadInspection } from '../engine/json/types';
 import { applyParsedPatch } from '../engine/patch/applyParsedPatch';
 import { applyInversePatch, createPayloadParseFailure } from '../engine/patch/applyPatch';
 import type { PatchFailure, PatchResult } from '../engine/patch/types';
 import type { Verdict } from '../engine/replay/types';
-import { loadSchema } from '../engine/schema/compileSchema';
-import type { Validator } from '../engine/schema/evaluation/createValidator';
 import { applyWildcardPatch, hasWildcard } from '../engine/wildcards/expandWildcards';
 import { mapUntilChunkIsFull } from '../models/chunks';
+import type { Content } from '../models/content';
+import type { EncodedPayload } from '../models/payload';
 import { decodeUtf8, encodeUtf8 } from '../models/utf8';
 import { createBoundedCache } from './createBoundedCache';
-import { decodeSchemaPair, type EncodedSchemaPair } from './decodeSchemaPair';
-import { encodePatchResult, getEncodedSize, type EncodedPatchResult } from './encodePatchResult';
-import { replayerCache } from './replayerCache';
-import { clipForDisplay, summarizeOperations, type OperationSummary } from './summarizeOperations';
+import { defineSchemaTask, type PreparedSchemaPair } from './defineSchemaTask';
+import { type EncodedPatchResult, encodePatchResult, getEncodedSize } from './encodePatchResult';
+import { clipForDisplay, type OperationSummary, summarizeOperations } from './summarizeOperations';
 
-/** Finds a patch and a replayer that the worker has prepared. */
-export type PatchKeys = { patchSha: string; expandsWildcards: boolean; replayerKey: string };
-
-type EncodedPayload = { bytes: Uint8Array; inspection: PayloadInspection };
+/** `sha256` finds the parsed patch in the cache. */
+export type EncodedPatch = Content & { expandsWildcards: boolean };
 
 export type VerdictChange = { before: Verdict; after: Verdict };
 
@@ -34,35 +31,51 @@ export type PatchOutput = {
   verdicts: VerdictChange | null;
 };
 
-const patchCache = createBoundedCache<ConditionalPatch>(2);
+const patchCache = createBoundedCache<ReturnType<typeof parseConditionalPatch>>(2);
 
-/** The candidate's validator for `onlyIfFails`, by `replayerKey`. */
-const validatorCache = createBoundedCache<Validator>(2);
+function parseCachedPatch({ sha256, bytes }: Content): ReturnType<typeof parseConditionalPatch> {
+  return patchCache.prepareValue(sha256, () => parseConditionalPatch(decodeUtf8(bytes)));
+}
 
-function applyPreparedPatch(
-  keys: PatchKeys,
+/** For a patch that `inspectPatch` has accepted. */
+function getParsedPatch(content: Content): ConditionalPatch {
+  const result = parseCachedPatch(content);
+  if (!result.ok) {
+    throw new Error(`The patch with sha256 ${content.sha256} does not parse`);
+  }
+  return result.patch;
+}
+
+/** The candidate must not fail closed if the patch has conditions. */
+function applyEncodedPatch(
+  pair: PreparedSchemaPair,
+  encodedPatch: EncodedPatch,
   text: string,
   { parseError }: PayloadInspection,
 ): PatchResult {
   if (parseError !== null) {
     return createPayloadParseFailure(parseError);
   }
-  const patch = patchCache.getValue(keys.patchSha);
-  if (patch.conditions.size > 0) {
-    return applyConditionalPatch(text, patch, validatorCache.getValue(keys.replayerKey));
+  const patch = getParsedPatch(encodedPatch);
+  if (patch.conditions.size === 0) {
+    return encodedPatch.expandsWildcards
+      ? applyWildcardPatch(text, patch)
+      : applyParsedPatch(text, patch);
   }
-  return keys.expandsWildcards ? applyWildcardPatch(text, patch) : applyParsedPatch(text, patch);
+  const validator = pair.getCandidateValidator();
+  if (validator === null) {
+    throw new Error('The patch has conditions, and the candidate fails closed');
+  }
+  return applyConditionalPatch(text, patch, validator);
 }
 
-export function preparePatch(input: {
-  patchSha: string;
-  patchBytes: Uint8Array;
-}): { ok: true; hasConditions: boolean; hasWildcards: boolean } | { ok: false; reason: string } {
-  const result = parseConditionalPatch(decodeUtf8(input.patchBytes));
+export function inspectPatch(
+  content: Content,
+): { ok: true; hasConditions: boolean; hasWildcards: boolean } | { ok: false; reason: string } {
+  const result = parseCachedPatch(content);
   if (!result.ok) {
     return result;
   }
-  patchCache.prepareValue(input.patchSha, () => result.patch);
   const { conditions, operations } = result.patch;
   return {
     ok: true,
@@ -71,49 +84,35 @@ export function preparePatch(input: {
   };
 }
 
-/** A patch with conditions needs this too. The candidate must not fail closed. */
-export function prepareConditions(input: {
-  replayerKey: string;
-  schemas: EncodedSchemaPair;
-}): null {
-  validatorCache.prepareValue(input.replayerKey, () => {
-    const schemas = decodeSchemaPair(input.schemas);
-    const { validator } = loadSchema(schemas.candidateText, schemas);
-    if (validator === null) {
-      throw new Error(`The candidate of replayerKey ${input.replayerKey} fails closed`);
-    }
-    return validator;
-  });
-  return null;
-}
-
 /** Answers for a prefix of `payloads`. */
-export function patchPayloads(input: {
-  keys: PatchKeys;
-  payloads: EncodedPayload[];
-  includesVerdicts: boolean;
-}): PatchOutput[] {
-  const { keys } = input;
-  const patchText = patchCache.getValue(keys.patchSha).text;
-  const replayer = replayerCache.getValue(keys.replayerKey);
+export const patchPayloads = defineSchemaTask(
+  (
+    pair,
+    input: { patch: EncodedPatch; payloads: EncodedPayload[]; includesVerdicts: boolean },
+  ): PatchOutput[] => {
+    const patchText = getParsedPatch(input.patch).text;
+    const replayer = pair.getReplayer();
 
-  function patchPayload({ bytes, inspection }: EncodedPayload): PatchOutput {
-    const text = decodeUtf8(bytes);
-    const patched = applyPreparedPatch(keys, text, inspection);
-    const result = encodePatchResult(patched, patchText);
-    if (!input.includesVerdicts) {
-      return { result, verdicts: null };
+    function patchPayload({ bytes, inspection }: EncodedPayload): PatchOutput {
+      const text = decodeUtf8(bytes);
+      const patched = applyEncodedPatch(pair, input.patch, text, inspection);
+      const result = encodePatchResult(patched, patchText);
+      if (!input.includesVerdicts) {
+        return { result, verdicts: null };
+      }
+      const before = replayer.replayPayload(text, inspection).verdict;
+      const after =
+        patched.ok && result.ok
+          ? replayer.replayPayload(patched.resultText, result.inspection).verdict
+          : before;
+      return { result, verdicts: { before, after } };
     }
-    const before = replayer.replayPayload(text, inspection).verdict;
-    const after =
-      patched.ok && result.ok
-        ? replayer.replayPayload(patched.resultText, result.inspection).verdict
-        : before;
-    return { result, verdicts: { before, after } };
-  }
 
-  return mapUntilChunkIsFull(input.payloads, patchPayload, output => getEncodedSize(output.result));
-}
+    return mapUntilChunkIsFull(input.payloads, patchPayload, output =>
+      getEncodedSize(output.result),
+    );
+  },
+);
 
 /** Answers for a prefix of `documents`. The result is null where the inverse does not apply. */
 export function applyInverses(
@@ -129,33 +128,33 @@ export function applyInverses(
   );
 }
 
-export function previewPatch(input: {
-  keys: PatchKeys;
-  payload: EncodedPayload;
-}):
-  | { ok: true; operations: OperationSummary; changedLines: ChangedLines; resultText: string }
-  | PatchFailure {
-  const text = decodeUtf8(input.payload.bytes);
-  const result = applyPreparedPatch(input.keys, text, input.payload.inspection);
-  if (!result.ok) {
-    return result;
-  }
-  const { operations, resultText } = result;
-  const changedLines = listChangedLines(text, resultText);
-  return { ok: true, operations: summarizeOperations(operations), changedLines, resultText };
-}
+export const previewPatch = defineSchemaTask(
+  (
+    pair,
+    input: { patch: EncodedPatch; payload: EncodedPayload },
+  ):
+    | { ok: true; operations: OperationSummary; changedLines: ChangedLines; resultText: string }
+    | PatchFailure => {
+    const text = decodeUtf8(input.payload.bytes);
+    const result = applyEncodedPatch(pair, input.patch, text, input.payload.inspection);
+    if (!result.ok) {
+      return result;
+    }
+    const { operations, resultText } = result;
+    const changedLines = listChangedLines(text, resultText);
+    return { ok: true, operations: summarizeOperations(operations), changedLines, resultText };
+  },
+);
 
 export function summarizeStoredOperations(operationsBytes: Uint8Array): OperationSummary {
   return summarizeOperations(JSON.parse(decodeUtf8(operationsBytes)));
 }
 
-export function draftPayloadPatch(input: {
-  schemas: EncodedSchemaPair;
-  payloadBytes: Uint8Array;
-  subject: DraftSubject;
-}): DraftResult {
-  return draftPatch(decodeSchemaPair(input.schemas), decodeUtf8(input.payloadBytes), input.subject);
-}
+export const draftPayloadPatch = defineSchemaTask(
+  (pair, input: { payloadBytes: Uint8Array; subject: DraftSubject }): DraftResult => {
+    return draftPatch(pair.schemas, decodeUtf8(input.payloadBytes), input.subject);
+  },
+);
 
 /** Returns null for a patch without operations, and for one from a package that does not parse. */
 export function outlinePatch(

@@ -1,16 +1,12 @@
 import { findCauses } from '../engine/causes/findCauses';
 import { includeCauseExamples } from '../engine/causes/includeCauseExamples';
-import type { PayloadInspection } from '../engine/json/types';
-import { createReplayer } from '../engine/replay/createReplayer';
 import type { PayloadReplay } from '../engine/replay/types';
 import { mapUntilChunkIsFull } from '../models/chunks';
-import type { Evidence, ReplayRun } from '../models/replay';
+import type { EncodedPayload } from '../models/payload';
+import type { Evidence } from '../models/replay';
 import { decodeUtf8 } from '../models/utf8';
 import { clipErrorPointers, encodeClippedCauses } from './clipEvidence';
-import { decodeSchemaPair, type EncodedSchemaPair } from './decodeSchemaPair';
-import { replayerCache } from './replayerCache';
-
-type EncodedPayload = { bytes: Uint8Array; inspection: PayloadInspection };
+import { defineSchemaTask } from './defineSchemaTask';
 
 /** Database version 1 stored no `newErrorCount`. */
 export type StoredEvidence = Evidence & { newErrorCount?: number };
@@ -24,47 +20,39 @@ type EncodedReplay = Pick<
   encodedCauses: string[];
 };
 
-export function prepareReplayer(input: {
-  replayerKey: string;
-  schemas: EncodedSchemaPair;
-}): ReplayRun['unsupported'] {
-  const replayer = replayerCache.prepareValue(input.replayerKey, () =>
-    createReplayer(decodeSchemaPair(input.schemas)),
-  );
-  return replayer.unsupported;
-}
+/** Compiles both schemas, and returns the keywords at which each fails closed. */
+export const prepareReplayer = defineSchemaTask(pair => pair.getReplayer().unsupported);
 
 /** Answers for a prefix of `payloads`. */
-export function replayPayloads(input: {
-  replayerKey: string;
-  payloads: EncodedPayload[];
-}): EncodedReplay[] {
-  const replayer = replayerCache.getValue(input.replayerKey);
+export const replayPayloads = defineSchemaTask(
+  (pair, input: { payloads: EncodedPayload[] }): EncodedReplay[] => {
+    const replayer = pair.getReplayer();
 
-  function replayEncodedPayload({ bytes, inspection }: EncodedPayload): EncodedReplay {
-    const text = decodeUtf8(bytes);
-    const { errors, omittedErrorCounts, causeExamples, ...result } = replayer.replayPayload(
-      text,
-      inspection,
+    function replayEncodedPayload({ bytes, inspection }: EncodedPayload): EncodedReplay {
+      const text = decodeUtf8(bytes);
+      const { errors, omittedErrorCounts, causeExamples, ...result } = replayer.replayPayload(
+        text,
+        inspection,
+      );
+      const evidence: StoredEvidence = {
+        errors: includeCauseExamples(errors, causeExamples).map(clipErrorPointers),
+        omittedErrorCounts,
+        newErrorCount: result.newErrorCount,
+        parseError: inspection.parseError,
+      };
+      const causes = findCauses(text, causeExamples ?? errors.filter(error => error.isNew));
+      return {
+        ...result,
+        evidenceJson: JSON.stringify(evidence),
+        encodedCauses: encodeClippedCauses(causes),
+      };
+    }
+
+    return mapUntilChunkIsFull(input.payloads, replayEncodedPayload, replay =>
+      replay.encodedCauses.reduce(
+        (length, cause) => length + cause.length,
+        replay.evidenceJson.length,
+      ),
     );
-    const evidence: StoredEvidence = {
-      errors: includeCauseExamples(errors, causeExamples).map(clipErrorPointers),
-      omittedErrorCounts,
-      newErrorCount: result.newErrorCount,
-      parseError: inspection.parseError,
-    };
-    const causes = findCauses(text, causeExamples ?? errors.filter(error => error.isNew));
-    return {
-      ...result,
-      evidenceJson: JSON.stringify(evidence),
-      encodedCauses: encodeClippedCauses(causes),
-    };
-  }
-
-  return mapUntilChunkIsFull(input.payloads, replayEncodedPayload, replay =>
-    replay.encodedCauses.reduce(
-      (length, cause) => length + cause.length,
-      replay.evidenceJson.length,
-    ),
-  );
-}
+  },
+);

@@ -6,17 +6,16 @@ import type { ReportFormat, ResultChunk } from '../formats/report/types';
 import type { Content } from '../models/content';
 import { isPlainWord } from '../models/isPlainWord';
 import { decodeUtf8 } from '../models/utf8';
-import { decodeSchemaPair, type EncodedSchemaPair } from './decodeSchemaPair';
+import { defineSchemaTask } from './defineSchemaTask';
 
 /** The names that a report may show because a schema declares them. It shows plain words anyway. */
-export function listReportableNames(schemas: EncodedSchemaPair): string[] {
-  const schemaPair = decodeSchemaPair(schemas);
-  const names = [schemaPair.baselineText, schemaPair.candidateText].flatMap(text => {
-    const { document } = loadSchema(text, schemaPair);
+export const listReportableNames = defineSchemaTask(({ schemas }): string[] => {
+  const names = [schemas.baselineText, schemas.candidateText].flatMap(text => {
+    const { document } = loadSchema(text, schemas);
     return document === null ? [] : listDeclaredNames(document);
   });
   return Array.from(new Set(names)).filter(name => !isPlainWord(name));
-}
+});
 
 /** `payloads` has the replayed text of each result whose pointers may hold an array index. */
 export function formatReportResults(input: {

@@ -20,6 +20,15 @@ const HAR_REASON =
 /** By import ID: the import on the screen, and the one being read. */
 const importCache = createBoundedCache<ImportContent>(2);
 
+/** The files exist only here, so an import that is gone cannot be prepared again. */
+function getImportContent(importId: string): ImportContent {
+  const content = importCache.findValue(importId);
+  if (content === undefined) {
+    throw new Error(`No schema import has importId ${importId}.`);
+  }
+  return content;
+}
+
 export function compileStoredSchema(input: {
   bytes: Uint8Array;
   schemaOptions: ProjectSchemaOptions;
@@ -40,14 +49,14 @@ export function finishInference(input: { state: InferenceState }): string {
 
 /** Starts with the files of `baseImportId`, which stays as it is in case this import fails. */
 export function beginSchemaImport(input: { importId: string; baseImportId: string | null }): null {
-  const files = input.baseImportId === null ? [] : importCache.getValue(input.baseImportId).files;
+  const files = input.baseImportId === null ? [] : getImportContent(input.baseImportId).files;
   importCache.prepareValue(input.importId, () => ({ files, description: null }));
   return null;
 }
 
 /** A file replaces an earlier one of its name. Returns why each skipped file is skipped. */
 export function addSchemaImportFiles(input: { importId: string; files: NamedBytes[] }): Failure[] {
-  const content = importCache.getValue(input.importId);
+  const content = getImportContent(input.importId);
   const filesByName = new Map(content.files.map(file => [file.name, file]));
   const failures: Failure[] = [];
   for (const { name, bytes } of input.files) {
@@ -65,9 +74,9 @@ export function addSchemaImportFiles(input: { importId: string; files: NamedByte
 }
 
 export function inspectSchemaImport(input: { importId: string }): ImportInspection {
-  return inspectImportContent(importCache.getValue(input.importId));
+  return inspectImportContent(getImportContent(input.importId));
 }
 
 export function buildSchemaImport(input: { importId: string; name: string }): BuiltSchema {
-  return buildSchemaFromContent(importCache.getValue(input.importId), input.name);
+  return buildSchemaFromContent(getImportContent(input.importId), input.name);
 }

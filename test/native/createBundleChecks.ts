@@ -55,9 +55,9 @@ function checkReplay(bundlePath: string) {
   );
 
   const inspections = runTask('inspectDocuments', documents);
-  runTask('prepareReplayer', { replayerKey: 'pair', schemas });
+  runTask('prepareReplayer', { schemaPairKey: 'pair', encodedSchemas: schemas });
   const replays = runTask('replayPayloads', {
-    replayerKey: 'pair',
+    schemaPairKey: 'pair',
     payloads: documents.map((bytes, index) => ({ bytes, inspection: inspections[index] })),
   });
 

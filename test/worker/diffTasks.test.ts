@@ -3,13 +3,13 @@ import { encodeUtf8 } from '../../src/models/utf8';
 import { runWorkerTask } from '../../src/worker/runWorkerTask';
 
 function prepareDiff(baselineText: string, candidateText: string) {
-  const diffKey = baselineText + candidateText;
-  const schemas = {
+  const schemaPairKey = baselineText + candidateText;
+  const encodedSchemas = {
     baselineBytes: encodeUtf8(baselineText),
     candidateBytes: encodeUtf8(candidateText),
     schemaOptions: { profile: 'subset' as const, annotationKeywords: [] },
   };
-  return { diffKey, diff: runWorkerTask('prepareDiff', { diffKey, schemas }) };
+  return { schemaPairKey, diff: runWorkerTask('prepareDiff', { schemaPairKey, encodedSchemas }) };
 }
 
 test('a row has exact JSON text, and null for an absent value', () => {
@@ -35,20 +35,20 @@ test('a row of a long enum is clipped, and names the values that changed', () =>
 });
 
 test('findPayloadImpacts answers for each payload of a chunk', () => {
-  const { diffKey } = prepareDiff('{}', '{"minimum":1}');
+  const { schemaPairKey } = prepareDiff('{}', '{"minimum":1}');
   const payloads = ['0', '1'].map(text => ({
     bytes: encodeUtf8(text),
     inspection: inspectPayload(text),
   }));
 
-  expect(runWorkerTask('findPayloadImpacts', { diffKey, payloads })).toEqual([[0], []]);
+  expect(runWorkerTask('findPayloadImpacts', { schemaPairKey, payloads })).toEqual([[0], []]);
 });
 
 test('findEntryCounterexample starts from a payload of the chunk', () => {
-  const { diffKey } = prepareDiff('{}', '{"required":["a","b"]}');
+  const { schemaPairKey } = prepareDiff('{}', '{"required":["a","b"]}');
   const corpus = [encodeUtf8('{"a":1,"b":2}')];
 
   expect(
-    runWorkerTask('findEntryCounterexample', { diffKey, entryIndex: 1, corpus }),
+    runWorkerTask('findEntryCounterexample', { schemaPairKey, entryIndex: 1, corpus }),
   ).toMatchObject({ payloadText: '{\n  "a": 1\n}\n', corpusIndex: 0 });
 });

@@ -1,16 +1,28 @@
 import { inspectPayload } from '../../src/engine/json/parsing/inspectPayload';
 import { createReplayer } from '../../src/engine/replay/createReplayer';
+import { DEFAULT_SCHEMA_OPTIONS } from '../../src/models/schemaOptions';
 import { encodeUtf8 } from '../../src/models/utf8';
 import { describeErrors } from '../../src/worker/evidenceTasks';
-import { replayerCache } from '../../src/worker/replayerCache';
 import { AMOUNT_CANDIDATE } from '../support/orderFixtures';
 
 function describeAmountErrors(text: string) {
-  const replayer = replayerCache.prepareValue('amount', () =>
-    createReplayer({ profile: 'subset', baselineText: '{}', candidateText: AMOUNT_CANDIDATE }),
-  );
-  const { errors } = replayer.replayPayload(text, inspectPayload(text));
-  return describeErrors({ replayerKey: 'amount', bytes: encodeUtf8(text), errors });
+  const schemas = {
+    profile: 'subset',
+    baselineText: '{}',
+    candidateText: AMOUNT_CANDIDATE,
+  } as const;
+  const { errors } = createReplayer(schemas).replayPayload(text, inspectPayload(text));
+  const encodedSchemas = {
+    baselineBytes: encodeUtf8(schemas.baselineText),
+    candidateBytes: encodeUtf8(schemas.candidateText),
+    schemaOptions: DEFAULT_SCHEMA_OPTIONS,
+  };
+  return describeErrors({
+    schemaPairKey: 'amount',
+    encodedSchemas,
+    bytes: encodeUtf8(text),
+    errors,
+  });
 }
 
 test('an excerpt marks the line of the member, between its neighbors', () => {

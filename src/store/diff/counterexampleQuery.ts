@@ -2,18 +2,18 @@ import { readContents } from '../../database/contentRepository';
 import type { Counterexample } from '../../engine/counterexamples/types';
 import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import { splitIntoChunks } from '../../models/chunks';
-import type { Payload } from '../../models/payload';
+import { isValidJson, type Payload } from '../../models/payload';
 import type { Evidence } from '../../models/replay';
-import { getSchemaPairKey, type SchemaPairReference } from '../../models/schema';
+import type { SchemaPairReference } from '../../models/schema';
 import type { Workspace } from '../../models/workspace';
 import { createTextContent } from '../content/createContent';
 import type { ThunkContext } from '../core/createThunkContext';
-import { defineQuery } from '../core/queries';
-import { prepareReplayer } from '../replay/prepareReplayer';
+import { defineQuery, fetchQuery } from '../core/queries';
+import { runSchemaTask } from '../core/runSchemaTask';
 import { selectLoadedWorkspace } from '../workspace/workspaceQuery';
 import { createPayloadPreview } from './createPayloadPreview';
+import { diffQuery } from './diffQuery';
 import { findClosestError } from './findClosestError';
-import { prepareDiff } from './prepareDiff';
 import type { ExplainedCounterexample } from './types';
 
 type FindCounterexampleArguments = { reference: SchemaPairReference; entryIndex: number };
@@ -23,7 +23,7 @@ function listStartingPayloads({ payloads, replay }: Workspace): Payload[] {
   const stableShas = new Set(
     replay?.results.filter(result => result.verdict === 'stable').map(result => result.payloadSha),
   );
-  const parsedPayloads = payloads.filter(payload => payload.inspection.parseError === null);
+  const parsedPayloads = payloads.filter(isValidJson);
   const stablePayloads = parsedPayloads.filter(payload => stableShas.has(payload.sha256));
   const sortedPayloads = (stablePayloads.length > 0 ? stablePayloads : parsedPayloads).sort(
     (left, right) => left.sizeBytes - right.sizeBytes,
@@ -38,21 +38,18 @@ async function explainCounterexample(
   row: DiffRow,
   { payloadText, validSide }: Counterexample,
 ): Promise<Omit<ExplainedCounterexample, 'sourceFileName'>> {
-  const { engineWorker } = context;
   const { bytes, sha256 } = createTextContent(context, payloadText);
-  const [inspection] = await engineWorker.runTask('inspectDocuments', [bytes]);
+  const [inspection] = await context.engineWorker.runTask('inspectDocuments', [bytes]);
   if (inspection === null) {
     throw new Error('The payloadText of a counterexample is not valid UTF-8');
   }
-  const { replayerKey } = await prepareReplayer(context, reference);
-  const [{ evidenceJson }] = await engineWorker.runTask('replayPayloads', {
-    replayerKey,
+
+  const [{ evidenceJson }] = await runSchemaTask(context, reference, 'replayPayloads', {
     payloads: [{ bytes, inspection }],
   });
   const { errors, omittedErrorCounts }: Evidence = JSON.parse(evidenceJson);
   const error = findClosestError(row, errors);
-  const [{ excerpt }] = await engineWorker.runTask('describeErrors', {
-    replayerKey,
+  const [{ excerpt }] = await runSchemaTask(context, reference, 'describeErrors', {
     bytes,
     errors: [error],
   });
@@ -72,16 +69,15 @@ export const counterexampleQuery = defineQuery(
   'counterexample',
   async (
     { reference, entryIndex }: FindCounterexampleArguments,
-    { getState, extra },
+    { dispatch, getState, extra },
   ): Promise<ExplainedCounterexample | null> => {
     const payloads = listStartingPayloads(selectLoadedWorkspace(getState()));
     const corpus = await readContents(
       extra.database,
       payloads.map(payload => payload.sha256),
     );
-    const { rows } = await prepareDiff(extra, reference);
-    const counterexample = await extra.engineWorker.runTask('findEntryCounterexample', {
-      diffKey: getSchemaPairKey(reference),
+    const { rows } = await fetchQuery(dispatch, diffQuery, reference);
+    const counterexample = await runSchemaTask(extra, reference, 'findEntryCounterexample', {
       entryIndex,
       corpus,
     });

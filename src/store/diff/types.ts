@@ -1,14 +1,8 @@
-import type { DiffRow } from '../../engine/diff/formatDiffRow';
-import type { SchemaDiff } from '../../engine/diff/types';
 import type { ExcerptLine } from '../../engine/json/display/clipLines';
 import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaSide } from '../../engine/schema/types';
 
-/** The index of a row is the `entryIndex` that impacts and counterexamples refer to. */
-export type FormattedDiff = Omit<SchemaDiff, 'entries'> & {
-  rows: DiffRow[];
-  isCandidateEmpty: boolean;
-};
+export type { FormattedDiff } from '../../worker/diffTasks';
 
 export type PayloadPreview = { lines: ExcerptLine[]; lineCount: number };
 

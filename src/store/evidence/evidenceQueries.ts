@@ -4,9 +4,8 @@ import type { RunAddress } from '../../database/replayRunRepository';
 import type { SourceRange } from '../../engine/json/types';
 import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaPairReference } from '../../models/schema';
-import type { ThunkContext } from '../core/createThunkContext';
 import { defineQuery } from '../core/queries';
-import { prepareReplayer } from '../replay/prepareReplayer';
+import { runSchemaTask } from '../core/runSchemaTask';
 
 export type { ErrorDetails } from '../../worker/evidenceTasks';
 export type { StoredEvidence } from '../../worker/replayTasks';
@@ -14,15 +13,6 @@ export type { StoredEvidence } from '../../worker/replayTasks';
 /** One result of a run. The fingerprints name the texts that were replayed, not the current ones. */
 export type ResultReference = RunAddress &
   SchemaPairReference & { payloadId: string; payloadSha: string };
-
-async function prepareReplayedPayload(
-  context: ThunkContext,
-  reference: ResultReference,
-): Promise<{ replayerKey: string; bytes: Uint8Array }> {
-  const bytes = await readContent(context.database, reference.payloadSha);
-  const { replayerKey } = await prepareReplayer(context, reference);
-  return { replayerKey, bytes };
-}
 
 /** Needs no worker, so the errors appear at once even for a 5 MB payload. */
 export const evidenceQuery = defineQuery('evidence', (reference: ResultReference, { extra }) =>
@@ -34,16 +24,16 @@ export const errorDetailsQuery = defineQuery(
   'errorDetails',
   async (reference: ResultReference, { extra }) => {
     const { errors } = await readEvidence(extra.database, reference, reference.payloadId);
-    const payload = await prepareReplayedPayload(extra, reference);
-    return extra.engineWorker.runTask('describeErrors', { ...payload, errors });
+    const bytes = await readContent(extra.database, reference.payloadSha);
+    return runSchemaTask(extra, reference, 'describeErrors', { bytes, errors });
   },
 );
 
 export const otherBranchesQuery = defineQuery(
   'otherBranches',
   async ({ reference, error }: { reference: ResultReference; error: EvidenceError }, { extra }) => {
-    const payload = await prepareReplayedPayload(extra, reference);
-    return extra.engineWorker.runTask('listOtherBranches', { ...payload, error });
+    const bytes = await readContent(extra.database, reference.payloadSha);
+    return runSchemaTask(extra, reference, 'listOtherBranches', { bytes, error });
   },
 );
 

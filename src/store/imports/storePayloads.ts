@@ -3,7 +3,7 @@ import { buildMarkReplayStale } from '../../database/projectRepository';
 import type { NamedBytes } from '../../formats/zip/types';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
-import type { Payload } from '../../models/payload';
+import { isValidJson, type Payload } from '../../models/payload';
 import type { ThunkContext } from '../core/createThunkContext';
 import type { Job } from '../jobs/runJob';
 import { type PreparedPayload, preparePayloads } from '../payloads/preparePayloads';
@@ -48,5 +48,5 @@ export async function publishPayloads(
 }
 
 export function countParseErrors(payloads: Payload[]): number {
-  return payloads.filter(payload => payload.inspection.parseError !== null).length;
+  return payloads.filter(payload => !isValidJson(payload)).length;
 }

@@ -78,22 +78,22 @@ export const applyPatch = createActionThunk('patches/applyPatch', (request: Patc
     runWrite(api, async () => {
       const { extra } = api;
       const { projectId } = request;
-      const { keys, patchContent } = await preparePatch(extra, request);
+      const { patch, schemaPair } = await preparePatch(extra, request);
       const run = {
         id: extra.idGenerator.generateId(),
-        patchSha: keys.patchSha,
+        patchSha: patch.sha256,
         expandsWildcards: request.expandsWildcards,
         appliedAt: extra.clock.getIsoTimestamp(),
       };
       const address = { projectId, runId: run.id };
       await extra.database.runBatch([
-        buildInsertContent(patchContent),
+        buildInsertContent(patch),
         buildStagePatchRun(projectId, run),
       ]);
 
       const changedPayloads: Payload[] = [];
       let failedCount = 0;
-      const options = { ...request, keys, includesVerdicts: false };
+      const options = { ...request, patch, schemaPair, includesVerdicts: false };
       for await (const chunk of patchTargets(extra, job, options)) {
         const records = chunk.map(target => createTargetRecords(extra, run, target));
         await extra.database.runBatch([

@@ -1,9 +1,10 @@
 import { readContent } from '../../database/contentRepository';
 import { readPayload } from '../../database/payloadRepository';
+import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
 import type { DraftSubject } from '../../engine/draftPatch/types';
 import { FailureError } from '../../models/failure';
 import { createActionThunk } from '../core/createAppThunk';
-import { readCurrentSchemaPairReference, readSchemaPair } from '../schemas/readSchemaPair';
+import { runSchemaTask } from '../core/runSchemaTask';
 import { readCauseTargetIds } from './listCauseTargets';
 
 export type DraftSource =
@@ -14,13 +15,12 @@ export type DraftSource =
 export const createPatchDraft = createActionThunk(
   'patches/createPatchDraft',
   async ({ projectId, source }: { projectId: string; source: DraftSource }, api) => {
-    const { database, engineWorker } = api.extra;
+    const { database } = api.extra;
     const payloadIds =
       source.kind === 'cause' ? await readCauseTargetIds(api, source.cause) : [source.payloadId];
     const payload = await readPayload(database, projectId, payloadIds[0]);
     const schemaPair = await readCurrentSchemaPairReference(database, projectId);
-    const result = await engineWorker.runTask('draftPayloadPatch', {
-      schemas: await readSchemaPair(database, schemaPair),
+    const result = await runSchemaTask(api.extra, schemaPair, 'draftPayloadPatch', {
       payloadBytes: await readContent(database, payload.sha256),
       subject: source,
     });

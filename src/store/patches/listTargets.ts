@@ -1,16 +1,12 @@
-import type { Payload } from '../../models/payload';
+import { isValidJson, type Payload } from '../../models/payload';
 import type { ReplayResult } from '../../models/replay';
 import type { Workspace } from '../../models/workspace';
 import type { TargetSelection } from '../state/patchTypes';
 
-export function isPatchable(payload: Payload): boolean {
-  return payload.inspection.parseError === null;
-}
-
 /** The selected payloads that exist and parse, in corpus order. */
 export function listTargets(payloads: Payload[], selection: TargetSelection): Payload[] {
   const selectedIds = selection.kind === 'all' ? null : new Set(selection.payloadIds);
-  return payloads.filter(payload => isPatchable(payload) && (selectedIds?.has(payload.id) ?? true));
+  return payloads.filter(payload => isValidJson(payload) && (selectedIds?.has(payload.id) ?? true));
 }
 
 /** A payload that was edited after the replay may be fixed already, so its result is left out. */

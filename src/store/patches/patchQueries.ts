@@ -5,6 +5,7 @@ import type { RunAddress } from '../../database/replayRunRepository';
 import type { Table } from '../../database/tables';
 import { FailureError } from '../../models/failure';
 import { defineQuery } from '../core/queries';
+import { runSchemaTask } from '../core/runSchemaTask';
 import { selectDryRun } from '../state/patchesSlice';
 import { preparePatch } from './preparePatch';
 
@@ -56,10 +57,10 @@ export const dryRunTargetQuery = defineQuery(
       throw new FailureError({ code: 'recordNotFound' });
     }
     const { request } = dryRun;
-    const { keys } = await preparePatch(extra, request);
+    const { patch, schemaPair } = await preparePatch(extra, request);
     const { sha256, inspection } = await readPayload(extra.database, request.projectId, payloadId);
     const payload = { bytes: await readContent(extra.database, sha256), inspection };
-    const preview = await extra.engineWorker.runTask('previewPatch', { keys, payload });
+    const preview = await runSchemaTask(extra, schemaPair, 'previewPatch', { patch, payload });
     if (!preview.ok) {
       throw new FailureError({ code: 'invalidInput', reason: `${preview.message}.` });
     }

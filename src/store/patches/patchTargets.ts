@@ -1,20 +1,22 @@
 import { readContentChunks } from '../../database/contentRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import { FailureError } from '../../models/failure';
-import type { Payload } from '../../models/payload';
-import type { PatchKeys, PatchOutput } from '../../worker/patchTasks';
+import { getEncodedPayload, type Payload } from '../../models/payload';
+import type { PatchOutput } from '../../worker/patchTasks';
 import type { ThunkContext } from '../core/createThunkContext';
+import { runSchemaTask } from '../core/runSchemaTask';
 import { mapInWorker } from '../jobs/mapInWorker';
 import type { Job } from '../jobs/runJob';
+import type { PreparedPatch } from './preparePatch';
 import { runInverses } from './runInverses';
 
 /** `isProven` is true when the inverse turns the result into bytes with the payload's SHA-256. */
 export type PatchedTarget = PatchOutput & { payload: Payload; isProven: boolean };
 
-type PatchTargetsOptions = {
+type PatchTargetsOptions = Pick<PreparedPatch, 'patch' | 'schemaPair'> & {
   projectId: string;
   payloadIds: string[];
-  keys: PatchKeys;
+
   includesVerdicts: boolean;
 };
 
@@ -38,19 +40,19 @@ async function proveInverses(context: ThunkContext, targets: PatchedTarget[]): P
 export async function* patchTargets(
   context: ThunkContext,
   job: Job,
-  { projectId, payloadIds, keys, includesVerdicts }: PatchTargetsOptions,
+  { projectId, payloadIds, patch, schemaPair, includesVerdicts }: PatchTargetsOptions,
 ): AsyncGenerator<PatchedTarget[]> {
-  const { database, engineWorker } = context;
+  const { database } = context;
   const targetIds = new Set(payloadIds);
   const payloads = (await listPayloads(database, projectId)).filter(({ id }) => targetIds.has(id));
   if (payloads.length === 0) {
     throw new FailureError({ code: 'invalidInput', reason: 'Choose at least one payload.' });
   }
   const chunks = mapInWorker(readContentChunks(database, payloads), chunk =>
-    engineWorker.runTask('patchPayloads', {
-      keys,
+    runSchemaTask(context, schemaPair, 'patchPayloads', {
+      patch,
       includesVerdicts,
-      payloads: chunk.map(({ bytes, inspection }) => ({ bytes, inspection })),
+      payloads: chunk.map(getEncodedPayload),
     }),
   );
   let completedCount = 0;

@@ -1,31 +1,30 @@
+import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
 import type { SchemaSide } from '../../engine/schema/types';
-import type { Content } from '../../models/content';
 import { FailureError } from '../../models/failure';
-import { SCHEMA_SIDES } from '../../models/schema';
-import type { PatchKeys } from '../../worker/patchTasks';
+import { SCHEMA_SIDES, type SchemaPairReference } from '../../models/schema';
+import type { EncodedPatch } from '../../worker/patchTasks';
 import { createContent, encodeDocumentText } from '../content/createContent';
 import type { ThunkContext } from '../core/createThunkContext';
-import { prepareReplayer } from '../replay/prepareReplayer';
-import { readCurrentSchemaPairReference, readSchemaPair } from '../schemas/readSchemaPair';
+import { runSchemaTask } from '../core/runSchemaTask';
 import type { PatchSource } from '../state/patchTypes';
 
-type PreparedPatch = { keys: PatchKeys; patchContent: Content; failClosedSides: SchemaSide[] };
+export type PreparedPatch = {
+  patch: EncodedPatch;
+  schemaPair: SchemaPairReference;
+  failClosedSides: SchemaSide[];
+};
 
 function refusePatch(reason: string): never {
   throw new FailureError({ code: 'invalidInput', reason });
 }
 
-/** Parses the patch and compiles both schemas in the worker. Tasks then find them by `keys`. */
+/** Refuses a patch that does not parse, or that cannot run with the saved schemas. */
 export async function preparePatch(
   context: ThunkContext,
   { projectId, patchText, expandsWildcards }: PatchSource,
 ): Promise<PreparedPatch> {
   const patchContent = createContent(context, encodeDocumentText(patchText, null));
-  const patchSha = patchContent.sha256;
-  const parsed = await context.engineWorker.runTask('preparePatch', {
-    patchSha,
-    patchBytes: patchContent.bytes,
-  });
+  const parsed = await context.engineWorker.runTask('inspectPatch', patchContent);
   if (!parsed.ok) {
     refusePatch(parsed.reason);
   }
@@ -34,14 +33,10 @@ export async function preparePatch(
   }
 
   const schemaPair = await readCurrentSchemaPairReference(context.database, projectId);
-  const { replayerKey, unsupported } = await prepareReplayer(context, schemaPair);
+  const unsupported = await runSchemaTask(context, schemaPair, 'prepareReplayer', {});
   const failClosedSides = SCHEMA_SIDES.filter(side => unsupported[side].length > 0);
-  if (parsed.hasConditions) {
-    if (failClosedSides.includes('candidate')) {
-      refusePatch('The candidate schema fails closed, so "onlyIfFails" cannot select any items.');
-    }
-    const schemas = await readSchemaPair(context.database, schemaPair);
-    await context.engineWorker.runTask('prepareConditions', { replayerKey, schemas });
+  if (parsed.hasConditions && failClosedSides.includes('candidate')) {
+    refusePatch('The candidate schema fails closed, so "onlyIfFails" cannot select any items.');
   }
-  return { keys: { patchSha, expandsWildcards, replayerKey }, patchContent, failClosedSides };
+  return { patch: { ...patchContent, expandsWildcards }, schemaPair, failClosedSides };
 }

@@ -1,3 +1,4 @@
+import { getSchemaPairKey } from '../../models/schema';
 import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runJob } from '../jobs/runJob';
@@ -31,8 +32,13 @@ export const runDryRun = createActionThunk(
       { kind: 'dryRun', projectId: request.projectId },
       async (job): Promise<DryRun> => {
         const { extra } = api;
-        const { keys, failClosedSides } = await preparePatch(extra, request);
-        const options = { ...request, keys, includesVerdicts: failClosedSides.length === 0 };
+        const { patch, schemaPair, failClosedSides } = await preparePatch(extra, request);
+        const options = {
+          ...request,
+          patch,
+          schemaPair,
+          includesVerdicts: failClosedSides.length === 0,
+        };
         const targets: DryRunTarget[] = [];
         for await (const chunk of patchTargets(extra, job, options)) {
           for (const target of chunk) {
@@ -42,7 +48,13 @@ export const runDryRun = createActionThunk(
           }
         }
         const id = extra.idGenerator.generateId();
-        return { id, request, schemaPairKey: keys.replayerKey, failClosedSides, targets };
+        return {
+          id,
+          request,
+          schemaPairKey: getSchemaPairKey(schemaPair),
+          failClosedSides,
+          targets,
+        };
       },
     );
     api.dispatch(setDryRun(dryRun));

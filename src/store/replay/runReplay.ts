@@ -1,18 +1,17 @@
 import { listPayloads } from '../../database/payloadRepository';
 import { readInputRevision } from '../../database/projectRepository';
+import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
 import { buildUpdateResultNames } from '../../database/replayResultRepository';
 import { buildPublishReplayRun, buildStageReplayRun } from '../../database/replayRunRepository';
 import { convertToFailure } from '../../models/failure';
 import type { VerdictCounts } from '../../models/replay';
 import { createActionThunk } from '../core/createAppThunk';
+import { runSchemaTask } from '../core/runSchemaTask';
 import { runWrite } from '../core/runWrite';
 import type { ThunkApi } from '../core/types';
-import { prepareDiff } from '../diff/prepareDiff';
 import { type Job, runJob } from '../jobs/runJob';
-import { readCurrentSchemaPairReference } from '../schemas/readSchemaPair';
 import { selectOpenProjectId } from '../state/openProjectSlice';
 import { clearPayloadFilter, markReplayCancelled } from '../state/replaySlice';
-import { prepareReplayer } from './prepareReplayer';
 import { stageResults } from './stageResults';
 import { summarizeRun } from './summarizeRun';
 
@@ -27,9 +26,9 @@ async function replayCorpus(api: ThunkApi, job: Job, projectId: string): Promise
   const payloads = await listPayloads(database, projectId);
   job.reportProgress(0, payloads.length);
 
-  const { replayerKey, unsupported } = await prepareReplayer(api.extra, schemaPair);
+  const unsupported = await runSchemaTask(api.extra, schemaPair, 'prepareReplayer', {});
   job.throwIfCancelled();
-  const diff = await prepareDiff(api.extra, schemaPair);
+  const diff = await runSchemaTask(api.extra, schemaPair, 'prepareDiff', {});
   job.throwIfCancelled();
   await database.runBatch([
     buildStageReplayRun(projectId, { id, startedAt, unsupported, ...schemaPair }),
@@ -37,7 +36,7 @@ async function replayCorpus(api: ThunkApi, job: Job, projectId: string): Promise
   const results = await stageResults(api.extra, job, {
     projectId,
     runId: id,
-    schemaPairKey: replayerKey,
+    schemaPair,
     payloads,
   });
 

@@ -3,10 +3,11 @@ import { buildInsertCause } from '../../database/replayCauseRepository';
 import { buildInsertReplayResult } from '../../database/replayResultRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
 import type { PayloadReplay } from '../../engine/replay/types';
-import type { Payload } from '../../models/payload';
+import { getEncodedPayload, type Payload } from '../../models/payload';
 import type { ReplayResult } from '../../models/replay';
-import type { EngineWorker } from '../../services/EngineWorker';
+import type { SchemaPairReference } from '../../models/schema';
 import type { ThunkContext } from '../core/createThunkContext';
+import { runSchemaTask } from '../core/runSchemaTask';
 import { mapInWorker } from '../jobs/mapInWorker';
 import type { Job } from '../jobs/runJob';
 
@@ -14,24 +15,22 @@ import type { Job } from '../jobs/runJob';
 export type StagedResult = ReplayResult &
   Pick<PayloadReplay, 'newErrorCount' | 'exceedsCauseLimit'>;
 
-type ReplayedPayload = { result: StagedResult; evidenceJson: string; encodedCauses: string[] };
+type StagedReplay = { result: StagedResult; evidenceJson: string; encodedCauses: string[] };
 
-/** Answers for a prefix of `chunk`. The replayer and the diff of `schemaPairKey` are prepared. */
+/** Answers for a prefix of `chunk`.  */
 async function replayChunk(
-  engineWorker: EngineWorker,
-  schemaPairKey: string,
+  context: ThunkContext,
+  schemaPair: SchemaPairReference,
   chunk: (Payload & { bytes: Uint8Array })[],
-): Promise<ReplayedPayload[]> {
-  const payloads = chunk.map(({ bytes, inspection }) => ({ bytes, inspection }));
-  const replays = await engineWorker.runTask('replayPayloads', {
-    replayerKey: schemaPairKey,
+): Promise<StagedReplay[]> {
+  const payloads = chunk.map(getEncodedPayload);
+  const replays = await runSchemaTask(context, schemaPair, 'replayPayloads', {
     payloads,
   });
   const affectedIndexes = replays.flatMap(({ verdict, newErrorCount }, index) =>
     verdict === 'recovered' || newErrorCount > 0 ? index : [],
   );
-  const impacts = await engineWorker.runTask('findPayloadImpacts', {
-    diffKey: schemaPairKey,
+  const impacts = await runSchemaTask(context, schemaPair, 'findPayloadImpacts', {
     payloads: affectedIndexes.map(index => payloads[index]),
   });
   const impactsByIndex = new Map(affectedIndexes.map((index, rank) => [index, impacts[rank]]));
@@ -45,13 +44,14 @@ async function replayChunk(
 
 /** Replays `run.payloads` and stores their results and causes under the staged run. */
 export async function stageResults(
-  { database, engineWorker }: ThunkContext,
+  context: ThunkContext,
   job: Job,
-  run: RunAddress & { schemaPairKey: string; payloads: Payload[] },
+  run: RunAddress & { schemaPair: SchemaPairReference; payloads: Payload[] },
 ): Promise<StagedResult[]> {
+  const { database } = context;
   const results: StagedResult[] = [];
   const replayedChunks = mapInWorker(readContentChunks(database, run.payloads), chunk =>
-    replayChunk(engineWorker, run.schemaPairKey, chunk),
+    replayChunk(context, run.schemaPair, chunk),
   );
   for await (const replayedChunk of replayedChunks) {
     replayedChunk.forEach(({ output }) => results.push(output.result));

@@ -19,7 +19,7 @@ import {
   type ReplayResult,
 } from '../../models/replay';
 import type { ThunkContext } from '../core/createThunkContext';
-import { readSchemaPair } from '../schemas/readSchemaPair';
+import { runSchemaTask } from '../core/runSchemaTask';
 import { readReportCauses } from './readReportCauses';
 
 const MAX_CAUSE_COUNTS: Record<ReportFormat, number> = { markdown: 50, json: 1000 };
@@ -51,9 +51,10 @@ function getScope(filter: ReplayFilter, declaredNames: ReadonlySet<string>): Rep
 
 /** Call it while holding the cleanup lock, which keeps the run when a new one replaces it. */
 export async function readReport(
-  { clock, database, engineWorker }: ThunkContext,
+  context: ThunkContext,
   { projectId, format, filter }: ReportRequest,
 ): Promise<Report> {
+  const { clock, database } = context;
   // Both queries are queued together, so no replay can be published between them.
   const [project, run] = await Promise.all([
     readProject(database, projectId),
@@ -64,8 +65,7 @@ export async function readReport(
   }
   const runAddress = { projectId, runId: run.id };
   const results = filterResults(await listReplayResults(database, runAddress), filter);
-  const schemas = await readSchemaPair(database, run);
-  const declaredNames = await engineWorker.runTask('listReportableNames', schemas);
+  const declaredNames = await runSchemaTask(context, run, 'listReportableNames', {});
   const declaredNameSet = new Set(declaredNames);
   const causes = await readReportCauses(database, runAddress, results, declaredNameSet);
   const summary: ReportSummary = {

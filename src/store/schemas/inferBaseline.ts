@@ -2,6 +2,7 @@ import { readContentChunks } from '../../database/contentRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import { createInferenceState } from '../../engine/infer/addPayloadsToInference';
 import { FailureError } from '../../models/failure';
+import { isValidJson } from '../../models/payload';
 import { createActionThunk } from '../core/createAppThunk';
 import { runJob } from '../jobs/runJob';
 import { setDraftText } from '../state/draftsSlice';
@@ -13,7 +14,7 @@ export const inferBaseline = createActionThunk(
     runJob(api, { kind: 'inferSchema', projectId }, async job => {
       const { database, engineWorker } = api.extra;
       const corpus = await listPayloads(database, projectId);
-      const payloads = corpus.filter(({ inspection }) => inspection.parseError === null);
+      const payloads = corpus.filter(isValidJson);
       if (payloads.length === 0) {
         const reason = 'Add a payload that is valid JSON first. The schema is inferred from those.';
         throw new FailureError({ code: 'invalidInput', reason });

@@ -1,10 +1,10 @@
 import { listPayloads } from '../../database/payloadRepository';
+import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
 import { buildCopyCorpusToSnapshot, buildInsertSnapshot } from '../../database/snapshotRepository';
 import { joinPayloadHashes } from '../../models/snapshot';
 import type { SqlStatement } from '../../services/SqlDriver';
 import { createTextContent } from '../content/createContent';
 import type { ThunkContext } from '../core/createThunkContext';
-import { readCurrentSchemaPairReference } from '../schemas/readSchemaPair';
 
 /** The statements that store the project's saved schemas, options and corpus as a snapshot. */
 export async function buildCurrentSnapshot(

@@ -1,5 +1,4 @@
 import type { ThunkApi } from '../core/types';
-import { selectJobs } from '../state/jobsSlice';
 import { selectOpenProjectId } from '../state/openProjectSlice';
 import { queryApi } from '../state/queryApi';
 import { closeWorkspace } from './openProject';
@@ -12,8 +11,6 @@ export function clearDeletedText(api: ThunkApi): void {
   } else {
     dispatch(queryApi.util.invalidateTags(['Immutable']));
   }
-  if (selectJobs(getState()).length === 0) {
-    // It is not awaited, because a cancelled task may still occupy the worker.
-    extra.engineWorker.runTask('clearCaches', undefined).catch(() => undefined);
-  }
+  // It is not awaited, because a cancelled task may still occupy the worker.
+  extra.engineWorker.runTask('clearCaches', undefined).catch(() => undefined);
 }

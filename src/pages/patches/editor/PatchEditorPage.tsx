@@ -5,8 +5,8 @@ import { SegmentedControl } from '../../../Components/controls/SegmentedControl'
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
+import { isValidJson } from '../../../models/payload';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { isPatchable } from '../../../store/patches/listTargets';
 import { selectFirstDetail, showSection } from '../../../store/state/navigationSlice';
 import { selectPatchTab, setPatchTab } from '../../../store/state/patchesSlice';
 import { useLayout } from '../../../theme/useLayout';
@@ -56,7 +56,7 @@ export function PatchEditorPage(): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const tab = isSplit ? 'editor' : storedTab;
-  const isComposing = tab === 'editor' && payloads.some(isPatchable);
+  const isComposing = tab === 'editor' && payloads.some(isValidJson);
   const hasActionBar = !isKeyboardVisible && height >= MIN_HEIGHT_FOR_ACTION_BAR * fontScale;
   const dryRunButton = (
     <Button

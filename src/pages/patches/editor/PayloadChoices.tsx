@@ -4,8 +4,7 @@ import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import { VerdictTag } from '../../../Components/verdicts/VerdictTag';
 import { formatCount } from '../../../models/formatCount';
-import type { Payload } from '../../../models/payload';
-import { isPatchable } from '../../../store/patches/listTargets';
+import { isValidJson, type Payload } from '../../../models/payload';
 import type { TargetSelection } from '../../../store/state/patchTypes';
 import { usePayloads } from '../../shared/queries/workspaceHooks';
 import { FileSearchList } from './FileSearchList';
@@ -26,7 +25,7 @@ export function PayloadChoices({ targets, onSelect }: PayloadChoicesProps): Reac
 
   function renderAllRow(matches: Payload[]): ReactElement {
     const isWholeCorpus = matches.length === payloads.length;
-    const choices = matches.filter(isPatchable);
+    const choices = matches.filter(isValidJson);
     const isChecked = choices.length > 0 && choices.every(({ id }) => targetIds.has(id));
     return (
       <ChoiceRow
@@ -43,7 +42,7 @@ export function PayloadChoices({ targets, onSelect }: PayloadChoicesProps): Reac
   }
 
   function renderTag(payload: Payload): ReactElement | null {
-    if (!isPatchable(payload)) {
+    if (!isValidJson(payload)) {
       return <VerdictTag verdict="parse_error" />;
     }
     return unsavedIds.has(payload.id) ? <Tag label="Unsaved" tone="accent" /> : null;
@@ -61,7 +60,7 @@ export function PayloadChoices({ targets, onSelect }: PayloadChoicesProps): Reac
           truncate="middle"
           trailing={renderTag(payload)}
           isChecked={targetIds.has(payload.id)}
-          isDisabled={!isPatchable(payload)}
+          isDisabled={!isValidJson(payload)}
           onPress={() => setChecked([payload], !targetIds.has(payload.id))}
         />
       )}

@@ -4,6 +4,7 @@ import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { showToast } from '../../../Components/feedback/Toast';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { formatQuantity } from '../../../models/formatCount';
+import { isValidJson } from '../../../models/payload';
 import { discardDrafts } from '../../../store/drafts/discardDrafts';
 import { useAppDispatch } from '../../../store/hooks';
 import {
@@ -115,7 +116,7 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
   const inferFromCorpus: MenuItem = {
     label: 'Infer baseline from corpus',
     icon: 'auto-fix',
-    isDisabled: !payloads.some(({ inspection }) => inspection.parseError === null),
+    isDisabled: !payloads.some(isValidJson),
     onPress: () =>
       askAboutDrafts({
         actionName: 'Inferring a schema',

@@ -1,0 +1,30 @@
+import { readContents } from '../../database/contentRepository';
+import { getSchemaPairKey, type SchemaPairReference } from '../../models/schema';
+import { CACHE_MISS, type SchemaTaskInput } from '../../worker/defineSchemaTask';
+import type { TaskInput, TaskName, TaskOutput } from '../../worker/runWorkerTask';
+import type { ThunkContext } from './createThunkContext';
+
+type SchemaTaskName = {
+  [Name in TaskName]: TaskInput<Name> extends SchemaTaskInput ? Name : never;
+}[TaskName];
+
+/** Runs a task from `defineSchemaTask`. If the worker does not hold the pair, it is sent and prepared. */
+export async function runSchemaTask<Name extends SchemaTaskName>(
+  { database, engineWorker }: ThunkContext,
+  reference: SchemaPairReference,
+  name: Name,
+  input: Omit<TaskInput<Name>, keyof SchemaTaskInput>,
+): Promise<Exclude<TaskOutput<Name>, typeof CACHE_MISS>> {
+  const keyedInput = { ...input, schemaPairKey: getSchemaPairKey(reference) } as TaskInput<Name>;
+  let output = await engineWorker.runTask(name, keyedInput);
+  if (output === CACHE_MISS) {
+    const { baselineSha, candidateSha, schemaOptions } = reference;
+    const [baselineBytes, candidateBytes] = await readContents(database, [
+      baselineSha,
+      candidateSha,
+    ]);
+    const encodedSchemas = { baselineBytes, candidateBytes, schemaOptions };
+    output = await engineWorker.runTask(name, { ...keyedInput, encodedSchemas });
+  }
+  return output as Exclude<TaskOutput<Name>, typeof CACHE_MISS>;
+}
