@@ -1,6 +1,6 @@
 import { FailureError, getErrorMessage } from '../models/failure';
 import type { SqlDriver, SqlStatement, SqlValue } from '../services/SqlDriver';
-import { findWrittenTable, type Table, TABLES } from './tables';
+import { listWrittenTables, type Table } from './tables';
 
 /** The driver with typed rows. Its promises reject with a FailureError. */
 export type Database = {
@@ -20,19 +20,19 @@ function throwDatabaseFailure(error: unknown): never {
 }
 
 export function createDatabase(sqlDriver: SqlDriver): Database {
-  const writtenTables = new Set<Table | undefined>();
+  const writtenTables = new Set<Table>();
   return {
     async runQuery<Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> {
       return (await sqlDriver.runQuery({ sql, params }).catch(throwDatabaseFailure)) as Row[];
     },
     async runBatch(statements: SqlStatement[]): Promise<void> {
       if (statements.length > 0) {
-        statements.forEach(statement => writtenTables.add(findWrittenTable(statement)));
+        statements.flatMap(listWrittenTables).forEach(table => writtenTables.add(table));
         await sqlDriver.runBatch(statements).catch(throwDatabaseFailure);
       }
     },
     takeWrittenTables() {
-      const tables = TABLES.filter(table => writtenTables.has(table));
+      const tables = Array.from(writtenTables);
       writtenTables.clear();
       return tables;
     },

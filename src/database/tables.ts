@@ -21,8 +21,11 @@ export type Table = (typeof TABLES)[number];
 
 const WRITTEN_TABLE_NAME = /^(?:INSERT (?:OR REPLACE )?INTO|UPDATE|DELETE FROM) (\w+)/;
 
-/** The table that `sql` names. A deletion also cascades to the tables of the row's children. */
-export function findWrittenTable({ sql }: SqlStatement): Table | undefined {
+/**
+ * The table that `sql` names, or all tables for a statement of another form. A deletion also
+ * cascades to the row's children, so a query of those lists their parent table too.
+ */
+export function listWrittenTables({ sql }: SqlStatement): readonly Table[] {
   const tableName = WRITTEN_TABLE_NAME.exec(sql)?.[1];
-  return TABLES.find(table => table === tableName);
+  return TABLES.filter(table => tableName === undefined || table === tableName);
 }

@@ -1,5 +1,6 @@
 import type { Failure } from '../../src/models/failure';
 import { deleteLocalFiles } from '../../src/store/files/localFiles';
+import { clearBoundedCaches } from '../../src/worker/createBoundedCache';
 import { waitUntilIdle } from '../support/startStore';
 import { observeServices, type ServiceCall } from './observeServices';
 import type { BaseApp } from './startBaseApp';
@@ -19,6 +20,8 @@ export async function attemptWorkflow(
 ) {
   const { store, services } = app;
   const files = workflow.listFiles?.(app).map(services.fileService.copyFile) ?? [];
+  // All apps of a test file share the worker's caches, and a cache miss adds calls.
+  clearBoundedCaches();
   const calls: ServiceCall[] = [];
   const stopObserving = observeServices(services, call => onCall(call, calls.push(call) - 1));
   const outcomes = await Promise.allSettled(
