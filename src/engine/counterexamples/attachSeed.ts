@@ -3,7 +3,7 @@ import type { JsonObject, JsonValue } from '../json/types';
 import type { Goal } from './instances/types';
 
 /** `depth` is the number of nested goals that have a seed. */
-export type SeededGoal = { goal: Goal; depth: number };
+type SeededGoal = { goal: Goal; depth: number };
 
 export function countGoalLevels(goal: Goal): number {
   return goal.child === undefined ? 1 : 1 + countGoalLevels(goal.child.goal);

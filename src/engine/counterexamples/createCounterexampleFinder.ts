@@ -8,7 +8,7 @@ import { MAX_DOCUMENT_BYTES } from '../limits';
 import { getOtherSide, mapSides } from '../schema/comparison/sides';
 import { getUtf8Length } from '../text/textLength';
 import { countGoalLevels } from './attachSeed';
-import { findTargets, type Target } from './findTargets';
+import { findTargets, type ViolationTarget } from './findTargets';
 import { BudgetExceededError, Search } from './instances/Search';
 import { visitInstances } from './instances/visitInstances';
 import { listAttempts, type Attempt, type CorpusPayload } from './listAttempts';
@@ -18,13 +18,10 @@ const MAX_STEPS_PER_ATTEMPT = 16_000;
 const MAX_STEPS_PER_ENTRY = 48_000;
 const STEPS_PER_CONFIRMED_LEVEL = 25;
 
-export type CounterexampleSearch = { counterexample: Counterexample | null; stepCount: number };
+type FinderResult = { counterexample: Counterexample | null; stepCount: number };
 
 /** A null counterexample means that none was found, not that none exists. */
-export type CounterexampleFinder = (
-  entryIndex: number,
-  corpus: CorpusPayload[],
-) => CounterexampleSearch;
+export type CounterexampleFinder = (entryIndex: number, corpus: CorpusPayload[]) => FinderResult;
 
 /** Returns null when the text breaks a limit of payloads. */
 function formatPayload(instance: JsonValue): string | null {
@@ -45,7 +42,7 @@ export function createCounterexampleFinder(comparison: SchemaComparison): Counte
     return { schema, evaluator: createEvaluator(schema), node: schema.document.root };
   });
   const validators = mapSides(roots, root => root.evaluator.validator);
-  const targetsByEntry = diff.entries.map((): Target[] => []);
+  const targetsByEntry = diff.entries.map((): ViolationTarget[] => []);
   findTargets(graph.pairs[0]).forEach((targets, change) => {
     targets.forEach(target => targetsByEntry[graph.entryIndexes.get(change) ?? -1]?.push(target));
   });

@@ -4,7 +4,7 @@ import { getOtherSide, type Sides } from '../schema/comparison/sides';
 import type { Selector } from '../schema/comparison/types';
 import { ALL_TYPES, TYPE_MASKS } from '../schema/typeMasks';
 import type { SchemaSide } from '../schema/types';
-import type { Route, Target } from './findTargets';
+import type { Route, ViolationTarget } from './findTargets';
 import { getViolation } from './getViolation';
 import { createConstraint } from './instances/constraints';
 import type { Constraint, Goal } from './instances/types';
@@ -40,7 +40,7 @@ function addPair(roots: Sides<Constraint>, goal: Goal, { pair, rejectingSide }: 
 /** Describes a whole payload that leads along the target's route and violates its keyword. */
 export function createGoal(
   roots: Sides<Constraint>,
-  target: Target,
+  target: ViolationTarget,
 ): { goal: Goal; validSide: SchemaSide } {
   let { route } = target;
   const requirements = target.change ? getViolation(target.change, route.rejectingSide) : {};

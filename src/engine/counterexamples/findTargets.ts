@@ -18,7 +18,7 @@ export type Route = {
 };
 
 /** Where to violate which keyword. Without `change`, any value at the end of the route is tried. */
-export type Target = { route: Route; change: ValueChange | null };
+export type ViolationTarget = { route: Route; change: ValueChange | null };
 
 function extendRoute(route: Route, edge: PairEdge): Route[] {
   const { rejectingSide } = route;
@@ -31,14 +31,14 @@ function extendRoute(route: Route, edge: PairEdge): Route[] {
     .map(side => ({ pair: edge.target, rejectingSide: side, previous: { route, edge } }));
 }
 
-function listOwnTargets(route: Route): Target[] {
+function listOwnTargets(route: Route): ViolationTarget[] {
   return route.pair.changes
     .filter(change => change.effect & getRejectionEffect(route.rejectingSide))
     .map(change => ({ route, change }));
 }
 
 /** Lists the nearest keywords to violate in a subschema that was added, removed or replaced. */
-export function listInnerTargets(start: Route): Target[] {
+export function listInnerTargets(start: Route): ViolationTarget[] {
   const listNextRoutes = (route: Route): Route[] =>
     route.pair.edges.flatMap(edge => extendRoute(route, edge));
   return listReachable([start], listNextRoutes, MAX_INNER_ROUTE_COUNT)
@@ -48,10 +48,10 @@ export function listInnerTargets(start: Route): Target[] {
 }
 
 /** Finds the shortest routes to each listed change. A shared definition has one for each use. */
-export function findTargets(rootPair: SchemaPairNode): Map<Change, Target[]> {
-  const targetsByChange = new Map<Change, Target[]>();
+export function findTargets(rootPair: SchemaPairNode): Map<Change, ViolationTarget[]> {
+  const targetsByChange = new Map<Change, ViolationTarget[]>();
 
-  function addTarget(change: Change, target: Target): void {
+  function addTarget(change: Change, target: ViolationTarget): void {
     getOrInsert(targetsByChange, change, () => []).push(target);
   }
 

@@ -5,7 +5,7 @@ import type { Sides } from '../schema/comparison/sides';
 import type { SchemaSide } from '../schema/types';
 import { attachSeed, countGoalLevels } from './attachSeed';
 import { createGoal } from './createGoal';
-import { listInnerTargets, type Target } from './findTargets';
+import { listInnerTargets, type ViolationTarget } from './findTargets';
 import type { Constraint, Goal } from './instances/types';
 
 const MAX_GOAL_COUNT = 24;
@@ -48,7 +48,7 @@ function seedAttempt(
 /** Lists the searches for one entry: first those that start from a corpus payload. */
 export function listAttempts(
   roots: Sides<Constraint>,
-  targets: Target[],
+  targets: ViolationTarget[],
   corpus: CorpusPayload[],
 ): Attempt[] {
   const attempts = targets

@@ -1,10 +1,7 @@
 import { areValuesEqual } from '../json/values/areValuesEqual';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
-import {
-  getOwnerPointer,
-  isUninterpretable,
-  type ComparedSchema,
-} from '../schema/comparison/createComparedSchema';
+import { getParentPointer } from '../pointer/splitPointer';
+import { isUninterpretable, type ComparedSchema } from '../schema/comparison/createComparedSchema';
 import { getOtherSide, mapSides, SIDES, type Sides } from '../schema/comparison/sides';
 import type { SchemaSide, UnsupportedKeyword } from '../schema/types';
 import { getCategory } from './listGraphEntries';
@@ -15,7 +12,7 @@ function createEntry(
   location: Pick<UnsupportedKeyword, 'pointer' | 'keyword'>,
   failClosedSide: SchemaSide | null,
 ): DiffEntry {
-  const pointer = getOwnerPointer(location);
+  const pointer = getParentPointer(location.pointer);
   const values = mapSides(schemas, schema => getValueAtPointer(schema.rootValue, location.pointer));
   return {
     pointer,

@@ -4,7 +4,7 @@ import type { JsonValue } from '../json/types';
 import { loadSchema } from '../schema/compileSchema';
 import type { ValidationError } from '../schema/evaluation/types';
 import type { SchemaPair } from '../schema/types';
-import { formatDraft } from './formatDraft';
+import { formatDraftPatch } from './formatDraft';
 import { listFixes } from './listFixes';
 import { listGuardedOperations } from './listGuardedOperations';
 import { listMatchingErrors } from './listMatchingErrors';
@@ -72,7 +72,7 @@ export function draftPatch(
   };
   const drafts = listFixes(context).map(fix => ({
     fix,
-    patchText: formatDraft(listGuardedOperations(fix, side, context)),
+    patchText: formatDraftPatch(listGuardedOperations(fix, side, context)),
   }));
   return { ok: true, proposal: createProposal(drafts) };
 }

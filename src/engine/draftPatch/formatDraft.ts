@@ -25,6 +25,6 @@ export function formatDraftOperation(operation: DraftOperation): string {
   return `{\n    ${members.filter(Boolean).join(',\n    ')}\n  }`;
 }
 
-export function formatDraft(operations: DraftOperation[]): string {
+export function formatDraftPatch(operations: DraftOperation[]): string {
   return formatPatch(operations.map(formatDraftOperation));
 }

@@ -8,7 +8,7 @@ import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import { getLastToken, getParentPointer } from '../pointer/splitPointer';
 import type { ValidationError } from '../schema/evaluation/types';
 import { listDeclaredValues, listEquivalentValues } from './fixValues';
-import { formatDraft } from './formatDraft';
+import { formatDraftPatch } from './formatDraft';
 import { listMatchingErrors } from './listMatchingErrors';
 import { listRenames } from './listRenames';
 import { MISSING_MEMBER_KEYWORDS, reportsMissingMember } from './reportsMissingMember';
@@ -41,7 +41,7 @@ function findValidValueText(
   values: JsonValue[],
 ): string | null {
   function isValid(valueText: string): boolean {
-    const patched = applyPatch(payloadText, formatDraft([{ op, path, valueText }]));
+    const patched = applyPatch(payloadText, formatDraftPatch([{ op, path, valueText }]));
     const parsed = patched.ok ? parseJson(patched.resultText) : patched;
     const isAtPath = ({ instancePointer }: ValidationError): boolean =>
       `${instancePointer}/`.startsWith(`${path}/`);

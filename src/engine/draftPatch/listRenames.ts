@@ -13,7 +13,7 @@ const MAX_RENAME_CHOICE_COUNT = 6;
 type Rename = { oldName: string; newName: string };
 
 /** `moves` has one item when `isEvident`. Otherwise they are choices, the likeliest first. */
-export type Renames = { isEvident: boolean; moves: Fix[] };
+type Renames = { isEvident: boolean; moves: Fix[] };
 
 /** The member that an error concerns: the forbidden `oldName`, or the missing `newName`. */
 type RenamedMember = { oldName: string } | { newName: string };

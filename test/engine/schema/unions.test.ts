@@ -232,3 +232,14 @@ describe('among events whose actions repeat', () => {
     ]);
   });
 });
+
+test('the discriminator is found behind a $dynamicRef', () => {
+  const schema = {
+    oneOf: [{ $dynamicRef: '#card' }, { properties: { kind: { const: 'cash' } } }],
+    $defs: { card: { $dynamicAnchor: 'card', properties: { kind: { const: 'card' } } } },
+  };
+
+  expect(listMessages(schema, { kind: 'check' })).toEqual([
+    'must have "kind" set to one of "card", "cash"',
+  ]);
+});

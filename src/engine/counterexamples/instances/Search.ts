@@ -4,7 +4,7 @@ import type { SchemaNode } from '../../schema/document/SchemaNode';
 import type { Constraint } from './types';
 
 const MIN_CONTAINER_COST = 2;
-const CHARACTERS_PER_STEP = 1000;
+const VALIDATED_CHARACTERS_PER_STEP = 1000;
 
 export class BudgetExceededError extends Error {}
 
@@ -22,7 +22,7 @@ export class Search {
 
   /** Announces a large container, which makes each later validation cost more steps. */
   recordContainerSize(textLength: number): void {
-    this.containerCost = Math.max(this.containerCost, textLength / CHARACTERS_PER_STEP);
+    this.containerCost = Math.max(this.containerCost, textLength / VALIDATED_CHARACTERS_PER_STEP);
   }
 
   /** Call it before allocating, so that the budget bounds the size of a value too. */

@@ -14,14 +14,14 @@ export function createNameGoal({ conjuncts }: ResolvedGoal, goal: Goal): Goal {
   return { ...goal, constraints, typeMask: TYPE_MASKS.string };
 }
 
-export function listPropertyNames({ nodes, search }: ResolvedGoal): string[] {
+export function listDeclaredMemberNames({ nodes, search }: ResolvedGoal): string[] {
   const names = listNames(nodes, 'properties');
   search.spendSteps(names.length / 16);
   return names;
 }
 
 /** Lists names outside `properties`. Each `variant` gives others. They match `pattern` if it is set. */
-export function listUndeclaredNames(
+export function listUndeclaredMemberNames(
   resolved: ResolvedGoal,
   variant: number,
   pattern: string | null = null,
@@ -46,7 +46,7 @@ export function listUndeclaredNames(
 }
 
 /** Lists the names that become required when the member `name` is present. */
-export function listDependentNames({ nodes }: ResolvedGoal, name: string): string[] {
+export function listDependentMemberNames({ nodes }: ResolvedGoal, name: string): string[] {
   return nodes.flatMap(node => {
     const lists = (getKeywordValue(node, 'dependentRequired') ??
       getKeywordValue(node, 'dependencies')) as JsonObject | undefined;

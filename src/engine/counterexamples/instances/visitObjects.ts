@@ -11,9 +11,9 @@ import {
 } from './constraints';
 import {
   createNameGoal,
-  listDependentNames,
-  listPropertyNames,
-  listUndeclaredNames,
+  listDeclaredMemberNames,
+  listDependentMemberNames,
+  listUndeclaredMemberNames,
 } from './memberNames';
 import type { ChildGoal, InstanceVisitor, ResolvedGoal } from './types';
 
@@ -35,7 +35,7 @@ function listRequiredMembers({ goal, nodes }: ResolvedGoal): string[] {
 /** Adds `names` and the names that depend on them. Returns false when a value cannot be found. */
 function addMembers(resolved: ResolvedGoal, members: Members, names: string[]): boolean {
   const { omittedName, variant } = resolved.goal;
-  return listReachable(names, name => listDependentNames(resolved, name)).every(name => {
+  return listReachable(names, name => listDependentMemberNames(resolved, name)).every(name => {
     if (members.has(name)) {
       return true;
     }
@@ -70,11 +70,11 @@ function fitMemberCount(resolved: ResolvedGoal, members: Members, keptNames: str
     }
   };
   if (members.size < minProperties) {
-    listPropertyNames(resolved).forEach(addIfTooFew);
+    listDeclaredMemberNames(resolved).forEach(addIfTooFew);
   }
   for (let variant = 0; members.size < minProperties && variant < minProperties; variant++) {
     resolved.search.spendSteps(1);
-    listUndeclaredNames(resolved, variant).forEach(addIfTooFew);
+    listUndeclaredMemberNames(resolved, variant).forEach(addIfTooFew);
   }
   if (members.size > maxProperties) {
     const kept = new Set(keptNames);
@@ -125,11 +125,11 @@ function visitCompletions(
   return (
     visit(createObject(members)) ||
     visitFailedConditions(resolved, members, fixedNames, visit) ||
-    listPropertyNames(resolved)
+    listDeclaredMemberNames(resolved)
       .filter(isAbsent)
       .slice(0, MAX_OPTIONAL_NAME_COUNT)
       .some(visitWithMember) ||
-    listUndeclaredNames(resolved, 0).filter(isAbsent).some(visitWithMember)
+    listUndeclaredMemberNames(resolved, 0).filter(isAbsent).some(visitWithMember)
   );
 }
 
@@ -141,7 +141,10 @@ function listChildNames(resolved: ResolvedGoal, child: ChildGoal): string[] {
   const isAllowed = (name: string): boolean =>
     listChildConstraints(resolved, name).every(({ node }) => node.schema !== false);
   return (preferredKey === undefined ? [] : [String(preferredKey)])
-    .concat(listUndeclaredNames(resolved, 0, selector.pattern), listPropertyNames(resolved))
+    .concat(
+      listUndeclaredMemberNames(resolved, 0, selector.pattern),
+      listDeclaredMemberNames(resolved),
+    )
     .filter(name => selector.matchesName(name) && isAllowed(name))
     .slice(0, MAX_CHILD_NAME_COUNT);
 }

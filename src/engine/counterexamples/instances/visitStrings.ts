@@ -4,7 +4,7 @@ import { listKeywordValues } from '../../schema/query/keywordValues';
 import { getSizeRange } from './constraints';
 import type { InstanceVisitor, ResolvedGoal } from './types';
 
-const CHARACTERS_PER_STEP = 100;
+const GENERATED_CHARACTERS_PER_STEP = 100;
 const STEPS_PER_PATTERN = 100;
 const SAMPLE_TEXTS = ['other', 'A', '0', '-', ' ', '', 'A longer text, with 2 parts!'];
 const SUBSTITUTE_CHARACTERS = Array.from('abcdefxyzABCDEFXYZ0123456789-_./: ');
@@ -66,7 +66,7 @@ export function visitStrings(resolved: ResolvedGoal, visit: InstanceVisitor): bo
   const { seed, variant = 0 } = resolved.goal;
 
   function visitFittedText(text: string): boolean {
-    resolved.search.spendSteps(Math.max(minLength, text.length) / CHARACTERS_PER_STEP);
+    resolved.search.spendSteps(Math.max(minLength, text.length) / GENERATED_CHARACTERS_PER_STEP);
     const characters = Array.from(text).slice(0, maxLength);
     const padding = 'x'.repeat(Math.max(minLength - characters.length, 0));
     return visit(characters.join('') + padding);

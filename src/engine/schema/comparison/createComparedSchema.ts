@@ -1,4 +1,5 @@
 import type { JsonObject, JsonValue } from '../../json/types';
+import { getParentPointer } from '../../pointer/splitPointer';
 import { createPatternCompiler, type PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
@@ -28,13 +29,9 @@ export function isUninterpretable({ remedy }: UnsupportedKeyword): boolean {
   return remedy !== 'fullProfile';
 }
 
-export function getOwnerPointer({ pointer }: Pick<UnsupportedKeyword, 'pointer'>): string {
-  return pointer.slice(0, pointer.lastIndexOf('/'));
-}
-
 /** Gives the nodes copies of their schemas, so that the parsed document stays whole. */
 function removeKeywords(document: SchemaDocument, keywords: UnsupportedKeyword[]): void {
-  const owners = keywords.map(keyword => document.findNode(getOwnerPointer(keyword)));
+  const owners = keywords.map(({ pointer }) => document.findNode(getParentPointer(pointer)));
   new Set(owners).forEach(owner => {
     if (owner !== null) {
       owner.schema = Object.fromEntries(Object.entries(owner.schema as JsonObject));

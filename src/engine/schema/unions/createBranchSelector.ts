@@ -6,14 +6,14 @@ import type { Subschema } from '../evaluation/types';
 import { formatAllowedValues, formatSchemaValue } from '../formatSchemaValue';
 import { acceptsType } from '../query/describeSchemas';
 import { formatTypeNames } from '../typeMasks';
-import { findTags, readTagValue, type Tag } from './findTags';
+import { findTags, readTagValue, type UnionTag } from './findTags';
 import { listAlternatives, type Alternative } from './listAlternatives';
 import { selectClosestBranch, type BranchSelection, type FlatUnion } from './selectClosestBranch';
 
 /** Chooses the branch that `instance`, which fails them all, was meant for. */
 export type BranchSelector = (instance: JsonValue) => BranchSelection;
 
-function formatTagMismatch({ path, branchesByValue }: Tag): string {
+function formatTagMismatch({ path, branchesByValue }: UnionTag): string {
   const [key] = path;
   const location = path.length === 1 && typeof key === 'string' ? key : formatPointer(path);
   const values = formatAllowedValues(Array.from(branchesByValue.keys()));

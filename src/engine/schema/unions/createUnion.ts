@@ -8,7 +8,7 @@ import { createBranchSelector, type BranchSelector } from './createBranchSelecto
 const MIN_DISPATCHED_BRANCH_COUNT = 3;
 
 /** What `anyOf` and `oneOf` share. */
-export type Union = {
+type Union = {
   branches: Subschema[];
   /** Leaves out branches that `instance` cannot pass. */
   listPossibleBranches(instance: JsonValue): Subschema[];

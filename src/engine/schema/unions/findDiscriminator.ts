@@ -6,9 +6,9 @@ import { findPropertyValues, type SchemaDescription } from '../query/describeSch
 import { listNames } from '../query/keywordValues';
 import { indexByValue } from './indexByValue';
 
-/** Candidates come from the first branches only, which keeps the search linear in the schema. */
+/** Names come from the first branches only, which keeps the search linear in the schema. */
 const SAMPLED_BRANCH_COUNT = 3;
-const MAX_CANDIDATE_COUNT = 6;
+const MAX_NAME_COUNT = 6;
 
 /** A member whose `const` or `enum` tells the branches of a union apart. */
 export type Discriminator<Branch> = {
@@ -19,8 +19,8 @@ export type Discriminator<Branch> = {
 };
 
 /** Lists the restricted members of the first branches, those with the fewest values first. */
-function listCandidateNames(document: SchemaDocument, branches: SchemaDescription[]): string[] {
-  const candidates = branches
+function listRestrictedNames(document: SchemaDocument, branches: SchemaDescription[]): string[] {
+  const members = branches
     .slice(0, SAMPLED_BRANCH_COUNT)
     .flatMap(branch =>
       listNames(branch.conjuncts, 'properties').map(name => ({
@@ -30,7 +30,7 @@ function listCandidateNames(document: SchemaDocument, branches: SchemaDescriptio
     )
     .filter(({ values }) => values.length > 0 && !values.some(isComposite))
     .sort((left, right) => left.values.length - right.values.length);
-  return Array.from(new Set(candidates.map(({ name }) => name))).slice(0, MAX_CANDIDATE_COUNT);
+  return Array.from(new Set(members.map(({ name }) => name))).slice(0, MAX_NAME_COUNT);
 }
 
 /** Returns the member with the most distinct lists of values, or null when none has two. */
@@ -47,7 +47,7 @@ export function findDiscriminator<Branch>(
   }
   let best: Discriminator<Branch> | null = null;
   let bestListCount = 1;
-  for (const name of listCandidateNames(document, objectDescriptions)) {
+  for (const name of listRestrictedNames(document, objectDescriptions)) {
     const valueLists = descriptions.map(branch => findPropertyValues(document, branch, name));
     const { valuesByBranch, branchesByValue } = indexByValue(branches, valueLists);
     const lists = new Set(Array.from(valuesByBranch.values(), values => JSON.stringify(values)));

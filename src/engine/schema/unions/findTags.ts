@@ -17,7 +17,7 @@ const MAX_TAG_COUNT = 8;
  * A location in the instance that the alternatives of a union restrict to listed values, with no
  * value that all of them list.
  */
-export type Tag = ValueIndex<Alternative> & {
+export type UnionTag = ValueIndex<Alternative> & {
   path: ChildKey[];
   /**
    * True when a nested union lists a value that another branch lists too, as many events of a
@@ -27,7 +27,7 @@ export type Tag = ValueIndex<Alternative> & {
 };
 
 /** What each alternative that declares the location at `path` says about it. */
-type Location = { path: ChildKey[]; declarations: Declaration[] };
+type TagLocation = { path: ChildKey[]; declarations: Declaration[] };
 type Declaration = { alternative: Alternative; description: SchemaDescription };
 
 /** Reads a union of constants as one list of values, and a nullable schema as the schema. */
@@ -48,8 +48,8 @@ function describeChild(
 /** Lists the members and tuple items that at least two alternatives declare. */
 function listInnerLocations(
   document: SchemaDocument,
-  { path, declarations }: Location,
-): Location[] {
+  { path, declarations }: TagLocation,
+): TagLocation[] {
   const parentsByKey = new Map<ChildKey, Declaration[]>();
   for (const parent of declarations) {
     for (const key of listDeclaredKeys(parent.description.conjuncts)) {
@@ -67,7 +67,7 @@ function listInnerLocations(
     }));
 }
 
-function convertToTag({ path, declarations }: Location): Tag | null {
+function convertToTag({ path, declarations }: TagLocation): UnionTag | null {
   const { valuesByBranch, branchesByValue } = indexByValue(
     declarations.map(({ alternative }) => alternative),
     declarations.map(({ description }) => description.allowedValues),
@@ -85,7 +85,7 @@ function convertToTag({ path, declarations }: Location): Tag | null {
 }
 
 /** The number of alternatives that one value of the tag can leave undecided. */
-function measureAmbiguity(tag: Tag, alternativeCount: number): number {
+function measureAmbiguity(tag: UnionTag, alternativeCount: number): number {
   const largestListing = Array.from(tag.branchesByValue.values()).reduce(
     (length, listing) => Math.max(length, listing.length),
     0,
@@ -94,10 +94,10 @@ function measureAmbiguity(tag: Tag, alternativeCount: number): number {
 }
 
 /** Returns the tags of a union, starting with the one that best tells its alternatives apart. */
-export function findTags(document: SchemaDocument, alternatives: Alternative[]): Tag[] {
-  const found: { tag: Tag; ambiguity: number; order: number }[] = [];
+export function findTags(document: SchemaDocument, alternatives: Alternative[]): UnionTag[] {
+  const found: { tag: UnionTag; ambiguity: number; order: number }[] = [];
   const declarations = alternatives.map(alternative => ({ alternative, description: alternative }));
-  const queue: Location[] = [{ path: [], declarations }];
+  const queue: TagLocation[] = [{ path: [], declarations }];
   let searchedCount = 0;
   for (const outerLocation of queue) {
     for (const location of listInnerLocations(document, outerLocation)) {
@@ -127,7 +127,7 @@ export function findTags(document: SchemaDocument, alternatives: Alternative[]):
 }
 
 /** Returns undefined when `instance` has no value at the tag's location. */
-export function readTagValue(instance: JsonValue, { path }: Tag): JsonValue | undefined {
+export function readTagValue(instance: JsonValue, { path }: UnionTag): JsonValue | undefined {
   return path.reduce<JsonValue | undefined>((parent, key) => {
     if (typeof key === 'number') {
       return Array.isArray(parent) ? parent[key] : undefined;

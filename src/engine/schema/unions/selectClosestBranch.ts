@@ -3,13 +3,13 @@ import { isJsonObject } from '../../json/values/isJsonObject';
 import { ErrorReporter } from '../evaluation/ErrorReporter';
 import type { Subschema } from '../evaluation/types';
 import { formatAllowedValues } from '../formatSchemaValue';
-import { readTagValue, type Tag } from './findTags';
+import { readTagValue, type UnionTag } from './findTags';
 import { mergeAllowedValues, type Alternative } from './listAlternatives';
 
 /** Less than one member, because the members say more about the outer branch than such a tag. */
 const INNER_TAG_PENALTY = 0.5;
 
-export type FlatUnion = { keyword: string; branches: Subschema[]; tags: Tag[] };
+export type FlatUnion = { keyword: string; branches: Subschema[]; tags: UnionTag[] };
 
 /** The index of the intended branch, or the message that says why there is none. */
 export type BranchSelection = number | string;
@@ -30,7 +30,7 @@ function countDeclaredMembers({ propertyNames }: Alternative, names: string[]): 
 
 function sumTagPenalties(
   alternative: Alternative,
-  tags: Tag[],
+  tags: UnionTag[],
   tagValues: (JsonValue | undefined)[],
 ): number {
   let penalty = 0;
@@ -45,7 +45,7 @@ function sumTagPenalties(
 }
 
 /** Each member that an alternative declares counts for it, and each tag that it rejects against it. */
-function listBestFits(tags: Tag[], alternatives: Alternative[], instance: JsonValue): Fit[] {
+function listBestFits(tags: UnionTag[], alternatives: Alternative[], instance: JsonValue): Fit[] {
   const names = isJsonObject(instance) ? Object.keys(instance) : [];
   const tagValues = tags.map(tag => readTagValue(instance, tag));
   const fits = alternatives.map(alternative => ({
