@@ -1,5 +1,8 @@
+import { listReachable } from '../collections';
 import { POSITIVE } from '../schema/comparison/effects';
 import type { Change, PairEdge, ValueChange } from '../schema/comparison/types';
+import { getKeywordValue } from '../schema/document/getKeywordValue';
+import { UNION_KEYWORDS } from '../schema/query/keywordValues';
 import {
   collectChanges,
   explainEdge,
@@ -9,41 +12,51 @@ import {
   listSelectedValues,
   mergeExplanations,
   type Disagreement,
+  type Explanation,
 } from './disagreements';
 import { findResponsibleChanges, type ListedPairs } from './findResponsibleChanges';
 
-/** A value that fails both versions of an edited keyword has no new error. */
-function failsOnBaseline(failure: Disagreement, change: ValueChange): boolean {
-  return failsChange({ ...failure, rejectingSide: 'baseline' }, change);
-}
+/** Tells whether the errors of the edge's subschemas are errors of the failing parent too. */
+type EdgeTest = (failure: Disagreement, edge: PairEdge) => boolean;
 
-/** True when the edge leads to the union branch whose errors the candidate's evidence shows. */
-function isReportedBranch({ evaluators, instance }: Disagreement, edge: PairEdge): boolean {
-  const { errors } = evaluators.candidate.validator.findErrors(
-    instance,
-    edge.slots.candidate.owner,
+/** In a union, only the branch whose errors the candidate's evidence shows counts. */
+function createEdgeTest({ evaluators, instance: root }: Disagreement): EdgeTest {
+  const { errors, omittedCount } = evaluators.candidate.validator.findErrors(root);
+  const unions = listReachable(
+    errors.flatMap(error => error.union ?? []),
+    union => (union.enclosingUnion === null ? [] : [union.enclosingUnion]),
   );
-  return errors.some(error => {
-    for (let union = error.union; union !== null; union = union.enclosingUnion) {
-      if (union.branches[union.selectedIndex]?.node === edge.nodes.candidate) {
-        return true;
-      }
+  return ({ instance }, { combiningKeyword, getPolarity, slots }) => {
+    const { owner, key } = slots.candidate;
+    if (combiningKeyword === null || !UNION_KEYWORDS.includes(combiningKeyword)) {
+      return combiningKeyword !== 'contains' && getPolarity() === POSITIVE;
     }
-    return false;
-  });
+    const union = unions.find(
+      other =>
+        other.instance === instance &&
+        other.source.node === owner &&
+        other.source.keyword === combiningKeyword,
+    );
+    // Without evidence for the union, no branch is ruled out.
+    return union === undefined
+      ? omittedCount > 0 || getKeywordValue(owner, combiningKeyword) === undefined
+      : String(union.selectedIndex) === key;
+  };
 }
 
-/** Lists the values that the edge's subschemas reject on both sides, which fails the parent too. */
-function listSharedFailures(outer: Disagreement, edge: PairEdge): Disagreement[] {
+/** Finds the values that the edge's subschemas reject on both sides. */
+function explainSharedFailures(outer: Disagreement, edge: PairEdge): Explanation {
   const { baseline, candidate } = outer.evaluators;
-  const isDecisive =
-    edge.combiningKeyword === null
-      ? edge.getPolarity() === POSITIVE
-      : isReportedBranch(outer, edge);
-  return (isDecisive ? listSelectedValues(outer, edge) : [])
+  const inner = listSelectedValues(outer, edge)
     .filter(instance => !candidate.isValid(edge.nodes.candidate, instance))
     .filter(instance => !baseline.isValid(edge.nodes.baseline, instance))
     .map(instance => ({ ...outer, pair: edge.target, instance }));
+  return { changes: edge.change !== null && inner.length > 0 ? [edge.change] : [], inner };
+}
+
+/** A value that fails both versions of an edited keyword has no new error, but a further name is one. */
+function isNewFailure(failure: Disagreement, change: ValueChange): boolean {
+  return change.key !== null || !failsChange({ ...failure, rejectingSide: 'baseline' }, change);
 }
 
 /**
@@ -51,18 +64,19 @@ function listSharedFailures(outer: Disagreement, edge: PairEdge): Disagreement[]
  * where both sides fail, until it reaches values that only the candidate rejects.
  */
 export function findViolatedChanges(root: Disagreement, listedPairs: ListedPairs): Change[] {
+  const isReportedEdge = createEdgeTest(root);
   const disagreements: Disagreement[] = [];
   const sharedChanges = collectChanges([root], failure => {
     const edges = listFailedEdges(failure);
     const { changes, inner } = mergeExplanations(edges.map(edge => explainEdge(failure, edge)));
     inner.forEach(disagreement => disagreements.push(disagreement));
-    const ownChanges = listFailedChanges(failure).filter(
-      change => !failsOnBaseline(failure, change),
-    );
-    return {
-      changes: changes.concat(ownChanges),
-      inner: edges.flatMap(edge => listSharedFailures(failure, edge)),
-    };
+    const ownChanges = listFailedChanges(failure).filter(change => isNewFailure(failure, change));
+    return mergeExplanations([
+      { changes: changes.concat(ownChanges), inner: [] },
+      ...edges
+        .filter(edge => isReportedEdge(failure, edge))
+        .map(edge => explainSharedFailures(failure, edge)),
+    ]);
   });
   return sharedChanges.concat(findResponsibleChanges(disagreements, listedPairs));
 }

@@ -154,6 +154,49 @@ describe('an instance that fails both sides', () => {
     ]);
   });
 
+  test.each([
+    [
+      'a union of references',
+      properties => ({
+        oneOf: [{ $ref: '#/$defs/a' }, { $ref: '#/$defs/b' }],
+        $defs: {
+          a: { required: ['id'], properties: { kind: { const: 'a' }, ...properties } },
+          b: { properties: { kind: { const: 'b' } } },
+        },
+      }),
+      '/$defs/a properties note',
+    ],
+    [
+      'then',
+      properties => ({ if: { required: ['kind'] }, then: { required: ['id'], properties } }),
+      '/then properties note',
+    ],
+  ])('has a change below %s', (_name, createSchema, expected) => {
+    const candidate = createSchema({ note: { type: 'number' } });
+
+    expect(listResponsibleEntries(createSchema({}), candidate, { kind: 'a', note: 'x' })).toEqual([
+      expected,
+    ]);
+  });
+
+  test('has a dependency that needs a further name', () => {
+    expect(
+      listResponsibleEntries(
+        { dependentRequired: { a: ['b'] } },
+        { dependentRequired: { a: ['b', 'c'] } },
+        { a: 1 },
+      ),
+    ).toEqual(['dependentRequired a']);
+  });
+
+  test('has the removal of a property that it fails anyway', () => {
+    const createSchema = properties => ({ properties, additionalProperties: false });
+
+    expect(
+      listResponsibleEntries(createSchema({ b: { type: 'string' } }), createSchema({}), { b: 1 }),
+    ).toEqual(['properties b']);
+  });
+
   test('has the changes of its own union branch, and not those of another', () => {
     const createUnion = maxLength => ({
       oneOf: ['card', 'bank'].map(kind => ({
