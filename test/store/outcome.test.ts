@@ -13,15 +13,19 @@ async function readOutcome(baseline, candidate, payloadTexts) {
   return [outcome.kind, formatOutcomeSentence(outcome)];
 }
 
-test.each(['{}', ' true\n', '{"title":"Order"}', '{"$defs":{"order":{"type":"object"}}}'])(
-  'the candidate %s checks nothing',
-  async candidate => {
-    expect(await readOutcome(INTEGER, candidate, ['{"a":1}'])).toEqual([
-      'not_checked',
-      'Not checked: the candidate is empty. An empty schema accepts any JSON, so nothing can break.',
-    ]);
-  },
-);
+test.each([
+  '{}',
+  ' true\n',
+  '{"title":"Order"}',
+  '{"properties":{}}',
+  '{"allOf":[{}]}',
+  '{"$defs":{"order":{"type":"object"}}}',
+])('the candidate %s checks nothing', async candidate => {
+  expect(await readOutcome(INTEGER, candidate, ['{"a":1}'])).toEqual([
+    'not_checked',
+    'Not checked: the candidate is empty. An empty schema accepts any JSON, so nothing can break.',
+  ]);
+});
 
 test.each([
   ['{"vendor":1}', INTEGER, 'Not checked: the baseline fails closed.'],

@@ -1,3 +1,4 @@
+import { listReachable } from '../collections';
 import {
   createComparedSchema,
   type ComparedSchema,
@@ -5,7 +6,8 @@ import {
 import { mapSides, SIDES, type Sides } from '../schema/comparison/sides';
 import type { Change, SchemaPairNode } from '../schema/comparison/types';
 import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
-import { getKeywordPointer } from '../schema/document/SchemaNode';
+import { getKeywordPointer, type SchemaNode } from '../schema/document/SchemaNode';
+import { listSubschemas } from '../schema/query/subschemas';
 import type { SchemaPair } from '../schema/types';
 import { buildPairGraph } from './graph/buildPairGraph';
 import { hasAnnotationDifference } from './hasAnnotationDifference';
@@ -30,11 +32,24 @@ export type SchemaComparison = {
   isCandidateEmpty: boolean;
 };
 
+/** These reject nothing unless one of their subschemas does. */
+const DELEGATING_KEYWORDS = ['$ref', 'allOf', 'properties', 'additionalProperties', 'items'];
+
 function isSchemaEmpty({ document, validator }: LoadedSchema): boolean {
-  if (document === null || validator === null || document.root.schema === false) {
+  if (document === null || validator === null) {
     return false;
   }
-  return validator.compiler.getSubschema(document.root).getAssertions().length === 0;
+  const isDelegating = (node: SchemaNode): boolean =>
+    node.schema !== false &&
+    validator.compiler
+      .getSubschema(node)
+      .getAssertions()
+      .every(({ keyword }) => DELEGATING_KEYWORDS.includes(keyword));
+  const listNextNodes = (node: SchemaNode): SchemaNode[] =>
+    isDelegating(node)
+      ? DELEGATING_KEYWORDS.flatMap(keyword => listSubschemas(document, node, keyword))
+      : [];
+  return listReachable([document.root], listNextNodes).every(isDelegating);
 }
 
 function listRecords(schemas: Sides<ComparedSchema>, pairs: SchemaPairNode[]): EntryRecord[] {

@@ -1,45 +1,38 @@
-import { listReachable } from '../collections';
+import { getOrInsert } from '../collections';
 import { isJsonObject } from '../json/values/isJsonObject';
 import type { PairEdge, SchemaPairNode } from '../schema/comparison/types';
 import { listNames } from '../schema/query/keywordValues';
 import type { ComparisonGraph } from './compareSchemas';
-import { isInPlaceSelector } from './selectors';
+import { createOverlapTest } from './graph/createOverlapTest';
 
-type PairLister = (pair: SchemaPairNode) => SchemaPairNode[];
-
-function listInPlaceEdges(pair: SchemaPairNode): PairEdge[] {
-  return pair.edges.filter(edge => isInPlaceSelector(edge.selector));
+function constrainsBaseline({ nodes }: PairEdge): boolean {
+  return isJsonObject(nodes.baseline.schema) && Object.keys(nodes.baseline.schema).length > 0;
 }
 
-/** The lister returns the pairs that describe the same object as its argument, and the argument. */
-function createObjectPartLister(pairs: SchemaPairNode[]): PairLister {
-  const parents = new Map(pairs.map(pair => [pair, [] as SchemaPairNode[]]));
-  pairs.forEach(pair =>
-    listInPlaceEdges(pair).forEach(edge => parents.get(edge.target)?.push(pair)),
-  );
-  return start => {
-    const ancestors = listReachable([start], pair => parents.get(pair) ?? []);
-    // The other branches of an enclosing union describe other objects.
-    return listReachable(ancestors, pair =>
-      listInPlaceEdges(pair)
-        .filter(edge => pair === start || edge.combiningKeyword === null)
-        .map(edge => edge.target),
-    );
-  };
-}
-
-function isKnownToBaseline(pair: SchemaPairNode, name: string): boolean {
-  return (
-    listNames([pair.nodes.baseline], 'required').includes(name) ||
-    pair.edges.some(({ selector, slots, nodes }) => {
-      const selectsName =
-        (selector.kind === 'member' && selector.name === name) ||
-        (selector.kind === 'members' && selector.pattern !== null && selector.matchesName(name));
-      const { schema } = nodes.baseline;
-      const isConstrained = isJsonObject(schema) && Object.keys(schema).length > 0;
-      return selectsName && (slots.baseline.value !== undefined || isConstrained);
-    })
-  );
+/** The lister returns the pairs whose baseline declares, requires or constrains a member. */
+function createKnowingPairLister(pairs: SchemaPairNode[]): (name: string) => SchemaPairNode[] {
+  const pairsByName = new Map<string, SchemaPairNode[]>();
+  const maps: { pair: SchemaPairNode; matchesName(name: string): boolean }[] = [];
+  for (const pair of pairs) {
+    const names = listNames([pair.nodes.baseline], 'required');
+    for (const edge of pair.edges) {
+      const { selector, slots } = edge;
+      if (
+        selector.kind === 'member' &&
+        (slots.baseline.value !== undefined || constrainsBaseline(edge))
+      ) {
+        names.push(selector.name);
+      } else if (selector.kind === 'members' && constrainsBaseline(edge)) {
+        maps.push({ pair, matchesName: selector.matchesName });
+      }
+    }
+    names.forEach(name => getOrInsert(pairsByName, name, () => []).push(pair));
+  }
+  return name =>
+    maps
+      .filter(({ matchesName }) => matchesName(name))
+      .map(({ pair }) => pair)
+      .concat(pairsByName.get(name) ?? []);
 }
 
 /**
@@ -47,15 +40,15 @@ function isKnownToBaseline(pair: SchemaPairNode, name: string): boolean {
  * Declaring one that another part of the object has, such as an `allOf` sibling, narrows it instead.
  */
 export function findNewPropertyEntries({ pairs, entryIndexes }: ComparisonGraph): Set<number> {
-  const listObjectParts = createObjectPartLister(pairs);
+  const listKnowingPairs = createKnowingPairLister(pairs);
+  const canOverlap = createOverlapTest(pairs);
   const isNewByIndex = new Map<number, boolean>();
   for (const pair of pairs) {
     for (const { change, selector, nodes } of pair.edges) {
       const index = change === null ? undefined : entryIndexes.get(change);
       if (index !== undefined && selector.kind === 'member') {
         const isNew =
-          nodes.candidate.schema !== false &&
-          !listObjectParts(pair).some(part => isKnownToBaseline(part, selector.name));
+          nodes.candidate.schema !== false && !canOverlap(pair, listKnowingPairs(selector.name));
         isNewByIndex.set(index, isNew && isNewByIndex.get(index) !== false);
       }
     }

@@ -57,6 +57,46 @@ test.each([
     ['breaking'],
   ],
   [
+    'a property that narrows that of the same member in an allOf sibling',
+    {
+      allOf: [
+        { required: ['a'], properties: { a: { properties: { x: TEXT } } } },
+        { properties: { a: { type: 'object' } } },
+      ],
+    },
+    {
+      allOf: [
+        { required: ['a'], properties: { a: { properties: { x: TEXT } } } },
+        { properties: { a: { type: 'object', properties: { x: { const: 'x' } } } } },
+      ],
+    },
+    ['breaking'],
+  ],
+  [
+    'a property that narrows that of a branch in a sibling union',
+    {
+      allOf: [{ required: ['id'] }, { anyOf: [{ properties: { v: TEXT } }, { required: ['w'] }] }],
+    },
+    {
+      allOf: [
+        { required: ['id'], properties: { v: { const: 'x' } } },
+        { anyOf: [{ properties: { v: TEXT } }, { required: ['w'] }] },
+      ],
+    },
+    ['breaking'],
+  ],
+  [
+    'a property that only another member has',
+    { properties: { a: { properties: { x: TEXT } }, b: { type: 'object' } } },
+    {
+      properties: {
+        a: { properties: { x: TEXT } },
+        b: { type: 'object', properties: { x: TEXT } },
+      },
+    },
+    ['safe'],
+  ],
+  [
     'a property that only another union branch has',
     { anyOf: [{ required: ['x'], properties: { a: TEXT } }, { required: ['y'] }] },
     {
