@@ -37,14 +37,18 @@ export async function readContent(database: Database, sha256: string): Promise<U
   return bytes;
 }
 
-/** Returns the sizes in bytes, in the order of `shas`. */
-export async function readContentSizes(database: Database, shas: string[]): Promise<number[]> {
+/** Returns `items` in order, each with the size of its content. */
+export async function addContentSizes<Item extends { sha256: string }>(
+  database: Database,
+  items: Item[],
+): Promise<(Item & { sizeBytes: number })[]> {
+  const shas = items.map(item => item.sha256);
   const rows = await database.runQuery<{ sha256: string; sizeBytes: number }>(
     `SELECT sha256, length(bytes) AS sizeBytes FROM Content WHERE ${SHA_IS_LISTED}`,
     [JSON.stringify(shas)],
   );
   const sizesBySha = new Map(rows.map(row => [row.sha256, row.sizeBytes]));
-  return shas.map(sha256 => getContentValue(sizesBySha, sha256));
+  return items.map(item => ({ ...item, sizeBytes: getContentValue(sizesBySha, item.sha256) }));
 }
 
 /** Yields `items` in order and in bounded chunks, each item with its bytes. */
@@ -59,4 +63,13 @@ export async function* readContentChunks<Item extends { sha256: string; sizeByte
     );
     yield chunk.map((item, index) => ({ ...item, bytes: contents[index] }));
   }
+}
+
+/** Yields each distinct content of `shas` once, in bounded chunks. */
+export async function* readContentsBySha(
+  database: Database,
+  shas: string[],
+): AsyncGenerator<Content[]> {
+  const items = Array.from(new Set(shas), sha256 => ({ sha256 }));
+  yield* readContentChunks(database, await addContentSizes(database, items));
 }

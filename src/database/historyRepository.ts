@@ -5,7 +5,7 @@ import { readJsonList } from './readJsonList';
 import type { SnapshotAddress } from './snapshotRepository';
 
 /** A patch run without the state of its targets. */
-export type StoredPatchRun = {
+type StoredPatchRun = {
   id: string;
   appliedAt: string;
   patchSha: string;

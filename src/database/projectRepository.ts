@@ -12,7 +12,7 @@ type ProjectRow = Omit<Project, 'replayStale' | 'schemaOptions' | 'verdictCounts
   findings: string | null;
 };
 
-export type NewProject = Pick<Project, 'id' | 'name' | 'createdAt' | 'updatedAt' | 'schemaOptions'>;
+type NewProject = Pick<Project, 'id' | 'name' | 'createdAt' | 'updatedAt' | 'schemaOptions'>;
 
 /** The tables that a `Project` is read from. */
 export const PROJECT_SUMMARY_TABLES: Table[] = ['Project', 'Payload', 'ReplayRun'];

@@ -8,7 +8,7 @@ export type StackParams = {
   Licences: undefined;
 };
 
-export type StackRoute = {
+type StackRoute = {
   [Name in keyof StackParams]: { key: string; name: Name; params?: StackParams[Name] };
 }[keyof StackParams];
 

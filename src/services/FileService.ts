@@ -19,7 +19,7 @@ export type IncomingFile = {
 
 export type ByteRange = { offset: number; length: number };
 
-export type PickOptions = { fileType: 'json' | 'any'; allowsMultiple: boolean };
+export type PickOptions = { allowsMultiple: boolean };
 
 export type OpenedFileListener = {
   /** Receives the files that another app sent together. */

@@ -16,9 +16,9 @@ export type Clipboard = {
   writeText(text: string): Promise<void>;
 };
 
-export type Clock = { getIsoTimestamp(): string };
+type Clock = { getIsoTimestamp(): string };
 
-export type IdGenerator = { generateId(): string };
+type IdGenerator = { generateId(): string };
 
 /** Everything that the app needs from its platform. The entry point hands it to `createApp`. */
 export type Services = {

@@ -2,7 +2,7 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
 import { createThunkContext } from './core/createThunkContext';
 import type { AppDispatch, RootState } from './core/types';
-import { createDraftMiddleware } from './drafts/createDraftMiddleware';
+import { createDraftMiddleware } from './drafts/storeDrafts';
 import { createCaptureCleanupMiddleware } from './imports/createCaptureCleanupMiddleware';
 import { createSchemaLinkMiddleware } from './navigation/createSchemaLinkMiddleware';
 import { queryApi } from './state/queryApi';

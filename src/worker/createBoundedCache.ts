@@ -1,5 +1,5 @@
 /** Holds what a job prepares once and then uses for each of its chunks. */
-export type BoundedCache<Value> = {
+type BoundedCache<Value> = {
   prepareValue(key: string, createValue: () => Value): Value;
   /** Undefined when `key` has not been prepared, or has been evicted since. */
   findValue(key: string): Value | undefined;

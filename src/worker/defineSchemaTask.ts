@@ -12,7 +12,7 @@ import type { ProjectSchemaOptions } from '../models/schemaOptions';
 import { decodeUtf8 } from '../models/utf8';
 import { createBoundedCache } from './createBoundedCache';
 
-export type EncodedSchemaPair = {
+type EncodedSchemaPair = {
   baselineBytes: Uint8Array;
   candidateBytes: Uint8Array;
   schemaOptions: ProjectSchemaOptions;

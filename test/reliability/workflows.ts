@@ -27,8 +27,10 @@ import {
   saveSchemaDraft,
   swapSchemasAndDrafts,
 } from '../../src/store/schemas/editSchemas';
-import { setAnnotationKeyword } from '../../src/store/schemas/setAnnotationKeyword';
-import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
+import {
+  setAnnotationKeyword,
+  updateSchemaOptions,
+} from '../../src/store/schemas/updateSchemaOptions';
 import { deleteAllData } from '../../src/store/settings/deleteAllData';
 import { saveSettings } from '../../src/store/settings/saveSettings';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';

@@ -1,5 +1,4 @@
-import { DRAFT_DEBOUNCE_MS } from '../../src/store/drafts/createDraftMiddleware';
-import { storeDrafts } from '../../src/store/drafts/storeDrafts';
+import { DRAFT_DEBOUNCE_MS, storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { selectDraftText, setDraftText } from '../../src/store/state/draftsSlice';
 import { openProject } from '../../src/store/workspace/openProject';

@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { NoticeDialog } from '../../Components/dialogs/NoticeDialog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { dismissOpenedFile } from '../../store/openedFiles/dismissOpenedFile';
 import { selectWaitReason } from '../../store/openedFiles/selectWaitReason';
-import type { OpenedFile } from '../../store/state/openedFileTypes';
+import type { OpenedFile } from '../../store/state/openedFilesSlice';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { DestinationDialog } from './DestinationDialog';
 import type { OpenedFileFlows } from './useOpenedFileFlows';

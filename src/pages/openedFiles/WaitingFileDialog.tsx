@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Dialog } from '../../Components/dialogs/Dialog';
 import { DialogButtons } from '../../Components/dialogs/DialogButtons';
+import type { LocalFile } from '../../services/FileService';
 import type { WaitReason } from '../../store/openedFiles/selectWaitReason';
-import type { LocalFile } from '../../store/state/openedFileTypes';
 import { describeFiles } from './describeFiles';
 
 type WaitingFileDialogProps = { files: LocalFile[]; reason: WaitReason; onDismiss(): void };

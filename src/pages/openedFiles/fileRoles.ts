@@ -1,6 +1,6 @@
 import type { SchemaSide } from '../../engine/schema/types';
 import { SIDE_LABELS } from '../../models/labels';
-import type { OpenedFileKind } from '../../store/state/openedFileTypes';
+import type { OpenedFileKind } from '../../store/state/openedFilesSlice';
 
 export type FileRole = 'payload' | SchemaSide;
 

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import type { LocalFile } from '../../services/FileService';
 import { useAppDispatch } from '../../store/hooks';
 import { showProject } from '../../store/state/navigationSlice';
 import { removeOpenedFile } from '../../store/state/openedFilesSlice';
-import type { LocalFile } from '../../store/state/openedFileTypes';
 import { openProject } from '../../store/workspace/openProject';
 import { useImportFiles } from '../corpus/list/useImportFiles';
 import { useOpenPackage } from '../projects/useOpenPackage';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { NoticeDialog } from '../../Components/dialogs/NoticeDialog';
 import { showToast } from '../../Components/feedback/Toast';
+import type { LocalFile } from '../../services/FileService';
 import { useAppDispatch } from '../../store/hooks';
 import { openPackage } from '../../store/packages/openPackage';
 import { showProject } from '../../store/state/navigationSlice';
-import type { LocalFile } from '../../store/state/openedFileTypes';
 import type { PageAction } from '../shared/actions/PageAction';
 import { settleAction } from '../shared/actions/settleAction';
 import { showFailureToast } from '../shared/actions/showFailureToast';

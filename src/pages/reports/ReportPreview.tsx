@@ -3,17 +3,14 @@ import { ErrorState } from '../../Components/feedback/ErrorState';
 import { JsonEditor } from '../../Components/JsonEditor/JsonEditor';
 import { formatQuantity } from '../../models/formatCount';
 import { useAppSelector } from '../../store/hooks';
-import {
-  type ReportPreview as Preview,
-  reportPreviewQuery,
-} from '../../store/reports/reportPreviewQuery';
+import { type PreviewedReport, reportPreviewQuery } from '../../store/reports/reportPreviewQuery';
 import { selectEditorFontSize } from '../../store/state/settingsSlice';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { useQuery } from '../shared/queries/useQuery';
 import { useLatestReplay, useProject } from '../shared/queries/workspaceHooks';
 import { useReportRequest } from './useReportRequest';
 
-function describePreview({ resultCount, isTruncated }: Preview): string {
+function describePreview({ resultCount, isTruncated }: PreviewedReport): string {
   const count = formatQuantity(resultCount, 'payload');
   return isTruncated ? `Start of the report · exports ${count}` : `Whole report · ${count}`;
 }

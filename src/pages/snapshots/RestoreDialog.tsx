@@ -7,8 +7,7 @@ import { formatQuantity } from '../../models/formatCount';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { Snapshot } from '../../models/snapshot';
 import { useAppSelector } from '../../store/hooks';
-import { BACKUP_LABEL } from '../../store/snapshots/restoreSnapshot';
-import { selectReplacedDraftKeys } from '../../store/snapshots/selectReplacedDraftKeys';
+import { BACKUP_LABEL, selectReplacedDraftKeys } from '../../store/snapshots/restoreSnapshot';
 import { useProjectId } from '../shared/queries/workspaceHooks';
 
 export type RestoreRequest = { snapshot: Snapshot; replaysAfterwards: boolean };

@@ -11,7 +11,7 @@ type ThunkConfig = {
 };
 
 /** `unwrap()` resolves to the result or rejects with a Failure. */
-export type AppAsyncThunk<Result, Argument> = AsyncThunk<Result, Argument, ThunkConfig>;
+type AppAsyncThunk<Result, Argument> = AsyncThunk<Result, Argument, ThunkConfig>;
 
 type ThunkBody<Result, Argument> = (argument: Argument, api: ThunkApi) => Promise<Result>;
 

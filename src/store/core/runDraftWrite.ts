@@ -6,7 +6,7 @@ import { runWrite } from './runWrite';
 import type { RootState, ThunkApi } from './types';
 
 /** Drops the drafts of `draftKeys`, then adds `addedDrafts`. */
-export type DraftChange = { projectId: string; draftKeys: DraftKey[]; addedDrafts?: EditorDraft[] };
+type DraftChange = { projectId: string; draftKeys: DraftKey[]; addedDrafts?: EditorDraft[] };
 
 type CommitWithDrafts = (statements: SqlStatement[], change: DraftChange) => Promise<void>;
 

@@ -7,7 +7,16 @@ import { selectDraftText, setDraftText } from '../state/draftsSlice';
 import { replaceDetail, selectDetailEntries } from '../state/navigationSlice';
 import { selectWorkspace } from '../workspace/workspaceQuery';
 import { discardDrafts } from './discardDrafts';
-import { findUnusedPayloadName } from './findUnusedPayloadName';
+
+/** Returns the first of payload-1.json, payload-2.json and so on that no payload has. */
+function findUnusedPayloadName(payloads: Payload[]): string {
+  const usedNames = new Set(payloads.map(payload => payload.fileName));
+  let number = 1;
+  while (usedNames.has(`payload-${number}.json`)) {
+    number++;
+  }
+  return `payload-${number}.json`;
+}
 
 function selectOpenEditorDraftKey(state: RootState): DraftKey | undefined {
   const detail = selectDetailEntries(state).at(-1)?.detail;

@@ -1,6 +1,8 @@
+import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
 import { buildSetDraft } from '../../database/draftRepository';
 import { createAppThunk } from '../core/createAppThunk';
-import { markDraftStored, selectDrafts } from '../state/draftsSlice';
+import type { AppDispatch, RootState } from '../core/types';
+import { markDraftStored, selectDrafts, setDraftText } from '../state/draftsSlice';
 
 /**
  * Copies changed drafts to the database. One that fails stays in memory for the next call. It waits
@@ -18,3 +20,19 @@ export const storeDrafts = createAppThunk(
         .forEach(draft => dispatch(markDraftStored(draft)));
     }),
 );
+
+export const DRAFT_DEBOUNCE_MS = 500;
+
+/** Stores the drafts once typing pauses. */
+export function createDraftMiddleware(): Middleware {
+  const listener = createListenerMiddleware<RootState, AppDispatch>();
+  listener.startListening({
+    actionCreator: setDraftText,
+    async effect(_action, api) {
+      api.cancelActiveListeners();
+      await api.delay(DRAFT_DEBOUNCE_MS);
+      await api.dispatch(storeDrafts());
+    },
+  });
+  return listener.middleware;
+}

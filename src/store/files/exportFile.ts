@@ -4,8 +4,7 @@ import type { ThunkContext } from '../core/createThunkContext';
 import type { ThunkApi } from '../core/types';
 import { type Job, runJob } from '../jobs/runJob';
 import type { JobKind } from '../state/jobsSlice';
-import { convertFileError } from './convertFileError';
-import { deleteLocalFiles } from './localFiles';
+import { convertFileError, deleteLocalFiles } from './localFiles';
 
 /** Rejects once the job has been cancelled. */
 export type AppendBytes = (bytes: Uint8Array) => Promise<void>;

@@ -6,8 +6,7 @@ import type { IncomingFile, LocalFile, PickOptions } from '../../services/FileSe
 import type { ThunkContext } from '../core/createThunkContext';
 import type { ThunkApi } from '../core/types';
 import { type Job, runJob } from '../jobs/runJob';
-import { convertFileError } from './convertFileError';
-import { deleteLocalFiles } from './localFiles';
+import { convertFileError, deleteLocalFiles } from './localFiles';
 
 /** Returns the size of the largest file with this name that the caller can use. */
 type GetMaxBytes = (fileName: string) => number;
@@ -16,7 +15,7 @@ type GetMaxBytes = (fileName: string) => number;
 const MAX_CONCURRENT_COPIES = 100;
 
 /** For payloads and schemas. An archive may also hold files that the import ignores. */
-export function getMaxImportBytes(fileName: string): number {
+function getMaxImportBytes(fileName: string): number {
   return isZipFileName(fileName) ? LIMITS.packageBytes : LIMITS.captureBytes;
 }
 

@@ -1,7 +1,13 @@
-import { FailureError } from '../../models/failure';
+import { type Failure, FailureError, getErrorMessage } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import type { ByteRange, LocalFile } from '../../services/FileService';
 import type { ThunkContext } from '../core/createThunkContext';
+
+/** The failure for an error of the file service: `storageFull`, or else `defaultFailure`. */
+export function convertFileError(error: unknown, defaultFailure: Failure): FailureError {
+  const isStorageFull = /ENOSPC|No space left/i.test(getErrorMessage(error));
+  return new FailureError(isStorageFull ? { code: 'storageFull' } : defaultFailure);
+}
 
 /** Throws `limitExceeded` for a file that was too large to be copied. */
 export function assertIsCopied(file: LocalFile): asserts file is LocalFile & { path: string } {

@@ -10,7 +10,7 @@ import type { ThunkContext } from '../core/createThunkContext';
 import { readCaptureSlices } from './readCaptureSlices';
 import type { CaptureSelection, ProgressMonitor } from './types';
 
-export type PayloadReceiver = {
+type PayloadReceiver = {
   /** How many more payloads it takes. */
   getFreeCount(): number;
   /** Whether reading goes on once it takes no more, to count the rest. */

@@ -11,7 +11,7 @@ import { listZipEntries, readZipEntries } from '../files/readZipFile';
 import type { ProgressMonitor } from './types';
 
 /** One worker message. `readFraction` is the part of the picked file that has been read. */
-export type SliceBatch = { slices: CaptureSlice[]; readFraction: number };
+type SliceBatch = { slices: CaptureSlice[]; readFraction: number };
 
 type SliceSource = {
   context: ThunkContext;

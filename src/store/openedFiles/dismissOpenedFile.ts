@@ -1,7 +1,6 @@
 import type { AppThunk } from '../core/types';
 import { deleteLocalFiles } from '../files/localFiles';
-import { removeOpenedFile } from '../state/openedFilesSlice';
-import type { OpenedFile } from '../state/openedFileTypes';
+import { type OpenedFile, removeOpenedFile } from '../state/openedFilesSlice';
 
 /** Deletes the app's copy. The original belongs to the other app. */
 export function dismissOpenedFile(openedFile: OpenedFile): AppThunk {

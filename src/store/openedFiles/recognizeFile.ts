@@ -8,7 +8,7 @@ import type { LocalFile } from '../../services/FileService';
 import type { ThunkContext } from '../core/createThunkContext';
 import { readLocalFile } from '../files/localFiles';
 import { listZipEntries } from '../files/readZipFile';
-import type { UsableFile } from '../state/openedFileTypes';
+import type { UsableFile } from '../state/openedFilesSlice';
 
 const HEAD_BYTES = 64 * 1024;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];

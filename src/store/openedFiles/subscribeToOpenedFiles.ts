@@ -6,8 +6,7 @@ import type { IncomingFile, LocalFile } from '../../services/FileService';
 import type { AppThunk } from '../core/types';
 import { copyIncomingFiles } from '../files/incomingFiles';
 import { assertIsCopied, deleteLocalFiles } from '../files/localFiles';
-import { addOpenedFile } from '../state/openedFilesSlice';
-import type { FileGroup, UsableFile } from '../state/openedFileTypes';
+import { addOpenedFile, type FileGroup, type UsableFile } from '../state/openedFilesSlice';
 import { recognizeFile } from './recognizeFile';
 
 /** Any other name may be that of a package, which only its content shows. */

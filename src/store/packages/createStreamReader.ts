@@ -10,7 +10,7 @@ import type { PackageImport } from './packageImport';
 const LINE_FEED = 0x0a;
 
 /** Reads a version 2 stream from its start to its end. Results are named after their last part. */
-export type StreamReader = {
+type StreamReader = {
   /** Yields each record's line. Read the record's texts before the next line. */
   readLines(): AsyncGenerator<NamedBytes>;
   /** Yields the next texts, which have `textSizes` bytes, in bounded chunks. */

@@ -4,7 +4,7 @@ import { MAX_CHUNK_BYTES } from '../../models/chunks';
 import type { ZipWriter } from '../files/createZipWriter';
 
 /** Await each call before the next. */
-export type StreamWriter = {
+type StreamWriter = {
   appendBytes(bytes: Uint8Array): Promise<void>;
   /** Writes the last part and the section's index. */
   finishStream(): Promise<void>;

@@ -15,11 +15,7 @@ export const openPackage = createActionThunk(
   async ({ file }: { file?: LocalFile }, api) => {
     const files = file
       ? [file]
-      : await pickLocalFiles(
-          api,
-          { fileType: 'any', allowsMultiple: false },
-          () => LIMITS.packageBytes,
-        );
+      : await pickLocalFiles(api, { allowsMultiple: false }, () => LIMITS.packageBytes);
     try {
       return await runJob(api, { kind: 'openPackage', projectId: null }, job =>
         runWrite(api, () => importPackage(api.extra, job, files[0]).catch(throwOpenFailure)),

@@ -10,7 +10,7 @@ import {
 import { listTargetContentShas } from '../../formats/package/patchRunRecords';
 
 /** One snapshot with its payloads, or one patch run with its targets. */
-export type HistoryItem = {
+type HistoryItem = {
   record: object;
   rows: object[];
   /** The distinct fingerprints of the texts that are written with this item. */

@@ -1,9 +1,9 @@
+import { readContentsBySha } from '../../database/contentRepository';
 import {
   buildInsertPatchTarget,
   buildPublishPatchRun,
   buildStagePatchRun,
 } from '../../database/patchRunRepository';
-import { readContentsBySha } from '../../database/readContentsBySha';
 import { FormatError, unwrapFormatResult } from '../../formats/FormatError';
 import { getContentEntryName, PATCH_RUN_SECTION } from '../../formats/package/layout';
 import {

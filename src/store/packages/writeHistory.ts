@@ -1,6 +1,9 @@
-import { readContentChunks, readContentSizes } from '../../database/contentRepository';
+import {
+  addContentSizes,
+  readContentChunks,
+  readContentsBySha,
+} from '../../database/contentRepository';
 import type { Database } from '../../database/createDatabase';
-import { readContentsBySha } from '../../database/readContentsBySha';
 import { assertSize } from '../../formats/assertSize';
 import { concatenateBytes } from '../../formats/concatenateBytes';
 import {
@@ -53,11 +56,15 @@ export async function writeStreamedHistory(
 ): Promise<void> {
   const stream = createStreamWriter(writer, section);
   for await (const { record, rows, textShas } of readItems()) {
-    const textSizes = await readContentSizes(database, textShas);
+    const texts = await addContentSizes(
+      database,
+      textShas.map(sha256 => ({ sha256 })),
+    );
+    const textSizes = texts.map(text => text.sizeBytes);
     const line = encodeStreamedRecord(section, record, rows, textSizes);
     assertSize(section.indexEntry, line.length, MAX_ENTRY_BYTES);
     await stream.appendBytes(line);
-    const texts = textShas.map((sha256, index) => ({ sha256, sizeBytes: textSizes[index] }));
+
     for await (const chunk of readContentChunks(database, texts)) {
       await stream.appendBytes(concatenateBytes(chunk.map(text => text.bytes)));
     }

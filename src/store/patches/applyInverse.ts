@@ -1,4 +1,4 @@
-import { readContents, readContentSizes } from '../../database/contentRepository';
+import { addContentSizes, readContents } from '../../database/contentRepository';
 import { listClassifiedTargets } from '../../database/patchRunRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
@@ -71,13 +71,13 @@ export const applyInverse = createActionThunk('patches/applyInverse', (address: 
         const payload = payloadsById.get(target.payloadId);
         return state === 'applied' && payload ? [{ target, payload }] : [];
       });
-      const inverseSizes = await readContentSizes(
+      const inverses = await addContentSizes(
         database,
-        applied.map(({ target }) => target.inverseSha),
+        applied.map(entry => ({ ...entry, sha256: entry.target.inverseSha })),
       );
       const chunks = splitIntoChunks(
-        applied.map((entry, index) => ({ ...entry, inverseSize: inverseSizes[index] })),
-        entry => entry.payload.sizeBytes + entry.inverseSize,
+        inverses,
+        inverse => inverse.payload.sizeBytes + inverse.sizeBytes,
       );
 
       let changedPayloads: Payload[] = [];

@@ -5,7 +5,7 @@ import type { DraftSubject } from '../../engine/draftPatch/types';
 import { FailureError } from '../../models/failure';
 import { createActionThunk } from '../core/createAppThunk';
 import { runSchemaTask } from '../core/runSchemaTask';
-import { readCauseTargetIds } from './listCauseTargets';
+import { readCauseTargetIds } from './listTargets';
 
 export type DraftSource =
   | Extract<DraftSubject, { kind: 'cause' }>

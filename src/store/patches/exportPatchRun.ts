@@ -1,10 +1,10 @@
-import { readContentChunks, readContentSizes } from '../../database/contentRepository';
+import { addContentSizes, readContentChunks } from '../../database/contentRepository';
 import { listClassifiedTargets } from '../../database/patchRunRepository';
 import { readProject } from '../../database/projectRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import { createEntryName } from '../../formats/zip/createEntryName';
-import { hasRunResult, type ClassifiedTarget } from '../../models/patchRun';
+import { type ClassifiedTarget, hasRunResult } from '../../models/patchRun';
 import { createActionThunk } from '../core/createAppThunk';
 import { createZipWriter } from '../files/createZipWriter';
 import { exportFile } from '../files/exportFile';
@@ -40,11 +40,7 @@ export const exportPatchRun = createActionThunk(
           const name = createEntryName(index, entry.target.fileName);
           return sha256 === null ? [] : [{ name, sha256 }];
         });
-        const sizes = await readContentSizes(
-          database,
-          files.map(file => file.sha256),
-        );
-        const sizedFiles = files.map((file, index) => ({ ...file, sizeBytes: sizes[index] }));
+        const sizedFiles = await addContentSizes(database, files);
         const zipWriter = createZipWriter(api.extra, appendBytes);
         let completedCount = 0;
         for await (const chunk of readContentChunks(database, sizedFiles)) {

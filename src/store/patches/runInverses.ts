@@ -1,7 +1,7 @@
 import type { ThunkContext } from '../core/createThunkContext';
 import { mapInWorker } from '../jobs/mapInWorker';
 
-export type InvertibleDocument = { bytes: Uint8Array; inverseBytes: Uint8Array };
+type InvertibleDocument = { bytes: Uint8Array; inverseBytes: Uint8Array };
 
 /** Yields each document with what its inverse makes of it: null where that does not apply. */
 export function runInverses<Item extends InvertibleDocument>(

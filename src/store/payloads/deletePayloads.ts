@@ -1,6 +1,6 @@
 import { buildDeletePayloads } from '../../database/payloadRepository';
 import { buildMarkReplayStale } from '../../database/projectRepository';
-import type { DraftKey } from '../../models/editorDraft';
+import { getPayloadDraftKey } from '../../models/editorDraft';
 import { createActionThunk } from '../core/createAppThunk';
 import { runDraftWrite } from '../core/runDraftWrite';
 
@@ -8,7 +8,7 @@ export const deletePayloads = createActionThunk(
   'payloads/deletePayloads',
   ({ projectId, payloadIds }: { projectId: string; payloadIds: string[] }, api) =>
     runDraftWrite(api, async commit => {
-      const draftKeys = payloadIds.map((payloadId): DraftKey => `payload:${payloadId}`);
+      const draftKeys = payloadIds.map(getPayloadDraftKey);
       await commit(
         [
           buildDeletePayloads(projectId, payloadIds),

@@ -5,7 +5,7 @@ import type { SqlStatement } from '../../services/SqlDriver';
 import { createContent } from '../content/createContent';
 import type { ThunkContext } from '../core/createThunkContext';
 
-export type PayloadSource = { id: string; fileName: string; bytes: Uint8Array };
+type PayloadSource = { id: string; fileName: string; bytes: Uint8Array };
 
 /** `insertContent` must run before, or in the same batch as, the statement that stores `payload`. */
 export type PreparedPayload = { payload: Payload; insertContent: SqlStatement };

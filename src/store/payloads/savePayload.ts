@@ -1,5 +1,6 @@
 import { buildUpdatePayloads, readPayload } from '../../database/payloadRepository';
 import { buildMarkReplayStale } from '../../database/projectRepository';
+import { getPayloadDraftKey } from '../../models/editorDraft';
 import { encodeDocumentText } from '../content/createContent';
 import { createActionThunk } from '../core/createAppThunk';
 import { runDraftWrite, selectSavedDraftChange } from '../core/runDraftWrite';
@@ -24,7 +25,7 @@ export const savePayload = createActionThunk(
         payload.sha256 === sha256 ? [] : changes,
         selectSavedDraftChange(api.getState(), {
           projectId,
-          draftKey: `payload:${payloadId}`,
+          draftKey: getPayloadDraftKey(payloadId),
           text,
         }),
       );

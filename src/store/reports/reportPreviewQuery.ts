@@ -5,7 +5,7 @@ import { getReportFileName, readReport, type Report, type ReportRequest } from '
 
 export const MAX_PREVIEW_LENGTH = 24_000;
 
-export type ReportPreview = {
+export type PreviewedReport = {
   /** The report, or its first lines when `isTruncated`. */
   text: string;
   isTruncated: boolean;
@@ -17,7 +17,7 @@ export type ReportPreview = {
 /** `revision` identifies the run and its staleness, so that an earlier preview is never shown. */
 export const reportPreviewQuery = defineQuery(
   'reportPreview',
-  (request: ReportRequest & { revision: string }, { extra }): Promise<ReportPreview> =>
+  (request: ReportRequest & { revision: string }, { extra }): Promise<PreviewedReport> =>
     extra.cleanupLock.holdWhile(async () => {
       const report = await readReport(extra, request);
       return {
@@ -31,7 +31,7 @@ export const reportPreviewQuery = defineQuery(
 async function generatePreviewText(
   context: ThunkContext,
   report: Report,
-): Promise<Pick<ReportPreview, 'text' | 'isTruncated'>> {
+): Promise<Pick<PreviewedReport, 'text' | 'isTruncated'>> {
   let text = '';
   for await (const piece of generateReportText(context, report)) {
     text += piece.text;

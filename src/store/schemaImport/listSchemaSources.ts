@@ -1,5 +1,6 @@
+import { isZipFileName } from '../../formats/capture/fileNames';
 import type { ZipEntry } from '../../formats/zip/types';
-import { FailureError, type Failure } from '../../models/failure';
+import { type Failure, FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import type { LocalFile } from '../../services/FileService';
 import type { ThunkContext } from '../core/createThunkContext';
@@ -8,14 +9,13 @@ import { listZipEntries } from '../files/readZipFile';
 /** `entries` is null unless `file` is an archive. */
 export type SchemaSource = { file: LocalFile; entries: ZipEntry[] | null };
 
-export type SchemaSources = {
+type SchemaSources = {
   sources: SchemaSource[];
   fileCount: number;
   sizeBytes: number;
   skippedFiles: Failure[];
 };
 
-const ZIP_FILE_NAME = /\.zip$/i;
 const SCHEMA_ENTRY_NAME = /\.(?:json|jsonschema|schema|ya?ml)$/i;
 
 /** Decides from names and sizes alone which files and archive entries are read. */
@@ -28,7 +28,8 @@ export async function listSchemaSources(
   const names = new Set<string>();
   let totalBytes = 0;
 
-  function admitFile({ name, sizeBytes }: { name: string; sizeBytes: number }): boolean {
+  /** Counts the file, or records it as skipped and returns false. */
+  function tryAddFile({ name, sizeBytes }: { name: string; sizeBytes: number }): boolean {
     if (sizeBytes > LIMITS.documentBytes) {
       const limit = { limitName: 'documentBytes', actualValue: sizeBytes } as const;
       skippedFiles.push({ code: 'limitExceeded', ...limit, fileName: name });
@@ -44,10 +45,10 @@ export async function listSchemaSources(
   }
 
   for (const file of files) {
-    if (ZIP_FILE_NAME.test(file.name)) {
+    if (isZipFileName(file.name)) {
       const entries = await listSchemaEntries(context, file);
-      sources.push({ file, entries: entries.filter(admitFile) });
-    } else if (admitFile(file)) {
+      sources.push({ file, entries: entries.filter(tryAddFile) });
+    } else if (tryAddFile(file)) {
       sources.push({ file, entries: null });
     }
   }

@@ -27,8 +27,7 @@ type ReadSchemaFilesArguments = SchemaFileSource & {
 export const readSchemaFiles = createActionThunk(
   'schemaImport/readSchemaFiles',
   async ({ projectId, files: givenFiles, baseImport }: ReadSchemaFilesArguments, api) => {
-    const files =
-      givenFiles ?? (await pickLocalFiles(api, { fileType: 'any', allowsMultiple: true }));
+    const files = givenFiles ?? (await pickLocalFiles(api, { allowsMultiple: true }));
     try {
       return await runJob(api, { kind: 'readFiles', projectId }, job =>
         loadSchemaFiles(api.extra, job, files, baseImport),

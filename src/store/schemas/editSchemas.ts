@@ -6,8 +6,7 @@ import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runDraftWrite } from '../core/runDraftWrite';
 import { selectDraftText } from '../state/draftsSlice';
-import { buildSchemaChanges } from './buildSchemaChanges';
-import { buildSaveSchema, saveSchema, type SchemaText } from './saveSchema';
+import { buildSaveSchema, buildSchemaChanges, saveSchema, type SchemaText } from './saveSchema';
 
 // Each of these pairs a change of the saved schemas with its effect on the drafts.
 

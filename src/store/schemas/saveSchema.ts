@@ -1,12 +1,28 @@
 import { buildInsertContent } from '../../database/contentRepository';
-import { readSchemas } from '../../database/schemaRepository';
+import { buildMarkReplayStale } from '../../database/projectRepository';
+import { buildSetSchema, readSchemas } from '../../database/schemaRepository';
 import type { SchemaSide } from '../../engine/schema/types';
+import { type Schema, SCHEMA_SIDES } from '../../models/schema';
 import type { SqlStatement } from '../../services/SqlDriver';
 import { createContent, encodeDocumentText } from '../content/createContent';
 import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runDraftWrite, selectSavedDraftChange } from '../core/runDraftWrite';
-import { buildSchemaChanges } from './buildSchemaChanges';
+
+/** Points the given sides at stored content. The result is empty when no side would change. */
+export function buildSchemaChanges(
+  projectId: string,
+  currentSchemas: Record<SchemaSide, Schema>,
+  shas: Partial<Record<SchemaSide, string>>,
+  updatedAt: string,
+): SqlStatement[] {
+  const changes = SCHEMA_SIDES.flatMap(side => {
+    const sha256 = shas[side];
+    const isChanged = sha256 !== undefined && sha256 !== currentSchemas[side].sha256;
+    return isChanged ? [buildSetSchema(projectId, side, { sha256, updatedAt })] : [];
+  });
+  return changes.length === 0 ? [] : [...changes, buildMarkReplayStale(projectId, updatedAt)];
+}
 
 export type SchemaText = { projectId: string; side: SchemaSide; text: string };
 

@@ -7,11 +7,21 @@ import {
   listSnapshots,
   type SnapshotAddress,
 } from '../../database/snapshotRepository';
+import type { DraftKey } from '../../models/editorDraft';
 import { createActionThunk } from '../core/createAppThunk';
 import { runDraftWrite } from '../core/runDraftWrite';
+import type { RootState } from '../core/types';
 import { cancelReplay } from '../jobs/cancelJob';
+import { selectDrafts } from '../state/draftsSlice';
 import { buildCurrentSnapshot } from './buildCurrentSnapshot';
-import { selectReplacedDraftKeys } from './selectReplacedDraftKeys';
+
+/** The drafts of the schemas and the stored payloads, which are the texts that a restore replaces. */
+export function selectReplacedDraftKeys(state: RootState, projectId: string): DraftKey[] {
+  return selectDrafts(state)
+    .filter(draft => draft.projectId === projectId)
+    .map(draft => draft.draftKey)
+    .filter(draftKey => draftKey.startsWith('schema:') || draftKey.startsWith('payload:'));
+}
 
 export const BACKUP_LABEL = 'Before restore';
 

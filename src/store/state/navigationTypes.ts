@@ -4,7 +4,7 @@ import type { CaptureOptions } from '../../formats/capture/types';
 import type { LocalFile } from '../../services/FileService';
 import type { PendingImport } from './schemaImportTypes';
 
-export type Screen = 'projects' | 'workspace' | 'settings' | 'licences';
+export type ScreenName = 'projects' | 'workspace' | 'settings' | 'licences';
 
 export type Section =
   'corpus' | 'schemas' | 'diff' | 'replay' | 'patch' | 'snapshots' | 'reports' | 'more';
@@ -37,7 +37,7 @@ export type DetailEntry = { key: string; detail: Detail };
 type SectionLocation = { section: Section; details: DetailEntry[] };
 
 export type Location = SectionLocation & {
-  screen: Screen;
+  screen: ScreenName;
   /** Kept after the workspace closes, because its page renders until the transition ends. */
   projectId: string | null;
   /** Where Back leads from a section that was opened by a link. */

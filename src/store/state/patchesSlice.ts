@@ -2,7 +2,7 @@ import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import { isProjectStateReset } from './openProjectSlice';
 import type { DryRun, PatchSetup } from './patchTypes';
 
-export type PatchTab = 'editor' | 'history';
+type PatchTab = 'editor' | 'history';
 
 type PatchesState = {
   setup: PatchSetup;

@@ -4,7 +4,7 @@ import {
   replaceSchema,
   swapSchemasAndDrafts,
 } from '../../../src/store/schemas/editSchemas';
-import { setAnnotationKeyword } from '../../../src/store/schemas/setAnnotationKeyword';
+import { setAnnotationKeyword } from '../../../src/store/schemas/updateSchemaOptions';
 import { selectDraftText, setDraftText } from '../../../src/store/state/draftsSlice';
 import { openProject } from '../../../src/store/workspace/openProject';
 import {

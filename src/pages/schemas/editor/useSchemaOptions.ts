@@ -2,8 +2,10 @@ import { showToast } from '../../../Components/feedback/Toast';
 import { truncateMiddle } from '../../../Components/formatters/truncateMiddle';
 import type { KeywordProfile } from '../../../engine/schema/types';
 import type { ProjectSchemaOptions } from '../../../models/schemaOptions';
-import { setAnnotationKeyword } from '../../../store/schemas/setAnnotationKeyword';
-import { updateSchemaOptions } from '../../../store/schemas/updateSchemaOptions';
+import {
+  setAnnotationKeyword,
+  updateSchemaOptions,
+} from '../../../store/schemas/updateSchemaOptions';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useProject } from '../../shared/queries/workspaceHooks';
 
