@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../Components/controls/IconButton';
-import { ErrorState } from '../../Components/feedback/ErrorState';
 import { LoadingState } from '../../Components/feedback/LoadingState';
 import { contentTextQuery } from '../../store/content/contentTextQuery';
 import type { DetailParams } from '../../store/state/navigationTypes';
-import { describeFailure } from '../shared/actions/describeFailure';
 import { useCopyText } from '../shared/actions/useCopyText';
 import { DetailFrame } from '../shared/frames/DetailFrame';
+import { QueryErrorState } from '../shared/queries/QueryErrorState';
 import { useQuery } from '../shared/queries/useQuery';
 import { DocumentEditor } from './DocumentEditor';
 
@@ -31,11 +30,7 @@ export function DocumentPage({
     >
       {state.status === 'loading' && <LoadingState label="Opening the document" />}
       {state.status === 'error' && (
-        <ErrorState
-          title="This document could not be opened"
-          message={describeFailure(state.failure)}
-          onRetry={state.retry}
-        />
+        <QueryErrorState title="This document could not be opened" query={state} />
       )}
       {state.status === 'ready' && (
         <DocumentEditor

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../Components/feedback/ErrorState';
 import { JsonEditor } from '../../Components/JsonEditor/JsonEditor';
 import { formatQuantity } from '../../models/formatCount';
 import { useAppSelector } from '../../store/hooks';
 import { type PreviewedReport, reportPreviewQuery } from '../../store/reports/reportPreviewQuery';
 import { selectEditorFontSize } from '../../store/state/settingsSlice';
-import { describeFailure } from '../shared/actions/describeFailure';
+import { QueryErrorState } from '../shared/queries/QueryErrorState';
 import { useQuery } from '../shared/queries/useQuery';
 import { useLatestReplay, useProject } from '../shared/queries/workspaceHooks';
 import { useReportRequest } from './useReportRequest';
@@ -24,13 +23,7 @@ export function ReportPreview(): ReactElement {
   const query = useQuery(reportPreviewQuery, { ...request, revision });
 
   if (query.status === 'error') {
-    return (
-      <ErrorState
-        title="The preview could not be created"
-        message={describeFailure(query.failure)}
-        onRetry={query.retry}
-      />
-    );
+    return <QueryErrorState title="The preview could not be created" query={query} />;
   }
   // The editor stays mounted while a preview loads, because starting its WebView takes longer.
   const preview = query.status === 'ready' ? query.value : null;

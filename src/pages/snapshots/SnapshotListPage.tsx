@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../Components/controls/Button';
 import { EmptyState } from '../../Components/feedback/EmptyState';
-import { ErrorState } from '../../Components/feedback/ErrorState';
 import { LoadingState } from '../../Components/feedback/LoadingState';
 import { BottomActionBar } from '../../Components/layout/BottomActionBar';
 import { CardGrid } from '../../Components/layout/CardGrid';
 import { formatQuantity } from '../../models/formatCount';
 import { snapshotListQuery } from '../../store/snapshots/snapshotListQuery';
 import { useLayout } from '../../theme/useLayout';
-import { describeFailure } from '../shared/actions/describeFailure';
 import { SectionFrame } from '../shared/frames/SectionFrame';
+import { QueryErrorState } from '../shared/queries/QueryErrorState';
 import { useQuery } from '../shared/queries/useQuery';
 import { useProjectId, useSnapshotCount } from '../shared/queries/workspaceHooks';
 import { SnapshotCard } from './SnapshotCard';
@@ -48,13 +47,7 @@ export function SnapshotListPage(): ReactElement {
       return <LoadingState label="Loading snapshots" />;
     }
     if (query.status === 'error') {
-      return (
-        <ErrorState
-          title="The snapshots could not be loaded"
-          message={describeFailure(query.failure)}
-          onRetry={query.retry}
-        />
-      );
+      return <QueryErrorState title="The snapshots could not be loaded" query={query} />;
     }
     return (
       <CardGrid

@@ -1,5 +1,5 @@
 import { dismissToast, getButton, getDialogButton, getRadio, getTab } from '../support/controls';
-import { suspendEngine } from '../support/faults';
+import { simulateReadErrors, suspendEngine } from '../support/faults';
 import { isSplit, openSection, revealToolbarButton } from '../support/navigation';
 import { openProject, openSampleProject } from '../support/projects';
 import { setSchema } from '../support/schemas';
@@ -29,6 +29,21 @@ export const SNAPSHOT_AND_REPORT_SCENARIOS: Scenario[] = [
       await reportState('snapshots-menu');
       await getDialogButton(page, 'Delete').click();
       await reportState('snapshots-delete-confirmation');
+    },
+  },
+  {
+    name: 'unreadable history',
+    async run(page, reportState) {
+      await openSampleProject(page);
+      await createSnapshot(page, 'Release 4.2');
+      await simulateReadErrors(page);
+      await openSection(page, 'Snapshots');
+      await reportState('snapshots-error', { text: 'The snapshots could not be loaded' });
+      await openSection(page, 'Patch Lab');
+      if (!isSplit(page)) {
+        await getTab(page, 'History').click();
+      }
+      await reportState('patch-history-error', { text: 'The history could not be loaded' });
     },
   },
   {

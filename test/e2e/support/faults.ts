@@ -24,6 +24,11 @@ export async function simulateFullStorage(page: Page): Promise<void> {
   });
 }
 
+/** Every later query fails with SQLITE_IOERR. */
+export async function simulateReadErrors(page: Page): Promise<void> {
+  await page.evaluate(rejectWorkerCalls, { methodName: 'runQuery', message: 'disk I/O error' });
+}
+
 /** Restarts the app with a database whose queries fail with SQLITE_NOTADB. */
 export async function restartWithCorruptDatabase(page: Page): Promise<void> {
   await page.addInitScript(rejectWorkerCalls, {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../Components/controls/Button';
 import { IconButton } from '../../../Components/controls/IconButton';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
-import { ErrorState } from '../../../Components/feedback/ErrorState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { formatBytes } from '../../../Components/formatters/formatBytes';
 import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
@@ -11,10 +10,10 @@ import type { Payload } from '../../../models/payload';
 import { contentTextQuery } from '../../../store/content/contentTextQuery';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import { DocumentEditor } from '../../document/DocumentEditor';
-import { describeFailure } from '../../shared/actions/describeFailure';
 import { useDraft } from '../../shared/drafts/useDraft';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useGoBack } from '../../shared/frames/useGoBack';
+import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
 import { usePayloads } from '../../shared/queries/workspaceHooks';
 import { usePayloadDialogs } from '../list/usePayloadDialogs';
@@ -61,13 +60,7 @@ export function PayloadEditorPage({
 
   function renderBody(): ReactElement {
     if (query.status === 'error') {
-      return (
-        <ErrorState
-          title="This payload could not be opened"
-          message={describeFailure(query.failure)}
-          onRetry={query.retry}
-        />
-      );
+      return <QueryErrorState title="This payload could not be opened" query={query} />;
     }
     if (payload !== undefined && savedText === null) {
       return <LoadingState label="Opening the payload" />;

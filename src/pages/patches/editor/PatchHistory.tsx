@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
-import { ErrorState } from '../../../Components/feedback/ErrorState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { CardSegment } from '../../../Components/layout/CardSegment';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
@@ -12,7 +11,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { patchRunListQuery } from '../../../store/patches/patchQueries';
 import { setPatchTab } from '../../../store/state/patchesSlice';
 import { spacing } from '../../../theme/metrics';
-import { describeFailure } from '../../shared/actions/describeFailure';
+import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { PatchRunRow } from './PatchRunRow';
@@ -26,13 +25,7 @@ export function PatchHistory({ hasHeading = false }: { hasHeading?: boolean }): 
     return <LoadingState label="Loading the history" />;
   }
   if (query.status === 'error') {
-    return (
-      <ErrorState
-        title="The history could not be loaded"
-        message={describeFailure(query.failure)}
-        onRetry={query.retry}
-      />
-    );
+    return <QueryErrorState title="The history could not be loaded" query={query} />;
   }
   const patchRuns = query.value;
   if (patchRuns.length === 0) {

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
-import { ErrorState } from '../../../Components/feedback/ErrorState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { patchRunQuery } from '../../../store/patches/patchQueries';
 import type { DetailParams } from '../../../store/state/navigationTypes';
-import { describeFailure } from '../../shared/actions/describeFailure';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
+import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { PatchRunDetail } from './PatchRunDetail';
@@ -29,11 +28,7 @@ export function PatchRunPage({ patchRunId }: DetailParams['patchRun']): ReactEle
       {query.status === 'loading' ? (
         <LoadingState label="Loading the run" />
       ) : (
-        <ErrorState
-          title="This run could not be loaded"
-          message={describeFailure(query.failure)}
-          onRetry={query.retry}
-        />
+        <QueryErrorState title="This run could not be loaded" query={query} />
       )}
     </DetailFrame>
   );

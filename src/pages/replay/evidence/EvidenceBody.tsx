@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../Components/controls/Button';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
-import { ErrorState } from '../../../Components/feedback/ErrorState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { PageScrollView } from '../../../Components/layout/PageScrollView';
 import type { EvidenceError } from '../../../engine/replay/types';
@@ -10,7 +9,7 @@ import { evidenceQuery } from '../../../store/evidence/evidenceQueries';
 import { useAppDispatch } from '../../../store/hooks';
 import { closeDetails } from '../../../store/state/navigationSlice';
 import { useDraftPatch } from '../../patches/editor/useDraftPatch';
-import { describeFailure } from '../../shared/actions/describeFailure';
+import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
 import { ErrorList } from './ErrorList';
 import { EvidenceActionBar } from './EvidenceActionBar';
@@ -79,13 +78,7 @@ export function EvidenceBody({ payloadId }: { payloadId: string }): ReactElement
     case 'loading':
       return <LoadingState label="Loading evidence" />;
     case 'error':
-      return (
-        <ErrorState
-          title="The evidence could not be loaded"
-          message={describeFailure(query.failure)}
-          onRetry={query.retry}
-        />
-      );
+      return <QueryErrorState title="The evidence could not be loaded" query={query} />;
     case 'ready':
       return <LoadedEvidence payload={payload} evidence={query.value} />;
   }

@@ -1,6 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { ErrorState } from '../../../Components/feedback/ErrorState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
 import { JsonEditor, type RevealRequest } from '../../../Components/JsonEditor/JsonEditor';
@@ -10,8 +9,8 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectSchemaReveal } from '../../../store/state/navigationSlice';
 import { selectEditorFontSize } from '../../../store/state/settingsSlice';
 import { useLayout } from '../../../theme/useLayout';
-import { describeFailure } from '../../shared/actions/describeFailure';
 import { useDraft } from '../../shared/drafts/useDraft';
+import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
 import type { SideState } from './useSideState';
 
@@ -61,13 +60,7 @@ export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps
 
   function renderContent(): ReactElement {
     if (savedText.status === 'error') {
-      return (
-        <ErrorState
-          title={`The ${side} could not be loaded`}
-          message={describeFailure(savedText.failure)}
-          onRetry={savedText.retry}
-        />
-      );
+      return <QueryErrorState title={`The ${side} could not be loaded`} query={savedText} />;
     }
     if (baseText === null) {
       return <LoadingState label={`Loading the ${side}`} />;
