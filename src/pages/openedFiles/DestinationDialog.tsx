@@ -10,7 +10,7 @@ import { SectionHeading } from '../../Components/layout/SectionHeading';
 import { getNameStem } from '../../formats/capture/fileNames';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
-import type { LocalFile } from '../../services/FileService';
+import type { LocalFile } from '../../store/state/openedFilesSlice';
 import { useAppSelector } from '../../store/hooks';
 import { createProject } from '../../store/projects/createProject';
 import { projectListQuery } from '../../store/projects/projectListQuery';

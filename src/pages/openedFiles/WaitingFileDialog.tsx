@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Dialog } from '../../Components/dialogs/Dialog';
 import { DialogButtons } from '../../Components/dialogs/DialogButtons';
-import type { LocalFile } from '../../services/FileService';
+import type { LocalFile } from '../../store/state/openedFilesSlice';
 import type { WaitReason } from '../../store/openedFiles/selectWaitReason';
 import { describeFiles } from './describeFiles';
 

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import type { LocalFile } from '../../services/FileService';
 import { useAppDispatch } from '../../store/hooks';
 import { showProject } from '../../store/state/navigationSlice';
-import { removeOpenedFile } from '../../store/state/openedFilesSlice';
+import { type LocalFile, removeOpenedFile } from '../../store/state/openedFilesSlice';
 import { openProject } from '../../store/workspace/openProject';
 import { useImportFiles } from '../corpus/list/useImportFiles';
 import { useOpenPackage } from '../projects/useOpenPackage';

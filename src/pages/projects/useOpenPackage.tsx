@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { NoticeDialog } from '../../Components/dialogs/NoticeDialog';
 import { showToast } from '../../Components/feedback/Toast';
-import type { LocalFile } from '../../services/FileService';
+import type { LocalFile } from '../../store/state/openedFilesSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { openPackage } from '../../store/packages/openPackage';
 import { showProject } from '../../store/state/navigationSlice';
