@@ -17,10 +17,10 @@ export function runOperations(
   const document = createDocument(documentText);
   let currentIndex: number | null = null;
   try {
-    operations.forEach((operation, index) => {
+    for (let index = 0; index < operations.length; index++) {
       currentIndex = index;
-      runOperation(document, operation, index);
-    });
+      runOperation(document, operations[index], index);
+    }
     const resultText = getDocumentText(document);
     checkDocumentSize(resultText);
     return { ok: true, resultText };
