@@ -121,6 +121,12 @@ describe('a tag selects the branch that has more errors', () => {
       tag => ({ prefixItems: [{}, createMemberTag(tag)] }),
       [0, { type: 'b' }],
     ],
+    ['in the items of an array', tag => ({ items: createMemberTag(tag) }), [{ type: 'b' }]],
+    [
+      'in the values of a map',
+      tag => ({ additionalProperties: createMemberTag(tag) }),
+      { first: { type: 'b' } },
+    ],
     ['as a union of constants', tag => createMemberTag({ anyOf: [tag] }), { type: 'b' }],
     [
       'when it narrows an inherited enum',
@@ -159,6 +165,22 @@ test('an unknown value of a nested tag gives one error that names its location',
   expect(listMessages({ oneOf: ['a', 'b'].map(createBranch) }, { meta: { type: 'z' } })).toEqual([
     'must have "/meta/type" set to one of "a", "b"',
   ]);
+});
+
+test('in a union of arrays, the tag of the items is not blamed for another member', () => {
+  const createBranch = (tag, type) => ({
+    type: 'array',
+    items: { properties: { t: { const: tag }, v: { type } } },
+  });
+  const schema = { oneOf: [createBranch('a', 'string'), createBranch('b', 'number')] };
+
+  expect(listMessages(schema, [{ t: 'b', v: 'x' }])).toEqual(['/0/v must be a number']);
+});
+
+test('a first item that no branch allows is reported against the branch of the other items', () => {
+  const schema = { oneOf: [{ items: { const: 'a' } }, { items: { const: 'b' } }] };
+
+  expect(listMessages(schema, ['z', 'b'])).toEqual(['/0 must be "b"']);
 });
 
 test('an enum that one branch narrows is not taken for the tag', () => {

@@ -36,7 +36,7 @@ export function createBranchSelector(
   );
   const tags = findTags(document, alternatives);
   const union: FlatUnion = { keyword, branches, tags };
-  const tag = tags.length > 0 && !tags[0].isInner ? tags[0] : null;
+  const tag = tags.length > 0 && !tags[0].isWeak ? tags[0] : null;
 
   const alternativesByType: Partial<Record<JsonType, Alternative[]>> = {};
   let tagMessage: string | undefined;

@@ -2,9 +2,11 @@ import { getOrInsert } from '../../collections';
 import type { JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import type { SchemaDocument } from '../document/createSchemaDocument';
+import type { SchemaNode } from '../document/SchemaNode';
 import type { ChildKey } from '../evaluation/types';
 import { listDeclaredKeys, listDeclaredSchemas } from '../query/childSchemas';
 import type { SchemaDescription } from '../query/describeSchemas';
+import { listSubschemas } from '../query/subschemas';
 import { indexByValue, type ValueIndex } from './indexByValue';
 import { flattenUnions, mergeAllowedValues, type Alternative } from './listAlternatives';
 
@@ -13,6 +15,9 @@ const MAX_SEARCHED_SCHEMA_COUNT = 1000;
 const MAX_TAG_DEPTH = 4;
 const MAX_TAG_COUNT = 8;
 
+/** The key for the first child of an array or a map, whose children all have one subschema. */
+const FIRST_CHILD: ChildKey = -1;
+
 /**
  * A location in the instance that the alternatives of a union restrict to listed values, with no
  * value that all of them list.
@@ -20,15 +25,36 @@ const MAX_TAG_COUNT = 8;
 export type UnionTag = ValueIndex<Alternative> & {
   path: ChildKey[];
   /**
-   * True when a nested union lists a value that another branch lists too, as many events of a
-   * webhook have the action "created". The tag then tells only the inner branches apart.
+   * True when the tag cannot select a branch alone: it is read from one child of many, or a nested
+   * union lists a value that another branch lists too, as many webhook events have the action
+   * "created".
    */
-  isInner: boolean;
+  isWeak: boolean;
 };
 
 /** What each alternative that declares the location at `path` says about it. */
 type TagLocation = { path: ChildKey[]; declarations: Declaration[] };
 type Declaration = { alternative: Alternative; description: SchemaDescription };
+
+function listSchemasAtKey(
+  document: SchemaDocument,
+  nodes: SchemaNode[],
+  key: ChildKey,
+): SchemaNode[] {
+  if (key !== FIRST_CHILD) {
+    return listDeclaredSchemas(document, nodes, key);
+  }
+  return nodes.flatMap(node =>
+    ['items', 'additionalProperties'].flatMap(keyword => listSubschemas(document, node, keyword)),
+  );
+}
+
+/** Lists the declared members and tuple items, or else the first child of an array or a map. */
+function listTagKeys(document: SchemaDocument, nodes: SchemaNode[]): ChildKey[] {
+  const keys = listDeclaredKeys(nodes);
+  const isUniform = keys.length === 0 && listSchemasAtKey(document, nodes, FIRST_CHILD).length > 0;
+  return isUniform ? [FIRST_CHILD] : keys;
+}
 
 /** Reads a union of constants as one list of values, and a nullable schema as the schema. */
 function describeChild(
@@ -36,7 +62,7 @@ function describeChild(
   parent: SchemaDescription,
   key: ChildKey,
 ): SchemaDescription | null {
-  const schemas = flattenUnions(document, listDeclaredSchemas(document, parent.conjuncts, key));
+  const schemas = flattenUnions(document, listSchemasAtKey(document, parent.conjuncts, key));
   const allowedValues = mergeAllowedValues(schemas);
   if (allowedValues !== null) {
     return { ...schemas[0], allowedValues };
@@ -45,14 +71,14 @@ function describeChild(
   return notNull.length === 1 ? notNull[0] : null;
 }
 
-/** Lists the members and tuple items that at least two alternatives declare. */
+/** Lists the members and items that at least two alternatives declare. */
 function listInnerLocations(
   document: SchemaDocument,
   { path, declarations }: TagLocation,
 ): TagLocation[] {
   const parentsByKey = new Map<ChildKey, Declaration[]>();
   for (const parent of declarations) {
-    for (const key of listDeclaredKeys(parent.description.conjuncts)) {
+    for (const key of listTagKeys(document, parent.description.conjuncts)) {
       getOrInsert(parentsByKey, key, () => []).push(parent);
     }
   }
@@ -76,12 +102,13 @@ function convertToTag({ path, declarations }: TagLocation): UnionTag | null {
   if (listings.length === 0 || listings.some(({ length }) => length === valuesByBranch.size)) {
     return null;
   }
-  const isInner = listings.some(
+  const hasRepeatedValue = listings.some(
     listing =>
       listing.some(({ choices }) => choices.size > 0) &&
       listing.some(({ branchIndex }) => branchIndex !== listing[0].branchIndex),
   );
-  return { path, valuesByBranch, branchesByValue, isInner };
+  const isWeak = hasRepeatedValue || path.includes(FIRST_CHILD);
+  return { path, valuesByBranch, branchesByValue, isWeak };
 }
 
 /** The number of alternatives that one value of the tag can leave undecided. */
@@ -129,6 +156,10 @@ export function findTags(document: SchemaDocument, alternatives: Alternative[]):
 /** Returns undefined when `instance` has no value at the tag's location. */
 export function readTagValue(instance: JsonValue, { path }: UnionTag): JsonValue | undefined {
   return path.reduce<JsonValue | undefined>((parent, key) => {
+    if (key === FIRST_CHILD) {
+      const children = isJsonObject(parent) ? Object.values(parent) : parent;
+      return Array.isArray(children) ? children[0] : undefined;
+    }
     if (typeof key === 'number') {
       return Array.isArray(parent) ? parent[key] : undefined;
     }

@@ -6,8 +6,8 @@ import { formatAllowedValues } from '../formatSchemaValue';
 import { readTagValue, type UnionTag } from './findTags';
 import { mergeAllowedValues, type Alternative } from './listAlternatives';
 
-/** Less than one member, because the members say more about the outer branch than such a tag. */
-const INNER_TAG_PENALTY = 0.5;
+/** Less than one member, because the members say more about the branch than a weak tag. */
+const WEAK_TAG_PENALTY = 0.5;
 
 export type FlatUnion = { keyword: string; branches: Subschema[]; tags: UnionTag[] };
 
@@ -38,7 +38,7 @@ function sumTagPenalties(
     const value = tagValues[index];
     const allowedValues = tags[index].valuesByBranch.get(alternative);
     if (value !== undefined && allowedValues !== undefined && !allowedValues.includes(value)) {
-      penalty += tags[index].isInner ? INNER_TAG_PENALTY : 1;
+      penalty += tags[index].isWeak ? WEAK_TAG_PENALTY : 1;
     }
   }
   return penalty;
