@@ -1,11 +1,12 @@
 import { applyConditionalPatch } from '../engine/draftPatch/applyConditionalPatch';
-import { draftPatch } from '../engine/draftPatch/draftPatch';
+import { draftPatch, hasRespelledMember } from '../engine/draftPatch/draftPatch';
 import {
   type ConditionalPatch,
   parseConditionalPatch,
 } from '../engine/draftPatch/parseConditionalPatch';
 import type { DraftResult, DraftSubject } from '../engine/draftPatch/types';
 import { type ChangedLines, listChangedLines } from '../engine/json/display/listChangedLines';
+import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
 import type { PayloadInspection } from '../engine/json/types';
 import { applyParsedPatch } from '../engine/patch/applyParsedPatch';
 import { applyInversePatch, createPayloadParseFailure } from '../engine/patch/applyPatch';
@@ -149,6 +150,20 @@ export const previewPatch = defineSchemaTask(
 export function summarizeStoredOperations(operationsBytes: Uint8Array): OperationSummary {
   return summarizeOperations(JSON.parse(decodeUtf8(operationsBytes)));
 }
+
+/** Returns the index of the first of `payloads` for which `hasRespelledMember` holds, or -1. */
+export const findRespelledPayload = defineSchemaTask(
+  (pair, input: { payloads: EncodedPayload[]; subject: DraftSubject }): number => {
+    const validator = pair.getCandidateValidator();
+    if (validator === null) {
+      return -1;
+    }
+    return input.payloads.findIndex(({ bytes, inspection }) => {
+      const instance = parseInspectedPayload(decodeUtf8(bytes), inspection);
+      return hasRespelledMember(validator, instance, input.subject);
+    });
+  },
+);
 
 export const draftPayloadPatch = defineSchemaTask(
   (pair, input: { payloadBytes: Uint8Array; subject: DraftSubject }): DraftResult => {

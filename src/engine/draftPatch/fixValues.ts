@@ -1,9 +1,11 @@
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue } from '../json/types';
+import { getCanonicalKey } from '../json/values/getCanonicalKey';
 import { getJsonType } from '../json/values/getJsonType';
 import { stringifyJson } from '../json/values/stringifyJson';
+import { appendToken } from '../pointer/formatPointer';
 import type { SchemaNode } from '../schema/document/SchemaNode';
-import { listDeclaredSchemas } from '../schema/query/childSchemas';
+import { listDeclaredSchemas, listPossibleSchemasAt } from '../schema/query/childSchemas';
 import { listConjuncts } from '../schema/query/inPlaceSchemas';
 import { getAllowedValues, listKeywordValues } from '../schema/query/keywordValues';
 import { listOtherSchemas, listSchemasOfError } from './contextSchemas';
@@ -17,25 +19,31 @@ function listAllowedValues(nodes: SchemaNode[]): JsonValue[] {
   return nodes.flatMap(node => getAllowedValues(node) ?? []);
 }
 
-/** The values for the missing member `name`: its default, or else the only value that it allows. */
-export function listDeclaredValues(context: FixContext, name: string): JsonValue[] {
-  const { document } = context;
+/**
+ * Lists the default of the missing member `name`, or nothing when defaults conflict. A draft applies
+ * to every object that fails the keyword, so the defaults of all union branches count.
+ */
+export function listDefaultValues(context: FixContext, name: string): JsonValue[] {
+  const { document, error } = context;
   const declared = listDeclaredSchemas(document, listSchemasOfError(context), name);
-  const nodes = listConjuncts(document, declared);
-  const allowedValues = listAllowedValues(nodes);
-  // In a union, a missing constant can be the tag that would have identified the branch.
-  const isOnlyValue = allowedValues.length === 1 && context.error.union === null;
-  return listKeywordValues(nodes, 'default').concat(isOnlyValue ? allowedValues : []);
+  const possible = listPossibleSchemasAt(document, appendToken(error.instancePointer, name));
+  const distinctDefaults = new Set(listKeywordValues(possible, 'default').map(getCanonicalKey));
+  return distinctDefaults.size === 1
+    ? listKeywordValues(listConjuncts(document, declared), 'default')
+    : [];
 }
 
 function isNumberOrBoolean(value: JsonValue): boolean {
   return ['number', 'boolean'].includes(getJsonType(value));
 }
 
-/** Converts to or from a string, if converting back gives `value`. `"007"` has no number. */
+/**
+ * Converts to or from a string, if converting back gives the same text. `"007"` has no number. No
+ * number has a string, because the draft's `test` of `1.1` also accepts `1.10` (RFC 6902, 4.6).
+ */
 function listConversions(value: JsonValue): JsonValue[] {
   if (typeof value !== 'string') {
-    return isNumberOrBoolean(value) ? [stringifyJson(value)] : [];
+    return typeof value === 'boolean' ? [String(value)] : [];
   }
   const parsed = parseJson(value);
   return parsed.ok && isNumberOrBoolean(parsed.value) && stringifyJson(parsed.value) === value

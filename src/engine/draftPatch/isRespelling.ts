@@ -1,7 +1,10 @@
 const MIN_LENGTH_FOR_LETTER_EDIT = 5;
 
-/** A separator between digits is significant: `1.10` is not `11.0`. */
-const SEPARATOR = /[-_. ](?!\d)|(?<!\d)[-_. ]/g;
+/**
+ * A separator between digits is significant: `1.10` is not `11.0`. So is a `-` or `.` that does not
+ * join two words, because it is a sign or a decimal point: `-1`, `A-`, `UTC-5`, `.5`.
+ */
+const SEPARATOR = /[_ ](?!\d)|(?<!\d)[_ ]|(?<=[^-_. ])[-.](?=[^-_. \d])/g;
 
 function normalizeSpelling(text: string): string {
   return text.toLowerCase().replace(SEPARATOR, '');

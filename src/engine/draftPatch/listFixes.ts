@@ -1,38 +1,19 @@
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue } from '../json/types';
-import { isJsonObject } from '../json/values/isJsonObject';
 import { stringifyJson } from '../json/values/stringifyJson';
 import { applyPatch } from '../patch/applyPatch';
 import { appendToken } from '../pointer/formatPointer';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import { getLastToken, getParentPointer } from '../pointer/splitPointer';
 import type { ValidationError } from '../schema/evaluation/types';
-import { listDeclaredValues, listEquivalentValues } from './fixValues';
+import { listDefaultValues, listEquivalentValues } from './fixValues';
 import { formatDraftPatch } from './formatDraft';
 import { listMatchingErrors } from './listMatchingErrors';
 import { listRenames } from './listRenames';
-import { MISSING_MEMBER_KEYWORDS, reportsMissingMember } from './reportsMissingMember';
+import { findMissingName } from './missingMembers';
 import type { Fix, FixContext } from './types';
 
 const MAX_TESTED_VALUE_LENGTH = 80;
-
-function getKeywordValueOfError({ document, error }: FixContext): JsonValue | undefined {
-  return getValueAtPointer(document.root.schema, error.schemaPointer);
-}
-
-function findMissingName(context: FixContext): string | undefined {
-  const { error, instance } = context;
-  const object = getValueAtPointer(instance, error.instancePointer);
-  if (!MISSING_MEMBER_KEYWORDS.includes(error.keyword) || !isJsonObject(object)) {
-    return undefined;
-  }
-  const value = getKeywordValueOfError(context);
-  const nameLists = isJsonObject(value) ? Object.values(value) : [value];
-  return nameLists
-    .flatMap(names => (Array.isArray(names) ? names : []))
-    .filter(name => typeof name === 'string')
-    .find(name => !Object.hasOwn(object, name) && reportsMissingMember(error, name));
-}
 
 /** Returns the first of `values` that `op` can write without an error at or below `path`. */
 function findValidValueText(
@@ -57,7 +38,7 @@ function listMissingMemberFixes(context: FixContext, name: string): Fix[] {
     return moves;
   }
   const addition = { op: 'add', path: appendToken(objectPointer, name) } as const;
-  const valueText = findValidValueText(context, addition, listDeclaredValues(context, name));
+  const valueText = findValidValueText(context, addition, listDefaultValues(context, name));
   return moves.concat({ ...addition, valueText });
 }
 
@@ -79,12 +60,14 @@ function createReplacement(context: FixContext): Fix {
 
 /** Lists the alternative fixes of an error. There is at least one. */
 export function listFixes(context: FixContext): Fix[] {
-  const { keyword, instancePointer } = context.error;
-  const missingName = findMissingName(context);
+  const { document, instance, error } = context;
+  const { keyword, instancePointer } = error;
+  const missingName = findMissingName(document, instance, error);
   if (missingName !== undefined) {
     return listMissingMemberFixes(context, missingName);
   }
-  const isFalseSchema = keyword !== 'const' && getKeywordValueOfError(context) === false;
+  const keywordValue = getValueAtPointer(document.root.schema, error.schemaPointer);
+  const isFalseSchema = keyword !== 'const' && keywordValue === false;
   const isForbidden = instancePointer !== '' && (isFalseSchema || keyword === 'propertyNames');
   return isForbidden ? listForbiddenMemberFixes(context) : [createReplacement(context)];
 }

@@ -6,6 +6,7 @@ import { listPossibleSchemasAt } from '../schema/query/childSchemas';
 import { listNames } from '../schema/query/keywordValues';
 import { listOtherSchemas, listSchemasOfError } from './contextSchemas';
 import { findOnlyRespelling, isRespelling } from './isRespelling';
+import { listRespelledNames } from './missingMembers';
 import type { Fix, FixContext } from './types';
 
 const MAX_RENAME_CHOICE_COUNT = 6;
@@ -35,7 +36,7 @@ function listChangedNames(
     );
     return { oldNames: [member.oldName], newNames };
   }
-  const similarNames = Object.keys(object).filter(name => isRespelling(name, member.newName));
+  const similarNames = listRespelledNames(object, member.newName);
   const sourceNames = new Set([...otherNames, ...similarNames]);
   return {
     oldNames: Array.from(sourceNames).filter(name => !ownNames.has(name)),
@@ -82,6 +83,14 @@ export function listRenames(
   );
   if (evidentRename !== undefined) {
     return { isEvident: true, moves: [convertToMove(evidentRename)] };
+  }
+  if ('newName' in member) {
+    // A respelled member can hold the missing value even if its name did not change in the schema.
+    const { newName } = member;
+    const unlistedNames = listRespelledNames(object, newName).filter(
+      oldName => !renames.some(rename => rename.oldName === oldName),
+    );
+    renames.push(...unlistedNames.map(oldName => ({ oldName, newName })));
   }
   renames.sort((left, right) => getLikeness(right) - getLikeness(left));
   return { isEvident: false, moves: renames.slice(0, MAX_RENAME_CHOICE_COUNT).map(convertToMove) };

@@ -8,7 +8,7 @@ import type { Validator } from '../schema/evaluation/createValidator';
 import type { ValidationError } from '../schema/evaluation/types';
 import { expandWildcards } from '../wildcards/expandWildcards';
 import { listMatchingErrors } from './listMatchingErrors';
-import { MISSING_MEMBER_KEYWORDS, reportsMissingMember } from './reportsMissingMember';
+import { MISSING_MEMBER_KEYWORDS, reportsMissingMember } from './missingMembers';
 
 type ErrorsByPointer = Map<string, ValidationError[]>;
 

@@ -21,13 +21,14 @@ function migratePayload(scenario: Scenario, payload = scenario.payload) {
 describe('a missing member', () => {
   test.each([
     ['its default', { properties: { a: { default: 7 } } }, '7'],
-    ['its const', { properties: { a: { const: 'v2' } } }, '"v2"'],
     [
       'the default behind a $ref',
       { properties: { a: { $ref: '#/$defs/a' } }, $defs: { a: { default: null } } },
       'null',
     ],
     ['a placeholder without a default', {}, null],
+    ['a placeholder for a const', { properties: { a: { const: true } } }, null],
+    ['a placeholder for an enum of one value', { properties: { a: { enum: ['v2'] } } }, null],
     ['a placeholder for an invalid default', { properties: { a: { ...TEXT, default: 1 } } }, null],
   ])('is added with %s', (_title, schema, valueText) => {
     const { fix } = createDraft({ candidate: { required: ['a'], ...schema }, payload: {} });
@@ -39,6 +40,65 @@ describe('a missing member', () => {
     const candidate = { properties: { a: { default: 1 } }, allOf: [{ required: ['a'] }] };
 
     expect(migratePayload({ candidate, payload: {} })).toEqual({ a: 1 });
+  });
+
+  describe('that a base schema requires', () => {
+    const createCurrency = (value: string) => ({ properties: { currency: { default: value } } });
+    const BASE = { $ref: '#/$defs/base' };
+
+    function draftValueText(items: object) {
+      const base = { required: ['currency'], ...createCurrency('USD') };
+      const scenario = { candidate: { items, $defs: { base } }, payload: [{ kind: 'a' }] };
+      return createDraft(scenario).fix.valueText;
+    }
+
+    const createUnion = (override: object) => ({
+      oneOf: [
+        { allOf: [BASE, { properties: { kind: { const: 'a' } } }] },
+        { allOf: [BASE, { properties: { kind: { const: 'b' } } }, override] },
+      ],
+    });
+
+    test.each([
+      ['a union branch', createUnion(createCurrency('EUR'))],
+      ['a subtype', { ...BASE, ...createCurrency('EUR') }],
+      ['a condition', { ...BASE, if: { required: ['iban'] }, then: createCurrency('EUR') }],
+    ])('is left to the user when %s overrides its default', (_title, items) => {
+      expect(draftValueText(items)).toBeNull();
+    });
+
+    test('takes a default that a union branch repeats', () => {
+      expect(draftValueText(createUnion(createCurrency('USD')))).toBe('"USD"');
+    });
+  });
+
+  describe('with a default, which an object holds under a respelled name,', () => {
+    const properties = { currency: { default: 'USD' } };
+
+    test('is renamed in a later item, and no item gets the default', () => {
+      const candidate = { items: { required: ['currency'], properties } };
+
+      expect(migratePayload({ candidate, payload: [{}, { Currency: 'EUR' }] })).toEqual([
+        {},
+        { currency: 'EUR' },
+      ]);
+    });
+
+    test.each([
+      ['the baseline declares the missing name', properties, properties],
+      ['the candidate declares both names', {}, { ...properties, Currency: {} }],
+    ])('is undecided when %s', (_title, baselineProperties, candidateProperties) => {
+      const choices = listChoices({
+        baseline: { properties: baselineProperties },
+        candidate: { required: ['currency'], properties: candidateProperties },
+        payload: { Currency: 'EUR' },
+      });
+
+      expect(choices).toEqual([
+        { op: 'move', from: '/Currency', path: '/currency' },
+        { op: 'add', path: '/currency', valueText: '"USD"' },
+      ]);
+    });
   });
 
   test('is found through dependentRequired, and its name is escaped', () => {
@@ -100,6 +160,10 @@ describe('a failing value', () => {
     [{ type: 'number', default: 0 }, '33.40'],
     [{ type: 'number', default: 0 }, ' 5'],
     [{ type: 'string', default: '' }, null],
+    [{ type: 'string' }, 1.1],
+    [{ type: 'string' }, 42],
+    [{ enum: ['1'] }, '-1'],
+    [{ enum: ['A', 'B'] }, 'A-'],
   ])('under %j, such as %j, is left to the user', (schema, value) => {
     expect(createDraft(createScenario(schema, value)).fix).toEqual({
       op: 'replace',
@@ -111,7 +175,7 @@ describe('a failing value', () => {
 
   test.each([
     [{ type: 'number', default: 0 }, '19.99', 19.99],
-    [{ type: 'string' }, 42, '42'],
+    [{ type: 'string' }, true, 'true'],
     [{ type: 'boolean' }, 'true', true],
     [{ enum: ['EUR', 'USD'] }, 'usd', 'USD'],
     [{ enum: ['new', 'cancelled'], default: 'new' }, 'canceled', 'cancelled'],
@@ -214,6 +278,15 @@ test.each([
   ['date', 'rate', false],
   ['line1', 'line2', false],
   ['1.10', '11.0', false],
+  ['line_1', 'line1', true],
+  ['user.id', 'userId', true],
+  ['-1', '1', false],
+  ['-name', 'name', false],
+  ['A-', 'A', false],
+  ['A-', 'A+', false],
+  ['UTC-5', 'UTC5', false],
+  ['sort -name', 'sort name', false],
+  ['.5', '5', false],
   ['first', 'firstName', false],
 ])('isRespelling(%j, %j) is %s', (left, right, expected) => {
   expect(isRespelling(left, right)).toBe(expected);
@@ -226,7 +299,10 @@ describe('an error in a union branch', () => {
   });
 
   test.each(['code', 'isbn'])('leaves alone the items of a branch that lack %s', otherName => {
-    const oneOf = [createBranch('book', 'isbn', 'UNKNOWN'), createBranch('fee', otherName, 'F0')];
+    const oneOf = [
+      createBranch('book', 'isbn', 'UNKNOWN'),
+      createBranch('fee', otherName, 'UNKNOWN'),
+    ];
     const payload = [{ kind: 'book' }, { kind: 'fee' }];
 
     expect(migratePayload({ candidate: { items: { oneOf } }, payload })).toEqual([

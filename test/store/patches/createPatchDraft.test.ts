@@ -1,3 +1,4 @@
+import { MAX_CHUNK_ITEMS } from '../../../src/models/chunks';
 import { applyPatch as applyRequest } from '../../../src/store/patches/applyPatch';
 import { createPatchDraft } from '../../../src/store/patches/createPatchDraft';
 import { savePayload } from '../../../src/store/payloads/savePayload';
@@ -42,6 +43,24 @@ test('a payload that was edited after the replay is not a target', async () => {
   await store.dispatch(savePayload({ projectId, payloadId: 'a', text: '[]' }));
 
   expect((await createDraft()).payloadIds).toEqual(['b']);
+});
+
+test('a draft renames a respelled member of the last payload instead of adding a default', async () => {
+  const emptyPayloads = Array.from({ length: MAX_CHUNK_ITEMS + 1 }, (_, index) => [
+    `a${index}`,
+    '{}',
+  ]);
+  const { store, projectId } = await startPatchHarness({
+    baseline: '{"type":"object"}',
+    candidate: '{"required":["currency"],"properties":{"currency":{"default":"USD"}}}',
+    payloads: { ...Object.fromEntries(emptyPayloads), respelled: '{"Currency":"EUR"}' },
+  });
+  await store.dispatch(runReplay({ projectId })).unwrap();
+  const source = { kind: 'cause', cause: getWorkspace(store).replay.causes[0] } as const;
+
+  const { proposal } = await store.dispatch(createPatchDraft({ projectId, source })).unwrap();
+
+  expect(proposal.draft.fix).toEqual({ op: 'move', from: '/Currency', path: '/currency' });
 });
 
 test('drafts migrate payloads that fail both sides, one cause after another', async () => {

@@ -28,7 +28,7 @@ export function describeFix(fix: Fix): string {
   switch (fix.op) {
     case 'add':
       return fix.valueText === null
-        ? `The schema has no default for ${member}. It is added only where it is missing.`
+        ? `The schema has no single default for ${member}. It is added only where it is missing.`
         : `It sets ${member} to ${quoteValue(fix.valueText)}, only where it is missing.`;
     case 'move':
       return `It renames ${quoteMember(fix.from)} to ${member}, and overwrites nothing.`;
