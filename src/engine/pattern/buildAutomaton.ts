@@ -1,5 +1,5 @@
 import type { AST } from '@eslint-community/regexpp';
-import type { ParsedPattern } from './parsePattern';
+import { hasModifiers, type ParsedPattern } from './parsePattern';
 
 export type AutomatonNode =
   | { kind: 'accept' }
@@ -26,7 +26,7 @@ const MAX_ELEMENT_COUNT = 30_000;
 const MAX_ASSERTION_COUNT = 30;
 const ACCEPT_INDEX = 0;
 
-/** Thompson's construction. Returns null for a backreference or a pattern beyond the limits. */
+/** Thompson's construction. Returns null for a backreference, modifiers or an exceeded limit. */
 export function buildAutomaton(pattern: ParsedPattern): Automaton | null {
   let elementCount = 0;
   let isSupported = true;
@@ -90,7 +90,11 @@ export function buildAutomaton(pattern: ParsedPattern): Automaton | null {
     /** Returns the index of the node that matches `element` and continues at `next`. */
     function addElement(element: AST.Element, next: number): number {
       elementCount++;
-      if (elementCount > MAX_ELEMENT_COUNT || element.type === 'Backreference') {
+      if (
+        elementCount > MAX_ELEMENT_COUNT ||
+        element.type === 'Backreference' ||
+        hasModifiers(element)
+      ) {
         isSupported = false;
         return next;
       }

@@ -1,11 +1,8 @@
 import { buildAutomaton } from './buildAutomaton';
 import { createLinearMatcher, type LinearMatcher } from './createLinearMatcher';
 import { createNativeRegExp } from './createNativeRegExp';
-import { createNativeTest } from './createNativeTest';
-import { estimateStepsFromSource } from './estimateStepsFromSource';
-import { estimateStepsFromTree } from './estimateStepsFromTree';
+import { estimateSteps } from './estimateSteps';
 import { type ParsedPattern, parsePattern } from './parsePattern';
-import { PatternLimitError } from './PatternLimitError';
 
 export type CompiledPattern =
   | {
@@ -15,59 +12,70 @@ export type CompiledPattern =
     }
   | { ok: false; reason: string };
 
+/** A pattern cannot be tested on one text in bounded time. The message is text for users. */
+export class PatternLimitError extends Error {
+  readonly pattern: string;
+
+  constructor(pattern: string) {
+    super(`The pattern ${pattern} would take too long to check against this text`);
+    this.pattern = pattern;
+  }
+}
+
 /** The native engine backtracks and cannot be interrupted, so its worst case must be small. */
 const BASE_NATIVE_STEPS = 100_000;
 const NATIVE_STEPS_PER_CHARACTER = 32;
 /** The limit when the linear matcher has no answer, as with a backreference. */
 const MAX_NATIVE_STEPS = 50_000_000;
 
-const { clz32 } = Math;
+/** Returns null when the engine runs out of backtracking stack. */
+function testNatively(regExp: RegExp, text: string): boolean | null {
+  try {
+    return regExp.test(text);
+  } catch {
+    return null;
+  }
+}
 
 function createBoundedTest(source: string, regExp: RegExp): (text: string) => boolean {
   /** Indexed by the bit length of the text's length, so that each estimate serves many texts. */
   const isNativeByBitLength: (boolean | undefined)[] = [];
-  const testNatively = createNativeTest(regExp);
   let parsedPattern: ParsedPattern | null | undefined;
-  let linearMatcher: LinearMatcher | null | undefined;
+  let linearMatcher: LinearMatcher | undefined;
 
-  function getParsedPattern(): ParsedPattern | null {
+  function getParsedPattern(): ParsedPattern {
     if (parsedPattern === undefined) {
       parsedPattern = parsePattern(source, regExp.unicode);
+    }
+    if (parsedPattern === null) {
+      throw new PatternLimitError(source);
     }
     return parsedPattern;
   }
 
   function testLinearly(text: string): boolean | null {
     if (linearMatcher === undefined) {
-      const pattern = getParsedPattern();
-      const automaton = pattern && buildAutomaton(pattern);
-      linearMatcher = automaton && createLinearMatcher(automaton);
+      const automaton = buildAutomaton(getParsedPattern());
+      linearMatcher = automaton === null ? () => null : createLinearMatcher(automaton);
     }
-    return linearMatcher && linearMatcher(text);
-  }
-
-  function isWithinStepLimit(textLength: number, stepLimit: number): boolean {
-    if (estimateStepsFromSource(source, textLength) <= stepLimit) {
-      return true;
-    }
-    const pattern = getParsedPattern();
-    return pattern !== null && estimateStepsFromTree(pattern.alternatives, textLength) <= stepLimit;
-  }
-
-  function isNativePreferred(bitLength: number): boolean {
-    const maxLength = 2 ** bitLength - 1;
-    return isWithinStepLimit(maxLength, BASE_NATIVE_STEPS + NATIVE_STEPS_PER_CHARACTER * maxLength);
+    return linearMatcher(text);
   }
 
   function testNativelyWithinLimit(text: string): boolean | null {
-    return isWithinStepLimit(text.length, MAX_NATIVE_STEPS) ? testNatively(text) : null;
+    const stepCount = estimateSteps(getParsedPattern(), text.length);
+    return stepCount <= MAX_NATIVE_STEPS ? testNatively(regExp, text) : null;
+  }
+
+  function isNativePreferred(maxLength: number): boolean {
+    const stepCount = estimateSteps(getParsedPattern(), maxLength);
+    return stepCount <= BASE_NATIVE_STEPS + NATIVE_STEPS_PER_CHARACTER * maxLength;
   }
 
   return text => {
-    const bitLength = 32 - clz32(text.length);
-    const isNative = (isNativeByBitLength[bitLength] ??= isNativePreferred(bitLength));
+    const bitLength = 32 - Math.clz32(text.length);
+    const isNative = (isNativeByBitLength[bitLength] ??= isNativePreferred(2 ** bitLength - 1));
     const isMatch = isNative
-      ? (testNatively(text) ?? testLinearly(text))
+      ? (testNatively(regExp, text) ?? testLinearly(text))
       : (testLinearly(text) ?? testNativelyWithinLimit(text));
     if (isMatch === null) {
       throw new PatternLimitError(source);

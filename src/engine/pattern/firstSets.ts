@@ -1,4 +1,5 @@
 import type { AST } from '@eslint-community/regexpp';
+import { hasModifiers } from './parsePattern';
 
 /**
  * The characters that a part of a pattern can start with. On any other character that part fails
@@ -101,7 +102,7 @@ export function createFirstSetFinder(): FirstSetFinder {
   const firstSetsByAtom = new Map<AST.Node, FirstSet>();
 
   function findForAtom(atom: AST.QuantifiableElement): FirstSet {
-    if (atom.type === 'Assertion' || atom.type === 'Backreference') {
+    if (atom.type === 'Assertion' || atom.type === 'Backreference' || hasModifiers(atom)) {
       return null;
     }
     let firstSet = firstSetsByAtom.get(atom);

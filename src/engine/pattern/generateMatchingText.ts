@@ -1,8 +1,7 @@
 import type { AST } from '@eslint-community/regexpp';
-import { compilePattern } from './compilePattern';
+import { compilePattern, PatternLimitError } from './compilePattern';
 import { createNativeRegExp } from './createNativeRegExp';
 import { type CharacterNode, type ParsedPattern, parsePattern } from './parsePattern';
-import { PatternLimitError } from './PatternLimitError';
 
 /** Inclusive, in code points. */
 export type LengthBounds = { minLength?: number; maxLength?: number };

@@ -15,6 +15,14 @@ const MAX_GROUP_COUNT = 1000;
 /** Traversals of the syntax tree recurse through native methods, of which Hermes allows few levels. */
 const MAX_GROUP_DEPTH = 50;
 
+/** True in or for a group such as `(?i:a)`, whose flags change what characters and anchors match. */
+export function hasModifiers(node: AST.Node | null): boolean {
+  return (
+    node !== null &&
+    ((node.type === 'Group' && node.modifiers !== null) || hasModifiers(node.parent))
+  );
+}
+
 function measureGroupDepth(pattern: AST.Pattern): number {
   let depth = -1;
   let maxDepth = 0;
@@ -34,7 +42,7 @@ function formatCharacterNode(node: CharacterNode, isUnicode: boolean): string {
   return isUnicode ? `\\u{${digits}}` : `\\u${digits}`;
 }
 
-/** Returns null for a pattern that is too large or uses syntax later than ECMAScript 2024. */
+/** Returns null for a pattern that is too large or uses syntax later than ECMAScript 2025. */
 export function parsePattern(source: string, isUnicode: boolean): ParsedPattern | null {
   if (source.split('(').length > MAX_GROUP_COUNT) {
     return null;
@@ -52,7 +60,7 @@ export function parsePattern(source: string, isUnicode: boolean): ParsedPattern 
   }
 
   try {
-    const parser = new RegExpParser({ ecmaVersion: 2024 });
+    const parser = new RegExpParser({ ecmaVersion: 2025 });
     const pattern = parser.parsePattern(source, 0, source.length, { unicode: isUnicode });
     return measureGroupDepth(pattern) > MAX_GROUP_DEPTH
       ? null

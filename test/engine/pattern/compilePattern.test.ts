@@ -1,5 +1,4 @@
-import { compilePattern } from '../../../src/engine/pattern/compilePattern';
-import { PatternLimitError } from '../../../src/engine/pattern/PatternLimitError';
+import { compilePattern, PatternLimitError } from '../../../src/engine/pattern/compilePattern';
 
 const SEMANTIC_VERSION = String.raw`^(0|[1-9]\d*)\.(0|[1-9]\d*)\.(0|[1-9]\d*)(?:-((?:0|[1-9]\d*|\d*[a-zA-Z-][0-9a-zA-Z-]*)(?:\.(?:0|[1-9]\d*|\d*[a-zA-Z-][0-9a-zA-Z-]*))*))?(?:\+([0-9a-zA-Z-]+(?:\.[0-9a-zA-Z-]+)*))?$`;
 const HOST_NAME = String.raw`^(?=.{1,253}$)((?!-)[a-z0-9-]{1,63}(?<!-)\.)+[a-z]{2,63}$`;
@@ -77,6 +76,12 @@ test.each([
 
 test('a backreference is matched when its cost is bounded', () => {
   expect(testPattern(String.raw`^(["']).*\1$`, `"${'a'.repeat(1000)}"`)).toBe(true);
+});
+
+test('a backreference keeps its group from one text to the next', () => {
+  const pattern = compilePattern(String.raw`^(a|b)\1$`);
+
+  expect(['aa', 'bb', 'ab'].map(pattern.test)).toEqual([true, true, false]);
 });
 
 test('an exponential pattern with a backreference throws an error that carries it', () => {

@@ -1,4 +1,4 @@
-import { PatternLimitError } from '../../pattern/PatternLimitError';
+import { PatternLimitError } from '../../pattern/compilePattern';
 import { getKeywordPointer } from '../document/SchemaNode';
 import { formatPattern } from '../formatSchemaValue';
 import { EvaluationLimitError } from './EvaluationLimitError';

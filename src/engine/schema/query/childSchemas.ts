@@ -1,5 +1,5 @@
 import type { CompiledPattern } from '../../pattern/compilePattern';
-import { PatternLimitError } from '../../pattern/PatternLimitError';
+import { PatternLimitError } from '../../pattern/compilePattern';
 import { parseArrayIndex, parsePointer } from '../../pointer/parsePointer';
 import { createPatternCompiler, type PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';

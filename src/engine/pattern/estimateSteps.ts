@@ -6,6 +6,7 @@ import {
   type FirstSet,
   uniteFirstSets,
 } from './firstSets';
+import { hasModifiers, type ParsedPattern } from './parsePattern';
 
 /** Upper bounds for one part of a pattern, entered once and backtracked to exhaustion. */
 type Cost = {
@@ -20,13 +21,13 @@ type Context = { followSet: FirstSet; isBackward: boolean };
 function isAnchoredAtStart(alternative: AST.Alternative): boolean {
   const element: AST.Element | undefined = alternative.elements[0];
   if (element?.type === 'Group' || element?.type === 'CapturingGroup') {
-    return element.alternatives.every(isAnchoredAtStart);
+    return !hasModifiers(element) && element.alternatives.every(isAnchoredAtStart);
   }
   return element?.type === 'Assertion' && element.kind === 'start';
 }
 
 /** An upper bound on the steps that a backtracking engine takes on a text of `textLength`. */
-export function estimateStepsFromTree(alternatives: AST.Alternative[], textLength: number): number {
+export function estimateSteps({ alternatives }: ParsedPattern, textLength: number): number {
   const { findForAlternative, findForElement } = createFirstSetFinder();
 
   function estimateSequence({ elements }: AST.Alternative, context: Context): Cost {
