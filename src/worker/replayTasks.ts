@@ -1,5 +1,5 @@
 import { findCauses } from '../engine/causes/findCauses';
-import { includeCauseExamples } from '../engine/causes/includeCauseExamples';
+import { includeCauseExamples } from '../engine/replay/includeCauseExamples';
 import type { PayloadReplay } from '../engine/replay/types';
 import { mapUntilChunkIsFull } from '../models/chunks';
 import type { EncodedPayload } from '../models/payload';

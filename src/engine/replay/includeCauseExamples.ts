@@ -1,5 +1,5 @@
-import type { EvidenceError } from '../replay/types';
 import { isSameError } from '../schema/evaluation/isSameError';
+import type { EvidenceError } from './types';
 
 /**
  * Puts an error of each cause first among the candidate's, so that the evidence of a payload shows
