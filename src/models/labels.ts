@@ -1,4 +1,4 @@
-import { MAX_CAUSES_PER_PAYLOAD } from '../engine/causes/causeLimits';
+import { MAX_CAUSES_PER_PAYLOAD } from '../engine/causes/findCauses';
 import type { Cause } from '../engine/causes/types';
 import type { Verdict } from '../engine/replay/types';
 import type { KeywordProfile, SchemaSide } from '../engine/schema/types';

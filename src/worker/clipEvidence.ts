@@ -1,5 +1,4 @@
-import { MAX_PATTERN_LENGTH } from '../engine/causes/causeLimits';
-import { encodeCause } from '../engine/causes/findCauses';
+import { encodeCause, MAX_PATTERN_LENGTH } from '../engine/causes/findCauses';
 import type { Cause } from '../engine/causes/types';
 import type { EvidenceError } from '../engine/replay/types';
 import { clipText } from '../engine/text/clipText';

@@ -15,7 +15,7 @@ export type Evaluator = {
 
 export function createEvaluator({ document, compilePattern }: ComparedSchema): Evaluator {
   const validator = createValidator(document, { compilePattern });
-  const { getSubschema, linker } = validator.compiler;
+  const { getSubschema, memoizer } = validator.compiler;
 
   function passesKeyword(node: SchemaNode, keyword: string, instance: JsonValue): boolean {
     try {
@@ -32,7 +32,7 @@ export function createEvaluator({ document, compilePattern }: ComparedSchema): E
       convertToLimitEvidence(error);
       return false;
     } finally {
-      linker.clearMemos();
+      memoizer.clearMemos();
     }
   }
 

@@ -1,19 +1,16 @@
 import { parseInspectedPayload } from '../json/parsing/inspectPayload';
+import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue, PayloadInspection } from '../json/types';
 import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
-import { isSameError } from '../schema/evaluation/isSameError';
+import { isSameError } from '../schema/evaluation/ErrorReporter';
 import { hasOtherBranches } from '../schema/evaluation/listOtherBranches';
-import { NO_ERRORS } from '../schema/evaluation/runPasses';
+import { NO_ERRORS, type ErrorFinder } from '../schema/evaluation/runPasses';
 import type { ErrorList, ValidationError } from '../schema/evaluation/types';
-import {
-  createCandidateErrorFinder,
-  type CandidateErrorFinder,
-} from '../schema/residual/createCandidateErrorFinder';
+import { createCandidateErrorFinder } from '../schema/residual/createCandidateErrorFinder';
 import type { SchemaPair, SchemaSide, UnsupportedKeyword } from '../schema/types';
-import { createErrorComparer } from './createErrorComparer';
-import { getVerdict } from './getVerdict';
+import { compareErrors } from './compareErrors';
 import { listFailClosedErrors } from './listFailClosedErrors';
-import type { ComparedErrors, EvidenceError, PayloadReplay } from './types';
+import type { ComparedErrors, EvidenceError, PayloadReplay, Verdict } from './types';
 
 /** A branch of a failed `anyOf` or `oneOf` whose errors are not part of the evidence. */
 export type OtherBranch = {
@@ -28,7 +25,8 @@ export type OtherBranch = {
 export type Replayer = {
   /** A side fails closed unless its list is empty. */
   unsupported: Record<SchemaSide, UnsupportedKeyword[]>;
-  replayPayload(text: string, inspection: PayloadInspection): PayloadReplay;
+  /** Without `inspection`, it parses `text` strictly itself. */
+  replayPayload(text: string, inspection?: PayloadInspection): PayloadReplay;
   /** Says for each of `errors` whether `listOtherBranches` has any. It costs one replay. */
   findErrorsWithOtherBranches(
     text: string,
@@ -62,6 +60,22 @@ const PARSE_ERROR_REPLAY: PayloadReplay = {
   verdict: 'parse_error',
 };
 
+export function getVerdict(baselineValid: boolean, candidateValid: boolean): Verdict {
+  if (baselineValid) {
+    return candidateValid ? 'stable' : 'regression';
+  }
+  return candidateValid ? 'recovered' : 'still_failing';
+}
+
+/** Returns undefined when `text` does not parse. */
+function parsePayload(text: string, inspection?: PayloadInspection): JsonValue | undefined {
+  if (inspection !== undefined) {
+    return inspection.parseError === null ? parseInspectedPayload(text, inspection) : undefined;
+  }
+  const result = parseJson(text);
+  return result.ok ? result.value : undefined;
+}
+
 function selectErrorFinder({
   status,
   validator,
@@ -73,33 +87,7 @@ function selectErrorFinder({
   return () => errorList;
 }
 
-function convertToEvidence(side: SchemaSide, errors: ValidationError[]): EvidenceError[] {
-  const evidence: EvidenceError[] = [];
-  for (let index = 0; index < errors.length; index++) {
-    const { instancePointer, schemaPointer, keyword, message } = errors[index];
-    evidence.push({ side, instancePointer, schemaPointer, keyword, message });
-  }
-  return evidence;
-}
-
-function convertCandidateError(error: ValidationError, isNew: boolean): EvidenceError {
-  const { instancePointer, schemaPointer, keyword, message } = error;
-  return { side: 'candidate', instancePointer, schemaPointer, keyword, message, isNew };
-}
-
-function listEvidence(baseline: ErrorList, candidate: ComparedErrors): EvidenceError[] {
-  const evidence = convertToEvidence('baseline', baseline.errors);
-  const { errors, newErrorCount } = candidate;
-  for (let index = 0; index < errors.length; index++) {
-    evidence.push(convertCandidateError(errors[index], index < newErrorCount));
-  }
-  return evidence;
-}
-
-function selectCandidateErrorFinder(
-  baseline: LoadedSchema,
-  candidate: LoadedSchema,
-): CandidateErrorFinder {
+function selectCandidateErrorFinder(baseline: LoadedSchema, candidate: LoadedSchema): ErrorFinder {
   if (baseline === candidate) {
     return (_, baselineErrors) => baselineErrors;
   }
@@ -110,19 +98,44 @@ function selectCandidateErrorFinder(
   return instance => findErrors(instance);
 }
 
+function convertToEvidence(
+  error: ValidationError,
+  side: SchemaSide,
+  isNew?: boolean,
+): EvidenceError {
+  const { instancePointer, schemaPointer, keyword, message } = error;
+  return isNew === undefined
+    ? { side, instancePointer, schemaPointer, keyword, message }
+    : { side, instancePointer, schemaPointer, keyword, message, isNew };
+}
+
+function listEvidence(
+  baseline: ErrorList,
+  { errors, newErrorCount }: ComparedErrors,
+): EvidenceError[] {
+  const evidence: EvidenceError[] = [];
+  for (let index = 0; index < baseline.errors.length; index++) {
+    evidence.push(convertToEvidence(baseline.errors[index], 'baseline'));
+  }
+  for (let index = 0; index < errors.length; index++) {
+    evidence.push(convertToEvidence(errors[index], 'candidate', index < newErrorCount));
+  }
+  return evidence;
+}
+
 export function createReplayer(schemas: SchemaPair): Replayer {
   const isSameSchema = schemas.baselineText === schemas.candidateText;
   const baseline = loadSchema(schemas.baselineText, schemas);
   const candidate = isSameSchema ? baseline : loadSchema(schemas.candidateText, schemas);
+  const validators = { baseline: baseline.validator, candidate: candidate.validator };
   const findBaselineErrors = selectErrorFinder(baseline);
   const findCandidateErrors = selectCandidateErrorFinder(baseline, candidate);
-  const compareErrors = createErrorComparer(baseline.validator, candidate.validator);
 
-  function replayPayload(text: string, inspection: PayloadInspection): PayloadReplay {
-    if (inspection.parseError !== null) {
+  function replayPayload(text: string, inspection?: PayloadInspection): PayloadReplay {
+    const instance = parsePayload(text, inspection);
+    if (instance === undefined) {
       return PARSE_ERROR_REPLAY;
     }
-    const instance = parseInspectedPayload(text, inspection);
     const baselineResult = findBaselineErrors(instance);
     const candidateResult = findCandidateErrors(instance, baselineResult);
     const baselineValid = baselineResult === NO_ERRORS;
@@ -130,7 +143,7 @@ export function createReplayer(schemas: SchemaPair): Replayer {
     if (baselineValid && candidateValid) {
       return STABLE_REPLAY;
     }
-    const compared = compareErrors(baselineResult, candidateResult, instance);
+    const compared = compareErrors(validators, baselineResult, candidateResult, instance);
     return {
       baselineValid,
       candidateValid,
@@ -142,7 +155,7 @@ export function createReplayer(schemas: SchemaPair): Replayer {
       },
       newErrorCount: compared.newErrorCount,
       causeExamples:
-        compared.causeExamples?.map(error => convertCandidateError(error, true)) ?? null,
+        compared.causeExamples?.map(error => convertToEvidence(error, 'candidate', true)) ?? null,
       exceedsCauseLimit: compared.exceedsCauseLimit,
     };
   }
@@ -153,13 +166,13 @@ export function createReplayer(schemas: SchemaPair): Replayer {
     inspection: PayloadInspection,
     errors: EvidenceError[],
   ): (ValidationError | undefined)[] {
-    if (inspection.parseError !== null) {
+    const instance = parsePayload(text, inspection);
+    if (instance === undefined) {
       return errors.map(() => undefined);
     }
-    const instance = parseInspectedPayload(text, inspection);
     const baselineResult = findBaselineErrors(instance);
     const candidateResult = findCandidateErrors(instance, baselineResult);
-    const compared = compareErrors(baselineResult, candidateResult, instance);
+    const compared = compareErrors(validators, baselineResult, candidateResult, instance);
     const errorsBySide = {
       baseline: baselineResult.errors,
       candidate: compared.errors.concat(compared.causeExamples ?? []),
@@ -175,14 +188,14 @@ export function createReplayer(schemas: SchemaPair): Replayer {
     evidence: EvidenceError,
   ): OtherBranch[] {
     const [error] = recoverErrors(text, inspection, [evidence]);
-    const { validator } = evidence.side === 'baseline' ? baseline : candidate;
+    const validator = validators[evidence.side];
     if (error === undefined || validator === null) {
       return [];
     }
     return validator.listOtherBranches(error).map(branch => ({
       schemaPointer: branch.schemaPointer,
       title: branch.title,
-      errors: convertToEvidence(evidence.side, branch.errors),
+      errors: branch.errors.map(branchError => convertToEvidence(branchError, evidence.side)),
       omittedErrorCount: branch.omittedCount,
     }));
   }

@@ -1,19 +1,33 @@
-import { MAX_PATTERN_LENGTH } from '../causes/causeLimits';
+import { MAX_PATTERN_LENGTH } from '../causes/findCauses';
 import type { JsonObject, JsonValue } from '../json/types';
 import { appendToken } from '../pointer/formatPointer';
 import type { Validator } from '../schema/evaluation/createValidator';
-import { MAX_ERROR_TEXT_LENGTH } from '../schema/evaluation/ErrorReporter';
-import { ShallowReporter, type FailedSubschema } from '../schema/evaluation/ShallowReporter';
-import type { ChildKey, ValidationError } from '../schema/evaluation/types';
+import { ErrorReporter, MAX_ERROR_TEXT_LENGTH } from '../schema/evaluation/ErrorReporter';
+import type {
+  ChildKey,
+  ErrorSource,
+  FailedUnion,
+  Subschema,
+  ValidationError,
+} from '../schema/evaluation/types';
 import { ROOT_KEYWORD } from '../schema/rootKeyword';
 import { clipText } from '../text/clipText';
 import { selectNewErrors } from './selectNewErrors';
 
-export type ErrorVisitor = (
-  error: ValidationError,
-  instancePattern: string,
-  isNew: boolean,
-) => void;
+/** A subschema that a value is known to fail, with the keyword and the union that apply it. */
+type FailedSubschema = {
+  subschema: Subschema;
+  source: ErrorSource;
+  union: FailedUnion | null;
+};
+
+/** An array for the items of an array, and otherwise an object without a prototype. */
+type FailuresByKey = Record<ChildKey, FailedSubschema[] | undefined>;
+
+/** `childFailures` is null when no member or item fails. */
+type OwnErrors = { errors: ValidationError[]; childFailures: FailuresByKey | null };
+
+type ErrorVisitor = (error: ValidationError, instancePattern: string, isNew: boolean) => void;
 
 /** A value that fails the candidate. `baselineFailures` is undefined when it passes the baseline. */
 type FailedValue = {
@@ -23,6 +37,46 @@ type FailedValue = {
   baselineFailures: FailedSubschema[] | undefined;
   candidateFailures: FailedSubschema[];
 };
+
+/** Records the subschemas that members and items fail, instead of descending into them. */
+class ShallowReporter extends ErrorReporter {
+  private childFailures: FailuresByKey | null = null;
+  private lastFailures: FailedSubschema[] = [];
+
+  /** Runs the error pass for one value without its members and items, and omits no error. */
+  findOwnErrors(failures: FailedSubschema[], instance: JsonValue, pointer: string): OwnErrors {
+    this.childFailures = null;
+    this.instancePointer = pointer;
+    for (let index = 0; index < failures.length; index++) {
+      const { subschema, source, union } = failures[index];
+      this.source = source;
+      this.union = union;
+      this.reportSubschema(subschema, instance);
+    }
+    return { errors: this.finishPass().errors, childFailures: this.childFailures };
+  }
+
+  protected override reportChild(subschema: Subschema, _: JsonValue, key: ChildKey): void {
+    const { source, union } = this;
+    const lastFailure: FailedSubschema | undefined = this.lastFailures[0];
+    // Consecutive children share one list, so that each of millions of items costs one slot.
+    if (
+      lastFailure?.subschema !== subschema ||
+      lastFailure.source !== source ||
+      lastFailure.union !== union
+    ) {
+      this.lastFailures = [{ subschema, source, union }];
+    }
+    const failures: FailuresByKey =
+      this.childFailures ?? (typeof key === 'number' ? [] : Object.create(null));
+    failures[key] = failures[key]?.concat(this.lastFailures) ?? this.lastFailures;
+    this.childFailures = failures;
+  }
+
+  override storeError(error: ValidationError): void {
+    this.errors.push(error);
+  }
+}
 
 function listRootFailures({ compiler }: Validator): FailedSubschema[] {
   const subschema = compiler.getSubschema(compiler.document.root);
@@ -53,7 +107,7 @@ export function forEachCandidateError(
       totalPointerLength += error.instancePointer.length;
       // An error of `propertyNames` points at a member of the value.
       const errorPattern = pattern + error.instancePointer.slice(pointer.length);
-      visitError(error, clipText(errorPattern, MAX_PATTERN_LENGTH), newErrors?.has(error) ?? true);
+      visitError(error, errorPattern, newErrors?.has(error) ?? true);
     }
     if (childFailures === null) {
       return;
@@ -88,7 +142,7 @@ export function forEachCandidateError(
       candidateFailures: candidateRootFailures,
     });
   } finally {
-    baseline?.compiler.linker.clearMemos();
-    candidate.compiler.linker.clearMemos();
+    baseline?.compiler.memoizer.clearMemos();
+    candidate.compiler.memoizer.clearMemos();
   }
 }

@@ -1,4 +1,4 @@
-import { isSameError } from '../schema/evaluation/isSameError';
+import { isSameError } from '../schema/evaluation/ErrorReporter';
 import type { EvidenceError } from './types';
 
 /**

@@ -45,10 +45,12 @@ export function selectNewErrors(
   if (baselineErrors.length === 0) {
     return candidateErrors;
   }
+  const unrepeatedErrors = omitRepeatedErrors(candidateErrors, baselineErrors);
+  if (unrepeatedErrors.length === 0) {
+    return unrepeatedErrors;
+  }
   const editedKeys = new Set(
     omitRepeatedErrors(baselineErrors, candidateErrors).map(getConstraintKey),
   );
-  return omitRepeatedErrors(candidateErrors, baselineErrors).filter(
-    error => !editedKeys.has(getConstraintKey(error)),
-  );
+  return unrepeatedErrors.filter(error => !editedKeys.has(getConstraintKey(error)));
 }

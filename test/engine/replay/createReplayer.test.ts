@@ -63,6 +63,18 @@ test('a payload that does not parse has no result on either side', () => {
   });
 });
 
+test.each([
+  ['9007199254740992', 'stable'],
+  ['9007199254740993', 'regression'],
+  ['null', 'stable'],
+  ['{"a":1,"a":2}', 'parse_error'],
+  ['[1,2,]', 'parse_error'],
+])('without an inspection, %s is parsed strictly and is %s', (payloadText, verdict) => {
+  const replayer = createSubsetReplayer({}, { maximum: 9007199254740992 });
+
+  expect(replayer.replayPayload(payloadText).verdict).toBe(verdict);
+});
+
 test('a side that fails closed rejects a payload with an error at the keyword', () => {
   expect(replayText(createSubsetReplayer({}, { dependentSchemas: {} }), '{}')).toMatchObject({
     verdict: 'regression',

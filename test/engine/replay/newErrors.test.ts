@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { inspectPayload } from '../../../src/engine/json/parsing/inspectPayload';
 import { createReplayer } from '../../../src/engine/replay/createReplayer';
-import { sampleCandidateErrors } from '../../../src/engine/replay/sampleCandidateErrors';
+import { sampleCandidateErrors } from '../../../src/engine/replay/compareErrors';
 import { loadSchema } from '../../../src/engine/schema/compileSchema';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import { replayText } from '../../support/replayText';

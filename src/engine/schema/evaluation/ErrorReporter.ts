@@ -2,12 +2,12 @@ import type { JsonValue } from '../../json/types';
 import { getJsonType } from '../../json/values/getJsonType';
 import { appendToken } from '../../pointer/formatPointer';
 import { getKeywordPointer, getNodePointer, type SchemaNode } from '../document/SchemaNode';
-import { isSameError } from './isSameError';
 import type {
   ChildKey,
   ErrorList,
   ErrorSource,
   FailedUnion,
+  Reporter,
   Subschema,
   ValidationError,
 } from './types';
@@ -16,16 +16,21 @@ import type {
 export const MAX_ERROR_TEXT_LENGTH = 100_000;
 const COUNTED_POINTER_LENGTH = 2000;
 
-/** Runs error passes. It tracks the keyword and the instance location that are being evaluated. */
-export class ErrorReporter implements ErrorList {
+type ErrorIdentity = Pick<ValidationError, 'instancePointer' | 'schemaPointer' | 'message'>;
+
+export function isSameError(left: ErrorIdentity, right: ErrorIdentity): boolean {
+  return (
+    left.schemaPointer === right.schemaPointer &&
+    left.instancePointer === right.instancePointer &&
+    left.message === right.message
+  );
+}
+
+/** Keeps the first errors of a pass, and counts the rest. */
+export class ErrorReporter implements Reporter, ErrorList {
   errors: ValidationError[] = [];
   omittedCount = 0;
-  /**
-   * Set in a trial, which measures how close one alternative of a union comes. It follows the
-   * alternative's choices, and counts any other union as one error.
-   */
   trialChoices: Map<JsonValue[], number> | null = null;
-  /** The current keyword. It also names the error of a `false` subschema that it applies. */
   source: ErrorSource;
   instancePointer = '';
   union: FailedUnion | null = null;
@@ -54,7 +59,6 @@ export class ErrorReporter implements ErrorList {
     return errorList;
   }
 
-  /** Adds an error at the instance, or at its member or item `key`. */
   addError(message: string, key?: ChildKey, otherSource?: ErrorSource): void {
     const source = otherSource ?? this.source;
     const pointer =
@@ -79,37 +83,29 @@ export class ErrorReporter implements ErrorList {
     }
   }
 
-  /** Reports why `child`, the member or item at `key`, fails `subschema`, if it does. */
   checkChild(subschema: Subschema, child: JsonValue, key: ChildKey): void {
-    if (typeof child !== subschema.acceptedTypeof && !subschema.isValid(child)) {
+    if (!subschema.isValid(child)) {
       this.reportChild(subschema, child, key);
     }
   }
 
-  /** For a child that is known to fail. `relativePointer` is `key` as a pointer. */
-  reportChild(
-    subschema: Subschema,
-    child: JsonValue,
-    key: ChildKey,
-    relativePointer = appendToken('', key),
-  ): void {
+  /** For a child that is known to fail. */
+  protected reportChild(subschema: Subschema, child: JsonValue, key: ChildKey): void {
     const { instancePointer } = this;
     // Once errors are only counted, a pointer just tells locations apart, and its end suffices.
     const isShortened = this.omittedCount > 0 && instancePointer.length > COUNTED_POINTER_LENGTH;
     const prefix = isShortened ? instancePointer.slice(-COUNTED_POINTER_LENGTH) : instancePointer;
-    this.instancePointer = prefix + relativePointer;
+    this.instancePointer = appendToken(prefix, key);
     this.reportSubschema(subschema, child);
     this.instancePointer = instancePointer;
   }
 
-  /** Reports why the instance itself fails `subschema`, if it does. */
   checkInPlace(subschema: Subschema, instance: JsonValue): void {
     if (!subschema.isValid(instance)) {
       this.reportSubschema(subschema, instance);
     }
   }
 
-  /** Reports the errors of an instance that is known to fail `subschema`. */
   reportSubschema(subschema: Subschema, instance: JsonValue): void {
     const { node } = subschema;
     const outerSource = this.source;
@@ -127,15 +123,13 @@ export class ErrorReporter implements ErrorList {
       return;
     }
     const assertions = subschema.getAssertionsForType(getJsonType(instance));
-    const { length } = assertions;
-    const isKnownToFail = length === 1;
-    for (let index = 0; index < length; index++) {
+    for (let index = 0; index < assertions.length; index++) {
       const source = assertions[index];
       const { assertion } = source;
       this.source = source;
       if (assertion.reportErrors !== undefined) {
-        assertion.reportErrors(instance, this, isKnownToFail);
-      } else if (isKnownToFail || !assertion.isValid(instance)) {
+        assertion.reportErrors(instance, this);
+      } else if (!assertion.isValid(instance)) {
         this.addError((source.message ??= assertion.formatMessage?.() ?? ''));
       }
     }

@@ -1,67 +1,46 @@
 import type { JsonType } from '../../json/types';
-import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
-import type { TypeValue } from '../typeMasks';
-import { combineAssertions, rejectInstance } from './combineAssertions';
-import { combineAssertionsByType, findAcceptedTypeof } from './combineAssertionsByType';
+import { canFail, combineByDeclaredType, combineByInstanceType } from './combineAssertions';
+import type { Memoizer } from './createMemoizer';
 import { fuseMemberAssertions } from './fuseMemberAssertions';
-import type { Assertion, KeywordAssertion, KeywordContext, Predicate, Subschema } from './types';
-
-/** What the subschemas of one document have in common. */
-export type SubschemaLinker = {
-  isShared(node: SchemaNode): boolean;
-  /** Returns `isValid`, memoized if the node can cause an exponential number of evaluations. */
-  memoizeIfNeeded(node: SchemaNode, isValid: Predicate): Predicate;
-};
+import type { KeywordAssertion, KeywordContext, Predicate, Subschema } from './types';
 
 export type CompiledKeywords = { context: KeywordContext; assertions: KeywordAssertion[] };
 
-function canFail({ instanceType, acceptedTypes }: Assertion, type: JsonType): boolean {
-  return (instanceType ?? type) === type && !acceptedTypes?.includes(type);
-}
-
-function linkSubschema(
-  subschema: Subschema,
-  { context, assertions }: CompiledKeywords,
-  linker: SubschemaLinker,
-): void {
-  const { node } = subschema;
+function createPredicate({ context, assertions }: CompiledKeywords, memoizer: Memoizer): Predicate {
+  const { node, usesFastPaths } = context;
   if (node.schema === false) {
-    subschema.isValid = rejectInstance;
-  } else if (context.usesFastPaths) {
-    const hasType = assertions[0]?.keyword === 'type';
-    const typeValue = hasType ? (getKeywordValue(node, 'type') as TypeValue) : undefined;
-    const others = fuseMemberAssertions(hasType ? assertions.slice(1) : assertions, context);
-    subschema.isValid = linker.memoizeIfNeeded(node, combineAssertionsByType(others, typeValue));
-    subschema.acceptedTypeof =
-      typeValue && others.length === 0 ? findAcceptedTypeof(typeValue) : null;
-  } else {
-    subschema.isValid = combineAssertions(assertions);
+    return () => false;
   }
+  return usesFastPaths
+    ? memoizer.memoizeIfNeeded(
+        node,
+        combineByDeclaredType(fuseMemberAssertions(assertions, context)),
+      )
+    : combineByInstanceType(assertions.map(source => source.assertion));
 }
 
 /** `compile` is called when an instance first reaches the subschema. */
 export function createSubschema(
   node: SchemaNode,
   compile: () => CompiledKeywords,
-  linker: SubschemaLinker,
+  memoizer: Memoizer,
 ): Subschema {
+  const assertionsByType: Partial<Record<JsonType, KeywordAssertion[]>> = {};
   let compiled: CompiledKeywords | undefined;
-  let assertionsByType: Partial<Record<JsonType, KeywordAssertion[]>> | undefined;
-  const subschema: Subschema = {
+  let predicate: Predicate | undefined;
+
+  const getCompiled = (): CompiledKeywords => (compiled ??= compile());
+  const getPredicate = (): Predicate => (predicate ??= createPredicate(getCompiled(), memoizer));
+  return {
     node,
-    pointer: null,
-    acceptedTypeof: null,
-    isShared: linker.isShared(node),
-    getAssertions: () => (compiled ??= compile()).assertions,
+    isShared: memoizer.isShared(node),
+    isValid: instance => (predicate ?? getPredicate())(instance),
+    getPredicate,
+    getAssertions: () => getCompiled().assertions,
     getAssertionsForType: type =>
-      ((assertionsByType ??= {})[type] ??= subschema
-        .getAssertions()
-        .filter(source => canFail(source.assertion, type))),
-    isValid: instance => {
-      linkSubschema(subschema, (compiled ??= compile()), linker);
-      return subschema.isValid(instance);
-    },
+      (assertionsByType[type] ??= getCompiled().assertions.filter(source =>
+        canFail(source.assertion, type),
+      )),
   };
-  return subschema;
 }

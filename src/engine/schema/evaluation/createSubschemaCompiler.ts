@@ -4,7 +4,7 @@ import type { SchemaNode } from '../document/SchemaNode';
 import { compileKeywords } from './compileKeywords';
 import { createAliasResolver, type AliasResolver } from './createAliasResolver';
 import { createSubschema, type CompiledKeywords } from './createSubschema';
-import { createSubschemaLinker, type MemoizingLinker } from './createSubschemaLinker';
+import { createMemoizer, type Memoizer } from './createMemoizer';
 import { createDynamicScope, enterScope, type DynamicScope } from './dynamicScopes';
 import type { KeywordContext, Subschema } from './types';
 
@@ -17,7 +17,7 @@ export type CompilerOptions = {
 /** `getSubschema` and `createContext` use the dynamic scope of the root. */
 export type SubschemaCompiler = {
   document: SchemaDocument;
-  linker: MemoizingLinker;
+  memoizer: Memoizer;
   resolveAlias: AliasResolver;
   getSubschema(node: SchemaNode): Subschema;
   createContext(node: SchemaNode): KeywordContext;
@@ -29,7 +29,7 @@ export function createSubschemaCompiler(
   { compilePattern, usesFastPaths = true }: CompilerOptions,
 ): SubschemaCompiler {
   const resolveAlias = createAliasResolver(document);
-  const linker = createSubschemaLinker(document, resolveAlias);
+  const memoizer = createMemoizer(document, resolveAlias);
 
   function createContext(node: SchemaNode, scope: DynamicScope): KeywordContext {
     return {
@@ -54,7 +54,7 @@ export function createSubschemaCompiler(
     const scope = enterScope(outerScope, node);
     let subschema = scope.subschemas.get(node);
     if (subschema === undefined) {
-      subschema = createSubschema(node, () => compileNode(node, scope), linker);
+      subschema = createSubschema(node, () => compileNode(node, scope), memoizer);
       // The node of a boolean schema is not unique, so it would only fill the cache.
       if (typeof node.schema !== 'boolean') {
         scope.subschemas.set(node, subschema);
@@ -66,7 +66,7 @@ export function createSubschemaCompiler(
   const rootScope = enterScope(createDynamicScope(), document.root);
   return {
     document,
-    linker,
+    memoizer,
     resolveAlias,
     getSubschema: node => getSubschema(node, rootScope),
     createContext: node => createContext(node, rootScope),

@@ -23,18 +23,21 @@ export type Validator = {
 /** `findUnsupportedKeywords` must have found nothing in `document`. */
 export function createValidator(document: SchemaDocument, options: CompilerOptions): Validator {
   const compiler = createSubschemaCompiler(document, options);
-  const { getSubschema, linker } = compiler;
+  const { getSubschema, memoizer } = compiler;
   const root = getSubschema(document.root);
-  const findRootErrors = createErrorFinder(root, linker);
+  const findRootErrors = createErrorFinder(root, memoizer);
   return {
     compiler,
     checkInstance: (instance, node) =>
-      runBooleanPass(node ? getSubschema(node) : root, instance, linker),
+      runBooleanPass(node ? getSubschema(node) : root, instance, memoizer),
     findErrors: (instance, node) =>
-      (node ? createErrorFinder(getSubschema(node), linker) : findRootErrors)(instance, NO_ERRORS),
+      (node ? createErrorFinder(getSubschema(node), memoizer) : findRootErrors)(
+        instance,
+        NO_ERRORS,
+      ),
     listOtherBranches: error => {
       const branches = listOtherBranches(error.union);
-      linker.clearMemos();
+      memoizer.clearMemos();
       return branches;
     },
   };

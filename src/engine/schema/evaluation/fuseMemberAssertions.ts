@@ -1,135 +1,92 @@
 import type { JsonObject } from '../../json/types';
 import { getKeywordValue } from '../document/getKeywordValue';
-import type { Assertion, KeywordAssertion, KeywordContext, Subschema } from './types';
+import type { Assertion, KeywordAssertion, KeywordContext, Predicate, Subschema } from './types';
 
 /** Up to this many optional names, looking each one up is cheaper than listing the instance's. */
-const MAX_LOOKED_UP_OPTIONAL_COUNT = 8;
+const MAX_OPTIONAL_NAME_COUNT = 12;
 
-/** The members form a linked list, because Hermes follows a field faster than it indexes an array. */
+/** `isValid` is the subschema's predicate, once an instance has had the member. */
 type DeclaredMember = {
   name: string;
-  subschema: Subschema;
   isRequired: boolean;
-  next: DeclaredMember | null;
+  subschema: Subschema;
+  isValid: Predicate | null;
 };
 
-type ObjectPredicate = (instance: JsonObject) => boolean;
-
-/** Looks up each declared name in the instance. It would take an inherited member for an own one. */
-function createDeclaredNameLoop(
+function createMemberLoop(
   members: DeclaredMember[],
-  additional: Assertion | undefined,
-): ObjectPredicate {
-  const firstMember = members[0] ?? null;
-  return instance => {
-    let declaredCount = 0;
-    for (let member: DeclaredMember | null = firstMember; member !== null; member = member.next) {
-      const value = instance[member.name];
-      if (value !== undefined) {
-        const { subschema } = member;
-        if (typeof value !== subschema.acceptedTypeof && !subschema.isValid(value)) {
+  additional?: Assertion,
+): Assertion<JsonObject> {
+  const memberCount = members.length;
+  return {
+    instanceType: 'object',
+    isValid: instance => {
+      let presentCount = 0;
+      for (let index = 0; index < memberCount; index++) {
+        const member = members[index];
+        const value = instance[member.name];
+        if (value !== undefined) {
+          if (!(member.isValid ??= member.subschema.getPredicate())(value)) {
+            return false;
+          }
+          presentCount++;
+        } else if (member.isRequired) {
           return false;
         }
-        declaredCount++;
-      } else if (member.isRequired) {
-        return false;
       }
-    }
-    return (
-      additional === undefined ||
-      declaredCount === Object.keys(instance).length ||
-      additional.isValid(instance)
-    );
+      return (
+        additional === undefined ||
+        presentCount === Object.keys(instance).length ||
+        additional.isValid(instance)
+      );
+    },
   };
-}
-
-/** Looks up each of the instance's names among the declared ones. */
-function createInstanceNameLoop(
-  members: DeclaredMember[],
-  additional: Assertion | undefined,
-): ObjectPredicate {
-  const requiredCount = members.filter(member => member.isRequired).length;
-  const membersByName: Record<string, DeclaredMember | undefined> = Object.create(null);
-  members.forEach(member => (membersByName[member.name] = member));
-  return instance => {
-    let missingCount = requiredCount;
-    let hasUndeclaredName = false;
-    for (const name in instance) {
-      const member = membersByName[name];
-      if (member === undefined) {
-        hasUndeclaredName = true;
-        continue;
-      }
-      const value = instance[name];
-      const { subschema } = member;
-      if (typeof value !== subschema.acceptedTypeof && !subschema.isValid(value)) {
-        return false;
-      }
-      if (member.isRequired) {
-        missingCount--;
-      }
-    }
-    return missingCount === 0 && (!hasUndeclaredName || (additional?.isValid(instance) ?? true));
-  };
-}
-
-function listDeclaredMembers(
-  context: KeywordContext,
-  requiredNames: Set<string>,
-  hasAdditional: boolean,
-): DeclaredMember[] {
-  const members = Object.keys(getKeywordValue(context.node, 'properties') as JsonObject)
-    .map<DeclaredMember>(name => ({
-      name,
-      subschema: context.getSubschema('properties', name),
-      isRequired: requiredNames.has(name),
-      next: null,
-    }))
-    // A member that accepts anything matters only to `required` and `additionalProperties`.
-    .filter(member => member.subschema.node.schema !== true || member.isRequired || hasAdditional);
-  members.forEach((member, index) => (member.next = members[index + 1] ?? null));
-  return members;
-}
-
-function findAssertion(assertions: KeywordAssertion[], name: string): Assertion | undefined {
-  return assertions.find(({ keyword }) => keyword === name)?.assertion;
 }
 
 /**
  * A fast path for the boolean pass. It replaces `required`, `properties` and `additionalProperties`
- * with one loop over the members, and falls back on them where that loop cannot decide.
+ * with one loop over the declared names.
  */
 export function fuseMemberAssertions(
-  assertions: KeywordAssertion[],
-  context: KeywordContext,
+  sources: KeywordAssertion[],
+  { node, getSubschema }: KeywordContext,
 ): Assertion[] {
-  const separateAssertions = assertions.map(({ assertion }) => assertion);
-  const properties = findAssertion(assertions, 'properties');
+  const assertions = sources.map(source => source.assertion);
+  const findAssertion = (keyword: string): Assertion | undefined =>
+    sources.find(source => source.keyword === keyword)?.assertion;
+  const properties = findAssertion('properties');
   if (properties === undefined) {
-    return separateAssertions;
+    return assertions;
   }
-  const required = findAssertion(assertions, 'required');
-  const requiredNames = new Set(
-    required && (getKeywordValue(context.node, 'required') as string[]),
-  );
-  const additional = findAssertion(assertions, 'additionalProperties');
-  const limitsAdditional = getKeywordValue(context.node, 'additionalProperties') !== true;
-  const effectiveAdditional = limitsAdditional ? additional : undefined;
+  const required = findAssertion('required');
+  const additional = findAssertion('additionalProperties');
+  const limitingAdditional =
+    getKeywordValue(node, 'additionalProperties') === true ? undefined : additional;
+  const requiredNames = new Set(required && (getKeywordValue(node, 'required') as string[]));
+  const members = Object.keys(getKeywordValue(node, 'properties') as JsonObject)
+    .map(name => ({
+      name,
+      isRequired: requiredNames.has(name),
+      subschema: getSubschema('properties', name),
+      isValid: null,
+    }))
+    // A member that accepts anything matters only to the other two keywords.
+    .filter(
+      member => member.subschema.node.schema !== true || member.isRequired || limitingAdditional,
+    );
 
-  const members = listDeclaredMembers(context, requiredNames, effectiveAdditional !== undefined);
-  const optionalCount = members.filter(member => !member.isRequired).length;
-  const requiredCount = members.length - optionalCount;
-  const looksUpDeclaredNames =
-    optionalCount <= Math.max(MAX_LOOKED_UP_OPTIONAL_COUNT, requiredCount) &&
-    !members.some(({ name }) => name in Object.prototype);
-  const createLoop = looksUpDeclaredNames ? createDeclaredNameLoop : createInstanceNameLoop;
-  const fused: Assertion<JsonObject> = {
-    instanceType: 'object',
-    isValid: createLoop(members, effectiveAdditional),
-  };
-
+  const requiredCount = members.filter(member => member.isRequired).length;
+  if (
+    members.length - requiredCount > Math.max(MAX_OPTIONAL_NAME_COUNT, requiredCount) ||
+    // The loop would take an inherited member for the instance's own.
+    members.some(({ name }) => name in Object.prototype)
+  ) {
+    return assertions;
+  }
   const coversRequired = requiredCount === requiredNames.size;
-  return separateAssertions
+  return assertions
     .filter(assertion => assertion !== additional && !(assertion === required && coversRequired))
-    .map(assertion => (assertion === properties ? fused : assertion));
+    .map(assertion =>
+      assertion === properties ? createMemberLoop(members, limitingAdditional) : assertion,
+    );
 }

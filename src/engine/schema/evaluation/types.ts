@@ -2,7 +2,6 @@ import type { JsonType, JsonValue } from '../../json/types';
 import type { PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import type { SchemaNode } from '../document/SchemaNode';
-import type { ErrorReporter } from './ErrorReporter';
 
 export type Predicate = (instance: JsonValue) => boolean;
 
@@ -13,20 +12,13 @@ export type ChildKey = string | number;
 export type Assertion<Instance = JsonValue> = {
   /** Copied from the keyword. The methods are called only for instances of this type. */
   instanceType?: JsonType;
-  /** The assertion holds for every instance of these types. */
-  acceptedTypes?: string[];
+  /** Set by `type`. The assertion holds for every instance of these types. */
+  typeNames?: string[];
   /** The boolean pass, which builds no pointers or messages. */
   isValid(instance: Instance): boolean;
-  /** `isValid` holds for any number or length above this one, so a fast path can skip the call. */
-  safeAbove?: number;
-  /** Likewise for any below this one. */
-  safeBelow?: number;
   formatMessage?(): string;
-  /**
-   * The error pass of a keyword that can fail at several locations. It also runs when none fails,
-   * unless `isKnownToFail` is true.
-   */
-  reportErrors?(instance: Instance, reporter: ErrorReporter, isKnownToFail?: boolean): void;
+  /** The error pass of a keyword that can fail at several locations. It also runs when none fails. */
+  reportErrors?(instance: Instance, reporter: Reporter): void;
   /** For `unevaluated*`: the subschemas applied to `instance` itself whose annotations count. */
   listAppliedSubschemas?(instance: Instance): Subschema[];
   /** For `unevaluated*`: whether this keyword evaluates the member or item at `key`. */
@@ -42,16 +34,36 @@ export type KeywordAssertion = ErrorSource & { assertion: Assertion };
 export type Subschema = {
   node: SchemaNode;
   /** Cached on the first error of a `false` schema. */
-  pointer: string | null;
-  /** Replaced on first use, so call it as a method instead of keeping the function. */
+  pointer?: string;
   isValid: Predicate;
-  /** A `typeof` result that proves an instance valid, which spares hot loops the call. */
-  acceptedTypeof: string | null;
+  /** Returns the compiled function that `isValid` calls, for a loop to keep. */
+  getPredicate(): Predicate;
   /** True when several paths lead to it, so that it could report the same error twice. */
   isShared: boolean;
   getAssertions(): KeywordAssertion[];
   /** Lists the assertions that an instance of `type` can fail. */
   getAssertionsForType(type: JsonType): KeywordAssertion[];
+};
+
+/** Runs the error pass. It tracks the keyword and the instance location that are being evaluated. */
+export type Reporter = {
+  /** The current keyword. It also names the error of a `false` subschema that it applies. */
+  source: ErrorSource;
+  instancePointer: string;
+  union: FailedUnion | null;
+  /**
+   * Set in a trial, which measures how close one alternative of a union comes. It follows the
+   * alternative's choices, and counts any other union as one error.
+   */
+  trialChoices: Map<JsonValue[], number> | null;
+  /** Adds an error at the instance, or at its member or item `key`. */
+  addError(message: string, key?: ChildKey, otherSource?: ErrorSource): void;
+  /** Reports why `child`, the member or item at `key`, fails `subschema`, if it does. */
+  checkChild(subschema: Subschema, child: JsonValue, key: ChildKey): void;
+  /** Reports why the instance itself fails `subschema`, if it does. */
+  checkInPlace(subschema: Subschema, instance: JsonValue): void;
+  /** Reports the errors of an instance that is known to fail `subschema`. */
+  reportSubschema(subschema: Subschema, instance: JsonValue): void;
 };
 
 /** What a keyword can ask about the schema object that contains it. */

@@ -47,8 +47,8 @@ export const ANY_OF: Keyword<JsonValue[]> = {
     const union = createUnion('anyOf', schemas, context);
     return {
       isValid: instance => union.countMatches(instance, 1) === 1,
-      reportErrors: (instance, reporter, isKnownToFail) => {
-        if (isKnownToFail || union.countMatches(instance, 1) === 0) {
+      reportErrors: (instance, reporter) => {
+        if (union.countMatches(instance, 1) === 0) {
           union.reportMismatch(instance, reporter);
         }
       },
@@ -68,9 +68,8 @@ export const ONE_OF: Keyword<JsonValue[]> = {
     const union = createUnion('oneOf', schemas, context);
     return {
       isValid: instance => union.countMatches(instance, 2) === 1,
-      reportErrors: (instance, reporter, isKnownToFail) => {
-        const matchesNone = isKnownToFail && union.listPossibleBranches(instance).length <= 1;
-        const matchCount = matchesNone ? 0 : union.countMatches(instance, 2);
+      reportErrors: (instance, reporter) => {
+        const matchCount = union.countMatches(instance, 2);
         if (matchCount === 0) {
           union.reportMismatch(instance, reporter);
         } else if (matchCount > 1) {

@@ -48,24 +48,20 @@ export const MIN_LENGTH = defineCountBound<string>('at least', 'string', count =
   return {
     isValid: text =>
       text.length > safeLength || (text.length >= count && countCodePoints(text) >= count),
-    safeAbove: safeLength,
   };
 });
 
 export const MAX_LENGTH = defineCountBound<string>('at most', 'string', count => ({
   // A code point has at least one code unit, so a short text needs no count.
   isValid: text => text.length <= count || countCodePoints(text) <= count,
-  safeBelow: count + 1,
 }));
 
 export const MIN_ITEMS = defineCountBound<JsonValue[]>('at least', 'array', count => ({
   isValid: items => items.length >= count,
-  safeAbove: count - 1,
 }));
 
 export const MAX_ITEMS = defineCountBound<JsonValue[]>('at most', 'array', count => ({
   isValid: items => items.length <= count,
-  safeBelow: count + 1,
 }));
 
 export const MIN_PROPERTIES = defineCountBound<JsonObject>('at least', 'object', count => ({

@@ -1,5 +1,4 @@
 import type { JsonObject } from '../../json/types';
-import { appendToken } from '../../pointer/formatPointer';
 import { compareMembers } from '../comparison/compareMembers';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { createPatternTest } from '../evaluation/createPatternTest';
@@ -10,17 +9,33 @@ import { SCHEMA, SCHEMA_MAP } from './valueForms';
 
 export const MEMBER_KEYWORDS = ['properties', 'patternProperties', 'additionalProperties'];
 
-type Property = { subschema: Subschema; relativePointer: string };
+/** In UTF-16 code units. An object that is used as a map can have any number of names. */
+const MAX_CACHED_NAME_LENGTH = 20_000;
 
-/** Builds the assertion of a keyword that applies at most one subschema to each member. */
+/**
+ * Builds the assertion of a keyword that applies at most one subschema to each member. Payloads
+ * repeat their names, so it selects the subschema of a name once. False stands for none.
+ */
 function applyToMembers(
-  selectSubschema: (name: string) => Subschema | undefined,
+  selectSubschema: (name: string) => Subschema | false,
 ): Assertion<JsonObject> {
+  const selections: Record<string, Subschema | false | undefined> = Object.create(null);
+  let cachedNameLength = 0;
+
+  function selectAndCache(name: string): Subschema | false {
+    const subschema = selectSubschema(name);
+    if (cachedNameLength + name.length <= MAX_CACHED_NAME_LENGTH) {
+      cachedNameLength += name.length;
+      selections[name] = subschema;
+    }
+    return subschema;
+  }
+
   return {
     isValid: instance => {
       for (const name in instance) {
-        const subschema = selectSubschema(name);
-        if (subschema !== undefined && !subschema.isValid(instance[name])) {
+        const subschema = selections[name] ?? selectAndCache(name);
+        if (subschema && !subschema.isValid(instance[name])) {
           return false;
         }
       }
@@ -28,13 +43,13 @@ function applyToMembers(
     },
     reportErrors: (instance, reporter) => {
       for (const name in instance) {
-        const subschema = selectSubschema(name);
-        if (subschema !== undefined) {
+        const subschema = selections[name] ?? selectAndCache(name);
+        if (subschema) {
           reporter.checkChild(subschema, instance[name], name);
         }
       }
     },
-    evaluatesChild: name => selectSubschema(name as string) !== undefined,
+    evaluatesChild: name => selectSubschema(name as string) !== false,
   };
 }
 
@@ -46,34 +61,10 @@ export const PROPERTIES: Keyword<JsonObject> = {
   siblings: MEMBER_KEYWORDS,
   instanceType: 'object',
   holdsPropertyNames: true,
-  compile: (schemas, context): Assertion<JsonObject> => {
-    const properties: Record<string, Property | undefined> = Object.create(null);
-
-    function compileProperty(name: string): Property | undefined {
-      if (!Object.hasOwn(schemas, name)) {
-        return undefined;
-      }
-      const subschema = context.getSubschema('properties', name);
-      return (properties[name] = { subschema, relativePointer: appendToken('', name) });
-    }
-
-    return {
-      ...applyToMembers(name => (properties[name] ?? compileProperty(name))?.subschema),
-      // Most errors lie below `properties`, so their pointers are escaped once per schema location.
-      reportErrors: (instance, reporter) => {
-        for (const name in instance) {
-          const property = properties[name] ?? compileProperty(name);
-          if (property !== undefined) {
-            const { subschema } = property;
-            const value = instance[name];
-            if (typeof value !== subschema.acceptedTypeof && !subschema.isValid(value)) {
-              reporter.reportChild(subschema, value, name, property.relativePointer);
-            }
-          }
-        }
-      },
-    };
-  },
+  compile: (schemas, context): Assertion<JsonObject> =>
+    applyToMembers(
+      name => Object.hasOwn(schemas, name) && context.getSubschema('properties', name),
+    ),
   compare: compareMembers,
 };
 
@@ -88,7 +79,7 @@ export const PATTERN_PROPERTIES: Keyword<JsonObject> = {
     const parts = Object.keys(schemas).map(source => {
       const matchesName = createPatternTest(source, 'patternProperties', context);
       const subschema = context.getSubschema('patternProperties', source);
-      return applyToMembers(name => (matchesName(name) ? subschema : undefined));
+      return applyToMembers(name => matchesName(name) && subschema);
     });
     return conjoinAssertions(parts);
   },
@@ -108,12 +99,10 @@ export const ADDITIONAL_PROPERTIES: Keyword = {
     const patternTests = Object.keys(getKeywordValue(context.node, 'patternProperties') ?? {}).map(
       source => createPatternTest(source, 'patternProperties', context),
     );
-    const assertion = applyToMembers(name => {
-      const isDeclared =
-        Object.hasOwn(properties, name) ||
-        (patternTests.length > 0 && patternTests.some(test => test(name)));
-      return isDeclared ? undefined : subschema;
-    });
+    const assertion = applyToMembers(
+      name =>
+        !Object.hasOwn(properties, name) && !patternTests.some(test => test(name)) && subschema,
+    );
     if (schema === true) {
       return { ...assertion, isValid: () => true, reportErrors: () => {} };
     }

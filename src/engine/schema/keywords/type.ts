@@ -1,9 +1,10 @@
-import type { JsonNumber } from '../../json/numbers/ExactNumber';
-import { isIntegerNumber } from '../../json/numbers/numbers';
+import { ExactNumber } from '../../json/numbers/ExactNumber';
+import { isIntegerNumber, isJsonNumber } from '../../json/numbers/numbers';
 import type { JsonValue } from '../../json/types';
-import { getJsonType } from '../../json/values/getJsonType';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import { compareByValue } from '../comparison/compareValues';
 import { createEffect } from '../comparison/effects';
+import type { Predicate } from '../evaluation/types';
 import {
   ALL_TYPES,
   formatTypeNames,
@@ -13,18 +14,25 @@ import {
 } from '../typeMasks';
 import type { Keyword } from './Keyword';
 
-const TYPE_NAMES = ['string', 'object', 'array', 'boolean', 'integer', 'number', 'null'];
+const TESTS_BY_TYPE_NAME: Record<string, Predicate> = {
+  string: instance => typeof instance === 'string',
+  object: isJsonObject,
+  array: Array.isArray,
+  boolean: instance => typeof instance === 'boolean',
+  integer: instance =>
+    Number.isInteger(instance) || (instance instanceof ExactNumber && isIntegerNumber(instance)),
+  number: isJsonNumber,
+  null: instance => instance === null,
+};
+
+const TYPE_NAMES = Object.keys(TESTS_BY_TYPE_NAME);
 
 function isTypeName(value: JsonValue): boolean {
   return TYPE_NAMES.includes(value as string);
 }
 
-function matchesType(instance: JsonValue, typeNames: string[]): boolean {
-  const type = getJsonType(instance);
-  return (
-    typeNames.includes(type) ||
-    (type === 'number' && typeNames.includes('integer') && isIntegerNumber(instance as JsonNumber))
-  );
+function disjoinPredicates(first: Predicate, second: Predicate): Predicate {
+  return instance => first(instance) || second(instance);
 }
 
 /** Requires the instance to have one of the named types (Validation 2020-12, 6.1.1). */
@@ -41,8 +49,10 @@ export const TYPE: Keyword<TypeValue> = {
   compile: value => {
     const typeNames = listTypeNames(value);
     return {
-      acceptedTypes: typeNames,
-      isValid: instance => matchesType(instance, typeNames),
+      typeNames,
+      isValid: Array.from(new Set(typeNames), name => TESTS_BY_TYPE_NAME[name]).reduce(
+        disjoinPredicates,
+      ),
       formatMessage: () => `must be ${formatTypeNames(typeNames)}`,
     };
   },

@@ -1,24 +1,11 @@
 import type { JsonObject } from '../../json/types';
 import { getKeywordValue } from '../document/getKeywordValue';
-import type { SchemaNode } from '../document/SchemaNode';
+import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
 import { compileKeywords } from '../evaluation/compileKeywords';
 import { createSubschema, type CompiledKeywords } from '../evaluation/createSubschema';
 import type { SubschemaCompiler } from '../evaluation/createSubschemaCompiler';
 import type { ChildKey, KeywordContext, Subschema } from '../evaluation/types';
-import { pairSubschemas, type PairFinder, type SubschemaPair } from './pairSubschemas';
-
-/** The siblings whose names or lengths decide which members or items a keyword applies to. */
-const SELECTING_SIBLINGS: Record<string, string[] | undefined> = {
-  additionalProperties: ['properties', 'patternProperties'],
-  items: ['prefixItems'],
-  additionalItems: ['items'],
-};
-
-/** The siblings that a keyword evaluates as part of itself. */
-const EVALUATED_SIBLINGS: Record<string, string[] | undefined> = {
-  if: ['then', 'else'],
-  contains: ['minContains', 'maxContains'],
-};
+import type { PairsByNode, SubschemaPair } from './pairSubschemas';
 
 /** The errors of these keywords are exactly those of the subschemas that they apply. */
 const CONJUNCTIVE_KEYWORDS = [
@@ -30,81 +17,69 @@ const CONJUNCTIVE_KEYWORDS = [
   'allOf',
 ];
 
-function hasEditedSelection({ editedKeywords }: SubschemaPair, keyword: string): boolean {
-  return SELECTING_SIBLINGS[keyword]?.some(sibling => editedKeywords.includes(sibling)) ?? false;
+/** True when `keywords` has `keyword` or a sibling that its meaning depends on. */
+function affectsKeyword(keywords: string[], node: SchemaNode, keyword: string): boolean {
+  const siblings = getKeywordSyntax(node, keyword)?.siblings ?? [];
+  return keywords.some(
+    other => other === keyword || siblings === 'all' || siblings.includes(other),
+  );
 }
 
 function isInResidual(pair: SubschemaPair, keyword: string): boolean {
-  const { changedKeywords } = pair;
+  const { candidate, editedKeywords, changedKeywords } = pair;
+  // A conjunction depends on its siblings' names and lengths, and not on their subschemas.
+  const siblingChanges = CONJUNCTIVE_KEYWORDS.includes(keyword) ? editedKeywords : changedKeywords;
+  // With `type`, the other assertions need no dispatch by type.
   return (
-    // `type` costs nothing, because it selects the fast path for that type.
     keyword === 'type' ||
     changedKeywords.includes(keyword) ||
-    hasEditedSelection(pair, keyword) ||
-    (EVALUATED_SIBLINGS[keyword]?.some(sibling => changedKeywords.includes(sibling)) ?? false) ||
-    (keyword.startsWith('unevaluated') && changedKeywords.length > 0)
+    affectsKeyword(siblingChanges, candidate, keyword)
   );
 }
 
-/** True when the baseline applied its subschema at `key` wherever the candidate applies its own. */
-function hasCounterpart(pair: SubschemaPair, keyword: string, key?: ChildKey): boolean {
-  const value = getKeywordValue(pair.baseline, keyword);
-  if (!CONJUNCTIVE_KEYWORDS.includes(keyword) || value === undefined) {
+/** True when both sides apply their subschema at `key` to the same values. */
+function hasCounterpart(
+  pair: SubschemaPair,
+  otherNode: SchemaNode,
+  keyword: string,
+  key?: ChildKey,
+): boolean {
+  const otherValue = getKeywordValue(otherNode, keyword);
+  if (!CONJUNCTIVE_KEYWORDS.includes(keyword) || otherValue === undefined) {
     return false;
   }
-  if (key === undefined) {
-    return !Array.isArray(value) && !hasEditedSelection(pair, keyword);
-  }
-  return (
-    Array.isArray(value) === (typeof key === 'number') && Object.hasOwn(value as JsonObject, key)
-  );
-}
-
-function hasDynamicReference({ document }: SubschemaCompiler): boolean {
-  return document.references.some(({ keyword }) => keyword === '$dynamicRef');
-}
-
-/** Returns null for documents that cannot be compared, whose residual is the whole candidate. */
-function tryPairSubschemas(
-  baseline: SubschemaCompiler,
-  candidate: SubschemaCompiler,
-): PairFinder | null {
-  if (hasDynamicReference(baseline) || hasDynamicReference(candidate)) {
-    return null;
-  }
-  try {
-    return pairSubschemas(baseline, candidate);
-  } catch (error) {
-    // Comparing deeply nested values can exhaust the stack.
-    if (error instanceof RangeError) {
-      return null;
-    }
-    throw error;
-  }
+  return key === undefined
+    ? !affectsKeyword(pair.editedKeywords, otherNode, keyword)
+    : Array.isArray(otherValue) === (typeof key === 'number') &&
+        Object.hasOwn(otherValue as JsonObject, key);
 }
 
 /**
- * Returns the part of `candidate` that `baseline` does not have. What it leaves out gives the same
- * errors in both, for any instance. It leaves out unchanged keywords only through conjunctions; a
- * changed union, `not` or `if` is kept whole. Swapping the arguments gives the baseline's residual.
+ * Returns the part of `own` that `other` does not have. What it leaves out gives the same errors in
+ * both, for any instance. It leaves out unchanged keywords only through conjunctions; a changed
+ * union, `not` or `if` is kept whole.
  */
 export function createResidual(
-  baseline: SubschemaCompiler,
-  candidate: SubschemaCompiler,
+  own: SubschemaCompiler,
+  other: SubschemaCompiler,
+  pairs: PairsByNode,
 ): Subschema {
-  const findPair = tryPairSubschemas(baseline, candidate);
   const residuals = new Map<SubschemaPair, Subschema>();
-  const emptyResidual = candidate.getSubschema({ ...candidate.document.root, schema: true });
+  const emptyResidual = own.getSubschema({ ...own.document.root, schema: true });
 
-  function compileResidual(pair: SubschemaPair): CompiledKeywords {
-    const wholeContext = candidate.createContext(pair.candidate);
+  function compileResidual(
+    pair: SubschemaPair,
+    node: SchemaNode,
+    otherNode: SchemaNode,
+  ): CompiledKeywords {
+    const wholeContext = own.createContext(node);
     const context: KeywordContext = {
       ...wholeContext,
       getSubschema: (keyword, key) =>
-        hasCounterpart(pair, keyword, key)
+        hasCounterpart(pair, otherNode, keyword, key)
           ? getResidual(
-              baseline.document.getSubschema(pair.baseline, keyword, key),
-              candidate.document.getSubschema(pair.candidate, keyword, key),
+              own.document.getSubschema(node, keyword, key),
+              other.document.getSubschema(otherNode, keyword, key),
             )
           : wholeContext.getSubschema(keyword, key),
     };
@@ -114,20 +89,22 @@ export function createResidual(
     };
   }
 
-  function getResidual(baselineNode: SchemaNode, candidateNode: SchemaNode): Subschema {
-    const pair = findPair?.(baselineNode, candidateNode) ?? null;
-    if (pair === null) {
-      return candidate.getSubschema(candidateNode);
+  function getResidual(nodeOrAlias: SchemaNode, otherNodeOrAlias: SchemaNode): Subschema {
+    const node = own.resolveAlias(nodeOrAlias);
+    const otherNode = other.resolveAlias(otherNodeOrAlias);
+    const pair = pairs.get(node);
+    if (pair === undefined || pair !== pairs.get(otherNode)) {
+      return own.getSubschema(node);
     }
     if (pair.changedKeywords.length === 0) {
       return emptyResidual;
     }
     const residual =
       residuals.get(pair) ??
-      createSubschema(pair.candidate, () => compileResidual(pair), candidate.linker);
+      createSubschema(node, () => compileResidual(pair, node, otherNode), own.memoizer);
     residuals.set(pair, residual);
     return residual;
   }
 
-  return getResidual(baseline.document.root, candidate.document.root);
+  return getResidual(own.document.root, other.document.root);
 }

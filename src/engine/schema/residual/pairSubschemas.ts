@@ -5,6 +5,9 @@ import type { ValueForm } from '../document/keywordSyntax';
 import { getKeywordSyntax, isAppliedKeyword, type SchemaNode } from '../document/SchemaNode';
 import type { SubschemaCompiler } from '../evaluation/createSubschemaCompiler';
 
+/** A keyword of a pair, through which it applies another pair. */
+type Use = { pair: SubschemaPair; keyword: string };
+
 /** The subschemas at one location in the baseline and in the candidate. */
 export type SubschemaPair = {
   baseline: SchemaNode;
@@ -13,19 +16,19 @@ export type SubschemaPair = {
   editedKeywords: string[];
   /** The edited keywords and those with a changed subschema. Empty when the two are equivalent. */
   changedKeywords: string[];
-  /** The pairs that apply this one, and the keyword through which each does. */
-  uses: { pair: SubschemaPair; keyword: string }[];
+  uses: Use[];
 };
 
-/** Returns the pair of two subschemas, or null when they were not compared with each other. */
-export type PairFinder = (baseline: SchemaNode, candidate: SchemaNode) => SubschemaPair | null;
+/** Each pair is listed under both of its nodes. */
+export type PairsByNode = Map<SchemaNode, SubschemaPair>;
 
-function listSubschemaKeys(value: JsonValue, form: ValueForm): (string | null)[] {
-  const keys: (string | null)[] = [];
-  form.forEachSubschema?.(value, (_, key) => keys.push(key));
+function listSubschemaKeys(value: JsonValue, form: ValueForm): (string | undefined)[] {
+  const keys: (string | undefined)[] = [];
+  form.forEachSubschema?.(value, (_, key) => keys.push(key ?? undefined));
   return keys;
 }
 
+/** Errors name their location, so a subschema that has moved counts as changed. */
 function hasSameLocation(left: SchemaNode | null, right: SchemaNode | null): boolean {
   if (left === null || right === null) {
     return left === right;
@@ -37,23 +40,13 @@ function hasSameLocation(left: SchemaNode | null, right: SchemaNode | null): boo
   );
 }
 
-/** Errors name their location, so a subschema that has moved counts as changed. */
-function areComparable(left: SchemaNode, right: SchemaNode): boolean {
-  return (
-    typeof left.schema === 'object' &&
-    typeof right.schema === 'object' &&
-    left.resource.draft === right.resource.draft &&
-    hasSameLocation(left, right)
-  );
-}
-
-/** Adds `changedKeyword` to the changes of `changedPair`, and propagates that to whatever applies it. */
-function markChanged(changedPair: SubschemaPair, changedKeyword: string): void {
-  const pending = [{ pair: changedPair, keyword: changedKeyword }];
-  for (let use = pending.pop(); use !== undefined; use = pending.pop()) {
+/** Marks the keyword of `changedUse` as changed, and likewise whatever applies its pair. */
+function markChanged(changedUse: Use): void {
+  const pendingUses = [changedUse];
+  for (let use = pendingUses.pop(); use !== undefined; use = pendingUses.pop()) {
     const { changedKeywords, uses } = use.pair;
     if (changedKeywords.length === 0) {
-      uses.forEach(outerUse => pending.push(outerUse));
+      uses.forEach(outerUse => pendingUses.push(outerUse));
     }
     if (!changedKeywords.includes(use.keyword)) {
       changedKeywords.push(use.keyword);
@@ -65,19 +58,22 @@ function markChanged(changedPair: SubschemaPair, changedKeyword: string): void {
 export function pairSubschemas(
   baseline: SubschemaCompiler,
   candidate: SubschemaCompiler,
-): PairFinder {
-  const pairs = new Map<SchemaNode, SubschemaPair>();
+): PairsByNode {
+  const pairs: PairsByNode = new Map();
+  const pendingPairs: SubschemaPair[] = [];
 
-  const findPair: PairFinder = (baselineNode, candidateNode) => {
-    const pair = pairs.get(candidate.resolveAlias(candidateNode));
-    return pair?.baseline === baseline.resolveAlias(baselineNode) ? pair : null;
-  };
-
-  function addPair(baselineNode: SchemaNode, candidateNode: SchemaNode): SubschemaPair | null {
+  /** Returns false when the two are known to differ. Otherwise a later change reaches `use`. */
+  function pairNodes(baselineNode: SchemaNode, candidateNode: SchemaNode, use?: Use): boolean {
     const left = baseline.resolveAlias(baselineNode);
     const right = candidate.resolveAlias(candidateNode);
-    let pair = pairs.get(right);
-    if (pair === undefined && areComparable(left, right)) {
+    if (left.resource.draft !== right.resource.draft || !hasSameLocation(left, right)) {
+      return false;
+    }
+    if (typeof left.schema === 'boolean' || typeof right.schema === 'boolean') {
+      return left.schema === right.schema;
+    }
+    let pair = pairs.get(left);
+    if (pair === undefined) {
       pair = {
         baseline: left,
         candidate: right,
@@ -85,33 +81,18 @@ export function pairSubschemas(
         changedKeywords: [],
         uses: [],
       };
-      pairs.set(right, pair);
+      pairs.set(left, pair).set(right, pair);
+      pendingPairs.push(pair);
     }
-    return pair?.baseline === left ? pair : null;
-  }
-
-  function compareSubschemas(
-    pair: SubschemaPair,
-    keyword: string,
-    left: SchemaNode | null,
-    right: SchemaNode | null,
-  ): void {
-    if (
-      typeof left?.schema === 'boolean' &&
-      left.schema === right?.schema &&
-      hasSameLocation(left, right)
-    ) {
-      return;
+    if (use !== undefined) {
+      pair.uses.push(use);
     }
-    const innerPair = left && right && addPair(left, right);
-    innerPair?.uses.push({ pair, keyword });
-    if (innerPair === null || innerPair.changedKeywords.length > 0) {
-      markChanged(pair, keyword);
-    }
+    return pair.changedKeywords.length === 0;
   }
 
   /** Returns false when the keyword is edited. */
-  function compareKeyword(pair: SubschemaPair, keyword: string): boolean {
+  function compareKeyword(use: Use): boolean {
+    const { pair, keyword } = use;
     const left = getKeywordValue(pair.baseline, keyword);
     const right = getKeywordValue(pair.candidate, keyword);
     const form = getKeywordSyntax(pair.candidate, keyword)?.valueForm;
@@ -121,8 +102,7 @@ export function pairSubschemas(
     if (form.isReference) {
       const leftTarget = baseline.document.resolveReference(pair.baseline, left as string);
       const rightTarget = candidate.document.resolveReference(pair.candidate, right as string);
-      compareSubschemas(pair, keyword, leftTarget, rightTarget);
-      return true;
+      return leftTarget !== null && rightTarget !== null && pairNodes(leftTarget, rightTarget, use);
     }
     const rightKeys = listSubschemaKeys(right, form);
     if (rightKeys.length === 0) {
@@ -130,31 +110,32 @@ export function pairSubschemas(
     }
     const leftKeys = new Set(listSubschemaKeys(left, form));
     const commonKeys = rightKeys.filter(key => leftKeys.has(key));
-    commonKeys.forEach(key => {
-      const leftNode = baseline.document.getSubschema(pair.baseline, keyword, key ?? undefined);
-      const rightNode = candidate.document.getSubschema(pair.candidate, keyword, key ?? undefined);
-      compareSubschemas(pair, keyword, leftNode, rightNode);
-    });
+    for (const key of commonKeys) {
+      const leftNode = baseline.document.getSubschema(pair.baseline, keyword, key);
+      if (
+        !pairNodes(leftNode, candidate.document.getSubschema(pair.candidate, keyword, key), use)
+      ) {
+        markChanged(use);
+      }
+    }
     const hasSameKeys = commonKeys.length === leftKeys.size && leftKeys.size === rightKeys.length;
     // `dependencies` also holds lists of names, and the message of `not` quotes its whole value.
     const isComparedWhole = keyword === 'dependencies' || keyword === 'not';
     return hasSameKeys && (!isComparedWhole || areValuesEqual(left, right));
   }
 
-  function comparePair(pair: SubschemaPair): void {
-    for (const keyword in {
+  pairNodes(baseline.document.root, candidate.document.root);
+  for (let pair = pendingPairs.pop(); pair !== undefined; pair = pendingPairs.pop()) {
+    const keywords = {
       ...(pair.baseline.schema as JsonObject),
       ...(pair.candidate.schema as JsonObject),
-    }) {
-      if (isAppliedKeyword(pair.candidate, keyword) && !compareKeyword(pair, keyword)) {
+    };
+    for (const keyword in keywords) {
+      if (isAppliedKeyword(pair.candidate, keyword) && !compareKeyword({ pair, keyword })) {
         pair.editedKeywords.push(keyword);
-        markChanged(pair, keyword);
+        markChanged({ pair, keyword });
       }
     }
   }
-
-  addPair(baseline.document.root, candidate.document.root);
-  // Iterating a Map also visits the entries that are added meanwhile.
-  pairs.forEach(comparePair);
-  return findPair;
+  return pairs;
 }

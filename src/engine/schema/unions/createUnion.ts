@@ -1,6 +1,5 @@
 import type { JsonValue } from '../../json/types';
-import type { ErrorReporter } from '../evaluation/ErrorReporter';
-import type { KeywordContext, Subschema } from '../evaluation/types';
+import type { KeywordContext, Reporter, Subschema } from '../evaluation/types';
 import { createBranchDispatcher } from './createBranchDispatcher';
 import { createBranchSelector, type BranchSelector } from './createBranchSelector';
 
@@ -15,7 +14,7 @@ type Union = {
   /** Counts the branches that `instance` passes, and stops at `maxCount`. */
   countMatches(instance: JsonValue, maxCount: number): number;
   /** Reports the errors of the intended branch, for an instance that passes none. */
-  reportMismatch(instance: JsonValue, reporter: ErrorReporter): void;
+  reportMismatch(instance: JsonValue, reporter: Reporter): void;
   listAppliedBranches(instance: JsonValue): Subschema[];
 };
 
@@ -35,14 +34,14 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
     let matchCount = 0;
     for (let index = 0; index < length && matchCount < maxCount; index++) {
       const branch = possibleBranches[index];
-      if (typeof instance === branch.acceptedTypeof || branch.isValid(instance)) {
+      if (branch.isValid(instance)) {
         matchCount++;
       }
     }
     return matchCount;
   }
 
-  function reportMismatch(instance: JsonValue, reporter: ErrorReporter): void {
+  function reportMismatch(instance: JsonValue, reporter: Reporter): void {
     if (reporter.trialChoices !== null) {
       // Selecting here would make the work exponential in the depth of nested unions.
       const index =

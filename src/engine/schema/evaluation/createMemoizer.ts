@@ -2,10 +2,13 @@ import type { JsonObject, JsonValue } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import type { SchemaNode } from '../document/SchemaNode';
 import type { AliasResolver } from './createAliasResolver';
-import type { SubschemaLinker } from './createSubschema';
 import type { Predicate } from './types';
 
-export type MemoizingLinker = SubschemaLinker & {
+/** Keeps the subschemas that several paths lead to from multiplying the work. */
+export type Memoizer = {
+  isShared(node: SchemaNode): boolean;
+  /** Returns `isValid`, memoized if the node can cause an exponential number of evaluations. */
+  memoizeIfNeeded(node: SchemaNode, isValid: Predicate): Predicate;
   /** Releases the memoized results, which refer to the instance that was evaluated last. */
   clearMemos(): void;
 };
@@ -50,10 +53,7 @@ function hasUnevaluatedKeyword(node: SchemaNode): boolean {
   return unevaluatedItems !== undefined || unevaluatedProperties !== undefined;
 }
 
-export function createSubschemaLinker(
-  document: SchemaDocument,
-  resolveAlias: AliasResolver,
-): MemoizingLinker {
+export function createMemoizer(document: SchemaDocument, resolveAlias: AliasResolver): Memoizer {
   const sharedNodes = findSharedNodes(document, resolveAlias);
   const referringNodes = findReferringNodes(document);
   const filledMemos: Map<JsonValue, boolean>[] = [];

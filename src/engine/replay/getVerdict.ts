@@ -1,8 +1,0 @@
-import type { Verdict } from './types';
-
-export function getVerdict(baselineValid: boolean, candidateValid: boolean): Verdict {
-  if (baselineValid) {
-    return candidateValid ? 'stable' : 'regression';
-  }
-  return candidateValid ? 'recovered' : 'still_failing';
-}
