@@ -1,7 +1,7 @@
 import { getSchemaPairKey } from '../../models/schema';
 import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
-import { runJob } from '../jobs/runJob';
+import { type Job, runJob } from '../jobs/runJob';
 import { setDryRun } from '../state/patchesSlice';
 import type { DryRun, DryRunTarget, PatchRequest } from '../state/patchTypes';
 import { type PatchedTarget, patchTargets } from './patchTargets';
@@ -23,39 +23,31 @@ function getTargetOutcome(
   return { status: isUnchanged ? 'unchanged' : 'changed' };
 }
 
+async function createDryRun(
+  context: ThunkContext,
+  job: Job,
+  request: PatchRequest,
+): Promise<DryRun> {
+  const { patch, schemaPair, failClosedSides } = await preparePatch(context, request);
+  const options = { ...request, patch, schemaPair, includesVerdicts: failClosedSides.length === 0 };
+  const targets: DryRunTarget[] = [];
+  for await (const chunk of patchTargets(context, job, options)) {
+    for (const target of chunk) {
+      const { id: payloadId, fileName, sha256: beforeSha } = target.payload;
+      const outcome = getTargetOutcome(context, target);
+      targets.push({ payloadId, fileName, beforeSha, verdicts: target.verdicts, outcome });
+    }
+  }
+  const id = context.idGenerator.generateId();
+  return { id, request, schemaPairKey: getSchemaPairKey(schemaPair), failClosedSides, targets };
+}
+
 /** Patches, proves and replays every target, and stores nothing. */
 export const runDryRun = createActionThunk(
   'patches/runDryRun',
   async (request: PatchRequest, api) => {
-    const dryRun = await runJob(
-      api,
-      { kind: 'dryRun', projectId: request.projectId },
-      async (job): Promise<DryRun> => {
-        const { extra } = api;
-        const { patch, schemaPair, failClosedSides } = await preparePatch(extra, request);
-        const options = {
-          ...request,
-          patch,
-          schemaPair,
-          includesVerdicts: failClosedSides.length === 0,
-        };
-        const targets: DryRunTarget[] = [];
-        for await (const chunk of patchTargets(extra, job, options)) {
-          for (const target of chunk) {
-            const { id: payloadId, fileName, sha256: beforeSha } = target.payload;
-            const outcome = getTargetOutcome(extra, target);
-            targets.push({ payloadId, fileName, beforeSha, verdicts: target.verdicts, outcome });
-          }
-        }
-        const id = extra.idGenerator.generateId();
-        return {
-          id,
-          request,
-          schemaPairKey: getSchemaPairKey(schemaPair),
-          failClosedSides,
-          targets,
-        };
-      },
+    const dryRun = await runJob(api, { kind: 'dryRun', projectId: request.projectId }, job =>
+      createDryRun(api.extra, job, request),
     );
     api.dispatch(setDryRun(dryRun));
     return dryRun;
