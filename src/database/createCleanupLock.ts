@@ -1,6 +1,15 @@
+import type { SqlStatement } from '../services/SqlDriver';
 import type { Database } from './createDatabase';
 
 const TABLES_WITH_STAGING = ['Project', 'ReplayRun', 'PatchRun'];
+
+/** Ends every batch that deletes content, because SQLite reuses the highest rowids. */
+export const MARK_CONTENT_EXAMINED: SqlStatement[] = [
+  { sql: 'DELETE FROM CleanupCandidate' },
+  {
+    sql: 'UPDATE CleanupCursor SET lastContentRowid = coalesce((SELECT max(rowid) FROM Content), 0)',
+  },
+];
 
 export type CleanupLock = {
   /**
@@ -14,7 +23,7 @@ export type CleanupLock = {
 
 async function needsCleanup(database: Database): Promise<boolean> {
   const sources = [
-    'CleanupCandidate',
+    'UnexaminedContent',
     ...TABLES_WITH_STAGING.map(table => `${table} WHERE NOT isVisible`),
   ];
   const selects = sources.map(source => `SELECT 1 FROM ${source}`);
@@ -26,7 +35,7 @@ function deleteUnreachableRows(database: Database): Promise<void> {
   return database.runBatch([
     ...TABLES_WITH_STAGING.map(table => ({ sql: `DELETE FROM ${table} WHERE NOT isVisible` })),
     { sql: 'DELETE FROM Content WHERE sha256 IN UnreferencedContent' },
-    { sql: 'DELETE FROM CleanupCandidate' },
+    ...MARK_CONTENT_EXAMINED,
   ]);
 }
 

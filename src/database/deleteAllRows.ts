@@ -1,12 +1,12 @@
+import { MARK_CONTENT_EXAMINED } from './createCleanupLock';
 import type { Database } from './createDatabase';
 
 /** Empties every table. With `secure_delete` on, SQLite overwrites the rows in the same batch. */
 export function deleteAllRows(database: Database): Promise<void> {
-  return database.runBatch(
-    ['Project', 'Content', 'CleanupCandidate', 'Setting'].map(table => ({
-      sql: `DELETE FROM ${table}`,
-    })),
-  );
+  return database.runBatch([
+    ...['Project', 'Content', 'Setting'].map(table => ({ sql: `DELETE FROM ${table}` })),
+    ...MARK_CONTENT_EXAMINED,
+  ]);
 }
 
 /**
@@ -15,8 +15,9 @@ export function deleteAllRows(database: Database): Promise<void> {
  */
 export async function compactEmptyDatabase(database: Database): Promise<void> {
   try {
-    const projects = await database.runQuery('SELECT 1 FROM Project LIMIT 1');
-    if (projects.length === 0) {
+    // Every project has content. VACUUM can renumber rowids, which CleanupCursor depends on.
+    const contents = await database.runQuery('SELECT 1 FROM Content LIMIT 1');
+    if (contents.length === 0) {
       await database.runQuery('VACUUM');
     }
   } catch {

@@ -2,6 +2,7 @@ import type { SqlStatement } from '../services/SqlDriver';
 
 export const TABLES = [
   'CleanupCandidate',
+  'CleanupCursor',
   'Content',
   'Draft',
   'PatchRun',

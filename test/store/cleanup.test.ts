@@ -1,8 +1,11 @@
+import { buildInsertContent } from '../../src/database/contentRepository';
 import { TABLES } from '../../src/database/tables';
+import { createTextContent } from '../../src/store/content/createContent';
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { renamePayload } from '../../src/store/payloads/renamePayload';
 import { savePayload } from '../../src/store/payloads/savePayload';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
+import { deleteAllData } from '../../src/store/settings/deleteAllData';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { deleteSnapshot } from '../../src/store/snapshots/deleteSnapshot';
 import {
@@ -70,6 +73,19 @@ test('text that only a snapshot had leaves the database file with it', async () 
   await store.dispatch(deleteSnapshot({ projectId, snapshotId })).unwrap();
 
   expect(await isInDatabaseFile(app, 'PAYLOAD')).toBe(false);
+});
+
+test('text that a failed write staged after Delete all data leaves the database file', async () => {
+  const app = await startIdleProject();
+  await app.store.dispatch(deleteAllData()).unwrap();
+
+  await app.store.dispatch((_dispatch, _getState, extra) =>
+    extra.cleanupLock.holdWhile(() =>
+      extra.database.runBatch([buildInsertContent(createTextContent(extra, 'STAGED'))]),
+    ),
+  );
+
+  expect(await isInDatabaseFile(app, 'STAGED')).toBe(false);
 });
 
 test('every column that refers to Content has both triggers and is in the view', async () => {

@@ -1,5 +1,6 @@
-// Version 3 lets SQLite record which content may have no reference, so that cleanup examines only
-// that. A later column that refers to Content needs both triggers and a condition in the view.
+// Version 3 records which content may have no reference, so that cleanup examines only that:
+// content that lost a reference, and content that was inserted since the previous cleanup.
+// A later column that refers to Content needs both triggers and a condition in the view.
 
 /** The likeliest reference comes first, because the view stops at the first one that it finds. */
 const CONTENT_REFERENCES = [
@@ -17,7 +18,7 @@ const CONTENT_REFERENCES = [
   ['Snapshot', 'candidateSha'],
 ];
 
-/** `sha256` is an SQL expression on the `new` or the `old` row, and may be NULL. */
+/** `sha256` is an SQL expression on the `old` row, and may be NULL. */
 function buildTrigger(name: string, event: string, sha256: string): string {
   return `CREATE TRIGGER ${name} AFTER ${event} BEGIN
     INSERT INTO CleanupCandidate SELECT ${sha256} WHERE ${sha256} IS NOT NULL ON CONFLICT DO NOTHING;
@@ -25,16 +26,18 @@ function buildTrigger(name: string, event: string, sha256: string): string {
 }
 
 const IS_UNREFERENCED = CONTENT_REFERENCES.map(
-  ([table, column]) =>
-    `NOT EXISTS (SELECT 1 FROM ${table} WHERE ${column} = CleanupCandidate.sha256)`,
+  ([table, column]) => `NOT EXISTS (SELECT 1 FROM ${table} WHERE ${column} = candidate.sha256)`,
 ).join(' AND ');
 
 export const CLEANUP_CANDIDATES = [
   'CREATE TABLE CleanupCandidate (sha256 TEXT PRIMARY KEY NOT NULL) STRICT, WITHOUT ROWID',
-  `CREATE VIEW UnreferencedContent AS SELECT sha256 FROM CleanupCandidate WHERE ${IS_UNREFERENCED}`,
-  // An earlier version may have ended before its cleanup.
-  'INSERT INTO CleanupCandidate SELECT sha256 FROM Content',
-  buildTrigger('Content_insert', 'INSERT ON Content', 'new.sha256'),
+  // One row. A trigger on insertion would serve too, but triples the time of each insertion.
+  'CREATE TABLE CleanupCursor (lastContentRowid INTEGER NOT NULL) STRICT',
+  'INSERT INTO CleanupCursor VALUES (0)',
+  `CREATE VIEW UnexaminedContent AS SELECT sha256 FROM CleanupCandidate UNION ALL
+    SELECT sha256 FROM Content WHERE rowid > (SELECT lastContentRowid FROM CleanupCursor)`,
+  `CREATE VIEW UnreferencedContent AS
+    SELECT sha256 FROM UnexaminedContent AS candidate WHERE ${IS_UNREFERENCED}`,
   ...CONTENT_REFERENCES.flatMap(([table, column]) => [
     buildTrigger(`${table}_${column}_delete`, `DELETE ON ${table}`, `old.${column}`),
     buildTrigger(
