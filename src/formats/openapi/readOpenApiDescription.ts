@@ -2,8 +2,8 @@ import { listChildren } from '../../engine/json/parsing/listChildren';
 import { parseJson } from '../../engine/json/parsing/parseJson';
 import type { SourceLocation } from '../../engine/json/types';
 import { locatePointers } from '../../engine/pointer/locatePointer';
+import { convertYamlToJson } from '../conversion/convertYamlToJson';
 import { catchFormatError, FormatError, type FormatResult } from '../FormatError';
-import { convertYamlToJson } from './convertYamlToJson';
 
 /** Plain data, so that the description is read once and can cross the worker boundary. */
 export type OpenApiDescription = {

@@ -1,4 +1,4 @@
-import { convertYamlToJson } from '../../../src/formats/openapi/convertYamlToJson';
+import { convertYamlToJson } from '../../../src/formats/conversion/convertYamlToJson';
 
 test.each([
   ['[9007199254740993, 1.10, 1e400, -0]', '[9007199254740993,1.10,1e400,-0]'],

@@ -9,7 +9,7 @@ import {
 } from 'yaml';
 import { BYTES_PER_MEGABYTE, MAX_DOCUMENT_BYTES } from '../../engine/limits';
 import type { FormatError } from '../FormatError';
-import { createYamlError, parseYamlDocument } from './parseYamlDocument';
+import { createYamlError, parseYamlDocument } from './parseYamlDocuments';
 
 /** The JSON text of a node. A merge key needs the `members` of a mapping or a sequence's `items`. */
 type ConvertedNode = { text: string; members?: Map<string, string>; items?: ConvertedNode[] };
