@@ -3,6 +3,7 @@ import {
   type InferenceState,
 } from '../engine/infer/addPayloadsToInference';
 import { formatInferredSchema } from '../engine/infer/formatInferredSchema';
+import { convertFileToJson } from '../formats/conversion/convertFileToJson';
 import type { NamedBytes } from '../formats/zip/types';
 import type { Failure } from '../models/failure';
 import type { ProjectSchemaOptions } from '../models/schemaOptions';
@@ -54,7 +55,10 @@ export function beginSchemaImport(input: { importId: string; baseImportId: strin
   return null;
 }
 
-/** A file replaces an earlier one of its name. Returns why each skipped file is skipped. */
+/**
+ * A file replaces an earlier one of its name. A converted file keeps its name, by which references
+ * find it. Returns why each skipped file is skipped.
+ */
 export function addSchemaImportFiles(input: { importId: string; files: NamedBytes[] }): Failure[] {
   const content = getImportContent(input.importId);
   const filesByName = new Map(content.files.map(file => [file.name, file]));
@@ -66,7 +70,12 @@ export function addSchemaImportFiles(input: { importId: string; files: NamedByte
     } else if (isHarInsteadOfSchema(text)) {
       failures.push({ code: 'invalidFile', fileName: name, reason: HAR_REASON });
     } else {
-      filesByName.set(name, { name, text });
+      const conversion = convertFileToJson(name, text);
+      if (conversion.ok) {
+        filesByName.set(name, { name, text: conversion.value });
+      } else {
+        failures.push({ code: 'invalidFile', fileName: name, reason: conversion.reason });
+      }
     }
   }
   content.files = Array.from(filesByName.values());

@@ -38,14 +38,6 @@ export function assertIsNotTruncated(text: string, { startOffset, endOffset }: S
   }
 }
 
-export function skipWhitespaceBackwards(text: string, offset: number): number {
-  let startOffset = offset;
-  while (startOffset > 0 && ' \t\r\n'.includes(text[startOffset - 1])) {
-    startOffset--;
-  }
-  return startOffset;
-}
-
 /** For an item that extends to the end of the file. A number there may lack digits. */
 function isCompleteItem(itemText: string): boolean {
   return !/\d$/.test(itemText) && isJsonText(itemText);

@@ -1,12 +1,11 @@
-import { skipValue, skipWhitespace } from '../../engine/json/parsing/scanner';
+import {
+  skipValue,
+  skipWhitespace,
+  skipWhitespaceBackwards,
+} from '../../engine/json/parsing/scanner';
 import type { SourceRange } from '../../engine/json/types';
 import { findHarRequest } from './findHarRequest';
-import {
-  assertIsNotTruncated,
-  findMemberValue,
-  scanItems,
-  skipWhitespaceBackwards,
-} from './scanContainers';
+import { assertIsNotTruncated, findMemberValue, scanItems } from './scanContainers';
 
 /** Returns the offset of the array at /log/entries of the first object from `offset`, or null. */
 export function findLogEntries(text: string, offset: number): number | null {

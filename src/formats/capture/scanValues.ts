@@ -1,9 +1,13 @@
 // Splits JSON values that follow one another, as jq and mongoexport write them.
 
-import { skipValue, skipWhitespace } from '../../engine/json/parsing/scanner';
+import {
+  skipValue,
+  skipWhitespace,
+  skipWhitespaceBackwards,
+} from '../../engine/json/parsing/scanner';
 import type { SourceRange } from '../../engine/json/types';
 import { isJsonText } from './isJsonText';
-import { assertIsNotTruncated, skipWhitespaceBackwards } from './scanContainers';
+import { assertIsNotTruncated } from './scanContainers';
 import { scanLines } from './scanLines';
 
 const BRACKET_AT_LINE_START = /[\r\n][[{]/g;

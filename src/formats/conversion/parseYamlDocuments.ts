@@ -1,34 +1,72 @@
-import { Composer, type CST, Lexer, type ParsedNode, Parser } from 'yaml';
-import { getSourcePosition } from '../../engine/json/parsing/getSourcePosition';
+import { Composer, type CST, type Document, isScalar, Lexer, LineCounter, Parser } from 'yaml';
 import { MAX_NESTING_DEPTH } from '../../engine/limits';
+import { countCodePoints } from '../../engine/text/textLength';
 import { FormatError } from '../FormatError';
+import { findYamlCause, type YamlProblem } from './findYamlCause';
+
+/** `lineCounter` knows the lines that have been parsed. */
+export type YamlSource = { text: string; lineCounter: LineCounter };
 
 /** Besides the open collections, the parser's stack holds the document and one scalar. */
 const MAX_PARSER_STACK_SIZE = MAX_NESTING_DEPTH + 2;
+/** JSON has these values as strings, which is how they are read without their tags. */
+const STRING_TAGS = ['!!timestamp', '!!binary'];
 
-export function createYamlError(yamlText: string, offset: number, message: string): FormatError {
-  const { line, column } = getSourcePosition(yamlText, offset);
+export function createYamlSource(fileText: string): YamlSource {
+  const lineCounter = new LineCounter();
+  lineCounter.addNewLine(0);
+  // A lone CR is a line break (YAML 1.2, 5.4), but not to the library.
+  return { text: fileText.replace(/^\ufeff/, '').replace(/\r(?!\n)/g, '\n'), lineCounter };
+}
+
+export function createYamlError(source: YamlSource, { offset, message }: YamlProblem): FormatError {
+  const { line, col } = source.lineCounter.linePos(offset);
+  const column = countCodePoints(source.text.slice(offset - col + 1, offset)) + 1;
   return new FormatError(`The YAML cannot be read at line ${line}, column ${column}: ${message}`);
 }
 
 /** Checks the depth before the library's recursive composer can overflow the call stack. */
-function parseTokens(yamlText: string): CST.Token[] {
-  const parser = new Parser();
-  const tokens: CST.Token[] = [];
-  for (const lexeme of new Lexer().lex(yamlText)) {
+function* parseTokens(source: YamlSource): Generator<CST.Token> {
+  const parser = new Parser(source.lineCounter.addNewLine);
+  for (const lexeme of new Lexer().lex(source.text)) {
     for (const token of parser.next(lexeme)) {
-      tokens.push(token);
+      yield token;
     }
     if (parser.stack.length > MAX_PARSER_STACK_SIZE) {
       const message = `Nesting is deeper than ${MAX_NESTING_DEPTH} levels`;
-      throw createYamlError(yamlText, parser.offset, message);
+      throw createYamlError(source, { offset: parser.offset, message });
     }
   }
-  return tokens.concat(Array.from(parser.end()));
+  yield* parser.end();
 }
 
-/** Returns the contents of the only document, with aliases unresolved. Throws FormatError. */
-export function parseYamlDocument(yamlText: string): ParsedNode | null {
+/** True for a document of comments alone, and for the one after a final `---`. */
+function isEmptyDocument({ contents, errors }: Document.Parsed): boolean {
+  const isBlank =
+    isScalar(contents) && contents.range[0] === contents.range[1] && contents.tag === undefined;
+  return errors.length === 0 && (contents === null || isBlank);
+}
+
+/** Returns the first syntax error, or else a tag that the library would silently drop. */
+export function findDocumentProblem(
+  { text }: YamlSource,
+  { errors, warnings }: Document.Parsed,
+): YamlProblem | null {
+  if (errors.length > 0) {
+    const { pos, message } = errors[0];
+    return findYamlCause(text, pos) ?? { offset: pos[0], message };
+  }
+  for (const { code, pos } of warnings) {
+    const tag = text.slice(pos[0], pos[1]);
+    if (code === 'TAG_RESOLVE_FAILED' && !STRING_TAGS.includes(tag)) {
+      return { offset: pos[0], message: `A value with the tag ${tag} has no meaning in JSON` };
+    }
+  }
+  return null;
+}
+
+/** Yields each document that has content, with aliases unresolved. Throws FormatError. */
+export function* parseYamlDocuments(source: YamlSource): Generator<Document.Parsed> {
   const composer = new Composer({
     schema: 'core',
     merge: false,
@@ -36,13 +74,9 @@ export function parseYamlDocument(yamlText: string): ParsedNode | null {
     // The library's check takes quadratic time, and does not see that 200 and "200" are equal.
     uniqueKeys: false,
   });
-  const documents = Array.from(composer.compose(parseTokens(yamlText), true, yamlText.length));
-  const { errors, contents } = documents[0];
-  if (errors.length > 0) {
-    throw createYamlError(yamlText, errors[0].pos[0], errors[0].message);
+  for (const document of composer.compose(parseTokens(source), true, source.text.length)) {
+    if (!isEmptyDocument(document)) {
+      yield document;
+    }
   }
-  if (documents.length > 1) {
-    throw createYamlError(yamlText, documents[1].range[0], 'A second document starts here');
-  }
-  return contents;
 }

@@ -32,7 +32,7 @@ export function isOpenApiDescription(fileText: string): boolean {
 
 function readJsonText(text: string): string {
   const isJson = JSON_OBJECT_START.test(text);
-  const jsonText = isJson ? text : convertYamlToJson(text);
+  const jsonText = isJson ? text : (convertYamlToJson(text) ?? 'null');
   const result = parseJson(jsonText);
   if (result.ok) {
     return jsonText;

@@ -16,7 +16,7 @@ type SchemaSources = {
   skippedFiles: Failure[];
 };
 
-const SCHEMA_ENTRY_NAME = /\.(?:json|jsonschema|schema|ya?ml)$/i;
+const SCHEMA_ENTRY_NAME = /\.(?:jsonc?|jsonschema|schema|ya?ml)$/i;
 
 /** Decides from names and sizes alone which files and archive entries are read. */
 export async function listSchemaSources(

@@ -7,8 +7,6 @@ import {
 } from '../../formats/openapi/readOpenApiDescription';
 import type { ImportContent, ImportInspection } from './types';
 
-const YAML_FILE_NAME = /\.ya?ml$/i;
-
 function inspectSchemaFile(file: SchemaFile): ImportInspection {
   const { name: fileName, text } = file;
   const bundle = bundleSchemas({ rootName: fileName, files: [file] });
@@ -18,15 +16,11 @@ function inspectSchemaFile(file: SchemaFile): ImportInspection {
   if (bundle.parseErrors.length === 0) {
     return { kind: 'files', names: [fileName] };
   }
-  if (YAML_FILE_NAME.test(fileName)) {
-    const reason = 'YAML is read only for OpenAPI descriptions. Convert the schema to JSON.';
-    return { kind: 'invalid', fileName, reason };
-  }
   // The editor shows the parse error, as it does for typed text.
   return { kind: 'document', fileName, text };
 }
 
-/** Decides how the import continues. Sets `content.description`, so that YAML is parsed once. */
+/** Decides how the import continues. Sets `content.description`, so that it is read once. */
 export function inspectImportContent(content: ImportContent): ImportInspection {
   if (content.files.length > 1) {
     return { kind: 'files', names: rankRootFiles(content.files) };

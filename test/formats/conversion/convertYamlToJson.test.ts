@@ -1,4 +1,7 @@
-import { convertYamlToJson } from '../../../src/formats/conversion/convertYamlToJson';
+import {
+  convertYamlStream,
+  convertYamlToJson,
+} from '../../../src/formats/conversion/convertYamlToJson';
 
 test.each([
   ['[9007199254740993, 1.10, 1e400, -0]', '[9007199254740993,1.10,1e400,-0]'],
@@ -44,6 +47,20 @@ test.each([
   ['a: 1\n---\nb: 2', 'line 2, column 1: A second document starts here'],
   ['a:\n\tb: 1', 'line 2, column 1: Tabs are not allowed as indentation'],
   ['[a]: 1', 'line 1, column 1: A key must be text or a number'],
+  ['a: !Ref b', 'line 1, column 4: A value with the tag !Ref has no meaning in JSON'],
+  ['a: !!set {b}', 'line 1, column 4: A value with the tag !!set has no meaning in JSON'],
+  ['```yaml\na: 1\n```', 'line 1, column 1: A Markdown code fence is not YAML'],
+  ['a: 1\n```\n', 'line 2, column 1: A Markdown code fence is not YAML'],
+  ['a:\u00a01\nb: 2', 'line 1, column 3: A no-break space is not a space in YAML'],
+  ['a:\u00a01', 'line 1, column 3: A no-break space is not a space in YAML'],
+  ['a:\n\u00a0\u00a0b: 1', 'line 2, column 1: A no-break space is not a space in YAML'],
+  ['a:\n  -\u00a0b', 'line 2, column 4: A no-break space is not a space in YAML'],
+  ['a: 1\u00a0', 'line 1, column 5: A no-break space is not a space in YAML'],
+  ['\u200ba: 1', 'line 1, column 1: An invisible character is not a space in YAML'],
+  ['a: 1\n<<<<<<< HEAD\nb: 1', 'line 2, column 1: A merge conflict marker is not YAML'],
+  ['a: {{ .Values.a }}', 'line 1, column 5: A template expression is not YAML'],
+  ['a: 1\n// Note\nb: 1', 'line 2, column 1: A YAML comment starts with #'],
+  ['a: “b: c”', 'line 1, column 4: Curly quotes do not quote in YAML'],
   ['<<: 1', 'line 1, column 1: Only mappings can be merged with <<'],
 ])('%j is refused with its position', (yamlText, expected) => {
   expect(() => convertYamlToJson(yamlText)).toThrow(`The YAML cannot be read at ${expected}`);
@@ -53,4 +70,43 @@ test.each([300, 20_000])('nesting of %i levels is refused', depth => {
   expect(() => convertYamlToJson('['.repeat(depth) + ']'.repeat(depth))).toThrow(
     'Nesting is deeper than 256 levels',
   );
+});
+
+test.each([
+  ['CR line ends', 'a: 1\rb: |\r  x\r  y\r'],
+  ['CRLF line ends', 'a: 1\r\nb: |\r\n  x\r\n  y\r\n'],
+  ['a byte order mark', '\ufeffa: 1\nb: |\n  x\n  y\n'],
+  ['a final document marker', '---\na: 1\nb: |\n  x\n  y\n---\n'],
+])('a file with %s reads like a clean one', (_name, yamlText) => {
+  expect(convertYamlToJson(yamlText)).toBe('{"a":1,"b":"x\\ny\\n"}');
+});
+
+test('a no-break space inside text or quotes is kept', () => {
+  expect(convertYamlToJson('[10\u00a0km, "\u00a0"]')).toBe('["10\u00a0km","\u00a0"]');
+});
+
+test('a tag decides the type, and a timestamp or binary value is a string', () => {
+  expect(convertYamlToJson('[!!str 1, !!int "2", !!timestamp 2024-01-02, !!binary QQ==]')).toBe(
+    '["1",2,"2024-01-02","QQ=="]',
+  );
+});
+
+test('a file of comments alone has no document', () => {
+  expect(convertYamlToJson('# Note\n')).toBeNull();
+});
+
+function listStreamResults(yamlText) {
+  return Array.from(convertYamlStream(yamlText), ({ result }) => result.value ?? result.reason);
+}
+
+test('a stream leaves out its empty documents, but not an explicit null', () => {
+  expect(listStreamResults('a: 1\n---\n# Note\n---\nnull\n---\n')).toEqual(['{"a":1}', 'null']);
+});
+
+test('a refused document leaves the rest of its stream readable', () => {
+  expect(listStreamResults('a: &x 1\n---\na: *x\n---\na: 3')).toEqual([
+    '{"a":1}',
+    'The YAML cannot be read at line 3, column 4: *x has no anchor before it, or contains itself',
+    '{"a":3}',
+  ]);
 });

@@ -59,9 +59,10 @@ test.each([
     { code: 'fileUnreadable', fileName: 'money.json' },
   ],
   ['picked twice under one name', [MONEY, MONEY], { code: 'invalidFile', fileName: 'money.json' }],
+  ['empty YAML', [{ name: 'a.yml', content: '# Note' }], { reason: 'The YAML has no content.' }],
   [
-    'YAML but not OpenAPI',
-    [{ name: 'a.yml', content: 'type: object' }],
+    'a YAML stream',
+    [{ name: 'a.yml', content: 'type: object\n---\ntype: array' }],
     { code: 'invalidFile', fileName: 'a.yml' },
   ],
   [
@@ -81,6 +82,26 @@ test.each([
   await expect(readFiles(files)).rejects.toMatchObject(failure);
 
   expect(services.fileService.countTemporaryFiles()).toBe(0);
+});
+
+test.each([
+  ['a.yml', 'maximum: 9007199254740993 # 2^53 + 1', '{\n  "maximum": 9007199254740993\n}\n'],
+  ['a.jsonc', '{"type": "array", /* list */}', '{"type": "array" }'],
+  ['a.json', '{"type": "array", /* list */}', '{"type": "array", /* list */}'],
+])('the extension of %s decides whether it is converted', async (name, content, text) => {
+  const { readFiles } = await startImporter();
+
+  expect(await readFiles([{ name, content }])).toMatchObject({ kind: 'document', text });
+});
+
+test('YAML and JSONC files of a zip are bundled under their own names', async () => {
+  const { readFiles, buildSchema } = await startImporter();
+  const order = { name: 'order.yaml', content: 'items: {$ref: money.jsonc}' };
+  const money = { name: 'money.jsonc', content: '{"type": "number",}' };
+
+  const schema = await buildSchema(await readFiles([createZip([order, money])]), 'order.yaml');
+
+  expect(Object.values(JSON.parse(schema.text).$defs)).toEqual([{ type: 'number' }]);
 });
 
 test('files over 50 MB in total are refused', async () => {

@@ -29,6 +29,14 @@ export function skipWhitespace(text: string, offset: number): number {
   return end;
 }
 
+export function skipWhitespaceBackwards(text: string, offset: number): number {
+  let startOffset = offset;
+  while (startOffset > 0 && ' \t\r\n'.includes(text[startOffset - 1])) {
+    startOffset--;
+  }
+  return startOffset;
+}
+
 /** Skips a number, a literal or any other unquoted text. */
 export function skipWord(text: string, offset: number): number {
   return skipPattern(WORD, text, offset);

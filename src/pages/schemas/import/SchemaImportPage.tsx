@@ -16,6 +16,7 @@ import { useQuery } from '../../shared/queries/useQuery';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { BuildProblems } from './BuildProblems';
 import { BuildSummary } from './BuildSummary';
+import { ConversionBanner } from './ConversionBanner';
 import { ImportChoiceList } from './ImportChoiceList';
 import { SkippedFilesBanner } from './SkippedFilesBanner';
 import { useReplaceSchema } from './useReplaceSchema';
@@ -81,7 +82,16 @@ export function SchemaImportPage(params: DetailParams['schemaImport']): ReactEle
         choices={pendingImport}
         selectedName={selectedName}
         onSelect={selectName}
-        header={<SkippedFilesBanner failures={pendingImport.skippedFiles} />}
+        header={
+          <>
+            <ConversionBanner
+              fileNames={
+                pendingImport.kind === 'files' ? pendingImport.names : [pendingImport.fileName]
+              }
+            />
+            <SkippedFilesBanner failures={pendingImport.skippedFiles} />
+          </>
+        }
       />
       {selectedName !== null &&
         !isKeyboardVisible &&

@@ -3,6 +3,7 @@ import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { showToast } from '../../../Components/feedback/Toast';
 import { quoteName } from '../../../Components/formatters/quoteName';
 import type { SchemaSide } from '../../../engine/schema/types';
+import { getSourceFormat } from '../../../formats/conversion/sourceFormat';
 import { useAppStore } from '../../../store/hooks';
 import { replaceSchema } from '../../../store/schemas/editSchemas';
 import {
@@ -31,7 +32,9 @@ export function useReplaceSchema(): SchemaReplacer {
     const result = await runAction(replaceSchema({ projectId, side, text }));
     if (result.ok) {
       store.dispatch(closeDetails());
-      showToast(`Imported ${quoteName(sourceName)} as the ${side}`);
+      const sourceFormat = getSourceFormat(sourceName);
+      const conversion = sourceFormat === null ? '' : `, converted from ${sourceFormat}`;
+      showToast(`Imported ${quoteName(sourceName)} as the ${side}${conversion}`);
     }
   }
 
