@@ -1,7 +1,7 @@
 import { buildAutomaton } from './buildAutomaton';
 import { createLinearMatcher, type LinearMatcher } from './createLinearMatcher';
 import { createNativeRegExp } from './createNativeRegExp';
-import { estimateSteps } from './estimateSteps';
+import { estimateSteps, estimateUnparsedSteps } from './estimateSteps';
 import { type ParsedPattern, parsePattern } from './parsePattern';
 
 export type CompiledPattern =
@@ -43,31 +43,33 @@ function createBoundedTest(source: string, regExp: RegExp): (text: string) => bo
   let parsedPattern: ParsedPattern | null | undefined;
   let linearMatcher: LinearMatcher | undefined;
 
-  function getParsedPattern(): ParsedPattern {
+  function getParsedPattern(): ParsedPattern | null {
     if (parsedPattern === undefined) {
       parsedPattern = parsePattern(source, regExp.unicode);
-    }
-    if (parsedPattern === null) {
-      throw new PatternLimitError(source);
     }
     return parsedPattern;
   }
 
+  function estimateNativeSteps(textLength: number): number {
+    const pattern = getParsedPattern();
+    return pattern ? estimateSteps(pattern, textLength) : estimateUnparsedSteps(source, textLength);
+  }
+
   function testLinearly(text: string): boolean | null {
     if (linearMatcher === undefined) {
-      const automaton = buildAutomaton(getParsedPattern());
+      const pattern = getParsedPattern();
+      const automaton = pattern && buildAutomaton(pattern);
       linearMatcher = automaton === null ? () => null : createLinearMatcher(automaton);
     }
     return linearMatcher(text);
   }
 
   function testNativelyWithinLimit(text: string): boolean | null {
-    const stepCount = estimateSteps(getParsedPattern(), text.length);
-    return stepCount <= MAX_NATIVE_STEPS ? testNatively(regExp, text) : null;
+    return estimateNativeSteps(text.length) <= MAX_NATIVE_STEPS ? testNatively(regExp, text) : null;
   }
 
   function isNativePreferred(maxLength: number): boolean {
-    const stepCount = estimateSteps(getParsedPattern(), maxLength);
+    const stepCount = estimateNativeSteps(maxLength);
     return stepCount <= BASE_NATIVE_STEPS + NATIVE_STEPS_PER_CHARACTER * maxLength;
   }
 

@@ -104,3 +104,17 @@ export function estimateSteps({ alternatives }: ParsedPattern, textLength: numbe
     return totalStepCount + startCount * cost.stepCount;
   }, 0);
 }
+
+const REPEATED_GROUP_OR_BACKREFERENCE = /\)[*+{]|\\[1-9k]/;
+
+/** A coarse bound for a pattern that `parsePattern` refuses. Escaped operators only raise it. */
+export function estimateUnparsedSteps(source: string, textLength: number): number {
+  if (REPEATED_GROUP_OR_BACKREFERENCE.test(source)) {
+    return Infinity;
+  }
+  const repetitionCount = source.match(/[*+]|\{\d+,/g)?.length ?? 0;
+  const choiceCount = source.match(/[?|]/g)?.length ?? 0;
+  const startCount = source.startsWith('^') && !source.includes('|') ? 1 : textLength + 1;
+  const pathCount = (textLength + 1) ** repetitionCount * 2 ** choiceCount;
+  return startCount * pathCount * (source.length + (source.includes('{') ? textLength : 0));
+}

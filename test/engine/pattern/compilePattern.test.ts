@@ -120,3 +120,20 @@ test('a RangeError of the native engine is not a mismatch', () => {
     spy.mockRestore();
   }
 });
+
+function nestInGroups(source, depth) {
+  return `${'('.repeat(depth)}${source}${')'.repeat(depth)}`;
+}
+
+test.each([
+  ['51 nested groups', `^${nestInGroups('a+', 51)}$`, 'aaa'],
+  ['1,000 groups', `^${'(a)'.repeat(1000)}$`, 'a'.repeat(1000)],
+])('a simple pattern with %s is matched', (_, source, text) => {
+  expect([testPattern(source, text), testPattern(source, `${text}!`)]).toEqual([true, false]);
+});
+
+test('an exponential pattern with 51 nested groups throws', () => {
+  const source = `^${nestInGroups('a+', 51)}+$`;
+
+  expect(() => testPattern(source, `${'a'.repeat(60)}!`)).toThrow(PatternLimitError);
+});
