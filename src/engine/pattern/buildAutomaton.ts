@@ -1,14 +1,14 @@
 import type { AST } from '@eslint-community/regexpp';
 import { hasModifiers, type ParsedPattern } from './parsePattern';
 
-export type AutomatonNode =
+type AutomatonNode =
   | { kind: 'accept' }
   | { kind: 'character'; regExp: RegExp; next: number }
   | { kind: 'assertion'; bit: number; isNegated: boolean; next: number }
   | { kind: 'split'; targets: number[] };
 
 /** A condition on a position of the text. */
-export type PositionAssertion =
+type PositionAssertion =
   { kind: 'start' | 'end' | 'word' } | { kind: 'lookaround'; automaton: Automaton };
 
 /** A nondeterministic finite automaton. Nodes refer to each other by their index in `nodes`. */

@@ -94,3 +94,15 @@ export function compilePattern(source: string): CompiledPattern {
   }
   return { ok: true, test: createBoundedTest(source, regExp) };
 }
+
+/** Returns null when the pattern is malformed or would take too long. */
+export function testPattern(pattern: CompiledPattern, text: string): boolean | null {
+  try {
+    return pattern.ok ? pattern.test(text) : null;
+  } catch (error) {
+    if (error instanceof PatternLimitError) {
+      return null;
+    }
+    throw error;
+  }
+}

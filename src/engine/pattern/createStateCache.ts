@@ -1,7 +1,7 @@
 import type { Automaton } from './buildAutomaton';
 
 /** A state of the deterministic automaton: the set of nodes that are active at one position. */
-export type State = {
+type State = {
   nodeIndices: number[];
   /** True when a match ended just before the character that led to this state. */
   followsMatch: boolean;
@@ -9,7 +9,7 @@ export type State = {
   transitions: Map<number, State>;
 };
 
-export type StateCache = {
+type StateCache = {
   initialState: State;
   /** The work done so far, in node visits. Memory use is proportional to it. */
   visitCount: number;

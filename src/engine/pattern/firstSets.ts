@@ -91,7 +91,7 @@ function takesConstantTime(assertion: AST.Assertion): boolean {
   );
 }
 
-export type FirstSetFinder = {
+type FirstSetFinder = {
   /** `followSet` is the first set of whatever comes after `element`. */
   findForElement: (element: AST.Element, followSet: FirstSet) => FirstSet;
   /** Returns null when `alternative` can match without consuming a character. */

@@ -1,10 +1,12 @@
 import type { AST } from '@eslint-community/regexpp';
-import { compilePattern, PatternLimitError } from './compilePattern';
+import { getOrInsert } from '../collections';
+import { countCodePoints } from '../text/textLength';
+import { compilePattern, testPattern } from './compilePattern';
 import { createNativeRegExp } from './createNativeRegExp';
 import { type CharacterNode, type ParsedPattern, parsePattern } from './parsePattern';
 
 /** Inclusive, in code points. */
-export type LengthBounds = { minLength?: number; maxLength?: number };
+type LengthBounds = { minLength?: number; maxLength?: number };
 
 const ATTEMPT_COUNT = 40;
 const MAX_ELEMENTS_PER_CALL = 400_000;
@@ -47,12 +49,10 @@ function createTextGenerator(
   let chooseIndex = createIndexChooser(0);
 
   function generateCharacter(node: CharacterNode): string {
-    let characters = charactersByNode.get(node);
-    if (characters === undefined) {
+    const characters = getOrInsert(charactersByNode, node, () => {
       const regExp = pattern.getCharacterRegExp(node);
-      characters = listCandidateCharacters(node).filter(character => regExp.test(character));
-      charactersByNode.set(node, characters);
-    }
+      return listCandidateCharacters(node).filter(character => regExp.test(character));
+    });
     return characters[chooseIndex(Math.max(characters.length, 1))] ?? '';
   }
 
@@ -66,7 +66,7 @@ function createTextGenerator(
     for (let count = min; count < repeatLimit && remainingExtraLength > 0; count++) {
       const previousExtraLength = remainingExtraLength;
       const iterationText = generateElement(element);
-      remainingExtraLength = previousExtraLength - Math.max(Array.from(iterationText).length, 1);
+      remainingExtraLength = previousExtraLength - Math.max(countCodePoints(iterationText), 1);
       text += iterationText;
     }
     return text;
@@ -113,25 +113,18 @@ export function generateMatchingText(source: string, bounds: LengthBounds = {}):
   if (!compiledPattern.ok || pattern === null || minLength > MAX_GENERATED_LENGTH) {
     return null;
   }
-  const { test: testText } = compiledPattern;
   const generateText = createTextGenerator(pattern);
 
   function isAcceptable(text: string): boolean {
-    const { length } = Array.from(text);
+    const length = countCodePoints(text);
     const hasLoneSurrogate = /[\ud800-\udfff]/u.test(text);
-    try {
-      return length >= minLength && length <= maxLength && !hasLoneSurrogate && testText(text);
-    } catch (error) {
-      if (error instanceof PatternLimitError) {
-        return false;
-      }
-      throw error;
-    }
+    const isWithinBounds = length >= minLength && length <= maxLength;
+    return isWithinBounds && !hasLoneSurrogate && testPattern(compiledPattern, text) === true;
   }
 
   for (let seed = 0; seed < ATTEMPT_COUNT; seed++) {
     const shortText = generateText(seed, 0);
-    const missingLength = Math.max(minLength - Array.from(shortText).length, 0);
+    const missingLength = Math.max(minLength - countCodePoints(shortText), 0);
     const padding = 'a'.repeat(missingLength);
     const text = [
       generateText(seed, missingLength),

@@ -1,4 +1,5 @@
 import { type AST, RegExpParser, visitRegExpAST } from '@eslint-community/regexpp';
+import { getOrInsert } from '../collections';
 
 /** A node that consumes exactly one character. */
 export type CharacterNode =
@@ -51,12 +52,8 @@ export function parsePattern(source: string, isUnicode: boolean): ParsedPattern 
 
   function getCharacterRegExp(node: CharacterNode): RegExp {
     const characterSource = formatCharacterNode(node, isUnicode);
-    let regExp = characterRegExps.get(characterSource);
-    if (regExp === undefined) {
-      regExp = new RegExp(characterSource, isUnicode ? 'u' : '');
-      characterRegExps.set(characterSource, regExp);
-    }
-    return regExp;
+    const flags = isUnicode ? 'u' : '';
+    return getOrInsert(characterRegExps, characterSource, () => new RegExp(characterSource, flags));
   }
 
   try {

@@ -1,11 +1,11 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import { getParentPointer } from '../../pointer/splitPointer';
+import { testPattern } from '../../pattern/compilePattern';
 import { createPatternCompiler, type PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
 import { createAliasResolver } from '../evaluation/createAliasResolver';
-import { testPattern } from '../query/childSchemas';
 import { findReferenceTarget } from '../query/subschemas';
 import type { UnsupportedKeyword } from '../types';
 

@@ -4,14 +4,12 @@ import { formatPattern } from '../formatSchemaValue';
 import { EvaluationLimitError } from './EvaluationLimitError';
 import type { KeywordContext } from './types';
 
-export type PatternTest = (text: string) => boolean;
-
 /** The test throws EvaluationLimitError when the pattern would take too long. */
 export function createPatternTest(
   source: string,
   keyword: string,
   { compilePattern, node }: KeywordContext,
-): PatternTest {
+): (text: string) => boolean {
   const pattern = compilePattern(source);
   if (!pattern.ok) {
     throw new Error(`source was not checked before compilation: ${source}`);

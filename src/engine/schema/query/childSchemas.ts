@@ -1,5 +1,4 @@
-import type { CompiledPattern } from '../../pattern/compilePattern';
-import { PatternLimitError } from '../../pattern/compilePattern';
+import { testPattern } from '../../pattern/compilePattern';
 import { parseArrayIndex, parsePointer } from '../../pointer/parsePointer';
 import { createPatternCompiler, type PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
@@ -13,18 +12,6 @@ import { findSubschema, listSubschemas } from './subschemas';
 type Key = string | number;
 
 type QueriedSchema = { document: SchemaDocument; compilePattern: PatternCompiler };
-
-/** Returns null when the pattern is malformed or would take too long. */
-export function testPattern(pattern: CompiledPattern, text: string): boolean | null {
-  try {
-    return pattern.ok ? pattern.test(text) : null;
-  } catch (error) {
-    if (error instanceof PatternLimitError) {
-      return null;
-    }
-    throw error;
-  }
-}
 
 /** Before 2020-12, a tuple is an array in `items`, and `additionalItems` applies after it. */
 export function getItemKeywords(node: SchemaNode): { tupleKeyword: string; restKeyword: string } {

@@ -9,8 +9,6 @@ const MIN_DISPATCHED_BRANCH_COUNT = 3;
 /** What `anyOf` and `oneOf` share. */
 type Union = {
   branches: Subschema[];
-  /** Leaves out branches that `instance` cannot pass. */
-  listPossibleBranches(instance: JsonValue): Subschema[];
   /** Counts the branches that `instance` passes, and stops at `maxCount`. */
   countMatches(instance: JsonValue, maxCount: number): number;
   /** Reports the errors of the intended branch, for an instance that passes none. */
@@ -75,5 +73,5 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
     return matches.length > 0 ? matches : branches;
   }
 
-  return { branches, listPossibleBranches, countMatches, reportMismatch, listAppliedBranches };
+  return { branches, countMatches, reportMismatch, listAppliedBranches };
 }
