@@ -13,6 +13,8 @@ export type ValueForm<Value extends JsonValue = JsonValue> = {
   forEachSubschema?(value: JsonValue, visit: SubschemaVisitor): void;
   listPatterns?(value: Value): string[];
   isReference?: boolean;
+  /** True when two values with equivalent subschemas can still give different errors. */
+  isComparedWhole?: boolean;
 };
 
 /**
@@ -33,6 +35,8 @@ export type KeywordSyntax<Value extends JsonValue = JsonValue> = {
   findSubsetProblem?(value: Value, isRoot: boolean): string | null;
   /** The keywords that must stay in one schema object with this one to keep their meaning. */
   siblings?: string[] | 'all';
+  /** True lets a residual evaluate only its changed subschemas, whose errors are exactly its own. */
+  isConjunction?: boolean;
   /** Every instance of another type passes the keyword. */
   instanceType?: JsonType;
   /** True for a value that means the same as the keyword's absence. */

@@ -1,6 +1,6 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import type { SchemaNode } from '../document/SchemaNode';
+import { isDefinition, type SchemaNode } from '../document/SchemaNode';
 import type { AliasResolver } from './createAliasResolver';
 import type { Predicate } from './types';
 
@@ -16,8 +16,8 @@ export type Memoizer = {
 /** The error pass evaluates the rest of a chain again at each link, which is quadratic. */
 const MAX_UNMEMOIZED_REFERENCE_COUNT = 500;
 
-function isDefinition({ parent, path }: SchemaNode): boolean {
-  return parent === null || path[0] === '$defs' || path[0] === 'definitions';
+function isReachedOnlyByReference(node: SchemaNode): boolean {
+  return node.parent === null || isDefinition(node);
 }
 
 /** Returns the nodes that several paths lead to. */
@@ -27,7 +27,9 @@ function findSharedNodes(document: SchemaDocument, resolveAlias: AliasResolver):
   document.references.forEach(reference => {
     const target = reference.target && resolveAlias(reference.target);
     if (target !== null) {
-      (targets.has(target) || !isDefinition(target) ? sharedNodes : targets).add(target);
+      (targets.has(target) || !isReachedOnlyByReference(target) ? sharedNodes : targets).add(
+        target,
+      );
     }
   });
   document.resources.forEach(resource =>
@@ -64,7 +66,8 @@ export function createMemoizer(document: SchemaDocument, resolveAlias: AliasReso
    * that refers to others, and one with `unevaluated*`, which evaluates its siblings a second time.
    */
   function needsMemo(node: SchemaNode): boolean {
-    const isRevisited = sharedNodes.has(node) || (allowsLongChains && isDefinition(node));
+    const isRevisited =
+      sharedNodes.has(node) || (allowsLongChains && isReachedOnlyByReference(node));
     return (isRevisited && referringNodes.has(node)) || hasUnevaluatedKeyword(node);
   }
 

@@ -15,6 +15,7 @@ export const ALL_OF: Keyword<JsonValue[]> = {
   valueForm: SCHEMA_ARRAY,
   isInSubset: true,
   siblings: [],
+  isConjunction: true,
   compile: (schemas, context) => {
     const subschemas = schemas.map((_, index) => context.getSubschema('allOf', index));
     return {
@@ -88,7 +89,8 @@ export const ONE_OF: Keyword<JsonValue[]> = {
 /** Requires the instance to fail the subschema (Core 2020-12, 10.2.1.4). */
 export const NOT: Keyword = {
   role: 'inPlace',
-  valueForm: SCHEMA,
+  // The message quotes the whole value.
+  valueForm: { ...SCHEMA, isComparedWhole: true },
   isInSubset: true,
   siblings: [],
   compile: (schema, context) => {

@@ -61,6 +61,7 @@ export const PREFIX_ITEMS: Keyword<JsonValue[]> = {
   valueForm: SCHEMA_ARRAY,
   isInSubset: true,
   siblings: ITEM_KEYWORDS,
+  isConjunction: true,
   instanceType: 'array',
   compile: compileTuple,
   compare: compareItems,
@@ -92,6 +93,7 @@ export const LEGACY_ITEMS: Keyword = {
 export const ADDITIONAL_ITEMS: Keyword = {
   ...ITEMS,
   isInSubset: false,
+  isConjunction: false,
   compile: (_, context) => {
     const items = getKeywordValue(context.node, 'items');
     return Array.isArray(items)

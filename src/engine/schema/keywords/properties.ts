@@ -59,6 +59,7 @@ export const PROPERTIES: Keyword<JsonObject> = {
   valueForm: SCHEMA_MAP,
   isInSubset: true,
   siblings: MEMBER_KEYWORDS,
+  isConjunction: true,
   instanceType: 'object',
   holdsPropertyNames: true,
   compile: (schemas, context): Assertion<JsonObject> =>
@@ -74,6 +75,7 @@ export const PATTERN_PROPERTIES: Keyword<JsonObject> = {
   valueForm: { ...SCHEMA_MAP, listPatterns: Object.keys },
   isInSubset: false,
   siblings: MEMBER_KEYWORDS,
+  isConjunction: true,
   instanceType: 'object',
   compile: (schemas, context): Assertion<JsonObject> => {
     const parts = Object.keys(schemas).map(source => {
@@ -92,6 +94,7 @@ export const ADDITIONAL_PROPERTIES: Keyword = {
   valueForm: SCHEMA,
   isInSubset: true,
   siblings: MEMBER_KEYWORDS,
+  isConjunction: true,
   instanceType: 'object',
   compile: (schema, context): Assertion<JsonObject> => {
     const subschema = context.getSubschema('additionalProperties');

@@ -65,6 +65,7 @@ export const SCHEMA_MAP: ValueForm<JsonObject> = {
 export const SCHEMA_OR_NAMES_MAP: ValueForm<JsonObject> = {
   accepts: createMapTest(member => isSchema(member) || isNameList(member)),
   reason: 'Must be an object in which every value is a schema or an array of property names',
+  isComparedWhole: true,
   forEachSubschema: (value, visit) =>
     visitMembers(value, (member, key) => {
       if (!Array.isArray(member)) {

@@ -12,7 +12,7 @@ import { createResidual } from './createResidual';
 import { pairSubschemas, type PairsByNode } from './pairSubschemas';
 
 function hasDynamicReference({ document }: SubschemaCompiler): boolean {
-  return document.references.some(({ keyword }) => keyword === '$dynamicRef');
+  return document.references.some(({ keyword }) => keyword !== '$ref');
 }
 
 /** Documents that cannot be compared have no pairs, so each residual is the whole schema. */

@@ -7,16 +7,6 @@ import type { SubschemaCompiler } from '../evaluation/createSubschemaCompiler';
 import type { ChildKey, KeywordContext, Subschema } from '../evaluation/types';
 import type { PairsByNode, SubschemaPair } from './pairSubschemas';
 
-/** The errors of these keywords are exactly those of the subschemas that they apply. */
-const CONJUNCTIVE_KEYWORDS = [
-  'properties',
-  'patternProperties',
-  'additionalProperties',
-  'prefixItems',
-  'items',
-  'allOf',
-];
-
 /** True when `keywords` has `keyword` or a sibling that its meaning depends on. */
 function affectsKeyword(keywords: string[], node: SchemaNode, keyword: string): boolean {
   const siblings = getKeywordSyntax(node, keyword)?.siblings ?? [];
@@ -28,7 +18,9 @@ function affectsKeyword(keywords: string[], node: SchemaNode, keyword: string): 
 function isInResidual(pair: SubschemaPair, keyword: string): boolean {
   const { candidate, editedKeywords, changedKeywords } = pair;
   // A conjunction depends on its siblings' names and lengths, and not on their subschemas.
-  const siblingChanges = CONJUNCTIVE_KEYWORDS.includes(keyword) ? editedKeywords : changedKeywords;
+  const siblingChanges = getKeywordSyntax(candidate, keyword)?.isConjunction
+    ? editedKeywords
+    : changedKeywords;
   // With `type`, the other assertions need no dispatch by type.
   return (
     keyword === 'type' ||
@@ -45,7 +37,7 @@ function hasCounterpart(
   key?: ChildKey,
 ): boolean {
   const otherValue = getKeywordValue(otherNode, keyword);
-  if (!CONJUNCTIVE_KEYWORDS.includes(keyword) || otherValue === undefined) {
+  if (!getKeywordSyntax(otherNode, keyword)?.isConjunction || otherValue === undefined) {
     return false;
   }
   return key === undefined

@@ -119,9 +119,7 @@ export function pairSubschemas(
       }
     }
     const hasSameKeys = commonKeys.length === leftKeys.size && leftKeys.size === rightKeys.length;
-    // `dependencies` also holds lists of names, and the message of `not` quotes its whole value.
-    const isComparedWhole = keyword === 'dependencies' || keyword === 'not';
-    return hasSameKeys && (!isComparedWhole || areValuesEqual(left, right));
+    return hasSameKeys && (!form.isComparedWhole || areValuesEqual(left, right));
   }
 
   pairNodes(baseline.document.root, candidate.document.root);
