@@ -6,7 +6,7 @@ import { isJsonObject } from '../json/values/isJsonObject';
 import { getRejectionEffect, NEGATIVE, POSITIVE } from '../schema/comparison/effects';
 import { SIDES, type Sides } from '../schema/comparison/sides';
 import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
-import { ROOT_KEYWORD } from '../schema/rootKeyword';
+import { ROOT_KEYWORD } from '../schema/document/keywordSyntax';
 import type { SchemaSide } from '../schema/types';
 import type { Evaluator } from './createEvaluator';
 

@@ -1,12 +1,12 @@
 import { CauseCollector } from '../causes/findCauses';
 import type { JsonValue } from '../json/types';
 import { MAX_ERRORS_PER_SIDE } from '../limits';
+import { ROOT_KEYWORD } from '../schema/document/keywordSyntax';
 import type { Validator } from '../schema/evaluation/createValidator';
 import { ErrorReporter } from '../schema/evaluation/ErrorReporter';
 import { convertToLimitEvidence } from '../schema/evaluation/EvaluationLimitError';
 import { NO_ERRORS } from '../schema/evaluation/runPasses';
 import type { ErrorList, ValidationError } from '../schema/evaluation/types';
-import { ROOT_KEYWORD } from '../schema/rootKeyword';
 import type { SchemaSide } from '../schema/types';
 import { forEachCandidateError } from './forEachCandidateError';
 import { selectNewErrors } from './selectNewErrors';

@@ -1,6 +1,7 @@
 import { MAX_PATTERN_LENGTH } from '../causes/findCauses';
 import type { JsonObject, JsonValue } from '../json/types';
 import { appendToken } from '../pointer/formatPointer';
+import { ROOT_KEYWORD } from '../schema/document/keywordSyntax';
 import type { Validator } from '../schema/evaluation/createValidator';
 import { ErrorReporter, MAX_ERROR_TEXT_LENGTH } from '../schema/evaluation/ErrorReporter';
 import type {
@@ -10,7 +11,6 @@ import type {
   Subschema,
   ValidationError,
 } from '../schema/evaluation/types';
-import { ROOT_KEYWORD } from '../schema/rootKeyword';
 import { clipText } from '../text/clipText';
 import { selectNewErrors } from './selectNewErrors';
 

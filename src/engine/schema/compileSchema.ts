@@ -4,10 +4,10 @@ import { findUnsupportedKeywords } from './check/findUnsupportedKeywords';
 import { createPatternCompiler } from './createPatternCompiler';
 import { createSchemaDocument, type SchemaDocument } from './document/createSchemaDocument';
 import { identifyDraft, type SchemaDraft } from './document/drafts';
+import { ROOT_KEYWORD } from './document/keywordSyntax';
+import { isSchema } from './document/SchemaNode';
 import { createValidator, type Validator } from './evaluation/createValidator';
 import { DIALECTS_BY_DRAFT } from './keywords/dialects';
-import { isSchema } from './query/subschemas';
-import { ROOT_KEYWORD } from './rootKeyword';
 import type { SchemaOptions, UnsupportedKeyword } from './types';
 
 /** Plain data, which can leave the worker. */

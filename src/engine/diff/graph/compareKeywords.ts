@@ -2,9 +2,8 @@ import { compareWrappedSchema } from '../../schema/comparison/compareCombinators
 import { createEffect, type Effect } from '../../schema/comparison/effects';
 import { mapSides, mergeNames, type Sides } from '../../schema/comparison/sides';
 import type { KeywordComparison, PairBuilder, SchemaView } from '../../schema/comparison/types';
-import type { KeywordSyntax } from '../../schema/document/keywordSyntax';
+import { type KeywordSyntax, ROOT_KEYWORD } from '../../schema/document/keywordSyntax';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
-import { ROOT_KEYWORD } from '../../schema/rootKeyword';
 
 /** Adds a change of the schema as a whole. */
 export function addSchemaChange(builder: PairBuilder, effect: Effect): void {

@@ -1,4 +1,5 @@
-import type { JsonValue } from '../../json/types';
+import type { JsonObject, JsonValue } from '../../json/types';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import { appendToken } from '../../pointer/formatPointer';
 import type { SchemaDraft } from './drafts';
 import { ANNOTATION, type Dialect, type KeywordSyntax } from './keywordSyntax';
@@ -24,6 +25,10 @@ export type SchemaNode = {
   path: string[];
   resource: SchemaResource;
 };
+
+export function isSchema(value: JsonValue): value is JsonObject | boolean {
+  return typeof value === 'boolean' || isJsonObject(value);
+}
 
 /** Pointers are built on demand, because a compilation needs few of them. */
 export function getNodePointer(node: SchemaNode): string {

@@ -13,7 +13,7 @@ import {
 } from './identifyResource';
 import type { DialectsByDraft, ValueForm } from './keywordSyntax';
 import { decodeFragment, resolveUri } from './resolveUri';
-import type { SchemaNode, SchemaResource } from './SchemaNode';
+import { isSchema, type SchemaNode, type SchemaResource } from './SchemaNode';
 
 /** One `$ref` or `$dynamicRef`. `target` is null unless the document has exactly one. */
 export type SchemaReference = {
@@ -133,9 +133,7 @@ export function createSchemaDocument(
     if (path.length === 0) {
       return ancestor;
     }
-    return typeof value === 'boolean' || isJsonObject(value)
-      ? getNode(value, ancestor, path)
-      : null;
+    return isSchema(value) ? getNode(value, ancestor, path) : null;
   }
 
   function findTarget(base: SchemaResource, reference: string): SchemaNode | null {

@@ -58,3 +58,6 @@ export const ANY: ValueForm = { accepts: (_): _ is JsonValue => true, reason: ''
 
 /** Accepts any value and has no effect. It also defines every name that starts with `x-`. */
 export const ANNOTATION = { role: 'annotation', valueForm: ANY, isInSubset: false } as const;
+
+/** Stands for the keyword of a problem or an error that concerns the schema as a whole. */
+export const ROOT_KEYWORD = 'schema';

@@ -1,4 +1,4 @@
-import { ROOT_KEYWORD } from '../rootKeyword';
+import { ROOT_KEYWORD } from '../document/keywordSyntax';
 import type { ValidationError } from './types';
 
 /**

@@ -1,6 +1,6 @@
 import type { JsonValue } from '../../json/types';
 import { MAX_ERRORS_PER_SIDE } from '../../limits';
-import { ROOT_KEYWORD } from '../rootKeyword';
+import { ROOT_KEYWORD } from '../document/keywordSyntax';
 import type { Memoizer } from './createMemoizer';
 import { ErrorReporter } from './ErrorReporter';
 import { convertToLimitEvidence } from './EvaluationLimitError';

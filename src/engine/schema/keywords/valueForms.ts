@@ -3,7 +3,7 @@ import { compareNumbers, isIntegerNumber, isJsonNumber } from '../../json/number
 import type { JsonObject, JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import type { SubschemaVisitor, ValueForm } from '../document/keywordSyntax';
-import { isSchema } from '../query/subschemas';
+import { isSchema } from '../document/SchemaNode';
 
 function isString(value: JsonValue): value is string {
   return typeof value === 'string';

@@ -1,13 +1,8 @@
-import type { JsonObject, JsonValue } from '../../json/types';
-import { isJsonObject } from '../../json/values/isJsonObject';
+import type { JsonObject } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getDynamicAnchorName } from '../document/getDynamicAnchorName';
 import { getKeywordValue } from '../document/getKeywordValue';
-import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
-
-export function isSchema(value: JsonValue): value is JsonObject | boolean {
-  return typeof value === 'boolean' || isJsonObject(value);
-}
+import { getKeywordSyntax, isSchema, type SchemaNode } from '../document/SchemaNode';
 
 /** Returns the subschema at `key` in the value of `keyword`, or null when there is none. */
 export function findSubschema(
