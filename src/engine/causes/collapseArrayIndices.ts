@@ -1,6 +1,6 @@
 import type { JsonValue } from '../json/types';
 import { formatPointer } from '../pointer/formatPointer';
-import { getValueAtPointer } from '../pointer/getValueAtPointer';
+import { getChildValue } from '../pointer/getValueAtPointer';
 import { parsePointer } from '../pointer/parsePointer';
 
 /** Replaces each token of `pointer` that indexes an array of `instance` with `*`. */
@@ -8,7 +8,7 @@ export function collapseArrayIndices(instance: JsonValue, pointer: string): stri
   let parent = instance;
   const tokens = (parsePointer(pointer) ?? []).map(token => {
     const isIndex = Array.isArray(parent);
-    parent = getValueAtPointer(parent, formatPointer([token])) ?? null;
+    parent = getChildValue(parent, token) ?? null;
     return isIndex ? '*' : token;
   });
   return formatPointer(tokens);

@@ -2,7 +2,7 @@ import type { JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
 import { parseArrayIndex, parsePointer } from './parsePointer';
 
-function getChildValue(parent: JsonValue | undefined, token: string): JsonValue | undefined {
+export function getChildValue(parent: JsonValue | undefined, token: string): JsonValue | undefined {
   if (Array.isArray(parent)) {
     const index = parseArrayIndex(token);
     return index === null ? undefined : parent[index];

@@ -1,8 +1,7 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { isJsonObject } from '../../json/values/isJsonObject';
-import { appendToken } from '../../pointer/formatPointer';
-import { getValueAtPointer } from '../../pointer/getValueAtPointer';
+import { getChildValue } from '../../pointer/getValueAtPointer';
 import { parsePointer } from '../../pointer/parsePointer';
 import { DEFAULT_DRAFT } from './drafts';
 import {
@@ -122,7 +121,7 @@ export function createSchemaDocument(
     let path: string[] = [];
     let value: JsonValue | undefined = start.schema;
     for (const token of tokens) {
-      value = getValueAtPointer(value, appendToken('', token));
+      value = getChildValue(value, token);
       if (value === undefined) {
         return null;
       }
