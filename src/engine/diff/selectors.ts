@@ -1,7 +1,7 @@
 import type { JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
 import type { Selector } from '../schema/comparison/types';
-import type { ChildKey } from '../schema/evaluation/types';
+import type { ChildKey } from '../schema/types';
 
 export function hasMember(instance: JsonValue, name: string | null): boolean {
   return name !== null && isJsonObject(instance) && Object.hasOwn(instance, name);

@@ -4,10 +4,8 @@ import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import type { SchemaDocument } from '../schema/document/createSchemaDocument';
 import type { ValidationError } from '../schema/evaluation/types';
 import { formatSchemaValue } from '../schema/formatSchemaValue';
+import { MISSING_MEMBER_KEYWORDS } from '../schema/query/keywordValues';
 import { isRespelling } from './isRespelling';
-
-/** These keywords report a missing member at the containing object. */
-export const MISSING_MEMBER_KEYWORDS = ['required', 'dependentRequired', 'dependencies'];
 
 /** `name` is absent from the object that `error` points at. */
 export function reportsMissingMember(

@@ -6,9 +6,10 @@ import type { Operation } from '../patch/types';
 import { getLastToken, getParentPointer } from '../pointer/splitPointer';
 import type { Validator } from '../schema/evaluation/createValidator';
 import type { ValidationError } from '../schema/evaluation/types';
+import { MISSING_MEMBER_KEYWORDS } from '../schema/query/keywordValues';
 import { expandWildcards } from '../wildcards/expandWildcards';
 import { listMatchingErrors } from './listMatchingErrors';
-import { MISSING_MEMBER_KEYWORDS, reportsMissingMember } from './missingMembers';
+import { reportsMissingMember } from './missingMembers';
 
 type ErrorsByPointer = Map<string, ValidationError[]>;
 

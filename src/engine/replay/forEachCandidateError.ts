@@ -5,12 +5,12 @@ import { ROOT_KEYWORD } from '../schema/document/keywordSyntax';
 import type { Validator } from '../schema/evaluation/createValidator';
 import { ErrorReporter, MAX_ERROR_TEXT_LENGTH } from '../schema/evaluation/ErrorReporter';
 import type {
-  ChildKey,
   ErrorSource,
   FailedUnion,
   Subschema,
   ValidationError,
 } from '../schema/evaluation/types';
+import type { ChildKey } from '../schema/types';
 import { clipText } from '../text/clipText';
 import { selectNewErrors } from './selectNewErrors';
 

@@ -1,4 +1,5 @@
 import type { ValidationError } from '../schema/evaluation/types';
+import { MISSING_MEMBER_KEYWORDS } from '../schema/query/keywordValues';
 
 /** Each of these keywords is another spelling of the constraint that it maps to. */
 const EQUIVALENT_KEYWORDS: Record<string, string | undefined> = {
@@ -11,16 +12,14 @@ const EQUIVALENT_KEYWORDS: Record<string, string | undefined> = {
   minContains: 'contains',
 };
 
-/** These keywords have one constraint per property name, which only the message tells apart. */
-const REQUIRING_KEYWORDS = ['required', 'dependentRequired', 'dependencies'];
-
 function getMessageKey({ instancePointer, message }: ValidationError): string {
   return `${message}\n${instancePointer}`;
 }
 
 function getConstraintKey(error: ValidationError): string {
   const { instancePointer, keyword } = error;
-  return REQUIRING_KEYWORDS.includes(keyword)
+  // Each missing member is a constraint of its own.
+  return MISSING_MEMBER_KEYWORDS.includes(keyword)
     ? getMessageKey(error)
     : `${EQUIVALENT_KEYWORDS[keyword] ?? keyword}\n${instancePointer}`;
 }

@@ -6,6 +6,9 @@ export type SchemaPair = SchemaOptions & { baselineText: string; candidateText: 
 
 export type SchemaSide = 'baseline' | 'candidate';
 
+/** A member name or an array index. */
+export type ChildKey = string | number;
+
 /** One reason why a schema fails closed. */
 export type UnsupportedKeyword = {
   /** The location of the keyword in the schema document, such as `/dependentSchemas`. */

@@ -1,8 +1,8 @@
 import { readContent, readContentChunks } from '../../database/contentRepository';
 import { listPayloads, readPayload } from '../../database/payloadRepository';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
-import { MISSING_MEMBER_KEYWORDS } from '../../engine/draftPatch/missingMembers';
 import type { DraftSubject } from '../../engine/draftPatch/types';
+import { MISSING_MEMBER_KEYWORDS } from '../../engine/schema/query/keywordValues';
 import { FailureError } from '../../models/failure';
 import { getEncodedPayload } from '../../models/payload';
 import { createActionThunk } from '../core/createAppThunk';

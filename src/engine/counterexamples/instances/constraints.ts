@@ -2,10 +2,10 @@ import type { JsonNumber } from '../../json/numbers/ExactNumber';
 import { convertToDouble } from '../../json/numbers/numbers';
 import type { SchemaDocument } from '../../schema/document/createSchemaDocument';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
-import type { ChildKey } from '../../schema/evaluation/types';
 import { getUnevaluatedKeyword, listChildSchemas } from '../../schema/query/childSchemas';
 import { listKeywordValues } from '../../schema/query/keywordValues';
 import { listSubschemas } from '../../schema/query/subschemas';
+import type { ChildKey } from '../../schema/types';
 import type { Constraint, ResolvedGoal } from './types';
 
 export function createConstraint({ schema, evaluator }: Constraint, node: SchemaNode): Constraint {

@@ -4,8 +4,8 @@ import type { JsonValue } from '../../json/types';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import type { Selector } from '../../schema/comparison/types';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
-import type { ChildKey } from '../../schema/evaluation/types';
 import type { TypeMask } from '../../schema/typeMasks';
+import type { ChildKey } from '../../schema/types';
 import type { Search } from './Search';
 
 /** A subschema of either side. */

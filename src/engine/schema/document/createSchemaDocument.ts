@@ -3,6 +3,7 @@ import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import { getChildValue } from '../../pointer/getValueAtPointer';
 import { parsePointer } from '../../pointer/parsePointer';
+import type { ChildKey } from '../types';
 import { DEFAULT_DRAFT } from './drafts';
 import {
   createResource,
@@ -36,7 +37,7 @@ export type SchemaDocument = {
   /** Returns the node at a JSON Pointer, or null when no object or boolean is there. */
   findNode(pointer: string): SchemaNode | null;
   /** Returns the subschema that `keyword` holds, at `key` if it holds several. It must exist. */
-  getSubschema(node: SchemaNode, keyword: string, key?: string | number): SchemaNode;
+  getSubschema(node: SchemaNode, keyword: string, key?: ChildKey): SchemaNode;
   /** Resolves the value of a `$ref` that stands in `node`. */
   resolveReference(node: SchemaNode, reference: string): SchemaNode | null;
 };
@@ -161,7 +162,7 @@ export function createSchemaDocument(
     return target;
   }
 
-  function getSubschema(node: SchemaNode, keyword: string, key?: string | number): SchemaNode {
+  function getSubschema(node: SchemaNode, keyword: string, key?: ChildKey): SchemaNode {
     const value = (node.schema as JsonObject)[keyword];
     return key === undefined
       ? getNode(value, node, [keyword])

@@ -2,8 +2,8 @@ import type { JsonValue } from '../../json/types';
 import { getJsonType } from '../../json/values/getJsonType';
 import { appendToken } from '../../pointer/formatPointer';
 import { getKeywordPointer, getNodePointer, type SchemaNode } from '../document/SchemaNode';
+import type { ChildKey } from '../types';
 import type {
-  ChildKey,
   ErrorList,
   ErrorSource,
   FailedUnion,

@@ -2,11 +2,9 @@ import type { JsonType, JsonValue } from '../../json/types';
 import type { PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import type { SchemaNode } from '../document/SchemaNode';
+import type { ChildKey } from '../types';
 
 export type Predicate = (instance: JsonValue) => boolean;
-
-/** A member name or an array index. */
-export type ChildKey = string | number;
 
 /** A compiled keyword. It has either `formatMessage` or `reportErrors`. */
 export type Assertion<Instance = JsonValue> = {

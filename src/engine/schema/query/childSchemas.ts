@@ -4,12 +4,10 @@ import { createPatternCompiler, type PatternCompiler } from '../createPatternCom
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
+import type { ChildKey } from '../types';
 import { listPossibleSchemas } from './inPlaceSchemas';
 import { listNames } from './keywordValues';
 import { findSubschema, listSubschemas } from './subschemas';
-
-/** A member name or an array index. */
-type Key = string | number;
 
 type QueriedSchema = { document: SchemaDocument; compilePattern: PatternCompiler };
 
@@ -20,12 +18,12 @@ export function getItemKeywords(node: SchemaNode): { tupleKeyword: string; restK
     : { tupleKeyword: 'prefixItems', restKeyword: 'items' };
 }
 
-export function getUnevaluatedKeyword(key: Key): string {
+export function getUnevaluatedKeyword(key: ChildKey): string {
   return typeof key === 'string' ? 'unevaluatedProperties' : 'unevaluatedItems';
 }
 
 /** Lists the distinct names in `properties`, and the indexes of tuples. */
-export function listDeclaredKeys(nodes: SchemaNode[]): Key[] {
+export function listDeclaredKeys(nodes: SchemaNode[]): ChildKey[] {
   const indexes = nodes.flatMap(node => {
     const tuple = getKeywordValue(node, getItemKeywords(node).tupleKeyword);
     return Array.isArray(tuple) ? tuple.map((_, index) => index) : [];
@@ -37,7 +35,7 @@ export function listDeclaredKeys(nodes: SchemaNode[]): Key[] {
 export function listDeclaredSchemas(
   document: SchemaDocument,
   nodes: SchemaNode[],
-  key: Key,
+  key: ChildKey,
 ): SchemaNode[] {
   return nodes.flatMap(node => {
     const keyword = typeof key === 'string' ? 'properties' : getItemKeywords(node).tupleKeyword;
@@ -49,7 +47,7 @@ export function listDeclaredSchemas(
 export function listChildSchemas(
   { document, compilePattern }: QueriedSchema,
   node: SchemaNode,
-  key: Key,
+  key: ChildKey,
 ): SchemaNode[] {
   const declared = listDeclaredSchemas(document, [node], key);
   if (typeof key === 'number') {
@@ -74,7 +72,7 @@ export function listPossibleSchemasAt(
   instancePointer: string,
 ): SchemaNode[] {
   const schema = { document, compilePattern: createPatternCompiler() };
-  function listPossibleChildren(node: SchemaNode, key: Key): SchemaNode[] {
+  function listPossibleChildren(node: SchemaNode, key: ChildKey): SchemaNode[] {
     const children = listChildSchemas(schema, node, key);
     return children.length > 0
       ? children

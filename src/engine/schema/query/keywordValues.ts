@@ -8,6 +8,9 @@ import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
 
 export const UNION_KEYWORDS = ['oneOf', 'anyOf'];
 
+/** These keywords report a missing member at the containing object, and name it in the message. */
+export const MISSING_MEMBER_KEYWORDS = ['required', 'dependentRequired', 'dependencies'];
+
 export function listKeywordValues(nodes: SchemaNode[], keyword: string): JsonValue[] {
   return nodes.map(node => getKeywordValue(node, keyword)).filter(value => value !== undefined);
 }

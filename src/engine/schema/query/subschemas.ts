@@ -3,13 +3,14 @@ import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getDynamicAnchorName } from '../document/getDynamicAnchorName';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { getKeywordSyntax, isSchema, type SchemaNode } from '../document/SchemaNode';
+import type { ChildKey } from '../types';
 
 /** Returns the subschema at `key` in the value of `keyword`, or null when there is none. */
 export function findSubschema(
   document: SchemaDocument,
   node: SchemaNode,
   keyword: string,
-  key: string | number,
+  key: ChildKey,
 ): SchemaNode | null {
   const schemas = getKeywordValue(node, keyword) as JsonObject | undefined;
   return schemas && Object.hasOwn(schemas, key) && isSchema(schemas[key])

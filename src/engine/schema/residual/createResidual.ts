@@ -4,7 +4,8 @@ import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
 import { compileKeywords } from '../evaluation/compileKeywords';
 import { createSubschema, type CompiledKeywords } from '../evaluation/createSubschema';
 import type { SubschemaCompiler } from '../evaluation/createSubschemaCompiler';
-import type { ChildKey, KeywordContext, Subschema } from '../evaluation/types';
+import type { KeywordContext, Subschema } from '../evaluation/types';
+import type { ChildKey } from '../types';
 import type { PairsByNode, SubschemaPair } from './pairSubschemas';
 
 /** True when `keywords` has `keyword` or a sibling that its meaning depends on. */

@@ -3,10 +3,10 @@ import type { JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import type { SchemaNode } from '../document/SchemaNode';
-import type { ChildKey } from '../evaluation/types';
 import { listDeclaredKeys, listDeclaredSchemas } from '../query/childSchemas';
 import type { SchemaDescription } from '../query/describeSchemas';
 import { listSubschemas } from '../query/subschemas';
+import type { ChildKey } from '../types';
 import { indexByValue, type ValueIndex } from './indexByValue';
 import { flattenUnions, mergeAllowedValues, type Alternative } from './listAlternatives';
 
