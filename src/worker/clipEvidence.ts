@@ -1,4 +1,4 @@
-import { encodeCause, MAX_PATTERN_LENGTH } from '../engine/causes/findCauses';
+import { encodeCause, MAX_INSTANCE_PATTERN_LENGTH } from '../engine/causes/findCauses';
 import type { Cause } from '../engine/causes/types';
 import type { EvidenceError } from '../engine/replay/types';
 import { clipText } from '../engine/text/clipText';
@@ -22,7 +22,7 @@ export function clipErrorPointers(error: EvidenceError): EvidenceError {
 export function encodeClippedCauses(causes: Cause[]): string[] {
   const encodedCauses = causes.map(({ instancePattern, keyword, message }) =>
     encodeCause({
-      instancePattern: clipText(instancePattern, MAX_PATTERN_LENGTH),
+      instancePattern: clipText(instancePattern, MAX_INSTANCE_PATTERN_LENGTH),
       keyword,
       message,
     }),

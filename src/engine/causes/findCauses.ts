@@ -8,7 +8,7 @@ import type { Cause } from './types';
 export const MAX_CAUSES_PER_PAYLOAD = 1000;
 
 /** In UTF-16 code units. A key can have megabytes, and one query reads up to 1,000 causes. */
-export const MAX_PATTERN_LENGTH = 2000;
+export const MAX_INSTANCE_PATTERN_LENGTH = 2000;
 
 const NUMERIC_TOKEN = /\/\d+(?:\/|$)/;
 
@@ -40,7 +40,7 @@ export class CauseCollector<Example extends LocatedError> {
 
   addError(example: Example, wholePattern: string): void {
     const { schemaPointer, keyword, message } = example;
-    const instancePattern = clipText(wholePattern, MAX_PATTERN_LENGTH);
+    const instancePattern = clipText(wholePattern, MAX_INSTANCE_PATTERN_LENGTH);
     const causeKey = `${keyword}\n${message}\n${instancePattern}`;
     if (this.causeKeys.has(causeKey)) {
       return;

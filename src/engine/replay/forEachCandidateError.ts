@@ -1,4 +1,4 @@
-import { MAX_PATTERN_LENGTH } from '../causes/findCauses';
+import { MAX_INSTANCE_PATTERN_LENGTH } from '../causes/findCauses';
 import type { JsonObject, JsonValue } from '../json/types';
 import { appendToken } from '../pointer/formatPointer';
 import { ROOT_KEYWORD } from '../schema/document/keywordSyntax';
@@ -124,8 +124,11 @@ export function forEachCandidateError(
         const childPattern = appendToken(pattern, typeof key === 'number' ? '*' : key);
         visitValue({
           instance: (instance as JsonObject)[key],
-          pointer: appendToken(isClipped ? clipText(pointer, MAX_PATTERN_LENGTH) : pointer, key),
-          pattern: clipText(childPattern, MAX_PATTERN_LENGTH),
+          pointer: appendToken(
+            isClipped ? clipText(pointer, MAX_INSTANCE_PATTERN_LENGTH) : pointer,
+            key,
+          ),
+          pattern: clipText(childPattern, MAX_INSTANCE_PATTERN_LENGTH),
           baselineFailures: baselineResult?.childFailures?.[key],
           candidateFailures: failures,
         });

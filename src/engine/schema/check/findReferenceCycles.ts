@@ -10,7 +10,7 @@ type InPlaceEdge = { source: SchemaNode; keyword: string; target: SchemaNode };
 
 type SearchFrame = { node: SchemaNode; edges: InPlaceEdge[]; lastReference: InPlaceEdge | null };
 
-/** A `$dynamicRef` can reach every anchor of its name. */
+/** A `$dynamicRef` counts as reaching every anchor of its name, even one that the root overrides. */
 function listTargets(document: SchemaDocument, source: SchemaNode, keyword: string): SchemaNode[] {
   const targets = listSubschemas(document, source, keyword);
   const name =
