@@ -50,9 +50,13 @@ function findReferringNodes(document: SchemaDocument): Set<SchemaNode> {
   return referringNodes;
 }
 
-function hasUnevaluatedKeyword(node: SchemaNode): boolean {
-  const { unevaluatedItems, unevaluatedProperties } = node.schema as JsonObject;
-  return unevaluatedItems !== undefined || unevaluatedProperties !== undefined;
+function reevaluatesSiblings({ schema, resource: { dialect } }: SchemaNode): boolean {
+  for (const keyword in schema as JsonObject) {
+    if (dialect[keyword]?.siblings === 'all') {
+      return true;
+    }
+  }
+  return false;
 }
 
 export function createMemoizer(document: SchemaDocument, resolveAlias: AliasResolver): Memoizer {
@@ -68,7 +72,7 @@ export function createMemoizer(document: SchemaDocument, resolveAlias: AliasReso
   function needsMemo(node: SchemaNode): boolean {
     const isRevisited =
       sharedNodes.has(node) || (allowsLongChains && isReachedOnlyByReference(node));
-    return (isRevisited && referringNodes.has(node)) || hasUnevaluatedKeyword(node);
+    return (isRevisited && referringNodes.has(node)) || reevaluatesSiblings(node);
   }
 
   function memoizePredicate(isValid: Predicate): Predicate {
