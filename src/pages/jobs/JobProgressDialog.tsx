@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../Components/controls/Button';
 import { Dialog } from '../../Components/dialogs/Dialog';
 import { ProgressBar } from '../../Components/feedback/ProgressBar';
-import { listNames } from '../../Components/formatters/listNames';
+import { formatFileNames } from '../../Components/formatters/formatFileNames';
 import { Text } from '../../Components/primitives/Text';
 import { NO_PROGRESS } from '../../models/progress';
 import { useAppDispatch } from '../../store/hooks';
@@ -41,7 +41,7 @@ export function JobProgressDialog({ job }: { job: JobState }): ReactElement {
   return (
     <Dialog
       title={title}
-      message={job.fileNames && listNames(job.fileNames)}
+      message={job.fileNames && formatFileNames(job.fileNames)}
       isDismissible={false}
       onClose={cancelWork}
       footer={

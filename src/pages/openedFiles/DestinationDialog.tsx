@@ -5,15 +5,15 @@ import { Dialog } from '../../Components/dialogs/Dialog';
 import { DialogButtons } from '../../Components/dialogs/DialogButtons';
 import { NameDialog } from '../../Components/dialogs/NameDialog';
 import { formatBytes } from '../../Components/formatters/formatBytes';
-import { listNames } from '../../Components/formatters/listNames';
+import { formatFileNames } from '../../Components/formatters/formatFileNames';
 import { SectionHeading } from '../../Components/layout/SectionHeading';
 import { getNameStem } from '../../formats/capture/fileNames';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
-import type { LocalFile } from '../../store/state/openedFilesSlice';
 import { useAppSelector } from '../../store/hooks';
 import { createProject } from '../../store/projects/createProject';
 import { projectListQuery } from '../../store/projects/projectListQuery';
+import type { LocalFile } from '../../store/state/openedFilesSlice';
 import { selectOpenProjectId } from '../../store/state/openProjectSlice';
 import { useSubmitName } from '../shared/actions/useSubmitName';
 import { useQuery } from '../shared/queries/useQuery';
@@ -76,7 +76,8 @@ export function DestinationDialog({
     );
   }
   const size = formatBytes(files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0));
-  const subject = files.length === 1 ? KIND_LABELS[kind] : listNames(files.map(file => file.name));
+  const subject =
+    files.length === 1 ? KIND_LABELS[kind] : formatFileNames(files.map(file => file.name));
   return (
     <Dialog
       title={`Import ${describeFiles(files)}`}

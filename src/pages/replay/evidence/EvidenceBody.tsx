@@ -11,8 +11,8 @@ import { closeDetails } from '../../../store/state/navigationSlice';
 import { useDraftPatch } from '../../patches/editor/useDraftPatch';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
-import { ErrorList } from './ErrorList';
 import { EvidenceActionBar } from './EvidenceActionBar';
+import { EvidenceErrorList } from './EvidenceErrorList';
 import { EvidenceIntro } from './EvidenceIntro';
 import { FingerprintSection } from './FingerprintSection';
 import { ParseErrorSection } from './ParseErrorSection';
@@ -39,7 +39,7 @@ function LoadedEvidence({ payload, evidence }: LoadedEvidenceProps): ReactElemen
           <FingerprintSection payload={payload} />
         </PageScrollView>
       ) : (
-        <ErrorList payload={payload} evidence={evidence} onDraftPatch={draftPatch} />
+        <EvidenceErrorList payload={payload} evidence={evidence} onDraftPatch={draftPatch} />
       )}
       {payload.status !== 'deleted' && (
         <EvidenceActionBar

@@ -23,13 +23,17 @@ import type { ReplayedPayload } from './useReplayedPayload';
 import { useShowReplayedText } from './useShowReplayedText';
 import { useShowRunSchema } from './useShowRunSchema';
 
-type ErrorListProps = {
+type EvidenceErrorListProps = {
   payload: ReplayedPayload;
   evidence: Evidence;
   onDraftPatch(error: EvidenceError): void;
 };
 
-export function ErrorList({ payload, evidence, onDraftPatch }: ErrorListProps): ReactElement {
+export function EvidenceErrorList({
+  payload,
+  evidence,
+  onDraftPatch,
+}: EvidenceErrorListProps): ReactElement {
   const { run, reference, status } = payload;
   const { errors } = evidence;
   const showReplayedText = useShowReplayedText(payload);
