@@ -9,8 +9,8 @@ export type ThunkContext = Services & {
   cleanupLock: CleanupLock;
   /** Runs writes one at a time, in the order of the calls. */
   writeQueue: Mutex;
-  /** Keeps the open project in the query cache. */
-  workspaceSubscription: { unsubscribe(): void } | null;
+  /** Keeps the open project in the query cache. Resolves when its first read has ended. */
+  workspaceSubscription: (Promise<unknown> & { unsubscribe(): void }) | null;
   runningActions: Set<{ typePrefix: string; argument: unknown }>;
   /** The function that cancels each job, by job ID, for as long as the job can be cancelled. */
   jobCancellers: Map<string, () => void>;

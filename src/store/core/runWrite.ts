@@ -3,7 +3,12 @@ import { queryApi } from '../state/queryApi';
 import type { ThunkApi } from './types';
 
 /** Removes the unused results that depend on `tables`, and waits until the others are read again. */
-async function refetchQueries({ dispatch, getState }: ThunkApi, tables: Table[]): Promise<void> {
+async function refetchQueries(
+  { dispatch, getState, extra }: ThunkApi,
+  tables: Table[],
+): Promise<void> {
+  // An entry has no tags until its first read ends, and that read may precede the write.
+  await extra.workspaceSubscription;
   const { getRunningQueriesThunk, invalidateTags, selectInvalidatedBy } = queryApi.util;
   const entries = selectInvalidatedBy(getState(), [...tables, 'Workspace']);
   const cacheKeys = new Set(entries.map(entry => entry.queryCacheKey));

@@ -54,6 +54,7 @@ const storedDraftsQuery = defineQuery(
 export const workspaceQuery = defineQuery(
   'workspace',
   async (projectId: string, { dispatch }): Promise<Workspace> => {
+    // The queries are queued together, so no write can come between them.
     const [project, payloads, schemas, replay, snapshotCount] = await Promise.all([
       fetchQuery(dispatch, projectQuery, projectId),
       fetchQuery(dispatch, payloadsQuery, projectId),
