@@ -83,6 +83,8 @@ export type ReplayResult = Pick<PayloadReplay, 'baselineValid' | 'candidateValid
 };
 
 export type Evidence = Pick<PayloadReplay, 'errors' | 'omittedErrorCounts'> & {
+  /** Absent from a run that database version 1 stored. */
+  newErrorCount?: number;
   parseError: ParseError | null;
 };
 

@@ -1,15 +1,12 @@
-import { findCauses } from '../engine/causes/findCauses';
+import { encodeCause, findCauses } from '../engine/causes/findCauses';
 import { includeCauseExamples } from '../engine/replay/includeCauseExamples';
-import type { PayloadReplay } from '../engine/replay/types';
+import type { EvidenceError, PayloadReplay } from '../engine/replay/types';
+import { clipText } from '../engine/text/clipText';
 import { mapUntilChunkIsFull } from '../models/chunks';
 import type { EncodedPayload } from '../models/payload';
 import type { Evidence } from '../models/replay';
 import { decodeUtf8 } from '../models/utf8';
-import { clipErrorPointers, encodeClippedCauses } from './clipEvidence';
 import { defineSchemaTask } from './defineSchemaTask';
-
-/** Database version 1 stored no `newErrorCount`. */
-export type StoredEvidence = Evidence & { newErrorCount?: number };
 
 /** Evidence crosses as the text that is stored, so the main thread never walks its errors. */
 type EncodedReplay = Pick<
@@ -19,6 +16,21 @@ type EncodedReplay = Pick<
   evidenceJson: string;
   encodedCauses: string[];
 };
+
+/** In UTF-16 code units. A pointer can contain a key of megabytes. */
+const MAX_POINTER_LENGTH = 100_000;
+
+function clipErrorPointers(error: EvidenceError): EvidenceError {
+  const { instancePointer, schemaPointer } = error;
+  if (instancePointer.length + schemaPointer.length <= MAX_POINTER_LENGTH) {
+    return error;
+  }
+  return {
+    ...error,
+    instancePointer: clipText(instancePointer, MAX_POINTER_LENGTH),
+    schemaPointer: clipText(schemaPointer, MAX_POINTER_LENGTH),
+  };
+}
 
 /** Compiles both schemas, and returns the keywords at which each fails closed. */
 export const prepareReplayer = defineSchemaTask(pair => pair.getReplayer().unsupported);
@@ -34,7 +46,7 @@ export const replayPayloads = defineSchemaTask(
         text,
         inspection,
       );
-      const evidence: StoredEvidence = {
+      const evidence: Evidence = {
         errors: includeCauseExamples(errors, causeExamples).map(clipErrorPointers),
         omittedErrorCounts,
         newErrorCount: result.newErrorCount,
@@ -44,7 +56,7 @@ export const replayPayloads = defineSchemaTask(
       return {
         ...result,
         evidenceJson: JSON.stringify(evidence),
-        encodedCauses: encodeClippedCauses(causes),
+        encodedCauses: causes.map(encodeCause),
       };
     }
 

@@ -8,7 +8,6 @@ import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
 
 export type { ErrorDetails } from '../../worker/evidenceTasks';
-export type { StoredEvidence } from '../../worker/replayTasks';
 
 /** One result of a run. The fingerprints name the texts that were replayed, not the current ones. */
 export type ResultReference = RunAddress &

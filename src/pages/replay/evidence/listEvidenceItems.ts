@@ -3,8 +3,7 @@ import type { OtherBranch } from '../../../engine/replay/createReplayer';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { SIDE_LABELS } from '../../../models/labels';
-import type { ReplayRun } from '../../../models/replay';
-import type { StoredEvidence } from '../../../store/evidence/evidenceQueries';
+import type { Evidence, ReplayRun } from '../../../models/replay';
 
 /** `errorIndex` is an index into `Evidence.errors`. */
 export type ErrorItem = {
@@ -50,7 +49,7 @@ function formatErrorCounts(errorCount: number, newErrorCount: number | undefined
 
 /** Flattens both sides into the rows of one virtualized list, starting with a side that fails. */
 export function listEvidenceItems(
-  { errors, omittedErrorCounts, newErrorCount }: StoredEvidence,
+  { errors, omittedErrorCounts, newErrorCount }: Evidence,
   run: ReplayRun,
   expansion: Expansion | null,
 ): EvidenceItem[] {
