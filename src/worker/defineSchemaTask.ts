@@ -4,9 +4,7 @@ import {
 } from '../engine/counterexamples/createCounterexampleFinder';
 import { compareSchemas, type SchemaComparison } from '../engine/diff/compareSchemas';
 import { createImpactAnalyzer, type ImpactAnalyzer } from '../engine/impact/createImpactAnalyzer';
-import { createReplayer } from '../engine/replay/createReplayer';
-import { loadSchema } from '../engine/schema/compileSchema';
-import type { Validator } from '../engine/schema/evaluation/createValidator';
+import { createReplayer, type Replayer } from '../engine/replay/createReplayer';
 import type { SchemaPair } from '../engine/schema/types';
 import type { ProjectSchemaOptions } from '../models/schemaOptions';
 import { decodeUtf8 } from '../models/utf8';
@@ -26,12 +24,10 @@ export const CACHE_MISS = 'cacheMiss';
 /** Each method creates its result on the first call. */
 export type PreparedSchemaPair = {
   schemas: SchemaPair;
-  getReplayer(): ReturnType<typeof createReplayer>;
+  getReplayer(): Replayer;
   getComparison(): SchemaComparison;
   getImpactAnalyzer(): ImpactAnalyzer;
   getCounterexampleFinder(): CounterexampleFinder;
-  /** Null when the candidate fails closed. */
-  getCandidateValidator(): Validator | null;
 };
 
 /** By `getSchemaPairKey`. A replay, the diff, a dry run and an evidence page can each use another pair. */
@@ -55,7 +51,6 @@ function prepareSchemaPair(encoded: EncodedSchemaPair): PreparedSchemaPair {
     getComparison,
     getImpactAnalyzer: memoize(() => createImpactAnalyzer(getComparison())),
     getCounterexampleFinder: memoize(() => createCounterexampleFinder(getComparison())),
-    getCandidateValidator: memoize(() => loadSchema(schemas.candidateText, schemas).validator),
   };
 }
 

@@ -63,7 +63,7 @@ function applyEncodedPatch(
       ? applyWildcardPatch(text, patch)
       : applyParsedPatch(text, patch);
   }
-  const validator = pair.getCandidateValidator();
+  const validator = pair.getReplayer().candidateValidator;
   if (validator === null) {
     throw new Error('The patch has conditions, and the candidate fails closed');
   }
@@ -154,7 +154,7 @@ export function summarizeStoredOperations(operationsBytes: Uint8Array): Operatio
 /** Returns the index of the first of `payloads` for which `hasRespelledMember` holds, or -1. */
 export const findRespelledPayload = defineSchemaTask(
   (pair, input: { payloads: EncodedPayload[]; subject: DraftSubject }): number => {
-    const validator = pair.getCandidateValidator();
+    const validator = pair.getReplayer().candidateValidator;
     if (validator === null) {
       return -1;
     }

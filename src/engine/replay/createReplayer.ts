@@ -2,6 +2,7 @@ import { parseInspectedPayload } from '../json/parsing/inspectPayload';
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue, PayloadInspection } from '../json/types';
 import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
+import type { Validator } from '../schema/evaluation/createValidator';
 import { isSameError } from '../schema/evaluation/ErrorReporter';
 import { hasOtherBranches } from '../schema/evaluation/listOtherBranches';
 import { NO_ERRORS, type ErrorFinder } from '../schema/evaluation/runPasses';
@@ -25,6 +26,8 @@ export type OtherBranch = {
 export type Replayer = {
   /** A side fails closed unless its list is empty. */
   unsupported: Record<SchemaSide, UnsupportedKeyword[]>;
+  /** Null when the candidate fails closed. */
+  candidateValidator: Validator | null;
   /** Without `inspection`, it parses `text` strictly itself. */
   replayPayload(text: string, inspection?: PayloadInspection): PayloadReplay;
   /** Says for each of `errors` whether `listOtherBranches` has any. It costs one replay. */
@@ -202,6 +205,7 @@ export function createReplayer(schemas: SchemaPair): Replayer {
 
   return {
     unsupported: { baseline: baseline.status.unsupported, candidate: candidate.status.unsupported },
+    candidateValidator: candidate.validator,
     replayPayload,
     findErrorsWithOtherBranches: (text, inspection, errors) =>
       recoverErrors(text, inspection, errors).map(error => hasOtherBranches(error?.union ?? null)),
