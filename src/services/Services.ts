@@ -9,7 +9,7 @@ export type Hasher = {
   computeSha256(bytes: Uint8Array): string;
 };
 
-export type Clipboard = {
+type Clipboard = {
   /** Resolves to an empty string when the clipboard holds no text. */
   readText(): Promise<string>;
   /** Rejects when the clipboard has not taken `text`. */

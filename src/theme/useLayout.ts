@@ -10,7 +10,7 @@ const BREAKPOINTS = {
 
 const LARGE_FONT_SCALE = 1.3;
 
-export type Layout = {
+type Layout = {
   /** The smallest phones, where two buttons share a row only without their icons. */
   isNarrow: boolean;
   /** Bottom tabs and bottom sheets, instead of the sidebar and centered dialogs. */

@@ -7,7 +7,7 @@ import { appendToken } from '../../engine/pointer/formatPointer';
 const MAX_POINTER_DEPTH = 4;
 const MAX_OFFERED_COUNT = 5;
 
-export type NestedArray = SourceRange & { pointer: string; isEmpty: boolean };
+type NestedArray = SourceRange & { pointer: string; isEmpty: boolean };
 
 /** Lists the arrays that members lead to from the root object. `text` may be malformed. */
 export function findNestedArrays(text: string): NestedArray[] {

@@ -9,7 +9,7 @@ import { scanItems, scanRootItems } from './scanContainers';
 import { scanCompleteValues } from './scanValues';
 import type { CaptureEntry, CaptureFormat, CaptureOptions } from './types';
 
-export type CaptureFile = { fileName: string; text: string; isArchived: boolean };
+type CaptureFile = { fileName: string; text: string; isArchived: boolean };
 
 type OpenedCaptureFile = {
   format: CaptureFormat;

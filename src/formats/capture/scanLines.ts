@@ -1,6 +1,6 @@
 import type { SourceRange } from '../../engine/json/types';
 
-export type LineRange = SourceRange & { lineNumber: number; isIndentedValue: boolean };
+type LineRange = SourceRange & { lineNumber: number; isIndentedValue: boolean };
 
 const FIRST_LINE_OF_INDENTED_VALUE = /^[[{](.*[[{])?\s*$/;
 

@@ -7,7 +7,7 @@ import { isJsonContainerText } from './isJsonText';
 const MAX_ENVELOPE_DEPTH = 2 * MAX_NESTING_DEPTH;
 
 /** `decodedText` is the content of a string that holds a JSON object or array. */
-export type UnwrappedValue = { sourceText: string; decodedText: string | null };
+type UnwrappedValue = { sourceText: string; decodedText: string | null };
 
 /**
  * Returns the value at `pointer`, or null when there is none. A malformed envelope is returned

@@ -8,7 +8,7 @@ import { CORPUS_DIRECTORY, isDocumentEntry, MANIFEST_ENTRY, SCHEMA_ENTRIES } fro
 import { assertPayloadCount } from './parseRecord';
 
 /** Entries by name, relative to the directory of the manifest. */
-export type PackageEntries = Map<string, ZipEntry>;
+type PackageEntries = Map<string, ZipEntry>;
 
 /** Checks the limits from the declared sizes, before anything is read. */
 export function indexPackageEntries(zipEntries: ZipEntry[]): PackageEntries {

@@ -4,7 +4,7 @@ import type { CaptureOptions } from '../../formats/capture/types';
 import type { LocalFile } from '../../services/FileService';
 import type { PendingImport } from './schemaImportTypes';
 
-export type ScreenName = 'projects' | 'workspace' | 'settings' | 'licences';
+type ScreenName = 'projects' | 'workspace' | 'settings' | 'licences';
 
 export type Section =
   'corpus' | 'schemas' | 'diff' | 'replay' | 'patch' | 'snapshots' | 'reports' | 'more';
