@@ -1,18 +1,36 @@
 import type { JsonObject } from '../json/types';
 import { getCanonicalKey } from '../json/values/getCanonicalKey';
 import { appendToken } from '../pointer/formatPointer';
-import { applyPolarity, getDirection, NO_EFFECT, type Effect } from '../schema/comparison/effects';
+import {
+  applyPolarity,
+  CHANGES,
+  LOOSENS,
+  NO_EFFECT,
+  TIGHTENS,
+  type Effect,
+} from '../schema/comparison/effects';
 import { mapSides } from '../schema/comparison/sides';
 import type { Change, KeywordSlot, SchemaPairNode } from '../schema/comparison/types';
 import { getKeywordPointer, getNodePointer } from '../schema/document/SchemaNode';
 import { getEdgeEffect } from './graph/propagate';
-import type { DiffCategory, DiffEntry } from './types';
+import type { DiffCategory, DiffDirection, DiffEntry } from './types';
 
 /** An entry and the changes that it lists. A shared definition can be part of several pairs. */
 export type EntryRecord = { entry: DiffEntry; changes: Change[] };
 
 export function getCategory(keyword: string): DiffCategory {
   return keyword === 'required' || keyword === 'type' ? keyword : 'constraint';
+}
+
+function getDirection(effect: Effect): DiffDirection {
+  switch (effect & CHANGES) {
+    case TIGHTENS:
+      return 'tighten';
+    case LOOSENS:
+      return 'loosen';
+    default:
+      return 'change';
+  }
 }
 
 function getSourcePointer({ owner, keyword, key, value }: KeywordSlot): string {

@@ -6,7 +6,8 @@ import { getUnevaluatedKeyword, listChildSchemas } from '../../schema/query/chil
 import { listKeywordValues } from '../../schema/query/keywordValues';
 import { listSubschemas } from '../../schema/query/subschemas';
 import type { ChildKey } from '../../schema/types';
-import type { Constraint, ResolvedGoal } from './types';
+import type { ResolvedGoal } from './Search';
+import type { Constraint } from './types';
 
 export function createConstraint({ schema, evaluator }: Constraint, node: SchemaNode): Constraint {
   return { schema, evaluator, node: schema.resolveAlias(node) };

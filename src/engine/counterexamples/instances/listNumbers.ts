@@ -9,7 +9,7 @@ import {
 } from '../../json/numbers/numbers';
 import { listKeywordValues } from '../../schema/query/keywordValues';
 import { listNumericValues } from './constraints';
-import type { ResolvedGoal } from './types';
+import type { ResolvedGoal } from './Search';
 
 const BOUND_KEYWORDS = ['minimum', 'exclusiveMinimum', 'maximum', 'exclusiveMaximum'];
 const MAX_BOUND_COUNT = 8;

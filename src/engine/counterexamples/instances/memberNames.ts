@@ -3,7 +3,8 @@ import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import { listNames } from '../../schema/query/keywordValues';
 import { TYPE_MASKS } from '../../schema/typeMasks';
 import { listConstraints } from './constraints';
-import type { Goal, ResolvedGoal } from './types';
+import type { ResolvedGoal } from './Search';
+import type { Goal } from './types';
 import { findMatchingText } from './visitStrings';
 
 const MAX_PATTERN_COUNT = 4;

@@ -9,8 +9,8 @@ import {
   listConstraints,
   listNumericValues,
 } from './constraints';
-import type { Search } from './Search';
-import type { Constraint, InstanceVisitor, ResolvedGoal } from './types';
+import type { ResolvedGoal, Search } from './Search';
+import type { Constraint, InstanceVisitor } from './types';
 
 /** Longer than any usual tuple. */
 const MIN_REPEAT_INDEX = 16;

@@ -15,7 +15,8 @@ import {
   listDependentMemberNames,
   listUndeclaredMemberNames,
 } from './memberNames';
-import type { ChildGoal, InstanceVisitor, ResolvedGoal } from './types';
+import type { ResolvedGoal } from './Search';
+import type { ChildGoal, InstanceVisitor } from './types';
 
 const MAX_OPTIONAL_NAME_COUNT = 12;
 const MAX_CHILD_NAME_COUNT = 3;

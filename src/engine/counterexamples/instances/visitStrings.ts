@@ -2,7 +2,8 @@ import { getOrInsert } from '../../collections';
 import { generateMatchingText } from '../../pattern/generateMatchingText';
 import { listKeywordValues } from '../../schema/query/keywordValues';
 import { getSizeRange } from './constraints';
-import type { InstanceVisitor, ResolvedGoal } from './types';
+import type { ResolvedGoal } from './Search';
+import type { InstanceVisitor } from './types';
 
 const GENERATED_CHARACTERS_PER_STEP = 100;
 const STEPS_PER_PATTERN = 100;

@@ -1,12 +1,11 @@
-import type { DiffDirection } from '../../diff/types';
 import type { SchemaSide } from '../types';
 
 /** A set of the flags below: what a change can do to the set of valid instances. */
 export type Effect = number;
 
 export const NO_EFFECT = 0;
-const TIGHTENS = 1;
-const LOOSENS = 2;
+export const TIGHTENS = 1;
+export const LOOSENS = 2;
 export const CHANGES = TIGHTENS | LOOSENS;
 /** A change that is listed although it asserts nothing, such as one of `format`. */
 export const INFORMS = 4;
@@ -30,17 +29,6 @@ export function applyPolarity(effect: Effect, polarity: Polarity): Effect {
 
 export function createEffect(canTighten: boolean, canLoosen: boolean): Effect {
   return (canTighten ? TIGHTENS : NO_EFFECT) | (canLoosen ? LOOSENS : NO_EFFECT);
-}
-
-export function getDirection(effect: Effect): DiffDirection {
-  switch (effect & CHANGES) {
-    case TIGHTENS:
-      return 'tighten';
-    case LOOSENS:
-      return 'loosen';
-    default:
-      return 'change';
-  }
 }
 
 /** The flag of a change that can make `side` reject what the other side accepts. */
