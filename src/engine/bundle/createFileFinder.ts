@@ -1,3 +1,4 @@
+import { getOrInsert } from '../collections';
 import { resolveUri } from '../schema/document/resolveUri';
 import {
   arePathsCompatible,
@@ -19,9 +20,7 @@ export type FileFinder = (
 ) => FileMatch | 'missingFile' | 'ambiguousFile';
 
 function addMatch(index: Map<string, FileMatch[]>, key: string, match: FileMatch): void {
-  const matches = index.get(key) ?? [];
-  matches.push(match);
-  index.set(key, matches);
+  getOrInsert(index, key, () => []).push(match);
 }
 
 function isUnambiguous(matches: FileMatch[]): boolean {

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../collections';
 import type { SchemaReference } from '../schema/document/createSchemaDocument';
 import type { SchemaNode } from '../schema/document/SchemaNode';
 import type { FileFinder } from './createFileFinder';
@@ -28,7 +29,7 @@ export function linkFiles(root: ParsedFile, findFile: FileFinder): LinkedFiles {
       .slice(queuedCounts.get(file) ?? 0)
       .forEach(reference => queue.push({ file, reference }));
     queuedCounts.set(file, references.length);
-    linksByFile.set(file, linksByFile.get(file) ?? []);
+    getOrInsert(linksByFile, file, () => []);
   }
 
   function reportMissing(missing: MissingReference): null {

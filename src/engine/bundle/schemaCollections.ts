@@ -1,5 +1,6 @@
 // A file such as `{"Address": {…}, "Money": {…}}` is a collection of schemas. Embedded as it is,
 // its names would be unknown keywords, so the entries in use move under `$defs`.
+import { getOrInsert } from '../collections';
 import { formatPointer } from '../pointer/formatPointer';
 import { locatePointers } from '../pointer/locatePointer';
 import { getKeywordSyntax, getNodePointer, type SchemaNode } from '../schema/document/SchemaNode';
@@ -19,9 +20,7 @@ function getEntryName(entryPointer: string): string {
 export function findCollections(links: Link[], root: ParsedFile): Map<ParsedFile, string[]> {
   const entriesByFile = new Map<ParsedFile, SchemaNode[]>();
   for (const { targetFile, target } of links) {
-    const entries = entriesByFile.get(targetFile) ?? [];
-    entries.push(getEntry(target));
-    entriesByFile.set(targetFile, entries);
+    getOrInsert(entriesByFile, targetFile, () => []).push(getEntry(target));
   }
   const collections = new Map<ParsedFile, string[]>();
   entriesByFile.forEach((entries, file) => {

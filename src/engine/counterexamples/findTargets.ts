@@ -1,6 +1,6 @@
 import { getOrInsert, listReachable } from '../collections';
-import { getEdgeEffect } from '../diff/graph/propagate';
-import { getRejectionEffect, NEGATIVE, POSITIVE } from '../schema/comparison/effects';
+import { canCauseRejection, listRejectingChanges, listRejectingEdges } from '../diff/graph/edges';
+import { getRejectionEffect } from '../schema/comparison/effects';
 import { getOtherSide } from '../schema/comparison/sides';
 import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
 import type { SchemaSide } from '../schema/types';
@@ -20,29 +20,24 @@ export type Route = {
 /** Where to violate which keyword. Without `change`, any value at the end of the route is tried. */
 export type ViolationTarget = { route: Route; change: ValueChange | null };
 
-function extendRoute(route: Route, edge: PairEdge): Route[] {
-  const { rejectingSide } = route;
-  if (!(getEdgeEffect(edge) & getRejectionEffect(rejectingSide))) {
-    return [];
-  }
-  return [rejectingSide, getOtherSide(rejectingSide)]
-    .filter(side => edge.getPolarity() & (side === rejectingSide ? POSITIVE : NEGATIVE))
-    .filter(side => (edge.target.effect | edge.evaluationEffect) & getRejectionEffect(side))
-    .map(side => ({ pair: edge.target, rejectingSide: side, previous: { route, edge } }));
+function listNextRoutes(route: Route): Route[] {
+  const { pair, rejectingSide } = route;
+  return listRejectingEdges(pair, rejectingSide).flatMap(edge =>
+    [rejectingSide, getOtherSide(rejectingSide)]
+      .filter(side => canCauseRejection(edge, side, rejectingSide))
+      .filter(side => (edge.target.effect | edge.evaluationEffect) & getRejectionEffect(side))
+      .map(side => ({ pair: edge.target, rejectingSide: side, previous: { route, edge } })),
+  );
 }
 
-function listOwnTargets(route: Route): ViolationTarget[] {
-  return route.pair.changes
-    .filter(change => change.effect & getRejectionEffect(route.rejectingSide))
-    .map(change => ({ route, change }));
+function listOwnTargets(route: Route): { route: Route; change: ValueChange }[] {
+  return listRejectingChanges(route.pair, route.rejectingSide).map(change => ({ route, change }));
 }
 
 /** Lists the nearest keywords to violate in a subschema that was added, removed or replaced. */
 export function listInnerTargets(start: Route): ViolationTarget[] {
-  const listNextRoutes = (route: Route): Route[] =>
-    route.pair.edges.flatMap(edge => extendRoute(route, edge));
   return listReachable([start], listNextRoutes, MAX_INNER_ROUTE_COUNT)
-    .flatMap(listOwnTargets)
+    .flatMap<ViolationTarget>(listOwnTargets)
     .slice(0, MAX_INNER_TARGET_COUNT)
     .concat({ route: start, change: null });
 }
@@ -60,18 +55,17 @@ export function findTargets(rootPair: SchemaPairNode): Map<Change, ViolationTarg
     const queue: Route[] = [{ pair: rootPair, rejectingSide, previous: null }];
     const routeCounts = new Map<SchemaPairNode, number>();
     for (const route of queue) {
-      listOwnTargets(route).forEach(target => addTarget(target.change as Change, target));
-      route.pair.edges.forEach(edge => {
-        for (const nextRoute of extendRoute(route, edge)) {
-          const routeCount = routeCounts.get(edge.target) ?? 0;
-          if (edge.change !== null) {
-            addTarget(edge.change, { route: nextRoute, change: null });
-          } else if (routeCount < MAX_ROUTES_PER_PAIR) {
-            routeCounts.set(edge.target, routeCount + 1);
-            queue.push(nextRoute);
-          }
+      listOwnTargets(route).forEach(target => addTarget(target.change, target));
+      for (const nextRoute of listNextRoutes(route)) {
+        const change = nextRoute.previous?.edge.change;
+        const routeCount = routeCounts.get(nextRoute.pair) ?? 0;
+        if (change) {
+          addTarget(change, { route: nextRoute, change: null });
+        } else if (routeCount < MAX_ROUTES_PER_PAIR) {
+          routeCounts.set(nextRoute.pair, routeCount + 1);
+          queue.push(nextRoute);
         }
-      });
+      }
     }
   }
   return targetsByChange;

@@ -1,3 +1,4 @@
+import { listReachable } from '../collections';
 import type { JsonObject } from '../json/types';
 import { getCanonicalKey } from '../json/values/getCanonicalKey';
 import type { ComparedSchema } from '../schema/comparison/createComparedSchema';
@@ -11,18 +12,15 @@ import {
   isDefinition,
   type SchemaNode,
 } from '../schema/document/SchemaNode';
+import { listSubschemas } from '../schema/query/subschemas';
 import type { SchemaSide } from '../schema/types';
 
 const MAX_REFERENCE_CHAIN_LENGTH = 16;
 
 function listReferenceChain(schema: ComparedSchema, start: SchemaNode): SchemaNode[] {
-  const chain: SchemaNode[] = [];
-  let node: SchemaNode | null = start;
-  while (node !== null && chain.length < MAX_REFERENCE_CHAIN_LENGTH) {
-    chain.push(node);
-    node = schema.findReferenceTarget(node);
-  }
-  return chain;
+  const listTargets = (node: SchemaNode): SchemaNode[] =>
+    listSubschemas(schema.document, node, '$ref');
+  return listReachable([start], listTargets, MAX_REFERENCE_CHAIN_LENGTH);
 }
 
 /** True for an annotation, an `$id`, and a keyword that `$ref` overrides. */

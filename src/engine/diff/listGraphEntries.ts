@@ -1,3 +1,4 @@
+import { getOrInsert } from '../collections';
 import type { JsonObject } from '../json/types';
 import { getCanonicalKey } from '../json/values/getCanonicalKey';
 import { appendToken } from '../pointer/formatPointer';
@@ -12,7 +13,7 @@ import {
 import { mapSides } from '../schema/comparison/sides';
 import type { Change, KeywordSlot, SchemaPairNode } from '../schema/comparison/types';
 import { getKeywordPointer, getNodePointer } from '../schema/document/SchemaNode';
-import { getEdgeEffect } from './graph/propagate';
+import { getEdgeEffect } from './graph/edges';
 import type { DiffCategory, DiffDirection, DiffEntry } from './types';
 
 /** An entry and the changes that it lists. A shared definition can be part of several pairs. */
@@ -68,11 +69,14 @@ export function listGraphEntries(pairs: SchemaPairNode[]): EntryRecord[] {
     const entry = createEntry(change);
     const before = entry.before === undefined ? [] : [entry.before];
     const key = getCanonicalKey([entry.sourcePointers.candidate, entry.keyword, entry.key, before]);
-    const record = recordsByKey.get(key) ?? { entry, changes: [], effect: NO_EFFECT };
+    const record = getOrInsert(recordsByKey, key, () => ({
+      entry,
+      changes: [],
+      effect: NO_EFFECT,
+    }));
     record.changes.push(change);
     record.effect |= applyPolarity(effect, pair.polarity);
     record.entry.direction = getDirection(record.effect);
-    recordsByKey.set(key, record);
   }
 
   pairs.forEach(pair => {

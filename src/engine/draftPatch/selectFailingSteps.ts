@@ -1,3 +1,4 @@
+import { getOrInsert } from '../collections';
 import { parseJson } from '../json/parsing/parseJson';
 import { findChild, findParent } from '../patch/findTarget';
 import { OperationError } from '../patch/OperationError';
@@ -23,9 +24,7 @@ function findFailures(text: string, condition: string, validator: Validator): Er
   }
   const errorsByPointer: ErrorsByPointer = new Map();
   for (const error of errors) {
-    const pointerErrors = errorsByPointer.get(error.instancePointer) ?? [];
-    pointerErrors.push(error);
-    errorsByPointer.set(error.instancePointer, pointerErrors);
+    getOrInsert(errorsByPointer, error.instancePointer, () => []).push(error);
   }
   return errorsByPointer;
 }

@@ -1,9 +1,8 @@
 import { getOrInsert } from '../collections';
-import { getEdgeEffect } from '../diff/graph/propagate';
+import { canCauseRejection, listRejectingChanges, listRejectingEdges } from '../diff/graph/edges';
 import { hasMember, listSelectedKeys } from '../diff/selectors';
 import type { JsonObject, JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
-import { getRejectionEffect, NEGATIVE, POSITIVE } from '../schema/comparison/effects';
 import { SIDES, type Sides } from '../schema/comparison/sides';
 import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
 import { ROOT_KEYWORD } from '../schema/document/keywordSyntax';
@@ -86,23 +85,15 @@ export function failsCombiningKeyword(disagreement: Disagreement, edge: PairEdge
 
 /** The pair's own changes that can reject an instance, and that this one fails. */
 export function listFailedChanges(disagreement: Disagreement): ValueChange[] {
-  const effect = getRejectionEffect(disagreement.rejectingSide);
-  return disagreement.pair.changes.filter(
-    change => change.effect & effect && failsChange(disagreement, change),
+  return listRejectingChanges(disagreement.pair, disagreement.rejectingSide).filter(change =>
+    failsChange(disagreement, change),
   );
-}
-
-export function listRelevantEdges(
-  { rejectingSide }: Disagreement,
-  pair: SchemaPairNode,
-): PairEdge[] {
-  return pair.edges.filter(edge => getEdgeEffect(edge) & getRejectionEffect(rejectingSide));
 }
 
 /** Evaluates each combining keyword once, however many branches it has. */
 export function listFailedEdges(disagreement: Disagreement): PairEdge[] {
   const results = new Map<string | null, boolean>();
-  return listRelevantEdges(disagreement, disagreement.pair).filter(edge =>
+  return listRejectingEdges(disagreement.pair, disagreement.rejectingSide).filter(edge =>
     getOrInsert(results, edge.combiningKeyword, () => failsCombiningKeyword(disagreement, edge)),
   );
 }
@@ -140,8 +131,7 @@ export function explainEdge(outer: Disagreement, edge: PairEdge): Explanation {
       return [];
     }
     const rejectingSide = isBaselineValid ? 'candidate' : 'baseline';
-    const polarity = rejectingSide === outer.rejectingSide ? POSITIVE : NEGATIVE;
-    return edge.getPolarity() & polarity
+    return canCauseRejection(edge, rejectingSide, outer.rejectingSide)
       ? [{ evaluators, pair: edge.target, instance, rejectingSide }]
       : [];
   });

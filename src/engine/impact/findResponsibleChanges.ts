@@ -1,5 +1,5 @@
 import { listReachable } from '../collections';
-import { getEdgeEffect } from '../diff/graph/propagate';
+import { getEdgeEffect, listExpandedTargets, listRejectingEdges } from '../diff/graph/edges';
 import { isInPlaceSelector } from '../diff/selectors';
 import { CHANGES, getRejectionEffect } from '../schema/comparison/effects';
 import { getOtherSide, SIDES } from '../schema/comparison/sides';
@@ -12,7 +12,6 @@ import {
   failsCombiningKeyword,
   listFailedChanges,
   listFailedEdges,
-  listRelevantEdges,
   listSelectedValues,
   mergeExplanations,
   type Disagreement,
@@ -36,7 +35,7 @@ function explainEvaluation(disagreement: Disagreement): Explanation[] {
     const changes: Change[] = pair.changes.filter(({ slots }) =>
       EVALUATING_KEYWORDS.includes(slots.candidate.keyword),
     );
-    for (const edge of listRelevantEdges(disagreement, pair)) {
+    for (const edge of listRejectingEdges(pair, rejectingSide)) {
       const isInPlace = isInPlaceSelector(edge.selector);
       if (isInPlace || edge.combiningKeyword === 'contains') {
         explanations.push(explainEdge(disagreement, edge));
@@ -74,10 +73,7 @@ function explainDisagreement(disagreement: Disagreement): Explanation {
 }
 
 function listChangesBelow(start: SchemaPairNode): Change[] {
-  const pairs = listReachable([start], pair =>
-    pair.edges.filter(edge => edge.change === null).map(edge => edge.target),
-  );
-  return pairs.flatMap(({ changes, edges }) =>
+  return listReachable([start], listExpandedTargets).flatMap(({ changes, edges }) =>
     edges
       .flatMap(edge => (getEdgeEffect(edge) & CHANGES ? (edge.change ?? []) : []))
       .concat(changes.filter(change => change.effect & CHANGES)),

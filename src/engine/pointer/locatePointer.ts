@@ -1,3 +1,4 @@
+import { getOrInsert } from '../collections';
 import { visitChildren } from '../json/parsing/listChildren';
 import { skipValue, skipWhitespace } from '../json/parsing/scanner';
 import type { SourceLocation, SourceRange } from '../json/types';
@@ -11,9 +12,7 @@ function createPointerNode(): PointerNode {
 }
 
 function addChildNode(parent: PointerNode, token: string): PointerNode {
-  const child = parent.children.get(token) ?? createPointerNode();
-  parent.children.set(token, child);
-  return child;
+  return getOrInsert(parent.children, token, createPointerNode);
 }
 
 /** Records the locations of `node` and its descendants, and returns the end offset of its value. */

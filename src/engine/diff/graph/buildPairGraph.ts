@@ -1,3 +1,4 @@
+import { getOrInsert, listReachable } from '../../collections';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import { CHANGES, NO_EFFECT, POSITIVE, type Polarity } from '../../schema/comparison/effects';
 import { getTracking } from '../../schema/comparison/evaluationTracking';
@@ -14,6 +15,7 @@ import { createDisjointnessProver } from '../branches/createDisjointnessProver';
 import { createFingerprinter } from '../branches/createFingerprinter';
 import { matchBranches } from '../branches/matchBranches';
 import { addSchemaChange, compareKeywords } from './compareKeywords';
+import { listExpandedTargets } from './edges';
 import { findSummaryChange } from './findSummaryChange';
 import { propagateEffects, propagatePolarities } from './propagate';
 
@@ -56,7 +58,6 @@ function resolveAliases(
  * recursive definitions cost no more than inline ones. The first pair is that of the roots.
  */
 export function buildPairGraph(schemas: Sides<ComparedSchema>): SchemaPairNode[] {
-  const pairs: SchemaPairNode[] = [];
   const pairsByKey = new Map<string, SchemaPairNode>();
   const nodeIds = new Map<SchemaNode, number>();
   const branchContext = {
@@ -70,25 +71,18 @@ export function buildPairGraph(schemas: Sides<ComparedSchema>): SchemaPairNode[]
   let remainingEdgeCount = BASE_EDGE_COUNT + EDGES_PER_NODE * nodeCount;
 
   function getNodeId(node: SchemaNode): number | boolean {
-    if (typeof node.schema === 'boolean') {
-      return node.schema;
-    }
-    const id = nodeIds.get(node) ?? nodeIds.size;
-    nodeIds.set(node, id);
-    return id;
+    return typeof node.schema === 'boolean'
+      ? node.schema
+      : getOrInsert(nodeIds, node, () => nodeIds.size);
   }
 
   function getPair(aliases: Sides<SchemaNode>, tracking: EvaluationTracking): SchemaPairNode {
     const nodes = resolveAliases(schemas, aliases);
     const trackingKey = `${tracking.members} ${tracking.items}`;
     const key = `${getNodeId(nodes.baseline)} ${getNodeId(nodes.candidate)} ${trackingKey}`;
-    let pair = pairsByKey.get(key);
-    if (pair === undefined) {
-      pair = { nodes, tracking, changes: [], edges: [], effect: NO_EFFECT, polarity: 0 };
-      pairsByKey.set(key, pair);
-      pairs.push(pair);
-    }
-    return pair;
+    return getOrInsert(pairsByKey, key, () => {
+      return { nodes, tracking, changes: [], edges: [], effect: NO_EFFECT, polarity: 0 };
+    });
   }
 
   function createBuilder(pair: SchemaPairNode): PairBuilder {
@@ -140,17 +134,20 @@ export function buildPairGraph(schemas: Sides<ComparedSchema>): SchemaPairNode[]
 
   const roots = mapSides(schemas, schema => schema.document.root);
   const rootPair = getPair(roots, NO_TRACKING);
-  // The listed pairs get the budget first. Both collections grow while they are iterated.
-  const listedPairs = new Set([rootPair]);
-  listedPairs.forEach(pair => {
-    comparePair(pair);
-    pair.edges.filter(edge => edge.change === null).forEach(edge => listedPairs.add(edge.target));
-  });
-  for (let index = 0; index < pairs.length; index++) {
-    if (!listedPairs.has(pairs[index])) {
-      comparePair(pairs[index]);
+  // The listed pairs get the budget first.
+  const listedPairs = new Set(
+    listReachable([rootPair], pair => {
+      comparePair(pair);
+      return listExpandedTargets(pair);
+    }),
+  );
+  // Iterating a Map also visits the entries that are added meanwhile.
+  pairsByKey.forEach(pair => {
+    if (!listedPairs.has(pair)) {
+      comparePair(pair);
     }
-  }
+  });
+  const pairs = Array.from(pairsByKey.values());
   propagateEffects(pairs);
   propagatePolarities(rootPair);
   return pairs;

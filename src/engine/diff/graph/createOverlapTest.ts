@@ -1,9 +1,10 @@
 import { getOrInsert } from '../../collections';
 import type { PairEdge, SchemaPairNode, Selector } from '../../schema/comparison/types';
 import { isInPlaceSelector } from '../selectors';
+import { indexIncomingEdges, type IncomingEdge } from './edges';
 
-/** A pair on the way to the root, and the edge of it that the way came through. */
-type Step = { pair: SchemaPairNode; edge: PairEdge | null };
+/** A pair on a path to the root, and its edge that the path came through. Null at the start. */
+type Step = { source: SchemaPairNode; edge: PairEdge | null };
 
 /** Tells whether `pair` can apply to a value that one of `otherPairs` applies to. */
 type OverlapTest = (pair: SchemaPairNode, otherPairs: SchemaPairNode[]) => boolean;
@@ -21,8 +22,8 @@ function canSelectSameChild(left: Selector, right: Selector): boolean {
   return right.kind === 'member' ? selectsName(left, right.name) : left.kind === right.kind;
 }
 
-/** Two branches of one union or `if` describe different values. Through one edge, the ways met before. */
-function appliesBoth(left: PairEdge | null, right: PairEdge | null): boolean {
+/** Two branches of one union or `if` describe different values. Paths with one edge joined earlier. */
+function canApplyTogether(left: PairEdge | null, right: PairEdge | null): boolean {
   if (left === null || right === null) {
     return true;
   }
@@ -32,32 +33,24 @@ function appliesBoth(left: PairEdge | null, right: PairEdge | null): boolean {
   );
 }
 
-/** The test walks from both pairs toward the root, through the same members, until the ways meet. */
+/** The test walks from both pairs toward the root, through the same members, until the paths join. */
 export function createOverlapTest(pairs: SchemaPairNode[]): OverlapTest {
-  const parentSteps = new Map<SchemaPairNode, { pair: SchemaPairNode; edge: PairEdge }[]>();
-  for (const pair of pairs) {
-    pair.edges.forEach(edge =>
-      getOrInsert(parentSteps, edge.target, () => []).push({ pair, edge }),
-    );
-  }
-  const listSteps = (
-    { pair }: Step,
-    isInPlace: boolean,
-  ): { pair: SchemaPairNode; edge: PairEdge }[] =>
-    (parentSteps.get(pair) ?? []).filter(
+  const incomingEdges = indexIncomingEdges(pairs);
+  const listSteps = ({ source }: Step, isInPlace: boolean): IncomingEdge[] =>
+    (incomingEdges.get(source) ?? []).filter(
       ({ edge }) => isInPlaceSelector(edge.selector) === isInPlace,
     );
 
   return (pair, otherPairs) => {
-    const start: Step = { pair, edge: null };
-    const queue = otherPairs.map((other): [Step, Step] => [start, { pair: other, edge: null }]);
+    const start: Step = { source: pair, edge: null };
+    const queue = otherPairs.map((other): [Step, Step] => [start, { source: other, edge: null }]);
     const visitedSteps = new Map<Step, Set<Step>>();
     for (const [left, right] of queue) {
       const visited = getOrInsert(visitedSteps, left, () => new Set());
-      if (left.pair === right.pair && appliesBoth(left.edge, right.edge)) {
+      if (left.source === right.source && canApplyTogether(left.edge, right.edge)) {
         return true;
       }
-      if (left.pair === right.pair || visited.has(right)) {
+      if (left.source === right.source || visited.has(right)) {
         continue;
       }
       visited.add(right);

@@ -1,17 +1,10 @@
 import { applyPolarity, NO_EFFECT, POSITIVE, type Effect } from '../../schema/comparison/effects';
-import type { PairEdge, SchemaPairNode } from '../../schema/comparison/types';
-
-type IncomingEdge = { source: SchemaPairNode; edge: PairEdge };
-
-/** Returns the effect of an edge on the pair that it starts from. */
-export function getEdgeEffect(edge: PairEdge): Effect {
-  const effect = edge.target.effect | edge.evaluationEffect;
-  return effect === NO_EFFECT ? NO_EFFECT : applyPolarity(effect, edge.getPolarity());
-}
+import type { SchemaPairNode } from '../../schema/comparison/types';
+import { getEdgeEffect, indexIncomingEdges } from './edges';
 
 /** Sets `effect` of each pair. Flags are only ever added, so a pair is queued a few times at most. */
 export function propagateEffects(pairs: SchemaPairNode[]): void {
-  const incomingEdges = new Map<SchemaPairNode, IncomingEdge[]>();
+  const incomingEdges = indexIncomingEdges(pairs);
   const queue: SchemaPairNode[] = [];
 
   function addEffect(pair: SchemaPairNode, effect: Effect): void {
@@ -23,12 +16,7 @@ export function propagateEffects(pairs: SchemaPairNode[]): void {
 
   pairs.forEach(source => {
     source.changes.forEach(change => addEffect(source, change.effect));
-    source.edges.forEach(edge => {
-      const edges = incomingEdges.get(edge.target) ?? [];
-      edges.push({ source, edge });
-      incomingEdges.set(edge.target, edges);
-      addEffect(source, getEdgeEffect(edge));
-    });
+    source.edges.forEach(edge => addEffect(source, getEdgeEffect(edge)));
   });
   for (let index = 0; index < queue.length; index++) {
     incomingEdges.get(queue[index])?.forEach(({ source, edge }) => {

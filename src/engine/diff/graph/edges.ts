@@ -1,0 +1,52 @@
+import { getOrInsert } from '../../collections';
+import {
+  applyPolarity,
+  getRejectionEffect,
+  NEGATIVE,
+  NO_EFFECT,
+  POSITIVE,
+  type Effect,
+} from '../../schema/comparison/effects';
+import type { PairEdge, SchemaPairNode, ValueChange } from '../../schema/comparison/types';
+import type { SchemaSide } from '../../schema/types';
+
+export type IncomingEdge = { source: SchemaPairNode; edge: PairEdge };
+
+export function indexIncomingEdges(pairs: SchemaPairNode[]): Map<SchemaPairNode, IncomingEdge[]> {
+  const edgesByTarget = new Map<SchemaPairNode, IncomingEdge[]>();
+  for (const source of pairs) {
+    source.edges.forEach(edge =>
+      getOrInsert(edgesByTarget, edge.target, () => []).push({ source, edge }),
+    );
+  }
+  return edgesByTarget;
+}
+
+/** Lists the pairs below `pair` whose differences are listed one by one, not as one change. */
+export function listExpandedTargets(pair: SchemaPairNode): SchemaPairNode[] {
+  return pair.edges.filter(edge => edge.change === null).map(edge => edge.target);
+}
+
+/** Returns the effect of an edge on the pair that it starts from. */
+export function getEdgeEffect(edge: PairEdge): Effect {
+  const effect = edge.target.effect | edge.evaluationEffect;
+  return effect === NO_EFFECT ? NO_EFFECT : applyPolarity(effect, edge.getPolarity());
+}
+
+/** Lists the pair's own changes that can make `side` reject what the other side accepts. */
+export function listRejectingChanges(pair: SchemaPairNode, side: SchemaSide): ValueChange[] {
+  return pair.changes.filter(change => change.effect & getRejectionEffect(side));
+}
+
+export function listRejectingEdges(pair: SchemaPairNode, side: SchemaSide): PairEdge[] {
+  return pair.edges.filter(edge => getEdgeEffect(edge) & getRejectionEffect(side));
+}
+
+/** True when a rejection by the edge's subschema on `innerSide` can cause one on `outerSide`. */
+export function canCauseRejection(
+  edge: PairEdge,
+  innerSide: SchemaSide,
+  outerSide: SchemaSide,
+): boolean {
+  return (edge.getPolarity() & (innerSide === outerSide ? POSITIVE : NEGATIVE)) !== 0;
+}
