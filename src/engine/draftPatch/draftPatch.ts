@@ -1,6 +1,7 @@
 import { collapseArrayIndices } from '../causes/collapseArrayIndices';
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue } from '../json/types';
+import { getOtherSide } from '../schema/comparison/sides';
 import { loadSchema } from '../schema/compileSchema';
 import type { Validator } from '../schema/evaluation/createValidator';
 import type { ValidationError } from '../schema/evaluation/types';
@@ -57,7 +58,6 @@ export function draftPatch(
   subject: DraftSubject,
 ): DraftResult {
   const side = subject.kind === 'cause' ? 'candidate' : subject.error.side;
-  const otherSide = side === 'candidate' ? 'baseline' : 'candidate';
   const { document, validator } = loadSchema(schemas[`${side}Text`], schemas);
   if (document === null || validator === null) {
     return { ok: false, reason: `The ${side} schema fails closed, which no patch can fix.` };
@@ -84,7 +84,7 @@ export function draftPatch(
     error: errors.find(error => reportsRespelledMember(document, instance, error)) ?? errors[0],
     document,
     validator,
-    otherDocument: loadSchema(schemas[`${otherSide}Text`], schemas).document,
+    otherDocument: loadSchema(schemas[`${getOtherSide(side)}Text`], schemas).document,
     isForOnePayload: subject.kind === 'error',
   };
   const drafts = listFixes(context).map(fix => ({

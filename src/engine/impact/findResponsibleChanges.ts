@@ -2,6 +2,7 @@ import { listReachable } from '../collections';
 import { getEdgeEffect, listExpandedTargets, listRejectingEdges } from '../diff/graph/edges';
 import { isInPlaceSelector } from '../diff/selectors';
 import { CHANGES, getRejectionEffect } from '../schema/comparison/effects';
+import { evaluatesThroughSubschemas } from '../schema/comparison/evaluationTracking';
 import { getOtherSide, SIDES } from '../schema/comparison/sides';
 import type { Change, SchemaPairNode } from '../schema/comparison/types';
 import type { SchemaNode } from '../schema/document/SchemaNode';
@@ -21,8 +22,13 @@ import {
 /** A pair whose changes are listed, by each of its two nodes. */
 export type ListedPairs = Map<SchemaNode, SchemaPairNode>;
 
-/** Adding or removing one of these as a whole changes which members or items are evaluated. */
-const EVALUATING_KEYWORDS = ['anyOf', 'oneOf', 'if', 'contains', '$dynamicRef'];
+/** Adding or removing a whole keyword such as `anyOf` changes which members or items are evaluated. */
+function changesEvaluation({ slots, key }: Change): boolean {
+  return (
+    key === null &&
+    Object.values(slots).some(({ owner, keyword }) => evaluatesThroughSubschemas(owner, keyword))
+  );
+}
 
 /** A failing `unevaluated*` also depends on in-place subschemas that pass on both sides. */
 function explainEvaluation(disagreement: Disagreement): Explanation[] {
@@ -32,9 +38,7 @@ function explainEvaluation(disagreement: Disagreement): Explanation[] {
   // Iterating a Set also visits the entries that are added meanwhile.
   const pairs = new Set([disagreement.pair]);
   pairs.forEach(pair => {
-    const changes: Change[] = pair.changes.filter(({ slots }) =>
-      EVALUATING_KEYWORDS.includes(slots.candidate.keyword),
-    );
+    const changes: Change[] = pair.changes.filter(changesEvaluation);
     for (const edge of listRejectingEdges(pair, rejectingSide)) {
       const isInPlace = isInPlaceSelector(edge.selector);
       if (isInPlace || edge.combiningKeyword === 'contains') {

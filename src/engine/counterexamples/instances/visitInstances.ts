@@ -5,7 +5,7 @@ import { describeConjuncts } from '../../schema/query/describeSchemas';
 import { listKeywordValues, listNames } from '../../schema/query/keywordValues';
 import { findSubschema } from '../../schema/query/subschemas';
 import { ALL_TYPES, getInstanceTypeMask, TYPE_MASKS, type TypeMask } from '../../schema/typeMasks';
-import { createConstraint, listConstraints } from './constraints';
+import { listConstraints, selectConstraints } from './constraints';
 import { listNumbers } from './listNumbers';
 import type { ResolvedGoal, Search } from './Search';
 import type { Constraint, Goal, InstanceVisitor } from './types';
@@ -63,14 +63,13 @@ function listTriggeredSchemas(
   const conditionals = listConstraints([parent], 'if').flatMap(condition =>
     listConstraints([parent], search.passesConstraint(condition, instance) ? 'then' : 'else'),
   );
-  const dependents = ['dependencies', 'dependentSchemas']
-    .flatMap(keyword => listNames([parent.node], keyword).map(name => ({ keyword, name })))
-    .filter(({ name }) => hasMember(instance, name))
-    .flatMap(
-      ({ keyword, name }) =>
-        findSubschema(parent.schema.document, parent.node, keyword, name) ?? [],
-    )
-    .map(node => createConstraint(parent, node));
+  const dependents = selectConstraints([parent], (document, node) =>
+    ['dependencies', 'dependentSchemas'].flatMap(keyword =>
+      listNames([node], keyword)
+        .filter(name => hasMember(instance, name))
+        .flatMap(name => findSubschema(document, node, keyword, name) ?? []),
+    ),
+  );
   return conditionals.concat(dependents);
 }
 

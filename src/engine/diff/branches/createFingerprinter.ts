@@ -1,12 +1,14 @@
 import { getOrInsert } from '../../collections';
 import type { JsonValue } from '../../json/types';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
+import { COMBINATORS } from '../../schema/comparison/compareCombinators';
 import { hasDefaultValue } from '../../schema/comparison/compareValues';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import type { Sides } from '../../schema/comparison/sides';
 import type { BranchContext, SchemaView } from '../../schema/comparison/types';
 import { createView, getSlot, inlineReferences } from '../../schema/comparison/views';
 import { getKeywordSyntax, type SchemaNode } from '../../schema/document/SchemaNode';
+import { findReferenceTarget } from '../../schema/query/subschemas';
 import { getTypeMask } from '../../schema/typeMasks';
 import type { SchemaSide } from '../../schema/types';
 
@@ -29,12 +31,12 @@ function listKeywordFeatures(
     return (value as JsonValue[]).map(item => `${keyword} ${getCanonicalKey(item)}`);
   }
   if (keyword === '$ref') {
-    return [`$ref ${describeChild(view.schema.findReferenceTarget(owner) ?? owner)}`];
+    return [`$ref ${describeChild(findReferenceTarget(view.schema.document, owner) ?? owner)}`];
   }
   const features: string[] = [];
   getKeywordSyntax(owner, keyword)?.valueForm.forEachSubschema?.(value, (_, key) => {
     const child = view.schema.document.getSubschema(owner, keyword, key ?? undefined);
-    features.push(`${keyword} ${keyword.endsWith('Of') ? '' : key} ${describeChild(child)}`);
+    features.push(`${keyword} ${COMBINATORS.includes(keyword) ? '' : key} ${describeChild(child)}`);
   });
   return features.length > 0 ? features : [`${keyword} ${getCanonicalKey(value)}`];
 }

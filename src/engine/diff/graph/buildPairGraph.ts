@@ -11,6 +11,7 @@ import type {
 } from '../../schema/comparison/types';
 import { createViews, getSlot, getSlotNode } from '../../schema/comparison/views';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
+import { findReferenceTarget } from '../../schema/query/subschemas';
 import { createDisjointnessProver } from '../branches/createDisjointnessProver';
 import { createFingerprinter } from '../branches/createFingerprinter';
 import { matchBranches } from '../branches/matchBranches';
@@ -34,7 +35,7 @@ function getPositivePolarity(): Polarity {
 
 /** Returns the pointer of the target of the node's `$ref`, before and after resolving aliases. */
 function listTargetPointers(schema: ComparedSchema, node: SchemaNode): string[] {
-  const target = schema.findReferenceTarget(node);
+  const target = findReferenceTarget(schema.document, node);
   return target === null ? [] : [target, schema.resolveAlias(target)].map(getNodePointer);
 }
 

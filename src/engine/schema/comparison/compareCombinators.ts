@@ -14,7 +14,7 @@ import {
   listViewKeys,
 } from './views';
 
-const COMBINATORS = ['allOf', 'anyOf', 'oneOf'];
+export const COMBINATORS = ['allOf', 'anyOf', 'oneOf'];
 
 type Branch = { slot: KeywordSlot; node: SchemaNode };
 

@@ -1,3 +1,4 @@
+import { testPattern } from '../../pattern/compilePattern';
 import type { SchemaSide } from '../types';
 import { CHANGES } from './effects';
 import { getEvaluationEffect, getRestSlot } from './evaluationTracking';
@@ -24,7 +25,7 @@ export function compareMembers(builder: PairBuilder): void {
   const hasRest = getPresence(restSlots);
 
   function testName(pattern: string, name: string): boolean | null {
-    return views.baseline.schema.testPattern(pattern, name);
+    return testPattern(views.baseline.schema.compilePattern(pattern), name);
   }
 
   function isDeclared(side: SchemaSide, name: string): boolean {

@@ -1,12 +1,10 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import { getParentPointer } from '../../pointer/splitPointer';
-import { testPattern } from '../../pattern/compilePattern';
 import { createPatternCompiler, type PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
 import { createAliasResolver } from '../evaluation/createAliasResolver';
-import { findReferenceTarget } from '../query/subschemas';
 import type { UnsupportedKeyword } from '../types';
 
 /** One side of a comparison. Every keyword of its nodes is well formed, even if it fails closed. */
@@ -18,10 +16,6 @@ export type ComparedSchema = {
   compilePattern: PatternCompiler;
   /** Skips the schemas that hold nothing but `$ref`. */
   resolveAlias(node: SchemaNode): SchemaNode;
-  /** Returns the target of the node's `$ref`, or null when it has none. */
-  findReferenceTarget(node: SchemaNode): SchemaNode | null;
-  /** Returns null when the pattern would take too long. */
-  testPattern(source: string, text: string): boolean | null;
 };
 
 /** True for a keyword that has no meaning in any profile, so only its text can be compared. */
@@ -51,17 +45,14 @@ export function createComparedSchema(
 ): ComparedSchema {
   const rootValue = document.root.schema;
   removeKeywords(document, unsupported.filter(isUninterpretable));
-  const compilePattern = createPatternCompiler();
   const resolveAlias = createAliasResolver(document);
   return {
     document,
     rootValue,
     unsupported,
-    compilePattern,
+    compilePattern: createPatternCompiler(),
     // The diff lists `format`, so a schema that has one is more than an alias.
     resolveAlias: node =>
       getKeywordValue(node, 'format') === undefined ? resolveAlias(node) : node,
-    findReferenceTarget: node => findReferenceTarget(document, node),
-    testPattern: (source, text) => testPattern(compilePattern(source), text),
   };
 }

@@ -1,4 +1,4 @@
-import { getKeywordSyntax } from '../document/SchemaNode';
+import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
 import { createEffect, NO_EFFECT, type Effect } from './effects';
 import { SIDES, type Sides } from './sides';
 import type { EvaluationTracking, KeywordSlot, PairBuilder, SchemaView, Selector } from './types';
@@ -9,12 +9,13 @@ type UnevaluatedKeyword = 'unevaluatedProperties' | 'unevaluatedItems';
 const ALL_MEMBERS: Selector = { kind: 'members', pattern: null, matchesName: () => true };
 export const ALL_ITEMS: Selector = { kind: 'items', startIndex: 0, endIndex: Infinity };
 
-function hasOtherEvaluators({ owners }: SchemaView): boolean {
-  return Object.entries(owners).some(
-    ([keyword, owner]) =>
-      keyword === 'contains' ||
-      (owner !== undefined && getKeywordSyntax(owner, keyword)?.role === 'inPlace'),
-  );
+/** True when it depends on the results of its subschemas which children `keyword` evaluates. */
+export function evaluatesThroughSubschemas(owner: SchemaNode, keyword: string): boolean {
+  return keyword === 'contains' || getKeywordSyntax(owner, keyword)?.role === 'inPlace';
+}
+
+function hasOtherEvaluators({ node, owners }: SchemaView): boolean {
+  return Object.keys(owners).some(name => evaluatesThroughSubschemas(owners[name] ?? node, name));
 }
 
 /** False when `keyword` is absent, or acts like `additionalProperties` or `items` on both sides. */

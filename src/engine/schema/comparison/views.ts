@@ -1,6 +1,7 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { getKeywordSyntax, getNodePointer, type SchemaNode } from '../document/SchemaNode';
+import { findReferenceTarget } from '../query/subschemas';
 import type { ComparedSchema } from './createComparedSchema';
 import { getOtherSide, mapSides, SIDES, type Sides } from './sides';
 import type { KeywordSlot, SchemaView } from './types';
@@ -42,7 +43,7 @@ function canInlineKeyword(view: SchemaView, target: SchemaView, keyword: string)
 /** Replaces `$ref` with the keywords of its target, as far as that keeps the meaning. */
 export function inlineReferences(view: SchemaView): SchemaView {
   const { schema, node, owners } = view;
-  const target = owners.$ref && schema.findReferenceTarget(owners.$ref);
+  const target = owners.$ref && findReferenceTarget(schema.document, owners.$ref);
   if (!target) {
     return view;
   }
@@ -60,9 +61,9 @@ export function inlineReferences(view: SchemaView): SchemaView {
 
 /** True when the `$ref` of `view` leads to a definition that `other` lacks and that has a `$ref`. */
 function hasExtraReference({ schema, owners }: SchemaView, other: ComparedSchema): boolean {
-  const alias = owners.$ref && schema.findReferenceTarget(owners.$ref);
+  const alias = owners.$ref && findReferenceTarget(schema.document, owners.$ref);
   const target = alias && schema.resolveAlias(alias);
-  if (!target || schema.findReferenceTarget(target) === null) {
+  if (!target || findReferenceTarget(schema.document, target) === null) {
     return false;
   }
   return other.document.findNode(getNodePointer(target)) === null;
