@@ -25,3 +25,12 @@ export function listReachable<Item>(
   });
   return Array.from(items);
 }
+
+/** Counts the leading items, or code units, that are the same in both. */
+export function countCommonPrefix<Item>(left: ArrayLike<Item>, right: ArrayLike<Item>): number {
+  let length = 0;
+  while (length < left.length && left[length] === right[length]) {
+    length++;
+  }
+  return length;
+}

@@ -56,8 +56,7 @@ export function bundleSchemas({ rootName, files }: BundleInput): BundleResult {
   }
   const root = loadSchemaFile(rootFile, DEFAULT_DRAFT);
   if (root.document === null) {
-    const { line, column, message } = root.parseError;
-    return createLinkFailure([], [{ fileName: rootName, line, column, message }]);
+    return createLinkFailure([], [root.parseError]);
   }
   if (isSelfContained(root)) {
     return { ok: true, text: root.text };

@@ -1,12 +1,6 @@
-import { getOrInsert } from '../collections';
+import { countCommonPrefix, getOrInsert } from '../collections';
 import { resolveUri } from '../schema/document/resolveUri';
-import {
-  arePathsCompatible,
-  countSharedSegments,
-  getUriKey,
-  isAbsoluteUri,
-  listSegmentsFromEnd,
-} from './fileNames';
+import { arePathsCompatible, getUriKey, isAbsoluteUri, listSegmentsFromEnd } from './fileNames';
 import type { LoadedFile } from './loadSchemaFile';
 
 /** `resourceUri` identifies the resource within `file` that a fragment applies to. */
@@ -57,7 +51,7 @@ export function createFileFinder(files: LoadedFile[]): FileFinder {
       .filter(({ match }) => match.file !== source)
       // The directories of a URL say nothing about the local ones.
       .filter(({ filePath }) => isAbsoluteUri(location) || arePathsCompatible(path, filePath))
-      .map(({ match, filePath }) => ({ match, score: countSharedSegments(path, filePath) }));
+      .map(({ match, filePath }) => ({ match, score: countCommonPrefix(path, filePath) }));
     const bestScore = candidates.reduce((maximum, { score }) => Math.max(maximum, score), 0);
     return candidates.filter(({ score }) => score === bestScore).map(({ match }) => match);
   }

@@ -1,6 +1,11 @@
 import type { JsonObject } from '../json/types';
 import { formatPointer } from '../pointer/formatPointer';
-import { getIdKeyword, identifyDraft, type SchemaDraft } from '../schema/document/drafts';
+import {
+  formatMetaschemaUri,
+  getIdKeyword,
+  identifyDraft,
+  type SchemaDraft,
+} from '../schema/document/drafts';
 import { getDynamicAnchorName } from '../schema/document/getDynamicAnchorName';
 import {
   getKeywordSyntax,
@@ -16,12 +21,6 @@ import { findCollections, formatCollection, getPointerInCollection } from './sch
 
 /** A resource that keeps an `$id` in the bundle. `pointer` is its location there. */
 type BundledResource = { id: string; pointer: string };
-
-function formatMetaschemaUri(draft: SchemaDraft): string {
-  return draft.startsWith('draft-')
-    ? `http://json-schema.org/${draft}/schema#`
-    : `https://json-schema.org/draft/${draft}/schema`;
-}
 
 function encodeFragment(pointer: string): string {
   return encodeURI(pointer).replace(/#/g, '%23');

@@ -1,3 +1,4 @@
+import { countCommonPrefix } from '../collections';
 import { decodeFragment, resolveUri } from '../schema/document/resolveUri';
 
 const SCHEME = /^[a-z][a-z\d+.-]+:/i;
@@ -31,12 +32,7 @@ export function listSegmentsFromEnd(location: string): string[] {
     .reverse();
 }
 
-export function countSharedSegments(left: string[], right: string[]): number {
-  const index = left.findIndex((segment, segmentIndex) => segment !== right[segmentIndex]);
-  return index === -1 ? left.length : index;
-}
-
 /** True when one path is a suffix of the other, so that both can name the same file. */
 export function arePathsCompatible(left: string[], right: string[]): boolean {
-  return countSharedSegments(left, right) === Math.min(left.length, right.length);
+  return countCommonPrefix(left, right) === Math.min(left.length, right.length);
 }

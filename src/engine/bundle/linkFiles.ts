@@ -51,8 +51,7 @@ export function linkFiles(root: ParsedFile, findFile: FileFinder): LinkedFiles {
     }
     const targetFile = match.file;
     if (targetFile.document === null) {
-      const { line, column, message } = targetFile.parseError;
-      parseErrorsByName.set(targetFile.name, { fileName: targetFile.name, line, column, message });
+      parseErrorsByName.set(targetFile.name, targetFile.parseError);
       return null;
     }
     const { document } = targetFile;

@@ -1,6 +1,6 @@
 import type { JsonValue } from '../json/types';
-import { getCanonicalKey } from '../json/values/getCanonicalKey';
 import { stringifyJson } from '../json/values/stringifyJson';
+import { listMissingValues } from '../schema/comparison/compareValues';
 import { clipText } from '../text/clipText';
 import type { DiffEntry, Severity } from './types';
 
@@ -21,8 +21,7 @@ function formatValue(value: JsonValue | undefined): string | null {
 }
 
 function formatMissingValues(values: JsonValue[], otherValues: JsonValue[]): string | null {
-  const otherKeys = new Set(otherValues.map(getCanonicalKey));
-  const missingValues = values.filter(value => !otherKeys.has(getCanonicalKey(value)));
+  const missingValues = listMissingValues(values, otherValues);
   return missingValues.length === 0 ? null : formatValue(missingValues);
 }
 

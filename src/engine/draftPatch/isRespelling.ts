@@ -1,3 +1,5 @@
+import { countCommonPrefix } from '../collections';
+
 const MIN_LENGTH_FOR_LETTER_EDIT = 5;
 
 /**
@@ -16,8 +18,8 @@ function isLetter(character: string): boolean {
 
 /** True when one letter is inserted or replaced. A digit does not count: `line1` is not `line2`. */
 function differsByOneLetter(shorter: string, longer: string): boolean {
-  const index = longer.split('').findIndex((character, offset) => character !== shorter[offset]);
-  if (index === -1 || !isLetter(longer[index])) {
+  const index = countCommonPrefix(shorter, longer);
+  if (!isLetter(longer.charAt(index))) {
     return false;
   }
   const suffix = longer.slice(index + 1);

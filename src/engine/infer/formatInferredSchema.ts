@@ -1,11 +1,11 @@
 import type { JsonObject } from '../json/types';
 import { setMember } from '../json/values/setMember';
 import { MAX_DOCUMENT_BYTES } from '../limits';
+import { formatMetaschemaUri } from '../schema/document/drafts';
 import { getUtf8Length } from '../text/textLength';
 import { MAX_SHAPE_DEPTH, type InferenceState } from './addPayloadsToInference';
 import type { Shape, ShapeType } from './shape';
 
-const METASCHEMA_URI = 'https://json-schema.org/draft/2020-12/schema';
 const TYPE_ORDER: ShapeType[] = [
   'object',
   'array',
@@ -55,7 +55,7 @@ function createSchema(shape: Shape, remainingDepth: number): JsonObject {
  */
 export function formatInferredSchema(state: InferenceState): string {
   for (let depth = MAX_SHAPE_DEPTH; ; depth = Math.floor(depth / 2)) {
-    const schema = { $schema: METASCHEMA_URI, ...createSchema(state, depth) };
+    const schema = { $schema: formatMetaschemaUri('2020-12'), ...createSchema(state, depth) };
     const text = `${JSON.stringify(schema, null, 2)}\n`;
     if (getUtf8Length(text) <= MAX_DOCUMENT_BYTES) {
       return text;

@@ -3,6 +3,7 @@
 import { layOutJson, type Layout } from '../json/display/layOutJson';
 import { isOpeningBracket } from '../json/parsing/scanner';
 import { MAX_DOCUMENT_BYTES } from '../limits';
+import { LINE_BREAK } from '../text/lineIndex';
 import type { Parent } from './findTarget';
 import type { SourceDocument } from './sourceTree';
 
@@ -25,7 +26,7 @@ function getLineStart(gap: string): string {
 function inferLayout(document: SourceDocument, gap: string | null): Layout {
   const start = document.leadingWhitespace.length;
   const sample = document.originalText.slice(start, start + STYLE_SAMPLE_LENGTH).trimEnd();
-  const lineStart = gap === null ? (/\r\n|\n|\r/.exec(sample)?.[0] ?? '') : getLineStart(gap);
+  const lineStart = gap === null ? (LINE_BREAK.exec(sample)?.[0] ?? '') : getLineStart(gap);
   const space = /"\s*:( ?)|,( ?)/.exec(sample)?.[0].endsWith(' ') ? ' ' : '';
   if (lineStart === '') {
     return { lineStart, indentUnit: '', colon: `:${space}`, comma: `,${space}` };

@@ -1,4 +1,7 @@
-/** Returns the offset at which each line starts. LF, CRLF and a lone CR each end a line. */
+/** LF, CRLF and a lone CR each end a line. */
+export const LINE_BREAK = /\r\n?|\n/;
+
+/** Returns the offset at which each line starts. */
 export function listLineStarts(text: string): number[] {
   const lineFeedText = text.includes('\r') ? text.replace(/\r(?!\n)/g, '\n') : text;
   const lineStarts = [0];

@@ -1,7 +1,8 @@
 import { DOCUMENT_LIMIT_LABEL } from '../../limits';
+import { LINE_BREAK } from '../../text/lineIndex';
 import { parseJson } from '../parsing/parseJson';
 import type { ParseError } from '../types';
-import { layOutJson } from './layOutJson';
+import { INDENTED_LAYOUT, layOutJson } from './layOutJson';
 
 export type FormatResult = { ok: true; text: string } | { ok: false; error: ParseError };
 
@@ -14,9 +15,9 @@ export function formatJson(text: string): FormatResult {
   if (!result.ok) {
     return result;
   }
-  const lineBreak = /\r\n?|\n/.exec(text)?.[0] ?? '\n';
+  const lineBreak = LINE_BREAK.exec(text)?.[0] ?? '\n';
   const finalLineBreak = text.endsWith('\n') || text.endsWith('\r') ? lineBreak : '';
-  const layout = { lineStart: lineBreak, indentUnit: '  ', colon: ': ', comma: ',' };
+  const layout = { ...INDENTED_LAYOUT, lineStart: lineBreak };
   const formattedText = layOutJson(text, layout);
   if (formattedText === null) {
     const message = `Formatted, the text would exceed the limit of ${DOCUMENT_LIMIT_LABEL}`;

@@ -10,6 +10,13 @@ export type Layout = {
   comma: string;
 };
 
+export const INDENTED_LAYOUT: Layout = {
+  lineStart: '\n',
+  indentUnit: '  ',
+  colon: ': ',
+  comma: ',',
+};
+
 /**
  * Replaces the whitespace of a valid text. Every token keeps its spelling. Returns null as soon as
  * the result is too long for a document, since indentation can multiply the length.

@@ -1,3 +1,5 @@
+import { countCommonPrefix } from '../../collections';
+import { LINE_BREAK } from '../../text/lineIndex';
 import { chooseFirstColumn, clipLine, type ExcerptLine } from './clipLines';
 import { findLineChanges, type LineChange } from './findLineChanges';
 
@@ -9,19 +11,10 @@ export type ChangedLines = { hunks: ExcerptLine[][]; omittedLineCount: number };
 
 const MAX_SHOWN_CHANGE_COUNT = 10;
 const MAX_LINES_PER_SIDE = 8;
-const LINE_BREAK = /\r\n|\r|\n/;
 
 function splitLines(text: string): string[] {
   const lines = text.includes('\r') ? text.split(LINE_BREAK) : text.split('\n');
   return lines[lines.length - 1] === '' ? lines.slice(0, -1) : lines;
-}
-
-function countCommonPrefix(left: string, right: string): number {
-  let length = 0;
-  while (length < left.length && left[length] === right[length]) {
-    length++;
-  }
-  return length;
 }
 
 function chooseHunkColumn(before: string[], after: string[], change: LineChange): number {

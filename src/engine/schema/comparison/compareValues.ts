@@ -20,11 +20,16 @@ export function compareUpperBounds(before: JsonNumber, after: JsonNumber): Effec
   return compareLowerBounds(after, before);
 }
 
+/** Lists the items of `values` that equal none of `otherValues`. */
+export function listMissingValues(values: JsonValue[], otherValues: JsonValue[]): JsonValue[] {
+  const otherKeys = new Set(otherValues.map(getCanonicalKey));
+  return values.filter(value => !otherKeys.has(getCanonicalKey(value)));
+}
+
 export function compareAllowedValues(before: JsonValue[], after: JsonValue[]): Effect {
-  const beforeKeys = new Set(before.map(getCanonicalKey));
-  const afterKeys = new Set(after.map(getCanonicalKey));
-  const sharedCount = Array.from(beforeKeys).filter(key => afterKeys.has(key)).length;
-  return createEffect(sharedCount < beforeKeys.size, sharedCount < afterKeys.size);
+  const removedValues = listMissingValues(before, after);
+  const addedValues = listMissingValues(after, before);
+  return createEffect(removedValues.length > 0, addedValues.length > 0);
 }
 
 export function compareForEquality(before: JsonValue, after: JsonValue): Effect {

@@ -14,6 +14,12 @@ export function identifyDraft(schemaUri: unknown): SchemaDraft | null {
   return DRAFTS.find(draft => draft === name) ?? null;
 }
 
+export function formatMetaschemaUri(draft: SchemaDraft): string {
+  return draft.startsWith('draft-')
+    ? `http://json-schema.org/${draft}/schema#`
+    : `https://json-schema.org/draft/${draft}/schema`;
+}
+
 /** Before 2019-09, every keyword beside `$ref` is ignored. */
 export function ignoresReferenceSiblings(draft: SchemaDraft): boolean {
   return draft !== '2020-12' && draft !== '2019-09';
