@@ -10,9 +10,9 @@ function constrainsBaseline({ nodes }: PairEdge): boolean {
 }
 
 /** The lister returns the pairs whose baseline declares, requires or constrains a member. */
-function createKnowingPairLister(pairs: SchemaPairNode[]): (name: string) => SchemaPairNode[] {
+function createConstrainingPairLister(pairs: SchemaPairNode[]): (name: string) => SchemaPairNode[] {
   const pairsByName = new Map<string, SchemaPairNode[]>();
-  const maps: { pair: SchemaPairNode; matchesName(name: string): boolean }[] = [];
+  const memberSelections: { pair: SchemaPairNode; matchesName(name: string): boolean }[] = [];
   for (const pair of pairs) {
     const names = listNames([pair.nodes.baseline], 'required');
     for (const edge of pair.edges) {
@@ -23,13 +23,13 @@ function createKnowingPairLister(pairs: SchemaPairNode[]): (name: string) => Sch
       ) {
         names.push(selector.name);
       } else if (selector.kind === 'members' && constrainsBaseline(edge)) {
-        maps.push({ pair, matchesName: selector.matchesName });
+        memberSelections.push({ pair, matchesName: selector.matchesName });
       }
     }
     names.forEach(name => getOrInsert(pairsByName, name, () => []).push(pair));
   }
   return name =>
-    maps
+    memberSelections
       .filter(({ matchesName }) => matchesName(name))
       .map(({ pair }) => pair)
       .concat(pairsByName.get(name) ?? []);
@@ -40,7 +40,7 @@ function createKnowingPairLister(pairs: SchemaPairNode[]): (name: string) => Sch
  * Declaring one that another part of the object has, such as an `allOf` sibling, narrows it instead.
  */
 export function findNewPropertyEntries({ pairs, entryIndexes }: ComparisonGraph): Set<number> {
-  const listKnowingPairs = createKnowingPairLister(pairs);
+  const listConstrainingPairs = createConstrainingPairLister(pairs);
   const canOverlap = createOverlapTest(pairs);
   const isNewByIndex = new Map<number, boolean>();
   for (const pair of pairs) {
@@ -48,7 +48,8 @@ export function findNewPropertyEntries({ pairs, entryIndexes }: ComparisonGraph)
       const index = change === null ? undefined : entryIndexes.get(change);
       if (index !== undefined && selector.kind === 'member') {
         const isNew =
-          nodes.candidate.schema !== false && !canOverlap(pair, listKnowingPairs(selector.name));
+          nodes.candidate.schema !== false &&
+          !canOverlap(pair, listConstrainingPairs(selector.name));
         isNewByIndex.set(index, isNew && isNewByIndex.get(index) !== false);
       }
     }

@@ -33,8 +33,8 @@ function findValidValueText(
 
 function listMissingMemberFixes(context: FixContext, name: string): Fix[] {
   const objectPointer = context.error.instancePointer;
-  const { isEvident, moves } = listRenames(context, objectPointer, { newName: name });
-  if (isEvident) {
+  const { isUnambiguous, moves } = listRenames(context, objectPointer, { newName: name });
+  if (isUnambiguous) {
     return moves;
   }
   const addition = { op: 'add', path: appendToken(objectPointer, name) } as const;
@@ -45,8 +45,8 @@ function listMissingMemberFixes(context: FixContext, name: string): Fix[] {
 function listForbiddenMemberFixes(context: FixContext): Fix[] {
   const path = context.error.instancePointer;
   const member = { oldName: getLastToken(path) };
-  const { isEvident, moves } = listRenames(context, getParentPointer(path), member);
-  return isEvident ? moves : moves.concat({ op: 'remove', path });
+  const { isUnambiguous, moves } = listRenames(context, getParentPointer(path), member);
+  return isUnambiguous ? moves : moves.concat({ op: 'remove', path });
 }
 
 function createReplacement(context: FixContext): Fix {

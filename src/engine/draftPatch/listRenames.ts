@@ -13,8 +13,8 @@ const MAX_RENAME_CHOICE_COUNT = 6;
 
 type Rename = { oldName: string; newName: string };
 
-/** `moves` has one item when `isEvident`. Otherwise they are choices, the likeliest first. */
-type Renames = { isEvident: boolean; moves: Fix[] };
+/** `moves` has one item when `isUnambiguous`. Otherwise they are choices, the likeliest first. */
+type Renames = { isUnambiguous: boolean; moves: Fix[] };
 
 /** The member that an error concerns: the forbidden `oldName`, or the missing `newName`. */
 type RenamedMember = { oldName: string } | { newName: string };
@@ -46,7 +46,7 @@ function listChangedNames(
   };
 }
 
-/** A rename is evident only when each of its names is the only respelling of the other. */
+/** A rename is unambiguous only when each of its names is the only respelling of the other. */
 export function listRenames(
   context: FixContext,
   objectPointer: string,
@@ -54,12 +54,12 @@ export function listRenames(
 ): Renames {
   const object = getValueAtPointer(context.instance, objectPointer);
   if (!isJsonObject(object)) {
-    return { isEvident: false, moves: [] };
+    return { isUnambiguous: false, moves: [] };
   }
   const { oldNames, newNames } = listChangedNames(context, { objectPointer, object }, member);
   const isPending = ({ oldName, newName }: Rename): boolean =>
     Object.hasOwn(object, oldName) && !Object.hasOwn(object, newName);
-  const getLikeness = ({ oldName, newName }: Rename): number =>
+  const getSimilarity = ({ oldName, newName }: Rename): number =>
     Number(isRespelling(oldName, newName));
   const convertToMove = ({ oldName, newName }: Rename): Fix => ({
     op: 'move',
@@ -75,14 +75,14 @@ export function listRenames(
       [null, newName].includes(findOnlyRespelling(oldName, newNames)),
     )
     .filter(rename => isPending(rename) || !context.isForOnePayload);
-  const evidentRename = renames.find(
+  const unambiguousRename = renames.find(
     rename =>
       isPending(rename) &&
       findOnlyRespelling(rename.oldName, newNames) === rename.newName &&
       findOnlyRespelling(rename.newName, oldNames) === rename.oldName,
   );
-  if (evidentRename !== undefined) {
-    return { isEvident: true, moves: [convertToMove(evidentRename)] };
+  if (unambiguousRename !== undefined) {
+    return { isUnambiguous: true, moves: [convertToMove(unambiguousRename)] };
   }
   if ('newName' in member) {
     // A respelled member can hold the missing value even if its name did not change in the schema.
@@ -92,6 +92,9 @@ export function listRenames(
     );
     renames.push(...unlistedNames.map(oldName => ({ oldName, newName })));
   }
-  renames.sort((left, right) => getLikeness(right) - getLikeness(left));
-  return { isEvident: false, moves: renames.slice(0, MAX_RENAME_CHOICE_COUNT).map(convertToMove) };
+  renames.sort((left, right) => getSimilarity(right) - getSimilarity(left));
+  return {
+    isUnambiguous: false,
+    moves: renames.slice(0, MAX_RENAME_CHOICE_COUNT).map(convertToMove),
+  };
 }

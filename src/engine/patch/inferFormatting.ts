@@ -1,6 +1,6 @@
 // New text follows its siblings, and the style of the document where there is no sibling to follow.
 
-import { layOutJson, type Layout } from '../json/display/layOutJson';
+import { layOutJson, type JsonLayout } from '../json/display/layOutJson';
 import { isOpeningBracket } from '../json/parsing/scanner';
 import { MAX_DOCUMENT_BYTES } from '../limits';
 import { LINE_BREAK } from '../text/lineIndex';
@@ -23,7 +23,7 @@ function getLineStart(gap: string): string {
 }
 
 /** `gap` is the text that precedes a value in its container, or null for the root. */
-function inferLayout(document: SourceDocument, gap: string | null): Layout {
+function inferLayout(document: SourceDocument, gap: string | null): JsonLayout {
   const start = document.leadingWhitespace.length;
   const sample = document.originalText.slice(start, start + STYLE_SAMPLE_LENGTH).trimEnd();
   const lineStart = gap === null ? (LINE_BREAK.exec(sample)?.[0] ?? '') : getLineStart(gap);

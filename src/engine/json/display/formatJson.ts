@@ -4,13 +4,13 @@ import { parseJson } from '../parsing/parseJson';
 import type { ParseError } from '../types';
 import { INDENTED_LAYOUT, layOutJson } from './layOutJson';
 
-export type FormatResult = { ok: true; text: string } | { ok: false; error: ParseError };
+type FormatJsonResult = { ok: true; text: string } | { ok: false; error: ParseError };
 
 /**
  * Indents by two spaces. Number spelling, string escapes, member order, the line-ending style and
  * the presence of a final line break stay as they are.
  */
-export function formatJson(text: string): FormatResult {
+export function formatJson(text: string): FormatJsonResult {
   const result = parseJson(text);
   if (!result.ok) {
     return result;

@@ -2,7 +2,7 @@ import { MAX_DOCUMENT_BYTES } from '../../limits';
 import { isOpeningBracket, skipWhitespace } from '../parsing/scanner';
 import { readToken } from './tokenizeLine';
 
-export type Layout = {
+export type JsonLayout = {
   /** A line break and the indentation of the value's first line, or '' for a single line. */
   lineStart: string;
   indentUnit: string;
@@ -10,7 +10,7 @@ export type Layout = {
   comma: string;
 };
 
-export const INDENTED_LAYOUT: Layout = {
+export const INDENTED_LAYOUT: JsonLayout = {
   lineStart: '\n',
   indentUnit: '  ',
   colon: ': ',
@@ -21,7 +21,7 @@ export const INDENTED_LAYOUT: Layout = {
  * Replaces the whitespace of a valid text. Every token keeps its spelling. Returns null as soon as
  * the result is too long for a document, since indentation can multiply the length.
  */
-export function layOutJson(text: string, layout: Layout): string | null {
+export function layOutJson(text: string, layout: JsonLayout): string | null {
   const lineStarts = [layout.lineStart];
   const parts: string[] = [];
   let length = 0;
