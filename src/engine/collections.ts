@@ -1,6 +1,13 @@
+/** A `Map` or a `WeakMap`. */
+type MapLike<Key, Value> = {
+  has(key: Key): boolean;
+  get(key: Key): Value | undefined;
+  set(key: Key, value: Value): unknown;
+};
+
 /** Returns the value at `key`, after inserting the result of `createValue` if there is none. */
 export function getOrInsert<Key, Value>(
-  map: Map<Key, Value>,
+  map: MapLike<Key, Value>,
   key: Key,
   createValue: () => NoInfer<Value>,
 ): Value {

@@ -1,4 +1,5 @@
 import type { JsonObject } from '../json/types';
+import { hasMember } from '../json/values/hasMember';
 import { formatPointer } from '../pointer/formatPointer';
 import {
   formatMetaschemaUri,
@@ -120,7 +121,7 @@ export function embedFiles(root: ParsedFile, linksByFile: Map<ParsedFile, Link[]
     key,
     valueText: rewriteFile(file),
   }));
-  const needsDefinitions = files.length > 1 && !Object.hasOwn(rootNode.schema as object, '$defs');
+  const needsDefinitions = files.length > 1 && !hasMember(rootNode.schema, '$defs');
   const rootText = editMembers(
     rewriteFile(root),
     needsDefinitions ? [{ kind: 'set', pointer: '', key: '$defs', valueText: '{}' }] : [],

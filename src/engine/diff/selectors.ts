@@ -1,11 +1,8 @@
 import type { JsonValue } from '../json/types';
+import { hasMember } from '../json/values/hasMember';
 import { isJsonObject } from '../json/values/isJsonObject';
 import type { Selector } from '../schema/comparison/types';
 import type { ChildKey } from '../schema/types';
-
-export function hasMember(instance: JsonValue, name: string | null): boolean {
-  return name !== null && isJsonObject(instance) && Object.hasOwn(instance, name);
-}
 
 /** Lists the members or items of `instance` that `selector` leads to. */
 export function listSelectedKeys(selector: Selector, instance: JsonValue): ChildKey[] {

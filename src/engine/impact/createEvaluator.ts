@@ -19,14 +19,9 @@ export function createEvaluator({ document, compilePattern }: ComparedSchema): E
 
   function passesKeyword(node: SchemaNode, keyword: string, instance: JsonValue): boolean {
     try {
-      const assertions = getSubschema(node).getAssertions();
-      const assertion = assertions.find(other => other.keyword === keyword)?.assertion;
-      const instanceType = getJsonType(instance);
-      return (
-        assertion === undefined ||
-        (assertion.instanceType ?? instanceType) !== instanceType ||
-        assertion.isValid(instance)
-      );
+      return getSubschema(node)
+        .getAssertionsForType(getJsonType(instance))
+        .every(source => source.keyword !== keyword || source.assertion.isValid(instance));
     } catch (error) {
       // This throws any error that is not an exceeded limit.
       convertToLimitEvidence(error);

@@ -1,7 +1,8 @@
 import { getOrInsert } from '../collections';
 import { canCauseRejection, listRejectingChanges, listRejectingEdges } from '../diff/graph/edges';
-import { hasMember, listSelectedKeys } from '../diff/selectors';
+import { listSelectedKeys } from '../diff/selectors';
 import type { JsonObject, JsonValue } from '../json/types';
+import { hasMember } from '../json/values/hasMember';
 import { isJsonObject } from '../json/values/isJsonObject';
 import { SIDES, type Sides } from '../schema/comparison/sides';
 import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../collections';
 import { isIntegerNumber } from '../json/numbers/numbers';
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonNumber, JsonObject, JsonValue } from '../json/types';
@@ -50,12 +51,11 @@ export function addPayloadsToInference(
   }
 
   function getPropertyIndex({ properties }: Shape): Map<string, Shape> {
-    let index = propertyIndexes.get(properties);
-    if (index === undefined) {
-      index = new Map(properties.map(({ name, shape }) => [name, shape]));
-      propertyIndexes.set(properties, index);
-    }
-    return index;
+    return getOrInsert(
+      propertyIndexes,
+      properties,
+      () => new Map(properties.map(({ name, shape }) => [name, shape])),
+    );
   }
 
   function addProperty(parent: Shape, name: string): Shape | null {

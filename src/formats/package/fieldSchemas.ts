@@ -39,7 +39,3 @@ export function createNameSchema(maxLength: number): v.GenericSchema<string> {
 }
 
 export const FileNameSchema = createNameSchema(LIMITS.fileNameLength);
-
-export function hasMember(input: unknown, memberName: string): boolean {
-  return typeof input === 'object' && input !== null && memberName in input;
-}

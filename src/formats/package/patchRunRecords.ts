@@ -1,11 +1,11 @@
 import * as v from 'valibot';
+import { hasMember } from '../../engine/json/values/hasMember';
 import type { OperationRecord } from '../../engine/patch/types';
 import type { PatchTarget } from '../../models/patchRun';
 import { MAX_ENTRY_BYTES } from '../zip/groupEntries';
 import type { NamedBytes } from '../zip/types';
 import {
   FileNameSchema,
-  hasMember,
   IdSchema,
   IndexSchema,
   Sha256Schema,

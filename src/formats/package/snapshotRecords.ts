@@ -1,10 +1,10 @@
 import * as v from 'valibot';
+import { hasMember } from '../../engine/json/values/hasMember';
 import { LIMITS } from '../../models/limits';
 import type { NamedBytes } from '../zip/types';
 import {
   createNameSchema,
   FileNameSchema,
-  hasMember,
   IdSchema,
   SchemaOptionsSchema,
   Sha256Schema,

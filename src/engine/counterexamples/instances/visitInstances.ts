@@ -1,5 +1,5 @@
-import { hasMember } from '../../diff/selectors';
 import type { JsonValue } from '../../json/types';
+import { hasMember } from '../../json/values/hasMember';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import { describeConjuncts } from '../../schema/query/describeSchemas';
 import { listKeywordValues, listNames } from '../../schema/query/keywordValues';

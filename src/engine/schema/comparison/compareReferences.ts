@@ -1,12 +1,13 @@
+import { getOrInsert } from '../../collections';
+import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getNodePointer, type SchemaNode } from '../document/SchemaNode';
 import { listSubschemas } from '../query/subschemas';
-import type { ComparedSchema } from './createComparedSchema';
 import { CHANGES } from './effects';
 import { mapSides } from './sides';
 import type { KeywordSlot, PairBuilder, SchemaView } from './types';
 import { createBooleanNode } from './views';
 
-const scopeKeys = new WeakMap<ComparedSchema, string>();
+const scopeKeys = new WeakMap<SchemaDocument, string>();
 
 /** Lists the schemas that a reference can lead to. An absent reference equals `true`. */
 function listTargets(view: SchemaView, { owner, keyword, value }: KeywordSlot): SchemaNode[] {
@@ -15,24 +16,19 @@ function listTargets(view: SchemaView, { owner, keyword, value }: KeywordSlot): 
 }
 
 /** Two documents with the same key have the same dynamic scopes at each location. */
-function getScopeKey(schema: ComparedSchema): string {
-  const { references, nodes } = schema.document;
-  const key =
-    scopeKeys.get(schema) ??
-    JSON.stringify([
-      references.map(({ node, target }) => [node, target ?? node].map(getNodePointer)),
-      nodes
-        .filter(node => node.resource !== node.parent?.resource)
-        .map(node => [
-          getNodePointer(node),
-          Array.from(
-            node.resource.dynamicAnchors,
-            ([name, anchor]) => name + getNodePointer(anchor),
-          ),
-        ]),
-    ]);
-  scopeKeys.set(schema, key);
-  return key;
+function createScopeKey({ references, nodes }: SchemaDocument): string {
+  const resourceRoots = nodes.filter(node => node.resource !== node.parent?.resource);
+  return JSON.stringify([
+    references.map(({ node, target }) => [node, target ?? node].map(getNodePointer)),
+    resourceRoots.map(node => [
+      getNodePointer(node),
+      Array.from(node.resource.dynamicAnchors, ([name, anchor]) => name + getNodePointer(anchor)),
+    ]),
+  ]);
+}
+
+function getScopeKey({ schema: { document } }: SchemaView): string {
+  return getOrInsert(scopeKeys, document, () => createScopeKey(document));
 }
 
 export function compareReferences(builder: PairBuilder, keyword: string): void {
@@ -43,7 +39,7 @@ export function compareReferences(builder: PairBuilder, keyword: string): void {
   const haveSameScopes = (): boolean =>
     slots.baseline.value === slots.candidate.value &&
     baseline.length === candidate.length &&
-    getScopeKey(views.baseline.schema) === getScopeKey(views.candidate.schema);
+    getScopeKey(views.baseline) === getScopeKey(views.candidate);
   if (dependsOnScope && !haveSameScopes()) {
     return builder.addChange(slots, CHANGES);
   }
