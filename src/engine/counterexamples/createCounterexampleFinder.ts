@@ -7,11 +7,10 @@ import { stringifyJson } from '../json/values/stringifyJson';
 import { MAX_DOCUMENT_BYTES } from '../limits';
 import { getOtherSide, mapSides } from '../schema/comparison/sides';
 import { getUtf8Length } from '../text/textLength';
-import { countGoalLevels } from './attachSeed';
 import { findTargets, type ViolationTarget } from './findTargets';
 import { BudgetExceededError, Search } from './instances/Search';
 import { visitInstances } from './instances/visitInstances';
-import { listAttempts, type Attempt, type CorpusPayload } from './listAttempts';
+import { countGoalLevels, listAttempts, type Attempt, type CorpusPayload } from './listAttempts';
 import type { Counterexample } from './types';
 
 const MAX_STEPS_PER_ATTEMPT = 16_000;

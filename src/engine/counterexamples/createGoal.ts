@@ -1,13 +1,46 @@
 import { isInPlaceSelector } from '../diff/selectors';
+import type { JsonNumber } from '../json/numbers/ExactNumber';
+import { convertToDouble } from '../json/numbers/numbers';
 import { getRejectionEffect } from '../schema/comparison/effects';
 import { getOtherSide, type Sides } from '../schema/comparison/sides';
-import type { Selector } from '../schema/comparison/types';
-import { ALL_TYPES, TYPE_MASKS } from '../schema/typeMasks';
+import type { Selector, ValueChange } from '../schema/comparison/types';
+import { getKeywordSyntax } from '../schema/document/SchemaNode';
+import { ALL_TYPES, getTypeMask, TYPE_MASKS } from '../schema/typeMasks';
 import type { SchemaSide } from '../schema/types';
 import type { Route, ViolationTarget } from './findTargets';
-import { getViolation } from './getViolation';
 import { createConstraint } from './instances/constraints';
-import type { Constraint, Goal } from './instances/types';
+import type { Constraint, Goal, Requirements } from './instances/types';
+
+/** Returns the requirements for a value that fails the changed keyword on `rejectingSide`. */
+function getViolation({ slots, key }: ValueChange, rejectingSide: SchemaSide): Requirements {
+  const { owner, keyword, value } = slots[rejectingSide];
+  const typeMask = getTypeMask(getKeywordSyntax(owner, keyword)?.instanceType);
+  const readCount = (): number => convertToDouble((value ?? 1) as JsonNumber);
+  switch (keyword) {
+    case 'type':
+      return { typeMask: ALL_TYPES & ~getTypeMask(value) };
+    case 'minLength':
+    case 'minItems':
+    case 'minProperties':
+      return { typeMask, maxSize: readCount() - 1 };
+    case 'maxLength':
+    case 'maxItems':
+    case 'maxContains':
+    case 'maxProperties':
+      return { typeMask, minSize: readCount() + 1 };
+    case 'uniqueItems':
+      return { typeMask, minSize: 2, hasDuplicateItems: true };
+    case 'required':
+      return { typeMask, omittedName: key };
+    case 'dependencies':
+    case 'dependentRequired':
+      return { typeMask, requiredNames: key === null ? [] : [key] };
+    default:
+      return typeMask === TYPE_MASKS.number
+        ? { typeMask, bound: value as JsonNumber }
+        : { typeMask };
+  }
+}
 
 /** Makes the subschema behind an in-place selector apply to the value. */
 function addCondition(

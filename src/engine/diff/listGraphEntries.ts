@@ -85,5 +85,5 @@ export function listGraphEntries(pairs: SchemaPairNode[]): EntryRecord[] {
       pair.edges.forEach(edge => addChange(pair, edge.change, getEdgeEffect(edge)));
     }
   });
-  return Array.from(recordsByKey.values(), ({ entry, changes }) => ({ entry, changes }));
+  return Array.from(recordsByKey.values());
 }

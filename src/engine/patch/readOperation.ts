@@ -1,7 +1,8 @@
+import { parseJson } from '../json/parsing/parseJson';
 import type { JsonObject, JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
 import { isAncestor, parsePointer } from '../pointer/parsePointer';
-import { findFormattingProblem } from './findFormattingProblem';
+import { quoteText } from '../text/clipText';
 import { MOVE_INTO_DESCENDANT_MESSAGE } from './moveValue';
 import type { Operation, SourceFormatting } from './types';
 
@@ -9,6 +10,51 @@ import type { Operation, SourceFormatting } from './types';
 export type OperationProblem = { message: string; member: string | null };
 
 type Pointer = { text: string; tokens: string[] };
+
+const WHITESPACE = /^[ \n\r\t]*$/;
+
+const TEXT_PATTERNS = new Map([
+  ['colon', /^[ \n\r\t]*:[ \n\r\t]*$/],
+  ['comma', /^[ \n\r\t]*,[ \n\r\t]*$/],
+  ['before', WHITESPACE],
+  ['after', WHITESPACE],
+  ['remainder', WHITESPACE],
+  ['indentation', /^[ \t]*$/],
+]);
+
+function isSpellingOfKey(spelling: string, key: string | undefined): boolean {
+  if (spelling === JSON.stringify(key)) {
+    return true;
+  }
+  const result = parseJson(spelling);
+  return result.ok && result.value === key && spelling === spelling.trim();
+}
+
+function isValidMember(name: string, value: JsonValue, key: string | undefined): boolean {
+  if (name === 'index') {
+    return typeof value === 'number' && Number.isInteger(value) && value >= 0;
+  }
+  if (typeof value !== 'string') {
+    return false;
+  }
+  return name === 'key'
+    ? isSpellingOfKey(value, key)
+    : (TEXT_PATTERNS.get(name)?.test(value) ?? false);
+}
+
+/**
+ * Returns a message unless `formatting` is a SourceFormatting that cannot change a value. `key` is
+ * the last token of the operation's path.
+ */
+function findFormattingProblem(formatting: JsonValue, key: string | undefined): string | null {
+  if (!isJsonObject(formatting)) {
+    return '"sourceFormatting" must be an object';
+  }
+  const name = Object.keys(formatting).find(
+    memberName => !isValidMember(memberName, formatting[memberName], key),
+  );
+  return name === undefined ? null : `"sourceFormatting" has an invalid ${quoteText(name)}`;
+}
 
 function readPointer(object: JsonObject, member: 'path' | 'from'): Pointer | OperationProblem {
   const text = object[member];

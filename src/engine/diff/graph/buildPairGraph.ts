@@ -1,4 +1,4 @@
-import { getOrInsert, listReachable } from '../../collections';
+import { getOrInsert } from '../../collections';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import { CHANGES, NO_EFFECT, POSITIVE, type Polarity } from '../../schema/comparison/effects';
 import { getTracking } from '../../schema/comparison/evaluationTracking';
@@ -135,14 +135,12 @@ export function buildPairGraph(schemas: Sides<ComparedSchema>): SchemaPairNode[]
 
   const roots = mapSides(schemas, schema => schema.document.root);
   const rootPair = getPair(roots, NO_TRACKING);
-  // The listed pairs get the budget first.
-  const listedPairs = new Set(
-    listReachable([rootPair], pair => {
-      comparePair(pair);
-      return listExpandedTargets(pair);
-    }),
-  );
-  // Iterating a Map also visits the entries that are added meanwhile.
+  // The listed pairs get the budget first. Both collections grow while they are iterated.
+  const listedPairs = new Set([rootPair]);
+  listedPairs.forEach(pair => {
+    comparePair(pair);
+    listExpandedTargets(pair).forEach(target => listedPairs.add(target));
+  });
   pairsByKey.forEach(pair => {
     if (!listedPairs.has(pair)) {
       comparePair(pair);
