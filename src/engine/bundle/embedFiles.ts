@@ -1,6 +1,12 @@
 import type { JsonObject } from '../json/types';
+import { hasMember } from '../json/values/hasMember';
 import { formatPointer } from '../pointer/formatPointer';
-import { getIdKeyword, identifyDraft, type SchemaDraft } from '../schema/document/drafts';
+import {
+  formatMetaschemaUri,
+  getIdKeyword,
+  identifyDraft,
+  type SchemaDraft,
+} from '../schema/document/drafts';
 import { getDynamicAnchorName } from '../schema/document/getDynamicAnchorName';
 import {
   getKeywordSyntax,
@@ -16,12 +22,6 @@ import { findCollections, formatCollection, getPointerInCollection } from './sch
 
 /** A resource that keeps an `$id` in the bundle. `pointer` is its location there. */
 type BundledResource = { id: string; pointer: string };
-
-function formatMetaschemaUri(draft: SchemaDraft): string {
-  return draft.startsWith('draft-')
-    ? `http://json-schema.org/${draft}/schema#`
-    : `https://json-schema.org/draft/${draft}/schema`;
-}
 
 function encodeFragment(pointer: string): string {
   return encodeURI(pointer).replace(/#/g, '%23');
@@ -121,7 +121,7 @@ export function embedFiles(root: ParsedFile, linksByFile: Map<ParsedFile, Link[]
     key,
     valueText: rewriteFile(file),
   }));
-  const needsDefinitions = files.length > 1 && !Object.hasOwn(rootNode.schema as object, '$defs');
+  const needsDefinitions = files.length > 1 && !hasMember(rootNode.schema, '$defs');
   const rootText = editMembers(
     rewriteFile(root),
     needsDefinitions ? [{ kind: 'set', pointer: '', key: '$defs', valueText: '{}' }] : [],

@@ -1,18 +1,37 @@
+import { getOrInsert } from '../collections';
 import type { JsonObject } from '../json/types';
 import { getCanonicalKey } from '../json/values/getCanonicalKey';
 import { appendToken } from '../pointer/formatPointer';
-import { applyPolarity, getDirection, NO_EFFECT, type Effect } from '../schema/comparison/effects';
+import {
+  applyPolarity,
+  CHANGES,
+  LOOSENS,
+  NO_EFFECT,
+  TIGHTENS,
+  type Effect,
+} from '../schema/comparison/effects';
 import { mapSides } from '../schema/comparison/sides';
 import type { Change, KeywordSlot, SchemaPairNode } from '../schema/comparison/types';
 import { getKeywordPointer, getNodePointer } from '../schema/document/SchemaNode';
-import { getEdgeEffect } from './graph/propagate';
-import type { DiffCategory, DiffEntry } from './types';
+import { getEdgeEffect } from './graph/edges';
+import type { DiffCategory, DiffDirection, DiffEntry } from './types';
 
 /** An entry and the changes that it lists. A shared definition can be part of several pairs. */
 export type EntryRecord = { entry: DiffEntry; changes: Change[] };
 
 export function getCategory(keyword: string): DiffCategory {
   return keyword === 'required' || keyword === 'type' ? keyword : 'constraint';
+}
+
+function getDirection(effect: Effect): DiffDirection {
+  switch (effect & CHANGES) {
+    case TIGHTENS:
+      return 'tighten';
+    case LOOSENS:
+      return 'loosen';
+    default:
+      return 'change';
+  }
 }
 
 function getSourcePointer({ owner, keyword, key, value }: KeywordSlot): string {
@@ -50,11 +69,14 @@ export function listGraphEntries(pairs: SchemaPairNode[]): EntryRecord[] {
     const entry = createEntry(change);
     const before = entry.before === undefined ? [] : [entry.before];
     const key = getCanonicalKey([entry.sourcePointers.candidate, entry.keyword, entry.key, before]);
-    const record = recordsByKey.get(key) ?? { entry, changes: [], effect: NO_EFFECT };
+    const record = getOrInsert(recordsByKey, key, () => ({
+      entry,
+      changes: [],
+      effect: NO_EFFECT,
+    }));
     record.changes.push(change);
     record.effect |= applyPolarity(effect, pair.polarity);
     record.entry.direction = getDirection(record.effect);
-    recordsByKey.set(key, record);
   }
 
   pairs.forEach(pair => {
@@ -63,5 +85,5 @@ export function listGraphEntries(pairs: SchemaPairNode[]): EntryRecord[] {
       pair.edges.forEach(edge => addChange(pair, edge.change, getEdgeEffect(edge)));
     }
   });
-  return Array.from(recordsByKey.values(), ({ entry, changes }) => ({ entry, changes }));
+  return Array.from(recordsByKey.values());
 }

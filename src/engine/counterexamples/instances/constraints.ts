@@ -2,11 +2,12 @@ import type { JsonNumber } from '../../json/numbers/ExactNumber';
 import { convertToDouble } from '../../json/numbers/numbers';
 import type { SchemaDocument } from '../../schema/document/createSchemaDocument';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
-import type { ChildKey } from '../../schema/evaluation/types';
 import { getUnevaluatedKeyword, listChildSchemas } from '../../schema/query/childSchemas';
 import { listKeywordValues } from '../../schema/query/keywordValues';
 import { listSubschemas } from '../../schema/query/subschemas';
-import type { Constraint, ResolvedGoal } from './types';
+import type { ChildKey } from '../../schema/types';
+import type { ResolvedGoal } from './Search';
+import type { Constraint } from './types';
 
 export function createConstraint({ schema, evaluator }: Constraint, node: SchemaNode): Constraint {
   return { schema, evaluator, node: schema.resolveAlias(node) };

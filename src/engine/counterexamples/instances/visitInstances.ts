@@ -1,14 +1,14 @@
-import { hasMember } from '../../diff/selectors';
 import type { JsonValue } from '../../json/types';
+import { hasMember } from '../../json/values/hasMember';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import { describeConjuncts } from '../../schema/query/describeSchemas';
 import { listKeywordValues, listNames } from '../../schema/query/keywordValues';
 import { findSubschema } from '../../schema/query/subschemas';
 import { ALL_TYPES, getInstanceTypeMask, TYPE_MASKS, type TypeMask } from '../../schema/typeMasks';
-import { createConstraint, listConstraints } from './constraints';
+import { listConstraints, selectConstraints } from './constraints';
 import { listNumbers } from './listNumbers';
-import type { Search } from './Search';
-import type { Constraint, Goal, InstanceVisitor, ResolvedGoal } from './types';
+import type { ResolvedGoal, Search } from './Search';
+import type { Constraint, Goal, InstanceVisitor } from './types';
 import { visitArrays } from './visitArrays';
 import { extendConjunction, visitConjunctions, type Conjunction } from './visitConjunctions';
 import { visitObjects } from './visitObjects';
@@ -63,14 +63,13 @@ function listTriggeredSchemas(
   const conditionals = listConstraints([parent], 'if').flatMap(condition =>
     listConstraints([parent], search.passesConstraint(condition, instance) ? 'then' : 'else'),
   );
-  const dependents = ['dependencies', 'dependentSchemas']
-    .flatMap(keyword => listNames([parent.node], keyword).map(name => ({ keyword, name })))
-    .filter(({ name }) => hasMember(instance, name))
-    .flatMap(
-      ({ keyword, name }) =>
-        findSubschema(parent.schema.document, parent.node, keyword, name) ?? [],
-    )
-    .map(node => createConstraint(parent, node));
+  const dependents = selectConstraints([parent], (document, node) =>
+    ['dependencies', 'dependentSchemas'].flatMap(keyword =>
+      listNames([node], keyword)
+        .filter(name => hasMember(instance, name))
+        .flatMap(name => findSubschema(document, node, keyword, name) ?? []),
+    ),
+  );
   return conditionals.concat(dependents);
 }
 

@@ -1,9 +1,9 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { isJsonObject } from '../../json/values/isJsonObject';
-import { appendToken } from '../../pointer/formatPointer';
-import { getValueAtPointer } from '../../pointer/getValueAtPointer';
+import { getChildValue } from '../../pointer/getValueAtPointer';
 import { parsePointer } from '../../pointer/parsePointer';
+import type { ChildKey } from '../types';
 import { DEFAULT_DRAFT } from './drafts';
 import {
   createResource,
@@ -13,7 +13,7 @@ import {
 } from './identifyResource';
 import type { DialectsByDraft, ValueForm } from './keywordSyntax';
 import { decodeFragment, resolveUri } from './resolveUri';
-import type { SchemaNode, SchemaResource } from './SchemaNode';
+import { isSchema, type SchemaNode, type SchemaResource } from './SchemaNode';
 
 /** One `$ref` or `$dynamicRef`. `target` is null unless the document has exactly one. */
 export type SchemaReference = {
@@ -37,7 +37,7 @@ export type SchemaDocument = {
   /** Returns the node at a JSON Pointer, or null when no object or boolean is there. */
   findNode(pointer: string): SchemaNode | null;
   /** Returns the subschema that `keyword` holds, at `key` if it holds several. It must exist. */
-  getSubschema(node: SchemaNode, keyword: string, key?: string | number): SchemaNode;
+  getSubschema(node: SchemaNode, keyword: string, key?: ChildKey): SchemaNode;
   /** Resolves the value of a `$ref` that stands in `node`. */
   resolveReference(node: SchemaNode, reference: string): SchemaNode | null;
 };
@@ -122,7 +122,7 @@ export function createSchemaDocument(
     let path: string[] = [];
     let value: JsonValue | undefined = start.schema;
     for (const token of tokens) {
-      value = getValueAtPointer(value, appendToken('', token));
+      value = getChildValue(value, token);
       if (value === undefined) {
         return null;
       }
@@ -133,9 +133,7 @@ export function createSchemaDocument(
     if (path.length === 0) {
       return ancestor;
     }
-    return typeof value === 'boolean' || isJsonObject(value)
-      ? getNode(value, ancestor, path)
-      : null;
+    return isSchema(value) ? getNode(value, ancestor, path) : null;
   }
 
   function findTarget(base: SchemaResource, reference: string): SchemaNode | null {
@@ -164,7 +162,7 @@ export function createSchemaDocument(
     return target;
   }
 
-  function getSubschema(node: SchemaNode, keyword: string, key?: string | number): SchemaNode {
+  function getSubschema(node: SchemaNode, keyword: string, key?: ChildKey): SchemaNode {
     const value = (node.schema as JsonObject)[keyword];
     return key === undefined
       ? getNode(value, node, [keyword])

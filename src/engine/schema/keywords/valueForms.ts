@@ -3,7 +3,7 @@ import { compareNumbers, isIntegerNumber, isJsonNumber } from '../../json/number
 import type { JsonObject, JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import type { SubschemaVisitor, ValueForm } from '../document/keywordSyntax';
-import { isSchema } from '../query/subschemas';
+import { isSchema } from '../document/SchemaNode';
 
 function isString(value: JsonValue): value is string {
   return typeof value === 'string';
@@ -65,6 +65,7 @@ export const SCHEMA_MAP: ValueForm<JsonObject> = {
 export const SCHEMA_OR_NAMES_MAP: ValueForm<JsonObject> = {
   accepts: createMapTest(member => isSchema(member) || isNameList(member)),
   reason: 'Must be an object in which every value is a schema or an array of property names',
+  isComparedWhole: true,
   forEachSubschema: (value, visit) =>
     visitMembers(value, (member, key) => {
       if (!Array.isArray(member)) {
