@@ -1,7 +1,7 @@
+import { removeCommentsAndTrailingCommas } from '../../engine/json/repair/removeCommentsAndTrailingCommas';
 import { catchFormatError, FormatError, type FormatResult } from '../FormatError';
 import { convertYamlToJson } from './convertYamlToJson';
 import { indentConvertedJson } from './indentConvertedJson';
-import { removeCommentsAndTrailingCommas } from './removeCommentsAndTrailingCommas';
 import { getSourceFormat } from './sourceFormat';
 
 function convertYamlFile(text: string): string {

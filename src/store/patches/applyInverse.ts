@@ -10,8 +10,8 @@ import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runWrite } from '../core/runWrite';
 import { runJob } from '../jobs/runJob';
+import { buildPayloadChanges } from '../payloads/buildPayloadChanges';
 import { preparePayloads } from '../payloads/preparePayloads';
-import { buildPayloadChanges } from './buildPayloadChanges';
 import { runInverses } from './runInverses';
 
 type AppliedTarget = { target: ChangedPatchTarget; payload: Payload };

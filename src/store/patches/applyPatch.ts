@@ -13,8 +13,8 @@ import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runWrite } from '../core/runWrite';
 import { runJob } from '../jobs/runJob';
+import { buildPayloadChanges } from '../payloads/buildPayloadChanges';
 import type { PatchRequest } from '../state/patchTypes';
-import { buildPayloadChanges } from './buildPayloadChanges';
 import { patchTargets, type PatchedTarget } from './patchTargets';
 import { preparePatch } from './preparePatch';
 

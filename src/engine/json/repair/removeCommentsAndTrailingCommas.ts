@@ -1,8 +1,4 @@
-import {
-  skipString,
-  skipWhitespace,
-  skipWhitespaceBackwards,
-} from '../../engine/json/parsing/scanner';
+import { skipString, skipWhitespace, skipWhitespaceBackwards } from '../parsing/scanner';
 
 const STRING_OR_COMMENT_START = /["#]|\/[/*]/g;
 const STRING_OR_COMMA = /[",]/g;

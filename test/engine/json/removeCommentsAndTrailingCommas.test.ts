@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { removeCommentsAndTrailingCommas } from '../../../src/formats/conversion/removeCommentsAndTrailingCommas';
+import { removeCommentsAndTrailingCommas } from '../../../src/engine/json/repair/removeCommentsAndTrailingCommas';
 
 test.each([
   ['{\r\n  // Note\r\n  "a": 1.10,\r\n}\r\n', '{\r\n  \r\n  "a": 1.10\r\n}\r\n'],
