@@ -1,3 +1,4 @@
+import type { Repair } from '../engine/json/repair/repairs';
 import type { ParseError, SourceRange } from '../engine/json/types';
 import type { Colors } from '../theme/colors';
 import type { TextChange } from './applyTextChanges';
@@ -18,8 +19,7 @@ export type EditorSettings = {
 
 export type RevealTarget = { pointer: string } | { range: SourceRange };
 
-export type EditorCommand =
-  'undo' | 'redo' | 'find' | 'format' | 'removeBom' | 'revealError' | 'blur';
+export type EditorCommand = 'undo' | 'redo' | 'find' | 'format' | Repair | 'revealError' | 'blur';
 
 export type EditorStatus = {
   line: number;

@@ -1,5 +1,6 @@
 import { formatJson } from '../engine/json/display/formatJson';
 import { parseJson } from '../engine/json/parsing/parseJson';
+import { REPAIRS } from '../engine/json/repair/repairs';
 import type { SourceRange } from '../engine/json/types';
 import { locatePointers } from '../engine/pointer/locatePointer';
 import type { AnalysisQuery, AnalysisResult } from './analysisMessages';
@@ -21,6 +22,8 @@ export function runAnalysisQuery(text: string, query: AnalysisQuery): AnalysisRe
       const result = formatJson(text);
       return { type: 'format', text: result.ok ? result.text : null };
     }
+    case 'repair':
+      return { type: 'repair', text: REPAIRS[query.repair](text) };
   }
 }
 

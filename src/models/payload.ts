@@ -1,3 +1,4 @@
+import { findRepair, type Repair } from '../engine/json/repair/repairs';
 import type { PayloadInspection } from '../engine/json/types';
 
 /** A payload without its text, which is stored once per SHA-256. */
@@ -21,4 +22,8 @@ export function getEncodedPayload({ bytes, inspection }: EncodedPayload): Encode
 
 export function isValidJson(payload: Payload): boolean {
   return payload.inspection.parseError === null;
+}
+
+export function findPayloadRepair({ inspection }: Payload): Repair | null {
+  return inspection.parseError === null ? null : findRepair(inspection.parseError);
 }

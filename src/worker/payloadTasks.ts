@@ -1,6 +1,10 @@
 import { inspectPayload } from '../engine/json/parsing/inspectPayload';
+import { parseJson } from '../engine/json/parsing/parseJson';
+import { findRepair, type Repair, REPAIRS } from '../engine/json/repair/repairs';
 import type { PayloadInspection } from '../engine/json/types';
-import { tryDecodeUtf8 } from '../models/utf8';
+import { decodeUtf8, encodeUtf8, tryDecodeUtf8 } from '../models/utf8';
+
+type RepairedDocument = { bytes: Uint8Array; repairs: Repair[] };
 
 /** Strictly parses each document. The result is null for one that is not UTF-8. */
 export function inspectDocuments(documents: Uint8Array[]): (PayloadInspection | null)[] {
@@ -8,4 +12,23 @@ export function inspectDocuments(documents: Uint8Array[]): (PayloadInspection | 
     const text = tryDecodeUtf8(bytes);
     return text === null ? null : inspectPayload(text);
   });
+}
+
+function repairDocument(bytes: Uint8Array): RepairedDocument | null {
+  const repairs: Repair[] = [];
+  let text = decodeUtf8(bytes);
+  for (let result = parseJson(text); !result.ok; result = parseJson(text)) {
+    const repair = findRepair(result.error);
+    if (repair === null || repairs.includes(repair)) {
+      return null;
+    }
+    repairs.push(repair);
+    text = REPAIRS[repair](text);
+  }
+  return { bytes: encodeUtf8(text), repairs };
+}
+
+/** Applies the repairs that each document needs. The result is null for one that stays invalid. */
+export function repairDocuments(documents: Uint8Array[]): (RepairedDocument | null)[] {
+  return documents.map(repairDocument);
 }

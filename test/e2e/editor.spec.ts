@@ -34,6 +34,14 @@ async function tapErrorBar(page: Page): Promise<void> {
   await expect(getEditorContent(page)).toBeFocused();
 }
 
+test('removing comments and trailing commas keeps the line endings @phone', async ({ page }) => {
+  await openPayload(page, '[\r\n1.10, // Note\n]\r');
+
+  await getButton(page, 'Remove comments and trailing commas').click();
+
+  await expect.poll(() => getEditorText(page)).toBe('[\r\n1.10 \n]\r');
+});
+
 test.describe('after a tap on the error @phone', () => {
   for (const [cause, text, expectedText] of [
     ['a trailing comma', '{"a":1,}', '{"a":1}'],

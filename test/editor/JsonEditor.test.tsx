@@ -92,6 +92,14 @@ test('Remove BOM removes only the byte order mark', () => {
   expect(getOwnerText()).toBe('{}\r\n');
 });
 
+test('comments and trailing commas can be removed from the error bar', () => {
+  renderEditor(<ControlledEditor initialText={'[1.10, // Note\r\n]'} />);
+
+  pressButton('Remove comments and trailing commas');
+
+  expect(getOwnerText()).toBe('[1.10 \r\n]');
+});
+
 test('the key row is hidden without focus', () => {
   renderEditor(<ControlledEditor initialText="{}" />);
 

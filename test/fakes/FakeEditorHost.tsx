@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import { findSyntaxError } from '../../src/editor/findSyntaxError';
 import type { EditorCommand, HostMessage, PageMessage } from '../../src/editor/messages';
 import { formatJson } from '../../src/engine/json/display/formatJson';
+import { REPAIRS } from '../../src/engine/json/repair/repairs';
 import type { EditorHostProps } from '../../src/services/EditorHost';
 
 /**
@@ -72,8 +73,8 @@ export function FakeEditorHost({
       restoreText(page.undoTexts, page.redoTexts);
     } else if (command === 'redo') {
       restoreText(page.redoTexts, page.undoTexts);
-    } else if (command === 'removeBom') {
-      editText(page.text.slice(1));
+    } else if (command in REPAIRS) {
+      editText(REPAIRS[command](page.text));
     } else if (command === 'blur') {
       setFocus(false);
     } else if (command === 'format') {

@@ -99,14 +99,14 @@ export const IOS_CHECKS: NativeCheck[] = [
     },
   },
   {
-    title: 'iOS: packages, JSON, JSON Lines, HAR, YAML and zip files open in the app',
+    title: 'iOS: packages, JSON, JSONC, JSON Lines, HAR, YAML and zip files open in the app',
     run() {
       const extensions = info.CFBundleDocumentTypes.flatMap(
         type => type.LSItemContentTypes,
       ).flatMap(listExtensions);
       assert.deepEqual(
         new Set(extensions),
-        new Set(['jsonforge', 'json', 'jsonl', 'ndjson', 'har', 'yaml', 'yml', 'zip']),
+        new Set(['jsonforge', 'json', 'jsonc', 'jsonl', 'ndjson', 'har', 'yaml', 'yml', 'zip']),
       );
     },
   },

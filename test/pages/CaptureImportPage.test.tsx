@@ -139,3 +139,19 @@ test('skipped duplicates are not reported as imported', async () => {
 
   expect((await findToast()).getByText('Imported 2 payloads')).toBeOnTheScreen();
 });
+
+test('the preview says that a file is converted', async () => {
+  await renderCapture({ name: 'a.jsonc', content: '{"a": 1,}' });
+
+  expect(await screen.findByText(/^1 JSONC file converted to JSON/)).toBeOnTheScreen();
+});
+
+test('the toast says that a file was converted', async () => {
+  await renderCapture({ name: 'a.yaml', content: '1\n---\n2' });
+
+  await pressControl('Import 2 payloads');
+
+  expect(
+    (await findToast()).getByText('Imported 2 payloads. 1 YAML file converted to JSON.'),
+  ).toBeOnTheScreen();
+});

@@ -163,3 +163,38 @@ test('a full project says so and takes no more payloads', async () => {
   expect(await screen.findByText('This project is full.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add payloads' })).toBeDisabled();
 });
+
+async function renderSelection(payloads) {
+  const app = await renderWorkspace({ payloads });
+  await pressControl('Select');
+  await pressControl('Select all');
+  return app;
+}
+
+test('a fix for a selection says how many payloads it fixes before it overwrites any', async () => {
+  const payloads = { 'a.json': '[1,]', 'b.json': '// Note\n{', 'c.json': '{}' };
+  const { store } = await renderSelection(payloads);
+
+  await pressControl('Remove comments and trailing commas');
+
+  expect(await screen.findByText('Fix 1 payload?')).toBeOnTheScreen();
+  expect(screen.getByText(/1 payload has other errors and stays unchanged/)).toBeOnTheScreen();
+  expect(await readPayloadTexts(store)).toEqual(payloads);
+});
+
+test('Remove BOM fixes the selected payloads', async () => {
+  const { store } = await renderSelection({ 'a.json': '\uFEFF1', 'b.json': '\uFEFF2' });
+
+  await pressControl('Remove BOM');
+  await pressControl('Fix');
+
+  expect(await readPayloadTexts(store)).toEqual({ 'a.json': '1', 'b.json': '2' });
+});
+
+test('a fix that would make no payload valid says so', async () => {
+  await renderSelection({ 'a.json': '// Note\n{' });
+
+  await pressControl('Remove comments and trailing commas');
+
+  expect((await findToast()).getByText(/^That would leave other errors/)).toBeOnTheScreen();
+});

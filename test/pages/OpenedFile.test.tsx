@@ -134,3 +134,13 @@ test('a file waits until a job has ended', async () => {
   expect(services.fileService.savedFiles).toHaveLength(1);
   expect(getProjects(store)).toHaveLength(2);
 });
+
+test('a YAML file becomes a converted payload of the open project', async () => {
+  const { store, services } = await renderWorkspace();
+  await openFiles(services, { name: 'order.yaml', content: 'amount: 5' });
+
+  await pressControl('Continue');
+  await pressControl('Import 1 payload');
+
+  expect(await readPayloadTexts(store)).toEqual({ 'order.yaml': '{\n  "amount": 5\n}\n' });
+});

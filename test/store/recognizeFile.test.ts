@@ -31,6 +31,7 @@ test.each([
   ['calls.json', 'capture', 'calls.json', HAR_TEXT],
   ['dump.json', 'capture', 'dump.json', '{\n  "a": 1\n}\n{\n  "a": 2\n}'],
   ['app.log', 'capture', 'app.log', '1}\n{"a":2}\n{"a":3}'],
+  ['a.jsonc', 'json', 'a.jsonc', '// Note\n{}'],
   ['api.yml', 'yaml', 'api.yml', 'openapi: 3.1.0'],
 ])('%s is recognized as %s and named %s', async (name, kind, expectedName, content) => {
   const { openedFile } = await receiveFile({ name, content });

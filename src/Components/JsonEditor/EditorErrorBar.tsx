@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { EditorCommand } from '../../editor/messages';
+import { findRepair, type Repair } from '../../engine/json/repair/repairs';
 import type { ParseError } from '../../engine/json/types';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
@@ -11,18 +12,27 @@ import { Touchable } from '../primitives/Touchable';
 
 type EditorErrorBarProps = {
   error: ParseError;
-  canRemoveBom: boolean;
+  isReadOnly: boolean;
   runCommand(command: EditorCommand): void;
 };
+
+const REPAIR_LABELS: Record<Repair, string> = {
+  removeBom: 'Remove BOM',
+  removeCommentsAndTrailingCommas: 'Remove comments and trailing commas',
+};
+
+// The longer label wraps, so that the bar keeps its height while the user types a comma.
+const MAX_FIX_BUTTON_WIDTH = 156;
 
 const TEXT_PROPS: TextProps = { color: 'regression', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 export function EditorErrorBar({
   error,
-  canRemoveBom,
+  isReadOnly,
   runCommand,
 }: EditorErrorBarProps): ReactElement {
   const styles = useStyles();
+  const repair = isReadOnly ? null : findRepair(error);
   return (
     <View aria-live="polite" style={styles.bar}>
       <Touchable
@@ -37,12 +47,12 @@ export function EditorErrorBar({
           </Text>
           {` · ${error.message}`}
         </Text>
-        {!canRemoveBom && <Icon name="chevron-right" color="regression" />}
+        {repair === null && <Icon name="chevron-right" color="regression" />}
       </Touchable>
-      {canRemoveBom && (
-        <Touchable onPress={() => runCommand('removeBom')} style={styles.fixButton}>
-          <Text {...TEXT_PROPS} variant="captionStrong">
-            Remove BOM
+      {repair !== null && (
+        <Touchable onPress={() => runCommand(repair)} style={styles.fixButton}>
+          <Text {...TEXT_PROPS} variant="captionStrong" style={styles.fixLabel}>
+            {REPAIR_LABELS[repair]}
           </Text>
         </Touchable>
       )}
@@ -62,5 +72,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingRight: spacing.md,
   },
   message: { flex: 1 },
-  fixButton: { paddingRight: spacing.lg },
+  fixButton: { maxWidth: MAX_FIX_BUTTON_WIDTH, paddingRight: spacing.lg },
+  fixLabel: { textAlign: 'right', textDecorationLine: 'underline' },
 }));

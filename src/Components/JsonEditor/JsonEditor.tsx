@@ -112,11 +112,7 @@ export function JsonEditor({
         <EditorFailureBanner failure={failure} onRestart={connection.restartPage} />
       )}
       {syntaxError !== null && (
-        <EditorErrorBar
-          error={syntaxError}
-          canRemoveBom={!isReadOnly && syntaxError.startOffset === 0 && text.startsWith('\uFEFF')}
-          runCommand={runCommand}
-        />
+        <EditorErrorBar error={syntaxError} isReadOnly={isReadOnly} runCommand={runCommand} />
       )}
       {isTyping && (
         <EditorKeyRow onInsertText={connection.insertText} onDismiss={() => runCommand('blur')}>

@@ -1,5 +1,6 @@
 import { isolateHistory } from '@codemirror/commands';
 import type { EditorView } from '@codemirror/view';
+import type { Repair } from '../../engine/json/repair/repairs';
 import type { TextChange } from '../applyTextChanges';
 import type { EditorSettings, PageMessage } from '../messages';
 import type { SourceRange } from '../../engine/json/types';
@@ -72,6 +73,10 @@ export class DocumentAnalyzer {
     this.postRequest({ type: 'format' });
   }
 
+  repairDocument(repair: Repair): void {
+    this.postRequest({ type: 'repair', repair });
+  }
+
   private scheduleAnalysis(): void {
     clearTimeout(this.analysisTimer);
     this.analysisTimer = setTimeout(() => this.analyzeDocument(), ANALYSIS_DELAY_MS);
@@ -105,20 +110,22 @@ export class DocumentAnalyzer {
       case 'locate':
         return result.range === null ? undefined : revealRange(this.view, result.range);
       case 'format':
-        return result.text === null ? revealError(this.view) : this.applyFormat(result.text);
+        return result.text === null ? revealError(this.view) : this.rewriteDocument(result.text);
+      case 'repair':
+        return this.rewriteDocument(result.text);
     }
   }
 
-  private applyFormat(formattedText: string): void {
+  private rewriteDocument(newText: string): void {
     const { doc, selection } = this.view.state;
-    if (formattedText === doc.toString()) {
+    if (newText === doc.toString()) {
       return;
     }
-    const formattedDoc = this.view.state.toText(formattedText);
-    const lineNumber = Math.min(doc.lineAt(selection.main.head).number, formattedDoc.lines);
+    const newDoc = this.view.state.toText(newText);
+    const lineNumber = Math.min(doc.lineAt(selection.main.head).number, newDoc.lines);
     this.view.dispatch({
-      changes: { from: 0, to: doc.length, insert: formattedDoc },
-      selection: { anchor: formattedDoc.line(lineNumber).to },
+      changes: { from: 0, to: doc.length, insert: newDoc },
+      selection: { anchor: newDoc.line(lineNumber).to },
       scrollIntoView: true,
       annotations: isolateHistory.of('full'),
     });

@@ -116,7 +116,9 @@ export class EditorPage {
       redo,
       find: openSearchPanel,
       format: () => this.analyzer.formatDocument(),
-      removeBom,
+      removeBom: () => this.analyzer.repairDocument('removeBom'),
+      removeCommentsAndTrailingCommas: () =>
+        this.analyzer.repairDocument('removeCommentsAndTrailingCommas'),
       revealError,
       blur: view => view.contentDOM.blur(),
     };
@@ -157,11 +159,5 @@ export class EditorPage {
       const cursorOffset = this.view.state.selection.main.head;
       this.view.dispatch({ effects: EditorView.scrollIntoView(cursorOffset) });
     }
-  }
-}
-
-function removeBom(view: EditorView): void {
-  if (view.state.sliceDoc(0, 1) === '\uFEFF') {
-    view.dispatch({ changes: { from: 0, to: 1 }, annotations: isolateHistory.of('full') });
   }
 }

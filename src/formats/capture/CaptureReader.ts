@@ -3,6 +3,7 @@ import { MAX_CHUNK_BYTES, MAX_CHUNK_ITEMS } from '../../models/chunks';
 import { LIMITS } from '../../models/limits';
 import { encodeUtf8, tryDecodeUtf8 } from '../../models/utf8';
 import { concatenateBytes } from '../concatenateBytes';
+import { getSourceFormat } from '../conversion/sourceFormat';
 import { ExchangeCounter } from './ExchangeCounter';
 import { openCaptureFile } from './openCaptureFile';
 import { addSkippedItem, createOversizedItem, type SkippedItem } from './skippedItems';
@@ -16,6 +17,13 @@ import type {
   ExchangeCounts,
 } from './types';
 import { unwrapEnvelope } from './unwrapEnvelope';
+
+type OpenFile = {
+  fileName: string;
+  entries: Iterator<CaptureEntry>;
+  textLength: number;
+  hasPayloads: boolean;
+};
 
 /** Bounds the time of a chunk whose entries are only counted. */
 const MAX_ENTRIES_PER_CHUNK = 10_000;
@@ -32,13 +40,14 @@ export class CaptureReader {
   private readonly summary: Omit<CaptureSummary, keyof ExchangeCounts> = {
     formats: [],
     arrayPointers: [],
+    convertedFileNames: [],
     skipGroups: [],
     excessCount: 0,
     jsonStringCount: 0,
   };
   private readonly exchangeCounter = new ExchangeCounter();
   private readonly options: CaptureOptions;
-  private readonly openFiles: { entries: Iterator<CaptureEntry>; textLength: number }[] = [];
+  private readonly openFiles: OpenFile[] = [];
   private pendingSlices: Uint8Array[] = [];
 
   constructor(options: CaptureOptions) {
@@ -58,7 +67,7 @@ export class CaptureReader {
     }
     const file = { fileName, text, isArchived };
     const { format, entries, arrayPointers = [] } = openCaptureFile(file, this.options);
-    this.openFiles.push({ entries, textLength: text.length });
+    this.openFiles.push({ fileName, entries, textLength: text.length, hasPayloads: false });
     if (!this.summary.formats.includes(format)) {
       this.summary.formats.push(format);
     }
@@ -82,22 +91,30 @@ export class CaptureReader {
       if (isFull || entryCount === MAX_ENTRIES_PER_CHUNK) {
         return { payloads, readFraction, isComplete: false };
       }
-      const { entries, textLength } = this.openFiles[0];
-      const next = entries.next();
+      const file = this.openFiles[0];
+      const next = file.entries.next();
       if (next.done) {
         this.openFiles.shift();
         continue;
       }
-      readFraction = next.value.endOffset / Math.max(textLength, 1);
+      readFraction = next.value.endOffset / Math.max(file.textLength, 1);
       const payload = this.extractPayload(next.value);
       if (payload !== null && maxPayloadCount === 0) {
         this.summary.excessCount++;
       } else if (payload !== null) {
         payloads.push({ name: payload.name, bytes: encodeUtf8(payload.text) });
+        this.recordPayload(file);
       }
       readLength += payload?.text.length ?? 0;
     }
     return { payloads, readFraction: 1, isComplete: true };
+  }
+
+  private recordPayload(file: OpenFile): void {
+    if (!file.hasPayloads && getSourceFormat(file.fileName) !== null) {
+      this.summary.convertedFileNames.push(file.fileName);
+    }
+    file.hasPayloads = true;
   }
 
   /** Returns null for an entry that is skipped. */

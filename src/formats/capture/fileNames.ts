@@ -1,3 +1,5 @@
+import { getSourceFormat } from '../conversion/sourceFormat';
+
 // A payload's name has at most 255 characters, and the number at its end must not be cut off.
 export const MAX_NAME_STEM_LENGTH = 200;
 
@@ -20,8 +22,13 @@ export function isCaptureFileName(fileName: string): boolean {
 }
 
 /** Whether a file in an archive is read. This includes extensions such as `.geojson`. */
-export function isJsonFileName(fileName: string): boolean {
-  return /\.[a-z]*json$/i.test(fileName) || isLinesFileName(fileName) || isHarFileName(fileName);
+export function isPayloadFileName(fileName: string): boolean {
+  return (
+    /\.[a-z]*json$/i.test(fileName) ||
+    getSourceFormat(fileName) !== null ||
+    isLinesFileName(fileName) ||
+    isHarFileName(fileName)
+  );
 }
 
 export function getNameStem(fileName: string): string {

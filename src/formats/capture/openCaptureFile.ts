@@ -1,10 +1,14 @@
+import { removeBom } from '../../engine/json/repair/repairs';
 import type { SourceRange } from '../../engine/json/types';
+import { convertJsoncToJson } from '../conversion/convertFileToJson';
+import { getSourceFormat } from '../conversion/sourceFormat';
 import { catchMalformedRest } from './catchMalformedRest';
 import { detectCaptureFormat } from './detectCaptureFormat';
 import { findNestedArrays, listOfferedPointers } from './findNestedArrays';
 import { readHarFile } from './readHarFile';
 import { readLines } from './readLines';
 import { readRanges } from './readRanges';
+import { readYamlFile } from './readYamlFile';
 import { scanItems, scanRootItems } from './scanContainers';
 import { scanCompleteValues } from './scanValues';
 import type { CaptureEntry, CaptureFormat, CaptureOptions } from './types';
@@ -51,9 +55,9 @@ function splitNestedArray(file: CaptureFile, array?: SourceRange): Iterator<Capt
 }
 
 /** A byte order mark belongs to the container, unless the whole file is the payload. */
-export function openCaptureFile(source: CaptureFile, options: CaptureOptions): OpenedCaptureFile {
+function openJsonFile(source: CaptureFile, options: CaptureOptions): OpenedCaptureFile {
   const { fileName, isArchived } = source;
-  const text = source.text.startsWith('\uFEFF') ? source.text.slice(1) : source.text;
+  const text = removeBom(source.text);
   const file = { ...source, text };
   const format = detectCaptureFormat(fileName, text, isArchived);
   if (format === 'lines') {
@@ -76,4 +80,20 @@ export function openCaptureFile(source: CaptureFile, options: CaptureOptions): O
   }
   const content = { name: fileName, text: options.envelopePointer === '' ? source.text : text };
   return { format, arrayPointers, entries: listOneEntry(file, content) };
+}
+
+/** A converted file of one document is then read like a JSON file, with the same options. */
+export function openCaptureFile(file: CaptureFile, options: CaptureOptions): OpenedCaptureFile {
+  switch (getSourceFormat(file.fileName)) {
+    case 'YAML': {
+      const content = readYamlFile(file.fileName, file.text);
+      return 'jsonText' in content
+        ? openJsonFile({ ...file, text: content.jsonText }, options)
+        : { format: 'yaml', entries: reportUnreadText(file, content.entries) };
+    }
+    case 'JSONC':
+      return openJsonFile({ ...file, text: convertJsoncToJson(file.text) }, options);
+    case null:
+      return openJsonFile(file, options);
+  }
 }

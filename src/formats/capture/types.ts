@@ -1,7 +1,7 @@
 import type { NamedBytes } from '../zip/types';
 import type { SkipGroup, SkippedItem } from './skippedItems';
 
-export type CaptureFormat = 'lines' | 'values' | 'har' | 'array' | 'document';
+export type CaptureFormat = 'lines' | 'values' | 'har' | 'yaml' | 'array' | 'document';
 
 export type Endpoint = { host: string; method: string; pathTemplate: string };
 
@@ -77,6 +77,8 @@ export type CaptureSummary = ExchangeCounts & {
   formats: CaptureFormat[];
   /** Values for the option `arrayPointer`, from the first file that has any. */
   arrayPointers: string[];
+  /** The YAML and JSONC files that gave a payload. */
+  convertedFileNames: string[];
   skipGroups: SkipGroup[];
   /** Payloads that were counted but not returned, because the caller had no room for them. */
   excessCount: number;

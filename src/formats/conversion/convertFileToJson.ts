@@ -1,8 +1,13 @@
 import { removeCommentsAndTrailingCommas } from '../../engine/json/repair/removeCommentsAndTrailingCommas';
+import { removeBom } from '../../engine/json/repair/repairs';
 import { catchFormatError, FormatError, type FormatResult } from '../FormatError';
 import { convertYamlToJson } from './convertYamlToJson';
 import { indentConvertedJson } from './indentConvertedJson';
 import { getSourceFormat } from './sourceFormat';
+
+export function convertJsoncToJson(text: string): string {
+  return removeCommentsAndTrailingCommas(removeBom(text));
+}
 
 function convertYamlFile(text: string): string {
   const jsonText = convertYamlToJson(text);
@@ -18,7 +23,7 @@ export function convertFileToJson(fileName: string, text: string): FormatResult<
     case 'YAML':
       return catchFormatError(() => convertYamlFile(text));
     case 'JSONC':
-      return { ok: true, value: removeCommentsAndTrailingCommas(text.replace(/^\ufeff/, '')) };
+      return { ok: true, value: convertJsoncToJson(text) };
     case null:
       return { ok: true, value: text };
   }

@@ -3,16 +3,18 @@ import type { Scalar } from 'yaml';
 export type YamlProblem = { offset: number; message: string };
 
 export const TEMPLATE_MESSAGE = 'A template expression is not YAML; import the rendered file';
-const NO_BREAK_SPACE_MESSAGE = 'A no-break space is not a space in YAML; use an ordinary space';
-const INVISIBLE_CHARACTER_MESSAGE = 'An invisible character is not a space in YAML; delete it';
+const NO_BREAK_SPACE_MESSAGE =
+  'A no-break space is not a space in YAML; use an ordinary space, or quote the text';
+const INVISIBLE_CHARACTER_MESSAGE =
+  'An invisible character is not a space in YAML; use an ordinary space, or delete it';
 
 /**
  * Where an unquoted scalar has taken in a character that looks like indentation or a separator.
  * YAML reads it as text, without an error, so the structure would silently differ.
  */
 const MISREAD_SPACES: [RegExp, string][] = [
-  [/(?<=^[ \t]*-?|:)[\u00a0\u2007\u202f]|[\u00a0\u2007\u202f](?=#|$)/m, NO_BREAK_SPACE_MESSAGE],
-  [/(?<=^[ \t]*-?|:)[\u2000-\u200b\u2060\u3000\ufeff]/m, INVISIBLE_CHARACTER_MESSAGE],
+  [/[\u00a0\u2007\u202f](?:(?<=(?:^[ \t]*-?|:).)|#|$)/m, NO_BREAK_SPACE_MESSAGE],
+  [/[\u2000-\u200b\u2060\u3000\ufeff](?<=(?:^[ \t]*-?|:).)/m, INVISIBLE_CHARACTER_MESSAGE],
 ];
 
 /** Text that is not YAML. The library reports only its effect, such as an implicit key. */
@@ -22,7 +24,7 @@ const FOREIGN_TEXTS: [RegExp, string][] = [
   [/^[ \t]*\{(?:\{|%)/m, TEMPLATE_MESSAGE],
   [/^[ \t]*\/[/*]/m, 'A YAML comment starts with #'],
   ...MISREAD_SPACES,
-  [/(?<=(?:^|[:,[{-])[ \t]*)[“„‘]/m, 'Curly quotes do not quote in YAML; use straight quotes'],
+  [/[“„‘](?<=(?:^|[:,[{-])[ \t]*.)/m, 'Curly quotes do not quote in YAML; use straight quotes'],
 ];
 
 function findFirstProblem(

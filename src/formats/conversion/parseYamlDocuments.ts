@@ -1,4 +1,5 @@
 import { Composer, type CST, type Document, isScalar, Lexer, LineCounter, Parser } from 'yaml';
+import { removeBom } from '../../engine/json/repair/repairs';
 import { MAX_NESTING_DEPTH } from '../../engine/limits';
 import { countCodePoints } from '../../engine/text/textLength';
 import { FormatError } from '../FormatError';
@@ -16,7 +17,7 @@ export function createYamlSource(fileText: string): YamlSource {
   const lineCounter = new LineCounter();
   lineCounter.addNewLine(0);
   // A lone CR is a line break (YAML 1.2, 5.4), but not to the library.
-  return { text: fileText.replace(/^\ufeff/, '').replace(/\r(?!\n)/g, '\n'), lineCounter };
+  return { text: removeBom(fileText).replace(/\r(?!\n)/g, '\n'), lineCounter };
 }
 
 export function createYamlError(source: YamlSource, { offset, message }: YamlProblem): FormatError {

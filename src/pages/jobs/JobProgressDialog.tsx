@@ -14,6 +14,8 @@ const JOB_TITLES: Record<JobKind, string> = {
   copyFiles: 'Copying files',
   readFiles: 'Reading files',
   importPayloads: 'Importing payloads',
+  previewRepairs: 'Checking payloads',
+  repairPayloads: 'Fixing payloads',
   inferSchema: 'Inferring a schema',
   dryRun: 'Running the dry run',
   applyPatch: 'Applying the patch',

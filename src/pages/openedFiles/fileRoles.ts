@@ -13,10 +13,12 @@ const SCHEMA_ROLES: RoleOption[] = [
   { value: 'candidate', label: SIDE_LABELS.candidate },
 ];
 
+const DOCUMENT_ROLES: RoleOption[] = [{ value: 'payload', label: 'Payload' }, ...SCHEMA_ROLES];
+
 /** What each kind of file can become in a project. The first role is the default. */
 export const FILE_ROLES: Record<Exclude<OpenedFileKind, 'package'>, RoleOption[]> = {
-  json: [{ value: 'payload', label: 'Payload' }, ...SCHEMA_ROLES],
+  json: DOCUMENT_ROLES,
   archive: [{ value: 'payload', label: 'Payloads' }, ...SCHEMA_ROLES],
   capture: [{ value: 'payload', label: 'Payloads' }],
-  yaml: SCHEMA_ROLES,
+  yaml: DOCUMENT_ROLES,
 };

@@ -1,8 +1,9 @@
 import { createActionThunk } from '../core/createAppThunk';
 import { runWrite } from '../core/runWrite';
 import { runJob } from '../jobs/runJob';
+import { stagePayloads } from '../payloads/preparePayloads';
 import { selectCapturePayloads } from './selectCapturePayloads';
-import { publishPayloads, stagePayloads } from './storePayloads';
+import { publishPayloads } from './storePayloads';
 import type { CaptureSelection } from './types';
 
 /** Adds the payloads that fit. The copies stay until their page closes, so a retry can read them. */

@@ -5,6 +5,7 @@ import {
   createOversizedItem,
   type SkipGroup,
 } from '../../formats/capture/skippedItems';
+import { getSourceFormat } from '../../formats/conversion/sourceFormat';
 import type { NamedBytes } from '../../formats/zip/types';
 import { MAX_CHUNK_BYTES, splitIntoChunks } from '../../models/chunks';
 import { LIMITS } from '../../models/limits';
@@ -15,26 +16,23 @@ import type { ThunkContext } from '../core/createThunkContext';
 import { runWrite } from '../core/runWrite';
 import { deleteLocalFiles, readLocalFile } from '../files/localFiles';
 import { type Job, runJob } from '../jobs/runJob';
-import type { PreparedPayload } from '../payloads/preparePayloads';
-import {
-  countParseErrors,
-  prepareImportedFiles,
-  publishPayloads,
-  stagePayloads,
-} from './storePayloads';
+import { type PreparedPayload, stagePayloads } from '../payloads/preparePayloads';
+import { countParseErrors, prepareImportedFiles, publishPayloads } from './storePayloads';
 import type { FileImportResult, FileSelection } from './types';
 
 /** The reads of a chunk all start in one main-thread task. */
 const MAX_CONCURRENT_READS = 100;
 
 /**
- * Stores each file as one payload and deletes the copies, unless the name or the content of one
- * shows a capture. A read failure stores nothing.
+ * Stores each file as one payload and deletes the copies, unless one is a capture or must be
+ * converted. A read failure stores nothing.
  */
 export const importFiles = createActionThunk(
   'imports/importFiles',
   async (selection: FileSelection, api): Promise<FileImportResult> => {
-    if (selection.files.some(file => isCaptureFileName(file.name))) {
+    if (
+      selection.files.some(({ name }) => isCaptureFileName(name) || getSourceFormat(name) !== null)
+    ) {
       return { status: 'needsPreview' };
     }
     let result: FileImportResult | undefined;

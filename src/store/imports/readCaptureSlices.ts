@@ -1,4 +1,4 @@
-import { isJsonFileName, isZipFileName } from '../../formats/capture/fileNames';
+import { isPayloadFileName, isZipFileName } from '../../formats/capture/fileNames';
 import { createOversizedItem, type SkippedItem } from '../../formats/capture/skippedItems';
 import type { CaptureSlice } from '../../formats/capture/types';
 import type { NamedBytes } from '../../formats/zip/types';
@@ -42,13 +42,13 @@ function sliceArchivedFile({ name, bytes }: NamedBytes): CaptureSlice[] {
 async function* readArchive(source: SliceSource): AsyncGenerator<SliceBatch> {
   const { context, monitor, file, skipItem } = source;
   const allEntries = await listZipEntries(context, file);
-  const entries = allEntries.filter(entry => isJsonFileName(entry.name));
+  const entries = allEntries.filter(entry => isPayloadFileName(entry.name));
   const sizeBytes = entries.reduce((total, entry) => total + entry.sizeBytes, 0);
   if (sizeBytes > LIMITS.captureBytes) {
     skipItem(createOversizedItem(file.name, 'captureTooLarge', sizeBytes));
     return;
   }
-  for (const { name } of allEntries.filter(entry => !isJsonFileName(entry.name))) {
+  for (const { name } of allEntries.filter(entry => !isPayloadFileName(entry.name))) {
     skipItem({ name, reason: 'notJsonFile' });
   }
   let readCount = 0;
@@ -61,7 +61,7 @@ async function* readArchive(source: SliceSource): AsyncGenerator<SliceBatch> {
   }
 }
 
-/** Reads a picked file, or the JSON files of a picked archive, in bounded batches. */
+/** Reads a picked file, or the payload files of a picked archive, in bounded batches. */
 export async function* readCaptureSlices(source: SliceSource): AsyncGenerator<SliceBatch> {
   const { context, file, skipItem } = source;
   if (isZipFileName(file.name)) {

@@ -23,16 +23,6 @@ export function prepareImportedFiles(
   );
 }
 
-/** Stores the text of one chunk, which no query sees before `publishPayloads`. */
-export async function stagePayloads(
-  { database }: ThunkContext,
-  chunk: PreparedPayload[],
-): Promise<void> {
-  if (chunk.length > 0) {
-    await database.runBatch(chunk.map(prepared => prepared.insertContent));
-  }
-}
-
 export async function publishPayloads(
   { clock }: ThunkContext,
   job: Job,

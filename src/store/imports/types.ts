@@ -14,9 +14,11 @@ export type ImportSummary = {
   /** Payloads with the text of an earlier one or a stored one, whether or not they are skipped. */
   duplicateCount: number;
   skipGroups: SkipGroup[];
+  /** Only a capture import converts files. */
+  convertedFileNames?: string[];
 };
 
-/** With `needsPreview`, a file is a capture: nothing was stored, and the copies still exist. */
+/** With `needsPreview`, the files go to `importCapture`: nothing was stored, and the copies remain. */
 export type FileImportResult =
   ({ status: 'imported' } & ImportSummary) | { status: 'needsPreview' };
 

@@ -1,6 +1,7 @@
 import { decodeHead } from '../../formats/capture/decodeHead';
 import { isCaptureFileName, isZipFileName } from '../../formats/capture/fileNames';
 import { isCaptureContent } from '../../formats/capture/isCaptureContent';
+import { getSourceFormat } from '../../formats/conversion/sourceFormat';
 import { PACKAGE_EXTENSION } from '../../formats/package/layout';
 import { isPackageArchive } from '../../formats/package/packageEntries';
 import { FailureError } from '../../models/failure';
@@ -24,8 +25,9 @@ export async function recognizeFile(context: ThunkContext, file: LocalFile): Pro
   if (file.name.toLowerCase().endsWith(`.${PACKAGE_EXTENSION}`)) {
     return { kind: 'package', file };
   }
-  if (/\.ya?ml$/i.test(file.name)) {
-    return { kind: 'yaml', file };
+  const sourceFormat = getSourceFormat(file.name);
+  if (sourceFormat !== null) {
+    return { kind: sourceFormat === 'YAML' ? 'yaml' : 'json', file };
   }
   if (isZipFileName(file.name)) {
     return recognizeArchive(context, file);

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { isJsonFileName } from '../../formats/capture/fileNames';
+import { isPayloadFileName } from '../../formats/capture/fileNames';
 import { convertToFailure } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import type { IncomingFile, LocalFile } from '../../services/FileService';
@@ -11,17 +11,18 @@ import { recognizeFile } from './recognizeFile';
 
 /** Any other name may be that of a package, which only its content shows. */
 function getMaxOpenedBytes(fileName: string): number {
-  return isJsonFileName(fileName) ? LIMITS.captureBytes : LIMITS.packageBytes;
+  return isPayloadFileName(fileName) ? LIMITS.captureBytes : LIMITS.packageBytes;
 }
 
 function groupFiles(usableFiles: UsableFile[]): FileGroup[] {
-  const jsonFiles = usableFiles.filter(({ kind }) => kind === 'json').map(({ file }) => file);
+  const isDocument = ({ kind }: UsableFile): boolean => kind === 'json' || kind === 'yaml';
+  const documents = usableFiles.filter(isDocument);
   const otherGroups = usableFiles
-    .filter(({ kind }) => kind !== 'json')
+    .filter(usableFile => !isDocument(usableFile))
     .map(({ kind, file }) => ({ kind, files: [file] }));
-  return jsonFiles.length === 0
+  return documents.length === 0
     ? otherGroups
-    : [{ kind: 'json', files: jsonFiles }, ...otherGroups];
+    : [{ kind: documents[0].kind, files: documents.map(({ file }) => file) }, ...otherGroups];
 }
 
 /** Queues each file that another app opens. Returns the function that unsubscribes. */

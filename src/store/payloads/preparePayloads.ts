@@ -44,3 +44,13 @@ export async function preparePayload(
   }
   return prepared;
 }
+
+/** Stores the text of one chunk, which no query sees before a payload refers to it. */
+export async function stagePayloads(
+  { database }: ThunkContext,
+  chunk: PreparedPayload[],
+): Promise<void> {
+  if (chunk.length > 0) {
+    await database.runBatch(chunk.map(prepared => prepared.insertContent));
+  }
+}

@@ -7,6 +7,8 @@ export type JobKind =
   | 'copyFiles'
   | 'readFiles'
   | 'importPayloads'
+  | 'previewRepairs'
+  | 'repairPayloads'
   | 'inferSchema'
   | 'dryRun'
   | 'applyPatch'

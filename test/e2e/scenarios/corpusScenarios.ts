@@ -1,5 +1,5 @@
 import { createHar, createHarEntry, createJsonBody } from '../../support/harFixtures';
-import { getButton, getDialogButton } from '../support/controls';
+import { dismissToast, getButton, getDialogButton } from '../support/controls';
 import { getPayloadRow, importFiles, openAddMenu, pickCapture } from '../support/corpus';
 import { getEditorContent, setEditorText } from '../support/editor';
 import { keepNextToast, simulateFullStorage, suspendEngine } from '../support/faults';
@@ -88,6 +88,30 @@ export const CORPUS_SCENARIOS: Scenario[] = [
       await reportState('corpus-selection-under-search', { text: 'selected not shown' });
       await getButton(page, 'Delete 2').click();
       await reportState('corpus-delete-hidden-rows');
+    },
+  },
+  {
+    name: 'corpus: convert and fix files',
+    async run(page, reportState) {
+      await openProject(page, createOrderProject(1));
+      await importFiles(page, [
+        { name: 'exported.json', content: '\uFEFF{"id": 1}' },
+        { name: 'settings.json', content: '{\n  // Retries\n  "count": 2,\n}' },
+        { name: 'truncated.json', content: '// Cut off\n{"id":' },
+      ]);
+      await getButton(page, 'Select').click();
+      await getButton(page, 'Select all').click();
+      await reportState('corpus-repair-offer');
+      await getButton(page, 'Remove BOM, comments and trailing commas').click();
+      await reportState('corpus-repair-confirmation', { text: 'Fix 2 payloads?' });
+      await getDialogButton(page, 'Fix').click();
+      await dismissToast(page, /Fixed 2 payloads/);
+      await pickFiles(await openAddMenu(page, 'Import files'), [
+        { name: 'orders.yaml', content: 'id: ord_1\namount: 12.50\n---\nid: ord_2\namount: 3' },
+        { name: 'refund.jsonc', content: '{"id": "re_1", /* Partial */}' },
+        { name: 'from-chat.yml', content: '```yaml\nid: ord_3\n```' },
+      ]);
+      await reportState('capture-converted', { text: '3 payloads to add' });
     },
   },
   {

@@ -6,6 +6,7 @@ test.each([
   ['[1, /* "x */ 2, # y\n]', '[1,  2 \n]'],
   ['[[1,],{"a":2,},/**/]', '[[1],{"a":2}]'],
   ['1 // Note', '1 '],
+  ['{},\n', '{}\n'],
 ])('%j keeps every byte but its comments and trailing commas', (text, expected) => {
   expect(removeCommentsAndTrailingCommas(text)).toBe(expected);
 });

@@ -126,3 +126,15 @@ test('the copies are deleted when their page closes', async () => {
 
   expect(services.fileService.countTemporaryFiles()).toBe(0);
 });
+
+test('the YAML and JSONC files of a zip are converted', async () => {
+  const { store, runCaptureImport } = await startImportHarness();
+
+  await runCaptureImport(createZip({ 'a.yml': '- 1', 'b.jsonc': '[2,]', 'c.json': '[3,]' }));
+
+  expect(await readPayloadTexts(store)).toEqual({
+    'a.yml': '[\n  1\n]\n',
+    'b.jsonc': '[2]',
+    'c.json': '[3,]',
+  });
+});

@@ -10,6 +10,7 @@ import {
   describeUnexpectedText,
   findStringProblem,
   type SyntaxProblem,
+  TRAILING_COMMA_MESSAGE,
 } from './syntaxErrors';
 
 type Cursor = { text: string; offset: number; maxDepth: number; hasExactNumbers: boolean };
@@ -88,7 +89,7 @@ function readSeparator(cursor: Cursor, closingBracket: string): boolean {
   if (consumeCharacter(cursor, ',')) {
     const commaEnd = cursor.offset;
     if (peekCharacter(cursor) === closingBracket) {
-      throw new ParseFailure(createProblem('Trailing comma', commaEnd - 1, commaEnd));
+      throw new ParseFailure(createProblem(TRAILING_COMMA_MESSAGE, commaEnd - 1, commaEnd));
     }
     return true;
   }
@@ -164,7 +165,7 @@ function readDocument(cursor: Cursor): JsonValue {
   }
   const remainingText = cursor.text.slice(cursor.offset);
   if (/^,\s*$/.test(remainingText)) {
-    throwUnexpectedText(cursor, 'Trailing comma');
+    throwUnexpectedText(cursor, TRAILING_COMMA_MESSAGE);
   }
   if (VALUE_START.test(remainingText.replace(/^,\s*/, ''))) {
     const message = 'Several values; a document holds only one';

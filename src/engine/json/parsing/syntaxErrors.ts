@@ -8,12 +8,17 @@ import { skipWord } from './scanner';
  */
 export type SyntaxProblem = SourceRange & { offset: number; message: string };
 
+// `findRepair` recognizes stored errors by these messages, so they must not change.
+export const BOM_MESSAGE = 'Byte order mark (BOM) is not allowed';
+export const COMMENT_MESSAGE = 'Comments are not allowed';
+export const TRAILING_COMMA_MESSAGE = 'Trailing comma';
+
 /** Causes that the offending text identifies, whatever was expected there. The match is marked. */
 const KNOWN_CAUSES: [RegExp, string][] = [
-  [/^\ufeff/, 'Byte order mark (BOM) is not allowed'],
+  [/^\ufeff/, BOM_MESSAGE],
   [/^[“”„‘’]/, 'Curly quotes are not allowed; use straight double quotes'],
   [/^'/, 'Single quotes are not allowed; use double quotes'],
-  [/^(?:(?:\/\/|#).*|\/\*(?:[^]*?\*\/)?)/, 'Comments are not allowed'],
+  [/^(?:(?:\/\/|#).*|\/\*(?:[^]*?\*\/)?)/, COMMENT_MESSAGE],
   [/^[\u00a0\u2007\u202f]/, 'Non-breaking space is not allowed; use an ordinary space'],
   [/^[-+]?NaN\b/, 'NaN is not a JSON number'],
   [/^[-+]?Infinity\b/, 'Infinity is not a JSON number'],

@@ -50,10 +50,10 @@ function removeComments(text: string): string {
 
 /** A comma that follows no value, as in `[,]`, is not a trailing one. */
 function isTrailingComma(text: string, offset: number): boolean {
-  const nextCharacter = text[skipWhitespace(text, offset + 1)];
+  const nextCharacter = text.charAt(skipWhitespace(text, offset + 1));
   return (
-    (nextCharacter === '}' || nextCharacter === ']') &&
-    !'[{,'.includes(text[skipWhitespaceBackwards(text, offset) - 1])
+    ['}', ']', ''].includes(nextCharacter) &&
+    !['{', '[', ',', ''].includes(text.charAt(skipWhitespaceBackwards(text, offset) - 1))
   );
 }
 

@@ -7,6 +7,7 @@ import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import { countSkippedItems } from '../../../formats/capture/skippedItems';
 import type { CaptureFormat } from '../../../formats/capture/types';
+import { describeConversion } from '../../../formats/conversion/describeConversion';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { LIMITS } from '../../../models/limits';
 import type { CaptureOutcome } from '../../../store/imports/selectCapturePayloads';
@@ -16,6 +17,7 @@ const FORMAT_LABELS: Record<CaptureFormat, string> = {
   lines: 'JSON Lines',
   values: 'JSON values, one after another',
   har: 'HAR',
+  yaml: 'YAML documents',
   array: 'JSON array',
   document: 'JSON files',
 };
@@ -31,6 +33,7 @@ export function CaptureSummaryCard({
   const title =
     payloadCount === 0 ? 'Nothing to add' : `${formatQuantity(payloadCount, 'payload')} to add`;
   useAnnouncement(title);
+  const conversion = describeConversion(outcome.convertedFileNames);
   const duplicates = `${formatQuantity(duplicateCount, 'duplicate')} ${skipsDuplicates ? 'skipped' : 'included'}`;
   return (
     <>
@@ -43,6 +46,11 @@ export function CaptureSummaryCard({
             ? 'No usable JSON was found'
             : `Read as ${formats.map(format => FORMAT_LABELS[format]).join(' and ')}`}
         </Text>
+        {conversion !== null && (
+          <Text variant="caption" color="textSecondary">
+            {`${conversion}, without comments`}
+          </Text>
+        )}
         <View style={styles.tags}>
           {duplicateCount > 0 && <Tag tone="info" label={duplicates} />}
           {duplicateCount === 0 && payloadCount > 0 && <Tag label="No duplicates" />}

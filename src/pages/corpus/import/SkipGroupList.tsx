@@ -26,7 +26,7 @@ const REASON_TEXTS: Record<SkipReason, { title: string; advice?: string }> = {
     advice: 'Delete some payloads, or import these into another project.',
   },
   notUtf8: { title: 'Not UTF-8 text', advice: 'Save as UTF-8 and import again.' },
-  notJsonFile: { title: 'Not a JSON file' },
+  notJsonFile: { title: 'Not a JSON or YAML file' },
   notJsonBody: { title: 'Body is not JSON' },
   noBody: { title: 'No body was recorded' },
   filteredOut: { title: 'Left out by the filters' },

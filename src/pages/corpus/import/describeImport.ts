@@ -1,3 +1,4 @@
+import { describeConversion } from '../../../formats/conversion/describeConversion';
 import { formatQuantity } from '../../../models/formatCount';
 import type { ImportSummary } from '../../../store/imports/types';
 
@@ -21,9 +22,14 @@ export function describeDuplicates({ payloadCount, duplicateCount }: ImportSumma
     : `${formatQuantity(duplicateCount, 'is a duplicate', 'are duplicates')}.`;
 }
 
-/** For example "Imported 12 payloads. 2 are duplicates." */
+/** For example "Imported 12 payloads. 2 are duplicates. 1 YAML file converted to JSON." */
 export function describeImport(summary: ImportSummary): string {
-  return summary.duplicateCount === 0
+  const conversion = describeConversion(summary.convertedFileNames ?? []);
+  const details = [
+    summary.duplicateCount > 0 && describeDuplicates(summary),
+    conversion !== null && `${conversion}.`,
+  ].filter(Boolean);
+  return details.length === 0
     ? describeAddedPayloads(summary)
-    : `${describeAddedPayloads(summary)}. ${describeDuplicates(summary)}`;
+    : `${describeAddedPayloads(summary)}. ${details.join(' ')}`;
 }

@@ -14,6 +14,7 @@ import { usePayloads } from '../../shared/queries/workspaceHooks';
 import { CorpusActionBar } from './CorpusActionBar';
 import { CorpusBanners } from './CorpusBanners';
 import { PayloadList } from './PayloadList';
+import { RepairOffer } from './RepairOffer';
 import { searchPayloads } from './searchPayloads';
 import { SetupChecklist } from './SetupChecklist';
 import { usePayloadDialogs } from './usePayloadDialogs';
@@ -87,6 +88,12 @@ export function PayloadBrowser({ setupSteps, onAdd }: PayloadBrowserProps): Reac
           />
         </DeferredMount>
       </View>
+      {!isKeyboardVisible && (
+        <RepairOffer
+          selectedPayloads={selection.selectedPayloads}
+          onRepaired={selection.endSelection}
+        />
+      )}
       {!isKeyboardVisible && (
         <CorpusActionBar
           selection={selection}

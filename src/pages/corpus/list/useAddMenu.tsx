@@ -77,7 +77,7 @@ export function useAddMenu(): PageAction {
     },
     {
       label: 'Import files',
-      description: 'Each JSON file becomes one payload',
+      description: 'JSON, JSONC or YAML, one payload each',
       icon: 'file-multiple-outline',
       onPress: pickFiles,
     },
