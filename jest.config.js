@@ -7,6 +7,7 @@ const ESM_PACKAGES = [
   'react-redux',
   'immer',
   '@reduxjs',
+  'typebox',
   'yaml',
 ];
 
