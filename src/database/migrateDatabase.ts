@@ -1,11 +1,12 @@
 import { FailureError } from '../models/failure';
 import type { Database } from './createDatabase';
 import { CLEANUP_CANDIDATES } from './migrations/cleanupCandidates';
+import { FORMAT_CHECKS } from './migrations/formatChecks';
 import { INITIAL_TABLES } from './migrations/initialTables';
 import { RUN_FINDINGS } from './migrations/runFindings';
 
 /** `PRAGMA user_version` counts the migrations that have run. Append; never edit a released one. */
-const MIGRATIONS = [INITIAL_TABLES, RUN_FINDINGS, CLEANUP_CANDIDATES];
+const MIGRATIONS = [INITIAL_TABLES, RUN_FINDINGS, CLEANUP_CANDIDATES, FORMAT_CHECKS];
 
 const CONNECTION_PRAGMAS = [
   'PRAGMA foreign_keys = ON',

@@ -144,3 +144,31 @@ describe('a version 3 database whose process ended before a cleanup', () => {
     expect(Buffer.from(services.sqlDriver.exportFile()).includes('DELETED')).toBe(false);
   });
 });
+
+describe('a project from before format checks', () => {
+  const selectProfile = (profile: string) => `
+    UPDATE Project SET replayStale = 0, schemaOptions = json_set(schemaOptions, '$.profile', '${profile}');
+    UPDATE ReplayRun SET schemaOptions = (SELECT schemaOptions FROM Project)`;
+
+  test('checks formats, which its last run did not', async () => {
+    const { workspace } = await openFixture('version2.sqlite', selectProfile('full'));
+
+    expect(workspace.project.schemaOptions.checksFormats).toBe(true);
+    expect(workspace.replay.run.schemaOptions.checksFormats).toBe(false);
+  });
+
+  test.each([
+    ['full', true],
+    ['subset', false],
+  ])('with the %s profile has replayStale %s', async (profile, isStale) => {
+    const { workspace } = await openFixture('version2.sqlite', selectProfile(profile));
+
+    expect(workspace.project.replayStale).toBe(isStale);
+  });
+});
+
+test('a version 4 project keeps format checks turned off', async () => {
+  const { workspace } = await openFixture('version4.sqlite');
+
+  expect(workspace.project.schemaOptions).toMatchObject({ profile: 'full', checksFormats: false });
+});

@@ -1,6 +1,11 @@
 export type KeywordProfile = 'subset' | 'full';
 
-export type SchemaOptions = { profile: KeywordProfile; annotationKeywords?: string[] };
+export type SchemaOptions = {
+  profile: KeywordProfile;
+  annotationKeywords?: string[];
+  /** Makes `format` an assertion. The subset profile refuses that keyword either way. */
+  checksFormats?: boolean;
+};
 
 export type SchemaPair = SchemaOptions & { baselineText: string; candidateText: string };
 

@@ -27,6 +27,7 @@ export const SchemaOptionsSchema = v.optional(
   v.object({
     profile: v.picklist(['subset', 'full']),
     annotationKeywords: v.array(v.string()),
+    checksFormats: v.optional(v.boolean(), DEFAULT_SCHEMA_OPTIONS.checksFormats),
   }),
   DEFAULT_SCHEMA_OPTIONS,
 );

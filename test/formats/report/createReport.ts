@@ -54,7 +54,7 @@ export function createReport(format, { results = [createResult()], run = {}, ...
       finishedAt: '2026-03-01T10:00:00.000Z',
       baselineSha: BASELINE_SHA,
       candidateSha: CANDIDATE_SHA,
-      schemaOptions: { profile: 'subset', annotationKeywords: [] },
+      schemaOptions: { profile: 'subset', annotationKeywords: [], checksFormats: true },
       unsupported,
       findings,
       counts: scopeCounts,

@@ -68,6 +68,7 @@ const actionArbitrary = fc.oneof(
     fc.record({
       profile: fc.constantFrom('subset', 'full'),
       annotationKeywords: fc.subarray(['tsType', '__proto__', '']),
+      checksFormats: fc.boolean(),
     }),
   ),
   fc.tuple(fc.constant(createSnapshot), fc.record({ label: nameArbitrary })),
