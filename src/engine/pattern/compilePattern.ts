@@ -10,7 +10,8 @@ export type CompiledPattern =
       /** Throws PatternLimitError when it cannot answer for `text` in bounded time. */
       test: (text: string) => boolean;
     }
-  | { ok: false; reason: string };
+  /** `problem` is text for users, which follows the pattern. */
+  | { ok: false; problem: string };
 
 /** A pattern cannot be tested on one text in bounded time. The message is text for users. */
 export class PatternLimitError extends Error {
@@ -45,7 +46,7 @@ function createBoundedTest(source: string, regExp: RegExp): (text: string) => bo
 
   function getParsedPattern(): ParsedPattern | null {
     if (parsedPattern === undefined) {
-      parsedPattern = parsePattern(source, regExp.unicode);
+      parsedPattern = parsePattern(regExp);
     }
     return parsedPattern;
   }
@@ -88,11 +89,8 @@ function createBoundedTest(source: string, regExp: RegExp): (text: string) => bo
 
 /** Compiles the value of `pattern` or a name in `patternProperties`: unanchored ECMA-262. */
 export function compilePattern(source: string): CompiledPattern {
-  const regExp = createNativeRegExp(source);
-  if (regExp === null) {
-    return { ok: false, reason: `The pattern ${source} is not a valid regular expression` };
-  }
-  return { ok: true, test: createBoundedTest(source, regExp) };
+  const native = createNativeRegExp(source);
+  return native.ok ? { ok: true, test: createBoundedTest(source, native.regExp) } : native;
 }
 
 /** Returns null when the pattern is malformed or would take too long. */

@@ -1,7 +1,14 @@
+import { translatePattern } from './translatePattern';
+
+/** `problem` is text for users, which follows the pattern. */
+type NativeRegExp = { ok: true; regExp: RegExp } | { ok: false; problem: string };
+
+const INVALID_PATTERN = { ok: false, problem: 'is not a valid regular expression' } as const;
+
 /** Returns null when the engine rejects `source` with `flags`. */
-function tryCreateRegExp(source: string, flags: string): RegExp | null {
+function tryCreateRegExp(source: string, flags: string): NativeRegExp | null {
   try {
-    return new RegExp(source, flags);
+    return { ok: true, regExp: new RegExp(source, flags) };
   } catch {
     return null;
   }
@@ -12,13 +19,22 @@ function hasUnicodeOnlyEscape(source: string): boolean {
 }
 
 /**
- * Compiles `source` in Unicode mode. A pattern that only compiles without that mode runs without
- * it, unless an escape would change its meaning. Returns null when neither applies.
+ * Compiles `pattern` in Unicode mode, which rejects the syntax of other engines. Such a pattern is
+ * translated, and runs without that mode if it must, unless an escape would change its meaning.
  */
-export function createNativeRegExp(source: string): RegExp | null {
-  const unicodeRegExp = tryCreateRegExp(source, 'u');
-  if (unicodeRegExp !== null || hasUnicodeOnlyEscape(source)) {
+export function createNativeRegExp(pattern: string): NativeRegExp {
+  const standardRegExp = tryCreateRegExp(pattern, 'u');
+  if (standardRegExp !== null) {
+    return standardRegExp;
+  }
+  const { source, flags, foreignConstruct } = translatePattern(pattern);
+  const unicodeRegExp = tryCreateRegExp(source, `${flags}u`);
+  if (unicodeRegExp !== null) {
     return unicodeRegExp;
   }
-  return tryCreateRegExp(source, '');
+  if (foreignConstruct !== null) {
+    const problem = `uses ${foreignConstruct}, which belongs to another regular expression engine`;
+    return { ok: false, problem };
+  }
+  return (hasUnicodeOnlyEscape(source) ? null : tryCreateRegExp(source, flags)) ?? INVALID_PATTERN;
 }

@@ -27,8 +27,9 @@ function isAnchoredAtStart(alternative: AST.Alternative): boolean {
 }
 
 /** An upper bound on the steps that a backtracking engine takes on a text of `textLength`. */
-export function estimateSteps({ alternatives }: ParsedPattern, textLength: number): number {
-  const { findForAlternative, findForElement } = createFirstSetFinder();
+export function estimateSteps(pattern: ParsedPattern, textLength: number): number {
+  const { alternatives } = pattern;
+  const { findForAlternative, findForElement } = createFirstSetFinder(pattern);
 
   function estimateSequence({ elements }: AST.Alternative, context: Context): Cost {
     const { isBackward } = context;

@@ -1,5 +1,5 @@
 import type { AST } from '@eslint-community/regexpp';
-import { hasModifiers } from './parsePattern';
+import { hasModifiers, type ParsedPattern } from './parsePattern';
 
 /**
  * The characters that a part of a pattern can start with. On any other character that part fails
@@ -98,11 +98,13 @@ type FirstSetFinder = {
   findForAlternative: (alternative: AST.Alternative) => FirstSet;
 };
 
-export function createFirstSetFinder(): FirstSetFinder {
+export function createFirstSetFinder({ ignoresCase }: ParsedPattern): FirstSetFinder {
   const firstSetsByAtom = new Map<AST.Node, FirstSet>();
 
   function findForAtom(atom: AST.QuantifiableElement): FirstSet {
-    if (atom.type === 'Assertion' || atom.type === 'Backreference' || hasModifiers(atom)) {
+    // The sets hold characters as they are written, without their other case.
+    const hasOtherFlags = ignoresCase || hasModifiers(atom);
+    if (atom.type === 'Assertion' || atom.type === 'Backreference' || hasOtherFlags) {
       return null;
     }
     let firstSet = firstSetsByAtom.get(atom);

@@ -109,7 +109,8 @@ function createTextGenerator(
 export function generateMatchingText(source: string, bounds: LengthBounds = {}): string | null {
   const { minLength = 0, maxLength = Infinity } = bounds;
   const compiledPattern = compilePattern(source);
-  const pattern = parsePattern(source, createNativeRegExp(source)?.unicode ?? true);
+  const native = createNativeRegExp(source);
+  const pattern = native.ok ? parsePattern(native.regExp) : null;
   if (!compiledPattern.ok || pattern === null || minLength > MAX_GENERATED_LENGTH) {
     return null;
   }

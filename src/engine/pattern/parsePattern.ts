@@ -8,6 +8,7 @@ export type CharacterNode =
 export type ParsedPattern = {
   alternatives: AST.Alternative[];
   isUnicode: boolean;
+  ignoresCase: boolean;
   /** Returns a native expression that finds one character that `node` accepts. */
   getCharacterRegExp: (node: CharacterNode) => RegExp;
 };
@@ -44,7 +45,12 @@ function formatCharacterNode(node: CharacterNode, isUnicode: boolean): string {
 }
 
 /** Returns null for a pattern that is too large or uses syntax later than ECMAScript 2025. */
-export function parsePattern(source: string, isUnicode: boolean): ParsedPattern | null {
+export function parsePattern({
+  source,
+  flags,
+  unicode: isUnicode,
+  ignoreCase,
+}: RegExp): ParsedPattern | null {
   if (source.split('(').length > MAX_GROUP_COUNT) {
     return null;
   }
@@ -52,7 +58,6 @@ export function parsePattern(source: string, isUnicode: boolean): ParsedPattern 
 
   function getCharacterRegExp(node: CharacterNode): RegExp {
     const characterSource = formatCharacterNode(node, isUnicode);
-    const flags = isUnicode ? 'u' : '';
     return getOrInsert(characterRegExps, characterSource, () => new RegExp(characterSource, flags));
   }
 
@@ -61,7 +66,12 @@ export function parsePattern(source: string, isUnicode: boolean): ParsedPattern 
     const pattern = parser.parsePattern(source, 0, source.length, { unicode: isUnicode });
     return measureGroupDepth(pattern) > MAX_GROUP_DEPTH
       ? null
-      : { alternatives: pattern.alternatives, isUnicode, getCharacterRegExp };
+      : {
+          alternatives: pattern.alternatives,
+          isUnicode,
+          ignoresCase: ignoreCase,
+          getCharacterRegExp,
+        };
   } catch {
     return null;
   }

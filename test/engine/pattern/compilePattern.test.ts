@@ -33,7 +33,7 @@ test.each(['(', String.raw`\-\p{L}`, String.raw`\-\P{L}`, String.raw`\-\u{41}`])
   source => {
     expect(compilePattern(source)).toEqual({
       ok: false,
-      reason: `The pattern ${source} is not a valid regular expression`,
+      problem: 'is not a valid regular expression',
     });
   },
 );

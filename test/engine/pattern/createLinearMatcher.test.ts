@@ -6,7 +6,9 @@ import { getPropertyParameters } from '../../support/getPropertyParameters';
 import { patternArbitrary, textArbitrary } from './patternArbitrary';
 
 function createMatcher(source, isUnicode) {
-  return createLinearMatcher(buildAutomaton(parsePattern(source, isUnicode)));
+  return createLinearMatcher(
+    buildAutomaton(parsePattern(new RegExp(source, isUnicode ? 'u' : ''))),
+  );
 }
 
 test.each(['u', ''])('the linear matcher agrees with the native engine with flags "%s"', flags => {

@@ -3,7 +3,7 @@ import { estimateSteps } from '../../../src/engine/pattern/estimateSteps';
 import { parsePattern } from '../../../src/engine/pattern/parsePattern';
 
 function estimateStepsFor(source, textLength) {
-  return estimateSteps(parsePattern(source, true), textLength);
+  return estimateSteps(parsePattern({ source, flags: 'u', unicode: true }), textLength);
 }
 
 test.each(['^x-', '^[a-z]+$', '^[0-9a-f]{40}$', String.raw`^\w+-\d+$`, '^(?i:[a-z]+)$'])(
@@ -36,5 +36,5 @@ test.each([
 });
 
 test('a pattern with modifiers is left to the native engine', () => {
-  expect(buildAutomaton(parsePattern('(?i:a)', true))).toBeNull();
+  expect(buildAutomaton(parsePattern({ source: '(?i:a)', flags: 'u', unicode: true }))).toBeNull();
 });
