@@ -20,3 +20,8 @@ export function encodeSchemaOptions({
     checksFormats,
   });
 }
+
+/** The subset profile has no `format`, so the option has no effect there. */
+export function areFormatsChecked({ profile, checksFormats }: ProjectSchemaOptions): boolean {
+  return profile === 'full' && checksFormats;
+}

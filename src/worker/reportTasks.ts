@@ -8,14 +8,20 @@ import { isPlainWord } from '../models/isPlainWord';
 import { decodeUtf8 } from '../models/utf8';
 import { defineSchemaTask } from './defineSchemaTask';
 
-/** The names that a report may show because a schema declares them. It shows plain words anyway. */
-export const listReportableNames = defineSchemaTask(({ schemas }): string[] => {
-  const names = [schemas.baselineText, schemas.candidateText].flatMap(text => {
-    const { document } = loadSchema(text, schemas);
-    return document === null ? [] : listDeclaredNames(document);
-  });
-  return Array.from(new Set(names)).filter(name => !isPlainWord(name));
-});
+/** `declaredNames` are those that a report may show. It shows plain words anyway. */
+export const describeReportedSchemas = defineSchemaTask(
+  ({ schemas }): { declaredNames: string[]; uncheckedFormats: string[] } => {
+    const sides = [schemas.baselineText, schemas.candidateText].map(text =>
+      loadSchema(text, schemas),
+    );
+    const names = sides.flatMap(({ document }) => (document ? listDeclaredNames(document) : []));
+    const formats = sides.flatMap(({ status }) => status.uncheckedFormats);
+    return {
+      declaredNames: Array.from(new Set(names)).filter(name => !isPlainWord(name)),
+      uncheckedFormats: Array.from(new Set(formats)).sort(),
+    };
+  },
+);
 
 /** `payloads` has the replayed text of each result whose pointers may hold an array index. */
 export function formatReportResults(input: {

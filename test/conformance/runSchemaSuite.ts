@@ -10,13 +10,9 @@ import { replayText } from '../support/replayText';
 import { listFiles, type TestData } from '../support/testData';
 import { runSuites, type SuiteCase } from './suiteCases';
 
-type GroupIndexEntry = {
+type TestGroup = {
   file: string;
   groupIndex: number;
-  insideSpecSubset: boolean;
-  features: string[];
-};
-type TestGroup = GroupIndexEntry & {
   description: string;
   schema: JsonValue;
   tests: { description: string; data: JsonValue; valid: boolean }[];
@@ -25,19 +21,27 @@ type SchemaFile = { name: string; text: string };
 
 const SUITE_DIRECTORY = 'json-schema-test-suite';
 const REMOTE_BASE_URI = 'http://localhost:1234/';
-const DRAFT_07_URI = 'http://json-schema.org/draft-07/schema#';
 
-/** The app ships no metaschema and implements no custom vocabulary, so these must fail closed. */
-const EXCLUDED_FEATURES = ['metaschema_ref', 'vocabulary'];
+const METASCHEMA_URIS_BY_DIRECTORY = {
+  'draft2020-12': 'https://json-schema.org/draft/2020-12/schema',
+  'draft2019-09': 'https://json-schema.org/draft/2019-09/schema',
+  draft7: 'http://json-schema.org/draft-07/schema#',
+  draft6: 'http://json-schema.org/draft-06/schema#',
+  draft4: 'http://json-schema.org/draft-04/schema#',
+};
 
 /** Uses the strict parser, because `JSON.parse` would round the numbers of some tests. */
-function readGroups(testData: TestData, draft: string): TestGroup[] {
-  return JSON.parse(testData[`${SUITE_DIRECTORY}/groups.json`])[draft].map(
-    (entry: GroupIndexEntry) => {
-      const text = testData[`${SUITE_DIRECTORY}/tests/${draft}/${entry.file}`];
-      return { ...entry, ...(parseValidJson(text) as object[])[entry.groupIndex] };
-    },
-  );
+function readGroups(testData: TestData, directory: string): TestGroup[] {
+  const path = `${SUITE_DIRECTORY}/tests/${directory}`;
+  return listFiles(testData, path)
+    .filter(file => !file.includes('/'))
+    .flatMap(file =>
+      (parseValidJson(testData[`${path}/${file}`]) as object[]).map((group, groupIndex) => ({
+        ...group,
+        file,
+        groupIndex,
+      })),
+    );
 }
 
 function readRemotes(testData: TestData): SchemaFile[] {
@@ -66,51 +70,68 @@ function createCases(
   }));
 }
 
-function createSubsetCases(group: TestGroup) {
-  return createCases(
-    group,
-    stringifyJson(group.schema),
-    { profile: 'subset' },
-    !group.insideSpecSubset,
-  );
-}
-
-function isExcluded(group: TestGroup) {
-  return group.features.some(feature => EXCLUDED_FEATURES.includes(feature));
-}
-
-function createFullSuites(name: string, groups: TestGroup[], remotes: SchemaFile[]) {
-  function createFullCases(group: TestGroup) {
-    const root = { name: 'schema.json', text: stringifyJson(group.schema) };
-    const bundle = bundleSchemas({ rootName: root.name, files: [root, ...remotes] });
-    const schemaText = bundle.ok ? bundle.text : root.text;
-    return createCases(group, schemaText, markUnknownKeywords([schemaText]), isExcluded(group));
+function createSubsetSuites(testData: TestData) {
+  const groupIndex = JSON.parse(testData[`${SUITE_DIRECTORY}/groups.json`]);
+  const subsetKeys = groupIndex['draft2020-12']
+    .filter(entry => entry.insideSpecSubset)
+    .map(entry => `${entry.file} ${entry.groupIndex}`);
+  const groups = readGroups(testData, 'draft2020-12');
+  function listCases(isInSubset: boolean) {
+    return groups
+      .filter(group => subsetKeys.includes(`${group.file} ${group.groupIndex}`) === isInSubset)
+      .flatMap(group =>
+        createCases(group, stringifyJson(group.schema), { profile: 'subset' }, !isInSubset),
+      );
   }
   return {
-    [`${name}, full profile`]: groups.filter(group => !isExcluded(group)).flatMap(createFullCases),
-    [`${name}, needs a metaschema, fails closed`]: groups
-      .filter(isExcluded)
+    '2020-12, strict subset': listCases(true),
+    '2020-12, outside the subset, fails closed': listCases(false),
+  };
+}
+
+/** The app implements no custom vocabulary, so these must fail closed. */
+function hasCustomMetaschema({ schema }: TestGroup) {
+  return String(schema.$schema).startsWith(REMOTE_BASE_URI);
+}
+
+function createFullSuites(testData: TestData, directory: string, remotes: SchemaFile[]) {
+  const $schema = METASCHEMA_URIS_BY_DIRECTORY[directory];
+  function createFullCases(group: TestGroup) {
+    const schema = isJsonObject(group.schema) ? { $schema, ...group.schema } : group.schema;
+    const root = { name: 'schema.json', text: stringifyJson(schema) };
+    const bundle = bundleSchemas({ rootName: root.name, files: [root, ...remotes] });
+    const text = bundle.ok ? bundle.text : root.text;
+    return createCases(group, text, markUnknownKeywords([text]), hasCustomMetaschema(group));
+  }
+  const groups = readGroups(testData, directory);
+  return {
+    [`${directory}, full profile`]: groups
+      .filter(group => !hasCustomMetaschema(group))
+      .flatMap(createFullCases),
+    [`${directory}, custom vocabulary, fails closed`]: groups
+      .filter(hasCustomMetaschema)
       .flatMap(createFullCases),
   };
 }
 
-function declareDraft07(group: TestGroup): TestGroup {
-  const { schema } = group;
-  return isJsonObject(schema) ? { ...group, schema: { $schema: DRAFT_07_URI, ...schema } } : group;
+function createFormatCases(testData: TestData) {
+  return readGroups(testData, 'draft2020-12/optional/format').flatMap(group =>
+    createCases(
+      group,
+      stringifyJson(group.schema),
+      { profile: 'full', checksFormats: true },
+      false,
+    ),
+  );
 }
 
 export function runSchemaSuite(testData: TestData) {
   const remotes = readRemotes(testData);
-  const groups = readGroups(testData, 'draft2020-12');
-  const draft07Groups = readGroups(testData, 'draft7').map(declareDraft07);
-  return runSuites({
-    '2020-12, strict subset': groups
-      .filter(group => group.insideSpecSubset)
-      .flatMap(createSubsetCases),
-    '2020-12, outside the subset, fails closed': groups
-      .filter(group => !group.insideSpecSubset)
-      .flatMap(createSubsetCases),
-    ...createFullSuites('2020-12', groups, remotes),
-    ...createFullSuites('draft-07', draft07Groups, remotes),
-  });
+  return [
+    createSubsetSuites(testData),
+    ...Object.keys(METASCHEMA_URIS_BY_DIRECTORY).map(directory =>
+      createFullSuites(testData, directory, remotes),
+    ),
+    { 'draft2020-12, optional formats': createFormatCases(testData) },
+  ].flatMap(runSuites);
 }

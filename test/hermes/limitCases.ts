@@ -33,7 +33,12 @@ function getParseMessage(text: string) {
 /** The baseline differs in one keyword, so that the two schemas are compared as well. */
 function getFirstMessage(schemaText: string, payloadText: string) {
   const baselineText = `{"minProperties":0,${schemaText.slice(1)}`;
-  const replayer = createReplayer({ baselineText, candidateText: schemaText, profile: 'full' });
+  const replayer = createReplayer({
+    baselineText,
+    candidateText: schemaText,
+    profile: 'full',
+    checksFormats: true,
+  });
   const { errors } = replayer.replayPayload(payloadText, inspectPayload(payloadText));
   return errors[0]?.message ?? 'valid';
 }
@@ -109,6 +114,12 @@ export const LIMIT_CASES: SuiteCase[] = [
     '{"pattern":"^(a+)+$"}',
     `"${'a'.repeat(60)}!"`,
   ),
+
+  createReplayCase('string anchors', 'valid', '{"pattern":"\\\\A[a-z]+\\\\z"}', '"abc"'),
+  createReplayCase('inline flag', 'valid', '{"pattern":"(?i)^(a+)+$"}', `"${'A'.repeat(60)}"`),
+  createReplayCase('POSIX class', 'could not', '{"pattern":"[[:alpha:]]"}', '"a"'),
+  createReplayCase('4 MB of Base64', 'valid', '{"format":"byte"}', `"${'A'.repeat(4_000_000)}"`),
+  createReplayCase('4 MB URI', 'valid', '{"format":"uri"}', `"data:,${'A'.repeat(4_000_000)}"`),
 
   createReplayCase('deep const', 'valid', `{"const":${deepValue}}`, deepValue),
   createReplayCase('deep const, quoted', 'must be {"a"', `{"const":${deepValue}}`, '1'),

@@ -167,12 +167,22 @@ describe('compile status', () => {
   });
 
   test('accepting the full profile names the draft and the unchecked format', async () => {
-    const baseline = '{"$schema":"http://json-schema.org/draft-07/schema#","format":"email"}';
+    const baseline = '{"$schema":"http://json-schema.org/draft-07/schema#","format":"currency"}';
     await renderSchemas({ size: PHONE, baseline });
 
     await pressControl('Use Full JSON Schema for this project');
 
-    expect(await screen.findByText('Compiled · Draft 7 · format is not checked')).toBeVisible();
+    expect(await screen.findByText('Compiled · Draft 7 · 1 format not checked')).toBeVisible();
+  });
+
+  test('turning off Check formats leaves a standard format unchecked', async () => {
+    await renderSchemas({ baseline: '{"format":"email"}' });
+    await pressControl('Full JSON Schema', 'radio');
+    expect(await screen.findByRole('switch', { name: 'Check formats' })).toBeChecked();
+
+    await pressControl('Check formats', 'switch');
+
+    expect(await screen.findByText(/“email”: this format is not checked/)).toBeVisible();
   });
 
   test('an unknown keyword is accepted only while it is marked', async () => {

@@ -5,6 +5,7 @@ import { getRejectionEffect } from '../schema/comparison/effects';
 import { getOtherSide, type Sides } from '../schema/comparison/sides';
 import type { Selector, ValueChange } from '../schema/comparison/types';
 import { getKeywordSyntax } from '../schema/document/SchemaNode';
+import { CHECKED_FORMATS } from '../schema/formats/checkedFormats';
 import { ALL_TYPES, getTypeMask, TYPE_MASKS } from '../schema/typeMasks';
 import type { SchemaSide } from '../schema/types';
 import type { Route, ViolationTarget } from './findTargets';
@@ -28,6 +29,11 @@ function getViolation({ slots, key }: ValueChange, rejectingSide: SchemaSide): R
     case 'maxContains':
     case 'maxProperties':
       return { typeMask, minSize: readCount() + 1 };
+    case 'format': {
+      const format = CHECKED_FORMATS.get(value);
+      const bound = format?.instanceType === 'number' ? format.maximum : undefined;
+      return { typeMask: getTypeMask(format?.instanceType), bound };
+    }
     case 'uniqueItems':
       return { typeMask, minSize: 2, hasDuplicateItems: true };
     case 'required':

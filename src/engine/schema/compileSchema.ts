@@ -2,12 +2,14 @@ import { parseJson } from '../json/parsing/parseJson';
 import type { JsonObject, ParseError } from '../json/types';
 import { findUnsupportedKeywords } from './check/findUnsupportedKeywords';
 import { createPatternCompiler } from './createPatternCompiler';
+import { convertExclusiveBounds } from './document/convertExclusiveBounds';
 import { createSchemaDocument, type SchemaDocument } from './document/createSchemaDocument';
 import { identifyDraft, type SchemaDraft } from './document/drafts';
 import { ROOT_KEYWORD } from './document/keywordSyntax';
 import { isSchema } from './document/SchemaNode';
 import { createValidator, type Validator } from './evaluation/createValidator';
-import { DIALECTS_BY_DRAFT } from './keywords/dialects';
+import { listUncheckedFormats } from './formats/listUncheckedFormats';
+import { DIALECTS_BY_DRAFT, FORMAT_CHECKING_DIALECTS } from './keywords/dialects';
 import type { SchemaOptions, UnsupportedKeyword } from './types';
 
 /** Plain data, which can leave the worker. */
@@ -17,8 +19,8 @@ export type SchemaStatus = {
   unsupported: UnsupportedKeyword[];
   /** Null when the text does not parse, or `$schema` names no supported draft. */
   draft: SchemaDraft | null;
-  /** True when the schema uses `format` and the profile accepts it without checking it. */
-  hasUncheckedFormat: boolean;
+  /** The formats that the schema uses and the profile accepts without checking them. */
+  uncheckedFormats: string[];
 };
 
 /** `document` is null when the text is no schema, and `validator` when the schema fails closed. */
@@ -30,7 +32,7 @@ export type LoadedSchema = {
 
 function rejectDocument(reason: string, parseError: ParseError | null): LoadedSchema {
   const unsupported = [{ pointer: '', keyword: ROOT_KEYWORD, reason, remedy: null }];
-  const status = { parseError, unsupported, draft: null, hasUncheckedFormat: false };
+  const status = { parseError, unsupported, draft: null, uncheckedFormats: [] };
   return { status, document: null, validator: null };
 }
 
@@ -45,7 +47,9 @@ export function loadSchema(schemaText: string, options: SchemaOptions): LoadedSc
   if (!isSchema(parsed.value)) {
     return rejectDocument('A schema must be an object, true or false', null);
   }
-  const document = createSchemaDocument(parsed.value, DIALECTS_BY_DRAFT);
+  const dialects = options.checksFormats ? FORMAT_CHECKING_DIALECTS : DIALECTS_BY_DRAFT;
+  const document = createSchemaDocument(parsed.value, dialects, { embedsMetaschemas: true });
+  document.nodes.forEach(convertExclusiveBounds);
   const compilePattern = createPatternCompiler();
   const unsupported = findUnsupportedKeywords(document, options, compilePattern);
   const schemaUri = (parsed.value as JsonObject).$schema;
@@ -53,9 +57,7 @@ export function loadSchema(schemaText: string, options: SchemaOptions): LoadedSc
     parseError: null,
     unsupported,
     draft: schemaUri === undefined ? document.root.resource.draft : identifyDraft(schemaUri),
-    hasUncheckedFormat:
-      options.profile === 'full' &&
-      document.nodes.some(node => (node.schema as JsonObject).format !== undefined),
+    uncheckedFormats: listUncheckedFormats(document, options),
   };
   const validator = unsupported.length === 0 ? createValidator(document, { compilePattern }) : null;
   return { status, document, validator };

@@ -2,6 +2,7 @@ import type { UnsupportedKeyword } from '../../engine/schema/types';
 import { REPORT_DISCLAIMER } from '../../models/labels';
 import { formatOutcomeSentence } from '../../models/outcome';
 import type { ReplayResultWithEvidence } from '../../models/replay';
+import { areFormatsChecked } from '../../models/schemaOptions';
 import type { ReportSummary, ResultChunk } from './types';
 
 // Members are listed one by one, so that a change to an internal type cannot change the format.
@@ -23,6 +24,8 @@ export function formatJsonHeader(summary: ReportSummary): string {
     stale: summary.isStale,
     profile: run.schemaOptions.profile,
     annotationKeywords: run.schemaOptions.annotationKeywords,
+    checksFormats: areFormatsChecked(run.schemaOptions),
+    uncheckedFormats: summary.uncheckedFormats,
     baseline: describeSchema(run.baselineSha, run.unsupported.baseline),
     candidate: describeSchema(run.candidateSha, run.unsupported.candidate),
     counts: run.counts,

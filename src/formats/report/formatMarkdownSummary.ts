@@ -13,6 +13,7 @@ import {
   VERDICTS,
 } from '../../models/replay';
 import { SCHEMA_SIDES } from '../../models/schema';
+import { areFormatsChecked } from '../../models/schemaOptions';
 import { formatCodeSpan, formatPointerSpan, formatProse } from './markdownText';
 import type { ReportScope, ReportSummary } from './types';
 
@@ -43,7 +44,8 @@ export function formatMarkdownHeader(summary: ReportSummary): string {
   return `${blocks.join('\n\n')}\n`;
 }
 
-export function formatMarkdownFooter({ run, isStale, generatedAt }: ReportSummary): string {
+export function formatMarkdownFooter(summary: ReportSummary): string {
+  const { run, isStale, generatedAt } = summary;
   const { profile, annotationKeywords } = run.schemaOptions;
   const details = [
     `- Replayed: ${run.finishedAt} (${isStale ? 'stale' : 'up to date'})`,
@@ -51,9 +53,18 @@ export function formatMarkdownFooter({ run, isStale, generatedAt }: ReportSummar
     `- Candidate SHA-256: ${formatCodeSpan(run.candidateSha)}`,
     `- Keyword profile: ${PROFILE_LABELS[profile]}`,
     `- Keywords marked as annotations: ${annotationKeywords.map(formatCodeSpan).join(', ') || 'none'}`,
+    `- Formats: ${formatFormatChecks(summary)}`,
     `- Exported from Schemaproof: ${generatedAt}`,
   ];
   return `\n## Run\n\n${details.join('\n')}\n\n_${REPORT_DISCLAIMER}_\n`;
+}
+
+function formatFormatChecks({ run, uncheckedFormats }: ReportSummary): string {
+  const names = uncheckedFormats.map(formatCodeSpan).join(', ');
+  if (areFormatsChecked(run.schemaOptions)) {
+    return names === '' ? 'checked' : `checked, except ${names}`;
+  }
+  return names === '' ? 'not checked' : `not checked (${names})`;
 }
 
 function formatFailClosedWarning(run: ReplayRun, side: SchemaSide): string[] {

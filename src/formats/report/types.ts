@@ -21,6 +21,8 @@ export type ReportSummary = {
   outcome: Outcome;
   changes: ChangeSummary[];
   isStale: boolean;
+  /** The formats that the schemas use and the run did not check. */
+  uncheckedFormats: string[];
   scope: ReportScope;
   /** The verdicts of the results in the scope. `run.counts` covers the whole run. */
   scopeCounts: VerdictCounts;

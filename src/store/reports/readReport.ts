@@ -65,7 +65,12 @@ export async function readReport(
   }
   const runAddress = { projectId, runId: run.id };
   const results = filterResults(await listReplayResults(database, runAddress), filter);
-  const declaredNames = await runSchemaTask(context, run, 'listReportableNames', {});
+  const { declaredNames, uncheckedFormats } = await runSchemaTask(
+    context,
+    run,
+    'describeReportedSchemas',
+    {},
+  );
   const declaredNameSet = new Set(declaredNames);
   const causes = await readReportCauses(database, runAddress, results, declaredNameSet);
   const summary: ReportSummary = {
@@ -75,6 +80,7 @@ export async function readReport(
     outcome: getOutcome(run),
     changes: await listRunChanges(database, runAddress),
     isStale: project.replayStale,
+    uncheckedFormats,
     scope: getScope(filter, declaredNameSet),
     scopeCounts: countVerdicts(results.map(result => result.verdict)),
     causes: causes.slice(0, MAX_CAUSE_COUNTS[format]),

@@ -46,6 +46,7 @@ export function createReport(format, { results = [createResult()], run = {}, ...
     projectName: 'Orders',
     generatedAt: '2026-03-01T10:05:00.000Z',
     isStale: false,
+    uncheckedFormats: [],
     scope: { kind: 'all' },
     scopeCounts,
     causes: [],

@@ -24,6 +24,8 @@ test('a JSON report has the documented members', () => {
     stale: false,
     profile: 'subset',
     annotationKeywords: [],
+    checksFormats: false,
+    uncheckedFormats: [],
     baseline: { sha256: BASELINE_SHA, failsClosed: false, unsupported: [] },
     candidate: { sha256: CANDIDATE_SHA, failsClosed: false, unsupported: [] },
     counts,

@@ -52,6 +52,7 @@ Scope: all verdicts
 - Candidate SHA-256: \`${CANDIDATE_SHA}\`
 - Keyword profile: Strict subset
 - Keywords marked as annotations: none
+- Formats: not checked
 - Exported from Schemaproof: 2026-03-01T10:05:00.000Z
 
 _Replay verdicts are informational only and do not replace release testing._

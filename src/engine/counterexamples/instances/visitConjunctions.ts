@@ -11,7 +11,7 @@ import type { Constraint } from './types';
 export type Conjunction = { conjuncts: Constraint[]; typeMask: TypeMask; unions: Constraint[][] };
 
 /** A `$dynamicRef` whose target depends on the dynamic scope is a choice too. */
-const CHOICE_KEYWORDS = UNION_KEYWORDS.concat('$dynamicRef');
+const CHOICE_KEYWORDS = UNION_KEYWORDS.concat('$dynamicRef', '$recursiveRef');
 
 /** Adds `constraints` and what they include through references and `allOf`. */
 export function extendConjunction(

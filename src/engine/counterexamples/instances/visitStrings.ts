@@ -1,5 +1,6 @@
 import { getOrInsert } from '../../collections';
 import { generateMatchingText } from '../../pattern/generateMatchingText';
+import { CHECKED_FORMATS } from '../../schema/formats/checkedFormats';
 import { listKeywordValues } from '../../schema/query/keywordValues';
 import { getSizeRange } from './constraints';
 import type { ResolvedGoal } from './Search';
@@ -7,19 +8,16 @@ import type { InstanceVisitor } from './types';
 
 const GENERATED_CHARACTERS_PER_STEP = 100;
 const STEPS_PER_PATTERN = 100;
-const SAMPLE_TEXTS = ['other', 'A', '0', '-', ' ', '', 'A longer text, with 2 parts!'];
+const SAMPLE_TEXTS = ['other', 'A', '0', '-', ' ', '', 'A longer text, with 2 parts!', '('];
 const SUBSTITUTE_CHARACTERS = Array.from('abcdefxyzABCDEFXYZ0123456789-_./: ');
 
-/** `format` asserts nothing, but a payload that follows it is easier to read and to reuse. */
-const FORMAT_SAMPLES = new Map<unknown, string>([
-  ['date-time', '2024-01-15T09:30:00Z'],
-  ['date', '2024-01-15'],
-  ['time', '09:30:00Z'],
-  ['email', 'user@example.com'],
-  ['hostname', 'example.com'],
-  ['uri', 'https://example.com/'],
-  ['uuid', '00000000-0000-4000-8000-000000000000'],
-]);
+/** A payload that follows its format is easier to read and to reuse, even if that is unchecked. */
+function listFormatSamples({ nodes }: ResolvedGoal): string[] {
+  return listKeywordValues(nodes, 'format').flatMap(name => {
+    const format = CHECKED_FORMATS.get(name);
+    return format?.instanceType === 'string' ? format.samples : [];
+  });
+}
 
 export function findMatchingText(
   { search }: ResolvedGoal,
@@ -63,7 +61,7 @@ function visitSubstitution(
 export function visitStrings(resolved: ResolvedGoal, visit: InstanceVisitor): boolean {
   const [minLength, maxLength] = getSizeRange(resolved, 'minLength', 'maxLength');
   const patterns = listKeywordValues(resolved.nodes, 'pattern') as string[];
-  const [format] = listKeywordValues(resolved.nodes, 'format');
+  const formatSamples = listFormatSamples(resolved);
   const { seed, variant = 0 } = resolved.goal;
 
   function visitFittedText(text: string): boolean {
@@ -86,14 +84,14 @@ export function visitStrings(resolved: ResolvedGoal, visit: InstanceVisitor): bo
     return matchingText !== null && visitSubstitution(resolved, matchingText, visit);
   }
 
-  const preferredText = typeof seed === 'string' ? seed : (FORMAT_SAMPLES.get(format) ?? 'text');
+  const preferredText = typeof seed === 'string' ? seed : (formatSamples[0] ?? 'text');
   return (
     minLength <= maxLength &&
     (visitFittedText(variant === 0 ? preferredText : variant.toString(36) + preferredText) ||
       [variant + 1, 0, variant + 8, variant + 40].some(extraLength =>
         patterns.some(pattern => visitMatchingText(pattern, extraLength)),
       ) ||
-      SAMPLE_TEXTS.some(visitFittedText) ||
+      formatSamples.concat(SAMPLE_TEXTS).some(visitFittedText) ||
       visitSubstitutedText(preferredText))
   );
 }

@@ -1,6 +1,6 @@
 import type { JsonObject } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import { getDynamicAnchorName } from '../document/getDynamicAnchorName';
+import { getDynamicAnchorName, isDynamicReference } from '../document/getDynamicAnchorName';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
 import { listDynamicAnchors, listSubschemas } from '../query/subschemas';
@@ -14,7 +14,7 @@ type SearchFrame = { node: SchemaNode; edges: InPlaceEdge[]; lastReference: InPl
 function listTargets(document: SchemaDocument, source: SchemaNode, keyword: string): SchemaNode[] {
   const targets = listSubschemas(document, source, keyword);
   const name =
-    keyword === '$dynamicRef' && targets.length > 0
+    isDynamicReference(keyword) && targets.length > 0
       ? getDynamicAnchorName(getKeywordValue(source, keyword) as string, targets[0])
       : null;
   return name === null ? targets : listDynamicAnchors(document, name);

@@ -2,6 +2,7 @@ import type { JsonObject, JsonValue } from '../../json/types';
 import type { PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { identifyDraft } from '../document/drafts';
+import { isInMetaschema } from '../document/findMetaschema';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { DialectsByDraft, KeywordSyntax, ValueForm } from '../document/keywordSyntax';
 import {
@@ -82,15 +83,22 @@ export function findUnsupportedKeywords(
   let textLength = 0;
 
   function addProblem(node: SchemaNode, keyword: string, problem: Problem | null): void {
-    if (problem !== null && textLength <= MAX_LIST_TEXT_LENGTH) {
+    // In the subset profile, the reference to a metaschema is the problem, and not its keywords.
+    if (problem !== null && !isInMetaschema(node) && textLength <= MAX_LIST_TEXT_LENGTH) {
       const pointer = getKeywordPointer(node, keyword);
       textLength += pointer.length + problem.reason.length;
       unsupported.push({ pointer, keyword, ...problem });
     }
   }
 
-  function isInvalidPattern(source: string): boolean {
-    return !compilePattern(source).ok;
+  function findPatternProblem(sources: string[]): string | null {
+    for (const source of sources) {
+      const pattern = compilePattern(source);
+      if (!pattern.ok) {
+        return `${formatPattern(source)} ${pattern.problem}`;
+      }
+    }
+    return null;
   }
 
   function findValueProblem(node: SchemaNode, value: JsonValue, form: ValueForm): string | null {
@@ -100,10 +108,7 @@ export function findUnsupportedKeywords(
     if (form.isReference && document.resolveReference(node, value as string) === null) {
       return `${formatSchemaValue(value)} does not identify one schema in this document`;
     }
-    const source = form.listPatterns?.(value).find(isInvalidPattern);
-    return source === undefined
-      ? null
-      : `${formatPattern(source)} is not a valid regular expression`;
+    return form.listPatterns ? findPatternProblem(form.listPatterns(value)) : null;
   }
 
   function checkKeyword(node: SchemaNode, keyword: string, value: JsonValue): void {

@@ -5,6 +5,7 @@ import { getChildValue } from '../../pointer/getValueAtPointer';
 import { parsePointer } from '../../pointer/parsePointer';
 import type { ChildKey } from '../types';
 import { DEFAULT_DRAFT } from './drafts';
+import { findMetaschema } from './findMetaschema';
 import {
   createResource,
   identifyResource,
@@ -15,7 +16,7 @@ import type { DialectsByDraft, ValueForm } from './keywordSyntax';
 import { decodeFragment, resolveUri } from './resolveUri';
 import { isSchema, type SchemaNode, type SchemaResource } from './SchemaNode';
 
-/** One `$ref` or `$dynamicRef`. `target` is null unless the document has exactly one. */
+/** One reference keyword. `target` is null unless the document has exactly one. */
 export type SchemaReference = {
   node: SchemaNode;
   keyword: string;
@@ -42,12 +43,21 @@ export type SchemaDocument = {
   resolveReference(node: SchemaNode, reference: string): SchemaNode | null;
 };
 
+type DocumentOptions = Partial<DocumentOrigin> & {
+  /**
+   * Adds each standard metaschema that is referred to, below the root and with its URI as the path.
+   * Otherwise the document has only what its text has, and does not list such references.
+   */
+  embedsMetaschemas?: boolean;
+};
+
 /** Indexes a parsed schema. It accepts any value: `compileSchema` reports what is malformed. */
 export function createSchemaDocument(
   rootSchema: JsonValue,
   dialects: DialectsByDraft,
-  origin: DocumentOrigin = { uri: '', draft: DEFAULT_DRAFT },
+  { uri = '', draft = DEFAULT_DRAFT, embedsMetaschemas = false }: DocumentOptions = {},
 ): SchemaDocument {
+  const origin = { uri, draft };
   const nodes: SchemaNode[] = [];
   const nodesBySchema = new Map<JsonValue, SchemaNode>();
   const resources = new Map<string, SchemaResource>();
@@ -91,11 +101,22 @@ export function createSchemaDocument(
       if (typeof value === 'object') {
         indexSubschemas(node, keyword, value, syntax.valueForm);
       } else if (typeof value === 'string' && syntax.valueForm.isReference) {
-        references.push({ node, keyword, value, target: null });
-      } else if (typeof value === 'string' && syntax.role === 'identifier') {
+        indexReference({ node, keyword, value, target: null });
+      } else if (syntax.role === 'identifier') {
         indexAnchor(node, keyword, value);
       }
     }
+  }
+
+  function indexReference(reference: SchemaReference): void {
+    if (embedsMetaschemas || findMetaschema(reference.value) === undefined) {
+      references.push(reference);
+    }
+  }
+
+  function embedMetaschema(metaschemaUri: string): SchemaNode | undefined {
+    const schema = embedsMetaschemas ? findMetaschema(metaschemaUri) : undefined;
+    return schema && getNode(schema, root, [metaschemaUri]);
   }
 
   function indexSubschemas(
@@ -142,7 +163,10 @@ export function createSchemaDocument(
     if (resolved === null || fragment === null) {
       return null;
     }
-    const resource = resolved.uri === base.uri ? base : resources.get(resolved.uri);
+    const resource =
+      resolved.uri === base.uri
+        ? base
+        : (resources.get(resolved.uri) ?? embedMetaschema(resolved.uri)?.resource);
     if (resource === undefined || (resource !== base && ambiguousUris.has(resolved.uri))) {
       return null;
     }
@@ -169,6 +193,13 @@ export function createSchemaDocument(
       : getNode((value as JsonObject)[key], node, [keyword, String(key)]);
   }
 
+  function findNode(pointer: string): SchemaNode | null {
+    const node = findDescendant(root, pointer);
+    const firstToken = node === null ? parsePointer(pointer)?.[0] : undefined;
+    const metaschemaNode = nodesBySchema.get(findMetaschema(firstToken ?? '') ?? null);
+    return metaschemaNode ? findDescendant(metaschemaNode, pointer.replace(/^\/[^/]*/, '')) : node;
+  }
+
   const root = createNode(rootSchema, null, []);
   if (!resources.has(origin.uri)) {
     resources.set(origin.uri, root.resource);
@@ -178,6 +209,5 @@ export function createSchemaDocument(
     references[index].target = resolveReference(references[index].node, references[index].value);
   }
 
-  const findNode = (pointer: string): SchemaNode | null => findDescendant(root, pointer);
   return { dialects, root, nodes, resources, references, findNode, getSubschema, resolveReference };
 }

@@ -8,9 +8,18 @@ export const DEFAULT_DRAFT: SchemaDraft = '2020-12';
 
 const METASCHEMA_URI = /^https?:\/\/json-schema\.org\/(?:draft\/)?([^/]+)\/schema#?$/;
 
+const UNVERSIONED_URI = /^https?:\/\/json-schema\.org\/schema#?$/;
+const OPENAPI_DIALECT_URI = /^https:\/\/spec\.openapis\.org\/oas\/3\.[12]\/dialect\/[\w-]+#?$/;
+
 /** Returns the draft that a `$schema` value names, or null when it names none. */
 export function identifyDraft(schemaUri: unknown): SchemaDraft | null {
-  const name = typeof schemaUri === 'string' ? METASCHEMA_URI.exec(schemaUri)?.[1] : null;
+  if (typeof schemaUri !== 'string') {
+    return null;
+  }
+  if (UNVERSIONED_URI.test(schemaUri) || OPENAPI_DIALECT_URI.test(schemaUri)) {
+    return '2020-12';
+  }
+  const name = METASCHEMA_URI.exec(schemaUri)?.[1];
   return DRAFTS.find(draft => draft === name) ?? null;
 }
 

@@ -1,6 +1,10 @@
 import { decodeFragment } from './resolveUri';
 import type { SchemaNode } from './SchemaNode';
 
+export function isDynamicReference(keyword: string): boolean {
+  return keyword === '$dynamicRef' || keyword === '$recursiveRef';
+}
+
 /**
  * Returns the name that a `$dynamicRef` looks up in the dynamic scope. It is null when the initial
  * `target` is no `$dynamicAnchor`, and the keyword acts like `$ref` (Core 2020-12, 8.2.3.2).

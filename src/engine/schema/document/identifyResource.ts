@@ -44,7 +44,13 @@ export function identifyResource(
 }
 
 /** Returns the plain name that an identifier keyword gives to `node`, or null. */
-function getAnchorName(node: SchemaNode, keyword: string, value: string): string | null {
+function getAnchorName(node: SchemaNode, keyword: string, value: JsonValue): string | null {
+  if (keyword === '$recursiveAnchor') {
+    return value === true && node.schema === node.resource.rootSchema ? '' : null;
+  }
+  if (typeof value !== 'string') {
+    return null;
+  }
   if (keyword === '$anchor' || keyword === '$dynamicAnchor') {
     return value;
   }
@@ -58,7 +64,7 @@ function getAnchorName(node: SchemaNode, keyword: string, value: string): string
 }
 
 /** Adds the anchor that an identifier keyword of `node` declares, if any, to its resource. */
-export function indexAnchor(node: SchemaNode, keyword: string, value: string): void {
+export function indexAnchor(node: SchemaNode, keyword: string, value: JsonValue): void {
   const name = getAnchorName(node, keyword, value);
   if (name === null) {
     return;
@@ -70,7 +76,7 @@ export function indexAnchor(node: SchemaNode, keyword: string, value: string): v
   } else if (first !== null && !areValuesEqual(first.schema, node.schema)) {
     anchors.set(name, null);
   }
-  if (keyword === '$dynamicAnchor') {
+  if (keyword === '$dynamicAnchor' || keyword === '$recursiveAnchor') {
     dynamicAnchors.set(name, node);
   }
 }

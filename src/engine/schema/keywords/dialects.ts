@@ -4,15 +4,7 @@ import { CONST, ENUM } from './allowedValues';
 import { ALL_OF, ANY_OF, NOT, ONE_OF } from './combinators';
 import { CONDITIONAL_BRANCH, IF } from './conditionals';
 import { CONTAINS, CONTAINS_BOUND } from './contains';
-import {
-  defineSubsetAnnotation,
-  DEFS,
-  FORMAT,
-  ID,
-  IDENTIFIER,
-  SCHEMA_URI,
-  UNIMPLEMENTED,
-} from './core';
+import { defineSubsetAnnotation, DEFS, ID, IDENTIFIER, SCHEMA_URI } from './core';
 import {
   MAX_ITEMS,
   MAX_LENGTH,
@@ -22,14 +14,21 @@ import {
   MIN_PROPERTIES,
 } from './countBounds';
 import { DEPENDENCIES, DEPENDENT_REQUIRED, DEPENDENT_SCHEMAS } from './dependencies';
+import { FORMAT_ANNOTATION, FORMAT_ASSERTION } from './format';
 import { ADDITIONAL_ITEMS, ITEMS, LEGACY_ITEMS, PREFIX_ITEMS } from './items';
 import { createDialect, type Keyword } from './Keyword';
 import { MULTIPLE_OF } from './multipleOf';
-import { EXCLUSIVE_MAXIMUM, EXCLUSIVE_MINIMUM, MAXIMUM, MINIMUM } from './numberBounds';
+import {
+  DRAFT_04_EXCLUSIVE_BOUND,
+  EXCLUSIVE_MAXIMUM,
+  EXCLUSIVE_MINIMUM,
+  MAXIMUM,
+  MINIMUM,
+} from './numberBounds';
 import { PATTERN } from './pattern';
 import { ADDITIONAL_PROPERTIES, PATTERN_PROPERTIES, PROPERTIES } from './properties';
 import { PROPERTY_NAMES } from './propertyNames';
-import { DYNAMIC_REF, REF } from './references';
+import { DYNAMIC_REF, RECURSIVE_REF, REF } from './references';
 import { REQUIRED } from './required';
 import { TYPE } from './type';
 import { UNEVALUATED_ITEMS, UNEVALUATED_PROPERTIES } from './unevaluated';
@@ -57,15 +56,26 @@ const KEYWORD_ROWS: KeywordRow[] = [
   ['const', CONST, 'draft-06'],
   ['enum', ENUM],
   ['minimum', MINIMUM],
-  ['exclusiveMinimum', UNIMPLEMENTED, 'draft-04', 'draft-04'],
+  [
+    'exclusiveMinimum',
+    { ...EXCLUSIVE_MINIMUM, ...DRAFT_04_EXCLUSIVE_BOUND },
+    'draft-04',
+    'draft-04',
+  ],
   ['exclusiveMinimum', EXCLUSIVE_MINIMUM, 'draft-06'],
   ['maximum', MAXIMUM],
-  ['exclusiveMaximum', UNIMPLEMENTED, 'draft-04', 'draft-04'],
+  [
+    'exclusiveMaximum',
+    { ...EXCLUSIVE_MAXIMUM, ...DRAFT_04_EXCLUSIVE_BOUND },
+    'draft-04',
+    'draft-04',
+  ],
   ['exclusiveMaximum', EXCLUSIVE_MAXIMUM, 'draft-06'],
   ['multipleOf', MULTIPLE_OF],
   ['minLength', MIN_LENGTH],
   ['maxLength', MAX_LENGTH],
   ['pattern', PATTERN],
+  ['format', FORMAT_ANNOTATION],
   ['minProperties', MIN_PROPERTIES],
   ['maxProperties', MAX_PROPERTIES],
   ['required', REQUIRED],
@@ -85,7 +95,7 @@ const KEYWORD_ROWS: KeywordRow[] = [
   ['maxContains', CONTAINS_BOUND, '2019-09'],
   ['uniqueItems', UNIQUE_ITEMS],
   ['$ref', REF],
-  ['$recursiveRef', UNIMPLEMENTED, '2019-09', '2019-09'],
+  ['$recursiveRef', RECURSIVE_REF, '2019-09', '2019-09'],
   ['$dynamicRef', DYNAMIC_REF, '2020-12'],
   ['dependencies', DEPENDENCIES, 'draft-04', 'draft-07'],
   ['dependentSchemas', DEPENDENT_SCHEMAS, '2019-09'],
@@ -103,7 +113,7 @@ const KEYWORD_ROWS: KeywordRow[] = [
   ['id', IDENTIFIER, 'draft-04', 'draft-04'],
   ['$id', ID, 'draft-06'],
   ['$anchor', IDENTIFIER, '2019-09'],
-  ['$recursiveAnchor', { ...ANNOTATION, valueForm: BOOLEAN }, '2019-09', '2019-09'],
+  ['$recursiveAnchor', { ...IDENTIFIER, valueForm: BOOLEAN }, '2019-09', '2019-09'],
   ['$dynamicAnchor', IDENTIFIER, '2020-12'],
   ['$defs', DEFS],
   ['definitions', { ...DEFS, isInSubset: false }],
@@ -113,19 +123,23 @@ const KEYWORD_ROWS: KeywordRow[] = [
   ['default', defineSubsetAnnotation(ANY)],
   ['examples', defineSubsetAnnotation(ANY), 'draft-04', 'draft-04'],
   ['examples', defineSubsetAnnotation(ARRAY), 'draft-06'],
-  ['format', FORMAT],
   ...OTHER_ANNOTATIONS.map((name): KeywordRow => [name, ANNOTATION]),
 ];
 
-function createDraftDialect(draft: SchemaDraft): Dialect {
+function createDraftDialect(draft: SchemaDraft, overrides: Record<string, Keyword>): Dialect {
   const draftIndex = DRAFTS.indexOf(draft);
   const rows = KEYWORD_ROWS.filter(
     ([, , first = 'draft-04', last = '2020-12']) =>
       DRAFTS.indexOf(first) <= draftIndex && draftIndex <= DRAFTS.indexOf(last),
   );
-  return createDialect(Object.fromEntries(rows));
+  return createDialect({ ...Object.fromEntries(rows), ...overrides });
 }
 
-export const DIALECTS_BY_DRAFT = Object.fromEntries(
-  DRAFTS.map(draft => [draft, createDraftDialect(draft)]),
-) as DialectsByDraft;
+function createDialects(overrides: Record<string, Keyword>): DialectsByDraft {
+  const entries = DRAFTS.map(draft => [draft, createDraftDialect(draft, overrides)]);
+  return Object.fromEntries(entries);
+}
+
+export const DIALECTS_BY_DRAFT = createDialects({});
+
+export const FORMAT_CHECKING_DIALECTS = createDialects({ format: FORMAT_ASSERTION });

@@ -41,3 +41,12 @@ export const EXCLUSIVE_MAXIMUM = defineBound(
   '<',
   limit => value => compareNumbers(value, limit) < 0,
 );
+
+/** Applies after `convertExclusiveBounds`, which leaves a boolean only where it has no bound. */
+export const DRAFT_04_EXCLUSIVE_BOUND = {
+  valueForm: {
+    ...NUMBER,
+    reason: 'Must be true or false, beside the bound that it makes exclusive',
+  },
+  isInSubset: false,
+};

@@ -1,5 +1,5 @@
 import { compareReferences } from '../comparison/compareReferences';
-import { getDynamicAnchorName } from '../document/getDynamicAnchorName';
+import { getDynamicAnchorName, isDynamicReference } from '../document/getDynamicAnchorName';
 import { applyInPlace } from './assertionBuilders';
 import type { Keyword } from './Keyword';
 import { STRING } from './valueForms';
@@ -15,7 +15,7 @@ export const DYNAMIC_REF: Keyword<string> = {
     if (target === null) {
       throw new Error(`reference was not checked before compilation: ${reference}`);
     }
-    const anchorName = keyword === '$dynamicRef' ? getDynamicAnchorName(reference, target) : null;
+    const anchorName = isDynamicReference(keyword) ? getDynamicAnchorName(reference, target) : null;
     const dynamicTarget = anchorName === null ? undefined : context.findDynamicAnchor(anchorName);
     const subschema = context.getSubschemaAt(dynamicTarget ?? target);
     return { ...applyInPlace(() => subschema), isValid: instance => subschema.isValid(instance) };
@@ -31,4 +31,14 @@ export const REF: Keyword<string> = {
     reference === '#' || reference.startsWith('#/')
       ? null
       : 'The strict subset allows only local references, which start with #/',
+};
+
+/** The `$dynamicRef` of 2019-09, whose one anchor has the empty name (Core 2019-09, 8.2.4.2). */
+export const RECURSIVE_REF: Keyword<string> = {
+  ...DYNAMIC_REF,
+  valueForm: {
+    accepts: (value): value is string => value === '#',
+    reason: 'Must be "#"',
+    isReference: true,
+  },
 };

@@ -15,8 +15,8 @@ function describesSameInstance(node: SchemaNode, keyword: string): boolean {
 }
 
 function hasIncludedSchemas({ schema }: SchemaNode): boolean {
-  const { $ref, $dynamicRef, allOf } = schema as JsonObject;
-  return ($ref ?? $dynamicRef ?? allOf) !== undefined;
+  const { $ref, $dynamicRef, $recursiveRef, allOf } = schema as JsonObject;
+  return ($ref ?? $dynamicRef ?? $recursiveRef ?? allOf) !== undefined;
 }
 
 /**
@@ -29,7 +29,7 @@ export function listConjuncts(
   maxCount = Infinity,
 ): SchemaNode[] {
   function listIncludedSchemas(node: SchemaNode): SchemaNode[] {
-    const included = ['$ref', '$dynamicRef'].map(keyword =>
+    const included = ['$ref', '$dynamicRef', '$recursiveRef'].map(keyword =>
       findReferenceTarget(document, node, keyword),
     );
     const allOf = getKeywordValue(node, 'allOf');

@@ -1,6 +1,6 @@
 import type { JsonObject } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import { getDynamicAnchorName } from '../document/getDynamicAnchorName';
+import { getDynamicAnchorName, isDynamicReference } from '../document/getDynamicAnchorName';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { getKeywordSyntax, isSchema, type SchemaNode } from '../document/SchemaNode';
 import type { ChildKey } from '../types';
@@ -63,7 +63,8 @@ function resolveTarget(
     return null;
   }
   const target = document.resolveReference(node, reference);
-  const name = target && keyword === '$dynamicRef' ? getDynamicAnchorName(reference, target) : null;
+  const name =
+    target && isDynamicReference(keyword) ? getDynamicAnchorName(reference, target) : null;
   // The root resource is the outermost one of every dynamic scope.
   return name === null ? target : (document.root.resource.dynamicAnchors.get(name) ?? name);
 }

@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '../../../Components/controls/LinkButton';
 import { Text } from '../../../Components/primitives/Text';
 import type { DiffRow } from '../../../engine/diff/formatDiffRow';
+import { CHECKED_FORMATS } from '../../../engine/schema/formats/checkedFormats';
+import { areFormatsChecked, type ProjectSchemaOptions } from '../../../models/schemaOptions';
 import { useAppDispatch } from '../../../store/hooks';
 import { showDetail } from '../../../store/state/navigationSlice';
 import type { ColorName } from '../../../theme/colors';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
+import { useProject } from '../../shared/queries/workspaceHooks';
 import { AffectedPayloadLinks } from './AffectedPayloadLinks';
 import { formatChangeName } from './describeChange';
 import type { ImpactState } from './useImpact';
@@ -34,8 +37,15 @@ function Note({
   );
 }
 
+function isUncheckedFormatChange(row: DiffRow, options: ProjectSchemaOptions): boolean {
+  const isChecked = (text: string | null): boolean =>
+    areFormatsChecked(options) && CHECKED_FORMATS.has(text?.slice(1, -1));
+  return row.keyword === 'format' && ![row.beforeText, row.afterText].some(isChecked);
+}
+
 export function ImpactLine({ row, entryIndex, impact }: ImpactLineProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { schemaOptions } = useProject();
   const { pointer, keyword, failClosedSide } = row;
 
   function renderCounterexampleLink(label: string): ReactElement {
@@ -54,7 +64,7 @@ export function ImpactLine({ row, entryIndex, impact }: ImpactLineProps): ReactE
   if (failClosedSide !== null) {
     return <Note text={`Makes the ${failClosedSide} fail closed`} color="stillFailing" />;
   }
-  if (keyword === 'format') {
+  if (isUncheckedFormatChange(row, schemaOptions)) {
     return <Note text="Format is not checked" />;
   }
   switch (impact.status) {

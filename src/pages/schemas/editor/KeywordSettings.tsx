@@ -13,12 +13,19 @@ import { useSchemaOptions } from './useSchemaOptions';
 
 const PROFILES: { value: KeywordProfile; description: string }[] = [
   { value: 'subset', description: 'Only the core keywords of 2020-12' },
-  { value: 'full', description: 'All of drafts 2020-12, 7 and 6' },
+  { value: 'full', description: 'Every keyword, draft 4 to 2020-12' },
 ];
 
-/** The project's keyword profile and the keywords that the user has marked as annotations. */
+/** The project's keyword profile, its format checks and the keywords that the user has marked as annotations. */
 export function KeywordSettings(): ReactElement {
-  const { profile, annotationKeywords, setProfile, unmarkKeyword } = useSchemaOptions();
+  const {
+    profile,
+    annotationKeywords,
+    checksFormats,
+    setProfile,
+    setChecksFormats,
+    unmarkKeyword,
+  } = useSchemaOptions();
   return (
     <>
       <Card>
@@ -33,6 +40,17 @@ export function KeywordSettings(): ReactElement {
           />
         ))}
       </Card>
+      {profile === 'full' && (
+        <Card style={styles.formats}>
+          <ChoiceRow
+            role="switch"
+            title="Check formats"
+            subtitle="Dates, emails, URIs, UUIDs, int32 and more"
+            isChecked={checksFormats}
+            onPress={() => setChecksFormats(!checksFormats)}
+          />
+        </Card>
+      )}
       {annotationKeywords.length > 0 && (
         <>
           <SectionHeading title="Marked as annotations" />
@@ -66,6 +84,7 @@ export function KeywordSettings(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  formats: { marginTop: spacing.md },
   link: { paddingHorizontal: spacing.md },
   note: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
 });

@@ -1,7 +1,9 @@
+import { joinWithAnd } from '../../../Components/formatters/joinWithAnd';
+import { quoteName } from '../../../Components/formatters/quoteName';
 import type { IconName } from '../../../Components/primitives/Icon';
 import type { SchemaDraft } from '../../../engine/schema/document/drafts';
 import type { SchemaSide } from '../../../engine/schema/types';
-import { formatCount } from '../../../models/formatCount';
+import { formatCount, formatQuantity } from '../../../models/formatCount';
 import type { SchemaStatusSummary } from '../../../store/schemas/schemaStatusQuery';
 import type { Tone } from '../../../theme/tones';
 import { describeFailure } from '../../shared/actions/describeFailure';
@@ -31,7 +33,7 @@ export function formatUnsupportedCount({ unsupported, isTruncated }: SchemaStatu
 }
 
 function describeStatus(status: SchemaStatusSummary): CompilationDescription {
-  const { parseError, unsupported, draft, hasUncheckedFormat } = status;
+  const { parseError, unsupported, draft, uncheckedFormats } = status;
   if (parseError !== null) {
     const position = `line ${formatCount(parseError.line)}, column ${formatCount(parseError.column)}`;
     return {
@@ -53,14 +55,19 @@ function describeStatus(status: SchemaStatusSummary): CompilationDescription {
     };
   }
   const draftLabel = formatDraft(draft);
+  const uncheckedCount = uncheckedFormats.length;
   return {
     tone: 'success',
     icon: 'check-circle',
     title: 'Compiled',
-    summary: hasUncheckedFormat ? `${draftLabel} · format is not checked` : draftLabel,
-    explanation: hasUncheckedFormat
-      ? `${draftLabel}. “format” is not checked, so a malformed date or email still passes.`
-      : `${draftLabel}. Every keyword is supported.`,
+    summary:
+      uncheckedCount > 0
+        ? `${draftLabel} · ${formatQuantity(uncheckedCount, 'format')} not checked`
+        : draftLabel,
+    explanation:
+      uncheckedCount > 0
+        ? `${draftLabel}. Any value passes as ${joinWithAnd(uncheckedFormats.map(quoteName))}: ${uncheckedCount === 1 ? 'this format is' : 'these formats are'} not checked.`
+        : `${draftLabel}. Every keyword is supported.`,
   };
 }
 

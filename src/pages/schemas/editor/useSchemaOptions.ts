@@ -11,6 +11,7 @@ import { useProject } from '../../shared/queries/workspaceHooks';
 
 type SchemaOptionsEditor = ProjectSchemaOptions & {
   setProfile(profile: KeywordProfile): void;
+  setChecksFormats(checksFormats: boolean): void;
   markKeyword(keyword: string): void;
   unmarkKeyword(keyword: string): void;
 };
@@ -31,6 +32,7 @@ export function useSchemaOptions(): SchemaOptionsEditor {
   return {
     ...schemaOptions,
     setProfile: profile => runAction(updateSchemaOptions({ projectId, profile })),
+    setChecksFormats: checksFormats => runAction(updateSchemaOptions({ projectId, checksFormats })),
     markKeyword,
     unmarkKeyword: keyword =>
       runAction(setAnnotationKeyword({ projectId, keyword, isAnnotation: false })),
