@@ -6,9 +6,14 @@ import type {
   CaptureSlice,
   CaptureSummary,
 } from '../formats/capture/types';
+import { YamlStreamCache } from '../formats/conversion/YamlStreamCache';
+import { createBoundedCache } from './createBoundedCache';
 
 // A capture is larger than a message may be, so its reader stays here until `closeCaptureReader`.
 const readers = new Map<string, CaptureReader>();
+
+/** By capture key: that of the last capture that was read. */
+const yamlCaches = createBoundedCache<YamlStreamCache>(1);
 
 function getReader(readerId: string): CaptureReader {
   const reader = readers.get(readerId);
@@ -23,8 +28,14 @@ export function includesCapture(contents: Uint8Array[]): boolean {
   return contents.some(isCaptureContent);
 }
 
-export function openCaptureReader(input: { readerId: string; options: CaptureOptions }): null {
-  readers.set(input.readerId, new CaptureReader(input.options));
+/** Readers of the same files have the same `captureKey`. */
+export function openCaptureReader(input: {
+  readerId: string;
+  captureKey: string;
+  options: CaptureOptions;
+}): null {
+  const yamlCache = yamlCaches.prepareValue(input.captureKey, () => new YamlStreamCache());
+  readers.set(input.readerId, new CaptureReader(input.options, yamlCache));
   return null;
 }
 

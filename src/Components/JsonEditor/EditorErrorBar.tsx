@@ -73,5 +73,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   message: { flex: 1 },
   fixButton: { maxWidth: MAX_FIX_BUTTON_WIDTH, paddingRight: spacing.lg },
-  fixLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+  fixLabel: { textAlign: 'right' },
 }));

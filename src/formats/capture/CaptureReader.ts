@@ -4,6 +4,7 @@ import { LIMITS } from '../../models/limits';
 import { encodeUtf8, tryDecodeUtf8 } from '../../models/utf8';
 import { concatenateBytes } from '../concatenateBytes';
 import { getSourceFormat } from '../conversion/sourceFormat';
+import { YamlStreamCache } from '../conversion/YamlStreamCache';
 import { ExchangeCounter } from './ExchangeCounter';
 import { openCaptureFile } from './openCaptureFile';
 import { addSkippedItem, createOversizedItem, type SkippedItem } from './skippedItems';
@@ -47,11 +48,13 @@ export class CaptureReader {
   };
   private readonly exchangeCounter = new ExchangeCounter();
   private readonly options: CaptureOptions;
+  private readonly yamlCache: YamlStreamCache;
   private readonly openFiles: OpenFile[] = [];
   private pendingSlices: Uint8Array[] = [];
 
-  constructor(options: CaptureOptions) {
+  constructor(options: CaptureOptions, yamlCache = new YamlStreamCache()) {
     this.options = options;
+    this.yamlCache = yamlCache;
   }
 
   addSlice({ fileName, bytes, isLastSlice, isArchived }: CaptureSlice): void {
@@ -66,7 +69,11 @@ export class CaptureReader {
       return;
     }
     const file = { fileName, text, isArchived };
-    const { format, entries, arrayPointers = [] } = openCaptureFile(file, this.options);
+    const {
+      format,
+      entries,
+      arrayPointers = [],
+    } = openCaptureFile(file, this.options, this.yamlCache);
     this.openFiles.push({ fileName, entries, textLength: text.length, hasPayloads: false });
     if (!this.summary.formats.includes(format)) {
       this.summary.formats.push(format);

@@ -2,6 +2,7 @@ import { removeBom } from '../../engine/json/repair/repairs';
 import type { SourceRange } from '../../engine/json/types';
 import { convertJsoncToJson } from '../conversion/convertFileToJson';
 import { getSourceFormat } from '../conversion/sourceFormat';
+import type { YamlStreamCache } from '../conversion/YamlStreamCache';
 import { catchMalformedRest } from './catchMalformedRest';
 import { detectCaptureFormat } from './detectCaptureFormat';
 import { findNestedArrays, listOfferedPointers } from './findNestedArrays';
@@ -83,10 +84,14 @@ function openJsonFile(source: CaptureFile, options: CaptureOptions): OpenedCaptu
 }
 
 /** A converted file of one document is then read like a JSON file, with the same options. */
-export function openCaptureFile(file: CaptureFile, options: CaptureOptions): OpenedCaptureFile {
+export function openCaptureFile(
+  file: CaptureFile,
+  options: CaptureOptions,
+  yamlCache: YamlStreamCache,
+): OpenedCaptureFile {
   switch (getSourceFormat(file.fileName)) {
     case 'YAML': {
-      const content = readYamlFile(file.fileName, file.text);
+      const content = readYamlFile(file.fileName, file.text, yamlCache);
       return 'jsonText' in content
         ? openJsonFile({ ...file, text: content.jsonText }, options)
         : { format: 'yaml', entries: reportUnreadText(file, content.entries) };

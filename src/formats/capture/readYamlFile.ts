@@ -1,5 +1,5 @@
-import { type ConvertedDocument, convertYamlStream } from '../conversion/convertYamlToJson';
-import { indentConvertedJson } from '../conversion/indentConvertedJson';
+import type { ConvertedDocument } from '../conversion/convertYamlToJson';
+import type { YamlStreamCache } from '../conversion/YamlStreamCache';
 import { catchMalformedRest } from './catchMalformedRest';
 import { getNameStem } from './fileNames';
 import type { CaptureEntry } from './types';
@@ -9,22 +9,30 @@ type YamlContent = { jsonText: string } | { entries: Iterable<CaptureEntry> };
 
 function createEntry(name: string, { result, endOffset }: ConvertedDocument): CaptureEntry {
   const content: CaptureEntry['content'] = result.ok
-    ? { name, text: indentConvertedJson(result.value) }
+    ? { name, text: result.value }
     : { name, reason: 'malformed', detail: result.reason };
   return { content, endOffset };
 }
 
 /** Numbers the documents from 1, in names such as `orders-document-3.json`. */
-function* readDocuments(fileName: string, yamlText: string): Generator<CaptureEntry> {
+function* readDocuments(
+  fileName: string,
+  documents: Iterable<ConvertedDocument>,
+): Generator<CaptureEntry> {
   let documentNumber = 0;
-  for (const document of convertYamlStream(yamlText)) {
+  for (const document of documents) {
     yield createEntry(`${getNameStem(fileName)}-document-${++documentNumber}.json`, document);
   }
 }
 
 /** Converts only the first two documents before it returns. */
-export function readYamlFile(fileName: string, yamlText: string): YamlContent {
-  const entries = catchMalformedRest(fileName, yamlText.length, readDocuments(fileName, yamlText));
+export function readYamlFile(
+  fileName: string,
+  yamlText: string,
+  cache: YamlStreamCache,
+): YamlContent {
+  const documents = cache.convertStream(yamlText);
+  const entries = catchMalformedRest(fileName, yamlText.length, readDocuments(fileName, documents));
   const first = entries.next();
   if (first.done) {
     return { entries: [] };

@@ -18,7 +18,7 @@ type PayloadReceiver = {
   receivePayloads(payloads: NamedBytes[]): Promise<void>;
 };
 
-/** Passes the payloads of the files to `receiver` in bounded chunks. The worker keeps nothing. */
+/** Passes the payloads of the files to `receiver` in bounded chunks. */
 export async function readCaptureFiles(
   context: ThunkContext,
   monitor: ProgressMonitor,
@@ -61,7 +61,8 @@ export async function readCaptureFiles(
   }
 
   let summary: CaptureSummary;
-  await engineWorker.runTask('openCaptureReader', { readerId, options });
+  const captureKey = files.map(file => file.path).join();
+  await engineWorker.runTask('openCaptureReader', { readerId, captureKey, options });
   try {
     await readFiles();
   } finally {

@@ -96,7 +96,10 @@ test('a file of comments alone has no document', () => {
 });
 
 function listStreamResults(yamlText) {
-  return Array.from(convertYamlStream(yamlText), ({ result }) => result.value ?? result.reason);
+  return Array.from(
+    convertYamlStream(yamlText),
+    ({ result }) => result.value?.replace(/\s/g, '') ?? result.reason,
+  );
 }
 
 test('a stream leaves out its empty documents, but not an explicit null', () => {
