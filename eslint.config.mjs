@@ -36,6 +36,7 @@ const ALLOWED_PAGE_IMPORTS = {
   reports: ['shared'],
   snapshots: ['shared'],
   projects: ['shared'],
+  comparison: ['shared', 'corpus', 'schemas'],
   settings: ['shared'],
   startup: ['shared'],
   jobs: ['shared'],

@@ -4,16 +4,18 @@ import { join } from 'node:path';
 import type { SchemaSide } from '../../src/engine/schema/types';
 import type { SkipGroup } from '../../src/formats/capture/skippedItems';
 import { SCHEMA_SIDES } from '../../src/models/schema';
+import { chooseSideFiles } from '../../src/store/comparison/chooseSide';
+import { compareVersions } from '../../src/store/comparison/compareVersions';
 import { type AppStore, createAppStore } from '../../src/store/createAppStore';
 import { openPackage } from '../../src/store/packages/openPackage';
-import { createProject } from '../../src/store/projects/createProject';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { exportReport } from '../../src/store/reports/exportReport';
 import { startupQuery } from '../../src/store/startup/startupQuery';
+import { addComparedPayloadFiles } from '../../src/store/state/comparisonSlice';
+import { startComparison } from '../../src/store/state/navigationSlice';
 import { addPayloads } from './addPayloads';
 import { createNodeFileService, type NodeFileService } from './createNodeFileService';
 import { createNodeServices } from './createNodeServices';
-import { importSchema } from './importSchema';
 
 export type ReviewOptions = {
   source: { packagePath: string } | { schemaPaths: Record<SchemaSide, string> };
@@ -23,42 +25,59 @@ export type ReviewOptions = {
 /** `skipGroups` is what the app's import summaries would list. */
 export type Review = { reportText: string; skipGroups: SkipGroup[] };
 
-async function loadProject(
-  store: AppStore,
-  fileService: NodeFileService,
-  { source }: ReviewOptions,
-): Promise<{ projectId: string }> {
-  if ('packagePath' in source) {
-    const file = await fileService.copyInputFile(source.packagePath);
-    return store.dispatch(openPackage({ file })).unwrap();
+type ReplayedProject = { projectId: string; skipGroups: SkipGroup[] };
+
+type ReviewApp = { store: AppStore; fileService: NodeFileService };
+
+async function replayPackage(
+  { store, fileService }: ReviewApp,
+  packagePath: string,
+  payloadPaths: string[],
+): Promise<ReplayedProject> {
+  const file = await fileService.copyInputFile(packagePath);
+  const { projectId } = await store.dispatch(openPackage({ file })).unwrap();
+  const skipGroups: SkipGroup[] = [];
+  for (const path of payloadPaths) {
+    const files = [await fileService.copyInputFile(path)];
+    skipGroups.push(...(await addPayloads(store, { projectId, files })).skipGroups);
   }
-  const { projectId } = await store.dispatch(createProject({ projectName: 'Review' })).unwrap();
+  await store.dispatch(runReplay({ projectId })).unwrap();
+  return { projectId, skipGroups };
+}
+
+/** Compare two versions, with everything that it preselects. */
+async function replayComparison(
+  { store, fileService }: ReviewApp,
+  schemaPaths: Record<SchemaSide, string>,
+  payloadPaths: string[],
+): Promise<ReplayedProject> {
+  store.dispatch(startComparison());
   for (const side of SCHEMA_SIDES) {
-    const file = await fileService.copyInputFile(source.schemaPaths[side]);
-    await importSchema(store, { projectId, side, file });
+    const files = [await fileService.copyInputFile(schemaPaths[side])];
+    await store.dispatch(chooseSideFiles({ side, files })).unwrap();
   }
-  return { projectId };
+  for (const path of payloadPaths) {
+    store.dispatch(addComparedPayloadFiles([await fileService.copyInputFile(path)]));
+  }
+  return store.dispatch(compareVersions()).unwrap();
 }
 
 async function reviewInDirectory(options: ReviewOptions, directory: string): Promise<Review> {
-  const review: Review = { reportText: '', skipGroups: [] };
+  let reportText = '';
   const fileService = createNodeFileService(directory, async path => {
-    review.reportText = await readFile(path, 'utf8');
+    reportText = await readFile(path, 'utf8');
   });
   const store = createAppStore(await createNodeServices(fileService));
   await store.dispatch(startupQuery.initiate()).unwrap();
 
-  const { projectId } = await loadProject(store, fileService, options);
-  for (const path of options.payloadPaths) {
-    const files = [await fileService.copyInputFile(path)];
-    const { skipGroups } = await addPayloads(store, { projectId, files });
-    review.skipGroups.push(...skipGroups);
-  }
-  await store.dispatch(runReplay({ projectId })).unwrap();
+  const { source, payloadPaths } = options;
+  const { projectId, skipGroups } = await ('packagePath' in source
+    ? replayPackage({ store, fileService }, source.packagePath, payloadPaths)
+    : replayComparison({ store, fileService }, source.schemaPaths, payloadPaths));
   await store
     .dispatch(exportReport({ projectId, format: 'json', filter: { kind: 'all' } }))
     .unwrap();
-  return review;
+  return { reportText, skipGroups };
 }
 
 /** Takes the steps of a user through the app's own store. A refusal rejects with its Failure. */

@@ -6,7 +6,7 @@ import { SNAPSHOT_COLUMNS } from './snapshotRepository';
 
 /** Parents come before their children. Lists are ordered by rowid, so the copy keeps that order. */
 const PROJECT_TABLES = [
-  { table: 'Schema', columns: 'side, sha256, updatedAt', order: 'side' },
+  { table: 'Schema', columns: 'side, sha256, updatedAt, origin', order: 'side' },
   { table: 'Payload', columns: PAYLOAD_COLUMNS, order: 'rowid' },
   {
     table: 'ReplayRun',

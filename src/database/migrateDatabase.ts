@@ -4,9 +4,16 @@ import { CLEANUP_CANDIDATES } from './migrations/cleanupCandidates';
 import { FORMAT_CHECKS } from './migrations/formatChecks';
 import { INITIAL_TABLES } from './migrations/initialTables';
 import { RUN_FINDINGS } from './migrations/runFindings';
+import { SCHEMA_ORIGINS } from './migrations/schemaOrigins';
 
 /** `PRAGMA user_version` counts the migrations that have run. Append; never edit a released one. */
-const MIGRATIONS = [INITIAL_TABLES, RUN_FINDINGS, CLEANUP_CANDIDATES, FORMAT_CHECKS];
+const MIGRATIONS = [
+  INITIAL_TABLES,
+  RUN_FINDINGS,
+  CLEANUP_CANDIDATES,
+  FORMAT_CHECKS,
+  SCHEMA_ORIGINS,
+];
 
 const CONNECTION_PRAGMAS = [
   'PRAGMA foreign_keys = ON',

@@ -1,6 +1,6 @@
 import type { SchemaSide } from '../engine/schema/types';
 import { FailureError } from '../models/failure';
-import type { Schema } from '../models/schema';
+import { type Schema, SCHEMA_SIDES, type SchemaOrigin, type SchemaOrigins } from '../models/schema';
 import type { SqlStatement } from '../services/SqlDriver';
 import type { Database } from './createDatabase';
 
@@ -25,4 +25,32 @@ export function buildSetSchema(projectId: string, side: SchemaSide, schema: Sche
       ON CONFLICT DO UPDATE SET sha256 = excluded.sha256, updatedAt = excluded.updatedAt`,
     params: [projectId, side, schema.sha256, schema.updatedAt],
   };
+}
+
+export async function readSchemaOrigins(
+  database: Database,
+  projectId: string,
+): Promise<SchemaOrigins> {
+  const rows = await database.runQuery<{ origin: string }>(
+    'SELECT origin FROM Schema WHERE projectId = ? ORDER BY side',
+    [projectId],
+  );
+  const [baseline = null, candidate = null] = rows.map(({ origin }) => JSON.parse(origin));
+  return { baseline, candidate };
+}
+
+/** An origin is no input of a replay, and outlasts edits of the side's text. */
+export function buildSetSchemaOrigin(
+  projectId: string,
+  side: SchemaSide,
+  origin: SchemaOrigin | null,
+): SqlStatement {
+  return {
+    sql: 'UPDATE Schema SET origin = ? WHERE projectId = ? AND side = ?',
+    params: [JSON.stringify(origin), projectId, side],
+  };
+}
+
+export function buildSetSchemaOrigins(projectId: string, origins: SchemaOrigins): SqlStatement[] {
+  return SCHEMA_SIDES.map(side => buildSetSchemaOrigin(projectId, side, origins[side]));
 }

@@ -7,13 +7,14 @@ import { PAYLOAD_COLUMNS, PAYLOAD_VALUES_FROM_JSON, readPayloadList } from './pa
 
 export type SnapshotAddress = { projectId: string; snapshotId: string };
 
-type SnapshotRow = Omit<Snapshot, 'schemaOptions'> & {
+type SnapshotRow = Omit<Snapshot, 'schemaOptions' | 'schemaOrigins'> & {
+  schemaOrigins: string;
   schemaOptions: string;
   equalsCurrentState: number;
 };
 
 export const SNAPSHOT_COLUMNS =
-  'id, label, createdAt, baselineSha, candidateSha, corpusSha, schemaOptions, payloadCount';
+  'id, label, createdAt, baselineSha, candidateSha, corpusSha, schemaOptions, schemaOrigins, payloadCount';
 
 // corpusSha ignores payload IDs and file names, so the rows themselves are compared.
 // CASE stops at the first false condition.
@@ -40,6 +41,7 @@ export async function listSnapshots(
   return rows.map(row => ({
     ...row,
     schemaOptions: JSON.parse(row.schemaOptions),
+    schemaOrigins: JSON.parse(row.schemaOrigins),
     equalsCurrentState: row.equalsCurrentState === 1,
   }));
 }
@@ -64,7 +66,7 @@ export function listSnapshotPayloads(
 
 export function buildInsertSnapshot(projectId: string, snapshot: Snapshot): SqlStatement {
   return {
-    sql: `INSERT INTO Snapshot (projectId, ${SNAPSHOT_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    sql: `INSERT INTO Snapshot (projectId, ${SNAPSHOT_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     params: [
       projectId,
       snapshot.id,
@@ -74,6 +76,7 @@ export function buildInsertSnapshot(projectId: string, snapshot: Snapshot): SqlS
       snapshot.candidateSha,
       snapshot.corpusSha,
       encodeSchemaOptions(snapshot.schemaOptions),
+      JSON.stringify(snapshot.schemaOrigins),
       snapshot.payloadCount,
     ],
   };

@@ -8,6 +8,11 @@ export const EMPTY_SCHEMA_TEXT = '{}';
 /** A schema without its text, which is stored once per SHA-256. */
 export type Schema = { sha256: string; updatedAt: string };
 
+/** The file that a side was last imported from. `rootNames` is empty for a self-contained file. */
+export type SchemaOrigin = { fileName: string; rootNames: string[] };
+
+export type SchemaOrigins = Record<SchemaSide, SchemaOrigin | null>;
+
 /** Identifies a pair of stored schemas and how they are read. A run and a snapshot both have one. */
 export type SchemaPairReference = {
   baselineSha: string;

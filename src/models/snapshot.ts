@@ -1,3 +1,4 @@
+import type { SchemaOrigins } from './schema';
 import type { ProjectSchemaOptions } from './schemaOptions';
 
 export type Snapshot = {
@@ -9,6 +10,7 @@ export type Snapshot = {
   /** SHA-256 of `joinPayloadHashes`. It ignores file names and payload IDs. */
   corpusSha: string;
   schemaOptions: ProjectSchemaOptions;
+  schemaOrigins: SchemaOrigins;
   payloadCount: number;
 };
 

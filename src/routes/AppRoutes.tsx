@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useReducedMotion } from '../Components/accessibility/ReducedMotionProvider';
+import { ComparisonPage } from '../pages/comparison/ComparisonPage';
 import { ProjectListPage } from '../pages/projects/ProjectListPage';
 import { LicencesPage } from '../pages/settings/licences/LicencesPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
@@ -14,6 +15,7 @@ import { useAppDispatch, useAppStore } from '../store/hooks';
 import { goBack, selectLocation } from '../store/state/navigationSlice';
 import { useLayout } from '../theme/useLayout';
 import { useTheme } from '../theme/useTheme';
+import { ComparisonStepRoute } from './ComparisonStepRoute';
 import { DetailRoute } from './DetailRoute';
 import { getStackRoutes, type StackParams } from './stackRoutes';
 import { StackSynchronizer } from './StackSynchronizer';
@@ -54,6 +56,8 @@ export function AppRoutes(): ReactElement {
         }}
       >
         <Stack.Screen name="ProjectList" component={ProjectListPage} />
+        <Stack.Screen name="Comparison" component={ComparisonPage} />
+        <Stack.Screen name="ComparisonStep" component={ComparisonStepRoute} />
         <Stack.Screen name="Workspace" component={WorkspaceRoute} />
         <Stack.Screen name="Detail" component={DetailRoute} />
         <Stack.Screen name="Settings" component={SettingsPage} />

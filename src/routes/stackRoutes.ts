@@ -1,9 +1,11 @@
-import type { DetailEntry, Location } from '../store/state/navigationTypes';
+import type { ComparisonStep, DetailEntry, Location } from '../store/state/navigationTypes';
 
 export type StackParams = {
   ProjectList: undefined;
   Workspace: { projectId: string };
   Detail: { projectId: string; entry: DetailEntry };
+  Comparison: undefined;
+  ComparisonStep: { step: ComparisonStep };
   Settings: undefined;
   Licences: undefined;
 };
@@ -13,12 +15,20 @@ type StackRoute = {
 }[keyof StackParams];
 
 const PROJECT_LIST_ROUTE: StackRoute = { key: 'projects', name: 'ProjectList' };
+const COMPARISON_ROUTE: StackRoute = { key: 'comparison', name: 'Comparison' };
 const SETTINGS_ROUTE: StackRoute = { key: 'settings', name: 'Settings' };
 const LICENCES_ROUTE: StackRoute = { key: 'licences', name: 'Licences' };
 
 /** The native stack for a location. Keys are stable, so a changed list animates as a push or pop. */
 export function getStackRoutes(location: Location, isSplit: boolean): StackRoute[] {
-  const { screen, projectId, details } = location;
+  const { screen, projectId, details, comparisonStep: step } = location;
+  if (screen === 'comparison') {
+    const stepRoutes: StackRoute[] =
+      step === null
+        ? []
+        : [{ key: `comparison-${step}`, name: 'ComparisonStep', params: { step } }];
+    return [PROJECT_LIST_ROUTE, COMPARISON_ROUTE, ...stepRoutes];
+  }
   if (screen === 'settings') {
     return [PROJECT_LIST_ROUTE, SETTINGS_ROUTE];
   }

@@ -1,5 +1,6 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
+import { createComparisonCleanupMiddleware } from './comparison/createComparisonCleanupMiddleware';
 import { createThunkContext } from './core/createThunkContext';
 import type { AppDispatch, RootState } from './core/types';
 import { createDraftMiddleware } from './drafts/storeDrafts';
@@ -24,6 +25,7 @@ export function createAppStore(services: Services): AppStore {
         queryApi.middleware,
         createDraftMiddleware(),
         createCaptureCleanupMiddleware(),
+        createComparisonCleanupMiddleware(),
         createSchemaLinkMiddleware(),
       ),
     // The default would show each query's result one frame later.

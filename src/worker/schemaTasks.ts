@@ -13,13 +13,14 @@ import { buildSchemaFromContent } from './schemas/buildSchemaFromContent';
 import { inspectImportContent } from './schemas/inspectImportContent';
 import { isHarInsteadOfSchema } from './schemas/isHarInsteadOfSchema';
 import { type SchemaStatusSummary, summarizeSchemaStatus } from './schemas/summarizeSchemaStatus';
+import { type SchemaSummary, summarizeSchemaText } from './schemas/summarizeSchemaText';
 import type { BuiltSchema, ImportContent, ImportInspection } from './schemas/types';
 
 const HAR_REASON =
-  'It is a HAR file, not a schema. To add its bodies, choose Corpus → Add payloads → Import a capture.';
+  'It is a HAR file, not a schema. Add it with Add payloads, or in a project’s Corpus with Import a capture.';
 
-/** By import ID: the import on the screen, and the one being read. */
-const importCache = createBoundedCache<ImportContent>(2);
+/** By import ID: the two sides of a comparison, and the import that is being read. */
+const importCache = createBoundedCache<ImportContent>(3);
 
 /** The files exist only here, so an import that is gone cannot be prepared again. */
 function getImportContent(importId: string): ImportContent {
@@ -86,6 +87,16 @@ export function inspectSchemaImport(input: { importId: string }): ImportInspecti
   return inspectImportContent(getImportContent(input.importId));
 }
 
-export function buildSchemaImport(input: { importId: string; name: string }): BuiltSchema {
-  return buildSchemaFromContent(getImportContent(input.importId), input.name);
+export function buildSchemaImport(input: { importId: string; names: string[] }): BuiltSchema {
+  return buildSchemaFromContent(getImportContent(input.importId), input.names);
+}
+
+/** Keeps the next import from evicting these. */
+export function retainSchemaImports(input: { importIds: string[] }): null {
+  input.importIds.forEach(importCache.findValue);
+  return null;
+}
+
+export function summarizeImportedSchema(input: { text: string }): SchemaSummary {
+  return summarizeSchemaText(input.text);
 }

@@ -44,10 +44,12 @@ test('a swapped draft is on its new side after a restart', async ({ page }) => {
 
 test('an unsupported keyword scrolls the editor to its line', async ({ page }) => {
   const schema = { enum: Array.from({ length: 500 }, (_, index) => index), minProperties: 1 };
-  await importSchemaFile(page, 'Candidate', {
-    name: 'order.json',
-    content: JSON.stringify(schema, null, 2),
-  });
+  await pickSchemaFiles(page, 'Candidate', [
+    { name: 'order.json', content: JSON.stringify(schema, null, 2) },
+  ]);
+  await page.getByRole('switch', { name: 'Full JSON Schema' }).click();
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await dismissToast(page, 'Imported');
 
   await openSchemaStatus(page);
   await page.getByRole('button', { name: 'minProperties at /minProperties' }).click();

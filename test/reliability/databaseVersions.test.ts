@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { readSchemaOrigins } from '../../src/database/schemaRepository';
 import { describeStaleness } from '../../src/pages/shared/replay/describeStaleness';
 import { reportPreviewQuery } from '../../src/store/reports/reportPreviewQuery';
 import { openProject } from '../../src/store/workspace/openProject';
@@ -11,6 +12,7 @@ import {
   getWorkspace,
   readPayloadTexts,
   readQuery,
+  readSnapshots,
   startStore,
 } from '../support/startStore';
 import initSqlJs from 'sql.js';
@@ -171,4 +173,27 @@ test('a version 4 project keeps format checks turned off', async () => {
   const { workspace } = await openFixture('version4.sqlite');
 
   expect(workspace.project.schemaOptions).toMatchObject({ profile: 'full', checksFormats: false });
+});
+
+describe('the origins of the schemas', () => {
+  async function readFixtureOrigins(fileName: string) {
+    const { store, projectId } = await openFixture(fileName);
+    const origins = await store.dispatch((_dispatch, _getState, { database }) =>
+      readSchemaOrigins(database, projectId),
+    );
+    return [origins, (await readSnapshots(store))[0].schemaOrigins];
+  }
+
+  test('are unknown in a project and a snapshot of version 1', async () => {
+    const origins = { baseline: null, candidate: null };
+
+    expect(await readFixtureOrigins('version1.sqlite')).toEqual([origins, origins]);
+  });
+
+  test('are kept in a project and a snapshot of version 5', async () => {
+    const candidate = { fileName: 'events.zip', rootNames: ['closed.json', 'opened.json'] };
+    const origins = { baseline: null, candidate };
+
+    expect(await readFixtureOrigins('version5.sqlite')).toEqual([origins, origins]);
+  });
 });

@@ -1,5 +1,6 @@
 import type { Payload } from '../../models/payload';
 import type { Project } from '../../models/project';
+import type { SchemaOrigins } from '../../models/schema';
 import { encodeUtf8 } from '../../models/utf8';
 import { createEntryName } from '../zip/createEntryName';
 import type { NamedBytes } from '../zip/types';
@@ -12,7 +13,7 @@ import {
 
 /** `entryNames` has the entry of each of `payloads`. */
 export function encodeManifest(
-  { name, createdAt, schemaOptions }: Project,
+  { name, createdAt, schemaOptions, schemaOrigins }: Project & { schemaOrigins?: SchemaOrigins },
   payloads: Payload[],
   entryNames: string[],
   formatVersion: FormatVersion,
@@ -22,6 +23,7 @@ export function encodeManifest(
     name,
     createdAt,
     schemaOptions,
+    schemaOrigins,
     payloads: payloads.map(({ id, fileName, sha256, updatedAt }, index) => ({
       id,
       fileName,

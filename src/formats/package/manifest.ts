@@ -12,6 +12,7 @@ import {
 } from './fieldSchemas';
 import { FORMAT_VERSIONS } from './layout';
 import { assertUniqueIds, parseRecordJson, validateRecord } from './parseRecord';
+import { SchemaOriginsSchema } from './schemaOrigins';
 
 const VersionSchema = v.object({ formatVersion: v.number() });
 
@@ -20,6 +21,7 @@ const ManifestSchema = v.object({
   name: createNameSchema(LIMITS.projectNameLength),
   createdAt: TimestampSchema,
   schemaOptions: SchemaOptionsSchema,
+  schemaOrigins: SchemaOriginsSchema,
   payloads: v.optional(
     v.array(
       v.object({

@@ -12,6 +12,7 @@ import {
   TimestampSchema,
 } from './fieldSchemas';
 import { assertPayloadCount, assertPayloadIds, parseRecord } from './parseRecord';
+import { SchemaOriginsSchema } from './schemaOrigins';
 import { createTextSizesSchema } from './streamRecords';
 
 const COMMON_MEMBERS = {
@@ -19,6 +20,7 @@ const COMMON_MEMBERS = {
   label: createNameSchema(LIMITS.snapshotLabelLength),
   createdAt: TimestampSchema,
   schemaOptions: SchemaOptionsSchema,
+  schemaOrigins: SchemaOriginsSchema,
 };
 
 const SCHEMA_SHA_MEMBERS = { baselineSha: Sha256Schema, candidateSha: Sha256Schema };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../Components/controls/Button';
 import { Dialog } from '../../Components/dialogs/Dialog';
 import { ProgressBar } from '../../Components/feedback/ProgressBar';
-import { formatFileNames } from '../../Components/formatters/formatFileNames';
+import { formatNameList } from '../../Components/formatters/formatNameList';
 import { Text } from '../../Components/primitives/Text';
 import { NO_PROGRESS } from '../../models/progress';
 import { useAppDispatch } from '../../store/hooks';
@@ -43,7 +43,7 @@ export function JobProgressDialog({ job }: { job: JobState }): ReactElement {
   return (
     <Dialog
       title={title}
-      message={job.fileNames && formatFileNames(job.fileNames)}
+      message={job.fileNames && formatNameList(job.fileNames)}
       isDismissible={false}
       onClose={cancelWork}
       footer={

@@ -5,7 +5,7 @@ import { Dialog } from '../../Components/dialogs/Dialog';
 import { DialogButtons } from '../../Components/dialogs/DialogButtons';
 import { NameDialog } from '../../Components/dialogs/NameDialog';
 import { formatBytes } from '../../Components/formatters/formatBytes';
-import { formatFileNames } from '../../Components/formatters/formatFileNames';
+import { formatNameList } from '../../Components/formatters/formatNameList';
 import { SectionHeading } from '../../Components/layout/SectionHeading';
 import { getNameStem } from '../../formats/capture/fileNames';
 import { LIMITS } from '../../models/limits';
@@ -77,7 +77,7 @@ export function DestinationDialog({
   }
   const size = formatBytes(files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0));
   const subject =
-    files.length === 1 ? KIND_LABELS[kind] : formatFileNames(files.map(file => file.name));
+    files.length === 1 ? KIND_LABELS[kind] : formatNameList(files.map(file => file.name));
   return (
     <Dialog
       title={`Import ${describeFiles(files)}`}

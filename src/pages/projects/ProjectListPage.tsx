@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/controls/Button';
 import { IconButton } from '../../Components/controls/IconButton';
 import { LoadingState } from '../../Components/feedback/LoadingState';
@@ -9,7 +10,8 @@ import { Screen } from '../../Components/layout/Screen';
 import type { Project } from '../../models/project';
 import { useAppDispatch } from '../../store/hooks';
 import { projectListQuery } from '../../store/projects/projectListQuery';
-import { showProject, showSettings } from '../../store/state/navigationSlice';
+import { showProject, showSettings, startComparison } from '../../store/state/navigationSlice';
+import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { QueryErrorState } from '../shared/queries/QueryErrorState';
 import { useQuery } from '../shared/queries/useQuery';
@@ -21,10 +23,10 @@ import { useProjectMenu } from './useProjectMenu';
 
 const MIN_CARD_WIDTH = 350;
 
-type ProjectListContentProps = { emptyStateButton: ReactNode; onOpenMenu(project: Project): void };
+type ProjectListContentProps = { emptyStateButtons: ReactNode; onOpenMenu(project: Project): void };
 
 function ProjectListContent({
-  emptyStateButton,
+  emptyStateButtons,
   onOpenMenu,
 }: ProjectListContentProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -41,7 +43,7 @@ function ProjectListContent({
     return <QueryErrorState title="Your projects could not be loaded" query={listState} />;
   }
   if (listState.value.length === 0) {
-    return <FirstLaunchState>{emptyStateButton}</FirstLaunchState>;
+    return <FirstLaunchState>{emptyStateButtons}</FirstLaunchState>;
   }
   return (
     <CardGrid
@@ -77,9 +79,18 @@ export function ProjectListPage(): ReactElement {
       onPress={openPackage.start}
     />
   );
+  const compareButton = (
+    <Button
+      size={isEmpty ? 'regular' : size}
+      icon="compare-horizontal"
+      label="Compare two versions"
+      onPress={() => dispatch(startComparison())}
+    />
+  );
   const newButton = (
     <Button
       size={isEmpty ? 'regular' : size}
+      variant="secondary"
       icon="plus"
       label="New project"
       onPress={createProject.start}
@@ -96,6 +107,7 @@ export function ProjectListPage(): ReactElement {
             <>
               {openButton}
               {!isEmpty && newButton}
+              {!isEmpty && compareButton}
             </>
           )
         }
@@ -108,14 +120,24 @@ export function ProjectListPage(): ReactElement {
         }
       />
       <ProjectListContent
-        emptyStateButton={!isCompact && newButton}
+        emptyStateButtons={
+          !isCompact && (
+            <>
+              {compareButton}
+              {newButton}
+            </>
+          )
+        }
         onOpenMenu={projectMenu.openMenu}
       />
       {isCompact && (
-        <BottomActionBar>
-          {openButton}
-          {newButton}
-        </BottomActionBar>
+        <>
+          <View style={styles.compareRow}>{compareButton}</View>
+          <BottomActionBar>
+            {openButton}
+            {newButton}
+          </BottomActionBar>
+        </>
       )}
       {createProject.dialog}
       {openPackage.dialog}
@@ -123,3 +145,7 @@ export function ProjectListPage(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  compareRow: { paddingHorizontal: PAGE_PADDING, paddingTop: spacing.sm },
+});

@@ -1,6 +1,6 @@
 import type { RootState } from '../core/types';
 import { selectForegroundJob } from '../state/jobsSlice';
-import { selectDetailEntries } from '../state/navigationSlice';
+import { selectDetailEntries, selectLocation } from '../state/navigationSlice';
 
 export type WaitReason = 'job' | 'unfinishedImport';
 
@@ -12,5 +12,6 @@ export function selectWaitReason(state: RootState): WaitReason | null {
   const isImportOpen = selectDetailEntries(state).some(
     ({ detail }) => detail.kind === 'captureImport' || detail.kind === 'schemaImport',
   );
-  return isImportOpen ? 'unfinishedImport' : null;
+  const isComparisonOpen = selectLocation(state).screen === 'comparison';
+  return isImportOpen || isComparisonOpen ? 'unfinishedImport' : null;
 }

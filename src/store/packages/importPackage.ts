@@ -1,6 +1,6 @@
 import { buildInsertPayloads } from '../../database/payloadRepository';
 import { buildPublishProject, buildStageProject } from '../../database/projectRepository';
-import { buildSetSchema } from '../../database/schemaRepository';
+import { buildSetSchema, buildSetSchemaOrigins } from '../../database/schemaRepository';
 import { unwrapFormatResult } from '../../formats/FormatError';
 import {
   CORPUS_DIRECTORY,
@@ -52,6 +52,7 @@ export async function importPackage(
       const { sha256 } = getRequiredEntry(contents.documentsByEntry, SCHEMA_ENTRIES[side]);
       return buildSetSchema(projectId, side, { sha256, updatedAt });
     }),
+    ...buildSetSchemaOrigins(projectId, manifest.schemaOrigins),
     buildInsertPayloads(projectId, payloads),
   ]);
 

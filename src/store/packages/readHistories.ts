@@ -8,6 +8,7 @@ import {
   SNAPSHOT_SECTION,
 } from '../../formats/package/layout';
 import { listTargetContentShas } from '../../formats/package/patchRunRecords';
+import { encodeSchemaOrigins } from '../../formats/package/schemaOrigins';
 
 /** One snapshot with its payloads, or one patch run with its targets. */
 type HistoryItem = {
@@ -35,11 +36,21 @@ export async function readSnapshotHistory(
 ): Promise<History> {
   const snapshots = (await listSnapshots(database, projectId)).reverse();
   const records = snapshots.map(
-    ({ id, label, createdAt, schemaOptions, baselineSha, candidateSha, corpusSha }) => ({
+    ({
       id,
       label,
       createdAt,
       schemaOptions,
+      schemaOrigins,
+      baselineSha,
+      candidateSha,
+      corpusSha,
+    }) => ({
+      id,
+      label,
+      createdAt,
+      schemaOptions,
+      schemaOrigins: encodeSchemaOrigins(schemaOrigins),
       baselineSha,
       candidateSha,
       corpusSha,

@@ -43,6 +43,7 @@ export async function stageSnapshots(packageImport: PackageImport): Promise<void
         label: record.label,
         createdAt: record.createdAt,
         schemaOptions: record.schemaOptions,
+        schemaOrigins: record.schemaOrigins,
         corpusSha: createTextContent(context, joinPayloadHashes(payloads)).sha256,
         payloadCount: payloads.length,
       }),

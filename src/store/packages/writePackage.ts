@@ -2,9 +2,10 @@ import { readContent, readContentChunks } from '../../database/contentRepository
 import type { Database } from '../../database/createDatabase';
 import { listPayloads } from '../../database/payloadRepository';
 import { readProject } from '../../database/projectRepository';
-import { readSchemas } from '../../database/schemaRepository';
+import { readSchemaOrigins, readSchemas } from '../../database/schemaRepository';
 import { encodeManifest, getPayloadEntryName } from '../../formats/package/encodeRecords';
 import { SCHEMA_ENTRIES } from '../../formats/package/layout';
+import { encodeSchemaOrigins } from '../../formats/package/schemaOrigins';
 import type { Payload } from '../../models/payload';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { ZipWriter } from '../files/createZipWriter';
@@ -19,7 +20,10 @@ export async function writePackage(
   writer: ZipWriter,
   projectId: string,
 ): Promise<void> {
-  const project = await readProject(database, projectId);
+  const project = {
+    ...(await readProject(database, projectId)),
+    schemaOrigins: encodeSchemaOrigins(await readSchemaOrigins(database, projectId)),
+  };
   const payloads = await listPayloads(database, projectId);
   const corpusShas = payloads.map(payload => payload.sha256);
   const histories = [

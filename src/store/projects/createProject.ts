@@ -13,8 +13,9 @@ export const createProject = createActionThunk(
         id: api.extra.idGenerator.generateId(),
         name: parseName(projectName, LIMITS.projectNameLength),
       };
-      const schemaTexts = { baseline: EMPTY_SCHEMA_TEXT, candidate: EMPTY_SCHEMA_TEXT };
-      await api.extra.database.runBatch(buildNewProject(api.extra, project, schemaTexts));
+      const schema = { text: EMPTY_SCHEMA_TEXT };
+      const schemas = { baseline: schema, candidate: schema };
+      await api.extra.database.runBatch(buildNewProject(api.extra, project, schemas));
       return { projectId: project.id };
     }),
 );

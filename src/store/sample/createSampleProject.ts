@@ -17,7 +17,10 @@ export const createSampleProject = createActionThunk(
     const projectId = idGenerator.generateId();
     await runWrite(api, async () => {
       const project = { id: projectId, name: await chooseProjectName(database, 'Orders') };
-      const schemaTexts = { baseline: SAMPLE_BASELINE_TEXT, candidate: SAMPLE_CANDIDATE_TEXT };
+      const schemas = {
+        baseline: { text: SAMPLE_BASELINE_TEXT },
+        candidate: { text: SAMPLE_CANDIDATE_TEXT },
+      };
       const sources = SAMPLE_PAYLOADS.map(({ fileName, text }) => ({
         id: idGenerator.generateId(),
         fileName,
@@ -25,7 +28,7 @@ export const createSampleProject = createActionThunk(
       }));
       const preparedPayloads = await preparePayloads(api.extra, sources);
       await database.runBatch([
-        ...buildNewProject(api.extra, project, schemaTexts),
+        ...buildNewProject(api.extra, project, schemas),
         ...preparedPayloads
           .filter(prepared => prepared !== null)
           .flatMap(({ insertContent, payload }) => [

@@ -1,8 +1,8 @@
 import { defineQuery } from '../core/queries';
 
-/** Bundles the root file, or extracts the component, that `name` names. Nothing is stored. */
+/** Bundles the root files, or extracts the component, that `names` lists. Nothing is stored. */
 export const importedSchemaQuery = defineQuery(
   'importedSchema',
-  (choice: { importId: string; name: string }, { extra }) =>
+  (choice: { importId: string; names: string[] }, { extra }) =>
     extra.engineWorker.runTask('buildSchemaImport', choice),
 );

@@ -12,13 +12,11 @@ import { runJob, type Job } from '../jobs/runJob';
 import type { ImportOutcome, PendingImport } from '../state/schemaImportTypes';
 import { listSchemaSources, type SchemaSource } from './listSchemaSources';
 
-export type SchemaFileSource = {
-  projectId: string;
+type ReadSchemaFilesArguments = {
+  /** Null for a project that is not stored yet. */
+  projectId: string | null;
   /** Without them, the user picks files. */
   files?: LocalFile[];
-};
-
-type ReadSchemaFilesArguments = SchemaFileSource & {
   /** The import that the files are added to. */
   baseImport?: PendingImport;
 };
@@ -71,7 +69,9 @@ async function loadSchemaFiles(
     const { fileName, reason } = inspection;
     throw new FailureError({ code: 'invalidFile', fileName, reason });
   }
-  const details = { importId, sizeBytes, skippedFiles };
+  const pickedName = files.length === 1 ? files[0].name : null;
+  const sourceName = baseImport === undefined ? pickedName : baseImport.sourceName;
+  const details = { importId, sourceName, sizeBytes, skippedFiles };
   if (inspection.kind !== 'document') {
     return { ...inspection, ...details };
   }

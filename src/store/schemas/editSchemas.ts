@@ -1,12 +1,20 @@
-import { readSchemas } from '../../database/schemaRepository';
+import {
+  buildSetSchemaOrigin,
+  buildSetSchemaOrigins,
+  readSchemaOrigins,
+  readSchemas,
+} from '../../database/schemaRepository';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { DraftKey, EditorDraft } from '../../models/editorDraft';
+import type { SchemaOrigin } from '../../models/schema';
+import type { ProjectSchemaOptions } from '../../models/schemaOptions';
 import type { SqlStatement } from '../../services/SqlDriver';
 import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runDraftWrite } from '../core/runDraftWrite';
 import { selectDraftText } from '../state/draftsSlice';
 import { buildSaveSchema, buildSchemaChanges, saveSchema, type SchemaText } from './saveSchema';
+import { buildOptionChanges } from './updateSchemaOptions';
 
 // Each of these pairs a change of the saved schemas with its effect on the drafts.
 
@@ -14,7 +22,7 @@ type SchemaAddress = { projectId: string; side: SchemaSide };
 
 const SCHEMA_DRAFT_KEYS: DraftKey[] = ['schema:baseline', 'schema:candidate'];
 
-/** Gives each side the saved text of the side that `sources` names for it. */
+/** Gives each side the saved text and the origin of the side that `sources` names for it. */
 async function buildRearrangeSchemas(
   { clock, database }: ThunkContext,
   projectId: string,
@@ -25,7 +33,14 @@ async function buildRearrangeSchemas(
     baseline: schemas[sources.baseline].sha256,
     candidate: schemas[sources.candidate].sha256,
   };
-  return buildSchemaChanges(projectId, schemas, shas, clock.getIsoTimestamp());
+  const origins = await readSchemaOrigins(database, projectId);
+  return [
+    ...buildSchemaChanges(projectId, schemas, shas, clock.getIsoTimestamp()),
+    ...buildSetSchemaOrigins(projectId, {
+      baseline: origins[sources.baseline],
+      candidate: origins[sources.candidate],
+    }),
+  ];
 }
 
 export const saveSchemaDraft = createActionThunk(
@@ -38,13 +53,27 @@ export const saveSchemaDraft = createActionThunk(
   },
 );
 
+type SchemaReplacement = SchemaText & {
+  origin?: SchemaOrigin;
+  /** The options that the user accepted with the import. Without them, the project keeps its own. */
+  schemaOptions?: ProjectSchemaOptions;
+};
+
 /** The side's draft is discarded only once `text` is stored. */
-export const replaceSchema = createActionThunk('schemas/replaceSchema', (schema: SchemaText, api) =>
-  runDraftWrite(api, async commit => {
-    const { projectId, side } = schema;
-    const statements = await buildSaveSchema(api.extra, schema);
-    await commit(statements, { projectId, draftKeys: [`schema:${side}`] });
-  }),
+export const replaceSchema = createActionThunk(
+  'schemas/replaceSchema',
+  (schema: SchemaReplacement, api) =>
+    runDraftWrite(api, async commit => {
+      const { projectId, side, origin = null, schemaOptions } = schema;
+      const statements = [
+        ...(await buildSaveSchema(api.extra, schema)),
+        buildSetSchemaOrigin(projectId, side, origin),
+        ...(schemaOptions
+          ? await buildOptionChanges(api.extra, projectId, () => schemaOptions)
+          : []),
+      ];
+      await commit(statements, { projectId, draftKeys: [`schema:${side}`] });
+    }),
 );
 
 /** Copies the saved baseline and discards the candidate's draft. The baseline keeps its draft. */

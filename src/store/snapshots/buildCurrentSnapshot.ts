@@ -1,5 +1,6 @@
 import { listPayloads } from '../../database/payloadRepository';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
+import { readSchemaOrigins } from '../../database/schemaRepository';
 import { buildCopyCorpusToSnapshot, buildInsertSnapshot } from '../../database/snapshotRepository';
 import { joinPayloadHashes } from '../../models/snapshot';
 import type { SqlStatement } from '../../services/SqlDriver';
@@ -15,6 +16,7 @@ export async function buildCurrentSnapshot(
   const payloads = await listPayloads(context.database, projectId);
   const snapshot = {
     ...(await readCurrentSchemaPairReference(context.database, projectId)),
+    schemaOrigins: await readSchemaOrigins(context.database, projectId),
     id: context.idGenerator.generateId(),
     label,
     createdAt: context.clock.getIsoTimestamp(),

@@ -1,7 +1,7 @@
 import { getRequiredRow } from '../../database/createDatabase';
 import { buildMarkReplayStale, buildUpdateSchemaOptions } from '../../database/projectRepository';
 import { buildUpdateResultNames } from '../../database/replayResultRepository';
-import { buildSetSchema } from '../../database/schemaRepository';
+import { buildSetSchema, buildSetSchemaOrigins } from '../../database/schemaRepository';
 import {
   buildReplaceCorpus,
   listSnapshots,
@@ -46,6 +46,7 @@ export const restoreSnapshot = createActionThunk(
           buildUpdateResultNames(projectId),
           buildSetSchema(projectId, 'baseline', { sha256: restored.baselineSha, updatedAt }),
           buildSetSchema(projectId, 'candidate', { sha256: restored.candidateSha, updatedAt }),
+          ...buildSetSchemaOrigins(projectId, restored.schemaOrigins),
           buildUpdateSchemaOptions(projectId, restored.schemaOptions),
           buildMarkReplayStale(projectId, updatedAt),
         ],

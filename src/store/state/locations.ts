@@ -2,6 +2,7 @@ import type { Location, Section } from './navigationTypes';
 
 export const INITIAL_LOCATION: Location = {
   screen: 'projects',
+  comparisonStep: null,
   projectId: null,
   section: 'corpus',
   details: [],
@@ -9,7 +10,13 @@ export const INITIAL_LOCATION: Location = {
 };
 
 export function getProjectListLocation(location: Location): Location {
-  return { ...location, screen: 'projects', details: [], returnLocation: null };
+  return {
+    ...location,
+    screen: 'projects',
+    comparisonStep: null,
+    details: [],
+    returnLocation: null,
+  };
 }
 
 export function getLinkedLocation(location: Location, section: Section): Location {
@@ -25,6 +32,9 @@ export function getLinkedLocation(location: Location, section: Section): Locatio
 export function getPreviousLocation(location: Location): Location {
   if (location.screen === 'licences') {
     return { ...location, screen: 'settings' };
+  }
+  if (location.comparisonStep !== null) {
+    return { ...location, comparisonStep: null };
   }
   if (location.details.length > 0) {
     return { ...location, details: location.details.slice(0, -1) };

@@ -6,7 +6,14 @@ import {
   getProjectListLocation,
   INITIAL_LOCATION,
 } from './locations';
-import type { Detail, DetailEntry, Location, NavigationState, Section } from './navigationTypes';
+import type {
+  ComparisonStep,
+  Detail,
+  DetailEntry,
+  Location,
+  NavigationState,
+  Section,
+} from './navigationTypes';
 
 const initialState: NavigationState = {
   location: INITIAL_LOCATION,
@@ -43,6 +50,13 @@ export const navigationSlice = createSlice({
     },
     showLicences(state) {
       moveTo(state, { ...getProjectListLocation(state.location), screen: 'licences' });
+    },
+    startComparison(state) {
+      moveTo(state, { ...getProjectListLocation(state.location), screen: 'comparison' });
+    },
+    /** Null returns to Compare two versions itself. */
+    showComparisonStep(state, { payload: step }: PayloadAction<ComparisonStep | null>) {
+      moveTo(state, { ...state.location, comparisonStep: step });
     },
     showProject(state, { payload }: PayloadAction<{ projectId: string; section?: Section }>) {
       const { projectId, section = 'corpus' } = payload;
@@ -119,6 +133,7 @@ export const {
   replaceDetail,
   resetNavigation,
   setSchemaSide,
+  showComparisonStep,
   showDetail,
   showLicences,
   showLinkedSection,
@@ -127,6 +142,7 @@ export const {
   showSchema,
   showSection,
   showSettings,
+  startComparison,
 } = navigationSlice.actions;
 
 export const {

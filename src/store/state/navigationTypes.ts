@@ -2,9 +2,12 @@ import type { SourceRange } from '../../engine/json/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { CaptureOptions } from '../../formats/capture/types';
 import type { LocalFile } from '../../services/FileService';
-import type { PendingImport } from './schemaImportTypes';
+import type { RootChoice } from './schemaImportTypes';
 
-type ScreenName = 'projects' | 'workspace' | 'settings' | 'licences';
+type ScreenName = 'projects' | 'comparison' | 'workspace' | 'settings' | 'licences';
+
+/** A page above Compare two versions: the roots of a side, or the options of the payloads. */
+export type ComparisonStep = SchemaSide | 'payloads';
 
 export type Section =
   'corpus' | 'schemas' | 'diff' | 'replay' | 'patch' | 'snapshots' | 'reports' | 'more';
@@ -24,8 +27,7 @@ export type DetailParams = {
   counterexample: { pointer: string; keyword: string; entryIndex: number };
   document: { title: string; subtitle?: string; source: DocumentSource; reveal?: RevealTarget };
   captureImport: { files: LocalFile[]; options?: CaptureOptions };
-  /** `selectedName` is the root file or the OpenAPI component. */
-  schemaImport: { side: SchemaSide; pendingImport: PendingImport; selectedName: string | null };
+  schemaImport: { side: SchemaSide } & RootChoice;
 };
 
 type DetailKind = keyof DetailParams;
@@ -38,6 +40,7 @@ type SectionLocation = { section: Section; details: DetailEntry[] };
 
 export type Location = SectionLocation & {
   screen: ScreenName;
+  comparisonStep: ComparisonStep | null;
   /** Kept after the workspace closes, because its page renders until the transition ends. */
   projectId: string | null;
   /** Where Back leads from a section that was opened by a link. */

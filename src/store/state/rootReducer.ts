@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { capturePreviewSlice } from './capturePreviewSlice';
+import { comparisonSlice } from './comparisonSlice';
 import { diffSlice } from './diffSlice';
 import { draftsSlice } from './draftsSlice';
 import { jobsSlice } from './jobsSlice';
@@ -14,6 +15,7 @@ import { settingsSlice } from './settingsSlice';
 
 export const rootReducer = combineSlices(
   capturePreviewSlice,
+  comparisonSlice,
   diffSlice,
   draftsSlice,
   jobsSlice,

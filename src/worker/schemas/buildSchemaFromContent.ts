@@ -1,4 +1,4 @@
-import { bundleSchemas } from '../../engine/bundle/bundleSchemas';
+import { bundleRoots } from '../../engine/bundle/bundleRoots';
 import { extractComponentSchema } from '../../formats/openapi/extractComponentSchema';
 import { isOpenApiDescription } from '../../formats/openapi/readOpenApiDescription';
 import type { BuildFailure, BuiltSchema, ImportContent } from './types';
@@ -11,20 +11,22 @@ function createBuildFailure(reason: string, rootText: string | null): BuildFailu
   return { ok: false, problems, omittedProblemCount: lines.length - problems.length, rootText };
 }
 
-/** `name` is the root file, or the component of an OpenAPI description. */
+/** `names` are the root files, or the one component of an OpenAPI description. */
 export function buildSchemaFromContent(
   { files, description }: ImportContent,
-  name: string,
+  names: string[],
 ): BuiltSchema {
   if (description !== null) {
-    const result = extractComponentSchema(description, name);
+    const result = extractComponentSchema(description, names[0]);
     return result.ok ? { ok: true, text: result.value } : createBuildFailure(result.reason, null);
   }
-  const rootText = files.find(file => file.name === name)?.text ?? null;
-  if (rootText !== null && isOpenApiDescription(rootText)) {
-    const reason = `${name} is an OpenAPI description. Import it by itself to pick a component.`;
+  const roots = files.filter(({ name }) => names.includes(name));
+  const descriptionFile = roots.find(({ text }) => isOpenApiDescription(text));
+  if (descriptionFile !== undefined) {
+    const reason = `${descriptionFile.name} is an OpenAPI description. Import it by itself to pick a component.`;
     return createBuildFailure(reason, null);
   }
-  const bundle = bundleSchemas({ rootName: name, files });
+  const bundle = bundleRoots(names, files);
+  const rootText = roots.length === 1 ? roots[0].text : null;
   return bundle.ok ? bundle : createBuildFailure(bundle.reason, rootText);
 }

@@ -1,3 +1,4 @@
+import { COMPARISON_SCENARIOS } from './comparisonScenarios';
 import { CORPUS_SCENARIOS } from './corpusScenarios';
 import { DIFF_SCENARIOS } from './diffScenarios';
 import { EDITOR_SCENARIOS } from './editorScenarios';
@@ -12,6 +13,7 @@ import { SNAPSHOT_AND_REPORT_SCENARIOS } from './snapshotAndReportScenarios';
 export const SCENARIOS: Scenario[] = [
   ...MAIN_SCENARIOS,
   ...PROJECT_SCENARIOS,
+  ...COMPARISON_SCENARIOS,
   ...CORPUS_SCENARIOS,
   ...SCHEMA_SCENARIOS,
   ...EDITOR_SCENARIOS,

@@ -29,7 +29,8 @@ async function startImporter() {
       services.fileService.pickNext(files);
       return store.dispatch(readSchemaFiles({ projectId, baseImport })).unwrap();
     },
-    buildSchema: ({ importId }, name) => readQuery(store, importedSchemaQuery, { importId, name }),
+    buildSchema: ({ importId }, name) =>
+      readQuery(store, importedSchemaQuery, { importId, names: [name] }),
   };
 }
 

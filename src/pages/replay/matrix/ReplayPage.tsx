@@ -10,6 +10,7 @@ import { ImpactMatrix } from './ImpactMatrix';
 import { NoResultsState } from './NoResultsState';
 import { ReplayBanners } from './ReplayBanners';
 import { ReplayOverview } from './ReplayOverview';
+import { SchemaOnlyResult } from './SchemaOnlyResult';
 import { VerdictFilterChips } from './VerdictFilterChips';
 
 export function ReplayPage(): ReactElement {
@@ -18,7 +19,14 @@ export function ReplayPage(): ReactElement {
   const replay = useLatestReplay();
   const hasMatches = useAppSelector(state => selectFilteredResults(state).length > 0);
 
-  if (payloadCount === 0 || replay === null || replay.results.length === 0) {
+  if (replay !== null && replay.results.length === 0) {
+    return (
+      <SectionFrame title="Replay">
+        <SchemaOnlyResult replay={replay} />
+      </SectionFrame>
+    );
+  }
+  if (payloadCount === 0 || replay === null) {
     return (
       <SectionFrame title="Replay">
         <NoResultsState />

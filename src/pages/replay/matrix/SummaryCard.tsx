@@ -19,6 +19,8 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
   const dispatch = useAppDispatch();
   const { kind, headline, details } = getOutcome(run);
   const followUp = getFollowUp(run);
+  const scope =
+    results.length === 0 ? 'Schemas compared' : `${formatCount(results.length)} replayed`;
   const detailText = details.length > 0 && (
     <Text variant="caption" color="textSecondary">
       {details.join('\n')}
@@ -32,9 +34,9 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
           {headline}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {`${formatCount(results.length)} replayed ${formatRelativeTime(run.finishedAt)} · informational only`}
+          {`${scope} ${formatRelativeTime(run.finishedAt)} · informational only`}
         </Text>
-        {kind !== 'not_checked' && (
+        {kind !== 'not_checked' && results.length > 0 && (
           <View style={styles.bar}>
             <VerdictBar counts={run.counts} />
           </View>

@@ -9,7 +9,7 @@ import type { BuildFailure } from '../../../store/state/schemaImportTypes';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { PAGE_PADDING, radii, spacing } from '../../../theme/metrics';
 
-type BuildProblemsProps = { failure: BuildFailure; onImportRoot(text: string): void };
+type BuildProblemsProps = { failure: BuildFailure; onImportRoot?(text: string): void };
 
 export function BuildProblems({ failure, onImportRoot }: BuildProblemsProps): ReactElement {
   const styles = useStyles();
@@ -31,7 +31,7 @@ export function BuildProblems({ failure, onImportRoot }: BuildProblemsProps): Re
         {omittedProblemCount > 0 && (
           <Text variant="caption">{`And ${formatCount(omittedProblemCount)} more.`}</Text>
         )}
-        {rootText === null ? (
+        {rootText === null || onImportRoot === undefined ? (
           <Text variant="caption">Choose another schema, or fix the file and import it again.</Text>
         ) : (
           <LinkButton

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LinkButton } from '../../../Components/controls/LinkButton';
 import { SearchField } from '../../../Components/controls/SearchField';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { CardSegment } from '../../../Components/layout/CardSegment';
@@ -15,8 +16,8 @@ import { filterByName } from '../../shared/search/filterByName';
 
 type ImportChoiceListProps = {
   choices: PendingImport;
-  selectedName: string | null;
-  onSelect(name: string): void;
+  selectedNames: string[];
+  onSelect(names: string[]): void;
   header: ReactNode;
 };
 
@@ -24,7 +25,8 @@ const MIN_SEARCHABLE_FILE_COUNT = 8;
 
 const LABELS = {
   files: {
-    instruction: 'Choose the root schema. The files it refers to are bundled into it.',
+    instruction:
+      'Choose the root schema, or several to make one union. The files they refer to are bundled in.',
     search: 'Search files',
     heading: 'Files',
     noMatch: 'No file matches',
@@ -39,18 +41,35 @@ const LABELS = {
 
 export function ImportChoiceList({
   choices: { kind, names },
-  selectedName,
+  selectedNames,
   onSelect,
   header,
 }: ImportChoiceListProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const labels = LABELS[kind];
   const matches = useMemo(() => filterByName(names, searchText, name => name), [names, searchText]);
+  const allowsSeveral = kind === 'files';
+
+  function selectName(name: string): void {
+    const otherNames = allowsSeveral ? selectedNames.filter(other => other !== name) : [];
+    const isDeselected = allowsSeveral && selectedNames.includes(name);
+    onSelect(isDeselected ? otherNames : [...otherNames, name]);
+  }
+
+  const selectionLink =
+    matches.length < names.length || selectedNames.length === 0 ? (
+      <LinkButton
+        label={matches.length < names.length ? 'Select only these' : 'Select all'}
+        onPress={() => onSelect(matches)}
+      />
+    ) : (
+      <LinkButton label="Clear selection" onPress={() => onSelect([])} />
+    );
 
   return (
     <FlashList
       data={matches}
-      extraData={selectedName}
+      extraData={selectedNames}
       keyExtractor={name => name}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -66,7 +85,10 @@ export function ImportChoiceList({
             )}
           </View>
           {matches.length > 0 && (
-            <SectionHeading title={`${labels.heading} · ${formatCount(matches.length)}`} />
+            <SectionHeading
+              title={`${labels.heading} · ${formatCount(matches.length)}`}
+              action={allowsSeveral && names.length > 1 && selectionLink}
+            />
           )}
         </>
       }
@@ -82,10 +104,10 @@ export function ImportChoiceList({
       renderItem={({ item: name, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
           <ChoiceRow
-            role="radio"
+            role={allowsSeveral ? 'checkbox' : 'radio'}
             title={name}
-            isChecked={name === selectedName}
-            onPress={() => onSelect(name)}
+            isChecked={selectedNames.includes(name)}
+            onPress={() => selectName(name)}
           />
         </CardSegment>
       )}

@@ -1,57 +1,31 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
-import { Button } from '../../../Components/controls/Button';
-import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
-import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
-import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
-import { importedSchemaQuery } from '../../../store/schemaImport/importedSchemaQuery';
 import { readSchemaFiles } from '../../../store/schemaImport/readSchemaFiles';
+import { createSchemaOrigin } from '../../../store/schemaImport/rootSelection';
 import { replaceDetail } from '../../../store/state/navigationSlice';
 import type { DetailParams } from '../../../store/state/navigationTypes';
-import type { PendingImport } from '../../../store/state/schemaImportTypes';
+import type { RootChoice } from '../../../store/state/schemaImportTypes';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
-import { useQuery } from '../../shared/queries/useQuery';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
-import { BuildProblems } from './BuildProblems';
-import { BuildSummary } from './BuildSummary';
-import { ConversionBanner } from './ConversionBanner';
-import { ImportChoiceList } from './ImportChoiceList';
-import { SkippedFilesBanner } from './SkippedFilesBanner';
+import { describeImportSource } from './describeRoots';
+import { RootPicker } from './RootPicker';
 import { useReplaceSchema } from './useReplaceSchema';
 
-function describeSource(pendingImport: PendingImport): string {
-  return pendingImport.kind === 'openApi'
-    ? `OpenAPI ${pendingImport.version} · ${pendingImport.fileName}`
-    : formatQuantity(pendingImport.names.length, 'file');
-}
-
 export function SchemaImportPage(params: DetailParams['schemaImport']): ReactElement {
-  const { side, pendingImport, selectedName } = params;
+  const { side, pendingImport, selectedNames } = params;
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const projectId = useProjectId();
-  // While the user searches, the list takes all the height above the keyboard.
-  const isKeyboardVisible = useIsKeyboardVisible();
   const { requestReplacement, dialog } = useReplaceSchema();
-  const build = useQuery(
-    importedSchemaQuery,
-    selectedName === null ? null : { importId: pendingImport.importId, name: selectedName },
-  );
-  const schema = build.status === 'ready' ? build.value : null;
 
-  function updateParams(changes: Partial<DetailParams['schemaImport']>): void {
+  function updateChoice(changes: Partial<RootChoice>): void {
     dispatch(replaceDetail({ ...params, ...changes, kind: 'schemaImport' }));
   }
 
-  function selectName(name: string): void {
-    Keyboard.dismiss();
-    updateParams({ selectedName: name });
-  }
-
-  function importText(text: string, sourceName = selectedName ?? ''): void {
-    requestReplacement({ projectId, side, text, sourceName });
+  function importText(text: string): void {
+    const origin = createSchemaOrigin(pendingImport, selectedNames);
+    requestReplacement({ projectId, side, text, origin });
   }
 
   async function addFiles(): Promise<void> {
@@ -61,54 +35,29 @@ export function SchemaImportPage(params: DetailParams['schemaImport']): ReactEle
     }
     const outcome = result.value;
     if (outcome.kind === 'document') {
-      importText(outcome.text, outcome.fileName);
+      const origin = { fileName: outcome.fileName, rootNames: [] };
+      await requestReplacement({ projectId, side, text: outcome.text, origin });
     } else {
-      const keptName = outcome.names.find(name => name === selectedName) ?? null;
-      updateParams({ pendingImport: outcome, selectedName: keptName });
+      const keptNames = selectedNames.filter(name => outcome.names.includes(name));
+      updateChoice({ pendingImport: outcome, selectedNames: keptNames });
     }
   }
 
   return (
     <DetailFrame
       title="Import schema"
-      subtitle={describeSource(pendingImport)}
-      buttons={
-        pendingImport.kind === 'files' && (
-          <Button size="small" variant="secondary" label="Add files" onPress={addFiles} />
-        )
-      }
+      subtitle={[describeImportSource(pendingImport), pendingImport.sourceName]
+        .filter(Boolean)
+        .join(' · ')}
     >
-      <ImportChoiceList
-        choices={pendingImport}
-        selectedName={selectedName}
-        onSelect={selectName}
-        header={
-          <>
-            <ConversionBanner
-              fileNames={
-                pendingImport.kind === 'files' ? pendingImport.names : [pendingImport.fileName]
-              }
-            />
-            <SkippedFilesBanner failures={pendingImport.skippedFiles} />
-          </>
-        }
+      <RootPicker
+        choice={params}
+        confirmLabel={`Import as ${side}`}
+        onSelect={names => updateChoice({ selectedNames: names })}
+        onConfirm={importText}
+        onAddFiles={addFiles}
+        onUseRootAlone={importText}
       />
-      {selectedName !== null &&
-        !isKeyboardVisible &&
-        (schema?.ok === false ? (
-          <BuildProblems failure={schema} onImportRoot={importText} />
-        ) : (
-          <BuildSummary name={selectedName} build={build} />
-        ))}
-      {!isKeyboardVisible && (
-        <BottomActionBar>
-          <Button
-            label={`Import as ${side}`}
-            isDisabled={schema?.ok !== true}
-            onPress={() => schema?.ok && importText(schema.text)}
-          />
-        </BottomActionBar>
-      )}
       {dialog}
     </DetailFrame>
   );

@@ -1,62 +1,85 @@
 import { useState, type ReactNode } from 'react';
-import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { showToast } from '../../../Components/feedback/Toast';
 import { quoteName } from '../../../Components/formatters/quoteName';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { getSourceFormat } from '../../../formats/conversion/sourceFormat';
+import type { ProjectSchemaOptions } from '../../../models/schemaOptions';
+import type { RootState } from '../../../store/core/types';
 import { useAppStore } from '../../../store/hooks';
+import { readOptionsOffer } from '../../../store/schemaImport/readOptionsOffer';
+import type { OptionsOffer } from '../../../store/schemaImport/schemaOptionsOffer';
+import type { ImportedSchema } from '../../../store/schemaImport/startSchemaImport';
 import { replaceSchema } from '../../../store/schemas/editSchemas';
 import {
   selectHasSchemaDraft,
   selectIsSchemaPristine,
 } from '../../../store/schemas/schemaSelectors';
-import { closeDetails } from '../../../store/state/navigationSlice';
+import { closeDetails, showDetail } from '../../../store/state/navigationSlice';
+import type { RootChoice } from '../../../store/state/schemaImportTypes';
 import { useRunAction } from '../../shared/actions/useRunAction';
+import { type ReplacedText, ReplacementDialog } from './ReplacementDialog';
 
-type Replacement = { projectId: string; side: SchemaSide; text: string; sourceName: string };
+type Replacement = ImportedSchema & { projectId: string; side: SchemaSide };
 
-type SchemaReplacer = { requestReplacement(replacement: Replacement): void; dialog: ReactNode };
+type Question = Replacement & { replaces: ReplacedText; offer: OptionsOffer | null };
 
-/** The last step of every import. It asks first, unless the side has nothing to lose. */
+type SchemaReplacer = {
+  requestReplacement(replacement: Replacement): Promise<void>;
+  dialog: ReactNode;
+};
+
+function selectReplacedText(state: RootState, side: SchemaSide): ReplacedText {
+  if (selectIsSchemaPristine(state, side)) {
+    return 'nothing';
+  }
+  return selectHasSchemaDraft(state, side) ? 'savedTextAndDraft' : 'savedText';
+}
+
+/** The last step of every import. It asks once, if the side has text to lose or needs other options. */
 export function useReplaceSchema(): SchemaReplacer {
   const store = useAppStore();
   const runAction = useRunAction();
-  const [request, setRequest] = useState<(Replacement & { hasDraft: boolean }) | null>(null);
+  const [question, setQuestion] = useState<Question | null>(null);
 
-  async function storeReplacement({
-    projectId,
-    side,
-    text,
-    sourceName,
-  }: Replacement): Promise<void> {
-    const result = await runAction(replaceSchema({ projectId, side, text }));
+  async function storeReplacement(
+    { projectId, side, text, origin }: Replacement,
+    schemaOptions?: ProjectSchemaOptions,
+  ): Promise<void> {
+    const result = await runAction(replaceSchema({ projectId, side, text, origin, schemaOptions }));
     if (result.ok) {
       store.dispatch(closeDetails());
-      const sourceFormat = getSourceFormat(sourceName);
+      const sourceFormat = getSourceFormat(origin.fileName);
       const conversion = sourceFormat === null ? '' : `, converted from ${sourceFormat}`;
-      showToast(`Imported ${quoteName(sourceName)} as the ${side}${conversion}`);
+      showToast(`Imported ${quoteName(origin.fileName)} as the ${side}${conversion}`);
     }
   }
 
-  function requestReplacement(replacement: Replacement): void {
-    const state = store.getState();
-    if (selectIsSchemaPristine(state, replacement.side)) {
-      storeReplacement(replacement);
+  async function requestReplacement(replacement: Replacement): Promise<void> {
+    const { projectId, side, text } = replacement;
+    const result = await runAction(readOptionsOffer({ projectId, text }));
+    if (!result.ok) {
+      return;
+    }
+    const replaces = selectReplacedText(store.getState(), side);
+    if (replaces === 'nothing' && result.value === null) {
+      await storeReplacement(replacement);
     } else {
-      setRequest({ ...replacement, hasDraft: selectHasSchemaDraft(state, replacement.side) });
+      setQuestion({ ...replacement, replaces, offer: result.value });
     }
   }
 
-  const dialog = request && (
-    <ConfirmDialog
-      title={`Replace the ${request.side}?`}
-      message={`${quoteName(request.sourceName)} replaces the saved ${request.side}${
-        request.hasDraft ? ' and your unsaved changes to it' : ''
-      }.`}
-      confirmLabel="Replace"
-      isDestructive
-      onConfirm={() => storeReplacement(request)}
-      onClose={() => setRequest(null)}
+  function showRoots(side: SchemaSide, choice: RootChoice): void {
+    setQuestion(null);
+    store.dispatch(showDetail({ kind: 'schemaImport', side, ...choice }));
+  }
+
+  const dialog = question && (
+    <ReplacementDialog
+      {...question}
+      fileName={question.origin.fileName}
+      onChooseRoots={choice => showRoots(question.side, choice)}
+      onConfirm={schemaOptions => storeReplacement(question, schemaOptions)}
+      onClose={() => setQuestion(null)}
     />
   );
   return { requestReplacement, dialog };

@@ -1,17 +1,12 @@
 import type { ReactNode } from 'react';
-import type { SchemaSide } from '../../../engine/schema/types';
 import { useAppDispatch } from '../../../store/hooks';
-import { getPreselectedName } from '../../../store/schemaImport/getPreselectedName';
 import {
-  readSchemaFiles,
-  type SchemaFileSource,
-} from '../../../store/schemaImport/readSchemaFiles';
+  type ImportRequest,
+  startSchemaImport,
+} from '../../../store/schemaImport/startSchemaImport';
 import { setSchemaSide, showDetail } from '../../../store/state/navigationSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useReplaceSchema } from './useReplaceSchema';
-
-/** `projectId` is the open project, whose Schema Bay is on the screen. */
-type ImportRequest = SchemaFileSource & { side: SchemaSide };
 
 type SchemaImport = { startImport(request: ImportRequest): Promise<void>; dialog: ReactNode };
 
@@ -21,19 +16,19 @@ export function useSchemaImport(): SchemaImport {
   const runAction = useRunAction();
   const { requestReplacement, dialog } = useReplaceSchema();
 
-  async function startImport({ projectId, side, files }: ImportRequest): Promise<void> {
-    const result = await runAction(readSchemaFiles({ projectId, files }));
+  async function startImport(request: ImportRequest): Promise<void> {
+    const { projectId, side } = request;
+    const result = await runAction(startSchemaImport(request));
     if (!result.ok) {
       return;
     }
-    const outcome = result.value;
+    const step = result.value;
     dispatch(setSchemaSide(side));
-    if (outcome.kind === 'document') {
-      requestReplacement({ projectId, side, text: outcome.text, sourceName: outcome.fileName });
-      return;
+    if (step.kind === 'choose') {
+      dispatch(showDetail({ kind: 'schemaImport', side, ...step.choice }));
+    } else {
+      await requestReplacement({ projectId, side, ...step.schema });
     }
-    const selectedName = getPreselectedName(outcome);
-    dispatch(showDetail({ kind: 'schemaImport', side, pendingImport: outcome, selectedName }));
   }
 
   return { startImport, dialog };

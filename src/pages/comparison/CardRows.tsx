@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { LinkButton } from '../../Components/controls/LinkButton';
+import { ListRow } from '../../Components/layout/ListRow';
+import { spacing } from '../../theme/metrics';
+
+type AddRowProps = { title: string; subtitle?: string; onPress(): void };
+
+/** A row that opens the file picker. */
+export function AddRow(props: AddRowProps): ReactElement {
+  return (
+    <ListRow
+      {...props}
+      icon="plus"
+      iconColor="accent"
+      titleColor="accent"
+      accessibilityLabel={props.title}
+    />
+  );
+}
+
+type ProblemRowProps = { title: string; message: string; onPress?(): void };
+
+export function ProblemRow({ title, message, onPress }: ProblemRowProps): ReactElement {
+  return (
+    <ListRow
+      icon="alert"
+      iconColor="stillFailing"
+      title={title}
+      subtitle={message}
+      hasChevron={onPress !== undefined}
+      onPress={onPress}
+    />
+  );
+}
+
+type RowLinkProps = { label: string; accessibilityLabel: string; onPress(): void };
+
+/** The accessory of a file's row. */
+export function RowLink(props: RowLinkProps): ReactElement {
+  return <LinkButton {...props} style={styles.link} />;
+}
+
+const styles = StyleSheet.create({ link: { paddingHorizontal: spacing.md } });

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../Components/controls/Button';
+import { BottomActionBar } from '../../Components/layout/BottomActionBar';
+import { PageScrollView } from '../../Components/layout/PageScrollView';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { Text } from '../../Components/primitives/Text';
+import { SCHEMA_SIDES } from '../../models/schema';
+import { compareVersions } from '../../store/comparison/compareVersions';
+import { useAppSelector } from '../../store/hooks';
+import { selectComparison } from '../../store/state/comparisonSlice';
+import { spacing } from '../../theme/metrics';
+import { useRunAction } from '../shared/actions/useRunAction';
+import { ScreenFrame } from '../shared/frames/ScreenFrame';
+import { PayloadsCard } from './PayloadsCard';
+import { SchemaOptionsCard } from './SchemaOptionsCard';
+import { SideCard } from './SideCard';
+import { usePayloadPreview } from './usePayloadPreview';
+
+export function ComparisonPage(): ReactElement {
+  const runAction = useRunAction();
+  const { sides, payloadFiles } = useAppSelector(selectComparison);
+  const preview = usePayloadPreview();
+  const areSidesReady = SCHEMA_SIDES.every(side => sides[side]?.content.status === 'ready');
+  const arePayloadsReady = payloadFiles.length === 0 || preview.status === 'ready';
+
+  return (
+    <ScreenFrame title="Compare two versions" subtitle="New project">
+      <PageScrollView>
+        <SectionHeading isFirst title="Baseline · in use today" />
+        <SideCard side="baseline" />
+        <SectionHeading title="Candidate · to be released" />
+        <SideCard side="candidate" />
+        <SectionHeading title="Payloads · optional" />
+        <PayloadsCard preview={preview} />
+        <SectionHeading title="How it is read" />
+        <SchemaOptionsCard />
+        <Text variant="caption" color="textSecondary" style={styles.note}>
+          Schemas in JSON or YAML, zips of them, or a component of an OpenAPI description. Nothing
+          leaves this device.
+        </Text>
+      </PageScrollView>
+      <BottomActionBar>
+        <Button
+          label="Compare"
+          isDisabled={!areSidesReady || !arePayloadsReady}
+          onPress={() => runAction(compareVersions())}
+        />
+      </BottomActionBar>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.xs, paddingTop: spacing.md },
+});

@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../Components/controls/Button';
+import { Dialog } from '../../Components/dialogs/Dialog';
+import { formatNameList } from '../../Components/formatters/formatNameList';
+import { Card } from '../../Components/layout/Card';
+import { ListRow } from '../../Components/layout/ListRow';
+import { formatQuantity } from '../../models/formatCount';
+import { PROFILE_LABELS } from '../../models/labels';
+import type { ProjectSchemaOptions } from '../../models/schemaOptions';
+import {
+  selectComparedKeywords,
+  selectComparedOptions,
+} from '../../store/comparison/comparisonSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { listRefusedKeywords } from '../../store/schemaImport/schemaOptionsOffer';
+import { setComparedSchemaOptions } from '../../store/state/comparisonSlice';
+import { describeHazard } from '../schemas/import/describeHazard';
+import { SchemaOptionsForm } from '../schemas/import/SchemaOptionsForm';
+import { ProblemRow } from './CardRows';
+import type { UnknownKeyword } from '../../store/state/schemaImportTypes';
+
+function describeProfile({ profile, checksFormats }: ProjectSchemaOptions): string {
+  const label = PROFILE_LABELS[profile];
+  return profile === 'full' ? `${label}, formats ${checksFormats ? 'checked' : 'ignored'}` : label;
+}
+
+function describeIgnored({
+  profile,
+  annotationKeywords,
+}: ProjectSchemaOptions): string | undefined {
+  if (profile === 'subset') {
+    return 'Any other keyword fails closed';
+  }
+  const count = formatQuantity(annotationKeywords.length, 'vendor keyword');
+  return annotationKeywords.length === 0
+    ? undefined
+    : `${count} ignored: ${formatNameList(annotationKeywords)}`;
+}
+
+function describeRefused(keywords: UnknownKeyword[]): { title: string; message: string } {
+  const names = formatNameList(keywords.map(({ keyword }) => keyword));
+  const [{ hazard }] = keywords;
+  if (keywords.length > 1) {
+    const message = 'Nothing can be checked until you ignore them or fix the files.';
+    return { title: `${names} need a decision`, message };
+  }
+  const advice = 'Nothing can be checked until you ignore it or fix the file.';
+  return {
+    title: `${names} needs a decision`,
+    message: hazard === null ? advice : `${describeHazard(hazard)} ${advice}`,
+  };
+}
+
+export function SchemaOptionsCard(): ReactElement {
+  const dispatch = useAppDispatch();
+  const options = useAppSelector(selectComparedOptions);
+  const keywords = useAppSelector(selectComparedKeywords);
+  const [isOpen, setIsOpen] = useState(false);
+  const openDialog = (): void => setIsOpen(true);
+  const closeDialog = (): void => setIsOpen(false);
+  const refusedKeywords = listRefusedKeywords(options, keywords);
+
+  function changeOptions(changedOptions: ProjectSchemaOptions): void {
+    const listedKeywords = keywords.map(({ keyword }) => keyword);
+    dispatch(setComparedSchemaOptions({ options: changedOptions, listedKeywords }));
+  }
+
+  return (
+    <>
+      <Card>
+        <ListRow
+          icon="text-box-check-outline"
+          title={describeProfile(options)}
+          subtitle={describeIgnored(options)}
+          hasChevron
+          onPress={openDialog}
+        />
+        {refusedKeywords.length > 0 && (
+          <ProblemRow {...describeRefused(refusedKeywords)} onPress={openDialog} />
+        )}
+      </Card>
+      {isOpen && (
+        <Dialog
+          title="How it is read"
+          message="This applies to both schemas. You can change it later in Schema Bay."
+          onClose={closeDialog}
+          footer={<Button variant="secondary" label="Done" onPress={closeDialog} />}
+        >
+          <SchemaOptionsForm options={options} keywords={keywords} onChange={changeOptions} />
+        </Dialog>
+      )}
+    </>
+  );
+}

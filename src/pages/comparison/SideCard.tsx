@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useAnnouncement } from '../../Components/accessibility/useAnnouncement';
+import { Card } from '../../Components/layout/Card';
+import { ListRow } from '../../Components/layout/ListRow';
+import type { SchemaSide } from '../../engine/schema/types';
+import { chooseSideFiles } from '../../store/comparison/chooseSide';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectComparison } from '../../store/state/comparisonSlice';
+import { showComparisonStep } from '../../store/state/navigationSlice';
+import { describeRoots } from '../schemas/import/describeRoots';
+import { describeFailure } from '../shared/actions/describeFailure';
+import { settleAction } from '../shared/actions/settleAction';
+import { AddRow, ProblemRow, RowLink } from './CardRows';
+import { describeSide, listSideProblems } from './describeSide';
+
+export function SideCard({ side }: { side: SchemaSide }): ReactElement {
+  const dispatch = useAppDispatch();
+  const comparedSide = useAppSelector(state => selectComparison(state).sides[side]);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  useAnnouncement(failureMessage);
+  const showRoots = (): void => void dispatch(showComparisonStep(side));
+
+  async function chooseFiles(): Promise<void> {
+    const result = await settleAction(dispatch, chooseSideFiles({ side }));
+    if (result.ok) {
+      setFailureMessage(null);
+      if (result.value.content.status === 'needsChoice') {
+        showRoots();
+      }
+    } else if (result.failure.code !== 'cancelled') {
+      setFailureMessage(describeFailure(result.failure));
+    }
+  }
+
+  const failureRow = failureMessage !== null && (
+    <ProblemRow title="That file could not be used" message={failureMessage} />
+  );
+  if (comparedSide === null) {
+    return (
+      <Card>
+        {failureRow}
+        <AddRow
+          title={`Choose the ${side}`}
+          subtitle="One schema, several files or a zip"
+          onPress={chooseFiles}
+        />
+      </Card>
+    );
+  }
+
+  const { origin, rootChoice, content } = comparedSide;
+  const isUsable = content.status === 'ready' && content.summary.defect === null;
+  return (
+    <Card>
+      <ListRow
+        icon={isUsable ? 'check-circle' : 'file-outline'}
+        iconColor={isUsable ? 'stable' : 'textSecondary'}
+        title={origin.fileName}
+        truncate="middle"
+        subtitle={describeSide(comparedSide)}
+        accessory={
+          <RowLink label="Change" accessibilityLabel={`Change the ${side}`} onPress={chooseFiles} />
+        }
+      />
+      {rootChoice !== null && (
+        <ListRow
+          icon="file-tree-outline"
+          {...describeRoots(rootChoice.pendingImport.kind, origin.rootNames)}
+          truncate="middle"
+          hasChevron
+          onPress={showRoots}
+        />
+      )}
+      {listSideProblems(comparedSide).map(problem => (
+        <ProblemRow
+          key={problem.title}
+          {...problem}
+          onPress={rootChoice === null ? undefined : showRoots}
+        />
+      ))}
+      {failureRow}
+    </Card>
+  );
+}

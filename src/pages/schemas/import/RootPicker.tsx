@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { Button } from '../../../Components/controls/Button';
+import { Banner } from '../../../Components/feedback/Banner';
+import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
+import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
+import { importedSchemaQuery } from '../../../store/schemaImport/importedSchemaQuery';
+import type { RootChoice } from '../../../store/state/schemaImportTypes';
+import { useQuery } from '../../shared/queries/useQuery';
+import { BuildProblems } from './BuildProblems';
+import { BuildSummary } from './BuildSummary';
+import { ConversionBanner } from './ConversionBanner';
+import { describeMissingRoots, describeRoots } from './describeRoots';
+import { ImportChoiceList } from './ImportChoiceList';
+import { SkippedFilesBanner } from './SkippedFilesBanner';
+
+type RootPickerProps = {
+  choice: RootChoice;
+  confirmLabel: string;
+  onSelect(names: string[]): void;
+  onConfirm(schemaText: string): void;
+  onAddFiles(): void;
+  /** Without it, a root cannot be used without the files that it refers to. */
+  onUseRootAlone?(rootText: string): void;
+};
+
+function MissingRootsBanner({ names }: { names: string[] }): ReactElement {
+  const { title, message } = describeMissingRoots(names);
+  return (
+    <Banner tone="warning" icon="file-question-outline" title={`${title}.`} message={message} />
+  );
+}
+
+/** The body of a page on which the user chooses root files or an OpenAPI component. */
+export function RootPicker({
+  choice: { pendingImport, selectedNames, missingNames },
+  confirmLabel,
+  onSelect,
+  onConfirm,
+  onAddFiles,
+  onUseRootAlone,
+}: RootPickerProps): ReactElement {
+  // While the user searches, the list takes all the height above the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasSelection = selectedNames.length > 0;
+  const build = useQuery(
+    importedSchemaQuery,
+    hasSelection ? { importId: pendingImport.importId, names: selectedNames } : null,
+  );
+  const schema = build.status === 'ready' ? build.value : null;
+
+  function selectNames(names: string[]): void {
+    Keyboard.dismiss();
+    onSelect(names);
+  }
+
+  return (
+    <>
+      <ImportChoiceList
+        choices={pendingImport}
+        selectedNames={selectedNames}
+        onSelect={selectNames}
+        header={
+          <>
+            <ConversionBanner
+              fileNames={
+                pendingImport.kind === 'files' ? pendingImport.names : [pendingImport.fileName]
+              }
+            />
+            {missingNames.length > 0 && <MissingRootsBanner names={missingNames} />}
+            <SkippedFilesBanner failures={pendingImport.skippedFiles} />
+          </>
+        }
+      />
+      {hasSelection &&
+        !isKeyboardVisible &&
+        (schema?.ok === false ? (
+          <BuildProblems failure={schema} onImportRoot={onUseRootAlone} />
+        ) : (
+          <BuildSummary
+            name={describeRoots(pendingImport.kind, selectedNames).title}
+            build={build}
+          />
+        ))}
+      {!isKeyboardVisible && (
+        <BottomActionBar>
+          {pendingImport.kind === 'files' && (
+            <Button variant="secondary" label="Add files" onPress={onAddFiles} />
+          )}
+          <Button
+            label={confirmLabel}
+            isDisabled={schema?.ok !== true}
+            onPress={() => schema?.ok && onConfirm(schema.text)}
+          />
+        </BottomActionBar>
+      )}
+    </>
+  );
+}

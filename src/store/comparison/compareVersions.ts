@@ -1,0 +1,80 @@
+import { buildInsertPayloads } from '../../database/payloadRepository';
+import { FailureError } from '../../models/failure';
+import { LIMITS } from '../../models/limits';
+import { sanitizeName } from '../../models/names';
+import type { SchemaOrigin } from '../../models/schema';
+import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
+import type { ThunkApi } from '../core/types';
+import { runWrite } from '../core/runWrite';
+import { selectCapturePayloads } from '../imports/selectCapturePayloads';
+import type { ImportSummary } from '../imports/types';
+import { type Job, runJob } from '../jobs/runJob';
+import { stagePayloads } from '../payloads/preparePayloads';
+import { buildNewProject } from '../projects/buildNewProject';
+import { chooseProjectName } from '../projects/chooseProjectName';
+import { runReplay } from '../replay/runReplay';
+import { type ComparedSide, selectComparison } from '../state/comparisonSlice';
+import { showProject } from '../state/navigationSlice';
+import { selectComparedOptions } from './comparisonSelectors';
+
+type ReadySchema = { text: string; title: string | null; origin: SchemaOrigin };
+
+function getReadySchema(comparedSide: ComparedSide | null): ReadySchema {
+  if (comparedSide === null) {
+    const reason = 'Choose a baseline and a candidate first.';
+    throw new FailureError({ code: 'invalidInput', reason });
+  }
+  const { origin, content } = comparedSide;
+  if (content.status === 'ready') {
+    return { text: content.text, title: content.summary.title, origin };
+  }
+  const reason =
+    content.status === 'failed'
+      ? content.failure.problems.join(' ')
+      : 'It has several components. Choose the one to compare.';
+  throw new FailureError({ code: 'invalidFile', fileName: origin.fileName, reason });
+}
+
+function suggestProjectName({ title, origin }: ReadySchema): string {
+  const stem = origin.fileName.replace(/(?:\.schema)?\.\w+$/, '');
+  return sanitizeName(title?.trim() || stem, LIMITS.projectNameLength);
+}
+
+/** Only the last batch refers to the staged payloads, so no part of the project is visible earlier. */
+async function storeProject(api: ThunkApi, job: Job, projectId: string): Promise<ImportSummary> {
+  const { extra, getState } = api;
+  const { sides, payloadFiles: files, captureOptions: options } = selectComparison(getState());
+  const baseline = getReadySchema(sides.baseline);
+  const candidate = getReadySchema(sides.candidate);
+  const { payloads, outcome } = await selectCapturePayloads(
+    extra,
+    job,
+    { projectId, files, options },
+    chunk => stagePayloads(extra, chunk),
+  );
+  const project = {
+    id: projectId,
+    name: await chooseProjectName(extra.database, suggestProjectName(candidate)),
+    schemaOptions: selectComparedOptions(getState()),
+  };
+  await job.commit([
+    ...buildNewProject(extra, project, { baseline, candidate }),
+    buildInsertPayloads(projectId, payloads),
+  ]);
+  return outcome;
+}
+
+/** Stores the comparison as a project, opens its Replay section, and replays it. */
+export const compareVersions = createActionThunk(
+  'comparison/compareVersions',
+  async (_argument: void, api) => {
+    const projectId = api.extra.idGenerator.generateId();
+    const { skipGroups } = await runJob(api, { kind: 'importPayloads', projectId: null }, job =>
+      runWrite(api, () => storeProject(api, job, projectId)),
+    );
+    api.dispatch(showProject({ projectId, section: 'replay' }));
+    // If this fails, the project is whole and not replayed yet, with Replay one tap away.
+    await api.dispatch(runReplay({ projectId })).unwrap().catch(rethrowFailure);
+    return { projectId, skipGroups };
+  },
+);

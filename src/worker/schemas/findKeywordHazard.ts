@@ -1,0 +1,50 @@
+import { isRespelling } from '../../engine/draftPatch/isRespelling';
+import { DIALECTS_BY_DRAFT } from '../../engine/schema/keywords/dialects';
+
+/** Why ignoring an unknown keyword may drop a rule that its author meant. */
+export type KeywordHazard =
+  | { kind: 'misspelled'; suggestion: string }
+  | { kind: 'otherDraft' }
+  | { kind: 'enforcedElsewhere' };
+
+const ENFORCED_KEYWORDS = new Set([
+  // OpenAPI 3.0 and MongoDB.
+  ...['nullable', 'bsonType'],
+  // Draft-03, and proposals that validators implement.
+  ...['divisibleBy', 'disallow', 'extends', 'propertyDependencies', '$data', '$merge', '$patch'],
+  // ajv-formats and ajv-keywords.
+  ...['formatMinimum', 'formatMaximum', 'formatExclusiveMinimum', 'formatExclusiveMaximum'],
+  ...['range', 'exclusiveRange', 'regexp', 'transform', 'typeof', 'instanceof', 'select'],
+  ...['allRequired', 'anyRequired', 'oneRequired', 'patternRequired', 'prohibited'],
+  ...['deepProperties', 'deepRequired', 'uniqueItemProperties', 'selectCases', 'selectDefault'],
+]);
+
+const DIALECTS = Object.values(DIALECTS_BY_DRAFT);
+const KNOWN_KEYWORDS = Array.from(new Set(DIALECTS.flatMap(dialect => Object.keys(dialect))));
+
+function sortLetters(text: string): string {
+  return Array.from(text.toLowerCase()).sort().join('');
+}
+
+/** Also true for transposed letters, as in `maxLenght`, and for a missing `$`. */
+function isNearKeyword(name: string, keyword: string): boolean {
+  return (
+    isRespelling(name, keyword) ||
+    `$${name}` === keyword ||
+    (name[0] === keyword[0] && sortLetters(name) === sortLetters(keyword))
+  );
+}
+
+/** `name` is unknown in its schema's draft. The result is null for a plain vendor keyword. */
+export function findKeywordHazard(name: string): KeywordHazard | null {
+  if (ENFORCED_KEYWORDS.has(name)) {
+    return { kind: 'enforcedElsewhere' };
+  }
+  if (KNOWN_KEYWORDS.includes(name)) {
+    const roles = DIALECTS.map(dialect => dialect[name]?.role);
+    const isApplied = roles.includes('assertion') || roles.includes('inPlace');
+    return isApplied ? { kind: 'otherDraft' } : null;
+  }
+  const suggestion = KNOWN_KEYWORDS.find(keyword => isNearKeyword(name, keyword));
+  return suggestion === undefined ? null : { kind: 'misspelled', suggestion };
+}

@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+import { createHar, createHarEntry } from '../support/harFixtures';
+import { pressControl, renderApp, typeText } from '../support/renderApp';
+import {
+  createEventZip,
+  createJsonFile,
+  PUBLISHED_BASELINE,
+  PUBLISHED_CANDIDATE,
+} from '../support/schemaFileFixtures';
+
+async function renderComparison() {
+  const { services } = await renderApp();
+  await pressControl('Compare two versions');
+  return function pickFile(buttonName, file) {
+    services.fileService.pickNext([file]);
+    return pressControl(buttonName);
+  };
+}
+
+async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+test('Compare waits for both sides', async () => {
+  const pickFile = await renderComparison();
+
+  await pickFile('Choose the baseline', PUBLISHED_BASELINE);
+
+  await expectText('1 vendor keyword ignored: “tsType”');
+  expect(screen.getByRole('button', { name: 'Compare' })).toBeDisabled();
+});
+
+test('without payloads, the outcome is shown', async () => {
+  const pickFile = await renderComparison();
+  await pickFile('Choose the baseline', PUBLISHED_BASELINE);
+  await pickFile('Choose the candidate', PUBLISHED_CANDIDATE);
+
+  await pressControl('Compare');
+
+  expect(
+    await screen.findByRole('heading', { name: '1 breaking change that no payload exercises' }),
+  ).toBeOnTheScreen();
+});
+
+test('an unusable file is named, and the side keeps its schema', async () => {
+  const pickFile = await renderComparison();
+  await pickFile('Choose the baseline', PUBLISHED_BASELINE);
+
+  await pickFile('Change the baseline', { name: 'a.har', content: createHar([createHarEntry()]) });
+
+  await expectText(/It is a HAR file, not a schema/);
+  await expectText(PUBLISHED_BASELINE.name);
+});
+
+test('a misspelled keyword is pointed out until the user ignores it', async () => {
+  const pickFile = await renderComparison();
+  await pickFile('Choose the baseline', createJsonFile('a.json', { minlength: 1 }));
+
+  await pressControl(/Did its author mean “minLength”/);
+  await pressControl('minlength', 'checkbox');
+  await pressControl('Done');
+
+  await expectText('1 vendor keyword ignored: “minlength”');
+  expect(screen.queryByText(/needs a decision/)).toBeNull();
+});
+
+test('the matches of a search become one union', async () => {
+  const pickFile = await renderComparison();
+  await pickFile('Choose the baseline', createEventZip('1', ['a', 'b', 'c', 'd', 'e', 'f']));
+
+  await pressControl(/Root schema/);
+  await typeText('Search files', 'issues/');
+  await pressControl('Select only these');
+  await pressControl('Use as baseline');
+
+  await expectText('Union of 6 roots');
+});
+
+test('a description asks for its component', async () => {
+  const pickFile = await renderComparison();
+  const components = { schemas: { Order: { type: 'object' }, Note: { type: 'string' } } };
+
+  await pickFile(
+    'Choose the baseline',
+    createJsonFile('api.json', { openapi: '3.1.0', components }),
+  );
+  await pressControl('Note', 'radio');
+  await pressControl('Use as baseline');
+
+  await expectText('Component');
+  await expectText('Note');
+});
+
+test("a capture's skipped items are shown before anything is stored", async () => {
+  const pickFile = await renderComparison();
+  await pickFile('Add payloads', { name: 'a.jsonl', content: new Uint8Array([0xff, 0xfe, 0x7b]) });
+
+  await pressControl(/1 item skipped/);
+
+  await expectText('Not UTF-8 text');
+});

@@ -1,0 +1,24 @@
+import { findKeywordHazard } from '../../src/worker/schemas/findKeywordHazard';
+
+test.each([
+  ['minlength', 'minLength'],
+  ['min_length', 'minLength'],
+  ['maxLenght', 'maxLength'],
+  ['require', 'required'],
+  ['additionalproperties', 'additionalProperties'],
+  ['ref', '$ref'],
+])('%s is nearly %s', (name, suggestion) => {
+  expect(findKeywordHazard(name)).toEqual({ kind: 'misspelled', suggestion });
+});
+
+test.each(['nullable', 'formatMinimum', 'divisibleBy'])('%s is enforced elsewhere', name => {
+  expect(findKeywordHazard(name)).toEqual({ kind: 'enforcedElsewhere' });
+});
+
+test.each(['prefixItems', 'dependencies', 'const'])('%s is a rule of another draft', name => {
+  expect(findKeywordHazard(name)).toEqual({ kind: 'otherDraft' });
+});
+
+test.each(['tsType', 'id', 'version', 'constructor'])('%s is safe to ignore', name => {
+  expect(findKeywordHazard(name)).toBeNull();
+});
