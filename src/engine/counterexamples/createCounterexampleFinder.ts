@@ -1,10 +1,10 @@
 import type { SchemaComparison } from '../diff/compareSchemas';
-import { createEvaluator } from '../impact/createEvaluator';
 import { createImpactAnalyzer } from '../impact/createImpactAnalyzer';
 import { inspectPayload } from '../json/parsing/inspectPayload';
 import type { JsonValue } from '../json/types';
 import { stringifyJson } from '../json/values/stringifyJson';
 import { MAX_DOCUMENT_BYTES } from '../limits';
+import { createEvaluator } from '../schema/comparison/createEvaluator';
 import { getOtherSide, mapSides } from '../schema/comparison/sides';
 import { getUtf8Length } from '../text/textLength';
 import { findTargets, type ViolationTarget } from './findTargets';

@@ -1,9 +1,9 @@
 import type { ComparisonGraph, SchemaComparison } from '../diff/compareSchemas';
 import type { JsonValue } from '../json/types';
+import { createEvaluator } from '../schema/comparison/createEvaluator';
 import { getOtherSide, mapSides, SIDES } from '../schema/comparison/sides';
 import type { Change } from '../schema/comparison/types';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
-import { createEvaluator } from './createEvaluator';
 import { findResponsibleChanges, type ListedPairs } from './findResponsibleChanges';
 import { findViolatedChanges } from './findViolatedChanges';
 

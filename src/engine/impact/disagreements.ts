@@ -4,11 +4,11 @@ import { listSelectedKeys } from '../diff/selectors';
 import type { JsonObject, JsonValue } from '../json/types';
 import { hasMember } from '../json/values/hasMember';
 import { isJsonObject } from '../json/values/isJsonObject';
+import type { Evaluator } from '../schema/comparison/createEvaluator';
 import { SIDES, type Sides } from '../schema/comparison/sides';
 import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
 import { ROOT_KEYWORD } from '../schema/document/keywordSyntax';
 import type { SchemaSide } from '../schema/types';
-import type { Evaluator } from './createEvaluator';
 
 /** An instance that one side of a pair rejects. The other accepts it, except in `findViolatedChanges`. */
 export type Disagreement = {

@@ -1,7 +1,7 @@
-import type { Evaluator } from '../../impact/createEvaluator';
 import type { JsonNumber } from '../../json/numbers/ExactNumber';
 import type { JsonValue } from '../../json/types';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
+import type { Evaluator } from '../../schema/comparison/createEvaluator';
 import type { Selector } from '../../schema/comparison/types';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import type { TypeMask } from '../../schema/typeMasks';

@@ -1,9 +1,9 @@
-import type { JsonValue } from '../json/types';
-import { getJsonType } from '../json/values/getJsonType';
-import type { ComparedSchema } from '../schema/comparison/createComparedSchema';
-import type { SchemaNode } from '../schema/document/SchemaNode';
-import { createValidator, type Validator } from '../schema/evaluation/createValidator';
-import { convertToLimitEvidence } from '../schema/evaluation/EvaluationLimitError';
+import type { JsonValue } from '../../json/types';
+import { getJsonType } from '../../json/values/getJsonType';
+import type { SchemaNode } from '../document/SchemaNode';
+import { createValidator, type Validator } from '../evaluation/createValidator';
+import { convertToLimitEvidence } from '../evaluation/EvaluationLimitError';
+import type { ComparedSchema } from './createComparedSchema';
 
 /** Evaluates the parts of a schema separately. An undecided result counts as a failure. */
 export type Evaluator = {
