@@ -1,6 +1,7 @@
 import { isInPlaceSelector } from '../diff/selectors';
 import type { JsonNumber } from '../json/numbers/ExactNumber';
 import { convertToDouble } from '../json/numbers/numbers';
+import { createConstraint, type Constraint } from '../schema/comparison/conjunctions';
 import { getRejectionEffect } from '../schema/comparison/effects';
 import { getOtherSide, type Sides } from '../schema/comparison/sides';
 import type { Selector, ValueChange } from '../schema/comparison/types';
@@ -9,8 +10,7 @@ import { CHECKED_FORMATS } from '../schema/formats/checkedFormats';
 import { ALL_TYPES, getTypeMask, TYPE_MASKS } from '../schema/typeMasks';
 import type { SchemaSide } from '../schema/types';
 import type { Route, ViolationTarget } from './findTargets';
-import { createConstraint } from './instances/constraints';
-import type { Constraint, Goal, Requirements } from './instances/types';
+import type { Goal, Requirements } from './instances/types';
 
 /** Returns the requirements for a value that fails the changed keyword on `rejectingSide`. */
 function getViolation({ slots, key }: ValueChange, rejectingSide: SchemaSide): Requirements {

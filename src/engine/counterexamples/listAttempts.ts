@@ -2,11 +2,12 @@ import { listSelectedKeys } from '../diff/selectors';
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonObject, JsonValue } from '../json/types';
 import { MAX_NESTING_DEPTH } from '../limits';
+import type { Constraint } from '../schema/comparison/conjunctions';
 import type { Sides } from '../schema/comparison/sides';
 import type { SchemaSide } from '../schema/types';
 import { createGoal } from './createGoal';
 import { listInnerTargets, type ViolationTarget } from './findTargets';
-import type { Constraint, Goal } from './instances/types';
+import type { Goal } from './instances/types';
 
 const MAX_GOAL_COUNT = 24;
 const MAX_SEEDED_GOAL_COUNT = 3;

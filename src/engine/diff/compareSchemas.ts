@@ -3,14 +3,17 @@ import {
   createComparedSchema,
   type ComparedSchema,
 } from '../schema/comparison/createComparedSchema';
+import { NO_EFFECT, type Effect } from '../schema/comparison/effects';
 import { mapSides, SIDES, type Sides } from '../schema/comparison/sides';
 import type { Change, SchemaPairNode } from '../schema/comparison/types';
 import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
 import { getKeywordPointer, type SchemaNode } from '../schema/document/SchemaNode';
 import { listSubschemas } from '../schema/query/subschemas';
 import type { SchemaPair } from '../schema/types';
+import { createBranchContext } from './branches/createBranchContext';
 import { buildPairGraph } from './graph/buildPairGraph';
 import { hasAnnotationDifference } from './hasAnnotationDifference';
+import { findChangeEffects } from './implication/findChangeEffects';
 import { listDocumentEntries } from './listDocumentEntries';
 import { listGraphEntries, type EntryRecord } from './listGraphEntries';
 import type { DiffOutcome, SchemaDiff } from './types';
@@ -52,14 +55,28 @@ function isSchemaEmpty({ document, validator }: LoadedSchema): boolean {
   return listReachable([document.root], listNextNodes).every(isDelegating);
 }
 
-function listRecords(schemas: Sides<ComparedSchema>, pairs: SchemaPairNode[]): EntryRecord[] {
-  const documentEntries = listDocumentEntries(schemas);
+function listRecords(
+  schemas: Sides<ComparedSchema>,
+  pairs: SchemaPairNode[],
+  effects: Map<Change, Effect>,
+): EntryRecord[] {
+  const documentEntries = listDocumentEntries(schemas, Array.from(effects.keys()));
   const isListedForDocument = ({ slots: { candidate } }: Change): boolean =>
     documentEntries.has(getKeywordPointer(candidate.owner, candidate.keyword));
   return Array.from(documentEntries.values(), (entry): EntryRecord => ({
     entry,
     changes: [],
-  })).concat(listGraphEntries(pairs).filter(record => !isListedForDocument(record.changes[0])));
+  })).concat(
+    listGraphEntries(pairs, effects).filter(record => !isListedForDocument(record.changes[0])),
+  );
+}
+
+function getEmptyOutcome(schemas: Sides<ComparedSchema>, pairs: SchemaPairNode[]): DiffOutcome {
+  const drafts = mapSides(schemas, schema => schema.document.root.resource.draft);
+  if (pairs[0].effect !== NO_EFFECT || drafts.baseline !== drafts.candidate) {
+    return { kind: 'equivalent' };
+  }
+  return { kind: hasAnnotationDifference(schemas, pairs) ? 'annotationsOnly' : 'identical' };
 }
 
 export function compareSchemas(schemaPair: SchemaPair): SchemaComparison {
@@ -87,11 +104,11 @@ export function compareSchemas(schemaPair: SchemaPair): SchemaComparison {
   const schemas = mapSides(documents, (document, side) =>
     createComparedSchema(document, loaded[side].status.unsupported),
   );
-  const pairs = buildPairGraph(schemas);
-  const records = listRecords(schemas, pairs);
+  const branchContext = createBranchContext(schemas);
+  const pairs = buildPairGraph(schemas, branchContext);
+  const records = listRecords(schemas, pairs, findChangeEffects(schemas, pairs, branchContext));
   if (records.length === 0) {
-    const kind = hasAnnotationDifference(schemas, pairs) ? 'annotationsOnly' : 'identical';
-    return createEmptyComparison({ kind });
+    return createEmptyComparison(getEmptyOutcome(schemas, pairs));
   }
   const entryIndexes = new Map<Change, number>();
   records.forEach(({ changes }, index) =>

@@ -26,12 +26,22 @@ function formatMissingValues(values: JsonValue[], otherValues: JsonValue[]): str
 }
 
 export function formatDiffRow({ before, after, ...entry }: DiffEntry, severity: Severity): DiffRow {
-  const isEnumEdit = entry.keyword === 'enum' && Array.isArray(before) && Array.isArray(after);
+  const { keyword, replacedKeyword } = entry;
+  // Without their keywords, the values of `minimum: 0` and `exclusiveMinimum: 0` would look the same.
+  const shownValues =
+    replacedKeyword === undefined || before === undefined || after === undefined
+      ? { before, after }
+      : { before: { [replacedKeyword]: before }, after: { [keyword]: after } };
+  const isEnumEdit =
+    keyword === 'enum' &&
+    replacedKeyword === undefined &&
+    Array.isArray(before) &&
+    Array.isArray(after);
   return {
     ...entry,
     severity,
-    beforeText: formatValue(before),
-    afterText: formatValue(after),
+    beforeText: formatValue(shownValues.before),
+    afterText: formatValue(shownValues.after),
     enumChange: isEnumEdit
       ? {
           removedText: formatMissingValues(before, after),

@@ -3,7 +3,9 @@ import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import { getParentPointer } from '../pointer/splitPointer';
 import { isUninterpretable, type ComparedSchema } from '../schema/comparison/createComparedSchema';
 import { getOtherSide, mapSides, SIDES, type Sides } from '../schema/comparison/sides';
+import type { Change } from '../schema/comparison/types';
 import type { SchemaSide, UnsupportedKeyword } from '../schema/types';
+import { dependsOnDraft } from './dependsOnDraft';
 import { getCategory } from './listGraphEntries';
 import type { DiffEntry } from './types';
 
@@ -35,14 +37,27 @@ function hasEqualValues({ before, after }: DiffEntry): boolean {
   return before !== undefined && after !== undefined && areValuesEqual(before, after);
 }
 
-/**
- * Lists the changes that concern a whole document, by the pointer of their keyword: the draft, each
- * keyword that makes only one side fail closed, and each edit of an uninterpretable keyword.
- */
-export function listDocumentEntries(schemas: Sides<ComparedSchema>): Map<string, DiffEntry> {
-  const entries = new Map<string, DiffEntry>();
+/** While a side fails closed, the draft can be the reason. */
+function isDraftChangeEffective(schemas: Sides<ComparedSchema>, changes: Change[]): boolean {
   const drafts = mapSides(schemas, schema => schema.document.root.resource.draft);
-  if (drafts.baseline !== drafts.candidate) {
+  return (
+    drafts.baseline !== drafts.candidate &&
+    (SIDES.some(side => schemas[side].unsupported.length > 0) ||
+      changes.some(change => dependsOnDraft(schemas, change)))
+  );
+}
+
+/**
+ * Lists the changes that concern a whole document, by the pointer of their keyword: a draft under
+ * which `changes` take effect, each keyword that makes only one side fail closed, and each edit of
+ * an uninterpretable keyword.
+ */
+export function listDocumentEntries(
+  schemas: Sides<ComparedSchema>,
+  changes: Change[],
+): Map<string, DiffEntry> {
+  const entries = new Map<string, DiffEntry>();
+  if (isDraftChangeEffective(schemas, changes)) {
     entries.set(
       '/$schema',
       createEntry(schemas, { pointer: '/$schema', keyword: '$schema' }, null),

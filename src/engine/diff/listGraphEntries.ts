@@ -2,18 +2,10 @@ import { getOrInsert } from '../collections';
 import type { JsonObject } from '../json/types';
 import { getCanonicalKey } from '../json/values/getCanonicalKey';
 import { appendToken } from '../pointer/formatPointer';
-import {
-  applyPolarity,
-  CHANGES,
-  LOOSENS,
-  NO_EFFECT,
-  TIGHTENS,
-  type Effect,
-} from '../schema/comparison/effects';
+import { CHANGES, LOOSENS, NO_EFFECT, TIGHTENS, type Effect } from '../schema/comparison/effects';
 import { mapSides } from '../schema/comparison/sides';
 import type { Change, KeywordSlot, SchemaPairNode } from '../schema/comparison/types';
 import { getKeywordPointer, getNodePointer } from '../schema/document/SchemaNode';
-import { getEdgeEffect } from './graph/edges';
 import type { DiffCategory, DiffDirection, DiffEntry } from './types';
 
 /** An entry and the changes that it lists. A shared definition can be part of several pairs. */
@@ -45,9 +37,11 @@ function getSourcePointer({ owner, keyword, key, value }: KeywordSlot): string {
 function createEntry({ slots, key }: Change): DiffEntry {
   const { baseline, candidate } = slots;
   const { keyword } = candidate.value === undefined ? baseline : candidate;
+  const isReplaced = baseline.value !== undefined && baseline.keyword !== keyword;
   return {
     pointer: getNodePointer(candidate.owner),
     keyword,
+    ...(isReplaced && { replacedKeyword: baseline.keyword }),
     key,
     category: getCategory(keyword),
     direction: 'change',
@@ -59,11 +53,15 @@ function createEntry({ slots, key }: Change): DiffEntry {
 }
 
 /** Lists each change once, with the direction that all its uses have in common. */
-export function listGraphEntries(pairs: SchemaPairNode[]): EntryRecord[] {
+export function listGraphEntries(
+  pairs: SchemaPairNode[],
+  effects: Map<Change, Effect>,
+): EntryRecord[] {
   const recordsByKey = new Map<string, EntryRecord & { effect: Effect }>();
 
-  function addChange(pair: SchemaPairNode, change: Change | null, effect: Effect): void {
-    if (change === null || effect === NO_EFFECT) {
+  function addChange(change: Change | null): void {
+    const effect = change && effects.get(change);
+    if (!change || !effect) {
       return;
     }
     const entry = createEntry(change);
@@ -75,15 +73,13 @@ export function listGraphEntries(pairs: SchemaPairNode[]): EntryRecord[] {
       effect: NO_EFFECT,
     }));
     record.changes.push(change);
-    record.effect |= applyPolarity(effect, pair.polarity);
+    record.effect |= effect;
     record.entry.direction = getDirection(record.effect);
   }
 
   pairs.forEach(pair => {
-    if (pair.polarity !== 0) {
-      pair.changes.forEach(change => addChange(pair, change, change.effect));
-      pair.edges.forEach(edge => addChange(pair, edge.change, getEdgeEffect(edge)));
-    }
+    pair.changes.forEach(addChange);
+    pair.edges.forEach(edge => addChange(edge.change));
   });
   return Array.from(recordsByKey.values());
 }

@@ -13,6 +13,8 @@ export type DiffEntry = {
   /** The subschema that holds `keyword`, in the candidate and after resolving `$ref`. */
   pointer: string;
   keyword: string;
+  /** The keyword that holds `before` when it is another one, such as `minimum` for `exclusiveMinimum`. */
+  replacedKeyword?: string;
   /**
    * The part of the keyword that changed: a required name, a property name, a pattern, or the index
    * of a branch or a tuple item. Null when the entry concerns the whole keyword.
@@ -35,6 +37,8 @@ export type ComparisonProblem = { side: SchemaSide; reason: string };
 export type DiffOutcome =
   | { kind: 'different' }
   | { kind: 'identical' }
+  /** The schemas are written differently, and accept the same payloads. */
+  | { kind: 'equivalent' }
   /** Only text without an effect on validation differs: annotations and unused definitions. */
   | { kind: 'annotationsOnly' }
   | { kind: 'cannotCompare'; problems: ComparisonProblem[] };

@@ -1,24 +1,14 @@
-import type { ComparisonGraph, SchemaComparison } from '../diff/compareSchemas';
+import type { SchemaComparison } from '../diff/compareSchemas';
+import { dependsOnDraft } from '../diff/dependsOnDraft';
 import type { JsonValue } from '../json/types';
 import { createEvaluator } from '../schema/comparison/createEvaluator';
-import { getOtherSide, mapSides, SIDES } from '../schema/comparison/sides';
+import { mapSides, SIDES } from '../schema/comparison/sides';
 import type { Change } from '../schema/comparison/types';
-import { getKeywordValue } from '../schema/document/getKeywordValue';
 import { findResponsibleChanges, type ListedPairs } from './findResponsibleChanges';
 import { findViolatedChanges } from './findViolatedChanges';
 
 /** Returns the indexes of the diff entries that break or recover the instance, in order. */
 export type ImpactAnalyzer = (instance: JsonValue) => number[];
-
-/** True when a keyword of the change would have no effect in the other side's draft. */
-function dependsOnDraft({ schemas }: ComparisonGraph, { slots }: Change): boolean {
-  return SIDES.some(side => {
-    const { owner, keyword, value } = slots[side];
-    const { draft, dialect } = schemas[getOtherSide(side)].document.root.resource;
-    const ownerInOtherDraft = { ...owner, resource: { ...owner.resource, draft, dialect } };
-    return value !== undefined && getKeywordValue(ownerInOtherDraft, keyword) === undefined;
-  });
-}
 
 /**
  * A changed verdict has at least one entry. An instance that fails both sides has the entries that
@@ -56,7 +46,7 @@ export function createImpactAnalyzer({ diff, graph }: SchemaComparison): ImpactA
         return;
       }
       indexes.add(index);
-      if (draftIndex !== -1 && dependsOnDraft(graph, change)) {
+      if (draftIndex !== -1 && dependsOnDraft(graph.schemas, change)) {
         indexes.add(draftIndex);
       }
     });

@@ -1,7 +1,8 @@
 import type { JsonValue } from '../../json/types';
 import { isComposite } from '../../json/values/isComposite';
+import type { Constraint } from '../../schema/comparison/conjunctions';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
-import type { Constraint, Goal, InstanceVisitor } from './types';
+import type { Goal, InstanceVisitor } from './types';
 
 const MIN_CONTAINER_COST = 2;
 const VALIDATED_CHARACTERS_PER_STEP = 1000;

@@ -1,31 +1,15 @@
 import type { JsonNumber } from '../../json/numbers/ExactNumber';
 import { convertToDouble } from '../../json/numbers/numbers';
-import type { SchemaDocument } from '../../schema/document/createSchemaDocument';
+import {
+  createConstraint,
+  listConstraints,
+  type Constraint,
+} from '../../schema/comparison/conjunctions';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { getUnevaluatedKeyword, listChildSchemas } from '../../schema/query/childSchemas';
 import { listKeywordValues } from '../../schema/query/keywordValues';
-import { listSubschemas } from '../../schema/query/subschemas';
 import type { ChildKey } from '../../schema/types';
 import type { ResolvedGoal } from './Search';
-import type { Constraint } from './types';
-
-export function createConstraint({ schema, evaluator }: Constraint, node: SchemaNode): Constraint {
-  return { schema, evaluator, node: schema.resolveAlias(node) };
-}
-
-/** Asks each of `parents` for subschemas, which stay on the side of their parent. */
-export function selectConstraints(
-  parents: Constraint[],
-  select: (document: SchemaDocument, node: SchemaNode) => SchemaNode[],
-): Constraint[] {
-  return parents.flatMap(parent =>
-    select(parent.schema.document, parent.node).map(node => createConstraint(parent, node)),
-  );
-}
-
-export function listConstraints(parents: Constraint[], keyword: string): Constraint[] {
-  return selectConstraints(parents, (document, node) => listSubschemas(document, node, keyword));
-}
 
 /** `unevaluated*` is taken to apply to a member or item that nothing else evaluates. */
 export function listChildConstraints({ conjuncts }: ResolvedGoal, key: ChildKey): Constraint[] {

@@ -1,8 +1,8 @@
 import type { JsonObject } from '../../json/types';
+import { listConstraints } from '../../schema/comparison/conjunctions';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import { listNames } from '../../schema/query/keywordValues';
 import { TYPE_MASKS } from '../../schema/typeMasks';
-import { listConstraints } from './constraints';
 import type { ResolvedGoal } from './Search';
 import type { Goal } from './types';
 import { findMatchingText } from './visitStrings';

@@ -1,14 +1,9 @@
 import type { JsonNumber } from '../../json/numbers/ExactNumber';
 import type { JsonValue } from '../../json/types';
-import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
-import type { Evaluator } from '../../schema/comparison/createEvaluator';
+import type { Constraint } from '../../schema/comparison/conjunctions';
 import type { Selector } from '../../schema/comparison/types';
-import type { SchemaNode } from '../../schema/document/SchemaNode';
 import type { TypeMask } from '../../schema/typeMasks';
 import type { ChildKey } from '../../schema/types';
-
-/** A subschema of either side. */
-export type Constraint = { schema: ComparedSchema; evaluator: Evaluator; node: SchemaNode };
 
 /** Hints beside those of the constraints' keywords. The validator checks every result. */
 export type Requirements = {

@@ -2,15 +2,11 @@ import type { JsonValue } from '../../json/types';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
 import { stringifyJson } from '../../json/values/stringifyJson';
 import { MAX_DOCUMENT_BYTES } from '../../limits';
+import { listConstraints, type Constraint } from '../../schema/comparison/conjunctions';
 import { listKeywordValues } from '../../schema/query/keywordValues';
-import {
-  getSizeRange,
-  listChildConstraints,
-  listConstraints,
-  listNumericValues,
-} from './constraints';
-import type { ResolvedGoal, Search } from './Search';
-import type { Constraint, InstanceVisitor } from './types';
+import { getSizeRange, listChildConstraints, listNumericValues } from './constraints';
+import { Search, type ResolvedGoal } from './Search';
+import type { InstanceVisitor } from './types';
 
 /** Longer than any usual tuple. */
 const MIN_REPEAT_INDEX = 16;

@@ -1,16 +1,22 @@
 import type { JsonValue } from '../../json/types';
 import { hasMember } from '../../json/values/hasMember';
 import { isJsonObject } from '../../json/values/isJsonObject';
+import {
+  extendConjunction,
+  listConstraints,
+  selectConstraints,
+  type Conjunction,
+  type Constraint,
+} from '../../schema/comparison/conjunctions';
 import { describeConjuncts } from '../../schema/query/describeSchemas';
 import { listKeywordValues, listNames } from '../../schema/query/keywordValues';
 import { findSubschema } from '../../schema/query/subschemas';
 import { ALL_TYPES, getInstanceTypeMask, TYPE_MASKS, type TypeMask } from '../../schema/typeMasks';
-import { listConstraints, selectConstraints } from './constraints';
 import { listNumbers } from './listNumbers';
-import type { ResolvedGoal, Search } from './Search';
-import type { Constraint, Goal, InstanceVisitor } from './types';
+import { Search, type ResolvedGoal } from './Search';
+import type { Goal, InstanceVisitor } from './types';
 import { visitArrays } from './visitArrays';
-import { extendConjunction, visitConjunctions, type Conjunction } from './visitConjunctions';
+import { visitConjunctions } from './visitConjunctions';
 import { visitObjects } from './visitObjects';
 import { visitStrings } from './visitStrings';
 

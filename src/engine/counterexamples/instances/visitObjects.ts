@@ -2,13 +2,9 @@ import { listReachable } from '../../collections';
 import type { JsonObject, JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import { setMember } from '../../json/values/setMember';
+import { createConstraint, listConstraints } from '../../schema/comparison/conjunctions';
 import { listNames } from '../../schema/query/keywordValues';
-import {
-  createConstraint,
-  getSizeRange,
-  listChildConstraints,
-  listConstraints,
-} from './constraints';
+import { getSizeRange, listChildConstraints } from './constraints';
 import {
   createNameGoal,
   listDeclaredMemberNames,

@@ -1,21 +1,18 @@
 import { getOrInsert } from '../../collections';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
-import { CHANGES, NO_EFFECT, POSITIVE, type Polarity } from '../../schema/comparison/effects';
-import { getTracking } from '../../schema/comparison/evaluationTracking';
+import { CHANGES, NO_EFFECT } from '../../schema/comparison/effects';
 import { getOtherSide, mapSides, type Sides } from '../../schema/comparison/sides';
 import type {
-  EdgeOptions,
+  BranchContext,
   EvaluationTracking,
-  PairBuilder,
+  PairEdge,
   SchemaPairNode,
 } from '../../schema/comparison/types';
-import { createViews, getSlot, getSlotNode } from '../../schema/comparison/views';
+import { createViews } from '../../schema/comparison/views';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
 import { findReferenceTarget } from '../../schema/query/subschemas';
-import { createDisjointnessProver } from '../branches/createDisjointnessProver';
-import { createFingerprinter } from '../branches/createFingerprinter';
-import { matchBranches } from '../branches/matchBranches';
 import { addSchemaChange, compareKeywords } from './compareKeywords';
+import { createPairBuilder, NO_TRACKING, type UnlinkedEdge } from './createPairBuilder';
 import { listExpandedTargets } from './edges';
 import { findSummaryChange } from './findSummaryChange';
 import { propagateEffects, propagatePolarities } from './propagate';
@@ -26,12 +23,6 @@ import { propagateEffects, propagatePolarities } from './propagate';
  */
 const BASE_EDGE_COUNT = 50_000;
 const EDGES_PER_NODE = 8;
-
-const NO_TRACKING: EvaluationTracking = { members: false, items: false };
-
-function getPositivePolarity(): Polarity {
-  return POSITIVE;
-}
 
 /** Returns the pointer of the target of the node's `$ref`, before and after resolving aliases. */
 function listTargetPointers(schema: ComparedSchema, node: SchemaNode): string[] {
@@ -58,15 +49,12 @@ function resolveAliases(
  * Pairs the subschemas that apply to the same values, and compares each pair once, so shared and
  * recursive definitions cost no more than inline ones. The first pair is that of the roots.
  */
-export function buildPairGraph(schemas: Sides<ComparedSchema>): SchemaPairNode[] {
+export function buildPairGraph(
+  schemas: Sides<ComparedSchema>,
+  branchContext: BranchContext,
+): SchemaPairNode[] {
   const pairsByKey = new Map<string, SchemaPairNode>();
   const nodeIds = new Map<SchemaNode, number>();
-  const branchContext = {
-    getFingerprint: createFingerprinter(schemas),
-    matchBranches,
-    disjointnessProvers: mapSides(schemas, createDisjointnessProver),
-  };
-
   const nodeCount =
     schemas.baseline.document.nodes.length + schemas.candidate.document.nodes.length;
   let remainingEdgeCount = BASE_EDGE_COUNT + EDGES_PER_NODE * nodeCount;
@@ -82,55 +70,49 @@ export function buildPairGraph(schemas: Sides<ComparedSchema>): SchemaPairNode[]
     const trackingKey = `${tracking.members} ${tracking.items}`;
     const key = `${getNodeId(nodes.baseline)} ${getNodeId(nodes.candidate)} ${trackingKey}`;
     return getOrInsert(pairsByKey, key, () => {
-      return { nodes, tracking, changes: [], edges: [], effect: NO_EFFECT, polarity: 0 };
+      return {
+        nodes,
+        tracking,
+        isTracked: false,
+        changes: [],
+        edges: [],
+        effect: NO_EFFECT,
+        polarity: 0,
+      };
     });
   }
 
-  function createBuilder(pair: SchemaPairNode): PairBuilder {
-    const views = createViews(schemas, pair.nodes);
-    const tracking = getTracking(views, pair.tracking);
-
-    function addEdge(options: EdgeOptions): void {
-      const { slots } = options;
-      const nodes =
-        options.nodes ?? mapSides(slots, (slot, side) => getSlotNode(views[side], slot));
-      const target = getPair(nodes, options.isInPlace ? tracking : NO_TRACKING);
-      pair.edges.push({
-        slots,
-        nodes,
-        target,
-        selector: options.selector,
-        getPolarity: options.getPolarity ?? getPositivePolarity,
-        combiningKeyword: options.combiningKeyword ?? null,
-        evaluationEffect: options.evaluationEffect ?? NO_EFFECT,
-        change: options.change ?? findSummaryChange(schemas, slots, nodes, target),
-      });
-    }
-
+  function linkEdge(edge: UnlinkedEdge): PairEdge {
+    const { slots, nodes, selector, getPolarity, combiningKeyword, evaluationEffect } = edge;
+    const target = getPair(nodes, edge.targetTracking);
+    const change = edge.change ?? findSummaryChange(schemas, slots, nodes, target);
     return {
-      views,
-      tracking,
-      enclosingTracking: pair.tracking,
-      branchContext,
-      hasKeyword: keyword => keyword in views.baseline.owners || keyword in views.candidate.owners,
-      getSlots: (keyword, key) => mapSides(views, view => getSlot(view, keyword, key)),
-      addChange: (slots, effect, key) => {
-        if (effect !== NO_EFFECT) {
-          pair.changes.push({ slots, effect, key: key ?? null });
-        }
-      },
-      addEdge,
+      slots,
+      nodes,
+      target,
+      selector,
+      getPolarity,
+      combiningKeyword,
+      evaluationEffect,
+      change,
     };
   }
 
   function comparePair(pair: SchemaPairNode): void {
-    const builder = createBuilder(pair);
+    const builder = createPairBuilder(
+      createViews(schemas, pair.nodes),
+      pair.tracking,
+      branchContext,
+    );
     if (remainingEdgeCount > 0) {
       compareKeywords(builder);
-      remainingEdgeCount -= pair.edges.length;
+      remainingEdgeCount -= builder.edges.length;
     } else {
       addSchemaChange(builder, CHANGES);
     }
+    pair.isTracked = builder.tracking.members || builder.tracking.items;
+    pair.changes = builder.changes;
+    pair.edges = builder.edges.map(linkEdge);
   }
 
   const roots = mapSides(schemas, schema => schema.document.root);

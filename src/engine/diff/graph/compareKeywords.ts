@@ -18,6 +18,11 @@ type ComparableKeyword = KeywordSyntax & { rank: number; compare: KeywordCompari
 
 type ComparedKeyword = { keyword: string; definition: ComparableKeyword; order: number };
 
+/** `keyword` must be in the view of `owner`. */
+export function getComparableKeyword(owner: SchemaNode, keyword: string): ComparableKeyword {
+  return owner.resource.dialect[keyword] as ComparableKeyword;
+}
+
 /**
  * Lists the keywords of both sides, each with the candidate's definition if it has the keyword.
  * `required` is first, plain values follow as they are written, and the rest as they are evaluated.
@@ -26,9 +31,9 @@ function listComparedKeywords(views: Sides<SchemaView>): ComparedKeyword[] {
   const keywords = mergeNames(mapSides(views, view => Object.keys(view.owners)));
   const comparedKeywords = keywords.map((keyword, index) => {
     const owner = (views.candidate.owners[keyword] ?? views.baseline.owners[keyword]) as SchemaNode;
-    const definition = owner.resource.dialect[keyword] as ComparableKeyword;
-    const { valueForm, siblings, rank } = definition;
-    const isPlain = !valueForm.forEachSubschema && !valueForm.isReference && !siblings?.length;
+    const definition = getComparableKeyword(owner, keyword);
+    const { valueForm, rank } = definition;
+    const isPlain = !valueForm.forEachSubschema && !valueForm.isReference;
     const order = isPlain ? index : keywords.length + rank;
     return { keyword, definition, order: keyword === 'required' ? -1 : order };
   });

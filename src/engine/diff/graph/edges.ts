@@ -44,7 +44,7 @@ export function listRejectingEdges(pair: SchemaPairNode, side: SchemaSide): Pair
 
 /** True when a rejection by the edge's subschema on `innerSide` can cause one on `outerSide`. */
 export function canCauseRejection(
-  edge: PairEdge,
+  edge: Pick<PairEdge, 'getPolarity'>,
   innerSide: SchemaSide,
   outerSide: SchemaSide,
 ): boolean {

@@ -60,6 +60,8 @@ export type EvaluationTracking = { members: boolean; items: boolean };
 export type SchemaPairNode = {
   nodes: Sides<SchemaNode>;
   tracking: EvaluationTracking;
+  /** True under an `unevaluated*`, its own included, where a subschema that passes matters too. */
+  isTracked: boolean;
   changes: ValueChange[];
   edges: PairEdge[];
   /** The union of the effects of all changes here and below. */

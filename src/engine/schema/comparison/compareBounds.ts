@@ -1,0 +1,57 @@
+import type { JsonNumber } from '../../json/numbers/ExactNumber';
+import { compareNumbers } from '../../json/numbers/numbers';
+import { createEffect } from './effects';
+import { mapSides } from './sides';
+import type { KeywordComparison, KeywordSlot, SchemaView } from './types';
+import { getSlot } from './views';
+
+type BoundKeywords = [inclusive: string, exclusive: string];
+
+/** The strictest bound of one side. `limit` is undefined when it has none. */
+type Bound = { slot: KeywordSlot; limit: JsonNumber | undefined; isExclusive: boolean };
+
+/** 1 for a lower bound, which is stricter when it is higher, and -1 for an upper bound. */
+type Sign = 1 | -1;
+
+export const LOWER_BOUND_KEYWORDS: BoundKeywords = ['minimum', 'exclusiveMinimum'];
+export const UPPER_BOUND_KEYWORDS: BoundKeywords = ['maximum', 'exclusiveMaximum'];
+
+/** Positive when `left` accepts fewer numbers than `right`, and negative when it accepts more. */
+function compareStrictness(left: Bound, right: Bound, sign: Sign): number {
+  if (left.limit === undefined || right.limit === undefined) {
+    return Number(left.limit !== undefined) - Number(right.limit !== undefined);
+  }
+  const order = sign * compareNumbers(left.limit, right.limit);
+  return order || Number(left.isExclusive) - Number(right.isExclusive);
+}
+
+function findStrictestBound(view: SchemaView, keywords: BoundKeywords, sign: Sign): Bound {
+  const [inclusive, exclusive] = keywords.map((keyword, index): Bound => {
+    const slot = getSlot(view, keyword);
+    return { slot, limit: slot.value as JsonNumber | undefined, isExclusive: index === 1 };
+  });
+  // In draft-04, the exclusive keyword is a flag of the inclusive one.
+  if (typeof exclusive.slot.value === 'boolean') {
+    return { ...inclusive, isExclusive: exclusive.slot.value };
+  }
+  return compareStrictness(exclusive, inclusive, sign) > 0 ? exclusive : inclusive;
+}
+
+/** The two keywords of a bound replace each other, so they have one change between them. */
+function createBoundComparison(keywords: BoundKeywords, sign: Sign): KeywordComparison {
+  return builder => {
+    const bounds = mapSides(builder.views, view => findStrictestBound(view, keywords, sign));
+    const { baseline, candidate } = bounds;
+    const order = compareStrictness(candidate, baseline, sign);
+    const isOnlyFlagChanged =
+      baseline.slot.keyword === candidate.slot.keyword &&
+      compareStrictness({ ...candidate, isExclusive: baseline.isExclusive }, baseline, sign) === 0;
+    const slots = isOnlyFlagChanged
+      ? builder.getSlots(keywords[1])
+      : mapSides(bounds, bound => bound.slot);
+    builder.addChange(slots, createEffect(order > 0, order < 0));
+  };
+}
+
+export const compareLowerNumberBounds = createBoundComparison(LOWER_BOUND_KEYWORDS, 1);
+export const compareUpperNumberBounds = createBoundComparison(UPPER_BOUND_KEYWORDS, -1);
