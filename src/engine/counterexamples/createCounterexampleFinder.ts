@@ -4,7 +4,7 @@ import { inspectPayload } from '../json/parsing/inspectPayload';
 import type { JsonValue } from '../json/types';
 import { stringifyJson } from '../json/values/stringifyJson';
 import { MAX_DOCUMENT_BYTES } from '../limits';
-import { createEvaluator } from '../schema/comparison/createEvaluator';
+import { createRootConstraint } from '../schema/comparison/conjunctions';
 import { getOtherSide, mapSides } from '../schema/comparison/sides';
 import { getUtf8Length } from '../text/textLength';
 import { findTargets, type ViolationTarget } from './findTargets';
@@ -37,9 +37,7 @@ export function createCounterexampleFinder(comparison: SchemaComparison): Counte
   }
   const analyzeImpact = createImpactAnalyzer(comparison);
 
-  const roots = mapSides(graph.schemas, schema => {
-    return { schema, evaluator: createEvaluator(schema), node: schema.document.root };
-  });
+  const roots = mapSides(graph.schemas, createRootConstraint);
   const validators = mapSides(roots, root => root.evaluator.validator);
   const targetsByEntry = diff.entries.map((): ViolationTarget[] => []);
   findTargets(graph.pairs[0]).forEach((targets, change) => {
@@ -73,9 +71,12 @@ export function createCounterexampleFinder(comparison: SchemaComparison): Counte
   }
 
   return (entryIndex, corpus) => {
-    const { pointer, keyword } = diff.entries[entryIndex];
+    const { pointer, keyword, direction } = diff.entries[entryIndex];
+    const attempts = listAttempts(roots, targetsByEntry[entryIndex], corpus).filter(
+      ({ validSide }) => direction !== (validSide === 'baseline' ? 'loosen' : 'tighten'),
+    );
     let stepCount = 0;
-    for (const attempt of listAttempts(roots, targetsByEntry[entryIndex], corpus)) {
+    for (const attempt of attempts) {
       const { validSide, payload } = attempt;
       // An attempt from a payload gets less, so that it leaves steps for those without one.
       const maxStepCount = MAX_STEPS_PER_ATTEMPT / (payload === null ? 1 : 2);

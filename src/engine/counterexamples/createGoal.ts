@@ -1,4 +1,4 @@
-import { isInPlaceSelector } from '../diff/selectors';
+import { getSelectingTypes, isInPlaceSelector } from '../diff/selectors';
 import type { JsonNumber } from '../json/numbers/ExactNumber';
 import { convertToDouble } from '../json/numbers/numbers';
 import { createConstraint, type Constraint } from '../schema/comparison/conjunctions';
@@ -55,14 +55,14 @@ function addCondition(
   selector: Selector,
   side: SchemaSide,
 ): Goal {
+  const typeMask = (goal.typeMask ?? ALL_TYPES) & getSelectingTypes(selector);
   if (selector.kind === 'dependent') {
-    const typeMask = (goal.typeMask ?? ALL_TYPES) & TYPE_MASKS.object;
     return { ...goal, typeMask, requiredNames: (goal.requiredNames ?? []).concat(selector.name) };
   }
   const condition = selector.kind === 'conditional' && selector.isThen && selector.conditions[side];
   return condition
     ? { ...goal, constraints: goal.constraints.concat(createConstraint(roots[side], condition)) }
-    : goal;
+    : { ...goal, typeMask };
 }
 
 function addPair(roots: Sides<Constraint>, goal: Goal, { pair, rejectingSide }: Route): Goal {
@@ -87,10 +87,9 @@ export function createGoal(
   while (route.previous !== null) {
     const { selector } = route.previous.edge;
     route = route.previous.route;
-    const typeMask = selector.kind === 'items' ? TYPE_MASKS.array : TYPE_MASKS.object;
     const parentGoal = isInPlaceSelector(selector)
       ? addCondition(roots, goal, selector, route.rejectingSide)
-      : { constraints: [], typeMask, child: { selector, goal } };
+      : { constraints: [], typeMask: getSelectingTypes(selector), child: { selector, goal } };
     goal = addPair(roots, parentGoal, route);
   }
   return { goal, validSide: getOtherSide(route.rejectingSide) };

@@ -2,6 +2,7 @@ import type { JsonValue } from '../json/types';
 import { hasMember } from '../json/values/hasMember';
 import { isJsonObject } from '../json/values/isJsonObject';
 import type { Selector } from '../schema/comparison/types';
+import { ALL_TYPES, TYPE_MASKS, type TypeMask } from '../schema/typeMasks';
 import type { ChildKey } from '../schema/types';
 
 /** Lists the members or items of `instance` that `selector` leads to. */
@@ -18,4 +19,18 @@ export function listSelectedKeys(selector: Selector, instance: JsonValue): Child
 
 export function isInPlaceSelector({ kind }: Selector): boolean {
   return kind === 'self' || kind === 'dependent' || kind === 'conditional';
+}
+
+/** The types of the instances in which `selector` selects a value. */
+export function getSelectingTypes(selector: Selector): TypeMask {
+  switch (selector.kind) {
+    case 'self':
+      return selector.typeMask ?? ALL_TYPES;
+    case 'conditional':
+      return ALL_TYPES;
+    case 'items':
+      return TYPE_MASKS.array;
+    default:
+      return TYPE_MASKS.object;
+  }
 }

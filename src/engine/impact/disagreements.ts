@@ -1,6 +1,6 @@
 import { getOrInsert } from '../collections';
 import { canCauseRejection, listRejectingChanges, listRejectingEdges } from '../diff/graph/edges';
-import { listSelectedKeys } from '../diff/selectors';
+import { getSelectingTypes, listSelectedKeys } from '../diff/selectors';
 import type { JsonObject, JsonValue } from '../json/types';
 import { hasMember } from '../json/values/hasMember';
 import { isJsonObject } from '../json/values/isJsonObject';
@@ -8,6 +8,7 @@ import type { Evaluator } from '../schema/comparison/createEvaluator';
 import { SIDES, type Sides } from '../schema/comparison/sides';
 import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
 import { ROOT_KEYWORD } from '../schema/document/keywordSyntax';
+import { getInstanceTypeMask } from '../schema/typeMasks';
 import type { SchemaSide } from '../schema/types';
 
 /** An instance that one side of a pair rejects. The other accepts it, except in `findViolatedChanges`. */
@@ -106,7 +107,7 @@ export function listSelectedValues(
 ): JsonValue[] {
   switch (selector.kind) {
     case 'self':
-      return [instance];
+      return getInstanceTypeMask(instance) & getSelectingTypes(selector) ? [instance] : [];
     case 'dependent':
       return hasMember(instance, selector.name) ? [instance] : [];
     case 'conditional': {

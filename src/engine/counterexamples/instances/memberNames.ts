@@ -1,6 +1,7 @@
 import type { JsonObject } from '../../json/types';
 import { listConstraints } from '../../schema/comparison/conjunctions';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
+import { listPossibleSchemas } from '../../schema/query/inPlaceSchemas';
 import { listNames } from '../../schema/query/keywordValues';
 import { TYPE_MASKS } from '../../schema/typeMasks';
 import type { ResolvedGoal } from './Search';
@@ -19,6 +20,13 @@ export function listDeclaredMemberNames({ nodes, search }: ResolvedGoal): string
   const names = listNames(nodes, 'properties');
   search.spendSteps(names.length / 16);
   return names;
+}
+
+/** Lists the names that the violated schema requires in any branch. One more can fail a `oneOf`. */
+export function listViolatingMemberNames({ goal: { violated }, search }: ResolvedGoal): string[] {
+  const nodes = violated ? listPossibleSchemas(violated.schema.document, [violated.node]) : [];
+  search.spendSteps(nodes.length / 4);
+  return listNames(nodes, 'required');
 }
 
 /** Lists names outside `properties`. Each `variant` gives others. They match `pattern` if it is set. */

@@ -10,6 +10,7 @@ import {
   listDeclaredMemberNames,
   listDependentMemberNames,
   listUndeclaredMemberNames,
+  listViolatingMemberNames,
 } from './memberNames';
 import type { ResolvedGoal } from './Search';
 import type { ChildGoal, InstanceVisitor } from './types';
@@ -123,6 +124,10 @@ function visitCompletions(
     visit(createObject(members)) ||
     visitFailedConditions(resolved, members, fixedNames, visit) ||
     listDeclaredMemberNames(resolved)
+      .filter(isAbsent)
+      .slice(0, MAX_OPTIONAL_NAME_COUNT)
+      .some(visitWithMember) ||
+    listViolatingMemberNames(resolved)
       .filter(isAbsent)
       .slice(0, MAX_OPTIONAL_NAME_COUNT)
       .some(visitWithMember) ||

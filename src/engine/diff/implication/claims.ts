@@ -5,21 +5,13 @@ import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { listChildSchemas, listDeclaredSchemas } from '../../schema/query/childSchemas';
 import { MAX_DESCRIBED_COUNT } from '../../schema/query/describeSchemas';
 import { listConjuncts } from '../../schema/query/inPlaceSchemas';
-import { ALL_TYPES, TYPE_MASKS, type TypeMask } from '../../schema/typeMasks';
+import type { TypeMask } from '../../schema/typeMasks';
 
 /** A subschema, or only its `keyword`. `name` narrows `properties` or `required` to one member. */
 export type Conclusion = Constraint & { keyword?: string; name?: string | null };
 
 /** Each instance of these types that passes all `premises` passes one of `conclusions`. */
 export type Claim = { premises: Constraint[]; typeMask: TypeMask; conclusions: Conclusion[] };
-
-/** The types of the instances in which `selector` selects a value. */
-export function getSelectingTypes({ kind }: Selector): TypeMask {
-  if (kind === 'self' || kind === 'conditional') {
-    return ALL_TYPES;
-  }
-  return kind === 'items' ? TYPE_MASKS.array : TYPE_MASKS.object;
-}
 
 function listSelectedSchemas({ schema, node }: Constraint, selector: Selector): SchemaNode[] {
   if (selector.kind === 'member') {

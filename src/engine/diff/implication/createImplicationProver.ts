@@ -1,5 +1,10 @@
 import type { JsonValue } from '../../json/types';
-import { extendConjunction, type Conjunction } from '../../schema/comparison/conjunctions';
+import {
+  extendConjunction,
+  listConstraints,
+  type Conjunction,
+  type Constraint,
+} from '../../schema/comparison/conjunctions';
 import { getKeywordSyntax } from '../../schema/document/SchemaNode';
 import { describeConjuncts } from '../../schema/query/describeSchemas';
 import { getInstanceTypeMask, TYPE_MASKS } from '../../schema/typeMasks';
@@ -79,6 +84,22 @@ export function createImplicationProver(sides: ComparedSides): (claim: Claim) =>
     },
   };
 
+  /**
+   * Branches that describe objects all accept every other type, which their `oneOf` then rejects.
+   * The branches are premises, so a further claim about them could assume itself.
+   */
+  function isContradictory(conjunction: Conjunction): boolean {
+    const directProof = { ...proof, proveClaim: (): boolean => false };
+    const countImpliedBranches = (union: Constraint): number =>
+      listConstraints([union], 'oneOf').filter(branch =>
+        impliesConclusion(directProof, conjunction, branch),
+      ).length;
+    return (
+      (conjunction.typeMask & TYPE_MASKS.object) === 0 &&
+      conjunction.conjuncts.some(union => countImpliedBranches(union) > 1)
+    );
+  }
+
   function splitConjunction(conjunction: Conjunction, conclusions: Conclusion[]): boolean {
     const { conjuncts, typeMask, unions } = conjunction;
     const types = SINGLE_TYPES.filter(type => type & typeMask);
@@ -112,6 +133,7 @@ export function createImplicationProver(sides: ComparedSides): (claim: Claim) =>
     return proof.descend(
       () =>
         conclusions.some(conclusion => impliesConclusion(proof, conjunction, conclusion)) ||
+        isContradictory(conjunction) ||
         splitConjunction(conjunction, conclusions),
     );
   }

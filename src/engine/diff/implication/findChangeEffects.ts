@@ -1,12 +1,16 @@
 import { getOrInsert } from '../../collections';
-import { createConstraint, type Constraint } from '../../schema/comparison/conjunctions';
+import {
+  createConstraint,
+  createRootConstraint,
+  type Constraint,
+} from '../../schema/comparison/conjunctions';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
-import { createEvaluator } from '../../schema/comparison/createEvaluator';
 import {
   CHANGES,
   getRejectionEffect,
   INFORMS,
   NO_EFFECT,
+  POSITIVE,
   type Effect,
 } from '../../schema/comparison/effects';
 import { getOtherSide, mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
@@ -23,13 +27,8 @@ import { UNION_KEYWORDS } from '../../schema/query/keywordValues';
 import { ALL_TYPES, type TypeMask } from '../../schema/typeMasks';
 import type { SchemaSide } from '../../schema/types';
 import { canCauseRejection } from '../graph/edges';
-import { isInPlaceSelector } from '../selectors';
-import {
-  createClaimKeyFormatter,
-  getSelectingTypes,
-  listChildPremises,
-  type Conclusion,
-} from './claims';
+import { getSelectingTypes, isInPlaceSelector } from '../selectors';
+import { createClaimKeyFormatter, listChildPremises, type Claim, type Conclusion } from './claims';
 import { createImplicationProver } from './createImplicationProver';
 import { getDifferenceMask } from './impliesConclusion';
 
@@ -37,13 +36,18 @@ import { getDifferenceMask } from './impliesConclusion';
 const MAX_USES_PER_PAIR = 16;
 const MAX_FACT_COUNT = 12;
 
-/** What is known of a value: the subschemas that it passes, and those that it fails. */
-type Facts = { passed: Constraint[]; failed: Conclusion[] };
+/** What is known of a value: its types, the subschemas that it passes, and those that it fails. */
+type Facts = { typeMask: TypeMask; passed: Constraint[]; failed: Conclusion[] };
 
 /** One path to a pair, for a value that only `rejectingSide` of the pair rejects. */
 type Use = Facts & { pair: SchemaPairNode; rejectingSide: SchemaSide };
 
-const NO_FACTS: Facts = { passed: [], failed: [] };
+const NO_FACTS: Facts = { typeMask: ALL_TYPES, passed: [], failed: [] };
+
+/** The claim that no value has these facts. */
+function denyFacts({ typeMask, passed, failed }: Facts): Claim {
+  return { typeMask, premises: passed, conclusions: failed };
+}
 
 function indexPairsByNode(pairs: SchemaPairNode[]): Map<SchemaNode, SchemaPairNode[]> {
   const pairsByNode = new Map<SchemaNode, SchemaPairNode[]>();
@@ -66,17 +70,12 @@ export function findChangeEffects(
   if (pairs[0].effect === NO_EFFECT) {
     return effects;
   }
-  const roots = mapSides(schemas, schema => {
-    return { schema, evaluator: createEvaluator(schema), node: schema.document.root };
-  });
+  const roots = mapSides(schemas, createRootConstraint);
   const pairsByNode = indexPairsByNode(pairs.filter(pair => pair.effect !== CHANGES));
   const proveClaim = createImplicationProver({ roots, branchContext, pairsByNode });
   const formatClaimKey = createClaimKeyFormatter();
 
-  /** True when no value has these facts. */
-  function isImpossible({ passed, failed }: Facts, typeMask: TypeMask = ALL_TYPES): boolean {
-    return proveClaim({ premises: passed, typeMask, conclusions: failed });
-  }
+  const isImpossible = (facts: Facts): boolean => proveClaim(denyFacts(facts));
 
   /** Adds that the value fails the keyword of `slot`, or the whole subschema when that lacks it. */
   function addFailure(use: Use, slot: KeywordSlot, name: string | null): Facts {
@@ -88,7 +87,7 @@ export function findChangeEffects(
     const failure = hasKeyword
       ? { ...root, node: owner, keyword, name }
       : { ...root, node: use.pair.nodes[use.rejectingSide] };
-    return { passed: use.passed, failed: [failure, ...use.failed] };
+    return { ...use, failed: [failure, ...use.failed] };
   }
 
   function getInnerFacts(use: Use, { selector, combiningKeyword, slots }: PairEdge): Facts {
@@ -97,12 +96,12 @@ export function findChangeEffects(
       return NO_FACTS;
     }
     if (!isInPlaceSelector(selector)) {
-      return { passed: listChildPremises(use.passed, selector), failed: [] };
+      return { ...NO_FACTS, passed: listChildPremises(use.passed, selector) };
     }
     if (selector.kind === 'conditional') {
       const condition = selector.isThen ? selector.conditions[side] : null;
       const conditions = condition === null ? [] : [createConstraint(roots[side], condition)];
-      return { passed: conditions.concat(use.passed), failed: use.failed };
+      return { ...use, passed: conditions.concat(use.passed) };
     }
     const isBranch = combiningKeyword !== null && UNION_KEYWORDS.includes(combiningKeyword);
     return isBranch ? addFailure(use, slots[side], null) : use;
@@ -114,22 +113,25 @@ export function findChangeEffects(
     return {
       pair,
       rejectingSide,
+      typeMask: facts.typeMask,
       passed: [accepting, ...facts.passed].slice(0, MAX_FACT_COUNT),
       failed: facts.failed.slice(0, MAX_FACT_COUNT),
     };
   }
 
-  /** False when no value of `use` can reach the edge, or fail the keyword that it lists. */
-  function canFailEdge(use: Use, { selector, slots, change }: PairEdge): boolean {
+  /** False when no value of `use` can reach the edge, or fail its keyword. */
+  function canFailEdge(use: Use, { slots, change, getPolarity }: PairEdge): boolean {
     const slot = slots[use.rejectingSide];
-    const facts = change === null ? use : addFailure(use, slot, slot.key);
-    return use.pair.isTracked || !isImpossible(facts, getSelectingTypes(selector));
+    // Below a positive edge, the facts decide for each inner change, which is cheaper.
+    const isDecidedBelow = change === null && getPolarity() === POSITIVE;
+    const facts = isDecidedBelow ? use : addFailure(use, slot, slot.key);
+    return use.pair.isTracked || !isImpossible(facts);
   }
 
   function canFailTarget(use: Use): boolean {
-    const { pair, rejectingSide, passed, failed } = use;
+    const { pair, rejectingSide, failed } = use;
     const rejecting = createConstraint(roots[rejectingSide], pair.nodes[rejectingSide]);
-    return !isImpossible({ passed, failed: [rejecting, ...failed] });
+    return !isImpossible({ ...use, failed: [rejecting, ...failed] });
   }
 
   /** Adds the effect of each change that can make the root of `rootSide` reject. */
@@ -147,21 +149,20 @@ export function findChangeEffects(
       const keys = getOrInsert(useKeysByPair, pair, () => new Set());
       const use =
         keys.size < MAX_USES_PER_PAIR ? exactUse : createUse(pair, rejectingSide, NO_FACTS);
-      const claim = { premises: use.passed, typeMask: ALL_TYPES, conclusions: use.failed };
-      const key = `${rejectingSide} ${formatClaimKey(claim)}`;
+      const key = `${rejectingSide} ${formatClaimKey(denyFacts(use))}`;
       if (!keys.has(key)) {
         keys.add(key);
         queue.push(use);
       }
     }
 
-    function followEdge(use: Use, edge: PairEdge, innerSide: SchemaSide): void {
+    function followEdge(outer: Use, edge: PairEdge, innerSide: SchemaSide): void {
       const effect = (edge.target.effect | edge.evaluationEffect) & getDifferenceMask(innerSide);
-      if (
-        !effect ||
-        !canCauseRejection(edge, innerSide, use.rejectingSide) ||
-        !canFailEdge(use, edge)
-      ) {
+      if (!effect || !canCauseRejection(edge, innerSide, outer.rejectingSide)) {
+        return;
+      }
+      const use = { ...outer, typeMask: outer.typeMask & getSelectingTypes(edge.selector) };
+      if (!canFailEdge(use, edge)) {
         return;
       }
       const innerUse = createUse(edge.target, innerSide, getInnerFacts(use, edge));

@@ -1,5 +1,6 @@
 import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
-import { getTypeMask, TYPE_MASKS } from '../typeMasks';
+import { describeSchemas } from '../query/describeSchemas';
+import { ALL_TYPES, getTypeMask, TYPE_MASKS, type TypeMask } from '../typeMasks';
 import type { SchemaSide } from '../types';
 import { CHANGES, createEffect, MIXED, POSITIVE, type Polarity } from './effects';
 import { getOtherSide, mapSides, SIDES, type Sides } from './sides';
@@ -23,6 +24,14 @@ function listBranches(view: SchemaView, keyword: string): Branch[] {
     const slot = getSlot(view, keyword, key);
     return { slot, node: getSlotNode(view, slot) };
   });
+}
+
+/** A missing branch equals the one that changes nothing: `true` in `allOf`, else `false`. */
+function createMissingBranch(view: SchemaView, keyword: string): Branch {
+  return {
+    slot: { ...getSlot(view, keyword), value: undefined },
+    node: createBooleanNode(view, keyword === 'allOf'),
+  };
 }
 
 function acceptsAllNonObjects({ schema }: SchemaView, branch: SchemaNode): boolean {
@@ -55,13 +64,7 @@ function compareBranches(builder: PairBuilder, keyword: string, branches: Sides<
   builder.branchContext.matchBranches(builder, allNodes).forEach(indexes => {
     const match = mapSides(builder.views, (view, side): Branch => {
       const index = indexes[side];
-      // A missing branch equals the one that changes nothing: `true` in `allOf`, else `false`.
-      return index !== null
-        ? branches[side][index]
-        : {
-            slot: { ...getSlot(view, keyword), value: undefined },
-            node: createBooleanNode(view, keyword === 'allOf'),
-          };
+      return index === null ? createMissingBranch(view, keyword) : branches[side][index];
     });
     const nodes = mapSides(match, branch => branch.node);
     let polarity = keyword === 'oneOf' ? null : POSITIVE;
@@ -98,6 +101,50 @@ function findWrappingKeyword(views: Sides<SchemaView>, side: SchemaSide): string
   return isPlain && otherKeywords.length > 0 ? keyword : undefined;
 }
 
+function getNodeTypes({ schema }: SchemaView, node: SchemaNode): TypeMask {
+  return getTypeMask(describeSchemas(schema.document, [node]).typeNames ?? undefined);
+}
+
+/**
+ * When each branch of a union has its own types, as after splitting a `type` array, compares the
+ * other side with each branch for the instances of those types. Returns false for any other union.
+ */
+function compareBranchesByType(
+  builder: PairBuilder,
+  keyword: string,
+  branches: Sides<Branch[]>,
+): boolean {
+  const { views, tracking } = builder;
+  const unionSide = keyword in views.baseline.owners ? 'baseline' : 'candidate';
+  const plainSide = getOtherSide(unionSide);
+  const [plain] = branches[plainSide];
+  const plainTypes = getNodeTypes(views[plainSide], plain.node);
+  const masks = branches[unionSide].map(({ node }) => getNodeTypes(views[unionSide], node));
+  const unionTypes = masks.reduce((all, mask) => all | mask, 0);
+  const areDisjoint = masks.reduce((sum, mask) => sum + mask, 0) === unionTypes;
+  const sharedMasks = masks.filter(mask => mask & plainTypes);
+  if (!areDisjoint || sharedMasks.length < 2 || tracking.members || tracking.items) {
+    return false;
+  }
+  branches[unionSide].forEach((branch, index) => {
+    const mask = masks[index];
+    const other = mask & plainTypes ? plain : createMissingBranch(views[plainSide], keyword);
+    const match = mapSides(views, (_, side) => (side === unionSide ? branch : other));
+    builder.addEdge({
+      slots: mapSides(match, ({ slot }) => slot),
+      nodes: mapSides(match, ({ node }) => node),
+      // The types that no branch has are compared with the first one.
+      selector: {
+        kind: 'self',
+        typeMask: mask === sharedMasks[0] ? mask | (ALL_TYPES & ~unionTypes) : mask,
+      },
+      combiningKeyword: keyword,
+      isInPlace: true,
+    });
+  });
+  return true;
+}
+
 /**
  * When one side is nothing but a combinator, as after making a value nullable, compares the other
  * side as its only branch. Returns false when that is not the case.
@@ -113,6 +160,8 @@ export function compareWrappedSchema(builder: PairBuilder): boolean {
       ? listBranches(view, keyword)
       : [{ slot: { ...getSlot(view, keyword), value: view.node.schema }, node: view.node }],
   );
-  compareBranches(builder, keyword, branches);
+  if (keyword === 'allOf' || !compareBranchesByType(builder, keyword, branches)) {
+    compareBranches(builder, keyword, branches);
+  }
   return true;
 }

@@ -6,7 +6,7 @@ import { UNION_KEYWORDS } from '../query/keywordValues';
 import { listSubschemas } from '../query/subschemas';
 import { getTypeMask, type TypeMask } from '../typeMasks';
 import type { ComparedSchema } from './createComparedSchema';
-import type { Evaluator } from './createEvaluator';
+import { createEvaluator, type Evaluator } from './createEvaluator';
 
 /** A subschema of either side. */
 export type Constraint = { schema: ComparedSchema; evaluator: Evaluator; node: SchemaNode };
@@ -19,6 +19,10 @@ export type Conjunction = { conjuncts: Constraint[]; typeMask: TypeMask; unions:
 
 /** A `$dynamicRef` whose target depends on the dynamic scope is a choice too. */
 const CHOICE_KEYWORDS = UNION_KEYWORDS.concat('$dynamicRef', '$recursiveRef');
+
+export function createRootConstraint(schema: ComparedSchema): Constraint {
+  return { schema, evaluator: createEvaluator(schema), node: schema.document.root };
+}
 
 export function createConstraint({ schema, evaluator }: Constraint, node: SchemaNode): Constraint {
   return { schema, evaluator, node: schema.resolveAlias(node) };

@@ -1,5 +1,6 @@
 import type { JsonValue } from '../../json/types';
 import type { SchemaNode } from '../document/SchemaNode';
+import type { TypeMask } from '../typeMasks';
 import type { SchemaSide } from '../types';
 import type { ComparedSchema } from './createComparedSchema';
 import type { Effect, Polarity } from './effects';
@@ -28,7 +29,8 @@ export type ValueChange = Change & { effect: Effect };
 
 /** Which values a subschema is applied to, given the instance of its parent. */
 export type Selector =
-  | { kind: 'self' }
+  /** `typeMask` is set when other edges compare the instances of other types. */
+  | { kind: 'self'; typeMask?: TypeMask }
   | { kind: 'member'; name: string }
   | { kind: 'members'; pattern: string | null; matchesName(name: string): boolean }
   | { kind: 'names' }
