@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { readTestData } from '../support/readTestData';
 import { runCounterexampleSuite } from './runCounterexampleSuite';
 import { runEngineSuites } from './runEngineSuites';
+import { runHistorySuite } from './runHistorySuite';
 import { runReviewSuite } from './runReviewSuite';
 import { printResults } from './suiteCases';
 
@@ -16,6 +17,7 @@ async function runConformance() {
   const results = [
     ...runEngineSuites(testData),
     ...runCounterexampleSuite(testData),
+    ...runHistorySuite(testData),
     ...(await runReviewSuite(testData)),
   ];
   process.exitCode = printResults(results, console.log) ? 0 : 1;

@@ -1,5 +1,3 @@
-import Ajv from 'ajv';
-import Ajv2020 from 'ajv/dist/2020';
 import fc from 'fast-check';
 import { getValueByPointer } from 'fast-json-patch';
 import { findCounterexamples } from '../../src/engine/counterexamples/findCounterexamples';
@@ -8,19 +6,13 @@ import { getPropertyParameters } from '../support/getPropertyParameters';
 import { markUnknownKeywords } from '../support/markUnknownKeywords';
 import { readCorpora, type Corpus } from '../support/readCorpora';
 import type { TestData } from '../support/testData';
+import { compileWithAjv } from './compileWithAjv';
 import { listKeywordEdits, type KeywordEdit } from './listKeywordEdits';
 
 const EDITS_PER_DATASET = 12;
 const MIN_FOUND_RATIO = 0.85;
 
 type Outcome = { description: string; status: 'confirmed' | 'missed' | 'refuted' };
-
-function compileWithAjv(schemaText: string) {
-  const schema = JSON.parse(schemaText);
-  const AjvClass = /draft-0\d/.test(schema.$schema ?? '') ? Ajv : Ajv2020;
-  const options = { strict: false, validateFormats: false, validateSchema: false, meta: false };
-  return new AjvClass({ ...options, inlineRefs: false, code: { optimize: false } }).compile(schema);
-}
 
 function applyEdit(schemaText: string, { pointer, keyword, value }: KeywordEdit) {
   const schema = JSON.parse(schemaText);

@@ -10,7 +10,7 @@ const SUBDIRECTORIES = [
   'json-schema-test-suite',
   'revisions',
 ];
-const OPTIONAL_SIBLINGS = ['../edge-cases.json', '../review-cases.json'];
+const OPTIONAL_FILES = ['schema-history.jsonl', '../edge-cases.json', '../review-cases.json'];
 
 export function readTestData(directory: string): TestData {
   const paths = SUBDIRECTORIES.flatMap(name =>
@@ -18,7 +18,7 @@ export function readTestData(directory: string): TestData {
   )
     .filter(entry => entry.isFile())
     .map(entry => relative(directory, join(entry.parentPath, entry.name)).replaceAll(sep, '/'))
-    .concat(OPTIONAL_SIBLINGS.filter(path => existsSync(join(directory, path))));
+    .concat(OPTIONAL_FILES.filter(path => existsSync(join(directory, path))));
   return Object.fromEntries(
     paths.sort().map(path => [path, tryDecodeUtf8(readFileSync(join(directory, path)))]),
   );

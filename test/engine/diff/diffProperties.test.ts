@@ -6,6 +6,7 @@ import type { SchemaPair } from '../../../src/engine/schema/types';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import { replayText } from '../../support/replayText';
 import { createInstanceArbitrary, createSchemaArbitrary } from '../../support/schemaArbitraries';
+import { respellers } from './respellings';
 import {
   copySchema,
   createPair,
@@ -71,6 +72,47 @@ describe.each(DIALECTS)('in the dialect %s', dialect => {
       }
     });
     fc.assert(property, getPropertyParameters(20));
+  });
+
+  describe('when the candidate is respelled too', () => {
+    const pairs = fc
+      .tuple(createSchemaPairArbitrary(dialect), respellers)
+      .map(([pair, respell]) => {
+        return { ...pair, candidateText: JSON.stringify(respell(JSON.parse(pair.candidateText))) };
+      });
+
+    test.each([
+      { verdict: 'regression', opposite: 'loosen' },
+      { verdict: 'recovered', opposite: 'tighten' },
+    ])('a $verdict payload has an entry that does not $opposite', ({ verdict, opposite }) => {
+      const property = fc.property(pairs, pair => {
+        fc.pre(diffSchemas(pair).entries.every(entry => entry.direction === opposite));
+
+        expect(listVerdicts(pair)).not.toContain(verdict);
+      });
+      fc.assert(property, getPropertyParameters(15));
+    });
+
+    test('the diff is never empty when a verdict differs', () => {
+      const property = fc.property(pairs, pair => {
+        fc.pre(listVerdicts(pair).some(verdict => ['regression', 'recovered'].includes(verdict)));
+
+        expect(diffSchemas(pair).entries).not.toEqual([]);
+      });
+      fc.assert(property, getPropertyParameters(20));
+    });
+  });
+
+  test('an equivalent spelling is no change', () => {
+    // Under these keywords, a proof that two spellings are equivalent can fail.
+    const omittedKeywords = ['oneOf', 'unevaluatedProperties', 'unevaluatedItems'];
+    const originals = createSchemaArbitrary({ dialect, omittedKeywords });
+    const property = fc.property(originals, respellers, (schema, respell) => {
+      const pair = createPair(schema, respell(schema), getProfile(dialect));
+
+      expect(diffSchemas(pair).entries).toEqual([]);
+    });
+    fc.assert(property, getPropertyParameters(30));
   });
 
   test('reordering unordered lists is no change', () => {
