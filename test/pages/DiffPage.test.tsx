@@ -31,8 +31,8 @@ function saveCandidate({ store, projectId }, text) {
 
 describe('changes', () => {
   const GROUPED_SCHEMAS = {
-    baseline: '{"type":"object","maxItems":2}',
-    candidate: '{"maxItems":1,"type":["object","array"],"required":["id"]}',
+    baseline: '{"type":["object","array"],"maxItems":2}',
+    candidate: '{"maxItems":1,"type":["object","array","null"],"required":["id"]}',
   };
 
   test('changes are grouped under Required, Type and Constraint', async () => {
@@ -101,6 +101,7 @@ describe('changes', () => {
   test.each([
     ['{ }', 'Schemas are structurally identical'],
     ['{"title":"Order"}', 'Only annotations or unused definitions differ'],
+    ['{"anyOf":[{},{"type":"null"}]}', 'Schemas mean the same'],
     ['{"type":"object",}', 'Schemas cannot be compared'],
   ])('the candidate %s shows "%s"', async (candidate, title) => {
     await renderDiff({ candidate });

@@ -38,6 +38,22 @@ export const DIFF_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'diff: replaced keywords',
+    async run(page, reportState) {
+      await openProject(page, {
+        baseline: formatJson({
+          properties: { amount: { minimum: 0 }, unit: { enum: ['g', 'kg'] } },
+        }),
+        candidate: formatJson({
+          properties: { amount: { exclusiveMinimum: 0 }, unit: { const: 'g' } },
+        }),
+        payloads: { 'sample.json': '{"amount":0,"unit":"g"}' },
+      });
+      await openSection(page, 'Diff');
+      await reportState('diff-replaced-keywords', { text: '2 tighten' });
+    },
+  },
+  {
     name: 'diff: special cases',
     async run(page, reportState) {
       await openProject(page, {
@@ -47,6 +63,8 @@ export const DIFF_SCENARIOS: Scenario[] = [
       });
       await openSection(page, 'Diff');
       await reportState('diff-only-annotations', { text: 'Only annotations' });
+      await openDiffWithCandidate(page, '{"anyOf":[{"pattern":"^aa*$"},{"const":"a"}]}');
+      await reportState('diff-equivalent', { text: 'Schemas mean the same' });
       await openDiffWithCandidate(page, '{"type":"object",}');
       await reportState('diff-cannot-compare', { text: 'Schemas cannot be compared' });
       await openDiffWithCandidate(page, '{"minLength":2,"dependentSchemas":{}}');

@@ -53,6 +53,11 @@ const EQUIVALENT_SCHEMAS = [
     { type: 'object', oneOf: [{ required: ['a'] }, { required: ['b'] }] },
   ],
   ['a bound beside a stricter one', { exclusiveMinimum: 0 }, { minimum: 0, exclusiveMinimum: 0 }],
+  [
+    'an exclusive bound and its draft-04 form',
+    { $schema: DRAFT_04, minimum: 0, exclusiveMinimum: true },
+    { $schema: DRAFT_07, exclusiveMinimum: 0 },
+  ],
   ['two drafts', { $schema: DRAFT_04, enum: ['x'] }, { $schema: DRAFT_07, const: 'x' }],
 ];
 
@@ -67,6 +72,12 @@ test('a respelled schema is equivalent, not identical', () => {
 });
 
 describe.each([
+  [
+    'a draft-04 bound that becomes exclusive',
+    { $schema: DRAFT_04, minimum: 0, exclusiveMinimum: false },
+    { $schema: DRAFT_04, minimum: 0, exclusiveMinimum: true },
+    ['tighten', '', 'exclusiveMinimum'],
+  ],
   [
     'minimum replaced by exclusiveMinimum',
     { minimum: 0 },

@@ -30,10 +30,6 @@ function findStrictestBound(view: SchemaView, keywords: BoundKeywords, sign: Sig
     const slot = getSlot(view, keyword);
     return { slot, limit: slot.value as JsonNumber | undefined, isExclusive: index === 1 };
   });
-  // In draft-04, the exclusive keyword is a flag of the inclusive one.
-  if (typeof exclusive.slot.value === 'boolean') {
-    return { ...inclusive, isExclusive: exclusive.slot.value };
-  }
   return compareStrictness(exclusive, inclusive, sign) > 0 ? exclusive : inclusive;
 }
 
@@ -41,14 +37,8 @@ function findStrictestBound(view: SchemaView, keywords: BoundKeywords, sign: Sig
 function createBoundComparison(keywords: BoundKeywords, sign: Sign): KeywordComparison {
   return builder => {
     const bounds = mapSides(builder.views, view => findStrictestBound(view, keywords, sign));
-    const { baseline, candidate } = bounds;
-    const order = compareStrictness(candidate, baseline, sign);
-    const isOnlyFlagChanged =
-      baseline.slot.keyword === candidate.slot.keyword &&
-      compareStrictness({ ...candidate, isExclusive: baseline.isExclusive }, baseline, sign) === 0;
-    const slots = isOnlyFlagChanged
-      ? builder.getSlots(keywords[1])
-      : mapSides(bounds, bound => bound.slot);
+    const order = compareStrictness(bounds.candidate, bounds.baseline, sign);
+    const slots = mapSides(bounds, bound => bound.slot);
     builder.addChange(slots, createEffect(order > 0, order < 0));
   };
 }
