@@ -1,6 +1,6 @@
 import { Composer, type CST, type Document, isScalar, Lexer, LineCounter, Parser } from 'yaml';
 import { removeBom } from '../../engine/json/repair/repairs';
-import { MAX_NESTING_DEPTH } from '../../engine/limits';
+import { DOCUMENT_LIMIT_LABEL, MAX_DOCUMENT_BYTES, MAX_NESTING_DEPTH } from '../../engine/limits';
 import { countCodePoints } from '../../engine/text/textLength';
 import { FormatError } from '../FormatError';
 import { findYamlCause, type YamlProblem } from './findYamlCause';
@@ -26,16 +26,34 @@ export function createYamlError(source: YamlSource, { offset, message }: YamlPro
   return new FormatError(`The YAML cannot be read at line ${line}, column ${column}: ${message}`);
 }
 
-/** Checks the depth before the library's recursive composer can overflow the call stack. */
-function* parseTokens(source: YamlSource): Generator<CST.Token> {
+/**
+ * Checks the depth before the library's recursive composer can overflow the call stack, and the
+ * length before its syntax tree, which takes about 50 bytes for each character, exhausts memory.
+ */
+function findLimitProblem({ stack, offset }: Parser): YamlProblem | null {
+  if (stack.length > MAX_PARSER_STACK_SIZE) {
+    return { offset, message: `Nesting is deeper than ${MAX_NESTING_DEPTH} levels` };
+  }
+  if (stack.length > 0 && offset - stack[0].offset > MAX_DOCUMENT_BYTES) {
+    const message = `The document passes the limit of ${DOCUMENT_LIMIT_LABEL} here; split it with ---`;
+    return { offset, message };
+  }
+  return null;
+}
+
+/** Ends at a limit, and then calls `onLimit`. */
+function* parseTokens(
+  source: YamlSource,
+  onLimit: (problem: YamlProblem) => void,
+): Generator<CST.Token> {
   const parser = new Parser(source.lineCounter.addNewLine);
   for (const lexeme of new Lexer().lex(source.text)) {
     for (const token of parser.next(lexeme)) {
       yield token;
     }
-    if (parser.stack.length > MAX_PARSER_STACK_SIZE) {
-      const message = `Nesting is deeper than ${MAX_NESTING_DEPTH} levels`;
-      throw createYamlError(source, { offset: parser.offset, message });
+    const problem = findLimitProblem(parser);
+    if (problem !== null) {
+      return onLimit(problem);
     }
   }
   yield* parser.end();
@@ -75,9 +93,15 @@ export function* parseYamlDocuments(source: YamlSource): Generator<Document.Pars
     // The library's check takes quadratic time, and does not see that 200 and "200" are equal.
     uniqueKeys: false,
   });
-  for (const document of composer.compose(parseTokens(source), true, source.text.length)) {
+  // The composer holds a document until the next one ends, so a limit is thrown only after it.
+  const limitProblems: YamlProblem[] = [];
+  const tokens = parseTokens(source, problem => limitProblems.push(problem));
+  for (const document of composer.compose(tokens, true, source.text.length)) {
     if (!isEmptyDocument(document)) {
       yield document;
     }
+  }
+  if (limitProblems.length > 0) {
+    throw createYamlError(source, limitProblems[0]);
   }
 }

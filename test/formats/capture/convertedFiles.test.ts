@@ -58,6 +58,22 @@ test.each([
   });
 });
 
+test.each([
+  ['Nesting is deeper than 256 levels', '['.repeat(300)],
+  ['The document passes the limit of 5 MB', `- ${'x'.repeat(1024 * 1024)}\n`.repeat(6)],
+])('the documents before "%s" are read', (message, lastDocument) => {
+  const { texts, skippedItems } = readCapture('a.yaml', `1\n---\n2\n---\n${lastDocument}`);
+
+  expect(texts).toEqual(['1\n', '2\n']);
+  expect(skippedItems).toMatchObject([{ detail: expect.stringContaining(message) }]);
+});
+
+test('a stream may be larger than the limit of one document', () => {
+  const content = `---\n${'x'.repeat(1024 * 1024)}\n`.repeat(6);
+
+  expect(readCapture('a.yaml', content).names).toHaveLength(6);
+});
+
 test('a HAR file saved as YAML gives only its bodies', () => {
   const content = `log:
   entries:
