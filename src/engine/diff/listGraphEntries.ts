@@ -37,7 +37,7 @@ function getSourcePointer({ owner, keyword, key, value }: KeywordSlot): string {
 function createEntry({ slots, key }: Change): DiffEntry {
   const { baseline, candidate } = slots;
   const { keyword } = candidate.value === undefined ? baseline : candidate;
-  const isReplaced = baseline.value !== undefined && baseline.keyword !== keyword;
+  const isReplaced = key === null && baseline.value !== undefined && baseline.keyword !== keyword;
   return {
     pointer: getNodePointer(candidate.owner),
     keyword,

@@ -35,6 +35,7 @@ import { getDifferenceMask } from './impliesConclusion';
 // Forgetting a fact never hides a change, so these limits can only add entries.
 const MAX_USES_PER_PAIR = 16;
 const MAX_FACT_COUNT = 12;
+const MAX_CROSS_CHECKED_BRANCH_COUNT = 8;
 
 /** What is known of a value: its types, the subschemas that it passes, and those that it fails. */
 type Facts = { typeMask: TypeMask; passed: Constraint[]; failed: Conclusion[] };
@@ -47,6 +48,16 @@ const NO_FACTS: Facts = { typeMask: ALL_TYPES, passed: [], failed: [] };
 /** The claim that no value has these facts. */
 function denyFacts({ typeMask, passed, failed }: Facts): Claim {
   return { typeMask, premises: passed, conclusions: failed };
+}
+
+/** Checking each edited branch of such a union against all the others would be quadratic. */
+function isInLargeUnion({ owner, keyword, value }: KeywordSlot): boolean {
+  const branches = getKeywordValue(owner, keyword);
+  return (
+    value !== undefined &&
+    Array.isArray(branches) &&
+    branches.length > MAX_CROSS_CHECKED_BRANCH_COUNT
+  );
 }
 
 function indexPairsByNode(pairs: SchemaPairNode[]): Map<SchemaNode, SchemaPairNode[]> {
@@ -75,7 +86,8 @@ export function findChangeEffects(
   const proveClaim = createImplicationProver({ roots, branchContext, pairsByNode });
   const formatClaimKey = createClaimKeyFormatter();
 
-  const isImpossible = (facts: Facts): boolean => proveClaim(denyFacts(facts));
+  const isImpossible = (facts: Facts): boolean =>
+    facts.failed.length > 0 && proveClaim(denyFacts(facts));
 
   /** Adds that the value fails the keyword of `slot`, or the whole subschema when that lacks it. */
   function addFailure(use: Use, slot: KeywordSlot, name: string | null): Facts {
@@ -104,7 +116,8 @@ export function findChangeEffects(
       return { ...use, passed: conditions.concat(use.passed) };
     }
     const isBranch = combiningKeyword !== null && UNION_KEYWORDS.includes(combiningKeyword);
-    return isBranch ? addFailure(use, slots[side], null) : use;
+    const isCrossChecked = isBranch && !SIDES.every(own => isInLargeUnion(slots[own]));
+    return isCrossChecked ? addFailure(use, slots[side], null) : use;
   }
 
   function createUse(pair: SchemaPairNode, rejectingSide: SchemaSide, facts: Facts): Use {

@@ -43,7 +43,8 @@ function LabeledValue({ label, ...valueProps }: ValueProps & { label: string }):
 /** Short values share a line. Long ones are stacked and clipped: the schema has them in full. */
 export function ChangeValues({ row }: { row: DiffRow }): ReactElement {
   const { beforeText, afterText, enumChange } = row;
-  const keyword = (
+  // The values of a replaced keyword name both keywords.
+  const keyword = row.replacedKeyword === undefined && (
     <Text variant="code" color="textSecondary">
       {formatKeyword(row)}:
     </Text>
