@@ -7,7 +7,7 @@ import type { TestData } from '../support/testData';
 import { runSuites, type SuiteCase } from './suiteCases';
 
 /** The other areas of the file describe features that the app does not have. */
-const SUPPORTED_AREAS = ['report'];
+const SUPPORTED_AREAS = ['report', 'dialect'];
 
 function selectMembers(object, expected) {
   return Object.fromEntries(Object.keys(expected).map(name => [name, object?.[name]]));
@@ -22,6 +22,10 @@ const READERS = {
       report.results[0].errors.find(error => error.side === 'candidate'),
       expected,
     ),
+  directions: report =>
+    Array.from(new Set(report.changes.map(change => change.direction)))
+      .filter(direction => direction !== null)
+      .sort(),
   changePayloadCount: report => Math.max(0, ...report.changes.map(change => change.payloadCount)),
   absentText: (report, expected) => expected.filter(text => !JSON.stringify(report).includes(text)),
 };
