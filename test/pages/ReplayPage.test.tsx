@@ -45,6 +45,14 @@ describe('without results', () => {
     expect(selectLocation(store.getState()).section).toBe('corpus');
   });
 
+  test('a project without payloads can check its schemas alone', async () => {
+    await renderReplay({ payloads: {}, isReplayed: false });
+
+    await pressControl('Check the schemas alone');
+
+    expect(await screen.findByText(/^Schemas compared/)).toBeOnTheScreen();
+  });
+
   test('the first replay fills the matrix, regressions first', async () => {
     await renderReplay({ isReplayed: false });
 

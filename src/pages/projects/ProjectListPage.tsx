@@ -62,14 +62,16 @@ function ProjectListContent({
 
 export function ProjectListPage(): ReactElement {
   const dispatch = useAppDispatch();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
+  // Three buttons with large text do not fit in a tablet's header.
+  const hasBottomBar = isCompact || hasLargeText;
   const createProject = useCreateProject();
   const openPackage = useOpenPackage();
   const projectMenu = useProjectMenu();
   const listState = useQuery(projectListQuery, undefined);
   const isEmpty = listState.status === 'ready' && listState.value.length === 0;
 
-  const size = isCompact ? 'regular' : 'small';
+  const size = hasBottomBar ? 'regular' : 'small';
   const openButton = (
     <Button
       size={size}
@@ -103,7 +105,7 @@ export function ProjectListPage(): ReactElement {
         isLarge
         title="Projects"
         buttons={
-          !isCompact && (
+          !hasBottomBar && (
             <>
               {openButton}
               {!isEmpty && newButton}
@@ -121,7 +123,7 @@ export function ProjectListPage(): ReactElement {
       />
       <ProjectListContent
         emptyStateButtons={
-          !isCompact && (
+          !hasBottomBar && (
             <>
               {compareButton}
               {newButton}
@@ -130,7 +132,7 @@ export function ProjectListPage(): ReactElement {
         }
         onOpenMenu={projectMenu.openMenu}
       />
-      {isCompact && (
+      {hasBottomBar && (
         <>
           <View style={styles.compareRow}>{compareButton}</View>
           <BottomActionBar>

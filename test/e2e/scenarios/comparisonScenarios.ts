@@ -7,6 +7,7 @@ import {
   PUBLISHED_CANDIDATE,
 } from '../../support/schemaFileFixtures';
 import { getButton, getDialogButton, getRadio } from '../support/controls';
+import { suspendEngine } from '../support/faults';
 import { pickFiles } from '../support/files';
 import { leaveProject } from '../support/navigation';
 import { createProject } from '../support/projects';
@@ -72,7 +73,10 @@ export const COMPARISON_SCENARIOS: Scenario[] = [
     name: 'comparison: several roots',
     async run(page, reportState) {
       await getButton(page, 'Compare two versions').click();
+      const resumeEngine = await suspendEngine(page, 1);
       await pickFiles(getButton(page, 'Choose the baseline'), [createEventZip('6.1', ACTIONS)]);
+      await reportState('comparison-reading', { isBusy: true });
+      await resumeEngine();
       await getButton(page, /Root schema/).click();
       await page.getByRole('searchbox').fill('issues/');
       await getButton(page, 'Select only these').click();

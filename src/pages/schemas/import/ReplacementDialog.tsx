@@ -7,6 +7,7 @@ import type { SchemaSide } from '../../../engine/schema/types';
 import type { ProjectSchemaOptions } from '../../../models/schemaOptions';
 import type { OptionsOffer } from '../../../store/schemaImport/schemaOptionsOffer';
 import type { RootChoice } from '../../../store/state/schemaImportTypes';
+import { ConversionBanner } from './ConversionBanner';
 import { describeRoots } from './describeRoots';
 import { SchemaOptionsForm } from './SchemaOptionsForm';
 
@@ -67,6 +68,9 @@ export function ReplacementDialog(props: ReplacementDialogProps): ReactElement {
       {(rootsCard || optionsForm) && (
         <>
           {rootsCard}
+          {rememberedChoice?.pendingImport.kind === 'files' && (
+            <ConversionBanner fileNames={rememberedChoice.pendingImport.names} />
+          )}
           {optionsForm}
         </>
       )}
