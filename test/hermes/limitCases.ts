@@ -175,5 +175,13 @@ export const LIMIT_CASES: SuiteCase[] = [
     createChainText(60, next => ({ anyOf: [next, next] })),
     '1',
   ),
+  ...['items', 'additionalProperties', 'not'].map(keyword =>
+    createCase(`deep ${keyword}, moved into allOf`, 'true', () => {
+      const baselineText = `{"${keyword}":`.repeat(200) + '{"const":1}' + '}'.repeat(200);
+      const candidateText = `{"allOf":[${baselineText}],"anyOf":[{}]}`;
+      const { outcome } = diffSchemas({ baselineText, candidateText, profile: 'full' });
+      return String(outcome.kind !== 'cannotCompare');
+    }),
+  ),
   createCase('deep diff', 'tighten', () => diffSchemas(deepPair).entries[0].direction),
 ];

@@ -18,7 +18,7 @@ export const NO_TRACKING: EvaluationTracking = { members: false, items: false };
 export type UnlinkedEdge = Omit<PairEdge, 'target'> & { targetTracking: EvaluationTracking };
 
 /** A builder that collects what the keyword comparisons add. */
-export type CollectingBuilder = PairBuilder & { changes: ValueChange[]; edges: UnlinkedEdge[] };
+type CollectingBuilder = PairBuilder & { changes: ValueChange[]; edges: UnlinkedEdge[] };
 
 function getPositivePolarity(): Polarity {
   return POSITIVE;

@@ -15,7 +15,8 @@ import { impliesConclusion, type ComparedSides, type Proof } from './impliesConc
 const MAX_STEPS_PER_PROOF = 5000;
 const BASE_STEP_COUNT = 20_000;
 const STEPS_PER_NODE = 20;
-const MAX_PROOF_DEPTH = 60;
+/** Proofs recurse through native methods, of which Hermes allows few levels. */
+const MAX_PROOF_DEPTH = 32;
 
 /** Containers come first, because a false claim usually fails for them. */
 const SINGLE_TYPES = (
