@@ -29,6 +29,8 @@ export type DiffEntry = {
   sourcePointers: Sides<string>;
   /** The side that fails closed because of this keyword, if exactly one side fails closed. */
   failClosedSide: SchemaSide | null;
+  /** Set for a keyword that its draft ignores beside `$ref`, although some validators apply it. */
+  isIgnored?: true;
 };
 
 /** `reason` is text for users. */

@@ -89,3 +89,22 @@ describe('a reference to a standard metaschema', () => {
     expect(JSON.parse(text).$defs).toEqual({ rule: schema });
   });
 });
+
+describe('a keyword that draft-07 ignores beside $ref', () => {
+  function createSchema(keywords) {
+    const name = { $ref: '#/definitions/name', ...keywords };
+    return { $schema: DRAFT_07, definitions: { name: { type: 'string' } }, properties: { name } };
+  }
+
+  test('is a row without a direction when it changes', () => {
+    const { entries } = diffSchemas(createPair(createSchema({}), createSchema({ maxLength: 1 })));
+
+    expect(entries).toMatchObject([{ keyword: 'maxLength', direction: 'change', isIgnored: true }]);
+  });
+
+  test('is no row when it stays', () => {
+    const schema = createSchema({ maxLength: 1 });
+
+    expect(diffSchemas(createPair(schema, { ...schema, title: 'New' })).entries).toEqual([]);
+  });
+});

@@ -64,6 +64,9 @@ export function ImpactLine({ row, entryIndex, impact }: ImpactLineProps): ReactE
   if (failClosedSide !== null) {
     return <Note text={`Makes the ${failClosedSide} fail closed`} color="stillFailing" />;
   }
+  if (row.isIgnored) {
+    return <Note text="Ignored beside $ref, but some validators apply it" />;
+  }
   if (isUncheckedFormatChange(row, schemaOptions)) {
     return <Note text="Format is not checked" />;
   }
