@@ -7,7 +7,7 @@ import {
   identifyDraft,
   type SchemaDraft,
 } from '../schema/document/drafts';
-import { getDynamicAnchorName } from '../schema/document/getDynamicAnchorName';
+import { getDynamicAnchorName, isDynamicReference } from '../schema/document/getDynamicAnchorName';
 import {
   getKeywordSyntax,
   getNodePointer,
@@ -30,7 +30,7 @@ function encodeFragment(pointer: string): string {
 /** Resource boundaries affect the meaning only through the draft and the dynamic scope. */
 function dependsOnResources({ document }: ParsedFile, rootDraft: SchemaDraft): boolean {
   return (
-    document.references.some(({ keyword }) => keyword === '$dynamicRef') ||
+    document.references.some(({ keyword }) => isDynamicReference(keyword)) ||
     document.nodes.some(({ schema }) => {
       const { $schema } = schema as JsonObject;
       return $schema !== undefined && identifyDraft($schema) !== rootDraft;
@@ -61,6 +61,9 @@ export function embedFiles(root: ParsedFile, linksByFile: Map<ParsedFile, Link[]
   }
 
   function formatReference({ reference, targetFile, target }: Link): string {
+    if (reference.keyword === '$recursiveRef') {
+      return reference.value;
+    }
     // A file that is only `true` or `false` cannot have an `$id`, so it belongs to the root.
     const resource = resources.get(target.resource) ?? resources.get(rootNode.resource);
     const { id, pointer } = resource ?? { id: '', pointer: '' };

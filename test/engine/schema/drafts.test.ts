@@ -108,3 +108,18 @@ describe('a keyword that draft-07 ignores beside $ref', () => {
     expect(diffSchemas(createPair(schema, { ...schema, title: 'New' })).entries).toEqual([]);
   });
 });
+
+test('a bundle keeps the meaning of $recursiveRef', () => {
+  const root = { $schema: DRAFT_2019, $recursiveAnchor: true, $ref: 'tree.json', maxItems: 1 };
+  const tree = { $recursiveAnchor: true, items: { $recursiveRef: '#' } };
+  const files = [
+    { name: 'root.json', text: JSON.stringify(root) },
+    { name: 'tree.json', text: JSON.stringify(tree) },
+  ];
+
+  const { text } = bundleSchemas({ rootName: 'root.json', files });
+
+  expect(findEvidence(JSON.parse(text), [[1, 2]])).toMatchObject([
+    { instancePointer: '/0', keyword: 'maxItems' },
+  ]);
+});
