@@ -1,5 +1,5 @@
 import type { Cause } from '../engine/causes/types';
-import type { DiffEntry, Severity } from '../engine/diff/types';
+import type { DiffDirection, DiffEntry, Severity } from '../engine/diff/types';
 import type { ParseError } from '../engine/json/types';
 import type { PayloadReplay, Verdict } from '../engine/replay/types';
 import type { SchemaSide, UnsupportedKeyword } from '../engine/schema/types';
@@ -39,7 +39,9 @@ export function countVerdicts(verdicts: Verdict[]): VerdictCounts {
 }
 
 /** A schema change as a run saw it. `payloadCount` counts the payloads that it breaks. */
-export type ChangeSummary = Pick<DiffEntry, 'direction' | 'pointer' | 'keyword' | 'key'> & {
+export type ChangeSummary = Pick<DiffEntry, 'pointer' | 'keyword' | 'key'> & {
+  /** Null when the change does not concern validation. */
+  direction: DiffDirection | null;
   severity: Severity;
   payloadCount: number;
 };

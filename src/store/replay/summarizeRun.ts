@@ -14,10 +14,17 @@ import type { StagedResult } from './stageResults';
 
 function summarizeChanges(rows: DiffRow[], results: ReplayResult[]): ChangeSummary[] {
   const impact = getDiffImpact(results);
-  return rows.map(({ severity, direction, pointer, keyword, key }, entryIndex) => {
+  return rows.map(({ severity, direction, pointer, keyword, key, isIgnored }, entryIndex) => {
     const payloadCount = impact[entryIndex]?.brokenPayloadIds.length ?? 0;
     const observedSeverity = getObservedSeverity(severity, payloadCount);
-    return { severity: observedSeverity, direction, pointer, keyword, key, payloadCount };
+    return {
+      severity: observedSeverity,
+      direction: isIgnored ? null : direction,
+      pointer,
+      keyword,
+      key,
+      payloadCount,
+    };
   });
 }
 
