@@ -16,7 +16,8 @@ import { hasAnnotationDifference } from './hasAnnotationDifference';
 import { findChangeEffects } from './implication/findChangeEffects';
 import { listDocumentEntries } from './listDocumentEntries';
 import { listGraphEntries, type EntryRecord } from './listGraphEntries';
-import type { DiffOutcome, SchemaDiff } from './types';
+import { listIgnoredEntries } from './listIgnoredEntries';
+import type { DiffEntry, DiffOutcome, SchemaDiff } from './types';
 
 /** The structure behind a diff, from which impact and counterexamples are derived. */
 export type ComparisonGraph = {
@@ -71,6 +72,22 @@ function listRecords(
   );
 }
 
+function listIgnoredRecords(
+  schemaPair: SchemaPair,
+  schemas: Sides<ComparedSchema>,
+  appliedRecords: EntryRecord[],
+): EntryRecord[] {
+  const formatLocation = ({ pointer, keyword, key }: DiffEntry): string =>
+    JSON.stringify([pointer, keyword, key]);
+  const listedLocations = new Set(appliedRecords.map(({ entry }) => formatLocation(entry)));
+  const diffTexts = ({ baseline, candidate }: Sides<string>): DiffEntry[] =>
+    compareSchemas({ ...schemaPair, baselineText: baseline, candidateText: candidate }).diff
+      .entries;
+  return listIgnoredEntries(schemas, diffTexts)
+    .filter(entry => !listedLocations.has(formatLocation(entry)))
+    .map(entry => ({ entry, changes: [] }));
+}
+
 function getEmptyOutcome(schemas: Sides<ComparedSchema>, pairs: SchemaPairNode[]): DiffOutcome {
   const drafts = mapSides(schemas, schema => schema.document.root.resource.draft);
   if (pairs[0].effect !== NO_EFFECT || drafts.baseline !== drafts.candidate) {
@@ -106,7 +123,15 @@ export function compareSchemas(schemaPair: SchemaPair): SchemaComparison {
   );
   const branchContext = createBranchContext(schemas);
   const pairs = buildPairGraph(schemas, branchContext);
-  const records = listRecords(schemas, pairs, findChangeEffects(schemas, pairs, branchContext));
+  const appliedRecords = listRecords(
+    schemas,
+    pairs,
+    findChangeEffects(schemas, pairs, branchContext),
+  );
+  const records =
+    failClosedSides.length > 0
+      ? appliedRecords
+      : appliedRecords.concat(listIgnoredRecords(schemaPair, schemas, appliedRecords));
   if (records.length === 0) {
     return createEmptyComparison(getEmptyOutcome(schemas, pairs));
   }

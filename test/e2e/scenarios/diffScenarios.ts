@@ -4,7 +4,7 @@ import { getChangeRows, openCounterexample } from '../support/diff';
 import { keepNextToast } from '../support/faults';
 import { closeDetail, leaveProject, openSection } from '../support/navigation';
 import { openProject, openSampleProject } from '../support/projects';
-import { setSchema } from '../support/schemas';
+import { acceptFullProfile, setSchema } from '../support/schemas';
 import { createList, formatJson, LONG_DIFF_PROJECT } from './projectContents';
 import type { Scenario } from './runScenario';
 
@@ -51,6 +51,27 @@ export const DIFF_SCENARIOS: Scenario[] = [
       });
       await openSection(page, 'Diff');
       await reportState('diff-replaced-keywords', { text: '2 tighten' });
+    },
+  },
+  {
+    name: 'diff: keyword beside a reference',
+    async run(page, reportState) {
+      const formatSchema = (siblings: object): string =>
+        formatJson({
+          $schema: 'http://json-schema.org/draft-07/schema#',
+          items: { $ref: '#/definitions/name', ...siblings },
+          definitions: { name: { type: 'string' } },
+        });
+      await openProject(page, {
+        baseline: formatSchema({}),
+        candidate: formatSchema({ maxLength: 1 }),
+        payloads: { 'names.json': '["long"]' },
+      });
+      await openSection(page, 'Schema Bay');
+      await acceptFullProfile(page);
+      await openSection(page, 'Diff');
+      await getButton(page, 'Replay now').click();
+      await reportState('diff-ignored-keyword', { text: 'Ignored beside' });
     },
   },
   {

@@ -166,3 +166,24 @@ describe('a bound that replaces another', () => {
     expect(createImpactAnalyzer(compareSchemas(pair))(0)).toEqual([0]);
   });
 });
+
+describe('a keyword beside $ref in draft-07', () => {
+  function listEntries(siblings) {
+    const createSchema = keywords => ({
+      $schema: DRAFT_07,
+      items: { $ref: '#/definitions/name', ...keywords },
+      definitions: { name: STRING },
+    });
+    return diffSchemas(createPair(createSchema({}), createSchema(siblings))).entries;
+  }
+
+  test('is listed without a direction', () => {
+    expect(listEntries({ maxLength: 1 })).toMatchObject([
+      { pointer: '/items', keyword: 'maxLength', direction: 'change', isIgnored: true },
+    ]);
+  });
+
+  test('is not listed when the target implies it', () => {
+    expect(listEntries(STRING)).toEqual([]);
+  });
+});
