@@ -24,7 +24,7 @@ const CONSTRUCTS_ANYWHERE = [
   // A POSIX class.
   /\[:\^?[a-z]+:\]/,
   // A class inside a class: a union, an intersection or a subtraction.
-  /\[[^[\]]*\[[^[\]]+\]\]/,
+  /\[[^[\]]*(?:\[[^[\]]+\][^[\]]*)+\]/,
 ];
 
 const CONSTRUCTS_OUTSIDE_CLASSES = [

@@ -15,6 +15,7 @@ test.each([
   ['^(?i)eur$', 'EUR', true],
   ['(?i)^[^e]$', 'E', false],
   ['^\\[[^[]+]$', '[a]', true],
+  ['^[[(]\\-[)\\]]$', '[-]', true],
   ['^[*+]\\-{x}$', '+-{x}', true],
 ])('%s matches %j: %s', (source, text, isMatch) => {
   expect(compilePattern(source).test(text)).toBe(isMatch);
@@ -35,6 +36,8 @@ test.each([
   ['\\A\\R', '\\R'],
   ['^[[:alpha:]_]+$', '[:alpha:]'],
   ['[a-z&&[^aeiou]]', '[a-z&&[^aeiou]]'],
+  ['[[a-z]&&[^b]]', '[[a-z]&&[^b]]'],
+  ['^[a-z[0-9]_]+$', '[a-z[0-9]_]'],
   ['[]a]', '[]a]'],
   ['^a{,3}$', '{,3}'],
   ['a(?i)b', '(?i)'],

@@ -2,6 +2,7 @@ import { RegExpSyntaxError, RegExpValidator } from '@eslint-community/regexpp';
 import * as Format from 'typebox/format';
 import type { JsonNumber } from '../../json/numbers/ExactNumber';
 import { compareNumbers, isIntegerNumber, parseNumber } from '../../json/numbers/numbers';
+import { translatePattern } from '../../pattern/translatePattern';
 
 type FormatInfo = {
   /** Text for users, which follows "must be". */
@@ -31,6 +32,7 @@ const IRI_CHARACTERS =
 /** Only the query can have these (`iprivate`). */
 const PRIVATE_USE_CHARACTERS = /[\ue000-\uf8ff\u{f0000}-\u{10fffd}]/gu;
 const QUERY = /\?[^#]*|#.*/g;
+const RESERVED_LABEL_PREFIX = /(^|\.)(?!xn)([a-z\d][a-z\d-])--(?=[a-z\d-])/gi;
 const BASE64 = /^[A-Za-z0-9+/]*={0,2}$/;
 
 /** RFC 3987, 3.1. The library's own IRI checks need the `URL` global, which workers lack. */
@@ -42,10 +44,15 @@ function convertIriToUri(iri: string): string {
     );
 }
 
+/** RFC 1123 allows labels such as `r3---sn`, which the library rejects by a rule of IDNA. */
+function isHostname(text: string): boolean {
+  return Format.IsHostname(text.replace(RESERVED_LABEL_PREFIX, '$1$2aa'));
+}
+
 /** The library asks the native engine, whose syntax differs between its versions. */
-function isRegularExpression(source: string): boolean {
+function hasPatternSyntax(source: string, unicode: boolean): boolean {
   try {
-    new RegExpValidator().validatePattern(source, 0, source.length, { unicode: true });
+    new RegExpValidator().validatePattern(source, 0, source.length, { unicode });
     return true;
   } catch (error) {
     if (error instanceof RegExpSyntaxError) {
@@ -53,6 +60,16 @@ function isRegularExpression(source: string): boolean {
     }
     throw error;
   }
+}
+
+/** Without Unicode mode, ECMA-262 allows `\-`, but also misreads the syntax of other engines. */
+function isRegularExpression(source: string): boolean {
+  if (hasPatternSyntax(source, true)) {
+    return true;
+  }
+  const translation = translatePattern(source);
+  const hasForeignSyntax = translation.source !== source || translation.foreignConstruct !== null;
+  return !hasForeignSyntax && hasPatternSyntax(source, false);
 }
 
 function defineStringFormat(
@@ -97,15 +114,10 @@ export const CHECKED_FORMATS: ReadonlyMap<unknown, CheckedFormat> = new Map(
       text => Format.IsEmail(text) || Format.IsIdnEmail(text),
       ['user@example.com', 'usér@example.com'],
     ),
-    hostname: defineStringFormat(
-      'a host name',
-      Format.IsHostname,
-      ['example.com'],
-      ['idn-hostname'],
-    ),
+    hostname: defineStringFormat('a host name', isHostname, ['example.com'], ['idn-hostname']),
     'idn-hostname': defineStringFormat(
       'a host name',
-      text => Format.IsHostname(text) || Format.IsIdnHostname(text),
+      text => isHostname(text) || Format.IsIdnHostname(text),
       ['example.com', 'café.example'],
     ),
     ipv4: defineStringFormat('an IPv4 address', Format.IsIPv4, ['192.0.2.1']),
