@@ -118,6 +118,14 @@ export const LIMIT_CASES: SuiteCase[] = [
   createReplayCase('string anchors', 'valid', '{"pattern":"\\\\A[a-z]+\\\\z"}', '"abc"'),
   createReplayCase('inline flag', 'valid', '{"pattern":"(?i)^(a+)+$"}', `"${'A'.repeat(60)}"`),
   createReplayCase('POSIX class', 'could not', '{"pattern":"[[:alpha:]]"}', '"a"'),
+  ...['email', 'idn-email'].map(format =>
+    createReplayCase(
+      `two addresses as one ${format}`,
+      'must be an email',
+      `{"format":"${format}"}`,
+      `"a@${'mailserver.'.repeat(6)}com, b@example.com"`,
+    ),
+  ),
   createReplayCase('4 MB of Base64', 'valid', '{"format":"byte"}', `"${'A'.repeat(4_000_000)}"`),
   createReplayCase('4 MB URI', 'valid', '{"format":"uri"}', `"data:,${'A'.repeat(4_000_000)}"`),
 

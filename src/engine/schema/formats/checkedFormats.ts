@@ -33,6 +33,7 @@ const IRI_CHARACTERS =
 const PRIVATE_USE_CHARACTERS = /[\ue000-\uf8ff\u{f0000}-\u{10fffd}]/gu;
 const QUERY = /\?[^#]*|#.*/g;
 const RESERVED_LABEL_PREFIX = /(^|\.)(?!xn)([a-z\d][a-z\d-])--(?=[a-z\d-])/gi;
+const LOCAL_PART = /^(?:"(?:[^"\\]|\\.)*"|[^@]*)@/;
 const BASE64 = /^[A-Za-z0-9+/]*={0,2}$/;
 
 /** RFC 3987, 3.1. The library's own IRI checks need the `URL` global, which workers lack. */
@@ -47,6 +48,15 @@ function convertIriToUri(iri: string): string {
 /** RFC 1123 allows labels such as `r3---sn`, which the library rejects by a rule of IDNA. */
 function isHostname(text: string): boolean {
   return Format.IsHostname(text.replace(RESERVED_LABEL_PREFIX, '$1$2aa'));
+}
+
+/** On Hermes, the library's expression for the domain takes exponential time to reject one. */
+function isEmail(text: string): boolean {
+  const localPart = LOCAL_PART.exec(text)?.[0] ?? '';
+  const domain = text.slice(localPart.length);
+  return domain.startsWith('[')
+    ? Format.IsEmail(text)
+    : Format.IsEmail(`${localPart}localhost`) && isHostname(domain);
 }
 
 /** The library asks the native engine, whose syntax differs between its versions. */
@@ -103,15 +113,10 @@ export const CHECKED_FORMATS: ReadonlyMap<unknown, CheckedFormat> = new Map(
     date: defineStringFormat('a date', Format.IsDate, ['2024-01-15']),
     time: defineStringFormat('a time with a time zone', Format.IsTime, ['09:30:00Z']),
     duration: defineStringFormat('a duration', Format.IsDuration, ['P1D']),
-    email: defineStringFormat(
-      'an email address',
-      Format.IsEmail,
-      ['user@example.com'],
-      ['idn-email'],
-    ),
+    email: defineStringFormat('an email address', isEmail, ['user@example.com'], ['idn-email']),
     'idn-email': defineStringFormat(
       'an email address',
-      text => Format.IsEmail(text) || Format.IsIdnEmail(text),
+      text => isEmail(text) || Format.IsIdnEmail(text),
       ['user@example.com', 'usér@example.com'],
     ),
     hostname: defineStringFormat('a host name', isHostname, ['example.com'], ['idn-hostname']),
