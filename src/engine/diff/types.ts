@@ -27,8 +27,6 @@ export type DiffEntry = {
   after: JsonValue | undefined;
   /** The location of each value in its own document, or of the subschema that lacks it. */
   sourcePointers: Sides<string>;
-  /** Set for a keyword beside `$ref` that its draft ignores, although some validators apply it. */
-  isIgnored?: true;
   /** The side that fails closed because of this keyword, if exactly one side fails closed. */
   failClosedSide: SchemaSide | null;
   /** Set for a keyword that its draft ignores beside `$ref`, although some validators apply it. */
