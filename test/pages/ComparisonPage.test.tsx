@@ -99,3 +99,24 @@ test("a capture's skipped items are shown before anything is stored", async () =
 
   await expectText('Not UTF-8 text');
 });
+
+test('the files that a preselected root leaves out are named', async () => {
+  const pickFile = await renderComparison();
+
+  await pickFile('Choose the baseline', createEventZip('1', ['opened']));
+
+  await expectText('1 file is not compared');
+  await expectText(/The root does not refer to “opened.json”/);
+});
+
+test('the files that a confirmed root leaves out are no problem on either side', async () => {
+  const pickFile = await renderComparison();
+  await pickFile('Choose the baseline', createEventZip('1', ['opened']));
+  await pressControl(/1 file is not compared/);
+  await pressControl('Use as baseline');
+
+  await pickFile('Choose the candidate', createEventZip('2', ['opened']));
+
+  await expectText('events-2.zip');
+  expect(screen.queryByText(/not compared/)).toBeNull();
+});

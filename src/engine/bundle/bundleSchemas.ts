@@ -59,7 +59,7 @@ export function bundleSchemas({ rootName, files }: BundleInput): BundleResult {
     return createLinkFailure([], [root.parseError]);
   }
   if (isSelfContained(root)) {
-    return { ok: true, text: root.text };
+    return { ok: true, text: root.text, fileNames: [rootName] };
   }
 
   const { schema, resource } = root.document.root;
@@ -75,5 +75,6 @@ export function bundleSchemas({ rootName, files }: BundleInput): BundleResult {
     return createFailure(`$defs in ${rootName} must be an object.`);
   }
   const result = layOutSchemaText(embedFiles(root, linksByFile));
-  return result.ok ? result : createFailure(result.reason);
+  const fileNames = Array.from(linksByFile.keys(), ({ name }) => name);
+  return result.ok ? { ...result, fileNames } : createFailure(result.reason);
 }

@@ -23,4 +23,5 @@ export type BundleFailure = {
   parseErrors: FileParseError[];
 };
 
-export type BundleResult = { ok: true; text: string } | BundleFailure;
+/** `fileNames` are the root and the files that it reaches. */
+export type BundleResult = { ok: true; text: string; fileNames: string[] } | BundleFailure;

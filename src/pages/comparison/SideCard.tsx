@@ -49,7 +49,8 @@ export function SideCard({ side }: { side: SchemaSide }): ReactElement {
   }
 
   const { origin, rootChoice, content } = comparedSide;
-  const isUsable = content.status === 'ready' && content.summary.defect === null;
+  const problems = listSideProblems(comparedSide);
+  const isUsable = content.status === 'ready' && problems.length === 0;
   return (
     <Card>
       <ListRow
@@ -71,7 +72,7 @@ export function SideCard({ side }: { side: SchemaSide }): ReactElement {
           onPress={showRoots}
         />
       )}
-      {listSideProblems(comparedSide).map(problem => (
+      {problems.map(problem => (
         <ProblemRow
           key={problem.title}
           {...problem}

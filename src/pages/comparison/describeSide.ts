@@ -2,7 +2,11 @@ import { formatBytes } from '../../Components/formatters/formatBytes';
 import { getSourceFormat } from '../../formats/conversion/sourceFormat';
 import { formatQuantity } from '../../models/formatCount';
 import type { ComparedSide } from '../../store/state/comparisonSlice';
-import { describeImportSource, describeMissingRoots } from '../schemas/import/describeRoots';
+import {
+  describeImportSource,
+  describeMissingRoots,
+  describeUnusedFiles,
+} from '../schemas/import/describeRoots';
 import { describeFailure } from '../shared/actions/describeFailure';
 
 type SideProblem = { title: string; message: string };
@@ -24,7 +28,11 @@ export function describeSide({ origin, rootChoice, content }: ComparedSide): str
     .join(' · ');
 }
 
-export function listSideProblems({ rootChoice, content }: ComparedSide): SideProblem[] {
+export function listSideProblems({
+  rootChoice,
+  hasConfirmedRoots,
+  content,
+}: ComparedSide): SideProblem[] {
   const problems: SideProblem[] = [];
   if (content.status === 'failed') {
     const { problems: lines, omittedProblemCount } = content.failure;
@@ -35,6 +43,9 @@ export function listSideProblems({ rootChoice, content }: ComparedSide): SidePro
     const { pointer, reason } = content.summary.defect;
     const message = pointer === '' ? reason : `${pointer}: ${reason}`;
     problems.push({ title: 'Fails closed, so nothing can be checked', message });
+  }
+  if (content.status === 'ready' && content.unusedNames.length > 0 && !hasConfirmedRoots) {
+    problems.push(describeUnusedFiles(content.unusedNames));
   }
   if (rootChoice !== null && rootChoice.missingNames.length > 0) {
     problems.push(describeMissingRoots(rootChoice.missingNames));

@@ -1,5 +1,5 @@
+import { getOtherSide } from '../../engine/schema/comparison/sides';
 import type { SchemaSide } from '../../engine/schema/types';
-import type { SchemaOrigin } from '../../models/schema';
 import type { LocalFile } from '../../services/FileService';
 import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { ThunkApi } from '../core/types';
@@ -15,9 +15,13 @@ import {
 } from '../state/comparisonSlice';
 import type { PendingImport, RootChoice } from '../state/schemaImportTypes';
 
-async function createContent({ extra }: ThunkApi, text: string): Promise<SideContent> {
+async function createContent(
+  { extra }: ThunkApi,
+  text: string,
+  unusedNames: string[],
+): Promise<SideContent> {
   const summary = await extra.engineWorker.runTask('summarizeImportedSchema', { text });
-  return { status: 'ready', text, summary };
+  return { status: 'ready', text, summary, unusedNames };
 }
 
 async function buildContent(api: ThunkApi, rootChoice: RootChoice): Promise<SideContent> {
@@ -27,16 +31,36 @@ async function buildContent(api: ThunkApi, rootChoice: RootChoice): Promise<Side
   }
   const { importId } = pendingImport;
   const schema = await api.extra.engineWorker.runTask('buildSchemaImport', { importId, names });
-  return schema.ok ? createContent(api, schema.text) : { status: 'failed', failure: schema };
+  return schema.ok
+    ? createContent(api, schema.text, schema.unusedNames)
+    : { status: 'failed', failure: schema };
 }
 
-async function buildSide(api: ThunkApi, rootChoice: RootChoice): Promise<ComparedSide> {
+async function buildSide(
+  api: ThunkApi,
+  rootChoice: RootChoice,
+  hasConfirmedRoots: boolean,
+): Promise<ComparedSide> {
   const { pendingImport, selectedNames } = rootChoice;
   return {
     origin: createSchemaOrigin(pendingImport, selectedNames),
     rootChoice,
+    hasConfirmedRoots,
     content: await buildContent(api, rootChoice),
   };
+}
+
+/** Selects the roots of `earlierSide` in `pendingImport`, or else the likeliest root. */
+function buildMatchingSide(
+  api: ThunkApi,
+  pendingImport: PendingImport,
+  earlierSide: ComparedSide | null,
+): Promise<ComparedSide> {
+  const rootChoice = preselectRoots(pendingImport, earlierSide?.origin ?? null);
+  const hasConfirmedRoots =
+    earlierSide?.hasConfirmedRoots === true &&
+    rootChoice.missingNames.length < earlierSide.origin.rootNames.length;
+  return buildSide(api, rootChoice, hasConfirmedRoots);
 }
 
 /** A failure or Cancel leaves the side as it was. */
@@ -50,10 +74,11 @@ async function replaceSide(
   return value;
 }
 
-/** The other side's roots, or else those that this side had. */
-function findEarlierOrigin(sides: ComparisonState['sides'], side: SchemaSide): SchemaOrigin | null {
-  const otherSide = sides[side === 'baseline' ? 'candidate' : 'baseline'];
-  return [otherSide, sides[side]].find(value => value?.origin.rootNames.length)?.origin ?? null;
+/** The other side if it has roots, or else this side if it had roots. */
+function findEarlierSide(sides: ComparisonState['sides'], side: SchemaSide): ComparedSide | null {
+  return (
+    [sides[getOtherSide(side)], sides[side]].find(value => value?.origin.rootNames.length) ?? null
+  );
 }
 
 type ChooseSideFilesArguments = {
@@ -81,16 +106,30 @@ export const chooseSideFiles = createActionThunk(
       return replaceSide(api, side, async () => ({
         origin: { fileName: outcome.fileName, rootNames: [] },
         rootChoice: null,
-        content: await createContent(api, outcome.text),
+        hasConfirmedRoots: false,
+        content: await createContent(api, outcome.text, []),
       }));
     }
-    const rootChoice = preselectRoots(outcome, findEarlierOrigin(sides, side));
-    return replaceSide(api, side, () => buildSide(api, rootChoice));
+    return replaceSide(api, side, () =>
+      buildMatchingSide(api, outcome, findEarlierSide(sides, side)),
+    );
   },
 );
 
+/** The other side takes the same roots, while its own are only preselected. */
 export const chooseSideRoots = createActionThunk(
   'comparison/chooseSideRoots',
-  ({ side, rootChoice }: { side: SchemaSide; rootChoice: RootChoice }, api) =>
-    replaceSide(api, side, () => buildSide(api, { ...rootChoice, missingNames: [] })),
+  async ({ side, rootChoice }: { side: SchemaSide; rootChoice: RootChoice }, api) => {
+    const chosenSide = await replaceSide(api, side, () =>
+      buildSide(api, { ...rootChoice, missingNames: [] }, true),
+    );
+    const otherSide = selectComparison(api.getState()).sides[getOtherSide(side)];
+    if (otherSide?.rootChoice && !otherSide.hasConfirmedRoots) {
+      const { pendingImport } = otherSide.rootChoice;
+      await replaceSide(api, getOtherSide(side), () =>
+        buildMatchingSide(api, pendingImport, chosenSide),
+      );
+    }
+    return chosenSide;
+  },
 );

@@ -10,7 +10,7 @@ import { clearAllProjectStates } from './openProjectSlice';
 import type { BuildFailure, RootChoice, SchemaSummary } from './schemaImportTypes';
 
 export type SideContent =
-  | { status: 'ready'; text: string; summary: SchemaSummary }
+  | { status: 'ready'; text: string; summary: SchemaSummary; unusedNames: string[] }
   | { status: 'needsChoice' }
   | { status: 'failed'; failure: BuildFailure };
 
@@ -18,6 +18,8 @@ export type SideContent =
 export type ComparedSide = {
   origin: SchemaOrigin;
   rootChoice: RootChoice | null;
+  /** True once the user has chosen these roots, for this side or the other. */
+  hasConfirmedRoots: boolean;
   content: SideContent;
 };
 

@@ -18,7 +18,9 @@ export function buildSchemaFromContent(
 ): BuiltSchema {
   if (description !== null) {
     const result = extractComponentSchema(description, names[0]);
-    return result.ok ? { ok: true, text: result.value } : createBuildFailure(result.reason, null);
+    return result.ok
+      ? { ok: true, text: result.value, unusedNames: [] }
+      : createBuildFailure(result.reason, null);
   }
   const roots = files.filter(({ name }) => names.includes(name));
   const descriptionFile = roots.find(({ text }) => isOpenApiDescription(text));
@@ -27,6 +29,10 @@ export function buildSchemaFromContent(
     return createBuildFailure(reason, null);
   }
   const bundle = bundleRoots(names, files);
-  const rootText = roots.length === 1 ? roots[0].text : null;
-  return bundle.ok ? bundle : createBuildFailure(bundle.reason, rootText);
+  if (!bundle.ok) {
+    return createBuildFailure(bundle.reason, roots.length === 1 ? roots[0].text : null);
+  }
+  const usedNames = new Set(bundle.fileNames);
+  const unusedNames = files.map(({ name }) => name).filter(name => !usedNames.has(name));
+  return { ok: true, text: bundle.text, unusedNames };
 }

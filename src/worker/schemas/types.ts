@@ -23,4 +23,5 @@ export type BuildFailure = {
   rootText: string | null;
 };
 
-export type BuiltSchema = { ok: true; text: string } | BuildFailure;
+/** `unusedNames` are the files that no root reaches. */
+export type BuiltSchema = { ok: true; text: string; unusedNames: string[] } | BuildFailure;

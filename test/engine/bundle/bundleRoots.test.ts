@@ -22,7 +22,11 @@ test('the order of the roots does not matter', () => {
 });
 
 test('one root stays as it is', () => {
-  expect(bundleRoots(['a.json'], FILES)).toEqual({ ok: true, text: '{"type":"string"}' });
+  expect(bundleRoots(['a.json'], FILES)).toEqual({
+    ok: true,
+    text: '{"type":"string"}',
+    fileNames: ['a.json'],
+  });
 });
 
 test('a root that does not parse is named', () => {

@@ -27,7 +27,11 @@ describe('the bundled text', () => {
   test('a self-contained root is returned unchanged', () => {
     const text = '{ "items" :{"$ref":"#"} }\r\n';
 
-    expect(bundleFiles({ 'root.json': text, 'other.json': '{' })).toEqual({ ok: true, text });
+    expect(bundleFiles({ 'root.json': text, 'other.json': '{' })).toEqual({
+      ok: true,
+      text,
+      fileNames: ['root.json'],
+    });
   });
 
   test('only reachable files are embedded', () => {

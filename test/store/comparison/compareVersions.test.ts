@@ -179,3 +179,29 @@ describe('several roots', () => {
     expect(content.status).toBe('ready');
   });
 });
+
+describe('roots that are chosen after both sides were picked', () => {
+  async function startEventComparison() {
+    const harness = await startHarness();
+    await harness.pickSide('baseline', createEventZip('1', ['closed', 'opened']));
+    await harness.pickSide('candidate', createEventZip('2', ['closed', 'opened']));
+    return harness;
+  }
+
+  test('are selected on the other side too', async () => {
+    const { pickRoots, getSide } = await startEventComparison();
+
+    await pickRoots('baseline', ['events-1/issues/opened.json']);
+
+    expect(getSide('candidate').origin.rootNames).toEqual(['issues/opened.json']);
+  });
+
+  test('do not replace the roots that the user chose for the other side', async () => {
+    const { pickRoots, getSide } = await startEventComparison();
+    await pickRoots('baseline', ['events-1/issues/opened.json']);
+
+    await pickRoots('candidate', ['events-2/issues/closed.json']);
+
+    expect(getSide('baseline').origin.rootNames).toEqual(['issues/opened.json']);
+  });
+});

@@ -25,6 +25,13 @@ export function describeRoots(
   return { title: `Union of ${formatCount(names.length)} roots`, subtitle: formatBaseNames(names) };
 }
 
+export function describeUnusedFiles(names: string[]): { title: string; message: string } {
+  return {
+    title: `${formatQuantity(names.length, 'file is', 'files are')} not compared`,
+    message: `The root does not refer to ${formatBaseNames(names)}. Choose the roots to compare.`,
+  };
+}
+
 export function describeMissingRoots(names: string[]): { title: string; message: string } {
   return {
     title: `${formatQuantity(names.length, 'earlier root is', 'earlier roots are')} missing`,
