@@ -19,7 +19,7 @@ const MISREAD_SPACES: [RegExp, string][] = [
 
 /** Text that is not YAML. The library reports only its effect, such as an implicit key. */
 const FOREIGN_TEXTS: [RegExp, string][] = [
-  [/^(?:```|~~~)/m, 'A Markdown code fence is not YAML; remove the fence lines'],
+  [/^[ \t]*(?:```|~~~)/m, 'A Markdown code fence is not YAML; remove the fence lines'],
   [/^(?:<{7}|>{7}) /m, 'A merge conflict marker is not YAML; resolve the conflict'],
   [/^[ \t]*\{(?:\{|%)/m, TEMPLATE_MESSAGE],
   [/^[ \t]*\/[/*]/m, 'A YAML comment starts with #'],

@@ -50,6 +50,7 @@ test.each([
   ['a: !Ref b', 'line 1, column 4: A value with the tag !Ref has no meaning in JSON'],
   ['a: !!set {b}', 'line 1, column 4: A value with the tag !!set has no meaning in JSON'],
   ['```yaml\na: 1\n```', 'line 1, column 1: A Markdown code fence is not YAML'],
+  ['  ```yaml\n  a: 1\n  ```', 'line 1, column 1: A Markdown code fence is not YAML'],
   ['a: 1\n```\n', 'line 2, column 1: A Markdown code fence is not YAML'],
   ['a:\u00a01\nb: 2', 'line 1, column 3: A no-break space is not a space in YAML'],
   ['a:\u00a01', 'line 1, column 3: A no-break space is not a space in YAML'],
