@@ -7,6 +7,11 @@ test.each([
   ['require', 'required'],
   ['additionalproperties', 'additionalProperties'],
   ['ref', '$ref'],
+  ['min', 'minimum'],
+  ['enums', 'enum'],
+  ['regex', 'pattern'],
+  ['maximumLength', 'maxLength'],
+  ['additionalProperty', 'additionalProperties'],
 ])('%s is nearly %s', (name, suggestion) => {
   expect(findKeywordHazard(name)).toEqual({ kind: 'misspelled', suggestion });
 });

@@ -19,6 +19,29 @@ const ENFORCED_KEYWORDS = new Set([
   ...['deepProperties', 'deepRequired', 'uniqueItemProperties', 'selectCases', 'selectDefault'],
 ]);
 
+/** Names that authors use for a rule, and that are too short or too different to be respellings. */
+const KEYWORDS_BY_ALIAS = new Map(
+  Object.entries({
+    minimum: ['min', 'minValue'],
+    maximum: ['max', 'maxValue'],
+    exclusiveMinimum: ['exclusiveMin'],
+    exclusiveMaximum: ['exclusiveMax'],
+    minLength: ['minLen', 'minimumLength'],
+    maxLength: ['maxLen', 'maximumLength'],
+    minItems: ['minimumItems'],
+    maxItems: ['maximumItems'],
+    uniqueItems: ['unique'],
+    pattern: ['regex'],
+    required: ['isRequired'],
+    type: ['types'],
+    enum: ['enums'],
+    items: ['item'],
+    properties: ['property'],
+    additionalProperties: ['additionalProperty'],
+    patternProperties: ['patternProperty'],
+  }).flatMap(([keyword, aliases]) => aliases.map(alias => [alias, keyword])),
+);
+
 const DIALECTS = Object.values(DIALECTS_BY_DRAFT);
 const KNOWN_KEYWORDS = Array.from(new Set(DIALECTS.flatMap(dialect => Object.keys(dialect))));
 
@@ -45,6 +68,7 @@ export function findKeywordHazard(name: string): KeywordHazard | null {
     const isApplied = roles.includes('assertion') || roles.includes('inPlace');
     return isApplied ? { kind: 'otherDraft' } : null;
   }
-  const suggestion = KNOWN_KEYWORDS.find(keyword => isNearKeyword(name, keyword));
+  const suggestion =
+    KEYWORDS_BY_ALIAS.get(name) ?? KNOWN_KEYWORDS.find(keyword => isNearKeyword(name, keyword));
   return suggestion === undefined ? null : { kind: 'misspelled', suggestion };
 }
