@@ -4,6 +4,7 @@ import { pressControl, renderApp, typeText } from '../support/renderApp';
 import {
   createEventZip,
   createJsonFile,
+  ORDER_CAPTURE,
   PUBLISHED_BASELINE,
   PUBLISHED_CANDIDATE,
 } from '../support/schemaFileFixtures';
@@ -119,4 +120,23 @@ test('the files that a confirmed root leaves out are no problem on either side',
 
   await expectText('events-2.zip');
   expect(screen.queryByText(/not compared/)).toBeNull();
+});
+
+async function renderReadyComparison() {
+  const pickFile = await renderComparison();
+  await pickFile('Choose the baseline', PUBLISHED_BASELINE);
+  await pickFile('Choose the candidate', PUBLISHED_CANDIDATE);
+  return pickFile;
+}
+
+test('an invalid envelope pointer blocks Compare', async () => {
+  const pickFile = await renderReadyComparison();
+  await pickFile('Add payloads', ORDER_CAPTURE);
+  await pressControl(/Preview and options/);
+
+  await typeText('Envelope pointer (optional)', 'body');
+  await pressControl('Done');
+
+  await expectText('The envelope pointer is not valid');
+  expect(screen.getByRole('button', { name: 'Compare' })).toBeDisabled();
 });

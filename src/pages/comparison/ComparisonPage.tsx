@@ -22,7 +22,7 @@ export function ComparisonPage(): ReactElement {
   const { sides, payloadFiles } = useAppSelector(selectComparison);
   const preview = usePayloadPreview();
   const areSidesReady = SCHEMA_SIDES.every(side => sides[side]?.content.status === 'ready');
-  const arePayloadsReady = payloadFiles.length === 0 || preview.status === 'ready';
+  const arePayloadsReady = payloadFiles.length === 0 || preview.currentOutcome !== null;
 
   return (
     <ScreenFrame title="Compare two versions" subtitle="New project">

@@ -6,7 +6,6 @@ import { ListRow } from '../../Components/layout/ListRow';
 import { formatQuantity } from '../../models/formatCount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { pickImportFiles } from '../../store/imports/pickImportFiles';
-import { selectCapturePreviewProgress } from '../../store/state/capturePreviewSlice';
 import {
   addComparedPayloadFiles,
   removeComparedPayloadFiles,
@@ -14,28 +13,41 @@ import {
 } from '../../store/state/comparisonSlice';
 import { showComparisonStep } from '../../store/state/navigationSlice';
 import { spacing } from '../../theme/metrics';
+import { findPointerError } from '../corpus/import/findPointerError';
+import type { CapturePreview } from '../corpus/import/useCapturePreview';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { useRunAction } from '../shared/actions/useRunAction';
 import { AddRow, ProblemRow, RowLink } from './CardRows';
 import { describeOmissions, describePayloads } from './describePayloads';
-import type { PayloadPreview } from './usePayloadPreview';
 
 /** Progress, a problem, or the way to the options. */
-function PreviewRow({ preview }: { preview: PayloadPreview }): ReactElement {
+function PreviewRow({ preview }: { preview: CapturePreview }): ReactElement {
   const dispatch = useAppDispatch();
-  const progress = useAppSelector(selectCapturePreviewProgress);
+  const pointerError = useAppSelector(state =>
+    findPointerError(selectComparison(state).captureOptions),
+  );
+  const { currentOutcome: outcome, failure, progress } = preview;
   const showOptions = (): void => void dispatch(showComparisonStep('payloads'));
-  if (preview.status === 'loading') {
+  if (pointerError !== null) {
+    return (
+      <ProblemRow
+        title="The envelope pointer is not valid"
+        message={pointerError}
+        onPress={showOptions}
+      />
+    );
+  }
+  if (failure !== null) {
+    return <ProblemRow title="Could not be read" message={describeFailure(failure)} />;
+  }
+  if (outcome === null) {
     return (
       <View style={styles.progress}>
         <ProgressBar label="Reading the payloads" progress={progress} />
       </View>
     );
   }
-  if (preview.status === 'error') {
-    return <ProblemRow title="Could not be read" message={describeFailure(preview.failure)} />;
-  }
-  const problem = describeOmissions(preview.value);
+  const problem = describeOmissions(outcome);
   return problem === null ? (
     <ListRow icon="tune-variant" title="Preview and options" hasChevron onPress={showOptions} />
   ) : (
@@ -43,7 +55,7 @@ function PreviewRow({ preview }: { preview: PayloadPreview }): ReactElement {
   );
 }
 
-export function PayloadsCard({ preview }: { preview: PayloadPreview }): ReactElement {
+export function PayloadsCard({ preview }: { preview: CapturePreview }): ReactElement {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const { payloadFiles: files, captureOptions } = useAppSelector(selectComparison);
@@ -66,7 +78,7 @@ export function PayloadsCard({ preview }: { preview: PayloadPreview }): ReactEle
       </Card>
     );
   }
-  const outcome = preview.status === 'ready' ? preview.value : null;
+  const outcome = preview.currentOutcome;
   const hasPayloads = outcome !== null && outcome.payloadCount > 0;
   return (
     <Card>

@@ -8,7 +8,6 @@ import { showToast } from '../../../Components/feedback/Toast';
 import { formatBytes } from '../../../Components/formatters/formatBytes';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import { PageScrollView } from '../../../Components/layout/PageScrollView';
-import { parsePointer } from '../../../engine/pointer/parsePointer';
 import { DEFAULT_CAPTURE_OPTIONS } from '../../../formats/capture/defaultCaptureOptions';
 import type { CaptureOptions } from '../../../formats/capture/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
@@ -22,7 +21,7 @@ import { describeFailure } from '../../shared/actions/describeFailure';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useGoBack } from '../../shared/frames/useGoBack';
-import { useProjectId } from '../../shared/queries/workspaceHooks';
+import { useProject } from '../../shared/queries/workspaceHooks';
 import { CaptureDetails } from './CaptureDetails';
 import { CaptureOptionsForm } from './CaptureOptionsForm';
 import { CaptureSummaryCard } from './CaptureSummaryCard';
@@ -31,8 +30,6 @@ import { useCapturePreview } from './useCapturePreview';
 import { usePickCapture } from './usePickCapture';
 
 type CaptureImportProps = DetailParams['captureImport'];
-
-const POINTER_ERROR = 'Start with a slash, as in /body. Write ~ as ~0, and / in a name as ~1.';
 
 function describeFiles(files: CaptureImportProps['files']): string {
   const sizeBytes = files.reduce((total, file) => total + file.sizeBytes, 0);
@@ -55,14 +52,12 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
   const runAction = useRunAction();
   const closePage = useGoBack();
   const pickCapture = usePickCapture();
-  const projectId = useProjectId();
+  const { id: projectId, updatedAt: revision } = useProject();
   const [options, setOptions] = useState(props.options ?? DEFAULT_CAPTURE_OPTIONS);
   const [isImporting, setIsImporting] = useState(false);
   const selection = { projectId, files, options };
-  const pointerError = parsePointer(options.envelopePointer) === null ? POINTER_ERROR : null;
-  const isPaused = pointerError !== null || isImporting;
-  const preview = useCapturePreview(selection, isPaused);
-  const { outcome, failure, isCurrent } = preview;
+  const preview = useCapturePreview({ ...selection, revision }, isImporting);
+  const { outcome, currentOutcome, failure } = preview;
 
   function changeOptions(changedOptions: CaptureOptions): void {
     setOptions(changedOptions);
@@ -124,21 +119,16 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
       <PageScrollView>
         <CaptureSummaryCard outcome={outcome} skipsDuplicates={options.skipsDuplicates} />
         {outcome.formats.length > 0 && (
-          <CaptureOptionsForm
-            outcome={outcome}
-            options={options}
-            pointerError={pointerError}
-            onChange={changeOptions}
-          />
+          <CaptureOptionsForm outcome={outcome} options={options} onChange={changeOptions} />
         )}
         <CaptureDetails outcome={outcome} />
       </PageScrollView>
-      {!isCurrent && !isPaused && <View style={styles.progress}>{progressBar}</View>}
+      {preview.isReading && <View style={styles.progress}>{progressBar}</View>}
       <BottomActionBar>
         {cancelButton}
         <Button
           label={getImportLabel(outcome)}
-          isDisabled={!isCurrent || outcome.payloadCount === 0}
+          isDisabled={currentOutcome === null || currentOutcome.payloadCount === 0}
           onPress={importPayloads}
         />
       </BottomActionBar>

@@ -8,12 +8,12 @@ import { formatQuantity } from '../../../models/formatCount';
 import type { CaptureOutcome } from '../../../store/imports/selectCapturePayloads';
 import { spacing } from '../../../theme/metrics';
 import { ArrayChoices } from './ArrayChoices';
+import { findPointerError } from './findPointerError';
 import { HarFilters } from './HarFilters';
 
 type CaptureOptionsFormProps = {
   outcome: CaptureOutcome;
   options: CaptureOptions;
-  pointerError: string | null;
   onChange(options: CaptureOptions): void;
 };
 
@@ -21,7 +21,6 @@ type CaptureOptionsFormProps = {
 export function CaptureOptionsForm({
   outcome,
   options,
-  pointerError,
   onChange,
 }: CaptureOptionsFormProps): ReactElement {
   const { splitsArray, skipsDuplicates, decodesJsonStrings } = options;
@@ -81,7 +80,7 @@ export function CaptureOptionsForm({
           placeholder="For example, /body"
           hint="Imports only the value at this JSON Pointer."
           enterKeyHint="done"
-          error={pointerError}
+          error={findPointerError(options)}
           value={options.envelopePointer}
           onChangeText={envelopePointer => onChange({ ...options, envelopePointer })}
         />

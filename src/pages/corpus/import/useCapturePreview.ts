@@ -7,14 +7,16 @@ import type { CaptureOutcome } from '../../../store/imports/selectCapturePayload
 import type { CaptureSelection } from '../../../store/imports/types';
 import { selectCapturePreviewProgress } from '../../../store/state/capturePreviewSlice';
 import { useQuery } from '../../shared/queries/useQuery';
-import { useProject } from '../../shared/queries/workspaceHooks';
+import { findPointerError } from './findPointerError';
 
 const DEBOUNCE_MILLISECONDS = 200;
 
-type CapturePreview = {
+export type CapturePreview = {
   /** The latest outcome, which stays on the screen while the next one is computed. */
   outcome: CaptureOutcome | null;
-  isCurrent: boolean;
+  /** Null until the current files have been read with the current options. */
+  currentOutcome: CaptureOutcome | null;
+  isReading: boolean;
   failure: Failure | null;
   progress: Progress;
   retry(): void;
@@ -30,14 +32,17 @@ function useDebouncedValue<Value>(value: Value): Value {
   return debouncedValue;
 }
 
-/** Reads the capture again whenever the options or the corpus change, and abandons the earlier read. */
-export function useCapturePreview(selection: CaptureSelection, isPaused: boolean): CapturePreview {
-  const revision = useProject().updatedAt;
+/**
+ * Reads the capture again whenever the options or the corpus's `revision` change, and abandons the
+ * earlier read. It reads nothing while the envelope pointer is invalid.
+ */
+export function useCapturePreview(
+  selection: CaptureSelection & { revision: string },
+  isPaused: boolean,
+): CapturePreview {
+  const canRead = !isPaused && findPointerError(selection.options) === null;
   const isDebouncing = useDebouncedValue(selection.options) !== selection.options;
-  const query = useQuery(
-    capturePreviewQuery,
-    isPaused || isDebouncing ? null : { ...selection, revision },
-  );
+  const query = useQuery(capturePreviewQuery, canRead && !isDebouncing ? selection : null);
   const progress = useAppSelector(selectCapturePreviewProgress);
   const [outcome, setOutcome] = useState<CaptureOutcome | null>(null);
   if (query.status === 'ready' && query.value !== outcome) {
@@ -46,7 +51,8 @@ export function useCapturePreview(selection: CaptureSelection, isPaused: boolean
   return {
     outcome,
     failure: query.status === 'error' ? query.failure : null,
-    isCurrent: query.status !== 'loading',
+    currentOutcome: query.status === 'ready' ? query.value : null,
+    isReading: canRead && query.status === 'loading',
     progress: isDebouncing ? NO_PROGRESS : progress,
     retry: query.retry,
   };
