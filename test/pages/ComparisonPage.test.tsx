@@ -9,6 +9,8 @@ import {
   PUBLISHED_CANDIDATE,
 } from '../support/schemaFileFixtures';
 
+const UTF16_CAPTURE = { name: 'a.jsonl', content: new Uint8Array([0xff, 0xfe, 0x7b]) };
+
 async function renderComparison() {
   const { services } = await renderApp();
   await pressControl('Compare two versions');
@@ -94,9 +96,9 @@ test('a description asks for its component', async () => {
 
 test("a capture's skipped items are shown before anything is stored", async () => {
   const pickFile = await renderComparison();
-  await pickFile('Add payloads', { name: 'a.jsonl', content: new Uint8Array([0xff, 0xfe, 0x7b]) });
+  await pickFile('Add payloads', UTF16_CAPTURE);
 
-  await pressControl(/1 item skipped/);
+  await pressControl(/No payloads to replay/);
 
   await expectText('Not UTF-8 text');
 });
@@ -139,4 +141,24 @@ test('an invalid envelope pointer blocks Compare', async () => {
 
   await expectText('The envelope pointer is not valid');
   expect(screen.getByRole('button', { name: 'Compare' })).toBeDisabled();
+});
+
+test('payload files without a payload block Compare', async () => {
+  const pickFile = await renderReadyComparison();
+
+  await pickFile('Add payloads', UTF16_CAPTURE);
+
+  await expectText('No payloads to replay');
+  expect(screen.getByRole('button', { name: 'Compare' })).toBeDisabled();
+});
+
+test('the result says that items were skipped', async () => {
+  const pickFile = await renderReadyComparison();
+  await pickFile('Add payloads', ORDER_CAPTURE);
+  await pickFile('Add more files', UTF16_CAPTURE);
+  await expectText('1 item skipped');
+
+  await pressControl('Compare');
+
+  await expectText('This result leaves out 1 skipped item of the payload files');
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../Components/controls/Button';
+import { showToast } from '../../Components/feedback/Toast';
 import { BottomActionBar } from '../../Components/layout/BottomActionBar';
 import { PageScrollView } from '../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../Components/layout/SectionHeading';
@@ -12,6 +13,7 @@ import { selectComparison } from '../../store/state/comparisonSlice';
 import { spacing } from '../../theme/metrics';
 import { useRunAction } from '../shared/actions/useRunAction';
 import { ScreenFrame } from '../shared/frames/ScreenFrame';
+import { describeOmissions } from './describePayloads';
 import { PayloadsCard } from './PayloadsCard';
 import { SchemaOptionsCard } from './SchemaOptionsCard';
 import { SideCard } from './SideCard';
@@ -21,8 +23,18 @@ export function ComparisonPage(): ReactElement {
   const runAction = useRunAction();
   const { sides, payloadFiles } = useAppSelector(selectComparison);
   const preview = usePayloadPreview();
+  const outcome = preview.currentOutcome;
   const areSidesReady = SCHEMA_SIDES.every(side => sides[side]?.content.status === 'ready');
-  const arePayloadsReady = payloadFiles.length === 0 || preview.currentOutcome !== null;
+  const arePayloadsReady =
+    payloadFiles.length === 0 || (outcome !== null && outcome.payloadCount > 0);
+
+  async function compareAndReport(): Promise<void> {
+    const result = await runAction(compareVersions());
+    const omissions = outcome && describeOmissions(outcome);
+    if (result.ok && omissions !== null) {
+      showToast(omissions, 'warning');
+    }
+  }
 
   return (
     <ScreenFrame title="Compare two versions" subtitle="New project">
@@ -44,7 +56,7 @@ export function ComparisonPage(): ReactElement {
         <Button
           label="Compare"
           isDisabled={!areSidesReady || !arePayloadsReady}
-          onPress={() => runAction(compareVersions())}
+          onPress={compareAndReport}
         />
       </BottomActionBar>
     </ScreenFrame>

@@ -18,7 +18,7 @@ import type { CapturePreview } from '../corpus/import/useCapturePreview';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { useRunAction } from '../shared/actions/useRunAction';
 import { AddRow, ProblemRow, RowLink } from './CardRows';
-import { describeOmissions, describePayloads } from './describePayloads';
+import { describePayloadProblem, describePayloads } from './describePayloads';
 
 /** Progress, a problem, or the way to the options. */
 function PreviewRow({ preview }: { preview: CapturePreview }): ReactElement {
@@ -47,7 +47,7 @@ function PreviewRow({ preview }: { preview: CapturePreview }): ReactElement {
       </View>
     );
   }
-  const problem = describeOmissions(outcome);
+  const problem = describePayloadProblem(outcome);
   return problem === null ? (
     <ListRow icon="tune-variant" title="Preview and options" hasChevron onPress={showOptions} />
   ) : (

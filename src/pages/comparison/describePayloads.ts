@@ -19,20 +19,37 @@ export function describePayloads(outcome: CaptureOutcome, options: CaptureOption
     .join(' · ');
 }
 
-/** Null when every item of the files becomes a payload. */
-export function describeOmissions({
-  skipGroups,
-  excessCount,
-}: CaptureOutcome): { title: string; message: string } | null {
-  const skippedCount = countSkippedItems(skipGroups);
-  if (skippedCount + excessCount === 0) {
+function countOmissions({ skipGroups, excessCount }: CaptureOutcome): number {
+  return countSkippedItems(skipGroups) + excessCount;
+}
+
+/** Null when the files have payloads, and every item becomes one. */
+export function describePayloadProblem(
+  outcome: CaptureOutcome,
+): { title: string; message: string } | null {
+  const omittedCount = countOmissions(outcome);
+  if (outcome.payloadCount === 0) {
+    return {
+      title: 'No payloads to replay',
+      message: 'See why, or remove the files to compare the schemas alone',
+    };
+  }
+  if (omittedCount === 0) {
     return null;
   }
   return {
-    title: `${formatQuantity(skippedCount + excessCount, 'item')} skipped`,
+    title: `${formatQuantity(omittedCount, 'item')} skipped`,
     message:
-      excessCount > 0
+      outcome.excessCount > 0
         ? `A project holds the first ${formatCount(LIMITS.payloadCount)} payloads`
         : 'See which, and why',
   };
+}
+
+/** Qualifies the result of the replay. Null when every item became a payload. */
+export function describeOmissions(outcome: CaptureOutcome): string | null {
+  const omittedCount = countOmissions(outcome);
+  return omittedCount === 0
+    ? null
+    : `This result leaves out ${formatQuantity(omittedCount, 'skipped item')} of the payload files`;
 }

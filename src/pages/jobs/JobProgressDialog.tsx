@@ -14,6 +14,7 @@ const JOB_TITLES: Record<JobKind, string> = {
   copyFiles: 'Copying files',
   readFiles: 'Reading files',
   importPayloads: 'Importing payloads',
+  createComparison: 'Creating the project',
   previewRepairs: 'Checking payloads',
   repairPayloads: 'Fixing payloads',
   inferSchema: 'Inferring a schema',

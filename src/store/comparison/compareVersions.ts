@@ -69,7 +69,7 @@ export const compareVersions = createActionThunk(
   'comparison/compareVersions',
   async (_argument: void, api) => {
     const projectId = api.extra.idGenerator.generateId();
-    const { skipGroups } = await runJob(api, { kind: 'importPayloads', projectId: null }, job =>
+    const { skipGroups } = await runJob(api, { kind: 'createComparison', projectId: null }, job =>
       runWrite(api, () => storeProject(api, job, projectId)),
     );
     api.dispatch(showProject({ projectId, section: 'replay' }));

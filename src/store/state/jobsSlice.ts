@@ -7,6 +7,7 @@ export type JobKind =
   | 'copyFiles'
   | 'readFiles'
   | 'importPayloads'
+  | 'createComparison'
   | 'previewRepairs'
   | 'repairPayloads'
   | 'inferSchema'

@@ -60,7 +60,9 @@ export const COMPARISON_SCENARIOS: Scenario[] = [
       await getButton(page, 'Use as baseline').click();
       await pickFiles(getButton(page, 'Change the candidate'), [HAZARD_SCHEMA]);
       const utf16 = { name: 'old.json', content: Buffer.from('\uFEFF{}', 'utf16le') };
-      await pickFiles(getButton(page, 'Add payloads'), [har, utf16]);
+      await pickFiles(getButton(page, 'Add payloads'), [utf16]);
+      await reportState('comparison-no-payloads', { text: 'No payloads to replay' });
+      await pickFiles(getButton(page, 'Add more files'), [har]);
       await reportState('comparison-description-and-keywords', { text: '1 item skipped' });
       await getButton(page, /need a decision/).click();
       await reportState('comparison-unknown-keywords');
@@ -77,6 +79,7 @@ export const COMPARISON_SCENARIOS: Scenario[] = [
       await pickFiles(getButton(page, 'Choose the baseline'), [createEventZip('6.1', ACTIONS)]);
       await reportState('comparison-reading', { isBusy: true });
       await resumeEngine();
+      await reportState('comparison-preselected-root', { text: '7 files are not compared' });
       await getButton(page, /Root schema/).click();
       await page.getByRole('searchbox').fill('issues/');
       await getButton(page, 'Select only these').click();
