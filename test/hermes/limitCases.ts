@@ -115,6 +115,12 @@ export const LIMIT_CASES: SuiteCase[] = [
     `"${'a'.repeat(60)}!"`,
   ),
 
+  createReplayCase(
+    'optional group in a repetition',
+    'must match',
+    '{"pattern":"^(/([a-z]+)?)+$"}',
+    `"${'/mailserver'.repeat(5)} "`,
+  ),
   createReplayCase('string anchors', 'valid', '{"pattern":"\\\\A[a-z]+\\\\z"}', '"abc"'),
   createReplayCase('inline flag', 'valid', '{"pattern":"(?i)^(a+)+$"}', `"${'A'.repeat(60)}"`),
   createReplayCase('POSIX class', 'could not', '{"pattern":"[[:alpha:]]"}', '"a"'),

@@ -26,6 +26,21 @@ function isAnchoredAtStart(alternative: AST.Alternative): boolean {
   return element?.type === 'Assertion' && element.kind === 'start';
 }
 
+function isInRepetition({ parent }: AST.Node): boolean {
+  return (
+    parent !== null && ((parent.type === 'Quantifier' && parent.max > 1) || isInRepetition(parent))
+  );
+}
+
+/**
+ * Hermes resets a group's iteration count when an outer repetition enters it again, and does not
+ * restore the count on backtracking. There `(/([a-z]+)?)+` backtracks like `(/([a-z]+)*)+`.
+ */
+function getEffectiveMax(quantifier: AST.Quantifier): number {
+  const isGroup = 'alternatives' in quantifier.element;
+  return isGroup && isInRepetition(quantifier) ? Infinity : quantifier.max;
+}
+
 /** An upper bound on the steps that a backtracking engine takes on a text of `textLength`. */
 export function estimateSteps(pattern: ParsedPattern, textLength: number): number {
   const { alternatives } = pattern;
@@ -65,7 +80,9 @@ export function estimateSteps(pattern: ParsedPattern, textLength: number): numbe
     return { stepCount, exitCount: isDeterministic ? maxExitCount : totalExitCount };
   }
 
-  function estimateRepetition({ element, min, max }: AST.Quantifier, context: Context): Cost {
+  function estimateRepetition(quantifier: AST.Quantifier, context: Context): Cost {
+    const { element, min } = quantifier;
+    const max = getEffectiveMax(quantifier);
     const { followSet, isBackward } = context;
     const bodySet = findForElement(element, null);
     const bodyFollowSet = max > 1 ? uniteFirstSets(bodySet, followSet) : followSet;

@@ -31,6 +31,7 @@ test.each([
   '^(a+b?)+$',
   '(?<=x(b?a+)+)',
   '^(?i:(a|A)+)$',
+  '^(/([a-z]+)?)+$',
 ])('%s has an exponential bound', source => {
   expect(estimateStepsFor(source, 40)).toBeGreaterThan(2 ** 40);
 });
