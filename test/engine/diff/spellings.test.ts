@@ -52,6 +52,11 @@ const EQUIVALENT_SCHEMAS = [
     { oneOf: [{ required: ['a'] }, { required: ['b'] }] },
     { type: 'object', oneOf: [{ required: ['a'] }, { required: ['b'] }] },
   ],
+  [
+    'inclusive and exclusive bounds of the same integers',
+    { type: 'integer', minimum: 1, maximum: 9 },
+    { type: 'integer', exclusiveMinimum: 0, exclusiveMaximum: 10 },
+  ],
   ['a bound beside a stricter one', { exclusiveMinimum: 0 }, { minimum: 0, exclusiveMinimum: 0 }],
   [
     'an exclusive bound and its draft-04 form',
@@ -83,6 +88,12 @@ describe.each([
     { minimum: 0 },
     { exclusiveMinimum: 0 },
     ['tighten', '', 'exclusiveMinimum'],
+  ],
+  [
+    'an exclusive bound that admits fractions below the minimum',
+    { type: 'number', minimum: 1 },
+    { type: 'number', exclusiveMinimum: 0 },
+    ['loosen', '', 'exclusiveMinimum'],
   ],
   [
     'exclusiveMaximum replaced by a higher maximum',

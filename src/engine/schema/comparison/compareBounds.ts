@@ -1,7 +1,8 @@
 import type { JsonNumber } from '../../json/numbers/ExactNumber';
 import { compareNumbers } from '../../json/numbers/numbers';
+import { getTypeMask, TYPE_MASKS } from '../typeMasks';
 import { createEffect } from './effects';
-import { mapSides } from './sides';
+import { mapSides, SIDES } from './sides';
 import type { KeywordComparison, KeywordSlot, SchemaView } from './types';
 import { getSlot } from './views';
 
@@ -33,10 +34,28 @@ function findStrictestBound(view: SchemaView, keywords: BoundKeywords, sign: Sig
   return compareStrictness(exclusive, inclusive, sign) > 0 ? exclusive : inclusive;
 }
 
+function allowsFractions(view: SchemaView): boolean {
+  return (getTypeMask(getSlot(view, 'type').value) & TYPE_MASKS.fraction) !== 0;
+}
+
+/** Returns the inclusive bound that accepts the same integers, where doubles can compute it. */
+function roundBound(bound: Bound, sign: Sign): Bound {
+  const { slot, limit, isExclusive } = bound;
+  if (typeof limit !== 'number' || Math.abs(limit) >= Number.MAX_SAFE_INTEGER) {
+    return bound;
+  }
+  const rounded = isExclusive ? Math.floor(sign * limit) + 1 : Math.ceil(sign * limit);
+  return { slot, limit: sign * rounded, isExclusive: false };
+}
+
 /** The two keywords of a bound replace each other, so they have one change between them. */
 function createBoundComparison(keywords: BoundKeywords, sign: Sign): KeywordComparison {
   return builder => {
-    const bounds = mapSides(builder.views, view => findStrictestBound(view, keywords, sign));
+    const hasFractions = SIDES.some(side => allowsFractions(builder.views[side]));
+    const bounds = mapSides(builder.views, view => {
+      const bound = findStrictestBound(view, keywords, sign);
+      return hasFractions ? bound : roundBound(bound, sign);
+    });
     const order = compareStrictness(bounds.candidate, bounds.baseline, sign);
     const slots = mapSides(bounds, bound => bound.slot);
     builder.addChange(slots, createEffect(order > 0, order < 0));
