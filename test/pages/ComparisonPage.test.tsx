@@ -162,3 +162,14 @@ test('the result says that items were skipped', async () => {
 
   await expectText('This result leaves out 1 skipped item of the payload files');
 });
+
+test.each([
+  ['a payload', { id: 1, amount: 5 }],
+  ['a file of definitions', { definitions: { order: { type: 'object' } } }],
+])('%s that is picked as a schema is pointed out', async (_name, value) => {
+  const pickFile = await renderComparison();
+
+  await pickFile('Choose the baseline', createJsonFile('a.json', value));
+
+  await expectText('Checks nothing');
+});

@@ -1,19 +1,8 @@
-import { isJsonObject } from '../json/values/isJsonObject';
 import { DEFAULT_DRAFT } from '../schema/document/drafts';
-import { isAppliedKeyword } from '../schema/document/SchemaNode';
+import { hasRootAssertion } from '../schema/query/hasRootAssertion';
 import { createFileFinder, type FileFinder } from './createFileFinder';
 import { loadSchemaFile, type LoadedFile } from './loadSchemaFile';
 import type { SchemaFile } from './types';
-
-/** False for data files and for files that only hold definitions. */
-function hasRootAssertion({ document }: LoadedFile): boolean {
-  if (document === null || !isJsonObject(document.root.schema)) {
-    return false;
-  }
-  return Object.keys(document.root.schema).some(keyword =>
-    isAppliedKeyword(document.root, keyword),
-  );
-}
 
 function findDependencies(file: LoadedFile, findFile: FileFinder): Set<LoadedFile> {
   const dependencies = new Set<LoadedFile>();
@@ -39,7 +28,8 @@ export function rankRootFiles(files: SchemaFile[]): string[] {
     dependencies.forEach(target =>
       dependentCounts.set(target, (dependentCounts.get(target) ?? 0) + 1),
     );
-    return { file, index, isSchema: hasRootAssertion(file), dependencyCount: dependencies.size };
+    const isSchema = file.document !== null && hasRootAssertion(file.document);
+    return { file, index, isSchema, dependencyCount: dependencies.size };
   });
   return candidates
     .sort(

@@ -43,6 +43,10 @@ export function listSideProblems({
     const { pointer, reason } = content.summary.defect;
     const message = pointer === '' ? reason : `${pointer}: ${reason}`;
     problems.push({ title: 'Fails closed, so nothing can be checked', message });
+  } else if (content.status === 'ready' && !content.summary.hasRootAssertion) {
+    const message =
+      'Its top level has no rule such as “type”. It may be a payload, or only hold definitions.';
+    problems.push({ title: 'Checks nothing', message });
   }
   if (content.status === 'ready' && content.unusedNames.length > 0 && !hasConfirmedRoots) {
     problems.push(describeUnusedFiles(content.unusedNames));

@@ -1,6 +1,7 @@
 import { isJsonObject } from '../../engine/json/values/isJsonObject';
 import { compileSchema, loadSchema } from '../../engine/schema/compileSchema';
 import type { SchemaDraft } from '../../engine/schema/document/drafts';
+import { hasRootAssertion } from '../../engine/schema/query/hasRootAssertion';
 import type { UnsupportedKeyword } from '../../engine/schema/types';
 import { getUtf8Length } from '../../engine/text/textLength';
 import { findKeywordHazard, type KeywordHazard } from './findKeywordHazard';
@@ -13,6 +14,7 @@ export type SchemaSummary = {
   title: string | null;
   draft: SchemaDraft | null;
   sizeBytes: number;
+  hasRootAssertion: boolean;
   /** True when the strict subset refuses something that the full profile accepts or can ignore. */
   needsFullProfile: boolean;
   unknownKeywords: UnknownKeyword[];
@@ -38,6 +40,7 @@ export function summarizeSchemaText(text: string): SchemaSummary {
     title: isJsonObject(root) && typeof root.title === 'string' ? root.title : null,
     draft: status.draft,
     sizeBytes: getUtf8Length(text),
+    hasRootAssertion: document !== null && hasRootAssertion(document),
     needsFullProfile:
       unknownKeywords.length > 0 ||
       compileSchema(text, { profile: 'subset' }).unsupported.some(
