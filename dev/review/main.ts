@@ -16,7 +16,10 @@ function describeRefusal(error: unknown): string {
 }
 
 async function printReview(): Promise<void> {
-  const { reportText, skipGroups } = await runReview(parseReviewOptions(process.argv.slice(2)));
+  const { reportText, skipGroups, sideProblems } = await runReview(
+    parseReviewOptions(process.argv.slice(2)),
+  );
+  sideProblems.forEach(problem => console.error(problem));
   for (const { reason, count, items } of skipGroups) {
     const { name, detail = '' } = items[0];
     console.error(`Skipped ${count} (${reason}), starting with ${name}. ${detail}`.trimEnd());

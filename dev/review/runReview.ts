@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { SchemaSide } from '../../src/engine/schema/types';
 import type { SkipGroup } from '../../src/formats/capture/skippedItems';
 import { SCHEMA_SIDES } from '../../src/models/schema';
+import { listSideProblems } from '../../src/pages/comparison/describeSide';
 import { chooseSideFiles } from '../../src/store/comparison/chooseSide';
 import { compareVersions } from '../../src/store/comparison/compareVersions';
 import { type AppStore, createAppStore } from '../../src/store/createAppStore';
@@ -11,7 +12,7 @@ import { openPackage } from '../../src/store/packages/openPackage';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { exportReport } from '../../src/store/reports/exportReport';
 import { startupQuery } from '../../src/store/startup/startupQuery';
-import { addComparedPayloadFiles } from '../../src/store/state/comparisonSlice';
+import { addComparedPayloadFiles, selectComparison } from '../../src/store/state/comparisonSlice';
 import { startComparison } from '../../src/store/state/navigationSlice';
 import { addPayloads } from './addPayloads';
 import { createNodeFileService, type NodeFileService } from './createNodeFileService';
@@ -22,8 +23,8 @@ export type ReviewOptions = {
   payloadPaths: string[];
 };
 
-/** `skipGroups` is what the app's import summaries would list. */
-export type Review = { reportText: string; skipGroups: SkipGroup[] };
+/** `skipGroups` is what the app's import summaries would list, and `sideProblems` what Compare would. */
+export type Review = { reportText: string; skipGroups: SkipGroup[]; sideProblems: string[] };
 
 type ReplayedProject = { projectId: string; skipGroups: SkipGroup[] };
 
@@ -62,6 +63,14 @@ async function replayComparison(
   return store.dispatch(compareVersions()).unwrap();
 }
 
+function describeSideProblems(store: AppStore): string[] {
+  const { sides } = selectComparison(store.getState());
+  return SCHEMA_SIDES.flatMap(side => {
+    const problems = sides[side] === null ? [] : listSideProblems(sides[side]);
+    return problems.map(({ title, message }) => `The ${side}: ${title}. ${message}`);
+  });
+}
+
 async function reviewInDirectory(options: ReviewOptions, directory: string): Promise<Review> {
   let reportText = '';
   const fileService = createNodeFileService(directory, async path => {
@@ -77,7 +86,7 @@ async function reviewInDirectory(options: ReviewOptions, directory: string): Pro
   await store
     .dispatch(exportReport({ projectId, format: 'json', filter: { kind: 'all' } }))
     .unwrap();
-  return { reportText, skipGroups };
+  return { reportText, skipGroups, sideProblems: describeSideProblems(store) };
 }
 
 /** Takes the steps of a user through the app's own store. A refusal rejects with its Failure. */
