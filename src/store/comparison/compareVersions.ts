@@ -52,6 +52,12 @@ async function storeProject(api: ThunkApi, job: Job, projectId: string): Promise
     { projectId, files, options },
     chunk => stagePayloads(extra, chunk),
   );
+  // The outcome would otherwise read as if these files had been checked.
+  if (files.length > 0 && payloads.length === 0) {
+    const reason =
+      'The chosen files hold no payload that can be replayed. Remove them to compare the schemas alone.';
+    throw new FailureError({ code: 'invalidInput', reason });
+  }
   const project = {
     id: projectId,
     name: await chooseProjectName(extra.database, suggestProjectName(candidate)),

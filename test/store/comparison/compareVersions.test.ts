@@ -205,3 +205,12 @@ describe('roots that are chosen after both sides were picked', () => {
     expect(getSide('baseline').origin.rootNames).toEqual(['issues/opened.json']);
   });
 });
+
+test('payload files that give no payload are refused', async () => {
+  const { pickSide, pickPayloads, compare } = await startHarness();
+  await pickSide('baseline', PUBLISHED_BASELINE);
+  await pickSide('candidate', PUBLISHED_CANDIDATE);
+  await pickPayloads({ name: 'empty.jsonl', content: '\n' });
+
+  await expect(compare()).rejects.toMatchObject({ code: 'invalidInput' });
+});
