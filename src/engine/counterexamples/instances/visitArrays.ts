@@ -5,7 +5,8 @@ import { MAX_DOCUMENT_BYTES } from '../../limits';
 import { listConstraints, type Constraint } from '../../schema/comparison/conjunctions';
 import { listKeywordValues } from '../../schema/query/keywordValues';
 import { getSizeRange, listChildConstraints, listNumericValues } from './constraints';
-import { Search, type ResolvedGoal } from './Search';
+import type { Search } from './Search';
+import { type ResolvedGoal } from './Search';
 import type { InstanceVisitor } from './types';
 
 /** Longer than any usual tuple. */

@@ -1,6 +1,6 @@
 import type { JsonValue } from '../../json/types';
 import { extendConjunction, type Conjunction } from '../../schema/comparison/conjunctions';
-import { Search } from './Search';
+import type { Search } from './Search';
 
 /** Visits each choice of one branch per union. The branches that `seed` passes come first. */
 export function visitConjunctions(

@@ -24,7 +24,7 @@ type NumberFormat = FormatInfo & {
   maximum: JsonNumber;
 };
 
-export type CheckedFormat = StringFormat | NumberFormat;
+type CheckedFormat = StringFormat | NumberFormat;
 
 /** The characters that an IRI can have and a URI cannot (RFC 3987, 2.2, `ucschar`). */
 const IRI_CHARACTERS =
