@@ -5,23 +5,33 @@ import {
   compareByValue,
   compareUpperBounds,
 } from '../../../src/engine/schema/comparison/compareValues';
+import { CHANGES } from '../../../src/engine/schema/comparison/effects';
 import { DIALECTS_BY_DRAFT } from '../../../src/engine/schema/keywords/dialects';
 import { createDialect, type Keyword } from '../../../src/engine/schema/keywords/Keyword';
 import { COUNT } from '../../../src/engine/schema/keywords/valueForms';
 import { findEvidence } from '../../support/findEvidence';
 import { createPair } from '../diff/schemaPairs';
 
+/** Limits the words that match the sibling `pattern`, or all words without one. */
 const MAX_WORDS: Keyword = {
   role: 'assertion',
   valueForm: COUNT,
   isInSubset: false,
   siblings: ['pattern'],
   instanceType: 'string',
-  compile: limit => ({
-    isValid: text => String(text).split(' ').length <= Number(limit),
+  compile: (limit, { node }) => ({
+    isValid: text =>
+      String(text)
+        .split(' ')
+        .filter(word => word.match(node.schema.pattern ?? '')).length <= Number(limit),
     formatMessage: () => `must have at most ${limit} words`,
   }),
-  compare: compareByValue(compareUpperBounds),
+  compare(builder, keyword) {
+    const { baseline, candidate } = builder.getSlots('pattern');
+    return baseline.value === candidate.value
+      ? compareByValue(compareUpperBounds)(builder, keyword)
+      : builder.addChange(builder.getSlots(keyword), CHANGES);
+  },
 };
 
 function listDirections(baseline, candidate) {
@@ -68,10 +78,7 @@ describe('a keyword that is added to a dialect', () => {
   test('is not merged with a sibling behind $ref', () => {
     const candidate = { maxWords: 2, $ref: '#/$defs/a', $defs: { a: { pattern: 'a' } } };
 
-    expect(listDirections({ maxWords: 2, pattern: 'a' }, candidate)).toEqual([
-      'pattern loosen',
-      '$ref tighten',
-    ]);
+    expect(listDirections({ maxWords: 2, pattern: 'a' }, candidate)).toEqual(['maxWords change']);
   });
 
   test.each([
