@@ -55,7 +55,7 @@ function describeCoverage(counts: VerdictCounts, findings: RunFindings): string[
   return sentences;
 }
 
-/** Lists what the run found, the gravest first. */
+/** Lists what the run found, the most severe first. */
 function listFindings(
   counts: VerdictCounts,
   { changeCounts }: RunFindings,
@@ -94,10 +94,10 @@ export function getOutcome({ counts, findings }: Pick<ReplayRun, 'counts' | 'fin
     const details = ['An empty schema accepts any JSON, so nothing can break.'];
     return { kind: 'not_checked', headline: 'Not checked: the candidate is empty', details };
   }
-  const [gravest, ...others] = listFindings(counts, findings);
+  const [mostSevere, ...others] = listFindings(counts, findings);
   const details = [...others.map(({ text }) => `${text}.`), ...describeCoverage(counts, findings)];
-  if (gravest !== undefined) {
-    return { kind: gravest.kind, headline: gravest.text, details };
+  if (mostSevere !== undefined) {
+    return { kind: mostSevere.kind, headline: mostSevere.text, details };
   }
   const headline = changeCounts?.safe === 0 ? 'No changes to validation' : 'No breaking changes';
   return { kind: 'compatible', headline, details };

@@ -17,7 +17,7 @@ export type StagedResult = ReplayResult &
 
 type StagedReplay = { result: StagedResult; evidenceJson: string; encodedCauses: string[] };
 
-/** Answers for a prefix of `chunk`.  */
+/** Answers for a prefix of `chunk`. */
 async function replayChunk(
   context: ThunkContext,
   schemaPair: SchemaPairReference,
