@@ -2,12 +2,12 @@ import type { JsonObject } from '../json/types';
 import { stringifyJson } from '../json/values/stringifyJson';
 import type { ComparedSchema } from '../schema/comparison/createComparedSchema';
 import { mapSides, SIDES, type Sides } from '../schema/comparison/sides';
-import { ignoresReferenceSiblings } from '../schema/document/drafts';
+import { formatMetaschemaUri, ignoresReferenceSiblings } from '../schema/document/drafts';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
 import { getKeywordPointer, isAppliedKeyword } from '../schema/document/SchemaNode';
 import type { SchemaSide } from '../schema/types';
 import type { DiffEntry } from './types';
-const APPLYING_DRAFT_URI = 'https://json-schema.org/draft/2019-09/schema';
+const APPLYING_DRAFT_URI = formatMetaschemaUri('2019-09');
 
 /** Lists the pointers of the keywords that would assert something without the `$ref` beside them. */
 function listIgnoredPointers({ document }: ComparedSchema): string[] {

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../engine/collections';
 import { CORPUS_DIRECTORY } from './layout';
 
 /** A record of the manifest's index, or a document of the archive. */
@@ -22,8 +23,7 @@ export function matchCorpusEntries(
   for (const getKey of KEY_FUNCTIONS) {
     const entriesByKey = new Map<string | null, string[]>();
     for (const [entry, { sha256 }] of listUnlistedFiles(entryNames, documentsByEntry)) {
-      const key = getKey({ entry, sha256 });
-      entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), entry]);
+      getOrInsert(entriesByKey, getKey({ entry, sha256 }), () => []).push(entry);
     }
     index.forEach((record, recordIndex) => {
       if (!documentsByEntry.has(entryNames[recordIndex])) {

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { SchemaSide } from '../../engine/schema/types';
-import type { DraftKey } from '../../models/editorDraft';
+import { type DraftKey, getPayloadDraftKey } from '../../models/editorDraft';
 import { SIDE_LABELS } from '../../models/labels';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { RootState } from '../core/types';
@@ -33,7 +33,12 @@ export const selectUnsavedDocuments = createSelector(
       ),
       ...payloads.map(
         ({ id, fileName }) =>
-          ({ kind: 'payload', payloadId: id, draftKey: `payload:${id}`, name: fileName }) as const,
+          ({
+            kind: 'payload',
+            payloadId: id,
+            draftKey: getPayloadDraftKey(id),
+            name: fileName,
+          }) as const,
       ),
       { kind: 'payload', payloadId: null, draftKey: 'newPayload', name: 'New payload' },
     ];

@@ -2,6 +2,7 @@ import type { Database } from '../../database/createDatabase';
 import { readCauseChunks } from '../../database/replayCauseRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
 import { encodeCause } from '../../engine/causes/findCauses';
+import { getOrInsert } from '../../engine/collections';
 import { maskCause } from '../../formats/report/maskPayloadText';
 import type { CauseSummary, ReplayResult } from '../../models/replay';
 
@@ -17,7 +18,7 @@ export async function readReportCauses(
   for await (const chunk of readCauseChunks(database, runAddress)) {
     for (const { cause, payloadId } of chunk.filter(row => scopeIds.has(row.payloadId))) {
       const key = encodeCause(maskCause(cause, declaredNames));
-      payloadIdsByCause.set(key, (payloadIdsByCause.get(key) ?? new Set<string>()).add(payloadId));
+      getOrInsert(payloadIdsByCause, key, () => new Set()).add(payloadId);
     }
   }
   return Array.from(payloadIdsByCause, ([key, payloadIds]): CauseSummary => ({

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
+import { getPayloadDraftKey } from '../../../models/editorDraft';
 import type { Payload } from '../../../models/payload';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDrafts } from '../../../store/state/draftsSlice';
@@ -66,7 +67,7 @@ export function PayloadList({
           payload={item}
           isFirst={index === 0}
           isLast={index === payloads.length - 1}
-          isUnsaved={draftKeys.includes(`payload:${item.id}`)}
+          isUnsaved={draftKeys.includes(getPayloadDraftKey(item.id))}
           isOpen={item.id === openPayloadId}
           isChecked={selection.isActive ? selection.isSelected(item) : null}
           onToggle={selection.togglePayload}

@@ -9,7 +9,7 @@ import { VERDICT_APPEARANCE } from '../../../Components/verdicts/verdictAppearan
 import { encodeCause } from '../../../engine/causes/findCauses';
 import type { Cause } from '../../../engine/causes/types';
 import { formatCount } from '../../../models/formatCount';
-import { formatPointerLabel } from '../../../models/labels';
+import { formatCause, formatPointerLabel } from '../../../models/labels';
 import { VERDICTS } from '../../../models/replay';
 import { listCauseTargets, listCurrentResults } from '../../../store/patches/listTargets';
 import type { TargetSelection } from '../../../store/state/patchTypes';
@@ -17,7 +17,6 @@ import { spacing } from '../../../theme/metrics';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useLatestReplay, usePayloads, useProject } from '../../shared/queries/workspaceHooks';
 import { useReplay } from '../../shared/replay/useReplay';
-import { describeCause } from './describeTargets';
 
 type ChoicesProps = { selection: TargetSelection; onSelect(selection: TargetSelection): void };
 
@@ -54,7 +53,7 @@ function CauseChoices({ selection, onSelect }: ChoicesProps): ReactElement | Rea
   async function selectCause(cause: Cause): Promise<void> {
     const result = await runAction(listCauseTargets(cause));
     if (result.ok) {
-      onSelect({ kind: 'payloads', payloadIds: result.value, label: describeCause(cause) });
+      onSelect({ kind: 'payloads', payloadIds: result.value, label: formatCause(cause) });
     }
   }
 
@@ -72,7 +71,7 @@ function CauseChoices({ selection, onSelect }: ChoicesProps): ReactElement | Rea
       truncate="middle"
       subtitle={cause.message}
       trailing={<Tag label={formatCount(cause.payloadCount)} tone="danger" />}
-      isChecked={hasLabel(selection, describeCause(cause))}
+      isChecked={hasLabel(selection, formatCause(cause))}
       onPress={() => selectCause(cause)}
     />
   ));

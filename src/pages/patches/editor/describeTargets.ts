@@ -1,12 +1,6 @@
-import type { Cause } from '../../../engine/causes/types';
 import { formatQuantity } from '../../../models/formatCount';
-import { formatPointerLabel } from '../../../models/labels';
 import type { Payload } from '../../../models/payload';
 import type { TargetSelection } from '../../../store/state/patchTypes';
-
-export function describeCause({ instancePattern, message }: Cause): string {
-  return `${formatPointerLabel(instancePattern)} ${message}`;
-}
 
 /** For example "order-1.json", "29 payloads" or "All 1,240 payloads". */
 export function describeTargets(selection: TargetSelection, targets: Payload[]): string {

@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import type { Cause } from '../../../engine/causes/types';
 import type { PatchDraft } from '../../../engine/draftPatch/types';
 import type { EvidenceError } from '../../../engine/replay/types';
+import { formatCause } from '../../../models/labels';
 import { createPatchDraft, type DraftSource } from '../../../store/patches/createPatchDraft';
 import type { TargetSelection } from '../../../store/state/patchTypes';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
-import { describeCause } from './describeTargets';
 import { DraftChoiceMenu } from './DraftChoiceMenu';
 import { useOpenPatch } from './useOpenPatch';
 
@@ -36,7 +36,7 @@ export function useDraftPatch(): PatchDrafter {
       return;
     }
     const { proposal, payloadIds } = result.value;
-    const label = source.kind === 'cause' ? describeCause(source.cause) : null;
+    const label = source.kind === 'cause' ? formatCause(source.cause) : null;
     const selection: TargetSelection = { kind: 'payloads', payloadIds, label };
     if (proposal.status === 'decided') {
       openDraft(proposal.draft, selection);
