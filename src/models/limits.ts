@@ -1,7 +1,8 @@
-import { MAX_DOCUMENT_BYTES } from '../engine/limits';
+import { MAX_DESCRIPTION_BYTES, MAX_DOCUMENT_BYTES } from '../engine/limits';
 
 export const LIMITS = {
   documentBytes: MAX_DOCUMENT_BYTES,
+  descriptionBytes: MAX_DESCRIPTION_BYTES,
   payloadCount: 2000,
   captureBytes: 50 * 1024 * 1024,
   // react-native-fs on Android cannot read at an offset of 2 GiB or more.

@@ -24,3 +24,10 @@ export type UnsupportedKeyword = {
   /** The project setting that removes this entry, if one does. */
   remedy: 'fullProfile' | 'annotationKeyword' | null;
 };
+
+/** Incoming payloads must pass the candidate. Outgoing ones must suit readers of the baseline. */
+export type Role = 'incoming' | 'outgoing' | 'both';
+
+export type OpenApiVersion = '2.0' | '3.0' | '3.1' | '3.2';
+
+export type MessageKind = 'request' | 'response';

@@ -8,6 +8,7 @@ type LimitText = { subject: string; unit: string; scope: string };
 
 const LIMIT_TEXTS: Record<LimitName, LimitText> = {
   documentBytes: { subject: 'This text', unit: 'bytes', scope: 'a payload or schema' },
+  descriptionBytes: { subject: 'This description', unit: 'bytes', scope: 'an API description' },
   captureBytes: { subject: 'This capture', unit: 'bytes', scope: 'a capture file' },
   packageBytes: { subject: 'This package', unit: 'bytes', scope: 'a package' },
   payloadCount: { subject: 'This project', unit: 'payloads', scope: 'a project' },
