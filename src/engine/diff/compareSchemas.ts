@@ -11,7 +11,7 @@ import { getKeywordPointer, type SchemaNode } from '../schema/document/SchemaNod
 import { listSubschemas } from '../schema/query/subschemas';
 import type { SchemaPair } from '../schema/types';
 import { createBranchContext } from './branches/createBranchContext';
-import { buildPairGraph } from './graph/buildPairGraph';
+import { buildPairGraph, type PairGraph } from './graph/buildPairGraph';
 import { hasAnnotationDifference } from './hasAnnotationDifference';
 import { findChangeEffects } from './implication/findChangeEffects';
 import { listDocumentEntries } from './listDocumentEntries';
@@ -20,15 +20,13 @@ import { listIgnoredEntries } from './listIgnoredEntries';
 import type { DiffEntry, DiffOutcome, SchemaDiff } from './types';
 
 /** The structure behind a diff, from which impact and counterexamples are derived. */
-export type ComparisonGraph = {
+export type ComparisonGraph = PairGraph & {
   schemas: Sides<ComparedSchema>;
-  /** The first pair is that of the roots. */
-  pairs: SchemaPairNode[];
   /** The index in `entries` of each listed change. */
   entryIndexes: Map<Change, number>;
 };
 
-/** `graph` is null when the diff has no entries. */
+/** `graph` is null when the texts are equal or cannot be compared. */
 export type SchemaComparison = {
   diff: SchemaDiff;
   graph: ComparisonGraph | null;
@@ -122,27 +120,31 @@ export function compareSchemas(schemaPair: SchemaPair): SchemaComparison {
     createComparedSchema(document, loaded[side].status.unsupported),
   );
   const branchContext = createBranchContext(schemas);
-  const pairs = buildPairGraph(schemas, branchContext);
+  const pairGraph = buildPairGraph(
+    schemas,
+    [mapSides(documents, ({ root }) => root)],
+    branchContext,
+  );
+  const { pairs } = pairGraph;
   const appliedRecords = listRecords(
     schemas,
     pairs,
-    findChangeEffects(schemas, pairs, branchContext),
+    findChangeEffects(schemas, pairGraph, branchContext),
   );
   const records =
     failClosedSides.length > 0
       ? appliedRecords
       : appliedRecords.concat(listIgnoredRecords(schemaPair, schemas, appliedRecords));
-  if (records.length === 0) {
-    return createEmptyComparison(getEmptyOutcome(schemas, pairs));
-  }
+  const outcome: DiffOutcome =
+    records.length === 0 ? getEmptyOutcome(schemas, pairs) : { kind: 'different' };
   const entryIndexes = new Map<Change, number>();
   records.forEach(({ changes }, index) =>
     changes.forEach(change => entryIndexes.set(change, index)),
   );
   const entries = records.map(record => record.entry);
   return {
-    diff: { outcome: { kind: 'different' }, entries, failClosedSides },
-    graph: { schemas, pairs, entryIndexes },
+    diff: { outcome, entries, failClosedSides },
+    graph: { ...pairGraph, schemas, entryIndexes },
     isCandidateEmpty,
   };
 }

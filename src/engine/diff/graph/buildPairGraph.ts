@@ -24,6 +24,12 @@ import { propagateEffects, propagatePolarities } from './propagate';
 const BASE_EDGE_COUNT = 50_000;
 const EDGES_PER_NODE = 8;
 
+export type PairGraph = {
+  pairs: SchemaPairNode[];
+  /** The pair of each root. Roots that refer to the same definitions share one. */
+  rootPairs: SchemaPairNode[];
+};
+
 /** Returns the pointer of the target of the node's `$ref`, before and after resolving aliases. */
 function listTargetPointers(schema: ComparedSchema, node: SchemaNode): string[] {
   const target = findReferenceTarget(schema.document, node);
@@ -47,12 +53,13 @@ function resolveAliases(
 
 /**
  * Pairs the subschemas that apply to the same values, and compares each pair once, so shared and
- * recursive definitions cost no more than inline ones. The first pair is that of the roots.
+ * recursive definitions cost no more than inline ones, however many of `roots` reach them.
  */
 export function buildPairGraph(
   schemas: Sides<ComparedSchema>,
+  roots: Sides<SchemaNode>[],
   branchContext: BranchContext,
-): SchemaPairNode[] {
+): PairGraph {
   const pairsByKey = new Map<string, SchemaPairNode>();
   const nodeIds = new Map<SchemaNode, number>();
   const nodeCount =
@@ -115,10 +122,9 @@ export function buildPairGraph(
     pair.edges = builder.edges.map(linkEdge);
   }
 
-  const roots = mapSides(schemas, schema => schema.document.root);
-  const rootPair = getPair(roots, NO_TRACKING);
+  const rootPairs = roots.map(nodes => getPair(nodes, NO_TRACKING));
   // The listed pairs get the budget first. Both collections grow while they are iterated.
-  const listedPairs = new Set([rootPair]);
+  const listedPairs = new Set(rootPairs);
   listedPairs.forEach(pair => {
     comparePair(pair);
     listExpandedTargets(pair).forEach(target => listedPairs.add(target));
@@ -130,6 +136,6 @@ export function buildPairGraph(
   });
   const pairs = Array.from(pairsByKey.values());
   propagateEffects(pairs);
-  propagatePolarities(rootPair);
-  return pairs;
+  propagatePolarities(rootPairs);
+  return { pairs, rootPairs };
 }

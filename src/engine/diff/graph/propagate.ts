@@ -26,9 +26,9 @@ export function propagateEffects(pairs: SchemaPairNode[]): void {
 }
 
 /** Sets `polarity` of each pair whose changes are listed. The effects must be known. */
-export function propagatePolarities(root: SchemaPairNode): void {
-  root.polarity = POSITIVE;
-  const queue = [root];
+export function propagatePolarities(rootPairs: SchemaPairNode[]): void {
+  rootPairs.forEach(root => (root.polarity = POSITIVE));
+  const queue = rootPairs.slice();
   for (let index = 0; index < queue.length; index++) {
     const source = queue[index];
     source.edges.forEach(({ target, change, getPolarity }) => {

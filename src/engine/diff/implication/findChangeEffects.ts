@@ -26,6 +26,7 @@ import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { UNION_KEYWORDS } from '../../schema/query/keywordValues';
 import { ALL_TYPES, type TypeMask } from '../../schema/typeMasks';
 import type { SchemaSide } from '../../schema/types';
+import type { PairGraph } from '../graph/buildPairGraph';
 import { canCauseRejection } from '../graph/edges';
 import { getSelectingTypes, isInPlaceSelector } from '../selectors';
 import { createClaimKeyFormatter, listChildPremises, type Claim, type Conclusion } from './claims';
@@ -69,16 +70,17 @@ function indexPairsByNode(pairs: SchemaPairNode[]): Map<SchemaNode, SchemaPairNo
 }
 
 /**
- * Returns the effect of each change on the whole schema. A keyword cannot reject a value if what the
+ * Returns the effect of each change on any root. A keyword cannot reject a value if what the
  * value is known to pass implies that keyword, so a change that only respells a schema has no effect.
  */
 export function findChangeEffects(
   schemas: Sides<ComparedSchema>,
-  pairs: SchemaPairNode[],
+  { pairs, rootPairs }: PairGraph,
   branchContext: BranchContext,
 ): Map<Change, Effect> {
   const effects = new Map<Change, Effect>();
-  if (pairs[0].effect === NO_EFFECT) {
+  const changedRoots = Array.from(new Set(rootPairs)).filter(pair => pair.effect !== NO_EFFECT);
+  if (changedRoots.length === 0) {
     return effects;
   }
   const roots = mapSides(schemas, createRootConstraint);
@@ -147,9 +149,9 @@ export function findChangeEffects(
     return !isImpossible({ ...use, failed: [rejecting, ...failed] });
   }
 
-  /** Adds the effect of each change that can make the root of `rootSide` reject. */
+  /** Adds the effect of each change that can make a root of `rootSide` reject. */
   function addEffects(rootSide: SchemaSide): void {
-    const queue = [createUse(pairs[0], rootSide, NO_FACTS)];
+    const queue = changedRoots.map(pair => createUse(pair, rootSide, NO_FACTS));
     const useKeysByPair = new Map<SchemaPairNode, Set<string>>();
 
     function addEffect(change: Change, innerEffect: Effect): void {
