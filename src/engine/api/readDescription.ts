@@ -1,0 +1,62 @@
+import type { JsonObject, JsonValue } from '../json/types';
+import { isJsonObject } from '../json/values/isJsonObject';
+import { appendToken } from '../pointer/formatPointer';
+import { getValueAtPointer } from '../pointer/getValueAtPointer';
+import { formatSchemaValue } from '../schema/formatSchemaValue';
+import type { OpenApiVersion, UnsupportedKeyword } from '../schema/types';
+import { ObjectReader } from './reading/ObjectReader';
+import { readOperations } from './reading/readOperations';
+import type { ApiDescription, Located } from './types';
+
+const VERSIONS: readonly OpenApiVersion[] = ['2.0', '3.0', '3.1', '3.2'];
+
+function getVersionKeyword(root: JsonObject): 'openapi' | 'swagger' {
+  return root.openapi === undefined ? 'swagger' : 'openapi';
+}
+
+/** True when the value declares itself as OpenAPI or Swagger. YAML's unquoted `3.0` is a number. */
+export function isDescription(value: JsonValue): value is JsonObject {
+  const version = isJsonObject(value) ? value[getVersionKeyword(value)] : undefined;
+  return typeof version === 'string' || typeof version === 'number';
+}
+
+/** Returns null for a version that is not supported. `isDescription(root)` holds. */
+export function identifyVersion(root: JsonObject): OpenApiVersion | null {
+  const [major, minor = '0'] = String(root[getVersionKeyword(root)]).split('.');
+  return VERSIONS.find(version => version === `${major}.${minor}`) ?? null;
+}
+
+/** Says why `identifyVersion(root)` is null. */
+export function createVersionFault(root: JsonObject): UnsupportedKeyword {
+  const keyword = getVersionKeyword(root);
+  const reason = `Version ${formatSchemaValue(root[keyword])} is not supported. Use Swagger 2.0 or OpenAPI 3.0 to 3.2`;
+  return { pointer: `/${keyword}`, keyword, reason, remedy: null };
+}
+
+function findObject(root: JsonObject, pointer: string): Located {
+  const value = getValueAtPointer(root, pointer);
+  return { pointer, value: isJsonObject(value) ? value : {} };
+}
+
+/** `version` is `identifyVersion(root)`. It reads no schema, and never changes `root`. */
+export function readDescription(root: JsonObject, version: OpenApiVersion): ApiDescription {
+  const reader = new ObjectReader(root, version);
+  const isSwagger = version === '2.0';
+  const schemas = findObject(root, isSwagger ? '/definitions' : '/components/schemas');
+  const schemes = findObject(
+    root,
+    isSwagger ? '/securityDefinitions' : '/components/securitySchemes',
+  );
+  const { title } = findObject(root, '/info').value;
+  return {
+    root,
+    version,
+    title: typeof title === 'string' ? title : null,
+    operations: readOperations(reader),
+    securitySchemes: new Map(reader.listMembers(schemes).map(scheme => [scheme.name, scheme])),
+    componentPointers: new Map(
+      Object.keys(schemas.value).map(name => [name, appendToken(schemas.pointer, name)]),
+    ),
+    faults: reader.faults,
+  };
+}

@@ -1,0 +1,41 @@
+import { appendToken } from '../../pointer/formatPointer';
+import { JSON_MEDIA_TYPE, normalizeMediaType } from '../mediaTypes';
+import type { Content, Located } from '../types';
+import { listStrings, type ObjectReader } from './ObjectReader';
+
+/** `itemSchema` describes each item of a stream in OpenAPI 3.2. */
+export function findSchemaPointer({ pointer, value }: Located): string | null {
+  const keyword = ['schema', 'itemSchema'].find(name => (value[name] ?? null) !== null);
+  return keyword === undefined ? null : appendToken(pointer, keyword);
+}
+
+/** Reads the `content` of an object of OpenAPI 3. */
+export function readContents(reader: ObjectReader, owner: Located): Content[] {
+  return reader.listMembers(reader.readMember(owner, 'content')).map(({ name, ...content }) => ({
+    ...content,
+    mediaType: normalizeMediaType(name),
+    schemaPointer: findSchemaPointer(content),
+  }));
+}
+
+/** In Swagger 2.0, the one schema of `owner` serves each media type that `operation` lists. */
+export function readSwaggerContents(
+  reader: ObjectReader,
+  operation: Located,
+  listName: 'consumes' | 'produces',
+  owner: Located,
+): Content[] {
+  const schemaPointer = findSchemaPointer(owner);
+  if (schemaPointer === null) {
+    return [];
+  }
+  const listedTypes = listStrings(operation.value[listName] ?? reader.root.value[listName]);
+  const mediaTypes = listedTypes.length === 0 ? [JSON_MEDIA_TYPE] : listedTypes;
+  const { pointer, value } = owner;
+  return Array.from(new Set(mediaTypes.map(normalizeMediaType)), mediaType => ({
+    pointer,
+    value,
+    mediaType,
+    schemaPointer,
+  }));
+}

@@ -1,0 +1,88 @@
+import { appendToken } from '../../pointer/formatPointer';
+import type {
+  ApiResponse,
+  Located,
+  Operation,
+  OperationName,
+  Parameter,
+  RequestBody,
+  Security,
+} from '../types';
+import { isNotExtension, listStrings, type ObjectReader } from './ObjectReader';
+import { readContents, readSwaggerContents } from './readContents';
+import { readParameter, readParameters } from './readParameters';
+import { readServers } from './readServers';
+
+/** `pathItems` are the target of the path item's `$ref`, if it has one, and the path item itself. */
+export type OperationSource = Pick<Operation, 'parentKey'> & {
+  name: OperationName;
+  object: Located;
+  pathItems: Located[];
+};
+
+function readRequestBody(
+  reader: ObjectReader,
+  operation: Located,
+  bodyParameter: Parameter | undefined,
+): RequestBody | null {
+  const body = bodyParameter ?? reader.readMember(operation, 'requestBody');
+  if (body === null) {
+    return null;
+  }
+  const contents =
+    bodyParameter === undefined
+      ? readContents(reader, body)
+      : readSwaggerContents(reader, operation, 'consumes', body);
+  const { pointer, value } = body;
+  return { pointer, value, isRequired: value.required === true, contents };
+}
+
+function readResponses(reader: ObjectReader, operation: Located): ApiResponse[] {
+  const responses = reader.listMembers(reader.readMember(operation, 'responses'), isNotExtension);
+  return responses.map(({ name, ...response }) => ({
+    ...response,
+    status: name === 'default' ? name : name.toUpperCase(),
+    headers: reader
+      .listMembers(reader.readMember(response, 'headers'))
+      .map(header => readParameter(reader, header, header.name, 'header')),
+    contents:
+      reader.version === '2.0'
+        ? readSwaggerContents(reader, operation, 'produces', response)
+        : readContents(reader, response),
+  }));
+}
+
+function readSecurity(reader: ObjectReader, operation: Located): Security {
+  const owner = [operation, reader.root].find(({ value }) => (value.security ?? null) !== null);
+  if (owner === undefined) {
+    return { pointer: operation.pointer, alternatives: [] };
+  }
+  const alternatives = reader
+    .listItems(owner, 'security')
+    .map(({ value }) =>
+      Object.fromEntries(Object.keys(value).map(name => [name, listStrings(value[name])])),
+    );
+  return { pointer: appendToken(owner.pointer, 'security'), alternatives };
+}
+
+/** `reader` has no faults yet, and those that it gains are the operation's. */
+export function readOperation(
+  reader: ObjectReader,
+  { name, parentKey, object, pathItems }: OperationSource,
+): Operation {
+  const owners = pathItems.concat(object);
+  const parameters = readParameters(reader, owners);
+  const bodyParameter = parameters.filter(({ location }) => location === 'body').pop();
+  return {
+    pointer: object.pointer,
+    value: object.value,
+    name,
+    parentKey,
+    servers: readServers(reader, owners),
+    parameters: parameters.filter(({ location }) => location !== 'body'),
+    requestBody: readRequestBody(reader, object, bodyParameter),
+    responses: readResponses(reader, object),
+    security: readSecurity(reader, object),
+    faults: reader.faults,
+  };
+}

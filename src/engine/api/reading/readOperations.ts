@@ -1,0 +1,106 @@
+import { appendToken } from '../../pointer/formatPointer';
+import type { Located, Operation, OperationName } from '../types';
+import { isNotExtension, type LocatedMember, type ObjectReader } from './ObjectReader';
+import { readOperation, type OperationSource } from './readOperation';
+
+const METHODS = ['get', 'put', 'post', 'delete', 'options', 'head', 'patch', 'trace', 'query'];
+
+/** `x-webhooks` is how descriptions before OpenAPI 3.1 declare webhooks. */
+const WEBHOOK_MAP_NAMES = ['webhooks', 'x-webhooks'];
+
+/** `path` is the key of the operation's path item. */
+type PathOperation = Pick<OperationSource, 'object' | 'pathItems'> & {
+  method: string;
+  path: string;
+};
+
+function listMethodMembers(reader: ObjectReader, pathItem: Located): LocatedMember[] {
+  return reader
+    .listMembers(pathItem, name => METHODS.includes(name))
+    .concat(reader.listMembers(reader.readMember(pathItem, 'additionalOperations')));
+}
+
+/** The members beside the `$ref` of a path item apply too, and take precedence. */
+function listPathOperations(reader: ObjectReader, map: Located | null): PathOperation[] {
+  if (map === null) {
+    return [];
+  }
+  return Object.keys(map.value)
+    .filter(isNotExtension)
+    .flatMap(path => {
+      const item = reader.readInlineObject(map.value[path], appendToken(map.pointer, path));
+      const items = new Set([reader.resolveReference(item), item]);
+      const pathItems = Array.from(items).filter(pathItem => pathItem !== null);
+      const members = pathItems.flatMap(pathItem => listMethodMembers(reader, pathItem));
+      const objectsByMethod = new Map(members.map(member => [member.name.toUpperCase(), member]));
+      return Array.from(objectsByMethod, ([method, object]) => ({
+        method,
+        path,
+        object,
+        pathItems,
+      }));
+    });
+}
+
+function createPathName({ method, path }: PathOperation): OperationName {
+  const key = `${method} ${path.replace(/\{[^}]*\}/g, '{}')}`;
+  return { key, label: `${method} ${path}`, kind: 'path', method, path };
+}
+
+function createWebhookName({ method, path }: PathOperation): OperationName {
+  const label = `${method} ${path} (webhook)`;
+  return { key: label, label, kind: 'webhook', method, path };
+}
+
+/** A client sees the URL expression of a callback and not its name, so the key has the former. */
+function createCallbackName(
+  { method, path: expression }: PathOperation,
+  callbackName: string,
+  parent: OperationName,
+): OperationName {
+  return {
+    key: `${method} ${expression} (callback of ${parent.key})`,
+    label: `${method} ${callbackName} (callback of ${parent.label})`,
+    kind: 'callback',
+    method,
+    path: callbackName,
+  };
+}
+
+/** Each operation is followed by its callbacks. `reader` gets the faults of the path items. */
+export function readOperations(reader: ObjectReader): Operation[] {
+  const operationsByKey = new Map<string, Operation>();
+
+  function addOperation(source: PathOperation, name: OperationName, parent?: OperationName): void {
+    // OpenAPI forbids paths that differ only in their parameters' names, but real APIs have them.
+    const key = operationsByKey.has(name.key) ? `${name.key} ${name.label}` : name.key;
+    const operationReader = reader.createChild();
+    const operation = readOperation(operationReader, {
+      ...source,
+      name: { ...name, key },
+      parentKey: parent?.key ?? null,
+    });
+    operationsByKey.set(key, operation);
+    const callbackMap = operationReader.readMember(operation, 'callbacks');
+    for (const callback of operationReader.listMembers(callbackMap)) {
+      if (parent !== undefined) {
+        operationReader.addFault(callback.pointer, 'A callback of a callback is not supported');
+        continue;
+      }
+      for (const member of listPathOperations(operationReader, callback)) {
+        const callbackName = createCallbackName(member, callback.name, operation.name);
+        addOperation(member, callbackName, operation.name);
+      }
+    }
+  }
+
+  for (const source of listPathOperations(reader, reader.readMember(reader.root, 'paths'))) {
+    addOperation(source, createPathName(source));
+  }
+  for (const mapName of WEBHOOK_MAP_NAMES) {
+    for (const source of listPathOperations(reader, reader.readMember(reader.root, mapName))) {
+      addOperation(source, createWebhookName(source));
+    }
+  }
+  return Array.from(operationsByKey.values());
+}
