@@ -5,22 +5,37 @@ import type { JsonValue } from '../json/types';
 import { stringifyJson } from '../json/values/stringifyJson';
 import { MAX_DOCUMENT_BYTES } from '../limits';
 import { createRootConstraint } from '../schema/comparison/conjunctions';
-import { getOtherSide, mapSides } from '../schema/comparison/sides';
+import { getOtherSide, mapSides, SIDES } from '../schema/comparison/sides';
+import type { SchemaPairNode } from '../schema/comparison/types';
+import type { Validity } from '../schema/evaluation/runPasses';
+import type { SchemaSide } from '../schema/types';
 import { getUtf8Length } from '../text/textLength';
-import { findTargets, type ViolationTarget } from './findTargets';
+import { createTargetLister } from './createTargetLister';
 import { BudgetExceededError, Search } from './instances/Search';
 import { visitInstances } from './instances/visitInstances';
 import { countGoalLevels, listAttempts, type Attempt, type CorpusPayload } from './listAttempts';
 import type { Counterexample } from './types';
 
-const MAX_STEPS_PER_ATTEMPT = 16_000;
 const MAX_STEPS_PER_ENTRY = 48_000;
+const MIN_ATTEMPT_COUNT = 3;
 const STEPS_PER_CONFIRMED_LEVEL = 25;
 
 type FinderResult = { counterexample: Counterexample | null; stepCount: number };
 
+type FinderOptions = {
+  /** In order of preference. By default the baseline is first, as a regression is more useful. */
+  validSides?: readonly SchemaSide[];
+  /** The root that must describe the payload. By default it is the nearest one. */
+  rootPair?: SchemaPairNode;
+  maxStepCount?: number;
+};
+
 /** A null counterexample means that none was found, not that none exists. */
-export type CounterexampleFinder = (entryIndex: number, corpus: CorpusPayload[]) => FinderResult;
+export type CounterexampleFinder = (
+  entryIndex: number,
+  corpus: CorpusPayload[],
+  options?: FinderOptions,
+) => FinderResult;
 
 /** Returns null when the text breaks a limit of payloads. */
 function formatPayload(instance: JsonValue): string | null {
@@ -36,27 +51,25 @@ export function createCounterexampleFinder(comparison: SchemaComparison): Counte
     return () => ({ counterexample: null, stepCount: 0 });
   }
   const analyzeImpact = createImpactAnalyzer(comparison);
-
+  const listTargets = createTargetLister(graph);
   const roots = mapSides(graph.schemas, createRootConstraint);
-  const validators = mapSides(roots, root => root.evaluator.validator);
-  const targetsByEntry = diff.entries.map((): ViolationTarget[] => []);
-  findTargets(graph.pairs[0]).forEach((targets, change) => {
-    targets.forEach(target => targetsByEntry[graph.entryIndexes.get(change) ?? -1]?.push(target));
-  });
 
   function runAttempt(
     search: Search,
-    { goal, validSide }: Attempt,
+    { goal, rootPair }: Attempt,
     entryIndex: number,
+    validSide: SchemaSide,
   ): string | null {
+    const checkInstance = (instance: JsonValue, side: SchemaSide): Validity =>
+      roots[side].evaluator.validator.checkInstance(instance, rootPair.nodes[side]);
     let payloadText: string | null = null;
     try {
       visitInstances(search, goal, instance => {
         search.spendSteps(STEPS_PER_CONFIRMED_LEVEL * countGoalLevels(goal));
         const isConfirmed =
-          validators[validSide].checkInstance(instance) === 'valid' &&
-          validators[getOtherSide(validSide)].checkInstance(instance) === 'invalid' &&
-          analyzeImpact(instance).includes(entryIndex);
+          checkInstance(instance, validSide) === 'valid' &&
+          checkInstance(instance, getOtherSide(validSide)) === 'invalid' &&
+          analyzeImpact(instance, rootPair).includes(entryIndex);
         // Later values are larger, so a value that breaks a limit ends the attempt too.
         payloadText = isConfirmed ? formatPayload(instance) : null;
         return isConfirmed;
@@ -70,34 +83,32 @@ export function createCounterexampleFinder(comparison: SchemaComparison): Counte
     return payloadText;
   }
 
-  return (entryIndex, corpus) => {
+  return (entryIndex, corpus, options = {}) => {
+    const { validSides = SIDES, rootPair = null, maxStepCount = MAX_STEPS_PER_ENTRY } = options;
     const { pointer, keyword, direction } = diff.entries[entryIndex];
-    const attempts = listAttempts(roots, targetsByEntry[entryIndex], corpus).filter(
-      ({ validSide }) => direction !== (validSide === 'baseline' ? 'loosen' : 'tighten'),
+    const possibleSides = validSides.filter(
+      side => direction !== (side === 'baseline' ? 'loosen' : 'tighten'),
     );
     let stepCount = 0;
-    for (const attempt of attempts) {
-      const { validSide, payload } = attempt;
-      // An attempt from a payload gets less, so that it leaves steps for those without one.
-      const maxStepCount = MAX_STEPS_PER_ATTEMPT / (payload === null ? 1 : 2);
-      const search = new Search(maxStepCount);
-      search.recordContainerSize(payload?.textLength ?? 0);
-      const payloadText = runAttempt(search, attempt, entryIndex);
-      stepCount += search.stepCount;
-      if (payloadText !== null) {
-        const corpusIndex = payload?.index ?? null;
-        const counterexample = {
-          pointer,
-          keyword,
-          entryIndex,
-          payloadText,
-          validSide,
-          corpusIndex,
-        };
-        return { counterexample, stepCount };
-      }
-      if (stepCount >= MAX_STEPS_PER_ENTRY) {
-        break;
+    for (const validSide of possibleSides) {
+      const targets = listTargets(entryIndex, getOtherSide(validSide), rootPair);
+      for (const attempt of listAttempts(roots, targets, corpus)) {
+        const { payload } = attempt;
+        // An attempt from a payload gets less, so that it leaves steps for those without one.
+        const search = new Search(maxStepCount / MIN_ATTEMPT_COUNT / (payload === null ? 1 : 2));
+        search.recordContainerSize(payload?.textLength ?? 0);
+        const payloadText = runAttempt(search, attempt, entryIndex, validSide);
+        stepCount += search.stepCount;
+        if (payloadText !== null) {
+          const corpusIndex = payload?.index ?? null;
+          return {
+            counterexample: { pointer, keyword, entryIndex, payloadText, validSide, corpusIndex },
+            stepCount,
+          };
+        }
+        if (stepCount >= maxStepCount) {
+          return { counterexample: null, stepCount };
+        }
       }
     }
     return { counterexample: null, stepCount };

@@ -4,7 +4,7 @@ import { convertToDouble } from '../json/numbers/numbers';
 import { createConstraint, type Constraint } from '../schema/comparison/conjunctions';
 import { getRejectionEffect } from '../schema/comparison/effects';
 import { getOtherSide, type Sides } from '../schema/comparison/sides';
-import type { Selector, ValueChange } from '../schema/comparison/types';
+import type { SchemaPairNode, Selector, ValueChange } from '../schema/comparison/types';
 import { getKeywordSyntax } from '../schema/document/SchemaNode';
 import { CHECKED_FORMATS } from '../schema/formats/checkedFormats';
 import { ALL_TYPES, getTypeMask, TYPE_MASKS } from '../schema/typeMasks';
@@ -80,7 +80,7 @@ function addPair(roots: Sides<Constraint>, goal: Goal, { pair, rejectingSide }: 
 export function createGoal(
   roots: Sides<Constraint>,
   target: ViolationTarget,
-): { goal: Goal; validSide: SchemaSide } {
+): { goal: Goal; rootPair: SchemaPairNode } {
   let { route } = target;
   const requirements = target.change ? getViolation(target.change, route.rejectingSide) : {};
   let goal = addPair(roots, { ...requirements, constraints: [] }, route);
@@ -92,5 +92,5 @@ export function createGoal(
       : { constraints: [], typeMask: getSelectingTypes(selector), child: { selector, goal } };
     goal = addPair(roots, parentGoal, route);
   }
-  return { goal, validSide: getOtherSide(route.rejectingSide) };
+  return { goal, rootPair: route.pair };
 }

@@ -42,29 +42,36 @@ export function listInnerTargets(start: Route): ViolationTarget[] {
     .concat({ route: start, change: null });
 }
 
-/** Finds the shortest routes to each listed change. A shared definition has one for each use. */
-export function findTargets(rootPair: SchemaPairNode): Map<Change, ViolationTarget[]> {
+/**
+ * Finds the shortest routes to each listed change that can make `rejectingSide` of a root reject.
+ * A shared definition has one for each use.
+ */
+export function findTargets(
+  rootPairs: SchemaPairNode[],
+  rejectingSide: SchemaSide,
+): Map<Change, ViolationTarget[]> {
   const targetsByChange = new Map<Change, ViolationTarget[]>();
 
   function addTarget(change: Change, target: ViolationTarget): void {
     getOrInsert(targetsByChange, change, () => []).push(target);
   }
 
-  // A payload that the candidate rejects is the more useful example, so its routes come first.
-  for (const rejectingSide of ['candidate', 'baseline'] as const) {
-    const queue: Route[] = [{ pair: rootPair, rejectingSide, previous: null }];
-    const routeCounts = new Map<SchemaPairNode, number>();
-    for (const route of queue) {
-      listOwnTargets(route).forEach(target => addTarget(target.change, target));
-      for (const nextRoute of listNextRoutes(route)) {
-        const change = nextRoute.previous?.edge.change;
-        const routeCount = routeCounts.get(nextRoute.pair) ?? 0;
-        if (change) {
-          addTarget(change, { route: nextRoute, change: null });
-        } else if (routeCount < MAX_ROUTES_PER_PAIR) {
-          routeCounts.set(nextRoute.pair, routeCount + 1);
-          queue.push(nextRoute);
-        }
+  const queue = Array.from(new Set(rootPairs), (pair): Route => ({
+    pair,
+    rejectingSide,
+    previous: null,
+  }));
+  const routeCounts = new Map<SchemaPairNode, number>();
+  for (const route of queue) {
+    listOwnTargets(route).forEach(target => addTarget(target.change, target));
+    for (const nextRoute of listNextRoutes(route)) {
+      const change = nextRoute.previous?.edge.change;
+      const routeCount = routeCounts.get(nextRoute.pair) ?? 0;
+      if (change) {
+        addTarget(change, { route: nextRoute, change: null });
+      } else if (routeCount < MAX_ROUTES_PER_PAIR) {
+        routeCounts.set(nextRoute.pair, routeCount + 1);
+        queue.push(nextRoute);
       }
     }
   }

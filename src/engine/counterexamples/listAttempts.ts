@@ -4,7 +4,7 @@ import type { JsonObject, JsonValue } from '../json/types';
 import { MAX_NESTING_DEPTH } from '../limits';
 import type { Constraint } from '../schema/comparison/conjunctions';
 import type { Sides } from '../schema/comparison/sides';
-import type { SchemaSide } from '../schema/types';
+import type { SchemaPairNode } from '../schema/comparison/types';
 import { createGoal } from './createGoal';
 import { listInnerTargets, type ViolationTarget } from './findTargets';
 import type { Goal } from './instances/types';
@@ -15,7 +15,7 @@ const MAX_SEEDED_GOAL_COUNT = 3;
 export type CorpusPayload = { index: number; textLength: number; instance: JsonValue };
 
 /** One search for a counterexample. `payload` is the corpus payload that it starts from. */
-export type Attempt = { goal: Goal; validSide: SchemaSide; payload: CorpusPayload | null };
+export type Attempt = { goal: Goal; rootPair: SchemaPairNode; payload: CorpusPayload | null };
 
 /** Returns the texts that parse, the shortest first, because a short example is easier to read. */
 export function parseCorpus(corpusTexts: string[]): CorpusPayload[] {
@@ -89,15 +89,11 @@ export function listAttempts(
     .slice(0, MAX_GOAL_COUNT)
     .map((target): Attempt => ({ ...createGoal(roots, target), payload: null }))
     .filter(({ goal }) => countGoalLevels(goal) <= MAX_NESTING_DEPTH + 1);
-  // A regression is the more useful example, even when it is wholly generated.
-  return (['baseline', 'candidate'] as const).flatMap(side => {
-    const sideAttempts = attempts.filter(attempt => attempt.validSide === side);
-    return sideAttempts
-      .map((attempt, index) => ({ ...seedAttempt(attempt, corpus), index }))
-      .filter(({ attempt }) => attempt.payload !== null)
-      .sort((left, right) => left.missingCount - right.missingCount || left.index - right.index)
-      .slice(0, MAX_SEEDED_GOAL_COUNT)
-      .map(({ attempt }) => attempt)
-      .concat(sideAttempts);
-  });
+  return attempts
+    .map((attempt, index) => ({ ...seedAttempt(attempt, corpus), index }))
+    .filter(({ attempt }) => attempt.payload !== null)
+    .sort((left, right) => left.missingCount - right.missingCount || left.index - right.index)
+    .slice(0, MAX_SEEDED_GOAL_COUNT)
+    .map(({ attempt }) => attempt)
+    .concat(attempts);
 }

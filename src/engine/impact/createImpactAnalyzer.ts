@@ -3,19 +3,22 @@ import { dependsOnDraft } from '../diff/dependsOnDraft';
 import type { JsonValue } from '../json/types';
 import { createEvaluator } from '../schema/comparison/createEvaluator';
 import { mapSides, SIDES } from '../schema/comparison/sides';
-import type { Change } from '../schema/comparison/types';
+import type { Change, SchemaPairNode } from '../schema/comparison/types';
 import { findResponsibleChanges, type ListedPairs } from './findResponsibleChanges';
 import { findViolatedChanges } from './findViolatedChanges';
 
-/** Returns the indexes of the diff entries that break or recover the instance, in order. */
-export type ImpactAnalyzer = (instance: JsonValue) => number[];
+/**
+ * Returns the indexes of the diff entries that break or recover the instance, in order. `rootPair`
+ * describes the instance, and is the first root by default.
+ */
+export type ImpactAnalyzer = (instance: JsonValue, rootPair?: SchemaPairNode) => number[];
 
 /**
  * A changed verdict has at least one entry. An instance that fails both sides has the entries that
  * it violates in the candidate. Nothing is attributed while a side fails closed.
  */
 export function createImpactAnalyzer({ diff, graph }: SchemaComparison): ImpactAnalyzer {
-  if (graph === null || diff.failClosedSides.length > 0) {
+  if (graph === null || diff.entries.length === 0 || diff.failClosedSides.length > 0) {
     return () => [];
   }
   const evaluators = mapSides(graph.schemas, createEvaluator);
@@ -26,11 +29,11 @@ export function createImpactAnalyzer({ diff, graph }: SchemaComparison): ImpactA
     .filter(pair => pair.polarity !== 0)
     .forEach(pair => SIDES.forEach(side => listedPairs.set(pair.nodes[side], pair)));
 
-  const findChanges = (instance: JsonValue): Change[] => {
+  const findChanges = (instance: JsonValue, pair: SchemaPairNode): Change[] => {
     const rejectingSides = SIDES.filter(
-      side => !evaluators[side].isValid(graph.schemas[side].document.root, instance),
+      side => !evaluators[side].isValid(pair.nodes[side], instance),
     );
-    const root = { evaluators, pair: graph.pairs[0], instance };
+    const root = { evaluators, pair, instance };
     if (rejectingSides.length === SIDES.length) {
       return findViolatedChanges({ ...root, rejectingSide: 'candidate' }, listedPairs);
     }
@@ -38,9 +41,9 @@ export function createImpactAnalyzer({ diff, graph }: SchemaComparison): ImpactA
     return findResponsibleChanges(disagreements, listedPairs);
   };
 
-  return instance => {
+  return (instance, rootPair = graph.rootPairs[0]) => {
     const indexes = new Set<number>();
-    findChanges(instance).forEach(change => {
+    findChanges(instance, rootPair).forEach(change => {
       const index = graph.entryIndexes.get(change);
       if (index === undefined) {
         return;

@@ -20,8 +20,11 @@ import { findResponsibleChanges, type ListedPairs } from './findResponsibleChang
 type EdgeTest = (failure: Disagreement, edge: PairEdge) => boolean;
 
 /** In a union, only the branch whose errors the candidate's evidence shows counts. */
-function createEdgeTest({ evaluators, instance: root }: Disagreement): EdgeTest {
-  const { errors, omittedCount } = evaluators.candidate.validator.findErrors(root);
+function createEdgeTest({ evaluators, pair, instance: root }: Disagreement): EdgeTest {
+  const { errors, omittedCount } = evaluators.candidate.validator.findErrors(
+    root,
+    pair.nodes.candidate,
+  );
   const unions = listReachable(
     errors.flatMap(error => error.union ?? []),
     union => (union.enclosingUnion === null ? [] : [union.enclosingUnion]),
