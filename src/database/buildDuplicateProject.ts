@@ -11,7 +11,7 @@ const PROJECT_TABLES = [
   {
     table: 'ReplayRun',
     columns: `id, startedAt, finishedAt, baselineSha, candidateSha, schemaOptions, counts,
-      isVisible, unsupported, findings, changes`,
+      isVisible, unsupported, findings, changes, operations`,
     order: 'rowid',
   },
   { table: 'ReplayResult', columns: `runId, ${REPLAY_RESULT_COLUMNS}, evidence`, order: 'rowid' },

@@ -1,5 +1,7 @@
 import { FailureError } from '../models/failure';
 import type { Database } from './createDatabase';
+import { API_PROJECTS } from './migrations/apiProjects';
+import { API_RUNS } from './migrations/apiRuns';
 import { CLEANUP_CANDIDATES } from './migrations/cleanupCandidates';
 import { FORMAT_CHECKS } from './migrations/formatChecks';
 import { INITIAL_TABLES } from './migrations/initialTables';
@@ -13,6 +15,7 @@ const MIGRATIONS = [
   CLEANUP_CANDIDATES,
   FORMAT_CHECKS,
   SCHEMA_ORIGINS,
+  [...API_PROJECTS, ...API_RUNS],
 ];
 
 const CONNECTION_PRAGMAS = [

@@ -1,23 +1,50 @@
-import type { Payload } from '../models/payload';
+import type { Assignment } from '../engine/api/types';
+import { getPayloadAddress, type Payload } from '../models/payload';
 import type { SqlStatement, SqlValue } from '../services/SqlDriver';
 import { type Database, getRequiredRow } from './createDatabase';
 import { readJsonList } from './readJsonList';
 
 /** The columns that Payload and SnapshotPayload share. */
-export const PAYLOAD_COLUMNS = 'id, fileName, sha256, sizeBytes, inspection, updatedAt';
+export const PAYLOAD_COLUMNS =
+  'id, fileName, sha256, sizeBytes, inspection, updatedAt, exchange, assignment';
 
-/** Selects PAYLOAD_COLUMNS from a parameter that is a JSON array of payloads, in its order. */
+/** Selects PAYLOAD_COLUMNS from a parameter that `encodePayloads` returned, in its order. */
 export const PAYLOAD_VALUES_FROM_JSON = `value ->> 'id', value ->> 'fileName', value ->> 'sha256',
-  value ->> 'sizeBytes', value -> 'inspection', value ->> 'updatedAt' FROM json_each(?) ORDER BY key`;
+  value ->> 'sizeBytes', value -> 'inspection', value ->> 'updatedAt', value ->> 'exchange',
+  value ->> 'assignment' FROM json_each(?) ORDER BY key`;
+
+/** Sorts the members, so that SQL can compare two assignments as text. */
+function encodeAssignment(assignment: Assignment): string {
+  return JSON.stringify(assignment, Object.keys(assignment).sort());
+}
+
+export function encodePayloads(payloads: Payload[]): string {
+  return JSON.stringify(
+    payloads.map(payload =>
+      payload.assignment
+        ? { ...payload, assignment: encodeAssignment(payload.assignment) }
+        : payload,
+    ),
+  );
+}
 
 /** `source` is Payload or SnapshotPayload, with a WHERE clause. */
-export function readPayloadList(
+export async function readPayloadList(
   database: Database,
   source: string,
   params: SqlValue[],
 ): Promise<Payload[]> {
-  const conversions = { inspection: 'json(inspection)' };
-  return readJsonList(database, { columns: PAYLOAD_COLUMNS, conversions, source, params });
+  const conversions = {
+    inspection: 'json(inspection)',
+    exchange: 'json(exchange)',
+    assignment: 'json(assignment)',
+  };
+  const query = { columns: PAYLOAD_COLUMNS, conversions, source, params };
+  const rows = await readJsonList<Payload>(database, query);
+  // A NULL column arrives as null, and becomes an absent member.
+  return rows.map(({ exchange, assignment, ...payload }) =>
+    Object.assign(payload, getPayloadAddress({ exchange, assignment })),
+  );
 }
 
 /** In the order in which the payloads were added. */
@@ -41,11 +68,14 @@ export async function readPayload(
 export function buildInsertPayloads(projectId: string, payloads: Payload[]): SqlStatement {
   return {
     sql: `INSERT INTO Payload (projectId, ${PAYLOAD_COLUMNS}) SELECT ?, ${PAYLOAD_VALUES_FROM_JSON}`,
-    params: [projectId, JSON.stringify(payloads)],
+    params: [projectId, encodePayloads(payloads)],
   };
 }
 
-/** Each of `payloads` is stored already. An upsert finds it by the primary key, without a join. */
+/**
+ * Each of `payloads` is stored already, and keeps its stored exchange and assignment. An upsert finds
+ * it by the primary key, without a join.
+ */
 export function buildUpdatePayloads(projectId: string, payloads: Payload[]): SqlStatement {
   const { sql, params } = buildInsertPayloads(projectId, payloads);
   return {

@@ -9,7 +9,8 @@ export async function readSchemas(
   projectId: string,
 ): Promise<Record<SchemaSide, Schema>> {
   const rows = await database.runQuery<Schema>(
-    'SELECT sha256, updatedAt FROM Schema WHERE projectId = ? ORDER BY side',
+    `SELECT sha256, length(bytes) AS sizeBytes, updatedAt FROM Schema JOIN Content USING (sha256)
+      WHERE projectId = ? ORDER BY side`,
     [projectId],
   );
   if (rows.length === 0) {
@@ -18,7 +19,11 @@ export async function readSchemas(
   return { baseline: rows[0], candidate: rows[1] };
 }
 
-export function buildSetSchema(projectId: string, side: SchemaSide, schema: Schema): SqlStatement {
+export function buildSetSchema(
+  projectId: string,
+  side: SchemaSide,
+  schema: Omit<Schema, 'sizeBytes'>,
+): SqlStatement {
   // REPLACE would fire no trigger for the earlier content, which cleanup would then never examine.
   return {
     sql: `INSERT INTO Schema (projectId, side, sha256, updatedAt) VALUES (?, ?, ?, ?)

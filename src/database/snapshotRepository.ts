@@ -3,7 +3,12 @@ import { encodeSchemaOptions } from '../models/schemaOptions';
 import type { ListedSnapshot, Snapshot } from '../models/snapshot';
 import type { SqlStatement } from '../services/SqlDriver';
 import type { Database } from './createDatabase';
-import { PAYLOAD_COLUMNS, PAYLOAD_VALUES_FROM_JSON, readPayloadList } from './payloadRepository';
+import {
+  encodePayloads,
+  PAYLOAD_COLUMNS,
+  PAYLOAD_VALUES_FROM_JSON,
+  readPayloadList,
+} from './payloadRepository';
 
 export type SnapshotAddress = { projectId: string; snapshotId: string };
 
@@ -16,7 +21,7 @@ type SnapshotRow = Omit<Snapshot, 'schemaOptions' | 'schemaOrigins'> & {
 export const SNAPSHOT_COLUMNS =
   'id, label, createdAt, baselineSha, candidateSha, corpusSha, schemaOptions, schemaOrigins, payloadCount';
 
-// corpusSha ignores payload IDs and file names, so the rows themselves are compared.
+// corpusSha ignores payload IDs, file names and addresses, so the rows themselves are compared.
 // CASE stops at the first false condition.
 const EQUALS_CURRENT_STATE = `CASE WHEN
   baselineSha = (SELECT sha256 FROM Schema WHERE projectId = ?1 AND side = 'baseline')
@@ -25,7 +30,9 @@ const EQUALS_CURRENT_STATE = `CASE WHEN
   AND payloadCount = (SELECT count(*) FROM Payload WHERE projectId = ?1)
   AND NOT EXISTS (
     SELECT 1 FROM SnapshotPayload LEFT JOIN Payload USING (projectId, id, fileName, sha256)
-    WHERE SnapshotPayload.projectId = ?1 AND snapshotId = Snapshot.id AND Payload.rowid IS NULL
+    WHERE SnapshotPayload.projectId = ?1 AND snapshotId = Snapshot.id AND (Payload.rowid IS NULL
+      OR Payload.exchange IS NOT SnapshotPayload.exchange
+      OR Payload.assignment IS NOT SnapshotPayload.assignment)
   ) THEN 1 ELSE 0 END`;
 
 /** The newest snapshot comes first. Each may be compared with the whole corpus. */
@@ -89,7 +96,7 @@ export function buildInsertSnapshotPayloads(
   return {
     sql: `INSERT INTO SnapshotPayload (projectId, snapshotId, ${PAYLOAD_COLUMNS})
       SELECT ?, ?, ${PAYLOAD_VALUES_FROM_JSON}`,
-    params: [projectId, snapshotId, JSON.stringify(payloads)],
+    params: [projectId, snapshotId, encodePayloads(payloads)],
   };
 }
 

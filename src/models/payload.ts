@@ -1,8 +1,9 @@
+import type { PayloadAddress } from '../engine/api/types';
 import { findRepair, type Repair } from '../engine/json/repair/repairs';
 import type { PayloadInspection } from '../engine/json/types';
 
 /** A payload without its text, which is stored once per SHA-256. */
-export type Payload = {
+export type Payload = PayloadAddress & {
   /** Unique within a project. It survives Restore, Duplicate and a package round trip. */
   id: string;
   fileName: string;
@@ -13,11 +14,16 @@ export type Payload = {
 };
 
 /** What a worker task needs of a payload. */
-export type EncodedPayload = { bytes: Uint8Array; inspection: PayloadInspection };
+export type EncodedPayload = PayloadAddress & { bytes: Uint8Array; inspection: PayloadInspection };
+
+/** Drops the other members, and those that are undefined. */
+export function getPayloadAddress({ exchange, assignment }: PayloadAddress): PayloadAddress {
+  return { ...(exchange && { exchange }), ...(assignment && { assignment }) };
+}
 
 /** Drops the other members, which would be copied to the worker too. */
-export function getEncodedPayload({ bytes, inspection }: EncodedPayload): EncodedPayload {
-  return { bytes, inspection };
+export function getEncodedPayload(payload: EncodedPayload): EncodedPayload {
+  return { bytes: payload.bytes, inspection: payload.inspection, ...getPayloadAddress(payload) };
 }
 
 export function isValidJson(payload: Payload): boolean {

@@ -6,7 +6,7 @@ export const SCHEMA_SIDES: readonly SchemaSide[] = ['baseline', 'candidate'];
 export const EMPTY_SCHEMA_TEXT = '{}';
 
 /** A schema without its text, which is stored once per SHA-256. */
-export type Schema = { sha256: string; updatedAt: string };
+export type Schema = { sha256: string; sizeBytes: number; updatedAt: string };
 
 /** The file that a side was last imported from. `rootNames` is empty for a self-contained file. */
 export type SchemaOrigin = { fileName: string; rootNames: string[] };

@@ -6,6 +6,7 @@ export const DEFAULT_SCHEMA_OPTIONS: ProjectSchemaOptions = {
   profile: 'subset',
   annotationKeywords: [],
   checksFormats: true,
+  role: 'incoming',
 };
 
 /** Equal options give equal JSON text. */
@@ -13,11 +14,13 @@ export function encodeSchemaOptions({
   profile,
   annotationKeywords,
   checksFormats,
+  role,
 }: ProjectSchemaOptions): string {
   return JSON.stringify({
     profile,
     annotationKeywords: Array.from(new Set(annotationKeywords)).sort(),
     checksFormats,
+    role,
   });
 }
 

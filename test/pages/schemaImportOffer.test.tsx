@@ -26,6 +26,7 @@ test('one confirmation stores the schema with the offered options', async () => 
   expect(getOptions()).toEqual({
     profile: 'full',
     checksFormats: true,
+    role: 'incoming',
     annotationKeywords: ['tsType'],
   });
 });

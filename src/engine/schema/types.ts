@@ -5,6 +5,8 @@ export type SchemaOptions = {
   annotationKeywords?: string[];
   /** Makes `format` an assertion. The subset profile refuses that keyword either way. */
   checksFormats?: boolean;
+  /** Incoming when omitted. An API project ignores it: there a role follows from the location. */
+  role?: Role;
 };
 
 export type SchemaPair = SchemaOptions & { baselineText: string; candidateText: string };

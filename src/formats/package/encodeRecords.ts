@@ -1,6 +1,8 @@
+import type { SchemaOptions } from '../../engine/schema/types';
 import type { Payload } from '../../models/payload';
 import type { Project } from '../../models/project';
 import type { SchemaOrigins } from '../../models/schema';
+import type { ProjectSchemaOptions } from '../../models/schemaOptions';
 import { encodeUtf8 } from '../../models/utf8';
 import { createEntryName } from '../zip/createEntryName';
 import type { NamedBytes } from '../zip/types';
@@ -22,7 +24,7 @@ export function encodeManifest(
     formatVersion,
     name,
     createdAt,
-    schemaOptions,
+    schemaOptions: omitDefaultRole(schemaOptions),
     schemaOrigins,
     payloads: payloads.map(({ id, fileName, sha256, updatedAt }, index) => ({
       id,
@@ -32,6 +34,11 @@ export function encodeManifest(
       updatedAt,
     })),
   });
+}
+
+/** Versions 1 and 2 have no role. */
+export function omitDefaultRole({ role, ...options }: ProjectSchemaOptions): SchemaOptions {
+  return role === 'incoming' ? options : { ...options, role };
 }
 
 export function getPayloadEntryName(payload: Payload, index: number): string {

@@ -28,6 +28,7 @@ export const SchemaOptionsSchema = v.optional(
     profile: v.picklist(['subset', 'full']),
     annotationKeywords: v.array(v.string()),
     checksFormats: v.optional(v.boolean(), DEFAULT_SCHEMA_OPTIONS.checksFormats),
+    role: v.optional(v.picklist(['incoming', 'outgoing', 'both']), DEFAULT_SCHEMA_OPTIONS.role),
   }),
   DEFAULT_SCHEMA_OPTIONS,
 );

@@ -2,6 +2,7 @@ import type { Database } from '../../database/createDatabase';
 import { excludeOlderSnapshotShas, listStoredPatchRuns } from '../../database/historyRepository';
 import { listPatchTargets } from '../../database/patchRunRepository';
 import { listSnapshotPayloads, listSnapshots } from '../../database/snapshotRepository';
+import { omitDefaultRole } from '../../formats/package/encodeRecords';
 import {
   type HistorySection,
   PATCH_RUN_SECTION,
@@ -49,7 +50,7 @@ export async function readSnapshotHistory(
       id,
       label,
       createdAt,
-      schemaOptions,
+      schemaOptions: omitDefaultRole(schemaOptions),
       schemaOrigins: encodeSchemaOrigins(schemaOrigins),
       baselineSha,
       candidateSha,

@@ -1,5 +1,6 @@
 import { buildInsertPayloads } from '../../database/payloadRepository';
 import { buildMarkReplayStale, readProject } from '../../database/projectRepository';
+import type { Assignment } from '../../engine/api/types';
 import { assertWithinLimit } from '../../models/assertWithinLimit';
 import { LIMITS } from '../../models/limits';
 import { parseName } from '../../models/names';
@@ -8,11 +9,16 @@ import { createActionThunk } from '../core/createAppThunk';
 import { runDraftWrite, selectSavedDraftChange } from '../core/runDraftWrite';
 import { preparePayload } from './preparePayloads';
 
-type AddPayloadArguments = { projectId: string; fileName: string; text: string };
+type AddPayloadArguments = {
+  projectId: string;
+  fileName: string;
+  text: string;
+  assignment?: Assignment;
+};
 
 export const addPayload = createActionThunk(
   'payloads/addPayload',
-  ({ projectId, fileName, text }: AddPayloadArguments, api) =>
+  ({ projectId, fileName, text, assignment }: AddPayloadArguments, api) =>
     runDraftWrite(api, async commit => {
       const { database, idGenerator } = api.extra;
       const name = parseName(fileName, LIMITS.fileNameLength);
@@ -22,6 +28,7 @@ export const addPayload = createActionThunk(
         id: idGenerator.generateId(),
         fileName: name,
         bytes: encodeDocumentText(text, name),
+        assignment,
       });
       await commit(
         [

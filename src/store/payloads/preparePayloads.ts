@@ -1,11 +1,12 @@
 import { buildInsertContent } from '../../database/contentRepository';
+import type { PayloadAddress } from '../../engine/api/types';
 import { FailureError } from '../../models/failure';
-import type { Payload } from '../../models/payload';
+import { getPayloadAddress, type Payload } from '../../models/payload';
 import type { SqlStatement } from '../../services/SqlDriver';
 import { createContent } from '../content/createContent';
 import type { ThunkContext } from '../core/createThunkContext';
 
-type PayloadSource = { id: string; fileName: string; bytes: Uint8Array };
+type PayloadSource = PayloadAddress & { id: string; fileName: string; bytes: Uint8Array };
 
 /** `insertContent` must run before, or in the same batch as, the statement that stores `payload`. */
 export type PreparedPayload = { payload: Payload; insertContent: SqlStatement };
@@ -20,7 +21,8 @@ export async function preparePayloads(
     sources.map(source => source.bytes),
   );
   const updatedAt = context.clock.getIsoTimestamp();
-  return sources.map(({ id, fileName, bytes }, index) => {
+  return sources.map((source, index) => {
+    const { id, fileName, bytes } = source;
     const inspection = inspections[index];
     if (inspection === null) {
       return null;
@@ -28,7 +30,15 @@ export async function preparePayloads(
     const content = createContent(context, bytes);
     const { sha256 } = content;
     return {
-      payload: { id, fileName, sha256, sizeBytes: bytes.length, inspection, updatedAt },
+      payload: {
+        id,
+        fileName,
+        sha256,
+        sizeBytes: bytes.length,
+        inspection,
+        updatedAt,
+        ...getPayloadAddress(source),
+      },
       insertContent: buildInsertContent(content),
     };
   });
