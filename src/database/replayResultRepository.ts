@@ -10,8 +10,8 @@ import { type Database, getRequiredRow } from './createDatabase';
 import { readJsonList } from './readJsonList';
 import type { RunAddress } from './replayRunRepository';
 
-export const REPLAY_RESULT_COLUMNS =
-  'payloadId, fileName, payloadSha, baselineValid, candidateValid, verdict, entryIndexes';
+export const REPLAY_RESULT_COLUMNS = `payloadId, fileName, payloadSha, baselineValid, candidateValid,
+  verdict, role, route, entryIndexes, carriedIndexes`;
 
 const RESULTS_OF_RUN = 'ReplayResult WHERE projectId = ? AND runId = ?';
 
@@ -33,7 +33,9 @@ export async function listReplayResults(
     conversions: {
       baselineValid: selectValidity('baselineValid'),
       candidateValid: selectValidity('candidateValid'),
+      route: 'json(route)',
       entryIndexes: 'json(entryIndexes)',
+      carriedIndexes: 'json(carriedIndexes)',
     },
     source: RESULTS_OF_RUN,
     params: [projectId, runId],
@@ -99,7 +101,7 @@ export function buildInsertReplayResult(
 ): SqlStatement {
   return {
     sql: `INSERT INTO ReplayResult (projectId, runId, ${REPLAY_RESULT_COLUMNS}, evidence)
-      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     params: [
       projectId,
       runId,
@@ -109,7 +111,10 @@ export function buildInsertReplayResult(
       encodeValidity(result.baselineValid),
       encodeValidity(result.candidateValid),
       result.verdict,
+      result.role,
+      JSON.stringify(result.route),
       JSON.stringify(result.entryIndexes),
+      JSON.stringify(result.carriedIndexes),
       evidenceJson,
     ],
   };

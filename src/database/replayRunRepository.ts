@@ -1,4 +1,4 @@
-import type { ChangeSummary, ReplayRun } from '../models/replay';
+import type { ChangeSummary, ReplayRun, RunOperation, RunSummary } from '../models/replay';
 import { encodeSchemaOptions } from '../models/schemaOptions';
 import type { SqlStatement } from '../services/SqlDriver';
 import { type Database, getRequiredRow } from './createDatabase';
@@ -28,16 +28,27 @@ export async function readLatestReplayRun(
   };
 }
 
-/** In the order of the diff's entries. */
-export async function listRunChanges(
+/** These lists can have megabytes, so they are not part of `ReplayRun`. */
+async function readRunList<Column extends 'changes' | 'operations'>(
   database: Database,
   { projectId, runId }: RunAddress,
-): Promise<ChangeSummary[]> {
-  const rows = await database.runQuery<{ changes: string }>(
-    'SELECT changes FROM ReplayRun WHERE projectId = ? AND id = ?',
+  column: Column,
+): Promise<RunSummary[Column]> {
+  const rows = await database.runQuery<{ items: string }>(
+    `SELECT ${column} AS items FROM ReplayRun WHERE projectId = ? AND id = ?`,
     [projectId, runId],
   );
-  return JSON.parse(getRequiredRow(rows).changes);
+  return JSON.parse(getRequiredRow(rows).items);
+}
+
+/** In the order of the diff's rows. */
+export function listRunChanges(database: Database, run: RunAddress): Promise<ChangeSummary[]> {
+  return readRunList(database, run, 'changes');
+}
+
+/** In the order of the diff's operations. Empty for a plain schema. */
+export function listRunOperations(database: Database, run: RunAddress): Promise<RunOperation[]> {
+  return readRunList(database, run, 'operations');
 }
 
 export function buildStageReplayRun(
@@ -66,19 +77,20 @@ export function buildStageReplayRun(
  */
 export function buildPublishReplayRun(
   projectId: string,
-  run: Pick<ReplayRun, 'id' | 'finishedAt' | 'counts' | 'findings'> & { changes: ChangeSummary[] },
+  run: Pick<ReplayRun, 'id' | 'finishedAt'> & RunSummary,
   inputRevision: number,
 ): SqlStatement[] {
   return [
     { sql: 'UPDATE ReplayRun SET isVisible = 0 WHERE projectId = ?', params: [projectId] },
     {
-      sql: `UPDATE ReplayRun SET isVisible = 1, finishedAt = ?, counts = ?, findings = ?, changes = ?
-        WHERE projectId = ? AND id = ?`,
+      sql: `UPDATE ReplayRun SET isVisible = 1, finishedAt = ?, counts = ?, findings = ?, changes = ?,
+        operations = ? WHERE projectId = ? AND id = ?`,
       params: [
         run.finishedAt,
         JSON.stringify(run.counts),
         JSON.stringify(run.findings),
         JSON.stringify(run.changes),
+        JSON.stringify(run.operations),
         projectId,
         run.id,
       ],

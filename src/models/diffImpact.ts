@@ -1,19 +1,75 @@
+import { getOrInsert } from '../engine/collections';
 import type { ReplayResult } from './replay';
 
-/** A payload that fails both sides counts as broken by each change that gives it a new error. */
-export type EntryImpact = { brokenPayloadIds: string[]; recoveredPayloadIds: string[] };
+export type EntryImpact = {
+  /** A payload that fails both sides counts for each change that gives it a new error. */
+  brokenPayloadIds: string[];
+  recoveredPayloadIds: string[];
+  /** The payloads that have the change's field, parameter or operation, whatever their verdict. */
+  carryingPayloadIds: string[];
+  /** The broken payloads, and the outgoing ones that the change recovers or that carry its field. */
+  affectedPayloadIds: string[];
+  /** The broken payloads that are incoming. They show that the change breaks senders. */
+  incomingBrokenCount: number;
+  /** The recovered payloads that are outgoing. They show that the change breaks readers. */
+  outgoingRecoveredCount: number;
+};
 
-/** By entry index. An entry that affects no payload is absent. */
+/** By entry index. An entry that concerns no payload is absent. */
 export type DiffImpact = Partial<Record<number, EntryImpact>>;
+
+export function createEmptyImpact(): EntryImpact {
+  return {
+    brokenPayloadIds: [],
+    recoveredPayloadIds: [],
+    carryingPayloadIds: [],
+    affectedPayloadIds: [],
+    incomingBrokenCount: 0,
+    outgoingRecoveredCount: 0,
+  };
+}
+
+/** The entries whose `affectedPayloadIds` include the payload of `result`. */
+export function listAffectingIndexes(result: ReplayResult): number[] {
+  const { role, verdict, entryIndexes, carriedIndexes } = result;
+  if (role === 'incoming') {
+    return verdict === 'recovered' ? [] : entryIndexes;
+  }
+  return Array.from(new Set([...entryIndexes, ...carriedIndexes]));
+}
 
 export function getDiffImpact(results: ReplayResult[]): DiffImpact {
   const impact: DiffImpact = {};
-  for (const { payloadId, verdict, entryIndexes } of results) {
-    const listName = verdict === 'recovered' ? 'recoveredPayloadIds' : 'brokenPayloadIds';
-    for (const entryIndex of entryIndexes) {
-      impact[entryIndex] ??= { brokenPayloadIds: [], recoveredPayloadIds: [] };
-      impact[entryIndex][listName].push(payloadId);
+  const getEntryImpact = (index: number): EntryImpact => (impact[index] ??= createEmptyImpact());
+  for (const result of results) {
+    const { payloadId, role, verdict } = result;
+    for (const entryImpact of result.entryIndexes.map(getEntryImpact)) {
+      if (verdict === 'recovered') {
+        entryImpact.recoveredPayloadIds.push(payloadId);
+        entryImpact.outgoingRecoveredCount += Number(role !== 'incoming');
+      } else {
+        entryImpact.brokenPayloadIds.push(payloadId);
+        entryImpact.incomingBrokenCount += Number(role !== 'outgoing');
+      }
+    }
+    for (const index of result.carriedIndexes) {
+      getEntryImpact(index).carryingPayloadIds.push(payloadId);
+    }
+    for (const index of listAffectingIndexes(result)) {
+      getEntryImpact(index).affectedPayloadIds.push(payloadId);
     }
   }
   return impact;
+}
+
+/** By operation key. `getDiffImpact` of one group is the impact within that operation. */
+export function groupResultsByOperation(results: ReplayResult[]): Map<string, ReplayResult[]> {
+  const groups = new Map<string, ReplayResult[]>();
+  for (const result of results) {
+    const operation = result.route?.operation;
+    if (operation) {
+      getOrInsert(groups, operation.key, () => []).push(result);
+    }
+  }
+  return groups;
 }

@@ -1,3 +1,4 @@
+import type { RouteSummary } from '../engine/api/types';
 import { MAX_CAUSES_PER_PAYLOAD } from '../engine/causes/findCauses';
 import type { Cause } from '../engine/causes/types';
 import type { Verdict } from '../engine/replay/types';
@@ -20,6 +21,7 @@ export const VERDICT_LABELS: Record<Verdict, string> = {
   recovered: 'Recovered',
   stable: 'Stable',
   parse_error: 'Parse error',
+  unmatched: 'Unmatched',
 };
 
 export const REPORT_DISCLAIMER =
@@ -30,8 +32,19 @@ export function formatPointerLabel(pointer: string): string {
   return pointer === '' ? '(root)' : pointer;
 }
 
-export function formatCause({ instancePattern, message }: Cause): string {
-  return `${formatPointerLabel(instancePattern)} ${message}`;
+/** For example "request" or "200 response". */
+export function formatBodyLabel({ messageKind, status }: RouteSummary): string {
+  return status === null ? messageKind : `${status} ${messageKind}`;
+}
+
+/** For example "GET /orders/{id} 200 response". It differs for each body of an API. */
+export function formatRouteLabel(route: RouteSummary): string {
+  return `${route.label} ${formatBodyLabel(route)}`;
+}
+
+export function formatCause({ instancePattern, message, routeLabel }: Cause): string {
+  const text = `${formatPointerLabel(instancePattern)} ${message}`;
+  return routeLabel === undefined ? text : `${text} · ${routeLabel}`;
 }
 
 export const OMITTED_CAUSES_NOTE = `Some causes are missing: a replay keeps up to ${formatCount(MAX_CAUSES_PER_PAYLOAD)} for each payload.`;

@@ -1,8 +1,10 @@
+import type { RouteSummary } from '../engine/api/types';
 import type { Cause } from '../engine/causes/types';
-import type { DiffDirection, DiffEntry, Severity } from '../engine/diff/types';
+import type { ComparedOperation, DiffRow, PayloadImpact } from '../engine/diff/rows/types';
+import type { Severity } from '../engine/diff/types';
 import type { ParseError } from '../engine/json/types';
 import type { PayloadReplay, Verdict } from '../engine/replay/types';
-import type { SchemaSide, UnsupportedKeyword } from '../engine/schema/types';
+import type { Role, SchemaSide, UnsupportedKeyword } from '../engine/schema/types';
 import type { ProjectSchemaOptions } from './schemaOptions';
 
 /** In display order: the verdicts that need attention come first. */
@@ -12,6 +14,7 @@ export const VERDICTS: readonly Verdict[] = [
   'recovered',
   'stable',
   'parse_error',
+  'unmatched',
 ];
 
 export type VerdictCounts = {
@@ -20,6 +23,7 @@ export type VerdictCounts = {
   recovered: number;
   stillFailing: number;
   parseError: number;
+  unmatched: number;
 };
 
 export const VERDICT_COUNT_KEYS: Record<Verdict, keyof VerdictCounts> = {
@@ -28,26 +32,45 @@ export const VERDICT_COUNT_KEYS: Record<Verdict, keyof VerdictCounts> = {
   recovered: 'recovered',
   still_failing: 'stillFailing',
   parse_error: 'parseError',
+  unmatched: 'unmatched',
 };
 
 export function countVerdicts(verdicts: Verdict[]): VerdictCounts {
-  const counts = { stable: 0, regression: 0, recovered: 0, stillFailing: 0, parseError: 0 };
+  const counts = { stable: 0, regression: 0, recovered: 0, stillFailing: 0, parseError: 0, unmatched: 0 };
   for (const verdict of verdicts) {
     counts[VERDICT_COUNT_KEYS[verdict]] += 1;
   }
   return counts;
 }
 
-/** A schema change as a run saw it. `payloadCount` counts the payloads that it breaks. */
-export type ChangeSummary = Pick<DiffEntry, 'pointer' | 'keyword' | 'key'> & {
-  /** Null when the change does not concern validation. */
-  direction: DiffDirection | null;
+/** A row of the diff as a run saw it. `operationIndexes` refer to the run's operations. */
+export type ChangeSummary = Pick<
+  DiffRow,
+  'category' | 'direction' | 'role' | 'field' | 'message' | 'pointer' | 'keyword' | 'key' | 'operationIndexes'
+> & {
+  /** After the payloads are considered. */
   severity: Severity;
+  /** The length of `EntryImpact.affectedPayloadIds`. */
   payloadCount: number;
 };
 
-/** `unexercised` counts the breaking changes that break no payload. */
+/** An operation as a run saw it. `severity` is that of its worst change, or null without one. */
+export type RunOperation = ComparedOperation & { changeCount: number; severity: Severity | null };
+
+/** `unexercised` counts the breaking changes that no payload exercises. */
 export type ChangeCounts = Record<Severity | 'unexercised', number>;
+
+export type OutgoingCounts = {
+  /** The regressions of payloads that are only outgoing. */
+  regression: number;
+  /** The outgoing payloads that the baseline's schema rejects and the candidate's allows. */
+  recovered: number;
+  /** The outgoing payloads that a breaking change affects. */
+  affected: number;
+};
+
+/** `covered` counts the operations that have a payload. */
+export type OperationCounts = { total: number; covered: number; failClosed: number };
 
 /** What the outcome needs besides the verdict counts. */
 export type RunFindings = {
@@ -59,6 +82,11 @@ export type RunFindings = {
   newlyFailingCount: number;
   /** True when a payload has more causes than a replay keeps. */
   hasOmittedCauses: boolean;
+  /** The run's counts without the payloads of operations that fail closed. */
+  checkedCounts: VerdictCounts;
+  outgoingCounts: OutgoingCounts;
+  /** Null unless both sides are API descriptions. */
+  operationCounts: OperationCounts | null;
 };
 
 export type ReplayRun = {
@@ -74,14 +102,22 @@ export type ReplayRun = {
   findings: RunFindings;
 };
 
+/** What is stored when a run ends, so that its outcome needs neither its results nor a new diff. */
+export type RunSummary = Pick<ReplayRun, 'counts' | 'findings'> & {
+  changes: ChangeSummary[];
+  operations: RunOperation[];
+};
+
 /** One row of the impact matrix. The fingerprint is that of the replayed text. */
-export type ReplayResult = Pick<PayloadReplay, 'baselineValid' | 'candidateValid' | 'verdict'> & {
+export type ReplayResult = Pick<PayloadReplay, 'baselineValid' | 'candidateValid' | 'verdict'> & PayloadImpact & {
   payloadId: string;
   /** The payload's current name, or its last one once it is deleted. */
   fileName: string;
   payloadSha: string;
-  /** The diff entries that break or recover the payload. */
-  entryIndexes: number[];
+  /** That of the route, or of the plain schema. */
+  role: Role;
+  /** Null for a plain schema, and for a payload that matches no operation. */
+  route: RouteSummary | null;
 };
 
 export type Evidence = Pick<PayloadReplay, 'errors' | 'omittedErrorCounts'> & {

@@ -54,6 +54,14 @@ export const VERDICT_APPEARANCE: Record<Verdict, VerdictAppearance> = {
     singular: 'parse error',
     plural: 'parse errors',
   },
+  unmatched: {
+    label: VERDICT_LABELS.unmatched,
+    description: 'Matches no operation, so it was not validated',
+    tone: 'neutral',
+    icon: 'help-circle-outline',
+    singular: 'unmatched',
+    plural: 'unmatched',
+  },
 };
 
 /** For example "1 regression" or "1,179 stable". */

@@ -23,8 +23,8 @@ export function hasNumericToken(errors: LocatedError[]): boolean {
 }
 
 /** Equal causes give equal JSON text. */
-export function encodeCause({ instancePattern, keyword, message }: Cause): string {
-  return JSON.stringify({ instancePattern, keyword, message });
+export function encodeCause({ instancePattern, keyword, message, routeLabel }: Cause): string {
+  return JSON.stringify({ instancePattern, keyword, message, routeLabel });
 }
 
 /**

@@ -4,4 +4,6 @@ export type Cause = {
   instancePattern: string;
   keyword: string;
   message: string;
+  /** The operation and the body whose payloads have the error. Absent for a plain schema. */
+  routeLabel?: string;
 };

@@ -37,7 +37,7 @@ async function replayChunk(
   return replays.map(({ evidenceJson, encodedCauses, ...replay }, index) => {
     const { id: payloadId, fileName, sha256: payloadSha } = chunk[index];
     const entryIndexes = impactsByIndex.get(index) ?? [];
-    const result = { ...replay, payloadId, fileName, payloadSha, entryIndexes };
+    const result = { ...replay, payloadId, fileName, payloadSha, entryIndexes, carriedIndexes: [], role: 'incoming' as const, route: null };
     return { result, evidenceJson, encodedCauses };
   });
 }

@@ -1,64 +1,115 @@
-import type { DiffRow } from '../../engine/diff/formatDiffRow';
 import { getObservedSeverity } from '../../engine/diff/listSeverities';
+import type { ComparedOperation, DiffRow, FormattedDiff } from '../../engine/diff/rows/types';
 import type { Severity } from '../../engine/diff/types';
-import { getDiffImpact } from '../../models/diffImpact';
+import {
+  createEmptyImpact,
+  getDiffImpact,
+  groupResultsByOperation,
+  listAffectingIndexes,
+} from '../../models/diffImpact';
 import {
   type ChangeCounts,
   type ChangeSummary,
   countVerdicts,
+  type OperationCounts,
+  type OutgoingCounts,
   type ReplayResult,
-  type ReplayRun,
+  type RunOperation,
+  type RunSummary,
 } from '../../models/replay';
-import type { FormattedDiff } from '../diff/types';
 import type { StagedResult } from './stageResults';
+
+const ASCENDING_SEVERITIES: Severity[] = ['safe', 'review', 'breaking'];
 
 function summarizeChanges(rows: DiffRow[], results: ReplayResult[]): ChangeSummary[] {
   const impact = getDiffImpact(results);
-  return rows.map(({ severity, direction, pointer, keyword, key, isIgnored }, entryIndex) => {
-    const payloadCount = impact[entryIndex]?.brokenPayloadIds.length ?? 0;
-    const observedSeverity = getObservedSeverity(severity, payloadCount);
+  return rows.map((row, entryIndex) => {
+    const entryImpact = impact[entryIndex] ?? createEmptyImpact();
     return {
-      severity: observedSeverity,
-      direction: isIgnored ? null : direction,
-      pointer,
-      keyword,
-      key,
-      payloadCount,
+      category: row.category,
+      severity: getObservedSeverity(row.severity, entryImpact.incomingBrokenCount),
+      direction: row.direction,
+      role: row.role,
+      field: row.field,
+      message: row.message,
+      pointer: row.pointer,
+      keyword: row.keyword,
+      key: row.key,
+      operationIndexes: row.operationIndexes,
+      payloadCount: entryImpact.affectedPayloadIds.length,
     };
   });
 }
 
+function listChanges(changes: ChangeSummary[], severity: Severity): ChangeSummary[] {
+  return changes.filter(change => change.severity === severity);
+}
+
+function summarizeOperations(
+  comparedOperations: ComparedOperation[],
+  changes: ChangeSummary[],
+): RunOperation[] {
+  const operations = comparedOperations.map(
+    (operation): RunOperation => ({ ...operation, changeCount: 0, severity: null }),
+  );
+  for (const severity of ASCENDING_SEVERITIES) {
+    for (const { operationIndexes } of listChanges(changes, severity)) {
+      for (const index of operationIndexes) {
+        operations[index].changeCount += 1;
+        operations[index].severity = severity;
+      }
+    }
+  }
+  return operations;
+}
+
 function countChanges(changes: ChangeSummary[]): ChangeCounts {
-  const listChanges = (severity: Severity): ChangeSummary[] =>
-    changes.filter(change => change.severity === severity);
+  const breakingChanges = listChanges(changes, 'breaking');
   return {
-    breaking: listChanges('breaking').length,
-    unexercised: listChanges('breaking').filter(change => change.payloadCount === 0).length,
-    review: listChanges('review').length,
-    safe: listChanges('safe').length,
+    breaking: breakingChanges.length,
+    unexercised: breakingChanges.filter(change => change.payloadCount === 0).length,
+    review: listChanges(changes, 'review').length,
+    safe: listChanges(changes, 'safe').length,
   };
 }
 
-/** What is stored with a run, so that its outcome needs neither its results nor a new diff. */
-export function summarizeRun(
-  { rows, failClosedSides, isCandidateEmpty }: FormattedDiff,
-  results: StagedResult[],
-): Pick<ReplayRun, 'counts' | 'findings'> & { changes: ChangeSummary[] } {
-  const changes = summarizeChanges(rows, results);
-  const changeCounts = countChanges(changes);
-  const newlyFailingCount = results.filter(
-    ({ verdict, newErrorCount }) => verdict === 'still_failing' && newErrorCount > 0,
-  ).length;
-  const hasOmittedCauses = results.some(result => result.exceedsCauseLimit);
+function countOutgoing(results: ReplayResult[], changes: ChangeSummary[]): OutgoingCounts {
+  const outgoingResults = results.filter(({ role }) => role !== 'incoming');
+  return {
+    regression: results.filter(({ role, verdict }) => role === 'outgoing' && verdict === 'regression').length,
+    recovered: outgoingResults.filter(({ verdict }) => verdict === 'recovered').length,
+    affected: outgoingResults.filter(result =>
+      listAffectingIndexes(result).some(index => changes[index].severity === 'breaking'),
+    ).length,
+  };
+}
+
+function countOperations(operations: ComparedOperation[], results: ReplayResult[]): OperationCounts {
+  return {
+    total: operations.length,
+    covered: groupResultsByOperation(results).size,
+    failClosed: operations.filter(({ fault }) => fault !== null).length,
+  };
+}
+
+export function summarizeRun(diff: FormattedDiff, results: StagedResult[]): RunSummary {
+  const checkedResults = results.filter(({ route }) => !route?.failsClosed);
+  const changes = summarizeChanges(diff.rows, checkedResults);
   return {
     counts: countVerdicts(results.map(result => result.verdict)),
     findings: {
-      failClosedSides,
-      isCandidateEmpty,
-      changeCounts,
-      newlyFailingCount,
-      hasOmittedCauses,
+      failClosedSides: diff.failClosedSides,
+      isCandidateEmpty: diff.isCandidateEmpty,
+      changeCounts: countChanges(changes),
+      newlyFailingCount: checkedResults.filter(
+        ({ verdict, newErrorCount }) => verdict === 'still_failing' && newErrorCount > 0,
+      ).length,
+      hasOmittedCauses: results.some(result => result.exceedsCauseLimit),
+      checkedCounts: countVerdicts(checkedResults.map(result => result.verdict)),
+      outgoingCounts: countOutgoing(checkedResults, changes),
+      operationCounts: diff.operations && countOperations(diff.operations, results),
     },
     changes,
+    operations: summarizeOperations(diff.operations ?? [], changes),
   };
 }
