@@ -1,11 +1,20 @@
 import type { SchemaSide } from '../engine/schema/types';
 import { formatCount, formatQuantity } from './formatCount';
-import type { ChangeCounts, ReplayRun, RunFindings, VerdictCounts } from './replay';
+import {
+  type ChangeCounts,
+  type ReplayRun,
+  type RunFindings,
+  sumVerdictCounts,
+  type VerdictCounts,
+} from './replay';
 
 export type OutcomeKind = 'not_checked' | 'breaking' | 'needs_review' | 'compatible';
 
 /** `headline` and the sentences in `details` are text for users. */
 export type Outcome = { kind: OutcomeKind; headline: string; details: string[] };
+
+/** A finding, whether the run has it, and the outcome that it calls for. */
+type Rule = [isMet: boolean, kind: OutcomeKind, text: string];
 
 const NO_CHANGES: ChangeCounts = { breaking: 0, unexercised: 0, review: 0, safe: 0 };
 
@@ -23,31 +32,32 @@ function describeFailClosedSides(sides: SchemaSide[]): string {
   return sides.length > 1 ? 'both schemas fail closed' : `the ${sides[0]} fails closed`;
 }
 
-function describeUnexercisedChanges(count: number): string {
-  return `${formatQuantity(count, 'breaking change')} that no payload exercises`;
-}
-
-function describeReviewChanges(count: number): string {
-  return `${formatClause(count, 'change', 'needs', 'need')} review`;
-}
-
 /** Counts the payloads that could not show a regression. */
 function describeCoverage(counts: VerdictCounts, findings: RunFindings): string[] {
-  const failingCount = counts.stillFailing + counts.recovered;
-  const { parseError } = counts;
-  if (failingCount + parseError + counts.stable + counts.regression === 0) {
+  const payloadCount = sumVerdictCounts(counts);
+  if (payloadCount === 0) {
     return ['No payloads were replayed.'];
   }
-  const reasons = [
-    failingCount > 0 && `${formatClause(failingCount, 'payload', 'fails', 'fail')} the baseline`,
-    parseError > 0 && `${formatClause(parseError, 'payload', 'does', 'do')} not parse`,
-  ].filter(Boolean);
+  const { checkedCounts, newlyFailingCount } = findings;
+  const groups: [count: number, singularVerb: string, pluralVerb: string, object: string][] = [
+    [checkedCounts.stillFailing + checkedCounts.recovered, 'fails', 'fail', 'the baseline'],
+    [checkedCounts.unmatched, 'matches', 'match', 'no operation'],
+    [payloadCount - sumVerdictCounts(checkedCounts), 'is', 'are', 'in an operation that fails closed'],
+    [checkedCounts.parseError, 'does', 'do', 'not parse'],
+  ];
+  const reasons = groups
+    .filter(([count]) => count > 0)
+    .map(
+      ([count, singularVerb, pluralVerb, object]) =>
+        `${formatClause(count, 'payload', singularVerb, pluralVerb)} ${object}`,
+    );
   if (reasons.length === 0) {
     return [];
   }
-  const subject = failingCount + parseError === 1 ? 'it' : 'they';
-  const sentences = [`${reasons.join(' and ')}, so ${subject} could not show a regression.`];
-  const { newlyFailingCount } = findings;
+  const isSingle = payloadCount - checkedCounts.stable - checkedCounts.regression === 1;
+  const sentences = [
+    `${joinWithAnd(reasons)}, so ${isSingle ? 'it' : 'they'} could not show a regression.`,
+  ];
   if (newlyFailingCount > 0) {
     const verb = newlyFailingCount === 1 ? 'has' : 'have';
     sentences.push(`Of those, ${formatCount(newlyFailingCount)} ${verb} new errors.`);
@@ -55,32 +65,69 @@ function describeCoverage(counts: VerdictCounts, findings: RunFindings): string[
   return sentences;
 }
 
-/** Lists what the run found, the most severe first. */
-function listFindings(
-  counts: VerdictCounts,
-  { changeCounts }: RunFindings,
-): { kind: OutcomeKind; text: string }[] {
-  const { breaking, unexercised, review } = changeCounts ?? NO_CHANGES;
-  const passingCount = counts.stable + counts.regression;
-  const parsedCount = passingCount + counts.stillFailing + counts.recovered;
-  const rules: [isMet: boolean, kind: OutcomeKind, text: string][] = [
+/** An outgoing payload that is recovered is no finding of its own, and never good news. */
+function describeRecovered({ outgoingCounts: { recovered } }: RunFindings): string[] {
+  const payloads = formatQuantity(recovered, 'outgoing payload');
+  return recovered === 0 ? [] : [`Old readers reject ${payloads} that the candidate allows.`];
+}
+
+function listBreakingRules({ checkedCounts, changeCounts, outgoingCounts }: RunFindings): Rule[] {
+  const { breaking, unexercised } = changeCounts ?? NO_CHANGES;
+  const { breakingChanges, affected } = outgoingCounts;
+  const regressionCount = checkedCounts.regression - outgoingCounts.regression;
+  const violatedCount = breaking - unexercised - breakingChanges;
+  return [
+    [regressionCount > 0, 'breaking', `${formatQuantity(regressionCount, 'payload')} would break`],
     [
-      counts.regression > 0,
+      breakingChanges > 0,
       'breaking',
-      `${formatQuantity(counts.regression, 'payload')} would break`,
+      `${formatClause(breakingChanges, 'breaking change', 'affects', 'affect')} ${formatQuantity(affected, 'payload')}`,
     ],
     [
-      counts.regression === 0 && breaking > unexercised,
+      regressionCount === 0 && violatedCount > 0,
       'breaking',
-      `${formatQuantity(breaking - unexercised, 'breaking change')} that payloads violate`,
+      `${formatQuantity(violatedCount, 'breaking change')} that payloads violate`,
     ],
-    [unexercised > 0, 'breaking', describeUnexercisedChanges(unexercised)],
-    [parsedCount === 0 && counts.parseError > 0, 'needs_review', 'No payload is valid JSON'],
-    [parsedCount > 0 && passingCount === 0, 'needs_review', 'No payload passes the baseline'],
-    [review > 0, 'needs_review', describeReviewChanges(review)],
+    [
+      unexercised > 0,
+      'breaking',
+      `${formatQuantity(unexercised, 'breaking change')} that no payload exercises`,
+    ],
+  ];
+}
+
+/** Says why no payload passes the baseline, which `checkedCounts` must show. */
+function describeMissingPass(checkedCounts: VerdictCounts): string {
+  if (checkedCounts.stillFailing + checkedCounts.recovered > 0) {
+    return 'No payload passes the baseline';
+  }
+  return checkedCounts.unmatched > 0 ? 'No payload could be matched' : 'No payload is valid JSON';
+}
+
+function listReviewRules(findings: RunFindings): Rule[] {
+  const { checkedCounts, changeCounts, outgoingCounts, operationCounts } = findings;
+  const { review } = changeCounts ?? NO_CHANGES;
+  const failClosedCount = operationCounts?.failClosed ?? 0;
+  const passingCount = checkedCounts.stable + checkedCounts.regression;
+  return [
+    [
+      passingCount === 0 && sumVerdictCounts(checkedCounts) > 0,
+      'needs_review',
+      describeMissingPass(checkedCounts),
+    ],
+    [
+      outgoingCounts.regression > 0,
+      'needs_review',
+      `${formatClause(outgoingCounts.regression, 'outgoing payload', 'fails', 'fail')} the candidate`,
+    ],
+    [review > 0, 'needs_review', `${formatClause(review, 'change', 'needs', 'need')} review`],
+    [
+      failClosedCount > 0,
+      'needs_review',
+      `${formatClause(failClosedCount, 'operation', 'fails', 'fail')} closed`,
+    ],
     [changeCounts === null, 'needs_review', 'Replay again to check the schema changes'],
   ];
-  return rules.filter(([isMet]) => isMet).map(([, kind, text]) => ({ kind, text }));
 }
 
 /** The one judgement of a run. Every screen and report shows it, and none computes its own. */
@@ -94,8 +141,14 @@ export function getOutcome({ counts, findings }: Pick<ReplayRun, 'counts' | 'fin
     const details = ['An empty schema accepts any JSON, so nothing can break.'];
     return { kind: 'not_checked', headline: 'Not checked: the candidate is empty', details };
   }
-  const [mostSevere, ...others] = listFindings(counts, findings);
-  const details = [...others.map(({ text }) => `${text}.`), ...describeCoverage(counts, findings)];
+  const [mostSevere, ...others] = [...listBreakingRules(findings), ...listReviewRules(findings)]
+    .filter(([isMet]) => isMet)
+    .map(([, kind, text]) => ({ kind, text }));
+  const details = [
+    ...others.map(({ text }) => `${text}.`),
+    ...describeRecovered(findings),
+    ...describeCoverage(counts, findings),
+  ];
   if (mostSevere !== undefined) {
     return { kind: mostSevere.kind, headline: mostSevere.text, details };
   }

@@ -43,6 +43,10 @@ export function countVerdicts(verdicts: Verdict[]): VerdictCounts {
   return counts;
 }
 
+export function sumVerdictCounts(counts: VerdictCounts): number {
+  return Object.values(counts).reduce((sum, count) => sum + count, 0);
+}
+
 /** A row of the diff as a run saw it. `operationIndexes` refer to the run's operations. */
 export type ChangeSummary = Pick<
   DiffRow,
@@ -65,7 +69,9 @@ export type OutgoingCounts = {
   regression: number;
   /** The outgoing payloads that the baseline's schema rejects and the candidate's allows. */
   recovered: number;
-  /** The outgoing payloads that a breaking change affects. */
+  /** The breaking changes that affect an outgoing payload. */
+  breakingChanges: number;
+  /** The outgoing payloads that those changes affect. */
   affected: number;
 };
 

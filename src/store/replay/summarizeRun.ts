@@ -75,12 +75,14 @@ function countChanges(changes: ChangeSummary[]): ChangeCounts {
 
 function countOutgoing(results: ReplayResult[], changes: ChangeSummary[]): OutgoingCounts {
   const outgoingResults = results.filter(({ role }) => role !== 'incoming');
+  const breakingIndexLists = outgoingResults.map(result =>
+    listAffectingIndexes(result).filter(index => changes[index].severity === 'breaking'),
+  );
   return {
     regression: results.filter(({ role, verdict }) => role === 'outgoing' && verdict === 'regression').length,
     recovered: outgoingResults.filter(({ verdict }) => verdict === 'recovered').length,
-    affected: outgoingResults.filter(result =>
-      listAffectingIndexes(result).some(index => changes[index].severity === 'breaking'),
-    ).length,
+    breakingChanges: new Set(breakingIndexLists.flat()).size,
+    affected: breakingIndexLists.filter(indexes => indexes.length > 0).length,
   };
 }
 

@@ -39,6 +39,9 @@ export function createReport(format, { results = [createResult()], run = {}, ...
     changeCounts: { breaking: 0, unexercised: 0, review: 0, safe: 1 },
     newlyFailingCount: 0,
     hasOmittedCauses: false,
+    checkedCounts: run.counts ?? scopeCounts,
+    outgoingCounts: { regression: 0, recovered: 0, breakingChanges: 0, affected: 0 },
+    operationCounts: null,
   };
   const summary = {
     outcome: getOutcome({ counts: run.counts ?? scopeCounts, findings }),
