@@ -1,4 +1,5 @@
 import type { SchemaSide } from '../engine/schema/types';
+import { joinWithAnd } from '../engine/text/joinWithAnd';
 import { formatCount, formatQuantity } from './formatCount';
 import {
   type ChangeCounts,
@@ -42,7 +43,12 @@ function describeCoverage(counts: VerdictCounts, findings: RunFindings): string[
   const groups: [count: number, singularVerb: string, pluralVerb: string, object: string][] = [
     [checkedCounts.stillFailing + checkedCounts.recovered, 'fails', 'fail', 'the baseline'],
     [checkedCounts.unmatched, 'matches', 'match', 'no operation'],
-    [payloadCount - sumVerdictCounts(checkedCounts), 'is', 'are', 'in an operation that fails closed'],
+    [
+      payloadCount - sumVerdictCounts(checkedCounts),
+      'is',
+      'are',
+      'in an operation that fails closed',
+    ],
     [checkedCounts.parseError, 'does', 'do', 'not parse'],
   ];
   const reasons = groups

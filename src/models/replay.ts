@@ -36,7 +36,14 @@ export const VERDICT_COUNT_KEYS: Record<Verdict, keyof VerdictCounts> = {
 };
 
 export function countVerdicts(verdicts: Verdict[]): VerdictCounts {
-  const counts = { stable: 0, regression: 0, recovered: 0, stillFailing: 0, parseError: 0, unmatched: 0 };
+  const counts = {
+    stable: 0,
+    regression: 0,
+    recovered: 0,
+    stillFailing: 0,
+    parseError: 0,
+    unmatched: 0,
+  };
   for (const verdict of verdicts) {
     counts[VERDICT_COUNT_KEYS[verdict]] += 1;
   }
@@ -50,7 +57,15 @@ export function sumVerdictCounts(counts: VerdictCounts): number {
 /** A row of the diff as a run saw it. `operationIndexes` refer to the run's operations. */
 export type ChangeSummary = Pick<
   DiffRow,
-  'category' | 'direction' | 'role' | 'field' | 'message' | 'pointer' | 'keyword' | 'key' | 'operationIndexes'
+  | 'category'
+  | 'direction'
+  | 'role'
+  | 'field'
+  | 'message'
+  | 'pointer'
+  | 'keyword'
+  | 'key'
+  | 'operationIndexes'
 > & {
   /** After the payloads are considered. */
   severity: Severity;
@@ -115,16 +130,17 @@ export type RunSummary = Pick<ReplayRun, 'counts' | 'findings'> & {
 };
 
 /** One row of the impact matrix. The fingerprint is that of the replayed text. */
-export type ReplayResult = Pick<PayloadReplay, 'baselineValid' | 'candidateValid' | 'verdict'> & PayloadImpact & {
-  payloadId: string;
-  /** The payload's current name, or its last one once it is deleted. */
-  fileName: string;
-  payloadSha: string;
-  /** That of the route, or of the plain schema. */
-  role: Role;
-  /** Null for a plain schema, and for a payload that matches no operation. */
-  route: RouteSummary | null;
-};
+export type ReplayResult = Pick<PayloadReplay, 'baselineValid' | 'candidateValid' | 'verdict'> &
+  PayloadImpact & {
+    payloadId: string;
+    /** The payload's current name, or its last one once it is deleted. */
+    fileName: string;
+    payloadSha: string;
+    /** That of the route, or of the plain schema. */
+    role: Role;
+    /** Null for a plain schema, and for a payload that matches no operation. */
+    route: RouteSummary | null;
+  };
 
 export type Evidence = Pick<PayloadReplay, 'errors' | 'omittedErrorCounts'> & {
   /** Absent from a run that database version 1 stored. */

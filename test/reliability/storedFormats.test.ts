@@ -34,7 +34,14 @@ const UNPATCHED_TEXTS = {
   'broken.json': '{"amount":1,}',
   'refund.json': '{"amount":0,"total":0,"id":3}',
 };
-const VERDICT_COUNTS = { stable: 0, regression: 1, recovered: 1, stillFailing: 1, parseError: 1 };
+const VERDICT_COUNTS = {
+  stable: 0,
+  regression: 1,
+  recovered: 1,
+  stillFailing: 1,
+  parseError: 1,
+  unmatched: 0,
+};
 
 function readFixture(fileName: string) {
   return new Uint8Array(readFileSync(join(__dirname, '../fixtures/storedFormats', fileName)));

@@ -102,5 +102,6 @@ test('the sample project shows all five verdicts', async () => {
     recovered: 3,
     stillFailing: 2,
     parseError: 1,
+    unmatched: 0,
   });
 });

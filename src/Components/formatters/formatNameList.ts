@@ -1,5 +1,5 @@
 import { formatCount } from '../../models/formatCount';
-import { joinWithAnd } from './joinWithAnd';
+import { joinWithAnd } from '../../engine/text/joinWithAnd';
 import { quoteName } from './quoteName';
 
 const MAX_LISTED_NAMES = 3;

@@ -3,7 +3,8 @@ import type { ErrorList, ValidationError } from '../schema/evaluation/types';
 import type { SchemaSide } from '../schema/types';
 
 /** An `unmatched` payload belongs to no operation of either description, so it was not validated. */
-export type Verdict = 'stable' | 'regression' | 'recovered' | 'still_failing' | 'parse_error' | 'unmatched';
+export type Verdict =
+  'stable' | 'regression' | 'recovered' | 'still_failing' | 'parse_error' | 'unmatched';
 
 export type EvidenceError = {
   side: SchemaSide;

@@ -85,7 +85,7 @@ function formatCountTable({ run, scope, scopeCounts }: ReportSummary): string {
   const rows = [
     isFiltered ? ['Verdict', 'Payloads', 'In this report'] : ['Verdict', 'Payloads'],
     ['---', ...columns.map(() => '---:')],
-    ...VERDICTS.map(verdict => [
+    ...VERDICTS.filter(verdict => verdict !== 'unmatched').map(verdict => [
       VERDICT_LABELS[verdict],
       ...columns.map(counts => formatCount(counts[VERDICT_COUNT_KEYS[verdict]])),
     ]),

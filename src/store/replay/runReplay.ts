@@ -40,7 +40,26 @@ async function replayCorpus(api: ThunkApi, job: Job, projectId: string): Promise
     payloads,
   });
 
-  const run = { id, finishedAt: clock.getIsoTimestamp(), ...summarizeRun({ ...diff, operations: null, rows: diff.rows.map(row => ({ ...row, direction: row.isIgnored ? null : row.direction, role: 'incoming', field: row.pointer, message: `${row.keyword} changed`, consequence: '', operationIndexes: [] })) }, results) };
+  const run = {
+    id,
+    finishedAt: clock.getIsoTimestamp(),
+    ...summarizeRun(
+      {
+        ...diff,
+        operations: null,
+        rows: diff.rows.map(row => ({
+          ...row,
+          direction: row.isIgnored ? null : row.direction,
+          role: 'incoming',
+          field: row.pointer,
+          message: `${row.keyword} changed`,
+          consequence: '',
+          operationIndexes: [],
+        })),
+      },
+      results,
+    ),
+  };
   await runWrite(api, () =>
     job.commit([
       ...buildPublishReplayRun(projectId, run, inputRevision),

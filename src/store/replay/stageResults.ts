@@ -37,7 +37,16 @@ async function replayChunk(
   return replays.map(({ evidenceJson, encodedCauses, ...replay }, index) => {
     const { id: payloadId, fileName, sha256: payloadSha } = chunk[index];
     const entryIndexes = impactsByIndex.get(index) ?? [];
-    const result = { ...replay, payloadId, fileName, payloadSha, entryIndexes, carriedIndexes: [], role: 'incoming' as const, route: null };
+    const result = {
+      ...replay,
+      payloadId,
+      fileName,
+      payloadSha,
+      entryIndexes,
+      carriedIndexes: [],
+      role: schemaPair.schemaOptions.role,
+      route: null,
+    };
     return { result, evidenceJson, encodedCauses };
   });
 }

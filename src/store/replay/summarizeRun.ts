@@ -49,9 +49,11 @@ function summarizeOperations(
   comparedOperations: ComparedOperation[],
   changes: ChangeSummary[],
 ): RunOperation[] {
-  const operations = comparedOperations.map(
-    (operation): RunOperation => ({ ...operation, changeCount: 0, severity: null }),
-  );
+  const operations = comparedOperations.map((operation): RunOperation => ({
+    ...operation,
+    changeCount: 0,
+    severity: null,
+  }));
   for (const severity of ASCENDING_SEVERITIES) {
     for (const { operationIndexes } of listChanges(changes, severity)) {
       for (const index of operationIndexes) {
@@ -79,14 +81,19 @@ function countOutgoing(results: ReplayResult[], changes: ChangeSummary[]): Outgo
     listAffectingIndexes(result).filter(index => changes[index].severity === 'breaking'),
   );
   return {
-    regression: results.filter(({ role, verdict }) => role === 'outgoing' && verdict === 'regression').length,
+    regression: results.filter(
+      ({ role, verdict }) => role === 'outgoing' && verdict === 'regression',
+    ).length,
     recovered: outgoingResults.filter(({ verdict }) => verdict === 'recovered').length,
     breakingChanges: new Set(breakingIndexLists.flat()).size,
     affected: breakingIndexLists.filter(indexes => indexes.length > 0).length,
   };
 }
 
-function countOperations(operations: ComparedOperation[], results: ReplayResult[]): OperationCounts {
+function countOperations(
+  operations: ComparedOperation[],
+  results: ReplayResult[],
+): OperationCounts {
   return {
     total: operations.length,
     covered: groupResultsByOperation(results).size,

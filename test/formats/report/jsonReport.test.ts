@@ -8,7 +8,14 @@ import {
 } from './createReport';
 
 test('a JSON report has the documented members', () => {
-  const counts = { stable: 0, regression: 1, recovered: 0, stillFailing: 0, parseError: 0 };
+  const counts = {
+    stable: 0,
+    regression: 1,
+    recovered: 0,
+    stillFailing: 0,
+    parseError: 0,
+    unmatched: 0,
+  };
   const cause = { instancePattern: '/amount', keyword: 'minimum', message: 'm', payloadCount: 1 };
 
   expect(JSON.parse(createReport('json', { causes: [cause] }))).toEqual({

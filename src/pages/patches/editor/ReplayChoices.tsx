@@ -26,24 +26,26 @@ function hasLabel(selection: TargetSelection, label: string): boolean {
 
 function VerdictChoices({ selection, onSelect }: ChoicesProps): ReactElement[] {
   const results = listCurrentResults({ payloads: usePayloads(), replay: useLatestReplay() });
-  return VERDICTS.filter(verdict => verdict !== 'parse_error').map(verdict => {
-    const { label, description, tone } = VERDICT_APPEARANCE[verdict];
-    const payloadIds = results
-      .filter(result => result.verdict === verdict)
-      .map(result => result.payloadId);
-    return (
-      <ChoiceRow
-        key={verdict}
-        role="radio"
-        title={label}
-        subtitle={description}
-        trailing={<Tag label={formatCount(payloadIds.length)} tone={tone} />}
-        isChecked={hasLabel(selection, label)}
-        isDisabled={payloadIds.length === 0}
-        onPress={() => onSelect({ kind: 'payloads', payloadIds, label })}
-      />
-    );
-  });
+  return VERDICTS.filter(verdict => verdict !== 'parse_error' && verdict !== 'unmatched').map(
+    verdict => {
+      const { label, description, tone } = VERDICT_APPEARANCE[verdict];
+      const payloadIds = results
+        .filter(result => result.verdict === verdict)
+        .map(result => result.payloadId);
+      return (
+        <ChoiceRow
+          key={verdict}
+          role="radio"
+          title={label}
+          subtitle={description}
+          trailing={<Tag label={formatCount(payloadIds.length)} tone={tone} />}
+          isChecked={hasLabel(selection, label)}
+          isDisabled={payloadIds.length === 0}
+          onPress={() => onSelect({ kind: 'payloads', payloadIds, label })}
+        />
+      );
+    },
+  );
 }
 
 function CauseChoices({ selection, onSelect }: ChoicesProps): ReactElement | ReactElement[] {

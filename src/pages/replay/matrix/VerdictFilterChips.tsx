@@ -27,7 +27,7 @@ export function VerdictFilterChips({ replay }: { replay: LatestReplay }): ReactE
   const isChecked = getOutcome(replay.run).kind !== 'not_checked';
   const chips: FilterChip<ChipValue>[] = [
     { value: 'all', label: 'All', count: replay.results.length },
-    ...VERDICTS.map(verdict => ({
+    ...VERDICTS.filter(verdict => verdict !== 'unmatched').map(verdict => ({
       value: verdict,
       label: VERDICT_APPEARANCE[verdict].label,
       tone: VERDICT_APPEARANCE[verdict].tone,

@@ -1,4 +1,4 @@
-import { joinWithAnd } from '../../../Components/formatters/joinWithAnd';
+import { joinWithAnd } from '../../../engine/text/joinWithAnd';
 import { quoteName } from '../../../Components/formatters/quoteName';
 import type { IconName } from '../../../Components/primitives/Icon';
 import type { SchemaDraft } from '../../../engine/schema/document/drafts';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../Components/feedback/Banner';
-import { joinWithAnd } from '../../../Components/formatters/joinWithAnd';
+import { joinWithAnd } from '../../../engine/text/joinWithAnd';
 import { truncateMiddle } from '../../../Components/formatters/truncateMiddle';
 import { formatCount } from '../../../models/formatCount';
 import { saveDocuments } from '../../../store/drafts/saveDocuments';

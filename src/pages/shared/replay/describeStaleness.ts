@@ -1,4 +1,4 @@
-import { joinWithAnd } from '../../../Components/formatters/joinWithAnd';
+import { joinWithAnd } from '../../../engine/text/joinWithAnd';
 import { encodeSchemaOptions } from '../../../models/schemaOptions';
 import type { Workspace } from '../../../models/workspace';
 
