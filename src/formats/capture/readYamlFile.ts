@@ -1,6 +1,5 @@
 import type { ConvertedDocument } from '../conversion/convertYamlToJson';
 import type { YamlStreamCache } from '../conversion/YamlStreamCache';
-import { catchMalformedRest } from './catchMalformedRest';
 import { getNameStem } from './fileNames';
 import type { CaptureEntry } from './types';
 
@@ -31,8 +30,7 @@ export function readYamlFile(
   yamlText: string,
   cache: YamlStreamCache,
 ): YamlContent {
-  const documents = cache.convertStream(yamlText);
-  const entries = catchMalformedRest(fileName, yamlText.length, readDocuments(fileName, documents));
+  const entries = readDocuments(fileName, cache.convertStream(yamlText));
   const first = entries.next();
   if (first.done) {
     return { entries: [] };

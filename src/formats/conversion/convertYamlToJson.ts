@@ -1,35 +1,43 @@
+import { DOCUMENT_LIMIT_LABEL, MAX_DOCUMENT_BYTES } from '../../engine/limits';
 import { catchFormatError, type FormatResult } from '../FormatError';
-import { createYamlConverter } from './createYamlConverter';
+import { type AliasBudget, convertYamlSection } from './convertYamlSection';
 import { indentConvertedJson } from './indentConvertedJson';
-import { createYamlError, createYamlSource, parseYamlDocuments } from './parseYamlDocuments';
+import { createYamlError, listYamlSections, type YamlSection } from './YamlSection';
 
 /** `endOffset` is where the document ends in the YAML text. */
 export type ConvertedDocument = { result: FormatResult<string>; endOffset: number };
 
-/**
- * Converts one document at a time to indented JSON. A refused document does not affect the others.
- * Throws FormatError where the rest of the stream cannot be read.
- */
+function convertPayloadSection(section: YamlSection, aliasBudget: AliasBudget): string[] {
+  if (section.text.length > MAX_DOCUMENT_BYTES) {
+    const message = `The document passes the limit of ${DOCUMENT_LIMIT_LABEL} here; split it with ---`;
+    throw createYamlError(section, { offset: MAX_DOCUMENT_BYTES, message });
+  }
+  return convertYamlSection(section, aliasBudget).map(indentConvertedJson);
+}
+
+/** Converts one document at a time to indented JSON. A refused one does not affect the others. */
 export function* convertYamlStream(yamlText: string): Generator<ConvertedDocument> {
-  const source = createYamlSource(yamlText);
-  const convertDocument = createYamlConverter(source);
-  for (const document of parseYamlDocuments(source)) {
-    const result = catchFormatError(() => indentConvertedJson(convertDocument(document)));
-    yield { result, endOffset: document.range[2] };
+  const aliasBudget = { usedLength: 0 };
+  for (const section of listYamlSections(yamlText)) {
+    const { endOffset } = section;
+    const result = catchFormatError(() => convertPayloadSection(section, aliasBudget));
+    if (result.ok) {
+      yield* result.value.map(value => ({ result: { ok: true as const, value }, endOffset }));
+    } else {
+      yield { result, endOffset };
+    }
   }
 }
 
 /** Converts the only document to compact JSON. Null when there is none. Throws FormatError. */
 export function convertYamlToJson(yamlText: string): string | null {
-  const source = createYamlSource(yamlText);
-  const [document, secondDocument] = parseYamlDocuments(source);
-  if (document === undefined) {
-    return null;
+  const aliasBudget = { usedLength: 0 };
+  const jsonTexts: string[] = [];
+  for (const section of listYamlSections(yamlText)) {
+    jsonTexts.push(...convertYamlSection(section, aliasBudget));
+    if (jsonTexts.length > 1) {
+      throw createYamlError(section, { offset: 0, message: 'A second document starts here' });
+    }
   }
-  const jsonText = createYamlConverter(source)(document);
-  if (secondDocument !== undefined) {
-    const offset = secondDocument.range[0];
-    throw createYamlError(source, { offset, message: 'A second document starts here' });
-  }
-  return jsonText;
+  return jsonTexts[0] ?? null;
 }

@@ -1,4 +1,4 @@
-import type { Scalar } from 'yaml';
+import { SCALAR_STYLE, type ScalarEvent } from 'js-yaml';
 
 export type YamlProblem = { offset: number; message: string };
 
@@ -23,6 +23,7 @@ const FOREIGN_TEXTS: [RegExp, string][] = [
   [/^(?:<{7}|>{7}) /m, 'A merge conflict marker is not YAML; resolve the conflict'],
   [/^[ \t]*\{(?:\{|%)/m, TEMPLATE_MESSAGE],
   [/^[ \t]*\/[/*]/m, 'A YAML comment starts with #'],
+  [/^\t/m, 'Tabs are not allowed as indentation'],
   ...MISREAD_SPACES,
   [/[“„‘](?<=(?:^|[:,[{-])[ \t]*.)/m, 'Curly quotes do not quote in YAML; use straight quotes'],
 ];
@@ -41,20 +42,22 @@ function findFirstProblem(
   return null;
 }
 
-export function findMisreadSpace(yamlText: string, scalar: Scalar.Parsed): YamlProblem | null {
-  const [startOffset, endOffset] = scalar.range;
-  return scalar.type === 'PLAIN' && /[^ -~]/.test(scalar.source)
-    ? findFirstProblem(MISREAD_SPACES, yamlText.slice(startOffset, endOffset), startOffset)
+/** `value` is the text of `scalar`. */
+export function findMisreadSpace(
+  yamlText: string,
+  { style, valueStart, valueEnd }: ScalarEvent,
+  value: string,
+): YamlProblem | null {
+  return style === SCALAR_STYLE.PLAIN && /[^ -~]/.test(value)
+    ? findFirstProblem(MISREAD_SPACES, yamlText.slice(valueStart, valueEnd), valueStart)
     : null;
 }
 
-/** Looks for the cause of a syntax error in the lines that the two offsets span. */
-export function findYamlCause(
-  yamlText: string,
-  [startOffset, endOffset]: [number, number],
-): YamlProblem | null {
-  const lineOffset = yamlText.lastIndexOf('\n', startOffset - 1) + 1;
-  const lineEndOffset = yamlText.indexOf('\n', endOffset);
-  const lines = yamlText.slice(lineOffset, lineEndOffset === -1 ? undefined : lineEndOffset);
-  return findFirstProblem(FOREIGN_TEXTS, lines, lineOffset);
+/** Looks for the cause of a syntax error in its line and the one before, which it can continue. */
+export function findYamlCause(yamlText: string, errorOffset: number): YamlProblem | null {
+  const findLineStart = (offset: number): number => yamlText.lastIndexOf('\n', offset - 1) + 1;
+  const startOffset = findLineStart(findLineStart(errorOffset) - 1);
+  const endOffset = yamlText.indexOf('\n', errorOffset);
+  const lines = yamlText.slice(startOffset, endOffset === -1 ? undefined : endOffset);
+  return findFirstProblem(FOREIGN_TEXTS, lines, startOffset);
 }

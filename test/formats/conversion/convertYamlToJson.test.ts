@@ -1,7 +1,10 @@
+import fc from 'fast-check';
+import { stringify } from 'yaml';
 import {
   convertYamlStream,
   convertYamlToJson,
 } from '../../../src/formats/conversion/convertYamlToJson';
+import { getPropertyParameters } from '../../support/getPropertyParameters';
 
 test.each([
   ['[9007199254740993, 1.10, 1e400, -0]', '[9007199254740993,1.10,1e400,-0]'],
@@ -113,4 +116,35 @@ test('a refused document leaves the rest of its stream readable', () => {
     'The YAML cannot be read at line 3, column 4: *x has no anchor before it, or contains itself',
     '{"a":3}',
   ]);
+});
+
+test('a syntax error leaves the later documents readable, and has its line in the file', () => {
+  expect(listStreamResults('a: 1\n---\na:\n\tb: 1\n...\n%YAML 1.2\n---\na: 3')).toEqual([
+    '{"a":1}',
+    'The YAML cannot be read at line 4, column 1: Tabs are not allowed as indentation',
+    '{"a":3}',
+  ]);
+});
+
+test('nesting of 256 levels is read', () => {
+  const text = `${'['.repeat(256)}1${']'.repeat(256)}`;
+
+  expect(convertYamlToJson(text)).toBe(text);
+});
+
+test('a single document may be larger than a payload', () => {
+  const item = 'x'.repeat(1024 * 1024);
+
+  expect(JSON.parse(convertYamlToJson(`- ${item}\n`.repeat(6)))).toHaveLength(6);
+});
+
+test('any value that another library writes as YAML reads back the same', () => {
+  fc.assert(
+    fc.property(fc.json(), jsonText => {
+      const value = JSON.parse(jsonText);
+
+      expect(JSON.parse(convertYamlToJson(stringify(value)))).toEqual(value);
+    }),
+    getPropertyParameters(300),
+  );
 });
