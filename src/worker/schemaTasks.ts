@@ -3,21 +3,24 @@ import {
   type InferenceState,
 } from '../engine/infer/addPayloadsToInference';
 import { formatInferredSchema } from '../engine/infer/formatInferredSchema';
-import { convertFileToJson } from '../formats/conversion/convertFileToJson';
 import type { NamedBytes } from '../formats/zip/types';
 import type { Failure } from '../models/failure';
+import { LIMITS } from '../models/limits';
 import type { ProjectSchemaOptions } from '../models/schemaOptions';
-import { decodeUtf8, tryDecodeUtf8 } from '../models/utf8';
+import { decodeUtf8, encodeUtf8 } from '../models/utf8';
 import { createBoundedCache } from './createBoundedCache';
 import { buildSchemaFromContent } from './schemas/buildSchemaFromContent';
 import { inspectImportContent } from './schemas/inspectImportContent';
-import { isHarInsteadOfSchema } from './schemas/isHarInsteadOfSchema';
+import { loadImportedDescription } from './schemas/loadImportedDescription';
+import { readImportFile } from './schemas/readImportFile';
 import { type SchemaStatusSummary, summarizeSchemaStatus } from './schemas/summarizeSchemaStatus';
 import { type SchemaSummary, summarizeSchemaText } from './schemas/summarizeSchemaText';
-import type { BuiltSchema, ImportContent, ImportInspection } from './schemas/types';
-
-const HAR_REASON =
-  'It is a HAR file, not a schema. Add it with Add payloads, or in a project’s Corpus with Import a capture.';
+import type {
+  BuiltSchema,
+  DescriptionReference,
+  ImportContent,
+  ImportInspection,
+} from './schemas/types';
 
 /** By import ID: the two sides of a comparison, and the import that is being read. */
 const importCache = createBoundedCache<ImportContent>(3);
@@ -51,40 +54,53 @@ export function finishInference(input: { state: InferenceState }): string {
 
 /** Starts with the files of `baseImportId`, which stays as it is in case this import fails. */
 export function beginSchemaImport(input: { importId: string; baseImportId: string | null }): null {
-  const files = input.baseImportId === null ? [] : getImportContent(input.baseImportId).files;
-  importCache.prepareValue(input.importId, () => ({ files, description: null }));
+  const { importId, baseImportId } = input;
+  const files = baseImportId === null ? [] : getImportContent(baseImportId).files;
+  importCache.prepareValue(importId, () => ({ importId, files, loadedImports: new Map() }));
   return null;
 }
 
-/**
- * A file replaces an earlier one of its name. A converted file keeps its name, by which references
- * find it. Returns why each skipped file is skipped.
- */
+/** A file replaces an earlier one of its name. Returns why each skipped file is skipped. */
 export function addSchemaImportFiles(input: { importId: string; files: NamedBytes[] }): Failure[] {
   const content = getImportContent(input.importId);
   const filesByName = new Map(content.files.map(file => [file.name, file]));
   const failures: Failure[] = [];
-  for (const { name, bytes } of input.files) {
-    const text = tryDecodeUtf8(bytes);
-    if (text === null) {
-      failures.push({ code: 'notUtf8', fileName: name });
-    } else if (isHarInsteadOfSchema(text)) {
-      failures.push({ code: 'invalidFile', fileName: name, reason: HAR_REASON });
+  for (const result of input.files.map(readImportFile)) {
+    if ('code' in result) {
+      failures.push(result);
     } else {
-      const conversion = convertFileToJson(name, text);
-      if (conversion.ok) {
-        filesByName.set(name, { name, text: conversion.value });
-      } else {
-        failures.push({ code: 'invalidFile', fileName: name, reason: conversion.reason });
-      }
+      filesByName.set(result.name, result);
     }
   }
   content.files = Array.from(filesByName.values());
   return failures;
 }
 
+/** Only a description and its parts may exceed the limit of a schema. Returns the skipped files. */
+export function skipOversizedSchemas(input: { importId: string }): Failure[] {
+  const content = getImportContent(input.importId);
+  if (content.files.some(({ description }) => description !== null)) {
+    return [];
+  }
+  const oversizedFiles = content.files.filter(file => file.sizeBytes > LIMITS.documentBytes);
+  content.files = content.files.filter(file => !oversizedFiles.includes(file));
+  return oversizedFiles.map(({ name, sizeBytes }) => ({
+    code: 'limitExceeded',
+    limitName: 'documentBytes',
+    actualValue: sizeBytes,
+    fileName: name,
+  }));
+}
+
 export function inspectSchemaImport(input: { importId: string }): ImportInspection {
-  return inspectImportContent(getImportContent(input.importId));
+  return inspectImportContent(getImportContent(input.importId).files);
+}
+
+export function encodeImportedDescription({
+  importId,
+  fileName,
+}: DescriptionReference): Uint8Array {
+  return encodeUtf8(loadImportedDescription(getImportContent(importId), fileName).text);
 }
 
 export function buildSchemaImport(input: { importId: string; names: string[] }): BuiltSchema {

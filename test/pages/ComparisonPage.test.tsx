@@ -79,7 +79,7 @@ test('the matches of a search become one union', async () => {
   await expectText('Union of 6 roots');
 });
 
-test('a description asks for its component', async () => {
+test('one component of a description can be chosen', async () => {
   const pickFile = await renderComparison();
   const components = { schemas: { Order: { type: 'object' }, Note: { type: 'string' } } };
 
@@ -87,6 +87,7 @@ test('a description asks for its component', async () => {
     'Choose the baseline',
     createJsonFile('api.json', { openapi: '3.1.0', components }),
   );
+  await pressControl(/Whole API/);
   await pressControl('Note', 'radio');
   await pressControl('Use as baseline');
 

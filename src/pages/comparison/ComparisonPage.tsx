@@ -8,6 +8,7 @@ import { SectionHeading } from '../../Components/layout/SectionHeading';
 import { Text } from '../../Components/primitives/Text';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { compareVersions } from '../../store/comparison/compareVersions';
+import { isSideReady } from '../../store/comparison/comparisonSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectComparison } from '../../store/state/comparisonSlice';
 import { spacing } from '../../theme/metrics';
@@ -24,7 +25,7 @@ export function ComparisonPage(): ReactElement {
   const { sides, payloadFiles } = useAppSelector(selectComparison);
   const preview = usePayloadPreview();
   const outcome = preview.currentOutcome;
-  const areSidesReady = SCHEMA_SIDES.every(side => sides[side]?.content.status === 'ready');
+  const areSidesReady = SCHEMA_SIDES.every(side => isSideReady(sides[side]));
   const arePayloadsReady =
     payloadFiles.length === 0 || (outcome !== null && outcome.payloadCount > 0);
 

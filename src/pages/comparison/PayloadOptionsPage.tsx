@@ -4,8 +4,9 @@ import { ErrorState } from '../../Components/feedback/ErrorState';
 import { LoadingState } from '../../Components/feedback/LoadingState';
 import { BottomActionBar } from '../../Components/layout/BottomActionBar';
 import { PageScrollView } from '../../Components/layout/PageScrollView';
+import { selectComparedCaptureOptions } from '../../store/comparison/comparisonSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectComparison, setComparedCaptureOptions } from '../../store/state/comparisonSlice';
+import { setComparedCaptureOptions } from '../../store/state/comparisonSlice';
 import { CaptureDetails } from '../corpus/import/CaptureDetails';
 import { CaptureOptionsForm } from '../corpus/import/CaptureOptionsForm';
 import { CaptureSummaryCard } from '../corpus/import/CaptureSummaryCard';
@@ -16,7 +17,7 @@ import { usePayloadPreview } from './usePayloadPreview';
 
 function PayloadOptions(): ReactElement {
   const dispatch = useAppDispatch();
-  const { captureOptions: options } = useAppSelector(selectComparison);
+  const options = useAppSelector(selectComparedCaptureOptions);
   const { outcome, failure, retry } = usePayloadPreview();
   if (failure !== null) {
     const message = describeFailure(failure);

@@ -4,6 +4,7 @@ import { ProgressBar } from '../../Components/feedback/ProgressBar';
 import { Card } from '../../Components/layout/Card';
 import { ListRow } from '../../Components/layout/ListRow';
 import { formatQuantity } from '../../models/formatCount';
+import { selectComparedCaptureOptions } from '../../store/comparison/comparisonSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { pickImportFiles } from '../../store/imports/pickImportFiles';
 import {
@@ -24,7 +25,7 @@ import { describePayloadProblem, describePayloads } from './describePayloads';
 function PreviewRow({ preview }: { preview: CapturePreview }): ReactElement {
   const dispatch = useAppDispatch();
   const pointerError = useAppSelector(state =>
-    findPointerError(selectComparison(state).captureOptions),
+    findPointerError(selectComparedCaptureOptions(state)),
   );
   const { currentOutcome: outcome, failure, progress } = preview;
   const showOptions = (): void => void dispatch(showComparisonStep('payloads'));
@@ -58,7 +59,8 @@ function PreviewRow({ preview }: { preview: CapturePreview }): ReactElement {
 export function PayloadsCard({ preview }: { preview: CapturePreview }): ReactElement {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
-  const { payloadFiles: files, captureOptions } = useAppSelector(selectComparison);
+  const { payloadFiles: files } = useAppSelector(selectComparison);
+  const captureOptions = useAppSelector(selectComparedCaptureOptions);
 
   async function addFiles(): Promise<void> {
     const result = await runAction(pickImportFiles());

@@ -4,6 +4,7 @@ import { Card } from '../../Components/layout/Card';
 import { ListRow } from '../../Components/layout/ListRow';
 import type { SchemaSide } from '../../engine/schema/types';
 import { chooseSideFiles } from '../../store/comparison/chooseSide';
+import { isSideReady } from '../../store/comparison/comparisonSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectComparison } from '../../store/state/comparisonSlice';
 import { showComparisonStep } from '../../store/state/navigationSlice';
@@ -48,9 +49,9 @@ export function SideCard({ side }: { side: SchemaSide }): ReactElement {
     );
   }
 
-  const { origin, rootChoice, content } = comparedSide;
+  const { origin, rootChoice } = comparedSide;
   const problems = listSideProblems(comparedSide);
-  const isUsable = content.status === 'ready' && problems.length === 0;
+  const isUsable = isSideReady(comparedSide) && problems.length === 0;
   return (
     <Card>
       <ListRow
@@ -66,7 +67,7 @@ export function SideCard({ side }: { side: SchemaSide }): ReactElement {
       {rootChoice !== null && (
         <ListRow
           icon="file-tree-outline"
-          {...describeRoots(rootChoice.pendingImport.kind, origin.rootNames)}
+          {...describeRoots(rootChoice, origin.rootNames)}
           truncate="middle"
           hasChevron
           onPress={showRoots}

@@ -1,3 +1,4 @@
+import { selectComparedCaptureOptions } from '../../store/comparison/comparisonSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectComparison } from '../../store/state/comparisonSlice';
 import { type CapturePreview, useCapturePreview } from '../corpus/import/useCapturePreview';
@@ -7,6 +8,7 @@ const EMPTY_CORPUS = { projectId: 'comparison', revision: '' };
 
 /** What the payload files would add. */
 export function usePayloadPreview(): CapturePreview {
-  const { payloadFiles: files, captureOptions: options } = useAppSelector(selectComparison);
+  const { payloadFiles: files } = useAppSelector(selectComparison);
+  const options = useAppSelector(selectComparedCaptureOptions);
   return useCapturePreview({ ...EMPTY_CORPUS, files, options }, files.length === 0);
 }

@@ -5,7 +5,7 @@ import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { ThunkApi } from '../core/types';
 import { runJob } from '../jobs/runJob';
 import { readSchemaFiles } from '../schemaImport/readSchemaFiles';
-import { createSchemaOrigin, preselectRoots } from '../schemaImport/rootSelection';
+import { createSchemaOrigin, hasSelection, preselectRoots } from '../schemaImport/rootSelection';
 import {
   type ComparedSide,
   type ComparisonState,
@@ -26,14 +26,17 @@ async function createContent(
 
 async function buildContent(api: ThunkApi, rootChoice: RootChoice): Promise<SideContent> {
   const { pendingImport, selectedNames: names } = rootChoice;
-  if (names.length === 0) {
+  if (!hasSelection(rootChoice)) {
     return { status: 'needsChoice' };
   }
   const { importId } = pendingImport;
   const schema = await api.extra.engineWorker.runTask('buildSchemaImport', { importId, names });
-  return schema.ok
+  if (!schema.ok) {
+    return { status: 'failed', failure: schema };
+  }
+  return 'text' in schema
     ? createContent(api, schema.text, schema.unusedNames)
-    : { status: 'failed', failure: schema };
+    : { status: 'wholeApi', description: schema.description };
 }
 
 async function buildSide(
@@ -116,6 +119,16 @@ export const chooseSideFiles = createActionThunk(
   },
 );
 
+/** A whole API cannot be compared with one component, so a description follows that choice too. */
+function followsChoice(otherSide: ComparedSide, chosenSide: ComparedSide): boolean {
+  const isWholeApi = ({ content }: ComparedSide): boolean => content.status === 'wholeApi';
+  const isDescription = otherSide.rootChoice?.pendingImport.kind === 'openApi';
+  return (
+    !otherSide.hasConfirmedRoots ||
+    (isDescription && isWholeApi(otherSide) !== isWholeApi(chosenSide))
+  );
+}
+
 /** The other side takes the same roots, while its own are only preselected. */
 export const chooseSideRoots = createActionThunk(
   'comparison/chooseSideRoots',
@@ -124,7 +137,7 @@ export const chooseSideRoots = createActionThunk(
       buildSide(api, { ...rootChoice, missingNames: [] }, true),
     );
     const otherSide = selectComparison(api.getState()).sides[getOtherSide(side)];
-    if (otherSide?.rootChoice && !otherSide.hasConfirmedRoots) {
+    if (otherSide?.rootChoice && followsChoice(otherSide, chosenSide)) {
       const { pendingImport } = otherSide.rootChoice;
       await replaceSide(api, getOtherSide(side), () =>
         buildMatchingSide(api, pendingImport, chosenSide),

@@ -3,6 +3,7 @@ import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
 import type { SchemaOrigin } from '../../models/schema';
+import { decodeUtf8 } from '../../models/utf8';
 import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { ThunkApi } from '../core/types';
 import { runWrite } from '../core/runWrite';
@@ -13,11 +14,17 @@ import { stagePayloads } from '../payloads/preparePayloads';
 import { buildNewProject } from '../projects/buildNewProject';
 import { chooseProjectName } from '../projects/chooseProjectName';
 import { runReplay } from '../replay/runReplay';
+import { createSideContent } from '../schemaImport/createSideContent';
 import { type ComparedSide, selectComparison } from '../state/comparisonSlice';
 import { showProject } from '../state/navigationSlice';
-import { selectComparedOptions } from './comparisonSelectors';
+import type { SideSource } from '../state/schemaImportTypes';
+import {
+  selectComparedCaptureOptions,
+  selectComparedOptions,
+  selectSideMismatch,
+} from './comparisonSelectors';
 
-type ReadySchema = { text: string; title: string | null; origin: SchemaOrigin };
+type ReadySchema = { source: SideSource; title: string | null; origin: SchemaOrigin };
 
 function getReadySchema(comparedSide: ComparedSide | null): ReadySchema {
   if (comparedSide === null) {
@@ -26,12 +33,16 @@ function getReadySchema(comparedSide: ComparedSide | null): ReadySchema {
   }
   const { origin, content } = comparedSide;
   if (content.status === 'ready') {
-    return { text: content.text, title: content.summary.title, origin };
+    return { source: { text: content.text }, title: content.summary.title, origin };
+  }
+  if (content.status === 'wholeApi') {
+    const { description } = content;
+    return { source: { description }, title: description.summary.title, origin };
   }
   const reason =
     content.status === 'failed'
       ? content.failure.problems.join(' ')
-      : 'It has several components. Choose the one to compare.';
+      : 'It holds several API descriptions. Choose the one to compare.';
   throw new FailureError({ code: 'invalidFile', fileName: origin.fileName, reason });
 }
 
@@ -43,9 +54,14 @@ function suggestProjectName({ title, origin }: ReadySchema): string {
 /** Only the last batch refers to the staged payloads, so no part of the project is visible earlier. */
 async function storeProject(api: ThunkApi, job: Job, projectId: string): Promise<ImportSummary> {
   const { extra, getState } = api;
-  const { sides, payloadFiles: files, captureOptions: options } = selectComparison(getState());
+  const { sides, payloadFiles: files } = selectComparison(getState());
+  const options = selectComparedCaptureOptions(getState());
   const baseline = getReadySchema(sides.baseline);
   const candidate = getReadySchema(sides.candidate);
+  const mismatch = selectSideMismatch(getState());
+  if (mismatch !== null) {
+    throw new FailureError({ code: 'invalidInput', reason: mismatch });
+  }
   const { payloads, outcome } = await selectCapturePayloads(
     extra,
     job,
@@ -63,8 +79,18 @@ async function storeProject(api: ThunkApi, job: Job, projectId: string): Promise
     name: await chooseProjectName(extra.database, suggestProjectName(candidate)),
     schemaOptions: selectComparedOptions(getState()),
   };
+  const schemas = {
+    baseline: {
+      ...baseline,
+      text: decodeUtf8((await createSideContent(extra, baseline.source)).bytes),
+    },
+    candidate: {
+      ...candidate,
+      text: decodeUtf8((await createSideContent(extra, candidate.source)).bytes),
+    },
+  };
   await job.commit([
-    ...buildNewProject(extra, project, { baseline, candidate }),
+    ...buildNewProject(extra, project, schemas),
     buildInsertPayloads(projectId, payloads),
   ]);
   return outcome;

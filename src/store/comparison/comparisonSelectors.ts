@@ -1,9 +1,44 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { FILE_IMPORT_OPTIONS } from '../../formats/capture/defaultCaptureOptions';
+import type { CaptureOptions } from '../../formats/capture/types';
 import { SCHEMA_SIDES } from '../../models/schema';
-import { DEFAULT_SCHEMA_OPTIONS } from '../../models/schemaOptions';
+import { DEFAULT_SCHEMA_OPTIONS, type ProjectSchemaOptions } from '../../models/schemaOptions';
 import type { RootState } from '../core/types';
 import { getOfferedOptions, mergeUnknownKeywords } from '../schemaImport/schemaOptionsOffer';
-import { selectComparison } from '../state/comparisonSlice';
+import { type ComparedSide, selectComparison } from '../state/comparisonSlice';
+
+const TRAFFIC_OPTIONS: CaptureOptions = {
+  ...FILE_IMPORT_OPTIONS,
+  har: { ...FILE_IMPORT_OPTIONS.har, bodySide: 'response' },
+};
+
+export function isSideReady(comparedSide: ComparedSide | null): boolean {
+  const status = comparedSide?.content.status;
+  return status === 'ready' || status === 'wholeApi';
+}
+
+/** True once a side is a whole API. */
+export function selectComparesApi(state: RootState): boolean {
+  const { sides } = selectComparison(state);
+  return SCHEMA_SIDES.some(side => sides[side]?.content.status === 'wholeApi');
+}
+
+/** Text for users, when one side is a whole API and the other is a schema. */
+export function selectSideMismatch(state: RootState): string | null {
+  const { sides } = selectComparison(state);
+  const apiSide = SCHEMA_SIDES.find(side => sides[side]?.content.status === 'wholeApi');
+  const schemaSide = SCHEMA_SIDES.find(side => sides[side]?.content.status === 'ready');
+  if (apiSide === undefined || schemaSide === undefined) {
+    return null;
+  }
+  const [apiName, schemaName] = [apiSide, schemaSide].map(side => sides[side]?.origin.fileName);
+  return `The ${apiSide} “${apiName}” describes a whole API, and the ${schemaSide} “${schemaName}” is one schema. Choose two descriptions, or one schema of the ${apiSide}.`;
+}
+
+export function selectComparedCaptureOptions(state: RootState): CaptureOptions {
+  const preselectedOptions = selectComparesApi(state) ? TRAFFIC_OPTIONS : FILE_IMPORT_OPTIONS;
+  return selectComparison(state).editedCaptureOptions ?? preselectedOptions;
+}
 
 export const selectComparedKeywords = createSelector(
   [(state: RootState) => selectComparison(state).sides],
@@ -18,8 +53,12 @@ export const selectComparedKeywords = createSelector(
 
 /** The user's choices, and the preselection for every keyword that the user has not seen. */
 export const selectComparedOptions = createSelector(
-  [selectComparedKeywords, (state: RootState) => selectComparison(state).editedOptions],
-  (keywords, editedOptions) => {
+  [
+    selectComparedKeywords,
+    selectComparesApi,
+    (state: RootState) => selectComparison(state).editedOptions,
+  ],
+  (keywords, comparesApi, editedOptions): ProjectSchemaOptions => {
     if (editedOptions === null) {
       return getOfferedOptions(DEFAULT_SCHEMA_OPTIONS, keywords);
     }
@@ -28,6 +67,6 @@ export const selectComparedOptions = createSelector(
     const annotationKeywords = getOfferedOptions(options, newKeywords).annotationKeywords.filter(
       name => keywords.some(({ keyword }) => keyword === name),
     );
-    return { ...options, annotationKeywords };
+    return { ...options, profile: comparesApi ? 'full' : options.profile, annotationKeywords };
   },
 );

@@ -16,7 +16,9 @@ type SchemaSources = {
   skippedFiles: Failure[];
 };
 
-const SCHEMA_ENTRY_NAME = /\.(?:jsonc?|jsonschema|schema|ya?ml)$/i;
+export function isSchemaFileName(name: string): boolean {
+  return /\.(?:jsonc?|jsonschema|schema|ya?ml)$/i.test(name);
+}
 
 /** Decides from names and sizes alone which files and archive entries are read. */
 export async function listSchemaSources(
@@ -30,8 +32,8 @@ export async function listSchemaSources(
 
   /** Counts the file, or records it as skipped and returns false. */
   function tryAddFile({ name, sizeBytes }: { name: string; sizeBytes: number }): boolean {
-    if (sizeBytes > LIMITS.documentBytes) {
-      const limit = { limitName: 'documentBytes', actualValue: sizeBytes } as const;
+    if (sizeBytes > LIMITS.descriptionBytes) {
+      const limit = { limitName: 'descriptionBytes', actualValue: sizeBytes } as const;
       skippedFiles.push({ code: 'limitExceeded', ...limit, fileName: name });
       return false;
     }
@@ -57,7 +59,7 @@ export async function listSchemaSources(
 
 async function listSchemaEntries(context: ThunkContext, file: LocalFile): Promise<ZipEntry[]> {
   const entries = await listZipEntries(context, file);
-  const schemaEntries = entries.filter(({ name }) => SCHEMA_ENTRY_NAME.test(name));
+  const schemaEntries = entries.filter(({ name }) => isSchemaFileName(name));
   if (schemaEntries.length === 0) {
     const reason = 'It contains no JSON or YAML files.';
     throw new FailureError({ code: 'invalidFile', fileName: file.name, reason });

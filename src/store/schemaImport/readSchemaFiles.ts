@@ -60,7 +60,9 @@ async function loadSchemaFiles(
     // The inspection is the last step.
     job.reportProgress(readCount, fileCount + 1);
   }
-  if (acceptedCount === 0) {
+  const oversizedFiles = await engineWorker.runTask('skipOversizedSchemas', { importId });
+  skippedFiles.unshift(...oversizedFiles);
+  if (acceptedCount === oversizedFiles.length) {
     throw new FailureError(skippedFiles[0]);
   }
 
@@ -78,7 +80,7 @@ async function loadSchemaFiles(
   // A skipped file may be the intended root, so the user sees what is left before it is stored.
   return skippedFiles.length === 0
     ? inspection
-    : { kind: 'files', names: [inspection.fileName], ...details };
+    : { kind: 'files', names: [inspection.fileName], apiNames: [], ...details };
 }
 
 function assertTotalSize(sizeBytes: number): void {

@@ -1,5 +1,6 @@
 import type { SchemaOrigin } from '../../models/schema';
 import type { PendingImport, RootChoice } from '../state/schemaImportTypes';
+import { isSchemaFileName } from './listSchemaSources';
 
 /** The directory that contains every file, such as `webhooks-7.3/`, often names the revision. */
 function findCommonDirectory({ kind, names }: PendingImport): string {
@@ -12,8 +13,12 @@ function findCommonDirectory({ kind, names }: PendingImport): string {
 
 export function createSchemaOrigin(pendingImport: PendingImport, names: string[]): SchemaOrigin {
   const { length } = findCommonDirectory(pendingImport);
+  const rootFileName =
+    pendingImport.kind === 'openApi'
+      ? pendingImport.fileName
+      : (names[0] ?? pendingImport.names[0]);
   return {
-    fileName: pendingImport.sourceName ?? names[0] ?? pendingImport.names[0],
+    fileName: pendingImport.sourceName ?? rootFileName,
     rootNames: names.map(name => name.slice(length)),
   };
 }
@@ -29,22 +34,34 @@ export function hasEveryRoot(pendingImport: PendingImport, origin: SchemaOrigin 
   return earlierNames.length > 0 && earlierNames.every(name => pendingImport.names.includes(name));
 }
 
-/**
- * Selects the roots of `origin` again. Without any of them, root files are ranked, whereas no
- * OpenAPI component is likelier than another.
- */
+/** False while the user has yet to choose among the files. */
+export function hasSelection({ pendingImport, selectedNames }: RootChoice): boolean {
+  return pendingImport.kind === 'openApi' || selectedNames.length > 0;
+}
+
+/** The whole API of the only description, or else the likeliest root schema. */
+function listDefaultNames(pendingImport: PendingImport): string[] {
+  return pendingImport.kind === 'openApi' || pendingImport.apiNames.length > 1
+    ? []
+    : [pendingImport.names[0]];
+}
+
+/** Selects the roots of `origin` again, or without any of them the default. */
 export function preselectRoots(
   pendingImport: PendingImport,
   origin: SchemaOrigin | null,
 ): RootChoice {
-  const { kind, names } = pendingImport;
   const earlierNames = listEarlierRoots(pendingImport, origin);
-  const foundNames = earlierNames.filter(name => names.includes(name));
+  const foundNames = earlierNames.filter(name => pendingImport.names.includes(name));
   const missingNames = earlierNames.filter(name => !foundNames.includes(name));
-  const defaultNames = kind === 'files' || names.length === 1 ? [names[0]] : [];
+  if (foundNames.length > 0) {
+    return { pendingImport, selectedNames: foundNames, missingNames };
+  }
+  const isApi = pendingImport.kind === 'openApi' || pendingImport.apiNames.length > 0;
   return {
     pendingImport,
-    selectedNames: foundNames.length > 0 ? foundNames : defaultNames,
-    missingNames,
+    selectedNames: listDefaultNames(pendingImport),
+    // An API may move to a file of another name, but it cannot stand in for a component.
+    missingNames: isApi ? missingNames.filter(name => !isSchemaFileName(name)) : missingNames,
   };
 }

@@ -4,15 +4,14 @@ import type { SchemaOrigin } from '../../models/schema';
 import type { LocalFile } from '../../services/FileService';
 import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import { runJob } from '../jobs/runJob';
-import type { RootChoice } from '../state/schemaImportTypes';
+import type { RootChoice, SideSource } from '../state/schemaImportTypes';
 import { readSchemaFiles } from './readSchemaFiles';
 import { createSchemaOrigin, hasEveryRoot, preselectRoots } from './rootSelection';
 
 /** Without `files`, the user picks them. */
 export type ImportRequest = { projectId: string; side: SchemaSide; files?: LocalFile[] };
 
-export type ImportedSchema = {
-  text: string;
+export type ImportedSchema = SideSource & {
   origin: SchemaOrigin;
   /** Set when the roots are those of the side's previous import. */
   rememberedChoice?: RootChoice;
@@ -47,6 +46,6 @@ export const startSchemaImport = createActionThunk(
       return { kind: 'choose', choice };
     }
     const origin = createSchemaOrigin(outcome, names);
-    return { kind: 'store', schema: { text: built.text, origin, rememberedChoice: choice } };
+    return { kind: 'store', schema: { ...built, origin, rememberedChoice: choice } };
   },
 );

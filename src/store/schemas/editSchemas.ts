@@ -13,7 +13,8 @@ import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runDraftWrite } from '../core/runDraftWrite';
 import { selectDraftText } from '../state/draftsSlice';
-import { buildSaveSchema, buildSchemaChanges, saveSchema, type SchemaText } from './saveSchema';
+import type { SideSource } from '../state/schemaImportTypes';
+import { buildSaveSchema, buildSchemaChanges, saveSchema } from './saveSchema';
 import { buildOptionChanges } from './updateSchemaOptions';
 
 // Each of these pairs a change of the saved schemas with its effect on the drafts.
@@ -53,13 +54,14 @@ export const saveSchemaDraft = createActionThunk(
   },
 );
 
-type SchemaReplacement = SchemaText & {
-  origin?: SchemaOrigin;
-  /** The options that the user accepted with the import. Without them, the project keeps its own. */
-  schemaOptions?: ProjectSchemaOptions;
-};
+type SchemaReplacement = SchemaAddress &
+  SideSource & {
+    origin?: SchemaOrigin;
+    /** The options that the user accepted with the import. Without them, the project keeps its own. */
+    schemaOptions?: ProjectSchemaOptions;
+  };
 
-/** The side's draft is discarded only once `text` is stored. */
+/** The side's draft is discarded only once its replacement is stored. */
 export const replaceSchema = createActionThunk(
   'schemas/replaceSchema',
   (schema: SchemaReplacement, api) =>

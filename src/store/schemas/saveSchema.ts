@@ -4,10 +4,11 @@ import { buildSetSchema, readSchemas } from '../../database/schemaRepository';
 import type { SchemaSide } from '../../engine/schema/types';
 import { type Schema, SCHEMA_SIDES } from '../../models/schema';
 import type { SqlStatement } from '../../services/SqlDriver';
-import { createContent, encodeDocumentText } from '../content/createContent';
 import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runDraftWrite, selectSavedDraftChange } from '../core/runDraftWrite';
+import { createSideContent } from '../schemaImport/createSideContent';
+import type { SideSource } from '../state/schemaImportTypes';
 
 /** Points the given sides at stored content. The result is empty when no side would change. */
 export function buildSchemaChanges(
@@ -24,13 +25,13 @@ export function buildSchemaChanges(
   return changes.length === 0 ? [] : [...changes, buildMarkReplayStale(projectId, updatedAt)];
 }
 
-export type SchemaText = { projectId: string; side: SchemaSide; text: string };
+type SchemaText = { projectId: string; side: SchemaSide; text: string };
 
 export async function buildSaveSchema(
   context: ThunkContext,
-  { projectId, side, text }: SchemaText,
+  { projectId, side, ...source }: { projectId: string; side: SchemaSide } & SideSource,
 ): Promise<SqlStatement[]> {
-  const content = createContent(context, encodeDocumentText(text, null));
+  const content = await createSideContent(context, source);
   const schemas = await readSchemas(context.database, projectId);
   const shas = { [side]: content.sha256 };
   return [

@@ -1,16 +1,21 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { SchemaSide } from '../../engine/schema/types';
-import { FILE_IMPORT_OPTIONS } from '../../formats/capture/defaultCaptureOptions';
 import type { CaptureOptions } from '../../formats/capture/types';
 import type { SchemaOrigin } from '../../models/schema';
 import type { ProjectSchemaOptions } from '../../models/schemaOptions';
 import type { LocalFile } from '../../services/FileService';
 import { startComparison } from './navigationSlice';
 import { clearAllProjectStates } from './openProjectSlice';
-import type { BuildFailure, RootChoice, SchemaSummary } from './schemaImportTypes';
+import type {
+  BuildFailure,
+  ImportedDescription,
+  RootChoice,
+  SchemaSummary,
+} from './schemaImportTypes';
 
 export type SideContent =
   | { status: 'ready'; text: string; summary: SchemaSummary; unusedNames: string[] }
+  | { status: 'wholeApi'; description: ImportedDescription }
   | { status: 'needsChoice' }
   | { status: 'failed'; failure: BuildFailure };
 
@@ -30,15 +35,15 @@ type EditedOptions = { options: ProjectSchemaOptions; listedKeywords: string[] }
 export type ComparisonState = {
   sides: Record<SchemaSide, ComparedSide | null>;
   payloadFiles: LocalFile[];
-  captureOptions: CaptureOptions;
-  /** Null while the user keeps the preselected options. */
+  /** Each is null while the user keeps the preselected options. */
+  editedCaptureOptions: CaptureOptions | null;
   editedOptions: EditedOptions | null;
 };
 
 const initialState: ComparisonState = {
   sides: { baseline: null, candidate: null },
   payloadFiles: [],
-  captureOptions: FILE_IMPORT_OPTIONS,
+  editedCaptureOptions: null,
   editedOptions: null,
 };
 
@@ -54,10 +59,10 @@ export const comparisonSlice = createSlice({
     },
     removeComparedPayloadFiles(state) {
       state.payloadFiles = [];
-      state.captureOptions = initialState.captureOptions;
+      state.editedCaptureOptions = null;
     },
     setComparedCaptureOptions(state, { payload: options }: PayloadAction<CaptureOptions>) {
-      state.captureOptions = options;
+      state.editedCaptureOptions = options;
     },
     setComparedSchemaOptions(state, { payload: edited }: PayloadAction<EditedOptions>) {
       state.editedOptions = edited;

@@ -3,7 +3,14 @@ import type { ImportChoices } from '../../worker/schemas/types';
 
 export type { KeywordHazard } from '../../worker/schemas/findKeywordHazard';
 export type { SchemaSummary, UnknownKeyword } from '../../worker/schemas/summarizeSchemaText';
-export type { BuildFailure, BuiltSchema } from '../../worker/schemas/types';
+export type {
+  BuildFailure,
+  BuiltSchema,
+  DescriptionReference,
+  ImportedApiSummary,
+  ImportedDescription,
+  SideSource,
+} from '../../worker/schemas/types';
 
 /** An import that waits for the user's choice. The worker holds its text under `importId`. */
 export type PendingImport = ImportChoices & {
@@ -16,7 +23,10 @@ export type PendingImport = ImportChoices & {
   skippedFiles: Failure[];
 };
 
-/** `selectedNames` are root files, which become one union, or one OpenAPI component. */
+/**
+ * `selectedNames` are root schemas, which become one union, or the file that describes an API.
+ * For one description they are one component, or none for the whole API.
+ */
 export type RootChoice = {
   pendingImport: PendingImport;
   selectedNames: string[];

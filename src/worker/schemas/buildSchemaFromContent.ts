@@ -1,7 +1,9 @@
 import { bundleRoots } from '../../engine/bundle/bundleRoots';
+import { catchFormatError } from '../../formats/FormatError';
 import { extractComponentSchema } from '../../formats/openapi/extractComponentSchema';
-import { isOpenApiDescription } from '../../formats/openapi/readOpenApiDescription';
-import type { BuildFailure, BuiltSchema, ImportContent } from './types';
+import { readOpenApiDescription } from '../../formats/openapi/readOpenApiDescription';
+import { loadImportedDescription } from './loadImportedDescription';
+import type { BuildFailure, BuiltSchema, ImportContent, ImportFile } from './types';
 
 const MAX_LISTED_PROBLEMS = 20;
 
@@ -11,28 +13,53 @@ function createBuildFailure(reason: string, rootText: string | null): BuildFailu
   return { ok: false, problems, omittedProblemCount: lines.length - problems.length, rootText };
 }
 
-/** `names` are the root files, or the one component of an OpenAPI description. */
-export function buildSchemaFromContent(
-  { files, description }: ImportContent,
-  names: string[],
-): BuiltSchema {
-  if (description !== null) {
-    const result = extractComponentSchema(description, names[0]);
-    return result.ok
-      ? { ok: true, text: result.value, unusedNames: [] }
-      : createBuildFailure(result.reason, null);
+function buildWholeApi(content: ImportContent, fileName: string): BuiltSchema {
+  const result = catchFormatError(() => loadImportedDescription(content, fileName));
+  if (!result.ok) {
+    return createBuildFailure(`${fileName} cannot be used. ${result.reason}`, null);
   }
-  const roots = files.filter(({ name }) => names.includes(name));
-  const descriptionFile = roots.find(({ text }) => isOpenApiDescription(text));
-  if (descriptionFile !== undefined) {
-    const reason = `${descriptionFile.name} is an OpenAPI description. Import it by itself to pick a component.`;
-    return createBuildFailure(reason, null);
-  }
-  const bundle = bundleRoots(names, files);
+  const reference = { importId: content.importId, fileName };
+  return { ok: true, description: { reference, summary: result.value.summary }, unusedNames: [] };
+}
+
+function buildComponent({ text }: ImportFile, componentName: string): BuiltSchema {
+  const description = readOpenApiDescription(text);
+  const result = description.ok
+    ? extractComponentSchema(description.value, componentName)
+    : description;
+  return result.ok
+    ? { ok: true, text: result.value, unusedNames: [] }
+    : createBuildFailure(result.reason, null);
+}
+
+function buildRoots(files: ImportFile[], roots: ImportFile[]): BuiltSchema {
+  const bundle = bundleRoots(
+    roots.map(({ name }) => name),
+    files,
+  );
   if (!bundle.ok) {
     return createBuildFailure(bundle.reason, roots.length === 1 ? roots[0].text : null);
   }
   const usedNames = new Set(bundle.fileNames);
   const unusedNames = files.map(({ name }) => name).filter(name => !usedNames.has(name));
   return { ok: true, text: bundle.text, unusedNames };
+}
+
+/** `names` are root files. For one description they are one component, or none for the whole API. */
+export function buildSchemaFromContent(content: ImportContent, names: string[]): BuiltSchema {
+  const { files } = content;
+  if (files.length === 1 && files[0].description !== null) {
+    return names.length === 0
+      ? buildWholeApi(content, files[0].name)
+      : buildComponent(files[0], names[0]);
+  }
+  const roots = files.filter(({ name }) => names.includes(name));
+  const descriptionFile = roots.find(({ description }) => description !== null);
+  if (descriptionFile === undefined) {
+    return buildRoots(files, roots);
+  }
+  const { name } = descriptionFile;
+  return roots.length === 1
+    ? buildWholeApi(content, name)
+    : createBuildFailure(`${name} describes a whole API. Choose it without other files.`, null);
 }

@@ -1,13 +1,48 @@
+import type { ApiDescription } from '../../engine/api/types';
 import type { SchemaFile } from '../../engine/bundle/types';
-import type { OpenApiDescription } from '../../formats/openapi/readOpenApiDescription';
+import type { OpenApiVersion } from '../../engine/schema/types';
+import type { DescriptionFile } from '../../formats/description/readDescriptionFile';
+import type { FormatResult } from '../../formats/FormatError';
+
+/** `sizeBytes` is the size before conversion. `description` is null for any other file. */
+export type ImportFile = SchemaFile & {
+  sizeBytes: number;
+  description: FormatResult<DescriptionFile> | null;
+};
+
+/** Finds a description that the worker holds. */
+export type DescriptionReference = { importId: string; fileName: string };
+
+/** What an import shows of a description before it is stored. */
+export type ImportedApiSummary = {
+  title: string | null;
+  version: OpenApiVersion;
+  operationCount: number;
+  sizeBytes: number;
+};
+
+/** A description as it will be stored, with the files that it refers to. */
+export type LoadedImport = {
+  text: string;
+  description: ApiDescription;
+  summary: ImportedApiSummary;
+};
 
 /** What the worker keeps of an import while the user chooses. */
-export type ImportContent = { files: SchemaFile[]; description: OpenApiDescription | null };
+export type ImportContent = {
+  importId: string;
+  files: ImportFile[];
+  /** By file name: each description that has been chosen as a whole API. */
+  loadedImports: Map<string, LoadedImport>;
+};
 
-/** The possible roots, the likeliest first, or the components of an OpenAPI description. */
+/**
+ * `files` lists the possible roots, the likeliest first. Those in `apiNames` describe an API.
+ * `openApi` is one description, and lists its components.
+ */
 export type ImportChoices =
-  | { kind: 'files'; names: string[] }
-  | { kind: 'openApi'; names: string[]; fileName: string; version: string };
+  | { kind: 'files'; names: string[]; apiNames: string[] }
+  | { kind: 'openApi'; names: string[]; fileName: string; version: OpenApiVersion };
 
 export type ImportInspection =
   | ImportChoices
@@ -23,5 +58,10 @@ export type BuildFailure = {
   rootText: string | null;
 };
 
-/** `unusedNames` are the files that no root reaches. */
-export type BuiltSchema = { ok: true; text: string; unusedNames: string[] } | BuildFailure;
+export type ImportedDescription = { reference: DescriptionReference; summary: ImportedApiSummary };
+
+/** What becomes a side. The text of a description stays in the worker, since it can have 50 MB. */
+export type SideSource = { text: string } | { description: ImportedDescription };
+
+/** `unusedNames` are the files that no root schema reaches. */
+export type BuiltSchema = ({ ok: true; unusedNames: string[] } & SideSource) | BuildFailure;

@@ -67,8 +67,8 @@ test.each([
     { code: 'invalidFile', fileName: 'a.yml' },
   ],
   [
-    'Swagger 2.0',
-    [{ name: 'a.json', content: '{"swagger":"2.0"}' }],
+    'Swagger 1.2',
+    [{ name: 'a.json', content: '{"swagger":"1.2"}' }],
     { code: 'invalidFile', fileName: 'a.json' },
   ],
   ['a damaged zip', [{ name: 'a.zip', content: 'PK' }], { code: 'invalidFile', fileName: 'a.zip' }],
@@ -168,8 +168,7 @@ test('an OpenAPI description among several files is not taken for a schema', asy
   const { readFiles, buildSchema } = await startImporter();
 
   expect(await buildSchema(await readFiles([API, MONEY]), 'api.yaml')).toMatchObject({
-    problems: ['api.yaml is an OpenAPI description. Import it by itself to pick a component.'],
-    rootText: null,
+    description: { summary: { version: '3.0' } },
   });
 });
 

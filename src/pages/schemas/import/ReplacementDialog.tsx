@@ -46,7 +46,7 @@ export function ReplacementDialog(props: ReplacementDialogProps): ReactElement {
     <Card>
       <ListRow
         icon="file-tree-outline"
-        {...describeRoots(rememberedChoice.pendingImport.kind, rememberedChoice.selectedNames)}
+        {...describeRoots(rememberedChoice)}
         truncate="middle"
         hasChevron
         onPress={() => onChooseRoots(rememberedChoice)}

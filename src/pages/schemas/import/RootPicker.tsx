@@ -5,7 +5,8 @@ import { Banner } from '../../../Components/feedback/Banner';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import { importedSchemaQuery } from '../../../store/schemaImport/importedSchemaQuery';
-import type { RootChoice } from '../../../store/state/schemaImportTypes';
+import { hasSelection } from '../../../store/schemaImport/rootSelection';
+import type { RootChoice, SideSource } from '../../../store/state/schemaImportTypes';
 import { useQuery } from '../../shared/queries/useQuery';
 import { BuildProblems } from './BuildProblems';
 import { BuildSummary } from './BuildSummary';
@@ -18,7 +19,7 @@ type RootPickerProps = {
   choice: RootChoice;
   confirmLabel: string;
   onSelect(names: string[]): void;
-  onConfirm(schemaText: string): void;
+  onConfirm(source: SideSource): void;
   onAddFiles(): void;
   /** Without it, a root cannot be used without the files that it refers to. */
   onUseRootAlone?(rootText: string): void;
@@ -33,19 +34,20 @@ function MissingRootsBanner({ names }: { names: string[] }): ReactElement {
 
 /** The body of a page on which the user chooses root files or an OpenAPI component. */
 export function RootPicker({
-  choice: { pendingImport, selectedNames, missingNames },
+  choice,
   confirmLabel,
   onSelect,
   onConfirm,
   onAddFiles,
   onUseRootAlone,
 }: RootPickerProps): ReactElement {
+  const { pendingImport, selectedNames, missingNames } = choice;
   // While the user searches, the list takes all the height above the keyboard.
   const isKeyboardVisible = useIsKeyboardVisible();
-  const hasSelection = selectedNames.length > 0;
+  const isSelected = hasSelection(choice);
   const build = useQuery(
     importedSchemaQuery,
-    hasSelection ? { importId: pendingImport.importId, names: selectedNames } : null,
+    isSelected ? { importId: pendingImport.importId, names: selectedNames } : null,
   );
   const schema = build.status === 'ready' ? build.value : null;
 
@@ -72,15 +74,12 @@ export function RootPicker({
           </>
         }
       />
-      {hasSelection &&
+      {isSelected &&
         !isKeyboardVisible &&
         (schema?.ok === false ? (
           <BuildProblems failure={schema} onImportRoot={onUseRootAlone} />
         ) : (
-          <BuildSummary
-            name={describeRoots(pendingImport.kind, selectedNames).title}
-            build={build}
-          />
+          <BuildSummary name={describeRoots(choice).title} build={build} />
         ))}
       {!isKeyboardVisible && (
         <BottomActionBar>
@@ -90,7 +89,7 @@ export function RootPicker({
           <Button
             label={confirmLabel}
             isDisabled={schema?.ok !== true}
-            onPress={() => schema?.ok && onConfirm(schema.text)}
+            onPress={() => schema?.ok && onConfirm(schema)}
           />
         </BottomActionBar>
       )}

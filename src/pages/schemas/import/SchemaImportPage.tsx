@@ -4,7 +4,7 @@ import { readSchemaFiles } from '../../../store/schemaImport/readSchemaFiles';
 import { createSchemaOrigin } from '../../../store/schemaImport/rootSelection';
 import { replaceDetail } from '../../../store/state/navigationSlice';
 import type { DetailParams } from '../../../store/state/navigationTypes';
-import type { RootChoice } from '../../../store/state/schemaImportTypes';
+import type { RootChoice, SideSource } from '../../../store/state/schemaImportTypes';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
@@ -23,9 +23,9 @@ export function SchemaImportPage(params: DetailParams['schemaImport']): ReactEle
     dispatch(replaceDetail({ ...params, ...changes, kind: 'schemaImport' }));
   }
 
-  function importText(text: string): void {
+  function importSource(source: SideSource): void {
     const origin = createSchemaOrigin(pendingImport, selectedNames);
-    requestReplacement({ projectId, side, text, origin });
+    requestReplacement({ ...source, projectId, side, origin });
   }
 
   async function addFiles(): Promise<void> {
@@ -54,9 +54,9 @@ export function SchemaImportPage(params: DetailParams['schemaImport']): ReactEle
         choice={params}
         confirmLabel={`Import as ${side}`}
         onSelect={names => updateChoice({ selectedNames: names })}
-        onConfirm={importText}
+        onConfirm={importSource}
         onAddFiles={addFiles}
-        onUseRootAlone={importText}
+        onUseRootAlone={text => importSource({ text })}
       />
       {dialog}
     </DetailFrame>

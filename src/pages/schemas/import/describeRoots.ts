@@ -1,26 +1,39 @@
 import { formatNameList } from '../../../Components/formatters/formatNameList';
+import type { OpenApiVersion } from '../../../engine/schema/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
-import type { PendingImport } from '../../../store/state/schemaImportTypes';
+import type { PendingImport, RootChoice } from '../../../store/state/schemaImportTypes';
 
 function formatBaseNames(names: string[]): string {
   return formatNameList(names.map(name => name.slice(name.lastIndexOf('/') + 1)));
 }
 
+export function formatApiVersion(version: OpenApiVersion): string {
+  return `${version === '2.0' ? 'Swagger' : 'OpenAPI'} ${version}`;
+}
+
 export function describeImportSource(pendingImport: PendingImport): string {
   return pendingImport.kind === 'openApi'
-    ? `OpenAPI ${pendingImport.version}`
+    ? formatApiVersion(pendingImport.version)
     : formatQuantity(pendingImport.names.length, 'file');
 }
 
+/** `names` are the selected names as they are shown. */
 export function describeRoots(
-  kind: PendingImport['kind'],
-  names: string[],
+  { pendingImport, selectedNames }: RootChoice,
+  names = selectedNames,
 ): { title: string; subtitle: string } {
+  if (pendingImport.kind === 'openApi') {
+    return names.length === 0
+      ? { title: 'Whole API', subtitle: 'Or choose one component' }
+      : { title: names[0], subtitle: 'Component' };
+  }
+  const { apiNames } = pendingImport;
   if (names.length === 0) {
-    return { title: 'Choose a component', subtitle: 'One schema of the description is compared' };
+    return { title: 'Choose a description', subtitle: formatBaseNames(apiNames) };
   }
   if (names.length === 1) {
-    return { title: names[0], subtitle: kind === 'openApi' ? 'Component' : 'Root schema' };
+    const isApi = apiNames.includes(selectedNames[0]);
+    return { title: names[0], subtitle: isApi ? 'Whole API' : 'Root schema' };
   }
   return { title: `Union of ${formatCount(names.length)} roots`, subtitle: formatBaseNames(names) };
 }

@@ -42,10 +42,11 @@ export function useReplaceSchema(): SchemaReplacer {
   const [question, setQuestion] = useState<Question | null>(null);
 
   async function storeReplacement(
-    { projectId, side, text, origin }: Replacement,
+    replacement: Replacement,
     schemaOptions?: ProjectSchemaOptions,
   ): Promise<void> {
-    const result = await runAction(replaceSchema({ projectId, side, text, origin, schemaOptions }));
+    const { side, origin } = replacement;
+    const result = await runAction(replaceSchema({ ...replacement, schemaOptions }));
     if (result.ok) {
       store.dispatch(closeDetails());
       const sourceFormat = getSourceFormat(origin.fileName);
@@ -55,12 +56,11 @@ export function useReplaceSchema(): SchemaReplacer {
   }
 
   async function requestReplacement(replacement: Replacement): Promise<void> {
-    const { projectId, side, text } = replacement;
-    const result = await runAction(readOptionsOffer({ projectId, text }));
+    const result = await runAction(readOptionsOffer(replacement));
     if (!result.ok) {
       return;
     }
-    const replaces = selectReplacedText(store.getState(), side);
+    const replaces = selectReplacedText(store.getState(), replacement.side);
     if (replaces === 'nothing' && result.value === null) {
       await storeReplacement(replacement);
     } else {

@@ -1,0 +1,38 @@
+import { containsHar } from '../../formats/capture/scanHarEntries';
+import { convertFileToJson } from '../../formats/conversion/convertFileToJson';
+import { readDescriptionFile } from '../../formats/description/readDescriptionFile';
+import type { NamedBytes } from '../../formats/zip/types';
+import type { Failure } from '../../models/failure';
+import { tryDecodeUtf8 } from '../../models/utf8';
+import type { ImportFile } from './types';
+
+const HAR_REASON =
+  'It is a HAR file, not a schema. Add it with Add payloads, or in a project’s Corpus with Import a capture.';
+
+/** A schema holds instances only under these keywords. */
+const INSTANCE_KEY = /"(const|default|enum|examples?)"\s*:/;
+
+/** Whether `text` has HAR entries other than as examples in a schema. */
+function isHarInsteadOfSchema(text: string): boolean {
+  return containsHar(text) && !INSTANCE_KEY.test(text);
+}
+
+/** Converts a file to JSON, or says why it is skipped. It keeps its name, by which references find it. */
+export function readImportFile({ name, bytes }: NamedBytes): ImportFile | Failure {
+  const text = tryDecodeUtf8(bytes);
+  if (text === null) {
+    return { code: 'notUtf8', fileName: name };
+  }
+  const sizeBytes = bytes.length;
+  const description = readDescriptionFile(name, text);
+  if (description !== null) {
+    return { name, text: description.ok ? description.value.text : text, sizeBytes, description };
+  }
+  if (isHarInsteadOfSchema(text)) {
+    return { code: 'invalidFile', fileName: name, reason: HAR_REASON };
+  }
+  const conversion = convertFileToJson(name, text);
+  return conversion.ok
+    ? { name, text: conversion.value, sizeBytes, description }
+    : { code: 'invalidFile', fileName: name, reason: conversion.reason };
+}
