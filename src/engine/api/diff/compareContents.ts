@@ -1,0 +1,109 @@
+import { areValuesEqual } from '../../json/values/areValuesEqual';
+import { isJsonObject } from '../../json/values/isJsonObject';
+import { appendToken } from '../../pointer/formatPointer';
+import { mapSides, mergeNames, SIDES, type Sides } from '../../schema/comparison/sides';
+import type { SchemaSide } from '../../schema/types';
+import type { Content, Located } from '../types';
+import { locateMember, type Finding, type MessageContext, type Subject } from './changes';
+import { compareMediaTypes } from './compareMediaTypes';
+import { compareSchemaPresence } from './compareSchemaPresence';
+import { matchesRange, pairContents } from './pairContents';
+import { getLatest, isOnBothSides } from './pairItems';
+
+type Body = Located & { contents: Content[] };
+
+/** `itemSchema` describes each item of a stream in OpenAPI 3.2. */
+const SCHEMA_KEYWORDS = ['schema', 'itemSchema'];
+
+/** Swagger 2.0 lists media types apart from bodies. Returns null for OpenAPI 3. */
+function findSwaggerList(
+  { descriptions, operations, messageKind }: MessageContext,
+  side: SchemaSide,
+): { pointer: string; isDeclared: boolean } | null {
+  const { root, version } = descriptions[side];
+  if (version !== '2.0') {
+    return null;
+  }
+  const keyword = messageKind === 'request' ? 'consumes' : 'produces';
+  const owner = [operations[side], { pointer: '', value: root }].find(
+    ({ value }) => value[keyword] !== undefined,
+  );
+  return owner === undefined
+    ? { pointer: operations[side].pointer, isDeclared: false }
+    : { pointer: appendToken(owner.pointer, keyword), isDeclared: true };
+}
+
+function compareEncodings(pair: Sides<Content>): Finding[] {
+  const encodings = mapSides(pair, ({ value }) =>
+    isJsonObject(value.encoding) ? value.encoding : {},
+  );
+  return mergeNames(mapSides(encodings, encoding => Object.keys(encoding)))
+    .filter(
+      name => !areValuesEqual(encodings.baseline[name] ?? {}, encodings.candidate[name] ?? {}),
+    )
+    .map(name => ({
+      severity: 'review',
+      direction: null,
+      message: `The field “${name}” is encoded differently`,
+      consequence: 'Check that the value is still understood in the form that clients use.',
+      keyword: 'encoding',
+      key: name,
+      beforeText: name in encodings.baseline ? 'custom' : 'default',
+      afterText: name in encodings.candidate ? 'custom' : 'default',
+    }));
+}
+
+function compareSchemas(context: MessageContext, pair: Sides<Content>, subject: Subject): void {
+  const { messageKind, role, statuses } = context;
+  for (const keyword of SCHEMA_KEYWORDS) {
+    const schemaPointers = mapSides(pair, ({ pointer, value }) =>
+      (value[keyword] ?? null) === null ? null : appendToken(pointer, keyword),
+    );
+    if (isOnBothSides(schemaPointers)) {
+      const mediaTypes = mapSides(pair, ({ mediaType }) => mediaType);
+      const site = { messageKind, role, statuses, mediaTypes, schemaPointers };
+      context.addSite({ ...site, location: subject.location, parameterName: null });
+    } else {
+      context.addChange(subject, compareSchemaPresence(context, schemaPointers, keyword));
+    }
+  }
+}
+
+/** A client can keep sending a removed media type while a wildcard of the candidate matches it. */
+function findAcceptingRange(pair: Sides<Content | null>, ranges: Content[]): Content | null {
+  const { mediaType } = getLatest(pair);
+  return pair.candidate ?? ranges.find(range => matchesRange(range.mediaType, mediaType)) ?? null;
+}
+
+/** Compares the media types of a request body or a response, and adds their schema sites. */
+export function compareContents(context: MessageContext, bodies: Sides<Body>): void {
+  const { messageKind, role, statuses } = context;
+  const contents = mapSides(bodies, body => body.contents);
+  const lists = mapSides(bodies, (_, side) => findSwaggerList(context, side));
+  const hasAssumedType = SIDES.some(side => lists[side]?.isDeclared === false);
+  const location = statuses === null ? 'request body' : `${statuses.candidate} response`;
+  for (const namedPair of pairContents(contents)) {
+    const ranges = role === 'incoming' ? contents.candidate : [];
+    const pair = { ...namedPair, candidate: findAcceptingRange(namedPair, ranges) };
+    const subject: Subject = {
+      ...locateMember(pair, bodies),
+      category: 'operations',
+      field: (pair.baseline ?? getLatest(pair)).mediaType,
+      role,
+      location,
+      isCarriedBy: ({ routes }) =>
+        SIDES.some(side => routes[side].ok && routes[side].route.content === pair[side]),
+    };
+    if (!hasAssumedType || !isOnBothSides(pair)) {
+      const hasBodies = SIDES.every(side => contents[side].length > 0);
+      const declarations = mapSides(pair, (content, side) => (hasBodies && lists[side]) || content);
+      const finding = compareMediaTypes(pair, role, `${messageKind}s`);
+      context.addChange({ ...subject, ...locateMember(declarations, bodies) }, finding);
+    }
+    if (isOnBothSides(pair)) {
+      const bodySubject = { ...subject, field: location };
+      compareSchemas(context, pair, bodySubject);
+      compareEncodings(pair).forEach(finding => context.addChange(bodySubject, finding));
+    }
+  }
+}

@@ -1,0 +1,101 @@
+import type { ComparedOperation } from '../../diff/rows/types';
+import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
+import type { ApiDescription, Operation } from '../types';
+import type { OperationChange, OperationContext } from './changes';
+import { compareLifecycle, createOperationSubject } from './compareLifecycle';
+import { compareRequests } from './compareRequests';
+import { compareResponses } from './compareResponses';
+import { compareSecurity } from './compareSecurity';
+import { compareSecuritySchemes } from './compareSecuritySchemes';
+import { compareServers, getFullPath } from './compareServers';
+import { createImpactFinder } from './createImpactFinder';
+import { compareFaults, findFirstFault, listOperationFaults } from './faults';
+import { createRow, groupChanges, listChangeUses } from './mergeChanges';
+import { getLatest, isOnBothSides, pairItems } from './pairItems';
+import { pairSecuritySchemes } from './securitySchemes';
+import type { OperationComparison, SchemaSite } from './types';
+
+/** A prefix can move between the base path and the paths without a client noticing. */
+function getAddressKey(operation: Operation): string | null {
+  const { kind, method } = operation.name;
+  return kind === 'path' ? `${method} ${getFullPath(operation, operation.servers[0])}` : null;
+}
+
+function getPresence(pair: Sides<Operation | null>): ComparedOperation['presence'] {
+  if (pair.baseline === null) {
+    return 'added';
+  }
+  return pair.candidate === null ? 'removed' : 'both';
+}
+
+/** Compares everything in two descriptions that is not inside a schema. */
+export function compareOperations(descriptions: Sides<ApiDescription>): OperationComparison {
+  const operationPairs = pairItems(
+    mapSides(descriptions, description => description.operations),
+    getAddressKey,
+    ({ name }) => name.key,
+  );
+  const faults = operationPairs.map(pair => listOperationFaults(descriptions, pair));
+  const operations = operationPairs.map((pair, index): ComparedOperation => ({
+    ...getLatest(pair).name,
+    // A replay's results name the baseline's operation.
+    key: (pair.baseline ?? getLatest(pair)).name.key,
+    presence: getPresence(pair),
+    fault: findFirstFault(faults[index]),
+  }));
+  const unpairedKeys = new Set<string | null>(
+    operations.filter(({ presence }) => presence !== 'both').map(({ key }) => key),
+  );
+  const schemePairs = pairSecuritySchemes(descriptions).filter(isOnBothSides);
+  const schemeNames = new Map(schemePairs.map(pair => [pair.baseline.name, pair.candidate.name]));
+  const changes: OperationChange[] = [];
+  const sites: SchemaSite[] = [];
+
+  operationPairs.forEach((pair, operationIndex) => {
+    const addChange: OperationContext['addChange'] = (subject, finding) => {
+      if (finding !== null) {
+        changes.push({ operationIndex, subject, finding });
+      }
+    };
+    changes.push(...compareFaults(faults[operationIndex], operationIndex));
+    const isUnreadable = SIDES.some(
+      side => pair[side] === null && faults[operationIndex][side].length > 0,
+    );
+    // A callback comes and goes with the operation that declares it.
+    if (isUnreadable || unpairedKeys.has(getLatest(pair).parentKey)) {
+      return;
+    }
+    const subject = createOperationSubject(descriptions, pair);
+    compareLifecycle(pair).forEach(finding => addChange(subject, finding));
+    if (isOnBothSides(pair)) {
+      const context: OperationContext = {
+        descriptions,
+        operations: pair,
+        addChange,
+        addSite: site => sites.push({ ...site, operationIndex }),
+      };
+      compareServers(context);
+      compareSecurity(context, schemeNames);
+      compareRequests(context);
+      compareResponses(context);
+    }
+  });
+
+  const groups = groupChanges(
+    changes.concat(
+      schemePairs.flatMap(schemes => compareSecuritySchemes(schemes, operationPairs)),
+      compareFaults(
+        mapSides(descriptions, description => description.faults),
+        null,
+      ),
+    ),
+  );
+  return {
+    operations,
+    operationPairs,
+    sites,
+    rows: groups.map(group => createRow(group, operations)),
+    rowUses: groups.map(listChangeUses),
+    findImpact: createImpactFinder(operationPairs, groups),
+  };
+}

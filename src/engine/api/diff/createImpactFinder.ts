@@ -1,0 +1,44 @@
+import { getOrInsert } from '../../collections';
+import { SIDES, type Sides } from '../../schema/comparison/sides';
+import type { Operation, RouteResult } from '../types';
+import type { OperationChange } from './changes';
+import type { OperationComparison } from './types';
+
+type RowChange = OperationChange & { rowIndex: number };
+
+function getOperation(result: RouteResult): Operation | null {
+  return result.ok ? result.route.operation : result.operation;
+}
+
+/** `groups` has the changes of each row. */
+export function createImpactFinder(
+  operationPairs: Sides<Operation | null>[],
+  groups: OperationChange[][],
+): OperationComparison['findImpact'] {
+  const changesByOperation = new Map<Operation | null, RowChange[]>();
+  groups.forEach((group, rowIndex) => {
+    for (const change of group) {
+      const pair = change.operationIndex === null ? null : operationPairs[change.operationIndex];
+      for (const operation of SIDES.flatMap(side => pair?.[side] ?? [])) {
+        getOrInsert(changesByOperation, operation, () => []).push({ ...change, rowIndex });
+      }
+    }
+  });
+
+  return ({ exchange }, routes) => {
+    const payload = { exchange, routes };
+    const entryIndexes = new Set<number>();
+    const carriedIndexes = new Set<number>();
+    const changes = SIDES.flatMap(side => changesByOperation.get(getOperation(routes[side])) ?? []);
+    for (const { subject, finding, rowIndex } of changes) {
+      const isCarried = subject.isCarriedBy(payload);
+      if (isCarried) {
+        carriedIndexes.add(rowIndex);
+      }
+      if (finding.affects?.(payload, isCarried)) {
+        entryIndexes.add(rowIndex);
+      }
+    }
+    return { entryIndexes: Array.from(entryIndexes), carriedIndexes: Array.from(carriedIndexes) };
+  };
+}

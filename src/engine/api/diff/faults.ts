@@ -1,0 +1,93 @@
+import type { ComparedOperation } from '../../diff/rows/types';
+import { formatPointer } from '../../pointer/formatPointer';
+import { getParentPointer } from '../../pointer/splitPointer';
+import { getOtherSide, mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
+import type { SchemaSide, UnsupportedKeyword } from '../../schema/types';
+import type { ApiDescription, Operation } from '../types';
+import type { Finding, OperationChange } from './changes';
+import { getLatest } from './pairItems';
+
+/** Returns the faults of the path item, or of the map of path items, that would hold `operation`. */
+function listContainerFaults(
+  { faults }: ApiDescription,
+  operation: Operation,
+): UnsupportedKeyword[] {
+  const { kind, path, method } = operation.name;
+  const pointer = formatPointer([
+    kind === 'path' ? 'paths' : 'webhooks',
+    path,
+    method.toLowerCase(),
+  ]);
+  return faults.filter(({ pointer: faultPointer, keyword }) => {
+    const container = keyword === '$ref' ? getParentPointer(faultPointer) : faultPointer;
+    return `${pointer}/`.startsWith(`${container}/`);
+  });
+}
+
+/** A side that seems to lack an operation has a fault if it cannot read where it would be. */
+export function listOperationFaults(
+  descriptions: Sides<ApiDescription>,
+  pair: Sides<Operation | null>,
+): Sides<UnsupportedKeyword[]> {
+  return mapSides(
+    pair,
+    (operation, side) =>
+      operation?.faults ?? listContainerFaults(descriptions[side], getLatest(pair)),
+  );
+}
+
+export function findFirstFault(faults: Sides<UnsupportedKeyword[]>): ComparedOperation['fault'] {
+  const side = SIDES.find(anySide => faults[anySide].length > 0);
+  if (side === undefined) {
+    return null;
+  }
+  const { pointer, reason } = faults[side][0];
+  return { side, pointer, reason };
+}
+
+function createFaultChange(
+  { pointer, keyword, reason }: UnsupportedKeyword,
+  side: SchemaSide,
+  operationIndex: number | null,
+): OperationChange {
+  const finding: Finding = {
+    severity: 'review',
+    direction: null,
+    message: `Cannot be read in the ${side}`,
+    consequence: `${reason}. This part was not compared.`,
+    keyword,
+    beforeText: side === 'baseline' ? 'unreadable' : null,
+    afterText: side === 'candidate' ? 'unreadable' : null,
+    failClosedSide: side,
+  };
+  return {
+    operationIndex,
+    finding,
+    subject: {
+      category: 'operations',
+      field: 'Description',
+      role: 'both',
+      pointer,
+      sourcePointers: { baseline: '', candidate: '', [side]: pointer },
+      location: 'description',
+      isCarriedBy: () => true,
+    },
+  };
+}
+
+/** Lists the faults that only one side has. Those of both sides are no change. */
+export function compareFaults(
+  faults: Sides<UnsupportedKeyword[]>,
+  operationIndex: number | null,
+): OperationChange[] {
+  return SIDES.flatMap(side =>
+    faults[side]
+      .filter(
+        ({ pointer, reason }) =>
+          !faults[getOtherSide(side)].some(
+            other => other.pointer === pointer && other.reason === reason,
+          ),
+      )
+      .map(fault => createFaultChange(fault, side, operationIndex)),
+  );
+}
