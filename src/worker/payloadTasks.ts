@@ -1,3 +1,4 @@
+import { isDescription } from '../engine/api/readDescription';
 import { inspectPayload } from '../engine/json/parsing/inspectPayload';
 import { parseJson } from '../engine/json/parsing/parseJson';
 import { findRepair, type Repair, REPAIRS } from '../engine/json/repair/repairs';
@@ -11,6 +12,17 @@ export function inspectDocuments(documents: Uint8Array[]): (PayloadInspection | 
   return documents.map(bytes => {
     const text = tryDecodeUtf8(bytes);
     return text === null ? null : inspectPayload(text);
+  });
+}
+
+/** Returns, for each document, whether it is an API description. */
+export function identifyDescriptions(documents: Uint8Array[]): boolean[] {
+  return documents.map(bytes => {
+    try {
+      return isDescription(JSON.parse(decodeUtf8(bytes)));
+    } catch {
+      return false;
+    }
   });
 }
 

@@ -5,7 +5,7 @@ import { encodeUtf8, tryDecodeUtf8 } from '../../models/utf8';
 import { concatenateBytes } from '../concatenateBytes';
 import { getSourceFormat } from '../conversion/sourceFormat';
 import { YamlStreamCache } from '../conversion/YamlStreamCache';
-import { ExchangeCounter } from './ExchangeCounter';
+import { CallCounter } from './CallCounter';
 import { openCaptureFile } from './openCaptureFile';
 import { addSkippedItem, createOversizedItem, type SkippedItem } from './skippedItems';
 import type {
@@ -15,7 +15,7 @@ import type {
   CaptureSlice,
   CaptureSummary,
   CaptureText,
-  ExchangeCounts,
+  CallCounts,
 } from './types';
 import { unwrapEnvelope } from './unwrapEnvelope';
 
@@ -38,7 +38,7 @@ function isTooLarge(text: string): boolean {
 
 /** Turns files into payloads. Its memory depends on their size, not on their number of entries. */
 export class CaptureReader {
-  private readonly summary: Omit<CaptureSummary, keyof ExchangeCounts> = {
+  private readonly summary: Omit<CaptureSummary, keyof CallCounts> = {
     formats: [],
     arrayPointers: [],
     convertedFileNames: [],
@@ -46,7 +46,7 @@ export class CaptureReader {
     excessCount: 0,
     jsonStringCount: 0,
   };
-  private readonly exchangeCounter = new ExchangeCounter();
+  private readonly callCounter = new CallCounter();
   private readonly options: CaptureOptions;
   private readonly yamlCache: YamlStreamCache;
   private readonly openFiles: OpenFile[] = [];
@@ -84,7 +84,7 @@ export class CaptureReader {
   }
 
   getSummary(): CaptureSummary {
-    return { ...this.summary, ...this.exchangeCounter.getCounts() };
+    return { ...this.summary, ...this.callCounter.getCounts() };
   }
 
   /** Returns at most `maxPayloadCount` payloads. When that is 0, it counts them as excess. */
@@ -109,7 +109,8 @@ export class CaptureReader {
       if (payload !== null && maxPayloadCount === 0) {
         this.summary.excessCount++;
       } else if (payload !== null) {
-        payloads.push({ name: payload.name, bytes: encodeUtf8(payload.text) });
+        const { text, ...members } = payload;
+        payloads.push({ ...members, bytes: encodeUtf8(text) });
         this.recordPayload(file);
       }
       readLength += payload?.text.length ?? 0;
@@ -125,9 +126,9 @@ export class CaptureReader {
   }
 
   /** Returns null for an entry that is skipped. */
-  private extractPayload({ content, exchange }: CaptureEntry): CaptureText | null {
-    if (exchange !== undefined) {
-      this.exchangeCounter.addExchange(exchange);
+  private extractPayload({ content, call }: CaptureEntry): CaptureText | null {
+    if (call !== undefined) {
+      this.callCounter.addCall(call);
     }
     if ('reason' in content) {
       return this.skipItem(content);
@@ -144,7 +145,7 @@ export class CaptureReader {
     }
     return isTooLarge(text)
       ? this.skipItem(createOversizedItem(name, 'payloadTooLarge', getUtf8Length(text)))
-      : { name, text };
+      : { ...content, text };
   }
 
   private skipItem(item: SkippedItem): null {

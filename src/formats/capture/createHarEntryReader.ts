@@ -1,35 +1,77 @@
+import type { HttpExchange } from '../../engine/api/types';
 import type { SourceRange } from '../../engine/json/types';
+import type { MessageKind } from '../../engine/schema/types';
 import { createEndpointMatcher } from './endpointFilter';
 import { MAX_NAME_STEM_LENGTH } from './fileNames';
 import { getPathTemplate } from './getPathTemplate';
-import { type HarEntry, parseHarEntry, splitUrl } from './harEntry';
-import { readHarBody } from './readHarBody';
-import type { CaptureEntry, Endpoint, HarOptions } from './types';
+import { type HarEntry, parseHarEntry } from './harEntry';
+import { listQueryNames } from './listQueryNames';
+import { getMediaType, readHarBody } from './readHarBody';
+import { splitUrl } from './splitUrl';
+import type { CaptureEntry, Endpoint, HarCall, HarOptions } from './types';
 
-function readExchange(
-  { request, response }: HarEntry,
+/** Bounds an exchange, of which a package's manifest holds one for each payload. */
+const MAX_PATH_LENGTH = 2000;
+
+type CallContents = { call: HarCall; contents: CaptureEntry['content'][] };
+
+function clipText(text: string): string {
+  return text.slice(0, MAX_NAME_STEM_LENGTH);
+}
+
+/** With both sides, a request without a body is not listed as skipped, since most have none. */
+function listMessageKinds({ request }: HarEntry, { bodySide }: HarOptions): MessageKind[] {
+  if (bodySide !== 'both') {
+    return [bodySide];
+  }
+  return request.postData?.text || request.postData?.params.length
+    ? ['request', 'response']
+    : ['response'];
+}
+
+function readCall(
+  entry: HarEntry,
   entryNumber: number,
   options: HarOptions,
   isEndpointSelected: (endpoint: Endpoint) => boolean,
-): Omit<CaptureEntry, 'endOffset'> {
+): CallContents {
+  const { request, response } = entry;
   const { method } = request;
-  const { host, path } = splitUrl(request.url);
-  const clipText = (text: string): string => text.slice(0, MAX_NAME_STEM_LENGTH);
+  const { host, path, query } = splitUrl(request.url);
   const endpoint = { method, host: clipText(host), pathTemplate: clipText(getPathTemplate(path)) };
   const status = String(response?.status ?? 0);
-  const name = `${method} ${clipText(path)} (${options.bodySide} ${entryNumber})`;
-  const filteredItem = { name, reason: 'filteredOut' } as const;
-  if ((options.method ?? method) !== method || (options.status ?? status) !== status) {
-    return { content: filteredItem, exchange: { endpoint, status, hasJsonBody: false } };
+  const matchesFilters =
+    (options.method ?? method) === method && (options.status ?? status) === status;
+  const call = { endpoint, status, jsonBodyCount: 0 };
+
+  function readMessage(messageKind: MessageKind): CaptureEntry['content'] {
+    const name = `${method} ${clipText(path)} (${messageKind} ${entryNumber})`;
+    if (!matchesFilters) {
+      return { name, reason: 'filteredOut' };
+    }
+    // The body of a deselected endpoint is read too, because its row keeps its count.
+    const body = (messageKind === 'request' ? request.postData : response?.content) ?? null;
+    const content = readHarBody(name, body);
+    if (body === null || 'reason' in content) {
+      return content;
+    }
+    call.jsonBodyCount++;
+    const exchange: HttpExchange = {
+      method,
+      host: endpoint.host,
+      path: path.slice(0, MAX_PATH_LENGTH),
+      // Browsers record 0 for a request that got no response.
+      status: response?.status || null,
+      mediaType: getMediaType(body),
+      messageKind,
+      queryNames: listQueryNames(query, request.queryString),
+    };
+    return isEndpointSelected(endpoint)
+      ? { ...content, exchange }
+      : { name, reason: 'filteredOut' };
   }
-  // The body of a deselected endpoint is read too, because its row keeps its count.
-  const body = options.bodySide === 'request' ? request.postData : response?.content;
-  const content = readHarBody(name, body ?? null);
-  const hasJsonBody = 'text' in content;
-  return {
-    content: hasJsonBody && !isEndpointSelected(endpoint) ? filteredItem : content,
-    exchange: { endpoint, status, hasJsonBody },
-  };
+
+  return { call, contents: listMessageKinds(entry, options).map(readMessage) };
 }
 
 /** Returns a function that reads entries of `text`, and numbers them across its calls. */
@@ -46,8 +88,11 @@ export function createHarEntryReader(
       if (entry === null) {
         const detail = 'This is not a valid HAR entry.';
         yield { content: { name: `Entry ${entryNumber}`, reason: 'malformed', detail }, endOffset };
-      } else {
-        yield { ...readExchange(entry, entryNumber, options, isEndpointSelected), endOffset };
+        continue;
+      }
+      const { call, contents } = readCall(entry, entryNumber, options, isEndpointSelected);
+      for (const [index, content] of contents.entries()) {
+        yield { content, endOffset, call: index === 0 ? call : undefined };
       }
     }
   };

@@ -8,6 +8,7 @@ export const DEFAULT_CAPTURE_OPTIONS: CaptureOptions = {
   splitsArray: true,
   arrayPointer: null,
   skipsDuplicates: false,
+  isForApi: false,
   har: { bodySide: 'response', method: null, status: null, endpoints: ALL_ENDPOINTS },
 };
 
@@ -16,3 +17,11 @@ export const FILE_IMPORT_OPTIONS: CaptureOptions = {
   ...DEFAULT_CAPTURE_OPTIONS,
   splitsArray: false,
 };
+
+/** An API project preselects requests and responses. Options of the right kind stay as they are. */
+export function adaptCaptureOptions(options: CaptureOptions, isForApi: boolean): CaptureOptions {
+  const bodySide = isForApi ? 'both' : DEFAULT_CAPTURE_OPTIONS.har.bodySide;
+  return options.isForApi === isForApi
+    ? options
+    : { ...options, isForApi, har: { ...options.har, bodySide } };
+}

@@ -4,19 +4,25 @@ const BodySchema = v.object({
   mimeType: v.nullish(v.string(), ''),
   text: v.nullish(v.string(), ''),
   encoding: v.nullish(v.string(), ''),
+  params: v.fallback(v.array(v.unknown()), []),
 });
 
-// Parsing drops every member that is not listed here, such as headers, cookies and queryString.
+const QueryParameterSchema = v.object({ name: v.string(), value: v.nullish(v.string(), '') });
+
+// Parsing drops every member that is not listed here, such as headers and cookies.
 const EntrySchema = v.object({
   request: v.object({
     method: v.pipe(v.string(), v.regex(/^[\w-]{1,20}$/), v.toUpperCase()),
     url: v.string(),
+    queryString: v.fallback(v.array(QueryParameterSchema), []),
     postData: v.nullish(BodySchema),
   }),
   response: v.nullish(v.object({ status: v.number(), content: v.nullish(BodySchema) })),
 });
 
 export type HarBody = v.InferOutput<typeof BodySchema>;
+
+export type QueryParameter = v.InferOutput<typeof QueryParameterSchema>;
 
 export type HarEntry = v.InferOutput<typeof EntrySchema>;
 
@@ -27,12 +33,4 @@ export function parseHarEntry(text: string): HarEntry | null {
   } catch {
     return null;
   }
-}
-
-const URL_PARTS = /^(?:[a-z][\w+.-]*:)?(?:\/\/(?:[^/?#]*@)?([^/?#]*)|(?!\/\/))(\/[^?#;]*)?/i;
-
-/** Leaves out credentials, the query, the fragment and parameters such as `;jsessionid`. */
-export function splitUrl(url: string): { host: string; path: string } {
-  const [, host = '', path = '/'] = URL_PARTS.exec(url) ?? [];
-  return { host: host.toLowerCase(), path };
 }

@@ -7,6 +7,7 @@ export type SkipReason =
   | 'notUtf8'
   | 'notJsonFile'
   | 'notJsonBody'
+  | 'formBody'
   | 'noBody'
   | 'filteredOut'
   | 'pointerNotFound'

@@ -1,3 +1,5 @@
+import type { HttpExchange } from '../../engine/api/types';
+import type { MessageKind } from '../../engine/schema/types';
 import type { NamedBytes } from '../zip/types';
 import type { SkipGroup, SkippedItem } from './skippedItems';
 
@@ -9,7 +11,7 @@ export type Endpoint = { host: string; method: string; pathTemplate: string };
 export type EndpointFilter = { mode: 'include' | 'exclude'; keys: string[] };
 
 export type HarOptions = {
-  bodySide: 'request' | 'response';
+  bodySide: MessageKind | 'both';
   /** Null matches every method. */
   method: string | null;
   /** Null matches every status. */
@@ -27,6 +29,8 @@ export type CaptureOptions = {
   /** The array whose items a file that is one object gives. Null keeps such a file whole. */
   arrayPointer: string | null;
   skipsDuplicates: boolean;
+  /** In an API project, equal bodies of different calls are not duplicates. */
+  isForApi: boolean;
   har: HarOptions;
 };
 
@@ -38,21 +42,24 @@ export type CaptureSlice = {
   isArchived: boolean;
 };
 
-export type CaptureText = { name: string; text: string };
+export type CaptureText = { name: string; text: string; exchange?: HttpExchange };
 
-/** `hasJsonBody` is false for an entry that the method or status filter leaves out. */
-export type Exchange = { endpoint: Endpoint; status: string; hasJsonBody: boolean };
+export type CapturePayload = NamedBytes & { exchange?: HttpExchange };
+
+/** One HAR entry. `jsonBodyCount` is 0 when the method or status filter leaves it out. */
+export type HarCall = { endpoint: Endpoint; status: string; jsonBodyCount: number };
 
 /** A line, a value, an array item, a HAR body or a document. */
 export type CaptureEntry = {
   content: CaptureText | SkippedItem;
   /** Where the entry ends in the text of its file. */
   endOffset: number;
-  exchange?: Exchange;
+  /** Only the first body of a HAR entry has it, so that the entry counts once. */
+  call?: HarCall;
 };
 
 export type CaptureChunk = {
-  payloads: NamedBytes[];
+  payloads: CapturePayload[];
   /** The part of the current file that has been read, from 0 to 1. */
   readFraction: number;
   /** True once every file added so far has been read. */
@@ -63,7 +70,7 @@ export type ValueCount = { value: string; count: number };
 
 export type EndpointCount = Endpoint & { count: number };
 
-export type ExchangeCounts = {
+export type CallCounts = {
   /** Of all HAR entries, before filtering. */
   methods: ValueCount[];
   statuses: ValueCount[];
@@ -73,7 +80,7 @@ export type ExchangeCounts = {
   unlistedBodyCount: number;
 };
 
-export type CaptureSummary = ExchangeCounts & {
+export type CaptureSummary = CallCounts & {
   formats: CaptureFormat[];
   /** Values for the option `arrayPointer`, from the first file that has any. */
   arrayPointers: string[];

@@ -4,8 +4,7 @@ import {
   type SkipGroup,
   type SkippedItem,
 } from '../../formats/capture/skippedItems';
-import type { CaptureSummary } from '../../formats/capture/types';
-import type { NamedBytes } from '../../formats/zip/types';
+import type { CapturePayload, CaptureSummary } from '../../formats/capture/types';
 import type { ThunkContext } from '../core/createThunkContext';
 import { readCaptureSlices } from './readCaptureSlices';
 import type { CaptureSelection, ProgressMonitor } from './types';
@@ -15,7 +14,7 @@ type PayloadReceiver = {
   getFreeCount(): number;
   /** Whether reading goes on once it takes no more, to count the rest. */
   countsExcess: boolean;
-  receivePayloads(payloads: NamedBytes[]): Promise<void>;
+  receivePayloads(payloads: CapturePayload[]): Promise<void>;
 };
 
 /** Passes the payloads of the files to `receiver` in bounded chunks. */

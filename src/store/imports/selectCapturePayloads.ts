@@ -1,5 +1,6 @@
 import { listPayloads } from '../../database/payloadRepository';
-import type { CaptureSummary } from '../../formats/capture/types';
+import type { HttpExchange } from '../../engine/api/types';
+import type { CaptureOptions, CaptureSummary } from '../../formats/capture/types';
 import { LIMITS } from '../../models/limits';
 import type { Payload } from '../../models/payload';
 import { decodeUtf8 } from '../../models/utf8';
@@ -15,7 +16,18 @@ export type CaptureOutcome = CaptureSummary &
   ImportSummary & {
     /** The start of the first payload. */
     sample: { name: string; text: string } | null;
+    /** Of the added payloads that come from a HAR file. */
+    exchanges: HttpExchange[];
   };
+
+/** In an API project a verdict depends on the call too, but not on its host. */
+function getDuplicateKey({ sha256, exchange }: Payload, { isForApi }: CaptureOptions): string {
+  if (!isForApi || exchange === undefined) {
+    return sha256;
+  }
+  const { method, path, messageKind, status, mediaType, queryNames } = exchange;
+  return JSON.stringify([sha256, method, path, messageKind, status, mediaType, queryNames]);
+}
 
 /**
  * Decides which payloads a capture adds. The preview and the import share it, and so agree.
@@ -28,7 +40,8 @@ export async function selectCapturePayloads(
   stageChunk?: (chunk: PreparedPayload[]) => Promise<void>,
 ): Promise<{ payloads: Payload[]; outcome: CaptureOutcome }> {
   const storedPayloads = await listPayloads(context.database, selection.projectId);
-  const knownShas = new Set(storedPayloads.map(payload => payload.sha256));
+  const { options } = selection;
+  const knownKeys = new Set(storedPayloads.map(payload => getDuplicateKey(payload, options)));
   const payloads: Payload[] = [];
   let duplicateCount = 0;
   let sample: CaptureOutcome['sample'] = null;
@@ -37,12 +50,13 @@ export async function selectCapturePayloads(
     if (prepared === null) {
       throw new Error('The capture reader returned bytes that are not UTF-8.');
     }
-    const isDuplicate = knownShas.has(prepared.payload.sha256);
+    const key = getDuplicateKey(prepared.payload, options);
+    const isDuplicate = knownKeys.has(key);
     duplicateCount += isDuplicate ? 1 : 0;
-    if (isDuplicate && selection.options.skipsDuplicates) {
+    if (isDuplicate && options.skipsDuplicates) {
       return false;
     }
-    knownShas.add(prepared.payload.sha256);
+    knownKeys.add(key);
     payloads.push(prepared.payload);
     return true;
   }
@@ -57,5 +71,6 @@ export async function selectCapturePayloads(
     },
   });
   const counts = { payloadCount: payloads.length, parseErrorCount: countParseErrors(payloads) };
-  return { payloads, outcome: { ...summary, ...counts, duplicateCount, sample } };
+  const exchanges = payloads.flatMap(payload => payload.exchange ?? []);
+  return { payloads, outcome: { ...summary, ...counts, duplicateCount, sample, exchanges } };
 }

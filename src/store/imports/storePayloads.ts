@@ -1,6 +1,6 @@
 import { buildInsertPayloads } from '../../database/payloadRepository';
 import { buildMarkReplayStale } from '../../database/projectRepository';
-import type { NamedBytes } from '../../formats/zip/types';
+import type { CapturePayload } from '../../formats/capture/types';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
 import { isValidJson, type Payload } from '../../models/payload';
@@ -11,14 +11,15 @@ import { type PreparedPayload, preparePayloads } from '../payloads/preparePayloa
 /** Names, inspects and hashes one chunk. The result is null for a file that is not UTF-8. */
 export function prepareImportedFiles(
   context: ThunkContext,
-  files: NamedBytes[],
+  files: CapturePayload[],
 ): Promise<(PreparedPayload | null)[]> {
   return preparePayloads(
     context,
-    files.map(({ name, bytes }) => ({
+    files.map(({ name, bytes, exchange }) => ({
       id: context.idGenerator.generateId(),
       fileName: sanitizeName(name, LIMITS.fileNameLength),
       bytes,
+      exchange,
     })),
   );
 }

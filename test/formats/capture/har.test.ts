@@ -97,3 +97,41 @@ test('HAR files one after another give the bodies of each', () => {
     'POST /Refunds (response 2)',
   ]);
 });
+
+describe('with requests and responses', () => {
+  test('a call gives its request before its response', () => {
+    expect(readHar(ENTRIES, { bodySide: 'both' }).names).toEqual([
+      'GET /orders (response 1)',
+      'POST /Refunds (request 2)',
+      'POST /Refunds (response 2)',
+    ]);
+  });
+
+  test('a request without a body is not listed as skipped', () => {
+    expect(readHar(ENTRIES, { bodySide: 'both' }).skippedItems).toEqual([]);
+  });
+
+  test('a call counts once for its method and twice for its endpoint', () => {
+    expect(readHar([ENTRIES[1]], { bodySide: 'both' })).toMatchObject({
+      methods: [{ value: 'POST', count: 1 }],
+      endpoints: [{ pathTemplate: '/Refunds', count: 2 }],
+    });
+  });
+
+  test.each([
+    [{ mimeType: 'application/x-www-form-urlencoded; charset=UTF-8', text: 'amount=5' }],
+    [{ mimeType: 'application/x-www-form-urlencoded', params: [{ name: 'amount', value: '5' }] }],
+    [{ mimeType: 'multipart/form-data; boundary=json', text: '--json--' }],
+  ])('the request body %j is skipped as a form', postData => {
+    expect(readHar([createHarEntry({ postData })], { bodySide: 'both' })).toMatchObject({
+      names: ['GET /orders (response 1)'],
+      skippedItems: [{ name: 'GET /orders (request 1)', reason: 'formBody' }],
+    });
+  });
+
+  test('JSON that was sent with the media type of a form is a payload', () => {
+    const postData = { mimeType: 'application/x-www-form-urlencoded', text: '{"a":1}' };
+
+    expect(readHar([createHarEntry({ postData })], { bodySide: 'both' }).texts[0]).toBe('{"a":1}');
+  });
+});

@@ -26,6 +26,7 @@ export function readCapture(...parameters: Parameters<typeof createReader>) {
     ...summary,
     names: payloads.map(payload => payload.name),
     texts: payloads.map(payload => decodeUtf8(payload.bytes)),
+    exchanges: payloads.map(payload => payload.exchange),
     skippedItems: summary.skipGroups.flatMap(group => group.items),
   };
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
@@ -8,7 +8,10 @@ import { showToast } from '../../../Components/feedback/Toast';
 import { formatBytes } from '../../../Components/formatters/formatBytes';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import { PageScrollView } from '../../../Components/layout/PageScrollView';
-import { DEFAULT_CAPTURE_OPTIONS } from '../../../formats/capture/defaultCaptureOptions';
+import {
+  adaptCaptureOptions,
+  DEFAULT_CAPTURE_OPTIONS,
+} from '../../../formats/capture/defaultCaptureOptions';
 import type { CaptureOptions } from '../../../formats/capture/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
@@ -21,6 +24,7 @@ import { describeFailure } from '../../shared/actions/describeFailure';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useGoBack } from '../../shared/frames/useGoBack';
+import { useIsApiProject } from '../../shared/queries/useIsApiProject';
 import { useProject } from '../../shared/queries/workspaceHooks';
 import { CaptureDetails } from './CaptureDetails';
 import { CaptureOptionsForm } from './CaptureOptionsForm';
@@ -53,10 +57,15 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
   const closePage = useGoBack();
   const pickCapture = usePickCapture();
   const { id: projectId, updatedAt: revision } = useProject();
-  const [options, setOptions] = useState(props.options ?? DEFAULT_CAPTURE_OPTIONS);
+  const isApi = useIsApiProject();
+  const [chosenOptions, setOptions] = useState(props.options ?? DEFAULT_CAPTURE_OPTIONS);
+  const options = useMemo(
+    () => adaptCaptureOptions(chosenOptions, isApi ?? chosenOptions.isForApi),
+    [chosenOptions, isApi],
+  );
   const [isImporting, setIsImporting] = useState(false);
   const selection = { projectId, files, options };
-  const preview = useCapturePreview({ ...selection, revision }, isImporting);
+  const preview = useCapturePreview({ ...selection, revision }, isImporting || isApi === null);
   const { outcome, currentOutcome, failure } = preview;
 
   function changeOptions(changedOptions: CaptureOptions): void {

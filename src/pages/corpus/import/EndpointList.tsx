@@ -16,7 +16,7 @@ import {
 import type {
   EndpointCount,
   EndpointFilter,
-  ExchangeCounts,
+  CallCounts,
   HarOptions,
 } from '../../../formats/capture/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
@@ -28,7 +28,7 @@ const INITIAL_ROW_COUNT = 6;
 const MAX_ROW_COUNT = 60;
 
 type EndpointListProps = {
-  summary: ExchangeCounts;
+  summary: CallCounts;
   bodySide: HarOptions['bodySide'];
   filter: EndpointFilter;
   onChange(filter: EndpointFilter): void;
@@ -40,6 +40,12 @@ function compareEndpoints(first: EndpointCount, second: EndpointCount): number {
 
 function getTitle({ method, pathTemplate }: EndpointCount): string {
   return `${method} ${pathTemplate}`;
+}
+
+function formatBodyCount(bodyCount: number, bodySide: HarOptions['bodySide']): string {
+  return bodySide === 'both'
+    ? formatQuantity(bodyCount, 'body', 'bodies')
+    : formatQuantity(bodyCount, bodySide);
 }
 
 function Note({ text }: { text: string }): ReactElement {
@@ -61,7 +67,11 @@ export function EndpointList({
   const [isExpanded, setIsExpanded] = useState(false);
   const endpoints = useMemo(() => [...summary.endpoints].sort(compareEndpoints), [summary]);
   if (endpoints.length === 0) {
-    return <Note text={`No ${bodySide} with a JSON body matches these filters.`} />;
+    return (
+      <Note
+        text={`No ${bodySide === 'both' ? 'call' : bodySide} with a JSON body matches these filters.`}
+      />
+    );
   }
   const matches = filterByName(endpoints, query, match => `${getTitle(match)} ${match.host}`);
   const rows = matches.slice(0, isExpanded ? MAX_ROW_COUNT : INITIAL_ROW_COUNT);
@@ -102,7 +112,7 @@ export function EndpointList({
             role="checkbox"
             title={getTitle(endpoint)}
             titleVariant="code"
-            subtitle={[endpoint.host, formatQuantity(endpoint.count, bodySide)]
+            subtitle={[endpoint.host, formatBodyCount(endpoint.count, bodySide)]
               .filter(Boolean)
               .join(' · ')}
             isChecked={isSelected(endpoint)}
@@ -127,10 +137,10 @@ export function EndpointList({
       </Card>
       {summary.unlistedBodyCount > 0 && (
         <Note
-          text={`Further endpoints, with ${formatQuantity(summary.unlistedBodyCount, bodySide)}, are not listed and are ${filter.mode === 'exclude' ? 'included' : 'left out'}.`}
+          text={`Further endpoints, with ${formatBodyCount(summary.unlistedBodyCount, bodySide)}, are not listed and are ${filter.mode === 'exclude' ? 'included' : 'left out'}.`}
         />
       )}
-      <Note text="Headers, cookies and query strings are never stored." />
+      <Note text="Headers, cookies and query values are never stored." />
     </>
   );
 }

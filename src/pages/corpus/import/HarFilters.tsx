@@ -9,6 +9,7 @@ import { EndpointList } from './EndpointList';
 const BODY_SIDES = [
   { value: 'response', label: 'Responses' },
   { value: 'request', label: 'Requests' },
+  { value: 'both', label: 'Both' },
 ] as const;
 
 // No method or status is the empty string.

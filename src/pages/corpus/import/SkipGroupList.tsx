@@ -28,6 +28,10 @@ const REASON_TEXTS: Record<SkipReason, { title: string; advice?: string }> = {
   notUtf8: { title: 'Not UTF-8 text', advice: 'Save as UTF-8 and import again.' },
   notJsonFile: { title: 'Not a JSON or YAML file' },
   notJsonBody: { title: 'Body is not JSON' },
+  formBody: {
+    title: 'Form-encoded body',
+    advice: 'Only JSON bodies are replayed.',
+  },
   noBody: { title: 'No body was recorded' },
   filteredOut: { title: 'Left out by the filters' },
   pointerNotFound: { title: 'Nothing at the envelope pointer' },

@@ -1,5 +1,5 @@
 import { getEndpointKey } from './endpointFilter';
-import type { EndpointCount, Exchange, ExchangeCounts, ValueCount } from './types';
+import type { EndpointCount, CallCounts, HarCall, ValueCount } from './types';
 
 const MAX_COUNTED_VALUES = 30;
 /** Keeps the summary within one worker message. */
@@ -15,30 +15,30 @@ function countValue(counts: ValueCount[], value: string): void {
 }
 
 /** Counts HAR entries for the preview's filters. */
-export class ExchangeCounter {
+export class CallCounter {
   private readonly methods: ValueCount[] = [];
   private readonly statuses: ValueCount[] = [];
   private readonly endpoints = new Map<string, EndpointCount>();
   private unlistedBodyCount = 0;
 
-  addExchange({ endpoint, status, hasJsonBody }: Exchange): void {
+  addCall({ endpoint, status, jsonBodyCount }: HarCall): void {
     countValue(this.methods, endpoint.method);
     countValue(this.statuses, status);
-    if (!hasJsonBody) {
+    if (jsonBodyCount === 0) {
       return;
     }
     const key = getEndpointKey(endpoint);
     const endpointCount = this.endpoints.get(key);
     if (endpointCount !== undefined) {
-      endpointCount.count++;
+      endpointCount.count += jsonBodyCount;
     } else if (this.endpoints.size < MAX_COUNTED_ENDPOINTS) {
-      this.endpoints.set(key, { ...endpoint, count: 1 });
+      this.endpoints.set(key, { ...endpoint, count: jsonBodyCount });
     } else {
-      this.unlistedBodyCount++;
+      this.unlistedBodyCount += jsonBodyCount;
     }
   }
 
-  getCounts(): ExchangeCounts {
+  getCounts(): CallCounts {
     const { methods, statuses, unlistedBodyCount } = this;
     return { methods, statuses, endpoints: [...this.endpoints.values()], unlistedBodyCount };
   }
