@@ -32,6 +32,8 @@ export type DiffRow = {
   operationIndexes: number[];
   /** The side that fails closed because of this keyword, if exactly one side fails closed. */
   failClosedSide: SchemaSide | null;
+  /** Set while a row is to be reviewed only because nothing has shown the break. */
+  isUnproven?: true;
 };
 
 /** An operation of either version. */

@@ -1,0 +1,17 @@
+import type { SchemaNode } from '../../schema/document/SchemaNode';
+import type { MessageKind, Role, SchemaSide } from '../../schema/types';
+import type { SchemaComparison } from '../compareSchemas';
+
+export type UseRole = Exclude<Role, 'both'>;
+
+/** A comparison of schemas that all have one role. */
+export type ComparisonUse = {
+  comparison: SchemaComparison;
+  role: UseRole;
+  /** Null for a plain schema. */
+  messageKind: MessageKind | null;
+  /** Names a candidate schema that is not a component, by its operation or its parameter. */
+  nameRoot?(root: SchemaNode): string | null;
+  /** True when the entry has an example that only `validSide` accepts. */
+  showsBreak?(entryIndex: number, validSide: SchemaSide): boolean;
+};

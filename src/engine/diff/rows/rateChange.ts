@@ -1,0 +1,47 @@
+import type { Severity } from '../types';
+import type { UseRole } from './ComparisonUse';
+import type { SchemaChange } from './SchemaChange';
+
+/** `unproven` is to be reviewed, and is breaking once a payload or an example shows the break. */
+export type Rating = Severity | 'unproven';
+
+function rateIncoming(change: SchemaChange): Rating {
+  const { direction } = change.entry;
+  switch (change.kind) {
+    case 'addedProperty':
+      return change.isRequired ? 'breaking' : 'safe';
+    case 'removedProperty':
+      // An open object still accepts the property, but its reader may now ignore it.
+      return change.isClosed || direction === 'tighten' ? 'breaking' : 'review';
+    case 'addedValues':
+    case 'keyword':
+      if (direction === 'change') {
+        return 'unproven';
+      }
+      return direction === 'tighten' ? 'breaking' : 'safe';
+    default:
+      return change.kind === 'deprecated' ? 'safe' : 'review';
+  }
+}
+
+function rateOutgoing(change: SchemaChange): Rating {
+  const { direction } = change.entry;
+  switch (change.kind) {
+    case 'addedProperty':
+      return change.isClosed ? 'review' : 'safe';
+    case 'removedProperty':
+      return change.isRequired ? 'breaking' : 'review';
+    case 'keyword':
+      if (direction === 'change') {
+        return 'unproven';
+      }
+      return direction === 'loosen' ? 'breaking' : 'safe';
+    default:
+      return change.kind === 'deprecated' ? 'safe' : 'review';
+  }
+}
+
+/** The table of docs/changes.md. */
+export function rateChange(change: SchemaChange, role: UseRole): Rating {
+  return role === 'incoming' ? rateIncoming(change) : rateOutgoing(change);
+}

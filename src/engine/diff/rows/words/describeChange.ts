@@ -1,0 +1,81 @@
+import type { ComparedSchema } from '../../../schema/comparison/createComparedSchema';
+import type { Sides } from '../../../schema/comparison/sides';
+import { findEnclosingKeyword } from '../findCondition';
+import type { ChangeEntry, SchemaChange } from '../SchemaChange';
+import type { Audience } from './createAudience';
+import { describeSubschemaKeyword, getEditVerb } from './describeSubschemaKeyword';
+import { describeSetting, describeValueKeyword } from './describeValueKeyword';
+import { quoteValue, type Wording } from './phrases';
+
+/** Below these keywords, a change does not say what the field itself can be. */
+const CONTEXT_LABELS = new Map([
+  ['if', 'In a condition'],
+  ['then', 'In some cases'],
+  ['else', 'In some cases'],
+  ['dependentSchemas', 'In some cases'],
+  ['dependencies', 'In some cases'],
+  ['not', 'In an exclusion'],
+  ['contains', 'In a required item'],
+  ['propertyNames', 'Field names'],
+]);
+
+/** Returns text such as " in requests", or nothing for a plain schema. */
+function formatLocation(preposition: string, { noun, isApi }: Audience): string {
+  return isApi ? ` ${preposition} ${noun}` : '';
+}
+
+function describeRequired({ after }: ChangeEntry, audience: Audience): Wording {
+  const location = formatLocation('in', audience);
+  const messages =
+    audience.role === 'outgoing'
+      ? [`Now always present${location}`, `Can now be missing${formatLocation('from', audience)}`]
+      : [`Now required${location}`, `No longer required${location}`];
+  return { message: messages[after === undefined ? 1 : 0], condition: 'without it' };
+}
+
+function describeEdit(
+  change: SchemaChange,
+  schemas: Sides<ComparedSchema>,
+  audience: Audience,
+): Wording {
+  const { entry } = change;
+  const location = formatLocation('in', audience);
+  switch (change.kind) {
+    case 'addedProperty': {
+      const requiredWord = audience.role === 'outgoing' ? '' : 'required ';
+      return { message: `New ${change.isRequired ? requiredWord : 'optional '}field${location}` };
+    }
+    case 'removedProperty':
+      return { message: audience.isApi ? `Removed from ${audience.noun}` : 'Field removed' };
+    case 'default':
+      return { message: describeSetting('Default', entry) };
+    case 'deprecated':
+      return { message: 'Now deprecated' };
+    case 'unsupported': {
+      const subject = `Unsupported keyword ${quoteValue(entry.keyword)}`;
+      const isAdded = entry.before === undefined || entry.after === undefined;
+      return { message: isAdded ? `${subject} ${getEditVerb(entry)}` : `${subject} differs` };
+    }
+    default:
+      return entry.keyword === 'required'
+        ? describeRequired(entry, audience)
+        : (describeValueKeyword(entry) ?? describeSubschemaKeyword(change, schemas));
+  }
+}
+
+export function describeChange(
+  change: SchemaChange,
+  schemas: Sides<ComparedSchema>,
+  audience: Audience,
+): Wording {
+  const wording = describeEdit(change, schemas, audience);
+  const owner = schemas.candidate.document.findNode(change.entry.pointer);
+  const keyword = owner && findEnclosingKeyword(owner, Array.from(CONTEXT_LABELS.keys()));
+  if (keyword === null) {
+    return wording;
+  }
+  const { message } = wording;
+  return {
+    message: `${CONTEXT_LABELS.get(keyword)}: ${message[0].toLowerCase()}${message.slice(1)}`,
+  };
+}

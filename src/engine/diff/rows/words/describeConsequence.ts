@@ -1,0 +1,114 @@
+import type { Rating } from '../rateChange';
+import type { PropertyKind, SchemaChange } from '../SchemaChange';
+import type { Audience } from './createAudience';
+import { capitalize, type Wording } from './phrases';
+
+function nameParty({ role, isApi }: Audience): string {
+  if (isApi) {
+    return 'Clients';
+  }
+  return role === 'incoming' ? 'Senders' : 'Readers';
+}
+
+function describeIncomingProperty(
+  change: PropertyKind,
+  audience: Audience,
+  rating: Rating,
+): string {
+  const [payloads, senders] = [capitalize(audience.noun), nameParty(audience)];
+  if (change.kind === 'removedProperty') {
+    return rating === 'breaking'
+      ? `${payloads} that still have it will be rejected.`
+      : `${payloads} that still have it are accepted, but it may be ignored.`;
+  }
+  if (change.isRequired) {
+    return `${payloads} without it will be rejected.`;
+  }
+  return change.isClosed
+    ? `${senders} can leave it out.`
+    : `${senders} can leave it out. Any that already send this name must follow the new rules.`;
+}
+
+function describeOutgoingProperty(change: PropertyKind, audience: Audience): string {
+  const readers = nameParty(audience);
+  if (change.kind === 'removedProperty') {
+    return change.isRequired
+      ? `It was always present. ${readers} that read it will find nothing.`
+      : `It was optional, but ${readers.toLowerCase()} may rely on it where it was present.`;
+  }
+  return change.isClosed
+    ? `The baseline allows no other fields, so ${readers.toLowerCase()} that validate will reject it.`
+    : `${readers} that do not know it can ignore it.`;
+}
+
+function describeIncomingKeyword(
+  { entry: { direction } }: SchemaChange,
+  { condition }: Wording,
+  audience: Audience,
+  rating: Rating,
+): string {
+  const { noun } = audience;
+  if (rating === 'safe') {
+    return `${nameParty(audience)} need no change: ${noun} that pass today are not affected.`;
+  }
+  if (direction === 'tighten' && condition !== undefined) {
+    return `${capitalize(noun)} ${condition} will be rejected.`;
+  }
+  return `Some ${noun} that pass today ${rating === 'breaking' ? 'will' : 'may'} be rejected.`;
+}
+
+function describeOutgoingKeyword(
+  { entry: { direction } }: SchemaChange,
+  { condition }: Wording,
+  audience: Audience,
+  rating: Rating,
+): string {
+  const { noun } = audience;
+  const readers = nameParty(audience);
+  if (rating === 'safe') {
+    return `${readers} need no change: this lets no new kind of ${noun.slice(0, -1)} through.`;
+  }
+  if (direction === 'loosen' && condition !== undefined) {
+    return `${readers} can now get ${noun} ${condition}, which they do not expect.`;
+  }
+  const modal = rating === 'breaking' ? 'can' : 'may';
+  return `${readers} ${modal} now get ${noun} that the baseline does not allow.`;
+}
+
+/** Says what a change with this `rating` means for an `audience` that has one role. */
+export function describeConsequence(
+  change: SchemaChange,
+  wording: Wording,
+  audience: Audience,
+  rating: Rating,
+): string {
+  const isIncoming = audience.role === 'incoming';
+  const party = nameParty(audience);
+  switch (change.kind) {
+    case 'addedProperty':
+    case 'removedProperty':
+      return isIncoming
+        ? describeIncomingProperty(change, audience, rating)
+        : describeOutgoingProperty(change, audience);
+    case 'default':
+      return isIncoming
+        ? `${capitalize(audience.noun)} that leave it out may be treated differently.`
+        : `${party} may assume the wrong value when it is missing.`;
+    case 'deprecated':
+      return 'It still works, and may be removed later.';
+    case 'ignored':
+      return 'This draft ignores a keyword beside $ref, but some validators apply it.';
+    case 'unsupported':
+      return change.entry.failClosedSide === null
+        ? 'This keyword cannot be evaluated, so its effect is unknown.'
+        : `The ${change.entry.failClosedSide} fails closed because of it, and rejects every payload.`;
+    case 'addedValues':
+      return isIncoming
+        ? describeIncomingKeyword(change, wording, audience, rating)
+        : `${party} that handle only the known values may fail on a new one.`;
+    case 'keyword':
+      return isIncoming
+        ? describeIncomingKeyword(change, wording, audience, rating)
+        : describeOutgoingKeyword(change, wording, audience, rating);
+  }
+}
