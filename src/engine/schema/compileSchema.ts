@@ -1,15 +1,15 @@
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonObject, ParseError } from '../json/types';
-import { findUnsupportedKeywords } from './check/findUnsupportedKeywords';
+import { findKeywordProblems } from './check/findKeywordProblems';
+import { locateProblems } from './check/locateProblems';
 import { createPatternCompiler } from './createPatternCompiler';
-import { convertExclusiveBounds } from './document/convertExclusiveBounds';
 import { createSchemaDocument, type SchemaDocument } from './document/createSchemaDocument';
 import { identifyDraft, type SchemaDraft } from './document/drafts';
 import { ROOT_KEYWORD } from './document/keywordSyntax';
 import { isSchema } from './document/SchemaNode';
 import { createValidator, type Validator } from './evaluation/createValidator';
 import { listUncheckedFormats } from './formats/listUncheckedFormats';
-import { DIALECTS_BY_DRAFT, FORMAT_CHECKING_DIALECTS } from './keywords/dialects';
+import { getDialects } from './keywords/dialects';
 import type { SchemaOptions, UnsupportedKeyword } from './types';
 
 /** Plain data, which can leave the worker. */
@@ -47,11 +47,10 @@ export function loadSchema(schemaText: string, options: SchemaOptions): LoadedSc
   if (!isSchema(parsed.value)) {
     return rejectDocument('A schema must be an object, true or false', null);
   }
-  const dialects = options.checksFormats ? FORMAT_CHECKING_DIALECTS : DIALECTS_BY_DRAFT;
+  const dialects = getDialects(options);
   const document = createSchemaDocument(parsed.value, dialects, { embedsMetaschemas: true });
-  document.nodes.forEach(convertExclusiveBounds);
   const compilePattern = createPatternCompiler();
-  const unsupported = findUnsupportedKeywords(document, options, compilePattern);
+  const unsupported = locateProblems(findKeywordProblems(document, options, compilePattern));
   const schemaUri = (parsed.value as JsonObject).$schema;
   const status = {
     parseError: null,

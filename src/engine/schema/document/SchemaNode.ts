@@ -18,29 +18,53 @@ export type SchemaResource = {
 
 /** A subschema and its location in the document. */
 export type SchemaNode = {
-  /** An object or a boolean, unless the document is malformed. */
+  /**
+   * The effective schema: an object or a boolean, unless the document is malformed. Where a dialect
+   * has its own form of a rule, this is a copy in the form of 2020-12. See `schema/conversion`.
+   */
   schema: JsonValue;
   parent: SchemaNode | null;
   /** The reference tokens that lead from the parent to this node, such as `properties`, `sku`. */
   path: string[];
   resource: SchemaResource;
+  /**
+   * For each `keyword` or `keyword/key` that a conversion generated or moved, the reference tokens
+   * that lead from this node to its source in the text.
+   */
+  sourcePaths?: Map<string, string[]>;
+  /** Replaces the target that the value of `$ref` identifies. */
+  referenceTarget?: SchemaNode;
+  /** The members of `properties` that are `readOnly` in a request, or `writeOnly` in a response. */
+  excludedNames?: Set<string>;
 };
 
 export function isSchema(value: JsonValue): value is JsonObject | boolean {
   return typeof value === 'boolean' || isJsonObject(value);
 }
 
-/** Pointers are built on demand, because a compilation needs few of them. */
-export function getNodePointer(node: SchemaNode): string {
-  let pointer = node.parent === null ? '' : getNodePointer(node.parent);
-  for (const token of node.path) {
+function findSourcePath(node: SchemaNode | null, path: string[]): string[] | undefined {
+  return node?.sourcePaths?.get(path.join('/'));
+}
+
+/** True for a subschema that a conversion made from a value that is no schema, such as `true`. */
+export function isGenerated({ parent, path }: SchemaNode): boolean {
+  return (findSourcePath(parent, path)?.length ?? 0) > 0;
+}
+
+/** Returns the location in the text. It is built on demand, because a compilation needs few. */
+export function getNodePointer({ parent, path }: SchemaNode): string {
+  let pointer = parent === null ? '' : getNodePointer(parent);
+  for (const token of findSourcePath(parent, path) ?? path) {
     pointer = appendToken(pointer, token);
   }
   return pointer;
 }
 
-export function getKeywordPointer(node: SchemaNode, keyword: string): string {
-  return appendToken(getNodePointer(node), keyword);
+/** Returns the location in the text of `keyword`, or of its member or item at `key`. */
+export function getKeywordPointer(node: SchemaNode, keyword: string, key?: string): string {
+  const path = key === undefined ? [keyword] : [keyword, key];
+  const sourcePath = isGenerated(node) ? [] : (findSourcePath(node, path) ?? path);
+  return sourcePath.reduce<string>(appendToken, getNodePointer(node));
 }
 
 /** Returns null for a keyword that the node's dialect does not define. */
@@ -57,7 +81,13 @@ export function isAppliedKeyword(node: SchemaNode, keyword: string): boolean {
   return role === 'assertion' || role === 'inPlace';
 }
 
-/** True for a subschema that stands under a keyword such as `$defs`. */
+/** True for a subschema that stands under a keyword such as `$defs`, or in `components.schemas`. */
 export function isDefinition({ parent, path }: SchemaNode): boolean {
-  return parent?.resource.dialect[path[0]]?.role === 'definitions';
+  return path.length === 3
+    ? path[0] === 'components' && path[1] === 'schemas'
+    : path.length === 2 && parent?.resource.dialect[path[0]]?.role === 'definitions';
+}
+
+export function findDefinitionName(node: SchemaNode): string | null {
+  return isDefinition(node) ? node.path[node.path.length - 1] : null;
 }

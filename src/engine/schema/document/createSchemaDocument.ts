@@ -4,15 +4,17 @@ import { isJsonObject } from '../../json/values/isJsonObject';
 import { getChildValue } from '../../pointer/getValueAtPointer';
 import { parsePointer } from '../../pointer/parsePointer';
 import type { ChildKey } from '../types';
-import { DEFAULT_DRAFT } from './drafts';
+import { DEFAULT_DRAFT, isOpenApiDraft } from './drafts';
 import { findMetaschema } from './findMetaschema';
 import {
   createResource,
   identifyResource,
   indexAnchor,
+  selectEmbeddedDraft,
   type DocumentOrigin,
 } from './identifyResource';
-import type { DialectsByDraft, ValueForm } from './keywordSyntax';
+import type { ConvertedNode, DialectsByDraft, ValueForm } from './keywordSyntax';
+import { listComponentPointers } from './listComponentPointers';
 import { decodeFragment, resolveUri } from './resolveUri';
 import { isSchema, type SchemaNode, type SchemaResource } from './SchemaNode';
 
@@ -41,6 +43,10 @@ export type SchemaDocument = {
   getSubschema(node: SchemaNode, keyword: string, key?: ChildKey): SchemaNode;
   /** Resolves the value of a `$ref` that stands in `node`. */
   resolveReference(node: SchemaNode, reference: string): SchemaNode | null;
+  /** Adds a node at the location of `node`, with its own schema object and the same subschemas. */
+  copyNode(node: SchemaNode): SchemaNode;
+  /** Sets the target of every reference again, after nodes were added or retargeted. */
+  linkReferences(): void;
 };
 
 type DocumentOptions = Partial<DocumentOrigin> & {
@@ -49,13 +55,23 @@ type DocumentOptions = Partial<DocumentOrigin> & {
    * Otherwise the document has only what its text has, and does not list such references.
    */
   embedsMetaschemas?: boolean;
+  /**
+   * Makes the root an API description, which is no schema and is not among `nodes`. Its schemas are
+   * its components and those at these pointers.
+   */
+  entryPointers?: string[];
 };
 
 /** Indexes a parsed schema. It accepts any value: `compileSchema` reports what is malformed. */
 export function createSchemaDocument(
   rootSchema: JsonValue,
   dialects: DialectsByDraft,
-  { uri = '', draft = DEFAULT_DRAFT, embedsMetaschemas = false }: DocumentOptions = {},
+  {
+    uri = '',
+    draft = DEFAULT_DRAFT,
+    embedsMetaschemas = false,
+    entryPointers,
+  }: DocumentOptions = {},
 ): SchemaDocument {
   const origin = { uri, draft };
   const nodes: SchemaNode[] = [];
@@ -71,14 +87,30 @@ export function createSchemaDocument(
     if (!isJsonObject(schema)) {
       return node;
     }
+    if (parent?.parent === null && isOpenApiDraft(enclosing.draft)) {
+      node.resource = selectEmbeddedDraft(schema, enclosing, dialects);
+    }
     if (parent === null || schema.$id !== undefined || schema.id !== undefined) {
-      node.resource = identifyResource(schema, enclosing, parent === null, dialects);
+      node.resource = identifyResource(schema, node.resource, parent === null, dialects);
       indexResource(node.resource);
     }
+    for (const keyword in schema) {
+      node.resource.dialect[keyword]?.convert?.(node as ConvertedNode, keyword);
+    }
+    return indexNode(node, schema);
+  }
+
+  /** `key` is the object by which the node's parent holds it. */
+  function indexNode(node: SchemaNode, key: JsonObject): SchemaNode {
     nodes.push(node);
-    nodesBySchema.set(schema, node);
-    indexKeywords(node, schema);
+    nodesBySchema.set(key, node);
+    indexKeywords(node, node.schema as JsonObject);
     return node;
+  }
+
+  function copyNode(node: SchemaNode): SchemaNode {
+    const schema = { ...(node.schema as JsonObject) };
+    return indexNode({ ...node, schema }, schema);
   }
 
   function indexResource(resource: SchemaResource): void {
@@ -134,14 +166,18 @@ export function createSchemaDocument(
     return nodesBySchema.get(schema) ?? createNode(schema, parent, path);
   }
 
-  function findDescendant(start: SchemaNode, pointer: string): SchemaNode | null {
+  /** `pointer` refers to the text, so this reads no effective schema. */
+  function findDescendant(
+    { rootSchema: start }: SchemaResource,
+    pointer: string,
+  ): SchemaNode | null {
     const tokens = parsePointer(pointer);
     if (tokens === null) {
       return null;
     }
-    let ancestor = start;
+    let ancestor = nodesBySchema.get(start) ?? root;
     let path: string[] = [];
-    let value: JsonValue | undefined = start.schema;
+    let value: JsonValue | undefined = start;
     for (const token of tokens) {
       value = getChildValue(value, token);
       if (value === undefined) {
@@ -171,16 +207,29 @@ export function createSchemaDocument(
       return null;
     }
     if (fragment === '' || fragment.startsWith('/')) {
-      return findDescendant(nodesBySchema.get(resource.rootSchema) ?? root, fragment);
+      return findDescendant(resource, fragment);
     }
     return resource.anchors.get(fragment) ?? null;
   }
 
-  function resolveReference({ resource }: SchemaNode, reference: string): SchemaNode | null {
+  /** Beside an `$id`, authors still mean the description by `#/components/…`. */
+  function findTargetInDescription(reference: string): SchemaNode | null {
+    return isOpenApiDraft(root.resource.draft) && reference.startsWith('#/')
+      ? findTarget(root.resource, reference)
+      : null;
+  }
+
+  function resolveReference(node: SchemaNode, reference: string): SchemaNode | null {
+    const { resource, referenceTarget } = node;
+    if (referenceTarget !== undefined && reference === (node.schema as JsonObject).$ref) {
+      return referenceTarget;
+    }
     const targets = targetsByResource.get(resource) ?? new Map<string, SchemaNode | null>();
     let target = targets.get(reference);
     if (target === undefined) {
-      target = findTarget(resource, reference);
+      target = findTarget(resource, reference) ?? findTargetInDescription(reference);
+      // The root of a description is no schema.
+      target = entryPointers && target === root ? null : target;
       targetsByResource.set(resource, targets.set(reference, target));
     }
     return target;
@@ -194,20 +243,47 @@ export function createSchemaDocument(
   }
 
   function findNode(pointer: string): SchemaNode | null {
-    const node = findDescendant(root, pointer);
+    const node = findDescendant(root.resource, pointer);
     const firstToken = node === null ? parsePointer(pointer)?.[0] : undefined;
-    const metaschemaNode = nodesBySchema.get(findMetaschema(firstToken ?? '') ?? null);
-    return metaschemaNode ? findDescendant(metaschemaNode, pointer.replace(/^\/[^/]*/, '')) : node;
+    const metaschema = nodesBySchema.get(findMetaschema(firstToken ?? '') ?? null)?.resource;
+    return metaschema ? findDescendant(metaschema, pointer.replace(/^\/[^/]*/, '')) : node;
   }
 
-  const root = createNode(rootSchema, null, []);
+  function linkReferences(): void {
+    // A target outside the schema positions is indexed when it is found, which extends this list.
+    for (let index = 0; index < references.length; index++) {
+      references[index].target = resolveReference(references[index].node, references[index].value);
+    }
+  }
+
+  const root: SchemaNode = entryPointers
+    ? {
+        schema: rootSchema,
+        parent: null,
+        path: [],
+        resource: createResource(rootSchema, origin, dialects),
+      }
+    : createNode(rootSchema, null, []);
   if (!resources.has(origin.uri)) {
     resources.set(origin.uri, root.resource);
   }
-  // A target outside the schema positions is indexed when it is found, which extends this list.
-  for (let index = 0; index < references.length; index++) {
-    references[index].target = resolveReference(references[index].node, references[index].value);
+  if (isOpenApiDraft(root.resource.draft)) {
+    // A component can be reached by its `$id`, an anchor or a discriminator, and not only by pointer.
+    listComponentPointers(rootSchema, root.resource.draft).forEach(findNode);
   }
+  entryPointers?.forEach(findNode);
+  linkReferences();
 
-  return { dialects, root, nodes, resources, references, findNode, getSubschema, resolveReference };
+  return {
+    dialects,
+    root,
+    nodes,
+    resources,
+    references,
+    findNode,
+    getSubschema,
+    resolveReference,
+    copyNode,
+    linkReferences,
+  };
 }

@@ -17,6 +17,29 @@ export function createResource(
   return { uri, draft, dialect, rootSchema, anchors: new Map(), dynamicAnchors: new Map() };
 }
 
+function findDeclaredDraft(
+  schemaUri: JsonValue | undefined,
+  { draft, dialect }: SchemaResource,
+): SchemaDraft | null {
+  return dialect.$schema?.role === 'identifier' ? identifyDraft(schemaUri, draft) : null;
+}
+
+/**
+ * From OpenAPI 3.1 on, an outermost schema of a description selects its draft without an `$id`.
+ * Returns the resource of the description, read in that draft.
+ */
+export function selectEmbeddedDraft(
+  schema: JsonObject,
+  description: SchemaResource,
+  dialects: DialectsByDraft,
+): SchemaResource {
+  const schemaUri = schema.$schema ?? (description.rootSchema as JsonObject).jsonSchemaDialect;
+  const draft = findDeclaredDraft(schemaUri, description) ?? description.draft;
+  return draft === description.draft
+    ? description
+    : { ...description, draft, dialect: dialects[draft] };
+}
+
 /**
  * Returns the resource that `schema` starts, or `enclosing` when it starts none. The document root
  * always starts one.
@@ -27,9 +50,10 @@ export function identifyResource(
   isRoot: boolean,
   dialects: DialectsByDraft,
 ): SchemaResource {
-  const declaredDraft = schema.$schema === undefined ? null : identifyDraft(schema.$schema);
+  const declaredDraft = findDeclaredDraft(schema.$schema, enclosing);
   const draft = declaredDraft ?? enclosing.draft;
-  const id = schema[getIdKeyword(draft)];
+  const idKeyword = getIdKeyword(draft);
+  const id = dialects[draft][idKeyword]?.role === 'identifier' ? schema[idKeyword] : undefined;
   // The `$id` of a whole file is its retrieval URI, so it holds even beside `$ref`.
   const isFile = isRoot || declaredDraft !== null;
   const isIdIgnored = !isFile && schema.$ref !== undefined && ignoresReferenceSiblings(draft);

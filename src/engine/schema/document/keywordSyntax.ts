@@ -1,4 +1,4 @@
-import type { JsonType, JsonValue } from '../../json/types';
+import type { JsonObject, JsonType, JsonValue } from '../../json/types';
 import type { SchemaDraft } from './drafts';
 
 /** `key` is the member name or array index, or null when the keyword's value is the subschema. */
@@ -26,6 +26,14 @@ export type ValueForm<Value extends JsonValue = JsonValue> = {
  */
 type KeywordRole = 'assertion' | 'inPlace' | 'definitions' | 'identifier' | 'annotation';
 
+/** A schema object that is being indexed. A conversion replaces its members, and mutates no value. */
+export type ConvertedNode = {
+  schema: JsonObject;
+  path: string[];
+  resource: { draft: SchemaDraft; dialect: Dialect };
+  sourcePaths?: Map<string, string[]>;
+};
+
 /** The part of a `Keyword` that describes it without compiling or comparing it. */
 export type KeywordSyntax<Value extends JsonValue = JsonValue> = {
   role: KeywordRole;
@@ -43,6 +51,8 @@ export type KeywordSyntax<Value extends JsonValue = JsonValue> = {
   isDefault?(value: Value): boolean;
   /** True when the member names or the items of the value are property names. */
   holdsPropertyNames?: boolean;
+  /** Gives `node` an effective schema in which the keyword has the form of 2020-12. */
+  convert?(node: ConvertedNode, keyword: string): void;
 };
 
 /**

@@ -20,7 +20,7 @@ export type Validator = {
   listOtherBranches(error: ValidationError): UnionBranch[];
 };
 
-/** `findUnsupportedKeywords` must have found nothing in `document`. */
+/** `document` must hold no keyword that `findKeywordProblems` finds. */
 export function createValidator(document: SchemaDocument, options: CompilerOptions): Validator {
   const compiler = createSubschemaCompiler(document, options);
   const { getSubschema, memoizer } = compiler;

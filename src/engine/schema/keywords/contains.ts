@@ -7,6 +7,7 @@ import { ALL_ITEMS } from '../comparison/evaluationTracking';
 import { mapSides } from '../comparison/sides';
 import type { PairBuilder } from '../comparison/types';
 import { getPresence } from '../comparison/views';
+import { extendsLatestDraft } from '../document/drafts';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { Assertion, KeywordContext } from '../evaluation/types';
 import { formatSchemaCount } from '../formatSchemaValue';
@@ -50,7 +51,7 @@ function compileContains(_: JsonValue, context: KeywordContext): Assertion<JsonV
     },
     // In 2019-09, `unevaluatedItems` does not see the items that `contains` matched.
     evaluatesChild: (index, items) =>
-      node.resource.draft === '2020-12' && subschema.isValid(items[index as number]),
+      extendsLatestDraft(node.resource.draft) && subschema.isValid(items[index as number]),
   };
 }
 
@@ -66,7 +67,8 @@ function compareContains(builder: PairBuilder): void {
     return builder.addChange(slots, isTracked ? CHANGES : effect);
   }
   // Only in 2020-12 does `contains` evaluate the items that it matches.
-  if (isTracked && slots.baseline.owner.resource.draft !== slots.candidate.owner.resource.draft) {
+  const evaluatesItems = mapSides(slots, slot => extendsLatestDraft(slot.owner.resource.draft));
+  if (isTracked && evaluatesItems.baseline !== evaluatesItems.candidate) {
     builder.addChange(slots, CHANGES);
   }
   const minSlots = builder.getSlots('minContains');

@@ -1,5 +1,7 @@
-import { DRAFTS, type SchemaDraft } from '../document/drafts';
+import { convertExclusiveBound } from '../conversion/convertExclusiveBound';
+import { DRAFTS, type OpenApiDraft, type StandardDraft } from '../document/drafts';
 import { ANNOTATION, ANY, type Dialect, type DialectsByDraft } from '../document/keywordSyntax';
+import type { SchemaOptions } from '../types';
 import { CONST, ENUM } from './allowedValues';
 import { ALL_OF, ANY_OF, NOT, ONE_OF } from './combinators';
 import { CONDITIONAL_BRANCH, IF } from './conditionals';
@@ -25,6 +27,7 @@ import {
   MAXIMUM,
   MINIMUM,
 } from './numberBounds';
+import { JSON_SCHEMA_DIALECT, NULLABLE, OPENAPI_REQUIRED, SWAGGER_TYPE } from './openApi';
 import { PATTERN } from './pattern';
 import { ADDITIONAL_PROPERTIES, PATTERN_PROPERTIES, PROPERTIES } from './properties';
 import { PROPERTY_NAMES } from './propertyNames';
@@ -36,7 +39,9 @@ import { UNIQUE_ITEMS } from './uniqueItems';
 import { ARRAY, BOOLEAN, STRING } from './valueForms';
 
 /** A row without drafts holds in all of them. */
-type KeywordRow = [name: string, keyword: Keyword, first?: SchemaDraft, last?: SchemaDraft];
+type KeywordRow = [name: string, keyword: Keyword, first?: StandardDraft, last?: StandardDraft];
+
+type Keywords = Record<string, Keyword>;
 
 const OTHER_ANNOTATIONS = [
   // The standard annotations of any draft.
@@ -126,20 +131,70 @@ const KEYWORD_ROWS: KeywordRow[] = [
   ...OTHER_ANNOTATIONS.map((name): KeywordRow => [name, ANNOTATION]),
 ];
 
-function createDraftDialect(draft: SchemaDraft, overrides: Record<string, Keyword>): Dialect {
-  const draftIndex = DRAFTS.indexOf(draft);
-  const rows = KEYWORD_ROWS.filter(
-    ([, , first = 'draft-04', last = '2020-12']) =>
-      DRAFTS.indexOf(first) <= draftIndex && draftIndex <= DRAFTS.indexOf(last),
+function defineAnnotations(names: string[]): Keywords {
+  return Object.fromEntries(names.map(name => [name, ANNOTATION]));
+}
+
+/** Descriptions mix the forms of the versions, so every version has those with one meaning. */
+const OPENAPI_KEYWORDS: Keywords = {
+  exclusiveMinimum: { ...EXCLUSIVE_MINIMUM, convert: convertExclusiveBound },
+  exclusiveMaximum: { ...EXCLUSIVE_MAXIMUM, convert: convertExclusiveBound },
+  required: OPENAPI_REQUIRED,
+  nullable: NULLABLE,
+  ...defineAnnotations(['title', 'description', 'examples', 'summary']),
+  // A component that was picked from a description keeps the targets of its references in these.
+  ...defineAnnotations(['components', 'paths', 'webhooks', 'parameters', 'responses']),
+};
+
+/** Before 3.1, a schema has neither an identifier nor a draft of its own. */
+const OPENAPI_3_0_KEYWORDS: Keywords = {
+  ...OPENAPI_KEYWORDS,
+  ...defineAnnotations(['$schema', '$id', 'id']),
+};
+
+const OPENAPI_3_1_KEYWORDS: Keywords = {
+  ...OPENAPI_KEYWORDS,
+  jsonSchemaDialect: JSON_SCHEMA_DIALECT,
+};
+
+const SWAGGER_KEYWORDS: Keywords = {
+  ...OPENAPI_3_0_KEYWORDS,
+  type: SWAGGER_TYPE,
+  'x-nullable': NULLABLE,
+  // A parameter or a header holds the keywords of its schema itself, beside these.
+  ...defineAnnotations(['name', 'in', 'collectionFormat', 'allowEmptyValue']),
+};
+
+/** Each has the keywords of the listed drafts, and then its own. */
+const OPENAPI_DIALECTS: [OpenApiDraft, StandardDraft[], Keywords][] = [
+  ['Swagger 2.0', ['draft-07', '2019-09'], SWAGGER_KEYWORDS],
+  ['OpenAPI 3.0', ['draft-07', '2019-09'], OPENAPI_3_0_KEYWORDS],
+  ['OpenAPI 3.1', ['2020-12'], OPENAPI_3_1_KEYWORDS],
+  ['OpenAPI 3.2', ['2020-12'], OPENAPI_3_1_KEYWORDS],
+];
+
+function extendDrafts(drafts: StandardDraft[], overrides: Keywords): Dialect {
+  const draftIndexes = drafts.map(draft => DRAFTS.indexOf(draft));
+  const rows = KEYWORD_ROWS.filter(([, , first = 'draft-04', last = '2020-12']) =>
+    draftIndexes.some(index => DRAFTS.indexOf(first) <= index && index <= DRAFTS.indexOf(last)),
   );
   return createDialect({ ...Object.fromEntries(rows), ...overrides });
 }
 
-function createDialects(overrides: Record<string, Keyword>): DialectsByDraft {
-  const entries = DRAFTS.map(draft => [draft, createDraftDialect(draft, overrides)]);
-  return Object.fromEntries(entries);
+function createDialects(overrides: Keywords): DialectsByDraft {
+  return Object.fromEntries([
+    ...DRAFTS.map(draft => [draft, extendDrafts([draft], overrides)]),
+    ...OPENAPI_DIALECTS.map(([name, drafts, keywords]) => [
+      name,
+      extendDrafts(drafts, { ...keywords, ...overrides }),
+    ]),
+  ]);
 }
 
 export const DIALECTS_BY_DRAFT = createDialects({});
 
-export const FORMAT_CHECKING_DIALECTS = createDialects({ format: FORMAT_ASSERTION });
+const FORMAT_CHECKING_DIALECTS = createDialects({ format: FORMAT_ASSERTION });
+
+export function getDialects({ checksFormats }: SchemaOptions): DialectsByDraft {
+  return checksFormats ? FORMAT_CHECKING_DIALECTS : DIALECTS_BY_DRAFT;
+}

@@ -6,6 +6,7 @@ import {
   LOWER_BOUND_KEYWORDS,
   UPPER_BOUND_KEYWORDS,
 } from '../comparison/compareBounds';
+import { convertExclusiveBound } from '../conversion/convertExclusiveBound';
 import type { Assertion } from '../evaluation/types';
 import { formatSchemaValue } from '../formatSchemaValue';
 import type { Keyword } from './Keyword';
@@ -43,11 +44,12 @@ export const EXCLUSIVE_MAXIMUM = defineBound(
   limit => value => compareNumbers(value, limit) < 0,
 );
 
-/** Applies after `convertExclusiveBounds`, which leaves a boolean only where it has no bound. */
+/** The form applies after the conversion, which leaves a boolean only where it has no bound. */
 export const DRAFT_04_EXCLUSIVE_BOUND = {
   valueForm: {
     ...NUMBER,
     reason: 'Must be true or false, beside the bound that it makes exclusive',
   },
   isInSubset: false,
+  convert: convertExclusiveBound,
 };

@@ -1,5 +1,5 @@
 import type { JsonObject } from '../../json/types';
-import { isDefinition, type SchemaNode } from '../document/SchemaNode';
+import { findDefinitionName, type SchemaNode } from '../document/SchemaNode';
 import type { Subschema } from '../evaluation/types';
 import { formatSchemaValue } from '../formatSchemaValue';
 
@@ -7,10 +7,7 @@ const MAX_NAMED_BRANCH_COUNT = 5;
 
 function findBranchName(node: SchemaNode): string | null {
   const { title } = node.schema as JsonObject;
-  if (typeof title === 'string') {
-    return title;
-  }
-  return isDefinition(node) ? node.path[1] : null;
+  return typeof title === 'string' ? title : findDefinitionName(node);
 }
 
 function formatBranch({ node }: Subschema, index: number): string {

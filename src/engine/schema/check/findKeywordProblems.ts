@@ -1,30 +1,24 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import type { PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import { identifyDraft } from '../document/drafts';
+import { DRAFTS, identifyDraft } from '../document/drafts';
 import { isInMetaschema } from '../document/findMetaschema';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { DialectsByDraft, KeywordSyntax, ValueForm } from '../document/keywordSyntax';
-import {
-  getKeywordPointer,
-  getKeywordSyntax,
-  isAppliedKeyword,
-  type SchemaNode,
-} from '../document/SchemaNode';
+import { getKeywordSyntax, isAppliedKeyword, type SchemaNode } from '../document/SchemaNode';
 import { formatPattern, formatSchemaValue } from '../formatSchemaValue';
 import type { SchemaOptions, UnsupportedKeyword } from '../types';
 import { findReferenceCycles } from './findReferenceCycles';
 
 type Problem = Pick<UnsupportedKeyword, 'reason' | 'remedy'>;
 
-/** In UTF-16 code units. The list ends here, because every pointer can repeat a huge name. */
-const MAX_LIST_TEXT_LENGTH = 2_000_000;
+export type KeywordProblem = Problem & { node: SchemaNode; keyword: string };
 
 const OUTSIDE_SUBSET_REASON = 'Not part of the strict subset';
 const CYCLE_REASON = 'Leads back to itself without descending into the payload';
 
 function findDraftProblem(node: SchemaNode, schemaUri: JsonValue): string | null {
-  const draft = identifyDraft(schemaUri);
+  const draft = identifyDraft(schemaUri, node.resource.draft);
   if (draft === null) {
     return `${formatSchemaValue(schemaUri)} is not a supported draft`;
   }
@@ -42,7 +36,7 @@ function findUnknownKeywordProblem(
   if (annotationKeywords?.includes(keyword)) {
     return profile === 'full' ? null : { reason: OUTSIDE_SUBSET_REASON, remedy: 'fullProfile' };
   }
-  const isInOtherDraft = Object.values(dialects).some(dialect => keyword in dialect);
+  const isInOtherDraft = DRAFTS.some(draft => keyword in dialects[draft]);
   const reason = `Not a keyword of ${isInOtherDraft ? node.resource.draft : 'JSON Schema'}`;
   return profile === 'full'
     ? { reason, remedy: 'annotationKeyword' }
@@ -74,20 +68,17 @@ function findSubsetProblem(
 }
 
 /** Lists the reasons why `document` fails closed, whether or not a payload can reach them. */
-export function findUnsupportedKeywords(
+export function findKeywordProblems(
   document: SchemaDocument,
   options: SchemaOptions,
   compilePattern: PatternCompiler,
-): UnsupportedKeyword[] {
-  const unsupported: UnsupportedKeyword[] = [];
-  let textLength = 0;
+): KeywordProblem[] {
+  const problems: KeywordProblem[] = [];
 
   function addProblem(node: SchemaNode, keyword: string, problem: Problem | null): void {
     // In the subset profile, the reference to a metaschema is the problem, and not its keywords.
-    if (problem !== null && !isInMetaschema(node) && textLength <= MAX_LIST_TEXT_LENGTH) {
-      const pointer = getKeywordPointer(node, keyword);
-      textLength += pointer.length + problem.reason.length;
-      unsupported.push({ pointer, keyword, ...problem });
+    if (problem !== null && !isInMetaschema(node)) {
+      problems.push({ node, keyword, ...problem });
     }
   }
 
@@ -121,7 +112,7 @@ export function findUnsupportedKeywords(
       );
     }
     const reason =
-      keyword === '$schema'
+      keyword === '$schema' && syntax.role === 'identifier'
         ? findDraftProblem(node, value)
         : findValueProblem(node, value, syntax.valueForm);
     if (reason !== null) {
@@ -144,5 +135,5 @@ export function findUnsupportedKeywords(
   for (const { source, keyword } of findReferenceCycles(document)) {
     addProblem(source, keyword, { reason: CYCLE_REASON, remedy: null });
   }
-  return unsupported;
+  return problems;
 }
