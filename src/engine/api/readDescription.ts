@@ -1,12 +1,12 @@
 import type { JsonObject, JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
 import { appendToken } from '../pointer/formatPointer';
-import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import { formatSchemaValue } from '../schema/formatSchemaValue';
 import type { OpenApiVersion, UnsupportedKeyword } from '../schema/types';
 import { ObjectReader } from './reading/ObjectReader';
 import { readOperations } from './reading/readOperations';
-import type { ApiDescription, Located } from './types';
+import { readSecuritySchemes } from './reading/readSecurity';
+import type { ApiDescription } from './types';
 
 const VERSIONS: readonly OpenApiVersion[] = ['2.0', '3.0', '3.1', '3.2'];
 
@@ -33,27 +33,17 @@ export function createVersionFault(root: JsonObject): UnsupportedKeyword {
   return { pointer: `/${keyword}`, keyword, reason, remedy: null };
 }
 
-function findObject(root: JsonObject, pointer: string): Located {
-  const value = getValueAtPointer(root, pointer);
-  return { pointer, value: isJsonObject(value) ? value : {} };
-}
-
 /** `version` is `identifyVersion(root)`. It reads no schema, and never changes `root`. */
 export function readDescription(root: JsonObject, version: OpenApiVersion): ApiDescription {
   const reader = new ObjectReader(root, version);
-  const isSwagger = version === '2.0';
-  const schemas = findObject(root, isSwagger ? '/definitions' : '/components/schemas');
-  const schemes = findObject(
-    root,
-    isSwagger ? '/securityDefinitions' : '/components/securitySchemes',
-  );
-  const { title } = findObject(root, '/info').value;
+  const schemas = reader.findObject(version === '2.0' ? '/definitions' : '/components/schemas');
+  const { title } = reader.findObject('/info').value;
   return {
     root,
     version,
     title: typeof title === 'string' ? title : null,
     operations: readOperations(reader),
-    securitySchemes: new Map(reader.listMembers(schemes).map(scheme => [scheme.name, scheme])),
+    securitySchemes: readSecuritySchemes(reader.createChild()),
     componentPointers: new Map(
       Object.keys(schemas.value).map(name => [name, appendToken(schemas.pointer, name)]),
     ),

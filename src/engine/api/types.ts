@@ -1,5 +1,5 @@
 import type { JsonObject } from '../json/types';
-import type { MessageKind, OpenApiVersion, UnsupportedKeyword } from '../schema/types';
+import type { MessageKind, OpenApiVersion, SchemaSide, UnsupportedKeyword } from '../schema/types';
 
 /** An object of the description, after resolving `$ref`, and where it stands. */
 export type Located = { pointer: string; value: JsonObject };
@@ -67,7 +67,7 @@ export type ApiDescription = {
   securitySchemes: Map<string, Located>;
   /** The pointer of each named schema. */
   componentPointers: Map<string, string>;
-  /** Path items that could not be read, so that their operations are unknown. */
+  /** What keeps every operation from being read, such as `paths` that is no object. */
   faults: UnsupportedKeyword[];
 };
 
@@ -118,6 +118,8 @@ export type RouteResult = { ok: true; route: Route } | ({ ok: false } & RouteMis
 export type RouteSummary = Pick<Route, 'label' | 'messageKind' | 'status'> & {
   operation: OperationName | null;
   role: 'incoming' | 'outgoing';
+  /** The side that cannot route the payload. */
+  missingSide: SchemaSide | null;
   /** True when the operation fails closed on a side, so that the verdict is no finding. */
   failsClosed: boolean;
 };

@@ -54,6 +54,12 @@ export class ObjectReader {
     return object;
   }
 
+  /** Returns an empty object when the root has none at `pointer`. */
+  findObject(pointer: string): Located {
+    const value = getValueAtPointer(this.root.value, pointer);
+    return { pointer, value: isJsonObject(value) ? value : {} };
+  }
+
   /** Returns null when `parent` lacks the member. */
   readMember(parent: Located, name: string): Located | null {
     const value = parent.value[name];

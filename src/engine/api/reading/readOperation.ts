@@ -1,4 +1,3 @@
-import { appendToken } from '../../pointer/formatPointer';
 import type {
   ApiResponse,
   Located,
@@ -6,11 +5,11 @@ import type {
   OperationName,
   Parameter,
   RequestBody,
-  Security,
 } from '../types';
-import { isNotExtension, listStrings, type ObjectReader } from './ObjectReader';
+import { isNotExtension, type ObjectReader } from './ObjectReader';
 import { readContents, readSwaggerContents } from './readContents';
 import { readParameter, readParameters } from './readParameters';
+import { readSecurity } from './readSecurity';
 import { readServers } from './readServers';
 
 /** `pathItems` are the target of the path item's `$ref`, if it has one, and the path item itself. */
@@ -52,20 +51,7 @@ function readResponses(reader: ObjectReader, operation: Located): ApiResponse[] 
   }));
 }
 
-function readSecurity(reader: ObjectReader, operation: Located): Security {
-  const owner = [operation, reader.root].find(({ value }) => (value.security ?? null) !== null);
-  if (owner === undefined) {
-    return { pointer: operation.pointer, alternatives: [] };
-  }
-  const alternatives = reader
-    .listItems(owner, 'security')
-    .map(({ value }) =>
-      Object.fromEntries(Object.keys(value).map(name => [name, listStrings(value[name])])),
-    );
-  return { pointer: appendToken(owner.pointer, 'security'), alternatives };
-}
-
-/** `reader` has no faults yet, and those that it gains are the operation's. */
+/** The faults of `reader`, also those that it gains later, are the operation's. */
 export function readOperation(
   reader: ObjectReader,
   { name, parentKey, object, pathItems }: OperationSource,

@@ -5,6 +5,9 @@ import { readOperation, type OperationSource } from './readOperation';
 
 const METHODS = ['get', 'put', 'post', 'delete', 'options', 'head', 'patch', 'trace', 'query'];
 
+/** Of the operation that stands for the part of a path item that cannot be read. */
+export const UNKNOWN_METHOD = 'ANY';
+
 /** `x-webhooks` is how descriptions before OpenAPI 3.1 declare webhooks. */
 const WEBHOOK_MAP_NAMES = ['webhooks', 'x-webhooks'];
 
@@ -12,6 +15,8 @@ const WEBHOOK_MAP_NAMES = ['webhooks', 'x-webhooks'];
 type PathOperation = Pick<OperationSource, 'object' | 'pathItems'> & {
   method: string;
   path: string;
+  /** The operation's own reader. */
+  reader: ObjectReader;
 };
 
 function listMethodMembers(reader: ObjectReader, pathItem: Located): LocatedMember[] {
@@ -20,26 +25,33 @@ function listMethodMembers(reader: ObjectReader, pathItem: Located): LocatedMemb
     .concat(reader.listMembers(reader.readMember(pathItem, 'additionalOperations')));
 }
 
-/** The members beside the `$ref` of a path item apply too, and take precedence. */
+/**
+ * The members beside the `$ref` of a path item apply too, and take precedence. What cannot be read
+ * becomes one operation with the faults, so that it fails closed instead of being left out.
+ */
+function readPathItem(reader: ObjectReader, map: Located, path: string): PathOperation[] {
+  const pointer = appendToken(map.pointer, path);
+  const item = reader.readInlineObject(map.value[path], pointer);
+  const items = new Set([reader.resolveReference(item), item]);
+  const pathItems = Array.from(items).filter(pathItem => pathItem !== null);
+  const members = pathItems.flatMap(pathItem => listMethodMembers(reader, pathItem));
+  const objectsByMethod = new Map(members.map(member => [member.name.toUpperCase(), member]));
+  const operations: PathOperation[] = Array.from(objectsByMethod, ([method, object]) => {
+    return { method, path, object, pathItems, reader: reader.createChild() };
+  });
+  const object = { pointer, value: {} };
+  return reader.faults.length === 0
+    ? operations
+    : operations.concat({ method: UNKNOWN_METHOD, path, object, pathItems: [], reader });
+}
+
 function listPathOperations(reader: ObjectReader, map: Located | null): PathOperation[] {
   if (map === null) {
     return [];
   }
   return Object.keys(map.value)
     .filter(isNotExtension)
-    .flatMap(path => {
-      const item = reader.readInlineObject(map.value[path], appendToken(map.pointer, path));
-      const items = new Set([reader.resolveReference(item), item]);
-      const pathItems = Array.from(items).filter(pathItem => pathItem !== null);
-      const members = pathItems.flatMap(pathItem => listMethodMembers(reader, pathItem));
-      const objectsByMethod = new Map(members.map(member => [member.name.toUpperCase(), member]));
-      return Array.from(objectsByMethod, ([method, object]) => ({
-        method,
-        path,
-        object,
-        pathItems,
-      }));
-    });
+    .flatMap(path => readPathItem(reader.createChild(), map, path));
 }
 
 function createPathName({ method, path }: PathOperation): OperationName {
@@ -67,14 +79,14 @@ function createCallbackName(
   };
 }
 
-/** Each operation is followed by its callbacks. `reader` gets the faults of the path items. */
+/** Each operation is followed by its callbacks. `reader` gets the faults that concern them all. */
 export function readOperations(reader: ObjectReader): Operation[] {
   const operationsByKey = new Map<string, Operation>();
 
   function addOperation(source: PathOperation, name: OperationName, parent?: OperationName): void {
     // OpenAPI forbids paths that differ only in their parameters' names, but real APIs have them.
     const key = operationsByKey.has(name.key) ? `${name.key} ${name.label}` : name.key;
-    const operationReader = reader.createChild();
+    const operationReader = source.reader;
     const operation = readOperation(operationReader, {
       ...source,
       name: { ...name, key },

@@ -1,5 +1,6 @@
 import { getOrInsert } from '../../collections';
 import { decodeFragment } from '../../schema/document/resolveUri';
+import { UNKNOWN_METHOD } from '../reading/readOperations';
 import type { HttpExchange, Operation } from '../types';
 
 type SegmentPattern = string | RegExp;
@@ -59,7 +60,8 @@ function findMatch(index: PatternIndex, { method, path }: HttpExchange): Operati
       : pattern.test(segments[segmentIndex]);
   const hasSameEnding = ({ operation }: PathPattern): boolean =>
     operation.name.path.endsWith('/') === path.endsWith('/');
-  const [best] = (index.get(`${method} ${segments.length}`) ?? [])
+  const [best] = [method, UNKNOWN_METHOD]
+    .flatMap(name => index.get(`${name} ${segments.length}`) ?? [])
     .filter(pattern => pattern.segments.every(isMatch))
     .sort(
       (left, right) =>
