@@ -12,6 +12,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { showLicences } from '../../store/state/navigationSlice';
 import { spacing } from '../../theme/metrics';
 import { ScreenFrame } from '../shared/frames/ScreenFrame';
+import { useSamples } from '../shared/samples/useSamples';
 import { FontSizeCard } from './FontSizeCard';
 import { useDeleteAllData } from './useDeleteAllData';
 
@@ -23,6 +24,7 @@ function NoteRow(props: { icon: IconName; title: string; subtitle: string }): Re
 export function SettingsPage(): ReactElement {
   const dispatch = useAppDispatch();
   const deletion = useDeleteAllData();
+  const { samples, isCreating } = useSamples();
   return (
     <ScreenFrame title="Settings">
       <PageScrollView>
@@ -63,6 +65,22 @@ export function SettingsPage(): ReactElement {
             titleColor="regression"
             onPress={deletion.start}
           />
+        </Card>
+
+        <SectionHeading title="Samples" />
+        <Card>
+          {samples.map(({ icon, label, description, open }) => (
+            <ListRow
+              key={label}
+              hasChevron
+              accessibilityLabel={label}
+              icon={icon}
+              title={label}
+              subtitle={description}
+              isDisabled={isCreating}
+              onPress={open}
+            />
+          ))}
         </Card>
 
         <SectionHeading title="About" />

@@ -29,6 +29,12 @@ export async function openSampleProject(page: Page): Promise<void> {
   await expect(getVerdictChip(page, 'All')).toBeVisible();
 }
 
+/** It ends in Replay, with results. */
+export async function openSampleApi(page: Page): Promise<void> {
+  await getButton(page, 'Try a sample API').click();
+  await expect(getVerdictChip(page, 'All')).toBeVisible();
+}
+
 export function createPackage(content: ProjectContent): TestFile {
   const { name = 'Orders', baseline, candidate, payloads = {} } = content;
   const manifest = { formatVersion: 1, name, createdAt: '2027-01-01T00:00:00.000Z' };
