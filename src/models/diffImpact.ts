@@ -1,4 +1,7 @@
 import { getOrInsert } from '../engine/collections';
+import { getObservedSeverity } from '../engine/diff/rows/getObservedSeverity';
+import type { DiffRow } from '../engine/diff/rows/types';
+import type { Severity } from '../engine/diff/types';
 import type { ReplayResult } from './replay';
 
 export type EntryImpact = {
@@ -60,6 +63,14 @@ export function getDiffImpact(results: ReplayResult[]): DiffImpact {
     }
   }
   return impact;
+}
+
+/** The severity of `row` once the payloads are considered. */
+export function getRowSeverity(row: DiffRow, impact: EntryImpact | undefined): Severity {
+  return getObservedSeverity(row, {
+    brokenCount: impact?.incomingBrokenCount ?? 0,
+    recoveredCount: impact?.outgoingRecoveredCount ?? 0,
+  });
 }
 
 /** By operation key. `getDiffImpact` of one group is the impact within that operation. */

@@ -1,9 +1,9 @@
-import { getObservedSeverity } from '../../engine/diff/listSeverities';
 import type { ComparedOperation, DiffRow, FormattedDiff } from '../../engine/diff/rows/types';
 import type { Severity } from '../../engine/diff/types';
 import {
   createEmptyImpact,
   getDiffImpact,
+  getRowSeverity,
   groupResultsByOperation,
   listAffectingIndexes,
 } from '../../models/diffImpact';
@@ -27,7 +27,7 @@ function summarizeChanges(rows: DiffRow[], results: ReplayResult[]): ChangeSumma
     const entryImpact = impact[entryIndex] ?? createEmptyImpact();
     return {
       category: row.category,
-      severity: getObservedSeverity(row.severity, entryImpact.incomingBrokenCount),
+      severity: getRowSeverity(row, entryImpact),
       direction: row.direction,
       role: row.role,
       field: row.field,
