@@ -1,5 +1,5 @@
 import type { Assignment } from '../engine/api/types';
-import { getPayloadAddress, type Payload } from '../models/payload';
+import { encodeAssignment, getPayloadAddress, type Payload } from '../models/payload';
 import type { SqlStatement, SqlValue } from '../services/SqlDriver';
 import { type Database, getRequiredRow } from './createDatabase';
 import { readJsonList } from './readJsonList';
@@ -12,11 +12,6 @@ export const PAYLOAD_COLUMNS =
 export const PAYLOAD_VALUES_FROM_JSON = `value ->> 'id', value ->> 'fileName', value ->> 'sha256',
   value ->> 'sizeBytes', value -> 'inspection', value ->> 'updatedAt', value ->> 'exchange',
   value ->> 'assignment' FROM json_each(?) ORDER BY key`;
-
-/** Sorts the members, so that SQL can compare two assignments as text. */
-function encodeAssignment(assignment: Assignment): string {
-  return JSON.stringify(assignment, Object.keys(assignment).sort());
-}
 
 export function encodePayloads(payloads: Payload[]): string {
   return JSON.stringify(
@@ -82,6 +77,18 @@ export function buildUpdatePayloads(projectId: string, payloads: Payload[]): Sql
     sql: `${sql} ON CONFLICT DO UPDATE SET fileName = excluded.fileName, sha256 = excluded.sha256,
       sizeBytes = excluded.sizeBytes, inspection = excluded.inspection, updatedAt = excluded.updatedAt`,
     params,
+  };
+}
+
+export function buildAssignPayloads(
+  projectId: string,
+  payloadIds: string[],
+  assignment: Assignment | null,
+): SqlStatement {
+  return {
+    sql: `UPDATE Payload SET assignment = ?
+      WHERE projectId = ? AND id IN (SELECT value FROM json_each(?))`,
+    params: [encodeAssignment(assignment), projectId, JSON.stringify(payloadIds)],
   };
 }
 

@@ -1,4 +1,4 @@
-import type { PayloadAddress } from '../engine/api/types';
+import type { Assignment, PayloadAddress } from '../engine/api/types';
 import { findRepair, type Repair } from '../engine/json/repair/repairs';
 import type { PayloadInspection } from '../engine/json/types';
 
@@ -24,6 +24,11 @@ export function getPayloadAddress({ exchange, assignment }: PayloadAddress): Pay
 /** Drops the other members, which would be copied to the worker too. */
 export function getEncodedPayload(payload: EncodedPayload): EncodedPayload {
   return { bytes: payload.bytes, inspection: payload.inspection, ...getPayloadAddress(payload) };
+}
+
+/** Equal assignments give equal JSON text. */
+export function encodeAssignment(assignment: Assignment | null | undefined): string | null {
+  return assignment ? JSON.stringify(assignment, Object.keys(assignment).sort()) : null;
 }
 
 export function isValidJson(payload: Payload): boolean {

@@ -29,7 +29,16 @@ const textArbitrary = amountArbitrary.chain(amount =>
     '',
   ),
 );
-const FREQUENT_COMMANDS = ['import', 'patch', 'patch', 'inverse', 'inverse', 'restore'];
+const FREQUENT_COMMANDS = [
+  'import',
+  'importHar',
+  'assign',
+  'patch',
+  'patch',
+  'inverse',
+  'inverse',
+  'restore',
+];
 const commandArbitrary = fc.record({
   name: fc.constantFrom(...Object.keys(MODEL_COMMANDS), ...FREQUENT_COMMANDS),
   index: fc.nat(5),
@@ -43,21 +52,25 @@ async function readProject({ store, projectId }: ModelApp) {
   const { project, payloads, schemas, snapshots, patchRuns, replay } =
     await readWorkspaceWithHistory(store);
 
-  const readInputs = async (inputPayloads: typeof payloads, candidateSha: string) => ({
+  const readInputs = async (inputPayloads: typeof payloads, candidateSha: string, { role }) => ({
+    role,
     minimum: JSON.parse(await readText(store, candidateSha)).properties.amount.minimum,
     payloads: await Promise.all(
-      inputPayloads.map(async ({ id, fileName, sha256 }) => ({
+      inputPayloads.map(async ({ id, fileName, sha256, exchange, assignment }) => ({
         id,
         fileName,
+        exchange,
+        assignment,
         text: await readText(store, sha256),
       })),
     ),
   });
-  const readSnapshot = async ({ id: snapshotId, label, candidateSha }) => ({
+  const readSnapshot = async ({ id: snapshotId, label, candidateSha, schemaOptions }) => ({
     label,
     ...(await readInputs(
       await listSnapshotPayloads(database, { projectId, snapshotId }),
       candidateSha,
+      schemaOptions,
     )),
   });
   const readTargets = async ({ id: runId }) =>
@@ -71,7 +84,7 @@ async function readProject({ store, projectId }: ModelApp) {
     );
 
   return {
-    ...(await readInputs(payloads, schemas.candidate.sha256)),
+    ...(await readInputs(payloads, schemas.candidate.sha256, project.schemaOptions)),
     snapshots: await Promise.all(snapshots.map(readSnapshot)),
     patchRuns: await Promise.all(patchRuns.map(readTargets)),
     isStale: project.replayStale,
@@ -101,6 +114,7 @@ test('after each action of a random sequence, the stored project equals the mode
     const model = {
       payloads: [],
       minimum: 1,
+      role: 'incoming',
       snapshots: [],
       patchRuns: [],
       isStale: true,

@@ -1,7 +1,10 @@
+import { DEFAULT_CAPTURE_OPTIONS } from '../../src/formats/capture/defaultCaptureOptions';
+import { importCapture } from '../../src/store/imports/importCapture';
 import { importFiles } from '../../src/store/imports/importFiles';
 import { applyInverse } from '../../src/store/patches/applyInverse';
 import { applyPatch } from '../../src/store/patches/applyPatch';
 import { deletePatchRun } from '../../src/store/patches/deletePatchRun';
+import { assignPayloads } from '../../src/store/payloads/assignPayloads';
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { renamePayload } from '../../src/store/payloads/renamePayload';
 import { savePayload } from '../../src/store/payloads/savePayload';
@@ -9,12 +12,14 @@ import { deleteProject } from '../../src/store/projects/deleteProject';
 import { duplicateProject } from '../../src/store/projects/duplicateProject';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
+import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { deleteSnapshot } from '../../src/store/snapshots/deleteSnapshot';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
 import { openProject } from '../../src/store/workspace/openProject';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { openPackageBytes, savePackageBytes } from '../store/packages/packageHarness';
+import { createHar, createHarEntry, createJsonBody } from '../support/harFixtures';
 import {
   getWorkspace,
   readPatchRuns,
@@ -44,6 +49,12 @@ type Command = {
   run(app: ModelApp, input: CommandInput): Promise<void>;
 };
 
+/** By `amount`. The last two amounts clear an assignment. */
+const ASSIGNMENTS = [
+  { kind: 'operation', operationKey: 'GET /é', label: 'GET /é\u0000', status: null },
+  { name: 'Order', kind: 'component', messageKind: 'response' },
+] as const;
+
 /** Continues in the copy alone, which must need nothing of the original. */
 async function replaceProject(app: ModelApp, projectId: string) {
   await app.store.dispatch(deleteProject({ projectId: app.projectId })).unwrap();
@@ -61,6 +72,54 @@ export const MODEL_COMMANDS: Record<string, Command> = {
       const added = getWorkspace(store).payloads.slice(model.payloads.length);
       texts.forEach((text, i) => model.payloads.push({ id: added[i].id, fileName: name, text }));
       model.isStale = true;
+    },
+  },
+  importHar: {
+    async run({ store, services, projectId, model }, { amount }) {
+      const text = `{"amount":${amount}}`;
+      const entry = createHarEntry({ status: 200 + amount, content: createJsonBody(text) });
+      const files = [services.fileService.copyFile({ name: 'a.har', content: createHar([entry]) })];
+      await store
+        .dispatch(importCapture({ projectId, files, options: DEFAULT_CAPTURE_OPTIONS }))
+        .unwrap();
+      model.payloads.push({
+        id: getWorkspace(store).payloads.at(-1).id,
+        fileName: 'GET /orders (response 1)',
+        text,
+        exchange: {
+          method: 'GET',
+          host: 'api.example.com',
+          path: '/orders',
+          status: 200 + amount,
+          mediaType: 'application/json',
+          messageKind: 'response',
+          queryNames: ['token'],
+        },
+      });
+      model.isStale = true;
+    },
+  },
+  assign: {
+    requiredList: 'payloads',
+    async run({ store, projectId, model }, { index, amount }) {
+      const payloads = model.payloads.slice(index);
+      const assignment = ASSIGNMENTS[amount];
+      const payloadIds = payloads.map(payload => payload.id);
+      await store
+        .dispatch(assignPayloads({ projectId, payloadIds, assignment: assignment ?? null }))
+        .unwrap();
+      for (const payload of payloads) {
+        model.isStale ||= payload.assignment !== assignment;
+        payload.assignment = assignment;
+      }
+    },
+  },
+  chooseRole: {
+    async run({ store, projectId, model }, { amount }) {
+      const role = amount === 0 ? 'both' : 'incoming';
+      await store.dispatch(updateSchemaOptions({ projectId, role })).unwrap();
+      model.isStale ||= model.role !== role;
+      model.role = role;
     },
   },
   edit: {

@@ -1,7 +1,13 @@
 /** A plain in-memory account of one project. Every payload is `{"amount": N}` or does not parse. */
-export type ModelPayload = { id: string; fileName: string; text: string };
+export type ModelPayload = {
+  id: string;
+  fileName: string;
+  text: string;
+  exchange?: object;
+  assignment?: object;
+};
 
-type ModelInputs = { payloads: ModelPayload[]; minimum: number };
+type ModelInputs = { payloads: ModelPayload[]; minimum: number; role: string };
 
 type ModelTarget = { payloadId: string; beforeText: string; afterText: string; hasFailed: boolean };
 
@@ -20,8 +26,8 @@ export function createSchemaText(minimum: number) {
   return `{"properties":{"amount":{"minimum":${minimum}}}}`;
 }
 
-function copyInputs({ payloads, minimum }: ModelInputs): ModelInputs {
-  return { payloads: payloads.map(payload => ({ ...payload })), minimum };
+function copyInputs({ payloads, minimum, role }: ModelInputs): ModelInputs {
+  return { payloads: payloads.map(payload => ({ ...payload })), minimum, role };
 }
 
 export function setPayloadText(model: ProjectModel, payload: ModelPayload, text: string) {

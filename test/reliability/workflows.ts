@@ -1,4 +1,7 @@
-import { DEFAULT_CAPTURE_OPTIONS } from '../../src/formats/capture/defaultCaptureOptions';
+import {
+  adaptCaptureOptions,
+  DEFAULT_CAPTURE_OPTIONS,
+} from '../../src/formats/capture/defaultCaptureOptions';
 import { discardDrafts } from '../../src/store/drafts/discardDrafts';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { importCapture } from '../../src/store/imports/importCapture';
@@ -10,6 +13,7 @@ import { applyPatch } from '../../src/store/patches/applyPatch';
 import { deletePatchRun } from '../../src/store/patches/deletePatchRun';
 import { exportPatchRun } from '../../src/store/patches/exportPatchRun';
 import { addPayload } from '../../src/store/payloads/addPayload';
+import { assignPayloads } from '../../src/store/payloads/assignPayloads';
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { renamePayload } from '../../src/store/payloads/renamePayload';
 import { savePayload } from '../../src/store/payloads/savePayload';
@@ -38,6 +42,7 @@ import { deleteSnapshot } from '../../src/store/snapshots/deleteSnapshot';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
 import { setDraftText } from '../../src/store/state/draftsSlice';
 import type { FakeFile } from '../fakes/createFakeFileService';
+import { createHar, createHarEntry, createJsonBody } from '../support/harFixtures';
 import {
   type BaseApp,
   createAppendRequest,
@@ -65,6 +70,12 @@ function defineWorkflow(name: string, createAction, options: Partial<Workflow> =
 }
 
 const LARGE_ORDERS = [7, 8].map(amount => createOrderText(amount, HALF_CHUNK_LENGTH));
+const HAR_TEXT = createHar([
+  createHarEntry({
+    postData: createJsonBody(LARGE_ORDERS[0]),
+    content: createJsonBody(LARGE_ORDERS[1]),
+  }),
+]);
 const side = 'candidate';
 const LARGE = { needsLargeCorpus: true };
 
@@ -86,6 +97,13 @@ export const WORKFLOWS: Workflow[] = [
   defineWorkflow('rename payload', ({ projectId, payloads }) =>
     renamePayload({ projectId, payloadId: payloads[0].id, fileName: 'renamed.json' }),
   ),
+  defineWorkflow('assign payloads', ({ projectId, payloads }) =>
+    assignPayloads({
+      projectId,
+      payloadIds: [payloads[0].id, payloads[1].id],
+      assignment: { kind: 'component', name: 'Order', messageKind: 'request' },
+    }),
+  ),
   defineWorkflow('delete payloads', ({ projectId, payloads }) =>
     deletePayloads({ projectId, payloadIds: [payloads[0].id, payloads[1].id] }),
   ),
@@ -103,6 +121,16 @@ export const WORKFLOWS: Workflow[] = [
       keepsFiles: true,
     },
   ),
+  defineWorkflow(
+    'import HAR',
+    ({ projectId, files }) =>
+      importCapture({
+        projectId,
+        files: [...files],
+        options: adaptCaptureOptions(DEFAULT_CAPTURE_OPTIONS, true),
+      }),
+    { listFiles: () => [{ name: 'traffic.har', content: HAR_TEXT }], keepsFiles: true },
+  ),
   defineWorkflow('save schema', ({ projectId }) => saveSchemaDraft({ projectId, side })),
   defineWorkflow('copy schema', ({ projectId }) => replaceCandidateWithBaseline({ projectId })),
   defineWorkflow('swap schemas', ({ projectId }) => swapSchemasAndDrafts({ projectId })),
@@ -116,6 +144,9 @@ export const WORKFLOWS: Workflow[] = [
   },
   defineWorkflow('change profile', ({ projectId }) =>
     updateSchemaOptions({ projectId, profile: 'full' }),
+  ),
+  defineWorkflow('change role', ({ projectId }) =>
+    updateSchemaOptions({ projectId, role: 'outgoing' }),
   ),
   defineWorkflow('mark annotation', ({ projectId }) =>
     setAnnotationKeyword({ projectId, keyword: 'x-owner', isAnnotation: true }),

@@ -26,12 +26,14 @@ export function encodeManifest(
     createdAt,
     schemaOptions: omitDefaultRole(schemaOptions),
     schemaOrigins,
-    payloads: payloads.map(({ id, fileName, sha256, updatedAt }, index) => ({
+    payloads: payloads.map(({ id, fileName, sha256, updatedAt, exchange, assignment }, index) => ({
       id,
       fileName,
       entry: entryNames[index],
       sha256,
       updatedAt,
+      exchange,
+      assignment,
     })),
   });
 }
@@ -64,7 +66,7 @@ export function encodeLinkedRows(
   return encodeRecord(getRowsEntryName(section, recordIndex), rows);
 }
 
-/** Version 2: the entries that give the section's stream when they are concatenated. */
+/** From version 2: the entries that give the section's stream when they are concatenated. */
 export function encodeStreamIndex(section: HistorySection, partNames: string[]): NamedBytes {
   return encodeRecord(section.indexEntry, { parts: partNames });
 }

@@ -2,8 +2,11 @@
 
 export const PACKAGE_EXTENSION = 'jsonforge';
 
-/** Version 1 has an entry for each text of the history. Version 2 joins them into streams. */
-export const FORMAT_VERSIONS = [1, 2] as const;
+/**
+ * Version 1 has an entry for each text of the history. Version 2 joins them into streams. Version 3
+ * has the entries of version 2, and a role or a description that an earlier reader would misread.
+ */
+export const FORMAT_VERSIONS = [1, 2, 3] as const;
 export type FormatVersion = (typeof FORMAT_VERSIONS)[number];
 
 export const MANIFEST_ENTRY = 'manifest.json';
@@ -13,13 +16,13 @@ export const CORPUS_DIRECTORY = 'corpus/';
 /** The entries of the snapshots or of the patch runs. Rows are payloads or targets. */
 export type HistorySection = {
   indexEntry: string;
-  /** Holds the rows of each record in version 1, and the parts of the stream in version 2. */
+  /** Holds the rows of each record in version 1, and the parts of the stream in later ones. */
   directory: string;
   /** Version 1 only. */
   contentDirectory: string;
   /** The member of a version 1 record that names the entry with its rows. */
   rowsEntryMember: string;
-  /** The member of a version 2 record that holds its rows. */
+  /** The member of a stream's record that holds its rows. */
   rowsMember: string;
 };
 
@@ -43,13 +46,16 @@ export function getContentEntryName(directory: string, sha256: string): string {
   return `${directory}${sha256}.json`;
 }
 
-/** Payloads and schemas, which have the document size limit and are parsed on import. */
+export function isSchemaEntry(entryName: string): boolean {
+  return entryName === SCHEMA_ENTRIES.baseline || entryName === SCHEMA_ENTRIES.candidate;
+}
+
+/** Payloads and schemas, which are parsed on import. */
 export function isDocumentEntry(entryName: string): boolean {
   return (
     entryName.startsWith(CORPUS_DIRECTORY) ||
     entryName.startsWith(SNAPSHOT_SECTION.contentDirectory) ||
-    entryName === SCHEMA_ENTRIES.baseline ||
-    entryName === SCHEMA_ENTRIES.candidate
+    isSchemaEntry(entryName)
   );
 }
 

@@ -1,7 +1,9 @@
 import * as v from 'valibot';
+import { joinWithAnd } from '../../engine/text/joinWithAnd';
 import { LIMITS } from '../../models/limits';
 import { FormatError } from '../FormatError';
 import type { NamedBytes } from '../zip/types';
+import { ADDRESS_MEMBERS } from './addressSchemas';
 import {
   createNameSchema,
   FileNameSchema,
@@ -31,6 +33,7 @@ const ManifestSchema = v.object({
         // It only finds an entry that was renamed. The reader computes the payload's own.
         sha256: v.fallback(v.nullable(Sha256Schema), null),
         updatedAt: v.optional(TimestampSchema),
+        ...ADDRESS_MEMBERS,
       }),
     ),
   ),
@@ -43,7 +46,7 @@ export function parseManifest(file: NamedBytes): Manifest {
   const { formatVersion } = validateRecord(VersionSchema, file.name, value);
   if (!FORMAT_VERSIONS.some(version => version === formatVersion)) {
     throw new FormatError(
-      `The package has format version ${formatVersion}. This version of Schemaproof opens versions ${FORMAT_VERSIONS.join(' and ')}.`,
+      `The package has format version ${formatVersion}. This version of Schemaproof opens versions ${joinWithAnd(FORMAT_VERSIONS.map(String))}.`,
     );
   }
   const manifest = validateRecord(ManifestSchema, file.name, value);

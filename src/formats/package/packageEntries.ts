@@ -4,7 +4,13 @@ import { assertSize } from '../assertSize';
 import { FormatError } from '../FormatError';
 import { MAX_ENTRY_BYTES } from '../zip/groupEntries';
 import type { ZipEntry } from '../zip/types';
-import { CORPUS_DIRECTORY, isDocumentEntry, MANIFEST_ENTRY, SCHEMA_ENTRIES } from './layout';
+import {
+  CORPUS_DIRECTORY,
+  isDocumentEntry,
+  isSchemaEntry,
+  MANIFEST_ENTRY,
+  SCHEMA_ENTRIES,
+} from './layout';
 import { assertPayloadCount } from './parseRecord';
 
 /** Entries by name, relative to the directory of the manifest. */
@@ -49,8 +55,10 @@ export function getRequiredEntry<Entry>(entries: Map<string, Entry>, name: strin
   return entry;
 }
 
+/** A schema entry can be a description, which only its content shows. */
 export function assertEntrySize(name: string, sizeBytes: number): void {
-  assertSize(name, sizeBytes, isDocumentEntry(name) ? LIMITS.documentBytes : MAX_ENTRY_BYTES);
+  const maxBytes = isDocumentEntry(name) ? LIMITS.documentBytes : MAX_ENTRY_BYTES;
+  assertSize(name, sizeBytes, isSchemaEntry(name) ? LIMITS.descriptionBytes : maxBytes);
 }
 
 function createMissingEntryError(name: string): FormatError {

@@ -59,7 +59,7 @@ const PatchTargetsSchema = v.array(
   ]),
 );
 
-/** One record of a version 2 stream. */
+/** One record of a stream. */
 const StreamedPatchRunSchema = v.object({
   ...COMMON_MEMBERS,
   ...PATCH_MEMBERS,

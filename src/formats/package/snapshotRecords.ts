@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { hasMember } from '../../engine/json/values/hasMember';
 import { LIMITS } from '../../models/limits';
 import type { NamedBytes } from '../zip/types';
+import { ADDRESS_MEMBERS } from './addressSchemas';
 import {
   createNameSchema,
   FileNameSchema,
@@ -48,14 +49,15 @@ const SnapshotPayloadSchema = v.object({
   fileName: FileNameSchema,
   sha256: Sha256Schema,
   updatedAt: TimestampSchema,
+  ...ADDRESS_MEMBERS,
 });
 
-/** One record of a version 2 stream. */
+/** One record of a stream. */
 const StreamedSnapshotSchema = v.object({
   ...COMMON_MEMBERS,
   ...SCHEMA_SHA_MEMBERS,
   corpus: v.array(SnapshotPayloadSchema),
-  textSizes: createTextSizesSchema(LIMITS.documentBytes),
+  textSizes: createTextSizesSchema(LIMITS.descriptionBytes),
 });
 
 export type StreamedSnapshotRecord = v.InferOutput<typeof StreamedSnapshotSchema>;

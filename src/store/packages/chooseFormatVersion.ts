@@ -2,18 +2,44 @@ import { encodeLinkedIndex } from '../../formats/package/encodeRecords';
 import type { FormatVersion } from '../../formats/package/layout';
 import { MAX_ENTRY_BYTES } from '../../formats/zip/groupEntries';
 import { LIMITS } from '../../models/limits';
+import type { SchemaPairReference } from '../../models/schema';
+import { findDescriptionShas } from '../content/findDescriptionShas';
+import type { ThunkContext } from '../core/createThunkContext';
 import type { Job } from '../jobs/runJob';
 import type { History } from './readHistories';
 
 /** The manifest, both schemas and both history indexes. */
 const FIXED_ENTRY_COUNT = 5;
 
-/** Chooses version 1 whenever its limits allow. `corpusShas` has one fingerprint per payload. */
+type PackageContents = {
+  /** Of the project and of each snapshot. */
+  schemaPairs: SchemaPairReference[];
+  /** One fingerprint per payload. */
+  corpusShas: string[];
+  histories: History[];
+};
+
+/** An exchange or an assignment affects a result only with descriptions, so it needs no test. */
+async function needsVersion3(
+  context: ThunkContext,
+  schemaPairs: SchemaPairReference[],
+): Promise<boolean> {
+  if (schemaPairs.some(({ schemaOptions }) => schemaOptions.role !== 'incoming')) {
+    return true;
+  }
+  const schemaShas = schemaPairs.flatMap(pair => [pair.baselineSha, pair.candidateSha]);
+  return (await findDescriptionShas(context, schemaShas)).size > 0;
+}
+
+/** Chooses the lowest version that holds the project. */
 export async function chooseFormatVersion(
+  context: ThunkContext,
   job: Job,
-  corpusShas: string[],
-  histories: History[],
+  { schemaPairs, corpusShas, histories }: PackageContents,
 ): Promise<FormatVersion> {
+  if (await needsVersion3(context, schemaPairs)) {
+    return 3;
+  }
   const shas = new Set(corpusShas);
   // Payloads with equal text have an entry each.
   let otherEntryCount = FIXED_ENTRY_COUNT + corpusShas.length - shas.size;

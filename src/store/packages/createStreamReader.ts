@@ -9,7 +9,7 @@ import type { PackageImport } from './packageImport';
 
 const LINE_FEED = 0x0a;
 
-/** Reads a version 2 stream from its start to its end. Results are named after their last part. */
+/** Reads a stream from its start to its end. Results are named after their last part. */
 type StreamReader = {
   /** Yields each record's line. Read the record's texts before the next line. */
   readLines(): AsyncGenerator<NamedBytes>;

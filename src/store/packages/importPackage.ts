@@ -76,9 +76,9 @@ function listCorpusPayloads(
   importedAt: string,
 ): Payload[] {
   const entryNames = matchCorpusEntries(index, documentsByEntry);
-  const payloads = index.map(({ id, fileName, updatedAt = importedAt }, recordIndex) =>
+  const payloads = index.map(({ updatedAt = importedAt, ...record }, recordIndex) =>
     createPayload(
-      { id, fileName, updatedAt },
+      { ...record, updatedAt },
       getRequiredEntry(documentsByEntry, entryNames[recordIndex]),
     ),
   );

@@ -1,7 +1,10 @@
+import type { PayloadAddress } from '../../engine/api/types';
+import { createSizeError } from '../../formats/assertSize';
 import type { FormatVersion, HistorySection } from '../../formats/package/layout';
 import { createDuplicateIdError } from '../../formats/package/parseRecord';
 import { splitIntoChunks } from '../../models/chunks';
-import type { Payload } from '../../models/payload';
+import { LIMITS } from '../../models/limits';
+import { getPayloadAddress, type Payload } from '../../models/payload';
 import type { SqlStatement } from '../../services/SqlDriver';
 import type { ThunkContext } from '../core/createThunkContext';
 import type { Job } from '../jobs/runJob';
@@ -46,8 +49,12 @@ export function createIdAssigner(
 }
 
 export function createPayload(
-  { id, fileName, updatedAt }: Pick<Payload, 'id' | 'fileName' | 'updatedAt'>,
+  record: Pick<Payload, 'id' | 'fileName' | 'updatedAt'> & PayloadAddress,
   { sha256, sizeBytes, inspection }: StagedDocument,
 ): Payload {
-  return { id, fileName, sha256, sizeBytes, inspection, updatedAt };
+  const { id, fileName, updatedAt } = record;
+  if (inspection === null) {
+    throw createSizeError(fileName, sizeBytes, LIMITS.documentBytes);
+  }
+  return { id, fileName, sha256, sizeBytes, inspection, updatedAt, ...getPayloadAddress(record) };
 }

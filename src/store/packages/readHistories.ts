@@ -1,7 +1,7 @@
 import type { Database } from '../../database/createDatabase';
 import { excludeOlderSnapshotShas, listStoredPatchRuns } from '../../database/historyRepository';
 import { listPatchTargets } from '../../database/patchRunRepository';
-import { listSnapshotPayloads, listSnapshots } from '../../database/snapshotRepository';
+import { listSnapshotPayloads } from '../../database/snapshotRepository';
 import { omitDefaultRole } from '../../formats/package/encodeRecords';
 import {
   type HistorySection,
@@ -10,6 +10,7 @@ import {
 } from '../../formats/package/layout';
 import { listTargetContentShas } from '../../formats/package/patchRunRecords';
 import { encodeSchemaOrigins } from '../../formats/package/schemaOrigins';
+import type { Snapshot } from '../../models/snapshot';
 
 /** One snapshot with its payloads, or one patch run with its targets. */
 type HistoryItem = {
@@ -29,13 +30,16 @@ export type History = {
   readItems(): AsyncGenerator<HistoryItem>;
 };
 
-/** A text belongs to the oldest snapshot that has it, and to none if it is in `corpusShas`. */
+/**
+ * `snapshots` has the oldest first. A text belongs to the oldest snapshot that has it, and to none
+ * if it is in `corpusShas`.
+ */
 export async function readSnapshotHistory(
   database: Database,
   projectId: string,
+  snapshots: Snapshot[],
   corpusShas: string[],
 ): Promise<History> {
-  const snapshots = (await listSnapshots(database, projectId)).reverse();
   const records = snapshots.map(
     ({
       id,
@@ -65,11 +69,13 @@ export async function readSnapshotHistory(
     for (const record of records) {
       const address = { projectId, snapshotId: record.id };
       const payloads = await listSnapshotPayloads(database, address);
-      const rows = payloads.map(({ id, fileName, sha256, updatedAt }) => ({
+      const rows = payloads.map(({ id, fileName, sha256, updatedAt, exchange, assignment }) => ({
         id,
         fileName,
         sha256,
         updatedAt,
+        exchange,
+        assignment,
       }));
       const shas = new Set([
         record.baselineSha,

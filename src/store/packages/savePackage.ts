@@ -22,7 +22,7 @@ export const savePackage = createActionThunk(
       // The write queue keeps the project unchanged from the first entry to the last.
       writeContent: (appendBytes, job) =>
         writeQueue.runExclusive(() =>
-          writePackage(database, job, createPackageWriter(api.extra, appendBytes), projectId),
+          writePackage(api.extra, job, createPackageWriter(api.extra, appendBytes), projectId),
         ),
     }).catch(throwSaveFailure);
     return { fileName };

@@ -1,7 +1,9 @@
 import { buildInsertContent } from '../../database/contentRepository';
+import { createSizeError } from '../../formats/assertSize';
 import { isDocumentEntry, PATCH_RUN_SECTION } from '../../formats/package/layout';
 import { createNotUtf8Error } from '../../formats/package/parseRecord';
 import type { NamedBytes } from '../../formats/zip/types';
+import { LIMITS } from '../../models/limits';
 import type { Payload } from '../../models/payload';
 import { createContent } from '../content/createContent';
 import type { ThunkContext } from '../core/createThunkContext';
@@ -9,7 +11,10 @@ import { preparePayloads } from '../payloads/preparePayloads';
 import type { PackageReader } from './createPackageReader';
 
 /** What the app computed from the bytes of a payload or a schema. */
-export type StagedDocument = Pick<Payload, 'sha256' | 'sizeBytes' | 'inspection'>;
+export type StagedDocument = Pick<Payload, 'sha256' | 'sizeBytes'> & {
+  /** Null for a description that is too large to be a payload. */
+  inspection: Payload['inspection'] | null;
+};
 
 /**
  * The texts that have an entry of their own. Records refer only to these and to the texts of a
@@ -46,11 +51,27 @@ export async function stageContents(
   return contents;
 }
 
-/** Parses, hashes and stages one chunk of payloads or schemas. */
+async function stageLargeDescription(
+  context: ThunkContext,
+  { name, bytes }: NamedBytes,
+): Promise<StagedDocument> {
+  const [isDescription] = await context.engineWorker.runTask('identifyDescriptions', [bytes]);
+  if (!isDescription) {
+    throw createSizeError(name, bytes.length, LIMITS.documentBytes);
+  }
+  const content = createContent(context, bytes);
+  await context.database.runBatch([buildInsertContent(content)]);
+  return { sha256: content.sha256, sizeBytes: bytes.length, inspection: null };
+}
+
+/** Parses, hashes and stages one chunk of payloads or schemas. A large file is alone in its chunk. */
 export async function stageDocuments(
   context: ThunkContext,
   files: NamedBytes[],
 ): Promise<StagedDocument[]> {
+  if (files.length === 1 && files[0].bytes.length > LIMITS.documentBytes) {
+    return [await stageLargeDescription(context, files[0])];
+  }
   const sources = files.map(({ name, bytes }) => ({ id: name, fileName: name, bytes }));
   const documents = (await preparePayloads(context, sources)).map((prepared, index) => {
     if (prepared === null) {

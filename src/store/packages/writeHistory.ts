@@ -49,7 +49,7 @@ export async function writeLinkedHistory(
   }
 }
 
-/** Version 2: one stream, in which the texts of each item follow its record. */
+/** From version 2: one stream, in which the texts of each item follow its record. */
 export async function writeStreamedHistory(
   { database, writer, advanceProgress }: PackageOutput,
   { section, readItems }: History,

@@ -1,13 +1,15 @@
 import { readContent, readContentChunks } from '../../database/contentRepository';
-import type { Database } from '../../database/createDatabase';
 import { listPayloads } from '../../database/payloadRepository';
 import { readProject } from '../../database/projectRepository';
+import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
 import { readSchemaOrigins, readSchemas } from '../../database/schemaRepository';
+import { listSnapshots } from '../../database/snapshotRepository';
 import { encodeManifest, getPayloadEntryName } from '../../formats/package/encodeRecords';
 import { SCHEMA_ENTRIES } from '../../formats/package/layout';
 import { encodeSchemaOrigins } from '../../formats/package/schemaOrigins';
 import type { Payload } from '../../models/payload';
 import { SCHEMA_SIDES } from '../../models/schema';
+import type { ThunkContext } from '../core/createThunkContext';
 import type { ZipWriter } from '../files/createZipWriter';
 import type { Job } from '../jobs/runJob';
 import { chooseFormatVersion } from './chooseFormatVersion';
@@ -15,19 +17,21 @@ import { readPatchRunHistory, readSnapshotHistory } from './readHistories';
 import { type PackageOutput, writeLinkedHistory, writeStreamedHistory } from './writeHistory';
 
 export async function writePackage(
-  database: Database,
+  context: ThunkContext,
   job: Job,
   writer: ZipWriter,
   projectId: string,
 ): Promise<void> {
+  const { database } = context;
   const project = {
     ...(await readProject(database, projectId)),
     schemaOrigins: encodeSchemaOrigins(await readSchemaOrigins(database, projectId)),
   };
   const payloads = await listPayloads(database, projectId);
   const corpusShas = payloads.map(payload => payload.sha256);
+  const snapshots = (await listSnapshots(database, projectId)).reverse();
   const histories = [
-    await readSnapshotHistory(database, projectId, corpusShas),
+    await readSnapshotHistory(database, projectId, snapshots, corpusShas),
     await readPatchRunHistory(database, projectId),
   ];
   const totalCount = histories.reduce((sum, history) => sum + history.rowCount, payloads.length);
@@ -40,7 +44,12 @@ export async function writePackage(
 
   const output = { database, writer, advanceProgress };
   advanceProgress(0);
-  const formatVersion = await chooseFormatVersion(job, corpusShas, histories);
+  const schemaPairs = [await readCurrentSchemaPairReference(database, projectId), ...snapshots];
+  const formatVersion = await chooseFormatVersion(context, job, {
+    schemaPairs,
+    corpusShas,
+    histories,
+  });
   const entryNames = payloads.map(getPayloadEntryName);
   await writer.addFiles([encodeManifest(project, payloads, entryNames, formatVersion)]);
   await writeCorpus(output, payloads, entryNames);

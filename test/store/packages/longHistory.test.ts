@@ -184,7 +184,7 @@ test.each([
   ],
   [
     'snapshots/1.part',
-    text => text.replace('"textSizes":[', '"textSizes":[5242881,'),
+    text => text.replace('"textSizes":[', '"textSizes":[52428801,'),
     '“snapshots/1.part” has an unexpected value at /textSizes/0.',
   ],
 ])('a damaged %s is refused (%#)', async (name, editText, reason) => {
