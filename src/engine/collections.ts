@@ -41,3 +41,8 @@ export function countCommonPrefix<Item>(left: ArrayLike<Item>, right: ArrayLike<
   }
   return length;
 }
+
+/** Returns each of `indexes` once, in ascending order. */
+export function listSortedIndexes(indexes: Iterable<number>): number[] {
+  return Array.from(new Set(indexes)).sort((left, right) => left - right);
+}

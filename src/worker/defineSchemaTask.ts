@@ -3,6 +3,10 @@ import {
   createCounterexampleFinder,
 } from '../engine/counterexamples/createCounterexampleFinder';
 import { compareSchemas, type SchemaComparison } from '../engine/diff/compareSchemas';
+import {
+  createDiffPreparation,
+  type DiffPreparation,
+} from '../engine/diff/prepared/createDiffPreparation';
 import { createImpactAnalyzer, type ImpactAnalyzer } from '../engine/impact/createImpactAnalyzer';
 import { createReplayer, type Replayer } from '../engine/replay/createReplayer';
 import type { SchemaPair } from '../engine/schema/types';
@@ -22,7 +26,7 @@ export type SchemaTaskInput = { schemaPairKey: string; encodedSchemas?: EncodedS
 export const CACHE_MISS = 'cacheMiss';
 
 /** Each method creates its result on the first call. */
-export type PreparedSchemaPair = {
+export type PreparedSchemaPair = DiffPreparation & {
   schemas: SchemaPair;
   getReplayer(): Replayer;
   getComparison(): SchemaComparison;
@@ -48,6 +52,7 @@ function prepareSchemaPair(encoded: EncodedSchemaPair): PreparedSchemaPair {
   return {
     schemas,
     getReplayer: memoize(() => createReplayer(schemas)),
+    ...createDiffPreparation(schemas),
     getComparison,
     getImpactAnalyzer: memoize(() => createImpactAnalyzer(getComparison())),
     getCounterexampleFinder: memoize(() => createCounterexampleFinder(getComparison())),

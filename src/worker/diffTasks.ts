@@ -1,3 +1,5 @@
+import type { PayloadAddress } from '../engine/api/types';
+import type { RowExample } from '../engine/diff/prepared/types';
 import { parseCorpus } from '../engine/counterexamples/listAttempts';
 import type { Counterexample } from '../engine/counterexamples/types';
 import { type DiffRow, formatDiffRow } from '../engine/diff/formatDiffRow';
@@ -39,4 +41,22 @@ export const findEntryCounterexample = defineSchemaTask(
     const corpus = parseCorpus(input.corpus.map(decodeUtf8));
     return findCounterexample(input.entryIndex, corpus).counterexample;
   },
+);
+
+/** Returns the number of steps. `prepareDiffRows` does the work of those that have not run. */
+export const runDiffStep = defineSchemaTask((pair, input: { stepIndex: number }): number =>
+  pair.runDiffStep(input.stepIndex),
+);
+
+export const prepareDiffRows = defineSchemaTask(pair => pair.getDiff().formatted);
+
+type StartingPayload = PayloadAddress & { bytes: Uint8Array };
+
+/** `corpus` is one chunk of starting points. Null means that none was found, not that none exists. */
+export const findRowExample = defineSchemaTask(
+  (pair, input: { rowIndex: number; corpus: StartingPayload[] }): RowExample | null =>
+    pair.getDiff().findExample(
+      input.rowIndex,
+      input.corpus.map(({ bytes, ...address }) => ({ ...address, text: decodeUtf8(bytes) })),
+    ),
 );

@@ -1,3 +1,4 @@
+import { listSortedIndexes } from '../collections';
 import type { SchemaComparison } from '../diff/compareSchemas';
 import { dependsOnDraft } from '../diff/dependsOnDraft';
 import type { JsonValue } from '../json/types';
@@ -53,6 +54,6 @@ export function createImpactAnalyzer({ diff, graph }: SchemaComparison): ImpactA
         indexes.add(draftIndex);
       }
     });
-    return Array.from(indexes).sort((left, right) => left - right);
+    return listSortedIndexes(indexes);
   };
 }

@@ -102,8 +102,8 @@ export function listFailedEdges(disagreement: Disagreement): PairEdge[] {
 
 /** Lists the values that the subschemas of `edge` are applied to, on at least one side. */
 export function listSelectedValues(
-  { evaluators, instance }: Disagreement,
-  { selector }: PairEdge,
+  { evaluators, instance }: Pick<Disagreement, 'evaluators' | 'instance'>,
+  { selector }: Pick<PairEdge, 'selector'>,
 ): JsonValue[] {
   switch (selector.kind) {
     case 'self':

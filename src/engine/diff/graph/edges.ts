@@ -1,4 +1,4 @@
-import { getOrInsert } from '../../collections';
+import { getOrInsert, listReachable } from '../../collections';
 import {
   applyPolarity,
   getRejectionEffect,
@@ -12,19 +12,31 @@ import type { SchemaSide } from '../../schema/types';
 
 export type IncomingEdge = { source: SchemaPairNode; edge: PairEdge };
 
-export function indexIncomingEdges(pairs: SchemaPairNode[]): Map<SchemaPairNode, IncomingEdge[]> {
+function isExpanded(edge: PairEdge): boolean {
+  return edge.change === null;
+}
+
+export function indexIncomingEdges(
+  pairs: SchemaPairNode[],
+  isIncluded: (edge: PairEdge) => boolean = () => true,
+): Map<SchemaPairNode, IncomingEdge[]> {
   const edgesByTarget = new Map<SchemaPairNode, IncomingEdge[]>();
   for (const source of pairs) {
-    source.edges.forEach(edge =>
-      getOrInsert(edgesByTarget, edge.target, () => []).push({ source, edge }),
-    );
+    source.edges
+      .filter(isIncluded)
+      .forEach(edge => getOrInsert(edgesByTarget, edge.target, () => []).push({ source, edge }));
   }
   return edgesByTarget;
 }
 
 /** Lists the pairs below `pair` whose differences are listed one by one, not as one change. */
 export function listExpandedTargets(pair: SchemaPairNode): SchemaPairNode[] {
-  return pair.edges.filter(edge => edge.change === null).map(edge => edge.target);
+  return pair.edges.filter(isExpanded).map(edge => edge.target);
+}
+
+/** Indexes the edges through which `rootPairs` reach the pairs whose differences are listed. */
+export function indexListedEdges(rootPairs: SchemaPairNode[]): Map<SchemaPairNode, IncomingEdge[]> {
+  return indexIncomingEdges(listReachable(rootPairs, listExpandedTargets), isExpanded);
 }
 
 /** Returns the effect of an edge on the pair that it starts from. */

@@ -12,7 +12,7 @@ const ROOT_FIELD = 'Whole payload';
 const COMPONENT_POINTER = /^\/(components\/schemas|definitions)\/[^/]+$/;
 
 /** The `key` of a change in one of these keywords is the name of the field that it concerns. */
-const FIELD_KEYWORDS = [
+export const FIELD_KEYWORDS = [
   'properties',
   'required',
   'dependentRequired',
@@ -33,7 +33,7 @@ export function findTitle({ schema }: SchemaNode): string | null {
   return typeof title === 'string' && title !== '' ? clipText(title, MAX_NAME_LENGTH) : null;
 }
 
-function formatMember(name: string): string {
+export function formatMember(name: string): string {
   const text = clipText(name, MAX_NAME_LENGTH);
   return /^[^\s.[\]]+$/.test(name) ? `.${text}` : `[${JSON.stringify(text)}]`;
 }
