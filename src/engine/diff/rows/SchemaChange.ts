@@ -1,4 +1,6 @@
+import type { Sides } from '../../schema/comparison/sides';
 import type { PairEdge, SchemaPairNode } from '../../schema/comparison/types';
+import type { SchemaNode } from '../../schema/document/SchemaNode';
 import type { DiffDirection, DiffEntry } from '../types';
 
 /** `direction` is null for a change that does not concern validation. */
@@ -25,6 +27,8 @@ export type SchemaChange = ChangeKind & {
   pairs: SchemaPairNode[];
   /** Leads from the first of `pairs` to the property or to the annotated value, unless that is a root. */
   edge?: PairEdge;
+  /** For a subschema that changes as a whole. An absent one is the schema that applies instead. */
+  subschemas?: Sides<SchemaNode>;
 };
 
 /** Returns the direction that all of `directions` have in common, ignoring null. */

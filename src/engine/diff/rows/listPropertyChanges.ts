@@ -121,6 +121,7 @@ export function listPropertyChanges(
       entryIndexes,
       pairs: [pair],
       edge,
+      subschemas: edge.nodes,
     };
   }
 

@@ -66,7 +66,7 @@ function describeOutgoingKeyword(
   const { noun } = audience;
   const readers = nameParty(audience);
   if (rating === 'safe') {
-    return `${readers} need no change: this lets no new kind of ${noun.slice(0, -1)} through.`;
+    return `${readers} need no change: it only narrows what ${noun} can hold.`;
   }
   if (direction === 'loosen' && condition !== undefined) {
     return `${readers} can now get ${noun} ${condition}, which they do not expect.`;

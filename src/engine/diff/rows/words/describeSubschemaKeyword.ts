@@ -1,10 +1,11 @@
+import type { JsonValue } from '../../../json/types';
 import type { ComparedSchema } from '../../../schema/comparison/createComparedSchema';
 import { mapSides, type Sides } from '../../../schema/comparison/sides';
 import { formatSchemaCount } from '../../../schema/formatSchemaValue';
 import type { ChangeEntry, SchemaChange } from '../SchemaChange';
 import { findValueNodes } from './findValueNodes';
 import { capitalize, quoteValue, type Wording } from './phrases';
-import { ANY_VALUE, nameBranch, UNNAMED_SCHEMA } from './summarizeSchema';
+import { ANY_VALUE, nameSchemaInSentence, UNNAMED_SCHEMA } from './summarizeSchema';
 
 /** The name of each side's subschema. Null means that it is absent. */
 type Names = Sides<string | null>;
@@ -24,11 +25,14 @@ function isKnownName(name: string | null): name is string {
 function describeReplacement({ baseline, candidate }: Names): string {
   return isKnownName(baseline) && isKnownName(candidate) && baseline !== candidate
     ? `changed from ${baseline} to ${candidate}`
-    : 'given other rules';
+    : 'replaced';
 }
 
 /** Returns what happened to the values that a subschema applies to, without their noun. */
-function describeRestriction({ before, after }: ChangeEntry, names: Names): string {
+function describeRestriction(
+  { baseline: before, candidate: after }: Sides<JsonValue | undefined>,
+  names: Names,
+): string {
   const formatTarget = (name: string | null): string => (isKnownName(name) ? ` to ${name}` : '');
   if (after === false) {
     return 'no longer allowed';
@@ -45,10 +49,17 @@ function describeRestriction({ before, after }: ChangeEntry, names: Names): stri
 }
 
 /** `subject` is empty when the row's field is the value itself. */
-function describeChildren(subject: string, entry: ChangeEntry, names: Names): Wording {
-  const isToggled = entry.before === false || entry.after === false;
+function describeChildren(subject: string, change: SchemaChange, names: Names): Wording {
+  const { entry, subschemas } = change;
+  // Where a closed object has no declaration, the schema `false` applies.
+  const values = mapSides({ baseline: entry.before, candidate: entry.after }, (value, side) =>
+    subschemas?.[side].schema === false ? false : value,
+  );
+  const isToggled = values.baseline === false || values.candidate === false;
+  const text = describeRestriction(values, names);
+  const noun = subject === '' && /^(changed|replaced)/.test(text) ? 'schema' : subject;
   return {
-    message: capitalize(`${subject} ${describeRestriction(entry, names)}`.trim()),
+    message: capitalize(`${noun} ${text}`.trim()),
     condition: isToggled ? `with ${subject || 'this field'}` : undefined,
   };
 }
@@ -69,17 +80,16 @@ function describeUnion(entry: ChangeEntry, names: Names): Wording {
   if (!isKnownName(name)) {
     return { message: `Alternative ${getEditVerb(entry)}` };
   }
-  const text = name.replace(/"([^"]*)"/g, '“$1”');
   return {
-    message: after === undefined ? `Can no longer be ${text}` : `Can now be ${text}`,
-    condition: `where it is ${text}`,
+    message: after === undefined ? `Can no longer be ${name}` : `Can now be ${name}`,
+    condition: `where it is ${name}`,
   };
 }
 
 function describeConjunct(entry: ChangeEntry, names: Names): Wording {
   const { before, after } = entry;
   if (before !== undefined && after !== undefined) {
-    return { message: capitalize(describeReplacement(names)) };
+    return { message: `Schema ${describeReplacement(names)}` };
   }
   const name = names.candidate ?? names.baseline;
   const text = isKnownName(name) ? name : 'further rules';
@@ -98,25 +108,25 @@ export function describeSubschemaKeyword(
   const verb = getEditVerb(entry);
   const names = mapSides(
     findValueNodes(change, schemas),
-    (node, side) => node && nameBranch(schemas[side], node),
+    (node, side) => node && nameSchemaInSentence(schemas[side], node),
   );
   switch (keyword) {
     case 'schema':
     case 'properties':
-      return describeChildren('', entry, names);
+      return describeChildren('', change, names);
     case 'additionalProperties':
     case 'unevaluatedProperties':
-      return describeChildren('undeclared fields', entry, names);
+      return describeChildren('undeclared fields', change, names);
     case 'patternProperties':
-      return describeChildren(`fields that match ${quoteValue(key)}`, entry, names);
+      return describeChildren(`fields that match ${quoteValue(key)}`, change, names);
     case 'propertyNames':
-      return describeChildren('field names', entry, names);
+      return describeChildren('field names', change, names);
     case 'items':
     case 'prefixItems':
-      return describeChildren(key === null ? 'items' : `item ${Number(key) + 1}`, entry, names);
+      return describeChildren(key === null ? 'items' : `item ${Number(key) + 1}`, change, names);
     case 'additionalItems':
     case 'unevaluatedItems':
-      return describeChildren('extra items', entry, names);
+      return describeChildren('extra items', change, names);
     case 'anyOf':
     case 'oneOf':
       return describeUnion(entry, names);

@@ -8,7 +8,7 @@ import type { SchemaChange } from '../SchemaChange';
 
 /** Returns the subschema that each value of the change is or refers to, or null for another value. */
 export function findValueNodes(
-  { kind, entry }: SchemaChange,
+  { kind, entry, subschemas }: SchemaChange,
   schemas: Sides<ComparedSchema>,
 ): Sides<SchemaNode | null> {
   const { keyword, sourcePointers } = entry;
@@ -23,6 +23,12 @@ export function findValueNodes(
       return owner && findReferenceTarget(document, owner, keyword);
     }
     const holdsSubschemas = keyword === ROOT_KEYWORD || valueForm?.forEachSubschema !== undefined;
-    return holdsSubschemas && isSchema(value) ? document.findNode(sourcePointers[side]) : null;
+    if (!holdsSubschemas || !isSchema(value)) {
+      return null;
+    }
+    // The subschemas of an added or removed `if` are those of its `then`.
+    return subschemas && keyword !== 'if'
+      ? subschemas[side]
+      : document.findNode(sourcePointers[side]);
   });
 }

@@ -1,15 +1,18 @@
 import type { JsonObject } from '../../../json/types';
-import { getLastToken } from '../../../pointer/splitPointer';
 import type { SchemaDocument } from '../../../schema/document/createSchemaDocument';
-import { getNodePointer, isDefinition, type SchemaNode } from '../../../schema/document/SchemaNode';
+import {
+  findDefinitionName,
+  isDefinition,
+  type SchemaNode,
+} from '../../../schema/document/SchemaNode';
 import { clipText } from '../../../text/clipText';
 import type { ComparisonUse } from '../ComparisonUse';
 import type { SchemaChange } from '../SchemaChange';
 
 const MAX_NAME_LENGTH = 80;
+/** A longer `title` is a sentence, not a name. */
+const MAX_TITLE_LENGTH = 32;
 const ROOT_FIELD = 'Whole payload';
-
-const COMPONENT_POINTER = /^\/(components\/schemas|definitions)\/[^/]+$/;
 
 /** The `key` of a change in one of these keywords is the name of the field that it concerns. */
 export const FIELD_KEYWORDS = [
@@ -22,15 +25,15 @@ export const FIELD_KEYWORDS = [
 
 /** Returns the name of a component or a definition, and null for any other schema. */
 export function findSchemaName(node: SchemaNode): string | null {
-  const pointer = getNodePointer(node);
-  return isDefinition(node) || COMPONENT_POINTER.test(pointer)
-    ? clipText(getLastToken(pointer), MAX_NAME_LENGTH)
-    : null;
+  const name = findDefinitionName(node);
+  return name === null ? null : clipText(name, MAX_NAME_LENGTH);
 }
 
 export function findTitle({ schema }: SchemaNode): string | null {
   const { title } = schema as JsonObject;
-  return typeof title === 'string' && title !== '' ? clipText(title, MAX_NAME_LENGTH) : null;
+  return typeof title === 'string' && title !== '' && title.length <= MAX_TITLE_LENGTH
+    ? title
+    : null;
 }
 
 export function formatMember(name: string): string {

@@ -48,9 +48,12 @@ function formatDifferingValue(value: JsonValue, other: JsonValue | undefined): s
     const otherChild = otherParts.get(key);
     return otherChild === undefined || !areValuesEqual(child, otherChild);
   });
-  return part === undefined
-    ? text
-    : `${clipText(part[0], MAX_VALUE_LENGTH)}: ${formatDifferingValue(part[1], otherParts.get(part[0]))}`;
+  if (part === undefined) {
+    return text;
+  }
+  const [key, child] = part;
+  const label = Array.isArray(value) ? `item ${Number(key) + 1}` : clipText(key, MAX_VALUE_LENGTH);
+  return `${label}: ${formatDifferingValue(child, otherParts.get(key))}`;
 }
 
 /** Counts tell two lists apart, unless values were both added and removed. */

@@ -10,13 +10,16 @@ import {
   listNames,
 } from '../../../schema/query/keywordValues';
 import { findReferenceTarget, listSubschemas } from '../../../schema/query/subschemas';
+import { formatTypeNames } from '../../../schema/typeMasks';
 import { findSchemaName, findTitle } from './formatField';
-import { formatShortValue, joinWords } from './phrases';
+import { formatShortValue, joinWords, quoteValue, quoteValues } from './phrases';
 
 const MAX_DEPTH = 2;
 
 export const ANY_VALUE = 'any value';
 export const UNNAMED_SCHEMA = 'other rules';
+
+const LEADING_TYPE = /^(array|boolean|integer|number|object|string)(?=$|[ ,])/;
 
 const LOWER_BOUNDS = ['minLength', 'minimum', 'minItems'];
 const UPPER_BOUNDS = ['maxLength', 'maximum', 'maxItems'];
@@ -79,16 +82,21 @@ export function nameSchema(schema: ComparedSchema, node: SchemaNode, depth = 0):
   return nestedText || (isEmptySchema(schema, node) ? ANY_VALUE : UNNAMED_SCHEMA);
 }
 
-/** Names a branch of a union, preferring what tells it from other objects. */
-export function nameBranch(schema: ComparedSchema, node: SchemaNode): string {
+/** Names a schema within a sentence, preferring what tells an object from other objects. */
+export function nameSchemaInSentence(schema: ComparedSchema, node: SchemaNode): string {
   const name = nameSchema(schema, node);
+  const { allowedValues } = describeSchemas(schema.document, [node]);
+  if (allowedValues !== null && name === summarizeValues(allowedValues)) {
+    return quoteValues(allowedValues);
+  }
   if (name !== 'object' && name !== UNNAMED_SCHEMA) {
-    return name;
+    return name.replace(LEADING_TYPE, type => formatTypeNames([type]));
   }
   const names = ['required', 'properties']
-    .map(keyword => listNames([node], keyword).map(formatShortValue))
+    .map(keyword => listNames([node], keyword).map(quoteValue))
     .find(list => list.length > 0);
-  return findTitle(node) ?? (names ? `object with ${joinWords(names, 'and')}` : name);
+  const unnamedText = name === 'object' ? 'an object' : name;
+  return findTitle(node) ?? (names ? `an object with ${joinWords(names, 'and')}` : unnamedText);
 }
 
 /** Returns text such as "string, up to 200". */
