@@ -3,6 +3,7 @@ type BoundedCache<Value> = {
   prepareValue(key: string, createValue: () => Value): Value;
   /** Undefined when `key` has not been prepared, or has been evicted since. */
   findValue(key: string): Value | undefined;
+  clearValues(): void;
 };
 
 /** The values of every cache. Each cache is created once, when its module loads. */
@@ -31,6 +32,7 @@ export function createBoundedCache<Value>(capacity: number): BoundedCache<Value>
 
   return {
     prepareValue,
+    clearValues: () => values.clear(),
     findValue(key) {
       const value = values.get(key);
       return value === undefined ? undefined : prepareValue(key, () => value);

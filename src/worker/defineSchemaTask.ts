@@ -1,3 +1,4 @@
+import { loadSide, type LoadedSide } from '../engine/api/loadSide';
 import {
   type CounterexampleFinder,
   createCounterexampleFinder,
@@ -8,8 +9,10 @@ import {
   type DiffPreparation,
 } from '../engine/diff/prepared/createDiffPreparation';
 import { createImpactAnalyzer, type ImpactAnalyzer } from '../engine/impact/createImpactAnalyzer';
-import { createReplayer, type Replayer } from '../engine/replay/createReplayer';
-import type { SchemaPair } from '../engine/schema/types';
+import { MAX_DOCUMENT_BYTES } from '../engine/limits';
+import { createSidesReplayer, type Replayer } from '../engine/replay/createReplayer';
+import type { Sides } from '../engine/schema/comparison/sides';
+import type { SchemaPair, SchemaSide } from '../engine/schema/types';
 import type { ProjectSchemaOptions } from '../models/schemaOptions';
 import { decodeUtf8 } from '../models/utf8';
 import { createBoundedCache } from './createBoundedCache';
@@ -20,7 +23,7 @@ type EncodedSchemaPair = {
   schemaOptions: ProjectSchemaOptions;
 };
 
-/** The schemas can be 10 MB, so a caller sends them only after a CACHE_MISS. */
+/** The schemas can be 100 MB, so a caller sends them only after a CACHE_MISS. */
 export type SchemaTaskInput = { schemaPairKey: string; encodedSchemas?: EncodedSchemaPair };
 
 export const CACHE_MISS = 'cacheMiss';
@@ -28,6 +31,8 @@ export const CACHE_MISS = 'cacheMiss';
 /** Each method creates its result on the first call. */
 export type PreparedSchemaPair = DiffPreparation & {
   schemas: SchemaPair;
+  getSide(side: SchemaSide): LoadedSide;
+  getSides(): Sides<LoadedSide>;
   getReplayer(): Replayer;
   getComparison(): SchemaComparison;
   getImpactAnalyzer(): ImpactAnalyzer;
@@ -42,21 +47,54 @@ function memoize<Value>(createValue: () => Value): () => Value {
   return () => (value ??= createValue());
 }
 
-function prepareSchemaPair(encoded: EncodedSchemaPair): PreparedSchemaPair {
-  const schemas = {
+function decodeSchemaPair(encoded: EncodedSchemaPair): SchemaPair {
+  return {
     ...encoded.schemaOptions,
     baselineText: decodeUtf8(encoded.baselineBytes),
     candidateText: decodeUtf8(encoded.candidateBytes),
   };
+}
+
+function prepareSchemaPair(
+  schemas: SchemaPair,
+  loadedSides: Partial<Sides<LoadedSide>>,
+): PreparedSchemaPair {
+  const isSameText = schemas.baselineText === schemas.candidateText;
+  const sides = { ...loadedSides };
+  const getSide = (side: SchemaSide): LoadedSide =>
+    isSameText && side === 'candidate'
+      ? getSide('baseline')
+      : (sides[side] ??= loadSide(schemas[`${side}Text`], schemas));
+  const getSides = (): Sides<LoadedSide> => ({
+    baseline: getSide('baseline'),
+    candidate: getSide('candidate'),
+  });
   const getComparison = memoize(() => compareSchemas(schemas));
   return {
     schemas,
-    getReplayer: memoize(() => createReplayer(schemas)),
     ...createDiffPreparation(schemas),
+    getSide,
+    getSides,
+    getReplayer: memoize(() => createSidesReplayer(getSides())),
     getComparison,
     getImpactAnalyzer: memoize(() => createImpactAnalyzer(getComparison())),
     getCounterexampleFinder: memoize(() => createCounterexampleFinder(getComparison())),
   };
+}
+
+/** `loadedSides` were loaded from these texts with these options, and are not loaded again. */
+export function cacheSchemaPair(
+  schemaPairKey: string,
+  schemas: SchemaPair,
+  loadedSides: Partial<Sides<LoadedSide>> = {},
+): PreparedSchemaPair {
+  return schemaPairCache.prepareValue(schemaPairKey, () => {
+    // A pair of large descriptions takes hundreds of megabytes, so no other pair is kept beside it.
+    if (Math.max(schemas.baselineText.length, schemas.candidateText.length) > MAX_DOCUMENT_BYTES) {
+      schemaPairCache.clearValues();
+    }
+    return prepareSchemaPair(schemas, loadedSides);
+  });
 }
 
 /** Defines a task that needs a schema pair. With `encodedSchemas` it never returns CACHE_MISS. */
@@ -66,9 +104,8 @@ export function defineSchemaTask<Output, Input = object>(
   return input => {
     const { schemaPairKey, encodedSchemas } = input;
     const pair =
-      encodedSchemas === undefined
-        ? schemaPairCache.findValue(schemaPairKey)
-        : schemaPairCache.prepareValue(schemaPairKey, () => prepareSchemaPair(encodedSchemas));
+      schemaPairCache.findValue(schemaPairKey) ??
+      (encodedSchemas && cacheSchemaPair(schemaPairKey, decodeSchemaPair(encodedSchemas)));
     return pair === undefined ? CACHE_MISS : runTask(pair, input);
   };
 }

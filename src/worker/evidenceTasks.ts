@@ -1,3 +1,4 @@
+import type { PayloadAddress } from '../engine/api/types';
 import type { ExcerptLine } from '../engine/json/display/clipLines';
 import { createExcerpt, createExcerpts } from '../engine/json/display/createExcerpt';
 import { inspectPayload } from '../engine/json/parsing/inspectPayload';
@@ -18,7 +19,10 @@ const TEXT_START: SourceRange = { startOffset: 0, endOffset: 0 };
 
 /** Returns the details of each of `errors`, in their order. The payload is valid JSON. */
 export const describeErrors = defineSchemaTask(
-  (pair, input: { bytes: Uint8Array; errors: EvidenceError[] }): ErrorDetails[] => {
+  (
+    pair,
+    input: { bytes: Uint8Array; errors: EvidenceError[]; address?: PayloadAddress },
+  ): ErrorDetails[] => {
     const text = decodeUtf8(input.bytes);
     const locations = locatePointers(
       text,
@@ -30,7 +34,7 @@ export const describeErrors = defineSchemaTask(
     );
     const branchFlags = pair
       .getReplayer()
-      .findErrorsWithOtherBranches(text, inspectPayload(text), input.errors);
+      .findErrorsWithOtherBranches(text, inspectPayload(text), input.errors, input.address);
     return locations.map((location, index) => ({
       excerpt: location === null ? [] : excerpts[index],
       hasOtherBranches: branchFlags[index],
@@ -39,9 +43,14 @@ export const describeErrors = defineSchemaTask(
 );
 
 export const listOtherBranches = defineSchemaTask(
-  (pair, input: { bytes: Uint8Array; error: EvidenceError }): OtherBranch[] => {
+  (
+    pair,
+    input: { bytes: Uint8Array; error: EvidenceError; address?: PayloadAddress },
+  ): OtherBranch[] => {
     const text = decodeUtf8(input.bytes);
-    return pair.getReplayer().listOtherBranches(text, inspectPayload(text), input.error);
+    return pair
+      .getReplayer()
+      .listOtherBranches(text, inspectPayload(text), input.error, input.address);
   },
 );
 

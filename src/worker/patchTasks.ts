@@ -7,7 +7,6 @@ import {
 import type { DraftResult, DraftSubject } from '../engine/draftPatch/types';
 import { type ChangedLines, listChangedLines } from '../engine/json/display/listChangedLines';
 import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
-import type { PayloadInspection } from '../engine/json/types';
 import { applyParsedPatch } from '../engine/patch/applyParsedPatch';
 import { applyInversePatch, createPayloadParseFailure } from '../engine/patch/applyPatch';
 import type { PatchFailure, PatchResult } from '../engine/patch/types';
@@ -47,13 +46,13 @@ function getParsedPatch(content: Content): ConditionalPatch {
   return result.patch;
 }
 
-/** The candidate must not fail closed if the patch has conditions. */
 function applyEncodedPatch(
   pair: PreparedSchemaPair,
   encodedPatch: EncodedPatch,
   text: string,
-  { parseError }: PayloadInspection,
+  payload: EncodedPayload,
 ): PatchResult {
+  const { parseError } = payload.inspection;
   if (parseError !== null) {
     return createPayloadParseFailure(parseError);
   }
@@ -63,11 +62,7 @@ function applyEncodedPatch(
       ? applyWildcardPatch(text, patch)
       : applyParsedPatch(text, patch);
   }
-  const validator = pair.getReplayer().candidateValidator;
-  if (validator === null) {
-    throw new Error('The patch has conditions, and the candidate fails closed');
-  }
-  return applyConditionalPatch(text, patch, validator);
+  return applyConditionalPatch(text, patch, pair.getReplayer().getValidators(payload).candidate);
 }
 
 export function inspectPatch(
@@ -94,17 +89,20 @@ export const patchPayloads = defineSchemaTask(
     const patchText = getParsedPatch(input.patch).text;
     const replayer = pair.getReplayer();
 
-    function patchPayload({ bytes, inspection }: EncodedPayload): PatchOutput {
-      const text = decodeUtf8(bytes);
-      const patched = applyEncodedPatch(pair, input.patch, text, inspection);
+    function patchPayload(payload: EncodedPayload): PatchOutput {
+      const text = decodeUtf8(payload.bytes);
+      const patched = applyEncodedPatch(pair, input.patch, text, payload);
       const result = encodePatchResult(patched, patchText);
       if (!input.includesVerdicts) {
         return { result, verdicts: null };
       }
-      const before = replayer.replayPayload(text, inspection).verdict;
+      const { verdict: before, route } = replayer.replayPayload(text, payload.inspection, payload);
+      if (route?.failsClosed) {
+        return { result, verdicts: null };
+      }
       const after =
         patched.ok && result.ok
-          ? replayer.replayPayload(patched.resultText, result.inspection).verdict
+          ? replayer.replayPayload(patched.resultText, result.inspection, payload).verdict
           : before;
       return { result, verdicts: { before, after } };
     }
@@ -137,7 +135,7 @@ export const previewPatch = defineSchemaTask(
     | { ok: true; operations: OperationSummary; changedLines: ChangedLines; resultText: string }
     | PatchFailure => {
     const text = decodeUtf8(input.payload.bytes);
-    const result = applyEncodedPatch(pair, input.patch, text, input.payload.inspection);
+    const result = applyEncodedPatch(pair, input.patch, text, input.payload);
     if (!result.ok) {
       return result;
     }
@@ -154,20 +152,18 @@ export function summarizeStoredOperations(operationsBytes: Uint8Array): Operatio
 /** Returns the index of the first of `payloads` for which `hasRespelledMember` holds, or -1. */
 export const findRespelledPayload = defineSchemaTask(
   (pair, input: { payloads: EncodedPayload[]; subject: DraftSubject }): number => {
-    const validator = pair.getReplayer().candidateValidator;
-    if (validator === null) {
-      return -1;
-    }
-    return input.payloads.findIndex(({ bytes, inspection }) => {
-      const instance = parseInspectedPayload(decodeUtf8(bytes), inspection);
-      return hasRespelledMember(validator, instance, input.subject);
+    return input.payloads.findIndex(payload => {
+      const validator = pair.getReplayer().getValidators(payload).candidate;
+      const instance = parseInspectedPayload(decodeUtf8(payload.bytes), payload.inspection);
+      return validator !== null && hasRespelledMember(validator, instance, input.subject);
     });
   },
 );
 
 export const draftPayloadPatch = defineSchemaTask(
-  (pair, input: { payloadBytes: Uint8Array; subject: DraftSubject }): DraftResult => {
-    return draftPatch(pair.schemas, decodeUtf8(input.payloadBytes), input.subject);
+  (pair, { payload, subject }: { payload: EncodedPayload; subject: DraftSubject }): DraftResult => {
+    const validators = pair.getReplayer().getValidators(payload);
+    return draftPatch(validators, decodeUtf8(payload.bytes), subject);
   },
 );
 

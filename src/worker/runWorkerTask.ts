@@ -1,3 +1,4 @@
+import * as apiTasks from './apiTasks';
 import * as cacheTasks from './cacheTasks';
 import * as diffTasks from './diffTasks';
 import * as evidenceTasks from './evidenceTasks';
@@ -13,6 +14,7 @@ import * as zipTasks from './zipTasks';
 // A task is a synchronous function of one argument. Its input and output are copied between
 // threads, so they hold only JSON values and Uint8Arrays, and no keys that come from user data.
 const WORKER_TASKS = {
+  ...apiTasks,
   ...cacheTasks,
   ...diffTasks,
   ...evidenceTasks,

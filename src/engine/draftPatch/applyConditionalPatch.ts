@@ -16,11 +16,16 @@ import type { ConditionalPatch } from './parseConditionalPatch';
 
 type ErrorsByPointer = Map<string, ValidationError[]>;
 
-function findFailures(text: string, condition: string, validator: Validator): ErrorsByPointer {
+function findFailures(
+  text: string,
+  condition: string,
+  validator: Validator | null,
+): ErrorsByPointer {
   const parsed = parseJson(text);
   const isMatch = ({ keyword, schemaPointer }: ValidationError): boolean =>
     keyword === condition || schemaPointer === condition;
-  const errors = parsed.ok ? listMatchingErrors(validator, parsed.value, isMatch) : null;
+  const errors =
+    parsed.ok && validator !== null ? listMatchingErrors(validator, parsed.value, isMatch) : null;
   if (errors === null) {
     throw new OperationError('The candidate cannot check this payload, which "onlyIfFails" needs');
   }
@@ -62,7 +67,7 @@ function isStepSelected(
 function selectFailingSteps(
   document: SourceDocument,
   operation: Operation,
-  { condition, validator }: { condition: string; validator: Validator },
+  { condition, validator }: { condition: string; validator: Validator | null },
 ): Operation[] {
   const failures = findFailures(getDocumentText(document), condition, validator);
   return expandWildcards(document, operation).filter(step =>
@@ -74,7 +79,7 @@ function selectFailingSteps(
 export function applyConditionalPatch(
   documentText: string,
   patch: ConditionalPatch,
-  validator: Validator,
+  validator: Validator | null,
 ): PatchResult {
   return applyParsedPatch(documentText, patch, (document, operation, index) => {
     const condition = patch.conditions.get(index);

@@ -7,8 +7,10 @@ import type { FixContext } from './types';
 
 /** Lists the subschema whose keyword reports the error, and those that certainly apply with it. */
 export function listSchemasOfError({ document, error }: FixContext): SchemaNode[] {
+  // In an API project, `document.root` is the schema of one body, and pointers start above it.
+  const documentValue = document.findNode('')?.schema ?? null;
   // The error of a `false` schema points at that schema instead of at a keyword.
-  const isFalseSchema = getValueAtPointer(document.root.schema, error.schemaPointer) === false;
+  const isFalseSchema = getValueAtPointer(documentValue, error.schemaPointer) === false;
   const node = isFalseSchema
     ? document.findNode(error.schemaPointer)?.parent
     : document.findNode(getParentPointer(error.schemaPointer));

@@ -1,11 +1,9 @@
 import { collapseArrayIndices } from '../causes/collapseArrayIndices';
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue } from '../json/types';
-import { getOtherSide } from '../schema/comparison/sides';
-import { loadSchema } from '../schema/compileSchema';
+import { getOtherSide, type Sides } from '../schema/comparison/sides';
 import type { Validator } from '../schema/evaluation/createValidator';
 import type { ValidationError } from '../schema/evaluation/types';
-import type { SchemaPair } from '../schema/types';
 import { formatDraftPatch } from './formatDraft';
 import { listFixes } from './listFixes';
 import { listGuardedOperations } from './listGuardedOperations';
@@ -53,15 +51,17 @@ function createProposal(drafts: PatchDraft[]): DraftProposal {
 
 /** Drafts a patch that removes `subject`. `payloadText` has it, and `hasRespelledMember` if any does. */
 export function draftPatch(
-  schemas: SchemaPair,
+  validators: Sides<Validator | null>,
   payloadText: string,
   subject: DraftSubject,
 ): DraftResult {
   const side = subject.kind === 'cause' ? 'candidate' : subject.error.side;
-  const { document, validator } = loadSchema(schemas[`${side}Text`], schemas);
-  if (document === null || validator === null) {
-    return { ok: false, reason: `The ${side} schema fails closed, which no patch can fix.` };
+  const validator = validators[side];
+  if (validator === null) {
+    const reason = `The ${side} fails closed or does not describe this payload, which no patch can fix.`;
+    return { ok: false, reason };
   }
+  const { document } = validator.compiler;
   const parsed = parseJson(payloadText);
   if (!parsed.ok) {
     return { ok: false, reason: 'The payload is not valid JSON, so it cannot be patched.' };
@@ -84,7 +84,7 @@ export function draftPatch(
     error: errors.find(error => reportsRespelledMember(document, instance, error)) ?? errors[0],
     document,
     validator,
-    otherDocument: loadSchema(schemas[`${getOtherSide(side)}Text`], schemas).document,
+    otherDocument: validators[getOtherSide(side)]?.compiler.document ?? null,
     isForOnePayload: subject.kind === 'error',
   };
   const drafts = listFixes(context).map(fix => ({

@@ -1,16 +1,19 @@
+import { findDescriptions, getPlainSchema, loadSides, type LoadedSide } from '../api/loadSide';
+import type { PayloadAddress } from '../api/types';
 import { parseInspectedPayload } from '../json/parsing/inspectPayload';
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue, PayloadInspection } from '../json/types';
-import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
+import { mapSides, type Sides } from '../schema/comparison/sides';
 import type { Validator } from '../schema/evaluation/createValidator';
 import { isSameError } from '../schema/evaluation/ErrorReporter';
 import { hasOtherBranches } from '../schema/evaluation/listOtherBranches';
-import { NO_ERRORS, type ErrorFinder } from '../schema/evaluation/runPasses';
+import { NO_ERRORS } from '../schema/evaluation/runPasses';
 import type { ErrorList, ValidationError } from '../schema/evaluation/types';
-import { createCandidateErrorFinder } from '../schema/residual/createCandidateErrorFinder';
 import type { SchemaPair, SchemaSide, UnsupportedKeyword } from '../schema/types';
 import { compareErrors } from './compareErrors';
-import { listFailClosedErrors } from './listFailClosedErrors';
+import { createApiSelector } from './createApiSelector';
+import type { SchemaSelection, SchemaSelector } from './SchemaSelection';
+import { selectPlainSchemas } from './selectPlainSchemas';
 import type { ComparedErrors, EvidenceError, PayloadReplay, Verdict } from './types';
 
 /** A branch of a failed `anyOf` or `oneOf` whose errors are not part of the evidence. */
@@ -22,27 +25,36 @@ export type OtherBranch = {
   omittedErrorCount: number;
 };
 
-/** In each method, `inspection` is the result of `inspectPayload(text)`. */
+/** In each method, `inspection` is the result of `inspectPayload(text)`. Only an API needs `address`. */
 export type Replayer = {
-  /** A side fails closed unless its list is empty. */
+  /** A side fails closed unless its list is empty. It leaves out the faults of single operations. */
   unsupported: Record<SchemaSide, UnsupportedKeyword[]>;
-  /** Null when the candidate fails closed. */
-  candidateValidator: Validator | null;
+  /** Null for a side that fails closed, or that has no schema for the payload. */
+  getValidators(address: PayloadAddress): Sides<Validator | null>;
   /** Without `inspection`, it parses `text` strictly itself. */
-  replayPayload(text: string, inspection?: PayloadInspection): PayloadReplay;
+  replayPayload(
+    text: string,
+    inspection?: PayloadInspection,
+    address?: PayloadAddress,
+  ): PayloadReplay;
+  replayInstance(instance: JsonValue, address: PayloadAddress): PayloadReplay;
   /** Says for each of `errors` whether `listOtherBranches` has any. It costs one replay. */
   findErrorsWithOtherBranches(
     text: string,
     inspection: PayloadInspection,
     errors: EvidenceError[],
+    address?: PayloadAddress,
   ): boolean[];
   /** Explains the other branches of each union that encloses `error`, the innermost first. */
   listOtherBranches(
     text: string,
     inspection: PayloadInspection,
     error: EvidenceError,
+    address?: PayloadAddress,
   ): OtherBranch[];
 };
+
+const NO_ADDRESS: PayloadAddress = {};
 
 /** Most payloads have this result, so they share one. */
 export const STABLE_REPLAY: PayloadReplay = {
@@ -79,28 +91,6 @@ function parsePayload(text: string, inspection?: PayloadInspection): JsonValue |
   return result.ok ? result.value : undefined;
 }
 
-function selectErrorFinder({
-  status,
-  validator,
-}: LoadedSchema): (instance: JsonValue) => ErrorList {
-  if (validator !== null) {
-    return validator.findErrors;
-  }
-  const errorList = listFailClosedErrors(status.unsupported);
-  return () => errorList;
-}
-
-function selectCandidateErrorFinder(baseline: LoadedSchema, candidate: LoadedSchema): ErrorFinder {
-  if (baseline === candidate) {
-    return (_, baselineErrors) => baselineErrors;
-  }
-  if (baseline.validator !== null && candidate.validator !== null) {
-    return createCandidateErrorFinder(baseline.validator, candidate.validator);
-  }
-  const findErrors = selectErrorFinder(candidate);
-  return instance => findErrors(instance);
-}
-
 function convertToEvidence(
   error: ValidationError,
   side: SchemaSide,
@@ -126,89 +116,114 @@ function listEvidence(
   return evidence;
 }
 
-export function createReplayer(schemas: SchemaPair): Replayer {
-  const isSameSchema = schemas.baselineText === schemas.candidateText;
-  const baseline = loadSchema(schemas.baselineText, schemas);
-  const candidate = isSameSchema ? baseline : loadSchema(schemas.candidateText, schemas);
-  const validators = { baseline: baseline.validator, candidate: candidate.validator };
-  const findBaselineErrors = selectErrorFinder(baseline);
-  const findCandidateErrors = selectCandidateErrorFinder(baseline, candidate);
-
-  function replayPayload(text: string, inspection?: PayloadInspection): PayloadReplay {
-    const instance = parsePayload(text, inspection);
-    if (instance === undefined) {
-      return PARSE_ERROR_REPLAY;
-    }
-    const baselineResult = findBaselineErrors(instance);
-    const candidateResult = findCandidateErrors(instance, baselineResult);
-    const baselineValid = baselineResult === NO_ERRORS;
-    const candidateValid = candidateResult === NO_ERRORS;
-    if (baselineValid && candidateValid) {
-      return STABLE_REPLAY;
-    }
-    const compared = compareErrors(validators, baselineResult, candidateResult, instance);
-    return {
-      baselineValid,
-      candidateValid,
-      verdict: getVerdict(baselineValid, candidateValid),
-      errors: listEvidence(baselineResult, compared),
-      omittedErrorCounts: {
-        baseline: baselineResult.omittedCount,
-        candidate: compared.omittedCount,
-      },
-      newErrorCount: compared.newErrorCount,
-      causeExamples:
-        compared.causeExamples?.map(error => convertToEvidence(error, 'candidate', true)) ?? null,
-      exceedsCauseLimit: compared.exceedsCauseLimit,
-    };
+function replaySelection(selection: SchemaSelection, instance: JsonValue): PayloadReplay {
+  const baselineResult = selection.findBaselineErrors(instance);
+  const candidateResult = selection.findCandidateErrors(instance, baselineResult);
+  const baselineValid = baselineResult === NO_ERRORS;
+  const candidateValid = candidateResult === NO_ERRORS;
+  if (baselineValid && candidateValid) {
+    return STABLE_REPLAY;
   }
+  const compared = compareErrors(selection, baselineResult, candidateResult, instance);
+  return {
+    baselineValid,
+    candidateValid,
+    verdict: getVerdict(baselineValid, candidateValid),
+    errors: listEvidence(baselineResult, compared),
+    omittedErrorCounts: {
+      baseline: baselineResult.omittedCount,
+      candidate: compared.omittedCount,
+    },
+    newErrorCount: compared.newErrorCount,
+    causeExamples:
+      compared.causeExamples?.map(error => convertToEvidence(error, 'candidate', true)) ?? null,
+    exceedsCauseLimit: compared.exceedsCauseLimit,
+  };
+}
 
-  /** Evaluates the payload again, because stored evidence does not say which unions enclose it. */
-  function recoverErrors(
-    text: string,
-    inspection: PayloadInspection,
-    errors: EvidenceError[],
-  ): (ValidationError | undefined)[] {
-    const instance = parsePayload(text, inspection);
-    if (instance === undefined) {
-      return errors.map(() => undefined);
-    }
-    const baselineResult = findBaselineErrors(instance);
-    const candidateResult = findCandidateErrors(instance, baselineResult);
-    const compared = compareErrors(validators, baselineResult, candidateResult, instance);
-    const errorsBySide = {
-      baseline: baselineResult.errors,
-      candidate: compared.errors.concat(compared.causeExamples ?? []),
-    };
-    return errors.map(evidence =>
-      errorsBySide[evidence.side].find(error => isSameError(error, evidence)),
-    );
+/** Evaluates the payload again, because stored evidence does not say which unions enclose it. */
+function recoverErrors(
+  selection: SchemaSelection,
+  instance: JsonValue | undefined,
+  errors: EvidenceError[],
+): (ValidationError | undefined)[] {
+  if (instance === undefined) {
+    return errors.map(() => undefined);
   }
+  const baselineResult = selection.findBaselineErrors(instance);
+  const candidateResult = selection.findCandidateErrors(instance, baselineResult);
+  const compared = compareErrors(selection, baselineResult, candidateResult, instance);
+  const errorsBySide = {
+    baseline: baselineResult.errors,
+    candidate: compared.errors.concat(compared.causeExamples ?? []),
+  };
+  return errors.map(evidence =>
+    errorsBySide[evidence.side].find(error => isSameError(error, evidence)),
+  );
+}
 
-  function listOtherBranches(
-    text: string,
-    inspection: PayloadInspection,
-    evidence: EvidenceError,
-  ): OtherBranch[] {
-    const [error] = recoverErrors(text, inspection, [evidence]);
-    const validator = validators[evidence.side];
-    if (error === undefined || validator === null) {
-      return [];
+function listOtherBranches(
+  selection: SchemaSelection,
+  instance: JsonValue | undefined,
+  evidence: EvidenceError,
+): OtherBranch[] {
+  const [error] = recoverErrors(selection, instance, [evidence]);
+  const validator = selection.validators[evidence.side];
+  if (error === undefined || validator === null) {
+    return [];
+  }
+  return validator.listOtherBranches(error).map(branch => ({
+    schemaPointer: branch.schemaPointer,
+    title: branch.title,
+    errors: branch.errors.map(branchError => convertToEvidence(branchError, evidence.side)),
+    omittedErrorCount: branch.omittedCount,
+  }));
+}
+
+function buildReplayer(
+  selectSchemas: SchemaSelector,
+  unsupported: Replayer['unsupported'],
+): Replayer {
+  function replayInstance(instance: JsonValue, address: PayloadAddress): PayloadReplay {
+    const selection = selectSchemas(address);
+    const replay = replaySelection(selection, instance);
+    const { route } = selection;
+    if (route === null) {
+      return { ...replay, baselineValid: null, candidateValid: null, verdict: 'unmatched', route };
     }
-    return validator.listOtherBranches(error).map(branch => ({
-      schemaPointer: branch.schemaPointer,
-      title: branch.title,
-      errors: branch.errors.map(branchError => convertToEvidence(branchError, evidence.side)),
-      omittedErrorCount: branch.omittedCount,
-    }));
+    return route === undefined ? replay : { ...replay, route };
   }
 
   return {
-    unsupported: { baseline: baseline.status.unsupported, candidate: candidate.status.unsupported },
-    candidateValidator: candidate.validator,
-    replayPayload,
-    findErrorsWithOtherBranches: (text, inspection, errors) =>
-      recoverErrors(text, inspection, errors).map(error => hasOtherBranches(error?.union ?? null)),
-    listOtherBranches,
+    unsupported,
+    getValidators: address => selectSchemas(address).validators,
+    replayInstance,
+    replayPayload: (text, inspection, address = NO_ADDRESS) => {
+      const instance = parsePayload(text, inspection);
+      return instance === undefined ? PARSE_ERROR_REPLAY : replayInstance(instance, address);
+    },
+    findErrorsWithOtherBranches: (text, inspection, errors, address = NO_ADDRESS) =>
+      recoverErrors(selectSchemas(address), parsePayload(text, inspection), errors).map(error =>
+        hasOtherBranches(error?.union ?? null),
+      ),
+    listOtherBranches: (text, inspection, error, address = NO_ADDRESS) =>
+      listOtherBranches(selectSchemas(address), parsePayload(text, inspection), error),
   };
+}
+
+export function createSidesReplayer(sides: Sides<LoadedSide>): Replayer {
+  const descriptions = findDescriptions(sides);
+  if (descriptions !== null) {
+    return buildReplayer(createApiSelector(descriptions), { baseline: [], candidate: [] });
+  }
+  const schemas = mapSides(sides, getPlainSchema);
+  const selection = selectPlainSchemas(schemas);
+  return buildReplayer(
+    () => selection,
+    mapSides(schemas, schema => schema.status.unsupported),
+  );
+}
+
+export function createReplayer(schemas: SchemaPair): Replayer {
+  return createSidesReplayer(loadSides(schemas));
 }

@@ -47,8 +47,9 @@ export const createPatchDraft = createActionThunk(
     const exampleId = await selectExampleId(api.extra, { projectId, payloadIds }, source);
     const payload = await readPayload(database, projectId, exampleId);
     const schemaPair = await readCurrentSchemaPairReference(database, projectId);
+    const bytes = await readContent(database, payload.sha256);
     const result = await runSchemaTask(api.extra, schemaPair, 'draftPayloadPatch', {
-      payloadBytes: await readContent(database, payload.sha256),
+      payload: getEncodedPayload({ ...payload, bytes }),
       subject: source,
     });
     if (!result.ok) {

@@ -22,7 +22,9 @@ export function listProposals(kind: 'cause' | 'error', scenario: Scenario) {
     kind === 'cause'
       ? findCauses(text, candidateErrors).map(cause => ({ kind, cause }))
       : errors.map(error => ({ kind, error }));
-  return subjects.map(subject => draftPatch(schemas, text, subject).proposal);
+  return subjects.map(
+    subject => draftPatch(createReplayer(schemas).getValidators({}), text, subject).proposal,
+  );
 }
 
 /** Refuses a draft with a placeholder, as the app does. */

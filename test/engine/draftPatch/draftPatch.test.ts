@@ -1,6 +1,7 @@
 import { draftPatch } from '../../../src/engine/draftPatch/draftPatch';
 import { isRespelling } from '../../../src/engine/draftPatch/isRespelling';
 import { parsePatch } from '../../../src/engine/patch/parsePatch';
+import { createReplayer } from '../../../src/engine/replay/createReplayer';
 import { listProposals, patchPayload, type Scenario } from './draftHarness';
 
 const TEXT = { type: 'string' };
@@ -347,7 +348,10 @@ describe('an error in an array item', () => {
     };
     const payloadText = JSON.stringify([...Array(300).fill(0), {}]);
 
-    const { proposal } = draftPatch(schemas, payloadText, { kind: 'cause', cause });
+    const { proposal } = draftPatch(createReplayer(schemas).getValidators({}), payloadText, {
+      kind: 'cause',
+      cause,
+    });
 
     expect(proposal.draft.fix).toEqual({ op: 'add', path: '/300/sku', valueText: '"-"' });
   });
@@ -355,11 +359,16 @@ describe('an error in an array item', () => {
 
 test.each([
   ['{"minimum":0}', 'This error no longer occurs. Replay to update the results.'],
-  ['{"unknown":1}', 'The candidate schema fails closed, which no patch can fix.'],
+  [
+    '{"unknown":1}',
+    'The candidate fails closed or does not describe this payload, which no patch can fix.',
+  ],
 ])('with the candidate %s there is no draft', (candidateText, reason) => {
   const cause = { instancePattern: '', keyword: 'minimum', message: 'must be >= 9' };
 
-  const result = draftPatch({ baselineText: '{}', candidateText, profile: 'subset' }, '1', {
+  const replayer = createReplayer({ baselineText: '{}', candidateText, profile: 'subset' });
+
+  const result = draftPatch(replayer.getValidators({}), '1', {
     kind: 'cause',
     cause,
   });

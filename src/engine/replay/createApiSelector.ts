@@ -1,0 +1,94 @@
+import { getMessageRole } from '../api/createRouter';
+import type { LoadedDescription } from '../api/loadDescription';
+import type { Operation, PayloadAddress, Route, RouteSummary } from '../api/types';
+import type { JsonValue } from '../json/types';
+import { mapSides, SIDES, type Sides } from '../schema/comparison/sides';
+import type { SchemaNode } from '../schema/document/SchemaNode';
+import type { Validator } from '../schema/evaluation/createValidator';
+import type { ErrorList } from '../schema/evaluation/types';
+import type { UnsupportedKeyword } from '../schema/types';
+import { createMissError } from './createMissError';
+import { listFailClosedErrors } from './listFailClosedErrors';
+import type { SchemaSelector } from './SchemaSelection';
+
+/** `route` is null when the side cannot route the payload, which a fault can cause too. */
+type RoutedSide = {
+  route: Route | null;
+  failsClosed: boolean;
+  validator: Validator | null;
+  findErrors(instance: JsonValue): ErrorList;
+};
+
+/** Shares the compiled subschemas of `validator`, and has `entry` as its root. */
+function createEntryValidator(validator: Validator, entry: SchemaNode): Validator {
+  const { compiler } = validator;
+  return {
+    ...validator,
+    compiler: { ...compiler, document: { ...compiler.document, root: entry } },
+    checkInstance: (instance, node = entry) => validator.checkInstance(instance, node),
+    findErrors: (instance, node = entry) => validator.findErrors(instance, node),
+  };
+}
+
+function listRouteFaults(
+  loaded: LoadedDescription,
+  operation: Operation | null,
+  route: Route | null,
+): UnsupportedKeyword[] {
+  if (operation !== null) {
+    return loaded.listFaults(operation);
+  }
+  return route?.schemaPointer
+    ? loaded.listSchemaFaults(route.messageKind, route.schemaPointer)
+    : [];
+}
+
+function routePayload(loaded: LoadedDescription, address: PayloadAddress): RoutedSide {
+  const result = loaded.findRoute(address);
+  const route = result.ok ? result.route : null;
+  const { operation } = result.ok ? result.route : result;
+  const faults = listRouteFaults(loaded, operation, route);
+  const side = { route, failsClosed: faults.length > 0, validator: null };
+  if (side.failsClosed) {
+    return { ...side, findErrors: () => listFailClosedErrors(faults) };
+  }
+  if (!result.ok) {
+    const errors = [createMissError(result, address)];
+    return { ...side, findErrors: () => ({ errors, omittedCount: 0 }) };
+  }
+  const { messageKind, schemaPointer } = result.route;
+  const { document, validator: sharedValidator, findEntry } = loaded.getSchemas(messageKind);
+  // The document's root asserts nothing, like a media type without a schema.
+  const entry = (schemaPointer === null ? null : findEntry(schemaPointer)) ?? document.root;
+  const validator = createEntryValidator(sharedValidator, entry);
+  return { ...side, validator, findErrors: validator.findErrors };
+}
+
+function summarizeRoute(sides: Sides<RoutedSide>): RouteSummary | null {
+  const route = sides.baseline.route ?? sides.candidate.route;
+  if (route === null) {
+    return null;
+  }
+  const { label, messageKind, status, operation } = route;
+  return {
+    label,
+    messageKind,
+    status,
+    operation: operation?.name ?? null,
+    role: getMessageRole(operation, messageKind),
+    missingSide: SIDES.find(side => sides[side].route === null && !sides[side].failsClosed) ?? null,
+    failsClosed: SIDES.some(side => sides[side].failsClosed),
+  };
+}
+
+export function createApiSelector(descriptions: Sides<LoadedDescription>): SchemaSelector {
+  return address => {
+    const sides = mapSides(descriptions, loaded => routePayload(loaded, address));
+    return {
+      validators: mapSides(sides, side => side.validator),
+      findBaselineErrors: sides.baseline.findErrors,
+      findCandidateErrors: instance => sides.candidate.findErrors(instance),
+      route: summarizeRoute(sides),
+    };
+  };
+}
