@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { CardSegment } from './CardSegment';
+import { LIST_RENDERING_PROPS } from './listRendering';
+import { PAGE_CONTENT_STYLE } from './PageScrollView';
+
+type Section = { items: unknown[] };
+
+type CardSectionListProps<SectionType extends Section> = {
+  /** A section without items is left out. */
+  sections: SectionType[];
+  renderHeading(section: SectionType): ReactElement;
+  renderRow(item: SectionType['items'][number]): ReactNode;
+  header?: ReactElement;
+  emptyState?: ReactElement;
+};
+
+/** `itemIndex` is null for the section's heading. */
+type Entry<SectionType> = { section: SectionType; itemIndex: number | null };
+
+/** A virtualized list in which each section is a heading and one card. Its rows have no state. */
+export function CardSectionList<SectionType extends Section>({
+  sections,
+  renderHeading,
+  renderRow,
+  header,
+  emptyState,
+}: CardSectionListProps<SectionType>): ReactElement {
+  const entries = useMemo(
+    () =>
+      sections
+        .filter(({ items }) => items.length > 0)
+        .flatMap((section): Entry<SectionType>[] => [
+          { section, itemIndex: null },
+          ...section.items.map((_item, itemIndex) => ({ section, itemIndex })),
+        ]),
+    [sections],
+  );
+  return (
+    <FlashList
+      {...LIST_RENDERING_PROPS}
+      data={entries}
+      keyExtractor={(_entry, index) => String(index)}
+      getItemType={({ itemIndex }) => (itemIndex === null ? 'heading' : 'row')}
+      renderItem={({ item: { section, itemIndex } }) =>
+        itemIndex === null ? (
+          renderHeading(section)
+        ) : (
+          <CardSegment isFirst={itemIndex === 0} isLast={itemIndex === section.items.length - 1}>
+            {renderRow(section.items[itemIndex])}
+          </CardSegment>
+        )
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={PAGE_CONTENT_STYLE}
+    />
+  );
+}
