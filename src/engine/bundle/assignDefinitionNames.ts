@@ -3,6 +3,16 @@ import { isJsonObject } from '../json/values/isJsonObject';
 import { listSegmentsFromEnd } from './fileNames';
 import type { ParsedFile } from './loadSchemaFile';
 
+/** Returns `stem`, or `stem-2` and so on if that is in `usedNames`, and adds it to them. */
+export function reserveUniqueName(usedNames: Set<string>, stem: string): string {
+  let name = stem;
+  for (let suffix = 2; usedNames.has(name); suffix++) {
+    name = `${stem}-${suffix}`;
+  }
+  usedNames.add(name);
+  return name;
+}
+
 /** Gives each file a name under `$defs` that neither the root nor another file uses. */
 export function assignDefinitionNames(
   root: ParsedFile,
@@ -13,12 +23,7 @@ export function assignDefinitionNames(
   const namesByFile = new Map<ParsedFile, string>();
   for (const file of files) {
     const stem = (listSegmentsFromEnd(file.name)[0] ?? 'schema').replace(/\.json$/i, '');
-    let name = stem;
-    for (let suffix = 2; usedNames.has(name); suffix++) {
-      name = `${stem}-${suffix}`;
-    }
-    usedNames.add(name);
-    namesByFile.set(file, name);
+    namesByFile.set(file, reserveUniqueName(usedNames, stem));
   }
   return namesByFile;
 }

@@ -4,6 +4,7 @@ import { createSchemaDocument } from '../schema/document/createSchemaDocument';
 import { DEFAULT_DRAFT } from '../schema/document/drafts';
 import { DIALECTS_BY_DRAFT } from '../schema/keywords/dialects';
 import { createFileFinder } from './createFileFinder';
+import { describeMissingReference, describeParseError } from './describeProblems';
 import { embedFiles } from './embedFiles';
 import { layOutSchemaText } from './layOutSchemaText';
 import { linkFiles } from './linkFiles';
@@ -16,12 +17,6 @@ import type {
   MissingReference,
 } from './types';
 
-const CAUSE_DESCRIPTIONS: Record<MissingReference['cause'], string> = {
-  missingFile: 'which is not among the files. Add that file.',
-  ambiguousFile: 'which cannot be told apart from a file of the same name. Import a zip instead.',
-  missingTarget: 'but there is no schema at that location.',
-};
-
 function createFailure(reason: string): BundleFailure {
   return { ok: false, reason, missingReferences: [], parseErrors: [] };
 }
@@ -30,14 +25,8 @@ function createLinkFailure(
   missingReferences: MissingReference[],
   parseErrors: FileParseError[],
 ): BundleFailure {
-  const parseLines = parseErrors.map(
-    ({ fileName, line, column, message }) =>
-      `${fileName} is not valid JSON at line ${line}, column ${column}: ${message}`,
-  );
-  const referenceLines = missingReferences.map(
-    ({ fileName, reference, cause }) =>
-      `${fileName} refers to ${reference}, ${CAUSE_DESCRIPTIONS[cause]}`,
-  );
+  const parseLines = parseErrors.map(describeParseError);
+  const referenceLines = missingReferences.map(describeMissingReference);
   const reason = parseLines.concat(referenceLines).join('\n');
   return { ok: false, reason, missingReferences, parseErrors };
 }

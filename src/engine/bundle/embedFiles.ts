@@ -8,6 +8,7 @@ import {
   type SchemaDraft,
 } from '../schema/document/drafts';
 import { getDynamicAnchorName, isDynamicReference } from '../schema/document/getDynamicAnchorName';
+import { encodeFragment } from '../schema/document/resolveUri';
 import {
   getKeywordSyntax,
   getNodePointer,
@@ -22,10 +23,6 @@ import { findCollections, formatCollection, getPointerInCollection } from './sch
 
 /** A resource that keeps an `$id` in the bundle. `pointer` is its location there. */
 type BundledResource = { id: string; pointer: string };
-
-function encodeFragment(pointer: string): string {
-  return encodeURI(pointer).replace(/#/g, '%23');
-}
 
 /** Resource boundaries affect the meaning only through the draft and the dynamic scope. */
 function dependsOnResources({ document }: ParsedFile, rootDraft: SchemaDraft): boolean {

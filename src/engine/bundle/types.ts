@@ -10,7 +10,7 @@ export type MissingReference = {
   fileName: string;
   /** The value of `$ref` or `$dynamicRef`. */
   reference: string;
-  cause: 'missingFile' | 'ambiguousFile' | 'missingTarget';
+  cause: 'missingFile' | 'ambiguousFile' | 'missingTarget' | 'missingValue';
 };
 
 export type FileParseError = SourcePosition & { fileName: string; message: string };

@@ -40,7 +40,9 @@ export function createReferenceResolver(rootName: string, files: SchemaFile[]): 
     const [location] = reference.split('#');
     const baseUri = source.document.root.resource.uri;
     const match =
-      location === '' ? { file: source, resourceUri: baseUri } : findFile(source, baseUri, location);
+      location === ''
+        ? { file: source, resourceUri: baseUri }
+        : findFile(source, baseUri, location);
     if (typeof match === 'string') {
       return createProblem(match);
     }

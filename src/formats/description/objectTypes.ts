@@ -5,7 +5,12 @@ import type { OpenApiVersion } from '../../engine/schema/types';
  * `literal`, such as an example, is data. `other` is any object without schemas of its own.
  */
 export type ObjectType =
-  | 'schema' | 'parameter' | 'header' | 'requestBody' | 'response' | 'callback'
+  | 'schema'
+  | 'parameter'
+  | 'header'
+  | 'requestBody'
+  | 'response'
+  | 'callback'
   | 'root'
   | 'components'
   | 'pathItem'

@@ -3,7 +3,6 @@ import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
 import type { SchemaOrigin } from '../../models/schema';
-import { decodeUtf8 } from '../../models/utf8';
 import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { ThunkApi } from '../core/types';
 import { runWrite } from '../core/runWrite';
@@ -80,14 +79,8 @@ async function storeProject(api: ThunkApi, job: Job, projectId: string): Promise
     schemaOptions: selectComparedOptions(getState()),
   };
   const schemas = {
-    baseline: {
-      ...baseline,
-      text: decodeUtf8((await createSideContent(extra, baseline.source)).bytes),
-    },
-    candidate: {
-      ...candidate,
-      text: decodeUtf8((await createSideContent(extra, candidate.source)).bytes),
-    },
+    baseline: { ...baseline, content: await createSideContent(extra, baseline.source) },
+    candidate: { ...candidate, content: await createSideContent(extra, candidate.source) },
   };
   await job.commit([
     ...buildNewProject(extra, project, schemas),

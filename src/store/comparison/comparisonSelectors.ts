@@ -1,16 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { FILE_IMPORT_OPTIONS } from '../../formats/capture/defaultCaptureOptions';
-import type { CaptureOptions } from '../../formats/capture/types';
+import { adaptCaptureOptions } from '../../formats/capture/defaultCaptureOptions';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { DEFAULT_SCHEMA_OPTIONS, type ProjectSchemaOptions } from '../../models/schemaOptions';
 import type { RootState } from '../core/types';
 import { getOfferedOptions, mergeUnknownKeywords } from '../schemaImport/schemaOptionsOffer';
 import { type ComparedSide, selectComparison } from '../state/comparisonSlice';
-
-const TRAFFIC_OPTIONS: CaptureOptions = {
-  ...FILE_IMPORT_OPTIONS,
-  har: { ...FILE_IMPORT_OPTIONS.har, bodySide: 'response' },
-};
 
 export function isSideReady(comparedSide: ComparedSide | null): boolean {
   const status = comparedSide?.content.status;
@@ -35,10 +29,10 @@ export function selectSideMismatch(state: RootState): string | null {
   return `The ${apiSide} “${apiName}” describes a whole API, and the ${schemaSide} “${schemaName}” is one schema. Choose two descriptions, or one schema of the ${apiSide}.`;
 }
 
-export function selectComparedCaptureOptions(state: RootState): CaptureOptions {
-  const preselectedOptions = selectComparesApi(state) ? TRAFFIC_OPTIONS : FILE_IMPORT_OPTIONS;
-  return selectComparison(state).editedCaptureOptions ?? preselectedOptions;
-}
+export const selectComparedCaptureOptions = createSelector(
+  [(state: RootState) => selectComparison(state).captureOptions, selectComparesApi],
+  adaptCaptureOptions,
+);
 
 export const selectComparedKeywords = createSelector(
   [(state: RootState) => selectComparison(state).sides],
@@ -52,13 +46,9 @@ export const selectComparedKeywords = createSelector(
 );
 
 /** The user's choices, and the preselection for every keyword that the user has not seen. */
-export const selectComparedOptions = createSelector(
-  [
-    selectComparedKeywords,
-    selectComparesApi,
-    (state: RootState) => selectComparison(state).editedOptions,
-  ],
-  (keywords, comparesApi, editedOptions): ProjectSchemaOptions => {
+const selectKeywordOptions = createSelector(
+  [selectComparedKeywords, (state: RootState) => selectComparison(state).editedOptions],
+  (keywords, editedOptions) => {
     if (editedOptions === null) {
       return getOfferedOptions(DEFAULT_SCHEMA_OPTIONS, keywords);
     }
@@ -67,6 +57,15 @@ export const selectComparedOptions = createSelector(
     const annotationKeywords = getOfferedOptions(options, newKeywords).annotationKeywords.filter(
       name => keywords.some(({ keyword }) => keyword === name),
     );
-    return { ...options, profile: comparesApi ? 'full' : options.profile, annotationKeywords };
+    return { ...options, annotationKeywords };
   },
+);
+
+/** A description is always read with the full profile, and its roles follow from the location. */
+export const selectComparedOptions = createSelector(
+  [selectKeywordOptions, selectComparesApi, (state: RootState) => selectComparison(state).role],
+  (options, comparesApi, role): ProjectSchemaOptions =>
+    comparesApi
+      ? { ...options, profile: 'full', role: DEFAULT_SCHEMA_OPTIONS.role }
+      : { ...options, role },
 );

@@ -1,8 +1,9 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { SchemaSide } from '../../engine/schema/types';
+import type { Role, SchemaSide } from '../../engine/schema/types';
+import { FILE_IMPORT_OPTIONS } from '../../formats/capture/defaultCaptureOptions';
 import type { CaptureOptions } from '../../formats/capture/types';
 import type { SchemaOrigin } from '../../models/schema';
-import type { ProjectSchemaOptions } from '../../models/schemaOptions';
+import { DEFAULT_SCHEMA_OPTIONS, type ProjectSchemaOptions } from '../../models/schemaOptions';
 import type { LocalFile } from '../../services/FileService';
 import { startComparison } from './navigationSlice';
 import { clearAllProjectStates } from './openProjectSlice';
@@ -35,15 +36,18 @@ type EditedOptions = { options: ProjectSchemaOptions; listedKeywords: string[] }
 export type ComparisonState = {
   sides: Record<SchemaSide, ComparedSide | null>;
   payloadFiles: LocalFile[];
-  /** Each is null while the user keeps the preselected options. */
-  editedCaptureOptions: CaptureOptions | null;
+  /** Read them with `selectComparedCaptureOptions`, which adapts them to the sides. */
+  captureOptions: CaptureOptions;
+  role: Role;
+  /** Null while the user keeps the preselected options. */
   editedOptions: EditedOptions | null;
 };
 
 const initialState: ComparisonState = {
   sides: { baseline: null, candidate: null },
   payloadFiles: [],
-  editedCaptureOptions: null,
+  captureOptions: FILE_IMPORT_OPTIONS,
+  role: DEFAULT_SCHEMA_OPTIONS.role,
   editedOptions: null,
 };
 
@@ -59,10 +63,13 @@ export const comparisonSlice = createSlice({
     },
     removeComparedPayloadFiles(state) {
       state.payloadFiles = [];
-      state.editedCaptureOptions = null;
+      state.captureOptions = initialState.captureOptions;
     },
     setComparedCaptureOptions(state, { payload: options }: PayloadAction<CaptureOptions>) {
-      state.editedCaptureOptions = options;
+      state.captureOptions = options;
+    },
+    setComparedRole(state, { payload: role }: PayloadAction<Role>) {
+      state.role = role;
     },
     setComparedSchemaOptions(state, { payload: edited }: PayloadAction<EditedOptions>) {
       state.editedOptions = edited;
@@ -78,6 +85,7 @@ export const {
   addComparedPayloadFiles,
   removeComparedPayloadFiles,
   setComparedCaptureOptions,
+  setComparedRole,
   setComparedSchemaOptions,
   setComparedSide,
 } = comparisonSlice.actions;

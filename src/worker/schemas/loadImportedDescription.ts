@@ -2,6 +2,7 @@ import { readDescription } from '../../engine/api/readDescription';
 import { getOrInsert } from '../../engine/collections';
 import { getUtf8Length } from '../../engine/text/textLength';
 import { assertSize } from '../../formats/assertSize';
+import { bundleDescription } from '../../formats/description/bundleDescription';
 import { unwrapFormatResult } from '../../formats/FormatError';
 import { LIMITS } from '../../models/limits';
 import type { ImportContent, ImportFile, LoadedImport } from './types';
@@ -11,7 +12,7 @@ function loadDescriptionFile(files: ImportFile[], fileName: string): LoadedImpor
   if (!result) {
     throw new Error(`The import has no description with fileName ${fileName}.`);
   }
-  const { text, root, version } = unwrapFormatResult(result);
+  const { text, root, version } = bundleDescription(unwrapFormatResult(result), fileName, files);
   const sizeBytes = getUtf8Length(text);
   assertSize(`${fileName} as JSON`, sizeBytes, LIMITS.descriptionBytes);
   const description = readDescription(root, version);

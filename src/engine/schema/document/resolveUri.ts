@@ -21,6 +21,10 @@ export function resolveUri(baseUri: string, reference: string): ResolvedUri | nu
   }
 }
 
+export function encodeFragment(pointer: string): string {
+  return encodeURI(pointer).replace(/#/g, '%23');
+}
+
 /** Returns null for a malformed percent-encoding. */
 export function decodeFragment(fragment: string): string | null {
   try {
