@@ -2,9 +2,18 @@ import { parseArgs } from 'node:util';
 import type { ReviewOptions } from './runReview';
 
 export const USAGE = `Usage: npm run -s review -- OPTIONS
-  --baseline FILE --candidate FILE   The two schemas
+  --baseline FILE --candidate FILE   Two schemas, or two API descriptions
   --package FILE                     A project package, in place of the two schemas
-  --payloads FILE                    A payload or a capture. Repeatable`;
+  --payloads FILE                    A payload or a capture. Repeatable
+  --role incoming|outgoing|both      The role of two plain schemas`;
+
+function parseRole(text: string | undefined): Role | undefined {
+  const role = ROLES.find(name => name === text);
+  if (role === undefined && text !== undefined) {
+    throw new Error(`--role must be one of ${ROLES.join(', ')}, not "${text}"`);
+  }
+  return role;
+}
 
 /** Throws an Error that names the unknown, missing or conflicting option. */
 export function parseReviewOptions(args: string[]): ReviewOptions {
@@ -15,14 +24,16 @@ export function parseReviewOptions(args: string[]): ReviewOptions {
       candidate: { type: 'string' },
       package: { type: 'string' },
       payloads: { type: 'string', multiple: true, default: [] },
+      role: { type: 'string' },
     },
   });
   const { baseline, candidate, package: packagePath, payloads: payloadPaths } = values;
+  const role = parseRole(values.role);
   if (packagePath === undefined && baseline !== undefined && candidate !== undefined) {
-    return { source: { schemaPaths: { baseline, candidate } }, payloadPaths };
+    return { source: { schemaPaths: { baseline, candidate } }, payloadPaths, role };
   }
   if (packagePath !== undefined && baseline === undefined && candidate === undefined) {
-    return { source: { packagePath }, payloadPaths };
+    return { source: { packagePath }, payloadPaths, role };
   }
   throw new Error('Pass either --baseline and --candidate, or --package');
 }

@@ -1,9 +1,9 @@
 import type { UnsupportedKeyword } from '../../engine/schema/types';
 import { REPORT_DISCLAIMER } from '../../models/labels';
 import { formatOutcomeSentence } from '../../models/outcome';
-import type { ReplayResultWithEvidence } from '../../models/replay';
+import { type ChangeSummary, type ReplayResultWithEvidence, sumVerdictCounts, type VerdictCounts } from '../../models/replay';
 import { areFormatsChecked } from '../../models/schemaOptions';
-import type { ReportSummary, ResultChunk } from './types';
+import type { ReportedOperation, ReportSummary, ResultChunk } from './types';
 
 // Members are listed one by one, so that a change to an internal type cannot change the format.
 
@@ -13,6 +13,7 @@ const EMPTY_RESULTS_END = ']\n}';
 /** Ends inside the `results` array, which is the last member. */
 export function formatJsonHeader(summary: ReportSummary): string {
   const { run } = summary;
+  const { operationCounts } = run.findings;
   const report = {
     formatVersion: REPORT_FORMAT_VERSION,
     projectName: summary.projectName,
@@ -22,30 +23,29 @@ export function formatJsonHeader(summary: ReportSummary): string {
     outcomeMessage: formatOutcomeSentence(summary.outcome),
     replayedAt: run.finishedAt,
     stale: summary.isStale,
+    role: summary.role,
     profile: run.schemaOptions.profile,
     annotationKeywords: run.schemaOptions.annotationKeywords,
     checksFormats: areFormatsChecked(run.schemaOptions),
     uncheckedFormats: summary.uncheckedFormats,
     baseline: describeSchema(run.baselineSha, run.unsupported.baseline),
     candidate: describeSchema(run.candidateSha, run.unsupported.candidate),
-    counts: run.counts,
-    scope: { ...summary.scope, counts: summary.scopeCounts },
-    changes: summary.changes.map(
-      ({ severity, direction, pointer, keyword, key, payloadCount }) => ({
-        severity,
-        direction,
-        pointer,
-        keyword,
-        key,
-        payloadCount,
-      }),
-    ),
+    ...describeCounts(run.counts),
+    scope: { ...summary.scope, ...describeCounts(summary.scopeCounts) },
+    operationCounts: operationCounts && {
+      total: operationCounts.total,
+      covered: operationCounts.covered,
+      failClosed: operationCounts.failClosed,
+    },
+    changes: summary.changes.map(change => describeChange(change, summary.operations)),
+    operations: summary.operations.map(describeOperation),
     causeCount: summary.causeCount,
     hasOmittedCauses: run.findings.hasOmittedCauses,
-    causes: summary.causes.map(({ instancePattern, keyword, message, payloadCount }) => ({
+    causes: summary.causes.map(({ instancePattern, keyword, message, routeLabel, payloadCount }) => ({
       instancePattern,
       keyword,
       message,
+      route: routeLabel ?? null,
       payloadCount,
     })),
     results: [],
@@ -75,12 +75,53 @@ function describeSchema(sha256: string, unsupported: UnsupportedKeyword[]): obje
   };
 }
 
+function describeCounts(counts: VerdictCounts): object {
+  const { stable, regression, recovered, stillFailing, parseError, unmatched } = counts;
+  return {
+    counts: { stable, regression, recovered, stillFailing, parseError },
+    unmatchedCount: unmatched,
+  };
+}
+
+function describeChange(change: ChangeSummary, operations: ReportedOperation[]): object {
+  return {
+    severity: change.severity,
+    direction: change.direction,
+    role: change.role,
+    field: change.field,
+    message: change.message,
+    pointer: change.pointer,
+    keyword: change.keyword,
+    key: change.key,
+    payloadCount: change.payloadCount,
+    operations: change.operationIndexes.map(index => operations[index].label),
+  };
+}
+
+function describeOperation(operation: ReportedOperation): object {
+  const { label, presence, severity, changeCount, counts, fault } = operation;
+  return {
+    operation: label,
+    presence,
+    severity,
+    changeCount,
+    payloadCount: sumVerdictCounts(counts),
+    regressionCount: counts.regression,
+    fault: fault && { side: fault.side, pointer: fault.pointer, reason: fault.reason },
+  };
+}
+
 function describeResult(result: ReplayResultWithEvidence): object {
-  const { parseError } = result;
+  const { parseError, route, verdict } = result;
   return {
     fileName: result.fileName,
     payloadSha: result.payloadSha,
-    verdict: result.verdict,
+    operation: route?.label ?? null,
+    messageKind: route?.messageKind ?? null,
+    status: route?.status ?? null,
+    role: verdict === 'unmatched' ? null : result.role,
+    failsClosed: route?.failsClosed ?? false,
+    verdict: verdict === 'unmatched' ? null : verdict,
     baselineValid: result.baselineValid,
     candidateValid: result.candidateValid,
     parseError: parseError && {

@@ -1,7 +1,7 @@
 import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import { formatCount, formatQuantity } from '../../models/formatCount';
-import { SIDE_LABELS, VERDICT_LABELS } from '../../models/labels';
+import { formatRouteLabel, SIDE_LABELS, VERDICT_LABELS } from '../../models/labels';
 import { type ReplayResultWithEvidence, VERDICT_COUNT_KEYS } from '../../models/replay';
 import { formatCodeSpan, formatPointerSpan, formatProse } from './markdownText';
 import type { ResultChunk } from './types';
@@ -20,9 +20,17 @@ export function formatMarkdownResults(chunk: ResultChunk): string {
     .join('');
 }
 
+function formatRoute({ route }: ReplayResultWithEvidence): string {
+  if (route === null) {
+    return '';
+  }
+  const note = route.failsClosed ? 'fails closed' : route.role;
+  return ` · ${formatCodeSpan(formatRouteLabel(route))} (${note})`;
+}
+
 function formatResult(result: ReplayResultWithEvidence): string {
   const { fileName, payloadSha, parseError, errors, omittedErrorCounts } = result;
-  let text = `- **${formatCodeSpan(fileName)}** · SHA-256 \`${payloadSha}\`\n`;
+  let text = `- **${formatCodeSpan(fileName)}**${formatRoute(result)} · SHA-256 \`${payloadSha}\`\n`;
   if (parseError !== null) {
     text += `  - Line ${parseError.line}, column ${parseError.column}: ${formatProse(parseError.message)}\n`;
   }

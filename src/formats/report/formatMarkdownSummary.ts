@@ -8,13 +8,15 @@ import {
 } from '../../models/labels';
 import {
   type ReplayRun,
+  sumVerdictCounts,
   VERDICT_COUNT_KEYS,
-  type VerdictCounts,
   VERDICTS,
 } from '../../models/replay';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { areFormatsChecked } from '../../models/schemaOptions';
-import { formatCodeSpan, formatPointerSpan, formatProse } from './markdownText';
+import { formatMarkdownChanges } from './formatMarkdownChanges';
+import { formatMarkdownOperations, formatOperationWarning } from './formatMarkdownOperations';
+import { formatCodeSpan, formatPartialList, formatPointerSpan, formatProse } from './markdownText';
 import type { ReportScope, ReportSummary } from './types';
 
 const MAX_LISTED_KEYWORD_COUNT = 20;
@@ -33,24 +35,30 @@ export function formatMarkdownHeader(summary: ReportSummary): string {
   const blocks = [
     `# Replay report: ${formatProse(summary.projectName)}`,
     ...SCHEMA_SIDES.flatMap(side => formatFailClosedWarning(summary.run, side)),
+    ...formatOperationWarning(summary),
     ...(summary.isStale ? [STALE_WARNING] : []),
     [`**${headline}.**`, ...details].join(' '),
     ...(isChecked ? [formatCountTable(summary)] : []),
     `Scope: ${formatScope(summary.scope)}`,
-    ...(isChecked ? formatCauses(summary) : []),
+    ...(isChecked ? formatFindings(summary) : []),
     '## Evidence',
-    ...(sumCounts(summary.scopeCounts) === 0 ? ['No payload is in this scope.'] : []),
+    ...(sumVerdictCounts(summary.scopeCounts) === 0 ? ['No payload is in this scope.'] : []),
   ];
   return `${blocks.join('\n\n')}\n`;
 }
 
+function formatFindings(summary: ReportSummary): string[] {
+ return [...formatMarkdownChanges(summary), ...formatCauses(summary), ...formatMarkdownOperations(summary)];
+}
+
 export function formatMarkdownFooter(summary: ReportSummary): string {
-  const { run, isStale, generatedAt } = summary;
+  const { run, role, isStale, generatedAt } = summary;
   const { profile, annotationKeywords } = run.schemaOptions;
   const details = [
     `- Replayed: ${run.finishedAt} (${isStale ? 'stale' : 'up to date'})`,
     `- Baseline SHA-256: ${formatCodeSpan(run.baselineSha)}`,
     `- Candidate SHA-256: ${formatCodeSpan(run.candidateSha)}`,
+    `- Role: ${role === null ? 'follows from the location in the API' : role}`,
     `- Keyword profile: ${PROFILE_LABELS[profile]}`,
     `- Keywords marked as annotations: ${annotationKeywords.map(formatCodeSpan).join(', ') || 'none'}`,
     `- Formats: ${formatFormatChecks(summary)}`,
@@ -85,7 +93,7 @@ function formatCountTable({ run, scope, scopeCounts }: ReportSummary): string {
   const rows = [
     isFiltered ? ['Verdict', 'Payloads', 'In this report'] : ['Verdict', 'Payloads'],
     ['---', ...columns.map(() => '---:')],
-    ...VERDICTS.filter(verdict => verdict !== 'unmatched').map(verdict => [
+    ...VERDICTS.filter(verdict => verdict !== 'unmatched' || run.findings.operationCounts !== null).map(verdict => [
       VERDICT_LABELS[verdict],
       ...columns.map(counts => formatCount(counts[VERDICT_COUNT_KEYS[verdict]])),
     ]),
@@ -109,19 +117,10 @@ function formatCauses({ run, causes, causeCount }: ReportSummary): string[] {
     return [];
   }
   const items = causes.map(
-    ({ payloadCount, instancePattern, message }) =>
-      `**${formatQuantity(payloadCount, 'payload')}:** ${formatPointerSpan(instancePattern)} ${formatProse(message)}`,
+    ({ payloadCount, instancePattern, message, routeLabel }) =>
+      `**${formatQuantity(payloadCount, 'payload')}:** ${formatPointerSpan(instancePattern)} ${formatProse(message)}` + (routeLabel === undefined ? '' : ` · ${formatCodeSpan(routeLabel)}`),
   );
   const notes = run.findings.hasOmittedCauses ? [OMITTED_CAUSES_NOTE] : [];
   return ['## Causes', formatPartialList(items, causeCount).join('\n'), ...notes];
 }
 
-function formatPartialList(items: string[], totalCount: number): string[] {
-  const lines = items.map(item => `- ${item}`);
-  const omittedCount = totalCount - items.length;
-  return omittedCount === 0 ? lines : [...lines, `- and ${formatCount(omittedCount)} more`];
-}
-
-function sumCounts(counts: VerdictCounts): number {
-  return VERDICTS.reduce((sum, verdict) => sum + counts[VERDICT_COUNT_KEYS[verdict]], 0);
-}

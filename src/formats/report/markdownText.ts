@@ -1,3 +1,4 @@
+import { formatCount } from '../../models/formatCount';
 import { formatPointerLabel } from '../../models/labels';
 
 // Backslash escapes do not stop GitHub from creating autolinks, mentions and issue references. A
@@ -40,6 +41,13 @@ export function formatProse(text: string): string {
 
 export function formatPointerSpan(pointer: string): string {
   return pointer === '' ? formatPointerLabel(pointer) : formatCodeSpan(pointer);
+}
+
+/** Returns the lines of a list of `totalCount` items, of which `items` are the first. */
+export function formatPartialList(items: string[], totalCount: number): string[] {
+  const lines = items.map(item => `- ${item}`);
+  const omittedCount = totalCount - items.length;
+  return omittedCount === 0 ? lines : [...lines, `- and ${formatCount(omittedCount)} more`];
 }
 
 function escapeCharacter(character: string): string {

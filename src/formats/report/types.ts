@@ -1,10 +1,12 @@
 import type { Verdict } from '../../engine/replay/types';
+import type { Role } from '../../engine/schema/types';
 import type { Outcome } from '../../models/outcome';
 import type {
   CauseSummary,
   ChangeSummary,
   ReplayResultWithEvidence,
   ReplayRun,
+  RunOperation,
   VerdictCounts,
 } from '../../models/replay';
 
@@ -13,13 +15,19 @@ export type ReportFormat = 'markdown' | 'json';
 export type ReportScope =
   { kind: 'all' } | { kind: 'verdict'; verdict: Verdict } | { kind: 'payloads'; label: string };
 
+/** `counts` has the verdicts of the operation's payloads in the whole run. */
+export type ReportedOperation = RunOperation & { counts: VerdictCounts };
+
 /** Everything in a report except its results. */
 export type ReportSummary = {
   projectName: string;
   generatedAt: string;
   run: ReplayRun;
   outcome: Outcome;
+  /** Null for an API, where the role follows from the location. */
+  role: Role | null;
   changes: ChangeSummary[];
+  operations: ReportedOperation[];
   isStale: boolean;
   /** The formats that the schemas use and the run did not check. */
   uncheckedFormats: string[];

@@ -2,13 +2,15 @@ import { readProject } from '../../database/projectRepository';
 import { listReplayResults } from '../../database/replayResultRepository';
 import {
   listRunChanges,
+  listRunOperations,
   readLatestReplayRun,
   type RunAddress,
 } from '../../database/replayRunRepository';
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import { maskCause } from '../../formats/report/maskPayloadText';
 import { REPORT_FORMATTERS } from '../../formats/report/reportFormatters';
-import type { ReportFormat, ReportScope, ReportSummary } from '../../formats/report/types';
+import type { ReportedOperation, ReportFormat, ReportScope, ReportSummary } from '../../formats/report/types';
+import { groupResultsByOperation } from '../../models/diffImpact';
 import { FailureError } from '../../models/failure';
 import { formatCause } from '../../models/labels';
 import { getOutcome } from '../../models/outcome';
@@ -17,6 +19,7 @@ import {
   filterResults,
   type ReplayFilter,
   type ReplayResult,
+  type RunOperation,
 } from '../../models/replay';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runSchemaTask } from '../core/runSchemaTask';
@@ -49,6 +52,14 @@ function getScope(filter: ReplayFilter, declaredNames: ReadonlySet<string>): Rep
   return { kind: 'payloads', label: cause ? formatCause(maskCause(cause, declaredNames)) : label };
 }
 
+function addVerdictCounts(operations: RunOperation[], results: ReplayResult[]): ReportedOperation[] {
+  const resultsByKey = groupResultsByOperation(results);
+  return operations.map(operation => ({
+    ...operation,
+    counts: countVerdicts((resultsByKey.get(operation.key) ?? []).map(result => result.verdict)),
+  }));
+}
+
 /** Call it while holding the cleanup lock, which keeps the run when a new one replaces it. */
 export async function readReport(
   context: ThunkContext,
@@ -64,7 +75,8 @@ export async function readReport(
     throw new FailureError({ code: 'invalidInput', reason: 'Run Replay to create a report.' });
   }
   const runAddress = { projectId, runId: run.id };
-  const results = filterResults(await listReplayResults(database, runAddress), filter);
+  const runResults = await listReplayResults(database, runAddress);
+  const results = filterResults(runResults, filter);
   const { declaredNames, uncheckedFormats } = await runSchemaTask(
     context,
     run,
@@ -78,7 +90,9 @@ export async function readReport(
     generatedAt: clock.getIsoTimestamp(),
     run,
     outcome: getOutcome(run),
+    role: run.findings.operationCounts === null ? (run.schemaOptions.role ?? 'incoming') : null,
     changes: await listRunChanges(database, runAddress),
+    operations: addVerdictCounts(await listRunOperations(database, runAddress), runResults),
     isStale: project.replayStale,
     uncheckedFormats,
     scope: getScope(filter, declaredNameSet),
