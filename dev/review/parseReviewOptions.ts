@@ -1,5 +1,8 @@
 import { parseArgs } from 'node:util';
+import type { Role } from '../../src/engine/schema/types';
 import type { ReviewOptions } from './runReview';
+
+const ROLES: readonly Role[] = ['incoming', 'outgoing', 'both'];
 
 export const USAGE = `Usage: npm run -s review -- OPTIONS
   --baseline FILE --candidate FILE   Two schemas, or two API descriptions

@@ -1,7 +1,7 @@
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { SchemaSide } from '../../src/engine/schema/types';
+import type { Role, SchemaSide } from '../../src/engine/schema/types';
 import type { SkipGroup } from '../../src/formats/capture/skippedItems';
 import { SCHEMA_SIDES } from '../../src/models/schema';
 import { listSideProblems } from '../../src/pages/comparison/describeSide';
@@ -11,6 +11,7 @@ import { type AppStore, createAppStore } from '../../src/store/createAppStore';
 import { openPackage } from '../../src/store/packages/openPackage';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { exportReport } from '../../src/store/reports/exportReport';
+import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
 import { startupQuery } from '../../src/store/startup/startupQuery';
 import { addComparedPayloadFiles, selectComparison } from '../../src/store/state/comparisonSlice';
 import { startComparison } from '../../src/store/state/navigationSlice';
@@ -21,6 +22,7 @@ import { createNodeServices } from './createNodeServices';
 export type ReviewOptions = {
   source: { packagePath: string } | { schemaPaths: Record<SchemaSide, string> };
   payloadPaths: string[];
+  role?: Role;
 };
 
 /** `skipGroups` is what the app's import summaries would list, and `sideProblems` what Compare would. */
@@ -33,10 +35,13 @@ type ReviewApp = { store: AppStore; fileService: NodeFileService };
 async function replayPackage(
   { store, fileService }: ReviewApp,
   packagePath: string,
-  payloadPaths: string[],
+  { payloadPaths, role }: ReviewOptions,
 ): Promise<ReplayedProject> {
   const file = await fileService.copyInputFile(packagePath);
   const { projectId } = await store.dispatch(openPackage({ file })).unwrap();
+  if (role !== undefined) {
+    await store.dispatch(updateSchemaOptions({ projectId, role })).unwrap();
+  }
   const skipGroups: SkipGroup[] = [];
   for (const path of payloadPaths) {
     const files = [await fileService.copyInputFile(path)];
@@ -50,7 +55,7 @@ async function replayPackage(
 async function replayComparison(
   { store, fileService }: ReviewApp,
   schemaPaths: Record<SchemaSide, string>,
-  payloadPaths: string[],
+  { payloadPaths, role }: ReviewOptions,
 ): Promise<ReplayedProject> {
   store.dispatch(startComparison());
   for (const side of SCHEMA_SIDES) {
@@ -79,10 +84,10 @@ async function reviewInDirectory(options: ReviewOptions, directory: string): Pro
   const store = createAppStore(await createNodeServices(fileService));
   await store.dispatch(startupQuery.initiate()).unwrap();
 
-  const { source, payloadPaths } = options;
+  const { source } = options;
   const { projectId, skipGroups } = await ('packagePath' in source
-    ? replayPackage({ store, fileService }, source.packagePath, payloadPaths)
-    : replayComparison({ store, fileService }, source.schemaPaths, payloadPaths));
+    ? replayPackage({ store, fileService }, source.packagePath, options)
+    : replayComparison({ store, fileService }, source.schemaPaths, options));
   await store
     .dispatch(exportReport({ projectId, format: 'json', filter: { kind: 'all' } }))
     .unwrap();

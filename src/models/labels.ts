@@ -1,6 +1,7 @@
 import type { RouteSummary } from '../engine/api/types';
 import { MAX_CAUSES_PER_PAYLOAD } from '../engine/causes/findCauses';
 import type { Cause } from '../engine/causes/types';
+import type { Severity } from '../engine/diff/types';
 import type { Verdict } from '../engine/replay/types';
 import type { KeywordProfile, SchemaSide } from '../engine/schema/types';
 import { formatCount } from './formatCount';
@@ -22,6 +23,12 @@ export const VERDICT_LABELS: Record<Verdict, string> = {
   stable: 'Stable',
   parse_error: 'Parse error',
   unmatched: 'Unmatched',
+};
+
+export const SEVERITY_LABELS: Record<Severity, string> = {
+  breaking: 'Breaking',
+  review: 'Review',
+  safe: 'Safe',
 };
 
 export const REPORT_DISCLAIMER =

@@ -1,9 +1,11 @@
 import { existsSync } from 'node:fs';
 import { readTestData } from '../support/readTestData';
+import { runApiChangeSuite } from './runApiChangeSuite';
 import { runCounterexampleSuite } from './runCounterexampleSuite';
 import { runEngineSuites } from './runEngineSuites';
 import { runHistorySuite } from './runHistorySuite';
 import { runReviewSuite } from './runReviewSuite';
+import { runStripeSuite } from './runStripeSuite';
 import { printResults } from './suiteCases';
 
 const directory = process.argv[2];
@@ -19,6 +21,8 @@ async function runConformance() {
     ...runCounterexampleSuite(testData),
     ...runHistorySuite(testData),
     ...(await runReviewSuite(testData)),
+    ...(await runStripeSuite(directory)),
+    ...(await runApiChangeSuite(directory)),
   ];
   process.exitCode = printResults(results, console.log) ? 0 : 1;
 }

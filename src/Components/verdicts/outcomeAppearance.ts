@@ -1,4 +1,5 @@
 import type { Severity } from '../../engine/diff/types';
+import { SEVERITY_LABELS } from '../../models/labels';
 import type { OutcomeKind } from '../../models/outcome';
 import type { Project } from '../../models/project';
 import type { Tone } from '../../theme/tones';
@@ -7,9 +8,9 @@ import type { IconName } from '../primitives/Icon';
 type Appearance = { label: string; tone: Tone; icon: IconName };
 
 export const SEVERITY_APPEARANCE: Record<Severity, Appearance> = {
-  breaking: { label: 'Breaking', tone: 'danger', icon: 'alert-octagon' },
-  review: { label: 'Review', tone: 'warning', icon: 'help-circle' },
-  safe: { label: 'Safe', tone: 'success', icon: 'check-circle' },
+  breaking: { label: SEVERITY_LABELS.breaking, tone: 'danger', icon: 'alert-octagon' },
+  review: { label: SEVERITY_LABELS.review, tone: 'warning', icon: 'help-circle' },
+  safe: { label: SEVERITY_LABELS.safe, tone: 'success', icon: 'check-circle' },
 };
 
 export const OUTCOME_APPEARANCE: Record<OutcomeKind, Appearance> = {

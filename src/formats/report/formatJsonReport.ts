@@ -1,7 +1,12 @@
 import type { UnsupportedKeyword } from '../../engine/schema/types';
 import { REPORT_DISCLAIMER } from '../../models/labels';
 import { formatOutcomeSentence } from '../../models/outcome';
-import { type ChangeSummary, type ReplayResultWithEvidence, sumVerdictCounts, type VerdictCounts } from '../../models/replay';
+import {
+  type ChangeSummary,
+  type ReplayResultWithEvidence,
+  sumVerdictCounts,
+  type VerdictCounts,
+} from '../../models/replay';
 import { areFormatsChecked } from '../../models/schemaOptions';
 import type { ReportedOperation, ReportSummary, ResultChunk } from './types';
 
@@ -41,13 +46,15 @@ export function formatJsonHeader(summary: ReportSummary): string {
     operations: summary.operations.map(describeOperation),
     causeCount: summary.causeCount,
     hasOmittedCauses: run.findings.hasOmittedCauses,
-    causes: summary.causes.map(({ instancePattern, keyword, message, routeLabel, payloadCount }) => ({
-      instancePattern,
-      keyword,
-      message,
-      route: routeLabel ?? null,
-      payloadCount,
-    })),
+    causes: summary.causes.map(
+      ({ instancePattern, keyword, message, routeLabel, payloadCount }) => ({
+        instancePattern,
+        keyword,
+        message,
+        route: routeLabel ?? null,
+        payloadCount,
+      }),
+    ),
     results: [],
   };
   return JSON.stringify(report, null, 2).slice(0, -EMPTY_RESULTS_END.length);

@@ -24,7 +24,8 @@ function formatReach({ operationIndexes }: ChangeSummary, operations: RunOperati
 
 function formatChange(change: ChangeSummary, operations: RunOperation[]): string {
   const { field, message, pointer, payloadCount, operationIndexes } = change;
-  const isOperation = operationIndexes.length === 1 && operations[operationIndexes[0]].label === field;
+  const isOperation =
+    operationIndexes.length === 1 && operations[operationIndexes[0]].label === field;
   return [
     `**${formatPointerSpan(field)}** ${formatProse(message)}`,
     operationIndexes.length === 0 ? `at ${formatPointerSpan(pointer)}` : '',

@@ -18,7 +18,8 @@ export function formatOperationWarning({ operations }: ReportSummary): string[] 
   if (items.length === 0) {
     return [];
   }
-  const subject = items.length === 1 ? '1 operation fails' : `${formatCount(items.length)} operations fail`;
+  const subject =
+    items.length === 1 ? '1 operation fails' : `${formatCount(items.length)} operations fail`;
   const warning = `**Warning: ${subject} closed.** The verdicts of these payloads are no findings.`;
   const lines = [warning, '', ...formatPartialList(items.slice(0, MAX_FAULT_COUNT), items.length)];
   return [lines.map(line => `> ${line}`.trimEnd()).join('\n')];
@@ -59,7 +60,9 @@ export function formatMarkdownOperations({ run, operations }: ReportSummary): st
   const items = listed
     .slice(0, MAX_OPERATION_COUNT)
     .map(operation =>
-      [formatCodeSpan(operation.label), formatChanges(operation), formatTraffic(operation)].join(' · '),
+      [formatCodeSpan(operation.label), formatChanges(operation), formatTraffic(operation)].join(
+        ' · ',
+      ),
     );
   return [
     '## Operations',

@@ -48,7 +48,11 @@ export function formatMarkdownHeader(summary: ReportSummary): string {
 }
 
 function formatFindings(summary: ReportSummary): string[] {
- return [...formatMarkdownChanges(summary), ...formatCauses(summary), ...formatMarkdownOperations(summary)];
+  return [
+    ...formatMarkdownChanges(summary),
+    ...formatCauses(summary),
+    ...formatMarkdownOperations(summary),
+  ];
 }
 
 export function formatMarkdownFooter(summary: ReportSummary): string {
@@ -93,7 +97,9 @@ function formatCountTable({ run, scope, scopeCounts }: ReportSummary): string {
   const rows = [
     isFiltered ? ['Verdict', 'Payloads', 'In this report'] : ['Verdict', 'Payloads'],
     ['---', ...columns.map(() => '---:')],
-    ...VERDICTS.filter(verdict => verdict !== 'unmatched' || run.findings.operationCounts !== null).map(verdict => [
+    ...VERDICTS.filter(
+      verdict => verdict !== 'unmatched' || run.findings.operationCounts !== null,
+    ).map(verdict => [
       VERDICT_LABELS[verdict],
       ...columns.map(counts => formatCount(counts[VERDICT_COUNT_KEYS[verdict]])),
     ]),
@@ -118,9 +124,9 @@ function formatCauses({ run, causes, causeCount }: ReportSummary): string[] {
   }
   const items = causes.map(
     ({ payloadCount, instancePattern, message, routeLabel }) =>
-      `**${formatQuantity(payloadCount, 'payload')}:** ${formatPointerSpan(instancePattern)} ${formatProse(message)}` + (routeLabel === undefined ? '' : ` · ${formatCodeSpan(routeLabel)}`),
+      `**${formatQuantity(payloadCount, 'payload')}:** ${formatPointerSpan(instancePattern)} ${formatProse(message)}` +
+      (routeLabel === undefined ? '' : ` · ${formatCodeSpan(routeLabel)}`),
   );
   const notes = run.findings.hasOmittedCauses ? [OMITTED_CAUSES_NOTE] : [];
   return ['## Causes', formatPartialList(items, causeCount).join('\n'), ...notes];
 }
-

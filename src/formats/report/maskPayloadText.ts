@@ -41,8 +41,8 @@ function maskPointer(
 function maskFileName({ fileName, route }: ReplayResultWithEvidence): string {
   return fileName.replace(HAR_NAME, (_name, method: string, path: string, suffix = '') => {
     if (route?.operation?.kind === 'path') {
- return method + route.operation.path + suffix;
-}
+      return method + route.operation.path + suffix;
+    }
     const segments = path
       .split('/')
       .map(segment => (segment === '' || isPlainWord(segment) ? segment : MASK));

@@ -9,7 +9,12 @@ import {
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import { maskCause } from '../../formats/report/maskPayloadText';
 import { REPORT_FORMATTERS } from '../../formats/report/reportFormatters';
-import type { ReportedOperation, ReportFormat, ReportScope, ReportSummary } from '../../formats/report/types';
+import type {
+  ReportedOperation,
+  ReportFormat,
+  ReportScope,
+  ReportSummary,
+} from '../../formats/report/types';
 import { groupResultsByOperation } from '../../models/diffImpact';
 import { FailureError } from '../../models/failure';
 import { formatCause } from '../../models/labels';
@@ -52,7 +57,10 @@ function getScope(filter: ReplayFilter, declaredNames: ReadonlySet<string>): Rep
   return { kind: 'payloads', label: cause ? formatCause(maskCause(cause, declaredNames)) : label };
 }
 
-function addVerdictCounts(operations: RunOperation[], results: ReplayResult[]): ReportedOperation[] {
+function addVerdictCounts(
+  operations: RunOperation[],
+  results: ReplayResult[],
+): ReportedOperation[] {
   const resultsByKey = groupResultsByOperation(results);
   return operations.map(operation => ({
     ...operation,
@@ -90,7 +98,7 @@ export async function readReport(
     generatedAt: clock.getIsoTimestamp(),
     run,
     outcome: getOutcome(run),
-    role: run.findings.operationCounts === null ? (run.schemaOptions.role ?? 'incoming') : null,
+    role: run.findings.operationCounts === null ? run.schemaOptions.role : null,
     changes: await listRunChanges(database, runAddress),
     operations: addVerdictCounts(await listRunOperations(database, runAddress), runResults),
     isStale: project.replayStale,

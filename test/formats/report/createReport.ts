@@ -22,6 +22,8 @@ export function createResult(overrides = {}) {
     baselineValid: true,
     candidateValid: false,
     verdict: 'regression',
+    role: 'incoming',
+    route: null,
     parseError: null,
     errors: [AMOUNT_ERROR],
     omittedErrorCounts: { baseline: 0, candidate: 0 },
@@ -41,11 +43,13 @@ export function createReport(format, { results = [createResult()], run = {}, ...
     hasOmittedCauses: false,
     checkedCounts: run.counts ?? scopeCounts,
     outgoingCounts: { regression: 0, recovered: 0, breakingChanges: 0, affected: 0 },
-    operationCounts: null,
+    operationCounts: run.operationCounts ?? null,
   };
   const summary = {
     outcome: getOutcome({ counts: run.counts ?? scopeCounts, findings }),
+    role: 'incoming',
     changes: [],
+    operations: [],
     projectName: 'Orders',
     generatedAt: '2026-03-01T10:05:00.000Z',
     isStale: false,

@@ -85,7 +85,7 @@ function formatMessage(before: Presence, after: Presence, noun: string): string 
   if (before === 'absent') {
     return `New ${after} ${noun}`;
   }
-  return after === 'absent' ? `Removed ${noun}` : `Now ${after} as a ${noun}`;
+  return after === 'absent' ? `Removed ${noun}` : `The ${noun} is now ${after}`;
 }
 
 /** Compares whether a parameter, a header or a body exists and is required. */
