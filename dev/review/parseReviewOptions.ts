@@ -1,8 +1,7 @@
 import { parseArgs } from 'node:util';
 import type { Role } from '../../src/engine/schema/types';
+import { ROLES } from '../../src/models/roles';
 import type { ReviewOptions } from './runReview';
-
-const ROLES: readonly Role[] = ['incoming', 'outgoing', 'both'];
 
 export const USAGE = `Usage: npm run -s review -- OPTIONS
   --baseline FILE --candidate FILE   Two schemas, or two API descriptions

@@ -12,6 +12,7 @@ import {
   VERDICT_COUNT_KEYS,
   VERDICTS,
 } from '../../models/replay';
+import { ROLE_LABELS } from '../../models/roles';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { areFormatsChecked } from '../../models/schemaOptions';
 import { formatMarkdownChanges } from './formatMarkdownChanges';
@@ -62,7 +63,7 @@ export function formatMarkdownFooter(summary: ReportSummary): string {
     `- Replayed: ${run.finishedAt} (${isStale ? 'stale' : 'up to date'})`,
     `- Baseline SHA-256: ${formatCodeSpan(run.baselineSha)}`,
     `- Candidate SHA-256: ${formatCodeSpan(run.candidateSha)}`,
-    `- Role: ${role === null ? 'follows from the location in the API' : role}`,
+    `- Role: ${role === null ? 'By location in the API' : ROLE_LABELS[role]}`,
     `- Keyword profile: ${PROFILE_LABELS[profile]}`,
     `- Keywords marked as annotations: ${annotationKeywords.map(formatCodeSpan).join(', ') || 'none'}`,
     `- Formats: ${formatFormatChecks(summary)}`,

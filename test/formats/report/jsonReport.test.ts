@@ -14,7 +14,6 @@ test('a JSON report has the documented members', () => {
     recovered: 0,
     stillFailing: 0,
     parseError: 0,
-    unmatched: 0,
   };
   const cause = { instancePattern: '/amount', keyword: 'minimum', message: 'm', payloadCount: 1 };
 
@@ -36,13 +35,16 @@ test('a JSON report has the documented members', () => {
     baseline: { sha256: BASELINE_SHA, failsClosed: false, unsupported: [] },
     candidate: { sha256: CANDIDATE_SHA, failsClosed: false, unsupported: [] },
     counts,
-    scope: { kind: 'all', counts },
+    unmatchedCount: 0,
+    scope: { kind: 'all', counts, unmatchedCount: 0 },
+ role: 'incoming', operationCounts: null, operations: [],
     causeCount: 1,
-    causes: [cause],
+    causes: [{ ...cause, route: null }],
     results: [
       {
         fileName: 'zero.json',
         payloadSha: PAYLOAD_SHA,
+operation: null, messageKind: null, status: null, role: 'incoming', failsClosed: false,
         verdict: 'regression',
         baselineValid: true,
         candidateValid: false,

@@ -50,6 +50,7 @@ Scope: all verdicts
 - Replayed: 2026-03-01T10:00:00.000Z (up to date)
 - Baseline SHA-256: \`${BASELINE_SHA}\`
 - Candidate SHA-256: \`${CANDIDATE_SHA}\`
+- Role: Incoming
 - Keyword profile: Strict subset
 - Keywords marked as annotations: none
 - Formats: not checked

@@ -1,5 +1,6 @@
 import type { ComparedOperation } from '../../diff/rows/types';
 import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
+import { UNKNOWN_METHOD } from '../reading/readOperations';
 import type { ApiDescription, Operation } from '../types';
 import type { OperationChange, OperationContext } from './changes';
 import { compareLifecycle, createOperationSubject } from './compareLifecycle';
@@ -58,7 +59,7 @@ export function compareOperations(descriptions: Sides<ApiDescription>): Operatio
       }
     };
     changes.push(...compareFaults(faults[operationIndex], operationIndex));
-    const isUnreadable = SIDES.some(
+    const isUnreadable = getLatest(pair).name.method === UNKNOWN_METHOD || SIDES.some(
       side => pair[side] === null && faults[operationIndex][side].length > 0,
     );
     // A callback comes and goes with the operation that declares it.

@@ -1,27 +1,17 @@
 import type { ComparedOperation } from '../../diff/rows/types';
-import { formatPointer } from '../../pointer/formatPointer';
-import { getParentPointer } from '../../pointer/splitPointer';
 import { getOtherSide, mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
 import type { SchemaSide, UnsupportedKeyword } from '../../schema/types';
+import { UNKNOWN_METHOD } from '../reading/readOperations';
 import type { ApiDescription, Operation } from '../types';
 import type { Finding, OperationChange } from './changes';
 import { getLatest } from './pairItems';
 
 /** Returns the faults of the path item, or of the map of path items, that would hold `operation`. */
-function listContainerFaults(
-  { faults }: ApiDescription,
-  operation: Operation,
-): UnsupportedKeyword[] {
-  const { kind, path, method } = operation.name;
-  const pointer = formatPointer([
-    kind === 'path' ? 'paths' : 'webhooks',
-    path,
-    method.toLowerCase(),
-  ]);
-  return faults.filter(({ pointer: faultPointer, keyword }) => {
-    const container = keyword === '$ref' ? getParentPointer(faultPointer) : faultPointer;
-    return `${pointer}/`.startsWith(`${container}/`);
-  });
+function listContainerFaults(description: ApiDescription, { name }: Operation): UnsupportedKeyword[] {
+  const unreadableKey = UNKNOWN_METHOD + name.key.slice(name.method.length);
+  const unreadable = description.operations.find(other => other.name.key === unreadableKey);
+  const mapPointer = name.kind === 'path' ? '/paths' : '/webhooks';
+  return unreadable?.faults ?? description.faults.filter(({ pointer }) => pointer.startsWith(mapPointer));
 }
 
 /** A side that seems to lack an operation has a fault if it cannot read where it would be. */

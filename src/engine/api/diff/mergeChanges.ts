@@ -1,6 +1,6 @@
 import { getOrInsert } from '../../collections';
 import type { ChangeUse, ComparedOperation, DiffRow } from '../../diff/rows/types';
-import type { OperationChange } from './changes';
+import type { Finding, OperationChange } from './changes';
 
 function getRowKey({ subject, finding }: OperationChange): string {
   const { keyword, key, severity, message, beforeText, afterText } = finding;
@@ -27,13 +27,20 @@ export function listChangeUses(group: OperationChange[]): ChangeUse[] {
   return Array.from(usesByKey.values());
 }
 
+/** What seems to be absent from a side with a fault may be the part that could not be read. */
+function isFindingUnproven(finding: Finding, faults: ComparedOperation['fault'][]): boolean {
+  const texts = { baseline: finding.beforeText, candidate: finding.afterText };
+  return finding.severity === 'breaking'
+    ? faults.every(fault => fault !== null && texts[fault.side] === null)
+    : finding.severity === 'safe' && faults.some(fault => fault !== null);
+}
+
 export function createRow(group: OperationChange[], operations: ComparedOperation[]): DiffRow {
   const [{ subject, finding }] = group;
   const operationIndexes = Array.from(
     new Set(group.flatMap(({ operationIndex }) => operationIndex ?? [])),
   );
-  const isUnproven =
-    finding.severity === 'safe' && operationIndexes.some(index => operations[index].fault !== null);
+  const isUnproven = isFindingUnproven(finding, operationIndexes.map(index => operations[index].fault));
   return {
     category: subject.category,
     severity: isUnproven ? 'review' : finding.severity,

@@ -72,6 +72,14 @@ describe('faults', () => {
     ]);
   });
 
+  test('a body that cannot be read is not known to be removed', () => {
+    const baseline = createApi({ requestBody: {} });
+
+    const { rows } = compareDescriptions(baseline, createApi({ requestBody: BROKEN_REFERENCE }));
+
+    expect(rows.map(row => row.severity)).toEqual(['review', 'review']);
+  });
+
   test('an operation is not new when the baseline cannot read its path', () => {
     const baseline = { ...EMPTY_API, paths: { '/orders': BROKEN_REFERENCE } };
 
