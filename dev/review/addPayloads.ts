@@ -1,4 +1,7 @@
-import { FILE_IMPORT_OPTIONS } from '../../src/formats/capture/defaultCaptureOptions';
+import { readCurrentSchemaPairReference } from '../../src/database/readCurrentSchemaPairReference';
+import { adaptCaptureOptions, FILE_IMPORT_OPTIONS } from '../../src/formats/capture/defaultCaptureOptions';
+import { isApiQuery } from '../../src/store/content/isApiQuery';
+import { fetchQuery } from '../../src/store/core/queries';
 import type { AppStore } from '../../src/store/createAppStore';
 import { importCapture } from '../../src/store/imports/importCapture';
 import { importFiles } from '../../src/store/imports/importFiles';
@@ -10,7 +13,11 @@ export async function addPayloads(
   selection: FileSelection,
 ): Promise<ImportSummary> {
   const result = await store.dispatch(importFiles(selection)).unwrap();
-  return result.status === 'imported'
-    ? result
-    : store.dispatch(importCapture({ ...selection, options: FILE_IMPORT_OPTIONS })).unwrap();
+  if (result.status === 'imported') {
+    return result;
+  }
+  const schemas = await store.dispatch((_dispatch, _getState, { database }) => readCurrentSchemaPairReference(database, selection.projectId));
+  const isApi = await fetchQuery(store.dispatch, isApiQuery, schemas);
+  const options = adaptCaptureOptions(FILE_IMPORT_OPTIONS, isApi);
+  return store.dispatch(importCapture({ ...selection, options })).unwrap();
 }

@@ -85,10 +85,6 @@ export function compareOperations(descriptions: Sides<ApiDescription>): Operatio
   const groups = groupChanges(
     changes.concat(
       schemePairs.flatMap(schemes => compareSecuritySchemes(schemes, operationPairs)),
-      compareFaults(
-        mapSides(descriptions, description => description.faults),
-        null,
-      ),
     ),
   );
   return {

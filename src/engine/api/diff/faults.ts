@@ -6,15 +6,12 @@ import type { ApiDescription, Operation } from '../types';
 import type { Finding, OperationChange } from './changes';
 import { getLatest } from './pairItems';
 
-/** Returns the faults of the path item, or of the map of path items, that would hold `operation`. */
-function listContainerFaults(description: ApiDescription, { name }: Operation): UnsupportedKeyword[] {
+function listPathItemFaults({ operations }: ApiDescription, { name }: Operation): UnsupportedKeyword[] {
   const unreadableKey = UNKNOWN_METHOD + name.key.slice(name.method.length);
-  const unreadable = description.operations.find(other => other.name.key === unreadableKey);
-  const mapPointer = name.kind === 'path' ? '/paths' : '/webhooks';
-  return unreadable?.faults ?? description.faults.filter(({ pointer }) => pointer.startsWith(mapPointer));
+  return operations.find(operation => operation.name.key === unreadableKey)?.faults ?? [];
 }
 
-/** A side that seems to lack an operation has a fault if it cannot read where it would be. */
+/** A side that seems to lack an operation has a fault if it cannot read its path item. */
 export function listOperationFaults(
   descriptions: Sides<ApiDescription>,
   pair: Sides<Operation | null>,
@@ -22,7 +19,7 @@ export function listOperationFaults(
   return mapSides(
     pair,
     (operation, side) =>
-      operation?.faults ?? listContainerFaults(descriptions[side], getLatest(pair)),
+      operation?.faults ?? listPathItemFaults(descriptions[side], getLatest(pair)),
   );
 }
 
@@ -38,7 +35,7 @@ export function findFirstFault(faults: Sides<UnsupportedKeyword[]>): ComparedOpe
 function createFaultChange(
   { pointer, keyword, reason }: UnsupportedKeyword,
   side: SchemaSide,
-  operationIndex: number | null,
+  operationIndex: number,
 ): OperationChange {
   const finding: Finding = {
     severity: 'review',
@@ -68,7 +65,7 @@ function createFaultChange(
 /** Lists the faults that only one side has. Those of both sides are no change. */
 export function compareFaults(
   faults: Sides<UnsupportedKeyword[]>,
-  operationIndex: number | null,
+  operationIndex: number,
 ): OperationChange[] {
   return SIDES.flatMap(side =>
     faults[side]
