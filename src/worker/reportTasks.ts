@@ -1,4 +1,7 @@
-import { loadSchema } from '../engine/schema/compileSchema';
+import { MESSAGE_KINDS } from '../engine/api/loadDescription';
+import type { LoadedSide } from '../engine/api/loadSide';
+import type { SchemaDocument } from '../engine/schema/document/createSchemaDocument';
+import { listUncheckedFormats } from '../engine/schema/formats/listUncheckedFormats';
 import { listDeclaredNames } from '../engine/schema/query/keywordValues';
 import { maskResult } from '../formats/report/maskPayloadText';
 import { REPORT_FORMATTERS } from '../formats/report/reportFormatters';
@@ -8,14 +11,19 @@ import { isPlainWord } from '../models/isPlainWord';
 import { decodeUtf8 } from '../models/utf8';
 import { defineSchemaTask } from './defineSchemaTask';
 
+function listDocuments(side: LoadedSide): SchemaDocument[] {
+  if (side.kind === 'description') {
+    return MESSAGE_KINDS.map(messageKind => side.getSchemas(messageKind).document);
+  }
+  return side.document === null ? [] : [side.document];
+}
+
 /** `declaredNames` are those that a report may show. It shows plain words anyway. */
 export const describeReportedSchemas = defineSchemaTask(
-  ({ schemas }): { declaredNames: string[]; uncheckedFormats: string[] } => {
-    const sides = [schemas.baselineText, schemas.candidateText].map(text =>
-      loadSchema(text, schemas),
-    );
-    const names = sides.flatMap(({ document }) => (document ? listDeclaredNames(document) : []));
-    const formats = sides.flatMap(({ status }) => status.uncheckedFormats);
+  ({ schemas, getSides }): { declaredNames: string[]; uncheckedFormats: string[] } => {
+    const documents = Object.values(getSides()).flatMap(listDocuments);
+    const names = documents.flatMap(listDeclaredNames);
+    const formats = documents.flatMap(document => listUncheckedFormats(document, schemas));
     return {
       declaredNames: Array.from(new Set(names)).filter(name => !isPlainWord(name)),
       uncheckedFormats: Array.from(new Set(formats)).sort(),
