@@ -1,5 +1,8 @@
 import { readCurrentSchemaPairReference } from '../../src/database/readCurrentSchemaPairReference';
-import { adaptCaptureOptions, FILE_IMPORT_OPTIONS } from '../../src/formats/capture/defaultCaptureOptions';
+import {
+  adaptCaptureOptions,
+  FILE_IMPORT_OPTIONS,
+} from '../../src/formats/capture/defaultCaptureOptions';
 import { isApiQuery } from '../../src/store/content/isApiQuery';
 import { fetchQuery } from '../../src/store/core/queries';
 import type { AppStore } from '../../src/store/createAppStore';
@@ -16,7 +19,9 @@ export async function addPayloads(
   if (result.status === 'imported') {
     return result;
   }
-  const schemas = await store.dispatch((_dispatch, _getState, { database }) => readCurrentSchemaPairReference(database, selection.projectId));
+  const schemas = await store.dispatch((_dispatch, _getState, { database }) =>
+    readCurrentSchemaPairReference(database, selection.projectId),
+  );
   const isApi = await fetchQuery(store.dispatch, isApiQuery, schemas);
   const options = adaptCaptureOptions(FILE_IMPORT_OPTIONS, isApi);
   return store.dispatch(importCapture({ ...selection, options })).unwrap();

@@ -59,9 +59,9 @@ export function compareOperations(descriptions: Sides<ApiDescription>): Operatio
       }
     };
     changes.push(...compareFaults(faults[operationIndex], operationIndex));
-    const isUnreadable = getLatest(pair).name.method === UNKNOWN_METHOD || SIDES.some(
-      side => pair[side] === null && faults[operationIndex][side].length > 0,
-    );
+    const isUnreadable =
+      getLatest(pair).name.method === UNKNOWN_METHOD ||
+      SIDES.some(side => pair[side] === null && faults[operationIndex][side].length > 0);
     // A callback comes and goes with the operation that declares it.
     if (isUnreadable || unpairedKeys.has(getLatest(pair).parentKey)) {
       return;
@@ -83,9 +83,7 @@ export function compareOperations(descriptions: Sides<ApiDescription>): Operatio
   });
 
   const groups = groupChanges(
-    changes.concat(
-      schemePairs.flatMap(schemes => compareSecuritySchemes(schemes, operationPairs)),
-    ),
+    changes.concat(schemePairs.flatMap(schemes => compareSecuritySchemes(schemes, operationPairs))),
   );
   return {
     operations,

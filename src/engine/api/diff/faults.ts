@@ -6,7 +6,10 @@ import type { ApiDescription, Operation } from '../types';
 import type { Finding, OperationChange } from './changes';
 import { getLatest } from './pairItems';
 
-function listPathItemFaults({ operations }: ApiDescription, { name }: Operation): UnsupportedKeyword[] {
+function listPathItemFaults(
+  { operations }: ApiDescription,
+  { name }: Operation,
+): UnsupportedKeyword[] {
   const unreadableKey = UNKNOWN_METHOD + name.key.slice(name.method.length);
   return operations.find(operation => operation.name.key === unreadableKey)?.faults ?? [];
 }

@@ -40,7 +40,10 @@ export function createRow(group: OperationChange[], operations: ComparedOperatio
   const operationIndexes = Array.from(
     new Set(group.flatMap(({ operationIndex }) => operationIndex ?? [])),
   );
-  const isUnproven = isFindingUnproven(finding, operationIndexes.map(index => operations[index].fault));
+  const isUnproven = isFindingUnproven(
+    finding,
+    operationIndexes.map(index => operations[index].fault),
+  );
   return {
     category: subject.category,
     severity: isUnproven ? 'review' : finding.severity,
