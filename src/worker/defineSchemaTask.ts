@@ -10,6 +10,7 @@ import {
 } from '../engine/diff/prepared/createDiffPreparation';
 import { createImpactAnalyzer, type ImpactAnalyzer } from '../engine/impact/createImpactAnalyzer';
 import { MAX_DOCUMENT_BYTES } from '../engine/limits';
+import { memoize } from '../engine/memoize';
 import { createSidesReplayer, type Replayer } from '../engine/replay/createReplayer';
 import type { Sides } from '../engine/schema/comparison/sides';
 import type { SchemaPair, SchemaSide } from '../engine/schema/types';
@@ -42,11 +43,6 @@ export type PreparedSchemaPair = DiffPreparation & {
 /** By `getSchemaPairKey`. A replay, the diff, a dry run and an evidence page can each use another pair. */
 const schemaPairCache = createBoundedCache<PreparedSchemaPair>(4);
 
-function memoize<Value>(createValue: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= createValue());
-}
-
 function decodeSchemaPair(encoded: EncodedSchemaPair): SchemaPair {
   return {
     ...encoded.schemaOptions,
@@ -72,7 +68,7 @@ function prepareSchemaPair(
   const getComparison = memoize(() => compareSchemas(schemas));
   return {
     schemas,
-    ...createDiffPreparation(schemas),
+    ...createDiffPreparation(schemas, getSide),
     getSide,
     getSides,
     getReplayer: memoize(() => createSidesReplayer(getSides())),

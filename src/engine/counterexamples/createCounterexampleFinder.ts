@@ -22,7 +22,7 @@ const STEPS_PER_CONFIRMED_LEVEL = 25;
 
 type FinderResult = { counterexample: Counterexample | null; stepCount: number };
 
-type FinderOptions = {
+export type FinderOptions = {
   /** In order of preference. By default the baseline is first, as a regression is more useful. */
   validSides?: readonly SchemaSide[];
   /** The root that must describe the payload. By default it is the nearest one. */

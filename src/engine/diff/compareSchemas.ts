@@ -1,19 +1,19 @@
+import { getPlainSchema, loadSides } from '../api/loadSide';
 import { listReachable } from '../collections';
 import {
   createComparedSchema,
   type ComparedSchema,
 } from '../schema/comparison/createComparedSchema';
-import { NO_EFFECT, type Effect } from '../schema/comparison/effects';
+import type { Effect } from '../schema/comparison/effects';
 import { mapSides, SIDES, type Sides } from '../schema/comparison/sides';
 import type { Change, SchemaPairNode } from '../schema/comparison/types';
-import { loadSchema, type LoadedSchema } from '../schema/compileSchema';
+import type { LoadedSchema } from '../schema/compileSchema';
 import { getKeywordPointer, type SchemaNode } from '../schema/document/SchemaNode';
 import { listSubschemas } from '../schema/query/subschemas';
 import type { SchemaPair } from '../schema/types';
-import { createBranchContext } from './branches/createBranchContext';
-import { buildPairGraph, type PairGraph } from './graph/buildPairGraph';
+import { compareRoots } from './compareRoots';
+import type { PairGraph } from './graph/buildPairGraph';
 import { hasAnnotationDifference } from './hasAnnotationDifference';
-import { findChangeEffects } from './implication/findChangeEffects';
 import { listDocumentEntries } from './listDocumentEntries';
 import { listGraphEntries, type EntryRecord } from './listGraphEntries';
 import { listIgnoredEntries } from './listIgnoredEntries';
@@ -86,19 +86,20 @@ function listIgnoredRecords(
     .map(entry => ({ entry, changes: [] }));
 }
 
-function getEmptyOutcome(schemas: Sides<ComparedSchema>, pairs: SchemaPairNode[]): DiffOutcome {
+function getEmptyOutcome({ schemas, pairs }: ComparisonGraph): DiffOutcome {
   const drafts = mapSides(schemas, schema => schema.document.root.resource.draft);
-  if (pairs[0].effect !== NO_EFFECT || drafts.baseline !== drafts.candidate) {
+  if (drafts.baseline !== drafts.candidate) {
     return { kind: 'equivalent' };
   }
   return { kind: hasAnnotationDifference(schemas, pairs) ? 'annotationsOnly' : 'identical' };
 }
 
-export function compareSchemas(schemaPair: SchemaPair): SchemaComparison {
-  const isSameText = schemaPair.baselineText === schemaPair.candidateText;
-  const baseline = loadSchema(schemaPair.baselineText, schemaPair);
-  const candidate = isSameText ? baseline : loadSchema(schemaPair.candidateText, schemaPair);
-  const loaded = { baseline, candidate };
+/** `loaded` has the texts of `schemaPair`. */
+export function compareLoadedSchemas(
+  schemaPair: SchemaPair,
+  loaded: Sides<LoadedSchema>,
+): SchemaComparison {
+  const { baseline, candidate } = loaded;
   const failClosedSides = SIDES.filter(side => loaded[side].validator === null);
   const isCandidateEmpty = isSchemaEmpty(candidate);
 
@@ -112,39 +113,24 @@ export function compareSchemas(schemaPair: SchemaPair): SchemaComparison {
     });
     return createEmptyComparison({ kind: 'cannotCompare', problems });
   }
-  if (isSameText) {
+  if (schemaPair.baselineText === schemaPair.candidateText) {
     return createEmptyComparison({ kind: 'identical' });
   }
   const documents = { baseline: baseline.document, candidate: candidate.document };
   const schemas = mapSides(documents, (document, side) =>
     createComparedSchema(document, loaded[side].status.unsupported),
   );
-  const branchContext = createBranchContext(schemas);
-  const pairGraph = buildPairGraph(
-    schemas,
-    [mapSides(documents, ({ root }) => root)],
-    branchContext,
-  );
-  const { pairs } = pairGraph;
-  const appliedRecords = listRecords(
-    schemas,
-    pairs,
-    findChangeEffects(schemas, pairGraph, branchContext),
-  );
-  const records =
-    failClosedSides.length > 0
+  const roots = mapSides(documents, ({ root }) => root);
+  const { diff, graph } = compareRoots(schemas, [roots], (pairs, effects) => {
+    const appliedRecords = listRecords(schemas, pairs, effects);
+    return failClosedSides.length > 0
       ? appliedRecords
       : appliedRecords.concat(listIgnoredRecords(schemaPair, schemas, appliedRecords));
-  const outcome: DiffOutcome =
-    records.length === 0 ? getEmptyOutcome(schemas, pairs) : { kind: 'different' };
-  const entryIndexes = new Map<Change, number>();
-  records.forEach(({ changes }, index) =>
-    changes.forEach(change => entryIndexes.set(change, index)),
-  );
-  const entries = records.map(record => record.entry);
-  return {
-    diff: { outcome, entries, failClosedSides },
-    graph: { ...pairGraph, schemas, entryIndexes },
-    isCandidateEmpty,
-  };
+  });
+  const outcome = diff.outcome.kind === 'identical' ? getEmptyOutcome(graph) : diff.outcome;
+  return { diff: { ...diff, outcome, failClosedSides }, graph, isCandidateEmpty };
+}
+
+export function compareSchemas(schemaPair: SchemaPair): SchemaComparison {
+  return compareLoadedSchemas(schemaPair, mapSides(loadSides(schemaPair), getPlainSchema));
 }

@@ -10,7 +10,7 @@ import { compareSecurity } from './compareSecurity';
 import { compareSecuritySchemes } from './compareSecuritySchemes';
 import { compareServers, getFullPath } from './compareServers';
 import { createImpactFinder } from './createImpactFinder';
-import { compareFaults, findFirstFault, listOperationFaults } from './faults';
+import { compareFaults, findFirstFault, listOperationFaults, type FaultLister } from './faults';
 import { createRow, groupChanges, listChangeUses } from './mergeChanges';
 import { getLatest, isOnBothSides, pairItems } from './pairItems';
 import { pairSecuritySchemes } from './securitySchemes';
@@ -30,13 +30,16 @@ function getPresence(pair: Sides<Operation | null>): ComparedOperation['presence
 }
 
 /** Compares everything in two descriptions that is not inside a schema. */
-export function compareOperations(descriptions: Sides<ApiDescription>): OperationComparison {
+export function compareOperations(
+  descriptions: Sides<ApiDescription>,
+  listFaults: FaultLister = operation => operation.faults,
+): OperationComparison {
   const operationPairs = pairItems(
     mapSides(descriptions, description => description.operations),
     getAddressKey,
     ({ name }) => name.key,
   );
-  const faults = operationPairs.map(pair => listOperationFaults(descriptions, pair));
+  const faults = operationPairs.map(pair => listOperationFaults(descriptions, pair, listFaults));
   const operations = operationPairs.map((pair, index): ComparedOperation => ({
     ...getLatest(pair).name,
     // A replay's results name the baseline's operation.

@@ -6,6 +6,9 @@ import type { ApiDescription, Operation } from '../types';
 import type { Finding, OperationChange } from './changes';
 import { getLatest } from './pairItems';
 
+/** Lists why an operation fails closed on `side`. */
+export type FaultLister = (operation: Operation, side: SchemaSide) => UnsupportedKeyword[];
+
 function listPathItemFaults(
   { operations }: ApiDescription,
   { name }: Operation,
@@ -18,11 +21,12 @@ function listPathItemFaults(
 export function listOperationFaults(
   descriptions: Sides<ApiDescription>,
   pair: Sides<Operation | null>,
+  listFaults: FaultLister,
 ): Sides<UnsupportedKeyword[]> {
-  return mapSides(
-    pair,
-    (operation, side) =>
-      operation?.faults ?? listPathItemFaults(descriptions[side], getLatest(pair)),
+  return mapSides(pair, (operation, side) =>
+    operation
+      ? listFaults(operation, side)
+      : listPathItemFaults(descriptions[side], getLatest(pair)),
   );
 }
 

@@ -1,6 +1,12 @@
+import { compareOperations } from '../../api/diff/compareOperations';
+import { MESSAGE_KINDS, type LoadedDescription } from '../../api/loadDescription';
+import { findDescriptions, getPlainSchema, type LoadedSide } from '../../api/loadSide';
 import { memoize } from '../../memoize';
-import type { SchemaPair } from '../../schema/types';
-import { compareSchemas } from '../compareSchemas';
+import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
+import type { SchemaPair, SchemaSide } from '../../schema/types';
+import { compareLoadedSchemas } from '../compareSchemas';
+import { compareSites, MESSAGE_CLASSES } from './compareSites';
+import { prepareApiDiff } from './prepareApiDiff';
 import { preparePlainDiff } from './preparePlainDiff';
 import type { PreparedDiff } from './types';
 
@@ -10,14 +16,65 @@ export type DiffPreparation = {
   getDiff(): PreparedDiff;
 };
 
-export function createDiffPreparation(schemas: SchemaPair): DiffPreparation {
-  const getComparison = memoize(() => compareSchemas(schemas));
-  const steps = [getComparison];
+/** Each step keeps its result, and runs the earlier steps that it needs. */
+type ApiPreparation = { steps: (() => unknown)[]; prepareDiff(): PreparedDiff };
+
+function createApiPreparation(getDescriptions: () => Sides<LoadedDescription>): ApiPreparation {
+  const loadingSteps = SIDES.flatMap(side =>
+    MESSAGE_KINDS.map(messageKind => () => getDescriptions()[side].getSchemas(messageKind)),
+  );
+  const getOperations = memoize(() =>
+    compareOperations(
+      mapSides(getDescriptions(), loaded => loaded.description),
+      (operation, side) => getDescriptions()[side].listFaults(operation),
+    ),
+  );
+  const comparingSteps = MESSAGE_CLASSES.map(messageClass =>
+    memoize(() => compareSites(getDescriptions(), getOperations(), messageClass)),
+  );
   return {
-    runDiffStep: stepIndex => {
-      steps[stepIndex]();
-      return steps.length;
-    },
-    getDiff: memoize(() => preparePlainDiff(getComparison(), schemas.role)),
+    steps: [...loadingSteps, getOperations, ...comparingSteps],
+    prepareDiff: () =>
+      prepareApiDiff(
+        getDescriptions(),
+        getOperations(),
+        comparingSteps.flatMap(getGroup => getGroup() ?? []),
+      ),
+  };
+}
+
+/** `getSide` must keep its results. */
+export function createDiffPreparation(
+  schemas: SchemaPair,
+  getSide: (side: SchemaSide) => LoadedSide,
+): DiffPreparation {
+  const getSides = (): Sides<LoadedSide> => ({
+    baseline: getSide('baseline'),
+    candidate: getSide('candidate'),
+  });
+  const isApi = (): boolean => findDescriptions(getSides()) !== null;
+  const api = createApiPreparation(() => getSides() as Sides<LoadedDescription>);
+
+  function runDiffStep(stepIndex: number): number {
+    if (stepIndex < SIDES.length) {
+      const { kind } = getSide(SIDES[stepIndex]);
+      return SIDES.length + (kind === 'description' ? api.steps.length : 0);
+    }
+    if (isApi()) {
+      api.steps[stepIndex - SIDES.length]();
+    }
+    return SIDES.length + api.steps.length;
+  }
+
+  return {
+    runDiffStep,
+    getDiff: memoize(() =>
+      isApi()
+        ? api.prepareDiff()
+        : preparePlainDiff(
+            compareLoadedSchemas(schemas, mapSides(getSides(), getPlainSchema)),
+            schemas.role,
+          ),
+    ),
   };
 }

@@ -2,11 +2,11 @@ import { createBreakTest } from '../../counterexamples/createBreakTest';
 import { createCounterexampleFinder } from '../../counterexamples/createCounterexampleFinder';
 import { parseCorpus } from '../../counterexamples/listAttempts';
 import { memoize } from '../../memoize';
-import type { Role } from '../../schema/types';
+import type { Role, SchemaSide } from '../../schema/types';
 import type { SchemaComparison } from '../compareSchemas';
 import { listPlainUses, listSchemaRows } from '../rows/listSchemaRows';
 import { createRowImpactAnalyzer } from './createRowImpactAnalyzer';
-import { listValidSides } from './listValidSides';
+import { findFirstExample, listValidSides } from './examples';
 import type { AddressedText, PreparedDiff, RowExample } from './types';
 
 export function preparePlainDiff(comparison: SchemaComparison, role?: Role): PreparedDiff {
@@ -18,17 +18,11 @@ export function preparePlainDiff(comparison: SchemaComparison, role?: Role): Pre
 
   function findExample(rowIndex: number, texts: AddressedText[]): RowExample | null {
     const corpus = parseCorpus(texts.map(({ text }) => text));
-    const entryIndexes = new Set(rowSources[rowIndex].flatMap(source => source.entryIndexes));
-    for (const validSide of listValidSides(role)) {
-      for (const entryIndex of entryIndexes) {
-        const { counterexample } = getFinder()(entryIndex, corpus, { validSides: [validSide] });
-        if (counterexample !== null) {
-          const { payloadText, corpusIndex } = counterexample;
-          return { payloadText, validSide, corpusIndex, assignment: null };
-        }
-      }
-    }
-    return null;
+    const entryIndexes = rowSources[rowIndex].flatMap(source => source.entryIndexes);
+    const searchSide = (side: SchemaSide): RowExample | null =>
+      findFirstExample(getFinder(), entryIndexes, corpus, { validSides: [side] });
+    const [preferredSide, otherSide] = listValidSides(role);
+    return searchSide(preferredSide) ?? searchSide(otherSide);
   }
 
   return {

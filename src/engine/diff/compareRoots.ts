@@ -1,0 +1,44 @@
+import type { ComparedSchema } from '../schema/comparison/createComparedSchema';
+import { NO_EFFECT, type Effect } from '../schema/comparison/effects';
+import type { Sides } from '../schema/comparison/sides';
+import type { Change, SchemaPairNode } from '../schema/comparison/types';
+import type { SchemaNode } from '../schema/document/SchemaNode';
+import { createBranchContext } from './branches/createBranchContext';
+import type { ComparisonGraph, SchemaComparison } from './compareSchemas';
+import { buildPairGraph } from './graph/buildPairGraph';
+import { findChangeEffects } from './implication/findChangeEffects';
+import { listGraphEntries, type EntryRecord } from './listGraphEntries';
+
+export type RootComparison = SchemaComparison & { graph: ComparisonGraph };
+
+type RecordLister = (pairs: SchemaPairNode[], effects: Map<Change, Effect>) => EntryRecord[];
+
+/**
+ * Compares each of `roots` in one graph, so a change that several of them reach is one entry.
+ * Without entries, the outcome is `equivalent` for a respelling and otherwise `identical`.
+ */
+export function compareRoots(
+  schemas: Sides<ComparedSchema>,
+  roots: Sides<SchemaNode>[],
+  listRecords: RecordLister = listGraphEntries,
+): RootComparison {
+  const branchContext = createBranchContext(schemas);
+  const pairGraph = buildPairGraph(schemas, roots, branchContext);
+  const effects = findChangeEffects(schemas, pairGraph, branchContext);
+  const records = listRecords(pairGraph.pairs, effects);
+  const entryIndexes = new Map<Change, number>();
+  records.forEach(({ changes }, index) =>
+    changes.forEach(change => entryIndexes.set(change, index)),
+  );
+  const isRespelled = pairGraph.rootPairs.some(pair => pair.effect !== NO_EFFECT);
+  const emptyKind = isRespelled ? 'equivalent' : 'identical';
+  return {
+    diff: {
+      outcome: { kind: records.length > 0 ? 'different' : emptyKind },
+      entries: records.map(record => record.entry),
+      failClosedSides: [],
+    },
+    graph: { ...pairGraph, schemas, entryIndexes },
+    isCandidateEmpty: false,
+  };
+}

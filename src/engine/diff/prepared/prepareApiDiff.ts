@@ -1,0 +1,99 @@
+import type { OperationComparison } from '../../api/diff/types';
+import type { LoadedDescription } from '../../api/loadDescription';
+import type { PayloadAddress, RouteResult } from '../../api/types';
+import { listSortedIndexes } from '../../collections';
+import { areValuesEqual } from '../../json/values/areValuesEqual';
+import { memoize } from '../../memoize';
+import { mapSides, type Sides } from '../../schema/comparison/sides';
+import { createRootLister } from '../graph/createRootLister';
+import { listSchemaRows, type SchemaRows } from '../rows/listSchemaRows';
+import type { DiffRow } from '../rows/types';
+import type { DiffOutcome } from '../types';
+import type { SiteGroup } from './compareSites';
+import { createRootFinder } from './createRootFinder';
+import { createRowImpactAnalyzer, NO_IMPACT } from './createRowImpactAnalyzer';
+import { createUseLister, formatChangeUses } from './createUseLister';
+import { findApiExample } from './findApiExample';
+import type { PreparedDiff } from './types';
+
+/** Gives each row its operations, and the category `parameters` if no body reaches it. */
+function locateRows(groups: SiteGroup[], { rows, rowSources }: SchemaRows): DiffRow[] {
+  const rootListers = groups.map(({ comparison }) => createRootLister(comparison.graph.rootPairs));
+  return rows.map((row, rowIndex) => {
+    const sites = rowSources[rowIndex].flatMap(({ useIndex, pairs }) =>
+      rootListers[useIndex](pairs).flatMap(root => groups[useIndex].sitesByRoot.get(root) ?? []),
+    );
+    return {
+      ...row,
+      category: sites.some(site => site.parameterName === null) ? row.category : 'parameters',
+      operationIndexes: listSortedIndexes(sites.map(site => site.operationIndex)),
+    };
+  });
+}
+
+function getEmptyOutcome(
+  { baseline, candidate }: Sides<LoadedDescription>,
+  groups: SiteGroup[],
+): DiffOutcome {
+  if (groups.some(({ comparison }) => comparison.diff.outcome.kind === 'equivalent')) {
+    return { kind: 'equivalent' };
+  }
+  const isEqual = areValuesEqual(baseline.description.root, candidate.description.root);
+  return { kind: isEqual ? 'identical' : 'annotationsOnly' };
+}
+
+/** The rows of `operationComparison` come first, and those of the schemas in `groups` follow. */
+export function prepareApiDiff(
+  descriptions: Sides<LoadedDescription>,
+  operationComparison: OperationComparison,
+  groups: SiteGroup[],
+): PreparedDiff {
+  const { operations, rows: operationRows, rowUses, findImpact } = operationComparison;
+  const offset = operationRows.length;
+  const schemaRows = listSchemaRows(groups);
+  const rows = operationRows.concat(locateRows(groups, schemaRows));
+  const listUses = createUseLister(groups, schemaRows);
+  const getRootFinder = memoize(() => createRootFinder(descriptions, groups));
+  const analyzers = groups.map(({ comparison }, groupIndex) =>
+    memoize(() => createRowImpactAnalyzer(comparison, schemaRows, groupIndex)),
+  );
+  const findRoutes = (address: PayloadAddress): Sides<RouteResult> =>
+    mapSides(descriptions, loaded => loaded.findRoute(address));
+  const mergeIndexes = (operationIndexes: number[], schemaIndexes: number[]): number[] =>
+    listSortedIndexes(operationIndexes.concat(schemaIndexes.map(index => offset + index)));
+
+  return {
+    formatted: {
+      outcome: rows.length > 0 ? { kind: 'different' } : getEmptyOutcome(descriptions, groups),
+      failClosedSides: [],
+      rows,
+      isCandidateEmpty: false,
+      operations,
+    },
+    analyzeImpact: (instance, address, isAffected = true) => {
+      const routes = findRoutes(address);
+      const root = getRootFinder()(routes);
+      const ofOperation = findImpact(address, routes);
+      const ofSchema = root
+        ? analyzers[root.groupIndex]()(instance, isAffected, root.rootPair)
+        : NO_IMPACT;
+      return {
+        entryIndexes: mergeIndexes(ofOperation.entryIndexes, ofSchema.entryIndexes),
+        carriedIndexes: mergeIndexes(ofOperation.carriedIndexes, ofSchema.carriedIndexes),
+      };
+    },
+    listChangeUses: rowIndex =>
+      rowIndex < offset ? rowUses[rowIndex] : formatChangeUses(listUses(rowIndex - offset)),
+    findExample: (rowIndex, texts) =>
+      rowIndex < offset
+        ? null
+        : findApiExample(
+            { operations, groups, findRoot: address => getRootFinder()(findRoutes(address)) },
+            {
+              sources: schemaRows.rowSources[rowIndex - offset],
+              uses: listUses(rowIndex - offset),
+            },
+            texts,
+          ),
+  };
+}
