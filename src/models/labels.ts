@@ -40,7 +40,10 @@ export function formatPointerLabel(pointer: string): string {
 }
 
 /** For example "request" or "200 response". */
-export function formatBodyLabel({ messageKind, status }: RouteSummary): string {
+export function formatBodyLabel({
+  messageKind,
+  status,
+}: Pick<RouteSummary, 'messageKind' | 'status'>): string {
   return status === null ? messageKind : `${status} ${messageKind}`;
 }
 

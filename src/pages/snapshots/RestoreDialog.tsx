@@ -47,7 +47,7 @@ export function RestoreDialog({
   return (
     <ConfirmDialog
       title={`Restore “${snapshot.label}”?`}
-      message={`This replaces both schemas, the keyword profile and the corpus. ${backupMessage}`}
+      message={`This replaces both schemas, their settings and the corpus. ${backupMessage}`}
       confirmLabel={replaysAfterwards ? 'Restore & replay' : 'Restore'}
       isDestructive={draftKeys.length > 0}
       {...handlers}

@@ -8,6 +8,7 @@ import { Tag } from '../../Components/primitives/Tag';
 import { Text } from '../../Components/primitives/Text';
 import { formatQuantity } from '../../models/formatCount';
 import { PROFILE_LABELS } from '../../models/labels';
+import { ROLE_LABELS } from '../../models/roles';
 import type { ListedSnapshot } from '../../models/snapshot';
 import { spacing } from '../../theme/metrics';
 import { SnapshotFingerprints } from './SnapshotFingerprints';
@@ -41,6 +42,9 @@ export function SnapshotCard({
               <Tag tone="accent" icon="check" label="Equal to the current state" />
             )}
             <Tag label={PROFILE_LABELS[schemaOptions.profile]} />
+            {schemaOptions.role !== 'incoming' && (
+              <Tag label={`Role: ${ROLE_LABELS[schemaOptions.role]}`} />
+            )}
           </View>
         </View>
         <IconButton icon="dots-horizontal" label={`Actions for ${label}`} onPress={onOpenMenu} />
@@ -62,7 +66,6 @@ export function SnapshotCard({
           variant="secondary"
           label="Restore & replay"
           accessibilityLabel={`Restore & replay ${label}`}
-          isDisabled={payloadCount === 0}
           onPress={onRestoreAndReplay}
         />
       </View>

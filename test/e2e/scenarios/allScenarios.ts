@@ -1,3 +1,4 @@
+import { ASSIGNMENT_SCENARIOS } from './assignmentScenarios';
 import { COMPARISON_SCENARIOS } from './comparisonScenarios';
 import { CORPUS_SCENARIOS } from './corpusScenarios';
 import { DIFF_SCENARIOS } from './diffScenarios';
@@ -15,6 +16,7 @@ export const SCENARIOS: Scenario[] = [
   ...PROJECT_SCENARIOS,
   ...COMPARISON_SCENARIOS,
   ...CORPUS_SCENARIOS,
+  ...ASSIGNMENT_SCENARIOS,
   ...SCHEMA_SCENARIOS,
   ...EDITOR_SCENARIOS,
   ...DIFF_SCENARIOS,

@@ -126,7 +126,11 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
   return (
     <DetailFrame {...frameProps}>
       <PageScrollView>
-        <CaptureSummaryCard outcome={outcome} skipsDuplicates={options.skipsDuplicates} />
+        <CaptureSummaryCard
+          outcome={outcome}
+          skipsDuplicates={options.skipsDuplicates}
+          isForApi={options.isForApi}
+        />
         {outcome.formats.length > 0 && (
           <CaptureOptionsForm outcome={outcome} options={options} onChange={changeOptions} />
         )}

@@ -42,7 +42,7 @@ export function CaptureOptionsForm({
         title="Skip duplicates"
         subtitle={
           skipsDuplicates
-            ? 'Copies count once in the verdicts'
+            ? `Copies${options.isForApi ? ' of the same call' : ''} count once in the verdicts`
             : 'Every copy counts in the verdicts'
         }
         isChecked={skipsDuplicates}

@@ -22,14 +22,20 @@ const FORMAT_LABELS: Record<CaptureFormat, string> = {
   document: 'JSON files',
 };
 
-type CaptureSummaryCardProps = { outcome: CaptureOutcome; skipsDuplicates: boolean };
+type CaptureSummaryCardProps = {
+  outcome: CaptureOutcome;
+  skipsDuplicates: boolean;
+  isForApi?: boolean;
+};
 
 export function CaptureSummaryCard({
   outcome,
   skipsDuplicates,
+  isForApi,
 }: CaptureSummaryCardProps): ReactElement {
   const { payloadCount, parseErrorCount, duplicateCount, excessCount, formats } = outcome;
   const skippedCount = countSkippedItems(outcome.skipGroups);
+  const unaddressedCount = isForApi ? payloadCount - outcome.exchanges.length : 0;
   const title =
     payloadCount === 0 ? 'Nothing to add' : `${formatQuantity(payloadCount, 'payload')} to add`;
   useAnnouncement(title);
@@ -62,6 +68,15 @@ export function CaptureSummaryCard({
           )}
         </View>
       </Card>
+      {unaddressedCount > 0 && (
+        <Banner
+          tone="accent"
+          icon="arrow-decision-outline"
+          title={`${formatQuantity(unaddressedCount, 'payload needs', 'payloads need')} an assignment.`}
+          message="Only a HAR file names each call. After the import, select the others and choose Assign."
+          style={styles.banner}
+        />
+      )}
       {excessCount > 0 && (
         <Banner
           tone="warning"

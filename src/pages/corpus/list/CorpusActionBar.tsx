@@ -9,12 +9,20 @@ import type { PayloadSelection } from './usePayloadSelection';
 
 // Two buttons stay in one row on the narrowest phone, where the list needs the height.
 const MIN_BUTTON_WIDTH = 136;
+const MIN_WIDTH_OF_THREE_BUTTONS = 112;
 
-type CorpusActionBarProps = { selection: PayloadSelection; onAdd(): void; onDelete(): void };
+type CorpusActionBarProps = {
+  selection: PayloadSelection;
+  onAdd(): void;
+  /** Absent outside an API project. */
+  onAssign?(): void;
+  onDelete(): void;
+};
 
 export function CorpusActionBar({
   selection,
   onAdd,
+  onAssign,
   onDelete,
 }: CorpusActionBarProps): ReactElement {
   const isFull = usePayloadCount() >= LIMITS.payloadCount;
@@ -22,12 +30,19 @@ export function CorpusActionBar({
   return (
     <BottomActionBar>
       {selection.isActive ? (
-        <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH}>
+        <ButtonRow minButtonWidth={onAssign ? MIN_WIDTH_OF_THREE_BUTTONS : MIN_BUTTON_WIDTH}>
           <Button
             variant="secondary"
             label={selection.isAllSelected ? 'Deselect all' : 'Select all'}
             onPress={selection.toggleAll}
           />
+          {onAssign && (
+            <Button
+              label={selectedCount === 0 ? 'Assign' : `Assign ${formatCount(selectedCount)}`}
+              isDisabled={selectedCount === 0}
+              onPress={onAssign}
+            />
+          )}
           <Button
             variant="destructive"
             label={selectedCount === 0 ? 'Delete' : `Delete ${formatCount(selectedCount)}`}

@@ -10,6 +10,8 @@ import { Text } from '../../../Components/primitives/Text';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
+import { useAssignPayloads } from '../../shared/assignment/useAssignPayloads';
+import { useIsApiProject } from '../../shared/queries/useIsApiProject';
 import { usePayloads } from '../../shared/queries/workspaceHooks';
 import { CorpusActionBar } from './CorpusActionBar';
 import { CorpusBanners } from './CorpusBanners';
@@ -26,12 +28,17 @@ type PayloadBrowserProps = { setupSteps: SetupStep[] | null; onAdd(): void };
 /** The list of payloads with its search and selection. */
 export function PayloadBrowser({ setupSteps, onAdd }: PayloadBrowserProps): ReactElement {
   const payloads = usePayloads();
+  const isApi = useIsApiProject() === true;
   const { isSplit } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [query, setQuery] = useState('');
-  const listedPayloads = useMemo(() => searchPayloads(payloads, query), [payloads, query]);
+  const listedPayloads = useMemo(
+    () => searchPayloads(payloads, query, isApi),
+    [payloads, query, isApi],
+  );
   const selection = usePayloadSelection(payloads, listedPayloads);
   const { openMenu, confirmDeletion, dialog } = usePayloadDialogs(selection.endSelection);
+  const assignment = useAssignPayloads(selection.endSelection);
   const isSearching = query.trim() !== '';
 
   const header = isSearching ? (
@@ -67,6 +74,7 @@ export function PayloadBrowser({ setupSteps, onAdd }: PayloadBrowserProps): Reac
           <PayloadList
             payloads={listedPayloads}
             query={query}
+            showsAddresses={isApi}
             selection={selection}
             header={header}
             emptyState={
@@ -75,7 +83,11 @@ export function PayloadBrowser({ setupSteps, onAdd }: PayloadBrowserProps): Reac
                 icon="magnify"
                 tone="neutral"
                 title="No matches"
-                message="Search by a part of the name or the start of the fingerprint."
+                message={
+                  isApi
+                    ? 'Search by name, method, path, status or assignment.'
+                    : 'Search by a part of the name or the start of the fingerprint.'
+                }
               >
                 <Button
                   variant="secondary"
@@ -98,10 +110,16 @@ export function PayloadBrowser({ setupSteps, onAdd }: PayloadBrowserProps): Reac
         <CorpusActionBar
           selection={selection}
           onAdd={onAdd}
+          onAssign={
+            isApi
+              ? () => assignment.openPicker(selection.selectedPayloads.map(({ id }) => id))
+              : undefined
+          }
           onDelete={() => confirmDeletion(selection.selectedPayloads, selection.hiddenCount)}
         />
       )}
       {dialog}
+      {assignment.dialog}
     </>
   );
 }

@@ -17,6 +17,7 @@ type PayloadListProps = {
   payloads: Payload[];
   /** The search that `payloads` match. The list scrolls to its start when this changes. */
   query: string;
+  showsAddresses: boolean;
   selection: PayloadSelection;
   header: ReactElement;
   emptyState: ReactElement;
@@ -26,6 +27,7 @@ type PayloadListProps = {
 export function PayloadList({
   payloads,
   query,
+  showsAddresses,
   selection,
   header,
   emptyState,
@@ -68,6 +70,7 @@ export function PayloadList({
           isFirst={index === 0}
           isLast={index === payloads.length - 1}
           isUnsaved={draftKeys.includes(getPayloadDraftKey(item.id))}
+          showsAddress={showsAddresses}
           isOpen={item.id === openPayloadId}
           isChecked={selection.isActive ? selection.isSelected(item) : null}
           onToggle={selection.togglePayload}

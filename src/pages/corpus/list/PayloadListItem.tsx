@@ -10,6 +10,7 @@ type PayloadListItemProps = {
   isFirst: boolean;
   isLast: boolean;
   isUnsaved: boolean;
+  showsAddress: boolean;
   isOpen: boolean;
   /** Null outside a selection. */
   isChecked: boolean | null;
@@ -22,6 +23,7 @@ export const PayloadListItem = memo(function PayloadListItem({
   isFirst,
   isLast,
   isUnsaved,
+  showsAddress,
   isOpen,
   isChecked,
   onToggle,
@@ -34,6 +36,7 @@ export const PayloadListItem = memo(function PayloadListItem({
         <PayloadRow
           payload={payload}
           isUnsaved={isUnsaved}
+          showsAddress={showsAddress}
           isOpen={isOpen}
           onPress={() => dispatch(showDetail({ kind: 'payloadEditor', payloadId: payload.id }))}
           onLongPress={() => onToggle(payload)}
@@ -43,6 +46,7 @@ export const PayloadListItem = memo(function PayloadListItem({
         <PayloadCheckboxRow
           payload={payload}
           isUnsaved={isUnsaved}
+          showsAddress={showsAddress}
           isChecked={isChecked}
           onPress={() => onToggle(payload)}
         />

@@ -9,19 +9,22 @@ import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import { Touchable } from '../../../Components/primitives/Touchable';
 import type { ParseError } from '../../../engine/json/types';
+import { formatAddress } from '../../../models/formatAddress';
 import type { Payload } from '../../../models/payload';
 import { spacing } from '../../../theme/metrics';
+import { PayloadAddressText } from './PayloadAddressText';
 
-type PayloadProps = { payload: Payload; isUnsaved: boolean };
+type PayloadProps = { payload: Payload; isUnsaved: boolean; showsAddress: boolean };
 
 function describeParseError({ line, column, message }: ParseError): string {
   return `Line ${line}, column ${column} · ${message}`;
 }
 
-function getAccessibilityLabel({ payload, isUnsaved }: PayloadProps): string {
+function getAccessibilityLabel({ payload, isUnsaved, showsAddress }: PayloadProps): string {
   const { parseError } = payload.inspection;
   return [
     payload.fileName,
+    ...(showsAddress ? [formatAddress(payload)] : []),
     formatBytes(payload.sizeBytes),
     formatFingerprintPrefix(payload.sha256),
     parseError === null ? 'Valid JSON' : `Parse error: ${describeParseError(parseError)}`,
@@ -29,13 +32,14 @@ function getAccessibilityLabel({ payload, isUnsaved }: PayloadProps): string {
   ].join(', ');
 }
 
-function PayloadSummary({ payload, isUnsaved }: PayloadProps): ReactElement {
+function PayloadSummary({ payload, isUnsaved, showsAddress }: PayloadProps): ReactElement {
   const { parseError } = payload.inspection;
   return (
     <View style={styles.texts}>
       <Text variant="bodyMedium" truncate="middle">
         {payload.fileName}
       </Text>
+      {showsAddress && <PayloadAddressText payload={payload} />}
       <View style={styles.facts}>
         <Text variant="caption" color="textSecondary" hasTabularFigures>
           <Text variant="code" color="textSecondary">
@@ -63,7 +67,7 @@ type PayloadRowProps = PayloadProps & {
 };
 
 export function PayloadRow(props: PayloadRowProps): ReactElement {
-  const { payload, isUnsaved } = props;
+  const { payload, isUnsaved, showsAddress } = props;
   const isValid = payload.inspection.parseError === null;
   return (
     <Row
@@ -84,7 +88,7 @@ export function PayloadRow(props: PayloadRowProps): ReactElement {
         size={22}
         color={isValid ? 'stable' : 'regression'}
       />
-      <PayloadSummary payload={payload} isUnsaved={isUnsaved} />
+      <PayloadSummary payload={payload} isUnsaved={isUnsaved} showsAddress={showsAddress} />
     </Row>
   );
 }
@@ -93,7 +97,7 @@ type PayloadCheckboxRowProps = PayloadProps & { isChecked: boolean; onPress(): v
 
 /** The row during a selection. */
 export function PayloadCheckboxRow(props: PayloadCheckboxRowProps): ReactElement {
-  const { payload, isUnsaved, isChecked } = props;
+  const { payload, isUnsaved, showsAddress, isChecked } = props;
   return (
     <Touchable
       role="checkbox"
@@ -108,7 +112,7 @@ export function PayloadCheckboxRow(props: PayloadCheckboxRowProps): ReactElement
           size={22}
           color={isChecked ? 'accent' : 'textSecondary'}
         />
-        <PayloadSummary payload={payload} isUnsaved={isUnsaved} />
+        <PayloadSummary payload={payload} isUnsaved={isUnsaved} showsAddress={showsAddress} />
       </Row>
     </Touchable>
   );

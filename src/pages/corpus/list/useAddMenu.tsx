@@ -10,6 +10,7 @@ import { showDetail } from '../../../store/state/navigationSlice';
 import type { PageAction } from '../../shared/actions/PageAction';
 import { settleAction } from '../../shared/actions/settleAction';
 import { useRunAction } from '../../shared/actions/useRunAction';
+import { useIsApiProject } from '../../shared/queries/useIsApiProject';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { usePickCapture } from '../import/usePickCapture';
 import { useImportFiles } from './useImportFiles';
@@ -22,6 +23,7 @@ export function useAddMenu(): PageAction {
   const fileImport = useImportFiles();
   const pickCapture = usePickCapture();
   const projectId = useProjectId();
+  const isApi = useIsApiProject();
   const [isOpen, setIsOpen] = useState(false);
 
   function showNewPayload(): void {
@@ -83,7 +85,9 @@ export function useAddMenu(): PageAction {
     },
     {
       label: 'Import a capture',
-      description: 'JSON Lines, HAR, a zip or an array to split',
+      description: isApi
+        ? 'A HAR file, whose calls find their operations'
+        : 'JSON Lines, HAR, a zip or an array to split',
       icon: 'tray-arrow-down',
       onPress: pickCapture,
     },

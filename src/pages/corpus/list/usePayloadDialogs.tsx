@@ -1,10 +1,11 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { ActionMenu } from '../../../Components/dialogs/ActionMenu';
+import { ActionMenu, type MenuItem } from '../../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { NameDialog } from '../../../Components/dialogs/NameDialog';
 import { showToast } from '../../../Components/feedback/Toast';
 import { formatFingerprint } from '../../../Components/formatters/formatFingerprint';
 import { truncateMiddle } from '../../../Components/formatters/truncateMiddle';
+import { formatAddress } from '../../../models/formatAddress';
 import { formatQuantity } from '../../../models/formatCount';
 import type { Payload } from '../../../models/payload';
 import { useAppDispatch, useAppStore } from '../../../store/hooks';
@@ -14,6 +15,8 @@ import { goBack, selectDetailEntries } from '../../../store/state/navigationSlic
 import { useCopyText } from '../../shared/actions/useCopyText';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useSubmitName } from '../../shared/actions/useSubmitName';
+import { useAssignPayloads } from '../../shared/assignment/useAssignPayloads';
+import { useIsApiProject } from '../../shared/queries/useIsApiProject';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 
 const MAX_NAME_LENGTH = 60;
@@ -26,7 +29,7 @@ type PayloadDialogs = {
   openMenu(payload: Payload): void;
   /** `hiddenCount` of the `payloads` are not listed under the current search. */
   confirmDeletion(payloads: Payload[], hiddenCount?: number): void;
-  dialog: ReactElement | null;
+  dialog: ReactElement;
 };
 
 function describePayloads(payloads: Payload[]): string {
@@ -42,7 +45,7 @@ function describeDeletion(hiddenCount: number): string {
     : `This includes ${formatQuantity(hiddenCount, 'payload')} that the search hides. ${warning}`;
 }
 
-/** A payload's menu, and the dialogs that rename and delete. */
+/** A payload's menu, and the dialogs that assign, rename and delete. */
 export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
   const store = useAppStore();
   const dispatch = useAppDispatch();
@@ -50,6 +53,8 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
   const submitName = useSubmitName();
   const copyFingerprint = useCopyText('Fingerprint');
   const projectId = useProjectId();
+  const isApi = useIsApiProject();
+  const assignment = useAssignPayloads();
   const [openDialog, setOpenDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
   const openMenu = useCallback((payload: Payload) => setOpenDialog({ kind: 'menu', payload }), []);
@@ -69,6 +74,17 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
     onDeleted?.();
   }
 
+  function createAssignItem(payload: Payload): MenuItem {
+    return {
+      label: 'Assign',
+      description: payload.assignment
+        ? formatAddress(payload)
+        : 'To an operation, a webhook or a component',
+      icon: 'arrow-decision-outline',
+      onPress: () => assignment.openPicker([payload.id]),
+    };
+  }
+
   function renderDialog(dialog: OpenDialog): ReactElement {
     switch (dialog.kind) {
       case 'menu':
@@ -77,6 +93,7 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
             title={dialog.payload.fileName}
             onClose={closeDialog}
             items={[
+              ...(isApi ? [createAssignItem(dialog.payload)] : []),
               {
                 label: 'Rename',
                 icon: 'pencil-outline',
@@ -128,6 +145,11 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
   return {
     openMenu,
     confirmDeletion,
-    dialog: openDialog && renderDialog(openDialog),
+    dialog: (
+      <>
+        {openDialog && renderDialog(openDialog)}
+        {assignment.dialog}
+      </>
+    ),
   };
 }

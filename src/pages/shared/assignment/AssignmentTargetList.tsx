@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FilterChips } from '../../../Components/controls/FilterChips';
+import { SearchField } from '../../../Components/controls/SearchField';
+import { EmptyState } from '../../../Components/feedback/EmptyState';
+import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
+import { formatAssignment } from '../../../models/formatAddress';
+import { PAGE_PADDING, spacing } from '../../../theme/metrics';
+import { createWordMatcher } from '../search/createWordMatcher';
+import { AssignmentTargetRow } from './AssignmentTargetRow';
+import type { AssignmentTarget, TargetGroup } from './listAssignmentTargets';
+
+const GROUPS: { value: TargetGroup; label: string }[] = [
+  { value: 'operation', label: 'Operations' },
+  { value: 'webhook', label: 'Webhooks' },
+  { value: 'component', label: 'Components' },
+];
+
+type AssignmentTargetListProps = {
+  targets: AssignmentTarget[];
+  /** The key of the target that the payloads are assigned to. */
+  currentKey: string | null;
+  onSelect(target: AssignmentTarget): void;
+};
+
+export function AssignmentTargetList({
+  targets,
+  currentKey,
+  onSelect,
+}: AssignmentTargetListProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const [chosenGroup, setChosenGroup] = useState(
+    () => targets.find(({ key }) => key === currentKey)?.group,
+  );
+  const matches = useMemo(() => {
+    const matchesWords = createWordMatcher(searchText);
+    return targets.filter(target => matchesWords(formatAssignment(target.assignment)));
+  }, [targets, searchText]);
+
+  if (targets.length === 0) {
+    return (
+      <EmptyState
+        icon="arrow-decision-outline"
+        tone="neutral"
+        title="Nothing to assign to"
+        message="Neither description has a body or a component."
+      />
+    );
+  }
+  const chips = GROUPS.map(chip => ({
+    ...chip,
+    count: matches.filter(({ group }) => group === chip.value).length,
+  })).filter(({ count }) => count > 0);
+  // A search never leaves the list on a group without matches.
+  const selectedChip = chips.find(({ value }) => value === chosenGroup) ?? chips.at(0);
+  return (
+    <>
+      <View style={styles.filters}>
+        <SearchField label="Search the API" value={searchText} onChangeText={setSearchText} />
+        <FilterChips
+          label="Kind"
+          chips={chips}
+          selectedValue={selectedChip?.value ?? null}
+          onSelect={group => setChosenGroup(group)}
+        />
+      </View>
+      <FlashList
+        // Other rows start at the top.
+        key={`${selectedChip?.value} ${searchText}`}
+        {...LIST_RENDERING_PROPS}
+        data={matches.filter(({ group }) => group === selectedChip?.value)}
+        keyExtractor={target => target.key}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        renderItem={({ item }) => (
+          <AssignmentTargetRow
+            target={item}
+            isCurrent={item.key === currentKey}
+            onPress={() => onSelect(item)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            isInline
+            icon="magnify"
+            tone="neutral"
+            title="No matches"
+            message="Search by method, path, status or component name."
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { gap: spacing.xs, paddingHorizontal: PAGE_PADDING } });
