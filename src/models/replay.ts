@@ -1,9 +1,10 @@
-import type { RouteSummary } from '../engine/api/types';
+import type { PayloadAddress, RouteSummary } from '../engine/api/types';
 import type { Cause } from '../engine/causes/types';
 import type { ComparedOperation, DiffRow, PayloadImpact } from '../engine/diff/rows/types';
 import type { Severity } from '../engine/diff/types';
 import type { ParseError } from '../engine/json/types';
 import type { PayloadReplay, Verdict } from '../engine/replay/types';
+import type { Sides } from '../engine/schema/comparison/sides';
 import type { Role, SchemaSide, UnsupportedKeyword } from '../engine/schema/types';
 import type { ProjectSchemaOptions } from './schemaOptions';
 
@@ -146,6 +147,10 @@ export type Evidence = Pick<PayloadReplay, 'errors' | 'omittedErrorCounts'> & {
   /** Absent from a run that database version 1 stored. */
   newErrorCount?: number;
   parseError: ParseError | null;
+  /** In an API project, the address that the payload was replayed with. */
+  address?: PayloadAddress;
+  /** In an API project, the body that describes the payload. Null on a side that has none. */
+  bodies?: Sides<{ pointer: string; failsClosed: boolean } | null>;
 };
 
 export type ReplayResultWithEvidence = ReplayResult & Evidence;

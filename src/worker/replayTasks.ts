@@ -1,24 +1,30 @@
+import { findDescriptions } from '../engine/api/loadSide';
+import type { PayloadAddress } from '../engine/api/types';
 import { encodeCause, findCauses } from '../engine/causes/findCauses';
+import type { PayloadImpact } from '../engine/diff/rows/types';
+import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
 import { includeCauseExamples } from '../engine/replay/includeCauseExamples';
 import type { EvidenceError, PayloadReplay } from '../engine/replay/types';
+import { mapSides } from '../engine/schema/comparison/sides';
 import { clipText } from '../engine/text/clipText';
 import { mapUntilChunkIsFull } from '../models/chunks';
-import type { EncodedPayload } from '../models/payload';
-import type { Evidence } from '../models/replay';
+import { formatRouteLabel } from '../models/labels';
+import { type EncodedPayload, getPayloadAddress } from '../models/payload';
+import type { Evidence, ReplayResult } from '../models/replay';
 import { decodeUtf8 } from '../models/utf8';
-import { defineSchemaTask } from './defineSchemaTask';
+import { defineSchemaTask, type PreparedSchemaPair } from './defineSchemaTask';
 
 /** Evidence crosses as the text that is stored, so the main thread never walks its errors. */
-type EncodedReplay = Pick<
-  PayloadReplay,
-  'baselineValid' | 'candidateValid' | 'verdict' | 'newErrorCount' | 'exceedsCauseLimit'
-> & {
-  evidenceJson: string;
-  encodedCauses: string[];
-};
+type EncodedReplay = Omit<ReplayResult, 'payloadId' | 'fileName' | 'payloadSha'> &
+  Pick<PayloadReplay, 'newErrorCount' | 'exceedsCauseLimit'> & {
+    evidenceJson: string;
+    encodedCauses: string[];
+  };
 
 /** In UTF-16 code units. A pointer can contain a key of megabytes. */
 const MAX_POINTER_LENGTH = 100_000;
+
+const NO_IMPACT: PayloadImpact = { entryIndexes: [], carriedIndexes: [] };
 
 function clipErrorPointers(error: EvidenceError): EvidenceError {
   const { instancePointer, schemaPointer } = error;
@@ -32,39 +38,75 @@ function clipErrorPointers(error: EvidenceError): EvidenceError {
   };
 }
 
+/** The members of Evidence that only a payload of an API has. */
+function locateBodies(
+  pair: PreparedSchemaPair,
+  address: PayloadAddress,
+): Pick<Evidence, 'address' | 'bodies'> {
+  const descriptions = findDescriptions(pair.getSides());
+  if (descriptions === null) {
+    return {};
+  }
+  const validators = pair.getReplayer().getValidators(address);
+  const bodies = mapSides(descriptions, (loaded, side) => {
+    const result = loaded.findRoute(address);
+    if (!result.ok) {
+      const { operation } = result;
+      const failsClosed = operation !== null && loaded.listFaults(operation).length > 0;
+      return failsClosed ? { pointer: operation.pointer, failsClosed } : null;
+    }
+    const { schemaPointer, content, operation } = result.route;
+    const pointer = schemaPointer ?? content?.pointer ?? operation?.pointer ?? '';
+    return { pointer, failsClosed: validators[side] === null };
+  });
+  return { address, bodies };
+}
+
+function replayEncodedPayload(pair: PreparedSchemaPair, payload: EncodedPayload): EncodedReplay {
+  const { inspection } = payload;
+  const address = getPayloadAddress(payload);
+  const text = decodeUtf8(payload.bytes);
+  const instance =
+    inspection.parseError === null ? parseInspectedPayload(text, inspection) : undefined;
+  const replayer = pair.getReplayer();
+  const replay =
+    instance === undefined ? replayer.replayPayload(text, inspection) : replayer.replayInstance(instance, address);
+  const { errors, omittedErrorCounts, causeExamples, route = null, ...result } = replay;
+
+  const isAffected = result.verdict === 'recovered' || result.newErrorCount > 0;
+  const impact =
+    instance === undefined || result.verdict === 'unmatched' || route?.failsClosed
+      ? NO_IMPACT
+      : pair.getDiff().analyzeImpact(instance, address, isAffected);
+  const evidence: Evidence = {
+    errors: includeCauseExamples(errors, causeExamples).map(clipErrorPointers),
+    omittedErrorCounts,
+    newErrorCount: result.newErrorCount,
+    parseError: inspection.parseError,
+    ...locateBodies(pair, address),
+  };
+  const causes = findCauses(text, causeExamples ?? errors.filter(error => error.isNew));
+  const routeLabel = route === null ? undefined : formatRouteLabel(route);
+  return {
+    ...result,
+    ...impact,
+    role: route?.role ?? pair.schemas.role ?? 'incoming',
+    route,
+    evidenceJson: JSON.stringify(evidence),
+    encodedCauses: causes.map(cause => encodeCause({ ...cause, routeLabel })),
+  };
+}
+
 /** Compiles both schemas, and returns the keywords at which each fails closed. */
 export const prepareReplayer = defineSchemaTask(pair => pair.getReplayer().unsupported);
 
 /** Answers for a prefix of `payloads`. */
 export const replayPayloads = defineSchemaTask(
-  (pair, input: { payloads: EncodedPayload[] }): EncodedReplay[] => {
-    const replayer = pair.getReplayer();
-
-    function replayEncodedPayload({ bytes, inspection }: EncodedPayload): EncodedReplay {
-      const text = decodeUtf8(bytes);
-      const { errors, omittedErrorCounts, causeExamples, ...result } = replayer.replayPayload(
-        text,
-        inspection,
-      );
-      const evidence: Evidence = {
-        errors: includeCauseExamples(errors, causeExamples).map(clipErrorPointers),
-        omittedErrorCounts,
-        newErrorCount: result.newErrorCount,
-        parseError: inspection.parseError,
-      };
-      const causes = findCauses(text, causeExamples ?? errors.filter(error => error.isNew));
-      return {
-        ...result,
-        evidenceJson: JSON.stringify(evidence),
-        encodedCauses: causes.map(encodeCause),
-      };
-    }
-
-    return mapUntilChunkIsFull(input.payloads, replayEncodedPayload, replay =>
-      replay.encodedCauses.reduce(
-        (length, cause) => length + cause.length,
-        replay.evidenceJson.length,
-      ),
-    );
-  },
+  (pair, input: { payloads: EncodedPayload[] }): EncodedReplay[] =>
+    mapUntilChunkIsFull(
+      input.payloads,
+      payload => replayEncodedPayload(pair, payload),
+      ({ encodedCauses, evidenceJson }) =>
+        encodedCauses.reduce((length, cause) => length + cause.length, evidenceJson.length),
+    ),
 );

@@ -1,13 +1,15 @@
 import { formatOutcomeSentence } from '../../src/models/outcome';
 import { runReplay } from '../../src/store/replay/runReplay';
+import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
 import { getProjects, startStoreWithProject } from '../support/startStore';
 
 const INTEGER = '{"required":["a"],"properties":{"a":{"type":"integer"}}}';
 const NUMBER = '{"required":["a"],"properties":{"a":{"type":"number"}}}';
 
-async function readOutcome(baseline, candidate, payloadTexts) {
+async function readOutcome(baseline, candidate, payloadTexts, role = 'incoming') {
   const payloads = Object.fromEntries(payloadTexts.map((text, index) => [`${index}.json`, text]));
   const { store, projectId } = await startStoreWithProject({ baseline, candidate, payloads });
+  await store.dispatch(updateSchemaOptions({ projectId, role })).unwrap();
   await store.dispatch(runReplay({ projectId })).unwrap();
   const { outcome } = getProjects(store)[0];
   return [outcome.kind, formatOutcomeSentence(outcome)];
@@ -98,4 +100,33 @@ test('an outcome without payloads says so', async () => {
     'compatible',
     'No changes to validation. No payloads were replayed.',
   ]);
+});
+
+describe('with a role', () => {
+  test.each([
+    ['incoming', 'breaking', '1 payload would break.'],
+    ['outgoing', 'needs_review', '1 outgoing payload fails the candidate.'],
+    ['both', 'breaking', '1 payload would break.'],
+  ])('a regression of an %s schema is %s', async (role, kind, sentence) => {
+    expect(await readOutcome(NUMBER, INTEGER, ['{"a":1.5}'], role)).toEqual([kind, sentence]);
+  });
+
+  test.each([
+    ['incoming', 'compatible', 'No breaking changes.'],
+    ['outgoing', 'breaking', '1 breaking change affects 1 payload.'],
+    ['both', 'breaking', '1 breaking change affects 1 payload.'],
+  ])('a wider type in an %s schema is %s', async (role, kind, sentence) => {
+    expect(await readOutcome(INTEGER, NUMBER, ['{"a":1}'], role)).toEqual([kind, sentence]);
+  });
+
+  test('an outgoing change to a field that no payload has is not exercised', async () => {
+    const [baseline, candidate] = ['integer', 'number'].map(type =>
+      JSON.stringify({ properties: { a: { type } } }),
+    );
+
+    expect(await readOutcome(baseline, candidate, ['{}'], 'outgoing')).toEqual([
+      'breaking',
+      '1 breaking change that no payload exercises.',
+    ]);
+  });
 });

@@ -1,7 +1,9 @@
 import type { SchemaSide } from '../../src/engine/schema/types';
+import { adaptCaptureOptions, DEFAULT_CAPTURE_OPTIONS } from '../../src/formats/capture/defaultCaptureOptions';
 import { contentTextQuery } from '../../src/store/content/contentTextQuery';
 import { fetchQuery, getLoadState } from '../../src/store/core/queries';
 import { type AppStore, createAppStore } from '../../src/store/createAppStore';
+import { importCapture } from '../../src/store/imports/importCapture';
 import { patchRunListQuery } from '../../src/store/patches/patchQueries';
 import { addPayload } from '../../src/store/payloads/addPayload';
 import { createProject } from '../../src/store/projects/createProject';
@@ -17,6 +19,8 @@ export type ProjectSeed = Partial<Record<SchemaSide, string>> & {
   name?: string;
   /** Text by file name. */
   payloads?: Record<string, string>;
+  /** The text of a HAR file, which `startStoreWithProject` imports as into an API project. */
+  traffic?: string;
 };
 
 /** Resolves once cancelled work has ended and cleanup has run. */
@@ -53,7 +57,13 @@ export async function seedProject(store: AppStore, seed: ProjectSeed = {}) {
 
 export async function startStoreWithProject(seed: ProjectSeed = {}) {
   const { store, services } = await startStore();
-  return { store, services, projectId: await seedProject(store, seed) };
+  const projectId = await seedProject(store, seed);
+  if (seed.traffic !== undefined) {
+    const files = [services.fileService.copyFile({ name: 'traffic.har', content: seed.traffic })];
+    const options = adaptCaptureOptions(DEFAULT_CAPTURE_OPTIONS, true);
+    await store.dispatch(importCapture({ projectId, files, options })).unwrap();
+  }
+  return { store, services, projectId };
 }
 
 export function getQueryState(store: AppStore, query, argument?) {

@@ -22,17 +22,18 @@ export const evidenceQuery = defineQuery('evidence', (reference: ResultReference
 export const errorDetailsQuery = defineQuery(
   'errorDetails',
   async (reference: ResultReference, { extra }) => {
-    const { errors } = await readEvidence(extra.database, reference, reference.payloadId);
+    const { errors, address } = await readEvidence(extra.database, reference, reference.payloadId);
     const bytes = await readContent(extra.database, reference.payloadSha);
-    return runSchemaTask(extra, reference, 'describeErrors', { bytes, errors });
+    return runSchemaTask(extra, reference, 'describeErrors', { bytes, errors, address });
   },
 );
 
 export const otherBranchesQuery = defineQuery(
   'otherBranches',
   async ({ reference, error }: { reference: ResultReference; error: EvidenceError }, { extra }) => {
+    const { address } = await readEvidence(extra.database, reference, reference.payloadId);
     const bytes = await readContent(extra.database, reference.payloadSha);
-    return runSchemaTask(extra, reference, 'listOtherBranches', { bytes, error });
+    return runSchemaTask(extra, reference, 'listOtherBranches', { bytes, error, address });
   },
 );
 

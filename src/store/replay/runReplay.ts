@@ -9,6 +9,7 @@ import { createActionThunk } from '../core/createAppThunk';
 import { runSchemaTask } from '../core/runSchemaTask';
 import { runWrite } from '../core/runWrite';
 import type { ThunkApi } from '../core/types';
+import { prepareDiff } from '../diff/prepareDiff';
 import { type Job, runJob } from '../jobs/runJob';
 import { selectOpenProjectId } from '../state/openProjectSlice';
 import { clearPayloadFilter, markReplayCancelled } from '../state/replaySlice';
@@ -24,11 +25,13 @@ async function replayCorpus(api: ThunkApi, job: Job, projectId: string): Promise
   const inputRevision = await readInputRevision(database, projectId);
   const schemaPair = await readCurrentSchemaPairReference(database, projectId);
   const payloads = await listPayloads(database, projectId);
-  job.reportProgress(0, payloads.length);
 
+  const diff = await prepareDiff(api.extra, schemaPair, {
+    reportProgress: (completedCount, totalCount) =>
+      job.reportProgress(completedCount, totalCount, 'comparing'),
+  });
+  job.reportProgress(0, payloads.length, 'replaying');
   const unsupported = await runSchemaTask(api.extra, schemaPair, 'prepareReplayer', {});
-  job.throwIfCancelled();
-  const diff = await runSchemaTask(api.extra, schemaPair, 'prepareDiff', {});
   job.throwIfCancelled();
   await database.runBatch([
     buildStageReplayRun(projectId, { id, startedAt, unsupported, ...schemaPair }),
@@ -40,26 +43,7 @@ async function replayCorpus(api: ThunkApi, job: Job, projectId: string): Promise
     payloads,
   });
 
-  const run = {
-    id,
-    finishedAt: clock.getIsoTimestamp(),
-    ...summarizeRun(
-      {
-        ...diff,
-        operations: null,
-        rows: diff.rows.map(row => ({
-          ...row,
-          direction: row.isIgnored ? null : row.direction,
-          role: 'incoming',
-          field: row.pointer,
-          message: `${row.keyword} changed`,
-          consequence: '',
-          operationIndexes: [],
-        })),
-      },
-      results,
-    ),
-  };
+  const run = { id, finishedAt: clock.getIsoTimestamp(), ...summarizeRun(diff, results) };
   await runWrite(api, () =>
     job.commit([
       ...buildPublishReplayRun(projectId, run, inputRevision),

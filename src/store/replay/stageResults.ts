@@ -23,30 +23,12 @@ async function replayChunk(
   schemaPair: SchemaPairReference,
   chunk: (Payload & { bytes: Uint8Array })[],
 ): Promise<StagedReplay[]> {
-  const payloads = chunk.map(getEncodedPayload);
   const replays = await runSchemaTask(context, schemaPair, 'replayPayloads', {
-    payloads,
+    payloads: chunk.map(getEncodedPayload),
   });
-  const affectedIndexes = replays.flatMap(({ verdict, newErrorCount }, index) =>
-    verdict === 'recovered' || newErrorCount > 0 ? index : [],
-  );
-  const impacts = await runSchemaTask(context, schemaPair, 'findPayloadImpacts', {
-    payloads: affectedIndexes.map(index => payloads[index]),
-  });
-  const impactsByIndex = new Map(affectedIndexes.map((index, rank) => [index, impacts[rank]]));
   return replays.map(({ evidenceJson, encodedCauses, ...replay }, index) => {
     const { id: payloadId, fileName, sha256: payloadSha } = chunk[index];
-    const entryIndexes = impactsByIndex.get(index) ?? [];
-    const result = {
-      ...replay,
-      payloadId,
-      fileName,
-      payloadSha,
-      entryIndexes,
-      carriedIndexes: [],
-      role: schemaPair.schemaOptions.role,
-      route: null,
-    };
+    const result = { ...replay, payloadId, fileName, payloadSha };
     return { result, evidenceJson, encodedCauses };
   });
 }
