@@ -65,6 +65,19 @@ export function getDiffImpact(results: ReplayResult[]): DiffImpact {
   return impact;
 }
 
+/** A tightening that both roles share owes its severity to senders, whoever carries its field. */
+export function concernsOnlySenders({
+  role,
+  direction,
+}: Pick<DiffRow, 'role' | 'direction'>): boolean {
+  return role === 'both' && direction === 'tighten';
+}
+
+/** The payloads that the outcome and the reports count for `row`. */
+export function listExercisingPayloadIds(row: DiffRow, impact: EntryImpact | undefined): string[] {
+  return (concernsOnlySenders(row) ? impact?.brokenPayloadIds : impact?.affectedPayloadIds) ?? [];
+}
+
 /** The severity of `row` once the payloads are considered. */
 export function getRowSeverity(row: DiffRow, impact: EntryImpact | undefined): Severity {
   return getObservedSeverity(row, {

@@ -70,7 +70,7 @@ export type ChangeSummary = Pick<
 > & {
   /** After the payloads are considered. */
   severity: Severity;
-  /** The length of `EntryImpact.affectedPayloadIds`. */
+  /** The length of `listExercisingPayloadIds`. */
   payloadCount: number;
 };
 

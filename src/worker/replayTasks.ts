@@ -70,7 +70,9 @@ function replayEncodedPayload(pair: PreparedSchemaPair, payload: EncodedPayload)
     inspection.parseError === null ? parseInspectedPayload(text, inspection) : undefined;
   const replayer = pair.getReplayer();
   const replay =
-    instance === undefined ? replayer.replayPayload(text, inspection) : replayer.replayInstance(instance, address);
+    instance === undefined
+      ? replayer.replayPayload(text, inspection)
+      : replayer.replayInstance(instance, address);
   const { errors, omittedErrorCounts, causeExamples, route = null, ...result } = replay;
 
   const isAffected = result.verdict === 'recovered' || result.newErrorCount > 0;

@@ -82,7 +82,7 @@ test('a corpus that does not parse needs review', async () => {
 });
 
 test('a change without a proven direction needs review', async () => {
-  expect(await readOutcome('{"pattern":"a"}', '{"pattern":"b"}', ['"ab"'])).toEqual([
+  expect(await readOutcome('{"pattern":"a"}', '{"pattern":"a+"}', ['"ab"'])).toEqual([
     'needs_review',
     '1 change needs review.',
   ]);
@@ -107,7 +107,7 @@ describe('with a role', () => {
     ['incoming', 'breaking', '1 payload would break.'],
     ['outgoing', 'needs_review', '1 outgoing payload fails the candidate.'],
     ['both', 'breaking', '1 payload would break.'],
-  ])('a regression of an %s schema is %s', async (role, kind, sentence) => {
+  ])('a regression with the role %s is %s', async (role, kind, sentence) => {
     expect(await readOutcome(NUMBER, INTEGER, ['{"a":1.5}'], role)).toEqual([kind, sentence]);
   });
 
@@ -115,8 +115,15 @@ describe('with a role', () => {
     ['incoming', 'compatible', 'No breaking changes.'],
     ['outgoing', 'breaking', '1 breaking change affects 1 payload.'],
     ['both', 'breaking', '1 breaking change affects 1 payload.'],
-  ])('a wider type in an %s schema is %s', async (role, kind, sentence) => {
+  ])('a wider type with the role %s is %s', async (role, kind, sentence) => {
     expect(await readOutcome(INTEGER, NUMBER, ['{"a":1}'], role)).toEqual([kind, sentence]);
+  });
+
+  test('a tightening for both roles is not exercised by a payload that it accepts', async () => {
+    expect(await readOutcome(NUMBER, INTEGER, ['{"a":1}'], 'both')).toEqual([
+      'breaking',
+      '1 breaking change that no payload exercises.',
+    ]);
   });
 
   test('an outgoing change to a field that no payload has is not exercised', async () => {

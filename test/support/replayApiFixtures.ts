@@ -31,7 +31,9 @@ export function createCall(call: string, bodies: { request?: unknown; response?:
 
 function createShopDescription(isCandidate: boolean) {
   const getReference = (name: string) => ({ $ref: `#/components/schemas/${name}` });
-  const createReader = (name: string) => ({ get: createOperation({ response: getReference(name) }) });
+  const createReader = (name: string) => ({
+    get: createOperation({ response: getReference(name) }),
+  });
   const item = { type: 'object', required: isCandidate ? ['sku'] : [], properties: { sku: {} } };
   const paths = {
     '/orders': { post: createOperation({ request: { properties: { items: { items: item } } } }) },

@@ -1,5 +1,8 @@
 import type { SchemaSide } from '../../src/engine/schema/types';
-import { adaptCaptureOptions, DEFAULT_CAPTURE_OPTIONS } from '../../src/formats/capture/defaultCaptureOptions';
+import {
+  adaptCaptureOptions,
+  DEFAULT_CAPTURE_OPTIONS,
+} from '../../src/formats/capture/defaultCaptureOptions';
 import { contentTextQuery } from '../../src/store/content/contentTextQuery';
 import { fetchQuery, getLoadState } from '../../src/store/core/queries';
 import { type AppStore, createAppStore } from '../../src/store/createAppStore';

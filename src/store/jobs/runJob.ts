@@ -1,12 +1,18 @@
 import { FailureError } from '../../models/failure';
 import type { SqlStatement } from '../../services/SqlDriver';
 import type { ThunkApi } from '../core/types';
-import { addJob, type JobDescription, removeJob, updateJob } from '../state/jobsSlice';
+import {
+  addJob,
+  type JobDescription,
+  type JobState,
+  removeJob,
+  updateJob,
+} from '../state/jobsSlice';
 
 /** Each method throws once the job has been cancelled, which ends the work. */
 export type Job = {
   throwIfCancelled(): void;
-  reportProgress(completedCount: number, totalCount: number): void;
+  reportProgress(completedCount: number, totalCount: number, stage?: JobState['stage']): void;
   /** Runs the one batch that makes the job's result visible. Cancel has no effect after this. */
   commit(statements: SqlStatement[]): Promise<void>;
 };
@@ -36,9 +42,9 @@ export async function runJob<Result>(
         throw new FailureError({ code: 'cancelled' });
       }
     },
-    reportProgress(completedCount, totalCount) {
+    reportProgress(completedCount, totalCount, stage) {
       job.throwIfCancelled();
-      dispatch(updateJob({ id, progress: { completedCount, totalCount } }));
+      dispatch(updateJob({ id, progress: { completedCount, totalCount }, stage }));
     },
     async commit(statements) {
       job.throwIfCancelled();

@@ -30,7 +30,7 @@ async function replayCorpus(api: ThunkApi, job: Job, projectId: string): Promise
     reportProgress: (completedCount, totalCount) =>
       job.reportProgress(completedCount, totalCount, 'comparing'),
   });
-  job.reportProgress(0, payloads.length, 'replaying');
+  job.reportProgress(0, payloads.length);
   const unsupported = await runSchemaTask(api.extra, schemaPair, 'prepareReplayer', {});
   job.throwIfCancelled();
   await database.runBatch([

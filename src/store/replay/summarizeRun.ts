@@ -1,11 +1,12 @@
 import type { ComparedOperation, DiffRow, FormattedDiff } from '../../engine/diff/rows/types';
 import type { Severity } from '../../engine/diff/types';
 import {
-  createEmptyImpact,
+  concernsOnlySenders,
   getDiffImpact,
   getRowSeverity,
   groupResultsByOperation,
   listAffectingIndexes,
+  listExercisingPayloadIds,
 } from '../../models/diffImpact';
 import {
   type ChangeCounts,
@@ -24,7 +25,7 @@ const ASCENDING_SEVERITIES: Severity[] = ['safe', 'review', 'breaking'];
 function summarizeChanges(rows: DiffRow[], results: ReplayResult[]): ChangeSummary[] {
   const impact = getDiffImpact(results);
   return rows.map((row, entryIndex) => {
-    const entryImpact = impact[entryIndex] ?? createEmptyImpact();
+    const entryImpact = impact[entryIndex];
     return {
       category: row.category,
       severity: getRowSeverity(row, entryImpact),
@@ -36,7 +37,7 @@ function summarizeChanges(rows: DiffRow[], results: ReplayResult[]): ChangeSumma
       keyword: row.keyword,
       key: row.key,
       operationIndexes: row.operationIndexes,
-      payloadCount: entryImpact.affectedPayloadIds.length,
+      payloadCount: listExercisingPayloadIds(row, entryImpact).length,
     };
   });
 }
@@ -75,10 +76,14 @@ function countChanges(changes: ChangeSummary[]): ChangeCounts {
   };
 }
 
+function breaksReaders(change: ChangeSummary): boolean {
+  return change.severity === 'breaking' && !concernsOnlySenders(change);
+}
+
 function countOutgoing(results: ReplayResult[], changes: ChangeSummary[]): OutgoingCounts {
   const outgoingResults = results.filter(({ role }) => role !== 'incoming');
   const breakingIndexLists = outgoingResults.map(result =>
-    listAffectingIndexes(result).filter(index => changes[index].severity === 'breaking'),
+    listAffectingIndexes(result).filter(index => breaksReaders(changes[index])),
   );
   return {
     regression: results.filter(

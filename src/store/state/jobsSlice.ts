@@ -30,6 +30,8 @@ export type JobState = JobDescription & {
   id: string;
   /** Null until the total is known. */
   progress: Progress | null;
+  /** Set while `progress` counts the steps of a comparison instead of the job's items. */
+  stage?: 'comparing';
   /** False once the final batch has been sent. */
   isCancellable: boolean;
 };

@@ -5,19 +5,20 @@ import { ProgressBar } from '../../../Components/feedback/ProgressBar';
 import { Card } from '../../../Components/layout/Card';
 import { Text } from '../../../Components/primitives/Text';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
+import { NO_PROGRESS } from '../../../models/progress';
 import { useAppSelector } from '../../../store/hooks';
 import { selectReplayJob } from '../../../store/state/jobsSlice';
 import { spacing } from '../../../theme/metrics';
-import { usePayloadCount, useProjectId } from '../../shared/queries/workspaceHooks';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { useReplay } from '../../shared/replay/useReplay';
 
 /** The only subscriber to the job's progress, so that an update renders nothing else. */
 export function ReplayProgressCard(): ReactElement {
   const projectId = useProjectId();
-  const payloadCount = usePayloadCount();
   const { stopReplay } = useReplay();
   const job = useAppSelector(state => selectReplayJob(state, projectId));
-  const progress = job?.progress ?? { completedCount: 0, totalCount: payloadCount };
+  const progress = job?.progress ?? NO_PROGRESS;
+  const isComparing = progress.totalCount === 0 || job?.stage === 'comparing';
   return (
     <Card isPadded>
       <View style={styles.row}>
@@ -26,7 +27,9 @@ export function ReplayProgressCard(): ReactElement {
             Replaying…
           </Text>
           <Text variant="caption" color="textSecondary" hasTabularFigures>
-            {`${formatCount(progress.completedCount)} of ${formatQuantity(progress.totalCount, 'payload')}`}
+            {isComparing
+              ? 'Comparing the two versions'
+              : `${formatCount(progress.completedCount)} of ${formatQuantity(progress.totalCount, 'payload')}`}
           </Text>
         </View>
         <Button
