@@ -1,16 +1,14 @@
-import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import { getParentPointer } from '../pointer/splitPointer';
 import type { SchemaNode } from '../schema/document/SchemaNode';
 import { listPossibleSchemasAt } from '../schema/query/childSchemas';
 import { listConjuncts, listEnclosingSchemas } from '../schema/query/inPlaceSchemas';
+import { getErrorKeywordValue } from './getErrorKeywordValue';
 import type { FixContext } from './types';
 
 /** Lists the subschema whose keyword reports the error, and those that certainly apply with it. */
 export function listSchemasOfError({ document, error }: FixContext): SchemaNode[] {
-  // In an API project, `document.root` is the schema of one body, and pointers start above it.
-  const documentValue = document.findNode('')?.schema ?? null;
   // The error of a `false` schema points at that schema instead of at a keyword.
-  const isFalseSchema = getValueAtPointer(documentValue, error.schemaPointer) === false;
+  const isFalseSchema = getErrorKeywordValue(document, error) === false;
   const node = isFalseSchema
     ? document.findNode(error.schemaPointer)?.parent
     : document.findNode(getParentPointer(error.schemaPointer));

@@ -8,6 +8,7 @@ import { getLastToken, getParentPointer } from '../pointer/splitPointer';
 import type { ValidationError } from '../schema/evaluation/types';
 import { listDefaultValues, listEquivalentValues } from './fixValues';
 import { formatDraftPatch } from './formatDraft';
+import { getErrorKeywordValue } from './getErrorKeywordValue';
 import { listMatchingErrors } from './listMatchingErrors';
 import { listRenames } from './listRenames';
 import { findMissingName } from './missingMembers';
@@ -66,7 +67,7 @@ export function listFixes(context: FixContext): Fix[] {
   if (missingName !== undefined) {
     return listMissingMemberFixes(context, missingName);
   }
-  const keywordValue = getValueAtPointer(document.root.schema, error.schemaPointer);
+  const keywordValue = getErrorKeywordValue(document, error);
   const isFalseSchema = keyword !== 'const' && keywordValue === false;
   const isForbidden = instancePointer !== '' && (isFalseSchema || keyword === 'propertyNames');
   return isForbidden ? listForbiddenMemberFixes(context) : [createReplacement(context)];

@@ -5,6 +5,7 @@ import type { SchemaDocument } from '../schema/document/createSchemaDocument';
 import type { ValidationError } from '../schema/evaluation/types';
 import { formatSchemaValue } from '../schema/formatSchemaValue';
 import { MISSING_MEMBER_KEYWORDS } from '../schema/query/keywordValues';
+import { getErrorKeywordValue } from './getErrorKeywordValue';
 import { isRespelling } from './isRespelling';
 
 /** `name` is absent from the object that `error` points at. */
@@ -28,7 +29,7 @@ export function findMissingName(
   if (!MISSING_MEMBER_KEYWORDS.includes(error.keyword) || !isJsonObject(object)) {
     return undefined;
   }
-  const value = getValueAtPointer(document.root.schema, error.schemaPointer);
+  const value = getErrorKeywordValue(document, error);
   const nameLists = isJsonObject(value) ? Object.values(value) : [value];
   return nameLists
     .flatMap(names => (Array.isArray(names) ? names : []))

@@ -191,7 +191,12 @@ function buildReplayer(
     if (route === null) {
       return { ...replay, baselineValid: null, candidateValid: null, verdict: 'unmatched', route };
     }
-    return route === undefined ? replay : { ...replay, route };
+    if (route === undefined) {
+      return replay;
+    }
+    // The call was served and no longer is, even if its payload did not follow the baseline.
+    const isDropped = route.missingSide === 'candidate' && !route.failsClosed;
+    return { ...replay, verdict: isDropped ? 'regression' : replay.verdict, route };
   }
 
   return {
