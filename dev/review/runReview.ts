@@ -13,7 +13,11 @@ import { runReplay } from '../../src/store/replay/runReplay';
 import { exportReport } from '../../src/store/reports/exportReport';
 import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
 import { startupQuery } from '../../src/store/startup/startupQuery';
-import { addComparedPayloadFiles, selectComparison } from '../../src/store/state/comparisonSlice';
+import {
+  addComparedPayloadFiles,
+  selectComparison,
+  setComparedRole,
+} from '../../src/store/state/comparisonSlice';
 import { startComparison } from '../../src/store/state/navigationSlice';
 import { addPayloads } from './addPayloads';
 import { createNodeFileService, type NodeFileService } from './createNodeFileService';
@@ -58,6 +62,9 @@ async function replayComparison(
   { payloadPaths, role }: ReviewOptions,
 ): Promise<ReplayedProject> {
   store.dispatch(startComparison());
+  if (role !== undefined) {
+    store.dispatch(setComparedRole(role));
+  }
   for (const side of SCHEMA_SIDES) {
     const files = [await fileService.copyInputFile(schemaPaths[side])];
     await store.dispatch(chooseSideFiles({ side, files })).unwrap();

@@ -1,11 +1,26 @@
 import { countVerdicts } from '../../../src/models/replay';
 import { createReport, createResult } from './createReport';
 
-const CHANGE = { severity: 'breaking', field: 'Order.total', message: 'Removed from responses', pointer: '/components/schemas/Order', operationIndexes: [0], payloadCount: 2 };
+const CHANGE = {
+  severity: 'breaking',
+  field: 'Order.total',
+  message: 'Removed from responses',
+  pointer: '/components/schemas/Order',
+  operationIndexes: [0],
+  payloadCount: 2,
+};
 
 function createOperation(label, overrides = {}) {
   const counts = countVerdicts([]);
-  return { label, presence: 'both', severity: null, changeCount: 0, fault: null, counts, ...overrides };
+  return {
+    label,
+    presence: 'both',
+    severity: null,
+    changeCount: 0,
+    fault: null,
+    counts,
+    ...overrides,
+  };
 }
 
 function createApiReport(format, { operations = [createOperation('GET /orders')], ...overrides }) {
@@ -31,7 +46,9 @@ test('Markdown says how many changes it omits', () => {
 test('the words of a change stay text in Markdown', () => {
   const changes = [{ ...CHANGE, field: '<img>', message: 'Now needs the scope [a](b)' }];
 
-  expect(createApiReport('markdown', { changes })).toContain('**`<img>`** Now needs the scope `[a](b)`');
+  expect(createApiReport('markdown', { changes })).toContain(
+    '**`<img>`** Now needs the scope `[a](b)`',
+  );
 });
 
 test('Markdown states the coverage, and lists the operations that need attention first', () => {
@@ -54,7 +71,9 @@ Traffic covers 1 of 3 operations.
 test('Markdown warns about an operation that fails closed before the outcome', () => {
   const fault = { side: 'candidate', pointer: '/paths/~1orders', reason: 'Must be an object' };
 
-  const report = createApiReport('markdown', { operations: [createOperation('GET /orders', { fault })] });
+  const report = createApiReport('markdown', {
+    operations: [createOperation('GET /orders', { fault })],
+  });
 
   expect(report.split('\n').slice(2, 5)).toEqual([
     expect.stringContaining('Warning: 1 operation fails closed.'),
@@ -70,7 +89,12 @@ test('JSON names the operations of a change', () => {
 });
 
 test('JSON counts an unmatched payload apart, and gives it no verdict', () => {
-  const report = JSON.parse(createApiReport('json', { results: [createResult({ verdict: 'unmatched' })] }));
+  const report = JSON.parse(
+    createApiReport('json', { results: [createResult({ verdict: 'unmatched' })] }),
+  );
 
-  expect(report).toMatchObject({ unmatchedCount: 1, results: [{ verdict: null, operation: null }] });
+  expect(report).toMatchObject({
+    unmatchedCount: 1,
+    results: [{ verdict: null, operation: null }],
+  });
 });

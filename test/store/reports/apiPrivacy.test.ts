@@ -1,4 +1,7 @@
-import { adaptCaptureOptions, DEFAULT_CAPTURE_OPTIONS } from '../../../src/formats/capture/defaultCaptureOptions';
+import {
+  adaptCaptureOptions,
+  DEFAULT_CAPTURE_OPTIONS,
+} from '../../../src/formats/capture/defaultCaptureOptions';
 import { runReplay } from '../../../src/store/replay/runReplay';
 import { reportPreviewQuery } from '../../../src/store/reports/reportPreviewQuery';
 import { createHar, createHarEntry, createJsonBody } from '../../support/harFixtures';
@@ -8,13 +11,23 @@ import { startImportHarness } from '../imports/importHarness';
 const schema = { properties: { '@type': { type: 'string' } }, additionalProperties: false };
 const DESCRIPTION = JSON.stringify({
   openapi: '3.1.0',
-  paths: { '/users/{name}': { get: { responses: { 200: { content: { 'application/json': { schema } } } } } } },
+  paths: {
+    '/users/{name}': {
+      get: { responses: { 200: { content: { 'application/json': { schema } } } } },
+    },
+  },
 });
 
 async function readReport(format, url, body = '{}') {
-  const { store, projectId, runCaptureImport } = await startImportHarness({ baseline: DESCRIPTION, candidate: DESCRIPTION });
+  const { store, projectId, runCaptureImport } = await startImportHarness({
+    baseline: DESCRIPTION,
+    candidate: DESCRIPTION,
+  });
   const content = createHar([createHarEntry({ url, content: createJsonBody(body) })]);
-  await runCaptureImport({ name: 'traffic.har', content }, adaptCaptureOptions(DEFAULT_CAPTURE_OPTIONS, true));
+  await runCaptureImport(
+    { name: 'traffic.har', content },
+    adaptCaptureOptions(DEFAULT_CAPTURE_OPTIONS, true),
+  );
   await store.dispatch(runReplay({ projectId })).unwrap();
   const request = { projectId, format, filter: { kind: 'all' } };
   return (await readQuery(store, reportPreviewQuery, request)).text;

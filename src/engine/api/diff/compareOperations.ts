@@ -1,6 +1,5 @@
 import type { ComparedOperation } from '../../diff/rows/types';
-import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
-import { UNKNOWN_METHOD } from '../reading/readOperations';
+import { mapSides, type Sides } from '../../schema/comparison/sides';
 import type { ApiDescription, Operation } from '../types';
 import type { OperationChange, OperationContext } from './changes';
 import { compareLifecycle, createOperationSubject } from './compareLifecycle';
@@ -10,7 +9,14 @@ import { compareSecurity } from './compareSecurity';
 import { compareSecuritySchemes } from './compareSecuritySchemes';
 import { compareServers, getFullPath } from './compareServers';
 import { createImpactFinder } from './createImpactFinder';
-import { compareFaults, findFirstFault, listOperationFaults, type FaultLister } from './faults';
+import {
+  compareFaults,
+  findFirstFault,
+  isPresenceUnknown,
+  listOperationFaults,
+  qualifyFinding,
+  type FaultLister,
+} from './faults';
 import { createRow, groupChanges, listChangeUses } from './mergeChanges';
 import { getLatest, isOnBothSides, pairItems } from './pairItems';
 import { pairSecuritySchemes } from './securitySchemes';
@@ -27,6 +33,22 @@ function getPresence(pair: Sides<Operation | null>): ComparedOperation['presence
     return 'added';
   }
   return pair.candidate === null ? 'removed' : 'both';
+}
+
+function comparePair(
+  pair: Sides<Operation | null>,
+  schemeNames: Map<string, string>,
+  collector: Omit<OperationContext, 'operations'>,
+): void {
+  const subject = createOperationSubject(collector.descriptions, pair);
+  compareLifecycle(pair).forEach(finding => collector.addChange(subject, finding));
+  if (isOnBothSides(pair)) {
+    const context = { ...collector, operations: pair };
+    compareServers(context);
+    compareSecurity(context, schemeNames);
+    compareRequests(context);
+    compareResponses(context);
+  }
 }
 
 /** Compares everything in two descriptions that is not inside a schema. */
@@ -56,33 +78,23 @@ export function compareOperations(
   const sites: SchemaSite[] = [];
 
   operationPairs.forEach((pair, operationIndex) => {
-    const addChange: OperationContext['addChange'] = (subject, finding) => {
-      if (finding !== null) {
-        changes.push({ operationIndex, subject, finding });
-      }
-    };
     changes.push(...compareFaults(faults[operationIndex], operationIndex));
-    const isUnreadable =
-      getLatest(pair).name.method === UNKNOWN_METHOD ||
-      SIDES.some(side => pair[side] === null && faults[operationIndex][side].length > 0);
     // A callback comes and goes with the operation that declares it.
-    if (isUnreadable || unpairedKeys.has(getLatest(pair).parentKey)) {
+    if (
+      isPresenceUnknown(pair, faults[operationIndex]) ||
+      unpairedKeys.has(getLatest(pair).parentKey)
+    ) {
       return;
     }
-    const subject = createOperationSubject(descriptions, pair);
-    compareLifecycle(pair).forEach(finding => addChange(subject, finding));
-    if (isOnBothSides(pair)) {
-      const context: OperationContext = {
-        descriptions,
-        operations: pair,
-        addChange,
-        addSite: site => sites.push({ ...site, operationIndex }),
-      };
-      compareServers(context);
-      compareSecurity(context, schemeNames);
-      compareRequests(context);
-      compareResponses(context);
-    }
+    comparePair(pair, schemeNames, {
+      descriptions,
+      addChange(subject, finding) {
+        if (finding !== null) {
+          changes.push({ operationIndex, subject, finding: qualifyFinding(finding, pair) });
+        }
+      },
+      addSite: site => sites.push({ ...site, operationIndex }),
+    });
   });
 
   const groups = groupChanges(

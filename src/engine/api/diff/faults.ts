@@ -30,6 +30,17 @@ export function listOperationFaults(
   );
 }
 
+/** True for an unreadable path item, and for the other side's operations at its path. */
+export function isPresenceUnknown(
+  pair: Sides<Operation | null>,
+  faults: Sides<UnsupportedKeyword[]>,
+): boolean {
+  return (
+    getLatest(pair).name.method === UNKNOWN_METHOD ||
+    SIDES.some(side => pair[side] === null && faults[side].length > 0)
+  );
+}
+
 export function findFirstFault(faults: Sides<UnsupportedKeyword[]>): ComparedOperation['fault'] {
   const side = SIDES.find(anySide => faults[anySide].length > 0);
   if (side === undefined) {
@@ -84,4 +95,15 @@ export function compareFaults(
       )
       .map(fault => createFaultChange(fault, side, operationIndex)),
   );
+}
+
+/** What seems to be absent from an operation with a fault may be the part that cannot be read. */
+export function qualifyFinding(finding: Finding, pair: Sides<Operation | null>): Finding {
+  const texts = { baseline: finding.beforeText, candidate: finding.afterText };
+  const side = SIDES.find(anySide => texts[anySide] === null && pair[anySide]?.faults.length);
+  if (side === undefined || finding.severity !== 'breaking') {
+    return finding;
+  }
+  const consequence = `It may be the part of this operation that cannot be read in the ${side}.`;
+  return { ...finding, severity: 'review', consequence };
 }

@@ -1,6 +1,7 @@
 import { getOrInsert } from '../../collections';
+import { markUnchecked } from '../../diff/rows/markUnchecked';
 import type { ChangeUse, ComparedOperation, DiffRow } from '../../diff/rows/types';
-import type { Finding, OperationChange } from './changes';
+import type { OperationChange } from './changes';
 
 function getRowKey({ subject, finding }: OperationChange): string {
   const { keyword, key, severity, message, beforeText, afterText } = finding;
@@ -27,33 +28,19 @@ export function listChangeUses(group: OperationChange[]): ChangeUse[] {
   return Array.from(usesByKey.values());
 }
 
-/** What seems to be absent from a side with a fault may be the part that could not be read. */
-function isFindingUnproven(finding: Finding, faults: ComparedOperation['fault'][]): boolean {
-  const texts = { baseline: finding.beforeText, candidate: finding.afterText };
-  return finding.severity === 'breaking'
-    ? faults.every(fault => fault !== null && texts[fault.side] === null)
-    : finding.severity === 'safe' && faults.some(fault => fault !== null);
-}
-
 export function createRow(group: OperationChange[], operations: ComparedOperation[]): DiffRow {
   const [{ subject, finding }] = group;
   const operationIndexes = Array.from(
     new Set(group.flatMap(({ operationIndex }) => operationIndex ?? [])),
   );
-  const isUnproven = isFindingUnproven(
-    finding,
-    operationIndexes.map(index => operations[index].fault),
-  );
-  return {
+  const row: DiffRow = {
     category: subject.category,
-    severity: isUnproven ? 'review' : finding.severity,
+    severity: finding.severity,
     direction: finding.direction,
     role: group.every(change => change.subject.role === subject.role) ? subject.role : 'both',
     field: subject.field,
     message: finding.message,
-    consequence: isUnproven
-      ? 'Part of an operation that it reaches cannot be read, so its effect is not known.'
-      : finding.consequence,
+    consequence: finding.consequence,
     pointer: subject.pointer,
     keyword: finding.keyword,
     key: finding.key ?? null,
@@ -63,4 +50,6 @@ export function createRow(group: OperationChange[], operations: ComparedOperatio
     operationIndexes,
     failClosedSide: finding.failClosedSide ?? null,
   };
+  const failsClosed = operationIndexes.some(index => operations[index].fault !== null);
+  return failsClosed ? markUnchecked(row, 'an operation that it reaches fails closed') : row;
 }
