@@ -8,6 +8,7 @@ import * as patchTasks from './patchTasks';
 import * as payloadTasks from './payloadTasks';
 import * as replayTasks from './replayTasks';
 import * as reportTasks from './reportTasks';
+import * as schemaEditorTasks from './schemaEditorTasks';
 import * as schemaTasks from './schemaTasks';
 import * as zipTasks from './zipTasks';
 
@@ -24,6 +25,7 @@ const WORKER_TASKS = {
   ...payloadTasks,
   ...replayTasks,
   ...reportTasks,
+  ...schemaEditorTasks,
   ...schemaTasks,
   ...zipTasks,
 };

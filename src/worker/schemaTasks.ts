@@ -6,14 +6,12 @@ import { formatInferredSchema } from '../engine/infer/formatInferredSchema';
 import type { NamedBytes } from '../formats/zip/types';
 import type { Failure } from '../models/failure';
 import { LIMITS } from '../models/limits';
-import type { ProjectSchemaOptions } from '../models/schemaOptions';
 import { decodeUtf8, encodeUtf8 } from '../models/utf8';
 import { createBoundedCache } from './createBoundedCache';
 import { buildSchemaFromContent } from './schemas/buildSchemaFromContent';
 import { inspectImportContent } from './schemas/inspectImportContent';
 import { loadImportedDescription } from './schemas/loadImportedDescription';
 import { readImportFile } from './schemas/readImportFile';
-import { type SchemaStatusSummary, summarizeSchemaStatus } from './schemas/summarizeSchemaStatus';
 import { type SchemaSummary, summarizeSchemaText } from './schemas/summarizeSchemaText';
 import type {
   BuiltSchema,
@@ -32,13 +30,6 @@ function getImportContent(importId: string): ImportContent {
     throw new Error(`No schema import has importId ${importId}.`);
   }
   return content;
-}
-
-export function compileStoredSchema(input: {
-  bytes: Uint8Array;
-  schemaOptions: ProjectSchemaOptions;
-}): SchemaStatusSummary {
-  return summarizeSchemaStatus(decodeUtf8(input.bytes), input.schemaOptions);
 }
 
 export function extendInference(input: {

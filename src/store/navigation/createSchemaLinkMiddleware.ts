@@ -1,13 +1,13 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import { SIDE_LABELS } from '../../models/labels';
 import type { RootState } from '../core/types';
-import { selectHasSchemaDraft } from '../schemas/schemaSelectors';
-import { pushDetail, selectSection, showSchema } from '../state/navigationSlice';
+import { isLargeDescription, selectHasSchemaDraft } from '../schemas/schemaSelectors';
+import { pushDetail, selectSection, showDetail, showSchema } from '../state/navigationSlice';
 import { selectWorkspace } from '../workspace/workspaceQuery';
 
 /**
- * A pointer from another section describes the saved schema. While that side has a draft, Schema
- * Bay shows other text, so the link opens the saved text read-only instead.
+ * Opens the saved text read-only when the editor of Schema Bay does not have it: for a large
+ * description, and for a link from another section while that side has a draft.
  */
 export function createSchemaLinkMiddleware(): Middleware<object, RootState> {
   return api => next => action => {
@@ -16,17 +16,21 @@ export function createSchemaLinkMiddleware(): Middleware<object, RootState> {
     }
     const { side, pointer } = action.payload;
     const state = api.getState();
-    const workspace = selectWorkspace(state);
-    const isLinkIntoDraft = selectSection(state) !== 'schemas' && selectHasSchemaDraft(state, side);
-    if (!isLinkIntoDraft || pointer === undefined || workspace === null) {
+    const schema = selectWorkspace(state)?.schemas[side];
+    if (pointer === undefined || schema === undefined) {
+      return next(action);
+    }
+    const isFromSchemas = selectSection(state) === 'schemas';
+    const isLinkIntoDraft = !isFromSchemas && selectHasSchemaDraft(state, side);
+    if (!isLinkIntoDraft && !isLargeDescription(schema)) {
       return next(action);
     }
     return next(
-      pushDetail({
+      (isFromSchemas ? showDetail : pushDetail)({
         kind: 'document',
         title: SIDE_LABELS[side],
-        subtitle: 'As it is saved',
-        source: { sha256: workspace.schemas[side].sha256 },
+        subtitle: isLinkIntoDraft ? 'As it is saved' : undefined,
+        source: { sha256: schema.sha256 },
         reveal: { pointer },
       }),
     );

@@ -1,15 +1,12 @@
-import { readContent } from '../../database/contentRepository';
-import type { ProjectSchemaOptions } from '../../models/schemaOptions';
+import type { SchemaPairReference } from '../../models/schema';
 import { defineQuery } from '../core/queries';
+import { runSchemaTask } from '../core/runSchemaTask';
 
 export type { SchemaStatusSummary } from '../../worker/schemas/summarizeSchemaStatus';
 
-type ReadSchemaStatusArguments = { sha256: string; schemaOptions: ProjectSchemaOptions };
-
+/** The status of both sides, from the same load that the diff and the replay use. */
 export const schemaStatusQuery = defineQuery(
   'schemaStatus',
-  async ({ sha256, schemaOptions }: ReadSchemaStatusArguments, { extra }) => {
-    const bytes = await readContent(extra.database, sha256);
-    return extra.engineWorker.runTask('compileStoredSchema', { bytes, schemaOptions });
-  },
+  (reference: SchemaPairReference, { extra }) =>
+    runSchemaTask(extra, reference, 'summarizeSides', {}),
 );

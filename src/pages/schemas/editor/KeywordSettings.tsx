@@ -16,8 +16,11 @@ const PROFILES: { value: KeywordProfile; description: string }[] = [
   { value: 'full', description: 'Every keyword, draft 4 to 2020-12' },
 ];
 
-/** The project's keyword profile, its format checks and the keywords that the user has marked as annotations. */
-export function KeywordSettings(): ReactElement {
+/**
+ * The project's keyword profile, its format checks and the keywords that the user has marked as
+ * annotations. A description is always read with the full profile.
+ */
+export function KeywordSettings({ isDescription }: { isDescription: boolean }): ReactElement {
   const {
     profile,
     annotationKeywords,
@@ -26,22 +29,25 @@ export function KeywordSettings(): ReactElement {
     setChecksFormats,
     unmarkKeyword,
   } = useSchemaOptions();
+  const isFull = isDescription || profile === 'full';
   return (
     <>
-      <Card>
-        {PROFILES.map(({ value, description }) => (
-          <ChoiceRow
-            key={value}
-            role="radio"
-            title={PROFILE_LABELS[value]}
-            subtitle={description}
-            isChecked={value === profile}
-            onPress={() => setProfile(value)}
-          />
-        ))}
-      </Card>
-      {profile === 'full' && (
-        <Card style={styles.formats}>
+      {!isDescription && (
+        <Card>
+          {PROFILES.map(({ value, description }) => (
+            <ChoiceRow
+              key={value}
+              role="radio"
+              title={PROFILE_LABELS[value]}
+              subtitle={description}
+              isChecked={value === profile}
+              onPress={() => setProfile(value)}
+            />
+          ))}
+        </Card>
+      )}
+      {isFull && (
+        <Card style={!isDescription && styles.formats}>
           <ChoiceRow
             role="switch"
             title="Check formats"
@@ -73,7 +79,7 @@ export function KeywordSettings(): ReactElement {
             ))}
           </Card>
           <Text variant="caption" color="textSecondary" style={styles.note}>
-            {profile === 'full'
+            {isFull
               ? 'These keywords are ignored in both schemas.'
               : 'These marks apply only with Full JSON Schema.'}
           </Text>

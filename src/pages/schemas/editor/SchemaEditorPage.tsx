@@ -4,23 +4,37 @@ import { Button } from '../../../Components/controls/Button';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
 import { SCHEMA_SIDES } from '../../../models/schema';
 import { useAppSelector } from '../../../store/hooks';
-import { selectSchemaSide } from '../../../store/state/navigationSlice';
+import { selectFirstDetail, selectSchemaSide } from '../../../store/state/navigationSlice';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
 import { useLatestReplay, useProject } from '../../shared/queries/workspaceHooks';
 import { StaleBanner } from '../../shared/replay/StaleBanner';
 import { CompilationCard } from './CompilationCard';
+import { HideableView } from './HideableView';
 import { SchemaAside } from './SchemaAside';
+import { SchemaOutline } from './SchemaOutline';
 import { SchemaSideEditor } from './SchemaSideEditor';
 import { SchemaStatusButton } from './SchemaStatusButton';
 import { SchemaTabs } from './SchemaTabs';
 import { StartButtons } from './StartButtons';
 import { useSchemaActions } from './useSchemaActions';
+import { useSchemaView } from './useSchemaView';
 import { type SideStates, useSideState } from './useSideState';
 
 /** A lower window omits the stale banner and the profile offer, to leave the height to the editor. */
 const MIN_TALL_HEIGHT = 700;
+
+const SHOW_TEXT_BUTTON = {
+  label: 'Text',
+  accessibilityLabel: 'Show the text',
+  icon: 'code-json',
+} as const;
+const SHOW_OUTLINE_BUTTON = {
+  label: 'List',
+  accessibilityLabel: 'List the operations',
+  icon: 'format-list-bulleted',
+} as const;
 
 function describeUnsavedSides(
   sides: SideStates,
@@ -38,7 +52,10 @@ export function SchemaEditorPage(): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const sides = { baseline: useSideState('baseline'), candidate: useSideState('candidate') };
   const current = sides[useAppSelector(selectSchemaSide)];
+  const { view, setView } = useSchemaView(current);
   const actions = useSchemaActions(sides, current.side);
+
+  const hasDetail = useAppSelector(selectFirstDetail) !== undefined;
 
   const isTall = height >= MIN_TALL_HEIGHT * fontScale;
   const hasBanner = isTall && !isKeyboardVisible;
@@ -57,17 +74,39 @@ export function SchemaEditorPage(): ReactElement {
       menuItems={actions.menuItems}
       top={hasBanner && <StaleBanner />}
       aside={<SchemaAside sideState={current} actions={actions} />}
-      asideWidth="narrow"
+      asideWidth={current.isLarge && hasDetail ? 'wide' : 'narrow'}
     >
       {!(isShort && isKeyboardVisible) && (
         <View style={[styles.tabRow, !isShort && styles.spacedTabRow]}>
           <SchemaTabs sides={sides} selectedSide={current.side} />
+          {setView && (
+            <Button
+              size="small"
+              variant="secondary"
+              {...(view === 'text' ? SHOW_OUTLINE_BUTTON : SHOW_TEXT_BUTTON)}
+              onPress={() => setView(view === 'text' ? 'outline' : 'text')}
+            />
+          )}
           {isShort && !isSplit && <SchemaStatusButton sideState={current} placement="inline" />}
         </View>
       )}
-      <View style={[styles.body, !isCompact && styles.paddedBody]}>
+      {current.isDescription && (
+        <HideableView isVisible={view === 'outline'}>
+          <SchemaOutline sideState={current} />
+        </HideableView>
+      )}
+      <View
+        style={[
+          view === 'text' && styles.body,
+          !isCompact && (view === 'text' || hasFooter) && styles.paddedBody,
+        ]}
+      >
         {SCHEMA_SIDES.map(side => (
-          <SchemaSideEditor key={side} sideState={sides[side]} isVisible={side === current.side} />
+          <SchemaSideEditor
+            key={side}
+            sideState={sides[side]}
+            isVisible={view === 'text' && side === current.side}
+          />
         ))}
         {hasFooter &&
           (current.isPristine && !hasLargeText ? (

@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
 import { JsonEditor, type RevealRequest } from '../../../Components/JsonEditor/JsonEditor';
@@ -12,6 +11,7 @@ import { useLayout } from '../../../theme/useLayout';
 import { useDraft } from '../../shared/drafts/useDraft';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
+import { HideableView } from './HideableView';
 import type { SideState } from './useSideState';
 
 type SchemaSideEditorProps = { sideState: SideState; isVisible: boolean };
@@ -29,21 +29,25 @@ function useRevealRequest(): RevealRequest | null {
   return latest.reveal && { ...latest.reveal, requestId: latest.requestId };
 }
 
-/** The editor starts when its side is first shown. It then stays, with its cursor and undo history. */
+/**
+ * The editor starts when its side is first shown. It then stays, with its cursor and undo history.
+ * A large description is never read here, although a draft from before it can be shown.
+ */
 export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps): ReactElement {
-  const { side, sha256, compilation } = sideState;
+  const { side, sha256, isLarge, compilation } = sideState;
   const { isCompact } = useLayout();
   const fontSize = useAppSelector(selectEditorFontSize);
   const revealRequest = useRevealRequest();
-  const savedText = useQuery(contentTextQuery, { sha256 });
   const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
   if (isVisible && !hasBeenVisible) {
     setHasBeenVisible(true);
   }
+  const savedText = useQuery(contentTextQuery, hasBeenVisible && !isLarge ? { sha256 } : null);
 
   // After a save the draft is gone before the new content is read. The editor keeps its text.
   const [shownText, setShownText] = useState<string | null>(null);
-  const baseText = savedText.status === 'ready' ? savedText.value : shownText;
+  const fallbackText = isLarge ? '' : shownText;
+  const baseText = savedText.status === 'ready' ? savedText.value : fallbackText;
   const { text, isUnsaved, setText } = useDraft(`schema:${side}`, baseText ?? '');
   if (baseText !== null && text !== shownText) {
     setShownText(text);
@@ -80,22 +84,5 @@ export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps
     );
   }
 
-  return (
-    <View
-      aria-hidden={!isVisible}
-      collapsable={false}
-      style={isVisible ? styles.visible : styles.hidden}
-    >
-      {hasBeenVisible && renderContent()}
-    </View>
-  );
+  return <HideableView isVisible={isVisible}>{hasBeenVisible && renderContent()}</HideableView>;
 }
-
-const styles = StyleSheet.create({
-  visible: { flex: 1 },
-  // iOS destroys the native views below `display: 'none'`, and with them the editor's page.
-  hidden:
-    Platform.OS === 'ios'
-      ? { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' }
-      : { display: 'none' },
-});

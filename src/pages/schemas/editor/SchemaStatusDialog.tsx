@@ -4,11 +4,7 @@ import { Button } from '../../../Components/controls/Button';
 import { Dialog } from '../../../Components/dialogs/Dialog';
 import { SIDE_LABELS } from '../../../models/labels';
 import { CompilationCard } from './CompilationCard';
-import {
-  KeywordSettingsSection,
-  listUnsupportedKeywords,
-  SchemaStatusList,
-} from './SchemaStatusList';
+import { listUnsupportedKeywords, ProjectSettings, SchemaStatusList } from './SchemaStatusList';
 import type { SideState } from './useSideState';
 
 type SchemaStatusDialogProps = { sideState: SideState; onClose(): void };
@@ -32,7 +28,7 @@ export function SchemaStatusDialog({ sideState, onClose }: SchemaStatusDialogPro
       ) : (
         <View>
           <CompilationCard sideState={sideState} />
-          <KeywordSettingsSection />
+          <ProjectSettings isDescription={sideState.isDescription} />
         </View>
       )}
     </Dialog>

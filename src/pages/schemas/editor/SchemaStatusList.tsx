@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { RoleChooser } from '../../../Components/changes/RoleChooser';
 import { CardSegment } from '../../../Components/layout/CardSegment';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
@@ -32,16 +33,24 @@ export function listUnsupportedKeywords({ compilation }: SideState): Unsupported
   return isParsed ? compilation.value.unsupported : NO_KEYWORDS;
 }
 
-export function KeywordSettingsSection(): ReactElement {
+/** In a description, the role follows from where a schema stands. */
+export function ProjectSettings({ isDescription }: { isDescription: boolean }): ReactElement {
+  const { role, setRole } = useSchemaOptions();
   return (
     <>
       <SectionHeading title="Keyword profile of this project" />
-      <KeywordSettings />
+      <KeywordSettings isDescription={isDescription} />
+      {!isDescription && (
+        <>
+          <SectionHeading title="Role of these schemas" />
+          <RoleChooser selectedRole={role} onSelect={setRole} />
+        </>
+      )}
     </>
   );
 }
 
-/** The compile status, the unsupported keywords and the project's keyword settings. */
+/** The compile status, the unsupported keywords and the project's settings. */
 export function SchemaStatusList({
   sideState,
   statusButtons,
@@ -49,7 +58,7 @@ export function SchemaStatusList({
 }: SchemaStatusListProps): ReactElement {
   const dispatch = useAppDispatch();
   const { markKeyword } = useSchemaOptions();
-  const { side, compilation } = sideState;
+  const { side, isDescription, compilation } = sideState;
   const status = compilation.status === 'ready' ? compilation.value : null;
   const keywords = listUnsupportedKeywords(sideState);
 
@@ -68,7 +77,9 @@ export function SchemaStatusList({
         <>
           <CompilationCard sideState={sideState}>{statusButtons}</CompilationCard>
           {status !== null && keywords.length > 0 && (
-            <SectionHeading title={`Unsupported keywords · ${formatUnsupportedCount(status)}`} />
+            <SectionHeading
+              title={`${isDescription ? 'Causes' : 'Unsupported keywords'} · ${formatUnsupportedCount(status)}`}
+            />
           )}
         </>
       }
@@ -84,7 +95,7 @@ export function SchemaStatusList({
               {`The first ${formatCount(keywords.length)} are listed.`}
             </Text>
           )}
-          <KeywordSettingsSection />
+          <ProjectSettings isDescription={isDescription} />
         </>
       }
     />

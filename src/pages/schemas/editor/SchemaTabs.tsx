@@ -12,14 +12,14 @@ type SchemaTabsProps = { sides: SideStates; selectedSide: SchemaSide };
 
 type Segment = ComponentProps<typeof SegmentedControl<SchemaSide>>['segments'][number];
 
-function createSegment({ side, isUnsaved, compilation }: SideState): Segment {
+function createSegment({ side, isUnsaved, isDescription, compilation }: SideState): Segment {
   const label = SIDE_LABELS[side];
   const segment = { value: side, label };
   if (isUnsaved) {
     return { ...segment, icon: 'circle-medium', accessibilityLabel: `${label}, unsaved` };
   }
   if (compilation.status === 'ready' && compilation.value.unsupported.length > 0) {
-    const accessibilityLabel = `${label}, fails closed`;
+    const accessibilityLabel = `${label}, ${isDescription ? 'partly fails' : 'fails'} closed`;
     return { ...segment, icon: 'shield-alert-outline', accessibilityLabel };
   }
   return segment;

@@ -1,7 +1,9 @@
 import { joinWithAnd } from '../../../engine/text/joinWithAnd';
 import { quoteName } from '../../../Components/formatters/quoteName';
 import type { IconName } from '../../../Components/primitives/Icon';
-import type { SchemaDraft } from '../../../engine/schema/document/drafts';
+import { DOCUMENT_LIMIT_LABEL } from '../../../engine/limits';
+import { getOtherSide } from '../../../engine/schema/comparison/sides';
+import { isOpenApiDraft, type SchemaDraft } from '../../../engine/schema/document/drafts';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import type { SchemaStatusSummary } from '../../../store/schemas/schemaStatusQuery';
@@ -23,13 +25,35 @@ const PURPOSES: Record<SchemaSide, string> = {
   candidate: 'the schema that you plan to release',
 };
 
+const READ_ONLY_NOTE = `Above ${DOCUMENT_LIMIT_LABEL} a description is read-only: import a file to replace it.`;
+
 function formatDraft(draft: SchemaDraft | null): string {
-  return (draft ?? '').replace(/^(draft-0)?/, 'Draft ');
+  return draft !== null && isOpenApiDraft(draft)
+    ? draft
+    : (draft ?? '').replace(/^(draft-0)?/, 'Draft ');
 }
 
 /** For example "83" or "5,000+". */
 export function formatUnsupportedCount({ unsupported, isTruncated }: SchemaStatusSummary): string {
   return `${formatCount(unsupported.length)}${isTruncated ? '+' : ''}`;
+}
+
+/** `label` names the draft, or the version and the size of a description. */
+function describeCompiled(label: string, uncheckedFormats: string[]): CompilationDescription {
+  const uncheckedCount = uncheckedFormats.length;
+  return {
+    tone: 'success',
+    icon: 'check-circle',
+    title: 'Compiled',
+    summary:
+      uncheckedCount > 0
+        ? `${label} · ${formatQuantity(uncheckedCount, 'format')} not checked`
+        : label,
+    explanation:
+      uncheckedCount > 0
+        ? `${label}. Any value passes as ${joinWithAnd(uncheckedFormats.map(quoteName))}: ${uncheckedCount === 1 ? 'this format is' : 'these formats are'} not checked.`
+        : `${label}. Every keyword is supported.`,
+  };
 }
 
 function describeStatus(status: SchemaStatusSummary): CompilationDescription {
@@ -54,25 +78,57 @@ function describeStatus(status: SchemaStatusSummary): CompilationDescription {
       explanation: `Every payload counts as invalid on this side until the ${noun} below ${verb} removed or supported.`,
     };
   }
-  const draftLabel = formatDraft(draft);
-  const uncheckedCount = uncheckedFormats.length;
+  return describeCompiled(formatDraft(draft), uncheckedFormats);
+}
+
+function describeDescription(
+  { draft, uncheckedFormats }: SchemaStatusSummary,
+  { total, failClosed }: { total: number; failClosed: number },
+): CompilationDescription {
+  const operationsText = formatQuantity(total, 'operation');
+  if (failClosed === 0) {
+    return describeCompiled(`${formatDraft(draft)} · ${operationsText}`, uncheckedFormats);
+  }
   return {
-    tone: 'success',
-    icon: 'check-circle',
-    title: 'Compiled',
-    summary:
-      uncheckedCount > 0
-        ? `${draftLabel} · ${formatQuantity(uncheckedCount, 'format')} not checked`
-        : draftLabel,
-    explanation:
-      uncheckedCount > 0
-        ? `${draftLabel}. Any value passes as ${joinWithAnd(uncheckedFormats.map(quoteName))}: ${uncheckedCount === 1 ? 'this format is' : 'these formats are'} not checked.`
-        : `${draftLabel}. Every keyword is supported.`,
+    tone: 'warning',
+    icon: 'shield-alert-outline',
+    title: `${formatCount(failClosed)} of ${operationsText} ${failClosed === 1 ? 'fails' : 'fail'} closed`,
+    summary: null,
+    explanation: `Nothing is checked for ${failClosed === 1 ? 'this operation' : 'these operations'} until the causes below are fixed.${failClosed < total ? ' The rest are compared and replayed.' : ''}`,
   };
 }
 
-function describeUnsavedSide({ compilation }: SideState): CompilationDescription {
-  const failsClosed = compilation.status === 'ready' && compilation.value.unsupported.length > 0;
+function describeMismatch({ side, isDescription }: SideState): CompilationDescription {
+  const descriptionSide = isDescription ? side : getOtherSide(side);
+  return {
+    tone: 'warning',
+    icon: 'alert-outline',
+    title: 'Cannot be compared',
+    summary: 'API against a schema',
+    explanation: `The ${descriptionSide} describes a whole API, and the ${getOtherSide(descriptionSide)} is one schema. Import another version of the API, or one of its components.`,
+  };
+}
+
+function describeSavedSide(
+  sideState: SideState,
+  status: SchemaStatusSummary,
+): CompilationDescription {
+  if (sideState.isMismatched) {
+    return describeMismatch(sideState);
+  }
+  const { operationCounts } = status;
+  const description =
+    operationCounts === null
+      ? describeStatus(status)
+      : describeDescription(status, operationCounts);
+  return sideState.isLarge
+    ? { ...description, explanation: `${description.explanation} ${READ_ONLY_NOTE}` }
+    : description;
+}
+
+function describeUnsavedSide({ isDescription, compilation }: SideState): CompilationDescription {
+  const failsClosed =
+    !isDescription && compilation.status === 'ready' && compilation.value.unsupported.length > 0;
   return {
     tone: 'neutral',
     icon: 'pencil-outline',
@@ -100,7 +156,7 @@ export function describeCompilation(sideState: SideState): CompilationDescriptio
   }
   switch (compilation.status) {
     case 'ready':
-      return describeStatus(compilation.value);
+      return describeSavedSide(sideState, compilation.value);
     case 'loading':
       return {
         tone: 'neutral',

@@ -5,6 +5,7 @@ import { showToast } from '../../../Components/feedback/Toast';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { formatQuantity } from '../../../models/formatCount';
 import { isValidJson } from '../../../models/payload';
+import { ROLE_LABELS } from '../../../models/roles';
 import { discardDrafts } from '../../../store/drafts/discardDrafts';
 import { useAppDispatch } from '../../../store/hooks';
 import {
@@ -25,6 +26,7 @@ import {
   INFER_CONFIRMATION,
 } from './confirmations';
 import { KeywordSettingsDialog } from './KeywordSettingsDialog';
+import { RoleDialog } from './RoleDialog';
 import type { SideStates } from './useSideState';
 
 export type SchemaActions = {
@@ -48,8 +50,9 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
   const [confirmation, setConfirmation] = useState<(Confirmation & { onConfirm(): void }) | null>(
     null,
   );
-  const [areSettingsOpen, setAreSettingsOpen] = useState(false);
+  const [openDialog, setOpenDialog] = useState<'keywords' | 'role' | null>(null);
   const { baseline, candidate } = sides;
+  const hasDescription = baseline.isDescription || candidate.isDescription;
   const projectId = project.id;
 
   async function runCopy(): Promise<void> {
@@ -116,7 +119,7 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
   const inferFromCorpus: MenuItem = {
     label: 'Infer baseline from corpus',
     icon: 'auto-fix',
-    isDisabled: !payloads.some(isValidJson),
+    isDisabled: hasDescription || !payloads.some(isValidJson),
     onPress: () =>
       askAboutDrafts({
         actionName: 'Inferring a schema',
@@ -127,7 +130,13 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
   const openSettings: MenuItem = {
     label: 'Keyword profile',
     icon: 'tune-variant',
-    onPress: () => setAreSettingsOpen(true),
+    onPress: () => setOpenDialog('keywords'),
+  };
+  const chooseRole: MenuItem = {
+    label: 'Role',
+    description: ROLE_LABELS[project.schemaOptions.role],
+    icon: 'swap-vertical',
+    onPress: () => setOpenDialog('role'),
   };
   const discardDraft: MenuItem = {
     label: 'Discard changes',
@@ -139,7 +148,9 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
         onConfirm: () => runAction(discardDrafts({ projectId, draftKeys: [`schema:${side}`] })),
       }),
   };
-  const menuItems = [importFiles, copyBaseline, swapSides, inferFromCorpus, openSettings];
+  const menuItems = hasDescription
+    ? [importFiles, copyBaseline, swapSides, openSettings]
+    : [importFiles, copyBaseline, swapSides, inferFromCorpus, openSettings, chooseRole];
 
   return {
     saveDraft: () => runAction(saveSchemaDraft({ projectId, side })),
@@ -154,7 +165,13 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
         {confirmation && (
           <ConfirmDialog {...confirmation} isDestructive onClose={() => setConfirmation(null)} />
         )}
-        {areSettingsOpen && <KeywordSettingsDialog onClose={() => setAreSettingsOpen(false)} />}
+        {openDialog === 'keywords' && (
+          <KeywordSettingsDialog
+            isDescription={sides[side].isDescription}
+            onClose={() => setOpenDialog(null)}
+          />
+        )}
+        {openDialog === 'role' && <RoleDialog onClose={() => setOpenDialog(null)} />}
       </>
     ),
   };

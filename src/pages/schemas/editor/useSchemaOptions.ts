@@ -1,6 +1,6 @@
 import { showToast } from '../../../Components/feedback/Toast';
 import { truncateMiddle } from '../../../Components/formatters/truncateMiddle';
-import type { KeywordProfile } from '../../../engine/schema/types';
+import type { KeywordProfile, Role } from '../../../engine/schema/types';
 import type { ProjectSchemaOptions } from '../../../models/schemaOptions';
 import {
   setAnnotationKeyword,
@@ -10,6 +10,7 @@ import { useRunAction } from '../../shared/actions/useRunAction';
 import { useProject } from '../../shared/queries/workspaceHooks';
 
 type SchemaOptionsEditor = ProjectSchemaOptions & {
+  setRole(role: Role): void;
   setProfile(profile: KeywordProfile): void;
   setChecksFormats(checksFormats: boolean): void;
   markKeyword(keyword: string): void;
@@ -31,6 +32,7 @@ export function useSchemaOptions(): SchemaOptionsEditor {
 
   return {
     ...schemaOptions,
+    setRole: role => runAction(updateSchemaOptions({ projectId, role })),
     setProfile: profile => runAction(updateSchemaOptions({ projectId, profile })),
     setChecksFormats: checksFormats => runAction(updateSchemaOptions({ projectId, checksFormats })),
     markKeyword,
