@@ -2,6 +2,7 @@ import { parseJson } from '../json/parsing/parseJson';
 import type { JsonObject, ParseError } from '../json/types';
 import { findKeywordProblems } from './check/findKeywordProblems';
 import { locateProblems } from './check/locateProblems';
+import { convertDocument } from './conversion/convertDocument';
 import { createPatternCompiler } from './createPatternCompiler';
 import { createSchemaDocument, type SchemaDocument } from './document/createSchemaDocument';
 import { identifyDraft, type SchemaDraft } from './document/drafts';
@@ -10,7 +11,7 @@ import { isSchema } from './document/SchemaNode';
 import { createValidator, type Validator } from './evaluation/createValidator';
 import { listUncheckedFormats } from './formats/listUncheckedFormats';
 import { getDialects } from './keywords/dialects';
-import type { SchemaOptions, UnsupportedKeyword } from './types';
+import type { MessageKind, Role, SchemaOptions, UnsupportedKeyword } from './types';
 
 /** Plain data, which can leave the worker. */
 export type SchemaStatus = {
@@ -28,6 +29,12 @@ export type LoadedSchema = {
   status: SchemaStatus;
   document: SchemaDocument | null;
   validator: Validator | null;
+};
+
+const MESSAGE_KINDS_BY_ROLE: Record<Role, MessageKind[]> = {
+  incoming: ['request'],
+  outgoing: ['response'],
+  both: ['request', 'response'],
 };
 
 function rejectDocument(reason: string, parseError: ParseError | null): LoadedSchema {
@@ -49,6 +56,7 @@ export function loadSchema(schemaText: string, options: SchemaOptions): LoadedSc
   }
   const dialects = getDialects(options);
   const document = createSchemaDocument(parsed.value, dialects, { embedsMetaschemas: true });
+  convertDocument(document, MESSAGE_KINDS_BY_ROLE[options.role ?? 'incoming']);
   const compilePattern = createPatternCompiler();
   const unsupported = locateProblems(findKeywordProblems(document, options, compilePattern));
   const schemaUri = (parsed.value as JsonObject).$schema;

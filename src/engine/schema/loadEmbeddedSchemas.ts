@@ -2,6 +2,7 @@ import type { JsonObject } from '../json/types';
 import { findKeywordProblems, type KeywordProblem } from './check/findKeywordProblems';
 import { indexProblemsByNode } from './check/indexProblemsByNode';
 import { locateProblems } from './check/locateProblems';
+import { convertDocument } from './conversion/convertDocument';
 import { replaceKeywords } from './conversion/replaceKeywords';
 import { createPatternCompiler } from './createPatternCompiler';
 import { createSchemaDocument, type SchemaDocument } from './document/createSchemaDocument';
@@ -45,7 +46,7 @@ function listDialectProblems({ root }: SchemaDocument): KeywordProblem[] {
 /** Reads with the full profile, and never mutates `root`, which several documents can share. */
 export function loadEmbeddedSchemas(
   root: JsonObject,
-  { version, entryPointers }: Embedding,
+  { version, messageKind, entryPointers }: Embedding,
   options: SchemaOptions,
 ): EmbeddedSchemas {
   const document = createSchemaDocument(root, getDialects(options), {
@@ -53,6 +54,7 @@ export function loadEmbeddedSchemas(
     embedsMetaschemas: true,
     entryPointers,
   });
+  convertDocument(document, [messageKind]);
   const compilePattern = createPatternCompiler();
   const dialectProblems = listDialectProblems(document);
   const problems = findKeywordProblems(document, { ...options, profile: 'full' }, compilePattern);

@@ -32,9 +32,11 @@ export type SchemaNode = {
    * that lead from this node to its source in the text.
    */
   sourcePaths?: Map<string, string[]>;
+  /** Set in a copy, which stands at the same location and differs in the context of one `$ref`. */
+  original?: SchemaNode;
   /** Replaces the target that the value of `$ref` identifies. */
   referenceTarget?: SchemaNode;
-  /** The members of `properties` that are `readOnly` in a request, or `writeOnly` in a response. */
+  /** The names of the properties that are `readOnly` in a request, or `writeOnly` in a response. */
   excludedNames?: Set<string>;
 };
 

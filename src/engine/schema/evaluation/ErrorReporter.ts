@@ -119,7 +119,7 @@ export class ErrorReporter implements Reporter, ErrorList {
         union: this.union,
       });
     }
-    if (subschema.isShared && !this.registerVisit(node)) {
+    if (subschema.isShared && !this.registerVisit(node.original ?? node)) {
       return;
     }
     const assertions = subschema.getAssertionsForType(getJsonType(instance));

@@ -35,6 +35,11 @@ function findSharedNodes(document: SchemaDocument, resolveAlias: AliasResolver):
   document.resources.forEach(resource =>
     resource.dynamicAnchors.forEach(node => sharedNodes.add(node)),
   );
+  for (const node of document.nodes) {
+    if (node.original !== undefined) {
+      sharedNodes.add(node).add(node.original);
+    }
+  }
   return sharedNodes;
 }
 

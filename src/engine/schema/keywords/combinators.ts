@@ -1,11 +1,15 @@
 import type { JsonValue } from '../../json/types';
 import { compareCombinator } from '../comparison/compareCombinators';
+import { compareReplacedUnion } from '../comparison/compareMappings';
 import { NEGATIVE } from '../comparison/effects';
 import { mapSides } from '../comparison/sides';
+import type { PairBuilder } from '../comparison/types';
 import { getSlotNode } from '../comparison/views';
 import { formatSchemaValue } from '../formatSchemaValue';
+import { DISCRIMINATOR_KEYWORDS } from '../query/mappings';
 import { createUnion } from '../unions/createUnion';
 import { formatBranches } from '../unions/formatBranches';
+import { deferToMapping } from './discriminator';
 import type { Keyword } from './Keyword';
 import { SCHEMA, SCHEMA_ARRAY } from './valueForms';
 
@@ -38,15 +42,20 @@ export const ALL_OF: Keyword<JsonValue[]> = {
   compare: compareCombinator,
 };
 
+function compareUnion(builder: PairBuilder, keyword: string): void {
+  compareCombinator(builder, keyword);
+  compareReplacedUnion(builder, keyword);
+}
+
 /** Requires the instance to pass at least one subschema (Core 2020-12, 10.2.1.2). */
 export const ANY_OF: Keyword<JsonValue[]> = {
   role: 'inPlace',
   valueForm: SCHEMA_ARRAY,
   isInSubset: true,
-  siblings: [],
+  siblings: DISCRIMINATOR_KEYWORDS,
   compile: (schemas, context) => {
     const union = createUnion('anyOf', schemas, context);
-    return {
+    return deferToMapping(context, {
       isValid: instance => union.countMatches(instance, 1) === 1,
       reportErrors: (instance, reporter) => {
         if (union.countMatches(instance, 1) === 0) {
@@ -54,9 +63,9 @@ export const ANY_OF: Keyword<JsonValue[]> = {
         }
       },
       listAppliedSubschemas: union.listAppliedBranches,
-    };
+    });
   },
-  compare: compareCombinator,
+  compare: compareUnion,
 };
 
 /** Requires the instance to pass exactly one subschema (Core 2020-12, 10.2.1.3). */
@@ -64,10 +73,10 @@ export const ONE_OF: Keyword<JsonValue[]> = {
   role: 'inPlace',
   valueForm: SCHEMA_ARRAY,
   isInSubset: true,
-  siblings: [],
+  siblings: DISCRIMINATOR_KEYWORDS,
   compile: (schemas, context) => {
     const union = createUnion('oneOf', schemas, context);
-    return {
+    return deferToMapping(context, {
       isValid: instance => union.countMatches(instance, 2) === 1,
       reportErrors: (instance, reporter) => {
         const matchCount = union.countMatches(instance, 2);
@@ -81,9 +90,9 @@ export const ONE_OF: Keyword<JsonValue[]> = {
         }
       },
       listAppliedSubschemas: union.listAppliedBranches,
-    };
+    });
   },
-  compare: compareCombinator,
+  compare: compareUnion,
 };
 
 /** Requires the instance to fail the subschema (Core 2020-12, 10.2.1.4). */

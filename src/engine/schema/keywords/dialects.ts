@@ -16,6 +16,7 @@ import {
   MIN_PROPERTIES,
 } from './countBounds';
 import { DEPENDENCIES, DEPENDENT_REQUIRED, DEPENDENT_SCHEMAS } from './dependencies';
+import { DEFAULT_MAPPING, DISCRIMINATOR, MAPPING, PROPERTY_NAME } from './discriminator';
 import { FORMAT_ANNOTATION, FORMAT_ASSERTION } from './format';
 import { ADDITIONAL_ITEMS, ITEMS, LEGACY_ITEMS, PREFIX_ITEMS } from './items';
 import { createDialect, type Keyword } from './Keyword';
@@ -141,6 +142,10 @@ const OPENAPI_KEYWORDS: Keywords = {
   exclusiveMaximum: { ...EXCLUSIVE_MAXIMUM, convert: convertExclusiveBound },
   required: OPENAPI_REQUIRED,
   nullable: NULLABLE,
+  discriminator: DISCRIMINATOR,
+  propertyName: PROPERTY_NAME,
+  mapping: MAPPING,
+  defaultMapping: DEFAULT_MAPPING,
   ...defineAnnotations(['title', 'description', 'examples', 'summary']),
   // A component that was picked from a description keeps the targets of its references in these.
   ...defineAnnotations(['components', 'paths', 'webhooks', 'parameters', 'responses']),

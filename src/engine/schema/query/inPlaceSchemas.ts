@@ -55,9 +55,12 @@ export function listPossibleSchemas(document: SchemaDocument, nodes: SchemaNode[
   );
 }
 
-/** Lists `start` and the schemas that it is a branch of, which apply to the same instance. */
+/** Returns the schema that `node` is a branch of, which applies to the same instance. */
+export function findEnclosingSchema({ parent, path }: SchemaNode): SchemaNode | null {
+  return parent !== null && describesSameInstance(parent, path[0]) ? parent : null;
+}
+
+/** Lists `start` and the schemas that it is a branch of, at any depth. */
 export function listEnclosingSchemas(start: SchemaNode): SchemaNode[] {
-  return listReachable([start], ({ parent, path }) =>
-    parent !== null && describesSameInstance(parent, path[0]) ? [parent] : [],
-  );
+  return listReachable([start], node => [findEnclosingSchema(node) ?? node]);
 }

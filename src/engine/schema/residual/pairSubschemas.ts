@@ -73,6 +73,10 @@ export function pairSubschemas(
       return left.schema === right.schema;
     }
     let pair = pairs.get(left);
+    // Copies of a node share its location, and each node can be in one pair only.
+    if (pair !== pairs.get(right)) {
+      return false;
+    }
     if (pair === undefined) {
       pair = {
         baseline: left,
