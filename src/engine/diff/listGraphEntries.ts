@@ -1,7 +1,6 @@
 import { getOrInsert } from '../collections';
 import type { JsonObject } from '../json/types';
 import { getCanonicalKey } from '../json/values/getCanonicalKey';
-import { appendToken } from '../pointer/formatPointer';
 import { CHANGES, LOOSENS, NO_EFFECT, TIGHTENS, type Effect } from '../schema/comparison/effects';
 import { mapSides } from '../schema/comparison/sides';
 import type { Change, KeywordSlot, SchemaPairNode } from '../schema/comparison/types';
@@ -30,8 +29,7 @@ function getSourcePointer({ owner, keyword, key, value }: KeywordSlot): string {
   if ((owner.schema as JsonObject)[keyword] === undefined) {
     return getNodePointer(owner);
   }
-  const pointer = getKeywordPointer(owner, keyword);
-  return key === null || value === undefined ? pointer : appendToken(pointer, key);
+  return getKeywordPointer(owner, keyword, key === null || value === undefined ? undefined : key);
 }
 
 function createEntry({ slots, key }: Change): DiffEntry {

@@ -10,6 +10,7 @@ import {
 } from '../../schema/comparison/conjunctions';
 import { describeConjuncts } from '../../schema/query/describeSchemas';
 import { listKeywordValues, listNames } from '../../schema/query/keywordValues';
+import { findMappedSchema } from '../../schema/query/mappings';
 import { findSubschema } from '../../schema/query/subschemas';
 import { ALL_TYPES, getInstanceTypeMask, TYPE_MASKS, type TypeMask } from '../../schema/typeMasks';
 import { listNumbers } from './listNumbers';
@@ -61,7 +62,7 @@ function proposeInstances(
   );
 }
 
-/** Lists the subschemas that apply to `instance` through `if` or the presence of a member. */
+/** Lists the subschemas that apply to `instance` through `if`, a member's presence or its value. */
 function listTriggeredSchemas(
   search: Search,
   parent: Constraint,
@@ -77,7 +78,10 @@ function listTriggeredSchemas(
         .flatMap(name => findSubschema(document, node, keyword, name) ?? []),
     ),
   );
-  return conditionals.concat(dependents);
+  const mapped = selectConstraints([parent], (document, node) =>
+    [findMappedSchema(document, node, instance) ?? []].flat(),
+  );
+  return conditionals.concat(dependents, mapped);
 }
 
 function findInstance(

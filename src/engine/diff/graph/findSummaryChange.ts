@@ -2,7 +2,7 @@ import type { ComparedSchema } from '../../schema/comparison/createComparedSchem
 import { mapSides, type Sides } from '../../schema/comparison/sides';
 import type { Change, KeywordSlot, SchemaPairNode } from '../../schema/comparison/types';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
-import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
+import { getNodePointer, isGenerated, type SchemaNode } from '../../schema/document/SchemaNode';
 
 /** True when the candidate refers to a definition that the baseline has too, but does not use here. */
 function isRetargeted(baseline: ComparedSchema, { nodes }: SchemaPairNode): boolean {
@@ -43,7 +43,7 @@ export function findSummaryChange(
   const referenceSlots = mapSides(nodes, owner => {
     return { owner, keyword: '$ref', key: null, value: getKeywordValue(owner, '$ref') };
   });
-  return referenceSlots.baseline.value === undefined
+  return referenceSlots.baseline.value === undefined || isGenerated(nodes.candidate)
     ? { slots, key: candidate.key }
     : { slots: referenceSlots, key: null };
 }

@@ -1,3 +1,4 @@
+import { isNullableUnion } from '../conversion/convertNullable';
 import { getKeywordSyntax, type SchemaNode } from '../document/SchemaNode';
 import { describeSchemas } from '../query/describeSchemas';
 import { ALL_TYPES, getTypeMask, TYPE_MASKS, type TypeMask } from '../typeMasks';
@@ -97,7 +98,9 @@ function findWrappingKeyword(views: Sides<SchemaView>, side: SchemaSide): string
     return undefined;
   }
   const otherKeywords = Object.keys(views[getOtherSide(side)].owners);
-  const isPlain = otherKeywords.every(name => !COMBINATORS.includes(name));
+  // `nullable` can wrap any schema, so only an `anyOf` of the other side is its counterpart.
+  const counterparts = isNullableUnion(views[side].node) ? ['anyOf'] : COMBINATORS;
+  const isPlain = otherKeywords.every(name => !counterparts.includes(name));
   return isPlain && otherKeywords.length > 0 ? keyword : undefined;
 }
 

@@ -14,6 +14,26 @@ function findAbsentSide({ baseline, candidate }: Sides<KeywordSlot>): SchemaSide
   return candidate.value === undefined ? 'candidate' : null;
 }
 
+/** True for a declared property that is `readOnly` in a request, or `writeOnly` in a response. */
+function isExcluded({ owner, key, value }: KeywordSlot): boolean {
+  return value !== undefined && (owner.excludedNames?.has(key as string) ?? false);
+}
+
+/** An excluded property is no part of this kind of message, so it is listed like an absent one. */
+function compareExcludedProperty(
+  builder: PairBuilder,
+  slots: Sides<KeywordSlot>,
+  name: string,
+): void {
+  const listedSlots = mapSides(slots, slot =>
+    isExcluded(slot) ? { ...slot, value: undefined } : slot,
+  );
+  if (listedSlots.baseline.value !== undefined || listedSlots.candidate.value !== undefined) {
+    const nodes = mapSides(slots, (slot, side) => getSlotNode(builder.views[side], slot));
+    builder.addEdge({ slots: listedSlots, nodes, selector: { kind: 'member', name } });
+  }
+}
+
 /** A name or pattern that one side does not declare is compared with what applied there instead. */
 export function compareMembers(builder: PairBuilder): void {
   const { views, tracking } = builder;
@@ -50,6 +70,9 @@ export function compareMembers(builder: PairBuilder): void {
 
   function compareProperty(name: string): void {
     const slots = builder.getSlots('properties', name);
+    if (isExcluded(slots.baseline) || isExcluded(slots.candidate)) {
+      return compareExcludedProperty(builder, slots, name);
+    }
     const absentSide = findAbsentSide(slots);
     if (absentSide === null) {
       return builder.addEdge({ slots, selector: { kind: 'member', name } });

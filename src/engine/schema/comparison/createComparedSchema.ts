@@ -1,9 +1,9 @@
 import type { JsonObject, JsonValue } from '../../json/types';
-import { getParentPointer } from '../../pointer/splitPointer';
+import { replaceKeywords } from '../conversion/replaceKeywords';
 import { createPatternCompiler, type PatternCompiler } from '../createPatternCompiler';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
-import type { SchemaNode } from '../document/SchemaNode';
+import { getKeywordPointer, type SchemaNode } from '../document/SchemaNode';
 import { createAliasResolver } from '../evaluation/createAliasResolver';
 import type { UnsupportedKeyword } from '../types';
 
@@ -23,19 +23,18 @@ export function isUninterpretable({ remedy }: UnsupportedKeyword): boolean {
   return remedy !== 'fullProfile';
 }
 
-/** Gives the nodes copies of their schemas, so that the parsed document stays whole. */
-function removeKeywords(document: SchemaDocument, keywords: UnsupportedKeyword[]): void {
-  const owners = keywords.map(({ pointer }) => document.findNode(getParentPointer(pointer)));
-  new Set(owners).forEach(owner => {
-    if (owner !== null) {
-      owner.schema = Object.fromEntries(Object.entries(owner.schema as JsonObject));
+/** Searches the nodes, because a conversion can put several at one location. */
+function removeKeywords({ nodes }: SchemaDocument, keywords: UnsupportedKeyword[]): void {
+  const names = new Set(keywords.map(({ keyword }) => keyword));
+  const pointers = new Set(keywords.map(({ pointer }) => pointer));
+  for (const node of names.size === 0 ? [] : nodes) {
+    const removedNames = Object.keys(node.schema as JsonObject).filter(
+      name => names.has(name) && pointers.has(getKeywordPointer(node, name)),
+    );
+    if (removedNames.length > 0) {
+      replaceKeywords(node, Object.fromEntries(removedNames.map(name => [name, undefined])));
     }
-  });
-  owners.forEach((owner, index) => {
-    if (owner !== null) {
-      delete (owner.schema as JsonObject)[keywords[index].keyword];
-    }
-  });
+  }
 }
 
 /** Takes ownership of `document`. */
@@ -43,7 +42,7 @@ export function createComparedSchema(
   document: SchemaDocument,
   unsupported: UnsupportedKeyword[],
 ): ComparedSchema {
-  const rootValue = document.root.schema;
+  const rootValue = document.root.resource.rootSchema;
   removeKeywords(document, unsupported.filter(isUninterpretable));
   const resolveAlias = createAliasResolver(document);
   return {

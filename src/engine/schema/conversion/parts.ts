@@ -21,10 +21,15 @@ export function listInlineParts(document: SchemaDocument, node: SchemaNode): Sch
   return listReachable([node], part => listInlineChildren(document, part));
 }
 
+export function hasOtherParts(node: SchemaNode): boolean {
+  const { $ref, allOf } = node.schema as JsonObject;
+  return $ref !== undefined || allOf !== undefined || isNullableUnion(node);
+}
+
 export function listParts(document: SchemaDocument, nodes: SchemaNode[]): SchemaNode[] {
-  return listReachable(nodes, part =>
-    listInlineChildren(document, part).concat(findReferenceTarget(document, part) ?? []),
-  );
+  const listNext = (part: SchemaNode): SchemaNode[] =>
+    listInlineChildren(document, part).concat(findReferenceTarget(document, part) ?? []);
+  return nodes.some(hasOtherParts) ? listReachable(nodes, listNext) : nodes;
 }
 
 /**
