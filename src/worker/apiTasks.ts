@@ -1,9 +1,6 @@
-import { findDescriptions } from '../engine/api/loadSide';
 import { type ApiOutline, outlineDescription } from '../engine/api/outlineDescription';
 import type { SchemaSide } from '../engine/schema/types';
 import { defineSchemaTask } from './defineSchemaTask';
-
-export const isApiPair = defineSchemaTask(pair => findDescriptions(pair.getSides()) !== null);
 
 /** Returns null when the side is not a description. */
 export const outlineSide = defineSchemaTask(

@@ -28,6 +28,7 @@ export type VerdictChange = { before: Verdict; after: Verdict };
 
 export type PatchOutput = {
   result: EncodedPatchResult;
+  /** Null unless they were asked for and the schemas can check the payload. */
   verdicts: VerdictChange | null;
 };
 
@@ -97,7 +98,7 @@ export const patchPayloads = defineSchemaTask(
         return { result, verdicts: null };
       }
       const { verdict: before, route } = replayer.replayPayload(text, payload.inspection, payload);
-      if (route?.failsClosed) {
+      if (route === null || route?.failsClosed) {
         return { result, verdicts: null };
       }
       const after =

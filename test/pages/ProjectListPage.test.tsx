@@ -65,6 +65,15 @@ test('the sample project opens on its replay', async () => {
   expect(await screen.findByRole('tab', { name: 'Replay', selected: true })).toBeVisible();
 });
 
+test('Settings opens the sample API on its replay', async () => {
+  await renderApp();
+  await pressControl('Settings');
+
+  await pressControl('Try a sample API');
+
+  expect(await screen.findByRole('tab', { name: 'Replay', selected: true })).toBeVisible();
+});
+
 test('a card shows the verdict counts of the latest replay', async () => {
   await renderProjectList({
     candidate: '{"minimum":1}',

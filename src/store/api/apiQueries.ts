@@ -3,12 +3,6 @@ import type { SchemaPairReference } from '../../models/schema';
 import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
 
-/** True when both sides are API descriptions. */
-export const isApiProjectQuery = defineQuery(
-  'isApiProject',
-  (reference: SchemaPairReference, { extra }) => runSchemaTask(extra, reference, 'isApiPair', {}),
-);
-
 /** Null when the side is not a description. */
 export const apiOutlineQuery = defineQuery(
   'apiOutline',

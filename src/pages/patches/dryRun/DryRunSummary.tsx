@@ -94,6 +94,7 @@ export function DryRunSummary({ dryRun }: { dryRun: DryRun }): ReactElement {
     );
   }
   const corpusCounts = replay === null || project.replayStale ? null : replay.run.counts;
+  const uncheckedCount = targets.filter(target => target.verdicts === null).length;
   return (
     <PatchStatusCard {...summary}>
       <Text variant="caption" color="textSecondary" style={styles.heading}>
@@ -102,6 +103,11 @@ export function DryRunSummary({ dryRun }: { dryRun: DryRun }): ReactElement {
       {listVerdictCountChanges(targets, corpusCounts).map(change => (
         <VerdictCountRow key={change.verdict} change={change} />
       ))}
+      {uncheckedCount > 0 && (
+        <Text variant="caption" color="stillFailing">
+          {`Not checked: ${formatQuantity(uncheckedCount, 'target')} with no operation, or with one that fails closed.`}
+        </Text>
+      )}
     </PatchStatusCard>
   );
 }

@@ -71,7 +71,7 @@ function CauseChoices({ selection, onSelect }: ChoicesProps): ReactElement | Rea
       title={formatPointerLabel(cause.instancePattern)}
       titleVariant="code"
       truncate="middle"
-      subtitle={cause.message}
+      subtitle={[cause.message, cause.routeLabel].filter(Boolean).join(' · ')}
       trailing={<Tag label={formatCount(cause.payloadCount)} tone="danger" />}
       isChecked={hasLabel(selection, formatCause(cause))}
       onPress={() => selectCause(cause)}

@@ -1,0 +1,75 @@
+import { applyInverse } from '../../../src/store/patches/applyInverse';
+import { applyPatch } from '../../../src/store/patches/applyPatch';
+import { createPatchDraft } from '../../../src/store/patches/createPatchDraft';
+import { runDryRun } from '../../../src/store/patches/runDryRun';
+import { runReplay } from '../../../src/store/replay/runReplay';
+import { createSampleApiProject } from '../../../src/store/sample/createSampleProject';
+import { openProject } from '../../../src/store/workspace/openProject';
+import { getWorkspace, readPatchRuns, startStore } from '../../support/startStore';
+
+/** The request repairs the two order requests of the sample that lack a `sku`. */
+async function startSampleApi() {
+  const { store } = await startStore();
+  const { projectId } = await store.dispatch(createSampleApiProject()).unwrap();
+  await store.dispatch(openProject({ projectId })).unwrap();
+  const source = { kind: 'cause', cause: getWorkspace(store).replay.causes[0] } as const;
+  const draft = await store.dispatch(createPatchDraft({ projectId, source })).unwrap();
+  const patchText = draft.proposal.draft.patchText.replace('FILL_IN', '"MUG-01"');
+  const request = { projectId, patchText, expandsWildcards: true, payloadIds: draft.payloadIds };
+  return { store, projectId, request };
+}
+
+test('the sample API has regressions, a recovered response and an unmatched call', async () => {
+  const { store } = await startSampleApi();
+
+  expect(getWorkspace(store).replay.run.counts).toMatchObject({
+    stable: 17,
+    regression: 2,
+    recovered: 1,
+    unmatched: 1,
+  });
+});
+
+test('a dry run judges each target by the body that it routes to', async () => {
+  const { store, request } = await startSampleApi();
+
+  const { targets } = await store.dispatch(runDryRun(request)).unwrap();
+
+  expect(targets.map(target => target.verdicts)).toEqual([
+    { before: 'regression', after: 'stable' },
+    { before: 'regression', after: 'stable' },
+  ]);
+});
+
+test('a dry run gives no verdict to a target that matches no operation', async () => {
+  const { store, request } = await startSampleApi();
+  const payloadIds = [getWorkspace(store).payloads.at(-1).id];
+
+  const dryRun = await store
+    .dispatch(runDryRun({ ...request, patchText: '[]', payloadIds }))
+    .unwrap();
+
+  expect(dryRun.targets[0].verdicts).toBeNull();
+});
+
+test('a patched payload still routes to its operation', async () => {
+  const { store, projectId, request } = await startSampleApi();
+
+  await store.dispatch(applyPatch(request)).unwrap();
+
+  expect(await store.dispatch(runReplay({ projectId })).unwrap()).toMatchObject({ stable: 19 });
+});
+
+test('the inverse restores the payloads with their calls', async () => {
+  const { store, projectId, request } = await startSampleApi();
+  const listPayloads = () =>
+    getWorkspace(store).payloads.map(({ sha256, exchange }) => ({ sha256, exchange }));
+  const expected = listPayloads();
+  await store.dispatch(applyPatch(request)).unwrap();
+
+  await store
+    .dispatch(applyInverse({ projectId, runId: (await readPatchRuns(store))[0].id }))
+    .unwrap();
+
+  expect(listPayloads()).toEqual(expected);
+});
