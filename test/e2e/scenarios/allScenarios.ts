@@ -4,6 +4,7 @@ import { CORPUS_SCENARIOS } from './corpusScenarios';
 import { DIFF_SCENARIOS } from './diffScenarios';
 import { EDITOR_SCENARIOS } from './editorScenarios';
 import { MAIN_SCENARIOS } from './mainScenarios';
+import { OUTLINE_SCENARIOS } from './outlineScenarios';
 import { PATCH_SCENARIOS } from './patchScenarios';
 import { PROJECT_SCENARIOS } from './projectScenarios';
 import { REPLAY_SCENARIOS } from './replayScenarios';
@@ -18,6 +19,7 @@ export const SCENARIOS: Scenario[] = [
   ...CORPUS_SCENARIOS,
   ...ASSIGNMENT_SCENARIOS,
   ...SCHEMA_SCENARIOS,
+  ...OUTLINE_SCENARIOS,
   ...EDITOR_SCENARIOS,
   ...DIFF_SCENARIOS,
   ...REPLAY_SCENARIOS,
