@@ -6,12 +6,17 @@ import type { SchemaNode } from '../schema/document/SchemaNode';
 import { createBranchContext } from './branches/createBranchContext';
 import type { ComparisonGraph, SchemaComparison } from './compareSchemas';
 import { buildPairGraph } from './graph/buildPairGraph';
+import type { UnchangedNodes } from './graph/findUnchangedNodes';
 import { findChangeEffects } from './implication/findChangeEffects';
 import { listGraphEntries, type EntryRecord } from './listGraphEntries';
 
 export type RootComparison = SchemaComparison & { graph: ComparisonGraph };
 
-type RecordLister = (pairs: SchemaPairNode[], effects: Map<Change, Effect>) => EntryRecord[];
+type ComparisonOptions = {
+  listRecords?(pairs: SchemaPairNode[], effects: Map<Change, Effect>): EntryRecord[];
+  /** These are skipped, so the graph does not show whether their annotations differ. */
+  unchangedNodes?: UnchangedNodes;
+};
 
 /**
  * Compares each of `roots` in one graph, so a change that several of them reach is one entry.
@@ -20,10 +25,10 @@ type RecordLister = (pairs: SchemaPairNode[], effects: Map<Change, Effect>) => E
 export function compareRoots(
   schemas: Sides<ComparedSchema>,
   roots: Sides<SchemaNode>[],
-  listRecords: RecordLister = listGraphEntries,
+  { listRecords = listGraphEntries, unchangedNodes = new Map() }: ComparisonOptions,
 ): RootComparison {
   const branchContext = createBranchContext(schemas);
-  const pairGraph = buildPairGraph(schemas, roots, branchContext);
+  const pairGraph = buildPairGraph(schemas, roots, branchContext, unchangedNodes);
   const effects = findChangeEffects(schemas, pairGraph, branchContext);
   const records = listRecords(pairGraph.pairs, effects);
   const entryIndexes = new Map<Change, number>();

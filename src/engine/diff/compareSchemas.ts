@@ -121,11 +121,13 @@ export function compareLoadedSchemas(
     createComparedSchema(document, loaded[side].status.unsupported),
   );
   const roots = mapSides(documents, ({ root }) => root);
-  const { diff, graph } = compareRoots(schemas, [roots], (pairs, effects) => {
-    const appliedRecords = listRecords(schemas, pairs, effects);
-    return failClosedSides.length > 0
-      ? appliedRecords
-      : appliedRecords.concat(listIgnoredRecords(schemaPair, schemas, appliedRecords));
+  const { diff, graph } = compareRoots(schemas, [roots], {
+    listRecords: (pairs, effects) => {
+      const appliedRecords = listRecords(schemas, pairs, effects);
+      return failClosedSides.length > 0
+        ? appliedRecords
+        : appliedRecords.concat(listIgnoredRecords(schemaPair, schemas, appliedRecords));
+    },
   });
   const outcome = diff.outcome.kind === 'identical' ? getEmptyOutcome(graph) : diff.outcome;
   return { diff: { ...diff, outcome, failClosedSides }, graph, isCandidateEmpty };

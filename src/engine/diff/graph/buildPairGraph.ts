@@ -1,4 +1,4 @@
-import { getOrInsert } from '../../collections';
+import { getOrInsert, listReachable } from '../../collections';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import { CHANGES, NO_EFFECT } from '../../schema/comparison/effects';
 import { getOtherSide, mapSides, type Sides } from '../../schema/comparison/sides';
@@ -13,8 +13,9 @@ import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNod
 import { findReferenceTarget } from '../../schema/query/subschemas';
 import { addSchemaChange, compareKeywords } from './compareKeywords';
 import { createPairBuilder, NO_TRACKING, type UnlinkedEdge } from './createPairBuilder';
-import { listExpandedTargets } from './edges';
+import { hasOverlappingEdges, listExpandedTargets } from './edges';
 import { findSummaryChange } from './findSummaryChange';
+import type { UnchangedNodes } from './findUnchangedNodes';
 import { propagateEffects, propagatePolarities } from './propagate';
 
 /**
@@ -53,14 +54,17 @@ function resolveAliases(
 
 /**
  * Pairs the subschemas that apply to the same values, and compares each pair once, so shared and
- * recursive definitions cost no more than inline ones, however many of `roots` reach them.
+ * recursive definitions cost no more than inline ones, however many of `roots` reach them. A pair
+ * of `unchangedNodes` gets no edges, unless a changed pair can apply to the same values.
  */
 export function buildPairGraph(
   schemas: Sides<ComparedSchema>,
   roots: Sides<SchemaNode>[],
   branchContext: BranchContext,
+  unchangedNodes: UnchangedNodes,
 ): PairGraph {
   const pairsByKey = new Map<string, SchemaPairNode>();
+  const comparedPairs = new Set<SchemaPairNode>();
   const nodeIds = new Map<SchemaNode, number>();
   const nodeCount =
     schemas.baseline.document.nodes.length + schemas.candidate.document.nodes.length;
@@ -122,18 +126,28 @@ export function buildPairGraph(
     pair.edges = builder.edges.map(linkEdge);
   }
 
-  const rootPairs = roots.map(nodes => getPair(nodes, NO_TRACKING));
-  // The listed pairs get the budget first. Both collections grow while they are iterated.
-  const listedPairs = new Set(rootPairs);
-  listedPairs.forEach(pair => {
-    comparePair(pair);
-    listExpandedTargets(pair).forEach(target => listedPairs.add(target));
-  });
-  pairsByKey.forEach(pair => {
-    if (!listedPairs.has(pair)) {
+  /** Compares the pair if that is still to do, and returns it. */
+  function expandPair(pair: SchemaPairNode): SchemaPairNode {
+    if (!comparedPairs.has(pair)) {
+      comparedPairs.add(pair);
       comparePair(pair);
     }
-  });
+    return pair;
+  }
+
+  function expandIfChanged(pair: SchemaPairNode): SchemaPairNode {
+    const { baseline, candidate } = pair.nodes;
+    const isTracked = pair.tracking.members || pair.tracking.items;
+    return !isTracked && unchangedNodes.get(baseline) === candidate ? pair : expandPair(pair);
+  }
+
+  const rootPairs = roots.map(nodes => getPair(nodes, NO_TRACKING));
+  // The listed pairs get the budget first. The map grows while it is iterated.
+  listReachable(rootPairs, pair => listExpandedTargets(expandIfChanged(pair)));
+  pairsByKey.forEach(expandIfChanged);
+  listReachable(Array.from(comparedPairs).filter(hasOverlappingEdges), pair =>
+    expandPair(pair).edges.map(edge => edge.target),
+  );
   const pairs = Array.from(pairsByKey.values());
   propagateEffects(pairs);
   propagatePolarities(rootPairs);

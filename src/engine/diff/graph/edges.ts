@@ -9,6 +9,7 @@ import {
 } from '../../schema/comparison/effects';
 import type { PairEdge, SchemaPairNode, ValueChange } from '../../schema/comparison/types';
 import type { SchemaSide } from '../../schema/types';
+import { isInPlaceSelector } from '../selectors';
 
 export type IncomingEdge = { source: SchemaPairNode; edge: PairEdge };
 
@@ -37,6 +38,17 @@ export function listExpandedTargets(pair: SchemaPairNode): SchemaPairNode[] {
 /** Indexes the edges through which `rootPairs` reach the pairs whose differences are listed. */
 export function indexListedEdges(rootPairs: SchemaPairNode[]): Map<SchemaPairNode, IncomingEdge[]> {
   return indexIncomingEdges(listReachable(rootPairs, listExpandedTargets), isExpanded);
+}
+
+/** False when at most one edge describes each value, as for properties or the branches of a union. */
+export function hasOverlappingEdges({ edges }: SchemaPairNode): boolean {
+  const isBranch = ({ combiningKeyword }: PairEdge): boolean =>
+    combiningKeyword !== null && combiningKeyword === edges[0].combiningKeyword;
+  const selectsOwnValues = ({ selector, combiningKeyword }: PairEdge): boolean =>
+    combiningKeyword === null &&
+    !isInPlaceSelector(selector) &&
+    (selector.kind !== 'members' || selector.pattern === null);
+  return edges.length > 1 && !edges.every(isBranch) && !edges.every(selectsOwnValues);
 }
 
 /** Returns the effect of an edge on the pair that it starts from. */

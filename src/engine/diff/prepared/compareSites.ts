@@ -13,6 +13,7 @@ import type { SchemaPairNode } from '../../schema/comparison/types';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import type { MessageKind } from '../../schema/types';
 import { compareRoots, type RootComparison } from '../compareRoots';
+import { findUnchangedNodes } from '../graph/findUnchangedNodes';
 import type { ComparisonUse } from '../rows/ComparisonUse';
 
 export type MessageClass = { messageKind: MessageKind; role: MessageRole };
@@ -52,7 +53,9 @@ export function compareSites(
     mapSides(schemaPointers, (pointer, side) => embedded[side].findEntry(pointer) as SchemaNode),
   );
   const schemas = mapSides(embedded, ({ document }) => createComparedSchema(document, []));
-  const comparison = compareRoots(schemas, roots);
+  const comparison = compareRoots(schemas, roots, {
+    unchangedNodes: findUnchangedNodes(schemas, roots),
+  });
   const sitesByRoot = new Map<SchemaPairNode, SchemaSite[]>();
   const namesByNode = new Map<SchemaNode, string>();
   sites.forEach((site, index) => {
