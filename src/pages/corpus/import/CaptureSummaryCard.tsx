@@ -71,9 +71,9 @@ export function CaptureSummaryCard({
       {unaddressedCount > 0 && (
         <Banner
           tone="accent"
-          icon="arrow-decision-outline"
+          icon="link-variant"
           title={`${formatQuantity(unaddressedCount, 'payload needs', 'payloads need')} an assignment.`}
-          message="Only a HAR file names each call. After the import, select the others and choose Assign."
+          message="Only a HAR file names a payload’s call. After the import, use Select and Assign."
           style={styles.banner}
         />
       )}

@@ -80,7 +80,7 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
       description: payload.assignment
         ? formatAddress(payload)
         : 'To an operation, a webhook or a component',
-      icon: 'arrow-decision-outline',
+      icon: 'link-variant',
       onPress: () => assignment.openPicker([payload.id]),
     };
   }

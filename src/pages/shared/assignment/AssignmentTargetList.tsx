@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { FilterChips } from '../../../Components/controls/FilterChips';
 import { SearchField } from '../../../Components/controls/SearchField';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
 import { formatAssignment } from '../../../models/formatAddress';
+import { createStylesHook } from '../../../theme/createStylesHook';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import { createWordMatcher } from '../search/createWordMatcher';
 import { AssignmentTargetRow } from './AssignmentTargetRow';
@@ -24,11 +25,16 @@ type AssignmentTargetListProps = {
   onSelect(target: AssignmentTarget): void;
 };
 
+function RowSeparator(): ReactElement {
+  return <View style={useStyles().separator} />;
+}
+
 export function AssignmentTargetList({
   targets,
   currentKey,
   onSelect,
 }: AssignmentTargetListProps): ReactElement {
+  const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   const [chosenGroup, setChosenGroup] = useState(
     () => targets.find(({ key }) => key === currentKey)?.group,
@@ -41,7 +47,7 @@ export function AssignmentTargetList({
   if (targets.length === 0) {
     return (
       <EmptyState
-        icon="arrow-decision-outline"
+        icon="link-variant"
         tone="neutral"
         title="Nothing to assign to"
         message="Neither description has a body or a component."
@@ -71,6 +77,7 @@ export function AssignmentTargetList({
         {...LIST_RENDERING_PROPS}
         data={matches.filter(({ group }) => group === selectedChip?.value)}
         keyExtractor={target => target.key}
+        ItemSeparatorComponent={RowSeparator}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         renderItem={({ item }) => (
@@ -94,4 +101,7 @@ export function AssignmentTargetList({
   );
 }
 
-const styles = StyleSheet.create({ filters: { gap: spacing.xs, paddingHorizontal: PAGE_PADDING } });
+const useStyles = createStylesHook(({ colors }) => ({
+  filters: { gap: spacing.xs, paddingHorizontal: PAGE_PADDING },
+  separator: { height: 1, marginLeft: spacing.lg, backgroundColor: colors.border },
+}));
