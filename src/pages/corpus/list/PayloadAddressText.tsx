@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { formatWrappablePointer } from '../../../Components/formatters/formatLongPointer';
 import { Text } from '../../../Components/primitives/Text';
 import { formatAddress, formatExchangeBody } from '../../../models/formatAddress';
 import type { Payload } from '../../../models/payload';
@@ -11,9 +12,8 @@ export function PayloadAddressText({ payload }: { payload: Payload }): ReactElem
       <Text
         variant="captionMedium"
         color={assignment ? 'accent' : 'stillFailing'}
-        numberOfLines={2}
       >
-        {formatAddress(payload)}
+        {formatWrappablePointer(formatAddress(payload))}
       </Text>
     );
   }

@@ -25,6 +25,11 @@ type AssignmentTargetListProps = {
   onSelect(target: AssignmentTarget): void;
 };
 
+/** An operation or a component has a target for each of its bodies. */
+function countSubjects(targets: AssignmentTarget[]): number {
+  return new Set(targets.map(({ subject }) => (typeof subject === 'string' ? subject : subject.key))).size;
+}
+
 function RowSeparator(): ReactElement {
   return <View style={useStyles().separator} />;
 }
@@ -56,7 +61,7 @@ export function AssignmentTargetList({
   }
   const chips = GROUPS.map(chip => ({
     ...chip,
-    count: matches.filter(({ group }) => group === chip.value).length,
+    count: countSubjects(matches.filter(({ group }) => group === chip.value)),
   })).filter(({ count }) => count > 0);
   // A search never leaves the list on a group without matches.
   const selectedChip = chips.find(({ value }) => value === chosenGroup) ?? chips.at(0);
