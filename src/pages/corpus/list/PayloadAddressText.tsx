@@ -9,10 +9,7 @@ export function PayloadAddressText({ payload }: { payload: Payload }): ReactElem
   const { fileName, exchange, assignment } = payload;
   if (assignment !== undefined || exchange === undefined) {
     return (
-      <Text
-        variant="captionMedium"
-        color={assignment ? 'accent' : 'stillFailing'}
-      >
+      <Text variant="captionMedium" color={assignment ? 'accent' : 'stillFailing'}>
         {formatWrappablePointer(formatAddress(payload))}
       </Text>
     );

@@ -27,7 +27,9 @@ type AssignmentTargetListProps = {
 
 /** An operation or a component has a target for each of its bodies. */
 function countSubjects(targets: AssignmentTarget[]): number {
-  return new Set(targets.map(({ subject }) => (typeof subject === 'string' ? subject : subject.key))).size;
+  return new Set(
+    targets.map(({ subject }) => (typeof subject === 'string' ? subject : subject.key)),
+  ).size;
 }
 
 function RowSeparator(): ReactElement {
