@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
+import { Tag } from '../../../Components/primitives/Tag';
 import { SCHEMA_SIDES } from '../../../models/schema';
 import { useAppSelector } from '../../../store/hooks';
 import { selectFirstDetail, selectSchemaSide } from '../../../store/state/navigationSlice';
@@ -87,6 +88,7 @@ export function SchemaEditorPage(): ReactElement {
               onPress={() => setView(view === 'text' ? 'outline' : 'text')}
             />
           )}
+          {current.isLarge && !current.isUnsaved && <Tag label="Read-only" icon="lock-outline" />}
           {isShort && !isSplit && <SchemaStatusButton sideState={current} placement="inline" />}
         </View>
       )}
