@@ -1,5 +1,6 @@
 import * as apiTasks from './apiTasks';
 import * as cacheTasks from './cacheTasks';
+import * as changeTasks from './changeTasks';
 import * as diffTasks from './diffTasks';
 import * as evidenceTasks from './evidenceTasks';
 import * as importTasks from './importTasks';
@@ -17,6 +18,7 @@ import * as zipTasks from './zipTasks';
 const WORKER_TASKS = {
   ...apiTasks,
   ...cacheTasks,
+  ...changeTasks,
   ...diffTasks,
   ...evidenceTasks,
   ...importTasks,

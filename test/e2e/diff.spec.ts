@@ -1,9 +1,9 @@
-import { dismissToast } from './support/controls';
-import { getChangeRows, openCounterexample } from './support/diff';
+import { dismissToast, getButton } from './support/controls';
+import { getChangeRows, openChange, openExample } from './support/diff';
 import { getEditorFrame } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { closeDetail, openSection } from './support/navigation';
-import { createProject, openSampleProject } from './support/projects';
+import { openSection } from './support/navigation';
+import { createProject, openSampleApi, openSampleProject } from './support/projects';
 import { getMatrixRow } from './support/replay';
 import { setSchema } from './support/schemas';
 
@@ -12,10 +12,11 @@ async function openSampleDiff(page) {
   await openSection(page, 'Diff');
 }
 
-test('a row opens the schema at its line', async ({ page }) => {
+test('a change opens the schema at its line', async ({ page }) => {
   await openSampleDiff(page);
+  await openChange(page, 'exclusiveMinimum');
 
-  await getChangeRows(page).filter({ hasText: 'exclusiveMinimum' }).click();
+  await getButton(page, 'Open candidate').click();
 
   await expect(
     getEditorFrame(page, 'Candidate schema').locator('.cm-line.line-revealed'),
@@ -24,8 +25,9 @@ test('a row opens the schema at its line', async ({ page }) => {
 
 test('a count opens its payloads in Replay', async ({ page }) => {
   await openSampleDiff(page);
+  await openChange(page, 'sku');
 
-  await page.getByRole('button', { name: 'Breaks 3 payloads: required sku' }).click();
+  await getButton(page, /Breaks 3 payloads$/).click();
 
   await expect(page.getByRole('heading', { name: 'Filtered to 3 payloads' })).toBeVisible();
   await expect(getMatrixRow(page, '.json')).toHaveCount(3);
@@ -33,14 +35,25 @@ test('a count opens its payloads in Replay', async ({ page }) => {
 
 test('an example that was added to the corpus exercises its change', async ({ page }) => {
   await openSampleDiff(page);
-  await openCounterexample(page, 'maxLength at /properties/id');
+  await openChange(page, 'maxLength');
+  await openExample(page);
 
   await page.getByRole('button', { name: 'Add to corpus' }).click();
   await dismissToast(page, 'Added generated-');
-  await closeDetail(page);
-  await page.getByRole('button', { name: 'Replay now' }).click();
+  await getButton(page, 'See the impact').click();
 
-  await expect(page.getByRole('button', { name: 'Breaks 1 payload: maxLength' })).toBeVisible();
+  await expect(getButton(page, /Breaks 1 payload$/)).toBeVisible();
+});
+
+test('an operation leads to its changes, and a change to its lines', async ({ page }) => {
+  await openSampleApi(page);
+  await openSection(page, 'Diff');
+  await page.getByRole('tab', { name: 'Operations' }).click();
+
+  await getButton(page, /^GET \/customers\/\{id\}/).click();
+  await getChangeRows(page).filter({ hasText: 'Customer.email' }).click();
+
+  await expect(page.getByLabel('Line, removed: "email": { "type": "string" }')).toBeVisible();
 });
 
 test.describe('with 2,000 changes', () => {
@@ -49,7 +62,7 @@ test.describe('with 2,000 changes', () => {
     await createProject(page, 'Orders');
     await setSchema(page, 'Candidate', JSON.stringify({ required }, null, 2));
     await openSection(page, 'Diff');
-    await expect(page.getByText('2,000 tighten')).toBeVisible();
+    await expect(page.getByText('2,000 changes')).toBeVisible();
   });
 
   test('only the rows near the screen are rendered', async ({ page }) => {
@@ -68,6 +81,7 @@ test.describe('with 2,000 changes', () => {
     }).toPass({ intervals: [0] });
 
     await row.click();
+    await getButton(page, 'Open candidate').click();
     await expect(page.getByRole('tab', { name: 'Candidate' })).toBeVisible();
     await openSection(page, 'Diff');
 

@@ -100,7 +100,7 @@ describe('a write', () => {
 
   test('does not wait for a running diff', async () => {
     const app = await startReplayedProject();
-    const pause = app.services.engineWorker.pauseNextTask('prepareDiff');
+    const pause = app.services.engineWorker.pauseNextTask('prepareDiffRows');
     app.store.dispatch(diffQuery.initiate(getWorkspace(app.store).replay.run));
     await pause.started;
 

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 import { CardSegment } from './CardSegment';
 import { LIST_RENDERING_PROPS } from './listRendering';
 import { PAGE_CONTENT_STYLE } from './PageScrollView';
@@ -12,11 +12,19 @@ type CardSectionListProps<SectionType extends Section> = {
   renderHeading(section: SectionType): ReactElement;
   renderRow(item: SectionType['items'][number]): ReactNode;
   header?: ReactElement;
+  footer?: ReactElement;
   emptyState?: ReactElement;
+  scrollProps?: ScrollProps<SectionType>;
 };
 
 /** `itemIndex` is null for the section's heading. */
-type Entry<SectionType> = { section: SectionType; itemIndex: number | null };
+export type Entry<SectionType> = { section: SectionType; itemIndex: number | null };
+
+/** For a list that restores its scroll position. */
+export type ScrollProps<SectionType> = Pick<
+  FlashListProps<Entry<SectionType>>,
+  'initialScrollIndex' | 'initialScrollIndexParams'
+> & { ref: Ref<FlashListRef<Entry<SectionType>>> };
 
 /** A virtualized list in which each section is a heading and one card. Its rows have no state. */
 export function CardSectionList<SectionType extends Section>({
@@ -24,7 +32,9 @@ export function CardSectionList<SectionType extends Section>({
   renderHeading,
   renderRow,
   header,
+  footer,
   emptyState,
+  scrollProps,
 }: CardSectionListProps<SectionType>): ReactElement {
   const entries = useMemo(
     () =>
@@ -39,6 +49,7 @@ export function CardSectionList<SectionType extends Section>({
   return (
     <FlashList
       {...LIST_RENDERING_PROPS}
+      {...scrollProps}
       data={entries}
       keyExtractor={(_entry, index) => String(index)}
       getItemType={({ itemIndex }) => (itemIndex === null ? 'heading' : 'row')}
@@ -52,6 +63,7 @@ export function CardSectionList<SectionType extends Section>({
         )
       }
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

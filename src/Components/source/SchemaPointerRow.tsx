@@ -5,7 +5,10 @@ import { formatLongPointer, formatWrappablePointer } from '../formatters/formatL
 import { Row } from '../layout/Row';
 import { Text } from '../primitives/Text';
 
-type SchemaPointerRowProps = { error: EvidenceError; onPress(): void };
+type SchemaPointerRowProps = {
+  error: Pick<EvidenceError, 'side' | 'schemaPointer'>;
+  onPress(): void;
+};
 
 export function SchemaPointerRow({ error, onPress }: SchemaPointerRowProps): ReactElement {
   const pointer = formatLongPointer(error.schemaPointer);

@@ -17,12 +17,18 @@ const MARKS: Record<ExcerptLine['mark'], { sign: string | null; description: str
   added: { sign: '+', description: ', added' },
 };
 
+type SourceExcerptProps = {
+  lines: ExcerptLine[];
+  /** False for lines that were laid out again, whose numbers refer to no document. */
+  hasLineNumbers?: boolean;
+};
+
 /** Marked lines wrap in full, so that the value in question is visible. */
-export function SourceExcerpt({ lines }: { lines: ExcerptLine[] }): ReactElement {
+export function SourceExcerpt({ lines, hasLineNumbers = true }: SourceExcerptProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const digitCount = lines.reduce((count, line) => Math.max(count, `${line.lineNumber}`.length), 2);
-  const gutterStyle = { minWidth: digitCount * DIGIT_WIDTH * fontScale };
+  const gutterStyle = { minWidth: (hasLineNumbers ? digitCount : 1) * DIGIT_WIDTH * fontScale };
   const visibleTexts = trimSharedIndentation(lines.map(line => line.text));
   return (
     <View style={styles.excerpt}>
@@ -30,11 +36,11 @@ export function SourceExcerpt({ lines }: { lines: ExcerptLine[] }): ReactElement
         <View
           key={index}
           accessible
-          aria-label={`Line ${lineNumber}${MARKS[mark].description}: ${text.trim()}`}
+          aria-label={`Line${hasLineNumbers ? ` ${lineNumber}` : ''}${MARKS[mark].description}: ${text.trim()}`}
           style={[styles.line, styles[mark]]}
         >
           <Text variant="code" color="textSecondary" style={[styles.gutter, gutterStyle]}>
-            {MARKS[mark].sign ?? lineNumber}
+            {MARKS[mark].sign ?? (hasLineNumbers ? lineNumber : null)}
           </Text>
           <JsonText
             text={visibleTexts[index]}

@@ -2,7 +2,10 @@ import { useMemo, type ReactElement } from 'react';
 import type { Detail, DetailEntry } from '../../store/state/navigationTypes';
 import { PayloadEditorPage } from '../corpus/editor/PayloadEditorPage';
 import { CaptureImportPage } from '../corpus/import/CaptureImportPage';
-import { CounterexamplePage } from '../diff/counterexample/CounterexamplePage';
+import { ChangeOperationsPage } from '../diff/change/ChangeOperationsPage';
+import { ChangePage } from '../diff/change/ChangePage';
+import { ExamplePage } from '../diff/example/ExamplePage';
+import { OperationChangesPage } from '../diff/operations/OperationChangesPage';
 import { DocumentPage } from '../document/DocumentPage';
 import { DryRunPage } from '../patches/dryRun/DryRunPage';
 import { PatchRunPage } from '../patches/run/PatchRunPage';
@@ -20,8 +23,14 @@ function renderDetail(detail: Detail): ReactElement {
       return <DryRunPage />;
     case 'patchRun':
       return <PatchRunPage {...detail} />;
-    case 'counterexample':
-      return <CounterexamplePage {...detail} />;
+    case 'change':
+      return <ChangePage {...detail} />;
+    case 'changeOperations':
+      return <ChangeOperationsPage {...detail} />;
+    case 'example':
+      return <ExamplePage {...detail} />;
+    case 'operationChanges':
+      return <OperationChangesPage {...detail} />;
     case 'document':
       return <DocumentPage {...detail} />;
     case 'captureImport':

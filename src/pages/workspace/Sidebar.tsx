@@ -11,7 +11,7 @@ import type { Section } from '../../store/state/navigationTypes';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
-import { useDiffCount } from '../diff/list/useDiffCount';
+import { useDiffCount } from '../diff/shared/useDiffCount';
 import { useProject, useSnapshotCount } from '../shared/queries/workspaceHooks';
 import { PRIMARY_SECTIONS, SECONDARY_SECTIONS } from './sections';
 import { type SectionCount, SidebarItem } from './SidebarItem';

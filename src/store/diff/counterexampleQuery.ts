@@ -1,11 +1,7 @@
 import { readContents } from '../../database/contentRepository';
-import type { Counterexample } from '../../engine/counterexamples/types';
-import type { DiffRow } from '../../engine/diff/formatDiffRow';
-import { splitIntoChunks } from '../../models/chunks';
-import { isValidJson, type Payload } from '../../models/payload';
+import type { DiffRow } from '../../engine/diff/rows/types';
 import type { Evidence } from '../../models/replay';
 import type { SchemaPairReference } from '../../models/schema';
-import type { Workspace } from '../../models/workspace';
 import { createTextContent } from '../content/createContent';
 import type { ThunkContext } from '../core/createThunkContext';
 import { defineQuery, fetchQuery } from '../core/queries';
@@ -14,29 +10,17 @@ import { selectLoadedWorkspace } from '../workspace/workspaceQuery';
 import { createPayloadPreview } from './createPayloadPreview';
 import { diffQuery } from './diffQuery';
 import { findClosestError } from './findClosestError';
-import type { ExplainedCounterexample } from './types';
+import { listStartingPayloads } from './listStartingPayloads';
+import type { ExplainedCounterexample, RowArguments } from './types';
 
-type FindCounterexampleArguments = { reference: SchemaPairReference; entryIndex: number };
-
-/** One chunk of small payloads. Stable ones are preferred, because they need only one edit. */
-function listStartingPayloads({ payloads, replay }: Workspace): Payload[] {
-  const stableShas = new Set(
-    replay?.results.filter(result => result.verdict === 'stable').map(result => result.payloadSha),
-  );
-  const parsedPayloads = payloads.filter(isValidJson);
-  const stablePayloads = parsedPayloads.filter(payload => stableShas.has(payload.sha256));
-  const sortedPayloads = (stablePayloads.length > 0 ? stablePayloads : parsedPayloads).sort(
-    (left, right) => left.sizeBytes - right.sizeBytes,
-  );
-  return splitIntoChunks(sortedPayloads, payload => payload.sizeBytes)[0] ?? [];
-}
+type FoundExample = Pick<ExplainedCounterexample, 'payloadText' | 'validSide' | 'assignment'>;
 
 /** Replays the counterexample as a stored payload would be, to get the rejecting side's error. */
 async function explainCounterexample(
   context: ThunkContext,
   reference: SchemaPairReference,
   row: DiffRow,
-  { payloadText, validSide }: Counterexample,
+  { payloadText, validSide, assignment }: FoundExample,
 ): Promise<Omit<ExplainedCounterexample, 'sourceFileName'>> {
   const { bytes, sha256 } = createTextContent(context, payloadText);
   const [inspection] = await context.engineWorker.runTask('inspectDocuments', [bytes]);
@@ -44,8 +28,8 @@ async function explainCounterexample(
     throw new Error('The payloadText of a counterexample is not valid UTF-8');
   }
 
-  const [{ evidenceJson }] = await runSchemaTask(context, reference, 'replayPayloads', {
-    payloads: [{ bytes, inspection }],
+  const [{ evidenceJson, route }] = await runSchemaTask(context, reference, 'replayPayloads', {
+    payloads: [{ bytes, inspection, assignment: assignment ?? undefined }],
   });
   const { errors, omittedErrorCounts }: Evidence = JSON.parse(evidenceJson);
   const error = findClosestError(row, errors);
@@ -58,6 +42,8 @@ async function explainCounterexample(
     payloadText,
     sha256,
     validSide,
+    assignment,
+    route,
     error,
     errorCount: errors.length + omittedErrorCounts[error.side],
     preview: createPayloadPreview(payloadText, errorLineNumber),
@@ -68,25 +54,31 @@ async function explainCounterexample(
 export const counterexampleQuery = defineQuery(
   'counterexample',
   async (
-    { reference, entryIndex }: FindCounterexampleArguments,
-    { dispatch, getState, extra },
+    { reference, rowIndex }: RowArguments,
+    { dispatch, getState, extra, signal },
   ): Promise<ExplainedCounterexample | null> => {
-    const payloads = listStartingPayloads(selectLoadedWorkspace(getState()));
-    const corpus = await readContents(
+    const diff = await fetchQuery(dispatch, diffQuery, reference);
+    const payloads = listStartingPayloads(selectLoadedWorkspace(getState()), diff, rowIndex);
+    const contents = await readContents(
       extra.database,
       payloads.map(payload => payload.sha256),
     );
-    const { rows } = await fetchQuery(dispatch, diffQuery, reference);
-    const counterexample = await runSchemaTask(extra, reference, 'findEntryCounterexample', {
-      entryIndex,
-      corpus,
-    });
-    if (counterexample === null) {
+    // Stepping through changes must not queue a search for each one that was passed.
+    if (signal.aborted) {
       return null;
     }
-    const { corpusIndex } = counterexample;
+    const corpus = payloads.map(({ exchange, assignment }, index) => ({
+      bytes: contents[index],
+      exchange,
+      assignment,
+    }));
+    const example = await runSchemaTask(extra, reference, 'findRowExample', { rowIndex, corpus });
+    if (example === null) {
+      return null;
+    }
+    const { corpusIndex } = example;
     return {
-      ...(await explainCounterexample(extra, reference, rows[entryIndex], counterexample)),
+      ...(await explainCounterexample(extra, reference, diff.rows[rowIndex], example)),
       sourceFileName: corpusIndex === null ? null : payloads[corpusIndex].fileName,
     };
   },

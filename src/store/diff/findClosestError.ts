@@ -1,4 +1,4 @@
-import type { DiffRow } from '../../engine/diff/formatDiffRow';
+import type { DiffRow } from '../../engine/diff/rows/types';
 import { appendToken } from '../../engine/pointer/formatPointer';
 import type { EvidenceError } from '../../engine/replay/types';
 

@@ -1,3 +1,4 @@
+import type { DiffRow } from '../../engine/diff/rows/types';
 import type { SourceRange } from '../../engine/json/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { CaptureOptions } from '../../formats/capture/types';
@@ -16,6 +17,9 @@ export type RevealTarget = { pointer: string } | { range: SourceRange };
 
 type DocumentSource = { sha256: string } | { text: string };
 
+/** A row of the diff. The other members find it again after an edit has changed `rowIndex`. */
+export type ChangeTarget = Pick<DiffRow, 'field' | 'keyword' | 'key'> & { rowIndex: number };
+
 /** The props of each detail page. */
 export type DetailParams = {
   /** `payloadId` is null for a payload that is not stored yet. */
@@ -23,8 +27,11 @@ export type DetailParams = {
   evidence: { payloadId: string };
   dryRun: Record<never, never>;
   patchRun: { patchRunId: string };
-  /** `entryIndex` separates entries that share a pointer and a keyword, such as required names. */
-  counterexample: { pointer: string; keyword: string; entryIndex: number };
+  /** With `operationKey`, the page steps through that operation's changes instead of the list's. */
+  change: { target: ChangeTarget; operationKey?: string };
+  changeOperations: { target: ChangeTarget };
+  example: { target: ChangeTarget };
+  operationChanges: { operationKey: string };
   document: { title: string; subtitle?: string; source: DocumentSource; reveal?: RevealTarget };
   captureImport: { files: LocalFile[]; options?: CaptureOptions };
   schemaImport: { side: SchemaSide } & RootChoice;

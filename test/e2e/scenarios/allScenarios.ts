@@ -1,3 +1,4 @@
+import { API_DIFF_SCENARIOS } from './apiDiffScenarios';
 import { ASSIGNMENT_SCENARIOS } from './assignmentScenarios';
 import { COMPARISON_SCENARIOS } from './comparisonScenarios';
 import { CORPUS_SCENARIOS } from './corpusScenarios';
@@ -22,6 +23,7 @@ export const SCENARIOS: Scenario[] = [
   ...OUTLINE_SCENARIOS,
   ...EDITOR_SCENARIOS,
   ...DIFF_SCENARIOS,
+  ...API_DIFF_SCENARIOS,
   ...REPLAY_SCENARIOS,
   ...PATCH_SCENARIOS,
   ...SNAPSHOT_AND_REPORT_SCENARIOS,

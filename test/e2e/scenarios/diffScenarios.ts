@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getButton, scrollUntilVisible, waitForText } from '../support/controls';
-import { getChangeRows, openCounterexample } from '../support/diff';
+import { closeChange, getChangeRows, openChange, openExample } from '../support/diff';
 import { keepNextToast } from '../support/faults';
 import { closeDetail, leaveProject, openSection } from '../support/navigation';
 import { openProject, openSampleProject } from '../support/projects';
@@ -19,12 +19,16 @@ export const DIFF_SCENARIOS: Scenario[] = [
     async run(page, reportState) {
       await openSampleProject(page);
       await openSection(page, 'Diff');
-      await openCounterexample(page, 'maxLength at /properties/id');
-      await reportState('counterexample-found', { text: /^This payload would/ });
+      await openChange(page, 'maxLength');
+      await reportState('change-incoming', { text: 'A payload that would break' });
+      await openExample(page);
+      await reportState('change-example', { text: 'Valid on baseline' });
       await keepNextToast(page);
       await getButton(page, 'Add to corpus').click();
-      await reportState('counterexample-added', { toast: 'Added' });
+      await reportState('change-example-added', { toast: 'Added' });
       await closeDetail(page);
+      await reportState('change-stale', { text: 'Replay to see its payloads' });
+      await closeChange(page);
       await reportState('diff-stale');
       await leaveProject(page);
       await openProject(page, LONG_DIFF_PROJECT);
@@ -33,8 +37,10 @@ export const DIFF_SCENARIOS: Scenario[] = [
       await getButton(page, 'Replay now').click();
       await waitForText(page, /^Breaks /);
       await getChangeRows(page).first().hover();
-      await scrollUntilVisible(getChangeRows(page).filter({ hasText: 'not-applicable' }));
+      await scrollUntilVisible(getChangeRows(page).filter({ hasText: 'pattern' }));
       await reportState('diff-long-values');
+      await openChange(page, 'pattern');
+      await reportState('change-long-values', { text: 'Built from' });
     },
   },
   {
@@ -50,7 +56,7 @@ export const DIFF_SCENARIOS: Scenario[] = [
         payloads: { 'sample.json': '{"amount":0,"unit":"g"}' },
       });
       await openSection(page, 'Diff');
-      await reportState('diff-replaced-keywords', { text: '2 tighten' });
+      await reportState('diff-replaced-keywords', { text: '2 changes' });
     },
   },
   {
@@ -71,7 +77,7 @@ export const DIFF_SCENARIOS: Scenario[] = [
       await acceptFullProfile(page);
       await openSection(page, 'Diff');
       await getButton(page, 'Replay now').click();
-      await reportState('diff-ignored-keyword', { text: 'Ignored beside' });
+      await reportState('diff-ignored-keyword', { text: '1 change' });
     },
   },
   {
@@ -92,9 +98,9 @@ export const DIFF_SCENARIOS: Scenario[] = [
       await reportState('diff-fails-closed');
       await openDiffWithCandidate(page, '{"pattern":"^a+$"}');
       await getButton(page, 'Replay now').click();
-      await getButton(page, /See an example: pattern/).click();
-      await reportState('counterexample-not-found', { text: 'No example found' });
-      await closeDetail(page);
+      await openChange(page, 'pattern');
+      await reportState('change-no-example', { text: 'No example found' });
+      await closeChange(page);
       const required = createList(2000, index => `field${index}`);
       await openDiffWithCandidate(page, formatJson({ pattern: '^aa*$', required }));
       await reportState('diff-2000-rows', { text: '2,000' });

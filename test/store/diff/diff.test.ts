@@ -43,7 +43,7 @@ describe('diffQuery', () => {
   test('needs no worker for a pair that it has compared', async () => {
     const { store, services } = await startStoreWithProject(AMOUNT_PROJECT);
     await store.dispatch(loadDiff(getReference(store)));
-    services.engineWorker.failNextTask('prepareDiff');
+    services.engineWorker.failNextTask('prepareDiffRows');
 
     await store.dispatch(loadDiff(getReference(store)));
 
@@ -63,7 +63,7 @@ describe('diffQuery', () => {
   test('drops a result that arrives after all data was deleted', async () => {
     const { store, services } = await startStoreWithProject(AMOUNT_PROJECT);
     const reference = getReference(store);
-    const pause = services.engineWorker.pauseNextTask('prepareDiff');
+    const pause = services.engineWorker.pauseNextTask('prepareDiffRows');
     const loading = store.dispatch(loadDiff(reference));
     await pause.started;
 
@@ -107,7 +107,7 @@ describe('counterexampleQuery', () => {
   };
 
   function findFirstCounterexample(store) {
-    return readQuery(store, counterexampleQuery, { reference: getReference(store), entryIndex: 0 });
+    return readQuery(store, counterexampleQuery, { reference: getReference(store), rowIndex: 0 });
   }
 
   test('starts from a stable payload, even when a failing one is smaller', async () => {
@@ -127,9 +127,9 @@ describe('counterexampleQuery', () => {
     });
     const reference = getReference(store);
     await store.dispatch(loadDiff(reference));
-    const entryIndex = getDiffState(store).value.rows.findIndex(row => row.key === 'note');
+    const rowIndex = getDiffState(store).value.rows.findIndex(row => row.key === 'note');
 
-    const counterexample = await readQuery(store, counterexampleQuery, { reference, entryIndex });
+    const counterexample = await readQuery(store, counterexampleQuery, { reference, rowIndex });
 
     expect(counterexample).toMatchObject({ errorCount: 2, error: { instancePointer: '/note' } });
   });

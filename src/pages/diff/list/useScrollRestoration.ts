@@ -1,21 +1,13 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, useState } from 'react';
+import type { Entry, ScrollProps } from '../../../Components/layout/CardSectionList';
 import { useAppStore } from '../../../store/hooks';
 import { selectDiffScrollPosition, setDiffScrollPosition } from '../../../store/state/diffSlice';
-import type { DiffItem } from './listDiffItems';
-
-type ScrollRestoration = {
-  listRef: RefObject<FlashListRef<DiffItem> | null>;
-  initialScrollProps: Pick<
-    FlashListProps<DiffItem>,
-    'initialScrollIndex' | 'initialScrollIndexParams'
-  >;
-};
 
 /** Following a link unmounts the list. This restores its scroll position. */
-export function useScrollRestoration(listKey: string): ScrollRestoration {
+export function useScrollRestoration<Section>(listKey: string): ScrollProps<Section> {
   const store = useAppStore();
-  const listRef = useRef<FlashListRef<DiffItem>>(null);
+  const listRef = useRef<FlashListRef<Entry<Section>>>(null);
   const [position] = useState(() => selectDiffScrollPosition(store.getState()));
 
   useLayoutEffect(() => {
@@ -32,14 +24,12 @@ export function useScrollRestoration(listKey: string): ScrollRestoration {
     };
   }, [store, listKey]);
 
+  if (position?.listKey !== listKey) {
+    return { ref: listRef };
+  }
   return {
-    listRef,
-    initialScrollProps:
-      position?.listKey === listKey
-        ? {
-            initialScrollIndex: position.itemIndex,
-            initialScrollIndexParams: { viewOffset: position.viewOffset },
-          }
-        : {},
+    ref: listRef,
+    initialScrollIndex: position.itemIndex,
+    initialScrollIndexParams: { viewOffset: position.viewOffset },
   };
 }

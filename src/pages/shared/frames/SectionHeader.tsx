@@ -4,6 +4,7 @@ import { Button } from '../../../Components/controls/Button';
 import type { MenuItem } from '../../../Components/dialogs/ActionMenu';
 import { MenuButton } from '../../../Components/dialogs/MenuButton';
 import { Header } from '../../../Components/layout/Header';
+import { capitalize } from '../../../engine/text/capitalize';
 import { useLayout } from '../../../theme/useLayout';
 import { useProject } from '../queries/workspaceHooks';
 import { ReplayButton } from './ReplayButton';
@@ -22,10 +23,6 @@ export type SectionHeaderProps = {
   menuItems?: MenuItem[];
 };
 
-function capitalizeFirstLetter(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 function formatCompactSubtitle(
   projectName: string,
   status: string | undefined,
@@ -35,7 +32,7 @@ function formatCompactSubtitle(
     return projectName;
   }
   const canShowBoth = !isNarrow && projectName.length <= MAX_NAME_LENGTH_BEFORE_SUBTITLE;
-  return canShowBoth ? `${projectName} · ${status}` : capitalizeFirstLetter(status);
+  return canShowBoth ? `${projectName} · ${status}` : capitalize(status);
 }
 
 export function SectionHeader({
@@ -72,7 +69,7 @@ export function SectionHeader({
     <Header
       isLarge
       title={title}
-      subtitle={subtitle && capitalizeFirstLetter(subtitle)}
+      subtitle={subtitle && capitalize(subtitle)}
       buttons={
         <>
           {toolbarItems.map(item => (

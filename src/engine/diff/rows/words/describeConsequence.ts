@@ -1,7 +1,8 @@
+import { capitalize } from '../../../text/capitalize';
 import type { Rating } from '../rateChange';
 import type { PropertyKind, SchemaChange } from '../SchemaChange';
 import type { Audience } from './createAudience';
-import { capitalize, type Wording } from './phrases';
+import { type Wording } from './phrases';
 
 function nameParty({ role, isApi }: Audience): string {
   if (isApi) {

@@ -2,9 +2,10 @@ import type { JsonValue } from '../../../json/types';
 import type { ComparedSchema } from '../../../schema/comparison/createComparedSchema';
 import { mapSides, type Sides } from '../../../schema/comparison/sides';
 import { formatSchemaCount } from '../../../schema/formatSchemaValue';
+import { capitalize } from '../../../text/capitalize';
 import type { ChangeEntry, SchemaChange } from '../SchemaChange';
 import { findValueNodes } from './findValueNodes';
-import { capitalize, quoteValue, type Wording } from './phrases';
+import { quoteValue, type Wording } from './phrases';
 import { ANY_VALUE, nameSchemaInSentence, UNNAMED_SCHEMA } from './summarizeSchema';
 
 /** The name of each side's subschema. Null means that it is absent. */

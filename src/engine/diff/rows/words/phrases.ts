@@ -15,10 +15,6 @@ export type Wording = {
   condition?: string;
 };
 
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** Returns a scalar or a short array as JSON text, and counts the members or items of the rest. */
 export function formatShortValue(value: JsonValue): string {
   if (typeof value === 'string') {

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { ListRow } from '../../../Components/layout/ListRow';
+import { capitalize } from '../../../engine/text/capitalize';
+import { useAppDispatch } from '../../../store/hooks';
+import { showLinkedSection } from '../../../store/state/navigationSlice';
+import { useReplay } from '../../shared/replay/useReplay';
+import type { ChangeProps } from '../shared/ChangeGate';
+import { explainMissingPayloads } from '../shared/describeReach';
+
+/** Says why a change has no payloads, and offers what would find some. */
+export function MissingPayloadsRow({ change, diff }: ChangeProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { isReplaying, startReplay } = useReplay();
+  const { status } = diff.impact;
+
+  if (status === 'noPayloads') {
+    return (
+      <ListRow
+        icon="file-plus-outline"
+        title="No payloads yet"
+        subtitle="Add some to see which ones this change affects"
+        hasChevron
+        onPress={() => dispatch(showLinkedSection('corpus'))}
+      />
+    );
+  }
+  if (status === 'needsReplay') {
+    return (
+      <ListRow
+        icon="play-circle-outline"
+        iconColor="accent"
+        title={isReplaying ? 'Replaying…' : 'Replay to see its payloads'}
+        subtitle="No replay covers the current payloads and schemas"
+        isDisabled={isReplaying}
+        onPress={startReplay}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon={status === 'failsClosed' ? 'shield-alert-outline' : 'file-search-outline'}
+      title={capitalize(explainMissingPayloads(change.row, diff))}
+      subtitle={
+        status === 'failsClosed'
+          ? 'A schema that fails closed rejects every payload'
+          : 'The severity follows from the two versions alone'
+      }
+    />
+  );
+}

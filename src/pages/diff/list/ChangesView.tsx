@@ -1,0 +1,102 @@
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { FilterChips } from '../../../Components/controls/FilterChips';
+import { EmptyState } from '../../../Components/feedback/EmptyState';
+import { Text } from '../../../Components/primitives/Text';
+import type { Role } from '../../../engine/schema/types';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { setDiffFilter } from '../../../store/state/diffSlice';
+import { selectFirstDetail, showDetail } from '../../../store/state/navigationSlice';
+import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
+import { ChangeList } from '../shared/ChangeList';
+import { createChangeTarget, findChange } from '../shared/changeTargets';
+import type { Group } from '../shared/GroupedList';
+import type { Change } from '../shared/listChanges';
+import { useFilteredChanges } from '../shared/useFilteredChanges';
+import type { ObservedDiff } from '../shared/useObservedDiff';
+import { DiffSearchField } from './DiffSearchField';
+import { NoMatchesState } from './NoMatchesState';
+import { useScrollRestoration } from './useScrollRestoration';
+
+const ROLE_NOTES: Record<Role, string> = {
+  incoming:
+    'Severities are for payloads that you receive, such as requests. For responses, change the role in Schema Bay.',
+  outgoing: 'Severities are for payloads that you send, such as responses and events.',
+  both: 'Each severity is the worse of the two for payloads that you receive and that you send.',
+};
+
+type ChangesViewProps = { diff: ObservedDiff; diffKey: string; header: ReactElement };
+
+/** The change that the second pane shows, which is the first one until another is opened. */
+function useSelectedChange(listedChanges: Change[]): Change | undefined {
+  const { isSplit } = useLayout();
+  const detail = useAppSelector(state => (isSplit ? selectFirstDetail(state) : null));
+  if (detail === undefined) {
+    return listedChanges.at(0);
+  }
+  return detail !== null && 'target' in detail
+    ? findChange(listedChanges, detail.target)
+    : undefined;
+}
+
+export function ChangesView({ diff, diffKey, header }: ChangesViewProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { changes, chips, filter, searchText } = useFilteredChanges(diff);
+  const selectedChange = useSelectedChange(changes);
+  const scrollProps = useScrollRestoration<Group<Change>>(
+    `${diffKey} changes ${filter} ${searchText}`,
+  );
+  const openChange = useCallback(
+    (change: Change) =>
+      dispatch(showDetail({ kind: 'change', target: createChangeTarget(change) })),
+    [dispatch],
+  );
+
+  const emptyState =
+    diff.changes.length > 0 ? (
+      <NoMatchesState message="Search by a field, a sentence or an operation." />
+    ) : (
+      <EmptyState
+        isInline
+        icon="equal"
+        tone="neutral"
+        title="No changes found"
+        message="Nothing changed in the parts that could be read."
+      />
+    );
+  const roleNote = diff.operations === null && changes.length > 0 && (
+    <Text variant="caption" color="textSecondary" style={styles.note}>
+      {ROLE_NOTES[changes[0].row.role]}
+    </Text>
+  );
+  return (
+    <ChangeList
+      scrollProps={scrollProps}
+      diff={diff}
+      rows={changes}
+      selectedChange={selectedChange}
+      onOpen={openChange}
+      header={
+        <>
+          {header}
+          {diff.changes.length > 1 && (
+            <FilterChips
+              label="Filter changes"
+              chips={chips}
+              selectedValue={filter}
+              onSelect={value => dispatch(setDiffFilter(value))}
+            />
+          )}
+          <DiffSearchField label="Search changes" rowCount={diff.changes.length} />
+        </>
+      }
+      emptyState={emptyState}
+      footer={roleNote || undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { marginTop: spacing.md, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { SegmentedControl } from '../../../Components/controls/SegmentedControl';
+import { DeferredMount } from '../../../Components/layout/DeferredMount';
+import type { FormattedDiff } from '../../../engine/diff/rows/types';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectDiffView, setDiffView } from '../../../store/state/diffSlice';
+import { ImpactBanner } from '../shared/ImpactBanner';
+import { useObservedDiff } from '../shared/useObservedDiff';
+import { ChangesView } from './ChangesView';
+import { OperationFaultBanner } from './OperationFaultBanner';
+import { OperationsView } from './OperationsView';
+
+const VIEW_SEGMENTS = [
+  { value: 'changes', label: 'Changes' },
+  { value: 'operations', label: 'Operations' },
+] as const;
+
+type DiffBrowserProps = { diff: FormattedDiff; diffKey: string };
+
+/** The changes of a diff, or in an API project its operations. */
+export function DiffBrowser({ diff, diffKey }: DiffBrowserProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const view = useAppSelector(selectDiffView);
+  const observedDiff = useObservedDiff(diff);
+  const { operations, impact } = observedDiff;
+  const showsOperations = operations !== null && view === 'operations';
+
+  const header = (
+    <>
+      {operations !== null && (
+        <SegmentedControl
+          label="View the diff by"
+          segments={VIEW_SEGMENTS}
+          selectedValue={view}
+          onSelect={value => dispatch(setDiffView(value))}
+        />
+      )}
+      <ImpactBanner failClosedSides={diff.failClosedSides} impact={impact} />
+      {operations !== null && !showsOperations && <OperationFaultBanner operations={operations} />}
+    </>
+  );
+  return (
+    <DeferredMount>
+      {showsOperations ? (
+        <OperationsView diff={observedDiff} diffKey={diffKey} header={header} />
+      ) : (
+        <ChangesView diff={observedDiff} diffKey={diffKey} header={header} />
+      )}
+    </DeferredMount>
+  );
+}

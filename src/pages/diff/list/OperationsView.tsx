@@ -1,0 +1,74 @@
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectDiffSearchText } from '../../../store/state/diffSlice';
+import { selectFirstDetail, showDetail } from '../../../store/state/navigationSlice';
+import { useLayout } from '../../../theme/useLayout';
+import {
+  listOperationSummaries,
+  type OperationGroup,
+  type OperationSummary,
+} from '../operations/listOperationSummaries';
+import { OperationSummaryRow } from '../operations/OperationSummaryRow';
+import { type Group, GroupedList } from '../shared/GroupedList';
+import { createSearchTest } from '../shared/searchChanges';
+import type { ObservedDiff } from '../shared/useObservedDiff';
+import { DiffSearchField } from './DiffSearchField';
+import { NoMatchesState } from './NoMatchesState';
+import { useScrollRestoration } from './useScrollRestoration';
+
+const GROUP_TITLES: Record<OperationGroup, string> = {
+  failsClosed: 'Failing closed',
+  breaking: 'With breaking changes',
+  review: 'With changes to review',
+  safe: 'With safe changes only',
+  unchanged: 'Unchanged',
+};
+
+function getGroupTitle({ group }: OperationSummary): string {
+  return GROUP_TITLES[group];
+}
+
+type OperationsViewProps = { diff: ObservedDiff; diffKey: string; header: ReactElement };
+
+export function OperationsView({ diff, diffKey, header }: OperationsViewProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { isSplit } = useLayout();
+  const detail = useAppSelector(state => (isSplit ? selectFirstDetail(state) : undefined));
+  const selectedKey = detail?.kind === 'operationChanges' ? detail.operationKey : null;
+  const searchText = useDeferredValue(useAppSelector(selectDiffSearchText));
+  const summaries = useMemo(() => listOperationSummaries(diff), [diff]);
+  const matches = useMemo(() => {
+    const isMatch = createSearchTest(searchText);
+    return summaries.filter(({ operation }) => isMatch(operation.label));
+  }, [summaries, searchText]);
+  const scrollProps = useScrollRestoration<Group<OperationSummary>>(
+    `${diffKey} operations ${searchText}`,
+  );
+
+  function renderRow(summary: OperationSummary): ReactElement {
+    const operationKey = summary.operation.key;
+    return (
+      <OperationSummaryRow
+        summary={summary}
+        isSelected={operationKey === selectedKey}
+        onPress={() => dispatch(showDetail({ kind: 'operationChanges', operationKey }))}
+      />
+    );
+  }
+
+  return (
+    <GroupedList
+      scrollProps={scrollProps}
+      rows={matches}
+      getGroupTitle={getGroupTitle}
+      renderRow={renderRow}
+      header={
+        <>
+          {header}
+          <DiffSearchField label="Search operations" rowCount={summaries.length} />
+        </>
+      }
+      emptyState={<NoMatchesState message="Search by a method or a part of a path." />}
+    />
+  );
+}

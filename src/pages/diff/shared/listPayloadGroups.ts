@@ -1,0 +1,92 @@
+import type { IconName } from '../../../Components/primitives/Icon';
+import { formatQuantity } from '../../../models/formatCount';
+import type { ReplayResult } from '../../../models/replay';
+import type { Tone } from '../../../theme/tones';
+import type { Change } from './listChanges';
+import type { ImpactState } from './useImpact';
+
+/** Payloads that a change concerns in the same way. */
+export type PayloadGroup = {
+  payloadIds: string[];
+  /** In lower case, such as "breaks 31 requests". */
+  text: string;
+  /** What Replay calls them, before the field's name. */
+  filterLabel: string;
+  icon: IconName;
+  /** Null when the group is as good or as bad as the change itself. */
+  tone: Tone | null;
+};
+
+type GroupKind = Omit<PayloadGroup, 'payloadIds' | 'text'> & {
+  formatText(quantity: string, count: number): string;
+};
+
+const BROKEN: GroupKind = {
+  formatText: quantity => `breaks ${quantity}`,
+  filterLabel: 'Broken by',
+  icon: 'arrow-down-bold-circle-outline',
+  tone: 'danger',
+};
+const BROKEN_OUTGOING: GroupKind = {
+  ...BROKEN,
+  formatText: quantity => `${quantity} must change`,
+  filterLabel: 'Must change for',
+  tone: 'warning',
+};
+const RECOVERED: GroupKind = {
+  formatText: quantity => `recovers ${quantity}`,
+  filterLabel: 'Recovered by',
+  icon: 'arrow-up-bold-circle-outline',
+  tone: 'info',
+};
+const RECOVERED_OUTGOING: GroupKind = {
+  ...RECOVERED,
+  formatText: quantity => `old readers reject ${quantity}`,
+  filterLabel: 'Rejected by old readers of',
+  tone: 'danger',
+};
+const CARRYING: GroupKind = {
+  formatText: (quantity, count) => `${quantity} ${count === 1 ? 'carries' : 'carry'} it`,
+  filterLabel: 'Carrying',
+  icon: 'file-search-outline',
+  tone: null,
+};
+const CALLING: GroupKind = {
+  ...CARRYING,
+  formatText: quantity => `seen in ${quantity}`,
+  filterLabel: 'Traffic of',
+};
+
+function formatPayloadQuantity(results: ReplayResult[]): string {
+  const messageKind = results[0].route?.messageKind;
+  const isUniform = results.every(result => result.route?.messageKind === messageKind);
+  return formatQuantity(results.length, isUniform && messageKind ? messageKind : 'payload');
+}
+
+/** The groups that have a payload, the most telling first. A verdict is worded by its role. */
+export function listPayloadGroups(change: Change, impactState: ImpactState): PayloadGroup[] {
+  if (impactState.status !== 'ready' || change.impact === undefined) {
+    return [];
+  }
+  const listResults = (payloadIds: string[]): ReplayResult[] =>
+    payloadIds.flatMap(payloadId => impactState.resultsById.get(payloadId) ?? []);
+  const broken = listResults(change.impact.brokenPayloadIds);
+  const recovered = listResults(change.impact.recoveredPayloadIds);
+  const groups: [GroupKind, ReplayResult[]][] = [
+    [BROKEN, broken.filter(result => result.role !== 'outgoing')],
+    [RECOVERED_OUTGOING, recovered.filter(result => result.role !== 'incoming')],
+    [BROKEN_OUTGOING, broken.filter(result => result.role === 'outgoing')],
+    [RECOVERED, recovered.filter(result => result.role === 'incoming')],
+    [
+      change.row.category === 'operations' ? CALLING : CARRYING,
+      listResults(change.impact.carryingPayloadIds),
+    ],
+  ];
+  return groups
+    .filter(([, results]) => results.length > 0)
+    .map(([{ formatText, ...appearance }, results]) => ({
+      ...appearance,
+      payloadIds: results.map(result => result.payloadId),
+      text: formatText(formatPayloadQuantity(results), results.length),
+    }));
+}

@@ -1,0 +1,56 @@
+import { useDeferredValue, useMemo } from 'react';
+import type { FilterChip } from '../../../Components/controls/FilterChips';
+import { SEVERITY_APPEARANCE } from '../../../Components/verdicts/outcomeAppearance';
+import { useAppSelector } from '../../../store/hooks';
+import {
+  type DiffFilter,
+  selectDiffFilter,
+  selectDiffSearchText,
+} from '../../../store/state/diffSlice';
+import { type Change, countAffectedPayloads, SEVERITIES } from './listChanges';
+import { searchChanges } from './searchChanges';
+import type { ObservedDiff } from './useObservedDiff';
+
+type FilteredChanges = {
+  changes: Change[];
+  /** Their counts are of the changes that match the search. */
+  chips: FilterChip<DiffFilter>[];
+  filter: DiffFilter;
+  /** The text that `changes` match. It lags while the user types. */
+  searchText: string;
+};
+
+const CHIPS: FilterChip<DiffFilter>[] = [
+  { value: 'all', label: 'All' },
+  ...SEVERITIES.map(value => {
+    const { label, tone } = SEVERITY_APPEARANCE[value];
+    return { value, label, tone };
+  }),
+  { value: 'affecting', label: 'With impact' },
+];
+
+function matchesFilter(change: Change, filter: DiffFilter): boolean {
+  if (filter === 'affecting') {
+    return countAffectedPayloads(change) > 0 || Boolean(change.impact?.recoveredPayloadIds.length);
+  }
+  return filter === 'all' || change.severity === filter;
+}
+
+/** Offers only the filters that match a change. A chosen one that is not offered falls back to `all`. */
+export function useFilteredChanges({ changes, operations }: ObservedDiff): FilteredChanges {
+  const chosenFilter = useAppSelector(selectDiffFilter);
+  const searchText = useDeferredValue(useAppSelector(selectDiffSearchText));
+  const matches = useMemo(
+    () => searchChanges(changes, operations ?? [], searchText),
+    [changes, operations, searchText],
+  );
+  return useMemo(() => {
+    const filterMatches = (filter: DiffFilter): Change[] =>
+      matches.filter(change => matchesFilter(change, filter));
+    const chips = CHIPS.filter(chip =>
+      changes.some(change => matchesFilter(change, chip.value)),
+    ).map(chip => ({ ...chip, count: filterMatches(chip.value).length }));
+    const filter = chips.some(chip => chip.value === chosenFilter) ? chosenFilter : 'all';
+    return { changes: filterMatches(filter), chips, filter, searchText };
+  }, [changes, matches, chosenFilter, searchText]);
+}

@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+import { listFields, renderDiff, renderSampleApiDiff } from '../support/diffSteps';
+import { pressControl, typeText } from '../support/renderApp';
+import { getWorkspace } from '../support/startStore';
+
+function formatDescription(schema) {
+  const responses = { 200: { description: 'OK', content: { 'application/json': { schema } } } };
+  return JSON.stringify({ openapi: '3.1.0', paths: { '/notes': { get: { responses } } } });
+}
+
+const FAULTY_DESCRIPTIONS = {
+  baseline: formatDescription({ type: 'string' }),
+  candidate: formatDescription({ $ref: '#/components/schemas/Missing' }),
+};
+
+describe('the list', () => {
+  test('starts with the changes of operations and parameters', async () => {
+    await renderSampleApiDiff();
+
+    const headings = screen.getAllByRole('heading').map(heading => heading.props.children);
+
+    expect(headings.slice(0, 4)).toEqual(['Diff', 'Operations', 'Parameters', 'Required']);
+  });
+
+  test.each([
+    ['Customer.email', /^\d+ operations · \d+ responses carry it$/],
+    ['items[].sku', /^POST \/orders · breaks \d+ requests$/],
+    ['giftNote', /^POST \/orders · no payload has it$/],
+  ])('shows the reach and the traffic of %s', async (field, text) => {
+    await renderSampleApiDiff();
+
+    await typeText('Search changes', field);
+
+    expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+  });
+
+  test('can be searched by operation', async () => {
+    await renderSampleApiDiff();
+
+    await typeText('Search changes', 'get /orders/');
+
+    expect(listFields()).toEqual(['Customer.email', 'Order.status']);
+  });
+
+  test('announces the operations that fail closed', async () => {
+    await renderDiff(FAULTY_DESCRIPTIONS);
+
+    expect(screen.getByText('1 operation fails closed.')).toBeOnTheScreen();
+  });
+
+  test('announces a fault of both versions although nothing changed', async () => {
+    const { candidate } = FAULTY_DESCRIPTIONS;
+    await renderDiff({ baseline: candidate, candidate });
+
+    expect(screen.getByText('1 operation fails closed.')).toBeOnTheScreen();
+  });
+});
+
+describe('the view by operation', () => {
+  test('counts the changes of an operation by severity', async () => {
+    await renderSampleApiDiff();
+
+    await pressControl('Operations', 'tab');
+
+    expect(
+      screen.getByRole('button', { name: 'GET /orders/{id}, 1 breaking, 1 review' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('leads to the changes of an operation', async () => {
+    await renderSampleApiDiff();
+    await pressControl('Operations', 'tab');
+
+    await pressControl(/^GET \/orders\/\{id\}/);
+
+    expect(listFields()).toEqual(['Customer.email', 'Order.status']);
+  });
+
+  test('steps through the changes of that operation alone', async () => {
+    await renderSampleApiDiff();
+    await pressControl('Operations', 'tab');
+    await pressControl(/^GET \/orders\/\{id\}/);
+
+    await pressControl(/Order\.status/);
+
+    expect(screen.getByText('Change · 2 of 2')).toBeOnTheScreen();
+  });
+
+  test('says why an operation fails closed', async () => {
+    await renderDiff(FAULTY_DESCRIPTIONS);
+
+    await pressControl('Show');
+
+    expect(screen.getByRole('button', { name: /^GET \/notes, .*Missing/ })).toBeOnTheScreen();
+  });
+});
+
+describe('a change', () => {
+  async function renderSampleChange(field) {
+    const app = await renderSampleApiDiff();
+    await typeText('Search changes', field);
+    await pressControl(/\. (Breaking|Review|Safe)\. /);
+    return app;
+  }
+
+  test('shows where each operation has it, with its payloads', async () => {
+    await renderSampleChange('Customer.email');
+
+    await pressControl(/^Show all \d+ operations/);
+
+    expect(
+      screen.getByRole('button', {
+        name: /^GET \/orders, 200 response · data\[\].*customer.*email, \d+ payloads?$/,
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  test('of a response has an example that old clients reject', async () => {
+    await renderSampleChange('Order.status');
+
+    expect(await screen.findByText('A response that old clients reject')).toBeOnTheScreen();
+    expect(screen.getByText('Built from your traffic')).toBeOnTheScreen();
+  });
+
+  test('adds its example with the operation that it belongs to', async () => {
+    const { store } = await renderSampleChange('items[].sku');
+    await pressControl(/^A request that would break/);
+
+    await pressControl('Add to corpus');
+
+    expect(getWorkspace(store).payloads.at(-1).assignment).toMatchObject({ label: 'POST /orders' });
+  });
+});
