@@ -32,7 +32,7 @@ function getSourcePointer({ owner, keyword, key, value }: KeywordSlot): string {
   return getKeywordPointer(owner, keyword, key === null || value === undefined ? undefined : key);
 }
 
-function createEntry({ slots, key }: Change): DiffEntry {
+export function createEntry({ slots, key }: Change): DiffEntry {
   const { baseline, candidate } = slots;
   const { keyword } = candidate.value === undefined ? baseline : candidate;
   const isReplaced = key === null && baseline.value !== undefined && baseline.keyword !== keyword;

@@ -15,6 +15,8 @@ type Body = Located & { contents: Content[] };
 /** `itemSchema` describes each item of a stream in OpenAPI 3.2. */
 const SCHEMA_KEYWORDS = ['schema', 'itemSchema'];
 
+const TEXT_MEDIA_TYPE = /^text\/(plain|csv)$|[/+]xml$|\/x-www-form-urlencoded$|\/form-data$/;
+
 /** Swagger 2.0 lists media types apart from bodies. Returns null for OpenAPI 3. */
 function findSwaggerList(
   { descriptions, operations, messageKind }: MessageContext,
@@ -62,7 +64,7 @@ function compareSchemas(context: MessageContext, pair: Sides<Content>, subject: 
     if (isOnBothSides(schemaPointers)) {
       const mediaTypes = mapSides(pair, ({ mediaType }) => mediaType);
       const site = { messageKind, role, statuses, mediaTypes, schemaPointers };
-      context.addSite({ ...site, location: subject.location, parameterName: null });
+      context.addSite({ ...site, location: subject.location, parameterName: null, isText: TEXT_MEDIA_TYPE.test(mediaTypes.candidate) });
     } else {
       context.addChange(subject, compareSchemaPresence(context, schemaPointers, keyword));
     }

@@ -112,6 +112,6 @@ export function compareParameterValues(
   }
   const parameterName = parameters.candidate.name;
   const site = { messageKind, role, location, parameterName, statuses, schemaPointers };
-  context.addSite({ ...site, mediaTypes: null });
+  context.addSite({ ...site, mediaTypes: null, isText: parameters.candidate.value.content === undefined });
   return findings;
 }

@@ -125,7 +125,7 @@ export function compareParameters(
   const pairs = pairItems(
     parameters,
     (parameter, side) => getIdentity(parameter, operations[side]),
-    ({ name }) => name,
+    ({ name, location }) => (location === 'path' ? null : name),
   );
   for (const pair of pairs) {
     const parameter = getLatest(pair);

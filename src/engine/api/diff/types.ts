@@ -18,6 +18,8 @@ export type SchemaSite = {
   statuses: Sides<string> | null;
   /** Null for a parameter or a response header. */
   mediaTypes: Sides<string> | null;
+  /** True when the values travel as text, as in a query, a header, a form or XML. */
+  isText: boolean;
   schemaPointers: Sides<string>;
 };
 

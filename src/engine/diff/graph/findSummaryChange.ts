@@ -1,8 +1,9 @@
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
-import { mapSides, type Sides } from '../../schema/comparison/sides';
+import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
 import type { Change, KeywordSlot, SchemaPairNode } from '../../schema/comparison/types';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import { getNodePointer, isGenerated, type SchemaNode } from '../../schema/document/SchemaNode';
+import { areDescriptions } from '../areDescriptions';
 
 /** True when the candidate refers to a definition that the baseline has too, but does not use here. */
 function isRetargeted(baseline: ComparedSchema, { nodes }: SchemaPairNode): boolean {
@@ -25,6 +26,11 @@ export function findSummaryChange(
   target: SchemaPairNode,
 ): Change | null {
   const { baseline, candidate } = slots;
+  // An API composes objects with `allOf`, so the fields of a new or removed part are the changes.
+  const isComposedPart = candidate.keyword === 'allOf' && SIDES.every(side => target.nodes[side].schema !== false) && SIDES.some(side => slots[side].value === undefined);
+  if (isComposedPart && areDescriptions(schemas)) {
+    return null;
+  }
   if (
     baseline.value === undefined ||
     candidate.value === undefined ||

@@ -14,17 +14,24 @@ import { createRootFinder } from './createRootFinder';
 import { createRowImpactAnalyzer, NO_IMPACT } from './createRowImpactAnalyzer';
 import { createUseLister, formatChangeUses } from './createUseLister';
 import { findApiExample } from './findApiExample';
+import { rateTextValues } from './rateTextValues';
 import type { PreparedDiff } from './types';
 
 /** Gives each row its operations, and the category `parameters` if no body reaches it. */
 function locateRows(groups: SiteGroup[], { rows, rowSources }: SchemaRows): DiffRow[] {
   const rootListers = groups.map(({ comparison }) => createRootLister(comparison.graph.rootPairs));
   return rows.map((row, rowIndex) => {
-    const sites = rowSources[rowIndex].flatMap(({ useIndex, pairs }) =>
-      rootListers[useIndex](pairs).flatMap(root => groups[useIndex].sitesByRoot.get(root) ?? []),
-    );
+    const uses = rowSources[rowIndex].map(({ useIndex, pairs, entryIndexes }) => {
+      const { role, comparison, sitesByRoot } = groups[useIndex];
+      return {
+        role,
+        entries: entryIndexes.map(index => comparison.diff.entries[index]),
+        sites: rootListers[useIndex](pairs).flatMap(root => sitesByRoot.get(root) ?? []),
+      };
+    });
+    const sites = uses.flatMap(use => use.sites);
     return {
-      ...row,
+      ...rateTextValues(row, uses),
       category: sites.some(site => site.parameterName === null) ? row.category : 'parameters',
       operationIndexes: listSortedIndexes(sites.map(site => site.operationIndex)),
     };

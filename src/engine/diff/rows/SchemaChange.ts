@@ -16,7 +16,9 @@ export type PropertyKind = {
 /** The severity of a `keyword` change follows from its direction. The others have their own. */
 type ChangeKind =
   | PropertyKind
-  | { kind: 'keyword' | 'addedValues' | 'default' | 'deprecated' | 'ignored' | 'unsupported' };
+  | { kind: 'keyword' | 'addedValues' | 'default' | 'deprecated' | 'ignored' | 'unsupported' }
+  /** Only in a description: what its clients depend on, although no verdict does. */
+  | { kind: 'annotation' | 'inapplicable' | 'redundantBranch' };
 
 /** What one row says, before a role is considered. */
 export type SchemaChange = ChangeKind & {

@@ -1,5 +1,6 @@
 import type { JsonObject, JsonValue } from '../../json/types';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
+import { listMissingValues } from '../../schema/comparison/compareValues';
 import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
 import type { PairEdge, SchemaPairNode } from '../../schema/comparison/types';
 import {
@@ -9,27 +10,37 @@ import {
 } from '../../schema/document/SchemaNode';
 import { MAX_DESCRIBED_COUNT } from '../../schema/query/describeSchemas';
 import { listConjuncts } from '../../schema/query/inPlaceSchemas';
+import { areDescriptions } from '../areDescriptions';
 import type { ComparisonGraph } from '../compareSchemas';
 import type { SchemaChange } from './SchemaChange';
-
-type Annotation = 'default' | 'deprecated';
 
 /** `nodes` describe the same value. `pair` holds them, or compares them if they are roots. */
 type AnnotatedValue = { nodes: Sides<SchemaNode>; pair: SchemaPairNode; edge?: PairEdge };
 
-const ANNOTATIONS: Annotation[] = ['default', 'deprecated'];
+const ANNOTATIONS = ['default', 'deprecated'] as const;
 
-function getAnnotation(node: SchemaNode | undefined, keyword: Annotation): JsonValue | undefined {
+/** What clients of an API depend on, with the labels for users. */
+export const API_ANNOTATION_LABELS = new Map([
+  ['contentEncoding', 'Content encoding'],
+  ['contentMediaType', 'Content media type'],
+  ['contentSchema', 'Schema of the content'],
+  ['x-extensible-enum', 'List of known values'],
+]);
+
+function getAnnotation(node: SchemaNode | undefined, keyword: string): JsonValue | undefined {
   return (node?.schema as JsonObject | undefined)?.[keyword];
 }
 
 function isListed(
-  keyword: Annotation,
+  keyword: string,
   { baseline, candidate }: Sides<JsonValue | undefined>,
 ): boolean {
   if (keyword === 'deprecated') {
     return candidate === true && baseline !== true;
   }
+  if (keyword === 'x-extensible-enum') {
+ return Array.isArray(baseline) && Array.isArray(candidate) && listMissingValues(baseline, candidate).length > 0;
+}
   return baseline === undefined || candidate === undefined
     ? baseline !== candidate
     : !areValuesEqual(baseline, candidate);
@@ -45,18 +56,20 @@ function hasOwnAnnotations(source: SchemaPairNode, edge: PairEdge): boolean {
   );
 }
 
-/** Lists each `default` that differs, and each schema that becomes `deprecated`. */
+/** Lists each `default` or annotation of an API that differs, and each schema that becomes `deprecated`. */
 export function listAnnotationChanges(
   { schemas, rootPairs }: ComparisonGraph,
   pairs: SchemaPairNode[],
 ): SchemaChange[] {
   const changes: SchemaChange[] = [];
+  const apiKeywords = areDescriptions(schemas) ? Array.from(API_ANNOTATION_LABELS.keys()) : [];
+  const keywords = [...ANNOTATIONS, ...apiKeywords];
 
   function compareAnnotations({ nodes, pair, edge }: AnnotatedValue): void {
     const conjuncts = mapSides(nodes, (node, side) =>
       listConjuncts(schemas[side].document, [node], MAX_DESCRIBED_COUNT),
     );
-    for (const keyword of ANNOTATIONS) {
+    for (const keyword of keywords) {
       const owners = mapSides(conjuncts, list =>
         list.find(node => getAnnotation(node, keyword) !== undefined),
       );
@@ -70,7 +83,7 @@ export function listAnnotationChanges(
         isAtReference ? node : schemas[side].resolveAlias(node),
       );
       changes.push({
-        kind: keyword,
+        kind: ANNOTATIONS.find(name => name === keyword) ?? 'annotation',
         entry: {
           pointer: getNodePointer(owners.candidate ?? lackingNodes.candidate),
           keyword,

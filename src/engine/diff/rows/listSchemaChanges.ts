@@ -1,9 +1,11 @@
 import { listReachable } from '../../collections';
+import { areDescriptions } from '../areDescriptions';
 import type { ComparisonGraph } from '../compareSchemas';
 import { listExpandedTargets } from '../graph/edges';
 import type { DiffEntry } from '../types';
 import { listAnnotationChanges } from './listAnnotationChanges';
 import { listEntryChanges } from './listEntryChanges';
+import { listIneffectiveChanges } from './listIneffectiveChanges';
 import { listPropertyChanges } from './listPropertyChanges';
 import type { SchemaChange } from './SchemaChange';
 
@@ -15,5 +17,6 @@ export function listSchemaChanges(graph: ComparisonGraph, entries: DiffEntry[]):
   const getOrder = (change: SchemaChange): number => change.entryIndexes[0] ?? entries.length;
   return listEntryChanges(graph, entries, propertyIndexes)
     .concat(propertyChanges, listAnnotationChanges(graph, listedPairs))
+.concat(areDescriptions(graph.schemas) ? listIneffectiveChanges(graph, listedPairs) : [])
     .sort((left, right) => getOrder(left) - getOrder(right));
 }

@@ -1,6 +1,7 @@
 import type { ComparedSchema } from '../../../schema/comparison/createComparedSchema';
 import type { Sides } from '../../../schema/comparison/sides';
 import { findEnclosingKeyword } from '../findCondition';
+import { API_ANNOTATION_LABELS } from '../listAnnotationChanges';
 import type { ChangeEntry, SchemaChange } from '../SchemaChange';
 import type { Audience } from './createAudience';
 import { describeSubschemaKeyword, getEditVerb } from './describeSubschemaKeyword';
@@ -49,6 +50,8 @@ function describeEdit(
       return { message: audience.isApi ? `Removed from ${audience.noun}` : 'Field removed' };
     case 'default':
       return { message: describeSetting('Default', entry) };
+    case 'annotation':
+ return { message: describeSetting(API_ANNOTATION_LABELS.get(entry.keyword) ?? entry.keyword, entry) };
     case 'deprecated':
       return { message: 'Now deprecated' };
     case 'unsupported': {

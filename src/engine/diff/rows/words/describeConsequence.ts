@@ -97,6 +97,12 @@ export function describeConsequence(
         : `${party} may assume the wrong value when it is missing.`;
     case 'deprecated':
       return 'It still works, and may be removed later.';
+    case 'annotation':
+      return `Validation does not check it, but ${party.toLowerCase()} may depend on it.`;
+    case 'inapplicable':
+      return 'It has no effect on a value of this type. Check whether it belongs on another field.';
+    case 'redundantBranch':
+      return 'The other alternatives allow the same values, but generated clients have a type for each.';
     case 'ignored':
       return 'This draft ignores a keyword beside $ref, but some validators apply it.';
     case 'unsupported':

@@ -75,7 +75,7 @@ function formatField(
 ): string {
   let node = start;
   let path = suffix;
-  for (; isNested(node); node = node.parent) {
+  for (; isNested(node) && !nameRoot?.(node); node = node.parent) {
     path = formatStep(node.path) + path;
   }
   const name = findSchemaName(node);
