@@ -64,7 +64,12 @@ function compareSchemas(context: MessageContext, pair: Sides<Content>, subject: 
     if (isOnBothSides(schemaPointers)) {
       const mediaTypes = mapSides(pair, ({ mediaType }) => mediaType);
       const site = { messageKind, role, statuses, mediaTypes, schemaPointers };
-      context.addSite({ ...site, location: subject.location, parameterName: null, isText: TEXT_MEDIA_TYPE.test(mediaTypes.candidate) });
+      context.addSite({
+        ...site,
+        location: subject.location,
+        parameterName: null,
+        isText: TEXT_MEDIA_TYPE.test(mediaTypes.candidate),
+      });
     } else {
       context.addChange(subject, compareSchemaPresence(context, schemaPointers, keyword));
     }

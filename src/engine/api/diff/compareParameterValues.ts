@@ -112,6 +112,10 @@ export function compareParameterValues(
   }
   const parameterName = parameters.candidate.name;
   const site = { messageKind, role, location, parameterName, statuses, schemaPointers };
-  context.addSite({ ...site, mediaTypes: null, isText: parameters.candidate.value.content === undefined });
+  context.addSite({
+    ...site,
+    mediaTypes: null,
+    isText: parameters.candidate.value.content === undefined,
+  });
   return findings;
 }

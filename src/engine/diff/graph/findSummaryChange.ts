@@ -27,7 +27,10 @@ export function findSummaryChange(
 ): Change | null {
   const { baseline, candidate } = slots;
   // An API composes objects with `allOf`, so the fields of a new or removed part are the changes.
-  const isComposedPart = candidate.keyword === 'allOf' && SIDES.every(side => target.nodes[side].schema !== false) && SIDES.some(side => slots[side].value === undefined);
+  const isComposedPart =
+    candidate.keyword === 'allOf' &&
+    SIDES.every(side => target.nodes[side].schema !== false) &&
+    SIDES.some(side => slots[side].value === undefined);
   if (isComposedPart && areDescriptions(schemas)) {
     return null;
   }

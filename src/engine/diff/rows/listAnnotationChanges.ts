@@ -31,16 +31,17 @@ function getAnnotation(node: SchemaNode | undefined, keyword: string): JsonValue
   return (node?.schema as JsonObject | undefined)?.[keyword];
 }
 
-function isListed(
-  keyword: string,
-  { baseline, candidate }: Sides<JsonValue | undefined>,
-): boolean {
+function isListed(keyword: string, { baseline, candidate }: Sides<JsonValue | undefined>): boolean {
   if (keyword === 'deprecated') {
     return candidate === true && baseline !== true;
   }
   if (keyword === 'x-extensible-enum') {
- return Array.isArray(baseline) && Array.isArray(candidate) && listMissingValues(baseline, candidate).length > 0;
-}
+    return (
+      Array.isArray(baseline) &&
+      Array.isArray(candidate) &&
+      listMissingValues(baseline, candidate).length > 0
+    );
+  }
   return baseline === undefined || candidate === undefined
     ? baseline !== candidate
     : !areValuesEqual(baseline, candidate);

@@ -17,6 +17,6 @@ export function listSchemaChanges(graph: ComparisonGraph, entries: DiffEntry[]):
   const getOrder = (change: SchemaChange): number => change.entryIndexes[0] ?? entries.length;
   return listEntryChanges(graph, entries, propertyIndexes)
     .concat(propertyChanges, listAnnotationChanges(graph, listedPairs))
-.concat(areDescriptions(graph.schemas) ? listIneffectiveChanges(graph, listedPairs) : [])
+    .concat(areDescriptions(graph.schemas) ? listIneffectiveChanges(graph, listedPairs) : [])
     .sort((left, right) => getOrder(left) - getOrder(right));
 }

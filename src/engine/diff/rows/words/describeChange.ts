@@ -34,6 +34,12 @@ function describeRequired({ after }: ChangeEntry, audience: Audience): Wording {
   return { message: messages[after === undefined ? 1 : 0], condition: 'without it' };
 }
 
+function describeAnnotation(entry: ChangeEntry): Wording {
+  const label = API_ANNOTATION_LABELS.get(entry.keyword) ?? entry.keyword;
+  const isText = typeof (entry.after ?? entry.before) === 'string';
+  return { message: isText ? describeSetting(label, entry) : `${label} ${getEditVerb(entry)}` };
+}
+
 function describeEdit(
   change: SchemaChange,
   schemas: Sides<ComparedSchema>,
@@ -51,7 +57,7 @@ function describeEdit(
     case 'default':
       return { message: describeSetting('Default', entry) };
     case 'annotation':
- return { message: describeSetting(API_ANNOTATION_LABELS.get(entry.keyword) ?? entry.keyword, entry) };
+ return describeAnnotation(entry);
     case 'deprecated':
       return { message: 'Now deprecated' };
     case 'unsupported': {
@@ -74,11 +80,12 @@ export function describeChange(
   const wording = describeEdit(change, schemas, audience);
   const owner = schemas.candidate.document.findNode(change.entry.pointer);
   const keyword = owner && findEnclosingKeyword(owner, Array.from(CONTEXT_LABELS.keys()));
-  if (keyword === null) {
+  const label = change.kind === 'inapplicable' ? 'No effect' : CONTEXT_LABELS.get(keyword ?? '');
+  if (label === undefined) {
     return wording;
   }
   const { message } = wording;
   return {
-    message: `${CONTEXT_LABELS.get(keyword)}: ${message[0].toLowerCase()}${message.slice(1)}`,
+    message: `${label}: ${message[0].toLowerCase()}${message.slice(1)}`,
   };
 }
