@@ -21,16 +21,26 @@ function listRows(createPost, ...schemas) {
 }
 
 test.each([
-  ['review pet: No effect: maximum lowered to 1', { type: 'string', maximum: 2 }, { type: 'string', maximum: 1 }],
+  [
+    'review pet: No effect: maximum lowered to 1',
+    { type: 'string', maximum: 2 },
+    { type: 'string', maximum: 1 },
+  ],
   ['review pet: Can no longer be Dog', { anyOf: [CAT, DOG] }, { anyOf: [CAT] }],
   ['review pet: Content encoding set to “base64”', {}, { contentEncoding: 'base64' }],
-  ['review pet: List of known values changed', { 'x-extensible-enum': ['a', 'b'] }, { 'x-extensible-enum': ['a'] }],
+  [
+    'review pet: List of known values changed',
+    { 'x-extensible-enum': ['a', 'b'] },
+    { 'x-extensible-enum': ['a'] },
+  ],
 ])('an edit that changes no verdict: %s', (expected, baseline, candidate) => {
   expect(listRows(createRequest, baseline, candidate)).toEqual([expected]);
 });
 
 test('a value that is added to an extensible enum is no change', () => {
-  expect(listRows(createResponse, { 'x-extensible-enum': ['a'] }, { 'x-extensible-enum': ['a', 'b'] })).toEqual([]);
+  expect(
+    listRows(createResponse, { 'x-extensible-enum': ['a'] }, { 'x-extensible-enum': ['a', 'b'] }),
+  ).toEqual([]);
 });
 
 describe('a part of an allOf', () => {

@@ -57,7 +57,7 @@ function describeEdit(
     case 'default':
       return { message: describeSetting('Default', entry) };
     case 'annotation':
- return describeAnnotation(entry);
+      return describeAnnotation(entry);
     case 'deprecated':
       return { message: 'Now deprecated' };
     case 'unsupported': {
