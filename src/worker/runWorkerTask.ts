@@ -1,6 +1,7 @@
 import * as apiTasks from './apiTasks';
 import * as cacheTasks from './cacheTasks';
 import * as changeTasks from './changeTasks';
+import * as descriptionImportTasks from './descriptionImportTasks';
 import * as diffTasks from './diffTasks';
 import * as evidenceTasks from './evidenceTasks';
 import * as importTasks from './importTasks';
@@ -19,6 +20,7 @@ const WORKER_TASKS = {
   ...apiTasks,
   ...cacheTasks,
   ...changeTasks,
+  ...descriptionImportTasks,
   ...diffTasks,
   ...evidenceTasks,
   ...importTasks,

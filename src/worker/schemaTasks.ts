@@ -6,31 +6,13 @@ import { formatInferredSchema } from '../engine/infer/formatInferredSchema';
 import type { NamedBytes } from '../formats/zip/types';
 import type { Failure } from '../models/failure';
 import { LIMITS } from '../models/limits';
-import { decodeUtf8, encodeUtf8 } from '../models/utf8';
-import { createBoundedCache } from './createBoundedCache';
+import { decodeUtf8 } from '../models/utf8';
 import { buildSchemaFromContent } from './schemas/buildSchemaFromContent';
+import { getImportContent, importCache } from './schemas/importCache';
 import { inspectImportContent } from './schemas/inspectImportContent';
-import { loadImportedDescription } from './schemas/loadImportedDescription';
 import { readImportFile } from './schemas/readImportFile';
 import { type SchemaSummary, summarizeSchemaText } from './schemas/summarizeSchemaText';
-import type {
-  BuiltSchema,
-  DescriptionReference,
-  ImportContent,
-  ImportInspection,
-} from './schemas/types';
-
-/** By import ID: the two sides of a comparison, and the import that is being read. */
-const importCache = createBoundedCache<ImportContent>(3);
-
-/** The files exist only here, so an import that is gone cannot be prepared again. */
-function getImportContent(importId: string): ImportContent {
-  const content = importCache.findValue(importId);
-  if (content === undefined) {
-    throw new Error(`No schema import has importId ${importId}.`);
-  }
-  return content;
-}
+import type { BuiltSchema, ImportInspection } from './schemas/types';
 
 export function extendInference(input: {
   state: InferenceState;
@@ -47,7 +29,7 @@ export function finishInference(input: { state: InferenceState }): string {
 export function beginSchemaImport(input: { importId: string; baseImportId: string | null }): null {
   const { importId, baseImportId } = input;
   const files = baseImportId === null ? [] : getImportContent(baseImportId).files;
-  importCache.prepareValue(importId, () => ({ importId, files, loadedImports: new Map() }));
+  importCache.prepareValue(importId, () => ({ files, apisByFileName: new Map() }));
   return null;
 }
 
@@ -87,20 +69,17 @@ export function inspectSchemaImport(input: { importId: string }): ImportInspecti
   return inspectImportContent(getImportContent(input.importId).files);
 }
 
-export function encodeImportedDescription({
-  importId,
-  fileName,
-}: DescriptionReference): Uint8Array {
-  return encodeUtf8(loadImportedDescription(getImportContent(importId), fileName).text);
-}
-
 export function buildSchemaImport(input: { importId: string; names: string[] }): BuiltSchema {
-  return buildSchemaFromContent(getImportContent(input.importId), input.names);
+  return buildSchemaFromContent(input.importId, input.names);
 }
 
-/** Keeps the next import from evicting these. */
+/** Drops every other import, since one can take hundreds of megabytes. */
 export function retainSchemaImports(input: { importIds: string[] }): null {
-  input.importIds.forEach(importCache.findValue);
+  const contents = input.importIds.map(getImportContent);
+  importCache.clearValues();
+  input.importIds.forEach((importId, index) =>
+    importCache.prepareValue(importId, () => contents[index]),
+  );
   return null;
 }
 

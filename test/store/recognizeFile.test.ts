@@ -32,7 +32,10 @@ test.each([
   ['dump.json', 'capture', 'dump.json', '{\n  "a": 1\n}\n{\n  "a": 2\n}'],
   ['app.log', 'capture', 'app.log', '1}\n{"a":2}\n{"a":3}'],
   ['a.jsonc', 'json', 'a.jsonc', '// Note\n{}'],
-  ['api.yml', 'yaml', 'api.yml', 'openapi: 3.1.0'],
+  ['order.yml', 'yaml', 'order.yml', 'type: object'],
+  ['api.yml', 'description', 'api.yml', 'openapi: 3.1.0'],
+  ['api-docs', 'description', 'api-docs', 'swagger: "2.0"'],
+  ['api.json', 'description', 'api.json', `{"info":${LONG_TEXT},"openapi":"3.0.0"}`],
 ])('%s is recognized as %s and named %s', async (name, kind, expectedName, content) => {
   const { openedFile } = await receiveFile({ name, content });
 

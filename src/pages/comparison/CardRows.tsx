@@ -34,6 +34,10 @@ export function ProblemRow({ title, message, onPress }: ProblemRowProps): ReactE
   );
 }
 
+export function OptionsRow({ onPress }: { onPress(): void }): ReactElement {
+  return <ListRow icon="tune-variant" title="Preview and options" hasChevron onPress={onPress} />;
+}
+
 type RowLinkProps = { label: string; accessibilityLabel: string; onPress(): void };
 
 /** The accessory of a file's row. */

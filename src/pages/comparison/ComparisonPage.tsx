@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../Components/accessibility/useAnnouncement';
 import { Button } from '../../Components/controls/Button';
+import { Banner } from '../../Components/feedback/Banner';
 import { showToast } from '../../Components/feedback/Toast';
 import { BottomActionBar } from '../../Components/layout/BottomActionBar';
 import { PageScrollView } from '../../Components/layout/PageScrollView';
@@ -8,7 +10,11 @@ import { SectionHeading } from '../../Components/layout/SectionHeading';
 import { Text } from '../../Components/primitives/Text';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { compareVersions } from '../../store/comparison/compareVersions';
-import { isSideReady } from '../../store/comparison/comparisonSelectors';
+import {
+  isSideReady,
+  selectComparesApi,
+  selectSideMismatch,
+} from '../../store/comparison/comparisonSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectComparison } from '../../store/state/comparisonSlice';
 import { spacing } from '../../theme/metrics';
@@ -23,6 +29,9 @@ import { usePayloadPreview } from './usePayloadPreview';
 export function ComparisonPage(): ReactElement {
   const runAction = useRunAction();
   const { sides, payloadFiles } = useAppSelector(selectComparison);
+  const comparesApi = useAppSelector(selectComparesApi);
+  const mismatch = useAppSelector(selectSideMismatch);
+  useAnnouncement(mismatch);
   const preview = usePayloadPreview();
   const outcome = preview.currentOutcome;
   const areSidesReady = SCHEMA_SIDES.every(side => isSideReady(sides[side]));
@@ -44,19 +53,28 @@ export function ComparisonPage(): ReactElement {
         <SideCard side="baseline" />
         <SectionHeading title="Candidate · to be released" />
         <SideCard side="candidate" />
-        <SectionHeading title="Payloads · optional" />
+        {mismatch !== null && (
+          <Banner
+            tone="warning"
+            icon="alert"
+            title="These cannot be compared."
+            message={mismatch}
+            style={styles.banner}
+          />
+        )}
+        <SectionHeading title={`${comparesApi ? 'Traffic' : 'Payloads'} · optional`} />
         <PayloadsCard preview={preview} />
         <SectionHeading title="How it is read" />
         <SchemaOptionsCard />
         <Text variant="caption" color="textSecondary" style={styles.note}>
-          Schemas in JSON or YAML, zips of them, or a component of an OpenAPI description. Nothing
+          Schemas, OpenAPI or Swagger descriptions, or zips of either, in JSON or YAML. Nothing
           leaves this device.
         </Text>
       </PageScrollView>
       <BottomActionBar>
         <Button
           label="Compare"
-          isDisabled={!areSidesReady || !arePayloadsReady}
+          isDisabled={!areSidesReady || mismatch !== null || !arePayloadsReady}
           onPress={compareAndReport}
         />
       </BottomActionBar>
@@ -65,5 +83,6 @@ export function ComparisonPage(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginTop: spacing.md },
   note: { paddingHorizontal: spacing.xs, paddingTop: spacing.md },
 });

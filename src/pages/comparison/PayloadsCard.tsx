@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from '../../Components/feedback/ProgressBar';
 import { Card } from '../../Components/layout/Card';
 import { ListRow } from '../../Components/layout/ListRow';
 import { formatQuantity } from '../../models/formatCount';
@@ -12,55 +10,18 @@ import {
   removeComparedPayloadFiles,
   selectComparison,
 } from '../../store/state/comparisonSlice';
-import { showComparisonStep } from '../../store/state/navigationSlice';
-import { spacing } from '../../theme/metrics';
-import { findPointerError } from '../corpus/import/findPointerError';
-import type { CapturePreview } from '../corpus/import/useCapturePreview';
-import { describeFailure } from '../shared/actions/describeFailure';
 import { useRunAction } from '../shared/actions/useRunAction';
-import { AddRow, ProblemRow, RowLink } from './CardRows';
-import { describePayloadProblem, describePayloads } from './describePayloads';
+import { AddRow, RowLink } from './CardRows';
+import { describePayloads } from './describePayloads';
+import type { PayloadPreview } from './usePayloadPreview';
+import { usePreviewRows } from './usePreviewRows';
 
-/** Progress, a problem, or the way to the options. */
-function PreviewRow({ preview }: { preview: CapturePreview }): ReactElement {
-  const dispatch = useAppDispatch();
-  const pointerError = useAppSelector(state =>
-    findPointerError(selectComparedCaptureOptions(state)),
-  );
-  const { currentOutcome: outcome, failure, progress } = preview;
-  const showOptions = (): void => void dispatch(showComparisonStep('payloads'));
-  if (pointerError !== null) {
-    return (
-      <ProblemRow
-        title="The envelope pointer is not valid"
-        message={pointerError}
-        onPress={showOptions}
-      />
-    );
-  }
-  if (failure !== null) {
-    return <ProblemRow title="Could not be read" message={describeFailure(failure)} />;
-  }
-  if (outcome === null) {
-    return (
-      <View style={styles.progress}>
-        <ProgressBar label="Reading the payloads" progress={progress} />
-      </View>
-    );
-  }
-  const problem = describePayloadProblem(outcome);
-  return problem === null ? (
-    <ListRow icon="tune-variant" title="Preview and options" hasChevron onPress={showOptions} />
-  ) : (
-    <ProblemRow {...problem} onPress={showOptions} />
-  );
-}
-
-export function PayloadsCard({ preview }: { preview: CapturePreview }): ReactElement {
+export function PayloadsCard({ preview }: { preview: PayloadPreview }): ReactElement {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const { payloadFiles: files } = useAppSelector(selectComparison);
   const captureOptions = useAppSelector(selectComparedCaptureOptions);
+  const previewRows = usePreviewRows(preview);
 
   async function addFiles(): Promise<void> {
     const result = await runAction(pickImportFiles());
@@ -73,8 +34,12 @@ export function PayloadsCard({ preview }: { preview: CapturePreview }): ReactEle
     return (
       <Card>
         <AddRow
-          title="Add payloads"
-          subtitle="JSON, YAML, JSON Lines, a HAR or a zip"
+          title={captureOptions.isForApi ? 'Add traffic' : 'Add payloads'}
+          subtitle={
+            captureOptions.isForApi
+              ? 'HAR files, with requests and responses'
+              : 'JSON, YAML, JSON Lines, a HAR or a zip'
+          }
           onPress={addFiles}
         />
       </Card>
@@ -98,10 +63,8 @@ export function PayloadsCard({ preview }: { preview: CapturePreview }): ReactEle
           />
         }
       />
-      <PreviewRow preview={preview} />
+      {previewRows}
       <AddRow title="Add more files" onPress={addFiles} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ progress: { padding: spacing.lg } });

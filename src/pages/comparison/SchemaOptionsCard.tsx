@@ -10,14 +10,16 @@ import type { ProjectSchemaOptions } from '../../models/schemaOptions';
 import {
   selectComparedKeywords,
   selectComparedOptions,
+  selectComparesApi,
 } from '../../store/comparison/comparisonSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { listRefusedKeywords } from '../../store/schemaImport/schemaOptionsOffer';
 import { setComparedSchemaOptions } from '../../store/state/comparisonSlice';
+import type { UnknownKeyword } from '../../store/state/schemaImportTypes';
 import { describeHazard } from '../schemas/import/describeHazard';
 import { SchemaOptionsForm } from '../schemas/import/SchemaOptionsForm';
 import { ProblemRow } from './CardRows';
-import type { UnknownKeyword } from '../../store/state/schemaImportTypes';
+import { RoleRow } from './RoleRow';
 
 function describeProfile({ profile, checksFormats }: ProjectSchemaOptions): string {
   const label = PROFILE_LABELS[profile];
@@ -37,14 +39,18 @@ function describeIgnored({
     : `${count} ignored: ${formatNameList(annotationKeywords)}`;
 }
 
-function describeRefused(keywords: UnknownKeyword[]): { title: string; message: string } {
+function describeRefused(
+  keywords: UnknownKeyword[],
+  comparesApi: boolean,
+): { title: string; message: string } {
   const names = formatNameList(keywords.map(({ keyword }) => keyword));
   const [{ hazard }] = keywords;
+  const effect = comparesApi ? 'Some operations fail closed' : 'Nothing can be checked';
   if (keywords.length > 1) {
-    const message = 'Nothing can be checked until you ignore them or fix the files.';
+    const message = `${effect} until you ignore them or fix the files.`;
     return { title: `${names} need a decision`, message };
   }
-  const advice = 'Nothing can be checked until you ignore it or fix the file.';
+  const advice = `${effect} until you ignore it or fix the file.`;
   return {
     title: `${names} needs a decision`,
     message: hazard === null ? advice : `${describeHazard(hazard)} ${advice}`,
@@ -55,6 +61,7 @@ export function SchemaOptionsCard(): ReactElement {
   const dispatch = useAppDispatch();
   const options = useAppSelector(selectComparedOptions);
   const keywords = useAppSelector(selectComparedKeywords);
+  const comparesApi = useAppSelector(selectComparesApi);
   const [isOpen, setIsOpen] = useState(false);
   const openDialog = (): void => setIsOpen(true);
   const closeDialog = (): void => setIsOpen(false);
@@ -76,17 +83,23 @@ export function SchemaOptionsCard(): ReactElement {
           onPress={openDialog}
         />
         {refusedKeywords.length > 0 && (
-          <ProblemRow {...describeRefused(refusedKeywords)} onPress={openDialog} />
+          <ProblemRow {...describeRefused(refusedKeywords, comparesApi)} onPress={openDialog} />
         )}
+        {!comparesApi && <RoleRow />}
       </Card>
       {isOpen && (
         <Dialog
           title="How it is read"
-          message="This applies to both schemas. You can change it later in Schema Bay."
+          message="This applies to both versions. You can change it later in Schema Bay."
           onClose={closeDialog}
           footer={<Button variant="secondary" label="Done" onPress={closeDialog} />}
         >
-          <SchemaOptionsForm options={options} keywords={keywords} onChange={changeOptions} />
+          <SchemaOptionsForm
+            options={options}
+            keywords={keywords}
+            isForApi={comparesApi}
+            onChange={changeOptions}
+          />
         </Dialog>
       )}
     </>

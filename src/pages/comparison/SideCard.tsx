@@ -8,21 +8,25 @@ import { isSideReady } from '../../store/comparison/comparisonSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectComparison } from '../../store/state/comparisonSlice';
 import { showComparisonStep } from '../../store/state/navigationSlice';
+import type { PendingImport } from '../../store/state/schemaImportTypes';
 import { describeRoots } from '../schemas/import/describeRoots';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { settleAction } from '../shared/actions/settleAction';
 import { AddRow, ProblemRow, RowLink } from './CardRows';
 import { describeSide, listSideProblems } from './describeSide';
+import { FaultsDialog } from './FaultsDialog';
 
 export function SideCard({ side }: { side: SchemaSide }): ReactElement {
   const dispatch = useAppDispatch();
   const comparedSide = useAppSelector(state => selectComparison(state).sides[side]);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const [areFaultsShown, setAreFaultsShown] = useState(false);
   useAnnouncement(failureMessage);
   const showRoots = (): void => void dispatch(showComparisonStep(side));
 
-  async function chooseFiles(): Promise<void> {
-    const result = await settleAction(dispatch, chooseSideFiles({ side }));
+  async function chooseFiles(baseImport?: PendingImport): Promise<void> {
+    setAreFaultsShown(false);
+    const result = await settleAction(dispatch, chooseSideFiles({ side, baseImport }));
     if (result.ok) {
       setFailureMessage(null);
       if (result.value.content.status === 'needsChoice') {
@@ -42,45 +46,61 @@ export function SideCard({ side }: { side: SchemaSide }): ReactElement {
         {failureRow}
         <AddRow
           title={`Choose the ${side}`}
-          subtitle="One schema, several files or a zip"
-          onPress={chooseFiles}
+          subtitle="An API description, a schema or a zip"
+          onPress={() => chooseFiles()}
         />
       </Card>
     );
   }
 
-  const { origin, rootChoice } = comparedSide;
+  const { origin, rootChoice, content } = comparedSide;
   const problems = listSideProblems(comparedSide);
   const isUsable = isSideReady(comparedSide) && problems.length === 0;
+  const apiSummary = content.status === 'wholeApi' ? content.description.summary : null;
+  const hasFaults = apiSummary !== null && apiSummary.faultCount > 0;
+  const showChoices = rootChoice?.pendingImport.names.length ? showRoots : undefined;
   return (
-    <Card>
-      <ListRow
-        icon={isUsable ? 'check-circle' : 'file-outline'}
-        iconColor={isUsable ? 'stable' : 'textSecondary'}
-        title={origin.fileName}
-        truncate="middle"
-        subtitle={describeSide(comparedSide)}
-        accessory={
-          <RowLink label="Change" accessibilityLabel={`Change the ${side}`} onPress={chooseFiles} />
-        }
-      />
-      {rootChoice !== null && (
+    <>
+      <Card>
         <ListRow
-          icon="file-tree-outline"
-          {...describeRoots(rootChoice, origin.rootNames)}
+          icon={isUsable ? 'check-circle' : 'file-outline'}
+          iconColor={isUsable ? 'stable' : 'textSecondary'}
+          title={origin.fileName}
           truncate="middle"
-          hasChevron
-          onPress={showRoots}
+          subtitle={describeSide(comparedSide)}
+          accessory={
+            <RowLink
+              label="Change"
+              accessibilityLabel={`Change the ${side}`}
+              onPress={() => chooseFiles()}
+            />
+          }
+        />
+        {rootChoice !== null && showChoices !== undefined && (
+          <ListRow
+            icon="file-tree-outline"
+            {...describeRoots(rootChoice, origin.rootNames)}
+            truncate="middle"
+            hasChevron
+            onPress={showChoices}
+          />
+        )}
+        {problems.map(problem => (
+          <ProblemRow
+            key={problem.title}
+            {...problem}
+            onPress={problem.isAboutFaults ? () => setAreFaultsShown(true) : showChoices}
+          />
+        ))}
+        {failureRow}
+      </Card>
+      {hasFaults && areFaultsShown && (
+        <FaultsDialog
+          summary={apiSummary}
+          onAddFiles={() => chooseFiles(rootChoice?.pendingImport)}
+          onClose={() => setAreFaultsShown(false)}
         />
       )}
-      {problems.map(problem => (
-        <ProblemRow
-          key={problem.title}
-          {...problem}
-          onPress={rootChoice === null ? undefined : showRoots}
-        />
-      ))}
-      {failureRow}
-    </Card>
+    </>
   );
 }

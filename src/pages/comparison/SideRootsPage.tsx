@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import type { SchemaSide } from '../../engine/schema/types';
+import type { Role, SchemaSide } from '../../engine/schema/types';
 import { SIDE_LABELS } from '../../models/labels';
 import { chooseSideFiles, chooseSideRoots } from '../../store/comparison/chooseSide';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectComparison } from '../../store/state/comparisonSlice';
+import { selectComparison, setComparedRole } from '../../store/state/comparisonSlice';
 import { showComparisonStep } from '../../store/state/navigationSlice';
+import type { PendingImport } from '../../store/state/schemaImportTypes';
 import { RootPicker } from '../schemas/import/RootPicker';
 import { useRunAction } from '../shared/actions/useRunAction';
 import { ScreenFrame } from '../shared/frames/ScreenFrame';
@@ -13,12 +14,22 @@ export function SideRootsPage({ side }: { side: SchemaSide }): ReactElement {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const comparedSide = useAppSelector(state => selectComparison(state).sides[side]);
+  const currentRole = useAppSelector(state => selectComparison(state).role);
   const [selectedNames, setSelectedNames] = useState(comparedSide?.rootChoice?.selectedNames ?? []);
   const rootChoice = comparedSide?.rootChoice && { ...comparedSide.rootChoice, selectedNames };
 
-  async function confirmRoots(): Promise<void> {
+  async function confirmRoots(role: Role | undefined): Promise<void> {
     if (rootChoice && (await runAction(chooseSideRoots({ side, rootChoice }))).ok) {
+      dispatch(setComparedRole(role ?? currentRole));
       dispatch(showComparisonStep(null));
+    }
+  }
+
+  async function addFiles(baseImport: PendingImport): Promise<void> {
+    const result = await runAction(chooseSideFiles({ side, baseImport }));
+    // One description with more files is a list of files, in which its components are no choice.
+    if (result.ok && baseImport.kind === 'openApi') {
+      setSelectedNames(result.value.rootChoice?.selectedNames ?? []);
     }
   }
 
@@ -27,12 +38,11 @@ export function SideRootsPage({ side }: { side: SchemaSide }): ReactElement {
       {rootChoice && (
         <RootPicker
           choice={rootChoice}
+          initialRole={currentRole}
           confirmLabel={`Use as ${side}`}
           onSelect={setSelectedNames}
-          onConfirm={confirmRoots}
-          onAddFiles={() =>
-            runAction(chooseSideFiles({ side, baseImport: rootChoice.pendingImport }))
-          }
+          onConfirm={(_source, role) => confirmRoots(role)}
+          onAddFiles={() => addFiles(rootChoice.pendingImport)}
         />
       )}
     </ScreenFrame>

@@ -4,19 +4,44 @@ import { describeConversion } from '../../formats/conversion/describeConversion'
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';
 import type { CaptureOutcome } from '../../store/imports/selectCapturePayloads';
+import type { TrafficMatch } from '../../store/state/schemaImportTypes';
+
+function describeBodies({ payloadCount, exchanges }: CaptureOutcome): string[] {
+  const hostCount = new Set(exchanges.map(({ host }) => host)).size;
+  const fileCount = payloadCount - exchanges.length;
+  return [
+    formatQuantity(exchanges.length, 'JSON body', 'JSON bodies'),
+    formatQuantity(hostCount, 'host'),
+    ...(fileCount > 0 ? [formatQuantity(fileCount, 'other payload')] : []),
+  ];
+}
 
 /** For example "412 payloads · response bodies". It names the options that decide what a payload is. */
 export function describePayloads(outcome: CaptureOutcome, options: CaptureOptions): string {
-  const { payloadCount, parseErrorCount, formats } = outcome;
+  const { payloadCount, parseErrorCount, formats, exchanges } = outcome;
+  const { bodySide } = options.har;
+  const isTraffic = options.isForApi && exchanges.length > 0;
   return [
-    formatQuantity(payloadCount, 'payload'),
-    formats.includes('har') && `${options.har.bodySide} bodies`,
+    ...(isTraffic ? describeBodies(outcome) : [formatQuantity(payloadCount, 'payload')]),
+    formats.includes('har') && bodySide !== 'both' && `${bodySide} bodies`,
     formats.includes('array') && !options.splitsArray && 'arrays kept whole',
     describeConversion(outcome.convertedFileNames),
     parseErrorCount > 0 && formatQuantity(parseErrorCount, 'parse error'),
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** For example "396 match 21 operations. 16 match none." */
+export function describeTrafficMatch(match: TrafficMatch): string {
+  const { matchedCount, operationCount, unmatchedCount } = match;
+  if (matchedCount === 0) {
+    return 'Nothing matches an operation. Is this traffic of another API?';
+  }
+  const matched = `${formatQuantity(matchedCount, 'matches', 'match')} ${formatQuantity(operationCount, 'operation')}.`;
+  return unmatchedCount === 0
+    ? matched
+    : `${matched} ${formatQuantity(unmatchedCount, 'matches', 'match')} none.`;
 }
 
 function countOmissions({ skipGroups, excessCount }: CaptureOutcome): number {

@@ -7,6 +7,7 @@ import { NameDialog } from '../../Components/dialogs/NameDialog';
 import { formatBytes } from '../../Components/formatters/formatBytes';
 import { formatNameList } from '../../Components/formatters/formatNameList';
 import { SectionHeading } from '../../Components/layout/SectionHeading';
+import type { SchemaSide } from '../../engine/schema/types';
 import { getNameStem } from '../../formats/capture/fileNames';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
@@ -25,6 +26,8 @@ type DestinationDialogProps = {
   files: LocalFile[];
   kind: keyof typeof FILE_ROLES;
   onChoose(destination: FileDestination): void;
+  /** A new project from a description starts in Compare two versions. */
+  onCompare(side: SchemaSide): void;
   onDismiss(): void;
 };
 
@@ -33,6 +36,7 @@ const KIND_LABELS: Record<DestinationDialogProps['kind'], string> = {
   archive: 'Zip archive',
   capture: 'Capture of payloads',
   yaml: 'YAML file',
+  description: 'API description',
 };
 
 /** Asks which project the file belongs to, and what it is there. */
@@ -40,6 +44,7 @@ export function DestinationDialog({
   files,
   kind,
   onChoose,
+  onCompare,
   onDismiss,
 }: DestinationDialogProps): ReactElement {
   const submitName = useSubmitName();
@@ -49,12 +54,14 @@ export function DestinationDialog({
   const roles = FILE_ROLES[kind];
   const [role, setRole] = useState(roles[0].value);
   const [projectId, setProjectId] = useState<string | null>(
-    openProjectId ?? projects[0]?.id ?? null,
+    openProjectId ?? (kind === 'description' ? null : (projects[0]?.id ?? null)),
   );
   const [isNamingProject, setIsNamingProject] = useState(false);
 
   function confirmChoice(): void {
-    if (projectId === null) {
+    if (projectId === null && kind === 'description' && role !== 'payload') {
+      onCompare(role);
+    } else if (projectId === null) {
       setIsNamingProject(true);
     } else {
       onChoose({ projectId, role });

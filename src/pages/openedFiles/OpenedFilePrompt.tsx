@@ -1,10 +1,13 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { Dialog } from '../../Components/dialogs/Dialog';
+import { DialogButtons } from '../../Components/dialogs/DialogButtons';
 import { NoticeDialog } from '../../Components/dialogs/NoticeDialog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { dismissOpenedFile } from '../../store/openedFiles/dismissOpenedFile';
-import { selectWaitReason } from '../../store/openedFiles/selectWaitReason';
+import { selectAwaitedSide, selectWaitReason } from '../../store/openedFiles/selectWaitReason';
 import type { OpenedFile } from '../../store/state/openedFilesSlice';
 import { describeFailure } from '../shared/actions/describeFailure';
+import { describeFiles } from './describeFiles';
 import { DestinationDialog } from './DestinationDialog';
 import type { OpenedFileFlows } from './useOpenedFileFlows';
 import { WaitingFileDialog } from './WaitingFileDialog';
@@ -18,6 +21,7 @@ export function OpenedFilePrompt({
 }: OpenedFilePromptProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const waitReason = useAppSelector(selectWaitReason);
+  const awaitedSide = useAppSelector(selectAwaitedSide);
   const dismissFile = (): void => dispatch(dismissOpenedFile(openedFile));
 
   const openIfPackage = useEffectEvent(() => {
@@ -40,6 +44,21 @@ export function OpenedFilePrompt({
       />
     );
   }
+  if (openedFile.kind === 'description' && awaitedSide !== null) {
+    return (
+      <Dialog
+        title={`Use as the ${awaitedSide}?`}
+        message={`API description · ${describeFiles(openedFile.files)}`}
+        onClose={dismissFile}
+        footer={
+          <DialogButtons
+            onCancel={dismissFile}
+            confirm={{ label: 'Use', onPress: () => flows.compareFile(openedFile, awaitedSide) }}
+          />
+        }
+      />
+    );
+  }
   if (waitReason !== null) {
     return (
       <WaitingFileDialog files={openedFile.files} reason={waitReason} onDismiss={dismissFile} />
@@ -53,6 +72,7 @@ export function OpenedFilePrompt({
       files={openedFile.files}
       kind={openedFile.kind}
       onChoose={destination => flows.importFile(openedFile, destination)}
+      onCompare={side => flows.compareFile(openedFile, side)}
       onDismiss={dismissFile}
     />
   );

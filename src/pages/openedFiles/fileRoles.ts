@@ -21,4 +21,5 @@ export const FILE_ROLES: Record<Exclude<OpenedFileKind, 'package'>, RoleOption[]
   archive: [{ value: 'payload', label: 'Payloads' }, ...SCHEMA_ROLES],
   capture: [{ value: 'payload', label: 'Payloads' }],
   yaml: DOCUMENT_ROLES,
+  description: [...SCHEMA_ROLES, { value: 'payload', label: 'Payload' }],
 };

@@ -1,11 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { useAppDispatch } from '../../store/hooks';
-import { showProject } from '../../store/state/navigationSlice';
+import type { SchemaSide } from '../../engine/schema/types';
+import { chooseSideFiles } from '../../store/comparison/chooseSide';
+import { useAppDispatch, useAppStore } from '../../store/hooks';
+import { selectLocation, showProject, startComparison } from '../../store/state/navigationSlice';
 import { type LocalFile, removeOpenedFile } from '../../store/state/openedFilesSlice';
 import { openProject } from '../../store/workspace/openProject';
 import { useImportFiles } from '../corpus/list/useImportFiles';
 import { useOpenPackage } from '../projects/useOpenPackage';
 import { useSchemaImport } from '../schemas/import/useSchemaImport';
+import { useRunAction } from '../shared/actions/useRunAction';
 import type { FileDestination } from './fileRoles';
 
 type QueuedFile = { id: string; files: LocalFile[] };
@@ -15,12 +18,15 @@ export type OpenedFileFlows = {
   isBusy: boolean;
   openPackageFile(queuedFile: QueuedFile): void;
   importFile(queuedFile: QueuedFile, destination: FileDestination): void;
+  compareFile(queuedFile: QueuedFile, side: SchemaSide): void;
   dialog: ReactNode;
 };
 
 /** Takes a file from the queue and hands it to a flow, which deletes the copy when it ends. */
 export function useOpenedFileFlows(): OpenedFileFlows {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const runAction = useRunAction();
   const packageFlow = useOpenPackage();
   const payloadFlow = useImportFiles();
   const schemaFlow = useSchemaImport();
@@ -45,10 +51,18 @@ export function useOpenedFileFlows(): OpenedFileFlows {
       : schemaFlow.startImport({ projectId, side: role, files }));
   }
 
+  async function startComparisonWith(files: LocalFile[], side: SchemaSide): Promise<void> {
+    if (selectLocation(store.getState()).screen !== 'comparison') {
+      dispatch(startComparison());
+    }
+    await runAction(chooseSideFiles({ side, files }));
+  }
+
   return {
     isBusy: isRunning || [packageFlow, payloadFlow, schemaFlow].some(flow => flow.dialog),
     openPackageFile: ({ id, files }) => runFlow(id, () => packageFlow.openFile(files[0])),
     importFile: ({ id, files }, destination) => runFlow(id, () => startImport(files, destination)),
+    compareFile: ({ id, files }, side) => runFlow(id, () => startComparisonWith(files, side)),
     dialog: (
       <>
         {packageFlow.dialog}

@@ -2,7 +2,7 @@ import { buildInsertPayloads } from '../../database/payloadRepository';
 import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
-import type { SchemaOrigin } from '../../models/schema';
+import { getSchemaPairKey, type SchemaOrigin } from '../../models/schema';
 import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { ThunkApi } from '../core/types';
 import { runWrite } from '../core/runWrite';
@@ -82,6 +82,21 @@ async function storeProject(api: ThunkApi, job: Job, projectId: string): Promise
     baseline: { ...baseline, content: await createSideContent(extra, baseline.source) },
     candidate: { ...candidate, content: await createSideContent(extra, candidate.source) },
   };
+  if ('description' in baseline.source && 'description' in candidate.source) {
+    const { schemaOptions } = project;
+    await extra.engineWorker.runTask('cacheImportedPair', {
+      schemaPairKey: getSchemaPairKey({
+        baselineSha: schemas.baseline.content.sha256,
+        candidateSha: schemas.candidate.content.sha256,
+        schemaOptions,
+      }),
+      references: {
+        baseline: baseline.source.description.reference,
+        candidate: candidate.source.description.reference,
+      },
+      schemaOptions,
+    });
+  }
   await job.commit([
     ...buildNewProject(extra, project, schemas),
     buildInsertPayloads(projectId, payloads),

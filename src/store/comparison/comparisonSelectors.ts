@@ -5,16 +5,25 @@ import { DEFAULT_SCHEMA_OPTIONS, type ProjectSchemaOptions } from '../../models/
 import type { RootState } from '../core/types';
 import { getOfferedOptions, mergeUnknownKeywords } from '../schemaImport/schemaOptionsOffer';
 import { type ComparedSide, selectComparison } from '../state/comparisonSlice';
+import type { ApiSummary, SchemaSummary } from '../state/schemaImportTypes';
 
 export function isSideReady(comparedSide: ComparedSide | null): boolean {
   const status = comparedSide?.content.status;
   return status === 'ready' || status === 'wholeApi';
 }
 
-/** True once a side is a whole API. */
+/** Of each side that is a whole API, the baseline first. */
+export const selectComparedApiReferences = createSelector(
+  [(state: RootState) => selectComparison(state).sides],
+  sides =>
+    SCHEMA_SIDES.flatMap(side => {
+      const content = sides[side]?.content;
+      return content?.status === 'wholeApi' ? content.description.reference : [];
+    }),
+);
+
 export function selectComparesApi(state: RootState): boolean {
-  const { sides } = selectComparison(state);
-  return SCHEMA_SIDES.some(side => sides[side]?.content.status === 'wholeApi');
+  return selectComparedApiReferences(state).length > 0;
 }
 
 /** Text for users, when one side is a whole API and the other is a schema. */
@@ -38,8 +47,11 @@ export const selectComparedKeywords = createSelector(
   [(state: RootState) => selectComparison(state).sides],
   sides =>
     mergeUnknownKeywords(
-      SCHEMA_SIDES.flatMap(side => {
+      SCHEMA_SIDES.flatMap((side): (SchemaSummary | ApiSummary)[] => {
         const content = sides[side]?.content;
+        if (content?.status === 'wholeApi') {
+          return [content.description.summary];
+        }
         return content?.status === 'ready' ? [content.summary] : [];
       }),
     ),

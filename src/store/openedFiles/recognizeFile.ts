@@ -2,9 +2,11 @@ import { decodeHead } from '../../formats/capture/decodeHead';
 import { isCaptureFileName, isZipFileName } from '../../formats/capture/fileNames';
 import { isCaptureContent } from '../../formats/capture/isCaptureContent';
 import { getSourceFormat } from '../../formats/conversion/sourceFormat';
+import { hasVersionMember } from '../../formats/description/readDescriptionFile';
 import { PACKAGE_EXTENSION } from '../../formats/package/layout';
 import { isPackageArchive } from '../../formats/package/packageEntries';
 import { FailureError } from '../../models/failure';
+import { LIMITS } from '../../models/limits';
 import type { LocalFile } from '../../services/FileService';
 import type { ThunkContext } from '../core/createThunkContext';
 import { readLocalFile } from '../files/localFiles';
@@ -18,7 +20,7 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
  * A known extension decides, or else the content. The import flows know an archive by its name,
  * so one that was recognized by its content gains the extension. Rejects for any other file.
  */
-export async function recognizeFile(context: ThunkContext, file: LocalFile): Promise<UsableFile> {
+async function recognizeFormat(context: ThunkContext, file: LocalFile): Promise<UsableFile> {
   if (file.sizeBytes === 0) {
     throw createUnusableError(file, 'It is empty.');
   }
@@ -43,6 +45,19 @@ export async function recognizeFile(context: ThunkContext, file: LocalFile): Pro
     : recognizeText(file, head);
 }
 
+/** The version of a description can stand anywhere in it, so the worker searches the whole file. */
+export async function recognizeFile(context: ThunkContext, file: LocalFile): Promise<UsableFile> {
+  const usableFile = await recognizeFormat(context, file);
+  const isDescription =
+    (usableFile.kind === 'json' || usableFile.kind === 'yaml') &&
+    file.sizeBytes <= LIMITS.descriptionBytes &&
+    (await context.engineWorker.runTask(
+      'resemblesDescription',
+      await readLocalFile(context, file),
+    ));
+  return isDescription ? { kind: 'description', file } : usableFile;
+}
+
 /** Mail and chat apps may rename a package to `.zip`. */
 async function recognizeArchive(context: ThunkContext, file: LocalFile): Promise<UsableFile> {
   const isPackage = isPackageArchive(await listZipEntries(context, file));
@@ -52,6 +67,9 @@ async function recognizeArchive(context: ThunkContext, file: LocalFile): Promise
 function recognizeText(file: LocalFile, head: Uint8Array): UsableFile {
   if (isCaptureContent(head)) {
     return { kind: 'capture', file };
+  }
+  if (hasVersionMember(decodeHead(head))) {
+    return { kind: 'description', file };
   }
   if (!/\.json$/i.test(file.name) && !/^[{[]/.test(decodeHead(head))) {
     const reason =

@@ -1,4 +1,7 @@
+import type { SchemaSide } from '../../engine/schema/types';
+import { SCHEMA_SIDES } from '../../models/schema';
 import type { RootState } from '../core/types';
+import { selectComparison } from '../state/comparisonSlice';
 import { selectForegroundJob } from '../state/jobsSlice';
 import { selectDetailEntries, selectLocation } from '../state/navigationSlice';
 
@@ -14,4 +17,13 @@ export function selectWaitReason(state: RootState): WaitReason | null {
   );
   const isComparisonOpen = selectLocation(state).screen === 'comparison';
   return isImportOpen || isComparisonOpen ? 'unfinishedImport' : null;
+}
+
+/** The side that an opened description fills, if Compare two versions is waiting for one. */
+export function selectAwaitedSide(state: RootState): SchemaSide | null {
+  const { screen, comparisonStep } = selectLocation(state);
+  const { sides } = selectComparison(state);
+  const isAwaiting =
+    screen === 'comparison' && comparisonStep === null && selectForegroundJob(state) === undefined;
+  return (isAwaiting && SCHEMA_SIDES.find(side => sides[side] === null)) || null;
 }

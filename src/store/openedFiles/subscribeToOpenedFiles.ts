@@ -15,14 +15,17 @@ function getMaxOpenedBytes(fileName: string): number {
 }
 
 function groupFiles(usableFiles: UsableFile[]): FileGroup[] {
-  const isDocument = ({ kind }: UsableFile): boolean => kind === 'json' || kind === 'yaml';
+  const isDocument = ({ kind }: UsableFile): boolean =>
+    ['json', 'yaml', 'description'].includes(kind);
   const documents = usableFiles.filter(isDocument);
   const otherGroups = usableFiles
     .filter(usableFile => !isDocument(usableFile))
     .map(({ kind, file }) => ({ kind, files: [file] }));
-  return documents.length === 0
-    ? otherGroups
-    : [{ kind: documents[0].kind, files: documents.map(({ file }) => file) }, ...otherGroups];
+  if (documents.length === 0) {
+    return otherGroups;
+  }
+  const { kind } = documents.find(document => document.kind === 'description') ?? documents[0];
+  return [{ kind, files: documents.map(({ file }) => file) }, ...otherGroups];
 }
 
 /** Queues each file that another app opens. Returns the function that unsubscribes. */

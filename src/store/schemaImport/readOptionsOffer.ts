@@ -4,7 +4,7 @@ import { runJob } from '../jobs/runJob';
 import type { SideSource } from '../state/schemaImportTypes';
 import { findOptionsOffer } from './schemaOptionsOffer';
 
-/** Resolves to the options that the schema `text` needs, or to null if the project's will do. */
+/** Resolves to the options that the schema or description needs, or to null if the project's will do. */
 export const readOptionsOffer = createActionThunk(
   'schemaImport/readOptionsOffer',
   ({ projectId, ...source }: { projectId: string } & SideSource, api) =>
@@ -12,7 +12,11 @@ export const readOptionsOffer = createActionThunk(
       const { database, engineWorker } = api.extra;
       const { schemaOptions } = await readProject(database, projectId);
       if ('description' in source) {
-        return null;
+        const { unknownKeywords } = source.description.summary;
+        return findOptionsOffer(
+          { ...schemaOptions, profile: 'full' },
+          { unknownKeywords, needsFullProfile: true },
+        );
       }
       const summary = await engineWorker.runTask('summarizeImportedSchema', { text: source.text });
       return findOptionsOffer(schemaOptions, summary);

@@ -1,8 +1,10 @@
+import { MESSAGE_KINDS } from '../../engine/api/loadDescription';
 import { BYTES_PER_MEGABYTE } from '../../engine/limits';
 import type { NamedBytes } from '../../formats/zip/types';
 import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import type { LocalFile } from '../../services/FileService';
+import type { ImportChoices } from '../../worker/schemas/types';
 import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { pickLocalFiles } from '../files/incomingFiles';
@@ -20,6 +22,9 @@ type ReadSchemaFilesArguments = {
   /** The import that the files are added to. */
   baseImport?: PendingImport;
 };
+
+/** Reading the files, and then loading an API's schemas for each kind of message. */
+const STEP_COUNT = 1 + MESSAGE_KINDS.length;
 
 /** Hands the files to the worker and deletes their temporary copies. Nothing is stored yet. */
 export const readSchemaFiles = createActionThunk(
@@ -57,8 +62,7 @@ async function loadSchemaFiles(
     skippedFiles.push(...failures);
     readCount += chunk.length;
     acceptedCount += chunk.length - failures.length;
-    // The inspection is the last step.
-    job.reportProgress(readCount, fileCount + 1);
+    job.reportProgress(readCount / fileCount, STEP_COUNT);
   }
   const oversizedFiles = await engineWorker.runTask('skipOversizedSchemas', { importId });
   skippedFiles.unshift(...oversizedFiles);
@@ -75,12 +79,30 @@ async function loadSchemaFiles(
   const sourceName = baseImport === undefined ? pickedName : baseImport.sourceName;
   const details = { importId, sourceName, sizeBytes, skippedFiles };
   if (inspection.kind !== 'document') {
+    await loadOnlyApi(context, job, { ...inspection, importId });
     return { ...inspection, ...details };
   }
   // A skipped file may be the intended root, so the user sees what is left before it is stored.
   return skippedFiles.length === 0
     ? inspection
     : { kind: 'files', names: [inspection.fileName], apiNames: [], ...details };
+}
+
+/** The only API of an import is preselected. It is loaded in steps here, to show progress. */
+async function loadOnlyApi(
+  { engineWorker }: ThunkContext,
+  job: Job,
+  choices: ImportChoices & { importId: string },
+): Promise<void> {
+  const apiNames = choices.kind === 'openApi' ? [choices.fileName] : choices.apiNames;
+  if (apiNames.length !== 1) {
+    return;
+  }
+  const reference = { importId: choices.importId, fileName: apiNames[0] };
+  for (const [index, messageKind] of MESSAGE_KINDS.entries()) {
+    job.reportProgress(index + 1, STEP_COUNT);
+    await engineWorker.runTask('loadImportedSchemas', { reference, messageKind });
+  }
 }
 
 function assertTotalSize(sizeBytes: number): void {

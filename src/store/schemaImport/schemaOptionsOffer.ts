@@ -4,7 +4,9 @@ import type { SchemaSummary, UnknownKeyword } from '../state/schemaImportTypes';
 export type OptionsOffer = { options: ProjectSchemaOptions; keywords: UnknownKeyword[] };
 
 /** Each keyword once, and those that need a decision first. */
-export function mergeUnknownKeywords(summaries: SchemaSummary[]): UnknownKeyword[] {
+export function mergeUnknownKeywords(
+  summaries: { unknownKeywords: UnknownKeyword[] }[],
+): UnknownKeyword[] {
   const entries = summaries.flatMap(summary => summary.unknownKeywords);
   const keywords = Array.from(new Map(entries.map(entry => [entry.keyword, entry])).values());
   return [
@@ -43,7 +45,7 @@ export function listRefusedKeywords(
 /** Null unless the schema fails closed under `options` for a cause that other options remove. */
 export function findOptionsOffer(
   options: ProjectSchemaOptions,
-  summary: SchemaSummary,
+  summary: Pick<SchemaSummary, 'unknownKeywords' | 'needsFullProfile'>,
 ): OptionsOffer | null {
   const keywords = mergeUnknownKeywords([summary]);
   const needsOtherOptions =

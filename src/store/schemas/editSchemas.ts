@@ -57,8 +57,8 @@ export const saveSchemaDraft = createActionThunk(
 type SchemaReplacement = SchemaAddress &
   SideSource & {
     origin?: SchemaOrigin;
-    /** The options that the user accepted with the import. Without them, the project keeps its own. */
-    schemaOptions?: ProjectSchemaOptions;
+    /** The options that the user accepted with the import. The project keeps its others. */
+    schemaOptions?: Partial<ProjectSchemaOptions>;
   };
 
 /** The side's draft is discarded only once its replacement is stored. */

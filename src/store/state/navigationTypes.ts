@@ -7,8 +7,8 @@ import type { RootChoice } from './schemaImportTypes';
 
 type ScreenName = 'projects' | 'comparison' | 'workspace' | 'settings' | 'licences';
 
-/** A page above Compare two versions: the roots of a side, or the options of the payloads. */
-export type ComparisonStep = SchemaSide | 'payloads';
+/** A page above Compare two versions: a side's roots, the payloads' options, or what they match. */
+export type ComparisonStep = SchemaSide | 'payloads' | 'traffic';
 
 export type Section =
   'corpus' | 'schemas' | 'diff' | 'replay' | 'patch' | 'snapshots' | 'reports' | 'more';

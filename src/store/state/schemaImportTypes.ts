@@ -2,12 +2,14 @@ import type { Failure } from '../../models/failure';
 import type { ImportChoices } from '../../worker/schemas/types';
 
 export type { KeywordHazard } from '../../worker/schemas/findKeywordHazard';
-export type { SchemaSummary, UnknownKeyword } from '../../worker/schemas/summarizeSchemaText';
+export type { ApiSummary } from '../../worker/schemas/ImportedApi';
+export type { UnknownKeyword } from '../../worker/schemas/listUnknownKeywords';
+export type { TrafficMatch, UnmatchedGroup } from '../../worker/schemas/matchTraffic';
+export type { SchemaSummary } from '../../worker/schemas/summarizeSchemaText';
 export type {
   BuildFailure,
   BuiltSchema,
   DescriptionReference,
-  ImportedApiSummary,
   ImportedDescription,
   SideSource,
 } from '../../worker/schemas/types';

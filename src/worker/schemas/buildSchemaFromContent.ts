@@ -2,8 +2,8 @@ import { bundleRoots } from '../../engine/bundle/bundleRoots';
 import { catchFormatError } from '../../formats/FormatError';
 import { extractComponentSchema } from '../../formats/openapi/extractComponentSchema';
 import { readOpenApiDescription } from '../../formats/openapi/readOpenApiDescription';
-import { loadImportedDescription } from './loadImportedDescription';
-import type { BuildFailure, BuiltSchema, ImportContent, ImportFile } from './types';
+import { getImportContent, getImportedApi } from './importCache';
+import type { BuildFailure, BuiltSchema, DescriptionReference, ImportFile } from './types';
 
 const MAX_LISTED_PROBLEMS = 20;
 
@@ -13,13 +13,11 @@ function createBuildFailure(reason: string, rootText: string | null): BuildFailu
   return { ok: false, problems, omittedProblemCount: lines.length - problems.length, rootText };
 }
 
-function buildWholeApi(content: ImportContent, fileName: string): BuiltSchema {
-  const result = catchFormatError(() => loadImportedDescription(content, fileName));
-  if (!result.ok) {
-    return createBuildFailure(`${fileName} cannot be used. ${result.reason}`, null);
-  }
-  const reference = { importId: content.importId, fileName };
-  return { ok: true, description: { reference, summary: result.value.summary }, unusedNames: [] };
+function buildWholeApi(reference: DescriptionReference): BuiltSchema {
+  const result = catchFormatError(() => getImportedApi(reference).getSummary());
+  return result.ok
+    ? { ok: true, description: { reference, summary: result.value }, unusedNames: [] }
+    : createBuildFailure(`${reference.fileName} cannot be used. ${result.reason}`, null);
 }
 
 function buildComponent({ text }: ImportFile, componentName: string): BuiltSchema {
@@ -46,11 +44,11 @@ function buildRoots(files: ImportFile[], roots: ImportFile[]): BuiltSchema {
 }
 
 /** `names` are root files. For one description they are one component, or none for the whole API. */
-export function buildSchemaFromContent(content: ImportContent, names: string[]): BuiltSchema {
-  const { files } = content;
+export function buildSchemaFromContent(importId: string, names: string[]): BuiltSchema {
+  const { files } = getImportContent(importId);
   if (files.length === 1 && files[0].description !== null) {
     return names.length === 0
-      ? buildWholeApi(content, files[0].name)
+      ? buildWholeApi({ importId, fileName: files[0].name })
       : buildComponent(files[0], names[0]);
   }
   const roots = files.filter(({ name }) => names.includes(name));
@@ -60,6 +58,6 @@ export function buildSchemaFromContent(content: ImportContent, names: string[]):
   }
   const { name } = descriptionFile;
   return roots.length === 1
-    ? buildWholeApi(content, name)
+    ? buildWholeApi({ importId, fileName: name })
     : createBuildFailure(`${name} describes a whole API. Choose it without other files.`, null);
 }

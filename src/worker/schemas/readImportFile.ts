@@ -1,3 +1,4 @@
+import { getUtf8Length } from '../../engine/text/textLength';
 import { containsHar } from '../../formats/capture/scanHarEntries';
 import { convertFileToJson } from '../../formats/conversion/convertFileToJson';
 import { readDescriptionFile } from '../../formats/description/readDescriptionFile';
@@ -32,7 +33,9 @@ export function readImportFile({ name, bytes }: NamedBytes): ImportFile | Failur
     return { code: 'invalidFile', fileName: name, reason: HAR_REASON };
   }
   const conversion = convertFileToJson(name, text);
-  return conversion.ok
-    ? { name, text: conversion.value, sizeBytes, description }
-    : { code: 'invalidFile', fileName: name, reason: conversion.reason };
+  if (!conversion.ok) {
+    return { code: 'invalidFile', fileName: name, reason: conversion.reason };
+  }
+  const jsonBytes = conversion.value === text ? sizeBytes : getUtf8Length(conversion.value);
+  return { name, text: conversion.value, sizeBytes: Math.max(sizeBytes, jsonBytes), description };
 }

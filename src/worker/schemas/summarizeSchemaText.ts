@@ -4,10 +4,7 @@ import type { SchemaDraft } from '../../engine/schema/document/drafts';
 import { hasRootAssertion } from '../../engine/schema/query/hasRootAssertion';
 import type { UnsupportedKeyword } from '../../engine/schema/types';
 import { getUtf8Length } from '../../engine/text/textLength';
-import { findKeywordHazard, type KeywordHazard } from './findKeywordHazard';
-
-/** `pointer` is the keyword's first use. */
-export type UnknownKeyword = { keyword: string; pointer: string; hazard: KeywordHazard | null };
+import { listUnknownKeywords, type UnknownKeyword } from './listUnknownKeywords';
 
 /** What an import shows of a schema before it is stored. */
 export type SchemaSummary = {
@@ -21,16 +18,6 @@ export type SchemaSummary = {
   /** The first cause of failing closed that no option removes. */
   defect: UnsupportedKeyword | null;
 };
-
-function listUnknownKeywords(unsupported: UnsupportedKeyword[]): UnknownKeyword[] {
-  const keywordsByName = new Map<string, UnknownKeyword>();
-  for (const { keyword, pointer, remedy } of unsupported) {
-    if (remedy === 'annotationKeyword' && !keywordsByName.has(keyword)) {
-      keywordsByName.set(keyword, { keyword, pointer, hazard: findKeywordHazard(keyword) });
-    }
-  }
-  return Array.from(keywordsByName.values());
-}
 
 export function summarizeSchemaText(text: string): SchemaSummary {
   const { status, document } = loadSchema(text, { profile: 'full', checksFormats: true });

@@ -1,10 +1,10 @@
-import type { ApiDescription } from '../../engine/api/types';
 import type { SchemaFile } from '../../engine/bundle/types';
 import type { OpenApiVersion } from '../../engine/schema/types';
 import type { DescriptionFile } from '../../formats/description/readDescriptionFile';
 import type { FormatResult } from '../../formats/FormatError';
+import type { ApiSummary, ImportedApi } from './ImportedApi';
 
-/** `sizeBytes` is the size before conversion. `description` is null for any other file. */
+/** `sizeBytes` is the larger size, before or after conversion. `description` is null for any other file. */
 export type ImportFile = SchemaFile & {
   sizeBytes: number;
   description: FormatResult<DescriptionFile> | null;
@@ -13,27 +13,11 @@ export type ImportFile = SchemaFile & {
 /** Finds a description that the worker holds. */
 export type DescriptionReference = { importId: string; fileName: string };
 
-/** What an import shows of a description before it is stored. */
-export type ImportedApiSummary = {
-  title: string | null;
-  version: OpenApiVersion;
-  operationCount: number;
-  sizeBytes: number;
-};
-
-/** A description as it will be stored, with the files that it refers to. */
-export type LoadedImport = {
-  text: string;
-  description: ApiDescription;
-  summary: ImportedApiSummary;
-};
-
 /** What the worker keeps of an import while the user chooses. */
 export type ImportContent = {
-  importId: string;
   files: ImportFile[];
-  /** By file name: each description that has been chosen as a whole API. */
-  loadedImports: Map<string, LoadedImport>;
+  /** Each description that has been chosen as a whole API. */
+  apisByFileName: Map<string, ImportedApi>;
 };
 
 /**
@@ -58,7 +42,7 @@ export type BuildFailure = {
   rootText: string | null;
 };
 
-export type ImportedDescription = { reference: DescriptionReference; summary: ImportedApiSummary };
+export type ImportedDescription = { reference: DescriptionReference; summary: ApiSummary };
 
 /** What becomes a side. The text of a description stays in the worker, since it can have 50 MB. */
 export type SideSource = { text: string } | { description: ImportedDescription };

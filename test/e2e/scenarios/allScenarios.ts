@@ -1,5 +1,6 @@
 import { API_DIFF_SCENARIOS } from './apiDiffScenarios';
 import { ASSIGNMENT_SCENARIOS } from './assignmentScenarios';
+import { COMPARE_API_SCENARIOS } from './compareApiScenarios';
 import { COMPARISON_SCENARIOS } from './comparisonScenarios';
 import { CORPUS_SCENARIOS } from './corpusScenarios';
 import { DIFF_SCENARIOS } from './diffScenarios';
@@ -17,6 +18,7 @@ export const SCENARIOS: Scenario[] = [
   ...MAIN_SCENARIOS,
   ...PROJECT_SCENARIOS,
   ...COMPARISON_SCENARIOS,
+  ...COMPARE_API_SCENARIOS,
   ...CORPUS_SCENARIOS,
   ...ASSIGNMENT_SCENARIOS,
   ...SCHEMA_SCENARIOS,

@@ -56,6 +56,7 @@ export const COMPARISON_SCENARIOS: Scenario[] = [
       ]);
       await reportState('comparison-unreadable-file', { text: 'Fails closed' });
       await pickFiles(getButton(page, 'Choose the baseline'), [DESCRIPTION]);
+      await getButton(page, /Whole API/).click();
       await getRadio(page, 'Order').click();
       await getButton(page, 'Use as baseline').click();
       await pickFiles(getButton(page, 'Change the candidate'), [HAZARD_SCHEMA]);

@@ -1,15 +1,7 @@
-import { chooseSideFiles, chooseSideRoots } from '../../../src/store/comparison/chooseSide';
-import { compareVersions } from '../../../src/store/comparison/compareVersions';
-import { selectComparedOptions } from '../../../src/store/comparison/comparisonSelectors';
-import { pickImportFiles } from '../../../src/store/imports/pickImportFiles';
 import { cancelJob } from '../../../src/store/jobs/cancelJob';
-import {
-  addComparedPayloadFiles,
-  selectComparison,
-  setComparedSchemaOptions,
-} from '../../../src/store/state/comparisonSlice';
+import { setComparedSchemaOptions } from '../../../src/store/state/comparisonSlice';
 import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
-import { goBack, startComparison } from '../../../src/store/state/navigationSlice';
+import { goBack } from '../../../src/store/state/navigationSlice';
 import {
   createEventZip,
   createJsonFile,
@@ -17,38 +9,11 @@ import {
   PUBLISHED_BASELINE,
   PUBLISHED_CANDIDATE,
 } from '../../support/schemaFileFixtures';
-import { getProjects, startStore, waitUntilIdle } from '../../support/startStore';
-
-async function startHarness() {
-  const { store, services } = await startStore();
-  store.dispatch(startComparison());
-  const getSide = side => selectComparison(store.getState()).sides[side];
-  return {
-    store,
-    services,
-    getSide,
-    getOptions: () => selectComparedOptions(store.getState()),
-    pickSide(side, file) {
-      services.fileService.pickNext([file]);
-      return store.dispatch(chooseSideFiles({ side })).unwrap();
-    },
-    pickRoots(side, selectedNames) {
-      const rootChoice = { ...getSide(side).rootChoice, selectedNames };
-      return store.dispatch(chooseSideRoots({ side, rootChoice })).unwrap();
-    },
-    async pickPayloads(file) {
-      services.fileService.pickNext([file]);
-      store.dispatch(addComparedPayloadFiles(await store.dispatch(pickImportFiles()).unwrap()));
-    },
-    async compare() {
-      await store.dispatch(compareVersions()).unwrap();
-      return getProjects(store)[0];
-    },
-  };
-}
+import { getProjects, waitUntilIdle } from '../../support/startStore';
+import { startComparisonHarness } from './comparisonHarness';
 
 async function startOrderComparison() {
-  const harness = await startHarness();
+  const harness = await startComparisonHarness();
   await harness.pickSide('baseline', PUBLISHED_BASELINE);
   await harness.pickSide('candidate', PUBLISHED_CANDIDATE);
   await harness.pickPayloads(ORDER_CAPTURE);
@@ -111,7 +76,7 @@ test('leaving the screen deletes the copies of the payload files', async () => {
 
 describe('unknown keywords', () => {
   test('a misspelled or enforced one is not preselected', async () => {
-    const { pickSide, getOptions } = await startHarness();
+    const { pickSide, getOptions } = await startComparisonHarness();
 
     await pickSide(
       'baseline',
@@ -122,7 +87,7 @@ describe('unknown keywords', () => {
   });
 
   test("a later file adds its own, and keeps the user's choices", async () => {
-    const { store, pickSide, getOptions } = await startHarness();
+    const { store, pickSide, getOptions } = await startComparisonHarness();
     await pickSide('baseline', createJsonFile('a.json', { nullable: true, tsType: 1 }));
     const options = { ...getOptions(), annotationKeywords: ['nullable'] };
     store.dispatch(setComparedSchemaOptions({ options, listedKeywords: ['nullable', 'tsType'] }));
@@ -135,7 +100,7 @@ describe('unknown keywords', () => {
 
 describe('several roots', () => {
   async function startEventComparison() {
-    const harness = await startHarness();
+    const harness = await startComparisonHarness();
     await harness.pickSide('baseline', createEventZip('1', ['opened', 'deleted']));
     await harness.pickRoots('baseline', [
       'events-1/issues/opened.json',
@@ -182,7 +147,7 @@ describe('several roots', () => {
 
 describe('roots that are chosen after both sides were picked', () => {
   async function startEventComparison() {
-    const harness = await startHarness();
+    const harness = await startComparisonHarness();
     await harness.pickSide('baseline', createEventZip('1', ['closed', 'opened']));
     await harness.pickSide('candidate', createEventZip('2', ['closed', 'opened']));
     return harness;
@@ -207,7 +172,7 @@ describe('roots that are chosen after both sides were picked', () => {
 });
 
 test('payload files that give no payload are refused', async () => {
-  const { pickSide, pickPayloads, compare } = await startHarness();
+  const { pickSide, pickPayloads, compare } = await startComparisonHarness();
   await pickSide('baseline', PUBLISHED_BASELINE);
   await pickSide('candidate', PUBLISHED_CANDIDATE);
   await pickPayloads({ name: 'empty.jsonl', content: '\n' });

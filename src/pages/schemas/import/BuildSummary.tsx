@@ -3,13 +3,39 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../../Components/feedback/Banner';
 import { ErrorBanner } from '../../../Components/feedback/ErrorBanner';
 import { truncateMiddle } from '../../../Components/formatters/truncateMiddle';
-import type { BuiltSchema } from '../../../store/state/schemaImportTypes';
+import type { ApiSummary, BuiltSchema } from '../../../store/state/schemaImportTypes';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import type { Query } from '../../shared/queries/useQuery';
+import { describeApi, describeFaults } from './describeApi';
 
 type BuildSummaryProps = { name: string; build: Query<BuiltSchema> };
 
 const MAX_NAME_LENGTH = 36;
+
+function ApiBanner({ title, summary }: { title: string; summary: ApiSummary }): ReactElement {
+  if (summary.faultCount === 0) {
+    const message = `is ready to import. ${describeApi(summary)}`;
+    return (
+      <Banner
+        tone="success"
+        icon="check-circle"
+        title={title}
+        message={message}
+        style={styles.banner}
+      />
+    );
+  }
+  const faults = describeFaults(summary);
+  return (
+    <Banner
+      tone="warning"
+      icon="alert"
+      title={`${faults.title}.`}
+      message={faults.message}
+      style={styles.banner}
+    />
+  );
+}
 
 /** Names the selection, which a search or a scroll may have moved out of sight. */
 export function BuildSummary({ name, build }: BuildSummaryProps): ReactElement {
@@ -23,6 +49,9 @@ export function BuildSummary({ name, build }: BuildSummaryProps): ReactElement {
         style={styles.banner}
       />
     );
+  }
+  if (build.status === 'ready' && 'description' in build.value) {
+    return <ApiBanner title={title} summary={build.value.description.summary} />;
   }
   const isReady = build.status === 'ready';
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '../../../Components/controls/LinkButton';
 import { SearchField } from '../../../Components/controls/SearchField';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
+import { Card } from '../../../Components/layout/Card';
 import { CardSegment } from '../../../Components/layout/CardSegment';
 import { ChoiceRow } from '../../../Components/layout/ChoiceRow';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
@@ -31,8 +32,14 @@ const LABELS = {
     heading: 'Files',
     noMatch: 'No file matches',
   },
+  apiFiles: {
+    instruction: 'Choose the description of the API. The files it refers to are bundled in.',
+    search: 'Search files',
+    heading: 'Files',
+    noMatch: 'No file matches',
+  },
   openApi: {
-    instruction: 'Choose a component. It is imported with the components it refers to.',
+    instruction: 'Take the whole API, or one component with the components it refers to.',
     search: 'Search components',
     heading: 'Components',
     noMatch: 'No component matches',
@@ -40,20 +47,26 @@ const LABELS = {
 };
 
 export function ImportChoiceList({
-  choices: { kind, names },
+  choices,
   selectedNames,
   onSelect,
   header,
 }: ImportChoiceListProps): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const labels = LABELS[kind];
+  const { kind, names } = choices;
+  const apiNames = choices.kind === 'files' ? choices.apiNames : [];
+  const labels = LABELS[apiNames.length > 0 ? 'apiFiles' : kind];
   const matches = useMemo(() => filterByName(names, searchText, name => name), [names, searchText]);
   const allowsSeveral = kind === 'files';
+  const isSearchable = names.length >= (kind === 'openApi' ? 1 : MIN_SEARCHABLE_FILE_COUNT);
 
   function selectName(name: string): void {
-    const otherNames = allowsSeveral ? selectedNames.filter(other => other !== name) : [];
-    const isDeselected = allowsSeveral && selectedNames.includes(name);
-    onSelect(isDeselected ? otherNames : [...otherNames, name]);
+    if (!allowsSeveral || apiNames.includes(name)) {
+      onSelect([name]);
+      return;
+    }
+    const otherNames = selectedNames.filter(other => other !== name && !apiNames.includes(other));
+    onSelect(selectedNames.includes(name) ? otherNames : [...otherNames, name]);
   }
 
   const selectionLink =
@@ -80,32 +93,46 @@ export function ImportChoiceList({
           <View style={styles.header}>
             <Text color="textSecondary">{labels.instruction}</Text>
             {header}
-            {(kind === 'openApi' || names.length >= MIN_SEARCHABLE_FILE_COUNT) && (
+            {isSearchable && (
               <SearchField label={labels.search} value={searchText} onChangeText={setSearchText} />
+            )}
+            {kind === 'openApi' && searchText === '' && (
+              <Card>
+                <ChoiceRow
+                  role="radio"
+                  title="Whole API"
+                  subtitle="Every operation, with its requests and responses"
+                  isChecked={selectedNames.length === 0}
+                  onPress={() => onSelect([])}
+                />
+              </Card>
             )}
           </View>
           {matches.length > 0 && (
             <SectionHeading
               title={`${labels.heading} · ${formatCount(matches.length)}`}
-              action={allowsSeveral && names.length > 1 && selectionLink}
+              action={allowsSeveral && apiNames.length === 0 && names.length > 1 && selectionLink}
             />
           )}
         </>
       }
       ListEmptyComponent={
-        <EmptyState
-          isInline
-          icon="magnify"
-          tone="neutral"
-          title={labels.noMatch}
-          message="Try a shorter part of the name."
-        />
+        names.length === 0 ? null : (
+          <EmptyState
+            isInline
+            icon="magnify"
+            tone="neutral"
+            title={labels.noMatch}
+            message="Try a shorter part of the name."
+          />
+        )
       }
       renderItem={({ item: name, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
           <ChoiceRow
-            role={allowsSeveral ? 'checkbox' : 'radio'}
+            role={allowsSeveral && !apiNames.includes(name) ? 'checkbox' : 'radio'}
             title={name}
+            subtitle={apiNames.includes(name) ? 'Whole API' : undefined}
             isChecked={selectedNames.includes(name)}
             onPress={() => selectName(name)}
           />

@@ -17,6 +17,7 @@ export type ReplacedText = 'nothing' | 'savedText' | 'savedTextAndDraft';
 type ReplacementDialogProps = {
   side: SchemaSide;
   fileName: string;
+  isForApi: boolean;
   replaces: ReplacedText;
   offer: OptionsOffer | null;
   /** The roots that were selected from memory, which the user has not seen yet. */
@@ -26,12 +27,16 @@ type ReplacementDialogProps = {
   onClose(): void;
 };
 
-function describeReplacement({ side, fileName, replaces, offer }: ReplacementDialogProps): string {
+function describeReplacement(props: ReplacementDialogProps): string {
+  const { side, fileName, isForApi, replaces, offer } = props;
+  const cause = isForApi
+    ? 'has keywords that this project does not know'
+    : 'would fail closed with this project’s keyword profile';
   const draft = replaces === 'savedTextAndDraft' ? ' and your unsaved changes to it' : '';
   return [
     replaces !== 'nothing' && `${quoteName(fileName)} replaces the saved ${side}${draft}.`,
     offer !== null &&
-      `${replaces === 'nothing' ? quoteName(fileName) : 'It'} would fail closed with this project’s keyword profile. These options apply to both schemas.`,
+      `${replaces === 'nothing' ? quoteName(fileName) : 'It'} ${cause}. These options apply to both schemas.`,
   ]
     .filter(Boolean)
     .join(' ');
@@ -54,7 +59,12 @@ export function ReplacementDialog(props: ReplacementDialogProps): ReactElement {
     </Card>
   );
   const optionsForm = offer && options && (
-    <SchemaOptionsForm options={options} keywords={offer.keywords} onChange={setOptions} />
+    <SchemaOptionsForm
+      options={options}
+      keywords={offer.keywords}
+      isForApi={props.isForApi}
+      onChange={setOptions}
+    />
   );
   return (
     <ConfirmDialog

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { Banner } from '../../../Components/feedback/Banner';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
+import type { Role } from '../../../engine/schema/types';
 import { importedSchemaQuery } from '../../../store/schemaImport/importedSchemaQuery';
 import { hasSelection } from '../../../store/schemaImport/rootSelection';
 import type { RootChoice, SideSource } from '../../../store/state/schemaImportTypes';
@@ -13,13 +14,16 @@ import { BuildSummary } from './BuildSummary';
 import { ConversionBanner } from './ConversionBanner';
 import { describeMissingRoots, describeRoots } from './describeRoots';
 import { ImportChoiceList } from './ImportChoiceList';
+import { RoleQuestion } from './RoleQuestion';
 import { SkippedFilesBanner } from './SkippedFilesBanner';
 
 type RootPickerProps = {
   choice: RootChoice;
+  initialRole: Role;
   confirmLabel: string;
   onSelect(names: string[]): void;
-  onConfirm(source: SideSource): void;
+  /** `role` is the user's answer for a component, and undefined for any other choice. */
+  onConfirm(source: SideSource, role: Role | undefined): void;
   onAddFiles(): void;
   /** Without it, a root cannot be used without the files that it refers to. */
   onUseRootAlone?(rootText: string): void;
@@ -32,9 +36,10 @@ function MissingRootsBanner({ names }: { names: string[] }): ReactElement {
   );
 }
 
-/** The body of a page on which the user chooses root files or an OpenAPI component. */
+/** The body of a page on which the user chooses root files, a whole API or one of its components. */
 export function RootPicker({
   choice,
+  initialRole,
   confirmLabel,
   onSelect,
   onConfirm,
@@ -50,6 +55,20 @@ export function RootPicker({
     isSelected ? { importId: pendingImport.importId, names: selectedNames } : null,
   );
   const schema = build.status === 'ready' ? build.value : null;
+  const [role, setRole] = useState(initialRole);
+  const isComponent = pendingImport.kind === 'openApi' && selectedNames.length > 0;
+  const lacksFiles = schema?.ok && 'description' in schema && schema.description.summary.lacksFiles;
+
+  function renderResult(): ReactElement {
+    if (schema?.ok === false) {
+      return <BuildProblems failure={schema} onImportRoot={onUseRootAlone} />;
+    }
+    return isComponent && build.status !== 'error' ? (
+      <RoleQuestion componentName={selectedNames[0]} role={role} onSelect={setRole} />
+    ) : (
+      <BuildSummary name={describeRoots(choice).title} build={build} />
+    );
+  }
 
   function selectNames(names: string[]): void {
     Keyboard.dismiss();
@@ -74,22 +93,16 @@ export function RootPicker({
           </>
         }
       />
-      {isSelected &&
-        !isKeyboardVisible &&
-        (schema?.ok === false ? (
-          <BuildProblems failure={schema} onImportRoot={onUseRootAlone} />
-        ) : (
-          <BuildSummary name={describeRoots(choice).title} build={build} />
-        ))}
+      {isSelected && !isKeyboardVisible && renderResult()}
       {!isKeyboardVisible && (
         <BottomActionBar>
-          {pendingImport.kind === 'files' && (
+          {(pendingImport.kind === 'files' || lacksFiles) && (
             <Button variant="secondary" label="Add files" onPress={onAddFiles} />
           )}
           <Button
             label={confirmLabel}
             isDisabled={schema?.ok !== true}
-            onPress={() => schema?.ok && onConfirm(schema)}
+            onPress={() => schema?.ok && onConfirm(schema, isComponent ? role : undefined)}
           />
         </BottomActionBar>
       )}

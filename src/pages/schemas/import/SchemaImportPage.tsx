@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
+import type { Role } from '../../../engine/schema/types';
 import { useAppDispatch } from '../../../store/hooks';
 import { readSchemaFiles } from '../../../store/schemaImport/readSchemaFiles';
-import { createSchemaOrigin } from '../../../store/schemaImport/rootSelection';
+import { createSchemaOrigin, preselectRoots } from '../../../store/schemaImport/rootSelection';
 import { replaceDetail } from '../../../store/state/navigationSlice';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import type { RootChoice, SideSource } from '../../../store/state/schemaImportTypes';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
-import { useProjectId } from '../../shared/queries/workspaceHooks';
+import { useProject } from '../../shared/queries/workspaceHooks';
 import { describeImportSource } from './describeRoots';
 import { RootPicker } from './RootPicker';
 import { useReplaceSchema } from './useReplaceSchema';
@@ -16,16 +17,16 @@ export function SchemaImportPage(params: DetailParams['schemaImport']): ReactEle
   const { side, pendingImport, selectedNames } = params;
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
-  const projectId = useProjectId();
+  const { id: projectId, schemaOptions } = useProject();
   const { requestReplacement, dialog } = useReplaceSchema();
 
   function updateChoice(changes: Partial<RootChoice>): void {
     dispatch(replaceDetail({ ...params, ...changes, kind: 'schemaImport' }));
   }
 
-  function importSource(source: SideSource): void {
+  function importSource(source: SideSource, role?: Role): void {
     const origin = createSchemaOrigin(pendingImport, selectedNames);
-    requestReplacement({ ...source, projectId, side, origin });
+    requestReplacement({ ...source, projectId, side, origin, role });
   }
 
   async function addFiles(): Promise<void> {
@@ -37,6 +38,8 @@ export function SchemaImportPage(params: DetailParams['schemaImport']): ReactEle
     if (outcome.kind === 'document') {
       const origin = { fileName: outcome.fileName, rootNames: [] };
       await requestReplacement({ projectId, side, text: outcome.text, origin });
+    } else if (pendingImport.kind === 'openApi') {
+      updateChoice(preselectRoots(outcome, null));
     } else {
       const keptNames = selectedNames.filter(name => outcome.names.includes(name));
       updateChoice({ pendingImport: outcome, selectedNames: keptNames });
@@ -45,13 +48,14 @@ export function SchemaImportPage(params: DetailParams['schemaImport']): ReactEle
 
   return (
     <DetailFrame
-      title="Import schema"
+      title={pendingImport.kind === 'openApi' ? 'Import description' : 'Import schema'}
       subtitle={[describeImportSource(pendingImport), pendingImport.sourceName]
         .filter(Boolean)
         .join(' · ')}
     >
       <RootPicker
         choice={params}
+        initialRole={schemaOptions.role}
         confirmLabel={`Import as ${side}`}
         onSelect={names => updateChoice({ selectedNames: names })}
         onConfirm={importSource}

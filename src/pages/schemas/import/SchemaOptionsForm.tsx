@@ -16,6 +16,8 @@ import { describeHazard } from './describeHazard';
 type SchemaOptionsFormProps = {
   options: ProjectSchemaOptions;
   keywords: UnknownKeyword[];
+  /** A description is always read with the full profile, and fails closed by operation. */
+  isForApi: boolean;
   onChange(options: ProjectSchemaOptions): void;
 };
 
@@ -27,7 +29,12 @@ function describeKeyword({ pointer, hazard }: UnknownKeyword): string {
   return hazard === null ? location : `${describeHazard(hazard)}\n${location}`;
 }
 
-function KeywordChoices({ options, keywords, onChange }: SchemaOptionsFormProps): ReactElement {
+function KeywordChoices({
+  options,
+  keywords,
+  isForApi,
+  onChange,
+}: SchemaOptionsFormProps): ReactElement {
   const { annotationKeywords } = options;
   const omittedCount = keywords.length - MAX_LISTED_KEYWORDS;
 
@@ -60,7 +67,7 @@ function KeywordChoices({ options, keywords, onChange }: SchemaOptionsFormProps)
       </Card>
       <Text variant="caption" color="textSecondary" style={styles.note}>
         {omittedCount > 0 && `And ${formatCount(omittedCount)} more. `}A keyword that is not ignored
-        makes its schema fail closed.
+        makes {isForApi ? 'the operations that reach it' : 'its schema'} fail closed.
       </Text>
     </>
   );
@@ -68,18 +75,22 @@ function KeywordChoices({ options, keywords, onChange }: SchemaOptionsFormProps)
 
 /** The options that an import offers, before any of them is stored. */
 export function SchemaOptionsForm(props: SchemaOptionsFormProps): ReactElement {
-  const { options, keywords, onChange } = props;
+  const { options, keywords, isForApi, onChange } = props;
   const isFull = options.profile === 'full';
   return (
     <View>
       <Card>
-        <ChoiceRow
-          role="switch"
-          title={PROFILE_LABELS.full}
-          subtitle={isFull ? 'Every keyword of every draft' : 'Only the strict subset is accepted'}
-          isChecked={isFull}
-          onPress={() => onChange({ ...options, profile: isFull ? 'subset' : 'full' })}
-        />
+        {!isForApi && (
+          <ChoiceRow
+            role="switch"
+            title={PROFILE_LABELS.full}
+            subtitle={
+              isFull ? 'Every keyword of every draft' : 'Only the strict subset is accepted'
+            }
+            isChecked={isFull}
+            onPress={() => onChange({ ...options, profile: isFull ? 'subset' : 'full' })}
+          />
+        )}
         {isFull && (
           <ChoiceRow
             role="switch"

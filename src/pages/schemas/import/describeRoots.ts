@@ -1,5 +1,5 @@
 import { formatNameList } from '../../../Components/formatters/formatNameList';
-import type { OpenApiVersion } from '../../../engine/schema/types';
+import { OPENAPI_DRAFTS } from '../../../engine/schema/document/drafts';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import type { PendingImport, RootChoice } from '../../../store/state/schemaImportTypes';
 
@@ -7,13 +7,9 @@ function formatBaseNames(names: string[]): string {
   return formatNameList(names.map(name => name.slice(name.lastIndexOf('/') + 1)));
 }
 
-export function formatApiVersion(version: OpenApiVersion): string {
-  return `${version === '2.0' ? 'Swagger' : 'OpenAPI'} ${version}`;
-}
-
 export function describeImportSource(pendingImport: PendingImport): string {
   return pendingImport.kind === 'openApi'
-    ? formatApiVersion(pendingImport.version)
+    ? OPENAPI_DRAFTS[pendingImport.version]
     : formatQuantity(pendingImport.names.length, 'file');
 }
 

@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { showToast } from '../../../Components/feedback/Toast';
 import { quoteName } from '../../../Components/formatters/quoteName';
-import type { SchemaSide } from '../../../engine/schema/types';
+import type { Role, SchemaSide } from '../../../engine/schema/types';
 import { getSourceFormat } from '../../../formats/conversion/sourceFormat';
 import type { ProjectSchemaOptions } from '../../../models/schemaOptions';
 import type { RootState } from '../../../store/core/types';
 import { useAppStore } from '../../../store/hooks';
 import { readOptionsOffer } from '../../../store/schemaImport/readOptionsOffer';
+import { releaseSchemaImports } from '../../../store/schemaImport/releaseSchemaImports';
 import type { OptionsOffer } from '../../../store/schemaImport/schemaOptionsOffer';
 import type { ImportedSchema } from '../../../store/schemaImport/startSchemaImport';
 import { replaceSchema } from '../../../store/schemas/editSchemas';
@@ -19,7 +20,8 @@ import type { RootChoice } from '../../../store/state/schemaImportTypes';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { type ReplacedText, ReplacementDialog } from './ReplacementDialog';
 
-type Replacement = ImportedSchema & { projectId: string; side: SchemaSide };
+/** `role` is the one that the user gave a component. */
+type Replacement = ImportedSchema & { projectId: string; side: SchemaSide; role?: Role };
 
 type Question = Replacement & { replaces: ReplacedText; offer: OptionsOffer | null };
 
@@ -43,12 +45,18 @@ export function useReplaceSchema(): SchemaReplacer {
 
   async function storeReplacement(
     replacement: Replacement,
-    schemaOptions?: ProjectSchemaOptions,
+    acceptedOptions?: ProjectSchemaOptions,
   ): Promise<void> {
-    const { side, origin } = replacement;
+    const { side, origin, role } = replacement;
+    const schemaOptions = {
+      ...acceptedOptions,
+      ...(role && { role }),
+      ...('description' in replacement && { profile: 'full' as const }),
+    };
     const result = await runAction(replaceSchema({ ...replacement, schemaOptions }));
     if (result.ok) {
       store.dispatch(closeDetails());
+      store.dispatch(releaseSchemaImports());
       const sourceFormat = getSourceFormat(origin.fileName);
       const conversion = sourceFormat === null ? '' : `, converted from ${sourceFormat}`;
       showToast(`Imported ${quoteName(origin.fileName)} as the ${side}${conversion}`);
@@ -77,6 +85,7 @@ export function useReplaceSchema(): SchemaReplacer {
     <ReplacementDialog
       {...question}
       fileName={question.origin.fileName}
+      isForApi={'description' in question}
       onChooseRoots={choice => showRoots(question.side, choice)}
       onConfirm={schemaOptions => storeReplacement(question, schemaOptions)}
       onClose={() => setQuestion(null)}

@@ -1,0 +1,110 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../Components/controls/Button';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { ErrorState } from '../../Components/feedback/ErrorState';
+import { LoadingState } from '../../Components/feedback/LoadingState';
+import { BottomActionBar } from '../../Components/layout/BottomActionBar';
+import { Card } from '../../Components/layout/Card';
+import { CardSegment } from '../../Components/layout/CardSegment';
+import { PAGE_CONTENT_STYLE } from '../../Components/layout/PageScrollView';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { OperationRow } from '../../Components/operations/OperationRow';
+import { Text } from '../../Components/primitives/Text';
+import { formatCount } from '../../models/formatCount';
+import { useAppDispatch } from '../../store/hooks';
+import { showComparisonStep } from '../../store/state/navigationSlice';
+import type { UnmatchedGroup } from '../../store/state/schemaImportTypes';
+import { spacing } from '../../theme/metrics';
+import { describeFailure } from '../shared/actions/describeFailure';
+import { ScreenFrame } from '../shared/frames/ScreenFrame';
+import { useGoBack } from '../shared/frames/useGoBack';
+import { OptionsRow } from './CardRows';
+import { TrafficMatchRow } from './TrafficMatchRow';
+import { usePayloadPreview } from './usePayloadPreview';
+
+function UnmatchedRow({ group }: { group: UnmatchedGroup }): ReactElement {
+  const { method, host, path, messageKind, status, reason, count } = group;
+  return (
+    <OperationRow
+      operation={{ kind: 'path', method, path }}
+      pathSuffix={status === null ? messageKind : String(status)}
+      subtitle={[host, reason].filter(Boolean).join(' · ')}
+      countText={formatCount(count)}
+    />
+  );
+}
+
+function TrafficList(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { match } = usePayloadPreview();
+  if (match.status === 'error') {
+    const message = describeFailure(match.failure);
+    return (
+      <ErrorState
+        title="The traffic could not be matched"
+        message={message}
+        onRetry={match.retry}
+      />
+    );
+  }
+  if (match.status === 'loading') {
+    return <LoadingState label="Matching the traffic" />;
+  }
+  const groups = match.value.unmatchedGroups;
+  return (
+    <FlashList
+      data={groups}
+      contentContainerStyle={PAGE_CONTENT_STYLE}
+      ListHeaderComponent={
+        <>
+          <Card>
+            <TrafficMatchRow match={match.value} />
+            <OptionsRow onPress={() => dispatch(showComparisonStep('payloads'))} />
+          </Card>
+          {groups.length > 0 && <SectionHeading title="What matches nothing" />}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          isInline
+          icon="check-circle"
+          tone="success"
+          title="Every body matches"
+          message="The replay checks each one against its operation."
+        />
+      }
+      ListFooterComponent={
+        groups.length === 0 ? null : (
+          <Text variant="caption" color="textSecondary" style={styles.note}>
+            These are stored and get no verdict. Leave them out in the options, or assign them to an
+            operation after Compare.
+          </Text>
+        )
+      }
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === groups.length - 1}>
+          <UnmatchedRow group={item} />
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+/** What the traffic of a comparison matches, before anything is stored. */
+export function TrafficPage(): ReactElement {
+  const closePage = useGoBack();
+  return (
+    <ScreenFrame title="Traffic" subtitle="Compare two versions">
+      <TrafficList />
+      <BottomActionBar>
+        <Button label="Done" onPress={closePage} />
+      </BottomActionBar>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.xs, paddingTop: spacing.md },
+});
