@@ -1,12 +1,11 @@
-import { areValuesEqual } from '../../json/values/areValuesEqual';
-import { isJsonObject } from '../../json/values/isJsonObject';
 import { appendToken } from '../../pointer/formatPointer';
-import { mapSides, mergeNames, SIDES, type Sides } from '../../schema/comparison/sides';
+import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
 import type { SchemaSide } from '../../schema/types';
 import type { Content, Located } from '../types';
-import { locateMember, type Finding, type MessageContext, type Subject } from './changes';
+import { locateMember, type MessageContext, type Subject } from './changes';
 import { compareMediaTypes } from './compareMediaTypes';
 import { compareSchemaPresence } from './compareSchemaPresence';
+import { compareEncodings } from './formFields';
 import { matchesRange, pairContents } from './pairContents';
 import { getLatest, isOnBothSides } from './pairItems';
 
@@ -33,26 +32,6 @@ function findSwaggerList(
   return owner === undefined
     ? { pointer: operations[side].pointer, isDeclared: false }
     : { pointer: appendToken(owner.pointer, keyword), isDeclared: true };
-}
-
-function compareEncodings(pair: Sides<Content>): Finding[] {
-  const encodings = mapSides(pair, ({ value }) =>
-    isJsonObject(value.encoding) ? value.encoding : {},
-  );
-  return mergeNames(mapSides(encodings, encoding => Object.keys(encoding)))
-    .filter(
-      name => !areValuesEqual(encodings.baseline[name] ?? {}, encodings.candidate[name] ?? {}),
-    )
-    .map(name => ({
-      severity: 'review',
-      direction: null,
-      message: `The field “${name}” is encoded differently`,
-      consequence: 'Check that the value is still understood in the form that clients use.',
-      keyword: 'encoding',
-      key: name,
-      beforeText: name in encodings.baseline ? 'custom' : 'default',
-      afterText: name in encodings.candidate ? 'custom' : 'default',
-    }));
 }
 
 function compareSchemas(context: MessageContext, pair: Sides<Content>, subject: Subject): void {
@@ -110,7 +89,7 @@ export function compareContents(context: MessageContext, bodies: Sides<Body>): v
     if (isOnBothSides(pair)) {
       const bodySubject = { ...subject, field: location };
       compareSchemas(context, pair, bodySubject);
-      compareEncodings(pair).forEach(finding => context.addChange(bodySubject, finding));
+      compareEncodings(context, pair).forEach(finding => context.addChange(bodySubject, finding));
     }
   }
 }

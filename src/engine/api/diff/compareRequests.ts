@@ -11,7 +11,7 @@ import {
 import { compareContents } from './compareContents';
 import { compareParameters } from './compareParameters';
 import { comparePresence } from './comparePresence';
-import { alignFormFields } from './formParameters';
+import { alignFormFields } from './formFields';
 import { isOnBothSides } from './pairItems';
 
 function compareRequestBodies(context: MessageContext): void {

@@ -95,12 +95,22 @@ test.each([
   ],
   [createResponseApi, { schema: true }, {}, []],
   [createRequestApi, {}, { schema: { description: 'Anything' } }, []],
-  [
-    createRequestApi,
-    {},
-    { encoding: { logo: { contentType: 'image/png' } } },
-    ['review request body: The field “logo” is encoded differently'],
-  ],
 ])('a change inside a media type (%#)', (create, baseline, candidate, expected) => {
   expect(listRows(create({ 'a/b': baseline }), create({ 'a/b': candidate }))).toEqual(expected);
+});
+
+describe('the encoding of a form field', () => {
+  const encoding = { logo: { contentType: 'image/png' } };
+  const schema = { properties: { logo: { type: 'string' } } };
+  const candidate = createRequestApi({ 'multipart/form-data': { schema, encoding } });
+
+  test('is compared when both sides have the field', () => {
+    expect(listRows(createRequestApi({ 'multipart/form-data': { schema } }), candidate)).toEqual([
+      'review request body: The field “logo” is encoded differently',
+    ]);
+  });
+
+  test('is no change of its own when the field is new', () => {
+    expect(listRows(createRequestApi({ 'multipart/form-data': { schema: {} } }), candidate)).toEqual([]);
+  });
 });

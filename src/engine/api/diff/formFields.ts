@@ -1,0 +1,92 @@
+import { quoteValue } from '../../diff/rows/words/phrases';
+import { areValuesEqual } from '../../json/values/areValuesEqual';
+import { isJsonObject } from '../../json/values/isJsonObject';
+import { appendToken } from '../../pointer/formatPointer';
+import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
+import type { SchemaSide } from '../../schema/types';
+import { listStrings } from '../reading/ObjectReader';
+import type { ApiDescription, Content, Operation, Parameter } from '../types';
+import type { Finding, OperationContext } from './changes';
+import { isOnBothSides, pairItems } from './pairItems';
+import { getValueShape, readSchemaObject } from './schemaObjects';
+import { getSerialization } from './serialization';
+
+const FORM_MEDIA_TYPES = ['application/x-www-form-urlencoded', 'multipart/form-data'];
+
+function listFormFields(
+  { descriptions }: OperationContext,
+  side: SchemaSide,
+  content: Content,
+): Parameter[] {
+  const schema = readSchemaObject(descriptions[side], content.schemaPointer);
+  if (schema === null || !isJsonObject(schema.value.properties)) {
+    return [];
+  }
+  const requiredNames = listStrings(schema.value.required);
+  const encodings = isJsonObject(content.value.encoding) ? content.value.encoding : {};
+  return Object.keys(schema.value.properties).map(name => {
+    const pointer = appendToken(`${schema.pointer}/properties`, name);
+    const encoding = encodings[name];
+    return {
+      pointer,
+      value: isJsonObject(encoding) ? encoding : {},
+      name,
+      location: 'formData',
+      isRequired: requiredNames.includes(name),
+      schemaPointer: pointer,
+    };
+  });
+}
+
+/**
+ * Swagger 2.0 has form fields as parameters, and OpenAPI 3 as the properties of a body. Returns the
+ * operation of `side` with such a body as parameters, if the other side has form parameters.
+ */
+export function alignFormFields(context: OperationContext, side: SchemaSide): Operation {
+  const operation = context.operations[side];
+  const form = operation.requestBody?.contents.find(({ mediaType }) =>
+    FORM_MEDIA_TYPES.includes(mediaType),
+  );
+  const hasFormParameters = SIDES.some(anySide =>
+    context.operations[anySide].parameters.some(({ location }) => location === 'formData'),
+  );
+  if (form === undefined || !hasFormParameters) {
+    return operation;
+  }
+  const parameters = operation.parameters.concat(listFormFields(context, side, form));
+  return { ...operation, parameters, requestBody: null };
+}
+
+function formatEncoding(description: ApiDescription, field: Parameter): string {
+  const { contentType } = field.value;
+  const shape = getValueShape(readSchemaObject(description, field.schemaPointer));
+  return typeof contentType === 'string'
+    ? contentType
+    : getSerialization(field, description.version, shape);
+}
+
+/** Compares the `encoding` of each field that two forms have in common. */
+export function compareEncodings(context: OperationContext, contents: Sides<Content>): Finding[] {
+  if (SIDES.every(side => contents[side].value.encoding === undefined)) {
+    return [];
+  }
+  const fields = mapSides(contents, (content, side) => listFormFields(context, side, content));
+  return pairItems(fields, ({ name }) => name)
+    .filter(isOnBothSides)
+    .filter(({ baseline, candidate }) => !areValuesEqual(baseline.value, candidate.value))
+    .flatMap((pair): Finding[] => {
+      const { name } = pair.candidate;
+      const texts = mapSides(pair, (field, side) => formatEncoding(context.descriptions[side], field));
+      const finding: Finding = {
+        severity: 'review',
+        direction: null,
+        message: `The field ${quoteValue(name)} is encoded differently`,
+        consequence: 'Check that the value is still understood in the form that clients use.',
+        keyword: 'encoding',
+        key: name,
+        beforeText: texts.baseline,
+        afterText: texts.candidate,
+      };
+      return texts.baseline === texts.candidate ? [] : [finding];
+    });
+}
