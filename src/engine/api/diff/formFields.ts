@@ -76,7 +76,9 @@ export function compareEncodings(context: OperationContext, contents: Sides<Cont
     .filter(({ baseline, candidate }) => !areValuesEqual(baseline.value, candidate.value))
     .flatMap((pair): Finding[] => {
       const { name } = pair.candidate;
-      const texts = mapSides(pair, (field, side) => formatEncoding(context.descriptions[side], field));
+      const texts = mapSides(pair, (field, side) =>
+        formatEncoding(context.descriptions[side], field),
+      );
       const finding: Finding = {
         severity: 'review',
         direction: null,

@@ -111,6 +111,8 @@ describe('the encoding of a form field', () => {
   });
 
   test('is no change of its own when the field is new', () => {
-    expect(listRows(createRequestApi({ 'multipart/form-data': { schema: {} } }), candidate)).toEqual([]);
+    expect(
+      listRows(createRequestApi({ 'multipart/form-data': { schema: {} } }), candidate),
+    ).toEqual([]);
   });
 });
