@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
 import { listFields, renderDiff, saveCandidate } from '../support/diffSteps';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import {
@@ -200,6 +201,29 @@ describe('impact', () => {
     await renderDiff({ ...AMOUNT_PROJECT, payloads: { 'empty.json': '{}' }, isReplayed: true });
 
     expect(screen.getByText('No payload has it')).toBeOnTheScreen();
+  });
+
+  test('a row says that none of the payloads with its field breaks', async () => {
+    await renderDiff({
+      ...AMOUNT_PROJECT,
+      payloads: { 'paid.json': '{"amount":5}' },
+      isReplayed: true,
+    });
+
+    expect(screen.getByText('1 payload carries it, none breaks')).toBeOnTheScreen();
+  });
+
+  test('a change of a format that is not checked claims no result', async () => {
+    const { store, projectId } = await renderDiff({
+      baseline: '{"type":"string","format":"sku"}',
+      candidate: '{"type":"string","format":"isbn"}',
+    });
+
+    await waitUntilSettled(() =>
+      store.dispatch(updateSchemaOptions({ projectId, profile: 'full' })),
+    );
+
+    expect(screen.getByText('Format is not checked')).toBeOnTheScreen();
   });
 
   test('a payload that also fails the baseline makes a safe change breaking', async () => {

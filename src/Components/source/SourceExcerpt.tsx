@@ -8,7 +8,6 @@ import { Text } from '../primitives/Text';
 import { JsonText } from './JsonText';
 
 const DIGIT_WIDTH = 8;
-const MAX_CONTEXT_ROW_COUNT = 2;
 
 const MARKS: Record<ExcerptLine['mark'], { sign: string | null; description: string }> = {
   none: { sign: null, description: '' },
@@ -21,10 +20,16 @@ type SourceExcerptProps = {
   lines: ExcerptLine[];
   /** False for lines that were laid out again, whose numbers refer to no document. */
   hasLineNumbers?: boolean;
+  /** How many rows an unmarked line may wrap to. */
+  contextRowCount?: number;
 };
 
 /** Marked lines wrap in full, so that the value in question is visible. */
-export function SourceExcerpt({ lines, hasLineNumbers = true }: SourceExcerptProps): ReactElement {
+export function SourceExcerpt({
+  lines,
+  hasLineNumbers = true,
+  contextRowCount = 2,
+}: SourceExcerptProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const digitCount = lines.reduce((count, line) => Math.max(count, `${line.lineNumber}`.length), 2);
@@ -44,7 +49,7 @@ export function SourceExcerpt({ lines, hasLineNumbers = true }: SourceExcerptPro
           </Text>
           <JsonText
             text={visibleTexts[index]}
-            numberOfLines={mark === 'none' ? MAX_CONTEXT_ROW_COUNT : undefined}
+            numberOfLines={mark === 'none' ? contextRowCount : undefined}
             style={styles.text}
           />
         </View>

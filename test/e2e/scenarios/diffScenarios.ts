@@ -77,7 +77,7 @@ export const DIFF_SCENARIOS: Scenario[] = [
       await acceptFullProfile(page);
       await openSection(page, 'Diff');
       await getButton(page, 'Replay now').click();
-      await reportState('diff-ignored-keyword', { text: '1 change' });
+      await reportState('diff-ignored-keyword', { text: 'Ignored beside' });
     },
   },
   {

@@ -66,6 +66,12 @@ test('a large value is cut short, and its other lines are counted', () => {
   expect(excerptChangedValue(null, { root, pointer: '/enum' }).omittedLineCount).toBe(994);
 });
 
+test('a value that is cut short is followed by no context', () => {
+  const root = { enum: Array.from({ length: 1000 }, (_, index) => index), type: 'integer' };
+
+  expect(formatExcerpt(null, { root, pointer: '/enum' }).at(-1)).toBe('+    6');
+});
+
 test('a number keeps the digits that a double would round', () => {
   const root = parseValidJson('{"minimum":9007199254740993}');
 

@@ -55,6 +55,7 @@ export function createSchemaRow(occurrences: ChangeOccurrence[]): DiffRow {
     operationIndexes: [],
     failClosedSide,
     ...(rating === 'unproven' && { isUnproven: true }),
+    ...(change.kind === 'ignored' && { isIgnored: true }),
   };
   const { diff, isCandidateEmpty } = use.comparison;
   if (isCandidateEmpty) {

@@ -34,6 +34,8 @@ export type DiffRow = {
   failClosedSide: SchemaSide | null;
   /** Set while a row is to be reviewed only because nothing has shown the break. */
   isUnproven?: true;
+  /** Set for a keyword that its draft ignores beside `$ref`, so that no payload can show it. */
+  isIgnored?: true;
 };
 
 /** An operation of either version. */

@@ -104,5 +104,11 @@ export function excerptChangedValue(
     const lines = child === null ? [] : formatLines(child);
     return (contextLocation === null ? lines : addContext(lines, contextLocation)).join('\n');
   };
-  return listChangedLines(formatText(before), formatText(after));
+  const changedLines = listChangedLines(formatText(before), formatText(after));
+  const lastHunk = changedLines.hunks[changedLines.hunks.length - 1];
+  // After omitted lines, a line of context would look like the end of the value.
+  if (changedLines.omittedLineCount > 0 && lastHunk[lastHunk.length - 1].mark === 'none') {
+    lastHunk.pop();
+  }
+  return changedLines;
 }

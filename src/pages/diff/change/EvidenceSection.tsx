@@ -9,6 +9,8 @@ import { setReplayFilter } from '../../../store/state/replaySlice';
 import { TONES } from '../../../theme/tones';
 import type { ChangeProps } from '../shared/ChangeGate';
 import { formatField } from '../shared/describeChange';
+import { explainUncheckedRow } from '../shared/explainMissingPayloads';
+import { concernsBodyValidation } from '../shared/listChanges';
 import { listPayloadGroups, type PayloadGroup } from '../shared/listPayloadGroups';
 import { ExampleRow } from './ExampleRow';
 import { MissingPayloadsRow } from './MissingPayloadsRow';
@@ -18,11 +20,11 @@ export function EvidenceSection({ change, diff }: ChangeProps): ReactElement {
   const dispatch = useAppDispatch();
   const { row } = change;
   const groups = listPayloadGroups(change, diff.impact);
-  const concernsBodies = row.category !== 'operations' && row.category !== 'parameters';
-  const canHaveExample =
-    concernsBodies && row.direction !== null && diff.impact.status !== 'failsClosed';
+  const uncheckedReason = explainUncheckedRow(row, diff);
+  const isChecked = uncheckedReason === null;
 
-  function showPayloads({ filterLabel, payloadIds }: PayloadGroup): void {
+  function showPayloads({ filterLabel, results }: PayloadGroup): void {
+    const payloadIds = results.map(result => result.payloadId);
     const label = `${filterLabel} ${formatField(row)}`;
     dispatch(setReplayFilter({ kind: 'payloads', label, payloadIds, cause: null }));
     dispatch(showLinkedSection('replay'));
@@ -32,6 +34,13 @@ export function EvidenceSection({ change, diff }: ChangeProps): ReactElement {
     <>
       <SectionHeading title="Evidence" />
       <Card>
+        {!isChecked && (
+          <ListRow
+            icon="shield-alert-outline"
+            title={capitalize(uncheckedReason)}
+            subtitle="A replay cannot show its effect"
+          />
+        )}
         {groups.map(group => (
           <ListRow
             key={group.filterLabel}
@@ -43,8 +52,8 @@ export function EvidenceSection({ change, diff }: ChangeProps): ReactElement {
             onPress={() => showPayloads(group)}
           />
         ))}
-        {groups.length === 0 && <MissingPayloadsRow change={change} diff={diff} />}
-        {canHaveExample && <ExampleRow change={change} />}
+        {isChecked && groups.length === 0 && <MissingPayloadsRow change={change} diff={diff} />}
+        {isChecked && concernsBodyValidation(row) && <ExampleRow change={change} />}
       </Card>
     </>
   );

@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { showLinkedSection } from '../../../store/state/navigationSlice';
 import { useReplay } from '../../shared/replay/useReplay';
 import type { ChangeProps } from '../shared/ChangeGate';
-import { explainMissingPayloads } from '../shared/describeReach';
+import { explainMissingPayloads } from '../shared/explainMissingPayloads';
 
 /** Says why a change has no payloads, and offers what would find some. */
 export function MissingPayloadsRow({ change, diff }: ChangeProps): ReactElement {
@@ -38,13 +38,9 @@ export function MissingPayloadsRow({ change, diff }: ChangeProps): ReactElement 
   }
   return (
     <ListRow
-      icon={status === 'failsClosed' ? 'shield-alert-outline' : 'file-search-outline'}
+      icon="file-search-outline"
       title={capitalize(explainMissingPayloads(change.row, diff))}
-      subtitle={
-        status === 'failsClosed'
-          ? 'A schema that fails closed rejects every payload'
-          : 'The severity follows from the two versions alone'
-      }
+      subtitle="Rated from the two versions alone"
     />
   );
 }

@@ -22,20 +22,22 @@ export function ReachedOperationRow({
   operation,
   uses,
   payloadCount,
+  leadingCount,
 }: ReachedOperation): ReactElement {
   const dispatch = useAppDispatch();
   const subtitle = formatUses(uses);
   const hasPayloads = payloadCount > 0;
+  const prefix = leadingCount < payloadCount ? `${formatCount(leadingCount)} of ` : '';
   const labelParts = [
     operation.label,
     subtitle,
-    hasPayloads && formatQuantity(payloadCount, 'payload'),
+    hasPayloads && prefix + formatQuantity(payloadCount, 'payload'),
   ];
   return (
     <OperationRow
       operation={operation}
       subtitle={subtitle}
-      countText={hasPayloads ? formatCount(payloadCount) : undefined}
+      countText={hasPayloads ? prefix + formatCount(payloadCount) : undefined}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       accessibilityHint="Lists the changes of this operation"
       onPress={() =>

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { getOrInsert } from '../../../engine/collections';
 import type { ChangeUse, ComparedOperation } from '../../../engine/diff/rows/types';
 import type { ChangeProps } from '../shared/ChangeGate';
+import { listPayloadGroups, type PayloadGroup } from '../shared/listPayloadGroups';
 import { useChangeDetails } from './useChangeDetails';
 
 export type ReachedOperation = {
@@ -10,18 +11,14 @@ export type ReachedOperation = {
   uses: ChangeUse[];
   /** Of the payloads that the change concerns. */
   payloadCount: number;
+  /** Of those that the change's row counts, such as the broken ones. */
+  leadingCount: number;
 };
 
-function countPayloadsByOperation({ change, diff }: ChangeProps): Map<string | undefined, number> {
+function countByOperation(groups: PayloadGroup[]): Map<string | undefined, number> {
   const counts = new Map<string | undefined, number>();
-  if (diff.impact.status !== 'ready' || change.impact === undefined) {
-    return counts;
-  }
-  const { brokenPayloadIds, recoveredPayloadIds, carryingPayloadIds } = change.impact;
-  for (const payloadId of new Set(
-    brokenPayloadIds.concat(recoveredPayloadIds, carryingPayloadIds),
-  )) {
-    const key = diff.impact.resultsById.get(payloadId)?.route?.operation?.key;
+  for (const { route } of new Set(groups.flatMap(group => group.results))) {
+    const key = route?.operation?.key;
     counts.set(key, (counts.get(key) ?? 0) + 1);
   }
   return counts;
@@ -29,7 +26,9 @@ function countPayloadsByOperation({ change, diff }: ChangeProps): Map<string | u
 
 function listReachedOperations(props: ChangeProps, uses: ChangeUse[]): ReachedOperation[] {
   const operations = props.diff.operations ?? [];
-  const payloadCounts = countPayloadsByOperation(props);
+  const groups = listPayloadGroups(props.change, props.diff.impact);
+  const payloadCounts = countByOperation(groups);
+  const leadingCounts = countByOperation(groups.slice(0, 1));
   const usesByOperation = new Map<number, ChangeUse[]>();
   for (const use of uses) {
     getOrInsert(usesByOperation, use.operationIndex, () => []).push(use);
@@ -39,8 +38,12 @@ function listReachedOperations(props: ChangeProps, uses: ChangeUse[]): ReachedOp
       operation: operations[index],
       uses: usesByOperation.get(index) ?? [],
       payloadCount: payloadCounts.get(operations[index].key) ?? 0,
+      leadingCount: leadingCounts.get(operations[index].key) ?? 0,
     }))
-    .sort((left, right) => right.payloadCount - left.payloadCount);
+    .sort(
+      (left, right) =>
+        right.leadingCount - left.leadingCount || right.payloadCount - left.payloadCount,
+    );
 }
 
 /** The operations that reach a change, those with the most payloads first. */

@@ -1,5 +1,6 @@
 import type { DiffRow } from '../../../engine/diff/rows/types';
 import type { ExplainedCounterexample } from '../../../store/diff/types';
+import { nameReaders } from '../shared/listPayloadGroups';
 
 export const NO_EXAMPLE_TITLE = 'No example found';
 
@@ -13,7 +14,13 @@ export function describeExample(
 ): { title: string; explanation: string } {
   const role = route?.role ?? row.role;
   const noun = route?.messageKind ?? 'payload';
-  const readers = route === null ? 'readers' : 'clients';
+  const readers = nameReaders(route);
+  if (validSide === 'baseline' && role !== 'outgoing' && row.severity === 'safe') {
+    return {
+      title: `A ${noun} that the new rule rejects`,
+      explanation: 'Only a sender that already uses this name for something else is affected.',
+    };
+  }
   if (validSide === 'baseline') {
     return role === 'outgoing'
       ? {

@@ -27,4 +27,4 @@ export function DiffSearchField({ label, rowCount }: DiffSearchFieldProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ field: { paddingTop: spacing.xs, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ field: { paddingTop: spacing.xs } });

@@ -3,6 +3,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectDiffSearchText } from '../../../store/state/diffSlice';
 import { selectFirstDetail, showDetail } from '../../../store/state/navigationSlice';
 import { useLayout } from '../../../theme/useLayout';
+import { createWordMatcher } from '../../shared/search/createWordMatcher';
 import {
   listOperationSummaries,
   type OperationGroup,
@@ -10,7 +11,6 @@ import {
 } from '../operations/listOperationSummaries';
 import { OperationSummaryRow } from '../operations/OperationSummaryRow';
 import { type Group, GroupedList } from '../shared/GroupedList';
-import { createSearchTest } from '../shared/searchChanges';
 import type { ObservedDiff } from '../shared/useObservedDiff';
 import { DiffSearchField } from './DiffSearchField';
 import { NoMatchesState } from './NoMatchesState';
@@ -38,7 +38,7 @@ export function OperationsView({ diff, diffKey, header }: OperationsViewProps): 
   const searchText = useDeferredValue(useAppSelector(selectDiffSearchText));
   const summaries = useMemo(() => listOperationSummaries(diff), [diff]);
   const matches = useMemo(() => {
-    const isMatch = createSearchTest(searchText);
+    const isMatch = createWordMatcher(searchText);
     return summaries.filter(({ operation }) => isMatch(operation.label));
   }, [summaries, searchText]);
   const scrollProps = useScrollRestoration<Group<OperationSummary>>(

@@ -1,5 +1,4 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../../Components/feedback/Banner';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import type { ComparedOperation } from '../../../engine/diff/rows/types';
@@ -7,7 +6,6 @@ import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
 import { pushDetail, showSchema } from '../../../store/state/navigationSlice';
 import type { DetailParams } from '../../../store/state/navigationTypes';
-import { spacing } from '../../../theme/metrics';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { ChangeList } from '../shared/ChangeList';
 import { createChangeTarget } from '../shared/changeTargets';
@@ -38,7 +36,6 @@ function OperationChanges({ diff, operation }: OperationChangesProps): ReactElem
         label: 'Open',
         onPress: () => dispatch(showSchema({ side: fault.side, pointer: fault.pointer })),
       }}
-      style={styles.banner}
     />
   );
   const emptyMessage =
@@ -87,5 +84,3 @@ export function OperationChangesPage({
 
   return <DiffGate title="Operation">{renderPage}</DiffGate>;
 }
-
-const styles = StyleSheet.create({ banner: { marginBottom: spacing.sm } });

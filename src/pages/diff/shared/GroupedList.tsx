@@ -29,10 +29,13 @@ export function GroupedList<Row>({
   ...listProps
 }: GroupedListProps<Row>): ReactElement {
   const groups = useMemo(() => groupRows(rows, getGroupTitle), [rows, getGroupTitle]);
+  const hasHeader = listProps.header !== undefined;
   return (
     <CardSectionList
       sections={groups}
-      renderHeading={group => <SectionHeading title={group.title} isFirst={group === groups[0]} />}
+      renderHeading={group => (
+        <SectionHeading title={group.title} isFirst={!hasHeader && group === groups[0]} />
+      )}
       {...listProps}
     />
   );

@@ -3,7 +3,8 @@ import type { ComparedOperation, DiffRow } from '../../../engine/diff/rows/types
 import { capitalize } from '../../../engine/text/capitalize';
 import { formatQuantity } from '../../../models/formatCount';
 import type { Tone } from '../../../theme/tones';
-import type { Change } from './listChanges';
+import { explainMissingPayloads, explainUncheckedRow } from './explainMissingPayloads';
+import { type Change, countAffectedPayloads, concernsBodyValidation } from './listChanges';
 import { listPayloadGroups } from './listPayloadGroups';
 import type { ObservedDiff } from './useObservedDiff';
 
@@ -21,36 +22,27 @@ function formatOperations(row: DiffRow, operations: ComparedOperation[] | null):
   return field.startsWith(label) ? '' : label;
 }
 
-/** Why a change has no payloads, in lower case. It is empty while no replay describes the inputs. */
-export function explainMissingPayloads(row: DiffRow, diff: ObservedDiff): string {
-  const { operations, impact } = diff;
-  if (row.failClosedSide !== null) {
-    return `makes the ${row.failClosedSide} fail closed`;
-  }
-  if (impact.status === 'failsClosed') {
-    return 'impact unknown';
-  }
-  if (impact.status !== 'ready') {
-    return '';
-  }
-  if (operations !== null && row.operationIndexes.some(index => operations[index].fault !== null)) {
-    return 'not fully checked';
-  }
-  if (row.category === 'parameters') {
-    return 'values are not replayed';
-  }
-  return row.category === 'operations' ? 'no payload shows it' : 'no payload has it';
-}
-
 function describeTraffic(change: Change, diff: ObservedDiff): Note {
+  const { row, severity } = change;
+  const uncheckedReason = explainUncheckedRow(row, diff);
+  if (uncheckedReason !== null) {
+    return { text: uncheckedReason, tone: row.failClosedSide === null ? 'neutral' : 'warning' };
+  }
+  if (diff.impact.status !== 'ready') {
+    return { text: '', tone: 'neutral' };
+  }
   const group = listPayloadGroups(change, diff.impact).at(0);
   if (group === undefined) {
-    const tone = change.row.failClosedSide === null ? 'neutral' : 'warning';
-    return { text: explainMissingPayloads(change.row, diff), tone };
+    return { text: explainMissingPayloads(row, diff), tone: 'neutral' };
   }
-  const severityTone =
-    change.severity === 'safe' ? 'neutral' : SEVERITY_APPEARANCE[change.severity].tone;
-  return { text: group.text, tone: group.tone ?? severityTone };
+  if (group.tone !== null) {
+    return { text: group.text, tone: group.tone };
+  }
+  if (severity !== 'safe' && countAffectedPayloads(change) > 0) {
+    return { text: group.text, tone: SEVERITY_APPEARANCE[severity].tone };
+  }
+  const hasPassed = severity !== 'safe' && concernsBodyValidation(row);
+  return { text: hasPassed ? `${group.text}, none breaks` : group.text, tone: 'neutral' };
 }
 
 /** For example "6 operations · 143 responses carry it". The text is empty when nothing is known. */

@@ -1,6 +1,11 @@
 import type { DiffRow, RowCategory } from '../../../engine/diff/rows/types';
 import type { Severity } from '../../../engine/diff/types';
-import { type DiffImpact, type EntryImpact, getRowSeverity } from '../../../models/diffImpact';
+import {
+  type DiffImpact,
+  type EntryImpact,
+  getRowSeverity,
+  listExercisingPayloadIds,
+} from '../../../models/diffImpact';
 
 /** A row with what the replay observed. `impact` is undefined when it concerns no payload. */
 export type Change = {
@@ -23,8 +28,13 @@ export const SEVERITIES: readonly Severity[] = ['breaking', 'review', 'safe'];
 
 const CATEGORIES = Object.keys(CATEGORY_TITLES);
 
-export function countAffectedPayloads({ impact }: Change): number {
-  return impact?.affectedPayloadIds.length ?? 0;
+/** Only such a row can have an example, or be passed by a payload. */
+export function concernsBodyValidation({ category, direction }: DiffRow): boolean {
+  return direction !== null && category !== 'operations' && category !== 'parameters';
+}
+
+export function countAffectedPayloads({ row, impact }: Change): number {
+  return listExercisingPayloadIds(row, impact).length;
 }
 
 function compareChanges(left: Change, right: Change): number {

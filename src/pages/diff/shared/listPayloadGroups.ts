@@ -1,4 +1,5 @@
 import type { IconName } from '../../../Components/primitives/Icon';
+import type { RouteSummary } from '../../../engine/api/types';
 import { formatQuantity } from '../../../models/formatCount';
 import type { ReplayResult } from '../../../models/replay';
 import type { Tone } from '../../../theme/tones';
@@ -7,7 +8,7 @@ import type { ImpactState } from './useImpact';
 
 /** Payloads that a change concerns in the same way. */
 export type PayloadGroup = {
-  payloadIds: string[];
+  results: ReplayResult[];
   /** In lower case, such as "breaks 31 requests". */
   text: string;
   /** What Replay calls them, before the field's name. */
@@ -17,9 +18,13 @@ export type PayloadGroup = {
   tone: Tone | null;
 };
 
-type GroupKind = Omit<PayloadGroup, 'payloadIds' | 'text'> & {
-  formatText(quantity: string, count: number): string;
+type GroupKind = Omit<PayloadGroup, 'results' | 'text'> & {
+  formatText(quantity: string, results: ReplayResult[]): string;
 };
+
+export function nameReaders(route: RouteSummary | null): string {
+  return route === null ? 'readers' : 'clients';
+}
 
 const BROKEN: GroupKind = {
   formatText: quantity => `breaks ${quantity}`,
@@ -41,12 +46,12 @@ const RECOVERED: GroupKind = {
 };
 const RECOVERED_OUTGOING: GroupKind = {
   ...RECOVERED,
-  formatText: quantity => `old readers reject ${quantity}`,
-  filterLabel: 'Rejected by old readers of',
+  formatText: (quantity, [{ route }]) => `old ${nameReaders(route)} reject ${quantity}`,
+  filterLabel: 'Newly allowed by',
   tone: 'danger',
 };
 const CARRYING: GroupKind = {
-  formatText: (quantity, count) => `${quantity} ${count === 1 ? 'carries' : 'carry'} it`,
+  formatText: (quantity, { length }) => `${quantity} ${length === 1 ? 'carries' : 'carry'} it`,
   filterLabel: 'Carrying',
   icon: 'file-search-outline',
   tone: null,
@@ -86,7 +91,7 @@ export function listPayloadGroups(change: Change, impactState: ImpactState): Pay
     .filter(([, results]) => results.length > 0)
     .map(([{ formatText, ...appearance }, results]) => ({
       ...appearance,
-      payloadIds: results.map(result => result.payloadId),
-      text: formatText(formatPayloadQuantity(results), results.length),
+      results,
+      text: formatText(formatPayloadQuantity(results), results),
     }));
 }

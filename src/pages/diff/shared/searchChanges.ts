@@ -1,15 +1,6 @@
 import type { ComparedOperation } from '../../../engine/diff/rows/types';
-import { normalizeSearchText } from '../../shared/search/normalizeSearchText';
+import { createWordMatcher } from '../../shared/search/createWordMatcher';
 import type { Change } from './listChanges';
-
-/** Tests whether a text contains every word of `searchText`, in any order. */
-export function createSearchTest(searchText: string): (text: string) => boolean {
-  const terms = normalizeSearchText(searchText).split(/\s+/);
-  return text => {
-    const normalizedText = normalizeSearchText(text);
-    return terms.every(term => normalizedText.includes(term));
-  };
-}
 
 /** The changes whose own text matches, or the label of one of whose operations does. */
 export function searchChanges(
@@ -20,7 +11,7 @@ export function searchChanges(
   if (searchText.trim() === '') {
     return changes;
   }
-  const isMatch = createSearchTest(searchText);
+  const isMatch = createWordMatcher(searchText);
   const operationMatches = operations.map(operation => isMatch(operation.label));
   const hasOperationMatch = operationMatches.includes(true);
   return changes.filter(
