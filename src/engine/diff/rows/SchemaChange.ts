@@ -11,12 +11,15 @@ export type PropertyKind = {
   kind: 'addedProperty' | 'removedProperty';
   isRequired: boolean;
   isClosed: boolean;
+  /** True when that side declares it as `readOnly` in a request, or `writeOnly` in a response. */
+  isExcluded: boolean;
 };
 
 /** The severity of a `keyword` change follows from its direction. The others have their own. */
 type ChangeKind =
   | PropertyKind
-  | { kind: 'keyword' | 'addedValues' | 'default' | 'deprecated' | 'ignored' | 'unsupported' }
+  | { kind: 'keyword' | 'addedValues' | 'addedSubtype' }
+  | { kind: 'default' | 'deprecated' | 'ignored' | 'unsupported' }
   /** Only in a description: what its clients depend on, although no verdict does. */
   | { kind: 'annotation' | 'inapplicable' | 'redundantBranch' };
 

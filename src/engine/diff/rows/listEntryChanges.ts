@@ -2,16 +2,17 @@ import { getOrInsert } from '../../collections';
 import type { JsonValue } from '../../json/types';
 import { listMissingValues } from '../../schema/comparison/compareValues';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
-import type { Sides } from '../../schema/comparison/sides';
+import { SIDES, type Sides } from '../../schema/comparison/sides';
 import type { Change, PairEdge, SchemaPairNode } from '../../schema/comparison/types';
-import type { SchemaNode } from '../../schema/document/SchemaNode';
+import { isGenerated, type SchemaNode } from '../../schema/document/SchemaNode';
 import { describeSchemas } from '../../schema/query/describeSchemas';
 import { UNION_KEYWORDS } from '../../schema/query/keywordValues';
 import { listSubschemas } from '../../schema/query/subschemas';
 import type { ComparisonGraph } from '../compareSchemas';
 import type { DiffEntry } from '../types';
 import { getValueLists } from './getValueLists';
-import { combineDirections, type SchemaChange } from './SchemaChange';
+import { mergeRelatedChanges } from './mergeRelatedChanges';
+import type { SchemaChange } from './SchemaChange';
 
 /** Where an entry stands in the graph. `edge` is set for a subschema that changes as a whole. */
 type EntryUse = { pair: SchemaPairNode; edge?: PairEdge };
@@ -60,12 +61,15 @@ function getEntryKind(
   schemas: Sides<ComparedSchema>,
   entry: DiffEntry,
   use: EntryUse | undefined,
-): 'ignored' | 'unsupported' | 'addedValues' | 'keyword' {
+): 'ignored' | 'unsupported' | 'addedSubtype' | 'addedValues' | 'keyword' {
   if (entry.isIgnored) {
     return 'ignored';
   }
   if (use === undefined) {
     return entry.keyword === '$schema' && entry.failClosedSide === null ? 'keyword' : 'unsupported';
+  }
+  if (entry.keyword === 'mapping' && entry.key !== null && entry.before === undefined) {
+    return 'addedSubtype';
   }
   const addedValues = findAddedValues(entry) ?? findAddedConstants(schemas, entry, use);
   // Under `not`, a longer list tightens. Null is another type, not another name in a list.
@@ -73,34 +77,22 @@ function getEntryKind(
   return isExtension ? 'addedValues' : 'keyword';
 }
 
-function differsOnlyInNull({ entry }: SchemaChange): boolean {
-  const { baseline, candidate } = getValueLists(entry);
-  return (
-    baseline !== null &&
-    candidate !== null &&
-    listMissingValues(baseline, candidate)
-      .concat(listMissingValues(candidate, baseline))
-      .every(value => value === null)
+/** The branch that `nullable` stands for is shown as that keyword. */
+function restoreNullable(entry: DiffEntry, edge: PairEdge | undefined): DiffEntry {
+  const side = SIDES.find(
+    own => edge && edge.slots[own].value !== undefined && isGenerated(edge.nodes[own]),
   );
-}
-
-/** Making a list of values nullable edits both `type` and `enum`, and is one change. */
-function mergeNullValues(changes: SchemaChange[]): SchemaChange[] {
-  const typeChanges = new Map(
-    changes
-      .filter(({ kind, entry }) => kind === 'keyword' && entry.keyword === 'type')
-      .map(change => [change.pairs[0], change]),
-  );
-  return changes.filter(change => {
-    const typeChange = typeChanges.get(change.pairs[0]);
-    if (typeChange === undefined || !differsOnlyInNull(change)) {
-      return true;
-    }
-    const direction = combineDirections([typeChange.entry.direction, change.entry.direction]);
-    typeChange.entry = { ...typeChange.entry, direction };
-    typeChange.entryIndexes.push(...change.entryIndexes);
-    return false;
-  });
+  if (entry.keyword !== 'anyOf' || side === undefined) {
+    return entry;
+  }
+  return {
+    ...entry,
+    keyword: 'nullable',
+    key: null,
+    category: 'type',
+    before: side === 'baseline' ? true : undefined,
+    after: side === 'candidate' ? true : undefined,
+  };
 }
 
 /** Lists a change for each of `entries`, except those at `skippedIndexes`. */
@@ -118,12 +110,12 @@ export function listEntryChanges(
     return [
       {
         kind: getEntryKind(graph.schemas, entry, uses[0]),
-        entry,
+        entry: restoreNullable(entry, uses[0]?.edge),
         entryIndexes: [index],
         pairs: uses.map(use => use.pair),
         subschemas: uses[0]?.edge?.nodes,
       },
     ];
   });
-  return mergeNullValues(changes);
+  return mergeRelatedChanges(graph.schemas.candidate, changes);
 }

@@ -1,17 +1,25 @@
+import { listReachable } from '../../collections';
 import { NO_EFFECT } from '../../schema/comparison/effects';
-import { getOtherSide, mapSides, SIDES } from '../../schema/comparison/sides';
-import type { PairEdge, SchemaPairNode } from '../../schema/comparison/types';
+import { getOtherSide, SIDES } from '../../schema/comparison/sides';
+import type { Change, PairEdge, SchemaPairNode } from '../../schema/comparison/types';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
 import type { SchemaSide } from '../../schema/types';
 import type { ComparisonGraph } from '../compareSchemas';
-import { getEdgeEffect } from '../graph/edges';
+import { getEdgeEffect, hasOverlappingEdges, listExpandedTargets } from '../graph/edges';
+import { createEntry } from '../listGraphEntries';
 import type { DiffEntry } from '../types';
 import { createPropertyFinder } from './createPropertyFinder';
 import { findCondition } from './findCondition';
-import { combineDirections, type ChangeEntry, type SchemaChange } from './SchemaChange';
+import { combineDirections, type SchemaChange } from './SchemaChange';
 
 /** A property that `pair` declares on one side only. */
-type Declaration = { pair: SchemaPairNode; edge: PairEdge; name: string; side: SchemaSide };
+type Declaration = {
+  pair: SchemaPairNode;
+  edge: PairEdge;
+  change: Change;
+  name: string;
+  side: SchemaSide;
+};
 
 function listDeclarations(pair: SchemaPairNode): Declaration[] {
   const declarations: Declaration[] = [];
@@ -20,7 +28,7 @@ function listDeclarations(pair: SchemaPairNode): Declaration[] {
     if (selector.kind === 'member' && change !== null) {
       const [side, secondSide] = SIDES.filter(name => slots[name].value !== undefined);
       if (secondSide === undefined && slots[side].value !== false) {
-        declarations.push({ pair, edge, name: selector.name, side });
+        declarations.push({ pair, edge, change, name: selector.name, side });
       }
     }
   }
@@ -37,20 +45,12 @@ function formatPropertyKey({ nodes }: SchemaPairNode, name: string, side: Schema
   return JSON.stringify([pointers, name, side]);
 }
 
-function createDeclarationEntry({ edge: { slots, nodes }, name, side }: Declaration): ChangeEntry {
-  return {
-    pointer: getNodePointer(slots.candidate.owner),
-    keyword: 'properties',
-    key: name,
-    category: 'constraint',
-    direction: null,
-    before: slots.baseline.value,
-    after: slots.candidate.value,
-    sourcePointers: mapSides(slots, ({ owner }, own) =>
-      getNodePointer(own === side ? nodes[own] : owner),
-    ),
-    failClosedSide: null,
-  };
+/** Returns the pairs that, in at least one use, are the only description of their value. */
+function findStandalonePairs({ rootPairs }: ComparisonGraph): Set<SchemaPairNode> {
+  const pairs = listReachable(rootPairs, pair =>
+    hasOverlappingEdges(pair) ? [] : listExpandedTargets(pair),
+  );
+  return new Set(pairs.filter(pair => !hasOverlappingEdges(pair)));
 }
 
 /** Maps each property that only one side requires to the index of its `required` entry. */
@@ -86,9 +86,10 @@ export function listPropertyChanges(
     return [];
   }
   const { isDeclared, isConstrained } = createPropertyFinder(graph.pairs);
+  const standalonePairs = findStandalonePairs(graph);
   const requiredIndexes = indexRequiredEntries(pairs, graph);
-  const findEntryIndex = ({ edge }: Declaration): number | undefined =>
-    edge.change === null ? undefined : graph.entryIndexes.get(edge.change);
+  const findEntryIndex = ({ change }: Declaration): number | undefined =>
+    graph.entryIndexes.get(change);
 
   function isWholeProperty(declaration: Declaration): boolean {
     const { pair, edge, name, side } = declaration;
@@ -96,6 +97,10 @@ export function listPropertyChanges(
     // A declaration that has an effect but no entry is implied by other keywords.
     if ((!hasEntry && getEdgeEffect(edge) !== NO_EFFECT) || findCondition(edge.nodes[side])) {
       return false;
+    }
+    // One use that lacks a removed property is enough, although another may declare it again.
+    if (side === 'baseline' && standalonePairs.has(pair)) {
+      return true;
     }
     const narrowsMember = hasEntry && side === 'candidate' && isConstrained('baseline', pair, name);
     return !narrowsMember && !isDeclared(getOtherSide(side), pair, name);
@@ -107,12 +112,13 @@ export function listPropertyChanges(
     const entryIndexes = [requiredIndex, findEntryIndex(declaration)].filter(
       index => index !== undefined,
     );
-    const declarationEntry = createDeclarationEntry(declaration);
+    const declarationEntry = createEntry(declaration.change);
     return {
       kind: side === 'candidate' ? 'addedProperty' : 'removedProperty',
       isRequired: requiredIndex !== undefined,
       isClosed:
         edge.nodes[getOtherSide(side)].schema === false || edge.evaluationEffect !== NO_EFFECT,
+      isExcluded: edge.slots[getOtherSide(side)].owner.excludedNames?.has(name) ?? false,
       entry: {
         ...(requiredIndex === undefined ? declarationEntry : entries[requiredIndex]),
         sourcePointers: declarationEntry.sourcePointers,

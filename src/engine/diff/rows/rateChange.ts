@@ -13,6 +13,8 @@ function rateIncoming(change: SchemaChange): Rating {
     case 'removedProperty':
       // An open object still accepts the property, but its reader may now ignore it.
       return change.isClosed || direction === 'tighten' ? 'breaking' : 'review';
+    case 'addedSubtype':
+      return 'safe';
     case 'addedValues':
     case 'keyword':
       if (direction === 'change') {
@@ -31,6 +33,9 @@ function rateOutgoing(change: SchemaChange): Rating {
       return change.isClosed ? 'review' : 'safe';
     case 'removedProperty':
       return change.isRequired ? 'breaking' : 'review';
+    case 'addedSubtype':
+      // It tightens when only the schema of a known value is new, and not the value itself.
+      return direction === 'tighten' ? 'review' : 'unproven';
     case 'keyword':
       if (direction === 'change') {
         return 'unproven';

@@ -1,10 +1,11 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FilterChips } from '../../../Components/controls/FilterChips';
 import { SearchField } from '../../../Components/controls/SearchField';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
-import { CardSectionList } from '../../../Components/layout/CardSectionList';
+import { CardSectionList, type Entry } from '../../../Components/layout/CardSectionList';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { clipText } from '../../../engine/text/clipText';
@@ -14,7 +15,7 @@ import { PAGE_PADDING } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { QueryErrorState } from '../queries/QueryErrorState';
 import { useQuery } from '../queries/useQuery';
-import { listOutlineGroups, type OutlineGroupName } from './listOutlineGroups';
+import { listOutlineGroups, type OutlineGroup, type OutlineGroupName } from './listOutlineGroups';
 import { OutlineRow } from './OutlineRow';
 
 type DescriptionOutlineProps = {
@@ -50,6 +51,10 @@ export function DescriptionOutline({
     groups.find(({ items }) => items.length > 0) ??
     groups.at(0);
   const sections = useMemo(() => (group ? [group] : []), [group]);
+  const listRef = useRef<FlashListRef<Entry<OutlineGroup>>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [group]);
 
   if (query.status === 'loading') {
     return <LoadingState label="Reading the description" />;
@@ -87,13 +92,14 @@ export function DescriptionOutline({
     <>
       {!isShort && <View style={styles.controls}>{controls}</View>}
       <CardSectionList
+        scrollProps={{ ref: listRef }}
         sections={sections}
         header={isShort ? controls : undefined}
         renderHeading={({ label }) => (
           <SectionHeading isFirst title={clipText(outline.title ?? label, MAX_TITLE_LENGTH)} />
         )}
         renderRow={item => (
-          <OutlineRow item={item} isSelected={item.pointer === selectedPointer} onOpen={onOpen} />
+          <OutlineRow item={item} selectedPointer={selectedPointer} onOpen={onOpen} />
         )}
         emptyState={
           <EmptyState

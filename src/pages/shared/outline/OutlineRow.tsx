@@ -9,12 +9,18 @@ import { spacing } from '../../../theme/metrics';
 import { TONES } from '../../../theme/tones';
 import type { OutlineItem } from './listOutlineGroups';
 
-type OutlineRowProps = { item: OutlineItem; isSelected: boolean; onOpen(pointer: string): void };
+type OutlineRowProps = {
+  item: OutlineItem;
+  selectedPointer?: string;
+  onOpen(pointer: string): void;
+};
 
 const MAX_SUMMARY_LENGTH = 120;
 
 /** An operation that fails closed opens at the cause. */
-export function OutlineRow({ item, isSelected, onOpen }: OutlineRowProps): ReactElement {
+export function OutlineRow({ item, selectedPointer, onOpen }: OutlineRowProps): ReactElement {
+  const pointer = ('fault' in item ? item.fault?.pointer : undefined) ?? item.pointer;
+  const rowProps = { isSelected: pointer === selectedPointer, onPress: () => onOpen(pointer) };
   if (!('method' in item)) {
     return (
       <ListRow
@@ -23,12 +29,11 @@ export function OutlineRow({ item, isSelected, onOpen }: OutlineRowProps): React
         title={item.name}
         titleVariant="code"
         truncate="middle"
-        isSelected={isSelected}
-        onPress={() => onOpen(item.pointer)}
+        {...rowProps}
       />
     );
   }
-  const { summary, isDeprecated, fault, pointer } = item;
+  const { summary, isDeprecated, fault } = item;
   const subtitle = [isDeprecated && 'Deprecated', summary && clipText(summary, MAX_SUMMARY_LENGTH)]
     .filter(Boolean)
     .join(' · ');
@@ -38,8 +43,7 @@ export function OutlineRow({ item, isSelected, onOpen }: OutlineRowProps): React
       operation={item}
       subtitle={subtitle}
       accessibilityHint={faultText ?? undefined}
-      isSelected={isSelected}
-      onPress={() => onOpen(fault?.pointer ?? pointer)}
+      {...rowProps}
     >
       {faultText && (
         <View style={styles.fault}>

@@ -121,3 +121,27 @@ test.each(DIALECTS)('every entry of a %s diff belongs to a row that has its word
     { seed: 1, numRuns: 300 },
   );
 });
+
+test('a property is removed from a definition although one of its uses declares it again', () => {
+  const createApps = properties => ({
+    $defs: { App: { ...OPEN, properties } },
+    properties: {
+      listed: { $ref: '#/$defs/App' },
+      created: { allOf: [{ $ref: '#/$defs/App' }, { properties: { secret: TEXT } }] },
+    },
+  });
+
+  const rows = listRows(createApps({ secret: TEXT }), createApps({}));
+
+  expect(rows).toMatchObject([
+    { field: 'App.secret', message: 'Field removed', severity: 'review' },
+  ]);
+});
+
+test('a request that the API sends is called a webhook', () => {
+  const comparison = compare(CUSTOMER, EMPTY_CUSTOMER);
+
+  const { rows } = listSchemaRows([{ comparison, role: 'outgoing', messageKind: 'request' }]);
+
+  expect(rows).toMatchObject([{ message: 'Removed from webhooks' }]);
+});

@@ -2,7 +2,7 @@ import type { ComparedSchema } from '../../../schema/comparison/createComparedSc
 import type { Sides } from '../../../schema/comparison/sides';
 import { findEnclosingKeyword } from '../findCondition';
 import { API_ANNOTATION_LABELS } from '../listAnnotationChanges';
-import type { ChangeEntry, SchemaChange } from '../SchemaChange';
+import type { ChangeEntry, PropertyKind, SchemaChange } from '../SchemaChange';
 import type { Audience } from './createAudience';
 import { describeSubschemaKeyword, getEditVerb } from './describeSubschemaKeyword';
 import { describeSetting, describeValueKeyword } from './describeValueKeyword';
@@ -34,6 +34,22 @@ function describeRequired({ after }: ChangeEntry, audience: Audience): Wording {
   return { message: messages[after === undefined ? 1 : 0], condition: 'without it' };
 }
 
+function describeProperty(
+  { kind, isRequired, isExcluded }: PropertyKind,
+  audience: Audience,
+): string {
+  const access = audience.messageKind === 'request' ? 'read-only' : 'write-only';
+  if (kind === 'removedProperty') {
+    const message = audience.isApi ? `Removed from ${audience.noun}` : 'Field removed';
+    return isExcluded ? `Now ${access}` : message;
+  }
+  if (isExcluded) {
+    return `No longer ${access}${isRequired ? ', and required' : ''}`;
+  }
+  const requiredWord = audience.role === 'outgoing' ? '' : 'required ';
+  return `New ${isRequired ? requiredWord : 'optional '}field${formatLocation('in', audience)}`;
+}
+
 function describeAnnotation(entry: ChangeEntry): Wording {
   const label = API_ANNOTATION_LABELS.get(entry.keyword) ?? entry.keyword;
   const isText = typeof (entry.after ?? entry.before) === 'string';
@@ -46,14 +62,10 @@ function describeEdit(
   audience: Audience,
 ): Wording {
   const { entry } = change;
-  const location = formatLocation('in', audience);
   switch (change.kind) {
-    case 'addedProperty': {
-      const requiredWord = audience.role === 'outgoing' ? '' : 'required ';
-      return { message: `New ${change.isRequired ? requiredWord : 'optional '}field${location}` };
-    }
+    case 'addedProperty':
     case 'removedProperty':
-      return { message: audience.isApi ? `Removed from ${audience.noun}` : 'Field removed' };
+      return { message: describeProperty(change, audience) };
     case 'default':
       return { message: describeSetting('Default', entry) };
     case 'annotation':

@@ -109,6 +109,10 @@ export function describeConsequence(
       return change.entry.failClosedSide === null
         ? 'This keyword cannot be evaluated, so its effect is unknown.'
         : `The ${change.entry.failClosedSide} fails closed because of it, and rejects every payload.`;
+    case 'addedSubtype':
+      return isIncoming
+        ? `${party} need no change. Any that already send this type must follow its schema.`
+        : `${party} that handle only the known types may fail on a new one.`;
     case 'addedValues':
       return isIncoming
         ? describeIncomingKeyword(change, wording, audience, rating)

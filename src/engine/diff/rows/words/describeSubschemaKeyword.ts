@@ -4,6 +4,7 @@ import { mapSides, type Sides } from '../../../schema/comparison/sides';
 import { formatSchemaCount } from '../../../schema/formatSchemaValue';
 import { capitalize } from '../../../text/capitalize';
 import type { ChangeEntry, SchemaChange } from '../SchemaChange';
+import { describeMapping } from './describeDiscriminator';
 import { findValueNodes } from './findValueNodes';
 import { quoteValue, type Wording } from './phrases';
 import { ANY_VALUE, nameSchemaInSentence, UNNAMED_SCHEMA } from './summarizeSchema';
@@ -136,6 +137,9 @@ export function describeSubschemaKeyword(
     case '$dynamicRef':
     case '$recursiveRef':
       return describeConjunct(entry, names);
+    case 'mapping':
+    case 'defaultMapping':
+      return describeMapping(entry, names);
     case 'contains':
       return { message: `Rule for a required item ${verb}` };
     case 'not':

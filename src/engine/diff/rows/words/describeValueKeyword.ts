@@ -10,6 +10,7 @@ import {
 } from '../../../schema/typeMasks';
 import { getValueLists } from '../getValueLists';
 import type { ChangeEntry } from '../SchemaChange';
+import { getPropertyName, isDiscriminatorEntry } from './describeDiscriminator';
 import { formatShortValue, quoteValue, quoteValues, type Wording } from './phrases';
 
 const BOUNDS = new Map<string, [label: string, condition: string]>([
@@ -125,6 +126,11 @@ export function describeSetting(label: string, { before, after }: ChangeEntry): 
     : `${label} changed from ${beforeText} to ${afterText}`;
 }
 
+function describeDiscriminator(entry: ChangeEntry): Wording {
+  const [before, after] = [entry.before, entry.after].map(value => value && getPropertyName(value));
+  return { message: describeSetting('Discriminator', { ...entry, before, after }) };
+}
+
 /** Words a keyword that holds no subschema. Returns null for any other. */
 export function describeValueKeyword(entry: ChangeEntry): Wording | null {
   const { keyword, before, after } = entry;
@@ -155,6 +161,12 @@ export function describeValueKeyword(entry: ChangeEntry): Wording | null {
     case 'dependentRequired':
     case 'dependencies':
       return Array.isArray(after ?? before) ? describeDependentNames(entry) : null;
+    case 'nullable':
+      return after === undefined
+        ? describeAlternatives('', 'null')
+        : describeAlternatives('null', '');
+    case 'mapping':
+      return isDiscriminatorEntry(entry) ? describeDiscriminator(entry) : null;
     case '$schema':
       return { message: 'Now read as another draft of JSON Schema' };
     default:

@@ -5,6 +5,7 @@ import { ROOT_KEYWORD } from '../../../schema/document/keywordSyntax';
 import { isSchema, type SchemaNode } from '../../../schema/document/SchemaNode';
 import { findReferenceTarget } from '../../../schema/query/subschemas';
 import type { SchemaChange } from '../SchemaChange';
+import { isDiscriminatorEntry } from './describeDiscriminator';
 
 /** Returns the subschema that each value of the change is or refers to, or null for another value. */
 export function findValueNodes(
@@ -15,7 +16,7 @@ export function findValueNodes(
   return mapSides({ baseline: entry.before, candidate: entry.after }, (value, side) => {
     const { document } = schemas[side];
     const valueForm = document.root.resource.dialect[keyword]?.valueForm;
-    if (value === undefined || kind === 'unsupported') {
+    if (value === undefined || kind === 'unsupported' || isDiscriminatorEntry(entry)) {
       return null;
     }
     if (valueForm?.isReference) {

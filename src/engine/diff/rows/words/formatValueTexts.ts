@@ -12,6 +12,7 @@ import { alignToCodePoint, clipText, ELLIPSIS } from '../../../text/clipText';
 import { getValueLists } from '../getValueLists';
 import type { ChangeEntry, SchemaChange } from '../SchemaChange';
 import type { DiffRow } from '../types';
+import { getPropertyName, isDiscriminatorEntry } from './describeDiscriminator';
 import { findValueNodes } from './findValueNodes';
 import { formatShortValue, MAX_VALUE_LENGTH } from './phrases';
 import { summarizeSchema, summarizeValues } from './summarizeSchema';
@@ -68,11 +69,15 @@ function formatValueList(values: JsonValue[], otherValues: JsonValue[] | null): 
 }
 
 function formatKeywordValue(
-  { keyword, replacedKeyword }: ChangeEntry,
+  entry: ChangeEntry,
   ownKeyword: string,
   value: JsonValue,
   other: JsonValue | undefined,
 ): string {
+  const { keyword, replacedKeyword } = entry;
+  if (isDiscriminatorEntry(entry)) {
+    return `by ${formatShortValue(getPropertyName(value))}`;
+  }
   if (replacedKeyword !== undefined && BOUND_SYMBOLS.has(ownKeyword)) {
     return `${BOUND_SYMBOLS.get(ownKeyword)} ${formatShortValue(value)}`;
   }
