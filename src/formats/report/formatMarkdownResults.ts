@@ -1,7 +1,7 @@
 import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import { formatCount, formatQuantity } from '../../models/formatCount';
-import { formatRouteLabel, SIDE_LABELS, VERDICT_LABELS } from '../../models/labels';
+import { formatBodyLabel, formatRouteLabel, SIDE_LABELS, VERDICT_LABELS } from '../../models/labels';
 import { type ReplayResultWithEvidence, VERDICT_COUNT_KEYS } from '../../models/replay';
 import { formatCodeSpan, formatPointerSpan, formatProse } from './markdownText';
 import type { ResultChunk } from './types';
@@ -20,12 +20,13 @@ export function formatMarkdownResults(chunk: ResultChunk): string {
     .join('');
 }
 
-function formatRoute({ route }: ReplayResultWithEvidence): string {
+function formatRoute({ route, fileName }: ReplayResultWithEvidence): string {
   if (route === null) {
     return '';
   }
   const note = route.failsClosed ? 'fails closed' : route.role;
-  return ` · ${formatCodeSpan(formatRouteLabel(route))} (${note})`;
+  const label = fileName.startsWith(`${route.label} (`) ? formatBodyLabel(route) : formatRouteLabel(route);
+  return ` · ${formatCodeSpan(label)} (${note})`;
 }
 
 function formatResult(result: ReplayResultWithEvidence): string {

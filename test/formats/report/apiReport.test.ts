@@ -98,3 +98,13 @@ test('JSON counts an unmatched payload apart, and gives it no verdict', () => {
     results: [{ verdict: null, operation: null }],
   });
 });
+
+test.each([
+  ['GET /orders (response 1)', false, '**`GET /orders (response 1)`** · `200 response` (outgoing)'],
+  ['order.json', false, '**`order.json`** · `GET /orders 200 response` (outgoing)'],
+  ['order.json', true, '**`order.json`** · `GET /orders 200 response` (fails closed)'],
+])('Markdown names the body that judged a payload (%#)', (fileName, failsClosed, expected) => {
+  const route = { label: 'GET /orders', messageKind: 'response', status: '200', role: 'outgoing', failsClosed };
+
+  expect(createApiReport('markdown', { results: [createResult({ fileName, route })] })).toContain(expected);
+});

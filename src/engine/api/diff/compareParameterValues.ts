@@ -3,7 +3,7 @@ import type { Located, Parameter } from '../types';
 import type { Finding, MessageContext, Subject } from './changes';
 import { compareSchemaPresence } from './compareSchemaPresence';
 import { isOnBothSides } from './pairItems';
-import { getValueShape, readSchemaObject, type ValueShape } from './schemaObjects';
+import { getCommonShape, getValueShape, readSchemaObject, type ValueShape } from './schemaObjects';
 import { EXPLODED_FORM, getSerialization } from './serialization';
 
 const PERMISSIONS = [
@@ -48,10 +48,8 @@ function comparePermissions(context: MessageContext, parameters: Sides<Parameter
 function compareSerialization(
   { descriptions }: MessageContext,
   parameters: Sides<Parameter>,
-  shapes: Sides<ValueShape>,
+  shape: ValueShape,
 ): Finding[] {
-  // When only one side has several values, the change of the type is the finding.
-  const shape = shapes.candidate === 'scalar' ? 'scalar' : shapes.baseline;
   const { baseline, candidate } = mapSides(parameters, (parameter, side) =>
     getSerialization(parameter, descriptions[side].version, shape),
   );
@@ -101,7 +99,7 @@ export function compareParameterValues(
     readSchemaObject(descriptions[side], pointer),
   );
   const findings = comparePermissions(context, parameters).concat(
-    compareSerialization(context, parameters, mapSides(schemas, getValueShape)),
+    compareSerialization(context, parameters, getCommonShape(schemas)),
   );
   if (!isOnBothSides(schemaPointers)) {
     return findings.concat(compareSchemaPresence(context, schemaPointers, 'schema') ?? []);

@@ -5,10 +5,10 @@ import { appendToken } from '../../pointer/formatPointer';
 import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
 import type { SchemaSide } from '../../schema/types';
 import { listStrings } from '../reading/ObjectReader';
-import type { ApiDescription, Content, Operation, Parameter } from '../types';
+import type { Content, Operation, Parameter } from '../types';
 import type { Finding, OperationContext } from './changes';
 import { isOnBothSides, pairItems } from './pairItems';
-import { getValueShape, readSchemaObject } from './schemaObjects';
+import { getCommonShape, readSchemaObject } from './schemaObjects';
 import { getSerialization } from './serialization';
 
 const FORM_MEDIA_TYPES = ['application/x-www-form-urlencoded', 'multipart/form-data'];
@@ -57,12 +57,15 @@ export function alignFormFields(context: OperationContext, side: SchemaSide): Op
   return { ...operation, parameters, requestBody: null };
 }
 
-function formatEncoding(description: ApiDescription, field: Parameter): string {
-  const { contentType } = field.value;
-  const shape = getValueShape(readSchemaObject(description, field.schemaPointer));
-  return typeof contentType === 'string'
-    ? contentType
-    : getSerialization(field, description.version, shape);
+function formatEncodings({ descriptions }: OperationContext, fields: Sides<Parameter>): Sides<string> {
+  const shape = getCommonShape(
+    mapSides(fields, (field, side) => readSchemaObject(descriptions[side], field.schemaPointer)),
+  );
+  return mapSides(fields, (field, side) =>
+    typeof field.value.contentType === 'string'
+      ? field.value.contentType
+      : getSerialization(field, descriptions[side].version, shape),
+  );
 }
 
 /** Compares the `encoding` of each field that two forms have in common. */
@@ -76,10 +79,8 @@ export function compareEncodings(context: OperationContext, contents: Sides<Cont
     .filter(({ baseline, candidate }) => !areValuesEqual(baseline.value, candidate.value))
     .flatMap((pair): Finding[] => {
       const { name } = pair.candidate;
-      const texts = mapSides(pair, (field, side) =>
-        formatEncoding(context.descriptions[side], field),
-      );
-      const finding: Finding = {
+      const texts = formatEncodings(context, pair);
+ const finding: Finding = {
         severity: 'review',
         direction: null,
         message: `The field ${quoteValue(name)} is encoded differently`,

@@ -1,4 +1,5 @@
 import { getValueAtPointer } from '../../pointer/getValueAtPointer';
+import type { Sides } from '../../schema/comparison/sides';
 import { ObjectReader } from '../reading/ObjectReader';
 import type { ApiDescription, Located } from '../types';
 
@@ -25,4 +26,9 @@ export function getValueShape(schema: Located | null): ValueShape {
     return 'unknown';
   }
   return (['object', 'array'] as const).find(type => types.includes(type)) ?? 'scalar';
+}
+
+/** The shape of the values that both schemas allow. A change of the type is a finding of its own. */
+export function getCommonShape({ baseline, candidate }: Sides<Located | null>): ValueShape {
+  return getValueShape(candidate) === 'scalar' ? 'scalar' : getValueShape(baseline);
 }
