@@ -1,7 +1,12 @@
 import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import { formatCount, formatQuantity } from '../../models/formatCount';
-import { formatBodyLabel, formatRouteLabel, SIDE_LABELS, VERDICT_LABELS } from '../../models/labels';
+import {
+  formatBodyLabel,
+  formatRouteLabel,
+  SIDE_LABELS,
+  VERDICT_LABELS,
+} from '../../models/labels';
 import { type ReplayResultWithEvidence, VERDICT_COUNT_KEYS } from '../../models/replay';
 import { formatCodeSpan, formatPointerSpan, formatProse } from './markdownText';
 import type { ResultChunk } from './types';
@@ -25,7 +30,9 @@ function formatRoute({ route, fileName }: ReplayResultWithEvidence): string {
     return '';
   }
   const note = route.failsClosed ? 'fails closed' : route.role;
-  const label = fileName.startsWith(`${route.label} (`) ? formatBodyLabel(route) : formatRouteLabel(route);
+  const label = fileName.startsWith(`${route.label} (`)
+    ? formatBodyLabel(route)
+    : formatRouteLabel(route);
   return ` · ${formatCodeSpan(label)} (${note})`;
 }
 

@@ -1,7 +1,7 @@
 import { dismissToast, getButton, getDialogButton, getRadio, getTab } from '../support/controls';
 import { simulateReadErrors, suspendEngine } from '../support/faults';
 import { isSplit, openSection, revealToolbarButton } from '../support/navigation';
-import { openProject, openSampleProject } from '../support/projects';
+import { openProject, openSampleApi, openSampleProject } from '../support/projects';
 import { setSchema } from '../support/schemas';
 import { createSnapshot } from '../support/snapshots';
 import { createOrderProject } from './projectContents';
@@ -68,6 +68,14 @@ export const SNAPSHOT_AND_REPORT_SCENARIOS: Scenario[] = [
       await setSchema(page, 'Candidate', 'true');
       await openSection(page, 'Reports');
       await reportState('reports-stale', { text: /stale/ });
+    },
+  },
+  {
+    name: 'report of an API',
+    async run(page, reportState) {
+      await openSampleApi(page);
+      await openSection(page, 'Reports');
+      await reportState('reports-api', { text: /(Whole report|Start of the report) · / });
     },
   },
 ];

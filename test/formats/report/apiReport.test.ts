@@ -104,7 +104,15 @@ test.each([
   ['order.json', false, '**`order.json`** · `GET /orders 200 response` (outgoing)'],
   ['order.json', true, '**`order.json`** · `GET /orders 200 response` (fails closed)'],
 ])('Markdown names the body that judged a payload (%#)', (fileName, failsClosed, expected) => {
-  const route = { label: 'GET /orders', messageKind: 'response', status: '200', role: 'outgoing', failsClosed };
+  const route = {
+    label: 'GET /orders',
+    messageKind: 'response',
+    status: '200',
+    role: 'outgoing',
+    failsClosed,
+  };
 
-  expect(createApiReport('markdown', { results: [createResult({ fileName, route })] })).toContain(expected);
+  expect(createApiReport('markdown', { results: [createResult({ fileName, route })] })).toContain(
+    expected,
+  );
 });

@@ -57,7 +57,10 @@ export function alignFormFields(context: OperationContext, side: SchemaSide): Op
   return { ...operation, parameters, requestBody: null };
 }
 
-function formatEncodings({ descriptions }: OperationContext, fields: Sides<Parameter>): Sides<string> {
+function formatEncodings(
+  { descriptions }: OperationContext,
+  fields: Sides<Parameter>,
+): Sides<string> {
   const shape = getCommonShape(
     mapSides(fields, (field, side) => readSchemaObject(descriptions[side], field.schemaPointer)),
   );
@@ -80,7 +83,7 @@ export function compareEncodings(context: OperationContext, contents: Sides<Cont
     .flatMap((pair): Finding[] => {
       const { name } = pair.candidate;
       const texts = formatEncodings(context, pair);
- const finding: Finding = {
+      const finding: Finding = {
         severity: 'review',
         direction: null,
         message: `The field ${quoteValue(name)} is encoded differently`,
