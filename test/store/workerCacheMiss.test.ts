@@ -1,9 +1,16 @@
+import { getSchemaPairReference } from '../../src/models/schema';
+import { apiOutlineQuery } from '../../src/store/api/apiQueries';
 import { runDryRun } from '../../src/store/patches/runDryRun';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { clearBoundedCaches } from '../../src/worker/createBoundedCache';
 import { observeServices } from '../reliability/observeServices';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
-import { getPayloadId, getWorkspace, startStoreWithProject } from '../support/startStore';
+import {
+  getPayloadId,
+  getWorkspace,
+  readQuery,
+  startStoreWithProject,
+} from '../support/startStore';
 
 /** The worker loses its caches before every task. */
 async function startEvictingApp() {
@@ -36,4 +43,18 @@ test('a dry run prepares the schemas and the patch again', async () => {
     .unwrap();
 
   expect(targets).toMatchObject([{ verdicts: { before: 'regression', after: 'stable' } }]);
+});
+
+test('tasks that miss the same schemas together send them once', async () => {
+  const { store, services } = await startStoreWithProject(AMOUNT_PROJECT);
+  const { schemas, project } = getWorkspace(store);
+  const reference = getSchemaPairReference(schemas, project.schemaOptions);
+  const runTask = jest.spyOn(services.engineWorker, 'runTask');
+  clearBoundedCaches();
+
+  await Promise.all(
+    ['baseline', 'candidate'].map(side => readQuery(store, apiOutlineQuery, { reference, side })),
+  );
+
+  expect(runTask.mock.calls.filter(([, input]) => input.encodedSchemas)).toHaveLength(1);
 });

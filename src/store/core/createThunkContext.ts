@@ -9,6 +9,8 @@ export type ThunkContext = Services & {
   cleanupLock: CleanupLock;
   /** Runs writes one at a time, in the order of the calls. */
   writeQueue: Mutex;
+  /** Lets one task at a time send its schemas to the worker. */
+  schemaTransferQueue: Mutex;
   /** Keeps the open project in the query cache. Resolves when its first read has ended. */
   workspaceSubscription: (Promise<unknown> & { unsubscribe(): void }) | null;
   runningActions: Set<{ typePrefix: string; argument: unknown }>;
@@ -23,6 +25,7 @@ export function createThunkContext(services: Services): ThunkContext {
     database,
     cleanupLock: createCleanupLock(database),
     writeQueue: new Mutex(),
+    schemaTransferQueue: new Mutex(),
     workspaceSubscription: null,
     runningActions: new Set(),
     jobCancellers: new Map(),
