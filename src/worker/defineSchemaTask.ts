@@ -1,14 +1,8 @@
 import { loadSide, type LoadedSide } from '../engine/api/loadSide';
 import {
-  type CounterexampleFinder,
-  createCounterexampleFinder,
-} from '../engine/counterexamples/createCounterexampleFinder';
-import { compareSchemas, type SchemaComparison } from '../engine/diff/compareSchemas';
-import {
   createDiffPreparation,
   type DiffPreparation,
 } from '../engine/diff/prepared/createDiffPreparation';
-import { createImpactAnalyzer, type ImpactAnalyzer } from '../engine/impact/createImpactAnalyzer';
 import { MAX_DOCUMENT_BYTES } from '../engine/limits';
 import { memoize } from '../engine/memoize';
 import { createSidesReplayer, type Replayer } from '../engine/replay/createReplayer';
@@ -35,9 +29,6 @@ export type PreparedSchemaPair = DiffPreparation & {
   getSide(side: SchemaSide): LoadedSide;
   getSides(): Sides<LoadedSide>;
   getReplayer(): Replayer;
-  getComparison(): SchemaComparison;
-  getImpactAnalyzer(): ImpactAnalyzer;
-  getCounterexampleFinder(): CounterexampleFinder;
 };
 
 /** By `getSchemaPairKey`. A replay, the diff, a dry run and an evidence page can each use another pair. */
@@ -65,16 +56,12 @@ function prepareSchemaPair(
     baseline: getSide('baseline'),
     candidate: getSide('candidate'),
   });
-  const getComparison = memoize(() => compareSchemas(schemas));
   return {
     schemas,
     ...createDiffPreparation(schemas, getSide),
     getSide,
     getSides,
     getReplayer: memoize(() => createSidesReplayer(getSides())),
-    getComparison,
-    getImpactAnalyzer: memoize(() => createImpactAnalyzer(getComparison())),
-    getCounterexampleFinder: memoize(() => createCounterexampleFinder(getComparison())),
   };
 }
 

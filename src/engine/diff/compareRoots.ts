@@ -4,11 +4,26 @@ import type { Sides } from '../schema/comparison/sides';
 import type { Change, SchemaPairNode } from '../schema/comparison/types';
 import type { SchemaNode } from '../schema/document/SchemaNode';
 import { createBranchContext } from './branches/createBranchContext';
-import type { ComparisonGraph, SchemaComparison } from './compareSchemas';
-import { buildPairGraph } from './graph/buildPairGraph';
+import { buildPairGraph, type PairGraph } from './graph/buildPairGraph';
 import type { UnchangedNodes } from './graph/findUnchangedNodes';
 import { findChangeEffects } from './implication/findChangeEffects';
 import { listGraphEntries, type EntryRecord } from './listGraphEntries';
+import type { SchemaDiff } from './types';
+
+/** The structure behind a diff, from which impact and counterexamples are derived. */
+export type ComparisonGraph = PairGraph & {
+  schemas: Sides<ComparedSchema>;
+  /** The index in `entries` of each listed change. */
+  entryIndexes: Map<Change, number>;
+};
+
+/** `graph` is null when the texts are equal or cannot be compared. */
+export type SchemaComparison = {
+  diff: SchemaDiff;
+  graph: ComparisonGraph | null;
+  /** True for a candidate that asserts nothing, such as `{}` or one with only `$defs`. */
+  isCandidateEmpty: boolean;
+};
 
 export type RootComparison = SchemaComparison & { graph: ComparisonGraph };
 

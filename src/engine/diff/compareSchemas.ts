@@ -11,28 +11,14 @@ import type { LoadedSchema } from '../schema/compileSchema';
 import { getKeywordPointer, type SchemaNode } from '../schema/document/SchemaNode';
 import { listSubschemas } from '../schema/query/subschemas';
 import type { SchemaPair } from '../schema/types';
-import { compareRoots } from './compareRoots';
-import type { PairGraph } from './graph/buildPairGraph';
+import { compareRoots, type ComparisonGraph, type SchemaComparison } from './compareRoots';
 import { hasAnnotationDifference } from './hasAnnotationDifference';
 import { listDocumentEntries } from './listDocumentEntries';
 import { listGraphEntries, type EntryRecord } from './listGraphEntries';
 import { listIgnoredEntries } from './listIgnoredEntries';
-import type { DiffEntry, DiffOutcome, SchemaDiff } from './types';
+import type { DiffEntry, DiffOutcome } from './types';
 
-/** The structure behind a diff, from which impact and counterexamples are derived. */
-export type ComparisonGraph = PairGraph & {
-  schemas: Sides<ComparedSchema>;
-  /** The index in `entries` of each listed change. */
-  entryIndexes: Map<Change, number>;
-};
-
-/** `graph` is null when the texts are equal or cannot be compared. */
-export type SchemaComparison = {
-  diff: SchemaDiff;
-  graph: ComparisonGraph | null;
-  /** True for a candidate that asserts nothing, such as `{}` or one with only `$defs`. */
-  isCandidateEmpty: boolean;
-};
+export type { ComparisonGraph, SchemaComparison };
 
 /** These reject nothing unless one of their subschemas does. */
 const DELEGATING_KEYWORDS = ['$ref', 'allOf', 'properties', 'additionalProperties', 'items'];
