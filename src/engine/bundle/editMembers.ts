@@ -1,13 +1,12 @@
 import { addValue, removeValue, type Destination } from '../patch/editValues';
 import { findChildNode } from '../patch/findTarget';
-import { moveValue } from '../patch/moveValue';
 import { createDocument, getDocumentText, type SourceDocument } from '../patch/sourceTree';
 import { appendToken } from '../pointer/formatPointer';
 import { parsePointer } from '../pointer/parsePointer';
 
 /** A change to the member `key` of the object at `pointer`. `set` appends a missing member. */
 export type MemberEdit = { pointer: string; key: string } & (
-  { kind: 'set'; valueText: string } | { kind: 'rename'; newKey: string } | { kind: 'remove' }
+  { kind: 'set'; valueText: string } | { kind: 'remove' }
 );
 
 function applyEdit(document: SourceDocument, edit: MemberEdit): void {
@@ -18,19 +17,15 @@ function applyEdit(document: SourceDocument, edit: MemberEdit): void {
   if (object === undefined || (edit.kind !== 'set' && findChildNode(object, key) === undefined)) {
     return;
   }
-  const locateMember = (name: string): Destination => ({
-    path: appendToken(pointer, name),
-    pathTokens: tokens.concat(name),
+  const member: Destination = {
+    path: appendToken(pointer, key),
+    pathTokens: tokens.concat(key),
     formatting: null,
-  });
-  const member = locateMember(key);
+  };
   if (edit.kind === 'set') {
     addValue(document, member, () => edit.valueText);
-  } else if (edit.kind === 'remove') {
-    removeValue(document, member);
   } else {
-    const source = { from: member.path, fromTokens: member.pathTokens };
-    moveValue(document, { op: 'move', ...source, ...locateMember(edit.newKey), valueText: null });
+    removeValue(document, member);
   }
 }
 

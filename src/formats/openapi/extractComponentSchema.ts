@@ -1,35 +1,83 @@
-import { bundleSchemas } from '../../engine/bundle/bundleSchemas';
 import { layOutSchemaText } from '../../engine/bundle/layOutSchemaText';
-import type { BundleFailure } from '../../engine/bundle/types';
+import { getOrInsert } from '../../engine/collections';
+import { appendToken } from '../../engine/pointer/formatPointer';
+import { getValueAtPointer } from '../../engine/pointer/getValueAtPointer';
+import { locatePointers } from '../../engine/pointer/locatePointer';
+import { parsePointer } from '../../engine/pointer/parsePointer';
+import { formatSchemaObjectUri, OPENAPI_DRAFTS } from '../../engine/schema/document/drafts';
+import { getComponentsPointer } from '../../engine/schema/document/listComponentPointers';
+import { encodeFragment } from '../../engine/schema/document/resolveUri';
+import { loadEmbeddedSchemas } from '../../engine/schema/loadEmbeddedSchemas';
+import type { DescriptionFile } from '../description/readDescriptionFile';
 import { catchFormatError, FormatError, type FormatResult } from '../FormatError';
-import type { OpenApiDescription } from './readOpenApiDescription';
-import { type ComponentFile, splitIntoSchemaFiles } from './splitIntoSchemaFiles';
+import { listReachedPointers } from './listReachedPointers';
+import { normalizeStringEscapes } from './normalizeStringEscapes';
 
-function formatBundleFailure(failure: BundleFailure, files: ComponentFile[]): string {
-  const labelsByUri = new Map(files.map(({ name, label }) => [name, label]));
-  const lines = failure.missingReferences.map(({ fileName, reference }) => {
-    const label = labelsByUri.get(fileName);
-    const targetLabel = labelsByUri.get(reference.split('#')[0]);
-    return targetLabel === undefined
-      ? `${label} refers to ${reference}, which is outside the description and is never fetched.`
-      : `${label} refers to a part of ${targetLabel} that is not a schema.`;
-  });
-  return lines.length > 0 ? lines.join('\n') : failure.reason;
+/** A JSON object that is being assembled. A value with `text` needs no members. */
+type Excerpt = { text?: string; members: Map<string, Excerpt> };
+
+function createExcerpt(): Excerpt {
+  return { members: new Map() };
 }
 
-/** Returns a self-contained JSON Schema, with the components that it reaches under `$defs`. */
+function formatExcerpt({ text, members }: Excerpt): string {
+  const memberTexts = Array.from(
+    members,
+    ([name, member]) => `${JSON.stringify(name)}:${formatExcerpt(member)}`,
+  );
+  return text ?? `{${memberTexts.join()}}`;
+}
+
+/** Returns the text of an object that has each value text at its pointer. */
+function assembleObject(textsByPointer: [string, string][]): string {
+  const root = createExcerpt();
+  for (const [pointer, text] of textsByPointer) {
+    const addMember = ({ members }: Excerpt, name: string): Excerpt =>
+      getOrInsert(members, name, createExcerpt);
+    (parsePointer(pointer) ?? []).reduce(addMember, root).text = text;
+  }
+  return formatExcerpt(root);
+}
+
+/**
+ * Returns a plain schema that names the description's dialect and refers to the component. The
+ * schemas that it reaches keep their text and their pointers, so no reference or mapping is edited.
+ */
 export function extractComponentSchema(
-  description: OpenApiDescription,
+  { text, root, version }: DescriptionFile,
   componentName: string,
 ): FormatResult<string> {
   return catchFormatError(() => {
-    const files = splitIntoSchemaFiles(description, componentName);
-    const bundle = bundleSchemas({ rootName: files[0].name, files });
-    if (!bundle.ok) {
-      throw new FormatError(formatBundleFailure(bundle, files));
+    const componentPointer = appendToken(
+      getComponentsPointer(OPENAPI_DRAFTS[version]),
+      componentName,
+    );
+    const { document, findEntry } = loadEmbeddedSchemas(
+      root,
+      { version, messageKind: 'request', entryPointers: [componentPointer] },
+      { profile: 'full' },
+    );
+    if (findEntry(componentPointer) === null) {
+      throw new FormatError(`${componentName} is not a schema in this description.`);
     }
-    // The bundler returns a root without references unchanged, and so not indented.
-    const result = bundle.text === files[0].text ? layOutSchemaText(bundle.text) : bundle;
+    const header = Object.entries({
+      '/$schema': formatSchemaObjectUri(version),
+      '/jsonSchemaDialect': root.jsonSchemaDialect,
+      '/title': getValueAtPointer(root, `${componentPointer}/title`),
+      '/$ref': `#${encodeFragment(componentPointer)}`,
+    }).filter(([, value]) => typeof value === 'string');
+    const pointers = listReachedPointers(document, componentPointer);
+    const schemaTexts = locatePointers(text, pointers).map(location =>
+      normalizeStringEscapes(
+        text.slice(location?.valueRange.startOffset, location?.valueRange.endOffset),
+      ),
+    );
+    const result = layOutSchemaText(
+      assembleObject([
+        ...header.map(([pointer, value]): [string, string] => [pointer, JSON.stringify(value)]),
+        ...pointers.map((pointer, index): [string, string] => [pointer, schemaTexts[index]]),
+      ]),
+    );
     if (!result.ok) {
       throw new FormatError(result.reason);
     }

@@ -1,7 +1,7 @@
 import { bundleRoots } from '../../engine/bundle/bundleRoots';
-import { catchFormatError } from '../../formats/FormatError';
+import type { DescriptionFile } from '../../formats/description/readDescriptionFile';
+import { catchFormatError, type FormatResult } from '../../formats/FormatError';
 import { extractComponentSchema } from '../../formats/openapi/extractComponentSchema';
-import { readOpenApiDescription } from '../../formats/openapi/readOpenApiDescription';
 import { getImportContent, getImportedApi } from './importCache';
 import type { BuildFailure, BuiltSchema, DescriptionReference, ImportFile } from './types';
 
@@ -20,8 +20,10 @@ function buildWholeApi(reference: DescriptionReference): BuiltSchema {
     : createBuildFailure(`${reference.fileName} cannot be used. ${result.reason}`, null);
 }
 
-function buildComponent({ text }: ImportFile, componentName: string): BuiltSchema {
-  const description = readOpenApiDescription(text);
+function buildComponent(
+  description: FormatResult<DescriptionFile>,
+  componentName: string,
+): BuiltSchema {
   const result = description.ok
     ? extractComponentSchema(description.value, componentName)
     : description;
@@ -49,7 +51,7 @@ export function buildSchemaFromContent(importId: string, names: string[]): Built
   if (files.length === 1 && files[0].description !== null) {
     return names.length === 0
       ? buildWholeApi({ importId, fileName: files[0].name })
-      : buildComponent(files[0], names[0]);
+      : buildComponent(files[0].description, names[0]);
   }
   const roots = files.filter(({ name }) => names.includes(name));
   const descriptionFile = roots.find(({ description }) => description !== null);

@@ -1,4 +1,3 @@
-import { convertExclusiveBound } from '../conversion/convertExclusiveBound';
 import { DRAFTS, type OpenApiDraft, type StandardDraft } from '../document/drafts';
 import { ANNOTATION, ANY, type Dialect, type DialectsByDraft } from '../document/keywordSyntax';
 import type { SchemaOptions } from '../types';
@@ -28,7 +27,13 @@ import {
   MAXIMUM,
   MINIMUM,
 } from './numberBounds';
-import { JSON_SCHEMA_DIALECT, NULLABLE, OPENAPI_REQUIRED, SWAGGER_TYPE } from './openApi';
+import {
+  acceptBoolean,
+  JSON_SCHEMA_DIALECT,
+  NULLABLE,
+  OPENAPI_REQUIRED,
+  SWAGGER_TYPE,
+} from './openApi';
 import { PATTERN } from './pattern';
 import { ADDITIONAL_PROPERTIES, PATTERN_PROPERTIES, PROPERTIES } from './properties';
 import { PROPERTY_NAMES } from './propertyNames';
@@ -138,8 +143,8 @@ function defineAnnotations(names: string[]): Keywords {
 
 /** Descriptions mix the forms of the versions, so every version has those with one meaning. */
 const OPENAPI_KEYWORDS: Keywords = {
-  exclusiveMinimum: { ...EXCLUSIVE_MINIMUM, convert: convertExclusiveBound },
-  exclusiveMaximum: { ...EXCLUSIVE_MAXIMUM, convert: convertExclusiveBound },
+  exclusiveMinimum: acceptBoolean(EXCLUSIVE_MINIMUM),
+  exclusiveMaximum: acceptBoolean(EXCLUSIVE_MAXIMUM),
   required: OPENAPI_REQUIRED,
   nullable: NULLABLE,
   discriminator: DISCRIMINATOR,

@@ -1,3 +1,5 @@
+import type { JsonNumber } from '../../json/numbers/ExactNumber';
+import { convertExclusiveBound } from '../conversion/convertExclusiveBound';
 import { convertNullable } from '../conversion/convertNullable';
 import { replaceKeywords } from '../conversion/replaceKeywords';
 import { identifyDraft } from '../document/drafts';
@@ -18,6 +20,19 @@ export const JSON_SCHEMA_DIALECT: Keyword = {
     reason: 'Must name a supported draft',
   },
 };
+
+/** Lets an exclusive bound also be a boolean, which has no effect without the inclusive one. */
+export function acceptBoolean(exclusiveBound: Keyword<JsonNumber>): Keyword<JsonNumber> {
+  return {
+    ...exclusiveBound,
+    convert: (node, keyword) => {
+      convertExclusiveBound(node, keyword);
+      if (node.schema[keyword] === true) {
+        replaceKeywords(node, { [keyword]: undefined });
+      }
+    },
+  };
+}
 
 /** `false` requires nothing. `true` concerns a Swagger 2.0 parameter or header, not its value. */
 export const OPENAPI_REQUIRED: Keyword<string[]> = {
