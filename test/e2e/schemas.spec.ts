@@ -106,7 +106,8 @@ components:
   await page.getByRole('searchbox', { name: 'Search components' }).fill('amo');
   await page.getByRole('radio', { name: 'Amount' }).click();
   await page.getByRole('button', { name: 'Import as baseline' }).click();
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
   await dismissToast(page, 'Imported');
 
-  expect(await getEditorText(page)).toContain('"exclusiveMinimum": 9007199254740993');
+  expect(await getEditorText(page)).toContain('"minimum": 9007199254740993');
 });

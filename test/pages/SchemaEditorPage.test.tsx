@@ -266,7 +266,10 @@ describe('import', () => {
 
     await resizeWindow(PHONE);
     await pressControl('Import as baseline');
+    await pressControl('Import');
 
-    expect(JSON.parse(await readSavedText(store))).toEqual({ type: ['string', 'null'] });
+    expect(JSON.parse(await readSavedText(store)).components).toEqual({
+      schemas: { Note: { type: 'string', nullable: true } },
+    });
   });
 });

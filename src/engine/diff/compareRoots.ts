@@ -8,6 +8,7 @@ import { buildPairGraph, type PairGraph } from './graph/buildPairGraph';
 import type { UnchangedNodes } from './graph/findUnchangedNodes';
 import { findChangeEffects } from './implication/findChangeEffects';
 import { listGraphEntries, type EntryRecord } from './listGraphEntries';
+import { listIgnoredRecords } from './listIgnoredRecords';
 import type { SchemaDiff } from './types';
 
 /** The structure behind a diff, from which impact and counterexamples are derived. */
@@ -33,6 +34,10 @@ type ComparisonOptions = {
   unchangedNodes?: UnchangedNodes;
 };
 
+function formatLocation({ entry: { pointer, keyword, key } }: EntryRecord): string {
+  return JSON.stringify([pointer, keyword, key]);
+}
+
 /**
  * Compares each of `roots` in one graph, so a change that several of them reach is one entry.
  * Without entries, the outcome is `equivalent` for a respelling and otherwise `identical`.
@@ -45,7 +50,15 @@ export function compareRoots(
   const branchContext = createBranchContext(schemas);
   const pairGraph = buildPairGraph(schemas, roots, branchContext, unchangedNodes);
   const effects = findChangeEffects(schemas, pairGraph, branchContext);
-  const records = listRecords(pairGraph.pairs, effects);
+  const appliedRecords = listRecords(pairGraph.pairs, effects);
+  const appliedLocations = new Set(appliedRecords.map(formatLocation));
+  const ignoredRecords = listIgnoredRecords(schemas, roots, pairGraph, otherRoots => {
+    const graph = buildPairGraph(schemas, otherRoots, branchContext, unchangedNodes);
+    return listGraphEntries(graph.pairs, findChangeEffects(schemas, graph, branchContext)).filter(
+      record => !appliedLocations.has(formatLocation(record)),
+    );
+  });
+  const records = appliedRecords.concat(ignoredRecords);
   const entryIndexes = new Map<Change, number>();
   records.forEach(({ changes }, index) =>
     changes.forEach(change => entryIndexes.set(change, index)),

@@ -15,8 +15,7 @@ import { compareRoots, type ComparisonGraph, type SchemaComparison } from './com
 import { hasAnnotationDifference } from './hasAnnotationDifference';
 import { listDocumentEntries } from './listDocumentEntries';
 import { listGraphEntries, type EntryRecord } from './listGraphEntries';
-import { listIgnoredEntries } from './listIgnoredEntries';
-import type { DiffEntry, DiffOutcome } from './types';
+import type { DiffOutcome } from './types';
 
 export type { ComparisonGraph, SchemaComparison };
 
@@ -56,22 +55,6 @@ function listRecords(
   );
 }
 
-function listIgnoredRecords(
-  schemaPair: SchemaPair,
-  schemas: Sides<ComparedSchema>,
-  appliedRecords: EntryRecord[],
-): EntryRecord[] {
-  const formatLocation = ({ pointer, keyword, key }: DiffEntry): string =>
-    JSON.stringify([pointer, keyword, key]);
-  const listedLocations = new Set(appliedRecords.map(({ entry }) => formatLocation(entry)));
-  const diffTexts = ({ baseline, candidate }: Sides<string>): DiffEntry[] =>
-    compareSchemas({ ...schemaPair, baselineText: baseline, candidateText: candidate }).diff
-      .entries;
-  return listIgnoredEntries(schemas, diffTexts)
-    .filter(entry => !listedLocations.has(formatLocation(entry)))
-    .map(entry => ({ entry, changes: [] }));
-}
-
 function getEmptyOutcome({ schemas, pairs }: ComparisonGraph): DiffOutcome {
   const drafts = mapSides(schemas, schema => schema.document.root.resource.draft);
   if (drafts.baseline !== drafts.candidate) {
@@ -108,12 +91,7 @@ export function compareLoadedSchemas(
   );
   const roots = mapSides(documents, ({ root }) => root);
   const { diff, graph } = compareRoots(schemas, [roots], {
-    listRecords: (pairs, effects) => {
-      const appliedRecords = listRecords(schemas, pairs, effects);
-      return failClosedSides.length > 0
-        ? appliedRecords
-        : appliedRecords.concat(listIgnoredRecords(schemaPair, schemas, appliedRecords));
-    },
+    listRecords: (pairs, effects) => listRecords(schemas, pairs, effects),
   });
   const outcome = diff.outcome.kind === 'identical' ? getEmptyOutcome(graph) : diff.outcome;
   return { diff: { ...diff, outcome, failClosedSides }, graph, isCandidateEmpty };

@@ -197,3 +197,25 @@ describe('a keyword beside $ref in draft-07', () => {
     expect(listEntries(STRING)).toEqual([]);
   });
 });
+
+test.each([
+  [DRAFT_07, { dependencies: { a: ['b'] } }, 'dependencies'],
+  [
+    'http://json-schema.org/draft-04/schema#',
+    { minimum: 0, exclusiveMinimum: true },
+    'exclusiveMinimum',
+  ],
+])(
+  'in %s, %j beside $ref is listed although later drafts lack that form',
+  ($schema, siblings, keyword) => {
+    const createSchema = keywords => ({
+      $schema,
+      items: { $ref: '#/definitions/any', ...keywords },
+      definitions: { any: {} },
+    });
+
+    const { entries } = diffSchemas(createPair(createSchema({}), createSchema(siblings)));
+
+    expect(entries).toMatchObject([{ pointer: '/items', keyword, isIgnored: true }]);
+  },
+);
