@@ -39,12 +39,11 @@ export function detachSubtypes(document: SchemaDocument, owners: SchemaNode[]): 
       getOrInsert(mappingsByPart, part, () => new Set()).add(getKeywordValue(owner, 'mapping'));
     }
   }
-  mappingsByPart.forEach((mappings, part) =>
-    editReferencedParts(
-      document,
-      part,
-      base => mappings.has(getKeywordValue(base, 'mapping')),
-      removeChoices,
-    ),
-  );
+  mappingsByPart.forEach((mappings, part) => {
+    const isOwner = (base: SchemaNode): boolean => mappings.has(getKeywordValue(base, 'mapping'));
+    editReferencedParts(document, part, isOwner, removeChoices).forEach((copy, base) => {
+      base.original ??= base;
+      copy.original = base.original;
+    });
+  });
 }

@@ -34,20 +34,20 @@ export function listParts(document: SchemaDocument, nodes: SchemaNode[]): Schema
 
 /**
  * Gives the `$ref` of `node` its own copy of the target's parts, in which `edit` is applied to those
- * that `isAffected` selects. Does nothing when it selects none. Other references keep the originals.
+ * that `isAffected` selects. Returns the copy of each part, or none when it selects none.
  */
 export function editReferencedParts(
   document: SchemaDocument,
   node: SchemaNode,
   isAffected: (part: SchemaNode) => boolean,
   edit: (copy: SchemaNode) => void,
-): void {
+): Map<SchemaNode, SchemaNode> {
   const target = findReferenceTarget(document, node);
   const parts = listParts(document, target ? [target] : []).filter(({ schema }) =>
     isJsonObject(schema),
   );
   if (target === null || !parts.some(isAffected)) {
-    return;
+    return new Map();
   }
   const copies = new Map(parts.map(part => [part, document.copyNode(part)]));
   // A parent holds a node by its first schema object, which the edits below replace.
@@ -68,4 +68,5 @@ export function editReferencedParts(
     }
   });
   node.referenceTarget = copies.get(target);
+  return copies;
 }

@@ -32,7 +32,7 @@ export type SchemaNode = {
    * that lead from this node to its source in the text.
    */
   sourcePaths?: Map<string, string[]>;
-  /** Set in a copy, which stands at the same location and differs in the context of one `$ref`. */
+  /** Shared by a node and its copies without a discriminator, whose errors are among its own. */
   original?: SchemaNode;
   /** Replaces the target that the value of `$ref` identifies. */
   referenceTarget?: SchemaNode;

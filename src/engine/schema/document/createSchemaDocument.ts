@@ -110,7 +110,7 @@ export function createSchemaDocument(
 
   function copyNode(node: SchemaNode): SchemaNode {
     const schema = { ...(node.schema as JsonObject) };
-    return indexNode({ ...node, schema, original: node.original ?? node }, schema);
+    return indexNode({ ...node, schema, original: undefined }, schema);
   }
 
   function indexResource(resource: SchemaResource): void {

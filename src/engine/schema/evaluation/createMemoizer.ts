@@ -37,7 +37,7 @@ function findSharedNodes(document: SchemaDocument, resolveAlias: AliasResolver):
   );
   for (const node of document.nodes) {
     if (node.original !== undefined) {
-      sharedNodes.add(node).add(node.original);
+      sharedNodes.add(node);
     }
   }
   return sharedNodes;

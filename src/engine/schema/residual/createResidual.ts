@@ -92,6 +92,10 @@ export function createResidual(
     if (pair.changedKeywords.length === 0) {
       return emptyResidual;
     }
+    // The error pass skips a copy after its original, which must therefore report all its errors.
+    if (node.original !== undefined) {
+      return own.getSubschema(node);
+    }
     const residual =
       residuals.get(pair) ??
       createSubschema(node, () => compileResidual(pair, node, otherNode), own.memoizer);
