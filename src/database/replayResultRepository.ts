@@ -3,6 +3,7 @@ import {
   type Evidence,
   type ReplayResult,
   type ReplayResultWithEvidence,
+  type UnmatchedReason,
   VERDICTS,
 } from '../models/replay';
 import type { SqlStatement } from '../services/SqlDriver';
@@ -10,8 +11,8 @@ import { type Database, getRequiredRow } from './createDatabase';
 import { readJsonList } from './readJsonList';
 import type { RunAddress } from './replayRunRepository';
 
-export const REPLAY_RESULT_COLUMNS = `payloadId, fileName, payloadSha, baselineValid, candidateValid,
-  verdict, role, route, entryIndexes, carriedIndexes`;
+export const REPLAY_RESULT_COLUMNS = `payloadId, fileName, payloadSha, encodedAssignment,
+  baselineValid, candidateValid, verdict, role, route, entryIndexes, carriedIndexes`;
 
 const RESULTS_OF_RUN = 'ReplayResult WHERE projectId = ? AND runId = ?';
 
@@ -53,6 +54,19 @@ export async function readEvidence(
     [projectId, runId, payloadId],
   );
   return JSON.parse(getRequiredRow(rows).evidence);
+}
+
+/** In corpus order. The reason is the first error of the evidence. */
+export function listUnmatchedReasons(
+  database: Database,
+  { projectId, runId }: RunAddress,
+): Promise<UnmatchedReason[]> {
+  return readJsonList(database, {
+    columns: 'payloadId, reason',
+    conversions: { reason: `evidence ->> '$.errors[0].message'` },
+    source: `${RESULTS_OF_RUN} AND verdict = 'unmatched'`,
+    params: [projectId, runId],
+  });
 }
 
 /** Evaluates `expression` for each of `results`, in their order. */
@@ -101,13 +115,14 @@ export function buildInsertReplayResult(
 ): SqlStatement {
   return {
     sql: `INSERT INTO ReplayResult (projectId, runId, ${REPLAY_RESULT_COLUMNS}, evidence)
-      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     params: [
       projectId,
       runId,
       result.payloadId,
       result.fileName,
       result.payloadSha,
+      result.encodedAssignment,
       encodeValidity(result.baselineValid),
       encodeValidity(result.candidateValid),
       result.verdict,

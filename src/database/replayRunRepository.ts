@@ -1,4 +1,10 @@
-import type { ChangeSummary, ReplayRun, RunOperation, RunSummary } from '../models/replay';
+import type {
+  ChangeSummary,
+  IndexedChange,
+  ReplayRun,
+  RunOperation,
+  RunSummary,
+} from '../models/replay';
 import { encodeSchemaOptions } from '../models/schemaOptions';
 import type { SqlStatement } from '../services/SqlDriver';
 import { type Database, getRequiredRow } from './createDatabase';
@@ -44,6 +50,22 @@ async function readRunList<Column extends 'changes' | 'operations'>(
 /** In the order of the diff's rows. */
 export function listRunChanges(database: Database, run: RunAddress): Promise<ChangeSummary[]> {
   return readRunList(database, run, 'changes');
+}
+
+/** Reads only the changes at `entryIndexes`, in the order of the diff's rows. */
+export async function listSelectedChanges(
+  database: Database,
+  { projectId, runId }: RunAddress,
+  entryIndexes: number[],
+): Promise<IndexedChange[]> {
+  const rows = await database.runQuery<{ entryIndex: number; change: string }>(
+    `SELECT item.key AS entryIndex, json_remove(item.value, '$.operationIndexes') AS change
+      FROM ReplayRun, json_each(changes) AS item
+      WHERE projectId = ? AND ReplayRun.id = ? AND item.key IN (SELECT value FROM json_each(?))
+      ORDER BY item.key`,
+    [projectId, runId, JSON.stringify(entryIndexes)],
+  );
+  return rows.map(({ entryIndex, change }) => ({ ...JSON.parse(change), entryIndex }));
 }
 
 /** In the order of the diff's operations. Empty for a plain schema. */

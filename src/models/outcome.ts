@@ -68,7 +68,7 @@ function describeCoverage(counts: VerdictCounts, findings: RunFindings): string[
     const verb = newlyFailingCount === 1 ? 'has' : 'have';
     sentences.push(`Of those, ${formatCount(newlyFailingCount)} ${verb} new errors.`);
   }
-  return sentences;
+  return [sentences.join(' ')];
 }
 
 /** An outgoing payload that is recovered is no finding of its own, and never good news. */
@@ -77,17 +77,18 @@ function describeRecovered({ outgoingCounts: { recovered } }: RunFindings): stri
   return recovered === 0 ? [] : [`Old readers reject ${payloads} that the candidate allows.`];
 }
 
-function listBreakingRules({ checkedCounts, changeCounts, outgoingCounts }: RunFindings): Rule[] {
+function listBreakingRules(findings: RunFindings): Rule[] {
+  const { checkedCounts, changeCounts, outgoingCounts } = findings;
   const { breaking, unexercised } = changeCounts ?? NO_CHANGES;
-  const { breakingChanges, affected } = outgoingCounts;
+  const outgoingChangeCount = findings.outgoingBreakingIndexes.length;
   const regressionCount = checkedCounts.regression - outgoingCounts.regression;
-  const violatedCount = breaking - unexercised - breakingChanges;
+  const violatedCount = breaking - unexercised - outgoingChangeCount;
   return [
     [regressionCount > 0, 'breaking', `${formatQuantity(regressionCount, 'payload')} would break`],
     [
-      breakingChanges > 0,
+      outgoingChangeCount > 0,
       'breaking',
-      `${formatClause(breakingChanges, 'breaking change', 'affects', 'affect')} ${formatQuantity(affected, 'payload')}`,
+      `${formatClause(outgoingChangeCount, 'breaking change', 'affects', 'affect')} ${formatQuantity(outgoingCounts.affected, 'payload')}`,
     ],
     [
       regressionCount === 0 && violatedCount > 0,

@@ -74,20 +74,20 @@ export type ChangeSummary = Pick<
   payloadCount: number;
 };
 
+export type IndexedChange = Omit<ChangeSummary, 'operationIndexes'> & { entryIndex: number };
+
 /** An operation as a run saw it. `severity` is that of its worst change, or null without one. */
 export type RunOperation = ComparedOperation & { changeCount: number; severity: Severity | null };
 
 /** `unexercised` counts the breaking changes that no payload exercises. */
 export type ChangeCounts = Record<Severity | 'unexercised', number>;
 
-export type OutgoingCounts = {
+type OutgoingCounts = {
   /** The regressions of payloads that are only outgoing. */
   regression: number;
   /** The outgoing payloads that the baseline's schema rejects and the candidate's allows. */
   recovered: number;
-  /** The breaking changes that affect an outgoing payload. */
-  breakingChanges: number;
-  /** The outgoing payloads that those changes affect. */
+  /** The outgoing payloads that a breaking change affects. */
   affected: number;
 };
 
@@ -107,8 +107,12 @@ export type RunFindings = {
   /** The run's counts without the payloads of operations that fail closed. */
   checkedCounts: VerdictCounts;
   outgoingCounts: OutgoingCounts;
+  /** The rows that are breaking for readers and affect an outgoing payload. */
+  outgoingBreakingIndexes: number[];
   /** Null unless both sides are API descriptions. */
   operationCounts: OperationCounts | null;
+  /** Set for a run from before database version 6, which did not consider roles. */
+  predatesRoles?: true;
 };
 
 export type ReplayRun = {
@@ -137,11 +141,26 @@ export type ReplayResult = Pick<PayloadReplay, 'baselineValid' | 'candidateValid
     /** The payload's current name, or its last one once it is deleted. */
     fileName: string;
     payloadSha: string;
+    /** The result of `encodeAssignment` when the payload was replayed. */
+    encodedAssignment: string | null;
     /** That of the route, or of the plain schema. */
     role: Role;
     /** Null for a plain schema, and for a payload that matches no operation. */
     route: RouteSummary | null;
   };
+
+/** False when the payload's operation fails closed, so that its verdict is no finding. */
+export function isChecked({ route }: ReplayResult): boolean {
+  return route === null || !route.failsClosed;
+}
+
+/** A payload that the baseline has no route for had no old readers. */
+export function isRejectedByOldReaders({ verdict, role, route }: ReplayResult): boolean {
+  return verdict === 'recovered' && role !== 'incoming' && route?.missingSide !== 'baseline';
+}
+
+/** `reason` is text for users. */
+export type UnmatchedReason = { payloadId: string; reason: string };
 
 export type Evidence = Pick<PayloadReplay, 'errors' | 'omittedErrorCounts'> & {
   /** Absent from a run that database version 1 stored. */
@@ -160,7 +179,7 @@ export type CauseSummary = Cause & { payloadCount: number };
 export type ReplayFilter =
   | { kind: 'all' }
   | { kind: 'verdict'; verdict: Verdict }
-  /** The payloads of one cause or one schema change. `label` is text for users. */
+  /** The payloads of one cause, one change or one body. `label` is text for users. */
   | { kind: 'payloads'; label: string; payloadIds: string[]; cause: Cause | null };
 
 export function filterResults(results: ReplayResult[], filter: ReplayFilter): ReplayResult[] {
@@ -168,7 +187,7 @@ export function filterResults(results: ReplayResult[], filter: ReplayFilter): Re
     case 'all':
       return results;
     case 'verdict':
-      return results.filter(result => result.verdict === filter.verdict);
+      return results.filter(result => result.verdict === filter.verdict && isChecked(result));
     case 'payloads': {
       const payloadIds = new Set(filter.payloadIds);
       return results.filter(result => payloadIds.has(result.payloadId));

@@ -15,7 +15,10 @@ import { decodeUtf8 } from '../models/utf8';
 import { defineSchemaTask, type PreparedSchemaPair } from './defineSchemaTask';
 
 /** Evidence crosses as the text that is stored, so the main thread never walks its errors. */
-type EncodedReplay = Omit<ReplayResult, 'payloadId' | 'fileName' | 'payloadSha'> &
+type EncodedReplay = Omit<
+  ReplayResult,
+  'payloadId' | 'fileName' | 'payloadSha' | 'encodedAssignment'
+> &
   Pick<PayloadReplay, 'newErrorCount' | 'exceedsCauseLimit'> & {
     evidenceJson: string;
     encodedCauses: string[];
@@ -87,7 +90,10 @@ function replayEncodedPayload(pair: PreparedSchemaPair, payload: EncodedPayload)
     parseError: inspection.parseError,
     ...locateBodies(pair, address),
   };
-  const causes = findCauses(text, causeExamples ?? errors.filter(error => error.isNew));
+  // A missing route is no error in the payload that a patch could fix.
+  const causes = route?.missingSide
+    ? []
+    : findCauses(text, causeExamples ?? errors.filter(error => error.isNew));
   const routeLabel = route === null ? undefined : formatRouteLabel(route);
   return {
     ...result,

@@ -9,7 +9,7 @@ test.each([
 ])(
   '$fileName at width $listWidth and font scale $fontScale has columns: $hasColumns',
   ({ fileName, listWidth, fontScale, hasColumns }) => {
-    const { columnWidths } = getMatrixLayout([{ fileName }], listWidth, fontScale);
+    const { columnWidths } = getMatrixLayout([{ fileName, route: null }], listWidth, fontScale);
 
     expect(columnWidths !== null).toBe(hasColumns);
   },

@@ -7,10 +7,17 @@ import { useTheme } from '../../theme/useTheme';
 import { formatVerdictCounts, listVerdictCounts } from './formatVerdictCounts';
 import { VERDICT_APPEARANCE } from './verdictAppearance';
 
-export function VerdictBar({ counts }: { counts: VerdictCounts }): ReactElement {
+type VerdictBarProps = { counts: VerdictCounts; isThin?: boolean };
+
+export function VerdictBar({ counts, isThin }: VerdictBarProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View accessible role="img" aria-label={formatVerdictCounts(counts)} style={styles.bar}>
+    <View
+      accessible
+      role="img"
+      aria-label={formatVerdictCounts(counts)}
+      style={[styles.bar, isThin && styles.thinBar]}
+    >
       {listVerdictCounts(counts).map(({ verdict, count }) => {
         const backgroundColor = colors[TONES[VERDICT_APPEARANCE[verdict].tone].foreground];
         return (
@@ -23,6 +30,7 @@ export function VerdictBar({ counts }: { counts: VerdictCounts }): ReactElement 
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: spacing.xxs, height: 8, borderRadius: 4, overflow: 'hidden' },
+  thinBar: { height: 5 },
   // The basis keeps one payload in 2,000 visible.
   segment: { flexBasis: 6 },
 });

@@ -4,7 +4,7 @@ import { VERDICT_LABELS } from '../../models/labels';
 import type { Tone } from '../../theme/tones';
 import type { IconName } from '../primitives/Icon';
 
-type VerdictAppearance = {
+export type VerdictAppearance = {
   label: string;
   description: string;
   tone: Tone;

@@ -10,6 +10,8 @@ import { DocumentPage } from '../document/DocumentPage';
 import { DryRunPage } from '../patches/dryRun/DryRunPage';
 import { PatchRunPage } from '../patches/run/PatchRunPage';
 import { EvidencePage } from '../replay/evidence/EvidencePage';
+import { ReplayOperationsPage } from '../replay/operations/ReplayOperationsPage';
+import { UnmatchedPayloadsPage } from '../replay/unmatched/UnmatchedPayloadsPage';
 import { SchemaImportPage } from '../schemas/import/SchemaImportPage';
 import { DetailContext } from '../shared/frames/DetailContext';
 
@@ -19,6 +21,10 @@ function renderDetail(detail: Detail): ReactElement {
       return <PayloadEditorPage {...detail} />;
     case 'evidence':
       return <EvidencePage {...detail} />;
+    case 'replayOperations':
+      return <ReplayOperationsPage {...detail} />;
+    case 'unmatchedPayloads':
+      return <UnmatchedPayloadsPage />;
     case 'dryRun':
       return <DryRunPage />;
     case 'patchRun':

@@ -3,7 +3,7 @@ import { buildInsertCause } from '../../database/replayCauseRepository';
 import { buildInsertReplayResult } from '../../database/replayResultRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
 import type { PayloadReplay } from '../../engine/replay/types';
-import { getEncodedPayload, type Payload } from '../../models/payload';
+import { encodeAssignment, getEncodedPayload, type Payload } from '../../models/payload';
 import type { ReplayResult } from '../../models/replay';
 import type { SchemaPairReference } from '../../models/schema';
 import type { ThunkContext } from '../core/createThunkContext';
@@ -27,8 +27,9 @@ async function replayChunk(
     payloads: chunk.map(getEncodedPayload),
   });
   return replays.map(({ evidenceJson, encodedCauses, ...replay }, index) => {
-    const { id: payloadId, fileName, sha256: payloadSha } = chunk[index];
-    const result = { ...replay, payloadId, fileName, payloadSha };
+    const { id: payloadId, fileName, sha256: payloadSha, assignment } = chunk[index];
+    const encodedAssignment = encodeAssignment(assignment);
+    const result = { ...replay, payloadId, fileName, payloadSha, encodedAssignment };
     return { result, evidenceJson, encodedCauses };
   });
 }

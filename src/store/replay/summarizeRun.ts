@@ -12,8 +12,10 @@ import {
   type ChangeCounts,
   type ChangeSummary,
   countVerdicts,
+  isChecked,
+  isRejectedByOldReaders,
   type OperationCounts,
-  type OutgoingCounts,
+  type RunFindings,
   type ReplayResult,
   type RunOperation,
   type RunSummary,
@@ -80,18 +82,21 @@ function breaksReaders(change: ChangeSummary): boolean {
   return change.severity === 'breaking' && !concernsOnlySenders(change);
 }
 
-function countOutgoing(results: ReplayResult[], changes: ChangeSummary[]): OutgoingCounts {
-  const outgoingResults = results.filter(({ role }) => role !== 'incoming');
-  const breakingIndexLists = outgoingResults.map(result =>
-    listAffectingIndexes(result).filter(index => breaksReaders(changes[index])),
-  );
+function summarizeOutgoing(
+  results: ReplayResult[],
+  changes: ChangeSummary[],
+): Pick<RunFindings, 'outgoingCounts' | 'outgoingBreakingIndexes'> {
+  const indexLists = results
+    .filter(({ role }) => role !== 'incoming')
+    .map(result => listAffectingIndexes(result).filter(index => breaksReaders(changes[index])));
+  const regressions = results.filter(({ verdict }) => verdict === 'regression');
   return {
-    regression: results.filter(
-      ({ role, verdict }) => role === 'outgoing' && verdict === 'regression',
-    ).length,
-    recovered: outgoingResults.filter(({ verdict }) => verdict === 'recovered').length,
-    breakingChanges: new Set(breakingIndexLists.flat()).size,
-    affected: breakingIndexLists.filter(indexes => indexes.length > 0).length,
+    outgoingCounts: {
+      regression: regressions.filter(({ role }) => role === 'outgoing').length,
+      recovered: results.filter(isRejectedByOldReaders).length,
+      affected: indexLists.filter(indexes => indexes.length > 0).length,
+    },
+    outgoingBreakingIndexes: Array.from(new Set(indexLists.flat())),
   };
 }
 
@@ -107,7 +112,7 @@ function countOperations(
 }
 
 export function summarizeRun(diff: FormattedDiff, results: StagedResult[]): RunSummary {
-  const checkedResults = results.filter(({ route }) => !route?.failsClosed);
+  const checkedResults = results.filter(isChecked);
   const changes = summarizeChanges(diff.rows, checkedResults);
   return {
     counts: countVerdicts(results.map(result => result.verdict)),
@@ -120,7 +125,7 @@ export function summarizeRun(diff: FormattedDiff, results: StagedResult[]): RunS
       ).length,
       hasOmittedCauses: results.some(result => result.exceedsCauseLimit),
       checkedCounts: countVerdicts(checkedResults.map(result => result.verdict)),
-      outgoingCounts: countOutgoing(checkedResults, changes),
+      ...summarizeOutgoing(checkedResults, changes),
       operationCounts: diff.operations && countOperations(diff.operations, results),
     },
     changes,

@@ -13,6 +13,9 @@ export type ComparisonStep = SchemaSide | 'payloads' | 'traffic';
 export type Section =
   'corpus' | 'schemas' | 'diff' | 'replay' | 'patch' | 'snapshots' | 'reports' | 'more';
 
+/** The operations of a replay that a list shows. */
+export type OperationGroup = 'all' | 'covered' | 'uncovered' | 'failClosed';
+
 export type RevealTarget = { pointer: string } | { range: SourceRange };
 
 type DocumentSource = { sha256: string } | { text: string };
@@ -25,6 +28,8 @@ export type DetailParams = {
   /** `payloadId` is null for a payload that is not stored yet. */
   payloadEditor: { payloadId: string | null; reveal?: RevealTarget };
   evidence: { payloadId: string };
+  replayOperations: { group: OperationGroup };
+  unmatchedPayloads: Record<never, never>;
   dryRun: Record<never, never>;
   patchRun: { patchRunId: string };
   /** With `operationKey`, the page steps through that operation's changes instead of the list's. */

@@ -1,4 +1,5 @@
 import { API_DIFF_SCENARIOS } from './apiDiffScenarios';
+import { API_REPLAY_SCENARIOS } from './apiReplayScenarios';
 import { ASSIGNMENT_SCENARIOS } from './assignmentScenarios';
 import { COMPARE_API_SCENARIOS } from './compareApiScenarios';
 import { COMPARISON_SCENARIOS } from './comparisonScenarios';
@@ -27,6 +28,7 @@ export const SCENARIOS: Scenario[] = [
   ...DIFF_SCENARIOS,
   ...API_DIFF_SCENARIOS,
   ...REPLAY_SCENARIOS,
+  ...API_REPLAY_SCENARIOS,
   ...PATCH_SCENARIOS,
   ...SNAPSHOT_AND_REPORT_SCENARIOS,
 ];

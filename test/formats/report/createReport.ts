@@ -42,7 +42,8 @@ export function createReport(format, { results = [createResult()], run = {}, ...
     newlyFailingCount: 0,
     hasOmittedCauses: false,
     checkedCounts: run.counts ?? scopeCounts,
-    outgoingCounts: { regression: 0, recovered: 0, breakingChanges: 0, affected: 0 },
+    outgoingCounts: { regression: 0, recovered: 0, affected: 0 },
+    outgoingBreakingIndexes: [],
     operationCounts: run.operationCounts ?? null,
   };
   const summary = {

@@ -7,6 +7,7 @@ import type { ReplayResult } from '../../../models/replay';
 import { useAppDispatch } from '../../../store/hooks';
 import { pushDetail } from '../../../store/state/navigationSlice';
 import { useLayout } from '../../../theme/useLayout';
+import { useAssignPayloads } from '../../shared/assignment/useAssignPayloads';
 
 /** In a narrow window, the two buttons share a row only without their icons. */
 const MIN_BUTTON_WIDTHS = { withIcon: 156, withoutIcon: 132 };
@@ -24,6 +25,7 @@ export function EvidenceActionBar({
   onDraftPatch,
 }: EvidenceActionBarProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { openPicker, dialog } = useAssignPayloads();
   const hasIcons = !useLayout().isNarrow;
   return (
     <BottomActionBar>
@@ -34,6 +36,13 @@ export function EvidenceActionBar({
           label="Edit payload"
           onPress={() => dispatch(pushDetail({ kind: 'payloadEditor', payloadId }))}
         />
+        {verdict === 'unmatched' && (
+          <Button
+            icon={hasIcons ? 'link-variant' : undefined}
+            label="Assign"
+            onPress={() => openPicker([payloadId])}
+          />
+        )}
         {patchableError && (
           <Button
             variant={patchableError.side === 'candidate' ? 'primary' : 'secondary'}
@@ -43,6 +52,7 @@ export function EvidenceActionBar({
           />
         )}
       </ButtonRow>
+      {dialog}
     </BottomActionBar>
   );
 }

@@ -15,6 +15,7 @@ import { EvidenceActionBar } from './EvidenceActionBar';
 import { EvidenceErrorList } from './EvidenceErrorList';
 import { EvidenceIntro } from './EvidenceIntro';
 import { FingerprintSection } from './FingerprintSection';
+import { getSideStatus } from './getSideStatus';
 import { ParseErrorSection } from './ParseErrorSection';
 import { type ReplayedPayload, useReplayedPayload } from './useReplayedPayload';
 
@@ -22,7 +23,9 @@ type LoadedEvidenceProps = { payload: ReplayedPayload; evidence: Evidence };
 
 /** A migration aims at the candidate, so its errors come first. */
 function findPatchableError({ payload, evidence }: LoadedEvidenceProps): EvidenceError | undefined {
-  const errors = evidence.errors.filter(({ side }) => payload.run.unsupported[side].length === 0);
+  const errors = evidence.errors.filter(
+    ({ side }) => getSideStatus(payload.run, evidence, side) === 'validated',
+  );
   return errors.find(({ side }) => side === 'candidate') ?? errors[0];
 }
 

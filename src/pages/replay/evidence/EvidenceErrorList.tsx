@@ -8,7 +8,9 @@ import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { Text } from '../../../Components/primitives/Text';
 import { SchemaErrorCard } from '../../../Components/source/SchemaErrorCard';
+import { SchemaPointerRow } from '../../../Components/source/SchemaPointerRow';
 import type { EvidenceError } from '../../../engine/replay/types';
+import type { SchemaSide } from '../../../engine/schema/types';
 import type { Evidence } from '../../../models/replay';
 import { errorDetailsQuery, otherBranchesQuery } from '../../../store/evidence/evidenceQueries';
 import { spacing } from '../../../theme/metrics';
@@ -17,7 +19,10 @@ import { BranchRow } from './BranchRow';
 import { ErrorCard } from './ErrorCard';
 import { EvidenceIntro } from './EvidenceIntro';
 import { FingerprintSection } from './FingerprintSection';
+import { getSideStatus } from './getSideStatus';
 import { type ErrorItem, type EvidenceItem, listEvidenceItems } from './listEvidenceItems';
+import { MissingRouteCard } from './MissingRouteCard';
+import { PayloadChangeSection } from './PayloadChangeSection';
 import { QueryErrorBanner } from './QueryErrorBanner';
 import type { ReplayedPayload } from './useReplayedPayload';
 import { useShowReplayedText } from './useShowReplayedText';
@@ -36,6 +41,8 @@ export function EvidenceErrorList({
 }: EvidenceErrorListProps): ReactElement {
   const { run, reference, status } = payload;
   const { errors } = evidence;
+  // The errors of an incoming payload already name what breaks it.
+  const showsChanges = payload.result.role !== 'incoming' || errors.length === 0;
   const showReplayedText = useShowReplayedText(payload);
   const showRunSchema = useShowRunSchema(run);
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
@@ -52,8 +59,11 @@ export function EvidenceErrorList({
     const error = errors[errorIndex];
     const style = !isFirst && styles.followingCard;
     const showSchema = (): void => showRunSchema(error.side, error.schemaPointer);
-    if (run.unsupported[error.side].length > 0) {
-      // The side fails closed, so the payload is not at fault.
+    const sideStatus = getSideStatus(run, evidence, error.side);
+    if (sideStatus === 'unrouted') {
+      return <MissingRouteCard error={error} onShowSchema={showSchema} />;
+    }
+    if (sideStatus === 'failsClosed') {
       return <SchemaErrorCard error={error} onShowSchema={showSchema} style={style} />;
     }
     // The button below the list already drafts a patch for a single error.
@@ -74,16 +84,27 @@ export function EvidenceErrorList({
     );
   }
 
+  function renderValidSide(side: SchemaSide): ReactElement {
+    const pointer = evidence.bodies?.[side]?.pointer;
+    return (
+      <Card>
+        <ListRow icon="check-circle" iconColor="stable" title="No errors" titleVariant="body" />
+        {pointer !== undefined && (
+          <SchemaPointerRow
+            error={{ side, schemaPointer: pointer }}
+            onPress={() => showRunSchema(side, pointer)}
+          />
+        )}
+      </Card>
+    );
+  }
+
   function renderItem({ item }: { item: EvidenceItem }): ReactElement {
     switch (item.kind) {
       case 'heading':
         return <SectionHeading title={item.title} />;
       case 'noErrors':
-        return (
-          <Card>
-            <ListRow icon="check-circle" iconColor="stable" title="No errors" titleVariant="body" />
-          </Card>
-        );
+        return renderValidSide(item.side);
       case 'error':
         return renderError(item);
       case 'branchStatus':
@@ -119,6 +140,7 @@ export function EvidenceErrorList({
       ListHeaderComponent={
         <>
           <EvidenceIntro payload={payload} />
+          {showsChanges && <PayloadChangeSection payload={payload} />}
           <QueryErrorBanner title="The source lines could not be loaded." query={details} />
         </>
       }

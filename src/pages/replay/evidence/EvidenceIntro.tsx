@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../Components/feedback/Banner';
+import { Card } from '../../../Components/layout/Card';
+import { OperationRow } from '../../../Components/operations/OperationRow';
+import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
-import { VERDICT_APPEARANCE } from '../../../Components/verdicts/verdictAppearance';
-import { VerdictTag } from '../../../Components/verdicts/VerdictTag';
+import { getResultAppearance } from '../../../Components/verdicts/getResultAppearance';
+import type { RouteSummary } from '../../../engine/api/types';
+import { capitalize } from '../../../engine/text/capitalize';
+import { formatBodyLabel } from '../../../models/labels';
+import { useAppDispatch } from '../../../store/hooks';
+import { pushDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { StaleBanner } from '../../shared/replay/StaleBanner';
 import { useReplay } from '../../shared/replay/useReplay';
+import { getRouteName } from '../operations/getRouteName';
+import { describeVerdictMeaning } from './describeVerdictMeaning';
 import type { ReplayedPayload } from './useReplayedPayload';
 import { useShowReplayedText } from './useShowReplayedText';
 
@@ -36,9 +45,30 @@ function ChangeBanner({ payload }: { payload: ReplayedPayload }): ReactElement |
   );
 }
 
-/** The verdict, after anything that has outdated it. */
+function RouteCard({ route }: { route: RouteSummary }): ReactElement {
+  const dispatch = useAppDispatch();
+  const operationKey = route.operation?.key;
+  return (
+    <Card style={styles.route}>
+      <OperationRow
+        operation={getRouteName(route)}
+        subtitle={`${capitalize(formatBodyLabel(route))} · ${route.role}`}
+        accessibilityHint={operationKey && 'Opens the changes of this operation'}
+        onPress={
+          operationKey === undefined
+            ? undefined
+            : () => dispatch(pushDetail({ kind: 'operationChanges', operationKey }))
+        }
+      />
+    </Card>
+  );
+}
+
+/** The verdict and what it means, after anything that has outdated it. */
 export function EvidenceIntro({ payload }: { payload: ReplayedPayload }): ReactElement {
-  const { verdict, fileName } = payload.result;
+  const { fileName, route } = payload.result;
+  const { description, ...tag } = getResultAppearance(payload.result);
+  const meaning = describeVerdictMeaning(payload.result);
   const { isCompact, isSplit, hasLargeText } = useLayout();
   const headerWidth = isCompact || isSplit || hasLargeText ? 'narrow' : 'wide';
   return (
@@ -50,11 +80,13 @@ export function EvidenceIntro({ payload }: { payload: ReplayedPayload }): ReactE
         </Text>
       )}
       <View style={styles.verdict}>
-        <VerdictTag verdict={verdict} />
+        <Tag {...tag} />
         <Text variant="caption" color="textSecondary">
-          {VERDICT_APPEARANCE[verdict].description}
+          {description}
         </Text>
       </View>
+      {meaning !== undefined && <Text style={styles.meaning}>{meaning}</Text>}
+      {route !== null && <RouteCard route={route} />}
     </>
   );
 }
@@ -62,5 +94,7 @@ export function EvidenceIntro({ payload }: { payload: ReplayedPayload }): ReactE
 const styles = StyleSheet.create({
   banner: { marginBottom: spacing.md },
   fileName: { marginBottom: spacing.sm },
+  meaning: { marginTop: spacing.sm },
+  route: { marginTop: spacing.md },
   verdict: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

@@ -4,6 +4,7 @@ import type { SchemaSide } from '../../../engine/schema/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { SIDE_LABELS } from '../../../models/labels';
 import type { Evidence, ReplayRun } from '../../../models/replay';
+import { getSideStatus } from './getSideStatus';
 
 /** `errorIndex` is an index into `Evidence.errors`. */
 export type ErrorItem = {
@@ -15,7 +16,7 @@ export type ErrorItem = {
 
 export type EvidenceItem = { key: string } & (
   | { kind: 'heading'; title: string }
-  | { kind: 'noErrors' }
+  | { kind: 'noErrors'; side: SchemaSide }
   | ErrorItem
   | { kind: 'branchStatus' }
   | { kind: 'branch'; side: SchemaSide; branch: OtherBranch; isFirst: boolean; isLast: boolean }
@@ -24,6 +25,8 @@ export type EvidenceItem = { key: string } & (
 
 /** `branches` is null until they have loaded. */
 type Expansion = { errorIndex: number; branches: OtherBranch[] | null };
+
+const STATUS_LABELS = { failsClosed: 'fails closed', unrouted: 'no match' };
 
 function listBranchItems(side: SchemaSide, { errorIndex, branches }: Expansion): EvidenceItem[] {
   if (branches === null) {
@@ -49,28 +52,31 @@ function formatErrorCounts(errorCount: number, newErrorCount: number | undefined
 
 /** Flattens both sides into the rows of one virtualized list, starting with a side that fails. */
 export function listEvidenceItems(
-  { errors, omittedErrorCounts, newErrorCount }: Evidence,
+  evidence: Evidence,
   run: ReplayRun,
   expansion: Expansion | null,
 ): EvidenceItem[] {
+  const { errors, omittedErrorCounts, newErrorCount } = evidence;
   // Every error of a regression is new, so the mark would tell nothing there.
   const marksNewErrors =
-    errors.some(({ side }) => side === 'baseline') && run.unsupported.baseline.length === 0;
+    errors.some(({ side }) => side === 'baseline') &&
+    getSideStatus(run, evidence, 'baseline') === 'validated';
 
   function listSideItems(side: SchemaSide): EvidenceItem[] {
     const errorIndices = errors.flatMap((error, index) => (error.side === side ? [index] : []));
     if (errorIndices.length === 0) {
       return [
         { key: side, kind: 'heading', title: SIDE_LABELS[side] },
-        { key: `noErrors-${side}`, kind: 'noErrors' },
+        { key: `noErrors-${side}`, kind: 'noErrors', side },
       ];
     }
-    const failsClosed = run.unsupported[side].length > 0;
+    const sideStatus = getSideStatus(run, evidence, side);
     const omittedCount = omittedErrorCounts[side];
     const newCount = marksNewErrors && side === 'candidate' ? newErrorCount : undefined;
-    const status = failsClosed
-      ? 'fails closed'
-      : formatErrorCounts(errorIndices.length + omittedCount, newCount);
+    const status =
+      sideStatus === 'validated'
+        ? formatErrorCounts(errorIndices.length + omittedCount, newCount)
+        : STATUS_LABELS[sideStatus];
     const items: EvidenceItem[] = [
       { key: side, kind: 'heading', title: `${SIDE_LABELS[side]} · ${status}` },
     ];
@@ -83,9 +89,10 @@ export function listEvidenceItems(
       }
     }
     if (omittedCount > 0) {
-      const message = failsClosed
-        ? `Schema Bay lists ${formatQuantity(omittedCount, 'more problem')}.`
-        : `${formatQuantity(omittedCount, 'more error')} omitted. A replay keeps up to ${MAX_ERRORS_PER_SIDE} on each side.`;
+      const message =
+        sideStatus === 'failsClosed'
+          ? `Schema Bay lists ${formatQuantity(omittedCount, 'more problem')}.`
+          : `${formatQuantity(omittedCount, 'more error')} omitted. A replay keeps up to ${MAX_ERRORS_PER_SIDE} on each side.`;
       items.push({ key: `omitted-${side}`, kind: 'omitted', message });
     }
     return items;

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../../../Components/controls/IconButton';
-import type { IconName } from '../../../Components/primitives/Icon';
+import { StepButtons } from '../../../Components/controls/StepButtons';
 import { formatCount } from '../../../models/formatCount';
-import type { ReplayResult } from '../../../models/replay';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFilteredResults } from '../../../store/replay/replaySelectors';
+import { selectListedResults } from '../matrix/selectListedResults';
 import { useLatestReplay } from '../../shared/queries/workspaceHooks';
 
 type EvidenceHeader = { title: string; subtitle?: string; iconButtons?: ReactElement };
@@ -15,27 +13,10 @@ export function useEvidenceHeader(
   showPayload: (payloadId: string) => void,
 ): EvidenceHeader {
   const replay = useLatestReplay();
-  const filteredResults = useAppSelector(selectFilteredResults);
+  const filteredResults = useAppSelector(selectListedResults);
   const result = replay?.results.find(candidate => candidate.payloadId === payloadId);
   if (result === undefined) {
     return { title: 'Evidence' };
-  }
-
-  function renderStepButton(
-    icon: IconName,
-    label: string,
-    target: ReplayResult | undefined,
-  ): ReactElement {
-    return (
-      <IconButton
-        icon={icon}
-        size={26}
-        color={target ? 'accent' : 'textSecondary'}
-        label={label}
-        isDisabled={target === undefined}
-        onPress={() => target && showPayload(target.payloadId)}
-      />
-    );
   }
 
   // A new verdict can take the payload out of the filter. Next then leads to the first row.
@@ -45,10 +26,12 @@ export function useEvidenceHeader(
     title: result.fileName,
     subtitle: index === -1 ? 'Evidence' : `Evidence · ${position}`,
     iconButtons: (
-      <>
-        {renderStepButton('chevron-up', 'Previous payload', filteredResults[index - 1])}
-        {renderStepButton('chevron-down', 'Next payload', filteredResults[index + 1])}
-      </>
+      <StepButtons
+        noun="payload"
+        items={filteredResults}
+        index={index}
+        onStep={target => showPayload(target.payloadId)}
+      />
     ),
   };
 }

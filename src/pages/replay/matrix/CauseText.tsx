@@ -15,6 +15,11 @@ export function CauseText({ cause }: { cause: Cause }): ReactElement {
       <Text variant="caption" color="textSecondary" numberOfLines={MAX_MESSAGE_LINE_COUNT}>
         {cause.message}
       </Text>
+      {cause.routeLabel !== undefined && (
+        <Text variant="caption" color="textSecondary" truncate="middle">
+          {cause.routeLabel}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectFilteredResults } from '../../../store/replay/replaySelectors';
+import { selectListedResults } from './selectListedResults';
 import { showDetail } from '../../../store/state/navigationSlice';
 import { EvidencePane } from '../evidence/EvidencePane';
 
 /** It is shown without navigating, so that Back and rotation behave as if nothing were open. */
 export function FirstEvidencePane(): ReactElement {
   const dispatch = useAppDispatch();
-  const payloadId = useAppSelector(state => selectFilteredResults(state).at(0)?.payloadId);
+  const payloadId = useAppSelector(state => selectListedResults(state).at(0)?.payloadId);
   return (
     <>
       {payloadId !== undefined && (

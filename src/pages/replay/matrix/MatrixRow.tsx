@@ -4,10 +4,11 @@ import { CardSegment } from '../../../Components/layout/CardSegment';
 import { Row } from '../../../Components/layout/Row';
 import { Icon } from '../../../Components/primitives/Icon';
 import { Text } from '../../../Components/primitives/Text';
-import { VERDICT_APPEARANCE } from '../../../Components/verdicts/verdictAppearance';
-import { VerdictTag } from '../../../Components/verdicts/VerdictTag';
+import { Tag } from '../../../Components/primitives/Tag';
+import { getResultAppearance } from '../../../Components/verdicts/getResultAppearance';
 import { getPayloadDraftKey } from '../../../models/editorDraft';
-import type { ReplayResult } from '../../../models/replay';
+import { formatRouteLabel } from '../../../models/labels';
+import { isChecked, type ReplayResult } from '../../../models/replay';
 import { SCHEMA_SIDES } from '../../../models/schema';
 import { selectUnsavedDocuments } from '../../../store/drafts/unsavedDocuments';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -37,19 +38,29 @@ export const MatrixRow = memo(function MatrixRow({
   isSelected,
 }: MatrixRowProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { payloadId, fileName, verdict } = result;
+  const { payloadId, fileName, route } = result;
   const { sideLabels, columnWidths } = layout;
-  const { label, description } = VERDICT_APPEARANCE[verdict];
-  const validity = { baseline: result.baselineValid, candidate: result.candidateValid };
+  const { description, ...tag } = getResultAppearance(result);
+  const routeLabel = route && formatRouteLabel(route);
+  const validity = isChecked(result)
+    ? { baseline: result.baselineValid, candidate: result.candidateValid }
+    : { baseline: null, candidate: null };
   const isUnsaved = useAppSelector(state =>
     selectUnsavedDocuments(state).some(
       ({ draftKey }) => draftKey === getPayloadDraftKey(payloadId),
     ),
   );
+  const routeText = routeLabel !== null && (
+    <Text variant="code" color="textSecondary" truncate="middle" style={styles.route}>
+      {routeLabel}
+    </Text>
+  );
   return (
     <CardSegment isFirst={false} isLast={isLast}>
       <Row
-        accessibilityLabel={`${fileName}, ${label}. ${description}`}
+        accessibilityLabel={[`${fileName}, ${tag.label}`, description, routeLabel]
+          .filter(Boolean)
+          .join('. ')}
         accessibilityHint={isUnsaved ? 'Unsaved changes' : undefined}
         isSelected={isSelected}
         onPress={() => dispatch(showDetail({ kind: 'evidence', payloadId }))}
@@ -58,24 +69,28 @@ export const MatrixRow = memo(function MatrixRow({
         {isUnsaved && <DraftDot style={styles.draftDot} />}
         {columnWidths ? (
           <>
-            <Text truncate="middle" style={styles.name}>
-              {fileName}
-            </Text>
+            <View style={styles.nameCell}>
+              <Text truncate="middle" style={styles.name}>
+                {fileName}
+              </Text>
+              {routeText}
+            </View>
             {SCHEMA_SIDES.map(side => (
               <View key={side} style={{ width: columnWidths[side] }}>
                 <ValidityIcon isValid={validity[side]} />
               </View>
             ))}
             <View style={{ width: columnWidths.verdict }}>
-              <VerdictTag verdict={verdict} />
+              <Tag {...tag} />
             </View>
           </>
         ) : (
           <View style={styles.stack}>
             <Text truncate="middle">{fileName}</Text>
+            {routeText}
             <View style={styles.stackedCells}>
               <View style={styles.stackedVerdict}>
-                <VerdictTag verdict={verdict} />
+                <Tag {...tag} />
               </View>
               <View style={styles.stackedSides}>
                 {SCHEMA_SIDES.map(side => (
@@ -98,7 +113,9 @@ export const MatrixRow = memo(function MatrixRow({
 const styles = StyleSheet.create({
   row: { gap: 0, paddingRight: spacing.md },
   draftDot: { marginRight: spacing.xs },
-  name: { flex: 1, marginRight: spacing.sm, fontSize: 14 },
+  nameCell: { flex: 1, marginRight: spacing.sm },
+  name: { fontSize: 14 },
+  route: { fontSize: 12, lineHeight: 18 },
   stack: { flex: 1, gap: spacing.xs },
   stackedCells: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   stackedVerdict: { flexGrow: 1 },

@@ -18,7 +18,7 @@ import { useSetFilter } from './useSetFilter';
 
 type PayloadFilterCardProps = { filter: Extract<ReplayFilter, { kind: 'payloads' }> };
 
-/** Names the cause or the schema change whose payloads the matrix shows. */
+/** Names the cause, the change or the body whose payloads the matrix shows. */
 export function PayloadFilterCard({ filter }: PayloadFilterCardProps): ReactElement {
   const { isSplit } = useLayout();
   const setFilter = useSetFilter();

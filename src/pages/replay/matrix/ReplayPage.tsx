@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { DeferredMount } from '../../../Components/layout/DeferredMount';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFilteredResults } from '../../../store/replay/replaySelectors';
+import { selectListedResults } from './selectListedResults';
 import { useLayout } from '../../../theme/useLayout';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
 import { useLatestReplay, usePayloadCount } from '../../shared/queries/workspaceHooks';
@@ -10,6 +10,7 @@ import { ImpactMatrix } from './ImpactMatrix';
 import { NoResultsState } from './NoResultsState';
 import { ReplayBanners } from './ReplayBanners';
 import { ReplayOverview } from './ReplayOverview';
+import { ResultSearchField } from './ResultSearchField';
 import { SchemaOnlyResult } from './SchemaOnlyResult';
 import { VerdictFilterChips } from './VerdictFilterChips';
 
@@ -17,7 +18,7 @@ export function ReplayPage(): ReactElement {
   const { isSplit } = useLayout();
   const payloadCount = usePayloadCount();
   const replay = useLatestReplay();
-  const hasMatches = useAppSelector(state => selectFilteredResults(state).length > 0);
+  const hasMatches = useAppSelector(state => selectListedResults(state).length > 0);
 
   if (replay !== null && replay.results.length === 0) {
     return (
@@ -46,6 +47,7 @@ export function ReplayPage(): ReactElement {
       {!isSplit && <ReplayBanners />}
       <ReplayOverview replay={replay} />
       {!isSplit && chips}
+      <ResultSearchField replay={replay} />
     </>
   );
   return (

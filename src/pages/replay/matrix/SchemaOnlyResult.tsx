@@ -23,7 +23,11 @@ export function SchemaOnlyResult({ replay }: { replay: LatestReplay }): ReactEle
           icon="file-multiple-outline"
           tone="neutral"
           title="See what real traffic does"
-          message="Add the JSON that your API sends or receives to see which payloads would break."
+          message={
+            replay.run.findings.operationCounts === null
+              ? 'Add the JSON that your API sends or receives to see which payloads would break.'
+              : 'Add a HAR file of calls to your API to see which of them these changes affect.'
+          }
         >
           <Button
             variant="secondary"

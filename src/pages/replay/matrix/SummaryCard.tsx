@@ -2,30 +2,49 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatRelativeTime } from '../../../Components/formatters/formatTime';
 import { Card } from '../../../Components/layout/Card';
-import { Row } from '../../../Components/layout/Row';
+import { ListRow } from '../../../Components/layout/ListRow';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import { OUTCOME_APPEARANCE } from '../../../Components/verdicts/outcomeAppearance';
 import { VerdictBar } from '../../../Components/verdicts/VerdictBar';
-import { formatCount } from '../../../models/formatCount';
+import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { getOutcome } from '../../../models/outcome';
+import { sumVerdictCounts } from '../../../models/replay';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppDispatch } from '../../../store/hooks';
-import { showLinkedSection, showSchema } from '../../../store/state/navigationSlice';
+import { showDetail, showLinkedSection, showSchema } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
+import { describeTrafficCoverage } from '../operations/describeTrafficCoverage';
 import { getFollowUp } from './getFollowUp';
+
+function DetailList({ details }: { details: string[] }): ReactElement {
+  return (
+    <View style={styles.details}>
+      {details.map(detail => (
+        <View key={detail} style={styles.detail}>
+          {details.length > 1 && (
+            <Text aria-hidden variant="caption" color="textSecondary">
+              •
+            </Text>
+          )}
+          <Text variant="caption" color="textSecondary" style={styles.detailText}>
+            {detail}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay }): ReactElement {
   const dispatch = useAppDispatch();
   const { kind, headline, details } = getOutcome(run);
   const followUp = getFollowUp(run);
+  const { checkedCounts, operationCounts } = run.findings;
   const scope =
-    results.length === 0 ? 'Schemas compared' : `${formatCount(results.length)} replayed`;
-  const detailText = details.length > 0 && (
-    <Text variant="caption" color="textSecondary">
-      {details.join('\n')}
-    </Text>
-  );
+    results.length === 0
+      ? 'Schemas compared'
+      : `${formatCount(results.length - run.counts.unmatched)} replayed`;
   return (
     <Card>
       <View style={styles.summary}>
@@ -36,16 +55,21 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
         <Text variant="caption" color="textSecondary">
           {`${scope} ${formatRelativeTime(run.finishedAt)} · informational only`}
         </Text>
-        {kind !== 'not_checked' && results.length > 0 && (
+        {kind !== 'not_checked' && sumVerdictCounts(checkedCounts) > 0 && (
           <View style={styles.bar}>
-            <VerdictBar counts={run.counts} />
+            <VerdictBar counts={checkedCounts} />
           </View>
         )}
+        {details.length > 0 && <DetailList details={details} />}
       </View>
-      {followUp === null ? (
-        detailText && <Row>{detailText}</Row>
-      ) : (
-        <Row
+      {followUp !== null && (
+        <ListRow
+          icon={followUp.target === 'diff' ? 'compare-horizontal' : 'pencil-outline'}
+          iconColor="accent"
+          title={followUp.label}
+          titleVariant="captionStrong"
+          titleColor="accent"
+          accessibilityLabel={followUp.label}
           hasChevron
           onPress={() =>
             dispatch(
@@ -54,14 +78,26 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
                 : showSchema({ side: followUp.target }),
             )
           }
-        >
-          <View style={styles.followUp}>
-            {detailText}
-            <Text variant="captionStrong" color="accent">
-              {followUp.label}
-            </Text>
-          </View>
-        </Row>
+        />
+      )}
+      {operationCounts !== null && (
+        <ListRow
+          icon="radar"
+          title={describeTrafficCoverage(operationCounts)}
+          titleVariant="caption"
+          hasChevron
+          onPress={() => dispatch(showDetail({ kind: 'replayOperations', group: 'all' }))}
+        />
+      )}
+      {operationCounts !== null && operationCounts.failClosed > 0 && (
+        <ListRow
+          icon="shield-alert-outline"
+          iconColor="stillFailing"
+          title={`${formatQuantity(operationCounts.failClosed, 'operation')} could not be checked`}
+          titleVariant="caption"
+          hasChevron
+          onPress={() => dispatch(showDetail({ kind: 'replayOperations', group: 'failClosed' }))}
+        />
       )}
     </Card>
   );
@@ -70,5 +106,7 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   bar: { marginTop: spacing.xs },
-  followUp: { flex: 1, gap: spacing.xxs },
+  details: { gap: spacing.xxs, marginTop: spacing.sm },
+  detail: { flexDirection: 'row', gap: spacing.sm },
+  detailText: { flex: 1 },
 });

@@ -25,15 +25,19 @@ export function VerdictFilterChips({ replay }: { replay: LatestReplay }): ReactE
   const setFilter = useSetFilter();
   // Without a check, the verdicts follow from the schema alone, so their counts are no findings.
   const isChecked = getOutcome(replay.run).kind !== 'not_checked';
+  const { checkedCounts } = replay.run.findings;
+  const verdicts = VERDICTS.filter(
+    verdict => verdict !== 'unmatched' || checkedCounts.unmatched > 0,
+  );
   const chips: FilterChip<ChipValue>[] = [
     { value: 'all', label: 'All', count: replay.results.length },
-    ...VERDICTS.filter(verdict => verdict !== 'unmatched').map(verdict => ({
+    ...verdicts.map(verdict => ({
       value: verdict,
       label: VERDICT_APPEARANCE[verdict].label,
       tone: VERDICT_APPEARANCE[verdict].tone,
       count:
-        isChecked || verdict === 'parse_error'
-          ? replay.run.counts[VERDICT_COUNT_KEYS[verdict]]
+        isChecked || verdict === 'parse_error' || verdict === 'unmatched'
+          ? checkedCounts[VERDICT_COUNT_KEYS[verdict]]
           : undefined,
     })),
   ];

@@ -1,6 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import type { SchemaSide } from '../../../engine/schema/types';
-import { SIDE_LABELS } from '../../../models/labels';
+import { formatRouteLabel, SIDE_LABELS } from '../../../models/labels';
 import type { ReplayResult } from '../../../models/replay';
 import { MAX_FONT_SCALE } from '../../../theme/typography';
 
@@ -25,9 +25,14 @@ const CHARACTER_WIDTH = 7.3;
 const MIN_NAME_LENGTH = 16;
 const MAX_NAME_LENGTH = 32;
 
-/** The width that the average file name needs at a font scale of 1. */
+/** The route is on a line of its own below the file name. */
+function getNameLength({ fileName, route }: ReplayResult): number {
+  return Math.max(fileName.length, route === null ? 0 : formatRouteLabel(route).length);
+}
+
+/** The width that the average name needs at a font scale of 1. */
 function estimateNameWidth(results: ReplayResult[]): number {
-  const totalLength = results.reduce((sum, result) => sum + result.fileName.length, 0);
+  const totalLength = results.reduce((sum, result) => sum + getNameLength(result), 0);
   const averageLength = totalLength / results.length;
   return CHARACTER_WIDTH * Math.min(Math.max(averageLength, MIN_NAME_LENGTH), MAX_NAME_LENGTH);
 }

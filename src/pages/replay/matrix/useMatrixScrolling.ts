@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
 import type { ReplayResult } from '../../../models/replay';
 import { useAppSelector } from '../../../store/hooks';
-import { selectReplayFilter } from '../../../store/state/replaySlice';
+import { selectReplayFilter, selectReplaySearchText } from '../../../store/state/replaySlice';
 import { useLayout } from '../../../theme/useLayout';
 import { useReplay } from '../../shared/replay/useReplay';
 
@@ -13,13 +13,14 @@ export function useMatrixScrolling(
   const listRef = useRef<FlashListRef<ReplayResult>>(null);
   const { isReplaying } = useReplay();
   const filter = useAppSelector(selectReplayFilter);
+  const searchText = useAppSelector(selectReplaySearchText);
   const { isSplit } = useLayout();
   // In a single pane the chips scroll with the list, and must stay under the user's finger.
   const scrollResetFilter = isSplit || filter.kind === 'payloads' ? filter : null;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetFilter]);
+  }, [scrollResetFilter, searchText]);
 
   useEffect(() => {
     if (isReplaying) {

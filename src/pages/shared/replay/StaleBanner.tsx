@@ -32,13 +32,15 @@ export function StaleBanner(): ReactElement | null {
       />
     );
   }
+  // After the last payload is deleted, Replay offers to add some instead.
+  const canReplay = payloads.length > 0 || replay?.results.length === 0;
   return (
     <Banner
       tone="warning"
       icon="clock-alert-outline"
       title="Results are stale."
       message={message}
-      action={payloads.length > 0 ? { label: 'Replay now', onPress: startReplay } : undefined}
+      action={canReplay ? { label: 'Replay now', onPress: startReplay } : undefined}
       style={styles.banner}
     />
   );

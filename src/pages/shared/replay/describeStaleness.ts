@@ -1,4 +1,5 @@
 import { joinWithAnd } from '../../../engine/text/joinWithAnd';
+import { encodeAssignment, type Payload } from '../../../models/payload';
 import { encodeSchemaOptions } from '../../../models/schemaOptions';
 import type { Workspace } from '../../../models/workspace';
 
@@ -9,18 +10,24 @@ export function describeStaleness(workspace: Omit<Workspace, 'snapshotCount'>): 
     return null;
   }
   const { run, results } = replay;
-  if (run.findings.changeCounts === null) {
+  if (run.findings.predatesRoles) {
     return 'An earlier version of Schemaproof ran the last replay.';
   }
-  const replayedHashes = new Map(results.map(result => [result.payloadId, result.payloadSha]));
+  const resultsById = new Map(results.map(result => [result.payloadId, result]));
+  const isReplayed = ({ id, sha256, assignment }: Payload): boolean => {
+    const result = resultsById.get(id);
+    return (
+      result?.payloadSha === sha256 && result.encodedAssignment === encodeAssignment(assignment)
+    );
+  };
   const hasChanged = {
     baseline: schemas.baseline.sha256 !== run.baselineSha,
     candidate: schemas.candidate.sha256 !== run.candidateSha,
-    corpus:
-      payloads.length !== results.length ||
-      payloads.some(payload => replayedHashes.get(payload.id) !== payload.sha256),
+    corpus: payloads.length !== results.length || !payloads.every(isReplayed),
+    role: project.schemaOptions.role !== run.schemaOptions.role,
     'keyword settings':
-      encodeSchemaOptions(project.schemaOptions) !== encodeSchemaOptions(run.schemaOptions),
+      encodeSchemaOptions({ ...project.schemaOptions, role: run.schemaOptions.role }) !==
+      encodeSchemaOptions(run.schemaOptions),
   };
   const inputNames = Object.entries(hasChanged).flatMap(([name, isChanged]) =>
     isChanged ? [name] : [],

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SeverityTag } from '../../../Components/changes/SeverityTag';
+import { formatWrappablePointer } from '../../../Components/formatters/formatLongPointer';
+import { Card } from '../../../Components/layout/Card';
+import { Row } from '../../../Components/layout/Row';
+import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import { Text } from '../../../Components/primitives/Text';
+import { listAffectingIndexes } from '../../../models/diffImpact';
+import { formatCount } from '../../../models/formatCount';
+import type { IndexedChange } from '../../../models/replay';
+import { useAppDispatch } from '../../../store/hooks';
+import { selectedChangesQuery } from '../../../store/replay/runQueries';
+import { pushDetail } from '../../../store/state/navigationSlice';
+import { spacing } from '../../../theme/metrics';
+import { useQuery } from '../../shared/queries/useQuery';
+import { useProject } from '../../shared/queries/workspaceHooks';
+import { QueryErrorBanner } from './QueryErrorBanner';
+import type { ReplayedPayload } from './useReplayedPayload';
+
+const MAX_LISTED_CHANGES = 5;
+
+function ChangeRow({ change }: { change: IndexedChange }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { replayStale } = useProject();
+  const { entryIndex: rowIndex, field, message, severity, keyword, key } = change;
+  const showChange = (): void => {
+    dispatch(pushDetail({ kind: 'change', target: { rowIndex, field, keyword, key } }));
+  };
+  // The Change page shows the current diff, which can lack the rows of a stale run.
+  return (
+    <Row hasChevron onPress={replayStale ? undefined : showChange}>
+      <View style={styles.texts}>
+        <Text variant="code">{formatWrappablePointer(field)}</Text>
+        <View style={styles.summary}>
+          <SeverityTag severity={severity} />
+          <Text variant="caption" color="textSecondary" style={styles.message}>
+            {message}
+          </Text>
+        </View>
+      </View>
+    </Row>
+  );
+}
+
+/** A payload can pass both sides and still carry a field that its readers are about to lose. */
+export function PayloadChangeSection({ payload }: { payload: ReplayedPayload }): ReactElement {
+  const { projectId, runId } = payload.reference;
+  const entryIndexes = listAffectingIndexes(payload.result);
+  const query = useQuery(
+    selectedChangesQuery,
+    entryIndexes.length === 0 ? null : { projectId, runId, entryIndexes },
+  );
+  const changes = (['breaking', 'review'] as const).flatMap(severity =>
+    query.status === 'ready' ? query.value.filter(change => change.severity === severity) : [],
+  );
+  if (changes.length === 0) {
+    return <QueryErrorBanner title="Its changes could not be loaded." query={query} />;
+  }
+  const title =
+    changes.length > MAX_LISTED_CHANGES
+      ? `Changes that affect it · top ${MAX_LISTED_CHANGES} of ${formatCount(changes.length)}`
+      : 'Changes that affect it';
+  return (
+    <>
+      <SectionHeading title={title} />
+      <Card>
+        {changes.slice(0, MAX_LISTED_CHANGES).map(change => (
+          <ChangeRow key={change.entryIndex} change={change} />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1, gap: spacing.xs },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  message: { flexShrink: 1 },
+});
