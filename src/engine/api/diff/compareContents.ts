@@ -66,6 +66,13 @@ export function compareContents(context: MessageContext, bodies: Sides<Body>): v
   const { messageKind, role, statuses } = context;
   const contents = mapSides(bodies, body => body.contents);
   const lists = mapSides(bodies, (_, side) => findSwaggerList(context, side));
+  // Swagger 2.0 cannot give a media type to a body without a schema.
+  const isUndescribed = SIDES.every(side =>
+    contents[side].every(({ schemaPointer }) => schemaPointer === null),
+  );
+  if (isUndescribed && SIDES.some(side => lists[side] !== null)) {
+    return;
+  }
   const hasAssumedType = SIDES.some(side => lists[side]?.isDeclared === false);
   const location = statuses === null ? 'request body' : `${statuses.candidate} response`;
   for (const namedPair of pairContents(contents)) {

@@ -72,8 +72,10 @@ export function compareOperations(
   const unpairedKeys = new Set<string | null>(
     operations.filter(({ presence }) => presence !== 'both').map(({ key }) => key),
   );
-  const schemePairs = pairSecuritySchemes(descriptions).filter(isOnBothSides);
-  const schemeNames = new Map(schemePairs.map(pair => [pair.baseline.name, pair.candidate.name]));
+  const schemePairs = pairSecuritySchemes(descriptions);
+  const schemeNames = new Map(
+    schemePairs.filter(isOnBothSides).map(pair => [pair.baseline.name, pair.candidate.name]),
+  );
   const changes: OperationChange[] = [];
   const sites: SchemaSite[] = [];
 

@@ -95,6 +95,20 @@ function listRules({ baseline, candidate }: Sides<Requirement[]>): Rule[] {
     const message = 'No longer requires authentication';
     return [{ severity: 'review', direction: null, message, consequence }];
   }
+  const isDropped = (credentials: Requirement): boolean =>
+    credentials.size > 0 &&
+    !isAccepted(
+      credentials,
+      candidate.filter(({ size }) => size > 0),
+    );
+  if (baseline.some(isDropped)) {
+    return baseline.filter(isDropped).map(credentials => ({
+      severity: 'review',
+      direction: null,
+      message: clipText(`No longer reads ${formatSchemeNames(credentials)}`, MAX_TEXT_LENGTH),
+      consequence: 'Clients that send these credentials may be treated as anonymous.',
+    }));
+  }
   return added.map(credentials => ({
     severity: 'safe',
     direction: null,

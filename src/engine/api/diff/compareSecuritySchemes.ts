@@ -1,7 +1,7 @@
 import { mapSides, mergeNames, type Sides } from '../../schema/comparison/sides';
 import type { Operation } from '../types';
-import { createSecuritySubject } from './compareSecurity';
 import type { Finding, OperationChange } from './changes';
+import { createSecuritySubject } from './compareSecurity';
 import type { SecurityScheme } from './securitySchemes';
 
 type Rule = Pick<Finding, 'severity' | 'message' | 'consequence'>;
@@ -20,6 +20,10 @@ const NOUNS = new Map([
 ]);
 
 function getRule(keyword: string, { baseline, candidate }: Sides<string | null>): Rule {
+  if (keyword === 'type' && candidate === null) {
+    const consequence = 'Operations still ask for it, but nothing says how clients must send it.';
+    return { severity: 'review', message: 'No longer defined', consequence };
+  }
   const credentialMessage = CREDENTIAL_MESSAGES.get(keyword);
   if (credentialMessage !== undefined) {
     const consequence = 'Clients that authenticate as they do today will be rejected.';
@@ -63,14 +67,25 @@ function compareSettings(schemes: Sides<SecurityScheme>): Finding[] {
 
 /** Lists each change of a scheme once for every operation that uses it in both versions. */
 export function compareSecuritySchemes(
-  schemes: Sides<SecurityScheme>,
+  { baseline, candidate }: Sides<SecurityScheme | null>,
   operationPairs: Sides<Operation | null>[],
 ): OperationChange[] {
+  if (baseline === null) {
+    return [];
+  }
+  const schemes = {
+    baseline,
+    candidate: candidate ?? { ...baseline, pointer: '', settings: new Map() },
+  };
   const findings = compareSettings(schemes);
   if (findings.length === 0) {
     return [];
   }
-  const subject = { ...createSecuritySubject(schemes), field: schemes.candidate.name };
+  const subject = {
+    ...createSecuritySubject(schemes),
+    pointer: (candidate ?? baseline).pointer,
+    field: schemes.candidate.name,
+  };
   const operationIndexes = operationPairs.flatMap((pair, index) => {
     const isUsed = mapSides(pair, (operation, side) =>
       operation?.security.alternatives.some(scopes => Object.hasOwn(scopes, schemes[side].name)),
@@ -78,7 +93,7 @@ export function compareSecuritySchemes(
     return isUsed.baseline && isUsed.candidate ? [index] : [];
   });
   return findings.flatMap((finding): OperationChange[] => {
-    if (operationIndexes.length > 0) {
+    if (operationIndexes.length > 0 || candidate === null) {
       return operationIndexes.map(operationIndex => ({ operationIndex, subject, finding }));
     }
     const unusedFinding: Finding = {

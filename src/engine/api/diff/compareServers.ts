@@ -1,6 +1,7 @@
 import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
 import { clipText } from '../../text/clipText';
-import type { Operation, Server } from '../types';
+import { listStrings } from '../reading/ObjectReader';
+import type { ApiDescription, Operation, Server } from '../types';
 import {
   createMissTest,
   locateMember,
@@ -46,27 +47,34 @@ function compareBasePaths(operations: Sides<Operation>): Finding | null {
   };
 }
 
-function compareHosts(operations: Sides<Operation>): Finding | null {
-  const { baseline, candidate } = mapSides(operations, ({ servers }) =>
-    servers.flatMap(({ host }) => host ?? []),
-  );
-  if (candidate.length === 0 || baseline.every(host => candidate.includes(host))) {
+function listProtocols({ root, version }: ApiDescription, operation: Operation): string[] {
+  return version === '2.0'
+    ? listStrings(operation.value.schemes ?? root.schemes)
+    : operation.servers.flatMap(({ url }) => /^\w+(?=:\/\/)/.exec(url.toLowerCase())?.[0] ?? []);
+}
+
+/** A side that lists none does not say where the API is. */
+function compareOrigins(
+  noun: 'host' | 'protocol',
+  { baseline, candidate }: Sides<string[]>,
+): Finding | null {
+  if (candidate.length === 0 || baseline.every(text => candidate.includes(text))) {
     return null;
   }
   return {
     severity: 'review',
     direction: null,
-    message: 'A host is no longer listed',
-    consequence: 'Check that the old host keeps answering the clients that call it.',
+    message: `A ${noun} is no longer listed`,
+    consequence: `Check that the old ${noun} keeps working for the clients that use it.`,
     keyword: 'servers',
-    key: 'host',
+    key: noun,
     beforeText: formatList(baseline),
     afterText: formatList(candidate),
   };
 }
 
 /** The servers of a webhook or a callback are the client's own. */
-export function compareServers({ operations, addChange }: OperationContext): void {
+export function compareServers({ descriptions, operations, addChange }: OperationContext): void {
   if (operations.candidate.name.kind !== 'path') {
     return;
   }
@@ -80,5 +88,12 @@ export function compareServers({ operations, addChange }: OperationContext): voi
     isCarriedBy: () => true,
   };
   addChange(subject, compareBasePaths(operations));
-  addChange(subject, compareHosts(operations));
+  const hosts = mapSides(operations, operation =>
+    operation.servers.flatMap(({ host }) => host ?? []),
+  );
+  addChange(subject, compareOrigins('host', hosts));
+  const protocols = mapSides(operations, (operation, side) =>
+    listProtocols(descriptions[side], operation),
+  );
+  addChange(subject, compareOrigins('protocol', protocols));
 }

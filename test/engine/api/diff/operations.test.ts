@@ -43,6 +43,11 @@ describe('servers', () => {
     [[], ['/v1'], ['review Server address: Served under another base path']],
     [['/v1', '/v2'], ['/v2'], ['review Server address: A base path is removed']],
     [['https://a.test'], ['https://b.test'], ['review Server address: A host is no longer listed']],
+    [
+      ['http://a.test'],
+      ['https://a.test'],
+      ['review Server address: A protocol is no longer listed'],
+    ],
     [['/v1'], ['/v2', '/v1/'], []],
   ])('%j to %j', (baseline, candidate, expected) => {
     expect(listRows(createServedApi(...baseline), createServedApi(...candidate))).toEqual(expected);

@@ -16,6 +16,7 @@ test.each([
   ['breaking', 'Now needs the scope write', [{ oauth: ['read'] }], [{ oauth: ['write', 'read'] }]],
   ['breaking', 'Now needs key and oauth together', [{ key: [] }], [{ key: [], oauth: [] }]],
   ['review', 'No longer requires authentication', [{ key: [] }], []],
+  ['review', 'No longer reads key', [{ key: [] }, {}], [{}]],
   ['safe', 'Now also accepts oauth', [{ key: [] }], [{ oauth: [] }, { key: [] }]],
   ['safe', 'Needs fewer credentials or scopes with oauth', [{ oauth: ['read'] }], [{ oauth: [] }]],
 ])('%s: %s', (severity, message, baseline, candidate) => {
@@ -76,4 +77,13 @@ test('a change of a scheme that no operation uses needs review', () => {
   expect(
     listRows(createUnsecuredApi(API_KEY), createUnsecuredApi({ ...API_KEY, name: 'X-Token' })),
   ).toEqual(['review auth: The key is sent under another name']);
+});
+
+test.each([
+  [[{ auth: [] }], ['review auth: No longer defined']],
+  [[], []],
+])('the definition of a scheme is removed under the requirements %j', (security, expected) => {
+  const baseline = createApi({ security }, { components: { securitySchemes: { auth: API_KEY } } });
+
+  expect(listRows(baseline, createApi({ security }))).toEqual(expected);
 });

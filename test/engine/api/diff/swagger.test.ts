@@ -74,3 +74,9 @@ test('a media type that leaves the global list is one row', () => {
 
   expect(rows).toMatchObject([{ severity: 'breaking', field: 'text/xml', pointer: '/produces' }]);
 });
+
+test('a media type without a schema is no change against Swagger 2.0', () => {
+  const baseline = createApi({ responses: { 200: { content: { 'application/json': {} } } } });
+
+  expect(listRows(baseline, createSwaggerApi({ responses: { 200: {} } }))).toEqual([]);
+});
