@@ -1,5 +1,6 @@
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import type { Sides } from '../../schema/comparison/sides';
+import { DISCRIMINATOR_KEYWORDS } from '../../schema/query/mappings';
 import type { ComparisonUse } from './ComparisonUse';
 import { markUnchecked } from './markUnchecked';
 import { rateChange, type Rating } from './rateChange';
@@ -22,6 +23,10 @@ const RATINGS_WORST_FIRST: Rating[] = ['breaking', 'unproven', 'review', 'safe']
 
 function rateOccurrence({ change, use }: ChangeOccurrence): Rating {
   const rating = rateChange(change, use.role);
+  // To OpenAPI a discriminator is a hint, which some validators ignore, so only a payload settles it.
+  if (DISCRIMINATOR_KEYWORDS.includes(change.entry.keyword)) {
+    return rating === 'breaking' ? 'unproven' : rating;
+  }
   const validSide = use.role === 'incoming' ? 'baseline' : 'candidate';
   const isShown = (entryIndex: number): boolean => use.showsBreak?.(entryIndex, validSide) ?? false;
   return rating === 'unproven' && change.entryIndexes.some(isShown) ? 'breaking' : rating;

@@ -7,6 +7,8 @@ import { UNION_KEYWORDS } from '../../schema/query/keywordValues';
 import { getValueLists } from './getValueLists';
 import { combineDirections, type SchemaChange } from './SchemaChange';
 
+const LEADING_KEYWORDS = ['type', ...UNION_KEYWORDS];
+
 function differsOnlyInNull({ entry }: SchemaChange): boolean {
   const { baseline, candidate } = getValueLists(entry);
   return (
@@ -36,11 +38,11 @@ function findLeadingChange(
   if (differsOnlyInNull(change)) {
     return siblings.find(({ entry }) => entry.keyword === 'type');
   }
-  const branch =
-    UNION_KEYWORDS.includes(change.entry.keyword) && findAddedSchema(candidate, change);
-  return siblings.find(
-    sibling => sibling.kind === 'addedSubtype' && branch === findAddedSchema(candidate, sibling),
-  );
+  if (change.kind !== 'addedSubtype' || change.entry.keyword !== 'mapping') {
+    return undefined;
+  }
+  const subtype = findAddedSchema(candidate, change);
+  return siblings.find(sibling => findAddedSchema(candidate, sibling) === subtype);
 }
 
 /**
@@ -54,7 +56,7 @@ export function mergeRelatedChanges(
   const leadersByPair = new Map<SchemaPairNode, SchemaChange[]>();
   for (const change of changes) {
     const { kind, entry, pairs } = change;
-    if (kind === 'addedSubtype' || (kind === 'keyword' && entry.keyword === 'type')) {
+    if (kind === 'keyword' && LEADING_KEYWORDS.includes(entry.keyword)) {
       getOrInsert(leadersByPair, pairs[0], () => []).push(change);
     }
   }
@@ -65,6 +67,7 @@ export function mergeRelatedChanges(
       remainingChanges.push(change);
     } else {
       const direction = combineDirections([leader.entry.direction, change.entry.direction]);
+      leader.kind = change.kind === 'addedSubtype' ? change.kind : leader.kind;
       leader.entry = { ...leader.entry, direction };
       leader.entryIndexes.push(...change.entryIndexes);
     }

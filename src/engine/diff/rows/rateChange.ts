@@ -34,8 +34,7 @@ function rateOutgoing(change: SchemaChange): Rating {
     case 'removedProperty':
       return change.isRequired ? 'breaking' : 'review';
     case 'addedSubtype':
-      // It tightens when only the schema of a known value is new, and not the value itself.
-      return direction === 'tighten' ? 'review' : 'unproven';
+      return 'unproven';
     case 'keyword':
       if (direction === 'change') {
         return 'unproven';

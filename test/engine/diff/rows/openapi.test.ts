@@ -68,7 +68,7 @@ test.each([
 ] as const)('a new branch of an %s union with a discriminator is one %s row', (role, severity) => {
   const rows = listComponentRows(createShipments(['Sea']), createShipments(['Sea', 'Rail']), role);
 
-  expect(rows).toMatchObject([{ severity, message: 'New type “Rail”' }]);
+  expect(rows).toMatchObject([{ severity, message: 'Can now be Rail' }]);
 });
 
 test('a discriminator that moves to another property names both', () => {
@@ -82,9 +82,21 @@ test('a discriminator that moves to another property names both', () => {
 
   expect(rows).toMatchObject([
     {
+      severity: 'review',
+      isUnproven: true,
       message: 'Discriminator changed from “mode” to “kind”',
       beforeText: 'by "mode"',
       afterText: 'by "kind"',
     },
   ]);
+});
+
+test('a new subtype of a schema with a discriminator is safe to receive', () => {
+  const Shipment = { ...OPEN, discriminator: { propertyName: 'mode' } };
+  const Rail = { allOf: [createReference('Shipment'), RAIL] };
+  const Sea = { allOf: [createReference('Shipment'), SEA] };
+
+  const rows = listComponentRows({ Shipment, Sea }, { Shipment, Sea, Rail }, 'incoming');
+
+  expect(rows).toMatchObject([{ severity: 'safe', message: 'New type “Rail”' }]);
 });
