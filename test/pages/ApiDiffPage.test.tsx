@@ -1,11 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { listFields, renderDiff, renderSampleApiDiff } from '../support/diffSteps';
+import { createHar } from '../support/harFixtures';
 import { pressControl, typeText } from '../support/renderApp';
+import {
+  createCall,
+  createDescriptionText,
+  createOperation,
+  SHOP_API,
+} from '../support/replayApiFixtures';
 import { getWorkspace } from '../support/startStore';
 
-function formatDescription(schema) {
-  const responses = { 200: { description: 'OK', content: { 'application/json': { schema } } } };
-  return JSON.stringify({ openapi: '3.1.0', paths: { '/notes': { get: { responses } } } });
+function formatDescription(response) {
+  return createDescriptionText({ '/notes': { get: createOperation({ response }) } });
 }
 
 const FAULTY_DESCRIPTIONS = {
@@ -32,6 +38,17 @@ describe('the list', () => {
     await typeText('Search changes', field);
 
     expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+  });
+
+  test('counts the responses of a removed operation as broken', async () => {
+    await renderDiff({
+      baseline: formatDescription({ type: 'object' }),
+      candidate: createDescriptionText({}),
+      traffic: createHar([createCall('GET /notes', { response: {} })]),
+      isReplayed: true,
+    });
+
+    expect(screen.getByText('Breaks 1 response')).toBeOnTheScreen();
   });
 
   test('can be searched by operation', async () => {
@@ -113,6 +130,14 @@ describe('a change', () => {
         name: /^GET \/orders, 200 response · data\[\].*customer.*email, \d+ payloads?$/,
       }),
     ).toBeOnTheScreen();
+  });
+
+  test('counts the broken payloads among those of an operation', async () => {
+    await renderDiff({ ...SHOP_API, isReplayed: true });
+
+    await pressControl(/^Tighten: items/);
+
+    expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
   });
 
   test('of a response has an example that old clients reject', async () => {

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 import { CardSegment } from './CardSegment';
-import { LIST_RENDERING_PROPS } from './listRendering';
+import { LIST_RENDERING_PROPS, TALL_LIST_RENDERING_PROPS } from './listRendering';
 import { PAGE_CONTENT_STYLE } from './PageScrollView';
 
 type Section = { items: unknown[] };
@@ -15,6 +15,8 @@ type CardSectionListProps<SectionType extends Section> = {
   footer?: ReactElement;
   emptyState?: ReactElement;
   scrollProps?: ScrollProps<SectionType>;
+  /** For rows of several lines, of which few fit the screen. */
+  hasTallRows?: boolean;
 };
 
 /** `itemIndex` is null for the section's heading. */
@@ -35,6 +37,7 @@ export function CardSectionList<SectionType extends Section>({
   footer,
   emptyState,
   scrollProps,
+  hasTallRows = false,
 }: CardSectionListProps<SectionType>): ReactElement {
   const entries = useMemo(
     () =>
@@ -48,7 +51,7 @@ export function CardSectionList<SectionType extends Section>({
   );
   return (
     <FlashList
-      {...LIST_RENDERING_PROPS}
+      {...(hasTallRows ? TALL_LIST_RENDERING_PROPS : LIST_RENDERING_PROPS)}
       {...scrollProps}
       data={entries}
       keyExtractor={(_entry, index) => String(index)}

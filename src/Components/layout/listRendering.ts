@@ -5,3 +5,9 @@ export const LIST_RENDERING_PROPS = {
   // The default of 2 rows per pass lays the list out seven times before it is shown.
   overrideProps: { initialDrawBatchSize: 16 },
 };
+
+/** The same for rows of several lines. */
+export const TALL_LIST_RENDERING_PROPS = {
+  ...LIST_RENDERING_PROPS,
+  overrideProps: { initialDrawBatchSize: 7 },
+};

@@ -1,15 +1,15 @@
+import { createDescriptionText, createOperation } from '../../support/replayApiFixtures';
 import { getButton, getTab } from '../support/controls';
 import { closeChange, openChange, openExample } from '../support/diff';
 import { closeDetail, openSection } from '../support/navigation';
 import { openProject, openSampleApi } from '../support/projects';
-import { createList, formatJson } from './projectContents';
+import { createList } from './projectContents';
 import type { Scenario } from './runScenario';
 
 const ACCOUNT_REFERENCE = { $ref: '#/components/schemas/Account' };
 
-function createPathItem(schema: object): object {
-  const content = { 'application/json': { schema } };
-  return { get: { responses: { 200: { description: 'OK', content } } } };
+function createPathItem(response: object): object {
+  return { get: createOperation({ response }) };
 }
 
 /** 240 operations share one component. */
@@ -19,11 +19,10 @@ function formatLargeDescription(balanceType: string, reportSchema: object): stri
     `/v1/treasury/financial_accounts/{account}/ledger_${index}`,
     createPathItem(index % 2 === 0 ? ACCOUNT_REFERENCE : page),
   ]);
-  return formatJson({
-    openapi: '3.1.0',
-    paths: { ...Object.fromEntries(paths), '/v1/reports': createPathItem(reportSchema) },
-    components: { schemas: { Account: { properties: { balance: { type: balanceType } } } } },
-  });
+  return createDescriptionText(
+    { ...Object.fromEntries(paths), '/v1/reports': createPathItem(reportSchema) },
+    { Account: { properties: { balance: { type: balanceType } } } },
+  );
 }
 
 export const API_DIFF_SCENARIOS: Scenario[] = [

@@ -54,8 +54,12 @@ export function createDiffPreparation(
   });
   const isApi = (): boolean => findDescriptions(getSides()) !== null;
   const api = createApiPreparation(() => getSides() as Sides<LoadedDescription>);
+  let diff: PreparedDiff | null = null;
 
   function runDiffStep(stepIndex: number): number {
+    if (diff !== null) {
+      return stepIndex + 1;
+    }
     if (stepIndex < SIDES.length) {
       const { kind } = getSide(SIDES[stepIndex]);
       return SIDES.length + (kind === 'description' ? api.steps.length : 0);
@@ -68,13 +72,12 @@ export function createDiffPreparation(
 
   return {
     runDiffStep,
-    getDiff: memoize(() =>
-      isApi()
+    getDiff: () =>
+      (diff ??= isApi()
         ? api.prepareDiff()
         : preparePlainDiff(
             compareLoadedSchemas(schemas, mapSides(getSides(), getPlainSchema)),
             schemas.role,
-          ),
-    ),
+          )),
   };
 }

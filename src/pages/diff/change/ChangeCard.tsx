@@ -6,8 +6,12 @@ import { Text } from '../../../Components/primitives/Text';
 import { SchemaPointerRow } from '../../../Components/source/SchemaPointerRow';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { spacing } from '../../../theme/metrics';
+import { formatWrappableField } from '../shared/describeChange';
 import type { Change } from '../shared/listChanges';
 import { ChangedLinesView } from './ChangedLinesView';
+
+/** The header of a small phone truncates a longer field, so the card repeats it. */
+const MAX_TITLE_LENGTH = 20;
 
 type ChangeCardProps = { change: Change; onOpenSchema(side: SchemaSide): void };
 
@@ -19,6 +23,9 @@ export function ChangeCard({ change, onOpenSchema }: ChangeCardProps): ReactElem
     <Card>
       <View style={styles.summary}>
         <SeverityTag severity={severity} />
+        {row.field.length > MAX_TITLE_LENGTH && (
+          <Text variant="code">{formatWrappableField(row)}</Text>
+        )}
         <Text role="heading" variant="title">
           {row.message}
         </Text>

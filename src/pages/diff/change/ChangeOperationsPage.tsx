@@ -8,6 +8,8 @@ import { GroupedList } from '../shared/GroupedList';
 import { ReachedOperationRow } from './ReachedOperationRow';
 import { type ReachedOperation, useReachedOperations } from './useReachedOperations';
 
+const MAX_USE_COUNT = 5;
+
 function getGroupTitle({ payloadCount }: ReachedOperation): string {
   return payloadCount > 0 ? 'Seen in your traffic' : 'According to the descriptions';
 }
@@ -22,7 +24,7 @@ function ReachedOperationList(props: ChangeProps): ReactElement {
       <GroupedList
         rows={operations}
         getGroupTitle={getGroupTitle}
-        renderRow={reached => <ReachedOperationRow {...reached} />}
+        renderRow={reached => <ReachedOperationRow reached={reached} maxUseCount={MAX_USE_COUNT} />}
       />
     </DetailFrame>
   );

@@ -17,7 +17,9 @@ export function ReachSection(props: ChangeProps): ReactElement {
   const operations = useReachedOperations(props);
   const quantity = formatQuantity(operations.length, 'operation');
   const target = createChangeTarget(props.change);
-  const showAllLink = operations.length > MAX_SHOWN_OPERATION_COUNT && (
+  const isShortened =
+    operations.length > MAX_SHOWN_OPERATION_COUNT || operations.some(({ uses }) => uses.length > 1);
+  const showAllLink = isShortened && (
     <LinkButton
       label="Show all"
       accessibilityLabel={`Show all ${quantity}`}
@@ -29,7 +31,7 @@ export function ReachSection(props: ChangeProps): ReactElement {
       <SectionHeading title={`Reaches ${quantity}`} action={showAllLink} />
       <Card>
         {operations.slice(0, MAX_SHOWN_OPERATION_COUNT).map(reached => (
-          <ReachedOperationRow key={reached.operation.key} {...reached} />
+          <ReachedOperationRow key={reached.operation.key} reached={reached} maxUseCount={1} />
         ))}
       </Card>
     </>

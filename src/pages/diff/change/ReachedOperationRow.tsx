@@ -7,36 +7,34 @@ import { pushDetail } from '../../../store/state/navigationSlice';
 import { formatWrappableField } from '../shared/describeChange';
 import type { ReachedOperation } from './useReachedOperations';
 
-const MAX_SHOWN_USE_COUNT = 3;
+type ReachedOperationRowProps = { reached: ReachedOperation; maxUseCount: number };
 
-/** One line for each use, such as "200 response · customer.email". */
-function formatUses(uses: ChangeUse[]): string {
-  const lines = uses
-    .slice(0, MAX_SHOWN_USE_COUNT)
+/** One text for each use, such as "200 response · customer.email". */
+function formatUses(uses: ChangeUse[], maxUseCount: number): string[] {
+  const texts = uses
+    .slice(0, maxUseCount)
     .map(use => [use.location, formatWrappableField(use)].filter(Boolean).join(' · '));
-  const omittedCount = uses.length - lines.length;
-  return lines.concat(omittedCount > 0 ? `and ${formatCount(omittedCount)} more` : []).join('\n');
+  const omittedCount = uses.length - texts.length;
+  return omittedCount > 0 ? [...texts, `and ${formatCount(omittedCount)} more`] : texts;
 }
 
 export function ReachedOperationRow({
-  operation,
-  uses,
-  payloadCount,
-  leadingCount,
-}: ReachedOperation): ReactElement {
+  reached: { operation, uses, payloadCount, leadingCount },
+  maxUseCount,
+}: ReachedOperationRowProps): ReactElement {
   const dispatch = useAppDispatch();
-  const subtitle = formatUses(uses);
+  const useTexts = formatUses(uses, maxUseCount);
   const hasPayloads = payloadCount > 0;
   const prefix = leadingCount < payloadCount ? `${formatCount(leadingCount)} of ` : '';
   const labelParts = [
     operation.label,
-    subtitle,
+    ...useTexts,
     hasPayloads && prefix + formatQuantity(payloadCount, 'payload'),
   ];
   return (
     <OperationRow
       operation={operation}
-      subtitle={subtitle}
+      subtitle={useTexts.join('\n')}
       countText={hasPayloads ? prefix + formatCount(payloadCount) : undefined}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       accessibilityHint="Lists the changes of this operation"

@@ -7,7 +7,7 @@ import { useChangeDetails } from './useChangeDetails';
 
 export type ReachedOperation = {
   operation: ComparedOperation;
-  /** Empty until the details of the change are read. */
+  /** The most direct first. Empty until the details of the change are read. */
   uses: ChangeUse[];
   /** Of the payloads that the change concerns. */
   payloadCount: number;
@@ -24,13 +24,27 @@ function countByOperation(groups: PayloadGroup[]): Map<string | undefined, numbe
   return counts;
 }
 
+function getFieldLength(use: ChangeUse | undefined): number {
+  return use?.field.length ?? 0;
+}
+
+function compareOperations(left: ReachedOperation, right: ReachedOperation): number {
+  return (
+    right.leadingCount - left.leadingCount ||
+    right.payloadCount - left.payloadCount ||
+    getFieldLength(left.uses.at(0)) - getFieldLength(right.uses.at(0))
+  );
+}
+
 function listReachedOperations(props: ChangeProps, uses: ChangeUse[]): ReachedOperation[] {
   const operations = props.diff.operations ?? [];
   const groups = listPayloadGroups(props.change, props.diff.impact);
   const payloadCounts = countByOperation(groups);
   const leadingCounts = countByOperation(groups.slice(0, 1));
   const usesByOperation = new Map<number, ChangeUse[]>();
-  for (const use of uses) {
+  for (const use of uses
+    .slice()
+    .sort((left, right) => getFieldLength(left) - getFieldLength(right))) {
     getOrInsert(usesByOperation, use.operationIndex, () => []).push(use);
   }
   return props.change.row.operationIndexes
@@ -40,13 +54,10 @@ function listReachedOperations(props: ChangeProps, uses: ChangeUse[]): ReachedOp
       payloadCount: payloadCounts.get(operations[index].key) ?? 0,
       leadingCount: leadingCounts.get(operations[index].key) ?? 0,
     }))
-    .sort(
-      (left, right) =>
-        right.leadingCount - left.leadingCount || right.payloadCount - left.payloadCount,
-    );
+    .sort(compareOperations);
 }
 
-/** The operations that reach a change, those with the most payloads first. */
+/** The operations that reach a change, by their payloads and then by how directly they reach it. */
 export function useReachedOperations({ change, diff }: ChangeProps): ReachedOperation[] {
   const details = useChangeDetails(change);
   const uses = details.status === 'ready' ? details.value.uses : null;

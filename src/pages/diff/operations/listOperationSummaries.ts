@@ -3,7 +3,7 @@ import type { Severity } from '../../../engine/diff/types';
 import { SEVERITIES } from '../shared/listChanges';
 import type { ObservedDiff } from '../shared/useObservedDiff';
 
-export type SeverityCounts = Record<Severity, number>;
+type SeverityCounts = Record<Severity, number>;
 
 /** `group` is the worst severity, unless the operation fails closed. */
 export type OperationSummary = {
@@ -37,5 +37,10 @@ export function listOperationSummaries(diff: ObservedDiff): OperationSummary[] {
     counts: counts[index],
     group: getGroup(operation, counts[index]),
   }));
-  return GROUPS.flatMap(group => summaries.filter(summary => summary.group === group));
+  return summaries.sort(
+    (left, right) =>
+      GROUPS.indexOf(left.group) - GROUPS.indexOf(right.group) ||
+      right.counts.breaking - left.counts.breaking ||
+      right.counts.review - left.counts.review,
+  );
 }

@@ -32,6 +32,7 @@ export function GroupedList<Row>({
   const hasHeader = listProps.header !== undefined;
   return (
     <CardSectionList
+      hasTallRows
       sections={groups}
       renderHeading={group => (
         <SectionHeading title={group.title} isFirst={!hasHeader && group === groups[0]} />

@@ -77,15 +77,16 @@ export function listPayloadGroups(change: Change, impactState: ImpactState): Pay
     payloadIds.flatMap(payloadId => impactState.resultsById.get(payloadId) ?? []);
   const broken = listResults(change.impact.brokenPayloadIds);
   const recovered = listResults(change.impact.recoveredPayloadIds);
+  const isAboutOperation = change.row.category === 'operations';
+  // Without its operation or status, a response is lost to the client, and not the sender's to fix.
+  const isBroken = ({ role }: ReplayResult): boolean =>
+    role !== 'outgoing' || (isAboutOperation && change.severity === 'breaking');
   const groups: [GroupKind, ReplayResult[]][] = [
-    [BROKEN, broken.filter(result => result.role !== 'outgoing')],
+    [BROKEN, broken.filter(isBroken)],
     [RECOVERED_OUTGOING, recovered.filter(result => result.role !== 'incoming')],
-    [BROKEN_OUTGOING, broken.filter(result => result.role === 'outgoing')],
+    [BROKEN_OUTGOING, broken.filter(result => !isBroken(result))],
     [RECOVERED, recovered.filter(result => result.role === 'incoming')],
-    [
-      change.row.category === 'operations' ? CALLING : CARRYING,
-      listResults(change.impact.carryingPayloadIds),
-    ],
+    [isAboutOperation ? CALLING : CARRYING, listResults(change.impact.carryingPayloadIds)],
   ];
   return groups
     .filter(([, results]) => results.length > 0)
