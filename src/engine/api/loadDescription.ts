@@ -10,6 +10,7 @@ import type {
 } from '../schema/types';
 import { createRouter, type Router } from './createRouter';
 import { readDescription } from './readDescription';
+import { findMemberPointer } from './reading/readContents';
 import type { ApiDescription, Operation } from './types';
 
 export const MESSAGE_KINDS: readonly MessageKind[] = ['request', 'response'];
@@ -31,7 +32,9 @@ export function listSchemaPointers(operation: Operation, messageKind: MessageKin
     messageKind === 'request'
       ? [...operation.parameters, ...(operation.requestBody?.contents ?? [])]
       : operation.responses.flatMap(({ headers, contents }) => [...headers, ...contents]);
-  return owners.flatMap(({ schemaPointer }) => schemaPointer ?? []);
+  return owners
+    .flatMap(owner => [owner.schemaPointer, findMemberPointer(owner, 'itemSchema')])
+    .filter(pointer => pointer !== null);
 }
 
 /** `version` is `identifyVersion(root)`. */

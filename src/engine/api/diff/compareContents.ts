@@ -1,6 +1,7 @@
 import { appendToken } from '../../pointer/formatPointer';
 import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
 import type { SchemaSide } from '../../schema/types';
+import { findMemberPointer, SCHEMA_KEYWORDS } from '../reading/readContents';
 import type { Content, Located } from '../types';
 import { locateMember, type MessageContext, type Subject } from './changes';
 import { compareMediaTypes } from './compareMediaTypes';
@@ -10,9 +11,6 @@ import { matchesRange, pairContents } from './pairContents';
 import { getLatest, isOnBothSides } from './pairItems';
 
 type Body = Located & { contents: Content[] };
-
-/** `itemSchema` describes each item of a stream in OpenAPI 3.2. */
-const SCHEMA_KEYWORDS = ['schema', 'itemSchema'];
 
 const TEXT_MEDIA_TYPE = /^text\/(plain|csv)$|[/+]xml$|\/x-www-form-urlencoded$|\/form-data$/;
 
@@ -37,9 +35,7 @@ function findSwaggerList(
 function compareSchemas(context: MessageContext, pair: Sides<Content>, subject: Subject): void {
   const { messageKind, role, statuses } = context;
   for (const keyword of SCHEMA_KEYWORDS) {
-    const schemaPointers = mapSides(pair, ({ pointer, value }) =>
-      (value[keyword] ?? null) === null ? null : appendToken(pointer, keyword),
-    );
+    const schemaPointers = mapSides(pair, content => findMemberPointer(content, keyword));
     if (isOnBothSides(schemaPointers)) {
       const mediaTypes = mapSides(pair, ({ mediaType }) => mediaType);
       const site = { messageKind, role, statuses, mediaTypes, schemaPointers };

@@ -1,3 +1,4 @@
+import { isJsonObject } from '../../json/values/isJsonObject';
 import { mapSides, type Sides } from '../../schema/comparison/sides';
 import type { Located, Parameter } from '../types';
 import type { Finding, MessageContext, Subject } from './changes';
@@ -81,7 +82,7 @@ function becomesRepeatable(
     candidate.location === 'query' &&
     getValueShape(schemas.baseline) === 'scalar' &&
     getValueShape(schemas.candidate) === 'array' &&
-    items !== undefined &&
+    isJsonObject(items) &&
     (minItems === 0 || minItems === 1) &&
     getSerialization(candidate, descriptions.candidate.version, 'array') === EXPLODED_FORM
   );

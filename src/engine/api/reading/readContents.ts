@@ -4,9 +4,14 @@ import type { Content, Located } from '../types';
 import { listStrings, type ObjectReader } from './ObjectReader';
 
 /** `itemSchema` describes each item of a stream in OpenAPI 3.2. */
-export function findSchemaPointer({ pointer, value }: Located): string | null {
-  const keyword = ['schema', 'itemSchema'].find(name => (value[name] ?? null) !== null);
-  return keyword === undefined ? null : appendToken(pointer, keyword);
+export const SCHEMA_KEYWORDS = ['schema', 'itemSchema'];
+
+export function findMemberPointer({ pointer, value }: Located, keyword: string): string | null {
+  return (value[keyword] ?? null) === null ? null : appendToken(pointer, keyword);
+}
+
+export function findSchemaPointer(owner: Located): string | null {
+  return findMemberPointer(owner, 'schema') ?? findMemberPointer(owner, 'itemSchema');
 }
 
 /** Reads the `content` of an object of OpenAPI 3. */

@@ -72,3 +72,13 @@ test.each([
     `${severity} pet: Type changed from ${before} to ${after}`,
   ]);
 });
+
+test('an itemSchema beside a schema fails closed when it is no schema', () => {
+  const createStream = itemSchema => ({
+    requestBody: { content: { 'application/jsonl': { schema: {}, itemSchema } } },
+  });
+
+  expect(listRows(createStream, {}, 5)).toEqual([
+    'review Description: Cannot be read in the candidate',
+  ]);
+});
