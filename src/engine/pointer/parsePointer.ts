@@ -2,7 +2,7 @@ const INVALID_ESCAPE = /~(?![01])/;
 const ARRAY_INDEX = /^(?:0|[1-9]\d*)$/;
 
 function unescapeToken(token: string): string {
-  return token.replace(/~1/g, '/').replace(/~0/g, '~');
+  return token.includes('~') ? token.replace(/~1/g, '/').replace(/~0/g, '~') : token;
 }
 
 /** Returns the unescaped reference tokens (RFC 6901), or null when `pointer` is malformed. */

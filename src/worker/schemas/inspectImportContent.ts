@@ -1,8 +1,9 @@
-import { readDescription } from '../../engine/api/readDescription';
 import { bundleSchemas } from '../../engine/bundle/bundleSchemas';
 import { rankRootFiles } from '../../engine/bundle/rankRootFiles';
 import type { SchemaFile } from '../../engine/bundle/types';
 import { isJsonObject } from '../../engine/json/values/isJsonObject';
+import { OPENAPI_DRAFTS } from '../../engine/schema/document/drafts';
+import { listComponentPointers } from '../../engine/schema/document/listComponentPointers';
 import type { ImportChoices, ImportFile, ImportInspection } from './types';
 
 function inspectSchemaFile(file: SchemaFile): ImportInspection {
@@ -52,6 +53,6 @@ export function inspectImportContent(files: ImportFile[]): ImportInspection {
     return { kind: 'invalid', fileName, reason: description.reason };
   }
   const { root, version } = description.value;
-  const names = Array.from(readDescription(root, version).componentPointers.keys());
+  const names = Array.from(listComponentPointers(root, OPENAPI_DRAFTS[version]).keys());
   return { kind: 'openApi', names, fileName, version };
 }

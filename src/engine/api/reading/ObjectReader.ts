@@ -42,8 +42,11 @@ export class ObjectReader {
   }
 
   resolveReference(start: Located | null): Located | null {
+    if (start?.value.$ref === undefined) {
+      return start;
+    }
     const visitedPointers = new Set<string>();
-    let object = start;
+    let object: Located | null = start;
     while (object?.value.$ref !== undefined) {
       if (visitedPointers.has(object.pointer)) {
         return this.addFault(appendToken(object.pointer, '$ref'), 'Leads back to itself');
@@ -80,7 +83,7 @@ export class ObjectReader {
       .filter(isIncluded)
       .flatMap(name => {
         const member = this.readMember(map, name);
-        return member === null ? [] : { ...member, name };
+        return member === null ? [] : { pointer: member.pointer, value: member.value, name };
       });
   }
 

@@ -16,9 +16,10 @@ export function findSchemaPointer(owner: Located): string | null {
 
 /** Reads the `content` of an object of OpenAPI 3. */
 export function readContents(reader: ObjectReader, owner: Located): Content[] {
-  return reader.listMembers(reader.readMember(owner, 'content')).map(({ name, ...content }) => ({
-    ...content,
-    mediaType: normalizeMediaType(name),
+  return reader.listMembers(reader.readMember(owner, 'content')).map(content => ({
+    pointer: content.pointer,
+    value: content.value,
+    mediaType: normalizeMediaType(content.name),
     schemaPointer: findSchemaPointer(content),
   }));
 }

@@ -38,9 +38,10 @@ function readRequestBody(
 
 function readResponses(reader: ObjectReader, operation: Located): ApiResponse[] {
   const responses = reader.listMembers(reader.readMember(operation, 'responses'), isNotExtension);
-  return responses.map(({ name, ...response }) => ({
-    ...response,
-    status: name === 'default' ? name : name.toUpperCase(),
+  return responses.map(response => ({
+    pointer: response.pointer,
+    value: response.value,
+    status: response.name === 'default' ? response.name : response.name.toUpperCase(),
     headers: reader
       .listMembers(reader.readMember(response, 'headers'))
       .map(header => readParameter(reader, header, header.name, 'header')),

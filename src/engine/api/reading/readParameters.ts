@@ -13,7 +13,7 @@ export function readParameter(
     findSchemaPointer(object) ??
     (reader.version === '2.0' ? pointer : (readContents(reader, object)[0]?.schemaPointer ?? null));
   const isRequired = location === 'path' || value.required === true;
-  return { ...object, name, location, isRequired, schemaPointer };
+  return { pointer, value, name, location, isRequired, schemaPointer };
 }
 
 /** A parameter of a later owner replaces the same one of an earlier owner. */

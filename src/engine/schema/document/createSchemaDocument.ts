@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../collections';
 import type { JsonObject, JsonValue } from '../../json/types';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { isJsonObject } from '../../json/values/isJsonObject';
@@ -76,6 +77,7 @@ export function createSchemaDocument(
   const origin = { uri, draft };
   const nodes: SchemaNode[] = [];
   const nodesBySchema = new Map<JsonValue, SchemaNode>();
+  const nodesByPointer = new Map<string, SchemaNode | null>();
   const resources = new Map<string, SchemaResource>();
   const ambiguousUris = new Set<string>();
   const references: SchemaReference[] = [];
@@ -176,21 +178,23 @@ export function createSchemaDocument(
       return null;
     }
     let ancestor = nodesBySchema.get(start) ?? root;
-    let path: string[] = [];
+    let pathStart = 0;
     let value: JsonValue | undefined = start;
-    for (const token of tokens) {
-      value = getChildValue(value, token);
+    for (let index = 0; index < tokens.length; index++) {
+      value = getChildValue(value, tokens[index]);
       if (value === undefined) {
         return null;
       }
       const node = nodesBySchema.get(value);
-      path = node === undefined ? path.concat(token) : [];
-      ancestor = node ?? ancestor;
+      if (node !== undefined) {
+        ancestor = node;
+        pathStart = index + 1;
+      }
     }
-    if (path.length === 0) {
+    if (pathStart === tokens.length) {
       return ancestor;
     }
-    return isSchema(value) ? getNode(value, ancestor, path) : null;
+    return isSchema(value) ? getNode(value, ancestor, tokens.slice(pathStart)) : null;
   }
 
   function findTarget(base: SchemaResource, reference: string): SchemaNode | null {
@@ -243,6 +247,10 @@ export function createSchemaDocument(
   }
 
   function findNode(pointer: string): SchemaNode | null {
+    return getOrInsert(nodesByPointer, pointer, () => resolvePointer(pointer));
+  }
+
+  function resolvePointer(pointer: string): SchemaNode | null {
     const node = findDescendant(root.resource, pointer);
     const firstToken = node === null ? parsePointer(pointer)?.[0] : undefined;
     const metaschema = nodesBySchema.get(findMetaschema(firstToken ?? '') ?? null)?.resource;
