@@ -87,7 +87,7 @@ export function compareLoadedSchemas(
   }
   const documents = { baseline: baseline.document, candidate: candidate.document };
   const schemas = mapSides(documents, (document, side) =>
-    createComparedSchema(document, loaded[side].status.unsupported),
+    createComparedSchema(document, loaded[side].status.unsupported, loaded[side].validator),
   );
   const roots = mapSides(documents, ({ root }) => root);
   const { diff, graph } = compareRoots(schemas, [roots], {

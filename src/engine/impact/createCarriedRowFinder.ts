@@ -3,7 +3,6 @@ import type { ComparisonGraph } from '../diff/compareSchemas';
 import { indexListedEdges } from '../diff/graph/edges';
 import type { RowAnchor } from '../diff/prepared/rowAnchors';
 import type { JsonValue } from '../json/types';
-import { createEvaluator } from '../schema/comparison/createEvaluator';
 import { mapSides, SIDES } from '../schema/comparison/sides';
 import type { PairEdge, SchemaPairNode } from '../schema/comparison/types';
 import { describeSchemas } from '../schema/query/describeSchemas';
@@ -43,7 +42,7 @@ export function createCarriedRowFinder(
 ): CarriedRowFinder {
   const { schemas } = graph;
   const plans = planWalk(graph, anchors);
-  const evaluators = mapSides(schemas, createEvaluator);
+  const evaluators = mapSides(schemas, schema => schema.evaluator);
   const typeMasks = new Map<PairEdge, TypeMask>();
 
   function getBranchTypes(branch: PairEdge): TypeMask {

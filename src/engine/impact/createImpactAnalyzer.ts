@@ -2,7 +2,6 @@ import { listSortedIndexes } from '../collections';
 import type { SchemaComparison } from '../diff/compareSchemas';
 import { dependsOnDraft } from '../diff/dependsOnDraft';
 import type { JsonValue } from '../json/types';
-import { createEvaluator } from '../schema/comparison/createEvaluator';
 import { mapSides, SIDES } from '../schema/comparison/sides';
 import type { Change, SchemaPairNode } from '../schema/comparison/types';
 import { findResponsibleChanges, type ListedPairs } from './findResponsibleChanges';
@@ -22,7 +21,7 @@ export function createImpactAnalyzer({ diff, graph }: SchemaComparison): ImpactA
   if (graph === null || diff.entries.length === 0 || diff.failClosedSides.length > 0) {
     return () => [];
   }
-  const evaluators = mapSides(graph.schemas, createEvaluator);
+  const evaluators = mapSides(graph.schemas, schema => schema.evaluator);
   const draftIndex = diff.entries.findIndex(entry => entry.keyword === '$schema');
 
   const listedPairs: ListedPairs = new Map();

@@ -4,7 +4,6 @@ import type { ComparedSchema } from '../../schema/comparison/createComparedSchem
 import type { DisjointnessProver, UnionContext } from '../../schema/comparison/types';
 import { isEmptySchema } from '../../schema/comparison/views';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
-import { createValidator } from '../../schema/evaluation/createValidator';
 import type { Validity } from '../../schema/evaluation/runPasses';
 import { listChildSchemas } from '../../schema/query/childSchemas';
 import { findPropertyValues } from '../../schema/query/describeSchemas';
@@ -20,7 +19,7 @@ const NO_CONTEXT: UnionContext = { typeMask: ALL_TYPES, requiredNames: [] };
 /** Proves by type, by allowed values or by a required member that no instance has two branches. */
 export function createDisjointnessProver(schema: ComparedSchema): DisjointnessProver {
   const { document } = schema;
-  const validator = createValidator(document, schema);
+  const { validator } = schema.evaluator;
   // The result of a subschema with `$dynamicRef` depends on the path that leads to it.
   const canValidateAlone = document.references.every(({ keyword }) => keyword === '$ref');
   const summaries = new Map<SchemaNode, BranchSummary>();

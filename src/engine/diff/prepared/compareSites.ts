@@ -52,7 +52,9 @@ export function compareSites(
   const roots = sites.map(({ schemaPointers }) =>
     mapSides(schemaPointers, (pointer, side) => embedded[side].findEntry(pointer) as SchemaNode),
   );
-  const schemas = mapSides(embedded, ({ document }) => createComparedSchema(document, []));
+  const schemas = mapSides(embedded, ({ document, validator }) =>
+    createComparedSchema(document, [], validator),
+  );
   const comparison = compareRoots(schemas, roots, {
     unchangedNodes: findUnchangedNodes(schemas, roots),
   });

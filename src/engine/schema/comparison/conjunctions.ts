@@ -6,7 +6,7 @@ import { UNION_KEYWORDS } from '../query/keywordValues';
 import { listSubschemas } from '../query/subschemas';
 import { getTypeMask, type TypeMask } from '../typeMasks';
 import type { ComparedSchema } from './createComparedSchema';
-import { createEvaluator, type Evaluator } from './createEvaluator';
+import type { Evaluator } from './createEvaluator';
 
 /** A subschema of either side. */
 export type Constraint = { schema: ComparedSchema; evaluator: Evaluator; node: SchemaNode };
@@ -21,7 +21,7 @@ export type Conjunction = { conjuncts: Constraint[]; typeMask: TypeMask; unions:
 const CHOICE_KEYWORDS = UNION_KEYWORDS.concat('$dynamicRef', '$recursiveRef');
 
 export function createRootConstraint(schema: ComparedSchema): Constraint {
-  return { schema, evaluator: createEvaluator(schema), node: schema.document.root };
+  return { schema, evaluator: schema.evaluator, node: schema.document.root };
 }
 
 export function createConstraint({ schema, evaluator }: Constraint, node: SchemaNode): Constraint {

@@ -5,7 +5,9 @@ import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { getKeywordPointer, type SchemaNode } from '../document/SchemaNode';
 import { createAliasResolver } from '../evaluation/createAliasResolver';
+import { createValidator, type Validator } from '../evaluation/createValidator';
 import type { UnsupportedKeyword } from '../types';
+import { createEvaluator, type Evaluator } from './createEvaluator';
 
 /** One side of a comparison. Every keyword of its nodes is well formed, even if it fails closed. */
 export type ComparedSchema = {
@@ -14,6 +16,7 @@ export type ComparedSchema = {
   rootValue: JsonValue;
   unsupported: UnsupportedKeyword[];
   compilePattern: PatternCompiler;
+  evaluator: Evaluator;
   /** Skips the schemas that hold nothing but `$ref`. */
   resolveAlias(node: SchemaNode): SchemaNode;
 };
@@ -37,19 +40,22 @@ function removeKeywords({ nodes }: SchemaDocument, keywords: UnsupportedKeyword[
   }
 }
 
-/** Takes ownership of `document`. */
+/** Removes the uninterpretable keywords from `document`. `validator` is null if it fails closed. */
 export function createComparedSchema(
   document: SchemaDocument,
   unsupported: UnsupportedKeyword[],
+  validator: Validator | null,
 ): ComparedSchema {
   const rootValue = document.root.resource.rootSchema;
   removeKeywords(document, unsupported.filter(isUninterpretable));
+  const compilePattern = createPatternCompiler();
   const resolveAlias = createAliasResolver(document);
   return {
     document,
     rootValue,
     unsupported,
-    compilePattern: createPatternCompiler(),
+    compilePattern,
+    evaluator: createEvaluator(validator ?? createValidator(document, { compilePattern })),
     // The diff lists `format`, so a schema that has one is more than an alias.
     resolveAlias: node =>
       getKeywordValue(node, 'format') === undefined ? resolveAlias(node) : node,

@@ -1,9 +1,8 @@
 import type { JsonValue } from '../../json/types';
 import { getJsonType } from '../../json/values/getJsonType';
 import type { SchemaNode } from '../document/SchemaNode';
-import { createValidator, type Validator } from '../evaluation/createValidator';
+import type { Validator } from '../evaluation/createValidator';
 import { convertToLimitEvidence } from '../evaluation/EvaluationLimitError';
-import type { ComparedSchema } from './createComparedSchema';
 
 /** Evaluates the parts of a schema separately. An undecided result counts as a failure. */
 export type Evaluator = {
@@ -13,8 +12,7 @@ export type Evaluator = {
   passesKeyword(node: SchemaNode, keyword: string, instance: JsonValue): boolean;
 };
 
-export function createEvaluator({ document, compilePattern }: ComparedSchema): Evaluator {
-  const validator = createValidator(document, { compilePattern });
+export function createEvaluator(validator: Validator): Evaluator {
   const { getSubschema, memoizer } = validator.compiler;
 
   function passesKeyword(node: SchemaNode, keyword: string, instance: JsonValue): boolean {
