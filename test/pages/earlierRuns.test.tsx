@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { showProject } from '../../src/store/state/navigationSlice';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { readFixture } from '../reliability/openFixture';
 import { pressControl, renderApp, waitUntilSettled } from '../support/renderApp';
 import { getProjects } from '../support/startStore';
 
 async function renderStoredReplay(fileName: string) {
-  const databaseBytes = readFileSync(join(__dirname, '../fixtures/storedFormats', fileName));
+  const databaseBytes = readFixture(fileName);
   const { store } = await renderApp({ services: await createFakeServices({ databaseBytes }) });
   const [{ id: projectId }] = getProjects(store);
   await waitUntilSettled(() => store.dispatch(showProject({ projectId, section: 'replay' })));

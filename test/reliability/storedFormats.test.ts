@@ -1,8 +1,5 @@
 // The app wrote these files, which hold one project. Users keep such files, so never regenerate
 // them: a new format version gets new fixtures beside them.
-import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { readEvidence } from '../../src/database/replayResultRepository';
 import { applyInverse } from '../../src/store/patches/applyInverse';
 import { patchRunQuery, targetOperationsQuery } from '../../src/store/patches/patchQueries';
@@ -10,20 +7,17 @@ import { runReplay } from '../../src/store/replay/runReplay';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
 import { selectDrafts } from '../../src/store/state/draftsSlice';
 import { selectEditorFontSize } from '../../src/store/state/settingsSlice';
-import { openProject } from '../../src/store/workspace/openProject';
-import { createFakeServices } from '../fakes/createFakeServices';
-import { openPackageBytes, savePackageBytes, unzipTexts } from '../store/packages/packageHarness';
+import { savePackageBytes, unzipTexts } from '../store/packages/packageHarness';
 import {
   getPayloadId,
-  getProjects,
   getWorkspace,
   readPatchRuns,
   readPayloadTexts,
   readQuery,
   readSnapshots,
   readText,
-  startStore,
 } from '../support/startStore';
+import { openDatabaseFixture, openPackageFixture, readFixture } from './openFixture';
 import { listIntegrityProblems } from './readStoredState';
 
 const ORIGINAL_TEXTS = {
@@ -43,34 +37,8 @@ const VERDICT_COUNTS = {
   unmatched: 0,
 };
 
-function readFixture(fileName: string) {
-  return new Uint8Array(readFileSync(join(__dirname, '../fixtures/storedFormats', fileName)));
-}
-
-async function openOnlyProject(app: Awaited<ReturnType<typeof startStore>>) {
-  const [{ id: projectId }] = getProjects(app.store);
-  await app.store.dispatch(openProject({ projectId })).unwrap();
-  return { ...app, projectId };
-}
-
-/** The default fake IDs could equal those in the files. */
-async function startApp(databaseBytes?: Uint8Array) {
-  const services = await createFakeServices({ databaseBytes });
-  return startStore({ ...services, idGenerator: { generateId: randomUUID } });
-}
-
-async function openDatabaseFixture() {
-  return openOnlyProject(await startApp(readFixture('version1.sqlite')));
-}
-
-async function openPackageFixture(fileName: string) {
-  const app = await startApp();
-  await openPackageBytes(app, readFixture(fileName));
-  return openOnlyProject(app);
-}
-
 describe.each([
-  ['version 1 database', openDatabaseFixture],
+  ['version 1 database', () => openDatabaseFixture('version1.sqlite')],
   ['version 1 package', () => openPackageFixture('version1.jsonforge')],
   ['version 2 package', () => openPackageFixture('version2.jsonforge')],
 ])('a %s', (_format, openFixture) => {
@@ -159,7 +127,7 @@ test.each(['version1.jsonforge', 'version2.jsonforge'])(
 
 describe('a version 1 database also', () => {
   test('gives its replay with causes and evidence', async () => {
-    const { store, projectId } = await openDatabaseFixture();
+    const { store, projectId } = await openDatabaseFixture('version1.sqlite');
     const { run, causes } = getWorkspace(store).replay;
 
     const { errors } = await store.dispatch((_dispatch, _getState, { database }) =>
@@ -174,7 +142,7 @@ describe('a version 1 database also', () => {
   });
 
   test('gives its drafts', async () => {
-    const { store } = await openDatabaseFixture();
+    const { store } = await openDatabaseFixture('version1.sqlite');
 
     const drafts = selectDrafts(store.getState()).map(({ draftKey, text }) => [draftKey, text]);
 
@@ -185,7 +153,7 @@ describe('a version 1 database also', () => {
   });
 
   test('gives its settings', async () => {
-    const { store } = await openDatabaseFixture();
+    const { store } = await openDatabaseFixture('version1.sqlite');
 
     expect(selectEditorFontSize(store.getState())).toBe(16);
   });
