@@ -18,7 +18,8 @@ afterAll(() => jest.useRealTimers());
 async function readInputs({ services, projectId }: BaseApp) {
   const rows = await services.sqlDriver.runQuery({
     sql: `SELECT
-      (SELECT group_concat(sha256) FROM (SELECT sha256 FROM Payload WHERE projectId = ?1 ORDER BY id)),
+      (SELECT group_concat(sha256 || coalesce(assignment, ''))
+        FROM (SELECT sha256, assignment FROM Payload WHERE projectId = ?1 ORDER BY id)),
       (SELECT group_concat(sha256) FROM (SELECT sha256 FROM Schema WHERE projectId = ?1 ORDER BY side)),
       schemaOptions FROM Project WHERE id = ?1`,
     params: [projectId],

@@ -2,6 +2,7 @@ import {
   adaptCaptureOptions,
   DEFAULT_CAPTURE_OPTIONS,
 } from '../../src/formats/capture/defaultCaptureOptions';
+import { LIMITS } from '../../src/models/limits';
 import { discardDrafts } from '../../src/store/drafts/discardDrafts';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { importCapture } from '../../src/store/imports/importCapture';
@@ -42,6 +43,7 @@ import { deleteSnapshot } from '../../src/store/snapshots/deleteSnapshot';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
 import { setDraftText } from '../../src/store/state/draftsSlice';
 import type { FakeFile } from '../fakes/createFakeFileService';
+import { MINIMAL_FILES, zipFiles } from '../store/packages/packageHarness';
 import { createHar, createHarEntry, createJsonBody } from '../support/harFixtures';
 import {
   type BaseApp,
@@ -76,6 +78,10 @@ const HAR_TEXT = createHar([
     content: createJsonBody(LARGE_ORDERS[1]),
   }),
 ]);
+const API_PACKAGE_BYTES = zipFiles({
+  ...MINIMAL_FILES,
+  'candidate.json': `{"openapi":"3.1.0"${' '.repeat(LIMITS.documentBytes)}}`,
+});
 const side = 'candidate';
 const LARGE = { needsLargeCorpus: true };
 
@@ -176,6 +182,9 @@ export const WORKFLOWS: Workflow[] = [
   ),
   defineWorkflow('open package', ({ files }) => openPackage({ file: { ...files[0] } }), {
     listFiles: ({ packageBytes }) => [{ name: 'Orders.jsonforge', content: packageBytes }],
+  }),
+  defineWorkflow('open API package', ({ files }) => openPackage({ file: { ...files[0] } }), {
+    listFiles: () => [{ name: 'Shop.jsonforge', content: API_PACKAGE_BYTES }],
   }),
   defineWorkflow('save package', ({ projectId }) => savePackage({ projectId })),
   defineWorkflow('export inverses', ({ projectId, runId }) =>

@@ -4,7 +4,7 @@ const BodySchema = v.object({
   mimeType: v.nullish(v.string(), ''),
   text: v.nullish(v.string(), ''),
   encoding: v.nullish(v.string(), ''),
-  params: v.fallback(v.array(v.unknown()), []),
+  params: v.optional(v.fallback(v.array(v.unknown()), []), []),
 });
 
 const QueryParameterSchema = v.object({ name: v.string(), value: v.nullish(v.string(), '') });
