@@ -1,6 +1,7 @@
 // The app wrote these files, which hold one API project. Users keep such files, so never regenerate
 // them: a new format version gets new fixtures beside them.
 import { applyInverse } from '../../src/store/patches/applyInverse';
+import { duplicateProject } from '../../src/store/projects/duplicateProject';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { reportPreviewQuery } from '../../src/store/reports/reportPreviewQuery';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
@@ -110,3 +111,19 @@ describe('the run of a version 6 database', () => {
     expect(report.results[0]).toMatchObject({ verdict: 'regression', operation: 'POST /orders' });
   });
 });
+
+test.each(['Payload', 'SnapshotPayload', 'ReplayRun', 'ReplayResult'])(
+  'a duplicate of the API project has every column of %s',
+  async table => {
+    const { store, services, projectId } = await openDatabaseFixture('version6.sqlite');
+    async function readRows(id: string) {
+      const sql = `SELECT * FROM ${table} WHERE projectId = ? ORDER BY rowid`;
+      const rows = await services.sqlDriver.runQuery({ sql, params: [id] });
+      return rows.map(row => ({ ...row, projectId: null }));
+    }
+
+    const copy = await store.dispatch(duplicateProject({ projectId })).unwrap();
+
+    expect(await readRows(copy.projectId)).toEqual(await readRows(projectId));
+  },
+);
