@@ -63,9 +63,9 @@ describe('Compare two versions', () => {
     await pressControl(/3 match none/);
 
     expect(
-      await screen.findByLabelText(/^GET \/events\/\{id\} 200, metrics.*no operation.*, 2$/),
+      await screen.findByLabelText(/^GET \/events\/\{id\} 200, metrics.*no operation.*, 2$/s),
     ).toBeOnTheScreen();
-    await expectText(/has the status 418, which is not described/);
+    await expectText(/Has the status 418, which is not described/);
   });
 
   test('accepts payloads without a call, and says that they need assigning', async () => {

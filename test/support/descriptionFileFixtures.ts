@@ -47,7 +47,7 @@ export const ORDER_TRAFFIC = {
       url: 'https://api.example.com/orders',
       status: 204,
       postData: createJsonBody('{"sku":"a"}'),
-      content: {},
+      content: { size: 0, mimeType: 'x-unknown' },
     }),
     ...[
       ['api.example.com/orders/1', 200],

@@ -21,8 +21,8 @@ import { SchemaOptionsForm } from '../schemas/import/SchemaOptionsForm';
 import { ProblemRow } from './CardRows';
 import { RoleRow } from './RoleRow';
 
-function describeProfile({ profile, checksFormats }: ProjectSchemaOptions): string {
-  const label = PROFILE_LABELS[profile];
+function describeProfile({ profile, checksFormats }: ProjectSchemaOptions, comparesApi: boolean): string {
+  const label = comparesApi ? 'OpenAPI rules' : PROFILE_LABELS[profile];
   return profile === 'full' ? `${label}, formats ${checksFormats ? 'checked' : 'ignored'}` : label;
 }
 
@@ -77,7 +77,7 @@ export function SchemaOptionsCard(): ReactElement {
       <Card>
         <ListRow
           icon="text-box-check-outline"
-          title={describeProfile(options)}
+          title={describeProfile(options, comparesApi)}
           subtitle={describeIgnored(options)}
           hasChevron
           onPress={openDialog}

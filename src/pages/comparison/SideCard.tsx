@@ -8,13 +8,32 @@ import { isSideReady } from '../../store/comparison/comparisonSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectComparison } from '../../store/state/comparisonSlice';
 import { showComparisonStep } from '../../store/state/navigationSlice';
-import type { PendingImport } from '../../store/state/schemaImportTypes';
+import type { PendingImport, RootChoice } from '../../store/state/schemaImportTypes';
 import { describeRoots } from '../schemas/import/describeRoots';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { settleAction } from '../shared/actions/settleAction';
 import { AddRow, ProblemRow, RowLink } from './CardRows';
 import { describeSide, listSideProblems } from './describeSide';
 import { FaultsDialog } from './FaultsDialog';
+
+type RootsRowProps = { choice: RootChoice; names: string[]; onPress(): void };
+
+/** The whole API of one description is the usual choice, so its row takes one line. */
+function RootsRow({ choice, names, onPress }: RootsRowProps): ReactElement {
+  const { title, subtitle } = describeRoots(choice, names);
+  const isWholeApi = choice.pendingImport.kind === 'openApi' && names.length === 0;
+  return (
+    <ListRow
+      icon="file-tree-outline"
+      title={isWholeApi ? `${title}, or choose one component` : title}
+      titleVariant={isWholeApi ? 'caption' : undefined}
+      subtitle={isWholeApi ? undefined : subtitle}
+      truncate={isWholeApi ? undefined : 'middle'}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
 
 export function SideCard({ side }: { side: SchemaSide }): ReactElement {
   const dispatch = useAppDispatch();
@@ -77,13 +96,7 @@ export function SideCard({ side }: { side: SchemaSide }): ReactElement {
           }
         />
         {rootChoice !== null && showChoices !== undefined && (
-          <ListRow
-            icon="file-tree-outline"
-            {...describeRoots(rootChoice, origin.rootNames)}
-            truncate="middle"
-            hasChevron
-            onPress={showChoices}
-          />
+          <RootsRow choice={rootChoice} names={origin.rootNames} onPress={showChoices} />
         )}
         {problems.map(problem => (
           <ProblemRow

@@ -12,6 +12,7 @@ import { PAGE_CONTENT_STYLE } from '../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../Components/layout/SectionHeading';
 import { OperationRow } from '../../Components/operations/OperationRow';
 import { Text } from '../../Components/primitives/Text';
+import { capitalize } from '../../engine/text/capitalize';
 import { formatCount } from '../../models/formatCount';
 import { useAppDispatch } from '../../store/hooks';
 import { showComparisonStep } from '../../store/state/navigationSlice';
@@ -30,7 +31,7 @@ function UnmatchedRow({ group }: { group: UnmatchedGroup }): ReactElement {
     <OperationRow
       operation={{ kind: 'path', method, path }}
       pathSuffix={status === null ? messageKind : String(status)}
-      subtitle={[host, reason].filter(Boolean).join(' · ')}
+      subtitle={[host, capitalize(reason)].filter(Boolean).join('\n')}
       countText={formatCount(count)}
     />
   );

@@ -31,8 +31,9 @@ export const readSchemaFiles = createActionThunk(
   'schemaImport/readSchemaFiles',
   async ({ projectId, files: givenFiles, baseImport }: ReadSchemaFilesArguments, api) => {
     const files = givenFiles ?? (await pickLocalFiles(api, { allowsMultiple: true }));
+    const fileNames = files.map(({ name }) => name);
     try {
-      return await runJob(api, { kind: 'readFiles', projectId }, job =>
+      return await runJob(api, { kind: 'readFiles', projectId, fileNames }, job =>
         loadSchemaFiles(api.extra, job, files, baseImport),
       );
     } finally {

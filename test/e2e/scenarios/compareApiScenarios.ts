@@ -65,6 +65,7 @@ export const COMPARE_API_SCENARIOS: Scenario[] = [
   {
     name: 'compare-api: choices',
     async run(page, reportState) {
+      await page.getByText('No projects yet').waitFor();
       await openFile(page, API_BASELINE);
       await reportState('compare-api-opened-file', { text: 'API description' });
       await getDialogButton(page, 'Continue').click();

@@ -20,7 +20,7 @@ export function describeRoots(
 ): { title: string; subtitle: string } {
   if (pendingImport.kind === 'openApi') {
     return names.length === 0
-      ? { title: 'Whole API', subtitle: 'Or choose one component' }
+      ? { title: 'Whole API', subtitle: 'Every operation' }
       : { title: names[0], subtitle: 'Component' };
   }
   const { apiNames } = pendingImport;
