@@ -66,7 +66,7 @@ export function skipOversizedSchemas(input: { importId: string }): Failure[] {
 }
 
 export function inspectSchemaImport(input: { importId: string }): ImportInspection {
-  return inspectImportContent(getImportContent(input.importId).files);
+  return inspectImportContent(input.importId);
 }
 
 export function buildSchemaImport(input: { importId: string; names: string[] }): BuiltSchema {

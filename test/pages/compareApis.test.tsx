@@ -62,9 +62,8 @@ describe('Compare two versions', () => {
 
     await pressControl(/3 match none/);
 
-    expect(
-      await screen.findByLabelText(/^GET \/events\/\{id\} 200, metrics.*no operation.*, 2$/s),
-    ).toBeOnTheScreen();
+    await expectText('Belongs to no operation of the description');
+    expect(screen.getByLabelText('GET /events/{id} 200, metrics.example.com, 2')).toBeOnTheScreen();
     await expectText(/Has the status 418, which is not described/);
   });
 

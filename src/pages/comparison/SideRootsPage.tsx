@@ -27,8 +27,8 @@ export function SideRootsPage({ side }: { side: SchemaSide }): ReactElement {
 
   async function addFiles(baseImport: PendingImport): Promise<void> {
     const result = await runAction(chooseSideFiles({ side, baseImport }));
-    // One description with more files is a list of files, in which its components are no choice.
-    if (result.ok && baseImport.kind === 'openApi') {
+    // Among several files, the whole API is chosen by its file's name.
+    if (result.ok && selectedNames.length === 0) {
       setSelectedNames(result.value.rootChoice?.selectedNames ?? []);
     }
   }

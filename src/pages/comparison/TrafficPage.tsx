@@ -25,15 +25,22 @@ import { OptionsRow } from './CardRows';
 import { TrafficMatchRow } from './TrafficMatchRow';
 import { usePayloadPreview } from './usePayloadPreview';
 
-function UnmatchedRow({ group }: { group: UnmatchedGroup }): ReactElement {
-  const { method, host, path, messageKind, status, reason, count } = group;
+/** The first row of each reason has it as its heading. Rows of one reason are adjacent. */
+function UnmatchedRow({ groups, index }: { groups: UnmatchedGroup[]; index: number }): ReactElement {
+  const { method, host, path, messageKind, status, reason, count } = groups[index];
+  const isFirst = groups[index - 1]?.reason !== reason;
   return (
-    <OperationRow
-      operation={{ kind: 'path', method, path }}
-      pathSuffix={status === null ? messageKind : String(status)}
-      subtitle={[host, capitalize(reason)].filter(Boolean).join('\n')}
-      countText={formatCount(count)}
-    />
+    <>
+      {isFirst && <SectionHeading title={capitalize(reason)} />}
+      <CardSegment isFirst={isFirst} isLast={groups[index + 1]?.reason !== reason}>
+        <OperationRow
+          operation={{ kind: 'path', method, path }}
+          pathSuffix={status === null ? messageKind : String(status)}
+          subtitle={host}
+          countText={formatCount(count)}
+        />
+      </CardSegment>
+    </>
   );
 }
 
@@ -64,7 +71,11 @@ function TrafficList(): ReactElement {
             <TrafficMatchRow match={match.value} />
             <OptionsRow onPress={() => dispatch(showComparisonStep('payloads'))} />
           </Card>
-          {groups.length > 0 && <SectionHeading title="What matches nothing" />}
+          {groups.length > 0 && (
+          <Text variant="caption" color="textSecondary" style={styles.note}>
+            What matches nothing is stored, and gets no verdict. Leave it out in the options, or assign it to an
+            operation after Compare.
+          </Text>)}
         </>
       }
       ListEmptyComponent={
@@ -76,19 +87,7 @@ function TrafficList(): ReactElement {
           message="The replay checks each one against its operation."
         />
       }
-      ListFooterComponent={
-        groups.length === 0 ? null : (
-          <Text variant="caption" color="textSecondary" style={styles.note}>
-            These are stored and get no verdict. Leave them out in the options, or assign them to an
-            operation after Compare.
-          </Text>
-        )
-      }
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === groups.length - 1}>
-          <UnmatchedRow group={item} />
-        </CardSegment>
-      )}
+      renderItem={({ index }) => <UnmatchedRow groups={groups} index={index} />}
     />
   );
 }

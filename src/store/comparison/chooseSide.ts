@@ -5,7 +5,7 @@ import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { ThunkApi } from '../core/types';
 import { runJob } from '../jobs/runJob';
 import { readSchemaFiles } from '../schemaImport/readSchemaFiles';
-import { createSchemaOrigin, hasSelection, preselectRoots } from '../schemaImport/rootSelection';
+import { createSchemaOrigin, hasSelection, listComponentNames, preselectRoots } from '../schemaImport/rootSelection';
 import {
   type ComparedSide,
   type ComparisonState,
@@ -122,10 +122,10 @@ export const chooseSideFiles = createActionThunk(
 /** A whole API cannot be compared with one component, so a description follows that choice too. */
 function followsChoice(otherSide: ComparedSide, chosenSide: ComparedSide): boolean {
   const isWholeApi = ({ content }: ComparedSide): boolean => content.status === 'wholeApi';
-  const isDescription = otherSide.rootChoice?.pendingImport.kind === 'openApi';
+  const hasComponents = otherSide.rootChoice !== null && listComponentNames(otherSide.rootChoice.pendingImport).length > 0;
   return (
     !otherSide.hasConfirmedRoots ||
-    (isDescription && isWholeApi(otherSide) !== isWholeApi(chosenSide))
+    (hasComponents && isWholeApi(otherSide) !== isWholeApi(chosenSide))
   );
 }
 

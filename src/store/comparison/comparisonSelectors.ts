@@ -35,6 +35,11 @@ export function selectSideMismatch(state: RootState): string | null {
     return null;
   }
   const [apiName, schemaName] = [apiSide, schemaSide].map(side => sides[side]?.origin.fileName);
+  const content = sides[schemaSide]?.content;
+  // Text that does not parse may be meant as a description.
+  if (content?.status === 'ready' && content.summary.draft === null && content.summary.defect) {
+    return `The ${schemaSide} “${schemaName}” cannot be read. ${content.summary.defect.reason}`;
+  }
   return `The ${apiSide} “${apiName}” describes a whole API, and the ${schemaSide} “${schemaName}” is one schema. Choose two descriptions, or one schema of the ${apiSide}.`;
 }
 

@@ -86,7 +86,7 @@ async function loadSchemaFiles(
   // A skipped file may be the intended root, so the user sees what is left before it is stored.
   return skippedFiles.length === 0
     ? inspection
-    : { kind: 'files', names: [inspection.fileName], apiNames: [], ...details };
+    : { kind: 'files', names: [inspection.fileName], apiNames: [], componentNames: [], ...details };
 }
 
 /** The only API of an import is preselected. It is loaded in steps here, to show progress. */

@@ -11,27 +11,48 @@ function findCommonDirectory({ kind, names }: PendingImport): string {
   return directory;
 }
 
+export function listComponentNames(pendingImport: PendingImport): string[] {
+  return pendingImport.kind === 'openApi' ? pendingImport.names : pendingImport.componentNames;
+}
+
+/** What choosing `name` gives. Only schemas can be chosen together. */
+export function getRootKind(
+  pendingImport: PendingImport,
+  name: string,
+): 'api' | 'component' | 'schema' {
+  if (listComponentNames(pendingImport).includes(name)) {
+    return 'component';
+  }
+  return pendingImport.kind === 'files' && pendingImport.apiNames.includes(name) ? 'api' : 'schema';
+}
+
+export function hasRoot(pendingImport: PendingImport, name: string): boolean {
+  return pendingImport.names.includes(name) || getRootKind(pendingImport, name) === 'component';
+}
+
 export function createSchemaOrigin(pendingImport: PendingImport, names: string[]): SchemaOrigin {
+  if (pendingImport.kind === 'openApi') {
+    return { fileName: pendingImport.sourceName ?? pendingImport.fileName, rootNames: names };
+  }
   const { length } = findCommonDirectory(pendingImport);
-  const rootFileName =
-    pendingImport.kind === 'openApi'
-      ? pendingImport.fileName
-      : (names[0] ?? pendingImport.names[0]);
+  const isFile = (name: string): boolean => pendingImport.names.includes(name);
   return {
-    fileName: pendingImport.sourceName ?? rootFileName,
-    rootNames: names.map(name => name.slice(length)),
+    fileName: pendingImport.sourceName ?? names.find(isFile) ?? pendingImport.names[0],
+    rootNames: names.map(name => (isFile(name) ? name.slice(length) : name)),
   };
 }
 
 /** The roots of `origin`, as `pendingImport` would name them. */
 function listEarlierRoots(pendingImport: PendingImport, origin: SchemaOrigin | null): string[] {
   const directory = findCommonDirectory(pendingImport);
-  return (origin?.rootNames ?? []).map(name => directory + name);
+  return (origin?.rootNames ?? []).map(name =>
+    getRootKind(pendingImport, name) === 'component' ? name : directory + name,
+  );
 }
 
 export function hasEveryRoot(pendingImport: PendingImport, origin: SchemaOrigin | null): boolean {
   const earlierNames = listEarlierRoots(pendingImport, origin);
-  return earlierNames.length > 0 && earlierNames.every(name => pendingImport.names.includes(name));
+  return earlierNames.length > 0 && earlierNames.every(name => hasRoot(pendingImport, name));
 }
 
 /** False while the user has yet to choose among the files. */
@@ -52,16 +73,17 @@ export function preselectRoots(
   origin: SchemaOrigin | null,
 ): RootChoice {
   const earlierNames = listEarlierRoots(pendingImport, origin);
-  const foundNames = earlierNames.filter(name => pendingImport.names.includes(name));
+  const foundNames = earlierNames.filter(name => hasRoot(pendingImport, name));
   const missingNames = earlierNames.filter(name => !foundNames.includes(name));
   if (foundNames.length > 0) {
     return { pendingImport, selectedNames: foundNames, missingNames };
   }
-  const isApi = pendingImport.kind === 'openApi' || pendingImport.apiNames.length > 0;
-  return {
-    pendingImport,
-    selectedNames: listDefaultNames(pendingImport),
-    // An API may move to a file of another name, but it cannot stand in for a component.
-    missingNames: isApi ? missingNames.filter(name => !isSchemaFileName(name)) : missingNames,
-  };
+  const selectedNames = listDefaultNames(pendingImport);
+  if (pendingImport.kind === 'files' && pendingImport.apiNames.length === 0) {
+    return { pendingImport, selectedNames, missingNames };
+  }
+  // An API may move to a file of another name, but it cannot stand in for a component.
+  const hasComponents = listComponentNames(pendingImport).length > 0;
+  const missingComponents = missingNames.filter(name => hasComponents && !isSchemaFileName(name));
+  return { pendingImport, selectedNames, missingNames: missingComponents };
 }

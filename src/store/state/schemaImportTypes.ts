@@ -26,8 +26,8 @@ export type PendingImport = ImportChoices & {
 };
 
 /**
- * `selectedNames` are root schemas, which become one union, or the file that describes an API.
- * For one description they are one component, or none for the whole API.
+ * `selectedNames` are root schemas, which become one union, or one component, or the file that
+ * describes an API. When that is the only file, its whole API needs no name.
  */
 export type RootChoice = {
   pendingImport: PendingImport;

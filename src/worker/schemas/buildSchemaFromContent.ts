@@ -1,8 +1,8 @@
 import { bundleRoots } from '../../engine/bundle/bundleRoots';
-import type { DescriptionFile } from '../../formats/description/readDescriptionFile';
-import { catchFormatError, type FormatResult } from '../../formats/FormatError';
+import { catchFormatError, unwrapFormatResult } from '../../formats/FormatError';
 import { extractComponentSchema } from '../../formats/openapi/extractComponentSchema';
 import { getImportContent, getImportedApi } from './importCache';
+import { listApiNames } from './inspectImportContent';
 import type { BuildFailure, BuiltSchema, DescriptionReference, ImportFile } from './types';
 
 const MAX_LISTED_PROBLEMS = 20;
@@ -20,13 +20,10 @@ function buildWholeApi(reference: DescriptionReference): BuiltSchema {
     : createBuildFailure(`${reference.fileName} cannot be used. ${result.reason}`, null);
 }
 
-function buildComponent(
-  description: FormatResult<DescriptionFile>,
-  componentName: string,
-): BuiltSchema {
-  const result = description.ok
-    ? extractComponentSchema(description.value, componentName)
-    : description;
+function buildComponent(reference: DescriptionReference, componentName: string): BuiltSchema {
+  const result = catchFormatError(() =>
+    unwrapFormatResult(extractComponentSchema(getImportedApi(reference).bundle, componentName)),
+  );
   return result.ok
     ? { ok: true, text: result.value, unusedNames: [] }
     : createBuildFailure(result.reason, null);
@@ -45,15 +42,14 @@ function buildRoots(files: ImportFile[], roots: ImportFile[]): BuiltSchema {
   return { ok: true, text: bundle.text, unusedNames };
 }
 
-/** `names` are root files. For one description they are one component, or none for the whole API. */
+/** `names` are root files, or one component of the only API. Without any, that API is built. */
 export function buildSchemaFromContent(importId: string, names: string[]): BuiltSchema {
   const { files } = getImportContent(importId);
-  if (files.length === 1 && files[0].description !== null) {
-    return names.length === 0
-      ? buildWholeApi({ importId, fileName: files[0].name })
-      : buildComponent(files[0].description, names[0]);
-  }
   const roots = files.filter(({ name }) => names.includes(name));
+  if (roots.length === 0) {
+    const reference = { importId, fileName: listApiNames(files)[0] };
+    return names.length === 0 ? buildWholeApi(reference) : buildComponent(reference, names[0]);
+  }
   const descriptionFile = roots.find(({ description }) => description !== null);
   if (descriptionFile === undefined) {
     return buildRoots(files, roots);

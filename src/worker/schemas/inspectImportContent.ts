@@ -4,7 +4,10 @@ import type { SchemaFile } from '../../engine/bundle/types';
 import { isJsonObject } from '../../engine/json/values/isJsonObject';
 import { OPENAPI_DRAFTS } from '../../engine/schema/document/drafts';
 import { listComponentPointers } from '../../engine/schema/document/listComponentPointers';
-import type { ImportChoices, ImportFile, ImportInspection } from './types';
+import type { DescriptionFile } from '../../formats/description/readDescriptionFile';
+import { catchFormatError } from '../../formats/FormatError';
+import { getImportContent, getImportedApi } from './importCache';
+import type { DescriptionReference, ImportChoices, ImportFile, ImportInspection } from './types';
 
 function inspectSchemaFile(file: SchemaFile): ImportInspection {
   const { name: fileName, text } = file;
@@ -13,7 +16,7 @@ function inspectSchemaFile(file: SchemaFile): ImportInspection {
     return { kind: 'document', fileName, text: bundle.text };
   }
   if (bundle.parseErrors.length === 0) {
-    return { kind: 'files', names: [fileName], apiNames: [] };
+    return { kind: 'files', names: [fileName], apiNames: [], componentNames: [] };
   }
   // The editor shows the parse error, as it does for typed text.
   return { kind: 'document', fileName, text };
@@ -28,22 +31,39 @@ function mayHaveOperations({ description }: ImportFile): boolean {
   return [paths, webhooks].some(map => isJsonObject(map) && Object.keys(map).length > 0);
 }
 
-function listFileChoices(files: ImportFile[]): ImportChoices {
+/** The files that describe an API. */
+export function listApiNames(files: ImportFile[]): string[] {
   const descriptionFiles = files.filter(({ description }) => description !== null);
   const operationFiles = descriptionFiles.filter(mayHaveOperations);
-  const apiFiles = operationFiles.length > 0 ? operationFiles : descriptionFiles;
-  const apiNames = apiFiles.map(({ name }) => name);
-  const otherFiles = files.filter(file => !apiFiles.includes(file));
+  return (operationFiles.length > 0 ? operationFiles : descriptionFiles).map(({ name }) => name);
+}
+
+function listComponentNames({ root, version }: DescriptionFile): string[] {
+  return Array.from(listComponentPointers(root, OPENAPI_DRAFTS[version]).keys());
+}
+
+/** Empty for a description that cannot be used, which `buildSchemaFromContent` reports. */
+function listBundledComponentNames(reference: DescriptionReference): string[] {
+  const result = catchFormatError(() => listComponentNames(getImportedApi(reference).bundle));
+  return result.ok ? result.value : [];
+}
+
+function listFileChoices(importId: string, files: ImportFile[]): ImportChoices {
+  const apiNames = listApiNames(files);
+  const componentNames =
+    apiNames.length === 1 ? listBundledComponentNames({ importId, fileName: apiNames[0] }) : [];
+  const otherFiles = files.filter(({ name }) => !apiNames.includes(name));
   // Ranking parses every file as a schema, and the API is the likeliest choice anyway.
   const otherNames =
     apiNames.length > 0 ? otherFiles.map(({ name }) => name) : rankRootFiles(otherFiles);
-  return { kind: 'files', names: [...apiNames, ...otherNames], apiNames };
+  return { kind: 'files', names: [...apiNames, ...otherNames], apiNames, componentNames };
 }
 
-/** Decides how the import continues. `files` is not empty. */
-export function inspectImportContent(files: ImportFile[]): ImportInspection {
+/** Decides how the import continues. It has at least one file. */
+export function inspectImportContent(importId: string): ImportInspection {
+  const { files } = getImportContent(importId);
   if (files.length > 1) {
-    return listFileChoices(files);
+    return listFileChoices(importId, files);
   }
   const [{ name: fileName, description }] = files;
   if (description === null) {
@@ -52,7 +72,6 @@ export function inspectImportContent(files: ImportFile[]): ImportInspection {
   if (!description.ok) {
     return { kind: 'invalid', fileName, reason: description.reason };
   }
-  const { root, version } = description.value;
-  const names = Array.from(listComponentPointers(root, OPENAPI_DRAFTS[version]).keys());
-  return { kind: 'openApi', names, fileName, version };
+  const { version } = description.value;
+  return { kind: 'openApi', names: listComponentNames(description.value), fileName, version };
 }

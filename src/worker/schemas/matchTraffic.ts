@@ -15,9 +15,16 @@ export type TrafficMatch = {
   /** How many operations the matched bodies belong to. */
   operationCount: number;
   unmatchedCount: number;
-  /** The largest first. */
+  /** By reason, and then the largest first. */
   unmatchedGroups: UnmatchedGroup[];
 };
+
+function compareGroups(left: UnmatchedGroup, right: UnmatchedGroup): number {
+  if (left.reason === right.reason) {
+    return right.count - left.count;
+  }
+  return left.reason < right.reason ? -1 : 1;
+}
 
 /** A body matches when one of `routers` finds it, as in a replay. `routers` is not empty. */
 export function matchTraffic(routers: Router[], exchanges: HttpExchange[]): TrafficMatch {
@@ -50,8 +57,6 @@ export function matchTraffic(routers: Router[], exchanges: HttpExchange[]): Traf
     matchedCount: exchanges.length - unmatchedCount,
     operationCount: operationKeys.size,
     unmatchedCount,
-    unmatchedGroups: Array.from(groupsByKey.values()).sort(
-      (left, right) => right.count - left.count,
-    ),
+    unmatchedGroups: Array.from(groupsByKey.values()).sort(compareGroups),
   };
 }

@@ -21,11 +21,11 @@ export type ImportContent = {
 };
 
 /**
- * `files` lists the possible roots, the likeliest first. Those in `apiNames` describe an API.
- * `openApi` is one description, and lists its components.
+ * `files` lists the possible roots, the likeliest first. Those in `apiNames` describe an API,
+ * and `componentNames` are those of the only such API. `openApi` is one description, and lists its components.
  */
 export type ImportChoices =
-  | { kind: 'files'; names: string[]; apiNames: string[] }
+  | { kind: 'files'; names: string[]; apiNames: string[]; componentNames: string[] }
   | { kind: 'openApi'; names: string[]; fileName: string; version: OpenApiVersion };
 
 export type ImportInspection =

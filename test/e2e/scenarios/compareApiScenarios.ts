@@ -3,6 +3,7 @@ import {
   API_CANDIDATE,
   createOrdersApi,
   INCOMPLETE_API,
+  MONEY_FILE,
   ORDER_TRAFFIC,
   TWO_API_ZIP,
 } from '../../support/descriptionFileFixtures';
@@ -43,6 +44,7 @@ export const COMPARE_API_SCENARIOS: Scenario[] = [
   },
   {
     name: 'compare-api: problems',
+    isMain: true,
     async run(page, reportState) {
       await getButton(page, 'Compare two versions').click();
       await pickFiles(getButton(page, 'Choose the baseline'), [
@@ -64,6 +66,7 @@ export const COMPARE_API_SCENARIOS: Scenario[] = [
   },
   {
     name: 'compare-api: choices',
+    isMain: true,
     async run(page, reportState) {
       await page.getByText('No projects yet').waitFor();
       await openFile(page, API_BASELINE);
@@ -81,7 +84,12 @@ export const COMPARE_API_SCENARIOS: Scenario[] = [
       await reportState('compare-api-second-opened-file', { text: 'Use as the candidate?' });
       await getDialogButton(page, 'Cancel').click();
       await pickFiles(getButton(page, 'Choose the candidate'), [TWO_API_ZIP]);
-      await reportState('compare-api-several-descriptions', { text: 'Choose the description' });
+      await reportState('compare-api-several-descriptions', { text: 'Choose the API' });
+      await getRadio(page, 'apis/public/openapi.json').click();
+      await getButton(page, 'Use as candidate').click();
+      await pickFiles(getButton(page, 'Change the candidate'), [INCOMPLETE_API, MONEY_FILE]);
+      await getButton(page, /Component/).last().click();
+      await reportState('compare-api-several-files', { text: 'Contents' });
     },
   },
 ];

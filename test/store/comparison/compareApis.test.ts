@@ -85,6 +85,14 @@ describe('Compare', () => {
     });
   });
 
+  test('refuses text that does not parse against a description by its parse error', async () => {
+    const { compare } = await startApiComparison({ name: 'a.json', content: '' });
+
+    await expect(compare()).rejects.toMatchObject({
+      reason: expect.stringMatching(/^The baseline “a.json” cannot be read. Not valid JSON at line 1/),
+    });
+  });
+
   test.each([
     [true, { stillFailing: 2 }],
     [false, { stillFailing: 0 }],
@@ -255,6 +263,29 @@ describe('a zip', () => {
     expect(getSide('candidate').content.description.reference.fileName).toBe(
       'apis/public/openapi.json',
     );
+  });
+
+  test('offers a schema of another file as a component, which one file has too', async () => {
+    const zip = createZipFile('a.zip', {
+      'v1/openapi.json': JSON.stringify({
+        openapi: '3.0.0',
+        paths: { '/a': createGetItem({ $ref: 'Order.yaml' }) },
+      }),
+      'v1/Order.yaml': 'type: object\nnullable: true',
+    });
+    const { pickRoots, getSide } = await startApiComparison(zip);
+
+    const { content } = await pickRoots('baseline', ['Order']);
+
+    expect(content.summary).toMatchObject({ draft: 'OpenAPI 3.0', unknownKeywords: [] });
+    expect(getSide('candidate').origin.rootNames).toEqual(['Order']);
+  });
+
+  test('with an API still offers its other files as root schemas', async () => {
+    const zip = createZipFile('a.zip', { 'a.json': API_BASELINE.content, 'b.json': 'true' });
+    const { pickRoots } = await startApiComparison(zip);
+
+    expect((await pickRoots('baseline', ['b.json'])).content.text).toBe('true');
   });
 
   test('against one file lacks no root', async () => {

@@ -14,7 +14,7 @@ const MAX_NAME_LENGTH = 36;
 
 function ApiBanner({ title, summary }: { title: string; summary: ApiSummary }): ReactElement {
   if (summary.faultCount === 0) {
-    const message = `is ready to import. ${describeApi(summary)}`;
+    const message = `is ready to import.\n${describeApi(summary)}`;
     return (
       <Banner
         tone="success"

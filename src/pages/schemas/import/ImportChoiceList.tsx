@@ -11,9 +11,11 @@ import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { Text } from '../../../Components/primitives/Text';
 import { formatCount } from '../../../models/formatCount';
+import { getRootKind } from '../../../store/schemaImport/rootSelection';
 import type { PendingImport } from '../../../store/state/schemaImportTypes';
 import { spacing } from '../../../theme/metrics';
 import { filterByName } from '../../shared/search/filterByName';
+import { ROOT_KIND_LABELS } from './describeRoots';
 
 type ImportChoiceListProps = {
   choices: PendingImport;
@@ -33,10 +35,10 @@ const LABELS = {
     noMatch: 'No file matches',
   },
   apiFiles: {
-    instruction: 'Choose the description of the API. The files it refers to are bundled in.',
-    search: 'Search files',
-    heading: 'Files',
-    noMatch: 'No file matches',
+    instruction: 'Choose the API to take whole, or one schema. The files it refers to are bundled in.',
+    search: 'Search names',
+    heading: 'Contents',
+    noMatch: 'No name matches',
   },
   openApi: {
     instruction: 'Take the whole API, or one component with the components it refers to.',
@@ -46,6 +48,13 @@ const LABELS = {
   },
 };
 
+/** The components of an API follow its file, which is first. */
+function listChoiceNames(choices: PendingImport): string[] {
+  return choices.kind === 'files'
+    ? [choices.names[0], ...choices.componentNames, ...choices.names.slice(1)]
+    : choices.names;
+}
+
 export function ImportChoiceList({
   choices,
   selectedNames,
@@ -53,19 +62,20 @@ export function ImportChoiceList({
   header,
 }: ImportChoiceListProps): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const { kind, names } = choices;
-  const apiNames = choices.kind === 'files' ? choices.apiNames : [];
-  const labels = LABELS[apiNames.length > 0 ? 'apiFiles' : kind];
+  const { kind } = choices;
+  const names = useMemo(() => listChoiceNames(choices), [choices]);
+  const hasApiFile = choices.kind === 'files' && choices.apiNames.length > 0;
+  const labels = LABELS[hasApiFile ? 'apiFiles' : kind];
   const matches = useMemo(() => filterByName(names, searchText, name => name), [names, searchText]);
-  const allowsSeveral = kind === 'files';
   const isSearchable = names.length >= (kind === 'openApi' ? 1 : MIN_SEARCHABLE_FILE_COUNT);
+  const isSchema = (name: string): boolean => getRootKind(choices, name) === 'schema';
 
   function selectName(name: string): void {
-    if (!allowsSeveral || apiNames.includes(name)) {
+    if (!isSchema(name)) {
       onSelect([name]);
       return;
     }
-    const otherNames = selectedNames.filter(other => other !== name && !apiNames.includes(other));
+    const otherNames = selectedNames.filter(other => other !== name && isSchema(other));
     onSelect(selectedNames.includes(name) ? otherNames : [...otherNames, name]);
   }
 
@@ -100,8 +110,8 @@ export function ImportChoiceList({
               <Card>
                 <ChoiceRow
                   role="radio"
-                  title="Whole API"
-                  subtitle="Every operation, with its requests and responses"
+                  title={ROOT_KIND_LABELS.api}
+                  subtitle="Every request and response"
                   isChecked={selectedNames.length === 0}
                   onPress={() => onSelect([])}
                 />
@@ -111,7 +121,7 @@ export function ImportChoiceList({
           {matches.length > 0 && (
             <SectionHeading
               title={`${labels.heading} · ${formatCount(matches.length)}`}
-              action={allowsSeveral && apiNames.length === 0 && names.length > 1 && selectionLink}
+              action={kind === 'files' && !hasApiFile && names.length > 1 && selectionLink}
             />
           )}
         </>
@@ -130,9 +140,9 @@ export function ImportChoiceList({
       renderItem={({ item: name, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
           <ChoiceRow
-            role={allowsSeveral && !apiNames.includes(name) ? 'checkbox' : 'radio'}
+            role={isSchema(name) ? 'checkbox' : 'radio'}
             title={name}
-            subtitle={apiNames.includes(name) ? 'Whole API' : undefined}
+            subtitle={hasApiFile ? ROOT_KIND_LABELS[getRootKind(choices, name)] : undefined}
             isChecked={selectedNames.includes(name)}
             onPress={() => selectName(name)}
           />

@@ -6,7 +6,7 @@ import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVis
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import type { Role } from '../../../engine/schema/types';
 import { importedSchemaQuery } from '../../../store/schemaImport/importedSchemaQuery';
-import { hasSelection } from '../../../store/schemaImport/rootSelection';
+import { getRootKind, hasSelection } from '../../../store/schemaImport/rootSelection';
 import type { RootChoice, SideSource } from '../../../store/state/schemaImportTypes';
 import { useQuery } from '../../shared/queries/useQuery';
 import { BuildProblems } from './BuildProblems';
@@ -56,7 +56,7 @@ export function RootPicker({
   );
   const schema = build.status === 'ready' ? build.value : null;
   const [role, setRole] = useState(initialRole);
-  const isComponent = pendingImport.kind === 'openApi' && selectedNames.length > 0;
+  const isComponent = selectedNames.some(name => getRootKind(pendingImport, name) === 'component');
   const lacksFiles = schema?.ok && 'description' in schema && schema.description.summary.lacksFiles;
 
   function renderResult(): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Role } from '../../../engine/schema/types';
 import { useAppDispatch } from '../../../store/hooks';
 import { readSchemaFiles } from '../../../store/schemaImport/readSchemaFiles';
-import { createSchemaOrigin, preselectRoots } from '../../../store/schemaImport/rootSelection';
+import { createSchemaOrigin, hasRoot, preselectRoots } from '../../../store/schemaImport/rootSelection';
 import { replaceDetail } from '../../../store/state/navigationSlice';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import type { RootChoice, SideSource } from '../../../store/state/schemaImportTypes';
@@ -38,10 +38,10 @@ export function SchemaImportPage(params: DetailParams['schemaImport']): ReactEle
     if (outcome.kind === 'document') {
       const origin = { fileName: outcome.fileName, rootNames: [] };
       await requestReplacement({ projectId, side, text: outcome.text, origin });
-    } else if (pendingImport.kind === 'openApi') {
+    } else if (selectedNames.length === 0) {
       updateChoice(preselectRoots(outcome, null));
     } else {
-      const keptNames = selectedNames.filter(name => outcome.names.includes(name));
+      const keptNames = selectedNames.filter(name => hasRoot(outcome, name));
       updateChoice({ pendingImport: outcome, selectedNames: keptNames });
     }
   }

@@ -1,6 +1,7 @@
 import { formatNameList } from '../../../Components/formatters/formatNameList';
 import { OPENAPI_DRAFTS } from '../../../engine/schema/document/drafts';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
+import { getRootKind } from '../../../store/schemaImport/rootSelection';
 import type { PendingImport, RootChoice } from '../../../store/state/schemaImportTypes';
 
 function formatBaseNames(names: string[]): string {
@@ -13,23 +14,21 @@ export function describeImportSource(pendingImport: PendingImport): string {
     : formatQuantity(pendingImport.names.length, 'file');
 }
 
+export const ROOT_KIND_LABELS = { api: 'Whole API', component: 'Component', schema: 'Root schema' };
+
 /** `names` are the selected names as they are shown. */
 export function describeRoots(
   { pendingImport, selectedNames }: RootChoice,
   names = selectedNames,
 ): { title: string; subtitle: string } {
-  if (pendingImport.kind === 'openApi') {
-    return names.length === 0
-      ? { title: 'Whole API', subtitle: 'Every operation' }
-      : { title: names[0], subtitle: 'Component' };
-  }
-  const { apiNames } = pendingImport;
   if (names.length === 0) {
-    return { title: 'Choose a description', subtitle: formatBaseNames(apiNames) };
+    return pendingImport.kind === 'openApi'
+      ? { title: ROOT_KIND_LABELS.api, subtitle: 'Every operation' }
+      : { title: 'Choose a description', subtitle: formatBaseNames(pendingImport.apiNames) };
   }
   if (names.length === 1) {
-    const isApi = apiNames.includes(selectedNames[0]);
-    return { title: names[0], subtitle: isApi ? 'Whole API' : 'Root schema' };
+    const subtitle = ROOT_KIND_LABELS[getRootKind(pendingImport, selectedNames[0])];
+    return { title: names[0], subtitle };
   }
   return { title: `Union of ${formatCount(names.length)} roots`, subtitle: formatBaseNames(names) };
 }
