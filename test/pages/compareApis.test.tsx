@@ -160,6 +160,7 @@ describe("Schema Bay's import", () => {
 
     await pressControl('Outgoing', 'tab');
     await pressControl('Import as baseline');
+    await pressControl('Import');
 
     expect(getWorkspace(store).project.schemaOptions.role).toBe('outgoing');
   });

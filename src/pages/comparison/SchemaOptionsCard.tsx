@@ -21,7 +21,10 @@ import { SchemaOptionsForm } from '../schemas/import/SchemaOptionsForm';
 import { ProblemRow } from './CardRows';
 import { RoleRow } from './RoleRow';
 
-function describeProfile({ profile, checksFormats }: ProjectSchemaOptions, comparesApi: boolean): string {
+function describeProfile(
+  { profile, checksFormats }: ProjectSchemaOptions,
+  comparesApi: boolean,
+): string {
   const label = comparesApi ? 'OpenAPI rules' : PROFILE_LABELS[profile];
   return profile === 'full' ? `${label}, formats ${checksFormats ? 'checked' : 'ignored'}` : label;
 }

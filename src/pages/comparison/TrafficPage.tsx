@@ -26,7 +26,13 @@ import { TrafficMatchRow } from './TrafficMatchRow';
 import { usePayloadPreview } from './usePayloadPreview';
 
 /** The first row of each reason has it as its heading. Rows of one reason are adjacent. */
-function UnmatchedRow({ groups, index }: { groups: UnmatchedGroup[]; index: number }): ReactElement {
+function UnmatchedRow({
+  groups,
+  index,
+}: {
+  groups: UnmatchedGroup[];
+  index: number;
+}): ReactElement {
   const { method, host, path, messageKind, status, reason, count } = groups[index];
   const isFirst = groups[index - 1]?.reason !== reason;
   return (
@@ -72,10 +78,11 @@ function TrafficList(): ReactElement {
             <OptionsRow onPress={() => dispatch(showComparisonStep('payloads'))} />
           </Card>
           {groups.length > 0 && (
-          <Text variant="caption" color="textSecondary" style={styles.note}>
-            What matches nothing is stored, and gets no verdict. Leave it out in the options, or assign it to an
-            operation after Compare.
-          </Text>)}
+            <Text variant="caption" color="textSecondary" style={styles.note}>
+              What matches nothing is stored, and gets no verdict. Leave it out in the options, or
+              assign it to an operation after Compare.
+            </Text>
+          )}
         </>
       }
       ListEmptyComponent={

@@ -5,7 +5,12 @@ import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { ThunkApi } from '../core/types';
 import { runJob } from '../jobs/runJob';
 import { readSchemaFiles } from '../schemaImport/readSchemaFiles';
-import { createSchemaOrigin, hasSelection, listComponentNames, preselectRoots } from '../schemaImport/rootSelection';
+import {
+  createSchemaOrigin,
+  hasSelection,
+  listComponentNames,
+  preselectRoots,
+} from '../schemaImport/rootSelection';
 import {
   type ComparedSide,
   type ComparisonState,
@@ -122,7 +127,9 @@ export const chooseSideFiles = createActionThunk(
 /** A whole API cannot be compared with one component, so a description follows that choice too. */
 function followsChoice(otherSide: ComparedSide, chosenSide: ComparedSide): boolean {
   const isWholeApi = ({ content }: ComparedSide): boolean => content.status === 'wholeApi';
-  const hasComponents = otherSide.rootChoice !== null && listComponentNames(otherSide.rootChoice.pendingImport).length > 0;
+  const hasComponents =
+    otherSide.rootChoice !== null &&
+    listComponentNames(otherSide.rootChoice.pendingImport).length > 0;
   return (
     !otherSide.hasConfirmedRoots ||
     (hasComponents && isWholeApi(otherSide) !== isWholeApi(chosenSide))

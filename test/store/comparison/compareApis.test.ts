@@ -89,7 +89,9 @@ describe('Compare', () => {
     const { compare } = await startApiComparison({ name: 'a.json', content: '' });
 
     await expect(compare()).rejects.toMatchObject({
-      reason: expect.stringMatching(/^The baseline “a.json” cannot be read. Not valid JSON at line 1/),
+      reason: expect.stringMatching(
+        /^The baseline “a.json” cannot be read. Not valid JSON at line 1/,
+      ),
     });
   });
 

@@ -35,7 +35,8 @@ const LABELS = {
     noMatch: 'No file matches',
   },
   apiFiles: {
-    instruction: 'Choose the API to take whole, or one schema. The files it refers to are bundled in.',
+    instruction:
+      'Choose the API to take whole, or one schema. The files it refers to are bundled in.',
     search: 'Search names',
     heading: 'Contents',
     noMatch: 'No name matches',

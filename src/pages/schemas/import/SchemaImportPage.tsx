@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import type { Role } from '../../../engine/schema/types';
 import { useAppDispatch } from '../../../store/hooks';
 import { readSchemaFiles } from '../../../store/schemaImport/readSchemaFiles';
-import { createSchemaOrigin, hasRoot, preselectRoots } from '../../../store/schemaImport/rootSelection';
+import {
+  createSchemaOrigin,
+  hasRoot,
+  preselectRoots,
+} from '../../../store/schemaImport/rootSelection';
 import { replaceDetail } from '../../../store/state/navigationSlice';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import type { RootChoice, SideSource } from '../../../store/state/schemaImportTypes';
