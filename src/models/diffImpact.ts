@@ -65,12 +65,17 @@ export function getDiffImpact(results: ReplayResult[]): DiffImpact {
   return impact;
 }
 
-/** A tightening that both roles share owes its severity to senders, whoever carries its field. */
+/**
+ * A tightening that both roles share owes its severity to senders, whoever carries its field. So
+ * does that of a parameter, which the response of a call carries.
+ */
 export function concernsOnlySenders({
+  category,
   role,
   direction,
-}: Pick<DiffRow, 'role' | 'direction'>): boolean {
-  return role === 'both' && direction === 'tighten';
+}: Pick<DiffRow, 'category' | 'role' | 'direction'>): boolean {
+  const isSent = role === 'both' || (role === 'incoming' && category === 'parameters');
+  return isSent && direction === 'tighten';
 }
 
 /** The payloads that the outcome and the reports count for `row`. */

@@ -1,0 +1,31 @@
+import { runReplay } from '../../../src/store/replay/runReplay';
+import { reportPreviewQuery } from '../../../src/store/reports/reportPreviewQuery';
+import { createHar } from '../../support/harFixtures';
+import {
+  createCall,
+  createDescriptionText,
+  createOperation,
+} from '../../support/replayApiFixtures';
+import { readQuery, startStoreWithProject } from '../../support/startStore';
+
+function createOrderApi(required) {
+  const parameters = [{ name: 'limit', in: 'query', required }];
+  return createDescriptionText({
+    '/orders': { get: { ...createOperation({ response: {} }), parameters } },
+  });
+}
+
+test('a parameter that becomes required counts only the calls that lack it', async () => {
+  const calls = ['GET /orders', 'GET /orders?limit=1', 'GET /orders?limit=2'];
+  const { store, projectId } = await startStoreWithProject({
+    baseline: createOrderApi(false),
+    candidate: createOrderApi(true),
+    traffic: createHar(calls.map(call => createCall(call, { response: [] }))),
+  });
+  await store.dispatch(runReplay({ projectId })).unwrap();
+
+  const request = { projectId, format: 'json', filter: { kind: 'all' } };
+  const { changes } = JSON.parse((await readQuery(store, reportPreviewQuery, request)).text);
+
+  expect(changes).toMatchObject([{ severity: 'breaking', field: 'limit', payloadCount: 1 }]);
+});
