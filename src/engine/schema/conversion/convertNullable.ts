@@ -29,10 +29,8 @@ function wrapInUnion(node: ConvertedNode, keyword: string): void {
     );
   };
   const entries = Object.entries(node.schema);
-  node.schema = {
-    ...Object.fromEntries(entries.filter(entry => !isRule(entry))),
-    anyOf: [Object.fromEntries(entries.filter(isRule)), { type: 'null' }],
-  };
+  node.schema = Object.fromEntries(entries.filter(entry => !isRule(entry)));
+  node.schema.anyOf = [Object.fromEntries(entries.filter(isRule)), { type: 'null' }];
   node.sourcePaths = new Map([
     ['anyOf', [keyword]],
     ['anyOf/0', []],

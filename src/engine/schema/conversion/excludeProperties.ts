@@ -1,4 +1,4 @@
-import { getOrInsert } from '../../collections';
+import { getOrInsert, listReachable } from '../../collections';
 import type { JsonObject } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { isOpenApiDraft } from '../document/drafts';
@@ -6,38 +6,69 @@ import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
 import { findEnclosingSchema } from '../query/inPlaceSchemas';
 import { listNames } from '../query/keywordValues';
-import { findSubschema } from '../query/subschemas';
 import type { MessageKind } from '../types';
-import { editReferencedParts, listParts } from './parts';
+import { editReferencedParts, findInlineOwner, hasOtherParts, listParts } from './parts';
 import { replaceKeywords } from './replaceKeywords';
 
 const EXCLUDING_KEYWORDS = { request: 'readOnly', response: 'writeOnly' };
 
-/** Returns the function that lists the properties of a schema's parts that have one of `keywords`. */
-function createNameLister(
-  document: SchemaDocument,
-  keywords: string[],
-): ((node: SchemaNode) => string[]) | null {
+/** Lists the schemas with a part that has one of `keywords`, starting from those few parts. */
+function listAnnotatedSchemas(document: SchemaDocument, keywords: string[]): SchemaNode[] {
   // The annotation also counts beside `$ref`, where generators write it in every version.
-  const annotatedNodes = new Set(
+  const annotatedParts = keywords.flatMap(keyword =>
     document.nodes.filter(
       ({ schema, resource }) =>
-        keywords.some(keyword => (schema as JsonObject)[keyword] === true) &&
-        isOpenApiDraft(resource.draft),
+        (schema as JsonObject)[keyword] === true && isOpenApiDraft(resource.draft),
     ),
   );
-  const namesByNode = new Map<SchemaNode, string[]>();
-  const isExcluded = (property: SchemaNode | null): boolean =>
-    property !== null && listParts(document, [property]).some(part => annotatedNodes.has(part));
-  const listOwnNames = (node: SchemaNode): string[] =>
-    getOrInsert(namesByNode, node, () =>
-      listNames([node], 'properties').filter(name =>
-        isExcluded(findSubschema(document, node, 'properties', name)),
-      ),
-    );
-  return annotatedNodes.size === 0
-    ? null
-    : node => listParts(document, [node]).flatMap(listOwnNames);
+  const referrers = new Map<SchemaNode | null, SchemaNode[]>();
+  for (const { node, target } of annotatedParts.length > 0 ? document.references : []) {
+    getOrInsert(referrers, target, () => []).push(node);
+  }
+  return listReachable(annotatedParts, part =>
+    (referrers.get(part) ?? []).concat(findInlineOwner(part) ?? []),
+  );
+}
+
+/** Returns the annotated names of each value of `properties`, which the copies of a node share. */
+function indexAnnotatedNames(document: SchemaDocument, keywords: string[]): Map<unknown, string[]> {
+  const namesByProperties = new Map<unknown, string[]>();
+  for (const { parent, path } of listAnnotatedSchemas(document, keywords)) {
+    const properties = parent && path[0] === 'properties' && getKeywordValue(parent, 'properties');
+    if (properties) {
+      getOrInsert(namesByProperties, properties, () => []).push(path[1]);
+    }
+  }
+  return namesByProperties;
+}
+
+function isBareReference({ schema }: SchemaNode): boolean {
+  return (
+    (schema as JsonObject).$ref !== undefined && Object.keys(schema as JsonObject).length === 1
+  );
+}
+
+/** Returns the names that each schema's parts, or the schemas that it is a branch of, annotate. */
+function findExcludedNames(
+  document: SchemaDocument,
+  keywords: string[],
+): Map<SchemaNode, Set<string>> {
+  const namesByProperties = indexAnnotatedNames(document, keywords);
+  const listOwnNames = ({ schema }: SchemaNode): string[] | undefined =>
+    namesByProperties.get((schema as JsonObject).properties);
+  const namesByNode = new Map<SchemaNode, Set<string>>();
+  for (const node of namesByProperties.size > 0 ? document.nodes : []) {
+    const outerNames = namesByNode.get(findEnclosingSchema(node) ?? node);
+    // Nearly every schema is a single part or a bare reference, whose target has its own names.
+    const combinesParts = hasOtherParts(node) && !isBareReference(node);
+    if (outerNames || combinesParts || listOwnNames(node)) {
+      const partNames = listParts(document, [node]).flatMap(part => listOwnNames(part) ?? []);
+      if (outerNames || partNames.length > 0) {
+        namesByNode.set(node, new Set([...(outerNames ?? []), ...partNames]));
+      }
+    }
+  }
+  return namesByNode;
 }
 
 function removeRequiredNames(node: SchemaNode, names: Set<string>): void {
@@ -61,20 +92,7 @@ function removeRequiredNames(node: SchemaNode, names: Set<string>): void {
  */
 export function excludeProperties(document: SchemaDocument, messageKinds: MessageKind[]): void {
   const keywords = messageKinds.map(kind => EXCLUDING_KEYWORDS[kind]);
-  const listExcludedNames = createNameLister(document, keywords);
-  if (listExcludedNames === null) {
-    return;
-  }
-  const namesByNode = new Map<SchemaNode, Set<string>>();
-  for (const node of document.nodes) {
-    const names = [
-      ...(namesByNode.get(findEnclosingSchema(node) ?? node) ?? []),
-      ...listExcludedNames(node),
-    ];
-    if (names.length > 0) {
-      namesByNode.set(node, new Set(names));
-    }
-  }
+  const namesByNode = findExcludedNames(document, keywords);
 
   function excludeNames(node: SchemaNode, names: Set<string>): void {
     removeRequiredNames(node, names);

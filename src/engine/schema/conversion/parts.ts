@@ -16,6 +16,13 @@ function listInlineChildren(document: SchemaDocument, node: SchemaNode): SchemaN
     : listSubschemas(document, node, 'allOf');
 }
 
+/** Returns the schema that `node` is written in as a part, or null. */
+export function findInlineOwner({ parent, path }: SchemaNode): SchemaNode | null {
+  const isPart =
+    path[0] === 'allOf' || (parent !== null && isNullableUnion(parent) && path[0] === 'anyOf');
+  return isPart ? parent : null;
+}
+
 /** Lists the parts that are written inside `node`, without following `$ref`. */
 export function listInlineParts(document: SchemaDocument, node: SchemaNode): SchemaNode[] {
   return listReachable([node], part => listInlineChildren(document, part));

@@ -111,7 +111,7 @@ export function createSchemaDocument(
   }
 
   function copyNode(node: SchemaNode): SchemaNode {
-    const schema = { ...(node.schema as JsonObject) };
+    const schema = Object.fromEntries(Object.entries(node.schema as JsonObject));
     return indexNode({ ...node, schema, original: undefined }, schema);
   }
 
