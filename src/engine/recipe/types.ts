@@ -1,0 +1,35 @@
+/** A JSON Pointer in which `*` stands for every item of an array. */
+export type FieldPointer = string;
+
+/** One JSON value as compact text, which keeps numbers exact and can leave the worker. */
+export type ValueText = string;
+
+/** `single` takes the only item out of an array. */
+export type ConversionTarget = 'string' | 'number' | 'integer' | 'boolean' | 'array' | 'single';
+
+export type ValueMapping = { from: ValueText; to: ValueText | null };
+
+/** What a step does. A null member is undecided, and a payload that needs it stays unchanged. */
+export type StepAction =
+  | { kind: 'move'; field: FieldPointer; to: FieldPointer | null }
+  | { kind: 'convert'; field: FieldPointer; to: ConversionTarget }
+  | { kind: 'map'; field: FieldPointer; mappings: ValueMapping[] }
+  | { kind: 'split'; field: FieldPointer; separator: string; into: FieldPointer[] }
+  /** `field` is the destination. */
+  | { kind: 'join'; field: FieldPointer; separator: string; from: FieldPointer[] }
+  /** `from` and `to` are date formats. */
+  | { kind: 'date'; field: FieldPointer; from: string | null; to: string }
+  | { kind: 'set'; field: FieldPointer; value: ValueText | null }
+  | { kind: 'remove'; field: FieldPointer };
+
+/** The wildcards of `field` take the indices of the step's own field, in order. */
+export type StepCondition = { field: FieldPointer; equals: ValueText };
+
+export type RecipeStep = StepAction & {
+  /** Limits the step to the items or objects that meet it. */
+  where?: StepCondition;
+  /** Limits the step to the payloads of one body of an API, such as `POST /orders request`. */
+  route?: string;
+};
+
+export type Recipe = { name: string; steps: RecipeStep[] };
