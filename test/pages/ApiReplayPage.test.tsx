@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { selectLocation, selectSchemaReveal } from '../../src/store/state/navigationSlice';
-import { pressControl, renderWorkspace, TABLET_LANDSCAPE, typeText } from '../support/renderApp';
+import {
+  pressControl,
+  renderWorkspace,
+  TABLET_LANDSCAPE,
+  typeText,
+  waitUntilSettled,
+} from '../support/renderApp';
 import { SHOP_API } from '../support/replayApiFixtures';
 
 const COVERAGE = /Traffic covers 5 of 7 operations/;
@@ -65,6 +71,26 @@ describe('Replay', () => {
     await typeText('Search results', '{year}');
 
     expect(listResults()).toEqual(['Not checked: GET /reports/{year} 200 response']);
+  });
+
+  test('moves the results of a verdict to the top on a tablet', async () => {
+    await renderReplay({ size: TABLET_LANDSCAPE });
+
+    await pressControl('Stable 3', 'radio');
+
+    expect(screen.queryByText('2 payloads would break')).toBeNull();
+  });
+
+  test('can be cancelled while the descriptions are compared', async () => {
+    const { services } = await renderReplay({ isReplayed: false });
+    const { resume } = services.engineWorker.pauseNextTask('runDiffStep');
+    await pressControl('Replay 10 payloads');
+    await screen.findByText('Comparing the two versions');
+
+    await pressControl('Cancel');
+    await waitUntilSettled(resume);
+
+    expect(screen.getByText('Replay cancelled')).toBeVisible();
   });
 
   test('asks for a HAR file when there is no traffic', async () => {

@@ -4,6 +4,7 @@ import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { savePayload } from '../../src/store/payloads/savePayload';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
+import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
 import { selectLocation, selectSchemaReveal } from '../../src/store/state/navigationSlice';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
@@ -244,4 +245,15 @@ describe('after the payload has changed', () => {
 
     expect(await screen.findByText('Not in the latest replay')).toBeVisible();
   });
+});
+
+test('a regression of an outgoing schema says that its sender must change it', async () => {
+  const { store, projectId } = await renderEvidence();
+
+  await waitUntilSettled(() =>
+    store.dispatch(updateSchemaOptions({ projectId, role: 'outgoing' })),
+  );
+  await waitUntilSettled(() => store.dispatch(runReplay({ projectId })));
+
+  expect(await screen.findByText(/its sender must change it/)).toBeVisible();
 });

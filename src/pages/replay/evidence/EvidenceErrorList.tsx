@@ -46,7 +46,10 @@ export function EvidenceErrorList({
   const showReplayedText = useShowReplayedText(payload);
   const showRunSchema = useShowRunSchema(run);
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
-  const details = useQuery(errorDetailsQuery, errors.length > 0 ? reference : null);
+  const hasPayloadErrors = errors.some(
+    ({ side }) => getSideStatus(run, evidence, side) === 'validated',
+  );
+  const details = useQuery(errorDetailsQuery, hasPayloadErrors ? reference : null);
   const branches = useQuery(
     otherBranchesQuery,
     expandedIndex === null ? null : { reference, error: errors[expandedIndex] },

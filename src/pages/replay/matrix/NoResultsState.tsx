@@ -6,6 +6,7 @@ import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { showSection } from '../../../store/state/navigationSlice';
 import { selectWasReplayCancelled } from '../../../store/state/replaySlice';
+import { useIsApiProject } from '../../shared/queries/useIsApiProject';
 import { usePayloadCount, useProjectId } from '../../shared/queries/workspaceHooks';
 import { useReplay } from '../../shared/replay/useReplay';
 import { ReplayProgressCard } from './ReplayProgressCard';
@@ -14,6 +15,7 @@ export function NoResultsState(): ReactElement {
   const dispatch = useAppDispatch();
   const projectId = useProjectId();
   const payloadCount = usePayloadCount();
+  const isApi = useIsApiProject();
   const { isReplaying, startReplay } = useReplay();
   const wasCancelled = useAppSelector(state => selectWasReplayCancelled(state, projectId));
 
@@ -36,7 +38,7 @@ export function NoResultsState(): ReactElement {
       <EmptyState
         icon="file-multiple-outline"
         title="No payloads to replay"
-        message="Add the JSON that your API really sends or receives, then replay it here."
+        message={`Add ${isApi ? 'a HAR file of calls to your API' : 'the JSON that your API really sends or receives'}, then replay it here.`}
       >
         <Button label="Go to Corpus" onPress={() => dispatch(showSection('corpus'))} />
         <Button variant="secondary" label="Check the schemas alone" onPress={startReplay} />

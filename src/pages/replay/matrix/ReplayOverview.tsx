@@ -4,6 +4,7 @@ import type { LatestReplay } from '../../../models/workspace';
 import { useAppSelector } from '../../../store/hooks';
 import { selectReplayFilter, selectReplaySearchText } from '../../../store/state/replaySlice';
 import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
 import { useReplay } from '../../shared/replay/useReplay';
 import { OperationSummary } from '../operations/OperationSummary';
 import { CauseList } from './CauseList';
@@ -15,15 +16,15 @@ import { SummaryCard } from './SummaryCard';
 /** What precedes the matrix: the answer, then its causes and operations, or the selected one. */
 export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactElement {
   const { isReplaying } = useReplay();
-  const payloadFilter = useAppSelector(state => {
-    const filter = selectReplayFilter(state);
-    return filter.kind === 'payloads' ? filter : null;
-  });
-  // A search takes the top of the page, so that its matches are above the keyboard.
+  const { isSplit } = useLayout();
+  const filter = useAppSelector(selectReplayFilter);
   const isSearching = useAppSelector(state => selectReplaySearchText(state) !== '');
-  const showsGroups = payloadFilter === null && !isSearching;
-  // The summary of an API is tall enough to push the selected payloads off the screen.
-  const showsSummary = replay.run.findings.operationCounts === null ? !isSearching : showsGroups;
+  // The matches take the top of the page while the keyboard or an API's long overview would hide
+  // them. In a single pane, the verdict chips must stay under the user's finger instead.
+  const isApi = replay.run.findings.operationCounts !== null;
+  const isFiltered = isSplit ? filter.kind !== 'all' : filter.kind === 'payloads';
+  const showsSummary = !isSearching && !(isApi && isFiltered);
+  const showsGroups = showsSummary && filter.kind !== 'payloads';
   // The causes of a candidate that fails closed only repeat the notice.
   const hasCauses = replay.causes.length > 0 && replay.run.unsupported.candidate.length === 0;
   return (
@@ -35,7 +36,7 @@ export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactEleme
           <SummaryCard replay={replay} />
         </>
       )}
-      {payloadFilter !== null && <PayloadFilterCard filter={payloadFilter} />}
+      {filter.kind === 'payloads' && <PayloadFilterCard filter={filter} />}
       {showsGroups && hasCauses && <CauseList replay={replay} />}
       {showsGroups && <OperationSummary replay={replay} />}
     </View>
