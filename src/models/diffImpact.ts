@@ -21,7 +21,7 @@ export type EntryImpact = {
 /** By entry index. An entry that concerns no payload is absent. */
 export type DiffImpact = Partial<Record<number, EntryImpact>>;
 
-export function createEmptyImpact(): EntryImpact {
+function createEmptyImpact(): EntryImpact {
   return {
     brokenPayloadIds: [],
     recoveredPayloadIds: [],
@@ -91,7 +91,7 @@ export function getRowSeverity(row: DiffRow, impact: EntryImpact | undefined): S
   });
 }
 
-/** By operation key. `getDiffImpact` of one group is the impact within that operation. */
+/** By operation key. A result without an operation is left out. */
 export function groupResultsByOperation(results: ReplayResult[]): Map<string, ReplayResult[]> {
   const groups = new Map<string, ReplayResult[]>();
   for (const result of results) {

@@ -3,7 +3,7 @@ import { ImpactMatrix } from '../../src/pages/replay/matrix/ImpactMatrix';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { selectReplayJob, updateJob } from '../../src/store/state/jobsSlice';
 import { selectLocation, selectSchemaReveal } from '../../src/store/state/navigationSlice';
-import { setReplayFilter } from '../../src/store/state/replaySlice';
+import { setReplayFilter, setReplaySearchText } from '../../src/store/state/replaySlice';
 import { AMOUNT_BASELINE, AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
 import {
   pressControl,
@@ -243,5 +243,23 @@ describe('in a split window', () => {
     await pressControl('Stable 1', 'radio');
 
     expect(screen.getByRole('heading', { name: 'paid.json' })).toBeVisible();
+  });
+});
+
+describe('a search', () => {
+  test('does not hide that a side fails closed', async () => {
+    const { store } = await renderReplay({ candidate: OUTSIDE_SUBSET });
+
+    await waitUntilSettled(() => store.dispatch(setReplaySearchText('free')));
+
+    expect(screen.getByText('The candidate fails closed.')).toBeVisible();
+  });
+
+  test('does not hide the outcome of a run without payloads', async () => {
+    const { store } = await renderReplay({ payloads: {} });
+
+    await waitUntilSettled(() => store.dispatch(setReplaySearchText('free')));
+
+    expect(screen.getByText(/^Schemas compared/)).toBeVisible();
   });
 });

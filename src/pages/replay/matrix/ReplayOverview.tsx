@@ -23,19 +23,15 @@ export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactEleme
   // them. In a single pane, the verdict chips must stay under the user's finger instead.
   const isApi = replay.run.findings.operationCounts !== null;
   const isFiltered = isSplit ? filter.kind !== 'all' : filter.kind === 'payloads';
-  const showsSummary = !isSearching && !(isApi && isFiltered);
+  const showsSummary = replay.results.length === 0 || !(isSearching || (isApi && isFiltered));
   const showsGroups = showsSummary && filter.kind !== 'payloads';
   // The causes of a candidate that fails closed only repeat the notice.
   const hasCauses = replay.causes.length > 0 && replay.run.unsupported.candidate.length === 0;
   return (
     <View style={styles.overview}>
       {isReplaying && <ReplayProgressCard />}
-      {!isReplaying && showsSummary && (
-        <>
-          <FailClosedNotice run={replay.run} />
-          <SummaryCard replay={replay} />
-        </>
-      )}
+      {!isReplaying && <FailClosedNotice run={replay.run} />}
+      {!isReplaying && showsSummary && <SummaryCard replay={replay} />}
       {filter.kind === 'payloads' && <PayloadFilterCard filter={filter} />}
       {showsGroups && hasCauses && <CauseList replay={replay} />}
       {showsGroups && <OperationSummary replay={replay} />}
