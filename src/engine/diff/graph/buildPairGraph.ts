@@ -1,7 +1,8 @@
 import { getOrInsert, listReachable } from '../../collections';
+import type { JsonObject } from '../../json/types';
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import { CHANGES, NO_EFFECT } from '../../schema/comparison/effects';
-import { getOtherSide, mapSides, type Sides } from '../../schema/comparison/sides';
+import { getOtherSide, mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
 import type {
   BranchContext,
   EvaluationTracking,
@@ -15,7 +16,7 @@ import { addSchemaChange, compareKeywords } from './compareKeywords';
 import { createPairBuilder, NO_TRACKING, type UnlinkedEdge } from './createPairBuilder';
 import { hasOverlappingEdges, listExpandedTargets } from './edges';
 import { findSummaryChange } from './findSummaryChange';
-import type { UnchangedNodes } from './findUnchangedNodes';
+import { DOCUMENTATION_KEYWORDS, type UnchangedNodes } from './findUnchangedNodes';
 import { propagateEffects, propagatePolarities } from './propagate';
 
 /**
@@ -52,6 +53,22 @@ function resolveAliases(
   });
 }
 
+/** No edge leads to a root, so one with its own `default` beside `$ref` needs its own pair. */
+function resolveRoots(schemas: Sides<ComparedSchema>, nodes: Sides<SchemaNode>): Sides<SchemaNode> {
+  const hasOwnKeywords = (node: SchemaNode): boolean =>
+    Object.keys(node.schema as JsonObject).some(
+      keyword => keyword !== '$ref' && !DOCUMENTATION_KEYWORDS.has(keyword),
+    );
+  const isAnnotatedAlias = SIDES.some(side => {
+    const node = nodes[side];
+    // The root of a document has `$defs` and `$schema` there.
+    return (
+      node.parent !== null && schemas[side].resolveAlias(node) !== node && hasOwnKeywords(node)
+    );
+  });
+  return isAnnotatedAlias ? nodes : resolveAliases(schemas, nodes);
+}
+
 /**
  * Pairs the subschemas that apply to the same values, and compares each pair once, so shared and
  * recursive definitions cost no more than inline ones, however many of `roots` reach them. A pair
@@ -76,8 +93,7 @@ export function buildPairGraph(
       : getOrInsert(nodeIds, node, () => nodeIds.size);
   }
 
-  function getPair(aliases: Sides<SchemaNode>, tracking: EvaluationTracking): SchemaPairNode {
-    const nodes = resolveAliases(schemas, aliases);
+  function getPair(nodes: Sides<SchemaNode>, tracking: EvaluationTracking): SchemaPairNode {
     const trackingKey = `${tracking.members} ${tracking.items}`;
     const key = `${getNodeId(nodes.baseline)} ${getNodeId(nodes.candidate)} ${trackingKey}`;
     return getOrInsert(pairsByKey, key, () => {
@@ -95,7 +111,7 @@ export function buildPairGraph(
 
   function linkEdge(edge: UnlinkedEdge): PairEdge {
     const { slots, nodes, selector, getPolarity, combiningKeyword, evaluationEffect } = edge;
-    const target = getPair(nodes, edge.targetTracking);
+    const target = getPair(resolveAliases(schemas, nodes), edge.targetTracking);
     const change = edge.change ?? findSummaryChange(schemas, slots, nodes, target);
     return {
       slots,
@@ -141,7 +157,7 @@ export function buildPairGraph(
     return !isTracked && unchangedNodes.get(baseline) === candidate ? pair : expandPair(pair);
   }
 
-  const rootPairs = roots.map(nodes => getPair(nodes, NO_TRACKING));
+  const rootPairs = roots.map(nodes => getPair(resolveRoots(schemas, nodes), NO_TRACKING));
   // The listed pairs get the budget first. The map grows while it is iterated.
   listReachable(rootPairs, pair => listExpandedTargets(expandIfChanged(pair)));
   pairsByKey.forEach(expandIfChanged);

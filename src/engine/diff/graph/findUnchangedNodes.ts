@@ -10,7 +10,13 @@ import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { findReferenceTarget } from '../../schema/query/subschemas';
 
 /** No row depends on these, unlike other annotations such as `default`. */
-const DOCUMENTATION_KEYWORDS = new Set(['description', 'title', 'example', 'examples', '$comment']);
+export const DOCUMENTATION_KEYWORDS = new Set([
+  'description',
+  'title',
+  'example',
+  'examples',
+  '$comment',
+]);
 
 /** Maps a baseline node to the candidate node that equals it. */
 export type UnchangedNodes = Map<SchemaNode, SchemaNode>;
