@@ -9,7 +9,11 @@ import {
   showSchema,
   showSection,
 } from '../../src/store/state/navigationSlice';
-import { createLargeOutlineText, OUTLINE_TEXT } from '../support/outlineFixtures';
+import {
+  createLargeOutlineText,
+  OUTLINE_DESCRIPTION,
+  OUTLINE_TEXT,
+} from '../support/outlineFixtures';
 import { pressControl, renderWorkspace, typeText, waitUntilSettled } from '../support/renderApp';
 import { getWorkspace } from '../support/startStore';
 
@@ -120,6 +124,14 @@ describe('the outline of a description', () => {
       value: OUTLINE_TEXT,
       editable: true,
     });
+  });
+
+  test('an operation of a minified text opens by itself', async () => {
+    await renderDescriptions({ baseline: JSON.stringify(OUTLINE_DESCRIPTION) });
+
+    await pressControl(/^GET \/orders/);
+
+    expect(await findDocument()).toMatchObject({ summary: 'List orders' });
   });
 
   test('the text stays open after it is saved', async () => {

@@ -5,7 +5,7 @@ import type { DetailParams } from '../../store/state/navigationTypes';
 import { DetailFrame } from '../shared/frames/DetailFrame';
 import { QueryErrorState } from '../shared/queries/QueryErrorState';
 import { useQuery } from '../shared/queries/useQuery';
-import { LargeDescriptionPage } from './LargeDescriptionPage';
+import { DescriptionPartPage } from './DescriptionPartPage';
 import { ReadOnlyDocument } from './ReadOnlyDocument';
 
 export function DocumentPage({
@@ -14,17 +14,19 @@ export function DocumentPage({
   source,
   reveal,
 }: DetailParams['document']): ReactElement {
-  const query = useQuery(documentTextQuery, 'sha256' in source ? source : null);
+  const query = useQuery(
+    documentTextQuery,
+    'sha256' in source && !source.opensInParts ? source : null,
+  );
   const document = { title, subtitle, reveal };
   if ('text' in source) {
     return <ReadOnlyDocument {...document} text={source.text} />;
   }
-  if (query.status === 'ready') {
-    return query.value === null ? (
-      <LargeDescriptionPage {...document} sha256={source.sha256} />
-    ) : (
-      <ReadOnlyDocument {...document} text={query.value} />
-    );
+  if (query.status === 'ready' && query.value !== null) {
+    return <ReadOnlyDocument {...document} text={query.value} />;
+  }
+  if (query.status === 'ready' || source.opensInParts) {
+    return <DescriptionPartPage {...document} sha256={source.sha256} />;
   }
   return (
     <DetailFrame title={title} subtitle={subtitle}>

@@ -75,7 +75,7 @@ export function SchemaEditorPage(): ReactElement {
       menuItems={actions.menuItems}
       top={hasBanner && <StaleBanner />}
       aside={<SchemaAside sideState={current} actions={actions} />}
-      asideWidth={current.isLarge && hasDetail ? 'wide' : 'narrow'}
+      asideWidth={view === 'outline' && hasDetail ? 'wide' : 'narrow'}
     >
       {!(isShort && isKeyboardVisible) && (
         <View style={[styles.tabRow, !isShort && styles.spacedTabRow]}>

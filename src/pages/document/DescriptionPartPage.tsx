@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { MenuButton } from '../../Components/dialogs/MenuButton';
 import { EmptyState } from '../../Components/feedback/EmptyState';
 import { LoadingState } from '../../Components/feedback/LoadingState';
+import { truncateMiddle } from '../../Components/formatters/truncateMiddle';
 import { DOCUMENT_LIMIT_LABEL } from '../../engine/limits';
 import type { SchemaSide } from '../../engine/schema/types';
 import { formatCount } from '../../models/formatCount';
@@ -10,6 +11,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { descriptionPartQuery } from '../../store/schemas/documentQueries';
 import { pushDetail } from '../../store/state/navigationSlice';
 import type { DetailParams } from '../../store/state/navigationTypes';
+import { useLayout } from '../../theme/useLayout';
 import { DetailFrame } from '../shared/frames/DetailFrame';
 import { DescriptionOutline } from '../shared/outline/DescriptionOutline';
 import { QueryErrorState } from '../shared/queries/QueryErrorState';
@@ -17,7 +19,10 @@ import { useQuery } from '../shared/queries/useQuery';
 import { useSchemaPairReference } from '../shared/queries/workspaceHooks';
 import { ReadOnlyDocument } from './ReadOnlyDocument';
 
-type LargeDescriptionPageProps = Omit<DetailParams['document'], 'source'> & { sha256: string };
+type DescriptionPartPageProps = Omit<DetailParams['document'], 'source'> & { sha256: string };
+
+/** The end of a path tells operations apart, and a header would cut it off. */
+const MAX_COMPACT_TITLE_LENGTH = 24;
 
 /** The menu is not virtualized. */
 const MAX_LISTED_REFERENCES = 40;
@@ -46,20 +51,23 @@ function ReferenceMenu(props: { pointers: string[]; onOpen(pointer: string): voi
 }
 
 /** Shows the operation or the component that holds `reveal`, or else lists them all. */
-export function LargeDescriptionPage({
+export function DescriptionPartPage({
   sha256,
   title,
   subtitle,
   reveal,
-}: LargeDescriptionPageProps): ReactElement {
+}: DescriptionPartPageProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { isCompact } = useLayout();
   const address = useSideAddress(sha256);
   const pointer = reveal !== undefined && 'pointer' in reveal ? reveal.pointer : '';
   const query = useQuery(descriptionPartQuery, { ...address, pointer });
 
   function openPart(partPointer: string): void {
-    const document = { title, subtitle, source: { sha256 }, reveal: { pointer: partPointer } };
-    dispatch(pushDetail({ kind: 'document', ...document }));
+    const source = { sha256, opensInParts: true } as const;
+    dispatch(
+      pushDetail({ kind: 'document', title, subtitle, source, reveal: { pointer: partPointer } }),
+    );
   }
 
   if (query.status !== 'ready' || query.value === null) {
@@ -75,7 +83,10 @@ export function LargeDescriptionPage({
   }
 
   const { label, text, innerPointer, referencePointers } = query.value;
-  const header = { title: label, subtitle: [title, subtitle].filter(Boolean).join(' · ') };
+  const header = {
+    title: isCompact ? truncateMiddle(label, MAX_COMPACT_TITLE_LENGTH) : label,
+    subtitle: [title, subtitle].filter(Boolean).join(' · '),
+  };
   return text === null ? (
     <DetailFrame {...header}>
       <EmptyState
