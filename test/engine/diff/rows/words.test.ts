@@ -169,3 +169,21 @@ test('an inline schema takes the name that its use gives it', () => {
 
   expect(rows).toMatchObject([{ field: 'filter.status' }]);
 });
+
+test('a change in a definition that only an exclusion uses says so', () => {
+  const createSchema = type => ({ not: { $ref: '#/$defs/Name' }, $defs: { Name: { type } } });
+
+  const rows = listRows(createSchema('string'), createSchema(['string', 'null']));
+
+  expect(rows).toMatchObject([
+    { severity: 'breaking', message: 'In an exclusion: can now be null' },
+  ]);
+});
+
+test('a new branch that can overlap another says why it may reject payloads', () => {
+  const [card, bank] = [{ required: ['card'] }, { required: ['iban'] }];
+
+  const [row] = listRows({ oneOf: [card, TEXT] }, { oneOf: [card, TEXT, bank] });
+
+  expect(row.consequence).toMatch(/may be rejected\. The alternatives may overlap/);
+});

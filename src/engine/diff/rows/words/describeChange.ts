@@ -1,4 +1,5 @@
 import type { ComparedSchema } from '../../../schema/comparison/createComparedSchema';
+import { NEGATIVE } from '../../../schema/comparison/effects';
 import type { Sides } from '../../../schema/comparison/sides';
 import { findEnclosingKeyword } from '../findCondition';
 import { API_ANNOTATION_LABELS } from '../listAnnotationChanges';
@@ -30,7 +31,10 @@ function describeRequired({ after }: ChangeEntry, audience: Audience): Wording {
   const messages =
     audience.role === 'outgoing'
       ? [`Now always present${location}`, `Can now be missing${formatLocation('from', audience)}`]
-      : [`Now required${location}`, `No longer required${location}`];
+      : [
+          `Now required${location}`,
+          `${audience.role === 'both' ? 'Now optional' : 'No longer required'}${location}`,
+        ];
   return { message: messages[after === undefined ? 1 : 0], condition: 'without it' };
 }
 
@@ -91,7 +95,11 @@ export function describeChange(
 ): Wording {
   const wording = describeEdit(change, schemas, audience);
   const owner = schemas.candidate.document.findNode(change.entry.pointer);
-  const keyword = owner && findEnclosingKeyword(owner, Array.from(CONTEXT_LABELS.keys()));
+  // A definition does not show that only a `not` refers to it.
+  const isNegated =
+    change.pairs.length > 0 && change.pairs.every(pair => pair.polarity === NEGATIVE);
+  const enclosingKeyword = owner && findEnclosingKeyword(owner, Array.from(CONTEXT_LABELS.keys()));
+  const keyword = enclosingKeyword ?? (isNegated ? 'not' : null);
   const label = change.kind === 'inapplicable' ? 'No effect' : CONTEXT_LABELS.get(keyword ?? '');
   if (label === undefined) {
     return wording;

@@ -4,6 +4,18 @@ import type { PropertyKind, SchemaChange } from '../SchemaChange';
 import type { Audience } from './createAudience';
 import { type Wording } from './phrases';
 
+const OVERLAP_NOTE = 'The alternatives may overlap, and oneOf rejects a value that matches two.';
+
+/** True for an added or removed branch that lacks the direction that it would have in `anyOf`. */
+function canOverlap({ entry: { keyword, key, before, after, direction } }: SchemaChange): boolean {
+  const isAddedOrRemoved = key !== null && (before === undefined || after === undefined);
+  return (
+    keyword === 'oneOf' &&
+    isAddedOrRemoved &&
+    direction !== (before === undefined ? 'loosen' : 'tighten')
+  );
+}
+
 function nameParty({ role, isApi }: Audience): string {
   if (isApi) {
     return 'Clients';
@@ -117,9 +129,10 @@ export function describeConsequence(
       return isIncoming
         ? describeIncomingKeyword(change, wording, audience, rating)
         : `${party} that handle only the known values may fail on a new one.`;
-    case 'keyword':
-      return isIncoming
-        ? describeIncomingKeyword(change, wording, audience, rating)
-        : describeOutgoingKeyword(change, wording, audience, rating);
+    case 'keyword': {
+      const describeKeyword = isIncoming ? describeIncomingKeyword : describeOutgoingKeyword;
+      const text = describeKeyword(change, wording, audience, rating);
+      return canOverlap(change) ? `${text} ${OVERLAP_NOTE}` : text;
+    }
   }
 }

@@ -73,7 +73,8 @@ function describeUnion(entry: ChangeEntry, names: Names): Wording {
     const modal = after === undefined ? 'No longer has to' : 'Must now';
     const quantifier = keyword === 'oneOf' ? 'exactly one' : 'one';
     const countText = formatSchemaCount(branches.length, 'alternative');
-    return { message: `${modal} match ${quantifier} of ${countText}` };
+    const text = branches.length === 1 ? 'further rules' : `${quantifier} of ${countText}`;
+    return { message: `${modal} match ${text}` };
   }
   if (before !== undefined && after !== undefined) {
     return { message: `Alternative ${describeReplacement(names)}` };
