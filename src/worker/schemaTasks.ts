@@ -75,11 +75,13 @@ export function buildSchemaImport(input: { importId: string; names: string[] }):
 
 /** Drops every other import, since one can take hundreds of megabytes. */
 export function retainSchemaImports(input: { importIds: string[] }): null {
-  const contents = input.importIds.map(getImportContent);
+  const contents = input.importIds.map(importCache.findValue);
   importCache.clearValues();
-  input.importIds.forEach((importId, index) =>
-    importCache.prepareValue(importId, () => contents[index]),
-  );
+  for (const [index, content] of contents.entries()) {
+    if (content !== undefined) {
+      importCache.prepareValue(input.importIds[index], () => content);
+    }
+  }
   return null;
 }
 

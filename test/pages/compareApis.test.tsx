@@ -56,6 +56,15 @@ describe('Compare two versions', () => {
     expect(getProjects(store)).toEqual([]);
   });
 
+  test('does not warn of a 204 response without a body', async () => {
+    const { pickFile } = await renderSides();
+
+    await pickFile('Add traffic', ORDER_TRAFFIC);
+
+    await expectText('6 JSON bodies · 2 hosts');
+    expect(screen.queryByText(/skipped/)).toBeNull();
+  });
+
   test('lists what matches nothing, and why', async () => {
     const { pickFile } = await renderSides();
     await pickFile('Add traffic', ORDER_TRAFFIC);

@@ -13,6 +13,9 @@ import type { CaptureEntry, Endpoint, HarCall, HarOptions } from './types';
 /** Bounds an exchange, of which a package's manifest holds one for each payload. */
 const MAX_PATH_LENGTH = 2000;
 
+/** RFC 9110, 15.3.5 and 15.4.5. */
+const NO_CONTENT_STATUSES = ['204', '304'];
+
 type CallContents = { call: HarCall; contents: CaptureEntry['content'][] };
 
 function clipText(text: string): string {
@@ -52,6 +55,9 @@ function readCall(
     // The body of a deselected endpoint is read too, because its row keeps its count.
     const body = (messageKind === 'request' ? request.postData : response?.content) ?? null;
     const content = readHarBody(name, body);
+    if (messageKind === 'response' && !body?.text && NO_CONTENT_STATUSES.includes(status)) {
+      return { name, reason: 'noContentStatus' };
+    }
     if (body === null || 'reason' in content) {
       return content;
     }

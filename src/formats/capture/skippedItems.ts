@@ -9,6 +9,7 @@ export type SkipReason =
   | 'notJsonBody'
   | 'formBody'
   | 'noBody'
+  | 'noContentStatus'
   | 'filteredOut'
   | 'pointerNotFound'
   | 'arrayNotFound'

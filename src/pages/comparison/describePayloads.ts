@@ -44,8 +44,11 @@ export function describeTrafficMatch(match: TrafficMatch): string {
     : `${matched} ${formatQuantity(unmatchedCount, 'matches', 'match')} none.`;
 }
 
+/** A response whose status rules out a body leaves nothing unchecked. */
 function countOmissions({ skipGroups, excessCount }: CaptureOutcome): number {
-  return countSkippedItems(skipGroups) + excessCount;
+  return (
+    countSkippedItems(skipGroups.filter(({ reason }) => reason !== 'noContentStatus')) + excessCount
+  );
 }
 
 /** Null when the files have payloads, and every item becomes one. */

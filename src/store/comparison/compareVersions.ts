@@ -1,9 +1,13 @@
+import { buildInsertContent } from '../../database/contentRepository';
 import { buildInsertPayloads } from '../../database/payloadRepository';
+import type { Sides } from '../../engine/schema/comparison/sides';
 import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
 import { getSchemaPairKey, type SchemaOrigin } from '../../models/schema';
+import type { ProjectSchemaOptions } from '../../models/schemaOptions';
 import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
+import type { ThunkContext } from '../core/createThunkContext';
 import type { ThunkApi } from '../core/types';
 import { runWrite } from '../core/runWrite';
 import { selectCapturePayloads } from '../imports/selectCapturePayloads';
@@ -24,6 +28,8 @@ import {
 } from './comparisonSelectors';
 
 type ReadySchema = { source: SideSource; title: string | null; origin: SchemaOrigin };
+
+type StagedSchema = ReadySchema & { sha256: string };
 
 function getReadySchema(comparedSide: ComparedSide | null): ReadySchema {
   if (comparedSide === null) {
@@ -50,7 +56,38 @@ function suggestProjectName({ title, origin }: ReadySchema): string {
   return sanitizeName(title?.trim() || stem, LIMITS.projectNameLength);
 }
 
-/** Only the last batch refers to the staged payloads, so no part of the project is visible earlier. */
+/** One side at a time, since each can have 50 MB. */
+async function stageSchema(
+  context: ThunkContext,
+  job: Job,
+  schema: ReadySchema,
+): Promise<StagedSchema> {
+  const content = await createSideContent(context, schema.source);
+  job.throwIfCancelled();
+  await context.database.runBatch([buildInsertContent(content)]);
+  return { ...schema, sha256: content.sha256 };
+}
+
+/** Lets the replay use the descriptions as the worker has loaded them. */
+async function cacheDescriptions(
+  { engineWorker }: ThunkContext,
+  { baseline, candidate }: Sides<StagedSchema>,
+  schemaOptions: ProjectSchemaOptions,
+): Promise<void> {
+  if ('description' in baseline.source && 'description' in candidate.source) {
+    const shas = { baselineSha: baseline.sha256, candidateSha: candidate.sha256 };
+    await engineWorker.runTask('cacheImportedPair', {
+      schemaPairKey: getSchemaPairKey({ ...shas, schemaOptions }),
+      references: {
+        baseline: baseline.source.description.reference,
+        candidate: candidate.source.description.reference,
+      },
+      schemaOptions,
+    });
+  }
+}
+
+/** Only the last batch refers to the staged texts, so no part of the project is visible earlier. */
 async function storeProject(api: ThunkApi, job: Job, projectId: string): Promise<ImportSummary> {
   const { extra, getState } = api;
   const { sides, payloadFiles: files } = selectComparison(getState());
@@ -79,24 +116,10 @@ async function storeProject(api: ThunkApi, job: Job, projectId: string): Promise
     schemaOptions: selectComparedOptions(getState()),
   };
   const schemas = {
-    baseline: { ...baseline, content: await createSideContent(extra, baseline.source) },
-    candidate: { ...candidate, content: await createSideContent(extra, candidate.source) },
+    baseline: await stageSchema(extra, job, baseline),
+    candidate: await stageSchema(extra, job, candidate),
   };
-  if ('description' in baseline.source && 'description' in candidate.source) {
-    const { schemaOptions } = project;
-    await extra.engineWorker.runTask('cacheImportedPair', {
-      schemaPairKey: getSchemaPairKey({
-        baselineSha: schemas.baseline.content.sha256,
-        candidateSha: schemas.candidate.content.sha256,
-        schemaOptions,
-      }),
-      references: {
-        baseline: baseline.source.description.reference,
-        candidate: candidate.source.description.reference,
-      },
-      schemaOptions,
-    });
-  }
+  await cacheDescriptions(extra, schemas, project.schemaOptions);
   await job.commit([
     ...buildNewProject(extra, project, schemas),
     buildInsertPayloads(projectId, payloads),

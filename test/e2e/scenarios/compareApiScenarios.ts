@@ -88,7 +88,7 @@ export const COMPARE_API_SCENARIOS: Scenario[] = [
       await getRadio(page, 'apis/public/openapi.json').click();
       await getButton(page, 'Use as candidate').click();
       await pickFiles(getButton(page, 'Change the candidate'), [INCOMPLETE_API, MONEY_FILE]);
-      await getButton(page, /Component/)
+      await getButton(page, /Whole API/)
         .last()
         .click();
       await reportState('compare-api-several-files', { text: 'Contents' });

@@ -77,6 +77,20 @@ describe('Compare', () => {
     expect((await compare()).replayStale).toBe(false);
   });
 
+  test('leaves no description when it is cancelled after both are staged', async () => {
+    const { store, services, compare } = await startApiComparison();
+    const task = services.engineWorker.pauseNextTask('cacheImportedPair');
+    const comparing = compare();
+    await task.started;
+
+    store.dispatch(cancelJob(selectForegroundJob(store.getState()).id));
+    await expect(comparing).rejects.toEqual({ code: 'cancelled' });
+    task.resume();
+    await waitUntilIdle(store);
+
+    expect(Buffer.from(services.sqlDriver.exportFile()).includes('Orders API')).toBe(false);
+  });
+
   test('refuses a schema against a description, and names both files', async () => {
     const { compare } = await startApiComparison(API_BASELINE, PUBLISHED_CANDIDATE);
 

@@ -32,6 +32,7 @@ const REASON_TEXTS: Record<SkipReason, { title: string; advice?: string }> = {
     title: 'Form-encoded body',
     advice: 'Only JSON bodies are replayed.',
   },
+  noContentStatus: { title: 'The status has no body' },
   noBody: { title: 'No body was recorded' },
   filteredOut: { title: 'Left out by the filters' },
   pointerNotFound: { title: 'Nothing at the envelope pointer' },

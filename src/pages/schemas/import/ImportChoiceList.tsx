@@ -143,7 +143,11 @@ export function ImportChoiceList({
           <ChoiceRow
             role={isSchema(name) ? 'checkbox' : 'radio'}
             title={name}
-            subtitle={hasApiFile ? ROOT_KIND_LABELS[getRootKind(choices, name)] : undefined}
+            subtitle={
+              hasApiFile && !isSchema(name)
+                ? ROOT_KIND_LABELS[getRootKind(choices, name)]
+                : undefined
+            }
             isChecked={selectedNames.includes(name)}
             onPress={() => selectName(name)}
           />

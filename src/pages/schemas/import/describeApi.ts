@@ -5,10 +5,14 @@ import type { ApiSummary } from '../../../store/state/schemaImportTypes';
 
 /** For example "OpenAPI 3.0 · 62 operations · 1.4 MB". */
 export function describeApi({ version, operationCount, sizeBytes }: ApiSummary): string {
-  const operations = formatQuantity(operationCount, 'operation');
-  // A line break would otherwise leave the unit alone on the second line.
-  const size = formatBytes(sizeBytes).replace(' ', '\u00a0');
-  return `${OPENAPI_DRAFTS[version]} · ${operations} · ${size}`;
+  // No-break spaces keep each figure beside its unit.
+  return [
+    OPENAPI_DRAFTS[version],
+    formatQuantity(operationCount, 'operation'),
+    formatBytes(sizeBytes),
+  ]
+    .map(part => part.replace(' ', '\u00a0'))
+    .join(' · ');
 }
 
 /** `faultCount` is not 0. The message names the first operation and the location of its fault. */
