@@ -42,7 +42,11 @@ export function countCommonPrefix<Item>(left: ArrayLike<Item>, right: ArrayLike<
   return length;
 }
 
+export function compareIndexes(left: number, right: number): number {
+  return left - right;
+}
+
 /** Returns each of `indexes` once, in ascending order. */
 export function listSortedIndexes(indexes: Iterable<number>): number[] {
-  return Array.from(new Set(indexes)).sort((left, right) => left - right);
+  return Array.from(new Set(indexes)).sort(compareIndexes);
 }

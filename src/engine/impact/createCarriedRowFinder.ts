@@ -1,97 +1,120 @@
-import { getOrInsert, listReachable } from '../collections';
-import type { ComparisonGraph } from '../diff/compareSchemas';
-import { indexListedEdges } from '../diff/graph/edges';
+import { getOrInsert } from '../collections';
+import type { ComparisonGraph } from '../diff/compareRoots';
 import type { RowAnchor } from '../diff/prepared/rowAnchors';
 import type { JsonValue } from '../json/types';
-import { mapSides, SIDES } from '../schema/comparison/sides';
+import { mapSides } from '../schema/comparison/sides';
 import type { PairEdge, SchemaPairNode } from '../schema/comparison/types';
-import { describeSchemas } from '../schema/query/describeSchemas';
 import { UNION_KEYWORDS } from '../schema/query/keywordValues';
-import { getInstanceTypeMask, getTypeMask, type TypeMask } from '../schema/typeMasks';
+import { createBranchFinder, type BranchFinder } from './createBranchFinder';
 import { listSelectedValues } from './disagreements';
+import { planWalk, type PairPlan } from './planWalk';
 
-/** Returns the indexes of the rows whose field `instance` has, in no particular order. */
+/** Returns the indexes of the rows whose field `instance` has, each once and in no order. */
 export type CarriedRowFinder = (instance: JsonValue, rootPair: SchemaPairNode) => number[];
 
-/** The anchors of a pair, and its edges that lead to further ones. */
-type PairPlan = { anchors: RowAnchor[]; edges: PairEdge[] };
+/** The edges of a plan that apply to every value, and a finder for each union among the others. */
+type PlanSteps = { edges: PairEdge[]; branchFinders: BranchFinder[] };
 
-function isUnionBranch({ combiningKeyword }: PairEdge): boolean {
-  return combiningKeyword !== null && UNION_KEYWORDS.includes(combiningKeyword);
-}
-
-function planWalk(graph: ComparisonGraph, anchors: RowAnchor[]): Map<SchemaPairNode, PairPlan> {
-  const plans = new Map<SchemaPairNode, PairPlan>();
-  const getPlan = (pair: SchemaPairNode): PairPlan =>
-    getOrInsert(plans, pair, () => ({ anchors: [], edges: [] }));
-  anchors.forEach(anchor => getPlan(anchor.pair).anchors.push(anchor));
-  const incomingEdges = indexListedEdges(graph.rootPairs);
-  listReachable(Array.from(plans.keys()), pair =>
-    (incomingEdges.get(pair) ?? []).map(({ source, edge }) => {
-      getPlan(source).edges.push(edge);
-      return source;
-    }),
-  );
-  return plans;
-}
-
-/** The finder walks a payload once, and only into the values that can lead to one of `anchors`. */
+/**
+ * The finder runs for every payload of a replay. It walks a payload once, and only into the values
+ * that can lead to a row that it has not found yet.
+ */
 export function createCarriedRowFinder(
-  graph: ComparisonGraph,
+  { schemas, rootPairs }: ComparisonGraph,
   anchors: RowAnchor[],
 ): CarriedRowFinder {
-  const { schemas } = graph;
-  const plans = planWalk(graph, anchors);
+  const plans = planWalk(rootPairs, anchors);
   const evaluators = mapSides(schemas, schema => schema.evaluator);
-  const typeMasks = new Map<PairEdge, TypeMask>();
+  const stepsByPlan = new Map<PairPlan, PlanSteps>();
+  // The state of one walk, which is reused because allocating it takes longer than most walks.
+  const foundRows: number[] = [];
+  const isFoundByRow: boolean[] = [];
+  let visitedValues: Map<PairPlan, Set<JsonValue>> | null = null;
+  const pendingPlans: PairPlan[] = [];
+  const pendingValues: JsonValue[] = [];
 
-  function getBranchTypes(branch: PairEdge): TypeMask {
-    return getOrInsert(typeMasks, branch, () => {
-      const { baseline, candidate } = mapSides(branch.nodes, (node, side) =>
-        node.schema === false
-          ? 0
-          : getTypeMask(describeSchemas(schemas[side].document, [node]).typeNames ?? undefined),
-      );
-      return baseline | candidate;
-    });
+  function createSteps({ pair, edges }: PairPlan): PlanSteps {
+    const keywords = UNION_KEYWORDS.filter(name =>
+      edges.some(edge => edge.combiningKeyword === name),
+    );
+    return {
+      edges: edges.filter(({ combiningKeyword }) => !keywords.includes(combiningKeyword ?? '')),
+      branchFinders: keywords.map(name =>
+        createBranchFinder(
+          schemas,
+          pair.edges.filter(edge => edge.combiningKeyword === name),
+        ),
+      ),
+    };
   }
 
-  /** A branch describes a value that passes it on a side, or whose type no other branch allows. */
-  function describesValue(pair: SchemaPairNode, branch: PairEdge, instance: JsonValue): boolean {
-    const allowsType = (edge: PairEdge): boolean =>
-      (getBranchTypes(edge) & getInstanceTypeMask(instance)) !== 0;
-    const isRival = (edge: PairEdge): boolean =>
-      edge !== branch && edge.combiningKeyword === branch.combiningKeyword && allowsType(edge);
-    return (
-      allowsType(branch) &&
-      (!pair.edges.some(isRival) ||
-        SIDES.some(side => evaluators[side].isValid(branch.nodes[side], instance)))
-    );
+  function hasRemainingRows({ rowIndexes }: PairPlan): boolean {
+    for (let index = 0; rowIndexes !== null && index < rowIndexes.length; index++) {
+      if (!isFoundByRow[rowIndexes[index]]) {
+        return true;
+      }
+    }
+    return rowIndexes === null;
+  }
+
+  function markVisited(plan: PairPlan, instance: JsonValue): boolean {
+    const values = getOrInsert((visitedValues ??= new Map()), plan, () => new Set());
+    return values.size < values.add(instance).size;
+  }
+
+  function followEdge(edge: PairEdge, instance: JsonValue): void {
+    const plan = edge.change === null ? plans.get(edge.target) : undefined;
+    if (plan !== undefined) {
+      const values = listSelectedValues({ evaluators, instance }, edge);
+      for (let index = 0; index < values.length; index++) {
+        pendingPlans.push(plan);
+        pendingValues.push(values[index]);
+      }
+    }
+  }
+
+  function visitValue(plan: PairPlan, instance: JsonValue): void {
+    for (let index = 0; index < plan.anchors.length; index++) {
+      const anchor = plan.anchors[index];
+      if (
+        !isFoundByRow[anchor.rowIndex] &&
+        listSelectedValues({ evaluators, instance }, anchor).length > 0
+      ) {
+        isFoundByRow[anchor.rowIndex] = true;
+        foundRows.push(anchor.rowIndex);
+      }
+    }
+    if (plan.edges.length === 0 || (plan.isShared && !markVisited(plan, instance))) {
+      return;
+    }
+    const { edges, branchFinders } =
+      stepsByPlan.get(plan) ?? getOrInsert(stepsByPlan, plan, () => createSteps(plan));
+    for (let index = 0; index < edges.length; index++) {
+      followEdge(edges[index], instance);
+    }
+    for (let index = 0; index < branchFinders.length; index++) {
+      branchFinders[index](instance).forEach(({ edge }) => followEdge(edge, instance));
+    }
   }
 
   return (root, rootPair) => {
-    const rowIndexes = new Set<number>();
-    const visitedPairs = new Map<JsonValue, Set<SchemaPairNode>>();
-    const queue = plans.has(rootPair) ? [{ evaluators, pair: rootPair, instance: root }] : [];
-    for (const visit of queue) {
-      const { pair, instance } = visit;
-      const pairs = getOrInsert(visitedPairs, instance, () => new Set());
-      if (pairs.has(pair)) {
-        continue;
-      }
-      pairs.add(pair);
-      const plan = plans.get(pair) as PairPlan;
-      plan.anchors
-        .filter(anchor => listSelectedValues(visit, anchor).length > 0)
-        .forEach(anchor => rowIndexes.add(anchor.rowIndex));
-      for (const edge of plan.edges) {
-        if (!isUnionBranch(edge) || describesValue(pair, edge, instance)) {
-          listSelectedValues(visit, edge).forEach(value =>
-            queue.push({ evaluators, pair: edge.target, instance: value }),
-          );
-        }
+    const rootPlan = plans.get(rootPair);
+    if (rootPlan === undefined) {
+      return [];
+    }
+    foundRows.forEach(rowIndex => (isFoundByRow[rowIndex] = false));
+    foundRows.length = 0;
+    visitedValues = null;
+    pendingPlans.length = 0;
+    pendingValues.length = 0;
+    visitValue(rootPlan, root);
+    while (pendingPlans.length > 0 && hasRemainingRows(rootPlan)) {
+      const plan = pendingPlans.pop() as PairPlan;
+      const instance = pendingValues.pop() as JsonValue;
+      if (hasRemainingRows(plan)) {
+        visitValue(plan, instance);
       }
     }
-    return Array.from(rowIndexes);
+    return foundRows.slice();
   };
 }

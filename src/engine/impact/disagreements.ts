@@ -1,6 +1,6 @@
 import { getOrInsert } from '../collections';
 import { canCauseRejection, listRejectingChanges, listRejectingEdges } from '../diff/graph/edges';
-import { getSelectingTypes, listSelectedKeys } from '../diff/selectors';
+import { listSelectedKeys } from '../diff/selectors';
 import type { JsonObject, JsonValue } from '../json/types';
 import { hasMember } from '../json/values/hasMember';
 import { isJsonObject } from '../json/values/isJsonObject';
@@ -107,7 +107,13 @@ export function listSelectedValues(
 ): JsonValue[] {
   switch (selector.kind) {
     case 'self':
-      return getInstanceTypeMask(instance) & getSelectingTypes(selector) ? [instance] : [];
+      return selector.typeMask === undefined || getInstanceTypeMask(instance) & selector.typeMask
+        ? [instance]
+        : [];
+    case 'member':
+      return hasMember(instance, selector.name) ? [(instance as JsonObject)[selector.name]] : [];
+    case 'items':
+      return Array.isArray(instance) ? instance.slice(selector.startIndex, selector.endIndex) : [];
     case 'dependent':
       return hasMember(instance, selector.name) ? [instance] : [];
     case 'conditional': {
@@ -119,7 +125,7 @@ export function listSelectedValues(
     }
     case 'names':
       return isJsonObject(instance) ? Object.keys(instance) : [];
-    default:
+    case 'members':
       return listSelectedKeys(selector, instance).map(key => (instance as JsonObject)[key]);
   }
 }

@@ -1,4 +1,4 @@
-import { listSortedIndexes } from '../../collections';
+import { compareIndexes, listSortedIndexes } from '../../collections';
 import { createCarriedRowFinder } from '../../impact/createCarriedRowFinder';
 import { createImpactAnalyzer } from '../../impact/createImpactAnalyzer';
 import type { JsonValue } from '../../json/types';
@@ -34,10 +34,11 @@ export function createRowImpactAnalyzer(
   );
   const rowIndexes = schemaRows.rowIndexes[useIndex];
   return (instance, isAffected, rootPair = graph.rootPairs[0]) => {
-    const entryIndexes = isAffected ? findEntryIndexes(instance, rootPair) : [];
     return {
-      entryIndexes: listSortedIndexes(entryIndexes.map(index => rowIndexes[index])),
-      carriedIndexes: listSortedIndexes(findCarriedRows(instance, rootPair)),
+      entryIndexes: isAffected
+        ? listSortedIndexes(findEntryIndexes(instance, rootPair).map(index => rowIndexes[index]))
+        : [],
+      carriedIndexes: findCarriedRows(instance, rootPair).sort(compareIndexes),
     };
   };
 }

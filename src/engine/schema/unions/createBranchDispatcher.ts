@@ -1,18 +1,18 @@
 import type { JsonObject, JsonType, JsonValue } from '../../json/types';
 import { getJsonType } from '../../json/values/getJsonType';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import type { Subschema } from '../evaluation/types';
+import type { SchemaNode } from '../document/SchemaNode';
 import { acceptsType, describeSchemas } from '../query/describeSchemas';
 import { findDiscriminator } from './findDiscriminator';
 
 /** A fast path: leaves out the branches that the instance's type or discriminator rules out. */
-export function createBranchDispatcher(
+export function createBranchDispatcher<Branch extends { node: SchemaNode }>(
   document: SchemaDocument,
-  branches: Subschema[],
-): (instance: JsonValue) => Subschema[] {
+  branches: Branch[],
+): (instance: JsonValue) => Branch[] {
   const descriptions = branches.map(({ node }) => describeSchemas(document, [node]));
   const discriminator = findDiscriminator(document, branches, descriptions);
-  const branchesByType: Partial<Record<JsonType, Subschema[]>> = {};
+  const branchesByType: Partial<Record<JsonType, Branch[]>> = {};
 
   return instance => {
     const type = getJsonType(instance);
