@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { getButton, scrollUntilVisible, waitForText } from '../support/controls';
 import { closeChange, getChangeRows, openChange, openExample } from '../support/diff';
-import { keepNextToast } from '../support/faults';
-import { closeDetail, leaveProject, openSection } from '../support/navigation';
+import { keepNextToast, suspendEngine } from '../support/faults';
+import { closeDetail, isCompact, leaveProject, openSection } from '../support/navigation';
 import { openProject, openSampleProject } from '../support/projects';
 import { acceptFullProfile, setSchema } from '../support/schemas';
 import { createList, formatJson, LONG_DIFF_PROJECT } from './projectContents';
@@ -41,6 +41,21 @@ export const DIFF_SCENARIOS: Scenario[] = [
       await reportState('diff-long-values');
       await openChange(page, 'pattern');
       await reportState('change-long-values', { text: 'Built from' });
+    },
+  },
+  {
+    name: 'diff: a long comparison',
+    async run(page, reportState) {
+      // A sidebar counts the changes, so the comparison ends before Diff can be opened.
+      if (!isCompact(page)) {
+        return;
+      }
+      await openSampleProject(page);
+      await suspendEngine(page, 1);
+      await openSection(page, 'Diff');
+      await reportState('diff-comparing', { isBusy: true });
+      await getButton(page, 'Cancel').click();
+      await reportState('diff-cancelled', { text: 'Comparison cancelled' });
     },
   },
   {
