@@ -2,7 +2,7 @@ import { dismissToast, getButton } from './support/controls';
 import { getChangeRows, openChange, openExample } from './support/diff';
 import { getEditorFrame } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { openSection } from './support/navigation';
+import { isSplit, openSection } from './support/navigation';
 import { createProject, openSampleApi, openSampleProject } from './support/projects';
 import { getMatrixRow } from './support/replay';
 import { setSchema } from './support/schemas';
@@ -69,6 +69,16 @@ test.describe('with 2,000 changes', () => {
     await expect(getChangeRows(page).first()).toBeVisible();
 
     expect(await getChangeRows(page).count()).toBeLessThan(50);
+  });
+
+  test('the list beside a change follows Next', async ({ page }) => {
+    test.skip(!isSplit(page), 'Only a split window shows both');
+
+    for (let stepCount = 0; stepCount < 12; stepCount++) {
+      await getButton(page, 'Next change').click();
+    }
+
+    await expect(getChangeRows(page).filter({ hasText: '"field12"' })).toBeInViewport();
   });
 
   test('the list keeps its position after a visit to the schema', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useMemo } from 'react';
+import { useRevealListItem } from '../hooks/useRevealListItem';
 import { CardSegment } from './CardSegment';
 import { LIST_RENDERING_PROPS, TALL_LIST_RENDERING_PROPS } from './listRendering';
 import { PAGE_CONTENT_STYLE } from './PageScrollView';
@@ -15,6 +16,8 @@ type CardSectionListProps<SectionType extends Section> = {
   footer?: ReactElement;
   emptyState?: ReactElement;
   scrollProps?: ScrollProps<SectionType>;
+  /** Is scrolled into view when it changes. It needs `scrollProps`. */
+  revealedItem?: SectionType['items'][number];
   /** For rows of several lines, of which few fit the screen. */
   hasTallRows?: boolean;
 };
@@ -26,7 +29,7 @@ export type Entry<SectionType> = { section: SectionType; itemIndex: number | nul
 export type ScrollProps<SectionType> = Pick<
   FlashListProps<Entry<SectionType>>,
   'initialScrollIndex' | 'initialScrollIndexParams'
-> & { ref: Ref<FlashListRef<Entry<SectionType>>> };
+> & { ref: RefObject<FlashListRef<Entry<SectionType>> | null> };
 
 /** A virtualized list in which each section is a heading and one card. Its rows have no state. */
 export function CardSectionList<SectionType extends Section>({
@@ -37,6 +40,7 @@ export function CardSectionList<SectionType extends Section>({
   footer,
   emptyState,
   scrollProps,
+  revealedItem,
   hasTallRows = false,
 }: CardSectionListProps<SectionType>): ReactElement {
   const entries = useMemo(
@@ -49,6 +53,15 @@ export function CardSectionList<SectionType extends Section>({
         ]),
     [sections],
   );
+  const revealedIndex = useMemo(
+    () =>
+      entries.findIndex(
+        ({ section, itemIndex }) => itemIndex !== null && section.items[itemIndex] === revealedItem,
+      ),
+    [entries, revealedItem],
+  );
+  useRevealListItem(scrollProps?.ref, revealedIndex);
+
   return (
     <FlashList
       {...(hasTallRows ? TALL_LIST_RENDERING_PROPS : LIST_RENDERING_PROPS)}

@@ -7,7 +7,8 @@ import { trimSharedIndentation } from '../formatters/trimSharedIndentation';
 import { Text } from '../primitives/Text';
 import { JsonText } from './JsonText';
 
-const DIGIT_WIDTH = 8;
+const CHARACTER_WIDTH = 8;
+const MAX_CONTEXT_ROW_COUNT = 2;
 
 const MARKS: Record<ExcerptLine['mark'], { sign: string | null; description: string }> = {
   none: { sign: null, description: '' },
@@ -18,44 +19,47 @@ const MARKS: Record<ExcerptLine['mark'], { sign: string | null; description: str
 
 type SourceExcerptProps = {
   lines: ExcerptLine[];
-  /** False for lines that were laid out again, whose numbers refer to no document. */
-  hasLineNumbers?: boolean;
-  /** How many rows an unmarked line may wrap to. */
-  contextRowCount?: number;
+  /** For lines that were laid out again: they have no numbers, and context takes one row. */
+  isReformatted?: boolean;
 };
 
 /** Marked lines wrap in full, so that the value in question is visible. */
-export function SourceExcerpt({
-  lines,
-  hasLineNumbers = true,
-  contextRowCount = 2,
-}: SourceExcerptProps): ReactElement {
+export function SourceExcerpt({ lines, isReformatted = false }: SourceExcerptProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const characterWidth = CHARACTER_WIDTH * useWindowDimensions().fontScale;
   const digitCount = lines.reduce((count, line) => Math.max(count, `${line.lineNumber}`.length), 2);
-  const gutterStyle = { minWidth: (hasLineNumbers ? digitCount : 1) * DIGIT_WIDTH * fontScale };
+  const gutterStyle = { minWidth: (isReformatted ? 1 : digitCount) * characterWidth };
+  const contextRowCount = isReformatted ? 1 : MAX_CONTEXT_ROW_COUNT;
   const visibleTexts = trimSharedIndentation(lines.map(line => line.text));
-  return (
-    <View style={styles.excerpt}>
-      {lines.map(({ lineNumber, text, mark }, index) => (
-        <View
-          key={index}
-          accessible
-          aria-label={`Line${hasLineNumbers ? ` ${lineNumber}` : ''}${MARKS[mark].description}: ${text.trim()}`}
-          style={[styles.line, styles[mark]]}
-        >
-          <Text variant="code" color="textSecondary" style={[styles.gutter, gutterStyle]}>
-            {MARKS[mark].sign ?? (hasLineNumbers ? lineNumber : null)}
-          </Text>
-          <JsonText
-            text={visibleTexts[index]}
-            numberOfLines={mark === 'none' ? contextRowCount : undefined}
-            style={styles.text}
-          />
-        </View>
-      ))}
-    </View>
-  );
+
+  function renderLine({ lineNumber, text, mark }: ExcerptLine, index: number): ReactElement {
+    const { sign, description } = MARKS[mark];
+    const number = isReformatted ? '' : `${lineNumber}`;
+    // As a view, the indentation also applies to the rows that a line wraps to.
+    const indentLength = isReformatted ? visibleTexts[index].search(/\S/) : 0;
+    return (
+      <View
+        key={index}
+        accessible
+        aria-label={`${`Line ${number}`.trim()}${description}: ${text.trim()}`}
+        style={[styles.line, styles[mark]]}
+      >
+        <Text variant="code" color="textSecondary" style={[styles.gutter, gutterStyle]}>
+          {sign ?? number}
+        </Text>
+        {indentLength > 0 && (
+          <View style={[styles.indent, { width: indentLength * characterWidth }]} />
+        )}
+        <JsonText
+          text={visibleTexts[index].slice(indentLength)}
+          numberOfLines={mark === 'none' ? contextRowCount : undefined}
+          style={styles.text}
+        />
+      </View>
+    );
+  }
+
+  return <View style={styles.excerpt}>{lines.map(renderLine)}</View>;
 }
 
 const useStyles = createStylesHook(({ colors }) => {
@@ -74,6 +78,7 @@ const useStyles = createStylesHook(({ colors }) => {
     removed,
     added: { backgroundColor: colors.stableSurface, borderColor: colors.stable },
     gutter: { flexShrink: 0, textAlign: 'right' },
+    indent: { maxWidth: '30%', marginRight: -spacing.md },
     text: { flex: 1 },
   };
 });

@@ -6,24 +6,28 @@ import { Text } from '../../../Components/primitives/Text';
 import { SchemaPointerRow } from '../../../Components/source/SchemaPointerRow';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
 import { formatWrappableField } from '../shared/describeChange';
 import type { Change } from '../shared/listChanges';
 import { ChangedLinesView } from './ChangedLinesView';
 
-/** The header of a small phone truncates a longer field, so the card repeats it. */
-const MAX_TITLE_LENGTH = 20;
+/** A phone's header truncates a longer field, so the card repeats it. */
+const MAX_TITLE_LENGTH = 22;
+const MAX_NARROW_TITLE_LENGTH = 16;
 
 type ChangeCardProps = { change: Change; onOpenSchema(side: SchemaSide): void };
 
 /** What changed, what that means, and where. The pointer is of the side that has the value. */
 export function ChangeCard({ change, onOpenSchema }: ChangeCardProps): ReactElement {
   const { row, severity } = change;
+  const { isNarrow, hasLargeText } = useLayout();
+  const maxTitleLength = isNarrow || hasLargeText ? MAX_NARROW_TITLE_LENGTH : MAX_TITLE_LENGTH;
   const side = row.failClosedSide ?? (row.afterText === null ? 'baseline' : 'candidate');
   return (
     <Card>
       <View style={styles.summary}>
         <SeverityTag severity={severity} />
-        {row.field.length > MAX_TITLE_LENGTH && (
+        {row.field.length > maxTitleLength && (
           <Text variant="code">{formatWrappableField(row)}</Text>
         )}
         <Text role="heading" variant="title">

@@ -39,7 +39,7 @@ export function ChangedLinesView({ change }: { change: Change }): ReactElement {
   return (
     <View>
       {hunks.map((lines, index) => (
-        <SourceExcerpt key={index} lines={lines} hasLineNumbers={false} contextRowCount={1} />
+        <SourceExcerpt key={index} lines={lines} isReformatted />
       ))}
       {omittedLineCount > 0 && (
         <Text variant="caption" color="textSecondary" style={styles.note}>

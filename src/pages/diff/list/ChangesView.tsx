@@ -28,26 +28,19 @@ const ROLE_NOTES: Record<Role, string> = {
 
 type ChangesViewProps = { diff: ObservedDiff; diffKey: string; header: ReactElement };
 
-/** The change that the second pane shows, which is the first one until another is opened. */
-function useSelectedChange(listedChanges: Change[]): Change | undefined {
-  const { isSplit } = useLayout();
-  const detail = useAppSelector(state => (isSplit ? selectFirstDetail(state) : null));
-  if (detail === undefined) {
-    return listedChanges.at(0);
-  }
-  return detail !== null && 'target' in detail
-    ? findChange(listedChanges, detail.target)
-    : undefined;
-}
-
 export function ChangesView({ diff, diffKey, header }: ChangesViewProps): ReactElement {
   const dispatch = useAppDispatch();
   const { changes, chips, filter, searchText } = useFilteredChanges(diff);
-  const selectedChange = useSelectedChange(changes);
+  const { isSplit } = useLayout();
+  const detail = useAppSelector(state => (isSplit ? selectFirstDetail(state) : undefined));
+  const openedChange =
+    detail && 'target' in detail ? findChange(changes, detail.target) : undefined;
+  // The second pane shows the first change until a detail is opened.
+  const selectedChange = isSplit && detail === undefined ? changes.at(0) : openedChange;
   const scrollProps = useScrollRestoration<Group<Change>>(
     `${diffKey} changes ${filter} ${searchText}`,
   );
-  const openChange = useCallback(
+  const showChange = useCallback(
     (change: Change) =>
       dispatch(showDetail({ kind: 'change', target: createChangeTarget(change) })),
     [dispatch],
@@ -76,7 +69,8 @@ export function ChangesView({ diff, diffKey, header }: ChangesViewProps): ReactE
       diff={diff}
       rows={changes}
       selectedChange={selectedChange}
-      onOpen={openChange}
+      revealedItem={openedChange}
+      onOpen={showChange}
       header={
         <>
           {header}

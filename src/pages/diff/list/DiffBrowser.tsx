@@ -3,7 +3,13 @@ import { SegmentedControl } from '../../../Components/controls/SegmentedControl'
 import { DeferredMount } from '../../../Components/layout/DeferredMount';
 import type { FormattedDiff } from '../../../engine/diff/rows/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectDiffView, setDiffView } from '../../../store/state/diffSlice';
+import {
+  clearDiffFilters,
+  type DiffView,
+  selectDiffView,
+  setDiffView,
+} from '../../../store/state/diffSlice';
+import { closeDetails } from '../../../store/state/navigationSlice';
 import { ImpactBanner } from '../shared/ImpactBanner';
 import { useObservedDiff } from '../shared/useObservedDiff';
 import { ChangesView } from './ChangesView';
@@ -25,6 +31,16 @@ export function DiffBrowser({ diff, diffKey }: DiffBrowserProps): ReactElement {
   const { operations, impact } = observedDiff;
   const showsOperations = operations !== null && view === 'operations';
 
+  function showView(nextView: DiffView): void {
+    dispatch(closeDetails());
+    dispatch(setDiffView(nextView));
+  }
+
+  function showFaults(): void {
+    dispatch(clearDiffFilters());
+    showView('operations');
+  }
+
   const header = (
     <>
       {operations !== null && (
@@ -32,11 +48,13 @@ export function DiffBrowser({ diff, diffKey }: DiffBrowserProps): ReactElement {
           label="View the diff by"
           segments={VIEW_SEGMENTS}
           selectedValue={view}
-          onSelect={value => dispatch(setDiffView(value))}
+          onSelect={showView}
         />
       )}
       <ImpactBanner failClosedSides={diff.failClosedSides} impact={impact} />
-      {operations !== null && !showsOperations && <OperationFaultBanner operations={operations} />}
+      {operations !== null && !showsOperations && (
+        <OperationFaultBanner operations={operations} onShow={showFaults} />
+      )}
     </>
   );
   return (

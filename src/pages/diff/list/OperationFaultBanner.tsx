@@ -3,25 +3,18 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../../Components/feedback/Banner';
 import type { ComparedOperation } from '../../../engine/diff/rows/types';
 import { formatQuantity } from '../../../models/formatCount';
-import { useAppDispatch } from '../../../store/hooks';
-import { clearDiffFilters, setDiffView } from '../../../store/state/diffSlice';
 import { spacing } from '../../../theme/metrics';
+
+type OperationFaultBannerProps = { operations: ComparedOperation[]; onShow(): void };
 
 /** Renders nothing unless an operation fails closed. */
 export function OperationFaultBanner({
   operations,
-}: {
-  operations: ComparedOperation[];
-}): ReactElement | null {
-  const dispatch = useAppDispatch();
+  onShow,
+}: OperationFaultBannerProps): ReactElement | null {
   const faultCount = operations.filter(operation => operation.fault !== null).length;
   if (faultCount === 0) {
     return null;
-  }
-
-  function showOperations(): void {
-    dispatch(clearDiffFilters());
-    dispatch(setDiffView('operations'));
   }
 
   return (
@@ -30,7 +23,7 @@ export function OperationFaultBanner({
       icon="shield-alert-outline"
       title={`${formatQuantity(faultCount, 'operation fails', 'operations fail')} closed.`}
       message={`${faultCount === 1 ? 'Its' : 'Their'} payloads are not checked, and changes may be missing.`}
-      action={{ label: 'Show', onPress: showOperations }}
+      action={{ label: 'Show', onPress: onShow }}
       style={styles.banner}
     />
   );

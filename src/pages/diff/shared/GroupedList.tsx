@@ -14,6 +14,7 @@ export type GroupedListProps<Row> = {
   footer?: ReactElement;
   emptyState?: ReactElement;
   scrollProps?: ScrollProps<Group<Row>>;
+  revealedItem?: Row;
 };
 
 function groupRows<Row>(rows: Row[], getGroupTitle: (row: Row) => string): Group<Row>[] {

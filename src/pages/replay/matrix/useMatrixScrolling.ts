@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
+import { useRevealListItem } from '../../../Components/hooks/useRevealListItem';
 import type { ReplayResult } from '../../../models/replay';
 import { useAppSelector } from '../../../store/hooks';
 import { selectReplayFilter, selectReplaySearchText } from '../../../store/state/replaySlice';
@@ -28,16 +29,7 @@ export function useMatrixScrolling(
     }
   }, [isReplaying]);
 
-  useEffect(() => {
-    const list = listRef.current;
-    if (list === null || openIndex === -1) {
-      return;
-    }
-    const { startIndex, endIndex } = list.computeVisibleIndices();
-    if (openIndex < startIndex || openIndex > endIndex) {
-      list.scrollToIndex({ index: openIndex, viewPosition: 0.5, animated: false });
-    }
-  }, [openIndex]);
+  useRevealListItem(listRef, openIndex);
 
   return listRef;
 }
