@@ -1,4 +1,4 @@
-import type { SchemaComparison } from '../diff/compareSchemas';
+import type { SchemaComparison } from '../diff/compareRoots';
 import { createImpactAnalyzer } from '../impact/createImpactAnalyzer';
 import { inspectPayload } from '../json/parsing/inspectPayload';
 import type { JsonValue } from '../json/types';
@@ -6,11 +6,10 @@ import { stringifyJson } from '../json/values/stringifyJson';
 import { MAX_DOCUMENT_BYTES } from '../limits';
 import { createRootConstraint } from '../schema/comparison/conjunctions';
 import { getOtherSide, mapSides, SIDES } from '../schema/comparison/sides';
-import type { SchemaPairNode } from '../schema/comparison/types';
 import type { Validity } from '../schema/evaluation/runPasses';
 import type { SchemaSide } from '../schema/types';
 import { getUtf8Length } from '../text/textLength';
-import { createTargetLister } from './createTargetLister';
+import { createTargetLister, type RouteStarts } from './createTargetLister';
 import { BudgetExceededError, Search } from './instances/Search';
 import { visitInstances } from './instances/visitInstances';
 import { countGoalLevels, listAttempts, type Attempt, type CorpusPayload } from './listAttempts';
@@ -25,8 +24,8 @@ type FinderResult = { counterexample: Counterexample | null; stepCount: number }
 export type FinderOptions = {
   /** In order of preference. By default the baseline is first, as a regression is more useful. */
   validSides?: readonly SchemaSide[];
-  /** The root that must describe the payload. By default it is the nearest one. */
-  rootPair?: SchemaPairNode;
+  /** The pairs of which the nearest describes the example. By default they are the roots. */
+  starts?: RouteStarts;
   maxStepCount?: number;
 };
 
@@ -84,14 +83,18 @@ export function createCounterexampleFinder(comparison: SchemaComparison): Counte
   }
 
   return (entryIndex, corpus, options = {}) => {
-    const { validSides = SIDES, rootPair = null, maxStepCount = MAX_STEPS_PER_ENTRY } = options;
+    const {
+      validSides = SIDES,
+      starts = graph.rootPairs,
+      maxStepCount = MAX_STEPS_PER_ENTRY,
+    } = options;
     const { pointer, keyword, direction } = diff.entries[entryIndex];
     const possibleSides = validSides.filter(
       side => direction !== (side === 'baseline' ? 'loosen' : 'tighten'),
     );
     let stepCount = 0;
     for (const validSide of possibleSides) {
-      const targets = listTargets(entryIndex, getOtherSide(validSide), rootPair);
+      const targets = listTargets(entryIndex, getOtherSide(validSide), starts);
       for (const attempt of listAttempts(roots, targets, corpus)) {
         const { payload } = attempt;
         // An attempt from a payload gets less, so that it leaves steps for those without one.

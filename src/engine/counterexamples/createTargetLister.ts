@@ -1,22 +1,24 @@
 import { getOrInsert } from '../collections';
-import type { ComparisonGraph } from '../diff/compareSchemas';
+import type { ComparisonGraph } from '../diff/compareRoots';
 import type { Sides } from '../schema/comparison/sides';
 import type { SchemaPairNode } from '../schema/comparison/types';
 import type { SchemaSide } from '../schema/types';
 import { findTargets, type ViolationTarget } from './findTargets';
 
+export type RouteStarts = SchemaPairNode | SchemaPairNode[];
+
 type TargetsByEntry = Map<number | undefined, ViolationTarget[]>;
 
-/** A null `rootPair` stands for every root. */
+/** The routes of the targets begin at `starts`. */
 type TargetLister = (
   entryIndex: number,
   rejectingSide: SchemaSide,
-  rootPair: SchemaPairNode | null,
+  starts: RouteStarts,
 ) => ViolationTarget[];
 
 /** One search of the graph finds the targets of all entries, so the lister keeps its result. */
-export function createTargetLister({ rootPairs, entryIndexes }: ComparisonGraph): TargetLister {
-  const caches: Sides<Map<SchemaPairNode | null, TargetsByEntry>> = {
+export function createTargetLister({ entryIndexes }: ComparisonGraph): TargetLister {
+  const caches: Sides<Map<RouteStarts, TargetsByEntry>> = {
     baseline: new Map(),
     candidate: new Map(),
   };
@@ -30,8 +32,8 @@ export function createTargetLister({ rootPairs, entryIndexes }: ComparisonGraph)
     return targetsByEntry;
   }
 
-  return (entryIndex, rejectingSide, rootPair) =>
-    getOrInsert(caches[rejectingSide], rootPair, () =>
-      indexTargets(rootPair === null ? rootPairs : [rootPair], rejectingSide),
+  return (entryIndex, rejectingSide, starts) =>
+    getOrInsert(caches[rejectingSide], starts, () =>
+      indexTargets([starts].flat(), rejectingSide),
     ).get(entryIndex) ?? [];
 }

@@ -17,8 +17,6 @@ import { listDocumentEntries } from './listDocumentEntries';
 import { listGraphEntries, type EntryRecord } from './listGraphEntries';
 import type { DiffOutcome } from './types';
 
-export type { ComparisonGraph, SchemaComparison };
-
 /** These reject nothing unless one of their subschemas does. */
 const DELEGATING_KEYWORDS = ['$ref', 'allOf', 'properties', 'additionalProperties', 'items'];
 

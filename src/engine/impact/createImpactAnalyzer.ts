@@ -1,5 +1,5 @@
 import { listSortedIndexes } from '../collections';
-import type { SchemaComparison } from '../diff/compareSchemas';
+import type { SchemaComparison } from '../diff/compareRoots';
 import { dependsOnDraft } from '../diff/dependsOnDraft';
 import type { JsonValue } from '../json/types';
 import { mapSides, SIDES } from '../schema/comparison/sides';

@@ -71,7 +71,7 @@ export function compareSites(
     messageKind,
     role,
     nameRoot: root => namesByNode.get(root) ?? null,
-    showsBreak: createBreakTest(getFinder),
+    showsBreak: createBreakTest(comparison, getFinder),
     sitesByRoot,
     getFinder,
   };

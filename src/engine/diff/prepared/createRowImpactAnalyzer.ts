@@ -3,7 +3,7 @@ import { createCarriedRowFinder } from '../../impact/createCarriedRowFinder';
 import { createImpactAnalyzer } from '../../impact/createImpactAnalyzer';
 import type { JsonValue } from '../../json/types';
 import type { SchemaPairNode } from '../../schema/comparison/types';
-import type { SchemaComparison } from '../compareSchemas';
+import type { SchemaComparison } from '../compareRoots';
 import type { SchemaRows } from '../rows/listSchemaRows';
 import type { PayloadImpact } from '../rows/types';
 import { listRowAnchors } from './rowAnchors';

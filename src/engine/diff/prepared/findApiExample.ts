@@ -57,7 +57,7 @@ export function findApiExample(
   for (const sideIndex of [0, 1]) {
     for (const { groupIndex, rootPair, assignment, corpus } of bodies) {
       const { role, getFinder } = context.groups[groupIndex];
-      const options = { validSides: [listValidSides(role)[sideIndex]], rootPair };
+      const options = { validSides: [listValidSides(role)[sideIndex]], starts: rootPair };
       const entryIndexes = sources.flatMap(source =>
         source.useIndex === groupIndex ? source.entryIndexes : [],
       );

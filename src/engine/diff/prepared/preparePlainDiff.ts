@@ -3,7 +3,7 @@ import { createCounterexampleFinder } from '../../counterexamples/createCountere
 import { parseCorpus } from '../../counterexamples/listAttempts';
 import { memoize } from '../../memoize';
 import type { Role, SchemaSide } from '../../schema/types';
-import type { SchemaComparison } from '../compareSchemas';
+import type { SchemaComparison } from '../compareRoots';
 import { listPlainUses, listSchemaRows } from '../rows/listSchemaRows';
 import { createRowImpactAnalyzer } from './createRowImpactAnalyzer';
 import { findFirstExample, listValidSides } from './examples';
@@ -12,7 +12,9 @@ import type { AddressedText, PreparedDiff, RowExample } from './types';
 export function preparePlainDiff(comparison: SchemaComparison, role?: Role): PreparedDiff {
   const { diff, isCandidateEmpty } = comparison;
   const getFinder = memoize(() => createCounterexampleFinder(comparison));
-  const schemaRows = listSchemaRows(listPlainUses(comparison, role, createBreakTest(getFinder)));
+  const schemaRows = listSchemaRows(
+    listPlainUses(comparison, role, createBreakTest(comparison, getFinder)),
+  );
   const { rows, rowSources } = schemaRows;
   const getAnalyzer = memoize(() => createRowImpactAnalyzer(comparison, schemaRows, 0));
 

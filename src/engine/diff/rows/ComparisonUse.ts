@@ -1,6 +1,6 @@
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import type { MessageKind, Role, SchemaSide } from '../../schema/types';
-import type { SchemaComparison } from '../compareSchemas';
+import type { SchemaComparison } from '../compareRoots';
 
 export type UseRole = Exclude<Role, 'both'>;
 

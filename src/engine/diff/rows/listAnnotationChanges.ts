@@ -11,7 +11,7 @@ import {
 import { MAX_DESCRIBED_COUNT } from '../../schema/query/describeSchemas';
 import { listConjuncts } from '../../schema/query/inPlaceSchemas';
 import { areDescriptions } from '../areDescriptions';
-import type { ComparisonGraph } from '../compareSchemas';
+import type { ComparisonGraph } from '../compareRoots';
 import type { SchemaChange } from './SchemaChange';
 
 /** `nodes` describe the same value. `pair` holds them, or compares them if they are roots. */

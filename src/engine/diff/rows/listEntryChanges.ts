@@ -8,7 +8,7 @@ import { isGenerated, type SchemaNode } from '../../schema/document/SchemaNode';
 import { describeSchemas } from '../../schema/query/describeSchemas';
 import { UNION_KEYWORDS } from '../../schema/query/keywordValues';
 import { listSubschemas } from '../../schema/query/subschemas';
-import type { ComparisonGraph } from '../compareSchemas';
+import type { ComparisonGraph } from '../compareRoots';
 import type { DiffEntry } from '../types';
 import { getValueLists } from './getValueLists';
 import { mergeRelatedChanges } from './mergeRelatedChanges';

@@ -6,7 +6,7 @@ import { describeSchemas } from '../../schema/query/describeSchemas';
 import { UNION_KEYWORDS } from '../../schema/query/keywordValues';
 import { listSubschemas } from '../../schema/query/subschemas';
 import { getTypeMask } from '../../schema/typeMasks';
-import type { ComparisonGraph } from '../compareSchemas';
+import type { ComparisonGraph } from '../compareRoots';
 import { createEntry } from '../listGraphEntries';
 import type { SchemaChange } from './SchemaChange';
 

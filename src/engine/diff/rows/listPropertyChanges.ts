@@ -4,7 +4,7 @@ import { getOtherSide, SIDES } from '../../schema/comparison/sides';
 import type { Change, PairEdge, SchemaPairNode } from '../../schema/comparison/types';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
 import type { SchemaSide } from '../../schema/types';
-import type { ComparisonGraph } from '../compareSchemas';
+import type { ComparisonGraph } from '../compareRoots';
 import { getEdgeEffect, hasOverlappingEdges, listExpandedTargets } from '../graph/edges';
 import { createEntry } from '../listGraphEntries';
 import type { DiffEntry } from '../types';

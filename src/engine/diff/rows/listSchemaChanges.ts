@@ -1,6 +1,6 @@
 import { listReachable } from '../../collections';
 import { areDescriptions } from '../areDescriptions';
-import type { ComparisonGraph } from '../compareSchemas';
+import type { ComparisonGraph } from '../compareRoots';
 import { listExpandedTargets } from '../graph/edges';
 import type { DiffEntry } from '../types';
 import { listAnnotationChanges } from './listAnnotationChanges';

@@ -1,6 +1,6 @@
 import { getOrInsert } from '../../collections';
 import type { Role } from '../../schema/types';
-import type { ComparisonGraph, SchemaComparison } from '../compareSchemas';
+import type { ComparisonGraph, SchemaComparison } from '../compareRoots';
 import type { ComparisonUse, UseRole } from './ComparisonUse';
 import { createSchemaRow, type ChangeOccurrence } from './createSchemaRow';
 import { listSchemaChanges } from './listSchemaChanges';

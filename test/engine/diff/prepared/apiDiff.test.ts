@@ -246,3 +246,12 @@ describe('the example of a change', () => {
     expect(diff.findExample(0, [])).toMatchObject({ validSide, assignment: null });
   });
 });
+
+test('a break is shown in a field of a body that is too large to generate', () => {
+  const createText = (id: object) =>
+    createShop({ properties: { id, tags: { type: 'array', minItems: 1e6 } }, required: ['tags'] });
+
+  const { formatted } = prepareDiff(createText(TEXT), createText({ type: 'integer' }));
+
+  expect(formatted.rows).toMatchObject([{ field: 'Customer.id', severity: 'breaking' }]);
+});
