@@ -257,3 +257,13 @@ test('a regression of an outgoing schema says that its sender must change it', a
 
   expect(await screen.findByText(/its sender must change it/)).toBeVisible();
 });
+
+test('a tightening for both roles is not listed for a payload that it accepts', async () => {
+  const { store, projectId } = await renderEvidence({ payloads: { 'free.json': '{"amount":5}' } });
+
+  await waitUntilSettled(() => store.dispatch(updateSchemaOptions({ projectId, role: 'both' })));
+  await waitUntilSettled(() => store.dispatch(runReplay({ projectId })));
+  await waitUntilSettled();
+
+  expect(screen.queryByText('Changes that affect it')).toBeNull();
+});

@@ -6,7 +6,7 @@ import { Card } from '../../../Components/layout/Card';
 import { Row } from '../../../Components/layout/Row';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { Text } from '../../../Components/primitives/Text';
-import { listAffectingIndexes } from '../../../models/diffImpact';
+import { concernsOnlySenders, listAffectingIndexes } from '../../../models/diffImpact';
 import { formatCount } from '../../../models/formatCount';
 import type { IndexedChange } from '../../../models/replay';
 import { useAppDispatch } from '../../../store/hooks';
@@ -51,8 +51,12 @@ export function PayloadChangeSection({ payload }: { payload: ReplayedPayload }):
     selectedChangesQuery,
     entryIndexes.length === 0 ? null : { projectId, runId, entryIndexes },
   );
+  const affectingChanges = (query.status === 'ready' ? query.value : []).filter(
+    change =>
+      !concernsOnlySenders(change) || payload.result.entryIndexes.includes(change.entryIndex),
+  );
   const changes = (['breaking', 'review'] as const).flatMap(severity =>
-    query.status === 'ready' ? query.value.filter(change => change.severity === severity) : [],
+    affectingChanges.filter(change => change.severity === severity),
   );
   if (changes.length === 0) {
     return <QueryErrorBanner title="Its changes could not be loaded." query={query} />;
