@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StepButtons } from '../../../Components/controls/StepButtons';
 import { formatCount } from '../../../models/formatCount';
 import { useAppSelector } from '../../../store/hooks';
-import { selectListedResults } from '../matrix/selectListedResults';
 import { useLatestReplay } from '../../shared/queries/workspaceHooks';
+import { selectListedResults } from '../../shared/replay/selectListedResults';
 
 type EvidenceHeader = { title: string; subtitle?: string; iconButtons?: ReactElement };
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectListedResults } from './selectListedResults';
 import { showDetail } from '../../../store/state/navigationSlice';
+import { selectListedResults } from '../../shared/replay/selectListedResults';
 import { EvidencePane } from '../evidence/EvidencePane';
 
 /** It is shown without navigating, so that Back and rotation behave as if nothing were open. */

@@ -6,9 +6,9 @@ import { selectReplayFilter, selectReplaySearchText } from '../../../store/state
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { useReplay } from '../../shared/replay/useReplay';
-import { OperationSummary } from '../operations/OperationSummary';
 import { CauseList } from './CauseList';
 import { FailClosedNotice } from './FailClosedNotice';
+import { OperationSummary } from './OperationSummary';
 import { PayloadFilterCard } from './PayloadFilterCard';
 import { ReplayProgressCard } from './ReplayProgressCard';
 import { SummaryCard } from './SummaryCard';

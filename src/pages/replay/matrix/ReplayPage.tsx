@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { DeferredMount } from '../../../Components/layout/DeferredMount';
 import { useAppSelector } from '../../../store/hooks';
-import { selectListedResults } from './selectListedResults';
 import { useLayout } from '../../../theme/useLayout';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
 import { useLatestReplay, usePayloadCount } from '../../shared/queries/workspaceHooks';
+import { selectListedResults } from '../../shared/replay/selectListedResults';
 import { FirstEvidencePane } from './FirstEvidencePane';
 import { ImpactMatrix } from './ImpactMatrix';
 import { NoResultsState } from './NoResultsState';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getRouteName } from '../../../Components/operations/getRouteName';
 import { OperationRow } from '../../../Components/operations/OperationRow';
 import { Text } from '../../../Components/primitives/Text';
 import { formatVerdictCounts } from '../../../Components/verdicts/formatVerdictCounts';
@@ -7,7 +8,6 @@ import { VerdictBar } from '../../../Components/verdicts/VerdictBar';
 import { formatCount } from '../../../models/formatCount';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
-import { getRouteName } from './getRouteName';
 import type { BodyResults } from './groupResultsByBody';
 
 type BodyRowProps = { body: BodyResults; isSelected?: boolean; onPress(): void };

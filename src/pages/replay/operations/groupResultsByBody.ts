@@ -15,15 +15,16 @@ export type BodyResults = {
   affectedCount: number;
 };
 
-function countBroken({ route, counts, affectedCount }: BodyResults): number {
-  return route.role === 'incoming' ? counts.regression : affectedCount;
+function countIncomingRegressions({ route, counts }: BodyResults): number {
+  return route.role === 'incoming' ? counts.regression : 0;
 }
 
 /** The bodies that need attention come first. A body that fails closed has no findings. */
 function compareBodies(left: BodyResults, right: BodyResults): number {
   return (
     Number(left.route.failsClosed) - Number(right.route.failsClosed) ||
-    countBroken(right) - countBroken(left) ||
+    countIncomingRegressions(right) - countIncomingRegressions(left) ||
+    right.affectedCount - left.affectedCount ||
     right.counts.regression - left.counts.regression ||
     right.counts.stillFailing - left.counts.stillFailing ||
     right.counts.recovered - left.counts.recovered ||

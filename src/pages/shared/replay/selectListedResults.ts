@@ -4,7 +4,7 @@ import { filterResults, isChecked, type ReplayResult } from '../../../models/rep
 import type { RootState } from '../../../store/core/types';
 import { selectReplayFilter, selectReplaySearchText } from '../../../store/state/replaySlice';
 import { selectWorkspace } from '../../../store/workspace/workspaceQuery';
-import { createWordMatcher } from '../../shared/search/createWordMatcher';
+import { createWordMatcher } from '../search/createWordMatcher';
 
 function getSearchedText({ fileName, route }: ReplayResult): string {
   return route === null ? fileName : `${fileName}\n${formatRouteLabel(route)}`;

@@ -1,4 +1,4 @@
-import type { OperationName, RouteSummary } from '../../../engine/api/types';
+import type { OperationName, RouteSummary } from '../../engine/api/types';
 
 /** What an OperationRow shows. A payload that is assigned to a component has no operation. */
 export function getRouteName(route: RouteSummary): Pick<OperationName, 'kind' | 'method' | 'path'> {

@@ -7,9 +7,9 @@ import { formatCount } from '../../../models/formatCount';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppDispatch } from '../../../store/hooks';
 import { showDetail } from '../../../store/state/navigationSlice';
-import { useSetFilter } from '../matrix/useSetFilter';
-import { BodyRow } from './BodyRow';
-import { groupResultsByBody } from './groupResultsByBody';
+import { BodyRow } from '../operations/BodyRow';
+import { groupResultsByBody } from '../operations/groupResultsByBody';
+import { useSetFilter } from './useSetFilter';
 
 const MAX_BODY_COUNT = 3;
 
