@@ -12,6 +12,8 @@ import { createBooleanNode, getPresence, getSlot, getSlotNode, getViewValue } fr
 /** The objects that one entry of `mapping`, or `defaultMapping`, selects on at least one side. */
 type MappedCase = { slots: Sides<KeywordSlot>; selector: Selector; change?: Change };
 
+const ANY_OBJECT: Selector = { kind: 'self', typeMask: TYPE_MASKS.object };
+
 function createNode(view: SchemaView, schema: JsonObject): SchemaNode {
   return { ...createBooleanNode(view, true), schema };
 }
@@ -36,39 +38,45 @@ function createWholeChange({ getSlots }: PairBuilder): Change {
   return { slots, key: null };
 }
 
+function getPropertyName(view: SchemaView): string | undefined {
+  return getViewValue(view, 'propertyName') as string | undefined;
+}
+
+function hasSameProperty({ baseline, candidate }: Sides<SchemaView>): boolean {
+  return getPropertyName(baseline) === getPropertyName(candidate);
+}
+
+/** Discriminators on different properties have no case in common, so each is one-sided then. */
 function listCases(builder: PairBuilder): MappedCase[] {
   const { views } = builder;
-  const names = mapSides(views, view => getViewValue(view, 'propertyName') as string | undefined);
-  const isSameProperty = names.baseline === names.candidate;
+  const isSameProperty = hasSameProperty(views);
   const change = isSameProperty ? undefined : createWholeChange(builder);
   const cases = new Map<string, MappedCase>();
 
-  function addCase(side: SchemaSide, propertyName: string, value: string): void {
+  /** `value` is undefined for `defaultMapping`. */
+  function addCase(side: SchemaSide, propertyName: string, value?: string): void {
+    const slots = builder.getSlots(value === undefined ? 'defaultMapping' : 'mapping', value);
     getOrInsert(cases, JSON.stringify([propertyName, value]), () => ({
-      slots: mapSides(builder.getSlots('mapping', value), (slot, own) =>
+      slots: mapSides(slots, (slot, own) =>
         own === side || isSameProperty ? slot : { ...slot, value: undefined },
       ),
-      selector: createSelector(views, propertyName, value),
+      selector: value === undefined ? ANY_OBJECT : createSelector(views, propertyName, value),
       change,
     }));
   }
 
   for (const side of SIDES) {
     const { schema, owners } = views[side];
-    const propertyName = names[side];
+    const propertyName = getPropertyName(views[side]);
     if (owners.mapping && propertyName !== undefined) {
-      listDecidingValues(schema.document, owners.mapping).forEach(value =>
-        addCase(side, propertyName, value),
-      );
+      const values = listDecidingValues(schema.document, owners.mapping);
+      values.forEach(value => addCase(side, propertyName, value));
+      if (owners.defaultMapping) {
+        addCase(side, propertyName);
+      }
     }
   }
-  const defaultCase: MappedCase = {
-    slots: builder.getSlots('defaultMapping'),
-    selector: { kind: 'self', typeMask: TYPE_MASKS.object },
-  };
-  return Array.from(cases.values()).concat(
-    builder.hasKeyword('defaultMapping') ? [defaultCase] : [],
-  );
+  return Array.from(cases.values());
 }
 
 /** Returns the slot of the subschema that applies in a case, whose value is undefined for none. */
@@ -76,12 +84,14 @@ function getAppliedSlot(view: SchemaView, slot: KeywordSlot): KeywordSlot {
   return slot.value === undefined ? getSlot(view, 'defaultMapping') : slot;
 }
 
-/** Compares the subschemas that the discriminators select. Where one selects none, that is `true`. */
+/** Compares the subschemas that the discriminators select. Where none is certain, that is `true`. */
 export function compareMappings(builder: PairBuilder): void {
+  const isSameProperty = hasSameProperty(builder.views);
   for (const mappedCase of listCases(builder)) {
-    const nodes = mapSides(builder.views, (view, side) =>
-      getSlotNode(view, getAppliedSlot(view, mappedCase.slots[side])),
-    );
+    const nodes = mapSides(builder.views, (view, side) => {
+      const slot = mappedCase.slots[side];
+      return getSlotNode(view, isSameProperty ? getAppliedSlot(view, slot) : slot);
+    });
     builder.addEdge({ ...mappedCase, nodes, isInPlace: true });
   }
 }

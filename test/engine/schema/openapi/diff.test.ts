@@ -132,6 +132,18 @@ describe('discriminator', () => {
     ).toEqual(['change Pet/discriminator/mapping/b']);
   });
 
+  test('moving it to another property has no direction, also with a defaultMapping', () => {
+    const createPet = discriminator => ({ Pet: { discriminator }, Cat: { required: ['lives'] } });
+    const baseline = createPet({ propertyName: 'kind', mapping: { cat: 'Cat' } });
+    const candidate = createPet({
+      propertyName: 'type',
+      mapping: { any: 'Any' },
+      defaultMapping: 'Cat',
+    });
+
+    expect(listChanges(baseline, { ...candidate, Any: {} })).toEqual(['change Pet/discriminator']);
+  });
+
   test('renaming a mapped component is no change', () => {
     expect(
       listChanges(createParent({ cat: 'Cat' }), createParent({ cat: 'Kitten' }, 0, 'Kitten')),
