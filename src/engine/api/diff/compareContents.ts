@@ -38,9 +38,12 @@ function compareSchemas(context: MessageContext, pair: Sides<Content>, subject: 
     const schemaPointers = mapSides(pair, content => findMemberPointer(content, keyword));
     if (isOnBothSides(schemaPointers)) {
       const mediaTypes = mapSides(pair, ({ mediaType }) => mediaType);
-      const site = { messageKind, role, statuses, mediaTypes, schemaPointers };
       context.addSite({
-        ...site,
+        messageKind,
+        role,
+        statuses,
+        mediaTypes,
+        schemaPointers,
         location: subject.location,
         parameterName: null,
         isText: TEXT_MEDIA_TYPE.test(mediaTypes.candidate),
@@ -73,9 +76,11 @@ export function compareContents(context: MessageContext, bodies: Sides<Body>): v
   const location = statuses === null ? 'request body' : `${statuses.candidate} response`;
   for (const namedPair of pairContents(contents)) {
     const ranges = role === 'incoming' ? contents.candidate : [];
-    const pair = { ...namedPair, candidate: findAcceptingRange(namedPair, ranges) };
+    const pair = { baseline: namedPair.baseline, candidate: findAcceptingRange(namedPair, ranges) };
+    const { pointer, sourcePointers } = locateMember(pair, bodies);
     const subject: Subject = {
-      ...locateMember(pair, bodies),
+      pointer,
+      sourcePointers,
       category: 'operations',
       field: (pair.baseline ?? getLatest(pair)).mediaType,
       role,
@@ -83,10 +88,10 @@ export function compareContents(context: MessageContext, bodies: Sides<Body>): v
       isCarriedBy: ({ routes }) =>
         SIDES.some(side => routes[side].ok && routes[side].route.content === pair[side]),
     };
-    if (!hasAssumedType || !isOnBothSides(pair)) {
+    const finding = compareMediaTypes(pair, role, `${messageKind}s`);
+    if (finding !== null && (!hasAssumedType || !isOnBothSides(pair))) {
       const hasBodies = SIDES.every(side => contents[side].length > 0);
       const declarations = mapSides(pair, (content, side) => (hasBodies && lists[side]) || content);
-      const finding = compareMediaTypes(pair, role, `${messageKind}s`);
       context.addChange({ ...subject, ...locateMember(declarations, bodies) }, finding);
     }
     if (isOnBothSides(pair)) {

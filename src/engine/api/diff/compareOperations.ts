@@ -95,7 +95,7 @@ export function compareOperations(
           changes.push({ operationIndex, subject, finding: qualifyFinding(finding, pair) });
         }
       },
-      addSite: site => sites.push({ ...site, operationIndex }),
+      addSite: site => sites.push({ operationIndex, ...site }),
     });
   });
 

@@ -109,10 +109,13 @@ export function compareParameterValues(
     schemaPointers.candidate = `${schemas.candidate?.pointer}/items`;
     findings.push(REPETITION_FINDING);
   }
-  const parameterName = parameters.candidate.name;
-  const site = { messageKind, role, location, parameterName, statuses, schemaPointers };
   context.addSite({
-    ...site,
+    messageKind,
+    role,
+    location,
+    parameterName: parameters.candidate.name,
+    statuses,
+    schemaPointers,
     mediaTypes: null,
     isText: parameters.candidate.value.content === undefined,
   });

@@ -29,8 +29,8 @@ function getNoun({ messageKind }: MessageContext, { location }: Parameter): stri
 
 /** Returns -1 unless the parameter is a variable of the path template. */
 function getTemplateIndex({ name, location }: Parameter, operation: Operation): number {
-  const variables: string[] = operation.name.path.match(/\{[^}]*\}/g) ?? [];
-  return location === 'path' ? variables.indexOf(`{${name}}`) : -1;
+  const variables = location === 'path' ? operation.name.path.match(/\{[^}]*\}/g) : null;
+  return variables?.indexOf(`{${name}}`) ?? -1;
 }
 
 /** Clients see the position of a path parameter and not its name. Header names ignore case. */
@@ -130,8 +130,10 @@ export function compareParameters(
   for (const pair of pairs) {
     const parameter = getLatest(pair);
     const noun = getNoun(context, parameter);
+    const { pointer, sourcePointers } = locateMember(pair, owners);
     const subject: Subject = {
-      ...locateMember(pair, owners),
+      pointer,
+      sourcePointers,
       category: 'parameters',
       field: parameter.name,
       role,
