@@ -3,6 +3,7 @@ import { visitChildren } from '../json/parsing/listChildren';
 import { parseJsonToDepth } from '../json/parsing/parseJson';
 import { skipValue, skipWhitespace } from '../json/parsing/scanner';
 import type { ParseResult } from '../json/types';
+import { hasMember } from '../json/values/hasMember';
 import { isJsonObject } from '../json/values/isJsonObject';
 import { MAX_NESTING_DEPTH } from '../limits';
 import { locatePointers } from '../pointer/locatePointer';
@@ -11,6 +12,11 @@ import type { Operation, PatchParseResult } from './types';
 
 /** The patch array and an operation object enclose each value. */
 const MAX_PATCH_DEPTH = MAX_NESTING_DEPTH + 2;
+
+const CONDITION_PROBLEM: OperationProblem = {
+  member: 'onlyIfFails',
+  message: '"onlyIfFails" is not supported. Use Steps, such as "Set where missing", instead',
+};
 
 export function parsePatchJson(text: string): ParseResult {
   return parseJsonToDepth(text, MAX_PATCH_DEPTH);
@@ -48,8 +54,15 @@ function locateProblem(
   return { ok: false, error: { ...position, ...range, message, operationIndex } };
 }
 
-/** Reports every error that does not depend on a document. A patch has no size limit. */
-export function parsePatch(patchText: string): PatchParseResult {
+/**
+ * Reports every error that does not depend on a document. A patch has no size limit. Set
+ * `refusesConditions` for a patch that a user is about to run: to ignore `onlyIfFails`, which stored
+ * runs may have, would overwrite the values that it is meant to keep.
+ */
+export function parsePatch(
+  patchText: string,
+  { refusesConditions = false } = {},
+): PatchParseResult {
   const result = parsePatchJson(patchText);
   if (!result.ok) {
     return { ok: false, error: { ...result.error, operationIndex: null } };
@@ -63,6 +76,9 @@ export function parsePatch(patchText: string): PatchParseResult {
   const valueTexts = hasValues ? listValueTexts(patchText) : [];
   const operations: Operation[] = [];
   for (let index = 0; index < items.length; index++) {
+    if (refusesConditions && hasMember(items[index], CONDITION_PROBLEM.member)) {
+      return locateProblem(patchText, index, CONDITION_PROBLEM);
+    }
     const operation = readOperation(items[index], valueTexts[index]);
     if ('message' in operation) {
       return locateProblem(patchText, index, operation);

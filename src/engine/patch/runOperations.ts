@@ -1,7 +1,7 @@
 import { checkDocumentSize } from './checkLimits';
 import { OperationError } from './OperationError';
 import { createDocument, getDocumentText, type SourceDocument } from './sourceTree';
-import type { Operation, PatchFailure } from './types';
+import type { PatchFailure } from './types';
 
 export type RunResult = { ok: true; resultText: string } | PatchFailure;
 
@@ -9,7 +9,7 @@ export type RunResult = { ok: true; resultText: string } | PatchFailure;
  * Calls `runOperation` for each operation, in order, on one document: all of them take effect, or
  * none. An OperationError becomes the failure of its operation. `documentText` is valid JSON.
  */
-export function runOperations(
+export function runOperations<Operation>(
   documentText: string,
   operations: Operation[],
   runOperation: (document: SourceDocument, operation: Operation, index: number) => void,

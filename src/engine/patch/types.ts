@@ -61,6 +61,12 @@ export type OperationEffect = { preState: PreState; inverse: OperationSource[] }
 /** `failedIndex` is null when no single operation is the cause. `message` is text for users. */
 export type PatchFailure = { ok: false; failedIndex: number | null; message: string };
 
+/** `valueText` is clipped for display. */
+export type LocatedValue = { pointer: string; valueText: string };
+
+/** `examples` are the first few of `count` values. */
+export type DiscardedValues = { count: number; examples: LocatedValue[] };
+
 export type PatchSuccess = {
   ok: true;
   resultText: string;
@@ -68,6 +74,8 @@ export type PatchSuccess = {
   plainPatchText: string;
   inversePatchText: string;
   operations: OperationRecord[];
+  /** The values that the result no longer holds in any form. */
+  discarded: DiscardedValues;
 };
 
 export type PatchResult = PatchSuccess | PatchFailure;

@@ -1,3 +1,5 @@
+import type { LocatedValue, PatchFailure, PatchSuccess } from '../patch/types';
+
 /** A JSON Pointer in which `*` stands for every item of an array. */
 export type FieldPointer = string;
 
@@ -17,7 +19,7 @@ export type StepAction =
   | { kind: 'split'; field: FieldPointer; separator: string; into: FieldPointer[] }
   /** `field` is the destination. */
   | { kind: 'join'; field: FieldPointer; separator: string; from: FieldPointer[] }
-  /** `from` and `to` are date formats. */
+  /** `from` and `to` are date formats: see `COMMON_DATE_FORMATS`. */
   | { kind: 'date'; field: FieldPointer; from: string | null; to: string }
   | { kind: 'set'; field: FieldPointer; value: ValueText | null }
   | { kind: 'remove'; field: FieldPointer };
@@ -33,3 +35,39 @@ export type RecipeStep = StepAction & {
 };
 
 export type Recipe = { name: string; steps: RecipeStep[] };
+
+/** A value that a step cannot change without a guess or a loss. `reason` is text for users. */
+export type UndecidedValue = {
+  stepIndex: number;
+  pointer: string;
+  /** Clipped for display. Null where the value is missing. */
+  valueText: string | null;
+  reason: string;
+};
+
+/** `before` is empty for a member that was set, and `after` for a value that was removed. */
+export type StepExample = { before: LocatedValue[]; after: LocatedValue[] };
+
+/** What one step does to one payload, or would do if no value of the payload were undecided. */
+export type StepOutcome = {
+  changedCount: number;
+  undecidedCount: number;
+  /** The first change. */
+  example: StepExample | null;
+};
+
+/** The `index` of an operation record is that of its step. */
+export type RecipeSuccess = PatchSuccess & {
+  /** By step index. */
+  steps: StepOutcome[];
+  /** The first few of each step. Unless it is empty, the patch is empty. */
+  undecided: UndecidedValue[];
+};
+
+export type RecipeResult = RecipeSuccess | PatchFailure;
+
+/** What a step makes of one value. `reason` is text for users. */
+export type ValueChange =
+  | { kind: 'unchanged' }
+  | { kind: 'changed'; valueText: ValueText; isLossy: boolean }
+  | { kind: 'undecided'; reason: string };
