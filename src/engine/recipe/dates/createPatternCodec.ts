@@ -24,8 +24,13 @@ const PRECISIONS = new Map([
   ['MSadhmsy', 1],
 ]);
 
-/** date-fns computes in the time zone of its argument, so the device's own has no effect. */
-const REFERENCE_DATE = new UTCDateMini(0);
+/**
+ * Makes date-fns compute in UTC instead of the device's time zone. It cannot be an arrow function,
+ * which date-fns mistakes for a constructor on Hermes.
+ */
+function createUtcDate(value: Date | number | string): Date {
+  return new UTCDateMini(value);
+}
 
 function findPrecision(localPattern: string): number | undefined {
   const tokens: string[] = localPattern.replace(QUOTED_TEXT, ' ').match(TOKEN) ?? [];
@@ -46,7 +51,7 @@ export function createPatternCodec(pattern: string): DateCodec | null {
   }
 
   function formatDate({ localTime, offset }: DateValue): string {
-    const localText = format(new UTCDateMini(localTime), localPattern);
+    const localText = format(localTime, localPattern, { in: createUtcDate });
     return hasOffset ? localText + formatOffset(offset, offsetToken) : localText;
   }
 
@@ -56,7 +61,7 @@ export function createPatternCodec(pattern: string): DateCodec | null {
     if (parts === null) {
       return null;
     }
-    const localTime = parse(parts.localText, localPattern, REFERENCE_DATE).getTime();
+    const localTime = parse(parts.localText, localPattern, 0, { in: createUtcDate }).getTime();
     const date = { localTime, offset: parts.offset, hasSubmilliseconds: false };
     // `parse` also accepts 1/2/24 for dd/MM/yyyy, and the wrong day of the week.
     return !Number.isNaN(localTime) && formatDate(date) === text ? date : null;
