@@ -1,6 +1,7 @@
 import type { SqlStatement } from '../services/SqlDriver';
 import { PATCH_TARGET_COLUMNS } from './patchRunRepository';
 import { PAYLOAD_COLUMNS } from './payloadRepository';
+import { RECIPE_COLUMNS } from './recipeRepository';
 import { REPLAY_RESULT_COLUMNS } from './replayResultRepository';
 import { SNAPSHOT_COLUMNS } from './snapshotRepository';
 
@@ -24,6 +25,7 @@ const PROJECT_TABLES = [
     order: 'rowid',
   },
   { table: 'PatchTarget', columns: `runId, ${PATCH_TARGET_COLUMNS}`, order: 'rowid' },
+  { table: 'Recipe', columns: RECIPE_COLUMNS, order: 'rowid' },
 ];
 
 /** Copies rows, never content. Every ID below the project's stays the same. */

@@ -5,6 +5,7 @@ import { API_RUNS } from './migrations/apiRuns';
 import { CLEANUP_CANDIDATES } from './migrations/cleanupCandidates';
 import { FORMAT_CHECKS } from './migrations/formatChecks';
 import { INITIAL_TABLES } from './migrations/initialTables';
+import { RECIPES } from './migrations/recipes';
 import { RUN_FINDINGS } from './migrations/runFindings';
 import { SCHEMA_ORIGINS } from './migrations/schemaOrigins';
 
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   FORMAT_CHECKS,
   SCHEMA_ORIGINS,
   [...API_PROJECTS, ...API_RUNS],
+  RECIPES,
 ];
 
 const CONNECTION_PRAGMAS = [

@@ -9,6 +9,7 @@ export const TABLES = [
   'PatchTarget',
   'Payload',
   'Project',
+  'Recipe',
   'ReplayCause',
   'ReplayResult',
   'ReplayRun',

@@ -8,6 +8,9 @@ export const LIMITS = {
   // react-native-fs on Android cannot read at an offset of 2 GiB or more.
   packageBytes: 2 ** 31 - 1,
   packageEntryCount: 0xffff,
+  recipeBytes: 1024 * 1024,
+  recipeCount: 50,
+  recipeNameLength: 80,
   projectNameLength: 80,
   snapshotLabelLength: 60,
   fileNameLength: 255,

@@ -1,5 +1,4 @@
 import { FailureError } from './failure';
-import { LIMITS } from './limits';
 
 // SQLite truncates text at NUL, and a line break in a name would break a row or a report.
 // eslint-disable-next-line no-control-regex
@@ -32,12 +31,12 @@ export function sanitizeName(name: string, maxLength: number): string {
   return Array.from(normalizeName(name)).slice(0, maxLength).join('').trimEnd() || 'Untitled';
 }
 
-/** Appends " (2)", " (3)" and so on until the name is unused, within the length limit. */
-export function findUnusedProjectName(name: string, usedNames: string[]): string {
+/** Appends " (2)", " (3)" and so on until the name is unused, within `maxLength`. */
+export function findUnusedName(name: string, usedNames: string[], maxLength: number): string {
   let unusedName = name;
   for (let copyNumber = 2; usedNames.includes(unusedName); copyNumber += 1) {
     const suffix = ` (${copyNumber})`;
-    unusedName = sanitizeName(name, LIMITS.projectNameLength - suffix.length) + suffix;
+    unusedName = sanitizeName(name, maxLength - suffix.length) + suffix;
   }
   return unusedName;
 }

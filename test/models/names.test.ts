@@ -1,4 +1,4 @@
-import { findNameProblem, findUnusedProjectName, sanitizeName } from '../../src/models/names';
+import { findNameProblem, findUnusedName, sanitizeName } from '../../src/models/names';
 
 test('a name of only spaces is refused', () => {
   expect(findNameProblem('  ', 80)).toBe('Enter a name.');
@@ -13,11 +13,11 @@ test('control characters in a name from a file become spaces', () => {
 });
 
 test('name clashes continue with " (3)"', () => {
-  expect(findUnusedProjectName('Orders', ['Orders', 'Orders (2)'])).toBe('Orders (3)');
+  expect(findUnusedName('Orders', ['Orders', 'Orders (2)'], 80)).toBe('Orders (3)');
 });
 
 test('a clashing name stays within 80 characters', () => {
   const name = 'x'.repeat(80);
 
-  expect(findUnusedProjectName(name, [name])).toBe(`${'x'.repeat(76)} (2)`);
+  expect(findUnusedName(name, [name], 80)).toBe(`${'x'.repeat(76)} (2)`);
 });

@@ -1,0 +1,85 @@
+import { encodeCause, findCauses } from '../engine/causes/findCauses';
+import type { DiscardedValues, PatchFailure } from '../engine/patch/types';
+import { applyRecipe } from '../engine/recipe/applyRecipe';
+import type { RecipeStep, StepOutcome, UndecidedValue } from '../engine/recipe/types';
+import type { Replayer } from '../engine/replay/createReplayer';
+import type { PayloadReplay } from '../engine/replay/types';
+import { mapUntilChunkIsFull } from '../models/chunks';
+import { formatRouteLabel } from '../models/labels';
+import type { EncodedPayload } from '../models/payload';
+import { decodeUtf8 } from '../models/utf8';
+import { defineSchemaTask } from './defineSchemaTask';
+
+export type PayloadPreview = {
+  /** Whether the payload passes the candidate. Null when the schemas cannot check it. */
+  validity: { before: boolean; after: boolean } | null;
+  /** Of the candidate's errors in the result. */
+  encodedCauses: string[];
+  result:
+    | PatchFailure
+    | {
+        ok: true;
+        isChanged: boolean;
+        steps: StepOutcome[];
+        undecided: UndecidedValue[];
+        discarded: DiscardedValues;
+      };
+};
+
+function listEncodedCauses(
+  text: string,
+  replay: PayloadReplay,
+  routeLabel: string | null,
+): string[] {
+  const errors = replay.errors.filter(error => error.side === 'candidate');
+  return findCauses(text, errors.concat(replay.causeExamples ?? [])).map(cause =>
+    encodeCause({ ...cause, routeLabel: routeLabel ?? undefined }),
+  );
+}
+
+function previewPayload(
+  replayer: Replayer,
+  steps: RecipeStep[],
+  payload: EncodedPayload,
+): PayloadPreview {
+  const text = decodeUtf8(payload.bytes);
+  const before = replayer.replayPayload(text, payload.inspection, payload);
+  const routeLabel = before.route ? formatRouteLabel(before.route) : null;
+  const applied = applyRecipe(text, { steps }, routeLabel);
+  const resultText = applied.ok ? applied.resultText : text;
+  const isChanged = resultText !== text;
+  const result: PayloadPreview['result'] = applied.ok
+    ? {
+        ok: true,
+        isChanged,
+        steps: applied.steps,
+        undecided: applied.undecided,
+        discarded: applied.discarded,
+      }
+    : applied;
+
+  const { baseline, candidate } = replayer.unsupported;
+  if (
+    baseline.length + candidate.length > 0 ||
+    before.route === null ||
+    before.route?.failsClosed
+  ) {
+    return { validity: null, encodedCauses: [], result };
+  }
+  const after = isChanged ? replayer.replayPayload(resultText, undefined, payload) : before;
+  return {
+    validity: { before: before.candidateValid === true, after: after.candidateValid === true },
+    encodedCauses: listEncodedCauses(resultText, after, routeLabel),
+    result,
+  };
+}
+
+/** Answers for a prefix of `payloads`, each of which parses. */
+export const previewRecipe = defineSchemaTask(
+  (pair, input: { steps: RecipeStep[]; payloads: EncodedPayload[] }): PayloadPreview[] =>
+    mapUntilChunkIsFull(
+      input.payloads,
+      payload => previewPayload(pair.getReplayer(), input.steps, payload),
+      preview => JSON.stringify(preview).length,
+    ),
+);
