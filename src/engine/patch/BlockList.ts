@@ -10,14 +10,16 @@ type BlockItem<Item> = { block: Item[] | null };
 export class BlockList<Item extends BlockItem<Item>> {
   readonly blocks: Item[][] = [[]];
   length = 0;
+  /** The block that was used last, where the next search starts. Edits never precede it. */
+  private blockIndex = 0;
+  private blockStart = 0;
 
   /** `index` is less than `length`. */
   getItem(index: number): Item {
     if (this.blocks.length === 1) {
       return this.blocks[0][index];
     }
-    const { blockIndex, position } = this.findPosition(index);
-    return this.blocks[blockIndex][position];
+    return this.seekBlock(index)[index - this.blockStart];
   }
 
   findIndex(item: Item): number {
@@ -45,34 +47,36 @@ export class BlockList<Item extends BlockItem<Item>> {
       this.appendItem(item);
       return;
     }
-    const { blockIndex, position } = this.findPosition(index);
-    const block = this.blocks[blockIndex];
+    const block = this.seekBlock(index);
     item.block = block;
-    block.splice(position, 0, item);
+    block.splice(index - this.blockStart, 0, item);
     this.length++;
     if (block.length > MAX_BLOCK_LENGTH) {
       const secondHalf = block.splice(MAX_BLOCK_LENGTH / 2);
       secondHalf.forEach(movedItem => (movedItem.block = secondHalf));
-      this.blocks.splice(blockIndex + 1, 0, secondHalf);
+      this.blocks.splice(this.blockIndex + 1, 0, secondHalf);
     }
   }
 
   removeItem(index: number): void {
-    const { blockIndex, position } = this.findPosition(index);
-    this.blocks[blockIndex].splice(position, 1);
+    const block = this.seekBlock(index);
+    block.splice(index - this.blockStart, 1);
     this.length--;
-    if (this.blocks[blockIndex].length === 0 && this.blocks.length > 1) {
-      this.blocks.splice(blockIndex, 1);
+    if (block.length === 0 && this.blocks.length > 1) {
+      this.blocks.splice(this.blockIndex, 1);
+      this.blockIndex = 0;
+      this.blockStart = 0;
     }
   }
 
-  private findPosition(index: number): { blockIndex: number; position: number } {
+  private seekBlock(index: number): Item[] {
     const blocks = this.blocks;
-    let blockIndex = 0;
-    let position = index;
-    while (position >= blocks[blockIndex].length) {
-      position -= blocks[blockIndex++].length;
+    while (index < this.blockStart) {
+      this.blockStart -= blocks[--this.blockIndex].length;
     }
-    return { blockIndex, position };
+    while (index >= this.blockStart + blocks[this.blockIndex].length) {
+      this.blockStart += blocks[this.blockIndex++].length;
+    }
+    return blocks[this.blockIndex];
   }
 }

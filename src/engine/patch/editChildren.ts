@@ -43,6 +43,22 @@ export function removeChild(
   return formatting;
 }
 
+/** Renames a member in place. Returns false, and does nothing, if its key has another spelling. */
+export function renameMember(document: SourceDocument, target: Target, key: string): boolean {
+  const { container, child, token } = target;
+  const spelling = JSON.stringify(token);
+  if (!container.childrenByKey || !child.label.startsWith(spelling)) {
+    return false;
+  }
+  const label = JSON.stringify(key) + child.label.slice(spelling.length);
+  document.length += label.length - child.label.length;
+  child.key = key;
+  child.label = label;
+  container.childrenByKey.delete(token);
+  container.childrenByKey.set(key, child);
+  return true;
+}
+
 /** `remainder` is the whitespace that the container held while it was empty, and otherwise ''. */
 export type Insertion = { child: Child; remainder: string };
 
@@ -56,10 +72,9 @@ export function insertChild(
 ): Insertion {
   const { container, token } = parent;
   const { children, childrenByKey } = container;
-  const { colon, comma, before, after } = {
-    ...inferChildFormatting(document, parent, index),
-    ...formatting,
-  };
+  const inferred = inferChildFormatting(document, parent, index);
+  const { colon = inferred.colon, comma = inferred.comma } = formatting ?? inferred;
+  const { before = inferred.before, after = inferred.after } = formatting ?? inferred;
   const label = childrenByKey ? (formatting?.key ?? JSON.stringify(token)) + colon : '';
   const child: Child = { gap: comma, key: childrenByKey ? token : null, label, value, block: null };
   let remainder = '';

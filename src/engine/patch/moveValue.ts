@@ -1,5 +1,5 @@
 import { isAncestor } from '../pointer/parsePointer';
-import { removeChild } from './editChildren';
+import { removeChild, renameMember } from './editChildren';
 import { addValue, insertNode, removeValue, type ValueWriter } from './editValues';
 import {
   findNode,
@@ -135,7 +135,17 @@ export function moveValue(document: SourceDocument, move: Move): OperationEffect
     return { preState: { kind: 'absent' }, inverse: [] };
   }
 
-  const overwriting = findOverwrittenMember(parent)
+  const overwrittenMember = findOverwrittenMember(parent);
+  const isPlainRename =
+    parent.container === source.container && !overwrittenMember && !move.formatting;
+  if (isPlainRename && renameMember(document, source, parent.token)) {
+    return {
+      preState: { kind: 'absent' },
+      inverse: [{ op: 'move', path: from, from: path, valueText: null, formatting: null }],
+    };
+  }
+
+  const overwriting = overwrittenMember
     ? removeValue(document, { path, pathTokens, formatting: null })
     : null;
   const restoration = overwriting?.inverse ?? [];

@@ -128,40 +128,30 @@ export function findMember(container: Container, key: string): Child | undefined
   return member;
 }
 
-/** Writes the part of `node` that has been scanned. Returns the offset where the rest starts. */
-function writeScannedPart(node: SourceNode, parts: string[]): number {
+/** Returns the text of `node` up to the end of its last scanned value, and where the rest starts. */
+function getScannedText(node: SourceNode): { text: string; restOffset: number } {
   if (node.container === null) {
-    return node.startOffset;
+    return { text: '', restOffset: node.startOffset };
   }
   const { children, childrenByKey, frontier, closingGap } = node.container;
-  parts.push(childrenByKey ? '{' : '[');
-  for (let blockIndex = 0; blockIndex < children.blocks.length; blockIndex++) {
-    const block = children.blocks[blockIndex];
-    for (let index = 0; index < block.length; index++) {
-      const { gap, label, value } = block[index];
-      parts.push(gap, label);
-      if (value === frontier) {
-        return writeScannedPart(value, parts);
-      }
-      writeNode(value, parts);
+  let text = childrenByKey ? '{' : '[';
+  for (let index = 0; index < children.length; index++) {
+    const { gap, label, value } = children.getItem(index);
+    if (value === frontier) {
+      const scanned = getScannedText(value);
+      return { text: text + gap + label + scanned.text, restOffset: scanned.restOffset };
     }
+    text += gap + label + getNodeText(value);
   }
-  parts.push(closingGap, childrenByKey ? '}' : ']');
-  return findEndOffset(node);
-}
-
-function writeNode(node: SourceNode, parts: string[]): void {
-  const restOffset = writeScannedPart(node, parts);
-  parts.push(node.source.slice(restOffset, findEndOffset(node)));
+  return { text: text + closingGap + (childrenByKey ? '}' : ']'), restOffset: findEndOffset(node) };
 }
 
 export function getNodeText(node: SourceNode): string {
   if (node.container === null) {
     return node.source.slice(node.startOffset, findEndOffset(node));
   }
-  const parts: string[] = [];
-  writeNode(node, parts);
-  return parts.join('');
+  const { text, restOffset } = getScannedText(node);
+  return text + node.source.slice(restOffset, findEndOffset(node));
 }
 
 export function getDocumentText(document: SourceDocument): string {

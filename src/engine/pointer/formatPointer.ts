@@ -9,5 +9,9 @@ export function appendToken(pointer: string, token: string | number): string {
 }
 
 export function formatPointer(tokens: readonly (string | number)[]): string {
-  return tokens.reduce<string>(appendToken, '');
+  let pointer = '';
+  for (let index = 0; index < tokens.length; index++) {
+    pointer = appendToken(pointer, tokens[index]);
+  }
+  return pointer;
 }

@@ -4,11 +4,10 @@ import { recordOperations } from '../patch/applyParsedPatch';
 import { formatPatch } from '../patch/formatPatch';
 import { OperationError } from '../patch/OperationError';
 import { runOperations } from '../patch/runOperations';
-import type { PatchSuccess } from '../patch/types';
 import { findStepProblem } from './findStepProblem';
 import { compileStep } from './run/compileStep';
 import { StepRun, type RecipeLog } from './run/StepRun';
-import type { Recipe, RecipeResult, RecipeStep } from './types';
+import type { Recipe, RecipePreviewResult, RecipeResult, RecipeStep, RecipeSuccess } from './types';
 
 /** A step is never modified, so it is checked and compiled once for any number of payloads. */
 const compiledSteps = new WeakMap<RecipeStep, (run: StepRun) => void>();
@@ -30,7 +29,7 @@ function createLog(): RecipeLog {
   return { steps: [], undecided: [], discarded: { count: 0, examples: [] } };
 }
 
-function createEmptyPatch(payloadText: string): PatchSuccess {
+function leaveUnchanged(payloadText: string, { steps, undecided }: RecipeLog): RecipeSuccess {
   return {
     ok: true,
     resultText: payloadText,
@@ -38,6 +37,8 @@ function createEmptyPatch(payloadText: string): PatchSuccess {
     inversePatchText: formatPatch([]),
     operations: [],
     discarded: { count: 0, examples: [] },
+    steps,
+    undecided,
   };
 }
 
@@ -58,10 +59,31 @@ export function applyRecipe(
   if (!result.ok) {
     return result;
   }
-  const { steps, undecided } = log;
-  return undecided.length === 0
-    ? { ...result, ...log }
-    : { ...createEmptyPatch(payloadText), steps, undecided };
+  return log.undecided.length > 0 ? leaveUnchanged(payloadText, log) : { ...result, ...log };
+}
+
+/** Runs `steps` without recording a patch. They skip their undecided values and change the rest. */
+function runSteps(
+  payloadText: string,
+  steps: RecipeStep[],
+  routeLabel: string | null,
+): RecipePreviewResult {
+  const log = createLog();
+  const result = runOperations(payloadText, steps, (document, step) => {
+    const run = new StepRun(document, operation => applyOperation(document, operation), log);
+    runStep(run, step, routeLabel);
+  });
+  return result.ok ? { ...result, ...log } : result;
+}
+
+/** Like `applyRecipe`, but faster, since it writes no patch, inverse or operation records. */
+export function previewRecipe(
+  payloadText: string,
+  recipe: Pick<Recipe, 'steps'>,
+  routeLabel: string | null,
+): RecipePreviewResult {
+  const result = runSteps(payloadText, recipe.steps, routeLabel);
+  return result.ok && result.undecided.length > 0 ? leaveUnchanged(payloadText, result) : result;
 }
 
 /**
@@ -74,10 +96,6 @@ export function getTextBeforeStep(
   stepIndex: number,
   routeLabel: string | null,
 ): string {
-  const log = createLog();
-  const result = runOperations(payloadText, recipe.steps.slice(0, stepIndex), (document, step) => {
-    const run = new StepRun(document, operation => applyOperation(document, operation), log);
-    runStep(run, step, routeLabel);
-  });
+  const result = runSteps(payloadText, recipe.steps.slice(0, stepIndex), routeLabel);
   return result.ok ? result.resultText : payloadText;
 }

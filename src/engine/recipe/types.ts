@@ -66,6 +66,9 @@ export type RecipeSuccess = PatchSuccess & {
 
 export type RecipeResult = RecipeSuccess | PatchFailure;
 
+export type RecipePreviewResult =
+  Omit<RecipeSuccess, 'plainPatchText' | 'inversePatchText' | 'operations'> | PatchFailure;
+
 /** What a step makes of one value. `reason` is text for users. */
 export type ValueChange =
   | { kind: 'unchanged' }

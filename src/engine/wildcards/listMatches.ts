@@ -25,7 +25,7 @@ function collectItemMatches(search: Search, array: Container, match: Match, dept
     const tokens = match.tokens.slice();
     tokens[depth] = String(index);
     const node = array.children.getItem(index).value;
-    const itemMatch = { tokens, indices: [...match.indices, index], node, parent: array };
+    const itemMatch = { tokens, indices: match.indices.concat(index), node, parent: array };
     collectMatches(search, itemMatch, depth + 1);
   }
 }

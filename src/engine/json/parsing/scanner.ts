@@ -39,7 +39,17 @@ export function skipWhitespaceBackwards(text: string, offset: number): number {
 
 /** Skips a number, a literal or any other unquoted text. */
 export function skipWord(text: string, offset: number): number {
-  return skipPattern(WORD, text, offset);
+  // Most words are too short for the pattern to pay off.
+  let end = offset;
+  let character = text[end];
+  while (
+    (character >= '0' && character <= '9') ||
+    (character >= 'a' && character <= 'z') ||
+    character === '.'
+  ) {
+    character = text[++end];
+  }
+  return character === ',' || character === '}' ? end : skipPattern(WORD, text, end);
 }
 
 function isEscaped(text: string, offset: number): boolean {
