@@ -5,6 +5,8 @@ import { isJsonObject } from '../../engine/json/values/isJsonObject';
 import { mapInLoop } from '../../engine/json/values/mapInLoop';
 import { setMember } from '../../engine/json/values/setMember';
 import { MAX_NESTING_DEPTH } from '../../engine/limits';
+import { getChildValue } from '../../engine/pointer/getValueAtPointer';
+import { identifyDraft } from '../../engine/schema/document/drafts';
 import { encodeFragment } from '../../engine/schema/document/resolveUri';
 import { FormatError } from '../FormatError';
 import type { ReferenceResolver, ReferenceTarget } from './createReferenceResolver';
@@ -71,6 +73,14 @@ export class DescriptionCopier {
     return Array.isArray(value)
       ? mapInLoop(value, item => this.copyValue(item, { ...location, depth }))
       : this.copyObject(value, { ...location, depth });
+  }
+
+  /** A schema that leaves its file keeps the draft that the file declares. */
+  copyTarget({ file, value }: ReferenceTarget, type: ObjectType, depth: number): JsonValue {
+    const copy = this.copyValue(value, { file, type, depth });
+    const $schema = getChildValue(file.document.root.resource.rootSchema, '$schema');
+    const hasDraft = $schema !== undefined && identifyDraft($schema) !== null;
+    return type === 'schema' && hasDraft && isJsonObject(copy) ? { $schema, ...copy } : copy;
   }
 
   private copyObject(object: JsonObject, location: CopyLocation): JsonValue {
@@ -172,7 +182,7 @@ export class DescriptionCopier {
       return copy;
     }
     this.inlinedValues.add(target.value);
-    const value = this.copyValue(target.value, { file: target.file, type, depth });
+    const value = this.copyTarget(target, type, depth);
     this.inlinedValues.delete(target.value);
     if (isJsonObject(value)) {
       const siblingNames = Object.keys(copy).filter(name => name !== '$ref');

@@ -18,6 +18,9 @@ export type BundledDescription = DescriptionFile & { problemsByReference: Map<st
 
 type CopiedComponent = EmbeddedComponent & { copy: JsonValue };
 
+/** The root, `components` and the map of one type enclose a component. */
+const COMPONENT_DEPTH = 3;
+
 const EXTERNAL_REFERENCE = /"\$ref"\s*:\s*"[^#]/;
 
 function getOrAddMap(parent: JsonObject, name: string): JsonObject {
@@ -63,8 +66,7 @@ export function bundleDescription(
   const components: CopiedComponent[] = [];
   // `forEach` also visits the components that are added meanwhile.
   copier.components.forEach(component => {
-    const { type, target } = component;
-    const copy = copier.copyValue(target.value, { file: target.file, type, depth: 3 });
+    const copy = copier.copyTarget(component.target, component.type, COMPONENT_DEPTH);
     components.push({ ...component, copy });
   });
   componentPaths.forEach((path, type) => {

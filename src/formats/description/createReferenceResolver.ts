@@ -2,6 +2,7 @@ import { describeMissingReference, describeParseError } from '../../engine/bundl
 import { createFileFinder } from '../../engine/bundle/createFileFinder';
 import { loadSchemaFile, type ParsedFile } from '../../engine/bundle/loadSchemaFile';
 import type { MissingReference, SchemaFile } from '../../engine/bundle/types';
+import { removeBom } from '../../engine/json/repair/repairs';
 import type { JsonValue } from '../../engine/json/types';
 import { getValueAtPointer } from '../../engine/pointer/getValueAtPointer';
 import { DEFAULT_DRAFT } from '../../engine/schema/document/drafts';
@@ -26,7 +27,9 @@ function findValue(file: ParsedFile, resourceUri: string, fragment: string): Jso
 
 /** Finds files as the bundler of plain schemas does. The file `rootName` is valid JSON. */
 export function createReferenceResolver(rootName: string, files: SchemaFile[]): ReferenceResolver {
-  const loadedFiles = files.map(file => loadSchemaFile(file, DEFAULT_DRAFT));
+  const loadedFiles = files.map(({ name, text }) =>
+    loadSchemaFile({ name, text: removeBom(text) }, DEFAULT_DRAFT),
+  );
   const rootFile = loadedFiles.find(({ name }) => name === rootName);
   if (!rootFile?.document) {
     throw new Error(`files has no valid JSON with rootName ${rootName}.`);

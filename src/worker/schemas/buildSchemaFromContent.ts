@@ -17,7 +17,7 @@ function buildWholeApi(reference: DescriptionReference): BuiltSchema {
   const result = catchFormatError(() => getImportedApi(reference).getSummary());
   return result.ok
     ? { ok: true, description: { reference, summary: result.value }, unusedNames: [] }
-    : createBuildFailure(`${reference.fileName} cannot be used. ${result.reason}`, null);
+    : createBuildFailure(`${reference.fileName}: ${result.reason}`, null);
 }
 
 function buildComponent(reference: DescriptionReference, componentName: string): BuiltSchema {

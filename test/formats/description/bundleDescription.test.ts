@@ -27,6 +27,7 @@ describe('a schema of another file', () => {
   test.each([
     ['Customer.json', { type: 'object' }, 'Customer.json', 'Customer'],
     ['customer.schema.json', { type: 'object' }, './customer.schema.json#', 'customer'],
+    ['Bom.json', '\uFEFF{"type":"object"}', 'Bom.json', 'Bom'],
     ['Customer/index.json', { type: 'object' }, 'Customer/index.json', 'Customer'],
     ['all.json', { Customer: { type: 'object' } }, 'all.json#/Customer', 'Customer'],
     ['all.json', { $defs: { a: { $anchor: 'Tag', type: 'object' } } }, 'all.json#Tag', 'Tag'],
@@ -117,6 +118,15 @@ describe('a schema of another file', () => {
       Order: { items: createReference('Line') },
       Line: { minimum: 1 },
     });
+  });
+
+  test('keeps the draft of its file', () => {
+    const $schema = 'http://json-schema.org/draft-07/schema#';
+    const file = { $schema, definitions: { Pair: { items: [{}, {}] } } };
+
+    const { root } = bundleSchema({ $ref: 'all.json#/definitions/Pair' }, { 'api/all.json': file });
+
+    expect(root.components.schemas).toEqual({ Pair: { $schema, items: [{}, {}] } });
   });
 
   test('can refer back to the root', () => {
