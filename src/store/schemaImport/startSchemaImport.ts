@@ -36,6 +36,8 @@ export const startSchemaImport = createActionThunk(
     const origins = await readSchemaOrigins(database, projectId);
     const choice = preselectRoots(outcome, origins[side] ?? origins.baseline ?? origins.candidate);
     if (!hasEveryRoot(outcome, origins[side]) || outcome.skippedFiles.length > 0) {
+      // Its page replaces that of any earlier import.
+      await engineWorker.runTask('retainSchemaImports', { importIds: [outcome.importId] });
       return { kind: 'choose', choice };
     }
     const names = choice.selectedNames;
