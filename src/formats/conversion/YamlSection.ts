@@ -7,12 +7,16 @@ import type { YamlProblem } from './findYamlCause';
 /** A part of a YAML file that parses by itself. `endOffset` is where it ends in the file. */
 export type YamlSection = { text: string; precedingLineCount: number; endOffset: number };
 
-/** A `---` line and its directives. No scalar can contain that line (YAML 1.2, 9.1.2). */
-const DOCUMENT_START = /^(?:%.*\r?\n(?:[ \t]*(?:#.*)?\r?\n)*){0,20}---(?=\s|$)/gm;
+/**
+ * A `---` line and its directives. No scalar can contain that line (YAML 1.2, 9.1.2). U+2028 and
+ * U+2029 end a line in JavaScript, but not in YAML.
+ */
+const DOCUMENT_START =
+  /^(?<![\u2028\u2029])(?:%(?:YAML|TAG)\b.*\r?\n(?:[ \t]*(?:#.*)?\r?\n)*){0,20}---(?=\s|$)/gm;
 
 /** Splits a stream before each document, so that a syntax error affects only one. */
 export function* listYamlSections(fileText: string): Generator<YamlSection> {
-  const text = removeBom(fileText);
+  const text = removeBom(fileText).replace(/\r(?!\n)/g, '\n');
   const endOffsets = Array.from(text.matchAll(DOCUMENT_START), match => match.index);
   let startOffset = 0;
   let precedingLineCount = 0;

@@ -30,12 +30,12 @@ const ABSENT = -1;
 const COLLECTION_TAGS = ['', '!', '!!map', '!!seq'];
 
 /**
- * Converts each document of `section` that has content to compact JSON, keeping number text and
+ * Converts each document of `fileSection` that has content to compact JSON, keeping number text and
  * member order. Throws FormatError.
  */
-export function convertYamlSection(section: YamlSection, aliasBudget: AliasBudget): string[] {
+export function convertYamlSection(fileSection: YamlSection, aliasBudget: AliasBudget): string[] {
+  const { section, events } = parseYamlEvents(fileSection);
   const { text: source } = section;
-  const events = parseYamlEvents(section);
   const nodesByAnchor = new Map<string, ConvertedNode>();
   let eventIndex = 0;
 

@@ -65,6 +65,12 @@ test.each([
   ['a: {{ .Values.a }}', 'line 1, column 5: A template expression is not YAML'],
   ['a: 1\n// Note\nb: 1', 'line 2, column 1: A YAML comment starts with #'],
   ['a: “b: c”', 'line 1, column 4: Curly quotes do not quote in YAML'],
+  ['title: Note: read', 'line 1, column 12: Unexpected ":"; check the indentation, or put the'],
+  ['a: @b', 'line 1, column 4: Unexpected "@"'],
+  ['a:\n    b: 1\n  c: 2', 'line 3, column 3: Bad indentation'],
+  ['a: [1, 2\nb: 3', 'line 2, column 1: A bracket or a quote above is not closed'],
+  ['a: [\n  1\n]\nb: @c', 'line 4, column 4: Unexpected "@"'],
+  ['a: [\n  1\n]\na: 2', 'line 4, column 1: Duplicate key "a"'],
   ['<<: 1', 'line 1, column 1: Only mappings can be merged with <<'],
 ])('%j is refused with its position', (yamlText, expected) => {
   expect(() => convertYamlToJson(yamlText)).toThrow(`The YAML cannot be read at ${expected}`);
@@ -83,6 +89,26 @@ test.each([
   ['a final document marker', '---\na: 1\nb: |\n  x\n  y\n---\n'],
 ])('a file with %s reads like a clean one', (_name, yamlText) => {
   expect(convertYamlToJson(yamlText)).toBe('{"a":1,"b":"x\\ny\\n"}');
+});
+
+test.each([
+  ['a: [\n  1,\n  2\n]\nb: 3', '{"a":[1,2],"b":3}'],
+  ['a:\r\n  b: {\r\n    "c": 1\r\n  } # Note\r\n', '{"a":{"b":{"c":1}}}'],
+  ['- [{\n  a: 1\n}]', '[[{"a":1}]]'],
+])('a closing bracket may align with its parent in %j', (yamlText, expected) => {
+  expect(convertYamlToJson(yamlText)).toBe(expected);
+});
+
+test('a closing bracket in a block scalar keeps its indentation', () => {
+  const yamlText = 'a: [\n  1\n]\nb: |\n  {\n  }\nc: [\n]\n';
+
+  expect(JSON.parse(convertYamlToJson(yamlText))).toEqual({ a: [1], b: '{\n}\n', c: [] });
+});
+
+test.each(['a: %s', 'a: "%s"', 'a: |-\n  %s'])('control characters are kept in %j', template => {
+  const value = 'itâ\u0080\u0099s \u001b[0m';
+
+  expect(JSON.parse(convertYamlToJson(template.replace('%s', value)))).toEqual({ a: value });
 });
 
 test('a no-break space inside text or quotes is kept', () => {
@@ -124,6 +150,14 @@ test('a syntax error leaves the later documents readable, and has its line in th
     'The YAML cannot be read at line 4, column 1: Tabs are not allowed as indentation',
     '{"a":3}',
   ]);
+});
+
+test.each([
+  ['a Unicode line separator', 'a: x\u2028--- y', ['{"a":"x---y"}']],
+  ['a scalar that ends with %', '--- |-\nx\n%y\n---\n1', ['"x\\n%y"', '1']],
+  ['CR line ends and a directive', '1\r...\r%YAML 1.2\r---\r2', ['1', '2']],
+])('a stream with %s is split only between documents', (_name, yamlText, expected) => {
+  expect(listStreamResults(yamlText)).toEqual(expected);
 });
 
 test('nesting of 256 levels is read', () => {
