@@ -9,10 +9,11 @@ export type YamlSection = { text: string; precedingLineCount: number; endOffset:
 
 /**
  * A `---` line and its directives. No scalar can contain that line (YAML 1.2, 9.1.2). U+2028 and
- * U+2029 end a line in JavaScript, but not in YAML.
+ * U+2029 end a line in JavaScript, but not in YAML. After the first line, an unknown directive can be
+ * the last line of a scalar.
  */
 const DOCUMENT_START =
-  /^(?<![\u2028\u2029])(?:%(?:YAML|TAG)\b.*\r?\n(?:[ \t]*(?:#.*)?\r?\n)*){0,20}---(?=\s|$)/gm;
+  /^(?<![\u2028\u2029])(?:(?:%YAML|%TAG|(?<![^])%).*\r?\n(?:[ \t]*(?:#.*)?\r?\n)*){0,20}---(?=\s|$)/gm;
 
 /** Splits a stream before each document, so that a syntax error affects only one. */
 export function* listYamlSections(fileText: string): Generator<YamlSection> {

@@ -155,6 +155,7 @@ test('a syntax error leaves the later documents readable, and has its line in th
 test.each([
   ['a Unicode line separator', 'a: x\u2028--- y', ['{"a":"x---y"}']],
   ['a scalar that ends with %', '--- |-\nx\n%y\n---\n1', ['"x\\n%y"', '1']],
+  ['an unknown directive', '%FOO bar\n---\n1', ['1']],
   ['CR line ends and a directive', '1\r...\r%YAML 1.2\r---\r2', ['1', '2']],
 ])('a stream with %s is split only between documents', (_name, yamlText, expected) => {
   expect(listStreamResults(yamlText)).toEqual(expected);
