@@ -1,3 +1,4 @@
+import { findRoutes } from '../engine/api/findRoutes';
 import { findDescriptions } from '../engine/api/loadSide';
 import type { PayloadAddress } from '../engine/api/types';
 import { encodeCause, findCauses } from '../engine/causes/findCauses';
@@ -51,11 +52,10 @@ function locateBodies(
     return {};
   }
   const validators = pair.getReplayer().getValidators(address);
-  const bodies = mapSides(descriptions, (loaded, side) => {
-    const result = loaded.findRoute(address);
+  const bodies = mapSides(findRoutes(descriptions, address), (result, side) => {
     if (!result.ok) {
       const { operation } = result;
-      const failsClosed = operation !== null && loaded.listFaults(operation).length > 0;
+      const failsClosed = operation !== null && descriptions[side].listFaults(operation).length > 0;
       return failsClosed ? { pointer: operation.pointer, failsClosed } : null;
     }
     const { schemaPointer, content, operation } = result.route;

@@ -1,6 +1,6 @@
 import type { MessageKind } from '../schema/types';
 import { createOperationFinder } from './routing/createOperationFinder';
-import { findContent, findResponse } from './routing/selectBody';
+import { findContent, findResponse, getBodyStatus } from './routing/selectBody';
 import type {
   ApiDescription,
   Content,
@@ -10,7 +10,10 @@ import type {
   RouteResult,
 } from './types';
 
-export type Router = (address: PayloadAddress) => RouteResult;
+/** Each turns off a fallback for a call that does not follow the description exactly. */
+export type RouteRequirements = { requiresBasePath?: boolean; requiresMediaType?: boolean };
+
+export type Router = (address: PayloadAddress, requirements?: RouteRequirements) => RouteResult;
 
 /** The API sends the request of a webhook or a callback. `operation` is null for a component. */
 export function getMessageRole(
@@ -73,7 +76,7 @@ export function createRouter({ operations, componentPointers }: ApiDescription):
     return { ok: true, route: { ...route, label: name, messageKind, schemaPointer } };
   }
 
-  return ({ exchange, assignment }) => {
+  return ({ exchange, assignment }, { requiresBasePath = false, requiresMediaType } = {}) => {
     if (assignment?.kind === 'component') {
       return routeToComponent(assignment.name, assignment.messageKind);
     }
@@ -91,9 +94,14 @@ export function createRouter({ operations, componentPointers }: ApiDescription):
     if (exchange === undefined) {
       return createMiss('address');
     }
-    const status = exchange.messageKind === 'request' ? null : String(exchange.status);
-    return routeToOperation(findOperation(exchange), status, contents =>
-      findContent(contents, exchange.mediaType),
+    const operation = findOperation(exchange, requiresBasePath);
+    const isRequest = exchange.messageKind === 'request';
+    if (operation !== null && !isRequest && exchange.status === null) {
+      return createMiss('status', operation);
+    }
+    const status = isRequest ? null : String(getBodyStatus(exchange));
+    return routeToOperation(operation, status, contents =>
+      findContent(contents, exchange.mediaType, requiresMediaType),
     );
   };
 }

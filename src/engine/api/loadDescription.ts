@@ -79,7 +79,8 @@ export function loadDescription(
   return {
     kind: 'description',
     description,
-    findRoute: address => (router ??= createRouter(description))(address),
+    findRoute: (address, requirements) =>
+      (router ??= createRouter(description))(address, requirements),
     getSchemas,
     listSchemaFaults,
     listFaults: operation => getOrInsert(faultsByOperation, operation, () => findFaults(operation)),

@@ -8,3 +8,12 @@ export function normalizeMediaType(mediaType: string): string {
 export function isJsonMediaType(mediaType: string): boolean {
   return /[/+]json$/.test(mediaType);
 }
+
+/** True when `range` is a wildcard that matches `mediaType` (RFC 9110, 12.5.1). */
+export function matchesRange(range: string, mediaType: string): boolean {
+  const [prefix, suffix] = range.split('*');
+  return (
+    range === '*/*' ||
+    (suffix !== undefined && mediaType.startsWith(prefix) && mediaType.endsWith(suffix))
+  );
+}

@@ -1,6 +1,7 @@
 import { getMessageRole } from '../api/createRouter';
+import { findRoutes } from '../api/findRoutes';
 import type { LoadedDescription } from '../api/loadDescription';
-import type { Operation, PayloadAddress, Route, RouteSummary } from '../api/types';
+import type { Operation, PayloadAddress, Route, RouteResult, RouteSummary } from '../api/types';
 import type { JsonValue } from '../json/types';
 import { mapSides, SIDES, type Sides } from '../schema/comparison/sides';
 import type { SchemaNode } from '../schema/document/SchemaNode';
@@ -43,8 +44,11 @@ function listRouteFaults(
     : [];
 }
 
-function routePayload(loaded: LoadedDescription, address: PayloadAddress): RoutedSide {
-  const result = loaded.findRoute(address);
+function createRoutedSide(
+  loaded: LoadedDescription,
+  result: RouteResult,
+  address: PayloadAddress,
+): RoutedSide {
   const route = result.ok ? result.route : null;
   const { operation } = result.ok ? result.route : result;
   const faults = listRouteFaults(loaded, operation, route);
@@ -83,7 +87,10 @@ function summarizeRoute(sides: Sides<RoutedSide>): RouteSummary | null {
 
 export function createApiSelector(descriptions: Sides<LoadedDescription>): SchemaSelector {
   return address => {
-    const sides = mapSides(descriptions, loaded => routePayload(loaded, address));
+    const results = findRoutes(descriptions, address);
+    const sides = mapSides(descriptions, (loaded, side) =>
+      createRoutedSide(loaded, results[side], address),
+    );
     return {
       validators: mapSides(sides, side => side.validator),
       findBaselineErrors: sides.baseline.findErrors,

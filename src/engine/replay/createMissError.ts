@@ -1,3 +1,4 @@
+import { getBodyStatus } from '../api/routing/selectBody';
 import type { PayloadAddress, RouteMiss } from '../api/types';
 import { formatSchemaValue } from '../schema/formatSchemaValue';
 import type { ValidationError } from '../schema/evaluation/types';
@@ -9,7 +10,8 @@ function describeMiss(
   { missingPart }: RouteMiss,
   { exchange, assignment }: PayloadAddress,
 ): MissText {
-  const status = assignment?.kind === 'operation' ? assignment.status : exchange?.status;
+  const status =
+    assignment?.kind === 'operation' ? assignment.status : exchange && getBodyStatus(exchange);
   const isRequest =
     assignment === undefined ? exchange?.messageKind === 'request' : status === null;
   switch (missingPart) {
@@ -22,7 +24,9 @@ function describeMiss(
       return { keyword: 'components', message: `is assigned to ${name}, which is no component` };
     }
     case 'status':
-      return { keyword: 'responses', message: `has the status ${status}, which is not described` };
+      return status === null
+        ? { keyword: 'responses', message: 'is a response without a status' }
+        : { keyword: 'responses', message: `has the status ${status}, which is not described` };
     case 'body':
       return isRequest
         ? { keyword: 'requestBody', message: 'is a body of a request that takes none' }

@@ -66,8 +66,8 @@ function readCall(
       method,
       host: endpoint.host,
       path: path.slice(0, MAX_PATH_LENGTH),
-      // Browsers record 0 for a request that got no response.
-      status: response?.status || null,
+      // Browsers record 0 for a request that got no response, and Playwright records -1.
+      status: response && response.status > 0 ? response.status : null,
       mediaType: getMediaType(body),
       messageKind,
       queryNames: listQueryNames(query, request.queryString),

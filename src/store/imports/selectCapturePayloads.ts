@@ -20,7 +20,7 @@ export type CaptureOutcome = CaptureSummary &
     exchanges: HttpExchange[];
   };
 
-/** In an API project a verdict depends on the call too, but not on its host. */
+/** In an API project a verdict depends on the call too. The host selects no operation. */
 function getDuplicateKey({ sha256, exchange }: Payload, { isForApi }: CaptureOptions): string {
   if (!isForApi || exchange === undefined) {
     return sha256;

@@ -31,6 +31,8 @@ test.each([
   [{ url: 'https://api.example.com/v2/' }, '/v2/users'],
   [{ url: '/v2' }, '/v2/users'],
   [{ url: 'api.example.com/v2' }, '/v2/users'],
+  [{ url: 'localhost:8080/v2' }, '/v2/users'],
+  [{ url: 'localhost/v2' }, '/v2/users'],
   [{ url: 'https://api.example.com/{v}', variables: { v: { enum: ['v1', 'v2'] } } }, '/v2/users'],
   [
     { url: 'https://api.example.com/{org}/v2', variables: { org: { default: 'a' } } },
@@ -46,6 +48,7 @@ test.each([
 
 test.each([
   ['api.example.com', 'no operation'],
+  ['api.example.com:443', 'no operation'],
   ['localhost:3000', 'GET /users'],
 ])('a call to %s without the base path has %s', (host, expected) => {
   const servers = [{ url: 'https://api.example.com/v2' }];
@@ -56,7 +59,9 @@ test.each([
 test.each([
   [200, '200'],
   [206, '2XX'],
+  [304, '200'],
   [500, 'default'],
+  [null, undefined],
 ])('the status %i takes the response %s', (status, expected) => {
   const responses = { default: createBody(), '2xx': createBody(), 200: createBody() };
   const root = createRoot({ '/a': { get: { responses } } });
@@ -75,6 +80,7 @@ test.each([
   [['application/xml', '*/*'], 'application/json', '*/*'],
   [['application/xml', 'application/hal+json'], '', 'application/hal+json'],
   [['application/hal+json'], 'application/json', undefined],
+  [['application/*', 'application/*+json'], 'application/hal+json', 'application/*+json'],
 ])('among %j, a body of type "%s" takes %s', (mediaTypes, mediaType, expected) => {
   const content = Object.fromEntries(mediaTypes.map(name => [name, {}]));
   const root = createRoot({ '/a': { get: { responses: { 200: { content } } } } });
@@ -90,6 +96,19 @@ test.each([
   [{ assignment: { kind: 'component', name: 'Gone', messageKind: 'request' } }, 'no component'],
 ])('the miss of address %# is "%s"', (address, expected) => {
   expect(routeAddress(createRoot({ '/a': createGetItem() }), address).label).toBe(expected);
+});
+
+test('the host of a Swagger description may have a scheme', () => {
+  const paths = { '/a': { get: { responses: { 200: { schema: {} } } } } };
+  const root = { swagger: '2.0', host: 'https://api.example.com', basePath: '/v2', paths };
+
+  expect(routeAddress(root, createAddress('/v2/a')).label).toBe('GET /a');
+});
+
+test('a method may be written in upper case', () => {
+  const root = createRoot({ '/a': { GET: createGetItem().get } });
+
+  expect(routeAddress(root, createAddress('/a')).label).toBe('GET /a');
 });
 
 test('an assignment takes precedence over the call', () => {

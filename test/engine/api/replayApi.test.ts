@@ -46,6 +46,32 @@ test('a payload that neither side routes has no verdict of either', () => {
   });
 });
 
+test.each([
+  ['application/vnd.shop+json', 'application/json', 'regression'],
+  ['application/vnd.shop+json', '*/*', 'stable'],
+  ['application/json', 'application/json', 'stable'],
+])('from %s to %s, a body of a vendor type is %s', (baselineType, candidateType, expected) => {
+  const [baseline, candidate] = [baselineType, candidateType].map(mediaType => ({
+    '/a': { get: { responses: { 200: createBody({}, mediaType) } } },
+  }));
+  const address = createAddress('/a', { mediaType: 'application/vnd.shop+json' });
+
+  expect(replayPaths(baseline, candidate, '1', address).verdict).toBe(expected);
+});
+
+test.each([
+  [[{ url: '/' }], 'regression'],
+  [[{ url: '/v1' }], 'stable'],
+  [[], 'stable'],
+])('from the servers %j to /v2, a call without a base path is %s', (servers, expected) => {
+  const replayer = createPairReplayer(
+    createRoot({ '/a': INTEGER }, { servers }),
+    createRoot({ '/a': INTEGER }, { servers: [{ url: '/v2' }] }),
+  );
+
+  expect(replayer.replayPayload('1', undefined, createAddress('/a')).verdict).toBe(expected);
+});
+
 test('a media type without a schema allows any body', () => {
   const item = { get: { responses: { 200: { content: { 'application/json': {} } } } } };
 

@@ -1,13 +1,14 @@
 import { appendToken } from '../../pointer/formatPointer';
 import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
 import type { SchemaSide } from '../../schema/types';
+import { matchesRange } from '../mediaTypes';
 import { findMemberPointer, SCHEMA_KEYWORDS } from '../reading/readContents';
 import type { Content, Located } from '../types';
 import { locateMember, type MessageContext, type Subject } from './changes';
 import { compareMediaTypes } from './compareMediaTypes';
 import { compareSchemaPresence } from './compareSchemaPresence';
 import { compareEncodings } from './formFields';
-import { matchesRange, pairContents } from './pairContents';
+import { pairContents } from './pairContents';
 import { getLatest, isOnBothSides } from './pairItems';
 
 type Body = Located & { contents: Content[] };

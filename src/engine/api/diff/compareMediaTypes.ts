@@ -1,7 +1,8 @@
 import { mapSides, type Sides } from '../../schema/comparison/sides';
+import { matchesRange } from '../mediaTypes';
 import type { Content } from '../types';
 import { createMissTest, type Finding, type Rule } from './changes';
-import { getDeclaredMediaType, includesMediaType, matchesRange } from './pairContents';
+import { getDeclaredMediaType, includesMediaType } from './pairContents';
 import { isOnBothSides } from './pairItems';
 import type { MessageRole } from './types';
 

@@ -1,6 +1,6 @@
 import { getLastToken } from '../../pointer/splitPointer';
 import type { Sides } from '../../schema/comparison/sides';
-import { normalizeMediaType } from '../mediaTypes';
+import { matchesRange, normalizeMediaType } from '../mediaTypes';
 import type { Content } from '../types';
 import { pairItems } from './pairItems';
 
@@ -12,15 +12,6 @@ export function getDeclaredMediaType({ pointer, mediaType }: Content): string {
   }
   const parameters = name.toLowerCase().replace(/[\s"]/g, '').split(';').slice(1);
   return [mediaType, ...parameters.filter(Boolean).sort()].join('; ');
-}
-
-/** True when `range` is a wildcard that matches `mediaType` (RFC 9110, 12.5.1). */
-export function matchesRange(range: string, mediaType: string): boolean {
-  const [prefix, suffix] = range.split('*');
-  return (
-    range === '*/*' ||
-    (suffix !== undefined && mediaType.startsWith(prefix) && mediaType.endsWith(suffix))
-  );
 }
 
 /** True for a wildcard, and for `application/json` against `application/problem+json` (RFC 6839). */

@@ -21,7 +21,7 @@ type PathOperation = Pick<OperationSource, 'object' | 'pathItems'> & {
 
 function listMethodMembers(reader: ObjectReader, pathItem: Located): LocatedMember[] {
   return reader
-    .listMembers(pathItem, name => METHODS.includes(name))
+    .listMembers(pathItem, name => METHODS.includes(name.toLowerCase()))
     .concat(reader.listMembers(reader.readMember(pathItem, 'additionalOperations')));
 }
 

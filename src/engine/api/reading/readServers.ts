@@ -6,7 +6,9 @@ import { listStrings, type ObjectReader } from './ObjectReader';
 /** Each variable multiplies the URLs of a server by the number of its values. */
 const MAX_URL_COUNT = 100;
 
-const URL_PARTS = /^(?:(?:[^/]*:)?\/\/(?:[^/@]*@)?([^/?#]*)|([^/?#]+\.[^/?#]+))?([^?#]*)/;
+/** The host may lack its scheme, as in `api.example.com/v1` or `localhost:8080/v1`. */
+const URL_PARTS =
+  /^(?:(?:[^/]*:)?\/\/(?:[^/@]*@)?([^/?#]*)|([^/?#]+[.:][^/?#]+|localhost\b))?([^?#]*)/;
 
 function createServer(pointer: string, url: string): Server {
   const [, authority, bareHost, path = ''] = URL_PARTS.exec(url) ?? [];
@@ -40,7 +42,8 @@ function expandServer({ pointer, value }: Located): Server[] {
 }
 
 function readSwaggerServer({ value: { host, basePath } }: Located): Server {
-  const origin = typeof host === 'string' ? `//${host}` : '';
+  // Swagger forbids a scheme in `host`, but real descriptions have one.
+  const origin = typeof host === 'string' ? `//${host.replace(/^\w+:\/\//, '')}` : '';
   return typeof basePath === 'string'
     ? createServer('/basePath', `${origin}/${basePath.replace(/^\//, '')}`)
     : createServer('', origin);

@@ -71,20 +71,31 @@ function findMatch(index: PatternIndex, { method, path }: HttpExchange): Operati
   return best?.operation ?? null;
 }
 
+/** Proxies record a default port, and browsers do not. */
+function removeDefaultPort(host: string): string {
+  return host.replace(/:(?:80|443)$/, '');
+}
+
 /**
  * The host does not select an operation, because traffic often comes from a test server. Such a
  * server can also lack the base path, which only the hosts that the description names must have.
  */
 export function createOperationFinder(
   allOperations: Operation[],
-): (exchange: HttpExchange) => Operation | null {
+): (exchange: HttpExchange, requiresBasePath: boolean) => Operation | null {
   const operations = allOperations.filter(({ name }) => name.kind === 'path');
-  const hosts = new Set(operations.flatMap(({ servers }) => servers.map(({ host }) => host)));
+  const hosts = new Set(
+    operations
+      .flatMap(({ servers }) => servers.flatMap(({ host }) => host ?? []))
+      .map(removeDefaultPort),
+  );
   const prefixedIndex = indexPatterns(operations, ({ servers }) =>
     servers.map(({ basePath }) => basePath),
   );
   const bareIndex = indexPatterns(operations, () => ['']);
-  return exchange =>
+  return (exchange, requiresBasePath) =>
     findMatch(prefixedIndex, exchange) ??
-    (hosts.has(exchange.host) ? null : findMatch(bareIndex, exchange));
+    (requiresBasePath || hosts.has(removeDefaultPort(exchange.host))
+      ? null
+      : findMatch(bareIndex, exchange));
 }

@@ -1,10 +1,10 @@
 import type { OperationComparison } from '../../api/diff/types';
+import { findRoutes } from '../../api/findRoutes';
 import type { LoadedDescription } from '../../api/loadDescription';
-import type { PayloadAddress, RouteResult } from '../../api/types';
 import { listSortedIndexes } from '../../collections';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { memoize } from '../../memoize';
-import { mapSides, type Sides } from '../../schema/comparison/sides';
+import type { Sides } from '../../schema/comparison/sides';
 import { createRootLister } from '../graph/createRootLister';
 import { listSchemaRows, type SchemaRows } from '../rows/listSchemaRows';
 import type { DiffRow } from '../rows/types';
@@ -64,8 +64,6 @@ export function prepareApiDiff(
   const analyzers = groups.map(({ comparison }, groupIndex) =>
     memoize(() => createRowImpactAnalyzer(comparison, schemaRows, groupIndex)),
   );
-  const findRoutes = (address: PayloadAddress): Sides<RouteResult> =>
-    mapSides(descriptions, loaded => loaded.findRoute(address));
   const mergeIndexes = (operationIndexes: number[], schemaIndexes: number[]): number[] =>
     listSortedIndexes(operationIndexes.concat(schemaIndexes.map(index => offset + index)));
 
@@ -78,7 +76,7 @@ export function prepareApiDiff(
       operations,
     },
     analyzeImpact: (instance, address, isAffected = true) => {
-      const routes = findRoutes(address);
+      const routes = findRoutes(descriptions, address);
       const root = getRootFinder()(routes);
       const ofOperation = findImpact(address, routes);
       const ofSchema = root
@@ -95,7 +93,11 @@ export function prepareApiDiff(
       rowIndex < offset
         ? null
         : findApiExample(
-            { operations, groups, findRoot: address => getRootFinder()(findRoutes(address)) },
+            {
+              operations,
+              groups,
+              findRoot: address => getRootFinder()(findRoutes(descriptions, address)),
+            },
             {
               sources: schemaRows.rowSources[rowIndex - offset],
               uses: listUses(rowIndex - offset),

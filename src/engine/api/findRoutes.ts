@@ -1,0 +1,25 @@
+import type { Sides } from '../schema/comparison/sides';
+import type { LoadedDescription } from './loadDescription';
+import type { PayloadAddress, RouteResult, Server } from './types';
+
+/** A description without servers has one with an empty pointer, which says nothing of the API. */
+function isDeclaredRoot({ pointer, basePath }: Server): boolean {
+  return pointer !== '' && basePath === '';
+}
+
+/**
+ * Routes a payload on both sides. The candidate may not use a fallback for a part of the call that
+ * the baseline declares exactly, since that would hide a removed media type or a new base path.
+ */
+export function findRoutes(
+  descriptions: Sides<LoadedDescription>,
+  address: PayloadAddress,
+): Sides<RouteResult> {
+  const baseline = descriptions.baseline.findRoute(address);
+  const route = baseline.ok ? baseline.route : null;
+  const candidate = descriptions.candidate.findRoute(address, {
+    requiresBasePath: route?.operation?.servers.every(isDeclaredRoot),
+    requiresMediaType: route?.content?.mediaType === (address.exchange?.mediaType ?? ''),
+  });
+  return { baseline, candidate };
+}
