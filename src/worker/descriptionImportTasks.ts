@@ -1,4 +1,3 @@
-import type { Router } from '../engine/api/createRouter';
 import type { HttpExchange } from '../engine/api/types';
 import type { Sides } from '../engine/schema/comparison/sides';
 import type { MessageKind } from '../engine/schema/types';
@@ -29,11 +28,7 @@ export function matchImportedTraffic(input: {
   references: DescriptionReference[];
   exchanges: HttpExchange[];
 }): TrafficMatch {
-  const routers = input.references.map(getImportedApi).map(
-    (api): Router =>
-      address =>
-        api.findRoute(address),
-  );
+  const routers = input.references.map(reference => getImportedApi(reference).getRouter());
   return matchTraffic(routers, input.exchanges);
 }
 

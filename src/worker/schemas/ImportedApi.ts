@@ -1,9 +1,10 @@
+import type { Router } from '../../engine/api/createRouter';
 import {
   loadDescription,
   type LoadedDescription,
   MESSAGE_KINDS,
 } from '../../engine/api/loadDescription';
-import type { OperationName, PayloadAddress, RouteResult } from '../../engine/api/types';
+import type { OperationName } from '../../engine/api/types';
 import { getValueAtPointer } from '../../engine/pointer/getValueAtPointer';
 import type {
   MessageKind,
@@ -19,7 +20,7 @@ import { LIMITS } from '../../models/limits';
 import { listUnknownKeywords, type UnknownKeyword } from './listUnknownKeywords';
 
 /** `message` is text for users, which names the location. */
-export type OperationFault = { operation: OperationName; message: string };
+type OperationFault = { operation: OperationName; message: string };
 
 /** What an import shows of a description before it is stored. */
 export type ApiSummary = {
@@ -64,8 +65,8 @@ export class ImportedApi {
     this.loaded.getSchemas(messageKind);
   }
 
-  findRoute(address: PayloadAddress): RouteResult {
-    return this.loaded.findRoute(address);
+  getRouter(): Router {
+    return this.loaded.findRoute;
   }
 
   getSummary(): ApiSummary {
