@@ -38,6 +38,16 @@ function formatLocation({ entry: { pointer, keyword, key } }: EntryRecord): stri
   return JSON.stringify([pointer, keyword, key]);
 }
 
+function findEffects(
+  schemas: Sides<ComparedSchema>,
+  roots: Sides<SchemaNode>[],
+  unchangedNodes: UnchangedNodes,
+): { pairGraph: PairGraph; effects: Map<Change, Effect> } {
+  const branchContext = createBranchContext(schemas);
+  const pairGraph = buildPairGraph(schemas, roots, branchContext, unchangedNodes);
+  return { pairGraph, effects: findChangeEffects(schemas, pairGraph, branchContext) };
+}
+
 /**
  * Compares each of `roots` in one graph, so a change that several of them reach is one entry.
  * Without entries, the outcome is `equivalent` for a respelling and otherwise `identical`.
@@ -47,14 +57,12 @@ export function compareRoots(
   roots: Sides<SchemaNode>[],
   { listRecords = listGraphEntries, unchangedNodes = new Map() }: ComparisonOptions,
 ): RootComparison {
-  const branchContext = createBranchContext(schemas);
-  const pairGraph = buildPairGraph(schemas, roots, branchContext, unchangedNodes);
-  const effects = findChangeEffects(schemas, pairGraph, branchContext);
+  const { pairGraph, effects } = findEffects(schemas, roots, unchangedNodes);
   const appliedRecords = listRecords(pairGraph.pairs, effects);
   const appliedLocations = new Set(appliedRecords.map(formatLocation));
-  const ignoredRecords = listIgnoredRecords(schemas, roots, pairGraph, otherRoots => {
-    const graph = buildPairGraph(schemas, otherRoots, branchContext, unchangedNodes);
-    return listGraphEntries(graph.pairs, findChangeEffects(schemas, graph, branchContext)).filter(
+  const ignoredRecords = listIgnoredRecords(schemas, roots, pairGraph, (views, viewRoots) => {
+    const applied = findEffects(views, viewRoots, unchangedNodes);
+    return listGraphEntries(applied.pairGraph.pairs, applied.effects).filter(
       record => !appliedLocations.has(formatLocation(record)),
     );
   });

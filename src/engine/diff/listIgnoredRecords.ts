@@ -1,17 +1,19 @@
 import { getOrInsert, listReachable } from '../collections';
-import type { JsonObject } from '../json/types';
 import { areValuesEqual } from '../json/values/areValuesEqual';
 import { getParentPointer } from '../pointer/splitPointer';
-import type { ComparedSchema } from '../schema/comparison/createComparedSchema';
+import {
+  createComparedSchema,
+  type ComparedSchema,
+} from '../schema/comparison/createComparedSchema';
 import { NO_EFFECT } from '../schema/comparison/effects';
 import { mapSides, SIDES, type Sides } from '../schema/comparison/sides';
 import type { SchemaPairNode } from '../schema/comparison/types';
-import { getKeywordValue } from '../schema/document/getKeywordValue';
 import {
-  getKeywordPointer,
-  isAppliedKeyword,
-  type SchemaNode,
-} from '../schema/document/SchemaNode';
+  applyReferenceSiblings,
+  getIgnoredKeywords,
+  hasIgnoredKeywords,
+} from '../schema/document/referenceSiblings';
+import { getKeywordPointer, type SchemaNode } from '../schema/document/SchemaNode';
 import { findReferenceTarget } from '../schema/query/subschemas';
 import type { PairGraph } from './graph/buildPairGraph';
 import type { EntryRecord } from './listGraphEntries';
@@ -21,19 +23,6 @@ const MAX_REFERENCE_CHAIN_LENGTH = 16;
 
 /** Two subschemas for the same values, and the pair that applies them. */
 type Site = { nodes: Sides<SchemaNode>; pair: SchemaPairNode };
-
-/** Returns the keywords that would assert something without the `$ref` beside them. */
-function getIgnoredKeywords(node: SchemaNode): JsonObject {
-  const entries = Object.entries(node.schema as JsonObject).filter(
-    ([keyword]) => isAppliedKeyword(node, keyword) && getKeywordValue(node, keyword) === undefined,
-  );
-  return Object.fromEntries(entries);
-}
-
-/** Returns `node` with the keywords of its own dialect, in a draft that applies them beside `$ref`. */
-function applySiblings(node: SchemaNode): SchemaNode {
-  return { ...node, resource: { ...node.resource, draft: '2019-09' } };
-}
 
 /** Lists where the ignored keywords differ, also in the definitions that a reference leads through. */
 function listEditedSites(schemas: Sides<ComparedSchema>, starts: Site[]): Site[] {
@@ -87,11 +76,10 @@ export function listIgnoredRecords(
   schemas: Sides<ComparedSchema>,
   roots: Sides<SchemaNode>[],
   { pairs, rootPairs }: PairGraph,
-  compare: (roots: Sides<SchemaNode>[]) => EntryRecord[],
+  compare: (schemas: Sides<ComparedSchema>, roots: Sides<SchemaNode>[]) => EntryRecord[],
 ): EntryRecord[] {
-  const hasIgnoredKeywords = ({ document }: ComparedSchema): boolean =>
-    document.references.some(({ node }) => Object.keys(getIgnoredKeywords(node)).length > 0);
-  if (!SIDES.some(side => hasIgnoredKeywords(schemas[side]))) {
+  const references = SIDES.flatMap(side => schemas[side].document.references);
+  if (!references.some(({ node }) => hasIgnoredKeywords(node))) {
     return [];
   }
   const edgeSites = pairs.flatMap(pair =>
@@ -99,7 +87,14 @@ export function listIgnoredRecords(
   );
   const rootSites = roots.map((nodes, index) => ({ nodes, pair: rootPairs[index] }));
   const sites = listEditedSites(schemas, rootSites.concat(edgeSites));
-  const records = compare(sites.map(({ nodes }) => mapSides(nodes, applySiblings)));
+  if (sites.length === 0) {
+    return [];
+  }
+  const views = mapSides(schemas, ({ document }) => applyReferenceSiblings(document));
+  const records = compare(
+    mapSides(views, ({ document }) => createComparedSchema(document, [], null)),
+    roots.map(nodes => mapSides(nodes, (node, side) => views[side].mapNode(node))),
+  );
   const findPairs = createPairFinder(sites);
   return records.flatMap(({ entry, changes }): EntryRecord[] => {
     const ownPairs = new Set(findPairs(entry));

@@ -178,19 +178,31 @@ describe('a bound that replaces another', () => {
 });
 
 describe('a keyword beside $ref in draft-07', () => {
-  function listEntries(siblings) {
+  function listEntries(siblings, baselineSiblings = {}) {
     const createSchema = keywords => ({
       $schema: DRAFT_07,
       items: { $ref: '#/definitions/name', ...keywords },
       definitions: { name: STRING },
     });
-    return diffSchemas(createPair(createSchema({}), createSchema(siblings))).entries;
+    return diffSchemas(createPair(createSchema(baselineSiblings), createSchema(siblings))).entries;
   }
 
   test('is listed without a direction', () => {
     expect(listEntries({ maxLength: 1 })).toMatchObject([
       { pointer: '/items', keyword: 'maxLength', direction: 'change', isIgnored: true },
     ]);
+  });
+
+  test('is not listed when it only moves out of an ignored keyword inside it', () => {
+    const nested = { $ref: '#/definitions/name', maxLength: 1 };
+
+    expect(listEntries({ not: { ...STRING, maxLength: 1 } }, { not: nested })).toEqual([]);
+  });
+
+  test('is listed although applying it would lead back to itself', () => {
+    expect(listEntries({ allOf: [{ $ref: '#/items' }], enum: ['a'] })).toContainEqual(
+      expect.objectContaining({ keyword: 'enum', isIgnored: true }),
+    );
   });
 
   test('is not listed when the target implies it', () => {

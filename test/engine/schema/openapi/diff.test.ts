@@ -1,4 +1,7 @@
 import { diffSchemas, findCounterexamples } from '../../../../src/engine';
+import { loadSides } from '../../../../src/engine/api/loadSide';
+import { createDiffPreparation } from '../../../../src/engine/diff/prepared/createDiffPreparation';
+import { createDescriptionText, createOperation } from '../../../support/replayApiFixtures';
 import { createSchemaText } from './createSchemaText';
 import { refer } from './loadComponent';
 
@@ -165,4 +168,23 @@ describe('discriminator', () => {
       'loosen Pet/oneOf/2',
     ]);
   });
+});
+
+test('in OpenAPI 3.0, an edit beside $ref is to be reviewed for its own operation', () => {
+  const [baselineText, candidateText] = [{}, { maxLength: 1 }].map(siblings => {
+    const createPost = name => ({ post: createOperation({ request: { properties: { name } } }) });
+    const paths = {
+      '/a': createPost({ ...refer('Text'), ...siblings }),
+      '/b': createPost(refer('Text')),
+    };
+    return createDescriptionText(paths, OTHERS).replace('3.1.0', '3.0.3');
+  });
+  const pair = { profile: 'full' as const, baselineText, candidateText };
+  const sides = loadSides(pair);
+
+  const { rows } = createDiffPreparation(pair, side => sides[side]).getDiff().formatted;
+
+  expect(rows).toMatchObject([
+    { severity: 'review', field: 'name', keyword: 'maxLength', operationIndexes: [0] },
+  ]);
 });
