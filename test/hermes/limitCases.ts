@@ -11,6 +11,7 @@ import { applyPatchWithProof } from '../support/applyPatchWithProof';
 import { createList } from '../../bench/corpora/createRandom';
 import { createLargePayloadCorpus } from '../../bench/corpora/orders';
 import { createReferenceChain } from '../support/createReferenceChain';
+import { describeChainedApiDiff } from './describeChainedApiDiff';
 
 const DEPTH = MAX_NESTING_DEPTH;
 
@@ -198,4 +199,5 @@ export const LIMIT_CASES: SuiteCase[] = [
     }),
   ),
   createCase('deep diff', 'tighten', () => diffSchemas(deepPair).entries[0].direction),
+  createCase('API of 5,000 chained components', 'breaking 5000 0 null', describeChainedApiDiff),
 ];
