@@ -2,6 +2,7 @@ import { findRoutes } from '../engine/api/findRoutes';
 import { findDescriptions } from '../engine/api/loadSide';
 import type { PayloadAddress } from '../engine/api/types';
 import { encodeCause, findCauses } from '../engine/causes/findCauses';
+import { NO_IMPACT } from '../engine/diff/prepared/createRowImpactAnalyzer';
 import type { PayloadImpact } from '../engine/diff/rows/types';
 import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
 import { includeCauseExamples } from '../engine/replay/includeCauseExamples';
@@ -27,8 +28,6 @@ type EncodedReplay = Omit<
 
 /** In UTF-16 code units. A pointer can contain a key of megabytes. */
 const MAX_POINTER_LENGTH = 100_000;
-
-const NO_IMPACT: PayloadImpact = { entryIndexes: [], carriedIndexes: [] };
 
 function clipErrorPointers(error: EvidenceError): EvidenceError {
   const { instancePointer, schemaPointer } = error;
