@@ -140,6 +140,18 @@ describe('a change', () => {
     expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
   });
 
+  test('shows the line that made a type nullable', async () => {
+    const formatVersion = response => formatDescription(response).replace('3.1.0', '3.0.3');
+    await renderDiff({
+      baseline: formatVersion({ type: 'string', format: 'date-time' }),
+      candidate: formatVersion({ type: 'string', format: 'date-time', nullable: true }),
+    });
+
+    await pressControl(/Can now be null/);
+
+    expect(await screen.findByLabelText('Line, added: "nullable": true')).toBeOnTheScreen();
+  });
+
   test('of a response has an example that old clients reject', async () => {
     await renderSampleChange('Order.status');
 

@@ -145,7 +145,9 @@ describe('the comparison', () => {
   test('shows its progress', async () => {
     await renderPausedComparison();
 
-    expect(screen.getByRole('progressbar', { name: 'Comparison progress' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('progressbar', { name: 'Comparison progress' }),
+    ).toBeOnTheScreen();
   });
 
   test('can be cancelled', async () => {

@@ -1,17 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { InputBlocker } from '../../Components/dialogs/InputBlocker';
+import { useIsProgressDue } from '../../Components/hooks/useIsProgressDue';
 import { useAppSelector } from '../../store/hooks';
 import { selectForegroundJob, type JobState } from '../../store/state/jobsSlice';
 import { JobProgressDialog } from './JobProgressDialog';
 
-const DIALOG_DELAY_MILLISECONDS = 300;
-
 function RunningJobOverlay({ job }: { job: JobState }): ReactElement {
-  const [isDialogDue, setIsDialogDue] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDialogDue(true), DIALOG_DELAY_MILLISECONDS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isDialogDue = useIsProgressDue();
   return isDialogDue ? <JobProgressDialog job={job} /> : <InputBlocker />;
 }
 

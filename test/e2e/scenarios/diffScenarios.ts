@@ -53,7 +53,7 @@ export const DIFF_SCENARIOS: Scenario[] = [
       await openSampleProject(page);
       await suspendEngine(page, 1);
       await openSection(page, 'Diff');
-      await reportState('diff-comparing', { isBusy: true });
+      await reportState('diff-comparing', { text: 'Cancel', isBusy: true });
       await getButton(page, 'Cancel').click();
       await reportState('diff-cancelled', { text: 'Comparison cancelled' });
     },

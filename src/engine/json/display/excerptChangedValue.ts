@@ -6,7 +6,7 @@ import { mapInLoop } from '../values/mapInLoop';
 import { stringifyJson } from '../values/stringifyJson';
 import { type ChangedLines, listChangedLines } from './listChangedLines';
 
-export type ValueLocation = { root: JsonValue; pointer: string };
+type ValueLocation = { root: JsonValue; pointer: string };
 
 /** `label` is the quoted member name with its colon, or empty for an item and the root. */
 type Child = { label: string; value: JsonValue };

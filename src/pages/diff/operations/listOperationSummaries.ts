@@ -23,20 +23,29 @@ function getGroup(operation: ComparedOperation, counts: SeverityCounts): Operati
   return SEVERITIES.find(severity => counts[severity] > 0) ?? 'unchanged';
 }
 
+/** By operation index. Thousands of changes can each reach hundreds of operations. */
+function countChanges({ changes, operations }: ObservedDiff, severity: Severity): Uint32Array {
+  const counts = new Uint32Array(operations?.length ?? 0);
+  for (const { row } of changes.filter(change => change.severity === severity)) {
+    row.operationIndexes.forEach(index => counts[index]++);
+  }
+  return counts;
+}
+
 /** Counts the changes that each operation reaches. Those that need attention come first. */
 export function listOperationSummaries(diff: ObservedDiff): OperationSummary[] {
   const operations = diff.operations ?? [];
-  const counts = operations.map(() => ({ breaking: 0, review: 0, safe: 0 }));
-  for (const { row, severity } of diff.changes) {
-    for (const operationIndex of row.operationIndexes) {
-      counts[operationIndex][severity] += 1;
-    }
-  }
-  const summaries = operations.map((operation, index) => ({
-    operation,
-    counts: counts[index],
-    group: getGroup(operation, counts[index]),
-  }));
+  const breakingCounts = countChanges(diff, 'breaking');
+  const reviewCounts = countChanges(diff, 'review');
+  const safeCounts = countChanges(diff, 'safe');
+  const summaries = operations.map((operation, index) => {
+    const counts = {
+      breaking: breakingCounts[index],
+      review: reviewCounts[index],
+      safe: safeCounts[index],
+    };
+    return { operation, counts, group: getGroup(operation, counts) };
+  });
   return summaries.sort(
     (left, right) =>
       GROUPS.indexOf(left.group) - GROUPS.indexOf(right.group) ||

@@ -5,6 +5,7 @@ import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { ErrorState } from '../../../Components/feedback/ErrorState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { ProgressBar } from '../../../Components/feedback/ProgressBar';
+import { useIsProgressDue } from '../../../Components/hooks/useIsProgressDue';
 import { getSchemaPairKey } from '../../../models/schema';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
@@ -17,12 +18,15 @@ import { spacing } from '../../../theme/metrics';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import type { DiffQuery } from './useDiff';
 
+const LOADING_LABEL = 'Comparing the versions';
+
 /** For a diff that is not ready: its progress, its cancellation or its failure. */
 export function PendingDiffState({ diff }: { diff: DiffQuery }): ReactElement {
   const dispatch = useAppDispatch();
   const schemaPairKey = getSchemaPairKey(diff.reference);
   const progress = useAppSelector(state => selectDiffProgress(state, schemaPairKey));
   const isCancelled = useAppSelector(state => selectIsDiffCancelled(state, schemaPairKey));
+  const isProgressDue = useIsProgressDue();
 
   function compareAgain(): void {
     dispatch(resumeDiff());
@@ -50,10 +54,13 @@ export function PendingDiffState({ diff }: { diff: DiffQuery }): ReactElement {
       />
     );
   }
+  if (!isProgressDue) {
+    return <LoadingState label={LOADING_LABEL} />;
+  }
   return (
     <View style={styles.container}>
       <View style={styles.content}>
-        <LoadingState label="Comparing the versions" />
+        <LoadingState label={LOADING_LABEL} />
         <ProgressBar label="Comparison progress" progress={progress} />
         <Button
           variant="secondary"
