@@ -31,6 +31,18 @@ export function encodeAssignment(assignment: Assignment | null | undefined): str
   return assignment ? JSON.stringify(assignment, Object.keys(assignment).sort()) : null;
 }
 
+/** True when `payload` still has the text and the assignment that `result` was computed from. */
+export function isResultCurrent(
+  result: { payloadSha: string; encodedAssignment: string | null } | undefined,
+  payload: Payload | undefined,
+): boolean {
+  return (
+    payload !== undefined &&
+    result?.payloadSha === payload.sha256 &&
+    result.encodedAssignment === encodeAssignment(payload.assignment)
+  );
+}
+
 export function isValidJson(payload: Payload): boolean {
   return payload.inspection.parseError === null;
 }

@@ -1,8 +1,8 @@
 import { listCausePayloadIds } from '../../database/replayCauseRepository';
 import type { Cause } from '../../engine/causes/types';
 import { FailureError } from '../../models/failure';
-import { isValidJson, type Payload } from '../../models/payload';
-import type { ReplayResult } from '../../models/replay';
+import { isResultCurrent, isValidJson, type Payload } from '../../models/payload';
+import { isChecked, type ReplayResult } from '../../models/replay';
 import type { Workspace } from '../../models/workspace';
 import { createAppThunk } from '../core/createAppThunk';
 import type { ThunkApi } from '../core/types';
@@ -15,14 +15,14 @@ export function listTargets(payloads: Payload[], selection: TargetSelection): Pa
   return payloads.filter(payload => isValidJson(payload) && (selectedIds?.has(payload.id) ?? true));
 }
 
-/** A payload that was edited after the replay may be fixed already, so its result is left out. */
+/** Leaves out a payload that changed after the replay, and one whose operation fails closed. */
 export function listCurrentResults({
   payloads,
   replay,
 }: Pick<Workspace, 'payloads' | 'replay'>): ReplayResult[] {
-  const shasById = new Map(payloads.map(payload => [payload.id, payload.sha256]));
+  const payloadsById = new Map(payloads.map(payload => [payload.id, payload]));
   return (replay?.results ?? []).filter(
-    result => shasById.get(result.payloadId) === result.payloadSha,
+    result => isChecked(result) && isResultCurrent(result, payloadsById.get(result.payloadId)),
   );
 }
 

@@ -4,6 +4,7 @@ import { readPayload } from '../../database/payloadRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
 import type { Table } from '../../database/tables';
 import { FailureError } from '../../models/failure';
+import { getEncodedPayload } from '../../models/payload';
 import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
 import { selectDryRun } from '../state/patchesSlice';
@@ -58,8 +59,9 @@ export const dryRunTargetQuery = defineQuery(
     }
     const { request } = dryRun;
     const { patch, schemaPair } = await preparePatch(extra, request);
-    const { sha256, inspection } = await readPayload(extra.database, request.projectId, payloadId);
-    const payload = { bytes: await readContent(extra.database, sha256), inspection };
+    const stored = await readPayload(extra.database, request.projectId, payloadId);
+    const bytes = await readContent(extra.database, stored.sha256);
+    const payload = getEncodedPayload({ ...stored, bytes });
     const preview = await runSchemaTask(extra, schemaPair, 'previewPatch', { patch, payload });
     if (!preview.ok) {
       throw new FailureError({ code: 'invalidInput', reason: `${preview.message}.` });

@@ -1,3 +1,4 @@
+import { encodeAssignment } from '../../models/payload';
 import { getSchemaPairKey } from '../../models/schema';
 import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
@@ -33,9 +34,11 @@ async function createDryRun(
   const targets: DryRunTarget[] = [];
   for await (const chunk of patchTargets(context, job, options)) {
     for (const target of chunk) {
-      const { id: payloadId, fileName, sha256: beforeSha } = target.payload;
+      const { id: payloadId, fileName, sha256: beforeSha, assignment } = target.payload;
       const outcome = getTargetOutcome(context, target);
-      targets.push({ payloadId, fileName, beforeSha, verdicts: target.verdicts, outcome });
+      const encodedAssignment = encodeAssignment(assignment);
+      const { verdicts } = target;
+      targets.push({ payloadId, fileName, beforeSha, encodedAssignment, verdicts, outcome });
     }
   }
   const id = context.idGenerator.generateId();

@@ -18,6 +18,7 @@ export type DryRunTarget = {
   payloadId: string;
   fileName: string;
   beforeSha: string;
+  encodedAssignment: string | null;
   verdicts: VerdictChange | null;
   outcome:
     | { status: 'changed' | 'unchanged' | 'unproven' }

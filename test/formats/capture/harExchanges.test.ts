@@ -64,8 +64,8 @@ test('a URL without a query takes the names of queryString', () => {
   expect(readExchanges({ url: 'https://a.test/' })).toMatchObject([{ queryNames: ['token'] }]);
 });
 
-test('a request that got no response has no status', () => {
-  const options = { status: 0, postData: createJsonBody('{}'), content: { mimeType: 'x-unknown' } };
+test.each([0, -1])('a request that got no response (%i) has no status', status => {
+  const options = { status, postData: createJsonBody('{}'), content: { mimeType: 'x-unknown' } };
 
   expect(readExchanges(options)).toMatchObject([{ messageKind: 'request', status: null }]);
 });

@@ -1,7 +1,12 @@
+import { isDryRunCurrent } from '../../../src/pages/patches/dryRun/summarizeDryRun';
+import { fetchQuery } from '../../../src/store/core/queries';
 import { applyInverse } from '../../../src/store/patches/applyInverse';
 import { applyPatch } from '../../../src/store/patches/applyPatch';
 import { createPatchDraft } from '../../../src/store/patches/createPatchDraft';
+import { listCurrentResults } from '../../../src/store/patches/listTargets';
+import { dryRunTargetQuery } from '../../../src/store/patches/patchQueries';
 import { runDryRun } from '../../../src/store/patches/runDryRun';
+import { assignPayloads } from '../../../src/store/payloads/assignPayloads';
 import { runReplay } from '../../../src/store/replay/runReplay';
 import { createSampleApiProject } from '../../../src/store/sample/createSampleProject';
 import { openProject } from '../../../src/store/workspace/openProject';
@@ -50,6 +55,53 @@ test('a dry run gives no verdict to a target that matches no operation', async (
     .unwrap();
 
   expect(dryRun.targets[0].verdicts).toBeNull();
+});
+
+test('the preview of a conditional patch checks the body that the target routes to', async () => {
+  const { store, request } = await startSampleApi();
+  const patchText = '[{"op":"add","path":"/items/*/sku","value":"NEW","onlyIfFails":"required"}]';
+  const dryRun = await store.dispatch(runDryRun({ ...request, patchText })).unwrap();
+
+  const preview = await fetchQuery(store.dispatch, dryRunTargetQuery, {
+    dryRunId: dryRun.id,
+    payloadId: request.payloadIds[0],
+  });
+
+  expect(preview.resultText).toContain('"NEW"');
+});
+
+describe('after its targets are assigned', () => {
+  const assignment = { kind: 'component', name: 'Order', messageKind: 'response' } as const;
+
+  test('a dry run is outdated', async () => {
+    const { store, request } = await startSampleApi();
+    const dryRun = await store.dispatch(runDryRun(request)).unwrap();
+
+    await store.dispatch(assignPayloads({ ...request, assignment })).unwrap();
+
+    const targets = getWorkspace(store).payloads.filter(({ id }) =>
+      request.payloadIds.includes(id),
+    );
+    const { schemaPairKey } = dryRun;
+    expect(isDryRunCurrent(dryRun, { request, targets, schemaPairKey })).toBe(false);
+  });
+
+  test('their earlier verdicts select no targets', async () => {
+    const { store, request } = await startSampleApi();
+
+    await store.dispatch(assignPayloads({ ...request, assignment })).unwrap();
+
+    const verdicts = listCurrentResults(getWorkspace(store)).map(result => result.verdict);
+    expect(verdicts).not.toContain('regression');
+  });
+});
+
+test('the verdict of an operation that fails closed selects no targets', async () => {
+  const { store } = await startSampleApi();
+  const { payloads, replay } = getWorkspace(store);
+  const results = [{ ...replay.results[0], route: { failsClosed: true } }];
+
+  expect(listCurrentResults({ payloads, replay: { ...replay, results } })).toEqual([]);
 });
 
 test('a patched payload still routes to its operation', async () => {

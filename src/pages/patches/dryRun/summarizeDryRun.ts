@@ -1,5 +1,5 @@
 import type { Verdict } from '../../../engine/replay/types';
-import type { Payload } from '../../../models/payload';
+import { isResultCurrent, type Payload } from '../../../models/payload';
 import {
   countVerdicts,
   VERDICT_COUNT_KEYS,
@@ -63,8 +63,9 @@ export function isDryRunCurrent(
     dryRun.schemaPairKey === current.schemaPairKey &&
     dryRun.targets.length === current.targets.length &&
     dryRun.targets.every(
-      ({ payloadId, beforeSha }, index) =>
-        payloadId === current.targets[index].id && beforeSha === current.targets[index].sha256,
+      ({ payloadId, beforeSha: payloadSha, encodedAssignment }, index) =>
+        payloadId === current.targets[index].id &&
+        isResultCurrent({ payloadSha, encodedAssignment }, current.targets[index]),
     )
   );
 }

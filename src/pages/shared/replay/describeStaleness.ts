@@ -1,5 +1,5 @@
 import { joinWithAnd } from '../../../engine/text/joinWithAnd';
-import { encodeAssignment, type Payload } from '../../../models/payload';
+import { isResultCurrent, type Payload } from '../../../models/payload';
 import { encodeSchemaOptions } from '../../../models/schemaOptions';
 import type { Workspace } from '../../../models/workspace';
 
@@ -14,12 +14,8 @@ export function describeStaleness(workspace: Omit<Workspace, 'snapshotCount'>): 
     return 'An earlier version of Schemaproof ran the last replay.';
   }
   const resultsById = new Map(results.map(result => [result.payloadId, result]));
-  const isReplayed = ({ id, sha256, assignment }: Payload): boolean => {
-    const result = resultsById.get(id);
-    return (
-      result?.payloadSha === sha256 && result.encodedAssignment === encodeAssignment(assignment)
-    );
-  };
+  const isReplayed = (payload: Payload): boolean =>
+    isResultCurrent(resultsById.get(payload.id), payload);
   const hasChanged = {
     baseline: schemas.baseline.sha256 !== run.baselineSha,
     candidate: schemas.candidate.sha256 !== run.candidateSha,
