@@ -32,7 +32,6 @@ export function DiffPage(): ReactElement {
       title="Diff"
       subtitle={formatQuantity(rows.length, 'change')}
       aside={<FirstChangePane diff={diff.value} />}
-      asideWidth="wide"
     >
       <DiffBrowser key={diffKey} diff={diff.value} diffKey={diffKey} />
     </SectionFrame>
