@@ -1,6 +1,8 @@
+import { findRoutes } from '../engine/api/findRoutes';
 import { findDescriptions } from '../engine/api/loadSide';
 import type { PayloadAddress } from '../engine/api/types';
 import { encodeCause, findCauses } from '../engine/causes/findCauses';
+import { NO_IMPACT } from '../engine/diff/prepared/createRowImpactAnalyzer';
 import type { PayloadImpact } from '../engine/diff/rows/types';
 import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
 import { includeCauseExamples } from '../engine/replay/includeCauseExamples';
@@ -27,8 +29,6 @@ type EncodedReplay = Omit<
 /** In UTF-16 code units. A pointer can contain a key of megabytes. */
 const MAX_POINTER_LENGTH = 100_000;
 
-const NO_IMPACT: PayloadImpact = { entryIndexes: [], carriedIndexes: [] };
-
 function clipErrorPointers(error: EvidenceError): EvidenceError {
   const { instancePointer, schemaPointer } = error;
   if (instancePointer.length + schemaPointer.length <= MAX_POINTER_LENGTH) {
@@ -51,11 +51,10 @@ function locateBodies(
     return {};
   }
   const validators = pair.getReplayer().getValidators(address);
-  const bodies = mapSides(descriptions, (loaded, side) => {
-    const result = loaded.findRoute(address);
+  const bodies = mapSides(findRoutes(descriptions, address), (result, side) => {
     if (!result.ok) {
       const { operation } = result;
-      const failsClosed = operation !== null && loaded.listFaults(operation).length > 0;
+      const failsClosed = operation !== null && descriptions[side].listFaults(operation).length > 0;
       return failsClosed ? { pointer: operation.pointer, failsClosed } : null;
     }
     const { schemaPointer, content, operation } = result.route;
