@@ -9,6 +9,7 @@ import { OperationChangesPage } from '../diff/operations/OperationChangesPage';
 import { DocumentPage } from '../document/DocumentPage';
 import { DryRunPage } from '../patches/dryRun/DryRunPage';
 import { PatchRunPage } from '../patches/run/PatchRunPage';
+import { StepPage } from '../patches/step/StepPage';
 import { EvidencePage } from '../replay/evidence/EvidencePage';
 import { ReplayOperationsPage } from '../replay/operations/ReplayOperationsPage';
 import { UnmatchedPayloadsPage } from '../replay/unmatched/UnmatchedPayloadsPage';
@@ -25,6 +26,8 @@ function renderDetail(detail: Detail): ReactElement {
       return <ReplayOperationsPage {...detail} />;
     case 'unmatchedPayloads':
       return <UnmatchedPayloadsPage />;
+    case 'recipeStep':
+      return <StepPage {...detail} />;
     case 'dryRun':
       return <DryRunPage />;
     case 'patchRun':

@@ -1,5 +1,6 @@
 import type { DiffRow } from '../../engine/diff/rows/types';
 import type { SourceRange } from '../../engine/json/types';
+import type { RecipeStep } from '../../engine/recipe/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { CaptureOptions } from '../../formats/capture/types';
 import type { LocalFile } from '../../services/FileService';
@@ -31,6 +32,8 @@ export type DetailParams = {
   evidence: { payloadId: string };
   replayOperations: { group: OperationGroup };
   unmatchedPayloads: Record<never, never>;
+  /** A step of the current recipe, or a new step that Done appends to it. */
+  recipeStep: { stepIndex: number } | { stepIndex: null; stepKind: RecipeStep['kind'] };
   dryRun: Record<never, never>;
   patchRun: { patchRunId: string };
   /** With `operationKey`, the page steps through that operation's changes instead of the list's. */
