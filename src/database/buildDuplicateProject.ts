@@ -21,7 +21,7 @@ const PROJECT_TABLES = [
   { table: 'SnapshotPayload', columns: `snapshotId, ${PAYLOAD_COLUMNS}`, order: 'rowid' },
   {
     table: 'PatchRun',
-    columns: 'id, patchSha, expandsWildcards, appliedAt, isVisible',
+    columns: 'id, patchSha, expandsWildcards, recipeName, appliedAt, isVisible',
     order: 'rowid',
   },
   { table: 'PatchTarget', columns: `runId, ${PATCH_TARGET_COLUMNS}`, order: 'rowid' },

@@ -10,6 +10,7 @@ type StoredPatchRun = {
   appliedAt: string;
   patchSha: string;
   expandsWildcards: boolean;
+  recipeName: string | null;
   targetCount: number;
 };
 
@@ -22,7 +23,7 @@ export function listStoredPatchRuns(
   projectId: string,
 ): Promise<StoredPatchRun[]> {
   return readJsonList(database, {
-    columns: 'id, appliedAt, patchSha, expandsWildcards, targetCount',
+    columns: 'id, appliedAt, patchSha, expandsWildcards, recipeName, targetCount',
     conversions: {
       expandsWildcards: `json(iif(expandsWildcards, 'true', 'false'))`,
       targetCount:

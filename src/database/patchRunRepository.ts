@@ -11,31 +11,32 @@ import type { Database } from './createDatabase';
 import { readJsonList } from './readJsonList';
 import type { RunAddress } from './replayRunRepository';
 
-type PatchRunRow = Pick<PatchRun, 'id' | 'patchSha' | 'appliedAt'> & {
+type PatchRunRow = Pick<PatchRun, 'id' | 'patchSha' | 'recipeName' | 'appliedAt'> & {
   expandsWildcards: number;
   /** A JSON object with a member for each state that a target has. */
   targetCounts: string;
 };
 
 /** The columns that do not belong to the row's state are NULL. */
-type PatchTargetRow = Omit<ChangedPatchTarget, 'status'> &
+type PatchTargetRow = Omit<ChangedPatchTarget, 'status' | 'undecided'> &
   Omit<FailedPatchTarget, 'status'> &
-  Pick<ClassifiedTarget, 'state' | 'currentSha'>;
+  Pick<ClassifiedTarget, 'state' | 'currentSha'> & { undecided: string | null };
 
 export const PATCH_TARGET_COLUMNS = `payloadId, fileName, status, beforeSha,
-  afterSha, patchSha, inverseSha, operationsSha, failedIndex, message`;
+  afterSha, patchSha, inverseSha, operationsSha, failedIndex, message, undecided`;
 
 // Both are SQL expressions on a PatchTarget row.
 const CURRENT_SHA = `(SELECT sha256 FROM Payload
   WHERE Payload.projectId = PatchTarget.projectId AND Payload.id = payloadId)`;
 const TARGET_STATE = `CASE
   WHEN status = 'failed' THEN 'failed'
+  WHEN undecided IS NOT NULL THEN 'undecided'
   WHEN beforeSha = '${UNKNOWN_SHA}' THEN iif(status = 'reverted', 'reverted', 'conflict')
   WHEN beforeSha = afterSha THEN 'unchanged'
   ELSE CASE ${CURRENT_SHA} WHEN afterSha THEN 'applied' WHEN beforeSha THEN 'reverted' ELSE 'conflict' END
 END`;
 
-const ZERO_COUNTS = { applied: 0, reverted: 0, conflict: 0, unchanged: 0, failed: 0 };
+const ZERO_COUNTS = { applied: 0, reverted: 0, conflict: 0, unchanged: 0, undecided: 0, failed: 0 };
 
 /**
  * The newest run comes first. It classifies every target of every run, which takes a second in a
@@ -47,7 +48,7 @@ export async function listPatchRuns(
   runId: string | null = null,
 ): Promise<PatchRun[]> {
   const rows = await database.runQuery<PatchRunRow>(
-    `SELECT id, patchSha, expandsWildcards, appliedAt,
+    `SELECT id, patchSha, expandsWildcards, recipeName, appliedAt,
         (SELECT json_group_object(state, targetCount) FROM (
           SELECT ${TARGET_STATE} AS state, count(*) AS targetCount FROM PatchTarget
           WHERE projectId = ?1 AND runId = PatchRun.id GROUP BY state
@@ -73,7 +74,8 @@ function decodeClassifiedTarget(row: PatchTargetRow): ClassifiedTarget {
   const { afterSha, patchSha, inverseSha, operationsSha } = row;
   const status = state === 'reverted' ? 'reverted' : 'applied';
   const shas = { afterSha, patchSha, inverseSha, operationsSha };
-  return { state, currentSha, target: { ...identity, status, ...shas } };
+  const undecided = row.undecided === null ? {} : { undecided: JSON.parse(row.undecided) };
+  return { state, currentSha, target: { ...identity, status, ...shas, ...undecided } };
 }
 
 function encodePatchTarget(target: PatchTarget): SqlValue[] {
@@ -87,10 +89,12 @@ function encodePatchTarget(target: PatchTarget): SqlValue[] {
       null,
       target.failedIndex,
       JSON.stringify(target.message),
+      null,
     ];
   }
   const { afterSha, patchSha, inverseSha, operationsSha } = target;
-  return [...identity, afterSha, patchSha, inverseSha, operationsSha, null, null];
+  const undecided = target.undecided ? JSON.stringify(target.undecided) : null;
+  return [...identity, afterSha, patchSha, inverseSha, operationsSha, null, null, undecided];
 }
 
 export async function listClassifiedTargets(
@@ -119,9 +123,9 @@ export function buildStagePatchRun(
   run: Omit<PatchRun, 'targetCounts'>,
 ): SqlStatement {
   return {
-    sql: `INSERT INTO PatchRun (projectId, id, patchSha, expandsWildcards, appliedAt)
-      VALUES (?, ?, ?, ?, ?)`,
-    params: [projectId, run.id, run.patchSha, Number(run.expandsWildcards), run.appliedAt],
+    sql: `INSERT INTO PatchRun (projectId, id, patchSha, expandsWildcards, recipeName, appliedAt)
+      VALUES (?, ?, ?, ?, ?, ?)`,
+    params: [projectId, run.id, run.patchSha, Number(run.expandsWildcards), run.recipeName, run.appliedAt],
   };
 }
 
@@ -138,7 +142,7 @@ export function buildInsertPatchTarget(
 ): SqlStatement {
   return {
     sql: `INSERT INTO PatchTarget (projectId, runId, ${PATCH_TARGET_COLUMNS})
-      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     params: [projectId, runId, ...encodePatchTarget(target)],
   };
 }

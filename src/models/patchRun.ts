@@ -1,8 +1,10 @@
+import type { UndecidedValue } from '../engine/recipe/types';
+
 /**
  * Follows from the payload's current fingerprint: `applied` equals the run's result, `reverted`
- * the original, and `conflict` neither. The run did not change an `unchanged` or `failed` target.
+ * the original, and `conflict` neither. The run did not change a target with another state.
  */
-export type TargetState = 'applied' | 'reverted' | 'conflict' | 'unchanged' | 'failed';
+export type TargetState = 'applied' | 'reverted' | 'conflict' | 'unchanged' | 'undecided' | 'failed';
 
 export type PatchRunStatus = TargetState | 'partlyReverted';
 
@@ -11,12 +13,17 @@ export const UNKNOWN_SHA = '0'.repeat(64);
 
 export type PatchRun = {
   id: string;
-  /** The content that holds the patch as the user wrote it. */
+  /** The content that holds the patch as the user wrote it, or the file of the recipe. */
   patchSha: string;
   expandsWildcards: boolean;
+  /** Null for a JSON Patch. */
+  recipeName: string | null;
   appliedAt: string;
   targetCounts: Record<TargetState, number>;
 };
+
+/** The first of a payload's `valueCount` undecided values. */
+export type UndecidedSummary = UndecidedValue & { valueCount: number };
 
 type PatchTargetIdentity = { payloadId: string; fileName: string; beforeSha: string };
 
@@ -30,6 +37,8 @@ export type ChangedPatchTarget = PatchTargetIdentity & {
   inverseSha: string;
   /** The content that holds the JSON array of operation records, with their pre-states. */
   operationsSha: string;
+  /** Present where a recipe left the payload unchanged for that reason. The patch is then empty. */
+  undecided?: UndecidedSummary;
 };
 
 export type FailedPatchTarget = PatchTargetIdentity & {
@@ -47,8 +56,8 @@ export type ClassifiedTarget = { currentSha: string | null } & (
 );
 
 /** Unlike the state `applied`, this includes a target that the patch made no difference to. */
-export function hasRunResult(entry: ClassifiedTarget): boolean {
-  return entry.state !== 'failed' && entry.currentSha === entry.target.afterSha;
+export function hasRunResult({ state, currentSha, target }: ClassifiedTarget): boolean {
+  return state !== 'failed' && state !== 'undecided' && currentSha === target.afterSha;
 }
 
 /** Counts the targets that the run changed, whatever their state is now. */
@@ -58,7 +67,7 @@ export function countChangedTargets({ targetCounts }: PatchRun): number {
 
 /** A run is reverted once every target that it changed is, even if other targets failed. */
 export function getPatchRunStatus(run: PatchRun): PatchRunStatus {
-  const { applied, reverted, conflict, failed } = run.targetCounts;
+  const { applied, reverted, conflict, undecided, failed } = run.targetCounts;
   if (reverted > 0 && reverted === countChangedTargets(run)) {
     return 'reverted';
   }
@@ -71,5 +80,8 @@ export function getPatchRunStatus(run: PatchRun): PatchRunStatus {
   if (applied > 0) {
     return 'applied';
   }
-  return conflict > 0 ? 'conflict' : 'unchanged';
+  if (conflict > 0) {
+    return 'conflict';
+  }
+  return undecided > 0 ? 'undecided' : 'unchanged';
 }

@@ -1,7 +1,9 @@
 import { inspectPayload } from '../engine/json/parsing/inspectPayload';
 import type { PayloadInspection } from '../engine/json/types';
 import { BYTES_PER_MEGABYTE } from '../engine/limits';
-import type { PatchFailure, PatchResult } from '../engine/patch/types';
+import type { DiscardedValues, PatchFailure, PatchResult } from '../engine/patch/types';
+import type { RecipeResult, RecipeSuccess } from '../engine/recipe/types';
+import type { UndecidedSummary } from '../models/patchRun';
 import { encodeUtf8 } from '../models/utf8';
 import { clipForDisplay } from './summarizeOperations';
 
@@ -13,6 +15,8 @@ type EncodedPatchSuccess = {
   operationsBytes: Uint8Array;
   /** Null when the plain patch is the user's text. */
   plainPatchBytes: Uint8Array | null;
+  discarded: DiscardedValues;
+  undecided: UndecidedSummary | null;
 };
 
 export type EncodedPatchResult = EncodedPatchSuccess | PatchFailure;
@@ -29,8 +33,16 @@ export function getEncodedSize(result: EncodedPatchResult): number {
   return resultBytes.length + recordSize;
 }
 
+function summarizeUndecided({ undecided, steps }: RecipeSuccess): UndecidedSummary | null {
+  if (undecided.length === 0) {
+    return null;
+  }
+  const valueCount = steps.reduce((sum, step) => sum + step.undecidedCount, 0);
+  return { ...undecided[0], pointer: clipForDisplay(undecided[0].pointer), valueCount };
+}
+
 /** The outputs cross as the bytes that are stored, so the main thread only hashes them. */
-export function encodePatchResult(result: PatchResult, patchText: string): EncodedPatchResult {
+export function encodePatchResult(result: PatchResult | RecipeResult, patchText: string): EncodedPatchResult {
   if (!result.ok) {
     return { ...result, message: clipForDisplay(result.message) };
   }
@@ -41,6 +53,8 @@ export function encodePatchResult(result: PatchResult, patchText: string): Encod
     inverseBytes: encodeUtf8(result.inversePatchText),
     operationsBytes: encodeUtf8(JSON.stringify(result.operations)),
     plainPatchBytes: result.plainPatchText === patchText ? null : encodeUtf8(result.plainPatchText),
+    discarded: result.discarded,
+    undecided: 'undecided' in result ? summarizeUndecided(result) : null,
   };
   if (getEncodedSize(encoded) > MAX_OUTPUT_MEGABYTES * BYTES_PER_MEGABYTE) {
     const message = `The result and its record would exceed ${MAX_OUTPUT_MEGABYTES} MB; split the patch into smaller patches`;

@@ -1,28 +1,18 @@
-import { applyConditionalPatch } from '../engine/draftPatch/applyConditionalPatch';
 import { draftPatch, hasRespelledMember } from '../engine/draftPatch/draftPatch';
-import {
-  type ConditionalPatch,
-  parseConditionalPatch,
-} from '../engine/draftPatch/parseConditionalPatch';
 import type { DraftResult, DraftSubject } from '../engine/draftPatch/types';
 import { type ChangedLines, listChangedLines } from '../engine/json/display/listChangedLines';
 import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
-import { applyParsedPatch } from '../engine/patch/applyParsedPatch';
-import { applyInversePatch, createPayloadParseFailure } from '../engine/patch/applyPatch';
-import type { PatchFailure, PatchResult } from '../engine/patch/types';
+import { applyInversePatch } from '../engine/patch/applyPatch';
+import { parsePatch } from '../engine/patch/parsePatch';
+import type { PatchFailure } from '../engine/patch/types';
 import type { Verdict } from '../engine/replay/types';
-import { applyWildcardPatch, hasWildcard } from '../engine/wildcards/expandWildcards';
 import { mapUntilChunkIsFull } from '../models/chunks';
-import type { Content } from '../models/content';
 import type { EncodedPayload } from '../models/payload';
 import { decodeUtf8, encodeUtf8 } from '../models/utf8';
-import { createBoundedCache } from './createBoundedCache';
-import { defineSchemaTask, type PreparedSchemaPair } from './defineSchemaTask';
+import { applyEncodedPatch, type EncodedPatch, loadPatch } from './applyEncodedPatch';
+import { defineSchemaTask } from './defineSchemaTask';
 import { type EncodedPatchResult, encodePatchResult, getEncodedSize } from './encodePatchResult';
 import { clipForDisplay, type OperationSummary, summarizeOperations } from './summarizeOperations';
-
-/** `sha256` finds the parsed patch in the cache. */
-export type EncodedPatch = Content & { expandsWildcards: boolean };
 
 export type VerdictChange = { before: Verdict; after: Verdict };
 
@@ -32,53 +22,10 @@ export type PatchOutput = {
   verdicts: VerdictChange | null;
 };
 
-const patchCache = createBoundedCache<ReturnType<typeof parseConditionalPatch>>(2);
-
-function parseCachedPatch({ sha256, bytes }: Content): ReturnType<typeof parseConditionalPatch> {
-  return patchCache.prepareValue(sha256, () => parseConditionalPatch(decodeUtf8(bytes)));
-}
-
-/** For a patch that `inspectPatch` has accepted. */
-function getParsedPatch(content: Content): ConditionalPatch {
-  const result = parseCachedPatch(content);
-  if (!result.ok) {
-    throw new Error(`The patch with sha256 ${content.sha256} does not parse`);
-  }
-  return result.patch;
-}
-
-function applyEncodedPatch(
-  pair: PreparedSchemaPair,
-  encodedPatch: EncodedPatch,
-  text: string,
-  payload: EncodedPayload,
-): PatchResult {
-  const { parseError } = payload.inspection;
-  if (parseError !== null) {
-    return createPayloadParseFailure(parseError);
-  }
-  const patch = getParsedPatch(encodedPatch);
-  if (patch.conditions.size === 0) {
-    return encodedPatch.expandsWildcards
-      ? applyWildcardPatch(text, patch)
-      : applyParsedPatch(text, patch);
-  }
-  return applyConditionalPatch(text, patch, pair.getReplayer().getValidators(payload).candidate);
-}
-
-export function inspectPatch(
-  content: Content,
-): { ok: true; hasConditions: boolean; hasWildcards: boolean } | { ok: false; reason: string } {
-  const result = parseCachedPatch(content);
-  if (!result.ok) {
-    return result;
-  }
-  const { conditions, operations } = result.patch;
-  return {
-    ok: true,
-    hasConditions: conditions.size > 0,
-    hasWildcards: operations.some(hasWildcard),
-  };
+/** Returns why a patch or a recipe cannot run, as text for users, or null. */
+export function findPatchProblem(patch: EncodedPatch): string | null {
+  const result = loadPatch(patch);
+  return result.ok ? null : result.reason;
 }
 
 /** Answers for a prefix of `payloads`. */
@@ -87,12 +34,12 @@ export const patchPayloads = defineSchemaTask(
     pair,
     input: { patch: EncodedPatch; payloads: EncodedPayload[]; includesVerdicts: boolean },
   ): PatchOutput[] => {
-    const patchText = getParsedPatch(input.patch).text;
+    const patchText = decodeUtf8(input.patch.bytes);
     const replayer = pair.getReplayer();
 
     function patchPayload(payload: EncodedPayload): PatchOutput {
       const text = decodeUtf8(payload.bytes);
-      const patched = applyEncodedPatch(pair, input.patch, text, payload);
+      const patched = applyEncodedPatch(replayer, input.patch, text, payload);
       const result = encodePatchResult(patched, patchText);
       if (!input.includesVerdicts) {
         return { result, verdicts: null };
@@ -136,7 +83,7 @@ export const previewPatch = defineSchemaTask(
     | { ok: true; operations: OperationSummary; changedLines: ChangedLines; resultText: string }
     | PatchFailure => {
     const text = decodeUtf8(input.payload.bytes);
-    const result = applyEncodedPatch(pair, input.patch, text, input.payload);
+    const result = applyEncodedPatch(pair.getReplayer(), input.patch, text, input.payload);
     if (!result.ok) {
       return result;
     }
@@ -172,7 +119,7 @@ export const draftPayloadPatch = defineSchemaTask(
 export function outlinePatch(
   patchBytes: Uint8Array,
 ): { op: string; path: string; operationCount: number } | null {
-  const result = parseConditionalPatch(decodeUtf8(patchBytes));
+  const result = parsePatch(decodeUtf8(patchBytes));
   const operations = result.ok ? result.patch.operations : [];
   if (operations.length === 0) {
     return null;

@@ -1,9 +1,11 @@
 import { encodeCause, findCauses } from '../engine/causes/findCauses';
 import type { DiscardedValues, PatchFailure } from '../engine/patch/types';
 import { applyRecipe } from '../engine/recipe/applyRecipe';
-import type { RecipeStep, StepOutcome, UndecidedValue } from '../engine/recipe/types';
+import type { Recipe, RecipeStep, StepOutcome, UndecidedValue } from '../engine/recipe/types';
 import type { Replayer } from '../engine/replay/createReplayer';
 import type { PayloadReplay } from '../engine/replay/types';
+import { catchFormatError, type FormatResult } from '../formats/FormatError';
+import { readRecipeFile } from '../formats/readRecipeFile';
 import { mapUntilChunkIsFull } from '../models/chunks';
 import { formatRouteLabel } from '../models/labels';
 import type { EncodedPayload } from '../models/payload';
@@ -72,6 +74,10 @@ function previewPayload(
     encodedCauses: listEncodedCauses(resultText, after, routeLabel),
     result,
   };
+}
+
+export function parseRecipeFile(bytes: Uint8Array): FormatResult<Recipe> {
+  return catchFormatError(() => readRecipeFile(bytes));
 }
 
 /** Answers for a prefix of `payloads`, each of which parses. */

@@ -1,5 +1,5 @@
 import { findDescriptions, getPlainSchema, loadSides, type LoadedSide } from '../api/loadSide';
-import type { PayloadAddress } from '../api/types';
+import type { PayloadAddress, RouteSummary } from '../api/types';
 import { parseInspectedPayload } from '../json/parsing/inspectPayload';
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue, PayloadInspection } from '../json/types';
@@ -31,6 +31,8 @@ export type Replayer = {
   unsupported: Record<SchemaSide, UnsupportedKeyword[]>;
   /** Null for a side that fails closed, or that has no schema for the payload. */
   getValidators(address: PayloadAddress): Sides<Validator | null>;
+  /** Null for a plain schema, and for a payload that neither description can route. */
+  getRoute(address: PayloadAddress): RouteSummary | null;
   /** Without `inspection`, it parses `text` strictly itself. */
   replayPayload(
     text: string,
@@ -202,6 +204,7 @@ function buildReplayer(
   return {
     unsupported,
     getValidators: address => selectSchemas(address).validators,
+    getRoute: address => selectSchemas(address).route ?? null,
     replayInstance,
     replayPayload: (text, inspection, address = NO_ADDRESS) => {
       const instance = parsePayload(text, inspection);

@@ -1,6 +1,9 @@
+import { formatRecipe } from '../../engine/recipe/file/formatRecipe';
+import type { Recipe } from '../../engine/recipe/types';
 import type { SchemaOptions } from '../../engine/schema/types';
 import type { Payload } from '../../models/payload';
 import type { Project } from '../../models/project';
+import type { RecipeList } from '../../models/recipe';
 import type { SchemaOrigins } from '../../models/schema';
 import type { ProjectSchemaOptions } from '../../models/schemaOptions';
 import { encodeUtf8 } from '../../models/utf8';
@@ -11,6 +14,7 @@ import {
   type FormatVersion,
   type HistorySection,
   MANIFEST_ENTRY,
+  RECIPE_DIRECTORY,
 } from './layout';
 
 /** `entryNames` has the entry of each of `payloads`. */
@@ -19,7 +23,12 @@ export function encodeManifest(
   payloads: Payload[],
   entryNames: string[],
   formatVersion: FormatVersion,
+  { recipes, current }: RecipeList,
 ): NamedBytes {
+  const recipeRecords = recipes.map((recipe, index) => ({
+    entry: getRecipeEntryName(index),
+    isCurrent: recipe === current,
+  }));
   return encodeRecord(MANIFEST_ENTRY, {
     formatVersion,
     name,
@@ -35,7 +44,16 @@ export function encodeManifest(
       exchange,
       assignment,
     })),
+    recipes: recipes.length === 0 ? undefined : recipeRecords,
   });
+}
+
+export function encodeRecipeEntry(recipe: Recipe, index: number): NamedBytes {
+  return { name: getRecipeEntryName(index), bytes: encodeUtf8(formatRecipe(recipe)) };
+}
+
+function getRecipeEntryName(index: number): string {
+  return `${RECIPE_DIRECTORY}${index + 1}.json`;
 }
 
 /** Versions 1 and 2 have no role. */

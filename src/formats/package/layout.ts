@@ -5,13 +5,15 @@ export const PACKAGE_EXTENSION = 'jsonforge';
 /**
  * Version 1 has an entry for each text of the history. Version 2 joins them into streams. Version 3
  * has the entries of version 2, and a role or a description that an earlier reader would misread.
+ * Version 4 adds recipes and their runs, which an earlier reader would drop.
  */
-export const FORMAT_VERSIONS = [1, 2, 3] as const;
+export const FORMAT_VERSIONS = [1, 2, 3, 4] as const;
 export type FormatVersion = (typeof FORMAT_VERSIONS)[number];
 
 export const MANIFEST_ENTRY = 'manifest.json';
 export const SCHEMA_ENTRIES = { baseline: 'baseline.json', candidate: 'candidate.json' } as const;
 export const CORPUS_DIRECTORY = 'corpus/';
+export const RECIPE_DIRECTORY = 'recipes/';
 
 /** The entries of the snapshots or of the patch runs. Rows are payloads or targets. */
 export type HistorySection = {
@@ -63,6 +65,7 @@ export function isDocumentEntry(entryName: string): boolean {
 export function isRecordEntry(entryName: string): boolean {
   return (
     entryName === MANIFEST_ENTRY ||
+    entryName.startsWith(RECIPE_DIRECTORY) ||
     [SNAPSHOT_SECTION, PATCH_RUN_SECTION].some(
       ({ indexEntry, directory }) => entryName === indexEntry || entryName.startsWith(directory),
     )

@@ -37,6 +37,12 @@ const ManifestSchema = v.object({
       }),
     ),
   ),
+  recipes: v.optional(
+    v.pipe(
+      v.array(v.object({ entry: v.string(), isCurrent: v.optional(v.boolean(), false) })),
+      v.maxLength(LIMITS.recipeCount),
+    ),
+  ),
 });
 
 export type Manifest = v.InferOutput<typeof ManifestSchema>;

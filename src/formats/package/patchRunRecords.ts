@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 import { hasMember } from '../../engine/json/values/hasMember';
 import type { OperationRecord } from '../../engine/patch/types';
+import { LIMITS } from '../../models/limits';
 import type { PatchTarget } from '../../models/patchRun';
 import { MAX_ENTRY_BYTES } from '../zip/groupEntries';
 import type { NamedBytes } from '../zip/types';
 import {
+  createNameSchema,
   FileNameSchema,
   IdSchema,
   IndexSchema,
@@ -40,6 +42,14 @@ const PatchRunsSchema = v.array(
 
 const TARGET_MEMBERS = { payloadId: IdSchema, fileName: FileNameSchema, beforeSha: Sha256Schema };
 
+const UndecidedSchema = v.object({
+  stepIndex: IndexSchema,
+  pointer: v.string(),
+  valueText: v.nullable(v.string()),
+  reason: v.string(),
+  valueCount: IndexSchema,
+});
+
 const PatchTargetsSchema = v.array(
   v.variant('status', [
     v.object({
@@ -49,6 +59,7 @@ const PatchTargetsSchema = v.array(
       patchSha: Sha256Schema,
       inverseSha: Sha256Schema,
       operationsSha: Sha256Schema,
+      undecided: v.optional(UndecidedSchema),
     }),
     v.object({
       ...TARGET_MEMBERS,
@@ -63,6 +74,7 @@ const PatchTargetsSchema = v.array(
 const StreamedPatchRunSchema = v.object({
   ...COMMON_MEMBERS,
   ...PATCH_MEMBERS,
+  recipeName: v.optional(createNameSchema(LIMITS.recipeNameLength)),
   targets: PatchTargetsSchema,
   textSizes: createTextSizesSchema(MAX_ENTRY_BYTES),
 });

@@ -17,6 +17,8 @@ type PackageContents = {
   /** One fingerprint per payload. */
   corpusShas: string[];
   histories: History[];
+  /** Whether there is a recipe, or a run of one. */
+  usesRecipes: boolean;
 };
 
 /** An exchange or an assignment affects a result only with descriptions, so it needs no test. */
@@ -35,8 +37,11 @@ async function needsVersion3(
 export async function chooseFormatVersion(
   context: ThunkContext,
   job: Job,
-  { schemaPairs, corpusShas, histories }: PackageContents,
+  { schemaPairs, corpusShas, histories, usesRecipes }: PackageContents,
 ): Promise<FormatVersion> {
+  if (usesRecipes) {
+    return 4;
+  }
   if (await needsVersion3(context, schemaPairs)) {
     return 3;
   }

@@ -25,6 +25,7 @@ import { createPackageReader } from './createPackageReader';
 import { createPayload, stageRows } from './packageImport';
 import { stageContents, type StagedContents } from './stageContents';
 import { stagePatchRuns } from './stagePatchRuns';
+import { stageRecipes } from './stageRecipes';
 import { stageSnapshots } from './stageSnapshots';
 
 /** Stages everything under an invisible project, which the last batch makes visible. */
@@ -64,6 +65,7 @@ export async function importPackage(
   if (hasIndex || reader.hasEntry(PATCH_RUN_SECTION.indexEntry)) {
     await stagePatchRuns(packageImport);
   }
+  await stageRecipes(packageImport, manifest);
   await job.commit([buildPublishProject(projectId)]);
   return { projectId, projectName };
 }

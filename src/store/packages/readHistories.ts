@@ -100,13 +100,14 @@ export async function readSnapshotHistory(
 }
 
 /** Each run has all of its texts, also those that an older run has. */
-export async function readPatchRunHistory(database: Database, projectId: string): Promise<History> {
+export async function readPatchRunHistory(database: Database, projectId: string): Promise<History & { hasRecipeRuns: boolean }> {
   const runs = await listStoredPatchRuns(database, projectId);
-  const records = runs.map(({ id, appliedAt, patchSha, expandsWildcards }) => ({
+  const records = runs.map(({ id, appliedAt, patchSha, expandsWildcards, recipeName }) => ({
     id,
     appliedAt,
     patchSha,
     expandsWildcards,
+    recipeName: recipeName ?? undefined,
   }));
 
   async function* readItems(): AsyncGenerator<HistoryItem> {
@@ -118,5 +119,6 @@ export async function readPatchRunHistory(database: Database, projectId: string)
   }
 
   const rowCount = runs.reduce((sum, run) => sum + run.targetCount, 0);
-  return { section: PATCH_RUN_SECTION, records, rowCount, readItems };
+  const hasRecipeRuns = runs.some(run => run.recipeName !== null);
+  return { section: PATCH_RUN_SECTION, records, rowCount, readItems, hasRecipeRuns };
 }

@@ -21,7 +21,7 @@ import { stagePatchContents } from './stageContents';
 
 const UNKNOWN_OUTCOME_MESSAGE = 'The package does not record what happened to this payload.';
 
-type RunContent = { patchSha: string; expandsWildcards: boolean; targets: PatchTarget[] };
+type RunContent = { patchSha: string; expandsWildcards: boolean; recipeName?: string; targets: PatchTarget[] };
 
 /** A patch run whose texts are staged. */
 type StagedPatchRun = { record: PatchRunRecord | StreamedPatchRunRecord; content: RunContent };
@@ -31,13 +31,14 @@ export async function stagePatchRuns(packageImport: PackageImport): Promise<void
   const assignId = createIdAssigner(packageImport, PATCH_RUN_SECTION);
   const readRuns = formatVersion === 1 ? readListedRuns : readStreamedRuns;
   for await (const { record, content } of readRuns(packageImport)) {
-    const { patchSha, expandsWildcards, targets } = content;
+    const { patchSha, expandsWildcards, recipeName = null, targets } = content;
     const runId = assignId(record);
     await stageRows(packageImport, [
       buildStagePatchRun(projectId, {
         id: runId,
         patchSha,
         expandsWildcards,
+        recipeName,
         appliedAt: record.appliedAt,
       }),
       ...targets.map(target => buildInsertPatchTarget({ projectId, runId }, target)),

@@ -2,9 +2,10 @@ import { readContent, readContentChunks } from '../../database/contentRepository
 import { listPayloads } from '../../database/payloadRepository';
 import { readProject } from '../../database/projectRepository';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
+import { listRecipes } from '../../database/recipeRepository';
 import { readSchemaOrigins, readSchemas } from '../../database/schemaRepository';
 import { listSnapshots } from '../../database/snapshotRepository';
-import { encodeManifest, getPayloadEntryName } from '../../formats/package/encodeRecords';
+import { encodeManifest, encodeRecipeEntry, getPayloadEntryName } from '../../formats/package/encodeRecords';
 import { SCHEMA_ENTRIES } from '../../formats/package/layout';
 import { encodeSchemaOrigins } from '../../formats/package/schemaOrigins';
 import type { Payload } from '../../models/payload';
@@ -30,9 +31,11 @@ export async function writePackage(
   const payloads = await listPayloads(database, projectId);
   const corpusShas = payloads.map(payload => payload.sha256);
   const snapshots = (await listSnapshots(database, projectId)).reverse();
+  const recipeList = await listRecipes(database, projectId);
+  const patchRuns = await readPatchRunHistory(database, projectId);
   const histories = [
     await readSnapshotHistory(database, projectId, snapshots, corpusShas),
-    await readPatchRunHistory(database, projectId),
+    patchRuns,
   ];
   const totalCount = histories.reduce((sum, history) => sum + history.rowCount, payloads.length);
 
@@ -49,9 +52,11 @@ export async function writePackage(
     schemaPairs,
     corpusShas,
     histories,
+    usesRecipes: recipeList.recipes.length > 0 || patchRuns.hasRecipeRuns,
   });
   const entryNames = payloads.map(getPayloadEntryName);
-  await writer.addFiles([encodeManifest(project, payloads, entryNames, formatVersion)]);
+  await writer.addFiles([encodeManifest(project, payloads, entryNames, formatVersion, recipeList)]);
+  await writer.addFiles(recipeList.recipes.map(encodeRecipeEntry));
   await writeCorpus(output, payloads, entryNames);
   await writeSchemas(output, projectId);
   const writtenShas = new Set(corpusShas);

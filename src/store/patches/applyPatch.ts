@@ -54,6 +54,7 @@ function createTargetRecords(
       patchSha: plainPatch?.sha256 ?? run.patchSha,
       inverseSha: inverse.sha256,
       operationsSha: operations.sha256,
+      ...(result.undecided && { undecided: result.undecided }),
     },
     contents: [after, inverse, operations, plainPatch].filter(content => content !== null),
     changedPayload: after.sha256 === beforeSha ? null : patchedPayload,
@@ -70,8 +71,8 @@ function listDistinctContents(records: TargetRecords[]): Content[] {
 }
 
 /**
- * Patches each target that the patch applies to, and records the others as failed. If one proof
- * fails, nothing is stored.
+ * Patches each target that the patch applies to, and records the others as failed. A target with
+ * an undecided value stays unchanged. If one proof fails, nothing is stored.
  */
 export const applyPatch = createActionThunk('patches/applyPatch', (request: PatchRequest, api) =>
   runJob(api, { kind: 'applyPatch', projectId: request.projectId }, job =>
@@ -82,7 +83,8 @@ export const applyPatch = createActionThunk('patches/applyPatch', (request: Patc
       const run = {
         id: extra.idGenerator.generateId(),
         patchSha: patch.sha256,
-        expandsWildcards: request.expandsWildcards,
+        expandsWildcards: patch.kind === 'wildcards',
+        recipeName: 'recipe' in request ? request.recipe.name : null,
         appliedAt: extra.clock.getIsoTimestamp(),
       };
       const address = { projectId, runId: run.id };

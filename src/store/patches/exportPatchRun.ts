@@ -1,4 +1,4 @@
-import { addContentSizes, readContentChunks } from '../../database/contentRepository';
+import { addContentSizes } from '../../database/contentRepository';
 import { listClassifiedTargets } from '../../database/patchRunRepository';
 import { readProject } from '../../database/projectRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
@@ -6,14 +6,14 @@ import { createSafeFileName } from '../../formats/createSafeFileName';
 import { createEntryName } from '../../formats/zip/createEntryName';
 import { type ClassifiedTarget, hasRunResult } from '../../models/patchRun';
 import { createActionThunk } from '../core/createAppThunk';
-import { createZipWriter } from '../files/createZipWriter';
 import { exportFile } from '../files/exportFile';
+import { writeContentZip } from '../files/writeContentZip';
 
 export type PatchExportKind = 'inverses' | 'patches' | 'migrated-payloads';
 
 /** A run does not keep its results, so only a payload that still is one can be exported. */
 function findExportedSha(entry: ClassifiedTarget, kind: PatchExportKind): string | null {
-  if (entry.state === 'failed') {
+  if (entry.state === 'failed' || entry.state === 'undecided') {
     return null;
   }
   if (kind === 'migrated-payloads') {
@@ -40,15 +40,7 @@ export const exportPatchRun = createActionThunk(
           const name = createEntryName(index, entry.target.fileName);
           return sha256 === null ? [] : [{ name, sha256 }];
         });
-        const sizedFiles = await addContentSizes(database, files);
-        const zipWriter = createZipWriter(api.extra, appendBytes);
-        let completedCount = 0;
-        for await (const chunk of readContentChunks(database, sizedFiles)) {
-          await zipWriter.addFiles(chunk.map(({ name, bytes }) => ({ name, bytes })));
-          completedCount += chunk.length;
-          job.reportProgress(completedCount, files.length);
-        }
-        await zipWriter.finishArchive();
+        await writeContentZip(api.extra, job, appendBytes, await addContentSizes(database, files));
       },
     });
     return { fileName };

@@ -49,6 +49,19 @@ export const patchOutlineQuery = defineQuery(
     extra.engineWorker.runTask('outlinePatch', await readContent(extra.database, patchSha)),
 );
 
+/** The recipe as it was when a run applied it. */
+export const runRecipeQuery = defineQuery(
+  'runRecipe',
+  async ({ patchSha }: { patchSha: string }, { extra }) => {
+    const bytes = await readContent(extra.database, patchSha);
+    const result = await extra.engineWorker.runTask('parseRecipeFile', bytes);
+    if (!result.ok) {
+      throw new FailureError({ code: 'invalidInput', reason: result.reason });
+    }
+    return result.value;
+  },
+);
+
 /** A dry run keeps no documents, so the target that is on screen is patched again. */
 export const dryRunTargetQuery = defineQuery(
   'dryRunTarget',

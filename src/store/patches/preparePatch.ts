@@ -1,12 +1,13 @@
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
+import { formatRecipe } from '../../engine/recipe/file/formatRecipe';
 import type { SchemaSide } from '../../engine/schema/types';
 import { FailureError } from '../../models/failure';
 import { SCHEMA_SIDES, type SchemaPairReference } from '../../models/schema';
-import type { EncodedPatch } from '../../worker/patchTasks';
+import type { EncodedPatch } from '../../worker/applyEncodedPatch';
 import { createContent, encodeDocumentText } from '../content/createContent';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runSchemaTask } from '../core/runSchemaTask';
-import type { PatchSource } from '../state/patchTypes';
+import type { PatchRequest, PatchSource } from '../state/patchTypes';
 
 export type PreparedPatch = {
   patch: EncodedPatch;
@@ -14,29 +15,27 @@ export type PreparedPatch = {
   failClosedSides: SchemaSide[];
 };
 
-function refusePatch(reason: string): never {
-  throw new FailureError({ code: 'invalidInput', reason });
+function encodePatch(context: ThunkContext, source: PatchSource): EncodedPatch {
+  const text = 'recipe' in source ? formatRecipe(source.recipe) : source.patchText;
+  const content = createContent(context, encodeDocumentText(text, null));
+  if ('recipe' in source) {
+    return { ...content, kind: 'recipe' };
+  }
+  return { ...content, kind: source.expandsWildcards ? 'wildcards' : 'plain' };
 }
 
-/** Refuses a patch that does not parse, or that cannot run with the saved schemas. */
+/** Refuses a patch or a recipe that does not parse. */
 export async function preparePatch(
   context: ThunkContext,
-  { projectId, patchText, expandsWildcards }: PatchSource,
+  request: PatchRequest,
 ): Promise<PreparedPatch> {
-  const patchContent = createContent(context, encodeDocumentText(patchText, null));
-  const parsed = await context.engineWorker.runTask('inspectPatch', patchContent);
-  if (!parsed.ok) {
-    refusePatch(parsed.reason);
+  const patch = encodePatch(context, request);
+  const reason = await context.engineWorker.runTask('findPatchProblem', patch);
+  if (reason !== null) {
+    throw new FailureError({ code: 'invalidInput', reason });
   }
-  if (parsed.hasConditions && parsed.hasWildcards && !expandsWildcards) {
-    refusePatch('This patch selects array items with "onlyIfFails". Turn on Wildcards to run it.');
-  }
-
-  const schemaPair = await readCurrentSchemaPairReference(context.database, projectId);
+  const schemaPair = await readCurrentSchemaPairReference(context.database, request.projectId);
   const unsupported = await runSchemaTask(context, schemaPair, 'prepareReplayer', {});
   const failClosedSides = SCHEMA_SIDES.filter(side => unsupported[side].length > 0);
-  if (parsed.hasConditions && failClosedSides.includes('candidate')) {
-    refusePatch('The candidate schema fails closed, so "onlyIfFails" cannot select any items.');
-  }
-  return { patch: { ...patchContent, expandsWildcards }, schemaPair, failClosedSides };
+  return { patch, schemaPair, failClosedSides };
 }

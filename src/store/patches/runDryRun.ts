@@ -5,6 +5,7 @@ import type { ThunkContext } from '../core/createThunkContext';
 import { type Job, runJob } from '../jobs/runJob';
 import { setDryRun } from '../state/patchesSlice';
 import type { DryRun, DryRunTarget, PatchRequest } from '../state/patchTypes';
+import { addDiscardedValues, createDiscardSummary } from './addDiscardedValues';
 import { type PatchedTarget, patchTargets } from './patchTargets';
 import { preparePatch } from './preparePatch';
 
@@ -14,6 +15,9 @@ function getTargetOutcome(
 ): DryRunTarget['outcome'] {
   if (!result.ok) {
     return { status: 'failed', failedIndex: result.failedIndex, message: result.message };
+  }
+  if (result.undecided !== null) {
+    return { status: 'undecided', ...result.undecided };
   }
   if (!isProven) {
     return { status: 'unproven' };
@@ -32,6 +36,7 @@ async function createDryRun(
   const { patch, schemaPair, failClosedSides } = await preparePatch(context, request);
   const options = { ...request, patch, schemaPair, includesVerdicts: failClosedSides.length === 0 };
   const targets: DryRunTarget[] = [];
+  const discarded = createDiscardSummary();
   for await (const chunk of patchTargets(context, job, options)) {
     for (const target of chunk) {
       const { id: payloadId, fileName, sha256: beforeSha, assignment } = target.payload;
@@ -39,10 +44,14 @@ async function createDryRun(
       const encodedAssignment = encodeAssignment(assignment);
       const { verdicts } = target;
       targets.push({ payloadId, fileName, beforeSha, encodedAssignment, verdicts, outcome });
+      if (target.result.ok) {
+        addDiscardedValues(discarded, payloadId, target.result.discarded);
+      }
     }
   }
   const id = context.idGenerator.generateId();
-  return { id, request, schemaPairKey: getSchemaPairKey(schemaPair), failClosedSides, targets };
+  const schemaPairKey = getSchemaPairKey(schemaPair);
+  return { id, request, schemaPairKey, failClosedSides, targets, discarded };
 }
 
 /** Patches, proves and replays every target, and stores nothing. */

@@ -10,7 +10,9 @@ import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import { parseName } from '../../models/names';
 import { createActionThunk } from '../core/createAppThunk';
+import { fetchQuery } from '../core/queries';
 import { runWrite } from '../core/runWrite';
+import { runRecipeQuery } from '../patches/patchQueries';
 import { storeNewRecipe, updateRecipe } from './storeRecipe';
 
 /** The new recipe becomes the current one. A name that is taken gets a number. */
@@ -21,6 +23,15 @@ export const createRecipe = createActionThunk(
       const name = parseName(input.recipeName, LIMITS.recipeNameLength);
       return storeNewRecipe(api.extra, input.projectId, { name, steps: input.steps ?? [] });
     }),
+);
+
+/** Adds the recipe that a run applied, which becomes the current one. */
+export const copyRunRecipe = createActionThunk(
+  'recipes/copyRunRecipe',
+  async ({ projectId, patchSha }: { projectId: string; patchSha: string }, api) => {
+    const recipe = await fetchQuery(api.dispatch, runRecipeQuery, { patchSha });
+    return runWrite(api, () => storeNewRecipe(api.extra, projectId, recipe));
+  },
 );
 
 export const renameRecipe = createActionThunk(

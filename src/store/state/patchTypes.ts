@@ -1,6 +1,9 @@
 import type { Fix } from '../../engine/draftPatch/types';
 import type { PatchFailure } from '../../engine/patch/types';
+import type { Recipe } from '../../engine/recipe/types';
 import type { SchemaSide } from '../../engine/schema/types';
+import type { UndecidedSummary } from '../../models/patchRun';
+import type { DiscardSummary } from '../../models/recipePreview';
 import type { VerdictChange } from '../../worker/patchTasks';
 import type { OperationSummary } from '../../worker/summarizeOperations';
 
@@ -10,9 +13,11 @@ export type { OperationSummary };
 export type TargetSelection =
   { kind: 'all' } | { kind: 'payloads'; payloadIds: string[]; label: string | null };
 
-export type PatchSource = { projectId: string; patchText: string; expandsWildcards: boolean };
+export type JsonPatchSource = { patchText: string; expandsWildcards: boolean };
 
-export type PatchRequest = PatchSource & { payloadIds: string[] };
+export type PatchSource = JsonPatchSource | { recipe: Recipe };
+
+export type PatchRequest<Source = PatchSource> = Source & { projectId: string; payloadIds: string[] };
 
 export type DryRunTarget = {
   payloadId: string;
@@ -22,6 +27,7 @@ export type DryRunTarget = {
   verdicts: VerdictChange | null;
   outcome:
     | { status: 'changed' | 'unchanged' | 'unproven' }
+    | ({ status: 'undecided' } & UndecidedSummary)
     | ({ status: 'failed' } & Omit<PatchFailure, 'ok'>);
 };
 
@@ -31,6 +37,7 @@ export type DryRun = {
   schemaPairKey: string;
   failClosedSides: SchemaSide[];
   targets: DryRunTarget[];
+  discarded: DiscardSummary;
 };
 
 /** The choices beside the editor. The patch text itself is a draft. */

@@ -1,11 +1,13 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import { isProjectStateReset } from './openProjectSlice';
-import type { DryRun, PatchSetup } from './patchTypes';
+import type { DryRun, PatchSetup, TargetSelection } from './patchTypes';
 
 type PatchTab = 'editor' | 'history';
 
 type PatchesState = {
   setup: PatchSetup;
+  /** The targets of the current recipe. */
+  recipeSelection: TargetSelection;
   tab: PatchTab;
   dryRun: DryRun | null;
   /** The index in `dryRun.targets` of the target that is on screen. */
@@ -21,6 +23,7 @@ export const INITIAL_PATCH_SETUP: PatchSetup = {
 
 const initialState: PatchesState = {
   setup: INITIAL_PATCH_SETUP,
+  recipeSelection: { kind: 'all' },
   tab: 'editor',
   dryRun: null,
   targetIndex: 0,
@@ -32,6 +35,9 @@ export const patchesSlice = createSlice({
   reducers: {
     updatePatchSetup(state, { payload: changes }: PayloadAction<Partial<PatchSetup>>) {
       Object.assign(state.setup, changes);
+    },
+    setRecipeSelection(state, { payload: selection }: PayloadAction<TargetSelection>) {
+      state.recipeSelection = selection;
     },
     setPatchTab(state, { payload: tab }: PayloadAction<PatchTab>) {
       state.tab = tab;
@@ -48,12 +54,13 @@ export const patchesSlice = createSlice({
   extraReducers: builder => builder.addMatcher(isProjectStateReset, () => initialState),
   selectors: {
     selectPatchSetup: state => state.setup,
+    selectRecipeSelection: state => state.recipeSelection,
     selectPatchTab: state => state.tab,
     selectDryRun: state => state.dryRun,
     selectTargetIndex: state => state.targetIndex,
   },
 });
 
-export const { updatePatchSetup, setPatchTab, setDryRun, setTargetIndex } = patchesSlice.actions;
-export const { selectPatchSetup, selectPatchTab, selectDryRun, selectTargetIndex } =
+export const { updatePatchSetup, setRecipeSelection, setPatchTab, setDryRun, setTargetIndex } = patchesSlice.actions;
+export const { selectPatchSetup, selectRecipeSelection, selectPatchTab, selectDryRun, selectTargetIndex } =
   patchesSlice.selectors;

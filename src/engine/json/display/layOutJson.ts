@@ -17,6 +17,8 @@ export const INDENTED_LAYOUT: JsonLayout = {
   comma: ',',
 };
 
+export const COMPACT_LAYOUT: JsonLayout = { lineStart: '', indentUnit: '', colon: ':', comma: ',' };
+
 /**
  * Replaces the whitespace of a valid text. Every token keeps its spelling. Returns null as soon as
  * the result is too long for a document, since indentation can multiply the length.

@@ -7,15 +7,16 @@ import { LIMITS } from '../../../models/limits';
 import { usePayloadCount } from '../../shared/queries/workspaceHooks';
 import type { PayloadSelection } from './usePayloadSelection';
 
-// Two buttons stay in one row on the narrowest phone, where the list needs the height.
-const MIN_BUTTON_WIDTH = 136;
+// On a phone, three buttons share one row, and four take two rows.
 const MIN_WIDTH_OF_THREE_BUTTONS = 112;
+const MIN_WIDTH_OF_FOUR_BUTTONS = 136;
 
 type CorpusActionBarProps = {
   selection: PayloadSelection;
   onAdd(): void;
   /** Absent outside an API project. */
   onAssign?(): void;
+  onExport(): void;
   onDelete(): void;
 };
 
@@ -23,6 +24,7 @@ export function CorpusActionBar({
   selection,
   onAdd,
   onAssign,
+  onExport,
   onDelete,
 }: CorpusActionBarProps): ReactElement {
   const isFull = usePayloadCount() >= LIMITS.payloadCount;
@@ -30,7 +32,7 @@ export function CorpusActionBar({
   return (
     <BottomActionBar>
       {selection.isActive ? (
-        <ButtonRow minButtonWidth={onAssign ? MIN_WIDTH_OF_THREE_BUTTONS : MIN_BUTTON_WIDTH}>
+        <ButtonRow minButtonWidth={onAssign ? MIN_WIDTH_OF_FOUR_BUTTONS : MIN_WIDTH_OF_THREE_BUTTONS}>
           <Button
             variant="secondary"
             label={selection.isAllSelected ? 'Deselect all' : 'Select all'}
@@ -43,6 +45,7 @@ export function CorpusActionBar({
               onPress={onAssign}
             />
           )}
+          <Button variant="secondary" label="Export" isDisabled={selectedCount === 0} onPress={onExport} />
           <Button
             variant="destructive"
             label={selectedCount === 0 ? 'Delete' : `Delete ${formatCount(selectedCount)}`}

@@ -8,6 +8,7 @@ import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVis
 import { DeferredMount } from '../../../Components/layout/DeferredMount';
 import { Text } from '../../../Components/primitives/Text';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
+import type { Payload } from '../../../models/payload';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { useAssignPayloads } from '../../shared/assignment/useAssignPayloads';
@@ -23,10 +24,10 @@ import { usePayloadDialogs } from './usePayloadDialogs';
 import { usePayloadSelection } from './usePayloadSelection';
 import type { SetupStep } from './useSetupSteps';
 
-type PayloadBrowserProps = { setupSteps: SetupStep[] | null; onAdd(): void };
+type PayloadBrowserProps = { setupSteps: SetupStep[] | null; onAdd(): void; onExport(payloads: Payload[]): void };
 
 /** The list of payloads with its search and selection. */
-export function PayloadBrowser({ setupSteps, onAdd }: PayloadBrowserProps): ReactElement {
+export function PayloadBrowser({ setupSteps, onAdd, onExport }: PayloadBrowserProps): ReactElement {
   const payloads = usePayloads();
   const isApi = useIsApiProject() === true;
   const { isSplit } = useLayout();
@@ -115,6 +116,7 @@ export function PayloadBrowser({ setupSteps, onAdd }: PayloadBrowserProps): Reac
               ? () => assignment.openPicker(selection.selectedPayloads.map(({ id }) => id))
               : undefined
           }
+          onExport={() => onExport(selection.selectedPayloads)}
           onDelete={() => confirmDeletion(selection.selectedPayloads, selection.hiddenCount)}
         />
       )}

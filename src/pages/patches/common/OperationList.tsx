@@ -5,28 +5,27 @@ import { Card } from '../../../Components/layout/Card';
 import { Row } from '../../../Components/layout/Row';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
-import { JsonText } from '../../../Components/source/JsonText';
 import type { OperationRecord } from '../../../engine/patch/types';
 import { formatQuantity } from '../../../models/formatCount';
 import { formatPointerLabel } from '../../../models/labels';
 import type { OperationSummary } from '../../../store/state/patchTypes';
 import { spacing } from '../../../theme/metrics';
+import type { SourceKind } from './describeSource';
+import { InlineValue, removeLineBreaks } from './InlineValue';
 
-const MAX_PRE_STATE_LENGTH = 160;
-
-function OperationRow({ record }: { record: OperationRecord }): ReactElement {
+function OperationRow({ record, kind }: { record: OperationRecord; kind: SourceKind }): ReactElement {
   const { index, op, path, from, preState } = record;
   const pointers = from === null ? [path] : [from, path];
-  // JSON has line breaks only between tokens, so this changes no value.
-  const valueText = preState.kind === 'value' ? preState.text.replace(/\s*[\r\n]\s*/g, ' ') : null;
+  const number = kind === 'patch' ? index : index + 1;
+  const valueText = preState.kind === 'value' ? removeLineBreaks(preState.text) : null;
   return (
     <Row
-      accessibilityLabel={`Operation ${index}, ${op} ${pointers.map(formatPointerLabel).join(' to ')}, was ${valueText ?? 'absent'}`}
+      accessibilityLabel={`${kind === 'patch' ? 'Operation' : 'Step'} ${number}, ${op} ${pointers.map(formatPointerLabel).join(' to ')}, was ${valueText ?? 'absent'}`}
       style={styles.row}
     >
       <View style={styles.name}>
         <Text variant="code" color="textSecondary">
-          {index}
+          {number}
         </Text>
         <Tag label={op} tone="accent" />
       </View>
@@ -37,7 +36,7 @@ function OperationRow({ record }: { record: OperationRecord }): ReactElement {
           {valueText === null ? (
             ' absent'
           ) : (
-            <JsonText text={` ${valueText}`} maxLength={MAX_PRE_STATE_LENGTH} />
+            <InlineValue valueText={` ${valueText}`} />
           )}
         </Text>
       </View>
@@ -46,17 +45,17 @@ function OperationRow({ record }: { record: OperationRecord }): ReactElement {
 }
 
 /** The operations that ran on one payload, each with what its path held before. */
-export function OperationList({ summary }: { summary: OperationSummary }): ReactElement {
+export function OperationList({ summary, kind }: { summary: OperationSummary; kind: SourceKind }): ReactElement {
   const { records, totalCount } = summary;
   const omittedCount = totalCount - records.length;
   const note =
     totalCount === 0
-      ? 'No operation applies to this payload.'
+      ? `No ${kind === 'patch' ? 'operation' : 'step'} applies to this payload.`
       : `and ${formatQuantity(omittedCount, 'more operation')}`;
   return (
     <Card>
       {records.map((record, recordIndex) => (
-        <OperationRow key={recordIndex} record={record} />
+        <OperationRow key={recordIndex} record={record} kind={kind} />
       ))}
       {(totalCount === 0 || omittedCount > 0) && (
         <Row>

@@ -7,6 +7,7 @@ import type { Tone } from '../../../theme/tones';
 export const TARGET_STATES: readonly TargetState[] = [
   'conflict',
   'failed',
+  'undecided',
   'applied',
   'reverted',
   'unchanged',
@@ -18,6 +19,7 @@ export const TARGET_APPEARANCE: Record<TargetState, Appearance> = {
   applied: { label: 'Applied', tone: 'success', icon: 'check-circle' },
   failed: { label: 'Failed', tone: 'danger', icon: 'close-circle' },
   conflict: { label: 'Conflict', tone: 'warning', icon: 'alert' },
+  undecided: { label: 'Undecided', tone: 'warning', icon: 'help-circle' },
   reverted: { label: 'Reverted', tone: 'neutral', icon: 'undo-variant' },
   unchanged: { label: 'No change', tone: 'neutral', icon: 'equal' },
 };
@@ -38,14 +40,9 @@ export function isPartlyApplied({ targetCounts }: PatchRun): boolean {
   return targetCounts.applied > 0 && targetCounts.failed > 0;
 }
 
-/** For example "Failed at index 0". The index is that of the operation in the patch. */
-export function describeFailedIndex(verb: 'Fails' | 'Failed', failedIndex: number | null): string {
-  return failedIndex === null ? verb : `${verb} at index ${failedIndex}`;
-}
-
 /** For example "235 applied, 2 conflicts, 38 failed". */
 export function describeTargetCounts({ targetCounts }: PatchRun): string {
-  return (['applied', 'reverted', 'conflict', 'unchanged', 'failed'] as const)
+  return (['applied', 'reverted', 'conflict', 'unchanged', 'undecided', 'failed'] as const)
     .filter(state => targetCounts[state] > 0)
     .map(state =>
       state === 'conflict'

@@ -16,6 +16,7 @@ import { useLayout } from '../../../theme/useLayout';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import { settleAction } from '../../shared/actions/settleAction';
 import { showFailureToast } from '../../shared/actions/showFailureToast';
+import { getSourceKind } from '../common/describeSource';
 import { countOutcomes } from './summarizeDryRun';
 
 /** Keeps "Apply and record the failure" on one line. */
@@ -26,7 +27,8 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
   const { isSplit } = useLayout();
   const [isConfirming, setIsConfirming] = useState(false);
   const [proofFailure, setProofFailure] = useState<Failure | null>(null);
-  const { changed, unchanged, failed, unproven } = countOutcomes(targets);
+  const { changed, failed, unproven } = countOutcomes(targets);
+  const kind = getSourceKind(request);
   const changedCount = changed + unproven;
 
   async function applyRequest(): Promise<void> {
@@ -38,7 +40,13 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
       return;
     }
     dispatch(replaceDetail({ kind: 'patchRun', patchRunId: result.value.patchRunId }));
-    // The run now holds the text. It stays in the editor only for the targets that failed.
+    if (kind === 'patch') {
+      resetEditor();
+    }
+  }
+
+  /** The run now holds the text. It stays in the editor only for the targets that failed. */
+  function resetEditor(): void {
     const payloadIds = targets
       .filter(target => target.outcome.status === 'failed')
       .map(target => target.payloadId);
@@ -63,7 +71,7 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
             />
             {!isSplit && (
               <Button
-                label="Edit the patch"
+                label={`Edit the ${kind}`}
                 icon="pencil-outline"
                 onPress={() => dispatch(goBack())}
               />
@@ -79,8 +87,8 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
       </BottomActionBar>
       {isConfirming && (
         <ConfirmDialog
-          title={`Apply to ${formatCount(changedCount)}, leave ${formatCount(failed + unchanged)} unchanged?`}
-          message={`The patch fails for ${formatQuantity(failed, 'payload')}, so the run is marked failed. You can still apply its inverse.`}
+          title={`Apply to ${formatCount(changedCount)}, leave ${formatCount(targets.length - changedCount)} unchanged?`}
+          message={`The ${kind} fails for ${formatQuantity(failed, 'payload')}, so the run is marked failed. You can still apply its inverse.`}
           confirmLabel={`Apply to ${formatCount(changedCount)}`}
           onConfirm={applyRequest}
           onClose={() => setIsConfirming(false)}

@@ -1,20 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../Components/feedback/Banner';
-import { Card } from '../../../Components/layout/Card';
-import { ListRow } from '../../../Components/layout/ListRow';
 import { PageScrollView } from '../../../Components/layout/PageScrollView';
-import { SectionHeading } from '../../../Components/layout/SectionHeading';
-import { Tag } from '../../../Components/primitives/Tag';
-import { formatCount, formatQuantity } from '../../../models/formatCount';
+import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectTargetIndex, setTargetIndex } from '../../../store/state/patchesSlice';
 import type { DryRun, DryRunTarget } from '../../../store/state/patchTypes';
 import { spacing } from '../../../theme/metrics';
-import { describeFailedIndex } from '../common/targetAppearance';
+import { getSourceKind } from '../common/describeSource';
+import { DiscardedValueList } from '../common/DiscardedValueList';
 import { useUnsavedPayloadIds } from '../editor/useUnsavedPayloadIds';
+import { BlockedTargetGroups } from './BlockedTargetGroups';
 import { DryRunSummary } from './DryRunSummary';
-import { groupFailures } from './summarizeDryRun';
+import { groupBlockedTargets } from './summarizeDryRun';
 import { TargetListDialog } from './TargetListDialog';
 import { TargetPreview } from './TargetPreview';
 import { TargetStepper } from './TargetStepper';
@@ -27,7 +25,7 @@ export function DryRunReport({ dryRun }: { dryRun: DryRun }): ReactElement {
   const { targets } = dryRun;
   const target = targets[targetIndex];
   const unsavedCount = targets.filter(({ payloadId }) => unsavedIds.has(payloadId)).length;
-  const failureGroups = targets.length > 1 ? groupFailures(targets) : [];
+  const kind = getSourceKind(dryRun.request);
 
   return (
     <PageScrollView>
@@ -36,31 +34,20 @@ export function DryRunReport({ dryRun }: { dryRun: DryRun }): ReactElement {
           tone="warning"
           icon="pencil-outline"
           title={`Unsaved edits in ${formatQuantity(unsavedCount, 'target')}.`}
-          message="The patch uses the saved text. Saving those edits later overwrites its result."
+          message={`The ${kind} uses the saved text. Saving those edits later overwrites its result.`}
           style={styles.banner}
         />
       )}
       <DryRunSummary dryRun={dryRun} />
-      {failureGroups.length > 0 && (
+      {dryRun.discarded.count > 0 && (
+        <View style={styles.discarded}>
+          <DiscardedValueList summary={dryRun.discarded} />
+        </View>
+      )}
+      {targets.length > 1 && (
         <>
-          <SectionHeading title="Failures" />
-          <Card>
-            {failureGroups.map(group => {
-              const title = describeFailedIndex('Fails', group.failedIndex);
-              return (
-                <ListRow
-                  key={title}
-                  hasChevron
-                  title={title}
-                  subtitle={
-                    group.targets.length > 1 ? `First payload · ${group.message}` : group.message
-                  }
-                  trailing={<Tag tone="danger" label={formatCount(group.targets.length)} />}
-                  onPress={() => setOpenList({ title, targets: group.targets })}
-                />
-              );
-            })}
-          </Card>
+          <BlockedTargetGroups title="Failures" tone="danger" groups={groupBlockedTargets(dryRun, 'failed')} onOpen={setOpenList} />
+          <BlockedTargetGroups title="Undecided" tone="warning" groups={groupBlockedTargets(dryRun, 'undecided')} onOpen={setOpenList} />
         </>
       )}
       <TargetStepper
@@ -68,12 +55,14 @@ export function DryRunReport({ dryRun }: { dryRun: DryRun }): ReactElement {
         index={targetIndex}
         count={targets.length}
         onSelect={index => dispatch(setTargetIndex(index))}
-        onOpenList={() => setOpenList({ title: 'After this patch', targets })}
+        onOpenList={() => setOpenList({ title: `After this ${kind}`, targets })}
       />
-      <TargetPreview dryRunId={dryRun.id} target={target} />
+      <TargetPreview dryRunId={dryRun.id} kind={kind} target={target} />
       {openList && (
         <TargetListDialog
-          {...openList}
+          title={openList.title}
+ targets={openList.targets}
+ kind={kind}
           onSelect={selected => dispatch(setTargetIndex(targets.indexOf(selected)))}
           onClose={() => setOpenList(null)}
         />
@@ -82,4 +71,4 @@ export function DryRunReport({ dryRun }: { dryRun: DryRun }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.sm }, discarded: { marginTop: spacing.sm } });

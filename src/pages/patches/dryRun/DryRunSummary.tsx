@@ -4,47 +4,13 @@ import { Icon } from '../../../Components/primitives/Icon';
 import { Text } from '../../../Components/primitives/Text';
 import { VERDICT_APPEARANCE } from '../../../Components/verdicts/verdictAppearance';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
-import type { DryRun, DryRunTarget } from '../../../store/state/patchTypes';
+import type { DryRun } from '../../../store/state/patchTypes';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
 import { useLatestReplay, useProject } from '../../shared/queries/workspaceHooks';
-import { PatchStatusCard, type PatchStatusSummary } from '../common/PatchStatusCard';
-import { countOutcomes, listVerdictCountChanges, type VerdictCountChange } from './summarizeDryRun';
-
-function describeDryRunStatus(targets: DryRunTarget[]): PatchStatusSummary {
-  const { changed, unchanged, unproven, failed } = countOutcomes(targets);
-  if (unproven > 0) {
-    return {
-      icon: 'shield-alert',
-      tone: 'danger',
-      title: 'Proof failed',
-      message: `The inverse does not restore ${formatQuantity(unproven, 'payload')} exactly, so this patch cannot be applied.`,
-    };
-  }
-  if (failed === targets.length) {
-    const title =
-      failed === 1 ? 'The patch fails' : `The patch fails for all ${formatCount(failed)}`;
-    return { icon: 'close-circle', tone: 'danger', title, message: 'No payload would change.' };
-  }
-  if (unchanged === targets.length) {
-    return { icon: 'equal', tone: 'neutral', title: 'The patch changes nothing' };
-  }
-  const unchangedNote =
-    unchanged > 0 ? `It makes no difference to ${formatQuantity(unchanged, 'payload')}.` : '';
-  if (failed > 0) {
-    return {
-      icon: 'alert',
-      tone: 'warning',
-      title: `Applies to ${formatCount(changed)}, fails for ${formatCount(failed)}`,
-      message: `The inverse is proven wherever it applies. ${unchangedNote}`.trim(),
-    };
-  }
-  const title =
-    targets.length === 1
-      ? 'Inverse proven'
-      : `Inverse proven for all ${formatCount(targets.length)}`;
-  return { icon: 'check-decagram', tone: 'success', title, message: unchangedNote };
-}
+import { PatchStatusCard } from '../common/PatchStatusCard';
+import { describeDryRunStatus } from './describeDryRunStatus';
+import { listVerdictCountChanges, type VerdictCountChange } from './summarizeDryRun';
 
 function getChangeColor({ verdict, before, after }: VerdictCountChange): ColorName {
   if (before === after || verdict === 'stable' || verdict === 'recovered') {
@@ -80,7 +46,7 @@ export function DryRunSummary({ dryRun }: { dryRun: DryRun }): ReactElement {
   const project = useProject();
   const replay = useLatestReplay();
   const { targets, failClosedSides } = dryRun;
-  const summary = describeDryRunStatus(targets);
+  const summary = describeDryRunStatus(dryRun);
   if (summary.tone === 'danger') {
     return <PatchStatusCard {...summary} />;
   }

@@ -5,20 +5,24 @@ import { ListRow } from '../../../Components/layout/ListRow';
 import { Tag } from '../../../Components/primitives/Tag';
 import { VerdictTag } from '../../../Components/verdicts/VerdictTag';
 import type { DryRunTarget } from '../../../store/state/patchTypes';
-import { describeFailedIndex } from '../common/targetAppearance';
+import { describeFailedIndex, describeUndecidedValue, type SourceKind } from '../common/describeSource';
 import { FileSearchList } from '../editor/FileSearchList';
 
 type TargetListDialogProps = {
   title: string;
+  kind: SourceKind;
   targets: DryRunTarget[];
   onSelect(target: DryRunTarget): void;
   onClose(): void;
 };
 
-function OutcomeTag({ target: { outcome, verdicts } }: { target: DryRunTarget }): ReactElement {
+function OutcomeTag({ kind, target }: { kind: SourceKind; target: DryRunTarget }): ReactElement {
+  const { outcome, verdicts } = target;
   switch (outcome.status) {
     case 'failed':
-      return <Tag tone="danger" label={describeFailedIndex('Fails', outcome.failedIndex)} />;
+      return <Tag tone="danger" label={describeFailedIndex('Fails', kind, outcome.failedIndex)} />;
+    case 'undecided':
+      return <Tag tone="warning" label="Undecided" />;
     case 'unproven':
       return <Tag tone="danger" label="Proof failed" />;
     case 'unchanged':
@@ -29,7 +33,7 @@ function OutcomeTag({ target: { outcome, verdicts } }: { target: DryRunTarget })
 }
 
 export function TargetListDialog(props: TargetListDialogProps): ReactElement {
-  const { title, targets, onSelect, onClose } = props;
+  const { title, kind, targets, onSelect, onClose } = props;
   return (
     <Dialog
       title={title}
@@ -44,7 +48,8 @@ export function TargetListDialog(props: TargetListDialogProps): ReactElement {
           <ListRow
             title={target.fileName}
             truncate="middle"
-            trailing={<OutcomeTag target={target} />}
+            subtitle={target.outcome.status === 'undecided' ? describeUndecidedValue(target.outcome) : undefined}
+            trailing={<OutcomeTag kind={kind} target={target} />}
             onPress={() => {
               onClose();
               onSelect(target);

@@ -19,27 +19,27 @@ import type { DryRunTarget } from '../../../store/state/patchTypes';
 import { spacing } from '../../../theme/metrics';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import { useQuery } from '../../shared/queries/useQuery';
+import type { SourceKind } from '../common/describeSource';
 import { OperationList } from '../common/OperationList';
-import { describeFailedIndex } from '../common/targetAppearance';
+import { describeObstacle } from './summarizeDryRun';
 
-type TargetPreviewProps = { dryRunId: string; target: DryRunTarget };
+type TargetPreviewProps = { dryRunId: string; kind: SourceKind; target: DryRunTarget };
 
-/** What the patch does to one payload. */
-export function TargetPreview({ dryRunId, target }: TargetPreviewProps): ReactElement {
+/** What the patch or the recipe does to one payload. */
+export function TargetPreview({ dryRunId, kind, target }: TargetPreviewProps): ReactElement {
   const dispatch = useAppDispatch();
   const { payloadId, fileName, outcome, verdicts } = target;
-  const query = useQuery(
-    dryRunTargetQuery,
-    outcome.status === 'failed' ? null : { dryRunId, payloadId },
-  );
+  const obstacle = describeObstacle(kind, target);
+  const query = useQuery(dryRunTargetQuery, obstacle === null ? { dryRunId, payloadId } : null);
 
-  if (outcome.status === 'failed') {
+  if (obstacle !== null) {
+    const hasFailed = outcome.status === 'failed';
     return (
       <Banner
-        tone="danger"
-        icon="close-circle"
-        title={`${describeFailedIndex('Fails', outcome.failedIndex)}.`}
-        message={`${outcome.message}. This payload stays unchanged.`}
+        tone={hasFailed ? 'danger' : 'warning'}
+        icon={hasFailed ? 'close-circle' : 'help-circle'}
+        title={`${obstacle.title}.`}
+        message={`${obstacle.message.replace(/\.$/, '')}. This payload stays unchanged.`}
       />
     );
   }
@@ -68,7 +68,7 @@ export function TargetPreview({ dryRunId, target }: TargetPreviewProps): ReactEl
   };
   return (
     <>
-      <OperationList summary={operations} />
+      <OperationList summary={operations} kind={kind} />
       <SectionHeading title="Result" />
       <Card>
         {verdicts !== null && verdicts.before !== verdicts.after && (

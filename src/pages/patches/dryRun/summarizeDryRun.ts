@@ -1,3 +1,5 @@
+import { getOrInsert } from '../../../engine/collections';
+import { formatRecipe } from '../../../engine/recipe/file/formatRecipe';
 import type { Verdict } from '../../../engine/replay/types';
 import { isResultCurrent, type Payload } from '../../../models/payload';
 import {
@@ -6,29 +8,43 @@ import {
   VERDICTS,
   type VerdictCounts,
 } from '../../../models/replay';
-import type { DryRun, DryRunTarget, PatchRequest } from '../../../store/state/patchTypes';
+import type { DryRun, DryRunTarget, PatchRequest, PatchSource } from '../../../store/state/patchTypes';
+import { describeFailedIndex, describeUndecidedValue, formatPosition, getSourceKind, type SourceKind } from '../common/describeSource';
 
-type FailureGroup = { failedIndex: number | null; message: string; targets: DryRunTarget[] };
+/** Why a target stays unchanged, as text for users. */
+type Obstacle = { title: string; message: string };
+
+export type TargetGroup = Obstacle & { targets: DryRunTarget[] };
 
 export type VerdictCountChange = { verdict: Verdict; before: number; after: number };
 
 export function countOutcomes(
   targets: DryRunTarget[],
 ): Record<DryRunTarget['outcome']['status'], number> {
-  const counts = { changed: 0, unchanged: 0, unproven: 0, failed: 0 };
+  const counts = { changed: 0, unchanged: 0, undecided: 0, unproven: 0, failed: 0 };
   targets.forEach(target => (counts[target.outcome.status] += 1));
   return counts;
 }
 
-/** Groups the failed targets by operation index. `message` is that of the first. */
-export function groupFailures(targets: DryRunTarget[]): FailureGroup[] {
-  const groups = new Map<number | null, FailureGroup>();
-  for (const target of targets) {
-    if (target.outcome.status === 'failed') {
-      const { failedIndex, message } = target.outcome;
-      const group = groups.get(failedIndex) ?? { failedIndex, message, targets: [] };
-      group.targets.push(target);
-      groups.set(failedIndex, group);
+/** Null for a target that the patch or the recipe applies to. */
+export function describeObstacle(kind: SourceKind, { outcome }: DryRunTarget): Obstacle | null {
+  if (outcome.status === 'failed') {
+    return { title: describeFailedIndex('Fails', kind, outcome.failedIndex), message: outcome.message };
+  }
+  if (outcome.status === 'undecided') {
+    const title = `Undecided at ${formatPosition(kind, outcome.stepIndex)}`;
+    return { title, message: describeUndecidedValue(outcome) };
+  }
+  return null;
+}
+
+/** Groups the targets with `status` by operation or step. `message` is that of the first. */
+export function groupBlockedTargets({ request, targets }: DryRun, status: 'failed' | 'undecided'): TargetGroup[] {
+  const groups = new Map<string, TargetGroup>();
+  for (const target of targets.filter(({ outcome }) => outcome.status === status)) {
+    const obstacle = describeObstacle(getSourceKind(request), target);
+    if (obstacle !== null) {
+      getOrInsert(groups, obstacle.title, () => ({ ...obstacle, targets: [] })).targets.push(target);
     }
   }
   return Array.from(groups.values());
@@ -52,14 +68,20 @@ export function listVerdictCountChanges(
   }).filter(({ verdict, before, after }) => verdict === 'regression' || before !== after);
 }
 
-/** False once the patch, its options, a target or a schema differs from what the dry run used. */
+function isSameSource(left: PatchSource, right: PatchSource): boolean {
+  if ('recipe' in left) {
+    return 'recipe' in right && formatRecipe(left.recipe) === formatRecipe(right.recipe);
+  }
+  return 'patchText' in right && left.patchText === right.patchText && left.expandsWildcards === right.expandsWildcards;
+}
+
+/** False once the patch or the recipe, a target or a schema differs from what the dry run used. */
 export function isDryRunCurrent(
   dryRun: DryRun,
   current: { request: PatchRequest; targets: Payload[]; schemaPairKey: string },
 ): boolean {
   return (
-    dryRun.request.patchText === current.request.patchText &&
-    dryRun.request.expandsWildcards === current.request.expandsWildcards &&
+    isSameSource(dryRun.request, current.request) &&
     dryRun.schemaPairKey === current.schemaPairKey &&
     dryRun.targets.length === current.targets.length &&
     dryRun.targets.every(

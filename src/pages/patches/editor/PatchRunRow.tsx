@@ -8,7 +8,7 @@ import { formatQuantity } from '../../../models/formatCount';
 import { formatPointerLabel } from '../../../models/labels';
 import { getPatchRunStatus, type PatchRun } from '../../../models/patchRun';
 import { useAppDispatch } from '../../../store/hooks';
-import { patchOutlineQuery } from '../../../store/patches/patchQueries';
+import { patchOutlineQuery, runRecipeQuery } from '../../../store/patches/patchQueries';
 import { showDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { useQuery } from '../../shared/queries/useQuery';
@@ -19,8 +19,13 @@ import {
   RUN_APPEARANCE,
 } from '../common/targetAppearance';
 
-function usePatchTitle(patchSha: string): { title: string; suffix: string } {
-  const query = useQuery(patchOutlineQuery, { patchSha });
+function useRunTitle({ patchSha, recipeName }: PatchRun): { title: string; suffix: string } {
+  const query = useQuery(patchOutlineQuery, recipeName === null ? { patchSha } : null);
+  const recipeQuery = useQuery(runRecipeQuery, recipeName === null ? null : { patchSha });
+  if (recipeName !== null) {
+    const steps = recipeQuery.status === 'ready' ? recipeQuery.value.steps : null;
+    return { title: recipeName, suffix: steps ? ` · ${formatQuantity(steps.length, 'step')}` : '' };
+  }
   if (query.status !== 'ready' || query.value === null) {
     return { title: 'Patch', suffix: '' };
   }
@@ -33,7 +38,7 @@ function usePatchTitle(patchSha: string): { title: string; suffix: string } {
 
 export function PatchRunRow({ run }: { run: PatchRun }): ReactElement {
   const dispatch = useAppDispatch();
-  const { title, suffix } = usePatchTitle(run.patchSha);
+  const { title, suffix } = useRunTitle(run);
   const status = RUN_APPEARANCE[getPatchRunStatus(run)];
   const tags = isPartlyApplied(run) ? [status, PARTLY_APPLIED_APPEARANCE] : [status];
   const counts = describeTargetCounts(run);
@@ -45,7 +50,7 @@ export function PatchRunRow({ run }: { run: PatchRun }): ReactElement {
       onPress={() => dispatch(showDetail({ kind: 'patchRun', patchRunId: run.id }))}
     >
       <View style={styles.texts}>
-        <Text variant="code" truncate="middle">
+        <Text variant={run.recipeName === null ? 'code' : 'bodyMedium'} truncate="middle">
           {title}
           <Text variant="caption" color="textSecondary">
             {suffix}

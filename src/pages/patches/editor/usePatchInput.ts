@@ -3,7 +3,7 @@ import type { Payload } from '../../../models/payload';
 import { useAppSelector } from '../../../store/hooks';
 import { listTargets } from '../../../store/patches/listTargets';
 import { selectPatchSetup } from '../../../store/state/patchesSlice';
-import type { PatchRequest, PatchSetup } from '../../../store/state/patchTypes';
+import type { JsonPatchSource, PatchRequest, PatchSetup } from '../../../store/state/patchTypes';
 import { useDraft } from '../../shared/drafts/useDraft';
 import { usePayloads, useProjectId } from '../../shared/queries/workspaceHooks';
 
@@ -12,7 +12,7 @@ const EMPTY_PATCH_TEXT = '[]\n';
 type PatchInput = {
   setup: PatchSetup;
   targets: Payload[];
-  request: PatchRequest;
+  request: PatchRequest<JsonPatchSource>;
   hasText: boolean;
   setText(text: string): void;
 };

@@ -50,7 +50,7 @@ export function InverseBar({
       {isConfirming && (
         <ConfirmDialog
           title={`Revert ${formatQuantity(revertibleCount, 'payload')}?`}
-          message={`The inverse restores the exact text from before this patch.${conflictNote}`}
+          message={`The inverse restores the exact text from before this run.${conflictNote}`}
           confirmLabel="Revert"
           onConfirm={() => runAction(applyInverse({ projectId, runId }))}
           onClose={() => setIsConfirming(false)}

@@ -24,6 +24,7 @@ import { pushDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { StaleBanner } from '../../shared/replay/StaleBanner';
+import { getRunKind } from '../common/describeSource';
 import { PatchStatusCard } from '../common/PatchStatusCard';
 import { TARGET_APPEARANCE, TARGET_STATES } from '../common/targetAppearance';
 import { describeRunStatus } from './describeRunStatus';
@@ -50,11 +51,12 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
   const appliedPayloadIds = entries
     .filter(({ state }) => state === 'applied')
     .map(({ target }) => target.payloadId);
+  const kind = getRunKind(run);
   const time = formatDateTime(run.appliedAt);
 
   function showPatch(): void {
     const source = { sha256: run.patchSha };
-    dispatch(pushDetail({ kind: 'document', title: 'Patch', subtitle: time, source }));
+    dispatch(pushDetail({ kind: 'document', title: run.recipeName ?? 'Patch', subtitle: time, source }));
   }
 
   const header = (
@@ -75,8 +77,8 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
       <Card>
         <ListRow
           hasChevron
-          accessibilityLabel="View patch"
-          title="View patch"
+          accessibilityLabel={`View ${kind}`}
+          title={`View ${kind}`}
           subtitle={run.expandsWildcards ? 'Wildcards were on' : undefined}
           onPress={showPatch}
         />
@@ -102,9 +104,9 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
 
   return (
     <DetailFrame
-      title="Patch run"
+      title={run.recipeName ?? 'Patch run'}
       subtitle={time}
-      iconButtons={<MenuButton label="Run actions" title="Patch run" items={menu.items} />}
+      iconButtons={<MenuButton label="Run actions" title={run.recipeName ?? 'Patch run'} items={menu.items} />}
     >
       <View style={styles.list}>
         <DeferredMount>
@@ -118,7 +120,7 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
             ListHeaderComponentStyle={groups.length > 1 ? styles.filteredHeader : undefined}
             renderItem={({ item, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === visibleEntries.length - 1}>
-                <TargetRow entry={item} onOpen={setOpenTarget} />
+                <TargetRow kind={kind} entry={item} onOpen={setOpenTarget} />
               </CardSegment>
             )}
           />
@@ -131,7 +133,7 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
           conflictCount={conflictCount}
         />
       )}
-      {openTarget && <TargetDialog target={openTarget} onClose={() => setOpenTarget(null)} />}
+      {openTarget && <TargetDialog kind={kind} target={openTarget} onClose={() => setOpenTarget(null)} />}
       {menu.dialogs}
     </DetailFrame>
   );

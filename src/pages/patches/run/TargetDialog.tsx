@@ -13,12 +13,13 @@ import { pushDetail } from '../../../store/state/navigationSlice';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import { useCopyText } from '../../shared/actions/useCopyText';
 import { useQuery } from '../../shared/queries/useQuery';
+import type { SourceKind } from '../common/describeSource';
 import { OperationList } from '../common/OperationList';
 
-type TargetDialogProps = { target: ChangedPatchTarget; onClose(): void };
+type TargetDialogProps = { kind: SourceKind; target: ChangedPatchTarget; onClose(): void };
 
 /** What a run recorded for one payload. */
-export function TargetDialog({ target, onClose }: TargetDialogProps): ReactElement {
+export function TargetDialog({ kind, target, onClose }: TargetDialogProps): ReactElement {
   const dispatch = useAppDispatch();
   const copyFingerprint = useCopyText('Fingerprint');
   const query = useQuery(targetOperationsQuery, { operationsSha: target.operationsSha });
@@ -37,7 +38,7 @@ export function TargetDialog({ target, onClose }: TargetDialogProps): ReactEleme
       footer={<Button variant="secondary" label="Done" onPress={onClose} />}
     >
       {query.status === 'loading' && <LoadingState label="Loading operations" />}
-      {query.status === 'ready' && <OperationList summary={query.value} />}
+      {query.status === 'ready' && <OperationList summary={query.value} kind={kind} />}
       {query.status === 'error' && (
         <ErrorBanner title={describeFailure(query.failure)} onRetry={query.retry} />
       )}

@@ -5,23 +5,26 @@ import {
   type ClassifiedTarget,
   type PatchRun,
 } from '../../../models/patchRun';
+import { describeFailedIndex, getRunKind, type SourceKind } from '../common/describeSource';
 import type { PatchStatusSummary } from '../common/PatchStatusCard';
 import {
-  describeFailedIndex,
   describeTargetCounts,
   isPartlyApplied,
   PARTLY_APPLIED_APPEARANCE,
   RUN_APPEARANCE,
 } from '../common/targetAppearance';
 
-function describeFailedIndices(entries: ClassifiedTarget[]): string {
+function describeFailedIndices(kind: SourceKind, entries: ClassifiedTarget[]): string {
   const indices = entries.flatMap(({ state, target }) =>
     state === 'failed' && target.failedIndex !== null ? [target.failedIndex] : [],
   );
   const distinctIndices = Array.from(new Set(indices)).sort((left, right) => left - right);
-  return distinctIndices.length > 1
+  if (distinctIndices.length <= 1) {
+    return describeFailedIndex('Failed', kind, distinctIndices[0] ?? null);
+  }
+  return kind === 'patch'
     ? `Failed at indices ${distinctIndices.join(', ')}`
-    : describeFailedIndex('Failed', distinctIndices[0] ?? null);
+    : `Failed at steps ${distinctIndices.map(index => index + 1).join(', ')}`;
 }
 
 /** For example "3 payloads" or "2 of 3 payloads". */
@@ -34,13 +37,16 @@ function formatShare(count: number, totalCount: number): string {
 export function describeRunStatus(run: PatchRun, entries: ClassifiedTarget[]): PatchStatusSummary {
   const status = getPatchRunStatus(run);
   const { icon, tone } = RUN_APPEARANCE[status];
-  const { applied, reverted } = run.targetCounts;
+  const kind = getRunKind(run);
+  const { applied, reverted, undecided } = run.targetCounts;
+  const undecidedNote = `${formatQuantity(undecided, 'payload')} with an undecided value stayed unchanged.`;
   const changedCount = countChangedTargets(run);
   const counts = `${describeTargetCounts(run)}.`;
   switch (status) {
     case 'applied': {
       const title = `Applied to ${formatShare(applied, entries.length)}`;
-      return { icon, tone, title, message: 'The inverse restores the exact original text.' };
+      const message = 'The inverse restores the exact original text.';
+      return { icon, tone, title, message: undecided > 0 ? `${undecidedNote} ${message}` : message };
     }
     case 'reverted': {
       const title = `Reverted ${formatQuantity(reverted, 'payload')}`;
@@ -53,9 +59,11 @@ export function describeRunStatus(run: PatchRun, entries: ClassifiedTarget[]): P
     case 'conflict':
       return { icon, tone, title: 'Changed since this run', message: counts };
     case 'unchanged':
-      return { icon, tone, title: 'Nothing changed', message: 'The patch made no difference.' };
+      return { icon, tone, title: 'Nothing changed', message: `The ${kind} made no difference.` };
+    case 'undecided':
+      return { icon, tone, title: 'Nothing changed', message: undecidedNote };
     case 'failed': {
-      const failure = describeFailedIndices(entries);
+      const failure = describeFailedIndices(kind, entries);
       if (!isPartlyApplied(run)) {
         const message = changedCount > 0 ? counts : 'No payload was changed.';
         return { icon, tone, title: failure, message };

@@ -2,12 +2,14 @@ import { type ReactNode, useState } from 'react';
 import type { MenuItem } from '../../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { showToast } from '../../../Components/feedback/Toast';
+import { quoteName } from '../../../Components/formatters/quoteName';
 import { formatQuantity } from '../../../models/formatCount';
 import { type ClassifiedTarget, hasRunResult, type PatchRun } from '../../../models/patchRun';
 import { contentTextQuery } from '../../../store/content/contentTextQuery';
 import { useAppDispatch } from '../../../store/hooks';
 import { deletePatchRun } from '../../../store/patches/deletePatchRun';
 import { exportPatchRun, type PatchExportKind } from '../../../store/patches/exportPatchRun';
+import { copyRunRecipe } from '../../../store/recipes/manageRecipes';
 import { closeDetails } from '../../../store/state/navigationSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
@@ -22,7 +24,7 @@ export function usePatchRunMenu(
   const patchOpener = useOpenPatch();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const address = { projectId: useProjectId(), runId: run.id };
-  const patchedCount = entries.length - run.targetCounts.failed;
+  const patchedCount = entries.length - run.targetCounts.failed - run.targetCounts.undecided;
   const migratedCount = entries.filter(hasRunResult).length;
 
   async function exportFiles(kind: PatchExportKind): Promise<void> {
@@ -43,6 +45,13 @@ export function usePatchRunMenu(
         expandsWildcards: false,
         draftedFix: null,
       });
+    }
+  }
+
+  async function copyRecipe(): Promise<void> {
+    const result = await runAction(copyRunRecipe({ projectId: address.projectId, patchSha: run.patchSha }));
+    if (result.ok) {
+      showToast(`${quoteName(result.value.name)} is now the current recipe`);
     }
   }
 
@@ -75,7 +84,7 @@ export function usePatchRunMenu(
       isDisabled: patchedCount === 0,
       onPress: () => exportFiles('patches'),
     },
-    { label: 'Copy to the editor', icon: 'pencil-outline', onPress: editPatch },
+    run.recipeName === null ? { label: 'Copy to the editor', icon: 'pencil-outline', onPress: editPatch } : { label: 'Copy to a new recipe', icon: 'content-copy', onPress: copyRecipe },
     {
       label: 'Delete run',
       icon: 'trash-can-outline',
