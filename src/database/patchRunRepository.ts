@@ -125,7 +125,14 @@ export function buildStagePatchRun(
   return {
     sql: `INSERT INTO PatchRun (projectId, id, patchSha, expandsWildcards, recipeName, appliedAt)
       VALUES (?, ?, ?, ?, ?, ?)`,
-    params: [projectId, run.id, run.patchSha, Number(run.expandsWildcards), run.recipeName, run.appliedAt],
+    params: [
+      projectId,
+      run.id,
+      run.patchSha,
+      Number(run.expandsWildcards),
+      run.recipeName,
+      run.appliedAt,
+    ],
   };
 }
 

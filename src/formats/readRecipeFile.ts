@@ -17,7 +17,10 @@ export function readRecipeFile(bytes: Uint8Array): Recipe {
   if (!result.ok) {
     throw new FormatError(result.message);
   }
-  const recipe = { ...result.recipe, name: sanitizeName(result.recipe.name, LIMITS.recipeNameLength) };
+  const recipe = {
+    ...result.recipe,
+    name: sanitizeName(result.recipe.name, LIMITS.recipeNameLength),
+  };
   // The limit is on the file as the app writes it, which can be longer than this one.
   assertSize(recipe.name, encodeUtf8(formatRecipe(recipe)).length, LIMITS.recipeBytes);
   return recipe;

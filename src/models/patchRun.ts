@@ -4,7 +4,8 @@ import type { UndecidedValue } from '../engine/recipe/types';
  * Follows from the payload's current fingerprint: `applied` equals the run's result, `reverted`
  * the original, and `conflict` neither. The run did not change a target with another state.
  */
-export type TargetState = 'applied' | 'reverted' | 'conflict' | 'unchanged' | 'undecided' | 'failed';
+export type TargetState =
+  'applied' | 'reverted' | 'conflict' | 'unchanged' | 'undecided' | 'failed';
 
 export type PatchRunStatus = TargetState | 'partlyReverted';
 

@@ -42,7 +42,10 @@ function summarizeUndecided({ undecided, steps }: RecipeSuccess): UndecidedSumma
 }
 
 /** The outputs cross as the bytes that are stored, so the main thread only hashes them. */
-export function encodePatchResult(result: PatchResult | RecipeResult, patchText: string): EncodedPatchResult {
+export function encodePatchResult(
+  result: PatchResult | RecipeResult,
+  patchText: string,
+): EncodedPatchResult {
   if (!result.ok) {
     return { ...result, message: clipForDisplay(result.message) };
   }

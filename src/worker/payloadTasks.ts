@@ -32,7 +32,9 @@ export function encodeJsonLines(documents: Uint8Array[]): Uint8Array {
   const lines = documents.map(bytes => {
     const line = layOutJson(decodeUtf8(bytes), COMPACT_LAYOUT);
     if (line === null) {
-      throw new Error(`A document of ${bytes.length} bytes exceeds the size limit without whitespace`);
+      throw new Error(
+        `A document of ${bytes.length} bytes exceeds the size limit without whitespace`,
+      );
     }
     return `${line}\n`;
   });

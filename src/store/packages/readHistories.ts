@@ -100,7 +100,10 @@ export async function readSnapshotHistory(
 }
 
 /** Each run has all of its texts, also those that an older run has. */
-export async function readPatchRunHistory(database: Database, projectId: string): Promise<History & { hasRecipeRuns: boolean }> {
+export async function readPatchRunHistory(
+  database: Database,
+  projectId: string,
+): Promise<History & { hasRecipeRuns: boolean }> {
   const runs = await listStoredPatchRuns(database, projectId);
   const records = runs.map(({ id, appliedAt, patchSha, expandsWildcards, recipeName }) => ({
     id,

@@ -21,7 +21,12 @@ import { stagePatchContents } from './stageContents';
 
 const UNKNOWN_OUTCOME_MESSAGE = 'The package does not record what happened to this payload.';
 
-type RunContent = { patchSha: string; expandsWildcards: boolean; recipeName?: string; targets: PatchTarget[] };
+type RunContent = {
+  patchSha: string;
+  expandsWildcards: boolean;
+  recipeName?: string;
+  targets: PatchTarget[];
+};
 
 /** A patch run whose texts are staged. */
 type StagedPatchRun = { record: PatchRunRecord | StreamedPatchRunRecord; content: RunContent };

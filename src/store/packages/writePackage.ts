@@ -5,7 +5,11 @@ import { readCurrentSchemaPairReference } from '../../database/readCurrentSchema
 import { listRecipes } from '../../database/recipeRepository';
 import { readSchemaOrigins, readSchemas } from '../../database/schemaRepository';
 import { listSnapshots } from '../../database/snapshotRepository';
-import { encodeManifest, encodeRecipeEntry, getPayloadEntryName } from '../../formats/package/encodeRecords';
+import {
+  encodeManifest,
+  encodeRecipeEntry,
+  getPayloadEntryName,
+} from '../../formats/package/encodeRecords';
 import { SCHEMA_ENTRIES } from '../../formats/package/layout';
 import { encodeSchemaOrigins } from '../../formats/package/schemaOrigins';
 import type { Payload } from '../../models/payload';

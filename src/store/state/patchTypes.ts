@@ -17,7 +17,10 @@ export type JsonPatchSource = { patchText: string; expandsWildcards: boolean };
 
 export type PatchSource = JsonPatchSource | { recipe: Recipe };
 
-export type PatchRequest<Source = PatchSource> = Source & { projectId: string; payloadIds: string[] };
+export type PatchRequest<Source = PatchSource> = Source & {
+  projectId: string;
+  payloadIds: string[];
+};
 
 export type DryRunTarget = {
   payloadId: string;

@@ -61,6 +61,12 @@ export const patchesSlice = createSlice({
   },
 });
 
-export const { updatePatchSetup, setRecipeSelection, setPatchTab, setDryRun, setTargetIndex } = patchesSlice.actions;
-export const { selectPatchSetup, selectRecipeSelection, selectPatchTab, selectDryRun, selectTargetIndex } =
-  patchesSlice.selectors;
+export const { updatePatchSetup, setRecipeSelection, setPatchTab, setDryRun, setTargetIndex } =
+  patchesSlice.actions;
+export const {
+  selectPatchSetup,
+  selectRecipeSelection,
+  selectPatchTab,
+  selectDryRun,
+  selectTargetIndex,
+} = patchesSlice.selectors;

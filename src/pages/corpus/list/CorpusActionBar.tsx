@@ -32,7 +32,9 @@ export function CorpusActionBar({
   return (
     <BottomActionBar>
       {selection.isActive ? (
-        <ButtonRow minButtonWidth={onAssign ? MIN_WIDTH_OF_FOUR_BUTTONS : MIN_WIDTH_OF_THREE_BUTTONS}>
+        <ButtonRow
+          minButtonWidth={onAssign ? MIN_WIDTH_OF_FOUR_BUTTONS : MIN_WIDTH_OF_THREE_BUTTONS}
+        >
           <Button
             variant="secondary"
             label={selection.isAllSelected ? 'Deselect all' : 'Select all'}
@@ -45,7 +47,12 @@ export function CorpusActionBar({
               onPress={onAssign}
             />
           )}
-          <Button variant="secondary" label="Export" isDisabled={selectedCount === 0} onPress={onExport} />
+          <Button
+            variant="secondary"
+            label="Export"
+            isDisabled={selectedCount === 0}
+            onPress={onExport}
+          />
           <Button
             variant="destructive"
             label={selectedCount === 0 ? 'Delete' : `Delete ${formatCount(selectedCount)}`}

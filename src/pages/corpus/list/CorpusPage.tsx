@@ -17,7 +17,11 @@ export function CorpusPage(): ReactElement {
   const setupSteps = useSetupSteps(addMenu.start);
   const isEmpty = payloads.length === 0;
   const exportItem: MenuItem = {
- label: 'Export payloads', description: 'As JSON Lines or a zip archive', icon: 'file-export-outline', onPress: () => exporter.openMenu(payloads) };
+    label: 'Export payloads',
+    description: 'As JSON Lines or a zip archive',
+    icon: 'file-export-outline',
+    onPress: () => exporter.openMenu(payloads),
+  };
   return (
     <SectionFrame
       title="Corpus"
@@ -29,7 +33,11 @@ export function CorpusPage(): ReactElement {
       {isEmpty ? (
         <EmptyCorpus setupSteps={setupSteps} onAdd={addMenu.start} />
       ) : (
-        <PayloadBrowser onExport={exporter.openMenu} setupSteps={setupSteps} onAdd={addMenu.start} />
+        <PayloadBrowser
+          onExport={exporter.openMenu}
+          setupSteps={setupSteps}
+          onAdd={addMenu.start}
+        />
       )}
       {addMenu.dialog}
       {exporter.dialog}

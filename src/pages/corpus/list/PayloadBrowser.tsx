@@ -24,7 +24,11 @@ import { usePayloadDialogs } from './usePayloadDialogs';
 import { usePayloadSelection } from './usePayloadSelection';
 import type { SetupStep } from './useSetupSteps';
 
-type PayloadBrowserProps = { setupSteps: SetupStep[] | null; onAdd(): void; onExport(payloads: Payload[]): void };
+type PayloadBrowserProps = {
+  setupSteps: SetupStep[] | null;
+  onAdd(): void;
+  onExport(payloads: Payload[]): void;
+};
 
 /** The list of payloads with its search and selection. */
 export function PayloadBrowser({ setupSteps, onAdd, onExport }: PayloadBrowserProps): ReactElement {

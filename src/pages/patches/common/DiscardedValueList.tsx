@@ -32,5 +32,10 @@ export function DiscardedValueList({ summary }: { summary: DiscardSummary }): Re
 }
 
 const styles = StyleSheet.create({
-  example: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between', rowGap: spacing.xxs },
+  example: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.xxs,
+  },
 });

@@ -13,7 +13,13 @@ import { spacing } from '../../../theme/metrics';
 import type { SourceKind } from './describeSource';
 import { InlineValue, removeLineBreaks } from './InlineValue';
 
-function OperationRow({ record, kind }: { record: OperationRecord; kind: SourceKind }): ReactElement {
+function OperationRow({
+  record,
+  kind,
+}: {
+  record: OperationRecord;
+  kind: SourceKind;
+}): ReactElement {
   const { index, op, path, from, preState } = record;
   const pointers = from === null ? [path] : [from, path];
   const number = kind === 'patch' ? index : index + 1;
@@ -33,11 +39,7 @@ function OperationRow({ record, kind }: { record: OperationRecord; kind: SourceK
         <Text variant="code">{pointers.map(formatWrappablePointer).join(' → ')}</Text>
         <Text variant="caption" color="textSecondary">
           was
-          {valueText === null ? (
-            ' absent'
-          ) : (
-            <InlineValue valueText={` ${valueText}`} />
-          )}
+          {valueText === null ? ' absent' : <InlineValue valueText={` ${valueText}`} />}
         </Text>
       </View>
     </Row>
@@ -45,7 +47,13 @@ function OperationRow({ record, kind }: { record: OperationRecord; kind: SourceK
 }
 
 /** The operations that ran on one payload, each with what its path held before. */
-export function OperationList({ summary, kind }: { summary: OperationSummary; kind: SourceKind }): ReactElement {
+export function OperationList({
+  summary,
+  kind,
+}: {
+  summary: OperationSummary;
+  kind: SourceKind;
+}): ReactElement {
   const { records, totalCount } = summary;
   const omittedCount = totalCount - records.length;
   const note =

@@ -30,5 +30,7 @@ export function describeFailedIndex(
 
 export function describeUndecidedValue({ pointer, reason, valueCount }: UndecidedSummary): string {
   const description = `${formatLongPointer(pointer)} · ${reason}`;
-  return valueCount > 1 ? `${description} (and ${formatQuantity(valueCount - 1, 'more value')})` : description;
+  return valueCount > 1
+    ? `${description} (and ${formatQuantity(valueCount - 1, 'more value')})`
+    : description;
 }

@@ -26,7 +26,11 @@ export function DryRunPage(): ReactElement {
   const startDryRun = useStartDryRun();
   const schemaPairKey = getSchemaPairKey(useSchemaPairReference());
 
-  if (!dryRun || !request || !(isApplying || isDryRunCurrent(dryRun, { request, targets, schemaPairKey }))) {
+  if (
+    !dryRun ||
+    !request ||
+    !(isApplying || isDryRunCurrent(dryRun, { request, targets, schemaPairKey }))
+  ) {
     return (
       <DetailFrame title="Dry run" subtitle="Patch Lab">
         <EmptyState

@@ -46,8 +46,18 @@ export function DryRunReport({ dryRun }: { dryRun: DryRun }): ReactElement {
       )}
       {targets.length > 1 && (
         <>
-          <BlockedTargetGroups title="Failures" tone="danger" groups={groupBlockedTargets(dryRun, 'failed')} onOpen={setOpenList} />
-          <BlockedTargetGroups title="Undecided" tone="warning" groups={groupBlockedTargets(dryRun, 'undecided')} onOpen={setOpenList} />
+          <BlockedTargetGroups
+            title="Failures"
+            tone="danger"
+            groups={groupBlockedTargets(dryRun, 'failed')}
+            onOpen={setOpenList}
+          />
+          <BlockedTargetGroups
+            title="Undecided"
+            tone="warning"
+            groups={groupBlockedTargets(dryRun, 'undecided')}
+            onOpen={setOpenList}
+          />
         </>
       )}
       <TargetStepper
@@ -61,8 +71,8 @@ export function DryRunReport({ dryRun }: { dryRun: DryRun }): ReactElement {
       {openList && (
         <TargetListDialog
           title={openList.title}
- targets={openList.targets}
- kind={kind}
+          targets={openList.targets}
+          kind={kind}
           onSelect={selected => dispatch(setTargetIndex(targets.indexOf(selected)))}
           onClose={() => setOpenList(null)}
         />
@@ -71,4 +81,7 @@ export function DryRunReport({ dryRun }: { dryRun: DryRun }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginBottom: spacing.sm }, discarded: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.sm },
+  discarded: { marginTop: spacing.sm },
+});

@@ -5,7 +5,11 @@ import { ListRow } from '../../../Components/layout/ListRow';
 import { Tag } from '../../../Components/primitives/Tag';
 import { VerdictTag } from '../../../Components/verdicts/VerdictTag';
 import type { DryRunTarget } from '../../../store/state/patchTypes';
-import { describeFailedIndex, describeUndecidedValue, type SourceKind } from '../common/describeSource';
+import {
+  describeFailedIndex,
+  describeUndecidedValue,
+  type SourceKind,
+} from '../common/describeSource';
 import { FileSearchList } from '../editor/FileSearchList';
 
 type TargetListDialogProps = {
@@ -48,7 +52,11 @@ export function TargetListDialog(props: TargetListDialogProps): ReactElement {
           <ListRow
             title={target.fileName}
             truncate="middle"
-            subtitle={target.outcome.status === 'undecided' ? describeUndecidedValue(target.outcome) : undefined}
+            subtitle={
+              target.outcome.status === 'undecided'
+                ? describeUndecidedValue(target.outcome)
+                : undefined
+            }
             trailing={<OutcomeTag kind={kind} target={target} />}
             onPress={() => {
               onClose();

@@ -8,8 +8,19 @@ import {
   VERDICTS,
   type VerdictCounts,
 } from '../../../models/replay';
-import type { DryRun, DryRunTarget, PatchRequest, PatchSource } from '../../../store/state/patchTypes';
-import { describeFailedIndex, describeUndecidedValue, formatPosition, getSourceKind, type SourceKind } from '../common/describeSource';
+import type {
+  DryRun,
+  DryRunTarget,
+  PatchRequest,
+  PatchSource,
+} from '../../../store/state/patchTypes';
+import {
+  describeFailedIndex,
+  describeUndecidedValue,
+  formatPosition,
+  getSourceKind,
+  type SourceKind,
+} from '../common/describeSource';
 
 /** Why a target stays unchanged, as text for users. */
 type Obstacle = { title: string; message: string };
@@ -29,7 +40,10 @@ export function countOutcomes(
 /** Null for a target that the patch or the recipe applies to. */
 export function describeObstacle(kind: SourceKind, { outcome }: DryRunTarget): Obstacle | null {
   if (outcome.status === 'failed') {
-    return { title: describeFailedIndex('Fails', kind, outcome.failedIndex), message: outcome.message };
+    return {
+      title: describeFailedIndex('Fails', kind, outcome.failedIndex),
+      message: outcome.message,
+    };
   }
   if (outcome.status === 'undecided') {
     const title = `Undecided at ${formatPosition(kind, outcome.stepIndex)}`;
@@ -39,12 +53,17 @@ export function describeObstacle(kind: SourceKind, { outcome }: DryRunTarget): O
 }
 
 /** Groups the targets with `status` by operation or step. `message` is that of the first. */
-export function groupBlockedTargets({ request, targets }: DryRun, status: 'failed' | 'undecided'): TargetGroup[] {
+export function groupBlockedTargets(
+  { request, targets }: DryRun,
+  status: 'failed' | 'undecided',
+): TargetGroup[] {
   const groups = new Map<string, TargetGroup>();
   for (const target of targets.filter(({ outcome }) => outcome.status === status)) {
     const obstacle = describeObstacle(getSourceKind(request), target);
     if (obstacle !== null) {
-      getOrInsert(groups, obstacle.title, () => ({ ...obstacle, targets: [] })).targets.push(target);
+      getOrInsert(groups, obstacle.title, () => ({ ...obstacle, targets: [] })).targets.push(
+        target,
+      );
     }
   }
   return Array.from(groups.values());
@@ -72,7 +91,11 @@ function isSameSource(left: PatchSource, right: PatchSource): boolean {
   if ('recipe' in left) {
     return 'recipe' in right && formatRecipe(left.recipe) === formatRecipe(right.recipe);
   }
-  return 'patchText' in right && left.patchText === right.patchText && left.expandsWildcards === right.expandsWildcards;
+  return (
+    'patchText' in right &&
+    left.patchText === right.patchText &&
+    left.expandsWildcards === right.expandsWildcards
+  );
 }
 
 /** False once the patch or the recipe, a target or a schema differs from what the dry run used. */

@@ -56,7 +56,9 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
 
   function showPatch(): void {
     const source = { sha256: run.patchSha };
-    dispatch(pushDetail({ kind: 'document', title: run.recipeName ?? 'Patch', subtitle: time, source }));
+    dispatch(
+      pushDetail({ kind: 'document', title: run.recipeName ?? 'Patch', subtitle: time, source }),
+    );
   }
 
   const header = (
@@ -106,7 +108,9 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
     <DetailFrame
       title={run.recipeName ?? 'Patch run'}
       subtitle={time}
-      iconButtons={<MenuButton label="Run actions" title={run.recipeName ?? 'Patch run'} items={menu.items} />}
+      iconButtons={
+        <MenuButton label="Run actions" title={run.recipeName ?? 'Patch run'} items={menu.items} />
+      }
     >
       <View style={styles.list}>
         <DeferredMount>
@@ -133,7 +137,9 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
           conflictCount={conflictCount}
         />
       )}
-      {openTarget && <TargetDialog kind={kind} target={openTarget} onClose={() => setOpenTarget(null)} />}
+      {openTarget && (
+        <TargetDialog kind={kind} target={openTarget} onClose={() => setOpenTarget(null)} />
+      )}
       {menu.dialogs}
     </DetailFrame>
   );

@@ -7,12 +7,18 @@ import type { ChangedPatchTarget, ClassifiedTarget } from '../../../models/patch
 import { describeUndecidedValue, formatPosition, type SourceKind } from '../common/describeSource';
 import { TARGET_APPEARANCE } from '../common/targetAppearance';
 
-type TargetRowProps = { kind: SourceKind; entry: ClassifiedTarget; onOpen(target: ChangedPatchTarget): void };
+type TargetRowProps = {
+  kind: SourceKind;
+  entry: ClassifiedTarget;
+  onOpen(target: ChangedPatchTarget): void;
+};
 
 function describeEntry(kind: SourceKind, { state, target, currentSha }: ClassifiedTarget): string {
   if (state === 'failed') {
     const { failedIndex, message } = target;
-    return failedIndex === null ? message : `${capitalize(formatPosition(kind, failedIndex))} · ${message}`;
+    return failedIndex === null
+      ? message
+      : `${capitalize(formatPosition(kind, failedIndex))} · ${message}`;
   }
   if (target.undecided) {
     return `Step ${target.undecided.stepIndex + 1} · ${describeUndecidedValue(target.undecided)}`;

@@ -46,7 +46,12 @@ export function describeRunStatus(run: PatchRun, entries: ClassifiedTarget[]): P
     case 'applied': {
       const title = `Applied to ${formatShare(applied, entries.length)}`;
       const message = 'The inverse restores the exact original text.';
-      return { icon, tone, title, message: undecided > 0 ? `${undecidedNote} ${message}` : message };
+      return {
+        icon,
+        tone,
+        title,
+        message: undecided > 0 ? `${undecidedNote} ${message}` : message,
+      };
     }
     case 'reverted': {
       const title = `Reverted ${formatQuantity(reverted, 'payload')}`;

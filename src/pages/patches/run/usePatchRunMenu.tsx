@@ -49,7 +49,9 @@ export function usePatchRunMenu(
   }
 
   async function copyRecipe(): Promise<void> {
-    const result = await runAction(copyRunRecipe({ projectId: address.projectId, patchSha: run.patchSha }));
+    const result = await runAction(
+      copyRunRecipe({ projectId: address.projectId, patchSha: run.patchSha }),
+    );
     if (result.ok) {
       showToast(`${quoteName(result.value.name)} is now the current recipe`);
     }
@@ -84,7 +86,9 @@ export function usePatchRunMenu(
       isDisabled: patchedCount === 0,
       onPress: () => exportFiles('patches'),
     },
-    run.recipeName === null ? { label: 'Copy to the editor', icon: 'pencil-outline', onPress: editPatch } : { label: 'Copy to a new recipe', icon: 'content-copy', onPress: copyRecipe },
+    run.recipeName === null
+      ? { label: 'Copy to the editor', icon: 'pencil-outline', onPress: editPatch }
+      : { label: 'Copy to a new recipe', icon: 'content-copy', onPress: copyRecipe },
     {
       label: 'Delete run',
       icon: 'trash-can-outline',
