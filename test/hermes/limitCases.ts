@@ -5,6 +5,8 @@ import { inspectPayload } from '../../src/engine/json/parsing/inspectPayload';
 import { MAX_NESTING_DEPTH } from '../../src/engine/limits';
 import { parsePatch } from '../../src/engine/patch/parsePatch';
 import { locatePointer } from '../../src/engine/pointer/locatePointer';
+import { COMMON_DATE_FORMATS, ISO_DATE } from '../../src/engine/recipe/dates/dateFormats';
+import { reformatDate } from '../../src/engine/recipe/dates/reformatDate';
 import { createReplayer } from '../../src/engine/replay/createReplayer';
 import type { SuiteCase } from '../conformance/suiteCases';
 import { applyPatchWithProof } from '../support/applyPatchWithProof';
@@ -170,6 +172,13 @@ export const LIMIT_CASES: SuiteCase[] = [
   ),
   createCase('deep patch test', 'proven', () =>
     getPatchOutcome(deepText, `{"op":"test","path":"","value":${deepText.replace('[', '[ ')}}`),
+  ),
+  ...COMMON_DATE_FORMATS.filter(({ format }) => format !== ISO_DATE).map(({ format, example }) =>
+    createCase(`date in ${format}`, '"2024-01-31"', () => {
+      const valueText = format.startsWith('unix') ? example : `"${example}"`;
+      const change = reformatDate(valueText, format, ISO_DATE);
+      return change.kind === 'changed' ? change.valueText : change.kind;
+    }),
   ),
 
   createReplayCase(

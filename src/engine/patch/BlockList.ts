@@ -38,7 +38,7 @@ export class BlockList<Item extends BlockItem<Item>> {
       this.blocks.push(block);
     }
     item.block = block;
-    block.push(item);
+    block[block.length] = item;
     this.length++;
   }
 

@@ -2,6 +2,7 @@ import { parseJson } from '../json/parsing/parseJson';
 import type { ParseError } from '../json/types';
 import { applyOperation } from './applyOperation';
 import { applyParsedPatch } from './applyParsedPatch';
+import { parseInversePatch } from './parseInversePatch';
 import { parsePatch } from './parsePatch';
 import { runOperations, type RunResult } from './runOperations';
 import type { PatchFailure, PatchParseError, PatchResult } from './types';
@@ -40,7 +41,7 @@ export function applyPatch(documentText: string, patchText: string): PatchResult
  * `documentText` is valid JSON.
  */
 export function applyInversePatch(documentText: string, inversePatchText: string): RunResult {
-  const patchResult = parsePatch(inversePatchText);
+  const patchResult = parseInversePatch(inversePatchText);
   return patchResult.ok
     ? runOperations(documentText, patchResult.patch.operations, applyOperation)
     : createPatchParseFailure(patchResult.error);

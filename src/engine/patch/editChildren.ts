@@ -3,14 +3,20 @@
 
 import type { Parent, Target } from './findTarget';
 import { inferChildFormatting, splitLabel } from './inferFormatting';
-import { scanChildren, type Child, type SourceDocument, type SourceNode } from './sourceTree';
+import {
+  findMember,
+  scanChildren,
+  type Child,
+  type SourceDocument,
+  type SourceNode,
+} from './sourceTree';
 import type { SourceFormatting } from './types';
 
-/** Returns the index of a child, after scanning past it so that it can be changed. */
-export function prepareChildForEdit({ container, child, token }: Target): number {
-  const index = container.childrenByKey ? container.children.findIndex(child) : Number(token);
-  scanChildren(container, index + 2);
-  return index;
+/** Scans past a child, so that it can be changed. */
+export function prepareChildForEdit({ container, child }: Target): void {
+  if (container.frontier === child.value) {
+    scanChildren(container, container.children.length + 1);
+  }
 }
 
 /** Returns the formatting with which `insertChild` puts the child back. */
@@ -21,7 +27,8 @@ export function removeChild(
 ): SourceFormatting {
   const { container, child } = target;
   const { children, childrenByKey } = container;
-  const index = prepareChildForEdit(target);
+  prepareChildForEdit(target);
+  const index = childrenByKey ? children.findIndex(child) : Number(target.token);
   const formatting: SourceFormatting = childrenByKey ? { index, ...splitLabel(child.label) } : {};
   children.removeItem(index);
   childrenByKey?.delete(child.key);
@@ -43,11 +50,14 @@ export function removeChild(
   return formatting;
 }
 
-/** Renames a member in place. Returns false, and does nothing, if its key has another spelling. */
+/**
+ * Renames a member in place, which needs no formatting to undo. Returns false, and does nothing,
+ * for an item, for a key with an unusual spelling, and when `key` is taken.
+ */
 export function renameMember(document: SourceDocument, target: Target, key: string): boolean {
   const { container, child, token } = target;
   const spelling = JSON.stringify(token);
-  if (!container.childrenByKey || !child.label.startsWith(spelling)) {
+  if (!container.childrenByKey || !child.label.startsWith(spelling) || findMember(container, key)) {
     return false;
   }
   const label = JSON.stringify(key) + child.label.slice(spelling.length);

@@ -1,3 +1,4 @@
+import { countCommonPrefix } from '../collections';
 import { isAncestor } from '../pointer/parsePointer';
 import { removeChild, renameMember } from './editChildren';
 import { addValue, insertNode, removeValue, type ValueWriter } from './editValues';
@@ -38,6 +39,14 @@ function canShiftIndex(parent: Parent, tokens: string[], otherTokens: string[]):
     parent.container.childrenByKey === null &&
     otherTokens.length > tokens.length &&
     isAncestor(tokens.slice(0, -1), otherTokens)
+  );
+}
+
+function isPlainRename({ pathTokens, fromTokens, formatting }: Move): boolean {
+  return (
+    formatting === null &&
+    pathTokens.length === fromTokens.length &&
+    countCommonPrefix(pathTokens, fromTokens) === pathTokens.length - 1
   );
 }
 
@@ -118,6 +127,12 @@ export function moveValue(document: SourceDocument, move: Move): OperationEffect
     throw new OperationError(MOVE_INTO_DESCENDANT_MESSAGE);
   }
   const source = findTarget(document, fromTokens);
+  if (isPlainRename(move) && renameMember(document, source, pathTokens[pathTokens.length - 1])) {
+    return {
+      preState: { kind: 'absent' },
+      inverse: [{ op: 'move', path: from, from: path, valueText: null, formatting: null }],
+    };
+  }
   if (canShiftIndex(source, fromTokens, pathTokens)) {
     return moveInTwoSteps(document, move);
   }
@@ -135,17 +150,7 @@ export function moveValue(document: SourceDocument, move: Move): OperationEffect
     return { preState: { kind: 'absent' }, inverse: [] };
   }
 
-  const overwrittenMember = findOverwrittenMember(parent);
-  const isPlainRename =
-    parent.container === source.container && !overwrittenMember && !move.formatting;
-  if (isPlainRename && renameMember(document, source, parent.token)) {
-    return {
-      preState: { kind: 'absent' },
-      inverse: [{ op: 'move', path: from, from: path, valueText: null, formatting: null }],
-    };
-  }
-
-  const overwriting = overwrittenMember
+  const overwriting = findOverwrittenMember(parent)
     ? removeValue(document, { path, pathTokens, formatting: null })
     : null;
   const restoration = overwriting?.inverse ?? [];

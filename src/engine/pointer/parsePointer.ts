@@ -22,7 +22,7 @@ export function parsePointer(pointer: string): string[] | null {
 
 /** Returns null for a token that is no index, such as `-` or `01`. */
 export function parseArrayIndex(token: string): number | null {
-  const index = Number(token);
+  const index = +token;
   // The comparison spares most indices the pattern, which is several times slower on Hermes.
   return (index >= 0 && `${index | 0}` === token) || ARRAY_INDEX.test(token) ? index : null;
 }

@@ -17,37 +17,52 @@ export type Match = {
 
 type Search = { pairedIndices: number[]; isDescending: boolean; matches: Match[] };
 
-function collectItemMatches(search: Search, array: Container, match: Match, depth: number): void {
-  const itemCount = scanChildren(array, Infinity);
+function createRootMatch(root: SourceNode, tokens: string[]): Match {
+  return { tokens: tokens.slice(), indices: [], node: root, parent: null };
+}
+
+/**
+ * Resolves the tokens of `match` from `startDepth` on. Returns the depth at which it stopped: their
+ * length, or that of a wildcard without a paired index, whose array is then `match.parent`.
+ */
+function advanceMatch(match: Match, startDepth: number, pairedIndices: number[]): number {
+  const { tokens, indices } = match;
+  for (let depth = startDepth; depth < tokens.length; depth++) {
+    const parent = match.node ? openContainer(match.node) : null;
+    match.parent = parent;
+    if (tokens[depth] === WILDCARD && parent?.childrenByKey === null) {
+      if (indices.length >= pairedIndices.length) {
+        return depth;
+      }
+      const index = pairedIndices[indices.length];
+      indices.push(index);
+      tokens[depth] = `${index}`;
+    }
+    match.node = parent ? findChild(parent, tokens[depth])?.value : undefined;
+  }
+  return tokens.length;
+}
+
+function collectMatches(search: Search, match: Match, startDepth: number): void {
+  const depth = advanceMatch(match, startDepth, search.pairedIndices);
+  const { parent } = match;
+  if (depth === match.tokens.length || parent === null) {
+    search.matches.push(match);
+    return;
+  }
+  const itemCount = scanChildren(parent, Infinity);
   const isDescending = search.isDescending && depth === match.tokens.length - 1;
   for (let position = 0; position < itemCount; position++) {
     const index = isDescending ? itemCount - 1 - position : position;
     const tokens = match.tokens.slice();
-    tokens[depth] = String(index);
-    const node = array.children.getItem(index).value;
-    const itemMatch = { tokens, indices: match.indices.concat(index), node, parent: array };
-    collectMatches(search, itemMatch, depth + 1);
+    tokens[depth] = `${index}`;
+    const node = parent.children.getItem(index).value;
+    collectMatches(
+      search,
+      { tokens, indices: match.indices.concat(index), node, parent },
+      depth + 1,
+    );
   }
-}
-
-/** Advances `match`, which is resolved for its first `startDepth` tokens. */
-function collectMatches(search: Search, match: Match, startDepth: number): void {
-  const { tokens, indices } = match;
-  for (let depth = startDepth; depth < tokens.length; depth++) {
-    const parent = match.node ? openContainer(match.node) : null;
-    if (tokens[depth] === WILDCARD && parent?.childrenByKey === null) {
-      if (indices.length >= search.pairedIndices.length) {
-        collectItemMatches(search, parent, match, depth);
-        return;
-      }
-      const index = search.pairedIndices[indices.length];
-      indices.push(index);
-      tokens[depth] = String(index);
-    }
-    match.parent = parent;
-    match.node = parent ? findChild(parent, tokens[depth])?.value : undefined;
-  }
-  search.matches.push(match);
 }
 
 /**
@@ -62,7 +77,7 @@ export function listMatches(
   isDescending = false,
 ): Match[] {
   const search: Search = { pairedIndices, isDescending, matches: [] };
-  collectMatches(search, { tokens: tokens.slice(), indices: [], node: root, parent: null }, 0);
+  collectMatches(search, createRootMatch(root, tokens), 0);
   return search.matches;
 }
 
@@ -72,6 +87,7 @@ export function findPairedMatch(
   tokens: string[],
   pairedIndices: number[],
 ): Match {
-  const matches = listMatches(root, tokens, pairedIndices);
-  return matches.length === 1 ? matches[0] : { tokens, indices: [], node: undefined, parent: null };
+  const match = createRootMatch(root, tokens);
+  const isResolved = advanceMatch(match, 0, pairedIndices) === tokens.length;
+  return isResolved ? match : { ...match, node: undefined, parent: null };
 }

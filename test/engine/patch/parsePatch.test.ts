@@ -45,3 +45,17 @@ test.each([
     error: { message: `"sourceFormatting" has an invalid "${name}"` },
   });
 });
+
+describe('a patch with onlyIfFails', () => {
+  const patchText = '[{"op":"add","path":"/a","value":1,"onlyIfFails":"required"}]';
+
+  test('is refused on request, with a message that points to steps', () => {
+    expect(parsePatch(patchText, { refusesConditions: true })).toMatchObject({
+      error: { operationIndex: 0, message: expect.stringContaining('Use Steps') },
+    });
+  });
+
+  test('is read otherwise, as a stored run needs', () => {
+    expect(parsePatch(patchText).ok).toBe(true);
+  });
+});

@@ -1,5 +1,4 @@
 import { millisecondsInSecond } from 'date-fns/constants';
-import { parseISO } from 'date-fns/parseISO';
 import { getOrInsert } from '../../collections';
 import { readString } from '../valueTexts';
 import { createPatternCodec } from './createPatternCodec';
@@ -19,7 +18,8 @@ export function isTimeInRange(time: number): boolean {
 }
 
 function formatLocalTime(localTime: number): string {
-  return new Date(localTime).toISOString().replace(/(?:\.000)?Z$/, '');
+  const suffix = localTime % millisecondsInSecond === 0 ? '.000Z' : 'Z';
+  return new Date(localTime).toISOString().slice(0, -suffix.length);
 }
 
 function readIsoDateTime(valueText: string): DateValue | null {
@@ -30,7 +30,7 @@ function readIsoDateTime(valueText: string): DateValue | null {
     return null;
   }
   const [, secondsText, milliseconds = '', submilliseconds = ''] = match;
-  const time = parseISO(`${secondsText}Z`).getTime();
+  const time = Date.parse(`${secondsText}Z`);
   if (!isTimeInRange(time) || formatLocalTime(time) !== secondsText) {
     return null;
   }

@@ -1,4 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { getOrInsert } from '../../collections';
 import type { ValueChange } from '../types';
 import { getDateFormatLabel, UNIX_MILLISECONDS, UNIX_SECONDS } from './dateFormats';
 import { findDateCodec, isTimeInRange } from './findDateCodec';
@@ -6,6 +7,8 @@ import type { DateCodec, DateValue } from './types';
 
 /** As seconds this is the year 2286, and as milliseconds April 1970. */
 const MAX_LIKELY_UNIX_SECONDS = 1e10;
+
+const MAX_CACHED_DATE_COUNT = 50_000;
 
 function getCodec(format: string): DateCodec {
   const codec = findDateCodec(format);
@@ -56,4 +59,18 @@ export function reformatDate(valueText: string, from: string | null, to: string)
       ? 'Its current date format has not been chosen.'
       : `It is not a date in the format “${getDateFormatLabel(from)}”.`;
   return { kind: 'undecided', reason };
+}
+
+/** `reformatDate` with a cache, because dates repeat and date-fns reads its pattern on each call. */
+export function createDateReformatter(
+  from: string | null,
+  to: string,
+): (valueText: string) => ValueChange {
+  const changes = new Map<string, ValueChange>();
+  return valueText => {
+    if (changes.size === MAX_CACHED_DATE_COUNT) {
+      changes.clear();
+    }
+    return getOrInsert(changes, valueText, () => reformatDate(valueText, from, to));
+  };
 }

@@ -30,11 +30,6 @@ export class StepRun {
     this.stepIndex = log.steps.push(this.outcome) - 1;
   }
 
-  /** Resolves `tokens` in the current document, with the indices of `match` for its wildcards. */
-  findPaired(tokens: string[], match: Match): Match {
-    return findPairedMatch(this.document.root, tokens, match.indices);
-  }
-
   /** Counts one change, which `edit` makes by turning `sources` into `destinations`. */
   applyChange(sources: Match[], destinations: Match[], edit: () => void): void {
     if (this.outcome.changedCount++ > 0) {

@@ -1,11 +1,11 @@
 import { getNodeText } from '../../patch/sourceTree';
-import { parsePointer } from '../../pointer/parsePointer';
 import { listMatches, type Match } from '../../wildcards/listMatches';
 import { convertValue } from '../convertValue';
 import { createValueMapper } from '../createValueMapper';
-import { reformatDate } from '../dates/reformatDate';
+import { createDateReformatter } from '../dates/reformatDate';
 import type { FieldPointer, RecipeStep, StepAction, StepCondition, ValueChange } from '../types';
 import { getValueKey } from '../valueTexts';
+import { compileLocator, getTokens } from './compileLocator';
 import {
   joinMembers,
   moveMember,
@@ -17,14 +17,6 @@ import { createWrite } from './operations';
 import type { StepRun } from './StepRun';
 
 type MatchAction = (run: StepRun, match: Match) => void;
-
-function getTokens(pointer: FieldPointer): string[] {
-  const tokens = parsePointer(pointer);
-  if (tokens === null) {
-    throw new Error(`pointer ${pointer} is malformed`);
-  }
-  return tokens;
-}
 
 function createValueAction(changeValue: (valueText: string) => ValueChange): MatchAction {
   return (run, match) => {
@@ -45,51 +37,56 @@ function createValueAction(changeValue: (valueText: string) => ValueChange): Mat
   };
 }
 
-function compileAction(step: StepAction): MatchAction {
+/** The action runs for each match of `field`. */
+function compileAction(step: StepAction, field: FieldPointer): MatchAction {
   switch (step.kind) {
     case 'convert':
       return createValueAction(valueText => convertValue(valueText, step.to));
     case 'map':
       return createValueAction(createValueMapper(step.mappings));
     case 'date':
-      return createValueAction(valueText => reformatDate(valueText, step.from, step.to));
+      return createValueAction(createDateReformatter(step.from, step.to));
     case 'set':
       return (run, match) => setMissingMember(run, match, step.value);
     case 'remove':
       return removeField;
     case 'move': {
-      const toTokens = step.to === null ? null : getTokens(step.to);
-      return (run, match) => moveMember(run, match, toTokens);
+      const findDestination = step.to === null ? null : compileLocator(step.to, field);
+      return (run, match) => moveMember(run, match, findDestination);
     }
     case 'split': {
-      const intoTokens = step.into.map(getTokens);
-      return (run, match) => splitMember(run, match, step.separator, intoTokens);
+      const findDestinations = step.into.map(pointer => compileLocator(pointer, field));
+      return (run, match) => splitMember(run, match, step.separator, findDestinations);
     }
     case 'join': {
-      const toTokens = getTokens(step.field);
-      const fromTokens = step.from.map(getTokens);
+      const findDestination = compileLocator(step.field, field);
+      const findSources = step.from.map(pointer => compileLocator(pointer, field));
       return (run, match) => {
-        const sources = fromTokens.map(tokens => run.findPaired(tokens, match));
-        joinMembers(run, sources, step.separator, toTokens);
+        const sources = findSources.map(findSource => findSource(run, match));
+        joinMembers(run, sources, step.separator, findDestination(run, match));
       };
     }
   }
 }
 
-function compileCondition(condition: StepCondition): (run: StepRun, match: Match) => boolean {
-  const tokens = getTokens(condition.field);
+function compileCondition(
+  condition: StepCondition,
+  field: FieldPointer,
+): (run: StepRun, match: Match) => boolean {
+  const findSubject = compileLocator(condition.field, field);
   const expectedKey = getValueKey(condition.equals);
   return (run, match) => {
-    const { node } = run.findPaired(tokens, match);
+    const { node } = findSubject(run, match);
     return node !== undefined && getValueKey(getNodeText(node)) === expectedKey;
   };
 }
 
 /** `step` has passed `findStepProblem`. Its condition reads the document as it was before it. */
 export function compileStep(step: RecipeStep): (run: StepRun) => void {
-  const tokens = getTokens(step.kind === 'join' ? step.from[0] : step.field);
-  const runAction = compileAction(step);
-  const meetsCondition = step.where && compileCondition(step.where);
+  const field = step.kind === 'join' ? step.from[0] : step.field;
+  const tokens = getTokens(field);
+  const runAction = compileAction(step, field);
+  const meetsCondition = step.where && compileCondition(step.where, field);
   return run => {
     const matches = listMatches(run.document.root, tokens, [], step.kind === 'remove');
     const selected = meetsCondition ? matches.filter(match => meetsCondition(run, match)) : matches;

@@ -3,6 +3,7 @@
 import { findChild, findTarget } from '../../patch/findTarget';
 import { describeLocation } from '../../patch/OperationError';
 import { openContainer, scanChildren, type SourceNode } from '../../patch/sourceTree';
+import { isAncestor } from '../../pointer/parsePointer';
 import { WILDCARD, type Match } from '../../wildcards/listMatches';
 import { createRemoval, createWrite } from './operations';
 import type { StepRun } from './StepRun';
@@ -89,17 +90,21 @@ export function replaceMembers(
   for (let index = sources.length - 1; index > 0; index--) {
     run.apply(createRemoval(sources[index].tokens));
   }
-  const { container, child } = findTarget(run.document, sources[0].tokens);
+  const sourceTokens = sources[0].tokens;
+  const parentTokens = sourceTokens.slice(0, -1);
+  const { container, child } = findTarget(run.document, sourceTokens);
   let position = container.children.findIndex(child);
-  run.apply(createRemoval(sources[0].tokens));
+  run.apply(createRemoval(sourceTokens));
 
   function addMember(tokens: string[], valueText: string): void {
-    const isSibling = findDeepestValue(run.document.root, tokens).node === container.node;
+    const isSibling = tokens.length === sourceTokens.length && isAncestor(parentTokens, tokens);
     run.apply(createWrite('add', tokens, valueText, isSibling ? { index: position++ } : null));
   }
 
-  destinations.forEach(({ tokens }, index) => {
-    listMissingParents(run, tokens).forEach(parentTokens => addMember(parentTokens, '{}'));
+  destinations.forEach(({ tokens, parent }, index) => {
+    if (parent !== container) {
+      listMissingParents(run, tokens).forEach(objectTokens => addMember(objectTokens, '{}'));
+    }
     addMember(tokens, valueTexts[index]);
   });
 }

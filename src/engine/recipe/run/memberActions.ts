@@ -6,6 +6,7 @@ import { isAncestor } from '../../pointer/parsePointer';
 import { quoteText } from '../../text/clipText';
 import type { Match } from '../../wildcards/listMatches';
 import { readString } from '../valueTexts';
+import type { Locator } from './compileLocator';
 import { checkDestinations, listMissingParents, replaceMembers } from './destinations';
 import { createMove, createRemoval, createWrite } from './operations';
 import type { StepRun } from './StepRun';
@@ -28,16 +29,16 @@ export function removeField(run: StepRun, match: Match): void {
   }
 }
 
-export function moveMember(run: StepRun, source: Match, toTokens: string[] | null): void {
+export function moveMember(run: StepRun, source: Match, findDestination: Locator | null): void {
   const { node } = source;
   if (!node) {
     return;
   }
-  if (toTokens === null) {
+  if (findDestination === null) {
     run.reportUndecided(source, 'No new name has been chosen for it.');
     return;
   }
-  const destination = run.findPaired(toTokens, source);
+  const destination = findDestination(run, source);
   const isNesting = isAncestor(source.tokens, destination.tokens);
   const isDone = destination.node === node || (isNesting && destination.node);
   if (isDone || !checkDestinations(run, [source], [destination])) {
@@ -62,13 +63,13 @@ export function splitMember(
   run: StepRun,
   source: Match,
   separator: string,
-  intoTokens: string[][],
+  findDestinations: Locator[],
 ): void {
   const valueText = source.node ? getNodeText(source.node) : 'null';
   if (valueText === 'null') {
     return;
   }
-  const destinations = intoTokens.map(tokens => run.findPaired(tokens, source));
+  const destinations = findDestinations.map(findDestination => findDestination(run, source));
   const isDone =
     destinations.every(({ node }) => node) &&
     destinations.some(
@@ -96,9 +97,8 @@ export function joinMembers(
   run: StepRun,
   sources: Match[],
   separator: string,
-  toTokens: string[],
+  destination: Match,
 ): void {
-  const destination = run.findPaired(toTokens, sources[0]);
   const isDone = sources.every(
     ({ node, tokens }) =>
       !node ||
