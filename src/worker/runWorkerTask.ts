@@ -8,6 +8,7 @@ import * as importTasks from './importTasks';
 import * as packageTasks from './packageTasks';
 import * as patchTasks from './patchTasks';
 import * as payloadTasks from './payloadTasks';
+import * as recipeDraftTasks from './recipeDraftTasks';
 import * as recipeTasks from './recipeTasks';
 import * as replayTasks from './replayTasks';
 import * as reportTasks from './reportTasks';
@@ -28,6 +29,7 @@ const WORKER_TASKS = {
   ...packageTasks,
   ...patchTasks,
   ...payloadTasks,
+  ...recipeDraftTasks,
   ...recipeTasks,
   ...replayTasks,
   ...reportTasks,

@@ -9,7 +9,7 @@ import { listDeclaredSchemas, listPossibleSchemasAt } from '../schema/query/chil
 import { listConjuncts } from '../schema/query/inPlaceSchemas';
 import { getAllowedValues, listKeywordValues } from '../schema/query/keywordValues';
 import { listOtherSchemas, listSchemasOfError } from './contextSchemas';
-import { findOnlyRespelling } from './isRespelling';
+import { findOnlyRespelling } from '../text/isRespelling';
 import type { FixContext } from './types';
 
 /** Another type would only evade any other keyword: `"0"` passes `exclusiveMinimum: 0`. */

@@ -5,7 +5,7 @@ import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import { listPossibleSchemasAt } from '../schema/query/childSchemas';
 import { listNames } from '../schema/query/keywordValues';
 import { listOtherSchemas, listSchemasOfError } from './contextSchemas';
-import { findOnlyRespelling, isRespelling } from './isRespelling';
+import { findOnlyRespelling, isRespelling } from '../text/isRespelling';
 import { listRespelledNames } from './missingMembers';
 import type { Fix, FixContext } from './types';
 

@@ -6,7 +6,7 @@ import type { ValidationError } from '../schema/evaluation/types';
 import { formatSchemaValue } from '../schema/formatSchemaValue';
 import { MISSING_MEMBER_KEYWORDS } from '../schema/query/keywordValues';
 import { getErrorKeywordValue } from './getErrorKeywordValue';
-import { isRespelling } from './isRespelling';
+import { isRespelling } from '../text/isRespelling';
 
 /** `name` is absent from the object that `error` points at. */
 export function reportsMissingMember(

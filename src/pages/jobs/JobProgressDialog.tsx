@@ -18,6 +18,7 @@ const JOB_TITLES: Record<JobKind, string> = {
   previewRepairs: 'Checking payloads',
   repairPayloads: 'Fixing payloads',
   inferSchema: 'Inferring a schema',
+  draftRecipe: 'Drafting steps',
   dryRun: 'Running the dry run',
   applyPatch: 'Applying the patch',
   applyInverse: 'Applying the inverse',

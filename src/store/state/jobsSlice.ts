@@ -11,6 +11,7 @@ export type JobKind =
   | 'previewRepairs'
   | 'repairPayloads'
   | 'inferSchema'
+  | 'draftRecipe'
   | 'dryRun'
   | 'applyPatch'
   | 'applyInverse'

@@ -1,4 +1,4 @@
-import { isRespelling } from '../../engine/draftPatch/isRespelling';
+import { isRespelling } from '../../engine/text/isRespelling';
 import { DIALECTS_BY_DRAFT } from '../../engine/schema/keywords/dialects';
 
 /** Why ignoring an unknown keyword may drop a rule that its author meant. */

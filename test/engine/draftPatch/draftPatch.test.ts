@@ -1,5 +1,5 @@
 import { draftPatch } from '../../../src/engine/draftPatch/draftPatch';
-import { isRespelling } from '../../../src/engine/draftPatch/isRespelling';
+import { isRespelling } from '../../../src/engine/text/isRespelling';
 import { parsePatch } from '../../../src/engine/patch/parsePatch';
 import { createReplayer } from '../../../src/engine/replay/createReplayer';
 import { listProposals, patchPayload, type Scenario } from './draftHarness';

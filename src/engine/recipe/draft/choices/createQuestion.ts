@@ -1,0 +1,62 @@
+import { getLastToken } from '../../../pointer/splitPointer';
+import { findStepProblem } from '../../findStepProblem';
+import type { RecipeStep } from '../../types';
+import { isUndecided } from '../isUndecided';
+import { getScope } from '../stepFields';
+import type { DraftCorpus, Finding, StepQuestion } from '../types';
+import { formatValue, quoteFieldName } from './formatChoiceText';
+import { createRemovalChoice, listSourceChoices, listTargetChoices } from './memberChoices';
+import { surveyStep } from './surveyStep';
+import { listDateChoices, listMappingChoices } from './valueChoices';
+
+function askAboutStep(step: RecipeStep, steps: RecipeStep[], findings: Finding[]): StepQuestion {
+  const valueFindings = findings.filter(finding => finding.kind === 'value');
+  if (step.kind === 'map') {
+    const from = step.mappings.find(mapping => mapping.to === null)?.from ?? 'null';
+    const finding = valueFindings.find(({ values }) => values.some(({ text }) => text === from));
+    return {
+      prompt: `What does ${formatValue(from)} become?`,
+      choices: listMappingChoices(step, from, (finding ?? valueFindings[0])?.allowedValues ?? []),
+    };
+  }
+  if (step.kind === 'date') {
+    const groups = valueFindings.flatMap(finding => finding.dateGroups);
+    return { prompt: 'How are these dates written?', choices: listDateChoices(step, groups) };
+  }
+  const finding = findings.find(other => other.kind === 'object');
+  const hasName = ({ name }: { name: string }): boolean => name === getLastToken(step.field);
+  if (step.kind === 'set') {
+    const target = finding?.targets.find(hasName);
+    return {
+      prompt: `Where does ${quoteFieldName(step.field)} get its value?`,
+      choices: finding && target ? listTargetChoices(finding, steps, target) : [],
+    };
+  }
+  const source = finding?.sources.find(hasName);
+  return {
+    prompt: `What becomes of ${quoteFieldName(step.field)}?`,
+    choices:
+      finding && source
+        ? listSourceChoices(finding, steps, source)
+        : [createRemovalChoice(step.field)],
+  };
+}
+
+/** Returns null unless the step at `stepIndex` is undecided. A map asks about one value at a time. */
+export async function createQuestion(
+  corpus: DraftCorpus,
+  steps: RecipeStep[],
+  stepIndex: number,
+): Promise<StepQuestion | null> {
+  const step: RecipeStep | undefined = steps[stepIndex];
+  if (step === undefined || !isUndecided(step)) {
+    return null;
+  }
+  const { prompt, choices } = askAboutStep(step, steps, await surveyStep(corpus, steps, stepIndex));
+  return {
+    prompt,
+    choices: choices
+      .map(choice => ({ ...choice, step: { ...choice.step, ...getScope(step) } }))
+      .filter(choice => findStepProblem(choice.step) === null),
+  };
+}

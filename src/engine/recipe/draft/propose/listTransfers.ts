@@ -1,0 +1,143 @@
+import { appendToken } from '../../../pointer/formatPointer';
+import { findOnlyRespelling, isRespelling } from '../../../text/isRespelling';
+import type { RecipeStep, StepAction } from '../../types';
+import { includesScope, listDestinationFields, listSourceFields } from '../stepFields';
+import type { ObjectFinding, SourceMember, TargetMember } from '../types';
+import { listPartGroups, measureSimilarity } from './memberNames';
+
+const SEPARATORS = [', ', ' ', ',', '/', ':', '-'];
+
+/** One way to give the values of `sources` to `targets`. The higher `score`, the likelier it is. */
+export type Transfer = {
+  action: StepAction;
+  sources: SourceMember[];
+  targets: TargetMember[];
+  score: number;
+};
+
+function acceptsType({ typeNames }: TargetMember, typeName: string): boolean {
+  return (
+    typeNames.length === 0 ||
+    typeNames.some(name => name === typeName || (name === 'integer' && typeName === 'number'))
+  );
+}
+
+/** The mean similarity of the names, at least 1 if all are related, and a bonus for each failure. */
+function scoreTransfer(sources: SourceMember[], targets: TargetMember[]): number {
+  const similarities = sources.flatMap(source =>
+    targets.map(target => measureSimilarity(source.name, target.name)),
+  );
+  const failureCount =
+    sources.filter(source => source.isForbidden).length +
+    targets.filter(target => target.isMissing).length;
+  return Math.min(...similarities) + (failureCount + similarities.length) / 20;
+}
+
+/** A rename needs no choice when each of its names is the only respelling of the other. */
+export function listDecidedRenames({ sources, targets }: ObjectFinding): [string, string][] {
+  const oldNames = sources.filter(source => !source.isDeclared).map(source => source.name);
+  const newNames = targets.filter(target => target.isNew).map(target => target.name);
+  return oldNames.flatMap((oldName): [string, string][] => {
+    const newName = findOnlyRespelling(oldName, newNames);
+    const isMutual = newName !== null && findOnlyRespelling(newName, oldNames) === oldName;
+    return isMutual && newName !== oldName ? [[oldName, newName]] : [];
+  });
+}
+
+function listMoves(field: string, source: SourceMember, target: TargetMember): Transfer[] {
+  const createMove = (to: string, score: number): Transfer => ({
+    action: { kind: 'move', field: appendToken(field, source.name), to },
+    sources: [source],
+    targets: [target],
+    score,
+  });
+  const targetField = appendToken(field, target.name);
+  const score = scoreTransfer([source], [target]);
+  const rename = createMove(targetField, acceptsType(target, source.typeName) ? score : score - 1);
+  const innerNames = target.memberNames.filter(name => measureSimilarity(source.name, name) > 1);
+  return innerNames.map(name => createMove(appendToken(targetField, name), 2.5)).concat(rename);
+}
+
+function listSplits(field: string, source: SourceMember, parts: TargetMember[]): Transfer[] {
+  const separator = SEPARATORS.find(candidate => {
+    const matches = source.strings.filter(text => text.split(candidate).length >= parts.length);
+    return matches.length > source.strings.length / 2;
+  });
+  if (separator === undefined) {
+    return [];
+  }
+  // "Lovelace, Ada" starts with the last name.
+  const orders = separator === ', ' && parts.length === 2 ? [parts, [...parts].reverse()] : [parts];
+  return orders.map(targets => ({
+    action: {
+      kind: 'split',
+      field: appendToken(field, source.name),
+      separator,
+      into: targets.map(({ name }) => appendToken(field, name)),
+    },
+    sources: [source],
+    targets,
+    score: scoreTransfer([source], targets),
+  }));
+}
+
+function createJoin(field: string, sources: SourceMember[], target: TargetMember): Transfer {
+  const from = sources.map(({ name }) => appendToken(field, name));
+  return {
+    action: { kind: 'join', field: appendToken(field, target.name), separator: ' ', from },
+    sources,
+    targets: [target],
+    score: scoreTransfer(sources, [target]),
+  };
+}
+
+/** Lists the transfers between the members that no rename or step has settled, the likeliest first. */
+export function listTransfers(finding: ObjectFinding, steps: RecipeStep[]): Transfer[] {
+  const { field, scope } = finding;
+  const settledFields = new Set([
+    ...listDecidedRenames(finding).flatMap(names => names.map(name => appendToken(field, name))),
+    ...steps
+      .filter(step => includesScope(step, scope) && listDestinationFields(step).length > 0)
+      .flatMap(step => listSourceFields(step).concat(listDestinationFields(step))),
+  ]);
+  const isOpen = ({ name }: { name: string }): boolean =>
+    !settledFields.has(appendToken(field, name));
+  const sources = finding.sources.filter(isOpen);
+  const isLikelyTarget = (target: TargetMember): boolean => target.isNew || target.isMissing;
+  const textTargets = finding.targets.filter(
+    target => isOpen(target) && isLikelyTarget(target) && acceptsType(target, 'string'),
+  );
+  const textSources = sources.filter(source => source.typeName === 'string' && !source.isDeclared);
+  const partGroups = listPartGroups(textTargets);
+
+  const moves = sources.flatMap(source =>
+    finding.targets
+      .filter(({ name }) => name !== source.name)
+      .filter(
+        target =>
+          isRespelling(source.name, target.name) ||
+          (isOpen(target) && isLikelyTarget(target) && !source.isDeclared),
+      )
+      .flatMap(target => listMoves(field, source, target)),
+  );
+  const splits = textSources.flatMap(source =>
+    partGroups.flatMap(parts => listSplits(field, source, parts)),
+  );
+  const joins = listPartGroups(textSources).flatMap(parts =>
+    textTargets.map(target => createJoin(field, parts, target)),
+  );
+  return [...moves, ...splits, ...joins].sort((left, right) => right.score - left.score);
+}
+
+/** Picks the likeliest of `transfers` that share no member. */
+export function selectDisjointTransfers(transfers: Transfer[]): Transfer[] {
+  const usedMembers = new Set<SourceMember | TargetMember>();
+  return transfers.filter(({ sources, targets }) => {
+    const members = [...sources, ...targets];
+    const isDisjoint = !members.some(member => usedMembers.has(member));
+    if (isDisjoint) {
+      members.forEach(member => usedMembers.add(member));
+    }
+    return isDisjoint;
+  });
+}

@@ -1,0 +1,26 @@
+import type { StepAction } from '../../types';
+import type { Proposal, ValueFinding } from '../types';
+import { chooseDateFormat } from './chooseDateFormat';
+
+/** Without a list of allowed values, the user would have to type a new value for each. */
+const MAX_TYPED_VALUE_COUNT = 12;
+
+function chooseAction(finding: ValueFinding): StepAction | null {
+  const { field, conversion, dateFormat, dateGroups, values, allowedValues } = finding;
+  if (dateFormat !== null && dateGroups.length > 0) {
+    return { kind: 'date', field, from: chooseDateFormat(finding), to: dateFormat };
+  }
+  if (conversion !== null) {
+    return { kind: 'convert', field, to: conversion };
+  }
+  const isMappable = allowedValues.length > 0 || values.length <= MAX_TYPED_VALUE_COUNT;
+  const mappings = values.map(({ text, respelling }) => ({ from: text, to: respelling }));
+  return isMappable && mappings.length > 0 ? { kind: 'map', field, mappings } : null;
+}
+
+/** Proposes one step at most. What it leaves failing is found by the next round. */
+export function proposeValueStep(finding: ValueFinding): Proposal[] {
+  const { field, scope, count } = finding;
+  const action = chooseAction(finding);
+  return action === null ? [] : [{ step: { ...action, ...scope }, fields: [field], count }];
+}

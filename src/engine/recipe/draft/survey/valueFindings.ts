@@ -1,0 +1,115 @@
+import type { JsonValue } from '../../../json/types';
+import { isComposite } from '../../../json/values/isComposite';
+import { stringifyJson } from '../../../json/values/stringifyJson';
+import type { SchemaNode } from '../../../schema/document/SchemaNode';
+import { listPossibleSchemasAt } from '../../../schema/query/childSchemas';
+import { describeConjuncts } from '../../../schema/query/describeSchemas';
+import { listPossibleSchemas } from '../../../schema/query/inPlaceSchemas';
+import { getAllowedValues } from '../../../schema/query/keywordValues';
+import { findOnlyRespelling } from '../../../text/isRespelling';
+import { convertValue } from '../../convertValue';
+import { reformatDate } from '../../dates/reformatDate';
+import type { RecipeStep, ValueText } from '../../types';
+import { includesScope } from '../stepFields';
+import type { ValueFinding } from '../types';
+import type { ValueFailure } from './createFailureLister';
+import { findExpectedDateFormat, recordDate } from './dateReadings';
+import { listSchemasOfError } from './errorSchemas';
+import { findConversion, TYPE_KEYWORDS } from './findConversion';
+
+const MAX_VALUE_COUNT = 300;
+const MAX_VALUE_LENGTH = 200;
+
+/** What the two schemas say about a failing value. */
+export type ValueSchemas = {
+  nodes: SchemaNode[];
+  dateFormat: string | null;
+  allowedValues: JsonValue[];
+  /** The allowed strings that the baseline does not list. */
+  newStrings: string[];
+};
+
+export function listAllowedValues(nodes: SchemaNode[]): JsonValue[] {
+  return Array.from(new Set(nodes.flatMap(node => getAllowedValues(node) ?? [])));
+}
+
+export function readValueSchemas(
+  { validator, error, pointer }: ValueFailure,
+  baselineNodes: SchemaNode[],
+): ValueSchemas {
+  const { document } = validator.compiler;
+  // The tag of a union is not where its error is, and no conversion is drafted for it.
+  const isTag = pointer !== error.instancePointer;
+  const nodes = isTag ? [] : listSchemasOfError(document, error);
+  const possibleNodes = isTag
+    ? listPossibleSchemasAt(document, pointer)
+    : listPossibleSchemas(document, nodes);
+  const allowedValues = describeConjuncts(nodes).allowedValues ?? listAllowedValues(possibleNodes);
+  const oldValues = new Set(listAllowedValues(baselineNodes));
+  return {
+    nodes,
+    dateFormat: findExpectedDateFormat(validator, nodes),
+    allowedValues,
+    newStrings: allowedValues
+      .filter(value => typeof value === 'string')
+      .filter(value => !oldValues.has(value)),
+  };
+}
+
+export function createValueFinding(
+  { field, scope }: ValueFailure,
+  { dateFormat, allowedValues, newStrings }: ValueSchemas,
+): ValueFinding {
+  const orderedValues = Array.from(new Set([...newStrings, ...allowedValues]));
+  return {
+    kind: 'value',
+    field,
+    scope,
+    count: 0,
+    conversion: null,
+    dateFormat,
+    dateGroups: [],
+    isLossyAsDate: false,
+    values: [],
+    allowedValues: orderedValues.slice(0, MAX_VALUE_COUNT).map(value => stringifyJson(value)),
+  };
+}
+
+/** True when `step` lists the value as undecided, so that no later step could help. */
+function isUndecidedBy(step: RecipeStep, valueText: ValueText): boolean {
+  if (step.kind === 'date') {
+    return reformatDate(valueText, step.from, step.to).kind === 'undecided';
+  }
+  return step.kind === 'convert' && convertValue(valueText, step.to).kind === 'undecided';
+}
+
+export function recordValueFailure(
+  finding: ValueFinding,
+  { value, field, scope, error, validator }: ValueFailure,
+  { nodes, newStrings }: ValueSchemas,
+  steps: RecipeStep[],
+): void {
+  const isTypeFailure = TYPE_KEYWORDS.includes(error.keyword);
+  if (isComposite(value) && !isTypeFailure) {
+    return;
+  }
+  const text = stringifyJson(value);
+  const isListed = (step: RecipeStep): boolean =>
+    step.field === field && includesScope(step, scope) && isUndecidedBy(step, text);
+  if (steps.some(isListed)) {
+    return;
+  }
+  finding.count++;
+  const isDate = finding.dateFormat !== null && recordDate(finding, text, finding.dateFormat);
+  if (isDate || finding.values.some(other => other.text === text)) {
+    return;
+  }
+  if (isTypeFailure && nodes.length > 0) {
+    finding.conversion ??= findConversion(validator, nodes, text);
+  }
+  const isMappable = !isComposite(value) && text.length <= MAX_VALUE_LENGTH;
+  if (isMappable && finding.values.length < MAX_VALUE_COUNT) {
+    const respelling = typeof value === 'string' ? findOnlyRespelling(value, newStrings) : null;
+    finding.values.push({ text, respelling: respelling && JSON.stringify(respelling) });
+  }
+}
