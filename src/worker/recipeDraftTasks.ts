@@ -1,4 +1,8 @@
-import { findFocus, type DraftSubject, type FocusResult } from '../engine/recipe/draft/survey/findFocus';
+import {
+  findFocus,
+  type DraftSubject,
+  type FocusResult,
+} from '../engine/recipe/draft/survey/findFocus';
 import { surveyPayloads } from '../engine/recipe/draft/survey/surveyPayloads';
 import { tryPayloads } from '../engine/recipe/draft/tryPayloads';
 import type {

@@ -10,11 +10,15 @@ type DraftRequest = { projectId: string; mode: 'replace' | 'add' };
 export const draftRecipe = createActionThunk(
   'recipes/draftRecipe',
   async ({ projectId, mode }: DraftRequest, api) => {
-    const { steps, addedSteps } = await runDraftJob(api, projectId, async (corpus, currentSteps) => {
-      const keptSteps = mode === 'add' ? currentSteps : [];
-      const draft = await draftSteps(corpus, keptSteps, null);
-      return { ...draft, addedSteps: draft.steps.filter(step => !keptSteps.includes(step)) };
-    });
+    const { steps, addedSteps } = await runDraftJob(
+      api,
+      projectId,
+      async (corpus, currentSteps) => {
+        const keptSteps = mode === 'add' ? currentSteps : [];
+        const draft = await draftSteps(corpus, keptSteps, null);
+        return { ...draft, addedSteps: draft.steps.filter(step => !keptSteps.includes(step)) };
+      },
+    );
     if (addedSteps.length > 0) {
       await editSteps(api, projectId, () => steps);
     }

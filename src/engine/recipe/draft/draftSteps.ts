@@ -48,14 +48,20 @@ function limitTrials<Item extends Trial>(trials: Item[], addedSteps: RecipeStep[
   const undecidedCount = addedSteps.filter(isUndecided).length;
   const decidedCount = addedSteps.length - undecidedCount;
   const kept = [
-    ...trials.filter(({ step }) => !isUndecided(step)).slice(0, Math.max(MAX_DECIDED_COUNT - decidedCount, 0)),
-    ...trials.filter(({ step }) => isUndecided(step)).slice(0, Math.max(MAX_UNDECIDED_COUNT - undecidedCount, 0)),
+    ...trials
+      .filter(({ step }) => !isUndecided(step))
+      .slice(0, Math.max(MAX_DECIDED_COUNT - decidedCount, 0)),
+    ...trials
+      .filter(({ step }) => isUndecided(step))
+      .slice(0, Math.max(MAX_UNDECIDED_COUNT - undecidedCount, 0)),
   ];
   const omittedMoves = trials.filter(trial => trial.step.kind === 'move' && !kept.includes(trial));
   return kept.filter(
     ({ step }) =>
       step.kind !== 'set' ||
-      !omittedMoves.some(move => getParentPointer(move.step.field) === getParentPointer(step.field)),
+      !omittedMoves.some(
+        move => getParentPointer(move.step.field) === getParentPointer(step.field),
+      ),
   );
 }
 
@@ -85,14 +91,18 @@ export async function draftSteps(
     if (verifiedSteps.length === 0) {
       break;
     }
-    focus &&= { ...focus, fields: focus.fields.concat(verifiedSteps.flatMap(listDestinationFields)) };
+    focus &&= {
+      ...focus,
+      fields: focus.fields.concat(verifiedSteps.flatMap(listDestinationFields)),
+    };
   }
   return { steps, proposedSteps };
 }
 
 /** Returns the index of the step that addresses `focus`, or -1. */
 export function findFocusedStepIndex({ steps, proposedSteps }: Draft, focus: DraftFocus): number {
-  const isOnRoute = ({ route }: RecipeStep): boolean => route === undefined || route === focus.route;
+  const isOnRoute = ({ route }: RecipeStep): boolean =>
+    route === undefined || route === focus.route;
   const proposedIndex = steps.findIndex(
     step =>
       isOnRoute(step) &&

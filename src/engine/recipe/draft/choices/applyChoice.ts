@@ -52,9 +52,7 @@ function replaceMemberStep(steps: RecipeStep[], stepIndex: number, step: RecipeS
     (other.kind === 'move' || other.kind === 'set') &&
     includesScope(step, other) &&
     listStepFields(step).includes(other.field);
-  const otherSteps = steps.filter(
-    (other, index) => index === stepIndex || !isAnswered(other),
-  );
+  const otherSteps = steps.filter((other, index) => index === stepIndex || !isAnswered(other));
   const question = steps[stepIndex];
   const isRepeated =
     step.kind === 'set' &&

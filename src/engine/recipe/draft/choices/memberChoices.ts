@@ -21,7 +21,10 @@ function listNames(members: { name: string }[]): string {
 function describeExample(objectField: string, { action, sources }: Transfer): string | null {
   const separator = action.kind === 'split' ? action.separator : '';
   const object = Object.fromEntries(
-    sources.map(({ name, strings }) => [name, strings.find(text => text.includes(separator)) ?? '']),
+    sources.map(({ name, strings }) => [
+      name,
+      strings.find(text => text.includes(separator)) ?? '',
+    ]),
   );
   const instance = (parsePointer(objectField) ?? []).reduceRight<JsonValue>(
     (child, token) => (token === WILDCARD ? [child] : { [token]: child }),
@@ -78,7 +81,11 @@ function createSetAction(field: string, name: string, value: string | null): Ste
 }
 
 export function createRemovalChoice(field: string): StepChoice {
-  return { label: 'Remove it', detail: 'Its values are discarded', step: { kind: 'remove', field } };
+  return {
+    label: 'Remove it',
+    detail: 'Its values are discarded',
+    step: { kind: 'remove', field },
+  };
 }
 
 /** For a member that the candidate forbids or no longer declares. */
@@ -90,7 +97,9 @@ export function listSourceChoices(
   const { field } = finding;
   const transfers = listTransfersOf(finding, steps, source);
   const choices = transfers.map(transfer => createTransferChoice(field, transfer, false));
-  const missingTarget = transfers.flatMap(({ targets }) => targets).find(target => target.isMissing);
+  const missingTarget = transfers
+    .flatMap(({ targets }) => targets)
+    .find(target => target.isMissing);
   if (!source.isForbidden && missingTarget !== undefined) {
     const { name, defaultValue } = missingTarget;
     choices.push({

@@ -41,7 +41,10 @@ export function proposeMemberSteps(finding: ObjectFinding, steps: RecipeStep[]):
       finding.sources.some(source => source.name === oldName && source.isForbidden) ||
       missingTargets.some(target => target.name === newName);
     if (fixesFailure) {
-      propose({ kind: 'move', field: getField(oldName), to: getField(newName) }, [oldName, newName]);
+      propose({ kind: 'move', field: getField(oldName), to: getField(newName) }, [
+        oldName,
+        newName,
+      ]);
       renamedNames.add(newName);
     }
   }

@@ -12,7 +12,8 @@ export type FocusResult = { ok: true; focus: DraftFocus } | { ok: false; reason:
 /** Finds the field of `payload` that `subject`, an error of the candidate, concerns. */
 export function findFocus(payload: DraftPayload, subject: DraftSubject): FocusResult {
   if (payload.validators.candidate === null) {
-    const reason = 'The candidate fails closed or does not describe this payload, which no step can fix.';
+    const reason =
+      'The candidate fails closed or does not describe this payload, which no step can fix.';
     return { ok: false, reason };
   }
   const { keyword, message } = subject.kind === 'cause' ? subject.cause : subject.error;
@@ -27,5 +28,8 @@ export function findFocus(payload: DraftPayload, subject: DraftSubject): FocusRe
   });
   return failure
     ? { ok: true, focus: { fields: [failure.field], route: failure.scope.route } }
-    : { ok: false, reason: 'No step can fix this error, or it no longer occurs. Replay to update the results.' };
+    : {
+        ok: false,
+        reason: 'No step can fix this error, or it no longer occurs. Replay to update the results.',
+      };
 }

@@ -8,7 +8,12 @@ import { listNames } from '../../../schema/query/keywordValues';
 import { clipText } from '../../../text/clipText';
 import { isRespelling } from '../../../text/isRespelling';
 import type { RecipeStep } from '../../types';
-import { includesScope, listDestinationFields, listSourceFields, listStepFields } from '../stepFields';
+import {
+  includesScope,
+  listDestinationFields,
+  listSourceFields,
+  listStepFields,
+} from '../stepFields';
 import type { ObjectFinding, TargetMember } from '../types';
 import type { MemberFailure } from './createFailureLister';
 import { describeTarget } from './describeTarget';
