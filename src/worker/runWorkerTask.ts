@@ -4,6 +4,7 @@ import * as changeTasks from './changeTasks';
 import * as descriptionImportTasks from './descriptionImportTasks';
 import * as diffTasks from './diffTasks';
 import * as evidenceTasks from './evidenceTasks';
+import * as fieldTasks from './fieldTasks';
 import * as importTasks from './importTasks';
 import * as packageTasks from './packageTasks';
 import * as patchTasks from './patchTasks';
@@ -25,6 +26,7 @@ const WORKER_TASKS = {
   ...descriptionImportTasks,
   ...diffTasks,
   ...evidenceTasks,
+  ...fieldTasks,
   ...importTasks,
   ...packageTasks,
   ...patchTasks,

@@ -12,6 +12,7 @@ import { queryApi } from './queryApi';
 import { replaySlice } from './replaySlice';
 import { reportsSlice } from './reportsSlice';
 import { settingsSlice } from './settingsSlice';
+import { unsavedStepsSlice } from './unsavedStepsSlice';
 
 export const rootReducer = combineSlices(
   capturePreviewSlice,
@@ -27,4 +28,5 @@ export const rootReducer = combineSlices(
   replaySlice,
   reportsSlice,
   settingsSlice,
+  unsavedStepsSlice,
 );

@@ -1,19 +1,54 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../Components/controls/Button';
-import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
-import { PageScrollView } from '../../../Components/layout/PageScrollView';
+import { EmptyState } from '../../../Components/feedback/EmptyState';
+import { LoadingState } from '../../../Components/feedback/LoadingState';
+import { ISO_DATE } from '../../../engine/recipe/dates/dateFormats';
+import type { RecipeStep } from '../../../engine/recipe/types';
+import { recipeListQuery } from '../../../store/recipes/recipeListQuery';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
-import { useGoBack } from '../../shared/frames/useGoBack';
+import { QueryErrorState } from '../../shared/queries/QueryErrorState';
+import { useQuery } from '../../shared/queries/useQuery';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
+import type { StepKind } from '../recipe/describeStep';
+import { StepEditor } from './StepEditor';
+import type { StepOfKind } from './types';
 
-export function StepPage({ stepIndex }: DetailParams['recipeStep']): ReactElement {
-  const closePage = useGoBack();
-  return (
-    <DetailFrame title={stepIndex === null ? 'New step' : `Step ${stepIndex + 1}`}>
-      <PageScrollView />
-      <BottomActionBar>
-        <Button label="Done" onPress={closePage} />
-      </BottomActionBar>
+const NO_STEPS: RecipeStep[] = [];
+
+const BLANK_STEPS: { [Kind in StepKind]: StepOfKind<Kind> } = {
+  move: { kind: 'move', field: '', to: null },
+  convert: { kind: 'convert', field: '', to: 'string' },
+  map: { kind: 'map', field: '', mappings: [] },
+  split: { kind: 'split', field: '', separator: ' ', into: [] },
+  join: { kind: 'join', field: '', separator: ' ', from: [] },
+  date: { kind: 'date', field: '', from: null, to: ISO_DATE },
+  set: { kind: 'set', field: '', value: null },
+  remove: { kind: 'remove', field: '' },
+};
+
+export function StepPage(params: DetailParams['recipeStep']): ReactElement {
+  const query = useQuery(recipeListQuery, useProjectId());
+
+  if (query.status !== 'ready') {
+    return (
+      <DetailFrame title="Step">
+        {query.status === 'loading' ? (
+          <LoadingState label="Loading the step" />
+        ) : (
+          <QueryErrorState title="This step could not be loaded" query={query} />
+        )}
+      </DetailFrame>
+    );
+  }
+
+  const steps = query.value.current?.steps ?? NO_STEPS;
+  const baseStep: RecipeStep | undefined =
+    params.stepIndex === null ? BLANK_STEPS[params.stepKind] : steps[params.stepIndex];
+  return baseStep ? (
+    <StepEditor steps={steps} stepIndex={params.stepIndex} baseStep={baseStep} />
+  ) : (
+    <DetailFrame title="Step">
+      <EmptyState icon="playlist-remove" tone="neutral" title="This step was deleted" />
     </DetailFrame>
   );
 }

@@ -1,0 +1,6 @@
+import type { SeenValue } from './types';
+
+/** Counts the occurrences of `values`. */
+export function countValues(values: SeenValue[]): number {
+  return values.reduce((sum, value) => sum + value.count, 0);
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { ErrorBanner } from '../../../../Components/feedback/ErrorBanner';
+import { LoadingState } from '../../../../Components/feedback/LoadingState';
+import { Card } from '../../../../Components/layout/Card';
+import { describeFailure } from '../../../shared/actions/describeFailure';
+import type { Query } from '../../../shared/queries/useQuery';
+
+type PendingCardProps = { query: Query<unknown>; label: string };
+
+/** Stands in for content whose query is loading or has failed. */
+export function PendingCard({ query, label }: PendingCardProps): ReactElement {
+  return query.status === 'error' ? (
+    <ErrorBanner
+      title="The payloads could not be read."
+      message={describeFailure(query.failure)}
+      onRetry={query.retry}
+    />
+  ) : (
+    <Card>
+      <LoadingState label={label} />
+    </Card>
+  );
+}

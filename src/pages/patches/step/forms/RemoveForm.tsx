@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../../../Components/layout/Card';
+import { SectionHeading } from '../../../../Components/layout/SectionHeading';
+import { FormNote } from '../controls/FormNote';
+import { PendingCard } from '../controls/PendingCard';
+import { StepFieldRow } from '../controls/StepFieldRow';
+import { ValueSummaryRow } from '../controls/ValueSummaryRow';
+import type { StepFormProps } from '../types';
+import { useFieldValues } from '../useStepInput';
+
+export function RemoveForm(props: StepFormProps<'remove'>): ReactElement {
+  const { step, context } = props;
+  const values = useFieldValues(context.hasField ? context.input : null, step);
+  return (
+    <>
+      <Card>
+        <StepFieldRow {...props} filter={{ role: 'source' }} />
+      </Card>
+      {context.hasField && (
+        <>
+          <SectionHeading title="Values that are discarded" />
+          {values.status === 'ready' ? (
+            <Card>
+              <ValueSummaryRow field={step.field} list={values.value} />
+            </Card>
+          ) : (
+            <PendingCard query={values} label="Reading the values" />
+          )}
+          <FormNote
+            color="stillFailing"
+            text="After a run, only its inverse can bring them back."
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import { readContentChunks } from '../../database/contentRepository';
+import { listPayloads } from '../../database/payloadRepository';
+import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
+import { EMPTY_FIELD_LIST } from '../../engine/recipe/fields/addPayloadsToFields';
+import { EMPTY_VALUE_LIST, type ValueSource } from '../../engine/recipe/fields/addPayloadsToValues';
+import type {
+  FieldDeclaration,
+  FieldList,
+  MissingField,
+  SeenValue,
+  ValueList,
+} from '../../engine/recipe/fields/types';
+import type { RecipeStep } from '../../engine/recipe/types';
+import { FailureError } from '../../models/failure';
+import {
+  type EncodedPayload,
+  getEncodedPayload,
+  getPayloadAddress,
+  type Payload,
+} from '../../models/payload';
+import type { SchemaPairReference } from '../../models/schema';
+import type { ThunkContext } from '../core/createThunkContext';
+import { defineQuery } from '../core/queries';
+import { runSchemaTask } from '../core/runSchemaTask';
+import { listTargets } from '../patches/listTargets';
+import type { TargetSelection } from '../state/patchTypes';
+
+/** The payloads that one step sees. `inputRevision` is as for `recipePreviewQuery`. */
+export type StepInput = {
+  projectId: string;
+  inputRevision: number;
+  selection: TargetSelection;
+  earlierSteps: RecipeStep[];
+  route: string | null;
+};
+
+export type StepFields = FieldList & {
+  missingFields: MissingField[];
+  /** The bodies of all targets, whatever `route` is. Empty unless the project is an API project. */
+  routes: { label: string; payloadCount: number }[];
+};
+
+export type FieldValues = ValueList & FieldDeclaration;
+
+type Targets = {
+  schemaPair: SchemaPairReference;
+  /** Those of `route`. */
+  payloads: Payload[];
+  routes: StepFields['routes'];
+};
+
+async function readTargets(context: ThunkContext, input: StepInput): Promise<Targets> {
+  const { projectId, selection, route } = input;
+  const schemaPair = await readCurrentSchemaPairReference(context.database, projectId);
+  const targets = listTargets(await listPayloads(context.database, projectId), selection);
+  const addresses = targets.map(getPayloadAddress);
+  const labels = await runSchemaTask(context, schemaPair, 'listRouteLabels', { addresses });
+  const payloadCounts = new Map<string, number>();
+  for (const label of labels.filter(label => label !== null)) {
+    payloadCounts.set(label, (payloadCounts.get(label) ?? 0) + 1);
+  }
+  return {
+    schemaPair,
+    payloads: targets.filter((_payload, index) => route === null || labels[index] === route),
+    routes: Array.from(payloadCounts, ([label, payloadCount]) => ({ label, payloadCount })),
+  };
+}
+
+async function* readChunks(
+  { database }: ThunkContext,
+  payloads: Payload[],
+  signal: AbortSignal,
+): AsyncGenerator<EncodedPayload[]> {
+  for await (const chunk of readContentChunks(database, payloads)) {
+    if (signal.aborted) {
+      throw new FailureError({ code: 'cancelled' });
+    }
+    yield chunk.map(getEncodedPayload);
+  }
+}
+
+export const stepFieldsQuery = defineQuery('stepFields', (input: StepInput, { extra, signal }) =>
+  extra.cleanupLock.holdWhile(async (): Promise<StepFields> => {
+    const { schemaPair, payloads, routes } = await readTargets(extra, input);
+    let list = EMPTY_FIELD_LIST;
+    for await (const chunk of readChunks(extra, payloads, signal)) {
+      const taskInput = { list, earlierSteps: input.earlierSteps, payloads: chunk };
+      list = await runSchemaTask(extra, schemaPair, 'addChunkToFields', taskInput);
+    }
+    const missingFields = await runSchemaTask(extra, schemaPair, 'listMissingCandidateFields', {
+      addresses: payloads.map(getPayloadAddress),
+      fields: list.fields,
+    });
+    return { ...list, missingFields, routes };
+  }),
+);
+
+export const fieldValuesQuery = defineQuery(
+  'fieldValues',
+  ({ source, ...input }: StepInput & { source: ValueSource }, { extra, signal }) =>
+    extra.cleanupLock.holdWhile(async (): Promise<FieldValues> => {
+      const { schemaPair, payloads } = await readTargets(extra, input);
+      let list = EMPTY_VALUE_LIST;
+      for await (const chunk of readChunks(extra, payloads, signal)) {
+        const taskInput = { list, source, earlierSteps: input.earlierSteps, payloads: chunk };
+        list = await runSchemaTask(extra, schemaPair, 'addChunkToValues', taskInput);
+      }
+      const declaration = await runSchemaTask(extra, schemaPair, 'describeCandidateField', {
+        addresses: payloads.map(getPayloadAddress),
+        field: source.field,
+      });
+      return { ...list, ...declaration };
+    }),
+);
+
+export const readableDatesQuery = defineQuery('readableDates', (values: SeenValue[], { extra }) =>
+  extra.engineWorker.runTask('countReadableDates', values),
+);
