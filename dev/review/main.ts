@@ -1,4 +1,5 @@
 import { type Failure, FailureError } from '../../src/models/failure';
+import { describeTarget } from '../../src/pages/patches/run/describeTarget';
 import { describeFailure } from '../../src/pages/shared/actions/describeFailure';
 import { parseReviewOptions, USAGE } from './parseReviewOptions';
 import { runReview } from './runReview';
@@ -16,13 +17,19 @@ function describeRefusal(error: unknown): string {
 }
 
 async function printReview(): Promise<void> {
-  const { reportText, skipGroups, sideProblems } = await runReview(
+  const { reportText, skipGroups, sideProblems, recipeTargets, unexportedCount } = await runReview(
     parseReviewOptions(process.argv.slice(2)),
   );
   sideProblems.forEach(problem => console.error(problem));
   for (const { reason, count, items } of skipGroups) {
     const { name, detail = '' } = items[0];
     console.error(`Skipped ${count} (${reason}), starting with ${name}. ${detail}`.trimEnd());
+  }
+  for (const entry of recipeTargets.filter(({ state }) => state === 'undecided' || state === 'failed')) {
+    console.error(`Left ${entry.target.fileName} unchanged: ${describeTarget('recipe', entry)}`);
+  }
+  if (unexportedCount > 0) {
+    console.error(`Left ${unexportedCount} out of the output (not JSON).`);
   }
   process.stdout.write(reportText);
 }

@@ -7,7 +7,10 @@ export const USAGE = `Usage: npm run -s review -- OPTIONS
   --baseline FILE --candidate FILE   Two schemas, or two API descriptions
   --package FILE                     A project package, in place of the two schemas
   --payloads FILE                    A payload or a capture. Repeatable
-  --role incoming|outgoing|both      The role of two plain schemas`;
+  --role incoming|outgoing|both      The role of two plain schemas
+  --draft-recipe                     Draft a recipe, and apply it to the corpus
+  --recipe FILE                      Apply this recipe to the corpus
+  --output FILE                      Export the payloads as JSON Lines`;
 
 function parseRole(text: string | undefined): Role | undefined {
   const role = ROLES.find(name => name === text);
@@ -27,15 +30,22 @@ export function parseReviewOptions(args: string[]): ReviewOptions {
       package: { type: 'string' },
       payloads: { type: 'string', multiple: true, default: [] },
       role: { type: 'string' },
+      'draft-recipe': { type: 'boolean', default: false },
+      recipe: { type: 'string' },
+      output: { type: 'string' },
     },
   });
   const { baseline, candidate, package: packagePath, payloads: payloadPaths } = values;
-  const role = parseRole(values.role);
+  const { 'draft-recipe': draftsRecipe, recipe: recipePath, output: outputPath } = values;
+  if (draftsRecipe && recipePath !== undefined) {
+    throw new Error('Pass either --draft-recipe or --recipe, not both');
+  }
+  const options = { payloadPaths, role: parseRole(values.role), draftsRecipe, recipePath, outputPath };
   if (packagePath === undefined && baseline !== undefined && candidate !== undefined) {
-    return { source: { schemaPaths: { baseline, candidate } }, payloadPaths, role };
+    return { source: { schemaPaths: { baseline, candidate } }, ...options };
   }
   if (packagePath !== undefined && baseline === undefined && candidate === undefined) {
-    return { source: { packagePath }, payloadPaths, role };
+    return { source: { packagePath }, ...options };
   }
   throw new Error('Pass either --baseline and --candidate, or --package');
 }

@@ -1,14 +1,17 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { copyFile, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Role, SchemaSide } from '../../src/engine/schema/types';
 import type { SkipGroup } from '../../src/formats/capture/skippedItems';
+import { FailureError } from '../../src/models/failure';
+import type { ClassifiedTarget } from '../../src/models/patchRun';
 import { SCHEMA_SIDES } from '../../src/models/schema';
 import { listSideProblems } from '../../src/pages/comparison/describeSide';
 import { chooseSideFiles } from '../../src/store/comparison/chooseSide';
 import { compareVersions } from '../../src/store/comparison/compareVersions';
 import { type AppStore, createAppStore } from '../../src/store/createAppStore';
 import { openPackage } from '../../src/store/packages/openPackage';
+import { exportPayloads } from '../../src/store/payloads/exportPayloads';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { exportReport } from '../../src/store/reports/exportReport';
 import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
@@ -20,6 +23,7 @@ import {
 } from '../../src/store/state/comparisonSlice';
 import { startComparison } from '../../src/store/state/navigationSlice';
 import { addPayloads } from './addPayloads';
+import { applyReviewRecipe } from './applyReviewRecipe';
 import { createNodeFileService, type NodeFileService } from './createNodeFileService';
 import { createNodeServices } from './createNodeServices';
 
@@ -27,10 +31,22 @@ export type ReviewOptions = {
   source: { packagePath: string } | { schemaPaths: Record<SchemaSide, string> };
   payloadPaths: string[];
   role?: Role;
+  draftsRecipe?: boolean;
+  recipePath?: string;
+  outputPath?: string;
 };
 
-/** `skipGroups` is what the app's import summaries would list, and `sideProblems` what Compare would. */
-export type Review = { reportText: string; skipGroups: SkipGroup[]; sideProblems: string[] };
+export type Review = {
+  reportText: string;
+  /** What the app's import summaries would list. */
+  skipGroups: SkipGroup[];
+  /** What Compare would list. */
+  sideProblems: string[];
+  /** The targets of the recipe's run. */
+  recipeTargets: ClassifiedTarget[];
+  /** The payloads that the output leaves out, because they do not parse. */
+  unexportedCount: number;
+};
 
 type ReplayedProject = { projectId: string; skipGroups: SkipGroup[] };
 
@@ -85,20 +101,30 @@ function describeSideProblems(store: AppStore): string[] {
 
 async function reviewInDirectory(options: ReviewOptions, directory: string): Promise<Review> {
   let reportText = '';
+  const { source, draftsRecipe, recipePath, outputPath } = options;
   const fileService = createNodeFileService(directory, async path => {
-    reportText = await readFile(path, 'utf8');
+    if (outputPath !== undefined && path.endsWith('.jsonl')) {
+      await copyFile(path, outputPath).catch(() => {
+        throw new FailureError({ code: 'fileUnwritable', fileName: outputPath });
+      });
+    } else {
+      reportText = await readFile(path, 'utf8');
+    }
   });
   const store = createAppStore(await createNodeServices(fileService));
   await store.dispatch(startupQuery.initiate()).unwrap();
 
-  const { source } = options;
   const { projectId, skipGroups } = await ('packagePath' in source
     ? replayPackage({ store, fileService }, source.packagePath, options)
     : replayComparison({ store, fileService }, source.schemaPaths, options));
+  const sideProblems = describeSideProblems(store);
+  const recipeFile = recipePath === undefined ? null : await fileService.copyInputFile(recipePath);
+  const recipeTargets = draftsRecipe || recipeFile !== null ? await applyReviewRecipe(store, projectId, recipeFile) : [];
+  const exported = outputPath === undefined ? null : await store.dispatch(exportPayloads({ projectId, format: 'jsonl' })).unwrap();
   await store
     .dispatch(exportReport({ projectId, format: 'json', filter: { kind: 'all' } }))
     .unwrap();
-  return { reportText, skipGroups, sideProblems: describeSideProblems(store) };
+  return { reportText, skipGroups, sideProblems, recipeTargets, unexportedCount: exported?.skippedCount ?? 0 };
 }
 
 /** Takes the steps of a user through the app's own store. A refusal rejects with its Failure. */

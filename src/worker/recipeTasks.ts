@@ -1,6 +1,6 @@
 import { encodeCause, findCauses } from '../engine/causes/findCauses';
 import type { DiscardedValues, PatchFailure } from '../engine/patch/types';
-import { applyRecipe } from '../engine/recipe/applyRecipe';
+import { previewRecipe } from '../engine/recipe/applyRecipe';
 import type { Recipe, RecipeStep, StepOutcome, UndecidedValue } from '../engine/recipe/types';
 import type { Replayer } from '../engine/replay/createReplayer';
 import type { PayloadReplay } from '../engine/replay/types';
@@ -47,7 +47,7 @@ function previewPayload(
   const text = decodeUtf8(payload.bytes);
   const before = replayer.replayPayload(text, payload.inspection, payload);
   const routeLabel = before.route ? formatRouteLabel(before.route) : null;
-  const applied = applyRecipe(text, { steps }, routeLabel);
+  const applied = previewRecipe(text, { steps }, routeLabel);
   const resultText = applied.ok ? applied.resultText : text;
   const isChanged = resultText !== text;
   const result: PayloadPreview['result'] = applied.ok
@@ -81,7 +81,7 @@ export function parseRecipeFile(bytes: Uint8Array): FormatResult<Recipe> {
 }
 
 /** Answers for a prefix of `payloads`, each of which parses. */
-export const previewRecipe = defineSchemaTask(
+export const previewPayloads = defineSchemaTask(
   (pair, input: { steps: RecipeStep[]; payloads: EncodedPayload[] }): PayloadPreview[] =>
     mapUntilChunkIsFull(
       input.payloads,

@@ -4,7 +4,7 @@ import { readReviewReport } from './readReviewReport';
 import { runSuites, type SuiteCase } from './suiteCases';
 
 /** The other areas of the file describe features that the app does not have. */
-const SUPPORTED_AREAS = ['report', 'dialect', 'api'];
+const SUPPORTED_AREAS = ['report', 'dialect', 'api', 'recipe'];
 
 function selectMembers(object, expected) {
   return Object.fromEntries(Object.keys(expected).map(name => [name, object?.[name]]));
@@ -25,6 +25,7 @@ const READERS = {
       .filter(direction => direction !== null)
       .sort(),
   changePayloadCount: report => Math.max(0, ...report.changes.map(change => change.payloadCount)),
+  output: report => report.output,
   absentText: (report, expected) => expected.filter(text => !JSON.stringify(report).includes(text)),
 };
 

@@ -1,5 +1,8 @@
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { applyPatch } from '../../src/store/patches/applyPatch';
+import { fetchQuery } from '../../src/store/core/queries';
+import { createRecipe } from '../../src/store/recipes/manageRecipes';
+import { recipeListQuery } from '../../src/store/recipes/recipeListQuery';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { saveSettings } from '../../src/store/settings/saveSettings';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
@@ -21,6 +24,14 @@ export const HALF_CHUNK_LENGTH = 530_000;
 /** Longer than a database page, so that storing it makes the file grow. */
 export const DRAFT_TEXT = `{"title":"${'d'.repeat(9000)}"}`;
 
+export const RECIPE = {
+  name: 'Totals',
+  steps: [
+    { kind: 'move', field: '/amount', to: '/total' },
+    { kind: 'map', field: '/total', mappings: [{ from: '0', to: null }] },
+  ],
+};
+
 export function createOrderText(amount: number, noteLength: number) {
   return `{"amount":${amount},"note":"${'n'.repeat(noteLength)}"}`;
 }
@@ -35,7 +46,7 @@ export function createAppendRequest(projectId: string, payloads: { id: string }[
   };
 }
 
-/** A project with a snapshot, a patch run, a stale replay and drafts, as a database and a package. */
+/** A project with a snapshot, a patch run, recipes, a stale replay and drafts, as a database and a package. */
 export async function createBase(noteLength: number) {
   const addTags = (text: string) => text.replace('{', '{"tags":[],');
   const app = await startStoreWithProject({
@@ -51,6 +62,9 @@ export async function createBase(noteLength: number) {
   await store.dispatch(createSnapshot({ projectId, label: 'Original' })).unwrap();
   await store.dispatch(runReplay({ projectId })).unwrap();
   await store.dispatch(applyPatch(createAppendRequest(projectId, payloads))).unwrap();
+  for (const recipeName of ['First', 'Second']) {
+    await store.dispatch(createRecipe({ projectId, recipeName, steps: RECIPE.steps })).unwrap();
+  }
   for (const draftKey of ['schema:candidate', 'newPayload', `payload:${payloads[0].id}`] as const) {
     store.dispatch(setDraftText({ projectId, draftKey, text: DRAFT_TEXT }));
   }
@@ -73,6 +87,7 @@ export async function startBaseApp({ projectId, packageBytes, databaseBytes }: B
   });
   await store.dispatch(openProject({ projectId })).unwrap();
   const { payloads, snapshots, patchRuns } = await readWorkspaceWithHistory(store);
+  const { recipes } = await fetchQuery(store.dispatch, recipeListQuery, projectId);
   return {
     store,
     services,
@@ -81,6 +96,7 @@ export async function startBaseApp({ projectId, packageBytes, databaseBytes }: B
     payloads,
     snapshotId: snapshots[0].id,
     runId: patchRuns[0].id,
+    recipeId: recipes[0].id,
   };
 }
 

@@ -1,3 +1,4 @@
+import { formatRecipe } from '../../src/engine/recipe/file/formatRecipe';
 import {
   adaptCaptureOptions,
   DEFAULT_CAPTURE_OPTIONS,
@@ -16,12 +17,16 @@ import { exportPatchRun } from '../../src/store/patches/exportPatchRun';
 import { addPayload } from '../../src/store/payloads/addPayload';
 import { assignPayloads } from '../../src/store/payloads/assignPayloads';
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
+import { exportPayloads } from '../../src/store/payloads/exportPayloads';
 import { renamePayload } from '../../src/store/payloads/renamePayload';
 import { savePayload } from '../../src/store/payloads/savePayload';
 import { createProject } from '../../src/store/projects/createProject';
 import { deleteProject } from '../../src/store/projects/deleteProject';
 import { duplicateProject } from '../../src/store/projects/duplicateProject';
 import { renameProject } from '../../src/store/projects/renameProject';
+import { addStep, deleteStep, moveStep, replaceStep } from '../../src/store/recipes/editSteps';
+import { createRecipe, deleteRecipe, renameRecipe, switchRecipe } from '../../src/store/recipes/manageRecipes';
+import { exportRecipe, importRecipe } from '../../src/store/recipes/recipeFiles';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { exportReport } from '../../src/store/reports/exportReport';
 import { createSampleProject } from '../../src/store/sample/createSampleProject';
@@ -51,6 +56,7 @@ import {
   createOrderText,
   DRAFT_TEXT,
   HALF_CHUNK_LENGTH,
+  RECIPE,
 } from './startBaseApp';
 
 export type Workflow = {
@@ -83,6 +89,7 @@ const API_PACKAGE_BYTES = zipFiles({
   'candidate.json': `{"openapi":"3.1.0"${' '.repeat(LIMITS.documentBytes)}}`,
 });
 const side = 'candidate';
+const step = { kind: 'set', field: '/meta', value: DRAFT_TEXT };
 const LARGE = { needsLargeCorpus: true };
 
 /** Every workflow that writes to the database or to a file. */
@@ -171,6 +178,21 @@ export const WORKFLOWS: Workflow[] = [
   defineWorkflow('delete patch run', ({ projectId, runId }) =>
     deletePatchRun({ projectId, runId }),
   ),
+  defineWorkflow('add step', ({ projectId }) => addStep({ projectId, step })),
+  defineWorkflow('replace step', ({ projectId }) => replaceStep({ projectId, stepIndex: 0, step })),
+  defineWorkflow('move step', ({ projectId }) => moveStep({ projectId, stepIndex: 0, toIndex: 1 })),
+  defineWorkflow('delete step', ({ projectId }) => deleteStep({ projectId, stepIndex: 0 })),
+  defineWorkflow('create recipe', ({ projectId }) => createRecipe({ projectId, recipeName: 'Next' })),
+  defineWorkflow('rename recipe', ({ projectId, recipeId }) => renameRecipe({ projectId, recipeId, recipeName: 'Next' })),
+  defineWorkflow('switch recipe', ({ projectId, recipeId }) => switchRecipe({ projectId, recipeId })),
+  defineWorkflow('delete recipe', ({ projectId, recipeId }) => deleteRecipe({ projectId, recipeId })),
+  defineWorkflow('import recipe', ({ projectId, files }) => importRecipe({ projectId, file: { ...files[0] } }), {
+    listFiles: () => [{ name: 'Totals.recipe.json', content: formatRecipe(RECIPE) }],
+  }),
+  defineWorkflow('export recipe', ({ projectId, recipeId }) => exportRecipe({ projectId, recipeId, destination: 'save' })),
+  defineWorkflow('apply recipe', ({ projectId, payloads }) => applyPatch({ projectId, recipe: RECIPE, payloadIds: payloads.map(({ id }) => id) }), LARGE),
+  defineWorkflow('export JSON Lines', ({ projectId }) => exportPayloads({ projectId, format: 'jsonl' }), LARGE),
+  defineWorkflow('export zip', ({ projectId }) => exportPayloads({ projectId, format: 'zip' })),
   defineWorkflow('create snapshot', ({ projectId }) =>
     createSnapshot({ projectId, label: 'Next' }),
   ),

@@ -37,6 +37,7 @@ const KIND_LABELS: Record<DestinationDialogProps['kind'], string> = {
   capture: 'Capture of payloads',
   yaml: 'YAML file',
   description: 'API description',
+  recipe: 'Recipe',
 };
 
 /** Asks which project the file belongs to, and what it is there. */
@@ -59,7 +60,7 @@ export function DestinationDialog({
   const [isNamingProject, setIsNamingProject] = useState(false);
 
   function confirmChoice(): void {
-    if (projectId === null && kind === 'description' && role !== 'payload') {
+    if (projectId === null && kind === 'description' && (role === 'baseline' || role === 'candidate')) {
       onCompare(role);
     } else if (projectId === null) {
       setIsNamingProject(true);

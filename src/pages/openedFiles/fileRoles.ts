@@ -2,7 +2,7 @@ import type { SchemaSide } from '../../engine/schema/types';
 import { SIDE_LABELS } from '../../models/labels';
 import type { OpenedFileKind } from '../../store/state/openedFilesSlice';
 
-export type FileRole = 'payload' | SchemaSide;
+export type FileRole = 'payload' | 'recipe' | SchemaSide;
 
 export type FileDestination = { projectId: string; role: FileRole };
 
@@ -22,4 +22,5 @@ export const FILE_ROLES: Record<Exclude<OpenedFileKind, 'package'>, RoleOption[]
   capture: [{ value: 'payload', label: 'Payloads' }],
   yaml: DOCUMENT_ROLES,
   description: [...SCHEMA_ROLES, { value: 'payload', label: 'Payload' }],
+  recipe: [{ value: 'recipe', label: 'Recipe' }],
 };

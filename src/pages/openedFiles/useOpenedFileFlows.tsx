@@ -2,14 +2,18 @@ import { type ReactNode, useState } from 'react';
 import type { SchemaSide } from '../../engine/schema/types';
 import { chooseSideFiles } from '../../store/comparison/chooseSide';
 import { useAppDispatch, useAppStore } from '../../store/hooks';
+import { importRecipe } from '../../store/recipes/recipeFiles';
 import { selectLocation, showProject, startComparison } from '../../store/state/navigationSlice';
 import { type LocalFile, removeOpenedFile } from '../../store/state/openedFilesSlice';
+import { setPatchTab } from '../../store/state/patchesSlice';
 import { openProject } from '../../store/workspace/openProject';
 import { useImportFiles } from '../corpus/list/useImportFiles';
 import { useOpenPackage } from '../projects/useOpenPackage';
 import { useSchemaImport } from '../schemas/import/useSchemaImport';
 import { useRunAction } from '../shared/actions/useRunAction';
 import type { FileDestination } from './fileRoles';
+
+const ROLE_SECTIONS = { payload: 'corpus', recipe: 'patch', baseline: 'schemas', candidate: 'schemas' } as const;
 
 type QueuedFile = { id: string; files: LocalFile[] };
 
@@ -44,8 +48,13 @@ export function useOpenedFileFlows(): OpenedFileFlows {
     { projectId, role }: FileDestination,
   ): Promise<void> {
     const loading = dispatch(openProject({ projectId }));
-    dispatch(showProject({ projectId, section: role === 'payload' ? 'corpus' : 'schemas' }));
+    dispatch(showProject({ projectId, section: ROLE_SECTIONS[role] }));
     await loading;
+    if (role === 'recipe') {
+      dispatch(setPatchTab('steps'));
+      await runAction(importRecipe({ projectId, file: files[0] }));
+      return;
+    }
     await (role === 'payload'
       ? payloadFlow.startImport({ projectId, files })
       : schemaFlow.startImport({ projectId, side: role, files }));

@@ -1,3 +1,4 @@
+import { RECIPE_FORMAT } from '../../engine/recipe/file/recipeFile';
 import { decodeHead } from '../../formats/capture/decodeHead';
 import { isCaptureFileName, isZipFileName } from '../../formats/capture/fileNames';
 import { isCaptureContent } from '../../formats/capture/isCaptureContent';
@@ -15,6 +16,7 @@ import type { UsableFile } from '../state/openedFilesSlice';
 
 const HEAD_BYTES = 64 * 1024;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const RECIPE_MARKER = new RegExp(`"format"\\s*:\\s*"${RECIPE_FORMAT}"`);
 
 /**
  * A known extension decides, or else the content. The import flows know an archive by its name,
@@ -76,7 +78,7 @@ function recognizeText(file: LocalFile, head: Uint8Array): UsableFile {
       'Schemaproof opens project packages, JSON, YAML, JSON Lines, HAR and zip files, and this is none of them.';
     throw createUnusableError(file, reason);
   }
-  return { kind: 'json', file };
+  return { kind: RECIPE_MARKER.test(decodeHead(head)) ? 'recipe' : 'json', file };
 }
 
 function createUnusableError(file: LocalFile, reason: string): FailureError {

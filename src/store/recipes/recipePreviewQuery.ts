@@ -29,7 +29,7 @@ async function computePreview(
       throw new FailureError({ code: 'cancelled' });
     }
     const payloads = chunk.map(getEncodedPayload);
-    return runSchemaTask(context, schemaPair, 'previewRecipe', { steps, payloads });
+    return runSchemaTask(context, schemaPair, 'previewPayloads', { steps, payloads });
   });
   const collector = new PreviewCollector(steps.length);
   for await (const chunk of chunks) {

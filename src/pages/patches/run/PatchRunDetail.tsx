@@ -5,11 +5,9 @@ import { FilterChips } from '../../../Components/controls/FilterChips';
 import { MenuButton } from '../../../Components/dialogs/MenuButton';
 import { Banner } from '../../../Components/feedback/Banner';
 import { formatDateTime } from '../../../Components/formatters/formatTime';
-import { Card } from '../../../Components/layout/Card';
 import { CardSegment } from '../../../Components/layout/CardSegment';
 import { DeferredMount } from '../../../Components/layout/DeferredMount';
 import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
-import { ListRow } from '../../../Components/layout/ListRow';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { formatQuantity } from '../../../models/formatCount';
@@ -19,8 +17,6 @@ import type {
   PatchRun,
   TargetState,
 } from '../../../models/patchRun';
-import { useAppDispatch } from '../../../store/hooks';
-import { pushDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { StaleBanner } from '../../shared/replay/StaleBanner';
@@ -29,6 +25,7 @@ import { PatchStatusCard } from '../common/PatchStatusCard';
 import { TARGET_APPEARANCE, TARGET_STATES } from '../common/targetAppearance';
 import { describeRunStatus } from './describeRunStatus';
 import { InverseBar } from './InverseBar';
+import { RunSourceCard } from './RunSourceCard';
 import { TargetDialog } from './TargetDialog';
 import { TargetRow } from './TargetRow';
 import { usePatchRunMenu } from './usePatchRunMenu';
@@ -36,7 +33,6 @@ import { usePatchRunMenu } from './usePatchRunMenu';
 type PatchRunDetailProps = { run: PatchRun; entries: ClassifiedTarget[] };
 
 export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElement {
-  const dispatch = useAppDispatch();
   const menu = usePatchRunMenu(run, entries);
   const [filter, setFilter] = useState<TargetState | 'all'>('all');
   const [openTarget, setOpenTarget] = useState<ChangedPatchTarget | null>(null);
@@ -54,13 +50,6 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
   const kind = getRunKind(run);
   const time = formatDateTime(run.appliedAt);
 
-  function showPatch(): void {
-    const source = { sha256: run.patchSha };
-    dispatch(
-      pushDetail({ kind: 'document', title: run.recipeName ?? 'Patch', subtitle: time, source }),
-    );
-  }
-
   const header = (
     <>
       <View style={styles.block}>
@@ -76,15 +65,7 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
           style={styles.block}
         />
       )}
-      <Card>
-        <ListRow
-          hasChevron
-          accessibilityLabel={`View ${kind}`}
-          title={`View ${kind}`}
-          subtitle={run.expandsWildcards ? 'Wildcards were on' : undefined}
-          onPress={showPatch}
-        />
-      </Card>
+      <RunSourceCard run={run} />
       <SectionHeading title="Targets" />
       {groups.length > 1 && (
         <FilterChips<TargetState | 'all'>
