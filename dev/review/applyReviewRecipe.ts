@@ -23,7 +23,9 @@ export async function applyReviewRecipe(
   if (file !== null) {
     await store.dispatch(importRecipe({ projectId, file })).unwrap();
   } else {
-    const { addedCount } = await store.dispatch(draftRecipe({ projectId, mode: 'replace' })).unwrap();
+    const { addedCount } = await store
+      .dispatch(draftRecipe({ projectId, mode: 'replace' }))
+      .unwrap();
     // An empty draft keeps the steps of a package's own recipe, which were not asked for.
     if (addedCount === 0) {
       return [];
@@ -31,11 +33,15 @@ export async function applyReviewRecipe(
   }
   const { current: recipe } = await fetchQuery(store.dispatch, recipeListQuery, projectId);
   const { payloads } = selectLoadedWorkspace(store.getState());
-  const payloadIds = listTargets(payloads, selectRecipeSelection(store.getState())).map(({ id }) => id);
+  const payloadIds = listTargets(payloads, selectRecipeSelection(store.getState())).map(
+    ({ id }) => id,
+  );
   if (recipe === null || payloadIds.length === 0) {
     return [];
   }
-  const { patchRunId: runId } = await store.dispatch(applyPatch({ projectId, recipe, payloadIds })).unwrap();
+  const { patchRunId: runId } = await store
+    .dispatch(applyPatch({ projectId, recipe, payloadIds }))
+    .unwrap();
   await store.dispatch(runReplay({ projectId })).unwrap();
   return (await fetchQuery(store.dispatch, patchRunQuery, { projectId, runId }))?.entries ?? [];
 }

@@ -25,7 +25,9 @@ async function printReview(): Promise<void> {
     const { name, detail = '' } = items[0];
     console.error(`Skipped ${count} (${reason}), starting with ${name}. ${detail}`.trimEnd());
   }
-  for (const entry of recipeTargets.filter(({ state }) => state === 'undecided' || state === 'failed')) {
+  for (const entry of recipeTargets.filter(
+    ({ state }) => state === 'undecided' || state === 'failed',
+  )) {
     console.error(`Left ${entry.target.fileName} unchanged: ${describeTarget('recipe', entry)}`);
   }
   if (unexportedCount > 0) {

@@ -40,7 +40,13 @@ export function parseReviewOptions(args: string[]): ReviewOptions {
   if (draftsRecipe && recipePath !== undefined) {
     throw new Error('Pass either --draft-recipe or --recipe, not both');
   }
-  const options = { payloadPaths, role: parseRole(values.role), draftsRecipe, recipePath, outputPath };
+  const options = {
+    payloadPaths,
+    role: parseRole(values.role),
+    draftsRecipe,
+    recipePath,
+    outputPath,
+  };
   if (packagePath === undefined && baseline !== undefined && candidate !== undefined) {
     return { source: { schemaPaths: { baseline, candidate } }, ...options };
   }

@@ -119,12 +119,24 @@ async function reviewInDirectory(options: ReviewOptions, directory: string): Pro
     : replayComparison({ store, fileService }, source.schemaPaths, options));
   const sideProblems = describeSideProblems(store);
   const recipeFile = recipePath === undefined ? null : await fileService.copyInputFile(recipePath);
-  const recipeTargets = draftsRecipe || recipeFile !== null ? await applyReviewRecipe(store, projectId, recipeFile) : [];
-  const exported = outputPath === undefined ? null : await store.dispatch(exportPayloads({ projectId, format: 'jsonl' })).unwrap();
+  const recipeTargets =
+    draftsRecipe || recipeFile !== null
+      ? await applyReviewRecipe(store, projectId, recipeFile)
+      : [];
+  const exported =
+    outputPath === undefined
+      ? null
+      : await store.dispatch(exportPayloads({ projectId, format: 'jsonl' })).unwrap();
   await store
     .dispatch(exportReport({ projectId, format: 'json', filter: { kind: 'all' } }))
     .unwrap();
-  return { reportText, skipGroups, sideProblems, recipeTargets, unexportedCount: exported?.skippedCount ?? 0 };
+  return {
+    reportText,
+    skipGroups,
+    sideProblems,
+    recipeTargets,
+    unexportedCount: exported?.skippedCount ?? 0,
+  };
 }
 
 /** Takes the steps of a user through the app's own store. A refusal rejects with its Failure. */

@@ -25,7 +25,12 @@ import { deleteProject } from '../../src/store/projects/deleteProject';
 import { duplicateProject } from '../../src/store/projects/duplicateProject';
 import { renameProject } from '../../src/store/projects/renameProject';
 import { addStep, deleteStep, moveStep, replaceStep } from '../../src/store/recipes/editSteps';
-import { createRecipe, deleteRecipe, renameRecipe, switchRecipe } from '../../src/store/recipes/manageRecipes';
+import {
+  createRecipe,
+  deleteRecipe,
+  renameRecipe,
+  switchRecipe,
+} from '../../src/store/recipes/manageRecipes';
 import { exportRecipe, importRecipe } from '../../src/store/recipes/recipeFiles';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { exportReport } from '../../src/store/reports/exportReport';
@@ -182,16 +187,39 @@ export const WORKFLOWS: Workflow[] = [
   defineWorkflow('replace step', ({ projectId }) => replaceStep({ projectId, stepIndex: 0, step })),
   defineWorkflow('move step', ({ projectId }) => moveStep({ projectId, stepIndex: 0, toIndex: 1 })),
   defineWorkflow('delete step', ({ projectId }) => deleteStep({ projectId, stepIndex: 0 })),
-  defineWorkflow('create recipe', ({ projectId }) => createRecipe({ projectId, recipeName: 'Next' })),
-  defineWorkflow('rename recipe', ({ projectId, recipeId }) => renameRecipe({ projectId, recipeId, recipeName: 'Next' })),
-  defineWorkflow('switch recipe', ({ projectId, recipeId }) => switchRecipe({ projectId, recipeId })),
-  defineWorkflow('delete recipe', ({ projectId, recipeId }) => deleteRecipe({ projectId, recipeId })),
-  defineWorkflow('import recipe', ({ projectId, files }) => importRecipe({ projectId, file: { ...files[0] } }), {
-    listFiles: () => [{ name: 'Totals.recipe.json', content: formatRecipe(RECIPE) }],
-  }),
-  defineWorkflow('export recipe', ({ projectId, recipeId }) => exportRecipe({ projectId, recipeId, destination: 'save' })),
-  defineWorkflow('apply recipe', ({ projectId, payloads }) => applyPatch({ projectId, recipe: RECIPE, payloadIds: payloads.map(({ id }) => id) }), LARGE),
-  defineWorkflow('export JSON Lines', ({ projectId }) => exportPayloads({ projectId, format: 'jsonl' }), LARGE),
+  defineWorkflow('create recipe', ({ projectId }) =>
+    createRecipe({ projectId, recipeName: 'Next' }),
+  ),
+  defineWorkflow('rename recipe', ({ projectId, recipeId }) =>
+    renameRecipe({ projectId, recipeId, recipeName: 'Next' }),
+  ),
+  defineWorkflow('switch recipe', ({ projectId, recipeId }) =>
+    switchRecipe({ projectId, recipeId }),
+  ),
+  defineWorkflow('delete recipe', ({ projectId, recipeId }) =>
+    deleteRecipe({ projectId, recipeId }),
+  ),
+  defineWorkflow(
+    'import recipe',
+    ({ projectId, files }) => importRecipe({ projectId, file: { ...files[0] } }),
+    {
+      listFiles: () => [{ name: 'Totals.recipe.json', content: formatRecipe(RECIPE) }],
+    },
+  ),
+  defineWorkflow('export recipe', ({ projectId, recipeId }) =>
+    exportRecipe({ projectId, recipeId, destination: 'save' }),
+  ),
+  defineWorkflow(
+    'apply recipe',
+    ({ projectId, payloads }) =>
+      applyPatch({ projectId, recipe: RECIPE, payloadIds: payloads.map(({ id }) => id) }),
+    LARGE,
+  ),
+  defineWorkflow(
+    'export JSON Lines',
+    ({ projectId }) => exportPayloads({ projectId, format: 'jsonl' }),
+    LARGE,
+  ),
   defineWorkflow('export zip', ({ projectId }) => exportPayloads({ projectId, format: 'zip' })),
   defineWorkflow('create snapshot', ({ projectId }) =>
     createSnapshot({ projectId, label: 'Next' }),

@@ -22,13 +22,20 @@ test('JSON Lines has one line per payload in corpus order, with numbers and esca
 });
 
 test('JSON Lines counts the payloads that it leaves out', async () => {
-  expect(await exportFile({ format: 'jsonl' })).toMatchObject({ fileName: 'Orders-payloads.jsonl', skippedCount: 1 });
+  expect(await exportFile({ format: 'jsonl' })).toMatchObject({
+    fileName: 'Orders-payloads.jsonl',
+    skippedCount: 1,
+  });
 });
 
 test('a zip has the exact bytes of every payload', async () => {
   const { bytes } = await exportFile({ format: 'zip' });
 
-  expect(unzipTexts(bytes)).toEqual({ '0001-z.json': PAYLOADS.z, '0002-broken.json': PAYLOADS.broken, '0003-a.json': PAYLOADS.a });
+  expect(unzipTexts(bytes)).toEqual({
+    '0001-z.json': PAYLOADS.z,
+    '0002-broken.json': PAYLOADS.broken,
+    '0003-a.json': PAYLOADS.a,
+  });
 });
 
 test('a zip of a selection has only those payloads', async () => {

@@ -60,7 +60,11 @@ export function DestinationDialog({
   const [isNamingProject, setIsNamingProject] = useState(false);
 
   function confirmChoice(): void {
-    if (projectId === null && kind === 'description' && (role === 'baseline' || role === 'candidate')) {
+    if (
+      projectId === null &&
+      kind === 'description' &&
+      (role === 'baseline' || role === 'candidate')
+    ) {
       onCompare(role);
     } else if (projectId === null) {
       setIsNamingProject(true);

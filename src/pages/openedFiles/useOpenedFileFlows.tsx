@@ -13,7 +13,12 @@ import { useSchemaImport } from '../schemas/import/useSchemaImport';
 import { useRunAction } from '../shared/actions/useRunAction';
 import type { FileDestination } from './fileRoles';
 
-const ROLE_SECTIONS = { payload: 'corpus', recipe: 'patch', baseline: 'schemas', candidate: 'schemas' } as const;
+const ROLE_SECTIONS = {
+  payload: 'corpus',
+  recipe: 'patch',
+  baseline: 'schemas',
+  candidate: 'schemas',
+} as const;
 
 type QueuedFile = { id: string; files: LocalFile[] };
 

@@ -6,7 +6,8 @@ import { clearAllProjectStates } from './openProjectSlice';
 export type { LocalFile };
 
 /** An `archive` is a zip of payloads or schemas. `json` includes JSONC. A `description` is JSON or YAML. */
-export type OpenedFileKind = 'package' | 'json' | 'capture' | 'archive' | 'yaml' | 'description' | 'recipe';
+export type OpenedFileKind =
+  'package' | 'json' | 'capture' | 'archive' | 'yaml' | 'description' | 'recipe';
 
 export type UsableFile = { kind: OpenedFileKind; file: LocalFile };
 

@@ -29,7 +29,11 @@ test('the dry run of a JSON Patch counts the values that it would discard', asyn
 
   const { discarded } = await harness.runDryRun([{ op: 'replace', path: '/id', value: 3 }]);
 
-  expect(discarded).toMatchObject({ count: 2, payloadCount: 2, examples: [{ valueText: '"12"' }, { valueText: '"007"' }] });
+  expect(discarded).toMatchObject({
+    count: 2,
+    payloadCount: 2,
+    examples: [{ valueText: '"12"' }, { valueText: '"007"' }],
+  });
 });
 
 test('a run changes the payloads without an undecided value', async () => {
@@ -72,7 +76,10 @@ test('the migrated payloads of a run leave out an undecided one', async () => {
 
   await store.dispatch(exportPatchRun({ ...(await readRunAddress()), kind: 'migrated-payloads' }));
 
-  expect(Object.keys(unzipTexts(services.fileService.savedFiles[0].bytes))).toEqual(['0001-text.json', '0003-integer.json']);
+  expect(Object.keys(unzipTexts(services.fileService.savedFiles[0].bytes))).toEqual([
+    '0001-text.json',
+    '0003-integer.json',
+  ]);
 });
 
 test('the recipe of a run can become the current one', async () => {

@@ -38,14 +38,19 @@ test('gives a step its count and a real before and after', async () => {
 test('lists an undecided value under its step, and not as a cause', async () => {
   const { steps, causes } = await readPreview(ID_PROJECT, [CONVERT_ID]);
 
-  expect(steps[0].undecided).toMatchObject({ payloadIds: ['padded'], examples: [{ valueText: '"007"' }] });
+  expect(steps[0].undecided).toMatchObject({
+    payloadIds: ['padded'],
+    examples: [{ valueText: '"007"' }],
+  });
   expect(causes).toEqual([]);
 });
 
 test('groups what still fails by cause, also where the baseline has the same error', async () => {
   const { causes } = await readPreview({ ...ID_PROJECT, baseline: ID_PROJECT.candidate }, []);
 
-  expect(causes).toMatchObject([{ instancePattern: '/id', keyword: 'type', payloadIds: ['text', 'padded'] }]);
+  expect(causes).toMatchObject([
+    { instancePattern: '/id', keyword: 'type', payloadIds: ['text', 'padded'] },
+  ]);
 });
 
 test('lists the payloads that pass today and would fail', async () => {
@@ -64,7 +69,10 @@ test('counts the discarded values, and shows some', async () => {
 test('covers only the selected targets', async () => {
   const selection = { kind: 'payloads', payloadIds: ['text'], label: null };
 
-  expect(await readPreview(ID_PROJECT, [CONVERT_ID], selection)).toMatchObject({ targetCount: 1, passingAfterCount: 1 });
+  expect(await readPreview(ID_PROJECT, [CONVERT_ID], selection)).toMatchObject({
+    targetCount: 1,
+    passingAfterCount: 1,
+  });
 });
 
 test.each(['baseline', 'candidate'])('no payload passes when the %s fails closed', async side => {
@@ -85,9 +93,10 @@ test('in an API, a step keeps to its route and an unmatched payload is not check
     createHarEntry({ url: `https://example.com/${path}`, content: createJsonBody('{"id":"1"}') }),
   );
 
-  const preview = await readPreview({ baseline: api, candidate: api, traffic: createHar(entries) }, [
-    { ...CONVERT_ID, route: 'GET /a 200 response' },
-  ]);
+  const preview = await readPreview(
+    { baseline: api, candidate: api, traffic: createHar(entries) },
+    [{ ...CONVERT_ID, route: 'GET /a 200 response' }],
+  );
 
   expect(preview).toMatchObject({
     changedCount: 1,
@@ -104,11 +113,13 @@ test('sums several chunks', async () => {
 });
 
 test('a preview that lost its subscriber sends no further chunk', async () => {
-  const { store, services, projectId } = await startRecipeHarness({ payloads: createPayloads(600) });
+  const { store, services, projectId } = await startRecipeHarness({
+    payloads: createPayloads(600),
+  });
   const request = { projectId, inputRevision: 0, steps: [CONVERT_ID], selection: { kind: 'all' } };
   const pause = services.engineWorker.pauseNextTask('previewPayloads');
   const subscription = store.dispatch(recipePreviewQuery.initiate(request));
-  await pause.isReached;
+  await pause.started;
   const runTask = jest.spyOn(services.engineWorker, 'runTask');
 
   subscription.unsubscribe();
@@ -116,6 +127,8 @@ test('a preview that lost its subscriber sends no further chunk', async () => {
   pause.resume();
   await waitUntilIdle(store);
 
-  const sentTexts = runTask.mock.calls.flatMap(([, input]) => input.payloads).map(({ bytes }) => Buffer.from(bytes).toString());
+  const sentTexts = runTask.mock.calls
+    .flatMap(([, input]) => input.payloads)
+    .map(({ bytes }) => Buffer.from(bytes).toString());
   expect(sentTexts).not.toContain('{"id":"599"}');
 });

@@ -52,7 +52,13 @@ export function RunSourceCard({ run }: { run: PatchRun }): ReactElement {
           trailing={<Text variant="caption" color="textSecondary">{`Step ${index + 1}`}</Text>}
         />
       ))}
-      <ListRow hasChevron accessibilityLabel={title} title={title} subtitle={getNote()} onPress={showSource} />
+      <ListRow
+        hasChevron
+        accessibilityLabel={title}
+        title={title}
+        subtitle={getNote()}
+        onPress={showSource}
+      />
     </Card>
   );
 }

@@ -3,7 +3,10 @@ import { capitalize } from '../../../engine/text/capitalize';
 import type { ClassifiedTarget } from '../../../models/patchRun';
 import { describeUndecidedValue, formatPosition, type SourceKind } from '../common/describeSource';
 
-export function describeTarget(kind: SourceKind, { state, target, currentSha }: ClassifiedTarget): string {
+export function describeTarget(
+  kind: SourceKind,
+  { state, target, currentSha }: ClassifiedTarget,
+): string {
   if (state === 'failed') {
     const { failedIndex, message } = target;
     return failedIndex === null
@@ -22,4 +25,3 @@ export function describeTarget(kind: SourceKind, { state, target, currentSha }: 
   }
   return state === 'applied' ? `${before} → ${after}` : `${after} → ${before}`;
 }
-
