@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { formatRecipe } from '../../src/engine/recipe/file/formatRecipe';
+import { fetchQuery } from '../../src/store/core/queries';
 import { savePackage } from '../../src/store/packages/savePackage';
+import { recipeListQuery } from '../../src/store/recipes/recipeListQuery';
 import { selectDrafts } from '../../src/store/state/draftsSlice';
 import { selectFirstDetail } from '../../src/store/state/navigationSlice';
 import { createFakeServices } from '../fakes/createFakeServices';
@@ -42,6 +45,17 @@ test('a JSON file becomes a payload of the open project', async () => {
 
   expect(await readPayloadTexts(store)).toEqual({ 'order.json': '{"amount":5}' });
   expect(services.fileService.countTemporaryFiles()).toBe(0);
+});
+
+test('a recipe file becomes the current recipe of the open project', async () => {
+  const { store, services, projectId } = await renderWorkspace();
+  const recipe = { name: 'Tidy', steps: [{ kind: 'remove', field: '/note' }] };
+  await openFiles(services, { name: 'Tidy.recipe.json', content: formatRecipe(recipe) });
+
+  await pressControl('Continue');
+
+  const { current } = await fetchQuery(store.dispatch, recipeListQuery, projectId);
+  expect(current).toMatchObject(recipe);
 });
 
 test('a JSON file becomes the candidate of a new project that is named after it', async () => {

@@ -25,6 +25,7 @@ test.each([
   ['1042', 'archive', '1042.zip', zipFiles({ 'manifest.json': '{}' })],
   ['broken.json', 'json', 'broken.json', 'not JSON'],
   ['1042', 'json', '1042', '\uFEFF\r\n{\r\n  "a": [1]\r\n}\r\n'],
+  ['a.json', 'recipe', 'a.json', '{\n  "format": "schemaproof-recipe"\n}'],
   ['long', 'json', 'long', LONG_TEXT],
   ['calls.NDJSON', 'capture', 'calls.NDJSON', '1\n2'],
   ['calls', 'capture', 'calls', '{"a":1}\r\n{"a":2}'],

@@ -10,6 +10,7 @@ import { MAIN_SCENARIOS } from './mainScenarios';
 import { OUTLINE_SCENARIOS } from './outlineScenarios';
 import { PATCH_SCENARIOS } from './patchScenarios';
 import { PROJECT_SCENARIOS } from './projectScenarios';
+import { RECIPE_RUN_SCENARIOS } from './recipeRunScenarios';
 import { REPLAY_SCENARIOS } from './replayScenarios';
 import type { Scenario } from './runScenario';
 import { SCHEMA_SCENARIOS } from './schemaScenarios';
@@ -30,5 +31,6 @@ export const SCENARIOS: Scenario[] = [
   ...REPLAY_SCENARIOS,
   ...API_REPLAY_SCENARIOS,
   ...PATCH_SCENARIOS,
+  ...RECIPE_RUN_SCENARIOS,
   ...SNAPSHOT_AND_REPORT_SCENARIOS,
 ];

@@ -13,6 +13,8 @@ export type ProjectContent = {
   candidate: string;
   /** The text of each payload, by file name. */
   payloads?: Record<string, string>;
+  /** The file of the current recipe. */
+  recipeText?: string;
 };
 
 /** Creates a project from the project list, and waits for its workspace. */
@@ -36,14 +38,14 @@ export async function openSampleApi(page: Page): Promise<void> {
 }
 
 export function createPackage(content: ProjectContent): TestFile {
-  const { name = 'Orders', baseline, candidate, payloads = {} } = content;
-  const manifest = { formatVersion: 1, name, createdAt: '2027-01-01T00:00:00.000Z' };
+  const { name = 'Orders', baseline, candidate, payloads = {}, recipeText } = content;
+  const manifest = { name, createdAt: '2027-01-01T00:00:00.000Z' };
+  const versionMembers = recipeText === undefined ? { formatVersion: 1 } : { formatVersion: 4, recipes: [{ entry: 'recipes/1.json' }] };
   const entries = [
-    ['manifest.json', JSON.stringify(manifest)],
+    ['manifest.json', JSON.stringify({ ...versionMembers, ...manifest })],
     ['baseline.json', baseline],
     ['candidate.json', candidate],
-    ['snapshots.json', '[]'],
-    ['patchruns.json', '[]'],
+    ...(recipeText === undefined ? [['snapshots.json', '[]'], ['patchruns.json', '[]']] : [['recipes/1.json', recipeText]]),
     ...Object.entries(payloads).map(([fileName, text]) => [`corpus/${fileName}`, text]),
   ];
   const files = Object.fromEntries(entries.map(([path, text]) => [path, strToU8(text)]));

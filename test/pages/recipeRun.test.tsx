@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+import { runDryRun } from '../../src/store/patches/runDryRun';
+import { addStep, replaceSteps } from '../../src/store/recipes/editSteps';
+import { showDetail } from '../../src/store/state/navigationSlice';
+import { CONVERT_ID, ID_PROJECT } from '../store/recipes/recipeHarness';
+import { pressControl, renderWorkspace, waitUntilSettled } from '../support/renderApp';
+import { getWorkspace } from '../support/startStore';
+
+async function renderDryRun(steps = [CONVERT_ID]) {
+  const app = await renderWorkspace({ ...ID_PROJECT, section: 'patch' });
+  const { store, projectId } = app;
+  const payloadIds = getWorkspace(store).payloads.map(payload => payload.id);
+  await waitUntilSettled(async () => {
+    const recipe = await store.dispatch(replaceSteps({ projectId, steps })).unwrap();
+    await store.dispatch(runDryRun({ projectId, recipe, payloadIds }));
+    store.dispatch(showDetail({ kind: 'dryRun' }));
+  });
+  return app;
+}
+
+test('a dry run groups the undecided payloads by step', async () => {
+  await renderDryRun();
+
+  expect(await screen.findByText('Applies to 1, 1 undecided')).toBeOnTheScreen();
+  expect(screen.getByText('Undecided at step 1')).toBeOnTheScreen();
+});
+
+test('a dry run says how many values would be discarded', async () => {
+  await renderDryRun([{ kind: 'remove', field: '/id' }]);
+
+  expect(await screen.findByText('3 values would be discarded')).toBeOnTheScreen();
+});
+
+test('a dry run is out of date once the recipe changes', async () => {
+  const { store, projectId } = await renderDryRun();
+
+  await waitUntilSettled(() => store.dispatch(addStep({ projectId, step: CONVERT_ID })));
+
+  expect(await screen.findByText('This dry run is out of date')).toBeOnTheScreen();
+});
+
+test('a run lists its steps and its undecided payloads', async () => {
+  await renderDryRun();
+
+  await pressControl('Apply to 1 payload');
+
+  expect(await screen.findByText('Applied to 1 of 3 payloads')).toBeOnTheScreen();
+  expect(screen.getByText('Convert id to integer')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Step 1 · \/id · It cannot become/)).toBeOnTheScreen();
+});
