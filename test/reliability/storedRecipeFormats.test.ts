@@ -1,7 +1,11 @@
 // The app wrote these files. Users keep such files, so never regenerate them.
 import { fetchQuery } from '../../src/store/core/queries';
 import { applyInverse } from '../../src/store/patches/applyInverse';
-import { patchOutlineQuery, patchRunQuery, runRecipeQuery } from '../../src/store/patches/patchQueries';
+import {
+  patchOutlineQuery,
+  patchRunQuery,
+  runRecipeQuery,
+} from '../../src/store/patches/patchQueries';
 import { recipeListQuery } from '../../src/store/recipes/recipeListQuery';
 import { readPatchRuns, readPayloadTexts } from '../support/startStore';
 import { openDatabaseFixture, openPackageFixture } from './openFixture';
@@ -35,13 +39,26 @@ describe.each([
     const { recipes } = await fetchQuery(store.dispatch, recipeListQuery, projectId);
 
     expect(recipes[1].steps).toEqual([
-{kind:'move',field:'/a',to:null},
-{kind:'map',field:'/status',mappings:[{from:'"NEW"',to:'"new"'},{from:'1.50',to:null}]},
-{kind:'split',field:'/name',separator:' ',into:['/first','/last']},
-{kind:'join',field:'/city',separator:', ',from:['/town','/state']},
-{kind:'date',field:'/born',from:'dd/MM/yyyy',to:'yyyy-MM-dd'},
-{kind:'set',field:'/items/*/max',value:'9007199254740993',where:{field:'/items/*/type',equals:'"card"'}},
-{kind:'remove',field:'/note',route:'POST /orders request'}]);
+      { kind: 'move', field: '/a', to: null },
+      {
+        kind: 'map',
+        field: '/status',
+        mappings: [
+          { from: '"NEW"', to: '"new"' },
+          { from: '1.50', to: null },
+        ],
+      },
+      { kind: 'split', field: '/name', separator: ' ', into: ['/first', '/last'] },
+      { kind: 'join', field: '/city', separator: ', ', from: ['/town', '/state'] },
+      { kind: 'date', field: '/born', from: 'dd/MM/yyyy', to: 'yyyy-MM-dd' },
+      {
+        kind: 'set',
+        field: '/items/*/max',
+        value: '9007199254740993',
+        where: { field: '/items/*/type', equals: '"card"' },
+      },
+      { kind: 'remove', field: '/note', route: 'POST /orders request' },
+    ]);
   });
 
   test('gives the recipe of a run', async () => {
@@ -59,7 +76,10 @@ describe.each([
 
     const { entries } = await fetchQuery(store.dispatch, patchRunQuery, { projectId, runId });
 
-    expect(entries[1]).toMatchObject({ state: 'undecided', target: { undecided: { stepIndex: 0, pointer: '/id', valueText: '"007"' } } });
+    expect(entries[1]).toMatchObject({
+      state: 'undecided',
+      target: { undecided: { stepIndex: 0, pointer: '/id', valueText: '"007"' } },
+    });
   });
 
   test('has an inverse that restores the original bytes', async () => {
@@ -82,6 +102,8 @@ describe('a run whose patch has onlyIfFails', () => {
   });
 
   test('can be reverted', async () => {
-    expect(await revertRun(await openFixture())).toEqual({ 'order.json': '{ "items": [{ "sku": "A" }, { "qty": 1 }] }' });
+    expect(await revertRun(await openFixture())).toEqual({
+      'order.json': '{ "items": [{ "sku": "A" }, { "qty": 1 }] }',
+    });
   });
 });

@@ -40,12 +40,20 @@ export async function openSampleApi(page: Page): Promise<void> {
 export function createPackage(content: ProjectContent): TestFile {
   const { name = 'Orders', baseline, candidate, payloads = {}, recipeText } = content;
   const manifest = { name, createdAt: '2027-01-01T00:00:00.000Z' };
-  const versionMembers = recipeText === undefined ? { formatVersion: 1 } : { formatVersion: 4, recipes: [{ entry: 'recipes/1.json' }] };
+  const versionMembers =
+    recipeText === undefined
+      ? { formatVersion: 1 }
+      : { formatVersion: 4, recipes: [{ entry: 'recipes/1.json' }] };
   const entries = [
     ['manifest.json', JSON.stringify({ ...versionMembers, ...manifest })],
     ['baseline.json', baseline],
     ['candidate.json', candidate],
-    ...(recipeText === undefined ? [['snapshots.json', '[]'], ['patchruns.json', '[]']] : [['recipes/1.json', recipeText]]),
+    ...(recipeText === undefined
+      ? [
+          ['snapshots.json', '[]'],
+          ['patchruns.json', '[]'],
+        ]
+      : [['recipes/1.json', recipeText]]),
     ...Object.entries(payloads).map(([fileName, text]) => [`corpus/${fileName}`, text]),
   ];
   const files = Object.fromEntries(entries.map(([path, text]) => [path, strToU8(text)]));

@@ -84,7 +84,10 @@ test.each([
   const copy = await copyProject(app);
 
   const { patchRuns, patchTargets } = await readPackagedState(app.store, app.projectId);
-  expect(await readPackagedState(app.store, copy.projectId)).toMatchObject({ patchRuns, patchTargets });
+  expect(await readPackagedState(app.store, copy.projectId)).toMatchObject({
+    patchRuns,
+    patchTargets,
+  });
 });
 
 test('a package with a recipe has version 4', async () => {
