@@ -56,7 +56,7 @@ export const draftStep = createActionThunk(
     const stepIndex = findFocusedStepIndex(draft, focus);
     if (stepIndex === -1) {
       throw createRefusal(
-        'No step can fix this without changing values that pass. Add a step yourself, or write a JSON Patch.',
+        'No step can be drafted for this. Add a step yourself, or write a JSON Patch.',
       );
     }
     await editSteps(api, projectId, () => draft.steps);
