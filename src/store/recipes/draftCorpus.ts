@@ -2,8 +2,10 @@ import { readContentChunks } from '../../database/contentRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
 import { listRecipes } from '../../database/recipeRepository';
-import type { DraftCorpus, TrialOutcome } from '../../engine/recipe/draft/types';
+import { createOutcomes } from '../../engine/recipe/draft/tryPayloads';
+import type { DraftCorpus } from '../../engine/recipe/draft/types';
 import type { RecipeStep } from '../../engine/recipe/types';
+import { FailureError } from '../../models/failure';
 import { getEncodedPayload, isValidJson, type EncodedPayload } from '../../models/payload';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runSchemaTask } from '../core/runSchemaTask';
@@ -42,10 +44,7 @@ export async function openDraftCorpus(
       return survey;
     },
     async runTrials(request) {
-      let outcomes: TrialOutcome[] = request.trials.map(() => ({
-        hasMatch: false,
-        exceedsFailures: false,
-      }));
+      let outcomes = createOutcomes(request);
       for await (const payloads of readChunks()) {
         const input = { ...request, outcomes, payloads };
         outcomes = await runSchemaTask(context, schemaPair, 'tryDraftPayloads', input);
@@ -55,6 +54,16 @@ export async function openDraftCorpus(
   };
 }
 
+async function assertCandidateIsUsable(context: ThunkContext, projectId: string): Promise<void> {
+  const schemaPair = await readCurrentSchemaPairReference(context.database, projectId);
+  const unsupported = await runSchemaTask(context, schemaPair, 'prepareReplayer', {});
+  if (unsupported.candidate.length > 0) {
+    const reason =
+      'The candidate fails closed, so no step can be drafted. Fix it in Schema Bay first.';
+    throw new FailureError({ code: 'invalidInput', reason });
+  }
+}
+
 /** Runs `draft` with progress and Cancel. `steps` are those of the current recipe. */
 export function runDraftJob<Result>(
   api: ThunkApi,
@@ -62,6 +71,7 @@ export function runDraftJob<Result>(
   draft: (corpus: DraftCorpus, steps: RecipeStep[]) => Promise<Result>,
 ): Promise<Result> {
   return runJob(api, { kind: 'draftRecipe', projectId }, async job => {
+    await assertCandidateIsUsable(api.extra, projectId);
     const { current } = await listRecipes(api.extra.database, projectId);
     const corpus = await openDraftCorpus(api.extra, projectId, job.reportProgress);
     return draft(corpus, current?.steps ?? []);

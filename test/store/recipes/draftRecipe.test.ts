@@ -8,6 +8,7 @@ import { draftStep } from '../../../src/store/recipes/draftStep';
 import { replaceSteps } from '../../../src/store/recipes/editSteps';
 import { runReplay } from '../../../src/store/replay/runReplay';
 import { createSampleApiProject } from '../../../src/store/sample/createSampleProject';
+import { updateSchemaOptions } from '../../../src/store/schemas/updateSchemaOptions';
 import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
 import { openProject } from '../../../src/store/workspace/openProject';
 import { getWorkspace, readPayloadTexts, readQuery, startStore } from '../../support/startStore';
@@ -19,17 +20,23 @@ const CONVERSION = { kind: 'convert', field: '/age', to: 'integer' };
 
 const AGE_PROJECT = {
   baseline: '{"type":"object"}',
-  candidate: '{"properties":{"age":{"type":"integer"},"plan":{"default":"free"}},"required":["plan"]}',
+  candidate:
+    '{"properties":{"age":{"type":"integer"},"plan":{"default":"free"}},"required":["plan"]}',
   payloads: { a: '{"age":"12"}', broken: '{' },
 };
 
 function createSchema(properties: object) {
-  return JSON.stringify({ properties, required: Object.keys(properties), additionalProperties: false });
+  return JSON.stringify({
+    properties,
+    required: Object.keys(properties),
+    additionalProperties: false,
+  });
 }
 
 function createDraftActions(store, projectId: string) {
   const readSteps = async () =>
-    (await store.dispatch((_, __, { database }) => listRecipes(database, projectId))).current?.steps;
+    (await store.dispatch((_, __, { database }) => listRecipes(database, projectId))).current
+      ?.steps;
   return {
     store,
     projectId,
@@ -50,6 +57,9 @@ function createDraftActions(store, projectId: string) {
 
 async function startProject(seed) {
   const { store, projectId } = await startPatchHarness(seed);
+  await store
+    .dispatch(updateSchemaOptions({ projectId, profile: 'full', checksFormats: true }))
+    .unwrap();
   return createDraftActions(store, projectId);
 }
 
@@ -112,6 +122,14 @@ test('a draft without steps keeps the recipe', async () => {
   expect(await readSteps()).toEqual([REMOVAL]);
 });
 
+test('a draft is refused when the candidate fails closed', async () => {
+  const { draftRecipe } = await startProject({ ...AGE_PROJECT, candidate: '{"type":7}' });
+
+  await expect(draftRecipe()).rejects.toMatchObject({
+    reason: expect.stringContaining('fails closed'),
+  });
+});
+
 test('a cancelled draft stores nothing', async () => {
   const { store, draftRecipe, readSteps } = await startProject(AGE_PROJECT);
   const unsubscribe = store.subscribe(() => {
@@ -149,7 +167,13 @@ describe('draftStep', () => {
   const createSource = (error: object) => ({
     kind: 'error',
     payloadId: 'a',
-    error: { side: 'candidate', instancePointer: '/age', keyword: 'type', message: 'must be an integer', ...error },
+    error: {
+      side: 'candidate',
+      instancePointer: '/age',
+      keyword: 'type',
+      message: 'must be an integer',
+      ...error,
+    },
   });
 
   test('adds only the step of its cause, and only once', async () => {
@@ -183,7 +207,10 @@ describe('draftStep', () => {
   });
 
   test('refuses a cause that no step can fix', async () => {
-    const { draftFromCause } = await startProject({ ...AGE_PROJECT, candidate: '{"maxProperties":0}' });
+    const { draftFromCause } = await startProject({
+      ...AGE_PROJECT,
+      candidate: '{"maxProperties":0}',
+    });
 
     await expect(draftFromCause('maxProperties')).rejects.toMatchObject({
       reason: expect.stringContaining('No step can be drafted'),

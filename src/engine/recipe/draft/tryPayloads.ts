@@ -28,6 +28,11 @@ function countTouchedValues({ step, scopes }: Trial, outcome: StepOutcome): numb
   return outcome.changedCount + (ignoresUndecided ? 0 : outcome.undecidedCount);
 }
 
+/** The outcomes before the first chunk. */
+export function createOutcomes({ trials }: TrialRequest): TrialOutcome[] {
+  return trials.map(() => ({ hasMatch: false, exceedsFailures: false }));
+}
+
 /** Runs the trials' steps in order, after the request's steps, and adds to their `outcomes`. */
 export function tryPayloads(
   payloads: DraftPayload[],

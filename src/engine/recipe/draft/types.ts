@@ -29,6 +29,8 @@ export type ValueFinding = FindingBase & {
   values: { text: ValueText; respelling: ValueText | null }[];
   /** The candidate's `enum` or `const`, starting with the values that the baseline lacks. */
   allowedValues: ValueText[];
+  /** Other values that the user may choose, such as the default. */
+  suggestedValues: ValueText[];
 };
 
 /** A member that can hold the value of another: it is forbidden, dropped, or a respelling. */

@@ -169,3 +169,47 @@ describe('an enum value without a counterpart', () => {
     expect(result.discarded.count).toBe(expectedCount);
   });
 });
+
+test('a failing value has the default and the booleans as choices', async () => {
+  const { listLabels, steps } = await startDraft({
+    candidate: { items: { type: 'boolean', default: false } },
+    payloads: [['yes']],
+  });
+
+  expect(await listLabels(steps)).toEqual([
+    'Change it to false',
+    'Change it to true',
+    'Leave it as it is',
+  ]);
+});
+
+test('a null that is no longer allowed can be removed, and the other values stay', async () => {
+  const { chooseLabel, migratePayloads, steps } = await startDraft({
+    candidate: { properties: { note: TEXT } },
+    payloads: [{ note: null }, { note: 'ring twice' }],
+  });
+
+  expect(migratePayloads(await chooseLabel(steps, 'Remove it where it is null'))).toEqual([
+    {},
+    { note: 'ring twice' },
+  ]);
+});
+
+test('no rename is offered to an unrelated name of another type', async () => {
+  const { listLabels, steps } = await startDraft({
+    candidate: createObject({ topics: { type: 'array' } }),
+    payloads: [{ isSigned: true }],
+  });
+
+  expect(await listLabels(steps)).toEqual(['Remove it']);
+});
+
+test('members that have likelier counterparts are not offered as a join', async () => {
+  const { listLabels, steps } = await startDraft({
+    baseline: createObject({ mail: TEXT, name: TEXT }),
+    candidate: createObject({ email: TEXT, fullName: TEXT }),
+    payloads: [{ mail: 'ada@example.com', name: 'Ada' }],
+  });
+
+  expect(await listLabels(steps)).toEqual(['Rename to email', 'Rename to fullName', 'Remove it']);
+});

@@ -1,9 +1,8 @@
+import { createDraftCorpus } from '../../../../bench/harness/createDraftCorpus';
 import { applyRecipe } from '../../../../src/engine/recipe/applyRecipe';
 import { applyChoice } from '../../../../src/engine/recipe/draft/choices/applyChoice';
 import { createQuestion } from '../../../../src/engine/recipe/draft/choices/createQuestion';
 import { draftSteps } from '../../../../src/engine/recipe/draft/draftSteps';
-import { surveyPayloads } from '../../../../src/engine/recipe/draft/survey/surveyPayloads';
-import { tryPayloads } from '../../../../src/engine/recipe/draft/tryPayloads';
 import { createReplayer } from '../../../../src/engine/replay/createReplayer';
 
 export type Scenario = { baseline?: unknown; candidate: unknown; payloads: unknown[] };
@@ -16,21 +15,8 @@ export function createDraftHarness({ baseline = {}, candidate, payloads }: Scena
     profile: 'full',
     checksFormats: true,
   });
-  const validators = replayer.getValidators({});
   const texts = payloads.map(payload => JSON.stringify(payload));
-  const chunks = texts.map(text => [{ text, routeLabel: null, validators }]);
-  const corpus = {
-    runSurvey: async request =>
-      chunks.reduce(
-        (survey, chunk) => surveyPayloads(chunk, { ...request, survey }),
-        request.survey,
-      ),
-    runTrials: async request =>
-      chunks.reduce(
-        (outcomes, chunk) => tryPayloads(chunk, request, outcomes),
-        request.trials.map(() => ({ hasMatch: false, exceedsFailures: false })),
-      ),
-  };
+  const corpus = createDraftCorpus(replayer, texts, 1);
   const listResults = steps => texts.map(text => applyRecipe(text, { steps }, null));
 
   return {

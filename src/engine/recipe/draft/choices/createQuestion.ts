@@ -16,7 +16,7 @@ function askAboutStep(step: RecipeStep, steps: RecipeStep[], findings: Finding[]
     const finding = valueFindings.find(({ values }) => values.some(({ text }) => text === from));
     return {
       prompt: `What does ${formatValue(from)} become?`,
-      choices: listMappingChoices(step, from, (finding ?? valueFindings[0])?.allowedValues ?? []),
+      choices: listMappingChoices(step, from, finding ?? valueFindings[0]),
     };
   }
   if (step.kind === 'date') {

@@ -6,7 +6,12 @@ import { joinWithAnd } from '../../../text/joinWithAnd';
 import { WILDCARD } from '../../../wildcards/listMatches';
 import { previewRecipe } from '../../applyRecipe';
 import type { RecipeStep, StepAction } from '../../types';
-import { listTransfers, selectDisjointTransfers, type Transfer } from '../propose/listTransfers';
+import {
+  listMembers,
+  listTransfers,
+  selectDisjointTransfers,
+  type Transfer,
+} from '../propose/listTransfers';
 import { listDestinationFields } from '../stepFields';
 import type { ObjectFinding, SourceMember, StepChoice, TargetMember } from '../types';
 import { formatName, formatValue } from './formatChoiceText';
@@ -63,7 +68,7 @@ function listTransfersOf(
 ): Transfer[] {
   const transfers = listTransfers(finding, steps);
   return Array.from(new Set([...selectDisjointTransfers(transfers), ...transfers]))
-    .filter(({ sources, targets }) => [...sources, ...targets].includes(member))
+    .filter(transfer => listMembers(transfer).includes(member))
     .slice(0, MAX_TRANSFER_CHOICE_COUNT);
 }
 

@@ -1,9 +1,15 @@
 import { appendToken } from '../../../pointer/formatPointer';
 import { findOnlyRespelling, isRespelling } from '../../../text/isRespelling';
+import { convertValue } from '../../convertValue';
 import type { RecipeStep, StepAction } from '../../types';
 import { includesScope, listDestinationFields, listSourceFields } from '../stepFields';
 import type { ObjectFinding, SourceMember, TargetMember } from '../types';
 import { listPartGroups, measureSimilarity } from './memberNames';
+
+/** From this score on, the names of a transfer have something in common. */
+export const MIN_RELATED_SCORE = 1;
+const NESTING_SCORE = 2.5;
+const TYPE_CHANGE_PENALTY = 0.1;
 
 const SEPARATORS = [', ', ' ', ',', '/', ':', '-'];
 
@@ -15,6 +21,10 @@ export type Transfer = {
   score: number;
 };
 
+export function listMembers({ sources, targets }: Transfer): (SourceMember | TargetMember)[] {
+  return [...sources, ...targets];
+}
+
 function acceptsType({ typeNames }: TargetMember, typeName: string): boolean {
   return (
     typeNames.length === 0 ||
@@ -22,7 +32,14 @@ function acceptsType({ typeNames }: TargetMember, typeName: string): boolean {
   );
 }
 
-/** The mean similarity of the names, at least 1 if all are related, and a bonus for each failure. */
+function isNumberConversion({ typeName, strings }: SourceMember, target: TargetMember): boolean {
+  return typeName === 'number'
+    ? acceptsType(target, 'string')
+    : acceptsType(target, 'number') &&
+        strings.some(text => convertValue(JSON.stringify(text), 'number').kind === 'changed');
+}
+
+/** The least similarity of the names, and a bonus below 1 for the failures that it would fix. */
 function scoreTransfer(sources: SourceMember[], targets: TargetMember[]): number {
   const similarities = sources.flatMap(source =>
     targets.map(target => measureSimilarity(source.name, target.name)),
@@ -53,9 +70,15 @@ function listMoves(field: string, source: SourceMember, target: TargetMember): T
   });
   const targetField = appendToken(field, target.name);
   const score = scoreTransfer([source], [target]);
-  const rename = createMove(targetField, acceptsType(target, source.typeName) ? score : score - 1);
+  const hasType = source.typeName === 'null' || acceptsType(target, source.typeName);
+  const isPlausible = hasType || score >= MIN_RELATED_SCORE || isNumberConversion(source, target);
+  const renames = isPlausible
+    ? [createMove(targetField, hasType ? score : score - TYPE_CHANGE_PENALTY)]
+    : [];
   const innerNames = target.memberNames.filter(name => measureSimilarity(source.name, name) > 1);
-  return innerNames.map(name => createMove(appendToken(targetField, name), 2.5)).concat(rename);
+  return innerNames
+    .map(name => createMove(appendToken(targetField, name), NESTING_SCORE))
+    .concat(renames);
 }
 
 function listSplits(field: string, source: SourceMember, parts: TargetMember[]): Transfer[] {
@@ -126,14 +149,23 @@ export function listTransfers(finding: ObjectFinding, steps: RecipeStep[]): Tran
   const joins = listPartGroups(textSources).flatMap(parts =>
     textTargets.map(target => createJoin(field, parts, target)),
   );
-  return [...moves, ...splits, ...joins].sort((left, right) => right.score - left.score);
+  const isRelated = ({ score }: Transfer): boolean => score >= MIN_RELATED_SCORE;
+  const relatedMembers = new Set(
+    [...moves, ...splits, ...joins].filter(isRelated).flatMap(listMembers),
+  );
+  // Any two texts could be joined, which is worth offering only for members with nothing likelier.
+  const textTransfers = [...splits, ...joins].filter(
+    transfer =>
+      isRelated(transfer) || !listMembers(transfer).some(member => relatedMembers.has(member)),
+  );
+  return [...moves, ...textTransfers].sort((left, right) => right.score - left.score);
 }
 
 /** Picks the likeliest of `transfers` that share no member. */
 export function selectDisjointTransfers(transfers: Transfer[]): Transfer[] {
   const usedMembers = new Set<SourceMember | TargetMember>();
-  return transfers.filter(({ sources, targets }) => {
-    const members = [...sources, ...targets];
+  return transfers.filter(transfer => {
+    const members = listMembers(transfer);
     const isDisjoint = !members.some(member => usedMembers.has(member));
     if (isDisjoint) {
       members.forEach(member => usedMembers.add(member));

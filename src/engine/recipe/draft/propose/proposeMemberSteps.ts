@@ -6,15 +6,15 @@ import type { ObjectFinding, Proposal, SourceMember, TargetMember } from '../typ
 import {
   listDecidedRenames,
   listTransfers,
+  MIN_RELATED_SCORE,
   selectDisjointTransfers,
   type Transfer,
 } from './listTransfers';
 
 /** True when one question about the transfer's source can stand for those about its members. */
 function isWorthAsking({ sources, targets, score }: Transfer): boolean {
-  const isRelated = score >= 1;
   const needsValue = targets.some(target => target.isMissing && target.defaultValue === null);
-  return sources[0].isForbidden ? score >= 0 : isRelated && needsValue;
+  return sources[0].isForbidden || (score >= MIN_RELATED_SCORE && needsValue);
 }
 
 /** Moves come first, so that a member that exists under another name never gets a default. */

@@ -1,4 +1,4 @@
-import type { JsonObject, JsonValue } from '../../../json/types';
+import type { JsonValue } from '../../../json/types';
 import { isJsonObject } from '../../../json/values/isJsonObject';
 import { getValueAtPointer } from '../../../pointer/getValueAtPointer';
 import { getParentPointer } from '../../../pointer/splitPointer';
@@ -7,6 +7,7 @@ import type { SchemaNode } from '../../../schema/document/SchemaNode';
 import type { ValidationError } from '../../../schema/evaluation/types';
 import { formatSchemaValue } from '../../../schema/formatSchemaValue';
 import { listConjuncts, listEnclosingSchemas } from '../../../schema/query/inPlaceSchemas';
+import { MISSING_MEMBER_KEYWORDS } from '../../../schema/query/keywordValues';
 
 /** In an API project, `document.root` is the schema of one body, and the pointer starts above it. */
 function getErrorKeywordValue(
@@ -29,16 +30,15 @@ export function listSchemasOfError(document: SchemaDocument, error: ValidationEr
   return node ? listConjuncts(document, listEnclosingSchemas(node)) : [];
 }
 
-/** `error` has one of `MISSING_MEMBER_KEYWORDS`, whose message ends a long name with an ellipsis. */
-export function findMissingName(
-  document: SchemaDocument,
-  object: JsonObject,
-  error: ValidationError,
-): string | undefined {
+/** Lists the names that the message of a missing member can mean. It clips a long one. */
+export function listReportedNames(document: SchemaDocument, error: ValidationError): string[] {
+  if (!MISSING_MEMBER_KEYWORDS.includes(error.keyword)) {
+    return [];
+  }
   const value = getErrorKeywordValue(document, error);
   const nameLists = isJsonObject(value) ? Object.values(value) : [value];
   return nameLists
     .flatMap(names => (Array.isArray(names) ? names : []))
     .filter(name => typeof name === 'string')
-    .find(name => !Object.hasOwn(object, name) && error.message.includes(formatSchemaValue(name)));
+    .filter(name => error.message.includes(formatSchemaValue(name)));
 }

@@ -5,7 +5,7 @@ import type { SchemaNode } from '../../../schema/document/SchemaNode';
 import { listPossibleSchemasAt } from '../../../schema/query/childSchemas';
 import { describeConjuncts } from '../../../schema/query/describeSchemas';
 import { listPossibleSchemas } from '../../../schema/query/inPlaceSchemas';
-import { getAllowedValues } from '../../../schema/query/keywordValues';
+import { getAllowedValues, listKeywordValues } from '../../../schema/query/keywordValues';
 import { findOnlyRespelling } from '../../../text/isRespelling';
 import { convertValue } from '../../convertValue';
 import { reformatDate } from '../../dates/reformatDate';
@@ -57,9 +57,13 @@ export function readValueSchemas(
 }
 
 export function createValueFinding(
-  { field, scope }: ValueFailure,
-  { dateFormat, allowedValues, newStrings }: ValueSchemas,
+  { field, scope, validator }: ValueFailure,
+  { nodes, dateFormat, allowedValues, newStrings }: ValueSchemas,
 ): ValueFinding {
+  const booleans = listKeywordValues(nodes, 'type').flat().includes('boolean') ? [true, false] : [];
+  const suggestedValues = [...listKeywordValues(nodes, 'default'), ...booleans].filter(value =>
+    nodes.every(node => validator.checkInstance(value, node) === 'valid'),
+  );
   const orderedValues = Array.from(new Set([...newStrings, ...allowedValues]));
   return {
     kind: 'value',
@@ -72,6 +76,7 @@ export function createValueFinding(
     isLossyAsDate: false,
     values: [],
     allowedValues: orderedValues.slice(0, MAX_VALUE_COUNT).map(value => stringifyJson(value)),
+    suggestedValues: suggestedValues.map(value => stringifyJson(value)),
   };
 }
 
