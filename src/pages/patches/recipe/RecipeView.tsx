@@ -1,0 +1,96 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRevealListItem } from '../../../Components/hooks/useRevealListItem';
+import { Card } from '../../../Components/layout/Card';
+import { CardSegment } from '../../../Components/layout/CardSegment';
+import { ListRow } from '../../../Components/layout/ListRow';
+import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
+import type { RecipeStep } from '../../../engine/recipe/types';
+import type { RecipeList } from '../../../models/recipe';
+import { useAppSelector } from '../../../store/hooks';
+import { selectFirstDetail } from '../../../store/state/navigationSlice';
+import { selectHighlightedStepIndex } from '../../../store/state/patchesSlice';
+import { spacing } from '../../../theme/metrics';
+import { RecipeHeading } from './manage/RecipeHeading';
+import { NoStepsState } from './NoStepsState';
+import { ResultCard } from './result/ResultCard';
+import { useLiveResult } from './result/useLiveResult';
+import { AddStepMenu } from './steps/AddStepMenu';
+import { listStepItems, type StepItem } from './steps/listStepItems';
+import { StepRow } from './steps/StepRow';
+import { useStepActions } from './steps/useStepActions';
+
+const NO_STEPS: RecipeStep[] = [];
+
+type RecipeViewProps = { list: RecipeList; targetsRow: ReactNode };
+
+/** The live result of the current recipe, its steps and its targets. */
+export function RecipeView({ list, targetsRow }: RecipeViewProps): ReactElement {
+  const steps = list.current?.steps ?? NO_STEPS;
+  const result = useLiveResult(steps);
+  const items = useMemo(() => listStepItems(steps, result.outcome), [steps, result.outcome]);
+  const { editStep, openDialog, dialog } = useStepActions(steps);
+  const [isAddingStep, setIsAddingStep] = useState(false);
+  const detail = useAppSelector(selectFirstDetail);
+  const highlightedIndex = useAppSelector(selectHighlightedStepIndex);
+  const selectedIndex = detail?.kind === 'recipeStep' ? detail.stepIndex : highlightedIndex;
+  const listRef = useRef<FlashListRef<StepItem>>(null);
+  const [isListLoaded, setIsListLoaded] = useState(false);
+  useRevealListItem(listRef, isListLoaded ? (highlightedIndex ?? -1) : -1);
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={PAGE_CONTENT_STYLE}
+        onLoad={() => setIsListLoaded(true)}
+        ListHeaderComponent={
+          <>
+            <ResultCard result={result} />
+            {list.current && <RecipeHeading recipe={list.current} recipes={list.recipes} />}
+          </>
+        }
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={false}>
+            <StepRow
+              item={item}
+              isSelected={index === selectedIndex}
+              onEdit={() => editStep(index)}
+              onDecide={() => openDialog({ kind: 'decision', item })}
+              onOpenMenu={() => openDialog({ kind: 'menu', item })}
+            />
+          </CardSegment>
+        )}
+        ListFooterComponent={
+          <>
+            {steps.length === 0 ? (
+              <NoStepsState
+                preview={result.query.status === 'ready' ? result.query.value : null}
+                onAddStep={() => setIsAddingStep(true)}
+              />
+            ) : (
+              <CardSegment isFirst={false} isLast>
+                <ListRow
+                  icon="plus"
+                  iconColor="accent"
+                  title="Add a step"
+                  titleVariant="bodyStrong"
+                  titleColor="accent"
+                  onPress={() => setIsAddingStep(true)}
+                />
+              </CardSegment>
+            )}
+            <Card style={styles.targets}>{targetsRow}</Card>
+          </>
+        }
+      />
+      {dialog}
+      {isAddingStep && <AddStepMenu onClose={() => setIsAddingStep(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ targets: { marginTop: spacing.md } });

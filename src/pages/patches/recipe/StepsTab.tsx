@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from 'react';
+import { LoadingState } from '../../../Components/feedback/LoadingState';
+import { recipeListQuery } from '../../../store/recipes/recipeListQuery';
+import { QueryErrorState } from '../../shared/queries/QueryErrorState';
+import { useQuery } from '../../shared/queries/useQuery';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
+import { RecipeView } from './RecipeView';
+
+export function StepsTab({ targetsRow }: { targetsRow: ReactNode }): ReactElement {
+  const query = useQuery(recipeListQuery, useProjectId());
+  switch (query.status) {
+    case 'loading':
+      return <LoadingState label="Loading the recipe" />;
+    case 'error':
+      return <QueryErrorState title="The recipe could not be loaded" query={query} />;
+    case 'ready':
+      return <RecipeView list={query.value} targetsRow={targetsRow} />;
+  }
+}
