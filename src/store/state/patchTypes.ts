@@ -1,4 +1,3 @@
-import type { Fix } from '../../engine/draftPatch/types';
 import type { PatchFailure } from '../../engine/patch/types';
 import type { Recipe } from '../../engine/recipe/types';
 import type { SchemaSide } from '../../engine/schema/types';
@@ -47,6 +46,4 @@ export type DryRun = {
 export type PatchSetup = {
   selection: TargetSelection;
   expandsWildcards: boolean;
-  /** What the app drafted, until the user edits the text. */
-  draftedFix: Fix | null;
 };

@@ -2,13 +2,16 @@ import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import { isProjectStateReset } from './openProjectSlice';
 import type { DryRun, PatchSetup, TargetSelection } from './patchTypes';
 
-type PatchTab = 'editor' | 'history';
+export type PatchTab = 'steps' | 'editor' | 'history';
 
 type PatchesState = {
   setup: PatchSetup;
   /** The targets of the current recipe. */
   recipeSelection: TargetSelection;
-  tab: PatchTab;
+  /** Null until one is chosen: Patch Lab then opens on a JSON Patch draft, or else on the steps. */
+  tab: PatchTab | null;
+  /** The step that was just drafted or moved. */
+  highlightedStepIndex: number | null;
   dryRun: DryRun | null;
   /** The index in `dryRun.targets` of the target that is on screen. */
   targetIndex: number;
@@ -18,13 +21,13 @@ type PatchesState = {
 export const INITIAL_PATCH_SETUP: PatchSetup = {
   selection: { kind: 'payloads', payloadIds: [], label: null },
   expandsWildcards: false,
-  draftedFix: null,
 };
 
 const initialState: PatchesState = {
   setup: INITIAL_PATCH_SETUP,
   recipeSelection: { kind: 'all' },
-  tab: 'editor',
+  tab: null,
+  highlightedStepIndex: null,
   dryRun: null,
   targetIndex: 0,
 };
@@ -41,6 +44,10 @@ export const patchesSlice = createSlice({
     },
     setPatchTab(state, { payload: tab }: PayloadAction<PatchTab>) {
       state.tab = tab;
+      state.highlightedStepIndex = null;
+    },
+    highlightStep(state, { payload: stepIndex }: PayloadAction<number | null>) {
+      state.highlightedStepIndex = stepIndex;
     },
     setDryRun(state, { payload: dryRun }: PayloadAction<DryRun>) {
       // Immer does not descend into a frozen value, which spares a walk over thousands of targets.
@@ -56,17 +63,19 @@ export const patchesSlice = createSlice({
     selectPatchSetup: state => state.setup,
     selectRecipeSelection: state => state.recipeSelection,
     selectPatchTab: state => state.tab,
+    selectHighlightedStepIndex: state => state.highlightedStepIndex,
     selectDryRun: state => state.dryRun,
     selectTargetIndex: state => state.targetIndex,
   },
 });
 
-export const { updatePatchSetup, setRecipeSelection, setPatchTab, setDryRun, setTargetIndex } =
+export const { updatePatchSetup, setRecipeSelection, setPatchTab, highlightStep, setDryRun, setTargetIndex } =
   patchesSlice.actions;
 export const {
   selectPatchSetup,
   selectRecipeSelection,
   selectPatchTab,
+  selectHighlightedStepIndex,
   selectDryRun,
   selectTargetIndex,
 } = patchesSlice.selectors;

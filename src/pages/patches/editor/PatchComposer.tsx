@@ -2,11 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
 import { JsonEditor, type RevealRequest } from '../../../Components/JsonEditor/JsonEditor';
-import { VALUE_PLACEHOLDER } from '../../../engine/draftPatch/formatDraft';
-import type { SourceRange } from '../../../engine/json/types';
 import type { OperationName } from '../../../engine/patch/types';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { updatePatchSetup } from '../../../store/state/patchesSlice';
+import { useAppSelector } from '../../../store/hooks';
 import { selectEditorFontSize } from '../../../store/state/settingsSlice';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
@@ -16,32 +13,20 @@ import { PatchOptions } from './PatchOptions';
 import { SnippetBar } from './SnippetBar';
 import { usePatchInput } from './usePatchInput';
 
-type PatchComposerProps = { actionBar: ReactNode; onChooseTargets(): void };
+type PatchComposerProps = { actionBar: ReactNode; targetsRow: ReactNode };
 
 /** The editor and its options. In a short window they are side by side. */
-export function PatchComposer({ actionBar, onChooseTargets }: PatchComposerProps): ReactElement {
-  const dispatch = useAppDispatch();
+export function PatchComposer({ actionBar, targetsRow }: PatchComposerProps): ReactElement {
   const { isCompact, isShort } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const fontSize = useAppSelector(selectEditorFontSize);
-  const { setup, targets, request, setText } = usePatchInput();
+  const { setup, request, setText } = usePatchInput();
   const [revealRequest, setRevealRequest] = useState<RevealRequest | null>(null);
-
-  function revealRange(range: SourceRange): void {
-    setRevealRequest({ range, requestId: (revealRequest?.requestId ?? 0) + 1 });
-  }
-
-  function changeText(text: string): void {
-    setText(text);
-    if (setup.draftedFix !== null) {
-      dispatch(updatePatchSetup({ draftedFix: null }));
-    }
-  }
 
   function insertSnippet(op: OperationName): void {
     const { text, range } = appendSnippet(request.patchText, op);
-    changeText(text);
-    revealRange(range);
+    setText(text);
+    setRevealRequest({ range, requestId: (revealRequest?.requestId ?? 0) + 1 });
   }
 
   return (
@@ -52,7 +37,7 @@ export function PatchComposer({ actionBar, onChooseTargets }: PatchComposerProps
           syntax="patch"
           accessibilityLabel="Patch editor"
           text={request.patchText}
-          onChangeText={changeText}
+          onChangeText={setText}
           fontSize={fontSize}
           revealRequest={revealRequest}
           style={isCompact ? styles.edgeToEdgeEditor : styles.insetEditor}
@@ -69,14 +54,8 @@ export function PatchComposer({ actionBar, onChooseTargets }: PatchComposerProps
               isShort && !isCompact && styles.optionsBesideInset,
             ]}
           >
-            <PatchHint
-              text={request.patchText}
-              setup={setup}
-              onRevealPlaceholder={startOffset =>
-                revealRange({ startOffset, endOffset: startOffset + VALUE_PLACEHOLDER.length })
-              }
-            />
-            <PatchOptions targets={targets} onChooseTargets={onChooseTargets} />
+            <PatchHint text={request.patchText} expandsWildcards={setup.expandsWildcards} />
+<PatchOptions targetsRow={targetsRow} />
           </ScrollView>
           {actionBar}
         </>

@@ -1,41 +1,39 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
-import { SegmentedControl } from '../../../Components/controls/SegmentedControl';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import { isValidJson } from '../../../models/payload';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectFirstDetail, showSection } from '../../../store/state/navigationSlice';
-import { selectPatchTab, setPatchTab } from '../../../store/state/patchesSlice';
+import { type PatchTab, selectPatchTab } from '../../../store/state/patchesSlice';
 import { useLayout } from '../../../theme/useLayout';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
 import { usePayloads } from '../../shared/queries/workspaceHooks';
+import { StepsTab } from '../recipe/StepsTab';
 import { PatchComposer } from './PatchComposer';
 import { PatchHistory } from './PatchHistory';
+import { PatchTabs } from './PatchTabs';
 import { TargetPicker } from './TargetPicker';
+import { TargetsRow } from './TargetsRow';
 import { usePatchInput } from './usePatchInput';
 import { useStartDryRun } from './useStartDryRun';
+import { useTabInput } from './useTabInput';
 
-/** In a lower window, a bar below the options would leave the editor too few lines. */
-const MIN_HEIGHT_FOR_ACTION_BAR = 720;
-
-const TABS = [
-  { value: 'editor', label: 'Editor' },
-  { value: 'history', label: 'History' },
-] as const;
+/** In a lower window, a bar would leave the steps too few rows, or the editor too few lines. */
+const MIN_HEIGHTS_FOR_ACTION_BAR = { steps: 500, editor: 720 };
 
 function NoTargetsState({ hasPayloads }: { hasPayloads: boolean }): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <EmptyState
       icon="flask-outline"
-      title="No payloads to patch"
+      title="No payloads to migrate"
       message={
         hasPayloads
-          ? 'A patch needs valid JSON, and every payload has a parse error.'
-          : 'Add payloads, then migrate them with a JSON Patch that you can undo.'
+          ? 'A migration needs valid JSON, and every payload has a parse error.'
+          : 'Add payloads, then migrate them with steps or a JSON Patch that you can undo.'
       }
     >
       <Button label="Go to Corpus" onPress={() => dispatch(showSection('corpus'))} />
@@ -44,56 +42,72 @@ function NoTargetsState({ hasPayloads }: { hasPayloads: boolean }): ReactElement
 }
 
 export function PatchEditorPage(): ReactElement {
-  const dispatch = useAppDispatch();
   const payloads = usePayloads();
   const { isSplit } = useLayout();
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const storedTab = useAppSelector(selectPatchTab);
   const hasDetail = useAppSelector(selectFirstDetail) !== undefined;
-  const { targets, request, hasText } = usePatchInput();
+  const hasPatchDraft = usePatchInput().hasText;
+  const [initialTab] = useState<PatchTab>(hasPatchDraft ? 'editor' : 'steps');
+  const tab = useAppSelector(selectPatchTab) ?? initialTab;
+  const inputTab = tab === 'history' ? 'steps' : tab;
+  const { selection, targets, request, selectTargets } = useTabInput(inputTab);
   const startDryRun = useStartDryRun();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const tab = isSplit ? 'editor' : storedTab;
-  const isComposing = tab === 'editor' && payloads.some(isValidJson);
-  const hasActionBar = !isKeyboardVisible && height >= MIN_HEIGHT_FOR_ACTION_BAR * fontScale;
-  const dryRunButton = (
+  const hasValidPayloads = payloads.some(isValidJson);
+  const hasDryRun = hasValidPayloads && (tab === 'editor' || (tab === 'steps' && request !== null));
+  const hasActionBar =
+    !(tab === 'editor' && isKeyboardVisible) &&
+    height >= MIN_HEIGHTS_FOR_ACTION_BAR[inputTab] * fontScale;
+  const dryRunButton = hasDryRun && (
     <Button
       label="Dry run"
       variant={isSplit && hasDetail ? 'secondary' : 'primary'}
       size={hasActionBar ? 'regular' : 'small'}
-      isDisabled={!hasText}
-      onPress={() => (targets.length === 0 ? setIsPickerOpen(true) : startDryRun(request))}
+      isDisabled={request === null}
+      onPress={() => (request && targets.length > 0 ? startDryRun(request) : setIsPickerOpen(true))}
     />
   );
+
+  function renderTab(): ReactNode {
+    if (tab === 'history') {
+      return <PatchHistory />;
+    }
+    if (!hasValidPayloads) {
+      return <NoTargetsState hasPayloads={payloads.length > 0} />;
+    }
+    const Tab = tab === 'steps' ? StepsTab : PatchComposer;
+    return (
+      <Tab
+        targetsRow={
+          <TargetsRow selection={selection} targets={targets} onPress={() => setIsPickerOpen(true)} />
+        }
+        actionBar={hasActionBar && dryRunButton && <BottomActionBar>{dryRunButton}</BottomActionBar>}
+      />
+    );
+  }
 
   return (
     <SectionFrame
       title="Patch Lab"
-      primaryButton={isComposing && !hasActionBar && dryRunButton}
-      aside={<PatchHistory hasHeading />}
+      primaryButton={!hasActionBar && dryRunButton}
+      aside={tab === 'history' ? null : <PatchHistory hasHeading />}
       top={
-        !isSplit &&
-        !isKeyboardVisible && (
-          <SegmentedControl
-            label="Patch Lab"
-            segments={TABS}
-            selectedValue={tab}
-            onSelect={value => dispatch(setPatchTab(value))}
-          />
+        !(tab === 'editor' && isKeyboardVisible) && (
+          <PatchTabs tab={tab} hasPatchDraft={hasPatchDraft} />
         )
       }
     >
-      {tab === 'history' && <PatchHistory />}
-      {tab === 'editor' && !isComposing && <NoTargetsState hasPayloads={payloads.length > 0} />}
-      {isComposing && (
-        <PatchComposer
-          actionBar={hasActionBar && <BottomActionBar>{dryRunButton}</BottomActionBar>}
-          onChooseTargets={() => setIsPickerOpen(true)}
+      {renderTab()}
+      {isPickerOpen && (
+        <TargetPicker
+          selection={selection}
+          targets={targets}
+          onSelect={selectTargets}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
-      {isPickerOpen && <TargetPicker onClose={() => setIsPickerOpen(false)} />}
     </SectionFrame>
   );
 }

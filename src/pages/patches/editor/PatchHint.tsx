@@ -1,26 +1,15 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../../Components/feedback/Banner';
-import { VALUE_PLACEHOLDER } from '../../../engine/draftPatch/formatDraft';
 import { useAppDispatch } from '../../../store/hooks';
 import { updatePatchSetup } from '../../../store/state/patchesSlice';
-import type { PatchSetup } from '../../../store/state/patchTypes';
-import { describeFix } from './describeFix';
 
 const EMPTY_PATCH = /^[\s[\]]*$/;
 const WILDCARD_TOKEN = /\/\*["/]/;
 
-type PatchHintProps = {
-  text: string;
-  setup: PatchSetup;
-  onRevealPlaceholder(offset: number): void;
-};
+type PatchHintProps = { text: string; expandsWildcards: boolean };
 
 /** The one thing that the user should know or do next, if there is one. */
-export function PatchHint({
-  text,
-  setup,
-  onRevealPlaceholder,
-}: PatchHintProps): ReactElement | null {
+export function PatchHint({ text, expandsWildcards }: PatchHintProps): ReactElement | null {
   const dispatch = useAppDispatch();
   if (EMPTY_PATCH.test(text)) {
     return (
@@ -32,22 +21,7 @@ export function PatchHint({
       />
     );
   }
-  const fixDescription = setup.draftedFix && describeFix(setup.draftedFix);
-  const placeholderPrefix = '"value": ';
-  const prefixOffset = text.indexOf(placeholderPrefix + VALUE_PLACEHOLDER);
-  if (prefixOffset !== -1) {
-    const offset = prefixOffset + placeholderPrefix.length;
-    return (
-      <Banner
-        tone="warning"
-        icon="pencil-outline"
-        title={`Replace ${VALUE_PLACEHOLDER} with a value.`}
-        message={fixDescription ?? 'A draft does not guess one.'}
-        action={{ label: 'Show', onPress: () => onRevealPlaceholder(offset) }}
-      />
-    );
-  }
-  if (!setup.expandsWildcards && WILDCARD_TOKEN.test(text)) {
+  if (!expandsWildcards && WILDCARD_TOKEN.test(text)) {
     return (
       <Banner
         tone="warning"
@@ -58,21 +32,6 @@ export function PatchHint({
           label: 'Turn on',
           onPress: () => dispatch(updatePatchSetup({ expandsWildcards: true })),
         }}
-      />
-    );
-  }
-  if (fixDescription !== null) {
-    return (
-      <Banner tone="info" icon="auto-fix" title="Check this draft." message={fixDescription} />
-    );
-  }
-  if (text.includes('"onlyIfFails"')) {
-    return (
-      <Banner
-        tone="info"
-        icon="filter-outline"
-        title="Valid values stay as they are."
-        message="“onlyIfFails” selects those that fail that keyword."
       />
     );
   }

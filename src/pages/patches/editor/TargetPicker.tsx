@@ -4,13 +4,11 @@ import { Button } from '../../../Components/controls/Button';
 import { SegmentedControl } from '../../../Components/controls/SegmentedControl';
 import { Dialog } from '../../../Components/dialogs/Dialog';
 import { formatQuantity } from '../../../models/formatCount';
-import { useAppDispatch } from '../../../store/hooks';
-import { updatePatchSetup } from '../../../store/state/patchesSlice';
+import type { Payload } from '../../../models/payload';
 import type { TargetSelection } from '../../../store/state/patchTypes';
 import { spacing } from '../../../theme/metrics';
 import { PayloadChoices } from './PayloadChoices';
 import { ReplayChoices } from './ReplayChoices';
-import { usePatchInput } from './usePatchInput';
 
 const TABS = [
   { value: 'payload', label: 'Payloads' },
@@ -18,14 +16,11 @@ const TABS = [
   { value: 'cause', label: 'By cause' },
 ] as const;
 
-export function TargetPicker({ onClose }: { onClose(): void }): ReactElement {
-  const dispatch = useAppDispatch();
-  const { setup, targets } = usePatchInput();
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('payload');
+type TargetPickerProps = {
+ selection: TargetSelection; targets: Payload[]; onSelect(selection: TargetSelection): void; onClose(): void };
 
-  function selectTargets(selection: TargetSelection): void {
-    dispatch(updatePatchSetup({ selection }));
-  }
+export function TargetPicker({ selection, targets, onSelect, onClose }: TargetPickerProps): ReactElement {
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('payload');
 
   return (
     <Dialog
@@ -44,9 +39,9 @@ export function TargetPicker({ onClose }: { onClose(): void }): ReactElement {
         />
       </View>
       {tab === 'payload' ? (
-        <PayloadChoices targets={targets} onSelect={selectTargets} />
+        <PayloadChoices targets={targets} onSelect={onSelect} />
       ) : (
-        <ReplayChoices grouping={tab} selection={setup.selection} onSelect={selectTargets} />
+        <ReplayChoices grouping={tab} selection={selection} onSelect={onSelect} />
       )}
     </Dialog>
   );

@@ -1,16 +1,15 @@
-import { formatDraftOperation, type DraftOperation } from '../../../engine/draftPatch/formatDraft';
 import type { SourceRange } from '../../../engine/json/types';
 import type { OperationName } from '../../../engine/patch/types';
 
 const POINTER = '/member';
 
-const SNIPPETS: Record<OperationName, Omit<DraftOperation, 'op'>> = {
-  add: { path: POINTER, valueText: '"value"' },
+const SNIPPETS: Record<OperationName, Record<string, string>> = {
+  add: { path: POINTER, value: 'value' },
   remove: { path: POINTER },
-  replace: { path: POINTER, valueText: '"value"' },
+  replace: { path: POINTER, value: 'value' },
   move: { from: POINTER, path: '/destination' },
   copy: { from: POINTER, path: '/destination' },
-  test: { path: POINTER, valueText: '"value"' },
+  test: { path: POINTER, value: 'value' },
 };
 
 export const OPERATION_NAMES = Object.keys(SNIPPETS) as OperationName[];
@@ -24,7 +23,9 @@ export function appendSnippet(
   const head =
     (trimmedText.endsWith(']') ? trimmedText.slice(0, -1).trimEnd() : trimmedText) || '[';
   const separator = head.endsWith('[') || head.endsWith(',') ? '' : ',';
-  const text = `${head}${separator}\n  ${formatDraftOperation({ op, ...SNIPPETS[op] })}\n]\n`;
+  // One member to a line fits a phone.
+  const operationText = JSON.stringify({ op, ...SNIPPETS[op] }, null, 2).replace(/\n/g, '\n  ');
+  const text = `${head}${separator}\n  ${operationText}\n]\n`;
   const startOffset = text.lastIndexOf(POINTER);
   return { text, range: { startOffset, endOffset: startOffset + POINTER.length } };
 }

@@ -6,7 +6,9 @@ import { useQuery } from '../../shared/queries/useQuery';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { RecipeView } from './RecipeView';
 
-export function StepsTab({ targetsRow }: { targetsRow: ReactNode }): ReactElement {
+type StepsTabProps = { targetsRow: ReactNode; actionBar: ReactNode };
+
+export function StepsTab({ targetsRow, actionBar }: StepsTabProps): ReactElement {
   const query = useQuery(recipeListQuery, useProjectId());
   switch (query.status) {
     case 'loading':
@@ -14,6 +16,6 @@ export function StepsTab({ targetsRow }: { targetsRow: ReactNode }): ReactElemen
     case 'error':
       return <QueryErrorState title="The recipe could not be loaded" query={query} />;
     case 'ready':
-      return <RecipeView list={query.value} targetsRow={targetsRow} />;
+      return (<><RecipeView list={query.value} targetsRow={targetsRow} />{actionBar}</>);
   }
 }

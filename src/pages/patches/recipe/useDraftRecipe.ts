@@ -2,7 +2,7 @@ import { showToast } from '../../../Components/feedback/Toast';
 import { useAppDispatch } from '../../../store/hooks';
 import { draftRecipe } from '../../../store/recipes/draftRecipe';
 import { showLinkedSection } from '../../../store/state/navigationSlice';
-import { highlightStep, setPatchTab } from '../../../store/state/patchesSlice';
+import { setPatchTab } from '../../../store/state/patchesSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 
@@ -18,10 +18,9 @@ export function useDraftRecipe(): (mode: 'add' | 'replace') => Promise<void> {
       return;
     }
     dispatch(setPatchTab('steps'));
-    dispatch(highlightStep(null));
     dispatch(showLinkedSection('patch'));
     if (result.value.addedCount === 0) {
-      showToast('The draft found no step to add', 'info');
+      showToast('The draft found no step to add', 'warning');
     }
   };
 }

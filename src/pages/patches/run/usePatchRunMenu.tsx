@@ -43,7 +43,6 @@ export function usePatchRunMenu(
       patchOpener.openPatch(result.value, {
         selection: { kind: 'payloads', payloadIds, label: null },
         expandsWildcards: false,
-        draftedFix: null,
       });
     }
   }

@@ -22,7 +22,7 @@ type ErrorCardProps = {
   onToggleBranches(): void;
   onShowPayload(): void;
   onShowSchema(): void;
-  onDraftPatch?(): void;
+  onDraftStep?(): void;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -34,7 +34,7 @@ export function ErrorCard({
   onToggleBranches,
   onShowPayload,
   onShowSchema,
-  onDraftPatch,
+  onDraftStep,
   style,
 }: ErrorCardProps): ReactElement {
   const styles = useStyles();
@@ -58,14 +58,14 @@ export function ErrorCard({
         )}
       </Touchable>
       <SchemaPointerRow error={error} onPress={onShowSchema} />
-      {(onDraftPatch || hasOtherBranches) && (
+      {(onDraftStep || hasOtherBranches) && (
         <View style={styles.actions}>
-          {onDraftPatch && (
+          {onDraftStep && (
             <LinkButton
               icon="auto-fix"
-              label="Draft a patch"
-              accessibilityLabel={`Draft a patch for ${formatLongPointer(error.instancePointer)}`}
-              onPress={onDraftPatch}
+              label="Draft a step"
+              accessibilityLabel={`Draft a step for ${formatLongPointer(error.instancePointer)}`}
+              onPress={onDraftStep}
             />
           )}
           {hasOtherBranches && (

@@ -14,15 +14,15 @@ const MIN_BUTTON_WIDTHS = { withIcon: 156, withoutIcon: 132 };
 
 type EvidenceActionBarProps = {
   result: ReplayResult;
-  patchableError: EvidenceError | undefined;
-  onDraftPatch(error: EvidenceError): void;
+  draftableError: EvidenceError | undefined;
+  onDraftStep(error: EvidenceError): void;
 };
 
 /** The primary button, if there is one, makes the payload pass the candidate. */
 export function EvidenceActionBar({
   result: { payloadId, verdict },
-  patchableError,
-  onDraftPatch,
+  draftableError,
+  onDraftStep,
 }: EvidenceActionBarProps): ReactElement {
   const dispatch = useAppDispatch();
   const { openPicker, dialog } = useAssignPayloads();
@@ -43,12 +43,11 @@ export function EvidenceActionBar({
             onPress={() => openPicker([payloadId])}
           />
         )}
-        {patchableError && (
+        {draftableError && (
           <Button
-            variant={patchableError.side === 'candidate' ? 'primary' : 'secondary'}
             icon={hasIcons ? 'auto-fix' : undefined}
-            label="Draft a patch"
-            onPress={() => onDraftPatch(patchableError)}
+            label="Draft a step"
+            onPress={() => onDraftStep(draftableError)}
           />
         )}
       </ButtonRow>

@@ -8,7 +8,7 @@ import type { Evidence } from '../../../models/replay';
 import { evidenceQuery } from '../../../store/evidence/evidenceQueries';
 import { useAppDispatch } from '../../../store/hooks';
 import { closeDetails } from '../../../store/state/navigationSlice';
-import { useDraftPatch } from '../../patches/editor/useDraftPatch';
+import { useDraftStep } from '../../patches/recipe/useDraftStep';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
 import { EvidenceActionBar } from './EvidenceActionBar';
@@ -21,18 +21,17 @@ import { type ReplayedPayload, useReplayedPayload } from './useReplayedPayload';
 
 type LoadedEvidenceProps = { payload: ReplayedPayload; evidence: Evidence };
 
-/** A migration aims at the candidate, so its errors come first. */
-function findPatchableError({ payload, evidence }: LoadedEvidenceProps): EvidenceError | undefined {
-  const errors = evidence.errors.filter(
-    ({ side }) => getSideStatus(payload.run, evidence, side) === 'validated',
-  );
-  return errors.find(({ side }) => side === 'candidate') ?? errors[0];
+/** A migration aims at the candidate, so only its errors have a step. */
+function findDraftableError({ payload, evidence }: LoadedEvidenceProps): EvidenceError | undefined {
+  return getSideStatus(payload.run, evidence, 'candidate') === 'validated'
+    ? evidence.errors.find(({ side }) => side === 'candidate')
+    : undefined;
 }
 
 function LoadedEvidence({ payload, evidence }: LoadedEvidenceProps): ReactElement {
-  const { draftFromError, dialog } = useDraftPatch();
-  const draftPatch = (error: EvidenceError): void =>
-    draftFromError(payload.result.payloadId, error);
+  const { startDraft, dialog } = useDraftStep();
+  const draftStep = (error: EvidenceError): void =>
+    startDraft({ kind: 'error', payloadId: payload.result.payloadId, error });
   return (
     <>
       {evidence.parseError ? (
@@ -42,13 +41,13 @@ function LoadedEvidence({ payload, evidence }: LoadedEvidenceProps): ReactElemen
           <FingerprintSection payload={payload} />
         </PageScrollView>
       ) : (
-        <EvidenceErrorList payload={payload} evidence={evidence} onDraftPatch={draftPatch} />
+        <EvidenceErrorList payload={payload} evidence={evidence} onDraftStep={draftStep} />
       )}
       {payload.status !== 'deleted' && (
         <EvidenceActionBar
           result={payload.result}
-          patchableError={findPatchableError({ payload, evidence })}
-          onDraftPatch={draftPatch}
+          draftableError={findDraftableError({ payload, evidence })}
+          onDraftStep={draftStep}
         />
       )}
       {dialog}

@@ -31,13 +31,13 @@ import { useShowRunSchema } from './useShowRunSchema';
 type EvidenceErrorListProps = {
   payload: ReplayedPayload;
   evidence: Evidence;
-  onDraftPatch(error: EvidenceError): void;
+  onDraftStep(error: EvidenceError): void;
 };
 
 export function EvidenceErrorList({
   payload,
   evidence,
-  onDraftPatch,
+  onDraftStep,
 }: EvidenceErrorListProps): ReactElement {
   const { run, reference, status } = payload;
   const { errors } = evidence;
@@ -69,8 +69,9 @@ export function EvidenceErrorList({
     if (sideStatus === 'failsClosed') {
       return <SchemaErrorCard error={error} onShowSchema={showSchema} style={style} />;
     }
-    // The button below the list already drafts a patch for a single error.
+    // The button below the list already drafts a step for a single error.
     const hasSiblings = errors.some(other => other !== error && other.side === error.side);
+    const canDraftStep = hasSiblings && error.side === 'candidate' && status !== 'deleted';
     const isExpanded = errorIndex === expandedIndex;
     return (
       <ErrorCard
@@ -81,7 +82,7 @@ export function EvidenceErrorList({
         onToggleBranches={() => setExpandedIndex(isExpanded ? null : errorIndex)}
         onShowPayload={() => showReplayedText({ pointer: error.instancePointer })}
         onShowSchema={showSchema}
-        onDraftPatch={hasSiblings && status !== 'deleted' ? () => onDraftPatch(error) : undefined}
+        onDraftStep={canDraftStep ? () => onDraftStep(error) : undefined}
         style={style}
       />
     );

@@ -1,5 +1,6 @@
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { LinkButton } from '../../../Components/controls/LinkButton';
 import { Card } from '../../../Components/layout/Card';
 import { Row } from '../../../Components/layout/Row';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
@@ -12,6 +13,7 @@ import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { formatCause, OMITTED_CAUSES_NOTE } from '../../../models/labels';
 import type { LatestReplay } from '../../../models/workspace';
 import { readCausePayloadIds } from '../../../store/replay/readCausePayloadIds';
+import { useDraftRecipe } from '../../patches/recipe/useDraftRecipe';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { CauseText } from './CauseText';
@@ -33,6 +35,7 @@ export const CauseList = memo(function CauseList({
   replay: LatestReplay;
 }): ReactElement {
   const runAction = useRunAction();
+  const startDraft = useDraftRecipe();
   const setFilter = useSetFilter();
   const projectId = useProjectId();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -57,7 +60,7 @@ export const CauseList = memo(function CauseList({
 
   return (
     <>
-      <SectionHeading title={title} />
+      <SectionHeading title={title} action={<LinkButton icon="auto-fix" label="Draft a recipe" onPress={() => startDraft('add')} />} />
       <Card>
         {visibleCauses.map(({ payloadCount, ...cause }) => (
           <Row

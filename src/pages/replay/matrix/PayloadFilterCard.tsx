@@ -12,7 +12,7 @@ import { formatQuantity } from '../../../models/formatCount';
 import type { ReplayFilter } from '../../../models/replay';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
-import { useDraftPatch } from '../../patches/editor/useDraftPatch';
+import { useDraftStep } from '../../patches/recipe/useDraftStep';
 import { CauseText } from './CauseText';
 import { useSetFilter } from './useSetFilter';
 
@@ -22,7 +22,7 @@ type PayloadFilterCardProps = { filter: Extract<ReplayFilter, { kind: 'payloads'
 export function PayloadFilterCard({ filter }: PayloadFilterCardProps): ReactElement {
   const { isSplit } = useLayout();
   const setFilter = useSetFilter();
-  const { draftFromCause, dialog } = useDraftPatch();
+  const { startDraft, dialog } = useDraftStep();
   const { label, payloadIds, cause } = filter;
   const title = `Filtered to ${formatQuantity(payloadIds.length, 'payload')}`;
   useAnnouncement(title);
@@ -48,9 +48,9 @@ export function PayloadFilterCard({ filter }: PayloadFilterCardProps): ReactElem
             <Button
               variant={isSplit ? 'secondary' : 'primary'}
               icon="auto-fix"
-              label="Draft a patch"
-              accessibilityLabel="Draft a patch for this cause"
-              onPress={() => draftFromCause(cause)}
+              label="Draft a step"
+              accessibilityLabel="Draft a step for this cause"
+              onPress={() => startDraft({ kind: 'cause', cause })}
             />
           </View>
         )}

@@ -23,6 +23,7 @@ const MAX_NAME_LENGTH = 32;
 const READ_KINDS: Partial<Record<Section, UnsavedDocument['kind'][]>> = {
   diff: ['schema'],
   replay: ['schema', 'payload'],
+  patch: ['schema', 'payload'],
   reports: ['schema', 'payload'],
 };
 

@@ -17,6 +17,7 @@ import type { AsyncAction } from '../../../shared/actions/settleAction';
 import { useRunAction } from '../../../shared/actions/useRunAction';
 import { useSubmitName } from '../../../shared/actions/useSubmitName';
 import { useProjectId } from '../../../shared/queries/workspaceHooks';
+import { useDraftRecipe } from '../useDraftRecipe';
 import { RecipeSwitcher } from './RecipeSwitcher';
 import { useRecipeFiles } from './useRecipeFiles';
 
@@ -29,6 +30,7 @@ export function useRecipeMenu(
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const submitName = useSubmitName();
+  const startDraft = useDraftRecipe();
   const projectId = useProjectId();
   const { importFile, exportFile } = useRecipeFiles();
   const [dialogKind, setDialogKind] = useState<DialogKind | null>(null);
@@ -42,6 +44,7 @@ export function useRecipeMenu(
   }
 
   const items: MenuItem[] = [
+    { label: 'Draft more steps', description: 'For what still fails. Keeps your steps', icon: 'auto-fix', onPress: () => startDraft('add') },
     { label: 'Rename', icon: 'pencil-outline', onPress: () => setDialogKind('rename') },
     {
       label: 'Export as a file',

@@ -9,7 +9,7 @@ const SIDES_BY_RELEVANCE: SchemaSide[] = ['candidate', 'baseline'];
 /** A side that can check no payload, and its first problem. An API fails closed per operation. */
 export function useFailClosedSide(): { side: SchemaSide; problem: UnsupportedKeyword } | null {
   const reference = useSchemaPairReference();
-  const query = useQuery(schemaStatusQuery, useIsApiProject() ? null : reference);
+  const query = useQuery(schemaStatusQuery, useIsApiProject() === false ? reference : null);
   if (query.status !== 'ready') {
     return null;
   }
