@@ -9,6 +9,7 @@ import {
 } from './support/editorFaults';
 import { expect, test } from './support/fixtures';
 import { closeDetail, openSection } from './support/navigation';
+import { openPatchEditor } from './support/patch';
 import { createProject } from './support/projects';
 
 const PORTRAIT = { width: 834, height: 1194 };
@@ -204,7 +205,7 @@ test.describe('without the built-ins that Safari 15.1 lacks @phone', () => {
 
   test('the patch editor names an invalid operation', async ({ page }) => {
     await importFiles(page, [{ name: 'a.json', content: '{}' }]);
-    await openSection(page, 'Patch Lab');
+    await openPatchEditor(page);
 
     await setEditorText(page, '[{"op":"rename","path":"/a"}]');
 

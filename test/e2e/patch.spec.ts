@@ -11,18 +11,18 @@ import {
   applyInverse,
   dryRunPatch,
   openLatestPatchRun,
+  openPatchEditor,
   readPayloadText,
   startDryRun,
 } from './support/patch';
 import { openProject, openSampleProject } from './support/projects';
-import { draftPatchFromCause, getVerdictChip, runReplay } from './support/replay';
+import { draftStepFromCause, getVerdictChip, runReplay } from './support/replay';
 
 const SET_AMOUNT = '[{"op":"replace","path":"/amount","value":10}]';
 
 async function draftMissingSku(page: Page) {
   await openSampleProject(page);
-  await draftPatchFromCause(page, '/items/* must have property "sku"');
-  await page.getByRole('switch', { name: 'Wildcards' }).click();
+  await draftStepFromCause(page, '/items/* must have property "sku"');
   await startDryRun(page);
 }
 
@@ -33,7 +33,7 @@ async function expectRegressionCount(page: Page, count: number) {
   await expect(getVerdictChip(page, 'Regression')).toHaveText(`Regression ${count}`);
 }
 
-test('a cause in the sample project leads to a patch, fewer regressions and its inverse', async ({
+test('a cause in the sample project leads to a step, fewer regressions and its inverse', async ({
   page,
 }) => {
   await draftMissingSku(page);
@@ -59,7 +59,7 @@ test('a draft for a missing member keeps the members that other items have', asy
 
 test('a snippet is added to the text in the editor', async ({ page }) => {
   await openProject(page, AMOUNT_PROJECT);
-  await openSection(page, 'Patch Lab');
+  await openPatchEditor(page);
   await setEditorText(page, SET_AMOUNT, 'Patch editor');
 
   await page.getByRole('button', { name: 'Insert remove operation' }).click();

@@ -75,6 +75,7 @@ test.describe('with touch alone', { tag: '@phone' }, () => {
 
     await getTab(page, 'More').tap();
     await tapButton(page, 'Patch Lab');
+    await getTab(page, 'JSON Patch').tap();
     await typeAtEnd(
       getEditorContent(page, 'Patch editor'),
       4,

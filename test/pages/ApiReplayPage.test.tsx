@@ -198,6 +198,6 @@ describe('Evidence', () => {
   test('offers no patch for a payload whose operation fails closed', async () => {
     await openEvidence('{year}', 'Not checked');
 
-    expect(screen.queryByRole('button', { name: 'Draft a patch' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Draft a step' })).toBeNull();
   });
 });

@@ -64,10 +64,10 @@ describe('an error', () => {
     });
   });
 
-  test('drafts a patch', async () => {
+  test('drafts a step', async () => {
     const { store } = await renderEvidence();
 
-    await pressControl('Draft a patch');
+    await pressControl('Draft a step');
 
     expect(selectLocation(store.getState()).section).toBe('patch');
   });
@@ -111,7 +111,7 @@ test('a side that fails closed offers no patch', async () => {
   await renderEvidence({ candidate: '{"dependentSchemas":{}}' });
 
   expect(screen.getByText('Candidate · fails closed')).toBeVisible();
-  expect(screen.queryByText('Draft a patch')).toBeNull();
+  expect(screen.queryByText('Draft a step')).toBeNull();
 });
 
 test('omitted errors are counted in the heading and after the last error', () => {

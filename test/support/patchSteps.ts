@@ -8,6 +8,7 @@ export async function chooseTarget(choice: string) {
 }
 
 export async function startDryRun(patchText: string, choice = 'All payloads') {
+  await pressControl(/^JSON Patch/, 'tab');
   await typeText('Patch editor', patchText);
   await chooseTarget(choice);
   await pressControl('Dry run');

@@ -15,7 +15,9 @@ export function ShareBar({ label, shares, isThin }: ShareBarProps): ReactElement
         .filter(({ count }) => count > 0)
         .map(({ count, tone }, index) => {
           const backgroundColor = colors[TONES[tone].foreground];
-          return <View key={index} style={[styles.segment, { flexGrow: count, backgroundColor }]} />;
+          return (
+            <View key={index} style={[styles.segment, { flexGrow: count, backgroundColor }]} />
+          );
         })}
     </View>
   );

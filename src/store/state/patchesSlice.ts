@@ -69,8 +69,14 @@ export const patchesSlice = createSlice({
   },
 });
 
-export const { updatePatchSetup, setRecipeSelection, setPatchTab, highlightStep, setDryRun, setTargetIndex } =
-  patchesSlice.actions;
+export const {
+  updatePatchSetup,
+  setRecipeSelection,
+  setPatchTab,
+  highlightStep,
+  setDryRun,
+  setTargetIndex,
+} = patchesSlice.actions;
 export const {
   selectPatchSetup,
   selectRecipeSelection,

@@ -11,6 +11,7 @@ import { OUTLINE_SCENARIOS } from './outlineScenarios';
 import { PATCH_SCENARIOS } from './patchScenarios';
 import { PROJECT_SCENARIOS } from './projectScenarios';
 import { RECIPE_RUN_SCENARIOS } from './recipeRunScenarios';
+import { RECIPE_SCENARIOS } from './recipeScenarios';
 import { REPLAY_SCENARIOS } from './replayScenarios';
 import type { Scenario } from './runScenario';
 import { SCHEMA_SCENARIOS } from './schemaScenarios';
@@ -32,5 +33,6 @@ export const SCENARIOS: Scenario[] = [
   ...API_REPLAY_SCENARIOS,
   ...PATCH_SCENARIOS,
   ...RECIPE_RUN_SCENARIOS,
+  ...RECIPE_SCENARIOS,
   ...SNAPSHOT_AND_REPORT_SCENARIOS,
 ];

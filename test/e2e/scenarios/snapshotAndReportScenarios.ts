@@ -40,9 +40,8 @@ export const SNAPSHOT_AND_REPORT_SCENARIOS: Scenario[] = [
       await openSection(page, 'Snapshots');
       await reportState('snapshots-error', { text: 'The snapshots could not be loaded' });
       await openSection(page, 'Patch Lab');
-      if (!isSplit(page)) {
-        await getTab(page, 'History').click();
-      }
+      await reportState('recipe-error', { text: 'The recipe could not be loaded' });
+      await getTab(page, 'History').click();
       await reportState('patch-history-error', { text: 'The history could not be loaded' });
     },
   },

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton } from './controls';
+import { getButton, getTab } from './controls';
 import { getPayloadRow } from './corpus';
 import { getEditorContent, getEditorText, setEditorText } from './editor';
 import { closeDetail, openSection } from './navigation';
@@ -16,13 +16,18 @@ export async function startDryRun(page: Page): Promise<void> {
   await expect(page.getByRole('heading', { name: 'Dry run', exact: true })).toBeVisible();
 }
 
+export async function openPatchEditor(page: Page): Promise<void> {
+  await openSection(page, 'Patch Lab');
+  await getTab(page, 'JSON Patch').click();
+}
+
 /** Writes a patch in Patch Lab, chooses its target and opens its dry run. */
 export async function dryRunPatch(
   page: Page,
   patchText: string,
   choice = 'All payloads',
 ): Promise<void> {
-  await openSection(page, 'Patch Lab');
+  await openPatchEditor(page);
   await setEditorText(page, patchText, 'Patch editor');
   await chooseTarget(page, choice);
   await startDryRun(page);
@@ -37,8 +42,7 @@ export async function applyDryRun(page: Page): Promise<void> {
 /** From any section. */
 export async function openLatestPatchRun(page: Page): Promise<void> {
   await openSection(page, 'Patch Lab');
-  const historyTab = page.getByRole('tab', { name: 'History' });
-  await historyTab.or(page.getByRole('heading', { name: 'History' })).click();
+  await getTab(page, 'History').click();
   await getButton(page, /, (Applied|Failed|Reverted), /)
     .first()
     .click();

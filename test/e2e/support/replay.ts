@@ -45,9 +45,9 @@ export async function filterByCause(page: Page, cause: string): Promise<void> {
   await expect(page.getByRole('button', { name: 'Clear filter' })).toBeVisible();
 }
 
-export async function draftPatchFromCause(page: Page, cause: string): Promise<void> {
+export async function draftStepFromCause(page: Page, cause: string): Promise<void> {
   await filterByCause(page, cause);
-  await page.getByRole('button', { name: 'Draft a patch for this cause' }).click();
+  await page.getByRole('button', { name: 'Draft a step for this cause' }).click();
 }
 
 /** In a split window the evidence is a permanent pane, which has no Close button. */

@@ -55,7 +55,7 @@ export function PatchComposer({ actionBar, targetsRow }: PatchComposerProps): Re
             ]}
           >
             <PatchHint text={request.patchText} expandsWildcards={setup.expandsWildcards} />
-<PatchOptions targetsRow={targetsRow} />
+            <PatchOptions targetsRow={targetsRow} />
           </ScrollView>
           {actionBar}
         </>

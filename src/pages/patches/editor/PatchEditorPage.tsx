@@ -81,9 +81,15 @@ export function PatchEditorPage(): ReactElement {
     return (
       <Tab
         targetsRow={
-          <TargetsRow selection={selection} targets={targets} onPress={() => setIsPickerOpen(true)} />
+          <TargetsRow
+            selection={selection}
+            targets={targets}
+            onPress={() => setIsPickerOpen(true)}
+          />
         }
-        actionBar={hasActionBar && dryRunButton && <BottomActionBar>{dryRunButton}</BottomActionBar>}
+        actionBar={
+          hasActionBar && dryRunButton && <BottomActionBar>{dryRunButton}</BottomActionBar>
+        }
       />
     );
   }

@@ -4,7 +4,10 @@ import { useAppDispatch } from '../../../store/hooks';
 import { closeDetails } from '../../../store/state/navigationSlice';
 import { type PatchTab, setPatchTab } from '../../../store/state/patchesSlice';
 
-const DRAFT_MARK = { icon: 'circle-medium', accessibilityLabel: 'JSON Patch, has a draft' } as const;
+const DRAFT_MARK = {
+  icon: 'circle-medium',
+  accessibilityLabel: 'JSON Patch, has a draft',
+} as const;
 
 type PatchTabsProps = { tab: PatchTab; hasPatchDraft: boolean };
 
@@ -23,7 +26,11 @@ export function PatchTabs({ tab, hasPatchDraft }: PatchTabsProps): ReactElement 
       label="Patch Lab"
       segments={[
         { value: 'steps', label: 'Steps' },
-        { value: 'editor', label: 'JSON Patch', ...(hasPatchDraft && tab !== 'editor' && DRAFT_MARK) },
+        {
+          value: 'editor',
+          label: 'JSON Patch',
+          ...(hasPatchDraft && tab !== 'editor' && DRAFT_MARK),
+        },
         { value: 'history', label: 'History' },
       ]}
       selectedValue={tab}

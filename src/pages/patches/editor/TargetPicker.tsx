@@ -17,9 +17,18 @@ const TABS = [
 ] as const;
 
 type TargetPickerProps = {
- selection: TargetSelection; targets: Payload[]; onSelect(selection: TargetSelection): void; onClose(): void };
+  selection: TargetSelection;
+  targets: Payload[];
+  onSelect(selection: TargetSelection): void;
+  onClose(): void;
+};
 
-export function TargetPicker({ selection, targets, onSelect, onClose }: TargetPickerProps): ReactElement {
+export function TargetPicker({
+  selection,
+  targets,
+  onSelect,
+  onClose,
+}: TargetPickerProps): ReactElement {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('payload');
 
   return (

@@ -23,7 +23,11 @@ export function TargetsRow({ selection, targets, onPress }: TargetsRowProps): Re
         Targets
       </Text>
       <View style={styles.value}>
-        <Text color={targets.length === 0 ? 'accent' : 'text'} truncate="middle" style={styles.text}>
+        <Text
+          color={targets.length === 0 ? 'accent' : 'text'}
+          truncate="middle"
+          style={styles.text}
+        >
           {description}
         </Text>
         {note !== null && (

@@ -16,6 +16,11 @@ export function StepsTab({ targetsRow, actionBar }: StepsTabProps): ReactElement
     case 'error':
       return <QueryErrorState title="The recipe could not be loaded" query={query} />;
     case 'ready':
-      return (<><RecipeView list={query.value} targetsRow={targetsRow} />{actionBar}</>);
+      return (
+        <>
+          <RecipeView list={query.value} targetsRow={targetsRow} />
+          {actionBar}
+        </>
+      );
   }
 }

@@ -60,7 +60,12 @@ export const CauseList = memo(function CauseList({
 
   return (
     <>
-      <SectionHeading title={title} action={<LinkButton icon="auto-fix" label="Draft a recipe" onPress={() => startDraft('add')} />} />
+      <SectionHeading
+        title={title}
+        action={
+          <LinkButton icon="auto-fix" label="Draft a recipe" onPress={() => startDraft('add')} />
+        }
+      />
       <Card>
         {visibleCauses.map(({ payloadCount, ...cause }) => (
           <Row

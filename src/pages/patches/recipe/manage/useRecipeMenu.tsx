@@ -44,7 +44,12 @@ export function useRecipeMenu(
   }
 
   const items: MenuItem[] = [
-    { label: 'Draft more steps', description: 'For what still fails. Keeps your steps', icon: 'auto-fix', onPress: () => startDraft('add') },
+    {
+      label: 'Draft more steps',
+      description: 'For what still fails. Keeps your steps',
+      icon: 'auto-fix',
+      onPress: () => startDraft('add'),
+    },
     { label: 'Rename', icon: 'pencil-outline', onPress: () => setDialogKind('rename') },
     {
       label: 'Export as a file',

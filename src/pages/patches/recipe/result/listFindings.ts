@@ -11,7 +11,13 @@ import type { RecipeOutcome } from './useLiveResult';
 export type ReasonGroup = { reason: string; payloadIds: string[] };
 
 /** Payloads that a recipe does not migrate, or is not known to. `groups` is never empty. */
-export type Finding = { kind: 'newlyFailing' | 'failed' | 'stillFailing' | 'undecided' | 'unchecked'; title: string; icon: IconName; color: ColorName; groups: ReasonGroup[] };
+export type Finding = {
+  kind: 'newlyFailing' | 'failed' | 'stillFailing' | 'undecided' | 'unchecked';
+  title: string;
+  icon: IconName;
+  color: ColorName;
+  groups: ReasonGroup[];
+};
 
 function groupByCause({ causes }: RecipePreview, payloadIds: string[]): ReasonGroup[] {
   const includedIds = new Set(payloadIds);

@@ -25,7 +25,12 @@ type DecisionDialogProps = {
 };
 
 /** Offers the choices for an undecided step, or else lists the values that it cannot change. */
-export function DecisionDialog({ steps, item, onEdit, onClose }: DecisionDialogProps): ReactElement {
+export function DecisionDialog({
+  steps,
+  item,
+  onEdit,
+  onClose,
+}: DecisionDialogProps): ReactElement {
   const projectId = useProjectId();
   const runAction = useRunAction();
   const closeThenRun = useCloseThenRun(onClose);

@@ -1,0 +1,125 @@
+import type { Page } from '@playwright/test';
+import { createCustomerProject } from '../../support/customerFixtures';
+import { getButton, getDialogButton, scrollUntilVisible } from '../support/controls';
+import { pickFiles } from '../support/files';
+import { openSection } from '../support/navigation';
+import { openProject } from '../support/projects';
+import { draftRecipe, getStepRow, openRecipeMenu } from '../support/recipe';
+import { draftStepFromCause, runReplay } from '../support/replay';
+import type { Scenario } from './runScenario';
+
+const PAUSED = { status: 'paused' };
+
+const LOSSY_RECIPE = {
+  formatVersion: 1,
+  name: 'Clean up the customers before the spring release of the billing service',
+  steps: [
+    { kind: 'remove', field: '/note', where: { field: '/kind', equals: 'company' } },
+    { kind: 'convert', field: '/lines/*/quantity', to: 'integer' },
+    { kind: 'set', field: '/currency', value: 'EUR' },
+    { kind: 'move', field: '/zip', to: '/address/postalCode' },
+  ],
+};
+
+const LOSSY_PROJECT = {
+  baseline: '{}',
+  candidate: '{"required":["note"],"properties":{"id":{"type":"integer"},"kind":{"minLength":2}}}',
+  payloads: {
+    'a.json': '{"id":1,"kind":"company","note":"Call first","lines":[{"quantity":"2"}]}',
+    'b.json': '{"id":2,"kind":"person","note":"","lines":[{"quantity":"007"}]}',
+    'c.json': '{"id":"x","kind":"person","note":""}',
+    'd.json': '{"id":4,"kind":"?","note":""}',
+  },
+};
+
+async function clickInList(page: Page, name: string | RegExp): Promise<void> {
+  await getButton(page, /^(Recipe:|Step \d)/)
+    .first()
+    .hover();
+  await scrollUntilVisible(getButton(page, name));
+  await getButton(page, name).click();
+}
+
+export const RECIPE_SCENARIOS: Scenario[] = [
+  {
+    name: 'recipe: draft and decide',
+    async run(page, reportState) {
+      await openProject(page, createCustomerProject(300, { 7: PAUSED, 70: PAUSED, 99: PAUSED }));
+      await openSection(page, 'Patch Lab');
+      await reportState('recipe-empty', { text: '0 of 300 pass the candidate' });
+      await draftRecipe(page);
+      await reportState('recipe-undecided', { text: 'No payload changes until you decide.' });
+      await clickInList(page, /^1 to decide: .* mail$/);
+      await getDialogButton(page, /^Rename to email/).click();
+      await clickInList(page, /^1 to decide: .* name$/);
+      await reportState('recipe-decision', { text: 'Split into firstName and lastName' });
+      await getDialogButton(page, 'Split into firstName and lastName').click();
+      await getButton(page, /^Recipe: /).hover();
+      await page.mouse.wheel(0, -2000);
+      await reportState('recipe-drafted', { text: '297 of 300 would pass the candidate' });
+      await getButton(page, '3 undecided, left unchanged').click();
+      await reportState('recipe-undecided-payloads', { text: 'customer-8.json' });
+      await getDialogButton(page, 'Done').click();
+      await getButton(page, 'Redraft').click();
+      await reportState('recipe-redraft-confirmation');
+      await getDialogButton(page, 'Cancel').click();
+      await getButton(page, 'Actions for step 1').click();
+      await reportState('recipe-step-menu');
+      await getDialogButton(page, 'Cancel').click();
+      await clickInList(page, 'Add a step');
+      await reportState('recipe-add-menu');
+      await getDialogButton(page, 'Cancel').click();
+      await getStepRow(page, 'Map status').click();
+      await reportState('recipe-step-open');
+    },
+  },
+  {
+    name: 'recipe: losses and several recipes',
+    async run(page, reportState) {
+      await openProject(page, LOSSY_PROJECT);
+      await openSection(page, 'Replay');
+      await runReplay(page);
+      await draftStepFromCause(page, '/kind must have at least 2 characters');
+      await reportState('recipe-no-step-for-cause', { text: 'No step was added' });
+      await getDialogButton(page, 'Cancel').click();
+      await openSection(page, 'Patch Lab');
+      await pickFiles(getButton(page, 'Import a recipe'), [
+        { name: 'cleanup.recipe.json', content: JSON.stringify(LOSSY_RECIPE) },
+      ]);
+      await reportState('recipe-discards', { text: '1 value would be discarded' });
+      await getButton(page, '2 would still fail').click();
+      await reportState('recipe-causes');
+      await getDialogButton(page, 'Done').click();
+      await getButton(page, /would be discarded$/).click();
+      await reportState('recipe-discarded-values');
+      await getDialogButton(page, 'Done').click();
+      await clickInList(page, /^1 to decide/);
+      await reportState('recipe-undecided-values');
+      await getDialogButton(page, 'Not now').click();
+      const newRecipeItem = await openRecipeMenu(page, 'New recipe');
+      await reportState('recipe-menu');
+      await newRecipeItem.click();
+      await page.getByRole('textbox', { name: 'Recipe name' }).fill('Second try');
+      await getDialogButton(page, 'Create').click();
+      await reportState('recipe-new', { text: 'No steps yet' });
+      await (await openRecipeMenu(page, 'Switch recipe')).click();
+      await reportState('recipe-switcher');
+    },
+  },
+  {
+    name: 'recipe: nothing to migrate',
+    async run(page, reportState) {
+      await openProject(page, { ...LOSSY_PROJECT, candidate: '{"type":"object"}' });
+      await openSection(page, 'Patch Lab');
+      await reportState('recipe-nothing-to-migrate', { text: 'Nothing to migrate' });
+    },
+  },
+  {
+    name: 'recipe: a candidate that fails closed',
+    async run(page, reportState) {
+      await openProject(page, { ...LOSSY_PROJECT, candidate: '{"maxWords":3}' });
+      await openSection(page, 'Patch Lab');
+      await reportState('recipe-fails-closed', { text: 'The candidate fails closed' });
+    },
+  },
+];
