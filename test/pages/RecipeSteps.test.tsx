@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { RecipeStep } from '../../src/engine/recipe/types';
 import { replaceSteps } from '../../src/store/recipes/editSteps';
 import { recipeListQuery } from '../../src/store/recipes/recipeListQuery';
@@ -29,7 +29,8 @@ async function renderSteps(steps: RecipeStep[], options = {}) {
   if (steps.length > 0) {
     await waitUntilSettled(() => store.dispatch(replaceSteps({ projectId, steps })));
   }
-  const readSteps = async () => (await readQuery(store, recipeListQuery, projectId)).current.steps;
+  const readSteps = async () =>
+ (await act(() => readQuery(store, recipeListQuery, projectId))).current.steps;
   return { ...app, readSteps };
 }
 
@@ -272,7 +273,8 @@ describe('the recipe', () => {
 
   test('in a malformed file is refused with its step', async () => {
     const { services } = await renderSteps([]);
-    const content = '{"formatVersion":1,"name":"A","steps":[{"kind":"shuffle","field":"/a"}]}';
+    const content =
+      '{"format":"schemaproof-recipe","version":1,"name":"A","steps":[{"kind":"shuffle","field":"/a"}]}';
     services.fileService.pickNext([{ name: 'a.recipe.json', content }]);
 
     await pressControl('Import a recipe');
@@ -305,9 +307,9 @@ describe('from Replay', () => {
   test('a cause that no step can fix leads to the JSON Patch editor', async () => {
     await renderSteps([], {
       ...REPLAY,
-      candidate: '{"minProperties":2}',
+      candidate: '{"properties":{"note":{"minLength":20}}}',
     });
-    await pressControl(/^\(root\) must have/);
+    await pressControl(/^\/note must have/);
 
     await pressControl('Draft a step for this cause');
     await pressControl('Write a patch');

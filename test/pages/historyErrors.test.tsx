@@ -19,12 +19,11 @@ test('snapshots that could not be read appear after a retry', async () => {
 });
 
 test('a patch history that could not be read appears after a retry', async () => {
-  await renderWithFailingRead();
-  await pressControl('Patch Lab');
+  await renderWithFailingRead('patch');
   await pressControl('History', 'tab');
   await screen.findByText('The history could not be loaded');
 
   await pressControl('Try again');
 
-  expect(screen.getByText('No patches applied yet')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing applied yet')).toBeOnTheScreen();
 });

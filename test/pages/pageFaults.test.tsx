@@ -118,6 +118,7 @@ describe('two taps in one frame', () => {
       store.dispatch(setDraftText({ projectId, draftKey: 'patch', text }));
       store.dispatch(updatePatchSetup({ selection: { kind: 'all' } }));
     });
+    await pressControl(/^JSON Patch/, 'tab');
     await pressTwice('Dry run');
 
     await pressTwice('Apply to 1 payload');

@@ -1,8 +1,14 @@
 import { getButton, getDialogButton, getTab } from '../support/controls';
 import { setEditorText } from '../support/editor';
 import { corruptInverses } from '../support/faults';
-import { closeDetail,  } from '../support/navigation';
-import { applyDryRun, chooseTarget, dryRunPatch, openPatchEditor, startDryRun } from '../support/patch';
+import { closeDetail } from '../support/navigation';
+import {
+  applyDryRun,
+  chooseTarget,
+  dryRunPatch,
+  openPatchEditor,
+  startDryRun,
+} from '../support/patch';
 import { openProject, openSampleProject } from '../support/projects';
 import { createOrderProject } from './projectContents';
 import type { Scenario } from './runScenario';

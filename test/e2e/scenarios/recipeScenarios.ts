@@ -11,7 +11,8 @@ import type { Scenario } from './runScenario';
 const PAUSED = { status: 'paused' };
 
 const LOSSY_RECIPE = {
-  formatVersion: 1,
+  format: 'schemaproof-recipe',
+  version: 1,
   name: 'Clean up the customers before the spring release of the billing service',
   steps: [
     { kind: 'remove', field: '/note', where: { field: '/kind', equals: 'company' } },
