@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { pressControl, renderWorkspace, waitUntilSettled } from '../support/renderApp';
 
-async function renderWithFailingRead() {
-  const { store, services, projectId } = await renderWorkspace({ section: 'more' });
+async function renderWithFailingRead(section: 'more' | 'patch' = 'more') {
+  const { store, services, projectId } = await renderWorkspace({ section });
   await waitUntilSettled(() => store.dispatch(createSnapshot({ projectId, label: 'v1' })));
   jest.spyOn(services.sqlDriver, 'runQuery').mockRejectedValueOnce(new Error('disk I/O error'));
 }
