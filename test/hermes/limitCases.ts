@@ -181,6 +181,8 @@ export const LIMIT_CASES: SuiteCase[] = [
     }),
   ),
 
+  createCase('date that does not exist', 'undecided', () => reformatDate('"2023-02-29"', ISO_DATE, 'dd/MM/yyyy').kind),
+
   createReplayCase(
     '20,000 references',
     'must be a string',

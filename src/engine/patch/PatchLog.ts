@@ -109,9 +109,11 @@ export class PatchLog {
   ): Pick<PatchSuccess, 'plainPatchText' | 'inversePatchText' | 'operations'> {
     const tokens = this.enclosingTokens ?? [];
     const path = formatPointer(tokens);
-    const [before, after] = [documentText, resultText].map(text =>
-      getNodeText(findNode(createDocument(text), tokens)),
-    );
+    const node = findNode(createDocument(documentText), tokens);
+    const before = getNodeText(node);
+    // The text around the value is the same in the result.
+    const growth = resultText.length - documentText.length;
+    const after = resultText.slice(node.startOffset, node.startOffset + before.length + growth);
     const formatReplacement = (valueText: string): string =>
       formatPatch([
         formatOperation({ op: 'replace', path, from: null, valueText, formatting: {} }),

@@ -50,10 +50,8 @@ function collectMatches(search: Search, match: Match, startDepth: number): void 
     search.matches.push(match);
     return;
   }
-  const itemCount = scanChildren(parent, Infinity);
-  const isDescending = search.isDescending && depth === match.tokens.length - 1;
-  for (let position = 0; position < itemCount; position++) {
-    const index = isDescending ? itemCount - 1 - position : position;
+  const firstMatchIndex = search.matches.length;
+  for (let index = 0; index < scanChildren(parent, index + 1); index++) {
     const tokens = match.tokens.slice();
     tokens[depth] = `${index}`;
     const node = parent.children.getItem(index).value;
@@ -62,6 +60,10 @@ function collectMatches(search: Search, match: Match, startDepth: number): void 
       { tokens, indices: match.indices.concat(index), node, parent },
       depth + 1,
     );
+  }
+  if (search.isDescending && depth === match.tokens.length - 1) {
+    const itemMatches = search.matches.splice(firstMatchIndex);
+    itemMatches.reverse().forEach(itemMatch => search.matches.push(itemMatch));
   }
 }
 

@@ -55,6 +55,8 @@ test.each([
 
 test.each([
   ['"30/02/2024"', 'dd/MM/yyyy'],
+  ['"2023-02-29"', ISO_DATE],
+  ['"2024-1-31"', ISO_DATE],
   ['"1/2/2024"', 'dd/MM/yyyy'],
   ['"01/02/24"', 'dd/MM/yyyy'],
   ['"01/02/2024 "', 'dd/MM/yyyy'],
