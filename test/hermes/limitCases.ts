@@ -181,7 +181,11 @@ export const LIMIT_CASES: SuiteCase[] = [
     }),
   ),
 
-  createCase('date that does not exist', 'undecided', () => reformatDate('"2023-02-29"', ISO_DATE, 'dd/MM/yyyy').kind),
+  createCase(
+    'date that does not exist',
+    'undecided',
+    () => reformatDate('"2023-02-29"', ISO_DATE, 'dd/MM/yyyy').kind,
+  ),
 
   createReplayCase(
     '20,000 references',

@@ -4,6 +4,7 @@ import {
   previewRecipe,
 } from '../../../src/engine/recipe/applyRecipe';
 import type { RecipeStep } from '../../../src/engine/recipe/types';
+import { encodePatchResult } from '../../../src/worker/encodePatchResult';
 import { getMigratedText, runValidRecipe } from './runValidRecipe';
 
 const RENAME: RecipeStep = { kind: 'move', field: '/a', to: '/b' };
@@ -143,4 +144,16 @@ test.each<[string, RecipeStep, string[]]>([
   const { discarded } = runValidRecipe('["a","b"]', step);
 
   expect(discarded.examples.map(({ valueText }) => valueText)).toEqual(expectedTexts);
+});
+
+test('several steps on 50,000 items fit the size limit of a stored result', () => {
+  const payloadText = JSON.stringify({ l: Array(50_000).fill({ a: '1', name: 'Stoneware mug' }) });
+
+  const result = runValidRecipe(
+    payloadText,
+    { kind: 'move', field: '/l/*/a', to: '/l/*/b' },
+    { kind: 'convert', field: '/l/*/b', to: 'integer' },
+  );
+
+  expect(encodePatchResult(result, '').ok).toBe(true);
 });

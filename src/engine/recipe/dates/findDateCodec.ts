@@ -70,7 +70,8 @@ function createUnixCodec(precision: number): DateCodec {
   return {
     precision,
     hasOffset: false,
-    readDate: valueText => createUtcValue(INTEGER.test(valueText) ? Number(valueText) * precision : NaN),
+    readDate: valueText =>
+      createUtcValue(INTEGER.test(valueText) ? Number(valueText) * precision : NaN),
     writeDate: ({ localTime }) => String(Math.floor(localTime / precision)),
   };
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { layOutJson } from '../../json/display/layOutJson';
+import { COMPACT_LAYOUT, layOutJson } from '../../json/display/layOutJson';
 import { parseJsonToDepth } from '../../json/parsing/parseJson';
 import { removeBom } from '../../json/repair/repairs';
 import type { JsonValue } from '../../json/types';
@@ -24,8 +24,6 @@ export type RecipeParseResult =
 
 /** The file, its steps, a step, its mappings and a mapping enclose a value. */
 const MAX_RECIPE_DEPTH = MAX_NESTING_DEPTH + 5;
-
-const COMPACT_LAYOUT = { lineStart: '', indentUnit: '', colon: ':', comma: ',' };
 
 /** `parseRecipe` returns it as a failure. */
 class RecipeError extends Error {}
