@@ -3,6 +3,7 @@ import { canCauseRejection, listRejectingChanges, listRejectingEdges } from '../
 import { getRejectionEffect } from '../schema/comparison/effects';
 import { getOtherSide } from '../schema/comparison/sides';
 import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
+import { getKeywordValue } from '../schema/document/getKeywordValue';
 import type { SchemaSide } from '../schema/types';
 
 const MAX_ROUTES_PER_PAIR = 6;
@@ -20,10 +21,18 @@ export type Route = {
 /** Where to violate which keyword. Without `change`, any value at the end of the route is tried. */
 export type ViolationTarget = { route: Route; change: ValueChange | null };
 
+/** A value can match two branches of a `oneOf` with a discriminator only if it names no type. */
+function listInnerSides(edge: PairEdge, rejectingSide: SchemaSide): SchemaSide[] {
+  const isDiscriminated =
+    edge.combiningKeyword === 'oneOf' &&
+    getKeywordValue(edge.slots[rejectingSide].owner, 'mapping') !== undefined;
+  return isDiscriminated ? [rejectingSide] : [rejectingSide, getOtherSide(rejectingSide)];
+}
+
 function listNextRoutes(route: Route): Route[] {
   const { pair, rejectingSide } = route;
   return listRejectingEdges(pair, rejectingSide).flatMap(edge =>
-    [rejectingSide, getOtherSide(rejectingSide)]
+    listInnerSides(edge, rejectingSide)
       .filter(side => canCauseRejection(edge, side, rejectingSide))
       .filter(side => (edge.target.effect | edge.evaluationEffect) & getRejectionEffect(side))
       .map(side => ({ pair: edge.target, rejectingSide: side, previous: { route, edge } })),

@@ -18,7 +18,7 @@ export type PropertyKind = {
 /** The severity of a `keyword` change follows from its direction. The others have their own. */
 type ChangeKind =
   | PropertyKind
-  | { kind: 'keyword' | 'addedValues' | 'addedSubtype' }
+  | { kind: 'keyword' | 'addedValues' | 'addedSubtype' | 'removedSubtype' }
   | { kind: 'default' | 'deprecated' | 'ignored' | 'unsupported' }
   /** Only in a description: what its clients depend on, although no verdict does. */
   | { kind: 'annotation' | 'inapplicable' | 'redundantBranch' };

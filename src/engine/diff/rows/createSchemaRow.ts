@@ -1,6 +1,5 @@
 import type { ComparedSchema } from '../../schema/comparison/createComparedSchema';
 import type { Sides } from '../../schema/comparison/sides';
-import { DISCRIMINATOR_KEYWORDS } from '../../schema/query/mappings';
 import type { ComparisonUse } from './ComparisonUse';
 import { markUnchecked } from './markUnchecked';
 import { rateChange, type Rating } from './rateChange';
@@ -9,6 +8,7 @@ import type { DiffRow } from './types';
 import { createAudience } from './words/createAudience';
 import { describeChange } from './words/describeChange';
 import { describeConsequence } from './words/describeConsequence';
+import { isDiscriminatorEntry } from './words/describeDiscriminator';
 import { formatChangeField } from './words/formatField';
 import { formatValueTexts } from './words/formatValueTexts';
 
@@ -21,15 +21,26 @@ export type ChangeOccurrence = {
 
 const RATINGS_WORST_FIRST: Rating[] = ['breaking', 'unproven', 'review', 'safe'];
 
-function rateOccurrence({ change, use }: ChangeOccurrence): Rating {
+/**
+ * An example of a discriminator that is added, removed or renamed matches two branches or names the
+ * wrong one, and that of an outgoing subtype has a value that one side does not know. Neither shows
+ * what is really sent.
+ */
+function canExampleShowBreak({ change: { kind, entry }, use }: ChangeOccurrence): boolean {
+  const isSubtype = kind === 'addedSubtype' || kind === 'removedSubtype';
+  const isOutgoingValue = isSubtype && entry.keyword === 'mapping' && use.role === 'outgoing';
+  return !isDiscriminatorEntry(entry) && !isOutgoingValue;
+}
+
+function rateOccurrence(occurrence: ChangeOccurrence): Rating {
+  const { change, use } = occurrence;
   const rating = rateChange(change, use.role);
-  // To OpenAPI a discriminator is a hint, which some validators ignore, so only a payload settles it.
-  if (DISCRIMINATOR_KEYWORDS.includes(change.entry.keyword)) {
-    return rating === 'breaking' ? 'unproven' : rating;
+  if (rating !== 'unproven' || !canExampleShowBreak(occurrence)) {
+    return rating;
   }
   const validSide = use.role === 'incoming' ? 'baseline' : 'candidate';
   const isShown = (entryIndex: number): boolean => use.showsBreak?.(entryIndex, validSide) ?? false;
-  return rating === 'unproven' && change.entryIndexes.some(isShown) ? 'breaking' : rating;
+  return change.entryIndexes.some(isShown) ? 'breaking' : rating;
 }
 
 /** The occurrence with the worst severity gives the row its words. */

@@ -61,7 +61,7 @@ function getEntryKind(
   schemas: Sides<ComparedSchema>,
   entry: DiffEntry,
   use: EntryUse | undefined,
-): 'ignored' | 'unsupported' | 'addedSubtype' | 'addedValues' | 'keyword' {
+): 'ignored' | 'unsupported' | 'addedSubtype' | 'removedSubtype' | 'addedValues' | 'keyword' {
   if (entry.isIgnored) {
     return 'ignored';
   }
@@ -70,6 +70,9 @@ function getEntryKind(
   }
   if (entry.keyword === 'mapping' && entry.key !== null && entry.before === undefined) {
     return 'addedSubtype';
+  }
+  if (entry.keyword === 'mapping' && entry.key !== null && entry.after === undefined) {
+    return 'removedSubtype';
   }
   const addedValues = findAddedValues(entry) ?? findAddedConstants(schemas, entry, use);
   // Under `not`, a longer list tightens. Null is another type, not another name in a list.

@@ -15,6 +15,9 @@ function rateIncoming(change: SchemaChange): Rating {
       return change.isClosed || direction === 'tighten' ? 'breaking' : 'review';
     case 'addedSubtype':
       return 'safe';
+    case 'removedSubtype':
+      // Its parent or its union may still accept the payload, but no longer as that type.
+      return direction === 'tighten' ? 'breaking' : 'unproven';
     case 'addedValues':
     case 'keyword':
       if (direction === 'change') {
@@ -35,6 +38,8 @@ function rateOutgoing(change: SchemaChange): Rating {
       return change.isRequired ? 'breaking' : 'review';
     case 'addedSubtype':
       return 'unproven';
+    case 'removedSubtype':
+      return direction === 'tighten' ? 'safe' : 'unproven';
     case 'keyword':
       if (direction === 'change') {
         return 'unproven';

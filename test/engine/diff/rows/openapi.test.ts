@@ -1,7 +1,5 @@
-import { compareSchemas } from '../../../../src/engine/diff/compareSchemas';
-import { listPlainUses, listSchemaRows } from '../../../../src/engine/diff/rows/listSchemaRows';
 import type { Role } from '../../../../src/engine/schema/types';
-import { createPair } from '../schemaPairs';
+import { prepareDiff } from '../prepared/prepareDiff';
 import { OPEN, TEXT } from './listRows';
 
 const SEA = { ...OPEN, required: ['port'] };
@@ -18,8 +16,8 @@ function listComponentRows(baseline, candidate, role: Role) {
     ...createReference(Object.keys(schemas)[0]),
     components: { schemas },
   }));
-  const comparison = compareSchemas({ ...createPair(baselineSchema, candidateSchema), role });
-  return listSchemaRows(listPlainUses(comparison, role)).rows;
+  const texts = [baselineSchema, candidateSchema].map(schema => JSON.stringify(schema));
+  return prepareDiff(texts[0], texts[1], { role }).formatted.rows;
 }
 
 function createShipments(names: string[], propertyName = 'mode') {
@@ -99,4 +97,65 @@ test('a new subtype of a schema with a discriminator is safe to receive', () => 
   const rows = listComponentRows({ Shipment, Sea }, { Shipment, Sea, Rail }, 'incoming');
 
   expect(rows).toMatchObject([{ severity: 'safe', message: 'New type “Rail”' }]);
+});
+
+function createMappedShipments(mapping) {
+  const { Shipment, ...branches } = createShipments(['Sea', 'Rail']);
+  return {
+    Shipment: { ...Shipment, discriminator: { propertyName: 'mode', mapping } },
+    ...branches,
+  };
+}
+
+function createSubtypes(names: string[], discriminator?) {
+  const subtypes = names.map(name => [name, { allOf: [createReference('Shipment'), SEA] }]);
+  return { Shipment: { ...OPEN, discriminator }, ...Object.fromEntries(subtypes) };
+}
+
+test.each([
+  ['incoming', 'breaking'],
+  ['outgoing', 'review'],
+] as const)('a value that leaves the mapping of an %s union is %s', (role, severity) => {
+  const baseline = createMappedShipments({ sea: 'Sea' });
+
+  const rows = listComponentRows(baseline, createMappedShipments({}), role);
+
+  expect(rows).toMatchObject([{ severity, message: 'Type “sea” no longer selects Sea' }]);
+});
+
+test.each(['incoming', 'outgoing'] as const)(
+  'a value that selects another %s branch is breaking',
+  role => {
+    const baseline = createMappedShipments({ freight: 'Sea' });
+
+    const rows = listComponentRows(baseline, createMappedShipments({ freight: 'Rail' }), role);
+
+    expect(rows).toMatchObject([{ severity: 'breaking' }]);
+  },
+);
+
+test('a new discriminator that applies subtypes to requests is breaking', () => {
+  const candidate = createSubtypes(['Sea'], { propertyName: 'mode' });
+
+  const rows = listComponentRows(createSubtypes(['Sea']), candidate, 'incoming');
+
+  expect(rows).toMatchObject([{ severity: 'breaking', direction: 'tighten' }]);
+});
+
+test('a removed subtype needs review although its parent accepts the request', () => {
+  const discriminator = { propertyName: 'mode' };
+  const baseline = createSubtypes(['Sea', 'Rail'], discriminator);
+
+  const rows = listComponentRows(baseline, createSubtypes(['Sea'], discriminator), 'incoming');
+
+  expect(rows).toMatchObject([{ severity: 'review', direction: 'loosen' }]);
+});
+
+test('a payload that names no type does not make a narrower outgoing branch breaking', () => {
+  const baseline = createShipments(['Sea', 'Rail']);
+  const candidate = { ...baseline, Sea: { ...SEA, required: ['port', 'vessel'] } };
+
+  const rows = listComponentRows(baseline, candidate, 'outgoing');
+
+  expect(rows).toMatchObject([{ severity: 'review', field: 'Sea.vessel' }]);
 });

@@ -88,6 +88,18 @@ function describeOutgoingKeyword(
   return `${readers} ${modal} now get ${noun} that the baseline does not allow.`;
 }
 
+function describeRemovedSubtype(audience: Audience, rating: Rating): string {
+  const [payloads, party] = [capitalize(audience.noun), nameParty(audience)];
+  if (audience.role === 'incoming') {
+    return rating === 'breaking'
+      ? `${payloads} of this type can now be rejected.`
+      : `${payloads} of this type are no longer recognized, and may be rejected.`;
+  }
+  return rating === 'safe'
+    ? `${party} need no change: they no longer get this type.`
+    : `If this type is still sent, it may lack the fields that ${party.toLowerCase()} expect.`;
+}
+
 /** Says what a change with this `rating` means for an `audience` that has one role. */
 export function describeConsequence(
   change: SchemaChange,
@@ -125,6 +137,8 @@ export function describeConsequence(
       return isIncoming
         ? `${party} need no change. Any that already send this type must follow its schema.`
         : `${party} that handle only the known types may fail on a new one.`;
+    case 'removedSubtype':
+      return describeRemovedSubtype(audience, rating);
     case 'addedValues':
       return isIncoming
         ? describeIncomingKeyword(change, wording, audience, rating)
