@@ -12,26 +12,28 @@ import type { DiffOutcome } from '../types';
 import type { SiteGroup } from './compareSites';
 import { createRootFinder } from './createRootFinder';
 import { createRowImpactAnalyzer, NO_IMPACT } from './createRowImpactAnalyzer';
-import { createUseLister, formatChangeUses } from './createUseLister';
+import { createUseLister, formatChangeUses, type SiteUse } from './createUseLister';
 import { findApiExample } from './findApiExample';
 import { rateTextValues } from './rateTextValues';
 import type { PreparedDiff } from './types';
 
 /** Gives each row its operations, and the category `parameters` if no body reaches it. */
-function locateRows(groups: SiteGroup[], { rows, rowSources }: SchemaRows): DiffRow[] {
+function locateRows(
+  groups: SiteGroup[],
+  { rows, rowSources }: SchemaRows,
+  listUses: (rowIndex: number) => SiteUse[],
+): DiffRow[] {
   const rootListers = groups.map(({ comparison }) => createRootLister(comparison.graph.rootPairs));
   return rows.map((row, rowIndex) => {
-    const uses = rowSources[rowIndex].map(({ useIndex, pairs, entryIndexes }) => {
-      const { role, comparison, sitesByRoot } = groups[useIndex];
-      return {
-        role,
-        entries: entryIndexes.map(index => comparison.diff.entries[index]),
-        sites: rootListers[useIndex](pairs).flatMap(root => sitesByRoot.get(root) ?? []),
-      };
-    });
-    const sites = uses.flatMap(use => use.sites);
+    const sources = rowSources[rowIndex].map(source => ({
+      ...source,
+      group: groups[source.useIndex],
+    }));
+    const sites = sources.flatMap(({ group, useIndex, pairs }) =>
+      rootListers[useIndex](pairs).flatMap(root => group.sitesByRoot.get(root) ?? []),
+    );
     return {
-      ...rateTextValues(row, uses),
+      ...rateTextValues(row, sources, () => listUses(rowIndex)),
       category: sites.some(site => site.parameterName === null) ? row.category : 'parameters',
       operationIndexes: listSortedIndexes(sites.map(site => site.operationIndex)),
     };
@@ -58,8 +60,8 @@ export function prepareApiDiff(
   const { operations, rows: operationRows, rowUses, findImpact } = operationComparison;
   const offset = operationRows.length;
   const schemaRows = listSchemaRows(groups);
-  const rows = operationRows.concat(locateRows(groups, schemaRows));
   const listUses = createUseLister(groups, schemaRows);
+  const rows = operationRows.concat(locateRows(groups, schemaRows, listUses));
   const getRootFinder = memoize(() => createRootFinder(descriptions, groups));
   const analyzers = groups.map(({ comparison }, groupIndex) =>
     memoize(() => createRowImpactAnalyzer(comparison, schemaRows, groupIndex)),

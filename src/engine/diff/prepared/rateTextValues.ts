@@ -1,12 +1,19 @@
-import type { MessageRole, SchemaSite } from '../../api/diff/types';
+import type { MessageRole } from '../../api/diff/types';
+import { describeSchemas } from '../../schema/query/describeSchemas';
+import { listKeywordValues } from '../../schema/query/keywordValues';
 import { getTypeMask, TYPE_MASKS } from '../../schema/typeMasks';
+import type { RowSource } from '../rows/listSchemaRows';
 import type { DiffRow } from '../rows/types';
 import type { DiffEntry } from '../types';
+import type { SiteGroup } from './compareSites';
+import type { SiteUse } from './createUseLister';
 
-/** The entries behind a row in one class of messages, and the sites that reach them. */
-export type RowUse = { role: MessageRole; entries: DiffEntry[]; sites: SchemaSite[] };
+/** The part of one class of messages that a row stands for. */
+export type GroupSource = RowSource & { group: SiteGroup };
 
 const SCALAR_TYPES = TYPE_MASKS.string | TYPE_MASKS.number | TYPE_MASKS.boolean;
+
+const STRING_KEYWORDS = ['pattern', 'minLength', 'maxLength'];
 
 /** True when the receiver takes a string wherever the sender has a number or a boolean. */
 function isReadAsString({ keyword, before, after }: DiffEntry, role: MessageRole): boolean {
@@ -19,18 +26,49 @@ function isReadAsString({ keyword, before, after }: DiffEntry, role: MessageRole
   return (receivedTypes & TYPE_MASKS.string) !== 0 && unexpectedTypes === 0;
 }
 
-/** Outside JSON, every value is text, so `1` is as good a string as it is a number. */
-export function rateTextValues(row: DiffRow, uses: RowUse[]): DiffRow {
-  const isCompatible = uses.every(
-    ({ role, entries, sites }) =>
-      entries.length > 0 &&
-      entries.every(entry => isReadAsString(entry, role)) &&
-      sites.every(site => site.isText),
+function changesOnlyTextType({ group, entryIndexes }: GroupSource): boolean {
+  const { role, comparison } = group;
+  return (
+    entryIndexes.length > 0 &&
+    entryIndexes.every(index => isReadAsString(comparison.diff.entries[index], role))
   );
+}
+
+/** A part of a multipart body that has members of its own is JSON. */
+function isSentAsText({ site, path }: SiteUse): boolean {
+  return site.isText && (site.mediaTypes?.candidate !== 'multipart/form-data' || path.depth <= 1);
+}
+
+/** These keywords have no row of their own when only one side allows a string. */
+function restrictsString({ group: { role, comparison }, pairs }: GroupSource): boolean {
+  const receivingSide = role === 'incoming' ? 'candidate' : 'baseline';
+  const { document } = comparison.graph.schemas[receivingSide];
+  const nodes = pairs.map(pair => pair.nodes[receivingSide]);
+  const { conjuncts } = describeSchemas(document, nodes);
+  return STRING_KEYWORDS.some(keyword => listKeywordValues(conjuncts, keyword).length > 0);
+}
+
+/** Outside JSON, every value is text, so `1` is as good a string as it is a number. */
+export function rateTextValues(
+  row: DiffRow,
+  sources: GroupSource[],
+  listUses: () => SiteUse[],
+): DiffRow {
   // Below `not` or an overlapping `oneOf`, a wider type can reject more.
-  if (!isCompatible || row.severity === 'safe' || /\/(not|if|oneOf)(\/|$)/.test(row.pointer)) {
+  const isConditional = /\/(not|if|oneOf)(\/|$)/.test(row.pointer);
+  if (
+    row.severity === 'safe' ||
+    isConditional ||
+    !sources.every(changesOnlyTextType) ||
+    !listUses().every(isSentAsText)
+  ) {
     return row;
   }
-  const consequence = 'The value travels as text, so clients see no difference.';
-  return { ...row, severity: 'safe', consequence, isUnproven: undefined };
+  const rating: Pick<DiffRow, 'severity' | 'consequence'> = sources.some(restrictsString)
+    ? {
+        severity: 'review',
+        consequence: 'The value travels as text. Check that it suits the pattern and the length.',
+      }
+    : { severity: 'safe', consequence: 'The value travels as text, so clients see no difference.' };
+  return { ...row, ...rating, isUnproven: undefined };
 }

@@ -73,6 +73,28 @@ test.each([
   ]);
 });
 
+test.each([{ pattern: '^[a-z]+$' }, { minLength: 8 }, { maxLength: 2 }])(
+  'a numeric query parameter that becomes a string with %j needs review',
+  keywords => {
+    expect(listRows(createQuery, { type: 'integer' }, { type: 'string', ...keywords })).toEqual([
+      'review pet: Type changed from integer to string',
+    ]);
+  },
+);
+
+test.each([
+  ['safe pet', type => ({ type })],
+  ['breaking pet.age', type => ({ properties: { age: { type } } })],
+])('a number becomes a string in a multipart body: %s', (expected, createField) => {
+  const createMultipart = pet => ({
+    requestBody: { content: { 'multipart/form-data': { schema: { properties: { pet } } } } },
+  });
+
+  expect(listRows(createMultipart, createField('integer'), createField('string'))).toEqual([
+    `${expected}: Type changed from integer to string`,
+  ]);
+});
+
 test('an itemSchema beside a schema fails closed when it is no schema', () => {
   const createStream = itemSchema => ({
     requestBody: { content: { 'application/jsonl': { schema: {}, itemSchema } } },
