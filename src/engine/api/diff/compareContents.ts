@@ -55,50 +55,80 @@ function compareSchemas(context: MessageContext, pair: Sides<Content>, subject: 
   }
 }
 
+function findRange(contents: Content[], { mediaType }: Content): Content | null {
+  return contents.find(range => matchesRange(range.mediaType, mediaType)) ?? null;
+}
+
 /** A client can keep sending a removed media type while a wildcard of the candidate matches it. */
-function findAcceptingRange(pair: Sides<Content | null>, ranges: Content[]): Content | null {
-  const { mediaType } = getLatest(pair);
-  return pair.candidate ?? ranges.find(range => matchesRange(range.mediaType, mediaType)) ?? null;
+function pairBodyContents({ role }: MessageContext, bodies: Sides<Body>): Sides<Content | null>[] {
+  const ranges = role === 'incoming' ? bodies.candidate.contents : [];
+  return pairContents(mapSides(bodies, body => body.contents)).map(pair => ({
+    baseline: pair.baseline,
+    candidate: pair.candidate ?? findRange(ranges, getLatest(pair)),
+  }));
+}
+
+function createSubject(
+  { role, statuses }: MessageContext,
+  pair: Sides<Content | null>,
+  bodies: Sides<Body>,
+): Subject {
+  const { pointer, sourcePointers } = locateMember(pair, bodies);
+  const location = statuses === null ? 'request body' : `${statuses.candidate} response`;
+  return {
+    pointer,
+    sourcePointers,
+    category: 'operations',
+    field: location,
+    role,
+    location,
+    isCarriedBy: ({ routes }) =>
+      SIDES.some(side => routes[side].ok && routes[side].route.content === pair[side]),
+  };
+}
+
+/** Reports the media types that are added, removed or renamed. */
+export function compareMediaTypeNames(context: MessageContext, bodies: Sides<Body>): void {
+  const { messageKind, role } = context;
+  const lists = mapSides(bodies, (_, side) => findSwaggerList(context, side));
+  const hasAssumedType = SIDES.some(side => lists[side]?.isDeclared === false);
+  const hasBodies = SIDES.every(side => bodies[side].contents.length > 0);
+  for (const pair of pairBodyContents(context, bodies)) {
+    const finding = compareMediaTypes(pair, role, `${messageKind}s`);
+    if (finding !== null && (!hasAssumedType || !isOnBothSides(pair))) {
+      const declarations = mapSides(pair, (content, side) => (hasBodies && lists[side]) || content);
+      const subject = {
+        ...createSubject(context, pair, bodies),
+        ...locateMember(declarations, bodies),
+        field: (pair.baseline ?? getLatest(pair)).mediaType,
+      };
+      context.addChange(subject, finding);
+    }
+  }
+}
+
+/** Adds the schema sites. Clients can already send a new media type that a wildcard matched. */
+export function compareContentSchemas(context: MessageContext, bodies: Sides<Body>): void {
+  const ranges = context.role === 'incoming' ? bodies.baseline.contents : [];
+  for (const namedPair of pairBodyContents(context, bodies)) {
+    const baseline = namedPair.baseline ?? findRange(ranges, getLatest(namedPair));
+    const pair = { baseline, candidate: namedPair.candidate };
+    if (isOnBothSides(pair)) {
+      const subject = createSubject(context, pair, bodies);
+      compareSchemas(context, pair, subject);
+      compareEncodings(context, pair).forEach(finding => context.addChange(subject, finding));
+    }
+  }
 }
 
 /** Compares the media types of a request body or a response, and adds their schema sites. */
 export function compareContents(context: MessageContext, bodies: Sides<Body>): void {
-  const { messageKind, role, statuses } = context;
-  const contents = mapSides(bodies, body => body.contents);
-  const lists = mapSides(bodies, (_, side) => findSwaggerList(context, side));
   // Swagger 2.0 cannot give a media type to a body without a schema.
   const isUndescribed = SIDES.every(side =>
-    contents[side].every(({ schemaPointer }) => schemaPointer === null),
+    bodies[side].contents.every(({ schemaPointer }) => schemaPointer === null),
   );
-  if (isUndescribed && SIDES.some(side => lists[side] !== null)) {
-    return;
-  }
-  const hasAssumedType = SIDES.some(side => lists[side]?.isDeclared === false);
-  const location = statuses === null ? 'request body' : `${statuses.candidate} response`;
-  for (const namedPair of pairContents(contents)) {
-    const ranges = role === 'incoming' ? contents.candidate : [];
-    const pair = { baseline: namedPair.baseline, candidate: findAcceptingRange(namedPair, ranges) };
-    const { pointer, sourcePointers } = locateMember(pair, bodies);
-    const subject: Subject = {
-      pointer,
-      sourcePointers,
-      category: 'operations',
-      field: (pair.baseline ?? getLatest(pair)).mediaType,
-      role,
-      location,
-      isCarriedBy: ({ routes }) =>
-        SIDES.some(side => routes[side].ok && routes[side].route.content === pair[side]),
-    };
-    const finding = compareMediaTypes(pair, role, `${messageKind}s`);
-    if (finding !== null && (!hasAssumedType || !isOnBothSides(pair))) {
-      const hasBodies = SIDES.every(side => contents[side].length > 0);
-      const declarations = mapSides(pair, (content, side) => (hasBodies && lists[side]) || content);
-      context.addChange({ ...subject, ...locateMember(declarations, bodies) }, finding);
-    }
-    if (isOnBothSides(pair)) {
-      const bodySubject = { ...subject, field: location };
-      compareSchemas(context, pair, bodySubject);
-      compareEncodings(context, pair).forEach(finding => context.addChange(bodySubject, finding));
-    }
+  if (!isUndescribed || SIDES.every(side => context.descriptions[side].version !== '2.0')) {
+    compareMediaTypeNames(context, bodies);
+    compareContentSchemas(context, bodies);
   }
 }

@@ -9,6 +9,7 @@ import {
   type Subject,
 } from './changes';
 import { compareContents } from './compareContents';
+import { compareFormMediaTypes } from './compareFormMediaTypes';
 import { compareParameters } from './compareParameters';
 import { comparePresence } from './comparePresence';
 import { alignFormFields } from './formFields';
@@ -51,4 +52,5 @@ export function compareRequests(operationContext: OperationContext): void {
   const parameters = mapSides(operations, operation => operation.parameters);
   compareParameters(context, parameters, operations);
   compareRequestBodies(context);
+  compareFormMediaTypes({ ...context, operations: operationContext.operations });
 }

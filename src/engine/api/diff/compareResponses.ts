@@ -9,7 +9,7 @@ import {
   type OperationContext,
   type Subject,
 } from './changes';
-import { compareContents } from './compareContents';
+import { compareContents, compareContentSchemas } from './compareContents';
 import { compareParameters } from './compareParameters';
 import { getLatest, isOnBothSides, pairItems } from './pairItems';
 import type { MessageRole } from './types';
@@ -114,16 +114,30 @@ function compareStatuses(
   });
 }
 
+function createMessageContext(
+  context: OperationContext,
+  pair: Sides<ApiResponse>,
+  role: MessageRole,
+): MessageContext {
+  const statuses = mapSides(pair, ({ status }) => status);
+  return { ...context, messageKind: 'response', role, statuses };
+}
+
 export function compareResponses(context: OperationContext): void {
   const role = getMessageRole(context.operations.candidate, 'response');
-  for (const pair of pairResponses(mapSides(context.operations, ({ responses }) => responses))) {
+  const responses = mapSides(context.operations, operation => operation.responses);
+  const defaultResponse = responses.candidate.find(({ status }) => status === 'default');
+  for (const pair of pairResponses(responses)) {
     compareStatuses(context, pair, role);
     if (isOnBothSides(pair)) {
-      const statuses = mapSides(pair, ({ status }) => status);
-      const message: MessageContext = { ...context, messageKind: 'response', role, statuses };
+      const message = createMessageContext(context, pair, role);
       const headers = mapSides(pair, response => response.headers);
       compareParameters(message, headers, pair);
       compareContents(message, pair);
+    } else if (pair.baseline !== null && !isSuccess(pair.baseline) && defaultResponse) {
+      // The status can still be sent, and `default` now describes its body.
+      const bodies = { baseline: pair.baseline, candidate: defaultResponse };
+      compareContentSchemas(createMessageContext(context, bodies, role), bodies);
     }
   }
 }

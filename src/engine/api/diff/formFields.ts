@@ -11,7 +11,11 @@ import { isOnBothSides, pairItems } from './pairItems';
 import { getCommonShape, readSchemaObject } from './schemaObjects';
 import { getSerialization } from './serialization';
 
-const FORM_MEDIA_TYPES = ['application/x-www-form-urlencoded', 'multipart/form-data'];
+export const FORM_MEDIA_TYPES = ['application/x-www-form-urlencoded', 'multipart/form-data'];
+
+export function hasFormParameters({ parameters }: Operation): boolean {
+  return parameters.some(({ location }) => location === 'formData');
+}
 
 function listFormFields(
   { descriptions }: OperationContext,
@@ -47,10 +51,10 @@ export function alignFormFields(context: OperationContext, side: SchemaSide): Op
   const form = operation.requestBody?.contents.find(({ mediaType }) =>
     FORM_MEDIA_TYPES.includes(mediaType),
   );
-  const hasFormParameters = SIDES.some(anySide =>
-    context.operations[anySide].parameters.some(({ location }) => location === 'formData'),
-  );
-  if (form === undefined || !hasFormParameters) {
+  if (
+    form === undefined ||
+    !SIDES.some(anySide => hasFormParameters(context.operations[anySide]))
+  ) {
     return operation;
   }
   const parameters = operation.parameters.concat(listFormFields(context, side, form));

@@ -1,3 +1,4 @@
+import type { JsonObject } from '../../json/types';
 import { appendToken } from '../../pointer/formatPointer';
 import { JSON_MEDIA_TYPE, normalizeMediaType } from '../mediaTypes';
 import type { Content, Located } from '../types';
@@ -24,6 +25,16 @@ export function readContents(reader: ObjectReader, owner: Located): Content[] {
   }));
 }
 
+/** The media types that an operation of Swagger 2.0 lists, or inherits from `root`. */
+export function readSwaggerMediaTypes(
+  root: JsonObject,
+  operation: Located,
+  listName: 'consumes' | 'produces',
+): string[] {
+  const names = listStrings(operation.value[listName] ?? root[listName]);
+  return Array.from(new Set(names.map(normalizeMediaType)));
+}
+
 /** In Swagger 2.0, the one schema of `owner` serves each media type that `operation` lists. */
 export function readSwaggerContents(
   reader: ObjectReader,
@@ -35,10 +46,10 @@ export function readSwaggerContents(
   if (schemaPointer === null) {
     return [];
   }
-  const listedTypes = listStrings(operation.value[listName] ?? reader.root.value[listName]);
+  const listedTypes = readSwaggerMediaTypes(reader.root.value, operation, listName);
   const mediaTypes = listedTypes.length === 0 ? [JSON_MEDIA_TYPE] : listedTypes;
   const { pointer, value } = owner;
-  return Array.from(new Set(mediaTypes.map(normalizeMediaType)), mediaType => ({
+  return mediaTypes.map(mediaType => ({
     pointer,
     value,
     mediaType,

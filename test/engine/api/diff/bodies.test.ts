@@ -46,6 +46,26 @@ test('the body of a status is compared with that of its range', () => {
   ]);
 });
 
+test('the body of a removed error status is compared with that of default', () => {
+  const { sites } = compareDescriptions(createStatusApi(['404']), createStatusApi(['default']));
+
+  expect(sites).toMatchObject([{ statuses: { baseline: '404', candidate: 'default' } }]);
+});
+
+test('a new media type of a request is compared with the wildcard that matched it', () => {
+  const wildcard = { '*/*': { schema: {} } };
+
+  const { sites } = compareDescriptions(
+    createRequestApi(wildcard),
+    createRequestApi({ ...wildcard, ...JSON_CONTENT }),
+  );
+
+  expect(sites.map(site => site.mediaTypes)).toContainEqual({
+    baseline: '*/*',
+    candidate: 'application/json',
+  });
+});
+
 test('the roles of a webhook are reversed', () => {
   const api = createWebhookApi({ requestBody: BODY, responses: { 200: BODY } });
 

@@ -64,6 +64,37 @@ test('form parameters are compared with the properties of a form body', () => {
   expect(listRows(baseline, candidate)).toEqual(['breaking note: The form field is now required']);
 });
 
+describe('the media types of form parameters', () => {
+  const [URL_ENCODED, MULTIPART] = ['application/x-www-form-urlencoded', 'multipart/form-data'];
+  const parameters = [{ name: 'note', in: 'formData', type: 'string' }];
+
+  test.each([
+    [
+      [URL_ENCODED, MULTIPART],
+      [MULTIPART],
+      [`breaking ${URL_ENCODED}: Media type removed from requests`],
+    ],
+    [[MULTIPART], [MULTIPART, URL_ENCODED], [`safe ${URL_ENCODED}: New media type for requests`]],
+    [undefined, [MULTIPART], []],
+    [['application/json', MULTIPART], [MULTIPART], []],
+  ])('change from %j to %j', (baseline, candidate, expected) => {
+    expect(
+      listRows(
+        createSwaggerApi({ parameters, consumes: baseline }),
+        createSwaggerApi({ parameters, consumes: candidate }),
+      ),
+    ).toEqual(expected);
+  });
+
+  test('are removed when a JSON body replaces the form', () => {
+    const candidate = createApi({ requestBody: { content: JSON_CONTENT } });
+
+    expect(listRows(createSwaggerApi({ parameters }), candidate)).toContain(
+      `breaking ${URL_ENCODED}: Media type removed from requests`,
+    );
+  });
+});
+
 test('a media type that leaves the global list is one row', () => {
   const operation = { responses: { 200: OBJECT_RESPONSE, 404: OBJECT_RESPONSE } };
 
