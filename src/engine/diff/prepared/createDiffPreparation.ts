@@ -3,8 +3,10 @@ import { MESSAGE_KINDS, type LoadedDescription } from '../../api/loadDescription
 import { findDescriptions, getPlainSchema, type LoadedSide } from '../../api/loadSide';
 import { memoize } from '../../memoize';
 import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
-import type { SchemaPair, SchemaSide } from '../../schema/types';
-import { compareLoadedSchemas } from '../compareSchemas';
+import { DEFAULT_DRAFT, isOpenApiDraft } from '../../schema/document/drafts';
+import type { Role, SchemaPair, SchemaSide } from '../../schema/types';
+import type { SchemaComparison } from '../compareRoots';
+import { compareLoadedSchemas, compareSchemas } from '../compareSchemas';
 import { compareSites, MESSAGE_CLASSES } from './compareSites';
 import { prepareApiDiff } from './prepareApiDiff';
 import { preparePlainDiff } from './preparePlainDiff';
@@ -43,6 +45,17 @@ function createApiPreparation(getDescriptions: () => Sides<LoadedDescription>): 
   };
 }
 
+/** In OpenAPI's dialects `readOnly` and `writeOnly` follow the role, so each role has its own load. */
+function prepareSchemaDiff(schemas: SchemaPair, sides: Sides<LoadedSide>): PreparedDiff {
+  const loaded = mapSides(sides, getPlainSchema);
+  const isOpenApi = SIDES.some(side => isOpenApiDraft(loaded[side].status.draft ?? DEFAULT_DRAFT));
+  if (schemas.role === 'both' && isOpenApi) {
+    const compareAs = (role: Role): SchemaComparison => compareSchemas({ ...schemas, role });
+    return preparePlainDiff(compareAs('incoming'), 'both', compareAs('outgoing'));
+  }
+  return preparePlainDiff(compareLoadedSchemas(schemas, loaded), schemas.role);
+}
+
 /** `getSide` must keep its results. */
 export function createDiffPreparation(
   schemas: SchemaPair,
@@ -72,12 +85,6 @@ export function createDiffPreparation(
 
   return {
     runDiffStep,
-    getDiff: () =>
-      (diff ??= isApi()
-        ? api.prepareDiff()
-        : preparePlainDiff(
-            compareLoadedSchemas(schemas, mapSides(getSides(), getPlainSchema)),
-            schemas.role,
-          )),
+    getDiff: () => (diff ??= isApi() ? api.prepareDiff() : prepareSchemaDiff(schemas, getSides())),
   };
 }

@@ -61,6 +61,18 @@ test.each([
 });
 
 test.each([
+  [['id'], { readOnly: true }, 'review', 'Now read-only'],
+  [[], { readOnly: true }, 'review', 'Now read-only'],
+  [['id'], { writeOnly: true }, 'breaking', 'Now write-only'],
+])('with both roles and required %j, adding %j is %s', (required, access, severity, message) => {
+  const createOrder = id => ({ Order: { ...OPEN, required, properties: { id } } });
+
+  const rows = listComponentRows(createOrder(TEXT), createOrder({ ...TEXT, ...access }), 'both');
+
+  expect(rows).toMatchObject([{ severity, message }]);
+});
+
+test.each([
   ['incoming', 'safe'],
   ['outgoing', 'review'],
 ] as const)('a new branch of an %s union with a discriminator is one %s row', (role, severity) => {
