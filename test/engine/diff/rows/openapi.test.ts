@@ -74,7 +74,7 @@ test.each([
 
 test.each([
   ['incoming', 'safe'],
-  ['outgoing', 'review'],
+  ['outgoing', 'breaking'],
 ] as const)('a new branch of an %s union with a discriminator is one %s row', (role, severity) => {
   const rows = listComponentRows(createShipments(['Sea']), createShipments(['Sea', 'Rail']), role);
 
