@@ -1,5 +1,5 @@
 import { MESSAGE_KINDS } from '../engine/api/loadDescription';
-import type { LoadedSide } from '../engine/api/loadSide';
+import { findDescriptions, type LoadedSide } from '../engine/api/loadSide';
 import type { SchemaDocument } from '../engine/schema/document/createSchemaDocument';
 import { listUncheckedFormats } from '../engine/schema/formats/listUncheckedFormats';
 import { listDeclaredNames } from '../engine/schema/query/keywordValues';
@@ -22,8 +22,11 @@ function listDocuments(side: LoadedSide): SchemaDocument[] {
 export const describeReportedSchemas = defineSchemaTask(
   ({ schemas, getSides }): { declaredNames: string[]; uncheckedFormats: string[] } => {
     const documents = Object.values(getSides()).flatMap(listDocuments);
+    const profile = findDescriptions(getSides()) === null ? schemas.profile : 'full';
     const names = documents.flatMap(listDeclaredNames);
-    const formats = documents.flatMap(document => listUncheckedFormats(document, schemas));
+    const formats = documents.flatMap(document =>
+      listUncheckedFormats(document, { ...schemas, profile }),
+    );
     return {
       declaredNames: Array.from(new Set(names)).filter(name => !isPlainWord(name)),
       uncheckedFormats: Array.from(new Set(formats)).sort(),

@@ -93,12 +93,14 @@ export async function readReport(
   );
   const declaredNameSet = new Set(declaredNames);
   const causes = await readReportCauses(database, runAddress, results, declaredNameSet);
+  const isApi = run.findings.operationCounts !== null;
   const summary: ReportSummary = {
     projectName: project.name,
     generatedAt: clock.getIsoTimestamp(),
-    run,
+    // A description is read with the full profile, whatever the project has chosen.
+    run: isApi ? { ...run, schemaOptions: { ...run.schemaOptions, profile: 'full' } } : run,
     outcome: getOutcome(run),
-    role: run.findings.operationCounts === null ? run.schemaOptions.role : null,
+    role: isApi ? null : run.schemaOptions.role,
     changes: await listRunChanges(database, runAddress),
     operations: addVerdictCounts(await listRunOperations(database, runAddress), runResults),
     isStale: project.replayStale,

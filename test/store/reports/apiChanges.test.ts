@@ -29,3 +29,22 @@ test('a parameter that becomes required counts only the calls that lack it', asy
 
   expect(changes).toMatchObject([{ severity: 'breaking', field: 'limit', payloadCount: 1 }]);
 });
+
+test('an API in a project with the subset profile is reported with the full profile', async () => {
+  const response = { properties: { id: { format: 'uuid' }, price: { format: 'money' } } };
+  const description = createDescriptionText({ '/orders': { get: createOperation({ response }) } });
+  const { store, projectId } = await startStoreWithProject({
+    baseline: description,
+    candidate: description,
+  });
+  await store.dispatch(runReplay({ projectId })).unwrap();
+
+  const request = { projectId, format: 'json', filter: { kind: 'all' } };
+  const report = JSON.parse((await readQuery(store, reportPreviewQuery, request)).text);
+
+  expect(report).toMatchObject({
+    profile: 'full',
+    checksFormats: true,
+    uncheckedFormats: ['money'],
+  });
+});
