@@ -88,12 +88,16 @@ function createSubject(
 }
 
 /** Reports the media types that are added, removed or renamed. */
-export function compareMediaTypeNames(context: MessageContext, bodies: Sides<Body>): void {
+export function compareMediaTypeNames(
+  context: MessageContext,
+  bodies: Sides<Body>,
+  pairs = pairBodyContents(context, bodies),
+): void {
   const { messageKind, role } = context;
   const lists = mapSides(bodies, (_, side) => findSwaggerList(context, side));
   const hasAssumedType = SIDES.some(side => lists[side]?.isDeclared === false);
   const hasBodies = SIDES.every(side => bodies[side].contents.length > 0);
-  for (const pair of pairBodyContents(context, bodies)) {
+  for (const pair of pairs) {
     const finding = compareMediaTypes(pair, role, `${messageKind}s`);
     if (finding !== null && (!hasAssumedType || !isOnBothSides(pair))) {
       const declarations = mapSides(pair, (content, side) => (hasBodies && lists[side]) || content);
@@ -108,9 +112,13 @@ export function compareMediaTypeNames(context: MessageContext, bodies: Sides<Bod
 }
 
 /** Adds the schema sites. Clients can already send a new media type that a wildcard matched. */
-export function compareContentSchemas(context: MessageContext, bodies: Sides<Body>): void {
+export function compareContentSchemas(
+  context: MessageContext,
+  bodies: Sides<Body>,
+  pairs = pairBodyContents(context, bodies),
+): void {
   const ranges = context.role === 'incoming' ? bodies.baseline.contents : [];
-  for (const namedPair of pairBodyContents(context, bodies)) {
+  for (const namedPair of pairs) {
     const baseline = namedPair.baseline ?? findRange(ranges, getLatest(namedPair));
     const pair = { baseline, candidate: namedPair.candidate };
     if (isOnBothSides(pair)) {
@@ -128,7 +136,8 @@ export function compareContents(context: MessageContext, bodies: Sides<Body>): v
     bodies[side].contents.every(({ schemaPointer }) => schemaPointer === null),
   );
   if (!isUndescribed || SIDES.every(side => context.descriptions[side].version !== '2.0')) {
-    compareMediaTypeNames(context, bodies);
-    compareContentSchemas(context, bodies);
+    const pairs = pairBodyContents(context, bodies);
+    compareMediaTypeNames(context, bodies, pairs);
+    compareContentSchemas(context, bodies, pairs);
   }
 }
