@@ -10,6 +10,7 @@ import {
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { describeSchemas, type SchemaDescription } from '../../schema/query/describeSchemas';
 import { findUnionKeyword, listNames } from '../../schema/query/keywordValues';
+import { listChoices } from '../../schema/query/mappings';
 import { listSubschemas } from '../../schema/query/subschemas';
 import { ALL_TYPES, getInstanceTypeMask, getTypeMask, TYPE_MASKS } from '../../schema/typeMasks';
 
@@ -22,7 +23,7 @@ type ExcludedMember = { name: string; node: SchemaNode };
 export type BranchSummary = SchemaDescription & {
   typeMask: number;
   requiredNames: string[];
-  /** The branches of a union, of which the instance matches at least one. */
+  /** The choices of a union, of which the instance matches at least one. */
   alternatives: SchemaNode[];
   excludedMember: ExcludedMember | null;
 };
@@ -55,7 +56,7 @@ export function summarizeBranch(schema: ComparedSchema, node: SchemaNode): Branc
     ...description,
     typeMask: rejectsAll ? 0 : getTypeMask(typeNames ?? undefined) & valueMask,
     requiredNames: listNames(conjuncts, 'required'),
-    alternatives: unionKeyword ? listSubschemas(schema.document, node, unionKeyword) : [],
+    alternatives: unionKeyword ? listChoices(schema.document, node, unionKeyword) : [],
     excludedMember: negated.length > 0 ? findExcludedMember(schema, negated[0]) : null,
   };
 }

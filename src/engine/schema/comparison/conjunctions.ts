@@ -3,6 +3,7 @@ import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
 import { listConjuncts } from '../query/inPlaceSchemas';
 import { UNION_KEYWORDS } from '../query/keywordValues';
+import { listChoices } from '../query/mappings';
 import { listSubschemas } from '../query/subschemas';
 import { getTypeMask, type TypeMask } from '../typeMasks';
 import type { ComparedSchema } from './createComparedSchema';
@@ -42,6 +43,16 @@ export function listConstraints(parents: Constraint[], keyword: string): Constra
   return selectConstraints(parents, (document, node) => listSubschemas(document, node, keyword));
 }
 
+/** A branch and an entry of `mapping` usually refer to the same schema. */
+function listDistinctChoices(owner: Constraint, keyword: string): Constraint[] {
+  const choices = selectConstraints([owner], (document, node) =>
+    listChoices(document, node, keyword),
+  );
+  return choices.length > 1
+    ? Array.from(new Map(choices.map(choice => [choice.node, choice])).values())
+    : choices;
+}
+
 /** Adds `constraints` and what they include through references and `allOf`. */
 export function extendConjunction(
   budget: { spendSteps(stepCount: number): unknown },
@@ -61,7 +72,7 @@ export function extendConjunction(
       nodes.add(node);
       conjuncts.push(conjunct);
       typeMask &= node.schema === false ? 0 : getTypeMask(getKeywordValue(node, 'type'));
-      const ownUnions = CHOICE_KEYWORDS.map(keyword => listConstraints([conjunct], keyword));
+      const ownUnions = CHOICE_KEYWORDS.map(keyword => listDistinctChoices(conjunct, keyword));
       budget.spendSteps(ownUnions.flat().length / 4);
       unions = unions.concat(ownUnions.filter(branches => branches.length > 0));
     }

@@ -3,6 +3,7 @@ import { isJsonObject } from '../../json/values/isJsonObject';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
 import type { SchemaNode } from '../document/SchemaNode';
+import { UNION_KEYWORDS } from './keywordValues';
 import { findSubschema, listSubschemas } from './subschemas';
 
 /** The effective form of OpenAPI's `discriminator`. See `addMappings`. */
@@ -21,4 +22,22 @@ export function findMappedSchema(
   const value = instance[propertyName];
   const mapped = typeof value === 'string' ? findSubschema(document, node, 'mapping', value) : null;
   return mapped ?? listSubschemas(document, node, 'defaultMapping')[0] ?? null;
+}
+
+/**
+ * Lists the subschemas of which an instance that passes `keyword` passes at least one. A mapped
+ * schema applies in place of a union, and need not be one of its branches.
+ */
+export function listChoices(
+  document: SchemaDocument,
+  node: SchemaNode,
+  keyword: string,
+): SchemaNode[] {
+  const branches = listSubschemas(document, node, keyword);
+  return branches.length > 0 && UNION_KEYWORDS.includes(keyword)
+    ? branches.concat(
+        listSubschemas(document, node, 'mapping'),
+        listSubschemas(document, node, 'defaultMapping'),
+      )
+    : branches;
 }
