@@ -32,7 +32,7 @@ import {
   JSON_SCHEMA_DIALECT,
   NULLABLE,
   OPENAPI_REQUIRED,
-  SWAGGER_TYPE,
+  OPENAPI_TYPE,
 } from './openApi';
 import { PATTERN } from './pattern';
 import { ADDITIONAL_PROPERTIES, PATTERN_PROPERTIES, PROPERTIES } from './properties';
@@ -143,6 +143,7 @@ function defineAnnotations(names: string[]): Keywords {
 
 /** Descriptions mix the forms of the versions, so every version has those with one meaning. */
 const OPENAPI_KEYWORDS: Keywords = {
+  type: OPENAPI_TYPE,
   exclusiveMinimum: acceptBoolean(EXCLUSIVE_MINIMUM),
   exclusiveMaximum: acceptBoolean(EXCLUSIVE_MAXIMUM),
   required: OPENAPI_REQUIRED,
@@ -169,7 +170,6 @@ const OPENAPI_3_1_KEYWORDS: Keywords = {
 
 const SWAGGER_KEYWORDS: Keywords = {
   ...OPENAPI_3_0_KEYWORDS,
-  type: SWAGGER_TYPE,
   'x-nullable': NULLABLE,
   // A parameter or a header holds the keywords of its schema itself, beside these.
   ...defineAnnotations(['name', 'in', 'collectionFormat', 'allowEmptyValue']),

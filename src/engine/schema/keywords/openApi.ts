@@ -47,7 +47,7 @@ export const OPENAPI_REQUIRED: Keyword<string[]> = {
 };
 
 /** Swagger 2.0 has the type `file`, which OpenAPI 3 writes as a binary string. */
-export const SWAGGER_TYPE: typeof TYPE = {
+export const OPENAPI_TYPE: typeof TYPE = {
   ...TYPE,
   convert: node => {
     if (node.schema.type === 'file') {
