@@ -29,11 +29,17 @@ function createSelector(views: Sides<SchemaView>, propertyName: string, value: s
   return { kind: 'conditional', conditions, isThen: true };
 }
 
+/** A schema that inherits its discriminator has only the effective keywords. */
+function getDiscriminator(node: SchemaNode): JsonValue {
+  const propertyName = getKeywordValue(node, 'propertyName') as string;
+  return getKeywordValue(node, 'discriminator') ?? { propertyName };
+}
+
 /** The change of a discriminator that was added, removed, or moved to another property. */
 function createWholeChange({ getSlots }: PairBuilder): Change {
   const slots = mapSides(getSlots('mapping'), slot => ({
     ...slot,
-    value: slot.value && getKeywordValue(slot.owner, 'discriminator'),
+    value: slot.value && getDiscriminator(slot.owner),
   }));
   return { slots, key: null };
 }

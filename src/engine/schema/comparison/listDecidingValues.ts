@@ -1,5 +1,4 @@
 import { getOrInsert } from '../../collections';
-import { readDiscriminator } from '../conversion/readDiscriminator';
 import type { SchemaDocument } from '../document/createSchemaDocument';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { getNodePointer, type SchemaNode } from '../document/SchemaNode';
@@ -46,18 +45,10 @@ function createRedundancyTest(
 export function listDecidingValues(document: SchemaDocument, node: SchemaNode): string[] {
   return getOrInsert(valuesByNode, node, () => {
     const isRedundant = createRedundancyTest(document, node);
-    const explicitMapping = readDiscriminator(node)?.mapping ?? {};
-    const entries = listNames([node], 'mapping').map(value => ({
-      value,
-      isExplicit: Object.hasOwn(explicitMapping, value),
-      pointer: getTargetPointer(document, document.getSubschema(node, 'mapping', value)),
-    }));
-    const explicitPointers = new Set(
-      entries.flatMap(entry => (entry.isExplicit ? [entry.pointer] : [])),
+    const getPointer = (value: string): string =>
+      getTargetPointer(document, document.getSubschema(node, 'mapping', value));
+    return listNames([node], 'mapping').filter(
+      value => !node.aliasValues?.includes(value) && !isRedundant(value, getPointer(value)),
     );
-    return entries
-      .filter(({ isExplicit, pointer }) => isExplicit || !explicitPointers.has(pointer))
-      .filter(({ value, pointer }) => !isRedundant(value, pointer))
-      .map(({ value }) => value);
   });
 }

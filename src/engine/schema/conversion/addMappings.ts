@@ -1,6 +1,7 @@
 import { getOrInsert } from '../../collections';
 import type { JsonObject } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
+import { isOpenApiDraft } from '../document/drafts';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { listComponentPointers } from '../document/listComponentPointers';
 import { encodeFragment } from '../document/resolveUri';
@@ -12,7 +13,7 @@ import { readDiscriminator, type Discriminator } from './readDiscriminator';
 import { replaceKeywords } from './replaceKeywords';
 
 /** The reference that one value selects, and the path from the schema to its source in the text. */
-type Choice = { value: string; reference: string; sourcePath: string[] };
+type Choice = { value: string; reference: string; sourcePath: string[]; isAlias: boolean };
 
 type Mapping = {
   propertyName: string;
@@ -42,6 +43,7 @@ function setMapping(
     ['defaultMapping', sourcePath.concat('defaultMapping')],
     ...choices.map(choice => [`mapping/${choice.value}`, choice.sourcePath] as const),
   ]);
+  node.aliasValues = choices.filter(({ isAlias }) => isAlias).map(({ value }) => value);
   // Listing the generated subschemas indexes them.
   ['mapping', 'defaultMapping'].forEach(keyword => listSubschemas(document, node, keyword));
 }
@@ -81,6 +83,7 @@ export function addMappings(document: SchemaDocument): SchemaNode[] {
   const { rootSchema, draft } = document.root.resource;
   const pointers = listComponentPointers(rootSchema, draft);
   const owners: SchemaNode[] = [];
+  const mappingsByParent = new Map<SchemaNode, Mapping>();
   let subtypeNames: Map<SchemaNode, string[]> | undefined;
 
   function formatReference(nameOrReference: string): string {
@@ -105,13 +108,18 @@ export function addMappings(document: SchemaDocument): SchemaNode[] {
       value,
       reference: formatReference(target),
       sourcePath: ['discriminator', 'mapping', value],
+      isAlias: false,
     }));
+    const explicitTargets = new Set(
+      explicitChoices.map(({ reference }) => document.resolveReference(node, reference)),
+    );
     const implicitChoices = listImplicitNames(node)
       .filter(name => !Object.hasOwn(mapping, name))
       .map(name => ({
         value: name,
         reference: formatReference(name),
         sourcePath: DISCRIMINATOR_PATH,
+        isAlias: explicitTargets.has(document.resolveReference(node, formatReference(name))),
       }));
     return explicitChoices.concat(implicitChoices);
   }
@@ -135,22 +143,56 @@ export function addMappings(document: SchemaDocument): SchemaNode[] {
     });
   }
 
+  /**
+   * A union without a discriminator selects among its branches by that of their common parent, where
+   * generators write it "to avoid redundancy" (OpenAPI 3.0.3, 4.7.25).
+   */
+  function inheritUnionChoices(node: SchemaNode, keyword: string): void {
+    const branches = listSubschemas(document, node, keyword);
+    const partLists = branches.map(branch => listParts(document, [branch]));
+    const isCommon = (part: SchemaNode): boolean => partLists.every(parts => parts.includes(part));
+    const parent = partLists[0]?.find(part => mappingsByParent.has(part) && isCommon(part));
+    if (parent === undefined || branches.length < 2) {
+      return;
+    }
+    const { propertyName, choices: parentChoices } = mappingsByParent.get(parent) as Mapping;
+    const targets = new Set(branches.map(branch => findReferenceTarget(document, branch)));
+    const sourcePath = [keyword];
+    const selectsBranch = ({ reference }: Choice): boolean => {
+      const target = document.resolveReference(node, reference);
+      return listParts(document, target ? [target] : []).some(part => targets.has(part));
+    };
+    // The parent can be a branch itself, and its own name is not among its choices.
+    const choices = listChoices(node, { propertyName })
+      .filter(({ value }) => parentChoices.every(choice => choice.value !== value))
+      .concat(parentChoices.filter(selectsBranch))
+      .map(choice => ({ ...choice, sourcePath }));
+    if (choices.length > 0) {
+      setMapping(document, node, { propertyName, choices, sourcePath });
+      owners.push(node);
+    }
+  }
+
   discriminators.forEach((discriminator, node) => {
     const { propertyName, defaultMapping } = discriminator;
     const choices = listChoices(node, discriminator);
     const defaultReference = defaultMapping && formatReference(defaultMapping);
+    const mapping = { propertyName, choices, defaultReference, sourcePath: DISCRIMINATOR_PATH };
     if (choices.length > 0 || defaultReference) {
-      setMapping(document, node, {
-        propertyName,
-        choices,
-        defaultReference,
-        sourcePath: DISCRIMINATOR_PATH,
-      });
+      setMapping(document, node, mapping);
       owners.push(node);
     }
     if (findUnionKeyword(node) === undefined) {
       inheritChoices(node, propertyName, choices);
+      mappingsByParent.set(node, mapping);
     }
   });
+  for (const node of mappingsByParent.size > 0 ? document.nodes : []) {
+    const keyword = findUnionKeyword(node);
+    const isUndecided = getKeywordValue(node, 'mapping') === undefined && !discriminators.has(node);
+    if (keyword !== undefined && isUndecided && isOpenApiDraft(node.resource.draft)) {
+      inheritUnionChoices(node, keyword);
+    }
+  }
   return owners;
 }

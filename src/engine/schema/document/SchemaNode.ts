@@ -36,6 +36,8 @@ export type SchemaNode = {
   original?: SchemaNode;
   /** Replaces the target that the value of `$ref` identifies. */
   referenceTarget?: SchemaNode;
+  /** The keys of `mapping` that are the component name of a schema with an explicit key. */
+  aliasValues?: string[];
   /** The names of the properties that are `readOnly` in a request, or `writeOnly` in a response. */
   excludedNames?: Set<string>;
 };

@@ -163,6 +163,27 @@ describe('discriminator', () => {
     ]);
   });
 
+  test.each([
+    { propertyName: 'kind', mapping: { dog: 'Dog' } },
+    { propertyName: 'kind', defaultMapping: 'Dog' },
+  ])('with %j, an edit of a target that is no branch is listed', discriminator => {
+    const Pet = { anyOf: [refer('Cat')], discriminator };
+    const Cat = { required: ['name'] };
+
+    expect(listChanges({ Pet, Cat, Dog: {} }, { Pet, Cat, Dog: { required: ['name'] } })).toEqual([
+      'tighten Dog/required/0',
+    ]);
+  });
+
+  test('renaming a component that an inherited mapping names is no change', () => {
+    const createUnion = catName => ({
+      Any: { oneOf: [refer(catName), refer('Dog')] },
+      ...createParent({ cat: catName }, 0, catName),
+    });
+
+    expect(listChanges(createUnion('Cat'), createUnion('Kitten'))).toEqual([]);
+  });
+
   test('a new branch with its own constant only loosens', () => {
     expect(listChanges(createTaggedUnion(['A', 'B']), createTaggedUnion(['A', 'B', 'C']))).toEqual([
       'loosen Pet/oneOf/2',

@@ -24,6 +24,10 @@ describe.each([
     'a parent that lists its subtypes',
     { Pet: { ...PET, oneOf: BRANCHES, discriminator: DISCRIMINATOR }, ...SUBTYPES },
   ],
+  [
+    'the parent of the branches of a union',
+    { Any: { oneOf: BRANCHES }, Pet: { ...PET, discriminator: DISCRIMINATOR }, ...SUBTYPES },
+  ],
 ])('a discriminator on %s', (_, components) => {
   test('applies only the schema that the mapping names', () => {
     const { accepts } = loadComponent(components);
@@ -52,6 +56,27 @@ test.each(['bird', 'Order', 1, undefined])('with the value %j, the plain oneOf a
   expect(
     [{ kind, tricks: 1 }, { kind }].map(pet => accepts(JSON.parse(JSON.stringify(pet)))),
   ).toEqual([true, false]);
+});
+
+describe('a union that inherits the discriminator of its branches', () => {
+  const HIERARCHY = { Pet: { discriminator: DISCRIMINATOR }, ...SUBTYPES };
+
+  test('selects the parent when that is a branch', () => {
+    const { accepts } = loadComponent({
+      Any: { oneOf: [refer('Pet'), ...BRANCHES] },
+      ...HIERARCHY,
+    });
+
+    expect(accepts({ kind: 'Pet' })).toBe(true);
+  });
+
+  test('selects no subtype that is not a branch', () => {
+    const Bird = extend('Pet', {});
+
+    const { listErrors } = loadComponent({ Any: { oneOf: BRANCHES }, ...HIERARCHY, Bird });
+
+    expect(listErrors({ kind: 'Bird' })).toEqual(['Any/oneOf']);
+  });
 });
 
 test('Swagger 2.0 names the property with a string', () => {
