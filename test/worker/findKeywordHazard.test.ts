@@ -7,6 +7,7 @@ test.each([
   ['require', 'required'],
   ['additionalproperties', 'additionalProperties'],
   ['ref', '$ref'],
+  ['nulable', 'nullable'],
   ['min', 'minimum'],
   ['enums', 'enum'],
   ['regex', 'pattern'],
@@ -25,5 +26,13 @@ test.each(['prefixItems', 'dependencies', 'const'])('%s is a rule of another dra
 });
 
 test.each(['tsType', 'id', 'version', 'constructor'])('%s is safe to ignore', name => {
+  expect(findKeywordHazard(name)).toBeNull();
+});
+
+test.each(['mapping', 'names', 'path', 'response'])('%s is no keyword outside OpenAPI', name => {
+  expect(findKeywordHazard(name)).toBeNull();
+});
+
+test.each(['descripton', 'Title', 'exmaple'])('the misspelled annotation %s is no rule', name => {
   expect(findKeywordHazard(name)).toBeNull();
 });

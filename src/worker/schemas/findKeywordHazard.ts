@@ -1,4 +1,5 @@
 import { isRespelling } from '../../engine/draftPatch/isRespelling';
+import { DRAFTS } from '../../engine/schema/document/drafts';
 import { DIALECTS_BY_DRAFT } from '../../engine/schema/keywords/dialects';
 
 /** Why ignoring an unknown keyword may drop a rule that its author meant. */
@@ -42,8 +43,13 @@ const KEYWORDS_BY_ALIAS = new Map(
   }).flatMap(([keyword, aliases]) => aliases.map(alias => [alias, keyword])),
 );
 
-const DIALECTS = Object.values(DIALECTS_BY_DRAFT);
-const KNOWN_KEYWORDS = Array.from(new Set(DIALECTS.flatMap(dialect => Object.keys(dialect))));
+const DIALECTS = DRAFTS.map(draft => DIALECTS_BY_DRAFT[draft]);
+const KNOWN_KEYWORDS = Array.from(
+  new Set(DIALECTS.flatMap(dialect => Object.keys(dialect))),
+).concat('nullable');
+
+/** Ignoring a misspelling of one of these drops no rule. */
+const PROSE_KEYWORDS = ['title', 'description', 'example', 'examples'];
 
 function sortLetters(text: string): string {
   return Array.from(text.toLowerCase()).sort().join('');
@@ -70,5 +76,7 @@ export function findKeywordHazard(name: string): KeywordHazard | null {
   }
   const suggestion =
     KEYWORDS_BY_ALIAS.get(name) ?? KNOWN_KEYWORDS.find(keyword => isNearKeyword(name, keyword));
-  return suggestion === undefined ? null : { kind: 'misspelled', suggestion };
+  return suggestion === undefined || PROSE_KEYWORDS.includes(suggestion)
+    ? null
+    : { kind: 'misspelled', suggestion };
 }
