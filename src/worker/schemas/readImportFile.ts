@@ -37,5 +37,12 @@ export function readImportFile({ name, bytes }: NamedBytes): ImportFile | Failur
     return { code: 'invalidFile', fileName: name, reason: conversion.reason };
   }
   const jsonBytes = conversion.value === text ? sizeBytes : getUtf8Length(conversion.value);
-  return { name, text: conversion.value, sizeBytes: Math.max(sizeBytes, jsonBytes), description };
+  return {
+    name,
+    text: conversion.value,
+    sizeBytes: Math.max(sizeBytes, jsonBytes),
+    // YAML that is indented or in flow style shows its version member only as JSON.
+    description:
+      conversion.value === text ? null : readDescriptionFile(`${name}.json`, conversion.value),
+  };
 }

@@ -149,6 +149,8 @@ describe('a description', () => {
     ['YAML with a numeric version and status', 'a.yaml', YAML_TEXT],
     ['YAML with a BOM and CRLF', 'a.yml', `\uFEFF${YAML_TEXT.replaceAll('\n', '\r\n')}`],
     ['YAML without an extension', 'api-docs', `# Orders\n---\n${YAML_TEXT}`],
+    ['indented YAML', 'a.yaml', YAML_TEXT.replace(/^/gm, '  ')],
+    ['YAML in flow style', 'a.yaml', '{openapi: 3.0.1, paths: {/a: {get: {}}}}'],
     ['JSON with a BOM', 'a.json', '\uFEFF{"openapi":"3.0.1","paths":{"/a":{"get":{}}}}'],
     ['JSON named as YAML', 'a.yaml', '{"openapi":"3.0.1","paths":{"/a":{"get":{}}}}'],
     ['JSONC', 'a.jsonc', '// Orders\n{"openapi":"3.0.1","paths":{"/a":{"get":{}},}}'],
