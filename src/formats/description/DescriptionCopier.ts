@@ -7,7 +7,7 @@ import { setMember } from '../../engine/json/values/setMember';
 import { MAX_NESTING_DEPTH } from '../../engine/limits';
 import { getChildValue } from '../../engine/pointer/getValueAtPointer';
 import { identifyDraft } from '../../engine/schema/document/drafts';
-import { encodeFragment } from '../../engine/schema/document/resolveUri';
+import { encodeFragment, resolveUri } from '../../engine/schema/document/resolveUri';
 import { FormatError } from '../FormatError';
 import type { ReferenceResolver, ReferenceTarget } from './createReferenceResolver';
 import type { DeclaredComponents } from './findDeclaredComponents';
@@ -23,7 +23,8 @@ export type EmbeddedComponent = {
   members: ReferenceMember[];
 };
 
-type CopyLocation = { file: ParsedFile; type: ObjectType; depth: number };
+/** `baseUri` is set below a schema of the root file that has an `$id`. */
+type CopyLocation = { file: ParsedFile; type: ObjectType; depth: number; baseUri?: string };
 
 /** More objects than a description within the size limit has. Repeated inlining can multiply them. */
 const MAX_OBJECT_COUNT = 3_000_000;
@@ -33,6 +34,10 @@ const OMITTED_KEYWORDS = new Set(['$id', 'id', '$anchor', '$defs', 'definitions'
 
 /** A value of a discriminator's `mapping` that is no component name. */
 const MAPPING_REFERENCE = /[#/]|\.(?:json|ya?ml)$/i;
+
+function findBaseUri({ $id }: JsonObject, { file, baseUri }: CopyLocation): string | undefined {
+  return typeof $id === 'string' ? resolveUri(baseUri ?? file.uri, $id)?.uri : baseUri;
+}
 
 /**
  * Copies values of a description's files for the bundle. A reference to an object of a
@@ -86,10 +91,12 @@ export class DescriptionCopier {
   private copyObject(object: JsonObject, location: CopyLocation): JsonValue {
     const { file, type, depth } = location;
     const isEmbeddedSchema = type === 'schema' && file !== this.resolver.rootFile;
+    const baseUri =
+      type === 'schema' && !isEmbeddedSchema ? findBaseUri(object, location) : location.baseUri;
     const copy: JsonObject = {};
     for (const name of Object.keys(object)) {
       if (!isEmbeddedSchema || !OMITTED_KEYWORDS.has(name)) {
-        const memberLocation = { file, type: getMemberType(type, name), depth };
+        const memberLocation = { file, type: getMemberType(type, name), depth, baseUri };
         setMember(copy, name, this.copyValue(object[name], memberLocation));
       }
     }
@@ -97,7 +104,7 @@ export class DescriptionCopier {
       this.linkDiscriminator(copy, file);
     }
     const member = { object: copy, key: '$ref' };
-    const target = this.findTarget(member, file);
+    const target = this.findTarget(member, file, baseUri);
     if (target === null) {
       return copy;
     }
@@ -131,13 +138,17 @@ export class DescriptionCopier {
   }
 
   /** Null when `member` is no reference, needs no change, or cannot be resolved. */
-  private findTarget(member: ReferenceMember, file: ParsedFile): ReferenceTarget | null {
+  private findTarget(
+    member: ReferenceMember,
+    file: ParsedFile,
+    baseUri?: string,
+  ): ReferenceTarget | null {
     const reference = member.object[member.key];
     const { rootFile, resolveReference } = this.resolver;
     if (typeof reference !== 'string' || (file === rootFile && reference.startsWith('#'))) {
       return null;
     }
-    const resolution = resolveReference(file, reference);
+    const resolution = resolveReference(file, reference, baseUri);
     if ('problem' in resolution) {
       this.keepUnresolved(member, file, resolution.problem);
       return null;

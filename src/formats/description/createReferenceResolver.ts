@@ -16,7 +16,8 @@ type Resolution = ReferenceTarget | { problem: string };
 
 export type ReferenceResolver = {
   rootFile: ParsedFile;
-  resolveReference(source: ParsedFile, reference: string): Resolution;
+  /** `baseUri` is that of the enclosing `$id`, and the file's by default. */
+  resolveReference(source: ParsedFile, reference: string, baseUri?: string): Resolution;
 };
 
 function findValue(file: ParsedFile, resourceUri: string, fragment: string): JsonValue | undefined {
@@ -36,12 +37,15 @@ export function createReferenceResolver(rootName: string, files: SchemaFile[]): 
   }
   const findFile = createFileFinder(loadedFiles);
 
-  function resolveReference(source: ParsedFile, reference: string): Resolution {
+  function resolveReference(
+    source: ParsedFile,
+    reference: string,
+    baseUri = source.document.root.resource.uri,
+  ): Resolution {
     const createProblem = (cause: MissingReference['cause']): Resolution => ({
       problem: describeMissingReference({ fileName: source.name, reference, cause }),
     });
     const [location] = reference.split('#');
-    const baseUri = source.document.root.resource.uri;
     const match =
       location === ''
         ? { file: source, resourceUri: baseUri }

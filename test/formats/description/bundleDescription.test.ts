@@ -283,3 +283,20 @@ test('references that nest beyond the depth limit are refused', () => {
     'The references in api/a.json expand beyond the limits.',
   );
 });
+
+test.each([
+  ['the $id of its target', 'customer'],
+  ['the path of its target', './c.json'],
+])('below an $id of the root file, a reference is found by %s', (_, $ref) => {
+  const Order = { $id: 'https://a.example/schemas/order', items: { $ref } };
+
+  const { root } = bundleFiles(
+    { openapi: '3.1.0', components: { schemas: { Order } } },
+    { 'api/c.json': { $id: 'https://a.example/schemas/customer', type: 'object' } },
+  );
+
+  expect(root.components.schemas).toEqual({
+    Order: { ...Order, items: createReference('c') },
+    c: { type: 'object' },
+  });
+});
