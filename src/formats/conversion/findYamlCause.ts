@@ -13,9 +13,14 @@ const INVISIBLE_CHARACTER_MESSAGE =
  * YAML reads it as text, without an error, so the structure would silently differ.
  */
 const MISREAD_SPACES: [RegExp, string][] = [
-  [/[\u00a0\u2007\u202f](?:(?<=(?:^[ \t]*-?|:).)|#|$)/m, NO_BREAK_SPACE_MESSAGE],
+  [/[\u00a0\u2007\u202f](?:(?<=(?:^[ \t]*-?|:).)|#)/m, NO_BREAK_SPACE_MESSAGE],
   [/[\u2000-\u200b\u2060\u3000\ufeff](?<=(?:^[ \t]*-?|:).)/m, INVISIBLE_CHARACTER_MESSAGE],
 ];
+
+/** After one word, such as a number or a type name, this changes its meaning. Prose may end in one. */
+const TRAILING_SPACE: [RegExp, string] = [/[\u00a0\u2007\u202f]$/m, NO_BREAK_SPACE_MESSAGE];
+
+const SEVERAL_WORDS = /\S\s+\S/;
 
 /** Text that is not YAML. The library reports only its effect, such as an implicit key. */
 const FOREIGN_TEXTS: [RegExp, string][] = [
@@ -25,6 +30,7 @@ const FOREIGN_TEXTS: [RegExp, string][] = [
   [/^[ \t]*\/[/*]/m, 'A YAML comment starts with #'],
   [/^\t/m, 'Tabs are not allowed as indentation'],
   ...MISREAD_SPACES,
+  TRAILING_SPACE,
   [/[“„‘](?<=(?:^|[:,[{-])[ \t]*.)/m, 'Curly quotes do not quote in YAML; use straight quotes'],
 ];
 
@@ -48,9 +54,11 @@ export function findMisreadSpace(
   { style, valueStart, valueEnd }: ScalarEvent,
   value: string,
 ): YamlProblem | null {
-  return style === SCALAR_STYLE.PLAIN && /[^ -~]/.test(value)
-    ? findFirstProblem(MISREAD_SPACES, yamlText.slice(valueStart, valueEnd), valueStart)
-    : null;
+  if (style !== SCALAR_STYLE.PLAIN || !/[^ -~]/.test(value)) {
+    return null;
+  }
+  const causes = SEVERAL_WORDS.test(value) ? MISREAD_SPACES : [...MISREAD_SPACES, TRAILING_SPACE];
+  return findFirstProblem(causes, yamlText.slice(valueStart, valueEnd), valueStart);
 }
 
 /** Looks for the cause of a syntax error in its line and the one before, which it can continue. */

@@ -60,6 +60,7 @@ test.each([
   ['a:\n\u00a0\u00a0b: 1', 'line 2, column 1: A no-break space is not a space in YAML'],
   ['a:\n  -\u00a0b', 'line 2, column 4: A no-break space is not a space in YAML'],
   ['a: 1\u00a0', 'line 1, column 5: A no-break space is not a space in YAML'],
+  ['a: null\u00a0', 'line 1, column 8: A no-break space is not a space in YAML'],
   ['\u200ba: 1', 'line 1, column 1: An invisible character is not a space in YAML'],
   ['a: 1\n<<<<<<< HEAD\nb: 1', 'line 2, column 1: A merge conflict marker is not YAML'],
   ['a: {{ .Values.a }}', 'line 1, column 5: A template expression is not YAML'],
@@ -113,6 +114,10 @@ test.each(['a: %s', 'a: "%s"', 'a: |-\n  %s'])('control characters are kept in %
 
 test('a no-break space inside text or quotes is kept', () => {
   expect(convertYamlToJson('[10\u00a0km, "\u00a0"]')).toBe('["10\u00a0km","\u00a0"]');
+});
+
+test('a no-break space after several words is kept', () => {
+  expect(convertYamlToJson('a: The end.\u00a0')).toBe('{"a":"The end.\u00a0"}');
 });
 
 test('a tag decides the type, and a timestamp or binary value is a string', () => {
