@@ -21,12 +21,13 @@ const LICENCES_ROUTE: StackRoute = { key: 'licences', name: 'Licences' };
 
 /** The native stack for a location. Keys are stable, so a changed list animates as a push or pop. */
 export function getStackRoutes(location: Location, isSplit: boolean): StackRoute[] {
-  const { screen, projectId, details, comparisonStep: step } = location;
+  const { screen, projectId, details, comparisonSteps } = location;
   if (screen === 'comparison') {
-    const stepRoutes: StackRoute[] =
-      step === null
-        ? []
-        : [{ key: `comparison-${step}`, name: 'ComparisonStep', params: { step } }];
+    const stepRoutes = comparisonSteps.map((step): StackRoute => ({
+      key: `comparison-${step}`,
+      name: 'ComparisonStep',
+      params: { step },
+    }));
     return [PROJECT_LIST_ROUTE, COMPARISON_ROUTE, ...stepRoutes];
   }
   if (screen === 'settings') {

@@ -76,6 +76,17 @@ describe('Compare two versions', () => {
     await expectText(/Has the status 418, which is not described/);
   });
 
+  test('returns from the options to the traffic that opened them', async () => {
+    const { pickFile } = await renderSides();
+    await pickFile('Add traffic', ORDER_TRAFFIC);
+    await pressControl(/3 match none/);
+    await pressControl('Preview and options');
+
+    await pressControl('Done');
+
+    await expectText('Belongs to no operation of the description');
+  });
+
   test('accepts payloads without a call, and says that they need assigning', async () => {
     const { pickFile } = await renderSides();
 

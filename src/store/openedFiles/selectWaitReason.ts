@@ -21,9 +21,11 @@ export function selectWaitReason(state: RootState): WaitReason | null {
 
 /** The side that an opened description fills, if Compare two versions is waiting for one. */
 export function selectAwaitedSide(state: RootState): SchemaSide | null {
-  const { screen, comparisonStep } = selectLocation(state);
+  const { screen, comparisonSteps } = selectLocation(state);
   const { sides } = selectComparison(state);
   const isAwaiting =
-    screen === 'comparison' && comparisonStep === null && selectForegroundJob(state) === undefined;
+    screen === 'comparison' &&
+    comparisonSteps.length === 0 &&
+    selectForegroundJob(state) === undefined;
   return (isAwaiting && SCHEMA_SIDES.find(side => sides[side] === null)) || null;
 }

@@ -2,7 +2,7 @@ import type { Location, Section } from './navigationTypes';
 
 export const INITIAL_LOCATION: Location = {
   screen: 'projects',
-  comparisonStep: null,
+  comparisonSteps: [],
   projectId: null,
   section: 'corpus',
   details: [],
@@ -13,7 +13,7 @@ export function getProjectListLocation(location: Location): Location {
   return {
     ...location,
     screen: 'projects',
-    comparisonStep: null,
+    comparisonSteps: [],
     details: [],
     returnLocation: null,
   };
@@ -33,8 +33,8 @@ export function getPreviousLocation(location: Location): Location {
   if (location.screen === 'licences') {
     return { ...location, screen: 'settings' };
   }
-  if (location.comparisonStep !== null) {
-    return { ...location, comparisonStep: null };
+  if (location.comparisonSteps.length > 0) {
+    return { ...location, comparisonSteps: location.comparisonSteps.slice(0, -1) };
   }
   if (location.details.length > 0) {
     return { ...location, details: location.details.slice(0, -1) };

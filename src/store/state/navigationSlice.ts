@@ -54,9 +54,11 @@ export const navigationSlice = createSlice({
     startComparison(state) {
       moveTo(state, { ...getProjectListLocation(state.location), screen: 'comparison' });
     },
-    /** Null returns to Compare two versions itself. */
+    /** Opens `step` above the open ones. Null returns to Compare two versions itself. */
     showComparisonStep(state, { payload: step }: PayloadAction<ComparisonStep | null>) {
-      moveTo(state, { ...state.location, comparisonStep: step });
+      const otherSteps = state.location.comparisonSteps.filter(openStep => openStep !== step);
+      const comparisonSteps = step === null ? [] : [...otherSteps, step];
+      moveTo(state, { ...state.location, comparisonSteps });
     },
     showProject(state, { payload }: PayloadAction<{ projectId: string; section?: Section }>) {
       const { projectId, section = 'corpus' } = payload;

@@ -53,7 +53,7 @@ type SectionLocation = { section: Section; details: DetailEntry[] };
 
 export type Location = SectionLocation & {
   screen: ScreenName;
-  comparisonStep: ComparisonStep | null;
+  comparisonSteps: ComparisonStep[];
   /** Kept after the workspace closes, because its page renders until the transition ends. */
   projectId: string | null;
   /** Where Back leads from a section that was opened by a link. */
