@@ -1,6 +1,7 @@
 import type { JsonObject, JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
-import { appendToken } from '../pointer/formatPointer';
+import { OPENAPI_DRAFTS } from '../schema/document/drafts';
+import { listComponentPointers } from '../schema/document/listComponentPointers';
 import { formatSchemaValue } from '../schema/formatSchemaValue';
 import type { OpenApiVersion, UnsupportedKeyword } from '../schema/types';
 import { ObjectReader } from './reading/ObjectReader';
@@ -36,7 +37,6 @@ export function createVersionFault(root: JsonObject): UnsupportedKeyword {
 /** `version` is `identifyVersion(root)`. It reads no schema, and never changes `root`. */
 export function readDescription(root: JsonObject, version: OpenApiVersion): ApiDescription {
   const reader = new ObjectReader(root, version);
-  const schemas = reader.findObject(version === '2.0' ? '/definitions' : '/components/schemas');
   const { title } = reader.findObject('/info').value;
   return {
     root,
@@ -44,9 +44,7 @@ export function readDescription(root: JsonObject, version: OpenApiVersion): ApiD
     title: typeof title === 'string' ? title : null,
     operations: readOperations(reader),
     securitySchemes: readSecuritySchemes(reader.createChild()),
-    componentPointers: new Map(
-      Object.keys(schemas.value).map(name => [name, appendToken(schemas.pointer, name)]),
-    ),
+    componentPointers: listComponentPointers(root, OPENAPI_DRAFTS[version]),
     faults: reader.faults,
   };
 }
