@@ -40,6 +40,19 @@ function findBaseUri({ $id }: JsonObject, { file, baseUri }: CopyLocation): stri
 }
 
 /**
+ * Keeps a reference that leaves `file` from resolving against the root. One that is relative to the
+ * file's `$id` becomes absolute, since a schema of the description may have that URI.
+ */
+function qualifyReference(file: ParsedFile, reference: string): string {
+  const { uri } = file.document.root.resource;
+  const resolved = uri === file.uri ? null : resolveUri(uri, reference);
+  if (resolved === null || reference.startsWith('#')) {
+    return reference.replace(/^#/, () => `${file.name}#`);
+  }
+  return resolved.fragment === '' ? resolved.uri : `${resolved.uri}#${resolved.fragment}`;
+}
+
+/**
  * Copies values of a description's files for the bundle. A reference to an object of a
  * `componentTypes` type becomes a local one. Any other reference is replaced by its target.
  */
@@ -157,13 +170,12 @@ export class DescriptionCopier {
     return resolution;
   }
 
-  /** A fragment gains its file's name, since it would otherwise resolve against the root. */
   private keepUnresolved(
     { object, key }: ReferenceMember,
     file: ParsedFile,
     problem: string,
   ): void {
-    const reference = String(object[key]).replace(/^#/, () => `${file.name}#`);
+    const reference = qualifyReference(file, String(object[key]));
     setMember(object, key, reference);
     getOrInsert(this.problemsByReference, reference, () => problem);
   }

@@ -300,3 +300,14 @@ test.each([
     c: { type: 'object' },
   });
 });
+
+test('a reference from another file to an $id of the root file becomes absolute', () => {
+  const schemas = { Sku: { $id: 'https://a.example/sku' }, Item: { $ref: 'item.json' } };
+
+  const { root } = bundleFiles(
+    { openapi: '3.1.0', components: { schemas } },
+    { 'api/item.json': { $id: 'https://a.example/item', items: { $ref: 'sku' } } },
+  );
+
+  expect(root.components.schemas.Item).toEqual({ items: { $ref: 'https://a.example/sku' } });
+});
