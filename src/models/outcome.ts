@@ -133,6 +133,11 @@ function listReviewRules(findings: RunFindings): Rule[] {
       'needs_review',
       `${formatClause(failClosedCount, 'operation', 'fails', 'fail')} closed`,
     ],
+    [
+      operationCounts?.total === 0,
+      'needs_review',
+      'Neither description has an operation to compare',
+    ],
     [changeCounts === null, 'needs_review', 'Replay again to check the schema changes'],
   ];
 }

@@ -37,6 +37,17 @@ test.each([
   expect(await readOutcome(baseline, candidate, ['{"a":1}'])).toEqual(['not_checked', sentence]);
 });
 
+test('descriptions without operations need review', async () => {
+  const [baseline, candidate] = [NUMBER, INTEGER].map(
+    schema => `{"openapi":"3.1.0","components":{"schemas":{"Order":${schema}}}}`,
+  );
+
+  expect(await readOutcome(baseline, candidate, [])).toEqual([
+    'needs_review',
+    'Neither description has an operation to compare. No payloads were replayed.',
+  ]);
+});
+
 test('a regression is breaking', async () => {
   expect(await readOutcome(NUMBER, INTEGER, ['{"a":1.5}', '{"a":1}'])).toEqual([
     'breaking',
