@@ -29,7 +29,9 @@ test('Check 12: No network', async () => {
   await pressControl('Replay');
   await pressControl(/^free\.json, Regression/);
   await pressControl(/^Diff/, 'tab');
-  expect(await screen.findByRole('button', { name: /^Breaks 2 payloads/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Tighten: amount.*Breaks 2 payloads/ }),
+  ).toBeOnTheScreen();
 
   await pressControl('Snapshot');
   await typeText('Label', 'v1');

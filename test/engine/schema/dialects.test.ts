@@ -72,7 +72,7 @@ describe('a keyword that is added to a dialect', () => {
   test('is responsible for the instances that its change breaks', () => {
     const comparison = compareSchemas(createPair({ maxWords: 3 }, { maxWords: 2 }));
 
-    expect(['a b', 'a b c'].map(createImpactAnalyzer(comparison))).toEqual([[], [0]]);
+    expect(['a b', 'a b c'].map(text => createImpactAnalyzer(comparison)(text))).toEqual([[], [0]]);
   });
 
   test('is not merged with a sibling behind $ref', () => {
