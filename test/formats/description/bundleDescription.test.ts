@@ -283,3 +283,31 @@ test('references that nest beyond the depth limit are refused', () => {
     'The references in api/a.json expand beyond the limits.',
   );
 });
+
+test.each([
+  ['the $id of its target', 'customer'],
+  ['the path of its target', './c.json'],
+])('below an $id of the root file, a reference is found by %s', (_, $ref) => {
+  const Order = { $id: 'https://a.example/schemas/order', items: { $ref } };
+
+  const { root } = bundleFiles(
+    { openapi: '3.1.0', components: { schemas: { Order } } },
+    { 'api/c.json': { $id: 'https://a.example/schemas/customer', type: 'object' } },
+  );
+
+  expect(root.components.schemas).toEqual({
+    Order: { ...Order, items: createReference('c') },
+    c: { type: 'object' },
+  });
+});
+
+test('a reference from another file to an $id of the root file becomes absolute', () => {
+  const schemas = { Sku: { $id: 'https://a.example/sku' }, Item: { $ref: 'item.json' } };
+
+  const { root } = bundleFiles(
+    { openapi: '3.1.0', components: { schemas } },
+    { 'api/item.json': { $id: 'https://a.example/item', items: { $ref: 'sku' } } },
+  );
+
+  expect(root.components.schemas.Item).toEqual({ items: { $ref: 'https://a.example/sku' } });
+});
