@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import { PageScrollView } from '../../../Components/layout/PageScrollView';
+import { isUndecided } from '../../../engine/recipe/draft/isUndecided';
 import type { RecipeStep } from '../../../engine/recipe/types';
 import { stepFieldsQuery } from '../../../store/recipes/fieldQueries';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
@@ -11,6 +12,7 @@ import { useQuery } from '../../shared/queries/useQuery';
 import { formatStepTitle, STEP_APPEARANCE } from '../recipe/describeStep';
 import { DeleteStepButton } from './DeleteStepButton';
 import { StepForm } from './forms/StepForm';
+import { StepChoices } from './StepChoices';
 import { StepEffect } from './StepEffect';
 import { StepScope } from './StepScope';
 import type { FormContext } from './types';
@@ -36,6 +38,8 @@ export function StepEditor({ steps, stepIndex, baseStep }: StepEditorProps): Rea
     hasField,
     getError: member => (showsProblem && problem?.member === member ? problem.message : null),
   };
+  // The form of a map has a chooser for each undecided value.
+  const hasChoices = !isNew && status === 'unchanged' && step.kind !== 'map' && isUndecided(step);
 
   async function finishEditing(): Promise<void> {
     setShowsProblem(true);
@@ -53,6 +57,7 @@ export function StepEditor({ steps, stepIndex, baseStep }: StepEditorProps): Rea
       {/* An edit during a write would start from a step that is about to be replaced. */}
       <View style={[styles.body, status === 'saving' && styles.blocked]}>
         <PageScrollView>
+          {hasChoices && input && <StepChoices steps={steps} stepIndex={stepIndex} input={input} />}
           <StepForm step={step} context={context} onChange={changeStep} />
           {hasField && (
             <>

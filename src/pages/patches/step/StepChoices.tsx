@@ -1,0 +1,47 @@
+import { useMemo, type ReactElement } from 'react';
+import { Card } from '../../../Components/layout/Card';
+import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import type { RecipeStep } from '../../../engine/recipe/types';
+import { chooseStep, stepChoicesQuery } from '../../../store/recipes/draftChoices';
+import type { StepInput } from '../../../store/recipes/fieldQueries';
+import { useRunAction } from '../../shared/actions/useRunAction';
+import { useQuery } from '../../shared/queries/useQuery';
+import { StepChoiceRow } from '../common/StepChoiceRow';
+import { PendingCard } from './controls/PendingCard';
+
+type StepChoicesProps = { steps: RecipeStep[]; stepIndex: number; input: StepInput };
+
+/** The choices that decide a stored step in one tap, above its form. */
+export function StepChoices({ steps, stepIndex, input }: StepChoicesProps): ReactElement | null {
+  const runAction = useRunAction();
+  const { projectId, inputRevision } = input;
+  const request = useMemo(
+    () => ({ projectId, inputRevision, steps, stepIndex }),
+    [projectId, inputRevision, steps, stepIndex],
+  );
+  const query = useQuery(stepChoicesQuery, request);
+  const question = query.status === 'ready' ? query.value : null;
+  if (query.status === 'ready' && !question?.choices.length) {
+    return null;
+  }
+
+  return (
+    <>
+      <SectionHeading isFirst title={question?.prompt ?? 'Suggestions'} />
+      {question ? (
+        <Card>
+          {question.choices.map(choice => (
+            <StepChoiceRow
+              key={choice.label}
+              choice={choice}
+              onPress={() => runAction(chooseStep({ projectId, stepIndex, step: choice.step }))}
+            />
+          ))}
+        </Card>
+      ) : (
+        <PendingCard query={query} label="Looking for choices" />
+      )}
+      <SectionHeading title="Or choose yourself" />
+    </>
+  );
+}
