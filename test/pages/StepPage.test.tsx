@@ -56,8 +56,22 @@ describe('a new step', () => {
     ['split', [/^Field:/, 'name', 'Add a field', 'firstName', 'Add a field', 'lastName'], SPLIT],
     [
       'join',
-      ['Add a field', 'address.street', 'Add a field', 'address.city', /^Destination:/, 'address.line', /^Separator:/, 'Comma'],
-      { kind: 'join', field: '/address/line', separator: ',', from: ['/address/street', '/address/city'] },
+      [
+        'Add a field',
+        'address.street',
+        'Add a field',
+        'address.city',
+        /^Destination:/,
+        'address.line',
+        /^Separator:/,
+        'Comma',
+      ],
+      {
+        kind: 'join',
+        field: '/address/line',
+        separator: ',',
+        from: ['/address/street', '/address/city'],
+      },
     ],
     [
       'map',
@@ -69,7 +83,11 @@ describe('a new step', () => {
       [/^Field:/, 'placed', /^From:/, '31/01/2024 · day first'],
       { kind: 'date', field: '/placed', from: 'dd/MM/yyyy', to: 'yyyy-MM-dd' },
     ],
-    ['set', [/^Field:/, 'currency', /^Value:/, '"GBP"'], { kind: 'set', field: '/currency', value: '"GBP"' }],
+    [
+      'set',
+      [/^Field:/, 'currency', /^Value:/, '"GBP"'],
+      { kind: 'set', field: '/currency', value: '"GBP"' },
+    ],
     ['remove', [/^Field:/, 'mail'], { kind: 'remove', field: '/mail' }],
   ])('of kind %s is built without typing', async (stepKind, controlNames, expectedStep) => {
     const { readSteps } = await renderStep({ stepKind });
@@ -200,7 +218,9 @@ describe('a stored step', () => {
   });
 
   test('refuses a date pattern without a year', async () => {
-    await renderStep({ steps: [{ kind: 'date', field: '/placed', from: 'dd/MM/yyyy', to: 'yyyy-MM-dd' }] });
+    await renderStep({
+      steps: [{ kind: 'date', field: '/placed', from: 'dd/MM/yyyy', to: 'yyyy-MM-dd' }],
+    });
 
     await pressControls(/^To:/, 'Type a pattern');
     await typeText('Pattern', 'dd/MM');

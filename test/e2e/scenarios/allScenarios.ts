@@ -12,6 +12,7 @@ import { PATCH_SCENARIOS } from './patchScenarios';
 import { PROJECT_SCENARIOS } from './projectScenarios';
 import { RECIPE_RUN_SCENARIOS } from './recipeRunScenarios';
 import { RECIPE_SCENARIOS } from './recipeScenarios';
+import { RECIPE_STEP_SCENARIOS } from './recipeStepScenarios';
 import { REPLAY_SCENARIOS } from './replayScenarios';
 import type { Scenario } from './runScenario';
 import { SCHEMA_SCENARIOS } from './schemaScenarios';
@@ -34,5 +35,6 @@ export const SCENARIOS: Scenario[] = [
   ...PATCH_SCENARIOS,
   ...RECIPE_RUN_SCENARIOS,
   ...RECIPE_SCENARIOS,
+  ...RECIPE_STEP_SCENARIOS,
   ...SNAPSHOT_AND_REPORT_SCENARIOS,
 ];

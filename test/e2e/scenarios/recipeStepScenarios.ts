@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { createStepProject } from '../../support/stepFixtures';
 import { getButton, getDialogButton, getTab, scrollUntilVisible } from '../support/controls';
 import { simulateFullStorage } from '../support/faults';
@@ -16,8 +16,10 @@ async function importSteps(page: Page, steps: object[]): Promise<void> {
   ]);
 }
 
-async function clickInList(page: Page, target: ReturnType<typeof getButton>): Promise<void> {
-  await getButton(page, /^(Recipe:|Step \d)/).first().hover();
+async function clickInList(page: Page, target: Locator): Promise<void> {
+  await getButton(page, /^(Recipe:|Step \d)/)
+    .first()
+    .hover();
   await scrollUntilVisible(target);
   await target.click();
 }
@@ -39,7 +41,11 @@ async function pickOption(page: Page, rowName: string | RegExp, optionName: stri
 const MAP_STATUS = {
   kind: 'map',
   field: '/status',
-  mappings: [{ from: 'canceled', to: 'cancelled' }, { from: 'PAID', to: 'paid' }, { from: 'refunded' }],
+  mappings: [
+    { from: 'canceled', to: 'cancelled' },
+    { from: 'PAID', to: 'paid' },
+    { from: 'refunded', undecided: true },
+  ],
 };
 
 export const RECIPE_STEP_SCENARIOS: Scenario[] = [
@@ -50,8 +56,8 @@ export const RECIPE_STEP_SCENARIOS: Scenario[] = [
       await openProject(page, createStepProject(300));
       await importSteps(page, [
         MAP_STATUS,
-        { kind: 'move', field: '/mail' },
-        { kind: 'date', field: '/placed', to: 'yyyy-MM-dd' },
+        { kind: 'move', field: '/mail', undecided: true },
+        { kind: 'date', field: '/placed', to: 'yyyy-MM-dd', undecided: true },
       ]);
       await clickInList(page, getStepRow(page, 'Map status'));
       await reportState('recipe-step-map', { text: 'Changes 112 of 300 payloads' });
@@ -146,7 +152,9 @@ export const RECIPE_STEP_SCENARIOS: Scenario[] = [
       await clickInList(page, getStepRow(page, 'Split status'));
       await getButton(page, /^Only in:/).click();
       await reportState('recipe-step-body-picker', { text: 'Bodies of the targets' });
-      await getDialogButton(page, /^GET \/orders/).first().click();
+      await getDialogButton(page, /^GET \/orders/)
+        .first()
+        .click();
       await getButton(page, 'Remove reason').click();
       await reportState('recipe-step-unsaved', { text: 'Not saved yet.' });
       await simulateFullStorage(page);

@@ -5,7 +5,12 @@ import {
   stepFieldsQuery,
 } from '../../../src/store/recipes/fieldQueries';
 import { SHOP_API } from '../../support/replayApiFixtures';
-import { getPayloadId, readQuery, startStore, startStoreWithProject } from '../../support/startStore';
+import {
+  getPayloadId,
+  readQuery,
+  startStore,
+  startStoreWithProject,
+} from '../../support/startStore';
 
 const INPUT = { inputRevision: 0, selection: { kind: 'all' }, earlierSteps: [], route: null };
 
@@ -36,7 +41,9 @@ describe('stepFieldsQuery', () => {
   });
 
   test('reads only the selected payloads that parse', async () => {
-    const { store, projectId } = await startStoreWithProject(createSeed({}, '{"a":1}', '{"b":1}', '{'));
+    const { store, projectId } = await startStoreWithProject(
+      createSeed({}, '{"a":1}', '{"b":1}', '{'),
+    );
     const payloadIds = ['1.json', '2.json'].map(fileName => getPayloadId(store, fileName));
     const selection = { kind: 'payloads', payloadIds, label: null };
 
@@ -60,7 +67,9 @@ describe('stepFieldsQuery', () => {
   });
 
   test('bounds the missing members of a recursive candidate', async () => {
-    const { missingFields } = await readFields(createSeed({ properties: { a: { $ref: '#' } } }, '{}'));
+    const { missingFields } = await readFields(
+      createSeed({ properties: { a: { $ref: '#' } } }, '{}'),
+    );
 
     expect(listPointers(missingFields)).toEqual(['/a', '/a/a', '/a/a/a']);
   });
@@ -72,7 +81,9 @@ describe('stepFieldsQuery', () => {
   });
 
   test('limits the fields to one body of an API, and still lists every body', async () => {
-    const { fields, routes } = await readFields(SHOP_API, { route: 'GET /orders/{id} 200 response' });
+    const { fields, routes } = await readFields(SHOP_API, {
+      route: 'GET /orders/{id} 200 response',
+    });
 
     expect(listPointers(fields)).toEqual(['', '/status']);
     expect(routes).toContainEqual({ label: 'POST /orders request', payloadCount: 3 });
@@ -96,7 +107,10 @@ describe('fieldValuesQuery', () => {
   test('reads only the items that meet the condition', async () => {
     const seed = createSeed({}, '[{"kind":"a","size":1},{"kind":"b","size":2}]');
 
-    const { values } = await readValues(seed, { field: '/*/size', where: { field: '/*/kind', equals: '"b"' } });
+    const { values } = await readValues(seed, {
+      field: '/*/size',
+      where: { field: '/*/kind', equals: '"b"' },
+    });
 
     expect(values).toEqual([{ valueText: '2', count: 1, isRejected: false }]);
   });

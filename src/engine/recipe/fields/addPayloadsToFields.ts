@@ -1,7 +1,6 @@
 import { listReachable } from '../../collections';
-import type { JsonValue } from '../../json/types';
+import type { JsonType, JsonValue } from '../../json/types';
 import { getJsonType } from '../../json/values/getJsonType';
-import { isComposite } from '../../json/values/isComposite';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import { stringifyJson } from '../../json/values/stringifyJson';
 import { appendToken } from '../../pointer/formatPointer';
@@ -16,6 +15,7 @@ export const MAX_FIELD_DEPTH = 12;
 export const MAX_MEMBER_COUNT = 500;
 export const MAX_FIELD_COUNT = 5000;
 const MAX_SAMPLE_LENGTH = 60;
+const SAMPLE_TYPES: JsonType[] = ['string', 'number', 'boolean'];
 
 export const EMPTY_FIELD_LIST: FieldList = { fields: [], isTruncated: false };
 
@@ -56,7 +56,7 @@ function countValue(node: FieldNode, value: JsonValue, payloadIndex: number): vo
   if (!summary.types.includes(type)) {
     summary.types = summary.types.concat(type);
   }
-  if (summary.sampleText === null && value !== null && !isComposite(value)) {
+  if (summary.sampleText === null && SAMPLE_TYPES.includes(type)) {
     summary.sampleText = clipText(stringifyJson(value), MAX_SAMPLE_LENGTH);
   }
 }

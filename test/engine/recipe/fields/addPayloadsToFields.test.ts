@@ -17,7 +17,14 @@ const createMap = (size, value) =>
 test('lists each field before its descendants, with * for items and escaped names', () => {
   const list = listFields({ items: [{ sku: 'a' }], 'a/b': 1 }, { items: [{ qty: 1 }] });
 
-  expect(listPointers(list)).toEqual(['', '/items', '/items/*', '/items/*/sku', '/items/*/qty', '/a~1b']);
+  expect(listPointers(list)).toEqual([
+    '',
+    '/items',
+    '/items/*',
+    '/items/*/sku',
+    '/items/*/qty',
+    '/a~1b',
+  ]);
 });
 
 test('counts a payload once, however many of its items have the field', () => {
@@ -64,7 +71,9 @@ test('gives the same list wherever the corpus is cut into chunks', () => {
   const chunk = fc.array(fc.jsonValue({ maxDepth: 3 }), { maxLength: 4 });
   fc.assert(
     fc.property(chunk, chunk, (first, second) => {
-      expect(addPayloadsToFields(listFields(...first), second)).toEqual(listFields(...first, ...second));
+      expect(addPayloadsToFields(listFields(...first), second)).toEqual(
+        listFields(...first, ...second),
+      );
     }),
     getPropertyParameters(100),
   );
