@@ -1,12 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { Card } from '../../../Components/layout/Card';
+import { ListRow } from '../../../Components/layout/ListRow';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import type { RecipeStep } from '../../../engine/recipe/types';
 import { chooseStep, stepChoicesQuery } from '../../../store/recipes/draftChoices';
 import type { StepInput } from '../../../store/recipes/fieldQueries';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useQuery } from '../../shared/queries/useQuery';
-import { StepChoiceRow } from '../common/StepChoiceRow';
+import { STEP_APPEARANCE } from '../recipe/describeStep';
 import { PendingCard } from './controls/PendingCard';
 
 type StepChoicesProps = { steps: RecipeStep[]; stepIndex: number; input: StepInput };
@@ -30,11 +31,15 @@ export function StepChoices({ steps, stepIndex, input }: StepChoicesProps): Reac
       <SectionHeading isFirst title={question?.prompt ?? 'Suggestions'} />
       {question ? (
         <Card>
-          {question.choices.map(choice => (
-            <StepChoiceRow
-              key={choice.label}
-              choice={choice}
-              onPress={() => runAction(chooseStep({ projectId, stepIndex, step: choice.step }))}
+          {question.choices.map(({ label, detail, step }) => (
+            <ListRow
+              key={label}
+              icon={STEP_APPEARANCE[step.kind].icon}
+              iconColor={step.kind === 'remove' ? 'regression' : 'accent'}
+              title={label}
+              subtitle={detail ?? undefined}
+              accessibilityLabel={label}
+              onPress={() => runAction(chooseStep({ projectId, stepIndex, step }))}
             />
           ))}
         </Card>

@@ -10,6 +10,7 @@ import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useGoBack } from '../../shared/frames/useGoBack';
 import { useQuery } from '../../shared/queries/useQuery';
 import { formatStepTitle, STEP_APPEARANCE } from '../recipe/describeStep';
+import { FormNote } from './controls/FormNote';
 import { DeleteStepButton } from './DeleteStepButton';
 import { StepForm } from './forms/StepForm';
 import { StepChoices } from './StepChoices';
@@ -59,11 +60,13 @@ export function StepEditor({ steps, stepIndex, baseStep }: StepEditorProps): Rea
         <PageScrollView>
           {hasChoices && input && <StepChoices steps={steps} stepIndex={stepIndex} input={input} />}
           <StepForm step={step} context={context} onChange={changeStep} />
-          {hasField && (
+          {hasField ? (
             <>
               <StepEffect earlierSteps={earlierSteps} step={problem ? null : step} />
               <StepScope step={step} context={context} onChange={changeStep} />
             </>
+          ) : (
+            <FormNote text={`${STEP_APPEARANCE[step.kind].description}.`} />
           )}
         </PageScrollView>
         {!isNew && status === 'unsaved' && (

@@ -17,6 +17,7 @@ import { useRecipePreview } from '../common/useRecipePreview';
 import { formatFieldLabel } from '../recipe/formatFieldLabel';
 import { FormNote } from './controls/FormNote';
 import { PendingCard } from './controls/PendingCard';
+import { isInsideArray } from './formatOccurrences';
 
 /** `step` is null while it has a problem. */
 type StepEffectProps = { earlierSteps: RecipeStep[]; step: RecipeStep | null };
@@ -106,6 +107,10 @@ export function StepEffect({ earlierSteps, step }: StepEffectProps): ReactElemen
 
   const stepPreview = preview.value.steps[earlierSteps.length];
   const { changedPayloadCount, example, undecided } = stepPreview;
+  // One item of a payload can change while another is undecided, which leaves the payload unchanged.
+  const isUpperBound =
+    isInsideArray(step.field) && changedPayloadCount > 0 && undecided.valueCount > 0;
+  const verb = isUpperBound ? 'Changes up to' : 'Changes';
   const targets = formatQuantity(preview.value.targetCount, 'payload');
   const failures = preview.value.failures.filter(
     ({ stepIndex }) => stepIndex === earlierSteps.length,
@@ -115,7 +120,7 @@ export function StepEffect({ earlierSteps, step }: StepEffectProps): ReactElemen
       <SectionHeading title="Result" />
       <Card>
         <ListRow
-          title={`Changes ${formatCount(changedPayloadCount)} of ${targets}`}
+          title={`${verb} ${formatCount(changedPayloadCount)} of ${targets}`}
           subtitle={describeReach(stepPreview)}
         />
         {failures.length > 0 && (

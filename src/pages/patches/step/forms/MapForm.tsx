@@ -21,7 +21,7 @@ const MAX_TITLE_VALUE_LENGTH = 40;
 /** A mapping of a value to itself leaves it as it is. */
 function createLeaveSection(from: ValueText): PickerSection {
   return {
-    title: 'Or',
+    title: 'No new value',
     options: [{ value: from, title: 'Leave it as it is', labelStyle: 'text' }],
   };
 }

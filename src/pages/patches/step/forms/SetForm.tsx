@@ -36,7 +36,7 @@ export function SetForm(props: StepFormProps<'set'>): ReactElement {
           />
         )}
       </Card>
-      <FormNote text="A value that is already there, even null, is kept." />
+      {context.hasField && <FormNote text="A value that is already there, even null, is kept." />}
     </>
   );
 }

@@ -2,7 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import type { FieldPointer } from '../../../../engine/recipe/types';
 import type { FormContext } from '../types';
 import { type FieldFilter, listFieldSections, listNameOptions } from './listFieldSections';
-import { PickerDialog, type PickerSection } from './PickerDialog';
+import type { PickerOption } from './OptionRow';
+import { PickerDialog } from './PickerDialog';
 
 type FieldPickerProps = {
   title?: string;
@@ -26,13 +27,14 @@ export function FieldPicker(props: FieldPickerProps): ReactElement {
     [fields, filter],
   );
 
-  function getTypedSection(searchText: string): PickerSection {
-    const listed = new Set(
-      sections.flatMap(section => section.options.map(option => option.value)),
+  function listTypedOptions(searchText: string, matches: PickerOption[]): PickerOption[] {
+    // A source is one of the listed fields, unless the list lacks it.
+    if (fields === null || (isSource && matches.length > 0 && !fields.isTruncated)) {
+      return [];
+    }
+    return listNameOptions(fields, filter, searchText.trim()).filter(
+      option => !matches.some(match => match.value === option.value),
     );
-    const name = searchText.trim();
-    const options = fields ? listNameOptions(fields, filter, name) : [];
-    return { title: 'As typed', options: options.filter(option => !listed.has(option.value)) };
   }
 
   return (
@@ -43,7 +45,7 @@ export function FieldPicker(props: FieldPickerProps): ReactElement {
       sections={sections}
       selectedValue={selectedField}
       searchLabel={isSource ? 'Search fields' : 'Search, or type a new name'}
-      getTypedSection={getTypedSection}
+      listTypedOptions={listTypedOptions}
       staysOpen={props.staysOpen}
       onSelect={onSelect}
       onClose={onClose}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Row } from '../../../../Components/layout/Row';
 import { Icon } from '../../../../Components/primitives/Icon';
 import { Text } from '../../../../Components/primitives/Text';
+import { createStylesHook } from '../../../../theme/createStylesHook';
 import { spacing } from '../../../../theme/metrics';
 import { type LabelStyle, OptionLabel } from '../controls/OptionLabel';
 
@@ -30,6 +31,7 @@ export function OptionRow({
   isSelected,
   onPress,
 }: OptionRowProps): ReactElement {
+  const styles = useStyles();
   const { title, detail, note } = option;
   return (
     <Row
@@ -37,6 +39,7 @@ export function OptionRow({
       accessibilityHint={[detail, note].filter(Boolean).join(', ')}
       isSelected={isSelected}
       onPress={onPress}
+      style={styles.row}
     >
       <View style={styles.texts}>
         <OptionLabel text={title} labelStyle={labelStyle} />
@@ -56,4 +59,7 @@ export function OptionRow({
   );
 }
 
-const styles = StyleSheet.create({ texts: { flex: 1, gap: spacing.xxs } });
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { borderTopWidth: 1, borderTopColor: colors.border },
+  texts: { flex: 1, gap: spacing.xxs },
+}));

@@ -28,7 +28,7 @@ type PickerDialogProps = {
   selectedValue?: string | null;
   searchLabel?: string;
   /** Makes options of the search text itself. They follow the matches. */
-  getTypedSection?(searchText: string): PickerSection;
+  listTypedOptions?(searchText: string, matches: PickerOption[]): PickerOption[];
   /** A button that replaces the picker with a dialog in which the user types a value. */
   entry?: { label: string; dialog: ReactElement };
   /** For a choice that leads to another. Otherwise `onClose` is called before `onSelect`. */
@@ -48,7 +48,7 @@ function listItems({ title, options }: PickerSection): PickerItem[] {
 
 /** Chooses one of a few options, or one of many from a virtualized list with a search field. */
 export function PickerDialog(props: PickerDialogProps): ReactElement {
-  const { source, sections, labelStyle = 'code', getTypedSection, entry, onClose } = props;
+  const { source, sections, labelStyle = 'code', listTypedOptions, entry, onClose } = props;
   const [searchText, setSearchText] = useState('');
   const [isEntering, setIsEntering] = useState(false);
   const closeThenRun = useCloseThenRun(onClose);
@@ -58,17 +58,25 @@ export function PickerDialog(props: PickerDialogProps): ReactElement {
 
   const isMatch = createWordMatcher(searchText);
   const isSearchable =
-    getTypedSection !== undefined ||
+    listTypedOptions !== undefined ||
     sections.flatMap(section => section.options).length > MAX_UNSEARCHABLE_OPTION_COUNT;
-  const items = sections
-    .map(({ title, options }) => ({
-      title,
-      options: options.filter(option => isMatch(option.title)),
-    }))
-    .concat(getTypedSection?.(searchText) ?? [])
-    .flatMap(listItems);
+  const matchingSections = sections.map(({ title, options }) => ({
+    title,
+    options: options.filter(option => isMatch(option.title)),
+  }));
+  const matches = matchingSections.flatMap(section => section.options);
+  const typedSection = {
+    title: 'As typed',
+    options: listTypedOptions?.(searchText, matches) ?? [],
+  };
+  const items = matchingSections.concat(typedSection).flatMap(listItems);
   const emptyState = (
-    <EmptyState isInline icon="magnify" title={searchText ? 'No matches' : 'Nothing to suggest'} />
+    <EmptyState
+      isInline
+      icon="magnify"
+      title={searchText ? 'No matches' : 'Nothing to suggest'}
+      message={listTypedOptions ? 'Type a name above.' : undefined}
+    />
   );
 
   function selectOption({ value }: PickerOption): void {

@@ -94,7 +94,10 @@ export function listFieldSections(
   ];
 }
 
-/** Offers `name` as a member of each object, starting with the one that holds the anchor. */
+/**
+ * Offers `name` as a member of each object, starting with the one that holds the anchor. A
+ * destination can also be below the anchor, which then becomes an object.
+ */
 export function listNameOptions(
   { fields }: StepFields,
   filter: FieldFilter,
@@ -103,12 +106,13 @@ export function listNameOptions(
   if (name === '') {
     return [];
   }
-  const { anchor } = filter;
+  const { anchor, role } = filter;
   const objects = fields.filter(field => field.types.includes('object'));
   const parents = new Set([
     ...(anchor === undefined ? [] : [getParentPointer(anchor)]),
     '',
     ...objects.map(field => field.pointer).filter(pointer => isReachable(pointer, filter)),
+    ...(anchor !== undefined && role === 'destination' ? [anchor] : []),
   ]);
   return Array.from(parents)
     .slice(0, MAX_PARENT_COUNT)
