@@ -217,6 +217,20 @@ describe('a stored step', () => {
     expect(await readSteps()).toEqual([{ ...RENAME, to: '/address/e~1mail' }]);
   });
 
+  test('offers no destination below a scalar other than its own field', async () => {
+    const object = { properties: { id: {} } };
+    const candidate = JSON.stringify({ properties: { user: object, shop: object } });
+    await renderStep({
+      project: { candidate, payloads: { 'a.json': '{"user":1,"shop":2}' } },
+      steps: [{ kind: 'move', field: '/user', to: '/owner' }],
+    });
+
+    await pressControl(/^Becomes:/);
+
+    expect(await screen.findByRole('button', { name: 'user.id' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'shop.id' })).toBeNull();
+  });
+
   test('refuses a date pattern without a year', async () => {
     await renderStep({
       steps: [{ kind: 'date', field: '/placed', from: 'dd/MM/yyyy', to: 'yyyy-MM-dd' }],

@@ -9,6 +9,7 @@ import type { ChildKey } from '../../schema/types';
 import { WILDCARD } from '../../wildcards/listMatches';
 import { MAX_FIELD_COUNT } from './addPayloadsToFields';
 import { listDeclaredTypes } from './describeField';
+import { isScalarField } from './isScalarField';
 import type { FieldSummary, MissingField } from './types';
 
 /** Bounds a recursive schema: the levels that are listed below a field that payloads have. */
@@ -18,8 +19,13 @@ type Location = {
   document: SchemaDocument;
   pointer: string;
   nodes: SchemaNode[];
-  unseenDepth: number;
+  remainingDepth: number;
 };
+
+/** A step can turn a scalar into an object, as when `/name` splits into `/name/first`. */
+function getRemainingDepth(field: FieldSummary): number {
+  return isScalarField(field) ? 1 : MAX_UNSEEN_DEPTH;
+}
 
 /** Lists the members that `documents` declare and that `fields` lack, breadth first. */
 export function listMissingFields(
@@ -30,8 +36,12 @@ export function listMissingFields(
   const missingFields = new Map<string, MissingField>();
   const compilePattern = createPatternCompiler();
 
-  function getChild({ document, pointer, nodes, unseenDepth }: Location, key: ChildKey): Location {
+  function getChild(
+    { document, pointer, nodes, remainingDepth }: Location,
+    key: ChildKey,
+  ): Location {
     const childPointer = appendToken(pointer, typeof key === 'number' ? WILDCARD : key);
+    const field = fieldsByPointer.get(childPointer);
     const children = nodes.flatMap(node =>
       listChildSchemas({ document, compilePattern }, node, key),
     );
@@ -39,13 +49,13 @@ export function listMissingFields(
       document,
       pointer: childPointer,
       nodes: listPossibleSchemas(document, children),
-      unseenDepth: fieldsByPointer.has(childPointer) ? 0 : unseenDepth + 1,
+      remainingDepth: field ? getRemainingDepth(field) : remainingDepth - 1,
     };
   }
 
   const queue = documents.map((document): Location => {
     const nodes = listPossibleSchemas(document, [document.root]);
-    return { document, pointer: '', nodes, unseenDepth: 0 };
+    return { document, pointer: '', nodes, remainingDepth: MAX_UNSEEN_DEPTH };
   });
   for (let index = 0; index < queue.length && missingFields.size < MAX_FIELD_COUNT; index++) {
     const parent = queue[index];
@@ -62,7 +72,7 @@ export function listMissingFields(
           isNeverSeen: valueCount === 0,
         });
       }
-      if (child.unseenDepth < MAX_UNSEEN_DEPTH) {
+      if (child.remainingDepth > 0) {
         queue.push(child);
       }
     }

@@ -1,6 +1,7 @@
 import type { JsonType } from '../../../../engine/json/types';
 import { appendToken } from '../../../../engine/pointer/formatPointer';
 import { getParentPointer } from '../../../../engine/pointer/splitPointer';
+import { isScalarField } from '../../../../engine/recipe/fields/isScalarField';
 import type { FieldSummary, MissingField } from '../../../../engine/recipe/fields/types';
 import type { FieldPointer } from '../../../../engine/recipe/types';
 import { formatQuantity } from '../../../../models/formatCount';
@@ -81,7 +82,15 @@ export function listFieldSections(
     );
     return [{ title: 'In the payloads', options: sources.map(describeSource) }];
   }
-  const destinations = selectFields(missingFields, filter);
+  // Only the step's own field can make way for an object.
+  const occupiedParents = new Set(
+    fields
+      .filter(field => isScalarField(field) && field.pointer !== filter.anchor)
+      .map(field => field.pointer),
+  );
+  const destinations = selectFields(missingFields, filter).filter(
+    ({ pointer }) => !occupiedParents.has(getParentPointer(pointer)),
+  );
   return [
     {
       title: 'In the candidate, and in no payload',
