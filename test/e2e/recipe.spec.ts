@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 import { createCustomerProject } from '../support/customerFixtures';
-import { getButton, getDialogButton, getTab } from './support/controls';
+import { getButton, getTab } from './support/controls';
 import { captureDownload, pickFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 import { openSection } from './support/navigation';
@@ -22,10 +22,14 @@ test('300 customers are migrated with at most 25 taps', { tag: '@phone' }, async
   await tapControl(getButton(page, 'Replay'));
   await expect(getVerdictChip(page, 'Regression')).toHaveText('Regression 300');
   await tapControl(getButton(page, 'Draft a recipe'));
-  await tapControl(getButton(page, /^1 to decide: .* mail$/));
-  await tapControl(getDialogButton(page, /^Rename to email/));
-  await tapControl(getButton(page, /^1 to decide: .* name$/));
-  await tapControl(getDialogButton(page, 'Split into firstName and lastName'));
+  await tapControl(getStepRow(page, 'Rename or move mail'));
+  await tapControl(getButton(page, 'Rename to email'));
+  await expect(page.getByRole('heading', { name: 'Rename mail to email' })).toBeVisible();
+  await tapControl(getButton(page, 'Done'));
+  await tapControl(getStepRow(page, 'Rename or move name'));
+  await tapControl(getButton(page, 'Split into firstName and lastName'));
+  await expect(page.getByRole('heading', { name: 'Split name into 2 fields' })).toBeVisible();
+  await tapControl(getButton(page, 'Done'));
   await expect(page.getByText('300 of 300 would pass the candidate')).toBeVisible();
   await tapControl(getButton(page, 'Dry run'));
   await tapControl(getButton(page, 'Apply to 300 payloads'));

@@ -30,7 +30,7 @@ export function RecipeView({ list, targetsRow }: RecipeViewProps): ReactElement 
   const steps = list.current?.steps ?? NO_STEPS;
   const result = useLiveResult(steps);
   const items = useMemo(() => listStepItems(steps, result.outcome), [steps, result.outcome]);
-  const { editStep, openDialog, dialog } = useStepActions(steps);
+  const { editStep, openMenu, dialog } = useStepActions(steps);
   const [isAddingStep, setIsAddingStep] = useState(false);
   const detail = useAppSelector(selectFirstDetail);
   const highlightedIndex = useAppSelector(selectHighlightedStepIndex);
@@ -59,8 +59,7 @@ export function RecipeView({ list, targetsRow }: RecipeViewProps): ReactElement 
               item={item}
               isSelected={index === selectedIndex}
               onEdit={() => editStep(index)}
-              onDecide={() => openDialog({ kind: 'decision', item })}
-              onOpenMenu={() => openDialog({ kind: 'menu', item })}
+              onOpenMenu={() => openMenu(index)}
             />
           </CardSegment>
         )}

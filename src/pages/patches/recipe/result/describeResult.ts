@@ -36,10 +36,10 @@ export function describeResult({ steps, preview }: RecipeOutcome): ResultDescrip
   const share = `${formatCount(passingAfterCount)} of ${formatCount(checkedCount)}${scope}`;
   if (changedCount === 0) {
     const verb = passingAfterCount === 1 ? 'passes' : 'pass';
-    const isWaiting = preview.undecidedPayloadIds.length > 0;
+    const hasUndecided = preview.undecidedPayloadIds.length > 0;
     return {
       headline: `${share} ${verb} the candidate`,
-      detail: isWaiting ? 'No payload changes until you decide.' : changes,
+      detail: hasUndecided ? 'No payload changes until you decide.' : changes,
     };
   }
   const discardNote = discarded.count === 0 ? ' No value is discarded.' : '';

@@ -35,7 +35,7 @@ function groupByCause({ causes }: RecipePreview, payloadIds: string[]): ReasonGr
 
 function groupByUndecidedStep({ steps, preview }: RecipeOutcome): ReasonGroup[] {
   return preview.steps.map(({ undecided }, stepIndex) => ({
-    reason: formatStepTitle(steps[stepIndex]),
+    reason: `Step ${stepIndex + 1}: ${formatStepTitle(steps[stepIndex])}`,
     payloadIds: undecided.payloadIds,
   }));
 }

@@ -11,17 +11,15 @@ import { formatStepScope, formatStepTitle, STEP_APPEARANCE } from '../describeSt
 import type { StepItem } from './listStepItems';
 import { describeExample, StepExampleText } from './StepExampleText';
 
-const ICON_SIZE = 22;
-
 type StepRowProps = {
   item: StepItem;
   isSelected: boolean;
   onEdit(): void;
-  onDecide(): void;
   onOpenMenu(): void;
 };
 
-function StepEffect({ item: { preview } }: { item: StepItem }): ReactElement {
+/** A real change, or else a value that is undecided. */
+function StepSample({ item: { preview } }: { item: StepItem }): ReactElement {
   if (preview?.example) {
     return <StepExampleText example={preview.example} />;
   }
@@ -41,7 +39,7 @@ function StepEffect({ item: { preview } }: { item: StepItem }): ReactElement {
 }
 
 export function StepRow(props: StepRowProps): ReactElement {
-  const { item, isSelected, onEdit, onDecide, onOpenMenu } = props;
+  const { item, isSelected, onEdit, onOpenMenu } = props;
   const { step, stepIndex, preview, decisionCount } = item;
   const title = formatStepTitle(step);
   const scope = formatStepScope(step);
@@ -51,71 +49,59 @@ export function StepRow(props: StepRowProps): ReactElement {
     `Step ${stepIndex + 1}: ${title}`,
     scope,
     preview && `changes ${formatQuantity(changedCount, 'payload')}`,
+    decisionCount > 0 && decisionLabel,
   ];
   return (
-    <>
-      <Row
-        isSelected={isSelected}
-        accessibilityLabel={label.filter(Boolean).join(', ')}
-        accessibilityHint={preview?.example ? describeExample(preview.example) : undefined}
-        accessory={
-          <IconButton
-            icon="dots-vertical"
-            size={20}
-            label={`Actions for step ${stepIndex + 1}`}
-            onPress={onOpenMenu}
-          />
-        }
-        onPress={onEdit}
-        onLongPress={onOpenMenu}
-        style={styles.row}
-      >
-        <Icon name={STEP_APPEARANCE[step.kind].icon} size={ICON_SIZE} color="accent" />
-        <View style={styles.texts}>
-          <View style={styles.titleLine}>
-            <Text variant="bodyMedium" style={styles.fill}>
-              {title}
-            </Text>
-            {changedCount > 0 && (
-              <Text variant="caption" color="textSecondary" hasTabularFigures style={styles.count}>
-                {formatCount(changedCount)}
-              </Text>
-            )}
-          </View>
-          <StepEffect item={item} />
-          {scope !== null && (
-            <Text variant="caption" color="textSecondary">
-              {scope}
+    <Row
+      isSelected={isSelected}
+      accessibilityLabel={label.filter(Boolean).join(', ')}
+      accessibilityHint={preview?.example ? describeExample(preview.example) : undefined}
+      accessory={
+        <IconButton
+          icon="dots-vertical"
+          size={20}
+          label={`Actions for step ${stepIndex + 1}`}
+          onPress={onOpenMenu}
+        />
+      }
+      onPress={onEdit}
+      onLongPress={onOpenMenu}
+      style={styles.row}
+    >
+      <Icon name={STEP_APPEARANCE[step.kind].icon} size={22} color="accent" />
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text variant="bodyMedium" style={styles.title}>
+            {title}
+          </Text>
+          {changedCount > 0 && (
+            <Text variant="caption" color="textSecondary" hasTabularFigures style={styles.count}>
+              {formatCount(changedCount)}
             </Text>
           )}
+          {decisionCount > 0 && <Tag tone="warning" label={decisionLabel} />}
         </View>
-      </Row>
-      {decisionCount > 0 && (
-        <Row
-          isSelected={isSelected}
-          accessibilityLabel={`${decisionLabel}: ${title}`}
-          onPress={onDecide}
-          style={styles.decisionRow}
-        >
-          <Tag tone="warning" label={decisionLabel} />
-          <Text variant="captionStrong" color="accent">
-            Decide
+        <StepSample item={item} />
+        {scope !== null && (
+          <Text variant="caption" color="textSecondary">
+            {scope}
           </Text>
-        </Row>
-      )}
-    </>
+        )}
+      </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', paddingRight: 0 },
   texts: { flex: 1, gap: spacing.xxs },
-  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  fill: { flex: 1 },
-  count: { flexShrink: 0 },
-  decisionRow: {
-    justifyContent: 'space-between',
-    paddingLeft: spacing.lg + ICON_SIZE + spacing.md,
-    paddingTop: 0,
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
   },
+  // The basis moves a tag to the next line before it squeezes the title.
+  title: { flexGrow: 1, flexBasis: 110 },
+  count: { flexShrink: 0 },
 });

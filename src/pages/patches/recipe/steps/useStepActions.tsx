@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { announceMessage } from '../../../../Components/accessibility/announceMessage';
 import { ActionMenu } from '../../../../Components/dialogs/ActionMenu';
 import { ConfirmDialog } from '../../../../Components/dialogs/ConfirmDialog';
-import { announceMessage } from '../../../../Components/accessibility/announceMessage';
 import type { RecipeStep } from '../../../../engine/recipe/types';
 import { useAppDispatch } from '../../../../store/hooks';
 import { deleteStep, moveStep } from '../../../../store/recipes/editSteps';
@@ -10,14 +10,12 @@ import { highlightStep } from '../../../../store/state/patchesSlice';
 import { useRunAction } from '../../../shared/actions/useRunAction';
 import { useProjectId } from '../../../shared/queries/workspaceHooks';
 import { formatStepTitle } from '../describeStep';
-import { DecisionDialog } from './DecisionDialog';
-import type { StepItem } from './listStepItems';
 
-type StepDialog = { kind: 'menu' | 'decision' | 'delete'; item: StepItem };
+type StepDialog = { kind: 'menu' | 'delete'; stepIndex: number };
 
 type StepActions = {
   editStep(stepIndex: number): void;
-  openDialog(dialog: StepDialog): void;
+  openMenu(stepIndex: number): void;
   /** The caller renders it, outside the list's recycled rows. */
   dialog: ReactNode;
 };
@@ -50,8 +48,8 @@ export function useStepActions(steps: RecipeStep[]): StepActions {
     runAction(deleteStep({ projectId, stepIndex }));
   }
 
-  function renderDialog({ kind, item }: StepDialog): ReactNode {
-    const { step, stepIndex } = item;
+  function renderDialog({ kind, stepIndex }: StepDialog): ReactNode {
+    const step = steps[stepIndex];
     switch (kind) {
       case 'menu':
         return (
@@ -76,18 +74,9 @@ export function useStepActions(steps: RecipeStep[]): StepActions {
                 label: 'Delete step',
                 icon: 'trash-can-outline',
                 isDestructive: true,
-                onPress: () => setOpenedDialog({ kind: 'delete', item }),
+                onPress: () => setOpenedDialog({ kind: 'delete', stepIndex }),
               },
             ]}
-            onClose={closeDialog}
-          />
-        );
-      case 'decision':
-        return (
-          <DecisionDialog
-            steps={steps}
-            item={item}
-            onEdit={() => editStep(stepIndex)}
             onClose={closeDialog}
           />
         );
@@ -107,7 +96,7 @@ export function useStepActions(steps: RecipeStep[]): StepActions {
 
   return {
     editStep,
-    openDialog: setOpenedDialog,
+    openMenu: stepIndex => setOpenedDialog({ kind: 'menu', stepIndex }),
     dialog: openedDialog && renderDialog(openedDialog),
   };
 }
