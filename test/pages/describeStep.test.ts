@@ -3,6 +3,7 @@ import { formatFieldLabel } from '../../src/pages/patches/recipe/formatFieldLabe
 
 test.each([
   ['/items/*/sku', 'items[].sku'],
+  ['/items/0/qty', 'items[0].qty'],
   ['/*/id', '[].id'],
   ['/a~1b', 'a/b'],
   ['/meta/first name', 'meta["first name"]'],

@@ -1,4 +1,5 @@
-import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { closeDetails, showDetail, showSection } from './navigationSlice';
 import { isProjectStateReset } from './openProjectSlice';
 import type { DryRun, PatchSetup, TargetSelection } from './patchTypes';
 
@@ -10,7 +11,7 @@ type PatchesState = {
   recipeSelection: TargetSelection;
   /** Null until one is chosen: Patch Lab then opens on a JSON Patch draft, or else on the steps. */
   tab: PatchTab | null;
-  /** The step that was just drafted or moved. */
+  /** The step that was just drafted or moved, until the user navigates or changes the recipe. */
   highlightedStepIndex: number | null;
   dryRun: DryRun | null;
   /** The index in `dryRun.targets` of the target that is on screen. */
@@ -46,7 +47,7 @@ export const patchesSlice = createSlice({
       state.tab = tab;
       state.highlightedStepIndex = null;
     },
-    highlightStep(state, { payload: stepIndex }: PayloadAction<number | null>) {
+    highlightStep(state, { payload: stepIndex }: PayloadAction<number>) {
       state.highlightedStepIndex = stepIndex;
     },
     setDryRun(state, { payload: dryRun }: PayloadAction<DryRun>) {
@@ -58,7 +59,12 @@ export const patchesSlice = createSlice({
       state.targetIndex = targetIndex;
     },
   },
-  extraReducers: builder => builder.addMatcher(isProjectStateReset, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addMatcher(isAnyOf(closeDetails, showDetail, showSection), state => {
+        state.highlightedStepIndex = null;
+      })
+      .addMatcher(isProjectStateReset, () => initialState),
   selectors: {
     selectPatchSetup: state => state.setup,
     selectRecipeSelection: state => state.recipeSelection,

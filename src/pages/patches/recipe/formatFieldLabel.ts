@@ -1,4 +1,4 @@
-import { parsePointer } from '../../../engine/pointer/parsePointer';
+import { parseArrayIndex, parsePointer } from '../../../engine/pointer/parsePointer';
 import type { FieldPointer } from '../../../engine/recipe/types';
 import { clipText } from '../../../engine/text/clipText';
 
@@ -9,6 +9,9 @@ const PLAIN_NAME = /^[^\s.[\]"]+$/;
 function formatToken(token: string): string {
   if (token === '*') {
     return '[]';
+  }
+  if (parseArrayIndex(token) !== null) {
+    return `[${token}]`;
   }
   const name = clipText(token, MAX_NAME_LENGTH);
   return PLAIN_NAME.test(token) ? `.${name}` : `[${JSON.stringify(name)}]`;

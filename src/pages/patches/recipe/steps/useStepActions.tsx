@@ -28,7 +28,6 @@ export function useStepActions(steps: RecipeStep[]): StepActions {
   const closeDialog = (): void => setOpenedDialog(null);
 
   function editStep(stepIndex: number): void {
-    dispatch(highlightStep(null));
     dispatch(showDetail({ kind: 'recipeStep', stepIndex }));
   }
 
@@ -44,7 +43,6 @@ export function useStepActions(steps: RecipeStep[]): StepActions {
 
   function deleteAtIndex(stepIndex: number): void {
     dispatch(closeDetails());
-    dispatch(highlightStep(null));
     runAction(deleteStep({ projectId, stepIndex }));
   }
 
