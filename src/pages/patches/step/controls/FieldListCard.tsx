@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../../Components/controls/IconButton';
 import { Card } from '../../../../Components/layout/Card';
-import { ListRow } from '../../../../Components/layout/ListRow';
 import { Row } from '../../../../Components/layout/Row';
 import { Text } from '../../../../Components/primitives/Text';
 import type { FieldPointer } from '../../../../engine/recipe/types';
+import { AddRow } from '../../common/AddRow';
 import { formatFieldLabel } from '../../recipe/formatFieldLabel';
 import { FieldPicker } from '../pickers/FieldPicker';
 import type { FieldFilter } from '../pickers/listFieldSections';
@@ -73,14 +73,7 @@ export function FieldListCard(props: FieldListCardProps): ReactElement {
             <Text variant="code">{label}</Text>
           </Row>
         ))}
-        <ListRow
-          icon="plus"
-          iconColor="accent"
-          title="Add a field"
-          titleVariant="bodyStrong"
-          titleColor="accent"
-          onPress={() => setEditedIndex(fields.length)}
-        />
+        <AddRow title="Add a field" onPress={() => setEditedIndex(fields.length)} />
       </Card>
       <FormNote text={error} color="regression" />
       {editedIndex !== null && (

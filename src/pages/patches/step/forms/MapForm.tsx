@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Card } from '../../../../Components/layout/Card';
-import { ListRow } from '../../../../Components/layout/ListRow';
 import { SectionHeading } from '../../../../Components/layout/SectionHeading';
 import type { ValueText } from '../../../../engine/recipe/types';
 import { clipText } from '../../../../engine/text/clipText';
+import { AddRow } from '../../common/AddRow';
 import { FormNote } from '../controls/FormNote';
 import { PendingCard } from '../controls/PendingCard';
 import { StepFieldRow } from '../controls/StepFieldRow';
@@ -66,14 +66,7 @@ function Mappings({ step, context, onChange }: StepFormProps<'map'>): ReactEleme
         {untouched.length + list.unlistedCount > 0 && (
           <ValueSummaryRow field={field} list={{ ...list, values: untouched }} />
         )}
-        <ListRow
-          icon="plus"
-          iconColor="accent"
-          title="Map another value"
-          titleVariant="bodyStrong"
-          titleColor="accent"
-          onPress={() => setIsAdding(true)}
-        />
+        <AddRow title="Map another value" onPress={() => setIsAdding(true)} />
       </Card>
       <FormNote text={context.getError('mappings')} color="regression" />
       {isAdding && (
