@@ -31,6 +31,10 @@ function listProposals(findings: Finding[], steps: RecipeStep[]): Proposal[] {
     .sort((left, right) => right.count - left.count);
 }
 
+function canChangeValues(step: RecipeStep): boolean {
+  return step.kind === 'map' ? step.mappings.some(({ to }) => to !== null) : !isUndecided(step);
+}
+
 /** Deeper fields come first, because a step on their parent can change their pointers. */
 function compareTrials({ step: left }: Trial, { step: right }: Trial): number {
   const getDepth = ({ field }: RecipeStep): number => field.split('/').length;
@@ -88,7 +92,7 @@ export async function draftSteps(
     const verifiedSteps = await verifyTrials(corpus, steps, trials);
     steps = verifiedSteps.reduce(mergeStep, steps);
     addedSteps.push(...verifiedSteps);
-    if (verifiedSteps.length === 0) {
+    if (!verifiedSteps.some(canChangeValues)) {
       break;
     }
     focus &&= {

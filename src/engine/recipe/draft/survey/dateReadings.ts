@@ -1,19 +1,22 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { SchemaNode } from '../../../schema/document/SchemaNode';
 import type { Validator } from '../../../schema/evaluation/createValidator';
 import { listPossibleSchemas } from '../../../schema/query/inPlaceSchemas';
 import { listKeywordValues } from '../../../schema/query/keywordValues';
 import { COMMON_DATE_FORMATS, ISO_DATE, ISO_DATE_TIME } from '../../dates/dateFormats';
+import { findDateCodec } from '../../dates/findDateCodec';
 import { isDateInFormat, reformatDate } from '../../dates/reformatDate';
 import type { ValueText } from '../../types';
 import type { ValueFinding } from '../types';
 
-function findFirstSeparator(text: string): string {
-  return /[^\w"]/.exec(text)?.[0] ?? '';
+/** Later separators vary within one format, as in a fraction of a second or an offset. */
+function getFirstSeparators(text: string): string {
+  return text.replace(/[\w"]+/g, '').slice(0, 3);
 }
 
 const FORMATS = COMMON_DATE_FORMATS.map(option => ({
   ...option,
-  separator: findFirstSeparator(option.example),
+  separators: getFirstSeparators(option.example),
 }));
 
 /** Returns the ISO format that `nodes` ask for by `format`, or by a `pattern` that is about dates. */
@@ -32,17 +35,22 @@ export function findExpectedDateFormat(validator: Validator, nodes: SchemaNode[]
   return isoFormats.find(({ example }) => accepts(example))?.format ?? null;
 }
 
+function isLossy(valueText: ValueText, from: string, to: string): boolean {
+  const hasTime = findDateCodec(from)?.precision !== millisecondsInDay;
+  const change = hasTime ? reformatDate(valueText, from, to) : null;
+  return change?.kind === 'changed' && change.isLossy;
+}
+
 /** Returns false when `valueText` is no date in a common format other than `dateFormat`. */
 export function recordDate(
   finding: ValueFinding,
   valueText: ValueText,
   dateFormat: string,
 ): boolean {
-  // Parsing is slow, and the first separator rules out most formats.
-  const valueSeparator = findFirstSeparator(valueText);
+  // Parsing is slow, and the separators rule out most formats.
+  const valueSeparators = getFirstSeparators(valueText);
   const formats = FORMATS.filter(
-    ({ format, separator }) =>
-      separator === valueSeparator && format !== dateFormat && isDateInFormat(valueText, format),
+    ({ format, separators }) => separators === valueSeparators && format !== dateFormat && isDateInFormat(valueText, format),
   ).map(({ format }) => format);
   if (formats.length === 0) {
     return false;
@@ -53,7 +61,6 @@ export function recordDate(
   } else {
     group.count++;
   }
-  const change = reformatDate(valueText, formats[0], dateFormat);
-  finding.isLossyAsDate ||= change.kind === 'changed' && change.isLossy;
+  finding.isLossyAsDate ||= isLossy(valueText, formats[0], dateFormat);
   return true;
 }
