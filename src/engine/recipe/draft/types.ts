@@ -33,7 +33,7 @@ export type ValueFinding = FindingBase & {
   suggestedValues: ValueText[];
 };
 
-/** A member that can hold the value of another: it is forbidden, dropped, or a respelling. */
+/** A member that can hold the value of another: it is forbidden, undeclared, or named like it. */
 export type SourceMember = {
   name: string;
   isForbidden: boolean;
@@ -42,6 +42,8 @@ export type SourceMember = {
   typeName: string;
   /** The first few values that are strings, clipped. */
   strings: string[];
+  /** Of the first value, if that is an object. */
+  memberNames: string[];
   example: ValueText;
 };
 

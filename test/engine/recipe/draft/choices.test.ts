@@ -213,3 +213,38 @@ test('members that have likelier counterparts are not offered as a join', async 
 
   expect(await listLabels(steps)).toEqual(['Rename to email', 'Rename to fullName', 'Remove it']);
 });
+
+test('the members of a forbidden object move out of it one by one', async () => {
+  const { chooseLabel, migratePayloads, steps } = await startDraft({
+    baseline: createObject({ address: { type: 'object' } }),
+    candidate: createObject({ city: TEXT, zip: TEXT }),
+    payloads: [{ address: { city: 'Oslo', zip: '0150' } }],
+  });
+
+  let newSteps = steps;
+  for (const label of ['Move address/city to city', 'Move address/zip to zip', 'Remove it']) {
+    newSteps = await chooseLabel(
+      newSteps,
+      label,
+      newSteps.findIndex(step => step.to === null),
+    );
+  }
+
+  expect(migratePayloads(newSteps)).toEqual([{ city: 'Oslo', zip: '0150' }]);
+});
+
+test.each([
+  ['neither schema declares', {}],
+  ['the candidate keeps as optional', { name: TEXT }],
+])('a name that %s can be split', async (_title, properties) => {
+  const { listLabels, steps } = await startDraft({
+    baseline: { properties },
+    candidate: {
+      properties: { ...properties, firstName: TEXT, lastName: TEXT },
+      required: ['firstName', 'lastName'],
+    },
+    payloads: [{ name: 'Ada Lovelace' }],
+  });
+
+  expect((await listLabels(steps))[0]).toBe('Split into firstName and lastName');
+});

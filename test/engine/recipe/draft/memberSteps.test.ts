@@ -36,6 +36,13 @@ describe('a missing member', () => {
     ]);
   });
 
+  test('takes its default from another definition of an allOf', async () => {
+    const $defs = { base: { properties: { a: { default: 1 } } }, strict: { required: ['a'] } };
+    const candidate = { allOf: [{ $ref: '#/$defs/base' }, { $ref: '#/$defs/strict' }], $defs };
+
+    expect(await migrateScenario({ candidate, payloads: [{}] })).toEqual([{ a: 1 }]);
+  });
+
   describe('that a base schema requires', () => {
     const createCurrency = (value: string) => ({ properties: { currency: { default: value } } });
     const BASE = { $ref: '#/$defs/base' };

@@ -114,6 +114,7 @@ describe('dates', () => {
     ['either order reads them all', DATE, ['02/03/2024', '04/05/2024']],
     ['both orders occur', DATE, ['31/01/2024', '30/01/2024', '01/31/2024']],
     ['the other order occurs without padding', DATE, ['31/01/2024', '30/01/2024', '1/31/2024']],
+    ['only another format proves an order', DATE, ['02/01/2024', '03/01/2024', '31.01.2024']],
     ['their time would be lost', DATE, ['2024-01-31T09:30:00Z']],
     ['they have no time zone', DATE_TIME, ['2024-01-31 09:30:00']],
     ['they can be seconds or milliseconds', DATE_TIME, [1706693400000, 1706693400]],

@@ -54,8 +54,11 @@ function describeTransfer({ action, sources, targets }: Transfer, namesSource: b
     return `Split${subject} into ${listNames(targets)}`;
   }
   const [destination] = listDestinationFields(action);
-  const isNested = destination.split('/').length > action.field.split('/').length;
-  return isNested
+  const addedDepth = destination.split('/').length - action.field.split('/').length;
+  if (addedDepth < 0) {
+    return `Move ${listNames(sources)}/${formatName(getLastToken(action.field))} to ${listNames(targets)}`;
+  }
+  return addedDepth > 0
     ? `Move${subject} to ${listNames(targets)}/${formatName(getLastToken(destination))}`
     : `Rename${subject} to ${listNames(targets)}`;
 }

@@ -3,7 +3,7 @@ import { reformatDate } from '../../dates/reformatDate';
 import type { RecipeStep, StepAction, ValueText } from '../../types';
 import { readString } from '../../valueTexts';
 import { getDateOrder, rankDateFormats } from '../propose/chooseDateFormat';
-import { measureSimilarity } from '../propose/memberNames';
+import { measureSimilarity } from '../memberNames';
 import type { DateGroup, StepChoice, ValueFinding } from '../types';
 import { formatValue } from './formatChoiceText';
 

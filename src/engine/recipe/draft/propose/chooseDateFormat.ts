@@ -18,12 +18,15 @@ export function rankDateFormats(groups: DateGroup[]): string[] {
   return formats.sort((left, right) => countValues(right) - countValues(left));
 }
 
-/** True when a value such as 31/01 proves `order`, and none proves the opposite. */
-function isOrderProven(groups: DateGroup[], order: string): boolean {
-  const provenOrders = groups
-    .map(({ formats }) => new Set(formats.map(getDateOrder)))
-    .filter(orders => orders.size === 1 && !orders.has(null));
-  return provenOrders.length > 0 && provenOrders.every(orders => [...orders][0] === order);
+/** True when a value in `format`, such as 31/01, proves its order, and no value proves the opposite. */
+function isOrderProven(groups: DateGroup[], format: string): boolean {
+  const order = getDateOrder(format);
+  const hasOrder = (other: string): boolean => getDateOrder(other) === order;
+  const orderedGroups = groups.filter(({ formats }) => formats.some(getDateOrder));
+  return (
+    orderedGroups.some(({ formats }) => formats.includes(format) && formats.every(hasOrder)) &&
+    orderedGroups.every(({ formats }) => formats.some(hasOrder))
+  );
 }
 
 /** Returns null when reformatting would guess the order, the unit or the time zone, or lose a part. */
@@ -36,6 +39,6 @@ export function chooseDateFormat(finding: ValueFinding): string | null {
     dateFormat !== ISO_DATE && format !== UNIX_MILLISECONDS && !findDateCodec(format)?.hasOffset;
   // Any number of seconds is also a number of milliseconds.
   const isAmbiguous =
-    formats.includes(UNIX_SECONDS) || (order !== null && !isOrderProven(dateGroups, order));
+    formats.includes(UNIX_SECONDS) || (order !== null && !isOrderProven(dateGroups, format));
   return isLossyAsDate || assumesUtc || isAmbiguous ? null : format;
 }

@@ -4,11 +4,11 @@ import { convertValue } from '../../convertValue';
 import type { RecipeStep, StepAction } from '../../types';
 import { includesScope, listDestinationFields, listSourceFields } from '../stepFields';
 import type { ObjectFinding, SourceMember, TargetMember } from '../types';
-import { listPartGroups, measureSimilarity } from './memberNames';
+import { listPartGroups, measureSimilarity, SIMILARITY } from '../memberNames';
 
 /** From this score on, the names of a transfer have something in common. */
-export const MIN_RELATED_SCORE = 1;
-const NESTING_SCORE = 2.5;
+export const MIN_RELATED_SCORE = SIMILARITY.sharedWord;
+const NESTING_SCORE = (SIMILARITY.substring + SIMILARITY.respelling) / 2;
 const TYPE_CHANGE_PENALTY = 0.1;
 
 const SEPARATORS = [', ', ' ', ',', '/', ':', '-'];
@@ -61,24 +61,32 @@ export function listDecidedRenames({ sources, targets }: ObjectFinding): [string
   });
 }
 
+/** Lists a rename, and the moves into and out of an object that has a member with a similar name. */
 function listMoves(field: string, source: SourceMember, target: TargetMember): Transfer[] {
-  const createMove = (to: string, score: number): Transfer => ({
-    action: { kind: 'move', field: appendToken(field, source.name), to },
+  const sourceField = appendToken(field, source.name);
+  const targetField = appendToken(field, target.name);
+  const createMove = (from: string, to: string, score: number): Transfer => ({
+    action: { kind: 'move', field: from, to },
     sources: [source],
     targets: [target],
     score,
   });
-  const targetField = appendToken(field, target.name);
+  const listSimilarNames = (names: string[], name: string): string[] =>
+    names.filter(other => measureSimilarity(name, other) >= SIMILARITY.substring);
+  const moves = [
+    ...listSimilarNames(target.memberNames, source.name).map(name =>
+      createMove(sourceField, appendToken(targetField, name), NESTING_SCORE),
+    ),
+    ...listSimilarNames(source.memberNames, target.name).map(name =>
+      createMove(appendToken(sourceField, name), targetField, NESTING_SCORE),
+    ),
+  ];
   const score = scoreTransfer([source], [target]);
   const hasType = source.typeName === 'null' || acceptsType(target, source.typeName);
-  const isPlausible = hasType || score >= MIN_RELATED_SCORE || isNumberConversion(source, target);
-  const renames = isPlausible
-    ? [createMove(targetField, hasType ? score : score - TYPE_CHANGE_PENALTY)]
-    : [];
-  const innerNames = target.memberNames.filter(name => measureSimilarity(source.name, name) > 1);
-  return innerNames
-    .map(name => createMove(appendToken(targetField, name), NESTING_SCORE))
-    .concat(renames);
+  if (hasType || score >= MIN_RELATED_SCORE || isNumberConversion(source, target)) {
+    moves.push(createMove(sourceField, targetField, hasType ? score : score - TYPE_CHANGE_PENALTY));
+  }
+  return moves;
 }
 
 function listSplits(field: string, source: SourceMember, parts: TargetMember[]): Transfer[] {
@@ -130,7 +138,7 @@ export function listTransfers(finding: ObjectFinding, steps: RecipeStep[]): Tran
   const textTargets = finding.targets.filter(
     target => isOpen(target) && isLikelyTarget(target) && acceptsType(target, 'string'),
   );
-  const textSources = sources.filter(source => source.typeName === 'string' && !source.isDeclared);
+  const textSources = sources.filter(source => source.typeName === 'string');
   const partGroups = listPartGroups(textTargets);
 
   const moves = sources.flatMap(source =>
@@ -147,7 +155,9 @@ export function listTransfers(finding: ObjectFinding, steps: RecipeStep[]): Tran
     partGroups.flatMap(parts => listSplits(field, source, parts)),
   );
   const joins = listPartGroups(textSources).flatMap(parts =>
-    textTargets.map(target => createJoin(field, parts, target)),
+    textTargets
+      .filter(target => !parts.some(({ name }) => isRespelling(name, target.name)))
+      .map(target => createJoin(field, parts, target)),
   );
   const isRelated = ({ score }: Transfer): boolean => score >= MIN_RELATED_SCORE;
   const relatedMembers = new Set(

@@ -50,7 +50,8 @@ export function recordDate(
   // Parsing is slow, and the separators rule out most formats.
   const valueSeparators = getFirstSeparators(valueText);
   const formats = FORMATS.filter(
-    ({ format, separators }) => separators === valueSeparators && format !== dateFormat && isDateInFormat(valueText, format),
+    ({ format, separators }) =>
+      separators === valueSeparators && format !== dateFormat && isDateInFormat(valueText, format),
   ).map(({ format }) => format);
   if (formats.length === 0) {
     return false;

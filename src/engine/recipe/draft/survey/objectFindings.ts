@@ -1,13 +1,15 @@
 import { getOrInsert } from '../../../collections';
 import { getJsonType } from '../../../json/values/getJsonType';
+import { isJsonObject } from '../../../json/values/isJsonObject';
 import { stringifyJson } from '../../../json/values/stringifyJson';
 import { getLastToken, getParentPointer } from '../../../pointer/splitPointer';
 import type { SchemaNode } from '../../../schema/document/SchemaNode';
 import { listPossibleSchemasAt } from '../../../schema/query/childSchemas';
-import { listNames } from '../../../schema/query/keywordValues';
+import { listKeywordValues, listNames, UNION_KEYWORDS } from '../../../schema/query/keywordValues';
 import { clipText } from '../../../text/clipText';
 import { isRespelling } from '../../../text/isRespelling';
 import type { RecipeStep } from '../../types';
+import { measureSimilarity, SIMILARITY } from '../memberNames';
 import {
   includesScope,
   listDestinationFields,
@@ -24,6 +26,14 @@ const MAX_SOURCE_COUNT = 60;
 const MAX_STRING_COUNT = 8;
 const MAX_EXAMPLE_LENGTH = 80;
 
+const BRANCH_KEYWORDS = [
+  ...UNION_KEYWORDS,
+  'if',
+  'discriminator',
+  'dependentSchemas',
+  'dependencies',
+];
+
 /** What the two schemas say about an object with a missing or a forbidden member. */
 export type ObjectSchemas = {
   nodes: SchemaNode[];
@@ -32,8 +42,9 @@ export type ObjectSchemas = {
   /** The names that any branch declares. */
   candidateNames: Set<string>;
   baselineNames: Set<string>;
-  /** Caches whether a member's name is a respelling of the failure's name. */
-  respellings: Map<string, boolean>;
+  requiredNames: Set<string>;
+  /** Caches the similarity of each member's name to the failure's name. */
+  similarities: Map<string, number>;
 };
 
 export function readObjectSchemas(
@@ -41,14 +52,22 @@ export function readObjectSchemas(
   baselineNodes: SchemaNode[],
 ): ObjectSchemas {
   const { document } = validator.compiler;
-  const nodes = listSchemasOfError(document, error);
+
   const possibleNodes = listPossibleSchemasAt(document, getParentPointer(pointer));
+  // Without branches they all apply, including those that the error's subschema is combined with.
+  const hasBranches =
+    error.union !== null ||
+    BRANCH_KEYWORDS.some(keyword => listKeywordValues(possibleNodes, keyword).length > 0);
+  const nodes = Array.from(
+    new Set(listSchemasOfError(document, error).concat(hasBranches ? [] : possibleNodes)),
+  );
   return {
     nodes,
     branchNames: listNames(nodes, 'properties'),
     candidateNames: new Set(listNames(possibleNodes, 'properties')),
     baselineNames: new Set(listNames(baselineNodes, 'properties')),
-    respellings: new Map(),
+    requiredNames: new Set(listNames(nodes, 'required')),
+    similarities: new Map(),
   };
 }
 
@@ -86,11 +105,22 @@ function recordSource(
   let source = finding.sources.find(other => other.name === name);
   if (source === undefined) {
     // A respelling is never left out, because its target would then get a default.
-    if (finding.sources.length >= MAX_SOURCE_COUNT && !schemas.respellings.get(name)) {
+    if (
+      finding.sources.length >= MAX_SOURCE_COUNT &&
+      schemas.similarities.get(name) !== SIMILARITY.respelling
+    ) {
       return;
     }
     const isDeclared = schemas.candidateNames.has(name);
-    source = { name, isForbidden: false, isDeclared, typeName: 'null', strings: [], example: '' };
+    source = {
+      name,
+      isForbidden: false,
+      isDeclared,
+      typeName: 'null',
+      strings: [],
+      memberNames: [],
+      example: '',
+    };
     finding.sources.push(source);
     const isTarget = (other: string): boolean =>
       other !== name && (!schemas.baselineNames.has(other) || isRespelling(other, name));
@@ -103,6 +133,7 @@ function recordSource(
   }
   if (source.typeName === 'null') {
     source.typeName = getJsonType(value);
+    source.memberNames = isJsonObject(value) ? Object.keys(value).slice(0, MAX_SOURCE_COUNT) : [];
     source.example = clipText(stringifyJson(value), MAX_EXAMPLE_LENGTH);
   }
   if (typeof value === 'string' && source.strings.length < MAX_STRING_COUNT) {
@@ -138,10 +169,11 @@ export function recordMemberFailure(
     return;
   }
   addTarget(finding, failure, schemas, failure.name).isMissing = true;
-  const { baselineNames, candidateNames, respellings } = schemas;
+  const { candidateNames, requiredNames, similarities } = schemas;
   for (const name of Object.keys(failure.object)) {
-    const isRespelled = getOrInsert(respellings, name, () => isRespelling(name, failure.name));
-    if (isRespelled || (baselineNames.has(name) && !candidateNames.has(name))) {
+    const similarity = getOrInsert(similarities, name, () => measureSimilarity(name, failure.name));
+    const minSimilarity = requiredNames.has(name) ? SIMILARITY.respelling : SIMILARITY.substring;
+    if (!candidateNames.has(name) || similarity >= minSimilarity) {
       recordSource(finding, failure, schemas, name);
     }
   }

@@ -106,14 +106,16 @@ export function recordValueFailure(
   }
   finding.count++;
   const isDate = finding.dateFormat !== null && recordDate(finding, text, finding.dateFormat);
-  if (isDate || finding.values.some(other => other.text === text)) {
+  const isSettled =
+    isDate || finding.conversion !== null || finding.values.length === MAX_VALUE_COUNT;
+  if (isSettled || finding.values.some(other => other.text === text)) {
     return;
   }
   if (isTypeFailure && nodes.length > 0) {
-    finding.conversion ??= findConversion(validator, nodes, text);
+    finding.conversion = findConversion(validator, nodes, text);
   }
   const isMappable = !isComposite(value) && text.length <= MAX_VALUE_LENGTH;
-  if (isMappable && finding.values.length < MAX_VALUE_COUNT) {
+  if (isMappable) {
     const respelling = typeof value === 'string' ? findOnlyRespelling(value, newStrings) : null;
     finding.values.push({ text, respelling: respelling && JSON.stringify(respelling) });
   }

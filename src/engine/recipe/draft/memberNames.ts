@@ -1,4 +1,6 @@
-import { isRespelling } from '../../../text/isRespelling';
+import { isRespelling } from '../../text/isRespelling';
+
+export const SIMILARITY = { none: 0, sharedWord: 1, substring: 2, respelling: 3 };
 
 const MIN_CONTAINED_LENGTH = 3;
 
@@ -12,18 +14,20 @@ function listWords(name: string): string[] {
     .split(/[-_. ]+/);
 }
 
-/** From 0 for unrelated names to 3 for a respelling. It only orders choices, and decides nothing. */
+/** Returns one of `SIMILARITY`. Anything less than a respelling only selects and orders choices. */
 export function measureSimilarity(left: string, right: string): number {
   if (isRespelling(left, right)) {
-    return 3;
+    return SIMILARITY.respelling;
   }
   const [shorter, longer] = [left, right]
     .map(name => listWords(name).join(''))
     .sort((first, second) => first.length - second.length);
   if (shorter.length >= MIN_CONTAINED_LENGTH && longer.includes(shorter)) {
-    return 2;
+    return SIMILARITY.substring;
   }
-  return listWords(left).some(word => listWords(right).includes(word)) ? 1 : 0;
+  return listWords(left).some(word => listWords(right).includes(word))
+    ? SIMILARITY.sharedWord
+    : SIMILARITY.none;
 }
 
 /** Lists the sets of two or three `members` that could be the parts of one text, each in order. */
