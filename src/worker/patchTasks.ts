@@ -1,7 +1,4 @@
-import { draftPatch, hasRespelledMember } from '../engine/draftPatch/draftPatch';
-import type { DraftResult, DraftSubject } from '../engine/draftPatch/types';
 import { type ChangedLines, listChangedLines } from '../engine/json/display/listChangedLines';
-import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
 import { applyInversePatch } from '../engine/patch/applyPatch';
 import { parsePatch } from '../engine/patch/parsePatch';
 import type { PatchFailure } from '../engine/patch/types';
@@ -96,24 +93,6 @@ export const previewPatch = defineSchemaTask(
 export function summarizeStoredOperations(operationsBytes: Uint8Array): OperationSummary {
   return summarizeOperations(JSON.parse(decodeUtf8(operationsBytes)));
 }
-
-/** Returns the index of the first of `payloads` for which `hasRespelledMember` holds, or -1. */
-export const findRespelledPayload = defineSchemaTask(
-  (pair, input: { payloads: EncodedPayload[]; subject: DraftSubject }): number => {
-    return input.payloads.findIndex(payload => {
-      const validator = pair.getReplayer().getValidators(payload).candidate;
-      const instance = parseInspectedPayload(decodeUtf8(payload.bytes), payload.inspection);
-      return validator !== null && hasRespelledMember(validator, instance, input.subject);
-    });
-  },
-);
-
-export const draftPayloadPatch = defineSchemaTask(
-  (pair, { payload, subject }: { payload: EncodedPayload; subject: DraftSubject }): DraftResult => {
-    const validators = pair.getReplayer().getValidators(payload);
-    return draftPatch(validators, decodeUtf8(payload.bytes), subject);
-  },
-);
 
 /** Returns null for a patch without operations, and for one from a package that does not parse. */
 export function outlinePatch(

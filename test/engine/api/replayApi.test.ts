@@ -1,5 +1,8 @@
 import { createReplayer } from '../../../src/engine';
-import { draftPatch } from '../../../src/engine/draftPatch/draftPatch';
+import {
+  EMPTY_SURVEY,
+  surveyPayloads,
+} from '../../../src/engine/recipe/draft/survey/surveyPayloads';
 import { createAddress, createBody, createGetItem, createRoot } from './routingFixtures';
 
 const INTEGER = createGetItem({ type: 'integer' });
@@ -140,16 +143,19 @@ test('errors beyond the limit of the evidence are found from the body schema', (
   expect(replay.newErrorCount).toBe(300);
 });
 
-test('a patch is drafted from the schema of the body', () => {
+test('a draft reads a default from the schema of the body', () => {
   const schema = { required: ['sku'], properties: { sku: { default: 'NONE' } } };
   const replayer = createPairReplayer(
     createRoot({ '/a': createGetItem() }),
     createRoot({ '/a': createGetItem(schema) }),
   );
-  const address = createAddress('/a');
-  const [error] = replayer.replayPayload('{}', undefined, address).errors;
+  const payload = {
+    text: '{}',
+    routeLabel: null,
+    validators: replayer.getValidators(createAddress('/a')),
+  };
 
-  const { proposal } = draftPatch(replayer.getValidators(address), '{}', { kind: 'error', error });
+  const { findings } = surveyPayloads([payload], { steps: [], focus: null, survey: EMPTY_SURVEY });
 
-  expect(proposal.draft.fix).toEqual({ op: 'add', path: '/sku', valueText: '"NONE"' });
+  expect(findings).toMatchObject([{ targets: [{ name: 'sku', defaultValue: '"NONE"' }] }]);
 });
