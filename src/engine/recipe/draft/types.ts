@@ -42,6 +42,8 @@ export type SourceMember = {
   typeName: string;
   /** The first few values that are strings, clipped. */
   strings: string[];
+  /** The declared names that every object with this member has too, which are therefore taken. */
+  siblingNames: string[];
   /** Of the first value, if that is an object. */
   memberNames: string[];
   example: ValueText;

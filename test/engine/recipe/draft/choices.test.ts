@@ -248,3 +248,12 @@ test.each([
 
   expect((await listLabels(steps))[0]).toBe('Split into firstName and lastName');
 });
+
+test('no rename is offered to a name that every payload already has', async () => {
+  const { listLabels, steps } = await startDraft({
+    candidate: createObject({ email: TEXT, status: TEXT }),
+    payloads: [{ mail: 'ada@example.com', status: 'new' }],
+  });
+
+  expect(await listLabels(steps)).toEqual(['Rename to email', 'Remove it']);
+});

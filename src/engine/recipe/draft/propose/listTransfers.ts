@@ -122,6 +122,13 @@ function createJoin(field: string, sources: SourceMember[], target: TargetMember
   };
 }
 
+/** A member can still move into an object that is already there. */
+function hasFreeTargets({ sources, targets }: Transfer): boolean {
+  return targets.every(
+    ({ name, memberNames }) => memberNames.length > 0 || !sources[0].siblingNames.includes(name),
+  );
+}
+
 /** Lists the transfers between the members that no rename or step has settled, the likeliest first. */
 export function listTransfers(finding: ObjectFinding, steps: RecipeStep[]): Transfer[] {
   const { field, scope } = finding;
@@ -168,7 +175,9 @@ export function listTransfers(finding: ObjectFinding, steps: RecipeStep[]): Tran
     transfer =>
       isRelated(transfer) || !listMembers(transfer).some(member => relatedMembers.has(member)),
   );
-  return [...moves, ...textTransfers].sort((left, right) => right.score - left.score);
+  return [...moves, ...textTransfers]
+    .filter(hasFreeTargets)
+    .sort((left, right) => right.score - left.score);
 }
 
 /** Picks the likeliest of `transfers` that share no member. */

@@ -118,6 +118,7 @@ function recordSource(
       isDeclared,
       typeName: 'null',
       strings: [],
+      siblingNames: schemas.branchNames,
       memberNames: [],
       example: '',
     };
@@ -128,6 +129,7 @@ function recordSource(
       .filter(isTarget)
       .forEach(other => addTarget(finding, failure, schemas, other));
   }
+  source.siblingNames = source.siblingNames.filter(other => Object.hasOwn(failure.object, other));
   if (failure.kind === 'forbidden') {
     Object.assign(source, { isForbidden: true, isDeclared: false });
   }
