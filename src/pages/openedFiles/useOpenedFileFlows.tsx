@@ -5,6 +5,7 @@ import { useAppDispatch, useAppStore } from '../../store/hooks';
 import { importRecipe } from '../../store/recipes/recipeFiles';
 import { selectLocation, showProject, startComparison } from '../../store/state/navigationSlice';
 import { type LocalFile, removeOpenedFile } from '../../store/state/openedFilesSlice';
+import { setPatchTab } from '../../store/state/patchesSlice';
 import { openProject } from '../../store/workspace/openProject';
 import { useImportFiles } from '../corpus/list/useImportFiles';
 import { useOpenPackage } from '../projects/useOpenPackage';
@@ -55,6 +56,7 @@ export function useOpenedFileFlows(): OpenedFileFlows {
     dispatch(showProject({ projectId, section: ROLE_SECTIONS[role] }));
     await loading;
     if (role === 'recipe') {
+      dispatch(setPatchTab('steps'));
       await runAction(importRecipe({ projectId, file: files[0] }));
       return;
     }
