@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { runDryRun } from '../../src/store/patches/runDryRun';
 import { addStep, replaceSteps } from '../../src/store/recipes/editSteps';
 import { showDetail } from '../../src/store/state/navigationSlice';
+import { selectRecipeSelection } from '../../src/store/state/patchesSlice';
 import { CONVERT_ID, ID_PROJECT } from '../store/recipes/recipeHarness';
 import { pressControl, renderWorkspace, waitUntilSettled } from '../support/renderApp';
-import { getWorkspace } from '../support/startStore';
+import { getPayloadId, getWorkspace } from '../support/startStore';
 
 async function renderDryRun(steps = [CONVERT_ID]) {
   const app = await renderWorkspace({ ...ID_PROJECT, section: 'patch' });
@@ -39,6 +40,17 @@ test('a dry run is out of date once the recipe changes', async () => {
   expect(await screen.findByText('This dry run is out of date')).toBeOnTheScreen();
 });
 
+test('after a run that left payloads undecided, only those are the targets', async () => {
+  const { store } = await renderDryRun();
+
+  await pressControl('Apply to 1 payload');
+
+  await screen.findByText('Applied to 1 of 3 payloads');
+  expect(selectRecipeSelection(store.getState()).payloadIds).toEqual([
+    getPayloadId(store, 'padded'),
+  ]);
+});
+
 test('a run lists its steps and its undecided payloads', async () => {
   await renderDryRun();
 
@@ -46,5 +58,5 @@ test('a run lists its steps and its undecided payloads', async () => {
 
   expect(await screen.findByText('Applied to 1 of 3 payloads')).toBeOnTheScreen();
   expect(screen.getByText('Convert id to integer')).toBeOnTheScreen();
-  expect(await screen.findByText(/^Step 1 · \/id · It cannot become/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Step 1 · \/id is "007" · It cannot become/)).toBeOnTheScreen();
 });

@@ -19,7 +19,7 @@ export function DiscardedValueList({ summary }: { summary: DiscardSummary }): Re
         icon="trash-can-outline"
         iconColor="stillFailing"
         title={`${formatQuantity(count, 'value')} would be discarded`}
-        subtitle={`In ${formatQuantity(payloadCount, 'payload')}. Only the inverse can bring ${count === 1 ? 'it' : 'them'} back.`}
+        subtitle={`In ${formatQuantity(payloadCount, 'payload')}. The inverse keeps ${count === 1 ? 'it' : 'them'}.`}
       />
       {examples.map(({ pointer, valueText }, index) => (
         <Row key={index} style={styles.example}>

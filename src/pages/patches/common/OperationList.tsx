@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatWrappablePointer } from '../../../Components/formatters/formatLongPointer';
+import { removeLineBreaks } from '../../../Components/formatters/removeLineBreaks';
 import { Card } from '../../../Components/layout/Card';
 import { Row } from '../../../Components/layout/Row';
 import { Tag } from '../../../Components/primitives/Tag';
@@ -11,7 +12,7 @@ import { formatPointerLabel } from '../../../models/labels';
 import type { OperationSummary } from '../../../store/state/patchTypes';
 import { spacing } from '../../../theme/metrics';
 import type { SourceKind } from './describeSource';
-import { InlineValue, removeLineBreaks } from './InlineValue';
+import { InlineValue } from './InlineValue';
 
 function OperationRow({
   record,

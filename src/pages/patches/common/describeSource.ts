@@ -1,7 +1,11 @@
 import { formatLongPointer } from '../../../Components/formatters/formatLongPointer';
-import { formatQuantity } from '../../../models/formatCount';
+import { removeLineBreaks } from '../../../Components/formatters/removeLineBreaks';
+import { clipText } from '../../../engine/text/clipText';
+import { formatCount } from '../../../models/formatCount';
 import type { PatchRun, UndecidedSummary } from '../../../models/patchRun';
 import type { PatchSource } from '../../../store/state/patchTypes';
+
+const MAX_VALUE_LENGTH = 40;
 
 /** What a dry run or a run applies, as the screens call it. */
 export type SourceKind = 'patch' | 'recipe';
@@ -28,9 +32,11 @@ export function describeFailedIndex(
   return failedIndex === null ? verb : `${verb} at ${formatPosition(kind, failedIndex)}`;
 }
 
-export function describeUndecidedValue({ pointer, reason, valueCount }: UndecidedSummary): string {
-  const description = `${formatLongPointer(pointer)} · ${reason}`;
-  return valueCount > 1
-    ? `${description} (and ${formatQuantity(valueCount - 1, 'more value')})`
-    : description;
+/** For example `/id is "007" · It cannot become a whole number and convert back.` */
+export function describeUndecidedValue(summary: UndecidedSummary): string {
+  const { pointer, valueText, reason, valueCount } = summary;
+  const value =
+    valueText === null ? '' : ` is ${clipText(removeLineBreaks(valueText), MAX_VALUE_LENGTH)}`;
+  const others = valueCount > 1 ? `, and ${formatCount(valueCount - 1)} more` : '';
+  return `${formatLongPointer(pointer)}${value}${others} · ${reason}`;
 }

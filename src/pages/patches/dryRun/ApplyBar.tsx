@@ -10,7 +10,11 @@ import { discardDrafts } from '../../../store/drafts/discardDrafts';
 import { useAppDispatch } from '../../../store/hooks';
 import { applyPatch } from '../../../store/patches/applyPatch';
 import { goBack, replaceDetail } from '../../../store/state/navigationSlice';
-import { INITIAL_PATCH_SETUP, updatePatchSetup } from '../../../store/state/patchesSlice';
+import {
+  INITIAL_PATCH_SETUP,
+  setRecipeSelection,
+  updatePatchSetup,
+} from '../../../store/state/patchesSlice';
 import type { DryRun } from '../../../store/state/patchTypes';
 import { useLayout } from '../../../theme/useLayout';
 import { describeFailure } from '../../shared/actions/describeFailure';
@@ -42,6 +46,18 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
     dispatch(replaceDetail({ kind: 'patchRun', patchRunId: result.value.patchRunId }));
     if (kind === 'patch') {
       resetEditor();
+    } else if (changedCount > 0) {
+      selectRemainingTargets();
+    }
+  }
+
+  /** A second run for the rest must skip the migrated payloads, which a step could change again. */
+  function selectRemainingTargets(): void {
+    const payloadIds = targets
+      .filter(({ outcome }) => outcome.status === 'undecided' || outcome.status === 'failed')
+      .map(target => target.payloadId);
+    if (payloadIds.length > 0) {
+      dispatch(setRecipeSelection({ kind: 'payloads', payloadIds, label: 'Left by the last run' }));
     }
   }
 

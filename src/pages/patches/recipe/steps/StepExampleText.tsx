@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { removeLineBreaks } from '../../../../Components/formatters/removeLineBreaks';
 import { Icon } from '../../../../Components/primitives/Icon';
 import { Text } from '../../../../Components/primitives/Text';
 import { JsonText } from '../../../../Components/source/JsonText';
 import type { LocatedValue } from '../../../../engine/patch/types';
 import type { StepExample } from '../../../../engine/recipe/types';
 import { spacing } from '../../../../theme/metrics';
-import { removeLineBreaks } from '../../common/InlineValue';
 
 const MAX_SIDE_LENGTH = 80;
 
