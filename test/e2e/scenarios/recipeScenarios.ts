@@ -51,6 +51,7 @@ async function decideStep(page: Page, fieldLabel: string, choice: string): Promi
 export const RECIPE_SCENARIOS: Scenario[] = [
   {
     name: 'recipe: draft and decide',
+    isMain: true,
     async run(page, reportState) {
       await openProject(page, createCustomerProject(300, { 7: PAUSED, 70: PAUSED, 99: PAUSED }));
       await openSection(page, 'Patch Lab');
