@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radii, spacing } from '../../theme/metrics';
@@ -11,6 +11,8 @@ type Segment<Value> = {
   label: string;
   /** A mark after the label. State its meaning in `accessibilityLabel`. */
   icon?: IconName;
+  /** A mark on the corner, which takes no width from the label. */
+  badge?: ReactNode;
   accessibilityLabel?: string;
 };
 
@@ -48,6 +50,7 @@ export function SegmentedControl<Value extends string>({
                 {segment.label}
               </Text>
               {segment.icon && <Icon name={segment.icon} size={16} color={color} />}
+{segment.badge ? <View style={styles.badge}>{segment.badge}</View> : null}
             </View>
           </Touchable>
         );
@@ -78,5 +81,6 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     borderRadius: radii.button - 3,
   },
   selectedSegment: { backgroundColor: colors.surfaceSelected },
+  badge: { position: 'absolute', top: 0, right: 0 },
   label: { fontSize: 14, textAlign: 'center' },
 }));

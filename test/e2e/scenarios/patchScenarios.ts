@@ -54,6 +54,9 @@ export const PATCH_SCENARIOS: Scenario[] = [
       await getTab(page, 'JSON Patch').click();
       await setEditorText(page, '[\n  { "op": "add", "path": "amount" }\n]', 'Patch editor');
       await reportState('patch-invalid');
+      await getTab(page, 'Steps').click();
+      await reportState('recipe-beside-patch-draft');
+      await getTab(page, 'JSON Patch').click();
       await getButton(page, /^Targets:/).click();
       await page.getByRole('checkbox', { name: 'order-10476.json' }).click();
       await reportState('patch-target-picker');

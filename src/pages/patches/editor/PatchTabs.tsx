@@ -3,11 +3,12 @@ import { SegmentedControl } from '../../../Components/controls/SegmentedControl'
 import { useAppDispatch } from '../../../store/hooks';
 import { closeDetails } from '../../../store/state/navigationSlice';
 import { type PatchTab, setPatchTab } from '../../../store/state/patchesSlice';
+import { DraftDot } from '../../shared/drafts/DraftDot';
 
 const DRAFT_MARK = {
-  icon: 'circle-medium',
+  badge: <DraftDot />,
   accessibilityLabel: 'JSON Patch, has a draft',
-} as const;
+};
 
 type PatchTabsProps = { tab: PatchTab; hasPatchDraft: boolean };
 

@@ -18,7 +18,8 @@ export function StepsTab({ targetsRow, actionBar }: StepsTabProps): ReactElement
     case 'ready':
       return (
         <>
-          <RecipeView list={query.value} targetsRow={targetsRow} />
+          {/* Another recipe starts at the top, without the result of the one before. */}
+<RecipeView key={query.value.current?.id} list={query.value} targetsRow={targetsRow} />
           {actionBar}
         </>
       );
