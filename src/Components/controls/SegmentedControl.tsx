@@ -50,7 +50,7 @@ export function SegmentedControl<Value extends string>({
                 {segment.label}
               </Text>
               {segment.icon && <Icon name={segment.icon} size={16} color={color} />}
-{segment.badge ? <View style={styles.badge}>{segment.badge}</View> : null}
+              {segment.badge ? <View style={styles.badge}>{segment.badge}</View> : null}
             </View>
           </Touchable>
         );

@@ -19,7 +19,7 @@ export function StepsTab({ targetsRow, actionBar }: StepsTabProps): ReactElement
       return (
         <>
           {/* Another recipe starts at the top, without the result of the one before. */}
-<RecipeView key={query.value.current?.id} list={query.value} targetsRow={targetsRow} />
+          <RecipeView key={query.value.current?.id} list={query.value} targetsRow={targetsRow} />
           {actionBar}
         </>
       );
