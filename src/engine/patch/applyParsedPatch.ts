@@ -8,17 +8,12 @@ import type { Operation, ParsedPatch, PatchResult } from './types';
  * Gives the plain RFC 6902 operations for which an operation stands in the document as it is now.
  * It may throw an OperationError.
  */
-type OperationExpander = (
-  document: SourceDocument,
-  operation: Operation,
-  index: number,
-) => Operation[];
+type OperationExpander = (document: SourceDocument, operation: Operation) => Operation[];
 
 /** Runs an operation of a patch or a step of a recipe. It may throw an OperationError. */
 type InstructionRunner<Instruction> = (
   document: SourceDocument,
   instruction: Instruction,
-  index: number,
   apply: (operation: Operation) => void,
 ) => void;
 
@@ -34,7 +29,7 @@ export function recordOperations<Instruction>(
 ): PatchResult {
   const log = new PatchLog(plainPatchText);
   const result = runOperations(documentText, instructions, (document, instruction, index) =>
-    runInstruction(document, instruction, index, operation =>
+    runInstruction(document, instruction, operation =>
       log.addOperation(index, operation, applyOperation(document, operation)),
     ),
   );
@@ -48,13 +43,7 @@ export function applyParsedPatch(
   expandOperation?: OperationExpander,
 ): PatchResult {
   const plainPatchText = expandOperation ? null : text;
-  return recordOperations(
-    documentText,
-    operations,
-    plainPatchText,
-    (document, operation, index, apply) =>
-      expandOperation
-        ? expandOperation(document, operation, index).forEach(apply)
-        : apply(operation),
+  return recordOperations(documentText, operations, plainPatchText, (document, operation, apply) =>
+    expandOperation ? expandOperation(document, operation).forEach(apply) : apply(operation),
   );
 }

@@ -53,7 +53,7 @@ export function applyRecipe(
   routeLabel: string | null,
 ): RecipeResult {
   const log = createLog();
-  const result = recordOperations(payloadText, recipe.steps, null, (document, step, _, apply) =>
+  const result = recordOperations(payloadText, recipe.steps, null, (document, step, apply) =>
     runStep(new StepRun(document, apply, log), step, routeLabel),
   );
   if (!result.ok) {

@@ -14,7 +14,7 @@ function getSourceTokens(operation: Operation, { tokens }: Match): string[] {
   return removesItems ? tokens.slice(0, lastIndex).concat('0') : tokens;
 }
 
-export function hasWildcard({ pathTokens, fromTokens }: Operation): boolean {
+function hasWildcard({ pathTokens, fromTokens }: Operation): boolean {
   return pathTokens.includes(WILDCARD) || fromTokens.includes(WILDCARD);
 }
 
@@ -22,7 +22,7 @@ export function hasWildcard({ pathTokens, fromTokens }: Operation): boolean {
  * Expands each `*` that refers into an array to every item that the array has now. In an object,
  * `*` is an ordinary key. The wildcards of `path` take the indices of those of `from`, in order.
  */
-export function expandWildcards({ root }: SourceDocument, operation: Operation): Operation[] {
+function expandWildcards({ root }: SourceDocument, operation: Operation): Operation[] {
   const { op, pathTokens, fromTokens } = operation;
   const isDescending = op !== 'replace' && op !== 'test';
   const sources = listMatches(root, fromTokens);

@@ -30,7 +30,7 @@ function countTouchedValues({ step, scopes }: Trial, outcome: StepOutcome): numb
 
 /** The outcomes before the first chunk. */
 export function createOutcomes({ trials }: TrialRequest): TrialOutcome[] {
-  return trials.map(() => ({ hasMatch: false, exceedsFailures: false }));
+  return trials.map(() => ({ exceedsFailures: false }));
 }
 
 /** Runs the trials' steps in order, after the request's steps, and adds to their `outcomes`. */
@@ -49,7 +49,6 @@ export function tryPayloads(
     (result.ok ? result.steps : []).forEach((outcome, index) => {
       const touchedCount = countTouchedValues(trials[index], outcome);
       if (touchedCount > 0) {
-        results[index].hasMatch = true;
         results[index].exceedsFailures ||=
           touchedCount > countFailures(trials[index], getFailures());
       }

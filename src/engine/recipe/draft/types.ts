@@ -27,10 +27,8 @@ export type ValueFinding = FindingBase & {
   isLossyAsDate: boolean;
   /** The first distinct scalars. */
   values: { text: ValueText; respelling: ValueText | null }[];
-  /** The candidate's `enum` or `const`, starting with the values that the baseline lacks. */
-  allowedValues: ValueText[];
-  /** Other values that the user may choose, such as the default. */
-  suggestedValues: ValueText[];
+  /** True when the candidate has an `enum` or a `const` to choose from. */
+  hasAllowedValues: boolean;
 };
 
 /** A member that can hold the value of another: it is forbidden, undeclared, or named like it. */
@@ -93,7 +91,7 @@ export type Trial = { step: RecipeStep; scopes: StepScope[] };
 export type TrialRequest = { steps: RecipeStep[]; trials: Trial[] };
 
 /** `exceedsFailures` is true when the step touches a value that does not fail. */
-export type TrialOutcome = { hasMatch: boolean; exceedsFailures: boolean };
+export type TrialOutcome = { exceedsFailures: boolean };
 
 /** Each method is one pass over the corpus. */
 export type DraftCorpus = {

@@ -1,34 +1,10 @@
 import type { FieldPointer, RecipeStep } from '../../types';
 import { draftSteps } from '../draftSteps';
 import { isUndecided } from '../isUndecided';
-import { omitKnownMappings } from '../mergeSteps';
 import { proposeMemberSteps } from '../propose/proposeMemberSteps';
 import { includesScope, listDestinationFields, listStepFields } from '../stepFields';
 import type { DraftCorpus } from '../types';
 import { surveyStep } from './surveyStep';
-
-type MapStep = Extract<RecipeStep, { kind: 'map' }>;
-
-/**
- * Maps a newly chosen value to itself if the corpus already has it, which makes the dry run count
- * the values that are merged into it as discarded.
- */
-async function markMergedValue(
-  corpus: DraftCorpus,
-  earlierSteps: RecipeStep[],
-  undecidedStep: MapStep,
-  step: MapStep,
-): Promise<MapStep> {
-  const index = undecidedStep.mappings.findIndex(mapping => mapping.to === null);
-  const to = step.mappings[index]?.to ?? null;
-  if (to === null || omitKnownMappings([{ from: to, to }], step.mappings).length === 0) {
-    return step;
-  }
-  const probe = { ...step, mappings: [{ from: to, to: null }] };
-  const trials = [{ step: probe, scopes: [] }];
-  const [{ hasMatch }] = await corpus.runTrials({ steps: earlierSteps, trials });
-  return hasMatch ? { ...step, mappings: [...step.mappings, { from: to, to }] } : step;
-}
 
 /** The fields of all the members that the question at `stepIndex` stands for. */
 async function listQuestionFields(
@@ -72,13 +48,8 @@ export async function applyChoice(
   stepIndex: number,
   step: RecipeStep,
 ): Promise<RecipeStep[]> {
-  const undecidedStep = steps[stepIndex];
-  if (step.kind === 'map' || step.kind === 'date') {
-    const replacement =
-      step.kind === 'map' && undecidedStep.kind === 'map'
-        ? await markMergedValue(corpus, steps.slice(0, stepIndex), undecidedStep, step)
-        : step;
-    return steps.map(other => (other === undecidedStep ? replacement : other));
+  if (step.kind === 'date') {
+    return steps.map((other, index) => (index === stepIndex ? step : other));
   }
   const fields = listStepFields(step).concat(await listQuestionFields(corpus, steps, stepIndex));
   const newSteps = replaceMemberStep(steps, stepIndex, step);

@@ -4,23 +4,16 @@ import type { RecipeStep } from '../../types';
 import { isUndecided } from '../isUndecided';
 import { getScope } from '../stepFields';
 import type { DraftCorpus, Finding, StepQuestion } from '../types';
-import { formatValue, quoteFieldName } from './formatChoiceText';
+import { quoteFieldName } from './formatChoiceText';
+import { listDateChoices } from './listDateChoices';
 import { createRemovalChoice, listSourceChoices, listTargetChoices } from './memberChoices';
 import { surveyStep } from './surveyStep';
-import { listDateChoices, listMappingChoices } from './valueChoices';
 
 function askAboutStep(step: RecipeStep, steps: RecipeStep[], findings: Finding[]): StepQuestion {
-  const valueFindings = findings.filter(finding => finding.kind === 'value');
-  if (step.kind === 'map') {
-    const from = step.mappings.find(mapping => mapping.to === null)?.from ?? 'null';
-    const finding = valueFindings.find(({ values }) => values.some(({ text }) => text === from));
-    return {
-      prompt: `What does ${formatValue(from)} become?`,
-      choices: listMappingChoices(step, from, finding ?? valueFindings[0]),
-    };
-  }
   if (step.kind === 'date') {
-    const groups = valueFindings.flatMap(finding => finding.dateGroups);
+    const groups = findings.flatMap(finding =>
+      finding.kind === 'value' ? finding.dateGroups : [],
+    );
     return { prompt: 'How are these dates written?', choices: listDateChoices(step, groups) };
   }
   const finding = findings.find(other => other.kind === 'object');
@@ -42,14 +35,14 @@ function askAboutStep(step: RecipeStep, steps: RecipeStep[], findings: Finding[]
   };
 }
 
-/** Returns null unless the step at `stepIndex` is undecided. A map asks about one value at a time. */
+/** Returns null unless the step at `stepIndex` is undecided. A map is decided in its form. */
 export async function createQuestion(
   corpus: DraftCorpus,
   steps: RecipeStep[],
   stepIndex: number,
 ): Promise<StepQuestion | null> {
   const step: RecipeStep | undefined = steps[stepIndex];
-  if (step === undefined || !isUndecided(step)) {
+  if (step === undefined || step.kind === 'map' || !isUndecided(step)) {
     return null;
   }
   const { prompt, choices } = askAboutStep(step, steps, await surveyStep(corpus, steps, stepIndex));

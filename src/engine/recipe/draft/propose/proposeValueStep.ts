@@ -6,14 +6,14 @@ import { chooseDateFormat } from './chooseDateFormat';
 const MAX_TYPED_VALUE_COUNT = 12;
 
 function chooseAction(finding: ValueFinding): StepAction | null {
-  const { field, conversion, dateFormat, dateGroups, values, allowedValues } = finding;
+  const { field, conversion, dateFormat, dateGroups, values, hasAllowedValues } = finding;
   if (dateFormat !== null && dateGroups.length > 0) {
     return { kind: 'date', field, from: chooseDateFormat(finding), to: dateFormat };
   }
   if (conversion !== null) {
     return { kind: 'convert', field, to: conversion };
   }
-  const isMappable = allowedValues.length > 0 || values.length <= MAX_TYPED_VALUE_COUNT;
+  const isMappable = hasAllowedValues || values.length <= MAX_TYPED_VALUE_COUNT;
   const mappings = values.map(({ text, respelling }) => ({ from: text, to: respelling }));
   return isMappable && mappings.length > 0 ? { kind: 'map', field, mappings } : null;
 }

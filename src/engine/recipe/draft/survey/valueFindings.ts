@@ -5,7 +5,7 @@ import type { SchemaNode } from '../../../schema/document/SchemaNode';
 import { listPossibleSchemasAt } from '../../../schema/query/childSchemas';
 import { describeConjuncts } from '../../../schema/query/describeSchemas';
 import { listPossibleSchemas } from '../../../schema/query/inPlaceSchemas';
-import { getAllowedValues, listKeywordValues } from '../../../schema/query/keywordValues';
+import { getAllowedValues } from '../../../schema/query/keywordValues';
 import { findOnlyRespelling } from '../../../text/isRespelling';
 import { convertValue } from '../../convertValue';
 import { reformatDate } from '../../dates/reformatDate';
@@ -24,7 +24,7 @@ const MAX_VALUE_LENGTH = 200;
 export type ValueSchemas = {
   nodes: SchemaNode[];
   dateFormat: string | null;
-  allowedValues: JsonValue[];
+  hasAllowedValues: boolean;
   /** The allowed strings that the baseline does not list. */
   newStrings: string[];
 };
@@ -49,7 +49,7 @@ export function readValueSchemas(
   return {
     nodes,
     dateFormat: findExpectedDateFormat(validator, nodes),
-    allowedValues,
+    hasAllowedValues: allowedValues.length > 0,
     newStrings: allowedValues
       .filter(value => typeof value === 'string')
       .filter(value => !oldValues.has(value)),
@@ -57,14 +57,9 @@ export function readValueSchemas(
 }
 
 export function createValueFinding(
-  { field, scope, validator }: ValueFailure,
-  { nodes, dateFormat, allowedValues, newStrings }: ValueSchemas,
+  { field, scope }: ValueFailure,
+  { dateFormat, hasAllowedValues }: ValueSchemas,
 ): ValueFinding {
-  const booleans = listKeywordValues(nodes, 'type').flat().includes('boolean') ? [true, false] : [];
-  const suggestedValues = [...listKeywordValues(nodes, 'default'), ...booleans].filter(value =>
-    nodes.every(node => validator.checkInstance(value, node) === 'valid'),
-  );
-  const orderedValues = Array.from(new Set([...newStrings, ...allowedValues]));
   return {
     kind: 'value',
     field,
@@ -75,8 +70,7 @@ export function createValueFinding(
     dateGroups: [],
     isLossyAsDate: false,
     values: [],
-    allowedValues: orderedValues.slice(0, MAX_VALUE_COUNT).map(value => stringifyJson(value)),
-    suggestedValues: suggestedValues.map(value => stringifyJson(value)),
+    hasAllowedValues,
   };
 }
 
