@@ -198,7 +198,11 @@ describe('a description above 5 MB', () => {
 
     await waitUntilSettled(() =>
       store.dispatch(
-        pushDetail({ kind: 'document', title: 'Baseline', source: { sha256: LARGE_SHA } }),
+        pushDetail({
+          kind: 'document',
+          title: 'Baseline',
+          source: { sha256: LARGE_SHA, isSchema: true },
+        }),
       ),
     );
 

@@ -64,7 +64,7 @@ export function DescriptionPartPage({
   const query = useQuery(descriptionPartQuery, { ...address, pointer });
 
   function openPart(partPointer: string): void {
-    const source = { sha256, opensInParts: true } as const;
+    const source = { sha256, isSchema: true } as const;
     dispatch(
       pushDetail({ kind: 'document', title, subtitle, source, reveal: { pointer: partPointer } }),
     );

@@ -14,10 +14,7 @@ export function DocumentPage({
   source,
   reveal,
 }: DetailParams['document']): ReactElement {
-  const query = useQuery(
-    documentTextQuery,
-    'sha256' in source && !source.opensInParts ? source : null,
-  );
+  const query = useQuery(documentTextQuery, 'sha256' in source ? source : null);
   const document = { title, subtitle, reveal };
   if ('text' in source) {
     return <ReadOnlyDocument {...document} text={source.text} />;
@@ -25,7 +22,7 @@ export function DocumentPage({
   if (query.status === 'ready' && query.value !== null) {
     return <ReadOnlyDocument {...document} text={query.value} />;
   }
-  if (query.status === 'ready' || source.opensInParts) {
+  if (query.status === 'ready') {
     return <DescriptionPartPage {...document} sha256={source.sha256} />;
   }
   return (

@@ -1,13 +1,15 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import { SIDE_LABELS } from '../../models/labels';
-import type { RootState } from '../core/types';
+import { fetchQuery } from '../core/queries';
+import type { AppDispatch, RootState } from '../core/types';
+import { opensInPartsQuery } from '../schemas/documentQueries';
 import { isLargeDescription, selectHasSchemaDraft } from '../schemas/schemaSelectors';
 import { pushDetail, selectSection, showDetail, showSchema } from '../state/navigationSlice';
 import { selectWorkspace } from '../workspace/workspaceQuery';
 
 /**
- * Opens the saved text read-only when the editor of Schema Bay does not have it: for a large
- * description, and for a link from another section while that side has a draft.
+ * Opens the saved text read-only when the editor of Schema Bay cannot show a location: in a large
+ * or minified description, and for a link from another section while that side has a draft.
  */
 export function createSchemaLinkMiddleware(): Middleware<object, RootState> {
   return api => next => action => {
@@ -21,18 +23,25 @@ export function createSchemaLinkMiddleware(): Middleware<object, RootState> {
       return next(action);
     }
     const isFromSchemas = selectSection(state) === 'schemas';
-    const isLinkIntoDraft = !isFromSchemas && selectHasSchemaDraft(state, side);
-    if (!isLinkIntoDraft && !isLargeDescription(schema)) {
+    const hasDraft = selectHasSchemaDraft(state, side);
+    const isLinkIntoDraft = hasDraft && !isFromSchemas;
+    const showSavedText = (isFromSchemas ? showDetail : pushDetail)({
+      kind: 'document',
+      title: SIDE_LABELS[side],
+      subtitle: isLinkIntoDraft ? 'As it is saved' : undefined,
+      source: { sha256: schema.sha256, isSchema: true },
+      reveal: { pointer },
+    });
+    if (isLinkIntoDraft || isLargeDescription(schema)) {
+      return next(showSavedText);
+    }
+    if (hasDraft) {
       return next(action);
     }
-    return next(
-      (isFromSchemas ? showDetail : pushDetail)({
-        kind: 'document',
-        title: SIDE_LABELS[side],
-        subtitle: isLinkIntoDraft ? 'As it is saved' : undefined,
-        source: { sha256: schema.sha256 },
-        reveal: { pointer },
-      }),
+    // When the text cannot be read, Schema Bay shows that failure.
+    return fetchQuery(api.dispatch as AppDispatch, opensInPartsQuery, schema.sha256).then(
+      opensInParts => next(opensInParts ? showSavedText : action),
+      () => next(action),
     );
   };
 }

@@ -18,8 +18,8 @@ export type OperationGroup = 'all' | 'covered' | 'uncovered' | 'failClosed';
 
 export type RevealTarget = { pointer: string } | { range: SourceRange };
 
-/** `opensInParts` shows one operation or component, as for every description above 5 MB. */
-type DocumentSource = { sha256: string; opensInParts?: true } | { text: string };
+/** `isSchema` lets a large or minified description open one operation or component at a time. */
+type DocumentSource = { sha256: string; isSchema?: true } | { text: string };
 
 /** A row of the diff. The other members find it again after an edit has changed `rowIndex`. */
 export type ChangeTarget = Pick<DiffRow, 'field' | 'keyword' | 'key'> & { rowIndex: number };

@@ -18,13 +18,11 @@ export type SchemaStatusSummary = SchemaStatus & {
   isTruncated: boolean;
   /** True when the full profile accepts a listed keyword, or lets the user mark it. */
   canFullProfileHelp: boolean;
-  /** True for a text without line breaks, in which a location has no line of its own. */
-  isMinified: boolean;
   /** Null unless the text is a description whose operations can be read. */
   operationCounts: { total: number; failClosed: number } | null;
 };
 
-type UntruncatedSummary = Omit<SchemaStatusSummary, 'isTruncated' | 'isMinified'>;
+type UntruncatedSummary = Omit<SchemaStatusSummary, 'isTruncated'>;
 
 function summarizeDescription(side: LoadedDescription, options: SchemaOptions): UntruncatedSummary {
   const { operations, version } = side.description;
@@ -73,7 +71,6 @@ export function summarizeSchemaStatus(
   return {
     ...summary,
     unsupported: summary.unsupported.slice(0, MAX_LISTED_KEYWORDS),
-    isMinified: !text.trim().includes('\n'),
     isTruncated: summary.unsupported.length > MAX_LISTED_KEYWORDS,
   };
 }

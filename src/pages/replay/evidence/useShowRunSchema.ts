@@ -20,7 +20,7 @@ export function useShowRunSchema(run: ReplayRun): (side: SchemaSide, pointer: st
         kind: 'document',
         title: SIDE_LABELS[side],
         subtitle: 'As it was replayed',
-        source: { sha256 },
+        source: { sha256, isSchema: true },
         reveal: { pointer },
       }),
     );
