@@ -20,12 +20,12 @@ const FAULTY_DESCRIPTIONS = {
 };
 
 describe('the list', () => {
-  test('starts with the changes of operations and parameters', async () => {
+  test('starts with the groups that have the most severe changes', async () => {
     await renderSampleApiDiff();
 
     const headings = screen.getAllByRole('heading').map(heading => heading.props.children);
 
-    expect(headings.slice(0, 4)).toEqual(['Diff', 'Operations', 'Parameters', 'Required']);
+    expect(headings.slice(0, 4)).toEqual(['Diff', 'Required', 'Parameters', 'Constraint']);
   });
 
   test.each([
@@ -49,6 +49,44 @@ describe('the list', () => {
     });
 
     expect(screen.getByText('Breaks 1 response')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [['application/x-www-form-urlencoded'], 'not replayed: the body is not JSON'],
+    [
+      ['application/json', 'multipart/form-data'],
+      'no JSON payload has it, and other bodies are not replayed',
+    ],
+  ])('says that a body of %j is not replayed', async (mediaTypes, text) => {
+    const formatBody = maxLength => {
+      const body = { schema: { $ref: '#/components/schemas/Note' } };
+      const content = Object.fromEntries(mediaTypes.map(mediaType => [mediaType, body]));
+      const post = { ...createOperation({ response: {} }), requestBody: { content } };
+      const Note = { properties: { text: { maxLength } } };
+      return createDescriptionText({ '/notes': { post } }, { Note });
+    };
+
+    await renderDiff({
+      baseline: formatBody(9),
+      candidate: formatBody(5),
+      traffic: createHar([createCall('POST /notes', { response: {} })]),
+      isReplayed: true,
+    });
+
+    expect(screen.getByText(`POST /notes · ${text}`)).toBeOnTheScreen();
+  });
+
+  test('says nothing of payloads for an added operation', async () => {
+    await renderDiff({
+      baseline: createDescriptionText({}),
+      candidate: formatDescription({}),
+      traffic: createHar([createCall('GET /carts', { response: {} })]),
+      isReplayed: true,
+    });
+
+    expect(
+      screen.getByRole('button', { name: /New operation\. Safe\. operation at/ }),
+    ).toBeOnTheScreen();
   });
 
   test('can be searched by operation', async () => {

@@ -173,6 +173,18 @@ describe('the example', () => {
     expect(await screen.findByLabelText(/^Line, added/)).toBeOnTheScreen();
   });
 
+  test('its search can be cancelled', async () => {
+    const { services } = await renderDiff(AMOUNT_PROJECT);
+    services.engineWorker.pauseNextTask('findRowExample');
+    await pressControl(/^Tighten: amount/);
+
+    await screen.findByRole('button', { name: 'Cancel' });
+
+    await pressControl('Cancel');
+
+    expect(screen.getByText('The search was cancelled')).toBeOnTheScreen();
+  });
+
   test('can be searched for again after a failure', async () => {
     const { services } = await renderDiff({ candidate: '{"minimum":1}' });
     services.engineWorker.failNextTask('findRowExample');

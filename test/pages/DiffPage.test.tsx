@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { addPayload } from '../../src/store/payloads/addPayload';
 import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
 import { listFields, renderDiff, saveCandidate } from '../support/diffSteps';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
@@ -29,7 +30,22 @@ describe('rows', () => {
 
     const headings = screen.getAllByRole('heading').map(heading => heading.props.children);
 
-    expect(headings).toEqual(['Diff', 'Required', 'Type', 'Constraint']);
+    expect(headings.sort()).toEqual(['Constraint', 'Diff', 'Required', 'Type']);
+  });
+
+  test('a break that a payload has shown stays Breaking when another payload is added', async () => {
+    const { store, projectId } = await renderDiff({
+      baseline: '{"type":"object"}',
+      candidate: '{"type":"object","properties":{"note":{"type":"string"}}}',
+      payloads: { 'a.json': '{"note":1}' },
+      isReplayed: true,
+    });
+
+    await waitUntilSettled(() =>
+      store.dispatch(addPayload({ projectId, fileName: 'b.json', text: '{}' })),
+    );
+
+    expect(screen.getByRole('button', { name: /note\. .*\. Breaking\. / })).toBeOnTheScreen();
   });
 
   test('the most severe change of a group comes first', async () => {

@@ -1,6 +1,7 @@
-import type { OperationComparison } from '../../api/diff/types';
+import type { OperationComparison, SchemaSite } from '../../api/diff/types';
 import { findRoutes } from '../../api/findRoutes';
 import type { LoadedDescription } from '../../api/loadDescription';
+import { isJsonMediaType, JSON_MEDIA_TYPE, matchesRange } from '../../api/mediaTypes';
 import { listSortedIndexes } from '../../collections';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { memoize } from '../../memoize';
@@ -16,6 +17,19 @@ import { createUseLister, formatChangeUses, type SiteUse } from './createUseList
 import { findApiExample } from './findApiExample';
 import { rateTextValues } from './rateTextValues';
 import type { PreparedDiff } from './types';
+
+function allowsJson(mediaType: string): boolean {
+  return isJsonMediaType(mediaType) || matchesRange(mediaType, JSON_MEDIA_TYPE);
+}
+
+function classifyBodies(sites: SchemaSite[]): DiffRow['nonJsonBodies'] {
+  const bodies = sites.flatMap(site => site.mediaTypes ?? []);
+  const jsonCount = bodies.filter(({ baseline }) => allowsJson(baseline)).length;
+  if (jsonCount === bodies.length) {
+    return undefined;
+  }
+  return jsonCount === 0 ? 'all' : 'some';
+}
 
 /** Gives each row its operations, and the category `parameters` if no body reaches it. */
 function locateRows(
@@ -36,6 +50,7 @@ function locateRows(
       ...rateTextValues(row, sources, () => listUses(rowIndex)),
       category: sites.some(site => site.parameterName === null) ? row.category : 'parameters',
       operationIndexes: listSortedIndexes(sites.map(site => site.operationIndex)),
+      nonJsonBodies: classifyBodies(sites),
     };
   });
 }

@@ -36,6 +36,8 @@ export type DiffRow = {
   isUnproven?: true;
   /** Set for a keyword that its draft ignores beside `$ref`, so that no payload can show it. */
   isIgnored?: true;
+  /** Set when all or some of the bodies that it changes are not JSON, and so are never replayed. */
+  nonJsonBodies?: 'all' | 'some';
 };
 
 /** An operation of either version. */

@@ -9,14 +9,14 @@ import { setReplayFilter } from '../../../store/state/replaySlice';
 import { TONES } from '../../../theme/tones';
 import type { ChangeProps } from '../shared/ChangeGate';
 import { formatField } from '../shared/describeChange';
-import { explainUncheckedRow } from '../shared/explainMissingPayloads';
+import { explainUncheckedRow, needsPayloads } from '../shared/explainMissingPayloads';
 import { concernsBodyValidation } from '../shared/listChanges';
 import { listPayloadGroups, type PayloadGroup } from '../shared/listPayloadGroups';
 import { ExampleRow } from './ExampleRow';
 import { MissingPayloadsRow } from './MissingPayloadsRow';
 
 /** The payloads of a change, each group leading to Replay, and its example. */
-export function EvidenceSection({ change, diff }: ChangeProps): ReactElement {
+export function EvidenceSection({ change, diff }: ChangeProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const { row } = change;
   const groups = listPayloadGroups(change, diff.impact);
@@ -30,6 +30,9 @@ export function EvidenceSection({ change, diff }: ChangeProps): ReactElement {
     dispatch(showLinkedSection('replay'));
   }
 
+  if (isChecked && groups.length === 0 && !needsPayloads(row)) {
+    return null;
+  }
   return (
     <>
       <SectionHeading title="Evidence" />

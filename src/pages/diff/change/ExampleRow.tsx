@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { LinkButton } from '../../../Components/controls/LinkButton';
+import { useIsProgressDue } from '../../../Components/hooks/useIsProgressDue';
 import { ListRow } from '../../../Components/layout/ListRow';
 import type { ExplainedCounterexample } from '../../../store/diff/types';
 import { useAppDispatch } from '../../../store/hooks';
 import { pushDetail } from '../../../store/state/navigationSlice';
+import { spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import { describeExample, NO_EXAMPLE_MESSAGE, NO_EXAMPLE_TITLE } from '../example/describeExample';
@@ -18,20 +21,40 @@ function describeOrigin({ sourceFileName, route }: ExplainedCounterexample): str
   return route === null ? 'Built from your payloads' : 'Built from your traffic';
 }
 
+function SearchingRow({ onCancel }: { onCancel(): void }): ReactElement {
+  const { colors } = useTheme();
+  const isProgressDue = useIsProgressDue();
+  return (
+    <ListRow
+      icon="flask-outline"
+      title="Searching for an example"
+      subtitle="One that only one version accepts"
+      trailing={<ActivityIndicator aria-hidden color={colors.accent} />}
+      accessory={
+        isProgressDue && <LinkButton label="Cancel" onPress={onCancel} style={styles.cancel} />
+      }
+    />
+  );
+}
+
 export function ExampleRow({ change }: { change: Change }): ReactElement {
   const dispatch = useAppDispatch();
-  const { colors } = useTheme();
-  const search = useCounterexample(change);
+  const [isCancelled, setIsCancelled] = useState(false);
+  const search = useCounterexample(isCancelled ? null : change);
 
-  if (search.status === 'loading') {
+  if (isCancelled) {
     return (
       <ListRow
-        icon="flask-outline"
-        title="Searching for an example"
-        subtitle="One that only one version accepts"
-        trailing={<ActivityIndicator aria-hidden color={colors.accent} />}
+        icon="refresh"
+        iconColor="accent"
+        title="Search for an example again"
+        subtitle="The search was cancelled"
+        onPress={() => setIsCancelled(false)}
       />
     );
+  }
+  if (search.status === 'loading') {
+    return <SearchingRow onCancel={() => setIsCancelled(true)} />;
   }
   if (search.status === 'error') {
     return (
@@ -60,3 +83,5 @@ export function ExampleRow({ change }: { change: Change }): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ cancel: { paddingRight: spacing.lg } });

@@ -5,15 +5,16 @@ import { useAppDispatch } from '../../../store/hooks';
 import { showLinkedSection } from '../../../store/state/navigationSlice';
 import { useReplay } from '../../shared/replay/useReplay';
 import type { ChangeProps } from '../shared/ChangeGate';
-import { explainMissingPayloads } from '../shared/explainMissingPayloads';
+import { explainMissingPayloads, explainUnreplayedRow } from '../shared/explainMissingPayloads';
 
 /** Says why a change has no payloads, and offers what would find some. */
 export function MissingPayloadsRow({ change, diff }: ChangeProps): ReactElement {
   const dispatch = useAppDispatch();
   const { isReplaying, startReplay } = useReplay();
   const { status } = diff.impact;
+  const isReplayable = explainUnreplayedRow(change.row) === null;
 
-  if (status === 'noPayloads') {
+  if (isReplayable && status === 'noPayloads') {
     return (
       <ListRow
         icon="file-plus-outline"
@@ -24,7 +25,7 @@ export function MissingPayloadsRow({ change, diff }: ChangeProps): ReactElement 
       />
     );
   }
-  if (status === 'needsReplay') {
+  if (isReplayable && status === 'needsReplay') {
     return (
       <ListRow
         icon="play-circle-outline"

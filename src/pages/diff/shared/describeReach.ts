@@ -3,7 +3,11 @@ import type { ComparedOperation, DiffRow } from '../../../engine/diff/rows/types
 import { capitalize } from '../../../engine/text/capitalize';
 import { formatQuantity } from '../../../models/formatCount';
 import type { Tone } from '../../../theme/tones';
-import { explainMissingPayloads, explainUncheckedRow } from './explainMissingPayloads';
+import {
+  explainMissingPayloads,
+  explainUncheckedRow,
+  needsPayloads,
+} from './explainMissingPayloads';
 import { type Change, countAffectedPayloads, concernsBodyValidation } from './listChanges';
 import { listPayloadGroups } from './listPayloadGroups';
 import type { ObservedDiff } from './useObservedDiff';
@@ -33,7 +37,7 @@ function describeTraffic(change: Change, diff: ObservedDiff): Note {
   }
   const group = listPayloadGroups(change, diff.impact).at(0);
   if (group === undefined) {
-    return { text: explainMissingPayloads(row, diff), tone: 'neutral' };
+    return { text: needsPayloads(row) ? explainMissingPayloads(row, diff) : '', tone: 'neutral' };
   }
   if (group.tone !== null) {
     return { text: group.text, tone: group.tone };

@@ -25,13 +25,31 @@ export function explainUncheckedRow(row: DiffRow, diff: ObservedDiff): string | 
   return isUncheckedFormatChange(row, diff.checksFormats) ? 'format is not checked' : null;
 }
 
+/** Why no payload can ever have the value that a row changes, in lower case. Null when one can. */
+export function explainUnreplayedRow({ category, nonJsonBodies }: DiffRow): string | null {
+  if (category === 'parameters') {
+    return 'values are not replayed';
+  }
+  return nonJsonBodies === 'all' ? 'not replayed: the body is not JSON' : null;
+}
+
+/** False for an addition or a deprecation outside the schemas, which no payload could contradict. */
+export function needsPayloads({ category, severity }: DiffRow): boolean {
+  return category !== 'operations' || severity !== 'safe';
+}
+
 /** Why the current replay has no payload for a row that it can check, in lower case. */
 export function explainMissingPayloads(row: DiffRow, { operations }: ObservedDiff): string {
   if (operations !== null && row.operationIndexes.some(index => operations[index].fault !== null)) {
     return 'not fully checked';
   }
-  if (row.category === 'parameters') {
-    return 'values are not replayed';
+  // A call without a JSON body leaves no payload, so the traffic may have had such a call.
+  if (row.category === 'operations') {
+    return 'not seen in calls with a JSON body';
   }
-  return row.category === 'operations' ? 'no payload shows it' : 'no payload has it';
+  const absence =
+    row.nonJsonBodies === 'some'
+      ? 'no JSON payload has it, and other bodies are not replayed'
+      : 'no payload has it';
+  return explainUnreplayedRow(row) ?? absence;
 }

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../../engine/collections';
 import type { DiffRow, RowCategory } from '../../../engine/diff/rows/types';
 import type { Severity } from '../../../engine/diff/types';
 import {
@@ -15,7 +16,7 @@ export type Change = {
   impact: EntryImpact | undefined;
 };
 
-/** In display order. */
+/** In display order, among groups whose first changes rank the same. */
 export const CATEGORY_TITLES: Record<RowCategory, string> = {
   operations: 'Operations',
   parameters: 'Parameters',
@@ -39,21 +40,34 @@ export function countAffectedPayloads({ row, impact }: Change): number {
 
 function compareChanges(left: Change, right: Change): number {
   return (
-    CATEGORIES.indexOf(left.row.category) - CATEGORIES.indexOf(right.row.category) ||
     SEVERITIES.indexOf(left.severity) - SEVERITIES.indexOf(right.severity) ||
     countAffectedPayloads(right) - countAffectedPayloads(left) ||
+    CATEGORIES.indexOf(left.row.category) - CATEGORIES.indexOf(right.row.category) ||
     left.rowIndex - right.rowIndex
   );
 }
 
-/** Orders by category, then by severity, then by the count of affected payloads. */
-export function listChanges(rows: DiffRow[], impact: DiffImpact): Change[] {
-  return rows
-    .map((row, rowIndex) => ({
+/** Orders by severity and then by affected payloads. Each category stays together, at its first change. */
+export function sortChanges(changes: Change[]): Change[] {
+  const groups = new Map<RowCategory, Change[]>();
+  for (const change of changes.slice().sort(compareChanges)) {
+    getOrInsert(groups, change.row.category, () => []).push(change);
+  }
+  return Array.from(groups.values()).flat();
+}
+
+/** `severityImpact` decides the severities. It is `impact`, unless the replay is stale. */
+export function listChanges(
+  rows: DiffRow[],
+  impact: DiffImpact,
+  severityImpact = impact,
+): Change[] {
+  return sortChanges(
+    rows.map((row, rowIndex) => ({
       row,
       rowIndex,
-      severity: getRowSeverity(row, impact[rowIndex]),
+      severity: getRowSeverity(row, severityImpact[rowIndex]),
       impact: impact[rowIndex],
-    }))
-    .sort(compareChanges);
+    })),
+  );
 }

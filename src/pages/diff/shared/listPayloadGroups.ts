@@ -77,6 +77,11 @@ export function listPayloadGroups(change: Change, impactState: ImpactState): Pay
     payloadIds.flatMap(payloadId => impactState.resultsById.get(payloadId) ?? []);
   const broken = listResults(change.impact.brokenPayloadIds);
   const recovered = listResults(change.impact.recoveredPayloadIds);
+  const carrying = listResults(change.impact.carryingPayloadIds);
+  const brokenIds = new Set(change.impact.brokenPayloadIds);
+  const repeatsBroken =
+    carrying.length === broken.length &&
+    carrying.every(({ payloadId }) => brokenIds.has(payloadId));
   const isAboutOperation = change.row.category === 'operations';
   // Without its operation or status, a response is lost to the client, and not the sender's to fix.
   const isBroken = ({ role }: ReplayResult): boolean =>
@@ -86,7 +91,7 @@ export function listPayloadGroups(change: Change, impactState: ImpactState): Pay
     [RECOVERED_OUTGOING, recovered.filter(result => result.role !== 'incoming')],
     [BROKEN_OUTGOING, broken.filter(result => !isBroken(result))],
     [RECOVERED, recovered.filter(result => result.role === 'incoming')],
-    [isAboutOperation ? CALLING : CARRYING, listResults(change.impact.carryingPayloadIds)],
+    [isAboutOperation ? CALLING : CARRYING, repeatsBroken ? [] : carrying],
   ];
   return groups
     .filter(([, results]) => results.length > 0)

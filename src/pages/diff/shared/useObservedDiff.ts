@@ -1,6 +1,9 @@
 import { useMemo } from 'react';
 import type { ComparedOperation, FormattedDiff } from '../../../engine/diff/rows/types';
+import { getDiffImpact } from '../../../models/diffImpact';
 import { areFormatsChecked } from '../../../models/schemaOptions';
+import { useAppSelector } from '../../../store/hooks';
+import { selectUnaffectedResults } from '../../../store/replay/replaySelectors';
 import { useProject } from '../../shared/queries/workspaceHooks';
 import { type Change, listChanges } from './listChanges';
 import { type ImpactState, useImpact } from './useImpact';
@@ -16,17 +19,22 @@ export type ObservedDiff = {
 
 export function useObservedDiff(diff: FormattedDiff): ObservedDiff {
   const impact = useImpact(diff);
+  // A break that a payload has shown must not read Safe again because another payload was added.
+  const unaffectedResults = useAppSelector(selectUnaffectedResults);
   const { schemaOptions } = useProject();
   // A description is always read with the full profile.
   const checksFormats =
     diff.operations === null ? areFormatsChecked(schemaOptions) : schemaOptions.checksFormats;
   return useMemo(
     () => ({
-      changes: listChanges(diff.rows, impact.status === 'ready' ? impact.value : {}),
+      changes:
+        impact.status === 'ready'
+          ? listChanges(diff.rows, impact.value)
+          : listChanges(diff.rows, {}, getDiffImpact(unaffectedResults)),
       operations: diff.operations,
       impact,
       checksFormats,
     }),
-    [diff, impact, checksFormats],
+    [diff, impact, unaffectedResults, checksFormats],
   );
 }
