@@ -33,7 +33,7 @@ function decodeProject({ counts, findings, ...row }: ProjectRow): Project {
     ...row,
     replayStale: row.replayStale === 1,
     schemaOptions: JSON.parse(row.schemaOptions),
-    verdictCounts: run && run.counts,
+    verdictCounts: run && run.findings.checkedCounts,
     outcome: run && getOutcome(run),
   };
 }

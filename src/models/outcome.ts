@@ -11,11 +11,16 @@ import {
 
 export type OutcomeKind = 'not_checked' | 'breaking' | 'needs_review' | 'compatible';
 
-/** `headline` and the sentences in `details` are text for users. */
-export type Outcome = { kind: OutcomeKind; headline: string; details: string[] };
+/** `coverage` is about the payloads that could not show a regression. */
+export type OutcomeTopic = 'payloads' | 'changes' | 'operations' | 'coverage';
 
-/** A finding, whether the run has it, and the outcome that it calls for. */
-type Rule = [isMet: boolean, kind: OutcomeKind, text: string];
+type OutcomeDetail = { topic: OutcomeTopic; sentence: string };
+
+/** `headline` and the sentences in `details` are text for users. */
+export type Outcome = { kind: OutcomeKind; headline: string; details: OutcomeDetail[] };
+
+/** A finding, and whether the run has it. */
+type Rule = [isMet: boolean, topic: OutcomeTopic, text: string];
 
 const NO_CHANGES: ChangeCounts = { breaking: 0, unexercised: 0, review: 0, safe: 0 };
 
@@ -77,30 +82,53 @@ function describeRecovered({ outgoingCounts: { recovered } }: RunFindings): stri
   return recovered === 0 ? [] : [`Old readers reject ${payloads} that the candidate allows.`];
 }
 
+/** For breaking changes that are all exercised. Null when the regressions already tell of them. */
+function describeExercisedChanges(findings: RunFindings, breakingCount: number): string | null {
+  const { checkedCounts, outgoingCounts, outgoingBreakingIndexes } = findings;
+  const changes = formatQuantity(breakingCount, 'breaking change');
+  if (outgoingBreakingIndexes.length === breakingCount) {
+    const verb = breakingCount === 1 ? 'affects' : 'affect';
+    return `${changes} ${verb} ${formatQuantity(outgoingCounts.affected, 'payload')}`;
+  }
+  if (outgoingBreakingIndexes.length > 0) {
+    return `${changes} that payloads exercise`;
+  }
+  return checkedCounts.regression > outgoingCounts.regression
+    ? null
+    : `${changes} that payloads violate`;
+}
+
+/** The first text has the count of all breaking changes, which is the one that the Diff shows. */
+function describeBreakingChanges(findings: RunFindings): string[] {
+  const { breaking, unexercised } = findings.changeCounts ?? NO_CHANGES;
+  const changes = formatQuantity(breaking, 'breaking change');
+  if (breaking === 0) {
+    return [];
+  }
+  if (unexercised === breaking) {
+    return [`${changes} that no payload exercises`];
+  }
+  if (unexercised > 0) {
+    return [changes, `No payload exercises ${formatCount(unexercised)} of them`];
+  }
+  const text = describeExercisedChanges(findings, breaking);
+  return text === null ? [] : [text];
+}
+
 function listBreakingRules(findings: RunFindings): Rule[] {
-  const { checkedCounts, changeCounts, outgoingCounts } = findings;
-  const { breaking, unexercised } = changeCounts ?? NO_CHANGES;
-  const outgoingChangeCount = findings.outgoingBreakingIndexes.length;
-  const regressionCount = checkedCounts.regression - outgoingCounts.regression;
-  const violatedCount = breaking - unexercised - outgoingChangeCount;
+  const regressionCount = findings.checkedCounts.regression - findings.outgoingCounts.regression;
   return [
-    [regressionCount > 0, 'breaking', `${formatQuantity(regressionCount, 'payload')} would break`],
-    [
-      outgoingChangeCount > 0,
-      'breaking',
-      `${formatClause(outgoingChangeCount, 'breaking change', 'affects', 'affect')} ${formatQuantity(outgoingCounts.affected, 'payload')}`,
-    ],
-    [
-      regressionCount === 0 && violatedCount > 0,
-      'breaking',
-      `${formatQuantity(violatedCount, 'breaking change')} that payloads violate`,
-    ],
-    [
-      unexercised > 0,
-      'breaking',
-      `${formatQuantity(unexercised, 'breaking change')} that no payload exercises`,
-    ],
+    [regressionCount > 0, 'payloads', `${formatQuantity(regressionCount, 'payload')} would break`],
+    ...describeBreakingChanges(findings).map((text): Rule => [true, 'changes', text]),
   ];
+}
+
+/** Beside incoming regressions it adds the total, which is the count of the verdict. */
+function describeOutgoingRegressions({ checkedCounts, outgoingCounts }: RunFindings): string {
+  const text = `${formatClause(outgoingCounts.regression, 'outgoing payload', 'fails', 'fail')} the candidate`;
+  return checkedCounts.regression > outgoingCounts.regression
+    ? `${text} too, which makes ${formatQuantity(checkedCounts.regression, 'regression')}`
+    : text;
 }
 
 /** Says why no payload passes the baseline, which `checkedCounts` must show. */
@@ -119,27 +147,23 @@ function listReviewRules(findings: RunFindings): Rule[] {
   return [
     [
       passingCount === 0 && sumVerdictCounts(checkedCounts) > 0,
-      'needs_review',
+      'payloads',
       describeMissingPass(checkedCounts),
     ],
-    [
-      outgoingCounts.regression > 0,
-      'needs_review',
-      `${formatClause(outgoingCounts.regression, 'outgoing payload', 'fails', 'fail')} the candidate`,
-    ],
-    [review > 0, 'needs_review', `${formatClause(review, 'change', 'needs', 'need')} review`],
+    [outgoingCounts.regression > 0, 'payloads', describeOutgoingRegressions(findings)],
+    [review > 0, 'changes', `${formatClause(review, 'change', 'needs', 'need')} review`],
     [
       failClosedCount > 0,
-      'needs_review',
+      'operations',
       `${formatClause(failClosedCount, 'operation', 'fails', 'fail')} closed`,
     ],
-    [
-      operationCounts?.total === 0,
-      'needs_review',
-      'Neither description has an operation to compare',
-    ],
-    [changeCounts === null, 'needs_review', 'Replay again to check the schema changes'],
+    [operationCounts?.total === 0, 'changes', 'Neither description has an operation to compare'],
+    [changeCounts === null, 'changes', 'Replay again to check the schema changes'],
   ];
+}
+
+function createDetails(topic: OutcomeTopic, sentences: string[]): OutcomeDetail[] {
+  return sentences.map(sentence => ({ topic, sentence }));
 }
 
 /** The one judgement of a run. Every screen and report shows it, and none computes its own. */
@@ -150,24 +174,31 @@ export function getOutcome({ counts, findings }: Pick<ReplayRun, 'counts' | 'fin
     return { kind: 'not_checked', headline, details: [] };
   }
   if (isCandidateEmpty) {
-    const details = ['An empty schema accepts any JSON, so nothing can break.'];
+    const details = createDetails('changes', [
+      'An empty schema accepts any JSON, so nothing can break.',
+    ]);
     return { kind: 'not_checked', headline: 'Not checked: the candidate is empty', details };
   }
-  const [mostSevere, ...others] = [...listBreakingRules(findings), ...listReviewRules(findings)]
-    .filter(([isMet]) => isMet)
-    .map(([, kind, text]) => ({ kind, text }));
+  const breakingRules = listBreakingRules(findings).filter(([isMet]) => isMet);
+  const reviewRules = listReviewRules(findings).filter(([isMet]) => isMet);
+  const [mostSevere, ...others] = [...breakingRules, ...reviewRules];
   const details = [
-    ...others.map(({ text }) => `${text}.`),
-    ...describeRecovered(findings),
-    ...describeCoverage(counts, findings),
+    ...others.map(([, topic, text]) => ({ topic, sentence: `${text}.` })),
+    ...createDetails('payloads', describeRecovered(findings)),
+    ...createDetails('coverage', describeCoverage(counts, findings)),
   ];
   if (mostSevere !== undefined) {
-    return { kind: mostSevere.kind, headline: mostSevere.text, details };
+    const [, , headline] = mostSevere;
+    return { kind: breakingRules.length > 0 ? 'breaking' : 'needs_review', headline, details };
   }
   const headline = changeCounts?.safe === 0 ? 'No changes to validation' : 'No breaking changes';
   return { kind: 'compatible', headline, details };
 }
 
+export function formatOutcomeDetails(details: OutcomeDetail[]): string {
+  return details.map(({ sentence }) => sentence).join(' ');
+}
+
 export function formatOutcomeSentence({ headline, details }: Outcome): string {
-  return [`${headline}.`, ...details].join(' ');
+  return `${headline}. ${formatOutcomeDetails(details)}`.trimEnd();
 }

@@ -11,7 +11,7 @@ export type Project = {
   replayStale: boolean;
   schemaOptions: ProjectSchemaOptions;
   payloadCount: number;
-  /** This and `outcome` describe the latest replay run. */
+  /** This and `outcome` describe the latest replay run, without the operations that fail closed. */
   verdictCounts: VerdictCounts | null;
   outcome: Outcome | null;
 };

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { selectLocation, selectSchemaReveal } from '../../src/store/state/navigationSlice';
+import { createHar } from '../support/harFixtures';
 import {
   pressControl,
   renderWorkspace,
@@ -7,7 +8,12 @@ import {
   typeText,
   waitUntilSettled,
 } from '../support/renderApp';
-import { SHOP_API } from '../support/replayApiFixtures';
+import {
+  createCall,
+  createDescriptionText,
+  createOperation,
+  SHOP_API,
+} from '../support/replayApiFixtures';
 
 const COVERAGE = /Traffic covers 5 of 7 operations/;
 
@@ -22,8 +28,8 @@ function listResults() {
     .map(row => row.props.accessibilityLabel.replace(/^.*?, ([\w ]+)\. .*\. /, '$1: '));
 }
 
-async function openEvidence(searchText: string, verdictLabel: string) {
-  const app = await renderReplay();
+async function openEvidence(searchText: string, verdictLabel: string, options = {}) {
+  const app = await renderReplay(options);
   await typeText('Search results', searchText);
   await pressControl(new RegExp(`, ${verdictLabel}\\. `));
   await screen.findByText('Fingerprints (SHA-256)');
@@ -200,4 +206,52 @@ describe('Evidence', () => {
 
     expect(screen.queryByRole('button', { name: 'Draft a patch' })).toBeNull();
   });
+});
+
+describe('a cause in several bodies', () => {
+  function renderRepeatedCause() {
+    const createText = schema =>
+      createDescriptionText({
+        '/orders': { post: createOperation({ request: schema, response: schema }) },
+      });
+    return renderReplay({
+      baseline: createText({}),
+      candidate: createText({ required: ['id'] }),
+      traffic: createHar([createCall('POST /orders', { request: {}, response: {} })]),
+    });
+  }
+
+  test('is one row', async () => {
+    await renderRepeatedCause();
+
+    expect(
+      screen.getAllByRole('button', { name: /^\(root\) must have property "id"/ }),
+    ).toHaveLength(1);
+  });
+
+  test('leads to the payloads of each body', async () => {
+    await renderRepeatedCause();
+    await pressControl(/In 2 bodies of the API: 2 payloads$/);
+
+    await pressControl(/· POST \/orders request: 1 payload$/);
+
+    expect(listResults()).toEqual(['Regression: POST /orders request']);
+  });
+});
+
+test('the evidence of a removed operation leads to its changes', async () => {
+  await openEvidence('/coupons', 'Regression');
+
+  await pressControl('See changes');
+
+  expect(await screen.findByText('Operation · 1 change')).toBeOnTheScreen();
+});
+
+test('a link into a minified description opens that part by itself', async () => {
+  const baseline = JSON.stringify(JSON.parse(SHOP_API.baseline));
+  const { store } = await openEvidence('/coupons', 'Regression', { baseline });
+
+  await pressControl(/^Show .* in the baseline$/);
+
+  expect(selectLocation(store.getState()).details.at(-1).detail.kind).toBe('document');
 });

@@ -106,8 +106,13 @@ describe('a run from version 2', () => {
       kind: 'breaking',
       headline: '1 payload would break',
       details: [
-        '1 breaking change that no payload exercises.',
-        '1 payload fails the baseline, so it could not show a regression. Of those, 1 has new errors.',
+        { topic: 'changes', sentence: '2 breaking changes.' },
+        { topic: 'changes', sentence: 'No payload exercises 1 of them.' },
+        {
+          topic: 'coverage',
+          sentence:
+            '1 payload fails the baseline, so it could not show a regression. Of those, 1 has new errors.',
+        },
       ],
     });
   });

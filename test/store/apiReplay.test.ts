@@ -23,6 +23,7 @@ async function replayProject(seed) {
   const runAddress = { projectId, runId: replay.run.id };
   return {
     ...replay,
+    project,
     outcome: [project.outcome.kind, formatOutcomeSentence(project.outcome)],
     changes: await listRunChanges(database, runAddress),
     operations: await listRunOperations(database, runAddress),
@@ -64,6 +65,28 @@ describe('the outcome of an API', () => {
     ]);
 
     expect(outcome).toEqual(['breaking', '1 breaking change affects 2 payloads.']);
+  });
+
+  test('adds up the incoming and the outgoing regressions', async () => {
+    const { outcome } = await replayOrders(
+      { request: WITH_OPTIONAL_ID, response: WITH_OPTIONAL_ID },
+      { request: WITH_ID, response: WITH_ID },
+      [createCall('POST /orders', { request: {}, response: {} })],
+    );
+
+    expect(outcome[1]).toBe(
+      '1 payload would break. 1 outgoing payload fails the candidate too, which makes 2 regressions.',
+    );
+  });
+
+  test('counts all breaking changes when only some are exercised', async () => {
+    const { outcome } = await replayOrders(
+      { request: WITH_OPTIONAL_ID, response: WITH_ID },
+      { request: WITH_ID, response: {} },
+      [createCall('POST /orders', { response: { id: 1 } })],
+    );
+
+    expect(outcome[1]).toBe('2 breaking changes. No payload exercises 1 of them.');
   });
 
   test('says that old readers reject a recovered response', async () => {
@@ -138,6 +161,10 @@ describe('an operation that fails closed', () => {
     expect(sentence).toContain(
       '1 operation fails closed. 1 payload is in an operation that fails closed, so it could not show a regression.',
     );
+  });
+
+  test('adds no regression to the project card', async () => {
+    expect((await replayBrokenOperation()).project.verdictCounts.regression).toBe(0);
   });
 
   test('gives no causes', async () => {

@@ -14,6 +14,7 @@ export type RowProps = {
   accessibilityHint?: string;
   hasChevron?: boolean;
   isSelected?: boolean;
+  isExpanded?: boolean;
   isDisabled?: boolean;
   /** A control of its own, such as a menu button. It is beside the row's target, not inside it. */
   accessory?: ReactNode;
@@ -29,6 +30,7 @@ export function Row({
   accessibilityHint,
   hasChevron,
   isSelected,
+  isExpanded,
   isDisabled,
   accessory,
   style,
@@ -42,6 +44,7 @@ export function Row({
           feedback="highlight"
           aria-label={accessibilityLabel}
           aria-selected={isSelected}
+          aria-expanded={isExpanded}
           accessibilityHint={accessibilityHint}
           isDisabled={isDisabled}
           onPress={() => onPress()}

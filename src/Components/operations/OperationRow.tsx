@@ -15,7 +15,7 @@ type OperationRowProps = Omit<RowProps, 'children'> & {
   subtitle?: string;
   /** Before the chevron, such as "88" or "31 of 71". */
   countText?: string;
-  /** Below the path and the subtitle, such as a VerdictBar. */
+  /** Below the path, the subtitle and the count, such as a VerdictBar. */
   children?: ReactNode;
 };
 
@@ -42,27 +42,32 @@ export function OperationRow({
   return (
     <Row accessibilityLabel={label} hasChevron={rowProps.onPress !== undefined} {...rowProps}>
       {!hasLargeText && <MethodLabel method={method} />}
-      <View style={styles.texts}>
-        {hasLargeText && <MethodLabel method={method} />}
-        <Text variant="code">
-          {formatWrappablePointer(path)}
-          {suffix !== '' && <Text variant="code" color="textSecondary">{` ${suffix}`}</Text>}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
+      <View style={styles.column}>
+        <View style={styles.heading}>
+          <View style={styles.column}>
+            {hasLargeText && <MethodLabel method={method} />}
+            <Text variant="code">
+              {formatWrappablePointer(path)}
+              {suffix !== '' && <Text variant="code" color="textSecondary">{` ${suffix}`}</Text>}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="textSecondary">
+                {subtitle}
+              </Text>
+            ) : null}
+            {hasLargeText && count}
+          </View>
+          {!hasLargeText && count}
+        </View>
         {children ? <View style={styles.content}>{children}</View> : null}
-        {hasLargeText && count}
       </View>
-      {!hasLargeText && count}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1, gap: spacing.xxs },
+  column: { flex: 1, gap: spacing.xxs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   content: { paddingVertical: spacing.xxs },
   count: { flexShrink: 0 },
 });

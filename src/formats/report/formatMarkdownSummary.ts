@@ -38,7 +38,7 @@ export function formatMarkdownHeader(summary: ReportSummary): string {
     ...SCHEMA_SIDES.flatMap(side => formatFailClosedWarning(summary.run, side)),
     ...formatOperationWarning(summary),
     ...(summary.isStale ? [STALE_WARNING] : []),
-    [`**${headline}.**`, ...details].join(' '),
+    [`**${headline}.**`, ...details.map(({ sentence }) => sentence)].join(' '),
     ...(isChecked ? [formatCountTable(summary)] : []),
     `Scope: ${formatScope(summary.scope)}`,
     ...(isChecked ? formatFindings(summary) : []),
@@ -92,9 +92,15 @@ function formatFailClosedWarning(run: ReplayRun, side: SchemaSide): string[] {
   return [[`> ${warning}`, '>', ...lines.map(line => `> ${line}`)].join('\n')];
 }
 
-function formatCountTable({ run, scope, scopeCounts }: ReportSummary): string {
+function formatCountTable(summary: ReportSummary): string {
+  const { run, scope } = summary;
   const isFiltered = scope.kind !== 'all';
-  const columns = isFiltered ? [run.counts, scopeCounts] : [run.counts];
+  const runColumn = { all: run.counts, checked: run.findings.checkedCounts };
+  const scopeColumn = { all: summary.scopeCounts, checked: summary.scopeCheckedCounts };
+  const columns = isFiltered ? [runColumn, scopeColumn] : [runColumn];
+  const uncheckedCounts = columns.map(
+    ({ all, checked }) => sumVerdictCounts(all) - sumVerdictCounts(checked),
+  );
   const rows = [
     isFiltered ? ['Verdict', 'Payloads', 'In this report'] : ['Verdict', 'Payloads'],
     ['---', ...columns.map(() => '---:')],
@@ -102,8 +108,9 @@ function formatCountTable({ run, scope, scopeCounts }: ReportSummary): string {
       verdict => verdict !== 'unmatched' || run.findings.operationCounts !== null,
     ).map(verdict => [
       VERDICT_LABELS[verdict],
-      ...columns.map(counts => formatCount(counts[VERDICT_COUNT_KEYS[verdict]])),
+      ...columns.map(({ checked }) => formatCount(checked[VERDICT_COUNT_KEYS[verdict]])),
     ]),
+    ...(uncheckedCounts[0] > 0 ? [['Not checked', ...uncheckedCounts.map(formatCount)]] : []),
   ];
   return rows.map(cells => `| ${cells.join(' | ')} |`).join('\n');
 }

@@ -34,6 +34,8 @@ export type ReportSummary = {
   scope: ReportScope;
   /** The verdicts of the results in the scope. `run.counts` covers the whole run. */
   scopeCounts: VerdictCounts;
+  /** The same without the payloads of operations that fail closed. */
+  scopeCheckedCounts: VerdictCounts;
   /** The most frequent causes in the scope, the most frequent first. */
   causes: CauseSummary[];
   /** The number of distinct causes in the scope, which can exceed `causes.length`. */

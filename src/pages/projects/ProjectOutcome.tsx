@@ -4,6 +4,7 @@ import { Icon } from '../../Components/primitives/Icon';
 import { Tag } from '../../Components/primitives/Tag';
 import { Text } from '../../Components/primitives/Text';
 import { getOutcomeAppearance } from '../../Components/verdicts/outcomeAppearance';
+import { formatOutcomeDetails } from '../../models/outcome';
 import type { Project } from '../../models/project';
 import { spacing } from '../../theme/metrics';
 import { TONES } from '../../theme/tones';
@@ -25,7 +26,7 @@ export function ProjectOutcome({ project }: { project: Project }): ReactElement 
         </Text>
         {outcome.details.length > 0 && (
           <Text variant="caption" color="textSecondary">
-            {outcome.details.join('\n')}
+            {formatOutcomeDetails(outcome.details)}
           </Text>
         )}
       </View>

@@ -21,6 +21,7 @@ import { formatCause } from '../../models/labels';
 import { getOutcome } from '../../models/outcome';
 import {
   countVerdicts,
+  isChecked,
   filterResults,
   type ReplayFilter,
   type ReplayResult,
@@ -107,6 +108,7 @@ export async function readReport(
     uncheckedFormats,
     scope: getScope(filter, declaredNameSet),
     scopeCounts: countVerdicts(results.map(result => result.verdict)),
+    scopeCheckedCounts: countVerdicts(results.filter(isChecked).map(result => result.verdict)),
     causes: causes.slice(0, MAX_CAUSE_COUNTS[format]),
     causeCount: causes.length,
   };

@@ -57,6 +57,7 @@ export function createReport(format, { results = [createResult()], run = {}, ...
     uncheckedFormats: [],
     scope: { kind: 'all' },
     scopeCounts,
+    scopeCheckedCounts: scopeCounts,
     causes: [],
     causeCount: overrides.causes?.length ?? 0,
     run: {

@@ -5,6 +5,7 @@ import {
   createCall,
   createDescriptionText,
   createOperation,
+  SHOP_API,
 } from '../../support/replayApiFixtures';
 import { readQuery, startStoreWithProject } from '../../support/startStore';
 
@@ -48,3 +49,16 @@ test('an API in a project with the subset profile is reported with the full prof
     uncheckedFormats: ['money'],
   });
 });
+
+test.each(['| Regression | 3 |', '| Not checked | 1 |'])(
+  'the verdict table sets an operation that fails closed apart: %s',
+  async tableRow => {
+    const { store, projectId } = await startStoreWithProject(SHOP_API);
+    await store.dispatch(runReplay({ projectId })).unwrap();
+
+    const request = { projectId, format: 'markdown', filter: { kind: 'all' } };
+    const { text } = await readQuery(store, reportPreviewQuery, request);
+
+    expect(text).toContain(tableRow);
+  },
+);

@@ -18,15 +18,16 @@ type EvidenceActionBarProps = {
   onDraftPatch(error: EvidenceError): void;
 };
 
-/** The primary button, if there is one, makes the payload pass the candidate. */
+/** The primary button, if there is one, leads to what makes the payload pass the candidate. */
 export function EvidenceActionBar({
-  result: { payloadId, verdict },
+  result: { payloadId, verdict, route },
   patchableError,
   onDraftPatch,
 }: EvidenceActionBarProps): ReactElement {
   const dispatch = useAppDispatch();
   const { openPicker, dialog } = useAssignPayloads();
   const hasIcons = !useLayout().isNarrow;
+  const unroutedOperation = route?.missingSide === 'candidate' ? route.operation : null;
   return (
     <BottomActionBar>
       <ButtonRow minButtonWidth={MIN_BUTTON_WIDTHS[hasIcons ? 'withIcon' : 'withoutIcon']}>
@@ -36,6 +37,17 @@ export function EvidenceActionBar({
           label="Edit payload"
           onPress={() => dispatch(pushDetail({ kind: 'payloadEditor', payloadId }))}
         />
+        {unroutedOperation && (
+          <Button
+            icon={hasIcons ? 'compare-horizontal' : undefined}
+            label="See changes"
+            onPress={() =>
+              dispatch(
+                pushDetail({ kind: 'operationChanges', operationKey: unroutedOperation.key }),
+              )
+            }
+          />
+        )}
         {verdict === 'unmatched' && (
           <Button
             icon={hasIcons ? 'link-variant' : undefined}

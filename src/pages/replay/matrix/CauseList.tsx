@@ -4,7 +4,6 @@ import { Card } from '../../../Components/layout/Card';
 import { Row } from '../../../Components/layout/Row';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { Icon } from '../../../Components/primitives/Icon';
-import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import { encodeCause } from '../../../engine/causes/findCauses';
 import type { Cause } from '../../../engine/causes/types';
@@ -14,18 +13,13 @@ import type { LatestReplay } from '../../../models/workspace';
 import { readCausePayloadIds } from '../../../store/replay/readCausePayloadIds';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
-import { CauseText } from './CauseText';
+import { CauseGroupRows } from './CauseGroupRows';
+import { groupCauses } from './groupCauses';
 import { useSetFilter } from './useSetFilter';
 
 const COLLAPSED_CAUSE_COUNTS = { short: 1, tall: 3 };
 /** In a lower window, three causes would push the whole matrix off the screen. */
 const MIN_TALL_WINDOW_HEIGHT = 640;
-
-function formatExpandLabel({ causes, causeCount }: LatestReplay): string {
-  return causes.length < causeCount
-    ? `Show the top ${formatCount(causes.length)}`
-    : `Show all ${formatQuantity(causeCount, 'cause')}`;
-}
 
 export const CauseList = memo(function CauseList({
   replay,
@@ -40,13 +34,20 @@ export const CauseList = memo(function CauseList({
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const collapsedCount = COLLAPSED_CAUSE_COUNTS[isTall ? 'tall' : 'short'];
 
+  const groups = groupCauses(causes);
   // The toggle takes one row, so it never hides just one.
-  const isCollapsible = causes.length > collapsedCount + 1;
-  const visibleCauses = isCollapsible && !isExpanded ? causes.slice(0, collapsedCount) : causes;
+  const isCollapsible = groups.length > collapsedCount + 1;
+  const visibleGroups = isCollapsible && !isExpanded ? groups.slice(0, collapsedCount) : groups;
+  const unlistedCount = causeCount - causes.length;
+  const totalCount = groups.length + unlistedCount;
   const title =
-    visibleCauses.length < causeCount
-      ? `Causes · top ${formatCount(visibleCauses.length)} of ${formatCount(causeCount)}`
+    visibleGroups.length < totalCount
+      ? `Causes · top ${formatCount(visibleGroups.length)} of ${formatCount(totalCount)}`
       : 'Causes';
+  const expandLabel =
+    unlistedCount > 0
+      ? `Show the top ${formatCount(groups.length)}`
+      : `Show all ${formatQuantity(totalCount, 'cause')}`;
 
   async function filterByCause(cause: Cause): Promise<void> {
     const result = await runAction(readCausePayloadIds({ projectId, runId: run.id, cause }));
@@ -59,21 +60,13 @@ export const CauseList = memo(function CauseList({
     <>
       <SectionHeading title={title} />
       <Card>
-        {visibleCauses.map(({ payloadCount, ...cause }) => (
-          <Row
-            key={encodeCause(cause)}
-            accessibilityLabel={`${formatCause(cause)}: ${formatQuantity(payloadCount, 'payload')}`}
-            hasChevron
-            onPress={() => filterByCause(cause)}
-          >
-            <CauseText cause={cause} />
-            <Tag tone="danger" label={formatCount(payloadCount)} />
-          </Row>
+        {visibleGroups.map(group => (
+          <CauseGroupRows key={encodeCause(group.cause)} group={group} onSelect={filterByCause} />
         ))}
         {isCollapsible && (
           <Row onPress={() => setIsExpanded(!isExpanded)}>
             <Text variant="captionStrong" color="accent" style={styles.toggleLabel}>
-              {isExpanded ? 'Show fewer' : formatExpandLabel(replay)}
+              {isExpanded ? 'Show fewer' : expandLabel}
             </Text>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="accent" />
           </Row>

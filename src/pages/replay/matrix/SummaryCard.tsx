@@ -8,7 +8,7 @@ import { Text } from '../../../Components/primitives/Text';
 import { OUTCOME_APPEARANCE } from '../../../Components/verdicts/outcomeAppearance';
 import { VerdictBar } from '../../../Components/verdicts/VerdictBar';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
-import { getOutcome } from '../../../models/outcome';
+import { formatOutcomeDetails, getOutcome, type OutcomeTopic } from '../../../models/outcome';
 import { sumVerdictCounts } from '../../../models/replay';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppDispatch } from '../../../store/hooks';
@@ -17,30 +17,21 @@ import { spacing } from '../../../theme/metrics';
 import { describeTrafficCoverage } from '../operations/describeTrafficCoverage';
 import { getFollowUp } from './getFollowUp';
 
-function DetailList({ details }: { details: string[] }): ReactElement {
-  return (
-    <View style={styles.details}>
-      {details.map(detail => (
-        <View key={detail} style={styles.detail}>
-          {details.length > 1 && (
-            <Text aria-hidden variant="caption" color="textSecondary">
-              •
-            </Text>
-          )}
-          <Text variant="caption" color="textSecondary" style={styles.detailText}>
-            {detail}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
-}
-
 export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay }): ReactElement {
   const dispatch = useAppDispatch();
   const { kind, headline, details } = getOutcome(run);
   const followUp = getFollowUp(run);
   const { checkedCounts, operationCounts } = run.findings;
+  // A detail is shown in the row of its topic, and below the bar when that row is absent.
+  const hasRow: Record<OutcomeTopic, boolean> = {
+    payloads: false,
+    changes: followUp?.target === 'diff',
+    operations: true,
+    coverage: operationCounts !== null,
+  };
+  const formatRowDetails = (rowTopic: OutcomeTopic): string =>
+    formatOutcomeDetails(details.filter(({ topic }) => topic === rowTopic && hasRow[topic]));
+  const note = formatOutcomeDetails(details.filter(({ topic }) => !hasRow[topic]));
   const scope =
     results.length === 0
       ? 'Schemas compared'
@@ -60,7 +51,11 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
             <VerdictBar counts={checkedCounts} />
           </View>
         )}
-        {details.length > 0 && <DetailList details={details} />}
+        {note !== '' && (
+          <Text variant="caption" color="textSecondary" style={styles.note}>
+            {note}
+          </Text>
+        )}
       </View>
       {followUp !== null && (
         <ListRow
@@ -69,6 +64,7 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
           title={followUp.label}
           titleVariant="captionStrong"
           titleColor="accent"
+          subtitle={formatRowDetails('changes')}
           accessibilityLabel={followUp.label}
           hasChevron
           onPress={() =>
@@ -84,7 +80,8 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
         <ListRow
           icon="radar"
           title={describeTrafficCoverage(operationCounts)}
-          titleVariant="caption"
+          titleVariant="captionMedium"
+          subtitle={formatRowDetails('coverage')}
           hasChevron
           onPress={() => dispatch(showDetail({ kind: 'replayOperations', group: 'all' }))}
         />
@@ -94,7 +91,7 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
           icon="shield-alert-outline"
           iconColor="stillFailing"
           title={`${formatQuantity(operationCounts.failClosed, 'operation')} could not be checked`}
-          titleVariant="caption"
+          titleVariant="captionMedium"
           hasChevron
           onPress={() => dispatch(showDetail({ kind: 'replayOperations', group: 'failClosed' }))}
         />
@@ -106,7 +103,5 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   bar: { marginTop: spacing.xs },
-  details: { gap: spacing.xxs, marginTop: spacing.sm },
-  detail: { flexDirection: 'row', gap: spacing.sm },
-  detailText: { flex: 1 },
+  note: { marginTop: spacing.xs },
 });
