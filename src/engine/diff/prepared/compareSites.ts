@@ -1,3 +1,4 @@
+import { getMessageRole } from '../../api/createRouter';
 import type { MessageRole, OperationComparison, SchemaSite } from '../../api/diff/types';
 import type { LoadedDescription } from '../../api/loadDescription';
 import { getOrInsert } from '../../collections';
@@ -15,15 +16,18 @@ import type { MessageKind } from '../../schema/types';
 import { compareRoots, type RootComparison } from '../compareRoots';
 import { findUnchangedNodes } from '../graph/findUnchangedNodes';
 import type { ComparisonUse } from '../rows/ComparisonUse';
+import type { ComponentPair } from './findUnusedComponents';
 
 export type MessageClass = { messageKind: MessageKind; role: MessageRole };
 
-/** The sites of one class of messages, compared as the roots of one graph. */
-export type SiteGroup = ComparisonUse & {
-  comparison: RootComparison;
-  sitesByRoot: Map<SchemaPairNode, SchemaSite[]>;
-  getFinder(): CounterexampleFinder;
-};
+/** The sites or the unused components of one class of messages, compared as the roots of one graph. */
+export type SiteGroup = ComparisonUse &
+  MessageClass & {
+    comparison: RootComparison;
+    sitesByRoot: Map<SchemaPairNode, SchemaSite[]>;
+    componentNamesByRoot: Map<SchemaPairNode, string>;
+    getFinder(): CounterexampleFinder;
+  };
 
 export const MESSAGE_CLASSES: readonly MessageClass[] = [
   { messageKind: 'request', role: 'incoming' },
@@ -32,25 +36,21 @@ export const MESSAGE_CLASSES: readonly MessageClass[] = [
   { messageKind: 'response', role: 'incoming' },
 ];
 
-/** Leaves out the operations that fail closed. Returns null when no site remains. */
-export function compareSites(
+/** A component has the roles of a payload that is assigned to it. */
+export const COMPONENT_CLASSES = MESSAGE_CLASSES.filter(
+  ({ messageKind, role }) => role === getMessageRole(null, messageKind),
+);
+
+/** Returns a group whose roots are the schemas at `pointerPairs`, still without sites or names. */
+function createGroup(
   descriptions: Sides<LoadedDescription>,
-  { operations, sites: allSites }: OperationComparison,
-  { messageKind, role }: MessageClass,
-): SiteGroup | null {
-  const embedded = mapSides(descriptions, loaded => loaded.getSchemas(messageKind));
-  const sites = allSites.filter(
-    site =>
-      site.messageKind === messageKind &&
-      site.role === role &&
-      operations[site.operationIndex].fault === null,
-  );
-  if (sites.length === 0 || descriptions.baseline === descriptions.candidate) {
-    return null;
-  }
+  pointerPairs: Sides<string>[],
+  messageClass: MessageClass,
+): { group: SiteGroup; roots: Sides<SchemaNode>[] } {
+  const embedded = mapSides(descriptions, loaded => loaded.getSchemas(messageClass.messageKind));
   // A pointer without a schema is a fault.
-  const roots = sites.map(({ schemaPointers }) =>
-    mapSides(schemaPointers, (pointer, side) => embedded[side].findEntry(pointer) as SchemaNode),
+  const roots = pointerPairs.map(pointers =>
+    mapSides(pointers, (pointer, side) => embedded[side].findEntry(pointer) as SchemaNode),
   );
   const schemas = mapSides(embedded, ({ document, validator }) =>
     createComparedSchema(document, [], validator),
@@ -58,21 +58,63 @@ export function compareSites(
   const comparison = compareRoots(schemas, roots, {
     unchangedNodes: findUnchangedNodes(schemas, roots),
   });
-  const sitesByRoot = new Map<SchemaPairNode, SchemaSite[]>();
+  const getFinder = memoize(() => createCounterexampleFinder(comparison));
+  return {
+    group: {
+      ...messageClass,
+      comparison,
+      sitesByRoot: new Map(),
+      componentNamesByRoot: new Map(),
+      getFinder,
+    },
+    roots,
+  };
+}
+
+/** Leaves out the operations that fail closed. Returns null when no site remains. */
+export function compareSites(
+  descriptions: Sides<LoadedDescription>,
+  { operations, sites: allSites }: OperationComparison,
+  messageClass: MessageClass,
+): SiteGroup | null {
+  const sites = allSites.filter(
+    site =>
+      site.messageKind === messageClass.messageKind &&
+      site.role === messageClass.role &&
+      operations[site.operationIndex].fault === null,
+  );
+  if (sites.length === 0 || descriptions.baseline === descriptions.candidate) {
+    return null;
+  }
+  const pointerPairs = sites.map(site => site.schemaPointers);
+  const { group, roots } = createGroup(descriptions, pointerPairs, messageClass);
+  const { comparison, sitesByRoot, getFinder } = group;
   const namesByNode = new Map<SchemaNode, string>();
   sites.forEach((site, index) => {
     getOrInsert(sitesByRoot, comparison.graph.rootPairs[index], () => []).push(site);
     const name = site.parameterName ?? operations[site.operationIndex].label;
     getOrInsert(namesByNode, roots[index].candidate, () => name);
   });
-  const getFinder = memoize(() => createCounterexampleFinder(comparison));
   return {
-    comparison,
-    messageKind,
-    role,
+    ...group,
     nameRoot: root => namesByNode.get(root) ?? null,
     showsBreak: createBreakTest(comparison, getFinder),
-    sitesByRoot,
-    getFinder,
   };
+}
+
+/** Compares components that no operation uses. Returns null when there are none. */
+export function compareComponents(
+  descriptions: Sides<LoadedDescription>,
+  components: ComponentPair[],
+  messageClass: MessageClass,
+): SiteGroup | null {
+  if (components.length === 0) {
+    return null;
+  }
+  const pointerPairs = components.map(component => component.schemaPointers);
+  const { group } = createGroup(descriptions, pointerPairs, messageClass);
+  group.comparison.graph.rootPairs.forEach((rootPair, index) =>
+    group.componentNamesByRoot.set(rootPair, components[index].name),
+  );
+  return { ...group, isRoleAssumed: true };
 }

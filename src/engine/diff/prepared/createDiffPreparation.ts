@@ -7,7 +7,13 @@ import { DEFAULT_DRAFT, isOpenApiDraft } from '../../schema/document/drafts';
 import type { Role, SchemaPair, SchemaSide } from '../../schema/types';
 import type { SchemaComparison } from '../compareRoots';
 import { compareLoadedSchemas, compareSchemas } from '../compareSchemas';
-import { compareSites, MESSAGE_CLASSES } from './compareSites';
+import {
+  compareComponents,
+  compareSites,
+  COMPONENT_CLASSES,
+  MESSAGE_CLASSES,
+} from './compareSites';
+import { findUnusedComponents } from './findUnusedComponents';
 import { prepareApiDiff } from './prepareApiDiff';
 import { preparePlainDiff } from './preparePlainDiff';
 import type { PreparedDiff } from './types';
@@ -31,15 +37,24 @@ function createApiPreparation(getDescriptions: () => Sides<LoadedDescription>): 
       (operation, side) => getDescriptions()[side].listFaults(operation),
     ),
   );
-  const comparingSteps = MESSAGE_CLASSES.map(messageClass =>
-    memoize(() => compareSites(getDescriptions(), getOperations(), messageClass)),
-  );
+  const getUnusedComponents = memoize(() => findUnusedComponents(getDescriptions()));
+  const comparingSteps = [
+    ...MESSAGE_CLASSES.map(messageClass =>
+      memoize(() => compareSites(getDescriptions(), getOperations(), messageClass)),
+    ),
+    ...COMPONENT_CLASSES.map(messageClass =>
+      memoize(() =>
+        compareComponents(getDescriptions(), getUnusedComponents().comparable, messageClass),
+      ),
+    ),
+  ];
   return {
-    steps: [...loadingSteps, getOperations, ...comparingSteps],
+    steps: [...loadingSteps, getOperations, getUnusedComponents, ...comparingSteps],
     prepareDiff: () =>
       prepareApiDiff(
         getDescriptions(),
         getOperations(),
+        getUnusedComponents(),
         comparingSteps.flatMap(getGroup => getGroup() ?? []),
       ),
   };

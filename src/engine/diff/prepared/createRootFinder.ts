@@ -30,7 +30,7 @@ export function createRootFinder(
     ),
   );
 
-  /** A component is compared only where an operation reaches it. */
+  /** A component that an operation uses is compared only in the kinds of message that reach it. */
   function findComponentRoot(
     messageKind: MessageKind,
     pointers: Sides<string | null>,

@@ -2,6 +2,7 @@ import type { OperationComparison, SchemaSite } from '../../api/diff/types';
 import type { Assignment, PayloadAddress } from '../../api/types';
 import { parseCorpus, type CorpusPayload } from '../../counterexamples/listAttempts';
 import type { SchemaPairNode } from '../../schema/comparison/types';
+import { createRootLister } from '../graph/createRootLister';
 import type { RowSource } from '../rows/listSchemaRows';
 import type { SiteGroup } from './compareSites';
 import type { PayloadRoot } from './createRootFinder';
@@ -18,21 +19,42 @@ type ExampleContext = {
   findRoot(address: PayloadAddress): PayloadRoot | null;
 };
 
+type AssignedRoot = PayloadRoot & { assignment: Assignment };
+
 /** A body to search an example for, and the payloads that it describes. */
-type Body = PayloadRoot & { assignment: Assignment; corpus: CorpusPayload[] };
+type Body = AssignedRoot & { corpus: CorpusPayload[] };
 
 function createAssignment({ operations }: ExampleContext, site: SchemaSite): Assignment {
   const { key, label } = operations[site.operationIndex];
   return { kind: 'operation', operationKey: key, label, status: site.statuses?.baseline ?? null };
 }
 
+function listComponentRoots(
+  { groups }: ExampleContext,
+  { useIndex, pairs }: RowSource,
+): AssignedRoot[] {
+  const { comparison, componentNamesByRoot, messageKind } = groups[useIndex];
+  return createRootLister(comparison.graph.rootPairs)(pairs).map(rootPair => ({
+    groupIndex: useIndex,
+    rootPair,
+    assignment: {
+      kind: 'component',
+      name: componentNamesByRoot.get(rootPair) as string,
+      messageKind,
+    },
+  }));
+}
+
 /** Takes the nearest bodies to which an assignment can route a payload, those with payloads first. */
-function selectBodies(context: ExampleContext, uses: SiteUse[], texts: AddressedText[]): Body[] {
+function selectBodies(
+  context: ExampleContext,
+  roots: AssignedRoot[],
+  texts: AddressedText[],
+): Body[] {
   const payloads = parseCorpus(texts.map(({ text }) => text));
   const payloadRoots = texts.map(text => context.findRoot(text)?.rootPair);
   const bodies = new Map<SchemaPairNode, Body>();
-  for (const { groupIndex, rootPair, site } of uses) {
-    const assignment = createAssignment(context, site);
+  for (const { groupIndex, rootPair, assignment } of roots) {
     if (!bodies.has(rootPair) && context.findRoot({ assignment })?.rootPair === rootPair) {
       const corpus = payloads.filter(({ index }) => payloadRoots[index] === rootPair);
       bodies.set(rootPair, { groupIndex, rootPair, assignment, corpus });
@@ -53,7 +75,11 @@ export function findApiExample(
   { sources, uses }: { sources: RowSource[]; uses: SiteUse[] },
   texts: AddressedText[],
 ): RowExample | null {
-  const bodies = selectBodies(context, uses, texts);
+  const isUnused = sources.every(source => context.groups[source.useIndex].isRoleAssumed);
+  const roots = isUnused
+    ? sources.flatMap(source => listComponentRoots(context, source))
+    : uses.map(use => ({ ...use, assignment: createAssignment(context, use.site) }));
+  const bodies = selectBodies(context, roots, texts);
   for (const sideIndex of [0, 1]) {
     for (const { groupIndex, rootPair, assignment, corpus } of bodies) {
       const { role, getFinder } = context.groups[groupIndex];

@@ -2,19 +2,22 @@ import type { OperationComparison, SchemaSite } from '../../api/diff/types';
 import { findRoutes } from '../../api/findRoutes';
 import type { LoadedDescription } from '../../api/loadDescription';
 import { isJsonMediaType, JSON_MEDIA_TYPE, matchesRange } from '../../api/mediaTypes';
+import type { PayloadAddress, RouteResult } from '../../api/types';
 import { listSortedIndexes } from '../../collections';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { memoize } from '../../memoize';
 import type { Sides } from '../../schema/comparison/sides';
 import { createRootLister } from '../graph/createRootLister';
 import { listSchemaRows, type SchemaRows } from '../rows/listSchemaRows';
-import type { DiffRow } from '../rows/types';
+import type { DiffRow, PayloadImpact } from '../rows/types';
 import type { DiffOutcome } from '../types';
 import type { SiteGroup } from './compareSites';
+import { listComponentRows, rateUnusedRow } from './componentRows';
 import { createRootFinder } from './createRootFinder';
 import { createRowImpactAnalyzer, NO_IMPACT } from './createRowImpactAnalyzer';
 import { createUseLister, formatChangeUses, type SiteUse } from './createUseLister';
 import { findApiExample } from './findApiExample';
+import type { UnusedComponents } from './findUnusedComponents';
 import { rateTextValues } from './rateTextValues';
 import type { PreparedDiff } from './types';
 
@@ -39,10 +42,12 @@ function locateRows(
 ): DiffRow[] {
   const rootListers = groups.map(({ comparison }) => createRootLister(comparison.graph.rootPairs));
   return rows.map((row, rowIndex) => {
-    const sources = rowSources[rowIndex].map(source => ({
-      ...source,
-      group: groups[source.useIndex],
-    }));
+    const sources = rowSources[rowIndex]
+      .map(source => ({ ...source, group: groups[source.useIndex] }))
+      .filter(({ group }) => !group.isRoleAssumed);
+    if (sources.length === 0) {
+      return rateUnusedRow(row);
+    }
     const sites = sources.flatMap(({ group, useIndex, pairs }) =>
       rootListers[useIndex](pairs).flatMap(root => group.sitesByRoot.get(root) ?? []),
     );
@@ -66,23 +71,38 @@ function getEmptyOutcome(
   return { kind: isEqual ? 'identical' : 'annotationsOnly' };
 }
 
-/** The rows of `operationComparison` come first, and those of the schemas in `groups` follow. */
+/** The rows of `operationComparison` come first, then those of whole components, then of `groups`. */
 export function prepareApiDiff(
   descriptions: Sides<LoadedDescription>,
   operationComparison: OperationComparison,
+  unusedComponents: UnusedComponents,
   groups: SiteGroup[],
 ): PreparedDiff {
   const { operations, rows: operationRows, rowUses, findImpact } = operationComparison;
-  const offset = operationRows.length;
+  const componentRows = listComponentRows(unusedComponents);
+  const offset = operationRows.length + componentRows.length;
   const schemaRows = listSchemaRows(groups);
   const listUses = createUseLister(groups, schemaRows);
-  const rows = operationRows.concat(locateRows(groups, schemaRows, listUses));
+  const rows = operationRows.concat(componentRows, locateRows(groups, schemaRows, listUses));
   const getRootFinder = memoize(() => createRootFinder(descriptions, groups));
   const analyzers = groups.map(({ comparison }, groupIndex) =>
     memoize(() => createRowImpactAnalyzer(comparison, schemaRows, groupIndex)),
   );
   const mergeIndexes = (operationIndexes: number[], schemaIndexes: number[]): number[] =>
     listSortedIndexes(operationIndexes.concat(schemaIndexes.map(index => offset + index)));
+  const removalIndexesByName = new Map(
+    unusedComponents.removed.map(({ name }, index) => [name, operationRows.length + index]),
+  );
+
+  /** A payload that is assigned to a removed component has the row of that removal. */
+  function findRoutingImpact(address: PayloadAddress, routes: Sides<RouteResult>): PayloadImpact {
+    const { assignment } = address;
+    const index =
+      assignment?.kind === 'component' ? removalIndexesByName.get(assignment.name) : undefined;
+    return index === undefined
+      ? findImpact(address, routes)
+      : { entryIndexes: [index], carriedIndexes: [index] };
+  }
 
   return {
     formatted: {
@@ -95,7 +115,7 @@ export function prepareApiDiff(
     analyzeImpact: (instance, address, isAffected = true) => {
       const routes = findRoutes(descriptions, address);
       const root = getRootFinder()(routes);
-      const ofOperation = findImpact(address, routes);
+      const ofOperation = findRoutingImpact(address, routes);
       const ofSchema = root
         ? analyzers[root.groupIndex]()(instance, isAffected, root.rootPair)
         : NO_IMPACT;
@@ -105,7 +125,7 @@ export function prepareApiDiff(
       };
     },
     listChangeUses: rowIndex =>
-      rowIndex < offset ? rowUses[rowIndex] : formatChangeUses(listUses(rowIndex - offset)),
+      rowIndex < offset ? (rowUses[rowIndex] ?? []) : formatChangeUses(listUses(rowIndex - offset)),
     findExample: (rowIndex, texts) =>
       rowIndex < offset
         ? null

@@ -8,6 +8,8 @@ export type UseRole = Exclude<Role, 'both'>;
 export type ComparisonUse = {
   comparison: SchemaComparison;
   role: UseRole;
+  /** Such a use does not rate or word a change that another use has. */
+  isRoleAssumed?: true;
   /** Null for a plain schema. */
   messageKind: MessageKind | null;
   /** Names a candidate schema that is not a component, by its operation or its parameter. */

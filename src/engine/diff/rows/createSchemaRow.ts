@@ -44,7 +44,9 @@ function rateOccurrence(occurrence: ChangeOccurrence): Rating {
 }
 
 /** The occurrence with the worst severity gives the row its words. */
-export function createSchemaRow(occurrences: ChangeOccurrence[]): DiffRow {
+export function createSchemaRow(allOccurrences: ChangeOccurrence[]): DiffRow {
+  const certainOccurrences = allOccurrences.filter(({ use }) => !use.isRoleAssumed);
+  const occurrences = certainOccurrences.length > 0 ? certainOccurrences : allOccurrences;
   const ratings = occurrences.map(rateOccurrence);
   const rating = RATINGS_WORST_FIRST.find(worst => ratings.includes(worst)) ?? 'review';
   const worstOccurrences = occurrences.filter((_, index) => ratings[index] === rating);

@@ -1,8 +1,7 @@
 import { getOrInsert } from '../../collections';
-import type { JsonObject } from '../../json/types';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import { isAppliedKeyword, type SchemaNode } from '../document/SchemaNode';
-import { listSubschemas } from '../query/subschemas';
+import type { SchemaNode } from '../document/SchemaNode';
+import { listAppliedSubschemas } from '../query/subschemas';
 import type { KeywordProblem } from './findKeywordProblems';
 
 /** With this bound, the work grows with the document and not with the number of its problems. */
@@ -12,12 +11,8 @@ const MAX_PROBLEMS_PER_NODE = 20;
 function indexUsersByNode(document: SchemaDocument): Map<SchemaNode, SchemaNode[]> {
   const usersByNode = new Map<SchemaNode, SchemaNode[]>();
   for (const node of document.nodes) {
-    for (const keyword in node.schema as JsonObject) {
-      if (isAppliedKeyword(node, keyword)) {
-        for (const subschema of listSubschemas(document, node, keyword)) {
-          getOrInsert(usersByNode, subschema, () => []).push(node);
-        }
-      }
+    for (const subschema of listAppliedSubschemas(document, node)) {
+      getOrInsert(usersByNode, subschema, () => []).push(node);
     }
   }
   return usersByNode;
