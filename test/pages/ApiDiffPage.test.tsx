@@ -40,6 +40,15 @@ describe('the list', () => {
     expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
   });
 
+  test('says that no operation uses a component', async () => {
+    await renderDiff({
+      baseline: createDescriptionText({}, { Price: { type: 'number' } }),
+      candidate: createDescriptionText({}, { Price: { type: 'integer' } }),
+    });
+
+    expect(screen.getByText('No operation uses it')).toBeOnTheScreen();
+  });
+
   test('counts the responses of a removed operation as broken', async () => {
     await renderDiff({
       baseline: formatDescription({ type: 'object' }),

@@ -44,7 +44,7 @@ test('descriptions without operations need review', async () => {
 
   expect(await readOutcome(baseline, candidate, [])).toEqual([
     'needs_review',
-    'Neither description has an operation to compare. No payloads were replayed.',
+    '1 change needs review. Neither description has an operation to compare. No payloads were replayed.',
   ]);
 });
 

@@ -64,6 +64,23 @@ export const API_DIFF_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'diff: unused components',
+    async run(page, reportState) {
+      const createPrice = (type: string): object => ({ properties: { amount: { type } } });
+      await openProject(page, {
+        baseline: createDescriptionText({}, { Price: createPrice('number'), Coupon: {} }),
+        candidate: createDescriptionText({}, { Price: createPrice('integer') }),
+      });
+      await openSection(page, 'Diff');
+      await reportState('diff-api-unused', { text: 'Schema removed' });
+      await openChange(page, 'Price.amount');
+      await reportState('change-unused', { text: 'would break' });
+      await closeChange(page);
+      await openChange(page, 'Coupon');
+      await reportState('change-unused-removed', { text: 'other description' });
+    },
+  },
+  {
     name: 'diff: many operations and a fault',
     async run(page, reportState) {
       await openProject(page, {

@@ -19,7 +19,10 @@ function formatOperations(row: DiffRow, operations: ComparedOperation[] | null):
   if (operations === null) {
     return '';
   }
-  if (operationIndexes.length !== 1) {
+  if (operationIndexes.length === 0) {
+    return 'no operation uses it';
+  }
+  if (operationIndexes.length > 1) {
     return formatQuantity(operationIndexes.length, 'operation');
   }
   const { label } = operations[operationIndexes[0]];
