@@ -19,6 +19,7 @@ import {
   setComparedRole,
 } from '../../src/store/state/comparisonSlice';
 import { startComparison } from '../../src/store/state/navigationSlice';
+import { queryApi } from '../../src/store/state/queryApi';
 import { addPayloads } from './addPayloads';
 import { createNodeFileService, type NodeFileService } from './createNodeFileService';
 import { createNodeServices } from './createNodeServices';
@@ -91,14 +92,19 @@ async function reviewInDirectory(options: ReviewOptions, directory: string): Pro
   const store = createAppStore(await createNodeServices(fileService));
   await store.dispatch(startupQuery.initiate()).unwrap();
 
-  const { source } = options;
-  const { projectId, skipGroups } = await ('packagePath' in source
-    ? replayPackage({ store, fileService }, source.packagePath, options)
-    : replayComparison({ store, fileService }, source.schemaPaths, options));
-  await store
-    .dispatch(exportReport({ projectId, format: 'json', filter: { kind: 'all' } }))
-    .unwrap();
-  return { reportText, skipGroups, sideProblems: describeSideProblems(store) };
+  try {
+    const { source } = options;
+    const { projectId, skipGroups } = await ('packagePath' in source
+      ? replayPackage({ store, fileService }, source.packagePath, options)
+      : replayComparison({ store, fileService }, source.schemaPaths, options));
+    await store
+      .dispatch(exportReport({ projectId, format: 'json', filter: { kind: 'all' } }))
+      .unwrap();
+    return { reportText, skipGroups, sideProblems: describeSideProblems(store) };
+  } finally {
+    // The expiry timer of a cached query would keep the process alive.
+    store.dispatch(queryApi.util.resetApiState());
+  }
 }
 
 /** Takes the steps of a user through the app's own store. A refusal rejects with its Failure. */

@@ -63,6 +63,18 @@ export function fetchQuery<Value, Argument>(
     .catch(rethrowFailure);
 }
 
+/** Caches a result that was computed elsewhere, for as long as the query keeps an unused one. */
+export function cacheQueryResult<Value, Argument>(
+  dispatch: AppDispatch,
+  query: AppQuery<Value, Argument>,
+  argument: NoInfer<Argument>,
+  value: NoInfer<Value>,
+): void {
+  // The type of `queryApi` does not have the injected endpoints.
+  const entry = { endpointName: query.name, arg: argument, value: freeze(value) } as never;
+  dispatch(queryApi.util.upsertQueryEntries([entry]));
+}
+
 /** A refetch keeps the previous value `ready`. After a failure that value is outdated, and is never shown. */
 export function getLoadState<Value>(entry: {
   data?: Value;

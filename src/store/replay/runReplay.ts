@@ -6,9 +6,11 @@ import { buildPublishReplayRun, buildStageReplayRun } from '../../database/repla
 import { convertToFailure } from '../../models/failure';
 import type { VerdictCounts } from '../../models/replay';
 import { createActionThunk } from '../core/createAppThunk';
+import { cacheQueryResult } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
 import { runWrite } from '../core/runWrite';
 import type { ThunkApi } from '../core/types';
+import { diffQuery } from '../diff/diffQuery';
 import { prepareDiff } from '../diff/prepareDiff';
 import { type Job, runJob } from '../jobs/runJob';
 import { selectOpenProjectId } from '../state/openProjectSlice';
@@ -53,6 +55,8 @@ async function replayCorpus(api: ThunkApi, job: Job, projectId: string): Promise
   if (selectOpenProjectId(api.getState()) === projectId) {
     api.dispatch(clearPayloadFilter());
   }
+  // Diff is the usual next step, and would otherwise copy the same rows from the worker again.
+  cacheQueryResult(api.dispatch, diffQuery, schemaPair, diff);
   return run.counts;
 }
 

@@ -50,6 +50,14 @@ describe('diffQuery', () => {
     expect(getDiffState(store).value.rows).toMatchObject([{ keyword: 'exclusiveMinimum' }]);
   });
 
+  test('has its result after a replay', async () => {
+    const { store, projectId } = await startStoreWithProject(AMOUNT_PROJECT);
+
+    await store.dispatch(runReplay({ projectId })).unwrap();
+
+    expect(getDiffState(store).value.rows).toMatchObject([{ keyword: 'exclusiveMinimum' }]);
+  });
+
   test('drops a result that no page has shown for five minutes', async () => {
     jest.useFakeTimers();
     const { store } = await startStoreWithProject(AMOUNT_PROJECT);
