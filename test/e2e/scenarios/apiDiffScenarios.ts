@@ -52,7 +52,7 @@ export const API_DIFF_SCENARIOS: Scenario[] = [
       await reportState('change-safe', { text: 'Built from' });
       await closeChange(page);
       await openChange(page, 'GET /customers');
-      await reportState('change-operation', { text: 'Evidence' });
+      await reportState('change-operation', { text: 'Existing clients are not affected' });
       await closeChange(page);
       await page.getByRole('searchbox').fill('invoice');
       await reportState('diff-api-no-matches', { text: 'No matches' });
