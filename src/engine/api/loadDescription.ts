@@ -11,7 +11,7 @@ import type {
 import { createRouter, type Router } from './createRouter';
 import { readDescription } from './readDescription';
 import { findMemberPointer } from './reading/readContents';
-import type { ApiDescription, Operation } from './types';
+import type { ApiDescription, Content, Operation, Parameter } from './types';
 
 export const MESSAGE_KINDS: readonly MessageKind[] = ['request', 'response'];
 
@@ -28,13 +28,21 @@ export type LoadedDescription = {
 };
 
 export function listSchemaPointers(operation: Operation, messageKind: MessageKind): string[] {
-  const owners =
-    messageKind === 'request'
-      ? [...operation.parameters, ...(operation.requestBody?.contents ?? [])]
-      : operation.responses.flatMap(({ headers, contents }) => [...headers, ...contents]);
-  return owners
-    .flatMap(owner => [owner.schemaPointer, findMemberPointer(owner, 'itemSchema')])
-    .filter(pointer => pointer !== null);
+  const pointers: (string | null)[] = [];
+  function addPointers(owner: Parameter | Content): void {
+    pointers.push(owner.schemaPointer, findMemberPointer(owner, 'itemSchema'));
+  }
+
+  if (messageKind === 'request') {
+    operation.parameters.forEach(addPointers);
+    operation.requestBody?.contents.forEach(addPointers);
+  } else {
+    for (const { headers, contents } of operation.responses) {
+      headers.forEach(addPointers);
+      contents.forEach(addPointers);
+    }
+  }
+  return pointers.filter(pointer => pointer !== null);
 }
 
 /** `version` is `identifyVersion(root)`. */
