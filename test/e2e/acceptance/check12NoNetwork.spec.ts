@@ -22,7 +22,7 @@ test('Check 12: No network', async ({ page }) => {
   await closeEvidence(page);
 
   await openSection(page, 'Diff');
-  await expect(getButton(page, /^Breaks 2 payloads/)).toBeVisible();
+  await expect(getButton(page, /\. Breaks 2 payloads\. /)).toBeVisible();
 
   await createSnapshot(page, 'v1');
   await dryRunPatch(page, '[{"op":"replace","path":"/amount","value":10}]');
