@@ -22,6 +22,7 @@ import {
   setComparedRole,
 } from '../../src/store/state/comparisonSlice';
 import { startComparison } from '../../src/store/state/navigationSlice';
+import { queryApi } from '../../src/store/state/queryApi';
 import { addPayloads } from './addPayloads';
 import { applyReviewRecipe } from './applyReviewRecipe';
 import { createNodeFileService, type NodeFileService } from './createNodeFileService';
@@ -114,29 +115,35 @@ async function reviewInDirectory(options: ReviewOptions, directory: string): Pro
   const store = createAppStore(await createNodeServices(fileService));
   await store.dispatch(startupQuery.initiate()).unwrap();
 
-  const { projectId, skipGroups } = await ('packagePath' in source
-    ? replayPackage({ store, fileService }, source.packagePath, options)
-    : replayComparison({ store, fileService }, source.schemaPaths, options));
-  const sideProblems = describeSideProblems(store);
-  const recipeFile = recipePath === undefined ? null : await fileService.copyInputFile(recipePath);
-  const recipeTargets =
-    draftsRecipe || recipeFile !== null
-      ? await applyReviewRecipe(store, projectId, recipeFile)
-      : [];
-  const exported =
-    outputPath === undefined
-      ? null
-      : await store.dispatch(exportPayloads({ projectId, format: 'jsonl' })).unwrap();
-  await store
-    .dispatch(exportReport({ projectId, format: 'json', filter: { kind: 'all' } }))
-    .unwrap();
-  return {
-    reportText,
-    skipGroups,
-    sideProblems,
-    recipeTargets,
-    unexportedCount: exported?.skippedCount ?? 0,
-  };
+  try {
+    const { projectId, skipGroups } = await ('packagePath' in source
+      ? replayPackage({ store, fileService }, source.packagePath, options)
+      : replayComparison({ store, fileService }, source.schemaPaths, options));
+    const sideProblems = describeSideProblems(store);
+    const recipeFile =
+      recipePath === undefined ? null : await fileService.copyInputFile(recipePath);
+    const recipeTargets =
+      draftsRecipe || recipeFile !== null
+        ? await applyReviewRecipe(store, projectId, recipeFile)
+        : [];
+    const exported =
+      outputPath === undefined
+        ? null
+        : await store.dispatch(exportPayloads({ projectId, format: 'jsonl' })).unwrap();
+    await store
+      .dispatch(exportReport({ projectId, format: 'json', filter: { kind: 'all' } }))
+      .unwrap();
+    return {
+      reportText,
+      skipGroups,
+      sideProblems,
+      recipeTargets,
+      unexportedCount: exported?.skippedCount ?? 0,
+    };
+  } finally {
+    // The expiry timer of a cached query would keep the process alive.
+    store.dispatch(queryApi.util.resetApiState());
+  }
 }
 
 /** Takes the steps of a user through the app's own store. A refusal rejects with its Failure. */

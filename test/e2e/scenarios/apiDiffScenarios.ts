@@ -52,7 +52,7 @@ export const API_DIFF_SCENARIOS: Scenario[] = [
       await reportState('change-safe', { text: 'Built from' });
       await closeChange(page);
       await openChange(page, 'GET /customers');
-      await reportState('change-operation', { text: 'Evidence' });
+      await reportState('change-operation', { text: 'Existing clients are not affected' });
       await closeChange(page);
       await page.getByRole('searchbox').fill('invoice');
       await reportState('diff-api-no-matches', { text: 'No matches' });
@@ -61,6 +61,23 @@ export const API_DIFF_SCENARIOS: Scenario[] = [
       await reportState('diff-api-operations', { text: 'With breaking changes' });
       await getButton(page, /^POST \/orders, \d+ breaking/).click();
       await reportState('diff-api-operation-changes', { text: /^Operation · / });
+    },
+  },
+  {
+    name: 'diff: unused components',
+    async run(page, reportState) {
+      const createPrice = (type: string): object => ({ properties: { amount: { type } } });
+      await openProject(page, {
+        baseline: createDescriptionText({}, { Price: createPrice('number'), Coupon: {} }),
+        candidate: createDescriptionText({}, { Price: createPrice('integer') }),
+      });
+      await openSection(page, 'Diff');
+      await reportState('diff-api-unused', { text: 'Schema removed' });
+      await openChange(page, 'Price.amount');
+      await reportState('change-unused', { text: 'would break' });
+      await closeChange(page);
+      await openChange(page, 'Coupon');
+      await reportState('change-unused-removed', { text: 'other description' });
     },
   },
   {
