@@ -81,6 +81,6 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     borderRadius: radii.button - 3,
   },
   selectedSegment: { backgroundColor: colors.surfaceSelected },
-  badge: { position: 'absolute', top: 0, right: 0 },
+  badge: { position: 'absolute', top: 1, right: spacing.xs },
   label: { fontSize: 14, textAlign: 'center' },
 }));

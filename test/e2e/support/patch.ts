@@ -36,7 +36,7 @@ export async function dryRunPatch(
 /** From a dry run without a mixed outcome. It ends on the stored run. */
 export async function applyDryRun(page: Page): Promise<void> {
   await getButton(page, /^Apply (to|and)/).click();
-  await expect(page.getByRole('heading', { name: 'Patch run', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Run actions')).toBeVisible();
 }
 
 /** From any section. */

@@ -10,7 +10,7 @@ import {
   describeUndecidedValue,
   type SourceKind,
 } from '../common/describeSource';
-import { FileSearchList } from '../editor/FileSearchList';
+import { FileSearchList } from '../common/FileSearchList';
 
 type TargetListDialogProps = {
   title: string;

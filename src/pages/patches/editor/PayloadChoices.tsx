@@ -7,7 +7,7 @@ import { formatCount } from '../../../models/formatCount';
 import { isValidJson, type Payload } from '../../../models/payload';
 import type { TargetSelection } from '../../../store/state/patchTypes';
 import { usePayloads } from '../../shared/queries/workspaceHooks';
-import { FileSearchList } from './FileSearchList';
+import { FileSearchList } from '../common/FileSearchList';
 import { useUnsavedPayloadIds } from './useUnsavedPayloadIds';
 
 type PayloadChoicesProps = { targets: Payload[]; onSelect(selection: TargetSelection): void };

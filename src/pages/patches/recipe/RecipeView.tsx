@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useRevealListItem } from '../../../Components/hooks/useRevealListItem';
 import { Card } from '../../../Components/layout/Card';
 import { CardSegment } from '../../../Components/layout/CardSegment';
-import { ListRow } from '../../../Components/layout/ListRow';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import type { RecipeStep } from '../../../engine/recipe/types';
 import type { RecipeList } from '../../../models/recipe';
@@ -12,6 +11,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectFirstDetail } from '../../../store/state/navigationSlice';
 import { selectHighlightedStepIndex } from '../../../store/state/patchesSlice';
 import { spacing } from '../../../theme/metrics';
+import { AddRow } from '../common/AddRow';
 import { RecipeHeading } from './manage/RecipeHeading';
 import { NoStepsState } from './NoStepsState';
 import { ResultCard } from './result/ResultCard';
@@ -72,14 +72,7 @@ export function RecipeView({ list, targetsRow }: RecipeViewProps): ReactElement 
               />
             ) : (
               <CardSegment isFirst={false} isLast>
-                <ListRow
-                  icon="plus"
-                  iconColor="accent"
-                  title="Add a step"
-                  titleVariant="bodyStrong"
-                  titleColor="accent"
-                  onPress={() => setIsAddingStep(true)}
-                />
+                <AddRow title="Add a step" onPress={() => setIsAddingStep(true)} />
               </CardSegment>
             )}
             <Card style={styles.targets}>{targetsRow}</Card>

@@ -7,7 +7,7 @@ import { formatCount, formatQuantity } from '../../../../models/formatCount';
 import { useAppDispatch } from '../../../../store/hooks';
 import { showDetail } from '../../../../store/state/navigationSlice';
 import { usePayloads } from '../../../shared/queries/workspaceHooks';
-import { FileSearchList } from '../../editor/FileSearchList';
+import { FileSearchList } from '../../common/FileSearchList';
 import type { Finding, ReasonGroup } from './listFindings';
 
 type FindingDialogProps = { finding: Finding; onClose(): void };
