@@ -8,7 +8,7 @@ import type { StepInput } from '../../../store/recipes/fieldQueries';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useQuery } from '../../shared/queries/useQuery';
 import { STEP_APPEARANCE } from '../recipe/describeStep';
-import { PendingCard } from './controls/PendingCard';
+import { PendingCard } from './pickers/PendingCard';
 
 type StepChoicesProps = { steps: RecipeStep[]; stepIndex: number; input: StepInput };
 

@@ -16,7 +16,7 @@ import { InlineValue } from '../common/InlineValue';
 import { useRecipePreview } from '../common/useRecipePreview';
 import { formatFieldLabel } from '../recipe/formatFieldLabel';
 import { FormNote } from './controls/FormNote';
-import { PendingCard } from './controls/PendingCard';
+import { PendingCard } from './pickers/PendingCard';
 import { isInsideArray } from './formatOccurrences';
 
 /** `step` is null while it has a problem. */

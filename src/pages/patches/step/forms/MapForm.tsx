@@ -5,7 +5,7 @@ import type { ValueText } from '../../../../engine/recipe/types';
 import { clipText } from '../../../../engine/text/clipText';
 import { AddRow } from '../../common/AddRow';
 import { FormNote } from '../controls/FormNote';
-import { PendingCard } from '../controls/PendingCard';
+import { PendingCard } from '../pickers/PendingCard';
 import { StepFieldRow } from '../controls/StepFieldRow';
 import { ValueSummaryRow } from '../controls/ValueSummaryRow';
 import { SCALAR_TYPES } from '../pickers/listFieldSections';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../../../Components/layout/Card';
 import { SectionHeading } from '../../../../Components/layout/SectionHeading';
 import { FormNote } from '../controls/FormNote';
-import { PendingCard } from '../controls/PendingCard';
+import { PendingCard } from '../pickers/PendingCard';
 import { StepFieldRow } from '../controls/StepFieldRow';
 import { ValueSummaryRow } from '../controls/ValueSummaryRow';
 import type { StepFormProps } from '../types';

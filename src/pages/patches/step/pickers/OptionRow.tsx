@@ -5,7 +5,7 @@ import { Icon } from '../../../../Components/primitives/Icon';
 import { Text } from '../../../../Components/primitives/Text';
 import { createStylesHook } from '../../../../theme/createStylesHook';
 import { spacing } from '../../../../theme/metrics';
-import { type LabelStyle, OptionLabel } from '../controls/OptionLabel';
+import { type LabelStyle, OptionLabel } from './OptionLabel';
 
 export type PickerOption = {
   value: string;

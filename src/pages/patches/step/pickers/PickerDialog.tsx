@@ -12,8 +12,8 @@ import { SectionHeading } from '../../../../Components/layout/SectionHeading';
 import { spacing } from '../../../../theme/metrics';
 import type { Query } from '../../../shared/queries/useQuery';
 import { createWordMatcher } from '../../../shared/search/createWordMatcher';
-import type { LabelStyle } from '../controls/OptionLabel';
-import { PendingCard } from '../controls/PendingCard';
+import type { LabelStyle } from './OptionLabel';
+import { PendingCard } from './PendingCard';
 import { OptionRow, type PickerOption } from './OptionRow';
 
 export type PickerSection = { title: string; options: PickerOption[] };
