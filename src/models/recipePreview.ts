@@ -24,6 +24,8 @@ export type StepPreview = {
 
 /** What a recipe would do to its targets. Each list of IDs is in corpus order. */
 export type RecipePreview = {
+  /** True when the candidate accepts any JSON. Every target is then unchecked. */
+  isCandidateEmpty: boolean;
   /** The sum of `passingAfterCount`, `failingPayloadIds` and `uncheckedPayloadIds`. */
   targetCount: number;
   changedCount: number;
@@ -33,7 +35,7 @@ export type RecipePreview = {
   failingPayloadIds: string[];
   /** Those of `failingPayloadIds` that pass the candidate today. */
   newlyFailingPayloadIds: string[];
-  /** Each has no operation, or a side or an operation that fails closed. */
+  /** Each has no operation, an empty candidate, or a side or an operation that fails closed. */
   uncheckedPayloadIds: string[];
   /** They stay unchanged. */
   undecidedPayloadIds: string[];

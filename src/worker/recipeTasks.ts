@@ -1,4 +1,6 @@
+import { getPlainSchema } from '../engine/api/loadSide';
 import { encodeCause, findCauses } from '../engine/causes/findCauses';
+import { isSchemaEmpty } from '../engine/diff/compareSchemas';
 import type { DiscardedValues, PatchFailure } from '../engine/patch/types';
 import { previewRecipe } from '../engine/recipe/applyRecipe';
 import type { Recipe, RecipeStep, StepOutcome, UndecidedValue } from '../engine/recipe/types';
@@ -39,9 +41,12 @@ function listEncodedCauses(
   );
 }
 
+/** With `checksValidity` false, the recipe runs and its result is not validated. */
+type PreviewOptions = { steps: RecipeStep[]; checksValidity: boolean };
+
 function previewPayload(
   replayer: Replayer,
-  steps: RecipeStep[],
+  { steps, checksValidity }: PreviewOptions,
   payload: EncodedPayload,
 ): PayloadPreview {
   const text = decodeUtf8(payload.bytes);
@@ -62,6 +67,7 @@ function previewPayload(
 
   const { baseline, candidate } = replayer.unsupported;
   if (
+    !checksValidity ||
     baseline.length + candidate.length > 0 ||
     before.route === null ||
     before.route?.failsClosed
@@ -80,12 +86,17 @@ export function parseRecipeFile(bytes: Uint8Array): FormatResult<Recipe> {
   return catchFormatError(() => readRecipeFile(bytes));
 }
 
+/** True when the candidate accepts any JSON, so that passing it proves nothing. */
+export const isCandidateEmpty = defineSchemaTask(pair =>
+  isSchemaEmpty(getPlainSchema(pair.getSide('candidate'))),
+);
+
 /** Answers for a prefix of `payloads`, each of which parses. */
 export const previewPayloads = defineSchemaTask(
-  (pair, input: { steps: RecipeStep[]; payloads: EncodedPayload[] }): PayloadPreview[] =>
+  (pair, input: PreviewOptions & { payloads: EncodedPayload[] }): PayloadPreview[] =>
     mapUntilChunkIsFull(
       input.payloads,
-      payload => previewPayload(pair.getReplayer(), input.steps, payload),
+      payload => previewPayload(pair.getReplayer(), input, payload),
       preview => JSON.stringify(preview).length,
     ),
 );

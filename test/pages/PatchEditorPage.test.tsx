@@ -175,6 +175,14 @@ describe('the dry run', () => {
     await expectText('Verdicts are not compared, because the baseline schema fails closed.');
   });
 
+  test('compares no verdicts while the candidate is empty', async () => {
+    await renderPatchLab({ candidate: '{}' });
+
+    await startDryRun(SET_AMOUNT);
+
+    await expectText('Verdicts are not compared, because the candidate is empty.');
+  });
+
   test('opens the resulting document', async () => {
     await renderPatchLab();
     await startDryRun(SET_AMOUNT, 'free.json');

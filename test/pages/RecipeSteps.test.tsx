@@ -63,6 +63,13 @@ describe('without steps', () => {
     await expectText('The candidate fails closed');
     expect(screen.queryByText('Nothing to migrate')).toBeNull();
   });
+
+  test('an empty candidate is not reported as nothing to migrate', async () => {
+    await renderSteps([], { candidate: '{}' });
+
+    await expectText('The candidate is empty');
+    expect(screen.queryByText('Nothing to migrate')).toBeNull();
+  });
 });
 
 describe('the live result', () => {
@@ -77,6 +84,13 @@ describe('the live result', () => {
     await renderSteps([CONVERT_QUANTITY], { candidate: '{"maxWords":3}' });
 
     await expectText('1 payload would change.');
+    expect(screen.queryByText(/pass/)).toBeNull();
+  });
+
+  test('says that an empty candidate checks nothing', async () => {
+    await renderSteps([CONVERT_QUANTITY], { candidate: '{}' });
+
+    await expectText('Not checked against the candidate');
     expect(screen.queryByText(/pass/)).toBeNull();
   });
 

@@ -2,6 +2,7 @@ import { encodeAssignment } from '../../models/payload';
 import { getSchemaPairKey } from '../../models/schema';
 import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
+import { runSchemaTask } from '../core/runSchemaTask';
 import { type Job, runJob } from '../jobs/runJob';
 import { setDryRun } from '../state/patchesSlice';
 import type { DryRun, DryRunTarget, PatchRequest } from '../state/patchTypes';
@@ -34,7 +35,9 @@ async function createDryRun(
   request: PatchRequest,
 ): Promise<DryRun> {
   const { patch, schemaPair, failClosedSides } = await preparePatch(context, request);
-  const options = { ...request, patch, schemaPair, includesVerdicts: failClosedSides.length === 0 };
+  const isCandidateEmpty = await runSchemaTask(context, schemaPair, 'isCandidateEmpty', {});
+  const includesVerdicts = failClosedSides.length === 0 && !isCandidateEmpty;
+  const options = { ...request, patch, schemaPair, includesVerdicts };
   const targets: DryRunTarget[] = [];
   const discarded = createDiscardSummary();
   for await (const chunk of patchTargets(context, job, options)) {
@@ -51,7 +54,7 @@ async function createDryRun(
   }
   const id = context.idGenerator.generateId();
   const schemaPairKey = getSchemaPairKey(schemaPair);
-  return { id, request, schemaPairKey, failClosedSides, targets, discarded };
+  return { id, request, schemaPairKey, failClosedSides, isCandidateEmpty, targets, discarded };
 }
 
 /** Patches, proves and replays every target, and stores nothing. */

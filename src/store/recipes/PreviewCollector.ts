@@ -32,7 +32,7 @@ function addUndecidedExample(step: StepPreview, payloadId: string, value: Undeci
 
 /** Sums the previews of single payloads. */
 export class PreviewCollector {
-  private readonly totals: Omit<RecipePreview, 'causes' | 'causeCount'>;
+  private readonly totals: Omit<RecipePreview, 'isCandidateEmpty' | 'causes' | 'causeCount'>;
   private readonly payloadIdsByCause = new Map<string, string[]>();
 
   constructor(stepCount: number) {
@@ -64,7 +64,7 @@ export class PreviewCollector {
     }
   }
 
-  getPreview(): RecipePreview {
+  getPreview(): Omit<RecipePreview, 'isCandidateEmpty'> {
     const causes = Array.from(this.payloadIdsByCause)
       .sort(([, leftIds], [, rightIds]) => rightIds.length - leftIds.length)
       .slice(0, MAX_LISTED_CAUSE_COUNT)

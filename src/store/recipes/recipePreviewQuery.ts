@@ -24,18 +24,23 @@ async function computePreview(
   const { database } = context;
   const schemaPair = await readCurrentSchemaPairReference(database, projectId);
   const targets = listTargets(await listPayloads(database, projectId), selection);
+  const isCandidateEmpty = await runSchemaTask(context, schemaPair, 'isCandidateEmpty', {});
   const chunks = mapInWorker(readContentChunks(database, targets), chunk => {
     if (signal.aborted) {
       throw new FailureError({ code: 'cancelled' });
     }
-    const payloads = chunk.map(getEncodedPayload);
-    return runSchemaTask(context, schemaPair, 'previewPayloads', { steps, payloads });
+    const input = {
+      steps,
+      checksValidity: !isCandidateEmpty,
+      payloads: chunk.map(getEncodedPayload),
+    };
+    return runSchemaTask(context, schemaPair, 'previewPayloads', input);
   });
   const collector = new PreviewCollector(steps.length);
   for await (const chunk of chunks) {
     chunk.forEach(({ item, output }) => collector.addPayload(item.id, output));
   }
-  return collector.getPreview();
+  return { ...collector.getPreview(), isCandidateEmpty };
 }
 
 export const inputRevisionQuery = defineQuery(

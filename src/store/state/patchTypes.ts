@@ -38,6 +38,7 @@ export type DryRun = {
   request: PatchRequest;
   schemaPairKey: string;
   failClosedSides: SchemaSide[];
+  isCandidateEmpty: boolean;
   targets: DryRunTarget[];
   discarded: DiscardSummary;
 };

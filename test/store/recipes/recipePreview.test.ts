@@ -85,6 +85,33 @@ test.each(['baseline', 'candidate'])('no payload passes when the %s fails closed
   });
 });
 
+test.each(['{}', 'true', '{"title":"Order","properties":{"id":{}}}'])(
+  'no payload passes the candidate %s, which asserts nothing',
+  async candidate => {
+    expect(await readPreview({ ...ID_PROJECT, candidate }, [CONVERT_ID])).toMatchObject({
+      passingAfterCount: 0,
+      uncheckedPayloadIds: ['text', 'padded', 'integer'],
+    });
+  },
+);
+
+test('in an API, a payload whose operation fails closed is not checked', async () => {
+  const content = { 'application/json': { schema: { $ref: '#/missing' } } };
+  const pathItem = { get: { responses: { 200: { description: '', content } } } };
+  const api = JSON.stringify({ openapi: '3.1.0', paths: { '/a': pathItem } });
+  const entry = createHarEntry({ url: 'https://example.com/a', content: createJsonBody('{}') });
+
+  const preview = await readPreview(
+    { baseline: api, candidate: api, traffic: createHar([entry]) },
+    [],
+  );
+
+  expect(preview).toMatchObject({
+    passingAfterCount: 0,
+    uncheckedPayloadIds: [expect.any(String)],
+  });
+});
+
 test('in an API, a step keeps to its route and an unmatched payload is not checked', async () => {
   const content = { 'application/json': { schema: JSON.parse(ID_PROJECT.candidate) } };
   const pathItem = { get: { responses: { 200: { description: '', content } } } };

@@ -42,19 +42,37 @@ function VerdictCountRow({ change }: { change: VerdictCountChange }): ReactEleme
   );
 }
 
+/** Null when the schemas can check at least one target. */
+function describeUncheckedReason({
+  failClosedSides,
+  isCandidateEmpty,
+  targets,
+}: DryRun): string | null {
+  if (failClosedSides.length > 0) {
+    return `the ${failClosedSides[0]} schema fails closed`;
+  }
+  if (isCandidateEmpty) {
+    return 'the candidate is empty';
+  }
+  return targets.every(target => target.verdicts === null)
+    ? 'each target has no operation, or one that fails closed'
+    : null;
+}
+
 export function DryRunSummary({ dryRun }: { dryRun: DryRun }): ReactElement {
   const project = useProject();
   const replay = useLatestReplay();
-  const { targets, failClosedSides } = dryRun;
+  const { targets } = dryRun;
   const summary = describeDryRunStatus(dryRun);
   if (summary.tone === 'danger') {
     return <PatchStatusCard {...summary} />;
   }
-  if (failClosedSides.length > 0) {
+  const uncheckedReason = describeUncheckedReason(dryRun);
+  if (uncheckedReason !== null) {
     return (
       <PatchStatusCard {...summary}>
         <Text variant="caption" color="stillFailing">
-          {`Verdicts are not compared, because the ${failClosedSides[0]} schema fails closed.`}
+          {`Verdicts are not compared, because ${uncheckedReason}.`}
         </Text>
       </PatchStatusCard>
     );

@@ -52,9 +52,10 @@ function OutcomeCard({ outcome, isUpdating }: OutcomeCardProps): ReactElement {
   const failClosed = useFailClosedSide();
   const { preview } = outcome;
   const { headline, detail } = describeResult(outcome);
-  // The row of a side that fails closed already says why no payload was checked.
+  // The row about the schema already says why no payload was checked.
+  const hasSchemaRow = failClosed !== null || preview.isCandidateEmpty;
   const findings = listFindings(outcome).filter(
-    finding => failClosed === null || finding.kind !== 'unchecked',
+    finding => !hasSchemaRow || finding.kind !== 'unchecked',
   );
   useAnnouncement(isUpdating ? null : headline);
   return (
@@ -81,6 +82,16 @@ function OutcomeCard({ outcome, isUpdating }: OutcomeCardProps): ReactElement {
           onPress={() =>
             dispatch(showSchema({ side: failClosed.side, pointer: failClosed.problem.pointer }))
           }
+        />
+      )}
+      {preview.isCandidateEmpty && (
+        <ListRow
+          icon="shield-alert-outline"
+          iconColor="stillFailing"
+          title="The candidate is empty"
+          subtitle="An empty schema accepts any JSON"
+          hasChevron
+          onPress={() => dispatch(showSchema({ side: 'candidate', pointer: '' }))}
         />
       )}
       {findings.map(finding => (
