@@ -2,7 +2,7 @@ import { inspectPayload } from '../engine/json/parsing/inspectPayload';
 import type { PayloadInspection } from '../engine/json/types';
 import { BYTES_PER_MEGABYTE } from '../engine/limits';
 import type { DiscardedValues, PatchFailure, PatchResult } from '../engine/patch/types';
-import type { RecipeResult, RecipeSuccess } from '../engine/recipe/types';
+import type { MappingTarget, RecipeResult, RecipeSuccess } from '../engine/recipe/types';
 import type { UndecidedSummary } from '../models/patchRun';
 import { encodeUtf8 } from '../models/utf8';
 import { clipForDisplay } from './summarizeOperations';
@@ -16,6 +16,7 @@ type EncodedPatchSuccess = {
   /** Null when the plain patch is the user's text. */
   plainPatchBytes: Uint8Array | null;
   discarded: DiscardedValues;
+  mappingTargets: MappingTarget[];
   undecided: UndecidedSummary | null;
 };
 
@@ -57,6 +58,7 @@ export function encodePatchResult(
     operationsBytes: encodeUtf8(JSON.stringify(result.operations)),
     plainPatchBytes: result.plainPatchText === patchText ? null : encodeUtf8(result.plainPatchText),
     discarded: result.discarded,
+    mappingTargets: 'mappingTargets' in result ? result.mappingTargets : [],
     undecided: 'undecided' in result ? summarizeUndecided(result) : null,
   };
   if (getEncodedSize(encoded) > MAX_OUTPUT_MEGABYTES * BYTES_PER_MEGABYTE) {

@@ -3,7 +3,13 @@ import { encodeCause, findCauses } from '../engine/causes/findCauses';
 import { isSchemaEmpty } from '../engine/diff/compareSchemas';
 import type { DiscardedValues, PatchFailure } from '../engine/patch/types';
 import { previewRecipe } from '../engine/recipe/applyRecipe';
-import type { Recipe, RecipeStep, StepOutcome, UndecidedValue } from '../engine/recipe/types';
+import type {
+  MappingTarget,
+  Recipe,
+  RecipeStep,
+  StepOutcome,
+  UndecidedValue,
+} from '../engine/recipe/types';
 import type { Replayer } from '../engine/replay/createReplayer';
 import type { PayloadReplay } from '../engine/replay/types';
 import { catchFormatError, type FormatResult } from '../formats/FormatError';
@@ -27,6 +33,7 @@ export type PayloadPreview = {
         steps: StepOutcome[];
         undecided: UndecidedValue[];
         discarded: DiscardedValues;
+        mappingTargets: MappingTarget[];
       };
 };
 
@@ -62,6 +69,7 @@ function previewPayload(
         steps: applied.steps,
         undecided: applied.undecided,
         discarded: applied.discarded,
+        mappingTargets: applied.mappingTargets,
       }
     : applied;
 

@@ -243,6 +243,12 @@ describe('a stored step', () => {
     expect(screen.getByText(/^"dd\/MM" is not a date format/)).toBeOnTheScreen();
   });
 
+  test('marks a stored mapping onto a value that the payloads have as merged', async () => {
+    await renderStep({ steps: [{ ...MAP, mappings: [{ from: '"PAID"', to: '"paid"' }] }] });
+
+    expect(await screen.findByText('1 payload · merged')).toBeOnTheScreen();
+  });
+
   test('warns when the new date format discards the time', async () => {
     await renderStep({
       project: { payloads: { 'a.json': '{"at":"2024-01-31T09:30:00Z"}' } },

@@ -26,10 +26,11 @@ function runStep(run: StepRun, step: RecipeStep, routeLabel: string | null): voi
 }
 
 function createLog(): RecipeLog {
-  return { steps: [], undecided: [], discarded: { count: 0, examples: [] } };
+  return { steps: [], undecided: [], discarded: { count: 0, examples: [] }, mappingTargets: [] };
 }
 
-function leaveUnchanged(payloadText: string, { steps, undecided }: RecipeLog): RecipeSuccess {
+function leaveUnchanged(payloadText: string, log: RecipeLog): RecipeSuccess {
+  const { steps, undecided, mappingTargets } = log;
   return {
     ok: true,
     resultText: payloadText,
@@ -39,6 +40,10 @@ function leaveUnchanged(payloadText: string, { steps, undecided }: RecipeLog): R
     discarded: { count: 0, examples: [] },
     steps,
     undecided,
+    mappingTargets: mappingTargets.map(target => ({
+      ...target,
+      mapped: { count: 0, examples: [] },
+    })),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { LocatedValue, PatchFailure, PatchSuccess } from '../patch/types';
+import type { DiscardedValues, LocatedValue, PatchFailure, PatchSuccess } from '../patch/types';
 
 /** A JSON Pointer in which `*` stands for every item of an array. */
 export type FieldPointer = string;
@@ -56,12 +56,26 @@ export type StepOutcome = {
   example: StepExample | null;
 };
 
+/**
+ * How one payload uses the `to` of a mapping. One payload cannot tell whether `mapped` is lost:
+ * it is when `isPresent` is true in any payload.
+ */
+export type MappingTarget = {
+  /** Identifies the step and the value across payloads. */
+  key: string;
+  /** True when the payload has the value before the step, and keeps it. */
+  isPresent: boolean;
+  /** The values that become it, unless they already count as discarded. */
+  mapped: DiscardedValues;
+};
+
 /** The `index` of an operation record is that of its step. */
 export type RecipeSuccess = PatchSuccess & {
   /** By step index. */
   steps: StepOutcome[];
   /** The first few of each step. Unless it is empty, the patch is empty. */
   undecided: UndecidedValue[];
+  mappingTargets: MappingTarget[];
 };
 
 export type RecipeResult = RecipeSuccess | PatchFailure;

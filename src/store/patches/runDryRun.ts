@@ -6,7 +6,7 @@ import { runSchemaTask } from '../core/runSchemaTask';
 import { type Job, runJob } from '../jobs/runJob';
 import { setDryRun } from '../state/patchesSlice';
 import type { DryRun, DryRunTarget, PatchRequest } from '../state/patchTypes';
-import { addDiscardedValues, createDiscardSummary } from './addDiscardedValues';
+import { DiscardCollector } from './DiscardCollector';
 import { type PatchedTarget, patchTargets } from './patchTargets';
 import { preparePatch } from './preparePatch';
 
@@ -39,7 +39,7 @@ async function createDryRun(
   const includesVerdicts = failClosedSides.length === 0 && !isCandidateEmpty;
   const options = { ...request, patch, schemaPair, includesVerdicts };
   const targets: DryRunTarget[] = [];
-  const discarded = createDiscardSummary();
+  const discardCollector = new DiscardCollector();
   for await (const chunk of patchTargets(context, job, options)) {
     for (const target of chunk) {
       const { id: payloadId, fileName, sha256: beforeSha, assignment } = target.payload;
@@ -48,10 +48,11 @@ async function createDryRun(
       const { verdicts } = target;
       targets.push({ payloadId, fileName, beforeSha, encodedAssignment, verdicts, outcome });
       if (target.result.ok) {
-        addDiscardedValues(discarded, payloadId, target.result.discarded);
+        discardCollector.addPayload(payloadId, target.result);
       }
     }
   }
+  const discarded = discardCollector.getSummary();
   const id = context.idGenerator.generateId();
   const schemaPairKey = getSchemaPairKey(schemaPair);
   return { id, request, schemaPairKey, failClosedSides, isCandidateEmpty, targets, discarded };

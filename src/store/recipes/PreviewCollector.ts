@@ -2,7 +2,7 @@ import { getOrInsert } from '../../engine/collections';
 import type { StepOutcome, UndecidedValue } from '../../engine/recipe/types';
 import type { RecipePreview, StepPreview } from '../../models/recipePreview';
 import type { PayloadPreview } from '../../worker/recipeTasks';
-import { addDiscardedValues, createDiscardSummary } from '../patches/addDiscardedValues';
+import { DiscardCollector } from '../patches/DiscardCollector';
 
 const MAX_LISTED_CAUSE_COUNT = 100;
 const MAX_UNDECIDED_EXAMPLE_COUNT = 5;
@@ -32,7 +32,11 @@ function addUndecidedExample(step: StepPreview, payloadId: string, value: Undeci
 
 /** Sums the previews of single payloads. */
 export class PreviewCollector {
-  private readonly totals: Omit<RecipePreview, 'isCandidateEmpty' | 'causes' | 'causeCount'>;
+  private readonly totals: Omit<
+    RecipePreview,
+    'isCandidateEmpty' | 'causes' | 'causeCount' | 'discarded'
+  >;
+  private readonly discardCollector = new DiscardCollector();
   private readonly payloadIdsByCause = new Map<string, string[]>();
 
   constructor(stepCount: number) {
@@ -47,7 +51,6 @@ export class PreviewCollector {
       undecidedPayloadIds: [],
       failures: [],
       steps: Array.from({ length: stepCount }, createStepPreview),
-      discarded: createDiscardSummary(),
     };
   }
 
@@ -69,7 +72,8 @@ export class PreviewCollector {
       .sort(([, leftIds], [, rightIds]) => rightIds.length - leftIds.length)
       .slice(0, MAX_LISTED_CAUSE_COUNT)
       .map(([cause, payloadIds]) => ({ ...JSON.parse(cause), payloadIds }));
-    return { ...this.totals, causes, causeCount: this.payloadIdsByCause.size };
+    const discarded = this.discardCollector.getSummary();
+    return { ...this.totals, discarded, causes, causeCount: this.payloadIdsByCause.size };
   }
 
   private addValidity(payloadId: string, validity: PayloadPreview['validity']): void {
@@ -101,6 +105,6 @@ export class PreviewCollector {
     for (const value of result.undecided) {
       addUndecidedExample(totals.steps[value.stepIndex], payloadId, value);
     }
-    addDiscardedValues(totals.discarded, payloadId, result.discarded);
+    this.discardCollector.addPayload(payloadId, result);
   }
 }

@@ -1,15 +1,17 @@
+import { getOrInsert } from '../../collections';
 import { addDiscardedValue, createLocatedValue } from '../../patch/discardedValues';
 import { getNodeText, type SourceDocument } from '../../patch/sourceTree';
 import type { DiscardedValues, Operation } from '../../patch/types';
 import { formatPointer } from '../../pointer/formatPointer';
 import { findPairedMatch, type Match } from '../../wildcards/listMatches';
-import type { StepExample, StepOutcome, UndecidedValue } from '../types';
+import type { MappingTarget, StepExample, StepOutcome, UndecidedValue } from '../types';
 
 /** What the steps of one recipe have found in one payload. */
 export type RecipeLog = {
   steps: StepOutcome[];
   undecided: UndecidedValue[];
   discarded: DiscardedValues;
+  mappingTargets: MappingTarget[];
 };
 
 const MAX_UNDECIDED_VALUES_PER_STEP = 20;
@@ -17,6 +19,7 @@ const MAX_UNDECIDED_VALUES_PER_STEP = 20;
 /** One step at work on one document. */
 export class StepRun {
   private readonly outcome: StepOutcome = { changedCount: 0, undecidedCount: 0, example: null };
+  private readonly targetsByValueKey = new Map<string, MappingTarget>();
   private readonly stepIndex: number;
   private readonly log: RecipeLog;
   readonly document: SourceDocument;
@@ -50,11 +53,30 @@ export class StepRun {
     addDiscardedValue(this.log.discarded, formatPointer(tokens), valueText);
   }
 
+  /** Records that the payload keeps a value that the step maps others onto. */
+  reportPresentTarget(valueKey: string): void {
+    this.getMappingTarget(valueKey).isPresent = true;
+  }
+
+  /** Records that `valueText` becomes the value with `valueKey`. */
+  reportMapped({ tokens }: Match, valueText: string, valueKey: string): void {
+    addDiscardedValue(this.getMappingTarget(valueKey).mapped, formatPointer(tokens), valueText);
+  }
+
   reportUndecided({ tokens, node }: Match, reason: string): void {
     if (this.outcome.undecidedCount++ < MAX_UNDECIDED_VALUES_PER_STEP) {
       const pointer = formatPointer(tokens);
       const valueText = node ? createLocatedValue(pointer, getNodeText(node)).valueText : null;
       this.log.undecided.push({ stepIndex: this.stepIndex, pointer, valueText, reason });
     }
+  }
+
+  private getMappingTarget(valueKey: string): MappingTarget {
+    return getOrInsert(this.targetsByValueKey, valueKey, () => {
+      const key = `${this.stepIndex} ${valueKey}`;
+      const target = { key, isPresent: false, mapped: { count: 0, examples: [] } };
+      this.log.mappingTargets.push(target);
+      return target;
+    });
   }
 }

@@ -3,7 +3,14 @@ import { listMatches, type Match } from '../../wildcards/listMatches';
 import { convertValue } from '../convertValue';
 import { createValueMapper } from '../createValueMapper';
 import { createDateReformatter } from '../dates/reformatDate';
-import type { FieldPointer, RecipeStep, StepAction, StepCondition, ValueChange } from '../types';
+import type {
+  FieldPointer,
+  RecipeStep,
+  StepAction,
+  StepCondition,
+  ValueChange,
+  ValueMapping,
+} from '../types';
 import { getValueKey } from '../valueTexts';
 import { compileLocator, getTokens } from './compileLocator';
 import {
@@ -18,22 +25,47 @@ import type { StepRun } from './StepRun';
 
 type MatchAction = (run: StepRun, match: Match) => void;
 
+function applyValueChange(
+  run: StepRun,
+  match: Match,
+  valueText: string,
+  change: ValueChange,
+): void {
+  if (change.kind === 'undecided') {
+    run.reportUndecided(match, change.reason);
+  } else if (change.kind === 'changed') {
+    if (change.isLossy) {
+      run.reportDiscarded(match, valueText);
+    }
+    const replacement = createWrite('replace', match.tokens, change.valueText);
+    run.applyChange([match], [match], () => run.apply(replacement));
+  }
+}
+
 function createValueAction(changeValue: (valueText: string) => ValueChange): MatchAction {
+  return (run, match) => {
+    if (match.node) {
+      const valueText = getNodeText(match.node);
+      applyValueChange(run, match, valueText, changeValue(valueText));
+    }
+  };
+}
+
+function createMapAction(mappings: ValueMapping[]): MatchAction {
+  const mapValue = createValueMapper(mappings);
+  const targetKeys = new Set(mappings.flatMap(({ to }) => to ?? []).map(getValueKey));
   return (run, match) => {
     if (!match.node) {
       return;
     }
     const valueText = getNodeText(match.node);
-    const change = changeValue(valueText);
-    if (change.kind === 'undecided') {
-      run.reportUndecided(match, change.reason);
-    } else if (change.kind === 'changed') {
-      if (change.isLossy) {
-        run.reportDiscarded(match, valueText);
-      }
-      const replacement = createWrite('replace', match.tokens, change.valueText);
-      run.applyChange([match], [match], () => run.apply(replacement));
+    const change = mapValue(valueText);
+    if (change.kind === 'changed' && !change.isLossy) {
+      run.reportMapped(match, valueText, getValueKey(change.valueText));
+    } else if (change.kind === 'unchanged' && targetKeys.has(getValueKey(valueText))) {
+      run.reportPresentTarget(getValueKey(valueText));
     }
+    applyValueChange(run, match, valueText, change);
   };
 }
 
@@ -43,7 +75,7 @@ function compileAction(step: StepAction, field: FieldPointer): MatchAction {
     case 'convert':
       return createValueAction(valueText => convertValue(valueText, step.to));
     case 'map':
-      return createValueAction(createValueMapper(step.mappings));
+      return createMapAction(step.mappings);
     case 'date':
       return createValueAction(createDateReformatter(step.from, step.to));
     case 'set':

@@ -31,6 +31,7 @@ export function groupMappings(mappings: ValueMapping[], values: SeenValue[]): Ma
   );
   const valuesByKey = new Map(values.map(value => [getValueKey(value.valueText), value]));
   const mapValue = createValueMapper(mappings);
+  const isKept = (key: string): boolean => valuesByKey.has(key) && !changes.has(key);
 
   function createEntry(from: ValueText): MappingEntry {
     const key = getValueKey(from);
@@ -39,7 +40,8 @@ export function groupMappings(mappings: ValueMapping[], values: SeenValue[]): Ma
       from,
       to: changes.get(key)?.to,
       count: valuesByKey.get(key)?.count ?? 0,
-      isMerged: change.kind === 'changed' && change.isLossy,
+      isMerged:
+        change.kind === 'changed' && (change.isLossy || isKept(getValueKey(change.valueText))),
     };
   }
 
