@@ -14,6 +14,7 @@ export type StepPreview = {
   changedPayloadCount: number;
   changedValueCount: number;
   example: (StepExample & { payloadId: string }) | null;
+  discardedExample: LocatedValue | null;
   undecided: {
     valueCount: number;
     payloadIds: string[];

@@ -258,6 +258,16 @@ describe('a stored step', () => {
     expect(await screen.findByText(/^The new format discards part of the time/)).toBeOnTheScreen();
   });
 
+  test('warns when only one of many dates has a time to discard', async () => {
+    const dates = Array.from({ length: 600 }, (_, index) => `${1400 + index}-01-31T00:00:00Z`);
+    await renderStep({
+      project: { payloads: { 'a.json': JSON.stringify([...dates, '2024-01-31T09:30:00Z']) } },
+      steps: [{ kind: 'date', field: '/*', from: 'iso-date-time', to: 'yyyy-MM-dd' }],
+    });
+
+    expect(await screen.findByText(/as in "2024-01-31T09:30:00Z"/)).toBeOnTheScreen();
+  });
+
   test('lists the values that would not convert back', async () => {
     await renderStep({ steps: [{ kind: 'convert', field: '/items/*/qty', to: 'string' }] });
 

@@ -54,6 +54,8 @@ export type StepOutcome = {
   undecidedCount: number;
   /** The first change. */
   example: StepExample | null;
+  /** The first value that counts as discarded in this payload alone. */
+  discardedExample: LocatedValue | null;
 };
 
 /**

@@ -9,13 +9,20 @@ const MAX_UNDECIDED_EXAMPLE_COUNT = 5;
 
 function createStepPreview(): StepPreview {
   const undecided = { valueCount: 0, payloadIds: [], examples: [] };
-  return { changedPayloadCount: 0, changedValueCount: 0, example: null, undecided };
+  return {
+    changedPayloadCount: 0,
+    changedValueCount: 0,
+    example: null,
+    discardedExample: null,
+    undecided,
+  };
 }
 
 function addStepOutcome(step: StepPreview, payloadId: string, outcome: StepOutcome): void {
   step.changedPayloadCount += Number(outcome.changedCount > 0);
   step.changedValueCount += outcome.changedCount;
   step.example ??= outcome.example && { ...outcome.example, payloadId };
+  step.discardedExample ??= outcome.discardedExample;
   if (outcome.undecidedCount > 0) {
     step.undecided.valueCount += outcome.undecidedCount;
     step.undecided.payloadIds.push(payloadId);

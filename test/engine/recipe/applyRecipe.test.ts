@@ -31,7 +31,7 @@ test('a recipe compiles to a plain patch whose records name their step', () => {
 
 test('each step counts its changes and shows the first', () => {
   expect(runValidRecipe('{"l":[1,"2","3"]}', RENAME, CONVERSION).steps).toEqual([
-    { changedCount: 0, undecidedCount: 0, example: null },
+    { changedCount: 0, undecidedCount: 0, example: null, discardedExample: null },
     {
       changedCount: 2,
       undecidedCount: 0,
@@ -39,6 +39,7 @@ test('each step counts its changes and shows the first', () => {
         before: [{ pointer: '/l/1', valueText: '"2"' }],
         after: [{ pointer: '/l/1', valueText: '2' }],
       },
+      discardedExample: null,
     },
   ]);
 });

@@ -18,7 +18,12 @@ const MAX_UNDECIDED_VALUES_PER_STEP = 20;
 
 /** One step at work on one document. */
 export class StepRun {
-  private readonly outcome: StepOutcome = { changedCount: 0, undecidedCount: 0, example: null };
+  private readonly outcome: StepOutcome = {
+    changedCount: 0,
+    undecidedCount: 0,
+    example: null,
+    discardedExample: null,
+  };
   private readonly targetsByValueKey = new Map<string, MappingTarget>();
   private readonly stepIndex: number;
   private readonly log: RecipeLog;
@@ -50,7 +55,9 @@ export class StepRun {
   }
 
   reportDiscarded({ tokens }: Match, valueText: string): void {
-    addDiscardedValue(this.log.discarded, formatPointer(tokens), valueText);
+    const pointer = formatPointer(tokens);
+    this.outcome.discardedExample ??= createLocatedValue(pointer, valueText);
+    addDiscardedValue(this.log.discarded, pointer, valueText);
   }
 
   /** Records that the payload keeps a value that the step maps others onto. */

@@ -106,7 +106,7 @@ export function StepEffect({ earlierSteps, step }: StepEffectProps): ReactElemen
   }
 
   const stepPreview = preview.value.steps[earlierSteps.length];
-  const { changedPayloadCount, example, undecided } = stepPreview;
+  const { changedPayloadCount, example, discardedExample, undecided } = stepPreview;
   // One item of a payload can change while another is undecided, which leaves the payload unchanged.
   const isUpperBound =
     isInsideArray(step.field) && changedPayloadCount > 0 && undecided.valueCount > 0;
@@ -133,6 +133,12 @@ export function StepEffect({ earlierSteps, step }: StepEffectProps): ReactElemen
         {example && <ExampleRow label="Before" values={example.before} emptyText="Missing" />}
         {example && <ExampleRow label="After" values={example.after} emptyText="Removed" />}
       </Card>
+      {step.kind === 'date' && discardedExample && (
+        <FormNote
+          color="stillFailing"
+          text={`The new format discards part of the time or the offset, as in ${discardedExample.valueText}.`}
+        />
+      )}
       {undecided.valueCount > 0 && <UndecidedValues step={step} undecided={undecided} />}
     </>
   );

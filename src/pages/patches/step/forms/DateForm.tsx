@@ -1,26 +1,10 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../../../Components/layout/Card';
-import { reformatDate } from '../../../../engine/recipe/dates/reformatDate';
-import type { SeenValue } from '../../../../engine/recipe/fields/types';
-import { FormNote } from '../controls/FormNote';
 import { PickerRow } from '../controls/PickerRow';
 import { StepFieldRow } from '../controls/StepFieldRow';
 import { DateFormatPicker, formatDateExample } from '../pickers/DateFormatPicker';
-import type { StepFormProps, StepOfKind } from '../types';
+import type { StepFormProps } from '../types';
 import { useFieldValues } from '../useStepInput';
-
-/** The check runs during a render. The dry run counts the discarded values of every payload. */
-const MAX_CHECKED_VALUE_COUNT = 20;
-
-function describeLoss(values: SeenValue[], { from, to }: StepOfKind<'date'>): string | null {
-  const lossyValue = values.slice(0, MAX_CHECKED_VALUE_COUNT).find(({ valueText }) => {
-    const change = reformatDate(valueText, from, to);
-    return change.kind === 'changed' && change.isLossy;
-  });
-  return lossyValue
-    ? `The new format discards part of the time or the offset, as in ${lossyValue.valueText}.`
-    : null;
-}
 
 export function DateForm(props: StepFormProps<'date'>): ReactElement {
   const { step, context, onChange } = props;
@@ -49,15 +33,10 @@ export function DateForm(props: StepFormProps<'date'>): ReactElement {
   }
 
   return (
-    <>
-      <Card>
-        <StepFieldRow {...props} filter={{ role: 'source', types: ['string', 'number'] }} />
-        {context.hasField && renderFormatRow('from', 'From')}
-        {context.hasField && renderFormatRow('to', 'To')}
-      </Card>
-      {values.status === 'ready' && (
-        <FormNote text={describeLoss(values.value.values, step)} color="stillFailing" />
-      )}
-    </>
+    <Card>
+      <StepFieldRow {...props} filter={{ role: 'source', types: ['string', 'number'] }} />
+      {context.hasField && renderFormatRow('from', 'From')}
+      {context.hasField && renderFormatRow('to', 'To')}
+    </Card>
   );
 }
