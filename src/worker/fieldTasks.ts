@@ -14,7 +14,7 @@ import type {
   FieldDeclaration,
   FieldList,
   FieldSummary,
-  MissingField,
+  MissingFieldList,
   ValueList,
 } from '../engine/recipe/fields/types';
 import type { FieldPointer, RecipeStep } from '../engine/recipe/types';
@@ -83,7 +83,7 @@ export const addChunkToValues = defineSchemaTask(
 );
 
 export const listMissingCandidateFields = defineSchemaTask(
-  (pair, { addresses, fields }: Addresses & { fields: FieldSummary[] }): MissingField[] =>
+  (pair, { addresses, fields }: Addresses & { fields: FieldSummary[] }): MissingFieldList =>
     listMissingFields(listCandidateDocuments(pair.getReplayer(), addresses), fields),
 );
 

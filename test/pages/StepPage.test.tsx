@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { MAX_FIELD_COUNT } from '../../src/engine/recipe/fields/addPayloadsToFields';
+import { MAX_VALUE_COUNT } from '../../src/engine/recipe/fields/addPayloadsToValues';
 import { replaceSteps } from '../../src/store/recipes/editSteps';
 import { recipeListQuery } from '../../src/store/recipes/recipeListQuery';
 import { selectDetailEntries, showDetail } from '../../src/store/state/navigationSlice';
@@ -266,6 +268,26 @@ describe('a stored step', () => {
     });
 
     expect(await screen.findByText(/as in "2024-01-31T09:30:00Z"/)).toBeOnTheScreen();
+  });
+
+  test('says when the candidate declares more destinations than are listed', async () => {
+    const required = Array.from({ length: MAX_FIELD_COUNT + 1 }, (_, index) => `name${index}`);
+    const project = { candidate: JSON.stringify({ required }), payloads: { a: '{"mail":""}' } };
+    await renderStep({ project, steps: [RENAME] });
+
+    await pressControl(/^Becomes:/);
+
+    expect(await screen.findByText(/^There are too many fields to list/)).toBeOnTheScreen();
+  });
+
+  test('says when the payloads have more values than are listed', async () => {
+    const values = Array.from({ length: MAX_VALUE_COUNT + 1 }, (_, index) => index);
+    const project = { payloads: { a: JSON.stringify(values) } };
+    await renderStep({ project, steps: [{ ...MAP, field: '/*' }] });
+
+    await pressControl('Map another value');
+
+    expect(await screen.findByText(/^Not every value of the payloads/)).toBeOnTheScreen();
   });
 
   test('lists the values that would not convert back', async () => {

@@ -36,6 +36,7 @@ export type StepInput = {
 
 export type StepFields = FieldList & {
   missingFields: MissingField[];
+  areMissingFieldsTruncated: boolean;
   /** The bodies of all targets, whatever `route` is. Empty unless the project is an API project. */
   routes: { label: string; payloadCount: number }[];
 };
@@ -87,11 +88,16 @@ export const stepFieldsQuery = defineQuery('stepFields', (input: StepInput, { ex
       const taskInput = { list, earlierSteps: input.earlierSteps, payloads: chunk };
       list = await runSchemaTask(extra, schemaPair, 'addChunkToFields', taskInput);
     }
-    const missingFields = await runSchemaTask(extra, schemaPair, 'listMissingCandidateFields', {
-      addresses: payloads.map(getPayloadAddress),
-      fields: list.fields,
-    });
-    return { ...list, missingFields, routes };
+    const { missingFields, isTruncated } = await runSchemaTask(
+      extra,
+      schemaPair,
+      'listMissingCandidateFields',
+      {
+        addresses: payloads.map(getPayloadAddress),
+        fields: list.fields,
+      },
+    );
+    return { ...list, missingFields, areMissingFieldsTruncated: isTruncated, routes };
   }),
 );
 

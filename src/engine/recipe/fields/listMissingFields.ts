@@ -10,7 +10,7 @@ import { WILDCARD } from '../../wildcards/listMatches';
 import { MAX_FIELD_COUNT } from './addPayloadsToFields';
 import { listDeclaredTypes } from './describeField';
 import { isScalarField } from './isScalarField';
-import type { FieldSummary, MissingField } from './types';
+import type { FieldSummary, MissingField, MissingFieldList } from './types';
 
 /** Bounds a recursive schema: the levels that are listed below a field that payloads have. */
 const MAX_UNSEEN_DEPTH = 3;
@@ -31,7 +31,7 @@ function getRemainingDepth(field: FieldSummary): number {
 export function listMissingFields(
   documents: SchemaDocument[],
   fields: FieldSummary[],
-): MissingField[] {
+): MissingFieldList {
   const fieldsByPointer = new Map(fields.map(field => [field.pointer, field]));
   const missingFields = new Map<string, MissingField>();
   const compilePattern = createPatternCompiler();
@@ -57,7 +57,7 @@ export function listMissingFields(
     const nodes = listPossibleSchemas(document, [document.root]);
     return { document, pointer: '', nodes, remainingDepth: MAX_UNSEEN_DEPTH };
   });
-  for (let index = 0; index < queue.length && missingFields.size < MAX_FIELD_COUNT; index++) {
+  for (let index = 0; index < queue.length && missingFields.size <= MAX_FIELD_COUNT; index++) {
     const parent = queue[index];
     const parentCount = fieldsByPointer.get(parent.pointer)?.valueCount ?? 0;
     const requiredNames = listNames(parent.nodes, 'required');
@@ -81,5 +81,8 @@ export function listMissingFields(
       queue.push(getChild(parent, 0));
     }
   }
-  return Array.from(missingFields.values());
+  return {
+    missingFields: Array.from(missingFields.values()).slice(0, MAX_FIELD_COUNT),
+    isTruncated: missingFields.size > MAX_FIELD_COUNT,
+  };
 }

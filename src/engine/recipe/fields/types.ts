@@ -23,6 +23,8 @@ export type MissingField = {
   isNeverSeen: boolean;
 };
 
+export type MissingFieldList = { missingFields: MissingField[]; isTruncated: boolean };
+
 /** `isRejected` is true when the candidate reports an error at any occurrence. */
 export type SeenValue = { valueText: ValueText; count: number; isRejected: boolean };
 

@@ -22,6 +22,7 @@ export function FieldPicker(props: FieldPickerProps): ReactElement {
   const { title, filter, context, selectedField, onSelect, onClose } = props;
   const fields = context.fields.status === 'ready' ? context.fields.value : null;
   const isSource = filter.role === 'source';
+  const isTruncated = fields?.isTruncated || (!isSource && fields?.areMissingFieldsTruncated);
   const sections = useMemo(
     () => (fields ? listFieldSections(fields, filter) : []),
     [fields, filter],
@@ -29,7 +30,7 @@ export function FieldPicker(props: FieldPickerProps): ReactElement {
 
   function listTypedOptions(searchText: string, matches: PickerOption[]): PickerOption[] {
     // A source is one of the listed fields, unless the list lacks it.
-    if (fields === null || (isSource && matches.length > 0 && !fields.isTruncated)) {
+    if (fields === null || (isSource && matches.length > 0 && !isTruncated)) {
       return [];
     }
     return listNameOptions(fields, filter, searchText.trim()).filter(
@@ -40,7 +41,7 @@ export function FieldPicker(props: FieldPickerProps): ReactElement {
   return (
     <PickerDialog
       title={title ?? (isSource ? 'Choose a field' : 'Choose a destination')}
-      message={fields?.isTruncated ? TRUNCATION_MESSAGE : undefined}
+      message={isTruncated ? TRUNCATION_MESSAGE : undefined}
       source={context.fields}
       sections={sections}
       selectedValue={selectedField}

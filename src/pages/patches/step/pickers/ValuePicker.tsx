@@ -21,6 +21,8 @@ type ValuePickerProps = {
   onClose(): void;
 };
 
+const UNLISTED_MESSAGE = 'Not every value of the payloads is listed. Enter one that is missing.';
+
 function listValueSections(
   { values, allowedValues, defaultValues }: FieldValues,
   field: FieldPointer,
@@ -66,6 +68,7 @@ export function ValuePicker(props: ValuePickerProps): ReactElement {
   return (
     <PickerDialog
       title={title}
+      message={purpose === 'existing' && fieldValues?.unlistedCount ? UNLISTED_MESSAGE : undefined}
       source={values}
       sections={sections.concat(lastSection ?? [])}
       labelStyle="json"
