@@ -3,7 +3,6 @@ import { findDescriptions } from '../engine/api/loadSide';
 import type { PayloadAddress } from '../engine/api/types';
 import { encodeCause, findCauses } from '../engine/causes/findCauses';
 import { NO_IMPACT } from '../engine/diff/prepared/createRowImpactAnalyzer';
-import type { PayloadImpact } from '../engine/diff/rows/types';
 import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
 import { includeCauseExamples } from '../engine/replay/includeCauseExamples';
 import type { EvidenceError, PayloadReplay } from '../engine/replay/types';
