@@ -1,9 +1,13 @@
 import type { MessageRole } from '../../api/diff/types';
+import { getOrInsert, listReachable } from '../../collections';
+import type { SchemaPairNode } from '../../schema/comparison/types';
 import { describeSchemas } from '../../schema/query/describeSchemas';
 import { listKeywordValues } from '../../schema/query/keywordValues';
 import { getTypeMask, TYPE_MASKS } from '../../schema/typeMasks';
+import { indexListedEdges, type IncomingEdge } from '../graph/edges';
 import type { RowSource } from '../rows/listSchemaRows';
 import type { DiffRow } from '../rows/types';
+import { isInPlaceSelector } from '../selectors';
 import type { DiffEntry } from '../types';
 import type { SiteGroup } from './compareSites';
 import type { SiteUse } from './createUseLister';
@@ -13,7 +17,21 @@ export type GroupSource = RowSource & { group: SiteGroup };
 
 const SCALAR_TYPES = TYPE_MASKS.string | TYPE_MASKS.number | TYPE_MASKS.boolean;
 
-const STRING_KEYWORDS = ['pattern', 'minLength', 'maxLength'];
+/** Each can reject the text of a number or a boolean. */
+const RESTRICTING_KEYWORDS = [
+  'pattern',
+  'minLength',
+  'maxLength',
+  'format',
+  'enum',
+  'const',
+  'anyOf',
+  'oneOf',
+  'not',
+  'if',
+];
+
+const incomingEdgesByGroup = new WeakMap<SiteGroup, Map<SchemaPairNode, IncomingEdge[]>>();
 
 /** True when the receiver takes a string wherever the sender has a number or a boolean. */
 function isReadAsString({ keyword, before, after }: DiffEntry, role: MessageRole): boolean {
@@ -39,13 +57,26 @@ function isSentAsText({ site, path }: SiteUse): boolean {
   return site.isText && (site.mediaTypes?.candidate !== 'multipart/form-data' || path.depth <= 1);
 }
 
-/** These keywords have no row of their own when only one side allows a string. */
-function restrictsString({ group: { role, comparison }, pairs }: GroupSource): boolean {
+/** Lists the pairs of `source`, and those that apply them to the same value, as `allOf` does. */
+function listPairsOfValue({ group, pairs }: GroupSource): SchemaPairNode[] {
+  const incomingEdges = getOrInsert(incomingEdgesByGroup, group, () =>
+    indexListedEdges(group.comparison.graph.rootPairs),
+  );
+  return listReachable(pairs, pair =>
+    (incomingEdges.get(pair) ?? [])
+      .filter(({ edge }) => isInPlaceSelector(edge.selector))
+      .map(({ source }) => source),
+  );
+}
+
+/** A rule for strings can lack a row of its own when only one side allows a string. */
+function restrictsString(source: GroupSource): boolean {
+  const { role, comparison } = source.group;
   const receivingSide = role === 'incoming' ? 'candidate' : 'baseline';
   const { document } = comparison.graph.schemas[receivingSide];
-  const nodes = pairs.map(pair => pair.nodes[receivingSide]);
+  const nodes = listPairsOfValue(source).map(pair => pair.nodes[receivingSide]);
   const { conjuncts } = describeSchemas(document, nodes);
-  return STRING_KEYWORDS.some(keyword => listKeywordValues(conjuncts, keyword).length > 0);
+  return RESTRICTING_KEYWORDS.some(keyword => listKeywordValues(conjuncts, keyword).length > 0);
 }
 
 /** Outside JSON, every value is text, so `1` is as good a string as it is a number. */
@@ -67,7 +98,7 @@ export function rateTextValues(
   const rating: Pick<DiffRow, 'severity' | 'consequence'> = sources.some(restrictsString)
     ? {
         severity: 'review',
-        consequence: 'The value travels as text. Check that it suits the pattern and the length.',
+        consequence: 'The value travels as text. Check that it suits the rules of the string.',
       }
     : { severity: 'safe', consequence: 'The value travels as text, so clients see no difference.' };
   return { ...row, ...rating, isUnproven: undefined };

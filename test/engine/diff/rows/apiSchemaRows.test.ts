@@ -73,12 +73,32 @@ test.each([
   ]);
 });
 
-test.each([{ pattern: '^[a-z]+$' }, { minLength: 8 }, { maxLength: 2 }])(
-  'a numeric query parameter that becomes a string with %j needs review',
+test.each([
+  { pattern: '^[a-z]+$' },
+  { minLength: 8 },
+  { maxLength: 2 },
+  { anyOf: [{ pattern: '^a' }, { pattern: '^b' }] },
+])('a numeric query parameter that becomes a string with %j needs review', keywords => {
+  expect(listRows(createQuery, { type: 'integer' }, { type: 'string', ...keywords })).toEqual([
+    'review pet: Type changed from integer to string',
+  ]);
+});
+
+test('a pattern beside the allOf that holds the new string type needs review', () => {
+  const baseline = { allOf: [{ type: 'integer' }] };
+  const candidate = { allOf: [{ type: 'string' }], pattern: '^a' };
+
+  expect(listRows(createQuery, baseline, candidate)).toEqual([
+    'review pet: Type changed from integer to string',
+  ]);
+});
+
+test.each([{ format: 'uuid' }, { enum: ['a'] }, { not: { pattern: '^1' } }])(
+  'the type of such a parameter is not safe beside the row of %j',
   keywords => {
-    expect(listRows(createQuery, { type: 'integer' }, { type: 'string', ...keywords })).toEqual([
+    expect(listRows(createQuery, { type: 'integer' }, { type: 'string', ...keywords })).toContain(
       'review pet: Type changed from integer to string',
-    ]);
+    );
   },
 );
 
