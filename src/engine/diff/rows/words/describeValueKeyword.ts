@@ -95,10 +95,12 @@ function describeValues(entry: ChangeEntry): Wording {
   if (baseline === null) {
     return { message: `Now limited to ${quoteValues(candidate)}`, condition };
   }
-  return describeAlternatives(
-    quoteValues(listMissingValues(candidate, baseline)),
-    quoteValues(listMissingValues(baseline, candidate)),
-  );
+  const added = quoteValues(listMissingValues(candidate, baseline));
+  const removed = quoteValues(listMissingValues(baseline, candidate));
+  // Objects, and long strings with the same start, have the same short text.
+  return added === removed
+    ? { message: 'Allowed values changed' }
+    : describeAlternatives(added, removed);
 }
 
 function describeDependentNames({ before = [], after = [] }: ChangeEntry): Wording {
