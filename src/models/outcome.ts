@@ -175,7 +175,7 @@ export function getOutcome({ counts, findings }: Pick<ReplayRun, 'counts' | 'fin
   }
   if (isCandidateEmpty) {
     const details = createDetails('changes', [
-      'An empty schema accepts any JSON, so nothing can break.',
+      'An empty schema accepts any JSON, so no payload can fail it.',
     ]);
     return { kind: 'not_checked', headline: 'Not checked: the candidate is empty', details };
   }

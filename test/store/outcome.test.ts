@@ -25,7 +25,7 @@ test.each([
 ])('the candidate %s checks nothing', async candidate => {
   expect(await readOutcome(INTEGER, candidate, ['{"a":1}'])).toEqual([
     'not_checked',
-    'Not checked: the candidate is empty. An empty schema accepts any JSON, so nothing can break.',
+    'Not checked: the candidate is empty. An empty schema accepts any JSON, so no payload can fail it.',
   ]);
 });
 

@@ -39,7 +39,11 @@ export function formatUnsupportedCount({ unsupported, isTruncated }: SchemaStatu
 }
 
 /** `label` names the draft, or the version and the size of a description. */
-function describeCompiled(label: string, uncheckedFormats: string[]): CompilationDescription {
+function describeCompiled(
+  label: string,
+  uncheckedFormats: string[],
+  supportNote: string,
+): CompilationDescription {
   const uncheckedCount = uncheckedFormats.length;
   return {
     tone: 'success',
@@ -52,7 +56,7 @@ function describeCompiled(label: string, uncheckedFormats: string[]): Compilatio
     explanation:
       uncheckedCount > 0
         ? `${label}. Any value passes as ${joinWithAnd(uncheckedFormats.map(quoteName))}: ${uncheckedCount === 1 ? 'this format is' : 'these formats are'} not checked.`
-        : `${label}. Every keyword is supported.`,
+        : `${label}. ${supportNote}`,
   };
 }
 
@@ -78,7 +82,7 @@ function describeStatus(status: SchemaStatusSummary): CompilationDescription {
       explanation: `Every payload counts as invalid on this side until the ${noun} below ${verb} removed or supported.`,
     };
   }
-  return describeCompiled(formatDraft(draft), uncheckedFormats);
+  return describeCompiled(formatDraft(draft), uncheckedFormats, 'Every keyword is supported.');
 }
 
 function describeDescription(
@@ -87,7 +91,11 @@ function describeDescription(
 ): CompilationDescription {
   const operationsText = formatQuantity(total, 'operation');
   if (failClosed === 0) {
-    return describeCompiled(`${formatDraft(draft)} · ${operationsText}`, uncheckedFormats);
+    return describeCompiled(
+      `${formatDraft(draft)} · ${operationsText}`,
+      uncheckedFormats,
+      'Every keyword that an operation uses is supported.',
+    );
   }
   return {
     tone: 'warning',
