@@ -30,7 +30,7 @@ describe('rows', () => {
 
     const headings = screen.getAllByRole('heading').map(heading => heading.props.children);
 
-    expect(headings.sort()).toEqual(['Constraint', 'Diff', 'Required', 'Type']);
+    expect(headings).toEqual(['Diff', 'Required', 'Constraint', 'Type']);
   });
 
   test('a break that a payload has shown stays Breaking when another payload is added', async () => {

@@ -134,7 +134,7 @@ describe('a version 1 database also', () => {
       readEvidence(database, { projectId, runId: run.id }, getPayloadId(store, 'refund.json')),
     );
 
-    expect(run.counts).toMatchObject(VERDICT_COUNTS);
+    expect(run.counts).toEqual(VERDICT_COUNTS);
     expect(causes).toMatchObject([{ instancePattern: '/total', payloadCount: 1 }]);
     expect(errors).toMatchObject([
       { side: 'candidate', schemaPointer: '/properties/total/minimum' },

@@ -91,11 +91,11 @@ describe('the impact of a run', () => {
       payloads: { 'text.json': '"a"', 'number.json': '1', 'null.json': 'null' },
     });
 
-    expect(getImpact(store)).toMatchObject({
-      0: {
+    expect(getImpact(store)).toEqual({
+      0: expect.objectContaining({
         brokenPayloadIds: [getPayloadId(store, 'text.json')],
         recoveredPayloadIds: [getPayloadId(store, 'number.json')],
-      },
+      }),
     });
   });
 

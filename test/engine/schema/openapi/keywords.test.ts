@@ -24,6 +24,20 @@ describe('nullable', () => {
     expect(loadComponent({ A: { ...TEXT, nullable: false } }).accepts(null)).toBe(false);
   });
 
+  test('is no keyword as the name of a property', () => {
+    const schema = { type: 'object', properties: { nullable: true } };
+
+    expect([null, {}].map(loadComponent({ A: schema }).accepts)).toEqual([false, true]);
+  });
+
+  test('is no keyword inside a value', () => {
+    const value = { nullable: true, type: 'string', $ref: 'other.yaml' };
+
+    const { accepts } = loadComponent({ A: { example: value, enum: [value] } });
+
+    expect([null, value].map(accepts)).toEqual([false, true]);
+  });
+
   test('does not override a sibling in allOf', () => {
     expect(loadComponent({ A: { allOf: [{ nullable: true }, TEXT] } }).accepts(null)).toBe(false);
   });
@@ -98,6 +112,7 @@ describe('the forms of other versions', () => {
   test.each([
     ['3.0', { minimum: 1, exclusiveMinimum: true }],
     ['3.0', { exclusiveMinimum: 1 }],
+    ['3.0', { minimum: 2, exclusiveMinimum: false, maximum: 2, exclusiveMaximum: false }],
     ['3.0', { const: 2, examples: { two: 2 } }],
     ['3.0', { type: ['integer', 'null'], minimum: 2, exclusiveMaximum: true, required: false }],
     ['3.0', { $schema: 'http://json-schema.org/draft-04/schema#', id: 'a', $id: 'b', minimum: 2 }],
