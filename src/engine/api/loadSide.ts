@@ -8,7 +8,7 @@ import { createVersionFault, identifyVersion, isDescription } from './readDescri
 /** A description of which no operation can be read counts as a schema that fails closed. */
 export type LoadedSide = (LoadedSchema & { kind: 'schema' }) | LoadedDescription;
 
-export function rejectSide(unsupported: UnsupportedKeyword[]): LoadedSchema & { kind: 'schema' } {
+function rejectSide(unsupported: UnsupportedKeyword[]): LoadedSchema & { kind: 'schema' } {
   const status = { parseError: null, unsupported, draft: null, uncheckedFormats: [] };
   return { kind: 'schema', status, document: null, validator: null };
 }

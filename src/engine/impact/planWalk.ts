@@ -38,15 +38,13 @@ export function planWalk(
     incomingEdges.get(pair)?.map(({ source }) => source) ?? [];
   const plans = new Map<SchemaPairNode, PairPlan>();
   const getPlan = (pair: SchemaPairNode): PairPlan =>
-    getOrInsert(plans, pair, () => {
-      return {
-        pair,
-        anchors: [],
-        edges: [],
-        rowIndexes: [],
-        isShared: listSources(pair).length > 1,
-      };
-    });
+    getOrInsert(plans, pair, () => ({
+      pair,
+      anchors: [],
+      edges: [],
+      rowIndexes: [],
+      isShared: listSources(pair).length > 1,
+    }));
 
   for (const anchor of anchors) {
     getPlan(anchor.pair).anchors.push(anchor);

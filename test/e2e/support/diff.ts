@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { getButton } from './controls';
 import { isSplit } from './navigation';
 
-/** A row's name is like "Tighten: id. At most 32 characters. Breaking. maxLength at …". */
+/** A row's name is like "Tighten: id. Maximum length lowered to 32. Breaking. maxLength at …". */
 export function getChangeRows(page: Page): Locator {
   return page.getByRole('button', { name: /\. (Breaking|Review|Safe)\. / });
 }

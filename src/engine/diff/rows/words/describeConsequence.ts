@@ -2,7 +2,7 @@ import { capitalize } from '../../../text/capitalize';
 import type { Rating } from '../rateChange';
 import type { PropertyKind, SchemaChange } from '../SchemaChange';
 import type { Audience } from './createAudience';
-import { type Wording } from './phrases';
+import type { Wording } from './phrases';
 
 const OVERLAP_NOTE = 'The alternatives may overlap, and oneOf rejects a value that matches two.';
 

@@ -52,7 +52,7 @@ function findDetail(nodes: SchemaNode[]): string | null {
 }
 
 /** Says what a value is, without its constraints: "Customer", "array of string", "4 values". */
-export function nameSchema(schema: ComparedSchema, node: SchemaNode, depth = 0): string {
+function nameSchema(schema: ComparedSchema, node: SchemaNode, depth = 0): string {
   const { document } = schema;
   if (node.schema === false) {
     return 'not allowed';
