@@ -4,12 +4,20 @@ const MIN_LENGTH_FOR_LETTER_EDIT = 5;
 
 /**
  * A separator between digits is significant: `1.10` is not `11.0`. So is a `-` or `.` that does not
- * join two words, because it is a sign or a decimal point: `-1`, `A-`, `UTC-5`, `.5`.
+ * join two words, because it is a sign or a decimal point: `-1`, `A-`, `.5`.
  */
 const SEPARATOR = /[_ ](?!\d)|(?<!\d)[_ ]|(?<=[^-_. ])[-.](?=[^-_. \d])/g;
 
+/** As in `tier-2` and `utf-8`. In a time zone's offset it is a sign. */
+const HYPHEN_BEFORE_NUMBER = /(?<=[a-z])(?<!utc|gmt)-(?=\d)/g;
+
 function normalizeSpelling(text: string): string {
-  return text.toLowerCase().replace(SEPARATOR, '');
+  return text.toLowerCase().replace(HYPHEN_BEFORE_NUMBER, '').replace(SEPARATOR, '');
+}
+
+/** True when the texts differ only in letter case and separators. */
+export function hasSameLetters(left: string, right: string): boolean {
+  return normalizeSpelling(left) === normalizeSpelling(right);
 }
 
 function isLetter(character: string): boolean {
@@ -32,7 +40,7 @@ function differsByOneLetter(shorter: string, longer: string): boolean {
 export function isRespelling(left: string, right: string): boolean {
   const [shorter, longer] = left.length <= right.length ? [left, right] : [right, left];
   return (
-    normalizeSpelling(left) === normalizeSpelling(right) ||
+    hasSameLetters(left, right) ||
     (shorter.length >= MIN_LENGTH_FOR_LETTER_EDIT && differsByOneLetter(shorter, longer))
   );
 }
