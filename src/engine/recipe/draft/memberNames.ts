@@ -1,4 +1,5 @@
-import { isRespelling } from '../../text/isRespelling';
+import { hasSameLetters, isRespelling } from '../../text/isRespelling';
+import type { SourceMember, TargetMember } from './types';
 
 export const SIMILARITY = { none: 0, sharedWord: 1, substring: 2, respelling: 3 };
 
@@ -12,6 +13,13 @@ function listWords(name: string): string[] {
     .replace(/([a-z\d])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .split(/[-_. ]+/);
+}
+
+/** Two declared names that differ by a letter are two members, such as `scaleX` and `scaleY`. */
+export function isRespelledAs(source: SourceMember, target: TargetMember): boolean {
+  return source.isDeclared
+    ? hasSameLetters(source.name, target.name)
+    : isRespelling(source.name, target.name);
 }
 
 /** Returns one of `SIMILARITY`. Anything less than a respelling only selects and orders choices. */

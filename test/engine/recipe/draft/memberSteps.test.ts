@@ -110,6 +110,15 @@ describe('a missing member', () => {
     });
   });
 
+  test('gets its default beside a declared member whose name differs by one letter', async () => {
+    const properties = { scaleX: { type: 'number' }, scaleY: { type: 'number', default: 1 } };
+    const candidate = { properties, required: ['scaleY'] };
+
+    expect(
+      await migrateScenario({ baseline: { properties }, candidate, payloads: [{ scaleX: 2 }] }),
+    ).toEqual([{ scaleX: 2, scaleY: 1 }]);
+  });
+
   test('is found through dependentRequired, and its name is escaped', async () => {
     const candidate = { dependentRequired: { card: ['a/b'] } };
 

@@ -4,7 +4,7 @@ import { convertValue } from '../../convertValue';
 import type { RecipeStep, StepAction } from '../../types';
 import { includesScope, listDestinationFields, listSourceFields } from '../stepFields';
 import type { ObjectFinding, SourceMember, TargetMember } from '../types';
-import { listPartGroups, measureSimilarity, SIMILARITY } from '../memberNames';
+import { isRespelledAs, listPartGroups, measureSimilarity, SIMILARITY } from '../memberNames';
 
 /** From this score on, the names of a transfer have something in common. */
 export const MIN_RELATED_SCORE = SIMILARITY.sharedWord;
@@ -153,7 +153,7 @@ export function listTransfers(finding: ObjectFinding, steps: RecipeStep[]): Tran
       .filter(({ name }) => name !== source.name)
       .filter(
         target =>
-          isRespelling(source.name, target.name) ||
+          isRespelledAs(source, target) ||
           (isOpen(target) && isLikelyTarget(target) && !source.isDeclared),
       )
       .flatMap(target => listMoves(field, source, target)),

@@ -1,6 +1,6 @@
 import { appendToken } from '../../../pointer/formatPointer';
-import { isRespelling } from '../../../text/isRespelling';
 import type { RecipeStep, StepAction } from '../../types';
+import { isRespelledAs } from '../memberNames';
 import { includesScope } from '../stepFields';
 import type { ObjectFinding, Proposal, SourceMember, TargetMember } from '../types';
 import {
@@ -62,7 +62,7 @@ export function proposeMemberSteps(finding: ObjectFinding, steps: RecipeStep[]):
   }
   for (const source of finding.sources.filter(({ name }) => !coveredNames.has(name))) {
     const respelledTargets = missingTargets.filter(
-      target => isRespelling(source.name, target.name) && !hasSetStep(target),
+      target => isRespelledAs(source, target) && !hasSetStep(target),
     );
     if (source.isForbidden || respelledTargets.length > 0) {
       askAbout(source, respelledTargets);
