@@ -1,11 +1,22 @@
+import { stringifyJson } from '../../json/values/stringifyJson';
 import { memoize } from '../../memoize';
 import { getParentPointer } from '../../pointer/splitPointer';
 import { previewRecipe } from '../applyRecipe';
-import type { StepOutcome } from '../types';
+import { convertValue } from '../convertValue';
+import type { RecipeStep, StepOutcome } from '../types';
 import { getScopeKey } from './stepFields';
 import { createFailureLister, type Failure } from './survey/createFailureLister';
 import { applyDecidedSteps } from './survey/surveyPayloads';
 import type { DraftPayload, Trial, TrialOutcome, TrialRequest } from './types';
+
+/** A failure that a conversion skips must not make up for a valid value that it touches. */
+function isSkippedBy(step: RecipeStep, failure: Failure): boolean {
+  return (
+    step.kind === 'convert' &&
+    failure.kind === 'value' &&
+    convertValue(stringifyJson(failure.value), step.to).kind === 'unchanged'
+  );
+}
 
 /** Counts the values that fail where the step is meant to act. For a move these are objects. */
 function countFailures({ step, scopes }: Trial, failures: Failure[]): number {
@@ -17,7 +28,9 @@ function countFailures({ step, scopes }: Trial, failures: Failure[]): number {
         ? kind !== 'value' && getParentPointer(field) === getParentPointer(step.field)
         : field === step.field,
     )
-    .filter(({ scope }) => scopeKeys.includes(getScopeKey(scope)))
+    .filter(
+      failure => scopeKeys.includes(getScopeKey(failure.scope)) && !isSkippedBy(step, failure),
+    )
     .map(({ pointer }) => (isMove ? getParentPointer(pointer) : pointer));
   return new Set(pointers).size;
 }

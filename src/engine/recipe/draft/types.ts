@@ -21,6 +21,10 @@ export type ValueFinding = FindingBase & {
   kind: 'value';
   /** Of the first value that has one. */
   conversion: ConversionTarget | null;
+  /** The only type that the candidate allows, besides null, once a value has failed for its type. */
+  expectedType: ConversionTarget | null;
+  /** True when a value is too long for a mapping, or is an array or an object. */
+  hasUnmappableValues: boolean;
   /** The date format that the candidate asks for. */
   dateFormat: string | null;
   dateGroups: DateGroup[];

@@ -71,6 +71,30 @@ test('a value that does not convert back stays, and is not asked about twice', a
   expect(harness.migratePayloads(steps)).toEqual([{ a: '007' }, { a: 12 }]);
 });
 
+test.each([
+  ['a list of two', [[5, 6]]],
+  ['an object', [{ b: 5 }]],
+  ['too many to map', Array.from({ length: 50 }, (_, index) => `0${index}`)],
+])(
+  'a value that is %s and does not convert keeps its payload unchanged',
+  async (_title, values) => {
+    const candidate = { additionalProperties: { type: 'integer' } };
+    const payloads = values.map(a => ({ a, count: '1' }));
+
+    expect(await migrateScenario({ candidate, payloads })).toEqual(payloads);
+  },
+);
+
+test('a valid item is not converted in place of a null that fails', async () => {
+  const scenario = createScenario({ items: { type: ['string', 'boolean'] } }, [[1, true, null]]);
+
+  expect(await draftScenario(scenario)).not.toContainEqual({
+    kind: 'convert',
+    field: '/a/*',
+    to: 'string',
+  });
+});
+
 test('one step maps all values of a field, and leaves the unmatched ones undecided', async () => {
   const scenario = createScenario({ enum: ['NEW', 'cancelled'] }, ['new', 'canceled', 'refunded']);
 

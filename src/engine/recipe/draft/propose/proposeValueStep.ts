@@ -6,7 +6,8 @@ import { chooseDateFormat } from './chooseDateFormat';
 const MAX_TYPED_VALUE_COUNT = 12;
 
 function chooseAction(finding: ValueFinding): StepAction | null {
-  const { field, conversion, dateFormat, dateGroups, values, hasAllowedValues } = finding;
+  const { field, conversion, expectedType, dateFormat, dateGroups, values, hasAllowedValues } =
+    finding;
   if (dateFormat !== null && dateGroups.length > 0) {
     return { kind: 'date', field, from: chooseDateFormat(finding), to: dateFormat };
   }
@@ -14,6 +15,10 @@ function chooseAction(finding: ValueFinding): StepAction | null {
     return { kind: 'convert', field, to: conversion };
   }
   const isMappable = hasAllowedValues || values.length <= MAX_TYPED_VALUE_COUNT;
+  // The conversion lists the values as undecided, so that their payloads stay unchanged.
+  if (expectedType !== null && !hasAllowedValues && (!isMappable || finding.hasUnmappableValues)) {
+    return { kind: 'convert', field, to: expectedType };
+  }
   const mappings = values.map(({ text, respelling }) => ({ from: text, to: respelling }));
   return isMappable && mappings.length > 0 ? { kind: 'map', field, mappings } : null;
 }

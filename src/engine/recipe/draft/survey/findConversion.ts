@@ -10,6 +10,15 @@ import type { ConversionTarget, ValueText } from '../../types';
 /** Another type would only evade any other keyword: `"0"` passes `exclusiveMinimum: 0`. */
 export const TYPE_KEYWORDS = ['type', 'enum', 'const', ...UNION_KEYWORDS];
 
+const SCALAR_TYPES: ConversionTarget[] = ['string', 'number', 'integer', 'boolean'];
+
+/** Returns null unless `nodes` allow exactly one scalar type, and otherwise at most null. */
+export function findOnlyScalarType(nodes: SchemaNode[]): ConversionTarget | null {
+  const typeNames = new Set(listKeywordValues(nodes, 'type').flat());
+  typeNames.delete('null');
+  return SCALAR_TYPES.find(name => typeNames.size === 1 && typeNames.has(name)) ?? null;
+}
+
 /** A value in a new array has to be of the type of the items, too. */
 function isTypeError({ instancePointer, keyword }: ValidationError): boolean {
   return (instancePointer === '' || instancePointer === '/0') && TYPE_KEYWORDS.includes(keyword);

@@ -9,13 +9,13 @@ import { getAllowedValues } from '../../../schema/query/keywordValues';
 import { findOnlyRespelling } from '../../../text/isRespelling';
 import { convertValue } from '../../convertValue';
 import { reformatDate } from '../../dates/reformatDate';
-import type { RecipeStep, ValueText } from '../../types';
+import type { ConversionTarget, RecipeStep, ValueText } from '../../types';
 import { includesScope } from '../stepFields';
 import type { ValueFinding } from '../types';
 import type { ValueFailure } from './createFailureLister';
 import { findExpectedDateFormat, recordDate } from './dateReadings';
 import { listSchemasOfError } from './errorSchemas';
-import { findConversion, TYPE_KEYWORDS } from './findConversion';
+import { findConversion, findOnlyScalarType, TYPE_KEYWORDS } from './findConversion';
 
 const MAX_VALUE_COUNT = 300;
 const MAX_VALUE_LENGTH = 200;
@@ -23,6 +23,7 @@ const MAX_VALUE_LENGTH = 200;
 /** What the two schemas say about a failing value. */
 export type ValueSchemas = {
   nodes: SchemaNode[];
+  scalarType: ConversionTarget | null;
   dateFormat: string | null;
   hasAllowedValues: boolean;
   /** The allowed strings that the baseline does not list. */
@@ -48,6 +49,7 @@ export function readValueSchemas(
   const oldValues = new Set(listAllowedValues(baselineNodes));
   return {
     nodes,
+    scalarType: findOnlyScalarType(possibleNodes),
     dateFormat: findExpectedDateFormat(validator, nodes),
     hasAllowedValues: allowedValues.length > 0,
     newStrings: allowedValues
@@ -66,6 +68,8 @@ export function createValueFinding(
     scope,
     count: 0,
     conversion: null,
+    expectedType: null,
+    hasUnmappableValues: false,
     dateFormat,
     dateGroups: [],
     isLossyAsDate: false,
@@ -85,7 +89,7 @@ function isUndecidedBy(step: RecipeStep, valueText: ValueText): boolean {
 export function recordValueFailure(
   finding: ValueFinding,
   { value, field, scope, error, validator }: ValueFailure,
-  { nodes, newStrings }: ValueSchemas,
+  { nodes, scalarType, newStrings }: ValueSchemas,
   steps: RecipeStep[],
 ): void {
   const isTypeFailure = TYPE_KEYWORDS.includes(error.keyword);
@@ -99,6 +103,9 @@ export function recordValueFailure(
     return;
   }
   finding.count++;
+  if (error.keyword === 'type' && value !== null) {
+    finding.expectedType = scalarType;
+  }
   const isDate = finding.dateFormat !== null && recordDate(finding, text, finding.dateFormat);
   const isSettled =
     isDate || finding.conversion !== null || finding.values.length === MAX_VALUE_COUNT;
@@ -108,9 +115,10 @@ export function recordValueFailure(
   if (isTypeFailure && nodes.length > 0) {
     finding.conversion = findConversion(validator, nodes, text);
   }
-  const isMappable = !isComposite(value) && text.length <= MAX_VALUE_LENGTH;
-  if (isMappable) {
-    const respelling = typeof value === 'string' ? findOnlyRespelling(value, newStrings) : null;
-    finding.values.push({ text, respelling: respelling && JSON.stringify(respelling) });
+  if (isComposite(value) || text.length > MAX_VALUE_LENGTH) {
+    finding.hasUnmappableValues = true;
+    return;
   }
+  const respelling = typeof value === 'string' ? findOnlyRespelling(value, newStrings) : null;
+  finding.values.push({ text, respelling: respelling && JSON.stringify(respelling) });
 }
