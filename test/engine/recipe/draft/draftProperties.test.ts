@@ -41,46 +41,84 @@ function tagBranch(kind: string, branch) {
 }
 
 // Only the first form has a tag that a condition could name.
-const schemaArbitrary = fc
-  .tuple(branchArbitrary, branchArbitrary)
-  .chain(([book, fee]) =>
-    fc.constantFrom(
-      { oneOf: [tagBranch('book', book), tagBranch('fee', fee)] },
-      { oneOf: [book, fee] },
-      { if: { required: ['note'] }, then: book, else: fee },
-      { ...book, properties: { kind: {}, ...book.properties } },
-    ),
-  )
-  .map(items => ({ items }));
-
-const payloadArbitrary = fc.array(
+const createSchemaArbitrary = (branches: fc.Arbitrary<{ properties: object }>) =>
   fc
-    .tuple(fc.constantFrom('book', 'fee'), createMembersArbitrary(valueArbitrary, 2))
-    .map(([kind, members]) => ({ kind, ...members })),
-  { minLength: 1, maxLength: 2 },
-);
+    .tuple(branches, branches)
+    .chain(([book, fee]) =>
+      fc.constantFrom(
+        { oneOf: [tagBranch('book', book), tagBranch('fee', fee)] },
+        { oneOf: [book, fee] },
+        { if: { required: ['note'] }, then: book, else: fee },
+        { ...book, properties: { kind: {}, ...book.properties } },
+      ),
+    )
+    .map(items => ({ items }));
 
-const scenarioArbitrary = fc.record({
-  baseline: schemaArbitrary,
-  candidate: schemaArbitrary,
-  payloads: fc.array(payloadArbitrary, { minLength: 4, maxLength: 8 }),
+const createPayloadsArbitrary = (membersArbitrary: fc.Arbitrary<object>) =>
+  fc.array(
+    fc.array(
+      fc
+        .tuple(fc.constantFrom('book', 'fee'), membersArbitrary)
+        .map(([kind, members]) => ({ kind, ...members })),
+      { minLength: 1, maxLength: 2 },
+    ),
+    { minLength: 4, maxLength: 8 },
+  );
+
+const unrelatedScenarioArbitrary = fc.record({
+  baseline: createSchemaArbitrary(branchArbitrary),
+  candidate: createSchemaArbitrary(branchArbitrary),
+  payloads: createPayloadsArbitrary(createMembersArbitrary(valueArbitrary, 2)),
 });
 
-/** Calls `checkResult` for each payload of each scenario. */
+// Unrelated schemas and payloads rarely call for a rename, a mapping or a date.
+const migrationScenarioArbitrary = fc.record({
+  candidate: createSchemaArbitrary(
+    fc.record({
+      properties: fc.record({
+        userId: fc.constantFrom({ type: 'integer', default: 0 }, { default: 0 }),
+        first: fc.constantFrom({ enum: ['cancelled'] }, {}),
+        note: fc.constantFrom({ format: 'date' }, {}),
+      }),
+      required: fc.subarray(['userId']),
+      additionalProperties: fc.boolean(),
+    }),
+  ),
+  payloads: createPayloadsArbitrary(
+    fc.record(
+      {
+        user_id: fc.constantFrom(12, '12', '007'),
+        first: fc.constantFrom('canceled', 'cancelled'),
+        note: fc.constantFrom('31/01/2024', '2024-01-31'),
+      },
+      { requiredKeys: [] },
+    ),
+  ),
+});
+
+const scenarioArbitrary = fc.oneof(unrelatedScenarioArbitrary, migrationScenarioArbitrary);
+
+const MIN_CASE_COUNT = 10;
+
+/** Calls `checkResult` for each payload of each scenario. Each kind of step has to change some. */
 async function checkDrafts(checkResult: (context) => void) {
-  const counts = { changed: 0, passingBesideSteps: 0 };
+  const counts = { passingBesideSteps: 0, move: 0, convert: 0, map: 0, date: 0, set: 0 };
   const property = fc.asyncProperty(scenarioArbitrary, async scenario => {
     const { draftSteps, listResults, texts, isValid } = createDraftHarness(scenario);
     const steps = await draftSteps();
     listResults(steps).forEach((result, index) => {
       const text = texts[index];
-      counts.changed += Number(result.resultText !== text);
+      steps.forEach(({ kind }, stepIndex) => {
+        counts[kind] += Number(
+          result.resultText !== text && result.steps[stepIndex].changedCount > 0,
+        );
+      });
       counts.passingBesideSteps += Number(steps.length > 0 && isValid(text));
       checkResult({ text, result, steps, isValid });
     });
   });
-  await fc.assert(property, getPropertyParameters(100));
-  expect(Math.min(counts.changed, counts.passingBesideSteps)).toBeGreaterThan(20);
+  await fc.assert(property, getPropertyParameters(150));
+  expect(Object.entries(counts).filter(([, count]) => count < MIN_CASE_COUNT)).toEqual([]);
 }
 
 function listItemPairs({ text, result }) {
