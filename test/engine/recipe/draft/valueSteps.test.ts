@@ -127,6 +127,14 @@ test('new mappings join the map that the recipe already has', async () => {
 });
 
 describe('dates', () => {
+  test('in a format that is not a common one are undecided', async () => {
+    const values = Array.from({ length: 20 }, (_, index) => `${10 + index}-Jan-2024`);
+
+    expect(await draftScenario(createScenario(DATE, [...values, '2024-01-31']))).toEqual([
+      { kind: 'date', field: '/a', from: null, to: 'yyyy-MM-dd' },
+    ]);
+  });
+
   test.each([
     ['31/01/2024', '2024-03-02'],
     ['01/31/2024', '2024-02-03'],

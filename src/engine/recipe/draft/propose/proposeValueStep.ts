@@ -15,7 +15,10 @@ function chooseAction(finding: ValueFinding): StepAction | null {
     return { kind: 'convert', field, to: conversion };
   }
   const isMappable = hasAllowedValues || values.length <= MAX_TYPED_VALUE_COUNT;
-  // The conversion lists the values as undecided, so that their payloads stay unchanged.
+  // These two steps list the values as undecided, so that their payloads stay unchanged.
+  if (dateFormat !== null && !isMappable) {
+    return { kind: 'date', field, from: null, to: dateFormat };
+  }
   if (expectedType !== null && !hasAllowedValues && (!isMappable || finding.hasUnmappableValues)) {
     return { kind: 'convert', field, to: expectedType };
   }
