@@ -22,8 +22,11 @@ type EncodedPatchSuccess = {
 
 export type EncodedPatchResult = EncodedPatchSuccess | PatchFailure;
 
-/** With the outputs that precede it in a chunk, one payload's output stays within 16 MB. */
-const MAX_OUTPUT_MEGABYTES = 14;
+/**
+ * Holds a result, a plain patch and an inverse that each have the size of a document. With the
+ * outputs that precede it in a chunk, one payload's output stays within 16 MB.
+ */
+const MAX_OUTPUT_MEGABYTES = 15;
 
 export function getEncodedSize(result: EncodedPatchResult): number {
   if (!result.ok) {

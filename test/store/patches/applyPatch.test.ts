@@ -189,8 +189,17 @@ test('a payload whose record would exceed a worker message fails, and names the 
   ]);
 
   expect(await harness.readTargets()).toMatchObject([
-    { status: 'failed', message: expect.stringContaining('14 MB') },
+    { status: 'failed', message: expect.stringContaining('15 MB') },
   ]);
+});
+
+test('a wildcard patch that is recorded as one replacement applies to a payload of nearly 5 MB', async () => {
+  const items = Array(12_000).fill({ id: 1, note: 'x'.repeat(410) });
+  const harness = await startPatchHarness({ payloads: { a: JSON.stringify(items) } });
+
+  await harness.applyPatch([{ op: 'replace', path: '/*/id', value: 2 }], true);
+
+  expect(await harness.readTargets()).toMatchObject([{ status: 'applied' }]);
 });
 
 test('renaming a member across 2,000 indented payloads applies to those that have it, and reverts', async () => {
