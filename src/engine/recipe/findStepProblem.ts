@@ -99,7 +99,7 @@ function findMappingsProblem(mappings: ValueMapping[]): string | null {
 function findDateFormatProblem(format: string | null): string | null {
   return format === null || findDateCodec(format) !== null
     ? null
-    : `${quoteText(format)} is not a date format. It needs a day, a month and a four-digit year, as in dd/MM/yyyy.`;
+    : `${quoteText(format)} is not a date format. It needs a day, a month and a four-digit year that can be told apart, as in dd/MM/yyyy.`;
 }
 
 function listActionProblems(step: StepAction): MemberProblems {

@@ -5,6 +5,7 @@ import {
   UNIX_MILLISECONDS,
   UNIX_SECONDS,
 } from '../../../src/engine/recipe/dates/dateFormats';
+import { findDateCodec } from '../../../src/engine/recipe/dates/findDateCodec';
 import { isDateInFormat, reformatDate } from '../../../src/engine/recipe/dates/reformatDate';
 
 const SQL_DATE_TIME = 'yyyy-MM-dd HH:mm:ss';
@@ -48,7 +49,8 @@ test.each([
   ['"2024-01-31"', null, ISO_DATE],
   ['null', 'dd/MM/yyyy', ISO_DATE],
   ['1706693400000', UNIX_SECONDS, UNIX_MILLISECONDS],
-  ['1706693400', UNIX_MILLISECONDS, UNIX_SECONDS],
+  ['0', UNIX_MILLISECONDS, UNIX_SECONDS],
+  ['null', UNIX_MILLISECONDS, UNIX_SECONDS],
 ])('%s is left alone from %s to %s', (valueText, from, to) => {
   expect(reformatDate(valueText, from, to)).toEqual({ kind: 'unchanged' });
 });
@@ -73,6 +75,27 @@ test.each([
 ])('%s in the format %s is undecided', (valueText, from) => {
   expect(reformatDate(valueText, from, ISO_DATE).kind).toBe('undecided');
 });
+
+test.each(['1706693400', '2678400000', '-86400000'])(
+  '%s, which can be seconds or milliseconds, is undecided from milliseconds to seconds',
+  valueText => {
+    expect(reformatDate(valueText, UNIX_MILLISECONDS, UNIX_SECONDS).kind).toBe('undecided');
+  },
+);
+
+test.each(['yyyyMd', 'dMMyyyy', 'Mddyyyy', 'yyyy-MM-dd Hmm'])(
+  'the pattern %s, in which a number of one or two digits has no end, is not supported',
+  pattern => {
+    expect(findDateCodec(pattern)).toBeNull();
+  },
+);
+
+test.each(['yyyyMMd', 'dMMMyyyy', "yyyy-M-d'T'H:mm", 'd/M/yyyy h:mma'])(
+  'the pattern %s is supported',
+  pattern => {
+    expect(findDateCodec(pattern)).not.toBeNull();
+  },
+);
 
 test.each(['2024-03-10 02:30:00', '2024-03-31 02:30:00'])(
   '%s, which daylight saving time skips in some time zones, is kept',

@@ -8,10 +8,14 @@ import type { DateCodec, DateValue } from './types';
 
 const QUOTED_TEXT = /'[^']*'/g;
 const TOKEN = /([a-zA-Z'])\1*/g;
+const CHARACTER_RUN = /(.)\1*/g;
 const FINAL_OFFSET_TOKEN = /(?:XXX?|xxx?)$/;
 
 /** The tokens that leave one reading. A two-digit year, for example, does not. */
 const SUPPORTED_TOKEN = /^(?:yyyy|M{1,4}|dd?|EEEE?|HH?|hh?|a|mm|ss|SSS)$/;
+
+const VARIABLE_WIDTH_TOKEN = /^[MdHh]$/;
+const NUMERIC_TOKEN = /^(?:MM?$|[ydHhmsS])/;
 
 /** The sorted letters of a whole date, and of a time that runs from the hour down without a gap. */
 const PRECISIONS = new Map([
@@ -32,6 +36,14 @@ function createUtcDate(value: Date | number | string): Date {
   return new UTCDateMini(value);
 }
 
+/** True for a pattern such as `yyyyMd`, which writes 11 January like 1 November. */
+function hasUndelimitedNumber(pattern: string): boolean {
+  const runs: string[] = pattern.replace(QUOTED_TEXT, ' ').match(CHARACTER_RUN) ?? [];
+  return runs.some(
+    (run, index) => VARIABLE_WIDTH_TOKEN.test(run) && NUMERIC_TOKEN.test(runs[index + 1] ?? ''),
+  );
+}
+
 function findPrecision(localPattern: string): number | undefined {
   const tokens: string[] = localPattern.replace(QUOTED_TEXT, ' ').match(TOKEN) ?? [];
   const letters = tokens.map(token => token[0]).filter(letter => letter !== 'E');
@@ -46,7 +58,7 @@ export function createPatternCodec(pattern: string): DateCodec | null {
   const localPattern = pattern.slice(0, pattern.length - offsetToken.length);
   const hasOffset = offsetToken !== '';
   const precision = findPrecision(localPattern);
-  if (precision === undefined) {
+  if (precision === undefined || hasUndelimitedNumber(localPattern)) {
     return null;
   }
 

@@ -38,14 +38,18 @@ function writeInFormat(date: DateValue, codec: DateCodec): ValueChange {
   };
 }
 
+/** Zero is the same time in both units. */
+function canBeSeconds(unixTime: number): boolean {
+  return unixTime !== 0 && Math.abs(unixTime) < MAX_LIKELY_UNIX_SECONDS;
+}
+
 /** A value that both formats can read, such as 02/03/2024, is read as `from`. */
 export function reformatDate(valueText: string, from: string | null, to: string): ValueChange {
-  const isAlreadySeconds =
-    from === UNIX_MILLISECONDS &&
-    to === UNIX_SECONDS &&
-    Math.abs(Number(valueText)) < MAX_LIKELY_UNIX_SECONDS;
-  const date =
-    from === null || from === to || isAlreadySeconds ? null : getCodec(from).readDate(valueText);
+  if (from === UNIX_MILLISECONDS && to === UNIX_SECONDS && canBeSeconds(Number(valueText))) {
+    const reason = 'It could be seconds already, or milliseconds of a date in 1969 or 1970.';
+    return { kind: 'undecided', reason };
+  }
+  const date = from === null || from === to ? null : getCodec(from).readDate(valueText);
   if (date !== null) {
     const change = writeInFormat(date, getCodec(to));
     const isSame = change.kind === 'changed' && change.valueText === valueText;
