@@ -12,13 +12,6 @@ import {
 } from './sourceTree';
 import type { SourceFormatting } from './types';
 
-/** Scans past a child, so that it can be changed. */
-export function prepareChildForEdit({ container, child }: Target): void {
-  if (container.frontier === child.value) {
-    scanChildren(container, container.children.length + 1);
-  }
-}
-
 /** Returns the formatting with which `insertChild` puts the child back. */
 export function removeChild(
   document: SourceDocument,
@@ -27,9 +20,11 @@ export function removeChild(
 ): SourceFormatting {
   const { container, child } = target;
   const { children, childrenByKey } = container;
-  prepareChildForEdit(target);
   const index = childrenByKey ? children.findIndex(child) : Number(target.token);
-  const formatting: SourceFormatting = childrenByKey ? { index, ...splitLabel(child.label) } : {};
+  // The last child of an incomplete container has to stay.
+  scanChildren(container, index + 2);
+  const { key, colon } = splitLabel(child.label);
+  const formatting: SourceFormatting = childrenByKey ? { index, key, colon } : {};
   children.removeItem(index);
   childrenByKey?.delete(child.key);
   document.length -= child.label.length;

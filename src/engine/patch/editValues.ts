@@ -1,7 +1,7 @@
 // The three edits from which every operation is built.
 
 import { isOpeningBracket } from '../json/parsing/scanner';
-import { insertChild, prepareChildForEdit, removeChild, type Insertion } from './editChildren';
+import { insertChild, removeChild, type Insertion } from './editChildren';
 import {
   findInsertionIndex,
   findOverwrittenMember,
@@ -52,7 +52,6 @@ export function replaceValue(
   document.length -= text.length;
   const value = createValue(document, writeValue(target?.child.gap ?? null));
   if (target) {
-    prepareChildForEdit(target);
     target.child.value = value;
   } else {
     document.root = value;

@@ -1,6 +1,6 @@
 // A syntax tree that keeps every byte, and scans its source only as far as a patch reaches into it.
-// Invariant: until a container is complete, its last child is the last one that was scanned, with
-// its original value, and the source continues unchanged after that value.
+// Invariant: until a container is complete, its last child is the last one that was scanned, and
+// the source continues unchanged after the value that this child had then.
 
 import {
   isOpeningBracket,
@@ -35,7 +35,7 @@ export type Container = {
   children: BlockList<Child>;
   /** Null for an array. */
   childrenByKey: Map<string | null, Child> | null;
-  /** The value that was scanned last. Null once the container is complete. */
+  /** The value that was scanned last, even if it has been replaced. Null once the container is complete. */
   frontier: SourceNode | null;
   /** The whitespace before the closing bracket of a complete container. */
   closingGap: string;
@@ -143,7 +143,9 @@ function getScannedText(node: SourceNode): { text: string; restOffset: number } 
     }
     text += gap + label + getNodeText(value);
   }
-  return { text: text + closingGap + (childrenByKey ? '}' : ']'), restOffset: findEndOffset(node) };
+  return frontier
+    ? { text, restOffset: findEndOffset(frontier) }
+    : { text: text + closingGap + (childrenByKey ? '}' : ']'), restOffset: findEndOffset(node) };
 }
 
 export function getNodeText(node: SourceNode): string {

@@ -1,3 +1,5 @@
+import { countCommonPrefix } from '../collections';
+
 const INVALID_ESCAPE = /~(?![01])/;
 const ARRAY_INDEX = /^(?:0|[1-9]\d*)$/;
 
@@ -24,13 +26,13 @@ export function parsePointer(pointer: string): string[] | null {
 export function parseArrayIndex(token: string): number | null {
   const index = +token;
   // The comparison spares most indices the pattern, which is several times slower on Hermes.
-  return (index >= 0 && `${index | 0}` === token) || ARRAY_INDEX.test(token) ? index : null;
+  return (index >= 0 && String(index | 0) === token) || ARRAY_INDEX.test(token) ? index : null;
 }
 
 /** Returns true when `ancestorTokens` is a proper prefix of `tokens`. */
 export function isAncestor(ancestorTokens: string[], tokens: string[]): boolean {
   return (
     ancestorTokens.length < tokens.length &&
-    ancestorTokens.every((token, index) => token === tokens[index])
+    countCommonPrefix(ancestorTokens, tokens) === ancestorTokens.length
   );
 }

@@ -1,6 +1,6 @@
 import { isIntegerNumber, parseNumber } from '../json/numbers/numbers';
 import { listChildren } from '../json/parsing/listChildren';
-import { getWordKind } from '../json/parsing/scanner';
+import { getWordKind, isOpeningBracket } from '../json/parsing/scanner';
 import type { ConversionTarget, ValueChange } from './types';
 import { readString } from './valueTexts';
 
@@ -54,10 +54,13 @@ function hasType(valueText: string, target: keyof typeof TARGET_NAMES): boolean 
   }
 }
 
-/** Adds or removes the quotes, so that a number keeps its spelling. */
+/**
+ * Adds or removes the quotes, so that a number keeps its spelling. `valueText` is not null, and
+ * does not have the type `target`.
+ */
 function convertScalar(valueText: string, target: keyof typeof TARGET_NAMES): string | null {
   if (target === 'string') {
-    return isNumberText(valueText) || isBooleanText(valueText) ? `"${valueText}"` : null;
+    return isOpeningBracket(valueText[0]) ? null : `"${valueText}"`;
   }
   const text = readString(valueText);
   if (text === null) {

@@ -36,7 +36,7 @@ function advanceMatch(match: Match, startDepth: number, pairedIndices: number[])
       }
       const index = pairedIndices[indices.length];
       indices.push(index);
-      tokens[depth] = `${index}`;
+      tokens[depth] = String(index);
     }
     match.node = parent ? findChild(parent, tokens[depth])?.value : undefined;
   }
@@ -53,7 +53,7 @@ function collectMatches(search: Search, match: Match, startDepth: number): void 
   const firstMatchIndex = search.matches.length;
   for (let index = 0; index < scanChildren(parent, index + 1); index++) {
     const tokens = match.tokens.slice();
-    tokens[depth] = `${index}`;
+    tokens[depth] = String(index);
     const node = parent.children.getItem(index).value;
     collectMatches(
       search,

@@ -168,7 +168,9 @@ export function measureDepth(text: string): number {
   while (offset < text.length) {
     depth += isOpeningBracket(text[offset]) ? 1 : -1;
     maxDepth = Math.max(maxDepth, depth);
-    offset = findNextBracket(text, offset + 1);
+    // Below `maxDepth`, a container that holds no others cannot raise it.
+    const findNextOffset = depth < maxDepth ? findNextDepthChange : findNextBracket;
+    offset = findNextOffset(text, offset + 1);
   }
   return maxDepth;
 }
