@@ -4,7 +4,7 @@
 import type { Parent, Target } from './findTarget';
 import { inferChildFormatting, splitLabel } from './inferFormatting';
 import {
-  findMember,
+  findConflictingMember,
   scanChildren,
   type Child,
   type SourceDocument,
@@ -52,7 +52,11 @@ export function removeChild(
 export function renameMember(document: SourceDocument, target: Target, key: string): boolean {
   const { container, child, token } = target;
   const spelling = JSON.stringify(token);
-  if (!container.childrenByKey || !child.label.startsWith(spelling) || findMember(container, key)) {
+  if (
+    !container.childrenByKey ||
+    !child.label.startsWith(spelling) ||
+    findConflictingMember(container, key)
+  ) {
     return false;
   }
   const label = JSON.stringify(key) + child.label.slice(spelling.length);

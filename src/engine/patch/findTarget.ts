@@ -2,6 +2,7 @@ import { parseArrayIndex } from '../pointer/parsePointer';
 import { quoteText } from '../text/clipText';
 import { describeLocation, OperationError } from './OperationError';
 import {
+  findConflictingMember,
   findMember,
   openContainer,
   scanChildren,
@@ -93,7 +94,7 @@ export function findNode(document: SourceDocument, tokens: string[]): SourceNode
 
 /** Returns the member that an addition to `parent` overwrites. An array item is never overwritten. */
 export function findOverwrittenMember({ container, token }: Parent): Child | undefined {
-  return container.childrenByKey ? findMember(container, token) : undefined;
+  return container.childrenByKey ? findConflictingMember(container, token) : undefined;
 }
 
 /** Returns the index at which the last of `tokens` inserts an item into the array `container`. */

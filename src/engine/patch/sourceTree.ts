@@ -50,6 +50,9 @@ export type SourceDocument = {
   length: number;
 };
 
+/** A longer text is scanned once, since searching it for each of many keys would be quadratic. */
+const MAX_SEARCHED_LENGTH = 2048;
+
 /** `valueText` is one valid value without whitespace around it. */
 export function createNode(valueText: string): SourceNode {
   return { source: valueText, startOffset: 0, endOffset: valueText.length, container: null };
@@ -126,6 +129,18 @@ export function findMember(container: Container, key: string): Child | undefined
     member = child?.key === key ? child : undefined;
   }
   return member;
+}
+
+/** `findMember` for a key that is probably absent, which a search of the source proves sooner. */
+export function findConflictingMember(container: Container, key: string): Child | undefined {
+  const { node, frontier, childrenByKey } = container;
+  if (frontier && findEndOffset(node) - findEndOffset(frontier) <= MAX_SEARCHED_LENGTH) {
+    const rest = node.source.slice(findEndOffset(frontier), findEndOffset(node));
+    if (!rest.includes('\\') && !rest.includes('"' + key + '"')) {
+      return childrenByKey?.get(key);
+    }
+  }
+  return findMember(container, key);
 }
 
 /** Returns the text of `node` up to the end of its last scanned value, and where the rest starts. */

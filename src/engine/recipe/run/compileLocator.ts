@@ -1,4 +1,4 @@
-import { findChild } from '../../patch/findTarget';
+import { findConflictingMember } from '../../patch/sourceTree';
 import { parsePointer } from '../../pointer/parsePointer';
 import { getLastToken, getParentPointer } from '../../pointer/splitPointer';
 import { findPairedMatch, WILDCARD, type Match } from '../../wildcards/listMatches';
@@ -29,6 +29,6 @@ export function compileLocator(pointer: FieldPointer, field: FieldPointer): Loca
     }
     const tokens = match.tokens.slice();
     tokens[tokens.length - 1] = name;
-    return { tokens, indices, node: findChild(parent, name)?.value, parent };
+    return { tokens, indices, node: findConflictingMember(parent, name)?.value, parent };
   };
 }
