@@ -202,3 +202,15 @@ test('no rename is offered to a name that every payload already has', async () =
 
   expect(await listLabels(steps)).toEqual(['Rename to email', 'Remove it']);
 });
+
+test('a member can move into an object that every payload has, but cannot replace it', async () => {
+  const { draftSteps, listLabels } = createDraftHarness({
+    candidate: {
+      properties: { address: { properties: { city: {} } } },
+      additionalProperties: false,
+    },
+    payloads: [{ city: 'Oslo', address: {} }],
+  });
+
+  expect(await listLabels(await draftSteps())).toEqual(['Move to address/city', 'Remove it']);
+});

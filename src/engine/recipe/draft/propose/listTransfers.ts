@@ -123,10 +123,9 @@ function createJoin(field: string, sources: SourceMember[], target: TargetMember
 }
 
 /** A member can still move into an object that is already there. */
-function hasFreeTargets({ sources, targets }: Transfer): boolean {
-  return targets.every(
-    ({ name, memberNames }) => memberNames.length > 0 || !sources[0].siblingNames.includes(name),
-  );
+function hasFreeTargets(field: string, { action, sources }: Transfer): boolean {
+  const takenFields = sources[0].siblingNames.map(name => appendToken(field, name));
+  return !listDestinationFields(action).some(destination => takenFields.includes(destination));
 }
 
 /** Lists the transfers between the members that no rename or step has settled, the likeliest first. */
@@ -176,7 +175,7 @@ export function listTransfers(finding: ObjectFinding, steps: RecipeStep[]): Tran
       isRelated(transfer) || !listMembers(transfer).some(member => relatedMembers.has(member)),
   );
   return [...moves, ...textTransfers]
-    .filter(hasFreeTargets)
+    .filter(transfer => hasFreeTargets(field, transfer))
     .sort((left, right) => right.score - left.score);
 }
 
