@@ -123,6 +123,14 @@ describe('the live result', () => {
     await expectText('"fragile"');
   });
 
+  test('says how many payloads are not targets', async () => {
+    await renderSteps([CONVERT_QUANTITY]);
+
+    await chooseTarget('number.json');
+
+    await expectText(/1 other payload is not among the targets\.$/);
+  });
+
   test('covers only the chosen targets', async () => {
     await renderSteps([CONVERT_QUANTITY]);
 

@@ -13,7 +13,8 @@ import { showSchema } from '../../../../store/state/navigationSlice';
 import { spacing } from '../../../../theme/metrics';
 import { useTheme } from '../../../../theme/useTheme';
 import { describeFailure } from '../../../shared/actions/describeFailure';
-import { countCheckedPayloads, describeResult } from './describeResult';
+import { usePayloadCount } from '../../../shared/queries/workspaceHooks';
+import { countCheckedPayloads, describeOtherPayloads, describeResult } from './describeResult';
 import { DiscardRow } from './DiscardRow';
 import { FindingRow } from './FindingRow';
 import { listFindings } from './listFindings';
@@ -52,6 +53,7 @@ function OutcomeCard({ outcome, isUpdating }: OutcomeCardProps): ReactElement {
   const failClosed = useFailClosedSide();
   const { preview } = outcome;
   const { headline, detail } = describeResult(outcome);
+  const notes = [detail, describeOtherPayloads(preview, usePayloadCount())].filter(Boolean);
   // The row about the schema already says why no payload was checked.
   const hasSchemaRow = failClosed !== null || preview.isCandidateEmpty;
   const findings = listFindings(outcome).filter(
@@ -66,9 +68,9 @@ function OutcomeCard({ outcome, isUpdating }: OutcomeCardProps): ReactElement {
         </Text>
         {countCheckedPayloads(preview) > 0 && <PassBar preview={preview} />}
         {isUpdating && <BusyLine label="Updating" />}
-        {!isUpdating && detail !== null && (
+        {!isUpdating && notes.length > 0 && (
           <Text variant="caption" color="textSecondary">
-            {detail}
+            {notes.join(' ')}
           </Text>
         )}
       </View>

@@ -21,6 +21,18 @@ function describeChanges(count: number): string {
     : `${formatQuantity(count, 'payload')} would change.`;
 }
 
+/** Null unless the result covers only a part of the corpus. */
+export function describeOtherPayloads(
+  { targetCount }: RecipePreview,
+  payloadCount: number,
+): string | null {
+  const count = payloadCount - targetCount;
+  if (targetCount === 0 || count <= 0) {
+    return null;
+  }
+  return `${formatQuantity(count, 'other payload')} ${count === 1 ? 'is' : 'are'} not among the targets.`;
+}
+
 /** A pass count covers only the payloads that the candidate could check. */
 export function describeResult({ steps, preview }: RecipeOutcome): ResultDescription {
   const { targetCount, changedCount, passingBeforeCount, passingAfterCount, discarded } = preview;
