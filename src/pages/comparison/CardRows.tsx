@@ -4,21 +4,6 @@ import { LinkButton } from '../../Components/controls/LinkButton';
 import { ListRow } from '../../Components/layout/ListRow';
 import { spacing } from '../../theme/metrics';
 
-type AddRowProps = { title: string; subtitle?: string; onPress(): void };
-
-/** A row that opens the file picker. */
-export function AddRow(props: AddRowProps): ReactElement {
-  return (
-    <ListRow
-      {...props}
-      icon="plus"
-      iconColor="accent"
-      titleColor="accent"
-      accessibilityLabel={props.title}
-    />
-  );
-}
-
 type ProblemRowProps = { title: string; message: string; onPress?(): void };
 
 export function ProblemRow({ title, message, onPress }: ProblemRowProps): ReactElement {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AddRow } from '../../Components/layout/AddRow';
 import { Card } from '../../Components/layout/Card';
 import { ListRow } from '../../Components/layout/ListRow';
 import { formatQuantity } from '../../models/formatCount';
@@ -11,7 +12,7 @@ import {
   selectComparison,
 } from '../../store/state/comparisonSlice';
 import { useRunAction } from '../shared/actions/useRunAction';
-import { AddRow, RowLink } from './CardRows';
+import { RowLink } from './CardRows';
 import { describePayloads } from './describePayloads';
 import type { PayloadPreview } from './usePayloadPreview';
 import { usePreviewRows } from './usePreviewRows';

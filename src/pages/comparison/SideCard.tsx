@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useAnnouncement } from '../../Components/accessibility/useAnnouncement';
+import { AddRow } from '../../Components/layout/AddRow';
 import { Card } from '../../Components/layout/Card';
 import { ListRow } from '../../Components/layout/ListRow';
 import type { SchemaSide } from '../../engine/schema/types';
@@ -12,7 +13,7 @@ import type { PendingImport, RootChoice } from '../../store/state/schemaImportTy
 import { describeRoots } from '../schemas/import/describeRoots';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { settleAction } from '../shared/actions/settleAction';
-import { AddRow, ProblemRow, RowLink } from './CardRows';
+import { ProblemRow, RowLink } from './CardRows';
 import { describeSide, listSideProblems } from './describeSide';
 import { FaultsDialog } from './FaultsDialog';
 

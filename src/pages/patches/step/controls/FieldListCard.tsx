@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../../Components/controls/IconButton';
+import { AddRow } from '../../../../Components/layout/AddRow';
 import { Card } from '../../../../Components/layout/Card';
 import { Row } from '../../../../Components/layout/Row';
 import { Text } from '../../../../Components/primitives/Text';
 import type { FieldPointer } from '../../../../engine/recipe/types';
-import { AddRow } from '../../common/AddRow';
 import { formatFieldLabel } from '../../recipe/formatFieldLabel';
 import { FieldPicker } from '../pickers/FieldPicker';
 import type { FieldFilter } from '../pickers/listFieldSections';

@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { AddRow } from '../../../../Components/layout/AddRow';
 import { Card } from '../../../../Components/layout/Card';
 import { SectionHeading } from '../../../../Components/layout/SectionHeading';
 import type { ValueText } from '../../../../engine/recipe/types';
 import { clipText } from '../../../../engine/text/clipText';
-import { AddRow } from '../../common/AddRow';
 import { FormNote } from '../controls/FormNote';
 import { PendingCard } from '../pickers/PendingCard';
 import { StepFieldRow } from '../controls/StepFieldRow';

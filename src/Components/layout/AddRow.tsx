@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ListRow } from '../../../Components/layout/ListRow';
+import { ListRow } from './ListRow';
 
-type AddRowProps = { title: string; onPress(): void };
+type AddRowProps = { title: string; subtitle?: string; onPress(): void };
 
-/** The last row of a card, which adds another. */
+/** A row of a card that adds an item to it. */
 export function AddRow(props: AddRowProps): ReactElement {
   return (
     <ListRow
@@ -12,6 +12,7 @@ export function AddRow(props: AddRowProps): ReactElement {
       iconColor="accent"
       titleVariant="bodyStrong"
       titleColor="accent"
+      accessibilityLabel={props.title}
     />
   );
 }
