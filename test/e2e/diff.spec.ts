@@ -25,7 +25,7 @@ test('a change opens the schema at its line', async ({ page }) => {
 
 test('a count opens its payloads in Replay', async ({ page }) => {
   await openSampleDiff(page);
-  await openChange(page, 'sku');
+  await openChange(page, 'required');
 
   await getButton(page, /Breaks 3 payloads$/).click();
 

@@ -148,7 +148,7 @@ export const CORPUS_SCENARIOS: Scenario[] = [
       await createProject(page, 'Orders');
       await pickCapture(page, { name: 'checkout-session.har', content: HAR_TEXT });
       await reportState('capture-har', { text: 'to add' });
-      await page.getByText('No body was recorded').scrollIntoViewIfNeeded();
+      await page.getByText('The status has no body').scrollIntoViewIfNeeded();
       await reportState('capture-skipped-entries');
       await getButton(page, 'Cancel').click();
       await pickCapture(page, { name: 'truncated.zip', content: 'PK\x03\x04' });
