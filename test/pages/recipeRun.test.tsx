@@ -51,6 +51,20 @@ test('after a run that left payloads undecided, only those are the targets', asy
   ]);
 });
 
+test('the payloads that an inverse reverts are targets again', async () => {
+  const { store } = await renderDryRun();
+  await pressControl('Apply to 1 payload');
+
+  await pressControl('Apply inverse');
+  await pressControl('Revert');
+
+  await screen.findByText('Reverted 1 payload');
+  expect(selectRecipeSelection(store.getState()).payloadIds).toEqual([
+    getPayloadId(store, 'padded'),
+    getPayloadId(store, 'text'),
+  ]);
+});
+
 test('a run lists its steps and its undecided payloads', async () => {
   await renderDryRun();
 

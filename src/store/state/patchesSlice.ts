@@ -24,6 +24,9 @@ export const INITIAL_PATCH_SETUP: PatchSetup = {
   expandsWildcards: false,
 };
 
+/** Labels the recipe's targets once a run has narrowed them to the payloads that it left unchanged. */
+export const REMAINING_TARGETS_LABEL = 'Not migrated yet';
+
 const initialState: PatchesState = {
   setup: INITIAL_PATCH_SETUP,
   recipeSelection: { kind: 'all' },
@@ -42,6 +45,17 @@ export const patchesSlice = createSlice({
     },
     setRecipeSelection(state, { payload: selection }: PayloadAction<TargetSelection>) {
       state.recipeSelection = selection;
+    },
+    /** Adds reverted payloads to the targets that a run left. The user's own choice stays as it is. */
+    addRemainingTargets({ recipeSelection }, { payload: payloadIds }: PayloadAction<string[]>) {
+      if (
+        recipeSelection.kind === 'payloads' &&
+        recipeSelection.label === REMAINING_TARGETS_LABEL
+      ) {
+        recipeSelection.payloadIds = Array.from(
+          new Set([...recipeSelection.payloadIds, ...payloadIds]),
+        );
+      }
     },
     setPatchTab(state, { payload: tab }: PayloadAction<PatchTab>) {
       state.tab = tab;
@@ -78,6 +92,7 @@ export const patchesSlice = createSlice({
 export const {
   updatePatchSetup,
   setRecipeSelection,
+  addRemainingTargets,
   setPatchTab,
   highlightStep,
   setDryRun,

@@ -12,6 +12,7 @@ import { applyPatch } from '../../../store/patches/applyPatch';
 import { goBack, replaceDetail } from '../../../store/state/navigationSlice';
 import {
   INITIAL_PATCH_SETUP,
+  REMAINING_TARGETS_LABEL,
   setRecipeSelection,
   updatePatchSetup,
 } from '../../../store/state/patchesSlice';
@@ -57,7 +58,9 @@ export function ApplyBar({ dryRun: { request, targets } }: { dryRun: DryRun }): 
       .filter(({ outcome }) => outcome.status === 'undecided' || outcome.status === 'failed')
       .map(target => target.payloadId);
     if (payloadIds.length > 0) {
-      dispatch(setRecipeSelection({ kind: 'payloads', payloadIds, label: 'Left by the last run' }));
+      dispatch(
+        setRecipeSelection({ kind: 'payloads', payloadIds, label: REMAINING_TARGETS_LABEL }),
+      );
     }
   }
 

@@ -3,18 +3,23 @@ import { Button } from '../../../Components/controls/Button';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import { formatQuantity } from '../../../models/formatCount';
+import type { PatchRun } from '../../../models/patchRun';
+import { useAppDispatch } from '../../../store/hooks';
 import { applyInverse } from '../../../store/patches/applyInverse';
+import { addRemainingTargets } from '../../../store/state/patchesSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useDraftPrompt } from '../../shared/drafts/useDraftPrompt';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
+import { getRunKind } from '../common/describeSource';
 
-type InverseBarProps = { runId: string; revertiblePayloadIds: string[]; conflictCount: number };
+type InverseBarProps = { run: PatchRun; revertiblePayloadIds: string[]; conflictCount: number };
 
 export function InverseBar({
-  runId,
+  run,
   revertiblePayloadIds,
   conflictCount,
 }: InverseBarProps): ReactElement {
+  const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const projectId = useProjectId();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -32,6 +37,13 @@ export function InverseBar({
         document.kind === 'payload' && revertiblePayloadIds.some(id => id === document.payloadId),
       runAction: () => setIsConfirming(true),
     });
+  }
+
+  async function revertPayloads(): Promise<void> {
+    const result = await runAction(applyInverse({ projectId, runId: run.id }));
+    if (result.ok && getRunKind(run) === 'recipe') {
+      dispatch(addRemainingTargets(revertiblePayloadIds));
+    }
   }
 
   const conflictNote =
@@ -52,7 +64,7 @@ export function InverseBar({
           title={`Revert ${formatQuantity(revertibleCount, 'payload')}?`}
           message={`The inverse restores the exact text from before this run.${conflictNote}`}
           confirmLabel="Revert"
-          onConfirm={() => runAction(applyInverse({ projectId, runId }))}
+          onConfirm={revertPayloads}
           onClose={() => setIsConfirming(false)}
         />
       )}

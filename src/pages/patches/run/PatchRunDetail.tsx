@@ -113,7 +113,7 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
       </View>
       {appliedCount + conflictCount > 0 && (
         <InverseBar
-          runId={run.id}
+          run={run}
           revertiblePayloadIds={appliedPayloadIds}
           conflictCount={conflictCount}
         />
