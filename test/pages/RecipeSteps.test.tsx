@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import type { RecipeStep } from '../../src/engine/recipe/types';
-import { replaceSteps } from '../../src/store/recipes/editSteps';
 import { recipeListQuery } from '../../src/store/recipes/recipeListQuery';
 import { selectFirstDetail } from '../../src/store/state/navigationSlice';
 import { chooseTarget } from '../support/patchSteps';
@@ -12,6 +11,7 @@ import {
   waitUntilSettled,
 } from '../support/renderApp';
 import { getPayloadId, readPayloadTexts, readQuery } from '../support/startStore';
+import { replaceSteps } from '../support/replaceSteps';
 
 const CONVERT_QUANTITY: RecipeStep = { kind: 'convert', field: '/qty', to: 'integer' };
 const REMOVE_NOTE: RecipeStep = { kind: 'remove', field: '/note' };

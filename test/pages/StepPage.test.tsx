@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MAX_FIELD_COUNT } from '../../src/engine/recipe/fields/addPayloadsToFields';
 import { MAX_VALUE_COUNT } from '../../src/engine/recipe/fields/addPayloadsToValues';
-import { replaceSteps } from '../../src/store/recipes/editSteps';
 import { recipeListQuery } from '../../src/store/recipes/recipeListQuery';
 import { selectDetailEntries, showDetail } from '../../src/store/state/navigationSlice';
 import {
@@ -16,6 +15,7 @@ import {
 import { SHOP_API } from '../support/replayApiFixtures';
 import { readQuery } from '../support/startStore';
 import { createStepProject } from '../support/stepFixtures';
+import { replaceSteps } from '../support/replaceSteps';
 
 const RENAME = { kind: 'move', field: '/mail', to: '/email' };
 const SPLIT = { kind: 'split', field: '/name', separator: ' ', into: ['/firstName', '/lastName'] };

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { runDryRun } from '../../src/store/patches/runDryRun';
-import { addStep, replaceSteps } from '../../src/store/recipes/editSteps';
+import { addStep } from '../../src/store/recipes/editSteps';
 import { showDetail } from '../../src/store/state/navigationSlice';
 import { selectRecipeSelection } from '../../src/store/state/patchesSlice';
 import { CONVERT_ID, ID_PROJECT } from '../store/recipes/recipeHarness';
 import { pressControl, renderWorkspace, waitUntilSettled } from '../support/renderApp';
 import { getPayloadId, getWorkspace } from '../support/startStore';
+import { replaceSteps } from '../support/replaceSteps';
 
 async function renderDryRun(steps = [CONVERT_ID]) {
   const app = await renderWorkspace({ ...ID_PROJECT, section: 'patch' });

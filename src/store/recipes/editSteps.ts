@@ -64,9 +64,3 @@ export const deleteStep = createActionThunk(
   ({ projectId, stepIndex }: StepAddress, api) =>
     editSteps(api, projectId, steps => omitStep(steps, stepIndex)),
 );
-
-export const replaceSteps = createActionThunk(
-  'recipes/replaceSteps',
-  ({ projectId, steps }: { projectId: string; steps: RecipeStep[] }, api) =>
-    editSteps(api, projectId, () => steps),
-);

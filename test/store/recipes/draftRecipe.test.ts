@@ -5,7 +5,6 @@ import { applyPatch } from '../../../src/store/patches/applyPatch';
 import { chooseStep, stepChoicesQuery } from '../../../src/store/recipes/draftChoices';
 import { draftRecipe } from '../../../src/store/recipes/draftRecipe';
 import { draftStep } from '../../../src/store/recipes/draftStep';
-import { replaceSteps } from '../../../src/store/recipes/editSteps';
 import { runReplay } from '../../../src/store/replay/runReplay';
 import { createSampleApiProject } from '../../../src/store/sample/createSampleProject';
 import { updateSchemaOptions } from '../../../src/store/schemas/updateSchemaOptions';
@@ -13,6 +12,7 @@ import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
 import { openProject } from '../../../src/store/workspace/openProject';
 import { getWorkspace, readPayloadTexts, readQuery, startStore } from '../../support/startStore';
 import { startPatchHarness } from '../patches/patchHarness';
+import { replaceSteps } from '../../support/replaceSteps';
 
 const TEXT = { type: 'string' };
 const REMOVAL = { kind: 'remove', field: '/debug' };

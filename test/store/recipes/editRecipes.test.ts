@@ -1,12 +1,6 @@
 import { fetchQuery } from '../../../src/store/core/queries';
 import { duplicateProject } from '../../../src/store/projects/duplicateProject';
-import {
-  addStep,
-  deleteStep,
-  moveStep,
-  replaceStep,
-  replaceSteps,
-} from '../../../src/store/recipes/editSteps';
+import { addStep, deleteStep, moveStep, replaceStep } from '../../../src/store/recipes/editSteps';
 import {
   createRecipe,
   deleteRecipe,
@@ -15,6 +9,7 @@ import {
 } from '../../../src/store/recipes/manageRecipes';
 import { recipeListQuery } from '../../../src/store/recipes/recipeListQuery';
 import { restartStore, startStoreWithProject } from '../../support/startStore';
+import { replaceSteps } from '../../support/replaceSteps';
 
 const createRemoval = (field: string) => ({ kind: 'remove', field }) as const;
 
