@@ -1,4 +1,5 @@
 import type { SchemaSide } from '../engine/schema/types';
+import { LIMITS } from './limits';
 import { encodeSchemaOptions, type ProjectSchemaOptions } from './schemaOptions';
 
 export const SCHEMA_SIDES: readonly SchemaSide[] = ['baseline', 'candidate'];
@@ -35,4 +36,9 @@ export function getSchemaPairReference(
 export function getSchemaPairKey(reference: SchemaPairReference): string {
   const { baselineSha, candidateSha, schemaOptions } = reference;
   return `${baselineSha} ${candidateSha} ${encodeSchemaOptions(schemaOptions)}`;
+}
+
+/** Only a description is stored above the limit of a document. It is read-only, and opens in parts. */
+export function isLargeDescription({ sizeBytes }: { sizeBytes: number }): boolean {
+  return sizeBytes > LIMITS.documentBytes;
 }

@@ -8,10 +8,10 @@ import type { RecipeResult } from '../engine/recipe/types';
 import type { Replayer } from '../engine/replay/createReplayer';
 import { applyWildcardPatch } from '../engine/wildcards/expandWildcards';
 import type { Content } from '../models/content';
-import { formatRouteLabel } from '../models/labels';
 import type { EncodedPayload } from '../models/payload';
 import { decodeUtf8 } from '../models/utf8';
 import { createBoundedCache } from './createBoundedCache';
+import { findRouteLabel } from './findRouteLabel';
 
 /** A JSON Patch, with or without wildcards, or the file of a recipe. `sha256` finds it in the cache. */
 export type EncodedPatch = Content & { kind: 'plain' | 'wildcards' | 'recipe' };
@@ -62,6 +62,5 @@ export function applyEncodedPatch(
   if (!loaded.ok) {
     throw new Error(`The patch with sha256 ${patch.sha256} does not parse`);
   }
-  const route = patch.kind === 'recipe' ? replayer.getRoute(payload) : null;
-  return loaded.apply(text, route && formatRouteLabel(route));
+  return loaded.apply(text, patch.kind === 'recipe' ? findRouteLabel(replayer, payload) : null);
 }

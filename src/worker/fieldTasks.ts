@@ -20,20 +20,15 @@ import type {
 import type { FieldPointer, RecipeStep } from '../engine/recipe/types';
 import type { Replayer } from '../engine/replay/createReplayer';
 import type { SchemaDocument } from '../engine/schema/document/createSchemaDocument';
-import { formatRouteLabel } from '../models/labels';
 import type { EncodedPayload } from '../models/payload';
 import { decodeUtf8 } from '../models/utf8';
 import { defineSchemaTask } from './defineSchemaTask';
+import { findRouteLabel } from './findRouteLabel';
 
 /** `payloads` are read as `earlierSteps` leave them. Each of them parses. */
 type Chunk = { earlierSteps: RecipeStep[]; payloads: EncodedPayload[] };
 
 type Addresses = { addresses: PayloadAddress[] };
-
-function findRouteLabel(replayer: Replayer, address: PayloadAddress): string | null {
-  const route = replayer.getRoute(address);
-  return route && formatRouteLabel(route);
-}
 
 function readPayload(
   replayer: Replayer,

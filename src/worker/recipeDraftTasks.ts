@@ -12,19 +12,18 @@ import type {
   TrialOutcome,
   TrialRequest,
 } from '../engine/recipe/draft/types';
-import { formatRouteLabel } from '../models/labels';
 import type { EncodedPayload } from '../models/payload';
 import { decodeUtf8 } from '../models/utf8';
 import { defineSchemaTask, type PreparedSchemaPair } from './defineSchemaTask';
+import { findRouteLabel } from './findRouteLabel';
 
 // Every payload that these tasks receive parses.
 
 function decodePayload(pair: PreparedSchemaPair, payload: EncodedPayload): DraftPayload {
   const replayer = pair.getReplayer();
-  const route = replayer.getRoute(payload);
   return {
     text: decodeUtf8(payload.bytes),
-    routeLabel: route ? formatRouteLabel(route) : null,
+    routeLabel: findRouteLabel(replayer, payload),
     validators: replayer.getValidators(payload),
   };
 }

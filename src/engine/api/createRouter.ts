@@ -1,4 +1,4 @@
-import type { MessageKind } from '../schema/types';
+import type { MessageKind, MessageRole } from '../schema/types';
 import { createOperationFinder } from './routing/createOperationFinder';
 import { findContent, findResponse, getBodyStatus } from './routing/selectBody';
 import type {
@@ -16,10 +16,7 @@ export type RouteRequirements = { requiresBasePath?: boolean; requiresMediaType?
 export type Router = (address: PayloadAddress, requirements?: RouteRequirements) => RouteResult;
 
 /** The API sends the request of a webhook or a callback. `operation` is null for a component. */
-export function getMessageRole(
-  operation: Operation | null,
-  messageKind: MessageKind,
-): 'incoming' | 'outgoing' {
+export function getMessageRole(operation: Operation | null, messageKind: MessageKind): MessageRole {
   const isReversed = operation !== null && operation.name.kind !== 'path';
   return (messageKind === 'request') === isReversed ? 'outgoing' : 'incoming';
 }

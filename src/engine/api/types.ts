@@ -1,5 +1,11 @@
 import type { JsonObject } from '../json/types';
-import type { MessageKind, OpenApiVersion, SchemaSide, UnsupportedKeyword } from '../schema/types';
+import type {
+  MessageKind,
+  MessageRole,
+  OpenApiVersion,
+  SchemaSide,
+  UnsupportedKeyword,
+} from '../schema/types';
 
 /** An object of the description, after resolving `$ref`, and where it stands. */
 export type Located = { pointer: string; value: JsonObject };
@@ -117,7 +123,7 @@ export type RouteResult = { ok: true; route: Route } | ({ ok: false } & RouteMis
 /** A route as plain data. It is the baseline's, unless only the candidate has one. */
 export type RouteSummary = Pick<Route, 'label' | 'messageKind' | 'status'> & {
   operation: OperationName | null;
-  role: 'incoming' | 'outgoing';
+  role: MessageRole;
   /** The side that cannot route the payload. */
   missingSide: SchemaSide | null;
   /** True when the operation fails closed on a side, so that the verdict is no finding. */

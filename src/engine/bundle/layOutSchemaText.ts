@@ -1,9 +1,7 @@
-import { INDENTED_LAYOUT, layOutJson, type JsonLayout } from '../json/display/layOutJson';
+import { COMPACT_LAYOUT, INDENTED_LAYOUT, layOutJson } from '../json/display/layOutJson';
 import { parseJson } from '../json/parsing/parseJson';
 import { BYTES_PER_MEGABYTE, DOCUMENT_LIMIT_LABEL, MAX_DOCUMENT_BYTES } from '../limits';
 import { getUtf8Length } from '../text/textLength';
-
-const COMPACT_LAYOUT: JsonLayout = { lineStart: '', indentUnit: '', colon: ':', comma: ',' };
 
 /** Indents a generated schema, unless only its compact form is within the size limit. */
 export function layOutSchemaText(

@@ -16,3 +16,8 @@ export type SchemaSelection = {
 };
 
 export type SchemaSelector = (address: PayloadAddress) => SchemaSelection;
+
+/** True when the baseline routes the payload, and the candidate can be read and does not. */
+export function isRouteRemoved(route: SchemaSelection['route']): boolean {
+  return route?.missingSide === 'candidate' && !route.failsClosed;
+}

@@ -12,7 +12,7 @@ import type { ErrorList, ValidationError } from '../schema/evaluation/types';
 import type { SchemaPair, SchemaSide, UnsupportedKeyword } from '../schema/types';
 import { compareErrors } from './compareErrors';
 import { createApiSelector } from './createApiSelector';
-import type { SchemaSelection, SchemaSelector } from './SchemaSelection';
+import { isRouteRemoved, type SchemaSelection, type SchemaSelector } from './SchemaSelection';
 import { selectPlainSchemas } from './selectPlainSchemas';
 import type { ComparedErrors, EvidenceError, PayloadReplay, Verdict } from './types';
 
@@ -197,8 +197,7 @@ function buildReplayer(
       return replay;
     }
     // The call was served and no longer is, even if its payload did not follow the baseline.
-    const isDropped = route.missingSide === 'candidate' && !route.failsClosed;
-    return { ...replay, verdict: isDropped ? 'regression' : replay.verdict, route };
+    return { ...replay, verdict: isRouteRemoved(route) ? 'regression' : replay.verdict, route };
   }
 
   return {

@@ -30,6 +30,9 @@ export type UnsupportedKeyword = {
 /** Incoming payloads must pass the candidate. Outgoing ones must suit readers of the baseline. */
 export type Role = 'incoming' | 'outgoing' | 'both';
 
+/** The role of one message, which travels in one direction. */
+export type MessageRole = Exclude<Role, 'both'>;
+
 export type OpenApiVersion = '2.0' | '3.0' | '3.1' | '3.2';
 
 export type MessageKind = 'request' | 'response';

@@ -1,13 +1,14 @@
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { SEVERITY_LABELS, VERDICT_LABELS } from '../../models/labels';
 import { sumVerdictCounts, VERDICT_COUNT_KEYS, VERDICTS } from '../../models/replay';
+import { SEVERITIES } from '../../models/severities';
 import { formatCodeSpan, formatPartialList, formatPointerSpan, formatProse } from './markdownText';
 import type { ReportedOperation, ReportSummary } from './types';
 
 const MAX_FAULT_COUNT = 20;
 const MAX_OPERATION_COUNT = 100;
 
-const SEVERITY_ORDER = ['breaking', 'review', 'safe', null];
+const SEVERITY_ORDER = [...SEVERITIES, null];
 
 export function formatOperationWarning({ operations }: ReportSummary): string[] {
   const items = operations.flatMap(({ label, fault }) =>

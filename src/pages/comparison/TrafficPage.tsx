@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../Components/controls/Button';
 import { EmptyState } from '../../Components/feedback/EmptyState';
-import { ErrorState } from '../../Components/feedback/ErrorState';
 import { LoadingState } from '../../Components/feedback/LoadingState';
 import { BottomActionBar } from '../../Components/layout/BottomActionBar';
 import { Card } from '../../Components/layout/Card';
@@ -18,9 +17,9 @@ import { useAppDispatch } from '../../store/hooks';
 import { showComparisonStep } from '../../store/state/navigationSlice';
 import type { UnmatchedGroup } from '../../store/state/schemaImportTypes';
 import { spacing } from '../../theme/metrics';
-import { describeFailure } from '../shared/actions/describeFailure';
 import { ScreenFrame } from '../shared/frames/ScreenFrame';
 import { useGoBack } from '../shared/frames/useGoBack';
+import { QueryErrorState } from '../shared/queries/QueryErrorState';
 import { OptionsRow } from './CardRows';
 import { TrafficMatchRow } from './TrafficMatchRow';
 import { usePayloadPreview } from './usePayloadPreview';
@@ -54,14 +53,7 @@ function TrafficList(): ReactElement {
   const dispatch = useAppDispatch();
   const { match } = usePayloadPreview();
   if (match.status === 'error') {
-    const message = describeFailure(match.failure);
-    return (
-      <ErrorState
-        title="The traffic could not be matched"
-        message={message}
-        onRetry={match.retry}
-      />
-    );
+    return <QueryErrorState title="The traffic could not be matched" query={match} />;
   }
   if (match.status === 'loading') {
     return <LoadingState label="Matching the traffic" />;

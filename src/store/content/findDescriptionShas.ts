@@ -1,5 +1,5 @@
 import { addContentSizes, readContentsBySha } from '../../database/contentRepository';
-import { LIMITS } from '../../models/limits';
+import { isLargeDescription } from '../../models/schema';
 import type { ThunkContext } from '../core/createThunkContext';
 
 /** Returns those of `schemaShas` whose stored text is an API description. It compiles nothing. */
@@ -12,9 +12,7 @@ export async function findDescriptionShas(
     schemaShas.map(sha256 => ({ sha256 })),
   );
   // Only a description is stored above the document limit, so such a text need not be read.
-  const descriptionShas = new Set(
-    schemas.filter(({ sizeBytes }) => sizeBytes > LIMITS.documentBytes).map(({ sha256 }) => sha256),
-  );
+  const descriptionShas = new Set(schemas.filter(isLargeDescription).map(({ sha256 }) => sha256));
   const otherShas = schemaShas.filter(sha256 => !descriptionShas.has(sha256));
   for await (const chunk of readContentsBySha(database, otherShas)) {
     const documents = chunk.map(({ bytes }) => bytes);

@@ -1,6 +1,6 @@
-import { FailureError } from '../../models/failure';
 import { NO_PROGRESS } from '../../models/progress';
 import { defineQuery } from '../core/queries';
+import { throwIfAborted } from '../core/throwIfAborted';
 import { setCapturePreviewProgress } from '../state/capturePreviewSlice';
 import { selectCapturePayloads } from './selectCapturePayloads';
 import type { CaptureSelection, ProgressMonitor } from './types';
@@ -14,9 +14,7 @@ export const capturePreviewQuery = defineQuery(
   async (selection: CaptureSelection & { revision: string }, { dispatch, extra, signal }) => {
     const monitor: ProgressMonitor = {
       throwIfCancelled() {
-        if (signal.aborted) {
-          throw new FailureError({ code: 'cancelled' });
-        }
+        throwIfAborted(signal);
       },
       reportProgress(completedCount, totalCount) {
         monitor.throwIfCancelled();

@@ -1,9 +1,10 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import { SIDE_LABELS } from '../../models/labels';
+import { isLargeDescription } from '../../models/schema';
 import { fetchQuery } from '../core/queries';
 import type { AppDispatch, RootState } from '../core/types';
 import { opensInPartsQuery } from '../schemas/documentQueries';
-import { isLargeDescription, selectHasSchemaDraft } from '../schemas/schemaSelectors';
+import { selectHasSchemaDraft } from '../schemas/schemaSelectors';
 import { pushDetail, selectSection, showDetail, showSchema } from '../state/navigationSlice';
 import { selectWorkspace } from '../workspace/workspaceQuery';
 

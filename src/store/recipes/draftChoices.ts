@@ -5,6 +5,7 @@ import type { RecipeStep } from '../../engine/recipe/types';
 import { FailureError } from '../../models/failure';
 import { createActionThunk } from '../core/createAppThunk';
 import { defineQuery } from '../core/queries';
+import { throwIfAborted } from '../core/throwIfAborted';
 import { openDraftCorpus, runDraftJob } from './draftCorpus';
 import { editSteps } from './editSteps';
 
@@ -16,9 +17,7 @@ export const stepChoicesQuery = defineQuery(
   (request: StepAddress & { steps: RecipeStep[]; inputRevision?: number }, { extra, signal }) =>
     extra.cleanupLock.holdWhile(async () => {
       const corpus = await openDraftCorpus(extra, request.projectId, () => {
-        if (signal.aborted) {
-          throw new FailureError({ code: 'cancelled' });
-        }
+        throwIfAborted(signal);
       });
       return createQuestion(corpus, request.steps, request.stepIndex);
     }),

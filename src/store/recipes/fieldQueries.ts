@@ -11,7 +11,6 @@ import type {
   ValueList,
 } from '../../engine/recipe/fields/types';
 import type { RecipeStep } from '../../engine/recipe/types';
-import { FailureError } from '../../models/failure';
 import {
   type EncodedPayload,
   getEncodedPayload,
@@ -22,6 +21,7 @@ import type { SchemaPairReference } from '../../models/schema';
 import type { ThunkContext } from '../core/createThunkContext';
 import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
+import { throwIfAborted } from '../core/throwIfAborted';
 import { listTargets } from '../patches/listTargets';
 import type { TargetSelection } from '../state/patchTypes';
 
@@ -73,9 +73,7 @@ async function* readChunks(
   signal: AbortSignal,
 ): AsyncGenerator<EncodedPayload[]> {
   for await (const chunk of readContentChunks(database, payloads)) {
-    if (signal.aborted) {
-      throw new FailureError({ code: 'cancelled' });
-    }
+    throwIfAborted(signal);
     yield chunk.map(getEncodedPayload);
   }
 }

@@ -3,12 +3,12 @@ import { listPayloads } from '../../database/payloadRepository';
 import { readInputRevision } from '../../database/projectRepository';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
 import type { RecipeStep } from '../../engine/recipe/types';
-import { FailureError } from '../../models/failure';
 import { getEncodedPayload } from '../../models/payload';
 import type { RecipePreview } from '../../models/recipePreview';
 import type { ThunkContext } from '../core/createThunkContext';
 import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
+import { throwIfAborted } from '../core/throwIfAborted';
 import { mapInWorker } from '../jobs/mapInWorker';
 import { listTargets } from '../patches/listTargets';
 import type { TargetSelection } from '../state/patchTypes';
@@ -26,9 +26,7 @@ async function computePreview(
   const targets = listTargets(await listPayloads(database, projectId), selection);
   const isCandidateEmpty = await runSchemaTask(context, schemaPair, 'isCandidateEmpty', {});
   const chunks = mapInWorker(readContentChunks(database, targets), chunk => {
-    if (signal.aborted) {
-      throw new FailureError({ code: 'cancelled' });
-    }
+    throwIfAborted(signal);
     const input = {
       steps,
       checksValidity: !isCandidateEmpty,

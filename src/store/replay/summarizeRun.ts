@@ -20,9 +20,10 @@ import {
   type RunOperation,
   type RunSummary,
 } from '../../models/replay';
+import { SEVERITIES } from '../../models/severities';
 import type { StagedResult } from './stageResults';
 
-const ASCENDING_SEVERITIES: Severity[] = ['safe', 'review', 'breaking'];
+const ASCENDING_SEVERITIES = [...SEVERITIES].reverse();
 
 function summarizeChanges(rows: DiffRow[], results: ReplayResult[]): ChangeSummary[] {
   const impact = getDiffImpact(results);

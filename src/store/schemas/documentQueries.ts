@@ -1,11 +1,10 @@
 import { addContentSizes, readContent } from '../../database/contentRepository';
 import type { SchemaSide } from '../../engine/schema/types';
-import type { SchemaPairReference } from '../../models/schema';
+import { isLargeDescription, type SchemaPairReference } from '../../models/schema';
 import { decodeUtf8 } from '../../models/utf8';
 import { findDescriptionShas } from '../content/findDescriptionShas';
 import { defineQuery, fetchQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
-import { isLargeDescription } from './schemaSelectors';
 
 /** True for a description that is too large for the editor, or has no line for each location. */
 export const opensInPartsQuery = defineQuery(

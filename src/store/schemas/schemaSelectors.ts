@@ -1,5 +1,4 @@
 import type { SchemaSide } from '../../engine/schema/types';
-import { LIMITS } from '../../models/limits';
 import type { RootState } from '../core/types';
 import { selectHasDraft } from '../state/draftsSlice';
 import { selectOpenProjectId } from '../state/openProjectSlice';
@@ -7,11 +6,6 @@ import { selectWorkspace } from '../workspace/workspaceQuery';
 
 /** The SHA-256 of EMPTY_SCHEMA_TEXT. */
 const EMPTY_SCHEMA_SHA = '44136fa355b3678a1146ad16f7e8649e94fb4fc21fe77e8310c060f61caaff8a';
-
-/** Only a description is stored above the limit of a document. It is read-only, and opens in parts. */
-export function isLargeDescription({ sizeBytes }: { sizeBytes: number }): boolean {
-  return sizeBytes > LIMITS.documentBytes;
-}
 
 /** True while the saved side of the open project is the `{}` that a new project starts with. */
 export function selectIsSchemaEmpty(state: RootState, side: SchemaSide): boolean {

@@ -1,8 +1,8 @@
 import type { DiffRow } from '../../diff/rows/types';
 import type { Sides } from '../../schema/comparison/sides';
-import type { MessageKind, SchemaSide } from '../../schema/types';
+import type { MessageKind, MessageRole, SchemaSide } from '../../schema/types';
 import type { ApiDescription, HttpExchange, Operation, RouteMiss, RouteResult } from '../types';
-import type { MessageRole, SchemaSite } from './types';
+import type { SchemaSite } from './types';
 
 export type RoutedPayload = { exchange: HttpExchange | undefined; routes: Sides<RouteResult> };
 

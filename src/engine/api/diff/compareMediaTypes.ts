@@ -1,10 +1,10 @@
 import { mapSides, type Sides } from '../../schema/comparison/sides';
+import type { MessageRole } from '../../schema/types';
 import { matchesRange } from '../mediaTypes';
 import type { Content } from '../types';
 import { createMissTest, type Finding, type Rule } from './changes';
 import { getDeclaredMediaType, includesMediaType } from './pairContents';
 import { isOnBothSides } from './pairItems';
-import type { MessageRole } from './types';
 
 const KEEPS_WORKING = 'Existing clients keep working.';
 

@@ -1,7 +1,7 @@
 import type { Sides } from '../../schema/comparison/sides';
+import type { MessageRole } from '../../schema/types';
 import type { Located } from '../types';
 import type { Finding } from './changes';
-import type { MessageRole } from './types';
 
 type Presence = 'absent' | 'optional' | 'required';
 

@@ -1,4 +1,5 @@
 import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
+import type { MessageRole } from '../../schema/types';
 import { getMessageRole } from '../createRouter';
 import type { ApiResponse } from '../types';
 import {
@@ -12,7 +13,6 @@ import {
 import { compareContents, compareContentSchemas } from './compareContents';
 import { compareParameters } from './compareParameters';
 import { getLatest, isOnBothSides, pairItems } from './pairItems';
-import type { MessageRole } from './types';
 
 function isSuccess({ status }: ApiResponse): boolean {
   return status.startsWith('2');

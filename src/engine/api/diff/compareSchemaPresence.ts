@@ -2,8 +2,8 @@ import type { JsonValue } from '../../json/types';
 import { isJsonObject } from '../../json/values/isJsonObject';
 import { getValueAtPointer } from '../../pointer/getValueAtPointer';
 import type { Sides } from '../../schema/comparison/sides';
+import type { MessageRole } from '../../schema/types';
 import type { Finding, MessageContext } from './changes';
-import type { MessageRole } from './types';
 
 const ANNOTATION_KEYWORD = /^(title|description|examples?|\$comment|x-.*)$/;
 

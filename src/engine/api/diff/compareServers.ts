@@ -1,6 +1,7 @@
 import { mapSides, SIDES, type Sides } from '../../schema/comparison/sides';
 import { clipText } from '../../text/clipText';
 import { listStrings } from '../reading/ObjectReader';
+import { removeParameterNames } from '../reading/readOperations';
 import type { ApiDescription, Operation, Server } from '../types';
 import {
   createMissTest,
@@ -14,7 +15,7 @@ const MAX_TEXT_LENGTH = 200;
 
 /** The whole path that a client calls, without the names of its parameters. */
 export function getFullPath({ name }: Operation, { basePath }: Server): string {
-  return (basePath + name.path).replace(/\{[^}]*\}/g, '{}');
+  return removeParameterNames(basePath + name.path);
 }
 
 function formatList(texts: string[]): string {

@@ -1,9 +1,7 @@
 import type { ChangeUse, ComparedOperation, DiffRow, PayloadImpact } from '../../diff/rows/types';
 import type { Sides } from '../../schema/comparison/sides';
-import type { MessageKind, Role } from '../../schema/types';
+import type { MessageKind, MessageRole } from '../../schema/types';
 import type { Operation, PayloadAddress, RouteResult } from '../types';
-
-export type MessageRole = Exclude<Role, 'both'>;
 
 /** Two schemas that describe the same body, parameter or response header of an operation. */
 export type SchemaSite = {

@@ -54,8 +54,12 @@ function listPathOperations(reader: ObjectReader, map: Located | null): PathOper
     .flatMap(path => readPathItem(reader.createChild(), map, path));
 }
 
+export function removeParameterNames(path: string): string {
+  return path.replace(/\{[^}]*\}/g, '{}');
+}
+
 function createPathName({ method, path }: PathOperation): OperationName {
-  const key = `${method} ${path.replace(/\{[^}]*\}/g, '{}')}`;
+  const key = `${method} ${removeParameterNames(path)}`;
   return { key, label: `${method} ${path}`, kind: 'path', method, path };
 }
 

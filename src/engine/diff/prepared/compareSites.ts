@@ -1,5 +1,5 @@
 import { getMessageRole } from '../../api/createRouter';
-import type { MessageRole, OperationComparison, SchemaSite } from '../../api/diff/types';
+import type { OperationComparison, SchemaSite } from '../../api/diff/types';
 import type { LoadedDescription } from '../../api/loadDescription';
 import { getOrInsert } from '../../collections';
 import { createBreakTest } from '../../counterexamples/createBreakTest';
@@ -12,8 +12,10 @@ import { createComparedSchema } from '../../schema/comparison/createComparedSche
 import { mapSides, type Sides } from '../../schema/comparison/sides';
 import type { SchemaPairNode } from '../../schema/comparison/types';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
-import type { MessageKind } from '../../schema/types';
+import type { MessageKind, MessageRole } from '../../schema/types';
 import { compareRoots, type RootComparison } from '../compareRoots';
+import { createRootLister, type RootLister } from '../graph/createRootLister';
+import { type IncomingEdge, indexListedEdges } from '../graph/edges';
 import { findUnchangedNodes } from '../graph/findUnchangedNodes';
 import type { ComparisonUse } from '../rows/ComparisonUse';
 import type { ComponentPair } from './findUnusedComponents';
@@ -27,6 +29,8 @@ export type SiteGroup = ComparisonUse &
     sitesByRoot: Map<SchemaPairNode, SchemaSite[]>;
     componentNamesByRoot: Map<SchemaPairNode, string>;
     getFinder(): CounterexampleFinder;
+    getIncomingEdges(): Map<SchemaPairNode, IncomingEdge[]>;
+    listRoots: RootLister;
   };
 
 export const MESSAGE_CLASSES: readonly MessageClass[] = [
@@ -66,6 +70,8 @@ function createGroup(
       sitesByRoot: new Map(),
       componentNamesByRoot: new Map(),
       getFinder,
+      getIncomingEdges: memoize(() => indexListedEdges(comparison.graph.rootPairs)),
+      listRoots: createRootLister(comparison.graph.rootPairs),
     },
     roots,
   };

@@ -1,7 +1,5 @@
 import type { SchemaSite } from '../../api/diff/types';
-import { memoize } from '../../memoize';
 import type { SchemaPairNode } from '../../schema/comparison/types';
-import { indexListedEdges } from '../graph/edges';
 import type { SchemaRows } from '../rows/listSchemaRows';
 import type { ChangeUse } from '../rows/types';
 import type { SiteGroup } from './compareSites';
@@ -21,16 +19,12 @@ export function createUseLister(
   groups: SiteGroup[],
   schemaRows: SchemaRows,
 ): (rowIndex: number) => SiteUse[] {
-  const edgeIndexes = groups.map(({ comparison }) =>
-    memoize(() => indexListedEdges(comparison.graph.rootPairs)),
-  );
-
   function listGroupUses(rowIndex: number, groupIndex: number): SiteUse[] {
     const anchors = listRowAnchors(schemaRows, rowIndex, groupIndex);
     if (anchors.length === 0) {
       return [];
     }
-    return Array.from(findFieldPaths(edgeIndexes[groupIndex](), anchors)).flatMap(
+    return Array.from(findFieldPaths(groups[groupIndex].getIncomingEdges(), anchors)).flatMap(
       ([rootPair, path]) =>
         groups[groupIndex].sitesByRoot
           .get(rootPair)

@@ -2,7 +2,6 @@ import type { OperationComparison, SchemaSite } from '../../api/diff/types';
 import type { Assignment, PayloadAddress } from '../../api/types';
 import { parseCorpus, type CorpusPayload } from '../../counterexamples/listAttempts';
 import type { SchemaPairNode } from '../../schema/comparison/types';
-import { createRootLister } from '../graph/createRootLister';
 import type { RowSource } from '../rows/listSchemaRows';
 import type { SiteGroup } from './compareSites';
 import type { PayloadRoot } from './createRootFinder';
@@ -33,8 +32,8 @@ function listComponentRoots(
   { groups }: ExampleContext,
   { useIndex, pairs }: RowSource,
 ): AssignedRoot[] {
-  const { comparison, componentNamesByRoot, messageKind } = groups[useIndex];
-  return createRootLister(comparison.graph.rootPairs)(pairs).map(rootPair => ({
+  const { listRoots, componentNamesByRoot, messageKind } = groups[useIndex];
+  return listRoots(pairs).map(rootPair => ({
     groupIndex: useIndex,
     rootPair,
     assignment: {

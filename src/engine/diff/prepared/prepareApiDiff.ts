@@ -7,7 +7,6 @@ import { listSortedIndexes } from '../../collections';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { memoize } from '../../memoize';
 import type { Sides } from '../../schema/comparison/sides';
-import { createRootLister } from '../graph/createRootLister';
 import { listSchemaRows, type SchemaRows } from '../rows/listSchemaRows';
 import type { DiffRow, PayloadImpact } from '../rows/types';
 import type { DiffOutcome } from '../types';
@@ -40,7 +39,6 @@ function locateRows(
   { rows, rowSources }: SchemaRows,
   listUses: (rowIndex: number) => SiteUse[],
 ): DiffRow[] {
-  const rootListers = groups.map(({ comparison }) => createRootLister(comparison.graph.rootPairs));
   return rows.map((row, rowIndex) => {
     const sources = rowSources[rowIndex]
       .map(source => ({ ...source, group: groups[source.useIndex] }))
@@ -48,8 +46,8 @@ function locateRows(
     if (sources.length === 0) {
       return rateUnusedRow(row);
     }
-    const sites = sources.flatMap(({ group, useIndex, pairs }) =>
-      rootListers[useIndex](pairs).flatMap(root => group.sitesByRoot.get(root) ?? []),
+    const sites = sources.flatMap(({ group, pairs }) =>
+      group.listRoots(pairs).flatMap(root => group.sitesByRoot.get(root) ?? []),
     );
     return {
       ...rateTextValues(row, sources, () => listUses(rowIndex)),

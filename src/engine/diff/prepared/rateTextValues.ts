@@ -1,10 +1,9 @@
-import type { MessageRole } from '../../api/diff/types';
-import { getOrInsert, listReachable } from '../../collections';
+import { listReachable } from '../../collections';
 import type { SchemaPairNode } from '../../schema/comparison/types';
 import { describeSchemas } from '../../schema/query/describeSchemas';
 import { listKeywordValues } from '../../schema/query/keywordValues';
 import { getTypeMask, TYPE_MASKS } from '../../schema/typeMasks';
-import { indexListedEdges, type IncomingEdge } from '../graph/edges';
+import type { MessageRole } from '../../schema/types';
 import type { RowSource } from '../rows/listSchemaRows';
 import type { DiffRow } from '../rows/types';
 import { isInPlaceSelector } from '../selectors';
@@ -30,8 +29,6 @@ const RESTRICTING_KEYWORDS = [
   'not',
   'if',
 ];
-
-const incomingEdgesByGroup = new WeakMap<SiteGroup, Map<SchemaPairNode, IncomingEdge[]>>();
 
 /** True when the receiver takes a string wherever the sender has a number or a boolean. */
 function isReadAsString({ keyword, before, after }: DiffEntry, role: MessageRole): boolean {
@@ -59,9 +56,7 @@ function isSentAsText({ site, path }: SiteUse): boolean {
 
 /** Lists the pairs of `source`, and those that apply them to the same value, as `allOf` does. */
 function listPairsOfValue({ group, pairs }: GroupSource): SchemaPairNode[] {
-  const incomingEdges = getOrInsert(incomingEdgesByGroup, group, () =>
-    indexListedEdges(group.comparison.graph.rootPairs),
-  );
+  const incomingEdges = group.getIncomingEdges();
   return listReachable(pairs, pair =>
     (incomingEdges.get(pair) ?? [])
       .filter(({ edge }) => isInPlaceSelector(edge.selector))

@@ -1,13 +1,11 @@
 import type { SchemaNode } from '../../schema/document/SchemaNode';
-import type { MessageKind, Role, SchemaSide } from '../../schema/types';
+import type { MessageKind, MessageRole, SchemaSide } from '../../schema/types';
 import type { SchemaComparison } from '../compareRoots';
-
-export type UseRole = Exclude<Role, 'both'>;
 
 /** A comparison of schemas that all have one role. */
 export type ComparisonUse = {
   comparison: SchemaComparison;
-  role: UseRole;
+  role: MessageRole;
   /** Such a use does not rate or word a change that another use has. */
   isRoleAssumed?: true;
   /** Null for a plain schema. */

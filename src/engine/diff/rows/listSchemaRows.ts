@@ -1,7 +1,7 @@
 import { getOrInsert } from '../../collections';
-import type { Role } from '../../schema/types';
+import type { MessageRole, Role } from '../../schema/types';
 import type { ComparisonGraph, SchemaComparison } from '../compareRoots';
-import type { ComparisonUse, UseRole } from './ComparisonUse';
+import type { ComparisonUse } from './ComparisonUse';
 import { createSchemaRow, type ChangeOccurrence } from './createSchemaRow';
 import { listSchemaChanges } from './listSchemaChanges';
 import type { SchemaChange } from './SchemaChange';
@@ -35,7 +35,7 @@ export function listPlainUses(
   role: Role = 'incoming',
   showsBreak?: ComparisonUse['showsBreak'],
 ): ComparisonUse[] {
-  const roles: UseRole[] = role === 'both' ? ['incoming', 'outgoing'] : [role];
+  const roles: MessageRole[] = role === 'both' ? ['incoming', 'outgoing'] : [role];
   return roles.map(useRole => ({ comparison, role: useRole, messageKind: null, showsBreak }));
 }
 

@@ -1,5 +1,5 @@
+import type { MessageRole } from '../../schema/types';
 import type { Severity } from '../types';
-import type { UseRole } from './ComparisonUse';
 import type { SchemaChange } from './SchemaChange';
 
 /** `unproven` is to be reviewed, and is breaking once a payload or an example shows the break. */
@@ -51,6 +51,6 @@ function rateOutgoing(change: SchemaChange): Rating {
 }
 
 /** The table of docs/changes.md. */
-export function rateChange(change: SchemaChange, role: UseRole): Rating {
+export function rateChange(change: SchemaChange, role: MessageRole): Rating {
   return role === 'incoming' ? rateIncoming(change) : rateOutgoing(change);
 }

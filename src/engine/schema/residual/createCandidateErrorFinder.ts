@@ -1,4 +1,5 @@
 import type { JsonValue } from '../../json/types';
+import { isDynamicReference } from '../document/getDynamicAnchorName';
 import type { SubschemaCompiler } from '../evaluation/createSubschemaCompiler';
 import type { Validator } from '../evaluation/createValidator';
 import {
@@ -12,7 +13,7 @@ import { createResidual } from './createResidual';
 import { pairSubschemas, type PairsByNode } from './pairSubschemas';
 
 function hasDynamicReference({ document }: SubschemaCompiler): boolean {
-  return document.references.some(({ keyword }) => keyword !== '$ref');
+  return document.references.some(({ keyword }) => isDynamicReference(keyword));
 }
 
 /** Documents that cannot be compared have no pairs, so each residual is the whole schema. */

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
-import { ErrorState } from '../../../Components/feedback/ErrorState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { PageScrollView } from '../../../Components/layout/PageScrollView';
 import type { DetailParams } from '../../../store/state/navigationTypes';
-import { describeFailure } from '../../shared/actions/describeFailure';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
+import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { ChangeGate } from '../shared/ChangeGate';
 import { formatField } from '../shared/describeChange';
 import type { Change } from '../shared/listChanges';
@@ -21,13 +20,7 @@ function ExampleBody({ change }: { change: Change }): ReactElement {
     return <LoadingState label="Searching for an example" />;
   }
   if (search.status === 'error') {
-    return (
-      <ErrorState
-        title="The search could not finish"
-        message={describeFailure(search.failure)}
-        onRetry={search.retry}
-      />
-    );
+    return <QueryErrorState title="The search could not finish" query={search} />;
   }
   if (search.value === null) {
     return (

@@ -5,7 +5,7 @@ import { Tag } from '../../../Components/primitives/Tag';
 import { SEVERITY_APPEARANCE } from '../../../Components/verdicts/outcomeAppearance';
 import type { ComparedOperation } from '../../../engine/diff/rows/types';
 import { formatCount } from '../../../models/formatCount';
-import { SEVERITIES } from '../shared/listChanges';
+import { SEVERITIES } from '../../../models/severities';
 import type { OperationSummary } from './listOperationSummaries';
 
 const PRESENCE_LABELS: Record<ComparedOperation['presence'], string | undefined> = {

@@ -1,6 +1,6 @@
 import type { ComparedOperation } from '../../../engine/diff/rows/types';
 import type { Severity } from '../../../engine/diff/types';
-import { SEVERITIES } from '../shared/listChanges';
+import { SEVERITIES } from '../../../models/severities';
 import type { ObservedDiff } from '../shared/useObservedDiff';
 
 type SeverityCounts = Record<Severity, number>;

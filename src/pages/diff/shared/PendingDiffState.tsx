@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
-import { ErrorState } from '../../../Components/feedback/ErrorState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { ProgressBar } from '../../../Components/feedback/ProgressBar';
 import { useIsProgressDue } from '../../../Components/hooks/useIsProgressDue';
@@ -15,7 +14,7 @@ import {
   selectIsDiffCancelled,
 } from '../../../store/state/diffSlice';
 import { spacing } from '../../../theme/metrics';
-import { describeFailure } from '../../shared/actions/describeFailure';
+import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import type { DiffQuery } from './useDiff';
 
 const LOADING_LABEL = 'Comparing the versions';
@@ -46,13 +45,7 @@ export function PendingDiffState({ diff }: { diff: DiffQuery }): ReactElement {
     );
   }
   if (diff.status === 'error') {
-    return (
-      <ErrorState
-        title="The diff could not be computed"
-        message={describeFailure(diff.failure)}
-        onRetry={diff.retry}
-      />
-    );
+    return <QueryErrorState title="The diff could not be computed" query={diff} />;
   }
   if (!isProgressDue) {
     return <LoadingState label={LOADING_LABEL} />;

@@ -7,6 +7,7 @@ import {
   getRowSeverity,
   listExercisingPayloadIds,
 } from '../../../models/diffImpact';
+import { SEVERITIES } from '../../../models/severities';
 
 /** A row with what the replay observed. `impact` is undefined when it concerns no payload. */
 export type Change = {
@@ -24,8 +25,6 @@ export const CATEGORY_TITLES: Record<RowCategory, string> = {
   type: 'Type',
   constraint: 'Constraint',
 };
-
-export const SEVERITIES: readonly Severity[] = ['breaking', 'review', 'safe'];
 
 const CATEGORIES = Object.keys(CATEGORY_TITLES);
 

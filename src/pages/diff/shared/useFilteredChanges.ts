@@ -1,13 +1,14 @@
 import { useDeferredValue, useMemo } from 'react';
 import type { FilterChip } from '../../../Components/controls/FilterChips';
 import { SEVERITY_APPEARANCE } from '../../../Components/verdicts/outcomeAppearance';
+import { SEVERITIES } from '../../../models/severities';
 import { useAppSelector } from '../../../store/hooks';
 import {
   type DiffFilter,
   selectDiffFilter,
   selectDiffSearchText,
 } from '../../../store/state/diffSlice';
-import { type Change, countAffectedPayloads, SEVERITIES } from './listChanges';
+import { type Change, countAffectedPayloads } from './listChanges';
 import { searchChanges } from './searchChanges';
 import type { ObservedDiff } from './useObservedDiff';
 

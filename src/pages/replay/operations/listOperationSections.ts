@@ -1,6 +1,6 @@
-import type { Severity } from '../../../engine/diff/types';
 import { formatCount } from '../../../models/formatCount';
 import type { RunOperation } from '../../../models/replay';
+import { SEVERITIES } from '../../../models/severities';
 import type { OperationGroup } from '../../../store/state/navigationTypes';
 import { createWordMatcher } from '../../shared/search/createWordMatcher';
 import type { BodyResults } from './groupResultsByBody';
@@ -11,8 +11,6 @@ export type OperationItem =
   | { kind: 'fault'; operation: RunOperation; fault: NonNullable<RunOperation['fault']> };
 
 type OperationSection = { title: string; group: OperationGroup; items: OperationItem[] };
-
-const SEVERITY_RANKS: Record<Severity, number> = { breaking: 0, review: 1, safe: 2 };
 
 function getItemLabel(item: OperationItem): string {
   return item.kind === 'body' ? item.body.label : item.operation.label;
@@ -32,7 +30,7 @@ export function listOperationSections(
 ): OperationSection[] {
   const coveredKeys = new Set(bodies.map(({ route }) => route.operation?.key));
   const uncoveredOperations = operations.filter(({ key }) => !coveredKeys.has(key));
-  const getRank = ({ severity }: RunOperation): number => SEVERITY_RANKS[severity ?? 'safe'];
+  const getRank = ({ severity }: RunOperation): number => SEVERITIES.indexOf(severity ?? 'safe');
   const listUncovered = (isListed: (operation: RunOperation) => boolean): OperationItem[] =>
     uncoveredOperations
       .filter(isListed)

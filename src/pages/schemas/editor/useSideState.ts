@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { getOtherSide } from '../../../engine/schema/comparison/sides';
 import type { SchemaSide } from '../../../engine/schema/types';
+import { isLargeDescription } from '../../../models/schema';
 import { useAppSelector } from '../../../store/hooks';
 import {
-  isLargeDescription,
   selectHasSchemaDraft,
   selectIsSchemaEmpty,
   selectIsSchemaPristine,

@@ -1,6 +1,6 @@
-import type { MessageKind, Role } from '../../../schema/types';
+import type { MessageKind, MessageRole, Role } from '../../../schema/types';
 import { joinWithAnd } from '../../../text/joinWithAnd';
-import type { ComparisonUse, UseRole } from '../ComparisonUse';
+import type { ComparisonUse } from '../ComparisonUse';
 
 /** Who a change concerns. */
 export type Audience = {
@@ -13,7 +13,7 @@ export type Audience = {
 };
 
 /** The API sends the request of a webhook or a callback. */
-const NOUNS: Record<UseRole, Record<MessageKind, string>> = {
+const NOUNS: Record<MessageRole, Record<MessageKind, string>> = {
   incoming: { request: 'requests', response: 'webhook responses' },
   outgoing: { request: 'webhooks', response: 'responses' },
 };
