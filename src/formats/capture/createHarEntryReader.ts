@@ -18,7 +18,7 @@ const NO_CONTENT_STATUSES = ['204', '304'];
 
 type CallContents = { call: HarCall; contents: CaptureEntry['content'][] };
 
-function clipText(text: string): string {
+function truncateNameStem(text: string): string {
   return text.slice(0, MAX_NAME_STEM_LENGTH);
 }
 
@@ -41,14 +41,18 @@ function readCall(
   const { request, response } = entry;
   const { method } = request;
   const { host, path, query } = splitUrl(request.url);
-  const endpoint = { method, host: clipText(host), pathTemplate: clipText(getPathTemplate(path)) };
+  const endpoint = {
+    method,
+    host: truncateNameStem(host),
+    pathTemplate: truncateNameStem(getPathTemplate(path)),
+  };
   const status = String(response?.status ?? 0);
   const matchesFilters =
     (options.method ?? method) === method && (options.status ?? status) === status;
   const call = { endpoint, status, jsonBodyCount: 0 };
 
   function readMessage(messageKind: MessageKind): CaptureEntry['content'] {
-    const name = `${method} ${clipText(path)} (${messageKind} ${entryNumber})`;
+    const name = `${method} ${truncateNameStem(path)} (${messageKind} ${entryNumber})`;
     if (!matchesFilters) {
       return { name, reason: 'filteredOut' };
     }

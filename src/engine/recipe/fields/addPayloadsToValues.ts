@@ -48,11 +48,11 @@ export function addPayloadsToValues(
       value.isRejected ||= isRejected;
       return true;
     }
-    const hasRoom = distinctCounts[isRejected ? 'rejected' : 'accepted']++ < MAX_VALUE_COUNT;
-    if (hasRoom) {
+    const isWithinLimit = distinctCounts[isRejected ? 'rejected' : 'accepted']++ < MAX_VALUE_COUNT;
+    if (isWithinLimit) {
       valuesByKey.set(key, { valueText, count: 1, isRejected });
     }
-    return hasRoom;
+    return isWithinLimit;
   }
 
   const fieldTokens = parsePointer(field) ?? [];

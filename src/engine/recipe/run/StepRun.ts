@@ -16,7 +16,7 @@ export type RecipeLog = {
 
 const MAX_UNDECIDED_VALUES_PER_STEP = 20;
 
-/** One step at work on one document. */
+/** The execution of one step on one document. */
 export class StepRun {
   private readonly outcome: StepOutcome = {
     changedCount: 0,

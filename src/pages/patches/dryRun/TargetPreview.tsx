@@ -21,7 +21,7 @@ import { describeFailure } from '../../shared/actions/describeFailure';
 import { useQuery } from '../../shared/queries/useQuery';
 import type { SourceKind } from '../common/describeSource';
 import { OperationList } from '../common/OperationList';
-import { describeObstacle } from './summarizeDryRun';
+import { describeBlockReason } from './summarizeDryRun';
 
 type TargetPreviewProps = { dryRunId: string; kind: SourceKind; target: DryRunTarget };
 
@@ -29,17 +29,17 @@ type TargetPreviewProps = { dryRunId: string; kind: SourceKind; target: DryRunTa
 export function TargetPreview({ dryRunId, kind, target }: TargetPreviewProps): ReactElement {
   const dispatch = useAppDispatch();
   const { payloadId, fileName, outcome, verdicts } = target;
-  const obstacle = describeObstacle(kind, target);
-  const query = useQuery(dryRunTargetQuery, obstacle === null ? { dryRunId, payloadId } : null);
+  const blockReason = describeBlockReason(kind, target);
+  const query = useQuery(dryRunTargetQuery, blockReason === null ? { dryRunId, payloadId } : null);
 
-  if (obstacle !== null) {
+  if (blockReason !== null) {
     const hasFailed = outcome.status === 'failed';
     return (
       <Banner
         tone={hasFailed ? 'danger' : 'warning'}
         icon={hasFailed ? 'close-circle' : 'help-circle'}
-        title={`${obstacle.title}.`}
-        message={`${obstacle.message.replace(/\.$/, '')}. This payload stays unchanged.`}
+        title={`${blockReason.title}.`}
+        message={`${blockReason.message.replace(/\.$/, '')}. This payload stays unchanged.`}
       />
     );
   }

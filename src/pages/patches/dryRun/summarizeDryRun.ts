@@ -23,9 +23,9 @@ import {
 } from '../common/describeSource';
 
 /** Why a target stays unchanged, as text for users. */
-type Obstacle = { title: string; message: string };
+type BlockReason = { title: string; message: string };
 
-export type TargetGroup = Obstacle & { targets: DryRunTarget[] };
+export type TargetGroup = BlockReason & { targets: DryRunTarget[] };
 
 export type VerdictCountChange = { verdict: Verdict; before: number; after: number };
 
@@ -38,7 +38,10 @@ export function countOutcomes(
 }
 
 /** Null for a target that the patch or the recipe applies to. */
-export function describeObstacle(kind: SourceKind, { outcome }: DryRunTarget): Obstacle | null {
+export function describeBlockReason(
+  kind: SourceKind,
+  { outcome }: DryRunTarget,
+): BlockReason | null {
   if (outcome.status === 'failed') {
     return {
       title: describeFailedIndex('Fails', kind, outcome.failedIndex),
@@ -59,9 +62,9 @@ export function groupBlockedTargets(
 ): TargetGroup[] {
   const groups = new Map<string, TargetGroup>();
   for (const target of targets.filter(({ outcome }) => outcome.status === status)) {
-    const obstacle = describeObstacle(getSourceKind(request), target);
-    if (obstacle !== null) {
-      getOrInsert(groups, obstacle.title, () => ({ ...obstacle, targets: [] })).targets.push(
+    const blockReason = describeBlockReason(getSourceKind(request), target);
+    if (blockReason !== null) {
+      getOrInsert(groups, blockReason.title, () => ({ ...blockReason, targets: [] })).targets.push(
         target,
       );
     }

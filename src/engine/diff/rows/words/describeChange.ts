@@ -78,8 +78,10 @@ function describeEdit(
       return { message: 'Now deprecated' };
     case 'unsupported': {
       const subject = `Unsupported keyword ${quoteValue(entry.keyword)}`;
-      const isAdded = entry.before === undefined || entry.after === undefined;
-      return { message: isAdded ? `${subject} ${getEditVerb(entry)}` : `${subject} differs` };
+      const isAddedOrRemoved = entry.before === undefined || entry.after === undefined;
+      return {
+        message: isAddedOrRemoved ? `${subject} ${getEditVerb(entry)}` : `${subject} differs`,
+      };
     }
     default:
       return entry.keyword === 'required'

@@ -9,7 +9,11 @@ import { listDateChoices } from './listDateChoices';
 import { createRemovalChoice, listSourceChoices, listTargetChoices } from './memberChoices';
 import { surveyStep } from './surveyStep';
 
-function askAboutStep(step: RecipeStep, steps: RecipeStep[], findings: Finding[]): StepQuestion {
+function buildStepQuestion(
+  step: RecipeStep,
+  steps: RecipeStep[],
+  findings: Finding[],
+): StepQuestion {
   if (step.kind === 'date') {
     const groups = findings.flatMap(finding =>
       finding.kind === 'value' ? finding.dateGroups : [],
@@ -45,7 +49,11 @@ export async function createQuestion(
   if (step === undefined || step.kind === 'map' || !isUndecided(step)) {
     return null;
   }
-  const { prompt, choices } = askAboutStep(step, steps, await surveyStep(corpus, steps, stepIndex));
+  const { prompt, choices } = buildStepQuestion(
+    step,
+    steps,
+    await surveyStep(corpus, steps, stepIndex),
+  );
   return {
     prompt,
     choices: choices

@@ -12,7 +12,7 @@ import {
 } from './listTransfers';
 
 /** True when one question about the transfer's source can stand for those about its members. */
-function isWorthAsking({ sources, targets, score }: Transfer): boolean {
+function needsDecision({ sources, targets, score }: Transfer): boolean {
   const needsValue = targets.some(target => target.isMissing && target.defaultValue === null);
   return sources[0].isForbidden || (score >= MIN_RELATED_SCORE && needsValue);
 }
@@ -29,7 +29,7 @@ export function proposeMemberSteps(finding: ObjectFinding, steps: RecipeStep[]):
     names.forEach(name => coveredNames.add(name));
   }
 
-  function askAbout(source: SourceMember, members: { name: string }[]): void {
+  function proposeUndecidedMove(source: SourceMember, members: { name: string }[]): void {
     const names = [source, ...members].map(({ name }) => name);
     propose({ kind: 'move', field: getField(source.name), to: null }, names);
   }
@@ -55,17 +55,17 @@ export function proposeMemberSteps(finding: ObjectFinding, steps: RecipeStep[]):
       step => step.kind === 'set' && step.field === getField(name) && includesScope(step, scope),
     );
   const transfers = listTransfers(finding, steps).filter(
-    transfer => isWorthAsking(transfer) && !transfer.targets.some(hasSetStep),
+    transfer => needsDecision(transfer) && !transfer.targets.some(hasSetStep),
   );
   for (const { sources, targets } of selectDisjointTransfers(transfers)) {
-    askAbout(sources[0], [...sources.slice(1), ...targets]);
+    proposeUndecidedMove(sources[0], [...sources.slice(1), ...targets]);
   }
   for (const source of finding.sources.filter(({ name }) => !coveredNames.has(name))) {
     const respelledTargets = missingTargets.filter(
       target => isRespelledAs(source, target) && !hasSetStep(target),
     );
     if (source.isForbidden || respelledTargets.length > 0) {
-      askAbout(source, respelledTargets);
+      proposeUndecidedMove(source, respelledTargets);
     }
   }
 

@@ -37,7 +37,7 @@ function listPossibleMemberSchemas(failure: MemberFailure, name: string): Schema
   return listPossibleSchemas(document, listDeclaredSchemas(document, objectNodes, name));
 }
 
-/** `objectNodes` certainly apply to the object. A default counts only if it is valid and has no rival. */
+/** `objectNodes` certainly apply to the object. A default counts only if it is valid and no other default differs. */
 export function describeTarget(
   failure: MemberFailure,
   objectNodes: SchemaNode[],

@@ -19,7 +19,7 @@ import { groupMappings, type MappingEntry, setMapping } from './mappings';
 const MAX_TITLE_VALUE_LENGTH = 40;
 
 /** A mapping of a value to itself leaves it as it is. */
-function createLeaveSection(from: ValueText): PickerSection {
+function createIdentitySection(from: ValueText): PickerSection {
   return {
     title: 'No new value',
     options: [{ value: from, title: 'Leave it as it is', labelStyle: 'text' }],
@@ -87,7 +87,7 @@ function Mappings({ step, context, onChange }: StepFormProps<'map'>): ReactEleme
           values={values}
           purpose="new"
           selectedValue={edited.to ?? null}
-          lastSection={createLeaveSection(edited.from)}
+          lastSection={createIdentitySection(edited.from)}
           onSelect={to =>
             onChange({
               ...step,
