@@ -83,7 +83,7 @@ function TrafficList(): ReactElement {
           icon="check-circle"
           tone="success"
           title="Every body matches"
-          message="The replay checks each one against its operation."
+          message="Each one belongs to an operation."
         />
       }
       renderItem={({ index }) => <UnmatchedRow groups={groups} index={index} />}
