@@ -8,12 +8,14 @@ import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { memoize } from '../../memoize';
 import type { Sides } from '../../schema/comparison/sides';
 import { listSchemaRows, type SchemaRows } from '../rows/listSchemaRows';
+import { markUnchecked } from '../rows/markUnchecked';
 import type { DiffRow, PayloadImpact } from '../rows/types';
 import type { DiffOutcome } from '../types';
 import type { SiteGroup } from './compareSites';
 import { listComponentRows, rateUnusedRow } from './componentRows';
 import { createRootFinder } from './createRootFinder';
 import { createRowImpactAnalyzer, NO_IMPACT } from './createRowImpactAnalyzer';
+import { createUncheckedUseTest } from './createUncheckedUseTest';
 import { createUseLister, formatChangeUses, type SiteUse } from './createUseLister';
 import { findApiExample } from './findApiExample';
 import type { UnusedComponents } from './findUnusedComponents';
@@ -81,7 +83,11 @@ export function prepareApiDiff(
   const offset = operationRows.length + componentRows.length;
   const schemaRows = listSchemaRows(groups);
   const listUses = createUseLister(groups, schemaRows);
-  const rows = operationRows.concat(componentRows, locateRows(groups, schemaRows, listUses));
+  const hasUncheckedUse = createUncheckedUseTest(descriptions);
+  const locatedRows = locateRows(groups, schemaRows, listUses).map(row =>
+    hasUncheckedUse(row) ? markUnchecked(row, 'an operation that it reaches fails closed') : row,
+  );
+  const rows = operationRows.concat(componentRows, locatedRows);
   const getRootFinder = memoize(() => createRootFinder(descriptions, groups));
   const analyzers = groups.map(({ comparison }, groupIndex) =>
     memoize(() => createRowImpactAnalyzer(comparison, schemaRows, groupIndex)),

@@ -255,3 +255,17 @@ test('a break is shown in a field of a body that is too large to generate', () =
 
   expect(formatted.rows).toMatchObject([{ field: 'Customer.id', severity: 'breaking' }]);
 });
+
+test.each([
+  ['returns it', CUSTOMER, 'review'],
+  ['does not reach it', TEXT, 'safe'],
+])('a loosened request component, when an unreadable operation %s', (_name, response, expected) => {
+  const paths = {
+    '/customers': { post: createOperation({ request: CUSTOMER }) },
+    '/exports': { get: { ...createOperation({ response }), parameters: [{ $ref: '#/gone' }] } },
+  };
+
+  const { rows } = prepareEmailDiff(TEXT, { type: ['string', 'null'] }, paths).formatted;
+
+  expect(rows.map(row => row.severity)).toEqual([expected]);
+});
