@@ -56,6 +56,19 @@ export function buildSetSchemaOrigin(
   };
 }
 
+/** Run it before the side is pointed at `sha256`. It does nothing when that is the side's text. */
+export function buildMarkOriginEdited(
+  projectId: string,
+  side: SchemaSide,
+  sha256: string,
+): SqlStatement {
+  return {
+    sql: `UPDATE Schema SET origin = json_set(origin, '$.isEdited', json('true'))
+      WHERE projectId = ? AND side = ? AND sha256 <> ? AND origin <> 'null'`,
+    params: [projectId, side, sha256],
+  };
+}
+
 export function buildSetSchemaOrigins(projectId: string, origins: SchemaOrigins): SqlStatement[] {
   return SCHEMA_SIDES.map(side => buildSetSchemaOrigin(projectId, side, origins[side]));
 }

@@ -9,8 +9,14 @@ export const EMPTY_SCHEMA_TEXT = '{}';
 /** A schema without its text, which is stored once per SHA-256. */
 export type Schema = { sha256: string; sizeBytes: number; updatedAt: string };
 
-/** The file that a side was last imported from. `rootNames` is empty for a self-contained file. */
-export type SchemaOrigin = { fileName: string; rootNames: string[] };
+/** The file that a side was last imported from. */
+export type SchemaOrigin = {
+  fileName: string;
+  /** Empty for a self-contained file. */
+  rootNames: string[];
+  /** Set once other text was saved, so that the side is no longer that file. */
+  isEdited?: true;
+};
 
 export type SchemaOrigins = Record<SchemaSide, SchemaOrigin | null>;
 

@@ -2,7 +2,11 @@ import * as v from 'valibot';
 import type { SchemaOrigins } from '../../models/schema';
 
 const OriginSchema = v.nullish(
-  v.object({ fileName: v.string(), rootNames: v.array(v.string()) }),
+  v.object({
+    fileName: v.string(),
+    rootNames: v.array(v.string()),
+    isEdited: v.optional(v.literal(true)),
+  }),
   null,
 );
 

@@ -1,6 +1,10 @@
 import { buildInsertContent } from '../../database/contentRepository';
 import { buildMarkReplayStale } from '../../database/projectRepository';
-import { buildSetSchema, readSchemas } from '../../database/schemaRepository';
+import {
+  buildMarkOriginEdited,
+  buildSetSchema,
+  readSchemas,
+} from '../../database/schemaRepository';
 import type { SchemaSide } from '../../engine/schema/types';
 import { type Schema, SCHEMA_SIDES } from '../../models/schema';
 import type { SqlStatement } from '../../services/SqlDriver';
@@ -36,6 +40,7 @@ export async function buildSaveSchema(
   const shas = { [side]: content.sha256 };
   return [
     buildInsertContent(content),
+    buildMarkOriginEdited(projectId, side, content.sha256),
     ...buildSchemaChanges(projectId, schemas, shas, context.clock.getIsoTimestamp()),
   ];
 }

@@ -69,12 +69,32 @@ test("a side without an origin preselects the other side's roots", async () => {
   ]);
 });
 
-test('an edit keeps the origin', async () => {
+test('an edit keeps the origin, and marks it as edited', async () => {
   const { store, projectId, readOrigins } = await startHarness();
 
   await store.dispatch(saveSchema({ projectId, side: 'candidate', text: 'false' })).unwrap();
 
+  expect((await readOrigins()).candidate).toEqual({ ...ORIGIN, isEdited: true });
+});
+
+test('saving the imported text again does not mark the origin as edited', async () => {
+  const { store, projectId, readOrigins } = await startHarness();
+
+  await store.dispatch(saveSchema({ projectId, side: 'candidate', text: 'true' })).unwrap();
+
   expect((await readOrigins()).candidate).toEqual(ORIGIN);
+});
+
+test('a package keeps the mark of an edited origin', async () => {
+  const { store, services, projectId, readOrigins } = await startHarness();
+  await store.dispatch(saveSchema({ projectId, side: 'candidate', text: 'false' })).unwrap();
+  await store.dispatch(savePackage({ projectId })).unwrap();
+  const { bytes } = services.fileService.savedFiles.at(-1);
+  services.fileService.pickNext([{ name: 'a.jsonforge', content: bytes }]);
+
+  const opened = await store.dispatch(openPackage({})).unwrap();
+
+  expect((await readOrigins(opened.projectId)).candidate.isEdited).toBe(true);
 });
 
 test('Swap moves the origin with its schema', async () => {
