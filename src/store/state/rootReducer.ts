@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { capturePreviewSlice } from './capturePreviewSlice';
 import { comparisonSlice } from './comparisonSlice';
+import { corpusSlice } from './corpusSlice';
 import { diffSlice } from './diffSlice';
 import { draftsSlice } from './draftsSlice';
 import { jobsSlice } from './jobsSlice';
@@ -17,6 +18,7 @@ import { unsavedStepsSlice } from './unsavedStepsSlice';
 export const rootReducer = combineSlices(
   capturePreviewSlice,
   comparisonSlice,
+  corpusSlice,
   diffSlice,
   draftsSlice,
   jobsSlice,
