@@ -26,6 +26,7 @@ const PROJECT_TABLES = [
   },
   { table: 'PatchTarget', columns: `runId, ${PATCH_TARGET_COLUMNS}`, order: 'rowid' },
   { table: 'Recipe', columns: RECIPE_COLUMNS, order: 'rowid' },
+  { table: 'Review', columns: 'review', order: 'rowid' },
 ];
 
 /** Copies rows, never content. Every ID below the project's stays the same. */

@@ -6,6 +6,7 @@ import { CLEANUP_CANDIDATES } from './migrations/cleanupCandidates';
 import { FORMAT_CHECKS } from './migrations/formatChecks';
 import { INITIAL_TABLES } from './migrations/initialTables';
 import { RECIPES } from './migrations/recipes';
+import { REVIEWS } from './migrations/reviews';
 import { RUN_FINDINGS } from './migrations/runFindings';
 import { SCHEMA_ORIGINS } from './migrations/schemaOrigins';
 
@@ -18,6 +19,7 @@ const MIGRATIONS = [
   SCHEMA_ORIGINS,
   [...API_PROJECTS, ...API_RUNS],
   RECIPES,
+  [...REVIEWS],
 ];
 
 const CONNECTION_PRAGMAS = [

@@ -86,6 +86,10 @@ export function buildRenameProject(
   };
 }
 
+export function buildTouchProject(projectId: string, updatedAt: string): SqlStatement {
+  return { sql: 'UPDATE Project SET updatedAt = ? WHERE id = ?', params: [updatedAt, projectId] };
+}
+
 export function buildUpdateSchemaOptions(
   projectId: string,
   schemaOptions: ProjectSchemaOptions,

@@ -13,6 +13,7 @@ export const TABLES = [
   'ReplayCause',
   'ReplayResult',
   'ReplayRun',
+  'Review',
   'Schema',
   'Setting',
   'Snapshot',

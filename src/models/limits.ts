@@ -14,6 +14,8 @@ export const LIMITS = {
   projectNameLength: 80,
   snapshotLabelLength: 60,
   fileNameLength: 255,
+  reasonLength: 500,
+  noteLength: 4000,
 } as const;
 
 export type LimitName = keyof typeof LIMITS;

@@ -19,6 +19,9 @@ type OutcomeDetail = { topic: OutcomeTopic; sentence: string };
 /** `headline` and the sentences in `details` are text for users. */
 export type Outcome = { kind: OutcomeKind; headline: string; details: OutcomeDetail[] };
 
+/** All that an outcome depends on. An earlier run or a snapshot keeps its outcome by storing this. */
+export type OutcomeInput = Pick<ReplayRun, 'counts' | 'findings'>;
+
 /** A finding, and whether the run has it. */
 type Rule = [isMet: boolean, topic: OutcomeTopic, text: string];
 
@@ -167,7 +170,7 @@ function createDetails(topic: OutcomeTopic, sentences: string[]): OutcomeDetail[
 }
 
 /** The one judgement of a run. Every screen and report shows it, and none computes its own. */
-export function getOutcome({ counts, findings }: Pick<ReplayRun, 'counts' | 'findings'>): Outcome {
+export function getOutcome({ counts, findings }: OutcomeInput): Outcome {
   const { failClosedSides, isCandidateEmpty, changeCounts } = findings;
   if (failClosedSides.length > 0) {
     const headline = `Not checked: ${describeFailClosedSides(failClosedSides)}`;

@@ -1,6 +1,11 @@
 import type { PayloadAddress, RouteSummary } from '../engine/api/types';
 import type { Cause } from '../engine/causes/types';
-import type { ComparedOperation, DiffRow, PayloadImpact } from '../engine/diff/rows/types';
+import type {
+  ChangeIdentity,
+  ComparedOperation,
+  DiffRow,
+  PayloadImpact,
+} from '../engine/diff/rows/types';
 import type { Severity } from '../engine/diff/types';
 import type { ParseError } from '../engine/json/types';
 import type { PayloadReplay, Verdict } from '../engine/replay/types';
@@ -55,7 +60,10 @@ export function sumVerdictCounts(counts: VerdictCounts): number {
   return Object.values(counts).reduce((sum, count) => sum + count, 0);
 }
 
-/** A row of the diff as a run saw it. `operationIndexes` refer to the run's operations. */
+/**
+ * A row of the diff as a run saw it. `operationIndexes` refer to the run's operations. The identity
+ * is absent from a run from before database version 8.
+ */
 export type ChangeSummary = Pick<
   DiffRow,
   | 'category'
@@ -72,7 +80,7 @@ export type ChangeSummary = Pick<
   severity: Severity;
   /** The length of `listExercisingPayloadIds`. */
   payloadCount: number;
-};
+} & Partial<ChangeIdentity>;
 
 export type IndexedChange = Omit<ChangeSummary, 'operationIndexes'> & { entryIndex: number };
 
@@ -94,6 +102,19 @@ type OutgoingCounts = {
 /** `covered` counts the operations that have a payload. */
 export type OperationCounts = { total: number; covered: number; failClosed: number };
 
+/** The part of a run's findings that the user has accepted. */
+export type AcceptedFindings = {
+  /** The accepted rows, in order. */
+  entryIndexes: number[];
+  changeCounts: ChangeCounts;
+  /** The regressions that only accepted changes cause. */
+  regressionCount: number;
+  /** Those of them whose payload is only outgoing. */
+  outgoingRegressionCount: number;
+  /** The outgoing payloads that only accepted breaking changes affect. */
+  affectedCount: number;
+};
+
 /** What the outcome needs besides the verdict counts. */
 export type RunFindings = {
   failClosedSides: SchemaSide[];
@@ -111,6 +132,8 @@ export type RunFindings = {
   outgoingBreakingIndexes: number[];
   /** Null unless both sides are API descriptions. */
   operationCounts: OperationCounts | null;
+  /** Absent from a run from before database version 8, whose changes have no identity. */
+  accepted?: AcceptedFindings;
   /** Set for a run from before database version 6, which did not consider roles. */
   predatesRoles?: true;
 };

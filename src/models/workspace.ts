@@ -1,4 +1,5 @@
 import type { SchemaSide } from '../engine/schema/types';
+import type { Review } from './acceptance';
 import type { Payload } from './payload';
 import type { Project } from './project';
 import type { CauseSummary, ReplayResult, ReplayRun } from './replay';
@@ -20,5 +21,6 @@ export type Workspace = {
   payloads: Payload[];
   schemas: Record<SchemaSide, Schema>;
   replay: LatestReplay | null;
+  review: Review;
   snapshotCount: number;
 };

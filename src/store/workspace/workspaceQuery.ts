@@ -5,6 +5,7 @@ import { listDrafts } from '../../database/draftRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import { PROJECT_SUMMARY_TABLES, readProject } from '../../database/projectRepository';
 import { readLatestReplay } from '../../database/readLatestReplay';
+import { readReview } from '../../database/reviewRepository';
 import { readSchemas } from '../../database/schemaRepository';
 import { countSnapshots } from '../../database/snapshotRepository';
 import type { Table } from '../../database/tables';
@@ -35,6 +36,7 @@ const replayQuery = definePart('replay', readLatestReplay, [
   'ReplayResult',
   'ReplayCause',
 ]);
+const reviewQuery = definePart('review', readReview, ['Review']);
 const snapshotCountQuery = definePart('snapshotCount', countSnapshots, ['Snapshot']);
 
 /** Fills the drafts slice when a project is opened. From then on the slice is ahead of the table. */
@@ -55,15 +57,16 @@ export const workspaceQuery = defineQuery(
   'workspace',
   async (projectId: string, { dispatch }): Promise<Workspace> => {
     // The queries are queued together, so no write can come between them.
-    const [project, payloads, schemas, replay, snapshotCount] = await Promise.all([
+    const [project, payloads, schemas, replay, review, snapshotCount] = await Promise.all([
       fetchQuery(dispatch, projectQuery, projectId),
       fetchQuery(dispatch, payloadsQuery, projectId),
       fetchQuery(dispatch, schemasQuery, projectId),
       fetchQuery(dispatch, replayQuery, projectId),
+      fetchQuery(dispatch, reviewQuery, projectId),
       fetchQuery(dispatch, snapshotCountQuery, projectId),
       fetchQuery(dispatch, storedDraftsQuery, projectId),
     ]);
-    return { project, payloads, schemas, replay, snapshotCount };
+    return { project, payloads, schemas, replay, review, snapshotCount };
   },
   { tags: ['Workspace'] },
 );

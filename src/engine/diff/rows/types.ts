@@ -40,6 +40,14 @@ export type DiffRow = {
   nonJsonBodies?: 'all' | 'some';
 };
 
+/** Both are hashes. They depend on neither the formatting nor the other changes of the schemas. */
+export type ChangeIdentity = {
+  /** Which change it is: its location and what it concerns there. No two rows share one. */
+  identity: string;
+  /** What it does: its whole values and its role. */
+  fingerprint: string;
+};
+
 /** An operation of either version. */
 export type ComparedOperation = OperationName & {
   presence: 'both' | 'added' | 'removed';

@@ -19,6 +19,8 @@ const LIMIT_TEXTS: Record<LimitName, LimitText> = {
   projectNameLength: { subject: 'This name', unit: 'characters', scope: 'a project name' },
   snapshotLabelLength: { subject: 'This label', unit: 'characters', scope: 'a snapshot label' },
   fileNameLength: { subject: 'This name', unit: 'characters', scope: 'a file name' },
+  reasonLength: { subject: 'This reason', unit: 'characters', scope: 'a reason' },
+  noteLength: { subject: 'This note', unit: 'characters', scope: 'a note' },
 };
 
 function describeLimit(limitName: LimitName, actualValue: number, fileName: string | null): string {

@@ -4,7 +4,9 @@ import { encodeSchemaOptions } from '../../../models/schemaOptions';
 import type { Workspace } from '../../../models/workspace';
 
 /** Names the inputs that differ from those of the latest replay. Null when it is not stale. */
-export function describeStaleness(workspace: Omit<Workspace, 'snapshotCount'>): string | null {
+export function describeStaleness(
+  workspace: Omit<Workspace, 'review' | 'snapshotCount'>,
+): string | null {
   const { project, payloads, schemas, replay } = workspace;
   if (replay === null || !project.replayStale) {
     return null;

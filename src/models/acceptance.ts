@@ -1,0 +1,100 @@
+import type { ChangeIdentity, DiffRow } from '../engine/diff/rows/types';
+import { FailureError } from './failure';
+import { formatCount } from './formatCount';
+import type { ChangeSummary, ReplayRun } from './replay';
+
+/** The words of a change when it was accepted. They outlast the row, which can differ or be gone. */
+export type AcceptedChange = Pick<
+  DiffRow,
+  'field' | 'message' | 'severity' | 'role' | 'beforeText' | 'afterText'
+>;
+
+/** The user's decision that a change is intended. `reason` is empty when none was given. */
+export type Acceptance = ChangeIdentity & {
+  reason: string;
+  acceptedAt: string;
+  change: AcceptedChange;
+};
+
+/** No two of `acceptances` have the same identity. */
+export type Review = { acceptances: Acceptance[]; note: string };
+
+export const EMPTY_REVIEW: Review = { acceptances: [], note: '' };
+
+/** A lapsed acceptance is of an earlier form of the change, and covers nothing. */
+export type ChangeState =
+  | { status: 'open' }
+  | { status: 'accepted'; reason: string }
+  | { status: 'lapsed'; acceptance: Acceptance };
+
+const OPEN_STATE: ChangeState = { status: 'open' };
+
+export function isReviewEmpty({ acceptances, note }: Review): boolean {
+  return acceptances.length === 0 && note === '';
+}
+
+/** Equal reviews have equal texts, whatever the order of their acceptances and members. */
+export function encodeReview({ acceptances, note }: Review): string {
+  const records = acceptances.map(({ identity, fingerprint, reason, acceptedAt, change }) => {
+    const { field, message, severity, role, beforeText, afterText } = change;
+    const words = { field, message, severity, role, beforeText, afterText };
+    return { identity, fingerprint, reason, acceptedAt, change: words };
+  });
+  records.sort((left, right) => (left.identity < right.identity ? -1 : 1));
+  return JSON.stringify({ acceptances: records, note });
+}
+
+/** Returns why a typed reason or note is refused, as text for users, or null when it is stored. */
+export function findReviewTextProblem(text: string, maxLength: number): string | null {
+  const length = Array.from(text.trim()).length;
+  return length > maxLength
+    ? `Use at most ${formatCount(maxLength)} characters. This has ${formatCount(length)}.`
+    : null;
+}
+
+/** Returns the form of a typed reason or note that is stored. Throws when it is refused. */
+export function parseReviewText(text: string, maxLength: number): string {
+  const reason = findReviewTextProblem(text, maxLength);
+  if (reason !== null) {
+    throw new FailureError({ code: 'invalidInput', reason });
+  }
+  return text.toWellFormed().trim();
+}
+
+/** Returns the state of each of `changes`. One without an identity is open. */
+export function matchAcceptances(
+  changes: Partial<ChangeIdentity>[],
+  { acceptances }: Review,
+): ChangeState[] {
+  const acceptancesByIdentity = new Map<string | undefined, Acceptance>(
+    acceptances.map(acceptance => [acceptance.identity, acceptance]),
+  );
+  return changes.map(({ identity, fingerprint }): ChangeState => {
+    const acceptance = acceptancesByIdentity.get(identity);
+    if (acceptance === undefined) {
+      return OPEN_STATE;
+    }
+    return acceptance.fingerprint === fingerprint
+      ? { status: 'accepted', reason: acceptance.reason }
+      : { status: 'lapsed', acceptance };
+  });
+}
+
+/**
+ * Returns the state of each of the run's `changes`, in agreement with its outcome. A run of other
+ * schemas than the current ones keeps what was accepted in it, whatever `review` has become.
+ */
+export function listChangeStates(
+  { findings }: Pick<ReplayRun, 'findings'>,
+  changes: ChangeSummary[],
+  review: Review,
+): ChangeState[] {
+  const acceptedIndexes = new Set(findings.accepted?.entryIndexes);
+  return matchAcceptances(changes, review).map((state, entryIndex): ChangeState => {
+    const isAccepted = acceptedIndexes.has(entryIndex);
+    if (isAccepted === (state.status === 'accepted')) {
+      return state;
+    }
+    return isAccepted ? { status: 'accepted', reason: '' } : OPEN_STATE;
+  });
+}
