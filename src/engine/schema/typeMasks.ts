@@ -42,6 +42,14 @@ export function getTypeMask(typeValue: JsonValue | undefined): TypeMask {
   );
 }
 
+const TYPE_NAMES = ['string', 'number', 'integer', 'boolean', 'object', 'array', 'null'] as const;
+
+/** The inverse of `getTypeMask`. `integer` is listed only without `number`. */
+export function listMaskTypeNames(typeMask: TypeMask): string[] {
+  const omittedName = typeMask & TYPE_MASKS.fraction ? 'integer' : 'number';
+  return TYPE_NAMES.filter(name => name !== omittedName && typeMask & TYPE_MASKS[name]);
+}
+
 export function getInstanceTypeMask(instance: JsonValue): TypeMask {
   if (isJsonNumber(instance)) {
     return isIntegerNumber(instance) ? TYPE_MASKS.integer : TYPE_MASKS.fraction;

@@ -4,11 +4,10 @@ import type { SchemaDocument } from '../../schema/document/createSchemaDocument'
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { listChildSchemas } from '../../schema/query/childSchemas';
 import { listPossibleSchemas } from '../../schema/query/inPlaceSchemas';
-import { listNames } from '../../schema/query/keywordValues';
+import { listDeclaredTypes, listNames } from '../../schema/query/keywordValues';
 import type { ChildKey } from '../../schema/types';
 import { WILDCARD } from '../../wildcards/listMatches';
 import { MAX_FIELD_COUNT } from './addPayloadsToFields';
-import { listDeclaredTypes } from './describeField';
 import { isScalarField } from './isScalarField';
 import type { FieldSummary, MissingField, MissingFieldList } from './types';
 

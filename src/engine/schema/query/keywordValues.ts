@@ -46,3 +46,14 @@ export function getAllowedValues(node: SchemaNode): JsonValue[] | null {
   const values = constValue === undefined ? getKeywordValue(node, 'enum') : [constValue];
   return Array.isArray(values) ? values : null;
 }
+
+/** Lists the distinct values that any of `nodes` has in `const` or `enum`. */
+export function listAllowedValues(nodes: SchemaNode[]): JsonValue[] {
+  return Array.from(new Set(nodes.flatMap(node => getAllowedValues(node) ?? [])));
+}
+
+/** Lists the distinct names that any of `nodes` has in `type`. */
+export function listDeclaredTypes(nodes: SchemaNode[]): string[] {
+  const names = new Set(listKeywordValues(nodes, 'type').flat());
+  return Array.from(names).filter(name => typeof name === 'string');
+}

@@ -6,10 +6,14 @@ import { getParentPointer } from '../../../pointer/splitPointer';
 import type { SchemaNode } from '../../../schema/document/SchemaNode';
 import { listDeclaredSchemas, listPossibleSchemasAt } from '../../../schema/query/childSchemas';
 import { listConjuncts, listPossibleSchemas } from '../../../schema/query/inPlaceSchemas';
-import { listKeywordValues, listNames } from '../../../schema/query/keywordValues';
+import {
+  listAllowedValues,
+  listDeclaredTypes,
+  listKeywordValues,
+  listNames,
+} from '../../../schema/query/keywordValues';
 import type { TargetMember } from '../types';
 import type { MemberFailure } from './createFailureLister';
-import { listAllowedValues } from './valueFindings';
 
 const MAX_SUGGESTED_VALUE_COUNT = 30;
 
@@ -55,16 +59,14 @@ export function describeTarget(
   const defaults = listKeywordValues(possibleNodes, 'default');
   const hasOneDefault = new Set(defaults.map(getCanonicalKey)).size === 1;
   const defaultValue = listKeywordValues(declaredNodes, 'default').find(isValid);
-  const typeNames = listKeywordValues(possibleNodes, 'type')
-    .flat()
-    .filter(typeName => typeof typeName === 'string');
+  const typeNames = listDeclaredTypes(possibleNodes);
   const suggestions = defaults
     .concat(listAllowedValues(possibleNodes), typeNames.length > 0 ? EMPTY_VALUES : [])
     .slice(0, MAX_SUGGESTED_VALUE_COUNT)
     .filter(isValid);
   return {
     name,
-    typeNames: Array.from(new Set(typeNames)),
+    typeNames,
     memberNames: listNames(possibleNodes, 'properties'),
     defaultValue: hasOneDefault && defaultValue !== undefined ? stringifyJson(defaultValue) : null,
     suggestedValues: Array.from(new Set(suggestions.map(value => stringifyJson(value)))),

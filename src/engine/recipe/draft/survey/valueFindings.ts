@@ -1,11 +1,10 @@
-import type { JsonValue } from '../../../json/types';
 import { isComposite } from '../../../json/values/isComposite';
 import { stringifyJson } from '../../../json/values/stringifyJson';
 import type { SchemaNode } from '../../../schema/document/SchemaNode';
 import { listPossibleSchemasAt } from '../../../schema/query/childSchemas';
 import { describeConjuncts } from '../../../schema/query/describeSchemas';
 import { listPossibleSchemas } from '../../../schema/query/inPlaceSchemas';
-import { getAllowedValues } from '../../../schema/query/keywordValues';
+import { listAllowedValues } from '../../../schema/query/keywordValues';
 import { findOnlyRespelling } from '../../../text/isRespelling';
 import { convertValue } from '../../convertValue';
 import { reformatDate } from '../../dates/reformatDate';
@@ -29,10 +28,6 @@ export type ValueSchemas = {
   /** The allowed strings that the baseline does not list. */
   newStrings: string[];
 };
-
-export function listAllowedValues(nodes: SchemaNode[]): JsonValue[] {
-  return Array.from(new Set(nodes.flatMap(node => getAllowedValues(node) ?? [])));
-}
 
 export function readValueSchemas(
   { validator, error, pointer }: ValueFailure,

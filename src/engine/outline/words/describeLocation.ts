@@ -1,0 +1,126 @@
+import { joinWords } from '../../diff/rows/words/phrases';
+import type { JsonValue } from '../../json/types';
+import { areValuesEqual } from '../../json/values/areValuesEqual';
+import { getJsonType } from '../../json/values/getJsonType';
+import { isComposite } from '../../json/values/isComposite';
+import { isJsonObject } from '../../json/values/isJsonObject';
+import { getChildValue } from '../../pointer/getValueAtPointer';
+import { parseArrayIndex, parsePointer } from '../../pointer/parsePointer';
+import { createPatternCompiler } from '../../schema/createPatternCompiler';
+import type { SchemaDocument } from '../../schema/document/createSchemaDocument';
+import type { SchemaNode } from '../../schema/document/SchemaNode';
+import { listChildSchemas, listPossibleSchemasAt } from '../../schema/query/childSchemas';
+import { acceptsType, findPropertyValues } from '../../schema/query/describeSchemas';
+import { findEnclosingSchema, listConjuncts } from '../../schema/query/inPlaceSchemas';
+import { listNames } from '../../schema/query/keywordValues';
+import { findMappedSchema } from '../../schema/query/mappings';
+import { flattenUnions } from '../../schema/unions/listAlternatives';
+import { uniteDomains } from '../findValueDomain';
+import { resolveSchema } from '../resolveSchema';
+import { describeDomain, describeSchema, type FieldWording } from './describeSchema';
+
+/** Nested unions multiply the ways to reach a location. */
+const MAX_DECLARATION_COUNT = 500;
+
+/** The schemas of a location in one combination of branches. */
+type Declaration = { nodes: SchemaNode[]; isRequired: boolean };
+
+/** Lists the conjuncts of each branch that `parent` can be in, whatever its child at `token` is. */
+function listParentBranches(
+  document: SchemaDocument,
+  declarations: Declaration[],
+  parent: JsonValue | undefined,
+  token: string,
+): SchemaNode[][] {
+  const branches = declarations.flatMap(({ nodes }) => {
+    const mapped = listConjuncts(document, nodes).flatMap(node =>
+      parent === undefined ? [] : (findMappedSchema(document, node, parent) ?? []),
+    );
+    return flattenUnions(document, mapped.length > 0 ? mapped : nodes);
+  });
+  const scalars = Object.entries(isJsonObject(parent) ? parent : {}).filter(
+    ([name, value]) => name !== token && !isComposite(value),
+  );
+  const matching = branches.filter(
+    branch =>
+      branches.length > 1 &&
+      acceptsType(branch, parent === undefined ? 'object' : getJsonType(parent)) &&
+      scalars.every(([name, value]) => {
+        const values = findPropertyValues(document, branch, name);
+        return values === null || values.some(other => areValuesEqual(other, value));
+      }),
+  );
+  const isNarrowed =
+    matching.length > 0 && (parent !== undefined || parseArrayIndex(token) === null);
+  return (isNarrowed ? matching : branches).map(({ conjuncts }) => conjuncts);
+}
+
+function listDeclarations(
+  document: SchemaDocument,
+  tokens: string[],
+  instance: JsonValue | undefined,
+): Declaration[] {
+  const schema = { document, compilePattern: createPatternCompiler() };
+  let declarations: Declaration[] = [{ nodes: [document.root], isRequired: false }];
+  let parent = instance;
+  for (const token of tokens) {
+    const key = isJsonObject(parent) ? token : (parseArrayIndex(token) ?? token);
+    const children = listParentBranches(document, declarations, parent, token).map(conjuncts => ({
+      nodes: conjuncts.flatMap(node => listChildSchemas(schema, node, key)),
+      isRequired: typeof key === 'string' && listNames(conjuncts, 'required').includes(key),
+    }));
+    const isAlwaysRequired = children.every(({ isRequired }) => isRequired);
+    declarations = children
+      .filter(({ nodes }) => (nodes.length > 0 || isAlwaysRequired) && !nodes.some(isUndeclared))
+      .slice(0, MAX_DECLARATION_COUNT)
+      .map(({ nodes }) => ({ nodes, isRequired: isAlwaysRequired }));
+    parent = getChildValue(parent, token);
+  }
+  return declarations;
+}
+
+/** A boolean that covers the members or items that its schema does not name. */
+function isUndeclared({ schema, path }: SchemaNode): boolean {
+  return typeof schema === 'boolean' && path.length === 1;
+}
+
+/** Keeps what holds in each declaration. */
+function mergeDeclarations(document: SchemaDocument, declarations: Declaration[]): FieldWording {
+  const schemas = declarations.map(({ nodes }) => resolveSchema(document, nodes));
+  const wordings = schemas.map(schema =>
+    describeSchema(document, schema, declarations[0].isRequired),
+  );
+  if (wordings.length === 1) {
+    return wordings[0];
+  }
+  const domain = describeDomain(uniteDomains(schemas));
+  const typeTexts = new Set(wordings.flatMap(({ typeText }) => typeText.split(/ or (?![^(]*\))/)));
+  return {
+    ...wordings[0],
+    ...domain,
+    typeText: (domain.allowedValues?.length ?? 0) > 1 ? 'enum' : joinWords([...typeTexts], 'or'),
+    constraints: wordings[0].constraints.filter(text =>
+      wordings.every(({ constraints }) => constraints.includes(text)),
+    ),
+    isDeprecated: wordings.every(({ isDeprecated }) => isDeprecated),
+  };
+}
+
+/**
+ * Words what the schema says about the value at `instancePointer`, or returns null when it declares
+ * none there. The root `instance` narrows each union on the way to the branches that it can be in.
+ */
+export function describeLocation(
+  document: SchemaDocument,
+  instancePointer: string,
+  instance?: JsonValue,
+): FieldWording | null {
+  let declarations = listDeclarations(document, parsePointer(instancePointer) ?? [], instance);
+  if (declarations.length === 0) {
+    // The field may be declared only under a condition, such as in `then`.
+    declarations = listPossibleSchemasAt(document, instancePointer)
+      .filter(node => node.path[0] === 'properties' && findEnclosingSchema(node) === null)
+      .map(node => ({ nodes: [node], isRequired: false }));
+  }
+  return declarations.length === 0 ? null : mergeDeclarations(document, declarations);
+}
