@@ -50,6 +50,7 @@ import { deleteAllData } from '../../src/store/settings/deleteAllData';
 import { saveSettings } from '../../src/store/settings/saveSettings';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { deleteSnapshot } from '../../src/store/snapshots/deleteSnapshot';
+import { promoteCandidate } from '../../src/store/snapshots/promoteCandidate';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
 import { setDraftText } from '../../src/store/state/draftsSlice';
 import type { FakeFile } from '../fakes/createFakeFileService';
@@ -227,6 +228,7 @@ export const WORKFLOWS: Workflow[] = [
   defineWorkflow('restore snapshot', ({ projectId, snapshotId }) =>
     restoreSnapshot({ projectId, snapshotId }),
   ),
+  defineWorkflow('promote candidate', ({ projectId }) => promoteCandidate({ projectId })),
   defineWorkflow('delete snapshot', ({ projectId, snapshotId }) =>
     deleteSnapshot({ projectId, snapshotId }),
   ),

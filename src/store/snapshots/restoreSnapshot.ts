@@ -13,7 +13,7 @@ import { runDraftWrite } from '../core/runDraftWrite';
 import type { RootState } from '../core/types';
 import { cancelReplay } from '../jobs/cancelJob';
 import { selectDrafts } from '../state/draftsSlice';
-import { buildCurrentSnapshot } from './buildCurrentSnapshot';
+import { buildBackupSnapshot } from './buildBackupSnapshot';
 
 /** The drafts of the schemas and the stored payloads, which are the texts that a restore replaces. */
 export function selectReplacedDraftKeys(state: RootState, projectId: string): DraftKey[] {
@@ -36,12 +36,12 @@ export const restoreSnapshot = createActionThunk(
       const { clock, database } = api.extra;
       const snapshots = await listSnapshots(database, projectId);
       const restored = getRequiredRow(snapshots.filter(snapshot => snapshot.id === snapshotId));
-      const needsBackup = !snapshots.some(snapshot => snapshot.equalsCurrentState);
+      const backup = await buildBackupSnapshot(api.extra, projectId, BACKUP_LABEL);
       const updatedAt = clock.getIsoTimestamp();
 
       await commit(
         [
-          ...(needsBackup ? await buildCurrentSnapshot(api.extra, projectId, BACKUP_LABEL) : []),
+          ...backup.statements,
           ...buildReplaceCorpus({ projectId, snapshotId }),
           buildUpdateResultNames(projectId),
           buildSetSchema(projectId, 'baseline', { sha256: restored.baselineSha, updatedAt }),
@@ -54,6 +54,6 @@ export const restoreSnapshot = createActionThunk(
       );
       // A replay of the replaced state would make "Restore & replay" a duplicate call.
       api.dispatch(cancelReplay(projectId));
-      return { createdBackup: needsBackup };
+      return { createdBackup: backup.isNew };
     }),
 );
