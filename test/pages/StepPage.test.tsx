@@ -353,15 +353,16 @@ describe('an entered value', () => {
 
   async function enterValue(typeLabel, text) {
     await pressControls(/^Value:/, 'Enter a value');
-    await pressControl(typeLabel, 'tab');
+    await pressControl(/^Type:/);
+    await pressControl(typeLabel, 'radio');
     await typeText('Value', text);
     await pressControl('Use');
   }
 
   test.each([
-    ['Number', ' 12345678901234567891.10 ', '12345678901234567891.10'],
-    ['Text', '12', '"12"'],
-    ['Text', ' say "hi" ', '" say \\"hi\\" "'],
+    ['number', ' 12345678901234567891.10 ', '12345678901234567891.10'],
+    ['string', '12', '"12"'],
+    ['string', ' say "hi" ', '" say \\"hi\\" "'],
   ])('of type %s turns %j into %s', async (typeLabel, text, value) => {
     const { readSteps } = await renderStep({ steps: [SET] });
 
@@ -373,7 +374,7 @@ describe('an entered value', () => {
   test.each(['1,5', '007', '', '1 2'])('%j is refused as a number', async text => {
     await renderStep({ steps: [SET] });
 
-    await enterValue('Number', text);
+    await enterValue('number', text);
 
     expect(screen.getByText(/^Enter a number such as/)).toBeOnTheScreen();
   });

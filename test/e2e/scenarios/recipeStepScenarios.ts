@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { createStepProject } from '../../support/stepFixtures';
-import { getButton, getDialogButton, getTab, scrollUntilVisible } from '../support/controls';
+import { getButton, getDialogButton, scrollUntilVisible } from '../support/controls';
 import { simulateFullStorage } from '../support/faults';
 import { pickFiles } from '../support/files';
 import { openSection } from '../support/navigation';
@@ -64,7 +64,8 @@ export const RECIPE_STEP_SCENARIOS: Scenario[] = [
       await getButton(page, /^Map "refunded" to/).click();
       await reportState('recipe-step-value-picker', { text: 'Allowed by the candidate' });
       await getDialogButton(page, 'Enter a value').click();
-      await getTab(page, 'Number').click();
+      await getDialogButton(page, 'Type: string').click();
+      await page.getByRole('radio', { name: 'number' }).click();
       await page.getByRole('textbox', { name: 'Value' }).fill('1,5');
       await getDialogButton(page, 'Use').click();
       await reportState('recipe-step-value-entry', { text: /^Enter a number such as/ });

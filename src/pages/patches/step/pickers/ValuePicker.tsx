@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { ValueDialog } from '../../../../Components/valueForm/ValueDialog';
 import type { FieldPointer, ValueText } from '../../../../engine/recipe/types';
 import { getValueKey } from '../../../../engine/recipe/valueTexts';
 import type { FieldValues } from '../../../../store/recipes/fieldQueries';
@@ -6,7 +7,6 @@ import type { Query } from '../../../shared/queries/useQuery';
 import { formatOccurrences } from '../formatOccurrences';
 import type { PickerOption } from './OptionRow';
 import { PickerDialog, type PickerSection } from './PickerDialog';
-import { ValueEntryDialog } from './ValueEntryDialog';
 
 type ValuePickerProps = {
   title: string;
@@ -77,10 +77,11 @@ export function ValuePicker(props: ValuePickerProps): ReactElement {
       entry={{
         label: 'Enter a value',
         dialog: (
-          <ValueEntryDialog
+          <ValueDialog
             title={title}
             initialValue={selectedValue}
             typeNames={fieldValues?.typeNames ?? []}
+            submitLabel="Use"
             onSubmit={onSelect}
             onClose={onClose}
           />
