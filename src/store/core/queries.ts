@@ -1,4 +1,4 @@
-import { freeze } from '@reduxjs/toolkit';
+import { freeze, type SerializedError } from '@reduxjs/toolkit';
 import type {
   ApiEndpointQuery,
   BaseQueryFn,
@@ -16,7 +16,7 @@ export type AppQuery<Value, Argument> = ApiEndpointQuery<
   EndpointDefinitions
 > & { useQuery: TypedUseQuery<Value, Argument, BaseQueryFn> };
 
-type QueryOptions = {
+export type QueryOptions = {
   /** The tables that the result depends on, unless it follows from the argument alone. */
   tags?: QueryTag[];
   /** In seconds. By default a result leaves the cache with its last subscriber. */
@@ -82,7 +82,11 @@ export function getLoadState<Value>(entry: {
   isError: boolean;
 }): LoadState<Value> {
   if (entry.isError) {
-    return { status: 'error', failure: entry.error as Failure };
+    const isAborted = (entry.error as SerializedError).name === 'AbortError';
+    return {
+      status: 'error',
+      failure: isAborted ? { code: 'cancelled' } : (entry.error as Failure),
+    };
   }
   return entry.data === undefined || entry.error !== undefined
     ? { status: 'loading' }

@@ -10,6 +10,7 @@ import { openedFilesSlice } from './openedFilesSlice';
 import { openProjectSlice } from './openProjectSlice';
 import { patchesSlice } from './patchesSlice';
 import { queryApi } from './queryApi';
+import { queryProgressSlice } from './queryProgressSlice';
 import { replaySlice } from './replaySlice';
 import { reportsSlice } from './reportsSlice';
 import { settingsSlice } from './settingsSlice';
@@ -27,6 +28,7 @@ export const rootReducer = combineSlices(
   openProjectSlice,
   patchesSlice,
   queryApi,
+  queryProgressSlice,
   replaySlice,
   reportsSlice,
   settingsSlice,
