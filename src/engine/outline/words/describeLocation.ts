@@ -1,4 +1,3 @@
-import { joinWords } from '../../diff/rows/words/phrases';
 import type { JsonValue } from '../../json/types';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { getJsonType } from '../../json/values/getJsonType';
@@ -15,9 +14,8 @@ import { findEnclosingSchema, listConjuncts } from '../../schema/query/inPlaceSc
 import { listNames } from '../../schema/query/keywordValues';
 import { findMappedSchema } from '../../schema/query/mappings';
 import { flattenUnions } from '../../schema/unions/listAlternatives';
-import { uniteDomains } from '../findValueDomain';
-import { resolveSchema } from '../resolveSchema';
-import { describeDomain, describeSchema, type FieldWording } from './describeSchema';
+import { describeAlternatives } from './describeAlternatives';
+import type { FieldWording } from './describeSchema';
 
 /** Nested unions multiply the ways to reach a location. */
 const MAX_DECLARATION_COUNT = 500;
@@ -84,28 +82,6 @@ function isUndeclared({ schema, path }: SchemaNode): boolean {
   return typeof schema === 'boolean' && path.length === 1;
 }
 
-/** Keeps what holds in each declaration. */
-function mergeDeclarations(document: SchemaDocument, declarations: Declaration[]): FieldWording {
-  const schemas = declarations.map(({ nodes }) => resolveSchema(document, nodes));
-  const wordings = schemas.map(schema =>
-    describeSchema(document, schema, declarations[0].isRequired),
-  );
-  if (wordings.length === 1) {
-    return wordings[0];
-  }
-  const domain = describeDomain(uniteDomains(schemas));
-  const typeTexts = new Set(wordings.flatMap(({ typeText }) => typeText.split(/ or (?![^(]*\))/)));
-  return {
-    ...wordings[0],
-    ...domain,
-    typeText: (domain.allowedValues?.length ?? 0) > 1 ? 'enum' : joinWords([...typeTexts], 'or'),
-    constraints: wordings[0].constraints.filter(text =>
-      wordings.every(({ constraints }) => constraints.includes(text)),
-    ),
-    isDeprecated: wordings.every(({ isDeprecated }) => isDeprecated),
-  };
-}
-
 /**
  * Words what the schema says about the value at `instancePointer`, or returns null when it declares
  * none there. The root `instance` narrows each union on the way to the branches that it can be in.
@@ -122,5 +98,8 @@ export function describeLocation(
       .filter(node => node.path[0] === 'properties' && findEnclosingSchema(node) === null)
       .map(node => ({ nodes: [node], isRequired: false }));
   }
-  return declarations.length === 0 ? null : mergeDeclarations(document, declarations);
+  const nodeLists = declarations.map(({ nodes }) => nodes);
+  return nodeLists.length === 0
+    ? null
+    : describeAlternatives(document, nodeLists, declarations[0].isRequired);
 }
