@@ -12,8 +12,7 @@ type TreeListProps<Item> = {
   renderRow(item: Item): ReactNode;
   /** Scrolls to the item with this key, once it is listed. A new object scrolls to it again. */
   reveal?: { key: string } | null;
-  /** Reports the first visible item as the list scrolls. */
-  onTopItemChange?(item: Item): void;
+  onVisibleItemsChange?(items: Item[]): void;
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
@@ -30,7 +29,7 @@ export function TreeList<Item extends TreeItem>({
   items,
   renderRow,
   reveal,
-  onTopItemChange,
+  onVisibleItemsChange,
   header,
   footer,
   emptyState,
@@ -74,8 +73,8 @@ export function TreeList<Item extends TreeItem>({
       ListEmptyComponent={emptyState}
       onLoad={() => setIsLoaded(true)}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={({ viewableItems: [topToken] }) =>
-        topToken && onTopItemChange?.(topToken.item)
+      onViewableItemsChanged={({ viewableItems }) =>
+        onVisibleItemsChange?.(viewableItems.map(({ item }) => item))
       }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useDebouncedValue } from '../../../Components/hooks/useDebouncedValue';
 import type { Failure } from '../../../models/failure';
 import { NO_PROGRESS, type Progress } from '../../../models/progress';
 import { useAppSelector } from '../../../store/hooks';
@@ -8,8 +9,6 @@ import type { CaptureSelection } from '../../../store/imports/types';
 import { selectCapturePreviewProgress } from '../../../store/state/capturePreviewSlice';
 import { useQuery } from '../../shared/queries/useQuery';
 import { findPointerError } from './findPointerError';
-
-const DEBOUNCE_MILLISECONDS = 200;
 
 export type CapturePreview = {
   /** The latest outcome, which stays on the screen while the next one is computed. */
@@ -21,16 +20,6 @@ export type CapturePreview = {
   progress: Progress;
   retry(): void;
 };
-
-/** `value` once it has stayed the same for DEBOUNCE_MILLISECONDS. The first one is not delayed. */
-function useDebouncedValue<Value>(value: Value): Value {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MILLISECONDS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return debouncedValue;
-}
 
 /**
  * Reads the capture again whenever the options or the corpus's `revision` change, and abandons the
