@@ -1,17 +1,14 @@
 import type { SchemaComparison } from '../diff/compareRoots';
 import { createImpactAnalyzer } from '../impact/createImpactAnalyzer';
-import { inspectPayload } from '../json/parsing/inspectPayload';
 import type { JsonValue } from '../json/types';
-import { stringifyJson } from '../json/values/stringifyJson';
-import { MAX_DOCUMENT_BYTES } from '../limits';
 import { createRootConstraint } from '../schema/comparison/conjunctions';
 import { getOtherSide, mapSides, SIDES } from '../schema/comparison/sides';
 import type { Validity } from '../schema/evaluation/runPasses';
 import type { SchemaSide } from '../schema/types';
-import { getUtf8Length } from '../text/textLength';
 import { createTargetLister, type RouteStarts } from './createTargetLister';
-import { BudgetExceededError, Search } from './instances/Search';
-import { visitInstances } from './instances/visitInstances';
+import { formatPayload } from './formatPayload';
+import { Search } from './instances/Search';
+import { searchInstances } from './instances/searchInstances';
 import { countGoalLevels, listAttempts, type Attempt, type CorpusPayload } from './listAttempts';
 import type { Counterexample } from './types';
 
@@ -36,14 +33,6 @@ export type CounterexampleFinder = (
   options?: FinderOptions,
 ) => FinderResult;
 
-/** Returns null when the text breaks a limit of payloads. */
-function formatPayload(instance: JsonValue): string | null {
-  const isWithinLimit = (text: string): boolean => getUtf8Length(text) <= MAX_DOCUMENT_BYTES;
-  const indentedText = stringifyJson(instance, 2) + '\n';
-  const text = isWithinLimit(indentedText) ? indentedText : stringifyJson(instance);
-  return isWithinLimit(text) && inspectPayload(text).parseError === null ? text : null;
-}
-
 export function createCounterexampleFinder(comparison: SchemaComparison): CounterexampleFinder {
   const { diff, graph } = comparison;
   if (graph === null || diff.failClosedSides.length > 0) {
@@ -62,23 +51,16 @@ export function createCounterexampleFinder(comparison: SchemaComparison): Counte
     const checkInstance = (instance: JsonValue, side: SchemaSide): Validity =>
       roots[side].evaluator.validator.checkInstance(instance, rootPair.nodes[side]);
     let payloadText: string | null = null;
-    try {
-      visitInstances(search, goal, instance => {
-        search.spendSteps(STEPS_PER_CONFIRMED_LEVEL * countGoalLevels(goal));
-        const isConfirmed =
-          checkInstance(instance, validSide) === 'valid' &&
-          checkInstance(instance, getOtherSide(validSide)) === 'invalid' &&
-          analyzeImpact(instance, rootPair).includes(entryIndex);
-        // Later values are larger, so a value that breaks a limit ends the attempt too.
-        payloadText = isConfirmed ? formatPayload(instance) : null;
-        return isConfirmed;
-      });
-    } catch (error) {
-      // A RangeError is a stack overflow, which a very long route can cause.
-      if (!(error instanceof BudgetExceededError || error instanceof RangeError)) {
-        throw error;
-      }
-    }
+    searchInstances(search, goal, instance => {
+      search.spendSteps(STEPS_PER_CONFIRMED_LEVEL * countGoalLevels(goal));
+      const isConfirmed =
+        checkInstance(instance, validSide) === 'valid' &&
+        checkInstance(instance, getOtherSide(validSide)) === 'invalid' &&
+        analyzeImpact(instance, rootPair).includes(entryIndex);
+      // Later values are larger, so a value that breaks a limit ends the attempt too.
+      payloadText = isConfirmed ? formatPayload(instance) : null;
+      return isConfirmed;
+    });
     return payloadText;
   }
 

@@ -1,52 +1,13 @@
 import { getSelectingTypes, isInPlaceSelector } from '../diff/selectors';
-import type { JsonNumber } from '../json/numbers/ExactNumber';
-import { convertToDouble } from '../json/numbers/numbers';
 import { createConstraint, type Constraint } from '../schema/comparison/conjunctions';
 import { getRejectionEffect } from '../schema/comparison/effects';
 import { getOtherSide, type Sides } from '../schema/comparison/sides';
-import type { SchemaPairNode, Selector, ValueChange } from '../schema/comparison/types';
-import { getKeywordSyntax } from '../schema/document/SchemaNode';
-import { CHECKED_FORMATS } from '../schema/formats/checkedFormats';
-import { ALL_TYPES, getTypeMask, TYPE_MASKS } from '../schema/typeMasks';
+import type { SchemaPairNode, Selector } from '../schema/comparison/types';
+import { ALL_TYPES } from '../schema/typeMasks';
 import type { SchemaSide } from '../schema/types';
 import type { Route, ViolationTarget } from './findTargets';
-import type { Goal, Requirements } from './instances/types';
-
-/** Returns the requirements for a value that fails the changed keyword on `rejectingSide`. */
-function getViolation({ slots, key }: ValueChange, rejectingSide: SchemaSide): Requirements {
-  const { owner, keyword, value } = slots[rejectingSide];
-  const typeMask = getTypeMask(getKeywordSyntax(owner, keyword)?.instanceType);
-  const readCount = (): number => convertToDouble((value ?? 1) as JsonNumber);
-  switch (keyword) {
-    case 'type':
-      return { typeMask: ALL_TYPES & ~getTypeMask(value) };
-    case 'minLength':
-    case 'minItems':
-    case 'minProperties':
-      return { typeMask, maxSize: readCount() - 1 };
-    case 'maxLength':
-    case 'maxItems':
-    case 'maxContains':
-    case 'maxProperties':
-      return { typeMask, minSize: readCount() + 1 };
-    case 'format': {
-      const format = CHECKED_FORMATS.get(value);
-      const bound = format?.instanceType === 'number' ? format.maximum : undefined;
-      return { typeMask: getTypeMask(format?.instanceType), bound };
-    }
-    case 'uniqueItems':
-      return { typeMask, minSize: 2, hasDuplicateItems: true };
-    case 'required':
-      return { typeMask, omittedName: key };
-    case 'dependencies':
-    case 'dependentRequired':
-      return { typeMask, requiredNames: key === null ? [] : [key] };
-    default:
-      return typeMask === TYPE_MASKS.number
-        ? { typeMask, bound: value as JsonNumber }
-        : { typeMask };
-  }
-}
+import { getViolation } from './getViolation';
+import type { Goal } from './instances/types';
 
 /** Makes the subschema behind an in-place selector apply to the value. */
 function addCondition(
@@ -82,7 +43,10 @@ export function createGoal(
   target: ViolationTarget,
 ): { goal: Goal; rootPair: SchemaPairNode } {
   let { route } = target;
-  const requirements = target.change ? getViolation(target.change, route.rejectingSide) : {};
+  const { change } = target;
+  const requirements = change
+    ? getViolation({ ...change.slots[route.rejectingSide], key: change.key })
+    : {};
   let goal = addPair(roots, { ...requirements, constraints: [] }, route);
   while (route.previous !== null) {
     const { selector } = route.previous.edge;

@@ -32,7 +32,7 @@ export function findMatchingText(
 }
 
 /** Lists the texts that differ from `text` in its last or its first character. */
-function listSubstitutions(text: string): string[] {
+export function listSubstitutions(text: string): string[] {
   const characters = Array.from(text);
   const prefix = characters.slice(0, -1).join('');
   const suffix = characters.slice(1).join('');
