@@ -4,7 +4,8 @@ import type { Cause } from '../engine/causes/types';
 import type { Severity } from '../engine/diff/types';
 import type { Verdict } from '../engine/replay/types';
 import type { KeywordProfile, SchemaSide } from '../engine/schema/types';
-import { formatCount } from './formatCount';
+import { formatCount, formatQuantity } from './formatCount';
+import type { OperationCounts } from './replay';
 
 export const SIDE_LABELS: Record<SchemaSide, string> = {
   baseline: 'Baseline',
@@ -55,6 +56,10 @@ export function formatRouteLabel(route: RouteSummary): string {
 export function formatCause({ instancePattern, message, routeLabel }: Cause): string {
   const text = `${formatPointerLabel(instancePattern)} ${message}`;
   return routeLabel === undefined ? text : `${text} · ${routeLabel}`;
+}
+
+export function describeTrafficCoverage({ covered, total }: OperationCounts): string {
+  return `Traffic covers ${formatCount(covered)} of ${formatQuantity(total, 'operation')}`;
 }
 
 export const OMITTED_CAUSES_NOTE = `Some causes are missing: a replay keeps up to ${formatCount(MAX_CAUSES_PER_PAYLOAD)} for each payload.`;

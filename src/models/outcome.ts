@@ -205,3 +205,14 @@ export function formatOutcomeDetails(details: OutcomeDetail[]): string {
 export function formatOutcomeSentence({ headline, details }: Outcome): string {
   return `${headline}. ${formatOutcomeDetails(details)}`.trimEnd();
 }
+
+const OUTCOME_LABELS: Record<OutcomeKind, string> = {
+  not_checked: 'Not checked',
+  breaking: 'Breaking',
+  needs_review: 'Needs review',
+  compatible: 'Compatible',
+};
+
+export function getOutcomeLabel({ kind }: Outcome): string {
+  return OUTCOME_LABELS[kind];
+}

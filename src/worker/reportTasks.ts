@@ -4,6 +4,7 @@ import type { SchemaDocument } from '../engine/schema/document/createSchemaDocum
 import { listUncheckedFormats } from '../engine/schema/formats/listUncheckedFormats';
 import { listDeclaredNames } from '../engine/schema/query/keywordValues';
 import { maskResult } from '../formats/report/maskPayloadText';
+import { type MarkdownBlock, parseMarkdownBlocks } from '../formats/report/parseMarkdownBlocks';
 import { REPORT_FORMATTERS } from '../formats/report/reportFormatters';
 import type { ReportFormat, ResultChunk } from '../formats/report/types';
 import type { Content } from '../models/content';
@@ -33,6 +34,10 @@ export const describeReportedSchemas = defineSchemaTask(
     };
   },
 );
+
+export function parseReportPreview({ text }: { text: string }): MarkdownBlock[] {
+  return parseMarkdownBlocks(text);
+}
 
 /** `payloads` has the replayed text of each result whose pointers may hold an array index. */
 export function formatReportResults(input: {

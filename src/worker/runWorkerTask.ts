@@ -3,7 +3,6 @@ import * as cacheTasks from './cacheTasks';
 import * as changeTasks from './changeTasks';
 import * as descriptionImportTasks from './descriptionImportTasks';
 import * as diffTasks from './diffTasks';
-import * as editTasks from './editTasks';
 import * as evidenceTasks from './evidenceTasks';
 import * as fieldTasks from './fieldTasks';
 import * as importTasks from './importTasks';
@@ -26,7 +25,6 @@ const WORKER_TASKS = {
   ...changeTasks,
   ...descriptionImportTasks,
   ...diffTasks,
-  ...editTasks,
   ...evidenceTasks,
   ...fieldTasks,
   ...importTasks,

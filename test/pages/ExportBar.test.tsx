@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import { findToast, pressControl, renderWorkspace } from '../support/renderApp';
 
-function renderReports() {
-  return renderWorkspace({ ...AMOUNT_PROJECT, section: 'reports', isReplayed: true });
+async function renderReports() {
+  const app = await renderWorkspace({ ...AMOUNT_PROJECT, section: 'reports', isReplayed: true });
+  await pressControl('Markdown', 'tab');
+  return app;
 }
 
 test('Save to files stores the report and names it', async () => {

@@ -21,12 +21,21 @@ function listExportedFileNames(services) {
   return report.results.map(result => result.fileName);
 }
 
-test('before the first replay, Replay now leads to the preview', async () => {
+test('before the first replay, Replay now leads to the summary', async () => {
   await renderWorkspace({ ...AMOUNT_PROJECT, section: 'reports' });
 
   await pressControl('Replay now');
 
-  expect(await screen.findByDisplayValue(/free\.json/)).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: '1 payload would break' })).toBeOnTheScreen();
+});
+
+test('the Markdown preview is rendered', async () => {
+  await renderReports();
+
+  await pressControl('Markdown', 'tab');
+
+  expect(await screen.findByRole('heading', { name: 'Replay report: Orders' })).toBeOnTheScreen();
+  expect(screen.queryByText(/\*\*|`|\|/)).toBeNull();
 });
 
 test('the scope follows the current filter', async () => {
@@ -57,13 +66,14 @@ test('All verdicts overrides the current filter', async () => {
 
 test('a change after the replay marks the page and the preview as stale', async () => {
   const { store, projectId } = await renderReports();
+  await pressControl('Markdown', 'tab');
 
   await waitUntilSettled(() =>
     store.dispatch(addPayload({ projectId, fileName: 'new.json', text: '1' })),
   );
 
   expect(screen.getByText('Results are stale.')).toBeOnTheScreen();
-  expect(await screen.findByDisplayValue(/\*\*.*stale/i)).toBeOnTheScreen();
+  expect(await screen.findByText('This run is stale.')).toBeOnTheScreen();
 });
 
 test('a preview that failed can be retried', async () => {
@@ -78,6 +88,7 @@ test('a preview that failed can be retried', async () => {
 
 test('dismissing the share sheet leaves no file and no message', async () => {
   const { services } = await renderReports();
+  await pressControl('Markdown', 'tab');
   services.shareService.cancelNextShare();
 
   await pressControl('Export');
@@ -89,7 +100,7 @@ test('dismissing the share sheet leaves no file and no message', async () => {
 test("on Reports, the toolbar's Export report exports the chosen report", async () => {
   await renderReports(TABLET_LANDSCAPE);
 
-  await pressControl('JSON', 'radio');
+  await pressControl('JSON', 'tab');
   await pressControl('Export report');
 
   expect((await findToast()).getByText('Exported “Orders-report.json”')).toBeOnTheScreen();

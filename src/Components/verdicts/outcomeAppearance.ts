@@ -27,7 +27,10 @@ const STALE_APPEARANCE: Appearance = {
 };
 
 /** A stale outcome describes other inputs, so it loses its color. Undefined before the first run. */
-export function getOutcomeAppearance({ outcome, replayStale }: Project): Appearance | undefined {
+export function getOutcomeAppearance({
+  outcome,
+  replayStale,
+}: Pick<Project, 'outcome' | 'replayStale'>): Appearance | undefined {
   if (outcome === null) {
     return undefined;
   }

@@ -1,14 +1,13 @@
-import type { UnsupportedKeyword } from '../../engine/schema/types';
+import type { SchemaSide } from '../../engine/schema/types';
 import { REPORT_DISCLAIMER } from '../../models/labels';
 import { formatOutcomeSentence } from '../../models/outcome';
 import {
-  type ChangeSummary,
   type ReplayResultWithEvidence,
   sumVerdictCounts,
   type VerdictCounts,
 } from '../../models/replay';
 import { areFormatsChecked } from '../../models/schemaOptions';
-import type { ReportedOperation, ReportSummary, ResultChunk } from './types';
+import type { ReportedChange, ReportedOperation, ReportOverview, ResultChunk } from './types';
 
 // Members are listed one by one, so that a change to an internal type cannot change the format.
 
@@ -16,37 +15,39 @@ const REPORT_FORMAT_VERSION = 1;
 const EMPTY_RESULTS_END = ']\n}';
 
 /** Ends inside the `results` array, which is the last member. */
-export function formatJsonHeader(summary: ReportSummary): string {
-  const { run } = summary;
+export function formatJsonHeader(overview: ReportOverview): string {
+  const { run } = overview;
   const { operationCounts } = run.findings;
   const report = {
     formatVersion: REPORT_FORMAT_VERSION,
-    projectName: summary.projectName,
-    generatedAt: summary.generatedAt,
+    projectName: overview.projectName,
+    generatedAt: overview.generatedAt,
     disclaimer: REPORT_DISCLAIMER,
-    outcome: summary.outcome.kind,
-    outcomeMessage: formatOutcomeSentence(summary.outcome),
+    outcome: overview.outcome.kind,
+    outcomeMessage: formatOutcomeSentence(overview.outcome),
+    acceptedCount: overview.changes.filter(({ state }) => state.status === 'accepted').length,
+    note: overview.note,
     replayedAt: run.finishedAt,
-    stale: summary.isStale,
-    role: summary.role,
+    stale: overview.isStale,
+    role: overview.role,
     profile: run.schemaOptions.profile,
     annotationKeywords: run.schemaOptions.annotationKeywords,
     checksFormats: areFormatsChecked(run.schemaOptions),
-    uncheckedFormats: summary.uncheckedFormats,
-    baseline: describeSchema(run.baselineSha, run.unsupported.baseline),
-    candidate: describeSchema(run.candidateSha, run.unsupported.candidate),
+    uncheckedFormats: overview.uncheckedFormats,
+    baseline: describeSchema(overview, 'baseline'),
+    candidate: describeSchema(overview, 'candidate'),
     ...describeCounts(run.counts),
-    scope: { ...summary.scope, ...describeCounts(summary.scopeCounts) },
+    scope: { ...overview.scope, ...describeCounts(overview.scopeCounts) },
     operationCounts: operationCounts && {
       total: operationCounts.total,
       covered: operationCounts.covered,
       failClosed: operationCounts.failClosed,
     },
-    changes: summary.changes.map(change => describeChange(change, summary.operations)),
-    operations: summary.operations.map(describeOperation),
-    causeCount: summary.causeCount,
+    changes: overview.changes.map(change => describeChange(change, overview.operations)),
+    operations: overview.operations.map(describeOperation),
+    causeCount: overview.causeCount,
     hasOmittedCauses: run.findings.hasOmittedCauses,
-    causes: summary.causes.map(
+    causes: overview.causes.map(
       ({ instancePattern, keyword, message, routeLabel, payloadCount }) => ({
         instancePattern,
         keyword,
@@ -74,9 +75,12 @@ export function formatJsonFooter(): string {
   return '\n  ]\n}\n';
 }
 
-function describeSchema(sha256: string, unsupported: UnsupportedKeyword[]): object {
+function describeSchema({ run, origins }: ReportOverview, side: SchemaSide): object {
+  const unsupported = run.unsupported[side];
+  const origin = origins[side];
   return {
-    sha256,
+    sha256: run[`${side}Sha`],
+    source: origin && { fileName: origin.fileName, edited: origin.isEdited ?? false },
     failsClosed: unsupported.length > 0,
     unsupported: unsupported.map(({ pointer, keyword, reason }) => ({ pointer, keyword, reason })),
   };
@@ -90,7 +94,8 @@ function describeCounts(counts: VerdictCounts): object {
   };
 }
 
-function describeChange(change: ChangeSummary, operations: ReportedOperation[]): object {
+function describeChange(change: ReportedChange, operations: ReportedOperation[]): object {
+  const { state } = change;
   return {
     severity: change.severity,
     direction: change.direction,
@@ -101,6 +106,8 @@ function describeChange(change: ChangeSummary, operations: ReportedOperation[]):
     keyword: change.keyword,
     key: change.key,
     payloadCount: change.payloadCount,
+    status: state.status,
+    reason: state.status === 'accepted' ? state.reason : null,
     operations: change.operationIndexes.map(index => operations[index].label),
   };
 }

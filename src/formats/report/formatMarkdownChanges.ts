@@ -2,8 +2,9 @@ import type { Severity } from '../../engine/diff/types';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { SEVERITY_LABELS } from '../../models/labels';
 import type { ChangeSummary, RunOperation } from '../../models/replay';
+import { formatChangeState } from './formatMarkdownReview';
 import { formatCodeSpan, formatPartialList, formatPointerSpan, formatProse } from './markdownText';
-import type { ReportSummary } from './types';
+import type { ReportedChange, ReportOverview } from './types';
 
 /** In the order of the sections. */
 const MAX_CHANGE_COUNTS: [Severity, number][] = [
@@ -22,7 +23,7 @@ function formatReach({ operationIndexes }: ChangeSummary, operations: RunOperati
   return labels.join(', ') + (omittedCount === 0 ? '' : ` and ${formatCount(omittedCount)} more`);
 }
 
-function formatChange(change: ChangeSummary, operations: RunOperation[]): string {
+function formatChange(change: ReportedChange, operations: RunOperation[]): string {
   const { field, message, pointer, payloadCount, operationIndexes } = change;
   const isOperation =
     operationIndexes.length === 1 && operations[operationIndexes[0]].label === field;
@@ -31,17 +32,23 @@ function formatChange(change: ChangeSummary, operations: RunOperation[]): string
     operationIndexes.length === 0 ? `at ${formatPointerSpan(pointer)}` : '',
     isOperation ? '' : formatReach(change, operations),
     payloadCount === 0 ? '' : formatQuantity(payloadCount, 'payload'),
+    formatChangeState(change.state),
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
-/** Within a severity, the changes that affect the most payloads come first. */
-export function formatMarkdownChanges({ changes, operations }: ReportSummary): string[] {
+/** Open changes come first, then those that affect the most payloads. */
+function compareChanges(left: ReportedChange, right: ReportedChange): number {
+  const getRank = ({ state }: ReportedChange): number => Number(state.status === 'accepted');
+  return getRank(left) - getRank(right) || right.payloadCount - left.payloadCount;
+}
+
+export function formatMarkdownChanges({ changes, operations }: ReportOverview): string[] {
   const sections = MAX_CHANGE_COUNTS.flatMap(([severity, maxCount]) => {
     const matches = changes.filter(change => change.severity === severity);
     const items = matches
-      .sort((left, right) => right.payloadCount - left.payloadCount)
+      .sort(compareChanges)
       .slice(0, maxCount)
       .map(change => formatChange(change, operations));
     const heading = `### ${SEVERITY_LABELS[severity]} (${formatCount(matches.length)})`;

@@ -1,16 +1,16 @@
 import { formatCount, formatQuantity } from '../../models/formatCount';
-import { SEVERITY_LABELS, VERDICT_LABELS } from '../../models/labels';
+import { describeTrafficCoverage, SEVERITY_LABELS, VERDICT_LABELS } from '../../models/labels';
 import { sumVerdictCounts, VERDICT_COUNT_KEYS, VERDICTS } from '../../models/replay';
 import { SEVERITIES } from '../../models/severities';
 import { formatCodeSpan, formatPartialList, formatPointerSpan, formatProse } from './markdownText';
-import type { ReportedOperation, ReportSummary } from './types';
+import type { ReportedOperation, ReportOverview } from './types';
 
 const MAX_FAULT_COUNT = 20;
 const MAX_OPERATION_COUNT = 100;
 
 const SEVERITY_ORDER = [...SEVERITIES, null];
 
-export function formatOperationWarning({ operations }: ReportSummary): string[] {
+export function formatOperationWarning({ operations }: ReportOverview): string[] {
   const items = operations.flatMap(({ label, fault }) =>
     fault === null
       ? []
@@ -45,12 +45,11 @@ function formatTraffic({ counts, fault }: ReportedOperation): string {
 }
 
 /** Lists the operations that have changes or payloads, those that need attention first. */
-export function formatMarkdownOperations({ run, operations }: ReportSummary): string[] {
+export function formatMarkdownOperations({ run, operations }: ReportOverview): string[] {
   const { operationCounts } = run.findings;
   if (operationCounts === null) {
     return [];
   }
-  const { covered, total } = operationCounts;
   const listed = operations
     .filter(({ changeCount, counts }) => changeCount > 0 || sumVerdictCounts(counts) > 0)
     .sort(
@@ -67,7 +66,7 @@ export function formatMarkdownOperations({ run, operations }: ReportSummary): st
     );
   return [
     '## Operations',
-    `Traffic covers ${formatCount(covered)} of ${formatQuantity(total, 'operation')}.`,
+    `${describeTrafficCoverage(operationCounts)}.`,
     ...(items.length === 0 ? [] : [formatPartialList(items, listed.length).join('\n')]),
   ];
 }

@@ -12,6 +12,10 @@ const INVISIBLE_CHARACTER_PATTERN = /[\x00-\x1f\x7f-\x9f\u2028-\u202e\u2066-\u20
 /** Words, short numbers and comparison operators, which no renderer treats as markup. */
 const PLAIN_WORD_PATTERN = /^(?:(?:[A-Za-z]+|-?\d{1,6}(?:\.\d{1,6})?)[,.]?|[<>]=?|[≤≥])$/;
 
+/** A word of any script, with inner apostrophes or hyphens and the punctuation of a sentence. */
+const SENTENCE_WORD_PATTERN =
+  /^[("“‘]?(?:[A-Za-z\u00c0-\u1fff\u3001-\ud7a3](?:['’-](?=[A-Za-z]))?)+[)"”’]?[,.;:!?]?$/;
+
 export function formatCodeSpan(text: string): string {
   const visibleText = text.replace(INVISIBLE_CHARACTER_PATTERN, escapeCharacter) || ' ';
   const backtickRuns: string[] = visibleText.match(/`+/g) ?? [];
@@ -37,6 +41,15 @@ export function formatProse(text: string): string {
   }
   const codeSpan = formatCodeSpan(words.slice(startIndex, endIndex).join(' '));
   return words.slice(0, startIndex).concat(codeSpan, words.slice(endIndex)).join(' ');
+}
+
+/** For what the user wrote, such as a reason: only the words that could be markup become code. */
+export function formatSentence(text: string): string {
+  const words = text.split(/\s+/).filter(word => word !== '');
+  // A number or an operator at the start of a line would begin a list or a quotation.
+  const isProse = (word: string, index: number): boolean =>
+    SENTENCE_WORD_PATTERN.test(word) || (index > 0 && PLAIN_WORD_PATTERN.test(word));
+  return words.map((word, index) => (isProse(word, index) ? word : formatCodeSpan(word))).join(' ');
 }
 
 export function formatPointerSpan(pointer: string): string {

@@ -1,5 +1,6 @@
 import type { Verdict } from '../../engine/replay/types';
 import type { Role } from '../../engine/schema/types';
+import type { ChangeState } from '../../models/acceptance';
 import type { Outcome } from '../../models/outcome';
 import type {
   CauseSummary,
@@ -9,6 +10,7 @@ import type {
   RunOperation,
   VerdictCounts,
 } from '../../models/replay';
+import type { SchemaOrigins } from '../../models/schema';
 
 export type ReportFormat = 'markdown' | 'json';
 
@@ -18,17 +20,27 @@ export type ReportScope =
 /** `counts` has the verdicts of the operation's payloads in the whole run. */
 export type ReportedOperation = RunOperation & { counts: VerdictCounts };
 
-/** Everything in a report except its results. */
-export type ReportSummary = {
+export type ReportedChange = ChangeSummary & { state: ChangeState };
+
+/** The latest run, with what the user has decided about it. */
+export type ReviewedRun = {
   projectName: string;
-  generatedAt: string;
   run: ReplayRun;
   outcome: Outcome;
+  isStale: boolean;
+  /** Of the texts that the run compared. */
+  origins: SchemaOrigins;
+  changes: ReportedChange[];
+  operations: RunOperation[];
+  note: string;
+};
+
+/** Everything in a full report except its results. */
+export type ReportOverview = Omit<ReviewedRun, 'operations'> & {
+  generatedAt: string;
   /** Null for an API, where the role follows from the location. */
   role: Role | null;
-  changes: ChangeSummary[];
   operations: ReportedOperation[];
-  isStale: boolean;
   /** The formats that the schemas use and the run did not check. */
   uncheckedFormats: string[];
   scope: ReportScope;
@@ -55,7 +67,9 @@ export type ResultChunk = {
 export type ReportFormatter = {
   fileExtension: string;
   mimeType: string;
-  formatHeader(summary: ReportSummary): string;
+  /** False for a format that gives stable payloads only as a count. */
+  listsStablePayloads: boolean;
+  formatHeader(overview: ReportOverview): string;
   formatResults(chunk: ResultChunk): string;
-  formatFooter(summary: ReportSummary): string;
+  formatFooter(overview: ReportOverview): string;
 };

@@ -1,54 +1,24 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { SegmentedControl } from '../../Components/controls/SegmentedControl';
 import { formatRelativeTime } from '../../Components/formatters/formatTime';
-import { PAGE_PADDING, spacing } from '../../theme/metrics';
-import { useLayout } from '../../theme/useLayout';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { type ReportTab, selectReportTab, setReportTab } from '../../store/state/reportsSlice';
 import { SectionFrame } from '../shared/frames/SectionFrame';
 import { useLatestReplay } from '../shared/queries/workspaceHooks';
-import { StaleBanner } from '../shared/replay/StaleBanner';
-import { ExportBar } from './ExportBar';
+import { FullReportView } from './full/FullReportView';
 import { NoReportState } from './NoReportState';
-import { ReportOptionsBar } from './ReportOptionsBar';
-import { ReportOptionsPanel } from './ReportOptionsPanel';
-import { ReportPreview } from './ReportPreview';
+import { SummaryView } from './summary/SummaryView';
 
-function SideBySideReport(): ReactElement {
-  const { isSplit } = useLayout();
-  return (
-    <View style={styles.columns}>
-      <View style={isSplit ? styles.narrowOptions : styles.wideOptions}>
-        <ReportOptionsPanel />
-        <ExportBar />
-      </View>
-      <View style={styles.previewColumn}>
-        <ReportPreview />
-      </View>
-    </View>
-  );
-}
-
-/** It scrolls only when large text would otherwise leave no room for the preview. */
-function StackedReport(): ReactElement {
-  const { isCompact } = useLayout();
-  return (
-    <>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.stack}>
-        <View style={styles.padded}>
-          <StaleBanner />
-        </View>
-        <ReportOptionsBar />
-        <View style={[styles.stackedPreview, !isCompact && styles.padded]}>
-          <ReportPreview />
-        </View>
-      </ScrollView>
-      <ExportBar />
-    </>
-  );
-}
+const TABS: { value: ReportTab; label: string }[] = [
+  { value: 'summary', label: 'Summary' },
+  { value: 'markdown', label: 'Markdown' },
+  { value: 'json', label: 'JSON' },
+];
 
 export function ReportPage(): ReactElement {
+  const dispatch = useAppDispatch();
   const replay = useLatestReplay();
-  const { isSplit, isShort } = useLayout();
+  const tab = useAppSelector(selectReportTab);
   if (replay === null) {
     return (
       <SectionFrame title="Reports">
@@ -60,24 +30,16 @@ export function ReportPage(): ReactElement {
     <SectionFrame
       title="Reports"
       subtitle={`replayed ${formatRelativeTime(replay.run.finishedAt)}`}
-      top={isSplit && <StaleBanner />}
+      top={
+        <SegmentedControl
+          label="Report"
+          segments={TABS}
+          selectedValue={tab}
+          onSelect={value => dispatch(setReportTab(value))}
+        />
+      }
     >
-      {isSplit || isShort ? <SideBySideReport /> : <StackedReport />}
+      {tab === 'summary' ? <SummaryView /> : <FullReportView />}
     </SectionFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  narrowOptions: { flex: 2 },
-  wideOptions: { flex: 4 },
-  previewColumn: {
-    flex: 3,
-    paddingTop: spacing.xs,
-    paddingRight: PAGE_PADDING,
-    paddingBottom: spacing.md,
-  },
-  stack: { flexGrow: 1 },
-  stackedPreview: { flexGrow: 1, minHeight: 180 },
-  padded: { paddingHorizontal: PAGE_PADDING },
-});

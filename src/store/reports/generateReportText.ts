@@ -8,16 +8,16 @@ import type { Report } from './readReport';
 /** Yields the report in bounded pieces, each with the number of results written so far. */
 export async function* generateReportText(
   { database, engineWorker }: ThunkContext,
-  { format, runAddress, summary, results, declaredNames }: Report,
+  { format, runAddress, overview, results, declaredNames }: Report,
 ): AsyncGenerator<{ text: string; completedCount: number }> {
   const formatter = REPORT_FORMATTERS[format];
   let completedCount = 0;
-  yield { text: formatter.formatHeader(summary), completedCount };
+  yield { text: formatter.formatHeader(overview), completedCount };
   for await (const chunkResults of readEvidenceChunks(database, runAddress, results)) {
     const chunk = {
       results: chunkResults,
       previousVerdict: completedCount === 0 ? null : results[completedCount - 1].verdict,
-      scopeCounts: summary.outcome.kind === 'not_checked' ? null : summary.scopeCounts,
+      scopeCounts: overview.outcome.kind === 'not_checked' ? null : overview.scopeCounts,
     };
     const shas = chunkResults
       .filter(({ errors }) => hasNumericToken(errors))
@@ -33,5 +33,5 @@ export async function* generateReportText(
     completedCount += chunkResults.length;
     yield { text, completedCount };
   }
-  yield { text: formatter.formatFooter(summary), completedCount };
+  yield { text: formatter.formatFooter(overview), completedCount };
 }

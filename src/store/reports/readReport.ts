@@ -1,11 +1,5 @@
-import { readProject } from '../../database/projectRepository';
 import { listReplayResults } from '../../database/replayResultRepository';
-import {
-  listRunChanges,
-  listRunOperations,
-  readLatestReplayRun,
-  type RunAddress,
-} from '../../database/replayRunRepository';
+import { type RunAddress } from '../../database/replayRunRepository';
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import { maskCause } from '../../formats/report/maskPayloadText';
 import { REPORT_FORMATTERS } from '../../formats/report/reportFormatters';
@@ -13,12 +7,10 @@ import type {
   ReportedOperation,
   ReportFormat,
   ReportScope,
-  ReportSummary,
+  ReportOverview,
 } from '../../formats/report/types';
 import { groupResultsByOperation } from '../../models/diffImpact';
-import { FailureError } from '../../models/failure';
 import { formatCause } from '../../models/labels';
-import { getOutcome } from '../../models/outcome';
 import {
   countVerdicts,
   isChecked,
@@ -30,6 +22,7 @@ import {
 import type { ThunkContext } from '../core/createThunkContext';
 import { runSchemaTask } from '../core/runSchemaTask';
 import { readReportCauses } from './readReportCauses';
+import { readReviewedRun } from './readReviewedRun';
 
 const MAX_CAUSE_COUNTS: Record<ReportFormat, number> = { markdown: 50, json: 1000 };
 
@@ -39,7 +32,8 @@ export type ReportRequest = { projectId: string; format: ReportFormat; filter: R
 export type Report = {
   format: ReportFormat;
   runAddress: RunAddress;
-  summary: ReportSummary;
+  overview: ReportOverview;
+  /** The results whose evidence the report lists. */
   results: ReplayResult[];
   /** The member names that the report shows although they are not plain words. */
   declaredNames: string[];
@@ -75,14 +69,8 @@ export async function readReport(
   { projectId, format, filter }: ReportRequest,
 ): Promise<Report> {
   const { clock, database } = context;
-  // Both queries are queued together, so no replay can be published between them.
-  const [project, run] = await Promise.all([
-    readProject(database, projectId),
-    readLatestReplayRun(database, projectId),
-  ]);
-  if (run === null) {
-    throw new FailureError({ code: 'invalidInput', reason: 'Run Replay to create a report.' });
-  }
+  const reviewedRun = await readReviewedRun(database, projectId);
+  const { run } = reviewedRun;
   const runAddress = { projectId, runId: run.id };
   const runResults = await listReplayResults(database, runAddress);
   const results = filterResults(runResults, filter);
@@ -95,16 +83,13 @@ export async function readReport(
   const declaredNameSet = new Set(declaredNames);
   const causes = await readReportCauses(database, runAddress, results, declaredNameSet);
   const isApi = run.findings.operationCounts !== null;
-  const summary: ReportSummary = {
-    projectName: project.name,
+  const overview: ReportOverview = {
+    ...reviewedRun,
     generatedAt: clock.getIsoTimestamp(),
     // A description is read with the full profile, whatever the project has chosen.
     run: isApi ? { ...run, schemaOptions: { ...run.schemaOptions, profile: 'full' } } : run,
-    outcome: getOutcome(run),
     role: isApi ? null : run.schemaOptions.role,
-    changes: await listRunChanges(database, runAddress),
-    operations: addVerdictCounts(await listRunOperations(database, runAddress), runResults),
-    isStale: project.replayStale,
+    operations: addVerdictCounts(reviewedRun.operations, runResults),
     uncheckedFormats,
     scope: getScope(filter, declaredNameSet),
     scopeCounts: countVerdicts(results.map(result => result.verdict)),
@@ -112,5 +97,8 @@ export async function readReport(
     causes: causes.slice(0, MAX_CAUSE_COUNTS[format]),
     causeCount: causes.length,
   };
-  return { format, runAddress, summary, results, declaredNames };
+  const listedResults = REPORT_FORMATTERS[format].listsStablePayloads
+    ? results
+    : results.filter(result => result.verdict !== 'stable');
+  return { format, runAddress, overview, results: listedResults, declaredNames };
 }

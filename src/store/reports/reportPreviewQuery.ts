@@ -1,7 +1,8 @@
+import type { MarkdownBlock } from '../../formats/report/parseMarkdownBlocks';
 import type { ThunkContext } from '../core/createThunkContext';
 import { defineQuery } from '../core/queries';
 import { generateReportText } from './generateReportText';
-import { getReportFileName, readReport, type Report, type ReportRequest } from './readReport';
+import { readReport, type Report, type ReportRequest } from './readReport';
 
 export const MAX_PREVIEW_LENGTH = 24_000;
 
@@ -9,8 +10,9 @@ export type PreviewedReport = {
   /** The report, or its first lines when `isTruncated`. */
   text: string;
   isTruncated: boolean;
-  fileName: string;
-  /** The number of payloads in the exported report. */
+  /** `text` as it is rendered. Null for JSON. */
+  blocks: MarkdownBlock[] | null;
+  /** The number of payloads that the exported report lists. */
   resultCount: number;
 };
 
@@ -20,11 +22,12 @@ export const reportPreviewQuery = defineQuery(
   (request: ReportRequest & { revision: string }, { extra }): Promise<PreviewedReport> =>
     extra.cleanupLock.holdWhile(async () => {
       const report = await readReport(extra, request);
-      return {
-        ...(await generatePreviewText(extra, report)),
-        fileName: getReportFileName(report.summary.projectName, request.format),
-        resultCount: report.results.length,
-      };
+      const { text, isTruncated } = await generatePreviewText(extra, report);
+      const blocks =
+        request.format === 'markdown'
+          ? await extra.engineWorker.runTask('parseReportPreview', { text })
+          : null;
+      return { text, isTruncated, blocks, resultCount: report.results.length };
     }),
 );
 

@@ -1,10 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import {
-  type DraftAddress,
-  type DraftKey,
-  type EditorDraft,
-  findByAddress,
-} from '../../models/editorDraft';
+import type { DraftAddress, DraftKey, EditorDraft } from '../../models/editorDraft';
 import { clearAllProjectStates, clearProjectState } from './openProjectSlice';
 
 /** `isStored` is true while the Draft table holds this very text. */
@@ -12,12 +7,18 @@ type DraftEntry = EditorDraft & { isStored: boolean };
 
 const initialState: DraftEntry[] = [];
 
+function findEntry(entries: DraftEntry[], address: DraftAddress): DraftEntry | undefined {
+  return entries.find(
+    entry => entry.projectId === address.projectId && entry.draftKey === address.draftKey,
+  );
+}
+
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
     setDraftText(entries, { payload: draft }: PayloadAction<EditorDraft>) {
-      const entry = findByAddress(entries, draft);
+      const entry = findEntry(entries, draft);
       if (entry === undefined) {
         entries.push({ ...draft, isStored: false });
       } else {
@@ -28,13 +29,13 @@ export const draftsSlice = createSlice({
     /** Text in memory is never older than stored text, so it is kept. */
     addStoredDrafts(entries, { payload: drafts }: PayloadAction<EditorDraft[]>) {
       for (const draft of drafts) {
-        if (findByAddress(entries, draft) === undefined) {
+        if (findEntry(entries, draft) === undefined) {
           entries.push({ ...draft, isStored: true });
         }
       }
     },
     markDraftStored(entries, { payload: address }: PayloadAction<DraftAddress>) {
-      const entry = findByAddress(entries, address);
+      const entry = findEntry(entries, address);
       if (entry !== undefined) {
         entry.isStored = true;
       }
@@ -56,9 +57,8 @@ export const draftsSlice = createSlice({
       .addCase(clearAllProjectStates, () => initialState),
   selectors: {
     selectDrafts: entries => entries,
-    selectDraftText: (entries, address: DraftAddress) => findByAddress(entries, address)?.text,
-    selectHasDraft: (entries, address: DraftAddress) =>
-      findByAddress(entries, address) !== undefined,
+    selectDraftText: (entries, address: DraftAddress) => findEntry(entries, address)?.text,
+    selectHasDraft: (entries, address: DraftAddress) => findEntry(entries, address) !== undefined,
   },
 });
 

@@ -4,20 +4,25 @@ import type { ReplayFilter } from '../../models/replay';
 import { setOpenProjectId } from './openProjectSlice';
 import { setReplayFilter } from './replaySlice';
 
+export type ReportTab = 'summary' | ReportFormat;
+
 type ReportsState = {
+  showsSummary: boolean;
+  /** Of the full report. It is kept while the summary is shown. */
   format: ReportFormat;
   /** Null while the report follows the filter of the impact matrix. */
   scopeOverride: ReplayFilter | null;
 };
 
-const initialState: ReportsState = { format: 'markdown', scopeOverride: null };
+const initialState: ReportsState = { showsSummary: true, format: 'markdown', scopeOverride: null };
 
 export const reportsSlice = createSlice({
   name: 'reports',
   initialState,
   reducers: {
-    setReportFormat(state, { payload: format }: PayloadAction<ReportFormat>) {
-      state.format = format;
+    setReportTab(state, { payload: tab }: PayloadAction<ReportTab>) {
+      state.showsSummary = tab === 'summary';
+      state.format = tab === 'summary' ? state.format : tab;
     },
     /** A list of payloads is always the matrix's own filter, and expires with it. */
     setReportScope(state, { payload: filter }: PayloadAction<ReplayFilter>) {
@@ -29,10 +34,12 @@ export const reportsSlice = createSlice({
       state.scopeOverride = null;
     }),
   selectors: {
+    selectReportTab: (state): ReportTab => (state.showsSummary ? 'summary' : state.format),
     selectReportFormat: state => state.format,
     selectReportScopeOverride: state => state.scopeOverride,
   },
 });
 
-export const { setReportFormat, setReportScope } = reportsSlice.actions;
-export const { selectReportFormat, selectReportScopeOverride } = reportsSlice.selectors;
+export const { setReportTab, setReportScope } = reportsSlice.actions;
+export const { selectReportTab, selectReportFormat, selectReportScopeOverride } =
+  reportsSlice.selectors;

@@ -4,7 +4,6 @@ import { comparisonSlice } from './comparisonSlice';
 import { corpusSlice } from './corpusSlice';
 import { diffSlice } from './diffSlice';
 import { draftsSlice } from './draftsSlice';
-import { editedDocumentsSlice } from './editedDocumentsSlice';
 import { jobsSlice } from './jobsSlice';
 import { navigationSlice } from './navigationSlice';
 import { openedFilesSlice } from './openedFilesSlice';
@@ -23,7 +22,6 @@ export const rootReducer = combineSlices(
   corpusSlice,
   diffSlice,
   draftsSlice,
-  editedDocumentsSlice,
   jobsSlice,
   navigationSlice,
   openedFilesSlice,

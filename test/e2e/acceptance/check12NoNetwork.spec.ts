@@ -1,4 +1,4 @@
-import { getButton, getDialogButton } from '../support/controls';
+import { getButton, getDialogButton, getTab } from '../support/controls';
 import { getPayloadRow, importCapture } from '../support/corpus';
 import { captureDownload, pickFiles } from '../support/files';
 import { expect, test } from '../support/fixtures';
@@ -36,6 +36,7 @@ test('Check 12: No network', async ({ page }) => {
   await expect(getVerdictChip(page, 'Regression')).toHaveText('Regression 2');
 
   await openSection(page, 'Reports');
+  await getTab(page, 'Markdown').click();
   const report = await captureDownload(getButton(page, 'Export'));
   expect(report.content.toString()).toContain('| Regression | 2 |');
 

@@ -1,4 +1,4 @@
-import { dismissToast, getButton, getDialogButton, getRadio, getTab } from '../support/controls';
+import { dismissToast, getButton, getDialogButton, getTab } from '../support/controls';
 import { simulateReadErrors, suspendEngine } from '../support/faults';
 import { isSplit, openSection, revealToolbarButton } from '../support/navigation';
 import { openProject, openSampleApi, openSampleProject } from '../support/projects';
@@ -52,7 +52,15 @@ export const SNAPSHOT_AND_REPORT_SCENARIOS: Scenario[] = [
       await openSection(page, 'Reports');
       await reportState('reports-never-run', { text: 'Nothing to report yet' });
       await getButton(page, 'Replay now').click();
-      await getRadio(page, /^JSON/).or(getTab(page, 'JSON')).click();
+      await reportState('report-summary-breaking', { text: /would break/ });
+      await getButton(page, 'Add a note').click();
+      await page.getByRole('textbox', { name: 'Note' }).fill('Ships with app 4.2.\nSee ORD-112.');
+      await reportState('report-summary-note-dialog');
+      await getDialogButton(page, 'Save').click();
+      await reportState('report-summary-with-note', { text: 'Edit the note' });
+      await getTab(page, 'Markdown').click();
+      await reportState('reports-markdown', { text: /^Whole report/ });
+      await getTab(page, 'JSON').click();
       await reportState('reports-json');
       if (!isSplit(page)) {
         await getButton(page, 'Scope: All verdicts').click();
@@ -67,6 +75,10 @@ export const SNAPSHOT_AND_REPORT_SCENARIOS: Scenario[] = [
       await setSchema(page, 'Candidate', 'true');
       await openSection(page, 'Reports');
       await reportState('reports-stale', { text: /stale/ });
+      await getTab(page, 'Summary').click();
+      await reportState('report-summary-stale', { text: 'Stale' });
+      await getButton(page, 'Replay now').click();
+      await reportState('report-summary-not-checked', { text: /^Not checked: / });
     },
   },
   {
@@ -74,6 +86,8 @@ export const SNAPSHOT_AND_REPORT_SCENARIOS: Scenario[] = [
     async run(page, reportState) {
       await openSampleApi(page);
       await openSection(page, 'Reports');
+      await reportState('report-summary-api', { text: /Traffic covers/ });
+      await getTab(page, 'Markdown').click();
       await reportState('reports-api', { text: /(Whole report|Start of the report) · / });
     },
   },

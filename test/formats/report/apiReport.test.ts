@@ -8,6 +8,7 @@ const CHANGE = {
   pointer: '/components/schemas/Order',
   operationIndexes: [0],
   payloadCount: 2,
+  state: { status: 'open' },
 };
 
 function createOperation(label, overrides = {}) {
@@ -35,6 +36,25 @@ test('Markdown lists a change in words, with its first operations and its payloa
   expect(createApiReport('markdown', { changes, operations })).toContain(
     '### Breaking (1)\n\n- **`Order.total`** Removed from responses · `GET /a`, `GET /b`, `GET /c` and 2 more · 2 payloads\n',
   );
+});
+
+test('Markdown lists an accepted change with its reason, after the open ones', () => {
+  const state = { status: 'accepted', reason: 'Announced in May' };
+  const changes = [{ ...CHANGE, field: 'Order.note', payloadCount: 9, state }, CHANGE];
+
+  expect(createApiReport('markdown', { changes })).toContain(
+    '2 payloads\n- **`Order.note`** Removed from responses · `GET /orders` · 9 payloads · **Accepted:** Announced in May\n',
+  );
+});
+
+test('JSON gives the status and the reason of each change', () => {
+  const state = { status: 'accepted', reason: 'Announced in May' };
+  const changes = [{ ...CHANGE, state }, { ...CHANGE, state: { status: 'lapsed' } }, CHANGE];
+
+  expect(JSON.parse(createApiReport('json', { changes }))).toMatchObject({
+    acceptedCount: 1,
+    changes: [state, { status: 'lapsed', reason: null }, { status: 'open', reason: null }],
+  });
 });
 
 test('Markdown says how many changes it omits', () => {

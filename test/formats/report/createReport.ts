@@ -51,6 +51,8 @@ export function createReport(format, { results = [createResult()], run = {}, ...
     role: 'incoming',
     changes: [],
     operations: [],
+    origins: { baseline: null, candidate: null },
+    note: '',
     projectName: 'Orders',
     generatedAt: '2026-03-01T10:05:00.000Z',
     isStale: false,
@@ -73,10 +75,13 @@ export function createReport(format, { results = [createResult()], run = {}, ...
     ...overrides,
   };
   const formatter = REPORT_FORMATTERS[format];
-  const chunks = results.map((result, index) =>
+  const listedResults = results.filter(
+    result => formatter.listsStablePayloads || result.verdict !== 'stable',
+  );
+  const chunks = listedResults.map((result, index) =>
     formatter.formatResults({
       results: [result],
-      previousVerdict: results[index - 1]?.verdict ?? null,
+      previousVerdict: listedResults[index - 1]?.verdict ?? null,
       scopeCounts,
     }),
   );

@@ -24,6 +24,8 @@ test('a JSON report has the documented members', () => {
     disclaimer: 'Replay verdicts are informational only and do not replace release testing.',
     outcome: 'breaking',
     outcomeMessage: '1 payload would break.',
+    acceptedCount: 0,
+    note: '',
     changes: [],
     hasOmittedCauses: false,
     replayedAt: '2026-03-01T10:00:00.000Z',
@@ -32,8 +34,8 @@ test('a JSON report has the documented members', () => {
     annotationKeywords: [],
     checksFormats: false,
     uncheckedFormats: [],
-    baseline: { sha256: BASELINE_SHA, failsClosed: false, unsupported: [] },
-    candidate: { sha256: CANDIDATE_SHA, failsClosed: false, unsupported: [] },
+    baseline: { sha256: BASELINE_SHA, source: null, failsClosed: false, unsupported: [] },
+    candidate: { sha256: CANDIDATE_SHA, source: null, failsClosed: false, unsupported: [] },
     counts,
     unmatchedCount: 0,
     scope: { kind: 'all', counts, unmatchedCount: 0 },
@@ -74,6 +76,7 @@ test('a side that fails closed is marked, with its keywords', () => {
 
   expect(JSON.parse(createReport('json', { run })).baseline).toEqual({
     sha256: BASELINE_SHA,
+    source: null,
     failsClosed: true,
     unsupported: [keyword],
   });

@@ -36,14 +36,12 @@ Scope: all verdicts
 
 ## Evidence
 
+Not listed: 1 stable payload.
+
 ### Regression (1)
 
 - **\`zero.json\`** · SHA-256 \`${PAYLOAD_SHA}\`
   - Candidate: \`/amount\` must be > 0 (\`exclusiveMinimum\` at \`/properties/amount/exclusiveMinimum\`)
-
-### Stable (1)
-
-- **\`five.json\`** · SHA-256 \`${PAYLOAD_SHA}\`
 
 ## Run
 

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import MarkdownIt from 'markdown-it';
-import { formatCodeSpan, formatProse } from '../../../src/formats/report/markdownText';
+import {
+  formatCodeSpan,
+  formatProse,
+  formatSentence,
+} from '../../../src/formats/report/markdownText';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import { createReport, createResult } from './createReport';
 
@@ -89,4 +93,40 @@ test.each([
   ['Ask @octocat first', 'Ask `@octocat` first'],
 ])('the plain words of %j stay prose', (text, expected) => {
   expect(formatProse(text)).toBe(expected);
+});
+
+test.each([
+  ["We've told the café's back-end team (twice).", "We've told the café's back-end team (twice)."],
+  [
+    'See JIRA-12, and ask @octocat about app 3.1',
+    'See `JIRA-12,` and ask `@octocat` about app 3.1',
+  ],
+  ['1. First', '`1.` First'],
+  ['十一月に告知済み。', '十一月に告知済み。'],
+])('only the words of the sentence %j that could be markup become code', (text, expected) => {
+  expect(formatSentence(text)).toBe(expected);
+});
+
+test('a sentence at the start of a line is one paragraph without markup', () => {
+  fc.assert(
+    fc.property(userText, text => {
+      fc.pre(text.trim() !== '');
+      const tokens = markdown
+        .parse(formatSentence(text), {})
+        .flatMap(token => token.children ?? [token]);
+      expect(listMarkupTypes(tokens)).toEqual(['paragraph_open', 'paragraph_close']);
+    }),
+    getPropertyParameters(300),
+  );
+});
+
+test('whatever GitHub would link in a sentence stays inside code', () => {
+  fc.assert(
+    fc.property(userText, text => {
+      const [{ children }] = markdown.parseInline(formatSentence(text), {});
+      const prose = children.filter(token => token.type === 'text').map(token => token.content);
+      expect(prose.join('\n')).not.toMatch(/[@#$]|GH-\d|:smile:|example/);
+    }),
+    getPropertyParameters(200),
+  );
 });

@@ -99,9 +99,20 @@ test('the preview of a short report is complete', async () => {
   expect(await readPreview()).toEqual({
     text: expect.stringMatching(/^# Replay report: Orders\n.*release testing\._\n$/s),
     isTruncated: false,
-    fileName: 'Orders-report.md',
-    resultCount: 4,
+    blocks: expect.arrayContaining([
+      { kind: 'heading', level: 1, spans: [{ text: 'Replay report: Orders', style: 'plain' }] },
+    ]),
+    resultCount: 3,
   });
+});
+
+test('Markdown gives stable payloads only as a count', async () => {
+  const { exportText } = await startReplayedProject();
+
+  const text = await exportText('markdown');
+
+  expect(text).toContain('Not listed: 1 stable payload.');
+  expect(text).not.toContain('five.json');
 });
 
 describe('with more results than one chunk holds', () => {

@@ -8,6 +8,8 @@ import { useRunAction } from '../../shared/actions/useRunAction';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 
 type PayloadSaver = {
+  /** The text of the running or last successful save. The editor shows it until it is read back. */
+  submittedText: string | null;
   isSaving: boolean;
   saveText(text: string): Promise<void>;
 };
@@ -16,22 +18,28 @@ type PayloadSaver = {
 export function useSavePayload(payload: Payload | undefined, draftKey: DraftKey): PayloadSaver {
   const runAction = useRunAction();
   const projectId = useProjectId();
+  const [submittedText, setSubmittedText] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
 
-  async function addText(text: string): Promise<void> {
+  async function addText(text: string): Promise<boolean> {
     const result = await runAction(addEditedPayload({ projectId, draftKey, text }));
     if (result.ok) {
       showToast(`Added “${result.value.fileName}”`);
     }
+    return result.ok;
   }
 
   async function saveText(text: string): Promise<void> {
+    setSubmittedText(text);
     setIsSaving(true);
-    await (payload
-      ? runAction(savePayload({ projectId, payloadId: payload.id, text }))
-      : addText(text));
+    const isSaved = payload
+      ? (await runAction(savePayload({ projectId, payloadId: payload.id, text }))).ok
+      : await addText(text);
     setIsSaving(false);
+    if (!isSaved) {
+      setSubmittedText(null);
+    }
   }
 
-  return { isSaving, saveText };
+  return { submittedText, isSaving, saveText };
 }

@@ -8,13 +8,13 @@ import { Text } from '../../../Components/primitives/Text';
 import { OUTCOME_APPEARANCE } from '../../../Components/verdicts/outcomeAppearance';
 import { VerdictBar } from '../../../Components/verdicts/VerdictBar';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
+import { describeTrafficCoverage } from '../../../models/labels';
 import { formatOutcomeDetails, getOutcome, type OutcomeTopic } from '../../../models/outcome';
 import { sumVerdictCounts } from '../../../models/replay';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppDispatch } from '../../../store/hooks';
 import { showDetail, showLinkedSection, showSchema } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
-import { describeTrafficCoverage } from '../operations/describeTrafficCoverage';
 import { getFollowUp } from './getFollowUp';
 
 export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay }): ReactElement {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
+import { describeTrafficCoverage } from '../../../models/labels';
 import { runOperationsQuery } from '../../../store/replay/runQueries';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
 import { useLatestReplay, useProjectId } from '../../shared/queries/workspaceHooks';
-import { describeTrafficCoverage } from './describeTrafficCoverage';
 import { OperationBrowser } from './OperationBrowser';
 
 /** Which operations the latest replay covered, and which it could not check. */

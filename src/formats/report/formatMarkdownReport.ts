@@ -4,6 +4,7 @@ import {
   OMITTED_CAUSES_NOTE,
   PROFILE_LABELS,
   REPORT_DISCLAIMER,
+  SIDE_LABELS,
   VERDICT_LABELS,
 } from '../../models/labels';
 import {
@@ -17,8 +18,9 @@ import { SCHEMA_SIDES } from '../../models/schema';
 import { areFormatsChecked } from '../../models/schemaOptions';
 import { formatMarkdownChanges } from './formatMarkdownChanges';
 import { formatMarkdownOperations, formatOperationWarning } from './formatMarkdownOperations';
+import { formatNote, STALE_WARNING } from './formatMarkdownReview';
 import { formatCodeSpan, formatPartialList, formatPointerSpan, formatProse } from './markdownText';
-import type { ReportScope, ReportSummary } from './types';
+import type { ReportScope, ReportOverview } from './types';
 
 const MAX_LISTED_KEYWORD_COUNT = 20;
 
@@ -27,52 +29,71 @@ const FAIL_CLOSED_EFFECTS: Record<SchemaSide, string> = {
   candidate: 'Every payload counts as invalid against it, whatever the payload contains.',
 };
 
-const STALE_WARNING =
-  '> **This run is stale.** The schemas, the payloads or the keyword settings changed after it.';
-
-export function formatMarkdownHeader(summary: ReportSummary): string {
-  const { kind, headline, details } = summary.outcome;
+export function formatMarkdownHeader(overview: ReportOverview): string {
+  const { kind, headline, details } = overview.outcome;
   const isChecked = kind !== 'not_checked';
   const blocks = [
-    `# Replay report: ${formatProse(summary.projectName)}`,
-    ...SCHEMA_SIDES.flatMap(side => formatFailClosedWarning(summary.run, side)),
-    ...formatOperationWarning(summary),
-    ...(summary.isStale ? [STALE_WARNING] : []),
+    `# Replay report: ${formatProse(overview.projectName)}`,
+    ...SCHEMA_SIDES.flatMap(side => formatFailClosedWarning(overview.run, side)),
+    ...formatOperationWarning(overview),
+    ...(overview.isStale ? [STALE_WARNING] : []),
     [`**${headline}.**`, ...details.map(({ sentence }) => sentence)].join(' '),
-    ...(isChecked ? [formatCountTable(summary)] : []),
-    `Scope: ${formatScope(summary.scope)}`,
-    ...(isChecked ? formatFindings(summary) : []),
+    ...formatNote(overview.note),
+    ...(isChecked ? [formatCountTable(overview)] : []),
+    `Scope: ${formatScope(overview.scope)}`,
+    ...(isChecked ? formatFindings(overview) : []),
     '## Evidence',
-    ...(sumVerdictCounts(summary.scopeCounts) === 0 ? ['No payload is in this scope.'] : []),
+    ...describeUnlistedPayloads(overview),
   ];
   return `${blocks.join('\n\n')}\n`;
 }
 
-function formatFindings(summary: ReportSummary): string[] {
+function describeUnlistedPayloads({
+  outcome,
+  scopeCounts,
+  scopeCheckedCounts,
+}: ReportOverview): string[] {
+  if (sumVerdictCounts(scopeCounts) === 0) {
+    return ['No payload is in this scope.'];
+  }
+  const { stable } = scopeCheckedCounts;
+  const isCounted = stable > 0 && outcome.kind !== 'not_checked';
+  return isCounted ? [`Not listed: ${formatQuantity(stable, 'stable payload')}.`] : [];
+}
+
+function formatFindings(overview: ReportOverview): string[] {
   return [
-    ...formatMarkdownChanges(summary),
-    ...formatCauses(summary),
-    ...formatMarkdownOperations(summary),
+    ...formatMarkdownChanges(overview),
+    ...formatCauses(overview),
+    ...formatMarkdownOperations(overview),
   ];
 }
 
-export function formatMarkdownFooter(summary: ReportSummary): string {
-  const { run, role, isStale, generatedAt } = summary;
+export function formatMarkdownFooter(overview: ReportOverview): string {
+  const { run, role, isStale, generatedAt } = overview;
   const { profile, annotationKeywords } = run.schemaOptions;
   const details = [
     `- Replayed: ${run.finishedAt} (${isStale ? 'stale' : 'up to date'})`,
-    `- Baseline SHA-256: ${formatCodeSpan(run.baselineSha)}`,
-    `- Candidate SHA-256: ${formatCodeSpan(run.candidateSha)}`,
+    ...SCHEMA_SIDES.flatMap(side => formatSchemaLines(overview, side)),
     `- Role: ${role === null ? 'By location in the API' : ROLE_LABELS[role]}`,
     `- Keyword profile: ${PROFILE_LABELS[profile]}`,
     `- Keywords marked as annotations: ${annotationKeywords.map(formatCodeSpan).join(', ') || 'none'}`,
-    `- Formats: ${formatFormatChecks(summary)}`,
+    `- Formats: ${formatFormatChecks(overview)}`,
     `- Exported from Schemaproof: ${generatedAt}`,
   ];
   return `\n## Run\n\n${details.join('\n')}\n\n_${REPORT_DISCLAIMER}_\n`;
 }
 
-function formatFormatChecks({ run, uncheckedFormats }: ReportSummary): string {
+function formatSchemaLines({ run, origins }: ReportOverview, side: SchemaSide): string[] {
+  const origin = origins[side];
+  const edit = origin?.isEdited ? ', edited' : '';
+  return [
+    ...(origin ? [`- ${SIDE_LABELS[side]} file: ${formatCodeSpan(origin.fileName)}${edit}`] : []),
+    `- ${SIDE_LABELS[side]} SHA-256: ${formatCodeSpan(run[`${side}Sha`])}`,
+  ];
+}
+
+function formatFormatChecks({ run, uncheckedFormats }: ReportOverview): string {
   const names = uncheckedFormats.map(formatCodeSpan).join(', ');
   if (areFormatsChecked(run.schemaOptions)) {
     return names === '' ? 'checked' : `checked, except ${names}`;
@@ -92,11 +113,11 @@ function formatFailClosedWarning(run: ReplayRun, side: SchemaSide): string[] {
   return [[`> ${warning}`, '>', ...lines.map(line => `> ${line}`)].join('\n')];
 }
 
-function formatCountTable(summary: ReportSummary): string {
-  const { run, scope } = summary;
+function formatCountTable(overview: ReportOverview): string {
+  const { run, scope } = overview;
   const isFiltered = scope.kind !== 'all';
   const runColumn = { all: run.counts, checked: run.findings.checkedCounts };
-  const scopeColumn = { all: summary.scopeCounts, checked: summary.scopeCheckedCounts };
+  const scopeColumn = { all: overview.scopeCounts, checked: overview.scopeCheckedCounts };
   const columns = isFiltered ? [runColumn, scopeColumn] : [runColumn];
   const uncheckedCounts = columns.map(
     ({ all, checked }) => sumVerdictCounts(all) - sumVerdictCounts(checked),
@@ -126,7 +147,7 @@ function formatScope(scope: ReportScope): string {
   }
 }
 
-function formatCauses({ run, causes, causeCount }: ReportSummary): string[] {
+function formatCauses({ run, causes, causeCount }: ReportOverview): string[] {
   if (causeCount === 0) {
     return [];
   }

@@ -1,5 +1,10 @@
-import { VERDICT_APPEARANCE } from '../../Components/verdicts/verdictAppearance';
-import { filterResults, VERDICTS, type ReplayFilter, type ReplayResult } from '../../models/replay';
+import { VERDICT_APPEARANCE } from '../../../Components/verdicts/verdictAppearance';
+import {
+  filterResults,
+  VERDICTS,
+  type ReplayFilter,
+  type ReplayResult,
+} from '../../../models/replay';
 
 type ScopeOption = {
   filter: ReplayFilter;

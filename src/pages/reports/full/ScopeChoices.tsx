@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../Components/layout/Card';
-import { ChoiceRow } from '../../Components/layout/ChoiceRow';
-import { Text } from '../../Components/primitives/Text';
-import { formatCount } from '../../models/formatCount';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectReplayFilter } from '../../store/state/replaySlice';
-import { setReportScope } from '../../store/state/reportsSlice';
-import { useLatestReplay } from '../shared/queries/workspaceHooks';
+import { Card } from '../../../Components/layout/Card';
+import { ChoiceRow } from '../../../Components/layout/ChoiceRow';
+import { Text } from '../../../Components/primitives/Text';
+import { formatCount } from '../../../models/formatCount';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectReplayFilter } from '../../../store/state/replaySlice';
+import { setReportScope } from '../../../store/state/reportsSlice';
+import { useLatestReplay } from '../../shared/queries/workspaceHooks';
 import { listScopeOptions } from './listScopeOptions';
-import { useReportRequest } from './useReportRequest';
+import { useReportRequest } from '../useReportRequest';
 
 export function ScopeChoices({ onChosen }: { onChosen?(): void }): ReactElement {
   const dispatch = useAppDispatch();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../Components/controls/Button';
-import { ButtonRow, MIN_TEXT_BUTTON_WIDTH } from '../../Components/controls/ButtonRow';
-import { showToast } from '../../Components/feedback/Toast';
-import { BottomActionBar } from '../../Components/layout/BottomActionBar';
-import { saveReport } from '../../store/reports/exportReport';
-import { useRunAction } from '../shared/actions/useRunAction';
-import { useExportReport } from './useExportReport';
-import { useReportRequest } from './useReportRequest';
+import { Button } from '../../../Components/controls/Button';
+import { ButtonRow, MIN_TEXT_BUTTON_WIDTH } from '../../../Components/controls/ButtonRow';
+import { showToast } from '../../../Components/feedback/Toast';
+import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
+import { saveReport } from '../../../store/reports/exportReport';
+import { useRunAction } from '../../shared/actions/useRunAction';
+import { useExportReport } from '../useExportReport';
+import { useReportRequest } from '../useReportRequest';
 
 export function ExportBar(): ReactElement {
   const runAction = useRunAction();
