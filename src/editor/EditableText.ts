@@ -1,4 +1,4 @@
-import { applyTextChanges, type TextChange } from './applyTextChanges';
+import { applyTextChanges, type TextChange } from '../engine/text/applyTextChanges';
 
 /** The number of characters on each side of an edit in which further edits are cheap. */
 const WINDOW_MARGIN = 4096;

@@ -1,6 +1,6 @@
 import type { Repair } from '../engine/json/repair/repairs';
 import type { ParseError, SourceRange } from '../engine/json/types';
-import type { TextChange } from './applyTextChanges';
+import type { TextChange } from '../engine/text/applyTextChanges';
 import type { EditorSyntax } from './messages';
 
 export type AnalysisQuery =

@@ -1,7 +1,7 @@
 import type { Repair } from '../engine/json/repair/repairs';
 import type { ParseError, SourceRange } from '../engine/json/types';
 import type { Colors } from '../theme/colors';
-import type { TextChange } from './applyTextChanges';
+import type { TextChange } from '../engine/text/applyTextChanges';
 
 /** `patch` is JSON that must also be an RFC 6902 document. `plain` is wrapped and unchecked. */
 export type EditorSyntax = 'json' | 'patch' | 'plain';

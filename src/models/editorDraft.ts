@@ -12,3 +12,10 @@ export type DraftAddress = { projectId: string; draftKey: DraftKey };
 
 /** Editor text that has not been saved. */
 export type EditorDraft = DraftAddress & { text: string };
+
+export function findByAddress<Entry extends DraftAddress>(
+  entries: Entry[],
+  { projectId, draftKey }: DraftAddress,
+): Entry | undefined {
+  return entries.find(entry => entry.projectId === projectId && entry.draftKey === draftKey);
+}

@@ -5,10 +5,10 @@ import { ReducedMotionProvider } from '../Components/accessibility/ReducedMotion
 import { DialogProvider } from '../Components/dialogs/DialogProvider';
 import { ErrorBoundary } from '../Components/feedback/ErrorBoundary';
 import { ToastHost } from '../Components/feedback/Toast';
-import { EditorSessionProvider } from '../pages/document/EditorSessionProvider';
 import { ForegroundJobOverlay } from '../pages/jobs/ForegroundJobOverlay';
 import { DraftPromptDialog } from '../pages/shared/drafts/DraftPromptDialog';
 import { DraftPromptProvider } from '../pages/shared/drafts/DraftPromptProvider';
+import { EditorSessionProvider } from '../pages/shared/editor/EditorSessionProvider';
 import { StartupGate } from '../pages/startup/StartupGate';
 import { storeDrafts } from '../store/drafts/storeDrafts';
 import { useAppDispatch } from '../store/hooks';

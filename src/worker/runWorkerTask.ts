@@ -3,6 +3,7 @@ import * as cacheTasks from './cacheTasks';
 import * as changeTasks from './changeTasks';
 import * as descriptionImportTasks from './descriptionImportTasks';
 import * as diffTasks from './diffTasks';
+import * as editTasks from './editTasks';
 import * as evidenceTasks from './evidenceTasks';
 import * as fieldTasks from './fieldTasks';
 import * as importTasks from './importTasks';
@@ -25,6 +26,7 @@ const WORKER_TASKS = {
   ...changeTasks,
   ...descriptionImportTasks,
   ...diffTasks,
+  ...editTasks,
   ...evidenceTasks,
   ...fieldTasks,
   ...importTasks,

@@ -1,7 +1,7 @@
 import { isolateHistory } from '@codemirror/commands';
 import type { EditorView } from '@codemirror/view';
 import type { Repair } from '../../engine/json/repair/repairs';
-import type { TextChange } from '../applyTextChanges';
+import type { TextChange } from '../../engine/text/applyTextChanges';
 import type { EditorSettings, PageMessage } from '../messages';
 import type { SourceRange } from '../../engine/json/types';
 import type { AnalysisRequest, AnalysisResponse, AnalysisResult } from '../analysisMessages';

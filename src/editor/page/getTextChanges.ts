@@ -1,5 +1,5 @@
 import type { ChangeSet } from '@codemirror/state';
-import type { TextChange } from '../applyTextChanges';
+import type { TextChange } from '../../engine/text/applyTextChanges';
 
 export function getTextChanges(changeSet: ChangeSet): TextChange[] {
   const changes: TextChange[] = [];

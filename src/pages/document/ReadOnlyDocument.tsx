@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { IconButton } from '../../Components/controls/IconButton';
 import type { DetailParams } from '../../store/state/navigationTypes';
 import { useCopyText } from '../shared/actions/useCopyText';
+import { TextEditor } from '../shared/editor/TextEditor';
 import { DetailFrame } from '../shared/frames/DetailFrame';
-import { DocumentEditor } from './DocumentEditor';
 
 type ReadOnlyDocumentProps = Omit<DetailParams['document'], 'source'> & {
   text: string;
@@ -28,7 +28,7 @@ export function ReadOnlyDocument({
         </>
       }
     >
-      <DocumentEditor
+      <TextEditor
         accessibilityLabel="Document text"
         text={text}
         revealRequest={reveal}

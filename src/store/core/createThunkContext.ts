@@ -9,6 +9,8 @@ export type ThunkContext = Services & {
   cleanupLock: CleanupLock;
   /** Runs writes one at a time, in the order of the calls. */
   writeQueue: Mutex;
+  /** Runs structured edits, Undo and Redo one at a time, in the order of the calls. */
+  editQueue: Mutex;
   /** Lets one task at a time send its schemas to the worker. */
   schemaTransferQueue: Mutex;
   /** Keeps the open project in the query cache. Resolves when its first read has ended. */
@@ -25,6 +27,7 @@ export function createThunkContext(services: Services): ThunkContext {
     database,
     cleanupLock: createCleanupLock(database),
     writeQueue: new Mutex(),
+    editQueue: new Mutex(),
     schemaTransferQueue: new Mutex(),
     workspaceSubscription: null,
     runningActions: new Set(),

@@ -4,6 +4,7 @@ import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { RootState } from '../core/types';
 import { addPayload } from '../payloads/addPayload';
 import { selectDraftText, setDraftText } from '../state/draftsSlice';
+import { addDocument, selectEditedDocument } from '../state/editedDocumentsSlice';
 import { replaceDetail, selectDetailEntries } from '../state/navigationSlice';
 import { selectWorkspace } from '../workspace/workspaceQuery';
 import { discardDrafts } from './discardDrafts';
@@ -24,8 +25,8 @@ function selectOpenEditorDraftKey(state: RootState): DraftKey | undefined {
 }
 
 /**
- * Adds an editor's text to the corpus of the open project. The editor, and whatever was typed
- * during the save, then belong to the added payload.
+ * Adds an editor's text to the corpus of the open project. The editor, its undo history and whatever
+ * was typed during the save then belong to the added payload.
  */
 export const addEditedPayload = createActionThunk(
   'drafts/addEditedPayload',
@@ -36,11 +37,14 @@ export const addEditedPayload = createActionThunk(
       .unwrap()
       .catch(rethrowFailure);
 
+    const addedAddress = { projectId, draftKey: getPayloadDraftKey(payload.id) };
+    const history = selectEditedDocument(getState(), draft)?.history;
+    if (history !== undefined) {
+      dispatch(addDocument({ ...addedAddress, history }));
+    }
     const latestText = selectDraftText(getState(), draft) ?? text;
     if (latestText !== text) {
-      dispatch(
-        setDraftText({ projectId, draftKey: getPayloadDraftKey(payload.id), text: latestText }),
-      );
+      dispatch(setDraftText({ ...addedAddress, text: latestText }));
     }
     if (selectOpenEditorDraftKey(getState()) === draftKey) {
       dispatch(replaceDetail({ kind: 'payloadEditor', payloadId: payload.id }));

@@ -1,5 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { DraftAddress, DraftKey, EditorDraft } from '../../models/editorDraft';
+import {
+  type DraftAddress,
+  type DraftKey,
+  type EditorDraft,
+  findByAddress,
+} from '../../models/editorDraft';
 import { clearAllProjectStates, clearProjectState } from './openProjectSlice';
 
 /** `isStored` is true while the Draft table holds this very text. */
@@ -7,18 +12,12 @@ type DraftEntry = EditorDraft & { isStored: boolean };
 
 const initialState: DraftEntry[] = [];
 
-function findEntry(entries: DraftEntry[], address: DraftAddress): DraftEntry | undefined {
-  return entries.find(
-    entry => entry.projectId === address.projectId && entry.draftKey === address.draftKey,
-  );
-}
-
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
     setDraftText(entries, { payload: draft }: PayloadAction<EditorDraft>) {
-      const entry = findEntry(entries, draft);
+      const entry = findByAddress(entries, draft);
       if (entry === undefined) {
         entries.push({ ...draft, isStored: false });
       } else {
@@ -29,13 +28,13 @@ export const draftsSlice = createSlice({
     /** Text in memory is never older than stored text, so it is kept. */
     addStoredDrafts(entries, { payload: drafts }: PayloadAction<EditorDraft[]>) {
       for (const draft of drafts) {
-        if (findEntry(entries, draft) === undefined) {
+        if (findByAddress(entries, draft) === undefined) {
           entries.push({ ...draft, isStored: true });
         }
       }
     },
     markDraftStored(entries, { payload: address }: PayloadAction<DraftAddress>) {
-      const entry = findEntry(entries, address);
+      const entry = findByAddress(entries, address);
       if (entry !== undefined) {
         entry.isStored = true;
       }
@@ -57,8 +56,9 @@ export const draftsSlice = createSlice({
       .addCase(clearAllProjectStates, () => initialState),
   selectors: {
     selectDrafts: entries => entries,
-    selectDraftText: (entries, address: DraftAddress) => findEntry(entries, address)?.text,
-    selectHasDraft: (entries, address: DraftAddress) => findEntry(entries, address) !== undefined,
+    selectDraftText: (entries, address: DraftAddress) => findByAddress(entries, address)?.text,
+    selectHasDraft: (entries, address: DraftAddress) =>
+      findByAddress(entries, address) !== undefined,
   },
 });
 

@@ -4,6 +4,7 @@ import { comparisonSlice } from './comparisonSlice';
 import { corpusSlice } from './corpusSlice';
 import { diffSlice } from './diffSlice';
 import { draftsSlice } from './draftsSlice';
+import { editedDocumentsSlice } from './editedDocumentsSlice';
 import { jobsSlice } from './jobsSlice';
 import { navigationSlice } from './navigationSlice';
 import { openedFilesSlice } from './openedFilesSlice';
@@ -22,6 +23,7 @@ export const rootReducer = combineSlices(
   corpusSlice,
   diffSlice,
   draftsSlice,
+  editedDocumentsSlice,
   jobsSlice,
   navigationSlice,
   openedFilesSlice,

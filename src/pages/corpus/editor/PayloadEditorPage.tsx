@@ -9,8 +9,8 @@ import { getPayloadDraftKey } from '../../../models/editorDraft';
 import type { Payload } from '../../../models/payload';
 import { contentTextQuery } from '../../../store/content/contentTextQuery';
 import type { DetailParams } from '../../../store/state/navigationTypes';
-import { DocumentEditor } from '../../document/DocumentEditor';
 import { useDraft } from '../../shared/drafts/useDraft';
+import { DraftEditor } from '../../shared/editor/DraftEditor';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useGoBack } from '../../shared/frames/useGoBack';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
@@ -48,9 +48,10 @@ export function PayloadEditorPage({
   const payload = usePayloads().find(candidate => candidate.id === payloadId);
   const draftKey = getPayloadDraftKey(payloadId);
   const query = useQuery(contentTextQuery, payload ? { sha256: payload.sha256 } : null);
-  const { submittedText, isSaving, saveText } = useSavePayload(payload, draftKey);
-  const savedText = query.status === 'ready' ? query.value : submittedText;
-  const { text, isUnsaved, setText } = useDraft(draftKey, savedText ?? '');
+  const { isSaving, saveText } = useSavePayload(payload, draftKey);
+  const savedText = query.status === 'ready' ? query.value : null;
+  const draft = useDraft(draftKey, payload ? savedText : '');
+  const { text, isUnsaved } = draft;
   const { openMenu, dialog } = usePayloadDialogs();
 
   // A draft whose payload is gone stays editable, and is saved as a new payload.
@@ -62,16 +63,15 @@ export function PayloadEditorPage({
     if (query.status === 'error') {
       return <QueryErrorState title="This payload could not be opened" query={query} />;
     }
-    if (payload !== undefined && savedText === null) {
+    if (!draft.isLoaded) {
       return <LoadingState label="Opening the payload" />;
     }
     return (
-      <DocumentEditor
+      <DraftEditor
         accessibilityLabel="Payload text"
         placeholder={payload === undefined ? 'Type or paste JSON' : undefined}
-        text={text}
+        draft={draft}
         revealRequest={reveal}
-        onChangeText={setText}
       />
     );
   }
@@ -84,7 +84,12 @@ export function PayloadEditorPage({
       subtitle={isSaved ? describeSavedPayload(payload) : unsavedSubtitle}
       buttons={
         !isSaved && (
-          <Button size="small" label="Save" isDisabled={isSaving} onPress={() => saveText(text)} />
+          <Button
+            size="small"
+            label="Save"
+            isDisabled={isSaving || !draft.isLoaded}
+            onPress={() => saveText(text)}
+          />
         )
       }
       iconButtons={

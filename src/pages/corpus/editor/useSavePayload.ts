@@ -8,8 +8,6 @@ import { useRunAction } from '../../shared/actions/useRunAction';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 
 type PayloadSaver = {
-  /** The text of the running or last successful save. The editor shows it until it is read back. */
-  submittedText: string | null;
   isSaving: boolean;
   saveText(text: string): Promise<void>;
 };
@@ -18,28 +16,22 @@ type PayloadSaver = {
 export function useSavePayload(payload: Payload | undefined, draftKey: DraftKey): PayloadSaver {
   const runAction = useRunAction();
   const projectId = useProjectId();
-  const [submittedText, setSubmittedText] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
 
-  async function addText(text: string): Promise<boolean> {
+  async function addText(text: string): Promise<void> {
     const result = await runAction(addEditedPayload({ projectId, draftKey, text }));
     if (result.ok) {
       showToast(`Added “${result.value.fileName}”`);
     }
-    return result.ok;
   }
 
   async function saveText(text: string): Promise<void> {
-    setSubmittedText(text);
     setIsSaving(true);
-    const isSaved = payload
-      ? (await runAction(savePayload({ projectId, payloadId: payload.id, text }))).ok
-      : await addText(text);
+    await (payload
+      ? runAction(savePayload({ projectId, payloadId: payload.id, text }))
+      : addText(text));
     setIsSaving(false);
-    if (!isSaved) {
-      setSubmittedText(null);
-    }
   }
 
-  return { submittedText, isSaving, saveText };
+  return { isSaving, saveText };
 }

@@ -1,14 +1,14 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
-import { JsonEditor, type RevealRequest } from '../../../Components/JsonEditor/JsonEditor';
+import type { RevealRequest } from '../../../Components/JsonEditor/JsonEditor';
 import { SIDE_LABELS } from '../../../models/labels';
 import { contentTextQuery } from '../../../store/content/contentTextQuery';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSchemaReveal } from '../../../store/state/navigationSlice';
-import { selectEditorFontSize } from '../../../store/state/settingsSlice';
 import { useLayout } from '../../../theme/useLayout';
 import { useDraft } from '../../shared/drafts/useDraft';
+import { DraftEditor } from '../../shared/editor/DraftEditor';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
 import { HideableView } from './HideableView';
@@ -36,7 +36,6 @@ function useRevealRequest(): RevealRequest | null {
 export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps): ReactElement {
   const { side, sha256, isLarge, compilation } = sideState;
   const { isCompact } = useLayout();
-  const fontSize = useAppSelector(selectEditorFontSize);
   const revealRequest = useRevealRequest();
   const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
   if (isVisible && !hasBeenVisible) {
@@ -44,14 +43,8 @@ export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps
   }
   const savedText = useQuery(contentTextQuery, hasBeenVisible && !isLarge ? { sha256 } : null);
 
-  // After a save the draft is gone before the new content is read. The editor keeps its text.
-  const [shownText, setShownText] = useState<string | null>(null);
-  const fallbackText = isLarge ? '' : shownText;
-  const baseText = savedText.status === 'ready' ? savedText.value : fallbackText;
-  const { text, isUnsaved, setText } = useDraft(`schema:${side}`, baseText ?? '');
-  if (baseText !== null && text !== shownText) {
-    setShownText(text);
-  }
+  const readText = savedText.status === 'ready' ? savedText.value : null;
+  const draft = useDraft(`schema:${side}`, isLarge ? '' : readText);
 
   const status = compilation.status === 'ready' ? compilation.value : null;
   const warningPointers = useMemo(
@@ -66,20 +59,18 @@ export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps
     if (savedText.status === 'error') {
       return <QueryErrorState title={`The ${side} could not be loaded`} query={savedText} />;
     }
-    if (baseText === null) {
+    if (!draft.isLoaded) {
       return <LoadingState label={`Loading the ${side}`} />;
     }
     const savedLabel = isCompact ? 'Saved' : `${formatFingerprintPrefix(sha256)} · Saved`;
     return (
-      <JsonEditor
+      <DraftEditor
         accessibilityLabel={`${SIDE_LABELS[side]} schema`}
-        text={text}
-        // A read-only editor gives up the focus, so keystrokes cannot reach the hidden side.
-        onChangeText={isVisible ? setText : undefined}
-        fontSize={fontSize}
+        draft={draft}
+        isVisible={isVisible}
         warningPointers={warningPointers}
-        revealRequest={isVisible ? revealRequest : null}
-        statusContent={isUnsaved ? 'Unsaved' : savedLabel}
+        revealRequest={revealRequest}
+        statusContent={draft.isUnsaved ? 'Unsaved' : savedLabel}
       />
     );
   }

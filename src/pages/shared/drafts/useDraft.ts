@@ -1,24 +1,91 @@
+import { useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
+import type { UndoHistory } from '../../../Components/JsonEditor/UndoHistory';
+import { canRedo, canUndo } from '../../../models/editHistory';
 import type { DraftKey } from '../../../models/editorDraft';
-import { discardDrafts } from '../../../store/drafts/discardDrafts';
+import {
+  type DocumentEdit,
+  editDocument,
+  runHistoryCommand,
+  setDocumentText,
+  trackDocument,
+} from '../../../store/drafts/editDocument';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectDraftText, setDraftText } from '../../../store/state/draftsSlice';
+import { selectDraftText } from '../../../store/state/draftsSlice';
+import {
+  closeDocument,
+  openDocument,
+  selectEditedDocument,
+} from '../../../store/state/editedDocumentsSlice';
+import { type ActionResult, settleAction } from '../actions/settleAction';
 import { useProjectId } from '../queries/workspaceHooks';
 
-type DraftEditor = { text: string; isUnsaved: boolean; setText(text: string): void };
+export type Draft = {
+  /** Empty until `isLoaded`. Nothing may be edited before then. */
+  text: string;
+  isLoaded: boolean;
+  isUnsaved: boolean;
+  /** True while an `applyEdit` has not finished. */
+  isEditing: boolean;
+  history: UndoHistory;
+  /** With `continuesStep`, Undo reverts this change together with the previous one. */
+  setText(text: string, continuesStep?: boolean): void;
+  /** Changes only the bytes that `edit` names, as one undo step. The caller shows a failure. */
+  applyEdit(edit: DocumentEdit): Promise<ActionResult<void>>;
+};
 
-/** An editor's text: its draft, or else `savedText`. Typing the saved text drops the draft. */
-export function useDraft(draftKey: DraftKey, savedText: string): DraftEditor {
+/**
+ * An editor's text: its draft, or else `savedText`, which is null while it is being read. Any edit
+ * that restores the saved text drops the draft.
+ */
+export function useDraft(draftKey: DraftKey, savedText: string | null): Draft {
   const dispatch = useAppDispatch();
   const projectId = useProjectId();
-  const draftText = useAppSelector(state => selectDraftText(state, { projectId, draftKey }));
+  const address = useMemo(() => ({ projectId, draftKey }), [projectId, draftKey]);
+  const draftText = useAppSelector(state => selectDraftText(state, address));
+  const history = useAppSelector(state => selectEditedDocument(state, address)?.history);
+  const [runningEditCount, setRunningEditCount] = useState(0);
 
-  function setText(text: string): void {
-    if (text === savedText) {
-      dispatch(discardDrafts({ projectId, draftKeys: [draftKey] }));
-    } else {
-      dispatch(setDraftText({ projectId, draftKey, text }));
+  // After a save the draft is gone before the new content is read. The editor keeps its text.
+  const [loadedAddress, setLoadedAddress] = useState(savedText === null ? null : address);
+  if (savedText !== null && loadedAddress !== address) {
+    setLoadedAddress(address);
+  }
+  const isLoaded = loadedAddress === address;
+  const text = isLoaded ? (draftText ?? savedText ?? history?.text ?? '') : '';
+
+  const openWithCurrentText = useEffectEvent(() => dispatch(openDocument({ ...address, text })));
+  useLayoutEffect(() => {
+    if (!isLoaded) {
+      return undefined;
     }
+    openWithCurrentText();
+    return () => void dispatch(closeDocument(address));
+  }, [dispatch, address, isLoaded]);
+  useLayoutEffect(() => {
+    if (isLoaded) {
+      dispatch(trackDocument(address, text, savedText));
+    }
+  }, [dispatch, address, isLoaded, text, savedText]);
+
+  async function applyEdit(edit: DocumentEdit): Promise<ActionResult<void>> {
+    setRunningEditCount(count => count + 1);
+    const result = await settleAction(dispatch, editDocument({ address, edit }));
+    setRunningEditCount(count => count - 1);
+    return result;
   }
 
-  return { text: draftText ?? savedText, isUnsaved: draftText !== undefined, setText };
+  return {
+    text,
+    isLoaded,
+    isUnsaved: draftText !== undefined,
+    isEditing: runningEditCount > 0,
+    history: {
+      canUndo: isLoaded && history !== undefined && canUndo(history),
+      canRedo: isLoaded && history !== undefined && canRedo(history),
+      undo: () => dispatch(runHistoryCommand({ address, command: 'undo' })),
+      redo: () => dispatch(runHistoryCommand({ address, command: 'redo' })),
+    },
+    setText: (newText, continuesStep) => dispatch(setDocumentText(address, newText, continuesStep)),
+    applyEdit,
+  };
 }

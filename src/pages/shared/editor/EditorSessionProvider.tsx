@@ -6,10 +6,13 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { createEditorSession, type EditorSession } from '../../Components/JsonEditor/EditorSession';
-import { useAppSelector } from '../../store/hooks';
-import { selectDetailEntries } from '../../store/state/navigationSlice';
-import { DetailContext } from '../shared/frames/DetailContext';
+import {
+  createEditorSession,
+  type EditorSession,
+} from '../../../Components/JsonEditor/EditorSession';
+import { useAppSelector } from '../../../store/hooks';
+import { selectDetailEntries } from '../../../store/state/navigationSlice';
+import { DetailContext } from '../frames/DetailContext';
 
 /** By the key of the detail. */
 const EditorSessionContext = createContext<Map<string, EditorSession> | null>(null);
@@ -33,18 +36,20 @@ export function EditorSessionProvider({ children }: { children: ReactNode }): Re
   return <EditorSessionContext value={sessions}>{children}</EditorSessionContext>;
 }
 
-/** The session of the detail in which it is called. */
+/** The session of the detail in which it is called. Outside a detail it ends with the caller. */
 export function useEditorSession(): EditorSession {
   const sessions = useContext(EditorSessionContext);
   const pageKey = useContext(DetailContext)?.pageKey;
-  if (sessions === null || pageKey === undefined) {
-    throw new Error(
-      'useEditorSession must be called in a DetailPage inside EditorSessionProvider.',
-    );
+  if (sessions === null) {
+    throw new Error('useEditorSession must be called inside EditorSessionProvider.');
   }
-  const [session] = useState(() => sessions.get(pageKey) ?? createEditorSession());
+  const [session] = useState(
+    () => (pageKey === undefined ? null : sessions.get(pageKey)) ?? createEditorSession(),
+  );
   useEffect(() => {
-    sessions.set(pageKey, session);
+    if (pageKey !== undefined) {
+      sessions.set(pageKey, session);
+    }
   }, [sessions, pageKey, session]);
   return session;
 }

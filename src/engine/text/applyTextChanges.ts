@@ -1,4 +1,4 @@
-import type { SourceRange } from '../engine/json/types';
+import type { SourceRange } from '../json/types';
 
 /** Replaces a range with `text`. */
 export type TextChange = SourceRange & { text: string };

@@ -1,0 +1,30 @@
+import { type ReactElement } from 'react';
+import { LazyView } from '../../../Components/layout/LazyView';
+import type { Draft } from '../drafts/useDraft';
+import { TextEditor, type TextEditorProps } from './TextEditor';
+
+type DraftEditorProps = Omit<TextEditorProps, 'text' | 'onChangeText' | 'history'> & {
+  /** It is loaded. */
+  draft: Draft;
+  isVisible?: boolean;
+};
+
+/** Edits a draft as text. The editor's page starts when it is first visible, and then stays. */
+export function DraftEditor({
+  draft,
+  isVisible = true,
+  revealRequest,
+  ...props
+}: DraftEditorProps): ReactElement {
+  return (
+    <LazyView isVisible={isVisible}>
+      <TextEditor
+        {...props}
+        text={draft.text}
+        // A read-only editor gives up the focus, so keystrokes cannot reach a hidden text.
+        onChangeText={isVisible ? draft.setText : undefined}
+        revealRequest={isVisible ? revealRequest : null}
+      />
+    </LazyView>
+  );
+}

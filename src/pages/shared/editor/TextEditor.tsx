@@ -1,0 +1,31 @@
+import { type ComponentProps, type ReactElement, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { JsonEditor } from '../../../Components/JsonEditor/JsonEditor';
+import { useAppSelector } from '../../../store/hooks';
+import { selectEditorFontSize } from '../../../store/state/settingsSlice';
+import { PAGE_PADDING, spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
+import { DetailContext } from '../frames/DetailContext';
+import { useEditorSession } from './EditorSessionProvider';
+
+export type TextEditorProps = Omit<ComponentProps<typeof JsonEditor>, 'fontSize' | 'session'>;
+
+/** A JsonEditor with the user's settings. In a detail page it has the page's margins. */
+export function TextEditor({ style, ...props }: TextEditorProps): ReactElement {
+  const { isCompact } = useLayout();
+  const isInDetail = useContext(DetailContext) !== null;
+  const fontSize = useAppSelector(selectEditorFontSize);
+  const session = useEditorSession();
+  return (
+    <JsonEditor
+      {...props}
+      session={session}
+      fontSize={fontSize}
+      style={[isInDetail && !isCompact && styles.card, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: PAGE_PADDING, marginBottom: spacing.md },
+});
