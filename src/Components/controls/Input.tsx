@@ -37,7 +37,11 @@ export function Input({
         cursorColor={colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, isMonospace && styles.monospace]}
+        style={[
+          styles.input,
+          isMonospace && styles.monospace,
+          inputProps.multiline && styles.multiline,
+        ]}
         {...inputProps}
       />
       {trailing}
@@ -68,6 +72,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     color: colors.text,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 15,
+  },
+  multiline: {
+    minHeight: 2 * MIN_TOUCH_SIZE,
+    maxHeight: 4 * MIN_TOUCH_SIZE,
+    textAlignVertical: 'top',
   },
   monospace: { fontFamily: FONT_FAMILIES.monospace },
 }));

@@ -28,7 +28,7 @@ function SummaryHeading({ summary }: { summary: ReviewSummary }): ReactElement {
   const details = formatOutcomeDetails(outcome.details);
   return (
     <View style={styles.heading}>
-      {appearance && <Tag {...appearance} />}
+      {appearance && outcome.kind !== 'not_checked' && <Tag {...appearance} />}
       <Text role="heading" variant="title">
         {outcome.headline}
       </Text>
