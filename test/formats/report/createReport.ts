@@ -31,8 +31,7 @@ export function createResult(overrides = {}) {
   };
 }
 
-/** Formats a whole report, with each result in a chunk of its own. */
-export function createReport(format, { results = [createResult()], run = {}, ...overrides } = {}) {
+export function createOverview({ results = [createResult()], run = {}, ...overrides } = {}) {
   const scopeCounts = countVerdicts(results.map(result => result.verdict));
   const unsupported = run.unsupported ?? { baseline: [], candidate: [] };
   const findings = {
@@ -46,7 +45,7 @@ export function createReport(format, { results = [createResult()], run = {}, ...
     outgoingBreakingIndexes: [],
     operationCounts: run.operationCounts ?? null,
   };
-  const summary = {
+  return {
     outcome: getOutcome({ counts: run.counts ?? scopeCounts, findings }),
     role: 'incoming',
     changes: [],
@@ -74,6 +73,11 @@ export function createReport(format, { results = [createResult()], run = {}, ...
     },
     ...overrides,
   };
+}
+
+/** Formats a whole report, with each result in a chunk of its own. */
+export function createReport(format, { results = [createResult()], ...overrides } = {}) {
+  const overview = createOverview({ results, ...overrides });
   const formatter = REPORT_FORMATTERS[format];
   const listedResults = results.filter(
     result => formatter.listsStablePayloads || result.verdict !== 'stable',
@@ -82,8 +86,8 @@ export function createReport(format, { results = [createResult()], run = {}, ...
     formatter.formatResults({
       results: [result],
       previousVerdict: listedResults[index - 1]?.verdict ?? null,
-      scopeCounts,
+      scopeCounts: overview.scopeCounts,
     }),
   );
-  return formatter.formatHeader(summary) + chunks.join('') + formatter.formatFooter(summary);
+  return formatter.formatHeader(overview) + chunks.join('') + formatter.formatFooter(overview);
 }

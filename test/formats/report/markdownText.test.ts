@@ -7,20 +7,9 @@ import {
 } from '../../../src/formats/report/markdownText';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import { createReport, createResult } from './createReport';
+import { SINGLE_LINE_USER_TEXT, USER_TEXT } from './userText';
 
 const markdown = new MarkdownIt({ html: true, linkify: true });
-
-const MARKUP_SAMPLES = [
-  ...['a|b', 'a\\|b', '|---|', '`', '``', '\\', '*', '**', '_', '~~', '#', '-', '>', '<', '1.'],
-  ...['[link](https://example.com)', '![image](x.png)', '<img src=x>', '<!--', '&amp;', '$x$'],
-  ...['https://example.com', 'www.example.com', 'a@example.com', '@octocat', '#12', 'GH-12'],
-  ...[':smile:', '[^1]', 'word', 'é', ' ', '    '],
-];
-const LINE_BREAK_SAMPLES = ['\n', '\r', '\n\n# Heading', '\u2028', '\0'];
-
-function createTextArbitrary(samples) {
-  return fc.array(fc.constantFrom(...samples), { minLength: 1 }).map(parts => parts.join(''));
-}
 
 /** Puts `text` in every position of a report that holds text from the user. */
 function parseReportWithText(text) {
@@ -48,13 +37,11 @@ function listMarkupTypes(tokens) {
   return tokens.map(token => token.type).filter(type => !['text', 'code_inline'].includes(type));
 }
 
-const userText = createTextArbitrary([...MARKUP_SAMPLES, ...LINE_BREAK_SAMPLES]);
-
 test('no user text adds or removes a cell, a link, an image, HTML or any other markup', () => {
   const expectedTypes = listMarkupTypes(parseReportWithText('word'));
 
   fc.assert(
-    fc.property(userText, text => {
+    fc.property(USER_TEXT, text => {
       expect(listMarkupTypes(parseReportWithText(text))).toEqual(expectedTypes);
     }),
     getPropertyParameters(300),
@@ -63,7 +50,7 @@ test('no user text adds or removes a cell, a link, an image, HTML or any other m
 
 test('whatever GitHub turns into a mention, a reference or an emoji stays inside code', () => {
   fc.assert(
-    fc.property(userText, text => {
+    fc.property(USER_TEXT, text => {
       const prose = parseReportWithText(text).filter(token => token.type === 'text');
       expect(prose.map(token => token.content).join('\n')).not.toMatch(/[@#$]|GH-|:smile:|example/);
     }),
@@ -73,7 +60,7 @@ test('whatever GitHub turns into a mention, a reference or an emoji stays inside
 
 test('a code span renders exactly the text that it was given', () => {
   fc.assert(
-    fc.property(createTextArbitrary(MARKUP_SAMPLES), text => {
+    fc.property(SINGLE_LINE_USER_TEXT, text => {
       // markdown-it strips a span of only spaces, which CommonMark leaves whole.
       fc.pre(text.trim() !== '');
       const [{ children }] = markdown.parseInline(formatCodeSpan(text), {});
@@ -109,7 +96,7 @@ test.each([
 
 test('a sentence at the start of a line is one paragraph without markup', () => {
   fc.assert(
-    fc.property(userText, text => {
+    fc.property(USER_TEXT, text => {
       fc.pre(text.trim() !== '');
       const tokens = markdown
         .parse(formatSentence(text), {})
@@ -122,7 +109,7 @@ test('a sentence at the start of a line is one paragraph without markup', () => 
 
 test('whatever GitHub would link in a sentence stays inside code', () => {
   fc.assert(
-    fc.property(userText, text => {
+    fc.property(USER_TEXT, text => {
       const [{ children }] = markdown.parseInline(formatSentence(text), {});
       const prose = children.filter(token => token.type === 'text').map(token => token.content);
       expect(prose.join('\n')).not.toMatch(/[@#$]|GH-\d|:smile:|example/);

@@ -6,6 +6,7 @@ import {
   MAX_PREVIEW_LENGTH,
   reportPreviewQuery,
 } from '../../../src/store/reports/reportPreviewQuery';
+import { replaceSchema } from '../../../src/store/schemas/editSchemas';
 import { getPayloadId, readQuery, startStoreWithProject } from '../../support/startStore';
 
 const ORDERS = {
@@ -152,4 +153,14 @@ test('a report says when a payload has more causes than a replay keeps', async (
   });
 
   expect(text).toContain('Some causes are missing: a replay keeps up to 1,000 for each payload.');
+});
+
+test('a stale report does not name a file that was imported after the run', async () => {
+  const { store, projectId, exportText } = await startReplayedProject();
+  const origin = { fileName: 'next.json', rootNames: [] };
+  await store
+    .dispatch(replaceSchema({ projectId, side: 'candidate', text: 'true', origin }))
+    .unwrap();
+
+  expect(JSON.parse(await exportText('json')).candidate.source).toBeNull();
 });
