@@ -1,3 +1,4 @@
+import { isResultAccepted } from '../models/acceptedFindings';
 import type { LatestReplay } from '../models/workspace';
 import type { Database } from './createDatabase';
 import { listCauses } from './replayCauseRepository';
@@ -13,9 +14,10 @@ export async function readLatestReplay(
     return null;
   }
   const runAddress = { projectId, runId: run.id };
-  const [results, causes] = await Promise.all([
-    listReplayResults(database, runAddress),
-    listCauses(database, runAddress),
-  ]);
-  return { run, results, ...causes };
+  const acceptedIndexes = new Set(run.findings.accepted?.entryIndexes);
+  const results = await listReplayResults(database, runAddress);
+  const acceptedResults = results.filter(result => isResultAccepted(result, acceptedIndexes));
+  acceptedResults.forEach(result => (result.isAccepted = true));
+  const acceptedPayloadIds = acceptedResults.map(({ payloadId }) => payloadId);
+  return { run, results, ...(await listCauses(database, runAddress, acceptedPayloadIds)) };
 }

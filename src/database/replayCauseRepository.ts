@@ -8,18 +8,27 @@ import type { RunAddress } from './replayRunRepository';
 const MAX_LISTED_CAUSES = 100;
 const ROWS_PER_CHUNK = 1000;
 
-/** The most frequent causes. */
+type CauseRow = { cause: string; payloadCount: number; acceptedCount: number; causeCount: number };
+
+/** The most frequent causes. Those whose payloads are all in `acceptedPayloadIds` come last. */
 export async function listCauses(
   database: Database,
   { projectId, runId }: RunAddress,
+  acceptedPayloadIds: string[],
 ): Promise<Pick<LatestReplay, 'causes' | 'causeCount'>> {
-  const rows = await database.runQuery<{ cause: string; payloadCount: number; causeCount: number }>(
-    `SELECT cause, count(*) AS payloadCount, count(*) OVER () AS causeCount FROM ReplayCause
-      WHERE projectId = ? AND runId = ? GROUP BY cause ORDER BY payloadCount DESC, cause LIMIT ?`,
-    [projectId, runId, MAX_LISTED_CAUSES],
+  const rows = await database.runQuery<CauseRow>(
+    `SELECT cause, count(*) AS payloadCount, count(*) OVER () AS causeCount,
+        sum(payloadId IN (SELECT value FROM json_each(?))) AS acceptedCount
+      FROM ReplayCause WHERE projectId = ? AND runId = ?
+      GROUP BY cause ORDER BY acceptedCount = payloadCount, payloadCount DESC, cause LIMIT ?`,
+    [JSON.stringify(acceptedPayloadIds), projectId, runId, MAX_LISTED_CAUSES],
   );
   return {
-    causes: rows.map(row => ({ ...JSON.parse(row.cause), payloadCount: row.payloadCount })),
+    causes: rows.map(({ cause, payloadCount, acceptedCount }) => ({
+      ...JSON.parse(cause),
+      payloadCount,
+      acceptedCount,
+    })),
     causeCount: rows.length === 0 ? 0 : rows[0].causeCount,
   };
 }

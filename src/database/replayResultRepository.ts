@@ -12,7 +12,7 @@ import { readJsonList } from './readJsonList';
 import type { RunAddress } from './replayRunRepository';
 
 export const REPLAY_RESULT_COLUMNS = `payloadId, fileName, payloadSha, encodedAssignment,
-  baselineValid, candidateValid, verdict, role, route, entryIndexes, carriedIndexes`;
+  baselineValid, candidateValid, verdict, role, route, entryIndexes, carriedIndexes, isAttributed`;
 
 const RESULTS_OF_RUN = 'ReplayResult WHERE projectId = ? AND runId = ?';
 
@@ -20,7 +20,7 @@ function encodeValidity(isValid: boolean | null): number | null {
   return isValid === null ? null : Number(isValid);
 }
 
-function selectValidity(column: string): string {
+function selectBoolean(column: string): string {
   return `json(CASE ${column} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
 }
 
@@ -32,8 +32,9 @@ export async function listReplayResults(
   const results = await readJsonList<ReplayResult>(database, {
     columns: REPLAY_RESULT_COLUMNS,
     conversions: {
-      baselineValid: selectValidity('baselineValid'),
-      candidateValid: selectValidity('candidateValid'),
+      baselineValid: selectBoolean('baselineValid'),
+      candidateValid: selectBoolean('candidateValid'),
+      isAttributed: selectBoolean('isAttributed'),
       route: 'json(route)',
       entryIndexes: 'json(entryIndexes)',
       carriedIndexes: 'json(carriedIndexes)',
@@ -115,7 +116,7 @@ export function buildInsertReplayResult(
 ): SqlStatement {
   return {
     sql: `INSERT INTO ReplayResult (projectId, runId, ${REPLAY_RESULT_COLUMNS}, evidence)
-      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     params: [
       projectId,
       runId,
@@ -130,6 +131,7 @@ export function buildInsertReplayResult(
       JSON.stringify(result.route),
       JSON.stringify(result.entryIndexes),
       JSON.stringify(result.carriedIndexes),
+      Number(result.isAttributed),
       evidenceJson,
     ],
   };

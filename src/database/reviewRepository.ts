@@ -1,6 +1,9 @@
 import { EMPTY_REVIEW, encodeReview, isReviewEmpty, type Review } from '../models/acceptance';
+import type { RatedChange, RunFindings } from '../models/replay';
 import type { SqlStatement } from '../services/SqlDriver';
 import type { Database } from './createDatabase';
+import { readJsonList } from './readJsonList';
+import type { RunAddress } from './replayRunRepository';
 
 /** An SQL expression for the `encodeReview` text of the project whose ID is parameter 1. */
 export const SELECT_ENCODED_REVIEW = `coalesce(
@@ -22,4 +25,28 @@ export function buildSetReview(projectId: string, review: Review): SqlStatement 
         sql: 'INSERT OR REPLACE INTO Review (projectId, review) VALUES (?, ?)',
         params: [projectId, encodeReview(review)],
       };
+}
+
+/** In the order of the diff's rows. It leaves out their words, which can have megabytes. */
+export function listRatedChanges(
+  database: Database,
+  { projectId, runId }: RunAddress,
+): Promise<RatedChange[]> {
+  const columns = ['identity', 'fingerprint', 'severity', 'payloadCount'];
+  return readJsonList(database, {
+    columns: columns.join(', '),
+    conversions: Object.fromEntries(columns.map(name => [name, `value ->> '${name}'`])),
+    source: 'json_each((SELECT changes FROM ReplayRun WHERE projectId = ? AND id = ?))',
+    params: [projectId, runId],
+  });
+}
+
+export function buildSetRunFindings(
+  { projectId, runId }: RunAddress,
+  findings: RunFindings,
+): SqlStatement {
+  return {
+    sql: 'UPDATE ReplayRun SET findings = ? WHERE projectId = ? AND id = ?',
+    params: [JSON.stringify(findings), projectId, runId],
+  };
 }

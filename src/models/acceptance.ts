@@ -1,4 +1,6 @@
 import type { ChangeIdentity, DiffRow } from '../engine/diff/rows/types';
+import type { Severity } from '../engine/diff/types';
+import { clipText } from '../engine/text/clipText';
 import { FailureError } from './failure';
 import { formatCount } from './formatCount';
 import type { ChangeSummary, ReplayRun } from './replay';
@@ -28,6 +30,26 @@ export type ChangeState =
   | { status: 'lapsed'; acceptance: Acceptance };
 
 const OPEN_STATE: ChangeState = { status: 'open' };
+
+/** In UTF-16 code units. A field can be a pointer that contains a key of megabytes. */
+const MAX_FIELD_LENGTH = 500;
+
+/** False for a row that cannot be accepted, because it stands for something that fails closed. */
+export function isRowChecked({ failClosedSide, isUnchecked }: DiffRow): boolean {
+  return failClosedSide === null && isUnchecked === undefined;
+}
+
+export function summarizeAcceptedChange(row: DiffRow, severity: Severity): AcceptedChange {
+  const { field, message, role, beforeText, afterText } = row;
+  return {
+    field: clipText(field, MAX_FIELD_LENGTH),
+    message,
+    severity,
+    role,
+    beforeText,
+    afterText,
+  };
+}
 
 export function isReviewEmpty({ acceptances, note }: Review): boolean {
   return acceptances.length === 0 && note === '';

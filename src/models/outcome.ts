@@ -1,5 +1,6 @@
 import type { SchemaSide } from '../engine/schema/types';
 import { joinWithAnd } from '../engine/text/joinWithAnd';
+import { describeAcceptedGroups, getOpenFindings, listAcceptedGroups } from './acceptedFindings';
 import { formatCount, formatQuantity } from './formatCount';
 import {
   type ChangeCounts,
@@ -12,12 +13,18 @@ import {
 export type OutcomeKind = 'not_checked' | 'breaking' | 'needs_review' | 'compatible';
 
 /** `coverage` is about the payloads that could not show a regression. */
-export type OutcomeTopic = 'payloads' | 'changes' | 'operations' | 'coverage';
+export type OutcomeTopic = 'payloads' | 'changes' | 'operations' | 'coverage' | 'acceptances';
 
 type OutcomeDetail = { topic: OutcomeTopic; sentence: string };
 
 /** `headline` and the sentences in `details` are text for users. */
-export type Outcome = { kind: OutcomeKind; headline: string; details: OutcomeDetail[] };
+export type Outcome = {
+  kind: OutcomeKind;
+  headline: string;
+  details: OutcomeDetail[];
+  /** Set when it would be worse, or would count more, without what the user has accepted. */
+  hasAcceptances?: true;
+};
 
 /** All that an outcome depends on. An earlier run or a snapshot keeps its outcome by storing this. */
 export type OutcomeInput = Pick<ReplayRun, 'counts' | 'findings'>;
@@ -127,10 +134,12 @@ function listBreakingRules(findings: RunFindings): Rule[] {
 }
 
 /** Beside incoming regressions it adds the total, which is the count of the verdict. */
-function describeOutgoingRegressions({ checkedCounts, outgoingCounts }: RunFindings): string {
+function describeOutgoingRegressions(findings: RunFindings): string {
+  const { checkedCounts, outgoingCounts, accepted } = findings;
+  const noun = accepted?.regressionCount ? 'open regression' : 'regression';
   const text = `${formatClause(outgoingCounts.regression, 'outgoing payload', 'fails', 'fail')} the candidate`;
   return checkedCounts.regression > outgoingCounts.regression
-    ? `${text} too, which makes ${formatQuantity(checkedCounts.regression, 'regression')}`
+    ? `${text} too, which makes ${formatQuantity(checkedCounts.regression, noun)}`
     : text;
 }
 
@@ -182,20 +191,37 @@ export function getOutcome({ counts, findings }: OutcomeInput): Outcome {
     ]);
     return { kind: 'not_checked', headline: 'Not checked: the candidate is empty', details };
   }
-  const breakingRules = listBreakingRules(findings).filter(([isMet]) => isMet);
-  const reviewRules = listReviewRules(findings).filter(([isMet]) => isMet);
+  const openFindings = getOpenFindings(findings);
+  const breakingRules = listBreakingRules(openFindings).filter(([isMet]) => isMet);
+  const reviewRules = listReviewRules(openFindings).filter(([isMet]) => isMet);
   const [mostSevere, ...others] = [...breakingRules, ...reviewRules];
-  const details = [
+  const acceptedGroups = listAcceptedGroups(findings.accepted);
+  const listDetails = (acceptedSentences: string[]): OutcomeDetail[] => [
     ...others.map(([, topic, text]) => ({ topic, sentence: `${text}.` })),
+    ...createDetails('acceptances', acceptedSentences),
     ...createDetails('payloads', describeRecovered(findings)),
     ...createDetails('coverage', describeCoverage(counts, findings)),
   ];
   if (mostSevere !== undefined) {
     const [, , headline] = mostSevere;
-    return { kind: breakingRules.length > 0 ? 'breaking' : 'needs_review', headline, details };
+    return {
+      kind: breakingRules.length > 0 ? 'breaking' : 'needs_review',
+      headline,
+      details: listDetails(describeAcceptedGroups('Already accepted', acceptedGroups)),
+      ...(acceptedGroups.length > 0 && { hasAcceptances: true }),
+    };
+  }
+  if (acceptedGroups.length > 0) {
+    const [{ count, text }, ...otherGroups] = acceptedGroups;
+    return {
+      kind: 'compatible',
+      headline: `${text}, ${count === 1 ? 'accepted' : 'all accepted'}`,
+      details: listDetails(describeAcceptedGroups('Also accepted', otherGroups)),
+      hasAcceptances: true,
+    };
   }
   const headline = changeCounts?.safe === 0 ? 'No changes to validation' : 'No breaking changes';
-  return { kind: 'compatible', headline, details };
+  return { kind: 'compatible', headline, details: listDetails([]) };
 }
 
 export function formatOutcomeDetails(details: OutcomeDetail[]): string {
@@ -213,6 +239,10 @@ const OUTCOME_LABELS: Record<OutcomeKind, string> = {
   compatible: 'Compatible',
 };
 
-export function getOutcomeLabel({ kind }: Outcome): string {
-  return OUTCOME_LABELS[kind];
+/** Accepted breaks still break, so their outcome never reads "Compatible". */
+export function getOutcomeLabel({
+  kind,
+  hasAcceptances,
+}: Pick<Outcome, 'kind' | 'hasAcceptances'>): string {
+  return kind === 'compatible' && hasAcceptances ? 'Nothing left to decide' : OUTCOME_LABELS[kind];
 }

@@ -82,6 +82,9 @@ export type ChangeSummary = Pick<
   payloadCount: number;
 } & Partial<ChangeIdentity>;
 
+/** What the outcome needs of a change. */
+export type RatedChange = Pick<ChangeSummary, keyof ChangeIdentity | 'severity' | 'payloadCount'>;
+
 export type IndexedChange = Omit<ChangeSummary, 'operationIndexes'> & { entryIndex: number };
 
 /** An operation as a run saw it. `severity` is that of its worst change, or null without one. */
@@ -89,6 +92,17 @@ export type RunOperation = ComparedOperation & { changeCount: number; severity: 
 
 /** `unexercised` counts the breaking changes that no payload exercises. */
 export type ChangeCounts = Record<Severity | 'unexercised', number>;
+
+export function countChanges(changes: RatedChange[]): ChangeCounts {
+  const listChanges = (severity: Severity): RatedChange[] =>
+    changes.filter(change => change.severity === severity);
+  return {
+    breaking: listChanges('breaking').length,
+    unexercised: listChanges('breaking').filter(change => change.payloadCount === 0).length,
+    review: listChanges('review').length,
+    safe: listChanges('safe').length,
+  };
+}
 
 type OutgoingCounts = {
   /** The regressions of payloads that are only outgoing. */
@@ -170,6 +184,10 @@ export type ReplayResult = Pick<PayloadReplay, 'baselineValid' | 'candidateValid
     role: Role;
     /** Null for a plain schema, and for a payload that matches no operation. */
     route: RouteSummary | null;
+    /** True when it has new errors, and the rows at `entryIndexes` account for all of them. */
+    isAttributed: boolean;
+    /** Set in the latest replay when it is attributed, and all of those rows are accepted. */
+    isAccepted?: true;
   };
 
 /** False when the payload's operation fails closed, so that its verdict is no finding. */
@@ -198,6 +216,9 @@ export type Evidence = Pick<PayloadReplay, 'errors' | 'omittedErrorCounts'> & {
 export type ReplayResultWithEvidence = ReplayResult & Evidence;
 
 export type CauseSummary = Cause & { payloadCount: number };
+
+/** `acceptedCount` counts the payloads whose result is accepted. */
+export type ListedCause = CauseSummary & { acceptedCount: number };
 
 export type ReplayFilter =
   | { kind: 'all' }

@@ -2,15 +2,15 @@ import type { SchemaSide } from '../engine/schema/types';
 import type { Review } from './acceptance';
 import type { Payload } from './payload';
 import type { Project } from './project';
-import type { CauseSummary, ReplayResult, ReplayRun } from './replay';
+import type { ListedCause, ReplayResult, ReplayRun } from './replay';
 import type { Schema } from './schema';
 
 export type LatestReplay = {
   run: ReplayRun;
   /** In the order of VERDICTS, then in corpus order. */
   results: ReplayResult[];
-  /** The most frequent causes of regressions, most frequent first. */
-  causes: CauseSummary[];
+  /** The most frequent causes of regressions, most frequent first. The accepted ones come last. */
+  causes: ListedCause[];
   /** The number of distinct causes, which can exceed `causes.length`. */
   causeCount: number;
 };

@@ -3,6 +3,7 @@ import { findDescriptions } from '../engine/api/loadSide';
 import type { PayloadAddress } from '../engine/api/types';
 import { encodeCause, findCauses } from '../engine/causes/findCauses';
 import { NO_IMPACT } from '../engine/diff/prepared/createRowImpactAnalyzer';
+import type { DiffRow } from '../engine/diff/rows/types';
 import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
 import { includeCauseExamples } from '../engine/replay/includeCauseExamples';
 import type { EvidenceError, PayloadReplay } from '../engine/replay/types';
@@ -63,6 +64,11 @@ function locateBodies(
   return { address, bodies };
 }
 
+/** A row of a parameter can concern a payload, but parameters are not replayed. */
+function canChangeVerdict({ category }: DiffRow): boolean {
+  return category !== 'parameters';
+}
+
 function replayEncodedPayload(pair: PreparedSchemaPair, payload: EncodedPayload): EncodedReplay {
   const { inspection } = payload;
   const address = getPayloadAddress(payload);
@@ -74,7 +80,7 @@ function replayEncodedPayload(pair: PreparedSchemaPair, payload: EncodedPayload)
     instance === undefined
       ? replayer.replayPayload(text, inspection)
       : replayer.replayInstance(instance, address);
-  const { errors, omittedErrorCounts, causeExamples, route = null, ...result } = replay;
+  const { errors, omittedErrorCounts, causeExamples, isAborted, route = null, ...result } = replay;
 
   const isAffected = result.verdict === 'recovered' || result.newErrorCount > 0;
   const impact =
@@ -96,6 +102,11 @@ function replayEncodedPayload(pair: PreparedSchemaPair, payload: EncodedPayload)
   return {
     ...result,
     ...impact,
+    isAttributed:
+      result.newErrorCount > 0 &&
+      !isAborted &&
+      !result.exceedsCauseLimit &&
+      impact.entryIndexes.some(index => canChangeVerdict(pair.getDiff().formatted.rows[index])),
     role: route?.role ?? pair.schemas.role ?? 'incoming',
     route,
     evidenceJson: JSON.stringify(evidence),

@@ -50,6 +50,7 @@ test('a cause counts each payload once, whatever the array indices', async () =>
       keyword: 'required',
       message: 'must have property "sku"',
       payloadCount: 2,
+      acceptedCount: 0,
     },
   ]);
 });

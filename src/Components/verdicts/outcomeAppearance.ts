@@ -1,6 +1,6 @@
 import type { Severity } from '../../engine/diff/types';
 import { SEVERITY_LABELS } from '../../models/labels';
-import type { OutcomeKind } from '../../models/outcome';
+import { getOutcomeLabel, type Outcome, type OutcomeKind } from '../../models/outcome';
 import type { Project } from '../../models/project';
 import type { Tone } from '../../theme/tones';
 import type { IconName } from '../primitives/Icon';
@@ -13,12 +13,22 @@ export const SEVERITY_APPEARANCE: Record<Severity, Appearance> = {
   safe: { label: SEVERITY_LABELS.safe, tone: 'success', icon: 'check-circle' },
 };
 
-export const OUTCOME_APPEARANCE: Record<OutcomeKind, Appearance> = {
-  not_checked: { label: 'Not checked', tone: 'neutral', icon: 'shield-alert-outline' },
-  breaking: SEVERITY_APPEARANCE.breaking,
-  needs_review: { ...SEVERITY_APPEARANCE.review, label: 'Needs review' },
-  compatible: { ...SEVERITY_APPEARANCE.safe, label: 'Compatible' },
+export const ACCEPTED_APPEARANCE: Appearance = {
+  label: 'Accepted',
+  tone: 'neutral',
+  icon: 'check',
 };
+
+const OUTCOME_STYLES: Record<OutcomeKind, Omit<Appearance, 'label'>> = {
+  not_checked: { tone: 'neutral', icon: 'shield-alert-outline' },
+  breaking: SEVERITY_APPEARANCE.breaking,
+  needs_review: SEVERITY_APPEARANCE.review,
+  compatible: SEVERITY_APPEARANCE.safe,
+};
+
+export function getOutcomeTag(outcome: Pick<Outcome, 'kind' | 'hasAcceptances'>): Appearance {
+  return { ...OUTCOME_STYLES[outcome.kind], label: getOutcomeLabel(outcome) };
+}
 
 const STALE_APPEARANCE: Appearance = {
   label: 'Stale',
@@ -34,5 +44,5 @@ export function getOutcomeAppearance({
   if (outcome === null) {
     return undefined;
   }
-  return replayStale ? STALE_APPEARANCE : OUTCOME_APPEARANCE[outcome.kind];
+  return replayStale ? STALE_APPEARANCE : getOutcomeTag(outcome);
 }

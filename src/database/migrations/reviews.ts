@@ -4,4 +4,5 @@ export const REVIEWS = [
     projectId TEXT PRIMARY KEY NOT NULL REFERENCES Project ON DELETE CASCADE,
     review TEXT NOT NULL -- JSON
   ) STRICT`,
+  `ALTER TABLE ReplayResult ADD COLUMN isAttributed INTEGER NOT NULL DEFAULT 0`,
 ];

@@ -140,6 +140,7 @@ function replaySelection(selection: SchemaSelection, instance: JsonValue): Paylo
     causeExamples:
       compared.causeExamples?.map(error => convertToEvidence(error, 'candidate', true)) ?? null,
     exceedsCauseLimit: compared.exceedsCauseLimit,
+    ...(candidateResult.isAborted && { isAborted: true }),
   };
 }
 

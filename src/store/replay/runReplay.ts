@@ -3,6 +3,8 @@ import { readInputRevision } from '../../database/projectRepository';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
 import { buildUpdateResultNames } from '../../database/replayResultRepository';
 import { buildPublishReplayRun, buildStageReplayRun } from '../../database/replayRunRepository';
+import { readReview } from '../../database/reviewRepository';
+import { applyReview } from '../../models/acceptedFindings';
 import { convertToFailure } from '../../models/failure';
 import type { VerdictCounts } from '../../models/replay';
 import { createActionThunk } from '../core/createAppThunk';
@@ -46,12 +48,15 @@ async function replayCorpus(api: ThunkApi, job: Job, projectId: string): Promise
   });
 
   const run = { id, finishedAt: clock.getIsoTimestamp(), ...summarizeRun(diff, results) };
-  await runWrite(api, () =>
-    job.commit([
-      ...buildPublishReplayRun(projectId, run, inputRevision),
+  await runWrite(api, async () => {
+    // The user can accept a change while the replay runs.
+    const review = await readReview(database, projectId);
+    const findings = applyReview(run.findings, run.changes, results, review);
+    await job.commit([
+      ...buildPublishReplayRun(projectId, { ...run, findings }, inputRevision),
       buildUpdateResultNames(projectId),
-    ]),
-  );
+    ]);
+  });
   if (selectOpenProjectId(api.getState()) === projectId) {
     api.dispatch(clearPayloadFilter());
   }

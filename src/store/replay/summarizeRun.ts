@@ -1,4 +1,4 @@
-import type { ComparedOperation, DiffRow, FormattedDiff } from '../../engine/diff/rows/types';
+import type { ComparedOperation, FormattedDiff, IdentifiedRow } from '../../engine/diff/rows/types';
 import type { Severity } from '../../engine/diff/types';
 import {
   concernsOnlySenders,
@@ -9,14 +9,14 @@ import {
   listExercisingPayloadIds,
 } from '../../models/diffImpact';
 import {
-  type ChangeCounts,
   type ChangeSummary,
+  countChanges,
   countVerdicts,
   isChecked,
   isRejectedByOldReaders,
   type OperationCounts,
-  type RunFindings,
   type ReplayResult,
+  type RunFindings,
   type RunOperation,
   type RunSummary,
 } from '../../models/replay';
@@ -25,11 +25,13 @@ import type { StagedResult } from './stageResults';
 
 const ASCENDING_SEVERITIES = [...SEVERITIES].reverse();
 
-function summarizeChanges(rows: DiffRow[], results: ReplayResult[]): ChangeSummary[] {
+function summarizeChanges(rows: IdentifiedRow[], results: ReplayResult[]): ChangeSummary[] {
   const impact = getDiffImpact(results);
   return rows.map((row, entryIndex) => {
     const entryImpact = impact[entryIndex];
     return {
+      identity: row.identity,
+      fingerprint: row.fingerprint,
       category: row.category,
       severity: getRowSeverity(row, entryImpact),
       direction: row.direction,
@@ -67,16 +69,6 @@ function summarizeOperations(
     }
   }
   return operations;
-}
-
-function countChanges(changes: ChangeSummary[]): ChangeCounts {
-  const breakingChanges = listChanges(changes, 'breaking');
-  return {
-    breaking: breakingChanges.length,
-    unexercised: breakingChanges.filter(change => change.payloadCount === 0).length,
-    review: listChanges(changes, 'review').length,
-    safe: listChanges(changes, 'safe').length,
-  };
 }
 
 function breaksReaders(change: ChangeSummary): boolean {

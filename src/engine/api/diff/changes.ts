@@ -4,7 +4,12 @@ import type { MessageKind, MessageRole, SchemaSide } from '../../schema/types';
 import type { ApiDescription, HttpExchange, Operation, RouteMiss, RouteResult } from '../types';
 import type { SchemaSite } from './types';
 
-export type RoutedPayload = { exchange: HttpExchange | undefined; routes: Sides<RouteResult> };
+export type RoutedPayload = {
+  exchange: HttpExchange | undefined;
+  routes: Sides<RouteResult>;
+  /** True when it is recovered or has a new error. */
+  isAffected: boolean;
+};
 
 /** The part of an operation that a change is about. */
 export type Subject = Pick<DiffRow, 'category' | 'field' | 'role' | 'sourcePointers'> & {
@@ -23,6 +28,12 @@ export type Finding = Pick<
 > & {
   key?: string;
   failClosedSide?: SchemaSide;
+  /** Replaces `key` and the subject's field in the row's identity, where they are not enough. */
+  part?: string;
+  /** For the row's fingerprint, where the texts are shortened or depend on an order. */
+  wholeValues?: Sides<string[]>;
+  /** For the row's fingerprint: a schema that only the candidate has. */
+  addedSchema?: { messageKind: MessageKind; pointer: string };
   /** Whether the change breaks or recovers a payload. `isCarried` is the subject's answer. */
   affects?: (payload: RoutedPayload, isCarried: boolean) => boolean;
 };

@@ -4,7 +4,7 @@ import type { SchemaSide } from '../../schema/types';
 import { matchesRange } from '../mediaTypes';
 import { findMemberPointer, SCHEMA_KEYWORDS } from '../reading/readContents';
 import type { Content, Located } from '../types';
-import { locateMember, type MessageContext, type Subject } from './changes';
+import { locateMember, type MessageContext, type RoutedPayload, type Subject } from './changes';
 import { compareMediaTypes } from './compareMediaTypes';
 import { compareSchemaPresence } from './compareSchemaPresence';
 import { compareEncodings } from './formFields';
@@ -33,6 +33,13 @@ function findSwaggerList(
     : { pointer: appendToken(owner.pointer, keyword), isDeclared: true };
 }
 
+/** While only one side has a schema for a body, nothing else can change that body's verdict. */
+function isAffectedBody({ routes, isAffected }: RoutedPayload, isCarried: boolean): boolean {
+  const hasSchema = mapSides(routes, result => result.ok && result.route.schemaPointer !== null);
+  const isRouted = SIDES.every(side => routes[side].ok);
+  return isAffected && isCarried && isRouted && hasSchema.baseline !== hasSchema.candidate;
+}
+
 function compareSchemas(context: MessageContext, pair: Sides<Content>, subject: Subject): void {
   const { messageKind, role, statuses } = context;
   for (const keyword of SCHEMA_KEYWORDS) {
@@ -50,7 +57,8 @@ function compareSchemas(context: MessageContext, pair: Sides<Content>, subject: 
         isText: TEXT_MEDIA_TYPE.test(mediaTypes.candidate),
       });
     } else {
-      context.addChange(subject, compareSchemaPresence(context, schemaPointers, keyword));
+      const finding = compareSchemaPresence(context, schemaPointers, keyword);
+      context.addChange(subject, finding && { ...finding, affects: isAffectedBody });
     }
   }
 }

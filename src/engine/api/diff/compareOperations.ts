@@ -18,9 +18,10 @@ import {
   type FaultLister,
 } from './faults';
 import { createRow, groupChanges, listChangeUses } from './mergeChanges';
+import type { OperationComparison } from './OperationComparison';
 import { getLatest, isOnBothSides, pairItems } from './pairItems';
 import { pairSecuritySchemes } from './securitySchemes';
-import type { OperationComparison, SchemaSite } from './types';
+import type { SchemaSite } from './types';
 
 /** A prefix can move between the base path and the paths without a client noticing. */
 function getAddressKey(operation: Operation): string | null {
@@ -107,6 +108,7 @@ export function compareOperations(
     operationPairs,
     sites,
     rows: groups.map(group => createRow(group, operations)),
+    rowChanges: groups,
     rowUses: groups.map(listChangeUses),
     findImpact: createImpactFinder(operationPairs, groups),
   };

@@ -140,9 +140,13 @@ export function compareParameters(
       location: statuses === null ? noun : `${statuses.candidate} ${noun}`,
       isCarriedBy: payload => isSentWith(payload, pair.baseline ?? parameter),
     };
+    const part = getIdentity(
+      pair.baseline ?? parameter,
+      operations[pair.baseline ? 'baseline' : 'candidate'],
+    );
     for (const finding of listFindings(context, pair, subject)) {
       if (finding !== null) {
-        context.addChange(subject, { ...finding, key: parameter.name });
+        context.addChange(subject, { ...finding, key: parameter.name, part });
       }
     }
   }

@@ -26,7 +26,7 @@ function allowsEverything(schema: JsonValue | undefined): boolean {
 
 /** Reports a schema that only one side has. Without a schema, any value is allowed. */
 export function compareSchemaPresence(
-  { descriptions, role }: MessageContext,
+  { descriptions, messageKind, role }: MessageContext,
   schemaPointers: Sides<string | null>,
   keyword: string,
 ): Finding | null {
@@ -44,5 +44,6 @@ export function compareSchemaPresence(
     keyword,
     beforeText: isAdded ? null : 'a schema',
     afterText: isAdded ? 'a schema' : null,
+    addedSchema: isAdded ? { messageKind, pointer } : undefined,
   };
 }

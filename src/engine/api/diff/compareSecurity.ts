@@ -1,7 +1,13 @@
 import { mapSides, type Sides } from '../../schema/comparison/sides';
 import { clipText } from '../../text/clipText';
 import type { Security } from '../types';
-import { locateMember, type Rule, type OperationContext, type Subject } from './changes';
+import {
+  type Finding,
+  locateMember,
+  type OperationContext,
+  type Rule,
+  type Subject,
+} from './changes';
 
 /** The scopes of each scheme that a client needs together. An empty one needs no credentials. */
 type Requirement = Map<string, string[]>;
@@ -79,10 +85,20 @@ function formatRejection(credentials: Requirement, requirements: Requirement[]):
     : `Now needs ${formatSchemeNames(moreSchemes)} together`;
 }
 
-function listRules({ baseline, candidate }: Sides<Requirement[]>): Rule[] {
+/** Equal requirements have equal texts, whatever the order of their schemes and scopes. */
+function encodeRequirement(requirement: Requirement): string {
+  const schemes = Array.from(requirement, ([name, scopes]) => [name, ...scopes.slice().sort()]);
+  return JSON.stringify(schemes.sort());
+}
+
+function listRules({
+  baseline,
+  candidate,
+}: Sides<Requirement[]>): (Rule & Pick<Finding, 'part'>)[] {
   const rejected = baseline.filter(credentials => !isAccepted(credentials, candidate));
   if (rejected.length > 0) {
     return rejected.map(credentials => ({
+      part: encodeRequirement(credentials),
       severity: 'breaking',
       direction: null,
       message: clipText(formatRejection(credentials, candidate), MAX_TEXT_LENGTH),
@@ -103,6 +119,7 @@ function listRules({ baseline, candidate }: Sides<Requirement[]>): Rule[] {
     );
   if (baseline.some(isDropped)) {
     return baseline.filter(isDropped).map(credentials => ({
+      part: encodeRequirement(credentials),
       severity: 'review',
       direction: null,
       message: clipText(`No longer reads ${formatSchemeNames(credentials)}`, MAX_TEXT_LENGTH),
@@ -110,6 +127,7 @@ function listRules({ baseline, candidate }: Sides<Requirement[]>): Rule[] {
     }));
   }
   return added.map(credentials => ({
+    part: encodeRequirement(credentials),
     severity: 'safe',
     direction: null,
     message: baseline.some(requirement => hasSchemes(requirement, credentials))
@@ -137,6 +155,7 @@ export function compareSecurity(context: OperationContext, newNames: Map<string,
         keyword: 'security',
         beforeText: formatRequirements(listRequirements(securities.baseline)),
         afterText: formatRequirements(requirements.candidate),
+        wholeValues: mapSides(requirements, list => list.map(encodeRequirement)),
       },
     );
   }

@@ -32,9 +32,10 @@ function compareBasePaths(operations: Sides<Operation>): Finding | null {
   }
   // A description without servers does not say where the API is.
   const isDeclared = SIDES.every(side => operations[side].servers[0].pointer !== '');
-  const texts = mapSides(operations, ({ servers }) =>
-    formatList(servers.map(({ basePath }) => basePath || '/')),
+  const basePaths = mapSides(operations, ({ servers }) =>
+    servers.map(({ basePath }) => basePath || '/'),
   );
+  const texts = mapSides(basePaths, formatList);
   return {
     severity: keptCount === 0 && isDeclared ? 'breaking' : 'review',
     direction: null,
@@ -44,6 +45,7 @@ function compareBasePaths(operations: Sides<Operation>): Finding | null {
     key: 'basePath',
     beforeText: texts.baseline,
     afterText: texts.candidate,
+    wholeValues: basePaths,
     affects: createMissTest('operation'),
   };
 }
@@ -71,6 +73,7 @@ function compareOrigins(
     key: noun,
     beforeText: formatList(baseline),
     afterText: formatList(candidate),
+    wholeValues: { baseline, candidate },
   };
 }
 

@@ -2,7 +2,7 @@ import { getOrInsert } from '../../collections';
 import { SIDES, type Sides } from '../../schema/comparison/sides';
 import type { Operation, RouteResult } from '../types';
 import type { OperationChange } from './changes';
-import type { OperationComparison } from './types';
+import type { OperationComparison } from './OperationComparison';
 
 type RowChange = OperationChange & { rowIndex: number };
 
@@ -25,8 +25,8 @@ export function createImpactFinder(
     }
   });
 
-  return ({ exchange }, routes) => {
-    const payload = { exchange, routes };
+  return ({ exchange }, routes, isAffected = false) => {
+    const payload = { exchange, routes, isAffected };
     const entryIndexes = new Set<number>();
     const carriedIndexes = new Set<number>();
     const changes = SIDES.flatMap(side => changesByOperation.get(getOperation(routes[side])) ?? []);

@@ -1,5 +1,6 @@
 import { getMessageRole } from '../../api/createRouter';
-import type { OperationComparison, SchemaSite } from '../../api/diff/types';
+import type { OperationComparison } from '../../api/diff/OperationComparison';
+import type { SchemaSite } from '../../api/diff/types';
 import type { LoadedDescription } from '../../api/loadDescription';
 import { getOrInsert } from '../../collections';
 import { createBreakTest } from '../../counterexamples/createBreakTest';

@@ -14,7 +14,7 @@ export function rateUnusedRow(row: DiffRow): DiffRow {
 
 function createComponentRow(
   { name, schemaPointers }: ComponentPair,
-  wording: Pick<DiffRow, 'message' | 'consequence' | 'beforeText'>,
+  wording: Pick<DiffRow, 'message' | 'consequence' | 'beforeText' | 'isUnchecked'>,
 ): DiffRow {
   return rateUnusedRow({
     category: 'type',
@@ -50,6 +50,7 @@ export function listComponentRows({ removed, faulty }: UnusedComponents): DiffRo
       message: 'Edited, but not compared',
       consequence: 'It fails closed, so the effect of the edit is unknown.',
       beforeText: null,
+      isUnchecked: true,
     }),
   );
   return removedRows.concat(faultyRows);

@@ -1,4 +1,5 @@
-import type { OperationComparison, SchemaSite } from '../../api/diff/types';
+import type { OperationComparison } from '../../api/diff/OperationComparison';
+import type { SchemaSite } from '../../api/diff/types';
 import type { Assignment, PayloadAddress } from '../../api/types';
 import { parseCorpus, type CorpusPayload } from '../../counterexamples/listAttempts';
 import type { SchemaPairNode } from '../../schema/comparison/types';

@@ -1,4 +1,5 @@
-import type { OperationComparison, SchemaSite } from '../../api/diff/types';
+import type { OperationComparison } from '../../api/diff/OperationComparison';
+import type { SchemaSite } from '../../api/diff/types';
 import { findRoutes } from '../../api/findRoutes';
 import type { LoadedDescription } from '../../api/loadDescription';
 import { isJsonMediaType, JSON_MEDIA_TYPE, matchesRange } from '../../api/mediaTypes';
@@ -7,6 +8,9 @@ import { listSortedIndexes } from '../../collections';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { memoize } from '../../memoize';
 import type { Sides } from '../../schema/comparison/sides';
+import { describeOperationRows } from '../identity/describeOperationRows';
+import { describeSchemaRows } from '../identity/describeSchemaRows';
+import { identifyRows } from '../identity/identifyRows';
 import { listSchemaRows, type SchemaRows } from '../rows/listSchemaRows';
 import { markUnchecked } from '../rows/markUnchecked';
 import type { DiffRow, PayloadImpact } from '../rows/types';
@@ -87,7 +91,11 @@ export function prepareApiDiff(
   const locatedRows = locateRows(groups, schemaRows, listUses).map(row =>
     hasUncheckedUse(row) ? markUnchecked(row, 'an operation that it reaches fails closed') : row,
   );
-  const rows = operationRows.concat(componentRows, locatedRows);
+  const rows = identifyRows(operationRows.concat(componentRows, locatedRows), [
+    ...describeOperationRows(descriptions, operationComparison.rowChanges),
+    ...componentRows.map(row => ({ locations: [`component ${row.key}`], values: [] })),
+    ...describeSchemaRows(schemaRows),
+  ]);
   const getRootFinder = memoize(() => createRootFinder(descriptions, groups));
   const analyzers = groups.map(({ comparison }, groupIndex) =>
     memoize(() => createRowImpactAnalyzer(comparison, schemaRows, groupIndex)),
@@ -99,12 +107,16 @@ export function prepareApiDiff(
   );
 
   /** A payload that is assigned to a removed component has the row of that removal. */
-  function findRoutingImpact(address: PayloadAddress, routes: Sides<RouteResult>): PayloadImpact {
+  function findRoutingImpact(
+    address: PayloadAddress,
+    routes: Sides<RouteResult>,
+    isAffected: boolean,
+  ): PayloadImpact {
     const { assignment } = address;
     const index =
       assignment?.kind === 'component' ? removalIndexesByName.get(assignment.name) : undefined;
     return index === undefined
-      ? findImpact(address, routes)
+      ? findImpact(address, routes, isAffected)
       : { entryIndexes: [index], carriedIndexes: [index] };
   }
 
@@ -119,7 +131,7 @@ export function prepareApiDiff(
     analyzeImpact: (instance, address, isAffected = true) => {
       const routes = findRoutes(descriptions, address);
       const root = getRootFinder()(routes);
-      const ofOperation = findRoutingImpact(address, routes);
+      const ofOperation = findRoutingImpact(address, routes, isAffected);
       const ofSchema = root
         ? analyzers[root.groupIndex]()(instance, isAffected, root.rootPair)
         : NO_IMPACT;

@@ -9,6 +9,8 @@ import type { JsonValue } from '../../json/types';
 import { memoize } from '../../memoize';
 import type { Role, SchemaSide } from '../../schema/types';
 import type { SchemaComparison } from '../compareRoots';
+import { describeSchemaRows } from '../identity/describeSchemaRows';
+import { identifyRows } from '../identity/identifyRows';
 import type { ComparisonUse } from '../rows/ComparisonUse';
 import { listPlainUses, listSchemaRows } from '../rows/listSchemaRows';
 import type { PayloadImpact } from '../rows/types';
@@ -70,7 +72,7 @@ export function preparePlainDiff(
     formatted: {
       outcome: rows.length > 0 ? { kind: 'different' } : diff.outcome,
       failClosedSides: diff.failClosedSides,
-      rows,
+      rows: identifyRows(rows, describeSchemaRows(schemaRows)),
       isCandidateEmpty,
       operations: null,
     },

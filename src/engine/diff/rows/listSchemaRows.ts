@@ -18,6 +18,8 @@ export type SchemaRows = {
   rowIndexes: number[][];
   /** By row index. */
   rowSources: RowSource[][];
+  /** By row index. */
+  rowOccurrences: ChangeOccurrence[][];
 };
 
 /** Equal for the same change in every use, even if a property is required in only one of them. */
@@ -69,5 +71,5 @@ export function listSchemaRows(uses: ComparisonUse[]): SchemaRows {
       entryIndexes.forEach(entryIndex => (rowIndexes[useIndex][entryIndex] = rowIndex));
     }
   });
-  return { rows: groups.map(createSchemaRow), rowIndexes, rowSources };
+  return { rows: groups.map(createSchemaRow), rowIndexes, rowSources, rowOccurrences: groups };
 }

@@ -36,6 +36,8 @@ export type DiffRow = {
   isUnproven?: true;
   /** Set for a keyword that its draft ignores beside `$ref`, so that no payload can show it. */
   isIgnored?: true;
+  /** Set when it is listed because a part fails closed. Such a row cannot be accepted. */
+  isUnchecked?: true;
   /** Set when all or some of the bodies that it changes are not JSON, and so are never replayed. */
   nonJsonBodies?: 'all' | 'some';
 };
@@ -48,6 +50,8 @@ export type ChangeIdentity = {
   fingerprint: string;
 };
 
+export type IdentifiedRow = DiffRow & ChangeIdentity;
+
 /** An operation of either version. */
 export type ComparedOperation = OperationName & {
   presence: 'both' | 'added' | 'removed';
@@ -57,7 +61,7 @@ export type ComparedOperation = OperationName & {
 
 /** The index of a row is the `entryIndex` that impacts and counterexamples refer to. */
 export type FormattedDiff = Omit<SchemaDiff, 'entries'> & {
-  rows: DiffRow[];
+  rows: IdentifiedRow[];
   isCandidateEmpty: boolean;
   /** Null unless both sides are API descriptions. */
   operations: ComparedOperation[] | null;

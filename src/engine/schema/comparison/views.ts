@@ -6,13 +6,22 @@ import type { ComparedSchema } from './createComparedSchema';
 import { getOtherSide, mapSides, SIDES, type Sides } from './sides';
 import type { KeywordSlot, SchemaView } from './types';
 
-export function createView(schema: ComparedSchema, node: SchemaNode): SchemaView {
-  const owners: SchemaView['owners'] = Object.create(null);
+/** Lists the keywords of `node` whose changes the diff reports. */
+export function listComparedKeywords(node: SchemaNode): string[] {
+  const keywords: string[] = [];
   for (const keyword in node.schema as JsonObject) {
     const definition = node.resource.dialect[keyword];
     if (definition && 'compare' in definition && getKeywordValue(node, keyword) !== undefined) {
-      owners[keyword] = node;
+      keywords.push(keyword);
     }
+  }
+  return keywords;
+}
+
+export function createView(schema: ComparedSchema, node: SchemaNode): SchemaView {
+  const owners: SchemaView['owners'] = Object.create(null);
+  for (const keyword of listComparedKeywords(node)) {
+    owners[keyword] = node;
   }
   return { schema, node, owners };
 }

@@ -5,28 +5,50 @@ import { Row } from '../../../Components/layout/Row';
 import { Icon } from '../../../Components/primitives/Icon';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
+import { ACCEPTED_APPEARANCE } from '../../../Components/verdicts/outcomeAppearance';
 import type { Cause } from '../../../engine/causes/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { formatCause } from '../../../models/labels';
-import type { CauseSummary } from '../../../models/replay';
+import type { ListedCause } from '../../../models/replay';
 import { spacing } from '../../../theme/metrics';
 import { CauseText } from './CauseText';
-import type { CauseGroup } from './groupCauses';
+import { type CauseCounts, type CauseGroup, isCauseAccepted } from './groupCauses';
 
-type CauseRowProps = { summary: CauseSummary; isNested?: boolean; onSelect(cause: Cause): void };
+type CauseRowProps = { summary: ListedCause; isNested?: boolean; onSelect(cause: Cause): void };
 
-function formatLabel(cause: Cause, payloadCount: number): string {
-  return `${formatCause(cause)}: ${formatQuantity(payloadCount, 'payload')}`;
+/** When only some of the payloads are accepted, the others have a change that is still open. */
+function describeAcceptance(counts: CauseCounts): string {
+  return isCauseAccepted(counts) ? 'accepted' : `${formatCount(counts.acceptedCount)} accepted`;
+}
+
+function formatLabel(cause: Cause, counts: CauseCounts): string {
+  const label = `${formatCause(cause)}: ${formatQuantity(counts.payloadCount, 'payload')}`;
+  return counts.acceptedCount > 0 ? `${label}, ${describeAcceptance(counts)}` : label;
+}
+
+function CauseCount({ counts }: { counts: CauseCounts }): ReactElement {
+  const label = formatCount(counts.payloadCount);
+  return (
+    <View style={styles.count}>
+      {isCauseAccepted(counts) ? (
+        <Tag {...ACCEPTED_APPEARANCE} label={label} />
+      ) : (
+        <Tag tone="danger" label={label} />
+      )}
+      {counts.acceptedCount > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {describeAcceptance(counts)}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 function CauseRow({ summary, isNested, onSelect }: CauseRowProps): ReactElement {
-  const { payloadCount, ...cause } = summary;
+  const { payloadCount, acceptedCount, ...cause } = summary;
+  const counts = { payloadCount, acceptedCount };
   return (
-    <Row
-      accessibilityLabel={formatLabel(cause, payloadCount)}
-      hasChevron
-      onPress={() => onSelect(cause)}
-    >
+    <Row accessibilityLabel={formatLabel(cause, counts)} hasChevron onPress={() => onSelect(cause)}>
       {isNested ? (
         <Text variant="caption" style={styles.route}>
           {formatWrappablePointer(cause.routeLabel ?? '')}
@@ -34,7 +56,7 @@ function CauseRow({ summary, isNested, onSelect }: CauseRowProps): ReactElement 
       ) : (
         <CauseText cause={cause} />
       )}
-      <Tag tone="danger" label={formatCount(payloadCount)} />
+      <CauseCount counts={counts} />
     </Row>
   );
 }
@@ -44,7 +66,7 @@ type CauseGroupRowsProps = { group: CauseGroup; onSelect(cause: Cause): void };
 /** A cause in several bodies expands to them, because each has its own schema and its own patch. */
 export function CauseGroupRows({ group, onSelect }: CauseGroupRowsProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { members, payloadCount } = group;
+  const { members } = group;
   if (members.length === 1) {
     return <CauseRow summary={members[0]} onSelect={onSelect} />;
   }
@@ -55,12 +77,12 @@ export function CauseGroupRows({ group, onSelect }: CauseGroupRowsProps): ReactE
   return (
     <View>
       <Row
-        accessibilityLabel={formatLabel(cause, payloadCount)}
+        accessibilityLabel={formatLabel(cause, group)}
         isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <CauseText cause={cause} />
-        <Tag tone="danger" label={formatCount(payloadCount)} />
+        <CauseCount counts={group} />
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />
       </Row>
       {isExpanded &&
@@ -71,4 +93,7 @@ export function CauseGroupRows({ group, onSelect }: CauseGroupRowsProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ route: { flex: 1, paddingLeft: spacing.md } });
+const styles = StyleSheet.create({
+  route: { flex: 1, paddingLeft: spacing.md },
+  count: { alignItems: 'flex-end', gap: spacing.xxs },
+});

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatRelativeTime } from '../../../Components/formatters/formatTime';
 import { Card } from '../../../Components/layout/Card';
 import { ListRow } from '../../../Components/layout/ListRow';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
-import { OUTCOME_APPEARANCE } from '../../../Components/verdicts/outcomeAppearance';
+import { getOutcomeTag } from '../../../Components/verdicts/outcomeAppearance';
 import { VerdictBar } from '../../../Components/verdicts/VerdictBar';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { describeTrafficCoverage } from '../../../models/labels';
@@ -17,14 +17,22 @@ import { showDetail, showLinkedSection, showSchema } from '../../../store/state/
 import { spacing } from '../../../theme/metrics';
 import { getFollowUp } from './getFollowUp';
 
-export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay }): ReactElement {
+/** `children` are further rows, which precede the one about traffic. */
+type SummaryCardProps = { replay: LatestReplay; children?: ReactNode };
+
+export function SummaryCard({
+  replay: { run, results },
+  children,
+}: SummaryCardProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { kind, headline, details } = getOutcome(run);
+  const outcome = getOutcome(run);
+  const { kind, headline, details } = outcome;
   const followUp = getFollowUp(run);
   const { checkedCounts, operationCounts } = run.findings;
   // A detail is shown in the row of its topic, and below the bar when that row is absent.
   const hasRow: Record<OutcomeTopic, boolean> = {
     payloads: false,
+    acceptances: false,
     changes: followUp?.target === 'diff',
     operations: true,
     coverage: operationCounts !== null,
@@ -39,7 +47,7 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
   return (
     <Card>
       <View style={styles.summary}>
-        {kind !== 'not_checked' && <Tag {...OUTCOME_APPEARANCE[kind]} />}
+        {kind !== 'not_checked' && <Tag {...getOutcomeTag(outcome)} />}
         <Text role="heading" variant="title">
           {headline}
         </Text>
@@ -76,6 +84,7 @@ export function SummaryCard({ replay: { run, results } }: { replay: LatestReplay
           }
         />
       )}
+      {children}
       {operationCounts !== null && (
         <ListRow
           icon="radar"

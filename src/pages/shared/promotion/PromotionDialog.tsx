@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { Banner } from '../../../Components/feedback/Banner';
-import { OUTCOME_APPEARANCE } from '../../../Components/verdicts/outcomeAppearance';
+import { getOutcomeTag } from '../../../Components/verdicts/outcomeAppearance';
 import { formatOutcomeDetails } from '../../../models/outcome';
 import type { Project } from '../../../models/project';
 import { useAppSelector } from '../../../store/hooks';
@@ -27,7 +27,7 @@ function describeOpenFindings({
   if (outcome.kind === 'compatible') {
     return null;
   }
-  const { tone, icon } = OUTCOME_APPEARANCE[outcome.kind];
+  const { tone, icon } = getOutcomeTag(outcome);
   const prefix = outcome.kind === 'not_checked' ? '' : 'Still open: ';
   return {
     tone,

@@ -1,0 +1,55 @@
+import type { Database } from '../../database/createDatabase';
+import { buildTouchProject } from '../../database/projectRepository';
+import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
+import { listReplayResults } from '../../database/replayResultRepository';
+import { readLatestReplayRun } from '../../database/replayRunRepository';
+import {
+  buildSetReview,
+  buildSetRunFindings,
+  listRatedChanges,
+  readReview,
+} from '../../database/reviewRepository';
+import type { Acceptance, Review } from '../../models/acceptance';
+import { applyReview } from '../../models/acceptedFindings';
+import { getSchemaPairKey } from '../../models/schema';
+import type { SqlStatement } from '../../services/SqlDriver';
+import { runWrite } from '../core/runWrite';
+import type { ThunkApi } from '../core/types';
+
+/** A run of other schemas than the current ones keeps the outcome that it had. */
+async function buildOutcomeUpdate(
+  database: Database,
+  projectId: string,
+  review: Review,
+): Promise<SqlStatement[]> {
+  // Rejects for a deleted project.
+  const schemaPair = await readCurrentSchemaPairReference(database, projectId);
+  const run = await readLatestReplayRun(database, projectId);
+  if (!run?.findings.accepted || getSchemaPairKey(run) !== getSchemaPairKey(schemaPair)) {
+    return [];
+  }
+  const address = { projectId, runId: run.id };
+  const changes = await listRatedChanges(database, address);
+  const results = await listReplayResults(database, address);
+  return [buildSetRunFindings(address, applyReview(run.findings, changes, results, review))];
+}
+
+/** Stores what `edit` leaves in its map, and the latest run's new outcome, in one batch. */
+export function updateAcceptances(
+  api: ThunkApi,
+  projectId: string,
+  edit: (acceptancesByIdentity: Map<string, Acceptance>) => void,
+): Promise<void> {
+  return runWrite(api, async () => {
+    const { clock, database } = api.extra;
+    const { acceptances, note } = await readReview(database, projectId);
+    const acceptancesByIdentity = new Map(acceptances.map(item => [item.identity, item]));
+    edit(acceptancesByIdentity);
+    const review = { acceptances: Array.from(acceptancesByIdentity.values()), note };
+    await database.runBatch([
+      buildSetReview(projectId, review),
+      ...(await buildOutcomeUpdate(database, projectId, review)),
+      buildTouchProject(projectId, clock.getIsoTimestamp()),
+    ]);
+  });
+}
