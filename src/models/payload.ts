@@ -1,4 +1,5 @@
 import type { Assignment, PayloadAddress } from '../engine/api/types';
+import { getOrInsert } from '../engine/collections';
 import { findRepair, type Repair } from '../engine/json/repair/repairs';
 import type { PayloadInspection } from '../engine/json/types';
 
@@ -41,6 +42,29 @@ export function isResultCurrent(
     result?.payloadSha === payload.sha256 &&
     result.encodedAssignment === encodeAssignment(payload.assignment)
   );
+}
+
+/** In an API project a verdict depends on the call too. The host selects no operation. */
+export function getDuplicateKey({ sha256, exchange }: Payload, isApi: boolean): string {
+  if (!isApi || exchange === undefined) {
+    return sha256;
+  }
+  const { method, path, messageKind, status, mediaType, queryNames } = exchange;
+  return JSON.stringify([sha256, method, path, messageKind, status, mediaType, queryNames]);
+}
+
+/** Maps each duplicate to the first payload that it repeats, so deleting them all loses nothing. */
+export function findOriginals(payloads: Payload[], isApi: boolean): Map<Payload, Payload> {
+  const firstPayloadsByKey = new Map<string, Payload>();
+  const originals = new Map<Payload, Payload>();
+  for (const payload of payloads) {
+    const key = `${getDuplicateKey(payload, isApi)} ${isApi ? encodeAssignment(payload.assignment) : ''}`;
+    const original = getOrInsert(firstPayloadsByKey, key, () => payload);
+    if (original !== payload) {
+      originals.set(payload, original);
+    }
+  }
+  return originals;
 }
 
 export function isValidJson(payload: Payload): boolean {

@@ -6,6 +6,7 @@ import type { AppDispatch, RootState } from './core/types';
 import { createDraftMiddleware } from './drafts/storeDrafts';
 import { createCaptureCleanupMiddleware } from './imports/createCaptureCleanupMiddleware';
 import { createSchemaLinkMiddleware } from './navigation/createSchemaLinkMiddleware';
+import { createSearchMiddleware } from './search/createSearchMiddleware';
 import { queryApi } from './state/queryApi';
 import { rootReducer } from './state/rootReducer';
 
@@ -27,6 +28,7 @@ export function createAppStore(services: Services): AppStore {
         createCaptureCleanupMiddleware(),
         createComparisonCleanupMiddleware(),
         createSchemaLinkMiddleware(),
+        createSearchMiddleware(),
       ),
     // The default would show each query's result one frame later.
     enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),

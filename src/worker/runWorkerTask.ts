@@ -16,6 +16,7 @@ import * as replayTasks from './replayTasks';
 import * as reportTasks from './reportTasks';
 import * as schemaEditorTasks from './schemaEditorTasks';
 import * as schemaTasks from './schemaTasks';
+import * as searchTasks from './searchTasks';
 import * as zipTasks from './zipTasks';
 
 // A task is a synchronous function of one argument. Its input and output are copied between
@@ -39,6 +40,7 @@ const WORKER_TASKS = {
   ...reportTasks,
   ...schemaEditorTasks,
   ...schemaTasks,
+  ...searchTasks,
   ...zipTasks,
 };
 

@@ -15,11 +15,13 @@ async function addPayloads(menuLabel: string) {
   await pressControl(menuLabel);
 }
 
-test('a row has the name, size, fingerprint and parse status', async () => {
+test('a row has the name, verdict, identifying values, size, fingerprint and parse status', async () => {
   await renderWorkspace({ payloads: PAYLOADS });
 
   expect(
-    await screen.findByRole('button', { name: 'order-1.json, 2 B, 44136fa3, Valid JSON' }),
+    await screen.findByRole('button', {
+      name: 'order-1.json, Not replayed, 0 fields, 2 B, 44136fa3, Valid JSON',
+    }),
   ).toBeOnTheScreen();
 });
 

@@ -3,7 +3,8 @@ import { ImpactMatrix } from '../../src/pages/replay/matrix/ImpactMatrix';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { selectReplayJob, updateJob } from '../../src/store/state/jobsSlice';
 import { selectLocation, selectSchemaReveal } from '../../src/store/state/navigationSlice';
-import { setReplayFilter, setReplaySearchText } from '../../src/store/state/replaySlice';
+import { setReplayFilter } from '../../src/store/state/replaySlice';
+import { setSearchText } from '../../src/store/state/searchSlice';
 import { AMOUNT_BASELINE, AMOUNT_CANDIDATE, AMOUNT_PROJECT } from '../support/orderFixtures';
 import {
   pressControl,
@@ -241,7 +242,7 @@ describe('a search', () => {
   test('does not hide that a side fails closed', async () => {
     const { store } = await renderReplay({ candidate: OUTSIDE_SUBSET });
 
-    await waitUntilSettled(() => store.dispatch(setReplaySearchText('free')));
+    await waitUntilSettled(() => store.dispatch(setSearchText({ list: 'replay', text: 'free' })));
 
     expect(screen.getByText('The candidate fails closed.')).toBeVisible();
   });
@@ -249,7 +250,7 @@ describe('a search', () => {
   test('does not hide the outcome of a run without payloads', async () => {
     const { store } = await renderReplay({ payloads: {} });
 
-    await waitUntilSettled(() => store.dispatch(setReplaySearchText('free')));
+    await waitUntilSettled(() => store.dispatch(setSearchText({ list: 'replay', text: 'free' })));
 
     expect(screen.getByText(/^Schemas compared/)).toBeVisible();
   });

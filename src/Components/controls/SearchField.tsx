@@ -3,14 +3,24 @@ import { Icon } from '../primitives/Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
-type SearchFieldProps = { label: string; value: string; onChangeText(text: string): void };
+type SearchFieldProps = {
+  label: string;
+  placeholder?: string;
+  value: string;
+  onChangeText(text: string): void;
+};
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  placeholder = label,
+  value,
+  onChangeText,
+}: SearchFieldProps): ReactElement {
   return (
     <Input
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={placeholder}
       enterKeyHint="search"
       value={value}
       onChangeText={onChangeText}

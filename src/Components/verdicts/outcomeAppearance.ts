@@ -30,7 +30,7 @@ export function getOutcomeTag(outcome: Pick<Outcome, 'kind' | 'hasAcceptances'>)
   return { ...OUTCOME_STYLES[outcome.kind], label: getOutcomeLabel(outcome) };
 }
 
-const STALE_APPEARANCE: Appearance = {
+export const STALE_APPEARANCE: Appearance = {
   label: 'Stale',
   tone: 'neutral',
   icon: 'clock-alert-outline',

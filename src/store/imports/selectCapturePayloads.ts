@@ -1,8 +1,8 @@
 import { listPayloads } from '../../database/payloadRepository';
 import type { HttpExchange } from '../../engine/api/types';
-import type { CaptureOptions, CaptureSummary } from '../../formats/capture/types';
+import type { CaptureSummary } from '../../formats/capture/types';
 import { LIMITS } from '../../models/limits';
-import type { Payload } from '../../models/payload';
+import { getDuplicateKey, type Payload } from '../../models/payload';
 import { decodeUtf8 } from '../../models/utf8';
 import type { ThunkContext } from '../core/createThunkContext';
 import type { PreparedPayload } from '../payloads/preparePayloads';
@@ -20,15 +20,6 @@ export type CaptureOutcome = CaptureSummary &
     exchanges: HttpExchange[];
   };
 
-/** In an API project a verdict depends on the call too. The host selects no operation. */
-function getDuplicateKey({ sha256, exchange }: Payload, { isForApi }: CaptureOptions): string {
-  if (!isForApi || exchange === undefined) {
-    return sha256;
-  }
-  const { method, path, messageKind, status, mediaType, queryNames } = exchange;
-  return JSON.stringify([sha256, method, path, messageKind, status, mediaType, queryNames]);
-}
-
 /**
  * Decides which payloads a capture adds. The preview and the import share it, and so agree.
  * An import passes `stageChunk`, and stops reading once the project is full.
@@ -41,7 +32,9 @@ export async function selectCapturePayloads(
 ): Promise<{ payloads: Payload[]; outcome: CaptureOutcome }> {
   const storedPayloads = await listPayloads(context.database, selection.projectId);
   const { options } = selection;
-  const knownKeys = new Set(storedPayloads.map(payload => getDuplicateKey(payload, options)));
+  const knownKeys = new Set(
+    storedPayloads.map(payload => getDuplicateKey(payload, options.isForApi)),
+  );
   const payloads: Payload[] = [];
   let duplicateCount = 0;
   let sample: CaptureOutcome['sample'] = null;
@@ -50,7 +43,7 @@ export async function selectCapturePayloads(
     if (prepared === null) {
       throw new Error('The capture reader returned bytes that are not UTF-8.');
     }
-    const key = getDuplicateKey(prepared.payload, options);
+    const key = getDuplicateKey(prepared.payload, options.isForApi);
     const isDuplicate = knownKeys.has(key);
     duplicateCount += isDuplicate ? 1 : 0;
     if (isDuplicate && options.skipsDuplicates) {

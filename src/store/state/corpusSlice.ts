@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CorpusFilter } from '../../models/corpusFilter';
+import { showSection } from './navigationSlice';
 import { isProjectStateReset } from './openProjectSlice';
 
 export type CorpusTab = 'payloads' | 'fields';
@@ -19,7 +20,13 @@ export const corpusSlice = createSlice({
       state.filter = filter;
     },
   },
-  extraReducers: builder => builder.addMatcher(isProjectStateReset, () => initialState),
+  extraReducers: builder =>
+    builder
+      // The tab bar leads to the whole corpus. Back from a link keeps the filter.
+      .addCase(showSection, state => {
+        state.filter = initialState.filter;
+      })
+      .addMatcher(isProjectStateReset, () => initialState),
   selectors: { selectCorpusTab: state => state.tab, selectCorpusFilter: state => state.filter },
 });
 

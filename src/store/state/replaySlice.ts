@@ -5,14 +5,12 @@ import { isProjectStateReset } from './openProjectSlice';
 
 type ReplayState = {
   filter: ReplayFilter;
-  searchText: string;
   /** The project whose latest replay attempt was cancelled. */
   cancelledProjectId: string | null;
 };
 
 const initialState: ReplayState = {
   filter: { kind: 'all' },
-  searchText: '',
   cancelledProjectId: null,
 };
 
@@ -22,13 +20,6 @@ export const replaySlice = createSlice({
   reducers: {
     setReplayFilter(state, { payload: filter }: PayloadAction<ReplayFilter>) {
       state.filter = filter;
-      // A link to some payloads shows all of them.
-      if (filter.kind === 'payloads') {
-        state.searchText = '';
-      }
-    },
-    setReplaySearchText(state, { payload: searchText }: PayloadAction<string>) {
-      state.searchText = searchText;
     },
     markReplayCancelled(state, { payload: projectId }: PayloadAction<string>) {
       state.cancelledProjectId = projectId;
@@ -50,12 +41,9 @@ export const replaySlice = createSlice({
       .addMatcher(isProjectStateReset, () => initialState),
   selectors: {
     selectReplayFilter: state => state.filter,
-    selectReplaySearchText: state => state.searchText,
     selectWasReplayCancelled: (state, projectId: string) => state.cancelledProjectId === projectId,
   },
 });
 
-export const { markReplayCancelled, clearPayloadFilter, setReplayFilter, setReplaySearchText } =
-  replaySlice.actions;
-export const { selectReplayFilter, selectReplaySearchText, selectWasReplayCancelled } =
-  replaySlice.selectors;
+export const { markReplayCancelled, clearPayloadFilter, setReplayFilter } = replaySlice.actions;
+export const { selectReplayFilter, selectWasReplayCancelled } = replaySlice.selectors;

@@ -3,6 +3,7 @@ import type { ReportFormat } from '../../formats/report/types';
 import type { ReplayFilter } from '../../models/replay';
 import { setOpenProjectId } from './openProjectSlice';
 import { setReplayFilter } from './replaySlice';
+import { setSearchText } from './searchSlice';
 
 export type ReportTab = 'summary' | ReportFormat;
 
@@ -30,9 +31,13 @@ export const reportsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(setReplayFilter, setOpenProjectId), state => {
-      state.scopeOverride = null;
-    }),
+    builder
+      .addCase(setSearchText, (state, { payload: { list } }) =>
+        list === 'replay' ? { ...state, scopeOverride: null } : state,
+      )
+      .addMatcher(isAnyOf(setReplayFilter, setOpenProjectId), state => {
+        state.scopeOverride = null;
+      }),
   selectors: {
     selectReportTab: (state): ReportTab => (state.showsSummary ? 'summary' : state.format),
     selectReportFormat: state => state.format,

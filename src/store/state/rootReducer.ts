@@ -10,10 +10,12 @@ import { navigationSlice } from './navigationSlice';
 import { openedFilesSlice } from './openedFilesSlice';
 import { openProjectSlice } from './openProjectSlice';
 import { patchesSlice } from './patchesSlice';
+import { payloadSummariesSlice } from './payloadSummariesSlice';
 import { queryApi } from './queryApi';
 import { queryProgressSlice } from './queryProgressSlice';
 import { replaySlice } from './replaySlice';
 import { reportsSlice } from './reportsSlice';
+import { searchSlice } from './searchSlice';
 import { settingsSlice } from './settingsSlice';
 import { unsavedStepsSlice } from './unsavedStepsSlice';
 
@@ -29,10 +31,12 @@ export const rootReducer = combineSlices(
   openedFilesSlice,
   openProjectSlice,
   patchesSlice,
+  payloadSummariesSlice,
   queryApi,
   queryProgressSlice,
   replaySlice,
   reportsSlice,
+  searchSlice,
   settingsSlice,
   unsavedStepsSlice,
 );

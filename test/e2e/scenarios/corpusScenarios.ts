@@ -85,7 +85,7 @@ export const CORPUS_SCENARIOS: Scenario[] = [
       await reportState('corpus-delete-confirmation');
       await getDialogButton(page, 'Cancel').click();
       await page.getByRole('searchbox').fill('10480');
-      await reportState('corpus-selection-under-search', { text: 'selected not shown' });
+      await reportState('corpus-selection-under-search', { text: '1 not shown' });
       await getButton(page, 'Delete 2').click();
       await reportState('corpus-delete-hidden-rows');
     },

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import type { MenuItem } from '../../../Components/dialogs/ActionMenu';
 import { formatQuantity } from '../../../models/formatCount';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
+import { useExportPayloads } from '../../shared/payloadList/useExportPayloads';
 import { usePayloads } from '../../shared/queries/workspaceHooks';
 import { CorpusAside } from './CorpusAside';
 import { EmptyCorpus } from './EmptyCorpus';
 import { PayloadBrowser } from './PayloadBrowser';
 import { useAddMenu } from './useAddMenu';
-import { useExportPayloads } from './useExportPayloads';
 import { useSetupSteps } from './useSetupSteps';
 
 export function CorpusPage(): ReactElement {
@@ -33,11 +33,7 @@ export function CorpusPage(): ReactElement {
       {isEmpty ? (
         <EmptyCorpus setupSteps={setupSteps} onAdd={addMenu.start} />
       ) : (
-        <PayloadBrowser
-          onExport={exporter.openMenu}
-          setupSteps={setupSteps}
-          onAdd={addMenu.start}
-        />
+        <PayloadBrowser setupSteps={setupSteps} onAdd={addMenu.start} />
       )}
       {addMenu.dialog}
       {exporter.dialog}

@@ -6,18 +6,20 @@ import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { getPayloadDraftKey } from '../../../models/editorDraft';
 import type { Payload } from '../../../models/payload';
 import { useAppSelector } from '../../../store/hooks';
+import { selectCorpusFilter } from '../../../store/state/corpusSlice';
 import { selectDrafts } from '../../../store/state/draftsSlice';
 import { selectFirstDetail } from '../../../store/state/navigationSlice';
+import { selectSearchText } from '../../../store/state/searchSlice';
 import { useLayout } from '../../../theme/useLayout';
+import type { PayloadSelection } from '../../shared/payloadList/usePayloadSelection';
+import { useIsApiProject } from '../../shared/queries/useIsApiProject';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
+import { selectOriginals, selectPayloadMatches } from './corpusSelectors';
 import { PayloadListItem } from './PayloadListItem';
-import type { PayloadSelection } from './usePayloadSelection';
+import { useSummaryLoader } from './useSummaryLoader';
 
 type PayloadListProps = {
   payloads: Payload[];
-  /** The search that `payloads` match. The list scrolls to its start when this changes. */
-  query: string;
-  showsAddresses: boolean;
   selection: PayloadSelection;
   header: ReactElement;
   emptyState: ReactElement;
@@ -26,8 +28,6 @@ type PayloadListProps = {
 
 export function PayloadList({
   payloads,
-  query,
-  showsAddresses,
   selection,
   header,
   emptyState,
@@ -47,10 +47,17 @@ export function PayloadList({
     shallowEqual,
   );
 
+  const isApi = useIsApiProject() === true;
+  const matches = useAppSelector(selectPayloadMatches);
+  const originals = useAppSelector(selectOriginals);
+  const filter = useAppSelector(selectCorpusFilter);
+  const searchText = useAppSelector(state => selectSearchText(state, 'corpus'));
+  const loadSummaries = useSummaryLoader(payloads);
+
   const listRef = useRef<FlashListRef<Payload>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  }, [filter, searchText]);
 
   return (
     <FlashList
@@ -61,18 +68,22 @@ export function PayloadList({
       // A search replaces the rows, and must not scroll to follow one of them.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onViewableItemsChanged={loadSummaries}
       contentContainerStyle={PAGE_CONTENT_STYLE}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       renderItem={({ item, index }) => (
         <PayloadListItem
           payload={item}
+          match={matches?.get(item.id) ?? null}
+          originalName={originals.get(item)?.fileName ?? null}
           isFirst={index === 0}
           isLast={index === payloads.length - 1}
           isUnsaved={draftKeys.includes(getPayloadDraftKey(item.id))}
-          showsAddress={showsAddresses}
+          showsAddress={isApi}
           isOpen={item.id === openPayloadId}
-          isChecked={selection.isActive ? selection.isSelected(item) : null}
+          isChecked={selection.isActive ? selection.isSelected(item.id) : null}
           onToggle={selection.togglePayload}
           onOpenMenu={onOpenMenu}
         />

@@ -1,56 +1,85 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../../Components/controls/IconButton';
 import { CardSegment } from '../../../Components/layout/CardSegment';
+import { Row } from '../../../Components/layout/Row';
+import { Icon } from '../../../Components/primitives/Icon';
+import { getStatusAppearance } from '../../../Components/verdicts/getStatusAppearance';
 import type { Payload } from '../../../models/payload';
-import { useAppDispatch } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectStatusFinder } from '../../../store/payloads/selectStatusFinder';
 import { showDetail } from '../../../store/state/navigationSlice';
-import { PayloadCheckboxRow, PayloadRow } from './PayloadRow';
+import { selectPayloadSummary } from '../../../store/state/payloadSummariesSlice';
+import { spacing } from '../../../theme/metrics';
+import { TONES } from '../../../theme/tones';
+import { CheckboxRow } from '../../shared/payloadList/CheckboxRow';
+import { describePayloadRow, type PayloadRowContent, PayloadRowTexts } from './PayloadRowTexts';
 
-type PayloadListItemProps = {
-  payload: Payload;
+type PayloadListItemProps = Omit<PayloadRowContent, 'summary'> & {
   isFirst: boolean;
   isLast: boolean;
-  isUnsaved: boolean;
-  showsAddress: boolean;
   isOpen: boolean;
   /** Null outside a selection. */
   isChecked: boolean | null;
-  onToggle(payload: Payload): void;
+  onToggle(payloadId: string): void;
   onOpenMenu(payload: Payload): void;
 };
 
 export const PayloadListItem = memo(function PayloadListItem({
-  payload,
   isFirst,
   isLast,
-  isUnsaved,
-  showsAddress,
   isOpen,
   isChecked,
   onToggle,
   onOpenMenu,
+  ...contentProps
 }: PayloadListItemProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { payload } = contentProps;
+  const summary = useAppSelector(state => selectPayloadSummary(state, payload.sha256) ?? '');
+  const status = getStatusAppearance(useAppSelector(selectStatusFinder)(payload));
+  const content = { ...contentProps, summary };
+  const accessibilityLabel = describePayloadRow(content, status.label);
+  const children = (
+    <>
+      <Icon name={status.icon} size={20} color={TONES[status.tone].foreground} />
+      <PayloadRowTexts {...content} />
+    </>
+  );
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       {isChecked === null ? (
-        <PayloadRow
-          payload={payload}
-          isUnsaved={isUnsaved}
-          showsAddress={showsAddress}
-          isOpen={isOpen}
+        <Row
+          accessibilityLabel={accessibilityLabel}
+          isSelected={isOpen}
           onPress={() => dispatch(showDetail({ kind: 'payloadEditor', payloadId: payload.id }))}
-          onLongPress={() => onToggle(payload)}
-          onOpenMenu={() => onOpenMenu(payload)}
-        />
+          onLongPress={() => onToggle(payload.id)}
+          accessory={
+            <IconButton
+              icon="dots-horizontal"
+              label={`Actions for ${payload.fileName}`}
+              onPress={() => onOpenMenu(payload)}
+            />
+          }
+          style={[styles.row, styles.beforeMenu]}
+        >
+          {children}
+        </Row>
       ) : (
-        <PayloadCheckboxRow
-          payload={payload}
-          isUnsaved={isUnsaved}
-          showsAddress={showsAddress}
+        <CheckboxRow
+          accessibilityLabel={accessibilityLabel}
           isChecked={isChecked}
-          onPress={() => onToggle(payload)}
-        />
+          onPress={() => onToggle(payload.id)}
+          style={styles.row}
+        >
+          {children}
+        </CheckboxRow>
       )}
     </CardSegment>
   );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: 10, paddingHorizontal: spacing.md },
+  beforeMenu: { paddingRight: 0 },
 });

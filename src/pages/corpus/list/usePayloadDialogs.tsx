@@ -1,55 +1,23 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { ActionMenu, type MenuItem } from '../../../Components/dialogs/ActionMenu';
-import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { NameDialog } from '../../../Components/dialogs/NameDialog';
-import { showToast } from '../../../Components/feedback/Toast';
 import { formatFingerprint } from '../../../Components/formatters/formatFingerprint';
-import { truncateMiddle } from '../../../Components/formatters/truncateMiddle';
 import { formatAddress } from '../../../models/formatAddress';
-import { formatQuantity } from '../../../models/formatCount';
 import type { Payload } from '../../../models/payload';
-import { useAppDispatch, useAppStore } from '../../../store/hooks';
-import { deletePayloads } from '../../../store/payloads/deletePayloads';
 import { renamePayload } from '../../../store/payloads/renamePayload';
-import { goBack, selectDetailEntries } from '../../../store/state/navigationSlice';
 import { useCopyText } from '../../shared/actions/useCopyText';
-import { useRunAction } from '../../shared/actions/useRunAction';
 import { useSubmitName } from '../../shared/actions/useSubmitName';
 import { useAssignPayloads } from '../../shared/assignment/useAssignPayloads';
+import { DeletePayloadsDialog } from '../../shared/payloadList/DeletePayloadsDialog';
 import { useIsApiProject } from '../../shared/queries/useIsApiProject';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 
-const MAX_NAME_LENGTH = 60;
+type OpenDialog = { kind: 'menu' | 'rename' | 'delete'; payload: Payload };
 
-type OpenDialog =
-  | { kind: 'menu' | 'rename'; payload: Payload }
-  | { kind: 'delete'; payloads: Payload[]; hiddenCount: number };
-
-type PayloadDialogs = {
-  openMenu(payload: Payload): void;
-  /** `hiddenCount` of the `payloads` are not listed under the current search. */
-  confirmDeletion(payloads: Payload[], hiddenCount?: number): void;
-  dialog: ReactElement;
-};
-
-function describePayloads(payloads: Payload[]): string {
-  return payloads.length === 1
-    ? `“${truncateMiddle(payloads[0].fileName, MAX_NAME_LENGTH)}”`
-    : formatQuantity(payloads.length, 'payload');
-}
-
-function describeDeletion(hiddenCount: number): string {
-  const warning = 'This cannot be undone. Snapshots keep their own copies.';
-  return hiddenCount === 0
-    ? warning
-    : `This includes ${formatQuantity(hiddenCount, 'payload')} that the search hides. ${warning}`;
-}
+type PayloadDialogs = { openMenu(payload: Payload): void; dialog: ReactElement };
 
 /** A payload's menu, and the dialogs that assign, rename and delete. */
-export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
-  const store = useAppStore();
-  const dispatch = useAppDispatch();
-  const runAction = useRunAction();
+export function usePayloadDialogs(): PayloadDialogs {
   const submitName = useSubmitName();
   const copyFingerprint = useCopyText('Fingerprint');
   const projectId = useProjectId();
@@ -58,21 +26,6 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
   const [openDialog, setOpenDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
   const openMenu = useCallback((payload: Payload) => setOpenDialog({ kind: 'menu', payload }), []);
-  const confirmDeletion = (payloads: Payload[], hiddenCount = 0): void =>
-    setOpenDialog({ kind: 'delete', payloads, hiddenCount });
-
-  async function deleteAndReport(payloads: Payload[]): Promise<void> {
-    const payloadIds = payloads.map(payload => payload.id);
-    if (!(await runAction(deletePayloads({ projectId, payloadIds }))).ok) {
-      return;
-    }
-    const detail = selectDetailEntries(store.getState()).at(-1)?.detail;
-    if (detail?.kind === 'payloadEditor' && payloadIds.some(id => id === detail.payloadId)) {
-      dispatch(goBack());
-    }
-    showToast(`Deleted ${describePayloads(payloads)}`);
-    onDeleted?.();
-  }
 
   function createAssignItem(payload: Payload): MenuItem {
     return {
@@ -109,7 +62,7 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
                 label: 'Delete',
                 icon: 'trash-can-outline',
                 isDestructive: true,
-                onPress: () => confirmDeletion([dialog.payload]),
+                onPress: () => setOpenDialog({ kind: 'delete', payload: dialog.payload }),
               },
             ]}
           />
@@ -129,22 +82,12 @@ export function usePayloadDialogs(onDeleted?: () => void): PayloadDialogs {
           />
         );
       case 'delete':
-        return (
-          <ConfirmDialog
-            isDestructive
-            title={`Delete ${describePayloads(dialog.payloads)}?`}
-            message={describeDeletion(dialog.hiddenCount)}
-            confirmLabel="Delete"
-            onConfirm={() => deleteAndReport(dialog.payloads)}
-            onClose={closeDialog}
-          />
-        );
+        return <DeletePayloadsDialog payloads={[dialog.payload]} onClose={closeDialog} />;
     }
   }
 
   return {
     openMenu,
-    confirmDeletion,
     dialog: (
       <>
         {openDialog && renderDialog(openDialog)}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StepButtons } from '../../../Components/controls/StepButtons';
 import { formatCount } from '../../../models/formatCount';
 import { useAppSelector } from '../../../store/hooks';
+import { selectIsSearchIncomplete } from '../../../store/search/selectSearchProgress';
 import { useLatestReplay } from '../../shared/queries/workspaceHooks';
 import { selectListedResults } from '../../shared/replay/selectListedResults';
 
@@ -14,6 +15,7 @@ export function useEvidenceHeader(
 ): EvidenceHeader {
   const replay = useLatestReplay();
   const filteredResults = useAppSelector(selectListedResults);
+  const isIncomplete = useAppSelector(state => selectIsSearchIncomplete(state, 'replay'));
   const result = replay?.results.find(candidate => candidate.payloadId === payloadId);
   if (result === undefined) {
     return { title: 'Evidence' };
@@ -21,7 +23,7 @@ export function useEvidenceHeader(
 
   // A new verdict can take the payload out of the filter. Next then leads to the first row.
   const index = filteredResults.indexOf(result);
-  const position = `${formatCount(index + 1)} of ${formatCount(filteredResults.length)}`;
+  const position = `${formatCount(index + 1)} of ${formatCount(filteredResults.length)}${isIncomplete ? ' so far' : ''}`;
   return {
     title: result.fileName,
     subtitle: index === -1 ? 'Evidence' : `Evidence · ${position}`,

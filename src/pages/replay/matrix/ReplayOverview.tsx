@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppSelector } from '../../../store/hooks';
-import { selectReplayFilter, selectReplaySearchText } from '../../../store/state/replaySlice';
+import { selectReplayFilter } from '../../../store/state/replaySlice';
+import { selectSearchText } from '../../../store/state/searchSlice';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { useReplay } from '../../shared/replay/useReplay';
@@ -18,7 +19,7 @@ export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactEleme
   const { isReplaying } = useReplay();
   const { isSplit } = useLayout();
   const filter = useAppSelector(selectReplayFilter);
-  const isSearching = useAppSelector(state => selectReplaySearchText(state) !== '');
+  const isSearching = useAppSelector(state => selectSearchText(state, 'replay') !== '');
   // The matches take the top of the page while the keyboard or an API's long overview would hide
   // them. In a single pane, the verdict chips must stay under the user's finger instead.
   const isApi = replay.run.findings.operationCounts !== null;

@@ -10,7 +10,6 @@ import { ImpactMatrix } from './ImpactMatrix';
 import { NoResultsState } from './NoResultsState';
 import { ReplayBanners } from './ReplayBanners';
 import { ReplayOverview } from './ReplayOverview';
-import { ResultSearchField } from './ResultSearchField';
 import { SchemaOnlyResult } from './SchemaOnlyResult';
 import { VerdictFilterChips } from './VerdictFilterChips';
 
@@ -47,7 +46,6 @@ export function ReplayPage(): ReactElement {
       {!isSplit && <ReplayBanners />}
       <ReplayOverview replay={replay} />
       {!isSplit && chips}
-      <ResultSearchField replay={replay} />
     </>
   );
   return (

@@ -3,7 +3,8 @@ import { useEffect, useRef, type RefObject } from 'react';
 import { useRevealListItem } from '../../../Components/hooks/useRevealListItem';
 import type { ReplayResult } from '../../../models/replay';
 import { useAppSelector } from '../../../store/hooks';
-import { selectReplayFilter, selectReplaySearchText } from '../../../store/state/replaySlice';
+import { selectReplayFilter } from '../../../store/state/replaySlice';
+import { selectSearchText } from '../../../store/state/searchSlice';
 import { useLayout } from '../../../theme/useLayout';
 import { useReplay } from '../../shared/replay/useReplay';
 
@@ -14,7 +15,7 @@ export function useMatrixScrolling(
   const listRef = useRef<FlashListRef<ReplayResult>>(null);
   const { isReplaying } = useReplay();
   const filter = useAppSelector(selectReplayFilter);
-  const searchText = useAppSelector(selectReplaySearchText);
+  const searchText = useAppSelector(state => selectSearchText(state, 'replay'));
   const { isSplit } = useLayout();
   // In a single pane the chips scroll with the list, and must stay under the user's finger.
   const scrollResetFilter = isSplit || filter.kind === 'payloads' ? filter : null;

@@ -4,16 +4,16 @@ import { ChoiceRow } from '../../../Components/layout/ChoiceRow';
 import { Text } from '../../../Components/primitives/Text';
 import { formatCount } from '../../../models/formatCount';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectReplayFilter } from '../../../store/state/replaySlice';
 import { setReportScope } from '../../../store/state/reportsSlice';
 import { useLatestReplay } from '../../shared/queries/workspaceHooks';
+import { selectReplayScope } from '../../shared/replay/selectListedResults';
 import { listScopeOptions } from './listScopeOptions';
 import { useReportRequest } from '../useReportRequest';
 
 export function ScopeChoices({ onChosen }: { onChosen?(): void }): ReactElement {
   const dispatch = useAppDispatch();
   const results = useLatestReplay()?.results ?? [];
-  const replayFilter = useAppSelector(selectReplayFilter);
+  const replayFilter = useAppSelector(selectReplayScope);
   const options = listScopeOptions(results, useReportRequest().filter, replayFilter);
   return (
     <Card>

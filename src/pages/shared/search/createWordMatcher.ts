@@ -1,4 +1,4 @@
-import { normalizeSearchText } from './normalizeSearchText';
+import { normalizeSearchText } from '../../../engine/search/normalizeSearchText';
 
 /** Returns whether a text contains every word of `searchText`, in any order and letter case. */
 export function createWordMatcher(searchText: string): (text: string) => boolean {

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from './normalizeSearchText';
+import { normalizeSearchText } from '../../../engine/search/normalizeSearchText';
 
 /** The items whose name contains `searchText`, ignoring case and surrounding spaces. */
 export function filterByName<Item>(

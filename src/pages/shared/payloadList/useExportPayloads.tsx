@@ -5,9 +5,9 @@ import { quoteName } from '../../../Components/formatters/quoteName';
 import { formatQuantity } from '../../../models/formatCount';
 import { isValidJson, type Payload } from '../../../models/payload';
 import { exportPayloads, type PayloadExportFormat } from '../../../store/payloads/exportPayloads';
-import { useRunAction } from '../../shared/actions/useRunAction';
-import { useDraftPrompt } from '../../shared/drafts/useDraftPrompt';
-import { usePayloads, useProjectId } from '../../shared/queries/workspaceHooks';
+import { useRunAction } from '../actions/useRunAction';
+import { useDraftPrompt } from '../drafts/useDraftPrompt';
+import { usePayloads, useProjectId } from '../queries/workspaceHooks';
 
 type PayloadExporter = { openMenu(payloads: Payload[]): void; dialog: ReactNode };
 

@@ -1,0 +1,43 @@
+import { readContentsBySha } from '../../database/contentRepository';
+import { convertToFailure } from '../../models/failure';
+import type { AppThunk } from '../core/types';
+import {
+  type SearchedList,
+  selectSearch,
+  selectSearchText,
+  setSearchMatches,
+  stopSearch,
+} from '../state/searchSlice';
+
+/** Searches `shas` chunk by chunk. It ends early after Cancel, or once the text has changed. */
+export function searchContents(list: SearchedList, shas: string[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { cleanupLock, database, engineWorker }) => {
+    const searchText = selectSearchText(getState(), list);
+
+    function isAborted(): boolean {
+      const { text, failure } = selectSearch(getState(), list);
+      return text !== searchText || failure !== null;
+    }
+
+    async function searchChunks(): Promise<void> {
+      for await (const chunk of readContentsBySha(database, shas)) {
+        const documents = chunk.map(content => content.bytes);
+        const matches = await engineWorker.runTask('searchDocuments', { searchText, documents });
+        if (isAborted()) {
+          return;
+        }
+        const matchesBySha = { ...selectSearch(getState(), list).matchesBySha };
+        chunk.forEach(({ sha256 }, index) => (matchesBySha[sha256] = matches[index]));
+        dispatch(setSearchMatches({ list, matchesBySha }));
+      }
+    }
+
+    try {
+      await cleanupLock.holdWhile(searchChunks);
+    } catch (error) {
+      if (!isAborted()) {
+        dispatch(stopSearch({ list, failure: convertToFailure(error) }));
+      }
+    }
+  };
+}
