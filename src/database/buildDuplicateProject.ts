@@ -1,4 +1,5 @@
 import type { SqlStatement } from '../services/SqlDriver';
+import { PAST_RUN_COLUMNS } from './pastRunRepository';
 import { PATCH_TARGET_COLUMNS } from './patchRunRepository';
 import { PAYLOAD_COLUMNS } from './payloadRepository';
 import { RECIPE_COLUMNS } from './recipeRepository';
@@ -17,7 +18,8 @@ const PROJECT_TABLES = [
   },
   { table: 'ReplayResult', columns: `runId, ${REPLAY_RESULT_COLUMNS}, evidence`, order: 'rowid' },
   { table: 'ReplayCause', columns: 'runId, cause, payloadId', order: 'runId' },
-  { table: 'Snapshot', columns: SNAPSHOT_COLUMNS, order: 'rowid' },
+  { table: 'PastRun', columns: PAST_RUN_COLUMNS, order: 'rowid' },
+  { table: 'Snapshot', columns: `${SNAPSHOT_COLUMNS}, review`, order: 'rowid' },
   { table: 'SnapshotPayload', columns: `snapshotId, ${PAYLOAD_COLUMNS}`, order: 'rowid' },
   {
     table: 'PatchRun',

@@ -8,6 +8,7 @@ import { INITIAL_TABLES } from './migrations/initialTables';
 import { RECIPES } from './migrations/recipes';
 import { REVIEWS } from './migrations/reviews';
 import { RUN_FINDINGS } from './migrations/runFindings';
+import { RUN_HISTORY } from './migrations/runHistory';
 import { SCHEMA_ORIGINS } from './migrations/schemaOrigins';
 
 /** `PRAGMA user_version` counts the migrations that have run. Append; never edit a released one. */
@@ -19,7 +20,7 @@ const MIGRATIONS = [
   SCHEMA_ORIGINS,
   [...API_PROJECTS, ...API_RUNS],
   RECIPES,
-  [...REVIEWS],
+  [...REVIEWS, ...RUN_HISTORY],
 ];
 
 const CONNECTION_PRAGMAS = [

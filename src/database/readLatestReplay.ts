@@ -1,6 +1,7 @@
 import { isResultAccepted } from '../models/acceptedFindings';
 import type { LatestReplay } from '../models/workspace';
 import type { Database } from './createDatabase';
+import { countPastRuns } from './pastRunRepository';
 import { listCauses } from './replayCauseRepository';
 import { listReplayResults } from './replayResultRepository';
 import { readLatestReplayRun } from './replayRunRepository';
@@ -19,5 +20,6 @@ export async function readLatestReplay(
   const acceptedResults = results.filter(result => isResultAccepted(result, acceptedIndexes));
   acceptedResults.forEach(result => (result.isAccepted = true));
   const acceptedPayloadIds = acceptedResults.map(({ payloadId }) => payloadId);
-  return { run, results, ...(await listCauses(database, runAddress, acceptedPayloadIds)) };
+  const causes = await listCauses(database, runAddress, acceptedPayloadIds);
+  return { run, results, ...causes, pastRunCount: await countPastRuns(database, projectId) };
 }

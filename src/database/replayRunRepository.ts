@@ -5,6 +5,7 @@ import type {
   RunOperation,
   RunSummary,
 } from '../models/replay';
+import type { RecordedChange } from '../models/runHistory';
 import { encodeSchemaOptions } from '../models/schemaOptions';
 import type { SqlStatement } from '../services/SqlDriver';
 import { type Database, getRequiredRow } from './createDatabase';
@@ -66,6 +67,21 @@ export async function listSelectedChanges(
     [projectId, runId, JSON.stringify(entryIndexes)],
   );
   return rows.map(({ entryIndex, change }) => ({ ...JSON.parse(change), entryIndex }));
+}
+
+/** In the order of the diff's rows. The run's changes must have identities. */
+export async function listBreakingChanges(
+  database: Database,
+  { projectId, runId }: RunAddress,
+): Promise<RecordedChange[]> {
+  const rows = await database.runQuery<{ items: string }>(
+    `SELECT (SELECT json_group_array(json_object('identity', value -> 'identity',
+        'field', value -> 'field', 'message', value -> 'message') ORDER BY key)
+      FROM json_each(changes) WHERE value ->> 'severity' = 'breaking') AS items
+      FROM ReplayRun WHERE projectId = ? AND id = ?`,
+    [projectId, runId],
+  );
+  return JSON.parse(getRequiredRow(rows).items);
 }
 
 /** In the order of the diff's operations. Empty for a plain schema. */

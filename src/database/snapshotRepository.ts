@@ -1,25 +1,32 @@
+import { encodeReview, type Review } from '../models/acceptance';
+import type { OutcomeRecord } from '../models/outcomeRecord';
 import type { Payload } from '../models/payload';
 import { encodeSchemaOptions } from '../models/schemaOptions';
 import type { ListedSnapshot, Snapshot } from '../models/snapshot';
 import type { SqlStatement } from '../services/SqlDriver';
-import type { Database } from './createDatabase';
+import { type Database, getRequiredRow } from './createDatabase';
 import {
   encodePayloads,
   PAYLOAD_COLUMNS,
   PAYLOAD_VALUES_FROM_JSON,
   readPayloadList,
 } from './payloadRepository';
+import { SELECT_ENCODED_REVIEW } from './reviewRepository';
 
 export type SnapshotAddress = { projectId: string; snapshotId: string };
 
-type SnapshotRow = Omit<Snapshot, 'schemaOptions' | 'schemaOrigins'> & {
+type SnapshotRow = Omit<Snapshot, 'schemaOptions' | 'schemaOrigins' | 'outcome'> & {
   schemaOrigins: string;
   schemaOptions: string;
+  outcome: string;
+  acceptanceCount: number;
+  hasNote: number;
   equalsCurrentState: number;
 };
 
-export const SNAPSHOT_COLUMNS =
-  'id, label, createdAt, baselineSha, candidateSha, corpusSha, schemaOptions, schemaOrigins, payloadCount';
+/** All but the review. */
+export const SNAPSHOT_COLUMNS = `id, label, createdAt, baselineSha, candidateSha, corpusSha,
+  schemaOptions, schemaOrigins, payloadCount, outcome`;
 
 // corpusSha ignores payload IDs, file names and addresses, so the rows themselves are compared.
 // CASE stops at the first false condition.
@@ -28,6 +35,7 @@ const EQUALS_CURRENT_STATE = `CASE WHEN
   AND candidateSha = (SELECT sha256 FROM Schema WHERE projectId = ?1 AND side = 'candidate')
   AND schemaOptions = (SELECT schemaOptions FROM Project WHERE id = ?1)
   AND payloadCount = (SELECT count(*) FROM Payload WHERE projectId = ?1)
+  AND review = ${SELECT_ENCODED_REVIEW}
   AND NOT EXISTS (
     SELECT 1 FROM SnapshotPayload LEFT JOIN Payload USING (projectId, id, fileName, sha256)
     WHERE SnapshotPayload.projectId = ?1 AND snapshotId = Snapshot.id AND (Payload.rowid IS NULL
@@ -41,7 +49,8 @@ export async function listSnapshots(
   projectId: string,
 ): Promise<ListedSnapshot[]> {
   const rows = await database.runQuery<SnapshotRow>(
-    `SELECT ${SNAPSHOT_COLUMNS}, ${EQUALS_CURRENT_STATE} AS equalsCurrentState
+    `SELECT ${SNAPSHOT_COLUMNS}, json_array_length(review, '$.acceptances') AS acceptanceCount,
+      review ->> 'note' != '' AS hasNote, ${EQUALS_CURRENT_STATE} AS equalsCurrentState
       FROM Snapshot WHERE projectId = ?1 ORDER BY createdAt DESC, rowid DESC`,
     [projectId],
   );
@@ -49,6 +58,8 @@ export async function listSnapshots(
     ...row,
     schemaOptions: JSON.parse(row.schemaOptions),
     schemaOrigins: JSON.parse(row.schemaOrigins),
+    outcome: JSON.parse(row.outcome),
+    hasNote: row.hasNote === 1,
     equalsCurrentState: row.equalsCurrentState === 1,
   }));
 }
@@ -71,9 +82,24 @@ export function listSnapshotPayloads(
   ]);
 }
 
-export function buildInsertSnapshot(projectId: string, snapshot: Snapshot): SqlStatement {
+export async function readSnapshotReview(
+  database: Database,
+  { projectId, snapshotId }: SnapshotAddress,
+): Promise<Review> {
+  const rows = await database.runQuery<{ review: string }>(
+    'SELECT review FROM Snapshot WHERE projectId = ? AND id = ?',
+    [projectId, snapshotId],
+  );
+  return JSON.parse(getRequiredRow(rows).review);
+}
+
+export function buildInsertSnapshot(
+  projectId: string,
+  snapshot: Snapshot & { review: Review },
+): SqlStatement {
   return {
-    sql: `INSERT INTO Snapshot (projectId, ${SNAPSHOT_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    sql: `INSERT INTO Snapshot (projectId, ${SNAPSHOT_COLUMNS}, review)
+      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     params: [
       projectId,
       snapshot.id,
@@ -85,7 +111,19 @@ export function buildInsertSnapshot(projectId: string, snapshot: Snapshot): SqlS
       encodeSchemaOptions(snapshot.schemaOptions),
       JSON.stringify(snapshot.schemaOrigins),
       snapshot.payloadCount,
+      JSON.stringify(snapshot.outcome),
+      encodeReview(snapshot.review),
     ],
+  };
+}
+
+export function buildSetSnapshotOutcome(
+  { projectId, snapshotId }: SnapshotAddress,
+  outcome: OutcomeRecord | null,
+): SqlStatement {
+  return {
+    sql: 'UPDATE Snapshot SET outcome = ? WHERE projectId = ? AND id = ?',
+    params: [JSON.stringify(outcome), projectId, snapshotId],
   };
 }
 

@@ -5,6 +5,7 @@ export const TABLES = [
   'CleanupCursor',
   'Content',
   'Draft',
+  'PastRun',
   'PatchRun',
   'PatchTarget',
   'Payload',

@@ -24,6 +24,14 @@ export function encodeSchemaOptions({
   });
 }
 
+/** Compares every option but the role, which changes no verdict. */
+export function haveSameKeywordSettings(
+  first: ProjectSchemaOptions,
+  second: ProjectSchemaOptions,
+): boolean {
+  return encodeSchemaOptions({ ...first, role: second.role }) === encodeSchemaOptions(second);
+}
+
 /** The subset profile has no `format`, so the option has no effect there. */
 export function areFormatsChecked({ profile, checksFormats }: ProjectSchemaOptions): boolean {
   return profile === 'full' && checksFormats;

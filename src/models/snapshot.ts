@@ -1,3 +1,4 @@
+import type { OutcomeRecord } from './outcomeRecord';
 import type { SchemaOrigins } from './schema';
 import type { ProjectSchemaOptions } from './schemaOptions';
 
@@ -12,9 +13,16 @@ export type Snapshot = {
   schemaOptions: ProjectSchemaOptions;
   schemaOrigins: SchemaOrigins;
   payloadCount: number;
+  /** Null unless the latest run was of this state when the snapshot was taken. */
+  outcome: OutcomeRecord | null;
 };
 
-export type ListedSnapshot = Snapshot & { equalsCurrentState: boolean };
+/** A review can have thousands of acceptances, so a list has only its counts. */
+export type ListedSnapshot = Snapshot & {
+  acceptanceCount: number;
+  hasNote: boolean;
+  equalsCurrentState: boolean;
+};
 
 /** The text that `corpusSha` covers: sorted, with duplicates, without a trailing newline. */
 export function joinPayloadHashes(payloads: { sha256: string }[]): string {

@@ -13,6 +13,8 @@ export type LatestReplay = {
   causes: ListedCause[];
   /** The number of distinct causes, which can exceed `causes.length`. */
   causeCount: number;
+  /** The earlier runs that the history has. */
+  pastRunCount: number;
 };
 
 /** The metadata of the open project. Text and history are read by the page that shows them. */

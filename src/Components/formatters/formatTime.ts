@@ -27,6 +27,12 @@ export function formatRelativeTime(isoTimestamp: string, now = new Date()): stri
     : `on ${format(isoTimestamp, 'MMM d, yyyy')}`;
 }
 
+/** For example "10:42" on the same day, and "Jan 5, 10:42" on another. */
+export function formatShortTime(isoTimestamp: string, now = new Date()): string {
+  const isToday = differenceInCalendarDays(now, isoTimestamp) === 0;
+  return format(isoTimestamp, isToday ? 'HH:mm' : 'MMM d, HH:mm');
+}
+
 /** For example "Jan 5, 2027, 14:30", in the device's time zone. */
 export function formatDateTime(isoTimestamp: string): string {
   return format(isoTimestamp, 'MMM d, yyyy, HH:mm');

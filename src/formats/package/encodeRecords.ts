@@ -1,6 +1,7 @@
 import { formatRecipe } from '../../engine/recipe/file/formatRecipe';
 import type { Recipe } from '../../engine/recipe/types';
 import type { SchemaOptions } from '../../engine/schema/types';
+import type { Review } from '../../models/acceptance';
 import type { Payload } from '../../models/payload';
 import type { Project } from '../../models/project';
 import type { RecipeList } from '../../models/recipe';
@@ -16,10 +17,17 @@ import {
   MANIFEST_ENTRY,
   RECIPE_DIRECTORY,
 } from './layout';
+import { omitEmptyReview } from './reviewRecords';
 
 /** `entryNames` has the entry of each of `payloads`. */
 export function encodeManifest(
-  { name, createdAt, schemaOptions, schemaOrigins }: Project & { schemaOrigins?: SchemaOrigins },
+  {
+    name,
+    createdAt,
+    schemaOptions,
+    schemaOrigins,
+    review,
+  }: Project & { schemaOrigins?: SchemaOrigins; review: Review },
   payloads: Payload[],
   entryNames: string[],
   formatVersion: FormatVersion,
@@ -35,6 +43,7 @@ export function encodeManifest(
     createdAt,
     schemaOptions: omitDefaultRole(schemaOptions),
     schemaOrigins,
+    review: omitEmptyReview(review),
     payloads: payloads.map(({ id, fileName, sha256, updatedAt, exchange, assignment }, index) => ({
       id,
       fileName,

@@ -23,12 +23,14 @@ export const TimestampSchema = v.pipe(
   v.transform(date => date.toISOString()),
 );
 
+export const RoleSchema = v.picklist(['incoming', 'outgoing', 'both']);
+
 export const SchemaOptionsSchema = v.optional(
   v.object({
     profile: v.picklist(['subset', 'full']),
     annotationKeywords: v.array(v.string()),
     checksFormats: v.optional(v.boolean(), DEFAULT_SCHEMA_OPTIONS.checksFormats),
-    role: v.optional(v.picklist(['incoming', 'outgoing', 'both']), DEFAULT_SCHEMA_OPTIONS.role),
+    role: v.optional(RoleSchema, DEFAULT_SCHEMA_OPTIONS.role),
   }),
   DEFAULT_SCHEMA_OPTIONS,
 );

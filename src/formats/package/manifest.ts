@@ -14,6 +14,7 @@ import {
 } from './fieldSchemas';
 import { FORMAT_VERSIONS } from './layout';
 import { assertUniqueIds, parseRecordJson, validateRecord } from './parseRecord';
+import { ReviewSchema } from './reviewRecords';
 import { SchemaOriginsSchema } from './schemaOrigins';
 
 const VersionSchema = v.object({ formatVersion: v.number() });
@@ -24,6 +25,7 @@ const ManifestSchema = v.object({
   createdAt: TimestampSchema,
   schemaOptions: SchemaOptionsSchema,
   schemaOrigins: SchemaOriginsSchema,
+  review: ReviewSchema,
   payloads: v.optional(
     v.array(
       v.object({

@@ -13,6 +13,7 @@ import {
   TimestampSchema,
 } from './fieldSchemas';
 import { assertPayloadCount, assertPayloadIds, parseRecord } from './parseRecord';
+import { OutcomeSchema, ReviewSchema } from './reviewRecords';
 import { SchemaOriginsSchema } from './schemaOrigins';
 import { createTextSizesSchema } from './streamRecords';
 
@@ -22,6 +23,8 @@ const COMMON_MEMBERS = {
   createdAt: TimestampSchema,
   schemaOptions: SchemaOptionsSchema,
   schemaOrigins: SchemaOriginsSchema,
+  outcome: OutcomeSchema,
+  review: ReviewSchema,
 };
 
 const SCHEMA_SHA_MEMBERS = { baselineSha: Sha256Schema, candidateSha: Sha256Schema };

@@ -47,7 +47,7 @@ export function RestoreDialog({
   return (
     <ConfirmDialog
       title={`Restore “${snapshot.label}”?`}
-      message={`This replaces both schemas, their settings and the corpus. ${backupMessage}`}
+      message={`This replaces both schemas, their settings, the corpus, the accepted changes and the note. ${backupMessage}`}
       confirmLabel={replaysAfterwards ? 'Restore & replay' : 'Restore'}
       isDestructive={draftKeys.length > 0}
       {...handlers}

@@ -4,8 +4,10 @@ import { Button } from '../../Components/controls/Button';
 import { IconButton } from '../../Components/controls/IconButton';
 import { formatDateTime } from '../../Components/formatters/formatTime';
 import { Card } from '../../Components/layout/Card';
+import { ListRow } from '../../Components/layout/ListRow';
 import { Tag } from '../../Components/primitives/Tag';
 import { Text } from '../../Components/primitives/Text';
+import { OutcomeSummary } from '../../Components/verdicts/OutcomeSummary';
 import { formatQuantity } from '../../models/formatCount';
 import { PROFILE_LABELS } from '../../models/labels';
 import { ROLE_LABELS } from '../../models/roles';
@@ -17,6 +19,7 @@ type SnapshotCardProps = {
   snapshot: ListedSnapshot;
   onRestore(): void;
   onRestoreAndReplay(): void;
+  onCompare(): void;
   onOpenMenu(): void;
 };
 
@@ -24,9 +27,11 @@ export function SnapshotCard({
   snapshot,
   onRestore,
   onRestoreAndReplay,
+  onCompare,
   onOpenMenu,
 }: SnapshotCardProps): ReactElement {
   const { label, createdAt, payloadCount, schemaOptions, equalsCurrentState } = snapshot;
+  const { outcome, acceptanceCount, hasNote } = snapshot;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -45,11 +50,27 @@ export function SnapshotCard({
             {schemaOptions.role !== 'incoming' && (
               <Tag label={`Role: ${ROLE_LABELS[schemaOptions.role]}`} />
             )}
+            {acceptanceCount > 0 && (
+              <Tag icon="check" label={formatQuantity(acceptanceCount, 'accepted change')} />
+            )}
+            {hasNote && <Tag icon="note-text-outline" label="Note" />}
+            {outcome === null && <Tag label="Not replayed" />}
           </View>
         </View>
         <IconButton icon="dots-horizontal" label={`Actions for ${label}`} onPress={onOpenMenu} />
       </View>
+      {outcome !== null && <OutcomeSummary outcome={outcome} style={styles.outcome} />}
       <SnapshotFingerprints snapshot={snapshot} />
+      <ListRow
+        icon="compare-horizontal"
+        iconColor="accent"
+        title="Compare with today’s candidate"
+        titleVariant="captionStrong"
+        titleColor="accent"
+        accessibilityLabel={`Compare ${label} with today’s candidate`}
+        hasChevron
+        onPress={onCompare}
+      />
       <View style={styles.actions}>
         <Button
           size="small"
@@ -78,6 +99,7 @@ const styles = StyleSheet.create({
   header: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start', padding: spacing.xxs },
   summary: { flex: 1, gap: spacing.xxs, paddingLeft: 14, paddingVertical: 11 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  outcome: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   // Widths follow the labels, so that the longer one stays on one line at 320 points.
   button: { flexGrow: 1 },
   actions: {

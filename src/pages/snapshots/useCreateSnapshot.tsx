@@ -18,7 +18,7 @@ export function useCreateSnapshot(): PageAction {
     dialog: isOpen && (
       <NameDialog
         title="New snapshot"
-        message="Keeps both schemas and the corpus as they are saved now."
+        message="Keeps both schemas, the corpus and the review as they are saved now."
         label="Label"
         initialName={`Snapshot ${snapshotCount + 1}`}
         submitLabel="Create"

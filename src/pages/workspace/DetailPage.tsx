@@ -6,11 +6,14 @@ import { ChangeOperationsPage } from '../diff/change/ChangeOperationsPage';
 import { ChangePage } from '../diff/change/ChangePage';
 import { ExamplePage } from '../diff/example/ExamplePage';
 import { OperationChangesPage } from '../diff/operations/OperationChangesPage';
+import { SnapshotComparisonPage } from '../diff/snapshot/SnapshotComparisonPage';
 import { DocumentPage } from '../document/DocumentPage';
 import { DryRunPage } from '../patches/dryRun/DryRunPage';
 import { PatchRunPage } from '../patches/run/PatchRunPage';
 import { StepPage } from '../patches/step/StepPage';
 import { EvidencePage } from '../replay/evidence/EvidencePage';
+import { RunHistoryPage } from '../replay/history/RunHistoryPage';
+import { RunPage } from '../replay/history/RunPage';
 import { ReplayOperationsPage } from '../replay/operations/ReplayOperationsPage';
 import { UnmatchedPayloadsPage } from '../replay/unmatched/UnmatchedPayloadsPage';
 import { SchemaImportPage } from '../schemas/import/SchemaImportPage';
@@ -26,6 +29,10 @@ function renderDetail(detail: Detail): ReactElement {
       return <ReplayOperationsPage {...detail} />;
     case 'unmatchedPayloads':
       return <UnmatchedPayloadsPage />;
+    case 'runHistory':
+      return <RunHistoryPage />;
+    case 'run':
+      return <RunPage {...detail} />;
     case 'recipeStep':
       return <StepPage {...detail} />;
     case 'dryRun':
@@ -40,6 +47,8 @@ function renderDetail(detail: Detail): ReactElement {
       return <ExamplePage {...detail} />;
     case 'operationChanges':
       return <OperationChangesPage {...detail} />;
+    case 'snapshotComparison':
+      return <SnapshotComparisonPage {...detail} />;
     case 'document':
       return <DocumentPage {...detail} />;
     case 'captureImport':

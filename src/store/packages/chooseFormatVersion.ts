@@ -19,6 +19,8 @@ type PackageContents = {
   histories: History[];
   /** Whether there is a recipe, or a run of one. */
   usesRecipes: boolean;
+  /** Whether the project or a snapshot has an acceptance or a note. */
+  hasReviews: boolean;
 };
 
 /** An exchange or an assignment affects a result only with descriptions, so it needs no test. */
@@ -37,8 +39,11 @@ async function needsVersion3(
 export async function chooseFormatVersion(
   context: ThunkContext,
   job: Job,
-  { schemaPairs, corpusShas, histories, usesRecipes }: PackageContents,
+  { schemaPairs, corpusShas, histories, usesRecipes, hasReviews }: PackageContents,
 ): Promise<FormatVersion> {
+  if (hasReviews) {
+    return 5;
+  }
   if (usesRecipes) {
     return 4;
   }

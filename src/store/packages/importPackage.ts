@@ -1,5 +1,6 @@
 import { buildInsertPayloads } from '../../database/payloadRepository';
 import { buildPublishProject, buildStageProject } from '../../database/projectRepository';
+import { buildSetReview } from '../../database/reviewRepository';
 import { buildSetSchema, buildSetSchemaOrigins } from '../../database/schemaRepository';
 import { unwrapFormatResult } from '../../formats/FormatError';
 import {
@@ -55,6 +56,7 @@ export async function importPackage(
     }),
     ...buildSetSchemaOrigins(projectId, manifest.schemaOrigins),
     buildInsertPayloads(projectId, payloads),
+    buildSetReview(projectId, manifest.review),
   ]);
 
   // The app writes an index and both of these entries, so their absence there means lost history.

@@ -1,7 +1,7 @@
 import type { Database } from '../../database/createDatabase';
 import { excludeOlderSnapshotShas, listStoredPatchRuns } from '../../database/historyRepository';
 import { listPatchTargets } from '../../database/patchRunRepository';
-import { listSnapshotPayloads } from '../../database/snapshotRepository';
+import { listSnapshotPayloads, readSnapshotReview } from '../../database/snapshotRepository';
 import { omitDefaultRole } from '../../formats/package/encodeRecords';
 import {
   type HistorySection,
@@ -9,6 +9,7 @@ import {
   SNAPSHOT_SECTION,
 } from '../../formats/package/layout';
 import { listTargetContentShas } from '../../formats/package/patchRunRecords';
+import { omitEmptyReview } from '../../formats/package/reviewRecords';
 import { encodeSchemaOrigins } from '../../formats/package/schemaOrigins';
 import type { Snapshot } from '../../models/snapshot';
 
@@ -23,6 +24,7 @@ type HistoryItem = {
 /** The snapshots or the patch runs of a project, oldest first, in the form that a package has. */
 export type History = {
   section: HistorySection;
+  /** For the index of version 1, which has no reviews. */
   records: object[];
   /** The sum over all items. */
   rowCount: number;
@@ -50,6 +52,7 @@ export async function readSnapshotHistory(
       baselineSha,
       candidateSha,
       corpusSha,
+      outcome,
     }) => ({
       id,
       label,
@@ -59,6 +62,7 @@ export async function readSnapshotHistory(
       baselineSha,
       candidateSha,
       corpusSha,
+      outcome: outcome ?? undefined,
     }),
   );
 
@@ -86,7 +90,7 @@ export async function readSnapshotHistory(
         sha256 => !corpusAndSchemaShas.has(sha256) && !previousShas.has(sha256),
       );
       yield {
-        record,
+        record: { ...record, review: omitEmptyReview(await readSnapshotReview(database, address)) },
         rows,
         textShas: await excludeOlderSnapshotShas(database, address, changedShas),
       };

@@ -44,6 +44,8 @@ export async function stageSnapshots(packageImport: PackageImport): Promise<void
         createdAt: record.createdAt,
         schemaOptions: record.schemaOptions,
         schemaOrigins: record.schemaOrigins,
+        outcome: record.outcome,
+        review: record.review,
         corpusSha: createTextContent(context, joinPayloadHashes(payloads)).sha256,
         payloadCount: payloads.length,
       }),

@@ -3,6 +3,7 @@ import { listPayloads } from '../../database/payloadRepository';
 import { readProject } from '../../database/projectRepository';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
 import { listRecipes } from '../../database/recipeRepository';
+import { readReview } from '../../database/reviewRepository';
 import { readSchemaOrigins, readSchemas } from '../../database/schemaRepository';
 import { listSnapshots } from '../../database/snapshotRepository';
 import {
@@ -12,6 +13,7 @@ import {
 } from '../../formats/package/encodeRecords';
 import { SCHEMA_ENTRIES } from '../../formats/package/layout';
 import { encodeSchemaOrigins } from '../../formats/package/schemaOrigins';
+import { isReviewEmpty } from '../../models/acceptance';
 import type { Payload } from '../../models/payload';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { ThunkContext } from '../core/createThunkContext';
@@ -31,6 +33,7 @@ export async function writePackage(
   const project = {
     ...(await readProject(database, projectId)),
     schemaOrigins: encodeSchemaOrigins(await readSchemaOrigins(database, projectId)),
+    review: await readReview(database, projectId),
   };
   const payloads = await listPayloads(database, projectId);
   const corpusShas = payloads.map(payload => payload.sha256);
@@ -57,6 +60,9 @@ export async function writePackage(
     corpusShas,
     histories,
     usesRecipes: recipeList.recipes.length > 0 || patchRuns.hasRecipeRuns,
+    hasReviews:
+      !isReviewEmpty(project.review) ||
+      snapshots.some(({ acceptanceCount, hasNote }) => acceptanceCount > 0 || hasNote),
   });
   const entryNames = payloads.map(getPayloadEntryName);
   await writer.addFiles([encodeManifest(project, payloads, entryNames, formatVersion, recipeList)]);

@@ -17,6 +17,7 @@ import { prepareDiff } from '../diff/prepareDiff';
 import { type Job, runJob } from '../jobs/runJob';
 import { selectOpenProjectId } from '../state/openProjectSlice';
 import { clearPayloadFilter, markReplayCancelled } from '../state/replaySlice';
+import { buildArchiveLatestRun } from './runHistory';
 import { stageResults } from './stageResults';
 import { summarizeRun } from './summarizeRun';
 
@@ -53,6 +54,7 @@ async function replayCorpus(api: ThunkApi, job: Job, projectId: string): Promise
     const review = await readReview(database, projectId);
     const findings = applyReview(run.findings, run.changes, results, review);
     await job.commit([
+      ...(await buildArchiveLatestRun(api, projectId)),
       ...buildPublishReplayRun(projectId, { ...run, findings }, inputRevision),
       buildUpdateResultNames(projectId),
     ]);

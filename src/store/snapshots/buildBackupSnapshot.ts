@@ -1,4 +1,5 @@
-import { listSnapshots } from '../../database/snapshotRepository';
+import { readCurrentOutcome } from '../../database/readCurrentOutcome';
+import { buildSetSnapshotOutcome, listSnapshots } from '../../database/snapshotRepository';
 import type { SqlStatement } from '../../services/SqlDriver';
 import type { ThunkContext } from '../core/createThunkContext';
 import { buildCurrentSnapshot } from './buildCurrentSnapshot';
@@ -12,9 +13,18 @@ export async function buildBackupSnapshot(
   projectId: string,
   label: string,
 ): Promise<Backup> {
-  const snapshots = await listSnapshots(context.database, projectId);
+  const { database } = context;
+  const snapshots = await listSnapshots(database, projectId);
   const identical = snapshots.find(snapshot => snapshot.equalsCurrentState);
-  return identical === undefined
-    ? { statements: await buildCurrentSnapshot(context, projectId, label), label, isNew: true }
-    : { statements: [], label: identical.label, isNew: false };
+  if (identical === undefined) {
+    return {
+      statements: await buildCurrentSnapshot(context, projectId, label),
+      label,
+      isNew: true,
+    };
+  }
+  // The identical snapshot may have been taken before its state was replayed.
+  const outcome = identical.outcome ?? (await readCurrentOutcome(database, projectId));
+  const statements = [buildSetSnapshotOutcome({ projectId, snapshotId: identical.id }, outcome)];
+  return { statements, label: identical.label, isNew: false };
 }

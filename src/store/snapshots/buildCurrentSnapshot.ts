@@ -1,5 +1,7 @@
 import { listPayloads } from '../../database/payloadRepository';
+import { readCurrentOutcome } from '../../database/readCurrentOutcome';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
+import { readReview } from '../../database/reviewRepository';
 import { readSchemaOrigins } from '../../database/schemaRepository';
 import { buildCopyCorpusToSnapshot, buildInsertSnapshot } from '../../database/snapshotRepository';
 import { joinPayloadHashes } from '../../models/snapshot';
@@ -7,7 +9,7 @@ import type { SqlStatement } from '../../services/SqlDriver';
 import { createTextContent } from '../content/createContent';
 import type { ThunkContext } from '../core/createThunkContext';
 
-/** The statements that store the project's saved schemas, options and corpus as a snapshot. */
+/** The statements that store the project's saved schemas, options, corpus and review as a snapshot. */
 export async function buildCurrentSnapshot(
   context: ThunkContext,
   projectId: string,
@@ -22,6 +24,8 @@ export async function buildCurrentSnapshot(
     createdAt: context.clock.getIsoTimestamp(),
     corpusSha: createTextContent(context, joinPayloadHashes(payloads)).sha256,
     payloadCount: payloads.length,
+    outcome: await readCurrentOutcome(context.database, projectId),
+    review: await readReview(context.database, projectId),
   };
   return [
     buildInsertSnapshot(projectId, snapshot),

@@ -1,15 +1,18 @@
+import { buildMarkReplayStale } from '../../database/projectRepository';
+import { buildSetReview } from '../../database/reviewRepository';
 import {
+  buildSetSchema,
   buildSetSchemaOrigin,
   readSchemaOrigins,
   readSchemas,
 } from '../../database/schemaRepository';
+import { EMPTY_REVIEW } from '../../models/acceptance';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
 import type { SchemaOrigin } from '../../models/schema';
 import { createActionThunk } from '../core/createAppThunk';
 import { runDraftWrite } from '../core/runDraftWrite';
 import { cancelReplay } from '../jobs/cancelJob';
-import { buildSchemaChanges } from '../schemas/saveSchema';
 import { buildBackupSnapshot } from './buildBackupSnapshot';
 
 function formatBackupLabel(candidateOrigin: SchemaOrigin | null): string {
@@ -18,8 +21,8 @@ function formatBackupLabel(candidateOrigin: SchemaOrigin | null): string {
 }
 
 /**
- * Gives the baseline the candidate's saved text and origin, after a snapshot. Discards the
- * baseline's draft, which would hide that text, so the caller asks first.
+ * Gives the baseline the candidate's saved text and origin and clears the review, after a snapshot.
+ * Discards the baseline's draft, which would hide that text, so the caller asks first.
  */
 export const promoteCandidate = createActionThunk(
   'snapshots/promoteCandidate',
@@ -29,13 +32,15 @@ export const promoteCandidate = createActionThunk(
       const schemas = await readSchemas(database, projectId);
       const { candidate: origin } = await readSchemaOrigins(database, projectId);
       const backup = await buildBackupSnapshot(api.extra, projectId, formatBackupLabel(origin));
-      const shas = { baseline: schemas.candidate.sha256 };
+      const updatedAt = clock.getIsoTimestamp();
 
       await commit(
         [
           ...backup.statements,
-          ...buildSchemaChanges(projectId, schemas, shas, clock.getIsoTimestamp()),
+          buildSetSchema(projectId, 'baseline', { sha256: schemas.candidate.sha256, updatedAt }),
           buildSetSchemaOrigin(projectId, 'baseline', origin),
+          buildSetReview(projectId, EMPTY_REVIEW),
+          buildMarkReplayStale(projectId, updatedAt),
         ],
         { projectId, draftKeys: ['schema:baseline'] },
       );

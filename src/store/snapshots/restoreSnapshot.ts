@@ -1,10 +1,12 @@
 import { getRequiredRow } from '../../database/createDatabase';
 import { buildMarkReplayStale, buildUpdateSchemaOptions } from '../../database/projectRepository';
 import { buildUpdateResultNames } from '../../database/replayResultRepository';
+import { buildSetReview } from '../../database/reviewRepository';
 import { buildSetSchema, buildSetSchemaOrigins } from '../../database/schemaRepository';
 import {
   buildReplaceCorpus,
   listSnapshots,
+  readSnapshotReview,
   type SnapshotAddress,
 } from '../../database/snapshotRepository';
 import type { DraftKey } from '../../models/editorDraft';
@@ -48,6 +50,7 @@ export const restoreSnapshot = createActionThunk(
           buildSetSchema(projectId, 'candidate', { sha256: restored.candidateSha, updatedAt }),
           ...buildSetSchemaOrigins(projectId, restored.schemaOrigins),
           buildUpdateSchemaOptions(projectId, restored.schemaOptions),
+          buildSetReview(projectId, await readSnapshotReview(database, { projectId, snapshotId })),
           buildMarkReplayStale(projectId, updatedAt),
         ],
         { projectId, draftKeys: selectReplacedDraftKeys(api.getState(), projectId) },

@@ -5,7 +5,7 @@ export const snapshotListQuery = defineQuery(
   'snapshotList',
   (projectId: string, { extra }) => listSnapshots(extra.database, projectId),
   {
-    tags: ['Snapshot', 'SnapshotPayload', 'Project', 'Schema', 'Payload'],
+    tags: ['Snapshot', 'SnapshotPayload', 'Project', 'Schema', 'Payload', 'Review'],
     keepUnusedDataFor: Infinity,
   },
 );

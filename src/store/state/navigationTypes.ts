@@ -32,6 +32,9 @@ export type DetailParams = {
   evidence: { payloadId: string };
   replayOperations: { group: OperationGroup };
   unmatchedPayloads: Record<never, never>;
+  runHistory: Record<never, never>;
+  /** With a null `runId`, the page follows the latest run. */
+  run: { runId: string | null };
   /** A step of the current recipe, or a new step that Done appends to it. */
   recipeStep: { stepIndex: number } | { stepIndex: null; stepKind: RecipeStep['kind'] };
   dryRun: Record<never, never>;
@@ -41,6 +44,7 @@ export type DetailParams = {
   changeOperations: { target: ChangeTarget };
   example: { target: ChangeTarget };
   operationChanges: { operationKey: string };
+  snapshotComparison: { label: string; shas: Record<SchemaSide, string> };
   document: { title: string; subtitle?: string; source: DocumentSource; reveal?: RevealTarget };
   captureImport: { files: LocalFile[]; options?: CaptureOptions };
   schemaImport: { side: SchemaSide } & RootChoice;

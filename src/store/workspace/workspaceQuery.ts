@@ -31,7 +31,7 @@ function definePart<Value>(
 const projectQuery = definePart('project', readProject, PROJECT_SUMMARY_TABLES);
 const payloadsQuery = definePart('payloads', listPayloads, ['Payload']);
 const schemasQuery = definePart('schemas', readSchemas, ['Schema']);
-const replayQuery = definePart('replay', readLatestReplay, [
+export const replayQuery = definePart('replay', readLatestReplay, [
   'ReplayRun',
   'ReplayResult',
   'ReplayCause',

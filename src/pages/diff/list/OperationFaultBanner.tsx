@@ -5,7 +5,7 @@ import type { ComparedOperation } from '../../../engine/diff/rows/types';
 import { formatQuantity } from '../../../models/formatCount';
 import { spacing } from '../../../theme/metrics';
 
-type OperationFaultBannerProps = { operations: ComparedOperation[]; onShow(): void };
+type OperationFaultBannerProps = { operations: ComparedOperation[]; onShow?(): void };
 
 /** Renders nothing unless an operation fails closed. */
 export function OperationFaultBanner({
@@ -23,7 +23,7 @@ export function OperationFaultBanner({
       icon="shield-alert-outline"
       title={`${formatQuantity(faultCount, 'operation fails', 'operations fail')} closed.`}
       message={`${faultCount === 1 ? 'Its' : 'Their'} payloads are not checked, and changes may be missing.`}
-      action={{ label: 'Show', onPress: onShow }}
+      action={onShow && { label: 'Show', onPress: onShow }}
       style={styles.banner}
     />
   );

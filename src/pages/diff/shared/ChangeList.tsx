@@ -7,7 +7,7 @@ import type { ObservedDiff } from './useObservedDiff';
 type ChangeListProps = Omit<GroupedListProps<Change>, 'getGroupTitle' | 'renderRow'> & {
   diff: ObservedDiff;
   selectedChange?: Change;
-  onOpen(change: Change): void;
+  onOpen?(change: Change): void;
 };
 
 function getCategoryTitle({ row }: Change): string {

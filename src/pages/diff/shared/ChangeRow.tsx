@@ -21,7 +21,7 @@ type ChangeRowProps = {
   change: Change;
   diff: ObservedDiff;
   isSelected: boolean;
-  onOpen(change: Change): void;
+  onOpen?(change: Change): void;
 };
 
 export const ChangeRow = memo(function ChangeRow({
@@ -37,7 +37,7 @@ export const ChangeRow = memo(function ChangeRow({
     <Row
       accessibilityLabel={describeChange(change, reach.text)}
       isSelected={isSelected}
-      onPress={() => onOpen(change)}
+      onPress={onOpen && (() => onOpen(change))}
     >
       <View style={styles.texts}>
         <View style={hasLargeText ? styles.stackedHeading : styles.heading}>

@@ -7,17 +7,20 @@ import { selectSearchText } from '../../../store/state/searchSlice';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { useReplay } from '../../shared/replay/useReplay';
+import { RunComparisonRow } from '../history/RunComparisonRow';
 import { CauseList } from './CauseList';
 import { FailClosedNotice } from './FailClosedNotice';
 import { OperationSummary } from './OperationSummary';
 import { PayloadFilterCard } from './PayloadFilterCard';
 import { ReplayProgressCard } from './ReplayProgressCard';
 import { SummaryCard } from './SummaryCard';
+import { useSetFilter } from './useSetFilter';
 
 /** What precedes the matrix: the answer, then its causes and operations, or the selected one. */
 export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactElement {
   const { isReplaying } = useReplay();
   const { isSplit } = useLayout();
+  const setFilter = useSetFilter();
   const filter = useAppSelector(selectReplayFilter);
   const isSearching = useAppSelector(state => selectSearchText(state, 'replay') !== '');
   // The matches take the top of the page while the keyboard or an API's long overview would hide
@@ -32,7 +35,11 @@ export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactEleme
     <View style={styles.overview}>
       {isReplaying && <ReplayProgressCard />}
       {!isReplaying && <FailClosedNotice run={replay.run} />}
-      {!isReplaying && showsSummary && <SummaryCard replay={replay} />}
+      {!isReplaying && showsSummary && (
+        <SummaryCard replay={replay}>
+          {replay.pastRunCount > 0 && <RunComparisonRow replay={replay} onFilter={setFilter} />}
+        </SummaryCard>
+      )}
       {filter.kind === 'payloads' && <PayloadFilterCard filter={filter} />}
       {showsGroups && hasCauses && <CauseList replay={replay} />}
       {showsGroups && <OperationSummary replay={replay} />}

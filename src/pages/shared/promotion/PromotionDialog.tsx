@@ -43,7 +43,7 @@ export function PromotionDialog(handlers: PromotionDialogProps): ReactElement {
   return (
     <ConfirmDialog
       title="Make the candidate the baseline?"
-      message="The saved candidate replaces the baseline, and a new review begins. A snapshot keeps the current state."
+      message="The saved candidate replaces the baseline, and the accepted changes and the note are cleared. A snapshot keeps all of it first."
       confirmLabel="Make baseline"
       isDestructive={hasBaselineDraft}
       {...handlers}

@@ -1,6 +1,6 @@
 import { joinWithAnd } from '../../../engine/text/joinWithAnd';
 import { isResultCurrent, type Payload } from '../../../models/payload';
-import { encodeSchemaOptions } from '../../../models/schemaOptions';
+import { haveSameKeywordSettings } from '../../../models/schemaOptions';
 import type { Workspace } from '../../../models/workspace';
 
 /** Names the inputs that differ from those of the latest replay. Null when it is not stale. */
@@ -23,9 +23,7 @@ export function describeStaleness(
     candidate: schemas.candidate.sha256 !== run.candidateSha,
     corpus: payloads.length !== results.length || !payloads.every(isReplayed),
     role: project.schemaOptions.role !== run.schemaOptions.role,
-    'keyword settings':
-      encodeSchemaOptions({ ...project.schemaOptions, role: run.schemaOptions.role }) !==
-      encodeSchemaOptions(run.schemaOptions),
+    'keyword settings': !haveSameKeywordSettings(project.schemaOptions, run.schemaOptions),
   };
   const inputNames = Object.entries(hasChanged).flatMap(([name, isChanged]) =>
     isChanged ? [name] : [],
