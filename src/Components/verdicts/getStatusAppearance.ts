@@ -19,5 +19,8 @@ export function getStatusAppearance({ kind, result }: PayloadStatus): StatusAppe
     return STATUS_APPEARANCE[kind];
   }
   const { label, tone, icon } = getResultAppearance(result);
+  if (kind === 'regression' && result.isAccepted) {
+    return { label: 'Accepted regression', tone, icon };
+  }
   return { label: isRejectedByOldReaders(result) ? 'Rejected by old readers' : label, tone, icon };
 }

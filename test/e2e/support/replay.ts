@@ -13,7 +13,9 @@ export async function runReplay(page: Page): Promise<void> {
 
 /** `label` is "All" or a verdict such as "Regression". The chip's text ends with its count. */
 export function getVerdictChip(page: Page, label: string): Locator {
-  return page.getByRole('radio', { name: new RegExp(`^${label} [\\d,]+$`) });
+  return page
+    .getByRole('radiogroup', { name: 'Filter by verdict' })
+    .getByRole('radio', { name: new RegExp(`^${label} [\\d,]+$`) });
 }
 
 /** The row's accessible name is the file name, the verdict and the result on each side. */
