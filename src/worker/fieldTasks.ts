@@ -1,4 +1,5 @@
 import type { PayloadAddress } from '../engine/api/types';
+import type { FieldSurvey, ValueList } from '../engine/fields/types';
 import { parseJson } from '../engine/json/parsing/parseJson';
 import type { JsonValue } from '../engine/json/types';
 import { getTextBeforeStep } from '../engine/recipe/applyRecipe';
@@ -10,13 +11,7 @@ import {
 } from '../engine/recipe/fields/addPayloadsToValues';
 import { describeField } from '../engine/recipe/fields/describeField';
 import { listMissingFields } from '../engine/recipe/fields/listMissingFields';
-import type {
-  FieldDeclaration,
-  FieldList,
-  FieldSummary,
-  MissingFieldList,
-  ValueList,
-} from '../engine/recipe/fields/types';
+import type { FieldDeclaration, FieldSummary, MissingFieldList } from '../engine/recipe/fields/types';
 import type { FieldPointer, RecipeStep } from '../engine/recipe/types';
 import type { Replayer } from '../engine/replay/createReplayer';
 import type { SchemaDocument } from '../engine/schema/document/createSchemaDocument';
@@ -58,9 +53,9 @@ export const listRouteLabels = defineSchemaTask((pair, { addresses }: Addresses)
 );
 
 export const addChunkToFields = defineSchemaTask(
-  (pair, { list, earlierSteps, payloads }: Chunk & { list: FieldList }): FieldList =>
+  (pair, { survey, earlierSteps, payloads }: Chunk & { survey: FieldSurvey }): FieldSurvey =>
     addPayloadsToFields(
-      list,
+      survey,
       payloads.map(payload => readPayload(pair.getReplayer(), earlierSteps, payload).instance),
     ),
 );

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { MAX_FIELD_COUNT } from '../../src/engine/recipe/fields/addPayloadsToFields';
+import { MAX_FIELD_COUNT } from '../../src/engine/fields/addPayloadsToSurvey';
 import { MAX_VALUE_COUNT } from '../../src/engine/recipe/fields/addPayloadsToValues';
 import { recipeListQuery } from '../../src/store/recipes/recipeListQuery';
 import { selectDetailEntries, showDetail } from '../../src/store/state/navigationSlice';

@@ -1,15 +1,11 @@
 import { readContentChunks } from '../../database/contentRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
-import { EMPTY_FIELD_LIST } from '../../engine/recipe/fields/addPayloadsToFields';
-import { EMPTY_VALUE_LIST, type ValueSource } from '../../engine/recipe/fields/addPayloadsToValues';
-import type {
-  FieldDeclaration,
-  FieldList,
-  MissingField,
-  SeenValue,
-  ValueList,
-} from '../../engine/recipe/fields/types';
+import type { FieldSurvey, SeenValue, ValueList } from '../../engine/fields/types';
+import { EMPTY_VALUE_LIST } from '../../engine/fields/ValueCounter';
+import { summarizeFields } from '../../engine/recipe/fields/addPayloadsToFields';
+import type { ValueSource } from '../../engine/recipe/fields/addPayloadsToValues';
+import type { FieldDeclaration, FieldList, MissingField } from '../../engine/recipe/fields/types';
 import type { RecipeStep } from '../../engine/recipe/types';
 import {
   type EncodedPayload,
@@ -81,11 +77,12 @@ async function* readChunks(
 export const stepFieldsQuery = defineQuery('stepFields', (input: StepInput, { extra, signal }) =>
   extra.cleanupLock.holdWhile(async (): Promise<StepFields> => {
     const { schemaPair, payloads, routes } = await readTargets(extra, input);
-    let list = EMPTY_FIELD_LIST;
+    let survey: FieldSurvey = [];
     for await (const chunk of readChunks(extra, payloads, signal)) {
-      const taskInput = { list, earlierSteps: input.earlierSteps, payloads: chunk };
-      list = await runSchemaTask(extra, schemaPair, 'addChunkToFields', taskInput);
+      const taskInput = { survey, earlierSteps: input.earlierSteps, payloads: chunk };
+      survey = await runSchemaTask(extra, schemaPair, 'addChunkToFields', taskInput);
     }
+    const list = summarizeFields(survey);
     const { missingFields, isTruncated } = await runSchemaTask(
       extra,
       schemaPair,

@@ -1,7 +1,8 @@
+import type { SeenValue } from '../../fields/types';
 import { COMMON_DATE_FORMATS } from '../dates/dateFormats';
 import { isDateInFormat } from '../dates/reformatDate';
 import { countValues } from './countValues';
-import type { ReadableDates, SeenValue } from './types';
+import type { ReadableDates } from './types';
 
 /** Lists the common formats that read any of `values`, starting with those that read the most. */
 export function countReadableDates(values: SeenValue[]): ReadableDates[] {

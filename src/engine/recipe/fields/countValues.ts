@@ -1,4 +1,4 @@
-import type { SeenValue } from './types';
+import type { SeenValue } from '../../fields/types';
 
 /** Counts the occurrences of `values`. */
 export function countValues(values: SeenValue[]): number {

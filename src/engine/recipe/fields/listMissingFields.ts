@@ -1,3 +1,4 @@
+import { MAX_FIELD_COUNT } from '../../fields/addPayloadsToSurvey';
 import { appendToken } from '../../pointer/formatPointer';
 import { createPatternCompiler } from '../../schema/createPatternCompiler';
 import type { SchemaDocument } from '../../schema/document/createSchemaDocument';
@@ -7,7 +8,6 @@ import { listPossibleSchemas } from '../../schema/query/inPlaceSchemas';
 import { listDeclaredTypes, listNames } from '../../schema/query/keywordValues';
 import type { ChildKey } from '../../schema/types';
 import { WILDCARD } from '../../wildcards/listMatches';
-import { MAX_FIELD_COUNT } from './addPayloadsToFields';
 import { isScalarField } from './isScalarField';
 import type { FieldSummary, MissingField, MissingFieldList } from './types';
 

@@ -25,16 +25,6 @@ export type MissingField = {
 
 export type MissingFieldList = { missingFields: MissingField[]; isTruncated: boolean };
 
-/** `isRejected` is true when the candidate reports an error at any occurrence. */
-export type SeenValue = { valueText: ValueText; count: number; isRejected: boolean };
-
-/** The distinct scalars of one field, the most frequent first. */
-export type ValueList = {
-  values: SeenValue[];
-  /** Counts the occurrences of objects, arrays, long strings and the scalars beyond the limit. */
-  unlistedCount: number;
-};
-
 /** What a schema says about one field, in any branch. */
 export type FieldDeclaration = {
   typeNames: string[];

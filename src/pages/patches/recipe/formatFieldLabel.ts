@@ -1,10 +1,9 @@
+import { formatMemberStep } from '../../../engine/fields/formatMemberStep';
 import { parseArrayIndex, parsePointer } from '../../../engine/pointer/parsePointer';
 import type { FieldPointer } from '../../../engine/recipe/types';
 import { clipText } from '../../../engine/text/clipText';
 
 const MAX_NAME_LENGTH = 40;
-/** Any other name is quoted, so that it cannot be read as a path or as part of a sentence. */
-const PLAIN_NAME = /^[^\s.[\]"]+$/;
 
 function formatToken(token: string): string {
   if (token === '*') {
@@ -13,8 +12,7 @@ function formatToken(token: string): string {
   if (parseArrayIndex(token) !== null) {
     return `[${token}]`;
   }
-  const name = clipText(token, MAX_NAME_LENGTH);
-  return PLAIN_NAME.test(token) ? `.${name}` : `[${JSON.stringify(name)}]`;
+  return formatMemberStep(clipText(token, MAX_NAME_LENGTH));
 }
 
 /** For example `items[].sku`. */

@@ -1,15 +1,14 @@
 import fc from 'fast-check';
+import { MAX_FIELD_COUNT, MAX_MEMBER_COUNT } from '../../../../src/engine/fields/addPayloadsToSurvey';
 import {
   addPayloadsToFields,
-  EMPTY_FIELD_LIST,
-  MAX_FIELD_COUNT,
   MAX_FIELD_DEPTH,
-  MAX_MEMBER_COUNT,
+  summarizeFields,
 } from '../../../../src/engine/recipe/fields/addPayloadsToFields';
 import { getPropertyParameters } from '../../../support/getPropertyParameters';
 import { parseValidJson } from '../../../support/parseValidJson';
 
-const listFields = (...instances) => addPayloadsToFields(EMPTY_FIELD_LIST, instances);
+const listFields = (...instances) => summarizeFields(addPayloadsToFields([], instances));
 const listPointers = list => list.fields.map(field => field.pointer);
 const createMap = (size, value) =>
   Object.fromEntries(Array.from({ length: size }, (_, index) => [`key${index}`, value]));
@@ -71,7 +70,7 @@ test('gives the same list wherever the corpus is cut into chunks', () => {
   const chunk = fc.array(fc.jsonValue({ maxDepth: 3 }), { maxLength: 4 });
   fc.assert(
     fc.property(chunk, chunk, (first, second) => {
-      expect(addPayloadsToFields(listFields(...first), second)).toEqual(
+      expect(summarizeFields(addPayloadsToFields(addPayloadsToFields([], first), second))).toEqual(
         listFields(...first, ...second),
       );
     }),

@@ -1,5 +1,5 @@
+import type { SeenValue } from '../../../../engine/fields/types';
 import { createValueMapper } from '../../../../engine/recipe/createValueMapper';
-import type { SeenValue } from '../../../../engine/recipe/fields/types';
 import type { ValueMapping, ValueText } from '../../../../engine/recipe/types';
 import { getValueKey } from '../../../../engine/recipe/valueTexts';
 
