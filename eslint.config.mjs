@@ -28,7 +28,7 @@ const ALLOWED_IMPORTS = {
 const ALLOWED_PAGE_IMPORTS = {
   shared: [],
   document: ['shared'],
-  corpus: ['shared', 'document'],
+  corpus: ['shared', 'document', 'diff'],
   schemas: ['shared'],
   diff: ['shared'],
   patches: ['shared'],

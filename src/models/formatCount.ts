@@ -1,6 +1,11 @@
-/** For example "1,240". The interface and the reports are in English, so figures are too. */
+/** The interface and the reports are in English, so figures are too. */
+export function groupDigits(integerText: string): string {
+  return integerText.replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** For example "1,240". */
 export function formatCount(count: number): string {
-  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+  return groupDigits(String(count));
 }
 
 /** For example "1 payload" or "1,240 payloads". */

@@ -1,85 +1,84 @@
 import type { PayloadAddress } from '../engine/api/types';
-import type { FieldSurvey, ValueList } from '../engine/fields/types';
-import { parseJson } from '../engine/json/parsing/parseJson';
-import type { JsonValue } from '../engine/json/types';
-import { getTextBeforeStep } from '../engine/recipe/applyRecipe';
-import { addPayloadsToFields } from '../engine/recipe/fields/addPayloadsToFields';
+import { addPayloadsToFieldValues } from '../engine/fields/addPayloadsToFieldValues';
+import { addPayloadsToSurvey } from '../engine/fields/addPayloadsToSurvey';
+import { createFieldChangeFinder } from '../engine/fields/createFieldChangeFinder';
+import { createOccurrenceFinder } from '../engine/fields/createOccurrenceFinder';
+import { describeFieldSchemas } from '../engine/fields/describeFieldSchemas';
+import { findFieldAtPointer } from '../engine/fields/findFieldAtPointer';
+import { findRejectedPointers } from '../engine/fields/findRejectedPointers';
 import {
-  addPayloadsToValues,
-  type ValuePayload,
-  type ValueSource,
-} from '../engine/recipe/fields/addPayloadsToValues';
-import { describeField } from '../engine/recipe/fields/describeField';
-import { listMissingFields } from '../engine/recipe/fields/listMissingFields';
-import type { FieldDeclaration, FieldSummary, MissingFieldList } from '../engine/recipe/fields/types';
-import type { FieldPointer, RecipeStep } from '../engine/recipe/types';
-import type { Replayer } from '../engine/replay/createReplayer';
-import type { SchemaDocument } from '../engine/schema/document/createSchemaDocument';
+  createBodyRoot,
+  type FieldLayout,
+  groupPayloadsByBody,
+} from '../engine/fields/groupPayloadsByBody';
+import { listFieldEntries } from '../engine/fields/listFieldEntries';
+import type { SchemaField } from '../engine/fields/SchemaField';
+import type { FieldStep, FieldSurvey, OccurrenceFilter, ValueList } from '../engine/fields/types';
+import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
+import type { JsonValue } from '../engine/json/types';
 import type { EncodedPayload } from '../models/payload';
 import { decodeUtf8 } from '../models/utf8';
-import { defineSchemaTask } from './defineSchemaTask';
-import { findRouteLabel } from './findRouteLabel';
+import { defineSchemaTask, type PreparedSchemaPair } from './defineSchemaTask';
 
-/** `payloads` are read as `earlierSteps` leave them. Each of them parses. */
-type Chunk = { earlierSteps: RecipeStep[]; payloads: EncodedPayload[] };
+/** Each payload parses. */
+type Chunk = { payloads: EncodedPayload[] };
 
-type Addresses = { addresses: PayloadAddress[] };
+type FieldSteps = { steps: FieldStep[] };
 
-function readPayload(
-  replayer: Replayer,
-  steps: RecipeStep[],
-  payload: EncodedPayload,
-): { text: string; instance: JsonValue } {
-  const routeLabel = findRouteLabel(replayer, payload);
-  const text = getTextBeforeStep(decodeUtf8(payload.bytes), { steps }, steps.length, routeLabel);
-  const parsed = parseJson(text);
-  if (!parsed.ok) {
-    throw new Error(`the text after earlierSteps is not valid JSON: ${parsed.error.message}`);
-  }
-  return { text, instance: parsed.value };
+function parsePayload({ bytes, inspection }: EncodedPayload): JsonValue {
+  return parseInspectedPayload(decodeUtf8(bytes), inspection);
 }
 
-/** Lists each distinct schema once. A side or an operation that fails closed has none. */
-function listCandidateDocuments(replayer: Replayer, addresses: PayloadAddress[]): SchemaDocument[] {
-  const documents = addresses.flatMap(
-    address => replayer.getValidators(address).candidate?.compiler.document ?? [],
+function defineBodyTask<Output, Input>(
+  runTask: (root: SchemaField, input: Input, pair: PreparedSchemaPair) => Output,
+): ReturnType<typeof defineSchemaTask<Output, Input & { layout: FieldLayout }>> {
+  return defineSchemaTask((pair, input: Input & { layout: FieldLayout }) =>
+    runTask(createBodyRoot(pair.getReplayer(), input.layout), input, pair),
   );
-  return Array.from(new Map(documents.map(document => [document.root, document])).values());
 }
 
-/** Each is null for a plain schema, and for a payload that has no operation. */
-export const listRouteLabels = defineSchemaTask((pair, { addresses }: Addresses) =>
-  addresses.map(address => findRouteLabel(pair.getReplayer(), address)),
+export const listBodies = defineSchemaTask((pair, input: { addresses: PayloadAddress[] }) =>
+  groupPayloadsByBody(pair.getReplayer(), input.addresses),
 );
 
-export const addChunkToFields = defineSchemaTask(
-  (pair, { survey, earlierSteps, payloads }: Chunk & { survey: FieldSurvey }): FieldSurvey =>
-    addPayloadsToFields(
-      survey,
-      payloads.map(payload => readPayload(pair.getReplayer(), earlierSteps, payload).instance),
-    ),
+export const addChunkToSurvey = defineBodyTask((root, input: Chunk & { survey: FieldSurvey }) =>
+  addPayloadsToSurvey(input.survey, root, input.payloads.map(parsePayload)),
 );
 
-export const addChunkToValues = defineSchemaTask(
-  (pair, input: Chunk & { list: ValueList; source: ValueSource }): ValueList => {
-    const replayer = pair.getReplayer();
-    const payloads = input.payloads.map((payload): ValuePayload => {
-      const { text, instance } = readPayload(replayer, input.earlierSteps, payload);
-      const errors = replayer.getValidators(payload).candidate?.findErrors(instance).errors ?? [];
-      return { text, rejectedPointers: new Set(errors.map(error => error.instancePointer)) };
+export const listSurveyEntries = defineBodyTask((root, input: { survey: FieldSurvey }) =>
+  listFieldEntries(root, input.survey),
+);
+
+/** Returns the indexes of the diff's rows for each field. */
+export const findFieldChanges = defineBodyTask((root, input: { fields: FieldSteps[] }, pair) => {
+  const findChanges = createFieldChangeFinder(pair.getDiff().formatted.rows);
+  return input.fields.map(({ steps }) => findChanges(root.getDescendant(steps)));
+});
+
+export const describeBodyField = defineBodyTask((root, { steps }: FieldSteps) =>
+  describeFieldSchemas(root.getDescendant(steps)),
+);
+
+export const addChunkToFieldValues = defineBodyTask(
+  (root, input: Chunk & FieldSteps & { list: ValueList }, pair) => {
+    const payloads = input.payloads.map(payload => {
+      const instance = parsePayload(payload);
+      const rejectedPointers = findRejectedPointers(pair.getReplayer(), payload, instance);
+      return { instance, rejectedPointers };
     });
-    return addPayloadsToValues(input.list, input.source, payloads);
+    return addPayloadsToFieldValues(input.list, root, root.getDescendant(input.steps), payloads);
   },
 );
 
-export const listMissingCandidateFields = defineSchemaTask(
-  (pair, { addresses, fields }: Addresses & { fields: FieldSummary[] }): MissingFieldList =>
-    listMissingFields(listCandidateDocuments(pair.getReplayer(), addresses), fields),
+export const findChunkOccurrences = defineBodyTask(
+  (root, { payloads, steps, filter }: Chunk & FieldSteps & { filter: OccurrenceFilter }) => {
+    const findOccurrence = createOccurrenceFinder(root, root.getDescendant(steps), filter);
+    return payloads.map(payload => findOccurrence(parsePayload(payload)));
+  },
 );
 
-export const describeCandidateField = defineSchemaTask(
-  (pair, { addresses, field }: Addresses & { field: FieldPointer }): FieldDeclaration =>
-    describeField(listCandidateDocuments(pair.getReplayer(), addresses), field),
+/** Returns null when the payload has no value at `pointer`. */
+export const findFieldPath = defineBodyTask(
+  (root, input: { payload: EncodedPayload; pointer: string }) =>
+    findFieldAtPointer(root, parsePayload(input.payload), input.pointer)?.path ?? null,
 );
-
-export { countReadableDates } from '../engine/recipe/fields/countReadableDates';

@@ -17,6 +17,7 @@ import * as reportTasks from './reportTasks';
 import * as schemaEditorTasks from './schemaEditorTasks';
 import * as schemaTasks from './schemaTasks';
 import * as searchTasks from './searchTasks';
+import * as stepFieldTasks from './stepFieldTasks';
 import * as zipTasks from './zipTasks';
 
 // A task is a synchronous function of one argument. Its input and output are copied between
@@ -41,6 +42,7 @@ const WORKER_TASKS = {
   ...schemaEditorTasks,
   ...schemaTasks,
   ...searchTasks,
+  ...stepFieldTasks,
   ...zipTasks,
 };
 

@@ -44,16 +44,22 @@ export class SchemaField implements Field {
     this.path = path;
     this.schemas = schemas;
     this.mapPaths = mapPaths;
-    const declaringSchemas = schemas.filter(
-      ({ declarations }, index) =>
-        declarations.length > 0 ||
-        (typeof step === 'string' && parent?.schemas[index].getMembers().has(step)),
-    );
+    const declaringSchemas = schemas.filter((_, index) => this.isDeclaredBy(index));
     this.declaredSides = Array.from(new Set(declaringSchemas.map(({ source }) => source.side)));
     this.isDeclared = this.declaredSides.length > 0;
     this.tupleLength = Math.max(0, ...schemas.map(schema => schema.getTupleLength()));
     this.isMap = schemas.some(schema => schema.listEntrySchemas(null).length > 0);
     this.owner = this.findRepeatedAncestor() ?? this;
+  }
+
+  isDeclaredBy(sourceIndex: number): boolean {
+    const { parent, step } = this;
+    return (
+      this.schemas[sourceIndex].declarations.length > 0 ||
+      (parent !== null &&
+        typeof step === 'string' &&
+        parent.schemas[sourceIndex].getMembers().has(step))
+    );
   }
 
   getMember(name: string): SchemaField {
@@ -150,7 +156,9 @@ export class SchemaField implements Field {
       parent: this,
       step,
       path: this.parent === null ? suffix.replace(/^\./, '') : this.path + suffix,
-      schemas: this.schemas.map(schema => new ValueSchemas(schema.source, listDeclarations(schema))),
+      schemas: this.schemas.map(
+        schema => new ValueSchemas(schema.source, listDeclarations(schema)),
+      ),
       mapPaths: this.mapPaths,
     });
   }

@@ -1,6 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import type { Detail, DetailEntry } from '../../store/state/navigationTypes';
 import { PayloadEditorPage } from '../corpus/editor/PayloadEditorPage';
+import { FieldPage } from '../corpus/fields/detail/FieldPage';
+import { FieldPayloadsPage } from '../corpus/fields/detail/FieldPayloadsPage';
 import { CaptureImportPage } from '../corpus/import/CaptureImportPage';
 import { ChangeOperationsPage } from '../diff/change/ChangeOperationsPage';
 import { ChangePage } from '../diff/change/ChangePage';
@@ -25,6 +27,10 @@ function renderDetail(detail: Detail): ReactElement {
       return <PayloadEditorPage {...detail} />;
     case 'evidence':
       return <EvidencePage {...detail} />;
+    case 'field':
+      return <FieldPage {...detail} />;
+    case 'fieldPayloads':
+      return <FieldPayloadsPage {...detail} />;
     case 'replayOperations':
       return <ReplayOperationsPage {...detail} />;
     case 'unmatchedPayloads':

@@ -1,4 +1,5 @@
 import type { DiffRow } from '../../engine/diff/rows/types';
+import type { OccurrenceFilter } from '../../engine/fields/types';
 import type { SourceRange } from '../../engine/json/types';
 import type { RecipeStep } from '../../engine/recipe/types';
 import type { SchemaSide } from '../../engine/schema/types';
@@ -25,11 +26,19 @@ type DocumentSource = { sha256: string; isSchema?: true } | { text: string };
 /** A row of the diff. The other members find it again after an edit has changed `rowIndex`. */
 export type ChangeTarget = Pick<DiffRow, 'field' | 'keyword' | 'key'> & { rowIndex: number };
 
+/** A field of one of the corpus's bodies. See `FieldBody`. */
+export type FieldAddress = { bodyKey: string; path: string };
+
+/** A field, or a location in a saved payload that stands for its field. */
+export type FieldTarget = FieldAddress | { payloadId: string; pointer: string };
+
 /** The props of each detail page. */
 export type DetailParams = {
   /** `payloadId` is null for a payload that is not stored yet. */
   payloadEditor: { payloadId: string | null; reveal?: RevealTarget };
   evidence: { payloadId: string };
+  field: { target: FieldTarget };
+  fieldPayloads: { target: FieldAddress; filter: OccurrenceFilter };
   replayOperations: { group: OperationGroup };
   unmatchedPayloads: Record<never, never>;
   runHistory: Record<never, never>;

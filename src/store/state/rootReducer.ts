@@ -5,6 +5,7 @@ import { corpusSlice } from './corpusSlice';
 import { diffSlice } from './diffSlice';
 import { draftsSlice } from './draftsSlice';
 import { editedDocumentsSlice } from './editedDocumentsSlice';
+import { fieldsSlice } from './fieldsSlice';
 import { jobsSlice } from './jobsSlice';
 import { navigationSlice } from './navigationSlice';
 import { openedFilesSlice } from './openedFilesSlice';
@@ -26,6 +27,7 @@ export const rootReducer = combineSlices(
   diffSlice,
   draftsSlice,
   editedDocumentsSlice,
+  fieldsSlice,
   jobsSlice,
   navigationSlice,
   openedFilesSlice,

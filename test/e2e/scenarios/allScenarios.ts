@@ -6,6 +6,7 @@ import { COMPARISON_SCENARIOS } from './comparisonScenarios';
 import { CORPUS_SCENARIOS } from './corpusScenarios';
 import { DIFF_SCENARIOS } from './diffScenarios';
 import { EDITOR_SCENARIOS } from './editorScenarios';
+import { FIELD_SCENARIOS } from './fieldScenarios';
 import { MAIN_SCENARIOS } from './mainScenarios';
 import { OUTLINE_SCENARIOS } from './outlineScenarios';
 import { PATCH_SCENARIOS } from './patchScenarios';
@@ -24,6 +25,7 @@ export const SCENARIOS: Scenario[] = [
   ...COMPARISON_SCENARIOS,
   ...COMPARE_API_SCENARIOS,
   ...CORPUS_SCENARIOS,
+  ...FIELD_SCENARIOS,
   ...ASSIGNMENT_SCENARIOS,
   ...SCHEMA_SCENARIOS,
   ...OUTLINE_SCENARIOS,

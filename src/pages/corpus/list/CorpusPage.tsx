@@ -1,16 +1,32 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SegmentedControl } from '../../../Components/controls/SegmentedControl';
 import type { MenuItem } from '../../../Components/dialogs/ActionMenu';
 import { formatQuantity } from '../../../models/formatCount';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { type CorpusTab, selectCorpusTab, setCorpusTab } from '../../../store/state/corpusSlice';
+import { closeDetails } from '../../../store/state/navigationSlice';
+import { PAGE_PADDING } from '../../../theme/metrics';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
 import { useExportPayloads } from '../../shared/payloadList/useExportPayloads';
 import { usePayloads } from '../../shared/queries/workspaceHooks';
+import { FieldBrowser } from '../fields/list/FieldBrowser';
+import { useFieldList } from '../fields/list/useFieldList';
 import { CorpusAside } from './CorpusAside';
 import { EmptyCorpus } from './EmptyCorpus';
 import { PayloadBrowser } from './PayloadBrowser';
 import { useAddMenu } from './useAddMenu';
 import { useSetupSteps } from './useSetupSteps';
 
+const TABS = [
+  { value: 'payloads', label: 'Payloads' },
+  { value: 'fields', label: 'Fields' },
+] as const;
+
 export function CorpusPage(): ReactElement {
+  const dispatch = useAppDispatch();
+  const tab = useAppSelector(selectCorpusTab);
+  const fieldList = useFieldList(tab === 'fields');
   const payloads = usePayloads();
   const exporter = useExportPayloads();
   const addMenu = useAddMenu();
@@ -22,21 +38,41 @@ export function CorpusPage(): ReactElement {
     icon: 'file-export-outline',
     onPress: () => exporter.openMenu(payloads),
   };
+
+  function selectTab(nextTab: CorpusTab): void {
+    if (nextTab !== tab) {
+      dispatch(setCorpusTab(nextTab));
+      dispatch(closeDetails());
+    }
+  }
+
+  function renderTab(): ReactElement {
+    if (tab === 'fields') {
+      return <FieldBrowser list={fieldList} onAdd={addMenu.start} />;
+    }
+    return isEmpty ? (
+      <EmptyCorpus setupSteps={setupSteps} onAdd={addMenu.start} />
+    ) : (
+      <PayloadBrowser setupSteps={setupSteps} onAdd={addMenu.start} />
+    );
+  }
+
   return (
     <SectionFrame
       title="Corpus"
       subtitle={isEmpty ? undefined : formatQuantity(payloads.length, 'payload')}
       menuItems={isEmpty ? [] : [exportItem]}
-      aside={isEmpty ? undefined : <CorpusAside setupSteps={setupSteps} />}
+      aside={isEmpty ? undefined : <CorpusAside tab={tab} setupSteps={setupSteps} />}
       asideWidth="wide"
     >
-      {isEmpty ? (
-        <EmptyCorpus setupSteps={setupSteps} onAdd={addMenu.start} />
-      ) : (
-        <PayloadBrowser setupSteps={setupSteps} onAdd={addMenu.start} />
-      )}
+      <View style={styles.tabs}>
+        <SegmentedControl label="View" segments={TABS} selectedValue={tab} onSelect={selectTab} />
+      </View>
+      {renderTab()}
       {addMenu.dialog}
       {exporter.dialog}
     </SectionFrame>
   );
 }
+
+const styles = StyleSheet.create({ tabs: { paddingHorizontal: PAGE_PADDING } });

@@ -34,7 +34,9 @@ export function ChangesView({ diff, diffKey, header }: ChangesViewProps): ReactE
   const { isSplit } = useLayout();
   const detail = useAppSelector(state => (isSplit ? selectFirstDetail(state) : undefined));
   const openedChange =
-    detail && 'target' in detail ? findChange(changes, detail.target) : undefined;
+    detail && 'target' in detail && 'rowIndex' in detail.target
+      ? findChange(changes, detail.target)
+      : undefined;
   // The second pane shows the first change until a detail is opened.
   const selectedChange = isSplit && detail === undefined ? changes.at(0) : openedChange;
   const scrollProps = useScrollRestoration<Group<Change>>(

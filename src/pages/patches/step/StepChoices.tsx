@@ -6,9 +6,9 @@ import type { RecipeStep } from '../../../engine/recipe/types';
 import { chooseStep, stepChoicesQuery } from '../../../store/recipes/draftChoices';
 import type { StepInput } from '../../../store/recipes/fieldQueries';
 import { useRunAction } from '../../shared/actions/useRunAction';
+import { PendingCard } from '../../shared/pickers/PendingCard';
 import { useQuery } from '../../shared/queries/useQuery';
 import { STEP_APPEARANCE } from '../recipe/describeStep';
-import { PendingCard } from './pickers/PendingCard';
 
 type StepChoicesProps = { steps: RecipeStep[]; stepIndex: number; input: StepInput };
 

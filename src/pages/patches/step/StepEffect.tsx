@@ -12,11 +12,11 @@ import type { StepPreview } from '../../../models/recipePreview';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRecipeSelection } from '../../../store/state/patchesSlice';
 import { spacing } from '../../../theme/metrics';
+import { PendingCard } from '../../shared/pickers/PendingCard';
 import { InlineValue } from '../common/InlineValue';
 import { useRecipePreview } from '../common/useRecipePreview';
 import { formatFieldLabel } from '../recipe/formatFieldLabel';
 import { FormNote } from './controls/FormNote';
-import { PendingCard } from './pickers/PendingCard';
 import { isInsideArray } from './formatOccurrences';
 
 /** `step` is null while it has a problem. */

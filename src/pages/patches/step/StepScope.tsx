@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Card } from '../../../Components/layout/Card';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { formatQuantity } from '../../../models/formatCount';
+import { PickerDialog } from '../../shared/pickers/PickerDialog';
 import { formatFieldLabel } from '../recipe/formatFieldLabel';
 import { PickerRow } from './controls/PickerRow';
 import { ConditionPicker } from './pickers/ConditionPicker';
-import { PickerDialog } from './pickers/PickerDialog';
 import type { StepFormProps } from './types';
 
 /** Limits a step to where another member has a value, and to one body of an API. */

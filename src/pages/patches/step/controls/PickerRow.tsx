@@ -4,7 +4,7 @@ import { IconButton } from '../../../../Components/controls/IconButton';
 import { Row } from '../../../../Components/layout/Row';
 import { Text } from '../../../../Components/primitives/Text';
 import { spacing } from '../../../../theme/metrics';
-import { type LabelStyle, OptionLabel } from '../pickers/OptionLabel';
+import { type LabelStyle, OptionLabel } from '../../../shared/pickers/OptionLabel';
 
 type PickerRowProps = {
   label: string;

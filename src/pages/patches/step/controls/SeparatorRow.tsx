@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { NameDialog } from '../../../../Components/dialogs/NameDialog';
-import type { PickerOption } from '../pickers/OptionRow';
-import { PickerDialog } from '../pickers/PickerDialog';
+import type { PickerOption } from '../../../shared/pickers/OptionRow';
+import { PickerDialog } from '../../../shared/pickers/PickerDialog';
 import type { StepFormProps } from '../types';
 import { PickerRow } from './PickerRow';
 

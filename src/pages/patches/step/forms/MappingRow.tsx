@@ -7,7 +7,7 @@ import type { FieldPointer } from '../../../../engine/recipe/types';
 import { createStylesHook } from '../../../../theme/createStylesHook';
 import { radii, spacing } from '../../../../theme/metrics';
 import { useLayout } from '../../../../theme/useLayout';
-import { OptionLabel } from '../pickers/OptionLabel';
+import { OptionLabel } from '../../../shared/pickers/OptionLabel';
 import { formatOccurrences } from '../formatOccurrences';
 import type { MappingEntry } from './mappings';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../../../Components/layout/Card';
 import { SectionHeading } from '../../../../Components/layout/SectionHeading';
+import { PendingCard } from '../../../shared/pickers/PendingCard';
 import { FormNote } from '../controls/FormNote';
-import { PendingCard } from '../pickers/PendingCard';
 import { StepFieldRow } from '../controls/StepFieldRow';
 import { ValueSummaryRow } from '../controls/ValueSummaryRow';
 import type { StepFormProps } from '../types';

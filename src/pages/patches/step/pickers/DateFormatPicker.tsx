@@ -6,10 +6,10 @@ import type { ReadableDates } from '../../../../engine/recipe/fields/types';
 import { findStepProblem } from '../../../../engine/recipe/findStepProblem';
 import { formatCount, formatQuantity } from '../../../../models/formatCount';
 import { type FieldValues, readableDatesQuery } from '../../../../store/recipes/fieldQueries';
+import type { PickerOption } from '../../../shared/pickers/OptionRow';
+import { PickerDialog, type PickerSection } from '../../../shared/pickers/PickerDialog';
 import { type Query, useQuery } from '../../../shared/queries/useQuery';
 import type { StepOfKind } from '../types';
-import type { PickerOption } from './OptionRow';
-import { PickerDialog, type PickerSection } from './PickerDialog';
 
 type DateFormatPickerProps = {
   step: StepOfKind<'date'>;

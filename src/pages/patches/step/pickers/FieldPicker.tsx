@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import type { FieldPointer } from '../../../../engine/recipe/types';
+import type { PickerOption } from '../../../shared/pickers/OptionRow';
+import { PickerDialog } from '../../../shared/pickers/PickerDialog';
 import type { FormContext } from '../types';
 import { type FieldFilter, listFieldSections, listNameOptions } from './listFieldSections';
-import type { PickerOption } from './OptionRow';
-import { PickerDialog } from './PickerDialog';
 
 type FieldPickerProps = {
   title?: string;

@@ -3,10 +3,10 @@ import { ValueDialog } from '../../../../Components/valueForm/ValueDialog';
 import type { FieldPointer, ValueText } from '../../../../engine/recipe/types';
 import { getValueKey } from '../../../../engine/recipe/valueTexts';
 import type { FieldValues } from '../../../../store/recipes/fieldQueries';
+import type { PickerOption } from '../../../shared/pickers/OptionRow';
+import { PickerDialog, type PickerSection } from '../../../shared/pickers/PickerDialog';
 import type { Query } from '../../../shared/queries/useQuery';
 import { formatOccurrences } from '../formatOccurrences';
-import type { PickerOption } from './OptionRow';
-import { PickerDialog, type PickerSection } from './PickerDialog';
 
 type ValuePickerProps = {
   title: string;

@@ -6,9 +6,9 @@ import type { FieldSummary, MissingField } from '../../../../engine/recipe/field
 import type { FieldPointer } from '../../../../engine/recipe/types';
 import { formatQuantity } from '../../../../models/formatCount';
 import type { StepFields } from '../../../../store/recipes/fieldQueries';
+import type { PickerOption } from '../../../shared/pickers/OptionRow';
+import type { PickerSection } from '../../../shared/pickers/PickerDialog';
 import { formatFieldLabel } from '../../recipe/formatFieldLabel';
-import type { PickerOption } from './OptionRow';
-import type { PickerSection } from './PickerDialog';
 
 /** Selects and orders what a picker suggests. The rules of a step are in `findStepProblem`. */
 export type FieldFilter = {

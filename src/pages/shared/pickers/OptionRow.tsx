@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Row } from '../../../../Components/layout/Row';
-import { Icon } from '../../../../Components/primitives/Icon';
-import { Text } from '../../../../Components/primitives/Text';
-import { createStylesHook } from '../../../../theme/createStylesHook';
-import { spacing } from '../../../../theme/metrics';
+import { Row } from '../../../Components/layout/Row';
+import { Icon } from '../../../Components/primitives/Icon';
+import { Text } from '../../../Components/primitives/Text';
+import { createStylesHook } from '../../../theme/createStylesHook';
+import { spacing } from '../../../theme/metrics';
 import { type LabelStyle, OptionLabel } from './OptionLabel';
 
 export type PickerOption = {

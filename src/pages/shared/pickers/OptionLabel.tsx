@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { truncateMiddle } from '../../../../Components/formatters/truncateMiddle';
-import { Text } from '../../../../Components/primitives/Text';
-import { JsonText } from '../../../../Components/source/JsonText';
+import { truncateMiddle } from '../../../Components/formatters/truncateMiddle';
+import { Text } from '../../../Components/primitives/Text';
+import { JsonText } from '../../../Components/source/JsonText';
 
 /** `json` is for a value, `code` for a field, and `text` for words. */
 export type LabelStyle = 'json' | 'code' | 'text';

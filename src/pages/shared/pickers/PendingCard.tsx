@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ErrorBanner } from '../../../../Components/feedback/ErrorBanner';
-import { LoadingState } from '../../../../Components/feedback/LoadingState';
-import { Card } from '../../../../Components/layout/Card';
-import { describeFailure } from '../../../shared/actions/describeFailure';
-import type { Query } from '../../../shared/queries/useQuery';
+import { ErrorBanner } from '../../../Components/feedback/ErrorBanner';
+import { LoadingState } from '../../../Components/feedback/LoadingState';
+import { Card } from '../../../Components/layout/Card';
+import { describeFailure } from '../actions/describeFailure';
+import type { Query } from '../queries/useQuery';
 
 type PendingCardProps = { query: Query<unknown>; label: string };
 

@@ -1,0 +1,33 @@
+import type { FieldEntry } from '../../../engine/fields/types';
+import { SIDES } from '../../../engine/schema/comparison/sides';
+import type { SchemaSide } from '../../../engine/schema/types';
+import type { FieldBody } from '../../../store/fields/fieldBodiesQuery';
+
+/** Lists the sides whose fields are known. */
+export function listUsableSides({ schemaStates }: FieldBody): SchemaSide[] {
+  return SIDES.filter(side => schemaStates[side] === 'usable');
+}
+
+/** False for the root, and for the items of an array or a map. */
+export function isNamed({ steps }: FieldEntry): boolean {
+  return typeof steps[steps.length - 1] === 'string';
+}
+
+/** A row for the root or for items that are all objects would only repeat the rows around it. */
+export function hasOwnRow(entry: FieldEntry): boolean {
+  return (
+    isNamed(entry) ||
+    entry.repeatedPath !== null ||
+    (entry.statistics?.typeCounts.some(({ type }) => type !== 'object') ?? false)
+  );
+}
+
+/** Without a usable side, nothing is known about any field. */
+export function isUndeclared(entry: FieldEntry, usableSides: SchemaSide[]): boolean {
+  return usableSides.length > 0 && entry.declaredSides.length === 0;
+}
+
+/** True when a side that is known lacks a field that the other declares. */
+export function isOneSided({ declaredSides }: FieldEntry, usableSides: SchemaSide[]): boolean {
+  return declaredSides.length > 0 && declaredSides.length < usableSides.length;
+}

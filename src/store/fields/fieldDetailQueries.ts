@@ -1,0 +1,85 @@
+import { readContents } from '../../database/contentRepository';
+import type { FieldSchema } from '../../engine/fields/describeFieldSchemas';
+import type { FieldLayout } from '../../engine/fields/groupPayloadsByBody';
+import type { FieldStep, Occurrence, OccurrenceFilter, ValueList } from '../../engine/fields/types';
+import { EMPTY_VALUE_LIST } from '../../engine/fields/ValueCounter';
+import { getEncodedPayload } from '../../models/payload';
+import { defineTrackedQuery } from '../core/defineTrackedQuery';
+import { runSchemaTask } from '../core/runSchemaTask';
+import { FIELD_QUERY_OPTIONS } from './fieldBodiesQuery';
+import { type BodyVersion, readBody, readEncodedChunks } from './readBody';
+
+/** `layout` is that of `fieldListQuery`. */
+type BodyLayout = BodyVersion & { layout: FieldLayout };
+
+type FieldVersion = BodyLayout & { steps: FieldStep[] };
+
+export type FieldDetails = ValueList & { schemas: FieldSchema[] };
+
+export type PayloadOccurrence = Occurrence & { payloadId: string };
+
+/** Without `hasScalars` it reads no payload. */
+export const fieldDetailsQuery = defineTrackedQuery(
+  'fieldDetails',
+  async (
+    { layout, steps, hasScalars, ...version }: FieldVersion & { hasScalars: boolean },
+    api,
+    reportProgress,
+  ): Promise<FieldDetails> => {
+    const { extra } = api;
+    const { schemaPair, payloads } = await readBody(api, version);
+    const schemas = await runSchemaTask(extra, schemaPair, 'describeBodyField', { layout, steps });
+    let list = EMPTY_VALUE_LIST;
+    for await (const chunk of readEncodedChunks(
+      extra,
+      hasScalars ? payloads : [],
+      reportProgress,
+    )) {
+      const input = { layout, steps, list, payloads: chunk };
+      list = await runSchemaTask(extra, schemaPair, 'addChunkToFieldValues', input);
+    }
+    return { ...list, schemas };
+  },
+  FIELD_QUERY_OPTIONS,
+);
+
+/** Lists the payloads that `filter` selects, in corpus order. */
+export const fieldOccurrencesQuery = defineTrackedQuery(
+  'fieldOccurrences',
+  async (
+    { layout, steps, filter, ...version }: FieldVersion & { filter: OccurrenceFilter },
+    api,
+    reportProgress,
+  ): Promise<PayloadOccurrence[]> => {
+    const { schemaPair, payloads } = await readBody(api, version);
+    const occurrences: (Occurrence | null)[] = [];
+    for await (const chunk of readEncodedChunks(api.extra, payloads, reportProgress)) {
+      const input = { layout, steps, filter, payloads: chunk };
+      occurrences.push(
+        ...(await runSchemaTask(api.extra, schemaPair, 'findChunkOccurrences', input)),
+      );
+    }
+    return occurrences.flatMap((occurrence, index) =>
+      occurrence ? { ...occurrence, payloadId: payloads[index].id } : [],
+    );
+  },
+  FIELD_QUERY_OPTIONS,
+);
+
+/** `path` is null when the saved payload has no value at `pointer`. */
+export const fieldPathQuery = defineTrackedQuery(
+  'fieldPath',
+  async (
+    { layout, payloadId, pointer, ...version }: BodyLayout & { payloadId: string; pointer: string },
+    api,
+  ): Promise<{ path: string | null }> => {
+    const { schemaPair, payloads } = await readBody(api, version);
+    const payload = payloads.find(({ id }) => id === payloadId);
+    if (payload === undefined) {
+      return { path: null };
+    }
+    const [bytes] = await readContents(api.extra.database, [payload.sha256]);
+    const input = { layout, pointer, payload: getEncodedPayload({ ...payload, bytes }) };
+    return { path: await runSchemaTask(api.extra, schemaPair, 'findFieldPath', input) };
+  },
+);
