@@ -6,6 +6,7 @@ import type { EditorSyntax } from './messages';
 export type AnalysisQuery =
   | { type: 'analyze'; syntax: EditorSyntax; warningPointers: string[] }
   | { type: 'locate'; pointer: string }
+  | { type: 'findPointer'; offset: number }
   | { type: 'format' }
   | { type: 'repair'; repair: Repair };
 
@@ -13,6 +14,7 @@ export type AnalysisQuery =
 export type AnalysisResult =
   | { type: 'analyze'; error: ParseError | null; warningRanges: SourceRange[] }
   | { type: 'locate'; range: SourceRange | null }
+  | { type: 'findPointer'; pointer: string | null }
   | { type: 'format'; text: string | null }
   | { type: 'repair'; text: string };
 

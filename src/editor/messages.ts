@@ -9,6 +9,7 @@ export type EditorSyntax = 'json' | 'patch' | 'plain';
 export type EditorSettings = {
   syntax: EditorSyntax;
   isReadOnly: boolean;
+  wrapsLines: boolean;
   accessibilityLabel: string;
   /** Shown while the text is empty, which is then not an error. */
   placeholder: string | null;
@@ -19,17 +20,15 @@ export type EditorSettings = {
 
 export type RevealTarget = { pointer: string } | { range: SourceRange };
 
-export type EditorCommand = 'undo' | 'redo' | 'find' | 'format' | Repair | 'revealError' | 'blur';
+export type EditorCommand = 'find' | 'format' | Repair | 'revealError' | 'blur';
 
-export type EditorStatus = {
-  line: number;
-  column: number;
-  isFocused: boolean;
-  canUndo: boolean;
-  canRedo: boolean;
-};
+export type CursorDirection = 'left' | 'right' | 'up' | 'down';
 
-/** The selection, the marks and the undo history, as JSON that only the page reads. */
+export type HistoryCommand = 'undo' | 'redo';
+
+export type EditorStatus = { line: number; column: number; isFocused: boolean };
+
+/** The selection and the marks, as JSON that only the page reads. */
 export type ViewState = Record<string, unknown>;
 
 /** `sequenceNumber` counts the user's edits since the `setDocument` with this `documentId`. */
@@ -42,16 +41,23 @@ export type HostMessage =
   | { type: 'setWarnings'; pointers: string[] }
   | { type: 'reveal'; target: RevealTarget }
   | { type: 'insertText'; text: string }
+  | { type: 'moveCursor'; direction: CursorDirection }
   | { type: 'runCommand'; command: EditorCommand };
 
-/** One edit by the user, and the version that it produced. */
-export type ChangeMessage = DocumentVersion & { type: 'change'; changes: TextChange[] };
+/** One edit by the user, and its version. With `continuesStep` it joins the previous undo step. */
+export type ChangeMessage = DocumentVersion & {
+  type: 'change';
+  changes: TextChange[];
+  continuesStep: boolean;
+};
 
 /** From the page to the app, as JSON. */
 export type PageMessage =
   | { type: 'ready' }
   | ChangeMessage
   | { type: 'status'; status: EditorStatus }
+  | { type: 'cursorPointer'; pointer: string | null }
+  | { type: 'historyCommand'; command: HistoryCommand }
   | { type: 'syntaxError'; error: ParseError | null }
   | (DocumentVersion & { type: 'viewState'; viewState: ViewState })
   | { type: 'analysisError' }

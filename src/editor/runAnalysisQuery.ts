@@ -2,6 +2,7 @@ import { formatJson } from '../engine/json/display/formatJson';
 import { parseJson } from '../engine/json/parsing/parseJson';
 import { REPAIRS } from '../engine/json/repair/repairs';
 import type { SourceRange } from '../engine/json/types';
+import { findPointerAtOffset } from '../engine/pointer/findPointerAtOffset';
 import { locatePointers } from '../engine/pointer/locatePointer';
 import type { AnalysisQuery, AnalysisResult } from './analysisMessages';
 import { findSyntaxError } from './findSyntaxError';
@@ -18,6 +19,8 @@ export function runAnalysisQuery(text: string, query: AnalysisQuery): AnalysisRe
       const ranges = parseJson(text).ok ? findPointerRanges(text, [query.pointer]) : [];
       return { type: 'locate', range: ranges[0] ?? null };
     }
+    case 'findPointer':
+      return { type: 'findPointer', pointer: findPointerAtOffset(text, query.offset) };
     case 'format': {
       const result = formatJson(text);
       return { type: 'format', text: result.ok ? result.text : null };

@@ -115,10 +115,19 @@ test('a key inserts its symbol', () => {
   expect(getOwnerText()).toBe('[]');
 });
 
-test('Undo is disabled until the first edit', () => {
-  renderEditor(<ControlledEditor initialText="{}" />);
+test('the pointer of a part starts with the pointer of its root', () => {
+  const pointerBarActions = { onCopyPointer: jest.fn(), onToggleWrapping: jest.fn() };
+  renderEditor(
+    <ControlledEditor
+      initialText='{"a":1'
+      rootPointer="/paths"
+      pointerBarActions={pointerBarActions}
+    />,
+  );
 
-  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  pressButton('Copy pointer /paths/a');
+
+  expect(pointerBarActions.onCopyPointer).toHaveBeenCalledWith('/paths/a');
 });
 
 test('a read-only editor offers only Find', () => {

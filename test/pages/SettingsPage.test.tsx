@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { version } from '../../package.json';
 import { saveSettings } from '../../src/store/settings/saveSettings';
 import { showSettings } from '../../src/store/state/navigationSlice';
-import { selectEditorFontSize } from '../../src/store/state/settingsSlice';
+import { selectEditorFontSize, selectEditorWrapsLines } from '../../src/store/state/settingsSlice';
 import { pressControl, renderWorkspace, waitUntilSettled } from '../support/renderApp';
 import { getProjects, restartStore } from '../support/startStore';
 
@@ -60,4 +60,13 @@ test('a licence opens with its text', async () => {
   await pressControl('Inter, OFL-1.1');
 
   expect(screen.getByText(/The Inter Project Authors/)).toBeOnTheScreen();
+});
+
+test('the choice not to wrap lines survives a restart', async () => {
+  const { services } = await renderSettings();
+
+  await pressControl('Wrap lines', 'switch');
+
+  const { store } = await restartStore(services);
+  expect(selectEditorWrapsLines(store.getState())).toBe(false);
 });

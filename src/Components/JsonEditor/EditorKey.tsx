@@ -4,13 +4,20 @@ import { createStylesHook } from '../../theme/createStylesHook';
 import { radii, spacing } from '../../theme/metrics';
 import { Touchable } from '../primitives/Touchable';
 
-type EditorKeyProps = { label: string; onPress(): void; isDisabled?: boolean; children: ReactNode };
+type EditorKeyProps = {
+  label: string;
+  isDisabled?: boolean;
+  onPress(): void;
+  onLongPress?(): void;
+  onPressOut?(): void;
+  children: ReactNode;
+};
 
 /** The gap between two keys belongs to their touch targets. */
-export function EditorKey({ label, onPress, isDisabled, children }: EditorKeyProps): ReactElement {
+export function EditorKey({ label, children, ...touchProps }: EditorKeyProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} isDisabled={isDisabled} onPress={onPress} style={styles.target}>
+    <Touchable aria-label={label} {...touchProps} style={styles.target}>
       <View style={styles.key}>{children}</View>
     </Touchable>
   );

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import type { CursorDirection } from '../../editor/messages';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
+import { ArrowKey } from './ArrowKey';
 import { EditorKey } from './EditorKey';
 
 const SYMBOL_KEYS = [
@@ -19,13 +21,15 @@ const SYMBOL_KEYS = [
 
 type EditorKeyRowProps = {
   onInsertText(text: string): void;
+  onMoveCursor(direction: CursorDirection): void;
   onDismiss(): void;
-  /** Further keys, after the symbols. */
+  /** Further keys, at the end. */
   children: ReactNode;
 };
 
 export function EditorKeyRow({
   onInsertText,
+  onMoveCursor,
   onDismiss,
   children,
 }: EditorKeyRowProps): ReactElement {
@@ -38,6 +42,9 @@ export function EditorKeyRow({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.keys}
       >
+        {/* A finger finds a row more easily than a column, so these two never need a scroll. */}
+        <ArrowKey direction="left" onMove={onMoveCursor} />
+        <ArrowKey direction="right" onMove={onMoveCursor} />
         {SYMBOL_KEYS.map(({ symbol, label }) => (
           <EditorKey key={symbol} label={label} onPress={() => onInsertText(symbol)}>
             <Text variant="codeLarge" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
@@ -45,6 +52,8 @@ export function EditorKeyRow({
             </Text>
           </EditorKey>
         ))}
+        <ArrowKey direction="up" onMove={onMoveCursor} />
+        <ArrowKey direction="down" onMove={onMoveCursor} />
         {children}
       </ScrollView>
       <IconButton

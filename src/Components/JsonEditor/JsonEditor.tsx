@@ -20,25 +20,33 @@ import { EditorErrorBar } from './EditorErrorBar';
 import { EditorFailureBanner } from './EditorFailureBanner';
 import { EditorHostContext } from './EditorHostContext';
 import { EditorKeyRow } from './EditorKeyRow';
+import { EditorPointerBar, type PointerBarActions } from './EditorPointerBar';
 import { createEditorSession, type EditorSession } from './EditorSession';
 import { EditorStatusBar } from './EditorStatusBar';
+import type { UndoHistory } from './UndoHistory';
 import { useEditorConnection, type RevealRequest } from './useEditorConnection';
 
 export type { RevealRequest };
 
 type JsonEditorProps = {
-  /** A new value that the editor did not report replaces the text, as an edit that can be undone. */
+  /** A new value that the editor did not report replaces the text. */
   text: string;
-  /** Without it, the editor is read-only. */
-  onChangeText?: (text: string) => void;
+  /** Without it, the editor is read-only. `continuesStep` is true within a run of keystrokes. */
+  onChangeText?: (text: string, continuesStep: boolean) => void;
+  history?: UndoHistory;
   accessibilityLabel: string;
   /** Shown while the text is empty, which is then not an error. */
   placeholder?: string;
-  /** For an editor that can be mounted again, and should then keep its cursor and undo history. */
+  /** For an editor that can be mounted again, and should then keep its cursor and marks. */
   session?: EditorSession;
   /** Before the system's font scale. */
   fontSize?: number;
   syntax?: EditorSyntax;
+  wrapsLines?: boolean;
+  /** With them, a JSON text has a bar with the pointer at the cursor. */
+  pointerBarActions?: PointerBarActions;
+  /** The pointer of the text's root, when it is a part of a larger document. */
+  rootPointer?: string;
   revealRequest?: RevealRequest | null;
   warningPointers?: string[];
   /** The trailing end of the status bar. A string gets the status bar's text style. */
@@ -46,15 +54,19 @@ type JsonEditorProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** Fills its parent. Give each document its own `key`, so that it has its own undo history. */
+/** Fills its parent. Give each document its own `key`, so that it has its own cursor. */
 export function JsonEditor({
   text,
   onChangeText,
+  history,
   accessibilityLabel,
   placeholder,
   session,
   fontSize = typography.code.fontSize,
   syntax = 'json',
+  wrapsLines = false,
+  pointerBarActions,
+  rootPointer = '',
   revealRequest = null,
   warningPointers = [],
   statusContent,
@@ -70,22 +82,25 @@ export function JsonEditor({
   const { fontScale } = useWindowDimensions();
   const isReadOnly = onChangeText === undefined;
   const [ownSession] = useState(createEditorSession);
-  const { status, syntaxError, failure, runCommand, ...connection } = useEditorConnection({
-    text,
-    onChangeText,
-    warningPointers,
-    revealRequest,
-    session: session ?? ownSession,
-    settings: {
-      syntax,
-      isReadOnly,
-      accessibilityLabel,
-      placeholder: placeholder ?? null,
-      fontSize: fontSize * Math.min(fontScale, MAX_FONT_SCALE),
-      isDark,
-      colors,
-    },
-  });
+  const { status, cursorPointer, syntaxError, failure, runCommand, ...connection } =
+    useEditorConnection({
+      text,
+      onChangeText,
+      history,
+      warningPointers,
+      revealRequest,
+      session: session ?? ownSession,
+      settings: {
+        syntax,
+        isReadOnly,
+        wrapsLines,
+        accessibilityLabel,
+        placeholder: placeholder ?? null,
+        fontSize: fontSize * Math.min(fontScale, MAX_FONT_SCALE),
+        isDark,
+        colors,
+      },
+    });
 
   const isTyping = status.isFocused && !isReadOnly;
   const blurEditor = useEffectEvent(() => runCommand('blur'));
@@ -93,10 +108,19 @@ export function JsonEditor({
 
   // Above a phone's keyboard there is room for one bar, so the key row also takes the actions.
   const isStatusBarHidden = isTyping && (isCompact || isShort);
-  const actionProps = { status, isReadOnly, canFormat: failure === null, runCommand };
+  const actionProps = { history, isReadOnly, canFormat: failure === null, runCommand };
+  const pointerBar = pointerBarActions && syntax === 'json' && (
+    <EditorPointerBar
+      {...pointerBarActions}
+      pointer={cursorPointer === null ? null : rootPointer + cursorPointer}
+      wrapsLines={wrapsLines}
+      placement={isShort ? 'inline' : 'top'}
+    />
+  );
 
   return (
     <View style={[styles.editor, isCompact ? styles.edgeToEdge : styles.card, style]}>
+      {!isShort && pointerBar}
       <View style={styles.host}>
         <EditorHost
           key={connection.hostKey}
@@ -115,7 +139,11 @@ export function JsonEditor({
         <EditorErrorBar error={syntaxError} isReadOnly={isReadOnly} runCommand={runCommand} />
       )}
       {isTyping && (
-        <EditorKeyRow onInsertText={connection.insertText} onDismiss={() => runCommand('blur')}>
+        <EditorKeyRow
+          onInsertText={connection.insertText}
+          onMoveCursor={connection.moveCursor}
+          onDismiss={() => runCommand('blur')}
+        >
           {isStatusBarHidden && <EditorActions {...actionProps} appearance="key" />}
         </EditorKeyRow>
       )}
@@ -124,6 +152,7 @@ export function JsonEditor({
           position={syntax === 'plain' ? null : status}
           statusContent={statusContent}
         >
+          {isShort && pointerBar}
           <EditorActions {...actionProps} appearance="icon" />
         </EditorStatusBar>
       )}

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { DocumentSynchronizer } from '../../editor/DocumentSynchronizer';
 import type {
+  CursorDirection,
   EditorCommand,
   EditorSettings,
   EditorStatus,
@@ -19,13 +20,15 @@ import type { ParseError } from '../../engine/json/types';
 import type { EditorHostHandle } from '../../services/EditorHost';
 import type { EditorFailure } from './EditorFailureBanner';
 import type { EditorSession } from './EditorSession';
+import type { UndoHistory } from './UndoHistory';
 
 /** Compared by value. A new `requestId` reveals the same target again. */
 export type RevealRequest = RevealTarget & { requestId?: number };
 
 type EditorConnectionOptions = {
   text: string;
-  onChangeText: ((text: string) => void) | undefined;
+  onChangeText: ((text: string, continuesStep: boolean) => void) | undefined;
+  history: UndoHistory | undefined;
   settings: EditorSettings;
   warningPointers: string[];
   revealRequest: RevealRequest | null;
@@ -37,28 +40,33 @@ type EditorConnection = {
   /** Changes when the host must be mounted again. */
   hostKey: number;
   status: EditorStatus;
+  /** Null when the text before the cursor names no location, and while checking has stopped. */
+  cursorPointer: string | null;
   syntaxError: ParseError | null;
   failure: EditorFailure | null;
   handleMessage(message: string): void;
   restartPage(): void;
   insertText(text: string): void;
+  moveCursor(direction: CursorDirection): void;
   runCommand(command: EditorCommand): void;
 };
 
-const INITIAL_STATUS = { line: 1, column: 1, isFocused: false, canUndo: false, canRedo: false };
+const INITIAL_STATUS = { line: 1, column: 1, isFocused: false };
 
 /** These commands open the keyboard. */
 const FOCUSING_COMMANDS: EditorCommand[] = ['find', 'revealError'];
 
 /** The app's side of the protocol in src/editor/messages.ts. */
 export function useEditorConnection(options: EditorConnectionOptions): EditorConnection {
-  const { text, onChangeText, settings, warningPointers, revealRequest, session } = options;
+  const { text, onChangeText, history, settings, warningPointers, revealRequest, session } =
+    options;
   const hostRef = useRef<EditorHostHandle>(null);
   const [hostKey, setHostKey] = useState(0);
   // Counts the pages that have loaded. Each one starts empty and needs the whole state.
   const [loadCount, setLoadCount] = useState(0);
   const isPageReadyRef = useRef(false);
   const [status, setStatus] = useState<EditorStatus>(INITIAL_STATUS);
+  const [cursorPointer, setCursorPointer] = useState<string | null>('');
   const [syntaxError, setSyntaxError] = useState<ParseError | null>(null);
   const [failure, setFailure] = useState<EditorFailure | null>(null);
 
@@ -104,10 +112,16 @@ export function useEditorConnection(options: EditorConnectionOptions): EditorCon
         return setLoadCount(count => count + 1);
       case 'change': {
         const changedText = synchronizer.receiveChange(message);
-        return changedText === null ? undefined : onChangeText?.(changedText);
+        return changedText === null
+          ? undefined
+          : onChangeText?.(changedText, message.continuesStep);
       }
       case 'status':
         return setStatus(message.status);
+      case 'cursorPointer':
+        return setCursorPointer(message.pointer);
+      case 'historyCommand':
+        return settings.isReadOnly ? undefined : history?.[message.command]();
       case 'syntaxError':
         return setSyntaxError(message.error);
       case 'viewState': {
@@ -117,6 +131,7 @@ export function useEditorConnection(options: EditorConnectionOptions): EditorCon
         return;
       }
       case 'analysisError':
+        setCursorPointer(null);
         setSyntaxError(null);
         return setFailure('analysis');
       case 'scriptError':
@@ -143,11 +158,13 @@ export function useEditorConnection(options: EditorConnectionOptions): EditorCon
     hostRef,
     hostKey,
     status,
+    cursorPointer,
     syntaxError,
     failure,
     handleMessage,
     restartPage,
     insertText: insertedText => postMessage({ type: 'insertText', text: insertedText }),
+    moveCursor: direction => postMessage({ type: 'moveCursor', direction }),
     runCommand,
   };
 }

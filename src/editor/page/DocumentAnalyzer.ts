@@ -1,4 +1,3 @@
-import { isolateHistory } from '@codemirror/commands';
 import type { EditorView } from '@codemirror/view';
 import type { Repair } from '../../engine/json/repair/repairs';
 import type { TextChange } from '../../engine/text/applyTextChanges';
@@ -11,6 +10,7 @@ import { revealError, revealRange, setMarks } from './marks';
 declare const ANALYSIS_WORKER_SOURCE: string;
 
 const ANALYSIS_DELAY_MS = 300;
+const POINTER_DELAY_MS = 100;
 
 type AnalysisSettings = Pick<EditorSettings, 'syntax' | 'placeholder'>;
 
@@ -23,6 +23,7 @@ export class DocumentAnalyzer {
   private warningPointers: string[] = [];
   private changeCount = 0;
   private analysisTimer: number | undefined;
+  private pointerTimer: number | undefined;
 
   constructor(view: EditorView, postMessage: (message: PageMessage) => void) {
     this.view = view;
@@ -63,6 +64,16 @@ export class DocumentAnalyzer {
     const showsPlaceholder = settings.placeholder !== null && this.view.state.doc.length === 0;
     const syntax = showsPlaceholder ? 'plain' : settings.syntax;
     this.postRequest({ type: 'analyze', syntax, warningPointers });
+  }
+
+  /** Reports the pointer at the cursor, once the cursor has stopped. */
+  scheduleCursorPointer(): void {
+    clearTimeout(this.pointerTimer);
+    this.pointerTimer = setTimeout(() => {
+      if (this.settings.syntax === 'json') {
+        this.postRequest({ type: 'findPointer', offset: this.view.state.selection.main.head });
+      }
+    }, POINTER_DELAY_MS);
   }
 
   revealPointer(pointer: string): void {
@@ -109,6 +120,8 @@ export class DocumentAnalyzer {
         return this.postMessage({ type: 'syntaxError', error: result.error });
       case 'locate':
         return result.range === null ? undefined : revealRange(this.view, result.range);
+      case 'findPointer':
+        return this.postMessage({ type: 'cursorPointer', pointer: result.pointer });
       case 'format':
         return result.text === null ? revealError(this.view) : this.rewriteDocument(result.text);
       case 'repair':
@@ -127,7 +140,6 @@ export class DocumentAnalyzer {
       changes: { from: 0, to: doc.length, insert: newDoc },
       selection: { anchor: newDoc.line(lineNumber).to },
       scrollIntoView: true,
-      annotations: isolateHistory.of('full'),
     });
   }
 }

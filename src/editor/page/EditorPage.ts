@@ -1,8 +1,8 @@
-import { isolateHistory, redo, undo } from '@codemirror/commands';
 import { openSearchPanel } from '@codemirror/search';
 import { Compartment, Transaction, type Extension } from '@codemirror/state';
-import { EditorView, type ViewUpdate } from '@codemirror/view';
+import { EditorView, runScopeHandlers, type ViewUpdate } from '@codemirror/view';
 import type {
+  CursorDirection,
   EditorCommand,
   EditorSettings,
   HostMessage,
@@ -10,19 +10,30 @@ import type {
   ViewState,
 } from '../messages';
 import { createBaseExtensions, createSettingsExtensions } from './createExtensions';
+import { createReplacement } from './createReplacement';
 import { DocumentAnalyzer } from './DocumentAnalyzer';
 import { getEditorStatus } from './getEditorStatus';
 import { getTextChanges } from './getTextChanges';
+import { createHistoryKeys } from './historyKeys';
 import { revealError, revealRange, scrollToCursor } from './marks';
+import { StepGrouper } from './StepGrouper';
 import { restoreViewState, serializeViewState } from './viewState';
 
 const VIEW_STATE_DELAY_MS = 200;
+
+const ARROW_KEYS: Record<CursorDirection, string> = {
+  left: 'ArrowLeft',
+  right: 'ArrowRight',
+  up: 'ArrowUp',
+  down: 'ArrowDown',
+};
 
 /** Connects CodeMirror to the app: runs the app's messages and reports the user's edits. */
 export class EditorPage {
   private readonly view: EditorView;
   private readonly analyzer: DocumentAnalyzer;
   private readonly settingsCompartment = new Compartment();
+  private readonly stepGrouper = new StepGrouper();
   private readonly postMessage: (message: PageMessage) => void;
   private documentId: number | null = null;
   private sequenceNumber = 0;
@@ -55,6 +66,8 @@ export class EditorPage {
           scrollIntoView: true,
           userEvent: 'input.type',
         });
+      case 'moveCursor':
+        return this.moveCursor(message.direction);
       case 'runCommand':
         return this.runCommand(message.command);
     }
@@ -63,6 +76,7 @@ export class EditorPage {
   private createExtensions(settingsExtensions: Extension): Extension {
     return [
       createBaseExtensions(),
+      createHistoryKeys(command => this.postMessage({ type: 'historyCommand', command })),
       this.settingsCompartment.of(settingsExtensions),
       EditorView.updateListener.of(update => this.handleUpdate(update)),
     ];
@@ -79,25 +93,15 @@ export class EditorPage {
     this.documentId = documentId;
     this.sequenceNumber = 0;
     if (viewState === undefined) {
-      // The user can undo a replacement, such as an imported file, but not the first document.
-      this.replaceText(text, !isFirstDocument);
+      const edit = isFirstDocument
+        ? { changes: { from: 0, insert: text } }
+        : createReplacement(this.view.state, text);
+      this.view.dispatch(edit, { annotations: Transaction.remote.of(true) });
     } else {
       this.restoreDocument(text, viewState);
     }
     this.analyzer.analyzeDocument();
-  }
-
-  private replaceText(text: string, isUndoable: boolean): void {
-    const { doc, selection } = this.view.state;
-    this.view.dispatch({
-      changes: { from: 0, to: doc.length, insert: text },
-      selection: { anchor: Math.min(selection.main.head, text.length) },
-      annotations: [
-        Transaction.remote.of(true),
-        Transaction.addToHistory.of(isUndoable),
-        isolateHistory.of('full'),
-      ],
-    });
+    this.analyzer.scheduleCursorPointer();
   }
 
   /** `setState` calls no update listener, so this informs the analyzer and the app itself. */
@@ -110,10 +114,14 @@ export class EditorPage {
     this.postMessage({ type: 'status', status: getEditorStatus(this.view) });
   }
 
+  /** As a key press, so that the key map's handling of a selection and of CRLF applies. */
+  private moveCursor(direction: CursorDirection): void {
+    const event = new KeyboardEvent('keydown', { key: ARROW_KEYS[direction] });
+    runScopeHandlers(this.view, event, 'editor');
+  }
+
   private runCommand(command: EditorCommand): void {
     const commands: Record<EditorCommand, (view: EditorView) => unknown> = {
-      undo,
-      redo,
       find: openSearchPanel,
       format: () => this.analyzer.formatDocument(),
       removeBom: () => this.analyzer.repairDocument('removeBom'),
@@ -125,20 +133,27 @@ export class EditorPage {
     commands[command](this.view);
   }
 
-  private handleUpdate(update: ViewUpdate): void {
-    for (const transaction of update.transactions.filter(({ docChanged }) => docChanged)) {
-      const changes = getTextChanges(transaction.changes);
-      this.analyzer.applyChanges(changes);
-      if (this.documentId !== null && !transaction.annotation(Transaction.remote)) {
-        this.sequenceNumber += 1;
-        const { documentId, sequenceNumber } = this;
-        this.postMessage({ type: 'change', documentId, sequenceNumber, changes });
-      }
+  private handleTransaction(transaction: Transaction): void {
+    const continuesStep = this.stepGrouper.addTransaction(transaction);
+    if (!transaction.docChanged) {
+      return;
     }
+    const changes = getTextChanges(transaction.changes);
+    this.analyzer.applyChanges(changes);
+    if (this.documentId !== null && !transaction.annotation(Transaction.remote)) {
+      this.sequenceNumber += 1;
+      const { documentId, sequenceNumber } = this;
+      this.postMessage({ type: 'change', documentId, sequenceNumber, changes, continuesStep });
+    }
+  }
+
+  private handleUpdate(update: ViewUpdate): void {
+    update.transactions.forEach(transaction => this.handleTransaction(transaction));
     if (update.docChanged || update.selectionSet || update.focusChanged) {
       this.postMessage({ type: 'status', status: getEditorStatus(this.view) });
     }
     if (update.docChanged || update.selectionSet) {
+      this.analyzer.scheduleCursorPointer();
       clearTimeout(this.viewStateTimer);
       this.viewStateTimer = setTimeout(() => this.postViewState(), VIEW_STATE_DELAY_MS);
     }

@@ -6,41 +6,63 @@ import {
   setSearchQuery,
 } from '@codemirror/search';
 import { EditorSelection } from '@codemirror/state';
-import { EditorView, type Command, type Panel, type ViewUpdate } from '@codemirror/view';
+import { EditorView, type Panel, type ViewUpdate } from '@codemirror/view';
+import { escapePattern, type FindQuery } from '../replaceAllMatches';
+import { createButton, createGroup, createInput } from './panelControls';
+import { ReplaceRow } from './ReplaceRow';
 
 const SEARCH_DELAY_MS = 150;
 const MAX_COUNTED_MATCHES = 999;
 
-const ICON_PATHS = {
-  previous: 'M6 15l6-6 6 6',
-  next: 'M6 9l6 6 6-6',
-  close: 'M6 6l12 12M18 6L6 18',
-};
-
-/** A case-insensitive search for literal text, with targets that are sized for touch. */
+/** A search for literal text, with targets that are sized for touch. */
 export class FindPanel implements Panel {
-  readonly dom = document.createElement('div');
+  readonly dom: HTMLElement;
   readonly top = true;
   private readonly view: EditorView;
-  private readonly input = createSearchInput();
+  private readonly input = createInput({
+    // `openSearchPanel` focuses the element that has this attribute.
+    'main-field': 'true',
+    'aria-label': 'Find in text',
+    placeholder: 'Find',
+    enterkeyhint: 'search',
+  });
   private readonly countOutput = document.createElement('output');
-  private readonly stepButtons: HTMLButtonElement[];
+  private readonly stepButtons = [
+    createButton('Previous match', { icon: 'previous' }, () => findPrevious(this.view)),
+    createButton('Next match', { icon: 'next' }, () => findNext(this.view)),
+  ];
+  private readonly caseButton = createButton('Match case', { text: 'Aa' }, () => this.toggleCase());
+  private readonly replaceButton = createButton('Show replace', { icon: 'replace' }, () =>
+    this.toggleReplace(),
+  );
+  private readonly replaceRow: ReplaceRow;
+  private isCaseSensitive = false;
+  private isReplacing = false;
   private matches: { from: number; to: number }[] = [];
   private searchTimer: number | undefined;
 
   constructor(view: EditorView) {
     this.view = view;
-    this.stepButtons = [
-      this.createButton('Previous match', ICON_PATHS.previous, findPrevious),
-      this.createButton('Next match', ICON_PATHS.next, findNext),
-    ];
-    const closeButton = this.createButton('Close find', ICON_PATHS.close, closeSearchPanel);
-    const field = document.createElement('label');
-    field.append(this.input, this.countOutput);
+    this.replaceRow = new ReplaceRow(view, {
+      caseButton: this.caseButton,
+      prepareQuery: replacementText => {
+        const query = this.searchDocument(replacementText);
+        return this.matches.length > 0 ? query : null;
+      },
+    });
+    const findRow = createGroup(
+      'div',
+      createGroup('label', this.input, this.countOutput),
+      ...this.stepButtons,
+      this.replaceButton,
+      createButton('Close find', { icon: 'close' }, () => closeSearchPanel(view)),
+    );
+    findRow.className = 'find-row';
+    this.dom = createGroup('div', findRow, this.replaceRow.dom);
     this.dom.className = 'find-panel';
-    this.dom.append(field, ...this.stepButtons, closeButton);
-    this.input.addEventListener('input', () => this.scheduleSearch(() => this.selectFirstMatch()));
+    this.input.addEventListener('input', () => this.restartSearch());
     this.input.addEventListener('keydown', event => this.handleKeyDown(event));
+    this.renderToggles();
     this.renderCount();
   }
 
@@ -51,7 +73,9 @@ export class FindPanel implements Panel {
   }
 
   update({ docChanged, selectionSet }: ViewUpdate): void {
+    this.renderToggles();
     if (docChanged) {
+      this.replaceRow.clearResult();
       this.scheduleSearch();
     } else if (selectionSet) {
       this.renderCount();
@@ -62,6 +86,25 @@ export class FindPanel implements Panel {
     clearTimeout(this.searchTimer);
   }
 
+  private toggleCase(): void {
+    this.isCaseSensitive = !this.isCaseSensitive;
+    this.renderToggles();
+    this.restartSearch();
+  }
+
+  /** Match case is in the replace row, and must not apply while it is out of sight. */
+  private toggleReplace(): void {
+    this.isReplacing = !this.isReplacing;
+    this.isCaseSensitive = false;
+    this.renderToggles();
+    this.scheduleSearch();
+  }
+
+  private restartSearch(): void {
+    this.replaceRow.clearResult();
+    this.scheduleSearch(() => this.selectFirstMatch());
+  }
+
   private scheduleSearch(onSearched?: () => void): void {
     clearTimeout(this.searchTimer);
     this.searchTimer = setTimeout(() => {
@@ -70,10 +113,17 @@ export class FindPanel implements Panel {
     }, SEARCH_DELAY_MS);
   }
 
-  private searchDocument(): void {
-    // CodeMirror's literal search normalizes every character, which is slow on a large document.
-    const pattern = this.input.value.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-    const query = new SearchQuery({ search: pattern, regexp: true });
+  private searchDocument(replacementText = ''): FindQuery {
+    const { isCaseSensitive } = this;
+    const searchText = this.input.value;
+    // CodeMirror's search for plain text normalizes every character, which is slow on a large one.
+    const query = new SearchQuery({
+      regexp: true,
+      literal: true,
+      caseSensitive: isCaseSensitive,
+      search: escapePattern(searchText),
+      replace: replacementText.split('$').join('$$'),
+    });
     this.view.dispatch({ effects: setSearchQuery.of(query) });
     this.matches = [];
     if (query.valid) {
@@ -85,6 +135,7 @@ export class FindPanel implements Panel {
       }
     }
     this.renderCount();
+    return { searchText, isCaseSensitive };
   }
 
   private selectFirstMatch(): void {
@@ -97,7 +148,16 @@ export class FindPanel implements Panel {
     }
   }
 
+  private renderToggles(): void {
+    const { readOnly } = this.view.state;
+    this.replaceButton.hidden = readOnly;
+    this.replaceRow.dom.hidden = readOnly || !this.isReplacing;
+    this.replaceButton.setAttribute('aria-pressed', `${this.isReplacing}`);
+    this.caseButton.setAttribute('aria-pressed', `${this.isCaseSensitive}`);
+  }
+
   private renderCount(): void {
+    this.replaceRow.setHasMatches(this.matches.length > 0);
     this.countOutput.textContent = this.input.value === '' ? '' : this.formatCount();
     for (const button of this.stepButtons) {
       button.disabled = this.matches.length === 0;
@@ -122,34 +182,4 @@ export class FindPanel implements Panel {
       (event.shiftKey ? findPrevious : findNext)(this.view);
     }
   }
-
-  private createButton(label: string, iconPath: string, command: Command): HTMLButtonElement {
-    const button = document.createElement('button');
-    button.setAttribute('aria-label', label);
-    button.innerHTML = `<svg viewBox="0 0 24 24" aria-hidden="true" fill="none"
-      stroke="currentColor" stroke-width="2" stroke-linecap="round"><path d="${iconPath}"/></svg>`;
-    // The input keeps the focus, and so the keyboard stays open.
-    button.addEventListener('mousedown', event => event.preventDefault());
-    button.addEventListener('click', () => command(this.view));
-    return button;
-  }
-}
-
-function createSearchInput(): HTMLInputElement {
-  const input = document.createElement('input');
-  const attributes = {
-    // `openSearchPanel` focuses the element that has this attribute.
-    'main-field': 'true',
-    'aria-label': 'Find in text',
-    placeholder: 'Find',
-    enterkeyhint: 'search',
-    autocapitalize: 'off',
-    autocomplete: 'off',
-    autocorrect: 'off',
-    spellcheck: 'false',
-  };
-  for (const [name, value] of Object.entries(attributes)) {
-    input.setAttribute(name, value);
-  }
-  return input;
 }

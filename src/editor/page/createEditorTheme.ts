@@ -27,6 +27,7 @@ export function createEditorTheme(settings: EditorSettings): Extension {
 }
 
 function createTextRules({ colors, fontSize, syntax }: EditorSettings): StyleRules {
+  const linePadding = syntax === 'plain' ? spacing.lg : spacing.xs;
   return {
     '&': {
       height: '100%',
@@ -47,7 +48,8 @@ function createTextRules({ colors, fontSize, syntax }: EditorSettings): StyleRul
     },
     '.cm-content': { padding: `${spacing.sm}px 0 ${spacing.lg}px`, caretColor: colors.accent },
     '.cm-line': {
-      padding: `0 ${spacing.lg}px 0 ${syntax === 'plain' ? spacing.lg : spacing.xs}px`,
+      padding: `0 ${spacing.lg}px 0 calc(${linePadding}px + var(--hanging-width, 0px))`,
+      textIndent: 'calc(-1 * var(--hanging-width, 0px))',
     },
     '::selection': { backgroundColor: colors.accent + TINT_ALPHA },
     '.cm-gutters': {
@@ -59,6 +61,7 @@ function createTextRules({ colors, fontSize, syntax }: EditorSettings): StyleRul
       minWidth: `calc(2ch + ${spacing.md + spacing.sm}px)`,
       padding: `0 ${spacing.sm}px 0 ${spacing.md}px`,
     },
+    '.cm-line > *': { textIndent: 0 },
     '.cm-placeholder': { color: colors.textSecondary },
     '.cm-specialChar': { color: colors.regression },
     '.token-key': { color: colors.syntaxKey },
@@ -73,7 +76,7 @@ function createTextRules({ colors, fontSize, syntax }: EditorSettings): StyleRul
 
 function createMarkRules(kind: string, color: string, surfaceColor: string): StyleRules {
   return {
-    [`.line-${kind}`]: { backgroundColor: surfaceColor },
+    [`.line-${kind}, .range-${kind}`]: { backgroundColor: surfaceColor },
     [`.cm-gutterElement.line-${kind}`]: { color, boxShadow: `inset 3px 0 0 ${color}` },
   };
 }
@@ -88,10 +91,8 @@ function createFindPanelRules({ colors }: EditorSettings): StyleRules {
     },
     '.cm-searchMatch': { backgroundColor: colors.stillFailing + TINT_ALPHA, borderRadius: '2px' },
     '.cm-searchMatch-selected': { outline: `1.5px solid ${colors.stillFailing}` },
-    '.find-panel': {
-      display: 'flex',
-      padding: `${spacing.xs}px 0 ${spacing.xs}px ${spacing.sm}px`,
-    },
+    '.find-panel': { padding: `0 0 ${spacing.xs}px ${spacing.sm}px` },
+    '.find-row': { display: 'flex', paddingTop: `${spacing.xs}px` },
     '.find-panel label': {
       display: 'flex',
       flex: 1,
@@ -112,14 +113,30 @@ function createFindPanelRules({ colors }: EditorSettings): StyleRules {
     },
     '.find-panel input::placeholder, .find-panel output': { color: colors.textSecondary },
     '.find-panel output': { fontSize: `${typography.tag.fontSize}px`, whiteSpace: 'nowrap' },
+    '.find-panel .replace-result:not(:empty)': {
+      display: 'block',
+      padding: `${spacing.sm}px ${spacing.md}px ${spacing.xs}px`,
+      whiteSpace: 'normal',
+    },
+    '.find-panel svg': { display: 'block', width: '24px' },
     '.find-panel button': {
-      width: touchSize,
+      flex: 'none',
+      minWidth: touchSize,
       height: touchSize,
       padding: '10px',
       border: 'none',
       borderRadius: `${radii.button}px`,
       color: colors.text,
       background: 'none',
+      font: `600 ${typography.caption.fontSize}px system-ui, sans-serif`,
+    },
+    '.find-panel button[aria-pressed=true]': {
+      color: colors.accent,
+      backgroundColor: colors.accentSurface,
+      // The transparent border keeps the tint apart from the field, inside the same target.
+      backgroundClip: 'padding-box',
+      border: '5px solid transparent',
+      padding: '5px',
     },
     '.find-panel button:active': { backgroundColor: colors.surfaceMuted },
     '.find-panel button:disabled': { opacity: DISABLED_OPACITY },

@@ -1,4 +1,4 @@
-import { history, historyKeymap, standardKeymap } from '@codemirror/commands';
+import { standardKeymap } from '@codemirror/commands';
 import { closeSearchPanel, openSearchPanel, search } from '@codemirror/search';
 import { EditorState, type Extension } from '@codemirror/state';
 import {
@@ -14,6 +14,7 @@ import { FindPanel } from './FindPanel';
 import { lineEndings } from './lineEndings';
 import { marksField } from './marks';
 import { syntaxColors } from './syntaxColors';
+import { hangingWrap } from './wrapping';
 
 /** Control and format characters, and no-break spaces, except tabs and the CR of a CRLF. */
 const INVISIBLE_CHARACTERS = /(?![\t\u200c\u200d]|\r$)[\p{Cc}\p{Cf}\u00a0\u2028\u2029]/gu;
@@ -22,7 +23,7 @@ const INVISIBLE_CHARACTERS = /(?![\t\u200c\u200d]|\r$)[\p{Cc}\p{Cf}\u00a0\u2028\
 export function createBaseExtensions(): Extension {
   return [
     lineEndings,
-    history(),
+    EditorState.tabSize.of(2),
     marksField,
     highlightSpecialChars({ specialChars: INVISIBLE_CHARACTERS }),
     search({
@@ -32,7 +33,6 @@ export function createBaseExtensions(): Extension {
     }),
     keymap.of([
       ...standardKeymap,
-      ...historyKeymap,
       { key: 'Mod-f', run: openSearchPanel, preventDefault: true },
       { key: 'Escape', run: closeSearchPanel },
     ]),
@@ -46,6 +46,8 @@ export function createSettingsExtensions(settings: EditorSettings): Extension {
     EditorView.editable.of(!settings.isReadOnly),
     EditorView.contentAttributes.of({ 'aria-label': settings.accessibilityLabel, tabindex: '0' }),
     settings.placeholder === null ? [] : placeholder(settings.placeholder),
-    settings.syntax === 'plain' ? EditorView.lineWrapping : [lineNumbers(), syntaxColors],
+    settings.syntax === 'plain'
+      ? EditorView.lineWrapping
+      : [lineNumbers(), syntaxColors, settings.wrapsLines ? hangingWrap : []],
   ];
 }

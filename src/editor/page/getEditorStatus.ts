@@ -1,4 +1,3 @@
-import { redoDepth, undoDepth } from '@codemirror/commands';
 import type { EditorView } from '@codemirror/view';
 import { getSourcePosition } from '../../engine/json/parsing/getSourcePosition';
 import type { EditorStatus } from '../messages';
@@ -10,7 +9,5 @@ export function getEditorStatus({ state, hasFocus }: EditorView): EditorStatus {
     line: line.number,
     column: getSourcePosition(line.text, cursorOffset - line.from).column,
     isFocused: hasFocus,
-    canUndo: undoDepth(state) > 0,
-    canRedo: redoDepth(state) > 0,
   };
 }

@@ -7,6 +7,7 @@ import {
   type Text,
 } from '@codemirror/state';
 import { Decoration, EditorView, keymap, type DecorationSet } from '@codemirror/view';
+import { listVisibleLines } from './listVisibleLines';
 
 // CodeMirror normalizes line breaks unless it has one fixed separator. With LF as the separator,
 // the document is the exact text and offsets match the engine's, but the CR of a CRLF is then the
@@ -97,15 +98,10 @@ function moveAcrossCrlf(view: EditorView, extendsSelection: boolean): boolean {
   return true;
 }
 
-function hideCarriageReturns({ state: { doc }, viewport }: EditorView): DecorationSet {
-  const ranges = [];
-  const lastLineNumber = doc.lineAt(viewport.to).number;
-  for (let number = doc.lineAt(viewport.from).number; number <= lastLineNumber; number += 1) {
-    const line = doc.line(number);
-    if (endsWithCrlf(doc, line)) {
-      ranges.push(HIDDEN_TEXT.range(line.to - 1, line.to));
-    }
-  }
+function hideCarriageReturns(view: EditorView): DecorationSet {
+  const ranges = listVisibleLines(view)
+    .filter(line => endsWithCrlf(view.state.doc, line))
+    .map(line => HIDDEN_TEXT.range(line.to - 1, line.to));
   return Decoration.set(ranges);
 }
 

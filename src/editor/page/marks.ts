@@ -7,6 +7,7 @@ import {
   type DecorationSet,
 } from '@codemirror/view';
 import type { SourceRange } from '../../engine/json/types';
+import { isMinifiedLine } from './wrapping';
 
 type MarkKind = 'error' | 'warning' | 'revealed';
 
@@ -55,13 +56,13 @@ class MarkedLineGutter extends GutterMarker {
 function createDecorations(state: EditorState): DecorationSet {
   const decorations = state.field(marksField).flatMap(({ kind, startOffset, endOffset }) => {
     const line = state.doc.lineAt(startOffset);
-    const lineDecoration = Decoration.line({ class: `line-${kind}` }).range(line.from);
     const clippedEndOffset = Math.min(endOffset, line.to);
-    if (clippedEndOffset <= startOffset) {
-      return [lineDecoration];
-    }
     const rangeMark = Decoration.mark({ class: `range-${kind}` });
-    return [lineDecoration, rangeMark.range(startOffset, clippedEndOffset)];
+    const lineMark = Decoration.line({ class: `line-${kind}` });
+    return [
+      ...(isMinifiedLine(line) ? [] : [lineMark.range(line.from)]),
+      ...(clippedEndOffset > startOffset ? [rangeMark.range(startOffset, clippedEndOffset)] : []),
+    ];
   });
   return Decoration.set(decorations, true);
 }

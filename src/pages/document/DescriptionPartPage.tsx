@@ -100,6 +100,7 @@ export function DescriptionPartPage({
     <ReadOnlyDocument
       {...header}
       text={text}
+      rootPointer={query.value.pointer}
       reveal={innerPointer === '' ? undefined : { pointer: innerPointer }}
       iconButtons={
         referencePointers.length > 0 && (

@@ -7,12 +7,15 @@ import { DetailFrame } from '../shared/frames/DetailFrame';
 
 type ReadOnlyDocumentProps = Omit<DetailParams['document'], 'source'> & {
   text: string;
+  /** The pointer of `text` in its document, when it is only a part of one. */
+  rootPointer?: string;
   /** Before the button that copies the text. */
   iconButtons?: ReactNode;
 };
 
 export function ReadOnlyDocument({
   text,
+  rootPointer,
   reveal,
   iconButtons,
   ...header
@@ -31,6 +34,7 @@ export function ReadOnlyDocument({
       <TextEditor
         accessibilityLabel="Document text"
         text={text}
+        rootPointer={rootPointer}
         revealRequest={reveal}
         statusContent="Read-only"
       />

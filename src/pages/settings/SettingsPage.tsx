@@ -13,7 +13,7 @@ import { showLicences } from '../../store/state/navigationSlice';
 import { spacing } from '../../theme/metrics';
 import { ScreenFrame } from '../shared/frames/ScreenFrame';
 import { useSamples } from '../shared/samples/useSamples';
-import { FontSizeCard } from './FontSizeCard';
+import { EditorSettingsCard } from './EditorSettingsCard';
 import { useDeleteAllData } from './useDeleteAllData';
 
 /** An explanation of several lines, with its icon beside the title. */
@@ -29,7 +29,7 @@ export function SettingsPage(): ReactElement {
     <ScreenFrame title="Settings">
       <PageScrollView>
         <SectionHeading isFirst title="Editor" />
-        <FontSizeCard />
+        <EditorSettingsCard />
 
         <SectionHeading title="Verdicts" />
         <Card>

@@ -1,3 +1,4 @@
+import { createEditHistory } from '../../models/editHistory';
 import { type DraftKey, type EditorDraft, getPayloadDraftKey } from '../../models/editorDraft';
 import type { Payload } from '../../models/payload';
 import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
@@ -38,15 +39,13 @@ export const addEditedPayload = createActionThunk(
       .catch(rethrowFailure);
 
     const addedAddress = { projectId, draftKey: getPayloadDraftKey(payload.id) };
-    const history = selectEditedDocument(getState(), draft)?.history;
-    if (history !== undefined) {
-      dispatch(addDocument({ ...addedAddress, history }));
-    }
     const latestText = selectDraftText(getState(), draft) ?? text;
     if (latestText !== text) {
       dispatch(setDraftText({ ...addedAddress, text: latestText }));
     }
     if (selectOpenEditorDraftKey(getState()) === draftKey) {
+      const history = selectEditedDocument(getState(), draft)?.history ?? createEditHistory(text);
+      dispatch(addDocument({ ...addedAddress, history, savedText: text }));
       dispatch(replaceDetail({ kind: 'payloadEditor', payloadId: payload.id }));
     }
     dispatch(discardDrafts({ projectId, draftKeys: [draftKey] }));

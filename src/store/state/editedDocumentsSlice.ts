@@ -6,7 +6,7 @@ import { clearAllProjectStates, clearProjectState } from './openProjectSlice';
 /** A document that an editor shows, or showed recently. */
 export type EditedDocument = DraftAddress & {
   history: EditHistory;
-  /** Null while it is being read. */
+  /** Null while it is being read, and once the document is closed. */
   savedText: string | null;
   /** The number of mounted components that show it. */
   viewCount: number;
@@ -44,6 +44,9 @@ export const editedDocumentsSlice = createSlice({
       }
       documents.splice(documents.indexOf(document), 1);
       document.viewCount -= 1;
+      if (document.viewCount === 0) {
+        document.savedText = null;
+      }
       // Otherwise the next new payload would inherit the steps of a discarded one.
       if (document.viewCount > 0 || document.history.text !== '') {
         documents.push(document);
@@ -62,9 +65,12 @@ export const editedDocumentsSlice = createSlice({
         Object.assign(document, payload);
       }
     },
-    /** Adds a closed document, which continues `history` if it is opened with that text. */
-    addDocument(documents, { payload }: DocumentAction<{ history: EditHistory }>) {
-      documents.push({ ...payload, savedText: null, viewCount: 0 });
+    /** For an editor that is about to move to this address, and to continue `history` there. */
+    addDocument(
+      documents,
+      { payload }: DocumentAction<{ history: EditHistory; savedText: string }>,
+    ) {
+      documents.push({ ...payload, viewCount: 0 });
     },
   },
   extraReducers: builder =>

@@ -10,8 +10,11 @@ export const settingsSlice = createSlice({
       ...payload,
     }),
   },
-  selectors: { selectEditorFontSize: settings => settings.editorFontSize },
+  selectors: {
+    selectEditorFontSize: settings => settings.editorFontSize,
+    selectEditorWrapsLines: settings => settings.editorWrapsLines,
+  },
 });
 
 export const { setSettings } = settingsSlice.actions;
-export const { selectEditorFontSize } = settingsSlice.selectors;
+export const { selectEditorFontSize, selectEditorWrapsLines } = settingsSlice.selectors;

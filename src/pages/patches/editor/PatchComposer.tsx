@@ -1,12 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
-import { JsonEditor, type RevealRequest } from '../../../Components/JsonEditor/JsonEditor';
+import type { RevealRequest } from '../../../Components/JsonEditor/JsonEditor';
 import type { OperationName } from '../../../engine/patch/types';
-import { useAppSelector } from '../../../store/hooks';
-import { selectEditorFontSize } from '../../../store/state/settingsSlice';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
+import { DraftEditor } from '../../shared/editor/DraftEditor';
 import { appendSnippet } from './appendSnippet';
 import { PatchHint } from './PatchHint';
 import { PatchOptions } from './PatchOptions';
@@ -19,13 +18,12 @@ type PatchComposerProps = { actionBar: ReactNode; targetsRow: ReactNode };
 export function PatchComposer({ actionBar, targetsRow }: PatchComposerProps): ReactElement {
   const { isCompact, isShort } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const fontSize = useAppSelector(selectEditorFontSize);
-  const { setup, request, setText } = usePatchInput();
+  const { setup, request, draft } = usePatchInput();
   const [revealRequest, setRevealRequest] = useState<RevealRequest | null>(null);
 
   function insertSnippet(op: OperationName): void {
     const { text, range } = appendSnippet(request.patchText, op);
-    setText(text);
+    draft.setText(text);
     setRevealRequest({ range, requestId: (revealRequest?.requestId ?? 0) + 1 });
   }
 
@@ -33,12 +31,10 @@ export function PatchComposer({ actionBar, targetsRow }: PatchComposerProps): Re
     <View style={[styles.fill, isShort && styles.columns]}>
       <View style={[styles.fill, isShort && !isKeyboardVisible && styles.editorBeside]}>
         {!(isShort && isKeyboardVisible) && <SnippetBar onInsert={insertSnippet} />}
-        <JsonEditor
+        <DraftEditor
           syntax="patch"
           accessibilityLabel="Patch editor"
-          text={request.patchText}
-          onChangeText={setText}
-          fontSize={fontSize}
+          draft={draft}
           revealRequest={revealRequest}
           style={isCompact ? styles.edgeToEdgeEditor : styles.insetEditor}
         />

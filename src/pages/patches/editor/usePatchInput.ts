@@ -4,7 +4,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { listTargets } from '../../../store/patches/listTargets';
 import { selectPatchSetup } from '../../../store/state/patchesSlice';
 import type { JsonPatchSource, PatchRequest, PatchSetup } from '../../../store/state/patchTypes';
-import { useDraft } from '../../shared/drafts/useDraft';
+import { type Draft, useDraft } from '../../shared/drafts/useDraft';
 import { usePayloads, useProjectId } from '../../shared/queries/workspaceHooks';
 
 const EMPTY_PATCH_TEXT = '[]\n';
@@ -14,7 +14,7 @@ type PatchInput = {
   targets: Payload[];
   request: PatchRequest<JsonPatchSource>;
   hasText: boolean;
-  setText(text: string): void;
+  draft: Draft;
 };
 
 /** What the editor and its options hold now. */
@@ -22,10 +22,10 @@ export function usePatchInput(): PatchInput {
   const projectId = useProjectId();
   const payloads = usePayloads();
   const setup = useAppSelector(selectPatchSetup);
-  const { text, isUnsaved, setText } = useDraft('patch', EMPTY_PATCH_TEXT);
+  const draft = useDraft('patch', EMPTY_PATCH_TEXT);
   const { selection, expandsWildcards } = setup;
   const targets = useMemo(() => listTargets(payloads, selection), [payloads, selection]);
   const payloadIds = useMemo(() => targets.map(target => target.id), [targets]);
-  const request = { projectId, patchText: text, expandsWildcards, payloadIds };
-  return { setup, targets, request, hasText: isUnsaved, setText };
+  const request = { projectId, patchText: draft.text, expandsWildcards, payloadIds };
+  return { setup, targets, request, hasText: draft.isUnsaved, draft };
 }

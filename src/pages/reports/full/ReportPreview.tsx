@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { JsonEditor } from '../../../Components/JsonEditor/JsonEditor';
 import { formatQuantity } from '../../../models/formatCount';
-import { useAppSelector } from '../../../store/hooks';
 import {
   type PreviewedReport,
   reportPreviewQuery,
 } from '../../../store/reports/reportPreviewQuery';
-import { selectEditorFontSize } from '../../../store/state/settingsSlice';
+import { TextEditor } from '../../shared/editor/TextEditor';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
 import { useLatestReplay, useProject } from '../../shared/queries/workspaceHooks';
@@ -22,7 +20,6 @@ export function ReportPreview(): ReactElement {
   const project = useProject();
   const replay = useLatestReplay();
   const request = useReportRequest();
-  const fontSize = useAppSelector(selectEditorFontSize);
   const revision = `${replay?.run.id} ${project.replayStale}`;
   const query = useQuery(reportPreviewQuery, { ...request, revision });
 
@@ -36,12 +33,11 @@ export function ReportPreview(): ReactElement {
   }
   // The editor stays mounted while a preview loads, because starting its WebView takes longer.
   return (
-    <JsonEditor
+    <TextEditor
       accessibilityLabel="Report preview"
       text={preview?.text ?? ''}
       // The editor would mark the end of truncated JSON as a syntax error.
       syntax={preview?.isTruncated === false ? 'json' : 'plain'}
-      fontSize={fontSize}
       statusContent={status}
     />
   );

@@ -42,12 +42,14 @@ export function useDraft(draftKey: DraftKey, savedText: string | null): Draft {
   const projectId = useProjectId();
   const address = useMemo(() => ({ projectId, draftKey }), [projectId, draftKey]);
   const draftText = useAppSelector(state => selectDraftText(state, address));
-  const history = useAppSelector(state => selectEditedDocument(state, address)?.history);
+  const document = useAppSelector(state => selectEditedDocument(state, address));
+  const history = document?.history;
   const [runningEditCount, setRunningEditCount] = useState(0);
 
   // After a save the draft is gone before the new content is read. The editor keeps its text.
-  const [loadedAddress, setLoadedAddress] = useState(savedText === null ? null : address);
-  if (savedText !== null && loadedAddress !== address) {
+  const isTextKnown = (savedText ?? document?.savedText ?? null) !== null;
+  const [loadedAddress, setLoadedAddress] = useState(isTextKnown ? address : null);
+  if (isTextKnown && loadedAddress !== address) {
     setLoadedAddress(address);
   }
   const isLoaded = loadedAddress === address;

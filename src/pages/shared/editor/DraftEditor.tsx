@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { LazyView } from '../../../Components/layout/LazyView';
 import type { Draft } from '../drafts/useDraft';
 import { TextEditor, type TextEditorProps } from './TextEditor';
@@ -16,11 +16,17 @@ export function DraftEditor({
   revealRequest,
   ...props
 }: DraftEditorProps): ReactElement {
+  // A hidden page is not sent the whole text after each edit in a tree.
+  const [hiddenText, setHiddenText] = useState<string | null>(null);
+  if (isVisible !== (hiddenText === null)) {
+    setHiddenText(isVisible ? null : draft.text);
+  }
   return (
     <LazyView isVisible={isVisible}>
       <TextEditor
         {...props}
-        text={draft.text}
+        text={hiddenText ?? draft.text}
+        history={draft.history}
         // A read-only editor gives up the focus, so keystrokes cannot reach a hidden text.
         onChangeText={isVisible ? draft.setText : undefined}
         revealRequest={isVisible ? revealRequest : null}

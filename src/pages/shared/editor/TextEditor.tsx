@@ -5,10 +5,15 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectEditorFontSize } from '../../../store/state/settingsSlice';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
+import { useCopyText } from '../actions/useCopyText';
 import { DetailContext } from '../frames/DetailContext';
 import { useEditorSession } from './EditorSessionProvider';
+import { useLineWrapping } from './useLineWrapping';
 
-export type TextEditorProps = Omit<ComponentProps<typeof JsonEditor>, 'fontSize' | 'session'>;
+export type TextEditorProps = Omit<
+  ComponentProps<typeof JsonEditor>,
+  'fontSize' | 'session' | 'wrapsLines' | 'pointerBarActions'
+>;
 
 /** A JsonEditor with the user's settings. In a detail page it has the page's margins. */
 export function TextEditor({ style, ...props }: TextEditorProps): ReactElement {
@@ -16,11 +21,15 @@ export function TextEditor({ style, ...props }: TextEditorProps): ReactElement {
   const isInDetail = useContext(DetailContext) !== null;
   const fontSize = useAppSelector(selectEditorFontSize);
   const session = useEditorSession();
+  const { wrapsLines, toggleWrapping } = useLineWrapping();
+  const copyPointer = useCopyText('Pointer');
   return (
     <JsonEditor
       {...props}
       session={session}
       fontSize={fontSize}
+      wrapsLines={wrapsLines}
+      pointerBarActions={{ onCopyPointer: copyPointer, onToggleWrapping: toggleWrapping }}
       style={[isInDetail && !isCompact && styles.card, style]}
     />
   );

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { announceMessage } from '../../Components/accessibility/announceMessage';
 import { IconButton } from '../../Components/controls/IconButton';
 import { Card } from '../../Components/layout/Card';
+import { ChoiceRow } from '../../Components/layout/ChoiceRow';
 import { Text } from '../../Components/primitives/Text';
 import { JsonText } from '../../Components/source/JsonText';
 import { MAX_EDITOR_FONT_SIZE, MIN_EDITOR_FONT_SIZE } from '../../models/settings';
@@ -12,13 +13,15 @@ import { selectEditorFontSize } from '../../store/state/settingsSlice';
 import { spacing } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 import { useRunAction } from '../shared/actions/useRunAction';
+import { useLineWrapping } from '../shared/editor/useLineWrapping';
 
 const SAMPLE_LINES = ['{', '  "id": "ord_10482",', '  "amount": 49.90,', '  "paid": true', '}'];
 const LINE_HEIGHT_RATIO = typography.code.lineHeight / typography.code.fontSize;
 
-export function FontSizeCard(): ReactElement {
+export function EditorSettingsCard(): ReactElement {
   const runAction = useRunAction();
   const fontSize = useAppSelector(selectEditorFontSize);
+  const { wrapsLines, toggleWrapping } = useLineWrapping();
   const sampleStyle = { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) };
 
   async function changeFontSize(editorFontSize: number): Promise<void> {
@@ -58,6 +61,7 @@ export function FontSizeCard(): ReactElement {
           ))}
         </View>
       </ScrollView>
+      <ChoiceRow role="switch" title="Wrap lines" isChecked={wrapsLines} onPress={toggleWrapping} />
     </Card>
   );
 }
