@@ -3,7 +3,7 @@ import { parseJson } from '../engine/json/parsing/parseJson';
 import { REPAIRS } from '../engine/json/repair/repairs';
 import type { SourceRange } from '../engine/json/types';
 import { findPointerAtOffset } from '../engine/pointer/findPointerAtOffset';
-import { locatePointers } from '../engine/pointer/locatePointer';
+import { getWholeRange, locatePointers } from '../engine/pointer/locatePointer';
 import type { AnalysisQuery, AnalysisResult } from './analysisMessages';
 import { findSyntaxError } from './findSyntaxError';
 
@@ -30,15 +30,12 @@ export function runAnalysisQuery(text: string, query: AnalysisQuery): AnalysisRe
   }
 }
 
-/** The range of a member includes its key. A pointer without a value has no range. */
+/** A pointer without a value has no range. */
 function findPointerRanges(validText: string, pointers: string[]): SourceRange[] {
   if (pointers.length === 0) {
     return [];
   }
   return locatePointers(validText, pointers)
     .filter(location => location !== null)
-    .map(({ keyRange, valueRange }) => ({
-      startOffset: (keyRange ?? valueRange).startOffset,
-      endOffset: valueRange.endOffset,
-    }));
+    .map(getWholeRange);
 }

@@ -3,7 +3,7 @@ import type { ExcerptLine } from '../engine/json/display/clipLines';
 import { createExcerpt, createExcerpts } from '../engine/json/display/createExcerpt';
 import { inspectPayload } from '../engine/json/parsing/inspectPayload';
 import type { SourceRange } from '../engine/json/types';
-import { locatePointers } from '../engine/pointer/locatePointer';
+import { getWholeRange, locatePointers } from '../engine/pointer/locatePointer';
 import type { OtherBranch } from '../engine/replay/createReplayer';
 import type { EvidenceError } from '../engine/replay/types';
 import { decodeUtf8 } from '../models/utf8';
@@ -30,7 +30,7 @@ export const describeErrors = defineSchemaTask(
     );
     const excerpts = createExcerpts(
       text,
-      locations.map(location => location?.keyRange ?? location?.valueRange ?? TEXT_START),
+      locations.map(location => (location === null ? TEXT_START : getWholeRange(location))),
     );
     const branchFlags = pair
       .getReplayer()

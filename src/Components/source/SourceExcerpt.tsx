@@ -32,17 +32,27 @@ export function SourceExcerpt({ lines, isReformatted = false }: SourceExcerptPro
   const contextRowCount = isReformatted ? 1 : MAX_CONTEXT_ROW_COUNT;
   const visibleTexts = trimSharedIndentation(lines.map(line => line.text));
 
-  function renderLine({ lineNumber, text, mark }: ExcerptLine, index: number): ReactElement {
+  function renderLine(line: ExcerptLine, index: number): ReactElement {
+    const { lineNumber, text, mark, faultRange } = line;
     const { sign, description } = MARKS[mark];
     const number = isReformatted ? '' : `${lineNumber}`;
     // As a view, the indentation also applies to the rows that a line wraps to.
     const indentLength = isReformatted ? visibleTexts[index].search(/\S/) : 0;
+    const shownText = visibleTexts[index].slice(indentLength);
+    const trimmedLength = text.length - shownText.length;
+    const shownFaultRange = faultRange && {
+      startOffset: Math.max(faultRange.startOffset - trimmedLength, 0),
+      endOffset: Math.max(faultRange.endOffset - trimmedLength, 0),
+    };
     return (
       <View
         key={index}
         accessible
         aria-label={`${`Line ${number}`.trim()}${description}: ${text.trim()}`}
-        style={[styles.line, styles[mark]]}
+        accessibilityHint={
+          faultRange && `At ${text.slice(faultRange.startOffset, faultRange.endOffset)}`
+        }
+        style={[styles.line, styles[mark], faultRange && styles.partlyMarked]}
       >
         <Text variant="code" color="textSecondary" style={[styles.gutter, gutterStyle]}>
           {sign ?? number}
@@ -51,7 +61,8 @@ export function SourceExcerpt({ lines, isReformatted = false }: SourceExcerptPro
           <View style={[styles.indent, { width: indentLength * characterWidth }]} />
         )}
         <JsonText
-          text={visibleTexts[index].slice(indentLength)}
+          text={shownText}
+          faultRange={shownFaultRange}
           numberOfLines={mark === 'none' ? contextRowCount : undefined}
           style={styles.text}
         />
@@ -75,6 +86,7 @@ const useStyles = createStylesHook(({ colors }) => {
     },
     none: { borderColor: 'transparent' },
     error: removed,
+    partlyMarked: { backgroundColor: 'transparent' },
     removed,
     added: { backgroundColor: colors.stableSurface, borderColor: colors.stable },
     gutter: { flexShrink: 0, textAlign: 'right' },

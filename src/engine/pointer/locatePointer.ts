@@ -47,3 +47,8 @@ export function locatePointers(text: string, pointers: string[]): (SourceLocatio
 export function locatePointer(text: string, pointer: string): SourceLocation | null {
   return locatePointers(text, [pointer])[0];
 }
+
+/** The range of a member includes its key. */
+export function getWholeRange({ keyRange, valueRange }: SourceLocation): SourceRange {
+  return { startOffset: (keyRange ?? valueRange).startOffset, endOffset: valueRange.endOffset };
+}

@@ -1,11 +1,33 @@
 import { getButton, getDialogButton, getTab } from '../support/controls';
 import { getPayloadRow, openAddMenu } from '../support/corpus';
-import { setEditorText } from '../support/editor';
+import { getEditorContent, getEditorFrame, setEditorText } from '../support/editor';
 import { failNextAnalysisWorker } from '../support/editorFaults';
 import { closeDetail, openSection } from '../support/navigation';
-import { openProject } from '../support/projects';
-import { createOrderProject } from './projectContents';
+import { openProject, type ProjectContent } from '../support/projects';
+import { openEvidence, runReplay } from '../support/replay';
+import { createList, createOrderProject, formatJson } from './projectContents';
 import type { Scenario } from './runScenario';
+
+const ITEM_SCHEMA = { type: 'object', properties: { quantity: { minimum: 1 } } };
+const DESCRIPTION = 'The lines of the order, in the sequence in which the buyer added them.';
+
+const MINIFIED_PROJECT: ProjectContent = {
+  name: 'Orders',
+  baseline: formatJson({
+    type: 'object',
+    properties: { items: { description: DESCRIPTION, items: { type: 'object' } } },
+  }),
+  candidate: formatJson({ properties: { items: { items: ITEM_SCHEMA } } }),
+  payloads: {
+    'minified.json': JSON.stringify({
+      items: createList(4000, index => ({
+        sku: `KTL-${index}`,
+        quantity: index === 700 ? 0 : 2,
+        name: 'Kettle',
+      })),
+    }),
+  },
+};
 
 export const EDITOR_SCENARIOS: Scenario[] = [
   {
@@ -27,6 +49,37 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       await reportState('draft-prompt', { text: 'Save your changes first?' });
       await getDialogButton(page, 'Continue without saving').click();
       await reportState('draft-replayed', { text: 'Unsaved: Candidate and order-10480.json.' });
+    },
+  },
+  {
+    name: 'editor: text',
+    isMain: true,
+    async run(page, reportState) {
+      await openProject(page, MINIFIED_PROJECT);
+      await openSection(page, 'Schema Bay');
+      await getEditorFrame(page).getByText('"description"').first().click();
+      await reportState('editor-typing', { text: '/properties/items/description' });
+      await getEditorContent(page).blur();
+      await getButton(page, 'Find').click();
+      await getEditorFrame(page).getByLabel('Find in text').fill('object');
+      await getEditorFrame(page).getByLabel('Show replace').click();
+      await getEditorFrame(page).getByLabel('Replace with').fill('array');
+      await getEditorFrame(page)
+        .getByText('1/2')
+        .or(getEditorFrame(page).getByText('2/2'))
+        .waitFor();
+      await reportState('editor-replace');
+      await getEditorFrame(page).getByLabel('Replace all').click();
+      await getEditorFrame(page).getByText('No matches').waitFor();
+      await reportState('editor-replaced');
+      await getButton(page, 'Undo').click();
+      await runReplay(page);
+      await openEvidence(page, 'minified.json');
+      await reportState('evidence-minified', { text: '"quantity":0' });
+      await getButton(page, /quantity/)
+        .first()
+        .click();
+      await reportState('editor-minified', { text: '/items/700/quantity' });
     },
   },
   {

@@ -14,7 +14,7 @@ test('an excerpt has the marked line and one line on each side', () => {
 });
 
 test('a final line break adds no line of context', () => {
-  expect(createExcerptAt('[1]\n', '1')).toEqual([{ lineNumber: 1, text: '[1]', mark: 'error' }]);
+  expect(createExcerptAt('[1]\n', '[1]')).toEqual([{ lineNumber: 1, text: '[1]', mark: 'error' }]);
 });
 
 test('a long line is clipped around the offset', () => {
@@ -33,4 +33,30 @@ test('clipping never splits a surrogate pair', () => {
   const [line] = createExcerptAt(`["${'🚚'.repeat(99)}", 7,"${'🚚'.repeat(99)}"]`, '7');
 
   expect(line.text.isWellFormed()).toBe(true);
+});
+
+function getFaultText([{ text, faultRange }]) {
+  return text.slice(faultRange.startOffset, faultRange.endOffset);
+}
+
+test.each([
+  ['a short line', '{"a":1,"b":0}', '"b":0'],
+  [
+    'the middle of a long line',
+    `{"a":"${'🚚'.repeat(999)}","b":0,"c":"${'x'.repeat(999)}"}`,
+    '"b":0',
+  ],
+  ['a deeply indented line', `${' '.repeat(60)}[1, 0, 2]`, '0'],
+])('the value itself is marked in %s', (_description, text, token) => {
+  expect(getFaultText(createExcerptAt(text, token))).toBe(token);
+});
+
+test('the mark of a long value ends with the excerpt', () => {
+  const value = `"${'x'.repeat(999)}"`;
+
+  expect(getFaultText(createExcerptAt(`[${value}]`, value))).toBe(`"${'x'.repeat(118)}`);
+});
+
+test('an empty range marks the character after it', () => {
+  expect(getFaultText(createExcerpt('[1 2]', { startOffset: 3, endOffset: 3 }))).toBe('2');
 });

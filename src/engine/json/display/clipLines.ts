@@ -7,6 +7,8 @@ export type ExcerptLine = {
   lineNumber: number;
   text: string;
   mark: 'none' | 'error' | 'removed' | 'added';
+  /** The part of `text` that is at fault, when the line holds more than that. */
+  faultRange?: SourceRange;
 };
 
 const MAX_LINE_LENGTH = 120;
@@ -30,15 +32,21 @@ export function chooseFirstColumn(text: string, lineStart: number, focusOffset: 
   return focusColumn - LEADING_CONTEXT_LENGTH;
 }
 
-/**
- * Returns a bounded part of a line, with an ellipsis for each side that omits more than indentation.
- * A line that ends before `firstColumn` is shown from its first token.
- */
-export function clipLine(text: string, line: SourceRange, firstColumn: number): string {
+/** The offsets of the shown part of a line, and the ellipsis that precedes it, if any. */
+type LineClip = SourceRange & { prefix: string };
+
+/** A line that ends before `firstColumn` is shown from its first token. */
+export function findLineClip(text: string, line: SourceRange, firstColumn: number): LineClip {
   const contentStart = Math.min(skipWhitespace(text, line.startOffset), line.endOffset);
   const columnOffset = line.startOffset + firstColumn;
-  const start = columnOffset < line.endOffset ? alignToCodePoint(text, columnOffset) : contentStart;
-  const end = alignToCodePoint(text, Math.min(start + MAX_LINE_LENGTH, line.endOffset));
-  const prefix = start > contentStart ? ELLIPSIS : '';
-  return prefix + text.slice(start, end) + (end < line.endOffset ? ELLIPSIS : '');
+  const startOffset =
+    columnOffset < line.endOffset ? alignToCodePoint(text, columnOffset) : contentStart;
+  const endOffset = alignToCodePoint(text, Math.min(startOffset + MAX_LINE_LENGTH, line.endOffset));
+  return { startOffset, endOffset, prefix: startOffset > contentStart ? ELLIPSIS : '' };
+}
+
+/** Returns a bounded part of a line, with an ellipsis for each side that omits more than indentation. */
+export function clipLine(text: string, line: SourceRange, firstColumn: number): string {
+  const { startOffset, endOffset, prefix } = findLineClip(text, line, firstColumn);
+  return prefix + text.slice(startOffset, endOffset) + (endOffset < line.endOffset ? ELLIPSIS : '');
 }

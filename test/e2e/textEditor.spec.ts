@@ -1,0 +1,178 @@
+import type { Page } from '@playwright/test';
+import { getButton } from './support/controls';
+import { getPayloadRow } from './support/corpus';
+import { getEditorContent, getEditorFrame, getEditorText } from './support/editor';
+import { expect, test } from './support/fixtures';
+import { closeDetail, isCompact } from './support/navigation';
+import { openProject } from './support/projects';
+import { openEvidence, runReplay } from './support/replay';
+
+const LONG_LINE_TEXT = `{\n    "note": "${'word '.repeat(60)}"\n}`;
+
+async function openPayloadText(page: Page, text: string): Promise<void> {
+  await openProject(page, { baseline: '{}', candidate: '{}', payloads: { 'a.json': text } });
+  await getPayloadRow(page, 'a.json').click();
+  await getEditorContent(page).waitFor();
+}
+
+function getWrapSwitch(page: Page) {
+  return page.getByRole('switch', { name: 'Wrap lines' });
+}
+
+function canScrollSideways(page: Page): Promise<boolean> {
+  return getEditorFrame(page)
+    .locator('.cm-scroller')
+    .evaluate(scroller => scroller.scrollWidth > scroller.clientWidth);
+}
+
+test('lines wrap by default on a phone only', async ({ page }) => {
+  await openPayloadText(page, LONG_LINE_TEXT);
+
+  await expect.poll(() => canScrollSideways(page)).toBe(!isCompact(page));
+});
+
+test('a wrapped row starts two columns after its indentation @phone', async ({ page }) => {
+  await openPayloadText(page, LONG_LINE_TEXT);
+
+  const key = await getEditorFrame(page).getByText('"note"').boundingBox();
+  const value = await getEditorFrame(page).getByText('"word').boundingBox();
+
+  const columnWidth = key.width / '"note"'.length;
+  expect((value.x - key.x) / columnWidth).toBeCloseTo(2, 0);
+});
+
+test('wrapping stays off in the next editor @phone', async ({ page }) => {
+  await openPayloadText(page, LONG_LINE_TEXT);
+
+  await getWrapSwitch(page).click();
+  await closeDetail(page);
+  await getPayloadRow(page, 'a.json').click();
+
+  await expect.poll(() => canScrollSideways(page)).toBe(true);
+});
+
+test('the pointer at the cursor can be copied from an invalid text', async ({ page }) => {
+  await openPayloadText(page, '{"items":[1,{"a/b":"value",}]}');
+  await getEditorFrame(page).getByText('"value"').click();
+
+  await getButton(page, 'Copy pointer /items/1/a~1b').click();
+
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('/items/1/a~1b');
+});
+
+test.describe('arrow keys @phone', () => {
+  for (const [directions, expectedText] of [
+    [['down', 'right', 'right'], '[\r\n12x\r\n]'],
+    [['right', 'right'], '[\r\nx12\r\n]'],
+    [['down', 'down', 'up', 'left'], '[x\r\n12\r\n]'],
+  ]) {
+    test(`move the cursor ${directions.join(', ')}`, async ({ page }) => {
+      await openPayloadText(page, '[\r\n12\r\n]');
+      await getEditorContent(page).press('ControlOrMeta+Home');
+
+      for (const direction of directions) {
+        await getButton(page, `Cursor ${direction}`).click();
+      }
+      await page.keyboard.type('x');
+
+      expect(await getEditorText(page)).toBe(expectedText);
+    });
+  }
+
+  test('repeat while they are held', async ({ page }) => {
+    await openPayloadText(page, '[0,1,2,3]');
+    await getEditorContent(page).press('ControlOrMeta+Home');
+
+    await getButton(page, 'Cursor right').hover();
+    await page.mouse.down();
+    await page.waitForTimeout(2500);
+    await page.mouse.up();
+    await page.keyboard.type(' ');
+
+    expect(await getEditorText(page)).toBe('[0,1,2,3] ');
+  });
+});
+
+test.describe('Replace @phone', () => {
+  const TEXT = '["eur",\r\n"EUR","eur"]';
+
+  async function fillReplaceFields(page: Page, replacementText: string): Promise<void> {
+    await openPayloadText(page, TEXT);
+    await getButton(page, 'Find').click();
+    await getEditorFrame(page).getByLabel('Find in text').fill('eur');
+    await getEditorFrame(page).getByText('1/3').waitFor();
+    await getEditorFrame(page).getByLabel('Show replace').click();
+    await getEditorFrame(page).getByLabel('Replace with').fill(replacementText);
+  }
+
+  test('changes the selected match to the literal text', async ({ page }) => {
+    await fillReplaceFields(page, '$&\\n');
+
+    await getEditorFrame(page).getByLabel('Replace', { exact: true }).click();
+
+    expect(await getEditorText(page)).toBe('["$&\\n",\r\n"EUR","eur"]');
+  });
+
+  test('All follows Match case', async ({ page }) => {
+    await fillReplaceFields(page, 'usd');
+
+    await getEditorFrame(page).getByLabel('Match case').click();
+    await getEditorFrame(page).getByLabel('Replace all').click();
+
+    expect(await getEditorText(page)).toBe('["usd",\r\n"EUR","usd"]');
+  });
+
+  test('All is reverted by one Undo', async ({ page }) => {
+    await fillReplaceFields(page, 'usd');
+    await getEditorFrame(page).getByLabel('Replace all').click();
+    await getEditorFrame(page).getByText('Replaced 3 matches.').waitFor();
+
+    await getButton(page, 'Undo').click();
+
+    await expect.poll(() => getEditorText(page)).toBe(TEXT);
+  });
+});
+
+test('the Undo shortcut reverts the keystrokes since the cursor moved @phone', async ({ page }) => {
+  await openPayloadText(page, '[1]');
+  await getEditorContent(page).press('ControlOrMeta+End');
+  await page.keyboard.insertText('a');
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.type('bc');
+
+  await page.keyboard.press('ControlOrMeta+z');
+
+  await expect(getEditorContent(page)).toHaveText('[1]a');
+});
+
+test.describe('the evidence of a minified payload', () => {
+  test.beforeEach(async ({ page }) => {
+    const amounts = Array.from({ length: 20_000 }, (_, index) => ({ n: index - 7000 || -0.5 }));
+    await openProject(page, {
+      baseline: '{}',
+      candidate: '{"items":{"properties":{"n":{"type":"integer"}}}}',
+      payloads: { 'a.json': JSON.stringify(amounts) },
+    });
+    await runReplay(page);
+    await openEvidence(page, 'a.json');
+  });
+
+  test('marks the failing value within the window', async ({ page }) => {
+    const fault = page.getByText('"n":-0.5', { exact: true });
+
+    await expect(fault).toHaveCSS('text-decoration-line', 'underline');
+    await expect(fault).toBeInViewport({ ratio: 1 });
+  });
+
+  test('opens its schema in an editor without Replace', async ({ page }) => {
+    await getButton(page, /\/items\/properties\/n\/type/).click();
+    await getEditorContent(page).waitFor();
+
+    await getButton(page, 'Find').click();
+
+    await expect(getEditorFrame(page).getByLabel('Find in text')).toBeVisible();
+    await expect(getEditorFrame(page).getByLabel('Show replace')).toBeHidden();
+  });
+});
