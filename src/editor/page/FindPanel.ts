@@ -97,7 +97,7 @@ export class FindPanel implements Panel {
     this.isReplacing = !this.isReplacing;
     this.isCaseSensitive = false;
     this.renderToggles();
-    this.scheduleSearch();
+    this.restartSearch();
   }
 
   private restartSearch(): void {
