@@ -1,4 +1,5 @@
 import { getSchemaPairKey } from '../../src/models/schema';
+import { saveReviewNote } from '../../src/store/acceptances/saveReviewNote';
 import { fetchQuery } from '../../src/store/core/queries';
 import { diffQuery } from '../../src/store/diff/diffQuery';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
@@ -13,6 +14,8 @@ import { setDraftText } from '../../src/store/state/draftsSlice';
 import { selectNextOpenedFile } from '../../src/store/state/openedFilesSlice';
 import { CACHE_MISS } from '../../src/worker/defineSchemaTask';
 import { runWorkerTask } from '../../src/worker/runWorkerTask';
+import { acceptFields } from '../support/acceptanceSteps';
+import { readRunHistory } from '../support/runHistorySteps';
 import {
   getWorkspace,
   readPayloadTexts,
@@ -39,6 +42,9 @@ async function startWithSecretProject() {
     expandsWildcards: false,
     payloadIds: [getWorkspace(store).payloads[0].id],
   };
+  await store.dispatch(runReplay({ projectId })).unwrap();
+  await acceptFields(store, undefined, 'SECRET reason');
+  await store.dispatch(saveReviewNote({ projectId, note: 'SECRET note' })).unwrap();
   await store.dispatch(createSnapshot({ projectId, label: 'SECRET label' })).unwrap();
   await store.dispatch(runReplay({ projectId })).unwrap();
   await store.dispatch(runDryRun(request)).unwrap();
@@ -46,6 +52,7 @@ async function startWithSecretProject() {
   const { run } = getWorkspace(store).replay;
   await fetchQuery(store.dispatch, diffQuery, run);
   await readWorkspaceWithHistory(store);
+  await readRunHistory(store);
   await readPayloadTexts(store);
   store.dispatch(setDraftText({ projectId, draftKey: 'patch', text: 'SECRET draft' }));
   await store.dispatch(storeDrafts());

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { listClassifiedTargets } from '../../src/database/patchRunRepository';
-import { listSnapshotPayloads } from '../../src/database/snapshotRepository';
+import { listSnapshotPayloads, readSnapshotReview } from '../../src/database/snapshotRepository';
+import { getSchemaPairReference } from '../../src/models/schema';
 import { computeSha256 } from '../fakes/createFakeServices';
 import { getPropertyParameters } from '../support/getPropertyParameters';
+import { readRunHistory } from '../support/runHistorySteps';
 import {
   readText,
   readWorkspaceWithHistory,
@@ -38,6 +40,9 @@ const FREQUENT_COMMANDS = [
   'inverse',
   'inverse',
   'restore',
+  'replay',
+  'replay',
+  'accept',
 ];
 const commandArbitrary = fc.record({
   name: fc.constantFrom(...Object.keys(MODEL_COMMANDS), ...FREQUENT_COMMANDS),
@@ -49,12 +54,21 @@ const commandArbitrary = fc.record({
 /** Reads the open project in the form of the model, with fingerprints for a patch run's texts. */
 async function readProject({ store, projectId }: ModelApp) {
   const database = store.dispatch((_dispatch, _getState, extra) => extra.database);
-  const { project, payloads, schemas, snapshots, patchRuns, replay } =
+  const { project, payloads, schemas, snapshots, patchRuns, replay, review } =
     await readWorkspaceWithHistory(store);
 
-  const readInputs = async (inputPayloads: typeof payloads, candidateSha: string, { role }) => ({
-    role,
-    minimum: JSON.parse(await readText(store, candidateSha)).properties.amount.minimum,
+  const readMinimum = async (sha256: string) =>
+    JSON.parse(await readText(store, sha256)).properties.amount.minimum;
+  const readInputs = async (inputPayloads: typeof payloads, schemaPair, { acceptances, note }) => ({
+    role: schemaPair.schemaOptions.role,
+    baselineMinimum: await readMinimum(schemaPair.baselineSha),
+    minimum: await readMinimum(schemaPair.candidateSha),
+    acceptances: acceptances.map(({ change, reason, acceptedAt }) => ({
+      change: `${change.beforeText} to ${change.afterText}, ${change.role}`,
+      reason,
+      acceptedAt,
+    })),
+    note,
     payloads: await Promise.all(
       inputPayloads.map(async ({ id, fileName, sha256, exchange, assignment }) => ({
         id,
@@ -65,12 +79,13 @@ async function readProject({ store, projectId }: ModelApp) {
       })),
     ),
   });
-  const readSnapshot = async ({ id: snapshotId, label, candidateSha, schemaOptions }) => ({
+  const readSnapshot = async ({ id: snapshotId, label, outcome, ...schemaPair }) => ({
     label,
+    regressionCount: outcome?.verdictCounts.regression ?? null,
     ...(await readInputs(
       await listSnapshotPayloads(database, { projectId, snapshotId }),
-      candidateSha,
-      schemaOptions,
+      schemaPair,
+      await readSnapshotReview(database, { projectId, snapshotId }),
     )),
   });
   const readTargets = async ({ id: runId }) =>
@@ -84,9 +99,14 @@ async function readProject({ store, projectId }: ModelApp) {
     );
 
   return {
-    ...(await readInputs(payloads, schemas.candidate.sha256, project.schemaOptions)),
+    ...(await readInputs(payloads, getSchemaPairReference(schemas, project.schemaOptions), review)),
     snapshots: await Promise.all(snapshots.map(readSnapshot)),
     patchRuns: await Promise.all(patchRuns.map(readTargets)),
+    pastRuns: (await readRunHistory(store))
+      .slice(1)
+      .map(({ verdicts }) =>
+        verdicts.map(({ payloadId, verdict }) => `${payloadId}: ${verdict}`).sort(),
+      ),
     isStale: project.replayStale,
     verdicts: formatVerdicts(replay?.results),
   };
@@ -105,7 +125,10 @@ function getExpectedProject(model: ProjectModel) {
       afterSha: computeSha256(target.afterText),
     })),
   );
-  return { ...model, patchRuns, verdicts: formatVerdicts(model.verdicts) };
+  const pastRuns = model.pastRuns.map(verdicts =>
+    verdicts.map(({ id, verdict }) => `${id}: ${verdict}`).sort(),
+  );
+  return { ...model, patchRuns, pastRuns, verdicts: formatVerdicts(model.verdicts) };
 }
 
 test('after each action of a random sequence, the stored project equals the model', async () => {
@@ -113,14 +136,19 @@ test('after each action of a random sequence, the stored project equals the mode
   const property = fc.asyncProperty(sequenceArbitrary, async commands => {
     const model = {
       payloads: [],
+      baselineMinimum: 0,
       minimum: 1,
       role: 'incoming',
+      acceptances: [],
+      note: '',
+      pastRuns: [],
       snapshots: [],
       patchRuns: [],
       isStale: true,
       verdicts: null,
     };
-    const app = { ...(await startStoreWithProject({ candidate: createSchemaText(1) })), model };
+    const seed = { baseline: createSchemaText(0), candidate: createSchemaText(1) };
+    const app = { ...(await startStoreWithProject(seed)), model };
 
     for (const { name, index, ...input } of commands) {
       const { requiredList, run } = MODEL_COMMANDS[name];

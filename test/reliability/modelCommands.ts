@@ -1,4 +1,6 @@
 import { DEFAULT_CAPTURE_OPTIONS } from '../../src/formats/capture/defaultCaptureOptions';
+import { saveReviewNote } from '../../src/store/acceptances/saveReviewNote';
+import { withdrawAcceptances } from '../../src/store/acceptances/withdrawAcceptances';
 import { importCapture } from '../../src/store/imports/importCapture';
 import { importFiles } from '../../src/store/imports/importFiles';
 import { applyInverse } from '../../src/store/patches/applyInverse';
@@ -15,10 +17,12 @@ import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { deleteSnapshot } from '../../src/store/snapshots/deleteSnapshot';
+import { promoteCandidate } from '../../src/store/snapshots/promoteCandidate';
 import { restoreSnapshot } from '../../src/store/snapshots/restoreSnapshot';
 import { openProject } from '../../src/store/workspace/openProject';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { openPackageBytes, savePackageBytes } from '../store/packages/packageHarness';
+import { acceptFields } from '../support/acceptanceSteps';
 import { createHar, createHarEntry, createJsonBody } from '../support/harFixtures';
 import {
   getWorkspace,
@@ -33,6 +37,7 @@ import {
   invertModelRun,
   patchModel,
   type ProjectModel,
+  promoteModel,
   replayModel,
   restoreModelSnapshot,
   setPayloadText,
@@ -211,6 +216,36 @@ export const MODEL_COMMANDS: Record<string, Command> = {
       replayModel(model);
     },
   },
+  accept: {
+    async run({ store, model }, { amount }) {
+      const { baselineMinimum, minimum, role } = model;
+      await acceptFields(store, undefined, `Reason ${amount}`);
+      if (baselineMinimum !== minimum) {
+        const [{ acceptedAt }] = getWorkspace(store).review.acceptances;
+        const change = `${baselineMinimum} to ${minimum}, ${role}`;
+        model.acceptances = [{ change, reason: `Reason ${amount}`, acceptedAt }];
+      }
+    },
+  },
+  withdraw: {
+    async run({ store, projectId, model }) {
+      const identities = getWorkspace(store).review.acceptances.map(({ identity }) => identity);
+      await store.dispatch(withdrawAcceptances({ projectId, identities })).unwrap();
+      model.acceptances = [];
+    },
+  },
+  note: {
+    async run({ store, projectId, model }, { amount }) {
+      model.note = 'é\u0000'.repeat(amount);
+      await store.dispatch(saveReviewNote({ projectId, note: model.note })).unwrap();
+    },
+  },
+  promote: {
+    async run({ store, projectId, model }) {
+      await store.dispatch(promoteCandidate({ projectId })).unwrap();
+      promoteModel(model);
+    },
+  },
   duplicate: {
     async run(app) {
       const copy = await app.store
@@ -224,7 +259,7 @@ export const MODEL_COMMANDS: Record<string, Command> = {
       const copy = await openPackageBytes(app, await savePackageBytes(app));
       await replaceProject(app, copy.projectId);
       // A package holds no replay.
-      Object.assign(app.model, { verdicts: null, isStale: false });
+      Object.assign(app.model, { verdicts: null, pastRuns: [], isStale: false });
     },
   },
   restart: {

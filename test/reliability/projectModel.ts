@@ -7,17 +7,30 @@ export type ModelPayload = {
   assignment?: object;
 };
 
-type ModelInputs = { payloads: ModelPayload[]; minimum: number; role: string };
+/** The only change that two of the model's schemas can have is that of the minimum. */
+type ModelAcceptance = { change: string; reason: string; acceptedAt: string };
+
+type ModelInputs = {
+  payloads: ModelPayload[];
+  baselineMinimum: number;
+  minimum: number;
+  role: string;
+  acceptances: ModelAcceptance[];
+  note: string;
+};
+
+type ModelVerdict = { id: string; fileName: string; verdict: string };
 
 type ModelTarget = { payloadId: string; beforeText: string; afterText: string; hasFailed: boolean };
 
 export type ProjectModel = ModelInputs & {
-  /** The newest comes first, in both lists. */
-  snapshots: (ModelInputs & { label: string })[];
+  /** The newest comes first, in each list. `regressionCount` is null without an outcome. */
+  snapshots: (ModelInputs & { label: string; regressionCount: number | null })[];
+  pastRuns: ModelVerdict[][];
   patchRuns: ModelTarget[][];
   isStale: boolean;
   /** Null before the first replay. */
-  verdicts: { id: string; fileName: string; verdict: string }[] | null;
+  verdicts: ModelVerdict[] | null;
 };
 
 const AMOUNT = /^(\s*\{\s*"amount":\s*)(\d+)(.*\}\s*)$/s;
@@ -26,8 +39,10 @@ export function createSchemaText(minimum: number) {
   return `{"properties":{"amount":{"minimum":${minimum}}}}`;
 }
 
-function copyInputs({ payloads, minimum, role }: ModelInputs): ModelInputs {
-  return { payloads: payloads.map(payload => ({ ...payload })), minimum, role };
+function copyInputs(inputs: ModelInputs): ModelInputs {
+  const { baselineMinimum, minimum, role, acceptances, note } = inputs;
+  const payloads = inputs.payloads.map(payload => ({ ...payload }));
+  return { payloads, baselineMinimum, minimum, role, acceptances, note };
 }
 
 export function setPayloadText(model: ProjectModel, payload: ModelPayload, text: string) {
@@ -65,17 +80,43 @@ export function invertModelRun(model: ProjectModel, runIndex: number) {
   }
 }
 
+function countCurrentRegressions({ isStale, verdicts }: ProjectModel) {
+  return isStale || verdicts === null
+    ? null
+    : verdicts.filter(({ verdict }) => verdict === 'regression').length;
+}
+
 export function addModelSnapshot(model: ProjectModel, label: string) {
-  model.snapshots.unshift({ label, ...copyInputs(model) });
+  const regressionCount = countCurrentRegressions(model);
+  model.snapshots.unshift({ label, regressionCount, ...copyInputs(model) });
+}
+
+function addModelBackup(model: ProjectModel, label: string) {
+  const currentText = JSON.stringify(copyInputs(model));
+  const identical = model.snapshots.find(
+    snapshot => JSON.stringify(copyInputs(snapshot)) === currentText,
+  );
+  if (identical === undefined) {
+    addModelSnapshot(model, label);
+  } else {
+    identical.regressionCount ??= countCurrentRegressions(model);
+  }
 }
 
 export function restoreModelSnapshot(model: ProjectModel, snapshotIndex: number) {
   const restoredInputs = copyInputs(model.snapshots[snapshotIndex]);
-  const currentText = JSON.stringify(copyInputs(model));
-  if (!model.snapshots.some(snapshot => JSON.stringify(copyInputs(snapshot)) === currentText)) {
-    addModelSnapshot(model, 'Before restore');
-  }
+  addModelBackup(model, 'Before restore');
   Object.assign(model, restoredInputs, { isStale: true });
+}
+
+export function promoteModel(model: ProjectModel) {
+  addModelBackup(model, 'Before new baseline');
+  Object.assign(model, {
+    baselineMinimum: model.minimum,
+    acceptances: [],
+    note: '',
+    isStale: true,
+  });
 }
 
 export function replayModel(model: ProjectModel) {
@@ -84,7 +125,14 @@ export function replayModel(model: ProjectModel) {
     if (match === null) {
       return 'parse_error';
     }
-    return Number(match[2]) >= model.minimum ? 'stable' : 'regression';
+    const passesCandidate = Number(match[2]) >= model.minimum;
+    if (Number(match[2]) >= model.baselineMinimum) {
+      return passesCandidate ? 'stable' : 'regression';
+    }
+    return passesCandidate ? 'recovered' : 'still_failing';
+  }
+  if (model.verdicts !== null) {
+    model.pastRuns = [model.verdicts, ...model.pastRuns].slice(0, 19);
   }
   model.verdicts = model.payloads.map(({ id, fileName, text }) => ({
     id,

@@ -1,3 +1,4 @@
+import { saveReviewNote } from '../../src/store/acceptances/saveReviewNote';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { applyPatch } from '../../src/store/patches/applyPatch';
 import { fetchQuery } from '../../src/store/core/queries';
@@ -10,6 +11,7 @@ import { setDraftText } from '../../src/store/state/draftsSlice';
 import { openProject } from '../../src/store/workspace/openProject';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { savePackageBytes } from '../store/packages/packageHarness';
+import { acceptFields, readDiffRows } from '../support/acceptanceSteps';
 import {
   getWorkspace,
   readWorkspaceWithHistory,
@@ -46,7 +48,7 @@ export function createAppendRequest(projectId: string, payloads: { id: string }[
   };
 }
 
-/** A project with a snapshot, a patch run, recipes, a stale replay and drafts, as a database and a package. */
+/** A project with a snapshot, a patch run, recipes, two replays, a review and drafts. */
 export async function createBase(noteLength: number) {
   const addTags = (text: string) => text.replace('{', '{"tags":[],');
   const app = await startStoreWithProject({
@@ -59,7 +61,10 @@ export async function createBase(noteLength: number) {
   });
   const { store, services, projectId } = app;
   const { payloads } = getWorkspace(store);
+  await store.dispatch(runReplay({ projectId })).unwrap();
+  await acceptFields(store, undefined, 'Announced');
   await store.dispatch(createSnapshot({ projectId, label: 'Original' })).unwrap();
+  await store.dispatch(saveReviewNote({ projectId, note: 'For release 4' })).unwrap();
   await store.dispatch(runReplay({ projectId })).unwrap();
   await store.dispatch(applyPatch(createAppendRequest(projectId, payloads))).unwrap();
   for (const recipeName of ['First', 'Second']) {
@@ -94,6 +99,7 @@ export async function startBaseApp({ projectId, packageBytes, databaseBytes }: B
     projectId,
     packageBytes,
     payloads,
+    diffRows: await readDiffRows(store),
     snapshotId: snapshots[0].id,
     runId: patchRuns[0].id,
     recipeId: recipes[0].id,

@@ -4,6 +4,9 @@ import {
   DEFAULT_CAPTURE_OPTIONS,
 } from '../../src/formats/capture/defaultCaptureOptions';
 import { LIMITS } from '../../src/models/limits';
+import { acceptChanges } from '../../src/store/acceptances/acceptChanges';
+import { saveReviewNote } from '../../src/store/acceptances/saveReviewNote';
+import { withdrawAcceptances } from '../../src/store/acceptances/withdrawAcceptances';
 import { discardDrafts } from '../../src/store/drafts/discardDrafts';
 import { storeDrafts } from '../../src/store/drafts/storeDrafts';
 import { importCapture } from '../../src/store/imports/importCapture';
@@ -222,6 +225,18 @@ export const WORKFLOWS: Workflow[] = [
     LARGE,
   ),
   defineWorkflow('export zip', ({ projectId }) => exportPayloads({ projectId, format: 'zip' })),
+  defineWorkflow('accept changes', ({ projectId, diffRows }) =>
+    acceptChanges({
+      projectId,
+      changes: diffRows.map(row => ({ row, severity: row.severity, reason: 'Agreed' })),
+    }),
+  ),
+  defineWorkflow('withdraw acceptances', ({ projectId, diffRows }) =>
+    withdrawAcceptances({ projectId, identities: diffRows.map(row => row.identity) }),
+  ),
+  defineWorkflow('save note', ({ projectId }) =>
+    saveReviewNote({ projectId, note: '東'.repeat(4000) }),
+  ),
   defineWorkflow('create snapshot', ({ projectId }) =>
     createSnapshot({ projectId, label: 'Next' }),
   ),

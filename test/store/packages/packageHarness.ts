@@ -2,8 +2,13 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { listPatchRuns, listPatchTargets } from '../../../src/database/patchRunRepository';
 import { listPayloads } from '../../../src/database/payloadRepository';
 import { readProject } from '../../../src/database/projectRepository';
+import { readReview } from '../../../src/database/reviewRepository';
 import { readSchemas } from '../../../src/database/schemaRepository';
-import { listSnapshotPayloads, listSnapshots } from '../../../src/database/snapshotRepository';
+import {
+  listSnapshotPayloads,
+  listSnapshots,
+  readSnapshotReview,
+} from '../../../src/database/snapshotRepository';
 import { LIMITS } from '../../../src/models/limits';
 import { openPackage } from '../../../src/store/packages/openPackage';
 import { savePackage } from '../../../src/store/packages/savePackage';
@@ -69,7 +74,11 @@ export function readPackagedState(store, projectId) {
       schemaOptions: project.schemaOptions,
       schemaShas: [schemas.baseline.sha256, schemas.candidate.sha256],
       payloads,
+      review: await readReview(database, projectId),
       snapshots,
+      snapshotReviews: await Promise.all(
+        snapshots.map(({ id }) => readSnapshotReview(database, { projectId, snapshotId: id })),
+      ),
       snapshotPayloads: await Promise.all(
         snapshots.map(({ id }) => listSnapshotPayloads(database, { projectId, snapshotId: id })),
       ),

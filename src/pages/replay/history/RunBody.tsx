@@ -88,7 +88,7 @@ export function RunBody({ records, index }: { records: RunRecord[]; index: numbe
     </View>
   );
   const emptyTitle =
-    view === 'verdicts' ? 'No payloads were replayed' : 'Nothing fixed, nothing new';
+    view === 'verdicts' ? 'No payloads were replayed' : 'No regression is new or fixed';
   return (
     <RunSectionList
       sections={sections}

@@ -40,7 +40,7 @@ function ComparisonSummary({ comparison, time, onFilter }: ComparisonProps): Rea
 
   if (links.length === 0) {
     const hasSameInputs = describeInputs(comparison).length === 0;
-    const [headline = hasSameInputs ? 'no change' : 'nothing fixed, nothing new', ...others] =
+    const [headline = hasSameInputs ? 'no change' : 'nothing newly broken or fixed', ...others] =
       notes;
     return (
       <ListRow

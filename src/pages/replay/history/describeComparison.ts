@@ -42,6 +42,7 @@ export function listComparisonNotes(comparison: RunComparison): string[] {
       `${formatQuantity(unfixedCount, 'regression')} gone without a fix`,
     ],
     [!isPromoted && removedCount > 0, `${formatQuantity(removedCount, 'breaking change')} gone`],
+    [breakingChanges === null && comparison.isCandidateChanged, 'breaking changes not compared'],
   ]);
 }
 
