@@ -14,8 +14,8 @@ const UNORDERED_LISTS = [...COMBINATORS, 'parameters', 'servers'];
 
 const UNORDERED_ITEM = new RegExp(`/(?:${UNORDERED_LISTS.join('|')})/\\d+(?=/|$)`, 'g');
 
-/** The members that tell a branch, a parameter or a server from its siblings. */
-const NAMING_MEMBERS = ['$ref', 'in', 'name', 'url'];
+/** The members that tell a branch or a parameter from its siblings. */
+const NAMING_MEMBERS = ['$ref', 'in', 'name'];
 
 /** Leaves out of `pointer` what a reordering, or the renaming of a path parameter, would change. */
 export function removeIndexes(pointer: string): string {
