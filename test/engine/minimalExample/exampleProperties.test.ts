@@ -129,9 +129,10 @@ test('a string or a number that equals the original at its pointer is marked', (
 
 test('payloads that differ only in their planted digits have one example, apart from marks', () => {
   checkExamples(({ replayer, instance, choices, stepsPerPhase, example }) => {
-    const otherText = plantSecrets(instance, choices, '5284');
+    // Both numbers are multiples of the same generated divisors.
+    const otherText = plantSecrets(instance, choices, '5285');
     const other = findMinimalExample(replayer, otherText, {}, stepsPerPhase);
 
-    expect(other.example.text.replace(/528[34]/g, '')).toBe(example.text.replace(/731[89]/g, ''));
+    expect(other.example.text.replace(/528[45]/g, '')).toBe(example.text.replace(/731[89]/g, ''));
   });
 });
