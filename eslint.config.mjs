@@ -35,6 +35,7 @@ const ALLOWED_PAGE_IMPORTS = {
   replay: ['shared', 'patches'],
   reports: ['shared'],
   snapshots: ['shared'],
+  sharing: ['shared'],
   projects: ['shared'],
   comparison: ['shared', 'corpus', 'schemas'],
   settings: ['shared'],
@@ -51,6 +52,7 @@ const ALLOWED_PAGE_IMPORTS = {
     'replay',
     'reports',
     'snapshots',
+    'sharing',
   ],
 };
 

@@ -7,6 +7,7 @@ import * as editTasks from './editTasks';
 import * as evidenceTasks from './evidenceTasks';
 import * as fieldTasks from './fieldTasks';
 import * as importTasks from './importTasks';
+import * as minimalExampleTasks from './minimalExampleTasks';
 import * as packageTasks from './packageTasks';
 import * as patchTasks from './patchTasks';
 import * as payloadTasks from './payloadTasks';
@@ -32,6 +33,7 @@ const WORKER_TASKS = {
   ...evidenceTasks,
   ...fieldTasks,
   ...importTasks,
+  ...minimalExampleTasks,
   ...packageTasks,
   ...patchTasks,
   ...payloadTasks,

@@ -15,6 +15,8 @@ const MARKS: Record<ExcerptLine['mark'], { sign: string | null; description: str
   error: { sign: null, description: ', error' },
   removed: { sign: '-', description: ', removed' },
   added: { sign: '+', description: ', added' },
+  original: { sign: '!', description: ', original data' },
+  schemaValue: { sign: '=', description: ', same as the original' },
 };
 
 type SourceExcerptProps = {
@@ -89,6 +91,8 @@ const useStyles = createStylesHook(({ colors }) => {
     partlyMarked: { backgroundColor: 'transparent' },
     removed,
     added: { backgroundColor: colors.stableSurface, borderColor: colors.stable },
+    original: { backgroundColor: colors.stillFailingSurface, borderColor: colors.stillFailing },
+    schemaValue: { backgroundColor: colors.parseErrorSurface, borderColor: colors.parseError },
     gutter: { flexShrink: 0, textAlign: 'right' },
     indent: { maxWidth: '30%', marginRight: -spacing.md },
     text: { flex: 1 },

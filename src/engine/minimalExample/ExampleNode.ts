@@ -18,16 +18,17 @@ function isContainer(value: JsonValue): boolean {
   return Array.isArray(value) || isJsonObject(value);
 }
 
-function measureSize(value: JsonValue): number {
+/** Counts `value` and the values in it. Each `charactersPerValue` of a string count as one more. */
+export function countValues(value: JsonValue, charactersPerValue = Infinity): number {
   if (!isContainer(value)) {
-    return typeof value === 'string' ? 1 + value.length / CHARACTERS_PER_STEP : 1;
+    return typeof value === 'string' ? 1 + value.length / charactersPerValue : 1;
   }
   const children = Array.isArray(value) ? value : Object.values(value as JsonObject);
-  let size = 1;
+  let count = 1;
   for (let index = 0; index < children.length; index++) {
-    size += measureSize(children[index]);
+    count += countValues(children[index], charactersPerValue);
   }
-  return size;
+  return count;
 }
 
 /** One value of a payload that is being reduced. Its children get nodes only when they are listed. */
@@ -101,7 +102,9 @@ export class ExampleNode {
     if (this.built === null) {
       const value = this.edit.value === undefined ? this.original : this.edit.value;
       const hasChildNodes = this.children !== null && this.edit.value === undefined;
-      this.built = hasChildNodes ? this.buildContainer() : { value, size: measureSize(value) };
+      this.built = hasChildNodes
+        ? this.buildContainer()
+        : { value, size: countValues(value, CHARACTERS_PER_STEP) };
     }
     return this.built;
   }

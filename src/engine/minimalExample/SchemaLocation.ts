@@ -7,6 +7,7 @@ import {
   type Constraint,
 } from '../schema/comparison/conjunctions';
 import { createComparedSchema } from '../schema/comparison/createComparedSchema';
+import { SIDES, type Sides } from '../schema/comparison/sides';
 import type { SchemaDocument } from '../schema/document/createSchemaDocument';
 import { getKeywordSyntax, type SchemaNode } from '../schema/document/SchemaNode';
 import type { Validator } from '../schema/evaluation/createValidator';
@@ -101,8 +102,8 @@ function getLocation(allConstraints: Constraint[], registry: LocationRegistry): 
   return getOrInsert(locations, key, () => new SchemaLocation(constraints, registry));
 }
 
-export function createRootLocation(validators: Validator[]): SchemaLocation {
-  const constraints = validators.map(validator =>
+export function createRootLocation(validators: Sides<Validator | null>): SchemaLocation {
+  const constraints = SIDES.flatMap(side => validators[side] ?? []).map(validator =>
     createRootConstraint(createComparedSchema(validator.compiler.document, [], validator)),
   );
   return getLocation(constraints, { ids: new Map(), locations: new Map() });

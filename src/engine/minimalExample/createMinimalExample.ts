@@ -3,9 +3,9 @@ import { formatPayload } from '../counterexamples/formatPayload';
 import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue } from '../json/types';
 import type { Replayer } from '../replay/createReplayer';
-import type { Verdict } from '../replay/types';
 import { SIDES } from '../schema/comparison/sides';
-import { ExampleNode } from './ExampleNode';
+import { countValues, ExampleNode } from './ExampleNode';
+import { findRefusal } from './findRefusal';
 import { listMarks } from './listMarks';
 import { isSameFailure, readPayloadFailure, type PayloadFailure } from './readPayloadFailure';
 import { Reduction } from './Reduction';
@@ -24,17 +24,6 @@ const STEPS_PER_PHASE = 600_000;
 /** A phase also gets the steps for this many replays of the whole original. */
 const WHOLE_REPLAYS_PER_PHASE = 3;
 
-export function isFailingVerdict(verdict: Verdict): boolean {
-  return verdict === 'regression' || verdict === 'still_failing' || verdict === 'recovered';
-}
-
-export function failsClosed(replayer: Replayer, address: PayloadAddress): boolean {
-  return (
-    SIDES.some(side => replayer.unsupported[side].length > 0) ||
-    replayer.getRoute(address)?.failsClosed === true
-  );
-}
-
 /**
  * Removes all that the failure of `instance` does not need, and replaces the remaining scalars and
  * undeclared names with placeholders. Whatever still equals the original is marked.
@@ -45,24 +34,23 @@ export function* createMinimalExample(
   address: PayloadAddress,
   stepsPerPhase?: number,
 ): Reducing<ExampleResult> {
-  if (failsClosed(replayer, address)) {
-    return { ok: false, refusal: 'failsClosed' };
+  const replay = replayer.replayInstance(instance, address);
+  const refusal = findRefusal(replayer.unsupported, replay);
+  if (refusal !== null) {
+    return { ok: false, refusal };
   }
   const validators = replayer.getValidators(address);
-  const location = createRootLocation(SIDES.flatMap(side => validators[side] ?? []));
-  const readFailure = (value: JsonValue): PayloadFailure =>
-    readPayloadFailure(replayer, address, value, location);
-  const failure = readFailure(instance);
-  if (!isFailingVerdict(failure.replay.verdict)) {
-    return { ok: false, refusal: 'notFailing' };
-  }
+  const location = createRootLocation(validators);
+  const readFailure = (trial: JsonValue): PayloadFailure =>
+    readPayloadFailure(replayer.replayInstance(trial, address), trial, location);
+  const failure = readPayloadFailure(replay, instance, location);
 
   // Most trials fail on the side that must pass, and its boolean pass is much faster than a replay.
   const passingSide = SIDES.find(side => failure.replay[`${side}Valid`]);
   const passingValidator = passingSide && validators[passingSide];
-  const keepsFailure = (value: JsonValue): boolean =>
-    passingValidator?.checkInstance(value) !== 'invalid' &&
-    isSameFailure(failure, readFailure(value));
+  const keepsFailure = (trial: JsonValue): boolean =>
+    passingValidator?.checkInstance(trial) !== 'invalid' &&
+    isSameFailure(failure, readFailure(trial));
 
   const root = new ExampleNode(instance, null, '', location);
   const reduction = new Reduction(
@@ -80,7 +68,8 @@ export function* createMinimalExample(
   reduction.startPhase();
   const freeBooleans = yield* findFreeBooleans(reduction);
 
-  const text = formatPayload(root.buildValue().value);
+  const { value } = root.buildValue();
+  const text = formatPayload(value);
   if (text === null) {
     return { ok: false, refusal: 'tooLarge' };
   }
@@ -94,6 +83,7 @@ export function* createMinimalExample(
     verdict: confirmed.replay.verdict,
     errors: Array.from(confirmed.causes.values()),
     marks: listMarks(root, { untriedValues, untriedNames, freeBooleans }),
+    valueCounts: { original: countValues(instance), example: countValues(value) },
     isFullyReduced,
   };
   return { ok: true, example };

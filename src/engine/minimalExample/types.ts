@@ -30,6 +30,8 @@ export type MinimalExample = {
   /** From the same replay: one error for each cause. */
   errors: EvidenceError[];
   marks: OriginalMark[];
+  /** Objects and arrays count too. */
+  valueCounts: { original: number; example: number };
   /** False when the steps ran out before every removal was tried. */
   isFullyReduced: boolean;
 };

@@ -20,6 +20,7 @@ import { ReplayOperationsPage } from '../replay/operations/ReplayOperationsPage'
 import { UnmatchedPayloadsPage } from '../replay/unmatched/UnmatchedPayloadsPage';
 import { SchemaImportPage } from '../schemas/import/SchemaImportPage';
 import { DetailContext } from '../shared/frames/DetailContext';
+import { MinimalExamplePage } from '../sharing/example/MinimalExamplePage';
 
 function renderDetail(detail: Detail): ReactElement {
   switch (detail.kind) {
@@ -31,6 +32,8 @@ function renderDetail(detail: Detail): ReactElement {
       return <FieldPage {...detail} />;
     case 'fieldPayloads':
       return <FieldPayloadsPage {...detail} />;
+    case 'minimalExample':
+      return <MinimalExamplePage {...detail} />;
     case 'replayOperations':
       return <ReplayOperationsPage {...detail} />;
     case 'unmatchedPayloads':

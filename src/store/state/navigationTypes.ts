@@ -4,6 +4,7 @@ import type { SourceRange } from '../../engine/json/types';
 import type { RecipeStep } from '../../engine/recipe/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { CaptureOptions } from '../../formats/capture/types';
+import type { ExampleSource } from '../../models/sharing';
 import type { LocalFile } from '../../services/FileService';
 import type { RootChoice } from './schemaImportTypes';
 
@@ -39,6 +40,8 @@ export type DetailParams = {
   evidence: { payloadId: string };
   field: { target: FieldTarget };
   fieldPayloads: { target: FieldAddress; filter: OccurrenceFilter };
+  /** `subtitle` names the payload. */
+  minimalExample: { source: ExampleSource; subtitle: string };
   replayOperations: { group: OperationGroup };
   unmatchedPayloads: Record<never, never>;
   runHistory: Record<never, never>;

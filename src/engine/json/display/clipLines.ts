@@ -6,7 +6,7 @@ import type { SourceRange } from '../types';
 export type ExcerptLine = {
   lineNumber: number;
   text: string;
-  mark: 'none' | 'error' | 'removed' | 'added';
+  mark: 'none' | 'error' | 'removed' | 'added' | 'original' | 'schemaValue';
   /** The part of `text` that is at fault, when the line holds more than that. */
   faultRange?: SourceRange;
 };

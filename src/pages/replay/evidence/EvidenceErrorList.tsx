@@ -21,6 +21,7 @@ import { EvidenceIntro } from './EvidenceIntro';
 import { FingerprintSection } from './FingerprintSection';
 import { getSideStatus } from './getSideStatus';
 import { type ErrorItem, type EvidenceItem, listEvidenceItems } from './listEvidenceItems';
+import { MinimalExampleCard } from './MinimalExampleCard';
 import { MissingRouteCard } from './MissingRouteCard';
 import { PayloadChangeSection } from './PayloadChangeSection';
 import { QueryErrorBanner } from './QueryErrorBanner';
@@ -144,6 +145,7 @@ export function EvidenceErrorList({
       ListHeaderComponent={
         <>
           <EvidenceIntro payload={payload} />
+          <MinimalExampleCard payload={payload} evidence={evidence} />
           {showsChanges && <PayloadChangeSection payload={payload} />}
           <QueryErrorBanner title="The source lines could not be loaded." query={details} />
         </>

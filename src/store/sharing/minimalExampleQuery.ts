@@ -1,0 +1,9 @@
+import type { ExampleSource } from '../../models/sharing';
+import { defineTrackedQuery } from '../core/defineTrackedQuery';
+import { reducePayload } from './reducePayload';
+
+export const minimalExampleQuery = defineTrackedQuery(
+  'minimalExample',
+  (source: ExampleSource, { extra }, reportProgress) =>
+    reducePayload(extra, source, reportProgress),
+);
