@@ -20,6 +20,22 @@ export type ShownExample = MinimalExample & {
 export type ShownExampleResult =
   { ok: true; example: ShownExample } | { ok: false; refusal: ExampleRefusal };
 
+/** A payload of a copy. `source` says how it was made, and is not part of the copy. */
+export type CopyExample = Pick<ShownExample, 'text' | 'verdict' | 'errors' | 'marks' | 'route'> & {
+  fileName: string;
+  /** It routes like the original's, and holds only what the descriptions do. */
+  address: PayloadAddress;
+  source: ExampleSource;
+};
+
+export type CopyExamples = {
+  examples: CopyExample[];
+  /** The causes for which no example could be made. */
+  missingCauseCount: number;
+  /** The payloads whose schema fails closed, so that their causes are unknown. */
+  uncheckedCount: number;
+};
+
 /** It names nothing of the payload, whose own file name can hold a value. */
 export const EXAMPLE_FILE_NAME = 'minimal-example.json';
 

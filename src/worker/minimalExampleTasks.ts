@@ -1,10 +1,16 @@
+import { findDescriptions } from '../engine/api/loadSide';
 import type { PayloadAddress } from '../engine/api/types';
+import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
 import { parseJson } from '../engine/json/parsing/parseJson';
 import { createMinimalExample } from '../engine/minimalExample/createMinimalExample';
+import { findNeutralAddress } from '../engine/minimalExample/findNeutralAddress';
+import { listCauseKeys } from '../engine/minimalExample/listCauseKeys';
 import { previewExample } from '../engine/minimalExample/previewExample';
 import type { Reducing } from '../engine/minimalExample/types';
 import type { Replayer } from '../engine/replay/createReplayer';
 import { getUtf8Length } from '../engine/text/textLength';
+import { mapUntilChunkIsFull } from '../models/chunks';
+import { type EncodedPayload, getPayloadAddress } from '../models/payload';
 import type { ShownExampleResult } from '../models/sharing';
 import { decodeUtf8 } from '../models/utf8';
 import { createBoundedCache } from './createBoundedCache';
@@ -69,5 +75,28 @@ export const continueReduction = defineSchemaTask(
     return iteration.done
       ? { status: 'done', result: iteration.value }
       : { status: 'running', phaseIndex: iteration.value.phaseIndex };
+  },
+);
+
+/** Answers for a prefix of `payloads`, which are valid JSON. See `listCauseKeys`. */
+export const listPayloadCauses = defineSchemaTask(
+  (pair, input: { payloads: EncodedPayload[] }): (string[] | null)[] =>
+    mapUntilChunkIsFull(
+      input.payloads,
+      payload =>
+        listCauseKeys(
+          pair.getReplayer(),
+          parseInspectedPayload(decodeUtf8(payload.bytes), payload.inspection),
+          getPayloadAddress(payload),
+        ),
+      keys => keys?.join().length ?? 0,
+    ),
+);
+
+/** Plain schemas ignore an address, so there the neutral one is empty. */
+export const neutralizeAddress = defineSchemaTask(
+  (pair, input: { address: PayloadAddress }): PayloadAddress | null => {
+    const descriptions = findDescriptions(pair.getSides());
+    return descriptions === null ? {} : findNeutralAddress(descriptions, input.address);
   },
 );

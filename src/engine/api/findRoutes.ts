@@ -1,10 +1,15 @@
 import type { Sides } from '../schema/comparison/sides';
 import type { LoadedDescription } from './loadDescription';
-import type { PayloadAddress, RouteResult, Server } from './types';
+import type { Operation, PayloadAddress, RouteResult, Server } from './types';
 
 /** A description without servers has one with an empty pointer, which says nothing of the API. */
 function isDeclaredRoot({ pointer, basePath }: Server): boolean {
   return pointer !== '' && basePath === '';
+}
+
+/** A miss has an operation too, when only its status or its body is not described. */
+export function getRoutedOperation(result: RouteResult): Operation | null {
+  return result.ok ? result.route.operation : result.operation;
 }
 
 /**

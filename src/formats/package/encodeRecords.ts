@@ -19,16 +19,17 @@ import {
 } from './layout';
 import { omitEmptyReview } from './reviewRecords';
 
+export type PackagedProject = Pick<Project, 'name' | 'createdAt' | 'schemaOptions'> & {
+  schemaOrigins?: SchemaOrigins;
+  review: Review;
+};
+
+export type PackagedPayload = Omit<Payload, 'inspection'>;
+
 /** `entryNames` has the entry of each of `payloads`. */
 export function encodeManifest(
-  {
-    name,
-    createdAt,
-    schemaOptions,
-    schemaOrigins,
-    review,
-  }: Project & { schemaOrigins?: SchemaOrigins; review: Review },
-  payloads: Payload[],
+  { name, createdAt, schemaOptions, schemaOrigins, review }: PackagedProject,
+  payloads: PackagedPayload[],
   entryNames: string[],
   formatVersion: FormatVersion,
   { recipes, current }: RecipeList,
@@ -70,7 +71,7 @@ export function omitDefaultRole({ role, ...options }: ProjectSchemaOptions): Sch
   return role === 'incoming' ? options : { ...options, role };
 }
 
-export function getPayloadEntryName(payload: Payload, index: number): string {
+export function getPayloadEntryName(payload: PackagedPayload, index: number): string {
   return CORPUS_DIRECTORY + createEntryName(index, payload.fileName);
 }
 

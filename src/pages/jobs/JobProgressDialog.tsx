@@ -24,6 +24,7 @@ const JOB_TITLES: Record<JobKind, string> = {
   applyInverse: 'Applying the inverse',
   exportFiles: 'Exporting files',
   exportReport: 'Exporting the report',
+  exportCopy: 'Writing the copy',
   savePackage: 'Saving the package',
   openPackage: 'Opening the package',
 };

@@ -20,6 +20,7 @@ import { ReplayOperationsPage } from '../replay/operations/ReplayOperationsPage'
 import { UnmatchedPayloadsPage } from '../replay/unmatched/UnmatchedPayloadsPage';
 import { SchemaImportPage } from '../schemas/import/SchemaImportPage';
 import { DetailContext } from '../shared/frames/DetailContext';
+import { ShareCopyPage } from '../sharing/copy/ShareCopyPage';
 import { MinimalExamplePage } from '../sharing/example/MinimalExamplePage';
 
 function renderDetail(detail: Detail): ReactElement {
@@ -34,6 +35,8 @@ function renderDetail(detail: Detail): ReactElement {
       return <FieldPayloadsPage {...detail} />;
     case 'minimalExample':
       return <MinimalExamplePage {...detail} />;
+    case 'shareCopy':
+      return <ShareCopyPage />;
     case 'replayOperations':
       return <ReplayOperationsPage {...detail} />;
     case 'unmatchedPayloads':

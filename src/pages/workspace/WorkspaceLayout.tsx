@@ -14,6 +14,7 @@ import { useExportReport } from '../reports/useExportReport';
 import { SchemaEditorPage } from '../schemas/editor/SchemaEditorPage';
 import { DraftBanner } from '../shared/drafts/DraftBanner';
 import { SectionContext } from '../shared/frames/SectionContext';
+import { useShareCopy } from '../sharing/copy/useShareCopy';
 import { SnapshotListPage } from '../snapshots/SnapshotListPage';
 import { useCreateSnapshot } from '../snapshots/useCreateSnapshot';
 import { DetailPane } from './DetailPane';
@@ -40,6 +41,7 @@ export function WorkspaceLayout(): ReactElement {
   const paneEntries = useAppSelector(state => (isSplit ? selectDetailEntries(state) : null));
   const createSnapshot = useCreateSnapshot();
   const savePackage = useSavePackage();
+  const shareCopy = useShareCopy();
   const exportReport = useExportReport();
 
   // The sidebar has no More, so it shows the first section behind it.
@@ -47,6 +49,7 @@ export function WorkspaceLayout(): ReactElement {
   const toolbarItems: MenuItem[] = [
     { label: 'Snapshot', icon: 'camera-outline', onPress: createSnapshot.start },
     { label: 'Save package', icon: 'package-variant-closed', onPress: savePackage.start },
+    { label: 'Share a copy', icon: 'share-variant-outline', onPress: shareCopy.start },
     { label: 'Export report', icon: 'export-variant', onPress: exportReport.start },
   ];
   const banner = <DraftBanner section={section} />;

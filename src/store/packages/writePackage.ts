@@ -1,45 +1,46 @@
 import { readContent, readContentChunks } from '../../database/contentRepository';
-import { listPayloads } from '../../database/payloadRepository';
-import { readProject } from '../../database/projectRepository';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
-import { listRecipes } from '../../database/recipeRepository';
-import { readReview } from '../../database/reviewRepository';
-import { readSchemaOrigins, readSchemas } from '../../database/schemaRepository';
+import { readSchemas } from '../../database/schemaRepository';
 import { listSnapshots } from '../../database/snapshotRepository';
 import {
   encodeManifest,
   encodeRecipeEntry,
   getPayloadEntryName,
+  type PackagedPayload,
 } from '../../formats/package/encodeRecords';
-import { SCHEMA_ENTRIES } from '../../formats/package/layout';
-import { encodeSchemaOrigins } from '../../formats/package/schemaOrigins';
+import { PATCH_RUN_SECTION, SCHEMA_ENTRIES } from '../../formats/package/layout';
 import { isReviewEmpty } from '../../models/acceptance';
-import type { Payload } from '../../models/payload';
 import { SCHEMA_SIDES } from '../../models/schema';
 import type { ThunkContext } from '../core/createThunkContext';
 import type { ZipWriter } from '../files/createZipWriter';
 import type { Job } from '../jobs/runJob';
 import { chooseFormatVersion } from './chooseFormatVersion';
 import { readPatchRunHistory, readSnapshotHistory } from './readHistories';
+import type { PackageSource } from './readPackageSource';
 import { type PackageOutput, writeLinkedHistory, writeStreamedHistory } from './writeHistory';
 
+const NO_PATCH_RUNS = {
+  section: PATCH_RUN_SECTION,
+  records: [],
+  rowCount: 0,
+  hasRecipeRuns: false,
+  async *readItems(): AsyncGenerator<never> {},
+};
+
+/** The schemas are always the project's current ones. */
 export async function writePackage(
   context: ThunkContext,
   job: Job,
   writer: ZipWriter,
   projectId: string,
+  { project, payloads, unstoredTexts, recipeList, includesHistory }: PackageSource,
 ): Promise<void> {
   const { database } = context;
-  const project = {
-    ...(await readProject(database, projectId)),
-    schemaOrigins: encodeSchemaOrigins(await readSchemaOrigins(database, projectId)),
-    review: await readReview(database, projectId),
-  };
-  const payloads = await listPayloads(database, projectId);
   const corpusShas = payloads.map(payload => payload.sha256);
-  const snapshots = (await listSnapshots(database, projectId)).reverse();
-  const recipeList = await listRecipes(database, projectId);
-  const patchRuns = await readPatchRunHistory(database, projectId);
+  const snapshots = includesHistory ? (await listSnapshots(database, projectId)).reverse() : [];
+  const patchRuns = includesHistory
+    ? await readPatchRunHistory(database, projectId)
+    : NO_PATCH_RUNS;
   const histories = [
     await readSnapshotHistory(database, projectId, snapshots, corpusShas),
     patchRuns,
@@ -67,7 +68,9 @@ export async function writePackage(
   const entryNames = payloads.map(getPayloadEntryName);
   await writer.addFiles([encodeManifest(project, payloads, entryNames, formatVersion, recipeList)]);
   await writer.addFiles(recipeList.recipes.map(encodeRecipeEntry));
-  await writeCorpus(output, payloads, entryNames);
+  await (unstoredTexts === undefined
+    ? writeCorpus(output, payloads, entryNames)
+    : writer.addFiles(unstoredTexts.map((bytes, index) => ({ name: entryNames[index], bytes }))));
   await writeSchemas(output, projectId);
   const writtenShas = new Set(corpusShas);
   for (const history of histories) {
@@ -80,7 +83,7 @@ export async function writePackage(
 
 async function writeCorpus(
   { database, writer, advanceProgress }: PackageOutput,
-  payloads: Payload[],
+  payloads: PackagedPayload[],
   entryNames: string[],
 ): Promise<void> {
   const files = payloads.map(({ sha256, sizeBytes }, index) => ({

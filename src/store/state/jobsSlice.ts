@@ -17,6 +17,7 @@ export type JobKind =
   | 'applyInverse'
   | 'exportFiles'
   | 'exportReport'
+  | 'exportCopy'
   | 'savePackage'
   | 'openPackage';
 

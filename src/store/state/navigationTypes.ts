@@ -42,6 +42,7 @@ export type DetailParams = {
   fieldPayloads: { target: FieldAddress; filter: OccurrenceFilter };
   /** `subtitle` names the payload. */
   minimalExample: { source: ExampleSource; subtitle: string };
+  shareCopy: Record<never, never>;
   replayOperations: { group: OperationGroup };
   unmatchedPayloads: Record<never, never>;
   runHistory: Record<never, never>;

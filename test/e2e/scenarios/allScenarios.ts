@@ -17,6 +17,7 @@ import { RECIPE_STEP_SCENARIOS } from './recipeStepScenarios';
 import { REPLAY_SCENARIOS } from './replayScenarios';
 import type { Scenario } from './runScenario';
 import { SCHEMA_SCENARIOS } from './schemaScenarios';
+import { SHARING_SCENARIOS } from './sharingScenarios';
 import { SNAPSHOT_AND_REPORT_SCENARIOS } from './snapshotAndReportScenarios';
 
 export const SCENARIOS: Scenario[] = [
@@ -38,5 +39,6 @@ export const SCENARIOS: Scenario[] = [
   ...RECIPE_RUN_SCENARIOS,
   ...RECIPE_SCENARIOS,
   ...RECIPE_STEP_SCENARIOS,
+  ...SHARING_SCENARIOS,
   ...SNAPSHOT_AND_REPORT_SCENARIOS,
 ];

@@ -1,14 +1,11 @@
 import { getOrInsert } from '../../collections';
 import { SIDES, type Sides } from '../../schema/comparison/sides';
-import type { Operation, RouteResult } from '../types';
+import { getRoutedOperation } from '../findRoutes';
+import type { Operation } from '../types';
 import type { OperationChange } from './changes';
 import type { OperationComparison } from './OperationComparison';
 
 type RowChange = OperationChange & { rowIndex: number };
-
-function getOperation(result: RouteResult): Operation | null {
-  return result.ok ? result.route.operation : result.operation;
-}
 
 /** `groups` has the changes of each row. */
 export function createImpactFinder(
@@ -29,7 +26,9 @@ export function createImpactFinder(
     const payload = { exchange, routes, isAffected };
     const entryIndexes = new Set<number>();
     const carriedIndexes = new Set<number>();
-    const changes = SIDES.flatMap(side => changesByOperation.get(getOperation(routes[side])) ?? []);
+    const changes = SIDES.flatMap(
+      side => changesByOperation.get(getRoutedOperation(routes[side])) ?? [],
+    );
     for (const { subject, finding, rowIndex } of changes) {
       const isCarried = subject.isCarriedBy(payload);
       if (isCarried) {

@@ -1,4 +1,5 @@
 import type { SchemaSide } from '../../../engine/schema/types';
+import type { Review } from '../../../models/acceptance';
 import type { Payload } from '../../../models/payload';
 import type { Project } from '../../../models/project';
 import {
@@ -48,4 +49,8 @@ export function useSnapshotCount(): number {
 /** The saved schemas and their options. */
 export function useSchemaPairReference(): SchemaPairReference {
   return getSchemaPairReference(useSchemas(), useProject().schemaOptions);
+}
+
+export function useReview(): Review {
+  return useWorkspaceValue(workspace => workspace.review);
 }

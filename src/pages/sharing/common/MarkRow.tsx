@@ -15,8 +15,8 @@ import { spacing } from '../../../theme/metrics';
 const REASON_TEXTS: Record<MarkReason, string> = {
   needed: 'No placeholder fails the same way',
   stepLimit: 'Not replaced: the search reached its limit',
-  listed: 'The schema allows or rejects exactly this',
-  generated: 'The placeholder happens to be the same',
+  listed: 'A schema names it, or depends on it',
+  generated: 'Its placeholder is the same',
 };
 
 /** `fileName` and `exampleText` are of the example that has the mark. */

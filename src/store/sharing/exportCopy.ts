@@ -1,0 +1,80 @@
+import { readProject } from '../../database/projectRepository';
+import { createSafeFileName } from '../../formats/createSafeFileName';
+import { PACKAGE_EXTENSION } from '../../formats/package/layout';
+import type { Review } from '../../models/acceptance';
+import type { CopyExample } from '../../models/sharing';
+import { createTextContent } from '../content/createContent';
+import { createActionThunk } from '../core/createAppThunk';
+import type { ThunkContext } from '../core/createThunkContext';
+import type { FileExport } from '../files/exportFile';
+import { exportPackage } from '../packages/exportPackage';
+import { type PackageSource, readPackageSource } from '../packages/readPackageSource';
+
+/** With a zip's type, some receivers would change the extension. */
+const PACKAGE_MIME_TYPE = 'application/octet-stream';
+
+type CopyExport = {
+  projectId: string;
+  kind: FileExport['destination']['kind'];
+  /** The examples are those that the user has seen. */
+  payloads: 'all' | CopyExample[];
+  includesRecipes: boolean;
+  includesReviewTexts: boolean;
+};
+
+function removeReviewTexts({ acceptances }: Review): Review {
+  return { acceptances: acceptances.map(acceptance => ({ ...acceptance, reason: '' })), note: '' };
+}
+
+function packageExamples(
+  context: ThunkContext,
+  examples: CopyExample[],
+): Pick<PackageSource, 'payloads' | 'unstoredTexts'> {
+  const updatedAt = context.clock.getIsoTimestamp();
+  const contents = examples.map(({ text }) => createTextContent(context, text));
+  return {
+    payloads: examples.map(({ fileName, address }, index) => ({
+      id: context.idGenerator.generateId(),
+      fileName,
+      sha256: contents[index].sha256,
+      sizeBytes: contents[index].bytes.length,
+      updatedAt,
+      ...address,
+    })),
+    unstoredTexts: contents.map(({ bytes }) => bytes),
+  };
+}
+
+/** It names each member that it takes, so that what packages gain later stays out of a copy. */
+async function readCopySource(context: ThunkContext, copy: CopyExport): Promise<PackageSource> {
+  const whole = await readPackageSource(context.database, copy.projectId);
+  const { name, createdAt, schemaOptions, schemaOrigins, review } = whole.project;
+  return {
+    project: {
+      name,
+      createdAt,
+      schemaOptions,
+      schemaOrigins: copy.payloads === 'all' ? schemaOrigins : undefined,
+      review: copy.includesReviewTexts ? review : removeReviewTexts(review),
+    },
+    ...(copy.payloads === 'all'
+      ? { payloads: whole.payloads }
+      : packageExamples(context, copy.payloads)),
+    recipeList: copy.includesRecipes ? whole.recipeList : { recipes: [], current: null },
+    includesHistory: false,
+  };
+}
+
+export const exportCopy = createActionThunk('sharing/exportCopy', async (copy: CopyExport, api) => {
+  const { projectId, kind } = copy;
+  const { name } = await readProject(api.extra.database, projectId);
+  const fileName = `${createSafeFileName(name)} copy.${PACKAGE_EXTENSION}`;
+  const outcome = await exportPackage(api, {
+    jobKind: 'exportCopy',
+    projectId,
+    fileName,
+    destination: kind === 'save' ? { kind } : { kind, mimeType: PACKAGE_MIME_TYPE },
+    readSource: () => readCopySource(api.extra, copy),
+  });
+  return { fileName, outcome };
+});
