@@ -10,7 +10,8 @@ import { AWKWARD_PROJECT, createList } from './projectContents';
 import type { Scenario } from './runScenario';
 
 const RECIPE_TEXT = JSON.stringify({
-  formatVersion: 1,
+  format: 'schemaproof-recipe',
+  version: 1,
   name: 'Plans',
   steps: [{ kind: 'remove', field: '/plan' }],
 });
