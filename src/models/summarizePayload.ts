@@ -37,6 +37,9 @@ export function summarizePayload(prefix: PayloadPrefix): string {
     return '';
   }
   const { value } = parsed;
+  if (value === null || typeof value === 'boolean') {
+    return String(value);
+  }
   const itemList = prefix.isTruncated ? undefined : findItemList(value);
   const counts = itemList ? [formatQuantity(itemList.length, 'item')] : [];
   const parts = [...listIdentifyingValues(value, MAX_PART_COUNT - counts.length), ...counts];

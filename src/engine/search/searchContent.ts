@@ -1,10 +1,21 @@
-import { parseJson } from '../json/parsing/parseJson';
+import { inspectPayload, parseInspectedPayload } from '../json/parsing/inspectPayload';
+import type { PayloadInspection } from '../json/types';
+import { canMatchText } from './canMatchText';
 import { searchInvalidText } from './searchInvalidText';
 import { searchValue } from './searchValue';
 import type { ContentMatch, SearchQuery } from './types';
 
-/** Returns the first match in the text of a payload, or null when it has none. */
-export function searchContent(text: string, query: SearchQuery): ContentMatch | null {
-  const parsed = parseJson(text);
-  return parsed.ok ? searchValue(parsed.value, query) : searchInvalidText(text, query);
+/** Returns the first match in the text of a payload. `storedInspection` saves the strict parse. */
+export function searchContent(
+  text: string,
+  query: SearchQuery,
+  storedInspection: PayloadInspection | null = null,
+): ContentMatch | null {
+  if (!canMatchText(text, query)) {
+    return null;
+  }
+  const inspection = storedInspection ?? inspectPayload(text);
+  return inspection.parseError === null
+    ? searchValue(parseInspectedPayload(text, inspection), query)
+    : searchInvalidText(text, query);
 }

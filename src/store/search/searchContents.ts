@@ -8,6 +8,7 @@ import {
   setSearchMatches,
   stopSearch,
 } from '../state/searchSlice';
+import { selectLoadedWorkspace } from '../workspace/workspaceQuery';
 
 /** Searches `shas` chunk by chunk. It ends early after Cancel, or once the text has changed. */
 export function searchContents(list: SearchedList, shas: string[]): AppThunk<Promise<void>> {
@@ -20,8 +21,10 @@ export function searchContents(list: SearchedList, shas: string[]): AppThunk<Pro
     }
 
     async function searchChunks(): Promise<void> {
+      const { payloads } = selectLoadedWorkspace(getState());
+      const inspections = new Map(payloads.map(payload => [payload.sha256, payload.inspection]));
       for await (const chunk of readContentsBySha(database, shas)) {
-        const documents = chunk.map(content => content.bytes);
+        const documents = chunk.map(({ sha256, bytes }) => ({ bytes, inspection: inspections.get(sha256) ?? null }));
         const matches = await engineWorker.runTask('searchDocuments', { searchText, documents });
         if (isAborted()) {
           return;

@@ -7,6 +7,7 @@ import { CORPUS_SCENARIOS } from './corpusScenarios';
 import { DIFF_SCENARIOS } from './diffScenarios';
 import { EDITOR_SCENARIOS } from './editorScenarios';
 import { FIELD_SCENARIOS } from './fieldScenarios';
+import { LIST_SCENARIOS } from './listScenarios';
 import { MAIN_SCENARIOS } from './mainScenarios';
 import { OUTLINE_SCENARIOS } from './outlineScenarios';
 import { PATCH_SCENARIOS } from './patchScenarios';
@@ -27,6 +28,7 @@ export const SCENARIOS: Scenario[] = [
   ...COMPARE_API_SCENARIOS,
   ...CORPUS_SCENARIOS,
   ...FIELD_SCENARIOS,
+  ...LIST_SCENARIOS,
   ...ASSIGNMENT_SCENARIOS,
   ...SCHEMA_SCENARIOS,
   ...OUTLINE_SCENARIOS,

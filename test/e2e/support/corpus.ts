@@ -43,3 +43,16 @@ export async function importCapture(page: Page, file: TestFile): Promise<void> {
   await page.getByRole('button', { name: /^Import .*\d/ }).click();
   await dismissToast(page, /Imported/);
 }
+
+/** `label` is "All", "Duplicate" or a verdict. The chip's text ends with its count. */
+export function getCorpusChip(page: Page, label: string): Locator {
+  return page
+    .getByRole('radiogroup', { name: 'Filter payloads' })
+    .getByRole('radio', { name: new RegExp(`^${label} [\\d,]+$`) });
+}
+
+/** Types into the search field of Corpus or Replay, and waits until the search is complete. */
+export async function searchList(page: Page, searchText: string): Promise<void> {
+  await page.getByRole('searchbox', { name: /^Search (payloads|results)$/ }).fill(searchText);
+  await page.getByText(/^[\d,]+ of [\d,]+ payloads?$/).waitFor();
+}
