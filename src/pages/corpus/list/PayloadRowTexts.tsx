@@ -52,7 +52,7 @@ export function describePayloadRow(content: PayloadRowContent, statusLabel: stri
 
 function ValueLine({ payload, summary, match }: PayloadRowContent): ReactElement {
   if (payload.inspection.parseError !== null) {
-    return <Tag label="Parse error" tone="danger" />;
+    return <Tag label="Parse error" />;
   }
   return match ? (
     <MatchText match={match} />

@@ -15,7 +15,7 @@ import { SearchToolbar } from '../../shared/payloadList/SearchToolbar';
 import { SelectionBar } from '../../shared/payloadList/SelectionBar';
 import { selectListedResults, selectResultMatches } from '../../shared/replay/selectListedResults';
 import { MatrixHeading } from './MatrixHeading';
-import { CHECKBOX_COLUMN_WIDTH, getMatrixLayout } from './matrixLayout';
+import { getMatrixLayout } from './matrixLayout';
 import { MatrixRow } from './MatrixRow';
 import { useMatrixScrolling } from './useMatrixScrolling';
 import { useResultSelection } from './useResultSelection';
@@ -32,10 +32,9 @@ export function ImpactMatrix({ allResults, header }: ImpactMatrixProps): ReactEl
   const { isSplit } = useLayout();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [listWidth, setListWidth] = useState(windowWidth);
-  const rowWidth = listWidth - (selection.isActive ? CHECKBOX_COLUMN_WIDTH : 0);
   const layout = useMemo(
-    () => getMatrixLayout(allResults, rowWidth, fontScale),
-    [allResults, rowWidth, fontScale],
+    () => getMatrixLayout(allResults, listWidth, fontScale),
+    [allResults, listWidth, fontScale],
   );
 
   const detail = useAppSelector(state => (isSplit ? selectFirstDetail(state) : undefined));
@@ -78,7 +77,9 @@ export function ImpactMatrix({ allResults, header }: ImpactMatrixProps): ReactEl
               totalCount={allResults.length}
               selection={selection}
             />
-            {results.length > 0 && <MatrixHeading layout={layout} />}
+            {results.length > 0 && (
+              <MatrixHeading layout={layout} isSelecting={selection.isActive} />
+            )}
           </>
         }
         ListEmptyComponent={

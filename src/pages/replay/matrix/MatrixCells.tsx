@@ -12,7 +12,13 @@ import { spacing } from '../../../theme/metrics';
 import { MatchText } from '../../shared/payloadList/MatchText';
 import type { MatrixLayout } from './matrixLayout';
 
-type MatrixCellsProps = { result: ReplayResult; layout: MatrixLayout; match: ContentMatch | null };
+type MatrixCellsProps = {
+  result: ReplayResult;
+  layout: MatrixLayout;
+  match: ContentMatch | null;
+  /** The checkbox then takes the room of the columns of the two sides. */
+  isSelecting: boolean;
+};
 
 function ValidityIcon({ isValid }: { isValid: boolean | null }): ReactElement {
   if (isValid === null) {
@@ -22,7 +28,12 @@ function ValidityIcon({ isValid }: { isValid: boolean | null }): ReactElement {
 }
 
 /** The name, the validity on each side and the verdict, in columns or stacked. */
-export function MatrixCells({ result, layout, match }: MatrixCellsProps): ReactElement {
+export function MatrixCells({
+  result,
+  layout,
+  match,
+  isSelecting,
+}: MatrixCellsProps): ReactElement {
   const { fileName, route } = result;
   const { sideLabels, columnWidths } = layout;
   const { label, tone, icon } = getResultAppearance(result);
@@ -46,11 +57,12 @@ export function MatrixCells({ result, layout, match }: MatrixCellsProps): ReactE
             </Text>
             {routeText}
           </View>
-          {SCHEMA_SIDES.map(side => (
-            <View key={side} style={{ width: columnWidths[side] }}>
-              <ValidityIcon isValid={validity[side]} />
-            </View>
-          ))}
+          {!isSelecting &&
+            SCHEMA_SIDES.map(side => (
+              <View key={side} style={{ width: columnWidths[side] }}>
+                <ValidityIcon isValid={validity[side]} />
+              </View>
+            ))}
           <View style={{ width: columnWidths.verdict }}>{tag}</View>
         </View>
         {matchText}

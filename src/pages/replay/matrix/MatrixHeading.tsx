@@ -6,8 +6,10 @@ import { SCHEMA_SIDES } from '../../../models/schema';
 import { spacing } from '../../../theme/metrics';
 import type { MatrixLayout } from './matrixLayout';
 
+type MatrixHeadingProps = { layout: MatrixLayout; isSelecting: boolean };
+
 /** Hidden from screen readers, because each row names its own columns. */
-export function MatrixHeading({ layout }: { layout: MatrixLayout }): ReactElement {
+export function MatrixHeading({ layout, isSelecting }: MatrixHeadingProps): ReactElement {
   const { sideLabels, columnWidths } = layout;
   return (
     <CardSegment isFirst isLast={false}>
@@ -17,16 +19,17 @@ export function MatrixHeading({ layout }: { layout: MatrixLayout }): ReactElemen
         </Text>
         {columnWidths && (
           <>
-            {SCHEMA_SIDES.map(side => (
-              <Text
-                key={side}
-                variant="caption"
-                color="textSecondary"
-                style={{ width: columnWidths[side] }}
-              >
-                {sideLabels[side]}
-              </Text>
-            ))}
+            {!isSelecting &&
+              SCHEMA_SIDES.map(side => (
+                <Text
+                  key={side}
+                  variant="caption"
+                  color="textSecondary"
+                  style={{ width: columnWidths[side] }}
+                >
+                  {sideLabels[side]}
+                </Text>
+              ))}
             <Text variant="caption" color="textSecondary" style={{ width: columnWidths.verdict }}>
               Verdict
             </Text>

@@ -56,7 +56,9 @@ export const MatrixRow = memo(function MatrixRow({
       ({ draftKey }) => draftKey === getPayloadDraftKey(payloadId),
     ),
   );
-  const cells = <MatrixCells result={result} layout={layout} match={match} />;
+  const cells = (
+    <MatrixCells result={result} layout={layout} match={match} isSelecting={isChecked !== null} />
+  );
   return (
     <CardSegment isFirst={false} isLast={isLast}>
       {isChecked === null ? (

@@ -18,9 +18,6 @@ const COLUMN_SETS = [
   { sideLabels: SHORT_SIDE_LABELS, baseline: 38, candidate: 42, verdict: 102 },
 ];
 
-/** What a selection adds to each row: its checkbox and the gap after it. */
-export const CHECKBOX_COLUMN_WIDTH = 30;
-
 /** The page's padding, the row's padding and the gap after the name. */
 const TOTAL_PADDING = 70;
 const CHARACTER_WIDTH = 7.3;

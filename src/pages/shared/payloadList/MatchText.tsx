@@ -32,7 +32,7 @@ export function MatchText({ match }: { match: ContentMatch }): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  line: { flexDirection: 'row', flexShrink: 1, gap: spacing.xs },
+  line: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   field: { flexShrink: 0, maxWidth: '50%' },
   matched: { backgroundColor: colors.accentSurface },
 }));
