@@ -11,32 +11,34 @@ const LEVEL_COUNT = 3;
 const MAX_NAME_LENGTH = 80;
 const MAX_VALUE_LENGTH = 32;
 
-/** Matches the words of a member name, the most identifying kind first. One of each is listed. */
-const NAME_KINDS = [
-  /^(?:(?:full |display )?name|title|subject|label|login|user ?name)$/,
-  /^(?:id|uuid|guid|sku|slug|email|number|code|reference)$/,
-  /^(?:type|kind|event|event (?:name|type)|action)$/,
-  /^(?:amount|total|price)$/,
-  /^currency$/,
-  /^(?:status|state)$/,
-  / (?:id|name|number)$/,
+/** Each pattern matches the words of a member name. The most identifying names come first. */
+const KNOWN_NAMES = [
+  { kind: 'name', pattern: /^(?:(?:full |display )?name|title|subject|label|login|user ?name)$/ },
+  { kind: 'id', pattern: /^(?:id|uuid|guid|sku)$/ },
+  { kind: 'id', pattern: /^(?:slug|email|code|reference)$|(?:^| )(?:id|number)$/ },
+  { kind: 'type', pattern: /^(?:type|kind|event|event (?:name|type)|action)$/ },
+  { kind: 'amount', pattern: /^(?:amount|total|price)$/ },
+  { kind: 'currency', pattern: /^currency$/ },
+  { kind: 'status', pattern: /^(?:status|state)$/ },
+  { kind: 'name', pattern: / name$/ },
 ];
 
 /** These are long, and alike in most payloads. */
 const TIMESTAMP_OR_URL = /^(?:\d{4}-\d\d-\d\d|https?:\/\/)/;
 
-const KNOWN_NAME_RANK_COUNT = LEVEL_COUNT * NAME_KINDS.length;
+const KNOWN_NAME_RANK_COUNT = LEVEL_COUNT * KNOWN_NAMES.length;
 
-/** `kindIndex` refers to NAME_KINDS, and is -1 for any other name. A lower `rank` is preferred. */
-type Candidate = { text: string; kindIndex: number; rank: number };
+/** At most one value of each `kind` is listed. It is null for an unknown name. A low `rank` wins. */
+type Candidate = { text: string; kind: string | null; rank: number };
 
-/** Leaves out the members that can hold a secret, such as `value` beside `"name": "PASSWORD"`. */
+/** Leaves out `$schema`, and the members that can hold a secret, such as `value` beside `"name": "PASSWORD"`. */
 function listPublicMembers(object: JsonObject): [string, JsonValue][] {
   const hasSecretLabel = [object.name, object.key, object.type].some(
     label => typeof label === 'string' && isSecretName(label),
   );
   return Object.keys(object)
     .slice(0, MAX_MEMBERS_PER_OBJECT)
+    .filter(key => key !== '$schema')
     .filter(key => !isSecretName(key) && !(hasSecretLabel && /value|data/i.test(key)))
     .map(key => [key, object[key]]);
 }
@@ -53,12 +55,21 @@ function createCandidate(key: string, value: JsonScalar, level: number): Candida
     return null;
   }
   const words = splitName(key.slice(0, MAX_NAME_LENGTH)).join(' ');
-  const kindIndex = NAME_KINDS.findIndex(pattern => pattern.test(words));
-  if (kindIndex !== -1 && !TIMESTAMP_OR_URL.test(text)) {
-    return { text, kindIndex, rank: level * NAME_KINDS.length + kindIndex };
+  const nameIndex = KNOWN_NAMES.findIndex(({ pattern }) => pattern.test(words));
+  if (nameIndex !== -1 && !TIMESTAMP_OR_URL.test(text)) {
+    return {
+      text,
+      kind: KNOWN_NAMES[nameIndex].kind,
+      rank: level * KNOWN_NAMES.length + nameIndex,
+    };
   }
-  const isWord = typeof value === 'string' && text === fullText && !TIMESTAMP_OR_URL.test(text);
-  return { text, kindIndex: -1, rank: KNOWN_NAME_RANK_COUNT + level * 2 + (isWord ? 0 : 1) };
+  const isShortText =
+    typeof value === 'string' && text === fullText && !TIMESTAMP_OR_URL.test(text);
+  return {
+    text,
+    kind: null,
+    rank: KNOWN_NAME_RANK_COUNT + (isShortText ? 0 : LEVEL_COUNT) + level,
+  };
 }
 
 /** Lists the scalars breadth first, within the limits above. */
@@ -81,8 +92,8 @@ function listCandidates(root: JsonObject): Candidate[] {
 }
 
 /**
- * Returns up to `maxCount` short texts that tell `value` apart from similar ones, outer members
- * first and otherwise in document order. `key` is the name of the member that holds `value`.
+ * Returns up to `maxCount` short texts that tell `value` apart from similar ones, the most
+ * identifying first. `key` is the name of the member that holds `value`.
  * Nothing that looks like a secret is listed.
  */
 export function listIdentifyingValues(value: JsonValue, maxCount: number, key = ''): string[] {
@@ -92,14 +103,13 @@ export function listIdentifyingValues(value: JsonValue, maxCount: number, key = 
   const root = getRepresentative(value);
   const candidates = listCandidates(isJsonObject(root) ? root : { '': root });
   const picks: Candidate[] = [];
-  for (const candidate of [...candidates].sort((left, right) => left.rank - right.rank)) {
+  for (const candidate of candidates.sort((left, right) => left.rank - right.rank)) {
     const isRepetition = picks.some(
-      ({ text, kindIndex }) =>
-        text === candidate.text || (kindIndex !== -1 && kindIndex === candidate.kindIndex),
+      ({ text, kind }) => text === candidate.text || (kind !== null && kind === candidate.kind),
     );
     if (picks.length < maxCount && !isRepetition) {
       picks.push(candidate);
     }
   }
-  return candidates.filter(candidate => picks.includes(candidate)).map(({ text }) => text);
+  return picks.map(({ text }) => text);
 }
