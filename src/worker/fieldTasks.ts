@@ -4,13 +4,10 @@ import { addPayloadsToSurvey } from '../engine/fields/addPayloadsToSurvey';
 import { createFieldChangeFinder } from '../engine/fields/createFieldChangeFinder';
 import { createOccurrenceFinder } from '../engine/fields/createOccurrenceFinder';
 import { describeFieldSchemas } from '../engine/fields/describeFieldSchemas';
+import { createBodyRoot, type FieldLayout } from '../engine/fields/fieldLayout';
 import { findFieldAtPointer } from '../engine/fields/findFieldAtPointer';
 import { findRejectedPointers } from '../engine/fields/findRejectedPointers';
-import {
-  createBodyRoot,
-  type FieldLayout,
-  groupPayloadsByBody,
-} from '../engine/fields/groupPayloadsByBody';
+import { groupPayloadsByBody } from '../engine/fields/groupPayloadsByBody';
 import { listFieldEntries } from '../engine/fields/listFieldEntries';
 import type { SchemaField } from '../engine/fields/SchemaField';
 import type { FieldStep, FieldSurvey, OccurrenceFilter, ValueList } from '../engine/fields/types';

@@ -13,6 +13,7 @@ import { applyPatchWithProof } from '../support/applyPatchWithProof';
 import { createList } from '../../bench/corpora/createRandom';
 import { createLargePayloadCorpus } from '../../bench/corpora/orders';
 import { createReferenceChain } from '../support/createReferenceChain';
+import { surveyFields } from '../support/surveyFields';
 import { describeChainedApiDiff } from './describeChainedApiDiff';
 
 const DEPTH = MAX_NESTING_DEPTH;
@@ -163,6 +164,14 @@ export const LIMIT_CASES: SuiteCase[] = [
     '"a"',
   ),
 
+  createCase('deep fields', String(DEPTH + 1), () =>
+    String(surveyFields({}, [JSON.parse(nestObjects(DEPTH))]).entries.length),
+  ),
+  createCase('deep recursive fields', String(DEPTH), () => {
+    const schema = { properties: { a: { $ref: '#' } } };
+    const { entries } = surveyFields(schema, [JSON.parse(nestObjects(DEPTH))]);
+    return String(entries[1].statistics.valueCount);
+  }),
   createCase('deep format', 'true', () => String(formatJson(deepText).ok)),
   createCase('deep pointer', 'true', () =>
     String(locatePointer(deepText, '/0'.repeat(DEPTH)) !== null),

@@ -32,9 +32,7 @@ describe('the list', () => {
   test('the headline counts the declared fields that payloads use', async () => {
     await renderFields();
 
-    expect(
-      await screen.findByText('Payloads use 8 of the two schemas’ 11 fields'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Payloads use 8 of the schemas’ 11 fields')).toBeOnTheScreen();
   });
 
   test.each([
@@ -94,7 +92,7 @@ describe('the list', () => {
 
     expect(await screen.findByText('Payloads use 1 of the baseline’s 2 fields')).toBeOnTheScreen();
     expect(
-      screen.getByText(/without 1 that does not parse\. The candidate fails closed/),
+      screen.getByText(/1 more does not parse\. The candidate fails closed/),
     ).toBeOnTheScreen();
   });
 
@@ -103,6 +101,13 @@ describe('the list', () => {
 
     expect(await listRowLabels()).toEqual(['a, in 100% of payloads, boolean · true']);
     expect(screen.queryByRole('radio', { name: /^Not in schema/ })).toBeNull();
+  });
+
+  test('the items of a declared array are not called undeclared', async () => {
+    const schema = '{"properties":{"tags":{"type":"array"}}}';
+    await renderFields({ ...createSeed({ tags: ['a'] }), baseline: schema, candidate: schema });
+
+    expect(await screen.findByRole('radio', { name: 'Not in schema 0' })).toBeOnTheScreen();
   });
 
   test('it counts again after a payload is added', async () => {

@@ -5,8 +5,8 @@ import { formatMemberStep } from './formatMemberStep';
 import type { Field, FieldStep } from './types';
 import { type SchemaSource, ValueSchemas } from './ValueSchemas';
 
-/** Such a name is data: a number, a text with five digits such as a UUID or a date, or a long text. */
-const IDENTIFIER = /^\d+$|^(?:\D*\d){5}|^[^]{100}/;
+/** Such a name is data: a long text, a number, or a text with five digits such as a UUID or a date. */
+const IDENTIFIER = /^(?:[^]{100}|\d+$|(?:\D*\d){5})/;
 
 type FieldOrigin = {
   parent: SchemaField | null;

@@ -5,7 +5,7 @@ import { mapSides, SIDES, type Sides } from '../schema/comparison/sides';
 import type { SchemaDocument } from '../schema/document/createSchemaDocument';
 import { hasRootAssertion } from '../schema/query/hasRootAssertion';
 import type { SchemaSide } from '../schema/types';
-import { createRootField, type SchemaField } from './SchemaField';
+import { findDocuments } from './fieldLayout';
 
 /** `unusable` fails closed or does not parse, and `missing` cannot route the payloads. */
 export type SchemaState = 'usable' | 'empty' | 'unusable' | 'missing';
@@ -20,16 +20,6 @@ export type Body = {
   addresses: PayloadAddress[];
   payloadIndexes: number[];
 };
-
-/** What decides the fields of a body. See `createRootField` for `mapPaths`. */
-export type FieldLayout = { addresses: PayloadAddress[]; mapPaths: string[] };
-
-function findDocuments(replayer: Replayer, address: PayloadAddress): Sides<SchemaDocument | null> {
-  return mapSides(
-    replayer.getValidators(address),
-    validator => validator?.compiler.document ?? null,
-  );
-}
 
 function getSchemaState(
   replayer: Replayer,
@@ -71,14 +61,4 @@ export function groupPayloadsByBody(replayer: Replayer, addresses: PayloadAddres
     body.payloadIndexes.push(payloadIndex);
   });
   return Array.from(bodies.values());
-}
-
-export function createBodyRoot(replayer: Replayer, layout: FieldLayout): SchemaField {
-  const sources = SIDES.flatMap(side =>
-    layout.addresses.flatMap(address => {
-      const document = findDocuments(replayer, address)[side];
-      return document !== null && hasRootAssertion(document) ? { side, document } : [];
-    }),
-  );
-  return createRootField(sources, layout.mapPaths);
 }

@@ -1,6 +1,6 @@
 import { readContents } from '../../database/contentRepository';
 import type { FieldSchema } from '../../engine/fields/describeFieldSchemas';
-import type { FieldLayout } from '../../engine/fields/groupPayloadsByBody';
+import type { FieldLayout } from '../../engine/fields/fieldLayout';
 import type { FieldStep, Occurrence, OccurrenceFilter, ValueList } from '../../engine/fields/types';
 import { EMPTY_VALUE_LIST } from '../../engine/fields/ValueCounter';
 import { getEncodedPayload } from '../../models/payload';

@@ -1,4 +1,4 @@
-import type { FieldLayout } from '../../engine/fields/groupPayloadsByBody';
+import { addMapsToLayout, type FieldLayout } from '../../engine/fields/fieldLayout';
 import type { FieldEntryList, FieldSurvey } from '../../engine/fields/types';
 import { defineTrackedQuery } from '../core/defineTrackedQuery';
 import { defineQuery, fetchQuery } from '../core/queries';
@@ -21,12 +21,9 @@ export const fieldListQuery = defineTrackedQuery(
         const input = { layout, survey, payloads: chunk };
         survey = await runSchemaTask(extra, schemaPair, 'addChunkToSurvey', input);
       }
-      // An object with that many names is a map, and its members are counted again as one field.
-      const mapPaths = survey
-        .filter(field => field.exceedsMemberLimit && !layout.mapPaths.includes(field.path))
-        .map(field => field.path);
-      if (mapPaths.length > 0) {
-        return surveyPayloads({ addresses, mapPaths: layout.mapPaths.concat(mapPaths) });
+      const nextLayout = addMapsToLayout(layout, survey);
+      if (nextLayout !== null) {
+        return surveyPayloads(nextLayout);
       }
       const list = await runSchemaTask(extra, schemaPair, 'listSurveyEntries', { layout, survey });
       return { ...list, layout };

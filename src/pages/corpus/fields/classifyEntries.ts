@@ -22,9 +22,13 @@ export function hasOwnRow(entry: FieldEntry): boolean {
   );
 }
 
-/** Without a usable side, nothing is known about any field. */
-export function isUndeclared(entry: FieldEntry, usableSides: SchemaSide[]): boolean {
-  return usableSides.length > 0 && entry.declaredSides.length === 0;
+/** Without a usable side nothing is known. Items need no declaration beyond that of their array. */
+export function isUndeclared(
+  { steps, declaredSides }: FieldEntry,
+  usableSides: SchemaSide[],
+): boolean {
+  const isItem = typeof steps[steps.length - 1] === 'number';
+  return usableSides.length > 0 && declaredSides.length === 0 && !isItem;
 }
 
 /** True when a side that is known lacks a field that the other declares. */

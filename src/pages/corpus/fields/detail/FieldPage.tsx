@@ -104,9 +104,7 @@ function FieldContent({ field }: { field: OpenField }): ReactElement {
   return (
     <DetailFrame
       title={formatFieldPath(path)}
-      subtitle={
-        formatBodyName(body) ?? `Field · ${formatQuantity(summary.payloadCount, 'payload')}`
-      }
+      subtitle={formatBodyName(body) ?? `Across ${formatQuantity(summary.payloadCount, 'payload')}`}
     >
       <CardSectionList
         sections={sections}

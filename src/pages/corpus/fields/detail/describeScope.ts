@@ -13,7 +13,7 @@ function isDescendant(path: string, ancestorPath: string): boolean {
 /** Says what a field's figures cover, where its path alone does not. */
 export function describeScope({ entry, fields }: OpenField): string | null {
   if (entry.statistics === null) {
-    return 'A replay of these payloads cannot show what a change to this field would break.';
+    return 'No value of this field is ever checked, so a replay cannot vouch for it.';
   }
   const sentences = entry.steps.includes(null)
     ? ['The * stands for the members whose names are data, such as IDs.']

@@ -18,7 +18,10 @@ export type Coverage = {
 
 const STATE_PHRASES: Record<Exclude<SchemaState, 'usable'>, { one: string; both: string }> = {
   empty: { one: 'is empty', both: 'Both schemas are empty' },
-  unusable: { one: 'fails closed or does not parse', both: 'Neither schema can be used' },
+  unusable: {
+    one: 'fails closed or does not parse',
+    both: 'Both schemas fail closed or do not parse',
+  },
   missing: { one: 'does not have this body', both: 'These payloads match no operation' },
 };
 
@@ -36,9 +39,9 @@ function listSchemaNotes({ schemaStates }: FieldBody): string[] {
 }
 
 function describePayloads({ payloadIds, parseErrorCount }: FieldBody): string {
-  const basis = `Shares are of ${formatQuantity(payloadIds.length, 'payload')}`;
-  const skipped = formatQuantity(parseErrorCount, 'that does', 'that do');
-  return parseErrorCount === 0 ? `${basis}.` : `${basis}, without ${skipped} not parse.`;
+  const basis = `Percentages are of ${formatQuantity(payloadIds.length, 'payload')}.`;
+  const skipped = formatQuantity(parseErrorCount, 'more does', 'more do');
+  return parseErrorCount === 0 ? basis : `${basis} ${skipped} not parse.`;
 }
 
 export function describeCoverage(body: FieldBody, list: FieldEntryList): Coverage {
@@ -49,7 +52,7 @@ export function describeCoverage(body: FieldBody, list: FieldEntryList): Coverag
   const usedCount = declaredEntries.filter(entry => entry.statistics !== null).length;
   const usableSides = listUsableSides(body);
   const isDeclaredAlike = declaredEntries.every(entry => entry.declaredSides.length === 2);
-  const twoSideOwner = isDeclaredAlike ? 'the schema’s' : 'the two schemas’';
+  const twoSideOwner = isDeclaredAlike ? 'the schema’s' : 'the schemas’';
   const owner = usableSides.length === 1 ? `the ${usableSides[0]}’s` : twoSideOwner;
   const usedText = `${areSeenFieldsTruncated ? 'at least ' : ''}${formatCount(usedCount)}`;
 

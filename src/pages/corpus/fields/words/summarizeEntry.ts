@@ -50,9 +50,11 @@ function listValueParts(entry: FieldEntry, statistics: Statistics, share: TypeSh
     return [name, `${count > 1 ? 'always ' : ''}${formatValue(values[0])}`];
   }
   const otherCount = distinctCount - MAX_NAMED_VALUE_COUNT;
+  // After a digit, a count would read as part of the value.
+  const separator = values.some(value => /\d$/.test(formatValue(value))) ? '\u00a0×' : '\u00a0';
   return values
     .slice(0, MAX_NAMED_VALUE_COUNT)
-    .map(value => `${formatValue(value)}\u00a0${formatCount(value.count)}`)
+    .map(value => formatValue(value) + separator + formatCount(value.count))
     .concat(otherCount > 0 ? `${otherCount}\u00a0more` : []);
 }
 
