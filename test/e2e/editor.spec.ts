@@ -104,7 +104,7 @@ test.describe('rotating @phone', () => {
     await expect.poll(() => getEditorText(page)).toBe('[1,\r\n2]');
   });
 
-  test('keeps the edits that follow a deletion too large to keep', async ({ page }) => {
+  test('keeps the edits that follow a large deletion', async ({ page }) => {
     await openPayload(page, JSON.stringify(Array(200_000).fill('abcdefgh'), null, 1));
     await setEditorText(page, '[1]');
     await page.waitForTimeout(SETTLE_MS);

@@ -7,7 +7,7 @@ import {
   type DecorationSet,
 } from '@codemirror/view';
 import type { SourceRange } from '../../engine/json/types';
-import { isMinifiedLine } from './wrapping';
+import { isMinifiedLine } from './isMinifiedLine';
 
 type MarkKind = 'error' | 'warning' | 'revealed';
 
@@ -70,7 +70,9 @@ function createDecorations(state: EditorState): DecorationSet {
 function createGutterMarkers(state: EditorState): RangeSet<GutterMarker> {
   const markers = state
     .field(marksField)
-    .map(mark => new MarkedLineGutter(mark.kind).range(state.doc.lineAt(mark.startOffset).from));
+    .map(({ kind, startOffset }) => ({ kind, line: state.doc.lineAt(startOffset) }))
+    .filter(({ line }) => !isMinifiedLine(line))
+    .map(({ kind, line }) => new MarkedLineGutter(kind).range(line.from));
   return RangeSet.of(markers, true);
 }
 
