@@ -110,7 +110,8 @@ export function compareRuns(earlier: ComparedRun, later: ComparedRun): RunCompar
   };
 
   const { corpus } = comparison;
-  for (const payloadId of new Set([...laterVerdicts.keys(), ...earlierVerdicts.keys()])) {
+  const deletedVerdicts = earlier.verdicts.filter(({ payloadId }) => !laterVerdicts.has(payloadId));
+  for (const { payloadId } of later.verdicts.concat(deletedVerdicts)) {
     const before = earlierVerdicts.get(payloadId);
     const after = laterVerdicts.get(payloadId);
     const isInBoth = before !== undefined && after !== undefined;

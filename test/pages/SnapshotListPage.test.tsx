@@ -139,3 +139,33 @@ test('the count replaces a long project name in the subtitle', async () => {
 
   expect(screen.getByText('1 snapshot')).toBeVisible();
 });
+
+test('a snapshot shows the outcome that it had', async () => {
+  const seed = { ...AMOUNT_PROJECT, section: 'snapshots', isReplayed: true };
+  const { store, projectId } = await renderWorkspace(seed);
+  await waitUntilSettled(() => store.dispatch(createSnapshot({ projectId, label: 'v1' })));
+
+  await waitUntilSettled(() =>
+    store.dispatch(saveSchema({ projectId, side: 'candidate', text: AMOUNT_PROJECT.baseline })),
+  );
+  await waitUntilSettled(() => store.dispatch(runReplay({ projectId })));
+
+  expect(await screen.findByText('1 payload would break')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Its candidate', 'Minimum of 0 removed'],
+  ['Its baseline', 'No changes'],
+])("a snapshot's side is compared with today's candidate: %s", async (tabLabel, expectedText) => {
+  const { store, projectId } = await renderWithSnapshot();
+  await waitUntilSettled(() =>
+    store.dispatch(saveSchema({ projectId, side: 'candidate', text: AMOUNT_PROJECT.baseline })),
+  );
+  const workspace = getWorkspace(store);
+
+  await pressControl('Compare v1 with today’s candidate');
+  await pressControl(tabLabel, 'tab');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(getWorkspace(store)).toBe(workspace);
+});

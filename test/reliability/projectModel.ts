@@ -1,3 +1,5 @@
+import { findUnusedName } from '../../src/models/names';
+
 /** A plain in-memory account of one project. Every payload is `{"amount": N}` or does not parse. */
 export type ModelPayload = {
   id: string;
@@ -110,7 +112,8 @@ export function restoreModelSnapshot(model: ProjectModel, snapshotIndex: number)
 }
 
 export function promoteModel(model: ProjectModel) {
-  addModelBackup(model, 'Before new baseline');
+  const usedLabels = model.snapshots.map(({ label }) => label);
+  addModelBackup(model, findUnusedName('Before new baseline', usedLabels, 60));
   Object.assign(model, {
     baselineMinimum: model.minimum,
     acceptances: [],

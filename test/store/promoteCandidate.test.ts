@@ -82,6 +82,16 @@ test.each([
   expect(await readSnapshots(app.store)).toMatchObject([{ label: expectedLabel }]);
 });
 
+test('the snapshot of a second promotion has another label', async () => {
+  const app = await startStoreWithProject(AMOUNT_PROJECT);
+  await runPromotion(app);
+  await app.store
+    .dispatch(replaceSchema({ projectId: app.projectId, side: 'candidate', text: 'true' }))
+    .unwrap();
+
+  expect(await runPromotion(app)).toEqual({ snapshotLabel: 'Before new baseline (2)' });
+});
+
 test('an identical snapshot is not taken again', async () => {
   const app = await startStoreWithProject(AMOUNT_PROJECT);
   await app.store.dispatch(createSnapshot({ projectId: app.projectId, label: 'v1' })).unwrap();

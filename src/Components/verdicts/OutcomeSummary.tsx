@@ -13,8 +13,8 @@ type OutcomeSummaryProps = {
   outcome: OutcomeRecord;
   /** Beside the tag. */
   caption?: string;
-  /** For the subject of a page: a heading, with the outcome's other sentences. */
-  isExpanded?: boolean;
+  /** A `row` leaves out the sentences after the headline. A `page` has the headline as its heading. */
+  variant: 'row' | 'card' | 'page';
   style?: StyleProp<ViewStyle>;
 };
 
@@ -22,27 +22,29 @@ type OutcomeSummaryProps = {
 export function OutcomeSummary({
   outcome,
   caption,
-  isExpanded = false,
+  variant,
   style,
 }: OutcomeSummaryProps): ReactElement {
   const { kind, headline, detailText, verdictCounts } = outcome;
-  const hasCounts = kind !== 'not_checked' && sumVerdictCounts(verdictCounts) > 0;
+  const isPage = variant === 'page';
+  const isChecked = kind !== 'not_checked';
+  const hasCounts = isChecked && sumVerdictCounts(verdictCounts) > 0;
   return (
     <View style={[styles.summary, style]}>
       <View style={styles.tags}>
-        <Tag {...getOutcomeTag(outcome)} />
+        {isChecked && <Tag {...getOutcomeTag(outcome)} />}
         {caption !== undefined && (
           <Text variant="caption" color="textSecondary">
             {caption}
           </Text>
         )}
       </View>
-      <Text role={isExpanded ? 'heading' : undefined} variant={isExpanded ? 'title' : 'bodyMedium'}>
+      <Text role={isPage ? 'heading' : undefined} variant={isPage ? 'title' : 'bodyMedium'}>
         {headline}
       </Text>
       {hasCounts && (
         <View aria-hidden style={styles.bar}>
-          <VerdictBar counts={verdictCounts} isThin={!isExpanded} />
+          <VerdictBar counts={verdictCounts} isThin={!isPage} />
         </View>
       )}
       {hasCounts && (
@@ -50,7 +52,7 @@ export function OutcomeSummary({
           {formatVerdictCounts(verdictCounts)}
         </Text>
       )}
-      {isExpanded && detailText !== '' && (
+      {variant !== 'row' && detailText !== '' && (
         <Text variant="caption" color="textSecondary">
           {detailText}
         </Text>

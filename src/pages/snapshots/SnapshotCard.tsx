@@ -59,7 +59,9 @@ export function SnapshotCard({
         </View>
         <IconButton icon="dots-horizontal" label={`Actions for ${label}`} onPress={onOpenMenu} />
       </View>
-      {outcome !== null && <OutcomeSummary outcome={outcome} style={styles.outcome} />}
+      {outcome !== null && (
+        <OutcomeSummary variant="card" outcome={outcome} style={styles.outcome} />
+      )}
       <SnapshotFingerprints snapshot={snapshot} />
       <ListRow
         icon="compare-horizontal"

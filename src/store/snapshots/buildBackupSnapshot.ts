@@ -1,5 +1,6 @@
 import { readCurrentOutcome } from '../../database/readCurrentOutcome';
-import { buildSetSnapshotOutcome, listSnapshots } from '../../database/snapshotRepository';
+import { buildSetSnapshotOutcome } from '../../database/snapshotRepository';
+import type { ListedSnapshot } from '../../models/snapshot';
 import type { SqlStatement } from '../../services/SqlDriver';
 import type { ThunkContext } from '../core/createThunkContext';
 import { buildCurrentSnapshot } from './buildCurrentSnapshot';
@@ -7,14 +8,13 @@ import { buildCurrentSnapshot } from './buildCurrentSnapshot';
 /** `label` names the snapshot that holds the current state once `statements` have run. */
 type Backup = { statements: SqlStatement[]; label: string; isNew: boolean };
 
-/** Keeps the current state as a snapshot named `label`, unless an identical one exists. */
+/** Keeps the current state as a snapshot named `label`, unless `snapshots` has an identical one. */
 export async function buildBackupSnapshot(
   context: ThunkContext,
   projectId: string,
+  snapshots: ListedSnapshot[],
   label: string,
 ): Promise<Backup> {
-  const { database } = context;
-  const snapshots = await listSnapshots(database, projectId);
   const identical = snapshots.find(snapshot => snapshot.equalsCurrentState);
   if (identical === undefined) {
     return {
@@ -24,7 +24,7 @@ export async function buildBackupSnapshot(
     };
   }
   // The identical snapshot may have been taken before its state was replayed.
-  const outcome = identical.outcome ?? (await readCurrentOutcome(database, projectId));
+  const outcome = identical.outcome ?? (await readCurrentOutcome(context.database, projectId));
   const statements = [buildSetSnapshotOutcome({ projectId, snapshotId: identical.id }, outcome)];
   return { statements, label: identical.label, isNew: false };
 }

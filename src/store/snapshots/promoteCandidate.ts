@@ -6,18 +6,22 @@ import {
   readSchemaOrigins,
   readSchemas,
 } from '../../database/schemaRepository';
+import { listSnapshots } from '../../database/snapshotRepository';
 import { EMPTY_REVIEW } from '../../models/acceptance';
 import { LIMITS } from '../../models/limits';
-import { sanitizeName } from '../../models/names';
+import { findUnusedName, sanitizeName } from '../../models/names';
 import type { SchemaOrigin } from '../../models/schema';
+import type { Snapshot } from '../../models/snapshot';
 import { createActionThunk } from '../core/createAppThunk';
 import { runDraftWrite } from '../core/runDraftWrite';
 import { cancelReplay } from '../jobs/cancelJob';
 import { buildBackupSnapshot } from './buildBackupSnapshot';
 
-function formatBackupLabel(candidateOrigin: SchemaOrigin | null): string {
+function chooseBackupLabel(candidateOrigin: SchemaOrigin | null, snapshots: Snapshot[]): string {
   const suffix = candidateOrigin === null ? '' : `: ${candidateOrigin.fileName}`;
-  return sanitizeName(`Before new baseline${suffix}`, LIMITS.snapshotLabelLength);
+  const label = sanitizeName(`Before new baseline${suffix}`, LIMITS.snapshotLabelLength);
+  const usedLabels = snapshots.map(snapshot => snapshot.label);
+  return findUnusedName(label, usedLabels, LIMITS.snapshotLabelLength);
 }
 
 /**
@@ -31,7 +35,9 @@ export const promoteCandidate = createActionThunk(
       const { clock, database } = api.extra;
       const schemas = await readSchemas(database, projectId);
       const { candidate: origin } = await readSchemaOrigins(database, projectId);
-      const backup = await buildBackupSnapshot(api.extra, projectId, formatBackupLabel(origin));
+      const snapshots = await listSnapshots(database, projectId);
+      const label = chooseBackupLabel(origin, snapshots);
+      const backup = await buildBackupSnapshot(api.extra, projectId, snapshots, label);
       const updatedAt = clock.getIsoTimestamp();
 
       await commit(

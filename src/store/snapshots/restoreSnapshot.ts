@@ -38,7 +38,7 @@ export const restoreSnapshot = createActionThunk(
       const { clock, database } = api.extra;
       const snapshots = await listSnapshots(database, projectId);
       const restored = getRequiredRow(snapshots.filter(snapshot => snapshot.id === snapshotId));
-      const backup = await buildBackupSnapshot(api.extra, projectId, BACKUP_LABEL);
+      const backup = await buildBackupSnapshot(api.extra, projectId, snapshots, BACKUP_LABEL);
       const updatedAt = clock.getIsoTimestamp();
 
       await commit(

@@ -8,6 +8,7 @@ import { DIFF_SCENARIOS } from './diffScenarios';
 import { EDITOR_SCENARIOS } from './editorScenarios';
 import { FIELD_SCENARIOS } from './fieldScenarios';
 import { LIST_SCENARIOS } from './listScenarios';
+import { HISTORY_SCENARIOS } from './historyScenarios';
 import { MAIN_SCENARIOS } from './mainScenarios';
 import { OUTLINE_SCENARIOS } from './outlineScenarios';
 import { PATCH_SCENARIOS } from './patchScenarios';
@@ -37,6 +38,7 @@ export const SCENARIOS: Scenario[] = [
   ...API_DIFF_SCENARIOS,
   ...REPLAY_SCENARIOS,
   ...API_REPLAY_SCENARIOS,
+  ...HISTORY_SCENARIOS,
   ...PATCH_SCENARIOS,
   ...RECIPE_RUN_SCENARIOS,
   ...RECIPE_SCENARIOS,

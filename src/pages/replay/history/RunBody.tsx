@@ -67,7 +67,7 @@ export function RunBody({ records, index }: { records: RunRecord[]; index: numbe
   const header = (
     <View style={styles.header}>
       <Card isPadded>
-        <OutcomeSummary outcome={run.outcome} isExpanded />
+        <OutcomeSummary outcome={run.outcome} variant="page" />
       </Card>
       {earlierRun && (
         <SegmentedControl<RunView>

@@ -60,6 +60,7 @@ function RunList({ records }: { records: RunRecord[] }): ReactElement {
       renderRow={record => (
         <Row hasChevron onPress={() => dispatch(pushDetail({ kind: 'run', runId: record.id }))}>
           <OutcomeSummary
+            variant="row"
             outcome={record.outcome}
             caption={formatDateTime(record.finishedAt)}
             style={styles.summary}

@@ -25,23 +25,30 @@ const BASELINE_PHRASES = {
   changed: 'the baseline changed',
 };
 
+/** For example "2 new breaking changes, 1 gone". Empty when both counts are 0. */
+function describeBreakingChanges(addedCount: number, removedCount: number): string {
+  if (addedCount === 0) {
+    return removedCount === 0 ? '' : `${formatQuantity(removedCount, 'breaking change')} gone`;
+  }
+  const suffix = removedCount === 0 ? '' : `, ${formatCount(removedCount)} gone`;
+  return formatQuantity(addedCount, 'new breaking change') + suffix;
+}
+
 /** What a reader of the fixed and new counts must know too, the most important first. */
 export function listComparisonNotes(comparison: RunComparison): string[] {
   const { baseline, breakingChanges, unfixedRegressions } = comparison;
-  const addedCount = breakingChanges?.added.length ?? 0;
-  const removedCount = breakingChanges?.removed.length ?? 0;
-  const unfixedCount = unfixedRegressions.length;
-  // Every finding ends with a promotion.
+  // Every finding ends with a promotion, so the ones that are gone are no news.
   const isPromoted = baseline === 'promoted';
+  const unfixedCount = isPromoted ? 0 : unfixedRegressions.length;
+  const changeText = describeBreakingChanges(
+    breakingChanges?.added.length ?? 0,
+    isPromoted ? 0 : (breakingChanges?.removed.length ?? 0),
+  );
   return filterPhrases([
     [isPromoted, BASELINE_PHRASES.promoted],
     [baseline === 'changed', BASELINE_PHRASES.changed],
-    [addedCount > 0, formatQuantity(addedCount, 'new breaking change')],
-    [
-      !isPromoted && unfixedCount > 0,
-      `${formatQuantity(unfixedCount, 'regression')} gone without a fix`,
-    ],
-    [!isPromoted && removedCount > 0, `${formatQuantity(removedCount, 'breaking change')} gone`],
+    [changeText !== '', changeText],
+    [unfixedCount > 0, `${formatQuantity(unfixedCount, 'regression')} gone without a fix`],
     [breakingChanges === null && comparison.isCandidateChanged, 'breaking changes not compared'],
   ]);
 }

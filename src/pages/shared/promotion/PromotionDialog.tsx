@@ -21,7 +21,7 @@ function describeOpenFindings({
       icon: 'clock-alert-outline',
       title:
         outcome === null ? 'This candidate has not been replayed.' : 'The last replay is stale.',
-      message: 'To see what it would break, cancel and replay first.',
+      message: 'To see what the candidate would break, cancel and replay first.',
     };
   }
   if (outcome.kind === 'compatible') {
