@@ -11,6 +11,7 @@ import * as minimalExampleTasks from './minimalExampleTasks';
 import * as packageTasks from './packageTasks';
 import * as patchTasks from './patchTasks';
 import * as payloadTasks from './payloadTasks';
+import * as payloadTreeTasks from './payloadTreeTasks';
 import * as recipeDraftTasks from './recipeDraftTasks';
 import * as recipeTasks from './recipeTasks';
 import * as replayTasks from './replayTasks';
@@ -37,6 +38,7 @@ const WORKER_TASKS = {
   ...packageTasks,
   ...patchTasks,
   ...payloadTasks,
+  ...payloadTreeTasks,
   ...recipeDraftTasks,
   ...recipeTasks,
   ...replayTasks,

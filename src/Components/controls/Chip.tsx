@@ -16,9 +16,17 @@ type ChipProps = {
   /** Draws a dot before the label. */
   tone?: Tone;
   color?: ColorName;
+  isDisabled?: boolean;
 };
 
-export function Chip({ label, onPress, isChecked, tone, color = 'text' }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  isChecked,
+  tone,
+  color = 'text',
+  isDisabled,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -26,6 +34,7 @@ export function Chip({ label, onPress, isChecked, tone, color = 'text' }: ChipPr
       role={isChecked === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isChecked}
+      isDisabled={isDisabled}
       onPress={() => onPress()}
     >
       <View style={[styles.chip, isChecked && styles.checkedChip]}>

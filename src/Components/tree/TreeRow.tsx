@@ -98,7 +98,7 @@ export function TreeRow({
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.level}
             >
-              {depth + 1}
+              {`L${depth + 1}`}
             </Text>
           )}
           {isExpanded !== undefined && (

@@ -20,7 +20,10 @@ import type { DiffOutcome } from './types';
 /** These reject nothing unless one of their subschemas does. */
 const DELEGATING_KEYWORDS = ['$ref', 'allOf', 'properties', 'additionalProperties', 'items'];
 
-export function isSchemaEmpty({ document, validator }: LoadedSchema): boolean {
+export function isSchemaEmpty({
+  document,
+  validator,
+}: Pick<LoadedSchema, 'document' | 'validator'>): boolean {
   if (document === null || validator === null) {
     return false;
   }

@@ -16,6 +16,7 @@ import { StepPage } from '../patches/step/StepPage';
 import { EvidencePage } from '../replay/evidence/EvidencePage';
 import { RunHistoryPage } from '../replay/history/RunHistoryPage';
 import { RunPage } from '../replay/history/RunPage';
+import { ReplayedPayloadPage } from '../replay/evidence/ReplayedPayloadPage';
 import { ReplayOperationsPage } from '../replay/operations/ReplayOperationsPage';
 import { UnmatchedPayloadsPage } from '../replay/unmatched/UnmatchedPayloadsPage';
 import { SchemaImportPage } from '../schemas/import/SchemaImportPage';
@@ -37,6 +38,8 @@ function renderDetail(detail: Detail): ReactElement {
       return <MinimalExamplePage {...detail} />;
     case 'shareCopy':
       return <ShareCopyPage />;
+    case 'replayedPayload':
+      return <ReplayedPayloadPage {...detail} />;
     case 'replayOperations':
       return <ReplayOperationsPage {...detail} />;
     case 'unmatchedPayloads':

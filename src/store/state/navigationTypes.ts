@@ -1,3 +1,4 @@
+import type { PayloadAddress } from '../../engine/api/types';
 import type { DiffRow } from '../../engine/diff/rows/types';
 import type { OccurrenceFilter } from '../../engine/fields/types';
 import type { SourceRange } from '../../engine/json/types';
@@ -5,6 +6,7 @@ import type { RecipeStep } from '../../engine/recipe/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { CaptureOptions } from '../../formats/capture/types';
 import type { ExampleSource } from '../../models/sharing';
+import type { SchemaPairReference } from '../../models/schema';
 import type { LocalFile } from '../../services/FileService';
 import type { RootChoice } from './schemaImportTypes';
 
@@ -43,6 +45,15 @@ export type DetailParams = {
   /** `subtitle` names the payload. */
   minimalExample: { source: ExampleSource; subtitle: string };
   shareCopy: Record<never, never>;
+  /** The text of a payload that has changed since it was replayed with `schemas` and `address`. */
+  replayedPayload: {
+    fileName: string;
+    sha256: string;
+    isValidJson: boolean;
+    schemas: SchemaPairReference;
+    address: PayloadAddress;
+    reveal?: RevealTarget;
+  };
   replayOperations: { group: OperationGroup };
   unmatchedPayloads: Record<never, never>;
   runHistory: Record<never, never>;

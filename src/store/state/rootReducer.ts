@@ -12,6 +12,7 @@ import { openedFilesSlice } from './openedFilesSlice';
 import { openProjectSlice } from './openProjectSlice';
 import { patchesSlice } from './patchesSlice';
 import { payloadSummariesSlice } from './payloadSummariesSlice';
+import { payloadViewsSlice } from './payloadViewsSlice';
 import { queryApi } from './queryApi';
 import { queryProgressSlice } from './queryProgressSlice';
 import { replaySlice } from './replaySlice';
@@ -34,6 +35,7 @@ export const rootReducer = combineSlices(
   openProjectSlice,
   patchesSlice,
   payloadSummariesSlice,
+  payloadViewsSlice,
   queryApi,
   queryProgressSlice,
   replaySlice,

@@ -12,6 +12,7 @@ import { HISTORY_SCENARIOS } from './historyScenarios';
 import { MAIN_SCENARIOS } from './mainScenarios';
 import { OUTLINE_SCENARIOS } from './outlineScenarios';
 import { PATCH_SCENARIOS } from './patchScenarios';
+import { PAYLOAD_TREE_SCENARIOS } from './payloadTreeScenarios';
 import { PROJECT_SCENARIOS } from './projectScenarios';
 import { RECIPE_RUN_SCENARIOS } from './recipeRunScenarios';
 import { RECIPE_SCENARIOS } from './recipeScenarios';
@@ -30,6 +31,7 @@ export const SCENARIOS: Scenario[] = [
   ...CORPUS_SCENARIOS,
   ...FIELD_SCENARIOS,
   ...LIST_SCENARIOS,
+  ...PAYLOAD_TREE_SCENARIOS,
   ...ASSIGNMENT_SCENARIOS,
   ...SCHEMA_SCENARIOS,
   ...OUTLINE_SCENARIOS,

@@ -5,24 +5,29 @@ import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { formatBytes } from '../../../Components/formatters/formatBytes';
 import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
+import { getStatusAppearance } from '../../../Components/verdicts/getStatusAppearance';
 import { getPayloadDraftKey } from '../../../models/editorDraft';
-import type { Payload } from '../../../models/payload';
+import { getPayloadAddress, isValidJson, type Payload } from '../../../models/payload';
+import type { PayloadStatus } from '../../../models/payloadStatus';
 import { contentTextQuery } from '../../../store/content/contentTextQuery';
+import { useAppSelector } from '../../../store/hooks';
+import { selectStatusFinder } from '../../../store/payloads/selectStatusFinder';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import { useDraft } from '../../shared/drafts/useDraft';
-import { DraftEditor } from '../../shared/editor/DraftEditor';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useGoBack } from '../../shared/frames/useGoBack';
+import { PayloadViews } from '../../shared/payloadTree/PayloadViews';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
-import { usePayloads } from '../../shared/queries/workspaceHooks';
+import { usePayloads, useSchemaPairReference } from '../../shared/queries/workspaceHooks';
 import { usePayloadDialogs } from '../list/usePayloadDialogs';
 import { DiscardButton } from './DiscardButton';
 import { useSavePayload } from './useSavePayload';
 
-function describeSavedPayload({ sha256, sizeBytes, inspection }: Payload): string {
-  const status = inspection.parseError === null ? 'Valid JSON' : 'Parse error';
-  return `${status} · ${formatBytes(sizeBytes)} · ${formatFingerprintPrefix(sha256)}`;
+function describeSavedPayload({ sha256, sizeBytes }: Payload, status: PayloadStatus): string {
+  const hasVerdict = status.result !== undefined || status.kind === 'parse_error';
+  const label = hasVerdict ? getStatusAppearance(status).label : 'Valid JSON';
+  return `${label} · ${formatBytes(sizeBytes)} · ${formatFingerprintPrefix(sha256)}`;
 }
 
 function DeletedPayloadPage(): ReactElement {
@@ -52,6 +57,8 @@ export function PayloadEditorPage({
   const savedText = query.status === 'ready' ? query.value : null;
   const draft = useDraft(draftKey, payload ? savedText : '');
   const { text, isUnsaved } = draft;
+  const schemas = useSchemaPairReference();
+  const findStatus = useAppSelector(selectStatusFinder);
   const { openMenu, dialog } = usePayloadDialogs();
 
   // A draft whose payload is gone stays editable, and is saved as a new payload.
@@ -67,11 +74,14 @@ export function PayloadEditorPage({
       return <LoadingState label="Opening the payload" />;
     }
     return (
-      <DraftEditor
-        accessibilityLabel="Payload text"
-        placeholder={payload === undefined ? 'Type or paste JSON' : undefined}
+      <PayloadViews
+        text={text}
         draft={draft}
-        revealRequest={reveal}
+        schema={{ schemas, address: getPayloadAddress(payload ?? {}) }}
+        payloadId={payload?.id}
+        isValidJson={payload !== undefined && isValidJson(payload)}
+        reveal={reveal}
+        placeholder={payload === undefined ? 'Type or paste JSON' : undefined}
       />
     );
   }
@@ -81,7 +91,7 @@ export function PayloadEditorPage({
   return (
     <DetailFrame
       title={payload?.fileName ?? 'New payload'}
-      subtitle={isSaved ? describeSavedPayload(payload) : unsavedSubtitle}
+      subtitle={isSaved ? describeSavedPayload(payload, findStatus(payload)) : unsavedSubtitle}
       buttons={
         !isSaved && (
           <Button

@@ -1,17 +1,21 @@
 import { getPayloadDraftKey } from '../../../models/editorDraft';
+import { evidenceQuery } from '../../../store/evidence/evidenceQueries';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectHasDraft } from '../../../store/state/draftsSlice';
 import { pushDetail } from '../../../store/state/navigationSlice';
 import type { RevealTarget } from '../../../store/state/navigationTypes';
+import { useQuery } from '../../shared/queries/useQuery';
 import type { ReplayedPayload } from './useReplayedPayload';
 
 /** Opens the payload's editor if it shows the replayed text, and otherwise that text read-only. */
 export function useShowReplayedText({
   result,
-  reference: { projectId },
+  reference,
   status,
 }: ReplayedPayload): (reveal?: RevealTarget) => void {
   const dispatch = useAppDispatch();
+  const { projectId, baselineSha, candidateSha, schemaOptions } = reference;
+  const evidence = useQuery(evidenceQuery, reference);
   const draftKey = getPayloadDraftKey(result.payloadId);
   const hasDraft = useAppSelector(state => selectHasDraft(state, { projectId, draftKey }));
   return reveal => {
@@ -21,10 +25,12 @@ export function useShowReplayedText({
     }
     dispatch(
       pushDetail({
-        kind: 'document',
-        title: result.fileName,
-        subtitle: 'As it was replayed',
-        source: { sha256: result.payloadSha },
+        kind: 'replayedPayload',
+        fileName: result.fileName,
+        sha256: result.payloadSha,
+        isValidJson: result.verdict !== 'parse_error',
+        schemas: { baselineSha, candidateSha, schemaOptions },
+        address: (evidence.status === 'ready' && evidence.value.address) || {},
         reveal,
       }),
     );

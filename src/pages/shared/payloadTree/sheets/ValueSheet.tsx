@@ -1,0 +1,176 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../../Components/controls/Button';
+import { Chip, ChipGroup } from '../../../../Components/controls/Chip';
+import { TextField } from '../../../../Components/controls/TextField';
+import { Dialog } from '../../../../Components/dialogs/Dialog';
+import { DialogButtons } from '../../../../Components/dialogs/DialogButtons';
+import { useCloseThenRun } from '../../../../Components/dialogs/useCloseThenRun';
+import { Banner } from '../../../../Components/feedback/Banner';
+import { Card } from '../../../../Components/layout/Card';
+import { Text } from '../../../../Components/primitives/Text';
+import { JsonText } from '../../../../Components/source/JsonText';
+import type { TreeRowAction } from '../../../../Components/tree/TreeRow';
+import { useValueForm } from '../../../../Components/valueForm/useValueForm';
+import { ValueField } from '../../../../Components/valueForm/ValueField';
+import type { EditOperation } from '../../../../engine/patch/applyEdit';
+import { appendToken } from '../../../../engine/pointer/formatPointer';
+import { getLastToken, getParentPointer } from '../../../../engine/pointer/splitPointer';
+import { capitalize } from '../../../../engine/text/capitalize';
+import { describeFailure } from '../../actions/describeFailure';
+import { formatRowTitle } from '../rows/rowTexts';
+import { AllowedValueChips } from './AllowedValueChips';
+import { describeScalar } from './describeScalar';
+import { useExpectation } from './useExpectation';
+import { type SheetProps, useSheetSubmit } from './useSheetSubmit';
+
+export type RowAction = TreeRowAction & { closesSheet?: boolean; isDestructive?: boolean };
+
+type ValueSheetProps = SheetProps & { errorMessages: string[]; actions: RowAction[] };
+
+/** A native input becomes slow with more text. A longer value can be replaced, or edited in Text. */
+const MAX_EDITED_LENGTH = 10_000;
+
+const MAX_SHOWN_LENGTH = 320;
+const MAX_MESSAGE_COUNT = 5;
+
+/** Shows one value with what the candidate says about it, and edits its name, type and value. */
+export function ValueSheet({ errorMessages, actions, ...props }: ValueSheetProps): ReactElement {
+  const { row, subject, onClose } = props;
+  const { pointer, sourceRange } = row;
+  const valueText = subject.source.text.slice(sourceRange.startOffset, sourceRange.endOffset);
+  const isReadOnly = subject.draft === undefined;
+  const isTooLong = valueText.length > MAX_EDITED_LENGTH;
+  const isScalar = row.type !== 'object' && row.type !== 'array';
+  const initialName = getLastToken(pointer);
+
+  const { wording, summary } = useExpectation(subject, pointer);
+  const form = useValueForm(isTooLong ? null : valueText, [row.type]);
+  const [isEditingValue, setIsEditingValue] = useState(!isReadOnly && isScalar && !isTooLong);
+  const [typedName, setTypedName] = useState<string | null>(null);
+  const { isSubmitting, nameError, failure, clearNameError, submit } = useSheetSubmit(props);
+  const closeThenRun = useCloseThenRun(onClose);
+
+  const isRenamed = typedName !== null && typedName !== initialName;
+  const isReplaced = isEditingValue && (form.isChanged || isTooLong);
+  const isChanged = isRenamed || isReplaced;
+  const note = isChanged || isTooLong ? null : describeScalar(valueText);
+
+  function submitChanges(): void {
+    const newValueText = isReplaced ? form.submit() : valueText;
+    if (newValueText === null) {
+      return;
+    }
+    if (!isChanged) {
+      onClose();
+      return;
+    }
+    const newPointer = isRenamed ? appendToken(getParentPointer(pointer), typedName) : pointer;
+    const operations: EditOperation[] = [];
+    if (isReplaced) {
+      operations.push({ op: 'replace', path: pointer, valueText: newValueText });
+    }
+    if (isRenamed) {
+      operations.push({ op: 'move', from: pointer, path: newPointer });
+    }
+    submit({ operations, pointer: newPointer, isNewMember: isRenamed });
+  }
+
+  function changeName(name: string): void {
+    setTypedName(name);
+    clearNameError();
+  }
+
+  return (
+    <Dialog
+      title={formatRowTitle(row)}
+      message={summary}
+      isDismissible={!isChanged}
+      onClose={onClose}
+      footer={
+        isEditingValue || typedName !== null ? (
+          <DialogButtons
+            onCancel={onClose}
+            confirm={{ label: 'Done', isDisabled: isSubmitting, onPress: submitChanges }}
+          />
+        ) : (
+          <Button variant="secondary" label="Close" onPress={onClose} />
+        )
+      }
+    >
+      {wording?.description && (
+        <Text variant="caption" color="textSecondary" numberOfLines={3}>
+          {wording.description}
+        </Text>
+      )}
+      {errorMessages.length > 0 && !isReplaced && (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title={errorMessages.slice(0, MAX_MESSAGE_COUNT).map(capitalize).join('\n')}
+        />
+      )}
+      {typedName !== null && (
+        <TextField
+          autoFocus
+          isMonospace
+          label="Name"
+          enterKeyHint="done"
+          submitBehavior="submit"
+          value={typedName}
+          error={nameError}
+          onChangeText={changeName}
+          onSubmitEditing={submitChanges}
+        />
+      )}
+      {isEditingValue && (
+        <ValueField
+          label={isTooLong ? 'New value' : 'Value'}
+          form={form}
+          onSubmit={submitChanges}
+        />
+      )}
+      {!isEditingValue && isScalar && (
+        <Card isPadded>
+          <JsonText selectable text={valueText} maxLength={MAX_SHOWN_LENGTH} />
+        </Card>
+      )}
+      {note !== null && (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      )}
+      {isEditingValue && wording?.allowedValues && form.entry.type !== 'boolean' && (
+        <AllowedValueChips valueTexts={wording.allowedValues} form={form} />
+      )}
+      {failure && (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title="Not changed."
+          message={describeFailure(failure)}
+        />
+      )}
+      <ChipGroup role="group" label="Actions">
+        {!isReadOnly && !isEditingValue && (
+          <Chip
+            label={isTooLong ? 'Replace value' : 'Edit value'}
+            onPress={() => setIsEditingValue(true)}
+          />
+        )}
+        {!isReadOnly && typeof row.name === 'string' && typedName === null && (
+          <Chip label="Rename" onPress={() => setTypedName(initialName)} />
+        )}
+        {actions.map(({ label, closesSheet, isDestructive, onPress }) => (
+          <Chip
+            key={label}
+            label={label}
+            color={isDestructive ? 'regression' : 'text'}
+            // Leaving the sheet would drop what has been typed.
+            isDisabled={closesSheet && isChanged}
+            onPress={closesSheet ? () => closeThenRun(onPress) : onPress}
+          />
+        ))}
+      </ChipGroup>
+    </Dialog>
+  );
+}
