@@ -3,6 +3,7 @@ import { getPayloadRow, importCapture, importFiles, openAddMenu } from './suppor
 import { getEditorContent, getEditorText, setEditorText } from './support/editor';
 import { pickFiles } from './support/files';
 import { expect, test } from './support/fixtures';
+import { openPayloadView } from './support/payloadTree';
 import { createProject } from './support/projects';
 
 test.beforeEach(({ page }) => createProject(page, 'Orders'));
@@ -20,7 +21,7 @@ test('a file that is not UTF-8 is listed while the others are imported', async (
 
 test('Remove BOM and Save turn a parse error into valid JSON', async ({ page }) => {
   await importFiles(page, [{ name: 'order.json', content: '\uFEFF{}' }]);
-  await getPayloadRow(page, 'order.json').click();
+  await openPayloadView(page, 'order.json', 'Text');
 
   await page.getByRole('button', { name: 'Remove BOM' }).click();
   await getButton(page, 'Save').click();
@@ -33,14 +34,14 @@ test('a payload of exactly 5 MB opens in the editor', async ({ page }) => {
   expect(content).toHaveLength(5_242_880);
   await importFiles(page, [{ name: 'large.json', content }]);
 
-  await getPayloadRow(page, 'large.json').click();
+  await openPayloadView(page, 'large.json', 'Text');
 
   await expect(getEditorContent(page)).toContainText('"abcdefghijkl"');
 });
 
 test('unsaved text survives a resize across the split width', async ({ page }) => {
   await importFiles(page, [{ name: 'order.json', content: '{}' }]);
-  await getPayloadRow(page, 'order.json').click();
+  await openPayloadView(page, 'order.json', 'Text');
   await setEditorText(page, '{"amount":');
 
   await page.setViewportSize({ width: page.viewportSize().width < 700 ? 1194 : 390, height: 834 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getButton } from './support/controls';
-import { getPayloadRow, importFiles, openAddMenu } from './support/corpus';
+import { importFiles, openAddMenu } from './support/corpus';
 import { getEditorContent, getEditorFrame, getEditorText, setEditorText } from './support/editor';
 import {
   failNextAnalysisWorker,
@@ -10,6 +10,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { closeDetail, openSection } from './support/navigation';
 import { openPatchEditor } from './support/patch';
+import { openPayloadView } from './support/payloadTree';
 import { createProject } from './support/projects';
 
 const PORTRAIT = { width: 834, height: 1194 };
@@ -23,7 +24,7 @@ test.beforeEach(async ({ page }) => {
 
 async function openPayload(page: Page, content: string): Promise<void> {
   await importFiles(page, [{ name: 'a.json', content }]);
-  await getPayloadRow(page, 'a.json').click();
+  await openPayloadView(page, 'a.json', 'Text');
 }
 
 function getErrorBar(page: Page) {
@@ -119,7 +120,7 @@ test.describe('rotating @phone', () => {
     await openPayload(page, '[1,]');
     await closeDetail(page);
     await getButton(page, 'Replay').click();
-    await getPayloadRow(page, 'a.json').click();
+    await openPayloadView(page, 'a.json', 'Text');
     await getButton(page, /Trailing comma/).click();
     await expect(getEditorFrame(page).locator('.range-revealed')).toHaveText(',');
 

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { getButton, getTab } from './support/controls';
-import { getPayloadRow } from './support/corpus';
 import { getEditorContent, getEditorFrame, getEditorText } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { closeDetail, isCompact, openSection } from './support/navigation';
+import { openPayloadView } from './support/payloadTree';
 import { openProject, openSampleProject } from './support/projects';
 import { openEvidence, runReplay } from './support/replay';
 
@@ -11,7 +11,7 @@ const LONG_LINE_TEXT = `{\n    "note": "${'word '.repeat(60)}"\n}`;
 
 async function openPayloadText(page: Page, text: string): Promise<void> {
   await openProject(page, { baseline: '{}', candidate: '{}', payloads: { 'a.json': text } });
-  await getPayloadRow(page, 'a.json').click();
+  await openPayloadView(page, 'a.json', 'Text');
   await getEditorContent(page).waitFor();
 }
 
@@ -46,7 +46,7 @@ test('wrapping stays off in the next editor @phone', async ({ page }) => {
 
   await getWrapSwitch(page).click();
   await closeDetail(page);
-  await getPayloadRow(page, 'a.json').click();
+  await openPayloadView(page, 'a.json', 'Text');
 
   await expect.poll(() => canScrollSideways(page)).toBe(true);
 });

@@ -1,19 +1,19 @@
 import type { Page } from '@playwright/test';
 import { AMOUNT_BASELINE, AMOUNT_CANDIDATE } from '../../support/orderFixtures';
 import { getDialogButton } from '../support/controls';
-import { getPayloadRow } from '../support/corpus';
 import { getEditorText } from '../support/editor';
 import { captureDownload, pickFiles } from '../support/files';
 import { expect, test } from '../support/fixtures';
 import { closeDetail, leaveProject, openSection, revealToolbarButton } from '../support/navigation';
 import { applyDryRun, applyInverse, dryRunPatch, openLatestPatchRun } from '../support/patch';
+import { openPayloadView } from '../support/payloadTree';
 import { seedAmountProject } from '../support/projects';
 import { openSchema } from '../support/schemas';
 import { createSnapshot } from '../support/snapshots';
 
 async function expectPayloadText(page: Page, fileName: string, text: string) {
   await openSection(page, 'Corpus');
-  await getPayloadRow(page, fileName).click();
+  await openPayloadView(page, fileName, 'Text');
   await expect.poll(() => getEditorText(page, 'Payload text')).toBe(text);
   await closeDetail(page);
 }

@@ -1,10 +1,11 @@
 import { createHar, createHarEntry, createJsonBody } from '../../support/harFixtures';
 import { dismissToast, getButton, getDialogButton } from '../support/controls';
-import { getPayloadRow, importFiles, openAddMenu, pickCapture } from '../support/corpus';
+import { importFiles, openAddMenu, pickCapture } from '../support/corpus';
 import { getEditorContent, setEditorText } from '../support/editor';
 import { keepNextToast, simulateFullStorage, suspendEngine } from '../support/faults';
 import { pickFiles } from '../support/files';
 import { closeDetail } from '../support/navigation';
+import { openPayloadView } from '../support/payloadTree';
 import { createProject, openProject } from '../support/projects';
 import { pickSchemaFiles } from '../support/schemas';
 import {
@@ -131,10 +132,10 @@ export const CORPUS_SCENARIOS: Scenario[] = [
       await reportState('payload-discard-confirmation', { text: 'Discard unsaved changes?' });
       await getDialogButton(page, 'Discard').click();
       await importFiles(page, [{ name: 'catalog.json', content: LARGE_PAYLOAD }]);
-      await getPayloadRow(page, 'catalog.json').click();
+      await openPayloadView(page, 'catalog.json', 'Text');
       await reportState('payload-5-mb', { text: /^Valid JSON · / });
       await closeDetail(page);
-      await getPayloadRow(page, 'order-10480.json').click();
+      await openPayloadView(page, 'order-10480.json', 'Text');
       await setEditorText(page, '{"amount":5}');
       await simulateFullStorage(page);
       await keepNextToast(page);

@@ -1,8 +1,9 @@
 import { getButton, getDialogButton, getTab } from '../support/controls';
-import { getPayloadRow, openAddMenu } from '../support/corpus';
+import { openAddMenu } from '../support/corpus';
 import { getEditorContent, getEditorFrame, setEditorText } from '../support/editor';
 import { failNextAnalysisWorker } from '../support/editorFaults';
 import { closeDetail, openSection } from '../support/navigation';
+import { openPayloadView } from '../support/payloadTree';
 import { openProject, type ProjectContent } from '../support/projects';
 import { openEvidence, runReplay } from '../support/replay';
 import { createList, createOrderProject, formatJson } from './projectContents';
@@ -38,7 +39,7 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       await getTab(page, 'Candidate').click();
       await setEditorText(page, '{"type":"object"}', 'Candidate schema');
       await openSection(page, 'Corpus');
-      await getPayloadRow(page, 'order-10480.json').click();
+      await openPayloadView(page, 'order-10480.json', 'Text');
       await setEditorText(page, '{"amount":5}');
       await reportState('draft-payload', { text: 'Unsaved changes' });
       await closeDetail(page);
@@ -93,7 +94,7 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       await reportState('payload-error-selected');
       await closeDetail(page);
       await failNextAnalysisWorker(page);
-      await getPayloadRow(page, 'order-10480.json').click();
+      await openPayloadView(page, 'order-10480.json', 'Text');
       await reportState('editor-checking-stopped', { text: 'Checking has stopped.' });
     },
   },

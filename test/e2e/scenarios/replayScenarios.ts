@@ -1,8 +1,8 @@
 import { getButton, getDialogButton, scrollUntilVisible, waitForText } from '../support/controls';
-import { getPayloadRow } from '../support/corpus';
 import { setEditorText } from '../support/editor';
 import { suspendEngine } from '../support/faults';
 import { closeDetail, leaveProject, openSection } from '../support/navigation';
+import { openPayloadView } from '../support/payloadTree';
 import { openProject, openSampleProject } from '../support/projects';
 import {
   closeEvidence,
@@ -82,7 +82,7 @@ export const REPLAY_SCENARIOS: Scenario[] = [
       await reportState('replay-never-run', { text: 'Not replayed yet' });
       await runReplay(page);
       await openSection(page, 'Corpus');
-      await getPayloadRow(page, 'order-10480.json').click();
+      await openPayloadView(page, 'order-10480.json', 'Text');
       await setEditorText(page, '{"amount":5}');
       await getButton(page, 'Save').click();
       await getButton(page, 'Save').waitFor({ state: 'hidden' });

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { getButton, getTab } from './controls';
-import { getPayloadRow } from './corpus';
 import { getEditorContent, getEditorText, setEditorText } from './editor';
 import { closeDetail, openSection } from './navigation';
+import { openPayloadView } from './payloadTree';
 
 /** `choice` is a file name or "All payloads". */
 export async function chooseTarget(page: Page, choice: string): Promise<void> {
@@ -58,7 +58,7 @@ export async function applyInverse(page: Page): Promise<void> {
 /** Reads a payload that is not empty in its editor. It ends on the Corpus. */
 export async function readPayloadText(page: Page, fileName: string): Promise<string> {
   await openSection(page, 'Corpus');
-  await getPayloadRow(page, fileName).click();
+  await openPayloadView(page, fileName, 'Text');
   await expect(getEditorContent(page, 'Payload text')).not.toBeEmpty();
   const text = await getEditorText(page, 'Payload text');
   await closeDetail(page);
