@@ -227,11 +227,11 @@ describe('after the payload has changed', () => {
     );
     expect(screen.queryByText('Edit payload')).toBeNull();
 
-    await pressControl('View text');
+    await pressControl('View payload');
 
     expect(getTopDetail()).toMatchObject({
-      kind: 'document',
-      source: { sha256: computeSha256('{"amount":0}') },
+      kind: 'replayedPayload',
+      sha256: computeSha256('{"amount":0}'),
     });
   });
 

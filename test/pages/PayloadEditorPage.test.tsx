@@ -18,6 +18,7 @@ const PAYLOADS = { 'a.json': '{"n":1}' };
 async function renderEditor() {
   const app = await renderWorkspace({ payloads: PAYLOADS });
   await pressControl(/^a\.json, /);
+  await pressControl('Text', 'tab');
   return app;
 }
 
@@ -92,7 +93,7 @@ test('the editor reveals the pointer that it was opened with', async () => {
   await waitUntilSettled(() =>
     store.dispatch(showDetail({ kind: 'payloadEditor', payloadId, reveal: { pointer: '/n' } })),
   );
-  await waitUntilSettled();
+  await pressControl('Text', 'tab');
 
   expect(getEditor().props.editorState.revealTarget).toEqual({ pointer: '/n' });
 });

@@ -42,6 +42,7 @@ describe('leaving an editor', () => {
   async function leaveEditedPayload() {
     const app = await renderWorkspace(PROJECT);
     await pressControl(/^a\.json, /);
+    await pressControl('Text', 'tab');
     await typeText('Payload text', '{"n":0}');
     await pressControl('Back');
     return app;
@@ -52,7 +53,7 @@ describe('leaving an editor', () => {
 
     await pressControl(/^a\.json, .*Unsaved changes$/);
 
-    expect(screen.getByLabelText('Payload text')).toHaveDisplayValue('{"n":0}');
+    expect(await screen.findByRole('treeitem', { name: 'n, 0' })).toBeOnTheScreen();
   });
 
   test.each([
@@ -72,7 +73,7 @@ describe('leaving an editor', () => {
     await pressControl('Discard changes');
     await pressControl('Discard');
 
-    expect(screen.getByLabelText('Payload text')).toHaveDisplayValue('{"n":5}');
+    expect(await screen.findByRole('treeitem', { name: /^n, 5/ })).toBeOnTheScreen();
   });
 
   test('discarding a new payload closes its editor', async () => {
@@ -277,8 +278,9 @@ describe('a link from Evidence', () => {
     await renderEvidence({ 'a.json': '{"n":0}' });
 
     await pressControl(/must be/);
+    await pressControl('Text', 'tab');
 
-    expect((await screen.findByLabelText('Document text')).props).toMatchObject({
+    expect((await screen.findByLabelText('Payload text')).props).toMatchObject({
       value: '{"n":5}',
       editable: false,
       editorState: { revealTarget: { pointer: '/n' } },

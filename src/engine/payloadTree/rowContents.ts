@@ -48,7 +48,10 @@ function restoreNumberSpelling(object: PayloadNode, text: string): string {
     if (isJsonNumber(node.value) && formatNumber(node.value) === text) {
       return clipText(node.getSourceText(), MAX_PREVIEW_ITEM_LENGTH);
     }
-    const childCount = Math.min(node.countChildren(), Array.isArray(node.value) ? 1 : MAX_SEARCHED_MEMBER_COUNT);
+    const childCount = Math.min(
+      node.countChildren(),
+      Array.isArray(node.value) ? 1 : MAX_SEARCHED_MEMBER_COUNT,
+    );
     nodes.push(...Array.from({ length: childCount }, (_, childIndex) => node.getChild(childIndex)));
   }
   return text;
@@ -63,7 +66,9 @@ function previewValue(node: PayloadNode, isExpanded: boolean): string {
     return '';
   }
   if (!Array.isArray(value)) {
-    return listIdentifyingValues(value, IDENTIFYING_VALUE_COUNT, getMemberName(node)).map(text => restoreNumberSpelling(node, text)).join(' · ');
+    return listIdentifyingValues(value, IDENTIFYING_VALUE_COUNT, getMemberName(node))
+      .map(text => restoreNumberSpelling(node, text))
+      .join(' · ');
   }
   return value.slice(0, PREVIEW_ITEM_COUNT).some(isComposite) ? '' : previewItems(node);
 }

@@ -28,6 +28,7 @@ export function EvidenceActionBar({
   const { openPicker, dialog } = useAssignPayloads();
   const hasIcons = !useLayout().isNarrow;
   const unroutedOperation = route?.missingSide === 'candidate' ? route.operation : null;
+  const reveal = draftableError && { pointer: draftableError.instancePointer };
   return (
     <BottomActionBar>
       <ButtonRow minButtonWidth={MIN_BUTTON_WIDTHS[hasIcons ? 'withIcon' : 'withoutIcon']}>
@@ -35,7 +36,7 @@ export function EvidenceActionBar({
           variant={verdict === 'parse_error' ? 'primary' : 'secondary'}
           icon={hasIcons ? 'pencil-outline' : undefined}
           label="Edit payload"
-          onPress={() => dispatch(pushDetail({ kind: 'payloadEditor', payloadId }))}
+          onPress={() => dispatch(pushDetail({ kind: 'payloadEditor', payloadId, reveal }))}
         />
         {unroutedOperation && (
           <Button

@@ -32,7 +32,7 @@ function ChangeBanner({ payload }: { payload: ReplayedPayload }): ReactElement |
     return isSplit ? null : <StaleBanner />;
   }
   const isDeleted = payload.status === 'deleted';
-  const viewAction = { label: 'View text', onPress: () => showReplayedText() };
+  const viewAction = { label: 'View payload', onPress: () => showReplayedText() };
   return (
     <Banner
       tone="warning"
