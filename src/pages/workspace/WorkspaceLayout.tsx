@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { MenuItem } from '../../Components/dialogs/ActionMenu';
 import { Screen } from '../../Components/layout/Screen';
 import { useAppSelector } from '../../store/hooks';
-import { selectDetailEntries, selectSection } from '../../store/state/navigationSlice';
+import { selectPaneEntries, selectSection } from '../../store/state/navigationSlice';
 import type { Section } from '../../store/state/navigationTypes';
 import { useLayout } from '../../theme/useLayout';
 import { CorpusPage } from '../corpus/list/CorpusPage';
@@ -38,7 +38,7 @@ const SECTION_PAGES: Record<Section, ReactElement> = {
 export function WorkspaceLayout(): ReactElement {
   const { isCompact, isSplit } = useLayout();
   const storedSection = useAppSelector(selectSection);
-  const paneEntries = useAppSelector(state => (isSplit ? selectDetailEntries(state) : null));
+  const paneEntries = useAppSelector(state => (isSplit ? selectPaneEntries(state) : null));
   const createSnapshot = useCreateSnapshot();
   const savePackage = useSavePackage();
   const shareCopy = useShareCopy();

@@ -1,5 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SchemaSide } from '../../engine/schema/types';
+import { getPayloadDraftKey } from '../../models/editorDraft';
+import { setDraftText } from './draftsSlice';
 import {
   getLinkedLocation,
   getPreviousLocation,
@@ -17,12 +19,17 @@ import type {
 
 const initialState: NavigationState = {
   location: INITIAL_LOCATION,
+  defaultEntry: null,
   schemaSide: 'baseline',
   schemaReveal: null,
   nextDetailId: 1,
 };
 
 function moveTo(state: NavigationState, destination: Location): void {
+  const { projectId, section } = state.location;
+  if (destination.projectId !== projectId || destination.section !== section) {
+    state.defaultEntry = null;
+  }
   state.location = destination;
   if (destination.section !== 'schemas') {
     state.schemaReveal = null;
@@ -35,6 +42,15 @@ function areDetailsEqual(first: Detail, second: Detail): boolean {
 
 function createEntry(state: NavigationState, detail: Detail): DetailEntry {
   return { key: `detail-${state.nextDetailId++}`, detail };
+}
+
+function listPaneEntries(details: DetailEntry[], defaultEntry: DetailEntry | null): DetailEntry[] {
+  return details.length === 0 && defaultEntry !== null ? [defaultEntry] : details;
+}
+
+/** Once the user works in the default detail, it stays like one that the user opened. */
+function openDefaultEntry({ location, defaultEntry }: NavigationState): void {
+  location.details = listPaneEntries(location.details, defaultEntry && { ...defaultEntry });
 }
 
 /** The store holds the location; the native stack and the split view both render it. */
@@ -87,15 +103,16 @@ export const navigationSlice = createSlice({
     },
     /** From a section: replaces every open detail. Showing the open detail again changes nothing. */
     showDetail(state, { payload: detail }: PayloadAction<Detail>) {
-      const [firstEntry] = state.location.details;
+      const [firstEntry] = listPaneEntries(state.location.details, state.defaultEntry);
       const isOpen = firstEntry !== undefined && areDetailsEqual(firstEntry.detail, detail);
       moveTo(state, {
         ...state.location,
-        details: [isOpen ? firstEntry : createEntry(state, detail)],
+        details: [isOpen ? { ...firstEntry } : createEntry(state, detail)],
       });
     },
     /** From a detail: opens another above it. */
     pushDetail(state, { payload: detail }: PayloadAction<Detail>) {
+      openDefaultEntry(state);
       const { details } = state.location;
       if (!details.slice(-1).some(entry => areDetailsEqual(entry.detail, detail))) {
         moveTo(state, { ...state.location, details: [...details, createEntry(state, detail)] });
@@ -103,9 +120,17 @@ export const navigationSlice = createSlice({
     },
     /** Changes the top detail's props without a transition. */
     replaceDetail(state, { payload: detail }: PayloadAction<Detail>) {
+      openDefaultEntry(state);
       const { details } = state.location;
       if (details.length > 0) {
         details[details.length - 1].detail = detail;
+      }
+    },
+    setDefaultDetail(state, { payload: detail }: PayloadAction<Detail | null>) {
+      if (detail === null) {
+        state.defaultEntry = null;
+      } else if (!state.defaultEntry || !areDetailsEqual(state.defaultEntry.detail, detail)) {
+        state.defaultEntry = createEntry(state, detail);
       }
     },
     closeDetails(state) {
@@ -117,11 +142,26 @@ export const navigationSlice = createSlice({
     /** After a crash: closes every page. Drafts are not touched. */
     resetNavigation: () => initialState,
   },
+  extraReducers: builder =>
+    builder.addCase(setDraftText, (state, { payload: { draftKey } }) => {
+      const detail = state.defaultEntry?.detail;
+      if (detail?.kind === 'payloadEditor' && getPayloadDraftKey(detail.payloadId) === draftKey) {
+        openDefaultEntry(state);
+      }
+    }),
   selectors: {
     selectLocation: state => state.location,
     selectSection: state => state.location.section,
     selectDetailEntries: state => state.location.details,
-    /** The detail that a list marks as selected. */
+    /** The open details, or else the default one. */
+    selectPaneEntries: createSelector(
+      [
+        (state: NavigationState) => state.location.details,
+        (state: NavigationState) => state.defaultEntry,
+      ],
+      listPaneEntries,
+    ),
+    /** The first of the details that the user opened. */
     selectFirstDetail: (state): Detail | undefined => state.location.details[0]?.detail,
     selectSchemaSide: state => state.schemaSide,
     selectSchemaReveal: state => state.schemaReveal,
@@ -134,6 +174,7 @@ export const {
   pushDetail,
   replaceDetail,
   resetNavigation,
+  setDefaultDetail,
   setSchemaSide,
   showComparisonStep,
   showDetail,
@@ -151,6 +192,7 @@ export const {
   selectDetailEntries,
   selectFirstDetail,
   selectLocation,
+  selectPaneEntries,
   selectSchemaReveal,
   selectSchemaSide,
   selectSection,

@@ -93,6 +93,11 @@ export type Location = SectionLocation & {
 
 export type NavigationState = {
   location: Location;
+  /**
+   * What a split window shows while no detail is open. It is not part of the location, so Back and
+   * rotation behave as if nothing were open.
+   */
+  defaultEntry: DetailEntry | null;
   schemaSide: SchemaSide;
   /** A new object for each request, so that the same pointer can be revealed twice. */
   schemaReveal: { pointer: string } | null;

@@ -4,7 +4,6 @@ import { Text } from '../../../Components/primitives/Text';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectCorpusFilter, setCorpusFilter } from '../../../store/state/corpusSlice';
 import { spacing } from '../../../theme/metrics';
-import { useLayout } from '../../../theme/useLayout';
 import { LinkedFilterCard } from '../../shared/payloadList/LinkedFilterCard';
 import { SearchStatus } from '../../shared/payloadList/SearchStatus';
 import type { PayloadSelection } from '../../shared/payloadList/usePayloadSelection';
@@ -20,7 +19,6 @@ type CorpusListHeaderProps = { setupSteps: SetupStep[] | null; selection: Payloa
 /** What scrolls with the rows: the filters, the state of the search, and the project's notices. */
 export function CorpusListHeader({ setupSteps, selection }: CorpusListHeaderProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { isSplit } = useLayout();
   const payloadCount = usePayloadCount();
   const filter = useAppSelector(selectCorpusFilter);
   const listedCount = useAppSelector(state => selectListedPayloads(state).length);
@@ -50,7 +48,7 @@ export function CorpusListHeader({ setupSteps, selection }: CorpusListHeaderProp
       {!isSearching && filter.kind === 'all' && (
         <>
           <CorpusBanners style={styles.notice} />
-          {setupSteps && !isSplit && (
+          {setupSteps && (
             <View style={styles.notice}>
               <SetupChecklist isCollapsed steps={setupSteps} />
             </View>

@@ -12,7 +12,6 @@ import { useExportPayloads } from '../../shared/payloadList/useExportPayloads';
 import { usePayloads } from '../../shared/queries/workspaceHooks';
 import { FieldBrowser } from '../fields/list/FieldBrowser';
 import { useFieldList } from '../fields/list/useFieldList';
-import { CorpusAside } from './CorpusAside';
 import { EmptyCorpus } from './EmptyCorpus';
 import { PayloadBrowser } from './PayloadBrowser';
 import { useAddMenu } from './useAddMenu';
@@ -62,7 +61,7 @@ export function CorpusPage(): ReactElement {
       title="Corpus"
       subtitle={isEmpty ? undefined : formatQuantity(payloads.length, 'payload')}
       menuItems={isEmpty ? [] : [exportItem]}
-      aside={isEmpty ? undefined : <CorpusAside tab={tab} setupSteps={setupSteps} />}
+      keepsSecondPane={!isEmpty}
       asideWidth="wide"
     >
       <View style={styles.tabs}>

@@ -8,9 +8,8 @@ import type { Payload } from '../../../models/payload';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCorpusFilter } from '../../../store/state/corpusSlice';
 import { selectDrafts } from '../../../store/state/draftsSlice';
-import { selectFirstDetail } from '../../../store/state/navigationSlice';
 import { selectSearchText } from '../../../store/state/searchSlice';
-import { useLayout } from '../../../theme/useLayout';
+import { useDefaultDetail } from '../../shared/frames/useDefaultDetail';
 import type { PayloadSelection } from '../../shared/payloadList/usePayloadSelection';
 import { useIsApiProject } from '../../shared/queries/useIsApiProject';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
@@ -33,12 +32,12 @@ export function PayloadList({
   emptyState,
   onOpenMenu,
 }: PayloadListProps): ReactElement {
-  const { isSplit } = useLayout();
   const projectId = useProjectId();
-  const openPayloadId = useAppSelector(state => {
-    const detail = selectFirstDetail(state);
-    return isSplit && detail?.kind === 'payloadEditor' ? detail.payloadId : null;
-  });
+  const firstPayload = payloads.at(0);
+  const detail = useDefaultDetail(
+    firstPayload && { kind: 'payloadEditor', payloadId: firstPayload.id },
+  );
+  const openPayloadId = detail?.kind === 'payloadEditor' ? detail.payloadId : null;
   const draftKeys = useAppSelector(
     state =>
       selectDrafts(state)

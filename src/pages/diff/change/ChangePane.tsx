@@ -28,7 +28,7 @@ export function ChangePane({ change, diff, listedChanges, onStep }: ChangePanePr
   };
   const body = <ChangeBody key={change.rowIndex} change={change} diff={diff} />;
 
-  if (placement === null || placement.isFirstInPane) {
+  if (placement?.isFirstInPane) {
     return (
       <>
         <Header {...header} />

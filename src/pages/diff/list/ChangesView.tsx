@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { setDiffFilter } from '../../../store/state/diffSlice';
 import { selectFirstDetail, showDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
-import { useLayout } from '../../../theme/useLayout';
+import { useDefaultDetail } from '../../shared/frames/useDefaultDetail';
 import { ChangeList } from '../shared/ChangeList';
 import { createChangeTarget, findChange } from '../shared/changeTargets';
 import type { Group } from '../shared/GroupedList';
@@ -31,14 +31,15 @@ type ChangesViewProps = { diff: ObservedDiff; diffKey: string; header: ReactElem
 export function ChangesView({ diff, diffKey, header }: ChangesViewProps): ReactElement {
   const dispatch = useAppDispatch();
   const { changes, chips, filter, searchText } = useFilteredChanges(diff);
-  const { isSplit } = useLayout();
-  const detail = useAppSelector(state => (isSplit ? selectFirstDetail(state) : undefined));
-  const openedChange =
+  const firstChange = changes.at(0);
+  const detail = useDefaultDetail(
+    firstChange && { kind: 'change', target: createChangeTarget(firstChange) },
+  );
+  const selectedChange =
     detail && 'target' in detail && 'rowIndex' in detail.target
       ? findChange(changes, detail.target)
       : undefined;
-  // The second pane shows the first change until a detail is opened.
-  const selectedChange = isSplit && detail === undefined ? changes.at(0) : openedChange;
+  const isOpened = useAppSelector(state => selectFirstDetail(state) !== undefined);
   const scrollProps = useScrollRestoration<Group<Change>>(
     `${diffKey} changes ${filter} ${searchText}`,
   );
@@ -71,7 +72,7 @@ export function ChangesView({ diff, diffKey, header }: ChangesViewProps): ReactE
       diff={diff}
       rows={changes}
       selectedChange={selectedChange}
-      revealedItem={openedChange}
+      revealedItem={isOpened ? selectedChange : undefined}
       onOpen={showChange}
       header={
         <>

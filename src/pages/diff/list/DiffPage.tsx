@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { formatQuantity } from '../../../models/formatCount';
 import { getSchemaPairKey } from '../../../models/schema';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
-import { FirstChangePane } from '../change/FirstChangePane';
 import { PendingDiffState } from '../shared/PendingDiffState';
 import { useDiff } from '../shared/useDiff';
 import { DiffBrowser } from './DiffBrowser';
@@ -28,11 +27,7 @@ export function DiffPage(): ReactElement {
   }
   const diffKey = getSchemaPairKey(diff.reference);
   return (
-    <SectionFrame
-      title="Diff"
-      subtitle={formatQuantity(rows.length, 'change')}
-      aside={<FirstChangePane diff={diff.value} />}
-    >
+    <SectionFrame title="Diff" subtitle={formatQuantity(rows.length, 'change')} keepsSecondPane>
       <DiffBrowser key={diffKey} diff={diff.value} diffKey={diffKey} />
     </SectionFrame>
   );

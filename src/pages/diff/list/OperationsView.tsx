@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectDiffSearchText } from '../../../store/state/diffSlice';
-import { selectFirstDetail, showDetail } from '../../../store/state/navigationSlice';
-import { useLayout } from '../../../theme/useLayout';
+import { showDetail } from '../../../store/state/navigationSlice';
+import { useDefaultDetail } from '../../shared/frames/useDefaultDetail';
 import { createWordMatcher } from '../../shared/search/createWordMatcher';
 import {
   listOperationSummaries,
@@ -32,15 +32,17 @@ type OperationsViewProps = { diff: ObservedDiff; diffKey: string; header: ReactE
 
 export function OperationsView({ diff, diffKey, header }: OperationsViewProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { isSplit } = useLayout();
-  const detail = useAppSelector(state => (isSplit ? selectFirstDetail(state) : undefined));
-  const selectedKey = detail?.kind === 'operationChanges' ? detail.operationKey : null;
   const searchText = useDeferredValue(useAppSelector(selectDiffSearchText));
   const summaries = useMemo(() => listOperationSummaries(diff), [diff]);
   const matches = useMemo(() => {
     const isMatch = createWordMatcher(searchText);
     return summaries.filter(({ operation }) => isMatch(operation.label));
   }, [summaries, searchText]);
+  const firstMatch = matches.at(0);
+  const detail = useDefaultDetail(
+    firstMatch && { kind: 'operationChanges', operationKey: firstMatch.operation.key },
+  );
+  const selectedKey = detail?.kind === 'operationChanges' ? detail.operationKey : null;
   const scrollProps = useScrollRestoration<Group<OperationSummary>>(
     `${diffKey} operations ${searchText}`,
   );

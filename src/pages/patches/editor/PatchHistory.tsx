@@ -11,6 +11,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { patchRunListQuery } from '../../../store/patches/patchQueries';
 import { setPatchTab } from '../../../store/state/patchesSlice';
 import { spacing } from '../../../theme/metrics';
+import { useDefaultDetail } from '../../shared/frames/useDefaultDetail';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
@@ -20,6 +21,9 @@ import { PatchRunRow } from './PatchRunRow';
 export function PatchHistory({ hasHeading = false }: { hasHeading?: boolean }): ReactElement {
   const dispatch = useAppDispatch();
   const query = useQuery(patchRunListQuery, useProjectId());
+  const firstRun = query.status === 'ready' && !hasHeading ? query.value.at(0) : undefined;
+  const detail = useDefaultDetail(firstRun && { kind: 'patchRun', patchRunId: firstRun.id });
+  const openRunId = detail?.kind === 'patchRun' ? detail.patchRunId : null;
 
   if (query.status === 'loading') {
     return <LoadingState label="Loading the history" />;
@@ -52,7 +56,7 @@ export function PatchHistory({ hasHeading = false }: { hasHeading?: boolean }): 
       }
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === patchRuns.length - 1}>
-          <PatchRunRow run={item} />
+          <PatchRunRow run={item} isOpen={item.id === openRunId} />
         </CardSegment>
       )}
     />

@@ -36,7 +36,7 @@ function useRunTitle({ patchSha, recipeName }: PatchRun): { title: string; suffi
   };
 }
 
-export function PatchRunRow({ run }: { run: PatchRun }): ReactElement {
+export function PatchRunRow({ run, isOpen }: { run: PatchRun; isOpen: boolean }): ReactElement {
   const dispatch = useAppDispatch();
   const { title, suffix } = useRunTitle(run);
   const status = RUN_APPEARANCE[getPatchRunStatus(run)];
@@ -46,6 +46,7 @@ export function PatchRunRow({ run }: { run: PatchRun }): ReactElement {
   return (
     <Row
       hasChevron
+      isSelected={isOpen}
       accessibilityLabel={[title + suffix, ...tags.map(tag => tag.label), counts, time].join(', ')}
       onPress={() => dispatch(showDetail({ kind: 'patchRun', patchRunId: run.id }))}
     >

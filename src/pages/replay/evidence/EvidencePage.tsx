@@ -1,11 +1,11 @@
 import { useContext, type ReactElement } from 'react';
+import { Header } from '../../../Components/layout/Header';
 import { useAppDispatch } from '../../../store/hooks';
 import { replaceDetail } from '../../../store/state/navigationSlice';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import { DetailContext } from '../../shared/frames/DetailContext';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { EvidenceBody } from './EvidenceBody';
-import { EvidencePane } from './EvidencePane';
 import { useEvidenceHeader } from './useEvidenceHeader';
 
 export function EvidencePage({ payloadId }: DetailParams['evidence']): ReactElement {
@@ -15,13 +15,16 @@ export function EvidencePage({ payloadId }: DetailParams['evidence']): ReactElem
     dispatch(replaceDetail({ kind: 'evidence', payloadId: adjacentId }));
   };
   const header = useEvidenceHeader(payloadId, showPayload);
+  const body = <EvidenceBody payloadId={payloadId} />;
 
+  // One row is always explained beside the matrix, so there it has no Close button.
   if (placement?.isFirstInPane) {
-    return <EvidencePane payloadId={payloadId} onShowPayload={showPayload} />;
+    return (
+      <>
+        <Header {...header} />
+        {body}
+      </>
+    );
   }
-  return (
-    <DetailFrame {...header}>
-      <EvidenceBody payloadId={payloadId} />
-    </DetailFrame>
-  );
+  return <DetailFrame {...header}>{body}</DetailFrame>;
 }

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectFirstDetail } from '../../../store/state/navigationSlice';
 import { selectReplayFilter } from '../../../store/state/replaySlice';
 import { spacing } from '../../../theme/metrics';
-import { useLayout } from '../../../theme/useLayout';
+import { useDefaultDetail } from '../../shared/frames/useDefaultDetail';
 import { NoMatchesState } from '../../shared/payloadList/NoMatchesState';
 import { SearchStatus } from '../../shared/payloadList/SearchStatus';
 import { SearchToolbar } from '../../shared/payloadList/SearchToolbar';
@@ -29,7 +29,6 @@ export function ImpactMatrix({ allResults, header }: ImpactMatrixProps): ReactEl
   const isFiltered = useAppSelector(state => selectReplayFilter(state).kind !== 'all');
   const setFilter = useSetFilter();
   const selection = useResultSelection();
-  const { isSplit } = useLayout();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [listWidth, setListWidth] = useState(windowWidth);
   const layout = useMemo(
@@ -37,14 +36,17 @@ export function ImpactMatrix({ allResults, header }: ImpactMatrixProps): ReactEl
     [allResults, listWidth, fontScale],
   );
 
-  const detail = useAppSelector(state => (isSplit ? selectFirstDetail(state) : undefined));
-  const openIndex =
+  const firstId = results.at(0)?.payloadId;
+  const detail = useDefaultDetail(
+    firstId === undefined ? undefined : { kind: 'evidence', payloadId: firstId },
+  );
+  const selectedIndex =
     detail?.kind === 'evidence'
       ? results.findIndex(result => result.payloadId === detail.payloadId)
       : -1;
-  // Until a detail is opened, the second pane previews the first row.
-  const selectedIndex = isSplit && detail === undefined ? 0 : openIndex;
-  const listRef = useMatrixScrolling(openIndex);
+  // Only a row that the user opened is scrolled into view.
+  const isOpened = useAppSelector(state => selectFirstDetail(state) !== undefined);
+  const listRef = useMatrixScrolling(isOpened ? selectedIndex : -1);
 
   return (
     <View style={styles.container} onLayout={event => setListWidth(event.nativeEvent.layout.width)}>

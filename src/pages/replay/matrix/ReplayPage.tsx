@@ -5,7 +5,6 @@ import { useLayout } from '../../../theme/useLayout';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
 import { useLatestReplay, usePayloadCount } from '../../shared/queries/workspaceHooks';
 import { selectListedResults } from '../../shared/replay/selectListedResults';
-import { FirstEvidencePane } from './FirstEvidencePane';
 import { ImpactMatrix } from './ImpactMatrix';
 import { NoResultsState } from './NoResultsState';
 import { ReplayBanners } from './ReplayBanners';
@@ -49,7 +48,7 @@ export function ReplayPage(): ReactElement {
     </>
   );
   return (
-    <SectionFrame title="Replay" top={isSplit && top} aside={hasMatches && <FirstEvidencePane />}>
+    <SectionFrame title="Replay" top={isSplit && top} keepsSecondPane={hasMatches}>
       <DeferredMount>
         <ImpactMatrix allResults={replay.results} header={header} />
       </DeferredMount>

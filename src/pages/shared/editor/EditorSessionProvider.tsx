@@ -11,7 +11,7 @@ import {
   type EditorSession,
 } from '../../../Components/JsonEditor/EditorSession';
 import { useAppSelector } from '../../../store/hooks';
-import { selectDetailEntries } from '../../../store/state/navigationSlice';
+import { selectPaneEntries } from '../../../store/state/navigationSlice';
 import { DetailContext } from '../frames/DetailContext';
 
 /** By the key of the detail. */
@@ -23,7 +23,7 @@ const EditorSessionContext = createContext<Map<string, EditorSession> | null>(nu
  */
 export function EditorSessionProvider({ children }: { children: ReactNode }): ReactElement {
   const [sessions] = useState(() => new Map<string, EditorSession>());
-  const entries = useAppSelector(selectDetailEntries);
+  const entries = useAppSelector(selectPaneEntries);
 
   useEffect(() => {
     for (const pageKey of sessions.keys()) {

@@ -2,6 +2,8 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../Components/controls/IconButton';
 import { Header } from '../../../Components/layout/Header';
+import { useAppSelector } from '../../../store/hooks';
+import { selectFirstDetail } from '../../../store/state/navigationSlice';
 import { DetailContext } from './DetailContext';
 import { useGoBack } from './useGoBack';
 
@@ -24,6 +26,7 @@ export function DetailFrame({
   children,
 }: DetailFrameProps): ReactElement {
   const closePage = useGoBack();
+  const isOpened = useAppSelector(state => selectFirstDetail(state) !== undefined);
   const placement = useContext(DetailContext);
   if (placement === null) {
     throw new Error('DetailFrame must be rendered inside DetailPage.');
@@ -38,7 +41,8 @@ export function DetailFrame({
         onBack={isFirstInPane ? undefined : closePage}
         buttons={buttons}
         iconButtons={
-          isFirstInPane ? (
+          // The default detail is what Close leads to.
+          isFirstInPane && isOpened ? (
             <>
               {iconButtons}
               <IconButton icon="close" label="Close" onPress={closePage} />

@@ -6,7 +6,7 @@ type SectionChrome = {
   /** Fixed below the header. */
   banner: ReactNode;
   toolbarItems: MenuItem[];
-  /** Null unless the window is split and a detail is open. */
+  /** Null unless the window is split and has a detail to show. */
   detailPane: ReactNode;
 };
 

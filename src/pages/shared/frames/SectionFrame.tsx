@@ -10,6 +10,8 @@ type SectionFrameProps = SectionHeaderProps & {
   top?: ReactNode;
   /** Fills the second pane of a split window while no detail is open. */
   aside?: ReactNode;
+  /** For a list with a default detail, so that it keeps its width while it has no rows. */
+  keepsSecondPane?: boolean;
   /** `wide` is for an editor in the second pane, and `narrow` for one in the first. */
   asideWidth?: 'narrow' | 'regular' | 'wide';
   children?: ReactNode;
@@ -19,6 +21,7 @@ type SectionFrameProps = SectionHeaderProps & {
 export function SectionFrame({
   top,
   aside,
+  keepsSecondPane = false,
   asideWidth = 'regular',
   children,
   ...headerProps
@@ -39,7 +42,7 @@ export function SectionFrame({
       </View>
       <View style={styles.panes}>
         <View style={styles.firstPane}>{children}</View>
-        {secondPane ? (
+        {secondPane || (isSplit && keepsSecondPane) ? (
           <View style={[styles.secondPane, styles[asideWidth]]}>{secondPane}</View>
         ) : null}
       </View>

@@ -8,9 +8,8 @@ import { PAGE_CONTENT_STYLE } from '../../../../Components/layout/PageScrollView
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { setCorpusTab } from '../../../../store/state/corpusSlice';
 import { selectFieldFilter } from '../../../../store/state/fieldsSlice';
-import { selectFirstDetail } from '../../../../store/state/navigationSlice';
 import { PAGE_PADDING, spacing } from '../../../../theme/metrics';
-import { useLayout } from '../../../../theme/useLayout';
+import { useDefaultDetail } from '../../../shared/frames/useDefaultDetail';
 import { PendingCard } from '../../../shared/pickers/PendingCard';
 import { PendingQueryState } from '../../../shared/queries/PendingQueryState';
 import { listUsableSides } from '../classifyEntries';
@@ -26,16 +25,14 @@ import type { FieldList } from './useFieldList';
 type FieldRowsProps = { list: FieldList; surveyed: SurveyedBody; chooser: ReactElement | null };
 
 function FieldRows({ list, surveyed: { body, fields }, chooser }: FieldRowsProps): ReactElement {
-  const { isSplit } = useLayout();
   const filter = useAppSelector(selectFieldFilter);
-  const openPath = useAppSelector(state => {
-    const detail = selectFirstDetail(state);
-    return isSplit && detail?.kind === 'field' && 'path' in detail.target
-      ? detail.target.path
-      : null;
-  });
   const awaitsChanges = filter === 'changed' && list.changes.status !== 'ready';
   const listedFields = awaitsChanges ? [] : list.listedFields;
+  const firstField = listedFields.at(0);
+  const detail = useDefaultDetail(
+    firstField && { kind: 'field', target: { bodyKey: body.key, path: firstField.entry.path } },
+  );
+  const openPath = detail?.kind === 'field' && 'path' in detail.target ? detail.target.path : null;
   return (
     <FlashList
       {...TALL_LIST_RENDERING_PROPS}
