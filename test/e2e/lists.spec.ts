@@ -54,7 +54,7 @@ test('a row that is scrolled into view gets its values without changing its heig
 test('a value found in Replay becomes the target of a patch', async ({ page }) => {
   await runReplay(page);
   await searchList(page, 'id = ord_10700');
-  await expect(getMatrixRow(page, 'order-10700.json')).toContainText('id:ord_10700');
+  await expect(getMatrixRow(page, 'order-10700.json')).toContainText('id: ord_10700');
 
   await getButton(page, 'Select all').click();
   await getButton(page, 'Patch 1').click();

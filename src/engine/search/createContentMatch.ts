@@ -5,7 +5,8 @@ import { isSecretName, isSecretText } from './isSecret';
 import type { ContentMatch, ValuePath } from './types';
 
 const MAX_LENGTH_BEFORE = 12;
-const MAX_LENGTH = 60;
+const MAX_MATCHED_LENGTH = 60;
+const MAX_LENGTH_AFTER = 20;
 const MAX_STEP_COUNT = 3;
 
 /** For example `items[1].sku`. Of a longer path, only the end is kept. */
@@ -29,7 +30,9 @@ export function createContentMatch(
   { startOffset, endOffset }: SourceRange,
 ): ContentMatch {
   const field = formatPathEnd(path);
-  const matched = collapseWhitespace(clipText(text.slice(startOffset, endOffset), MAX_LENGTH));
+  const matched = collapseWhitespace(
+    clipText(text.slice(startOffset, endOffset), MAX_MATCHED_LENGTH),
+  );
   if (isSecretText(text) || path.some(token => typeof token === 'string' && isSecretName(token))) {
     const before = startOffset > 0 ? ELLIPSIS : '';
     return { field, before, matched, after: endOffset < text.length ? ELLIPSIS : '' };
@@ -41,6 +44,6 @@ export function createContentMatch(
       (clipOffset > 0 ? ELLIPSIS : '') + text.slice(clipOffset, startOffset),
     ),
     matched,
-    after: collapseWhitespace(clipText(text.slice(endOffset), MAX_LENGTH)),
+    after: collapseWhitespace(clipText(text.slice(endOffset), MAX_LENGTH_AFTER)),
   };
 }

@@ -26,5 +26,5 @@ export type FieldCondition = { patterns: FieldPattern[]; term: SearchTerm | null
 /** A payload matches when one of its values contains `term` or satisfies `condition`. */
 export type SearchQuery = { term: SearchTerm | null; condition: FieldCondition | null };
 
-/** The first matching value as one short line. `field` is empty for the root and in invalid JSON. */
+/** The first matching value in short, without line breaks. `field` is empty for the root and in invalid JSON. */
 export type ContentMatch = { field: string; before: string; matched: string; after: string };

@@ -40,6 +40,7 @@ export const PayloadListItem = memo(function PayloadListItem({
   const status = getStatusAppearance(useAppSelector(selectStatusFinder)(payload));
   const content = { ...contentProps, summary };
   const accessibilityLabel = describePayloadRow(content, status.label);
+  const rowStyle = [styles.row, isFirst && styles.firstRow];
   const children = (
     <>
       <Icon name={status.icon} size={20} color={TONES[status.tone].foreground} />
@@ -61,7 +62,7 @@ export const PayloadListItem = memo(function PayloadListItem({
               onPress={() => onOpenMenu(payload)}
             />
           }
-          style={[styles.row, styles.beforeMenu]}
+          style={[rowStyle, styles.beforeMenu]}
         >
           {children}
         </Row>
@@ -70,7 +71,7 @@ export const PayloadListItem = memo(function PayloadListItem({
           accessibilityLabel={accessibilityLabel}
           isChecked={isChecked}
           onPress={() => onToggle(payload.id)}
-          style={styles.row}
+          style={rowStyle}
         >
           {children}
         </CheckboxRow>
@@ -80,6 +81,8 @@ export const PayloadListItem = memo(function PayloadListItem({
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 10, paddingHorizontal: spacing.md },
+  row: { gap: 10, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  // Offsets the card's top border: FlashList ignores a height that is 1 point off its estimate.
+  firstRow: { paddingTop: 9 },
   beforeMenu: { paddingRight: 0 },
 });

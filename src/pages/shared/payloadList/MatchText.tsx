@@ -1,38 +1,34 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text } from '../../../Components/primitives/Text';
 import type { ContentMatch } from '../../../engine/search/types';
 import { createStylesHook } from '../../../theme/createStylesHook';
-import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
 
 /** For screen readers. */
 export function describeMatch({ field, before, matched, after }: ContentMatch): string {
   return `Matches ${field === '' ? '' : `${field}: `}${before}${matched}${after}`;
 }
 
-/** One line: the field, and its value with the matching part marked. */
+/** The field, and its value with the matching part marked. It wraps, so that this part shows. */
 export function MatchText({ match }: { match: ContentMatch }): ReactElement {
   const styles = useStyles();
+  const { isNarrow, hasLargeText } = useLayout();
   return (
-    <View style={styles.line}>
+    <Text variant="caption" numberOfLines={isNarrow || hasLargeText ? 3 : 2}>
       {match.field !== '' && (
-        <Text variant="caption" color="textSecondary" truncate="middle" style={styles.field}>
-          {`${match.field}:`}
+        <Text variant="caption" color="textSecondary">
+          {`${match.field}: `}
         </Text>
       )}
-      <Text variant="caption" truncate="tail">
-        {match.before}
-        <Text variant="captionStrong" color="accent" style={styles.matched}>
-          {match.matched}
-        </Text>
-        {match.after}
+      {match.before}
+      <Text variant="captionStrong" color="accent" style={styles.matched}>
+        {match.matched}
       </Text>
-    </View>
+      {match.after}
+    </Text>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  line: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: spacing.xs },
-  field: { flexShrink: 0, maxWidth: '50%' },
   matched: { backgroundColor: colors.accentSurface },
 }));

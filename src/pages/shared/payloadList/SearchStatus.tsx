@@ -111,6 +111,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.xs,
   },
-  text: { flex: 1, gap: spacing.xs },
+  text: { flex: 1, gap: spacing.xs, paddingVertical: spacing.xs },
   banner: { marginVertical: spacing.sm },
 });
