@@ -3,12 +3,12 @@ import { findDescriptions, type LoadedSide } from '../engine/api/loadSide';
 import type { SchemaDocument } from '../engine/schema/document/createSchemaDocument';
 import { listUncheckedFormats } from '../engine/schema/formats/listUncheckedFormats';
 import { listDeclaredNames } from '../engine/schema/query/keywordValues';
+import { isPlainWord } from '../engine/text/isPlainWord';
 import { maskResult } from '../formats/report/maskPayloadText';
 import { type MarkdownBlock, parseMarkdownBlocks } from '../formats/report/parseMarkdownBlocks';
 import { REPORT_FORMATTERS } from '../formats/report/reportFormatters';
 import type { ReportFormat, ResultChunk } from '../formats/report/types';
 import type { Content } from '../models/content';
-import { isPlainWord } from '../models/isPlainWord';
 import { decodeUtf8 } from '../models/utf8';
 import { defineSchemaTask } from './defineSchemaTask';
 

@@ -14,6 +14,7 @@ import { createList } from '../../bench/corpora/createRandom';
 import { createLargePayloadCorpus } from '../../bench/corpora/orders';
 import { createReferenceChain } from '../support/createReferenceChain';
 import { surveyFields } from '../support/surveyFields';
+import { findMinimalExample } from '../support/findMinimalExample';
 import { describeChainedApiDiff } from './describeChainedApiDiff';
 
 const DEPTH = MAX_NESTING_DEPTH;
@@ -97,6 +98,11 @@ export const LIMIT_CASES: SuiteCase[] = [
     getParseMessage(`${largeText.slice(0, -1)},${nestArrays(DEPTH)}]`),
   ),
   createCase('250,000 members', 'An object has more', () => getParseMessage(wideText)),
+
+  createCase('minimal example at the deepest nesting', '"text"', () => {
+    const result = findMinimalExample(createReplayer(deepPair), nestArrays(DEPTH - 1, '"a"'));
+    return result.example.text.replace(/[\s[\]]/g, '');
+  }),
 
   createReplayCase('1e999999999', 'must be a multiple', '{"multipleOf":3}', '1e999999999'),
   createReplayCase('100,000 digits', 'valid', '{"multipleOf":77}', longNumber),

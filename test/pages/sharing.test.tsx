@@ -42,7 +42,7 @@ describe('a minimal example', () => {
 
     expect(await screen.findByText('No original value remains')).toBeOnTheScreen();
     expect(screen.getByText('Replayed: Regression, same cause')).toBeOnTheScreen();
-    expect(screen.getByText('Keeps 2 of 3 values')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 3 values removed')).toBeOnTheScreen();
   });
 
   test('lists and highlights an original that had to stay', async () => {

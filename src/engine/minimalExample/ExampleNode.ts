@@ -84,9 +84,14 @@ export class ExampleNode {
       : children.find(child => child.key === token);
   }
 
-  /** Makes the removal of children final, so that later trials do not skip them again. */
-  dropRemovedChildren(): void {
-    this.children = this.listChildren();
+  /** Makes the removals below it final, so that later trials need not skip those values again. */
+  dropRemovedValues(): void {
+    if (this.children !== null) {
+      this.children = this.listChildren();
+      for (const child of this.children) {
+        child.dropRemovedValues();
+      }
+    }
   }
 
   setEdit(edit: NodeEdit): void {

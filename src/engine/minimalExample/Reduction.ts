@@ -40,9 +40,7 @@ export class Reduction {
     const { value, size } = this.root.buildValue();
     this.spendSteps(STEPS_PER_TRIAL + size);
     const isKept = this.keepsFailure(value);
-    if (isKept) {
-      new Set(nodes.map(node => node.parent)).forEach(parent => parent?.dropRemovedChildren());
-    } else {
+    if (!isKept) {
       nodes.forEach((node, index) => node.setEdit(previousEdits[index]));
     }
     yield { phaseIndex: this.phaseIndex, stepCount: this.stepCount };
@@ -55,24 +53,23 @@ export class Reduction {
     getEdit: EditGetter,
     maxFailureCount = Infinity,
   ): Reducing<ExampleNode[]> {
-    const unedited = new Set(nodes);
     const groups = nodes.length === 0 ? [] : [nodes];
+    const uneditedGroups: ExampleNode[][] = [];
     let failureCount = 0;
     for (let index = 0; index < groups.length; index++) {
       const group = groups[index];
-      if (!this.hasSteps() || failureCount >= maxFailureCount) {
-        break;
-      }
-      if (yield* this.tryEdits(group, getEdit)) {
-        group.forEach(node => unedited.delete(node));
+      const canTry = this.hasSteps() && failureCount < maxFailureCount;
+      if (canTry && (yield* this.tryEdits(group, getEdit))) {
         continue;
       }
       failureCount++;
-      if (group.length > 1) {
+      if (canTry && group.length > 1) {
         const middle = group.length >> 1;
         groups.push(group.slice(0, middle), group.slice(middle));
+      } else {
+        uneditedGroups.push(group);
       }
     }
-    return Array.from(unedited);
+    return uneditedGroups.flat();
   }
 }

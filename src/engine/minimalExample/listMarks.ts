@@ -4,6 +4,7 @@ import { stringifyJson } from '../json/values/stringifyJson';
 import { appendToken } from '../pointer/formatPointer';
 import { getAllowedValues } from '../schema/query/keywordValues';
 import { clipText } from '../text/clipText';
+import { isPlainWord } from '../text/isPlainWord';
 import type { ExampleNode } from './ExampleNode';
 import { isMappedValue } from './replaceValues';
 import type { SchemaLocation } from './SchemaLocation';
@@ -53,8 +54,12 @@ function findValueReason(node: ExampleNode, results: ReplacementResults): MarkRe
 
 function findNameReason(node: ExampleNode, results: ReplacementResults): MarkReason | null {
   const { parent, key, edit } = node;
-  if (parent === null || !node.hasUndeclaredName() || (edit.name ?? key) !== key) {
+  if (parent === null || typeof key === 'number' || (edit.name ?? key) !== key) {
     return null;
+  }
+  if (!node.hasUndeclaredName()) {
+    // A schema that was inferred from payloads declares the keys of their small maps.
+    return isPlainWord(key) ? null : 'listed';
   }
   if (results.untriedNames.has(node)) {
     return 'stepLimit';
@@ -85,7 +90,7 @@ function mergeMarks(pointer: string, marks: OriginalMark[]): OriginalMark {
   return { pointer, part: 'contents', reason, text: '', count };
 }
 
-/** Marks each scalar other than null, and each undeclared name, that equals the original's. */
+/** Marks each scalar other than null, and each undeclared or unusual name, that the original has. */
 export function listMarks(
   node: ExampleNode,
   results: ReplacementResults,

@@ -57,6 +57,7 @@ export function* removeOptionalValues(
   while (parents.length > 0 && reduction.hasSteps()) {
     const nodes = listOptionalNodes(parents, errorPaths);
     parents = yield* reduction.applyEdits(nodes, () => REMOVAL, MAX_FAILURES_PER_ROUND);
+    reduction.root.dropRemovedValues();
   }
 }
 

@@ -1,4 +1,4 @@
-import { isPlainWord } from '../../models/isPlainWord';
+import { isPlainWord } from '../../engine/text/isPlainWord';
 
 const ID_PLACEHOLDER = '{id}';
 const VERSION = /^v\d[\d.]*$/;

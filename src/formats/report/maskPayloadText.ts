@@ -4,7 +4,7 @@ import type { Cause } from '../../engine/causes/types';
 import type { JsonValue } from '../../engine/json/types';
 import { formatPointer } from '../../engine/pointer/formatPointer';
 import { parsePointer } from '../../engine/pointer/parsePointer';
-import { isPlainWord } from '../../models/isPlainWord';
+import { isPlainWord } from '../../engine/text/isPlainWord';
 import type { ReplayResultWithEvidence } from '../../models/replay';
 
 const MASK = '*';

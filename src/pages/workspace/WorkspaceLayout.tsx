@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { MenuItem } from '../../Components/dialogs/ActionMenu';
 import { Screen } from '../../Components/layout/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { selectPaneEntries, selectSection } from '../../store/state/navigationSlice';
@@ -13,7 +12,7 @@ import { ReportPage } from '../reports/ReportPage';
 import { useExportReport } from '../reports/useExportReport';
 import { SchemaEditorPage } from '../schemas/editor/SchemaEditorPage';
 import { DraftBanner } from '../shared/drafts/DraftBanner';
-import { SectionContext } from '../shared/frames/SectionContext';
+import { SectionContext, type ToolbarItem } from '../shared/frames/SectionContext';
 import { useShareCopy } from '../sharing/copy/useShareCopy';
 import { SnapshotListPage } from '../snapshots/SnapshotListPage';
 import { useCreateSnapshot } from '../snapshots/useCreateSnapshot';
@@ -46,10 +45,15 @@ export function WorkspaceLayout(): ReactElement {
 
   // The sidebar has no More, so it shows the first section behind it.
   const section = storedSection === 'more' && !isCompact ? 'patch' : storedSection;
-  const toolbarItems: MenuItem[] = [
+  const toolbarItems: ToolbarItem[] = [
     { label: 'Snapshot', icon: 'camera-outline', onPress: createSnapshot.start },
     { label: 'Save package', icon: 'package-variant-closed', onPress: savePackage.start },
-    { label: 'Share a copy', icon: 'share-variant-outline', onPress: shareCopy.start },
+    {
+      label: 'Share a copy',
+      icon: 'share-variant-outline',
+      isMenuOnly: true,
+      onPress: shareCopy.start,
+    },
     { label: 'Export report', icon: 'export-variant', onPress: exportReport.start },
   ];
   const banner = <DraftBanner section={section} />;

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getButton } from './controls';
-import { revealToolbarButton } from './navigation';
+import { runMenuAction } from './navigation';
 
 /** Starts in Evidence. */
 export async function openMinimalExample(page: Page): Promise<void> {
@@ -8,5 +8,5 @@ export async function openMinimalExample(page: Page): Promise<void> {
 }
 
 export async function openShareCopy(page: Page): Promise<void> {
-  await (await revealToolbarButton(page, 'Share a copy')).click();
+  await runMenuAction(page, 'Share a copy');
 }

@@ -216,6 +216,14 @@ describe('marks', () => {
     ]);
   });
 
+  test('a declared name that is no plain word is marked as listed', () => {
+    const inferred = { required: ['ada@acme.io'] };
+
+    expect(findMemberExample(inferred, { 'ada@acme.io': 71 }).marks).toEqual([
+      ['/a/ada@acme.io', 'name', 'listed'],
+    ]);
+  });
+
   test('a removed enum member is marked as listed', () => {
     expect(findExample({ enum: ['a', 'b'] }, { enum: ['a'] }, '"b"').marks).toEqual([
       ['', 'value', 'listed'],

@@ -8,6 +8,7 @@ import { capitalize } from '../../../engine/text/capitalize';
 import { useLayout } from '../../../theme/useLayout';
 import { useProject } from '../queries/workspaceHooks';
 import { ReplayButton } from './ReplayButton';
+import type { ToolbarItem } from './SectionContext';
 import { useGoBack } from './useGoBack';
 
 const MIN_WIDTH_FOR_TOOLBAR_LABELS = 1100;
@@ -41,18 +42,22 @@ export function SectionHeader({
   primaryButton,
   menuItems = [],
   toolbarItems,
-}: SectionHeaderProps & { toolbarItems: MenuItem[] }): ReactElement {
+}: SectionHeaderProps & { toolbarItems: ToolbarItem[] }): ReactElement {
   const closePage = useGoBack();
   const project = useProject();
   const { isCompact, isNarrow } = useLayout();
   const { width, fontScale } = useWindowDimensions();
   const lastButton = primaryButton || <ReplayButton />;
 
-  if (isCompact) {
-    const items = [...menuItems, ...toolbarItems].map((item, index) => ({
+  const buttonItems = toolbarItems.filter(item => !isCompact && !item.isMenuOnly);
+  const items = [...menuItems, ...toolbarItems.filter(item => !buttonItems.includes(item))].map(
+    (item, index) => ({
       ...item,
-      startsGroup: index > 0 && index === menuItems.length,
-    }));
+      startsGroup: item.startsGroup || (index > 0 && index === menuItems.length),
+    }),
+  );
+
+  if (isCompact) {
     return (
       <Header
         title={title}
@@ -72,7 +77,7 @@ export function SectionHeader({
       subtitle={subtitle && capitalize(subtitle)}
       buttons={
         <>
-          {toolbarItems.map(item => (
+          {buttonItems.map(item => (
             <Button
               key={item.label}
               {...item}
@@ -84,9 +89,7 @@ export function SectionHeader({
           {lastButton}
         </>
       }
-      iconButtons={
-        menuItems.length > 0 && <MenuButton label="More actions" title={title} items={menuItems} />
-      }
+      iconButtons={<MenuButton label="More actions" title={title} items={items} />}
     />
   );
 }

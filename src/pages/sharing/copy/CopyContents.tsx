@@ -20,7 +20,7 @@ export function CopyContents(): ReactElement {
         <ListRow
           icon="code-json"
           title="The baseline and the candidate"
-          subtitle="Whole, with their examples, defaults and listed values"
+          subtitle="Whole, with their examples and defaults. An inferred schema has names from payloads"
         />
         {acceptanceCount > 0 && (
           <ListRow icon="check" title={formatQuantity(acceptanceCount, 'accepted change')} />

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../Components/feedback/Banner';
 import { Row } from '../../../Components/layout/Row';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
-import { VerdictTag } from '../../../Components/verdicts/VerdictTag';
 import { formatQuantity } from '../../../models/formatCount';
-import { formatPointerLabel, formatRouteLabel } from '../../../models/labels';
+import { formatPointerLabel, formatRouteLabel, VERDICT_LABELS } from '../../../models/labels';
 import type { CopyExample, CopyExamples } from '../../../models/sharing';
 import { useAppDispatch } from '../../../store/hooks';
 import { pushDetail } from '../../../store/state/navigationSlice';
@@ -28,7 +28,7 @@ function ExampleRow({ example }: { example: CopyExample }): ReactElement {
       <View style={styles.texts}>
         <View style={styles.title}>
           <Text variant="bodyMedium">{fileName}</Text>
-          <VerdictTag verdict={verdict} />
+          <Tag label={VERDICT_LABELS[verdict]} />
         </View>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {`${formatPointerLabel(instancePointer)} ${message}${otherCauses}`}
@@ -77,7 +77,10 @@ export function CopyExampleList({
         />
       )}
       {examples.length === 0 && !hasGaps && (
-        <Notice title="No payload fails a schema." message="The copy has no payloads." />
+        <Notice
+          title="The copy has no payloads."
+          message="None is a regression, still failing or recovered."
+        />
       )}
       {uncheckedCount > 0 && (
         <Notice

@@ -96,5 +96,6 @@ export function ShareCopyPage(): ReactElement {
 
 const styles = StyleSheet.create({
   banner: { marginTop: spacing.md },
-  pending: { minHeight: 200 },
+  // The states fill their parent, which a scrolling page does not size.
+  pending: { minHeight: 280 },
 });

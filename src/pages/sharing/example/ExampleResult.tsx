@@ -6,7 +6,7 @@ import { Row } from '../../../Components/layout/Row';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { ErrorTitle } from '../../../Components/source/ErrorTitle';
 import { SourceExcerpt } from '../../../Components/source/SourceExcerpt';
-import { formatCount, formatQuantity } from '../../../models/formatCount';
+import { formatQuantity } from '../../../models/formatCount';
 import { EXAMPLE_FILE_NAME, type ShownExample } from '../../../models/sharing';
 import { useAppDispatch } from '../../../store/hooks';
 import { pushDetail } from '../../../store/state/navigationSlice';
@@ -38,11 +38,7 @@ export function ExampleResult({ example }: { example: ShownExample }): ReactElem
         <ListRow
           title={EXAMPLE_FILE_NAME}
           titleVariant="captionMedium"
-          subtitle={
-            isClipped
-              ? `The first ${formatCount(preview.lines.length)} lines are below. Open all ${formatQuantity(preview.lineCount, 'line')}`
-              : undefined
-          }
+          subtitle={isClipped ? `Open all ${formatQuantity(preview.lineCount, 'line')}` : undefined}
           hasChevron
           onPress={() =>
             dispatch(pushDetail({ kind: 'document', title: EXAMPLE_FILE_NAME, source: { text } }))

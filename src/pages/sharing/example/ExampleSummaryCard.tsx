@@ -11,12 +11,19 @@ import type { ShownExample } from '../../../models/sharing';
 import { spacing } from '../../../theme/metrics';
 import { describeMarks } from '../common/describeMarks';
 
+function describeRemovals({ valueCounts, isFullyReduced }: ShownExample): string {
+  const removedCount = valueCounts.original - valueCounts.example;
+  const text = `${formatCount(removedCount)} of ${formatQuantity(valueCounts.original, 'value')} removed`;
+  if (!isFullyReduced) {
+    return `${text} before the search reached its limit`;
+  }
+  return removedCount === 0 ? 'The failure needs the whole structure' : text;
+}
+
 export function ExampleSummaryCard({ example }: { example: ShownExample }): ReactElement {
-  const { marks, verdict, errors, route, sizesBytes, valueCounts, isFullyReduced } = example;
+  const { marks, verdict, errors, route, sizesBytes } = example;
   const { title, message, hasPayloadData } = describeMarks(marks);
   useAnnouncement(title);
-  const values = `${formatCount(valueCounts.example)} of ${formatQuantity(valueCounts.original, 'value')}`;
-  const sizes = `${formatBytes(sizesBytes.original)} before, ${formatBytes(sizesBytes.example)} now`;
   return (
     <Card>
       <View style={styles.heading}>
@@ -28,15 +35,15 @@ export function ExampleSummaryCard({ example }: { example: ShownExample }): Reac
         </Text>
       </View>
       <ListRow
-        icon="check-circle"
-        iconColor="stable"
+        icon="check"
+        iconColor="accent"
         title={`Replayed: ${VERDICT_LABELS[verdict]}, same ${errors.length === 1 ? 'cause' : 'causes'}`}
         subtitle={route === null ? undefined : formatRouteLabel(route)}
       />
       <ListRow
         icon="arrow-collapse-vertical"
-        title={`Keeps ${values}`}
-        subtitle={isFullyReduced ? sizes : `${sizes}. The search stopped at its limit.`}
+        title={`${formatBytes(sizesBytes.original)} before, ${formatBytes(sizesBytes.example)} now`}
+        subtitle={describeRemovals(example)}
       />
     </Card>
   );

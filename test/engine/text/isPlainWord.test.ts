@@ -1,4 +1,4 @@
-import { isPlainWord } from '../../src/models/isPlainWord';
+import { isPlainWord } from '../../../src/engine/text/isPlainWord';
 
 test.each([
   'total',
