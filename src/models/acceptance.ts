@@ -1,4 +1,4 @@
-import type { ChangeIdentity, DiffRow } from '../engine/diff/rows/types';
+import type { ChangeIdentity, DiffRow, FormattedDiff } from '../engine/diff/rows/types';
 import type { Severity } from '../engine/diff/types';
 import { clipText } from '../engine/text/clipText';
 import { FailureError } from './failure';
@@ -37,6 +37,23 @@ const MAX_FIELD_LENGTH = 500;
 /** False for a row that cannot be accepted, because it stands for something that fails closed. */
 export function isRowChecked({ failClosedSide, isUnchecked }: DiffRow): boolean {
   return failClosedSide === null && isUnchecked === undefined;
+}
+
+/** False when the outcome is `not_checked`, so that none of the rows can be accepted. */
+export function isDiffChecked({
+  outcome,
+  failClosedSides,
+  isCandidateEmpty,
+}: FormattedDiff): boolean {
+  return outcome.kind !== 'cannotCompare' && failClosedSides.length === 0 && !isCandidateEmpty;
+}
+
+/** The reason of an acceptance, lapsed or not. It is empty without one. */
+export function getStoredReason(state: ChangeState): string {
+  if (state.status === 'open') {
+    return '';
+  }
+  return state.status === 'accepted' ? state.reason : state.acceptance.reason;
 }
 
 export function summarizeAcceptedChange(row: DiffRow, severity: Severity): AcceptedChange {

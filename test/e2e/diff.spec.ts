@@ -16,6 +16,7 @@ test('a change opens the schema at its line', async ({ page }) => {
   await openSampleDiff(page);
   await openChange(page, 'exclusiveMinimum');
 
+  await getButton(page, 'Open in schema').click();
   await getButton(page, 'Open candidate').click();
 
   await expect(
@@ -91,6 +92,7 @@ test.describe('with 2,000 changes', () => {
     }).toPass({ intervals: [0] });
 
     await row.click();
+    await getButton(page, 'Open in schema').click();
     await getButton(page, 'Open candidate').click();
     await expect(page.getByRole('tab', { name: 'Candidate' })).toBeVisible();
     await openSection(page, 'Diff');

@@ -48,6 +48,7 @@ describe('the change', () => {
   ])('%s reveals it in the %s', async (buttonName, editorLabel, pointer) => {
     await renderChange(AMOUNT_PROJECT);
 
+    await pressControl('Open in schema');
     await pressControl(buttonName);
 
     expect(getRevealedPointer(editorLabel)).toBe(pointer);

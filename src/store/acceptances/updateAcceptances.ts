@@ -1,5 +1,4 @@
-import type { Database } from '../../database/createDatabase';
-import { buildTouchProject } from '../../database/projectRepository';
+import { buildMarkReplayStale, buildTouchProject } from '../../database/projectRepository';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
 import { listReplayResults } from '../../database/replayResultRepository';
 import { readLatestReplayRun } from '../../database/replayRunRepository';
@@ -13,20 +12,25 @@ import type { Acceptance, Review } from '../../models/acceptance';
 import { applyReview } from '../../models/acceptedFindings';
 import { getSchemaPairKey } from '../../models/schema';
 import type { SqlStatement } from '../../services/SqlDriver';
+import type { ThunkContext } from '../core/createThunkContext';
 import { runWrite } from '../core/runWrite';
 import type { ThunkApi } from '../core/types';
 
 /** A run of other schemas than the current ones keeps the outcome that it had. */
 async function buildOutcomeUpdate(
-  database: Database,
+  { clock, database }: ThunkContext,
   projectId: string,
   review: Review,
 ): Promise<SqlStatement[]> {
   // Rejects for a deleted project.
   const schemaPair = await readCurrentSchemaPairReference(database, projectId);
   const run = await readLatestReplayRun(database, projectId);
-  if (!run?.findings.accepted || getSchemaPairKey(run) !== getSchemaPairKey(schemaPair)) {
+  if (run === null || getSchemaPairKey(run) !== getSchemaPairKey(schemaPair)) {
     return [];
+  }
+  // The changes of a run from before database version 8 have no identity to match.
+  if (run.findings.accepted === undefined) {
+    return [buildMarkReplayStale(projectId, clock.getIsoTimestamp())];
   }
   const address = { projectId, runId: run.id };
   const changes = await listRatedChanges(database, address);
@@ -48,7 +52,7 @@ export function updateAcceptances(
     const review = { acceptances: Array.from(acceptancesByIdentity.values()), note };
     await database.runBatch([
       buildSetReview(projectId, review),
-      ...(await buildOutcomeUpdate(database, projectId, review)),
+      ...(await buildOutcomeUpdate(api.extra, projectId, review)),
       buildTouchProject(projectId, clock.getIsoTimestamp()),
     ]);
   });

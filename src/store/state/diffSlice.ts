@@ -6,7 +6,7 @@ import { isProjectStateReset } from './openProjectSlice';
 export type DiffView = 'changes' | 'operations';
 
 /** `affecting` selects the changes that affect a payload. */
-export type DiffFilter = 'all' | 'affecting' | Severity;
+export type DiffFilter = 'all' | 'affecting' | 'accepted' | 'lapsed' | Severity;
 
 type DiffState = {
   view: DiffView;

@@ -1,3 +1,4 @@
+import { ACCEPTANCE_SCENARIOS } from './acceptanceScenarios';
 import { API_DIFF_SCENARIOS } from './apiDiffScenarios';
 import { API_REPLAY_SCENARIOS } from './apiReplayScenarios';
 import { ASSIGNMENT_SCENARIOS } from './assignmentScenarios';
@@ -38,6 +39,7 @@ export const SCENARIOS: Scenario[] = [
   ...EDITOR_SCENARIOS,
   ...DIFF_SCENARIOS,
   ...API_DIFF_SCENARIOS,
+  ...ACCEPTANCE_SCENARIOS,
   ...REPLAY_SCENARIOS,
   ...API_REPLAY_SCENARIOS,
   ...HISTORY_SCENARIOS,

@@ -12,7 +12,7 @@ import { showDetail } from '../../../store/state/navigationSlice';
 import { selectPayloadSummary } from '../../../store/state/payloadSummariesSlice';
 import { spacing } from '../../../theme/metrics';
 import { TONES } from '../../../theme/tones';
-import { CheckboxRow } from '../../shared/payloadList/CheckboxRow';
+import { CheckboxRow } from '../../shared/selection/CheckboxRow';
 import { describePayloadRow, type PayloadRowContent, PayloadRowTexts } from './PayloadRowTexts';
 
 type PayloadListItemProps = Omit<PayloadRowContent, 'summary'> & {

@@ -15,11 +15,17 @@ function ListedChange({
   operationKey,
 }: ChangeProps & { operationKey?: string }): ReactElement {
   const dispatch = useAppDispatch();
-  const { changes } = useFilteredChanges(diff);
-  const listedChanges = useMemo(
-    () => (operationKey === undefined ? changes : listOperationChanges(diff, operationKey)),
-    [changes, diff, operationKey],
-  );
+  const { changes, filter } = useFilteredChanges(diff);
+  const listedChanges = useMemo(() => {
+    if (operationKey !== undefined) {
+      return listOperationChanges(diff, operationKey);
+    }
+    // Accepting or withdrawing can take a change out of the filter, and Next must still work.
+    const listed = new Set(changes);
+    const isKept =
+      change.state.status === 'accepted' || filter === 'accepted' || filter === 'lapsed';
+    return isKept ? diff.changes.filter(other => other === change || listed.has(other)) : changes;
+  }, [change, changes, diff, filter, operationKey]);
 
   function showChange(nextChange: Change): void {
     dispatch(

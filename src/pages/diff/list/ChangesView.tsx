@@ -1,5 +1,5 @@
-import { useCallback, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FilterChips } from '../../../Components/controls/FilterChips';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { Text } from '../../../Components/primitives/Text';
@@ -9,13 +9,15 @@ import { setDiffFilter } from '../../../store/state/diffSlice';
 import { selectFirstDetail, showDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { useDefaultDetail } from '../../shared/frames/useDefaultDetail';
+import { useSelection } from '../../shared/selection/useSelection';
+import { ChangeSelectionBar } from '../acceptance/ChangeSelectionBar';
 import { ChangeList } from '../shared/ChangeList';
 import { createChangeTarget, findChange } from '../shared/changeTargets';
 import type { Group } from '../shared/GroupedList';
-import type { Change } from '../shared/listChanges';
+import { type Change, isSelectable } from '../shared/listChanges';
 import { useFilteredChanges } from '../shared/useFilteredChanges';
 import type { ObservedDiff } from '../shared/useObservedDiff';
-import { DiffSearchField } from './DiffSearchField';
+import { ChangesToolbar } from './ChangesToolbar';
 import { NoMatchesState } from './NoMatchesState';
 import { useScrollRestoration } from './useScrollRestoration';
 
@@ -35,6 +37,11 @@ export function ChangesView({ diff, diffKey, header }: ChangesViewProps): ReactE
   const detail = useDefaultDetail(
     firstChange && { kind: 'change', target: createChangeTarget(firstChange) },
   );
+  const selectableIds = useMemo(
+    () => changes.filter(isSelectable).map(({ row }) => row.identity),
+    [changes],
+  );
+  const selection = useSelection(selectableIds);
   const selectedChange =
     detail && 'target' in detail && 'rowIndex' in detail.target
       ? findChange(changes, detail.target)
@@ -66,13 +73,14 @@ export function ChangesView({ diff, diffKey, header }: ChangesViewProps): ReactE
       {ROLE_NOTES[changes[0].row.role]}
     </Text>
   );
-  return (
+  const list = (
     <ChangeList
       scrollProps={scrollProps}
       diff={diff}
       rows={changes}
       selectedChange={selectedChange}
       revealedItem={isOpened ? selectedChange : undefined}
+      selection={selection}
       onOpen={showChange}
       header={
         <>
@@ -85,15 +93,22 @@ export function ChangesView({ diff, diffKey, header }: ChangesViewProps): ReactE
               onSelect={value => dispatch(setDiffFilter(value))}
             />
           )}
-          <DiffSearchField label="Search changes" rowCount={diff.changes.length} />
+          <ChangesToolbar changes={diff.changes} selection={selection} />
         </>
       }
       emptyState={emptyState}
       footer={roleNote || undefined}
     />
   );
+  return (
+    <>
+      <View style={styles.list}>{list}</View>
+      {selection.isActive && <ChangeSelectionBar changes={diff.changes} selection={selection} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   note: { marginTop: spacing.md, paddingHorizontal: spacing.xs },
 });

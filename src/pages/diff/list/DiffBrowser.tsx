@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '../../../Components/controls/SegmentedControl';
 import { DeferredMount } from '../../../Components/layout/DeferredMount';
 import type { FormattedDiff } from '../../../engine/diff/rows/types';
@@ -10,6 +11,9 @@ import {
   setDiffView,
 } from '../../../store/state/diffSlice';
 import { closeDetails } from '../../../store/state/navigationSlice';
+import { spacing } from '../../../theme/metrics';
+import { LapsedAcceptancesBanner } from '../acceptance/LapsedAcceptancesBanner';
+import { UnusedAcceptancesBanner } from '../acceptance/UnusedAcceptancesBanner';
 import { ImpactBanner } from '../shared/ImpactBanner';
 import { useObservedDiff } from '../shared/useObservedDiff';
 import { ChangesView } from './ChangesView';
@@ -55,6 +59,8 @@ export function DiffBrowser({ diff, diffKey }: DiffBrowserProps): ReactElement {
       {operations !== null && !showsOperations && (
         <OperationFaultBanner operations={operations} onShow={showFaults} />
       )}
+      {!showsOperations && <LapsedAcceptancesBanner changes={observedDiff.changes} />}
+      <UnusedAcceptancesBanner diff={diff} style={styles.banner} />
     </>
   );
   return (
@@ -67,3 +73,5 @@ export function DiffBrowser({ diff, diffKey }: DiffBrowserProps): ReactElement {
     </DeferredMount>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.sm } });

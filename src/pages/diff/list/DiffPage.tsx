@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { formatQuantity } from '../../../models/formatCount';
 import { getSchemaPairKey } from '../../../models/schema';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
+import { UnusedAcceptancesBanner } from '../acceptance/UnusedAcceptancesBanner';
 import { PendingDiffState } from '../shared/PendingDiffState';
 import { useDiff } from '../shared/useDiff';
 import { DiffBrowser } from './DiffBrowser';
@@ -20,7 +21,7 @@ export function DiffPage(): ReactElement {
   const { rows, operations, outcome } = diff.value;
   if (rows.length === 0 && !operations?.some(operation => operation.fault !== null)) {
     return (
-      <SectionFrame title="Diff">
+      <SectionFrame title="Diff" top={<UnusedAcceptancesBanner diff={diff.value} />}>
         <EmptyDiffState outcome={outcome} />
       </SectionFrame>
     );

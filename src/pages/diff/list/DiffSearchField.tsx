@@ -7,14 +7,18 @@ import { spacing } from '../../../theme/metrics';
 
 const MIN_SEARCHABLE_ROW_COUNT = 7;
 
-type DiffSearchFieldProps = { label: string; rowCount: number };
+type DiffSearchFieldProps = { label: string; rowCount: number; fallback?: ReactElement };
 
-/** A short list has no search, unless a search is in effect. */
-export function DiffSearchField({ label, rowCount }: DiffSearchFieldProps): ReactElement | null {
+/** A short list has no search, unless a search is in effect. It shows `fallback` instead. */
+export function DiffSearchField({
+  label,
+  rowCount,
+  fallback,
+}: DiffSearchFieldProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const searchText = useAppSelector(selectDiffSearchText);
   if (rowCount < MIN_SEARCHABLE_ROW_COUNT && searchText === '') {
-    return null;
+    return fallback ?? null;
   }
   return (
     <View style={styles.field}>

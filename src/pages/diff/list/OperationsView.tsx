@@ -20,6 +20,7 @@ const GROUP_TITLES: Record<OperationGroup, string> = {
   failsClosed: 'Failing closed',
   breaking: 'With breaking changes',
   review: 'With changes to review',
+  accepted: 'With accepted changes',
   safe: 'With safe changes only',
   unchanged: 'Unchanged',
 };

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OperationRow } from '../../../Components/operations/OperationRow';
 import { Tag } from '../../../Components/primitives/Tag';
-import { SEVERITY_APPEARANCE } from '../../../Components/verdicts/outcomeAppearance';
+import {
+  ACCEPTED_APPEARANCE,
+  SEVERITY_APPEARANCE,
+} from '../../../Components/verdicts/outcomeAppearance';
 import type { ComparedOperation } from '../../../engine/diff/rows/types';
 import { formatCount } from '../../../models/formatCount';
-import { SEVERITIES } from '../../../models/severities';
-import type { OperationSummary } from './listOperationSummaries';
+import { COUNTED_GROUPS, type OperationSummary } from './listOperationSummaries';
 
 const PRESENCE_LABELS: Record<ComparedOperation['presence'], string | undefined> = {
   both: undefined,
@@ -21,9 +23,9 @@ export function OperationSummaryRow({
   ...rowProps
 }: OperationSummaryRowProps): ReactElement {
   const subtitle = operation.fault?.reason ?? PRESENCE_LABELS[operation.presence];
-  const tags = SEVERITIES.filter(severity => counts[severity] > 0).map(severity => ({
-    label: `${formatCount(counts[severity])} ${severity}`,
-    tone: SEVERITY_APPEARANCE[severity].tone,
+  const tags = COUNTED_GROUPS.filter(group => counts[group] > 0).map(group => ({
+    label: `${formatCount(counts[group])} ${group}`,
+    tone: (group === 'accepted' ? ACCEPTED_APPEARANCE : SEVERITY_APPEARANCE[group]).tone,
   }));
   const labelParts = [operation.label, subtitle, ...tags.map(tag => tag.label)];
   return (

@@ -1,9 +1,9 @@
 import type { ComparedOperation } from '../../../engine/diff/rows/types';
 import type { Severity } from '../../../engine/diff/types';
-import { SEVERITIES } from '../../../models/severities';
 import type { ObservedDiff } from '../shared/useObservedDiff';
 
-type SeverityCounts = Record<Severity, number>;
+/** An accepted change counts as that, and not under its severity. */
+type SeverityCounts = Record<Severity | 'accepted', number>;
 
 /** `group` is the worst severity, unless the operation fails closed. */
 export type OperationSummary = {
@@ -12,7 +12,9 @@ export type OperationSummary = {
   group: OperationGroup;
 };
 
-const GROUPS = ['failsClosed', ...SEVERITIES, 'unchanged'] as const;
+export const COUNTED_GROUPS = ['breaking', 'review', 'accepted', 'safe'] as const;
+
+const GROUPS = ['failsClosed', ...COUNTED_GROUPS, 'unchanged'] as const;
 
 export type OperationGroup = (typeof GROUPS)[number];
 
@@ -20,13 +22,19 @@ function getGroup(operation: ComparedOperation, counts: SeverityCounts): Operati
   if (operation.fault !== null) {
     return 'failsClosed';
   }
-  return SEVERITIES.find(severity => counts[severity] > 0) ?? 'unchanged';
+  return COUNTED_GROUPS.find(group => counts[group] > 0) ?? 'unchanged';
 }
 
 /** By operation index. Thousands of changes can each reach hundreds of operations. */
-function countChanges({ changes, operations }: ObservedDiff, severity: Severity): Uint32Array {
+function countChanges(
+  { changes, operations }: ObservedDiff,
+  group: keyof SeverityCounts,
+): Uint32Array {
   const counts = new Uint32Array(operations?.length ?? 0);
-  for (const { row } of changes.filter(change => change.severity === severity)) {
+  const members = changes.filter(
+    ({ severity, state }) => (state.status === 'accepted' ? state.status : severity) === group,
+  );
+  for (const { row } of members) {
     row.operationIndexes.forEach(index => counts[index]++);
   }
   return counts;
@@ -37,11 +45,13 @@ export function listOperationSummaries(diff: ObservedDiff): OperationSummary[] {
   const operations = diff.operations ?? [];
   const breakingCounts = countChanges(diff, 'breaking');
   const reviewCounts = countChanges(diff, 'review');
+  const acceptedCounts = countChanges(diff, 'accepted');
   const safeCounts = countChanges(diff, 'safe');
   const summaries = operations.map((operation, index) => {
     const counts = {
       breaking: breakingCounts[index],
       review: reviewCounts[index],
+      accepted: acceptedCounts[index],
       safe: safeCounts[index],
     };
     return { operation, counts, group: getGroup(operation, counts) };

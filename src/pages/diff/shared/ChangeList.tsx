@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { Selection } from '../../shared/selection/useSelection';
 import { ChangeRow } from './ChangeRow';
 import { GroupedList, type GroupedListProps } from './GroupedList';
 import { CATEGORY_TITLES, type Change } from './listChanges';
@@ -7,6 +8,7 @@ import type { ObservedDiff } from './useObservedDiff';
 type ChangeListProps = Omit<GroupedListProps<Change>, 'getGroupTitle' | 'renderRow'> & {
   diff: ObservedDiff;
   selectedChange?: Change;
+  selection?: Selection;
   onOpen?(change: Change): void;
 };
 
@@ -17,6 +19,7 @@ function getCategoryTitle({ row }: Change): string {
 export function ChangeList({
   diff,
   selectedChange,
+  selection,
   onOpen,
   ...listProps
 }: ChangeListProps): ReactElement {
@@ -28,7 +31,11 @@ export function ChangeList({
           change={change}
           diff={diff}
           isSelected={change === selectedChange}
+          isChecked={
+            selection?.isActive ? selection.selectedIds.has(change.row.identity) : undefined
+          }
           onOpen={onOpen}
+          onToggle={selection?.toggleId}
         />
       )}
       {...listProps}

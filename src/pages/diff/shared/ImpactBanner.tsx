@@ -6,7 +6,7 @@ import { useLatestReplay } from '../../shared/queries/workspaceHooks';
 import { StaleBanner } from '../../shared/replay/StaleBanner';
 import { FailClosedBanner } from './FailClosedBanner';
 import { FirstReplayBanner } from './FirstReplayBanner';
-import type { ImpactState } from './useImpact';
+import type { ImpactState } from './selectImpact';
 
 type ImpactBannerProps = { failClosedSides: SchemaSide[]; impact: ImpactState };
 

@@ -12,7 +12,7 @@ import { type Change, countAffectedPayloads, concernsBodyValidation } from './li
 import { listPayloadGroups } from './listPayloadGroups';
 import type { ObservedDiff } from './useObservedDiff';
 
-type Note = { text: string; tone: Tone };
+export type Note = { text: string; tone: Tone };
 
 function formatOperations(row: DiffRow, operations: ComparedOperation[] | null): string {
   const { operationIndexes, field } = row;

@@ -1,6 +1,18 @@
 import { getOrInsert } from '../../../engine/collections';
-import type { DiffRow, RowCategory } from '../../../engine/diff/rows/types';
+import type {
+  DiffRow,
+  FormattedDiff,
+  IdentifiedRow,
+  RowCategory,
+} from '../../../engine/diff/rows/types';
 import type { Severity } from '../../../engine/diff/types';
+import {
+  type ChangeState,
+  isDiffChecked,
+  isRowChecked,
+  matchAcceptances,
+  type Review,
+} from '../../../models/acceptance';
 import {
   type DiffImpact,
   type EntryImpact,
@@ -11,10 +23,13 @@ import { SEVERITIES } from '../../../models/severities';
 
 /** A row with what the replay observed. `impact` is undefined when it concerns no payload. */
 export type Change = {
-  row: DiffRow;
+  row: IdentifiedRow;
   rowIndex: number;
   severity: Severity;
   impact: EntryImpact | undefined;
+  state: ChangeState;
+  /** True while it counts against the outcome, unless it fails closed. */
+  canAccept: boolean;
 };
 
 /** In display order, among groups whose first changes rank the same. */
@@ -37,6 +52,11 @@ export function countAffectedPayloads({ row, impact }: Change): number {
   return listExercisingPayloadIds(row, impact).length;
 }
 
+/** A selection can accept it, or withdraw its acceptance. */
+export function isSelectable({ canAccept, state }: Change): boolean {
+  return canAccept || state.status !== 'open';
+}
+
 function compareChanges(left: Change, right: Change): number {
   return (
     SEVERITIES.indexOf(left.severity) - SEVERITIES.indexOf(right.severity) ||
@@ -57,16 +77,22 @@ export function sortChanges(changes: Change[]): Change[] {
 
 /** `severityImpact` decides the severities. It is `impact`, unless the replay is stale. */
 export function listChanges(
-  rows: DiffRow[],
+  diff: FormattedDiff,
+  review: Review,
   impact: DiffImpact,
   severityImpact = impact,
 ): Change[] {
-  return sortChanges(
-    rows.map((row, rowIndex) => ({
-      row,
-      rowIndex,
-      severity: getRowSeverity(row, severityImpact[rowIndex]),
-      impact: impact[rowIndex],
-    })),
-  );
+  const states = matchAcceptances(diff.rows, review);
+  const isChecked = isDiffChecked(diff);
+  const changes = diff.rows.map((row, rowIndex): Change => {
+    const state = states[rowIndex];
+    const severity = getRowSeverity(row, severityImpact[rowIndex]);
+    // A change that is safe for readers can still cause regressions of outgoing payloads.
+    const needsDecision =
+      severity !== 'safe' || Boolean(severityImpact[rowIndex]?.brokenPayloadIds.length);
+    const canAccept =
+      isChecked && isRowChecked(row) && needsDecision && state.status !== 'accepted';
+    return { row, rowIndex, severity, impact: impact[rowIndex], state, canAccept };
+  });
+  return sortChanges(changes);
 }

@@ -4,7 +4,7 @@ import { formatQuantity } from '../../../models/formatCount';
 import type { ReplayResult } from '../../../models/replay';
 import type { Tone } from '../../../theme/tones';
 import type { Change } from './listChanges';
-import type { ImpactState } from './useImpact';
+import type { ImpactState } from './selectImpact';
 
 /** Payloads that a change concerns in the same way. */
 export type PayloadGroup = {

@@ -1,6 +1,9 @@
 import { useDeferredValue, useMemo } from 'react';
 import type { FilterChip } from '../../../Components/controls/FilterChips';
-import { SEVERITY_APPEARANCE } from '../../../Components/verdicts/outcomeAppearance';
+import {
+  ACCEPTED_APPEARANCE,
+  SEVERITY_APPEARANCE,
+} from '../../../Components/verdicts/outcomeAppearance';
 import { SEVERITIES } from '../../../models/severities';
 import { useAppSelector } from '../../../store/hooks';
 import {
@@ -27,14 +30,20 @@ const CHIPS: FilterChip<DiffFilter>[] = [
     const { label, tone } = SEVERITY_APPEARANCE[value];
     return { value, label, tone };
   }),
+  { value: 'accepted', label: ACCEPTED_APPEARANCE.label },
+  { value: 'lapsed', label: 'Lapsed' },
   { value: 'affecting', label: 'With impact' },
 ];
 
+/** A severity's filter leaves out the accepted changes, so that its count is the outcome's. */
 function matchesFilter(change: Change, filter: DiffFilter): boolean {
   if (filter === 'affecting') {
     return countAffectedPayloads(change) > 0 || Boolean(change.impact?.recoveredPayloadIds.length);
   }
-  return filter === 'all' || change.severity === filter;
+  const { status } = change.state;
+  return (
+    filter === 'all' || filter === status || (filter === change.severity && status !== 'accepted')
+  );
 }
 
 /** Offers only the filters that match a change. A chosen one that is not offered falls back to `all`. */

@@ -1,12 +1,13 @@
-import { useMemo } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
 import type { ComparedOperation, FormattedDiff } from '../../../engine/diff/rows/types';
 import { getDiffImpact } from '../../../models/diffImpact';
 import { areFormatsChecked } from '../../../models/schemaOptions';
+import type { RootState } from '../../../store/core/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUnaffectedResults } from '../../../store/replay/replaySelectors';
-import { useProject } from '../../shared/queries/workspaceHooks';
+import { selectLoadedWorkspace } from '../../../store/workspace/workspaceQuery';
 import { type Change, listChanges } from './listChanges';
-import { type ImpactState, useImpact } from './useImpact';
+import { type ImpactState, selectImpact } from './selectImpact';
 
 /** The diff as the pages show it. */
 export type ObservedDiff = {
@@ -17,24 +18,33 @@ export type ObservedDiff = {
   checksFormats: boolean;
 };
 
-export function useObservedDiff(diff: FormattedDiff): ObservedDiff {
-  const impact = useImpact(diff);
-  // A break that a payload has shown must not read Safe again because another payload was added.
-  const unaffectedResults = useAppSelector(selectUnaffectedResults);
-  const { schemaOptions } = useProject();
+function selectChecksFormats(state: RootState, diff: FormattedDiff): boolean {
+  const { schemaOptions } = selectLoadedWorkspace(state).project;
   // A description is always read with the full profile.
-  const checksFormats =
-    diff.operations === null ? areFormatsChecked(schemaOptions) : schemaOptions.checksFormats;
-  return useMemo(
-    () => ({
-      changes:
-        impact.status === 'ready'
-          ? listChanges(diff.rows, impact.value)
-          : listChanges(diff.rows, {}, getDiffImpact(unaffectedResults)),
-      operations: diff.operations,
-      impact,
-      checksFormats,
-    }),
-    [diff, impact, unaffectedResults, checksFormats],
-  );
+  return diff.operations === null ? areFormatsChecked(schemaOptions) : schemaOptions.checksFormats;
+}
+
+const selectObservedDiff = createSelector(
+  [
+    (_state: RootState, diff: FormattedDiff) => diff,
+    selectImpact,
+    // A break that a payload has shown must not read Safe again because another payload was added.
+    (state: RootState) => selectUnaffectedResults(state),
+    (state: RootState) => selectLoadedWorkspace(state).review,
+    selectChecksFormats,
+  ],
+  (diff, impact, unaffectedResults, review, checksFormats): ObservedDiff => ({
+    changes:
+      impact.status === 'ready'
+        ? listChanges(diff, review, impact.value)
+        : listChanges(diff, review, {}, getDiffImpact(unaffectedResults)),
+    operations: diff.operations,
+    impact,
+    checksFormats,
+  }),
+);
+
+/** Every caller shares one computation. */
+export function useObservedDiff(diff: FormattedDiff): ObservedDiff {
+  return useAppSelector(state => selectObservedDiff(state, diff));
 }

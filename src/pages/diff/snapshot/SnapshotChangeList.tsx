@@ -7,6 +7,7 @@ import type { FormattedDiff } from '../../../engine/diff/rows/types';
 import type { DiffOutcome } from '../../../engine/diff/types';
 import type { Sides } from '../../../engine/schema/comparison/sides';
 import type { SchemaSide } from '../../../engine/schema/types';
+import { EMPTY_REVIEW } from '../../../models/acceptance';
 import { spacing } from '../../../theme/metrics';
 import { OperationFaultBanner } from '../list/OperationFaultBanner';
 import { ChangeList } from '../shared/ChangeList';
@@ -31,12 +32,12 @@ export function SnapshotChangeList({ diff, side }: SnapshotChangeListProps): Rea
   };
   const unobservedDiff = useMemo(
     (): ObservedDiff => ({
-      changes: listChanges(rows, {}),
+      changes: listChanges(diff, EMPTY_REVIEW, {}),
       operations,
       impact: { status: 'needsReplay' },
       checksFormats: true,
     }),
-    [rows, operations],
+    [diff, operations],
   );
 
   if (outcome.kind === 'cannotCompare') {

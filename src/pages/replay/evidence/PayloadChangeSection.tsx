@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SeverityTag } from '../../../Components/changes/SeverityTag';
+import { ChangeTag } from '../../../Components/changes/ChangeTag';
 import { formatWrappablePointer } from '../../../Components/formatters/formatLongPointer';
 import { Card } from '../../../Components/layout/Card';
 import { Row } from '../../../Components/layout/Row';
@@ -9,18 +9,21 @@ import { Text } from '../../../Components/primitives/Text';
 import { concernsOnlySenders, listAffectingIndexes } from '../../../models/diffImpact';
 import { formatCount } from '../../../models/formatCount';
 import type { IndexedChange } from '../../../models/replay';
+import { SEVERITIES } from '../../../models/severities';
 import { useAppDispatch } from '../../../store/hooks';
 import { selectedChangesQuery } from '../../../store/replay/runQueries';
 import { pushDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { useQuery } from '../../shared/queries/useQuery';
-import { useProject } from '../../shared/queries/workspaceHooks';
+import { useLatestReplay, useProject } from '../../shared/queries/workspaceHooks';
 import { QueryErrorBanner } from './QueryErrorBanner';
 import type { ReplayedPayload } from './useReplayedPayload';
 
 const MAX_LISTED_CHANGES = 5;
 
-function ChangeRow({ change }: { change: IndexedChange }): ReactElement {
+type ChangeRowProps = { change: IndexedChange; isAccepted: boolean };
+
+function ChangeRow({ change, isAccepted }: ChangeRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const { replayStale } = useProject();
   const { entryIndex: rowIndex, field, message, severity, keyword, key } = change;
@@ -33,7 +36,7 @@ function ChangeRow({ change }: { change: IndexedChange }): ReactElement {
       <View style={styles.texts}>
         <Text variant="code">{formatWrappablePointer(field)}</Text>
         <View style={styles.summary}>
-          <SeverityTag severity={severity} />
+          <ChangeTag severity={severity} isAccepted={isAccepted} />
           <Text variant="caption" color="textSecondary" style={styles.message}>
             {message}
           </Text>
@@ -55,11 +58,33 @@ export function PayloadChangeSection({ payload }: { payload: ReplayedPayload }):
     change =>
       !concernsOnlySenders(change) || payload.result.entryIndexes.includes(change.entryIndex),
   );
-  const changes = (['breaking', 'review'] as const).flatMap(severity =>
-    affectingChanges.filter(change => change.severity === severity),
+  const acceptedIndexes = new Set(useLatestReplay()?.run.findings.accepted?.entryIndexes);
+  const isAccepted = ({ entryIndex }: IndexedChange): boolean => acceptedIndexes.has(entryIndex);
+  // A regression of an outgoing payload is accepted through the safe changes that cause it.
+  const causesRegression = ({ entryIndex }: IndexedChange): boolean =>
+    payload.result.verdict === 'regression' && payload.result.entryIndexes.includes(entryIndex);
+  const changesBySeverity = SEVERITIES.flatMap(severity =>
+    affectingChanges.filter(
+      change => change.severity === severity && (severity !== 'safe' || causesRegression(change)),
+    ),
+  );
+  const changes = changesBySeverity
+    .filter(change => !isAccepted(change))
+    .concat(changesBySeverity.filter(isAccepted));
+  const { verdict, isAttributed } = payload.result;
+  const note = verdict === 'regression' && !isAttributed && acceptedIndexes.size > 0 && (
+    <Text variant="caption" color="textSecondary" style={styles.note}>
+      No listed change is known to explain all of this regression, so accepting changes does not
+      cover it.
+    </Text>
   );
   if (changes.length === 0) {
-    return <QueryErrorBanner title="Its changes could not be loaded." query={query} />;
+    return (
+      <>
+        <QueryErrorBanner title="Its changes could not be loaded." query={query} />
+        {note}
+      </>
+    );
   }
   const title =
     changes.length > MAX_LISTED_CHANGES
@@ -70,9 +95,10 @@ export function PayloadChangeSection({ payload }: { payload: ReplayedPayload }):
       <SectionHeading title={title} />
       <Card>
         {changes.slice(0, MAX_LISTED_CHANGES).map(change => (
-          <ChangeRow key={change.entryIndex} change={change} />
+          <ChangeRow key={change.entryIndex} change={change} isAccepted={isAccepted(change)} />
         ))}
       </Card>
+      {note}
     </>
   );
 }
@@ -80,5 +106,6 @@ export function PayloadChangeSection({ payload }: { payload: ReplayedPayload }):
 const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xs },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  note: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
   message: { flexShrink: 1 },
 });

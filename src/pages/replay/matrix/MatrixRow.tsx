@@ -12,8 +12,8 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { showDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { DraftDot } from '../../shared/drafts/DraftDot';
-import { CheckboxRow } from '../../shared/payloadList/CheckboxRow';
 import { describeMatch } from '../../shared/payloadList/MatchText';
+import { CheckboxRow } from '../../shared/selection/CheckboxRow';
 import { MatrixCells } from './MatrixCells';
 import type { MatrixLayout } from './matrixLayout';
 

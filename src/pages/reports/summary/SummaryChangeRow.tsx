@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SeverityTag } from '../../../Components/changes/SeverityTag';
+import { ChangeTag } from '../../../Components/changes/ChangeTag';
 import { Row } from '../../../Components/layout/Row';
-import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import type { SummaryChange } from '../../../formats/report/summary/createReviewSummary';
 import { spacing } from '../../../theme/metrics';
@@ -14,11 +13,7 @@ export function SummaryChangeRow({ change }: { change: SummaryChange }): ReactEl
       <View accessible style={styles.texts}>
         <View style={styles.heading}>
           <Text variant="code">{field}</Text>
-          {state.status === 'accepted' ? (
-            <Tag label="Accepted" icon="check" />
-          ) : (
-            <SeverityTag severity={severity} />
-          )}
+          <ChangeTag severity={severity} isAccepted={state.status === 'accepted'} />
         </View>
         <Text variant="caption" color="textSecondary">
           {[message, operationLabel, ...counts].filter(Boolean).join(' · ')}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LinkButton } from '../../../Components/controls/LinkButton';
 import { SearchField } from '../../../Components/controls/SearchField';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
@@ -10,6 +9,7 @@ import {
 } from '../../../store/state/searchSlice';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
+import { SelectButton } from '../selection/SelectButton';
 import type { PayloadSelection } from './usePayloadSelection';
 
 const SEARCH_LABELS: Record<SearchedList, string> = {
@@ -34,12 +34,7 @@ export function SearchToolbar({ list, selection }: SearchToolbarProps): ReactEle
           onChangeText={text => dispatch(setSearchText({ list, text }))}
         />
       </View>
-      <LinkButton
-        size="regular"
-        label={selection.isActive ? 'Done' : 'Select'}
-        onPress={selection.isActive ? selection.endSelection : selection.startSelection}
-        style={styles.selectButton}
-      />
+      <SelectButton selection={selection} />
     </View>
   );
 }
@@ -47,5 +42,4 @@ export function SearchToolbar({ list, selection }: SearchToolbarProps): ReactEle
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', gap: spacing.md },
   search: { flex: 1 },
-  selectButton: { minWidth: 48, justifyContent: 'center' },
 });

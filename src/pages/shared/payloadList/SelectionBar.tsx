@@ -1,19 +1,17 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { ButtonRow } from '../../../Components/controls/ButtonRow';
-import { LinkButton } from '../../../Components/controls/LinkButton';
 import { showToast } from '../../../Components/feedback/Toast';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
-import { Text } from '../../../Components/primitives/Text';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { isValidJson } from '../../../models/payload';
 import { useAppDispatch } from '../../../store/hooks';
 import { showPatchTargets } from '../../../store/patches/showPatchTargets';
-import { spacing } from '../../../theme/metrics';
 import { useAssignPayloads } from '../assignment/useAssignPayloads';
 import { useIsApiProject } from '../queries/useIsApiProject';
+import { SelectionSummary } from '../selection/SelectionSummary';
 import { DeletePayloadsDialog } from './DeletePayloadsDialog';
 import { useExportPayloads } from './useExportPayloads';
 import type { PayloadSelection } from './usePayloadSelection';
@@ -28,16 +26,6 @@ type SelectionBarProps = {
   /** In Replay, the selected payloads whose text is no longer the one that the row describes. */
   editedCount?: number;
 };
-
-function describeSelection({ selection, editedCount = 0 }: SelectionBarProps): string {
-  const { selectedPayloads, hiddenCount } = selection;
-  const parts = [
-    `${formatCount(selectedPayloads.length)} selected`,
-    hiddenCount > 0 && `${formatCount(hiddenCount)} not shown`,
-    editedCount > 0 && `${formatCount(editedCount)} edited since the replay`,
-  ];
-  return parts.filter(Boolean).join(' · ');
-}
 
 function listDeletionNotices(props: SelectionBarProps): string[] {
   const { selection, isFiltered, editedCount = 0 } = props;
@@ -54,7 +42,7 @@ function listDeletionNotices(props: SelectionBarProps): string[] {
 
 /** What can be done with the selected payloads, in Corpus and in Replay. */
 export function SelectionBar(props: SelectionBarProps): ReactElement {
-  const { selection } = props;
+  const { selection, editedCount = 0 } = props;
   const { selectedPayloads } = selection;
   const dispatch = useAppDispatch();
   const isApi = useIsApiProject() === true;
@@ -78,16 +66,12 @@ export function SelectionBar(props: SelectionBarProps): ReactElement {
   const bar = (
     <BottomActionBar>
       <View>
-        <View style={styles.summary}>
-          <Text aria-live="polite" variant="captionMedium" hasTabularFigures style={styles.count}>
-            {describeSelection(props)}
-          </Text>
-          <LinkButton
-            label={selection.isAllSelected ? 'Deselect all' : 'Select all'}
-            isDisabled={!selection.canToggleAll}
-            onPress={selection.toggleAll}
-          />
-        </View>
+        <SelectionSummary
+          selection={selection}
+          selectedCount={selectedPayloads.length}
+          hiddenCount={selection.hiddenCount}
+          note={editedCount > 0 ? `${formatCount(editedCount)} edited since the replay` : undefined}
+        />
         <ButtonRow minButtonWidth={isApi ? MIN_WIDTH_OF_FOUR_BUTTONS : MIN_WIDTH_OF_THREE_BUTTONS}>
           {isApi && (
             <Button
@@ -138,14 +122,3 @@ export function SelectionBar(props: SelectionBarProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    marginTop: -spacing.sm,
-    paddingHorizontal: spacing.xs,
-  },
-  count: { flex: 1 },
-});

@@ -3,6 +3,8 @@ import { isResultCurrent, type Payload } from '../../../models/payload';
 import { haveSameKeywordSettings } from '../../../models/schemaOptions';
 import type { Workspace } from '../../../models/workspace';
 
+const EARLIER_VERSION_TEXT = 'An earlier version of Schemaproof ran the last replay.';
+
 /** Names the inputs that differ from those of the latest replay. Null when it is not stale. */
 export function describeStaleness(
   workspace: Omit<Workspace, 'review' | 'snapshotCount'>,
@@ -13,7 +15,7 @@ export function describeStaleness(
   }
   const { run, results } = replay;
   if (run.findings.predatesRoles) {
-    return 'An earlier version of Schemaproof ran the last replay.';
+    return EARLIER_VERSION_TEXT;
   }
   const resultsById = new Map(results.map(result => [result.payloadId, result]));
   const isReplayed = (payload: Payload): boolean =>
@@ -28,5 +30,8 @@ export function describeStaleness(
   const inputNames = Object.entries(hasChanged).flatMap(([name, isChanged]) =>
     isChanged ? [name] : [],
   );
+  if (inputNames.length === 0 && run.findings.accepted === undefined) {
+    return EARLIER_VERSION_TEXT;
+  }
   return `The ${inputNames.length > 0 ? joinWithAnd(inputNames) : 'project'} changed since the last replay.`;
 }

@@ -76,30 +76,25 @@ test('acceptances survive an edit elsewhere, and cover none of its changes', () 
 });
 
 test('two candidates that break different payloads never have the same acceptances', () => {
-  // Loosening a branch is no change while another branch of the baseline accepts the same values.
-  const pairsWithoutUnion = pairs.filter(pair => !/anyOf|oneOf/.test(pair.baselineText));
+  // With unions or references, an edit that is no change can alter which values a change reaches.
+  const treePairs = pairs.filter(pair => !/anyOf|oneOf|\$ref/.test(pair.baselineText));
   fc.assert(
-    fc.property(
-      pairsWithoutUnion,
-      createEditArbitrary('2020-12'),
-      instances,
-      (pair, edit, payloads) => {
-        const nextCandidate = applyEdit(JSON.parse(pair.candidateText), edit);
-        const listRegressions = candidate => {
-          const replayer = createReplayer(createPair(pair.baselineText, candidate));
-          return payloads.map(value => replayer.replayInstance(value, {}).verdict === 'regression');
-        };
-        fc.pre(
-          String(listRegressions(nextCandidate)) !== String(listRegressions(pair.candidateText)),
-        );
-        const listFingerprints = candidate =>
-          listRows(pair.baselineText, candidate)
-            .map(row => `${row.identity} ${row.fingerprint}`)
-            .sort();
+    fc.property(treePairs, createEditArbitrary('2020-12'), instances, (pair, edit, payloads) => {
+      const nextCandidate = applyEdit(JSON.parse(pair.candidateText), edit);
+      const listRegressions = candidate => {
+        const replayer = createReplayer(createPair(pair.baselineText, candidate));
+        return payloads.map(value => replayer.replayInstance(value, {}).verdict === 'regression');
+      };
+      fc.pre(
+        String(listRegressions(nextCandidate)) !== String(listRegressions(pair.candidateText)),
+      );
+      const listFingerprints = candidate =>
+        listRows(pair.baselineText, candidate)
+          .map(row => `${row.identity} ${row.fingerprint}`)
+          .sort();
 
-        expect(listFingerprints(nextCandidate)).not.toEqual(listFingerprints(pair.candidateText));
-      },
-    ),
+      expect(listFingerprints(nextCandidate)).not.toEqual(listFingerprints(pair.candidateText));
+    }),
     getPropertyParameters(40),
   );
 });

@@ -13,7 +13,7 @@ type CheckboxRowProps = {
   children: ReactNode;
 };
 
-/** A row of payloads or results during a selection. */
+/** A row of a list during a selection. */
 export function CheckboxRow(props: CheckboxRowProps): ReactElement {
   const { isChecked } = props;
   return (

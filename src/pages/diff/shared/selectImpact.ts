@@ -1,21 +1,23 @@
-import { useMemo } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
 import type { FormattedDiff } from '../../../engine/diff/rows/types';
 import { type DiffImpact, getDiffImpact } from '../../../models/diffImpact';
 import type { ReplayResult } from '../../../models/replay';
-import { useAppSelector } from '../../../store/hooks';
+import type { RootState } from '../../../store/core/types';
 import { selectCurrentReplay } from '../../../store/replay/replaySelectors';
-import { usePayloadCount } from '../../shared/queries/workspaceHooks';
+import { selectLoadedWorkspace } from '../../../store/workspace/workspaceQuery';
 
 export type ImpactState =
   | { status: 'ready'; value: DiffImpact; resultsById: Map<string, ReplayResult> }
   | { status: 'failsClosed' | 'noPayloads' | 'needsReplay' };
 
 /** The payloads that each row of `diff` concerns, or the reason why that is unknown. */
-export function useImpact(diff: FormattedDiff): ImpactState {
-  const hasPayloads = usePayloadCount() > 0;
-  const failsClosed = diff.failClosedSides.length > 0;
-  const results = useAppSelector(state => selectCurrentReplay(state)?.results);
-  return useMemo(() => {
+export const selectImpact = createSelector(
+  [
+    (_state: RootState, diff: FormattedDiff) => diff.failClosedSides.length > 0,
+    (state: RootState) => selectLoadedWorkspace(state).payloads.length > 0,
+    (state: RootState) => selectCurrentReplay(state)?.results,
+  ],
+  (failsClosed, hasPayloads, results): ImpactState => {
     if (failsClosed) {
       return { status: 'failsClosed' };
     }
@@ -27,5 +29,5 @@ export function useImpact(diff: FormattedDiff): ImpactState {
     }
     const resultsById = new Map(results.map(result => [result.payloadId, result]));
     return { status: 'ready', value: getDiffImpact(results), resultsById };
-  }, [failsClosed, hasPayloads, results]);
-}
+  },
+);
