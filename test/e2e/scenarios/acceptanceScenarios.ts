@@ -44,6 +44,7 @@ export const ACCEPTANCE_SCENARIOS: Scenario[] = [
       await reportState('change-accepted-withdraw', { text: 'Withdraw the acceptance?' });
       await getDialogButton(page, 'Cancel').click();
       await closeChange(page);
+      await page.getByRole('searchbox').fill('');
       await reportState('diff-accepted-one');
       await openSection(page, 'Replay');
       await reportState('replay-accepted-some', { text: 'Already accepted' });

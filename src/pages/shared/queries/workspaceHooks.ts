@@ -42,10 +42,6 @@ export function useLatestReplay(): LatestReplay | null {
   return useWorkspaceValue(workspace => workspace.replay);
 }
 
-export function useReview(): Review {
-  return useWorkspaceValue(workspace => workspace.review);
-}
-
 export function useSnapshotCount(): number {
   return useWorkspaceValue(workspace => workspace.snapshotCount);
 }
