@@ -238,6 +238,15 @@ describe('Replay', () => {
     expect(screen.queryByText('Compatible')).toBeNull();
   });
 
+  test('leads to the summary once nothing is left to decide', async () => {
+    await renderAccepted(['amount', 'sku']);
+    await pressControl(/^Replay/, 'tab');
+
+    await pressControl('Open the summary');
+
+    expect(await screen.findByRole('heading', { name: 'Reports' })).toBeOnTheScreen();
+  });
+
   test('marks the regressions and the causes that are accepted', async () => {
     await renderAccepted(['amount']);
 

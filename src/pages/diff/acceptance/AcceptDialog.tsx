@@ -29,7 +29,7 @@ function getDialogTexts(changes: Change[]): DialogTexts {
   if (changes.length > 1) {
     return {
       title: `Accept ${formatQuantity(changes.length, 'change')}?`,
-      message: `${describeSeverities(changes)}. They and the regressions that they cause stop counting against the outcome. Verdicts stay as they are.`,
+      message: `${describeSeverities(changes)}.\n\nThe outcome stops counting them and the regressions that they cause. Verdicts stay as they are.`,
       submitLabel: 'Accept',
     };
   }
@@ -40,7 +40,7 @@ function getDialogTexts(changes: Change[]): DialogTexts {
   }
   return {
     title: 'Accept this change?',
-    message: `${subject} It and the regressions that it causes stop counting against the outcome. Verdicts stay as they are.`,
+    message: `${subject}\n\nThe outcome stops counting it and the regressions that it causes. Verdicts stay as they are.`,
     submitLabel: 'Accept',
   };
 }

@@ -37,7 +37,7 @@ export function ChangesToolbar({ changes, selection }: ChangesToolbarProps): Rea
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  search: { flex: 1 },
+  toolbar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  search: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   summary: { paddingHorizontal: spacing.xs },
 });

@@ -4,7 +4,7 @@ import {
   ACCEPTED_APPEARANCE,
   SEVERITY_APPEARANCE,
 } from '../../../Components/verdicts/outcomeAppearance';
-import { SEVERITIES } from '../../../models/severities';
+import type { Severity } from '../../../engine/diff/types';
 import { useAppSelector } from '../../../store/hooks';
 import {
   type DiffFilter,
@@ -24,14 +24,18 @@ type FilteredChanges = {
   searchText: string;
 };
 
+function createSeverityChip(value: Severity): FilterChip<DiffFilter> {
+  const { label, tone } = SEVERITY_APPEARANCE[value];
+  return { value, label, tone };
+}
+
 const CHIPS: FilterChip<DiffFilter>[] = [
   { value: 'all', label: 'All' },
-  ...SEVERITIES.map(value => {
-    const { label, tone } = SEVERITY_APPEARANCE[value];
-    return { value, label, tone };
-  }),
-  { value: 'accepted', label: ACCEPTED_APPEARANCE.label },
+  createSeverityChip('breaking'),
+  createSeverityChip('review'),
   { value: 'lapsed', label: 'Lapsed' },
+  { value: 'accepted', label: ACCEPTED_APPEARANCE.label },
+  createSeverityChip('safe'),
   { value: 'affecting', label: 'With impact' },
 ];
 

@@ -42,8 +42,9 @@ export function EvidenceErrorList({
 }: EvidenceErrorListProps): ReactElement {
   const { run, reference, status } = payload;
   const { errors } = evidence;
-  // The errors of an incoming payload already name what breaks it.
-  const showsChanges = payload.result.role !== 'incoming' || errors.length === 0;
+  // The errors of an incoming payload already name what breaks it, but not what is accepted.
+  const hasAcceptances = Boolean(run.findings.accepted?.entryIndexes.length);
+  const showsChanges = payload.result.role !== 'incoming' || errors.length === 0 || hasAcceptances;
   const showReplayedText = useShowReplayedText(payload);
   const showRunSchema = useShowRunSchema(run);
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);

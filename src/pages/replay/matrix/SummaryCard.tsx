@@ -27,7 +27,7 @@ export function SummaryCard({
   const dispatch = useAppDispatch();
   const outcome = getOutcome(run);
   const { kind, headline, details } = outcome;
-  const followUp = getFollowUp(run);
+  const followUp = getFollowUp(run, outcome);
   const { checkedCounts, operationCounts } = run.findings;
   // A detail is shown in the row of its topic, and below the bar when that row is absent.
   const hasRow: Record<OutcomeTopic, boolean> = {
@@ -67,7 +67,7 @@ export function SummaryCard({
       </View>
       {followUp !== null && (
         <ListRow
-          icon={followUp.target === 'diff' ? 'compare-horizontal' : 'pencil-outline'}
+          icon={followUp.icon}
           iconColor="accent"
           title={followUp.label}
           titleVariant="captionStrong"
@@ -77,8 +77,8 @@ export function SummaryCard({
           hasChevron
           onPress={() =>
             dispatch(
-              followUp.target === 'diff'
-                ? showLinkedSection('diff')
+              followUp.target === 'diff' || followUp.target === 'reports'
+                ? showLinkedSection(followUp.target)
                 : showSchema({ side: followUp.target }),
             )
           }

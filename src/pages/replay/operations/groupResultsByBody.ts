@@ -1,5 +1,6 @@
 import type { RouteSummary } from '../../../engine/api/types';
 import { getOrInsert } from '../../../engine/collections';
+import { getOpenFindings } from '../../../models/acceptedFindings';
 import { listAffectingIndexes } from '../../../models/diffImpact';
 import { formatRouteLabel } from '../../../models/labels';
 import { countVerdicts, type ReplayResult, type VerdictCounts } from '../../../models/replay';
@@ -34,7 +35,7 @@ function compareBodies(left: BodyResults, right: BodyResults): number {
 
 /** Leaves out the results that have no route. */
 export function groupResultsByBody({ run, results }: LatestReplay): BodyResults[] {
-  const breakingIndexes = new Set(run.findings.outgoingBreakingIndexes);
+  const breakingIndexes = new Set(getOpenFindings(run.findings).outgoingBreakingIndexes);
   const isAffected = (result: ReplayResult): boolean =>
     result.role === 'outgoing' &&
     listAffectingIndexes(result).some(index => breakingIndexes.has(index));
