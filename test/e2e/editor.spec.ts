@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getButton } from './support/controls';
-import { importFiles, openAddMenu } from './support/corpus';
+import { getPayloadRow, importFiles, openAddMenu } from './support/corpus';
 import { getEditorContent, getEditorFrame, getEditorText, setEditorText } from './support/editor';
 import {
   failNextAnalysisWorker,
@@ -120,7 +120,7 @@ test.describe('rotating @phone', () => {
     await openPayload(page, '[1,]');
     await closeDetail(page);
     await getButton(page, 'Replay').click();
-    await openPayloadView(page, 'a.json', 'Text');
+    await getPayloadRow(page, 'a.json').click();
     await getButton(page, /Trailing comma/).click();
     await expect(getEditorFrame(page).locator('.range-revealed')).toHaveText(',');
 

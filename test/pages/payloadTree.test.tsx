@@ -97,6 +97,15 @@ test('the tree keeps working after the worker has dropped its text', async () =>
   expect(await findRow(/^customer,/)).toBeCollapsed();
 });
 
+test('Expand all reaches the innermost values', async () => {
+  await openTree('{"a":{"b":{"c":1}}}');
+  await pressControl('Collapse all');
+
+  await pressControl('Expand all');
+
+  expect(await findRow('c, 1')).toBeOnTheScreen();
+});
+
 test('the breadcrumb leads from a row to its ancestor', async () => {
   await openTree('{"items":[{"sku":"A"}]}');
   await pressRow(/^Item 0,/);

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../collections';
 import { formatNumber, isJsonNumber } from '../json/numbers/numbers';
 import { getWordKind } from '../json/parsing/scanner';
 import { getJsonType } from '../json/values/getJsonType';
@@ -19,6 +20,9 @@ const MAX_SEARCHED_NODE_COUNT = 300;
 
 /** A longer array is not scanned for the sake of its preview. */
 const MAX_PREVIEWED_ARRAY_LENGTH = 1000;
+
+/** All visible rows are listed again whenever one of them is toggled. */
+const objectSummaries = new WeakMap<PayloadNode, string>();
 
 function getMemberName({ link }: PayloadNode): string {
   return typeof link?.token === 'string' ? link.token : '';
@@ -57,6 +61,12 @@ function restoreNumberSpelling(object: PayloadNode, text: string): string {
   return text;
 }
 
+function summarizeObject(node: PayloadNode): string {
+  return listIdentifyingValues(node.value, IDENTIFYING_VALUE_COUNT, getMemberName(node))
+    .map(text => restoreNumberSpelling(node, text))
+    .join(' · ');
+}
+
 function previewValue(node: PayloadNode, isExpanded: boolean): string {
   const { value } = node;
   if (!isComposite(value)) {
@@ -66,9 +76,7 @@ function previewValue(node: PayloadNode, isExpanded: boolean): string {
     return '';
   }
   if (!Array.isArray(value)) {
-    return listIdentifyingValues(value, IDENTIFYING_VALUE_COUNT, getMemberName(node))
-      .map(text => restoreNumberSpelling(node, text))
-      .join(' · ');
+    return getOrInsert(objectSummaries, node, () => summarizeObject(node));
   }
   return value.slice(0, PREVIEW_ITEM_COUNT).some(isComposite) ? '' : previewItems(node);
 }

@@ -5,10 +5,10 @@ import {
   useState,
   type ComponentRef,
   type ReactElement,
+  type ReactNode,
   type Ref,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../Components/controls/IconButton';
 import { Icon } from '../../../Components/primitives/Icon';
 import { Text } from '../../../Components/primitives/Text';
 import { Touchable } from '../../../Components/primitives/Touchable';
@@ -29,8 +29,8 @@ type BreadcrumbProps = {
   rows: PayloadRow[];
   selectedKey: string | null;
   onShowValue(pointer: string): void;
-  onSetAllExpanded(isExpanded: boolean): void;
-  onSearch?(): void;
+  /** IconButtons after the path. */
+  children: ReactNode;
 };
 
 const MAX_TOKEN_LENGTH = 24;
@@ -53,13 +53,12 @@ function findCurrentPointer(
 }
 
 export function Breadcrumb(props: BreadcrumbProps): ReactElement {
-  const { ref, rows, selectedKey, onShowValue, onSetAllExpanded, onSearch } = props;
+  const { ref, rows, selectedKey, onShowValue, children } = props;
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [visibleRows, setVisibleRows] = useState<PayloadRow[]>([]);
   useImperativeHandle(ref, () => ({ setVisibleRows }), []);
   const tokens = parsePointer(findCurrentPointer(rows, visibleRows, selectedKey)) ?? [];
   const labels = ['root', ...tokens.map(token => formatRowName(clipText(token, MAX_TOKEN_LENGTH)))];
-  const isAnyExpanded = rows.some(row => row.isExpanded);
 
   return (
     <View style={styles.bar}>
@@ -96,14 +95,7 @@ export function Breadcrumb(props: BreadcrumbProps): ReactElement {
           </Fragment>
         ))}
       </ScrollView>
-      {rows.some(row => row.isExpanded !== undefined) && (
-        <IconButton
-          icon={isAnyExpanded ? 'unfold-less-horizontal' : 'unfold-more-horizontal'}
-          label={isAnyExpanded ? 'Collapse all' : 'Expand all'}
-          onPress={() => onSetAllExpanded(!isAnyExpanded)}
-        />
-      )}
-      {onSearch && <IconButton icon="magnify" color="accent" label="Search" onPress={onSearch} />}
+      {children}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../Components/controls/IconButton';
 import { LinkButton } from '../../../Components/controls/LinkButton';
 import { TreeList } from '../../../Components/tree/TreeList';
 import type { PayloadRow, PayloadRowList, ValueRow } from '../../../engine/payloadTree/types';
@@ -101,9 +102,30 @@ export function TreeBrowser(props: TreeBrowserProps): ReactElement {
         selectedKey={selectedKey ?? null}
         rows={rows}
         onShowValue={showValue}
-        onSetAllExpanded={isExpanded => onChangeState(setAllExpanded(state, isExpanded))}
-        onSearch={isSearching ? undefined : () => setIsSearching(true)}
-      />
+      >
+        {!isSearching && (
+          <>
+            <IconButton
+              icon="unfold-more-horizontal"
+              label="Expand all"
+              isDisabled={!rows.some(row => row.isExpanded === false)}
+              onPress={() => onChangeState(setAllExpanded(state, true))}
+            />
+            <IconButton
+              icon="unfold-less-horizontal"
+              label="Collapse all"
+              isDisabled={!rows.some(row => row.isExpanded)}
+              onPress={() => onChangeState(setAllExpanded(state, false))}
+            />
+            <IconButton
+              icon="magnify"
+              color="accent"
+              label="Search"
+              onPress={() => setIsSearching(true)}
+            />
+          </>
+        )}
+      </Breadcrumb>
       <TreeList
         label="Payload tree"
         items={rows}

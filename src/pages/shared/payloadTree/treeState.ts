@@ -4,7 +4,7 @@ import type { TreeState } from '../../../store/state/payloadViewsSlice';
 /** A new tree expands as much as fills a phone's screen. */
 const INITIAL_ROW_COUNT = 14;
 
-const EXPAND_ALL_ROW_COUNT = 2000;
+const EXPAND_ALL_ROW_COUNT = 1000;
 
 export const INITIAL_TREE_STATE: TreeState = {
   expanded: INITIAL_ROW_COUNT,
