@@ -6,8 +6,10 @@ import { EMPTY_VALUE_LIST } from '../../engine/fields/ValueCounter';
 import { getEncodedPayload } from '../../models/payload';
 import { defineTrackedQuery } from '../core/defineTrackedQuery';
 import { runSchemaTask } from '../core/runSchemaTask';
-import { FIELD_QUERY_OPTIONS } from './fieldBodiesQuery';
 import { type BodyVersion, readBody, readEncodedChunks } from './readBody';
+
+/** Long enough for a look at a payload. A pass that is still running then is aborted. */
+const DETAIL_QUERY_OPTIONS = { keepUnusedDataFor: 20 };
 
 /** `layout` is that of `fieldListQuery`. */
 type BodyLayout = BodyVersion & { layout: FieldLayout };
@@ -40,7 +42,7 @@ export const fieldDetailsQuery = defineTrackedQuery(
     }
     return { ...list, schemas };
   },
-  FIELD_QUERY_OPTIONS,
+  DETAIL_QUERY_OPTIONS,
 );
 
 /** Lists the payloads that `filter` selects, in corpus order. */
@@ -63,7 +65,7 @@ export const fieldOccurrencesQuery = defineTrackedQuery(
       occurrence ? { ...occurrence, payloadId: payloads[index].id } : [],
     );
   },
-  FIELD_QUERY_OPTIONS,
+  DETAIL_QUERY_OPTIONS,
 );
 
 /** `path` is null when the saved payload has no value at `pointer`. */

@@ -71,11 +71,13 @@ function FieldContent({ field }: { field: OpenField }): ReactElement {
     () =>
       allSections.map(({ title, items }) => ({
         title,
-        items: filterByName(items, searchText, value => value.valueText),
+        items:
+          searchText === '' ? items : filterByName(items, searchText, value => value.valueText),
       })),
     [allSections, searchText],
   );
   const isSearchable = allSections.some(({ items }) => items.length > MAX_UNSEARCHABLE_VALUE_COUNT);
+  const hasRepeatedValues = (details?.values[0]?.count ?? 0) > 1;
 
   function showPayloads(filter: OccurrenceFilter): void {
     dispatch(pushDetail({ kind: 'fieldPayloads', target: { bodyKey: body.key, path }, filter }));
@@ -107,6 +109,7 @@ function FieldContent({ field }: { field: OpenField }): ReactElement {
       subtitle={formatBodyName(body) ?? `Across ${formatQuantity(summary.payloadCount, 'payload')}`}
     >
       <CardSectionList
+        hasTallRows
         sections={sections}
         header={header}
         emptyState={<Note text={searchText === '' ? null : 'No value matches.'} />}
@@ -122,6 +125,7 @@ function FieldContent({ field }: { field: OpenField }): ReactElement {
           <ValueRow
             value={value}
             totalCount={statistics?.valueCount ?? 0}
+            hasBar={hasRepeatedValues}
             onPress={() => showPayloads({ kind: 'value', valueText: value.valueText })}
           />
         )}

@@ -5,6 +5,7 @@ import { ListRow } from '../../../../Components/layout/ListRow';
 import { Row } from '../../../../Components/layout/Row';
 import { SectionHeading } from '../../../../Components/layout/SectionHeading';
 import { Text } from '../../../../Components/primitives/Text';
+import { JsonText } from '../../../../Components/source/JsonText';
 import type { FieldSchema } from '../../../../engine/fields/describeFieldSchemas';
 import type { SchemaState } from '../../../../engine/fields/groupPayloadsByBody';
 import { formatFieldWording } from '../../../../engine/outline/words/formatFieldWording';
@@ -28,6 +29,7 @@ function DeclarationRow({ label, schema }: { label: string; schema: FieldSchema 
   const dispatch = useAppDispatch();
   const { side, pointer, wording } = schema;
   const text = formatFieldWording(wording);
+  const valuesText = wording.allowedValues?.join(', ') || null;
   return (
     <Row
       hasChevron
@@ -38,6 +40,7 @@ function DeclarationRow({ label, schema }: { label: string; schema: FieldSchema 
     >
       <View style={styles.texts}>
         <Text variant="bodyMedium">{text}</Text>
+        {valuesText && <JsonText text={valuesText} numberOfLines={2} />}
         <Text variant="caption" color="textSecondary" numberOfLines={4}>
           {wording.description === null ? label : `${label} · ${wording.description}`}
         </Text>

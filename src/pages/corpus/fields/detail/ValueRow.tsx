@@ -7,9 +7,9 @@ import { CountRow } from './CountRow';
 
 const REJECTED_LABEL = 'Fails candidate';
 
-type ValueRowProps = { value: SeenValue; totalCount: number; onPress(): void };
+type ValueRowProps = { value: SeenValue; totalCount: number; hasBar: boolean; onPress(): void };
 
-export function ValueRow({ value, totalCount, onPress }: ValueRowProps): ReactElement {
+export function ValueRow({ value, totalCount, hasBar, onPress }: ValueRowProps): ReactElement {
   const { valueText, count, isRejected } = value;
   if (count === 0) {
     return (
@@ -18,12 +18,13 @@ export function ValueRow({ value, totalCount, onPress }: ValueRowProps): ReactEl
       </Row>
     );
   }
+  const barColor = isRejected ? 'regression' : 'accent';
   return (
     <CountRow
       label={isRejected ? `${valueText}, ${REJECTED_LABEL}` : valueText}
       count={count}
       totalCount={totalCount}
-      barColor={isRejected ? 'regression' : 'accent'}
+      barColor={hasBar ? barColor : undefined}
       onPress={onPress}
     >
       <JsonText text={valueText} />
