@@ -186,10 +186,20 @@ describe('one field', () => {
     expect(await screen.findByLabelText('"refunded", never seen')).toBeOnTheScreen();
   });
 
+  test('its values can be searched', async () => {
+    await openField(/sku/);
+
+    await pressControl('Find a value');
+    await typeText('Find a value', 'ktl-116');
+
+    const rows = await screen.findAllByRole('button', { name: /^"KTL/ });
+    expect(rows.map(row => row.props.accessibilityLabel)).toEqual(['"KTL-116", 1 of 17, 6%']);
+  });
+
   test('a value leads to its payloads, and each opens at the value', async () => {
     const { store } = await openField(/status/);
 
-    await pressControl(/^"canceled"/);
+    await pressControl(/^"canceled", Fails/);
     await pressControl(/^order-10485.json, \/status/);
 
     expect(selectLocation(store.getState()).details.at(-1).detail).toEqual({

@@ -4,6 +4,7 @@ import { IconButton } from './IconButton';
 import { Input } from './Input';
 
 type SearchFieldProps = {
+  autoFocus?: boolean;
   label: string;
   placeholder?: string;
   value: string;
@@ -11,6 +12,7 @@ type SearchFieldProps = {
 };
 
 export function SearchField({
+  autoFocus,
   label,
   placeholder = label,
   value,
@@ -18,6 +20,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   return (
     <Input
+      autoFocus={autoFocus}
       role="searchbox"
       aria-label={label}
       placeholder={placeholder}

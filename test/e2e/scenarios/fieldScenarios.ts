@@ -104,6 +104,9 @@ export const FIELD_SCENARIOS: Scenario[] = [
       await reportState('fields-recursive', { text: /repeats the root/ });
       await openField(page, 'name');
       await reportState('fields-recursive-field', { text: /^Schema$/ });
+      await getButton(page, 'Find a value').click();
+      await page.getByRole('searchbox', { name: 'Find a value' }).fill('kitchen 1');
+      await reportState('fields-value-search');
     },
   },
   {

@@ -25,16 +25,16 @@ export type BodyFieldsState = {
   surveyed: SurveyedBody | null;
 };
 
-/** Counts the fields of the body that `selectBody` returns. With null it reads nothing. */
+/** Counts the fields of the body that `selectBody` returns. */
 export function useBodyFields(
-  selectBody: ((bodies: FieldBody[]) => FieldBody | undefined) | null,
+  selectBody: (bodies: FieldBody[]) => FieldBody | undefined,
 ): BodyFieldsState {
   const projectId = useProjectId();
-  const revision = useQuery(inputRevisionQuery, selectBody && projectId);
+  const revision = useQuery(inputRevisionQuery, projectId);
   const corpus = revision.status === 'ready' ? { projectId, inputRevision: revision.value } : null;
   const bodiesQuery = useTrackedQuery(fieldBodiesQuery, corpus);
   const bodies = bodiesQuery.status === 'ready' ? bodiesQuery.value : [];
-  const body = selectBody?.(bodies);
+  const body = selectBody(bodies);
   const version = corpus && body ? { ...corpus, bodyKey: body.key } : null;
   const fieldsQuery = useTrackedQuery(fieldListQuery, version);
 

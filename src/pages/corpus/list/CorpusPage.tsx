@@ -11,7 +11,6 @@ import { SectionFrame } from '../../shared/frames/SectionFrame';
 import { useExportPayloads } from '../../shared/payloadList/useExportPayloads';
 import { usePayloads } from '../../shared/queries/workspaceHooks';
 import { FieldBrowser } from '../fields/list/FieldBrowser';
-import { useFieldList } from '../fields/list/useFieldList';
 import { EmptyCorpus } from './EmptyCorpus';
 import { PayloadBrowser } from './PayloadBrowser';
 import { useAddMenu } from './useAddMenu';
@@ -25,7 +24,6 @@ const TABS = [
 export function CorpusPage(): ReactElement {
   const dispatch = useAppDispatch();
   const tab = useAppSelector(selectCorpusTab);
-  const fieldList = useFieldList(tab === 'fields');
   const payloads = usePayloads();
   const exporter = useExportPayloads();
   const addMenu = useAddMenu();
@@ -47,7 +45,7 @@ export function CorpusPage(): ReactElement {
 
   function renderTab(): ReactElement {
     if (tab === 'fields') {
-      return <FieldBrowser list={fieldList} onAdd={addMenu.start} />;
+      return <FieldBrowser onAdd={addMenu.start} />;
     }
     return isEmpty ? (
       <EmptyCorpus setupSteps={setupSteps} onAdd={addMenu.start} />

@@ -1,38 +1,32 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../../Components/controls/IconButton';
+import { LinkButton } from '../../../../Components/controls/LinkButton';
 import { SearchField } from '../../../../Components/controls/SearchField';
-import { Card } from '../../../../Components/layout/Card';
+import { EmptyState } from '../../../../Components/feedback/EmptyState';
 import { CardSectionList } from '../../../../Components/layout/CardSectionList';
-import { Row } from '../../../../Components/layout/Row';
 import { SectionHeading } from '../../../../Components/layout/SectionHeading';
-import { Text } from '../../../../Components/primitives/Text';
 import type { OccurrenceFilter } from '../../../../engine/fields/types';
 import { formatQuantity } from '../../../../models/formatCount';
 import { fieldDetailsQuery } from '../../../../store/fields/fieldDetailQueries';
-import { fieldChangesQuery } from '../../../../store/fields/fieldListQuery';
 import { useAppDispatch } from '../../../../store/hooks';
 import { pushDetail } from '../../../../store/state/navigationSlice';
 import type { DetailParams } from '../../../../store/state/navigationTypes';
-import { spacing } from '../../../../theme/metrics';
+import { PAGE_PADDING, spacing } from '../../../../theme/metrics';
 import { DetailFrame } from '../../../shared/frames/DetailFrame';
 import { PendingQueryState, type PendingTexts } from '../../../shared/queries/PendingQueryState';
-import { useQuery } from '../../../shared/queries/useQuery';
 import { useTrackedQuery } from '../../../shared/queries/useTrackedQuery';
 import { filterByName } from '../../../shared/search/filterByName';
-import { listUsableSides } from '../classifyEntries';
-import { EntrySummary, getEntryLabel } from '../EntrySummary';
 import { formatBodyName } from '../words/formatBodyName';
 import { formatFieldPath } from '../words/formatFieldPath';
-import { listEntryTags } from '../words/listEntryTags';
-import { ChangeSection } from './ChangeSection';
-import { describeScope } from './describeScope';
 import { FieldGate, type OpenField } from './FieldGate';
+import { FieldOverview } from './FieldOverview';
 import { describeUnlistedValues, listValueSections } from './listValueSections';
-import { PresenceSection } from './PresenceSection';
-import { SchemaSection } from './SchemaSection';
+import { Note } from './Note';
 import { ValueRow } from './ValueRow';
 
-const MAX_UNSEARCHABLE_VALUE_COUNT = 20;
+const MAX_UNSEARCHABLE_VALUE_COUNT = 12;
+const SEARCH_LABEL = 'Find a value';
 
 const READING_TEXTS: PendingTexts = {
   loading: 'Reading the values',
@@ -41,19 +35,12 @@ const READING_TEXTS: PendingTexts = {
   errorTitle: 'The values could not be read',
 };
 
-function Note({ text }: { text: string | null }): ReactElement | null {
-  return text === null ? null : (
-    <Text variant="caption" color="textSecondary" style={styles.note}>
-      {text}
-    </Text>
-  );
-}
-
 function FieldContent({ field }: { field: OpenField }): ReactElement {
   const dispatch = useAppDispatch();
-  const { version, body, fields, entry, entryIndex } = field;
+  const { version, body, fields, entry } = field;
   const { path, steps, statistics } = entry;
-  const [searchText, setSearchText] = useState('');
+  // Null while the search is closed. An open one replaces the overview, to stay above the keyboard.
+  const [searchText, setSearchText] = useState<string | null>(null);
   const detailsQuery = useTrackedQuery(fieldDetailsQuery, {
     ...version,
     layout: fields.layout,
@@ -61,21 +48,16 @@ function FieldContent({ field }: { field: OpenField }): ReactElement {
     hasScalars: statistics !== null && statistics.distinctCount !== 0,
   });
   const details = detailsQuery.status === 'ready' ? detailsQuery.value : null;
-  const changes = useQuery(fieldChangesQuery, version);
-  const rowIndexes = changes.status === 'ready' ? changes.value[entryIndex] : [];
-  const isChanged = rowIndexes.length > 0;
-  const tags = listEntryTags(entry, listUsableSides(body), isChanged);
-  const summary = { entry, tags, payloadCount: body.payloadIds.length };
   const allSections = useMemo(() => (details ? listValueSections(details) : []), [details]);
   const sections = useMemo(
     () =>
       allSections.map(({ title, items }) => ({
         title,
-        items:
-          searchText === '' ? items : filterByName(items, searchText, value => value.valueText),
+        items: searchText ? filterByName(items, searchText, value => value.valueText) : items,
       })),
     [allSections, searchText],
   );
+  const isSearching = searchText !== null;
   const isSearchable = allSections.some(({ items }) => items.length > MAX_UNSEARCHABLE_VALUE_COUNT);
   const hasRepeatedValues = (details?.values[0]?.count ?? 0) > 1;
 
@@ -83,36 +65,50 @@ function FieldContent({ field }: { field: OpenField }): ReactElement {
     dispatch(pushDetail({ kind: 'fieldPayloads', target: { bodyKey: body.key, path }, filter }));
   }
 
-  const header = (
-    <>
-      <Card>
-        <Row accessibilityLabel={getEntryLabel(summary)}>
-          <EntrySummary {...summary} />
-        </Row>
-      </Card>
-      <Note text={describeScope(field)} />
-      {statistics && (
-        <PresenceSection field={field} statistics={statistics} onShowPayloads={showPayloads} />
-      )}
-      {details && <SchemaSection body={body} schemas={details.schemas} isChanged={isChanged} />}
-      {details && isChanged && <ChangeSection rowIndexes={rowIndexes} />}
-      {isSearchable && (
-        <View style={styles.search}>
-          <SearchField label="Find a value" value={searchText} onChangeText={setSearchText} />
-        </View>
-      )}
-    </>
+  const overview = (
+    <FieldOverview field={field} schemas={details?.schemas ?? null} onShowPayloads={showPayloads} />
   );
   return (
     <DetailFrame
       title={formatFieldPath(path)}
-      subtitle={formatBodyName(body) ?? `Across ${formatQuantity(summary.payloadCount, 'payload')}`}
+      subtitle={
+        formatBodyName(body) ?? `Across ${formatQuantity(body.payloadIds.length, 'payload')}`
+      }
+      iconButtons={
+        isSearchable &&
+        !isSearching && (
+          <IconButton
+            icon="magnify"
+            color="accent"
+            label={SEARCH_LABEL}
+            onPress={() => setSearchText('')}
+          />
+        )
+      }
     >
+      {isSearching && (
+        <View style={styles.toolbar}>
+          <View style={styles.search}>
+            <SearchField
+              autoFocus
+              label={SEARCH_LABEL}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          </View>
+          <LinkButton size="regular" label="Done" onPress={() => setSearchText(null)} />
+        </View>
+      )}
       <CardSectionList
+        key={String(isSearching)}
         hasTallRows
         sections={sections}
-        header={header}
-        emptyState={<Note text={searchText === '' ? null : 'No value matches.'} />}
+        header={isSearching ? undefined : overview}
+        emptyState={
+          isSearching ? (
+            <EmptyState isInline icon="magnify" tone="neutral" title="No matches" />
+          ) : undefined
+        }
         footer={
           details ? (
             <Note text={describeUnlistedValues(details)} />
@@ -144,6 +140,11 @@ export function FieldPage({ target }: DetailParams['field']): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
-  search: { paddingTop: spacing.lg },
+  toolbar: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: PAGE_PADDING,
+    paddingTop: spacing.xs,
+  },
+  search: { flex: 1 },
 });

@@ -33,7 +33,7 @@ function DeclarationRow({ label, schema }: { label: string; schema: FieldSchema 
   return (
     <Row
       hasChevron
-      accessibilityLabel={[label, text, wording.description].filter(Boolean).join(', ')}
+      accessibilityLabel={[label, text, valuesText, wording.description].filter(Boolean).join(', ')}
       accessibilityHint="Opens the field in Schema Bay"
       onPress={() => dispatch(showSchema({ side, pointer }))}
       style={styles.row}

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../Components/controls/Button';
 import { EmptyState } from '../../../../Components/feedback/EmptyState';
+import { useIsKeyboardVisible } from '../../../../Components/hooks/useIsKeyboardVisible';
 import { TALL_LIST_RENDERING_PROPS } from '../../../../Components/layout/listRendering';
 import { PAGE_CONTENT_STYLE } from '../../../../Components/layout/PageScrollView';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { setCorpusTab } from '../../../../store/state/corpusSlice';
 import { selectFieldFilter } from '../../../../store/state/fieldsSlice';
 import { PAGE_PADDING, spacing } from '../../../../theme/metrics';
+import { useLayout } from '../../../../theme/useLayout';
 import { useDefaultDetail } from '../../../shared/frames/useDefaultDetail';
 import { PendingCard } from '../../../shared/pickers/PendingCard';
 import { PendingQueryState } from '../../../shared/queries/PendingQueryState';
@@ -20,12 +22,15 @@ import { CoverageCard } from './CoverageCard';
 import { FieldFilters } from './FieldFilters';
 import { FieldRow } from './FieldRow';
 import { NoFieldsState } from './NoFieldsState';
-import type { FieldList } from './useFieldList';
+import { type FieldList, useFieldList } from './useFieldList';
 
 type FieldRowsProps = { list: FieldList; surveyed: SurveyedBody; chooser: ReactElement | null };
 
 function FieldRows({ list, surveyed: { body, fields }, chooser }: FieldRowsProps): ReactElement {
+  const { isCompact } = useLayout();
   const filter = useAppSelector(selectFieldFilter);
+  // On a phone, the card above the search would push its results under the keyboard.
+  const isTyping = useIsKeyboardVisible() && isCompact;
   const awaitsChanges = filter === 'changed' && list.changes.status !== 'ready';
   const listedFields = awaitsChanges ? [] : list.listedFields;
   const firstField = listedFields.at(0);
@@ -45,7 +50,7 @@ function FieldRows({ list, surveyed: { body, fields }, chooser }: FieldRowsProps
       ListHeaderComponent={
         <View style={styles.header}>
           {chooser}
-          <CoverageCard body={body} fields={fields} />
+          {!isTyping && <CoverageCard body={body} fields={fields} />}
           <FieldFilters list={list} usableSideCount={listUsableSides(body).length} />
         </View>
       }
@@ -70,8 +75,9 @@ function FieldRows({ list, surveyed: { body, fields }, chooser }: FieldRowsProps
 }
 
 /** The Fields tab of Corpus. */
-export function FieldBrowser({ list, onAdd }: { list: FieldList; onAdd(): void }): ReactElement {
+export function FieldBrowser({ onAdd }: { onAdd(): void }): ReactElement {
   const dispatch = useAppDispatch();
+  const list = useFieldList();
   const { bodies, body, pendingQuery, surveyed } = list;
   const chooser = body && formatBodyName(body) ? <BodyChooser bodies={bodies} body={body} /> : null;
 

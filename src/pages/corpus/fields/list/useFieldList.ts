@@ -23,13 +23,13 @@ export type FieldList = BodyFieldsState & {
   listedFields: ListedField[];
 };
 
-/** The selected body's fields after the search and the filter. It reads nothing unless `isShown`. */
-export function useFieldList(isShown: boolean): FieldList {
+/** The selected body's fields after the search and the filter. */
+export function useFieldList(): FieldList {
   const bodyKey = useAppSelector(selectFieldBodyKey);
   const filter = useAppSelector(selectFieldFilter);
   const searchText = useAppSelector(selectFieldSearchText);
   const state = useBodyFields(
-    isShown ? bodies => bodies.find(({ key }) => key === bodyKey) ?? bodies[0] : null,
+    bodies => bodies.find(({ key }) => key === bodyKey) ?? bodies[0],
   );
   const { body, surveyed } = state;
   const changes = useQuery(fieldChangesQuery, surveyed?.version ?? null);
