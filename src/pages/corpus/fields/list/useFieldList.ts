@@ -28,9 +28,7 @@ export function useFieldList(): FieldList {
   const bodyKey = useAppSelector(selectFieldBodyKey);
   const filter = useAppSelector(selectFieldFilter);
   const searchText = useAppSelector(selectFieldSearchText);
-  const state = useBodyFields(
-    bodies => bodies.find(({ key }) => key === bodyKey) ?? bodies[0],
-  );
+  const state = useBodyFields(bodies => bodies.find(({ key }) => key === bodyKey) ?? bodies[0]);
   const { body, surveyed } = state;
   const changes = useQuery(fieldChangesQuery, surveyed?.version ?? null);
   const entries = surveyed?.fields.entries;
