@@ -8,6 +8,8 @@ import { locatePointer } from '../../src/engine/pointer/locatePointer';
 import { COMMON_DATE_FORMATS, ISO_DATE } from '../../src/engine/recipe/dates/dateFormats';
 import { reformatDate } from '../../src/engine/recipe/dates/reformatDate';
 import { createReplayer } from '../../src/engine/replay/createReplayer';
+import { parseSearchQuery } from '../../src/engine/search/parseSearchQuery';
+import { searchContent } from '../../src/engine/search/searchContent';
 import type { SuiteCase } from '../conformance/suiteCases';
 import { applyPatchWithProof } from '../support/applyPatchWithProof';
 import { createList } from '../../bench/corpora/createRandom';
@@ -53,6 +55,10 @@ function getPatchOutcome(documentText: string, operationText: string) {
   const options = { expandsWildcards: true };
   const result = parsed.ok && applyPatchWithProof(documentText, parsed.patch, options);
   return result && result.ok && result.restoredText === documentText ? 'proven' : 'failed';
+}
+
+function findMatchedText(payloadText: string, searchText: string) {
+  return searchContent(payloadText, parseSearchQuery(searchText))?.matched ?? 'no match';
 }
 
 function createCase(name: string, expectedStart: string, getAnswer: () => string): SuiteCase {
@@ -178,6 +184,12 @@ export const LIMIT_CASES: SuiteCase[] = [
     const { entries } = surveyFields(schema, [JSON.parse(nestObjects(DEPTH))]);
     return String(entries[1].statistics.valueCount);
   }),
+  createCase('deep search', '🚚', () =>
+    findMatchedText(nestObjects(DEPTH, '"\\ud83d\\ude9a"'), 'a = “🚚”'),
+  ),
+  createCase('search of 5 MB that do not parse', '"a":"É"', () =>
+    findMatchedText(`{${'"a":"\\u00e8",'.repeat(380_000)}"a":"\\u00c9"`, 'a = é'),
+  ),
   createCase('deep format', 'true', () => String(formatJson(deepText).ok)),
   createCase('deep pointer', 'true', () =>
     String(locatePointer(deepText, '/0'.repeat(DEPTH)) !== null),

@@ -1,4 +1,4 @@
-import { formatMember } from '../diff/rows/words/formatField';
+import { formatMemberStep } from '../fields/formatMemberStep';
 import type { SourceRange } from '../json/types';
 import { alignToCodePoint, clipText, ELLIPSIS } from '../text/clipText';
 import { isSecretName, isSecretText } from './isSecret';
@@ -7,13 +7,17 @@ import type { ContentMatch, ValuePath } from './types';
 const MAX_LENGTH_BEFORE = 12;
 const MAX_MATCHED_LENGTH = 60;
 const MAX_LENGTH_AFTER = 20;
+const MAX_NAME_LENGTH = 40;
 const MAX_STEP_COUNT = 3;
+const SECRET_SCAN_RADIUS = 100;
 
 /** For example `items[1].sku`. Of a longer path, only the end is kept. */
 function formatPathEnd(path: ValuePath): string {
   const text = path
     .slice(-MAX_STEP_COUNT)
-    .map(token => (typeof token === 'number' ? `[${token}]` : formatMember(token)))
+    .map(token =>
+      typeof token === 'number' ? `[${token}]` : formatMemberStep(clipText(token, MAX_NAME_LENGTH)),
+    )
     .join('')
     .replace(/^\./, '');
   return path.length > MAX_STEP_COUNT ? ELLIPSIS + text : text;
@@ -21,6 +25,16 @@ function formatPathEnd(path: ValuePath): string {
 
 function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ');
+}
+
+/** A text without a path can be invalid JSON, whose member names are a part of it. */
+function canRevealSecret(path: ValuePath, text: string, offset: number): boolean {
+  const nearbyText = text.slice(
+    Math.max(0, offset - SECRET_SCAN_RADIUS),
+    offset + SECRET_SCAN_RADIUS,
+  );
+  const names = path.length === 0 ? [nearbyText] : path.map(String);
+  return [text, nearbyText].some(isSecretText) || names.some(isSecretName);
 }
 
 /** Shows `range` of `text` with its surroundings. Those of a secret are left out. */
@@ -33,7 +47,7 @@ export function createContentMatch(
   const matched = collapseWhitespace(
     clipText(text.slice(startOffset, endOffset), MAX_MATCHED_LENGTH),
   );
-  if (isSecretText(text) || path.some(token => typeof token === 'string' && isSecretName(token))) {
+  if (canRevealSecret(path, text, startOffset)) {
     const before = startOffset > 0 ? ELLIPSIS : '';
     return { field, before, matched, after: endOffset < text.length ? ELLIPSIS : '' };
   }

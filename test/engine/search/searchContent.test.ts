@@ -136,6 +136,10 @@ test.each([
   expect(findMatchText('{"password":"hunter2"}', searchText)).toBe(expected);
 });
 
+test('a secret beside a match in a payload that does not parse is not shown', () => {
+  expect(findMatchText('{"user":"ada","password":"hunter2"', 'ada')).toBe(': …<ada>…');
+});
+
 test('a value at the maximum depth is found', () => {
   const text = `${'{"a":'.repeat(256)}"deep"${'}'.repeat(256)}`;
 

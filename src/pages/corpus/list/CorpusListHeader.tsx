@@ -10,7 +10,11 @@ import type { PayloadSelection } from '../../shared/payloadList/usePayloadSelect
 import { usePayloadCount } from '../../shared/queries/workspaceHooks';
 import { CorpusBanners } from './CorpusBanners';
 import { CorpusFilterChips } from './CorpusFilterChips';
-import { selectListedPayloads, selectPayloadMatches } from './corpusSelectors';
+import {
+  selectFilteredPayloads,
+  selectListedPayloads,
+  selectPayloadMatches,
+} from './corpusSelectors';
 import { SetupChecklist } from './SetupChecklist';
 import type { SetupStep } from './useSetupSteps';
 
@@ -21,6 +25,7 @@ export function CorpusListHeader({ setupSteps, selection }: CorpusListHeaderProp
   const dispatch = useAppDispatch();
   const payloadCount = usePayloadCount();
   const filter = useAppSelector(selectCorpusFilter);
+  const filteredCount = useAppSelector(state => selectFilteredPayloads(state).length);
   const listedCount = useAppSelector(state => selectListedPayloads(state).length);
   const isSearching = useAppSelector(state => selectPayloadMatches(state) !== null);
   return (
@@ -28,7 +33,7 @@ export function CorpusListHeader({ setupSteps, selection }: CorpusListHeaderProp
       {filter.kind === 'payloads' ? (
         <View style={!isSearching && styles.notice}>
           <LinkedFilterCard
-            payloadCount={filter.payloadIds.length}
+            payloadCount={filteredCount}
             onClear={() => dispatch(setCorpusFilter({ kind: 'all' }))}
           >
             <Text variant="caption">{filter.label}</Text>

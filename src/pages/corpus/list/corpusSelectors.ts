@@ -31,7 +31,7 @@ export const selectPayloadMatches = createMatchSelector(
 
 export const selectOriginals = createSelector([selectPayloads, selectIsApiProject], findOriginals);
 
-const selectFilteredPayloads = createSelector(
+export const selectFilteredPayloads = createSelector(
   [selectPayloads, selectCorpusFilter, selectStatusFinder, selectOriginals],
   (payloads, filter, findStatus, originals) => {
     switch (filter.kind) {
