@@ -9,6 +9,8 @@ export type Measure = 'number' | 'string' | 'array' | 'object';
 
 export type BoundSide = 'lower' | 'upper';
 
+export const BOUND_SIDES: BoundSide[] = ['lower', 'upper'];
+
 export type Bound = { limit: JsonNumber; isExclusive: boolean };
 
 export type Bounds = Record<BoundSide, Bound | null>;
@@ -26,7 +28,7 @@ export function listMeasures(typeMask: number): Measure[] {
   return (Object.keys(BOUND_KEYWORDS) as Measure[]).filter(name => TYPE_MASKS[name] & typeMask);
 }
 
-function isTighter(bound: Bound, other: Bound, side: BoundSide): boolean {
+export function isTighter(bound: Bound, other: Bound, side: BoundSide): boolean {
   const order = compareNumbers(bound.limit, other.limit) * (side === 'lower' ? 1 : -1);
   return order > 0 || (order === 0 && bound.isExclusive);
 }

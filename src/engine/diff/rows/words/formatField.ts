@@ -61,14 +61,14 @@ function formatStep([keyword, key]: string[]): string {
 }
 
 /** False for the root of a document, a definition, and a schema that a description embeds. */
-function isNested(node: SchemaNode): node is SchemaNode & { parent: SchemaNode } {
+export function isNested(node: SchemaNode): node is SchemaNode & { parent: SchemaNode } {
   const { parent, path } = node;
   const holdsSubschemas = parent?.resource.dialect[path[0]]?.valueForm.forEachSubschema;
   return holdsSubschemas !== undefined && path.length <= 2 && !isDefinition(node);
 }
 
 /** Returns text such as `Order.items[].sku`. A subject of several words only names the root. */
-function formatField(
+export function formatField(
   start: SchemaNode,
   suffix: string,
   nameRoot: ComparisonUse['nameRoot'],

@@ -1,0 +1,77 @@
+import { quoteValue } from '../../diff/rows/words/phrases';
+import type { JsonObject } from '../../json/types';
+import { appendToken } from '../../pointer/formatPointer';
+import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
+import { listNames } from '../../schema/query/keywordValues';
+import { getFieldOwner } from '../entries/listChildren';
+import { getEntrySchema, type SchemaEntry } from '../entries/OutlineEntry';
+import {
+  getFieldTarget,
+  listClosedParts,
+  listDeclaringParts,
+  listRequiredTargets,
+  listRequiringParts,
+} from './editTargets';
+import type { SchemaWriter } from './SchemaWriter';
+import { findNullableKeyword } from './spelling';
+import { EditRefusal, type OutlineEdit } from './types';
+
+/** Draft-04 and OpenAPI 3.0 forbid an empty `required`, so the last name takes the keyword along. */
+function setRequired(
+  writer: SchemaWriter,
+  node: SchemaNode,
+  name: string,
+  isRequired: boolean,
+): void {
+  const otherNames = writer.listItems(node, 'required').filter(other => other !== name);
+  const names = isRequired ? [...otherNames, name] : otherNames;
+  writer.setKeyword(node, 'required', names.length > 0 ? names : undefined);
+}
+
+function getPropertiesPointer(node: SchemaNode): string {
+  return appendToken(getNodePointer(node), 'properties');
+}
+
+export function writeRequired(writer: SchemaWriter, entry: SchemaEntry, isRequired: boolean): void {
+  if (entry.holder) {
+    writer.setMember(entry.holder.pointer, 'required', isRequired);
+  } else {
+    listRequiredTargets(entry).forEach(node => setRequired(writer, node, entry.name, isRequired));
+  }
+}
+
+export function removeField(writer: SchemaWriter, entry: SchemaEntry): void {
+  for (const node of listDeclaringParts(entry)) {
+    writer.setMember(getPropertiesPointer(node), entry.name, undefined);
+  }
+  listRequiringParts(entry).forEach(node => setRequired(writer, node, entry.name, false));
+}
+
+export function addField(
+  writer: SchemaWriter,
+  entry: SchemaEntry,
+  { name, typeName, isRequired }: Extract<OutlineEdit, { kind: 'add' }>,
+): void {
+  const owner = getFieldOwner(entry);
+  if (listNames(getEntrySchema(owner).parts, 'properties').includes(name)) {
+    throw new EditRefusal(`There is already a field named ${quoteValue(name)}.`);
+  }
+  if (new Set(listClosedParts(owner).map(getNodePointer)).size > 1) {
+    throw new EditRefusal(
+      'Several parts of this schema allow no other fields, so each must declare it. Add it in the text.',
+    );
+  }
+  const target = getFieldTarget(owner);
+  const schema: JsonObject = typeName === null ? {} : { type: typeName };
+  if (typeName === 'array' && findNullableKeyword(target) !== null) {
+    schema.items = {};
+  }
+  if (writer.getKeyword(target, 'properties') === undefined) {
+    writer.setKeyword(target, 'properties', Object.fromEntries([[name, schema]]));
+  } else {
+    writer.setMember(getPropertiesPointer(target), name, schema);
+  }
+  if (isRequired) {
+    setRequired(writer, target, name, true);
+  }
+}

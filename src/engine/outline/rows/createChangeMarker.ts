@@ -1,0 +1,83 @@
+import { getOrInsert, listSortedIndexes } from '../../collections';
+import type { FormattedDiff } from '../../diff/rows/types';
+import { getParentPointer } from '../../pointer/splitPointer';
+import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
+import type { SchemaSide } from '../../schema/types';
+import { createChangeFinder, getChangeOwnerPointer } from '../createChangeFinder';
+import { listChildren } from '../entries/listChildren';
+import type { GroupEntry, OutlineEntry, SchemaEntry } from '../entries/OutlineEntry';
+import type { Outline } from '../getOutline';
+import { listShownParts } from './describeEntry';
+import type { ChangeMarks } from './types';
+
+export type ChangeMarker = (entry: OutlineEntry) => ChangeMarks;
+
+/** Lists the locations that contain a change or refer to one, through any number of references. */
+function findEnclosingPointers(outline: Outline, changedPointers: string[]): Set<string> {
+  const pointers = new Set(changedPointers);
+  // Iterating a Set also visits the entries that are added meanwhile.
+  pointers.forEach(pointer => {
+    pointers.add(getParentPointer(pointer));
+    outline.listReferrers(pointer).forEach(referrer => pointers.add(getNodePointer(referrer)));
+  });
+  return pointers;
+}
+
+/** `outline` is that of `side` of the pair that `diff` compares. */
+export function createChangeMarker(
+  outline: Outline,
+  diff: FormattedDiff,
+  side: SchemaSide,
+): ChangeMarker {
+  const { rows, operations } = diff;
+  const findChanges = createChangeFinder(rows, side);
+  const ownerPointers = rows.map(row => getChangeOwnerPointer(row, side));
+  const enclosingPointers = findEnclosingPointers(outline, ownerPointers);
+  const indexesByOperation = new Map<string | undefined, number[]>();
+  const indexesByHolder = new Map<string | undefined, number[]>();
+  rows.forEach((row, index) => {
+    for (const operationIndex of row.operationIndexes) {
+      getOrInsert(indexesByOperation, operations?.[operationIndex].key, () => []).push(index);
+    }
+    const isOwnedByHolder = row.category === 'parameters' || row.category === 'operations';
+    for (const pointer of isOwnedByHolder ? [row.sourcePointers[side], ownerPointers[index]] : []) {
+      getOrInsert(indexesByHolder, pointer, () => []).push(index);
+    }
+  });
+
+  function listOwnChanges(entry: SchemaEntry): number[] {
+    const name = entry.kind === 'field' ? entry.name : null;
+    const parentNodes = entry.ownerParts ?? [];
+    return listSortedIndexes([
+      ...findChanges({ nodes: listShownParts(entry), parentNodes, name }),
+      ...(indexesByHolder.get(entry.holder?.pointer) ?? []),
+    ]);
+  }
+
+  function isEnclosing(nodes: SchemaNode[]): boolean {
+    return nodes.some(node => enclosingPointers.has(getNodePointer(node)));
+  }
+
+  function isOrHasChange(entry: OutlineEntry): boolean {
+    return entry.kind === 'group'
+      ? listChildren(entry).some(isOrHasChange)
+      : isEnclosing(entry.nodes) || listOwnChanges(entry).length > 0;
+  }
+
+  function markGroup(entry: GroupEntry): ChangeMarks {
+    return entry.operation
+      ? {
+          changeIndexes: indexesByOperation.get(entry.operation.key) ?? [],
+          hasChangesInside: false,
+        }
+      : { changeIndexes: [], hasChangesInside: isOrHasChange(entry) };
+  }
+
+  return entry =>
+    entry.kind === 'group'
+      ? markGroup(entry)
+      : {
+          changeIndexes: listOwnChanges(entry),
+          hasChangesInside: isEnclosing(entry.nodes) && listChildren(entry).some(isOrHasChange),
+        };
+}

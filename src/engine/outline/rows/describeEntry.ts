@@ -1,0 +1,141 @@
+import { joinWords, quoteValues } from '../../diff/rows/words/phrases';
+import type { JsonObject } from '../../json/types';
+import { getChildValue } from '../../pointer/getValueAtPointer';
+import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
+import { formatSchemaCount } from '../../schema/formatSchemaValue';
+import { listKeywordValues, listNames } from '../../schema/query/keywordValues';
+import { findBranchName, listChoices, type Choice } from '../entries/listBranches';
+import { getFieldOwner, listChildren } from '../entries/listChildren';
+import { listEnclosingParts } from '../entries/listFields';
+import { getEntrySchema, type OutlineEntry, type SchemaEntry } from '../entries/OutlineEntry';
+import type { Outline } from '../getOutline';
+import { resolveSchema } from '../resolveSchema';
+import { describeSchema } from '../words/describeSchema';
+import { formatType } from '../words/formatType';
+import { formatValues } from '../words/formatValues';
+import type { EntryWords } from './types';
+
+const ACCESS_LABELS = { readOnly: 'read-only', writeOnly: 'write-only' };
+
+/** Lists the parts of an entry, and those of its item when the item has no row of its own. */
+export function listShownParts(entry: SchemaEntry): SchemaNode[] {
+  const owner = getFieldOwner(entry);
+  return getEntrySchema(entry).parts.concat(owner === entry ? [] : getEntrySchema(owner).parts);
+}
+
+/** True for a field that a branch or a condition requires, and the schema around that declares. */
+export function isDeclaredOutside({ kind, name, nodes, parent }: SchemaEntry): boolean {
+  return (
+    kind === 'field' &&
+    nodes.length === 0 &&
+    listNames(listEnclosingParts(parent), 'properties').includes(name)
+  );
+}
+
+/** Returns text such as "card, bank or cash, by kind". */
+function describeChoice(
+  { document }: SchemaEntry,
+  { discriminatorName, branches }: Choice,
+): string {
+  const names = branches.map(
+    branch =>
+      findBranchName(document, branch) ??
+      formatType(document, resolveSchema(document, [branch.node])),
+  );
+  const distinctNames = Array.from(new Set(names));
+  const text =
+    distinctNames.length > 1
+      ? joinWords(distinctNames, 'or')
+      : formatSchemaCount(names.length, 'option');
+  return discriminatorName === null ? text : `${text}, by ${discriminatorName}`;
+}
+
+function isRecursive(entry: SchemaEntry): boolean {
+  const parts = listShownParts(entry);
+  for (let outer = entry.parent; outer !== null && outer.kind !== 'group'; outer = outer.parent) {
+    if (listShownParts(outer).some(part => parts.includes(part))) {
+      return true;
+    }
+  }
+  return false;
+}
+
+function describeCompanions({ name, ownerParts = [], kind }: SchemaEntry): string[] {
+  const names = ['dependentRequired', 'dependencies']
+    .flatMap(keyword => listKeywordValues(kind === 'field' ? ownerParts : [], keyword))
+    .map(dependencies => getChildValue(dependencies, name))
+    .flatMap(value => (Array.isArray(value) ? value : []));
+  return names.length > 0 ? [`needs ${quoteValues(names, 'and')}`] : [];
+}
+
+function describeProblem({ problemsByPointer }: Outline, entry: SchemaEntry): string | null {
+  const parts = problemsByPointer.size > 0 ? listShownParts(entry) : [];
+  const [problem] = parts.flatMap(part => problemsByPointer.get(getNodePointer(part)) ?? []);
+  return problem ? `Fails closed at “${problem.keyword}”: ${problem.reason}` : null;
+}
+
+function describeSchemaEntry(outline: Outline, entry: SchemaEntry): EntryWords {
+  const { kind, name, document, isRequired = false, note, holder } = entry;
+  const schema = getEntrySchema(entry);
+  const problem = describeProblem(outline, entry);
+  if (kind === 'exclusion') {
+    return { kind, name, typeText: null, details: [], description: null, problem };
+  }
+  const wording = describeSchema(document, schema, isRequired);
+  const fields = listChildren(entry).filter(child => child.kind === 'field');
+  const isOnlyRequiring = fields.every(field => field.kind === 'field' && field.nodes.length === 0);
+  const isInPlace = kind === 'condition' || kind === 'branch';
+  const fieldText =
+    isInPlace && isOnlyRequiring
+      ? `requires ${quoteValues(
+          fields.map(field => field.name),
+          'and',
+        )}`
+      : formatSchemaCount(fields.length, 'field');
+  const details = [
+    isRequired && 'Required',
+    (wording.isDeprecated || holder?.value.deprecated === true) && 'Deprecated',
+    note,
+    schema.values?.length && formatValues(schema.values),
+    ...listChoices(getFieldOwner(entry)).map(choice => describeChoice(entry, choice)),
+    fields.length > 0 && getFieldOwner(entry) === entry && fieldText,
+    ...wording.constraints,
+    ...Object.entries(ACCESS_LABELS).map(
+      ([keyword, label]) =>
+        schema.parts.some(part => (part.schema as JsonObject)[keyword] === true) && label,
+    ),
+    ...describeCompanions(entry),
+    listChildren(entry).length > 0 && isRecursive(entry) && 'recursive',
+  ];
+  const isTypeImplied =
+    isDeclaredOutside(entry) ||
+    wording.typeText === name ||
+    (kind === 'condition' && ['any', 'object'].includes(wording.typeText));
+  const holderText = holder?.value.description;
+  return {
+    kind,
+    name,
+    typeText: isTypeImplied ? null : wording.typeText,
+    details: details.filter(text => typeof text === 'string'),
+    description: typeof holderText === 'string' && holderText ? holderText : wording.description,
+    problem,
+  };
+}
+
+export function describeEntry(outline: Outline, entry: OutlineEntry): EntryWords {
+  if (entry.kind !== 'group') {
+    return describeSchemaEntry(outline, entry);
+  }
+  const { kind, name, description = null, operation, pointer } = entry;
+  const names = operation ? [] : listChildren(entry).map(child => child.name);
+  const details = names.length > 0 ? [formatValues(names)] : [];
+  const isEmptyMessage = pointer !== null && !operation;
+  return {
+    kind,
+    name,
+    typeText: null,
+    details: isEmptyMessage ? ['No body'] : details,
+    description,
+    problem: null,
+  };
+}

@@ -1,0 +1,108 @@
+import { getOrInsert } from '../../collections';
+import { findDefinitionName, getNodePointer } from '../../schema/document/SchemaNode';
+import { listNames } from '../../schema/query/keywordValues';
+import { normalizeSearchText } from '../../search/normalizeSearchText';
+import { listChildren } from '../entries/listChildren';
+import type { OutlineEntry, SchemaEntry } from '../entries/OutlineEntry';
+import type { Outline } from '../getOutline';
+import { formatEntryPath } from '../words/formatEntryPath';
+import { listVisitedNodes, type SchemaIndex, type SchemaVisit } from './indexSchemas';
+import { findVisitedEntry } from './locateEntry';
+
+const MAX_RESULT_COUNT = 100;
+
+/** A member of the object that `source` visits, or a parameter. */
+type NamedField = { name: string; searchedName: string; source: SchemaVisit | SchemaEntry };
+
+/** `matchCount` includes the matches beyond the listed ones. */
+export type FieldMatches = { entries: OutlineEntry[]; matchCount: number };
+
+const fieldsByIndex = new WeakMap<SchemaIndex, NamedField[]>();
+
+/** A search for `placed_at` also finds `placedAt`. */
+function foldName(name: string): string {
+  return normalizeSearchText(name).replace(/[\s_-]/g, '');
+}
+
+function listNamedFields({ starts, visits }: SchemaIndex): NamedField[] {
+  const fields: NamedField[] = [];
+  const foldedNames = new Map<string, string>();
+  function addField(name: string, source: NamedField['source']): void {
+    fields.push({
+      name,
+      searchedName: getOrInsert(foldedNames, name, () => foldName(name)),
+      source,
+    });
+  }
+  for (const visit of visits) {
+    const names = listNames([visit.node], 'properties');
+    // A part or a branch mostly requires what another schema declares.
+    const requiredNames = visit.previous === null ? listNames([visit.node], 'required') : [];
+    new Set(names.concat(requiredNames)).forEach(name => addField(name, visit));
+  }
+  starts.filter(({ kind }) => kind === 'parameter').forEach(entry => addField(entry.name, entry));
+  return fields;
+}
+
+/** Names what leads to a field, including the other fields that share a definition on the way. */
+function formatContext(outline: Outline, source: NamedField['source']): string {
+  if (!('node' in source)) {
+    return foldName(formatEntryPath(source));
+  }
+  const names = listVisitedNodes(source).flatMap(node => {
+    const definitionName = findDefinitionName(node);
+    return definitionName === null
+      ? node.path.slice(1)
+      : outline
+          .listReferrers(getNodePointer(node))
+          .flatMap(referrer => referrer.path.slice(1))
+          .concat(definitionName);
+  });
+  return foldName([formatEntryPath(source.start), ...names].join('.'));
+}
+
+function rankName(searchedName: string, word: string): number {
+  return Number(searchedName !== word) + Number(!searchedName.startsWith(word));
+}
+
+function findFieldEntry({ name, source }: NamedField): OutlineEntry | undefined {
+  return 'node' in source
+    ? listChildren(findVisitedEntry(source)).find(
+        child => child.kind === 'field' && child.name === name,
+      )
+    : source;
+}
+
+/**
+ * Finds the fields whose name contains the last word of `searchText`, and whose path has the other
+ * words, as in `customer.email`. A field of a shared definition is listed once, by its shortest path.
+ */
+export function searchFields(outline: Outline, searchText: string): FieldMatches {
+  const index = outline.getIndex();
+  const wholeText = foldName(searchText);
+  const words = searchText
+    .split(/[\s./[\]]+/)
+    .map(foldName)
+    .filter(Boolean);
+  const lastWord = words.pop() ?? wholeText;
+  const contexts = new Map<NamedField['source'], string>();
+  const isInContext = ({ source }: NamedField): boolean =>
+    words.every(word =>
+      getOrInsert(contexts, source, () => formatContext(outline, source)).includes(word),
+    );
+
+  const matchesByRank: NamedField[][] = [[], [], []];
+  for (const field of getOrInsert(fieldsByIndex, index, () => listNamedFields(index))) {
+    const { searchedName } = field;
+    if (searchedName.includes(wholeText)) {
+      matchesByRank[rankName(searchedName, wholeText)].push(field);
+    } else if (searchedName.includes(lastWord) && isInContext(field)) {
+      matchesByRank[rankName(searchedName, lastWord)].push(field);
+    }
+  }
+  const matches = matchesByRank.flat();
+  const listed = matches.slice(0, MAX_RESULT_COUNT);
+  // Several parts of one object can declare the same field.
+  const entries = Array.from(new Set(listed.flatMap(field => findFieldEntry(field) ?? [])));
+  return { entries, matchCount: entries.length + matches.length - listed.length };
+}
