@@ -29,7 +29,7 @@ const ALLOWED_PAGE_IMPORTS = {
   shared: [],
   document: ['shared'],
   corpus: ['shared', 'document', 'diff'],
-  schemas: ['shared'],
+  schemas: ['shared', 'diff'],
   diff: ['shared'],
   patches: ['shared'],
   replay: ['shared', 'patches'],

@@ -8,6 +8,7 @@ import * as evidenceTasks from './evidenceTasks';
 import * as fieldTasks from './fieldTasks';
 import * as importTasks from './importTasks';
 import * as minimalExampleTasks from './minimalExampleTasks';
+import * as outlineTasks from './outlineTasks';
 import * as packageTasks from './packageTasks';
 import * as patchTasks from './patchTasks';
 import * as payloadTasks from './payloadTasks';
@@ -35,6 +36,7 @@ const WORKER_TASKS = {
   ...fieldTasks,
   ...importTasks,
   ...minimalExampleTasks,
+  ...outlineTasks,
   ...packageTasks,
   ...patchTasks,
   ...payloadTasks,

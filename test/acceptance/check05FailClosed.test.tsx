@@ -5,6 +5,7 @@ import { pressControl, renderWorkspace, typeText } from '../support/renderApp';
 test('Check 5: Fail closed', async () => {
   await renderWorkspace({ ...AMOUNT_PROJECT, candidate: AMOUNT_BASELINE, section: 'schemas' });
   await pressControl('Candidate', 'tab');
+  await pressControl('Text', 'tab');
   await typeText(
     'Candidate schema',
     '{"properties":{"amount":{"type":"number"}},"dependentSchemas":{}}',

@@ -11,6 +11,7 @@ test('Check 9: Snapshots', async () => {
   await pressControl('Create');
   await pressControl('Schema Bay', 'tab');
   await pressControl('Candidate', 'tab');
+  await pressControl('Text', 'tab');
   await typeText('Candidate schema', 'true');
   await pressControl('Save');
   await pressControl('Replay', 'tab');

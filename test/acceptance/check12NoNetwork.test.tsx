@@ -22,6 +22,7 @@ test('Check 12: No network', async () => {
 
   await pressControl('Schema Bay', 'tab');
   await pressControl('Candidate', 'tab');
+  await pressControl('Text', 'tab');
   await typeText('Candidate schema', '{"properties":{"amount":{"type":"number","minimum":1}}}');
   await pressControl('Save');
 

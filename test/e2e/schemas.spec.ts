@@ -12,6 +12,7 @@ import {
   openSchemaStatus,
   pickSchemaFiles,
   setSchema,
+  showSchemaView,
 } from './support/schemas';
 
 const OBJECT = '{"type":"object"}';
@@ -26,6 +27,7 @@ test('a side keeps its undo history while the other side is shown', async ({ pag
 
   await page.getByRole('button', { name: 'Undo' }).click();
 
+  await showSchemaView(page, 'Text');
   expect(await getEditorText(page)).toBe('{}');
 });
 
@@ -88,6 +90,7 @@ test('a zip is bundled once its missing file has been added', async ({ page }) =
   await page.getByRole('button', { name: 'Import as candidate' }).click();
   await dismissToast(page, 'Imported');
 
+  await showSchemaView(page, 'Text');
   expect(JSON.parse(await getEditorText(page)).$defs).toEqual({
     id: { type: 'string' },
     short: { maxLength: 8 },
@@ -109,5 +112,6 @@ components:
   await page.getByRole('button', { name: 'Import', exact: true }).click();
   await dismissToast(page, 'Imported');
 
+  await showSchemaView(page, 'Text');
   expect(await getEditorText(page)).toContain('"minimum": 9007199254740993');
 });

@@ -4,7 +4,7 @@ import { getEditorContent } from './support/editor';
 import { expect, reloadApp, test } from './support/fixtures';
 import { leaveProject } from './support/navigation';
 import { openProject, openSampleProject } from './support/projects';
-import { openSchema } from './support/schemas';
+import { openSchemaText } from './support/schemas';
 
 test('the font size reaches the editor after a restart', async ({ page }) => {
   await page.getByRole('button', { name: 'Settings' }).click();
@@ -13,7 +13,7 @@ test('the font size reaches the editor after a restart', async ({ page }) => {
 
   await reloadApp(page);
   await openSampleProject(page);
-  await openSchema(page, 'Baseline');
+  await openSchemaText(page, 'Baseline');
 
   await expect(getEditorContent(page, 'Baseline schema')).toHaveCSS('font-size', '14px');
 });

@@ -39,6 +39,7 @@ test.describe('with touch alone', { tag: '@phone' }, () => {
 
     await getTab(page, 'Schema Bay').tap();
     await getTab(page, 'Candidate').tap();
+    await getTab(page, 'Text').tap();
     await typeAtEnd(getEditorContent(page, 'Candidate schema'), 3, ',"minimum":1}}}');
     await tapButton(page, 'Save');
     await getTab(page, 'Replay').tap();

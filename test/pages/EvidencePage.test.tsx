@@ -47,6 +47,7 @@ describe('an error', () => {
 
     expect(selectSchemaReveal(store.getState())).toEqual({
       pointer: '/properties/amount/exclusiveMinimum',
+      view: 'text',
     });
   });
 

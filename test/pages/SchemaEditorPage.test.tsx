@@ -106,6 +106,7 @@ describe('editing', () => {
 
   test('Discard changes restores the saved text', async () => {
     await renderSchemas({ size: PHONE });
+    await pressControl('Text', 'tab');
     await typeText('Baseline schema', ARRAY);
 
     await pressControl('More actions');

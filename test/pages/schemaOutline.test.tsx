@@ -1,211 +1,181 @@
 import { screen } from '@testing-library/react-native';
-import { buildInsertContent } from '../../src/database/contentRepository';
-import { buildSetSchema } from '../../src/database/schemaRepository';
-import { encodeUtf8 } from '../../src/models/utf8';
-import { runWrite } from '../../src/store/core/runWrite';
+import { saveSchema } from '../../src/store/schemas/saveSchema';
+import { selectDraftText } from '../../src/store/state/draftsSlice';
+import { selectFirstDetail, showSchema } from '../../src/store/state/navigationSlice';
 import {
-  pushDetail,
-  selectSection,
-  showSchema,
-  showSection,
-} from '../../src/store/state/navigationSlice';
-import {
-  createLargeOutlineText,
-  OUTLINE_DESCRIPTION,
-  OUTLINE_TEXT,
-} from '../support/outlineFixtures';
-import { pressControl, renderWorkspace, typeText, waitUntilSettled } from '../support/renderApp';
-import { getWorkspace } from '../support/startStore';
+  pressControl,
+  renderWorkspace,
+  TABLET_LANDSCAPE,
+  typeText,
+  waitUntilSettled,
+} from '../support/renderApp';
+import { ORDER_OUTLINE_PROJECT } from '../support/schemaOutlineFixtures';
 
-const OBJECT = '{"type":"object"}';
-const LARGE_SHA = 'a'.repeat(64);
-
-function renderDescriptions(options = {}) {
-  return renderWorkspace({
+async function renderCandidate(options = {}) {
+  const { store, projectId } = await renderWorkspace({
+    ...ORDER_OUTLINE_PROJECT,
     section: 'schemas',
-    baseline: OUTLINE_TEXT,
-    candidate: OUTLINE_TEXT,
     ...options,
   });
+  await pressControl('Candidate', 'tab');
+  const getDraftText = () =>
+    selectDraftText(store.getState(), { projectId, draftKey: 'schema:candidate' });
+  return { store, projectId, getDraftText, getDraft: () => JSON.parse(getDraftText()) };
 }
 
-async function renderLargeBaseline() {
-  const { store, projectId } = await renderDescriptions();
-  const statements = [
-    buildInsertContent({ sha256: LARGE_SHA, bytes: encodeUtf8(createLargeOutlineText()) }),
-    buildSetSchema(projectId, 'baseline', {
-      sha256: LARGE_SHA,
-      updatedAt: '2027-01-01T00:00:00.000Z',
-    }),
-  ];
-  await waitUntilSettled(() =>
-    store.dispatch((dispatch, getState, extra) =>
-      runWrite({ dispatch, getState, extra }, () => extra.database.runBatch(statements)),
-    ),
-  );
-  await waitUntilSettled();
-  return store;
+function findRow(name: RegExp) {
+  return screen.findByRole('treeitem', { name });
 }
 
-async function findDocument() {
-  return JSON.parse((await screen.findByLabelText('Document text')).props.value);
+async function requireStatus() {
+  await pressControl(/^status/, 'treeitem');
+  await pressControl('Required', 'switch');
+  await pressControl('Done');
 }
 
-describe('the role of a plain schema', () => {
-  test('choosing it makes the replay stale', async () => {
-    const { store } = await renderDescriptions({
-      baseline: OBJECT,
-      candidate: OBJECT,
-      payloads: { 'a.json': '{}' },
-      isReplayed: true,
-    });
-    await pressControl(/^Schema status/);
+describe('the first view', () => {
+  test('is the outline on a phone', async () => {
+    await renderCandidate();
 
-    await pressControl('Outgoing', 'radio');
-
-    expect(getWorkspace(store).project).toMatchObject({
-      replayStale: true,
-      schemaOptions: { role: 'outgoing' },
-    });
+    expect(await findRow(/^id, string, Required · up to 32 characters/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Candidate schema')).toBeNull();
   });
 
-  test('an API project has neither a role nor a profile to choose', async () => {
-    await renderDescriptions();
+  test.each([
+    ['on a tablet', { size: TABLET_LANDSCAPE }],
+    ['for an empty schema', { candidate: '{}' }],
+  ])('is the text %s', async (_, options) => {
+    await renderCandidate(options);
 
-    await pressControl(/^Schema status/);
+    expect(await screen.findByLabelText('Candidate schema')).toBeOnTheScreen();
+  });
 
-    expect(await screen.findByRole('switch', { name: 'Check formats' })).toBeOnTheScreen();
-    expect(screen.queryByRole('radio')).toBeNull();
+  test('is the field of a link to the outline', async () => {
+    const { store } = await renderCandidate();
+    const pointer = '/$defs/Item/properties/quantity';
+
+    await waitUntilSettled(() =>
+      store.dispatch(showSchema({ side: 'candidate', pointer, view: 'outline' })),
+    );
+
+    expect(await findRow(/^quantity/)).toBeSelected();
   });
 });
 
-describe('the outline of a description', () => {
-  test('an operation that fails closed shows its reason', async () => {
-    await renderDescriptions();
+describe('marks', () => {
+  test('a mark counts the payloads that break, and opens the change', async () => {
+    const { store } = await renderCandidate({ isReplayed: true });
 
-    await pressControl('Fail closed 1', 'radio');
+    await pressControl(/^Changes of amount.*breaks 2 payloads/);
 
-    expect(screen.getByRole('button', { name: 'GET /refunds' })).toHaveTextContent(
-      /Fails closed at “\$ref”/,
-    );
-    expect(screen.queryByRole('button', { name: /^GET \/orders/ })).toBeNull();
-  });
-
-  test('the status counts the operations that fail closed', async () => {
-    await renderDescriptions();
-
-    expect(
-      await screen.findByRole('button', { name: 'Schema status: 1 of 4 operations fails closed' }),
-    ).toBeOnTheScreen();
-  });
-
-  test('a search finds an operation by its summary', async () => {
-    await renderDescriptions();
-
-    await typeText('Search the description', 'parcel');
-
-    expect(screen.getAllByRole('button', { name: /^(GET|DELETE) / })).toHaveLength(1);
-  });
-
-  test('a search shows the first group that has a match', async () => {
-    await renderDescriptions();
-
-    await typeText('Search the description', 'orderPaid');
-
-    expect(screen.getByRole('button', { name: 'POST orderPaid webhook' })).toBeOnTheScreen();
-  });
-
-  test('an operation opens in the editable text', async () => {
-    await renderDescriptions();
-
-    await pressControl(/^GET \/orders/);
-
-    expect((await screen.findByLabelText('Baseline schema')).props).toMatchObject({
-      value: OUTLINE_TEXT,
-      editable: true,
+    expect(selectFirstDetail(store.getState())).toMatchObject({
+      kind: 'change',
+      target: { field: 'amount' },
     });
   });
 
-  test('an operation of a minified text opens by itself', async () => {
-    await renderDescriptions({ baseline: JSON.stringify(OUTLINE_DESCRIPTION) });
+  test('a stale replay gives no count', async () => {
+    const { store, projectId } = await renderCandidate({ isReplayed: true });
+    const text = ORDER_OUTLINE_PROJECT.candidate.replace('32', '30');
 
-    await pressControl(/^GET \/orders/);
+    await waitUntilSettled(() =>
+      store.dispatch(saveSchema({ projectId, side: 'candidate', text })),
+    );
 
-    expect(await findDocument()).toMatchObject({ summary: 'List orders' });
+    expect(await findRow(/^amount.*Breaking$/)).toBeOnTheScreen();
   });
 
-  test('the text stays open after it is saved', async () => {
-    await renderDescriptions();
-    await pressControl('Show the text');
-    await typeText('Baseline schema', `${OUTLINE_TEXT}\n`);
+  test('a draft has none, and says so', async () => {
+    await renderCandidate({ isReplayed: true });
 
-    await pressControl('Save');
+    await requireStatus();
 
-    expect(await screen.findByRole('button', { name: 'List the operations' })).toBeOnTheScreen();
-  });
-
-  test('a description against a plain schema says that they cannot be compared', async () => {
-    await renderDescriptions({ candidate: OBJECT });
-
-    expect(
-      await screen.findByRole('button', { name: /^Schema status: Cannot be compared/ }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Save to see the impact of changes')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Changes of/ })).toBeNull();
   });
 });
 
-describe('a description above 5 MB', () => {
-  test('an operation opens by itself', async () => {
-    await renderLargeBaseline();
+describe('editing', () => {
+  test('the outline describes the draft', async () => {
+    await renderCandidate();
 
-    await pressControl(/^GET \/orders/);
+    await requireStatus();
 
-    expect(await findDocument()).toMatchObject({ summary: 'List orders' });
+    expect(await findRow(/^status, enum, Required.*Edited$/)).toBeOnTheScreen();
   });
 
-  test('its whole text cannot be opened', async () => {
-    await renderLargeBaseline();
+  test('Undo reverts an edit, also after a visit to the text', async () => {
+    const { getDraftText } = await renderCandidate();
+    await requireStatus();
+    await pressControl('Text', 'tab');
+    await pressControl('Outline', 'tab');
 
-    await screen.findByRole('button', { name: /^GET \/orders/ });
+    await pressControl('Undo');
 
-    expect(screen.queryByRole('button', { name: 'Show the text' })).toBeNull();
+    expect(getDraftText()).toBeUndefined();
   });
 
-  test('a reference opens its component', async () => {
-    await renderLargeBaseline();
-    await pressControl(/^GET \/orders/);
-    await pressControl('Open a reference');
+  test('a value that is typed and not yet added is submitted too', async () => {
+    const { getDraft } = await renderCandidate();
+    await pressControl(/^status/, 'treeitem');
+    await pressControl('Remove new');
+    await pressControl('Add a value');
+    await typeText('New value', 'open');
 
-    await pressControl('schemas/Order');
+    await pressControl('Done');
 
-    expect(await findDocument()).toMatchObject({ properties: { id: { type: 'string' } } });
+    expect(getDraft().properties.status.enum).toEqual(['paid', 'cancelled', 'refunded', 'open']);
   });
 
-  test('a link from another section opens the component there', async () => {
-    const store = await renderLargeBaseline();
-    await waitUntilSettled(() => store.dispatch(showSection('corpus')));
+  test('a limit that is no number has its error beside it', async () => {
+    const { getDraftText } = await renderCandidate();
+    await pressControl(/^amount/, 'treeitem');
+    await typeText('Maximum', '1,5');
 
-    await waitUntilSettled(() =>
-      store.dispatch(showSchema({ side: 'baseline', pointer: '/components/schemas/Order/type' })),
-    );
+    await pressControl('Done');
 
-    expect(await findDocument()).toMatchObject({ type: 'object' });
-    expect(selectSection(store.getState())).toBe('corpus');
+    expect(screen.getByText('Enter a number such as 12 or -0.5.')).toBeOnTheScreen();
+    expect(getDraftText()).toBeUndefined();
   });
 
-  test('a document without a pointer lists the operations', async () => {
-    const store = await renderLargeBaseline();
-    await waitUntilSettled(() => store.dispatch(showSection('snapshots')));
+  test('a refusal keeps the sheet open and gives its reason', async () => {
+    await renderCandidate();
+    await pressControl(/^status/, 'treeitem');
+    await pressControl('integer', 'radio');
 
-    await waitUntilSettled(() =>
-      store.dispatch(
-        pushDetail({
-          kind: 'document',
-          title: 'Baseline',
-          source: { sha256: LARGE_SHA, isSchema: true },
-        }),
-      ),
-    );
+    await pressControl('Done');
 
-    expect(await screen.findByRole('button', { name: /^GET \/orders/ })).toBeOnTheScreen();
+    expect(await screen.findByText(/“new” is not an integer/)).toBeOnTheScreen();
+  });
+
+  test('a new field is shown where it was added', async () => {
+    await renderCandidate();
+    await pressControl(/^items/, 'treeitem');
+    await pressControl('Add a field');
+    await typeText('Name', 'colour');
+
+    await pressControl('Add');
+
+    expect(await findRow(/^colour, string, New$/)).toBeSelected();
+  });
+
+  test('Remove takes the field out of the draft', async () => {
+    const { getDraft } = await renderCandidate();
+    await pressControl(/^amount/, 'treeitem');
+
+    await pressControl('Remove');
+
+    expect(getDraft().required).toEqual(['id', 'customer', 'items']);
+  });
+
+  test('a field of a shared definition says so', async () => {
+    await renderCandidate();
+    await typeText('Find a field', 'zip');
+
+    await pressControl(/^customer.billing.zip/, 'treeitem');
+
+    expect(
+      await screen.findByText(/Address is shared by Customer.billing and Customer.shipping/),
+    ).toBeOnTheScreen();
   });
 });

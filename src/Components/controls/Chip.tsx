@@ -5,14 +5,19 @@ import { createStylesHook } from '../../theme/createStylesHook';
 import { radii, spacing } from '../../theme/metrics';
 import { TONES, type Tone } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
+import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 
 type ChipProps = {
   label: string;
   onPress(): void;
-  /** Makes the chip a radio button. */
+  /** Makes the chip a radio button, unless `role` makes it a checkbox. */
   isChecked?: boolean;
+  role?: 'radio' | 'checkbox';
+  /** Follows the label. State its meaning in `accessibilityLabel`. */
+  icon?: IconName;
+  accessibilityLabel?: string;
   /** Draws a dot before the label. */
   tone?: Tone;
   color?: ColorName;
@@ -23,16 +28,19 @@ export function Chip({
   label,
   onPress,
   isChecked,
+  role = 'radio',
+  isDisabled,
+  icon,
+  accessibilityLabel = label,
   tone,
   color = 'text',
-  isDisabled,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <Touchable
-      role={isChecked === undefined ? 'button' : 'radio'}
-      aria-label={label}
+      role={isChecked === undefined ? 'button' : role}
+      aria-label={accessibilityLabel}
       aria-checked={isChecked}
       isDisabled={isDisabled}
       onPress={() => onPress()}
@@ -42,6 +50,7 @@ export function Chip({
         <Text variant="captionMedium" color={isChecked ? 'background' : color}>
           {label}
         </Text>
+        {icon && <Icon name={icon} size={16} color={color} />}
       </View>
     </Touchable>
   );

@@ -10,6 +10,7 @@ export type InputProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & 
   isMonospace?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  onFocus?(): void;
 };
 
 /** The outlined box of TextField and SearchField. It never corrects what the user types. */
@@ -18,6 +19,7 @@ export function Input({
   isMonospace,
   leading,
   trailing,
+  onFocus,
   ...inputProps
 }: InputProps): ReactElement {
   const styles = useStyles();
@@ -35,7 +37,10 @@ export function Input({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,

@@ -9,6 +9,7 @@ type SearchFieldProps = {
   placeholder?: string;
   value: string;
   onChangeText(text: string): void;
+  onFocus?(): void;
 };
 
 export function SearchField({
@@ -17,6 +18,7 @@ export function SearchField({
   placeholder = label,
   value,
   onChangeText,
+  onFocus,
 }: SearchFieldProps): ReactElement {
   return (
     <Input
@@ -27,6 +29,7 @@ export function SearchField({
       enterKeyHint="search"
       value={value}
       onChangeText={onChangeText}
+      onFocus={onFocus}
       leading={<Icon name="magnify" />}
       trailing={
         value !== '' && (

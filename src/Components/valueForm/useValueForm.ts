@@ -10,6 +10,8 @@ export type ValueForm = {
   setType(type: JsonType): void;
   /** Replaces the type and the text with those of a valid JSON text. */
   setValue(valueText: string): void;
+  /** Returns to the initial value. */
+  reset(): void;
   /** Returns the JSON text, or shows the error and returns null. */
   submit(): string | null;
 };
@@ -45,6 +47,7 @@ export function useValueForm(initialValueText: string | null, typeNames: string[
     setText: text => changeEntry({ ...entry, texts: { ...texts, [type]: text } }),
     setType: nextType => changeEntry(changeEntryType(entry, nextType)),
     setValue: valueText => changeEntry(createValueEntry(valueText, typeNames)),
+    reset: () => setEditedEntry(null),
     submit,
   };
 }

@@ -13,10 +13,10 @@ import { pushDetail } from '../../store/state/navigationSlice';
 import type { DetailParams } from '../../store/state/navigationTypes';
 import { useLayout } from '../../theme/useLayout';
 import { DetailFrame } from '../shared/frames/DetailFrame';
-import { DescriptionOutline } from '../shared/outline/DescriptionOutline';
 import { QueryErrorState } from '../shared/queries/QueryErrorState';
 import { useQuery } from '../shared/queries/useQuery';
 import { useSchemaPairReference } from '../shared/queries/workspaceHooks';
+import { DescriptionPartList } from './DescriptionPartList';
 import { ReadOnlyDocument } from './ReadOnlyDocument';
 
 type DescriptionPartPageProps = Omit<DetailParams['document'], 'source'> & { sha256: string };
@@ -77,7 +77,7 @@ export function DescriptionPartPage({
         {query.status === 'error' && (
           <QueryErrorState title="This description could not be opened" query={query} />
         )}
-        {query.status === 'ready' && <DescriptionOutline {...address} onOpen={openPart} />}
+        {query.status === 'ready' && <DescriptionPartList {...address} onOpen={openPart} />}
       </DetailFrame>
     );
   }

@@ -17,10 +17,10 @@ export function createSchemaLinkMiddleware(): Middleware<object, RootState> {
     if (!showSchema.match(action)) {
       return next(action);
     }
-    const { side, pointer } = action.payload;
+    const { side, pointer, view } = action.payload;
     const state = api.getState();
     const schema = selectWorkspace(state)?.schemas[side];
-    if (pointer === undefined || schema === undefined) {
+    if (pointer === undefined || view === 'outline' || schema === undefined) {
       return next(action);
     }
     const isFromSchemas = selectSection(state) === 'schemas';

@@ -14,8 +14,12 @@ import type {
   DetailEntry,
   Location,
   NavigationState,
+  SchemaView,
   Section,
 } from './navigationTypes';
+
+/** `pointer` is shown in the text, unless `view` says otherwise. */
+type SchemaLink = { side: SchemaSide; pointer?: string; view?: SchemaView };
 
 const initialState: NavigationState = {
   location: INITIAL_LOCATION,
@@ -92,10 +96,20 @@ export const navigationSlice = createSlice({
     showLinkedSection(state, { payload: section }: PayloadAction<Section>) {
       moveTo(state, getLinkedLocation(state.location, section));
     },
-    showSchema(state, { payload }: PayloadAction<{ side: SchemaSide; pointer?: string }>) {
-      state.schemaSide = payload.side;
-      state.schemaReveal = payload.pointer === undefined ? null : { pointer: payload.pointer };
+    showSchema(state, { payload }: PayloadAction<SchemaLink>) {
+      const { side, pointer, view = 'text' } = payload;
+      state.schemaSide = side;
+      state.schemaReveal = pointer === undefined ? null : { pointer, view };
       moveTo(state, getLinkedLocation(state.location, 'schemas'));
+    },
+    /** Shows the pointer of the last link, if there is one, in another view. */
+    redirectSchemaReveal({ schemaReveal }, { payload: view }: PayloadAction<SchemaView>) {
+      if (schemaReveal !== null) {
+        schemaReveal.view = view;
+      }
+    },
+    clearSchemaReveal(state) {
+      state.schemaReveal = null;
     },
     setSchemaSide(state, { payload: side }: PayloadAction<SchemaSide>) {
       state.schemaSide = side;
@@ -169,9 +183,11 @@ export const navigationSlice = createSlice({
 });
 
 export const {
+  clearSchemaReveal,
   closeDetails,
   goBack,
   pushDetail,
+  redirectSchemaReveal,
   replaceDetail,
   resetNavigation,
   setDefaultDetail,

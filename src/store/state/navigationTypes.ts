@@ -21,6 +21,8 @@ export type Section =
 /** The operations of a replay that a list shows. */
 export type OperationGroup = 'all' | 'covered' | 'uncovered' | 'failClosed';
 
+export type SchemaView = 'outline' | 'text';
+
 export type RevealTarget = { pointer: string } | { range: SourceRange };
 
 /** `isSchema` lets a large or minified description open one operation or component at a time. */
@@ -100,6 +102,6 @@ export type NavigationState = {
   defaultEntry: DetailEntry | null;
   schemaSide: SchemaSide;
   /** A new object for each request, so that the same pointer can be revealed twice. */
-  schemaReveal: { pointer: string } | null;
+  schemaReveal: { pointer: string; view: SchemaView } | null;
   nextDetailId: number;
 };

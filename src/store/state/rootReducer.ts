@@ -17,6 +17,7 @@ import { queryApi } from './queryApi';
 import { queryProgressSlice } from './queryProgressSlice';
 import { replaySlice } from './replaySlice';
 import { reportsSlice } from './reportsSlice';
+import { schemaOutlineSlice } from './schemaOutlineSlice';
 import { searchSlice } from './searchSlice';
 import { settingsSlice } from './settingsSlice';
 import { unsavedStepsSlice } from './unsavedStepsSlice';
@@ -40,6 +41,7 @@ export const rootReducer = combineSlices(
   queryProgressSlice,
   replaySlice,
   reportsSlice,
+  schemaOutlineSlice,
   searchSlice,
   settingsSlice,
   unsavedStepsSlice,

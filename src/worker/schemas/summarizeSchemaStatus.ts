@@ -7,6 +7,7 @@ import {
 } from '../../engine/schema/compileSchema';
 import { OPENAPI_DRAFTS } from '../../engine/schema/document/drafts';
 import { listUncheckedFormats } from '../../engine/schema/formats/listUncheckedFormats';
+import { hasRootAssertion } from '../../engine/schema/query/hasRootAssertion';
 import type { SchemaOptions } from '../../engine/schema/types';
 
 /** Bounds the worker's message: a 5 MB schema can have tens of thousands of entries. */
@@ -18,6 +19,8 @@ export type SchemaStatusSummary = SchemaStatus & {
   isTruncated: boolean;
   /** True when the full profile accepts a listed keyword, or lets the user mark it. */
   canFullProfileHelp: boolean;
+  /** True when the text has a rule or a definition for an outline to list. */
+  hasOutline: boolean;
   /** Null unless the text is a description whose operations can be read. */
   operationCounts: { total: number; failClosed: number } | null;
 };
@@ -37,6 +40,7 @@ function summarizeDescription(side: LoadedDescription, options: SchemaOptions): 
     draft: OPENAPI_DRAFTS[version],
     uncheckedFormats: Array.from(new Set(formats)),
     canFullProfileHelp: false,
+    hasOutline: true,
     operationCounts: { total: operations.length, failClosed: faultLists.length },
   };
 }
@@ -55,7 +59,8 @@ function summarizeSchema(
       compileSchema(text, { ...options, profile: 'full' }).unsupported.some(
         ({ remedy }) => remedy === 'annotationKeyword',
       ));
-  return { ...status, canFullProfileHelp, operationCounts: null };
+  const hasOutline = document !== null && (hasRootAssertion(document) || document.nodes.length > 1);
+  return { ...status, canFullProfileHelp, hasOutline, operationCounts: null };
 }
 
 /** `side` was loaded from `text` with `options`. */

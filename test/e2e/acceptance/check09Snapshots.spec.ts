@@ -6,7 +6,7 @@ import { expect, test } from '../support/fixtures';
 import { openSection } from '../support/navigation';
 import { seedAmountProject } from '../support/projects';
 import { getMatrixRow, openEvidence, runReplay } from '../support/replay';
-import { openSchema, setSchema } from '../support/schemas';
+import { openSchemaText, setSchema } from '../support/schemas';
 import { createSnapshot } from '../support/snapshots';
 
 test('Check 9: Snapshots', async ({ page }) => {
@@ -25,7 +25,7 @@ test('Check 9: Snapshots', async ({ page }) => {
   await getDialogButton(page, 'Restore & replay').click();
 
   await expect(getMatrixRow(page, 'free.json')).toHaveAccessibleName(/Regression/);
-  await openSchema(page, 'Candidate');
+  await openSchemaText(page, 'Candidate');
   await expect.poll(() => getEditorText(page, 'Candidate schema')).toBe(AMOUNT_CANDIDATE);
   await openSection(page, 'Replay');
   await openEvidence(page, 'free.json');

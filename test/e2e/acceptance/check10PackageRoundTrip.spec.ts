@@ -8,7 +8,7 @@ import { closeDetail, leaveProject, openSection, revealToolbarButton } from '../
 import { applyDryRun, applyInverse, dryRunPatch, openLatestPatchRun } from '../support/patch';
 import { openPayloadView } from '../support/payloadTree';
 import { seedAmountProject } from '../support/projects';
-import { openSchema } from '../support/schemas';
+import { openSchemaText } from '../support/schemas';
 import { createSnapshot } from '../support/snapshots';
 
 async function expectPayloadText(page: Page, fileName: string, text: string) {
@@ -38,9 +38,9 @@ test('Check 10: Package round trip', async ({ page }) => {
 
   await expectPayloadText(page, 'paid.json', '{"amount":5}');
   await expectPayloadText(page, 'free.json', '{"amount":10}');
-  await openSchema(page, 'Baseline');
+  await openSchemaText(page, 'Baseline');
   await expect.poll(() => getEditorText(page, 'Baseline schema')).toBe(AMOUNT_BASELINE);
-  await openSchema(page, 'Candidate');
+  await openSchemaText(page, 'Candidate');
   await expect.poll(() => getEditorText(page, 'Candidate schema')).toBe(AMOUNT_CANDIDATE);
   await openSection(page, 'Snapshots');
   await expect(page.getByRole('heading', { name: 'v1' })).toBeVisible();

@@ -20,6 +20,7 @@ import { RECIPE_SCENARIOS } from './recipeScenarios';
 import { RECIPE_STEP_SCENARIOS } from './recipeStepScenarios';
 import { REPLAY_SCENARIOS } from './replayScenarios';
 import type { Scenario } from './runScenario';
+import { SCHEMA_OUTLINE_SCENARIOS } from './schemaOutlineScenarios';
 import { SCHEMA_SCENARIOS } from './schemaScenarios';
 import { SHARING_SCENARIOS } from './sharingScenarios';
 import { SNAPSHOT_AND_REPORT_SCENARIOS } from './snapshotAndReportScenarios';
@@ -36,6 +37,7 @@ export const SCENARIOS: Scenario[] = [
   ...ASSIGNMENT_SCENARIOS,
   ...SCHEMA_SCENARIOS,
   ...OUTLINE_SCENARIOS,
+  ...SCHEMA_OUTLINE_SCENARIOS,
   ...EDITOR_SCENARIOS,
   ...DIFF_SCENARIOS,
   ...API_DIFF_SCENARIOS,

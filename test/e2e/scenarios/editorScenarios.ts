@@ -1,4 +1,4 @@
-import { getButton, getDialogButton, getTab } from '../support/controls';
+import { getButton, getDialogButton } from '../support/controls';
 import { openAddMenu } from '../support/corpus';
 import { getEditorContent, getEditorFrame, setEditorText } from '../support/editor';
 import { failNextAnalysisWorker } from '../support/editorFaults';
@@ -6,6 +6,7 @@ import { closeDetail, openSection } from '../support/navigation';
 import { openPayloadView } from '../support/payloadTree';
 import { openProject, type ProjectContent } from '../support/projects';
 import { openEvidence, runReplay } from '../support/replay';
+import { openSchemaText } from '../support/schemas';
 import { createList, createOrderProject, formatJson } from './projectContents';
 import type { Scenario } from './runScenario';
 
@@ -35,8 +36,7 @@ export const EDITOR_SCENARIOS: Scenario[] = [
     name: 'editor: drafts',
     async run(page, reportState) {
       await openProject(page, createOrderProject(3));
-      await openSection(page, 'Schema Bay');
-      await getTab(page, 'Candidate').click();
+      await openSchemaText(page, 'Candidate');
       await setEditorText(page, '{"type":"object"}', 'Candidate schema');
       await openSection(page, 'Corpus');
       await openPayloadView(page, 'order-10480.json', 'Text');
@@ -57,7 +57,7 @@ export const EDITOR_SCENARIOS: Scenario[] = [
     isMain: true,
     async run(page, reportState) {
       await openProject(page, MINIFIED_PROJECT);
-      await openSection(page, 'Schema Bay');
+      await openSchemaText(page, 'Baseline');
       await getEditorFrame(page).getByText('"description"').first().click();
       await reportState('editor-typing', { text: '/properties/items/description' });
       await getEditorContent(page).blur();

@@ -3,7 +3,7 @@ import { closeDetail, leaveProject, openSection } from '../support/navigation';
 import { dryRunPatch } from '../support/patch';
 import { openProject, openSampleProject } from '../support/projects';
 import { closeEvidence, openEvidence, openFirstEvidence, runReplay } from '../support/replay';
-import { openSchema } from '../support/schemas';
+import { openSchemaText } from '../support/schemas';
 import { createSnapshot } from '../support/snapshots';
 import { AWKWARD_PROJECT, LONG_FILE_NAME } from './projectContents';
 import type { Scenario } from './runScenario';
@@ -26,7 +26,7 @@ export const MAIN_SCENARIOS: Scenario[] = [
         .click();
       await reportState('payload-valid', { text: /^Valid JSON · / });
       await closeDetail(page);
-      await openSchema(page, 'Candidate');
+      await openSchemaText(page, 'Candidate');
       await reportState('schema-compiled');
       await openSection(page, 'Diff');
       await reportState('diff-groups', { text: /^Breaks / });

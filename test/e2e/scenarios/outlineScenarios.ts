@@ -2,7 +2,13 @@ import { createLargeOutlineText, OUTLINE_TEXT } from '../../support/outlineFixtu
 import { getButton, getRadio } from '../support/controls';
 import { openHeaderMenu } from '../support/navigation';
 import { openProject, openSampleApi, openSampleProject } from '../support/projects';
-import { closeSchemaStatus, openSchema, openSchemaStatus } from '../support/schemas';
+import {
+  closeSchemaStatus,
+  getOutlineRow,
+  openSchema,
+  openSchemaStatus,
+  showSchemaView,
+} from '../support/schemas';
 import type { Scenario } from './runScenario';
 
 export const OUTLINE_SCENARIOS: Scenario[] = [
@@ -21,13 +27,10 @@ export const OUTLINE_SCENARIOS: Scenario[] = [
     async run(page, reportState) {
       await openSampleApi(page);
       await openSchema(page, 'Candidate');
-      await reportState('schema-bay-api-operations', { text: 'Operations' });
-      await page
-        .getByRole('button', { name: /^POST \/orders/ })
-        .first()
-        .click();
+      await getOutlineRow(page, 'POST /orders').click();
+      await getButton(page, 'Show the text of POST /orders').click();
       await reportState('schema-bay-api-text');
-      await getButton(page, 'List the operations').click();
+      await showSchemaView(page, 'Outline');
       await page.getByRole('searchbox').fill('nothing like this');
       await reportState('schema-bay-api-no-matches', { text: 'No matches' });
     },
@@ -50,7 +53,8 @@ export const OUTLINE_SCENARIOS: Scenario[] = [
       await openSchemaStatus(page);
       await reportState('schema-bay-api-fail-closed');
       await closeSchemaStatus(page);
-      await page.getByRole('button', { name: /^GET \/orders/ }).click();
+      await getOutlineRow(page, 'GET /orders').click();
+      await getButton(page, 'Show the text of GET /orders').click();
       await reportState('schema-bay-api-operation');
       await getButton(page, 'Open a reference').click();
       await reportState('schema-bay-api-references');

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { dismissToast, getButton } from './controls';
 import { setEditorText } from './editor';
 import { pickFiles, type TestFile } from './files';
@@ -11,9 +11,14 @@ export async function openSchema(page: Page, side: SideLabel): Promise<void> {
   await page.getByRole('tab', { name: side }).click();
 }
 
+export async function openSchemaText(page: Page, side: SideLabel): Promise<void> {
+  await openSchema(page, side);
+  await showSchemaView(page, 'Text');
+}
+
 /** Opens Schema Bay, replaces the side's text and saves it. */
 export async function setSchema(page: Page, side: SideLabel, text: string): Promise<void> {
-  await openSchema(page, side);
+  await openSchemaText(page, side);
   await setEditorText(page, text, `${side} schema`);
   const saveButton = getButton(page, 'Save');
   await saveButton.click();
@@ -53,4 +58,21 @@ export async function closeSchemaStatus(page: Page): Promise<void> {
   if (!isSplit(page)) {
     await page.getByRole('button', { name: 'Done' }).click();
   }
+}
+
+export async function showSchemaView(page: Page, view: 'Outline' | 'Text'): Promise<void> {
+  await page.getByRole('tab', { name: view, exact: true }).click();
+}
+
+/** `name` starts the row's label: a field's name, or in a search its path. */
+export function getOutlineRow(page: Page, name: string): Locator {
+  const escapedName = name.replace(/[^\w ]/g, '\\$&');
+  return page.getByRole('treeitem', { name: new RegExp(`^${escapedName}(,|$)`) }).first();
+}
+
+export async function expandOutlineField(page: Page, name: string): Promise<void> {
+  await page
+    .getByRole('button', { name: `Expand ${name},` })
+    .first()
+    .click();
 }

@@ -1,9 +1,7 @@
 import { describeLocation } from '../../../src/engine/outline/words/describeLocation';
 import { formatFieldWording } from '../../../src/engine/outline/words/formatFieldWording';
 import { loadSchema } from '../../../src/engine/schema/compileSchema';
-
-const DRAFT_04 = 'http://json-schema.org/draft-04/schema#';
-const OPENAPI = 'https://spec.openapis.org/oas/v3.0#schema-object';
+import { DRAFT_04, OPENAPI_3_0 } from '../../support/outlineSteps';
 
 function describeAt(schema, pointer, instance?) {
   const text = typeof schema === 'string' ? schema : JSON.stringify(schema);
@@ -44,7 +42,7 @@ test.each([
 
 test.each([
   [{ $schema: DRAFT_04, type: 'number', minimum: 0, exclusiveMinimum: true }, 'number, above 0'],
-  [{ $schema: OPENAPI, type: 'string', nullable: true }, 'string or null'],
+  [{ $schema: OPENAPI_3_0, type: 'string', nullable: true }, 'string or null'],
   [{ $schema: DRAFT_04, $ref: '#/$defs/Count', minimum: 5, $defs }, 'integer, 0 to 99'],
 ])('%j reads "%s" in its dialect', (schema, expected) => {
   expect(formatFieldWording(describeAt(schema, ''))).toBe(expected);

@@ -11,6 +11,7 @@ import { getEntrySchema, type OutlineEntry, type SchemaEntry } from '../entries/
 import type { Outline } from '../getOutline';
 import { resolveSchema } from '../resolveSchema';
 import { describeSchema } from '../words/describeSchema';
+import { formatProblem } from '../words/formatProblem';
 import { formatType } from '../words/formatType';
 import { formatValues } from '../words/formatValues';
 import type { EntryWords } from './types';
@@ -71,7 +72,7 @@ function describeCompanions({ name, ownerParts = [], kind }: SchemaEntry): strin
 function describeProblem({ problemsByPointer }: Outline, entry: SchemaEntry): string | null {
   const parts = problemsByPointer.size > 0 ? listShownParts(entry) : [];
   const [problem] = parts.flatMap(part => problemsByPointer.get(getNodePointer(part)) ?? []);
-  return problem ? `Fails closed at “${problem.keyword}”: ${problem.reason}` : null;
+  return problem ? formatProblem(problem) : null;
 }
 
 function describeSchemaEntry(outline: Outline, entry: SchemaEntry): EntryWords {

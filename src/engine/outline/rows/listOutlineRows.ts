@@ -137,7 +137,9 @@ export function listOutlineRows(
     addRows(top, group?.items ?? [], 0, Infinity);
   } else {
     rows.push({ ...createRow(top, 0, 1, 1), hasChangesInside: false });
-    addRows(top, listChildren(top), 0, childCounts.get(top.key) ?? CHILD_PAGE_SIZE);
+    const ownChildren = listChildren(top).filter(({ kind }) => kind !== 'group');
+    addRows(top, ownChildren, 0, childCounts.get(top.key) ?? CHILD_PAGE_SIZE);
+    addRows(top, top.extraChildren ?? [], 0, Infinity);
   }
   return {
     rows,

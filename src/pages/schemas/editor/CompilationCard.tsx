@@ -6,9 +6,9 @@ import { Icon } from '../../../Components/primitives/Icon';
 import { Text } from '../../../Components/primitives/Text';
 import { spacing } from '../../../theme/metrics';
 import { TONES } from '../../../theme/tones';
+import type { SideState } from '../sides/useSideState';
 import { describeCompilation } from './describeCompilation';
 import { FullProfileLink } from './FullProfileLink';
-import type { SideState } from './useSideState';
 
 type CompilationCardProps = {
   sideState: SideState;

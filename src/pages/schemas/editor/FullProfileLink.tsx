@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { LinkButton } from '../../../Components/controls/LinkButton';
 import type { ColorName } from '../../../theme/colors';
+import type { SideState } from '../sides/useSideState';
 import { useSchemaOptions } from './useSchemaOptions';
-import type { SideState } from './useSideState';
 
 type FullProfileLinkProps = {
   sideState: SideState;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
+import type { SideState } from '../sides/useSideState';
 import { SchemaStatusList } from './SchemaStatusList';
 import { StartButtons } from './StartButtons';
 import type { SchemaActions } from './useSchemaActions';
-import type { SideState } from './useSideState';
 
 type SchemaAsideProps = { sideState: SideState; actions: SchemaActions };
 

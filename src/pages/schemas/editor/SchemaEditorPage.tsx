@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
-import { Tag } from '../../../Components/primitives/Tag';
+import { LazyView } from '../../../Components/layout/LazyView';
 import { SCHEMA_SIDES } from '../../../models/schema';
 import { useAppSelector } from '../../../store/hooks';
 import { selectFirstDetail, selectSchemaSide } from '../../../store/state/navigationSlice';
@@ -11,31 +11,20 @@ import { useLayout } from '../../../theme/useLayout';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
 import { useLatestReplay, useProject } from '../../shared/queries/workspaceHooks';
 import { StaleBanner } from '../../shared/replay/StaleBanner';
+import { SchemaOutline } from '../outline/SchemaOutline';
+import { type SideStates, useSideState } from '../sides/useSideState';
 import { CompilationCard } from './CompilationCard';
-import { HideableView } from './HideableView';
 import { SchemaAside } from './SchemaAside';
-import { SchemaOutline } from './SchemaOutline';
 import { SchemaSideEditor } from './SchemaSideEditor';
 import { SchemaStatusButton } from './SchemaStatusButton';
 import { SchemaTabs } from './SchemaTabs';
+import { SchemaViewControls } from './SchemaViewControls';
 import { StartButtons } from './StartButtons';
 import { useSchemaActions } from './useSchemaActions';
 import { useSchemaView } from './useSchemaView';
-import { type SideStates, useSideState } from './useSideState';
 
 /** A lower window omits the stale banner and the profile offer, to leave the height to the editor. */
 const MIN_TALL_HEIGHT = 700;
-
-const SHOW_TEXT_BUTTON = {
-  label: 'Text',
-  accessibilityLabel: 'Show the text',
-  icon: 'code-json',
-} as const;
-const SHOW_OUTLINE_BUTTON = {
-  label: 'List',
-  accessibilityLabel: 'List the operations',
-  icon: 'format-list-bulleted',
-} as const;
 
 function describeUnsavedSides(
   sides: SideStates,
@@ -63,7 +52,9 @@ export function SchemaEditorPage(): ReactElement {
   const isStale = project.replayStale && replay !== null;
   const subtitle =
     describeUnsavedSides(sides, current.isUnsaved) ?? (isStale && !hasBanner ? 'stale' : undefined);
-  const hasFooter = !isSplit && !isShort && !isKeyboardVisible;
+  // The outline of a draft has its own bar, which says to save.
+  const isOutlinedDraft = view === 'outline' && current.isUnsaved;
+  const hasFooter = !isSplit && !isShort && !isKeyboardVisible && !isOutlinedDraft;
 
   return (
     <SectionFrame
@@ -77,26 +68,26 @@ export function SchemaEditorPage(): ReactElement {
       aside={<SchemaAside sideState={current} actions={actions} />}
       asideWidth={view === 'outline' && hasDetail ? 'wide' : 'narrow'}
     >
-      {!(isShort && isKeyboardVisible) && (
-        <View style={[styles.tabRow, !isShort && styles.spacedTabRow]}>
-          <SchemaTabs sides={sides} selectedSide={current.side} />
-          {setView && (
-            <Button
-              size="small"
-              variant="secondary"
-              {...(view === 'text' ? SHOW_OUTLINE_BUTTON : SHOW_TEXT_BUTTON)}
-              onPress={() => setView(view === 'text' ? 'outline' : 'text')}
+      <View style={[styles.controls, isShort ? styles.row : styles.spacedControls]}>
+        {!(isShort && isKeyboardVisible) && (
+          <View style={[styles.row, isShort && styles.body]}>
+            <SchemaTabs sides={sides} selectedSide={current.side} />
+            {isShort && !isSplit && <SchemaStatusButton sideState={current} placement="inline" />}
+          </View>
+        )}
+        {(view === 'outline' || !isKeyboardVisible) && (
+          <View style={isShort && styles.body}>
+            <SchemaViewControls
+              view={view}
+              setView={setView}
+              isDescription={current.isDescription}
             />
-          )}
-          {current.isLarge && !current.isUnsaved && <Tag label="Read-only" icon="lock-outline" />}
-          {isShort && !isSplit && <SchemaStatusButton sideState={current} placement="inline" />}
-        </View>
-      )}
-      {current.isDescription && (
-        <HideableView isVisible={view === 'outline'}>
-          <SchemaOutline sideState={current} />
-        </HideableView>
-      )}
+          </View>
+        )}
+      </View>
+      <LazyView isVisible={view === 'outline'}>
+        <SchemaOutline sideState={current} isVisible={view === 'outline'} />
+      </LazyView>
       <View
         style={[
           view === 'text' && styles.body,
@@ -107,6 +98,7 @@ export function SchemaEditorPage(): ReactElement {
           <SchemaSideEditor
             key={side}
             sideState={sides[side]}
+            isCurrent={side === current.side}
             isVisible={view === 'text' && side === current.side}
           />
         ))}
@@ -129,13 +121,9 @@ export function SchemaEditorPage(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: PAGE_PADDING,
-  },
-  spacedTabRow: { paddingBottom: spacing.sm },
+  controls: { paddingHorizontal: PAGE_PADDING },
+  spacedControls: { gap: spacing.xxs, paddingBottom: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   body: { flex: 1 },
   edgeToEdge: { borderRadius: 0, borderWidth: 0, borderTopWidth: 1 },
   paddedBody: { gap: spacing.md, paddingHorizontal: PAGE_PADDING, paddingBottom: spacing.md },

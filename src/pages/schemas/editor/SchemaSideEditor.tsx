@@ -2,19 +2,17 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
 import type { RevealRequest } from '../../../Components/JsonEditor/JsonEditor';
+import { LazyView } from '../../../Components/layout/LazyView';
 import { SIDE_LABELS } from '../../../models/labels';
-import { contentTextQuery } from '../../../store/content/contentTextQuery';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSchemaReveal } from '../../../store/state/navigationSlice';
 import { useLayout } from '../../../theme/useLayout';
-import { useDraft } from '../../shared/drafts/useDraft';
 import { DraftEditor } from '../../shared/editor/DraftEditor';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
-import { useQuery } from '../../shared/queries/useQuery';
-import { HideableView } from './HideableView';
-import type { SideState } from './useSideState';
+import { useSchemaDraft } from '../sides/useSchemaDraft';
+import type { SideState } from '../sides/useSideState';
 
-type SchemaSideEditorProps = { sideState: SideState; isVisible: boolean };
+type SchemaSideEditorProps = { sideState: SideState; isCurrent: boolean; isVisible: boolean };
 
 /** The editor sends its pointers with each render and locates them after each edit. */
 const MAX_MARKED_LINES = 200;
@@ -26,25 +24,26 @@ function useRevealRequest(): RevealRequest | null {
   if (latest.reveal !== reveal) {
     setLatest({ reveal, requestId: latest.requestId + 1 });
   }
-  return latest.reveal && { ...latest.reveal, requestId: latest.requestId };
+  return latest.reveal && { pointer: latest.reveal.pointer, requestId: latest.requestId };
 }
 
 /**
- * The editor starts when its side is first shown. It then stays, with its cursor and undo history.
- * A large description is never read here, although a draft from before it can be shown.
+ * The editor starts when its text is first shown, and then stays. From when its side is first
+ * current, it also keeps the undo history, which the outline shares.
  */
-export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps): ReactElement {
-  const { side, sha256, isLarge, compilation } = sideState;
+export function SchemaSideEditor({
+  sideState,
+  isCurrent,
+  isVisible,
+}: SchemaSideEditorProps): ReactElement {
+  const { side, sha256, compilation } = sideState;
   const { isCompact } = useLayout();
   const revealRequest = useRevealRequest();
-  const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
-  if (isVisible && !hasBeenVisible) {
-    setHasBeenVisible(true);
+  const [hasBeenCurrent, setHasBeenCurrent] = useState(isCurrent);
+  if (isCurrent && !hasBeenCurrent) {
+    setHasBeenCurrent(true);
   }
-  const savedText = useQuery(contentTextQuery, hasBeenVisible && !isLarge ? { sha256 } : null);
-
-  const readText = savedText.status === 'ready' ? savedText.value : null;
-  const draft = useDraft(`schema:${side}`, isLarge ? '' : readText);
+  const { draft, savedText } = useSchemaDraft(sideState, hasBeenCurrent);
 
   const status = compilation.status === 'ready' ? compilation.value : null;
   const warningPointers = useMemo(
@@ -75,5 +74,5 @@ export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps
     );
   }
 
-  return <HideableView isVisible={isVisible}>{hasBeenVisible && renderContent()}</HideableView>;
+  return <LazyView isVisible={isVisible}>{renderContent()}</LazyView>;
 }

@@ -8,10 +8,10 @@ import { PAGE_PADDING, radii, spacing } from '../../../theme/metrics';
 import { TONES } from '../../../theme/tones';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { useTheme } from '../../../theme/useTheme';
+import type { SideState } from '../sides/useSideState';
 import { describeCompilation } from './describeCompilation';
 import { FullProfileLink } from './FullProfileLink';
 import { SchemaStatusDialog } from './SchemaStatusDialog';
-import type { SideState } from './useSideState';
 
 type SchemaStatusButtonProps = {
   sideState: SideState;

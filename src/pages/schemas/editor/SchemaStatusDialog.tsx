@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { Dialog } from '../../../Components/dialogs/Dialog';
 import { SIDE_LABELS } from '../../../models/labels';
+import type { SideState } from '../sides/useSideState';
 import { CompilationCard } from './CompilationCard';
 import { listUnsupportedKeywords, ProjectSettings, SchemaStatusList } from './SchemaStatusList';
-import type { SideState } from './useSideState';
 
 type SchemaStatusDialogProps = { sideState: SideState; onClose(): void };
 

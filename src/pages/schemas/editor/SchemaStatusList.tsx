@@ -11,12 +11,12 @@ import { formatCount } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
 import { showSchema } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
+import type { SideState } from '../sides/useSideState';
 import { CompilationCard } from './CompilationCard';
 import { formatUnsupportedCount } from './describeCompilation';
 import { KeywordSettings } from './KeywordSettings';
 import { UnsupportedKeywordRow } from './UnsupportedKeywordRow';
 import { useSchemaOptions } from './useSchemaOptions';
-import type { SideState } from './useSideState';
 
 type SchemaStatusListProps = {
   sideState: SideState;

@@ -6,7 +6,7 @@ import { SIDE_LABELS } from '../../../models/labels';
 import { SCHEMA_SIDES } from '../../../models/schema';
 import { useAppDispatch } from '../../../store/hooks';
 import { setSchemaSide } from '../../../store/state/navigationSlice';
-import type { SideState, SideStates } from './useSideState';
+import type { SideState, SideStates } from '../sides/useSideState';
 
 type SchemaTabsProps = { sides: SideStates; selectedSide: SchemaSide };
 

@@ -1,5 +1,5 @@
 import type { SchemaSide } from '../../../engine/schema/types';
-import type { SideState } from './useSideState';
+import type { SideState } from '../sides/useSideState';
 
 export type Confirmation = { title: string; message: string; confirmLabel: string };
 

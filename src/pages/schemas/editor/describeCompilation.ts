@@ -9,7 +9,7 @@ import { formatCount, formatQuantity } from '../../../models/formatCount';
 import type { SchemaStatusSummary } from '../../../store/schemas/schemaStatusQuery';
 import type { Tone } from '../../../theme/tones';
 import { describeFailure } from '../../shared/actions/describeFailure';
-import type { SideState } from './useSideState';
+import type { SideState } from '../sides/useSideState';
 
 type CompilationDescription = {
   tone: Tone;

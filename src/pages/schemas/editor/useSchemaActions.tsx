@@ -17,8 +17,10 @@ import { inferBaseline } from '../../../store/schemas/inferBaseline';
 import { setSchemaSide } from '../../../store/state/navigationSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useDraftPrompt } from '../../shared/drafts/useDraftPrompt';
+import { usePromoteCandidate } from '../../shared/promotion/usePromoteCandidate';
 import { usePayloads, useProject } from '../../shared/queries/workspaceHooks';
 import { useSchemaImport } from '../import/useSchemaImport';
+import type { SideStates } from '../sides/useSideState';
 import {
   type Confirmation,
   createCopyConfirmation,
@@ -27,7 +29,6 @@ import {
 } from './confirmations';
 import { KeywordSettingsDialog } from './KeywordSettingsDialog';
 import { RoleDialog } from './RoleDialog';
-import type { SideStates } from './useSideState';
 
 export type SchemaActions = {
   saveDraft(): void;
@@ -47,6 +48,7 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
   const payloads = usePayloads();
   const askAboutDrafts = useDraftPrompt();
   const schemaImport = useSchemaImport();
+  const { start: startPromotion, dialog: promotionDialog, ...promotion } = usePromoteCandidate();
   const [confirmation, setConfirmation] = useState<(Confirmation & { onConfirm(): void }) | null>(
     null,
   );
@@ -116,6 +118,7 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
     isDisabled: baseline.isPristine && candidate.isPristine,
     onPress: runSwap,
   };
+  const promote: MenuItem = { ...promotion, onPress: startPromotion };
   const inferFromCorpus: MenuItem = {
     label: 'Infer baseline from corpus',
     icon: 'auto-fix',
@@ -149,8 +152,8 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
       }),
   };
   const menuItems = hasDescription
-    ? [importFiles, copyBaseline, swapSides, openSettings]
-    : [importFiles, copyBaseline, swapSides, inferFromCorpus, openSettings, chooseRole];
+    ? [importFiles, copyBaseline, swapSides, promote, openSettings]
+    : [importFiles, copyBaseline, swapSides, promote, inferFromCorpus, openSettings, chooseRole];
 
   return {
     saveDraft: () => runAction(saveSchemaDraft({ projectId, side })),
@@ -162,6 +165,7 @@ export function useSchemaActions(sides: SideStates, side: SchemaSide): SchemaAct
     dialog: (
       <>
         {schemaImport.dialog}
+        {promotionDialog}
         {confirmation && (
           <ConfirmDialog {...confirmation} isDestructive onClose={() => setConfirmation(null)} />
         )}

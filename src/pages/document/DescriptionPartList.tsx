@@ -1,57 +1,51 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FilterChips } from '../../../Components/controls/FilterChips';
-import { SearchField } from '../../../Components/controls/SearchField';
-import { EmptyState } from '../../../Components/feedback/EmptyState';
-import { LoadingState } from '../../../Components/feedback/LoadingState';
-import { CardSectionList, type Entry } from '../../../Components/layout/CardSectionList';
-import { SectionHeading } from '../../../Components/layout/SectionHeading';
-import type { SchemaSide } from '../../../engine/schema/types';
-import { clipText } from '../../../engine/text/clipText';
-import type { SchemaPairReference } from '../../../models/schema';
-import { apiOutlineQuery } from '../../../store/api/apiQueries';
-import { PAGE_PADDING } from '../../../theme/metrics';
-import { useLayout } from '../../../theme/useLayout';
-import { QueryErrorState } from '../queries/QueryErrorState';
-import { useQuery } from '../queries/useQuery';
-import { listOutlineGroups, type OutlineGroup, type OutlineGroupName } from './listOutlineGroups';
-import { OutlineRow } from './OutlineRow';
+import { SearchField } from '../../Components/controls/SearchField';
+import { EmptyState } from '../../Components/feedback/EmptyState';
+import { LoadingState } from '../../Components/feedback/LoadingState';
+import { CardSectionList, type Entry } from '../../Components/layout/CardSectionList';
+import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { type ApiGroup, listApiGroups, selectGroup } from '../../engine/outline/rows/listApiGroups';
+import type { OutlineGroupName } from '../../engine/outline/rows/types';
+import type { SchemaSide } from '../../engine/schema/types';
+import { clipText } from '../../engine/text/clipText';
+import type { SchemaPairReference } from '../../models/schema';
+import { apiOutlineQuery } from '../../store/api/apiQueries';
+import { PAGE_PADDING } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
+import { GROUP_LABELS, OutlineGroupChips } from '../shared/outline/OutlineGroupChips';
+import { QueryErrorState } from '../shared/queries/QueryErrorState';
+import { useQuery } from '../shared/queries/useQuery';
+import { DescriptionPartRow } from './DescriptionPartRow';
 
-type DescriptionOutlineProps = {
-  /** Null postpones the query. */
-  reference: SchemaPairReference | null;
+type DescriptionPartListProps = {
+  reference: SchemaPairReference;
   side: SchemaSide;
-  selectedPointer?: string;
   onOpen(pointer: string): void;
 };
 
 const MAX_TITLE_LENGTH = 80;
 
-/** The operations, webhooks and components of one side, with search. */
-export function DescriptionOutline({
+/** The operations, webhooks and components of one saved side, to open the text of one. */
+export function DescriptionPartList({
   reference,
   side,
-  selectedPointer,
   onOpen,
-}: DescriptionOutlineProps): ReactElement {
+}: DescriptionPartListProps): ReactElement {
   const { isShort } = useLayout();
-  const query = useQuery(apiOutlineQuery, reference && { reference, side });
+  const query = useQuery(apiOutlineQuery, { reference, side });
   const [searchText, setSearchText] = useState('');
   const [groupName, setGroupName] = useState<OutlineGroupName | null>(null);
   const deferredText = useDeferredValue(searchText);
   const outline = query.status === 'ready' ? query.value : null;
   const groups = useMemo(
-    () => (outline === null ? [] : listOutlineGroups(outline, deferredText)),
+    () => (outline === null ? [] : listApiGroups(outline, deferredText)),
     [outline, deferredText],
   );
-  // Until the user chooses a group, a search shows the first one that has a match.
-  const group =
-    groups.find(({ value }) => value === groupName) ??
-    groups.find(({ items }) => items.length > 0) ??
-    groups.at(0);
+  const group = selectGroup(groups, groupName);
   const sections = useMemo(() => (group ? [group] : []), [group]);
-  const listRef = useRef<FlashListRef<Entry<OutlineGroup>>>(null);
+  const listRef = useRef<FlashListRef<Entry<ApiGroup>>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [group]);
@@ -79,10 +73,9 @@ export function DescriptionOutline({
   const controls = (
     <>
       <SearchField label="Search the description" value={searchText} onChangeText={setSearchText} />
-      <FilterChips<OutlineGroupName>
-        label="Show"
-        chips={groups}
-        selectedValue={group.value}
+      <OutlineGroupChips
+        groups={groups.map(({ name, items }) => ({ name, count: items.length }))}
+        selectedName={group.name}
         onSelect={setGroupName}
       />
     </>
@@ -95,12 +88,13 @@ export function DescriptionOutline({
         scrollProps={{ ref: listRef }}
         sections={sections}
         header={isShort ? controls : undefined}
-        renderHeading={({ label }) => (
-          <SectionHeading isFirst title={clipText(outline.title ?? label, MAX_TITLE_LENGTH)} />
+        renderHeading={({ name }) => (
+          <SectionHeading
+            isFirst
+            title={clipText(outline.title ?? GROUP_LABELS[name], MAX_TITLE_LENGTH)}
+          />
         )}
-        renderRow={item => (
-          <OutlineRow item={item} selectedPointer={selectedPointer} onOpen={onOpen} />
-        )}
+        renderRow={item => <DescriptionPartRow item={item} onOpen={onOpen} />}
         emptyState={
           <EmptyState
             isInline

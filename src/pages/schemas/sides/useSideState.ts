@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { getOtherSide } from '../../../engine/schema/comparison/sides';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { isLargeDescription } from '../../../models/schema';
@@ -13,6 +12,7 @@ import {
   type SchemaStatusSummary,
 } from '../../../store/schemas/schemaStatusQuery';
 import { useIsApiProject } from '../../shared/queries/useIsApiProject';
+import { useLastValue } from '../../shared/queries/useLastValue';
 import { type Query, useQuery } from '../../shared/queries/useQuery';
 import { useSchemaPairReference, useSchemas } from '../../shared/queries/workspaceHooks';
 
@@ -22,6 +22,8 @@ export type SideState = {
   isUnsaved: boolean;
   isPristine: boolean;
   isDescription: boolean;
+  /** True when the saved text has something to outline, or is still being read. */
+  hasOutline: boolean;
   /** True for a description that is too large for the editor. */
   isLarge: boolean;
   /** True for a description against a plain schema, on both sides. */
@@ -44,11 +46,8 @@ export function useSideState(side: SchemaSide): SideState {
   );
 
   // The last known kind stays while a saved text compiles, so that the page keeps its layout.
-  const [hadOperations, setHadOperations] = useState<boolean | null>(null);
-  const hasOperations = statuses === null ? hadOperations : statuses[side].operationCounts !== null;
-  if (hasOperations !== hadOperations) {
-    setHadOperations(hasOperations);
-  }
+  const lastStatus = useLastValue(query)?.[side];
+  const isEmpty = useAppSelector(state => selectIsSchemaEmpty(state, side));
 
   const isLarge = isLargeDescription(schema);
   const plainStatuses = Object.values(statuses ?? {}).filter(status => !status.operationCounts);
@@ -57,7 +56,9 @@ export function useSideState(side: SchemaSide): SideState {
     sha256: schema.sha256,
     isUnsaved: useAppSelector(state => selectHasSchemaDraft(state, side)),
     isPristine: useAppSelector(state => selectIsSchemaPristine(state, side)),
-    isDescription: isLarge || (hasOperations ?? isApiProject === true),
+    isDescription:
+      isLarge || (lastStatus ? lastStatus.operationCounts !== null : isApiProject === true),
+    hasOutline: !isEmpty && (lastStatus?.hasOutline ?? query.status === 'loading'),
     isLarge,
     isMismatched: !hasEmptySide && plainStatuses.length === 1 && plainStatuses[0].draft !== null,
     compilation: query.status === 'ready' ? { ...query, value: query.value[side] } : query,

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useIsProgressDue } from '../../../Components/hooks/useIsProgressDue';
+import { UndoButtons } from '../../../Components/JsonEditor/UndoButtons';
+import { Text } from '../../../Components/primitives/Text';
+import { createStylesHook } from '../../../theme/createStylesHook';
+import { MIN_TOUCH_SIZE, PAGE_PADDING, spacing } from '../../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import type { Draft } from '../../shared/drafts/useDraft';
+import type { OutlineChanges } from './useOutlineChanges';
+
+type OutlineStatusBarProps = { draft: Draft; status: OutlineChanges['status'] };
+
+function describeStatus({ draft, status }: OutlineStatusBarProps): string | null {
+  switch (status) {
+    case 'unsaved':
+      return draft.isUnsaved
+        ? 'Save to see the impact of changes'
+        : 'Changes are marked once the other side is saved';
+    case 'comparing':
+      return 'Looking for changes…';
+    case 'failed':
+      return 'Changes are not marked. Diff says why.';
+    default:
+      return null;
+  }
+}
+
+/** Says why no change is marked, and offers Undo. Give it `status` as its key, which restarts its delay. */
+export function OutlineStatusBar(props: OutlineStatusBarProps): ReactElement | null {
+  const styles = useStyles();
+  const { history } = props.draft;
+  const isProgressDue = useIsProgressDue();
+  const text = props.status === 'comparing' && !isProgressDue ? null : describeStatus(props);
+  const hasHistory = history.canUndo || history.canRedo;
+  if (text === null && !hasHistory) {
+    return null;
+  }
+  return (
+    <View style={styles.bar}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.text}
+      >
+        {text ?? 'Saved'}
+      </Text>
+      {hasHistory && <UndoButtons history={history} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: PAGE_PADDING,
+    paddingRight: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  text: { flex: 1 },
+}));

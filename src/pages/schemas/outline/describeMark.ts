@@ -1,0 +1,48 @@
+import type { IconName } from '../../../Components/primitives/Icon';
+import {
+  ACCEPTED_APPEARANCE,
+  SEVERITY_APPEARANCE,
+} from '../../../Components/verdicts/outcomeAppearance';
+import type { DiffRow } from '../../../engine/diff/rows/types';
+import type { EntryRow } from '../../../engine/outline/rows/types';
+import { formatCount, formatQuantity } from '../../../models/formatCount';
+import type { Tone } from '../../../theme/tones';
+import type { Change } from '../../diff/shared/listChanges';
+
+export type Mark = { label: string; accessibilityLabel: string; tone: Tone; icon?: IconName };
+
+const MAX_VALUES_LENGTH = 12;
+
+function summarizeRow({ keyword, beforeText, afterText }: DiffRow): string {
+  if (beforeText !== null && afterText !== null && keyword !== 'deprecated') {
+    const text = `${beforeText} → ${afterText}`;
+    return text.length <= MAX_VALUES_LENGTH ? text : 'Changed';
+  }
+  if (keyword === 'properties') {
+    return beforeText === null ? 'Added' : 'Removed';
+  }
+  return 'Changed';
+}
+
+/** `changes` is not empty, and starts with the most severe. Only a current replay gives a count. */
+export function describeMark(changes: Change[], { name, operation }: EntryRow): Mark {
+  const openChanges = changes.filter(({ state }) => state.status !== 'accepted');
+  const [{ row, severity }] = openChanges.length > 0 ? openChanges : changes;
+  const appearance = openChanges.length > 0 ? SEVERITY_APPEARANCE[severity] : ACCEPTED_APPEARANCE;
+  const brokenIds = new Set(openChanges.flatMap(({ impact }) => impact?.brokenPayloadIds ?? []));
+  const countText = formatQuantity(changes.length, 'change');
+  const subject = `${changes.length === 1 ? row.message : countText}, ${appearance.label}`;
+  // A change's payloads can be those of another operation that shares it.
+  if (!operation && brokenIds.size > 0 && severity === 'breaking') {
+    return {
+      label: `Breaks ${formatCount(brokenIds.size)}`,
+      accessibilityLabel: `${subject}, breaks ${formatQuantity(brokenIds.size, 'payload')}`,
+      tone: appearance.tone,
+    };
+  }
+  // The row of an object also has the changes of the fields that it lacks on this side.
+  const isOwn = !operation && (row.key === null || row.key === name);
+  const ownLabel = changes.length === 1 && isOwn ? summarizeRow(row) : countText;
+  const label = openChanges.length > 0 ? ownLabel : appearance.label;
+  return { ...appearance, label, accessibilityLabel: subject };
+}

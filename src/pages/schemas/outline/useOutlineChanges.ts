@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import type { FormattedDiff } from '../../../engine/diff/rows/types';
+import { SCHEMA_SIDES } from '../../../models/schema';
+import { diffQuery } from '../../../store/diff/diffQuery';
+import { useAppSelector } from '../../../store/hooks';
+import { selectHasSchemaDraft, selectIsSchemaEmpty } from '../../../store/schemas/schemaSelectors';
+import { type Change, sortChanges } from '../../diff/shared/listChanges';
+import { type ObservedDiff, useObservedDiff } from '../../diff/shared/useObservedDiff';
+import { useQuery } from '../../shared/queries/useQuery';
+import { useSchemaPairReference } from '../../shared/queries/workspaceHooks';
+
+export type OutlineChanges = {
+  /** Only `ready` has marks. The diff is that of the saved texts, so a draft on either side has none. */
+  status: 'ready' | 'nothingToCompare' | 'unsaved' | 'comparing' | 'failed';
+  diff: ObservedDiff;
+  /** Returns the changes at these rows of the diff, the most severe first. */
+  listChanges(rowIndexes: number[]): Change[];
+};
+
+const NO_DIFF: FormattedDiff = {
+  outcome: { kind: 'identical' },
+  rows: [],
+  failClosedSides: [],
+  isCandidateEmpty: false,
+  operations: null,
+};
+
+/** The comparison waits for `isEnabled`, so that it does not delay the first rows. */
+export function useOutlineChanges(isEnabled: boolean): OutlineChanges {
+  const reference = useSchemaPairReference();
+  const hasDraft = useAppSelector(state =>
+    SCHEMA_SIDES.some(side => selectHasSchemaDraft(state, side)),
+  );
+  const hasEmptySide = useAppSelector(state =>
+    SCHEMA_SIDES.some(side => selectIsSchemaEmpty(state, side)),
+  );
+  const isComparable = !hasEmptySide && reference.baselineSha !== reference.candidateSha;
+  const query = useQuery(diffQuery, isEnabled && isComparable && !hasDraft ? reference : null);
+  const diff = useObservedDiff(query.status === 'ready' ? query.value : NO_DIFF);
+  const changesByIndex = useMemo(
+    () => new Map(diff.changes.map(change => [change.rowIndex, change])),
+    [diff],
+  );
+
+  function getStatus(): OutlineChanges['status'] {
+    if (hasDraft) {
+      return 'unsaved';
+    }
+    if (!isComparable) {
+      return 'nothingToCompare';
+    }
+    if (query.status !== 'ready') {
+      return query.status === 'loading' ? 'comparing' : 'failed';
+    }
+    return query.value.outcome.kind === 'cannotCompare' ? 'failed' : 'ready';
+  }
+
+  return {
+    status: getStatus(),
+    diff,
+    listChanges: rowIndexes =>
+      sortChanges(rowIndexes.flatMap(rowIndex => changesByIndex.get(rowIndex) ?? [])),
+  };
+}
