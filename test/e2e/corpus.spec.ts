@@ -3,6 +3,7 @@ import { getPayloadRow, importCapture, importFiles, openAddMenu } from './suppor
 import { getEditorContent, getEditorText, setEditorText } from './support/editor';
 import { pickFiles } from './support/files';
 import { expect, test } from './support/fixtures';
+import { isSplit } from './support/navigation';
 import { openPayloadView } from './support/payloadTree';
 import { createProject } from './support/projects';
 
@@ -73,4 +74,15 @@ test('a search shows its matches from the first one', async ({ page }) => {
   await page.getByRole('searchbox').fill('line-1');
 
   await expect(getPayloadRow(page, 'a-line-1.json')).toBeInViewport();
+});
+
+test('only a split window opens the first payload by itself', async ({ page }) => {
+  await importFiles(page, [
+    { name: 'a.json', content: '1' },
+    { name: 'b.json', content: '2' },
+  ]);
+
+  await getPayloadRow(page, 'b.json').waitFor();
+
+  await expect(page.getByRole('heading', { name: 'a.json' })).toHaveCount(isSplit(page) ? 1 : 0);
 });
