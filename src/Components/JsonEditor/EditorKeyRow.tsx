@@ -23,7 +23,7 @@ type EditorKeyRowProps = {
   onInsertText(text: string): void;
   onMoveCursor(direction: CursorDirection): void;
   onDismiss(): void;
-  /** Further keys, at the end. */
+  /** Further keys, after the symbols. */
   children: ReactNode;
 };
 
@@ -52,9 +52,9 @@ export function EditorKeyRow({
             </Text>
           </EditorKey>
         ))}
+        {children}
         <ArrowKey direction="up" onMove={onMoveCursor} />
         <ArrowKey direction="down" onMove={onMoveCursor} />
-        {children}
       </ScrollView>
       <IconButton
         icon="keyboard-close-outline"

@@ -14,6 +14,7 @@ import { radii } from '../../theme/metrics';
 import { MAX_FONT_SCALE, typography } from '../../theme/typography';
 import { useLayout } from '../../theme/useLayout';
 import { useTheme } from '../../theme/useTheme';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { registerFocusedEditor } from './dismissKeyboard';
 import { EditorActions } from './EditorActions';
 import { EditorErrorBar } from './EditorErrorBar';
@@ -54,6 +55,9 @@ type JsonEditorProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** In a lower window, the keyboard, the find panel and the pointer bar would leave no text. */
+const MIN_TALL_HEIGHT = 700;
+
 /** Fills its parent. Give each document its own `key`, so that it has its own cursor. */
 export function JsonEditor({
   text,
@@ -79,7 +83,8 @@ export function JsonEditor({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { isCompact, isShort } = useLayout();
-  const { fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isReadOnly = onChangeText === undefined;
   const [ownSession] = useState(createEditorSession);
   const { status, cursorPointer, syntaxError, failure, runCommand, ...connection } =
@@ -108,6 +113,7 @@ export function JsonEditor({
 
   // Above a phone's keyboard there is room for one bar, so the key row also takes the actions.
   const isStatusBarHidden = isTyping && (isCompact || isShort);
+  const isFindingInLowWindow = isKeyboardVisible && !status.isFocused && height < MIN_TALL_HEIGHT;
   const actionProps = { history, isReadOnly, canFormat: failure === null, runCommand };
   const pointerBar = pointerBarActions && syntax === 'json' && (
     <EditorPointerBar
@@ -120,7 +126,7 @@ export function JsonEditor({
 
   return (
     <View style={[styles.editor, isCompact ? styles.edgeToEdge : styles.card, style]}>
-      {!isShort && pointerBar}
+      {!isShort && !isFindingInLowWindow && pointerBar}
       <View style={styles.host}>
         <EditorHost
           key={connection.hostKey}

@@ -4,7 +4,7 @@ import { DISABLED_OPACITY, MIN_TOUCH_SIZE, radii, spacing } from '../../theme/me
 import { FONT_FAMILIES, typography } from '../../theme/typography';
 import type { EditorSettings } from '../messages';
 
-type StyleRules = Record<string, Record<string, string | number>>;
+type StyleRules = Parameters<typeof EditorView.theme>[0];
 
 const LINE_HEIGHT_RATIO = typography.code.lineHeight / typography.code.fontSize;
 
@@ -139,6 +139,8 @@ function createFindPanelRules({ colors }: EditorSettings): StyleRules {
       padding: '5px',
     },
     '.find-panel button:active': { backgroundColor: colors.surfaceMuted },
+    // On the narrowest phones, "No matches" would leave the field no width.
+    '@media (max-width: 359px)': { '.find-panel > .find-row button:disabled': { display: 'none' } },
     '.find-panel button:disabled': { opacity: DISABLED_OPACITY },
   };
 }

@@ -59,8 +59,9 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       await openProject(page, MINIFIED_PROJECT);
       await openSchemaText(page, 'Baseline');
       await getEditorFrame(page).getByText('"description"').first().click();
-      await reportState('editor-typing', { text: '/properties/items/description' });
+      await reportState('editor-typing');
       await getEditorContent(page).blur();
+      await reportState('editor-pointer', { text: '/properties/items/description' });
       await getButton(page, 'Find').click();
       await getEditorFrame(page).getByLabel('Find in text').fill('object');
       await getEditorFrame(page).getByLabel('Show replace').click();
@@ -76,9 +77,7 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       await runReplay(page);
       await openEvidence(page, 'minified.json');
       await reportState('evidence-minified', { text: '"quantity":0' });
-      await getButton(page, /quantity/)
-        .first()
-        .click();
+      await page.getByText('"quantity":0', { exact: true }).click();
       await showPayloadView(page, 'Text');
       await reportState('editor-minified', { text: '/items/700/quantity' });
     },
