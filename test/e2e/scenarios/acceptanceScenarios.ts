@@ -58,6 +58,8 @@ export const ACCEPTANCE_SCENARIOS: Scenario[] = [
       await reportState('diff-accepted-operations', { text: 'With accepted changes' });
       await openSection(page, 'Replay');
       await reportState('replay-accepted-all', { text: 'Nothing left to decide' });
+      await getButton(page, 'Open the summary').click();
+      await reportState('report-summary-accepted', { text: 'Copy as Markdown' });
       await leaveProject(page);
       await reportState('projects-accepted', { text: 'all accepted' });
     },
@@ -92,6 +94,8 @@ export const ACCEPTANCE_SCENARIOS: Scenario[] = [
       await openEvidence(page, 'free.json');
       await reportState('evidence-accepted', { text: /^Accepted · / });
       await closeEvidence(page);
+      await openSection(page, 'Reports');
+      await reportState('report-summary-lapsed', { text: 'Changed since it was accepted' });
       await openSection(page, 'Diff');
       await reportState('diff-acceptance-lapsed', { text: '1 acceptance has lapsed.' });
       await openChange(page, 'maxLength');
