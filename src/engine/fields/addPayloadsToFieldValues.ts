@@ -10,7 +10,7 @@ import { walkFields } from './walkFields';
 export const MAX_LISTED_VALUE_COUNT = 5000;
 
 /** `rejectedPointers` are the locations of the candidate's errors in `instance`. */
-export type CheckedInstance = { instance: JsonValue; rejectedPointers: Set<string> };
+type CheckedInstance = { instance: JsonValue; rejectedPointers: Set<string> };
 
 /** Returns `list` with the scalars that `payloads` have at `target`, a field of `root`, added. */
 export function addPayloadsToFieldValues(

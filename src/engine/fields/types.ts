@@ -22,7 +22,7 @@ export type Field = {
 
 export type Range<Bound> = { min: Bound; max: Bound };
 
-export type TypeCount = { type: ValueType; count: number };
+type TypeCount = { type: ValueType; count: number };
 
 /** `isRejected` is true when the candidate reports an error at any occurrence. */
 export type SeenValue = { valueText: string; count: number; isRejected: boolean };

@@ -14,7 +14,7 @@ import { summarizeEntry } from './words/summarizeEntry';
 import { listTypeShares, type TypeShare } from './words/typeShares';
 
 /** `payloadCount` counts the body's payloads. */
-export type EntrySummaryProps = { entry: FieldEntry; tags: EntryTag[]; payloadCount: number };
+type EntrySummaryProps = { entry: FieldEntry; tags: EntryTag[]; payloadCount: number };
 
 export function getTypeColor({ name }: TypeShare, index: number): ColorName {
   if (name === 'null') {

@@ -5,7 +5,7 @@ import { createStylesHook } from '../../../theme/createStylesHook';
 import { spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 
-export type BarSegment = { weight: number; color: ColorName };
+type BarSegment = { weight: number; color: ColorName };
 
 type PresenceBarProps = {
   /** The filled part, from 0 to 1. */

@@ -1,3 +1,4 @@
+import { formatMemberStep } from '../../../fields/formatMemberStep';
 import type { JsonObject } from '../../../json/types';
 import type { SchemaDocument } from '../../../schema/document/createSchemaDocument';
 import {
@@ -37,8 +38,7 @@ export function findTitle({ schema }: SchemaNode): string | null {
 }
 
 export function formatMember(name: string): string {
-  const text = clipText(name, MAX_NAME_LENGTH);
-  return /^[^\s.[\]]+$/.test(name) ? `.${text}` : `[${JSON.stringify(text)}]`;
+  return formatMemberStep(clipText(name, MAX_NAME_LENGTH));
 }
 
 function formatStep([keyword, key]: string[]): string {

@@ -7,7 +7,7 @@ import { EmptyState } from '../../../../Components/feedback/EmptyState';
 import { CardSectionList } from '../../../../Components/layout/CardSectionList';
 import { SectionHeading } from '../../../../Components/layout/SectionHeading';
 import type { OccurrenceFilter } from '../../../../engine/fields/types';
-import { formatQuantity } from '../../../../models/formatCount';
+import { formatCount, formatQuantity } from '../../../../models/formatCount';
 import { fieldDetailsQuery } from '../../../../store/fields/fieldDetailQueries';
 import { useAppDispatch } from '../../../../store/hooks';
 import { pushDetail } from '../../../../store/state/navigationSlice';
@@ -51,10 +51,13 @@ function FieldContent({ field }: { field: OpenField }): ReactElement {
   const allSections = useMemo(() => (details ? listValueSections(details) : []), [details]);
   const sections = useMemo(
     () =>
-      allSections.map(({ title, items }) => ({
-        title,
-        items: searchText ? filterByName(items, searchText, value => value.valueText) : items,
-      })),
+      allSections.map(section => {
+        if (!searchText) {
+          return section;
+        }
+        const items = filterByName(section.items, searchText, value => value.valueText);
+        return { title: `${section.title} · ${formatCount(items.length)} found`, items };
+      }),
     [allSections, searchText],
   );
   const isSearching = searchText !== null;

@@ -7,7 +7,7 @@ import { formatCount, formatQuantity } from '../../../../models/formatCount';
 import type { FieldDetails } from '../../../../store/fields/fieldDetailQueries';
 
 /** A value that no payload has is listed with the count 0. */
-export type ValueSection = { title: string; items: SeenValue[] };
+type ValueSection = { title: string; items: SeenValue[] };
 
 /** Lists the values that a side enumerates and that no payload has, as far as that is known. */
 function listUnseenValues({ values, schemas }: FieldDetails): SeenValue[] {

@@ -7,7 +7,7 @@ import { formatCount, formatQuantity } from '../../../../models/formatCount';
 import type { FieldBody } from '../../../../store/fields/fieldBodiesQuery';
 import { isNamed, listUsableSides } from '../classifyEntries';
 
-export type Coverage = {
+type Coverage = {
   headline: string;
   /** Of the named fields that a side declares. Both are 0 without a schema. */
   usedCount: number;
