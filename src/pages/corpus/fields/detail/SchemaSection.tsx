@@ -35,7 +35,7 @@ function DeclarationRow({ label, schema }: { label: string; schema: FieldSchema 
       hasChevron
       accessibilityLabel={[label, text, valuesText, wording.description].filter(Boolean).join(', ')}
       accessibilityHint="Opens the field in Schema Bay"
-      onPress={() => dispatch(showSchema({ side, pointer }))}
+      onPress={() => dispatch(showSchema({ side, pointer, view: 'outline' }))}
       style={styles.row}
     >
       <View style={styles.texts}>
