@@ -1,9 +1,12 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { AMOUNT_BASELINE } from '../../support/orderFixtures';
-import { getButton, getDialogButton, getTab } from '../support/controls';
+import { dismissToast, getButton, getDialogButton, getTab } from '../support/controls';
 import { importFiles } from '../support/corpus';
 import { setEditorText } from '../support/editor';
 import { keepNextToast, simulateReadErrors, suspendEngine } from '../support/faults';
+import { pickFiles } from '../support/files';
 import { openLatestRun, replayCandidate, startPromotion } from '../support/history';
 import { closeDetail, openSection } from '../support/navigation';
 import { openProject, openSampleApi } from '../support/projects';
@@ -12,6 +15,8 @@ import { openSchema, setSchema } from '../support/schemas';
 import { createSnapshot } from '../support/snapshots';
 import { createOrderProject } from './projectContents';
 import type { Scenario } from './runScenario';
+
+const REVIEWED_PACKAGE_PATH = join(__dirname, '../../fixtures/storedFormats/version5.jsonforge');
 
 /** It fixes the 12 orders of amount 0, and breaks 3 others. */
 const SECOND_CANDIDATE = '{"properties":{"amount":{"type":"number","maximum":420}}}';
@@ -118,6 +123,17 @@ export const HISTORY_SCENARIOS: Scenario[] = [
       await getButton(page, /^Compare November release/).click();
       await getTab(page, 'Its baseline').click();
       await reportState('snapshots-comparison-api', { text: /^Rated from the schemas alone/ });
+    },
+  },
+  {
+    name: 'snapshot with a review',
+    async run(page, reportState) {
+      const content = readFileSync(REVIEWED_PACKAGE_PATH);
+      await pickFiles(getButton(page, 'Open package'), [{ name: 'Orders.jsonforge', content }]);
+      await dismissToast(page, 'Opened');
+      await createSnapshot(page, 'Not replayed yet');
+      await openSection(page, 'Snapshots');
+      await reportState('snapshots-review', { text: 'Nothing left to decide' });
     },
   },
   {
