@@ -49,7 +49,7 @@ export const HISTORY_SCENARIOS: Scenario[] = [
       await reportState('run-history-comparison-empty', { text: 'No regression is new or fixed' });
       await getButton(page, 'History').click();
       await reportState('run-history-list', { text: 'Current baseline' });
-      await getButton(page, /^Not checked/).click();
+      await getButton(page, /Not checked: /).click();
       await reportState('run-history-not-checked', { text: 'Not checked · 36' });
       await getButton(page, 'Next replay').click();
       await getTab(page, 'Verdicts').last().click();
