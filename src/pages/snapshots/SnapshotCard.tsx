@@ -54,14 +54,19 @@ export function SnapshotCard({
               <Tag icon="check" label={formatQuantity(acceptanceCount, 'accepted change')} />
             )}
             {hasNote && <Tag icon="note-text-outline" label="Note" />}
-            {outcome === null && <Tag label="Not replayed" />}
           </View>
         </View>
         <IconButton icon="dots-horizontal" label={`Actions for ${label}`} onPress={onOpenMenu} />
       </View>
-      {outcome !== null && (
-        <OutcomeSummary variant="card" outcome={outcome} style={styles.outcome} />
-      )}
+      <View style={styles.outcome}>
+        {outcome === null ? (
+          <Text variant="caption" color="textSecondary">
+            No outcome was kept. A snapshot keeps one when it is taken after a replay.
+          </Text>
+        ) : (
+          <OutcomeSummary variant="card" outcome={outcome} />
+        )}
+      </View>
       <SnapshotFingerprints snapshot={snapshot} />
       <ListRow
         icon="compare-horizontal"
@@ -98,10 +103,10 @@ export function SnapshotCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  header: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start', padding: spacing.xxs },
+  header: { flexDirection: 'row', alignItems: 'flex-start', padding: spacing.xxs },
   summary: { flex: 1, gap: spacing.xxs, paddingLeft: 14, paddingVertical: 11 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
-  outcome: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  outcome: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   // Widths follow the labels, so that the longer one stays on one line at 320 points.
   button: { flexGrow: 1 },
   actions: {

@@ -131,7 +131,7 @@ export const HISTORY_SCENARIOS: Scenario[] = [
       const content = readFileSync(REVIEWED_PACKAGE_PATH);
       await pickFiles(getButton(page, 'Open package'), [{ name: 'Orders.jsonforge', content }]);
       await dismissToast(page, 'Opened');
-      await createSnapshot(page, 'Not replayed yet');
+      await createSnapshot(page, 'Second review');
       await openSection(page, 'Snapshots');
       await reportState('snapshots-review', { text: 'Nothing left to decide' });
     },

@@ -17,6 +17,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { runHistoryQuery } from '../../../store/replay/runHistory';
 import { showDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
 import { useQuery } from '../../shared/queries/useQuery';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { describeInputs, listComparisonNotes } from './describeComparison';
@@ -31,6 +32,7 @@ type ComparisonProps = Pick<RunComparisonRowProps, 'onFilter'> & {
 
 function ComparisonSummary({ comparison, time, onFilter }: ComparisonProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { hasLargeText } = useLayout();
   const showRun = (): void => void dispatch(showDetail({ kind: 'run', runId: null }));
   const links = [
     { word: 'fixed', color: 'stable' as const, regressions: comparison.fixedRegressions },
@@ -66,7 +68,7 @@ function ComparisonSummary({ comparison, time, onFilter }: ComparisonProps): Rea
       <Icon name="history" size={22} />
       <View style={styles.texts}>
         <View style={styles.title}>
-          <Text variant="captionMedium">{`Since ${time}:`}</Text>
+          <Text variant="captionMedium" style={styles.time}>{`Since ${time}:`}</Text>
           {links.map(({ word, color, regressions }, index) => (
             <LinkButton
               key={word}
@@ -85,7 +87,11 @@ function ComparisonSummary({ comparison, time, onFilter }: ComparisonProps): Rea
           ))}
         </View>
         {notes.length > 0 && (
-          <Text variant="caption" color="textSecondary" style={styles.notes}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            style={[styles.notes, !hasLargeText && styles.raisedNotes]}
+          >
             {capitalize(notes.join(' · '))}
           </Text>
         )}
@@ -136,6 +142,8 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
-  // The links' targets are taller than their text.
-  notes: { marginTop: -11, marginBottom: 10, pointerEvents: 'none' },
+  time: { paddingVertical: 10 },
+  notes: { marginBottom: 10, pointerEvents: 'none' },
+  // At the regular size, the links' targets are much taller than their text.
+  raisedNotes: { marginTop: -11 },
 });
