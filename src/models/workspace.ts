@@ -7,7 +7,7 @@ import type { Schema } from './schema';
 
 export type LatestReplay = {
   run: ReplayRun;
-  /** In the order of VERDICTS, then in corpus order. */
+  /** In the order of VERDICTS, then in corpus order. Accepted regressions follow the open ones. */
   results: ReplayResult[];
   /** The most frequent causes of regressions, most frequent first. The accepted ones come last. */
   causes: ListedCause[];

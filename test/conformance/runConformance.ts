@@ -4,6 +4,7 @@ import { runApiChangeSuite } from './runApiChangeSuite';
 import { runCounterexampleSuite } from './runCounterexampleSuite';
 import { runEngineSuites } from './runEngineSuites';
 import { runHistorySuite } from './runHistorySuite';
+import { runIdentitySuite } from './runIdentitySuite';
 import { runReviewSuite } from './runReviewSuite';
 import { runStripeSuite } from './runStripeSuite';
 import { printResults } from './suiteCases';
@@ -20,6 +21,7 @@ async function runConformance() {
     ...runEngineSuites(testData),
     ...runCounterexampleSuite(testData),
     ...runHistorySuite(testData),
+    ...runIdentitySuite(testData),
     ...(await runReviewSuite(testData)),
     ...(await runStripeSuite(directory)),
     ...(await runApiChangeSuite(directory)),

@@ -252,8 +252,8 @@ describe('Replay', () => {
 
     await pressControl(/^Replay/, 'tab');
 
-    expect(screen.getByLabelText(/^free\.json, Regression\. Accepted/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^both\.json, Regression\. Accepted/)).toBeNull();
+    expect(screen.getByLabelText(/^free\.json, Regression.* · accepted/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^both\.json, Regression.* · accepted/)).toBeNull();
     expect(screen.getByLabelText(/^\/amount.*2 payloads, 1 accepted$/)).toBeOnTheScreen();
   });
 

@@ -243,6 +243,32 @@ test('a cause counts the payloads that are accepted, and comes last when all are
   ]);
 });
 
+test('the open regressions are listed before the accepted ones', async () => {
+  const { store } = await startReplayed();
+
+  await acceptFields(store, ['amount']);
+
+  expect(getWorkspace(store).replay.results.map(result => result.fileName)).toEqual([
+    'both.json',
+    'amount.json',
+    'stable.json',
+  ]);
+});
+
+test('a run without identities, as database version 7 stored it, becomes stale', async () => {
+  const { store, services } = await startReplayed();
+  await services.sqlDriver.runQuery({
+    sql: `UPDATE ReplayRun SET findings = json_remove(findings, '$.accepted')`,
+  });
+
+  await acceptFields(store);
+
+  expect(getWorkspace(store).project).toMatchObject({
+    replayStale: true,
+    outcome: { kind: 'breaking' },
+  });
+});
+
 test('a change that fails closed is refused', async () => {
   const { store } = await startReplayed({ ...ORDERS, candidate: '{"unknownKeyword":1}' });
 

@@ -26,5 +26,5 @@ export function getResultAppearance(result: ReplayResult): ResultAppearance {
     return appearance;
   }
   const { label, description } = appearance;
-  return { ...ACCEPTED_APPEARANCE, label, description: `Accepted · ${description}` };
+  return { ...ACCEPTED_APPEARANCE, label, description: `${description} · accepted` };
 }

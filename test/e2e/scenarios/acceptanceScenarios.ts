@@ -92,7 +92,7 @@ export const ACCEPTANCE_SCENARIOS: Scenario[] = [
       await reportState('evidence-accepted-in-part', { text: 'Changes that affect it' });
       await closeEvidence(page);
       await openEvidence(page, 'free.json');
-      await reportState('evidence-accepted', { text: /^Accepted · / });
+      await reportState('evidence-accepted', { text: / · accepted$/ });
       await closeEvidence(page);
       await openSection(page, 'Reports');
       await reportState('report-summary-lapsed', { text: 'Changed since it was accepted' });

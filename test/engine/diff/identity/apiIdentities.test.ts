@@ -1,5 +1,5 @@
+import { reorderDocument } from '../../../support/reorderDocument';
 import { listRows, listStatuses, matchRows } from './matchRows';
-import { reorderDocument } from './reorderDocument';
 
 function createApi(paths, members = {}) {
   return { openapi: '3.1.0', info: { title: 'Shop', version: '1' }, paths, ...members };

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createReplayer } from '../../../../src/engine/replay/createReplayer';
 import { getPropertyParameters } from '../../../support/getPropertyParameters';
+import { reorderDocument } from '../../../support/reorderDocument';
 import { createInstanceArbitrary } from '../../../support/schemaArbitraries';
 import { prepareDiff } from '../prepared/prepareDiff';
 import {
@@ -10,7 +11,6 @@ import {
   createSchemaPairArbitrary,
 } from '../schemaPairs';
 import { listRows, matchRows } from './matchRows';
-import { reorderDocument } from './reorderDocument';
 
 function isSupported(pair) {
   return Object.values(createReplayer(pair).unsupported).flat().length === 0;
