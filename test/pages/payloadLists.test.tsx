@@ -3,7 +3,7 @@ import { selectReplayScope } from '../../src/pages/shared/replay/selectListedRes
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { savePayload } from '../../src/store/payloads/savePayload';
 import { showCorpusPayloads } from '../../src/store/search/showCorpusPayloads';
-import { selectSection } from '../../src/store/state/navigationSlice';
+import { selectFirstDetail, selectSection } from '../../src/store/state/navigationSlice';
 import { selectPatchSetup, selectRecipeSelection } from '../../src/store/state/patchesSlice';
 import { stopSearch } from '../../src/store/state/searchSlice';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
@@ -149,6 +149,15 @@ describe('Corpus', () => {
     await pressControl(chipLabel, 'radio');
 
     expect(listRowNames()).toEqual(expected);
+  });
+
+  test('a row opens its payload at the matching value', async () => {
+    const { store } = await renderList();
+    await typeText('Search payloads', 'amount = 0');
+
+    await pressControl(/^free\.json, /);
+
+    expect(selectFirstDetail(store.getState())).toMatchObject({ reveal: { pointer: '/amount' } });
   });
 
   test('a link shows all of its payloads under its label, whatever was searched for', async () => {

@@ -1,5 +1,6 @@
 import { formatMemberStep } from '../fields/formatMemberStep';
 import type { SourceRange } from '../json/types';
+import { formatPointer } from '../pointer/formatPointer';
 import { alignToCodePoint, clipText, ELLIPSIS } from '../text/clipText';
 import { isSecretName, isSecretText } from './isSecret';
 import type { ContentMatch, ValuePath } from './types';
@@ -43,17 +44,17 @@ export function createContentMatch(
   text: string,
   { startOffset, endOffset }: SourceRange,
 ): ContentMatch {
-  const field = formatPathEnd(path);
+  const location = { pointer: formatPointer(path), field: formatPathEnd(path) };
   const matched = collapseWhitespace(
     clipText(text.slice(startOffset, endOffset), MAX_MATCHED_LENGTH),
   );
   if (canRevealSecret(path, text, startOffset)) {
     const before = startOffset > 0 ? ELLIPSIS : '';
-    return { field, before, matched, after: endOffset < text.length ? ELLIPSIS : '' };
+    return { ...location, before, matched, after: endOffset < text.length ? ELLIPSIS : '' };
   }
   const clipOffset = alignToCodePoint(text, Math.max(0, startOffset - MAX_LENGTH_BEFORE));
   return {
-    field,
+    ...location,
     before: collapseWhitespace(
       (clipOffset > 0 ? ELLIPSIS : '') + text.slice(clipOffset, startOffset),
     ),

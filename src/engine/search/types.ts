@@ -26,5 +26,12 @@ export type FieldCondition = { patterns: FieldPattern[]; term: SearchTerm | null
 /** A payload matches when one of its values contains `term` or satisfies `condition`. */
 export type SearchQuery = { term: SearchTerm | null; condition: FieldCondition | null };
 
-/** The first matching value in short, without line breaks. `field` is empty for the root and in invalid JSON. */
-export type ContentMatch = { field: string; before: string; matched: string; after: string };
+/** The first matching value. `pointer` and `field` are empty for the root and in invalid JSON. */
+export type ContentMatch = {
+  pointer: string;
+  /** This and the three parts of the value are short, and have no line breaks. */
+  field: string;
+  before: string;
+  matched: string;
+  after: string;
+};

@@ -35,11 +35,12 @@ export const PayloadListItem = memo(function PayloadListItem({
   ...contentProps
 }: PayloadListItemProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { payload } = contentProps;
+  const { payload, match } = contentProps;
   const summary = useAppSelector(state => selectPayloadSummary(state, payload.sha256) ?? '');
   const status = getStatusAppearance(useAppSelector(selectStatusFinder)(payload));
   const content = { ...contentProps, summary };
   const accessibilityLabel = describePayloadRow(content, status.label);
+  const reveal = match?.pointer ? { pointer: match.pointer } : undefined;
   const rowStyle = [styles.row, isFirst && styles.firstRow];
   const children = (
     <>
@@ -53,7 +54,9 @@ export const PayloadListItem = memo(function PayloadListItem({
         <Row
           accessibilityLabel={accessibilityLabel}
           isSelected={isOpen}
-          onPress={() => dispatch(showDetail({ kind: 'payloadEditor', payloadId: payload.id }))}
+          onPress={() =>
+            dispatch(showDetail({ kind: 'payloadEditor', payloadId: payload.id, reveal }))
+          }
           onLongPress={() => onToggle(payload.id)}
           accessory={
             <IconButton
