@@ -221,15 +221,13 @@ describe('one field', () => {
     ]);
   });
 
-  test('what a side says leads to that location in Schema Bay', async () => {
+  test('what a side says leads to the field in that side’s outline', async () => {
     const { store } = await openField(/sku/);
 
     await pressControl('Candidate, string · required');
 
-    expect(store.getState().navigation).toMatchObject({
-      schemaSide: 'candidate',
-      schemaReveal: { pointer: '/properties/items/items/properties/sku' },
-    });
+    expect(await screen.findByRole('treeitem', { name: /^sku/ })).toBeSelected();
+    expect(store.getState().navigation.schemaSide).toBe('candidate');
   });
 
   test.each([
