@@ -23,7 +23,7 @@ test('an envelope pointer imports only the value at it', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Envelope pointer' }).pressSequentially('/body');
   await page.getByRole('button', { name: 'Import 1 payload' }).click();
 
-  await expect(getPayloadRow(page, 'events-line-1.json')).toContainText('44136fa3 · 2 B');
+  await expect(getPayloadRow(page, 'events-line-1.json')).toHaveAccessibleName(/2 B, 44136fa3/);
 });
 
 test('a HAR file is filtered by status', async ({ page }) => {

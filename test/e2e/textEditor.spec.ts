@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import { getButton, getTab } from './support/controls';
+import { getButton, getDialogButton, getTab } from './support/controls';
 import { getEditorContent, getEditorFrame, getEditorText } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { closeDetail, isCompact, openSection } from './support/navigation';
-import { openPayloadView } from './support/payloadTree';
+import { getTreeRow, openPayloadView, showPayloadView } from './support/payloadTree';
 import { openProject, openSampleProject } from './support/projects';
 import { openEvidence, runReplay } from './support/replay';
 
@@ -181,4 +181,35 @@ test('the evidence of a minified payload marks the failing value in view', async
   const fault = page.getByText('"n":0.5', { exact: true });
   await expect(fault).toHaveCSS('text-decoration-line', 'underline');
   await expect(fault).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('after an edit in the tree and typing in the text @phone', () => {
+  test.beforeEach(async ({ page }) => {
+    await openPayloadText(page, '{"a":1, "b":2}');
+    await showPayloadView(page, 'Tree');
+    await getTreeRow(page, 'b, 2').click();
+    await page.getByRole('textbox', { name: 'Value' }).fill('2.50');
+    await getDialogButton(page, 'Done').click();
+    await showPayloadView(page, 'Text');
+    await expect(getEditorContent(page)).toContainText('2.50');
+    await getEditorContent(page).press('ControlOrMeta+End');
+    await page.keyboard.type(' ');
+    await getEditorContent(page).blur();
+  });
+
+  test('Undo in the text reverts both', async ({ page }) => {
+    await getButton(page, 'Undo').click();
+    await getButton(page, 'Undo').click();
+
+    await expect.poll(() => getEditorText(page)).toBe('{"a":1, "b":2}');
+  });
+
+  test('Undo in the tree reverts only the typing', async ({ page }) => {
+    await showPayloadView(page, 'Tree');
+
+    await getButton(page, 'Undo').click();
+
+    await showPayloadView(page, 'Text');
+    await expect.poll(() => getEditorText(page)).toBe('{"a":1, "b":2.50}');
+  });
 });

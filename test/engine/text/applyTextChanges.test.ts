@@ -1,8 +1,8 @@
 import { EditorState } from '@codemirror/state';
 import fc from 'fast-check';
 import { applyTextChanges } from '../../../src/engine/text/applyTextChanges';
-import { getTextChanges } from '../../src/editor/page/getTextChanges';
-import { lineEndings } from '../../src/editor/page/lineEndings';
+import { getTextChanges } from '../../../src/editor/page/getTextChanges';
+import { lineEndings } from '../../../src/editor/page/lineEndings';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 
 const textArbitrary = fc.string({ unit: fc.constantFrom('a', '\r', '\n', '\0', '\uFEFF', '😀') });
