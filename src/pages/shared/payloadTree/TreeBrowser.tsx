@@ -2,6 +2,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../Components/controls/IconButton';
 import { LinkButton } from '../../../Components/controls/LinkButton';
+import { useStableCallback } from '../../../Components/hooks/useStableCallback';
 import { TreeList } from '../../../Components/tree/TreeList';
 import type { PayloadRow, PayloadRowList, ValueRow } from '../../../engine/payloadTree/types';
 import { treeCheckQuery } from '../../../store/payloadTree/payloadTreeQueries';
@@ -62,10 +63,14 @@ export function TreeBrowser(props: TreeBrowserProps): ReactElement {
   const hasRootRow = rows[0].key === '';
   const addLabel = draft && getAddLabel(rootRow);
 
-  function openSheet(row: ValueRow): void {
+  const openSheet = useStableCallback((row: ValueRow) => {
     onChangeState(selectRow(state, rows, row));
     sheets.openValueSheet(row);
-  }
+  });
+  const toggleExpansion = useStableCallback((row: PayloadRow) =>
+    onChangeState(toggleRow(state, rows, row)),
+  );
+  const runAction = useStableCallback(sheets.runAction);
 
   function renderRow(row: PayloadRow): ReactElement {
     return (
@@ -74,10 +79,11 @@ export function TreeBrowser(props: TreeBrowserProps): ReactElement {
         errors={rowErrors.get(row.key) ?? NO_ROW_ERRORS}
         isSelected={row.key === selectedKey}
         matchedQuery={search.matchedPointers.has(row.key) ? search.query : null}
-        actions={row.kind === 'value' ? sheets.listActions(row) : []}
+        hasFields={subject.payloadId !== undefined}
         isReadOnly={draft === undefined}
         onOpen={openSheet}
-        onToggle={() => onChangeState(toggleRow(state, rows, row))}
+        onToggle={toggleExpansion}
+        onAction={runAction}
       />
     );
   }
@@ -135,7 +141,7 @@ export function TreeBrowser(props: TreeBrowserProps): ReactElement {
         header={
           <RootErrorBanner
             messages={hasRootRow ? [] : (rowErrors.get('')?.messages ?? [])}
-            onAdd={draft && (() => sheets.openAddSheet(rootRow))}
+            onAdd={draft && (() => runAction(rootRow, 'add'))}
           />
         }
         footer={
@@ -144,7 +150,7 @@ export function TreeBrowser(props: TreeBrowserProps): ReactElement {
               icon="plus"
               size="regular"
               label={addLabel}
-              onPress={() => sheets.openAddSheet(rootRow)}
+              onPress={() => runAction(rootRow, 'add')}
               style={styles.add}
             />
           ) : undefined

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../../Components/controls/IconButton';
 import { Tag } from '../../../../Components/primitives/Tag';
@@ -13,6 +13,7 @@ import type { ColorName } from '../../../../theme/colors';
 import { createStylesHook } from '../../../../theme/createStylesHook';
 import { radii, spacing } from '../../../../theme/metrics';
 import type { RowErrors } from './groupRowErrors';
+import { listRowActions, type RowAbilities, type RowActionName } from './listRowActions';
 import {
   describeRow,
   formatChildCount,
@@ -22,16 +23,15 @@ import {
   summarizeMessages,
 } from './rowTexts';
 
-type PayloadTreeRowProps = {
+type PayloadTreeRowProps = RowAbilities & {
   row: PayloadRow;
   errors: RowErrors;
   isSelected: boolean;
   /** The search, if this row is one of its matches. */
   matchedQuery: SearchQuery | null;
-  actions: TreeRowAction[];
-  isReadOnly: boolean;
   onOpen(row: ValueRow): void;
-  onToggle(): void;
+  onToggle(row: PayloadRow): void;
+  onAction(row: ValueRow, name: RowActionName): void;
 };
 
 const VALUE_COLORS: Partial<Record<JsonType, ColorName>> = {
@@ -44,15 +44,24 @@ const VALUE_COLORS: Partial<Record<JsonType, ColorName>> = {
 /** With less room beside the name, a container's preview moves to the next line. */
 const MIN_PREVIEW_WIDTH = 96;
 
-export function PayloadTreeRow(props: PayloadTreeRowProps): ReactElement {
-  const { row, errors, isSelected, matchedQuery, actions, isReadOnly, onOpen, onToggle } = props;
+function PayloadTreeRowView(props: PayloadTreeRowProps): ReactElement {
+  const { row, errors, isSelected, matchedQuery, isReadOnly, onOpen, onToggle, onAction } = props;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const valueRow = row.kind === 'value' ? row : null;
   const openSheet = valueRow ? () => onOpen(valueRow) : undefined;
   const isExpandable = row.isExpanded !== undefined;
   const childCountText = formatChildCount(row);
-  const openLabel = isReadOnly ? 'Details' : 'Edit';
+
+  function listActions(target: ValueRow): TreeRowAction[] {
+    const actions = listRowActions(target, props).map(({ name, label }) => ({
+      label,
+      onPress: () => onAction(target, name),
+    }));
+    // Pressing an expandable row toggles it.
+    const openAction = { label: isReadOnly ? 'Details' : 'Edit', onPress: () => onOpen(target) };
+    return isExpandable ? [openAction, ...actions] : actions;
+  }
 
   function markMatch(text: string): ReactNode {
     const term = matchedQuery?.term ?? matchedQuery?.condition?.term;
@@ -108,10 +117,8 @@ export function PayloadTreeRow(props: PayloadTreeRowProps): ReactElement {
       isSelected={isSelected}
       onPress={isExpandable ? undefined : openSheet}
       onLongPress={openSheet}
-      onToggle={onToggle}
-      actions={
-        openSheet && isExpandable ? [{ label: openLabel, onPress: openSheet }, ...actions] : actions
-      }
+      onToggle={() => onToggle(row)}
+      actions={valueRow ? listActions(valueRow) : []}
       accessory={
         valueRow &&
         isExpandable && (
@@ -152,6 +159,8 @@ export function PayloadTreeRow(props: PayloadTreeRowProps): ReactElement {
     </TreeRow>
   );
 }
+
+export const PayloadTreeRow = memo(PayloadTreeRowView);
 
 const useStyles = createStylesHook(({ colors }) => ({
   // A value that does not fit beside its name moves to the next line.

@@ -9,7 +9,6 @@ import { Banner } from '../../../../Components/feedback/Banner';
 import { Card } from '../../../../Components/layout/Card';
 import { Text } from '../../../../Components/primitives/Text';
 import { JsonText } from '../../../../Components/source/JsonText';
-import type { TreeRowAction } from '../../../../Components/tree/TreeRow';
 import { useValueForm } from '../../../../Components/valueForm/useValueForm';
 import { ValueField } from '../../../../Components/valueForm/ValueField';
 import type { EditOperation } from '../../../../engine/patch/applyEdit';
@@ -17,15 +16,17 @@ import { appendToken } from '../../../../engine/pointer/formatPointer';
 import { getLastToken, getParentPointer } from '../../../../engine/pointer/splitPointer';
 import { capitalize } from '../../../../engine/text/capitalize';
 import { describeFailure } from '../../actions/describeFailure';
+import { listRowActions, type RowAction, type RowActionName } from '../rows/listRowActions';
 import { formatRowTitle } from '../rows/rowTexts';
 import { AllowedValueChips } from './AllowedValueChips';
 import { describeScalar } from './describeScalar';
 import { useExpectation } from './useExpectation';
 import { type SheetProps, useSheetSubmit } from './useSheetSubmit';
 
-export type RowAction = TreeRowAction & { closesSheet?: boolean; isDestructive?: boolean };
-
-type ValueSheetProps = SheetProps & { errorMessages: string[]; actions: RowAction[] };
+type ValueSheetProps = SheetProps & {
+  errorMessages: string[];
+  onAction(name: RowActionName): void;
+};
 
 /** A native input becomes slow with more text. A longer value can be replaced, or edited in Text. */
 const MAX_EDITED_LENGTH = 10_000;
@@ -34,7 +35,7 @@ const MAX_SHOWN_LENGTH = 320;
 const MAX_MESSAGE_COUNT = 5;
 
 /** Shows one value with what the candidate says about it, and edits its name, type and value. */
-export function ValueSheet({ errorMessages, actions, ...props }: ValueSheetProps): ReactElement {
+export function ValueSheet({ errorMessages, onAction, ...props }: ValueSheetProps): ReactElement {
   const { row, subject, onClose } = props;
   const { pointer, sourceRange } = row;
   const valueText = subject.source.text.slice(sourceRange.startOffset, sourceRange.endOffset);
@@ -73,6 +74,20 @@ export function ValueSheet({ errorMessages, actions, ...props }: ValueSheetProps
       operations.push({ op: 'move', from: pointer, path: newPointer });
     }
     submit({ operations, pointer: newPointer, isNewMember: isRenamed });
+  }
+
+  function renderAction({ name, label }: RowAction): ReactElement {
+    const closesSheet = name !== 'copyPointer' && name !== 'copyValue';
+    return (
+      <Chip
+        key={name}
+        label={label}
+        color={name === 'remove' ? 'regression' : 'text'}
+        // Leaving the sheet would drop what has been typed.
+        isDisabled={closesSheet && isChanged}
+        onPress={() => (closesSheet ? closeThenRun(() => onAction(name)) : onAction(name))}
+      />
+    );
   }
 
   function changeName(name: string): void {
@@ -160,16 +175,9 @@ export function ValueSheet({ errorMessages, actions, ...props }: ValueSheetProps
         {!isReadOnly && typeof row.name === 'string' && typedName === null && (
           <Chip label="Rename" onPress={() => setTypedName(initialName)} />
         )}
-        {actions.map(({ label, closesSheet, isDestructive, onPress }) => (
-          <Chip
-            key={label}
-            label={label}
-            color={isDestructive ? 'regression' : 'text'}
-            // Leaving the sheet would drop what has been typed.
-            isDisabled={closesSheet && isChanged}
-            onPress={closesSheet ? () => closeThenRun(onPress) : onPress}
-          />
-        ))}
+        {listRowActions(row, { isReadOnly, hasFields: subject.payloadId !== undefined }).map(
+          renderAction,
+        )}
       </ChipGroup>
     </Dialog>
   );

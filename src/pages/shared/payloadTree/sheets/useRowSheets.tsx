@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { showToast } from '../../../../Components/feedback/Toast';
-import type { TreeRowAction } from '../../../../Components/tree/TreeRow';
 import type { EditOperation } from '../../../../engine/patch/applyEdit';
 import type { ValueRow } from '../../../../engine/payloadTree/types';
 import { appendToken } from '../../../../engine/pointer/formatPointer';
@@ -11,10 +10,11 @@ import type { RevealTarget } from '../../../../store/state/navigationTypes';
 import { showFailureToast } from '../../actions/showFailureToast';
 import { useCopyText } from '../../actions/useCopyText';
 import type { RowErrors } from '../rows/groupRowErrors';
-import { formatRowTitle, getAddLabel } from '../rows/rowTexts';
+import type { RowActionName } from '../rows/listRowActions';
+import { formatRowTitle } from '../rows/rowTexts';
 import type { ParsedSubject } from '../types';
 import { AddSheet } from './AddSheet';
-import { type RowAction, ValueSheet } from './ValueSheet';
+import { ValueSheet } from './ValueSheet';
 
 type RowSheetsOptions = {
   subject: ParsedSubject;
@@ -28,9 +28,7 @@ type RowSheetsOptions = {
 type RowSheets = {
   dialog: ReactElement | null;
   openValueSheet(row: ValueRow): void;
-  openAddSheet(row: ValueRow): void;
-  /** What the row's sheet offers, for screen readers to run without opening it. */
-  listActions(row: ValueRow): TreeRowAction[];
+  runAction(row: ValueRow, name: RowActionName): void;
 };
 
 /** `subject` is the one that `row` was listed from. */
@@ -59,50 +57,28 @@ export function useRowSheets(options: RowSheetsOptions): RowSheets {
     }
   }
 
-  function listEditActions(row: ValueRow): RowAction[] {
-    const { pointer, name } = row;
-    const addLabel = getAddLabel(row);
-    const actions: RowAction[] = [];
-    if (addLabel !== null) {
-      actions.push({ label: addLabel, closesSheet: true, onPress: () => openSheet('add', row) });
-    }
-    if (typeof name === 'number') {
-      const path = appendToken(getParentPointer(pointer), name + 1);
-      const onPress = (): void =>
-        void applyOperation({ op: 'copy', from: pointer, path }, () => showValue(path));
-      actions.push({ label: 'Duplicate', closesSheet: true, onPress });
-    }
-    return actions;
-  }
-
-  function listActions(row: ValueRow): RowAction[] {
+  function runAction(row: ValueRow, name: RowActionName): unknown {
     const { pointer, sourceRange } = row;
-    const actions: (RowAction | false)[] = [
-      ...(draft ? listEditActions(row) : []),
-      pointer !== '' && { label: 'Copy pointer', onPress: () => copyPointer(pointer) },
-      {
-        label: 'Copy value',
-        onPress: () => copyValue(source.text.slice(sourceRange.startOffset, sourceRange.endOffset)),
-      },
-      payloadId !== undefined &&
-        pointer !== '' && {
-          label: 'See field',
-          closesSheet: true,
-          onPress: () => dispatch(pushDetail({ kind: 'field', target: { payloadId, pointer } })),
-        },
-      { label: 'Show in Text', closesSheet: true, onPress: () => onShowText({ pointer }) },
-      draft !== undefined &&
-        pointer !== '' && {
-          label: 'Remove',
-          closesSheet: true,
-          isDestructive: true,
-          onPress: () =>
-            applyOperation({ op: 'remove', path: pointer }, () =>
-              showToast(`${formatRowTitle(row)} removed`),
-            ),
-        },
-    ];
-    return actions.filter(action => action !== false);
+    switch (name) {
+      case 'add':
+        return openSheet('add', row);
+      case 'duplicate': {
+        const path = appendToken(getParentPointer(pointer), Number(row.name) + 1);
+        return applyOperation({ op: 'copy', from: pointer, path }, () => showValue(path));
+      }
+      case 'copyPointer':
+        return copyPointer(pointer);
+      case 'copyValue':
+        return copyValue(source.text.slice(sourceRange.startOffset, sourceRange.endOffset));
+      case 'showField':
+        return payloadId && dispatch(pushDetail({ kind: 'field', target: { payloadId, pointer } }));
+      case 'showText':
+        return onShowText({ pointer });
+      case 'remove':
+        return applyOperation({ op: 'remove', path: pointer }, () =>
+          showToast(`${formatRowTitle(row)} removed`),
+        );
+    }
   }
 
   function renderSheet({ kind, ...target }: OpenSheet): ReactElement {
@@ -113,7 +89,7 @@ export function useRowSheets(options: RowSheetsOptions): RowSheets {
       <ValueSheet
         {...sheetProps}
         errorMessages={rowErrors.get(target.row.key)?.messages ?? []}
-        actions={listActions(target.row)}
+        onAction={name => runAction(target.row, name)}
       />
     );
   }
@@ -121,7 +97,6 @@ export function useRowSheets(options: RowSheetsOptions): RowSheets {
   return {
     dialog: sheet && renderSheet(sheet),
     openValueSheet: row => openSheet('value', row),
-    openAddSheet: row => openSheet('add', row),
-    listActions,
+    runAction,
   };
 }
