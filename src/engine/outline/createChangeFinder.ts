@@ -26,7 +26,8 @@ function countValueTokens({ keyword, key }: DiffRow, tokens: string[], hasValue:
     token === keyword || (token === 'properties' && keyword === 'required');
   const [last, secondLast, thirdLast] = tokens.slice(-3).reverse();
   if (!hasValue) {
-    return key !== null && isKeyword(last) && !endsWithName(tokens) ? 1 : 0;
+    const isContainer = isKeyword(last) || (keyword === 'mapping' && last === 'discriminator');
+    return key !== null && isContainer && !endsWithName(tokens) ? 1 : 0;
   }
   if (keyword === 'mapping' && thirdLast === 'discriminator') {
     return 3;

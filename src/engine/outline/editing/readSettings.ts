@@ -24,7 +24,9 @@ export function readSettings(entry: SchemaEntry): FieldSettings {
   return {
     isRequired: entry.isRequired ?? false,
     typeNames:
-      typeMask === ALL_TYPES ? [] : listMaskTypeNames(typeMask & ~TYPE_MASKS.null || typeMask),
+      typeMask === ALL_TYPES
+        ? []
+        : listMaskTypeNames(typeMask & ~TYPE_MASKS.null || TYPE_MASKS.null),
     isNullable: (getPossibleTypeMask(schema) & TYPE_MASKS.null) !== 0,
     values: values && values.filter(value => value !== null).map(value => stringifyJson(value)),
     bounds: Object.fromEntries(bounds) as BoundSettings,

@@ -2,10 +2,16 @@ import { getOrInsert, listSortedIndexes } from '../../collections';
 import type { FormattedDiff } from '../../diff/rows/types';
 import { getParentPointer } from '../../pointer/splitPointer';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
+import { listPossibleSchemas } from '../../schema/query/inPlaceSchemas';
 import type { SchemaSide } from '../../schema/types';
 import { createChangeFinder, getChangeOwnerPointer } from '../createChangeFinder';
 import { listChildren } from '../entries/listChildren';
-import type { GroupEntry, OutlineEntry, SchemaEntry } from '../entries/OutlineEntry';
+import {
+  getEntrySchema,
+  type GroupEntry,
+  type OutlineEntry,
+  type SchemaEntry,
+} from '../entries/OutlineEntry';
 import type { Outline } from '../getOutline';
 import { listShownParts } from './describeEntry';
 import type { ChangeMarks } from './types';
@@ -48,8 +54,13 @@ export function createChangeMarker(
   function listOwnChanges(entry: SchemaEntry): number[] {
     const name = entry.kind === 'field' ? entry.name : null;
     const parentNodes = entry.ownerParts ?? [];
+    // The branches of a union of constants have no rows.
+    const isListed = getEntrySchema(entry).values !== null;
+    const nodes = isListed
+      ? listPossibleSchemas(entry.document, entry.nodes)
+      : listShownParts(entry);
     return listSortedIndexes([
-      ...findChanges({ nodes: listShownParts(entry), parentNodes, name }),
+      ...findChanges({ nodes, parentNodes, name }),
       ...(indexesByHolder.get(entry.holder?.pointer) ?? []),
     ]);
   }

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../collections';
 import { joinWords, quoteValues } from '../../diff/rows/words/phrases';
 import type { JsonObject } from '../../json/types';
 import { getChildValue } from '../../pointer/getValueAtPointer';
@@ -17,6 +18,9 @@ import { formatValues } from '../words/formatValues';
 import type { EntryWords } from './types';
 
 const ACCESS_LABELS = { readOnly: 'read-only', writeOnly: 'write-only' };
+
+/** Each expansion lists every visible row again. */
+const wordsByEntry = new WeakMap<SchemaEntry, EntryWords>();
 
 /** Lists the parts of an entry, and those of its item when the item has no row of its own. */
 export function listShownParts(entry: SchemaEntry): SchemaNode[] {
@@ -125,7 +129,7 @@ function describeSchemaEntry(outline: Outline, entry: SchemaEntry): EntryWords {
 
 export function describeEntry(outline: Outline, entry: OutlineEntry): EntryWords {
   if (entry.kind !== 'group') {
-    return describeSchemaEntry(outline, entry);
+    return getOrInsert(wordsByEntry, entry, () => describeSchemaEntry(outline, entry));
   }
   const { kind, name, description = null, operation, pointer } = entry;
   const names = operation ? [] : listChildren(entry).map(child => child.name);

@@ -1,4 +1,5 @@
 import { getOrInsert } from '../../collections';
+import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import { findDefinitionName, getNodePointer } from '../../schema/document/SchemaNode';
 import { listNames } from '../../schema/query/keywordValues';
 import { normalizeSearchText } from '../../search/normalizeSearchText';
@@ -34,7 +35,9 @@ function listNamedFields({ starts, visits }: SchemaIndex): NamedField[] {
       source,
     });
   }
-  for (const visit of visits) {
+  const hasMembers = ({ node, previous }: SchemaVisit): boolean =>
+    previous === null || getKeywordValue(node, 'properties') !== undefined;
+  for (const visit of visits.filter(hasMembers)) {
     const names = listNames([visit.node], 'properties');
     // A part or a branch mostly requires what another schema declares.
     const requiredNames = visit.previous === null ? listNames([visit.node], 'required') : [];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useIsProgressDue } from '../../../Components/hooks/useIsProgressDue';
+import { useDebouncedValue } from '../../../Components/hooks/useDebouncedValue';
 import { UndoButtons } from '../../../Components/JsonEditor/UndoButtons';
 import { Text } from '../../../Components/primitives/Text';
 import { createStylesHook } from '../../../theme/createStylesHook';
@@ -9,29 +9,36 @@ import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import type { Draft } from '../../shared/drafts/useDraft';
 import type { OutlineChanges } from './useOutlineChanges';
 
-type OutlineStatusBarProps = { draft: Draft; status: OutlineChanges['status'] };
+type OutlineStatusBarProps = {
+  draft: Draft;
+  status: OutlineChanges['status'];
+  /** True while the shown rows wait for those of a new search, expansion or text. */
+  isUpdating: boolean;
+};
 
 function describeStatus({ draft, status }: OutlineStatusBarProps): string | null {
-  switch (status) {
-    case 'unsaved':
-      return draft.isUnsaved
-        ? 'Save to see the impact of changes'
-        : 'Changes are marked once the other side is saved';
-    case 'comparing':
-      return 'Looking for changes…';
-    case 'failed':
-      return 'Changes are not marked. Diff says why.';
-    default:
-      return null;
+  if (status === 'unsaved') {
+    return draft.isUnsaved
+      ? 'Save to see the impact of changes'
+      : 'Changes are marked once the other side is saved';
   }
+  return status === 'failed' ? 'Changes are not marked. Diff says why.' : null;
 }
 
-/** Says why no change is marked, and offers Undo. Give it `status` as its key, which restarts its delay. */
+function describeWork({ status, isUpdating }: OutlineStatusBarProps): string | null {
+  if (isUpdating) {
+    return 'Updating the outline…';
+  }
+  return status === 'comparing' ? 'Looking for changes…' : null;
+}
+
+/** Names work that takes long, says why no change is marked, and offers Undo. */
 export function OutlineStatusBar(props: OutlineStatusBarProps): ReactElement | null {
   const styles = useStyles();
   const { history } = props.draft;
-  const isProgressDue = useIsProgressDue();
-  const text = props.status === 'comparing' && !isProgressDue ? null : describeStatus(props);
+  const workText = describeWork(props);
+  const isWorkLasting = useDebouncedValue(workText) === workText;
+  const text = (isWorkLasting ? workText : null) ?? describeStatus(props);
   const hasHistory = history.canUndo || history.canRedo;
   if (text === null && !hasHistory) {
     return null;

@@ -47,7 +47,13 @@ export function SchemaOutline({ sideState, isVisible }: SchemaOutlineProps): Rea
     return <LoadingState label={`Reading the ${side}`} />;
   }
   const { page, request } = shown;
-  const statusBar = <OutlineStatusBar key={changes.status} draft={draft} status={changes.status} />;
+  const statusBar = (
+    <OutlineStatusBar
+      draft={draft}
+      status={changes.status}
+      isUpdating={query.status === 'loading'}
+    />
+  );
   if (page === null) {
     return (
       <>
