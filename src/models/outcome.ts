@@ -232,6 +232,8 @@ export function formatOutcomeSentence({ headline, details }: Outcome): string {
   return `${headline}. ${formatOutcomeDetails(details)}`.trimEnd();
 }
 
+export const DECIDED_LABEL = 'Nothing left to decide';
+
 const OUTCOME_LABELS: Record<OutcomeKind, string> = {
   not_checked: 'Not checked',
   breaking: 'Breaking',
@@ -244,5 +246,5 @@ export function getOutcomeLabel({
   kind,
   hasAcceptances,
 }: Pick<Outcome, 'kind' | 'hasAcceptances'>): string {
-  return kind === 'compatible' && hasAcceptances ? 'Nothing left to decide' : OUTCOME_LABELS[kind];
+  return kind === 'compatible' && hasAcceptances ? DECIDED_LABEL : OUTCOME_LABELS[kind];
 }

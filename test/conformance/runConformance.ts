@@ -21,7 +21,7 @@ async function runConformance() {
     ...runEngineSuites(testData),
     ...runCounterexampleSuite(testData),
     ...runHistorySuite(testData),
-    ...runIdentitySuite(testData),
+    ...runIdentitySuite(testData, directory),
     ...(await runReviewSuite(testData)),
     ...(await runStripeSuite(directory)),
     ...(await runApiChangeSuite(directory)),

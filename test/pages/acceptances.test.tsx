@@ -211,7 +211,7 @@ describe('an acceptance whose change is gone', () => {
     await saveCandidate(app, ORDERS.baseline);
     await screen.findByText(BANNER_TITLE);
 
-    await pressControl('Show');
+    await pressControl('Details');
     await pressControl('Withdraw');
 
     expect(listReasons(app)).toEqual({});
@@ -236,6 +236,12 @@ describe('Replay', () => {
     expect(screen.getByText('Nothing left to decide')).toBeOnTheScreen();
     expect(screen.getByText('2 breaking changes, all accepted')).toBeOnTheScreen();
     expect(screen.queryByText('Compatible')).toBeNull();
+  });
+
+  test('has a label in the sidebar that fits beside its name', async () => {
+    await renderAccepted(['amount', 'sku'], { size: TABLET_LANDSCAPE });
+
+    expect(screen.getByText('Decided')).toBeOnTheScreen();
   });
 
   test('leads to the summary once nothing is left to decide', async () => {

@@ -1,6 +1,11 @@
 import type { Severity } from '../../engine/diff/types';
 import { SEVERITY_LABELS } from '../../models/labels';
-import { getOutcomeLabel, type Outcome, type OutcomeKind } from '../../models/outcome';
+import {
+  DECIDED_LABEL,
+  getOutcomeLabel,
+  type Outcome,
+  type OutcomeKind,
+} from '../../models/outcome';
 import type { Project } from '../../models/project';
 import type { Tone } from '../../theme/tones';
 import type { IconName } from '../primitives/Icon';
@@ -45,4 +50,10 @@ export function getOutcomeAppearance({
     return undefined;
   }
   return replayStale ? STALE_APPEARANCE : getOutcomeTag(outcome);
+}
+
+/** For the sidebar, which has room for two short words. */
+export function getShortOutcomeAppearance(project: Project): Appearance | undefined {
+  const appearance = getOutcomeAppearance(project);
+  return appearance?.label === DECIDED_LABEL ? { ...appearance, label: 'Decided' } : appearance;
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../Components/primitives/Icon';
 import { Text } from '../../Components/primitives/Text';
 import { Touchable } from '../../Components/primitives/Touchable';
-import { getOutcomeAppearance } from '../../Components/verdicts/outcomeAppearance';
+import { getShortOutcomeAppearance } from '../../Components/verdicts/outcomeAppearance';
 import { useAppDispatch } from '../../store/hooks';
 import { showProjectList } from '../../store/state/navigationSlice';
 import type { Section } from '../../store/state/navigationTypes';
@@ -79,7 +79,7 @@ export function Sidebar({ section }: { section: Section }): ReactElement {
               section={item}
               isSelected={item === section}
               count={counts[item]}
-              status={item === 'replay' ? getOutcomeAppearance(project) : undefined}
+              status={item === 'replay' ? getShortOutcomeAppearance(project) : undefined}
             />
           ))}
         </View>

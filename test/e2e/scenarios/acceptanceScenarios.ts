@@ -101,7 +101,7 @@ export const ACCEPTANCE_SCENARIOS: Scenario[] = [
       await openChange(page, 'maxLength');
       await reportState('change-accepted-lapsed', { text: 'Your acceptance has lapsed' });
       await closeChange(page);
-      await getButton(page, 'Show').last().click();
+      await getButton(page, 'Details').click();
       await reportState('diff-acceptance-unused', { text: 'These acceptances cover nothing now' });
     },
   },

@@ -80,7 +80,7 @@ export function UnusedAcceptancesBanner(props: UnusedAcceptancesBannerProps): Re
         tone="neutral"
         icon="compare-remove"
         title={`${formatQuantity(unused.length, 'accepted change is', 'accepted changes are')} no longer in the diff.`}
-        action={{ label: 'Show', onPress: () => setIsDialogOpen(true) }}
+        action={{ label: 'Details', onPress: () => setIsDialogOpen(true) }}
         style={style}
       />
       {isDialogOpen && (
