@@ -62,7 +62,7 @@ test(
       await getButton(page, 'Copy as Markdown').click();
       await dismissToast(page, 'Summary copied');
       const summary = await page.evaluate(() => navigator.clipboard.readText());
-      expect(summary).toContain('### Orders: 1 breaking change, accepted');
+      expect(summary).toContain('Nothing left to decide\n\n**1 breaking change, accepted.**');
       expect(summary).toContain('breaks 1 payload · **Accepted:** Free orders ended in May');
     });
 

@@ -18,7 +18,7 @@ import { SCHEMA_SIDES } from '../../models/schema';
 import { areFormatsChecked } from '../../models/schemaOptions';
 import { formatMarkdownChanges } from './formatMarkdownChanges';
 import { formatMarkdownOperations, formatOperationWarning } from './formatMarkdownOperations';
-import { formatNote, STALE_WARNING } from './formatMarkdownReview';
+import { formatNote, formatOutcome, STALE_WARNING } from './formatMarkdownReview';
 import { formatCodeSpan, formatPartialList, formatPointerSpan, formatProse } from './markdownText';
 import type { ReportScope, ReportOverview } from './types';
 
@@ -30,14 +30,13 @@ const FAIL_CLOSED_EFFECTS: Record<SchemaSide, string> = {
 };
 
 export function formatMarkdownHeader(overview: ReportOverview): string {
-  const { kind, headline, details } = overview.outcome;
-  const isChecked = kind !== 'not_checked';
+  const isChecked = overview.outcome.kind !== 'not_checked';
   const blocks = [
     `# Replay report: ${formatProse(overview.projectName)}`,
     ...SCHEMA_SIDES.flatMap(side => formatFailClosedWarning(overview.run, side)),
     ...formatOperationWarning(overview),
     ...(overview.isStale ? [STALE_WARNING] : []),
-    [`**${headline}.**`, ...details.map(({ sentence }) => sentence)].join(' '),
+    formatOutcome(overview.outcome),
     ...formatNote(overview.note),
     ...(isChecked ? [formatCountTable(overview)] : []),
     `Scope: ${formatScope(overview.scope)}`,

@@ -1,8 +1,13 @@
 import type { ChangeState } from '../../models/acceptance';
+import { formatOutcomeDetails, type Outcome } from '../../models/outcome';
 import { formatSentence } from './markdownText';
 
 export const STALE_WARNING =
   '> **This run is stale.** The schemas, the payloads or the keyword settings changed after it.';
+
+export function formatOutcome({ headline, details }: Outcome): string {
+  return `**${headline}.** ${formatOutcomeDetails(details)}`.trimEnd();
+}
 
 /** The last part of a change's line. It is empty for a change that nobody has accepted. */
 export function formatChangeState(state: ChangeState): string {

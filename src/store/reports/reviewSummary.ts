@@ -1,3 +1,4 @@
+import { listReplayResults } from '../../database/replayResultRepository';
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import { REPORT_FORMATTERS } from '../../formats/report/reportFormatters';
 import {
@@ -16,9 +17,11 @@ function readReviewSummary(
   { cleanupLock, database }: ThunkContext,
   projectId: string,
 ): Promise<ReviewSummary> {
-  return cleanupLock.holdWhile(async () =>
-    createReviewSummary(await readReviewedRun(database, projectId)),
-  );
+  return cleanupLock.holdWhile(async () => {
+    const reviewedRun = await readReviewedRun(database, projectId);
+    const results = await listReplayResults(database, { projectId, runId: reviewedRun.run.id });
+    return createReviewSummary(reviewedRun, results);
+  });
 }
 
 export const reviewSummaryQuery = defineQuery(

@@ -24,6 +24,9 @@ export function createResult(overrides = {}) {
     verdict: 'regression',
     role: 'incoming',
     route: null,
+    entryIndexes: [],
+    carriedIndexes: [],
+    isAttributed: true,
     parseError: null,
     errors: [AMOUNT_ERROR],
     omittedErrorCounts: { baseline: 0, candidate: 0 },
@@ -44,6 +47,7 @@ export function createOverview({ results = [createResult()], run = {}, ...overri
     outgoingCounts: { regression: 0, recovered: 0, affected: 0 },
     outgoingBreakingIndexes: [],
     operationCounts: run.operationCounts ?? null,
+    accepted: run.accepted,
   };
   return {
     outcome: getOutcome({ counts: run.counts ?? scopeCounts, findings }),
@@ -65,7 +69,12 @@ export function createOverview({ results = [createResult()], run = {}, ...overri
       finishedAt: '2026-03-01T10:00:00.000Z',
       baselineSha: BASELINE_SHA,
       candidateSha: CANDIDATE_SHA,
-      schemaOptions: { profile: 'subset', annotationKeywords: [], checksFormats: true },
+      schemaOptions: {
+        profile: 'subset',
+        annotationKeywords: [],
+        checksFormats: true,
+        role: 'incoming',
+      },
       unsupported,
       findings,
       counts: scopeCounts,

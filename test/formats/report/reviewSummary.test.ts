@@ -3,7 +3,7 @@ import MarkdownIt from 'markdown-it';
 import { createReviewSummary } from '../../../src/formats/report/summary/createReviewSummary';
 import { formatMarkdownSummary } from '../../../src/formats/report/summary/formatMarkdownSummary';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
-import { createOverview } from './createReport';
+import { createOverview, createResult } from './createReport';
 import { USER_TEXT } from './userText';
 
 const CHANGE = {
@@ -18,8 +18,17 @@ const CHANGE = {
   state: { status: 'open' },
 };
 
-function formatSummary(overrides) {
-  return formatMarkdownSummary(createReviewSummary(createOverview(overrides)));
+const NOTHING_ACCEPTED = {
+  entryIndexes: [],
+  changeCounts: { breaking: 0, unexercised: 0, review: 0, safe: 0 },
+  regressionCount: 0,
+  outgoingRegressionCount: 0,
+  affectedCount: 0,
+};
+
+function formatSummary({ results = [createResult()], ...overrides }) {
+  const overview = createOverview({ results, ...overrides });
+  return formatMarkdownSummary(createReviewSummary(overview, results));
 }
 
 function createChanges(count, overrides) {
@@ -41,17 +50,19 @@ test('a summary has the outcome, the sources, the changes, the coverage, the not
     note: 'Ships on Monday.\n\nAsk @octocat first.',
   });
 
-  expect(text).toBe(`### Orders: 1 payload would break
+  expect(text).toBe(`### Orders: Breaking
 
-**Breaking.**
+**1 payload would break.**
 
 Baseline \`order-1.json\` (\`bbbbbbbb\`) → Candidate \`order-2.json\`, edited (\`cccccccc\`)
+
+1 payload replayed · Role: Incoming
 
 - **Breaking** \`amount\` Minimum set to 0 · breaks 1 payload
 - **Review** \`id\` Minimum set to 0 · no evidence from payloads
 - **Breaking** \`note\` Minimum set to 0 · breaks 1 payload · **Accepted:** Announced in May
 
-1 safe change · 1 payload replayed
+Not listed: 1 safe change
 
 > **Note:** Ships on Monday.
 >
@@ -65,6 +76,41 @@ test('an outgoing change affects its payloads, which can still pass', () => {
   const changes = [{ ...CHANGE, role: 'outgoing', direction: 'loosen', payloadCount: 143 }];
 
   expect(formatSummary({ changes })).toContain('· affects 143 payloads\n');
+});
+
+test('a safe change is listed when an outgoing payload fails it', () => {
+  const changes = createChanges(2, { severity: 'safe', role: 'outgoing', payloadCount: 143 });
+  const results = [createResult({ role: 'outgoing', entryIndexes: [1] })];
+
+  expect(formatSummary({ changes, results })).toContain(
+    '\n- **Safe** `amount` Minimum set to 0 · 1 outgoing payload fails it\n\nNot listed: 1 safe change\n',
+  );
+});
+
+test('a regression that no change explains is counted', () => {
+  const results = [createResult({ isAttributed: false }), createResult()];
+
+  expect(formatSummary({ results, run: { accepted: NOTHING_ACCEPTED } })).toContain(
+    'Not listed: 1 regression that the changes do not fully explain\n',
+  );
+});
+
+test('the heading of a stale run does not give its outcome', () => {
+  const results = [createResult({ verdict: 'stable' })];
+
+  expect(formatSummary({ results, isStale: true })).toMatch(/^### Orders: Stale\n/);
+});
+
+test.each([
+  [{ role: 'outgoing' }, 'Role: Outgoing'],
+  [{ checksFormats: false }, 'Role: Both · Formats not checked'],
+  [{ annotationKeywords: ['x-max'] }, 'Role: Both · 1 keyword marked as annotation, not checked'],
+])('the coverage names the setting %j', (options, expected) => {
+  const defaults = { profile: 'full', role: 'both', checksFormats: true, annotationKeywords: [] };
+
+  const text = formatSummary({ run: { schemaOptions: { ...defaults, ...options } } });
+
+  expect(text).toContain(`\n1 payload replayed · ${expected}\n`);
 });
 
 test('a lapsed acceptance is named, without its reason', () => {
@@ -87,7 +133,7 @@ test('changes beyond the limit are counted, and open ones are listed first', () 
   ];
 
   expect(formatSummary({ changes })).toContain(
-    '\n1 more breaking change · 2 more to review · 30 more accepted · ',
+    '\nNot listed: 1 breaking change · 2 changes to review · 30 accepted changes\n',
   );
 });
 

@@ -1,10 +1,18 @@
+import type { Severity } from '../../../engine/diff/types';
 import type { Sides } from '../../../engine/schema/comparison/sides';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { clipText } from '../../../engine/text/clipText';
-import { formatCount, formatQuantity } from '../../../models/formatCount';
+import { getDiffImpact } from '../../../models/diffImpact';
+import { formatQuantity } from '../../../models/formatCount';
 import { describeTrafficCoverage } from '../../../models/labels';
 import type { Outcome } from '../../../models/outcome';
-import { type RunOperation, sumVerdictCounts } from '../../../models/replay';
+import {
+  isChecked,
+  type ReplayResult,
+  type RunOperation,
+  sumVerdictCounts,
+} from '../../../models/replay';
+import { ROLE_LABELS } from '../../../models/roles';
 import { describeChangePayloads } from '../describeChangePayloads';
 import type { ReportedChange, ReviewedRun } from '../types';
 
@@ -28,37 +36,61 @@ export type ReviewSummary = {
   outcome: Outcome;
   isStale: boolean;
   sources: Sides<SummarySource>;
+  /** What was replayed, and the settings that limit the check. */
   coverage: string[];
   changes: SummaryChange[];
-  /** For example "12 more breaking changes" and "11 safe changes". */
-  unlistedCounts: string[];
+  /** For example "Not listed: 12 breaking changes · 11 safe changes". Empty when all is listed. */
+  unlistedText: string;
   note: string;
 };
 
-type ChangeGroup = { changes: ReportedChange[]; describeCount(count: number): string };
+/** `regressionCount` counts the regressions that the change is a cause of. */
+type CountedChange = ReportedChange & { regressionCount: number };
+
+type ChangeGroup = { changes: CountedChange[]; singular: string; plural?: string };
+
+function countRegressions(changes: ReportedChange[], regressions: ReplayResult[]): CountedChange[] {
+  const impact = getDiffImpact(regressions);
+  return changes.map((change, entryIndex) => ({
+    ...change,
+    regressionCount: impact[entryIndex]?.brokenPayloadIds.length ?? 0,
+  }));
+}
 
 /** Open changes come first, so that a limit never hides one behind an accepted change. */
-function groupChanges(changes: ReportedChange[]): ChangeGroup[] {
-  const listGroup = (isMember: (change: ReportedChange) => boolean): ReportedChange[] =>
-    changes.filter(isMember).sort((left, right) => right.payloadCount - left.payloadCount);
-  const isAccepted = ({ state }: ReportedChange): boolean => state.status === 'accepted';
+function groupChanges(changes: CountedChange[]): ChangeGroup[] {
+  const sortedChanges = [...changes].sort((left, right) => right.payloadCount - left.payloadCount);
+  const listOpenChanges = (severity: Severity): CountedChange[] =>
+    sortedChanges.filter(
+      change => change.severity === severity && change.state.status !== 'accepted',
+    );
   return [
+    { changes: listOpenChanges('breaking'), singular: 'breaking change' },
     {
-      changes: listGroup(change => change.severity === 'breaking' && !isAccepted(change)),
-      describeCount: count => formatQuantity(count, 'more breaking change'),
+      changes: listOpenChanges('review'),
+      singular: 'change to review',
+      plural: 'changes to review',
+    },
+    // A tightening is safe for readers, but an outgoing payload that fails it needs a decision.
+    {
+      changes: listOpenChanges('safe').filter(change => change.regressionCount > 0),
+      singular: 'change that outgoing payloads fail',
+      plural: 'changes that outgoing payloads fail',
     },
     {
-      changes: listGroup(change => change.severity === 'review' && !isAccepted(change)),
-      describeCount: count => `${formatCount(count)} more to review`,
-    },
-    {
-      changes: listGroup(isAccepted),
-      describeCount: count => `${formatCount(count)} more accepted`,
+      changes: sortedChanges.filter(change => change.state.status === 'accepted'),
+      singular: 'accepted change',
     },
   ];
 }
 
-function summarizeChange(change: ReportedChange, reviewedRun: ReviewedRun): SummaryChange {
+function describePayloads(change: CountedChange): string {
+  return change.severity === 'safe' && change.regressionCount > 0
+    ? `${formatQuantity(change.regressionCount, 'outgoing payload fails', 'outgoing payloads fail')} it`
+    : describeChangePayloads(change);
+}
+
+function summarizeChange(change: CountedChange, reviewedRun: ReviewedRun): SummaryChange {
   const { field, message, severity, state, operationIndexes } = change;
   const onlyOperation: RunOperation | null =
     operationIndexes.length === 1 ? reviewedRun.operations[operationIndexes[0]] : null;
@@ -74,39 +106,56 @@ function summarizeChange(change: ReportedChange, reviewedRun: ReviewedRun): Summ
       ...(operationIndexes.length > 1
         ? [formatQuantity(operationIndexes.length, 'operation')]
         : []),
-      ...(hasPayloads ? [describeChangePayloads(change)] : []),
+      ...(hasPayloads ? [describePayloads(change)] : []),
     ],
   };
 }
 
+/** A run from before database version 8 has no `accepted`, and did not record attribution. */
+function describeUnattributed({ run }: ReviewedRun, regressions: ReplayResult[]): string[] {
+  const count = regressions.filter(result => !result.isAttributed).length;
+  return count === 0 || run.findings.accepted === undefined
+    ? []
+    : [`${formatQuantity(count, 'regression')} that the changes do not fully explain`];
+}
+
 function summarizeChanges(
   reviewedRun: ReviewedRun,
-): Pick<ReviewSummary, 'changes' | 'unlistedCounts'> {
+  regressions: ReplayResult[],
+): Pick<ReviewSummary, 'changes' | 'unlistedText'> {
   const changes: SummaryChange[] = [];
-  const unlistedCounts: string[] = [];
-  let groupedCount = 0;
-  for (const group of groupChanges(reviewedRun.changes)) {
+  const unlistedCounts = describeUnattributed(reviewedRun, regressions);
+  let safeCount = reviewedRun.changes.length;
+  for (const group of groupChanges(countRegressions(reviewedRun.changes, regressions))) {
     const listed = group.changes.slice(0, MAX_CHANGE_COUNT - changes.length);
+    const unlistedCount = group.changes.length - listed.length;
     changes.push(...listed.map(change => summarizeChange(change, reviewedRun)));
-    if (listed.length < group.changes.length) {
-      unlistedCounts.push(group.describeCount(group.changes.length - listed.length));
+    if (unlistedCount > 0) {
+      unlistedCounts.push(formatQuantity(unlistedCount, group.singular, group.plural));
     }
-    groupedCount += group.changes.length;
+    safeCount -= group.changes.length;
   }
-  const safeCount = reviewedRun.changes.length - groupedCount;
   if (safeCount > 0) {
     unlistedCounts.push(formatQuantity(safeCount, 'safe change'));
   }
-  return { changes, unlistedCounts };
+  const unlistedText =
+    unlistedCounts.length === 0 ? '' : `Not listed: ${unlistedCounts.join(' · ')}`;
+  return { changes, unlistedText };
 }
 
 function describeCoverage({ run }: ReviewedRun): string[] {
   const { operationCounts } = run.findings;
+  const { role, profile, checksFormats, annotationKeywords } = run.schemaOptions;
   const replayedCount = sumVerdictCounts(run.counts) - run.counts.unmatched;
-  return [
+  const isApi = operationCounts !== null;
+  const parts = [
     `${formatQuantity(replayedCount, 'payload')} replayed`,
-    ...(operationCounts === null ? [] : [describeTrafficCoverage(operationCounts)]),
+    isApi ? describeTrafficCoverage(operationCounts) : `Role: ${ROLE_LABELS[role]}`,
+    !checksFormats && (isApi || profile === 'full') && 'Formats not checked',
+    annotationKeywords.length > 0 &&
+      `${formatQuantity(annotationKeywords.length, 'keyword')} marked as annotation, not checked`,
   ];
+  return parts.filter(part => part !== false);
 }
 
 function getSource({ run, origins }: ReviewedRun, side: SchemaSide): SummarySource {
@@ -118,9 +167,15 @@ function getSource({ run, origins }: ReviewedRun, side: SchemaSide): SummarySour
 }
 
 /** When nothing was checked, the changes and the coverage are no findings and are left out. */
-export function createReviewSummary(reviewedRun: ReviewedRun): ReviewSummary {
+export function createReviewSummary(
+  reviewedRun: ReviewedRun,
+  results: ReplayResult[],
+): ReviewSummary {
   const { projectName, outcome, isStale, note } = reviewedRun;
-  const isChecked = outcome.kind !== 'not_checked';
+  const isRunChecked = outcome.kind !== 'not_checked';
+  const regressions = results.filter(
+    result => result.verdict === 'regression' && isChecked(result),
+  );
   return {
     projectName,
     outcome,
@@ -129,8 +184,10 @@ export function createReviewSummary(reviewedRun: ReviewedRun): ReviewSummary {
       baseline: getSource(reviewedRun, 'baseline'),
       candidate: getSource(reviewedRun, 'candidate'),
     },
-    coverage: isChecked ? describeCoverage(reviewedRun) : [],
-    ...(isChecked ? summarizeChanges(reviewedRun) : { changes: [], unlistedCounts: [] }),
+    coverage: isRunChecked ? describeCoverage(reviewedRun) : [],
+    ...(isRunChecked
+      ? summarizeChanges(reviewedRun, regressions)
+      : { changes: [], unlistedText: '' }),
     note,
   };
 }

@@ -1,7 +1,12 @@
 import { REPORT_DISCLAIMER, SEVERITY_LABELS, SIDE_LABELS } from '../../../models/labels';
-import { formatOutcomeDetails, getOutcomeLabel } from '../../../models/outcome';
+import { getOutcomeLabel } from '../../../models/outcome';
 import { SCHEMA_SIDES } from '../../../models/schema';
-import { formatChangeState, formatNote, STALE_WARNING } from '../formatMarkdownReview';
+import {
+  formatChangeState,
+  formatNote,
+  formatOutcome,
+  STALE_WARNING,
+} from '../formatMarkdownReview';
 import { formatCodeSpan, formatPointerSpan, formatProse } from '../markdownText';
 import type { ReviewSummary, SummaryChange, SummarySource } from './createReviewSummary';
 
@@ -25,14 +30,16 @@ function formatChange(change: SummaryChange): string {
 
 /** The text for a pull request. */
 export function formatMarkdownSummary(summary: ReviewSummary): string {
-  const { projectName, outcome, sources, coverage, changes, unlistedCounts } = summary;
+  const { projectName, outcome, sources, coverage, changes, unlistedText } = summary;
+  const label = summary.isStale ? 'Stale' : getOutcomeLabel(outcome);
   const blocks = [
-    `### ${formatProse(projectName)}: ${outcome.headline}`,
+    `### ${formatProse(projectName)}: ${label}`,
     summary.isStale ? STALE_WARNING : '',
-    `**${getOutcomeLabel(outcome)}.** ${formatOutcomeDetails(outcome.details)}`.trimEnd(),
+    formatOutcome(outcome),
     SCHEMA_SIDES.map(side => `${SIDE_LABELS[side]} ${formatSource(sources[side])}`).join(' → '),
+    coverage.join(' · '),
     changes.map(formatChange).join('\n'),
-    [...unlistedCounts, ...coverage].join(' · '),
+    unlistedText,
     ...formatNote(summary.note),
     `_${REPORT_DISCLAIMER}_`,
   ];

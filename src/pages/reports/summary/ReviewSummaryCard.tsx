@@ -46,17 +46,17 @@ function SummaryHeading({ summary }: { summary: ReviewSummary }): ReactElement {
 }
 
 export function ReviewSummaryCard({ summary }: { summary: ReviewSummary }): ReactElement {
-  const { changes, unlistedCounts, note } = summary;
+  const { changes, unlistedText, note } = summary;
   return (
     <Card>
       <SummaryHeading summary={summary} />
       {changes.map((change, index) => (
         <SummaryChangeRow key={index} change={change} />
       ))}
-      {unlistedCounts.length > 0 && (
+      {unlistedText !== '' && (
         <Row>
           <Text variant="caption" color="textSecondary">
-            {unlistedCounts.join(' · ')}
+            {unlistedText}
           </Text>
         </Row>
       )}
