@@ -10,6 +10,7 @@ import { reformatDate } from '../../src/engine/recipe/dates/reformatDate';
 import { createReplayer } from '../../src/engine/replay/createReplayer';
 import { parseSearchQuery } from '../../src/engine/search/parseSearchQuery';
 import { searchContent } from '../../src/engine/search/searchContent';
+import { parseMarkdownBlocks } from '../../src/formats/report/parseMarkdownBlocks';
 import type { SuiteCase } from '../conformance/suiteCases';
 import { applyPatchWithProof } from '../support/applyPatchWithProof';
 import { createList } from '../../bench/corpora/createRandom';
@@ -239,6 +240,11 @@ export const LIMIT_CASES: SuiteCase[] = [
       const { outcome } = diffSchemas({ baselineText, candidateText, profile: 'full' });
       return String(outcome.kind !== 'cannotCompare');
     }),
+  ),
+  createCase('report preview', 'heading paragraph tableRow', () =>
+    parseMarkdownBlocks('# Café\n\n> - **`a`** _b_\n\n| c |\n| --- |')
+      .map(block => block.kind)
+      .join(' '),
   ),
   createCase('deep diff', 'tighten', () => diffSchemas(deepPair).entries[0].direction),
   createCase('API of 5,000 chained components', 'breaking 5000 0 null', describeChainedApiDiff),

@@ -67,6 +67,16 @@ function checkReplay(bundlePath: string) {
   );
 }
 
+function checkReportPreview(bundlePath: string) {
+  const { runTask } = loadWorklet(readFileSync(bundlePath, 'utf8'));
+
+  const blocks = runTask('parseReportPreview', { text: '# **Café**' });
+
+  assert.deepEqual(blocks, [
+    { kind: 'heading', level: 1, spans: [{ text: 'Café', style: 'strong' }] },
+  ]);
+}
+
 /** The first check writes the bundle that the others read. */
 export function createBundleChecks(platform: string, outputDirectory: string): NativeCheck[] {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle.js`);
@@ -85,5 +95,9 @@ export function createBundleChecks(platform: string, outputDirectory: string): N
       run: () => loadWorklet(readFileSync(bundlePath, 'utf8')).evaluateDependencies(),
     },
     { title: `The ${platform} worklet replays payloads`, run: () => checkReplay(bundlePath) },
+    {
+      title: `The ${platform} worklet renders a report`,
+      run: () => checkReportPreview(bundlePath),
+    },
   ];
 }
