@@ -35,6 +35,11 @@ function parsePath(text: string): PathStep[] | null {
   return steps;
 }
 
+/** Other tools write `items[0].sku` as `items.0.sku` or `$.items[0].sku`. */
+function convertPathNotation(text: string): string {
+  return text.replace(/^\$(?=[.[])/, '').replace(/\.(\d+)(?=$|[.[])/g, '[$1]');
+}
+
 export function createNamePattern(name: string): FieldPattern {
   return { kind: 'path', steps: [createMemberStep(name)] };
 }
@@ -46,9 +51,11 @@ export function parseFieldPatterns(text: string): FieldPattern[] {
   if (tokens !== null) {
     patterns.push({ kind: 'pointer', tokens });
   }
-  const steps = parsePath(text);
-  if (steps !== null) {
-    patterns.push({ kind: 'path', steps });
+  for (const pathText of new Set([text, convertPathNotation(text)])) {
+    const steps = parsePath(pathText);
+    if (steps !== null) {
+      patterns.push({ kind: 'path', steps });
+    }
   }
   return patterns;
 }

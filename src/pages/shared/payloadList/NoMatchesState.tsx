@@ -6,7 +6,7 @@ import { selectSearchProgress } from '../../../store/search/selectSearchProgress
 import { type SearchedList, setSearchText } from '../../../store/state/searchSlice';
 
 const SEARCH_HELP =
-  'Search for a part of a name or a value, or for a whole value of one field, as in items[].sku = KTL-110.';
+  'Search for a part of a file name or of a value. “status = paid” finds a whole value, and “status =” every payload with that field. There are no other operators.';
 
 type NoMatchesStateProps = { list: SearchedList; isFiltered: boolean; onClearFilter(): void };
 
