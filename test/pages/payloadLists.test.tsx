@@ -3,7 +3,12 @@ import { selectReplayScope } from '../../src/pages/shared/replay/selectListedRes
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
 import { savePayload } from '../../src/store/payloads/savePayload';
 import { showCorpusPayloads } from '../../src/store/search/showCorpusPayloads';
-import { selectFirstDetail, selectSection } from '../../src/store/state/navigationSlice';
+import {
+  selectFirstDetail,
+  selectLocation,
+  selectPaneEntries,
+  selectSection,
+} from '../../src/store/state/navigationSlice';
 import { selectPatchSetup, selectRecipeSelection } from '../../src/store/state/patchesSlice';
 import { stopSearch } from '../../src/store/state/searchSlice';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
@@ -11,6 +16,8 @@ import {
   findToast,
   pressControl,
   renderWorkspace,
+  resizeWindow,
+  TABLET_LANDSCAPE,
   typeText,
   waitUntilSettled,
 } from '../support/renderApp';
@@ -81,6 +88,28 @@ describe.each([
 
     expect(listRowNames()).toEqual(['unpaid.json']);
     expect(screen.getByText('Searching values… 1 found so far')).toBeOnTheScreen();
+  });
+
+  test('leaves the second pane as it is while it runs', async () => {
+    const { store, services } = await renderList(list);
+    await resizeWindow(TABLET_LANDSCAPE);
+    const [entry] = selectPaneEntries(store.getState());
+    services.engineWorker.pauseNextTask('searchDocuments');
+
+    await typeText(fieldLabel, 'ord_3');
+
+    expect(selectPaneEntries(store.getState())).toEqual([entry]);
+  });
+
+  test('shows its first match in the second pane once it is complete', async () => {
+    const { store } = await renderList(list);
+    await resizeWindow(TABLET_LANDSCAPE);
+
+    await typeText(fieldLabel, 'ord_4');
+
+    expect(selectPaneEntries(store.getState())).toMatchObject([
+      { detail: { payloadId: getPayloadId(store, 'cut.json') } },
+    ]);
   });
 
   test('does not offer Select all while it runs', async () => {
@@ -171,6 +200,19 @@ describe('Corpus', () => {
 
     expect(listRowNames()).toEqual(['free.json']);
     expect(screen.getByText('amount is 0')).toBeOnTheScreen();
+  });
+
+  test('Back from the payloads of a field returns to that field', async () => {
+    const { store } = await renderList();
+    await pressControl('Fields', 'tab');
+    await pressControl(/^status, /);
+    await pressControl(/^"?paid/);
+    const fieldLocation = selectLocation(store.getState());
+    await pressControl('Show in Payloads');
+
+    await pressControl('Back');
+
+    expect(selectLocation(store.getState())).toEqual(fieldLocation);
   });
 
   test('the confirmation counts the selected rows that a filter hides', async () => {

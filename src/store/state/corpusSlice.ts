@@ -3,19 +3,14 @@ import type { CorpusFilter } from '../../models/corpusFilter';
 import { showSection } from './navigationSlice';
 import { isProjectStateReset } from './openProjectSlice';
 
-export type CorpusTab = 'payloads' | 'fields';
+type CorpusState = { filter: CorpusFilter };
 
-type CorpusState = { tab: CorpusTab; filter: CorpusFilter };
-
-const initialState: CorpusState = { tab: 'payloads', filter: { kind: 'all' } };
+const initialState: CorpusState = { filter: { kind: 'all' } };
 
 export const corpusSlice = createSlice({
   name: 'corpus',
   initialState,
   reducers: {
-    setCorpusTab(state, { payload: tab }: PayloadAction<CorpusTab>) {
-      state.tab = tab;
-    },
     setCorpusFilter(state, { payload: filter }: PayloadAction<CorpusFilter>) {
       state.filter = filter;
     },
@@ -27,8 +22,8 @@ export const corpusSlice = createSlice({
         state.filter = initialState.filter;
       })
       .addMatcher(isProjectStateReset, () => initialState),
-  selectors: { selectCorpusTab: state => state.tab, selectCorpusFilter: state => state.filter },
+  selectors: { selectCorpusFilter: state => state.filter },
 });
 
-export const { setCorpusFilter, setCorpusTab } = corpusSlice.actions;
-export const { selectCorpusFilter, selectCorpusTab } = corpusSlice.selectors;
+export const { setCorpusFilter } = corpusSlice.actions;
+export const { selectCorpusFilter } = corpusSlice.selectors;

@@ -5,6 +5,7 @@ export const INITIAL_LOCATION: Location = {
   comparisonSteps: [],
   projectId: null,
   section: 'corpus',
+  corpusTab: 'payloads',
   details: [],
   returnLocation: null,
 };
@@ -19,14 +20,16 @@ export function getProjectListLocation(location: Location): Location {
   };
 }
 
+/** Closes the details, and makes Back return to them. */
+export function getReturnableLocation(location: Location): Location {
+  const { section, corpusTab, details } = location;
+  return { ...location, details: [], returnLocation: { section, corpusTab, details } };
+}
+
 export function getLinkedLocation(location: Location, section: Section): Location {
-  const returnLocation = { section: location.section, details: location.details };
-  return {
-    ...location,
-    section,
-    details: [],
-    returnLocation: section === location.section ? location.returnLocation : returnLocation,
-  };
+  return section === location.section
+    ? { ...location, details: [] }
+    : { ...getReturnableLocation(location), section };
 }
 
 export function getPreviousLocation(location: Location): Location {

@@ -6,10 +6,12 @@ import {
   getLinkedLocation,
   getPreviousLocation,
   getProjectListLocation,
+  getReturnableLocation,
   INITIAL_LOCATION,
 } from './locations';
 import type {
   ComparisonStep,
+  CorpusTab,
   Detail,
   DetailEntry,
   Location,
@@ -96,6 +98,16 @@ export const navigationSlice = createSlice({
     showLinkedSection(state, { payload: section }: PayloadAction<Section>) {
       moveTo(state, getLinkedLocation(state.location, section));
     },
+    showCorpusTab(state, { payload: corpusTab }: PayloadAction<CorpusTab>) {
+      if (corpusTab !== state.location.corpusTab) {
+        moveTo(state, { ...state.location, corpusTab, details: [] });
+      }
+    },
+    /** Back returns to the page with the link, also when that page is in Corpus. */
+    showLinkedPayloadList(state) {
+      const location = getReturnableLocation(state.location);
+      moveTo(state, { ...location, section: 'corpus', corpusTab: 'payloads' });
+    },
     showSchema(state, { payload }: PayloadAction<SchemaLink>) {
       const { side, pointer, view = 'text' } = payload;
       state.schemaSide = side;
@@ -166,6 +178,7 @@ export const navigationSlice = createSlice({
   selectors: {
     selectLocation: state => state.location,
     selectSection: state => state.location.section,
+    selectCorpusTab: state => state.location.corpusTab,
     selectDetailEntries: state => state.location.details,
     /** The open details, or else the default one. */
     selectPaneEntries: createSelector(
@@ -193,8 +206,10 @@ export const {
   setDefaultDetail,
   setSchemaSide,
   showComparisonStep,
+  showCorpusTab,
   showDetail,
   showLicences,
+  showLinkedPayloadList,
   showLinkedSection,
   showProject,
   showProjectList,
@@ -205,6 +220,7 @@ export const {
 } = navigationSlice.actions;
 
 export const {
+  selectCorpusTab,
   selectDetailEntries,
   selectFirstDetail,
   selectLocation,

@@ -21,6 +21,8 @@ export type Section =
 /** The operations of a replay that a list shows. */
 export type OperationGroup = 'all' | 'covered' | 'uncovered' | 'failClosed';
 
+export type CorpusTab = 'payloads' | 'fields';
+
 export type SchemaView = 'outline' | 'text';
 
 export type RevealTarget = { pointer: string } | { range: SourceRange };
@@ -82,14 +84,14 @@ export type Detail = { [Kind in DetailKind]: { kind: Kind } & DetailParams[Kind]
 
 export type DetailEntry = { key: string; detail: Detail };
 
-type SectionLocation = { section: Section; details: DetailEntry[] };
+type SectionLocation = { section: Section; corpusTab: CorpusTab; details: DetailEntry[] };
 
 export type Location = SectionLocation & {
   screen: ScreenName;
   comparisonSteps: ComparisonStep[];
   /** Kept after the workspace closes, because its page renders until the transition ends. */
   projectId: string | null;
-  /** Where Back leads from a section that was opened by a link. */
+  /** Where Back leads from a section or a tab that was opened by a link. */
   returnLocation: SectionLocation | null;
 };
 

@@ -4,8 +4,7 @@ import { SegmentedControl } from '../../../Components/controls/SegmentedControl'
 import type { MenuItem } from '../../../Components/dialogs/ActionMenu';
 import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { type CorpusTab, selectCorpusTab, setCorpusTab } from '../../../store/state/corpusSlice';
-import { closeDetails } from '../../../store/state/navigationSlice';
+import { selectCorpusTab, showCorpusTab } from '../../../store/state/navigationSlice';
 import { PAGE_PADDING } from '../../../theme/metrics';
 import { SectionFrame } from '../../shared/frames/SectionFrame';
 import { useExportPayloads } from '../../shared/payloadList/useExportPayloads';
@@ -36,13 +35,6 @@ export function CorpusPage(): ReactElement {
     onPress: () => exporter.openMenu(payloads),
   };
 
-  function selectTab(nextTab: CorpusTab): void {
-    if (nextTab !== tab) {
-      dispatch(setCorpusTab(nextTab));
-      dispatch(closeDetails());
-    }
-  }
-
   function renderTab(): ReactElement {
     if (tab === 'fields') {
       return <FieldBrowser onAdd={addMenu.start} />;
@@ -63,7 +55,12 @@ export function CorpusPage(): ReactElement {
       asideWidth="wide"
     >
       <View style={styles.tabs}>
-        <SegmentedControl label="View" segments={TABS} selectedValue={tab} onSelect={selectTab} />
+        <SegmentedControl
+          label="View"
+          segments={TABS}
+          selectedValue={tab}
+          onSelect={value => dispatch(showCorpusTab(value))}
+        />
       </View>
       {renderTab()}
       {addMenu.dialog}

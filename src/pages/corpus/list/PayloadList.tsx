@@ -10,6 +10,7 @@ import { selectCorpusFilter } from '../../../store/state/corpusSlice';
 import { selectDrafts } from '../../../store/state/draftsSlice';
 import { selectSearchText } from '../../../store/state/searchSlice';
 import { useDefaultDetail } from '../../shared/frames/useDefaultDetail';
+import { useDefaultPayloadId } from '../../shared/payloadList/useDefaultPayloadId';
 import type { PayloadSelection } from '../../shared/payloadList/usePayloadSelection';
 import { useIsApiProject } from '../../shared/queries/useIsApiProject';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
@@ -33,9 +34,9 @@ export function PayloadList({
   onOpenMenu,
 }: PayloadListProps): ReactElement {
   const projectId = useProjectId();
-  const firstPayload = payloads.at(0);
+  const defaultId = useDefaultPayloadId('corpus', payloads.at(0)?.id);
   const detail = useDefaultDetail(
-    firstPayload && { kind: 'payloadEditor', payloadId: firstPayload.id },
+    defaultId === undefined ? undefined : { kind: 'payloadEditor', payloadId: defaultId },
   );
   const openPayloadId = detail?.kind === 'payloadEditor' ? detail.payloadId : null;
   const draftKeys = useAppSelector(

@@ -13,6 +13,7 @@ import { NoMatchesState } from '../../shared/payloadList/NoMatchesState';
 import { SearchStatus } from '../../shared/payloadList/SearchStatus';
 import { SearchToolbar } from '../../shared/payloadList/SearchToolbar';
 import { SelectionBar } from '../../shared/payloadList/SelectionBar';
+import { useDefaultPayloadId } from '../../shared/payloadList/useDefaultPayloadId';
 import { selectListedResults, selectResultMatches } from '../../shared/replay/selectListedResults';
 import { MatrixHeading } from './MatrixHeading';
 import { getMatrixLayout } from './matrixLayout';
@@ -36,9 +37,9 @@ export function ImpactMatrix({ allResults, header }: ImpactMatrixProps): ReactEl
     [allResults, listWidth, fontScale],
   );
 
-  const firstId = results.at(0)?.payloadId;
+  const defaultId = useDefaultPayloadId('replay', results.at(0)?.payloadId);
   const detail = useDefaultDetail(
-    firstId === undefined ? undefined : { kind: 'evidence', payloadId: firstId },
+    defaultId === undefined ? undefined : { kind: 'evidence', payloadId: defaultId },
   );
   const selectedIndex =
     detail?.kind === 'evidence'
