@@ -1,6 +1,8 @@
+import { findDescriptions } from '../engine/api/loadSide';
 import type { PayloadAddress } from '../engine/api/types';
 import { addPayloadsToFieldValues } from '../engine/fields/addPayloadsToFieldValues';
 import { addPayloadsToSurvey } from '../engine/fields/addPayloadsToSurvey';
+import { countUnseenBodies } from '../engine/fields/countUnseenBodies';
 import { createFieldChangeFinder } from '../engine/fields/createFieldChangeFinder';
 import { createOccurrenceFinder } from '../engine/fields/createOccurrenceFinder';
 import { describeFieldSchemas } from '../engine/fields/describeFieldSchemas';
@@ -36,6 +38,14 @@ function defineBodyTask<Output, Input>(
 
 export const listBodies = defineSchemaTask((pair, input: { addresses: PayloadAddress[] }) =>
   groupPayloadsByBody(pair.getReplayer(), input.addresses),
+);
+
+/** Returns 0 for a plain schema. */
+export const countBodiesWithoutPayloads = defineSchemaTask(
+  (pair, input: { addresses: PayloadAddress[] }) => {
+    const descriptions = findDescriptions(pair.getSides());
+    return descriptions === null ? 0 : countUnseenBodies(descriptions, input.addresses);
+  },
 );
 
 export const addChunkToSurvey = defineBodyTask((root, input: Chunk & { survey: FieldSurvey }) =>

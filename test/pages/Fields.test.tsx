@@ -32,7 +32,7 @@ describe('the list', () => {
   test('the headline counts the declared fields that payloads use', async () => {
     await renderFields();
 
-    expect(await screen.findByText('Payloads use 8 of the schemas’ 11 fields')).toBeOnTheScreen();
+    expect(await screen.findByText('Payloads use 9 of the schemas’ 12 fields')).toBeOnTheScreen();
   });
 
   test.each([
@@ -152,6 +152,20 @@ describe('the list', () => {
     await pressControl('Fields', 'tab');
 
     expect(await screen.findByText('The fields could not be counted')).toBeOnTheScreen();
+  });
+
+  test('it says that a used field may not reach each branch of a union', async () => {
+    const createBranch = (kind: string) => ({ properties: { kind: { const: kind } } });
+    const schema = JSON.stringify({ oneOf: [createBranch('card'), createBranch('bank')] });
+    await renderFields({ ...createSeed({ kind: 'card' }), baseline: schema, candidate: schema });
+
+    expect(await screen.findByText(/1 used field is in several branches/)).toBeOnTheScreen();
+  });
+
+  test('in an API, it counts the bodies that have no payload', async () => {
+    await renderFields(SHOP_API);
+
+    expect(await screen.findByText(/^1 request or response has no payload/)).toBeOnTheScreen();
   });
 
   test('in an API, each body has its own fields', async () => {

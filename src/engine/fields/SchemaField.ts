@@ -62,6 +62,13 @@ export class SchemaField implements Field {
     );
   }
 
+  /** True when a source has several subschemas for the field, below a union. */
+  isDeclaredByBranches(): boolean {
+    return this.schemas.some(
+      ({ declarations }, index) => declarations.length > 1 && this.isInBranch(index),
+    );
+  }
+
   getMember(name: string): SchemaField {
     const { owner } = this;
     let member = owner.members.get(name);
@@ -94,6 +101,14 @@ export class SchemaField implements Field {
     return this.parent === null ? [] : [...this.parent.listSteps(), this.step];
   }
 
+  /** False for the root, and for items that only lead to the fields that are declared in them. */
+  isCounted(): boolean {
+    return (
+      typeof this.step === 'string' ||
+      (this.parent !== null && this.isDeclared && this.listDeclaredSteps().length === 0)
+    );
+  }
+
   /** Lists the steps to the children that a schema expects. A repeating field has none of its own. */
   listDeclaredSteps(): FieldStep[] {
     if (this.owner !== this) {
@@ -104,6 +119,14 @@ export class SchemaField implements Field {
       index => this.schemas.some(schema => schema.listItemSchemas(index).length > 0),
     );
     return [...names, ...indexes, ...(this.isMap ? [null] : [])];
+  }
+
+  private isInBranch(sourceIndex: number): boolean {
+    const { parent } = this;
+    return (
+      parent !== null &&
+      (parent.schemas[sourceIndex].hasBranches() || parent.isInBranch(sourceIndex))
+    );
   }
 
   private findRepeatedAncestor(): SchemaField | null {

@@ -6,8 +6,8 @@ import type { SchemaDocument } from '../schema/document/createSchemaDocument';
 import { getKeywordValue } from '../schema/document/getKeywordValue';
 import { isAppliedKeyword, type SchemaNode } from '../schema/document/SchemaNode';
 import { getItemKeywords, listChildSchemas } from '../schema/query/childSchemas';
-import { listPossibleSchemas } from '../schema/query/inPlaceSchemas';
-import { listNames } from '../schema/query/keywordValues';
+import { listConjuncts, listPossibleSchemas } from '../schema/query/inPlaceSchemas';
+import { findUnionKeyword, listNames } from '../schema/query/keywordValues';
 import { findSubschema, listSubschemas } from '../schema/query/subschemas';
 import type { SchemaSide } from '../schema/types';
 
@@ -19,7 +19,14 @@ export type SchemaSource = {
 };
 
 const REST_KEYWORDS = ['additionalProperties', 'unevaluatedProperties'];
-const CHILD_KEYWORDS = ['properties', 'patternProperties', 'items', 'prefixItems', ...REST_KEYWORDS];
+const BRANCH_KEYWORDS = ['mapping', 'then', 'else'];
+const CHILD_KEYWORDS = [
+  'properties',
+  'patternProperties',
+  'items',
+  'prefixItems',
+  ...REST_KEYWORDS,
+];
 
 /** False for `true`, `false` and `{}`, which only open or close an object or an array. */
 function describesValue(node: SchemaNode): boolean {
@@ -69,23 +76,30 @@ export class ValueSchemas {
 
   /** Leaves out the names that are `readOnly` in a request, or `writeOnly` in a response. */
   listExpectedNames(): string[] {
-    const excludedNames = new Set(this.nodes.flatMap(node => [...(node.excludedNames ?? [])]));
-    return Array.from(this.getMembers().keys()).filter(name => !excludedNames.has(name));
+    return Array.from(this.getMembers().keys()).filter(name => !this.isExcluded(name));
+  }
+
+  /** True when a value can pass `nodes` in more than one way. */
+  hasBranches(): boolean {
+    return this.nodes.some(
+      node =>
+        findUnionKeyword(node) !== undefined ||
+        BRANCH_KEYWORDS.some(keyword => getKeywordValue(node, keyword) !== undefined),
+    );
   }
 
   /** Lists the schemas of a map's values: those for `name`, or with null those for any name. */
   listEntrySchemas(name: string | null): SchemaNode[] {
     const { document, compilePattern } = this.source;
-    return this.containerNodes
-      .flatMap(node => [
-        ...listNames([node], 'patternProperties')
-          .filter(pattern => name === null || testPattern(compilePattern(pattern), name))
-          .flatMap(pattern => findSubschema(document, node, 'patternProperties', pattern) ?? [])
-          .filter(schema => schema.schema !== false),
-        ...REST_KEYWORDS.flatMap(keyword => listSubschemas(document, node, keyword)).filter(
-          describesValue,
-        ),
-      ]);
+    return this.containerNodes.flatMap(node => [
+      ...listNames([node], 'patternProperties')
+        .filter(pattern => name === null || testPattern(compilePattern(pattern), name))
+        .flatMap(pattern => findSubschema(document, node, 'patternProperties', pattern) ?? [])
+        .filter(schema => schema.schema !== false),
+      ...REST_KEYWORDS.flatMap(keyword => listSubschemas(document, node, keyword)).filter(
+        describesValue,
+      ),
+    ]);
   }
 
   listItemSchemas(index: number): SchemaNode[] {
@@ -105,6 +119,19 @@ export class ValueSchemas {
     return (
       this.containerNodes.length === other.containerNodes.length &&
       this.containerNodes.every(node => other.containerNodes.includes(node))
+    );
+  }
+
+  /** A name that one branch of a union excludes is still expected if another declares it. */
+  private isExcluded(name: string): boolean {
+    const { document } = this.source;
+    const excludesName = (node: SchemaNode): boolean => node.excludedNames?.has(name) ?? false;
+    return (
+      this.nodes.some(excludesName) &&
+      (this.declarations.every(node => listConjuncts(document, [node]).some(excludesName)) ||
+        this.containerNodes
+          .filter(node => findSubschema(document, node, 'properties', name) !== null)
+          .every(excludesName))
     );
   }
 }

@@ -15,6 +15,7 @@ export type Body = {
   key: string;
   /** Null for a plain schema, and for the payloads that match no operation. */
   route: RouteSummary | null;
+  /** A side is usable if it is for any of `addresses`. */
   schemaStates: Sides<SchemaState>;
   /** One for each distinct pair of schemas. The media types of a body can differ in theirs. */
   addresses: PayloadAddress[];
@@ -42,12 +43,12 @@ export function groupPayloadsByBody(replayer: Replayer, addresses: PayloadAddres
     const route = replayer.getRoute(address);
     const documents = findDocuments(replayer, address);
     const key = route === null ? '' : [route.label, route.messageKind, route.status].join(' ');
+    const getState = (side: SchemaSide): SchemaState =>
+      getSchemaState(replayer, route, documents[side], side);
     const body = getOrInsert(bodies, key, () => ({
       key,
       route,
-      schemaStates: mapSides(documents, (document, side) =>
-        getSchemaState(replayer, route, document, side),
-      ),
+      schemaStates: mapSides(documents, (_document, side) => getState(side)),
       addresses: [],
       payloadIndexes: [],
     }));
@@ -57,6 +58,9 @@ export function groupPayloadsByBody(replayer: Replayer, addresses: PayloadAddres
     if (!knownDocuments.some(hasSameRoots)) {
       knownDocuments.push(documents);
       body.addresses.push(address);
+      body.schemaStates = mapSides(body.schemaStates, (state, side) =>
+        getState(side) === 'usable' ? 'usable' : state,
+      );
     }
     body.payloadIndexes.push(payloadIndex);
   });

@@ -28,7 +28,7 @@ function countObjects(seenFields: SeenFields): Map<SchemaField | null, number> {
   return objectCounts;
 }
 
-/** Lists the named fields that are declared below `parents`, breadth first, up to one too many. */
+/** Lists the counted fields that are declared below `parents`, breadth first, up to one too many. */
 function listUnseenFields(parents: SchemaField[], seenFields: SeenFields): SchemaField[] {
   const unseenFields: SchemaField[] = [];
   const queue = parents.slice();
@@ -38,7 +38,7 @@ function listUnseenFields(parents: SchemaField[], seenFields: SeenFields): Schem
       const child = parent.getChild(step);
       if (!seenFields.has(child)) {
         queue.push(child);
-        if (typeof step === 'string' && unseenFields.push(child) > MAX_UNSEEN_COUNT) {
+        if (child.isCounted() && unseenFields.push(child) > MAX_UNSEEN_COUNT) {
           return unseenFields;
         }
       }
@@ -70,6 +70,8 @@ export function listFieldEntries(root: SchemaField, survey: FieldSurvey): FieldE
       path: field.path,
       steps: field.listSteps(),
       declaredSides: field.declaredSides,
+      isCounted: field.isCounted(),
+      isDeclaredByBranches: statistics !== undefined && field.isDeclaredByBranches(),
       statistics: statistics
         ? {
             ...statistics,

@@ -71,6 +71,10 @@ export type FieldEntry = {
   path: string;
   steps: FieldStep[];
   declaredSides: SchemaSide[];
+  /** It counts toward coverage: a named member, or the declared items that have no field inside. */
+  isCounted: boolean;
+  /** Payloads have it, but may reach only one of the branches of a union that each declare it. */
+  isDeclaredByBranches: boolean;
   /** Null when no payload has the field. `values` has only the most frequent ones. */
   statistics: (FieldStatistics & { distinctCount: number | null }) | null;
   /** Counts the objects in which a member with this name could be. It is 0 for any other field. */

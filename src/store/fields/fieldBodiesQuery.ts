@@ -19,15 +19,31 @@ export type FieldBody = Omit<Body, 'payloadIndexes'> & {
   parseErrorCount: number;
 };
 
-/** Lists the bodies that have payloads, starting with those that have the most. */
+export type FieldBodyList = {
+  /** Those with the most payloads come first, and the payloads that match no operation last. */
+  bodies: FieldBody[];
+  /** Counts the requests and responses of an API that have no payload that parses. */
+  unseenBodyCount: number;
+};
+
+function compareBodies(left: FieldBody, right: FieldBody): number {
+  return (
+    Number(left.route === null) - Number(right.route === null) ||
+    right.payloadIds.length - left.payloadIds.length
+  );
+}
+
 export const fieldBodiesQuery = defineTrackedQuery(
   'fieldBodies',
-  async ({ projectId }: CorpusVersion, { extra }): Promise<FieldBody[]> => {
+  async ({ projectId }: CorpusVersion, { extra }): Promise<FieldBodyList> => {
     const schemaPair = await readCurrentSchemaPairReference(extra.database, projectId);
     const payloads = await listPayloads(extra.database, projectId);
     const addresses = payloads.map(getPayloadAddress);
-    const bodies = await runSchemaTask(extra, schemaPair, 'listBodies', { addresses });
-    return bodies
+    const groups = await runSchemaTask(extra, schemaPair, 'listBodies', { addresses });
+    const unseenBodyCount = await runSchemaTask(extra, schemaPair, 'countBodiesWithoutPayloads', {
+      addresses: payloads.filter(isValidJson).map(getPayloadAddress),
+    });
+    const bodies = groups
       .map(({ payloadIndexes, ...body }) => {
         const validPayloads = payloadIndexes.map(index => payloads[index]).filter(isValidJson);
         return {
@@ -37,7 +53,8 @@ export const fieldBodiesQuery = defineTrackedQuery(
           parseErrorCount: payloadIndexes.length - validPayloads.length,
         };
       })
-      .sort((left, right) => right.payloadIds.length - left.payloadIds.length);
+      .sort(compareBodies);
+    return { bodies, unseenBodyCount };
   },
   FIELD_QUERY_OPTIONS,
 );

@@ -19,7 +19,7 @@ export async function readBody(
   { dispatch, extra }: ThunkApi,
   { projectId, inputRevision, bodyKey }: BodyVersion,
 ): Promise<FieldBody & { payloads: Payload[] }> {
-  const bodies = await fetchQuery(dispatch, fieldBodiesQuery, { projectId, inputRevision });
+  const { bodies } = await fetchQuery(dispatch, fieldBodiesQuery, { projectId, inputRevision });
   const body = bodies.find(({ key }) => key === bodyKey);
   if (body === undefined) {
     throw new Error(`no body has bodyKey "${bodyKey}" at inputRevision ${inputRevision}`);

@@ -35,7 +35,7 @@ export const FIELD_SCENARIOS: Scenario[] = [
       const project = createFieldProject(40);
       await openProject(page, { ...project, payloads: { ...project.payloads, 'cut.json': '{' } });
       await openFields(page);
-      await reportState('fields-list', { text: /^Payloads use 8 of/ });
+      await reportState('fields-list', { text: /^Payloads use 9 of/ });
       await openField(page, 'status');
       await reportState('fields-one-field', { text: 'Changes' });
       const valueRow = getButton(page, /^"canceled"/);
@@ -116,7 +116,7 @@ export const FIELD_SCENARIOS: Scenario[] = [
       await openSection(page, 'Corpus');
       await openFields(page);
       await reportState('fields-api', { text: /^Payloads use/ });
-      await getButton(page, /bodies$/).click();
+      await getButton(page, /other bodies$/).click();
       await reportState('fields-api-bodies', { text: 'Show the fields of' });
       await getDialogButton(page, 'Unmatched payloads').click();
       await reportState('fields-api-unmatched', { text: /match no operation/ });

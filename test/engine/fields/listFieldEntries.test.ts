@@ -94,10 +94,13 @@ describe('the fields of schemas', () => {
     ],
     ['the items of an empty array', { items: { properties: { a: {} } } }, [], ['[].a']],
     ['the values of a map', { additionalProperties: { properties: { a: {} } } }, {}, ['*.a']],
+    ['the scalars of an empty array', { items: { type: 'string' } }, [], ['[]']],
+    ['the scalars of an empty map', { additionalProperties: { type: 'string' } }, {}, ['*']],
+    ['the end of a tuple', { prefixItems: [{ type: 'string' }, { type: 'null' }] }, ['a'], ['[1]']],
     ['a name that is only required', { required: ['a'] }, {}, ['a']],
     ['no forbidden name', { properties: { a: false } }, {}, []],
     ['no name that is only tested', { not: { required: ['a'] }, if: { required: ['b'] } }, {}, []],
-    ['a recursive schema once', TREE_SCHEMA, {}, ['name', 'note', 'children']],
+    ['a recursive schema once', TREE_SCHEMA, {}, ['name', 'note', 'children', 'children[]']],
   ])('never seen: %s', (_name, schema, instance, expectedPaths) => {
     expect(listUnseenPaths(surveyFields(schema, [instance]))).toEqual(expectedPaths);
   });
@@ -113,6 +116,17 @@ describe('the fields of schemas', () => {
       statistics: { valueCount: 2 },
     });
     expect(listUnseenPaths(list)).toEqual([]);
+  });
+
+  test.each([
+    ['oneOf', ['id']],
+    ['allOf', []],
+  ])('a name in two subschemas of %s may leave one unreached: %j', (keyword, expectedPaths) => {
+    const schema = { [keyword]: [{ properties: { id: {}, a: {} } }, { properties: { id: {} } }] };
+
+    const { entries } = surveyFields(schema, [{ id: 1, a: 1 }]);
+
+    expect(listPaths(entries, entry => entry.isDeclaredByBranches)).toEqual(expectedPaths);
   });
 
   test('each field names the sides that declare it', () => {

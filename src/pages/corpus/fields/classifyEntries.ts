@@ -8,17 +8,10 @@ export function listUsableSides({ schemaStates }: FieldBody): SchemaSide[] {
   return SIDES.filter(side => schemaStates[side] === 'usable');
 }
 
-/** False for the root, and for the items of an array or a map. */
-export function isNamed({ steps }: FieldEntry): boolean {
-  return typeof steps[steps.length - 1] === 'string';
-}
-
 /** A row for the root or for items that are all objects would only repeat the rows around it. */
 export function hasOwnRow(entry: FieldEntry): boolean {
   return (
-    isNamed(entry) ||
-    entry.repeatedPath !== null ||
-    (entry.statistics?.typeCounts.some(({ type }) => type !== 'object') ?? false)
+    entry.isCounted || (entry.statistics?.typeCounts.some(({ type }) => type !== 'object') ?? false)
   );
 }
 

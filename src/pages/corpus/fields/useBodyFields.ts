@@ -1,4 +1,8 @@
-import { type FieldBody, fieldBodiesQuery } from '../../../store/fields/fieldBodiesQuery';
+import {
+  type FieldBody,
+  type FieldBodyList,
+  fieldBodiesQuery,
+} from '../../../store/fields/fieldBodiesQuery';
 import { type BodyFields, fieldListQuery } from '../../../store/fields/fieldListQuery';
 import type { BodyVersion } from '../../../store/fields/readBody';
 import { inputRevisionQuery } from '../../../store/recipes/recipePreviewQuery';
@@ -14,10 +18,11 @@ export const COUNTING_TEXTS: PendingTexts = {
   errorTitle: 'The fields could not be counted',
 };
 
+const NO_BODIES: FieldBodyList = { bodies: [], unseenBodyCount: 0 };
+
 export type SurveyedBody = { version: BodyVersion; body: FieldBody; fields: BodyFields };
 
-export type BodyFieldsState = {
-  bodies: FieldBody[];
+export type BodyFieldsState = FieldBodyList & {
   /** Undefined until the bodies are known, and when none is selected. */
   body: FieldBody | undefined;
   /** The query that has yet to deliver, or has failed. */
@@ -33,12 +38,12 @@ export function useBodyFields(
   const revision = useQuery(inputRevisionQuery, projectId);
   const corpus = revision.status === 'ready' ? { projectId, inputRevision: revision.value } : null;
   const bodiesQuery = useTrackedQuery(fieldBodiesQuery, corpus);
-  const bodies = bodiesQuery.status === 'ready' ? bodiesQuery.value : [];
-  const body = selectBody(bodies);
+  const bodyList = bodiesQuery.status === 'ready' ? bodiesQuery.value : NO_BODIES;
+  const body = selectBody(bodyList.bodies);
   const version = corpus && body ? { ...corpus, bodyKey: body.key } : null;
   const fieldsQuery = useTrackedQuery(fieldListQuery, version);
 
-  const state = { bodies, body, pendingQuery: null, surveyed: null };
+  const state = { ...bodyList, body, pendingQuery: null, surveyed: null };
   if (bodiesQuery.status !== 'ready') {
     const pendingQuery =
       revision.status === 'error' ? { ...bodiesQuery, ...revision } : bodiesQuery;

@@ -18,6 +18,9 @@ export function describeScope({ entry, fields }: OpenField): string | null {
   const sentences = entry.steps.includes(null)
     ? ['The * stands for the members whose names are data, such as IDs.']
     : [];
+  if (entry.isDeclaredByBranches) {
+    sentences.push('Several branches of a union declare it, and payloads may not reach each one.');
+  }
   const repeatingPaths = fields.entries
     .filter(
       ({ statistics, repeatedPath }) =>

@@ -5,7 +5,7 @@ import { getRouteName } from '../../../../Components/operations/getRouteName';
 import { OperationRow } from '../../../../Components/operations/OperationRow';
 import { formatCount, formatQuantity } from '../../../../models/formatCount';
 import { formatBodyLabel } from '../../../../models/labels';
-import type { FieldBody } from '../../../../store/fields/fieldBodiesQuery';
+import type { FieldBody, FieldBodyList } from '../../../../store/fields/fieldBodiesQuery';
 import { useAppDispatch } from '../../../../store/hooks';
 import { setFieldBody } from '../../../../store/state/fieldsSlice';
 import { closeDetails } from '../../../../store/state/navigationSlice';
@@ -28,23 +28,23 @@ function listSections(bodies: FieldBody[]): PickerSection[] {
   }));
 }
 
+function describeUnseenBodies(count: number): string {
+  const subject = formatQuantity(count, 'request or response has', 'requests and responses have');
+  return `${subject} no payload, so a replay cannot vouch for ${count === 1 ? 'its' : 'their'} fields.`;
+}
+
+type BodyChooserProps = FieldBodyList & { body: FieldBody };
+
 /** Names the request or response whose fields are shown, and offers the others. */
-export function BodyChooser({
-  bodies,
-  body,
-}: {
-  bodies: FieldBody[];
-  body: FieldBody;
-}): ReactElement {
+export function BodyChooser({ bodies, unseenBodyCount, body }: BodyChooserProps): ReactElement {
   const dispatch = useAppDispatch();
   const [isOpen, setIsOpen] = useState(false);
   const { route } = body;
   const payloadText = formatQuantity(body.payloadIds.length + body.parseErrorCount, 'payload');
   const hasChoice = bodies.length > 1;
+  const otherText = formatQuantity(bodies.length - 1, 'other body', 'other bodies');
   const rowProps = {
-    subtitle: hasChoice
-      ? `${payloadText} · 1 of ${formatCount(bodies.length)} bodies`
-      : payloadText,
+    subtitle: hasChoice ? `${payloadText} · ${otherText}` : payloadText,
     accessibilityHint: hasChoice ? 'Chooses another request or response' : undefined,
     hasChevron: hasChoice,
     onPress: hasChoice ? () => setIsOpen(true) : undefined,
@@ -65,6 +65,14 @@ export function BodyChooser({
             operation={getRouteName(route)}
             pathSuffix={formatBodyLabel(route)}
             {...rowProps}
+          />
+        )}
+        {unseenBodyCount > 0 && (
+          <ListRow
+            icon="radar"
+            title={describeUnseenBodies(unseenBodyCount)}
+            titleVariant="caption"
+            titleColor="textSecondary"
           />
         )}
       </Card>

@@ -29,7 +29,7 @@ type FieldRowsProps = { list: FieldList; surveyed: SurveyedBody; chooser: ReactE
 function FieldRows({ list, surveyed: { body, fields }, chooser }: FieldRowsProps): ReactElement {
   const { isCompact } = useLayout();
   const filter = useAppSelector(selectFieldFilter);
-  // On a phone, the card above the search would push its results under the keyboard.
+  // On a phone, the cards above the search would push its results under the keyboard.
   const isTyping = useIsKeyboardVisible() && isCompact;
   const awaitsChanges = filter === 'changed' && list.changes.status !== 'ready';
   const listedFields = awaitsChanges ? [] : list.listedFields;
@@ -49,7 +49,7 @@ function FieldRows({ list, surveyed: { body, fields }, chooser }: FieldRowsProps
       contentContainerStyle={PAGE_CONTENT_STYLE}
       ListHeaderComponent={
         <View style={styles.header}>
-          {chooser}
+          {!isTyping && chooser}
           {!isTyping && <CoverageCard body={body} fields={fields} />}
           <FieldFilters list={list} usableSideCount={listUsableSides(body).length} />
         </View>
@@ -78,8 +78,11 @@ function FieldRows({ list, surveyed: { body, fields }, chooser }: FieldRowsProps
 export function FieldBrowser({ onAdd }: { onAdd(): void }): ReactElement {
   const dispatch = useAppDispatch();
   const list = useFieldList();
-  const { bodies, body, pendingQuery, surveyed } = list;
-  const chooser = body && formatBodyName(body) ? <BodyChooser bodies={bodies} body={body} /> : null;
+  const { bodies, unseenBodyCount, body, pendingQuery, surveyed } = list;
+  const chooser =
+    body && formatBodyName(body) ? (
+      <BodyChooser bodies={bodies} unseenBodyCount={unseenBodyCount} body={body} />
+    ) : null;
 
   function renderState(): ReactElement {
     if (pendingQuery !== null) {

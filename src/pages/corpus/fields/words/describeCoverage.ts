@@ -5,11 +5,11 @@ import type { FieldEntryList } from '../../../../engine/fields/types';
 import { SIDES } from '../../../../engine/schema/comparison/sides';
 import { formatCount, formatQuantity } from '../../../../models/formatCount';
 import type { FieldBody } from '../../../../store/fields/fieldBodiesQuery';
-import { isNamed, listUsableSides } from '../classifyEntries';
+import { listUsableSides } from '../classifyEntries';
 
 type Coverage = {
   headline: string;
-  /** Of the named fields that a side declares. Both are 0 without a schema. */
+  /** Of the fields that a side declares. Both are 0 without a schema. */
   usedCount: number;
   declaredCount: number;
   /** What the figures rest on, and what they leave out. */
@@ -46,19 +46,21 @@ function describePayloads({ payloadIds, parseErrorCount }: FieldBody): string {
 
 export function describeCoverage(body: FieldBody, list: FieldEntryList): Coverage {
   const { areSeenFieldsTruncated, areUnseenFieldsTruncated } = list;
-  const namedEntries = list.entries.filter(isNamed);
-  const declaredEntries = namedEntries.filter(entry => entry.declaredSides.length > 0);
+  const countedEntries = list.entries.filter(entry => entry.isCounted);
+  const declaredEntries = countedEntries.filter(entry => entry.declaredSides.length > 0);
   const declaredCount = declaredEntries.length;
   const usedCount = declaredEntries.filter(entry => entry.statistics !== null).length;
   const usableSides = listUsableSides(body);
   const isDeclaredAlike = declaredEntries.every(entry => entry.declaredSides.length === 2);
-  const twoSideOwner = isDeclaredAlike ? 'the schema’s' : 'the schemas’';
+  const schemaOwner = isDeclaredAlike ? 'the schema’s' : 'the schemas’';
+  const twoSideOwner = body.route === null ? schemaOwner : `this ${body.route.messageKind}’s`;
   const owner = usableSides.length === 1 ? `the ${usableSides[0]}’s` : twoSideOwner;
+  const sharedCount = declaredEntries.filter(entry => entry.isDeclaredByBranches).length;
   const usedText = `${areSeenFieldsTruncated ? 'at least ' : ''}${formatCount(usedCount)}`;
 
   function createHeadline(): string {
     if (declaredCount === 0) {
-      const quantity = formatQuantity(namedEntries.length, 'field');
+      const quantity = formatQuantity(countedEntries.length, 'field');
       return `Payloads have ${areSeenFieldsTruncated ? 'at least ' : ''}${quantity}`;
     }
     return areSeenFieldsTruncated || areUnseenFieldsTruncated
@@ -67,6 +69,12 @@ export function describeCoverage(body: FieldBody, list: FieldEntryList): Coverag
   }
 
   const notes = [describePayloads(body), ...listSchemaNotes(body)];
+  if (sharedCount > 0) {
+    const subject = formatQuantity(sharedCount, 'used field is', 'used fields are');
+    notes.push(
+      `${subject} in several branches of a union, and payloads may not reach each branch.`,
+    );
+  }
   if (areSeenFieldsTruncated) {
     notes.push(`Only the ${formatCount(MAX_FIELD_COUNT)} fields nearest to the root are counted.`);
   }
