@@ -6,15 +6,22 @@ import { countUnseenBodies } from '../engine/fields/countUnseenBodies';
 import { createFieldChangeFinder } from '../engine/fields/createFieldChangeFinder';
 import { createOccurrenceFinder } from '../engine/fields/createOccurrenceFinder';
 import { describeFieldSchemas } from '../engine/fields/describeFieldSchemas';
-import { createBodyRoot, type FieldLayout } from '../engine/fields/fieldLayout';
+import { addMapsToLayout, createBodyRoot, type FieldLayout } from '../engine/fields/fieldLayout';
 import { findFieldAtPointer } from '../engine/fields/findFieldAtPointer';
 import { findRejectedPointers } from '../engine/fields/findRejectedPointers';
 import { groupPayloadsByBody } from '../engine/fields/groupPayloadsByBody';
 import { listFieldEntries } from '../engine/fields/listFieldEntries';
 import type { SchemaField } from '../engine/fields/SchemaField';
-import type { FieldStep, FieldSurvey, OccurrenceFilter, ValueList } from '../engine/fields/types';
+import type {
+  FieldEntryList,
+  FieldStep,
+  FieldSurvey,
+  OccurrenceFilter,
+  ValueList,
+} from '../engine/fields/types';
 import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
 import type { JsonValue } from '../engine/json/types';
+import { memoize } from '../engine/memoize';
 import type { EncodedPayload } from '../models/payload';
 import { decodeUtf8 } from '../models/utf8';
 import { defineSchemaTask, type PreparedSchemaPair } from './defineSchemaTask';
@@ -23,6 +30,16 @@ import { defineSchemaTask, type PreparedSchemaPair } from './defineSchemaTask';
 type Chunk = { payloads: EncodedPayload[] };
 
 type FieldSteps = { steps: FieldStep[] };
+
+/**
+ * A FieldSurvey as JSON, or null before the first chunk. The main thread only passes it on, which
+ * for a string does not visit each of its values.
+ */
+type Survey = { surveyText: string | null };
+
+function parseSurvey({ surveyText }: Survey): FieldSurvey {
+  return surveyText === null ? [] : JSON.parse(surveyText);
+}
 
 function parsePayload({ bytes, inspection }: EncodedPayload): JsonValue {
   return parseInspectedPayload(decodeUtf8(bytes), inspection);
@@ -48,12 +65,18 @@ export const countBodiesWithoutPayloads = defineSchemaTask(
   },
 );
 
-export const addChunkToSurvey = defineBodyTask((root, input: Chunk & { survey: FieldSurvey }) =>
-  addPayloadsToSurvey(input.survey, root, input.payloads.map(parsePayload)),
+/** Returns the next `surveyText`. */
+export const addChunkToSurvey = defineBodyTask((root, input: Chunk & Survey) =>
+  JSON.stringify(addPayloadsToSurvey(parseSurvey(input), root, input.payloads.map(parsePayload))),
 );
 
-export const listSurveyEntries = defineBodyTask((root, input: { survey: FieldSurvey }) =>
-  listFieldEntries(root, input.survey),
+/** Returns the entries, or the layout with which the payloads must be counted again. */
+export const listSurveyEntries = defineBodyTask(
+  (root, input: Survey & { layout: FieldLayout }): FieldEntryList | { nextLayout: FieldLayout } => {
+    const survey = parseSurvey(input);
+    const nextLayout = addMapsToLayout(input.layout, survey);
+    return nextLayout === null ? listFieldEntries(root, survey) : { nextLayout };
+  },
 );
 
 /** Returns the indexes of the diff's rows for each field. */
@@ -70,8 +93,10 @@ export const addChunkToFieldValues = defineBodyTask(
   (root, input: Chunk & FieldSteps & { list: ValueList }, pair) => {
     const payloads = input.payloads.map(payload => {
       const instance = parsePayload(payload);
-      const rejectedPointers = findRejectedPointers(pair.getReplayer(), payload, instance);
-      return { instance, rejectedPointers };
+      const getRejectedPointers = memoize(() =>
+        findRejectedPointers(pair.getReplayer(), payload, instance),
+      );
+      return { instance, getRejectedPointers };
     });
     return addPayloadsToFieldValues(input.list, root, root.getDescendant(input.steps), payloads);
   },

@@ -200,6 +200,20 @@ describe('one field', () => {
     expect(await screen.findByLabelText('"refunded", never seen')).toBeOnTheScreen();
   });
 
+  test('its schemas stay when the reading of its values is cancelled', async () => {
+    const { services } = await renderFields();
+    const task = services.engineWorker.pauseNextTask('addChunkToFieldValues');
+    await pressControl(/^amount/);
+
+    await pressControl('Cancel');
+    await waitUntilSettled(task.resume);
+
+    expect(await screen.findByText('Reading cancelled')).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Baseline and candidate/ }),
+    ).toBeOnTheScreen();
+  });
+
   test('its values can be searched', async () => {
     await openField(/sku/);
 

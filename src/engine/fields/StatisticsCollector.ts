@@ -7,8 +7,9 @@ import { getValueType } from './getValueType';
 import type { FieldStatistics, Range, ValueType } from './types';
 import { ValueCounter } from './ValueCounter';
 
-/** The survey crosses to the worker with each chunk, so it keeps the values of no larger field. */
+/** The survey crosses to the worker with each chunk, so it drops a field's values beyond these. */
 export const MAX_DISTINCT_COUNT = 200;
+export const MAX_TOTAL_VALUE_LENGTH = 4000;
 const MAX_SAMPLE_LENGTH = 60;
 const LEADING_DAY = /^\d{4}-(?:0[1-9]|1[0-2])-[0-3]\d(?:$|[T ])/;
 const DAY_LENGTH = 10;
@@ -75,13 +76,15 @@ export class StatisticsCollector {
 
   getStatistics(): FieldStatistics {
     const { numberRange } = this;
+    const values = this.valueCounter && this.valueCounter.getList().values;
+    const totalLength = (values ?? []).reduce((sum, { valueText }) => sum + valueText.length, 0);
     return {
       ...this.statistics,
       numberRange: numberRange && {
         min: formatNumber(numberRange.min),
         max: formatNumber(numberRange.max),
       },
-      values: this.valueCounter && this.valueCounter.getList().values,
+      values: totalLength > MAX_TOTAL_VALUE_LENGTH ? null : values,
     };
   }
 

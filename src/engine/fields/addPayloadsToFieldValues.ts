@@ -9,8 +9,11 @@ import { walkFields } from './walkFields';
 /** Above the corpus limit, so that a field with one value in each payload is listed whole. */
 export const MAX_LISTED_VALUE_COUNT = 5000;
 
-/** `rejectedPointers` are the locations of the candidate's errors in `instance`. */
-type CheckedInstance = { instance: JsonValue; rejectedPointers: Set<string> };
+type CheckedInstance = {
+  instance: JsonValue;
+  /** Returns the locations of the candidate's errors. It is not called for a payload without the field. */
+  getRejectedPointers(): Set<string>;
+};
 
 /** Returns `list` with the scalars that `payloads` have at `target`, a field of `root`, added. */
 export function addPayloadsToFieldValues(
@@ -20,9 +23,10 @@ export function addPayloadsToFieldValues(
   payloads: CheckedInstance[],
 ): ValueList {
   const counter = new ValueCounter(list, MAX_LISTED_VALUE_COUNT);
-  for (const { instance, rejectedPointers } of payloads) {
+  for (const { instance, getRejectedPointers } of payloads) {
     walkFields(root, instance, (field, value, keys) => {
       if (field === target && !isComposite(value)) {
+        const rejectedPointers = getRejectedPointers();
         const isRejected = rejectedPointers.size > 0 && rejectedPointers.has(formatPointer(keys));
         counter.addValue(stringifyJson(value), isRejected);
       }

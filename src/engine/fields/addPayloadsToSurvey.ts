@@ -8,6 +8,9 @@ import { walkFields } from './walkFields';
 export const MAX_MEMBER_COUNT = 500;
 export const MAX_FIELD_COUNT = 5000;
 
+/** Without `countsValues`, the `values` of each field are null. */
+type SurveyOptions = { maxDepth?: number; countsValues?: boolean };
+
 type SurveyNode = {
   field: SurveyedField;
   collector: StatisticsCollector;
@@ -41,7 +44,7 @@ export function addPayloadsToSurvey(
   survey: FieldSurvey,
   root: Field,
   instances: JsonValue[],
-  maxDepth = Infinity,
+  { maxDepth = Infinity, countsValues = true }: SurveyOptions = {},
 ): FieldSurvey {
   const nodesByPath = new Map<string | null, SurveyNode>();
 
@@ -74,8 +77,9 @@ export function addPayloadsToSurvey(
       parentNode.field.exceedsMemberLimit = true;
       return null;
     }
+    const statistics = countsValues ? EMPTY_STATISTICS : { ...EMPTY_STATISTICS, values: null };
     const flags = { exceedsMemberLimit: false, hasOmittedChildren: false };
-    return addNode({ path, parentPath, step, isDeclared, statistics: EMPTY_STATISTICS, ...flags });
+    return addNode({ path, parentPath, step, isDeclared, statistics, ...flags });
   }
 
   survey.forEach(addNode);

@@ -5,8 +5,9 @@ import type { FieldStep, Occurrence, OccurrenceFilter, ValueList } from '../../e
 import { EMPTY_VALUE_LIST } from '../../engine/fields/ValueCounter';
 import { getEncodedPayload } from '../../models/payload';
 import { defineTrackedQuery } from '../core/defineTrackedQuery';
+import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
-import { type BodyVersion, readBody, readEncodedChunks } from './readBody';
+import { type BodyVersion, findBody, readBody, readEncodedChunks } from './readBody';
 
 /** Long enough for a look at a payload. A pass that is still running then is aborted. */
 const DETAIL_QUERY_OPTIONS = { keepUnusedDataFor: 20 };
@@ -16,31 +17,27 @@ type BodyLayout = BodyVersion & { layout: FieldLayout };
 
 type FieldVersion = BodyLayout & { steps: FieldStep[] };
 
-export type FieldDetails = ValueList & { schemas: FieldSchema[] };
-
 export type PayloadOccurrence = Occurrence & { payloadId: string };
 
-/** Without `hasScalars` it reads no payload. */
-export const fieldDetailsQuery = defineTrackedQuery(
-  'fieldDetails',
-  async (
-    { layout, steps, hasScalars, ...version }: FieldVersion & { hasScalars: boolean },
-    api,
-    reportProgress,
-  ): Promise<FieldDetails> => {
-    const { extra } = api;
+export const fieldSchemasQuery = defineQuery(
+  'fieldSchemas',
+  async ({ layout, steps, ...version }: FieldVersion, api): Promise<FieldSchema[]> => {
+    const { schemaPair } = await findBody(api, version);
+    return runSchemaTask(api.extra, schemaPair, 'describeBodyField', { layout, steps });
+  },
+  DETAIL_QUERY_OPTIONS,
+);
+
+export const distinctValuesQuery = defineTrackedQuery(
+  'distinctValues',
+  async ({ layout, steps, ...version }: FieldVersion, api, reportProgress): Promise<ValueList> => {
     const { schemaPair, payloads } = await readBody(api, version);
-    const schemas = await runSchemaTask(extra, schemaPair, 'describeBodyField', { layout, steps });
     let list = EMPTY_VALUE_LIST;
-    for await (const chunk of readEncodedChunks(
-      extra,
-      hasScalars ? payloads : [],
-      reportProgress,
-    )) {
+    for await (const chunk of readEncodedChunks(api.extra, payloads, reportProgress)) {
       const input = { layout, steps, list, payloads: chunk };
-      list = await runSchemaTask(extra, schemaPair, 'addChunkToFieldValues', input);
+      list = await runSchemaTask(api.extra, schemaPair, 'addChunkToFieldValues', input);
     }
-    return { ...list, schemas };
+    return list;
   },
   DETAIL_QUERY_OPTIONS,
 );

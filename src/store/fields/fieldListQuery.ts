@@ -1,11 +1,11 @@
-import { addMapsToLayout, type FieldLayout } from '../../engine/fields/fieldLayout';
-import type { FieldEntryList, FieldSurvey } from '../../engine/fields/types';
+import type { FieldLayout } from '../../engine/fields/fieldLayout';
+import type { FieldEntryList } from '../../engine/fields/types';
 import { defineTrackedQuery } from '../core/defineTrackedQuery';
 import { defineQuery, fetchQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
 import { diffQuery } from '../diff/diffQuery';
 import { FIELD_QUERY_OPTIONS } from './fieldBodiesQuery';
-import { type BodyVersion, readBody, readEncodedChunks } from './readBody';
+import { type BodyVersion, findBody, readBody, readEncodedChunks } from './readBody';
 
 export type BodyFields = FieldEntryList & { layout: FieldLayout };
 
@@ -16,17 +16,17 @@ export const fieldListQuery = defineTrackedQuery(
     const { schemaPair, addresses, payloads } = await readBody(api, version);
 
     async function surveyPayloads(layout: FieldLayout): Promise<BodyFields> {
-      let survey: FieldSurvey = [];
+      let surveyText: string | null = null;
       for await (const chunk of readEncodedChunks(extra, payloads, reportProgress)) {
-        const input = { layout, survey, payloads: chunk };
-        survey = await runSchemaTask(extra, schemaPair, 'addChunkToSurvey', input);
+        surveyText = await runSchemaTask(extra, schemaPair, 'addChunkToSurvey', {
+          layout,
+          surveyText,
+          payloads: chunk,
+        });
       }
-      const nextLayout = addMapsToLayout(layout, survey);
-      if (nextLayout !== null) {
-        return surveyPayloads(nextLayout);
-      }
-      const list = await runSchemaTask(extra, schemaPair, 'listSurveyEntries', { layout, survey });
-      return { ...list, layout };
+      const input = { layout, surveyText };
+      const output = await runSchemaTask(extra, schemaPair, 'listSurveyEntries', input);
+      return 'nextLayout' in output ? surveyPayloads(output.nextLayout) : { ...output, layout };
     }
 
     return surveyPayloads({ addresses, mapPaths: [] });
@@ -38,7 +38,7 @@ export const fieldListQuery = defineTrackedQuery(
 export const fieldChangesQuery = defineQuery(
   'fieldChanges',
   async (version: BodyVersion, api): Promise<number[][]> => {
-    const { schemaPair } = await readBody(api, version);
+    const { schemaPair } = await findBody(api, version);
     const { layout, entries } = await fetchQuery(api.dispatch, fieldListQuery, version);
     await fetchQuery(api.dispatch, diffQuery, schemaPair);
     const fields = entries.map(({ steps }) => ({ steps }));

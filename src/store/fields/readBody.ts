@@ -15,18 +15,27 @@ import { type CorpusVersion, type FieldBody, fieldBodiesQuery } from './fieldBod
 
 export type BodyVersion = CorpusVersion & { bodyKey: string };
 
-export async function readBody(
-  { dispatch, extra }: ThunkApi,
+export async function findBody(
+  { dispatch }: ThunkApi,
   { projectId, inputRevision, bodyKey }: BodyVersion,
-): Promise<FieldBody & { payloads: Payload[] }> {
+): Promise<FieldBody> {
   const { bodies } = await fetchQuery(dispatch, fieldBodiesQuery, { projectId, inputRevision });
   const body = bodies.find(({ key }) => key === bodyKey);
   if (body === undefined) {
     throw new Error(`no body has bodyKey "${bodyKey}" at inputRevision ${inputRevision}`);
   }
+  return body;
+}
+
+/** Returns the body with the rows of its payloads. */
+export async function readBody(
+  api: ThunkApi,
+  version: BodyVersion,
+): Promise<FieldBody & { payloads: Payload[] }> {
+  const body = await findBody(api, version);
   const payloadIds = new Set(body.payloadIds);
   // A payload may have been edited since `inputRevision`.
-  const payloads = (await listPayloads(extra.database, projectId)).filter(
+  const payloads = (await listPayloads(api.extra.database, version.projectId)).filter(
     payload => payloadIds.has(payload.id) && isValidJson(payload),
   );
   return { ...body, payloads };

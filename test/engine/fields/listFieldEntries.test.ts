@@ -3,7 +3,10 @@ import {
   MAX_FIELD_COUNT,
 } from '../../../src/engine/fields/addPayloadsToSurvey';
 import { listFieldEntries, MAX_UNSEEN_COUNT } from '../../../src/engine/fields/listFieldEntries';
-import { MAX_DISTINCT_COUNT } from '../../../src/engine/fields/StatisticsCollector';
+import {
+  MAX_DISTINCT_COUNT,
+  MAX_TOTAL_VALUE_LENGTH,
+} from '../../../src/engine/fields/StatisticsCollector';
 import { parseValidJson } from '../../support/parseValidJson';
 import { createRoot, surveyFields } from '../../support/surveyFields';
 
@@ -70,6 +73,16 @@ describe('the fields of payloads', () => {
     const numbers = Array.from({ length: MAX_DISTINCT_COUNT + 1 }, (_, index) => index);
 
     const { statistics } = findEntry(surveyFields({}, [numbers], [[0]]), '[]');
+
+    expect(statistics).toMatchObject({ values: null, distinctCount: null });
+  });
+
+  test('values that are too long together are not counted', () => {
+    const texts = Array.from({ length: MAX_TOTAL_VALUE_LENGTH / 100 }, (_, index) =>
+      String(index).padEnd(100),
+    );
+
+    const { statistics } = findEntry(surveyFields({}, [texts], [['a']]), '[]');
 
     expect(statistics).toMatchObject({ values: null, distinctCount: null });
   });

@@ -27,7 +27,8 @@ function createPointerField(parent: Field | null, token: string): Field {
 
 /** Returns `survey` with the fields of `instances` added, so a corpus can be read in chunks. */
 export function addPayloadsToFields(survey: FieldSurvey, instances: JsonValue[]): FieldSurvey {
-  return addPayloadsToSurvey(survey, createPointerField(null, ''), instances, MAX_FIELD_DEPTH);
+  const options = { maxDepth: MAX_FIELD_DEPTH, countsValues: false };
+  return addPayloadsToSurvey(survey, createPointerField(null, ''), instances, options);
 }
 
 function summarizeField({ path, statistics }: SurveyedField): FieldSummary {

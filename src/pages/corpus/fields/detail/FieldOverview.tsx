@@ -4,7 +4,8 @@ import { Row } from '../../../../Components/layout/Row';
 import type { FieldSchema } from '../../../../engine/fields/describeFieldSchemas';
 import type { OccurrenceFilter } from '../../../../engine/fields/types';
 import { fieldChangesQuery } from '../../../../store/fields/fieldListQuery';
-import { useQuery } from '../../../shared/queries/useQuery';
+import { QueryErrorState } from '../../../shared/queries/QueryErrorState';
+import { type Query, useQuery } from '../../../shared/queries/useQuery';
 import { listUsableSides } from '../classifyEntries';
 import { EntrySummary, getEntryLabel } from '../EntrySummary';
 import { listEntryTags } from '../words/listEntryTags';
@@ -19,15 +20,14 @@ const UNCOMPARED_TEXT = 'Its changes are not listed until the versions have been
 
 type FieldOverviewProps = {
   field: OpenField;
-  /** Null until they have been read. */
-  schemas: FieldSchema[] | null;
+  schemasQuery: Query<FieldSchema[]>;
   onShowPayloads(filter: OccurrenceFilter): void;
 };
 
 /** Everything about a field but its values. */
 export function FieldOverview({
   field,
-  schemas,
+  schemasQuery,
   onShowPayloads,
 }: FieldOverviewProps): ReactElement {
   const { version, body, entry, entryIndex } = field;
@@ -48,9 +48,12 @@ export function FieldOverview({
       {statistics && (
         <PresenceSection field={field} statistics={statistics} onShowPayloads={onShowPayloads} />
       )}
-      {schemas && (
+      {schemasQuery.status === 'error' && (
+        <QueryErrorState title="The schemas could not be read" query={schemasQuery} />
+      )}
+      {schemasQuery.status === 'ready' && (
         <>
-          <SchemaSection body={body} schemas={schemas} isChanged={isChanged} />
+          <SchemaSection body={body} schemas={schemasQuery.value} isChanged={isChanged} />
           {changes.status !== 'ready' && <Note text={UNCOMPARED_TEXT} />}
           {isChanged && <ChangeSection rowIndexes={rowIndexes} />}
         </>

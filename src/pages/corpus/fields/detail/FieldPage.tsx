@@ -7,14 +7,19 @@ import { EmptyState } from '../../../../Components/feedback/EmptyState';
 import { CardSectionList } from '../../../../Components/layout/CardSectionList';
 import { SectionHeading } from '../../../../Components/layout/SectionHeading';
 import type { OccurrenceFilter } from '../../../../engine/fields/types';
+import { EMPTY_VALUE_LIST } from '../../../../engine/fields/ValueCounter';
 import { formatCount, formatQuantity } from '../../../../models/formatCount';
-import { fieldDetailsQuery } from '../../../../store/fields/fieldDetailQueries';
+import {
+  fieldSchemasQuery,
+  distinctValuesQuery,
+} from '../../../../store/fields/fieldDetailQueries';
 import { useAppDispatch } from '../../../../store/hooks';
 import { pushDetail } from '../../../../store/state/navigationSlice';
 import type { DetailParams } from '../../../../store/state/navigationTypes';
 import { PAGE_PADDING, spacing } from '../../../../theme/metrics';
 import { DetailFrame } from '../../../shared/frames/DetailFrame';
 import { PendingQueryState, type PendingTexts } from '../../../shared/queries/PendingQueryState';
+import { useQuery } from '../../../shared/queries/useQuery';
 import { useTrackedQuery } from '../../../shared/queries/useTrackedQuery';
 import { filterByName } from '../../../shared/search/filterByName';
 import { formatBodyName } from '../words/formatBodyName';
@@ -41,14 +46,17 @@ function FieldContent({ field }: { field: OpenField }): ReactElement {
   const { path, steps, statistics } = entry;
   // Null while the search is closed. An open one replaces the overview, to stay above the keyboard.
   const [searchText, setSearchText] = useState<string | null>(null);
-  const detailsQuery = useTrackedQuery(fieldDetailsQuery, {
-    ...version,
-    layout: fields.layout,
-    steps,
-    hasScalars: statistics !== null && statistics.distinctCount !== 0,
-  });
-  const details = detailsQuery.status === 'ready' ? detailsQuery.value : null;
-  const allSections = useMemo(() => (details ? listValueSections(details) : []), [details]);
+  const fieldVersion = { ...version, layout: fields.layout, steps };
+  const hasScalars = statistics !== null && statistics.distinctCount !== 0;
+  const schemasQuery = useQuery(fieldSchemasQuery, fieldVersion);
+  const valuesQuery = useTrackedQuery(distinctValuesQuery, hasScalars ? fieldVersion : null);
+  const schemas = schemasQuery.status === 'ready' ? schemasQuery.value : null;
+  const readValueList = valuesQuery.status === 'ready' ? valuesQuery.value : null;
+  const valueList = hasScalars ? readValueList : EMPTY_VALUE_LIST;
+  const allSections = useMemo(
+    () => (valueList ? listValueSections(valueList, schemas ?? []) : []),
+    [valueList, schemas],
+  );
   const sections = useMemo(
     () =>
       allSections.map(section => {
@@ -62,14 +70,14 @@ function FieldContent({ field }: { field: OpenField }): ReactElement {
   );
   const isSearching = searchText !== null;
   const isSearchable = allSections.some(({ items }) => items.length > MAX_UNSEARCHABLE_VALUE_COUNT);
-  const hasRepeatedValues = (details?.values[0]?.count ?? 0) > 1;
+  const hasRepeatedValues = (valueList?.values[0]?.count ?? 0) > 1;
 
   function showPayloads(filter: OccurrenceFilter): void {
     dispatch(pushDetail({ kind: 'fieldPayloads', target: { bodyKey: body.key, path }, filter }));
   }
 
   const overview = (
-    <FieldOverview field={field} schemas={details?.schemas ?? null} onShowPayloads={showPayloads} />
+    <FieldOverview field={field} schemasQuery={schemasQuery} onShowPayloads={showPayloads} />
   );
   return (
     <DetailFrame
@@ -113,10 +121,10 @@ function FieldContent({ field }: { field: OpenField }): ReactElement {
           ) : undefined
         }
         footer={
-          details ? (
-            <Note text={describeUnlistedValues(details)} />
+          valueList ? (
+            <Note text={describeUnlistedValues(valueList)} />
           ) : (
-            <PendingQueryState query={detailsQuery} texts={READING_TEXTS} />
+            <PendingQueryState query={valuesQuery} texts={READING_TEXTS} />
           )
         }
         renderHeading={({ title }) => <SectionHeading title={title} />}
