@@ -1,7 +1,7 @@
 import { MAX_MEMBER_COUNT } from '../../src/engine/fields/addPayloadsToSurvey';
 import { fieldBodiesQuery } from '../../src/store/fields/fieldBodiesQuery';
 import { fieldChangesQuery, fieldListQuery } from '../../src/store/fields/fieldListQuery';
-import { createHar } from '../support/harFixtures';
+import { createHar, createHarEntry } from '../support/harFixtures';
 import {
   createCall,
   createDescriptionText,
@@ -47,6 +47,25 @@ test('the bodies without payloads are counted once for both sides', async () => 
 
   // GET /customers has a schema and no payload. GET /health has no body.
   expect(unseenBodyCount).toBe(1);
+});
+
+test('a side is usable when it lacks only the media type of the first payload', async () => {
+  const mediaTypes = ['application/vnd.old+json', 'application/json'];
+  const createText = names => {
+    const content = Object.fromEntries(names.map(name => [name, { schema: { type: 'object' } }]));
+    return createDescriptionText({ '/orders': { get: { responses: { 200: { content } } } } });
+  };
+  const calls = mediaTypes.map(mimeType =>
+    createHarEntry({ url: 'https://api.example.com/orders', content: { mimeType, text: '{}' } }),
+  );
+
+  const { bodies } = await startFields({
+    baseline: createText(mediaTypes),
+    candidate: createText(['application/json']),
+    traffic: createHar(calls),
+  });
+
+  expect(bodies.map(body => body.schemaStates.candidate)).toEqual(['usable']);
 });
 
 test('unmatched payloads come last, even when they are the most', async () => {
