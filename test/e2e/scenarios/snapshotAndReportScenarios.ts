@@ -83,6 +83,7 @@ export const SNAPSHOT_AND_REPORT_SCENARIOS: Scenario[] = [
   },
   {
     name: 'report of an API',
+    isMain: true,
     async run(page, reportState) {
       await openSampleApi(page);
       await openSection(page, 'Reports');
