@@ -59,7 +59,7 @@ export const ACCEPTANCE_SCENARIOS: Scenario[] = [
       await openSection(page, 'Replay');
       await reportState('replay-accepted-all', { text: 'Nothing left to decide' });
       await getButton(page, 'Open the summary').click();
-      await reportState('report-summary-accepted', { text: 'Copy as Markdown' });
+      await reportState('report-summary-accepted', { text: 'Add a note' });
       await leaveProject(page);
       await reportState('projects-accepted', { text: 'all accepted' });
     },

@@ -20,6 +20,7 @@ import { ReviewSummaryCard } from './ReviewSummaryCard';
 import { SummaryActions } from './SummaryActions';
 
 function ShareBar({ summary }: { summary: ReviewSummary }): ReactElement {
+  const { isNarrow } = useLayout();
   const copySummary = useCopyText('Summary');
   const exportReport = useExportReport();
   return (
@@ -27,7 +28,8 @@ function ShareBar({ summary }: { summary: ReviewSummary }): ReactElement {
       <ButtonRow minButtonWidth={MIN_TEXT_BUTTON_WIDTH}>
         <Button
           variant="secondary"
-          label="Copy as Markdown"
+          label={isNarrow ? 'Copy' : 'Copy as Markdown'}
+          accessibilityLabel="Copy as Markdown"
           onPress={() => copySummary(formatMarkdownSummary(summary))}
         />
         <Button label="Share" onPress={exportReport.start} />
