@@ -46,10 +46,20 @@ function listOperationUses(outline: Outline, pointer: string): string[] {
   return Array.from(uses.get(pointer) ?? []);
 }
 
+/** Returns text such as `Order.buyer` or `GET /orders › 200 response › data[]`. */
+function formatUse(outline: Outline, node: SchemaNode): string {
+  let root = node;
+  while (isNested(root)) {
+    root = root.parent;
+  }
+  const [message = null] = listOperationUses(outline, getNodePointer(root));
+  const field = formatField(node, '', other => (other === root ? message : null));
+  return message === null || field === message ? field : `${message} › ${field}`;
+}
+
 /** Follows the only use of each schema around `start`, up to the first that has several. */
 function findSharing(outline: Outline, start: SchemaNode, holderName: string): Sharing | null {
-  const nameUse = (node: SchemaNode): string =>
-    formatField(node, '', root => listOperationUses(outline, getNodePointer(root))[0] ?? null);
+  const nameUse = (node: SchemaNode): string => formatUse(outline, node);
   const nodes = new Set([start]);
   for (const node of nodes) {
     const pointer = getNodePointer(node);

@@ -15,10 +15,9 @@ import { SchemaOutline } from '../outline/SchemaOutline';
 import { type SideStates, useSideState } from '../sides/useSideState';
 import { CompilationCard } from './CompilationCard';
 import { SchemaAside } from './SchemaAside';
+import { SchemaControls } from './SchemaControls';
 import { SchemaSideEditor } from './SchemaSideEditor';
 import { SchemaStatusButton } from './SchemaStatusButton';
-import { SchemaTabs } from './SchemaTabs';
-import { SchemaViewControls } from './SchemaViewControls';
 import { StartButtons } from './StartButtons';
 import { useSchemaActions } from './useSchemaActions';
 import { useSchemaView } from './useSchemaView';
@@ -68,23 +67,7 @@ export function SchemaEditorPage(): ReactElement {
       aside={<SchemaAside sideState={current} actions={actions} />}
       asideWidth={view === 'outline' && hasDetail ? 'wide' : 'narrow'}
     >
-      <View style={[styles.controls, isShort ? styles.row : styles.spacedControls]}>
-        {!(isShort && isKeyboardVisible) && (
-          <View style={[styles.row, isShort && styles.body]}>
-            <SchemaTabs sides={sides} selectedSide={current.side} />
-            {isShort && !isSplit && <SchemaStatusButton sideState={current} placement="inline" />}
-          </View>
-        )}
-        {(view === 'outline' || !isKeyboardVisible) && (
-          <View style={isShort && styles.body}>
-            <SchemaViewControls
-              view={view}
-              setView={setView}
-              isDescription={current.isDescription}
-            />
-          </View>
-        )}
-      </View>
+      <SchemaControls sides={sides} current={current} view={view} setView={setView} />
       <LazyView isVisible={view === 'outline'}>
         <SchemaOutline sideState={current} isVisible={view === 'outline'} />
       </LazyView>
@@ -98,7 +81,6 @@ export function SchemaEditorPage(): ReactElement {
           <SchemaSideEditor
             key={side}
             sideState={sides[side]}
-            isCurrent={side === current.side}
             isVisible={view === 'text' && side === current.side}
           />
         ))}
@@ -121,9 +103,6 @@ export function SchemaEditorPage(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: PAGE_PADDING },
-  spacedControls: { gap: spacing.xxs, paddingBottom: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   body: { flex: 1 },
   edgeToEdge: { borderRadius: 0, borderWidth: 0, borderTopWidth: 1 },
   paddedBody: { gap: spacing.md, paddingHorizontal: PAGE_PADDING, paddingBottom: spacing.md },

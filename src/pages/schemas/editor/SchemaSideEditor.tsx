@@ -12,7 +12,7 @@ import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useSchemaDraft } from '../sides/useSchemaDraft';
 import type { SideState } from '../sides/useSideState';
 
-type SchemaSideEditorProps = { sideState: SideState; isCurrent: boolean; isVisible: boolean };
+type SchemaSideEditorProps = { sideState: SideState; isVisible: boolean };
 
 /** The editor sends its pointers with each render and locates them after each edit. */
 const MAX_MARKED_LINES = 200;
@@ -28,22 +28,18 @@ function useRevealRequest(): RevealRequest | null {
 }
 
 /**
- * The editor starts when its text is first shown, and then stays. From when its side is first
- * current, it also keeps the undo history, which the outline shares.
+ * The editor starts when its text is first shown, and then stays. From then, or from the first
+ * edit in the outline, it also keeps the undo history that both share.
  */
-export function SchemaSideEditor({
-  sideState,
-  isCurrent,
-  isVisible,
-}: SchemaSideEditorProps): ReactElement {
+export function SchemaSideEditor({ sideState, isVisible }: SchemaSideEditorProps): ReactElement {
   const { side, sha256, compilation } = sideState;
   const { isCompact } = useLayout();
   const revealRequest = useRevealRequest();
-  const [hasBeenCurrent, setHasBeenCurrent] = useState(isCurrent);
-  if (isCurrent && !hasBeenCurrent) {
-    setHasBeenCurrent(true);
+  const [isOpen, setIsOpen] = useState(false);
+  if (!isOpen && (isVisible || sideState.isUnsaved)) {
+    setIsOpen(true);
   }
-  const { draft, savedText } = useSchemaDraft(sideState, hasBeenCurrent);
+  const { draft, savedText } = useSchemaDraft(sideState, isOpen);
 
   const status = compilation.status === 'ready' ? compilation.value : null;
   const warningPointers = useMemo(

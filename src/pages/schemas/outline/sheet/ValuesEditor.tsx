@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../../../Components/controls/Chip';
 import { LinkButton } from '../../../../Components/controls/LinkButton';
 import { ValueField } from '../../../../Components/valueForm/ValueField';
 import { parseValues } from '../../../../engine/outline/editing/compareSettings';
 import { formatPlainValue } from '../../../../engine/outline/words/formatValues';
 import { formatCount } from '../../../../models/formatCount';
+import { spacing } from '../../../../theme/metrics';
 import { FormSection } from './FormSection';
 import type { SettingsForm } from './useSettingsForm';
 
@@ -57,11 +59,13 @@ export function ValuesEditor({ form }: { form: SettingsForm }): ReactElement {
         )}
       </ChipGroup>
       {isAdding && (
-        <>
+        <View style={styles.entry}>
           <ValueField autoFocus label="New value" form={valueForm} onSubmit={addValue} />
           <LinkButton icon="plus" label="Add this value" onPress={addValue} />
-        </>
+        </View>
       )}
     </FormSection>
   );
 }
+
+const styles = StyleSheet.create({ entry: { marginTop: spacing.sm } });
