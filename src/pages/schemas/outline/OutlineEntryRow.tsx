@@ -6,6 +6,7 @@ import { Text } from '../../../Components/primitives/Text';
 import { Touchable } from '../../../Components/primitives/Touchable';
 import { TreeRow } from '../../../Components/tree/TreeRow';
 import type { EntryRow } from '../../../engine/outline/rows/types';
+import type { SchemaSide } from '../../../engine/schema/types';
 import { useAppDispatch } from '../../../store/hooks';
 import { collapseOutlineRow, expandOutlineRow } from '../../../store/state/schemaOutlineSlice';
 import { spacing } from '../../../theme/metrics';
@@ -13,15 +14,15 @@ import { useLayout } from '../../../theme/useLayout';
 import type { Change } from '../../diff/shared/listChanges';
 import { describeMark } from './describeMark';
 import { getRowTexts, OutlineRowContent } from './OutlineRowContent';
+import { useRowActions } from './useRowActions';
 
 type OutlineEntryRowProps = {
+  side: SchemaSide;
   row: EntryRow;
   /** Null while the row's marks are unknown. */
   changes: Change[] | null;
   isSelected: boolean;
-  /** Opens its sheet, or for an operation its text. Null for a row that has neither. */
-  onOpen: (() => void) | null;
-  onOpenChanges(changes: Change[]): void;
+  onOpenSheet(): void;
 };
 
 const DRAFT_LABELS = { new: 'New', edited: 'Edited' };
@@ -30,20 +31,20 @@ const DRAFT_LABELS = { new: 'New', edited: 'Edited' };
 const OPENED_KINDS: EntryRow['kind'][] = ['field', 'parameter', 'child'];
 
 export function OutlineEntryRow({
+  side,
   row,
   changes,
   isSelected,
-  onOpen,
-  onOpenChanges,
+  onOpenSheet,
 }: OutlineEntryRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const { hasLargeText } = useLayout();
   const { key, kind, name, isExpanded, draftState, operation } = row;
+  const { openRow, openChanges } = useRowActions(side, row, changes ?? [], onOpenSheet);
   const mark = changes?.length ? describeMark(changes, row) : null;
   const hasHiddenChanges = changes !== null && !mark && row.hasChangesInside && !isExpanded;
   const isHeading = isExpanded !== undefined && !OPENED_KINDS.includes(kind);
   const openLabel = operation ? 'Show the text' : 'Open';
-  const openChanges = (): void => onOpenChanges(changes ?? []);
   const { details, problem } = getRowTexts(row);
   const label = [
     row.path ?? name,
@@ -74,12 +75,12 @@ export function OutlineEntryRow({
       {markTag}
     </Touchable>
   );
-  const openButton = isHeading && isExpanded && onOpen && (
+  const openButton = isHeading && isExpanded && openRow && (
     <IconButton
       icon={operation ? 'code-json' : 'dots-horizontal'}
       size={20}
       label={operation ? `Show the text of ${name}` : `Open ${name}`}
-      onPress={onOpen}
+      onPress={openRow}
     />
   );
 
@@ -89,10 +90,10 @@ export function OutlineEntryRow({
       accessibilityLabel={label.filter(Boolean).join(', ')}
       accessibilityHint={row.description ?? undefined}
       isSelected={isSelected}
-      onPress={isHeading ? undefined : (onOpen ?? undefined)}
+      onPress={isHeading ? undefined : (openRow ?? undefined)}
       onToggle={() => dispatch(isExpanded ? collapseOutlineRow(key) : expandOutlineRow(key))}
       actions={[
-        ...(isHeading && onOpen ? [{ label: openLabel, onPress: onOpen }] : []),
+        ...(isHeading && openRow ? [{ label: openLabel, onPress: openRow }] : []),
         ...(mark ? [{ label: 'Show the changes', onPress: openChanges }] : []),
       ]}
       accessory={

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { Icon, type IconName } from '../../../Components/primitives/Icon';
@@ -8,25 +8,30 @@ import { TreeList } from '../../../Components/tree/TreeList';
 import { TreeRow } from '../../../Components/tree/TreeRow';
 import {
   CHILD_PAGE_SIZE,
-  type EntryRow,
   type OutlinePage,
   type OutlineRow,
 } from '../../../engine/outline/rows/types';
+import type { SchemaSide } from '../../../engine/schema/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
+import { SIDE_LABELS } from '../../../models/labels';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   selectRevealedOutlineRow,
   showMoreOutlineRows,
 } from '../../../store/state/schemaOutlineSlice';
 import { spacing } from '../../../theme/metrics';
+import { OutlineEntryRow } from './OutlineEntryRow';
+import type { SheetTarget } from './sheet/EntrySheet';
+import type { OutlineChanges } from './useOutlineChanges';
 
 type OutlineListProps = {
-  label: string;
+  side: SchemaSide;
   page: OutlinePage;
-  isSearch: boolean;
-  renderEntry(row: EntryRow): ReactElement;
-  /** Null while no field can be added. */
-  onAddField: (() => void) | null;
+  /** The one that `page` was listed for. */
+  searchText: string;
+  /** Null while the page has no current marks. */
+  listChanges: OutlineChanges['listChanges'] | null;
+  onOpenSheet(target: SheetTarget): void;
 };
 
 type ListedRow = OutlineRow | (TreeItem & { kind: 'add' });
@@ -61,29 +66,52 @@ function describeNoMatches({ groups }: OutlinePage): string {
     : 'Search for a field by its name, or by a path such as customer.email.';
 }
 
-export function OutlineList({
-  label,
+/** Memoized, because a request for other rows renders the outline twice before they arrive. */
+export const OutlineList = memo(function OutlineList({
+  side,
   page,
-  isSearch,
-  renderEntry,
-  onAddField,
+  searchText,
+  listChanges,
+  onOpenSheet,
 }: OutlineListProps): ReactElement {
   const dispatch = useAppDispatch();
   const revealedRow = useAppSelector(selectRevealedOutlineRow);
-  const { rows, omittedCount } = page;
+  const { rows, omittedCount, groupName, canAddField } = page;
+  const [firstRow] = rows;
+  // Another search or group starts at its top.
+  const listKey = `${groupName} ${searchText}`;
+  const [start, setStart] = useState<{ listKey: string; key: string } | null>(null);
+  if (firstRow !== undefined && start?.listKey !== listKey) {
+    setStart({ listKey, key: firstRow.key });
+  }
   // A plain schema's definitions come last, and are no fields.
   const definitionsIndex = rows.findIndex(row => row.kind === 'group' && row.depth === 0);
   const addIndex = definitionsIndex === -1 ? rows.length : definitionsIndex;
-  const items = onAddField ? [...rows.slice(0, addIndex), ADD_ROW, ...rows.slice(addIndex)] : rows;
+  const items = canAddField ? [...rows.slice(0, addIndex), ADD_ROW, ...rows.slice(addIndex)] : rows;
 
   function renderRow(row: ListedRow): ReactElement {
     if (row.kind === 'add') {
       return (
-        <ActionRow item={row} icon="plus" label="Add a field" onPress={() => onAddField?.()} />
+        <ActionRow
+          item={row}
+          icon="plus"
+          label="Add a field"
+          onPress={() =>
+            firstRow.kind === 'root' && onOpenSheet({ row: firstRow, mode: 'addField' })
+          }
+        />
       );
     }
     if (row.kind !== 'more') {
-      return renderEntry(row);
+      return (
+        <OutlineEntryRow
+          side={side}
+          row={row}
+          changes={listChanges && listChanges(row.changeIndexes)}
+          isSelected={row.key === revealedRow?.key}
+          onOpenSheet={() => onOpenSheet({ row, mode: 'details' })}
+        />
+      );
     }
     const childCount = row.position - 1;
     const hiddenCount = row.siblingCount - childCount;
@@ -100,10 +128,10 @@ export function OutlineList({
 
   return (
     <TreeList<ListedRow>
-      label={label}
+      label={`${SIDE_LABELS[side]} outline`}
       items={items}
       renderRow={renderRow}
-      reveal={revealedRow}
+      reveal={revealedRow ?? start}
       footer={
         omittedCount > 0 ? (
           <Text variant="caption" color="textSecondary" style={styles.note}>
@@ -112,7 +140,7 @@ export function OutlineList({
         ) : undefined
       }
       emptyState={
-        isSearch ? (
+        searchText.trim() !== '' ? (
           <EmptyState
             isInline
             icon="magnify"
@@ -131,7 +159,7 @@ export function OutlineList({
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // It stands where a chevron would.

@@ -3,27 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { Button } from '../../../Components/controls/Button';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
-import type { EntryRow } from '../../../engine/outline/rows/types';
-import { SIDE_LABELS } from '../../../models/labels';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { showDetail, showSchema } from '../../../store/state/navigationSlice';
-import {
-  selectRevealedOutlineRow,
-  setOutlineGroup,
-  setSchemaView,
-} from '../../../store/state/schemaOutlineSlice';
+import { useAppDispatch } from '../../../store/hooks';
+import { setOutlineGroup, setSchemaView } from '../../../store/state/schemaOutlineSlice';
 import { PAGE_PADDING } from '../../../theme/metrics';
-import { createChangeTarget } from '../../diff/shared/changeTargets';
-import type { Change } from '../../diff/shared/listChanges';
 import { OutlineGroupChips } from '../../shared/outline/OutlineGroupChips';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useSchemaDraft } from '../sides/useSchemaDraft';
 import type { SideState } from '../sides/useSideState';
-import { OutlineEntryRow } from './OutlineEntryRow';
 import { OutlineList } from './OutlineList';
 import { OutlineStatusBar } from './OutlineStatusBar';
 import { EntrySheet, type SheetTarget } from './sheet/EntrySheet';
-import { useOutlineEdit } from './useOutlineEdit';
+import { useOutlineEdit } from './sheet/useOutlineEdit';
 import { useOutlinePage } from './useOutlinePage';
 import { useOutlineSource } from './useOutlineSource';
 
@@ -37,7 +27,6 @@ export function SchemaOutline({ sideState, isVisible }: SchemaOutlineProps): Rea
   const { query, shown, changes, hasMarks } = useOutlinePage(source, isVisible);
   const { draft } = useSchemaDraft(sideState, shown !== null);
   const applyEdit = useOutlineEdit(source, draft);
-  const revealedRow = useAppSelector(selectRevealedOutlineRow);
   const [sheetTarget, setSheetTarget] = useState<SheetTarget | null>(null);
 
   if (query.status === 'error') {
@@ -76,33 +65,7 @@ export function SchemaOutline({ sideState, isVisible }: SchemaOutlineProps): Rea
     );
   }
 
-  function openChange(change: Change): void {
-    dispatch(showDetail({ kind: 'change', target: createChangeTarget(change) }));
-  }
-
-  function openChanges(row: EntryRow, rowChanges: Change[]): void {
-    if (row.operation) {
-      dispatch(showDetail({ kind: 'operationChanges', operationKey: row.operation.key }));
-    } else if (rowChanges.length === 1) {
-      openChange(rowChanges[0]);
-    } else {
-      setSheetTarget({ row, mode: 'details' });
-    }
-  }
-
-  function getOpenAction(row: EntryRow): (() => void) | null {
-    // An operation that fails closed opens at the cause.
-    const pointer = row.operation?.fault?.pointer ?? row.pointer;
-    if (row.kind !== 'group') {
-      return () => setSheetTarget({ row, mode: 'details' });
-    }
-    return pointer === undefined ? null : () => dispatch(showSchema({ side, pointer }));
-  }
-
-  const listRowChanges = (row: EntryRow): Change[] | null =>
-    hasMarks ? changes.listChanges(row.changeIndexes) : null;
-  const [rootRow] = page.rows;
-
+  const listChanges = hasMarks ? changes.listChanges : null;
   return (
     <>
       {page.groups.length > 0 && (
@@ -115,37 +78,22 @@ export function SchemaOutline({ sideState, isVisible }: SchemaOutlineProps): Rea
         </View>
       )}
       <OutlineList
-        // A new list starts at its top.
-        key={`${page.groupName} ${request.searchText}`}
-        label={`${SIDE_LABELS[side]} outline`}
+        side={side}
         page={page}
-        isSearch={request.searchText.trim() !== ''}
-        renderEntry={row => (
-          <OutlineEntryRow
-            row={row}
-            changes={listRowChanges(row)}
-            isSelected={row.key === revealedRow?.key}
-            onOpen={getOpenAction(row)}
-            onOpenChanges={rowChanges => openChanges(row, rowChanges)}
-          />
-        )}
-        onAddField={
-          page.canAddField && rootRow.kind === 'root'
-            ? () => setSheetTarget({ row: rootRow, mode: 'addField' })
-            : null
-        }
+        searchText={request.searchText}
+        listChanges={listChanges}
+        onOpenSheet={setSheetTarget}
       />
       {statusBar}
       {sheetTarget && (
         <EntrySheet
           source={source}
           target={sheetTarget}
-          changes={listRowChanges(sheetTarget.row) ?? []}
+          changes={listChanges?.(sheetTarget.row.changeIndexes) ?? []}
           diff={changes.diff}
           isEditable={!isLarge}
           isBusy={!draft.isLoaded || draft.isEditing}
           onEdit={applyEdit}
-          onOpenChange={openChange}
           onClose={() => setSheetTarget(null)}
         />
       )}

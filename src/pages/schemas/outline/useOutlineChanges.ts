@@ -37,10 +37,11 @@ export function useOutlineChanges(isEnabled: boolean): OutlineChanges {
   const isComparable = !hasEmptySide && reference.baselineSha !== reference.candidateSha;
   const query = useQuery(diffQuery, isEnabled && isComparable && !hasDraft ? reference : null);
   const diff = useObservedDiff(query.status === 'ready' ? query.value : NO_DIFF);
-  const changesByIndex = useMemo(
-    () => new Map(diff.changes.map(change => [change.rowIndex, change])),
-    [diff],
-  );
+  const listChanges = useMemo(() => {
+    const changesByIndex = new Map(diff.changes.map(change => [change.rowIndex, change]));
+    return (rowIndexes: number[]): Change[] =>
+      sortChanges(rowIndexes.flatMap(rowIndex => changesByIndex.get(rowIndex) ?? []));
+  }, [diff]);
 
   function getStatus(): OutlineChanges['status'] {
     if (hasDraft) {
@@ -55,10 +56,5 @@ export function useOutlineChanges(isEnabled: boolean): OutlineChanges {
     return query.value.outcome.kind === 'cannotCompare' ? 'failed' : 'ready';
   }
 
-  return {
-    status: getStatus(),
-    diff,
-    listChanges: rowIndexes =>
-      sortChanges(rowIndexes.flatMap(rowIndex => changesByIndex.get(rowIndex) ?? [])),
-  };
+  return { status: getStatus(), diff, listChanges };
 }

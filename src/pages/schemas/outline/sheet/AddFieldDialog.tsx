@@ -4,10 +4,10 @@ import { Dialog } from '../../../../Components/dialogs/Dialog';
 import { Card } from '../../../../Components/layout/Card';
 import { ChoiceRow } from '../../../../Components/layout/ChoiceRow';
 import type { EntryDetails } from '../../../../engine/outline/editing/types';
-import type { ApplyOutlineEdit } from '../useOutlineEdit';
 import { EditFooter } from './EditFooter';
 import { SharingBanner } from './SharingBanner';
 import { TypeChooser } from './TypeChooser';
+import type { ApplyOutlineEdit } from './useOutlineEdit';
 import { useSubmitEdit } from './useSubmitEdit';
 
 type AddFieldDialogProps = {

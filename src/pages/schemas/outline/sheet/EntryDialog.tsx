@@ -12,11 +12,11 @@ import { useAppDispatch } from '../../../../store/hooks';
 import { showSchema } from '../../../../store/state/navigationSlice';
 import { revealOutlineRow } from '../../../../store/state/schemaOutlineSlice';
 import { useCopyText } from '../../../shared/actions/useCopyText';
-import type { ApplyOutlineEdit } from '../useOutlineEdit';
 import { EditFooter } from './EditFooter';
 import { EntrySummary } from './EntrySummary';
 import { SettingsFields } from './SettingsFields';
 import { SharingBanner } from './SharingBanner';
+import type { ApplyOutlineEdit } from './useOutlineEdit';
 import { useSettingsForm } from './useSettingsForm';
 import { useSubmitEdit } from './useSubmitEdit';
 

@@ -8,10 +8,11 @@ import type { Change } from '../../../diff/shared/listChanges';
 import type { ObservedDiff } from '../../../diff/shared/useObservedDiff';
 import { QueryErrorState } from '../../../shared/queries/QueryErrorState';
 import { useQuery } from '../../../shared/queries/useQuery';
-import type { ApplyOutlineEdit } from '../useOutlineEdit';
 import { AddFieldDialog } from './AddFieldDialog';
 import { EntryChanges } from './EntryChanges';
 import { EntryDialog } from './EntryDialog';
+import { useOpenChange } from './useOpenChange';
+import type { ApplyOutlineEdit } from './useOutlineEdit';
 
 export type SheetTarget = { row: EntryRow; mode: 'details' | 'addField' };
 
@@ -24,14 +25,14 @@ type EntrySheetProps = {
   /** True while an edit cannot start. */
   isBusy: boolean;
   onEdit: ApplyOutlineEdit;
-  onOpenChange(change: Change): void;
   onClose(): void;
 };
 
 /** Reads an entry's details, and shows them or the form for a new field of it. */
 export function EntrySheet(props: EntrySheetProps): ReactElement | null {
-  const { target, changes, diff, isEditable, isBusy, onEdit, onOpenChange, onClose } = props;
+  const { target, changes, diff, isEditable, isBusy, onEdit, onClose } = props;
   const { row } = target;
+  const openChange = useOpenChange();
   // The sheet keeps the details that it opened with, while its own edit replaces the text.
   const [source] = useState(props.source);
   const [mode, setMode] = useState(target.mode);
@@ -64,7 +65,7 @@ export function EntrySheet(props: EntrySheetProps): ReactElement | null {
         <EntryChanges
           changes={changes}
           diff={diff}
-          onOpen={change => leave(() => onOpenChange(change))}
+          onOpen={change => leave(() => openChange(change))}
         />
       )}
     />

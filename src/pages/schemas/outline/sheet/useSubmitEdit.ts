@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import type { OutlineEdit } from '../../../../engine/outline/editing/types';
-import type { ApplyOutlineEdit } from '../useOutlineEdit';
+import type { ApplyOutlineEdit } from './useOutlineEdit';
 
 type EditSubmission = {
   /** Why the last edit was refused. */

@@ -1,10 +1,10 @@
-import type { OutlineEdit } from '../../../engine/outline/editing/types';
-import type { OutlineReveal } from '../../../engine/outline/rows/createReveal';
-import { useAppDispatch } from '../../../store/hooks';
-import { type OutlineSource, planOutlineEdit } from '../../../store/schemas/outlineQueries';
-import { revealOutlineRow, setSchemaView } from '../../../store/state/schemaOutlineSlice';
-import { describeFailure } from '../../shared/actions/describeFailure';
-import type { Draft } from '../../shared/drafts/useDraft';
+import type { OutlineEdit } from '../../../../engine/outline/editing/types';
+import type { OutlineReveal } from '../../../../engine/outline/rows/createReveal';
+import { useAppDispatch } from '../../../../store/hooks';
+import { type OutlineSource, planOutlineEdit } from '../../../../store/schemas/outlineQueries';
+import { revealOutlineRow, setSchemaView } from '../../../../store/state/schemaOutlineSlice';
+import { describeFailure } from '../../../shared/actions/describeFailure';
+import type { Draft } from '../../../shared/drafts/useDraft';
 
 /** Resolves to the reason why the edit was not made, or to null. */
 export type ApplyOutlineEdit = (edit: OutlineEdit) => Promise<string | null>;
