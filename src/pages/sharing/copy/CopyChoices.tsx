@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Card } from '../../../Components/layout/Card';
 import { ChoiceRow } from '../../../Components/layout/ChoiceRow';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
@@ -20,9 +20,14 @@ export const DEFAULT_COPY_OPTIONS: CopyOptions = {
   includesReviewTexts: false,
 };
 
-type CopyChoicesProps = { options: CopyOptions; onChange(options: CopyOptions): void };
+type CopyChoicesProps = {
+  options: CopyOptions;
+  onChange(options: CopyOptions): void;
+  /** What the chosen payloads hold. It follows that choice, so that a warning is in view. */
+  children: ReactNode;
+};
 
-export function CopyChoices({ options, onChange }: CopyChoicesProps): ReactElement {
+export function CopyChoices({ options, onChange, children }: CopyChoicesProps): ReactElement {
   const payloadCount = usePayloadCount();
   const { acceptances, note } = useReview();
   const recipeList = useQuery(recipeListQuery, useProjectId());
@@ -48,6 +53,7 @@ export function CopyChoices({ options, onChange }: CopyChoicesProps): ReactEleme
           onPress={() => onChange({ ...options, hasOnlyExamples: false })}
         />
       </Card>
+      {children}
       {(recipeCount > 0 || hasReviewTexts) && (
         <>
           <SectionHeading title="Also include" />

@@ -70,8 +70,9 @@ export function ShareCopyPage(): ReactElement {
   return (
     <DetailFrame title="Share a copy" subtitle={name}>
       <PageScrollView>
-        <CopyChoices options={options} onChange={setOptions} />
-        {renderPayloads()}
+        <CopyChoices options={options} onChange={setOptions}>
+          {renderPayloads()}
+        </CopyChoices>
         <CopyContents />
       </PageScrollView>
       <BottomActionBar>
