@@ -7,6 +7,7 @@ import { openPayloadView, showPayloadView } from '../support/payloadTree';
 import { openProject, type ProjectContent } from '../support/projects';
 import { openEvidence, runReplay } from '../support/replay';
 import { openSchemaText } from '../support/schemas';
+import { waitForIdlePage } from '../support/waitForIdlePage';
 import { createList, createOrderProject, formatJson } from './projectContents';
 import type { Scenario } from './runScenario';
 
@@ -99,8 +100,9 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       await getButton(page, /Comments are not allowed/).click();
       await reportState('payload-error-selected');
       await closeDetail(page);
+      await waitForIdlePage(page);
       await failNextAnalysisWorker(page);
-      await openPayloadView(page, 'order-10480.json', 'Text');
+      await openPayloadView(page, 'order-10481.json', 'Text');
       await reportState('editor-checking-stopped', { text: 'Checking has stopped.' });
     },
   },
