@@ -77,7 +77,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  inline: { flex: 1, paddingLeft: spacing.md },
+  inline: { flex: 1.6, paddingLeft: spacing.md },
   pointer: {
     flex: 1,
     flexDirection: 'row',

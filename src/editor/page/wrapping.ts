@@ -1,5 +1,6 @@
 import { countColumn, type Extension } from '@codemirror/state';
 import { Decoration, EditorView, type DecorationSet } from '@codemirror/view';
+import { isMinifiedLine } from './isMinifiedLine';
 import { listVisibleLines } from './listVisibleLines';
 import { screenRangeField } from './screenRange';
 
@@ -8,12 +9,22 @@ const HANGING_COLUMN_COUNT = 2;
 /** Deep indentation would leave no width for the text. */
 const MAX_HANGING_WIDTH = '40vw';
 
+/** A break after the indentation would leave a first row without text. */
+const UNBROKEN_INDENTATION = Decoration.mark({ attributes: { style: 'white-space: pre' } });
+/** Deeper indentation has to break, or it could be wider than the screen. */
+const MAX_UNBROKEN_COLUMN_COUNT = 20;
+
 function createIndentDecorations(view: EditorView): DecorationSet {
-  const decorations = listVisibleLines(view).map(line => {
+  const decorations = listVisibleLines(view).flatMap(line => {
     const indentation = /^[ \t]*/.exec(line.text)?.[0] ?? '';
     const columnCount = countColumn(indentation, view.state.tabSize) + HANGING_COLUMN_COUNT;
-    const style = `--hanging-width: min(${columnCount}ch, ${MAX_HANGING_WIDTH})`;
-    return Decoration.line({ attributes: { style } }).range(line.from);
+    // CodeMirror estimates the unrendered height from rows of equal length, or else scrolling jumps.
+    const wordBreak = isMinifiedLine(line) ? 'word-break: break-all' : '';
+    const style = `--hanging-width: min(${columnCount}ch, ${MAX_HANGING_WIDTH}); ${wordBreak}`;
+    const lineDecoration = Decoration.line({ attributes: { style } }).range(line.from);
+    return indentation === '' || columnCount > MAX_UNBROKEN_COLUMN_COUNT
+      ? [lineDecoration]
+      : [lineDecoration, UNBROKEN_INDENTATION.range(line.from, line.from + indentation.length)];
   });
   return Decoration.set(decorations);
 }
