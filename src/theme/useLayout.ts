@@ -6,6 +6,7 @@ const BREAKPOINTS = {
   sidebarWidth: 700,
   splitWidth: 1050,
   shortHeight: 500,
+  tallHeight: 700,
 } as const;
 
 const LARGE_FONT_SCALE = 1.3;
@@ -19,6 +20,8 @@ type Layout = {
   isSplit: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  /** There is height, at this text size, for optional bars around an editor. */
+  isTall: boolean;
   /** Rows of text side by side should stack. */
   hasLargeText: boolean;
   /** What a frame adds to `PAGE_PADDING` to reach the screen margin. */
@@ -33,6 +36,7 @@ export function useLayout(): Layout {
     isCompact,
     isSplit: width >= BREAKPOINTS.splitWidth,
     isShort: height < BREAKPOINTS.shortHeight,
+    isTall: height >= BREAKPOINTS.tallHeight * fontScale,
     hasLargeText: fontScale > LARGE_FONT_SCALE,
     frameMargin: isCompact ? 0 : spacing.sm,
   };

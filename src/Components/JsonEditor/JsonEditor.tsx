@@ -55,9 +55,6 @@ type JsonEditorProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** In a lower window, the keyboard, the find panel and the pointer bar would leave no text. */
-const MIN_TALL_HEIGHT = 700;
-
 /** Fills its parent. Give each document its own `key`, so that it has its own cursor. */
 export function JsonEditor({
   text,
@@ -82,8 +79,8 @@ export function JsonEditor({
   }
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const { isCompact, isShort } = useLayout();
-  const { height, fontScale } = useWindowDimensions();
+  const { isCompact, isShort, isTall } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isReadOnly = onChangeText === undefined;
   const [ownSession] = useState(createEditorSession);
@@ -113,7 +110,8 @@ export function JsonEditor({
 
   // Above a phone's keyboard there is room for one bar, so the key row also takes the actions.
   const isStatusBarHidden = isTyping && (isCompact || isShort);
-  const isFindingInLowWindow = isKeyboardVisible && !status.isFocused && height < MIN_TALL_HEIGHT;
+  // The keyboard, the find panel and the pointer bar together would leave no text in view.
+  const isFindingInLowWindow = isKeyboardVisible && !status.isFocused && !isTall;
   const actionProps = { history, isReadOnly, canFormat: failure === null, runCommand };
   const pointerBar = pointerBarActions && syntax === 'json' && (
     <EditorPointerBar

@@ -27,8 +27,9 @@ export function DraftEditor({
         {...props}
         text={hiddenText ?? draft.text}
         history={draft.history}
-        // A read-only editor gives up the focus, so keystrokes cannot reach a hidden text.
-        onChangeText={isVisible ? draft.setText : undefined}
+        // A read-only editor gives up the focus, so keystrokes cannot reach a hidden text. One
+        // that was in transit from the page would be dropped when an edit replaces the text.
+        onChangeText={isVisible && !draft.isEditing ? draft.setText : undefined}
         revealRequest={isVisible ? revealRequest : null}
       />
     </LazyView>
