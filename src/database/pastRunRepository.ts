@@ -17,8 +17,8 @@ const RECORD_COLUMNS = 'id, finishedAt, baselineSha, candidateSha, schemaOptions
 
 export const PAST_RUN_COLUMNS = `${RECORD_COLUMNS}, verdicts, breakingChanges`;
 
-/** With the verdicts of a full corpus, this keeps a project's history under 10 MB. */
-const MAX_BREAKING_CHANGES_BYTES = 300_000;
+/** For the verdicts and the breaking changes of one run. It keeps a project's history under 10 MB. */
+const MAX_CONTENTS_BYTES = 500_000;
 
 // Member names would double the size of both lists.
 type VerdictTuple = [
@@ -29,7 +29,7 @@ type VerdictTuple = [
   textHash: string,
   assignmentHash: string | null,
 ];
-type ChangeTuple = [identity: string, field: string, message: string];
+type ChangeTuple = [identity: string, fingerprint: string, field: string, message: string];
 
 function encodeVerdicts(verdicts: RecordedVerdict[]): string {
   return JSON.stringify(
@@ -56,17 +56,31 @@ function decodeVerdicts(text: string): RecordedVerdict[] {
   }));
 }
 
-function encodeChanges(changes: RecordedChange[] | null): string {
+/** Drops all of `changes` when they exceed `maxBytes`, since a part would make the rest look new. */
+function encodeChanges(changes: RecordedChange[] | null, maxBytes: number): string {
   const text = JSON.stringify(
     changes &&
-      changes.map(({ identity, field, message }): ChangeTuple => [identity, field, message]),
+      changes.map(({ identity, fingerprint, field, message }): ChangeTuple => [
+        identity,
+        fingerprint,
+        field,
+        message,
+      ]),
   );
-  return encodeUtf8(text).length > MAX_BREAKING_CHANGES_BYTES ? 'null' : text;
+  return encodeUtf8(text).length > maxBytes ? 'null' : text;
 }
 
 function decodeChanges(text: string): RecordedChange[] | null {
   const tuples: ChangeTuple[] | null = JSON.parse(text);
-  return tuples && tuples.map(([identity, field, message]) => ({ identity, field, message }));
+  return (
+    tuples &&
+    tuples.map(([identity, fingerprint, field, message]) => ({
+      identity,
+      fingerprint,
+      field,
+      message,
+    }))
+  );
 }
 
 /** The newest comes first, by the order of the runs and not by the device's clock. */
@@ -111,6 +125,8 @@ export function buildAddPastRun(
   record: RunRecord,
   contents: RunContents,
 ): SqlStatement[] {
+  // The text is ASCII, so its length is its size in bytes.
+  const verdictsText = encodeVerdicts(contents.verdicts);
   return [
     {
       sql: `INSERT INTO PastRun (projectId, ${PAST_RUN_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
@@ -122,8 +138,8 @@ export function buildAddPastRun(
         record.candidateSha,
         encodeSchemaOptions(record.schemaOptions),
         JSON.stringify(record.outcome),
-        encodeVerdicts(contents.verdicts),
-        encodeChanges(contents.breakingChanges),
+        verdictsText,
+        encodeChanges(contents.breakingChanges, MAX_CONTENTS_BYTES - verdictsText.length),
       ],
     },
     {

@@ -76,7 +76,8 @@ export async function listBreakingChanges(
 ): Promise<RecordedChange[]> {
   const rows = await database.runQuery<{ items: string }>(
     `SELECT (SELECT json_group_array(json_object('identity', value -> 'identity',
-        'field', value -> 'field', 'message', value -> 'message') ORDER BY key)
+        'fingerprint', value -> 'fingerprint', 'field', value -> 'field',
+        'message', value -> 'message') ORDER BY key)
       FROM json_each(changes) WHERE value ->> 'severity' = 'breaking') AS items
       FROM ReplayRun WHERE projectId = ? AND id = ?`,
     [projectId, runId],

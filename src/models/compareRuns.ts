@@ -20,8 +20,10 @@ export type RunComparison = {
   newRegressions: { payloadId: string; before: RecordedVerdict | undefined; isEdited: boolean }[];
   fixedRegressions: { payloadId: string; isEdited: boolean }[];
   unfixedRegressions: { payloadId: string; reason: UnfixedReason }[];
-  /** Null unless both runs have their breaking changes. */
-  breakingChanges: { added: RecordedChange[]; removed: RecordedChange[] } | null;
+  /** The payloads that are a regression in neither run, such as one that is no longer checked. */
+  otherVerdictChanges: { before: RecordedVerdict; after: RecordedVerdict }[];
+  /** Null unless both runs have them. A `modified` one has the same identity and other values. */
+  breakingChanges: Record<'added' | 'modified' | 'removed', RecordedChange[]> | null;
   /** `promoted` means that the baseline is the earlier run's candidate. */
   baseline: 'same' | 'changed' | 'promoted';
   isCandidateChanged: boolean;
@@ -34,6 +36,12 @@ type InputChanges = Pick<RunComparison, 'baseline' | 'areSettingsChanged'>;
 
 function isRegression(recorded: RecordedVerdict | undefined): boolean {
   return recorded?.verdict === 'regression' && recorded.isChecked;
+}
+
+function haveSameVerdict(before: RecordedVerdict, after: RecordedVerdict): boolean {
+  return (
+    before.isChecked === after.isChecked && (!after.isChecked || before.verdict === after.verdict)
+  );
 }
 
 /** Null when the regression `before` is fixed: checked in the same way, it now passes the candidate. */
@@ -72,6 +80,14 @@ function subtractChanges(changes: RecordedChange[], others: RecordedChange[]): R
   return changes.filter(change => !identities.has(change.identity));
 }
 
+function listModifiedChanges(earlier: RecordedChange[], later: RecordedChange[]): RecordedChange[] {
+  const fingerprints = new Map(earlier.map(change => [change.identity, change.fingerprint]));
+  return later.filter(
+    ({ identity, fingerprint }) =>
+      fingerprints.has(identity) && fingerprints.get(identity) !== fingerprint,
+  );
+}
+
 function compareChanges(
   earlier: RecordedChange[] | null,
   later: RecordedChange[] | null,
@@ -81,9 +97,14 @@ function compareChanges(
     return null;
   }
   // The earlier changes are part of a promoted baseline, so a later one of the same field is new.
-  return baseline === 'promoted'
-    ? { added: later, removed: earlier }
-    : { added: subtractChanges(later, earlier), removed: subtractChanges(earlier, later) };
+  if (baseline === 'promoted') {
+    return { added: later, modified: [], removed: earlier };
+  }
+  return {
+    added: subtractChanges(later, earlier),
+    modified: listModifiedChanges(earlier, later),
+    removed: subtractChanges(earlier, later),
+  };
 }
 
 function indexVerdicts({ verdicts }: RunContents): Map<string, RecordedVerdict> {
@@ -105,6 +126,7 @@ export function compareRuns(earlier: ComparedRun, later: ComparedRun): RunCompar
     newRegressions: [],
     fixedRegressions: [],
     unfixedRegressions: [],
+    otherVerdictChanges: [],
     breakingChanges: compareChanges(earlier.breakingChanges, later.breakingChanges, inputs),
     corpus: { added: 0, deleted: 0, edited: 0, reassigned: 0 },
   };
@@ -130,6 +152,8 @@ export function compareRuns(earlier: ComparedRun, later: ComparedRun): RunCompar
       } else {
         comparison.unfixedRegressions.push({ payloadId, reason });
       }
+    } else if (isInBoth && !haveSameVerdict(before, after)) {
+      comparison.otherVerdictChanges.push({ before, after });
     }
   }
   return comparison;

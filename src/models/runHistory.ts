@@ -1,3 +1,4 @@
+import type { ChangeIdentity } from '../engine/diff/rows/types';
 import type { Verdict } from '../engine/replay/types';
 import { createOutcomeRecord, type OutcomeRecord } from './outcomeRecord';
 import type { ReplayRun } from './replay';
@@ -24,7 +25,7 @@ export type RecordedVerdict = {
   assignmentHash: string | null;
 };
 
-export type RecordedChange = { identity: string; field: string; message: string };
+export type RecordedChange = ChangeIdentity & { field: string; message: string };
 
 export type RunContents = {
   verdicts: RecordedVerdict[];

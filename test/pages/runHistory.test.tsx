@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { deletePayloads } from '../../src/store/payloads/deletePayloads';
+import { savePayload } from '../../src/store/payloads/savePayload';
 import { runReplay } from '../../src/store/replay/runReplay';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { promoteCandidate } from '../../src/store/snapshots/promoteCandidate';
@@ -59,7 +60,16 @@ test.each([
   ['no change', setCandidate(AMOUNT_PROJECT.candidate)],
   ['1 regression gone without a fix', deleteRegression],
   ['the candidate became the baseline', ({ projectId }) => promoteCandidate({ projectId })],
-  ['nothing newly broken or fixed', setCandidate(`${AMOUNT_PROJECT.candidate}\n`)],
+  [
+    '1 breaking change differs',
+    setCandidate('{"properties":{"amount":{"type":"number","exclusiveMinimum":0.5}}}'),
+  ],
+  [
+    '1 other verdict changed',
+    ({ store, projectId }) =>
+      savePayload({ projectId, payloadId: getPayloadId(store, 'paid.json'), text: '{' }),
+  ],
+  ['no new regression or breaking change', setCandidate(`${AMOUNT_PROJECT.candidate}\n`)],
 ])('Replay says "%s" and offers no fixed payloads', async (expectedText, createAction) => {
   await renderAfter([createAction]);
 
@@ -70,7 +80,8 @@ test.each([
 test('without payloads, Replay says which breaking changes differ', async () => {
   await renderAfter([setCandidate(SECOND_CANDIDATE)], { ...AMOUNT_PROJECT, payloads: {} });
 
-  expect(await screen.findByText(/: 1 new breaking change, 1 gone$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/: 1 new breaking change$/)).toBeOnTheScreen();
+  expect(screen.getByText('1 breaking change no longer listed')).toBeOnTheScreen();
 });
 
 test('a run that was not checked claims nothing fixed', async () => {
@@ -91,6 +102,16 @@ test("the latest run's page names the new breaking change, and opens a payload's
     kind: 'evidence',
     payloadId: getPayloadId(store, 'paid.json'),
   });
+});
+
+test("the latest run's page says when the run is stale", async () => {
+  const app = await renderAfter([setCandidate(AMOUNT_BASELINE)]);
+  await waitUntilSettled(() => app.store.dispatch(setCandidate(SECOND_CANDIDATE)(app)));
+
+  await pressControl(/^Show what changed since /);
+
+  expect(await screen.findByRole('heading', { name: 'Latest replay' })).toBeOnTheScreen();
+  expect(screen.getByText('Results are stale.')).toBeOnTheScreen();
 });
 
 test('an earlier run shows the outcome and the verdicts that it had', async () => {

@@ -42,6 +42,14 @@ const RENAME_PROJECT = {
   payloads: { 'a.json': '{"mail":1}' },
 };
 
+const createMinimumText = minimum => `{"properties":{"amount":{"minimum":${minimum}}}}`;
+
+const MINIMUM_PROJECT = {
+  ...AMOUNT_PROJECT,
+  baseline: createMinimumText(0),
+  candidate: createMinimumText(1),
+};
+
 function createApiText(schema, path = '/orders') {
   const paths = { [path]: { post: createOperation({ request: schema }) } };
   return createDescriptionText(paths, { Anything: { type: 'object' } });
@@ -128,6 +136,31 @@ test.each([
   expect(comparison).toMatchObject({ fixedRegressions: [], unfixedRegressions: [{ reason }] });
 });
 
+test.each([
+  [
+    'the candidate now rejects a migrated payload',
+    { ...RENAME_PROJECT, payloads: { 'a.json': '{"email":1}' } },
+    setSchema('candidate', '{"required":["email","name"]}'),
+    { before: { verdict: 'recovered' }, after: { verdict: 'still_failing' } },
+  ],
+  [
+    'a stable payload no longer parses',
+    { ...AMOUNT_PROJECT, payloads: { 'a.json': '{"amount":1}' } },
+    setPayload('{'),
+    { before: { verdict: 'stable' }, after: { verdict: 'parse_error' } },
+  ],
+  [
+    'the operation of a stable payload now fails closed',
+    { ...API_PROJECT, candidate: API_PROJECT.baseline },
+    setSchema('candidate', createApiText({ $ref: '#/components/schemas/Missing' })),
+    { before: { verdict: 'stable', isChecked: true }, after: { isChecked: false } },
+  ],
+])('the changed verdict is listed when %s', async (_title, seed, createAction, expectedChange) => {
+  const comparison = await compareAfter(seed, createAction);
+
+  expect(comparison.otherVerdictChanges).toMatchObject([expectedChange]);
+});
+
 test('a stable payload that the candidate now rejects is a new regression', async () => {
   const candidate = '{"properties":{"amount":{"type":"number","exclusiveMinimum":9}}}';
 
@@ -156,7 +189,8 @@ test('renaming a payload changes nothing', async () => {
     newRegressions: [],
     fixedRegressions: [],
     unfixedRegressions: [],
-    breakingChanges: { added: [], removed: [] },
+    otherVerdictChanges: [],
+    breakingChanges: { added: [], modified: [], removed: [] },
     baseline: 'same',
     isCandidateChanged: false,
     isRoleChanged: false,
@@ -176,14 +210,24 @@ test('lists the breaking changes that are new and those that are gone', async ()
   });
 });
 
-test('after a promotion, a further change of the same keyword is a new breaking change', async () => {
-  const createText = minimum => `{"properties":{"amount":{"minimum":${minimum}}}}`;
-  const seed = { ...AMOUNT_PROJECT, baseline: createText(0), candidate: createText(1) };
-
+test('a breaking change with another value is modified', async () => {
   const comparison = await compareAfter(
-    seed,
+    MINIMUM_PROJECT,
+    setSchema('candidate', createMinimumText(2)),
+  );
+
+  expect(comparison.breakingChanges).toMatchObject({
+    added: [],
+    modified: [{ field: 'amount' }],
+    removed: [],
+  });
+});
+
+test('after a promotion, a further change of the same keyword is a new breaking change', async () => {
+  const comparison = await compareAfter(
+    MINIMUM_PROJECT,
     promoteCandidate,
-    setSchema('candidate', createText(2)),
+    setSchema('candidate', createMinimumText(2)),
   );
 
   expect(comparison).toMatchObject({

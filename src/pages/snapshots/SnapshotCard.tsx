@@ -50,9 +50,8 @@ export function SnapshotCard({
             {schemaOptions.role !== 'incoming' && (
               <Tag label={`Role: ${ROLE_LABELS[schemaOptions.role]}`} />
             )}
-            {acceptanceCount > 0 && (
-              <Tag icon="check" label={formatQuantity(acceptanceCount, 'accepted change')} />
-            )}
+            {/* The count includes lapsed acceptances, which accept no change. */}
+            {acceptanceCount > 0 && <Tag label={formatQuantity(acceptanceCount, 'acceptance')} />}
             {hasNote && <Tag icon="note-text-outline" label="Note" />}
           </View>
         </View>

@@ -29,6 +29,7 @@ async function replayFirstRound(page: Page): Promise<void> {
 export const HISTORY_SCENARIOS: Scenario[] = [
   {
     name: 'run history',
+    isMain: true,
     async run(page, reportState) {
       await replayFirstRound(page);
       await replayCandidate(page, SECOND_CANDIDATE);
@@ -54,6 +55,25 @@ export const HISTORY_SCENARIOS: Scenario[] = [
       await getButton(page, 'Next replay').click();
       await getTab(page, 'Verdicts').last().click();
       await reportState('run-history-verdicts', { text: /^Regression · / });
+    },
+  },
+  {
+    name: 'run history with other differences',
+    async run(page, reportState) {
+      await replayFirstRound(page);
+      await replayCandidate(page, SECOND_CANDIDATE);
+      await replayCandidate(page, SECOND_CANDIDATE.replace('420', '420.5'));
+      await reportState('run-history-since-differs', { text: /1 breaking change differs$/ });
+      await setSchema(page, 'Baseline', '{"properties":{"amount":{"minimum":1}}}');
+      await runReplay(page);
+      await openLatestRun(page);
+      await reportState('run-history-comparison-other-verdicts', { text: /^Other verdicts that/ });
+      await closeDetail(page);
+
+      await setSchema(page, 'Candidate', AMOUNT_BASELINE);
+      await openSection(page, 'Replay');
+      await openLatestRun(page);
+      await reportState('run-history-stale', { text: 'Results are stale.' });
     },
   },
   {

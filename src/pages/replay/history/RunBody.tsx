@@ -14,9 +14,11 @@ import { useAppDispatch } from '../../../store/hooks';
 import { runContentsQuery } from '../../../store/replay/runHistory';
 import { pushDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
 import { usePayloads, useProjectId } from '../../shared/queries/workspaceHooks';
+import { StaleBanner } from '../../shared/replay/StaleBanner';
 import { describeInputs } from './describeComparison';
 import { listComparisonSections, listVerdictSections } from './listRunSections';
 import { RunSectionList } from './RunSectionList';
@@ -39,6 +41,7 @@ function describeScope(comparison: RunComparison, skipsRuns: boolean): string {
 /** The outcome of `records[index]`, then what it changed or its verdicts. */
 export function RunBody({ records, index }: { records: RunRecord[]; index: number }): ReactElement {
   const dispatch = useAppDispatch();
+  const { isSplit } = useLayout();
   const payloads = usePayloads();
   const run = records[index];
   const earlierRun = findComparedRun(records, index);
@@ -66,9 +69,13 @@ export function RunBody({ records, index }: { records: RunRecord[]; index: numbe
   const isLatest = index === 0;
   const header = (
     <View style={styles.header}>
-      <Card isPadded>
-        <OutcomeSummary outcome={run.outcome} variant="page" />
-      </Card>
+      <View>
+        {/* Beside the matrix, Replay already shows the stale banner. */}
+        {isLatest && !isSplit && <StaleBanner />}
+        <Card isPadded>
+          <OutcomeSummary outcome={run.outcome} variant="page" />
+        </Card>
+      </View>
       {earlierRun && (
         <SegmentedControl<RunView>
           label="View"

@@ -42,8 +42,10 @@ function ComparisonSummary({ comparison, time, onFilter }: ComparisonProps): Rea
 
   if (links.length === 0) {
     const hasSameInputs = describeInputs(comparison).length === 0;
-    const [headline = hasSameInputs ? 'no change' : 'nothing newly broken or fixed', ...others] =
-      notes;
+    const [
+      headline = hasSameInputs ? 'no change' : 'no new regression or breaking change',
+      ...others
+    ] = notes;
     return (
       <ListRow
         icon="history"

@@ -25,31 +25,40 @@ const BASELINE_PHRASES = {
   changed: 'the baseline changed',
 };
 
-/** For example "2 new breaking changes, 1 gone". Empty when both counts are 0. */
-function describeBreakingChanges(addedCount: number, removedCount: number): string {
-  if (addedCount === 0) {
-    return removedCount === 0 ? '' : `${formatQuantity(removedCount, 'breaking change')} gone`;
-  }
-  const suffix = removedCount === 0 ? '' : `, ${formatCount(removedCount)} gone`;
-  return formatQuantity(addedCount, 'new breaking change') + suffix;
+function createCountPhrase(items: unknown[], singular: string, plural?: string): Phrase {
+  return [items.length > 0, formatQuantity(items.length, singular, plural)];
 }
 
 /** What a reader of the fixed and new counts must know too, the most important first. */
 export function listComparisonNotes(comparison: RunComparison): string[] {
-  const { baseline, breakingChanges, unfixedRegressions } = comparison;
-  // Every finding ends with a promotion, so the ones that are gone are no news.
+  const { baseline, breakingChanges, unfixedRegressions, otherVerdictChanges } = comparison;
+  const { added = [], modified = [], removed = [] } = breakingChanges ?? {};
+  // A promotion ends every finding of the earlier run, so only the later run's are listed.
   const isPromoted = baseline === 'promoted';
-  const unfixedCount = isPromoted ? 0 : unfixedRegressions.length;
-  const changeText = describeBreakingChanges(
-    breakingChanges?.added.length ?? 0,
-    isPromoted ? 0 : (breakingChanges?.removed.length ?? 0),
-  );
+  const earlierFindings = [
+    createCountPhrase(
+      unfixedRegressions,
+      'regression gone without a fix',
+      'regressions gone without a fix',
+    ),
+    createCountPhrase(otherVerdictChanges, 'other verdict changed', 'other verdicts changed'),
+    // A change also leaves the list when its evidence is deleted or its operation fails closed.
+    createCountPhrase(
+      removed,
+      'breaking change no longer listed',
+      'breaking changes no longer listed',
+    ),
+  ];
   return filterPhrases([
     [isPromoted, BASELINE_PHRASES.promoted],
     [baseline === 'changed', BASELINE_PHRASES.changed],
-    [changeText !== '', changeText],
-    [unfixedCount > 0, `${formatQuantity(unfixedCount, 'regression')} gone without a fix`],
-    [breakingChanges === null && comparison.isCandidateChanged, 'breaking changes not compared'],
+    createCountPhrase(added, 'new breaking change'),
+    createCountPhrase(modified, 'breaking change differs', 'breaking changes differ'),
+    ...(isPromoted ? [] : earlierFindings),
+    [
+      breakingChanges === null && describeInputs(comparison).length > 0,
+      'breaking changes not compared',
+    ],
   ]);
 }
 

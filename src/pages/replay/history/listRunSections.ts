@@ -62,12 +62,15 @@ function createChangeSection(heading: Heading, changes: RecordedChange[] = []): 
   return { ...heading, count: changes.length, items };
 }
 
+function getVerdictLabel({ verdict, isChecked }: RecordedVerdict): string {
+  return (isChecked ? VERDICT_APPEARANCE[verdict] : NOT_CHECKED).label;
+}
+
 function describeOrigin({ before, isEdited }: RunComparison['newRegressions'][number]): string {
   if (before === undefined) {
     return 'Added to the corpus';
   }
-  const { label } = before.isChecked ? VERDICT_APPEARANCE[before.verdict] : NOT_CHECKED;
-  return `Before: ${label}${isEdited ? ' · edited' : ''}`;
+  return `Before: ${getVerdictLabel(before)}${isEdited ? ' · edited' : ''}`;
 }
 
 /** The sections that have an item, those that need attention first. */
@@ -87,6 +90,10 @@ export function listComparisonSections(
       { label: 'New breaking', title: 'New breaking changes', tone },
       breakingChanges?.added,
     ),
+    createChangeSection(
+      { label: 'Differing', title: 'Breaking changes that differ', tone },
+      breakingChanges?.modified,
+    ),
     createPayloadSection(
       { label: 'Fixed', title: 'Fixed regressions', tone: 'success' },
       fixedRegressions.map(({ payloadId, isEdited }) => ({
@@ -103,8 +110,16 @@ export function listComparisonSections(
       })),
       fileNames,
     ),
+    createPayloadSection(
+      { label: 'Other verdicts', title: 'Other verdicts that changed', tone: 'neutral' },
+      comparison.otherVerdictChanges.map(({ before, after }) => ({
+        payloadId: after.payloadId,
+        note: `Before: ${getVerdictLabel(before)} · now: ${getVerdictLabel(after)}`,
+      })),
+      fileNames,
+    ),
     createChangeSection(
-      { label: 'Breaking gone', title: 'No longer listed as breaking', tone: 'neutral' },
+      { label: 'No longer listed', title: 'No longer listed as breaking', tone: 'neutral' },
       breakingChanges?.removed,
     ),
   ].filter(({ count }) => count > 0);
