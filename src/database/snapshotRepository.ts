@@ -34,6 +34,8 @@ const EQUALS_CURRENT_STATE = `CASE WHEN
   baselineSha = (SELECT sha256 FROM Schema WHERE projectId = ?1 AND side = 'baseline')
   AND candidateSha = (SELECT sha256 FROM Schema WHERE projectId = ?1 AND side = 'candidate')
   AND schemaOptions = (SELECT schemaOptions FROM Project WHERE id = ?1)
+  AND NOT EXISTS (SELECT 1 FROM Schema WHERE projectId = ?1
+    AND origin ->> 'fileName' IS NOT schemaOrigins -> side ->> 'fileName')
   AND payloadCount = (SELECT count(*) FROM Payload WHERE projectId = ?1)
   AND review = ${SELECT_ENCODED_REVIEW}
   AND NOT EXISTS (

@@ -102,6 +102,19 @@ test('an identical snapshot is not taken again', async () => {
   expect(await readSnapshots(app.store)).toHaveLength(1);
 });
 
+test('a snapshot of the same texts under other file names is not identical', async () => {
+  const app = await startWithImportedCandidate();
+  const { store, projectId } = app;
+  const origin = { ...ORIGIN, fileName: 'final.json' };
+  await store.dispatch(createSnapshot({ projectId, label: 'v1' })).unwrap();
+  expect(await readSnapshots(store)).toMatchObject([{ equalsCurrentState: true }]);
+  await store
+    .dispatch(replaceSchema({ projectId, side: 'candidate', text: AMOUNT_CANDIDATE, origin }))
+    .unwrap();
+
+  expect(await runPromotion(app)).toEqual({ snapshotLabel: 'Before new baseline: final.json' });
+});
+
 test("the baseline's draft is discarded and the candidate's stays", async () => {
   const app = await startStoreWithProject(AMOUNT_PROJECT);
   for (const draftKey of ['schema:baseline', 'schema:candidate']) {
