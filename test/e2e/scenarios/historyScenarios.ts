@@ -11,7 +11,7 @@ import { openLatestRun, replayCandidate, startPromotion } from '../support/histo
 import { closeDetail, openSection } from '../support/navigation';
 import { openProject, openSampleApi } from '../support/projects';
 import { runReplay } from '../support/replay';
-import { openSchema, setSchema } from '../support/schemas';
+import { openSchemaText, setSchema } from '../support/schemas';
 import { createSnapshot } from '../support/snapshots';
 import { createOrderProject } from './projectContents';
 import type { Scenario } from './runScenario';
@@ -86,7 +86,7 @@ export const HISTORY_SCENARIOS: Scenario[] = [
 
       await openSection(page, 'Corpus');
       await importFiles(page, [{ name: 'refund.json', content: '{"amount":5}' }]);
-      await openSchema(page, 'Baseline');
+      await openSchemaText(page, 'Baseline');
       await setEditorText(page, 'true', 'Baseline schema');
       await startPromotion(page);
       await getDialogButton(page, 'Continue without saving').click();

@@ -16,7 +16,7 @@ import type { LatestReplay } from '../../../models/workspace';
 import { useAppDispatch } from '../../../store/hooks';
 import { runHistoryQuery } from '../../../store/replay/runHistory';
 import { showDetail } from '../../../store/state/navigationSlice';
-import { spacing } from '../../../theme/metrics';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { useQuery } from '../../shared/queries/useQuery';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
@@ -29,6 +29,10 @@ type ComparisonProps = Pick<RunComparisonRowProps, 'onFilter'> & {
   comparison: RunComparison;
   time: string;
 };
+
+function formatNotes(notes: string[]): string {
+  return notes.map(capitalize).join('\n');
+}
 
 function ComparisonSummary({ comparison, time, onFilter }: ComparisonProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -51,7 +55,7 @@ function ComparisonSummary({ comparison, time, onFilter }: ComparisonProps): Rea
         icon="history"
         title={`Since ${time}: ${headline}`}
         titleVariant="captionMedium"
-        subtitle={capitalize(others.join(' · '))}
+        subtitle={formatNotes(others)}
         hasChevron
         onPress={showRun}
       />
@@ -69,24 +73,28 @@ function ComparisonSummary({ comparison, time, onFilter }: ComparisonProps): Rea
     >
       <Icon name="history" size={22} />
       <View style={styles.texts}>
-        <View style={styles.title}>
-          <Text variant="captionMedium" style={styles.time}>{`Since ${time}:`}</Text>
-          {links.map(({ word, color, regressions }, index) => (
-            <LinkButton
-              key={word}
-              label={`${formatCount(regressions.length)} ${word}${index < links.length - 1 ? ',' : ''}`}
-              accessibilityLabel={`Show ${formatQuantity(regressions.length, `${word} regression`)}`}
-              color={color}
-              onPress={() =>
-                onFilter({
-                  kind: 'payloads',
-                  label: `${capitalize(word)} since ${time}`,
-                  payloadIds: regressions.map(({ payloadId }) => payloadId),
-                  cause: null,
-                })
-              }
-            />
-          ))}
+        <View style={styles.line}>
+          <View style={[styles.time, !hasLargeText && styles.overlappedTime]}>
+            <Text variant="captionMedium">{`Since ${time}:`}</Text>
+          </View>
+          <View style={[styles.line, styles.links]}>
+            {links.map(({ word, color, regressions }, index) => (
+              <LinkButton
+                key={word}
+                label={`${formatCount(regressions.length)} ${word}${index < links.length - 1 ? ',' : ''}`}
+                accessibilityLabel={`Show ${formatQuantity(regressions.length, `${word} regression`)}`}
+                color={color}
+                onPress={() =>
+                  onFilter({
+                    kind: 'payloads',
+                    label: `${capitalize(word)} since ${time}`,
+                    payloadIds: regressions.map(({ payloadId }) => payloadId),
+                    cause: null,
+                  })
+                }
+              />
+            ))}
+          </View>
         </View>
         {notes.length > 0 && (
           <Text
@@ -94,7 +102,7 @@ function ComparisonSummary({ comparison, time, onFilter }: ComparisonProps): Rea
             color="textSecondary"
             style={[styles.notes, !hasLargeText && styles.raisedNotes]}
           >
-            {capitalize(notes.join(' · '))}
+            {formatNotes(notes)}
           </Text>
         )}
       </View>
@@ -143,9 +151,11 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   texts: { flex: 1 },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
-  time: { paddingVertical: 10 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.xs },
+  links: { flexShrink: 1 },
+  time: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   notes: { marginBottom: 10, pointerEvents: 'none' },
   // At the regular size, the links' targets are much taller than their text.
+  overlappedTime: { marginBottom: -24 },
   raisedNotes: { marginTop: -11 },
 });
