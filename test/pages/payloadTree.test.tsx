@@ -390,6 +390,18 @@ test('a second removal that was aimed at the outdated rows removes nothing', asy
   expect(await saveAndRead()).toBe('[2,3]');
 });
 
+test('a row that is pressed during an edit opens with its value after that edit', async () => {
+  const { services } = await openTree('[1,2,3]');
+  await findRow('Item 0, 1');
+  const task = services.engineWorker.pauseNextTask('listTreeRows');
+  await runRowAction(/^Item 0, 1/, 'Remove');
+
+  await pressRow(/^Item 1,/);
+  await waitUntilSettled(task.resume);
+
+  expect(await screen.findByDisplayValue('3')).toBeOnTheScreen();
+});
+
 describe('a screen reader', () => {
   test('hears the level and the position of a row', async () => {
     await openTree();

@@ -50,7 +50,7 @@ export function TreeBrowser(props: TreeBrowserProps): ReactElement {
   const showValue = (pointer: string): void =>
     onChangeState(revealValue(keepExpansion(state, rows), pointer));
   const search = useTreeSearch(source, showMatch);
-  const sheets = useRowSheets({ subject, rowErrors, isCurrent, showValue, onShowText });
+  const sheets = useRowSheets({ subject, list, rowErrors, isCurrent, showValue, onShowText });
 
   // The root has no row while it has children.
   const scrollKey = revealedKey === '' ? rows[0].key : revealedKey;

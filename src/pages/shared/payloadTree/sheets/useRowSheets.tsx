@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { showToast } from '../../../../Components/feedback/Toast';
 import type { EditOperation } from '../../../../engine/patch/applyEdit';
-import type { ValueRow } from '../../../../engine/payloadTree/types';
+import type { PayloadRowList, ValueRow } from '../../../../engine/payloadTree/types';
 import { appendToken } from '../../../../engine/pointer/formatPointer';
 import { getParentPointer } from '../../../../engine/pointer/splitPointer';
 import { useAppDispatch } from '../../../../store/hooks';
@@ -18,8 +18,9 @@ import { ValueSheet } from './ValueSheet';
 
 type RowSheetsOptions = {
   subject: ParsedSubject;
+  list: PayloadRowList;
   rowErrors: Map<string, RowErrors>;
-  /** While it is false, no row can be acted on. */
+  /** While it is false, a sheet waits for the current rows, and no other edit starts. */
   isCurrent: boolean;
   showValue(pointer: string): void;
   onShowText(target: RevealTarget): void;
@@ -35,18 +36,21 @@ type RowSheets = {
 type OpenSheet = { kind: 'value' | 'add'; row: ValueRow; subject: ParsedSubject };
 
 export function useRowSheets(options: RowSheetsOptions): RowSheets {
-  const { subject, rowErrors, isCurrent, showValue, onShowText } = options;
+  const { subject, list, rowErrors, isCurrent, showValue, onShowText } = options;
   const { source, draft, payloadId } = subject;
   const dispatch = useAppDispatch();
   const copyPointer = useCopyText('Pointer');
   const copyValue = useCopyText('Value');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [request, setRequest] = useState<{ kind: OpenSheet['kind']; key: string } | null>(null);
 
-  function openSheet(kind: OpenSheet['kind'], row: ValueRow): void {
-    if (isCurrent) {
-      setSheet({ kind, row, subject });
-    }
+  if (request !== null && isCurrent) {
+    const row = [list.rootRow, ...list.rows].find(({ key }) => key === request.key);
+    setRequest(null);
+    setSheet(row?.kind === 'value' ? { kind: request.kind, row, subject } : null);
   }
+
+  const openSheet = (kind: OpenSheet['kind'], { key }: ValueRow): void => setRequest({ kind, key });
 
   async function applyOperation(operation: EditOperation, onApplied: () => void): Promise<void> {
     const result = isCurrent ? await draft?.applyEdit([operation]) : undefined;
