@@ -4,6 +4,9 @@ import { formatJson } from '../../src/engine/json/display/formatJson';
 import { inspectPayload } from '../../src/engine/json/parsing/inspectPayload';
 import { MAX_NESTING_DEPTH } from '../../src/engine/limits';
 import { parsePatch } from '../../src/engine/patch/parsePatch';
+import { listPayloadRows } from '../../src/engine/payloadTree/listPayloadRows';
+import { parsePayloadTree } from '../../src/engine/payloadTree/PayloadNode';
+import { searchPayloadTree } from '../../src/engine/payloadTree/searchPayloadTree';
 import { locatePointer } from '../../src/engine/pointer/locatePointer';
 import { COMMON_DATE_FORMATS, ISO_DATE } from '../../src/engine/recipe/dates/dateFormats';
 import { reformatDate } from '../../src/engine/recipe/dates/reformatDate';
@@ -109,6 +112,12 @@ export const LIMIT_CASES: SuiteCase[] = [
   createCase('minimal example at the deepest nesting', '"text"', () => {
     const result = findMinimalExample(createReplayer(deepPair), nestArrays(DEPTH - 1, '"a"'));
     return result.example.text.replace(/[\s[\]]/g, '');
+  }),
+
+  createCase('tree search and rows at the deepest nesting', '0.12345678901234568', () => {
+    const { root } = parsePayloadTree(deepText);
+    const [revealedPointer] = searchPayloadTree(root, '345678').pointers;
+    return listPayloadRows(root, { expanded: [], revealedPointer }).rows[DEPTH - 1].text;
   }),
 
   createReplayCase('1e999999999', 'must be a multiple', '{"multipleOf":3}', '1e999999999'),

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { clearCaches } from '../../src/worker/cacheTasks';
+import { setDraftText } from '../../src/store/state/draftsSlice';
 import { showDetail } from '../../src/store/state/navigationSlice';
+import { clearCaches } from '../../src/worker/cacheTasks';
 import {
   findToast,
   pressControl,
@@ -164,6 +165,16 @@ describe('errors', () => {
     await runRowAction(/^amount,/, 'Remove');
 
     expect(screen.getByText('Checking…')).toBeOnTheScreen();
+  });
+
+  test('name the saved candidate while it has unsaved changes', async () => {
+    const { store, projectId } = await openTree('{"id":"a","amount":1}');
+
+    await waitUntilSettled(() =>
+      store.dispatch(setDraftText({ projectId, draftKey: 'schema:candidate', text: 'false' })),
+    );
+
+    expect(await screen.findByText('Passes the saved candidate')).toBeOnTheScreen();
   });
 
   test('are said to be unchecked under an empty candidate', async () => {

@@ -12,7 +12,8 @@ type TreeListProps<Item> = {
   renderRow(item: Item): ReactNode;
   /** Scrolls to the item with this key, once it is listed. A new object scrolls to it again. */
   reveal?: { key: string } | null;
-  onVisibleItemsChange?(items: Item[]): void;
+  /** Reports indexes, because it is not called when other items take the same positions. */
+  onVisibleIndexesChange?(indexes: number[]): void;
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
@@ -29,7 +30,7 @@ export function TreeList<Item extends TreeItem>({
   items,
   renderRow,
   reveal,
-  onVisibleItemsChange,
+  onVisibleIndexesChange,
   header,
   footer,
   emptyState,
@@ -74,7 +75,7 @@ export function TreeList<Item extends TreeItem>({
       onLoad={() => setIsLoaded(true)}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems }) =>
-        onVisibleItemsChange?.(viewableItems.map(({ item }) => item))
+        onVisibleIndexesChange?.(viewableItems.flatMap(({ index }) => index ?? []))
       }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

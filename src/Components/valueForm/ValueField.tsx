@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { JsonType } from '../../engine/json/types';
 import { spacing } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Chip, ChipGroup } from '../controls/Chip';
 import { TextField } from '../controls/TextField';
 import { Icon } from '../primitives/Icon';
@@ -63,7 +64,7 @@ export function ValueField({
       onPress={() => setIsChoosingType(!isChoosingType)}
       style={styles.typeButton}
     >
-      <Text variant="code" color="textSecondary">
+      <Text variant="code" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {type}
       </Text>
       <Icon name={isChoosingType ? 'menu-up' : 'menu-down'} />

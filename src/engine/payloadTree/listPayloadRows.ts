@@ -2,7 +2,7 @@ import type { PayloadNode } from './PayloadNode';
 import { describeNode, describeRange } from './rowContents';
 import {
   countChildEntries,
-  createValueEntry,
+  createNodeEntry,
   listChildEntries,
   listEntryPath,
   type TreeEntry,
@@ -28,7 +28,7 @@ export function listPayloadRows(
   root: PayloadNode,
   { expanded, revealedPointer }: Expansion,
 ): PayloadRowList {
-  const rootEntry = createValueEntry(root);
+  const rootEntry = createNodeEntry(root);
   const topEntries = countChildEntries(rootEntry) > 0 ? listChildEntries(rootEntry) : [rootEntry];
   const revealedNode = revealedPointer === null ? null : root.findNearestNode(revealedPointer);
   const revealedKeys = revealedNode ? listEntryPath(revealedNode).map(({ key }) => key) : [];

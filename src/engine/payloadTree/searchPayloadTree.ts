@@ -8,7 +8,7 @@ import { findMatchInValue } from '../search/searchValue';
 import type { ValuePath } from '../search/types';
 import type { PayloadNode } from './PayloadNode';
 
-export const MAX_LISTED_MATCH_COUNT = 1000;
+const MAX_LISTED_MATCH_COUNT = 1000;
 
 /** `pointers` has the first matches, in the order of the text. */
 export type TreeMatches = { pointers: string[]; matchCount: number };

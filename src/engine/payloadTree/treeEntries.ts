@@ -13,7 +13,7 @@ export type ChildRange = { startIndex: number; endIndex: number };
 /** What one row stands for: `node`, or with `range`, some of its children. */
 export type TreeEntry = { key: string; node: PayloadNode; range: ChildRange | null };
 
-export function createValueEntry(node: PayloadNode): TreeEntry {
+export function createNodeEntry(node: PayloadNode): TreeEntry {
   return { key: node.pointer, node, range: null };
 }
 
@@ -53,7 +53,7 @@ function getChildEntry(entry: TreeEntry, rowIndex: number): TreeEntry {
   const stepLength = getStepLength(range);
   const startIndex = range.startIndex + rowIndex * stepLength;
   return stepLength === 1
-    ? createValueEntry(entry.node.getChild(startIndex))
+    ? createNodeEntry(entry.node.getChild(startIndex))
     : createRangeEntry(entry.node, startIndex, Math.min(startIndex + stepLength, range.endIndex));
 }
 
@@ -73,7 +73,7 @@ export function listEntryPath(node: PayloadNode): TreeEntry[] {
   }
 
   const path: TreeEntry[] = [];
-  let entry = createValueEntry(root);
+  let entry = createNodeEntry(root);
   let depth = 0;
   while (depth < childIndexes.length && countChildEntries(entry) > 0) {
     const range = getChildRange(entry);

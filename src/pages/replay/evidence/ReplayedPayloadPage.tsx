@@ -32,6 +32,7 @@ export function ReplayedPayloadPage(props: DetailParams['replayedPayload']): Rea
         <PayloadViews
           text={query.value}
           schema={{ schemas, address }}
+          candidateLabel="that replay’s candidate"
           isValidJson={isValidJson}
           reveal={reveal}
         />

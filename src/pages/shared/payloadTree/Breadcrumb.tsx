@@ -22,7 +22,7 @@ import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { formatRowName } from './rows/rowTexts';
 
 /** Scrolling reports through this, so that it does not render the rows again. */
-export type BreadcrumbHandle = { setVisibleRows(rows: PayloadRow[]): void };
+export type BreadcrumbHandle = { setVisibleIndexes(indexes: number[]): void };
 
 type BreadcrumbProps = {
   ref: Ref<BreadcrumbHandle>;
@@ -55,8 +55,9 @@ function findCurrentPointer(
 export function Breadcrumb(props: BreadcrumbProps): ReactElement {
   const { ref, rows, selectedKey, onShowValue, children } = props;
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [visibleRows, setVisibleRows] = useState<PayloadRow[]>([]);
-  useImperativeHandle(ref, () => ({ setVisibleRows }), []);
+  const [visibleIndexes, setVisibleIndexes] = useState<number[]>([]);
+  useImperativeHandle(ref, () => ({ setVisibleIndexes }), []);
+  const visibleRows = visibleIndexes.flatMap(index => rows[index] ?? []);
   const tokens = parsePointer(findCurrentPointer(rows, visibleRows, selectedKey)) ?? [];
   const labels = ['root', ...tokens.map(token => formatRowName(clipText(token, MAX_TOKEN_LENGTH)))];
 

@@ -13,6 +13,7 @@ import type { Query } from '../queries/useQuery';
 
 type CheckStatusProps = {
   query: Query<TreeCheck>;
+  candidateLabel: string;
   selectedPointer: string | null;
   onShowValue(pointer: string): void;
 };
@@ -70,6 +71,7 @@ function Status({
 /** Whether the shown text passes the candidate, and the way from one of its errors to the next. */
 export function CheckStatus({
   query,
+  candidateLabel,
   selectedPointer,
   onShowValue,
 }: CheckStatusProps): ReactElement {
@@ -87,7 +89,7 @@ export function CheckStatus({
   }
   const { errors, omittedCount } = check;
   if (errors.length === 0) {
-    return <Status icon="check-circle" color="stable" title="Passes the candidate" />;
+    return <Status icon="check-circle" color="stable" title={`Passes ${candidateLabel}`} />;
   }
   const pointers = Array.from(new Set(errors.map(error => error.instancePointer)));
   const index = selectedPointer === null ? -1 : pointers.indexOf(selectedPointer);
@@ -98,7 +100,7 @@ export function CheckStatus({
         color="regression"
         title={formatQuantity(errors.length + omittedCount, 'error')}
         detail={
-          omittedCount > 0 ? `${formatCount(errors.length)} are marked` : 'Fails the candidate'
+          omittedCount > 0 ? `${formatCount(errors.length)} are marked` : `Fails ${candidateLabel}`
         }
         onPress={() => onShowValue(pointers[Math.max(index, 0)])}
       />

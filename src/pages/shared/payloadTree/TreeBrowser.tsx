@@ -137,7 +137,7 @@ export function TreeBrowser(props: TreeBrowserProps): ReactElement {
         items={rows}
         renderRow={renderRow}
         reveal={reveal}
-        onVisibleItemsChange={items => breadcrumbRef.current?.setVisibleRows(items)}
+        onVisibleIndexesChange={indexes => breadcrumbRef.current?.setVisibleIndexes(indexes)}
         header={
           <RootErrorBanner
             messages={hasRootRow ? [] : (rowErrors.get('')?.messages ?? [])}
@@ -159,6 +159,7 @@ export function TreeBrowser(props: TreeBrowserProps): ReactElement {
       <TreeStatusBar history={draft?.history}>
         <CheckStatus
           query={isCurrent ? checkQuery : { ...checkQuery, status: 'loading' }}
+          candidateLabel={subject.candidateLabel}
           selectedPointer={selectedPointer}
           onShowValue={showValue}
         />

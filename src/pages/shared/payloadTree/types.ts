@@ -6,6 +6,8 @@ import type { Draft } from '../drafts/useDraft';
 export type TreeSubject = {
   text: string;
   schema: TreeSchema;
+  /** Completes "Passes …", and says which candidate it is when there may be another. */
+  candidateLabel: string;
   /** Without it, the payload is read-only. */
   draft?: Draft;
   /** The stored payload whose fields "See field" opens. */

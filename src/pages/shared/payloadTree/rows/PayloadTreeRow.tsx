@@ -42,7 +42,7 @@ const VALUE_COLORS: Partial<Record<JsonType, ColorName>> = {
 };
 
 /** With less room beside the name, a container's preview moves to the next line. */
-const MIN_PREVIEW_WIDTH = 96;
+const MIN_PREVIEW_WIDTH = 120;
 
 function PayloadTreeRowView(props: PayloadTreeRowProps): ReactElement {
   const { row, errors, isSelected, matchedQuery, isReadOnly, onOpen, onToggle, onAction } = props;
