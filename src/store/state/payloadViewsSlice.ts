@@ -14,7 +14,7 @@ export type TreeState = Expansion & {
 type PageState = { pageKey: string; view: PayloadView; tree: TreeState };
 
 type PayloadViewsState = {
-  /** The most recently opened pages. A rotation can mount a page again. */
+  /** The most recently used pages. A rotation can mount a page again. */
   pages: PageState[];
   /** The view in which a tablet opens the next payload. */
   lastChosenView: PayloadView;
@@ -32,24 +32,13 @@ export const payloadViewsSlice = createSlice({
   name: 'payloadViews',
   initialState,
   reducers: {
-    /** Does nothing for a page that has been mounted before. */
-    addPayloadPage(state, { payload: page }: PayloadAction<PageState>) {
-      if (findPage(state, page.pageKey) === undefined) {
-        state.pages = [...state.pages, page].slice(-MAX_PAGE_COUNT);
+    setPayloadPage(state, { payload: page }: PayloadAction<PageState>) {
+      const previousView = findPage(state, page.pageKey)?.view ?? page.view;
+      if (page.view !== previousView) {
+        state.lastChosenView = page.view;
       }
-    },
-    setPayloadView(state, { payload }: PayloadAction<Pick<PageState, 'pageKey' | 'view'>>) {
-      const page = findPage(state, payload.pageKey);
-      if (page !== undefined) {
-        page.view = payload.view;
-      }
-      state.lastChosenView = payload.view;
-    },
-    setTreeState(state, { payload }: PayloadAction<Pick<PageState, 'pageKey' | 'tree'>>) {
-      const page = findPage(state, payload.pageKey);
-      if (page !== undefined) {
-        page.tree = payload.tree;
-      }
+      const otherPages = state.pages.filter(({ pageKey }) => pageKey !== page.pageKey);
+      state.pages = [...otherPages, page].slice(-MAX_PAGE_COUNT);
     },
   },
   extraReducers: builder => builder.addMatcher(isProjectStateReset, () => initialState),
@@ -59,5 +48,5 @@ export const payloadViewsSlice = createSlice({
   },
 });
 
-export const { addPayloadPage, setPayloadView, setTreeState } = payloadViewsSlice.actions;
+export const { setPayloadPage } = payloadViewsSlice.actions;
 export const { selectPayloadPage, selectLastChosenView } = payloadViewsSlice.selectors;

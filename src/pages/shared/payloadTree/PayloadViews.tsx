@@ -1,4 +1,4 @@
-import { useContext, useLayoutEffect, useState, type ReactElement } from 'react';
+import { useContext, useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../../Components/controls/SegmentedControl';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
@@ -7,12 +7,10 @@ import { LazyView } from '../../../Components/layout/LazyView';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { RevealTarget } from '../../../store/state/navigationTypes';
 import {
-  addPayloadPage,
   type PayloadView,
   selectLastChosenView,
   selectPayloadPage,
-  setPayloadView,
-  setTreeState,
+  setPayloadPage,
   type TreeState,
 } from '../../../store/state/payloadViewsSlice';
 import { PAGE_PADDING } from '../../../theme/metrics';
@@ -65,19 +63,22 @@ export function PayloadViews(props: PayloadViewsProps): ReactElement {
         ? revealValue(INITIAL_TREE_STATE, reveal.pointer)
         : INITIAL_TREE_STATE,
   }));
-  useLayoutEffect(() => void dispatch(addPayloadPage(initialPage)), [dispatch, initialPage]);
-  const { view, tree } = useAppSelector(state => selectPayloadPage(state, pageKey)) ?? initialPage;
+  const storedPage = useAppSelector(state => selectPayloadPage(state, pageKey));
+  const page = storedPage ?? initialPage;
+  const { view, tree } = page;
+  const storePage = useEffectEvent(() => void dispatch(setPayloadPage(page)));
+  useLayoutEffect(() => storePage(), []);
   const [textReveal, setTextReveal] = useState(reveal ?? null);
   // Text follows only a selection that it has not shown yet, and otherwise keeps its cursor.
   const [shownPointer, setShownPointer] = useState<string | null>(null);
 
   const changeTree = (nextTree: TreeState): void =>
-    void dispatch(setTreeState({ pageKey, tree: nextTree }));
+    void dispatch(setPayloadPage({ ...page, tree: nextTree }));
 
   function showText(target: RevealTarget | null): void {
     setTextReveal(target);
     setShownPointer(tree.selection?.pointer ?? null);
-    dispatch(setPayloadView({ pageKey, view: 'text' }));
+    dispatch(setPayloadPage({ ...page, view: 'text' }));
   }
 
   function showView(nextView: PayloadView): void {
@@ -90,10 +91,9 @@ export function PayloadViews(props: PayloadViewsProps): ReactElement {
       showText(pointer === null || pointer === shownPointer ? null : { pointer });
       return;
     }
-    if (pointer !== null) {
-      changeTree(revealValue(tree, pointer));
-    }
-    dispatch(setPayloadView({ pageKey, view: 'tree' }));
+    // The tree is mounted again, and scrolls back to its selection.
+    const nextTree = pointer === null ? tree : revealValue(tree, pointer);
+    dispatch(setPayloadPage({ pageKey, view: 'tree', tree: nextTree }));
   }
 
   const textProps = { accessibilityLabel: 'Payload text', revealRequest: textReveal };
