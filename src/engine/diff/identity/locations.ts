@@ -17,9 +17,13 @@ const UNORDERED_ITEM = new RegExp(`/(?:${UNORDERED_LISTS.join('|')})/\\d+(?=/|$)
 /** The members that tell a branch or a parameter from its siblings. */
 const NAMING_MEMBERS = ['$ref', 'in', 'name'];
 
+function removePathParameterNames(pointer: string): string {
+  return pointer.replace(/^\/paths\/[^/]*/, removeParameterNames);
+}
+
 /** Leaves out of `pointer` what a reordering, or the renaming of a path parameter, would change. */
 export function removeIndexes(pointer: string): string {
-  return pointer.replace(UNORDERED_ITEM, '').replace(/^\/paths\/[^/]*/, removeParameterNames);
+  return removePathParameterNames(pointer.replace(UNORDERED_ITEM, ''));
 }
 
 function listConstants(properties: JsonValue | undefined): string[] {
@@ -83,6 +87,6 @@ export function createLocator(
       value = value === undefined ? undefined : getChildValue(value, token);
       isUnordered = UNORDERED_LISTS.includes(token);
     }
-    return removeIndexes(location);
+    return removePathParameterNames(location);
   };
 }

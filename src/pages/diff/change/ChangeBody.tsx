@@ -39,7 +39,12 @@ export function ChangeBody({ change, diff }: ChangeProps): ReactElement {
         <EvidenceSection change={change} diff={diff} />
       </PageScrollView>
       <BottomActionBar>
-        <Button variant="secondary" label="Open in schema" onPress={() => setIsMenuOpen(true)} />
+        <Button
+          variant="secondary"
+          label={isNarrow ? 'Schema' : 'Open in schema'}
+          accessibilityLabel="Open in schema"
+          onPress={() => setIsMenuOpen(true)}
+        />
         {change.canAccept && (
           <Button
             label={isNarrow ? 'Accept' : 'Accept this change'}

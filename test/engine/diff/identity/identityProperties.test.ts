@@ -100,23 +100,26 @@ test('two candidates that break different payloads never have the same acceptanc
 });
 
 test('a payload that two edits break has a row of each, so accepting one does not cover it', () => {
+  const regressions = fc
+    .tuple(pairs, instances)
+    .map(([pair, payloads]) => {
+      const replayer = createReplayer(pair);
+      const isRegression = value => replayer.replayInstance(value, {}).verdict === 'regression';
+      return { ...pair, payload: payloads.find(isRegression) };
+    })
+    .filter(({ payload }) => payload !== undefined);
   fc.assert(
-    fc.property(pairs, pairs, instances, (left, right, payloads) => {
-      const [leftValue, rightValue] = [left, right].map(pair => {
-        const replayer = createReplayer(pair);
-        return payloads.find(value => replayer.replayInstance(value, {}).verdict === 'regression');
-      });
-      fc.pre(leftValue !== undefined && rightValue !== undefined);
+    fc.property(regressions, regressions, (left, right) => {
       const diff = prepareDiff(
         JSON.stringify(joinSchemas(left.baselineText, right.baselineText)),
         JSON.stringify(joinSchemas(left.candidateText, right.candidateText)),
       );
 
-      const { entryIndexes } = diff.analyzeImpact({ left: leftValue, right: rightValue }, {});
+      const { entryIndexes } = diff.analyzeImpact({ left: left.payload, right: right.payload }, {});
 
       const names = entryIndexes.map(index => diff.formatted.rows[index].pointer.split('/')[2]);
       expect(new Set(names)).toEqual(new Set(['left', 'right']));
     }),
-    getPropertyParameters(15),
+    getPropertyParameters(30),
   );
 });
