@@ -2,6 +2,7 @@ import { getOrInsert, listReachable } from '../../collections';
 import type { JsonObject, JsonValue } from '../../json/types';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
 import { COMBINATORS } from '../../schema/comparison/compareCombinators';
+import { hasDefaultValue } from '../../schema/comparison/compareValues';
 import { listComparedKeywords } from '../../schema/comparison/views';
 import type { SchemaDocument } from '../../schema/document/createSchemaDocument';
 import {
@@ -22,10 +23,13 @@ const SET_KEYWORDS = [
   'x-extensible-enum',
 ];
 
+/** An empty value of these keywords asserts nothing. */
+const COLLECTION_KEYWORDS = ['properties', 'patternProperties', 'required'];
+
 /** `hash` covers a schema and its subschemas, and names the `targets` of their references. */
 type LocalHash = { hash: string; targets: SchemaNode[] };
 
-/** Its hashes ignore annotations, the spelling of numbers, and every order without a meaning. */
+/** Its hashes ignore annotations, explicit defaults, the spelling of numbers, and every order without a meaning. */
 export type SchemaHasher = {
   hashSchema(node: SchemaNode): LocalHash;
   hashKeyword(node: SchemaNode, keyword: string): LocalHash;
@@ -43,6 +47,13 @@ export function describeValue(keyword: string, value: JsonValue | undefined): Ha
 
 function isReference(node: SchemaNode, keyword: string): boolean {
   return getKeywordSyntax(node, keyword)?.valueForm.isReference === true;
+}
+
+function isDefaultKeyword(owner: SchemaNode, keyword: string): boolean {
+  const value = (owner.schema as JsonObject)[keyword];
+  return COLLECTION_KEYWORDS.includes(keyword)
+    ? Object.keys(value ?? {}).length === 0
+    : hasDefaultValue({ owner, keyword, key: null, value });
 }
 
 export function createSchemaHasher(document: SchemaDocument): SchemaHasher {
@@ -77,7 +88,9 @@ export function createSchemaHasher(document: SchemaDocument): SchemaHasher {
   }
 
   function hashNode(node: SchemaNode): LocalHash {
-    const hashes = listComparedKeywords(node).map(keyword => hashKeyword(node, keyword));
+    const hashes = listComparedKeywords(node)
+      .filter(keyword => !isDefaultKeyword(node, keyword))
+      .map(keyword => hashKeyword(node, keyword));
     return {
       hash: hashParts([node.schema === false, hashes.map(({ hash }) => hash).sort()]),
       targets: Array.from(new Set(hashes.flatMap(({ targets }) => targets))),

@@ -77,6 +77,12 @@ describe('an acceptance lapses', () => {
 
 describe('an acceptance survives', () => {
   test.each([
+    [
+      'an explicit default in an added property',
+      createObject({}),
+      requireAddress(STRING),
+      requireAddress({ ...STRING, minLength: 0 }),
+    ],
     ['another spelling of a number', {}, '{"maximum":100}', '{"maximum":1.0e2}'],
     [
       'an edit of a description inside an added property',
