@@ -3,7 +3,7 @@ import { getButton, getDialogButton, getTab } from './support/controls';
 import { getEditorText } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { openProject } from './support/projects';
-import { getOutlineRow, showSchemaView } from './support/schemas';
+import { getOutlineRow, openSchema, showSchemaView } from './support/schemas';
 
 test(
   'a field of a 3,000-line schema becomes required in seven taps and a search term',
@@ -29,3 +29,16 @@ test(
     );
   },
 );
+
+test('Show in outline scrolls to a search result', async ({ page }) => {
+  const text = createLongSchemaText(15);
+  await openProject(page, { baseline: text, candidate: text });
+  await openSchema(page, 'Candidate');
+  await showSchemaView(page, 'Outline');
+  await page.getByRole('searchbox').fill('setting11_37');
+  await getOutlineRow(page, 'section11.setting11_37').click();
+
+  await getButton(page, 'Show in outline').click();
+
+  await expect(getOutlineRow(page, 'setting11_37')).toBeInViewport();
+});

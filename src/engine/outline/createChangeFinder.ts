@@ -8,10 +8,10 @@ import { listNames } from '../schema/query/keywordValues';
 import type { SchemaSide } from '../schema/types';
 
 /** The schemas of a value and of the object that has it. `name` is null unless it is a member. */
-export type FieldSchemas = { nodes: SchemaNode[]; parentNodes: SchemaNode[]; name: string | null };
+type FieldSchemas = { nodes: SchemaNode[]; parentNodes: SchemaNode[]; name: string | null };
 
 /** Returns the indexes of the rows that concern a field itself. */
-export type ChangeFinder = (field: FieldSchemas) => number[];
+type ChangeFinder = (field: FieldSchemas) => number[];
 
 /** In `/properties/properties`, the second token is a name. */
 function endsWithName(tokens: string[]): boolean {

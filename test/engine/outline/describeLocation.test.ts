@@ -29,6 +29,7 @@ test.each([
     { type: 'array', items: { $ref: '#/$defs/Item' }, minItems: 1 },
     'array of Item, at least 1 item',
   ],
+  [{ allOf: [{ $ref: '#/$defs/Item' }, { $ref: '#/$defs/Item' }] }, 'object'],
   [{ type: 'array', prefixItems: [{}], uniqueItems: true }, 'tuple, no duplicates'],
   [{ type: 'object', additionalProperties: { type: 'string' } }, 'map of string'],
   [{ properties: { a: {} }, additionalProperties: false }, 'object, no other fields'],

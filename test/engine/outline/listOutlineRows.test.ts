@@ -158,6 +158,15 @@ describe('search', () => {
     ]);
   });
 
+  test('a field of the named object comes first', () => {
+    const contact = { properties: { email: {} } };
+    const schema = {
+      properties: { customers: contact, order: { properties: { customer: contact } } },
+    };
+
+    expect(search(schema, 'customer.email')).toEqual(['order.customer.email', 'customers.email']);
+  });
+
   test('a definition that nothing uses is searched', () => {
     expect(search({ $defs: { Old: { properties: { fax: {} } } } }, 'fax')).toEqual(['Old.fax']);
   });

@@ -23,7 +23,7 @@ function listLocalParts(entry: SchemaEntry): SchemaNode[] {
 }
 
 /** Returns the schema that gets a keyword which no part has. */
-export function getLocalTarget(entry: SchemaEntry): SchemaNode {
+function getLocalTarget(entry: SchemaEntry): SchemaNode {
   return listHolders(listLocalParts(entry), ['type'])[0] ?? entry.nodes[0];
 }
 

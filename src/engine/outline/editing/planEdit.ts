@@ -22,7 +22,7 @@ export type EditPlan =
   | { ok: false; reason: string };
 
 /** `outline` is that of `text`. `loadOutline` reads the edited text with the same options. */
-export type EditedSide = {
+type EditedSide = {
   text: string;
   outline: Outline;
   loadOutline(editedText: string): Outline | null;

@@ -29,7 +29,7 @@ export function listShownParts(entry: SchemaEntry): SchemaNode[] {
 }
 
 /** True for a field that a branch or a condition requires, and the schema around that declares. */
-export function isDeclaredOutside({ kind, name, nodes, parent }: SchemaEntry): boolean {
+function isDeclaredOutside({ kind, name, nodes, parent }: SchemaEntry): boolean {
   return (
     kind === 'field' &&
     nodes.length === 0 &&

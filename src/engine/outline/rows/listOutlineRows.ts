@@ -21,7 +21,7 @@ import {
 
 const MAX_ROW_TEXT_LENGTH = 160;
 
-export type RowSources = {
+type RowSources = {
   /** Null while the diff is unknown, or does not describe this text. */
   markChanges: ChangeMarker | null;
   /** For a draft, the outline of the saved text. */

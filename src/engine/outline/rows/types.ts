@@ -39,7 +39,7 @@ export type EntryRow = RowPosition &
   };
 
 /** Stands for the children of `parentKey` after the first `position - 1`. */
-export type MoreRow = RowPosition & { kind: 'more'; parentKey: string };
+type MoreRow = RowPosition & { kind: 'more'; parentKey: string };
 
 export type OutlineRow = EntryRow | MoreRow;
 

@@ -16,7 +16,7 @@ const MAX_RESULT_COUNT = 100;
 type NamedField = { name: string; searchedName: string; source: SchemaVisit | SchemaEntry };
 
 /** `matchCount` includes the matches beyond the listed ones. */
-export type FieldMatches = { entries: OutlineEntry[]; matchCount: number };
+type FieldMatches = { entries: OutlineEntry[]; matchCount: number };
 
 const fieldsByIndex = new WeakMap<SchemaIndex, NamedField[]>();
 
@@ -68,6 +68,12 @@ function rankName(searchedName: string, word: string): number {
   return Number(searchedName !== word) + Number(!searchedName.startsWith(word));
 }
 
+/** True when the object that has the field is itself named `word`, as a definition or as a field. */
+function isOwnerNamed({ source }: NamedField, word: string | undefined): boolean {
+  const ownerName = 'node' in source ? source.node.path[source.node.path.length - 1] : undefined;
+  return ownerName !== undefined && foldName(ownerName) === word;
+}
+
 function findFieldEntry({ name, source }: NamedField): OutlineEntry | undefined {
   return 'node' in source
     ? listChildren(findVisitedEntry(source)).find(
@@ -94,13 +100,14 @@ export function searchFields(outline: Outline, searchText: string): FieldMatches
       getOrInsert(contexts, source, () => formatContext(outline, source)).includes(word),
     );
 
-  const matchesByRank: NamedField[][] = [[], [], []];
+  const matchesByRank: NamedField[][] = [[], [], [], []];
   for (const field of getOrInsert(fieldsByIndex, index, () => listNamedFields(index))) {
     const { searchedName } = field;
     if (searchedName.includes(wholeText)) {
       matchesByRank[rankName(searchedName, wholeText)].push(field);
     } else if (searchedName.includes(lastWord) && isInContext(field)) {
-      matchesByRank[rankName(searchedName, lastWord)].push(field);
+      const distance = isOwnerNamed(field, words[words.length - 1]) ? 0 : 1;
+      matchesByRank[rankName(searchedName, lastWord) + distance].push(field);
     }
   }
   const matches = matchesByRank.flat();

@@ -1,9 +1,10 @@
 import { findSchemaName } from '../../diff/rows/words/formatField';
 import { joinWords, MAX_VALUE_LENGTH } from '../../diff/rows/words/phrases';
+import { isJsonObject } from '../../json/values/isJsonObject';
 import type { SchemaDocument } from '../../schema/document/createSchemaDocument';
 import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { getItemKeywords, listDeclaredKeys } from '../../schema/query/childSchemas';
-import { listKeywordValues, listNames } from '../../schema/query/keywordValues';
+import { listKeywordValues } from '../../schema/query/keywordValues';
 import { listSubschemas } from '../../schema/query/subschemas';
 import { ALL_TYPES, listMaskTypeNames, TYPE_MASKS } from '../../schema/typeMasks';
 import { clipText } from '../../text/clipText';
@@ -15,17 +16,20 @@ const MAX_DEPTH = 2;
 
 const ANY_TYPE = 'any';
 
+/** Counts the schemas with fields that `part` combines: itself, its reference and its `allOf`. */
+function countFieldSources(part: SchemaNode): number {
+  const [allOf] = listKeywordValues([part], 'allOf');
+  return [part.schema, ...(Array.isArray(allOf) ? allOf : [])]
+    .filter(isJsonObject)
+    .flatMap(({ $ref, properties }) => [$ref, properties])
+    .filter(value => value !== undefined).length;
+}
+
 /** Returns the name of the definition that the parts refer to, unless they extend it. */
 export function findTypeName(parts: SchemaNode[]): string | null {
-  const named = parts.find(part => findSchemaName(part) !== null);
-  const isExtended = parts.some(
-    part =>
-      part.path[0] === 'allOf' &&
-      part.parent === parts[0] &&
-      part.parent !== named &&
-      listNames([part], 'properties').length > 0,
-  );
-  return named === undefined || isExtended ? null : findSchemaName(named);
+  const index = parts.findIndex(part => findSchemaName(part) !== null);
+  const isExtended = parts.slice(0, index).some(part => countFieldSources(part) > 1);
+  return index === -1 || isExtended ? null : findSchemaName(parts[index]);
 }
 
 /** Schemas often leave `type` out where other keywords make it obvious. */

@@ -131,7 +131,8 @@ export const OutlineList = memo(function OutlineList({
       label={`${SIDE_LABELS[side]} outline`}
       items={items}
       renderRow={renderRow}
-      reveal={revealedRow ?? start}
+      // A search result has the key of its row in the outline, which arrives later.
+      reveal={searchText === '' ? (revealedRow ?? start) : start}
       footer={
         omittedCount > 0 ? (
           <Text variant="caption" color="textSecondary" style={styles.note}>

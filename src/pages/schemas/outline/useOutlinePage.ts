@@ -17,7 +17,7 @@ import { useLastValue } from '../../shared/queries/useLastValue';
 import { type Query, useQuery } from '../../shared/queries/useQuery';
 import { type OutlineChanges, useOutlineChanges } from './useOutlineChanges';
 
-export type OutlineState = {
+type OutlineState = {
   query: Query<unknown>;
   /** Null until the first rows have arrived. It stays while later ones load. */
   shown: { page: OutlinePage | null; request: OutlineRequest } | null;
