@@ -26,6 +26,16 @@ const EQUIVALENT_KEYWORDS = new Map([
   ['exclusiveMaximum', 'maximum'],
 ]);
 
+/**
+ * The keywords that the row of an added or removed keyword stands for. The row's `subschemas` do
+ * not cover them: those of an added `if` are its `then`, and not its condition.
+ */
+const KEYWORD_GROUPS = new Map([
+  ['if', ['if']],
+  ['contains', ['contains', 'minContains', 'maxContains']],
+  ['mapping', ['mapping', 'defaultMapping', 'propertyName']],
+]);
+
 function indexChangesByEntry({ entryIndexes }: ComparisonGraph): Map<number, Change[]> {
   const changesByIndex = new Map<number, Change[]>();
   entryIndexes.forEach((index, change) =>
@@ -124,6 +134,13 @@ export function createChangeDescriber(
     );
   }
 
+  function listGroupValues({ slots, key }: Change): string[] {
+    const keywords = key === null ? KEYWORD_GROUPS.get(slots.candidate.keyword) : undefined;
+    return (keywords ?? []).map(keyword =>
+      hashParts(SIDES.map(side => describeSchema(side, slots[side].owner, keyword))),
+    );
+  }
+
   function listValues(change: SchemaChange, changes: Change[]): string[] {
     const { kind, entry, subschemas } = change;
     if (subschemas !== undefined) {
@@ -147,7 +164,10 @@ export function createChangeDescriber(
     );
     return {
       locations: listSortedTexts(listLocations(change, ownChanges)),
-      values: listSortedTexts(listValues(change, ownChanges.concat(...mergedChanges))),
+      values: listSortedTexts([
+        ...listValues(change, ownChanges.concat(...mergedChanges)),
+        ...ownChanges.flatMap(listGroupValues),
+      ]),
     };
   };
 }

@@ -30,6 +30,7 @@ function createBody(mediaType) {
 }
 
 const [A, B] = [createParameter('a'), createParameter('b')];
+const [CAT, DOG] = ['Cat', 'Dog'].map(name => ({ $ref: `#/components/schemas/${name}` }));
 const LONG_SCOPE = 'x'.repeat(300);
 
 test.each([
@@ -101,6 +102,13 @@ test.each([
     createBody({}),
     createBody({ schema: { required: ['a'] } }),
     createBody({ schema: { required: ['a', 'b'] } }),
+  ],
+  [
+    'an added discriminator moves to another property',
+    ...[undefined, { propertyName: 'kind' }, { propertyName: 'type' }].map(discriminator => ({
+      ...createBody({ schema: { oneOf: [CAT, DOG], discriminator } }),
+      components: { schemas: { Cat: { required: ['lives'] }, Dog: { required: ['bark'] } } },
+    })),
   ],
   [
     'a shared required parameter is added to one more operation',

@@ -46,6 +46,12 @@ describe('an acceptance lapses', () => {
       requireAddress(createObject({ city: { type: 'integer' } })),
     ],
     ['an added subschema is edited', {}, { not: { const: 1 } }, { not: { const: 2 } }],
+    [
+      'the count of an added `contains` is raised',
+      {},
+      { contains: STRING },
+      { contains: STRING, minContains: 2 },
+    ],
     ['a default changes again', { default: 1 }, { default: 2 }, { default: 3 }],
     [
       'a branch that moved is tightened further',
@@ -64,6 +70,15 @@ describe('an acceptance lapses', () => {
       'lapsed',
       'open',
     ]);
+  });
+
+  test('when the condition of an added rule is edited', () => {
+    const [first, second] = [['a'], ['a', 'b']].map(kinds => ({
+      if: createObject({ kind: { enum: kinds } }),
+      then: { required: ['id'] },
+    }));
+
+    expect(listStatuses({}, first, second)).toEqual(['accepted', 'lapsed']);
   });
 
   test('when the role changes', () => {
