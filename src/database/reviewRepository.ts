@@ -32,10 +32,10 @@ export function listRatedChanges(
   database: Database,
   { projectId, runId }: RunAddress,
 ): Promise<RatedChange[]> {
-  const columns = ['identity', 'fingerprint', 'severity', 'payloadCount'];
+  const columns = ['identity', 'fingerprint', 'scope', 'severity', 'payloadCount'];
   return readJsonList(database, {
     columns: columns.join(', '),
-    conversions: Object.fromEntries(columns.map(name => [name, `value ->> '${name}'`])),
+    conversions: Object.fromEntries(columns.map(name => [name, `value -> '${name}'`])),
     source: 'json_each((SELECT changes FROM ReplayRun WHERE projectId = ? AND id = ?))',
     params: [projectId, runId],
   });

@@ -1,4 +1,4 @@
-import type { ChangeIdentity, DiffRow, FormattedDiff } from '../engine/diff/rows/types';
+import type { DiffRow, FormattedDiff, ScopedIdentity } from '../engine/diff/rows/types';
 import type { Severity } from '../engine/diff/types';
 import { clipText } from '../engine/text/clipText';
 import { FailureError } from './failure';
@@ -12,7 +12,7 @@ export type AcceptedChange = Pick<
 >;
 
 /** The user's decision that a change is intended. `reason` is empty when none was given. */
-export type Acceptance = ChangeIdentity & {
+export type Acceptance = ScopedIdentity & {
   reason: string;
   acceptedAt: string;
   change: AcceptedChange;
@@ -23,7 +23,7 @@ export type Review = { acceptances: Acceptance[]; note: string };
 
 export const EMPTY_REVIEW: Review = { acceptances: [], note: '' };
 
-/** A lapsed acceptance is of an earlier form of the change, and covers nothing. */
+/** A lapsed acceptance is of an earlier form or a narrower scope of the change, and covers nothing. */
 export type ChangeState =
   | { status: 'open' }
   | { status: 'accepted'; reason: string }
@@ -74,11 +74,21 @@ export function isReviewEmpty({ acceptances, note }: Review): boolean {
 
 /** Equal reviews have equal texts, whatever the order of their acceptances and members. */
 export function encodeReview({ acceptances, note }: Review): string {
-  const records = acceptances.map(({ identity, fingerprint, reason, acceptedAt, change }) => {
-    const { field, message, severity, role, beforeText, afterText } = change;
-    const words = { field, message, severity, role, beforeText, afterText };
-    return { identity, fingerprint, reason, acceptedAt, change: words };
-  });
+  const records = acceptances.map(
+    ({ identity, fingerprint, scope, reason, acceptedAt, change }) => {
+      const { operationCount, exemptions } = scope;
+      const { field, message, severity, role, beforeText, afterText } = change;
+      const words = { field, message, severity, role, beforeText, afterText };
+      return {
+        identity,
+        fingerprint,
+        scope: { operationCount, exemptions },
+        reason,
+        acceptedAt,
+        change: words,
+      };
+    },
+  );
   records.sort((left, right) => (left.identity < right.identity ? -1 : 1));
   return JSON.stringify({ acceptances: records, note });
 }
@@ -100,20 +110,35 @@ export function parseReviewText(text: string, maxLength: number): string {
   return text.toWellFormed().trim();
 }
 
+/** True when a change with the identity of `acceptance` is the same, and reaches no further. */
+export function coversChange(
+  acceptance: Acceptance,
+  { fingerprint, scope }: Partial<ScopedIdentity>,
+): boolean {
+  if (fingerprint !== acceptance.fingerprint || scope === undefined) {
+    return false;
+  }
+  const exemptions = new Set(scope.exemptions);
+  return (
+    scope.operationCount <= acceptance.scope.operationCount &&
+    acceptance.scope.exemptions.every(exemption => exemptions.has(exemption))
+  );
+}
+
 /** Returns the state of each of `changes`. One without an identity is open. */
 export function matchAcceptances(
-  changes: Partial<ChangeIdentity>[],
+  changes: Partial<ScopedIdentity>[],
   { acceptances }: Review,
 ): ChangeState[] {
   const acceptancesByIdentity = new Map<string | undefined, Acceptance>(
     acceptances.map(acceptance => [acceptance.identity, acceptance]),
   );
-  return changes.map(({ identity, fingerprint }): ChangeState => {
-    const acceptance = acceptancesByIdentity.get(identity);
+  return changes.map((change): ChangeState => {
+    const acceptance = acceptancesByIdentity.get(change.identity);
     if (acceptance === undefined) {
       return OPEN_STATE;
     }
-    return acceptance.fingerprint === fingerprint
+    return coversChange(acceptance, change)
       ? { status: 'accepted', reason: acceptance.reason }
       : { status: 'lapsed', acceptance };
   });

@@ -1,10 +1,10 @@
 import type { PayloadAddress, RouteSummary } from '../engine/api/types';
 import type { Cause } from '../engine/causes/types';
 import type {
-  ChangeIdentity,
   ComparedOperation,
   DiffRow,
   PayloadImpact,
+  ScopedIdentity,
 } from '../engine/diff/rows/types';
 import type { Severity } from '../engine/diff/types';
 import type { ParseError } from '../engine/json/types';
@@ -80,10 +80,10 @@ export type ChangeSummary = Pick<
   severity: Severity;
   /** The length of `listExercisingPayloadIds`. */
   payloadCount: number;
-} & Partial<ChangeIdentity>;
+} & Partial<ScopedIdentity>;
 
 /** What the outcome needs of a change. */
-export type RatedChange = Pick<ChangeSummary, keyof ChangeIdentity | 'severity' | 'payloadCount'>;
+export type RatedChange = Pick<ChangeSummary, keyof ScopedIdentity | 'severity' | 'payloadCount'>;
 
 export type IndexedChange = Omit<ChangeSummary, 'operationIndexes'> & { entryIndex: number };
 

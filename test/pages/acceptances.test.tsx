@@ -190,6 +190,20 @@ describe('a lapsed acceptance', () => {
     }
   });
 
+  test('says so when only the scope of its change is wider', async () => {
+    const close = properties => JSON.stringify({ properties, additionalProperties: false });
+    const app = await renderAccepted(undefined, {
+      baseline: '{"properties":{}}',
+      candidate: close({ amount: { type: 'number' } }),
+    });
+    await saveCandidate(app, close({}));
+    await screen.findByText('1 acceptance has lapsed.');
+
+    await pressControl(/Undeclared fields no longer allowed/);
+
+    expect(screen.getByText(/no longer declares a field that was exempt/)).toBeOnTheScreen();
+  });
+
   test('keeps its reason when it is accepted again with others, and no reason is typed', async () => {
     const app = await renderLapsed();
     await pressControl('Select');

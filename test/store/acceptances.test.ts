@@ -214,6 +214,50 @@ describe('in an API project', () => {
     expect(getSentence(store)).toBe('1 breaking change, accepted. Also accepted: 1 regression.');
   });
 
+  describe('an accepted change of a shared component', () => {
+    function createShop(pathNames, required) {
+      const post = createOperation({ request: { $ref: '#/components/schemas/Item' } });
+      const paths = Object.fromEntries(pathNames.map(name => [name, { post }]));
+      return createDescriptionText(paths, { Item: { ...ITEM, required } });
+    }
+
+    async function replaceCandidate(acceptedPaths, nextPaths) {
+      const context = await startReplayed({
+        baseline: createShop(['/a', '/b'], []),
+        candidate: createShop(acceptedPaths, ['sku']),
+      });
+      await acceptFields(context.store, ['Item.sku']);
+      await saveCandidate(context, createShop(nextPaths, ['sku']));
+      return context;
+    }
+
+    test('lapses when it reaches a restored operation', async () => {
+      const { store, projectId } = await replaceCandidate(['/a'], ['/a', '/b']);
+
+      await store.dispatch(runReplay({ projectId })).unwrap();
+
+      expect(getWorkspace(store).project.outcome.kind).toBe('breaking');
+    });
+
+    test('covers the restored operation once it is accepted again', async () => {
+      const { store, projectId } = await replaceCandidate(['/a'], ['/a', '/b']);
+      await store.dispatch(runReplay({ projectId })).unwrap();
+
+      await acceptFields(store);
+
+      expect(getWorkspace(store).project.outcome.headline).toBe('1 breaking change, accepted');
+    });
+
+    test.each([
+      ['removed', ['/a']],
+      ['added', ['/a', '/b', '/c']],
+    ])('holds when an operation that uses it is %s', async (_, nextPaths) => {
+      const { store } = await replaceCandidate(['/a', '/b'], nextPaths);
+
+      expect(await readChangeStatuses(store)).toMatchObject({ 'Item.sku': 'accepted' });
+    });
+  });
+
   test('accepting a parameter does not cover a regression that no row explains', async () => {
     const parameters = [{ name: 'shop', in: 'query', required: true }];
     const post = createOperation({ request: {} });

@@ -26,6 +26,7 @@ function createReviewTextSchema(maxLength: number): v.GenericSchema<unknown, str
 const AcceptanceSchema = v.object({
   identity: HashSchema,
   fingerprint: HashSchema,
+  scope: v.object({ operationCount: IndexSchema, exemptions: v.array(HashSchema) }),
   reason: createReviewTextSchema(LIMITS.reasonLength),
   acceptedAt: TimestampSchema,
   change: v.object({

@@ -1,6 +1,11 @@
 import type { IdentifiedRow } from '../../engine/diff/rows/types';
 import type { Severity } from '../../engine/diff/types';
-import { isRowChecked, parseReviewText, summarizeAcceptedChange } from '../../models/acceptance';
+import {
+  coversChange,
+  isRowChecked,
+  parseReviewText,
+  summarizeAcceptedChange,
+} from '../../models/acceptance';
 import { FailureError } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import { createActionThunk } from '../core/createAppThunk';
@@ -20,13 +25,14 @@ export const acceptChanges = createActionThunk(
           const refusal = 'A change that fails closed cannot be accepted.';
           throw new FailureError({ code: 'invalidInput', reason: refusal });
         }
-        const { identity, fingerprint } = row;
+        const { identity, fingerprint, scope } = row;
         const earlier = acceptancesByIdentity.get(identity);
         acceptancesByIdentity.set(identity, {
           identity,
           fingerprint,
+          scope,
           reason: parseReviewText(reason, LIMITS.reasonLength),
-          acceptedAt: earlier?.fingerprint === fingerprint ? earlier.acceptedAt : timestamp,
+          acceptedAt: earlier && coversChange(earlier, row) ? earlier.acceptedAt : timestamp,
           change: summarizeAcceptedChange(row, severity),
         });
       }

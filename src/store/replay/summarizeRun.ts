@@ -32,6 +32,7 @@ function summarizeChanges(rows: IdentifiedRow[], results: ReplayResult[]): Chang
     return {
       identity: row.identity,
       fingerprint: row.fingerprint,
+      scope: row.scope,
       category: row.category,
       severity: getRowSeverity(row, entryImpact),
       direction: row.direction,

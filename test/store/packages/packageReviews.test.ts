@@ -57,6 +57,7 @@ describe.each([
 const ACCEPTANCE = {
   identity: '0123456789abcdef',
   fingerprint: 'fedcba9876543210',
+  scope: { operationCount: 0, exemptions: [] },
   reason: '',
   acceptedAt: '2027-01-01T09:00:00Z',
   change: {

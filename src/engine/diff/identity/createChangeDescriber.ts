@@ -14,10 +14,11 @@ import {
   type SchemaHasher,
 } from './createSchemaHasher';
 import { type HashPart, hashParts, listSortedTexts } from './hashParts';
+import { listExemptions } from './listExemptions';
 import { createLocator, listItemNames, removeIndexes } from './locations';
 
-/** `locations` say which change it is, and `values` what it does. Neither has a meaningful order. */
-export type ChangeDescription = { locations: string[]; values: string[] };
+/** `locations` say which change it is, and `values` what it does. No list has a meaningful order. */
+export type ChangeDescription = { locations: string[]; values: string[]; exemptions?: string[] };
 
 /** A bound or a list of values that is edited again can take the other spelling. */
 const EQUIVALENT_KEYWORDS = new Map([
@@ -168,6 +169,7 @@ export function createChangeDescriber(
         ...listValues(change, ownChanges.concat(...mergedChanges)),
         ...ownChanges.flatMap(listGroupValues),
       ]),
+      exemptions: listExemptions(graph, change),
     };
   };
 }

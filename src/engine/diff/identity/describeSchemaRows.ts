@@ -15,6 +15,7 @@ export function describeSchemaRows({ rowOccurrences }: SchemaRows): ChangeDescri
     return {
       locations: descriptions.flatMap(({ locations }) => locations),
       values: descriptions.flatMap(({ values }) => values),
+      exemptions: descriptions.flatMap(({ exemptions = [] }) => exemptions),
     };
   });
 }

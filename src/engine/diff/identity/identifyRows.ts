@@ -17,10 +17,14 @@ function separateIdentities(rows: IdentifiedRow[]): void {
 export function identifyRows(rows: DiffRow[], descriptions: ChangeDescription[]): IdentifiedRow[] {
   const rowsByIdentity = new Map<string, IdentifiedRow[]>();
   const identifiedRows = rows.map((row, index) => {
-    const { locations, values } = descriptions[index];
+    const { locations, values, exemptions = [] } = descriptions[index];
     const identity = hashParts(listSortedTexts(locations));
     const fingerprint = hashParts([row.role, row.isUnchecked ?? false, listSortedTexts(values)]);
-    const identifiedRow = { ...row, identity, fingerprint };
+    const scope = {
+      operationCount: row.operationIndexes.length,
+      exemptions: listSortedTexts(exemptions),
+    };
+    const identifiedRow = { ...row, identity, fingerprint, scope };
     getOrInsert(rowsByIdentity, identity, () => []).push(identifiedRow);
     return identifiedRow;
   });

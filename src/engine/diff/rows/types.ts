@@ -50,7 +50,16 @@ export type ChangeIdentity = {
   fingerprint: string;
 };
 
-export type IdentifiedRow = DiffRow & ChangeIdentity;
+/** How far a change reaches. Edits elsewhere can widen or narrow that. */
+export type ChangeScope = {
+  operationCount: number;
+  /** A hash of each newly declared name that is exempt from a rule for undeclared members or items. */
+  exemptions: string[];
+};
+
+export type ScopedIdentity = ChangeIdentity & { scope: ChangeScope };
+
+export type IdentifiedRow = DiffRow & ScopedIdentity;
 
 /** An operation of either version. */
 export type ComparedOperation = OperationName & {

@@ -4,7 +4,9 @@ import { formatRelativeTime } from '../../../Components/formatters/formatTime';
 import { Card } from '../../../Components/layout/Card';
 import { ListRow } from '../../../Components/layout/ListRow';
 import { Icon } from '../../../Components/primitives/Icon';
+import type { IdentifiedRow } from '../../../engine/diff/rows/types';
 import type { Acceptance, AcceptedChange } from '../../../models/acceptance';
+import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { ROLE_LABELS } from '../../../models/roles';
 import { spacing } from '../../../theme/metrics';
 import { useReview } from '../../shared/queries/workspaceHooks';
@@ -24,9 +26,15 @@ function haveSameWords(accepted: AcceptedChange, current: AcceptedChange): boole
   );
 }
 
-function explainLapse(accepted: AcceptedChange, current: AcceptedChange): string {
+function explainLapse(acceptance: Acceptance, current: IdentifiedRow): string {
+  const { change: accepted, fingerprint, scope } = acceptance;
   if (accepted.role !== current.role) {
     return `You accepted it for the role ${ROLE_LABELS[accepted.role]}. Its role is now ${ROLE_LABELS[current.role]}.`;
+  }
+  if (fingerprint === current.fingerprint) {
+    return current.scope.operationCount > scope.operationCount
+      ? `You accepted it for ${formatQuantity(scope.operationCount, 'operation')}. It now reaches ${formatCount(current.scope.operationCount)}.`
+      : 'The candidate no longer declares a field that was exempt from it, so it now applies to that field too.';
   }
   return haveSameWords(accepted, current)
     ? 'The change differs from the one you accepted in a detail that its summary leaves out. Check the lines below.'
@@ -41,7 +49,7 @@ function LapsedCard({ change, acceptance, dialogs }: StateCardProps): ReactEleme
         icon="history"
         iconColor="stillFailing"
         title="Your acceptance has lapsed"
-        subtitle={explainLapse(acceptance.change, row)}
+        subtitle={explainLapse(acceptance, row)}
       />
       <AcceptedChangeRow
         heading={`Accepted ${formatRelativeTime(acceptance.acceptedAt)}`}

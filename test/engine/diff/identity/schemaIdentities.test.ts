@@ -132,6 +132,27 @@ describe('an acceptance survives', () => {
   });
 });
 
+describe.each(['additionalProperties', 'unevaluatedProperties'])('closing with %s', keyword => {
+  const baseline = createObject({ a: STRING });
+  const close = properties => createObject(properties, { [keyword]: false });
+
+  test('lapses when a field that only the candidate declared is removed', () => {
+    expect(listStatuses(baseline, close({ a: STRING, b: STRING }), close({ a: STRING }))).toEqual([
+      'lapsed',
+    ]);
+  });
+
+  test.each([
+    ['another field is declared', { a: STRING, b: STRING }],
+    ['a field of the baseline is removed, which has its own row', {}],
+  ])('survives when %s', (_, properties) => {
+    expect(listStatuses(baseline, close({ a: STRING }), close(properties))).toEqual([
+      'accepted',
+      'open',
+    ]);
+  });
+});
+
 describe('an acceptance does not cover the same edit', () => {
   test('of another branch at the same index', () => {
     const limit = { maxLength: 9 };
