@@ -64,6 +64,8 @@ export function TreeList<Item extends TreeItem>({
       aria-label={label}
       data={items}
       keyExtractor={item => item.key}
+      // Android keeps a view's expanded state once it is set, so a leaf never reuses such a view.
+      getItemType={item => (item.isExpanded === undefined ? 'leaf' : 'branch')}
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
           {renderRow(item)}
