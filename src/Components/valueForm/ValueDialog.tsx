@@ -31,6 +31,7 @@ export function ValueDialog(props: ValueDialogProps): ReactElement {
   return (
     <Dialog
       title={title}
+      isDismissible={!form.isChanged}
       onClose={onClose}
       footer={
         <DialogButtons onCancel={onClose} confirm={{ label: submitLabel, onPress: submitValue }} />
