@@ -2,33 +2,47 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../Components/controls/Button';
 import { ButtonRow } from '../../../Components/controls/ButtonRow';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
+import { formatPointer } from '../../../engine/pointer/formatPointer';
+import { parseArrayIndex, parsePointer } from '../../../engine/pointer/parsePointer';
 import type { EvidenceError } from '../../../engine/replay/types';
-import type { ReplayResult } from '../../../models/replay';
 import { useAppDispatch } from '../../../store/hooks';
 import { pushDetail } from '../../../store/state/navigationSlice';
 import { useLayout } from '../../../theme/useLayout';
 import { useAssignPayloads } from '../../shared/assignment/useAssignPayloads';
+import type { ReplayedPayload } from './useReplayedPayload';
 
 /** In a narrow window, the two buttons share a row only without their icons. */
 const MIN_BUTTON_WIDTHS = { withIcon: 156, withoutIcon: 132 };
 
 type EvidenceActionBarProps = {
-  result: ReplayResult;
+  payload: ReplayedPayload;
   draftableError: EvidenceError | undefined;
   onDraftStep(error: EvidenceError): void;
 };
 
+/** After an edit, an array index can refer to another item, so the pointer ends before the first. */
+function getRevealedPointer(pointer: string, isEditorCurrent: boolean): string {
+  const tokens = parsePointer(pointer) ?? [];
+  const arrayDepth = tokens.findIndex(token => parseArrayIndex(token) !== null);
+  return isEditorCurrent || arrayDepth === -1
+    ? pointer
+    : formatPointer(tokens.slice(0, arrayDepth));
+}
+
 /** The primary button, if there is one, leads to what makes the payload pass the candidate. */
 export function EvidenceActionBar({
-  result: { payloadId, verdict, route },
+  payload: { result, isEditorCurrent },
   draftableError,
   onDraftStep,
 }: EvidenceActionBarProps): ReactElement {
+  const { payloadId, verdict, route } = result;
   const dispatch = useAppDispatch();
   const { openPicker, dialog } = useAssignPayloads();
   const hasIcons = !useLayout().isNarrow;
   const unroutedOperation = route?.missingSide === 'candidate' ? route.operation : null;
-  const reveal = draftableError && { pointer: draftableError.instancePointer };
+  const reveal = draftableError && {
+    pointer: getRevealedPointer(draftableError.instancePointer, isEditorCurrent),
+  };
   return (
     <BottomActionBar>
       <ButtonRow minButtonWidth={MIN_BUTTON_WIDTHS[hasIcons ? 'withIcon' : 'withoutIcon']}>

@@ -45,7 +45,7 @@ function LoadedEvidence({ payload, evidence }: LoadedEvidenceProps): ReactElemen
       )}
       {payload.status !== 'deleted' && (
         <EvidenceActionBar
-          result={payload.result}
+          payload={payload}
           draftableError={findDraftableError({ payload, evidence })}
           onDraftStep={draftStep}
         />

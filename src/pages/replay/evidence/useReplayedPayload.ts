@@ -1,6 +1,9 @@
+import { getPayloadDraftKey } from '../../../models/editorDraft';
 import type { Payload } from '../../../models/payload';
 import type { ReplayResult, ReplayRun } from '../../../models/replay';
 import type { ResultReference } from '../../../store/evidence/evidenceQueries';
+import { useAppSelector } from '../../../store/hooks';
+import { selectHasDraft } from '../../../store/state/draftsSlice';
 import { useLatestReplay, usePayloads, useProjectId } from '../../shared/queries/workspaceHooks';
 
 export type ReplayedPayload = {
@@ -9,6 +12,8 @@ export type ReplayedPayload = {
   reference: ResultReference;
   /** What has happened to the payload since the run. */
   status: 'unchanged' | 'edited' | 'deleted';
+  /** The payload's editor shows the replayed text: it is unchanged and has no draft. */
+  isEditorCurrent: boolean;
 };
 
 function getStatus(payloads: Payload[], result: ReplayResult): ReplayedPayload['status'] {
@@ -23,6 +28,8 @@ export function useReplayedPayload(payloadId: string): ReplayedPayload | null {
   const projectId = useProjectId();
   const payloads = usePayloads();
   const replay = useLatestReplay();
+  const draftKey = getPayloadDraftKey(payloadId);
+  const hasDraft = useAppSelector(state => selectHasDraft(state, { projectId, draftKey }));
   const result = replay?.results.find(candidate => candidate.payloadId === payloadId);
   if (replay === null || result === undefined) {
     return null;
@@ -37,5 +44,6 @@ export function useReplayedPayload(payloadId: string): ReplayedPayload | null {
     payloadId,
     payloadSha: result.payloadSha,
   };
-  return { run, result, reference, status: getStatus(payloads, result) };
+  const status = getStatus(payloads, result);
+  return { run, result, reference, status, isEditorCurrent: status === 'unchanged' && !hasDraft };
 }

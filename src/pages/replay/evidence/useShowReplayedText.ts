@@ -1,7 +1,5 @@
-import { getPayloadDraftKey } from '../../../models/editorDraft';
 import { evidenceQuery } from '../../../store/evidence/evidenceQueries';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectHasDraft } from '../../../store/state/draftsSlice';
+import { useAppDispatch } from '../../../store/hooks';
 import { pushDetail } from '../../../store/state/navigationSlice';
 import type { RevealTarget } from '../../../store/state/navigationTypes';
 import { useQuery } from '../../shared/queries/useQuery';
@@ -11,15 +9,13 @@ import type { ReplayedPayload } from './useReplayedPayload';
 export function useShowReplayedText({
   result,
   reference,
-  status,
+  isEditorCurrent,
 }: ReplayedPayload): (reveal?: RevealTarget) => void {
   const dispatch = useAppDispatch();
-  const { projectId, baselineSha, candidateSha, schemaOptions } = reference;
+  const { baselineSha, candidateSha, schemaOptions } = reference;
   const evidence = useQuery(evidenceQuery, reference);
-  const draftKey = getPayloadDraftKey(result.payloadId);
-  const hasDraft = useAppSelector(state => selectHasDraft(state, { projectId, draftKey }));
   return reveal => {
-    if (status === 'unchanged' && !hasDraft) {
+    if (isEditorCurrent) {
       dispatch(pushDetail({ kind: 'payloadEditor', payloadId: result.payloadId, reveal }));
       return;
     }
