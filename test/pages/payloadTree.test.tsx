@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getPayloadDraftKey } from '../../src/models/editorDraft';
 import { setDraftText } from '../../src/store/state/draftsSlice';
 import { showDetail } from '../../src/store/state/navigationSlice';
 import { clearCaches } from '../../src/worker/cacheTasks';
@@ -258,6 +259,50 @@ describe('a row’s sheet', () => {
     expect(await saveAndRead()).toBe(TEXT.replace('1.50', '"1.50"'));
   });
 
+  test.each([
+    ['on one line', '{\n  "tags": ["a", "b"]\n}', '["a", "c"]'],
+    ['with CRLF', '{\r\n  "tags": ["a",\r\n    "b"]\r\n}', '["a",\n    "c"]'],
+  ])('keeps the layout of an edited array %s', async (_, text, typedText) => {
+    const { saveAndRead } = await openTree(text);
+    await pressControl('Actions for tags');
+    await pressControl('Edit value');
+
+    await typeText('Value', typedText);
+    await pressControl('Done');
+
+    expect(await saveAndRead()).toBe(text.replace('"b"', '"c"'));
+  });
+
+  test('says that another type discards the children', async () => {
+    await openTree();
+    await pressControl('Actions for customer');
+    await pressControl('Edit value');
+
+    await pressControl('Type: object');
+    await pressControl('array', 'radio');
+
+    expect(screen.getByText('This discards its 4 fields.')).toBeOnTheScreen();
+  });
+
+  test('replaces a value that is too long to edit with Replace, not with Done', async () => {
+    const { saveAndRead } = await openTree(JSON.stringify({ file: 'x'.repeat(20_000) }));
+    await pressRow(/^file,/);
+
+    await pressControl('Replace value');
+    await pressControl('Replace');
+
+    expect(await saveAndRead()).toBe('{"file":""}');
+  });
+
+  test('counts the errors that it does not list', async () => {
+    const candidate = JSON.stringify({ items: { required: Array.from('abcdefg') } });
+    await openTree('[{}]', { candidate });
+
+    await pressRow(/^Item 0, .*error/);
+
+    expect(screen.getByText(/And 2 more errors$/)).toBeOnTheScreen();
+  });
+
   test('offers the values of an enum', async () => {
     const { saveAndRead } = await openTree(TEXT);
 
@@ -401,16 +446,58 @@ test('a second removal that was aimed at the outdated rows removes nothing', asy
   expect(await saveAndRead()).toBe('[2,3]');
 });
 
-test('a row that is pressed during an edit opens with its value after that edit', async () => {
-  const { services } = await openTree('[1,2,3]');
-  await findRow('Item 0, 1');
-  const task = services.engineWorker.pauseNextTask('listTreeRows');
-  await runRowAction(/^Item 0, 1/, 'Remove');
+describe('a row that is pressed during a removal', () => {
+  async function pressDuringRemoval(text: string, removedRow: RegExp, pressedRow: RegExp) {
+    const { services } = await openTree(text);
+    await findRow(removedRow);
+    const task = services.engineWorker.pauseNextTask('listTreeRows');
+    await runRowAction(removedRow, 'Remove');
+    await pressRow(pressedRow);
+    await waitUntilSettled(task.resume);
+  }
 
-  await pressRow(/^Item 1,/);
-  await waitUntilSettled(task.resume);
+  test('opens once the rows are current', async () => {
+    await pressDuringRemoval('{"a":1,"b":[2]}', /^a,/, /^Item 0, 2/);
 
-  expect(await screen.findByDisplayValue('3')).toBeOnTheScreen();
+    expect(await screen.findByDisplayValue('2')).toBeOnTheScreen();
+  });
+
+  test('does not open the item that has moved to its index', async () => {
+    await pressDuringRemoval('[1,2,3]', /^Item 0, 1/, /^Item 1, 2/);
+
+    await findRow('Item 1, 3');
+    expect(screen.queryByLabelText('Value')).toBeNull();
+  });
+});
+
+describe('a sheet of a text that has changed since', () => {
+  async function openOutdatedSheet() {
+    const app = await openTree('[1,2,3]');
+    const draftKey = getPayloadDraftKey(getPayloadId(app.store, 'a.json'));
+    await pressRow('Item 1, 2');
+    await waitUntilSettled(() =>
+      app.store.dispatch(setDraftText({ projectId: app.projectId, draftKey, text: '[2,3]' })),
+    );
+    return app;
+  }
+
+  test('replaces no value', async () => {
+    const { saveAndRead } = await openOutdatedSheet();
+
+    await typeText('Value', '9');
+    await pressControl('Done');
+    await pressControl('Cancel');
+
+    expect(await saveAndRead()).toBe('[2,3]');
+  });
+
+  test('removes no value', async () => {
+    const { saveAndRead } = await openOutdatedSheet();
+
+    await pressControl('Remove');
+
+    expect(await saveAndRead()).toBe('[2,3]');
+  });
 });
 
 describe('a screen reader', () => {
@@ -438,9 +525,10 @@ describe('a screen reader', () => {
 });
 
 describe('Evidence', () => {
-  async function openEvidence(size?) {
+  async function openEvidence(size?, payloadText = TREE_ORDER) {
     const app = await renderWorkspace({
       ...TREE_PROJECT,
+      payloads: { 'order-10482.json': payloadText },
       section: 'replay',
       isReplayed: true,
       size,
@@ -460,6 +548,29 @@ describe('Evidence', () => {
     await pressError(0);
 
     expect(await findRow(/^amount,/)).toBeSelected();
+  });
+
+  describe('Edit payload', () => {
+    const TEXT = '{"id":"a","amount":1,"items":[{"quantity":1},{"sku":"B","quantity":2}]}';
+
+    test('selects the failing item', async () => {
+      await openEvidence(undefined, TEXT);
+
+      await pressControl('Edit payload');
+
+      expect(await findRow(/^Item 0, .*error/)).toBeSelected();
+    });
+
+    test('selects the array once an edit may have shifted its items', async () => {
+      await openEvidence(undefined, TEXT);
+      await pressControl('Edit payload');
+      await runRowAction(/^Item 0,/, 'Remove');
+      await pressControl('Back');
+
+      await pressControl('Edit payload');
+
+      expect(await findRow(/^items,/)).toBeSelected();
+    });
   });
 
   test('shows the replayed value, read-only, while the payload has a draft', async () => {

@@ -6,11 +6,16 @@ import { parsePatchJson } from './parsePatch';
 import { readOperation } from './readOperation';
 import { runOperations, type RunResult } from './runOperations';
 import type { SourceDocument } from './sourceTree';
-import type { Operation } from './types';
+import type { Operation, SourceFormatting } from './types';
 
 /** An RFC 6902 operation whose `value` is JSON source text, so that a number keeps its digits. */
 export type EditOperation =
-  | { op: 'add' | 'replace' | 'test'; path: string; valueText: string }
+  | {
+      op: 'add' | 'replace' | 'test';
+      path: string;
+      valueText: string;
+      sourceFormatting?: SourceFormatting;
+    }
   | { op: 'move' | 'copy'; path: string; from: string }
   | { op: 'remove'; path: string };
 

@@ -118,7 +118,9 @@ export const PAYLOAD_TREE_SCENARIOS: Scenario[] = [
       await getDialogButton(page, 'Cancel').click();
       await getTreeRow(page, 'attachment').click();
       await reportState('payload-tree-too-long', { text: 'Replace value' });
-      await getDialogButton(page, 'Close').click();
+      await getDialogButton(page, 'Replace value').click();
+      await reportState('payload-tree-replace', { text: 'This discards the whole string.' });
+      await getDialogButton(page, 'Cancel').click();
       await showPayloadView(page, 'Text');
       await suspendEngine(page);
       await showPayloadView(page, 'Tree');

@@ -15,11 +15,13 @@ import type { EditOperation } from '../../../../engine/patch/applyEdit';
 import { appendToken } from '../../../../engine/pointer/formatPointer';
 import { getLastToken, getParentPointer } from '../../../../engine/pointer/splitPointer';
 import { capitalize } from '../../../../engine/text/capitalize';
+import { formatQuantity } from '../../../../models/formatCount';
 import { describeFailure } from '../../actions/describeFailure';
 import { listRowActions, type RowAction, type RowActionName } from '../rows/listRowActions';
 import { formatRowTitle } from '../rows/rowTexts';
 import { AllowedValueChips } from './AllowedValueChips';
 import { describeScalar } from './describeScalar';
+import { createReplaceOperation, describeDiscardedValue } from './replacement';
 import { useExpectation } from './useExpectation';
 import { type SheetProps, useSheetSubmit } from './useSheetSubmit';
 
@@ -34,6 +36,15 @@ const MAX_EDITED_LENGTH = 10_000;
 const MAX_SHOWN_LENGTH = 320;
 const MAX_MESSAGE_COUNT = 5;
 
+function formatMessages(messages: string[]): string {
+  const lines = messages.slice(0, MAX_MESSAGE_COUNT).map(capitalize);
+  const omittedCount = messages.length - lines.length;
+  if (omittedCount > 0) {
+    lines.push(`And ${formatQuantity(omittedCount, 'more error')}`);
+  }
+  return lines.join('\n');
+}
+
 /** Shows one value with what the candidate says about it, and edits its name, type and value. */
 export function ValueSheet({ errorMessages, onAction, ...props }: ValueSheetProps): ReactElement {
   const { row, subject, onClose } = props;
@@ -41,11 +52,12 @@ export function ValueSheet({ errorMessages, onAction, ...props }: ValueSheetProp
   const valueText = subject.source.text.slice(sourceRange.startOffset, sourceRange.endOffset);
   const isReadOnly = subject.draft === undefined;
   const isTooLong = valueText.length > MAX_EDITED_LENGTH;
+  const shownText = isTooLong ? null : valueText;
   const isScalar = row.type !== 'object' && row.type !== 'array';
   const initialName = getLastToken(pointer);
 
   const { wording, summary } = useExpectation(subject, pointer);
-  const form = useValueForm(isTooLong ? null : valueText, [row.type]);
+  const form = useValueForm(shownText, [row.type]);
   const [isEditingValue, setIsEditingValue] = useState(!isReadOnly && isScalar && !isTooLong);
   const [typedName, setTypedName] = useState<string | null>(null);
   const { isSubmitting, nameError, failure, clearNameError, submit } = useSheetSubmit(props);
@@ -54,6 +66,8 @@ export function ValueSheet({ errorMessages, onAction, ...props }: ValueSheetProp
   const isRenamed = typedName !== null && typedName !== initialName;
   const isReplaced = isEditingValue && (form.isChanged || isTooLong);
   const isChanged = isRenamed || isReplaced;
+  const isDiscarded =
+    isReplaced && (isTooLong || (row.childCount > 0 && form.entry.type !== row.type));
   const note = isChanged || isTooLong ? null : describeScalar(valueText);
 
   function submitChanges(): void {
@@ -68,7 +82,7 @@ export function ValueSheet({ errorMessages, onAction, ...props }: ValueSheetProp
     const newPointer = isRenamed ? appendToken(getParentPointer(pointer), typedName) : pointer;
     const operations: EditOperation[] = [];
     if (isReplaced) {
-      operations.push({ op: 'replace', path: pointer, valueText: newValueText });
+      operations.push(createReplaceOperation(pointer, shownText, newValueText));
     }
     if (isRenamed) {
       operations.push({ op: 'move', from: pointer, path: newPointer });
@@ -105,7 +119,11 @@ export function ValueSheet({ errorMessages, onAction, ...props }: ValueSheetProp
         isEditingValue || typedName !== null ? (
           <DialogButtons
             onCancel={onClose}
-            confirm={{ label: 'Done', isDisabled: isSubmitting, onPress: submitChanges }}
+            confirm={{
+              label: isDiscarded ? 'Replace' : 'Done',
+              isDisabled: isSubmitting,
+              onPress: submitChanges,
+            }}
           />
         ) : (
           <Button variant="secondary" label="Close" onPress={onClose} />
@@ -118,11 +136,7 @@ export function ValueSheet({ errorMessages, onAction, ...props }: ValueSheetProp
         </Text>
       )}
       {errorMessages.length > 0 && !isReplaced && (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
-          title={errorMessages.slice(0, MAX_MESSAGE_COUNT).map(capitalize).join('\n')}
-        />
+        <Banner tone="danger" icon="alert-circle" title={formatMessages(errorMessages)} />
       )}
       {typedName !== null && (
         <TextField
@@ -143,6 +157,9 @@ export function ValueSheet({ errorMessages, onAction, ...props }: ValueSheetProp
           form={form}
           onSubmit={submitChanges}
         />
+      )}
+      {isDiscarded && (
+        <Banner tone="warning" icon="alert-circle" title={describeDiscardedValue(row)} />
       )}
       {!isEditingValue && isScalar && (
         <Card isPadded>

@@ -14,13 +14,15 @@ import type { RowActionName } from '../rows/listRowActions';
 import { formatRowTitle } from '../rows/rowTexts';
 import type { ParsedSubject } from '../types';
 import { AddSheet } from './AddSheet';
+import { applyTreeEdit } from './applyTreeEdit';
+import { findSameRow } from './findSameRow';
 import { ValueSheet } from './ValueSheet';
 
 type RowSheetsOptions = {
   subject: ParsedSubject;
   list: PayloadRowList;
   rowErrors: Map<string, RowErrors>;
-  /** While it is false, a sheet waits for the current rows, and no other edit starts. */
+  /** While it is false, a sheet waits for the current rows. */
   isCurrent: boolean;
   showValue(pointer: string): void;
   onShowText(target: RevealTarget): void;
@@ -33,42 +35,55 @@ type RowSheets = {
 };
 
 /** `subject` is the one that `row` was listed from. */
-type OpenSheet = { kind: 'value' | 'add'; row: ValueRow; subject: ParsedSubject };
+type RowTarget = { row: ValueRow; subject: ParsedSubject };
+
+type OpenSheet = RowTarget & { kind: 'value' | 'add' };
+
+/** `list` has the rows that were shown when the sheet was requested. */
+type SheetRequest = { kind: OpenSheet['kind']; pointer: string; list: PayloadRowList };
+
+async function applyOperation(
+  subject: ParsedSubject,
+  operation: EditOperation,
+  onApplied: () => void,
+): Promise<void> {
+  const result = await applyTreeEdit(subject, [operation]);
+  if (result?.ok) {
+    onApplied();
+  } else if (result) {
+    showFailureToast(result.failure);
+  }
+}
 
 export function useRowSheets(options: RowSheetsOptions): RowSheets {
   const { subject, list, rowErrors, isCurrent, showValue, onShowText } = options;
-  const { source, draft, payloadId } = subject;
   const dispatch = useAppDispatch();
   const copyPointer = useCopyText('Pointer');
   const copyValue = useCopyText('Value');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const [request, setRequest] = useState<{ kind: OpenSheet['kind']; key: string } | null>(null);
+  const [request, setRequest] = useState<SheetRequest | null>(null);
 
   if (request !== null && isCurrent) {
-    const row = [list.rootRow, ...list.rows].find(({ key }) => key === request.key);
+    const row = findSameRow(request.pointer, request.list, list);
     setRequest(null);
-    setSheet(row?.kind === 'value' ? { kind: request.kind, row, subject } : null);
+    setSheet(row && { kind: request.kind, row, subject });
   }
 
-  const openSheet = (kind: OpenSheet['kind'], { key }: ValueRow): void => setRequest({ kind, key });
+  const openSheet = (kind: OpenSheet['kind'], { pointer }: ValueRow): void =>
+    setRequest({ kind, pointer, list });
 
-  async function applyOperation(operation: EditOperation, onApplied: () => void): Promise<void> {
-    const result = isCurrent ? await draft?.applyEdit([operation]) : undefined;
-    if (result?.ok) {
-      onApplied();
-    } else if (result) {
-      showFailureToast(result.failure);
-    }
-  }
-
-  function runAction(row: ValueRow, name: RowActionName): unknown {
+  function runAction(target: RowTarget, name: RowActionName): unknown {
+    const { row } = target;
+    const { source, payloadId } = target.subject;
     const { pointer, sourceRange } = row;
     switch (name) {
       case 'add':
         return openSheet('add', row);
       case 'duplicate': {
         const path = appendToken(getParentPointer(pointer), Number(row.name) + 1);
-        return applyOperation({ op: 'copy', from: pointer, path }, () => showValue(path));
+        return applyOperation(target.subject, { op: 'copy', from: pointer, path }, () =>
+          showValue(path),
+        );
       }
       case 'copyPointer':
         return copyPointer(pointer);
@@ -79,7 +94,7 @@ export function useRowSheets(options: RowSheetsOptions): RowSheets {
       case 'showText':
         return onShowText({ pointer });
       case 'remove':
-        return applyOperation({ op: 'remove', path: pointer }, () =>
+        return applyOperation(target.subject, { op: 'remove', path: pointer }, () =>
           showToast(`${formatRowTitle(row)} removed`),
         );
     }
@@ -93,7 +108,7 @@ export function useRowSheets(options: RowSheetsOptions): RowSheets {
       <ValueSheet
         {...sheetProps}
         errorMessages={rowErrors.get(target.row.key)?.messages ?? []}
-        onAction={name => runAction(target.row, name)}
+        onAction={name => runAction(target, name)}
       />
     );
   }
@@ -101,6 +116,6 @@ export function useRowSheets(options: RowSheetsOptions): RowSheets {
   return {
     dialog: sheet && renderSheet(sheet),
     openValueSheet: row => openSheet('value', row),
-    runAction,
+    runAction: (row, name) => runAction({ row, subject }, name),
   };
 }

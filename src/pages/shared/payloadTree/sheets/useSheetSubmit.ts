@@ -6,6 +6,7 @@ import { useAppDispatch } from '../../../../store/hooks';
 import { hasTreeValue } from '../../../../store/payloadTree/hasTreeValue';
 import { settleAction } from '../../actions/settleAction';
 import type { ParsedSubject } from '../types';
+import { applyTreeEdit } from './applyTreeEdit';
 
 export type SheetProps = {
   row: ValueRow;
@@ -56,7 +57,7 @@ export function useSheetSubmit({ subject, onEdited, onClose }: SheetProps): Shee
     setIsSubmitting(true);
     setFailure(null);
     const canApply = !isNewMember || (await checkName(pointer));
-    const result = canApply ? await subject.draft?.applyEdit(operations) : undefined;
+    const result = canApply ? await applyTreeEdit(subject, operations) : undefined;
     if (result?.ok) {
       onClose();
       onEdited(pointer);
