@@ -71,7 +71,7 @@ describe('rows', () => {
 
   test('a condition is worded', () => {
     const schema = {
-      if: { properties: { country: { const: 'DE' } } },
+      if: { properties: { country: { const: 'DE' } }, required: ['country'] },
       then: { required: ['vatId'] },
       else: { properties: { state: {} } },
       not: { required: ['legacyId'] },
@@ -82,6 +82,55 @@ describe('rows', () => {
       'Unless country is “DE” | 1 field',
       'Rejected when legacyId is present',
     ]);
+  });
+
+  test.each([
+    [{ properties: { a: { const: 1 } } }, [], 'When a is 1 (or absent)'],
+    [{ properties: { a: { const: 1 } } }, ['a'], 'When a is 1'],
+    [{ properties: { a: {}, b: false } }, [], 'When b is absent'],
+    [{ properties: { a: { required: ['b'] } } }, [], 'When a condition holds'],
+  ])('the test %j beside the required names %j reads "%s"', (test, required, expected) => {
+    const rows = listRows(loadOutline({ required, if: test, then: {} }));
+
+    expect(rows.at(-1).name).toBe(expected);
+  });
+
+  test.each([
+    [{ if: { required: ['b'] }, then: { required: ['a'] } }, 'Required when b is present'],
+    [{ if: { required: ['b'] }, else: { required: ['a'] } }, 'Required unless b is present'],
+    [{ dependentRequired: { b: ['a'] } }, 'Required when “b” is present'],
+    [{ oneOf: [{ required: ['a'] }, { required: ['b'] }] }, 'Required by some options'],
+    [{ anyOf: [{ required: ['a'] }, { required: ['a', 'b'] }] }, 'Required by every option'],
+    [{ anyOf: [{}, { if: {}, then: { required: ['a'] } }] }, 'Required in some cases'],
+  ])('a field beside %j reads "%s"', (rules, expected) => {
+    expect(formatFields({ properties: { a: {} }, ...rules })[0]).toBe(`a | any | ${expected}`);
+  });
+
+  test.each([
+    [{ patternProperties: { '^a': { maxLength: 2 } } }, 'a | string | up to 2 characters'],
+    [{ allOf: [{ additionalProperties: false }] }, 'a | not allowed'],
+    [{ allOf: [{ unevaluatedProperties: false }] }, 'a | not allowed'],
+    [{ additionalProperties: false, unevaluatedProperties: false }, 'a | string'],
+  ])('a declared field beside %j reads "%s"', (rules, expected) => {
+    expect(formatFields({ properties: { a: { type: 'string' } }, ...rules })[0]).toBe(expected);
+  });
+
+  test.each([
+    [{ prefixItems: [{}], items: false }, 'tuple | no other items'],
+    [{ type: 'array', contains: {} }, 'array | at least 1 matching item'],
+    [
+      { type: 'array', contains: {}, minContains: 0, maxContains: 2 },
+      'array | 0 to 2 matching items',
+    ],
+    [{ type: 'integer', format: 'int32' }, 'integer | format int32'],
+    [{ format: 'email' }, 'any | format email'],
+    [
+      { items: { properties: { b: {} }, additionalProperties: false } },
+      'array of object | each item: no other fields',
+    ],
+    [{ anyOf: [{ type: 'string' }, { type: 'integer' }] }, 'string or integer'],
+  ])('%j reads "%s"', (a, expected) => {
+    expect(formatFields({ properties: { a } })[0]).toBe(`a | ${expected}`);
   });
 
   test('a recursive schema is expanded as far as it is asked', () => {
@@ -167,6 +216,16 @@ describe('search', () => {
     expect(search(schema, 'customer.email')).toEqual(['order.customer.email', 'customers.email']);
   });
 
+  test('a field that is only required is found', () => {
+    expect(search({ properties: { buyer: { required: ['fax'] } } }, 'fax')).toEqual(['buyer.fax']);
+  });
+
+  test('a declared field is not found again in a branch that requires it', () => {
+    const schema = { properties: { fax: {} }, anyOf: [{ required: ['fax'] }, { required: ['b'] }] };
+
+    expect(search(schema, 'fax')).toEqual(['fax']);
+  });
+
   test('a definition that nothing uses is searched', () => {
     expect(search({ $defs: { Old: { properties: { fax: {} } } } }, 'fax')).toEqual(['Old.fax']);
   });
@@ -223,6 +282,18 @@ describe('marks', () => {
       'email: maxLength',
       'sku: required',
     ]);
+  });
+
+  test.each([
+    ['not', 'Rejected when a is 2: const'],
+    ['if', 'When a is 2: const'],
+  ])('a change inside "%s" is on the row that words it', (keyword, expected) => {
+    const wrap = value => ({
+      [keyword]: { properties: { a: { const: value } }, required: ['a'] },
+      then: { required: ['b'] },
+    });
+
+    expect(listMarks(wrap(1), wrap(2), 'candidate')).toEqual([expected]);
   });
 
   test('a collapsed row says that it has changes behind a reference', () => {

@@ -100,6 +100,15 @@ describe('location', () => {
     expect(JSON.parse(text).definitions.Text).toEqual({ type: 'number' });
   });
 
+  test('a value that the sheet does not show stays in a shared list', () => {
+    const f = { allOf: [{ $ref: '#/$defs/All' }, { $ref: '#/$defs/Open' }] };
+    const $defs = { All: { enum: ['a', 'b', 'c'] }, Open: { enum: ['a', 'b'] } };
+
+    const { text } = changeField({ properties: { f }, $defs }, { values: ['"a"'] });
+
+    expect(JSON.parse(text).$defs.All.enum).toEqual(['a', 'c']);
+  });
+
   test('a field becomes optional in the part that requires it', () => {
     const schema = { properties: { f: {} }, allOf: [{ required: ['f'] }] };
 
@@ -114,6 +123,16 @@ describe('location', () => {
     expect(editSchema(schema, { kind: 'remove', key: '/.f' }).text).toBe(
       '{"required":["a"],"properties":{"a":{}}}',
     );
+  });
+
+  test('a required field is removed from a schema that has subtypes', () => {
+    const Pet = { properties: { f: {} }, required: ['f'], discriminator: { propertyName: 'kind' } };
+    const Cat = { allOf: [{ $ref: '#/components/schemas/Pet' }] };
+    const api = createApi({ responses: {} }, { schemas: { Pet, Cat } });
+
+    const { text } = editSchema(api, { kind: 'remove', key: '/$Pet/.f' });
+
+    expect(JSON.parse(text).components.schemas.Pet.properties).toEqual({});
   });
 
   test('a field is added to the part that allows no others', () => {
@@ -183,6 +202,31 @@ describe('refusals', () => {
     expect(editSchema(schema, { kind: 'change', key: '/.f', changes }, 'subset').reason).toContain(
       'fail closed at “minProperties”',
     );
+  });
+
+  test('a field that a condition requires is not removed', () => {
+    const schema = { properties: { f: {} }, if: { required: ['g'] }, then: { required: ['f'] } };
+
+    expect(editSchema(schema, { kind: 'remove', key: '/.f' }).reason).toBe(
+      '“f” would still be required when g is present. Change that rule first.',
+    );
+  });
+
+  test.each([
+    ['', { additionalProperties: false, allOf: [{ additionalProperties: false }] }],
+    ['', { properties: { a: {} }, allOf: [{ unevaluatedProperties: false }] }],
+    ['', { properties: { a: {} }, oneOf: [{ additionalProperties: false }, { required: ['a'] }] }],
+    ['/branch 0.0', { additionalProperties: false, oneOf: [{}, { required: ['a'] }] }],
+  ])('a field is not added at "%s" of %j, where another part rejects it', (key, schema) => {
+    const edit = { kind: 'add', key, name: 'f', typeName: null, isRequired: false };
+
+    expect(editSchema(schema, edit).reason).toContain('allows no other fields');
+  });
+
+  test('a required name is not added as an optional field', () => {
+    const edit = { kind: 'add', key: '', name: 'f', typeName: null, isRequired: false };
+
+    expect(editSchema({ required: ['f'] }, edit).reason).toContain('already required');
   });
 
   test('a name that is taken is not added', () => {

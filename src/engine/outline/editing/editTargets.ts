@@ -87,7 +87,7 @@ export function listRequiredTargets(entry: SchemaEntry): SchemaNode[] {
 }
 
 /** Lists the parts that reject a field which they do not declare themselves. */
-export function listClosedParts(owner: SchemaEntry): SchemaNode[] {
+function listClosedParts(owner: SchemaEntry): SchemaNode[] {
   return listHolders(getEntrySchema(owner).parts, ['additionalProperties']).filter(
     ({ schema }) => (schema as JsonObject).additionalProperties === false,
   );

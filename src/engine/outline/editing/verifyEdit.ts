@@ -1,10 +1,13 @@
 import { quoteValue } from '../../diff/rows/words/phrases';
 import type { JsonValue } from '../../json/types';
 import { listMissingValues } from '../../schema/comparison/compareValues';
+import { listPossibleSchemas } from '../../schema/query/inPlaceSchemas';
 import type { UnsupportedKeyword } from '../../schema/types';
 import { findEntry, listChildren } from '../entries/listChildren';
-import type { OutlineEntry, SchemaEntry } from '../entries/OutlineEntry';
+import { listEnclosingParts } from '../entries/listFields';
+import type { SchemaEntry } from '../entries/OutlineEntry';
 import type { Outline } from '../getOutline';
+import { listUnnamedSchemas } from '../listUnnamedSchemas';
 import { listChangedSettings, parseValues } from './compareSettings';
 import { readSettings } from './readSettings';
 import { EditRefusal, type FieldSettings, type OutlineEdit, type SettingName } from './types';
@@ -69,11 +72,21 @@ export function findAddedField(
   after: Outline,
   entry: SchemaEntry,
   name: string,
-): OutlineEntry | undefined {
+): SchemaEntry | undefined {
   const parent = findEntry(after.top, entry.key) ?? findEntry(after.top, entry.parent?.key ?? '');
   return (parent ? listChildren(parent) : []).find(
-    child => child.kind === 'field' && child.name === name,
+    (child): child is SchemaEntry => child.kind === 'field' && child.name === name,
   );
+}
+
+/** Every part and every branch of the object must allow the new member. */
+function verifyAddedField({ document, name, ownerParts = [], parent }: SchemaEntry): void {
+  const parts = listPossibleSchemas(document, ownerParts).concat(listEnclosingParts(parent));
+  if (listUnnamedSchemas(document, parts, name).some(({ schema }) => schema === false)) {
+    throw new EditRefusal(
+      `Another part of this object allows no other fields, and would reject ${quoteValue(name)}. ${USE_TEXT}`,
+    );
+  }
 }
 
 /** Throws an EditRefusal unless `after`, the outline of the edited text, shows what `edit` asked. */
@@ -93,10 +106,12 @@ export function verifyEdit(
     verifyChange(after, entry, edit.changes);
     return;
   }
-  const isDone =
-    edit.kind === 'add'
-      ? findAddedField(after, entry, edit.name) !== undefined
-      : findEntry(after.top, entry.key) === null;
+  const added = edit.kind === 'add' ? findAddedField(after, entry, edit.name) : undefined;
+  if (added !== undefined) {
+    verifyAddedField(added);
+    return;
+  }
+  const isDone = edit.kind === 'remove' && findEntry(after.top, entry.key) === null;
   if (!isDone) {
     throw new EditRefusal(`The way that this schema is written would undo that. ${USE_TEXT}`);
   }

@@ -4,10 +4,11 @@ import { appendToken } from '../../pointer/formatPointer';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
 import { listNames } from '../../schema/query/keywordValues';
 import { getFieldOwner } from '../entries/listChildren';
+import { listRequiredNames } from '../entries/listFields';
 import { getEntrySchema, type SchemaEntry } from '../entries/OutlineEntry';
+import { listRequirements } from '../words/listRequirements';
 import {
   getFieldTarget,
-  listClosedParts,
   listDeclaringParts,
   listRequiredTargets,
   listRequiringParts,
@@ -41,6 +42,12 @@ export function writeRequired(writer: SchemaWriter, entry: SchemaEntry, isRequir
 }
 
 export function removeField(writer: SchemaWriter, entry: SchemaEntry): void {
+  const [clause] = listRequirements(entry);
+  if (clause !== undefined) {
+    throw new EditRefusal(
+      `${quoteValue(entry.name)} would still be required ${clause}. Change that rule first.`,
+    );
+  }
   for (const node of listDeclaringParts(entry)) {
     writer.setMember(getPropertiesPointer(node), entry.name, undefined);
   }
@@ -53,13 +60,12 @@ export function addField(
   { name, typeName, isRequired }: Extract<OutlineEdit, { kind: 'add' }>,
 ): void {
   const owner = getFieldOwner(entry);
-  if (listNames(getEntrySchema(owner).parts, 'properties').includes(name)) {
+  const { parts } = getEntrySchema(owner);
+  if (listNames(parts, 'properties').includes(name)) {
     throw new EditRefusal(`There is already a field named ${quoteValue(name)}.`);
   }
-  if (new Set(listClosedParts(owner).map(getNodePointer)).size > 1) {
-    throw new EditRefusal(
-      'Several parts of this schema allow no other fields, so each must declare it. Add it in the text.',
-    );
+  if (!isRequired && listRequiredNames(owner.document, parts).includes(name)) {
+    throw new EditRefusal(`${quoteValue(name)} is already required here. Turn on Required.`);
   }
   const target = getFieldTarget(owner);
   const schema: JsonObject = typeName === null ? {} : { type: typeName };

@@ -41,6 +41,7 @@ export function writeValues(
   isNullable: boolean,
 ): void {
   const oldValues = (getEntrySchema(entry).values ?? []).filter(value => value !== null);
+  const removed = listMissingValues(oldValues, values ?? []);
   listValueTargets(entry).forEach((node, index) => {
     const listed = getListedValues(writer, node);
     const unionKeyword = findValueUnionKeyword(entry, node);
@@ -49,7 +50,6 @@ export function writeValues(
         writer.setKeyword(node, unionKeyword, undefined);
       } else {
         const added = listMissingValues(values, oldValues);
-        const removed = listMissingValues(oldValues, values);
         writeUnionValues(writer, entry, [node, unionKeyword], added, removed);
       }
     } else if (listed === null || values === null) {
@@ -59,8 +59,7 @@ export function writeValues(
       }
     } else {
       // A value must be in every list, so the nearest one is enough to remove it from.
-      const unlisted = index === 0 ? listMissingValues(listed, [...values, null]) : [];
-      const kept = listMissingValues(listed, unlisted);
+      const kept = listMissingValues(listed, index === 0 ? removed : []);
       setListedValues(writer, node, kept.concat(listMissingValues(values, listed)));
     }
   });

@@ -3,6 +3,7 @@ import type { SchemaNode } from '../../schema/document/SchemaNode';
 import { listNames } from '../../schema/query/keywordValues';
 import { findSubschema, listSubschemas } from '../../schema/query/subschemas';
 import { describeCondition } from '../words/describeCondition';
+import { listEnclosingParts } from './listFields';
 import { getEntrySchema, linkEntry, type SchemaEntry } from './OutlineEntry';
 
 type Condition = { kind: 'condition' | 'exclusion'; name: string; node: SchemaNode };
@@ -14,9 +15,14 @@ export function listConditions(parent: SchemaEntry, owner: SchemaEntry): SchemaE
   const { document } = owner;
   const { parts } = getEntrySchema(owner);
 
+  function describeTest(test: SchemaNode): string {
+    const requiredNames = listNames(parts.concat(listEnclosingParts(owner)), 'required');
+    return describeCondition(document, test, requiredNames) ?? 'a condition holds';
+  }
+
   function listOutcomes(part: SchemaNode): Condition[] {
     return listSubschemas(document, part, 'if').flatMap(test => {
-      const clause = describeCondition(document, test) ?? 'a condition holds';
+      const clause = describeTest(test);
       return ['then', 'else'].flatMap(keyword =>
         listSubschemas(document, part, keyword).map(node => ({
           kind: 'condition' as const,
@@ -39,7 +45,7 @@ export function listConditions(parent: SchemaEntry, owner: SchemaEntry): SchemaE
   function listExclusions(part: SchemaNode): Condition[] {
     return listSubschemas(document, part, 'not').map(node => ({
       kind: 'exclusion',
-      name: `Rejected when ${describeCondition(document, node) ?? 'a condition holds'}`,
+      name: `Rejected when ${describeTest(node)}`,
       node,
     }));
   }

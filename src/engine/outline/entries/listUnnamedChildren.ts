@@ -72,11 +72,8 @@ export function listUnnamedChildren(parent: SchemaEntry, owner: SchemaEntry): Sc
       indexes.length > 0 ? 'Further items' : 'Each item',
       listSchemas(part => [getItemKeywords(part).restKeyword, 'unevaluatedItems']),
     ),
-    createChild(
-      'contains',
-      ITEM_STEP,
-      'Must contain',
-      listSchemas(() => ['contains']),
+    ...listSchemas(() => ['contains']).map((node, index) =>
+      createChild(`contains ${index}`, ITEM_STEP, 'Matching item', [node]),
     ),
   ].filter(({ nodes }) => nodes.length > 0);
 }

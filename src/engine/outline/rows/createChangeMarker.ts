@@ -1,7 +1,11 @@
 import { getOrInsert, listSortedIndexes } from '../../collections';
 import type { FormattedDiff } from '../../diff/rows/types';
 import { getParentPointer } from '../../pointer/splitPointer';
-import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
+import {
+  getKeywordPointer,
+  getNodePointer,
+  type SchemaNode,
+} from '../../schema/document/SchemaNode';
 import { listPossibleSchemas } from '../../schema/query/inPlaceSchemas';
 import type { SchemaSide } from '../../schema/types';
 import { createChangeFinder, getChangeOwnerPointer } from '../createChangeFinder';
@@ -29,6 +33,15 @@ function findEnclosingPointers(outline: Outline, changedPointers: string[]): Set
   return pointers;
 }
 
+/** Returns the location of the `not` or the `if` that the name of `entry` words, or null. */
+function findTestPointer({ kind, nodes: [node] }: SchemaEntry): string | null {
+  if (kind === 'exclusion') {
+    return getNodePointer(node);
+  }
+  const hasTest = kind === 'condition' && ['then', 'else'].includes(node.path[0]);
+  return hasTest && node.parent !== null ? getKeywordPointer(node.parent, 'if') : null;
+}
+
 /** `outline` is that of `side` of the pair that `diff` compares. */
 export function createChangeMarker(
   outline: Outline,
@@ -51,6 +64,16 @@ export function createChangeMarker(
     }
   });
 
+  /** The subschemas of a `not` or an `if` have no rows. */
+  function listTestChanges(entry: SchemaEntry): number[] {
+    const testPointer = findTestPointer(entry);
+    return testPointer !== null && enclosingPointers.has(testPointer)
+      ? ownerPointers.flatMap((pointer, index) =>
+          `${pointer}/`.startsWith(`${testPointer}/`) ? index : [],
+        )
+      : [];
+  }
+
   function listOwnChanges(entry: SchemaEntry): number[] {
     const name = entry.kind === 'field' ? entry.name : null;
     const parentNodes = entry.ownerParts ?? [];
@@ -62,6 +85,7 @@ export function createChangeMarker(
     return listSortedIndexes([
       ...findChanges({ nodes, parentNodes, name }),
       ...(indexesByHolder.get(entry.holder?.pointer) ?? []),
+      ...listTestChanges(entry),
     ]);
   }
 

@@ -10,11 +10,14 @@ import { getFieldOwner, listChildren } from '../entries/listChildren';
 import { listEnclosingParts } from '../entries/listFields';
 import { getEntrySchema, type OutlineEntry, type SchemaEntry } from '../entries/OutlineEntry';
 import type { Outline } from '../getOutline';
-import { resolveSchema } from '../resolveSchema';
+import { listUnnamedSchemas } from '../listUnnamedSchemas';
+import { resolveSchema, type ResolvedSchema } from '../resolveSchema';
 import { describeSchema } from '../words/describeSchema';
 import { formatProblem } from '../words/formatProblem';
 import { formatType } from '../words/formatType';
 import { formatValues } from '../words/formatValues';
+import { listConstraints } from '../words/listConstraints';
+import { listRequirements } from '../words/listRequirements';
 import type { EntryWords } from './types';
 
 const ACCESS_LABELS = { readOnly: 'read-only', writeOnly: 'write-only' };
@@ -26,6 +29,31 @@ const wordsByEntry = new WeakMap<SchemaEntry, EntryWords>();
 export function listShownParts(entry: SchemaEntry): SchemaNode[] {
   const owner = getFieldOwner(entry);
   return getEntrySchema(entry).parts.concat(owner === entry ? [] : getEntrySchema(owner).parts);
+}
+
+/** A field must also pass what its object says about members that it does not name. */
+function resolveWordedSchema(entry: SchemaEntry): ResolvedSchema {
+  const { kind, document, name, nodes, ownerParts = [], parent } = entry;
+  const parts = kind === 'field' ? ownerParts.concat(listEnclosingParts(parent)) : [];
+  const unnamedSchemas = listUnnamedSchemas(document, parts, name);
+  return unnamedSchemas.length > 0
+    ? resolveSchema(document, nodes.concat(unnamedSchemas))
+    : getEntrySchema(entry);
+}
+
+function describePresence(entry: SchemaEntry): string | null {
+  if (entry.isRequired) {
+    return 'Required';
+  }
+  const clauses = listRequirements(entry);
+  return clauses.length > 0 ? `Required ${joinWords(clauses, 'or')}` : null;
+}
+
+/** Words the constraints of an item that has no row of its own. */
+function describeInlinedItem(entry: SchemaEntry): string | null {
+  const owner = getFieldOwner(entry);
+  const constraints = owner === entry ? [] : listConstraints(getEntrySchema(owner));
+  return constraints.length > 0 ? `each item: ${constraints.join(', ')}` : null;
 }
 
 /** True for a field that a branch or a condition requires, and the schema around that declares. */
@@ -81,7 +109,7 @@ function describeProblem({ problemsByPointer }: Outline, entry: SchemaEntry): st
 
 function describeSchemaEntry(outline: Outline, entry: SchemaEntry): EntryWords {
   const { kind, name, document, isRequired = false, note, holder } = entry;
-  const schema = getEntrySchema(entry);
+  const schema = resolveWordedSchema(entry);
   const problem = describeProblem(outline, entry);
   if (kind === 'exclusion') {
     return { kind, name, typeText: null, details: [], description: null, problem };
@@ -98,13 +126,16 @@ function describeSchemaEntry(outline: Outline, entry: SchemaEntry): EntryWords {
         )}`
       : formatSchemaCount(fields.length, 'field');
   const details = [
-    isRequired && 'Required',
+    describePresence(entry),
     (wording.isDeprecated || holder?.value.deprecated === true) && 'Deprecated',
     note,
     schema.values?.length && formatValues(schema.values),
-    ...listChoices(getFieldOwner(entry)).map(choice => describeChoice(entry, choice)),
+    ...listChoices(getFieldOwner(entry))
+      .map(choice => describeChoice(entry, choice))
+      .filter(text => text !== wording.typeText),
     fields.length > 0 && getFieldOwner(entry) === entry && fieldText,
     ...wording.constraints,
+    describeInlinedItem(entry),
     ...Object.entries(ACCESS_LABELS).map(
       ([keyword, label]) =>
         schema.parts.some(part => (part.schema as JsonObject)[keyword] === true) && label,
@@ -113,7 +144,7 @@ function describeSchemaEntry(outline: Outline, entry: SchemaEntry): EntryWords {
     listChildren(entry).length > 0 && isRecursive(entry) && 'recursive',
   ];
   const isTypeImplied =
-    isDeclaredOutside(entry) ||
+    (isDeclaredOutside(entry) && schema.typeMask !== 0) ||
     wording.typeText === name ||
     (kind === 'condition' && ['any', 'object'].includes(wording.typeText));
   const holderText = holder?.value.description;

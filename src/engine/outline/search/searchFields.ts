@@ -1,6 +1,10 @@
 import { getOrInsert } from '../../collections';
-import { getKeywordValue } from '../../schema/document/getKeywordValue';
-import { findDefinitionName, getNodePointer } from '../../schema/document/SchemaNode';
+import {
+  findDefinitionName,
+  getNodePointer,
+  type SchemaNode,
+} from '../../schema/document/SchemaNode';
+import { listEnclosingSchemas } from '../../schema/query/inPlaceSchemas';
 import { listNames } from '../../schema/query/keywordValues';
 import { normalizeSearchText } from '../../search/normalizeSearchText';
 import { listChildren } from '../entries/listChildren';
@@ -25,6 +29,17 @@ function foldName(name: string): string {
   return normalizeSearchText(name).replace(/[\s_-]/g, '');
 }
 
+/** Lists the members that `node` declares, and those that it requires and no schema around declares. */
+function listOwnNames(node: SchemaNode): string[] {
+  const requiredNames = listNames([node], 'required');
+  const names = listNames([node], 'properties');
+  if (requiredNames.length === 0) {
+    return names;
+  }
+  const declaredNames = new Set(listNames(listEnclosingSchemas(node), 'properties'));
+  return names.concat(requiredNames.filter(name => !declaredNames.has(name)));
+}
+
 function listNamedFields({ starts, visits }: SchemaIndex): NamedField[] {
   const fields: NamedField[] = [];
   const foldedNames = new Map<string, string>();
@@ -35,13 +50,8 @@ function listNamedFields({ starts, visits }: SchemaIndex): NamedField[] {
       source,
     });
   }
-  const hasMembers = ({ node, previous }: SchemaVisit): boolean =>
-    previous === null || getKeywordValue(node, 'properties') !== undefined;
-  for (const visit of visits.filter(hasMembers)) {
-    const names = listNames([visit.node], 'properties');
-    // A part or a branch mostly requires what another schema declares.
-    const requiredNames = visit.previous === null ? listNames([visit.node], 'required') : [];
-    new Set(names.concat(requiredNames)).forEach(name => addField(name, visit));
+  for (const visit of visits) {
+    listOwnNames(visit.node).forEach(name => addField(name, visit));
   }
   starts.filter(({ kind }) => kind === 'parameter').forEach(entry => addField(entry.name, entry));
   return fields;
