@@ -148,6 +148,17 @@ describe('editing', () => {
     expect(await screen.findByText(/“new” is not an integer/)).toBeOnTheScreen();
   });
 
+  test('a sheet does not edit the other side', async () => {
+    const { store } = await renderCandidate();
+    await pressControl(/^status/, 'treeitem');
+    await pressControl('Required', 'switch');
+    await waitUntilSettled(() => store.dispatch(showSchema({ side: 'baseline' })));
+
+    await pressControl('Done');
+
+    expect(await screen.findByText(/has changed since this was opened/)).toBeOnTheScreen();
+  });
+
   test('a new field is shown where it was added', async () => {
     await renderCandidate();
     await pressControl(/^items/, 'treeitem');

@@ -49,6 +49,10 @@ export function getMarksKey({ reference, side }: OutlineSource): string {
   return `${side} ${getSchemaPairKey(reference)}`;
 }
 
+export function isSameSource(left: OutlineSource, right: OutlineSource): boolean {
+  return getMarksKey(left) === getMarksKey(right) && left.draft?.text === right.draft?.text;
+}
+
 /** Null when the text has no entry at `key`. */
 export const outlineEntryQuery = defineQuery(
   'outlineEntry',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
 import { LazyView } from '../../../Components/layout/LazyView';
@@ -22,9 +22,6 @@ import { StartButtons } from './StartButtons';
 import { useSchemaActions } from './useSchemaActions';
 import { useSchemaView } from './useSchemaView';
 
-/** A lower window omits the stale banner and the profile offer, to leave the height to the editor. */
-const MIN_TALL_HEIGHT = 700;
-
 function describeUnsavedSides(
   sides: SideStates,
   isVisibleSideUnsaved: boolean,
@@ -36,8 +33,7 @@ function describeUnsavedSides(
 export function SchemaEditorPage(): ReactElement {
   const project = useProject();
   const replay = useLatestReplay();
-  const { isCompact, isShort, isSplit, hasLargeText } = useLayout();
-  const { height, fontScale } = useWindowDimensions();
+  const { isCompact, isShort, isSplit, isTall, hasLargeText } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const sides = { baseline: useSideState('baseline'), candidate: useSideState('candidate') };
   const current = sides[useAppSelector(selectSchemaSide)];
@@ -46,7 +42,7 @@ export function SchemaEditorPage(): ReactElement {
 
   const hasDetail = useAppSelector(selectFirstDetail) !== undefined;
 
-  const isTall = height >= MIN_TALL_HEIGHT * fontScale;
+  // A low window omits the stale banner and the profile offer, to leave the height to the editor.
   const hasBanner = isTall && !isKeyboardVisible;
   const isStale = project.replayStale && replay !== null;
   const subtitle =

@@ -6,6 +6,7 @@ import {
 import type { DiffRow } from '../../../engine/diff/rows/types';
 import type { EntryRow } from '../../../engine/outline/rows/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
+import { SEVERITIES } from '../../../models/severities';
 import type { Tone } from '../../../theme/tones';
 import type { Change } from '../../diff/shared/listChanges';
 
@@ -24,10 +25,25 @@ function summarizeRow({ keyword, beforeText, afterText }: DiffRow): string {
   return 'Changed';
 }
 
-/** `changes` is not empty, and starts with the most severe. Only a current replay gives a count. */
-export function describeMark(changes: Change[], { name, operation }: EntryRow): Mark {
+/** Safe changes alone do not hide that a break was accepted. */
+function listOpenChanges(changes: Change[]): Change[] {
   const openChanges = changes.filter(({ state }) => state.status !== 'accepted');
-  const [{ row, severity }] = openChanges.length > 0 ? openChanges : changes;
+  const isDecided =
+    openChanges.length < changes.length &&
+    openChanges.every(({ severity, canAccept }) => severity === 'safe' && !canAccept);
+  return isDecided ? [] : openChanges;
+}
+
+function findMostSevere(changes: Change[]): Change {
+  return changes.reduce((worst, change) =>
+    SEVERITIES.indexOf(change.severity) < SEVERITIES.indexOf(worst.severity) ? change : worst,
+  );
+}
+
+/** `changes` is not empty. Only a current replay gives a count. */
+export function describeMark(changes: Change[], { name, operation }: EntryRow): Mark {
+  const openChanges = listOpenChanges(changes);
+  const { row, severity } = findMostSevere(openChanges.length > 0 ? openChanges : changes);
   const appearance = openChanges.length > 0 ? SEVERITY_APPEARANCE[severity] : ACCEPTED_APPEARANCE;
   const brokenIds = new Set(openChanges.flatMap(({ impact }) => impact?.brokenPayloadIds ?? []));
   const countText = formatQuantity(changes.length, 'change');

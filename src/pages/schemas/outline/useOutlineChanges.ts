@@ -13,7 +13,7 @@ export type OutlineChanges = {
   /** Only `ready` has marks. The diff is that of the saved texts, so a draft on either side has none. */
   status: 'ready' | 'nothingToCompare' | 'unsaved' | 'comparing' | 'failed';
   diff: ObservedDiff;
-  /** Returns the changes at these rows of the diff, the most severe first. */
+  /** Returns the changes at these rows of the diff, in the order of the Diff's list. */
   listChanges(rowIndexes: number[]): Change[];
 };
 

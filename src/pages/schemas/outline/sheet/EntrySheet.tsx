@@ -3,7 +3,11 @@ import { Dialog } from '../../../../Components/dialogs/Dialog';
 import { LoadingState } from '../../../../Components/feedback/LoadingState';
 import { useIsProgressDue } from '../../../../Components/hooks/useIsProgressDue';
 import type { EntryRow } from '../../../../engine/outline/rows/types';
-import { outlineEntryQuery, type OutlineSource } from '../../../../store/schemas/outlineQueries';
+import {
+  isSameSource,
+  outlineEntryQuery,
+  type OutlineSource,
+} from '../../../../store/schemas/outlineQueries';
 import type { Change } from '../../../diff/shared/listChanges';
 import type { ObservedDiff } from '../../../diff/shared/useObservedDiff';
 import { QueryErrorState } from '../../../shared/queries/QueryErrorState';
@@ -30,7 +34,7 @@ type EntrySheetProps = {
 
 /** Reads an entry's details, and shows them or the form for a new field of it. */
 export function EntrySheet(props: EntrySheetProps): ReactElement | null {
-  const { target, changes, diff, isEditable, isBusy, onEdit, onClose } = props;
+  const { target, changes, diff, isEditable, isBusy, onClose } = props;
   const { row } = target;
   const openChange = useOpenChange();
   // The sheet keeps the details that it opened with, while its own edit replaces the text.
@@ -38,6 +42,10 @@ export function EntrySheet(props: EntrySheetProps): ReactElement | null {
   const [mode, setMode] = useState(target.mode);
   const query = useQuery(outlineEntryQuery, { source, key: row.key });
   const isProgressDue = useIsProgressDue();
+  // The page stays usable until the details arrive, so its side or its text can have changed.
+  const onEdit: ApplyOutlineEdit = isSameSource(source, props.source)
+    ? props.onEdit
+    : () => Promise.resolve('The schema has changed since this was opened. Open it again.');
 
   if (query.status === 'loading' && !isProgressDue) {
     return null;
