@@ -1,6 +1,8 @@
 import type { PayloadAddress, RouteSummary } from '../engine/api/types';
 import type { ExamplePreview } from '../engine/minimalExample/previewExample';
 import type { ExampleRefusal, MinimalExample, OriginalMark } from '../engine/minimalExample/types';
+import { LIMITS } from './limits';
+import { sanitizeName } from './names';
 import type { SchemaPairReference } from './schema';
 
 /** The stored texts that a minimal example is made from. Equal sources give equal examples. */
@@ -34,10 +36,22 @@ export type CopyExamples = {
   missingCauseCount: number;
   /** The payloads whose schema fails closed, so that their causes are unknown. */
   uncheckedCount: number;
+  /** The names in the schemas that can be IDs or addresses. */
+  schemaIdentifiers: string[];
 };
 
 /** It names nothing of the payload, whose own file name can hold a value. */
 export const EXAMPLE_FILE_NAME = 'minimal-example.json';
+
+const EXAMPLES_SUFFIX = ' (examples only)';
+
+/** The name reaches the recipient's screens and reports, whose outcome is not the project's. */
+export function getExampleCopyName(projectName: string): string {
+  return projectName.endsWith(EXAMPLES_SUFFIX)
+    ? projectName
+    : sanitizeName(projectName, LIMITS.projectNameLength - EXAMPLES_SUFFIX.length) +
+        EXAMPLES_SUFFIX;
+}
 
 /** The number of values and names that `marks` stand for. */
 export function countMarked(marks: OriginalMark[]): number {

@@ -5,6 +5,7 @@ import { parseJson } from '../engine/json/parsing/parseJson';
 import { createMinimalExample } from '../engine/minimalExample/createMinimalExample';
 import { findNeutralAddress } from '../engine/minimalExample/findNeutralAddress';
 import { listCauseKeys } from '../engine/minimalExample/listCauseKeys';
+import { listPossibleIdentifiers } from '../engine/minimalExample/possibleIdentifiers';
 import { previewExample } from '../engine/minimalExample/previewExample';
 import type { Reducing } from '../engine/minimalExample/types';
 import type { Replayer } from '../engine/replay/createReplayer';
@@ -91,6 +92,10 @@ export const listPayloadCauses = defineSchemaTask(
         ),
       keys => keys?.join().length ?? 0,
     ),
+);
+
+export const listSchemaIdentifiers = defineSchemaTask(pair =>
+  listPossibleIdentifiers(pair.getSides()),
 );
 
 /** Plain schemas ignore an address, so there the neutral one is empty. */

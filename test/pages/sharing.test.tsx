@@ -5,7 +5,12 @@ import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { unzipTexts } from '../store/packages/packageHarness';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import { pressControl, renderWorkspace, waitUntilSettled } from '../support/renderApp';
-import { CARD_PROJECT, KEPT_CARD } from '../support/sharingFixtures';
+import {
+  CARD_PROJECT,
+  INFERRED_PROJECT,
+  KEPT_CARD,
+  OVERSIZED_EXAMPLE_PROJECT,
+} from '../support/sharingFixtures';
 import { getPayloadId } from '../support/startStore';
 
 const EXAMPLE_TEXT = '{\n  "amount": 0\n}\n';
@@ -53,6 +58,18 @@ describe('a minimal example', () => {
     expect(
       screen.getByLabelText(`Line 3, original data: "card": "${KEPT_CARD}"`),
     ).toBeOnTheScreen();
+  });
+
+  test('warns of an address that a schema declares as a name', async () => {
+    await renderExample('balances.json', INFERRED_PROJECT);
+
+    expect(await screen.findByText('1 original name remains')).toBeOnTheScreen();
+  });
+
+  test('says so when it would be too large', async () => {
+    await renderExample('codes.json', OVERSIZED_EXAMPLE_PROJECT);
+
+    expect(await screen.findByText(/its example would exceed 5 MB/)).toBeOnTheScreen();
   });
 
   test('is copied', async () => {
@@ -131,6 +148,18 @@ describe('Share a copy', () => {
     await renderCopy(CARD_PROJECT);
 
     expect(await screen.findByText(/^example-\d\.json · No placeholder fails/)).toBeOnTheScreen();
+  });
+
+  test('warns of the addresses that the schemas declare as names', async () => {
+    await renderCopy(INFERRED_PROJECT);
+
+    expect(await screen.findByText(/Check "ada@acme.io" and "bob@acme.io"/)).toBeOnTheScreen();
+  });
+
+  test('warns that it can look better than the project when a cause has no example', async () => {
+    await renderCopy(OVERSIZED_EXAMPLE_PROJECT);
+
+    expect(await screen.findByText(/The copy can look better than/)).toBeOnTheScreen();
   });
 
   test('cannot be shared while the examples of an edited corpus are being made', async () => {

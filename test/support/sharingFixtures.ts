@@ -31,6 +31,27 @@ export const CUSTOMER_PROJECT = {
   },
 };
 
+/** As inferred from a payload whose map has addresses as keys. */
+const ADDRESS_SCHEMA = {
+  required: ['ada@acme.io'],
+  properties: { 'ada@acme.io': {}, 'bob@acme.io': {} },
+};
+
+export const INFERRED_PROJECT = {
+  baseline: JSON.stringify(ADDRESS_SCHEMA),
+  candidate: JSON.stringify({ ...ADDRESS_SCHEMA, required: ['ada@acme.io', 'total'] }),
+  payloads: { 'balances.json': '{"ada@acme.io":71,"bob@acme.io":72}' },
+};
+
+const LONG_ENUM_SCHEMA = { items: { enum: ['x'.repeat(100_000), 'a'] } };
+
+/** The placeholder of each item is the long value, so the example exceeds the size of a payload. */
+export const OVERSIZED_EXAMPLE_PROJECT = {
+  baseline: JSON.stringify(LONG_ENUM_SCHEMA),
+  candidate: JSON.stringify({ ...LONG_ENUM_SCHEMA, maxItems: 60 }),
+  payloads: { 'codes.json': JSON.stringify(new Array(61).fill('a')) },
+};
+
 /** Its further payload has a value that its example must keep. */
 export const CARD_PROJECT = {
   ...CUSTOMER_PROJECT,

@@ -14,6 +14,9 @@ import type { SchemaLocation } from './SchemaLocation';
 const MAX_STEPS_PER_SEARCH = 10_000;
 const PLACEHOLDERS_PER_GOAL = 2;
 
+/** A string that must exceed a large `maxLength` needs further steps. */
+const CHARACTERS_PER_ADDED_STEP = 10;
+
 /**
  * Lists values to try in place of the scalar `original`. Different `variant`s give different values.
  * Of `original`, only its type and the subschemas that it passes affect the list.
@@ -47,7 +50,9 @@ function generatePlaceholders(
   const type = getJsonType(original);
 
   function searchValues(goal: Goal, failed: Constraint[] = []): JsonValue[] {
-    const search = new Search(MAX_STEPS_PER_SEARCH);
+    const search = new Search(
+      MAX_STEPS_PER_SEARCH + (goal.minSize ?? 0) / CHARACTERS_PER_ADDED_STEP,
+    );
     const values = new Set<JsonValue>();
     searchInstances(search, { ...goal, typeMask: getTypeMask(type), variant }, value => {
       const isSuitable =

@@ -4,8 +4,8 @@ import { stringifyJson } from '../json/values/stringifyJson';
 import { appendToken } from '../pointer/formatPointer';
 import { getAllowedValues } from '../schema/query/keywordValues';
 import { clipText } from '../text/clipText';
-import { isPlainWord } from '../text/isPlainWord';
 import type { ExampleNode } from './ExampleNode';
+import { isPossibleIdentifier } from './possibleIdentifiers';
 import { isMappedValue } from './replaceValues';
 import type { SchemaLocation } from './SchemaLocation';
 import type { MarkReason, OriginalMark } from './types';
@@ -14,7 +14,7 @@ const MAX_MARK_COUNT = 200;
 const MAX_MARK_TEXT_LENGTH = 200;
 
 /** The reasons that can reveal most come first. */
-const MARK_REASONS: MarkReason[] = ['stepLimit', 'needed', 'listed', 'generated'];
+const MARK_REASONS: MarkReason[] = ['stepLimit', 'needed', 'declared', 'listed', 'generated'];
 
 export type ReplacementResults = {
   untriedValues: Set<ExampleNode>;
@@ -22,9 +22,9 @@ export type ReplacementResults = {
   freeBooleans: Set<ExampleNode>;
 };
 
-/** True for a mark of something that the schemas alone do not give. */
+/** True for a mark of something that can be a customer's data. */
 export function isPayloadData({ reason }: OriginalMark): boolean {
-  return reason === 'needed' || reason === 'stepLimit';
+  return reason !== 'listed' && reason !== 'generated';
 }
 
 function isListed({ nodes }: SchemaLocation, value: JsonValue): boolean {
@@ -58,8 +58,7 @@ function findNameReason(node: ExampleNode, results: ReplacementResults): MarkRea
     return null;
   }
   if (!node.hasUndeclaredName()) {
-    // A schema that was inferred from payloads declares the keys of their small maps.
-    return isPlainWord(key) ? null : 'listed';
+    return isPossibleIdentifier(key) ? 'declared' : null;
   }
   if (results.untriedNames.has(node)) {
     return 'stepLimit';

@@ -6,6 +6,8 @@ export type MarkReason =
   | 'needed'
   /** The steps ran out before every placeholder was tried. */
   | 'stepLimit'
+  /** A declared name that can be an ID or an address. */
+  | 'declared'
   /** A schema spells it out, as in `enum`. A boolean that the failure depends on counts too. */
   | 'listed'
   /** The placeholder, which was generated from the schemas alone, equals it. */

@@ -2,11 +2,14 @@ import { FormatError } from '../../formats/FormatError';
 import { FailureError } from '../../models/failure';
 import type { ThunkApi } from '../core/types';
 import { exportFile, type ExportOutcome, type FileExport } from '../files/exportFile';
+import type { Job } from '../jobs/runJob';
 import { createPackageWriter } from './createPackageWriter';
 import type { PackageSource } from './readPackageSource';
 import { writePackage } from './writePackage';
 
-type PackageExport = Omit<FileExport, 'writeContent'> & { readSource(): Promise<PackageSource> };
+type PackageExport = Omit<FileExport, 'writeContent'> & {
+  readSource(job: Job): Promise<PackageSource>;
+};
 
 function throwSaveFailure(error: unknown): never {
   if (error instanceof FormatError) {
@@ -27,7 +30,7 @@ export function exportPackage(
     writeContent: (appendBytes, job) =>
       extra.writeQueue.runExclusive(async () => {
         const writer = createPackageWriter(extra, appendBytes);
-        await writePackage(extra, job, writer, file.projectId, await readSource());
+        await writePackage(extra, job, writer, file.projectId, await readSource(job));
       }),
   }).catch(throwSaveFailure);
 }

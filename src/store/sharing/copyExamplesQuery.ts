@@ -1,7 +1,6 @@
 import { readContentChunks } from '../../database/contentRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
-import { getOrInsert } from '../../engine/collections';
 import {
   getEncodedPayload,
   getPayloadAddress,
@@ -9,12 +8,13 @@ import {
   type Payload,
 } from '../../models/payload';
 import type { SchemaPairReference } from '../../models/schema';
-import type { CopyExample, CopyExamples } from '../../models/sharing';
+import type { CopyExamples } from '../../models/sharing';
 import type { ThunkContext } from '../core/createThunkContext';
 import { defineTrackedQuery, type ProgressReporter } from '../core/defineTrackedQuery';
 import { runSchemaTask } from '../core/runSchemaTask';
 import { mapInWorker } from '../jobs/mapInWorker';
 import { reducePayload } from './reducePayload';
+import { type ReducedPayload, selectExamples } from './selectExamples';
 
 const MAX_PAYLOADS_PER_CAUSE = 3;
 
@@ -60,7 +60,7 @@ async function createExample(
   schemaPair: SchemaPairReference,
   payload: Payload,
   reportProgress: ProgressReporter,
-): Promise<Omit<CopyExample, 'fileName'> | null> {
+): Promise<ReducedPayload['example'] | null> {
   const address = await runSchemaTask(context, schemaPair, 'neutralizeAddress', {
     address: getPayloadAddress(payload),
   });
@@ -75,6 +75,10 @@ async function createExample(
   }
   const { text, verdict, errors, marks, route } = result.example;
   return { text, verdict, errors, marks, route, address, source };
+}
+
+function countCauses(items: Pick<ReplayedPayload, 'causeKeys'>[]): number {
+  return new Set(items.flatMap(({ causeKeys }) => causeKeys ?? [])).size;
 }
 
 /** As for `recipePreviewQuery`, `inputRevision` stands for the payloads and the schemas. */
@@ -94,25 +98,20 @@ export const copyExamplesQuery = defineTrackedQuery(
       reportProgress(count, 2 * totalCount),
     );
     const selected = selectPayloads(replayed);
-    const missingKeys = new Set(selected.flatMap(({ causeKeys }) => causeKeys ?? []));
-    const examplesByContent = new Map<string, Omit<CopyExample, 'fileName'>>();
+    const reduced: ReducedPayload[] = [];
     for (const [index, { payload, causeKeys }] of selected.entries()) {
       const example = await createExample(extra, schemaPair, payload, (count, totalCount) =>
         reportProgress(selected.length + index + count / totalCount, 2 * selected.length),
       );
       if (example !== null) {
-        causeKeys?.forEach(key => missingKeys.delete(key));
-        // Payloads with the same causes usually reduce to the same example.
-        getOrInsert(examplesByContent, JSON.stringify(example.address) + example.text, () => example);
+        reduced.push({ example, causeKeys: causeKeys ?? [] });
       }
     }
     return {
-      examples: Array.from(examplesByContent.values(), (example, index) => ({
-        ...example,
-        fileName: `example-${index + 1}.json`,
-      })),
-      missingCauseCount: missingKeys.size,
+      examples: selectExamples(reduced),
+      missingCauseCount: countCauses(selected) - countCauses(reduced),
       uncheckedCount: replayed.filter(({ causeKeys }) => causeKeys === null).length,
+      schemaIdentifiers: await runSchemaTask(extra, schemaPair, 'listSchemaIdentifiers', {}),
     };
   },
 );

@@ -1,12 +1,15 @@
 import { readProject } from '../../database/projectRepository';
+import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import { PACKAGE_EXTENSION } from '../../formats/package/layout';
-import type { Review } from '../../models/acceptance';
-import type { CopyExample } from '../../models/sharing';
+import { matchAcceptances, type Review } from '../../models/acceptance';
+import { type CopyExample, getExampleCopyName } from '../../models/sharing';
 import { createTextContent } from '../content/createContent';
 import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
+import { prepareDiff } from '../diff/prepareDiff';
 import type { FileExport } from '../files/exportFile';
+import type { Job } from '../jobs/runJob';
 import { exportPackage } from '../packages/exportPackage';
 import { type PackageSource, readPackageSource } from '../packages/readPackageSource';
 
@@ -24,6 +27,25 @@ type CopyExport = {
 
 function removeReviewTexts({ acceptances }: Review): Review {
   return { acceptances: acceptances.map(acceptance => ({ ...acceptance, reason: '' })), note: '' };
+}
+
+/** An acceptance whose change has lapsed or is gone covers nothing, and quotes an earlier schema. */
+async function removeOutdatedAcceptances(
+  context: ThunkContext,
+  job: Job,
+  projectId: string,
+  review: Review,
+): Promise<Review> {
+  if (review.acceptances.length === 0) {
+    return review;
+  }
+  const schemaPair = await readCurrentSchemaPairReference(context.database, projectId);
+  const { rows } = await prepareDiff(context, schemaPair, { reportProgress: job.throwIfCancelled });
+  const states = matchAcceptances(rows, review);
+  const acceptedRows = rows.filter((_, index) => states[index].status === 'accepted');
+  const identities = new Set(acceptedRows.map(row => row.identity));
+  const acceptances = review.acceptances.filter(({ identity }) => identities.has(identity));
+  return { ...review, acceptances };
 }
 
 function packageExamples(
@@ -46,12 +68,22 @@ function packageExamples(
 }
 
 /** It names each member that it takes, so that what packages gain later stays out of a copy. */
-async function readCopySource(context: ThunkContext, copy: CopyExport): Promise<PackageSource> {
+async function readCopySource(
+  context: ThunkContext,
+  job: Job,
+  copy: CopyExport,
+): Promise<PackageSource> {
   const whole = await readPackageSource(context.database, copy.projectId);
-  const { name, createdAt, schemaOptions, schemaOrigins, review } = whole.project;
+  const { name, createdAt, schemaOptions, schemaOrigins } = whole.project;
+  const review = await removeOutdatedAcceptances(
+    context,
+    job,
+    copy.projectId,
+    whole.project.review,
+  );
   return {
     project: {
-      name,
+      name: copy.payloads === 'all' ? name : getExampleCopyName(name),
       createdAt,
       schemaOptions,
       schemaOrigins: copy.payloads === 'all' ? schemaOrigins : undefined,
@@ -74,7 +106,7 @@ export const exportCopy = createActionThunk('sharing/exportCopy', async (copy: C
     projectId,
     fileName,
     destination: kind === 'save' ? { kind } : { kind, mimeType: PACKAGE_MIME_TYPE },
-    readSource: () => readCopySource(api.extra, copy),
+    readSource: job => readCopySource(api.extra, job, copy),
   });
   return { fileName, outcome };
 });

@@ -1,4 +1,9 @@
-import { CARD_PROJECT, CUSTOMER_PROJECT } from '../../support/sharingFixtures';
+import {
+  CARD_PROJECT,
+  CUSTOMER_PROJECT,
+  INFERRED_PROJECT,
+  OVERSIZED_EXAMPLE_PROJECT,
+} from '../../support/sharingFixtures';
 import { getButton, getRadio, waitForText } from '../support/controls';
 import { keepNextToast, simulateReadErrors, suspendEngine } from '../support/faults';
 import { closeDetail, leaveProject, openSection } from '../support/navigation';
@@ -93,6 +98,27 @@ export const SHARING_SCENARIOS: Scenario[] = [
       await openProject(page, AWKWARD_PROJECT);
       await openShareCopy(page);
       await reportState('share-copy-long-names', { text: 'example-1.json' });
+    },
+  },
+  {
+    name: 'sharing: no example',
+    async run(page, reportState) {
+      await openReplayedProject(page, OVERSIZED_EXAMPLE_PROJECT);
+      await openFirstEvidence(page);
+      await openMinimalExample(page);
+      await reportState('minimal-example-too-large', { text: 'its example would exceed' });
+      await closeDetail(page);
+      await closeEvidence(page);
+      await openShareCopy(page);
+      await reportState('share-copy-missing-cause', { text: 'No example of 1 cause.' });
+    },
+  },
+  {
+    name: 'sharing: an inferred schema',
+    async run(page, reportState) {
+      await openProject(page, INFERRED_PROJECT);
+      await openShareCopy(page);
+      await reportState('share-copy-schema-names', { text: 'may be customer data.' });
     },
   },
   {

@@ -115,6 +115,11 @@ describe('placeholders for values', () => {
   test.each([
     [{ format: 'email' }, 'ada@acme.io', 'user@example.com'],
     [{ format: 'date-time' }, '1984-03-02T10:00:00Z', '2024-01-15T09:30:00Z'],
+    [
+      { format: 'date-time', pattern: '\\.\\d{3}Z$' },
+      '1984-03-02T10:00:00.731Z',
+      '2024-01-15T09:30:00.000Z',
+    ],
     [{ pattern: '^cus_[a-z]{3}$' }, 'cus_kqw', 'cus_aaa'],
     [{ minLength: 6 }, 'Ada Lovelace', 'textxx'],
     [{ minimum: 100, multipleOf: 50 }, 4350, 100],
@@ -144,6 +149,12 @@ describe('placeholders for values', () => {
       value: expected,
       marks: [],
     });
+  });
+
+  test('replaces a string that exceeds a maxLength of millions', () => {
+    const text = JSON.stringify('s'.repeat(3_000_000));
+
+    expect(findExample({}, { maxLength: 2_000_000 }, text).marks).toEqual([]);
   });
 
   test('replaces a number that a double would round', () => {
@@ -216,12 +227,16 @@ describe('marks', () => {
     ]);
   });
 
-  test('a declared name that is no plain word is marked as listed', () => {
+  test('a declared name that can be an address is marked', () => {
     const inferred = { required: ['ada@acme.io'] };
 
     expect(findMemberExample(inferred, { 'ada@acme.io': 71 }).marks).toEqual([
-      ['/a/ada@acme.io', 'name', 'listed'],
+      ['/a/ada@acme.io', 'name', 'declared'],
     ]);
+  });
+
+  test.each(['$schema', '@type', '+1'])('the declared name %s has no mark', name => {
+    expect(findMemberExample({ required: [name] }, { [name]: 71 }).marks).toEqual([]);
   });
 
   test('a removed enum member is marked as listed', () => {

@@ -1,6 +1,7 @@
 import { saveReviewNote } from '../../../src/store/acceptances/saveReviewNote';
 import { addStep } from '../../../src/store/recipes/editSteps';
 import { runReplay } from '../../../src/store/replay/runReplay';
+import { saveSchema } from '../../../src/store/schemas/saveSchema';
 import { copyExamplesQuery } from '../../../src/store/sharing/copyExamplesQuery';
 import { exportCopy } from '../../../src/store/sharing/exportCopy';
 import { createSnapshot } from '../../../src/store/snapshots/createSnapshot';
@@ -17,7 +18,7 @@ import {
   readWorkspaceWithHistory,
   startStoreWithProject,
 } from '../../support/startStore';
-import { openPackageBytes, savePackageBytes } from '../packages/packageHarness';
+import { openPackageBytes, savePackageBytes, unzipTexts } from '../packages/packageHarness';
 import { startPatchHarness } from '../patches/patchHarness';
 
 /** Plants a word in each record that can hold a payload's value. */
@@ -120,6 +121,56 @@ describe('a copy with only examples', () => {
     expect(examples.filter(({ text }) => text.includes(KEPT_CARD))).toMatchObject([
       { marks: [{ pointer: '/card', reason: 'needed' }] },
     ]);
+  });
+
+  test('holds one original value for a cause that needs one, however many payloads have it', async () => {
+    const cards = ['4507710000019', '4507720000019', '4507730000019'];
+    const payloads = Object.fromEntries(
+      cards.map(card => [card, JSON.stringify({ email: '', card })]),
+    );
+
+    const { examples } = await readExamples(await startPatchHarness({ ...CARD_PROJECT, payloads }));
+
+    expect(examples).toHaveLength(1);
+  });
+
+  test('holds no original value for a cause that has an example without one', async () => {
+    const schema = { anyOf: [JSON.parse(CARD_PROJECT.baseline).properties.card, { type: 'null' }] };
+    const app = await startPatchHarness({
+      baseline: JSON.stringify({ required: ['card'], properties: { card: schema } }),
+      candidate: '{"required":["id"]}',
+      payloads: {
+        'a.json': `{"card":"${KEPT_CARD}"}`,
+        'b.json': '{"card":null,"note":"Pays in cash"}',
+      },
+    });
+
+    const { examples } = await readExamples(app);
+
+    expect(examples.map(({ text }) => JSON.parse(text))).toEqual([{ card: null }]);
+  });
+
+  test.each([
+    ['is gone', CUSTOMER_PROJECT.baseline],
+    ['has lapsed', CUSTOMER_PROJECT.candidate.replace('"team"', '"team", "other"')],
+  ])('holds nothing of an earlier schema through an accepted change that %s', async (_, text) => {
+    const candidate = CUSTOMER_PROJECT.candidate.replace('"team"', '"team", "secret-in-schema"');
+    const app = await startPatchHarness({ ...CUSTOMER_PROJECT, candidate });
+    const { store, projectId } = app;
+    await acceptFields(store, ['plan']);
+    await store.dispatch(saveSchema({ projectId, side: 'candidate', text })).unwrap();
+
+    expect(listPlantedWords(await shareCopy(app))).toEqual([]);
+  });
+
+  test.each([
+    ['Customers', 'Customers (examples only)'],
+    ['Customers (examples only)', 'Customers (examples only)'],
+    ['n'.repeat(80), `${'n'.repeat(64)} (examples only)`],
+  ])('of the project %s is named %s', async (name, expected) => {
+    const bytes = await shareCopy(await startPatchHarness({ ...CUSTOMER_PROJECT, name }));
+
+    expect(JSON.parse(unzipTexts(bytes)['manifest.json']).name).toBe(expected);
   });
 
   test('has at most three different examples of one cause', async () => {

@@ -109,6 +109,7 @@ export const CHECKED_FORMATS: ReadonlyMap<unknown, CheckedFormat> = new Map(
   Object.entries({
     'date-time': defineStringFormat('a date and time with a time zone', Format.IsDateTime, [
       '2024-01-15T09:30:00Z',
+      '2024-01-15T09:30:00.000Z',
     ]),
     date: defineStringFormat('a date', Format.IsDate, ['2024-01-15']),
     time: defineStringFormat('a time with a time zone', Format.IsTime, ['09:30:00Z']),

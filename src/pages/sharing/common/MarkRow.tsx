@@ -15,6 +15,7 @@ import { spacing } from '../../../theme/metrics';
 const REASON_TEXTS: Record<MarkReason, string> = {
   needed: 'No placeholder fails the same way',
   stepLimit: 'Not replaced: the search reached its limit',
+  declared: 'A schema declares it, but it may be an ID or an address',
   listed: 'A schema names it, or depends on it',
   generated: 'Its placeholder is the same',
 };
@@ -46,7 +47,7 @@ export function MarkRow({
       <View style={styles.texts}>
         <Text variant="code">{formatWrappablePointer(pointer)}</Text>
         {part === 'contents' ? (
-          <Text variant="bodyMedium">{`${formatCount(count)} values and names inside`}</Text>
+          <Text variant="bodyMedium">{`${formatCount(count)} values or names inside`}</Text>
         ) : (
           <JsonText text={text} />
         )}

@@ -9,7 +9,7 @@ function describeKeptData(marks: OriginalMark[]): string {
   const count = countMarked(marks);
   const parts = new Set(marks.map(mark => mark.part));
   if (parts.size > 1 || parts.has('contents')) {
-    return `${formatCount(count)} original values and names remain`;
+    return `${formatCount(count)} original values or names remain`;
   }
   const [noun] = parts;
   return count === 1

@@ -41,7 +41,7 @@ export function CopyChoices({ options, onChange, children }: CopyChoicesProps): 
         <ChoiceRow
           role="radio"
           title="Only minimal examples"
-          subtitle="A few for each cause, with placeholders"
+          subtitle="A few for each cause, with placeholders. The copy’s counts and outcome can differ from this project’s"
           isChecked={hasOnlyExamples}
           onPress={() => onChange({ ...options, hasOnlyExamples: true })}
         />

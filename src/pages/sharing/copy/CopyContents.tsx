@@ -4,26 +4,30 @@ import { Card } from '../../../Components/layout/Card';
 import { ListRow } from '../../../Components/layout/ListRow';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { Text } from '../../../Components/primitives/Text';
-import { formatQuantity } from '../../../models/formatCount';
+import { getExampleCopyName } from '../../../models/sharing';
 import { spacing } from '../../../theme/metrics';
 import { useProject, useReview } from '../../shared/queries/workspaceHooks';
 
 /** What every copy has, whatever the choices. */
-export function CopyContents(): ReactElement {
+export function CopyContents({ hasOnlyExamples }: { hasOnlyExamples: boolean }): ReactElement {
   const { name } = useProject();
-  const acceptanceCount = useReview().acceptances.length;
+  const { acceptances } = useReview();
   return (
     <>
       <SectionHeading title="Always in the copy" />
       <Card>
-        <ListRow icon="folder-outline" title={name} subtitle="The project’s name and settings" />
+        <ListRow
+          icon="folder-outline"
+          title={hasOnlyExamples ? getExampleCopyName(name) : name}
+          subtitle="Its name, with this project’s settings"
+        />
         <ListRow
           icon="code-json"
           title="The baseline and the candidate"
-          subtitle="Whole, with their examples and defaults. An inferred schema has names from payloads"
+          subtitle="Whole, with their examples and defaults. An inferred schema has the payloads’ member names"
         />
-        {acceptanceCount > 0 && (
-          <ListRow icon="check" title={formatQuantity(acceptanceCount, 'accepted change')} />
+        {acceptances.length > 0 && (
+          <ListRow icon="check" title="Accepted changes" subtitle="Only those that still apply" />
         )}
       </Card>
       <Text variant="caption" color="textSecondary" style={styles.note}>

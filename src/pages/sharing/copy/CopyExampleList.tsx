@@ -5,7 +5,9 @@ import { Row } from '../../../Components/layout/Row';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
-import { formatQuantity } from '../../../models/formatCount';
+import { formatSchemaValue } from '../../../engine/schema/formatSchemaValue';
+import { joinWithAnd } from '../../../engine/text/joinWithAnd';
+import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { formatPointerLabel, formatRouteLabel, VERDICT_LABELS } from '../../../models/labels';
 import type { CopyExample, CopyExamples } from '../../../models/sharing';
 import { useAppDispatch } from '../../../store/hooks';
@@ -14,6 +16,8 @@ import { spacing } from '../../../theme/metrics';
 import { describeMarks } from '../common/describeMarks';
 import { ExpandableCard } from '../common/ExpandableCard';
 import { MarkSections } from '../common/MarkSections';
+
+const QUOTED_NAME_COUNT = 3;
 
 function ExampleRow({ example }: { example: CopyExample }): ReactElement {
   const dispatch = useAppDispatch();
@@ -43,7 +47,9 @@ function ExampleRow({ example }: { example: CopyExample }): ReactElement {
   );
 }
 
-function Notice({ title, message }: { title: string; message: string }): ReactElement {
+type NoticeProps = { title: string; message: string };
+
+function Notice({ title, message }: NoticeProps): ReactElement {
   return (
     <Banner
       tone="neutral"
@@ -55,10 +61,31 @@ function Notice({ title, message }: { title: string; message: string }): ReactEl
   );
 }
 
+function Warning({ title, message }: NoticeProps): ReactElement {
+  return (
+    <Banner tone="warning" icon="alert" title={title} message={message} style={styles.banner} />
+  );
+}
+
+function IdentifierWarning({ names }: { names: string[] }): ReactElement {
+  const quotedNames = names.slice(0, QUOTED_NAME_COUNT).map(formatSchemaValue);
+  const otherCount = names.length - quotedNames.length;
+  const list = joinWithAnd(
+    quotedNames.concat(otherCount > 0 ? `${formatCount(otherCount)} more` : []),
+  );
+  return (
+    <Warning
+      title={`${formatQuantity(names.length, 'name')} in the schemas may be customer data.`}
+      message={`Check ${list} in Schema Bay before you share.`}
+    />
+  );
+}
+
 export function CopyExampleList({
   examples,
   missingCauseCount,
   uncheckedCount,
+  schemaIdentifiers,
 }: CopyExamples): ReactElement {
   const marks = examples.flatMap(({ marks: exampleMarks, fileName, text }) =>
     exampleMarks.map(mark => ({ mark, fileName, exampleText: text })),
@@ -67,6 +94,7 @@ export function CopyExampleList({
   const hasGaps = missingCauseCount + uncheckedCount > 0;
   return (
     <>
+      {schemaIdentifiers.length > 0 && <IdentifierWarning names={schemaIdentifiers} />}
       {examples.length > 0 && (
         <Banner
           tone={summary.hasPayloadData ? 'warning' : 'success'}
@@ -89,9 +117,9 @@ export function CopyExampleList({
         />
       )}
       {missingCauseCount > 0 && (
-        <Notice
+        <Warning
           title={`No example of ${formatQuantity(missingCauseCount, 'cause')}.`}
-          message="It would be too large, or would need the real address of a call."
+          message="It would be too large, or would need the real address of a call. The copy can look better than this project, so tell whoever gets it."
         />
       )}
       <MarkSections marks={marks} showsFileNames />

@@ -73,7 +73,7 @@ export function ShareCopyPage(): ReactElement {
         <CopyChoices options={options} onChange={setOptions}>
           {renderPayloads()}
         </CopyChoices>
-        <CopyContents />
+        <CopyContents hasOnlyExamples={hasOnlyExamples} />
       </PageScrollView>
       <BottomActionBar>
         <ButtonRow minButtonWidth={MIN_TEXT_BUTTON_WIDTH}>
