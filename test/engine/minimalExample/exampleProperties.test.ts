@@ -6,7 +6,7 @@ import { findMinimalExample } from '../../support/findMinimalExample';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import { listPointers } from '../../support/listPointers';
 import { createInstanceArbitrary } from '../../support/schemaArbitraries';
-import { createSchemaPairArbitrary, DIALECTS } from '../diff/schemaPairs';
+import { createPair, createSchemaPairArbitrary, DIALECTS } from '../diff/schemaPairs';
 
 const FAILING_VERDICTS = ['regression', 'still_failing', 'recovered'];
 
@@ -111,6 +111,30 @@ test('an example holds no planted value or name that is not marked', () => {
   });
 
   expect(markedCount).toBeGreaterThan(100);
+});
+
+test('an example holds no planted key of a constrained map that is not marked', () => {
+  let markedCount = 0;
+  const property = fc.property(
+    fc.subarray(['^u', SECRET, '@', 'io$', '^[a-z0-9@.]+$']),
+    fc.uniqueArray(fc.nat(99), { minLength: 1, maxLength: 4 }),
+    (patterns, ids) => {
+      const propertyNames = { allOf: [{}, ...patterns.map(pattern => ({ pattern }))] };
+      const baseline = { propertyNames, minProperties: ids.length };
+      const replayer = createReplayer(createPair(baseline, { additionalProperties: false }));
+      const payload = Object.fromEntries(ids.map(id => [`u${id}.${SECRET}@acme.io`, null]));
+
+      const { example } = findMinimalExample(replayer, JSON.stringify(payload));
+
+      const keptNames = Object.keys(JSON.parse(example.text)).filter(name => name in payload);
+      markedCount += keptNames.length;
+      expect(keptNames.filter(name => !isMarked(example, `/${name}`, 'name'))).toEqual([]);
+    },
+  );
+
+  fc.assert(property, getPropertyParameters(40));
+
+  expect(markedCount).toBeGreaterThan(10);
 });
 
 test('a string or a number that equals the original at its pointer is marked', () => {

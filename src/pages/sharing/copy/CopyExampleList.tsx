@@ -107,7 +107,7 @@ export function CopyExampleList({
       {examples.length === 0 && !hasGaps && (
         <Notice
           title="The copy has no payloads."
-          message="None is a regression, still failing or recovered."
+          message="Stable, unmatched and unparsable ones have no example. Its outcome will come from the schemas alone, and can look better than this project’s."
         />
       )}
       {uncheckedCount > 0 && (

@@ -27,7 +27,7 @@ const PENDING_TEXTS: PendingTexts = {
 const REFUSAL_MESSAGES: Record<ExampleRefusal, string> = {
   notFailing: 'This payload no longer fails. Replay to update its verdict.',
   failsClosed: 'A schema fails closed, so the failure cannot be confirmed.',
-  tooLarge: `The failure needs so much of this payload that its example would exceed ${DOCUMENT_LIMIT_LABEL}.`,
+  tooLarge: `The failure needs so much of this payload that its example would exceed ${DOCUMENT_LIMIT_LABEL}. A report describes the failure without its values.`,
 };
 
 function ExampleBody({ source }: { source: ExampleSource }): ReactElement {
