@@ -12,6 +12,7 @@ export class DocumentSynchronizer {
   private unconfirmedTexts: string[] = [];
   private documentId = 0;
   private sequenceNumber = 0;
+  private isPaused = false;
   private readonly postMessage: (message: HostMessage) => void;
 
   constructor(text: string, postMessage: (message: HostMessage) => void) {
@@ -20,16 +21,38 @@ export class DocumentSynchronizer {
     this.postMessage = postMessage;
   }
 
-  /** Sends the whole text. Changes that are still in transit then no longer apply. */
+  /** Sends the whole text. The page then repeats, on that text, the changes still in transit. */
   sendDocument(viewState?: ViewState): void {
+    const appliedSequenceNumber = this.sequenceNumber;
     this.documentId += 1;
     this.sequenceNumber = 0;
+    this.isPaused = false;
     this.postMessage({
       type: 'setDocument',
       documentId: this.documentId,
       text: this.document.getText(),
+      appliedSequenceNumber,
       viewState,
     });
+  }
+
+  /** Replaces the page's text with the owner's, and so reverts the changes that the owner lacks. */
+  sendOwnerText(): void {
+    this.document = new EditableText(this.ownerText);
+    this.unconfirmedTexts = [];
+    this.sendDocument();
+  }
+
+  /** Ignores changes until the next document is sent, because the owner is about to replace it. */
+  pauseChanges(): void {
+    this.isPaused = true;
+  }
+
+  /** Ends a pause in which the owner's text has not replaced the document. */
+  resumeChanges(): void {
+    if (this.isPaused) {
+      this.sendOwnerText();
+    }
   }
 
   /** Returns the text of `version`, or null when that is no longer the current one. */
@@ -40,7 +63,7 @@ export class DocumentSynchronizer {
 
   /** Returns the text to report to the owner, or null when the change does not apply. */
   receiveChange(message: ChangeMessage): string | null {
-    if (message.documentId !== this.documentId) {
+    if (this.isPaused || message.documentId !== this.documentId) {
       return null;
     }
     if (message.sequenceNumber !== this.sequenceNumber + 1) {
@@ -65,9 +88,7 @@ export class DocumentSynchronizer {
     } else if (hasOwnerTextChanged && echoIndex >= 0) {
       this.unconfirmedTexts = this.unconfirmedTexts.slice(echoIndex + 1);
     } else if (hasOwnerTextChanged) {
-      this.document = new EditableText(ownerText);
-      this.unconfirmedTexts = [];
-      this.sendDocument();
+      this.sendOwnerText();
     }
   }
 }

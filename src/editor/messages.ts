@@ -34,10 +34,19 @@ export type ViewState = Record<string, unknown>;
 /** `sequenceNumber` counts the user's edits since the `setDocument` with this `documentId`. */
 export type DocumentVersion = { documentId: number; sequenceNumber: number };
 
+export type DocumentMessage = {
+  type: 'setDocument';
+  documentId: number;
+  text: string;
+  /** The last edit of the previous document that the app applied. The page repeats later ones. */
+  appliedSequenceNumber: number;
+  viewState?: ViewState;
+};
+
 /** From the app to the page, as JSON. The app sends nothing before the page's `ready`. */
 export type HostMessage =
   | { type: 'configure'; settings: EditorSettings }
-  | { type: 'setDocument'; documentId: number; text: string; viewState?: ViewState }
+  | DocumentMessage
   | { type: 'setWarnings'; pointers: string[] }
   | { type: 'reveal'; target: RevealTarget }
   | { type: 'insertText'; text: string }

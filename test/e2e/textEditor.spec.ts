@@ -25,6 +25,21 @@ function canScrollSideways(page: Page): Promise<boolean> {
     .evaluate(scroller => scroller.scrollWidth > scroller.clientWidth);
 }
 
+/** Each input is a text or a history `inputType`. No message from the app can arrive between two. */
+function sendInputsInOneTask(page: Page, inputs: string[]): Promise<void> {
+  return getEditorContent(page).evaluate((element, allInputs) => {
+    for (const input of allInputs) {
+      const clipboardData = new DataTransfer();
+      clipboardData.setData('text/plain', input);
+      element.dispatchEvent(
+        input.startsWith('history')
+          ? new InputEvent('beforeinput', { inputType: input, cancelable: true })
+          : new ClipboardEvent('paste', { clipboardData, cancelable: true }),
+      );
+    }
+  }, inputs);
+}
+
 test('lines wrap by default on a phone only', async ({ page }) => {
   await openPayloadText(page, LONG_LINE_TEXT);
 
@@ -146,6 +161,25 @@ test('the Undo shortcut reverts the keystrokes since the cursor moved @phone', a
 
   await expect(getEditorContent(page)).toHaveText('[1]a');
 });
+
+for (const [title, inputs, expectedText] of [
+  ['Undo', ['ab', 'historyUndo', 'x', 'y'], '[1]xy'],
+  ['Redo', ['ab', 'historyUndo', 'historyRedo', 'x'], '[1]abx'],
+  ['an Undo without a step', ['historyUndo', 'x'], '[1]x'],
+]) {
+  test(`keys typed before the result of ${title} are saved @phone`, async ({ page }) => {
+    await openPayloadText(page, '[1]');
+    await getEditorContent(page).press('ControlOrMeta+End');
+
+    await sendInputsInOneTask(page, inputs);
+
+    await expect(getEditorContent(page)).toHaveText(expectedText);
+    await getButton(page, 'Save').click();
+    await closeDetail(page);
+    await openPayloadView(page, 'a.json', 'Text');
+    await expect(getEditorContent(page)).toHaveText(expectedText);
+  });
+}
 
 test('a read-only text has Find without Replace @phone', async ({ page }) => {
   await openSampleProject(page);

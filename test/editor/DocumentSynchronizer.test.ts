@@ -37,7 +37,9 @@ test('a text that was never reported replaces the document', () => {
 
   synchronizer.receiveOwnerText('{}');
 
-  expect(messages).toEqual([{ type: 'setDocument', documentId: 2, text: '{}' }]);
+  expect(messages).toEqual([
+    { type: 'setDocument', documentId: 2, text: '{}', appliedSequenceNumber: 0 },
+  ]);
 });
 
 test('a return to an earlier, confirmed text replaces the document', () => {
@@ -47,7 +49,9 @@ test('a return to an earlier, confirmed text replaces the document', () => {
 
   synchronizer.receiveOwnerText('[1]');
 
-  expect(messages).toEqual([{ type: 'setDocument', documentId: 2, text: '[1]' }]);
+  expect(messages).toEqual([
+    { type: 'setDocument', documentId: 2, text: '[1]', appliedSequenceNumber: 2 },
+  ]);
 });
 
 test('a change to a replaced document is ignored', () => {
@@ -62,5 +66,42 @@ test('a gap in the sequence sends the last known text again', () => {
 
   synchronizer.receiveChange(createInsertion(2, 2, '2'));
 
-  expect(messages).toEqual([{ type: 'setDocument', documentId: 2, text: '[]' }]);
+  expect(messages).toEqual([
+    { type: 'setDocument', documentId: 2, text: '[]', appliedSequenceNumber: 0 },
+  ]);
+});
+
+test('a change during a pause is left for the page to repeat', () => {
+  const { synchronizer, messages } = createSynchronizer('[]');
+  synchronizer.pauseChanges();
+  synchronizer.receiveChange(createInsertion(1, 1, '1'));
+
+  synchronizer.resumeChanges();
+
+  expect(messages).toEqual([
+    { type: 'setDocument', documentId: 2, text: '[]', appliedSequenceNumber: 0 },
+  ]);
+});
+
+test('a change that is undone before its echo is reverted in the page', () => {
+  const { synchronizer, messages } = createSynchronizer('[]');
+  synchronizer.receiveChange(createInsertion(1, 1, '1'));
+  synchronizer.pauseChanges();
+  synchronizer.receiveOwnerText('[]');
+
+  synchronizer.resumeChanges();
+
+  expect(messages).toEqual([
+    { type: 'setDocument', documentId: 2, text: '[]', appliedSequenceNumber: 1 },
+  ]);
+});
+
+test('a replacement during a pause is sent once', () => {
+  const { synchronizer, messages } = createSynchronizer('[]');
+  synchronizer.pauseChanges();
+  synchronizer.receiveOwnerText('{}');
+
+  synchronizer.resumeChanges();
+
+  expect(messages).toHaveLength(1);
 });

@@ -141,3 +141,11 @@ test('a reveal request of the first render reaches the page once it is ready', (
 
   expect(getInput().props.editorState.revealTarget).toEqual({ pointer: '/a' });
 });
+
+test('an edit that arrives at a read-only editor is reverted', () => {
+  renderEditor(<JsonEditor accessibilityLabel="Payload" text="{}" />);
+
+  act(() => getInput().props.onChangeText('[]'));
+
+  expect(getInput().props.value).toBe('{}');
+});

@@ -38,6 +38,18 @@ async function pressMenuItem(label: string) {
   await pressControl(label);
 }
 
+test('an edit that arrives after a switch to the tree becomes the draft', async () => {
+  await renderWorkspace(PROJECT);
+  await pressControl(/^a\.json, /);
+  await pressControl('Text', 'tab');
+  await pressControl('Tree', 'tab');
+  const hiddenEditor = screen.getByLabelText('Payload text', { includeHiddenElements: true });
+
+  await waitUntilSettled(() => hiddenEditor.props.onChangeText('{"n":7}'));
+
+  expect(await screen.findByRole('treeitem', { name: /^n, 7/ })).toBeOnTheScreen();
+});
+
 describe('leaving an editor', () => {
   async function leaveEditedPayload() {
     const app = await renderWorkspace(PROJECT);

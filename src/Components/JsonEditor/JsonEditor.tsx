@@ -34,6 +34,8 @@ type JsonEditorProps = {
   text: string;
   /** Without it, the editor is read-only. `continuesStep` is true within a run of keystrokes. */
   onChangeText?: (text: string, continuesStep: boolean) => void;
+  /** Stops further input. Edits that are in transit from the page still reach `onChangeText`. */
+  isInputDisabled?: boolean;
   history?: UndoHistory;
   accessibilityLabel: string;
   /** Shown while the text is empty, which is then not an error. */
@@ -59,6 +61,7 @@ type JsonEditorProps = {
 export function JsonEditor({
   text,
   onChangeText,
+  isInputDisabled = false,
   history,
   accessibilityLabel,
   placeholder,
@@ -82,7 +85,7 @@ export function JsonEditor({
   const { isCompact, isShort, isTall } = useLayout();
   const { fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isReadOnly = onChangeText === undefined;
+  const isReadOnly = onChangeText === undefined || isInputDisabled;
   const [ownSession] = useState(createEditorSession);
   const { status, cursorPointer, syntaxError, failure, runCommand, ...connection } =
     useEditorConnection({

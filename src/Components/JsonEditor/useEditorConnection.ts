@@ -8,10 +8,12 @@ import {
 } from 'react';
 import { DocumentSynchronizer } from '../../editor/DocumentSynchronizer';
 import type {
+  ChangeMessage,
   CursorDirection,
   EditorCommand,
   EditorSettings,
   EditorStatus,
+  HistoryCommand,
   HostMessage,
   PageMessage,
   RevealTarget,
@@ -64,6 +66,7 @@ export function useEditorConnection(options: EditorConnectionOptions): EditorCon
   const [hostKey, setHostKey] = useState(0);
   // Counts the pages that have loaded. Each one starts empty and needs the whole state.
   const [loadCount, setLoadCount] = useState(0);
+  const [finishedCommandCount, setFinishedCommandCount] = useState(0);
   const isPageReadyRef = useRef(false);
   const [status, setStatus] = useState<EditorStatus>(INITIAL_STATUS);
   const [cursorPointer, setCursorPointer] = useState<string | null>('');
@@ -97,6 +100,7 @@ export function useEditorConnection(options: EditorConnectionOptions): EditorCon
     }
   }, [loadCount]);
   useLayoutEffect(() => synchronizer.receiveOwnerText(text));
+  useLayoutEffect(() => synchronizer.resumeChanges(), [synchronizer, finishedCommandCount]);
   useLayoutEffect(() => {
     if (isPageReadyRef.current && session.revealJson !== revealJson) {
       session.revealJson = revealJson;
@@ -104,24 +108,40 @@ export function useEditorConnection(options: EditorConnectionOptions): EditorCon
     }
   }, [postJson, session, revealJson, loadCount]);
 
+  function handleChange(message: ChangeMessage): void {
+    const changedText = synchronizer.receiveChange(message);
+    if (changedText === null) {
+      return;
+    }
+    if (onChangeText === undefined) {
+      // Otherwise the page would show a text that Save does not store.
+      synchronizer.sendOwnerText();
+    } else {
+      onChangeText(changedText, message.continuesStep);
+    }
+  }
+
+  /** A keystroke that follows the command must apply to its result, and not be reverted by it. */
+  async function runHistoryCommand(command: HistoryCommand): Promise<void> {
+    synchronizer.pauseChanges();
+    await history?.[command]();
+    setFinishedCommandCount(count => count + 1);
+  }
+
   function handleMessage(json: string): void {
     const message = JSON.parse(json) as PageMessage;
     switch (message.type) {
       case 'ready':
         isPageReadyRef.current = true;
         return setLoadCount(count => count + 1);
-      case 'change': {
-        const changedText = synchronizer.receiveChange(message);
-        return changedText === null
-          ? undefined
-          : onChangeText?.(changedText, message.continuesStep);
-      }
+      case 'change':
+        return handleChange(message);
       case 'status':
         return setStatus(message.status);
       case 'cursorPointer':
         return setCursorPointer(message.pointer);
       case 'historyCommand':
-        return settings.isReadOnly ? undefined : history?.[message.command]();
+        return settings.isReadOnly ? undefined : void runHistoryCommand(message.command);
       case 'syntaxError':
         return setSyntaxError(message.error);
       case 'viewState': {

@@ -3,6 +3,7 @@ import { Compartment, Transaction, type Extension } from '@codemirror/state';
 import { EditorView, runScopeHandlers, type ViewUpdate } from '@codemirror/view';
 import type {
   CursorDirection,
+  DocumentMessage,
   EditorCommand,
   EditorSettings,
   HostMessage,
@@ -16,6 +17,7 @@ import { getEditorStatus } from './getEditorStatus';
 import { getTextChanges } from './getTextChanges';
 import { createHistoryKeys } from './historyKeys';
 import { revealError, revealRange, scrollToCursor } from './marks';
+import { RecentEdits } from './RecentEdits';
 import { StepGrouper } from './StepGrouper';
 import { restoreViewState, serializeViewState } from './viewState';
 
@@ -33,6 +35,7 @@ export class EditorPage {
   private readonly view: EditorView;
   private readonly analyzer: DocumentAnalyzer;
   private readonly settingsCompartment = new Compartment();
+  private readonly recentEdits = new RecentEdits();
   private readonly stepGrouper = new StepGrouper();
   private readonly postMessage: (message: PageMessage) => void;
   private documentId: number | null = null;
@@ -54,7 +57,7 @@ export class EditorPage {
       case 'configure':
         return this.applySettings(message.settings);
       case 'setDocument':
-        return this.setDocument(message.documentId, message.text, message.viewState);
+        return this.setDocument(message);
       case 'setWarnings':
         return this.analyzer.setWarningPointers(message.pointers);
       case 'reveal':
@@ -88,8 +91,15 @@ export class EditorPage {
     this.analyzer.setSettings(settings);
   }
 
-  private setDocument(documentId: number, text: string, viewState: ViewState | undefined): void {
+  private setDocument({
+    documentId,
+    text,
+    appliedSequenceNumber,
+    viewState,
+  }: DocumentMessage): void {
     const isFirstDocument = this.documentId === null;
+    const ignoredEditCount = this.sequenceNumber - appliedSequenceNumber;
+    const ignoredEdit = this.recentEdits.rebaseEdits(ignoredEditCount, text);
     this.documentId = documentId;
     this.sequenceNumber = 0;
     if (viewState === undefined) {
@@ -99,6 +109,9 @@ export class EditorPage {
       this.view.dispatch(edit, { annotations: Transaction.remote.of(true) });
     } else {
       this.restoreDocument(text, viewState);
+    }
+    if (ignoredEdit !== null) {
+      this.view.dispatch({ ...ignoredEdit, scrollIntoView: true, userEvent: 'input.type' });
     }
     this.analyzer.analyzeDocument();
     this.analyzer.scheduleCursorPointer();
@@ -142,6 +155,7 @@ export class EditorPage {
     this.analyzer.applyChanges(changes);
     if (this.documentId !== null && !transaction.annotation(Transaction.remote)) {
       this.sequenceNumber += 1;
+      this.recentEdits.addTransaction(transaction);
       const { documentId, sequenceNumber } = this;
       this.postMessage({ type: 'change', documentId, sequenceNumber, changes, continuesStep });
     }

@@ -3,7 +3,10 @@ import { LazyView } from '../../../Components/layout/LazyView';
 import type { Draft } from '../drafts/useDraft';
 import { TextEditor, type TextEditorProps } from './TextEditor';
 
-type DraftEditorProps = Omit<TextEditorProps, 'text' | 'onChangeText' | 'history'> & {
+type DraftEditorProps = Omit<
+  TextEditorProps,
+  'text' | 'onChangeText' | 'isInputDisabled' | 'history'
+> & {
   /** It is loaded. */
   draft: Draft;
   isVisible?: boolean;
@@ -21,15 +24,24 @@ export function DraftEditor({
   if (isVisible !== (hiddenText === null)) {
     setHiddenText(isVisible ? null : draft.text);
   }
+  const pageText = hiddenText ?? draft.text;
+
+  /** An edit can arrive once the page is hidden, such as the result of Format on a large text. */
+  function changeText(text: string, continuesStep: boolean): void {
+    setHiddenText(isVisible ? null : text);
+    draft.setText(text, continuesStep);
+  }
+
   return (
     <LazyView isVisible={isVisible}>
       <TextEditor
         {...props}
-        text={hiddenText ?? draft.text}
+        text={pageText}
         history={draft.history}
-        // A read-only editor gives up the focus, so keystrokes cannot reach a hidden text. One
-        // that was in transit from the page would be dropped when an edit replaces the text.
-        onChangeText={isVisible && !draft.isEditing ? draft.setText : undefined}
+        // An edit of an outdated text would overwrite the edits that were made in a tree since.
+        onChangeText={pageText === draft.text ? changeText : undefined}
+        // The editor then gives up the focus, so keystrokes cannot reach a hidden text.
+        isInputDisabled={!isVisible || draft.isEditing}
         revealRequest={isVisible ? revealRequest : null}
       />
     </LazyView>
