@@ -159,6 +159,16 @@ test('the text stays while its saved version is read back', async () => {
   expect(getDraft()).toMatchObject({ text: '{"a":1}', isLoaded: true });
 });
 
+test('a second view that has not read the saved text leaves no draft after Undo', async () => {
+  const { store, setText, undo, getDraft } = await renderDraft();
+  await setText('{}');
+  mountDraft(store, null);
+
+  await undo();
+
+  expect(getDraft()).toMatchObject({ text: SAVED_TEXT, isUnsaved: false });
+});
+
 test('the history outlives its component, as in a rotation', async () => {
   const { store, applyEdit, unmount } = await renderDraft();
   await applyEdit(REMOVE_B);

@@ -46,13 +46,16 @@ export function useDraft(draftKey: DraftKey, savedText: string | null): Draft {
   const history = document?.history;
   const [runningEditCount, setRunningEditCount] = useState(0);
 
-  // After a save the draft is gone before the new content is read. The editor keeps its text.
-  const isTextKnown = (savedText ?? document?.savedText ?? null) !== null;
+  // An added payload has its document before its content is read, so the editor keeps its text.
+  // A view without `savedText` must not join an open document: it would reset that one's.
+  const isJustAdded = document?.viewCount === 0 && document.savedText !== null;
+  const isTextKnown = savedText !== null || isJustAdded;
   const [loadedAddress, setLoadedAddress] = useState(isTextKnown ? address : null);
   if (isTextKnown && loadedAddress !== address) {
     setLoadedAddress(address);
   }
   const isLoaded = loadedAddress === address;
+  // After a save the draft is gone before the new content is read.
   const text = isLoaded ? (draftText ?? savedText ?? history?.text ?? '') : '';
 
   const openWithCurrentText = useEffectEvent(() => dispatch(openDocument({ ...address, text })));
