@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { setSearchText } from '../../src/store/state/searchSlice';
 import { pushDetail, showSection } from '../../src/store/state/navigationSlice';
 import {
   pressControl,
@@ -72,6 +73,42 @@ test('the first edit does not start the editor again', async () => {
   await typeText('Payload text', '{"n":3}');
 
   expect(screen.getByLabelText('Payload text') === editor).toBe(true);
+});
+
+describe('when the first row changes', () => {
+  const showOnlySecondRow = store =>
+    waitUntilSettled(() => store.dispatch(setSearchText({ list: 'corpus', text: 'b.json' })));
+
+  async function changeFirstRowDuringValueEdit() {
+    const { store } = await renderCorpus();
+    await pressControl('Tree', 'tab');
+    await pressControl('n, 1', 'treeitem');
+    await typeText('Value', '42');
+    await showOnlySecondRow(store);
+  }
+
+  test('an edited payload stays open', async () => {
+    const { store } = await renderCorpus();
+    await typeText('Payload text', '{"n":3}');
+
+    await showOnlySecondRow(store);
+
+    expect(screen.getByLabelText('Payload text')).toHaveDisplayValue('{"n":3}');
+  });
+
+  test('a value that is being typed in a dialog is kept', async () => {
+    await changeFirstRowDuringValueEdit();
+
+    expect(screen.getByLabelText('Value')).toHaveDisplayValue('42');
+  });
+
+  test('a value that was typed in a dialog reaches its own payload', async () => {
+    await changeFirstRowDuringValueEdit();
+
+    await pressControl('Done');
+
+    expect(await screen.findByRole('treeitem', { name: 'n, 42' })).toBeOnTheScreen();
+  });
 });
 
 test('Back from a link in the first payload returns to it', async () => {

@@ -19,3 +19,6 @@ export type DialogRegistry = {
 };
 
 export const DialogContext = createContext<DialogRegistry | null>(null);
+
+/** True while any dialog is open. */
+export const IsDialogOpenContext = createContext(false);

@@ -1,6 +1,11 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DialogContext, type DialogContent, type DialogRegistry } from './DialogContext';
+import {
+  DialogContext,
+  IsDialogOpenContext,
+  type DialogContent,
+  type DialogRegistry,
+} from './DialogContext';
 import { DialogOverlay } from './DialogOverlay';
 
 type DialogEntry = { dialogId: string; content: DialogContent; isOpen: boolean };
@@ -45,7 +50,7 @@ export function DialogProvider({ children, overlay }: DialogProviderProps): Reac
   return (
     <DialogContext value={registry}>
       <View aria-hidden={topEntry !== undefined} collapsable={false} style={styles.app}>
-        {children}
+        <IsDialogOpenContext value={topEntry !== undefined}>{children}</IsDialogOpenContext>
       </View>
       {entries.map(entry => (
         <DialogOverlay

@@ -1,4 +1,5 @@
-import { useLayoutEffect } from 'react';
+import { useContext, useLayoutEffect } from 'react';
+import { IsDialogOpenContext } from '../../../Components/dialogs/DialogContext';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectPaneEntries, setDefaultDetail } from '../../../store/state/navigationSlice';
 import type { Detail } from '../../../store/state/navigationTypes';
@@ -12,8 +13,14 @@ export function useDefaultDetail(detail: Detail | undefined): Detail | undefined
   const dispatch = useAppDispatch();
   const { isSplit } = useLayout();
   const defaultDetail = (isSplit && detail) || null;
-  // The reducer ignores an equal detail, so each render may pass a new object.
-  useLayoutEffect(() => void dispatch(setDefaultDetail(defaultDetail)), [dispatch, defaultDetail]);
+  // Replacing the detail would close its dialogs, and discard the text that was typed in them.
+  const isDeferred = useContext(IsDialogOpenContext) && isSplit;
+  useLayoutEffect(() => {
+    if (!isDeferred) {
+      // The reducer ignores an equal detail, so each render may pass a new object.
+      dispatch(setDefaultDetail(defaultDetail));
+    }
+  }, [dispatch, defaultDetail, isDeferred]);
   useLayoutEffect(() => () => void dispatch(setDefaultDetail(null)), [dispatch]);
   return useAppSelector(state => (isSplit ? selectPaneEntries(state)[0]?.detail : undefined));
 }
