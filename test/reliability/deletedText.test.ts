@@ -11,6 +11,7 @@ import { runReplay } from '../../src/store/replay/runReplay';
 import { deleteAllData } from '../../src/store/settings/deleteAllData';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import { setDraftText } from '../../src/store/state/draftsSlice';
+import { openDocument } from '../../src/store/state/editedDocumentsSlice';
 import { selectNextOpenedFile } from '../../src/store/state/openedFilesSlice';
 import { CACHE_MISS } from '../../src/worker/defineSchemaTask';
 import { runWorkerTask } from '../../src/worker/runWorkerTask';
@@ -55,6 +56,7 @@ async function startWithSecretProject() {
   await readRunHistory(store);
   await readPayloadTexts(store);
   store.dispatch(setDraftText({ projectId, draftKey: 'patch', text: 'SECRET draft' }));
+  store.dispatch(openDocument({ projectId, draftKey: 'patch', text: 'SECRET undo history' }));
   await store.dispatch(storeDrafts());
   return { store, services, projectId, schemaPairKey: getSchemaPairKey(run) };
 }
