@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { spacing } from './metrics';
 
@@ -28,13 +29,17 @@ type Layout = {
   frameMargin: number;
 };
 
+/** Replaces the `isSplit` that follows from the width, except in a compact window. */
+export const SplitOverrideContext = createContext<boolean | null>(null);
+
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
+  const splitOverride = useContext(SplitOverrideContext);
   const isCompact = width < BREAKPOINTS.sidebarWidth;
   return {
     isNarrow: width < BREAKPOINTS.narrowWidth,
     isCompact,
-    isSplit: width >= BREAKPOINTS.splitWidth,
+    isSplit: !isCompact && (splitOverride ?? width >= BREAKPOINTS.splitWidth),
     isShort: height < BREAKPOINTS.shortHeight,
     isTall: height >= BREAKPOINTS.tallHeight * fontScale,
     hasLargeText: fontScale > LARGE_FONT_SCALE,

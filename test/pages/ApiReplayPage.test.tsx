@@ -148,6 +148,7 @@ describe('the operations', () => {
 
     expect(selectSchemaReveal(store.getState())).toEqual({
       pointer: '/paths/~1reports~1{year}/get/responses/200/content/application~1json/schema/$ref',
+      view: 'text',
     });
   });
 

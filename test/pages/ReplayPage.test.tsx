@@ -125,7 +125,10 @@ describe('a side that fails closed', () => {
 
     await pressControl(/^\/dependentSchemas/);
 
-    expect(selectSchemaReveal(store.getState())).toEqual({ pointer: '/dependentSchemas' });
+    expect(selectSchemaReveal(store.getState())).toEqual({
+      pointer: '/dependentSchemas',
+      view: 'text',
+    });
   });
 
   test('is replayed with the full profile in one tap', async () => {

@@ -102,6 +102,7 @@ describe('two taps in one frame', () => {
       payloads: { 'one.json': '1' },
       isReplayed: true,
     });
+    await pressControl('Markdown', 'tab');
 
     await pressTwice('Export');
 

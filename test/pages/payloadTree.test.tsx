@@ -77,6 +77,20 @@ test('a rotation keeps the view and what is collapsed', async () => {
   expect(await findRow('customer, Sample Buyer · buyer@example.com, 4 fields')).toBeCollapsed();
 });
 
+test.each([
+  ['landscape', TABLET_PORTRAIT, TABLET_LANDSCAPE],
+  ['portrait', TABLET_LANDSCAPE, TABLET_PORTRAIT],
+])('rotating to %s keeps the text that is typed in a sheet', async (_name, size, rotatedSize) => {
+  await openTree(TREE_ORDER, { size });
+  await pressControl('Tree', 'tab');
+  await pressRow(/^id,/);
+  await typeText('Value', 'typed');
+
+  await resizeWindow(rotatedSize);
+
+  expect(screen.getByLabelText('Value')).toHaveDisplayValue('typed');
+});
+
 test('a draft that does not parse leads to its error in Text', async () => {
   await openTree();
   await pressControl('Text', 'tab');

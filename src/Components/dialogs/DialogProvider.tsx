@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SplitOverrideContext, useLayout } from '../../theme/useLayout';
 import {
   DialogContext,
   IsDialogOpenContext,
@@ -15,6 +16,19 @@ type DialogProviderProps = {
   /** Drawn above every dialog. It may open dialogs too. */
   overlay?: ReactNode;
 };
+
+/**
+ * A rotation that moves a detail between the stack and the second pane mounts it again. That would
+ * close its dialog and lose the typed text, so the panes change only once no dialog is open.
+ */
+function useDeferredSplit(isDialogOpen: boolean): boolean {
+  const { isSplit } = useLayout();
+  const [deferredIsSplit, setDeferredIsSplit] = useState(isSplit);
+  if (!isDialogOpen && deferredIsSplit !== isSplit) {
+    setDeferredIsSplit(isSplit);
+  }
+  return deferredIsSplit;
+}
 
 /**
  * Draws dialogs above the app as ordinary views. React Native's Modal is not used because iOS
@@ -47,10 +61,14 @@ export function DialogProvider({ children, overlay }: DialogProviderProps): Reac
   }, []);
 
   const topEntry = entries.filter(entry => entry.isOpen).pop();
+  const isDialogOpen = topEntry !== undefined;
+  const isSplit = useDeferredSplit(isDialogOpen);
   return (
     <DialogContext value={registry}>
-      <View aria-hidden={topEntry !== undefined} collapsable={false} style={styles.app}>
-        <IsDialogOpenContext value={topEntry !== undefined}>{children}</IsDialogOpenContext>
+      <View aria-hidden={isDialogOpen} collapsable={false} style={styles.app}>
+        <IsDialogOpenContext value={isDialogOpen}>
+          <SplitOverrideContext value={isSplit}>{children}</SplitOverrideContext>
+        </IsDialogOpenContext>
       </View>
       {entries.map(entry => (
         <DialogOverlay

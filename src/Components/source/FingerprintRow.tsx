@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatFingerprint, formatFingerprintPrefix } from '../../models/formatFingerprint';
 import { spacing } from '../../theme/metrics';
-import { formatFingerprint, formatFingerprintPrefix } from '../formatters/formatFingerprint';
 import { Row } from '../layout/Row';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatFingerprintPrefix } from '../../Components/formatters/formatFingerprint';
 import { Icon } from '../../Components/primitives/Icon';
 import { Text } from '../../Components/primitives/Text';
 import { Touchable } from '../../Components/primitives/Touchable';
+import { formatFingerprintPrefix } from '../../models/formatFingerprint';
 import { SIDE_LABELS } from '../../models/labels';
 import type { Snapshot } from '../../models/snapshot';
 import { spacing } from '../../theme/metrics';

@@ -1,3 +1,4 @@
+import { formatFingerprintPrefix } from '../../../models/formatFingerprint';
 import { REPORT_DISCLAIMER, SEVERITY_LABELS, SIDE_LABELS } from '../../../models/labels';
 import { getOutcomeLabel } from '../../../models/outcome';
 import { SCHEMA_SIDES } from '../../../models/schema';
@@ -11,7 +12,7 @@ import { formatCodeSpan, formatPointerSpan, formatProse } from '../markdownText'
 import type { ReviewSummary, SummaryChange, SummarySource } from './createReviewSummary';
 
 function formatSource({ fileName, isEdited, sha256 }: SummarySource): string {
-  const fingerprint = formatCodeSpan(sha256.slice(0, 8));
+  const fingerprint = formatCodeSpan(formatFingerprintPrefix(sha256));
   return fileName === null
     ? fingerprint
     : `${formatCodeSpan(fileName)}${isEdited ? ', edited' : ''} (${fingerprint})`;

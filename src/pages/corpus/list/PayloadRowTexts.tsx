@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatBytes } from '../../../Components/formatters/formatBytes';
-import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import type { ParseError } from '../../../engine/json/types';
 import type { ContentMatch } from '../../../engine/search/types';
 import { formatAddress } from '../../../models/formatAddress';
+import { formatFingerprintPrefix } from '../../../models/formatFingerprint';
 import type { Payload } from '../../../models/payload';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';

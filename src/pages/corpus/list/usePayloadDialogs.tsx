@@ -1,8 +1,8 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { ActionMenu, type MenuItem } from '../../../Components/dialogs/ActionMenu';
 import { NameDialog } from '../../../Components/dialogs/NameDialog';
-import { formatFingerprint } from '../../../Components/formatters/formatFingerprint';
 import { formatAddress } from '../../../models/formatAddress';
+import { formatFingerprint } from '../../../models/formatFingerprint';
 import type { Payload } from '../../../models/payload';
 import { renamePayload } from '../../../store/payloads/renamePayload';
 import { useCopyText } from '../../shared/actions/useCopyText';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../Components/controls/Button';
 import { showToast } from '../../../Components/feedback/Toast';
-import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import type { DiffRow } from '../../../engine/diff/rows/types';
 import { createSafeFileName } from '../../../formats/createSafeFileName';
+import { formatFingerprintPrefix } from '../../../models/formatFingerprint';
 import type { ExplainedCounterexample } from '../../../store/diff/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { addPayload } from '../../../store/payloads/addPayload';

@@ -1,5 +1,5 @@
-import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
 import { capitalize } from '../../../engine/text/capitalize';
+import { formatFingerprintPrefix } from '../../../models/formatFingerprint';
 import type { ClassifiedTarget } from '../../../models/patchRun';
 import { describeUndecidedValue, formatPosition, type SourceKind } from '../common/describeSource';
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
 import { Card } from '../../../Components/layout/Card';
 import { Row } from '../../../Components/layout/Row';
 import { Tag } from '../../../Components/primitives/Tag';
@@ -10,6 +9,7 @@ import type {
   ReviewSummary,
   SummarySource,
 } from '../../../formats/report/summary/createReviewSummary';
+import { formatFingerprintPrefix } from '../../../models/formatFingerprint';
 import { REPORT_DISCLAIMER } from '../../../models/labels';
 import { formatOutcomeDetails } from '../../../models/outcome';
 import { spacing } from '../../../theme/metrics';

@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
-import { formatFingerprintPrefix } from '../../../Components/formatters/formatFingerprint';
 import type { RevealRequest } from '../../../Components/JsonEditor/JsonEditor';
 import { LazyView } from '../../../Components/layout/LazyView';
+import { formatFingerprintPrefix } from '../../../models/formatFingerprint';
 import { SIDE_LABELS } from '../../../models/labels';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSchemaReveal } from '../../../store/state/navigationSlice';
