@@ -195,6 +195,13 @@ describe('refusals', () => {
     );
   });
 
+  test('a branch is not removed before one that a reference leads to', () => {
+    const f = { anyOf: [{ const: 1 }, { const: 2 }, { const: 3 }] };
+    const schema = { properties: { f, g: { $ref: '#/properties/f/anyOf/1' } } };
+
+    expect(changeField(schema, { values: ['2', '3'] }).reason).toContain('by its position');
+  });
+
   test('a keyword outside the strict subset is not written', () => {
     const schema = { properties: { f: { type: 'object' } } };
     const changes = { bounds: createBounds(schema, 'object', 'lower', '1') };

@@ -1,4 +1,7 @@
 import { applyEdit, type EditOperation } from '../../patch/applyEdit';
+import { getParentPointer } from '../../pointer/splitPointer';
+import { getNodePointer } from '../../schema/document/SchemaNode';
+import { UNION_KEYWORDS } from '../../schema/query/keywordValues';
 import { findEntry } from '../entries/listChildren';
 import type { SchemaEntry } from '../entries/OutlineEntry';
 import type { Outline } from '../getOutline';
@@ -84,12 +87,33 @@ function listEditOperations(entry: SchemaEntry, edit: OutlineEdit): EditOperatio
   return writer.listOperations();
 }
 
+/** Removing a branch renumbers the later ones, so a reference to one would lead to another. */
+function checkBranchReferences({ document }: SchemaEntry, operations: EditOperation[]): void {
+  for (const { op, path } of operations) {
+    const unionPointer = getParentPointer(path);
+    const prefix = `${unionPointer}/`;
+    const readIndex = (pointer: string): number => parseInt(pointer.slice(prefix.length), 10);
+    const isRenumbered = (pointer: string): boolean =>
+      pointer.startsWith(prefix) && readIndex(pointer) >= readIndex(path);
+    if (
+      op === 'remove' &&
+      UNION_KEYWORDS.some(keyword => unionPointer.endsWith(`/${keyword}`)) &&
+      document.references.some(({ target }) => target && isRenumbered(getNodePointer(target)))
+    ) {
+      throw new EditRefusal(
+        'A “$ref” leads to one of these options by its position. Make the change in the text.',
+      );
+    }
+  }
+}
+
 function createPlan({ text, outline, loadOutline }: EditedSide, edit: OutlineEdit): EditPlan {
   const entry = findEntry(outline.top, edit.key);
   if (entry === null || entry.kind === 'group') {
     throw new EditRefusal('This is no longer in the schema.');
   }
   const operations = listEditOperations(entry, edit);
+  checkBranchReferences(entry, operations);
   const result = applyEdit(text, operations);
   const editedOutline = result.ok ? loadOutline(result.resultText) : null;
   if (editedOutline === null) {
