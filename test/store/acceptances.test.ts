@@ -214,6 +214,41 @@ describe('in an API project', () => {
     expect(getSentence(store)).toBe('1 breaking change, accepted. Also accepted: 1 regression.');
   });
 
+  const FREE_POST = { post: createOperation({ request: {} }) };
+  const STRICT_POST = { post: createOperation({ request: ITEM }) };
+
+  test.each([
+    ['removed', { '/items': FREE_POST, '/{name}': STRICT_POST }, { '/{name}': STRICT_POST }],
+    ['added', { '/{name}': FREE_POST }, { '/items': STRICT_POST, '/{name}': FREE_POST }],
+  ])(
+    'accepting the operation that is %s covers the calls that it reroutes',
+    async (_, baseline, candidate) => {
+      const { store } = await startApi(baseline, candidate);
+
+      await acceptFields(store);
+
+      expect(getSentence(store)).toBe('1 breaking change, accepted. Also accepted: 1 regression.');
+    },
+  );
+
+  test('accepting a removed status covers the responses that `default` now describes', async () => {
+    const createResponse = response => createOperation({ response }).responses[200];
+    const createShop = responses =>
+      createDescriptionText({
+        '/items': { get: { responses: { ...responses, default: createResponse(ITEM) } } },
+      });
+    const entries = [createCall('GET /items', { response: { sku: 1 } })];
+    const { store } = await startReplayed({
+      baseline: createShop({ 200: createResponse({}) }),
+      candidate: createShop({}),
+      traffic: JSON.stringify({ log: { entries } }),
+    });
+
+    await acceptFields(store);
+
+    expect(getSentence(store)).toBe('1 breaking change, accepted. Also accepted: 1 regression.');
+  });
+
   describe('an accepted change of a shared component', () => {
     function createShop(pathNames, required) {
       const post = createOperation({ request: { $ref: '#/components/schemas/Item' } });
@@ -260,13 +295,10 @@ describe('in an API project', () => {
 
   test('accepting a parameter does not cover a regression that no row explains', async () => {
     const parameters = [{ name: 'shop', in: 'query', required: true }];
-    const post = createOperation({ request: {} });
+    const moved = { post: { ...FREE_POST.post, parameters, servers: [{ url: '/v2' }] } };
     const { store } = await startApi(
-      { '/{name}': { post } },
-      {
-        '/{name}': { post: { ...post, parameters } },
-        '/items': { post: createOperation({ request: ITEM }) },
-      },
+      { '/items': FREE_POST, '/{name}': STRICT_POST },
+      { '/items': moved, '/{name}': STRICT_POST },
     );
 
     await acceptFields(store, ['shop']);

@@ -16,10 +16,10 @@ export type OperationComparison = {
   rowChanges: OperationChange[][];
   /** For each of `rows`, the ways in which operations reach it. */
   rowUses: ChangeUse[][];
-  /** Returns indexes into `rows`. `isAffected` is true for a payload that is recovered or has a new error. */
+  /** Returns indexes into `rows`. `isUnexplained` is as in `RoutedPayload`. */
   findImpact: (
     address: PayloadAddress,
     routes: Sides<RouteResult>,
-    isAffected?: boolean,
+    isUnexplained?: boolean,
   ) => PayloadImpact;
 };

@@ -7,8 +7,8 @@ import type { SchemaSite } from './types';
 export type RoutedPayload = {
   exchange: HttpExchange | undefined;
   routes: Sides<RouteResult>;
-  /** True when it is recovered or has a new error. */
-  isAffected: boolean;
+  /** True when it is recovered or has a new error, and its two routes have no schemas that were compared. */
+  isUnexplained: boolean;
 };
 
 /** The part of an operation that a change is about. */
@@ -20,6 +20,8 @@ export type Subject = Pick<DiffRow, 'category' | 'field' | 'role' | 'sourcePoint
   /** Whether a payload of the operation has this part. */
   isCarriedBy: (payload: RoutedPayload) => boolean;
 };
+
+type ImpactTest = (payload: RoutedPayload, isCarried: boolean) => boolean;
 
 /** What happened to a subject. */
 export type Finding = Pick<
@@ -35,7 +37,7 @@ export type Finding = Pick<
   /** For the row's fingerprint: a schema that only the candidate has. */
   addedSchema?: { messageKind: MessageKind; pointer: string };
   /** Whether the change breaks or recovers a payload. `isCarried` is the subject's answer. */
-  affects?: (payload: RoutedPayload, isCarried: boolean) => boolean;
+  affects?: ImpactTest;
 };
 
 /** The judgement of a finding, without its values. */
@@ -75,10 +77,17 @@ export function locateMember(
 }
 
 /** For a change after which one side cannot route the payloads that carry the subject. */
-export function createMissTest(...parts: RouteMiss['missingPart'][]): Finding['affects'] {
+export function createMissTest(...parts: RouteMiss['missingPart'][]): ImpactTest {
   return ({ routes }, isCarried) =>
     isCarried &&
     [routes.baseline, routes.candidate].some(
       result => !result.ok && parts.includes(result.missingPart),
     );
+}
+
+/** For a part that only one side has. The other side can also route its payloads to another part. */
+export function createPresenceTest(...parts: RouteMiss['missingPart'][]): ImpactTest {
+  const isMissed = createMissTest(...parts);
+  return (payload, isCarried) =>
+    isMissed(payload, isCarried) || (isCarried && payload.isUnexplained);
 }

@@ -34,10 +34,9 @@ function findSwaggerList(
 }
 
 /** While only one side has a schema for a body, nothing else can change that body's verdict. */
-function isAffectedBody({ routes, isAffected }: RoutedPayload, isCarried: boolean): boolean {
+function isAffectedBody({ routes, isUnexplained }: RoutedPayload, isCarried: boolean): boolean {
   const hasSchema = mapSides(routes, result => result.ok && result.route.schemaPointer !== null);
-  const isRouted = SIDES.every(side => routes[side].ok);
-  return isAffected && isCarried && isRouted && hasSchema.baseline !== hasSchema.candidate;
+  return isUnexplained && isCarried && hasSchema.baseline !== hasSchema.candidate;
 }
 
 function compareSchemas(context: MessageContext, pair: Sides<Content>, subject: Subject): void {

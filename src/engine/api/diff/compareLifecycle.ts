@@ -3,7 +3,7 @@ import { getValueAtPointer } from '../../pointer/getValueAtPointer';
 import { mapSides, type Sides } from '../../schema/comparison/sides';
 import { getMessageRole } from '../createRouter';
 import type { ApiDescription, Operation, OperationName } from '../types';
-import { createMissTest, locateMember, type Finding, type Subject } from './changes';
+import { createPresenceTest, locateMember, type Finding, type Subject } from './changes';
 import { compareDeprecation } from './comparePresence';
 import { getLatest, isOnBothSides } from './pairItems';
 
@@ -42,14 +42,17 @@ export function createOperationSubject(
 
 function createPresenceFinding({ name, value }: Operation, isAdded: boolean): Finding {
   const noun = NOUNS[name.kind];
-  const common = { keyword: noun, affects: createMissTest('operation') };
+  const common = { keyword: noun, affects: createPresenceTest('operation') };
   if (isAdded) {
     return {
       ...common,
       severity: 'safe',
       direction: 'loosen',
       message: `New ${noun}`,
-      consequence: 'Existing clients are not affected.',
+      consequence:
+        name.kind === 'path'
+          ? 'Existing clients are not affected, unless their calls now match its path.'
+          : 'Existing clients are not affected.',
       beforeText: null,
       afterText: name.method,
     };

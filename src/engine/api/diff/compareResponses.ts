@@ -4,6 +4,7 @@ import { getMessageRole } from '../createRouter';
 import type { ApiResponse } from '../types';
 import {
   createMissTest,
+  createPresenceTest,
   locateMember,
   type Rule,
   type MessageContext,
@@ -104,13 +105,14 @@ function compareStatuses(
           routes[side].ok && pair[side] !== null && routes[side].route.status === statuses[side],
       ),
   };
+  const createImpactTest = isOnBothSides(pair) ? createMissTest : createPresenceTest;
   context.addChange(subject, {
     ...getStatusRule(pair, context.operations.baseline.responses, role),
     keyword: 'responses',
     key: status,
     beforeText: statuses.baseline,
     afterText: statuses.candidate,
-    affects: createMissTest('status', 'body', 'mediaType'),
+    affects: createImpactTest('status', 'body', 'mediaType'),
   });
 }
 

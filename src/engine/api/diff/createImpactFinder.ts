@@ -22,8 +22,8 @@ export function createImpactFinder(
     }
   });
 
-  return ({ exchange }, routes, isAffected = false) => {
-    const payload = { exchange, routes, isAffected };
+  return ({ exchange }, routes, isUnexplained = false) => {
+    const payload = { exchange, routes, isUnexplained };
     const entryIndexes = new Set<number>();
     const carriedIndexes = new Set<number>();
     const changes = SIDES.flatMap(

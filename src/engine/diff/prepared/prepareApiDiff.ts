@@ -110,13 +110,13 @@ export function prepareApiDiff(
   function findRoutingImpact(
     address: PayloadAddress,
     routes: Sides<RouteResult>,
-    isAffected: boolean,
+    isUnexplained: boolean,
   ): PayloadImpact {
     const { assignment } = address;
     const index =
       assignment?.kind === 'component' ? removalIndexesByName.get(assignment.name) : undefined;
     return index === undefined
-      ? findImpact(address, routes, isAffected)
+      ? findImpact(address, routes, isUnexplained)
       : { entryIndexes: [index], carriedIndexes: [index] };
   }
 
@@ -131,7 +131,9 @@ export function prepareApiDiff(
     analyzeImpact: (instance, address, isAffected = true) => {
       const routes = findRoutes(descriptions, address);
       const root = getRootFinder()(routes);
-      const ofOperation = findRoutingImpact(address, routes, isAffected);
+      const isUnexplained =
+        isAffected && root === null && routes.baseline.ok && routes.candidate.ok;
+      const ofOperation = findRoutingImpact(address, routes, isUnexplained);
       const ofSchema = root
         ? analyzers[root.groupIndex]()(instance, isAffected, root.rootPair)
         : NO_IMPACT;
