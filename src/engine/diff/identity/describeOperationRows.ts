@@ -9,6 +9,9 @@ import { createSchemaHasher, includeDefinitions, type SchemaHasher } from './cre
 import { type HashPart, hashParts, listSortedTexts } from './hashParts';
 import { createLocator, removeIndexes } from './locations';
 
+/** The keywords of the rows for an added or removed operation. */
+const OPERATION_KEYWORDS = ['operation', 'webhook', 'callback'];
+
 /** Returns one description for each of `rowChanges`, which are the changes of one row each. */
 export function describeOperationRows(
   descriptions: Sides<LoadedDescription>,
@@ -33,13 +36,21 @@ export function describeOperationRows(
     return JSON.stringify([removeIndexes(subject.pointer), finding.keyword, part]);
   }
 
-  /** The source pointers count, so that adding a shared parameter to one more operation differs. */
-  function formatValues(change: OperationChange): string {
-    const { subject, finding } = change;
+  /**
+   * They count so that adding a shared parameter to another operation differs. The side that lacks
+   * a whole operation points at its path only while that has other methods, so those do not count.
+   */
+  function describeSourcePointers({ subject, finding }: OperationChange): HashPart {
     const { baseline, candidate } = subject.sourcePointers;
+    return OPERATION_KEYWORDS.includes(finding.keyword)
+      ? null
+      : [locateInBaseline(baseline), removeIndexes(candidate)];
+  }
+
+  function formatValues(change: OperationChange): string {
+    const { finding } = change;
     return JSON.stringify([
-      locateInBaseline(baseline),
-      removeIndexes(candidate),
+      describeSourcePointers(change),
       finding.wholeValues
         ? [finding.wholeValues.baseline, finding.wholeValues.candidate].map(listSortedTexts)
         : [finding.beforeText, finding.afterText],

@@ -58,6 +58,15 @@ test.each([
   expect(matchRows(rows, listRows(...texts))).toEqual(rows.map(() => 'accepted'));
 });
 
+test.each([
+  ['loses its last method', { get: {}, put: {} }, { put: {} }, undefined],
+  ['gains another method', { get: {} }, undefined, { put: {} }],
+])('the acceptance of a removed operation survives when its path %s', (_, ...pathItems) => {
+  const [baseline, first, second] = pathItems.map(pathItem => createApi({ '/a': pathItem }));
+
+  expect(listStatuses(baseline, first, second)).toEqual(['accepted', 'open']);
+});
+
 test('an acceptance survives the renaming of a path parameter', () => {
   const createRead = (name, maxLength) =>
     createSearch([{ ...limitLength(name, maxLength), in: 'path', required: true }], `/o/{${name}}`);
