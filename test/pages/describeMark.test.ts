@@ -20,3 +20,9 @@ test('a safe change does not hide an accepted break', () => {
 
   expect(describeMark(changes, { name: 'a' }).label).toBe('Accepted');
 });
+
+test('a safe change that makes outgoing payloads fail is a warning', () => {
+  const changes = [{ ...createChange('safe'), impact: { brokenPayloadIds: ['a', 'b'] } }];
+
+  expect(describeMark(changes, { name: 'a' })).toMatchObject({ label: 'Fails 2', tone: 'warning' });
+});

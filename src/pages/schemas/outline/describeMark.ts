@@ -56,6 +56,11 @@ export function describeMark(changes: Change[], { name, operation }: EntryRow): 
       tone: appearance.tone,
     };
   }
+  // A change that is safe for readers still makes the payloads of its sender fail.
+  if (brokenIds.size > 0 && severity === 'safe') {
+    const label = operation ? countText : `Fails ${formatCount(brokenIds.size)}`;
+    return { label, accessibilityLabel: `${subject}, but payloads fail`, tone: 'warning' };
+  }
   // The row of an object also has the changes of the fields that it lacks on this side.
   const isOwn = !operation && (row.key === null || row.key === name);
   const ownLabel = changes.length === 1 && isOwn ? summarizeRow(row) : countText;
