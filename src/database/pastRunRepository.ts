@@ -1,4 +1,5 @@
 import type { Verdict } from '../engine/replay/types';
+import { getUtf8Length } from '../engine/text/textLength';
 import {
   MAX_RUN_COUNT,
   type RecordedChange,
@@ -7,7 +8,6 @@ import {
   type RunRecord,
 } from '../models/runHistory';
 import { encodeSchemaOptions } from '../models/schemaOptions';
-import { encodeUtf8 } from '../models/utf8';
 import type { SqlStatement } from '../services/SqlDriver';
 import type { Database } from './createDatabase';
 import { readJsonList } from './readJsonList';
@@ -67,7 +67,7 @@ function encodeChanges(changes: RecordedChange[] | null, maxBytes: number): stri
         message,
       ]),
   );
-  return encodeUtf8(text).length > maxBytes ? 'null' : text;
+  return getUtf8Length(text) > maxBytes ? 'null' : text;
 }
 
 function decodeChanges(text: string): RecordedChange[] | null {

@@ -1,12 +1,9 @@
 import { MAX_DOCUMENT_BYTES } from '../engine/limits';
+import { escapePattern } from '../engine/text/escapePattern';
 
 export type FindQuery = { searchText: string; isCaseSensitive: boolean };
 
 type Replacement = { ok: true; text: string; matchCount: number } | { ok: false };
-
-export function escapePattern(text: string): string {
-  return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-}
 
 /**
  * Both texts are literal. It fails when the text would grow beyond the size limit, where a frequent

@@ -17,6 +17,10 @@ export function getOrInsert<Key, Value>(
   return map.get(key) as Value;
 }
 
+export function listDistinct<Item>(items: Item[]): Item[] {
+  return Array.from(new Set(items));
+}
+
 /** Searches breadth first, and lists each item once. It stops expanding at `maxCount` items. */
 export function listReachable<Item>(
   starts: Item[],

@@ -1,6 +1,7 @@
 import type { DiffRow, FormattedDiff, ScopedIdentity } from '../engine/diff/rows/types';
 import type { Severity } from '../engine/diff/types';
 import { clipText } from '../engine/text/clipText';
+import { countCodePoints } from '../engine/text/textLength';
 import { FailureError } from './failure';
 import { formatCount } from './formatCount';
 import type { ChangeSummary, ReplayRun } from './replay';
@@ -78,14 +79,14 @@ export function encodeReview({ acceptances, note }: Review): string {
     ({ identity, fingerprint, scope, reason, acceptedAt, change }) => {
       const { operationCount, exemptions } = scope;
       const { field, message, severity, role, beforeText, afterText } = change;
-      const words = { field, message, severity, role, beforeText, afterText };
+      const acceptedChange = { field, message, severity, role, beforeText, afterText };
       return {
         identity,
         fingerprint,
         scope: { operationCount, exemptions },
         reason,
         acceptedAt,
-        change: words,
+        change: acceptedChange,
       };
     },
   );
@@ -95,7 +96,7 @@ export function encodeReview({ acceptances, note }: Review): string {
 
 /** Returns why a typed reason or note is refused, as text for users, or null when it is stored. */
 export function findReviewTextProblem(text: string, maxLength: number): string | null {
-  const length = Array.from(text.trim()).length;
+  const length = countCodePoints(text.trim());
   return length > maxLength
     ? `Use at most ${formatCount(maxLength)} characters. This has ${formatCount(length)}.`
     : null;

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addPayload } from '../../src/store/payloads/addPayload';
+import { setFieldFilter } from '../../src/store/state/fieldsSlice';
 import { pushDetail, selectLocation } from '../../src/store/state/navigationSlice';
 import { createFieldProject } from '../support/fieldFixtures';
 import { pressControl, renderWorkspace, typeText, waitUntilSettled } from '../support/renderApp';
@@ -29,6 +30,14 @@ async function listRowPaths() {
 }
 
 describe('the list', () => {
+  test('a filter that needs a schema says when nothing was checked', async () => {
+    const { store } = await renderFields(createSeed({ id: 1 }));
+
+    await waitUntilSettled(() => store.dispatch(setFieldFilter('neverSeen')));
+
+    expect(await screen.findByText(/^This was not checked/)).toBeOnTheScreen();
+  });
+
   test('the headline counts the declared fields that payloads use', async () => {
     await renderFields();
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { selectDraftText } from '../../src/store/state/draftsSlice';
 import { selectFirstDetail, showSchema } from '../../src/store/state/navigationSlice';
+import { mockAndroidBackButton } from '../support/mockAndroidBackButton';
 import {
   pressControl,
   renderWorkspace,
@@ -168,6 +169,17 @@ describe('editing', () => {
     await pressControl('Add');
 
     expect(await findRow(/^colour, string, New$/)).toBeSelected();
+  });
+
+  test("Android's back button does not discard a typed name", async () => {
+    const pressBackButton = mockAndroidBackButton();
+    await renderCandidate();
+    await pressControl('Add a field');
+    await typeText('Name', 'colour');
+
+    await waitUntilSettled(pressBackButton);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('colour');
   });
 
   test('Remove takes the field out of the draft', async () => {

@@ -38,5 +38,12 @@ test('an excerpt marks the line of the member, between its neighbors', () => {
 test('an excerpt of one 5 MB line is clipped around the member', () => {
   const [{ excerpt }] = describeAmountErrors(`{"note":"${'x'.repeat(5_000_000)}","amount":0}`);
 
-  expect(excerpt).toEqual([{ lineNumber: 1, text: '…xxxxxxxxxxxxxx","amount":0}', mark: 'error' }]);
+  expect(excerpt).toEqual([
+    {
+      lineNumber: 1,
+      text: '…xxxxxxxxxxxxxx","amount":0}',
+      mark: 'error',
+      faultRange: { startOffset: 17, endOffset: 27 },
+    },
+  ]);
 });

@@ -115,7 +115,12 @@ export function JsonEditor({
   const isStatusBarHidden = isTyping && (isCompact || isShort);
   // The keyboard, the find panel and the pointer bar together would leave no text in view.
   const isFindingInLowWindow = isKeyboardVisible && !status.isFocused && !isTall;
-  const actionProps = { history, isReadOnly, canFormat: failure === null, runCommand };
+  const actionProps = {
+    history: connection.history,
+    isReadOnly,
+    canFormat: failure === null,
+    runCommand,
+  };
   const pointerBar = pointerBarActions && syntax === 'json' && (
     <EditorPointerBar
       {...pointerBarActions}

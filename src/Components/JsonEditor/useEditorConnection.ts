@@ -46,6 +46,8 @@ type EditorConnection = {
   cursorPointer: string | null;
   syntaxError: ParseError | null;
   failure: EditorFailure | null;
+  /** The owner's history, with commands that keep the keystrokes which follow them. */
+  history: UndoHistory | undefined;
   handleMessage(message: string): void;
   restartPage(): void;
   insertText(text: string): void;
@@ -181,6 +183,11 @@ export function useEditorConnection(options: EditorConnectionOptions): EditorCon
     cursorPointer,
     syntaxError,
     failure,
+    history: history && {
+      ...history,
+      undo: () => runHistoryCommand('undo'),
+      redo: () => runHistoryCommand('redo'),
+    },
     handleMessage,
     restartPage,
     insertText: insertedText => postMessage({ type: 'insertText', text: insertedText }),

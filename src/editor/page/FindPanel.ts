@@ -7,7 +7,8 @@ import {
 } from '@codemirror/search';
 import { EditorSelection } from '@codemirror/state';
 import { EditorView, type Panel, type ViewUpdate } from '@codemirror/view';
-import { escapePattern, type FindQuery } from '../replaceAllMatches';
+import { escapePattern } from '../../engine/text/escapePattern';
+import { type FindQuery } from '../replaceAllMatches';
 import { createButton, createGroup, createInput } from './panelControls';
 import { ReplaceRow } from './ReplaceRow';
 

@@ -1,3 +1,4 @@
+import { listReachable } from '../collections';
 import type { JsonObject, JsonValue } from '../json/types';
 import { isJsonObject } from '../json/values/isJsonObject';
 import { setMember } from '../json/values/setMember';
@@ -132,9 +133,5 @@ export class ExampleNode {
 
 /** Lists the values of the example, each before its children. */
 export function listNodes(root: ExampleNode): ExampleNode[] {
-  const nodes = [root];
-  for (let index = 0; index < nodes.length; index++) {
-    nodes[index].listChildren().forEach(child => nodes.push(child));
-  }
-  return nodes;
+  return listReachable([root], node => node.listChildren());
 }

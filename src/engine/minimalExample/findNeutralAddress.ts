@@ -3,6 +3,7 @@ import { findRoutes, getRoutedOperation } from '../api/findRoutes';
 import type { LoadedDescription } from '../api/loadDescription';
 import { JSON_MEDIA_TYPE } from '../api/mediaTypes';
 import type { HttpExchange, Operation, PayloadAddress, RouteResult } from '../api/types';
+import { listDistinct } from '../collections';
 import { SIDES, type Sides } from '../schema/comparison/sides';
 
 const NEUTRAL_HOST = 'example.com';
@@ -20,10 +21,6 @@ function isSameRoute(left: RouteResult, right: RouteResult): boolean {
   ];
   const rightParts = listParts(right);
   return listParts(left).every((part, index) => part === rightParts[index]);
-}
-
-function listDistinct<Item>(items: Item[]): Item[] {
-  return Array.from(new Set(items));
 }
 
 function listPaths({ name, servers }: Operation): string[] {

@@ -9,3 +9,8 @@ export function getParentPointer(pointer: string): string {
 export function getLastToken(pointer: string): string {
   return parsePointer(pointer)?.pop() ?? '';
 }
+
+/** True when `pointer` is `ancestor`, or a location inside it. */
+export function isWithin(pointer: string, ancestor: string): boolean {
+  return pointer === ancestor || pointer.startsWith(`${ancestor}/`);
+}

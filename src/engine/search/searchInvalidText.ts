@@ -1,4 +1,5 @@
 import type { SourceRange } from '../json/types';
+import { escapePattern } from '../text/escapePattern';
 import { createContentMatch } from './createContentMatch';
 import { findLastName } from './fieldPatterns';
 import { findText } from './findText';
@@ -8,7 +9,7 @@ import { unescapeText } from './unescapeText';
 
 /** Returns a regular expression's source that matches any of `texts` literally. */
 function createAlternation(texts: string[]): string {
-  return `(?:${texts.map(text => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')).join('|')})`;
+  return `(?:${texts.map(escapePattern).join('|')})`;
 }
 
 /** Finds `"name": "value"` with any or no quotes. Such a text has no paths, so the last name counts. */

@@ -1,5 +1,5 @@
 import { getOrInsert, listReachable } from '../../engine/collections';
-import { getLastToken } from '../../engine/pointer/splitPointer';
+import { getLastToken, isWithin } from '../../engine/pointer/splitPointer';
 import type {
   SchemaDocument,
   SchemaReference,
@@ -41,10 +41,7 @@ export function listReachedPointers(document: SchemaDocument, componentPointer: 
 
   return listReachable([componentPointer], schemaPointer =>
     (referencesByComponent.get(findComponent(schemaPointer)) ?? [])
-      .filter(
-        ({ pointer, value }) =>
-          `${pointer}/`.startsWith(`${schemaPointer}/`) && !findMetaschema(value),
-      )
+      .filter(({ pointer, value }) => isWithin(pointer, schemaPointer) && !findMetaschema(value))
       .map(({ target, value }) => {
         if (target === null) {
           throw new FormatError(formatBrokenReference(schemaPointer, value));

@@ -16,7 +16,7 @@ import { createProject } from '../../store/projects/createProject';
 import { projectListQuery } from '../../store/projects/projectListQuery';
 import type { LocalFile } from '../../store/state/openedFilesSlice';
 import { selectOpenProjectId } from '../../store/state/openProjectSlice';
-import { useSubmitName } from '../shared/actions/useSubmitName';
+import { useSubmitAction } from '../shared/actions/useSubmitAction';
 import { useQuery } from '../shared/queries/useQuery';
 import { describeFiles } from './describeFiles';
 import { FILE_ROLES, type FileDestination, type FileRole } from './fileRoles';
@@ -48,7 +48,7 @@ export function DestinationDialog({
   onCompare,
   onDismiss,
 }: DestinationDialogProps): ReactElement {
-  const submitName = useSubmitName();
+  const submitName = useSubmitAction();
   const listState = useQuery(projectListQuery, undefined);
   const openProjectId = useAppSelector(selectOpenProjectId);
   const projects = listState.status === 'ready' ? listState.value : [];

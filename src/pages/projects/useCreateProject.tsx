@@ -4,11 +4,11 @@ import { useAppDispatch } from '../../store/hooks';
 import { createProject } from '../../store/projects/createProject';
 import { showProject } from '../../store/state/navigationSlice';
 import type { PageAction } from '../shared/actions/PageAction';
-import { useSubmitName } from '../shared/actions/useSubmitName';
+import { useSubmitAction } from '../shared/actions/useSubmitAction';
 
 export function useCreateProject(): PageAction {
   const dispatch = useAppDispatch();
-  const submitName = useSubmitName();
+  const submitName = useSubmitAction();
   const [isOpen, setIsOpen] = useState(false);
   return {
     start: () => setIsOpen(true),

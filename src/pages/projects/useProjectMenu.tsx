@@ -10,7 +10,7 @@ import { duplicateProject } from '../../store/projects/duplicateProject';
 import { renameProject } from '../../store/projects/renameProject';
 import { openProject } from '../../store/workspace/openProject';
 import { useRunAction } from '../shared/actions/useRunAction';
-import { useSubmitName } from '../shared/actions/useSubmitName';
+import { useSubmitAction } from '../shared/actions/useSubmitAction';
 import { useDraftPrompt } from '../shared/drafts/useDraftPrompt';
 
 type OpenDialog = { kind: 'menu' | 'rename' | 'delete'; project: Project };
@@ -20,7 +20,7 @@ type ProjectMenu = { openMenu(project: Project): void; dialog: ReactElement | nu
 /** A card's menu, and the dialogs that it leads to. */
 export function useProjectMenu(): ProjectMenu {
   const runAction = useRunAction();
-  const submitName = useSubmitName();
+  const submitName = useSubmitAction();
   const askAboutDrafts = useDraftPrompt();
   const [openDialog, setOpenDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setOpenDialog(null);

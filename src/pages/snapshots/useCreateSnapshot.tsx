@@ -3,14 +3,14 @@ import { NameDialog } from '../../Components/dialogs/NameDialog';
 import { showToast } from '../../Components/feedback/Toast';
 import { createSnapshot } from '../../store/snapshots/createSnapshot';
 import type { PageAction } from '../shared/actions/PageAction';
-import { useSubmitName } from '../shared/actions/useSubmitName';
+import { useSubmitAction } from '../shared/actions/useSubmitAction';
 import { useDraftPrompt } from '../shared/drafts/useDraftPrompt';
 import { useProjectId, useSnapshotCount } from '../shared/queries/workspaceHooks';
 
 export function useCreateSnapshot(): PageAction {
   const projectId = useProjectId();
   const snapshotCount = useSnapshotCount();
-  const submitName = useSubmitName();
+  const submitName = useSubmitAction();
   const askAboutDrafts = useDraftPrompt();
   const [isOpen, setIsOpen] = useState(false);
   return {

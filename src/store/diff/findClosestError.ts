@@ -1,12 +1,13 @@
 import type { DiffRow } from '../../engine/diff/rows/types';
 import { appendToken } from '../../engine/pointer/formatPointer';
+import { isWithin } from '../../engine/pointer/splitPointer';
 import type { EvidenceError } from '../../engine/replay/types';
 
 function countMatches(row: DiffRow, error: EvidenceError): number {
   const { key, keyword, sourcePointers } = row;
   return [
     error.keyword === keyword,
-    `${error.schemaPointer}/`.startsWith(`${sourcePointers[error.side]}/`),
+    isWithin(error.schemaPointer, sourcePointers[error.side]),
     key !== null && error.instancePointer.endsWith(appendToken('', key)),
     key !== null && error.message.includes(JSON.stringify(key)),
   ].filter(Boolean).length;

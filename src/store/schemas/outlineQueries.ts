@@ -62,7 +62,7 @@ export const outlineEntryQuery = defineQuery(
     ),
 );
 
-/** The way to the row for a location in the text. */
+/** The expansions that reveal the row for a location in the text. */
 export const outlineRevealQuery = defineQuery(
   'outlineReveal',
   ({ source, pointer }: { source: OutlineSource; pointer: string }, { extra }) =>

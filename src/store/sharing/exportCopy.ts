@@ -73,13 +73,13 @@ async function readCopySource(
   job: Job,
   copy: CopyExport,
 ): Promise<PackageSource> {
-  const whole = await readPackageSource(context.database, copy.projectId);
-  const { name, createdAt, schemaOptions, schemaOrigins } = whole.project;
+  const projectSource = await readPackageSource(context.database, copy.projectId);
+  const { name, createdAt, schemaOptions, schemaOrigins } = projectSource.project;
   const review = await removeOutdatedAcceptances(
     context,
     job,
     copy.projectId,
-    whole.project.review,
+    projectSource.project.review,
   );
   return {
     project: {
@@ -90,9 +90,9 @@ async function readCopySource(
       review: copy.includesReviewTexts ? review : removeReviewTexts(review),
     },
     ...(copy.payloads === 'all'
-      ? { payloads: whole.payloads }
+      ? { payloads: projectSource.payloads }
       : packageExamples(context, copy.payloads)),
-    recipeList: copy.includesRecipes ? whole.recipeList : { recipes: [], current: null },
+    recipeList: copy.includesRecipes ? projectSource.recipeList : { recipes: [], current: null },
     includesHistory: false,
   };
 }

@@ -190,6 +190,7 @@ export const navigationSlice = createSlice({
     ),
     /** The first of the details that the user opened. */
     selectFirstDetail: (state): Detail | undefined => state.location.details[0]?.detail,
+    selectHasOpenDetail: state => state.location.details.length > 0,
     selectSchemaSide: state => state.schemaSide,
     selectSchemaReveal: state => state.schemaReveal,
   },
@@ -223,6 +224,7 @@ export const {
   selectCorpusTab,
   selectDetailEntries,
   selectFirstDetail,
+  selectHasOpenDetail,
   selectLocation,
   selectPaneEntries,
   selectSchemaReveal,

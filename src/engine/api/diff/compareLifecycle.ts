@@ -7,7 +7,7 @@ import { createPresenceTest, locateMember, type Finding, type Subject } from './
 import { compareDeprecation } from './comparePresence';
 import { getLatest, isOnBothSides } from './pairItems';
 
-const NOUNS: Record<OperationName['kind'], string> = {
+export const OPERATION_NOUNS: Record<OperationName['kind'], string> = {
   path: 'operation',
   webhook: 'webhook',
   callback: 'callback',
@@ -35,13 +35,13 @@ export function createOperationSubject(
     category: 'operations',
     field: operation.name.label,
     role: getMessageRole(operation, 'request'),
-    location: NOUNS[operation.name.kind],
+    location: OPERATION_NOUNS[operation.name.kind],
     isCarriedBy: () => true,
   };
 }
 
 function createPresenceFinding({ name, value }: Operation, isAdded: boolean): Finding {
-  const noun = NOUNS[name.kind];
+  const noun = OPERATION_NOUNS[name.kind];
   const common = { keyword: noun, affects: createPresenceTest('operation') };
   if (isAdded) {
     return {

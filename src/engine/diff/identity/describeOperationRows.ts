@@ -1,4 +1,5 @@
 import type { OperationChange } from '../../api/diff/changes';
+import { OPERATION_NOUNS } from '../../api/diff/compareLifecycle';
 import type { LoadedDescription } from '../../api/loadDescription';
 import { removeParameterNames } from '../../api/reading/readOperations';
 import { getOrInsert } from '../../collections';
@@ -10,7 +11,7 @@ import { type HashPart, hashParts, listSortedTexts } from './hashParts';
 import { createLocator, removeIndexes } from './locations';
 
 /** The keywords of the rows for an added or removed operation. */
-const OPERATION_KEYWORDS = ['operation', 'webhook', 'callback'];
+const OPERATION_KEYWORDS = Object.values(OPERATION_NOUNS);
 
 /** Returns one description for each of `rowChanges`, which are the changes of one row each. */
 export function describeOperationRows(

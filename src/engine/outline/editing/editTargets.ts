@@ -1,4 +1,5 @@
 import type { JsonObject } from '../../json/types';
+import { isWithin } from '../../pointer/splitPointer';
 import { getKeywordValue } from '../../schema/document/getKeywordValue';
 import { getNodePointer, type SchemaNode } from '../../schema/document/SchemaNode';
 import { listDeclaredSchemas } from '../../schema/query/childSchemas';
@@ -18,8 +19,8 @@ export function listHolders(parts: SchemaNode[], keywords: string[]): SchemaNode
 
 /** Lists the parts that are written in the entry's own schema, and not behind a reference. */
 function listLocalParts(entry: SchemaEntry): SchemaNode[] {
-  const prefix = `${getNodePointer(entry.nodes[0])}/`;
-  return getEntrySchema(entry).parts.filter(part => `${getNodePointer(part)}/`.startsWith(prefix));
+  const entryPointer = getNodePointer(entry.nodes[0]);
+  return getEntrySchema(entry).parts.filter(part => isWithin(getNodePointer(part), entryPointer));
 }
 
 /** Returns the schema that gets a keyword which no part has. */

@@ -43,10 +43,12 @@ export function findValuesProblem({ values, typeNames }: FieldSettings): string 
     return 'Add a value, or allow any value.';
   }
   const typeMask = getTypeMask(typeNames.length > 0 ? typeNames : undefined);
-  const misfit = parseValues(values ?? []).find(value => !(getInstanceTypeMask(value) & typeMask));
-  return misfit === undefined
+  const mismatchedValue = parseValues(values ?? []).find(
+    value => !(getInstanceTypeMask(value) & typeMask),
+  );
+  return mismatchedValue === undefined
     ? null
-    : `${quoteValue(misfit)} is not ${formatTypeNames(typeNames)}. Remove it, or change the type.`;
+    : `${quoteValue(mismatchedValue)} is not ${formatTypeNames(typeNames)}. Remove it, or change the type.`;
 }
 
 export function findBoundsProblem(bounds: BoundSettings): string | null {

@@ -12,7 +12,7 @@ import { listActions } from './listActions';
 import { readSettings } from './readSettings';
 import { SchemaWriter } from './SchemaWriter';
 import { EditRefusal, type EntryAction, type FieldSettings, type OutlineEdit } from './types';
-import { findAddedField, verifyEdit } from './verifyEdit';
+import { findAddedField, TEXT_EDIT_HINT, verifyEdit } from './verifyEdit';
 import { writeBounds } from './writeBounds';
 import { addField, removeField, writeRequired } from './writeFields';
 import { allowNull, rejectNull } from './writeNullable';
@@ -34,7 +34,7 @@ type EditedSide = {
 function checkActions(entry: SchemaEntry, actions: EntryAction[]): void {
   const offeredActions = listActions(entry);
   if (!actions.every(action => offeredActions.includes(action))) {
-    throw new EditRefusal('The outline cannot change this. Make the change in the text.');
+    throw new EditRefusal(`The outline cannot change this. ${TEXT_EDIT_HINT}`);
   }
 }
 
@@ -101,7 +101,7 @@ function checkBranchReferences({ document }: SchemaEntry, operations: EditOperat
       document.references.some(({ target }) => target && isRenumbered(getNodePointer(target)))
     ) {
       throw new EditRefusal(
-        'A “$ref” leads to one of these options by its position. Make the change in the text.',
+        `A “$ref” leads to one of these options by its position. ${TEXT_EDIT_HINT}`,
       );
     }
   }

@@ -12,7 +12,7 @@ import { listChangedSettings, parseValues } from './compareSettings';
 import { readSettings } from './readSettings';
 import { EditRefusal, type FieldSettings, type OutlineEdit, type SettingName } from './types';
 
-const USE_TEXT = 'Make the change in the text.';
+export const TEXT_EDIT_HINT = 'Make the change in the text.';
 
 const SETTING_REFUSALS: Record<SettingName, string> = {
   isRequired: 'Whether it is required is decided elsewhere, such as by the schema around it.',
@@ -55,13 +55,13 @@ function verifyChange(after: Outline, entry: SchemaEntry, changes: Partial<Field
   if (edited === null || edited.kind === 'group') {
     // A name that was only in `required` has no entry once it is optional.
     if (entry.nodes.length > 0) {
-      throw new EditRefusal(`This would change the schema around it. ${USE_TEXT}`);
+      throw new EditRefusal(`This would change the schema around it. ${TEXT_EDIT_HINT}`);
     }
     return;
   }
   const [differingName] = listChangedSettings(settings, readSettings(edited));
   if (differingName !== undefined) {
-    throw new EditRefusal(`${SETTING_REFUSALS[differingName]} ${USE_TEXT}`);
+    throw new EditRefusal(`${SETTING_REFUSALS[differingName]} ${TEXT_EDIT_HINT}`);
   }
   const newValues = listMissingValues(listSpelledValues(settings), listSpelledValues(oldSettings));
   verifyNewValues(after, edited, newValues);
@@ -84,7 +84,7 @@ function verifyAddedField({ document, name, ownerParts = [], parent }: SchemaEnt
   const parts = listPossibleSchemas(document, ownerParts).concat(listEnclosingParts(parent));
   if (listUnnamedSchemas(document, parts, name).some(({ schema }) => schema === false)) {
     throw new EditRefusal(
-      `Another part of this object allows no other fields, and would reject ${quoteValue(name)}. ${USE_TEXT}`,
+      `Another part of this object allows no other fields, and would reject ${quoteValue(name)}. ${TEXT_EDIT_HINT}`,
     );
   }
 }
@@ -113,6 +113,6 @@ export function verifyEdit(
   }
   const isDone = edit.kind === 'remove' && findEntry(after.top, entry.key) === null;
   if (!isDone) {
-    throw new EditRefusal(`The way that this schema is written would undo that. ${USE_TEXT}`);
+    throw new EditRefusal(`The way that this schema is written would undo that. ${TEXT_EDIT_HINT}`);
   }
 }

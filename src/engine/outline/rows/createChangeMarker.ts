@@ -1,6 +1,6 @@
-import { getOrInsert, listSortedIndexes } from '../../collections';
+import { getOrInsert, listReachable, listSortedIndexes } from '../../collections';
 import type { FormattedDiff } from '../../diff/rows/types';
-import { getParentPointer } from '../../pointer/splitPointer';
+import { getParentPointer, isWithin } from '../../pointer/splitPointer';
 import {
   getKeywordPointer,
   getNodePointer,
@@ -24,13 +24,12 @@ export type ChangeMarker = (entry: OutlineEntry) => ChangeMarks;
 
 /** Lists the locations that contain a change or refer to one, through any number of references. */
 function findEnclosingPointers(outline: Outline, changedPointers: string[]): Set<string> {
-  const pointers = new Set(changedPointers);
-  // Iterating a Set also visits the entries that are added meanwhile.
-  pointers.forEach(pointer => {
-    pointers.add(getParentPointer(pointer));
-    outline.listReferrers(pointer).forEach(referrer => pointers.add(getNodePointer(referrer)));
-  });
-  return pointers;
+  return new Set(
+    listReachable(changedPointers, pointer => [
+      getParentPointer(pointer),
+      ...outline.listReferrers(pointer).map(getNodePointer),
+    ]),
+  );
 }
 
 /** Returns the location of the `not` or the `if` that the name of `entry` words, or null. */
@@ -68,9 +67,7 @@ export function createChangeMarker(
   function listTestChanges(entry: SchemaEntry): number[] {
     const testPointer = findTestPointer(entry);
     return testPointer !== null && enclosingPointers.has(testPointer)
-      ? ownerPointers.flatMap((pointer, index) =>
-          `${pointer}/`.startsWith(`${testPointer}/`) ? index : [],
-        )
+      ? ownerPointers.flatMap((pointer, index) => (isWithin(pointer, testPointer) ? index : []))
       : [];
   }
 

@@ -93,7 +93,7 @@ function isRecursive(entry: SchemaEntry): boolean {
   return false;
 }
 
-function describeCompanions({ name, ownerParts = [], kind }: SchemaEntry): string[] {
+function describeDependents({ name, ownerParts = [], kind }: SchemaEntry): string[] {
   const names = ['dependentRequired', 'dependencies']
     .flatMap(keyword => listKeywordValues(kind === 'field' ? ownerParts : [], keyword))
     .map(dependencies => getChildValue(dependencies, name))
@@ -140,7 +140,7 @@ function describeSchemaEntry(outline: Outline, entry: SchemaEntry): EntryWords {
       ([keyword, label]) =>
         schema.parts.some(part => (part.schema as JsonObject)[keyword] === true) && label,
     ),
-    ...describeCompanions(entry),
+    ...describeDependents(entry),
     listChildren(entry).length > 0 && isRecursive(entry) && 'recursive',
   ];
   const isTypeImplied =

@@ -1,3 +1,4 @@
+import { listReachable } from '../../collections';
 import { getParentPointer } from '../../pointer/splitPointer';
 import { getNodePointer } from '../../schema/document/SchemaNode';
 import { listChildren } from '../entries/listChildren';
@@ -19,8 +20,7 @@ export function findVisitedEntry(visit: SchemaVisit): SchemaEntry {
 
 /** Returns the entry for a location in the text, or for the nearest location around it. */
 export function locateEntry({ top, getIndex }: Outline, pointer: string): OutlineEntry | null {
-  const enclosingPointers = new Set([pointer]);
-  enclosingPointers.forEach(inner => enclosingPointers.add(getParentPointer(inner)));
+  const enclosingPointers = new Set(listReachable([pointer], inner => [getParentPointer(inner)]));
   let nearest: { length: number; visit: SchemaVisit } | null = null;
   for (const visit of getIndex().visits) {
     const nodePointer = getNodePointer(visit.node);

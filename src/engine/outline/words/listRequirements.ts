@@ -51,8 +51,8 @@ function indexRequirements(parent: SchemaEntry): Requirements {
       } else if (child.kind === 'condition') {
         addClause(name, child.name[0].toLowerCase() + child.name.slice(1));
       } else {
-        const isUnanimous = branchNames.every(names => names.has(name));
-        addClause(name, isUnanimous ? 'by every option' : 'by some options');
+        const isRequiredByAllBranches = branchNames.every(names => names.has(name));
+        addClause(name, isRequiredByAllBranches ? 'by every option' : 'by some options');
       }
     }
   }

@@ -1,11 +1,11 @@
-import { getParentPointer } from '../../pointer/splitPointer';
+import { getParentPointer, isWithin } from '../../pointer/splitPointer';
 import { findStepProblem } from '../findStepProblem';
 import type { RecipeStep } from '../types';
 import { isUndecided } from './isUndecided';
 import { mergeStep, omitExistingParts } from './mergeSteps';
 import { proposeMemberSteps } from './propose/proposeMemberSteps';
 import { proposeValueStep } from './propose/proposeValueStep';
-import { isWithin, listDestinationFields, listStepFields } from './stepFields';
+import { listDestinationFields, listStepFields } from './stepFields';
 import { EMPTY_SURVEY } from './survey/surveyPayloads';
 import type { DraftCorpus, DraftFocus, Finding, Proposal, Trial } from './types';
 import { planTrials, verifyTrials } from './verifyTrials';

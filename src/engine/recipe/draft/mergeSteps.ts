@@ -1,6 +1,7 @@
+import { isWithin } from '../../pointer/splitPointer';
 import type { RecipeStep, ValueMapping } from '../types';
 import { getValueKey } from '../valueTexts';
-import { getScopeKey, includesScope, isWithin, listStepFields } from './stepFields';
+import { getScopeKey, includesScope, listStepFields } from './stepFields';
 
 /** Lists those of `mappings` whose value none of `knownMappings` has. */
 export function omitKnownMappings(

@@ -1,10 +1,6 @@
+import { isWithin } from '../../pointer/splitPointer';
 import type { FieldPointer, RecipeStep } from '../types';
 import type { StepScope } from './types';
-
-/** True when `field` is `ancestor` or lies below it. */
-export function isWithin(field: FieldPointer, ancestor: FieldPointer): boolean {
-  return field === ancestor || field.startsWith(`${ancestor}/`);
-}
 
 /** The fields that a move, a split or a join takes its values from. */
 export function listSourceFields(step: RecipeStep): FieldPointer[] {

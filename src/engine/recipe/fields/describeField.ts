@@ -1,3 +1,4 @@
+import { listDistinct } from '../../collections';
 import { stringifyJson } from '../../json/values/stringifyJson';
 import { formatPointer } from '../../pointer/formatPointer';
 import { parsePointer } from '../../pointer/parsePointer';
@@ -11,10 +12,6 @@ import {
 import { WILDCARD } from '../../wildcards/listMatches';
 import type { FieldPointer } from '../types';
 import type { FieldDeclaration } from './types';
-
-function listDistinct(texts: string[]): string[] {
-  return Array.from(new Set(texts));
-}
 
 /** Combines what `documents` say. An API has one for each body. The first item stands for `*`. */
 export function describeField(documents: SchemaDocument[], field: FieldPointer): FieldDeclaration {

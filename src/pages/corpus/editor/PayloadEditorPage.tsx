@@ -12,7 +12,7 @@ import type { PayloadStatus } from '../../../models/payloadStatus';
 import { contentTextQuery } from '../../../store/content/contentTextQuery';
 import { useAppSelector } from '../../../store/hooks';
 import { selectStatusFinder } from '../../../store/payloads/selectStatusFinder';
-import { selectHasDraft } from '../../../store/state/draftsSlice';
+import { selectHasSchemaDraft } from '../../../store/schemas/schemaSelectors';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import { useDraft } from '../../shared/drafts/useDraft';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
@@ -20,11 +20,7 @@ import { useGoBack } from '../../shared/frames/useGoBack';
 import { PayloadViews } from '../../shared/payloadTree/PayloadViews';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
-import {
-  usePayloads,
-  useProjectId,
-  useSchemaPairReference,
-} from '../../shared/queries/workspaceHooks';
+import { usePayloads, useSchemaPairReference } from '../../shared/queries/workspaceHooks';
 import { usePayloadDialogs } from '../list/usePayloadDialogs';
 import { DiscardButton } from './DiscardButton';
 import { useSavePayload } from './useSavePayload';
@@ -63,10 +59,7 @@ export function PayloadEditorPage({
   const draft = useDraft(draftKey, payload ? savedText : '');
   const { text, isUnsaved } = draft;
   const schemas = useSchemaPairReference();
-  const projectId = useProjectId();
-  const hasCandidateDraft = useAppSelector(state =>
-    selectHasDraft(state, { projectId, draftKey: 'schema:candidate' }),
-  );
+  const hasCandidateDraft = useAppSelector(state => selectHasSchemaDraft(state, 'candidate'));
   const findStatus = useAppSelector(selectStatusFinder);
   const { openMenu, dialog } = usePayloadDialogs();
 

@@ -6,7 +6,7 @@ import { formatFingerprint } from '../../../models/formatFingerprint';
 import type { Payload } from '../../../models/payload';
 import { renamePayload } from '../../../store/payloads/renamePayload';
 import { useCopyText } from '../../shared/actions/useCopyText';
-import { useSubmitName } from '../../shared/actions/useSubmitName';
+import { useSubmitAction } from '../../shared/actions/useSubmitAction';
 import { useAssignPayloads } from '../../shared/assignment/useAssignPayloads';
 import { DeletePayloadsDialog } from '../../shared/payloadList/DeletePayloadsDialog';
 import { useIsApiProject } from '../../shared/queries/useIsApiProject';
@@ -18,7 +18,7 @@ type PayloadDialogs = { openMenu(payload: Payload): void; dialog: ReactElement }
 
 /** A payload's menu, and the dialogs that assign, rename and delete. */
 export function usePayloadDialogs(): PayloadDialogs {
-  const submitName = useSubmitName();
+  const submitName = useSubmitAction();
   const copyFingerprint = useCopyText('Fingerprint');
   const projectId = useProjectId();
   const isApi = useIsApiProject();

@@ -5,7 +5,7 @@ import { getStoredReason } from '../../../models/acceptance';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { SEVERITIES } from '../../../models/severities';
 import { acceptChanges } from '../../../store/acceptances/acceptChanges';
-import { useSubmitName } from '../../shared/actions/useSubmitName';
+import { useSubmitAction } from '../../shared/actions/useSubmitAction';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { ReviewTextDialog } from '../../shared/review/ReviewTextDialog';
 import { formatField } from '../shared/describeChange';
@@ -47,7 +47,7 @@ function getDialogTexts(changes: Change[]): DialogTexts {
 
 export function AcceptDialog({ changes, onSaved, onClose }: AcceptanceDialogProps): ReactElement {
   const projectId = useProjectId();
-  const submitAction = useSubmitName();
+  const submitAction = useSubmitAction();
   const isSingle = changes.length === 1;
 
   function saveAcceptances(typedReason: string): Promise<string | null> {

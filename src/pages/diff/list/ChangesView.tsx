@@ -6,7 +6,7 @@ import { Text } from '../../../Components/primitives/Text';
 import type { Role } from '../../../engine/schema/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { setDiffFilter } from '../../../store/state/diffSlice';
-import { selectFirstDetail, showDetail } from '../../../store/state/navigationSlice';
+import { selectHasOpenDetail, showDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { useDefaultDetail } from '../../shared/frames/useDefaultDetail';
 import { useSelection } from '../../shared/selection/useSelection';
@@ -46,7 +46,7 @@ export function ChangesView({ diff, diffKey, header }: ChangesViewProps): ReactE
     detail && 'target' in detail && 'rowIndex' in detail.target
       ? findChange(changes, detail.target)
       : undefined;
-  const isOpened = useAppSelector(state => selectFirstDetail(state) !== undefined);
+  const isOpened = useAppSelector(selectHasOpenDetail);
   const scrollProps = useScrollRestoration<Group<Change>>(
     `${diffKey} changes ${filter} ${searchText}`,
   );

@@ -47,7 +47,7 @@ export function PatchEditorPage(): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasDetail = useAppSelector(selectFirstDetail) !== undefined;
-  const hasPatchDraft = usePatchInput().hasText;
+  const hasPatchDraft = usePatchInput().draft.isUnsaved;
   const [initialTab] = useState<PatchTab>(hasPatchDraft ? 'editor' : 'steps');
   const tab = useAppSelector(selectPatchTab) ?? initialTab;
   const inputTab = tab === 'history' ? 'steps' : tab;

@@ -13,7 +13,6 @@ type PatchInput = {
   setup: PatchSetup;
   targets: Payload[];
   request: PatchRequest<JsonPatchSource>;
-  hasText: boolean;
   draft: Draft;
 };
 
@@ -27,5 +26,5 @@ export function usePatchInput(): PatchInput {
   const targets = useMemo(() => listTargets(payloads, selection), [payloads, selection]);
   const payloadIds = useMemo(() => targets.map(target => target.id), [targets]);
   const request = { projectId, patchText: draft.text, expandsWildcards, payloadIds };
-  return { setup, targets, request, hasText: draft.isUnsaved, draft };
+  return { setup, targets, request, draft };
 }

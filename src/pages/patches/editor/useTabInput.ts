@@ -28,7 +28,7 @@ export function useTabInput(tab: 'steps' | 'editor'): TabInput {
     return {
       selection: patch.setup.selection,
       targets: patch.targets,
-      request: patch.hasText ? patch.request : null,
+      request: patch.draft.isUnsaved ? patch.request : null,
       selectTargets: selection => dispatch(updatePatchSetup({ selection })),
     };
   }

@@ -5,7 +5,7 @@ import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import type { ReplayResult } from '../../../models/replay';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFirstDetail } from '../../../store/state/navigationSlice';
+import { selectHasOpenDetail } from '../../../store/state/navigationSlice';
 import { selectReplayFilter } from '../../../store/state/replaySlice';
 import { spacing } from '../../../theme/metrics';
 import { useDefaultDetail } from '../../shared/frames/useDefaultDetail';
@@ -46,7 +46,7 @@ export function ImpactMatrix({ allResults, header }: ImpactMatrixProps): ReactEl
       ? results.findIndex(result => result.payloadId === detail.payloadId)
       : -1;
   // Only a row that the user opened is scrolled into view.
-  const isOpened = useAppSelector(state => selectFirstDetail(state) !== undefined);
+  const isOpened = useAppSelector(selectHasOpenDetail);
   const listRef = useMatrixScrolling(isOpened ? selectedIndex : -1);
 
   return (

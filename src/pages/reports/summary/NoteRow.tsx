@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { ListRow } from '../../../Components/layout/ListRow';
 import { saveReviewNote } from '../../../store/acceptances/saveReviewNote';
-import { useSubmitName } from '../../shared/actions/useSubmitName';
+import { useSubmitAction } from '../../shared/actions/useSubmitAction';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { ReviewTextDialog } from '../../shared/review/ReviewTextDialog';
 
 export function NoteRow({ note }: { note: string }): ReactElement {
   const projectId = useProjectId();
-  const submitText = useSubmitName();
+  const submitText = useSubmitAction();
   const [isEditing, setIsEditing] = useState(false);
   const title = note === '' ? 'Add a note' : 'Edit the note';
   return (

@@ -53,7 +53,7 @@ export function SchemaControls({
               label={current.isDescription ? 'Search the description' : 'Find a field'}
               placeholder={current.isDescription ? 'Path or field' : undefined}
               value={searchText}
-              onFocus={() => isOutline || setView?.('outline')}
+              onFocus={isOutline ? undefined : () => setView?.('outline')}
               onChangeText={text => dispatch(setOutlineSearchText(text))}
             />
           </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../Components/controls/IconButton';
 import { Header } from '../../../Components/layout/Header';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFirstDetail } from '../../../store/state/navigationSlice';
+import { selectHasOpenDetail } from '../../../store/state/navigationSlice';
 import { DetailContext } from './DetailContext';
 import { useGoBack } from './useGoBack';
 
@@ -26,7 +26,7 @@ export function DetailFrame({
   children,
 }: DetailFrameProps): ReactElement {
   const closePage = useGoBack();
-  const isOpened = useAppSelector(state => selectFirstDetail(state) !== undefined);
+  const isOpened = useAppSelector(selectHasOpenDetail);
   const placement = useContext(DetailContext);
   if (placement === null) {
     throw new Error('DetailFrame must be rendered inside DetailPage.');

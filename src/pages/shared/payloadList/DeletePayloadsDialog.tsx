@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { showToast } from '../../../Components/feedback/Toast';
-import { truncateMiddle } from '../../../Components/formatters/truncateMiddle';
+import { quoteName } from '../../../Components/formatters/quoteName';
 import { formatQuantity } from '../../../models/formatCount';
 import type { Payload } from '../../../models/payload';
 import { useAppStore } from '../../../store/hooks';
@@ -9,8 +9,6 @@ import { deletePayloads } from '../../../store/payloads/deletePayloads';
 import { goBack, selectDetailEntries } from '../../../store/state/navigationSlice';
 import { useRunAction } from '../actions/useRunAction';
 import { useProjectId } from '../queries/workspaceHooks';
-
-const MAX_NAME_LENGTH = 60;
 
 type DeletePayloadsDialogProps = {
   payloads: Payload[];
@@ -22,7 +20,7 @@ type DeletePayloadsDialogProps = {
 
 function describePayloads(payloads: Payload[]): string {
   return payloads.length === 1
-    ? `“${truncateMiddle(payloads[0].fileName, MAX_NAME_LENGTH)}”`
+    ? quoteName(payloads[0].fileName)
     : formatQuantity(payloads.length, 'payload');
 }
 

@@ -26,7 +26,9 @@ export function useTreeSearch(source: KeyedText, showMatch: (pointer: string) =>
   useEffect(() => {
     if (shownSearchTextRef.current !== searchText && (pointers !== null || searchText === '')) {
       shownSearchTextRef.current = searchText;
-      pointers?.slice(0, 1).forEach(pointer => showFirstMatch(pointer));
+      if (pointers?.length) {
+        showFirstMatch(pointers[0]);
+      }
     }
   }, [pointers, searchText]);
 

@@ -5,13 +5,17 @@ import { Card } from '../../../Components/layout/Card';
 import { describeFailure } from '../actions/describeFailure';
 import type { Query } from '../queries/useQuery';
 
-type PendingCardProps = { query: Query<unknown>; label: string };
+type PendingCardProps = { query: Query<unknown>; label: string; errorTitle?: string };
 
 /** Stands in for content whose query is loading or has failed. */
-export function PendingCard({ query, label }: PendingCardProps): ReactElement {
+export function PendingCard({
+  query,
+  label,
+  errorTitle = 'The payloads could not be read.',
+}: PendingCardProps): ReactElement {
   return query.status === 'error' ? (
     <ErrorBanner
-      title="The payloads could not be read."
+      title={errorTitle}
       message={describeFailure(query.failure)}
       onRetry={query.retry}
     />

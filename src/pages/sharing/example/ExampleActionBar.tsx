@@ -3,8 +3,8 @@ import { Button } from '../../../Components/controls/Button';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import { exportExample } from '../../../store/sharing/exportExample';
 import { useCopyText } from '../../shared/actions/useCopyText';
+import { useExportAction } from '../../shared/actions/useExportAction';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
-import { useExportAction } from '../common/useExportAction';
 
 export function ExampleActionBar({ text }: { text: string }): ReactElement {
   const projectId = useProjectId();

@@ -21,11 +21,13 @@ function ChangeRows({ formatted, rowIndexes }: ChangeRowsProps): ReactElement {
   const changes = diff.changes.filter(change => rowIndexes.includes(change.rowIndex));
   const openChange = (change: Change): unknown =>
     dispatch(pushDetail({ kind: 'change', target: createChangeTarget(change) }));
-  const isCut = changes.length > MAX_CHANGE_COUNT;
+  const isTruncated = changes.length > MAX_CHANGE_COUNT;
   return (
     <>
       <SectionHeading
-        title={isCut ? `Changes: the first ${MAX_CHANGE_COUNT} of ${changes.length}` : 'Changes'}
+        title={
+          isTruncated ? `Changes: the first ${MAX_CHANGE_COUNT} of ${changes.length}` : 'Changes'
+        }
       />
       <Card>
         {changes.slice(0, MAX_CHANGE_COUNT).map(change => (

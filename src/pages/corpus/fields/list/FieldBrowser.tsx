@@ -21,6 +21,7 @@ import { BodyChooser } from './BodyChooser';
 import { CoverageCard } from './CoverageCard';
 import { FieldFilters } from './FieldFilters';
 import { FieldRow } from './FieldRow';
+import { isFilterAvailable } from './isFilterAvailable';
 import { NoFieldsState } from './NoFieldsState';
 import { type FieldList, useFieldList } from './useFieldList';
 
@@ -31,6 +32,7 @@ function FieldRows({ list, surveyed: { body, fields }, chooser }: FieldRowsProps
   const filter = useAppSelector(selectFieldFilter);
   // On a phone, the cards above the search would push its results under the keyboard.
   const isTyping = useIsKeyboardVisible() && isCompact;
+  const usableSideCount = listUsableSides(body).length;
   const awaitsChanges = filter === 'changed' && list.changes.status !== 'ready';
   const listedFields = awaitsChanges ? [] : list.listedFields;
   const firstField = listedFields.at(0);
@@ -51,14 +53,18 @@ function FieldRows({ list, surveyed: { body, fields }, chooser }: FieldRowsProps
         <View style={styles.header}>
           {!isTyping && chooser}
           {!isTyping && <CoverageCard body={body} fields={fields} />}
-          <FieldFilters list={list} usableSideCount={listUsableSides(body).length} />
+          <FieldFilters list={list} usableSideCount={usableSideCount} />
         </View>
       }
       ListEmptyComponent={
         awaitsChanges ? (
-          <PendingCard query={list.changes} label="Comparing the versions" />
+          <PendingCard
+            query={list.changes}
+            label="Comparing the versions"
+            errorTitle="The versions could not be compared."
+          />
         ) : (
-          <NoFieldsState />
+          <NoFieldsState isFilterAvailable={isFilterAvailable(filter, usableSideCount)} />
         )
       }
       renderItem={({ item, index }) => (

@@ -10,15 +10,16 @@ import {
   setFieldFilter,
   setFieldSearchText,
 } from '../../../../store/state/fieldsSlice';
+import { isFilterAvailable } from './isFilterAvailable';
 import type { FieldList } from './useFieldList';
 
-/** In display order. A filter is offered when at least `sideCount` sides are usable. */
-const FILTERS: { value: FieldFilter; label: string; sideCount: number }[] = [
-  { value: 'all', label: 'All', sideCount: 0 },
-  { value: 'neverSeen', label: 'Never seen', sideCount: 1 },
-  { value: 'undeclared', label: 'Not in schema', sideCount: 1 },
-  { value: 'mixed', label: 'Mixed types', sideCount: 0 },
-  { value: 'changed', label: 'Changed', sideCount: 2 },
+/** In display order. */
+const FILTERS: { value: FieldFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'neverSeen', label: 'Never seen' },
+  { value: 'undeclared', label: 'Not in schema' },
+  { value: 'mixed', label: 'Mixed types' },
+  { value: 'changed', label: 'Changed' },
 ];
 
 type FieldFiltersProps = { list: FieldList; usableSideCount: number };
@@ -28,9 +29,11 @@ export function FieldFilters({ list, usableSideCount }: FieldFiltersProps): Reac
   const filter = useAppSelector(selectFieldFilter);
   const searchText = useAppSelector(selectFieldSearchText);
   const chips = FILTERS.filter(
-    ({ value, sideCount }) => sideCount <= usableSideCount || value === filter,
+    ({ value }) => isFilterAvailable(value, usableSideCount) || value === filter,
   ).map(({ value, label }) => {
-    const isCounted = value !== 'changed' || list.changes.status === 'ready';
+    const isCounted =
+      isFilterAvailable(value, usableSideCount) &&
+      (value !== 'changed' || list.changes.status === 'ready');
     return { value, label, count: isCounted ? list.fieldsByFilter[value].length : undefined };
   });
   return (

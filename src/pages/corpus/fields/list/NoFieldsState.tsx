@@ -17,19 +17,20 @@ const FILTER_MESSAGES: Record<FieldFilter, string> = {
   changed: 'The diff changes no field that is counted.',
 };
 
-export function NoFieldsState(): ReactElement {
+export function NoFieldsState({ isFilterAvailable }: { isFilterAvailable: boolean }): ReactElement {
   const dispatch = useAppDispatch();
   const filter = useAppSelector(selectFieldFilter);
   const isSearching = useAppSelector(selectFieldSearchText).trim() !== '';
+  const filterMessage = isFilterAvailable
+    ? FILTER_MESSAGES[filter]
+    : 'This was not checked, because a schema is empty or fails closed.';
   return (
     <EmptyState
       isInline
       icon={isSearching ? 'magnify' : 'filter-outline'}
       tone="neutral"
       title={isSearching ? 'No matches' : 'No fields'}
-      message={
-        isSearching ? 'Search by a part of a field’s name or path.' : FILTER_MESSAGES[filter]
-      }
+      message={isSearching ? 'Search by a part of a field’s name or path.' : filterMessage}
     >
       {(isSearching || filter !== 'all') && (
         <Button

@@ -15,7 +15,7 @@ import {
 import { closeDetails } from '../../../../store/state/navigationSlice';
 import type { AsyncAction } from '../../../shared/actions/settleAction';
 import { useRunAction } from '../../../shared/actions/useRunAction';
-import { useSubmitName } from '../../../shared/actions/useSubmitName';
+import { useSubmitAction } from '../../../shared/actions/useSubmitAction';
 import { useProjectId } from '../../../shared/queries/workspaceHooks';
 import { useDraftRecipe } from '../useDraftRecipe';
 import { RecipeSwitcher } from './RecipeSwitcher';
@@ -29,7 +29,7 @@ export function useRecipeMenu(
 ): { openMenu(): void; dialog: ReactNode } {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
-  const submitName = useSubmitName();
+  const submitName = useSubmitAction();
   const startDraft = useDraftRecipe();
   const projectId = useProjectId();
   const { importFile, exportFile } = useRecipeFiles();

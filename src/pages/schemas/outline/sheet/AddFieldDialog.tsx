@@ -53,6 +53,7 @@ export function AddFieldDialog({
       title="Add a field"
       message={details.path === '' ? undefined : `To ${details.path}`}
       onClose={onClose}
+      isDismissible={nameText === ''}
       footer={
         <EditFooter
           submitLabel="Add"

@@ -27,8 +27,7 @@ type EntryDialogProps = {
   isEditable: boolean;
   isSearchResult: boolean;
   isBusy: boolean;
-  /** `leave` closes the dialog, and then runs its argument. */
-  renderChanges(leave: (action: () => void) => void): ReactNode;
+  renderChanges(closeThenRun: (action: () => void) => void): ReactNode;
   onEdit: ApplyOutlineEdit;
   onAddField(): void;
   onClose(): void;
@@ -69,6 +68,7 @@ export function EntryDialog(props: EntryDialogProps): ReactElement {
     <Dialog
       title={truncateMiddle(name, MAX_TITLE_LENGTH)}
       onClose={onClose}
+      isDismissible={!form.isTouched}
       footer={
         hasForm || refusal !== null ? (
           <EditFooter

@@ -69,11 +69,11 @@ export function EntrySheet(props: EntrySheetProps): ReactElement | null {
       isEditable={isEditable}
       isSearchResult={row.path !== undefined}
       onAddField={() => setMode('addField')}
-      renderChanges={leave => (
+      renderChanges={closeThenRun => (
         <EntryChanges
           changes={changes}
           diff={diff}
-          onOpen={change => leave(() => openChange(change))}
+          onOpen={change => closeThenRun(() => openChange(change))}
         />
       )}
     />

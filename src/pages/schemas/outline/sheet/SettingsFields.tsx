@@ -50,32 +50,30 @@ export function SettingsFields({
     typeNames.length === 0 || typeNames.some(name => !UNLISTED_TYPES.includes(name));
   return (
     <>
-      {(hasRequired || hasValue) && (
-        <View>
-          {hasRequired && (
-            <CardSegment isFirst isLast={!hasValue}>
-              <ChoiceRow
-                role="switch"
-                title="Required"
-                subtitle={describeAccess(details)}
-                isChecked={isRequired}
-                onPress={() => changeSettings({ isRequired: !isRequired })}
-              />
-            </CardSegment>
-          )}
-          {hasValue && (
-            <CardSegment isFirst={!hasRequired} isLast>
-              <ChoiceRow
-                role="switch"
-                title="Can be null"
-                isChecked={isNullable}
-                isDisabled={isUnrestricted(settings) || typeNames[0] === 'null'}
-                onPress={() => changeSettings({ isNullable: !isNullable })}
-              />
-            </CardSegment>
-          )}
-        </View>
-      )}
+      <View>
+        {hasRequired && (
+          <CardSegment isFirst isLast={!hasValue}>
+            <ChoiceRow
+              role="switch"
+              title="Required"
+              subtitle={describeAccess(details)}
+              isChecked={isRequired}
+              onPress={() => changeSettings({ isRequired: !isRequired })}
+            />
+          </CardSegment>
+        )}
+        {hasValue && (
+          <CardSegment isFirst={!hasRequired} isLast>
+            <ChoiceRow
+              role="switch"
+              title="Can be null"
+              isChecked={isNullable}
+              isDisabled={isUnrestricted(settings) || typeNames[0] === 'null'}
+              onPress={() => changeSettings({ isNullable: !isNullable })}
+            />
+          </CardSegment>
+        )}
+      </View>
       {hasValue && (
         <>
           <TypeChooser

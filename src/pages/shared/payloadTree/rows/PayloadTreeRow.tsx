@@ -13,7 +13,7 @@ import type { ColorName } from '../../../../theme/colors';
 import { createStylesHook } from '../../../../theme/createStylesHook';
 import { radii, spacing } from '../../../../theme/metrics';
 import type { RowErrors } from './groupRowErrors';
-import { listRowActions, type RowAbilities, type RowActionName } from './listRowActions';
+import { listRowActions, type RowCapabilities, type RowActionName } from './listRowActions';
 import {
   describeRow,
   formatChildCount,
@@ -23,7 +23,7 @@ import {
   summarizeMessages,
 } from './rowTexts';
 
-type PayloadTreeRowProps = RowAbilities & {
+type PayloadTreeRowProps = RowCapabilities & {
   row: PayloadRow;
   errors: RowErrors;
   isSelected: boolean;

@@ -7,12 +7,12 @@ export type RowActionName =
 export type RowAction = { name: RowActionName; label: string };
 
 /** `hasFields` is true for a payload that is in the corpus. */
-export type RowAbilities = { isReadOnly: boolean; hasFields: boolean };
+export type RowCapabilities = { isReadOnly: boolean; hasFields: boolean };
 
 /** What a row's sheet offers besides its form. A screen reader offers the same on the row. */
 export function listRowActions(
   row: ValueRow,
-  { isReadOnly, hasFields }: RowAbilities,
+  { isReadOnly, hasFields }: RowCapabilities,
 ): RowAction[] {
   const isRoot = row.name === null;
   const addLabel = getAddLabel(row);

@@ -1,7 +1,7 @@
 import { showToast } from '../../../Components/feedback/Toast';
 import type { ExportOutcome } from '../../../store/files/exportFile';
-import type { AsyncAction } from '../../shared/actions/settleAction';
-import { useRunAction } from '../../shared/actions/useRunAction';
+import type { AsyncAction } from './settleAction';
+import { useRunAction } from './useRunAction';
 
 type ExportAction = AsyncAction<{ fileName: string; outcome: ExportOutcome }>;
 
