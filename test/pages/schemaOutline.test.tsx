@@ -174,6 +174,7 @@ describe('editing', () => {
   test("Android's back button does not discard a typed name", async () => {
     const pressBackButton = mockAndroidBackButton();
     await renderCandidate();
+    await pressControl(/^items/, 'treeitem');
     await pressControl('Add a field');
     await typeText('Name', 'colour');
 
