@@ -26,6 +26,9 @@ type PayloadListProps = {
   onOpenMenu(payload: Payload): void;
 };
 
+/** FlashList's default of 250 ms would leave the rows without their summaries for that long. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 50 };
+
 export function PayloadList({
   payloads,
   selection,
@@ -69,6 +72,7 @@ export function PayloadList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={loadSummaries}
       contentContainerStyle={PAGE_CONTENT_STYLE}
       ListHeaderComponent={header}
