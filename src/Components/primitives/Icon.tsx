@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
 
@@ -11,7 +11,11 @@ export type IconName = MaterialDesignIconsIconName;
 type IconProps = { name: IconName; size?: number; color?: ColorName };
 
 /** Hidden from screen readers: the text or the control beside it carries the meaning. */
-export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'textSecondary',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

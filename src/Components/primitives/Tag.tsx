@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
 import { TONES, type Tone } from '../../theme/tones';
@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 type TagProps = { label: string; tone?: Tone; icon?: IconName };
 
-export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
+export const Tag = memo(function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, surface } = TONES[tone];
   // The outer row keeps the tag at its content's width inside a column.
@@ -22,7 +22,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', maxWidth: '100%' },
