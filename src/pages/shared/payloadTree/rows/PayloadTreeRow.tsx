@@ -1,5 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, useWindowDimensions, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { IconButton } from '../../../../Components/controls/IconButton';
 import { Tag } from '../../../../Components/primitives/Tag';
 import { Text } from '../../../../Components/primitives/Text';
@@ -160,7 +161,18 @@ function PayloadTreeRowView(props: PayloadTreeRowProps): ReactElement {
   );
 }
 
-export const PayloadTreeRow = memo(PayloadTreeRowView);
+/** Compares `row` by value, because each result from the worker has a new object for every row. */
+function arePropsEqual(
+  { row: previousRow, ...previousProps }: PayloadTreeRowProps,
+  { row, ...props }: PayloadTreeRowProps,
+): boolean {
+  return (
+    shallowEqual(previousProps, props) &&
+    (previousRow === row || JSON.stringify(previousRow) === JSON.stringify(row))
+  );
+}
+
+export const PayloadTreeRow = memo(PayloadTreeRowView, arePropsEqual);
 
 const useStyles = createStylesHook(({ colors }) => ({
   // A value that does not fit beside its name moves to the next line.
