@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../Components/primitives/Icon';
@@ -18,7 +18,7 @@ import { type SectionCount, SidebarItem } from './SidebarItem';
 
 const WIDTHS = { regular: 220, wide: 256, largeText: 300 };
 
-export function Sidebar({ section }: { section: Section }): ReactElement {
+export const Sidebar = memo(function Sidebar({ section }: { section: Section }): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
@@ -94,7 +94,7 @@ export function Sidebar({ section }: { section: Section }): ReactElement {
       </ScrollView>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   sidebar: { borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },

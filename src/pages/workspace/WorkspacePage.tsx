@@ -1,10 +1,15 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useAppDispatch } from '../../store/hooks';
 import { openProject } from '../../store/workspace/openProject';
 import { WorkspaceGate } from './WorkspaceGate';
 import { WorkspaceLayout } from './WorkspaceLayout';
 
-export function WorkspacePage({ projectId }: { projectId: string }): ReactElement {
+/** Memoized, because its route renders again whenever a detail opens or closes. */
+export const WorkspacePage = memo(function WorkspacePage({
+  projectId,
+}: {
+  projectId: string;
+}): ReactElement {
   const dispatch = useAppDispatch();
   useEffect(() => {
     dispatch(openProject({ projectId }));
@@ -15,4 +20,4 @@ export function WorkspacePage({ projectId }: { projectId: string }): ReactElemen
       <WorkspaceLayout />
     </WorkspaceGate>
   );
-}
+});
