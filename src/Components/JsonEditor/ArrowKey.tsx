@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { memo, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import type { CursorDirection } from '../../editor/messages';
 import { Icon } from '../primitives/Icon';
 import { EditorKey } from './EditorKey';
@@ -8,7 +8,7 @@ const REPEAT_INTERVAL_MS = 60;
 type ArrowKeyProps = { direction: CursorDirection; onMove(direction: CursorDirection): void };
 
 /** Moves the cursor once for a tap, and repeatedly while it is held. */
-export function ArrowKey({ direction, onMove }: ArrowKeyProps): ReactElement {
+export const ArrowKey = memo(function ArrowKey({ direction, onMove }: ArrowKeyProps): ReactElement {
   const [isHeld, setIsHeld] = useState(false);
   const moveCursor = useEffectEvent(() => onMove(direction));
   useEffect(() => {
@@ -29,4 +29,4 @@ export function ArrowKey({ direction, onMove }: ArrowKeyProps): ReactElement {
       <Icon name={`arrow-${direction}`} color="text" />
     </EditorKey>
   );
-}
+});

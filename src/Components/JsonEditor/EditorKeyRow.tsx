@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { CursorDirection } from '../../editor/messages';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { IconButton } from '../controls/IconButton';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { Text } from '../primitives/Text';
 import { ArrowKey } from './ArrowKey';
 import { EditorKey } from './EditorKey';
@@ -27,6 +28,18 @@ type EditorKeyRowProps = {
   children: ReactNode;
 };
 
+const SymbolKeys = memo(function SymbolKeys({
+  onInsertText,
+}: Pick<EditorKeyRowProps, 'onInsertText'>): ReactElement[] {
+  return SYMBOL_KEYS.map(({ symbol, label }) => (
+    <EditorKey key={symbol} label={label} onPress={() => onInsertText(symbol)}>
+      <Text variant="codeLarge" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {symbol}
+      </Text>
+    </EditorKey>
+  ));
+});
+
 export function EditorKeyRow({
   onInsertText,
   onMoveCursor,
@@ -34,6 +47,9 @@ export function EditorKeyRow({
   children,
 }: EditorKeyRowProps): ReactElement {
   const styles = useStyles();
+  // Each keystroke renders the row again, which then skips its memoized keys.
+  const insertText = useStableCallback(onInsertText);
+  const moveCursor = useStableCallback(onMoveCursor);
   return (
     <View role="toolbar" aria-label="Editor keys" style={styles.row}>
       <ScrollView
@@ -43,18 +59,12 @@ export function EditorKeyRow({
         contentContainerStyle={styles.keys}
       >
         {/* A finger finds a row more easily than a column, so these two never need a scroll. */}
-        <ArrowKey direction="left" onMove={onMoveCursor} />
-        <ArrowKey direction="right" onMove={onMoveCursor} />
-        {SYMBOL_KEYS.map(({ symbol, label }) => (
-          <EditorKey key={symbol} label={label} onPress={() => onInsertText(symbol)}>
-            <Text variant="codeLarge" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {symbol}
-            </Text>
-          </EditorKey>
-        ))}
+        <ArrowKey direction="left" onMove={moveCursor} />
+        <ArrowKey direction="right" onMove={moveCursor} />
+        <SymbolKeys onInsertText={insertText} />
         {children}
-        <ArrowKey direction="up" onMove={onMoveCursor} />
-        <ArrowKey direction="down" onMove={onMoveCursor} />
+        <ArrowKey direction="up" onMove={moveCursor} />
+        <ArrowKey direction="down" onMove={moveCursor} />
       </ScrollView>
       <IconButton
         icon="keyboard-close-outline"
