@@ -24,7 +24,7 @@ export const MAIN_SCENARIOS: Scenario[] = [
       await getButton(page, /^order-\d+\.json, /)
         .first()
         .click();
-      await reportState('payload-valid', { text: /^Valid JSON · / });
+      await reportState('payload-valid', { text: /^Stable · / });
       await closeDetail(page);
       await openSchemaText(page, 'Candidate');
       await reportState('schema-compiled');
