@@ -13,7 +13,9 @@ type SearchInput = { searchText: string; documents: SearchedDocument[] };
 /** Returns each document's first match, or null. */
 export function searchDocuments({ searchText, documents }: SearchInput): (ContentMatch | null)[] {
   const query = parseSearchQuery(searchText);
-  return documents.map(({ bytes, inspection }) => searchContent(decodeUtf8(bytes), query, inspection));
+  return documents.map(({ bytes, inspection }) =>
+    searchContent(decodeUtf8(bytes), query, inspection),
+  );
 }
 
 export function summarizePayloads(prefixes: PayloadPrefix[]): string[] {

@@ -45,7 +45,8 @@ export class ValueCounter {
       value.isRejected ||= isRejected;
       return true;
     }
-    const isWithinLimit = this.distinctCounts[isRejected ? 'rejected' : 'accepted']++ < this.maxCount;
+    const isWithinLimit =
+      this.distinctCounts[isRejected ? 'rejected' : 'accepted']++ < this.maxCount;
     if (isWithinLimit) {
       this.valuesByKey.set(getValueKey(valueText), { valueText, count: 1, isRejected });
     }

@@ -42,7 +42,9 @@ function findMatches(root: Field, instance: JsonValue, isMatch: ValueTest): Occu
       first ??= {
         pointer: formatPointer(keys),
         count: 0,
-        valuePreview: isComposite(value) ? null : clipText(stringifyJson(value), MAX_PREVIEW_LENGTH),
+        valuePreview: isComposite(value)
+          ? null
+          : clipText(stringifyJson(value), MAX_PREVIEW_LENGTH),
       };
       first.count++;
     }

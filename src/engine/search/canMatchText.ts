@@ -22,7 +22,9 @@ function canSatisfyCondition(text: string, { patterns, term }: FieldCondition): 
 
 /** The fast path: false only when native scans prove that no value of `sourceText` matches. */
 export function canMatchText(sourceText: string, { term, condition }: SearchQuery): boolean {
-  const text = normalizeSearchText(sourceText.includes('\\') ? unescapeText(sourceText) : sourceText);
+  const text = normalizeSearchText(
+    sourceText.includes('\\') ? unescapeText(sourceText) : sourceText,
+  );
   return (
     (term !== null && canContainTerm(text, term)) ||
     (condition !== null && canSatisfyCondition(text, condition))

@@ -24,7 +24,10 @@ export function searchContents(list: SearchedList, shas: string[]): AppThunk<Pro
       const { payloads } = selectLoadedWorkspace(getState());
       const inspections = new Map(payloads.map(payload => [payload.sha256, payload.inspection]));
       for await (const chunk of readContentsBySha(database, shas)) {
-        const documents = chunk.map(({ sha256, bytes }) => ({ bytes, inspection: inspections.get(sha256) ?? null }));
+        const documents = chunk.map(({ sha256, bytes }) => ({
+          bytes,
+          inspection: inspections.get(sha256) ?? null,
+        }));
         const matches = await engineWorker.runTask('searchDocuments', { searchText, documents });
         if (isAborted()) {
           return;

@@ -27,14 +27,19 @@ function listScalars(text: string, node: Node = parseTree(text)): Scalar[] {
 }
 
 function normalizeText(text: string) {
-  return text.normalize().replace(/[“”„«»]/g, '"').replace(/[‘’‚]/g, "'");
+  return text
+    .normalize()
+    .replace(/[“”„«»]/g, '"')
+    .replace(/[‘’‚]/g, "'");
 }
 
 /** `typed.source` is what the user types: a quoted string, or a bare number or literal. */
 function equalsTypedValue(scalar: Scalar, typed: Scalar) {
   if (scalar.type === 'string') {
     return typed.type === 'string'
-      ? [typed.value, typed.source.slice(1, -1)].map(normalizeText).includes(normalizeText(scalar.value))
+      ? [typed.value, typed.source.slice(1, -1)]
+          .map(normalizeText)
+          .includes(normalizeText(scalar.value))
       : scalar.value.toLowerCase() === typed.source.toLowerCase();
   }
   if (scalar.type === 'number' && typed.type === 'number') {
@@ -55,7 +60,12 @@ const CASES = fc
     const scalars = listScalars(text);
     const pool = [...scalars, ...listScalars(otherText)];
     const secondIndex = firstIndex + (offset % 2) * offset;
-    return { text, scalars, field: pool[firstIndex % pool.length], typed: pool[secondIndex % pool.length] };
+    return {
+      text,
+      scalars,
+      field: pool[firstIndex % pool.length],
+      typed: pool[secondIndex % pool.length],
+    };
   })
   .filter(({ field }) => field !== undefined);
 
@@ -94,13 +104,17 @@ test('a quoted part of a string finds what a naive search finds, however the pay
   fc.assert(
     fc.property(CASES, fc.nat(2), ({ text, scalars, typed }, startIndex) => {
       fc.pre(typed.type === 'string');
-      const part = Array.from(typed.value).slice(startIndex, startIndex + 2).join('');
+      const part = Array.from(typed.value)
+        .slice(startIndex, startIndex + 2)
+        .join('');
       const searchText = JSON.stringify(part);
       const spellings = [part, searchText.slice(1, -1)].map(normalizeText);
       const expected = scalars.some(
         ({ type, value }) =>
           type === 'string' &&
-          spellings.some(spelling => normalizeText(value).toLowerCase().includes(spelling.toLowerCase())),
+          spellings.some(spelling =>
+            normalizeText(value).toLowerCase().includes(spelling.toLowerCase()),
+          ),
       );
 
       expect(isFound(text, searchText)).toBe(expected);
@@ -110,11 +124,22 @@ test('a quoted part of a string finds what a naive search finds, however the pay
 });
 
 test('no search text throws on any payload', () => {
-  const fragments = fc.constantFrom(...'a0 .*=:"\'[]()/\\~+?|$', '["', '"]', '\\u00', '\\ud800', '“');
+  const fragments = fc.constantFrom(
+    ...'a0 .*=:"\'[]()/\\~+?|$',
+    '["',
+    '"]',
+    '\\u00',
+    '\\ud800',
+    '“',
+  );
   fc.assert(
-    fc.property(createMutatedJsonTextArbitrary(), fc.string({ unit: fragments }), (text, searchText) => {
-      expect(() => isFound(text, searchText)).not.toThrow();
-    }),
+    fc.property(
+      createMutatedJsonTextArbitrary(),
+      fc.string({ unit: fragments }),
+      (text, searchText) => {
+        expect(() => isFound(text, searchText)).not.toThrow();
+      },
+    ),
     getPropertyParameters(500),
   );
 });
@@ -137,7 +162,11 @@ test('the fast path never rules out a payload that has a match', () => {
   fc.assert(
     fc.property(CASES, fc.nat(3), ({ text, field, typed }, startIndex) => {
       const part = String(typed.value).slice(startIndex).toUpperCase();
-      const searchTexts = [part, `${field.path.join('.')} =`, `${field.path.at(-1)}=${typed.value}`];
+      const searchTexts = [
+        part,
+        `${field.path.join('.')} =`,
+        `${field.path.at(-1)}=${typed.value}`,
+      ];
       for (const query of searchTexts.map(parseSearchQuery)) {
         expect(searchContent(text, query)).toEqual(searchValue(parseValidJson(text), query));
       }

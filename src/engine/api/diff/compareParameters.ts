@@ -43,7 +43,10 @@ function getIdentity(parameter: Parameter, operation: Operation): string {
 }
 
 /** The members of an object are sent as `name[member]`. */
-export function hasQueryName({ exchange }: Pick<RoutedPayload, 'exchange'>, { name }: Parameter): boolean {
+export function hasQueryName(
+  { exchange }: Pick<RoutedPayload, 'exchange'>,
+  { name }: Parameter,
+): boolean {
   return (exchange?.queryNames ?? []).some(sent => sent === name || sent.startsWith(`${name}[`));
 }
 

@@ -7,5 +7,8 @@ export function useShareCopy(): PageAction {
   const dispatch = useAppDispatch();
   const askAboutDrafts = useDraftPrompt();
   const showPage = (): void => void dispatch(showDetail({ kind: 'shareCopy' }));
-  return { start: () => askAboutDrafts({ actionName: 'A copy', runAction: showPage }), dialog: null };
+  return {
+    start: () => askAboutDrafts({ actionName: 'A copy', runAction: showPage }),
+    dialog: null,
+  };
 }

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
-import { MAX_FIELD_COUNT, MAX_MEMBER_COUNT } from '../../../../src/engine/fields/addPayloadsToSurvey';
+import {
+  MAX_FIELD_COUNT,
+  MAX_MEMBER_COUNT,
+} from '../../../../src/engine/fields/addPayloadsToSurvey';
 import {
   addPayloadsToFields,
   MAX_FIELD_DEPTH,
