@@ -6,21 +6,12 @@ import { Card } from '../../../Components/layout/Card';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import { countSkippedItems } from '../../../formats/capture/skippedItems';
-import type { CaptureFormat } from '../../../formats/capture/types';
 import { describeConversion } from '../../../formats/conversion/describeConversion';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { LIMITS } from '../../../models/limits';
 import type { CaptureOutcome } from '../../../store/imports/selectCapturePayloads';
 import { spacing } from '../../../theme/metrics';
-
-const FORMAT_LABELS: Record<CaptureFormat, string> = {
-  lines: 'JSON Lines',
-  values: 'JSON values, one after another',
-  har: 'HAR',
-  yaml: 'YAML documents',
-  array: 'JSON array',
-  document: 'JSON files',
-};
+import { FORMAT_LABELS } from '../../shared/capture/formatLabels';
 
 type CaptureSummaryCardProps = {
   outcome: CaptureOutcome;

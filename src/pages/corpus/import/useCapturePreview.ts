@@ -7,8 +7,8 @@ import { capturePreviewQuery } from '../../../store/imports/capturePreviewQuery'
 import type { CaptureOutcome } from '../../../store/imports/selectCapturePayloads';
 import type { CaptureSelection } from '../../../store/imports/types';
 import { selectCapturePreviewProgress } from '../../../store/state/capturePreviewSlice';
+import { findPointerError } from '../../shared/capture/findPointerError';
 import { useQuery } from '../../shared/queries/useQuery';
-import { findPointerError } from './findPointerError';
 
 export type CapturePreview = {
   /** The latest outcome, which stays on the screen while the next one is computed. */

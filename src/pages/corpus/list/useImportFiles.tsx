@@ -10,12 +10,12 @@ import { importFiles } from '../../../store/imports/importFiles';
 import type { FileSelection, ImportSummary } from '../../../store/imports/types';
 import { showDetail } from '../../../store/state/navigationSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
+import { SkipGroupList } from '../../shared/capture/SkipGroupList';
 import {
   describeAddedPayloads,
   describeDuplicates,
   describeImport,
 } from '../import/describeImport';
-import { SkipGroupList } from '../import/SkipGroupList';
 
 type FileImport = { startImport(selection: FileSelection): Promise<void>; dialog: ReactNode };
 

@@ -5,13 +5,13 @@ import { Row } from '../../../Components/layout/Row';
 import { Icon } from '../../../Components/primitives/Icon';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
+import { CauseText } from '../../../Components/verdicts/CauseText';
 import { ACCEPTED_APPEARANCE } from '../../../Components/verdicts/outcomeAppearance';
 import type { Cause } from '../../../engine/causes/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { formatCause } from '../../../models/labels';
 import type { ListedCause } from '../../../models/replay';
 import { spacing } from '../../../theme/metrics';
-import { CauseText } from './CauseText';
 import { type CauseCounts, type CauseGroup, isCauseAccepted } from './groupCauses';
 
 type CauseRowProps = { summary: ListedCause; isNested?: boolean; onSelect(cause: Cause): void };

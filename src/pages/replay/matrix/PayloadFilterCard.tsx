@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { Text } from '../../../Components/primitives/Text';
+import { CauseText } from '../../../Components/verdicts/CauseText';
 import type { ReplayFilter } from '../../../models/replay';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { useDraftStep } from '../../patches/recipe/useDraftStep';
 import { LinkedFilterCard } from '../../shared/payloadList/LinkedFilterCard';
-import { CauseText } from './CauseText';
 import { useSetFilter } from './useSetFilter';
 
 type PayloadFilterCardProps = { filter: Extract<ReplayFilter, { kind: 'payloads' }> };

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../Components/primitives/Text';
-import type { Cause } from '../../../engine/causes/types';
-import { formatPointerLabel } from '../../../models/labels';
+import type { Cause } from '../../engine/causes/types';
+import { formatPointerLabel } from '../../models/labels';
+import { Text } from '../primitives/Text';
 
 const MAX_MESSAGE_LINE_COUNT = 2;
 

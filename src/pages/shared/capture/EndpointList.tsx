@@ -21,7 +21,7 @@ import type {
 } from '../../../formats/capture/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { spacing } from '../../../theme/metrics';
-import { filterByName } from '../../shared/search/filterByName';
+import { filterByName } from '../search/filterByName';
 
 const INITIAL_ROW_COUNT = 6;
 /** The list is not virtualized, so the search reaches the rows beyond these. */
