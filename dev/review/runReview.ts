@@ -2,7 +2,7 @@ import { copyFile, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Role, SchemaSide } from '../../src/engine/schema/types';
-import type { SkipGroup } from '../../src/formats/capture/skippedItems';
+import type { SkipGroup } from '../../src/models/skippedItems';
 import { FailureError } from '../../src/models/failure';
 import type { ClassifiedTarget } from '../../src/models/patchRun';
 import { SCHEMA_SIDES } from '../../src/models/schema';

@@ -7,7 +7,7 @@ import { getSourceFormat } from '../conversion/sourceFormat';
 import { YamlStreamCache } from '../conversion/YamlStreamCache';
 import { CallCounter } from './CallCounter';
 import { openCaptureFile } from './openCaptureFile';
-import { addSkippedItem, createOversizedItem, type SkippedItem } from './skippedItems';
+import { addSkippedItem, createOversizedItem, type SkippedItem } from '../../models/skippedItems';
 import type {
   CaptureChunk,
   CaptureEntry,

@@ -1,7 +1,7 @@
 import type { HttpExchange } from '../../engine/api/types';
 import type { MessageKind } from '../../engine/schema/types';
 import type { NamedBytes } from '../zip/types';
-import type { SkipGroup, SkippedItem } from './skippedItems';
+import type { SkipGroup, SkippedItem } from '../../models/skippedItems';
 
 export type CaptureFormat = 'lines' | 'values' | 'har' | 'yaml' | 'array' | 'document';
 

@@ -1,4 +1,4 @@
-import { countSkippedItems } from '../../formats/capture/skippedItems';
+import { countSkippedItems } from '../../models/skippedItems';
 import type { CaptureOptions } from '../../formats/capture/types';
 import { describeConversion } from '../../formats/conversion/describeConversion';
 import { formatCount, formatQuantity } from '../../models/formatCount';

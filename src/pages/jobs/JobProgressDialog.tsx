@@ -11,6 +11,7 @@ import type { JobKind, JobState } from '../../store/state/jobsSlice';
 
 const JOB_TITLES: Record<JobKind, string> = {
   replay: 'Replaying',
+  scan: 'Scanning',
   copyFiles: 'Copying files',
   readFiles: 'Reading files',
   importPayloads: 'Importing payloads',

@@ -1,10 +1,6 @@
 import { listPayloads } from '../../database/payloadRepository';
 import { isCaptureFileName } from '../../formats/capture/fileNames';
-import {
-  addSkippedItem,
-  createOversizedItem,
-  type SkipGroup,
-} from '../../formats/capture/skippedItems';
+import { addSkippedItem, createOversizedItem, type SkipGroup } from '../../models/skippedItems';
 import { getSourceFormat } from '../../formats/conversion/sourceFormat';
 import type { NamedBytes } from '../../formats/zip/types';
 import { MAX_CHUNK_BYTES, splitIntoChunks } from '../../models/chunks';

@@ -3,7 +3,7 @@ import {
   addSkippedItem,
   type SkipGroup,
   type SkippedItem,
-} from '../../formats/capture/skippedItems';
+} from '../../models/skippedItems';
 import type { CapturePayload, CaptureSummary } from '../../formats/capture/types';
 import type { ThunkContext } from '../core/createThunkContext';
 import { readCaptureSlices } from './readCaptureSlices';

@@ -1,5 +1,5 @@
 import { isPayloadFileName, isZipFileName } from '../../formats/capture/fileNames';
-import { createOversizedItem, type SkippedItem } from '../../formats/capture/skippedItems';
+import { createOversizedItem, type SkippedItem } from '../../models/skippedItems';
 import type { CaptureSlice } from '../../formats/capture/types';
 import type { NamedBytes } from '../../formats/zip/types';
 import { MAX_CHUNK_BYTES, splitIntoChunks } from '../../models/chunks';

@@ -1,4 +1,4 @@
-import type { SkipGroup } from '../../formats/capture/skippedItems';
+import type { SkipGroup } from '../../models/skippedItems';
 import type { CaptureOptions } from '../../formats/capture/types';
 import type { LocalFile } from '../../services/FileService';
 import type { Job } from '../jobs/runJob';

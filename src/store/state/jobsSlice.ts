@@ -1,9 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Progress } from '../../models/progress';
 
-/** A replay runs while the user keeps working. Every other kind blocks the screen. */
+/** A replay and a scan run while the user keeps working. Every other kind blocks the screen. */
 export type JobKind =
   | 'replay'
+  | 'scan'
   | 'copyFiles'
   | 'readFiles'
   | 'importPayloads'
@@ -54,7 +55,7 @@ export const jobsSlice = createSlice({
   },
   selectors: {
     selectJobs: jobs => jobs,
-    selectForegroundJob: jobs => jobs.find(job => job.kind !== 'replay'),
+    selectForegroundJob: jobs => jobs.find(job => job.kind !== 'replay' && job.kind !== 'scan'),
     selectReplayJob: (jobs, projectId: string) =>
       jobs.find(job => job.kind === 'replay' && job.projectId === projectId),
   },

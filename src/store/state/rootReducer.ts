@@ -17,6 +17,7 @@ import { queryApi } from './queryApi';
 import { queryProgressSlice } from './queryProgressSlice';
 import { replaySlice } from './replaySlice';
 import { reportsSlice } from './reportsSlice';
+import { scanSlice } from './scanSlice';
 import { schemaOutlineSlice } from './schemaOutlineSlice';
 import { searchSlice } from './searchSlice';
 import { settingsSlice } from './settingsSlice';
@@ -41,6 +42,7 @@ export const rootReducer = combineSlices(
   queryProgressSlice,
   replaySlice,
   reportsSlice,
+  scanSlice,
   schemaOutlineSlice,
   searchSlice,
   settingsSlice,

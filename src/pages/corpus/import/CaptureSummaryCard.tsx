@@ -5,7 +5,7 @@ import { Banner } from '../../../Components/feedback/Banner';
 import { Card } from '../../../Components/layout/Card';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
-import { countSkippedItems } from '../../../formats/capture/skippedItems';
+import { countSkippedItems } from '../../../models/skippedItems';
 import { describeConversion } from '../../../formats/conversion/describeConversion';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { LIMITS } from '../../../models/limits';

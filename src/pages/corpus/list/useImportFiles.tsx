@@ -3,7 +3,7 @@ import { Button } from '../../../Components/controls/Button';
 import { Dialog } from '../../../Components/dialogs/Dialog';
 import { showToast } from '../../../Components/feedback/Toast';
 import { FILE_IMPORT_OPTIONS } from '../../../formats/capture/defaultCaptureOptions';
-import { countSkippedItems } from '../../../formats/capture/skippedItems';
+import { countSkippedItems } from '../../../models/skippedItems';
 import { formatQuantity } from '../../../models/formatCount';
 import { useAppDispatch } from '../../../store/hooks';
 import { importFiles } from '../../../store/imports/importFiles';

@@ -5,7 +5,7 @@ import { formatBytes } from '../../../Components/formatters/formatBytes';
 import { Card } from '../../../Components/layout/Card';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
-import type { SkipGroup, SkipReason } from '../../../formats/capture/skippedItems';
+import type { SkipGroup, SkipReason } from '../../../models/skippedItems';
 import { formatCount } from '../../../models/formatCount';
 import { LIMITS } from '../../../models/limits';
 import { spacing } from '../../../theme/metrics';

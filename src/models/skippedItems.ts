@@ -1,4 +1,4 @@
-import { formatQuantity } from '../../models/formatCount';
+import { formatQuantity } from './formatCount';
 
 export type SkipReason =
   | 'payloadTooLarge'
