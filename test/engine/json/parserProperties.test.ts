@@ -67,6 +67,36 @@ test('the native fast path agrees with the scanner on arrays of long numbers', (
   fc.assert(property, getPropertyParameters(300));
 });
 
+test('the native fast path agrees with the scanner on duplicate keys beside colons in strings', () => {
+  const keys = fc.constantFrom('"a"', '"\\u0061"', '"b"', '":"', '"\\":"', '" :"');
+  const colons = fc.constantFrom(':', ' :', ': ', '\r\n:\t');
+  const values = fc.constantFrom(
+    '1',
+    '9007199254740993',
+    '1e400',
+    '": 1e400"',
+    '"\\":"',
+    '[1e400]',
+  );
+  const members = fc.tuple(keys, colons, values).map(parts => parts.join(''));
+  const property = fc.property(fc.array(members, { maxLength: 4 }), items => {
+    const text = `{${items}}`;
+
+    expect(parseJson(text)).toEqual(parseWithScanner(text, MAX_NESTING_DEPTH));
+  });
+  fc.assert(property, getPropertyParameters(500));
+});
+
+test('the native fast path agrees with the scanner on escaped surrogates', () => {
+  const parts = fc.constantFrom('\\ud83d', '\\uDE00', '\\u00e9', '\\\\', 'ud83d', '\\u00', 'a');
+  const property = fc.property(fc.array(parts, { maxLength: 5 }), items => {
+    const text = `["${items.join('')}"]`;
+
+    expect(parseJson(text)).toEqual(parseWithScanner(text, MAX_NESTING_DEPTH));
+  });
+  fc.assert(property, getPropertyParameters(500));
+});
+
 test('an inspected payload has the value that the strict parser gives', () => {
   const property = fc.property(VALID_TEXTS, text => {
     expect(parseInspectedPayload(text, inspectPayload(text))).toEqual(parseValidJson(text));

@@ -2,15 +2,23 @@ import { compareDecimals, isDecimalMultiple, parseDecimal, type Decimal } from '
 import { ExactNumber, type JsonNumber } from './ExactNumber';
 
 /** Every decimal of up to 15 digits survives the round trip through a double. */
-const SAFE_MAGNITUDE = 1e15;
+const SAFE_DIGIT_COUNT = 15;
+const SAFE_MAGNITUDE = 10 ** SAFE_DIGIT_COUNT;
 
 function convertToDecimal(value: JsonNumber): Decimal {
   return typeof value === 'number' ? parseDecimal(String(value)) : value.decimal;
 }
 
+function hasExponent(numberText: string): boolean {
+  return numberText.includes('e') || numberText.includes('E');
+}
+
 /** `numberText` is a valid JSON number. The result is plain unless a double would round it. */
 export function parseNumber(numberText: string): JsonNumber {
   const double = Number(numberText);
+  if (numberText.length <= SAFE_DIGIT_COUNT && !hasExponent(numberText)) {
+    return double;
+  }
   const doubleText = String(double);
   const isSameDecimal =
     numberText === doubleText ||

@@ -22,6 +22,14 @@ const UNUSUAL_NUMBERS = new RegExp(
   'g',
 );
 
+const UNUSUAL_NUMBER_AT_OFFSET = new RegExp(UNUSUAL_START, 'y');
+
+/** Whether a number that `markExactNumbers` examines starts at `offset`. */
+export function isUnusualNumber(text: string, offset: number): boolean {
+  UNUSUAL_NUMBER_AT_OFFSET.lastIndex = offset;
+  return UNUSUAL_NUMBER_AT_OFFSET.test(text);
+}
+
 /** No valid string starts with a lone surrogate, so a string that does stands for a number. */
 const NUMBER_MARKER = '\udc00';
 

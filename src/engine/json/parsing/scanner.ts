@@ -14,8 +14,8 @@ const TEXT_WITH_FLAT_CONTAINERS = new RegExp(
   'y',
 );
 
-/** `pattern` is sticky and also matches the empty string. */
-function skipPattern(pattern: RegExp, text: string, offset: number): number {
+/** `pattern` is sticky. Returns `offset` when it does not match. */
+export function skipPattern(pattern: RegExp, text: string, offset: number): number {
   pattern.lastIndex = offset;
   return pattern.test(text) ? pattern.lastIndex : offset;
 }
@@ -52,7 +52,7 @@ export function skipWord(text: string, offset: number): number {
   return character === ',' || character === '}' ? end : skipPattern(WORD, text, end);
 }
 
-function isEscaped(text: string, offset: number): boolean {
+export function isEscaped(text: string, offset: number): boolean {
   let runStart = offset;
   while (text[runStart - 1] === '\\') {
     runStart--;
