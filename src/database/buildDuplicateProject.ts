@@ -29,6 +29,7 @@ const PROJECT_TABLES = [
   { table: 'PatchTarget', columns: `runId, ${PATCH_TARGET_COLUMNS}`, order: 'rowid' },
   { table: 'Recipe', columns: RECIPE_COLUMNS, order: 'rowid' },
   { table: 'Review', columns: 'review', order: 'rowid' },
+  { table: 'Scan', columns: 'scan', order: 'rowid' },
 ];
 
 /** Copies rows, never content. Every ID below the project's stays the same. */

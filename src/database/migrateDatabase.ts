@@ -9,6 +9,7 @@ import { RECIPES } from './migrations/recipes';
 import { REVIEWS } from './migrations/reviews';
 import { RUN_FINDINGS } from './migrations/runFindings';
 import { RUN_HISTORY } from './migrations/runHistory';
+import { SCANS } from './migrations/scans';
 import { SCHEMA_ORIGINS } from './migrations/schemaOrigins';
 
 /** `PRAGMA user_version` counts the migrations that have run. Append; never edit a released one. */
@@ -21,6 +22,7 @@ const MIGRATIONS = [
   [...API_PROJECTS, ...API_RUNS],
   RECIPES,
   [...REVIEWS, ...RUN_HISTORY],
+  SCANS,
 ];
 
 const CONNECTION_PRAGMAS = [

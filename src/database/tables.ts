@@ -15,6 +15,7 @@ export const TABLES = [
   'ReplayResult',
   'ReplayRun',
   'Review',
+  'Scan',
   'Schema',
   'Setting',
   'Snapshot',

@@ -3,7 +3,6 @@ import { matchAcceptances, type Review } from './acceptance';
 import { listAffectingIndexes } from './diffImpact';
 import { formatQuantity } from './formatCount';
 import {
-  type AcceptedFindings,
   countChanges,
   isChecked,
   type RatedChange,
@@ -45,9 +44,9 @@ export function applyReview(
   return { ...findings, accepted };
 }
 
-/** Returns what is left to decide. In it, an accepted regression counts as stable. */
+/** Returns `findings` without the accepted changes. Its regressions include the accepted ones. */
 export function getOpenFindings(findings: RunFindings): RunFindings {
-  const { accepted, changeCounts, checkedCounts, outgoingCounts } = findings;
+  const { accepted, changeCounts, outgoingCounts } = findings;
   if (accepted === undefined || changeCounts === null) {
     return findings;
   }
@@ -60,14 +59,8 @@ export function getOpenFindings(findings: RunFindings): RunFindings {
       review: changeCounts.review - accepted.changeCounts.review,
       safe: changeCounts.safe,
     },
-    checkedCounts: {
-      ...checkedCounts,
-      stable: checkedCounts.stable + accepted.regressionCount,
-      regression: checkedCounts.regression - accepted.regressionCount,
-    },
     outgoingCounts: {
       ...outgoingCounts,
-      regression: outgoingCounts.regression - accepted.outgoingRegressionCount,
       affected: outgoingCounts.affected - accepted.affectedCount,
     },
     outgoingBreakingIndexes: findings.outgoingBreakingIndexes.filter(
@@ -79,11 +72,12 @@ export function getOpenFindings(findings: RunFindings): RunFindings {
 type AcceptedGroup = { count: number; text: string };
 
 /** Lists the accepted findings that would otherwise decide the outcome, the most severe first. */
-export function listAcceptedGroups(accepted: AcceptedFindings | undefined): AcceptedGroup[] {
+export function listAcceptedGroups({ accepted, scan }: RunFindings): AcceptedGroup[] {
   const groups: [count: number | undefined, noun: string][] = [
     [accepted?.changeCounts.breaking, 'breaking change'],
     [accepted?.changeCounts.review, 'reviewed change'],
     [accepted?.regressionCount, 'regression'],
+    [scan?.status === 'counted' ? scan.accepted.regressionCount : 0, 'scanned regression'],
   ];
   return groups.flatMap(([count = 0, noun]) =>
     count > 0 ? [{ count, text: formatQuantity(count, noun) }] : [],

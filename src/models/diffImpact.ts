@@ -78,6 +78,12 @@ export function concernsOnlySenders({
   return isSent && direction === 'tighten';
 }
 
+export function breaksReaders(
+  change: Pick<DiffRow, 'category' | 'role' | 'direction' | 'severity'>,
+): boolean {
+  return change.severity === 'breaking' && !concernsOnlySenders(change);
+}
+
 /** The payloads that the outcome and the reports count for `row`. */
 export function listExercisingPayloadIds(row: DiffRow, impact: EntryImpact | undefined): string[] {
   return (concernsOnlySenders(row) ? impact?.brokenPayloadIds : impact?.affectedPayloadIds) ?? [];

@@ -93,8 +93,10 @@ export type RunOperation = ComparedOperation & { changeCount: number; severity: 
 /** `unexercised` counts the breaking changes that no payload exercises. */
 export type ChangeCounts = Record<Severity | 'unexercised', number>;
 
-export function countChanges(changes: RatedChange[]): ChangeCounts {
-  const listChanges = (severity: Severity): RatedChange[] =>
+export function countChanges(
+  changes: Pick<RatedChange, 'severity' | 'payloadCount'>[],
+): ChangeCounts {
+  const listChanges = (severity: Severity): typeof changes =>
     changes.filter(change => change.severity === severity);
   return {
     breaking: listChanges('breaking').length,
@@ -129,11 +131,37 @@ export type AcceptedFindings = {
   affectedCount: number;
 };
 
+/** What the outcome needs of both the corpus and a scan. */
+export type PayloadFindings = Pick<RunFindings, 'checkedCounts' | 'newlyFailingCount'> & {
+  outgoingCounts: Omit<OutgoingCounts, 'affected'>;
+  accepted?: Pick<AcceptedFindings, 'regressionCount' | 'outgoingRegressionCount'>;
+};
+
+/** A scan of the run's schemas and options. */
+export type CountedScan = Required<PayloadFindings> & {
+  status: 'counted';
+  completeness: 'complete' | 'running' | 'stopped' | 'failed';
+  counts: VerdictCounts;
+  skippedCount: number;
+  /** True when a change that is not accepted is breaking for readers and affects a payload. */
+  affectsReaders: boolean;
+};
+
+/** What is still said of a scan that does not count. It has nothing from the scanned file. */
+export type ScanBreaks = {
+  regressionCount: number;
+  /** True also when a payload has new errors or is rejected by old readers, without a regression. */
+  hasBreaks: boolean;
+};
+
+/** An `outdated` scan is of other schemas or options. A package has left out an `omitted` one. */
+export type UncountedScan = ScanBreaks & { status: 'outdated' | 'omitted'; needsReview: boolean };
+
 /** What the outcome needs besides the verdict counts. */
 export type RunFindings = {
   failClosedSides: SchemaSide[];
   isCandidateEmpty: boolean;
-  /** Null for a run from database version 1, which did not compare the schemas. */
+  /** With what a counted scan shows. Null for a run from database version 1, which has no diff. */
   changeCounts: ChangeCounts | null;
   /** The payloads that fail both sides and have an error that only the candidate reports. */
   newlyFailingCount: number;
@@ -148,6 +176,8 @@ export type RunFindings = {
   operationCounts: OperationCounts | null;
   /** Absent from a run from before database version 8, whose changes have no identity. */
   accepted?: AcceptedFindings;
+  /** Absent unless the project has a scan. */
+  scan?: CountedScan | UncountedScan;
   /** Set for a run from before database version 6, which did not consider roles. */
   predatesRoles?: true;
 };

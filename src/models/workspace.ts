@@ -4,6 +4,7 @@ import type { Payload } from './payload';
 import type { Project } from './project';
 import type { ListedCause, ReplayResult, ReplayRun } from './replay';
 import type { Schema } from './schema';
+import type { StoredScan } from './storedScan';
 
 export type LatestReplay = {
   run: ReplayRun;
@@ -24,5 +25,6 @@ export type Workspace = {
   schemas: Record<SchemaSide, Schema>;
   replay: LatestReplay | null;
   review: Review;
+  scan: StoredScan | null;
   snapshotCount: number;
 };

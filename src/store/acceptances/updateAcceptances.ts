@@ -8,8 +8,10 @@ import {
   listRatedChanges,
   readReview,
 } from '../../database/reviewRepository';
+import { readScan } from '../../database/scanRepository';
 import type { Acceptance, Review } from '../../models/acceptance';
 import { applyReview } from '../../models/acceptedFindings';
+import { applyScan } from '../../models/applyScan';
 import { getSchemaPairKey } from '../../models/schema';
 import type { SqlStatement } from '../../services/SqlDriver';
 import type { ThunkContext } from '../core/createThunkContext';
@@ -35,7 +37,9 @@ async function buildOutcomeUpdate(
   const address = { projectId, runId: run.id };
   const changes = await listRatedChanges(database, address);
   const results = await listReplayResults(database, address);
-  return [buildSetRunFindings(address, applyReview(run.findings, changes, results, review))];
+  const scan = await readScan(database, projectId);
+  const findings = applyReview(run.findings, changes, results, review);
+  return [buildSetRunFindings(address, applyScan({ ...run, findings }, changes, scan))];
 }
 
 /** Stores what `edit` leaves in its map, and the latest run's new outcome, in one batch. */

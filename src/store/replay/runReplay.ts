@@ -4,7 +4,9 @@ import { readCurrentSchemaPairReference } from '../../database/readCurrentSchema
 import { buildUpdateResultNames } from '../../database/replayResultRepository';
 import { buildPublishReplayRun, buildStageReplayRun } from '../../database/replayRunRepository';
 import { readReview } from '../../database/reviewRepository';
+import { readScan } from '../../database/scanRepository';
 import { applyReview } from '../../models/acceptedFindings';
+import { applyScan } from '../../models/applyScan';
 import { convertToFailure } from '../../models/failure';
 import type { VerdictCounts } from '../../models/replay';
 import { createActionThunk } from '../core/createAppThunk';
@@ -50,9 +52,11 @@ async function replayCorpus(api: ThunkApi, job: Job, projectId: string): Promise
 
   const run = { id, finishedAt: clock.getIsoTimestamp(), ...summarizeRun(diff, results) };
   await runWrite(api, async () => {
-    // The user can accept a change while the replay runs.
+    // The user can accept a change, and a scan can end, while the replay runs.
     const review = await readReview(database, projectId);
-    const findings = applyReview(run.findings, run.changes, results, review);
+    const scan = await readScan(database, projectId);
+    const reviewedFindings = applyReview(run.findings, run.changes, results, review);
+    const findings = applyScan({ ...schemaPair, findings: reviewedFindings }, run.changes, scan);
     await job.commit([
       ...(await buildArchiveLatestRun(api, projectId)),
       ...buildPublishReplayRun(projectId, { ...run, findings }, inputRevision),

@@ -1,7 +1,7 @@
 import type { ComparedOperation, FormattedDiff, IdentifiedRow } from '../../engine/diff/rows/types';
 import type { Severity } from '../../engine/diff/types';
 import {
-  concernsOnlySenders,
+  breaksReaders,
   getDiffImpact,
   getRowSeverity,
   groupResultsByOperation,
@@ -70,10 +70,6 @@ function summarizeOperations(
     }
   }
   return operations;
-}
-
-function breaksReaders(change: ChangeSummary): boolean {
-  return change.severity === 'breaking' && !concernsOnlySenders(change);
 }
 
 function summarizeOutgoing(

@@ -6,6 +6,7 @@ import { listPayloads } from '../../database/payloadRepository';
 import { PROJECT_SUMMARY_TABLES, readProject } from '../../database/projectRepository';
 import { readLatestReplay } from '../../database/readLatestReplay';
 import { readReview } from '../../database/reviewRepository';
+import { readScan } from '../../database/scanRepository';
 import { readSchemas } from '../../database/schemaRepository';
 import { countSnapshots } from '../../database/snapshotRepository';
 import type { Table } from '../../database/tables';
@@ -37,6 +38,7 @@ export const replayQuery = definePart('replay', readLatestReplay, [
   'ReplayCause',
 ]);
 const reviewQuery = definePart('review', readReview, ['Review']);
+const scanQuery = definePart('scan', readScan, ['Scan']);
 const snapshotCountQuery = definePart('snapshotCount', countSnapshots, ['Snapshot']);
 
 /** Fills the drafts slice when a project is opened. From then on the slice is ahead of the table. */
@@ -57,16 +59,17 @@ export const workspaceQuery = defineQuery(
   'workspace',
   async (projectId: string, { dispatch }): Promise<Workspace> => {
     // The queries are queued together, so no write can come between them.
-    const [project, payloads, schemas, replay, review, snapshotCount] = await Promise.all([
+    const [project, payloads, schemas, replay, review, scan, snapshotCount] = await Promise.all([
       fetchQuery(dispatch, projectQuery, projectId),
       fetchQuery(dispatch, payloadsQuery, projectId),
       fetchQuery(dispatch, schemasQuery, projectId),
       fetchQuery(dispatch, replayQuery, projectId),
       fetchQuery(dispatch, reviewQuery, projectId),
+      fetchQuery(dispatch, scanQuery, projectId),
       fetchQuery(dispatch, snapshotCountQuery, projectId),
       fetchQuery(dispatch, storedDraftsQuery, projectId),
     ]);
-    return { project, payloads, schemas, replay, review, snapshotCount };
+    return { project, payloads, schemas, replay, review, scan, snapshotCount };
   },
   { tags: ['Workspace'] },
 );

@@ -9,7 +9,8 @@ import { getOutcomeTag } from '../../../Components/verdicts/outcomeAppearance';
 import { VerdictBar } from '../../../Components/verdicts/VerdictBar';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { describeTrafficCoverage } from '../../../models/labels';
-import { formatOutcomeDetails, getOutcome, type OutcomeTopic } from '../../../models/outcome';
+import { formatOutcomeDetails, getOutcome } from '../../../models/outcome';
+import type { OutcomeTopic } from '../../../models/outcomeRule';
 import { sumVerdictCounts } from '../../../models/replay';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppDispatch } from '../../../store/hooks';
@@ -33,6 +34,7 @@ export function SummaryCard({
   const hasRow: Record<OutcomeTopic, boolean> = {
     payloads: false,
     acceptances: false,
+    scan: false,
     changes: followUp?.target === 'diff',
     operations: true,
     coverage: operationCounts !== null,

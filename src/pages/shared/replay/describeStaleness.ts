@@ -7,7 +7,7 @@ const EARLIER_VERSION_TEXT = 'An earlier version of Schemaproof ran the last rep
 
 /** Names the inputs that differ from those of the latest replay. Null when it is not stale. */
 export function describeStaleness(
-  workspace: Omit<Workspace, 'review' | 'snapshotCount'>,
+  workspace: Omit<Workspace, 'review' | 'scan' | 'snapshotCount'>,
 ): string | null {
   const { project, payloads, schemas, replay } = workspace;
   if (replay === null || !project.replayStale) {

@@ -1,0 +1,45 @@
+import { formatQuantity } from './formatCount';
+import type { Rule } from './outcomeRule';
+import { type CountedScan, type RunFindings, sumVerdictCounts, type UncountedScan } from './replay';
+
+const UNCOUNTED_TEXTS: Record<UncountedScan['status'], string> = {
+  outdated: 'The last scan is outdated',
+  omitted: 'The package left out a scan',
+};
+
+/** A scan that found breaks and no longer counts must not leave the outcome compatible. */
+export function listScanReviewRules({ scan }: RunFindings): Rule[] {
+  return scan === undefined || scan.status === 'counted'
+    ? []
+    : [[scan.needsReview, 'scan', UNCOUNTED_TEXTS[scan.status]]];
+}
+
+function describeCountedScan({ completeness, counts }: CountedScan): string {
+  const payloads = formatQuantity(sumVerdictCounts(counts), 'payload');
+  if (completeness === 'complete') {
+    return `The scan read ${payloads}.`;
+  }
+  const ending = completeness === 'stopped' ? 'it was stopped' : 'an error ended it';
+  return `The scan is partial: ${ending} after ${payloads}.`;
+}
+
+function describeUncountedScan(scan: UncountedScan): string[] {
+  const { status, needsReview, hasBreaks, regressionCount } = scan;
+  // `listScanReviewRules` has said so for a scan that needs review.
+  const sentences = needsReview ? [] : [`${UNCOUNTED_TEXTS[status]}.`];
+  if (!hasBreaks) {
+    return sentences;
+  }
+  const breaks =
+    regressionCount > 0 ? formatQuantity(regressionCount, 'regression') : 'signs of a break';
+  const advice = needsReview ? ', so scan again or discard it' : '';
+  return [...sentences, `That scan found ${breaks}${advice}.`];
+}
+
+/** Says how much a scan has checked, or why it does not count. */
+export function describeScan({ scan }: RunFindings): string[] {
+  if (scan === undefined) {
+    return [];
+  }
+  return scan.status === 'counted' ? [describeCountedScan(scan)] : describeUncountedScan(scan);
+}

@@ -1,0 +1,85 @@
+import { getObservedSeverity } from '../engine/diff/rows/getObservedSeverity';
+import type { DiffRow } from '../engine/diff/rows/types';
+import type { Severity } from '../engine/diff/types';
+import { breaksReaders, concernsOnlySenders } from './diffImpact';
+import type { ScanBreaks } from './replay';
+import type { ScanChangeImpact, ScanSummary } from './scan';
+import { getSchemaPairKey, type SchemaPairReference } from './schema';
+
+/** A row of the diff as a scan saw it. */
+export type ScannedChange = ScanChangeImpact & {
+  /** After the scanned payloads are considered. */
+  severity: Severity;
+  /** The scanned payloads that exercise it, as in `listExercisingPayloadIds`. */
+  payloadCount: number;
+  /** True when it is breaking for readers and affects an outgoing payload. */
+  affectsReaders: boolean;
+};
+
+export type FullScan = { summary: ScanSummary; changes: ScannedChange[] };
+
+/** A project's latest scan. A package holds only its `breaks`. */
+export type StoredScan = FullScan | { summary: null; breaks: ScanBreaks };
+
+/** `rows` are those of the diff of the scanned schemas. */
+export function createFullScan(summary: ScanSummary, rows: DiffRow[]): FullScan {
+  const changes = summary.changeImpacts.map((impact): ScannedChange => {
+    const row = rows[impact.entryIndex];
+    const severity = getObservedSeverity(row, {
+      brokenCount: impact.incomingBrokenCount,
+      recoveredCount: impact.outgoingRecoveredCount,
+    });
+    return {
+      ...impact,
+      severity,
+      payloadCount: concernsOnlySenders(row) ? impact.brokenCount : impact.affectedCount,
+      affectsReaders: impact.outgoingAffectedCount > 0 && breaksReaders({ ...row, severity }),
+    };
+  });
+  return { summary, changes };
+}
+
+export function getScanBreaks(scan: StoredScan): ScanBreaks {
+  if (scan.summary === null) {
+    return scan.breaks;
+  }
+  const { checkedCounts, newlyFailingCount, outgoingCounts } = scan.summary;
+  return {
+    regressionCount: checkedCounts.regression,
+    hasBreaks: checkedCounts.regression + newlyFailingCount + outgoingCounts.recovered > 0,
+  };
+}
+
+/** Returns `scan` when it counts for `schemaPair`, and otherwise null. */
+export function getMatchingScan(
+  scan: StoredScan | null,
+  schemaPair: SchemaPairReference,
+): FullScan | null {
+  return scan?.summary && getSchemaPairKey(scan.summary) === getSchemaPairKey(schemaPair)
+    ? scan
+    : null;
+}
+
+export function indexScannedChanges(scan: FullScan | null): Map<number, ScannedChange> {
+  return new Map(scan?.changes.map(change => [change.entryIndex, change]));
+}
+
+/** Payloads can only raise a severity, and only to breaking. */
+export function getScannedSeverity(
+  severity: Severity,
+  scanned: ScannedChange | undefined,
+): Severity {
+  return scanned?.severity === 'breaking' ? 'breaking' : severity;
+}
+
+/** Adds what `scan` saw of each of `changes`, which are in the order of the diff's rows. */
+export function addScanToChanges<Change extends { severity: Severity }>(
+  changes: Change[],
+  scan: FullScan | null,
+): (Change & { scanned: ScannedChange | undefined })[] {
+  const scannedChanges = indexScannedChanges(scan);
+  return changes.map((change, entryIndex) => {
+    const scanned = scannedChanges.get(entryIndex);
+    return { ...change, severity: getScannedSeverity(change.severity, scanned), scanned };
+  });
+}
