@@ -1,20 +1,25 @@
 import { createSHA256 } from 'hash-wasm';
+import { createWorkerServices } from '../src/services/createWorkerServices';
 import type { Hasher, Services } from '../src/services/Services';
-import { createPreviewEngineWorker } from './createPreviewEngineWorker';
 import { createPreviewFileService } from './createPreviewFileService';
 import { createPreviewSqlDriver } from './createPreviewSqlDriver';
 import { IframeEditorHost } from './IframeEditorHost';
+import { startWebWorker } from './startWebWorker';
 
 export async function createPreviewServices(): Promise<Services> {
-  const [sqlDriver, engineWorker, hasher] = await Promise.all([
+  const workerServices = createWorkerServices({
+    getCoreCount: () => navigator.hardwareConcurrency,
+    startThread: startWebWorker,
+  });
+  const [sqlDriver, hasher] = await Promise.all([
     createPreviewSqlDriver(),
-    createPreviewEngineWorker(),
     createHasher(),
+    workerServices.engineWorker.runTask('confirmStarted', undefined),
   ]);
   const fileService = createPreviewFileService();
   return {
     sqlDriver,
-    engineWorker,
+    ...workerServices,
     hasher,
     fileService,
     shareService: {

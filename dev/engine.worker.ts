@@ -1,4 +1,4 @@
 import { expose } from 'comlink';
 import { runWorkerTask } from '../src/worker/runWorkerTask';
 
-expose({ runTask: runWorkerTask, confirmLoaded: () => true });
+expose({ runTask: runWorkerTask });

@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import initSqlJs from 'sql.js';
+import { createWorkerServices } from '../../src/services/createWorkerServices';
 import type { FileService } from '../../src/services/FileService';
 import type { Services } from '../../src/services/Services';
 import { runWorkerTask } from '../../src/worker/runWorkerTask';
@@ -13,7 +14,13 @@ export async function createNodeServices(fileService: FileService): Promise<Serv
       runQuery: async statement => runSqlJsQuery(database, statement),
       runBatch: async statements => runSqlJsBatch(database, statements),
     },
-    engineWorker: { runTask: async (name, input) => runWorkerTask(name, input) },
+    ...createWorkerServices({
+      getCoreCount: () => 1,
+      startThread: () => ({
+        runTask: async (name, input) => runWorkerTask(name, input),
+        terminate() {},
+      }),
+    }),
     hasher: { computeSha256: bytes => createHash('sha256').update(bytes).digest('hex') },
     fileService,
     shareService: {

@@ -1,17 +1,18 @@
 import { createHash, randomUUID } from 'react-native-quick-crypto';
+import { createWorkerServices } from '../services/createWorkerServices';
 import type { Services } from '../services/Services';
 import { readClipboardText, writeClipboardText } from './clipboard';
 import { createSqlDriver } from './createSqlDriver';
 import { createFileService } from './files/createFileService';
 import { shareFile } from './files/shareFile';
 import { WebViewEditorHost } from './WebViewEditorHost';
-import { createEngineWorker } from './worker/createEngineWorker';
+import { startWorkletThread } from './worker/startWorkletThread';
 
-/** Call it once in a JavaScript runtime. The database and the worker thread start on first use. */
+/** Call it once in a JavaScript runtime. The database and the workers start on first use. */
 export function createDeviceServices(): Services {
   return {
     sqlDriver: createSqlDriver(),
-    engineWorker: createEngineWorker(),
+    ...createWorkerServices({ getCoreCount: () => 2, startThread: startWorkletThread }),
     hasher: { computeSha256: bytes => createHash('sha256').update(bytes).digest('hex') },
     fileService: createFileService(),
     shareService: { shareFile },

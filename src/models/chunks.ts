@@ -2,6 +2,15 @@
 export const MAX_CHUNK_BYTES = 1024 * 1024;
 export const MAX_CHUNK_ITEMS = 250;
 
+/** How long a task may keep its worker before it answers for what it has done. */
+export const TIME_SLICE_MS = 200;
+
+/** Returns a function that tells whether TIME_SLICE_MS have passed since this call. */
+export function startTimeSlice(): () => boolean {
+  const endTime = Date.now() + TIME_SLICE_MS;
+  return () => Date.now() >= endTime;
+}
+
 /** Splits `items` in order. An item larger than MAX_CHUNK_BYTES gets a chunk of its own. */
 export function splitIntoChunks<Item>(
   items: Item[],
@@ -26,8 +35,8 @@ export function splitIntoChunks<Item>(
 }
 
 /**
- * Maps a prefix of `items`, for work whose output can be far larger than its input. It stops once
- * the outputs exceed MAX_CHUNK_BYTES, so the caller sends the remaining items again.
+ * Maps a prefix of `items`, at least one. It stops once the outputs exceed MAX_CHUNK_BYTES or its
+ * time slice is over, so the caller sends the remaining items again.
  */
 export function mapUntilChunkIsFull<Item, Output>(
   items: Item[],
@@ -36,10 +45,14 @@ export function mapUntilChunkIsFull<Item, Output>(
 ): Output[] {
   const outputs: Output[] = [];
   let outputBytes = 0;
-  while (outputs.length < items.length && outputBytes <= MAX_CHUNK_BYTES) {
-    const output = mapItem(items[outputs.length]);
+  const isSliceOver = startTimeSlice();
+  for (const item of items) {
+    const output = mapItem(item);
     outputs.push(output);
     outputBytes += getSizeBytes(output);
+    if (outputBytes > MAX_CHUNK_BYTES || isSliceOver()) {
+      break;
+    }
   }
   return outputs;
 }

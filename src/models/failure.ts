@@ -20,6 +20,7 @@ export type Failure =
   | { code: 'loneSurrogate'; line: number; column: number }
   | { code: 'limitExceeded'; limitName: LimitName; actualValue: number; fileName: string | null }
   | { code: 'proofFailed'; fileName: string }
+  | { code: 'workerFailed'; detail: string }
   | { code: 'unexpected'; detail: string };
 
 /** Carries a Failure up to the thunk. It does not survive the worker boundary: return it there. */

@@ -4,3 +4,17 @@ import type { TaskInput, TaskName, TaskOutput } from '../worker/runWorkerTask';
 export type EngineWorker = {
   runTask<Name extends TaskName>(name: Name, input: TaskInput<Name>): Promise<TaskOutput<Name>>;
 };
+
+export type TerminableWorker = EngineWorker & {
+  /** Releases the worker and its state. */
+  terminate(): void;
+};
+
+/** The workers that long jobs start for themselves, through `mapInPool`. */
+export type WorkerPool = {
+  /** How many may exist at once. */
+  getMaxWorkerCount(): number;
+  /** A job that ends within this time is not worth a worker of its own. */
+  startDelayMs: number;
+  createWorker(): TerminableWorker;
+};

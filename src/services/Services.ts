@@ -1,5 +1,5 @@
 import type { EditorHost } from './EditorHost';
-import type { EngineWorker } from './EngineWorker';
+import type { EngineWorker, WorkerPool } from './EngineWorker';
 import type { FileService } from './FileService';
 import type { ShareService } from './ShareService';
 import type { SqlDriver } from './SqlDriver';
@@ -26,7 +26,9 @@ export type Services = {
   hasher: Hasher;
   fileService: FileService;
   shareService: ShareService;
+  /** The shared worker. It lasts as long as the app, so a task can rely on its state. */
   engineWorker: EngineWorker;
+  workerPool: WorkerPool;
   EditorHost: EditorHost;
   clipboard: Clipboard;
   clock: Clock;

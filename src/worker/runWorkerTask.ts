@@ -13,6 +13,7 @@ import * as packageTasks from './packageTasks';
 import * as patchTasks from './patchTasks';
 import * as payloadTasks from './payloadTasks';
 import * as payloadTreeTasks from './payloadTreeTasks';
+import * as poolTasks from './poolTasks';
 import * as recipeDraftTasks from './recipeDraftTasks';
 import * as recipeTasks from './recipeTasks';
 import * as replayTasks from './replayTasks';
@@ -41,6 +42,7 @@ const WORKER_TASKS = {
   ...patchTasks,
   ...payloadTasks,
   ...payloadTreeTasks,
+  ...poolTasks,
   ...recipeDraftTasks,
   ...recipeTasks,
   ...replayTasks,

@@ -3,6 +3,7 @@ import type { EditorHost } from '../../src/services/EditorHost';
 import { createFakeEngineWorker } from './createFakeEngineWorker';
 import { createFakeFileService, type ExportedFile } from './createFakeFileService';
 import { createFakeSqlDriver } from './createFakeSqlDriver';
+import { createFakeWorkerPool } from './createFakeWorkerPool';
 
 const START_TIME = Date.parse('2027-01-01T09:00:00.000Z');
 
@@ -32,8 +33,14 @@ function createFakeShareService(exportFile: (path: string) => ExportedFile) {
   };
 }
 
-/** Page tests replace `EditorHost`, so that other tests need not load React Native. */
-export async function createFakeServices(options: { databaseBytes?: Uint8Array } = {}) {
+/**
+ * Page tests replace `EditorHost`, so that other tests need not load React Native. With
+ * `workerCount`, a job starts that many workers of its own as soon as an item has to wait.
+ */
+export async function createFakeServices(
+  options: { databaseBytes?: Uint8Array; workerCount?: number } = {},
+) {
+  const engineWorker = createFakeEngineWorker();
   const fileService = createFakeFileService();
   let clipboardText = '';
   let secondCount = 0;
@@ -43,7 +50,8 @@ export async function createFakeServices(options: { databaseBytes?: Uint8Array }
     hasher: { computeSha256 },
     fileService,
     shareService: createFakeShareService(fileService.exportFile),
-    engineWorker: createFakeEngineWorker(),
+    engineWorker,
+    workerPool: createFakeWorkerPool(engineWorker, options.workerCount),
     EditorHost: (() => null) as EditorHost,
     clipboard: {
       readText: async () => clipboardText,

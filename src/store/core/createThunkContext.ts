@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { type CleanupLock, createCleanupLock } from '../../database/createCleanupLock';
 import { createDatabase, type Database } from '../../database/createDatabase';
+import type { EngineWorker } from '../../services/EngineWorker';
 import type { Services } from '../../services/Services';
 
 /** The extra argument of every thunk: the services, and what coordinates concurrent actions. */
@@ -11,8 +12,10 @@ export type ThunkContext = Services & {
   writeQueue: Mutex;
   /** Runs structured edits, Undo and Redo one at a time, in the order of the calls. */
   editQueue: Mutex;
-  /** Lets one task at a time send its schemas to the worker. */
+  /** Lets one task at a time send its schemas to `engineWorker`. */
   schemaTransferQueue: Mutex;
+  /** The workers that all jobs together have taken from `workerPool`. */
+  runningPoolWorkers: Set<EngineWorker>;
   /** Keeps the open project in the query cache. Resolves when its first read has ended. */
   workspaceSubscription: (Promise<unknown> & { unsubscribe(): void }) | null;
   runningActions: Set<{ typePrefix: string; argument: unknown }>;
@@ -29,6 +32,7 @@ export function createThunkContext(services: Services): ThunkContext {
     writeQueue: new Mutex(),
     editQueue: new Mutex(),
     schemaTransferQueue: new Mutex(),
+    runningPoolWorkers: new Set(),
     workspaceSubscription: null,
     runningActions: new Set(),
     jobCancellers: new Map(),

@@ -1,5 +1,6 @@
 import { FailureError } from '../../models/failure';
 import type { SqlStatement } from '../../services/SqlDriver';
+import { throwIfAborted } from '../core/throwIfAborted';
 import type { ThunkApi } from '../core/types';
 import {
   addJob,
@@ -11,6 +12,8 @@ import {
 
 /** Each method throws once the job has been cancelled, which ends the work. */
 export type Job = {
+  /** Aborted by Cancel. */
+  signal: AbortSignal;
   throwIfCancelled(): void;
   reportProgress(completedCount: number, totalCount: number, stage?: JobState['stage']): void;
   /** Runs the one batch that makes the job's result visible. Cancel has no effect after this. */
@@ -27,21 +30,19 @@ export async function runJob<Result>(
   work: (job: Job) => Promise<Result>,
 ): Promise<Result> {
   const id = extra.idGenerator.generateId();
-  let isCancelled = false;
+  const abortController = new AbortController();
+  const { signal } = abortController;
 
   const cancellation = new Promise<never>((_resolve, reject) => {
     extra.jobCancellers.set(id, () => {
-      isCancelled = true;
+      abortController.abort();
       reject(new FailureError({ code: 'cancelled' }));
     });
   });
 
   const job: Job = {
-    throwIfCancelled() {
-      if (isCancelled) {
-        throw new FailureError({ code: 'cancelled' });
-      }
-    },
+    signal,
+    throwIfCancelled: () => throwIfAborted(signal),
     reportProgress(completedCount, totalCount, stage) {
       job.throwIfCancelled();
       dispatch(updateJob({ id, progress: { completedCount, totalCount }, stage }));

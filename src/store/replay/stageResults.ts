@@ -8,7 +8,7 @@ import type { ReplayResult } from '../../models/replay';
 import type { SchemaPairReference } from '../../models/schema';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runSchemaTask } from '../core/runSchemaTask';
-import { mapInWorker } from '../jobs/mapInWorker';
+import { mapChunksInPool } from '../jobs/mapChunksInPool';
 import type { Job } from '../jobs/runJob';
 
 /** A result, and what the run's findings need of its evidence. */
@@ -42,8 +42,12 @@ export async function stageResults(
 ): Promise<StagedResult[]> {
   const { database } = context;
   const results: StagedResult[] = [];
-  const replayedChunks = mapInWorker(readContentChunks(database, run.payloads), chunk =>
-    replayChunk(context, run.schemaPair, chunk),
+  const { schemaPair } = run;
+  const replayedChunks = mapChunksInPool(
+    context,
+    readContentChunks(database, run.payloads),
+    (workerContext, chunk) => replayChunk(workerContext, schemaPair, chunk),
+    { signal: job.signal, schemaPair, needsDiff: true },
   );
   for await (const replayedChunk of replayedChunks) {
     replayedChunk.forEach(({ output }) => results.push(output.result));

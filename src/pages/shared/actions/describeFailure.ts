@@ -54,6 +54,8 @@ export function describeFailure(failure: Failure): string {
       return 'Your projects were saved by a newer version of Schemaproof. They have not been changed.';
     case 'recordNotFound':
       return 'This item no longer exists.';
+    case 'workerFailed':
+      return 'Background processing stopped, possibly for lack of memory. Your saved data has not been changed. Try again.';
     case 'pickerUnavailable':
       return 'The file browser could not be opened. Try again.';
     case 'shareUnavailable':

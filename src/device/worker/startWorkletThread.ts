@@ -1,9 +1,9 @@
 import {
+  abortWorkletRuntime,
   createWorkletRuntime,
   runOnRuntimeAsync,
-  type WorkletRuntime,
 } from 'react-native-worklets';
-import type { EngineWorker } from '../../services/EngineWorker';
+import type { TerminableWorker } from '../../services/EngineWorker';
 import { runWorkerTask, type TaskName } from '../../worker/runWorkerTask';
 import { decodeWorkerMessage, encodeWorkerMessage, type WorkerMessage } from './workerMessage';
 
@@ -12,15 +12,20 @@ function runEncodedTask(name: TaskName, input: WorkerMessage): WorkerMessage {
   return encodeWorkerMessage(runWorkerTask(name, decodeWorkerMessage(input)));
 }
 
-/** The worklet runtime is a second Hermes instance, with its own thread and a serial queue. */
-export function createEngineWorker(): EngineWorker {
-  let runtime: WorkletRuntime | null = null;
+/** A worklet runtime is another Hermes instance, with its own thread and a serial queue. */
+export function startWorkletThread(): TerminableWorker {
+  const runtime = createWorkletRuntime({
+    name: 'engine',
+    enableNetworking: false,
+    abortable: true,
+  });
 
   return {
     async runTask(name, input) {
-      runtime ??= createWorkletRuntime({ name: 'engine', enableNetworking: false });
       const message = encodeWorkerMessage(input);
       return decodeWorkerMessage(await runOnRuntimeAsync(runtime, runEncodedTask, name, message));
     },
+    // A running task is not interrupted. The thread and the heap are released when it returns.
+    terminate: () => abortWorkletRuntime(runtime.runtimeId),
   };
 }
