@@ -7,7 +7,7 @@ import { formatCount } from '../../../models/formatCount';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppDispatch } from '../../../store/hooks';
 import { showDetail } from '../../../store/state/navigationSlice';
-import { BodyRow } from '../operations/BodyRow';
+import { BodyRow } from '../../shared/replay/BodyRow';
 import { groupResultsByBody } from '../operations/groupResultsByBody';
 import { useSetFilter } from './useSetFilter';
 

@@ -13,8 +13,8 @@ import { closeDetails, pushDetail } from '../../../store/state/navigationSlice';
 import { selectReplayFilter, setReplayFilter } from '../../../store/state/replaySlice';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
+import { BodyRow } from '../../shared/replay/BodyRow';
 import { useShowRunSchema } from '../evidence/useShowRunSchema';
-import { BodyRow } from './BodyRow';
 import type { BodyResults } from './groupResultsByBody';
 import type { OperationItem } from './listOperationSections';
 

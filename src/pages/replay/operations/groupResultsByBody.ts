@@ -3,35 +3,11 @@ import { getOrInsert } from '../../../engine/collections';
 import { getOpenFindings } from '../../../models/acceptedFindings';
 import { listAffectingIndexes } from '../../../models/diffImpact';
 import { formatRouteLabel } from '../../../models/labels';
-import { countVerdicts, type ReplayResult, type VerdictCounts } from '../../../models/replay';
+import { countVerdicts, type ReplayResult } from '../../../models/replay';
 import type { LatestReplay } from '../../../models/workspace';
+import { type BodyCounts, compareBodies } from '../../shared/replay/compareBodies';
 
-/** The payloads of one request body or one response of an operation. */
-export type BodyResults = {
-  label: string;
-  route: RouteSummary;
-  payloadIds: string[];
-  counts: VerdictCounts;
-  /** The outgoing payloads that a breaking change affects, whatever their verdict. */
-  affectedCount: number;
-};
-
-function countIncomingRegressions({ route, counts }: BodyResults): number {
-  return route.role === 'incoming' ? counts.regression : 0;
-}
-
-/** The bodies that need attention come first. A body that fails closed has no findings. */
-function compareBodies(left: BodyResults, right: BodyResults): number {
-  return (
-    Number(left.route.failsClosed) - Number(right.route.failsClosed) ||
-    countIncomingRegressions(right) - countIncomingRegressions(left) ||
-    right.affectedCount - left.affectedCount ||
-    right.counts.regression - left.counts.regression ||
-    right.counts.stillFailing - left.counts.stillFailing ||
-    right.counts.recovered - left.counts.recovered ||
-    right.payloadIds.length - left.payloadIds.length
-  );
-}
+export type BodyResults = Required<BodyCounts> & { label: string; payloadIds: string[] };
 
 /** Leaves out the results that have no route. */
 export function groupResultsByBody({ run, results }: LatestReplay): BodyResults[] {

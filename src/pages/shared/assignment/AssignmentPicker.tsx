@@ -1,17 +1,10 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../Components/controls/Button';
-import { ButtonRow } from '../../../Components/controls/ButtonRow';
-import { Dialog } from '../../../Components/dialogs/Dialog';
-import { useCloseThenRun } from '../../../Components/dialogs/useCloseThenRun';
-import { LoadingState } from '../../../Components/feedback/LoadingState';
 import type { Assignment } from '../../../engine/api/types';
 import { formatQuantity } from '../../../models/formatCount';
 import type { Payload } from '../../../models/payload';
-import { QueryErrorState } from '../queries/QueryErrorState';
 import { usePayloads } from '../queries/workspaceHooks';
-import { AssignmentTargetList } from './AssignmentTargetList';
+import { AssignmentDialog } from './AssignmentDialog';
 import { getTargetKey } from './listAssignmentTargets';
-import { useAssignmentTargets } from './useAssignmentTargets';
 
 type AssignmentPickerProps = {
   payloadIds: string[];
@@ -33,42 +26,18 @@ export function AssignmentPicker({
   onAssign,
   onClose,
 }: AssignmentPickerProps): ReactElement {
-  const query = useAssignmentTargets();
-  const closeThenRun = useCloseThenRun(onClose);
   const selectedIds = new Set(payloadIds);
   const payloads = usePayloads().filter(({ id }) => selectedIds.has(id));
   const assignedIds = payloads.filter(({ assignment }) => assignment).map(({ id }) => id);
 
   return (
-    <Dialog
+    <AssignmentDialog
       title={`Assign ${formatQuantity(payloads.length, 'payload')}`}
       message={`Choose the body to replay ${payloads.length === 1 ? 'it' : 'them'} against.`}
-      contentLayout="list"
+      currentKey={findSharedKey(payloads)}
+      canClear={assignedIds.length > 0}
+      onAssign={assignment => onAssign(assignment === null ? assignedIds : payloadIds, assignment)}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button variant="secondary" label="Cancel" onPress={onClose} />
-          {assignedIds.length > 0 && (
-            <Button
-              variant="secondary"
-              label="Clear assignment"
-              onPress={() => closeThenRun(() => onAssign(assignedIds, null))}
-            />
-          )}
-        </ButtonRow>
-      }
-    >
-      {query.status === 'loading' && <LoadingState label="Reading the descriptions" />}
-      {query.status === 'error' && (
-        <QueryErrorState title="The descriptions could not be read" query={query} />
-      )}
-      {query.status === 'ready' && (
-        <AssignmentTargetList
-          targets={query.value}
-          currentKey={findSharedKey(payloads)}
-          onSelect={({ assignment }) => closeThenRun(() => onAssign(payloadIds, assignment))}
-        />
-      )}
-    </Dialog>
+    />
   );
 }

@@ -6,16 +6,18 @@ import { Text } from '../../../Components/primitives/Text';
 import { formatVerdictCounts } from '../../../Components/verdicts/formatVerdictCounts';
 import { VerdictBar } from '../../../Components/verdicts/VerdictBar';
 import { formatCount } from '../../../models/formatCount';
+import { formatRouteLabel } from '../../../models/labels';
+import { sumVerdictCounts } from '../../../models/replay';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
-import type { BodyResults } from './groupResultsByBody';
+import type { BodyCounts } from './compareBodies';
 
-type BodyRowProps = { body: BodyResults; isSelected?: boolean; onPress(): void };
+type BodyRowProps = { body: BodyCounts; isSelected?: boolean; onPress?(): void };
 
 type Note = { text: string; color: ColorName };
 
 /** Says what the bar cannot: stable responses can still carry a field that their readers lose. */
-function getNote({ route, counts, affectedCount }: BodyResults): Note | null {
+function getNote({ route, counts, affectedCount = 0 }: BodyCounts): Note | null {
   if (route.failsClosed) {
     return { text: 'Not checked: it fails closed', color: 'textSecondary' };
   }
@@ -32,9 +34,9 @@ function getNote({ route, counts, affectedCount }: BodyResults): Note | null {
 
 /** The verdicts of one body's payloads. */
 export function BodyRow({ body, isSelected, onPress }: BodyRowProps): ReactElement {
-  const { label, route, payloadIds, counts } = body;
+  const { route, counts } = body;
   const note = getNote(body);
-  const total = formatCount(payloadIds.length);
+  const total = formatCount(sumVerdictCounts(counts));
   const hasRegressions = !route.failsClosed && counts.regression > 0;
   const verdictText = !route.failsClosed && formatVerdictCounts(counts);
   return (
@@ -42,8 +44,8 @@ export function BodyRow({ body, isSelected, onPress }: BodyRowProps): ReactEleme
       operation={getRouteName(route)}
       pathSuffix={route.status ?? route.messageKind}
       countText={hasRegressions ? `${formatCount(counts.regression)} of ${total}` : total}
-      accessibilityLabel={`${label}: ${[verdictText, note?.text].filter(Boolean).join('. ')}`}
-      accessibilityHint="Filters the results"
+      accessibilityLabel={`${formatRouteLabel(route)}: ${[verdictText, note?.text].filter(Boolean).join('. ')}`}
+      accessibilityHint={onPress && 'Filters the results'}
       isSelected={isSelected}
       onPress={onPress}
     >
