@@ -1,20 +1,23 @@
 import { findRoutes } from '../engine/api/findRoutes';
 import { findDescriptions } from '../engine/api/loadSide';
 import type { PayloadAddress } from '../engine/api/types';
-import { encodeCause, findCauses } from '../engine/causes/findCauses';
-import { NO_IMPACT } from '../engine/diff/prepared/createRowImpactAnalyzer';
-import type { DiffRow } from '../engine/diff/rows/types';
+import { encodeCause } from '../engine/causes/findCauses';
 import { parseInspectedPayload } from '../engine/json/parsing/inspectPayload';
 import { includeCauseExamples } from '../engine/replay/includeCauseExamples';
 import type { EvidenceError, PayloadReplay } from '../engine/replay/types';
 import { mapSides } from '../engine/schema/comparison/sides';
 import { clipText } from '../engine/text/clipText';
 import { mapUntilChunkIsFull } from '../models/chunks';
-import { formatRouteLabel } from '../models/labels';
 import { type EncodedPayload, getPayloadAddress } from '../models/payload';
 import type { Evidence, ReplayResult } from '../models/replay';
 import { decodeUtf8 } from '../models/utf8';
 import { defineSchemaTask, type PreparedSchemaPair } from './defineSchemaTask';
+import {
+  attributeReplay,
+  findReplayCauses,
+  getReplayRole,
+  NO_ATTRIBUTION,
+} from './replay/explainReplay';
 
 /** Evidence crosses as the text that is stored, so the main thread never walks its errors. */
 type EncodedReplay = Omit<
@@ -64,11 +67,6 @@ function locateBodies(
   return { address, bodies };
 }
 
-/** A row of a parameter can concern a payload, but parameters are not replayed. */
-function canChangeVerdict({ category }: DiffRow): boolean {
-  return category !== 'parameters';
-}
-
 function replayEncodedPayload(pair: PreparedSchemaPair, payload: EncodedPayload): EncodedReplay {
   const { inspection } = payload;
   const address = getPayloadAddress(payload);
@@ -80,37 +78,30 @@ function replayEncodedPayload(pair: PreparedSchemaPair, payload: EncodedPayload)
     instance === undefined
       ? replayer.replayPayload(text, inspection)
       : replayer.replayInstance(instance, address);
-  const { errors, omittedErrorCounts, causeExamples, isAborted, route = null, ...result } = replay;
+  const { baselineValid, candidateValid, verdict, newErrorCount, exceedsCauseLimit } = replay;
+  const { errors, omittedErrorCounts, causeExamples, route = null } = replay;
 
-  const isAffected = result.verdict === 'recovered' || result.newErrorCount > 0;
-  const impact =
-    instance === undefined || result.verdict === 'unmatched' || route?.failsClosed
-      ? NO_IMPACT
-      : pair.getDiff().analyzeImpact(instance, address, isAffected);
   const evidence: Evidence = {
     errors: includeCauseExamples(errors, causeExamples).map(clipErrorPointers),
     omittedErrorCounts,
-    newErrorCount: result.newErrorCount,
+    newErrorCount,
     parseError: inspection.parseError,
     ...locateBodies(pair, address),
   };
   // A missing route is no error in the payload that a patch could fix.
-  const causes = route?.missingSide
-    ? []
-    : findCauses(text, causeExamples ?? errors.filter(error => error.isNew));
-  const routeLabel = route === null ? undefined : formatRouteLabel(route);
+  const causes =
+    instance === undefined || route?.missingSide ? [] : findReplayCauses(instance, replay);
   return {
-    ...result,
-    ...impact,
-    isAttributed:
-      result.newErrorCount > 0 &&
-      !isAborted &&
-      !result.exceedsCauseLimit &&
-      impact.entryIndexes.some(index => canChangeVerdict(pair.getDiff().formatted.rows[index])),
-    role: route?.role ?? pair.schemas.role ?? 'incoming',
+    baselineValid,
+    candidateValid,
+    verdict,
+    newErrorCount,
+    exceedsCauseLimit,
+    ...(instance === undefined ? NO_ATTRIBUTION : attributeReplay(pair, instance, address, replay)),
+    role: getReplayRole(pair, replay),
     route,
     evidenceJson: JSON.stringify(evidence),
-    encodedCauses: causes.map(cause => encodeCause({ ...cause, routeLabel })),
+    encodedCauses: causes.map(({ cause }) => encodeCause(cause)),
   };
 }
 

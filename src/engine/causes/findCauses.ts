@@ -15,7 +15,7 @@ const NUMERIC_TOKEN = /\/\d+(?:\/|$)/;
 type LocatedError = Omit<ValidationError, 'union'>;
 
 /** A cause, and the first error that has it. */
-type FoundCause<Example> = { cause: Cause; example: Example };
+export type FoundCause<Example> = { cause: Cause; example: Example };
 
 /** Only the instance tells whether such a token is an index or a member named "0". */
 export function hasNumericToken(errors: LocatedError[]): boolean {

@@ -8,10 +8,8 @@ import { clearAllProjectStates, clearProjectState } from './openProjectSlice';
 export type RunningScan = {
   projectId: string;
   file: LocalFile;
-  /** Null while the corpus is replayed and the schemas are prepared. */
+  /** Null until the first chunk is counted, which a replay of the corpus may precede. */
   summary: ScanSummary | null;
-  /** Null until the rate is known. */
-  remainingSeconds: number | null;
   isStopping: boolean;
 };
 
@@ -32,8 +30,6 @@ type ScanState = {
   failuresByProjectId: Partial<Record<string, Failure>>;
 };
 
-type ScanProgress = Pick<RunningScan, 'summary' | 'remainingSeconds'>;
-
 const initialState: ScanState = { running: null, examplesByProjectId: {}, failuresByProjectId: {} };
 
 export const scanSlice = createSlice({
@@ -41,11 +37,11 @@ export const scanSlice = createSlice({
   initialState,
   reducers: {
     markScanStarted(state, { payload }: PayloadAction<Pick<RunningScan, 'projectId' | 'file'>>) {
-      state.running = { ...payload, summary: null, remainingSeconds: null, isStopping: false };
+      state.running = { ...payload, summary: null, isStopping: false };
       delete state.failuresByProjectId[payload.projectId];
     },
-    setScanProgress(state, { payload: progress }: PayloadAction<ScanProgress>) {
-      state.running &&= { ...state.running, ...progress };
+    setRunningSummary(state, { payload: summary }: PayloadAction<ScanSummary>) {
+      state.running &&= { ...state.running, summary };
     },
     markScanStopping(state) {
       state.running &&= { ...state.running, isStopping: true };
@@ -97,8 +93,8 @@ export const {
   markScanEnded,
   markScanStarted,
   markScanStopping,
+  setRunningSummary,
   setScanExamples,
-  setScanProgress,
 } = scanSlice.actions;
 export const {
   selectProjectScan,
