@@ -10,6 +10,7 @@ import type { SchemaPairReference } from './schema';
 import { countSkippedItems } from './skippedItems';
 import {
   addScanToChanges,
+  countExercisingPayloads,
   type FullScan,
   getMatchingScan,
   getScanBreaks,
@@ -80,10 +81,9 @@ export function applyScan(
     return run.findings;
   }
   const matchingScan = getMatchingScan(scan, run);
-  const ratedChanges = addScanToChanges(changes, matchingScan).map(({ severity, ...change }) => ({
-    severity,
-    // The corpus can repeat scanned payloads, so the larger count is the only certain one.
-    payloadCount: Math.max(change.payloadCount, change.scanned?.payloadCount ?? 0),
+  const ratedChanges = addScanToChanges(changes, matchingScan).map(change => ({
+    severity: change.severity,
+    payloadCount: countExercisingPayloads(change),
   }));
   const acceptedChanges = accepted.entryIndexes.map(index => ratedChanges[index]);
   const findings = {

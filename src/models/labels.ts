@@ -5,7 +5,7 @@ import type { Severity } from '../engine/diff/types';
 import type { Verdict } from '../engine/replay/types';
 import type { KeywordProfile, SchemaSide } from '../engine/schema/types';
 import { formatCount, formatQuantity } from './formatCount';
-import type { OperationCounts } from './replay';
+import type { OperationCounts, RunFindings } from './replay';
 
 export const SIDE_LABELS: Record<SchemaSide, string> = {
   baseline: 'Baseline',
@@ -58,8 +58,13 @@ export function formatCause({ instancePattern, message, routeLabel }: Cause): st
   return routeLabel === undefined ? text : `${text} · ${routeLabel}`;
 }
 
-export function describeTrafficCoverage({ covered, total }: OperationCounts): string {
-  return `Traffic covers ${formatCount(covered)} of ${formatQuantity(total, 'operation')}`;
+/** The counts are the corpus's. A scan can cover other operations. */
+export function describeTrafficCoverage(
+  { covered, total }: OperationCounts,
+  { scan }: RunFindings,
+): string {
+  const subject = scan?.status === 'counted' ? 'The corpus' : 'Traffic';
+  return `${subject} covers ${formatCount(covered)} of ${formatQuantity(total, 'operation')}`;
 }
 
 export const OMITTED_CAUSES_NOTE = `Some causes are missing: a replay keeps up to ${formatCount(MAX_CAUSES_PER_PAYLOAD)} for each payload.`;

@@ -2,7 +2,7 @@ import { getObservedSeverity } from '../engine/diff/rows/getObservedSeverity';
 import type { DiffRow } from '../engine/diff/rows/types';
 import type { Severity } from '../engine/diff/types';
 import { breaksReaders, concernsOnlySenders } from './diffImpact';
-import type { ScanBreaks } from './replay';
+import type { RunOperation, ScanBreaks } from './replay';
 import type { ScanChangeImpact, ScanSummary } from './scan';
 import { getSchemaPairKey, type SchemaPairReference } from './schema';
 
@@ -16,7 +16,12 @@ export type ScannedChange = ScanChangeImpact & {
   affectsReaders: boolean;
 };
 
-export type FullScan = { summary: ScanSummary; changes: ScannedChange[] };
+export type FullScan = {
+  summary: ScanSummary;
+  changes: ScannedChange[];
+  /** The operations that the breaking ones of `changes` reach. */
+  breakingOperationIndexes: number[];
+};
 
 /** A project's latest scan. A package holds only its `breaks`. */
 export type StoredScan = FullScan | { summary: null; breaks: ScanBreaks };
@@ -36,7 +41,10 @@ export function createFullScan(summary: ScanSummary, rows: DiffRow[]): FullScan 
       affectsReaders: impact.outgoingAffectedCount > 0 && breaksReaders({ ...row, severity }),
     };
   });
-  return { summary, changes };
+  const operationIndexes = changes
+    .filter(({ severity }) => severity === 'breaking')
+    .flatMap(({ entryIndex }) => rows[entryIndex].operationIndexes);
+  return { summary, changes, breakingOperationIndexes: Array.from(new Set(operationIndexes)) };
 }
 
 export function getScanBreaks(scan: StoredScan): ScanBreaks {
@@ -76,10 +84,29 @@ export function getScannedSeverity(
 export function addScanToChanges<Change extends { severity: Severity }>(
   changes: Change[],
   scan: FullScan | null,
-): (Change & { scanned: ScannedChange | undefined })[] {
+): (Change & { scanned?: ScannedChange })[] {
   const scannedChanges = indexScannedChanges(scan);
   return changes.map((change, entryIndex) => {
     const scanned = scannedChanges.get(entryIndex);
     return { ...change, severity: getScannedSeverity(change.severity, scanned), scanned };
   });
+}
+
+/** `operations` are those of a run of the scanned schemas. */
+export function addScanToOperations(
+  operations: RunOperation[],
+  scan: FullScan | null,
+): RunOperation[] {
+  const breakingIndexes = new Set(scan?.breakingOperationIndexes);
+  return operations.map((operation, index) =>
+    breakingIndexes.has(index) ? { ...operation, severity: 'breaking' } : operation,
+  );
+}
+
+/** The corpus can repeat scanned payloads, so the larger count is the only certain one. */
+export function countExercisingPayloads(change: {
+  payloadCount: number;
+  scanned?: ScannedChange;
+}): number {
+  return Math.max(change.payloadCount, change.scanned?.payloadCount ?? 0);
 }

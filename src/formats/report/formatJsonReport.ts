@@ -2,12 +2,21 @@ import type { SchemaSide } from '../../engine/schema/types';
 import { REPORT_DISCLAIMER } from '../../models/labels';
 import { formatOutcomeSentence } from '../../models/outcome';
 import {
+  type CauseSummary,
   type ReplayResultWithEvidence,
   sumVerdictCounts,
   type VerdictCounts,
 } from '../../models/replay';
+import type { ScanSummary } from '../../models/scan';
 import { areFormatsChecked } from '../../models/schemaOptions';
-import type { ReportedChange, ReportedOperation, ReportOverview, ResultChunk } from './types';
+import { countSkippedItems } from '../../models/skippedItems';
+import type {
+  ReportedChange,
+  ReportedOperation,
+  ReportedScanCause,
+  ReportOverview,
+  ResultChunk,
+} from './types';
 
 // Members are listed one by one, so that a change to an internal type cannot change the format.
 
@@ -47,15 +56,8 @@ export function formatJsonHeader(overview: ReportOverview): string {
     operations: overview.operations.map(describeOperation),
     causeCount: overview.causeCount,
     hasOmittedCauses: run.findings.hasOmittedCauses,
-    causes: overview.causes.map(
-      ({ instancePattern, keyword, message, routeLabel, payloadCount }) => ({
-        instancePattern,
-        keyword,
-        message,
-        route: routeLabel ?? null,
-        payloadCount,
-      }),
-    ),
+    causes: overview.causes.map(describeCause),
+    scan: overview.scan && describeScan(overview.scan, overview.scanCauses),
     results: [],
   };
   return JSON.stringify(report, null, 2).slice(0, -EMPTY_RESULTS_END.length);
@@ -94,6 +96,40 @@ function describeCounts(counts: VerdictCounts): object {
   };
 }
 
+function describeCause(cause: CauseSummary): object {
+  const { instancePattern, keyword, message, routeLabel, payloadCount } = cause;
+  return { instancePattern, keyword, message, route: routeLabel ?? null, payloadCount };
+}
+
+function describeScan(scan: ScanSummary, causes: ReportedScanCause[]): object {
+  return {
+    fileName: scan.fileName,
+    scannedAt: scan.finishedAt,
+    complete: scan.completeness.status === 'complete',
+    status: scan.completeness.status,
+    sizeBytes: scan.sizeBytes,
+    readBytes: scan.readBytes,
+    recordUnit: scan.recordUnit,
+    ...describeCounts(scan.counts),
+    skippedCount: countSkippedItems(scan.skipGroups),
+    skipped: scan.skipGroups.map(({ reason, count }) => ({ reason, count })),
+    hasOmittedCauses: scan.hasOmittedCauses,
+    causes: causes.map(cause => ({
+      ...describeCause(cause),
+      isExact: cause.isExact,
+      firstPosition: cause.firstPosition,
+    })),
+    operations: scan.operations.map(({ route, counts }) => ({
+      operation: route.label,
+      messageKind: route.messageKind,
+      status: route.status,
+      failsClosed: route.failsClosed,
+      payloadCount: sumVerdictCounts(counts),
+      regressionCount: counts.regression,
+    })),
+  };
+}
+
 function describeChange(change: ReportedChange, operations: ReportedOperation[]): object {
   const { state } = change;
   return {
@@ -106,6 +142,7 @@ function describeChange(change: ReportedChange, operations: ReportedOperation[])
     keyword: change.keyword,
     key: change.key,
     payloadCount: change.payloadCount,
+    scannedPayloadCount: change.scanned?.payloadCount ?? 0,
     status: state.status,
     reason: state.status === 'accepted' ? state.reason : null,
     operations: change.operationIndexes.map(index => operations[index].label),

@@ -1,7 +1,9 @@
 import type { Severity } from '../../engine/diff/types';
-import { formatCount, formatQuantity } from '../../models/formatCount';
+import { formatCount } from '../../models/formatCount';
 import { SEVERITY_LABELS } from '../../models/labels';
 import type { ChangeSummary, RunOperation } from '../../models/replay';
+import { countExercisingPayloads } from '../../models/storedScan';
+import { formatPayloadCounts } from './describeChangePayloads';
 import { formatChangeState } from './formatMarkdownReview';
 import { formatCodeSpan, formatPartialList, formatPointerSpan, formatProse } from './markdownText';
 import type { ReportedChange, ReportOverview } from './types';
@@ -24,14 +26,16 @@ function formatReach({ operationIndexes }: ChangeSummary, operations: RunOperati
 }
 
 function formatChange(change: ReportedChange, operations: RunOperation[]): string {
-  const { field, message, pointer, payloadCount, operationIndexes } = change;
+  const { field, message, pointer, payloadCount, scanned, operationIndexes } = change;
   const isOperation =
     operationIndexes.length === 1 && operations[operationIndexes[0]].label === field;
   return [
     `**${formatPointerSpan(field)}** ${formatProse(message)}`,
     operationIndexes.length === 0 ? `at ${formatPointerSpan(pointer)}` : '',
     isOperation ? '' : formatReach(change, operations),
-    payloadCount === 0 ? '' : formatQuantity(payloadCount, 'payload'),
+    countExercisingPayloads(change) === 0
+      ? ''
+      : formatPayloadCounts(payloadCount, scanned?.payloadCount),
     formatChangeState(change.state),
   ]
     .filter(Boolean)
@@ -41,7 +45,9 @@ function formatChange(change: ReportedChange, operations: RunOperation[]): strin
 /** Open changes come first, then those that affect the most payloads. */
 function compareChanges(left: ReportedChange, right: ReportedChange): number {
   const getRank = ({ state }: ReportedChange): number => Number(state.status === 'accepted');
-  return getRank(left) - getRank(right) || right.payloadCount - left.payloadCount;
+  return (
+    getRank(left) - getRank(right) || countExercisingPayloads(right) - countExercisingPayloads(left)
+  );
 }
 
 export function formatMarkdownChanges({ changes, operations }: ReportOverview): string[] {

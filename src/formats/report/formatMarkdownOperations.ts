@@ -1,7 +1,8 @@
 import { formatCount, formatQuantity } from '../../models/formatCount';
-import { describeTrafficCoverage, SEVERITY_LABELS, VERDICT_LABELS } from '../../models/labels';
-import { sumVerdictCounts, VERDICT_COUNT_KEYS, VERDICTS } from '../../models/replay';
+import { describeTrafficCoverage, SEVERITY_LABELS } from '../../models/labels';
+import { sumVerdictCounts } from '../../models/replay';
 import { SEVERITIES } from '../../models/severities';
+import { formatVerdictList } from './formatMarkdownFindings';
 import { formatCodeSpan, formatPartialList, formatPointerSpan, formatProse } from './markdownText';
 import type { ReportedOperation, ReportOverview } from './types';
 
@@ -34,18 +35,12 @@ function formatChanges({ presence, severity, changeCount, fault }: ReportedOpera
   return `${SEVERITY_LABELS[severity]}, ${subject}`;
 }
 
-function formatTraffic({ counts, fault }: ReportedOperation): string {
-  if (fault !== null) {
-    return 'fails closed';
-  }
-  const texts = VERDICTS.filter(verdict => counts[VERDICT_COUNT_KEYS[verdict]] > 0).map(
-    verdict => `${VERDICT_LABELS[verdict]} ${formatCount(counts[VERDICT_COUNT_KEYS[verdict]])}`,
-  );
-  return texts.join(', ') || 'no payloads';
+function formatTraffic({ counts, fault }: ReportedOperation, emptyText: string): string {
+  return fault === null ? formatVerdictList(counts) || emptyText : 'fails closed';
 }
 
 /** Lists the operations that have changes or payloads, those that need attention first. */
-export function formatMarkdownOperations({ run, operations }: ReportOverview): string[] {
+export function formatMarkdownOperations({ run, operations, scan }: ReportOverview): string[] {
   const { operationCounts } = run.findings;
   if (operationCounts === null) {
     return [];
@@ -57,16 +52,19 @@ export function formatMarkdownOperations({ run, operations }: ReportOverview): s
         right.counts.regression - left.counts.regression ||
         SEVERITY_ORDER.indexOf(left.severity) - SEVERITY_ORDER.indexOf(right.severity),
     );
+  const emptyText = scan === null ? 'no payloads' : 'no payloads in the corpus';
   const items = listed
     .slice(0, MAX_OPERATION_COUNT)
     .map(operation =>
-      [formatCodeSpan(operation.label), formatChanges(operation), formatTraffic(operation)].join(
-        ' · ',
-      ),
+      [
+        formatCodeSpan(operation.label),
+        formatChanges(operation),
+        formatTraffic(operation, emptyText),
+      ].join(' · '),
     );
   return [
     '## Operations',
-    `${describeTrafficCoverage(operationCounts)}.`,
+    `${describeTrafficCoverage(operationCounts, run.findings)}.`,
     ...(items.length === 0 ? [] : [formatPartialList(items, listed.length).join('\n')]),
   ];
 }

@@ -11,16 +11,27 @@ import {
   type ReplayRun,
   sumVerdictCounts,
   VERDICT_COUNT_KEYS,
+  type VerdictCounts,
   VERDICTS,
 } from '../../models/replay';
 import { ROLE_LABELS } from '../../models/roles';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { areFormatsChecked } from '../../models/schemaOptions';
+import { countSkippedItems } from '../../models/skippedItems';
 import { formatMarkdownChanges } from './formatMarkdownChanges';
+import { formatCauseText } from './formatMarkdownFindings';
 import { formatMarkdownOperations, formatOperationWarning } from './formatMarkdownOperations';
 import { formatNote, formatOutcome, STALE_WARNING } from './formatMarkdownReview';
+import { formatMarkdownScan } from './formatMarkdownScan';
 import { formatCodeSpan, formatPartialList, formatPointerSpan, formatProse } from './markdownText';
 import type { ReportScope, ReportOverview } from './types';
+
+type CountColumn = {
+  title: string;
+  all: VerdictCounts;
+  checked: VerdictCounts;
+  skippedCount?: number;
+};
 
 const MAX_LISTED_KEYWORD_COUNT = 20;
 
@@ -65,6 +76,7 @@ function formatFindings(overview: ReportOverview): string[] {
     ...formatMarkdownChanges(overview),
     ...formatCauses(overview),
     ...formatMarkdownOperations(overview),
+    ...formatMarkdownScan(overview),
   ];
 }
 
@@ -112,17 +124,34 @@ function formatFailClosedWarning(run: ReplayRun, side: SchemaSide): string[] {
   return [[`> ${warning}`, '>', ...lines.map(line => `> ${line}`)].join('\n')];
 }
 
+function listCountColumns(overview: ReportOverview): CountColumn[] {
+  const { run, scan, scope, scopeCounts, scopeCheckedCounts } = overview;
+  const title = scan === null ? 'Payloads' : 'Corpus';
+  const columns: CountColumn[] = [{ title, all: run.counts, checked: run.findings.checkedCounts }];
+  if (scope.kind !== 'all') {
+    columns.push({ title: 'In this report', all: scopeCounts, checked: scopeCheckedCounts });
+  }
+  if (scan !== null) {
+    const skippedCount = countSkippedItems(scan.skipGroups);
+    columns.push({ title: 'Scan', all: scan.counts, checked: scan.checkedCounts, skippedCount });
+  }
+  return columns;
+}
+
+/** No row when all of `counts` are 0. */
+function formatOptionalRow(label: string, counts: number[]): string[][] {
+  return counts.some(count => count > 0) ? [[label, ...counts.map(formatCount)]] : [];
+}
+
 function formatCountTable(overview: ReportOverview): string {
-  const { run, scope } = overview;
-  const isFiltered = scope.kind !== 'all';
-  const runColumn = { all: run.counts, checked: run.findings.checkedCounts };
-  const scopeColumn = { all: overview.scopeCounts, checked: overview.scopeCheckedCounts };
-  const columns = isFiltered ? [runColumn, scopeColumn] : [runColumn];
+  const { run } = overview;
+  const columns = listCountColumns(overview);
   const uncheckedCounts = columns.map(
     ({ all, checked }) => sumVerdictCounts(all) - sumVerdictCounts(checked),
   );
+  const skippedCounts = columns.map(({ skippedCount = 0 }) => skippedCount);
   const rows = [
-    isFiltered ? ['Verdict', 'Payloads', 'In this report'] : ['Verdict', 'Payloads'],
+    ['Verdict', ...columns.map(({ title }) => title)],
     ['---', ...columns.map(() => '---:')],
     ...VERDICTS.filter(
       verdict => verdict !== 'unmatched' || run.findings.operationCounts !== null,
@@ -130,7 +159,8 @@ function formatCountTable(overview: ReportOverview): string {
       VERDICT_LABELS[verdict],
       ...columns.map(({ checked }) => formatCount(checked[VERDICT_COUNT_KEYS[verdict]])),
     ]),
-    ...(uncheckedCounts[0] > 0 ? [['Not checked', ...uncheckedCounts.map(formatCount)]] : []),
+    ...formatOptionalRow('Not checked', uncheckedCounts),
+    ...formatOptionalRow('Skipped', skippedCounts),
   ];
   return rows.map(cells => `| ${cells.join(' | ')} |`).join('\n');
 }
@@ -151,9 +181,7 @@ function formatCauses({ run, causes, causeCount }: ReportOverview): string[] {
     return [];
   }
   const items = causes.map(
-    ({ payloadCount, instancePattern, message, routeLabel }) =>
-      `**${formatQuantity(payloadCount, 'payload')}:** ${formatPointerSpan(instancePattern)} ${formatProse(message)}` +
-      (routeLabel === undefined ? '' : ` · ${formatCodeSpan(routeLabel)}`),
+    cause => `**${formatQuantity(cause.payloadCount, 'payload')}:** ${formatCauseText(cause)}`,
   );
   const notes = run.findings.hasOmittedCauses ? [OMITTED_CAUSES_NOTE] : [];
   return ['## Causes', formatPartialList(items, causeCount).join('\n'), ...notes];

@@ -10,7 +10,9 @@ import type {
   RunOperation,
   VerdictCounts,
 } from '../../models/replay';
+import type { ScanSummary } from '../../models/scan';
 import type { SchemaOrigins } from '../../models/schema';
+import type { ScannedChange } from '../../models/storedScan';
 
 export type ReportFormat = 'markdown' | 'json';
 
@@ -20,7 +22,11 @@ export type ReportScope =
 /** `counts` has the verdicts of the operation's payloads in the whole run. */
 export type ReportedOperation = RunOperation & { counts: VerdictCounts };
 
-export type ReportedChange = ChangeSummary & { state: ChangeState };
+/** Its `severity` considers the scan, and its `payloadCount` is the corpus's. */
+export type ReportedChange = ChangeSummary & { state: ChangeState; scanned?: ScannedChange };
+
+/** Unless `isExact`, it joins several masked causes, and `payloadCount` is an upper bound. */
+export type ReportedScanCause = CauseSummary & { isExact: boolean; firstPosition: number };
 
 /** The latest run, with what the user has decided about it. */
 export type ReviewedRun = {
@@ -32,6 +38,8 @@ export type ReviewedRun = {
   origins: SchemaOrigins;
   changes: ReportedChange[];
   operations: RunOperation[];
+  /** Null unless it counts for the run. Its causes and the names of its records are not masked. */
+  scan: ScanSummary | null;
   note: string;
 };
 
@@ -52,6 +60,7 @@ export type ReportOverview = Omit<ReviewedRun, 'operations'> & {
   causes: CauseSummary[];
   /** The number of distinct causes in the scope, which can exceed `causes.length`. */
   causeCount: number;
+  scanCauses: ReportedScanCause[];
 };
 
 /** Consecutive results of a report, in which results are ordered as `VERDICTS` is. */

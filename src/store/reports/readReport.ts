@@ -2,6 +2,7 @@ import { listReplayResults } from '../../database/replayResultRepository';
 import { type RunAddress } from '../../database/replayRunRepository';
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import { maskCause } from '../../formats/report/maskPayloadText';
+import { maskScanCauses } from '../../formats/report/maskScanCauses';
 import { REPORT_FORMATTERS } from '../../formats/report/reportFormatters';
 import type {
   ReportedOperation,
@@ -70,7 +71,7 @@ export async function readReport(
 ): Promise<Report> {
   const { clock, database } = context;
   const reviewedRun = await readReviewedRun(database, projectId);
-  const { run } = reviewedRun;
+  const { run, scan } = reviewedRun;
   const runAddress = { projectId, runId: run.id };
   const runResults = await listReplayResults(database, runAddress);
   const results = filterResults(runResults, filter);
@@ -96,6 +97,7 @@ export async function readReport(
     scopeCheckedCounts: countVerdicts(results.filter(isChecked).map(result => result.verdict)),
     causes: causes.slice(0, MAX_CAUSE_COUNTS[format]),
     causeCount: causes.length,
+    scanCauses: scan === null ? [] : maskScanCauses(scan, declaredNameSet),
   };
   const listedResults = REPORT_FORMATTERS[format].listsStablePayloads
     ? results

@@ -6,6 +6,7 @@ import {
   readLatestReplayRun,
 } from '../../database/replayRunRepository';
 import { readReview } from '../../database/reviewRepository';
+import { readScan } from '../../database/scanRepository';
 import { readSchemaOrigins, readSchemas } from '../../database/schemaRepository';
 import type { SchemaSide } from '../../engine/schema/types';
 import type { ReviewedRun } from '../../formats/report/types';
@@ -13,14 +14,16 @@ import { listChangeStates } from '../../models/acceptance';
 import { FailureError } from '../../models/failure';
 import { getOutcome } from '../../models/outcome';
 import type { SchemaOrigin } from '../../models/schema';
+import { addScanToChanges, addScanToOperations, getMatchingScan } from '../../models/storedScan';
 
 /** Call it while holding the cleanup lock, which keeps the run when a new one replaces it. */
 export async function readReviewedRun(database: Database, projectId: string): Promise<ReviewedRun> {
   // These queries are queued together, so no write can come between them.
-  const [project, run, review, schemas, origins] = await Promise.all([
+  const [project, run, review, storedScan, schemas, origins] = await Promise.all([
     readProject(database, projectId),
     readLatestReplayRun(database, projectId),
     readReview(database, projectId),
+    readScan(database, projectId),
     readSchemas(database, projectId),
     readSchemaOrigins(database, projectId),
   ]);
@@ -28,7 +31,8 @@ export async function readReviewedRun(database: Database, projectId: string): Pr
     throw new FailureError({ code: 'invalidInput', reason: 'Run Replay to create a report.' });
   }
   const runAddress = { projectId, runId: run.id };
-  const changes = await listRunChanges(database, runAddress);
+  const scan = getMatchingScan(storedScan, run);
+  const changes = addScanToChanges(await listRunChanges(database, runAddress), scan);
   const states = listChangeStates(run, changes, review);
   // A side that changed after the run can come from another file than the one that was replayed.
   const getOrigin = (side: SchemaSide): SchemaOrigin | null =>
@@ -40,7 +44,8 @@ export async function readReviewedRun(database: Database, projectId: string): Pr
     isStale: project.replayStale,
     origins: { baseline: getOrigin('baseline'), candidate: getOrigin('candidate') },
     changes: changes.map((change, index) => ({ ...change, state: states[index] })),
-    operations: await listRunOperations(database, runAddress),
+    operations: addScanToOperations(await listRunOperations(database, runAddress), scan),
+    scan: scan?.summary ?? null,
     note: review.note,
   };
 }

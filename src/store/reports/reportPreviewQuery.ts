@@ -16,7 +16,7 @@ export type PreviewedReport = {
   resultCount: number;
 };
 
-/** `revision` identifies the run and its staleness, so that an earlier preview is never shown. */
+/** `revision` identifies the run, its staleness and the scan, so that an earlier preview is never shown. */
 export const reportPreviewQuery = defineQuery(
   'reportPreview',
   (request: ReportRequest & { revision: string }, { extra }): Promise<PreviewedReport> =>

@@ -15,6 +15,12 @@ export function selectCurrentScan(state: RootState): FullScan | null {
   return getMatchingScan(scan, getSchemaPairReference(schemas, project.schemaOptions));
 }
 
+/** The open project's scan, while it is of the schemas of the latest run, stale or not. */
+export function selectRunScan(state: RootState): FullScan | null {
+  const workspace = selectWorkspace(state);
+  return workspace?.replay ? getMatchingScan(workspace.scan, workspace.replay.run) : null;
+}
+
 /** The open project's scan. Null without one, and for one that a package left out. */
 export const selectStoredScan = createSelector(
   [(state: RootState) => selectWorkspace(state)?.scan?.summary, selectCurrentScan],

@@ -56,6 +56,8 @@ export function createOverview({ results = [createResult()], run = {}, ...overri
     operations: [],
     origins: { baseline: null, candidate: null },
     note: '',
+    scan: null,
+    scanCauses: [],
     projectName: 'Orders',
     generatedAt: '2026-03-01T10:05:00.000Z',
     isStale: false,

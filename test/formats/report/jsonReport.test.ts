@@ -44,6 +44,7 @@ test('a JSON report has the documented members', () => {
     operations: [],
     causeCount: 1,
     causes: [{ ...cause, route: null }],
+    scan: null,
     results: [
       {
         fileName: 'zero.json',

@@ -2,6 +2,7 @@ import type { Severity } from '../../../engine/diff/types';
 import type { Sides } from '../../../engine/schema/comparison/sides';
 import type { SchemaSide } from '../../../engine/schema/types';
 import { clipText } from '../../../engine/text/clipText';
+import { countUnattributedRegressions } from '../../../models/applyScan';
 import { getDiffImpact } from '../../../models/diffImpact';
 import { formatQuantity } from '../../../models/formatCount';
 import { describeTrafficCoverage } from '../../../models/labels';
@@ -13,7 +14,9 @@ import {
   sumVerdictCounts,
 } from '../../../models/replay';
 import { ROLE_LABELS } from '../../../models/roles';
-import { describeChangePayloads } from '../describeChangePayloads';
+import type { ScanSummary } from '../../../models/scan';
+import { countExercisingPayloads } from '../../../models/storedScan';
+import { describeChangePayloads, formatPayloadCounts } from '../describeChangePayloads';
 import type { ReportedChange, ReviewedRun } from '../types';
 
 /** With the other lines of a summary, this many keep it under 40 lines. */
@@ -38,13 +41,15 @@ export type ReviewSummary = {
   sources: Sides<SummarySource>;
   /** What was replayed, and the settings that limit the check. */
   coverage: string[];
+  /** `label` is "Scan of" or "Partial scan of". Null unless a scan counts. */
+  scan: { label: string; fileName: string; countText: string } | null;
   changes: SummaryChange[];
   /** For example "Not listed: 12 breaking changes · 11 safe changes". Empty when all is listed. */
   unlistedText: string;
   note: string;
 };
 
-/** `regressionCount` counts the regressions that the change is a cause of. */
+/** `regressionCount` counts the corpus's regressions that the change is a cause of. */
 type CountedChange = ReportedChange & { regressionCount: number };
 
 type ChangeGroup = { changes: CountedChange[]; singular: string; plural?: string };
@@ -57,9 +62,15 @@ function countRegressions(changes: ReportedChange[], regressions: ReplayResult[]
   }));
 }
 
+function countFailingPayloads({ regressionCount, scanned }: CountedChange): number {
+  return Math.max(regressionCount, scanned?.brokenCount ?? 0);
+}
+
 /** Open changes come first, so that a limit never hides one behind an accepted change. */
 function groupChanges(changes: CountedChange[]): ChangeGroup[] {
-  const sortedChanges = [...changes].sort((left, right) => right.payloadCount - left.payloadCount);
+  const sortedChanges = [...changes].sort(
+    (left, right) => countExercisingPayloads(right) - countExercisingPayloads(left),
+  );
   const listOpenChanges = (severity: Severity): CountedChange[] =>
     sortedChanges.filter(
       change => change.severity === severity && change.state.status !== 'accepted',
@@ -73,7 +84,7 @@ function groupChanges(changes: CountedChange[]): ChangeGroup[] {
     },
     // A tightening is safe for readers, but an outgoing payload that fails it needs a decision.
     {
-      changes: listOpenChanges('safe').filter(change => change.regressionCount > 0),
+      changes: listOpenChanges('safe').filter(change => countFailingPayloads(change) > 0),
       singular: 'change that outgoing payloads fail',
       plural: 'changes that outgoing payloads fail',
     },
@@ -85,16 +96,19 @@ function groupChanges(changes: CountedChange[]): ChangeGroup[] {
 }
 
 function describePayloads(change: CountedChange): string {
-  return change.severity === 'safe' && change.regressionCount > 0
-    ? `${formatQuantity(change.regressionCount, 'outgoing payload fails', 'outgoing payloads fail')} it`
-    : describeChangePayloads(change);
+  const { severity, regressionCount, scanned } = change;
+  if (severity !== 'safe' || countFailingPayloads(change) === 0) {
+    return describeChangePayloads(change);
+  }
+  const payloads = formatPayloadCounts(regressionCount, scanned?.brokenCount, 'outgoing payload');
+  return `${payloads} ${(scanned?.brokenCount || regressionCount) === 1 ? 'fails' : 'fail'} it`;
 }
 
 function summarizeChange(change: CountedChange, reviewedRun: ReviewedRun): SummaryChange {
   const { field, message, severity, state, operationIndexes } = change;
   const onlyOperation: RunOperation | null =
     operationIndexes.length === 1 ? reviewedRun.operations[operationIndexes[0]] : null;
-  const hasPayloads = sumVerdictCounts(reviewedRun.run.counts) > 0;
+  const hasPayloads = sumVerdictCounts(reviewedRun.run.counts) > 0 || reviewedRun.scan !== null;
   return {
     field: clipText(field, MAX_FIELD_LENGTH),
     message,
@@ -112,11 +126,14 @@ function summarizeChange(change: CountedChange, reviewedRun: ReviewedRun): Summa
 }
 
 /** A run from before database version 8 has no `accepted`, and did not record attribution. */
-function describeUnattributed({ run }: ReviewedRun, regressions: ReplayResult[]): string[] {
+function describeUnattributed({ run, scan }: ReviewedRun, regressions: ReplayResult[]): string[] {
   const count = regressions.filter(result => !result.isAttributed).length;
-  return count === 0 || run.findings.accepted === undefined
+  const scannedCount = scan === null ? 0 : countUnattributedRegressions(scan);
+  return count + scannedCount === 0 || run.findings.accepted === undefined
     ? []
-    : [`${formatQuantity(count, 'regression')} that the changes do not fully explain`];
+    : [
+        `${formatPayloadCounts(count, scannedCount, 'regression')} that the changes do not fully explain`,
+      ];
 }
 
 function summarizeChanges(
@@ -143,19 +160,29 @@ function summarizeChanges(
   return { changes, unlistedText };
 }
 
-function describeCoverage({ run }: ReviewedRun): string[] {
+function describeCoverage({ run, scan }: ReviewedRun): string[] {
   const { operationCounts } = run.findings;
   const { role, profile, checksFormats, annotationKeywords } = run.schemaOptions;
   const replayedCount = sumVerdictCounts(run.counts) - run.counts.unmatched;
   const isApi = operationCounts !== null;
   const parts = [
-    `${formatQuantity(replayedCount, 'payload')} replayed`,
-    isApi ? describeTrafficCoverage(operationCounts) : `Role: ${ROLE_LABELS[role]}`,
+    `${formatQuantity(replayedCount, 'payload')} ${scan === null ? 'replayed' : 'in the corpus'}`,
+    isApi ? describeTrafficCoverage(operationCounts, run.findings) : `Role: ${ROLE_LABELS[role]}`,
     !checksFormats && (isApi || profile === 'full') && 'Formats not checked',
     annotationKeywords.length > 0 &&
       `${formatQuantity(annotationKeywords.length, 'keyword')} marked as annotation, not checked`,
   ];
   return parts.filter(part => part !== false);
+}
+
+function describeScan(scan: ScanSummary): ReviewSummary['scan'] {
+  const { fileName, completeness, counts, checkedCounts } = scan;
+  const payloads = formatQuantity(sumVerdictCounts(counts), 'payload');
+  return {
+    label: completeness.status === 'complete' ? 'Scan of' : 'Partial scan of',
+    fileName,
+    countText: `${payloads}, ${formatQuantity(checkedCounts.regression, 'regression')}`,
+  };
 }
 
 function getSource({ run, origins }: ReviewedRun, side: SchemaSide): SummarySource {
@@ -171,7 +198,7 @@ export function createReviewSummary(
   reviewedRun: ReviewedRun,
   results: ReplayResult[],
 ): ReviewSummary {
-  const { projectName, outcome, isStale, note } = reviewedRun;
+  const { projectName, outcome, isStale, scan, note } = reviewedRun;
   const isRunChecked = outcome.kind !== 'not_checked';
   const regressions = results.filter(
     result => result.verdict === 'regression' && isChecked(result),
@@ -185,6 +212,7 @@ export function createReviewSummary(
       candidate: getSource(reviewedRun, 'candidate'),
     },
     coverage: isRunChecked ? describeCoverage(reviewedRun) : [],
+    scan: isRunChecked && scan !== null ? describeScan(scan) : null,
     ...(isRunChecked
       ? summarizeChanges(reviewedRun, regressions)
       : { changes: [], unlistedText: '' }),

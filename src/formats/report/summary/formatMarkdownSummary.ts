@@ -31,14 +31,17 @@ function formatChange(change: SummaryChange): string {
 
 /** The text for a pull request. */
 export function formatMarkdownSummary(summary: ReviewSummary): string {
-  const { projectName, outcome, sources, coverage, changes, unlistedText } = summary;
+  const { projectName, outcome, sources, coverage, scan, changes, unlistedText } = summary;
   const label = summary.isStale ? 'Stale' : getOutcomeLabel(outcome);
+  const scanTexts = scan
+    ? [`${scan.label} ${formatCodeSpan(scan.fileName)}: ${scan.countText}`]
+    : [];
   const blocks = [
     `### ${formatProse(projectName)}: ${label}`,
     summary.isStale ? STALE_WARNING : '',
     formatOutcome(outcome),
     SCHEMA_SIDES.map(side => `${SIDE_LABELS[side]} ${formatSource(sources[side])}`).join(' → '),
-    coverage.join(' · '),
+    [...scanTexts, ...coverage].join(' · '),
     changes.map(formatChange).join('\n'),
     unlistedText,
     ...formatNote(summary.note),

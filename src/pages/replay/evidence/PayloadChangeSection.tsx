@@ -10,8 +10,10 @@ import { concernsOnlySenders, listAffectingIndexes } from '../../../models/diffI
 import { formatCount } from '../../../models/formatCount';
 import type { IndexedChange } from '../../../models/replay';
 import { SEVERITIES } from '../../../models/severities';
-import { useAppDispatch } from '../../../store/hooks';
+import { getScannedSeverity, indexScannedChanges } from '../../../models/storedScan';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectedChangesQuery } from '../../../store/replay/runQueries';
+import { selectRunScan } from '../../../store/scanResults/scanSelectors';
 import { pushDetail } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
 import { useQuery } from '../../shared/queries/useQuery';
@@ -54,10 +56,16 @@ export function PayloadChangeSection({ payload }: { payload: ReplayedPayload }):
     selectedChangesQuery,
     entryIndexes.length === 0 ? null : { projectId, runId, entryIndexes },
   );
-  const affectingChanges = (query.status === 'ready' ? query.value : []).filter(
-    change =>
-      !concernsOnlySenders(change) || payload.result.entryIndexes.includes(change.entryIndex),
-  );
+  const scannedChanges = indexScannedChanges(useAppSelector(selectRunScan));
+  const affectingChanges = (query.status === 'ready' ? query.value : [])
+    .filter(
+      change =>
+        !concernsOnlySenders(change) || payload.result.entryIndexes.includes(change.entryIndex),
+    )
+    .map(change => ({
+      ...change,
+      severity: getScannedSeverity(change.severity, scannedChanges.get(change.entryIndex)),
+    }));
   const acceptedIndexes = new Set(useLatestReplay()?.run.findings.accepted?.entryIndexes);
   const isAccepted = ({ entryIndex }: IndexedChange): boolean => acceptedIndexes.has(entryIndex);
   // A regression of an outgoing payload is accepted through the safe changes that cause it.

@@ -90,7 +90,7 @@ export function SummaryCard({
       {operationCounts !== null && (
         <ListRow
           icon="radar"
-          title={describeTrafficCoverage(operationCounts)}
+          title={describeTrafficCoverage(operationCounts, run.findings)}
           titleVariant="captionMedium"
           subtitle={formatRowDetails('coverage')}
           hasChevron

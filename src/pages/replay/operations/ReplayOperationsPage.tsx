@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { describeTrafficCoverage } from '../../../models/labels';
+import { addScanToOperations } from '../../../models/storedScan';
+import { useAppSelector } from '../../../store/hooks';
 import { runOperationsQuery } from '../../../store/replay/runQueries';
+import { selectRunScan } from '../../../store/scanResults/scanSelectors';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
@@ -16,6 +19,12 @@ export function ReplayOperationsPage({ group }: DetailParams['replayOperations']
   const replay = useLatestReplay();
   const counts = replay?.run.findings.operationCounts;
   const query = useQuery(runOperationsQuery, replay && { projectId, runId: replay.run.id });
+  const runOperations = query.status === 'ready' ? query.value : null;
+  const scan = useAppSelector(selectRunScan);
+  const operations = useMemo(
+    () => runOperations && addScanToOperations(runOperations, scan),
+    [runOperations, scan],
+  );
 
   if (!replay || !counts) {
     return (
@@ -30,13 +39,13 @@ export function ReplayOperationsPage({ group }: DetailParams['replayOperations']
     );
   }
   return (
-    <DetailFrame title="Operations" subtitle={describeTrafficCoverage(counts)}>
+    <DetailFrame title="Operations" subtitle={describeTrafficCoverage(counts, replay.run.findings)}>
       {query.status === 'loading' && <LoadingState label="Loading operations" />}
       {query.status === 'error' && (
         <QueryErrorState title="The operations could not be loaded" query={query} />
       )}
-      {query.status === 'ready' && (
-        <OperationBrowser replay={replay} operations={query.value} counts={counts} group={group} />
+      {operations !== null && (
+        <OperationBrowser replay={replay} operations={operations} counts={counts} group={group} />
       )}
     </DetailFrame>
   );

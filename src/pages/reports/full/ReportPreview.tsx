@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { formatQuantity } from '../../../models/formatCount';
+import { useAppSelector } from '../../../store/hooks';
 import {
   type PreviewedReport,
   reportPreviewQuery,
 } from '../../../store/reports/reportPreviewQuery';
+import { selectStoredScan } from '../../../store/scanResults/scanSelectors';
 import { TextEditor } from '../../shared/editor/TextEditor';
 import { QueryErrorState } from '../../shared/queries/QueryErrorState';
 import { useQuery } from '../../shared/queries/useQuery';
@@ -20,7 +22,8 @@ export function ReportPreview(): ReactElement {
   const project = useProject();
   const replay = useLatestReplay();
   const request = useReportRequest();
-  const revision = `${replay?.run.id} ${project.replayStale}`;
+  const scan = useAppSelector(selectStoredScan);
+  const revision = `${replay?.run.id} ${project.replayStale} ${scan?.summary.id}`;
   const query = useQuery(reportPreviewQuery, { ...request, revision });
 
   if (query.status === 'error') {

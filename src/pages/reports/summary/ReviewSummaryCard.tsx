@@ -23,7 +23,7 @@ function formatSource({ fileName, isEdited, sha256 }: SummarySource): string {
 }
 
 function SummaryHeading({ summary }: { summary: ReviewSummary }): ReactElement {
-  const { outcome, isStale, sources, coverage } = summary;
+  const { outcome, isStale, sources, coverage, scan } = summary;
   const appearance = getOutcomeAppearance({ outcome, replayStale: isStale });
   const details = formatOutcomeDetails(outcome.details);
   return (
@@ -36,6 +36,11 @@ function SummaryHeading({ summary }: { summary: ReviewSummary }): ReactElement {
       <Text variant="caption" color="textSecondary">
         {`Baseline ${formatSource(sources.baseline)} → candidate ${formatSource(sources.candidate)}`}
       </Text>
+      {scan !== null && (
+        <Text variant="caption" color="textSecondary">
+          {`${scan.label} ${scan.fileName}: ${scan.countText}`}
+        </Text>
+      )}
       {coverage.length > 0 && (
         <Text variant="caption" color="textSecondary">
           {coverage.join(' · ')}
