@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatShare } from '../../../Components/formatters/formatShare';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import type { FieldEntry } from '../../../engine/fields/types';
@@ -8,7 +9,6 @@ import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { PresenceBar } from './PresenceBar';
 import { formatFieldPath, formatWrappablePath } from './words/formatFieldPath';
-import { formatShare } from './words/formatShare';
 import type { EntryTag } from './words/listEntryTags';
 import { summarizeEntry } from './words/summarizeEntry';
 import { listTypeShares, type TypeShare } from './words/typeShares';

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
+import { Note } from '../../../Components/layout/Note';
 import { PageScrollView } from '../../../Components/layout/PageScrollView';
 import { isUndecided } from '../../../engine/recipe/draft/isUndecided';
 import type { RecipeStep } from '../../../engine/recipe/types';
@@ -10,7 +11,6 @@ import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useGoBack } from '../../shared/frames/useGoBack';
 import { useQuery } from '../../shared/queries/useQuery';
 import { formatStepTitle, STEP_APPEARANCE } from '../recipe/describeStep';
-import { FormNote } from './controls/FormNote';
 import { DeleteStepButton } from './DeleteStepButton';
 import { StepForm } from './forms/StepForm';
 import { StepChoices } from './StepChoices';
@@ -66,7 +66,7 @@ export function StepEditor({ steps, stepIndex, baseStep }: StepEditorProps): Rea
               <StepScope step={step} context={context} onChange={changeStep} />
             </>
           ) : (
-            <FormNote text={`${STEP_APPEARANCE[step.kind].description}.`} />
+            <Note text={`${STEP_APPEARANCE[step.kind].description}.`} />
           )}
         </PageScrollView>
         {!isNew && status === 'unsaved' && (

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../Components/layout/Card';
 import { ListRow } from '../../../Components/layout/ListRow';
+import { Note } from '../../../Components/layout/Note';
 import { Row } from '../../../Components/layout/Row';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { Text } from '../../../Components/primitives/Text';
@@ -16,7 +17,6 @@ import { PendingCard } from '../../shared/pickers/PendingCard';
 import { InlineValue } from '../common/InlineValue';
 import { useRecipePreview } from '../common/useRecipePreview';
 import { formatFieldLabel } from '../recipe/formatFieldLabel';
-import { FormNote } from './controls/FormNote';
 import { isInsideArray } from './formatOccurrences';
 
 /** `step` is null while it has a problem. */
@@ -75,7 +75,7 @@ function UndecidedValues({ step, undecided }: UndecidedValuesProps): ReactElemen
           </Card>
         </>
       )}
-      <FormNote text="A payload with an undecided value is left unchanged and listed in the dry run." />
+      <Note text="A payload with an undecided value is left unchanged and listed in the dry run." />
     </>
   );
 }
@@ -134,7 +134,7 @@ export function StepEffect({ earlierSteps, step }: StepEffectProps): ReactElemen
         {example && <ExampleRow label="After" values={example.after} emptyText="Removed" />}
       </Card>
       {step.kind === 'date' && discardedExample && (
-        <FormNote
+        <Note
           color="stillFailing"
           text={`The new format discards part of the time or the offset, as in ${discardedExample.valueText}.`}
         />

@@ -4,6 +4,7 @@ import { LinkButton } from '../../../Components/controls/LinkButton';
 import { SearchField } from '../../../Components/controls/SearchField';
 import { Card } from '../../../Components/layout/Card';
 import { ChoiceRow } from '../../../Components/layout/ChoiceRow';
+import { Note } from '../../../Components/layout/Note';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { Text } from '../../../Components/primitives/Text';
 import {
@@ -46,14 +47,6 @@ function formatBodyCount(bodyCount: number, bodySide: HarOptions['bodySide']): s
   return bodySide === 'both'
     ? formatQuantity(bodyCount, 'body', 'bodies')
     : formatQuantity(bodyCount, bodySide);
-}
-
-function Note({ text }: { text: string }): ReactElement {
-  return (
-    <Text variant="caption" color="textSecondary" style={styles.note}>
-      {text}
-    </Text>
-  );
 }
 
 /** The endpoints of a HAR file that have JSON bodies, the most frequent first. */
@@ -149,5 +142,4 @@ const styles = StyleSheet.create({
   search: { marginBottom: spacing.sm },
   link: { paddingHorizontal: spacing.lg },
   messageRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  note: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
 });

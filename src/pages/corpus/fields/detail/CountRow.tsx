@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatShare } from '../../../../Components/formatters/formatShare';
 import { Row } from '../../../../Components/layout/Row';
 import { Text } from '../../../../Components/primitives/Text';
 import { formatCount } from '../../../../models/formatCount';
@@ -7,7 +8,6 @@ import type { ColorName } from '../../../../theme/colors';
 import { spacing } from '../../../../theme/metrics';
 import { useLayout } from '../../../../theme/useLayout';
 import { PresenceBar } from '../PresenceBar';
-import { formatShare } from '../words/formatShare';
 
 type CountRowProps = {
   /** What `children` show, for screen readers. */

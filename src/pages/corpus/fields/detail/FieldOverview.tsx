@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../../../Components/layout/Card';
+import { Note } from '../../../../Components/layout/Note';
 import { Row } from '../../../../Components/layout/Row';
 import type { FieldSchema } from '../../../../engine/fields/describeFieldSchemas';
 import type { OccurrenceFilter } from '../../../../engine/fields/types';
@@ -12,7 +13,6 @@ import { listEntryTags } from '../words/listEntryTags';
 import { ChangeSection } from './ChangeSection';
 import { describeScope } from './describeScope';
 import type { OpenField } from './FieldGate';
-import { Note } from './Note';
 import { PresenceSection } from './PresenceSection';
 import { SchemaSection } from './SchemaSection';
 

@@ -5,6 +5,7 @@ import { LinkButton } from '../../../../Components/controls/LinkButton';
 import { SearchField } from '../../../../Components/controls/SearchField';
 import { EmptyState } from '../../../../Components/feedback/EmptyState';
 import { CardSectionList } from '../../../../Components/layout/CardSectionList';
+import { Note } from '../../../../Components/layout/Note';
 import { SectionHeading } from '../../../../Components/layout/SectionHeading';
 import type { OccurrenceFilter } from '../../../../engine/fields/types';
 import { EMPTY_VALUE_LIST } from '../../../../engine/fields/ValueCounter';
@@ -27,7 +28,6 @@ import { formatFieldPath } from '../words/formatFieldPath';
 import { FieldGate, type OpenField } from './FieldGate';
 import { FieldOverview } from './FieldOverview';
 import { describeUnlistedValues, listValueSections } from './listValueSections';
-import { Note } from './Note';
 import { ValueRow } from './ValueRow';
 
 const MAX_UNSEARCHABLE_VALUE_COUNT = 12;

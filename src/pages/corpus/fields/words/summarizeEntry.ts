@@ -1,3 +1,4 @@
+import { formatShare } from '../../../../Components/formatters/formatShare';
 import { removeLineBreaks } from '../../../../Components/formatters/removeLineBreaks';
 import type { FieldEntry, SeenValue } from '../../../../engine/fields/types';
 import { readString } from '../../../../engine/recipe/valueTexts';
@@ -5,7 +6,6 @@ import { isSecretName, isSecretText } from '../../../../engine/search/isSecret';
 import { clipText } from '../../../../engine/text/clipText';
 import { formatCount, formatQuantity } from '../../../../models/formatCount';
 import { formatFieldPath } from './formatFieldPath';
-import { formatShare } from './formatShare';
 import { describeRange, hasMixedTypes, listTypeShares, type TypeShare } from './typeShares';
 
 /** A field with more distinct strings is no enumeration. */

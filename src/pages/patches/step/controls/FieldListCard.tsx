@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../../Components/controls/IconButton';
 import { AddRow } from '../../../../Components/layout/AddRow';
 import { Card } from '../../../../Components/layout/Card';
+import { Note } from '../../../../Components/layout/Note';
 import { Row } from '../../../../Components/layout/Row';
 import { Text } from '../../../../Components/primitives/Text';
 import type { FieldPointer } from '../../../../engine/recipe/types';
@@ -10,7 +11,6 @@ import { formatFieldLabel } from '../../recipe/formatFieldLabel';
 import { FieldPicker } from '../pickers/FieldPicker';
 import type { FieldFilter } from '../pickers/listFieldSections';
 import type { FormContext } from '../types';
-import { FormNote } from './FormNote';
 
 type FieldListCardProps = {
   fields: FieldPointer[];
@@ -75,7 +75,7 @@ export function FieldListCard(props: FieldListCardProps): ReactElement {
         ))}
         <AddRow title="Add a field" onPress={() => setEditedIndex(fields.length)} />
       </Card>
-      <FormNote text={error} color="regression" />
+      <Note text={error} color="regression" />
       {editedIndex !== null && (
         <FieldPicker
           filter={{ ...filter, excluded: fields.filter((_field, index) => index !== editedIndex) }}

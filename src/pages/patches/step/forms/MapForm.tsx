@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { AddRow } from '../../../../Components/layout/AddRow';
 import { Card } from '../../../../Components/layout/Card';
+import { Note } from '../../../../Components/layout/Note';
 import { SectionHeading } from '../../../../Components/layout/SectionHeading';
 import type { ValueText } from '../../../../engine/recipe/types';
 import { clipText } from '../../../../engine/text/clipText';
 import { PendingCard } from '../../../shared/pickers/PendingCard';
 import type { PickerSection } from '../../../shared/pickers/PickerDialog';
-import { FormNote } from '../controls/FormNote';
 import { StepFieldRow } from '../controls/StepFieldRow';
 import { ValueSummaryRow } from '../controls/ValueSummaryRow';
 import { SCALAR_TYPES } from '../pickers/listFieldSections';
@@ -59,7 +59,7 @@ function Mappings({ step, context, onChange }: StepFormProps<'map'>): ReactEleme
         onPress={setEdited}
       />
       {rejected.concat(other).some(entry => entry.isMerged) && (
-        <FormNote text="Merged values can no longer be told apart, so they count as discarded." />
+        <Note text="Merged values can no longer be told apart, so they count as discarded." />
       )}
       <SectionHeading title="Left as they are" />
       <Card>
@@ -68,7 +68,7 @@ function Mappings({ step, context, onChange }: StepFormProps<'map'>): ReactEleme
         )}
         <AddRow title="Map another value" onPress={() => setIsAdding(true)} />
       </Card>
-      <FormNote text={context.getError('mappings')} color="regression" />
+      <Note text={context.getError('mappings')} color="regression" />
       {isAdding && (
         <ValuePicker
           title="Choose the old value"

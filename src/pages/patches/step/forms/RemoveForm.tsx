@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../../../Components/layout/Card';
+import { Note } from '../../../../Components/layout/Note';
 import { SectionHeading } from '../../../../Components/layout/SectionHeading';
 import { PendingCard } from '../../../shared/pickers/PendingCard';
-import { FormNote } from '../controls/FormNote';
 import { StepFieldRow } from '../controls/StepFieldRow';
 import { ValueSummaryRow } from '../controls/ValueSummaryRow';
 import type { StepFormProps } from '../types';
@@ -26,10 +26,7 @@ export function RemoveForm(props: StepFormProps<'remove'>): ReactElement {
           ) : (
             <PendingCard query={values} label="Reading the values" />
           )}
-          <FormNote
-            color="stillFailing"
-            text="After a run, only its inverse can bring them back."
-          />
+          <Note color="stillFailing" text="After a run, only its inverse can bring them back." />
         </>
       )}
     </>

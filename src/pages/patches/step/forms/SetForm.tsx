@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../../../Components/layout/Card';
+import { Note } from '../../../../Components/layout/Note';
 import { formatFieldLabel } from '../../recipe/formatFieldLabel';
-import { FormNote } from '../controls/FormNote';
 import { PickerRow } from '../controls/PickerRow';
 import { StepFieldRow } from '../controls/StepFieldRow';
 import { ValuePicker } from '../pickers/ValuePicker';
@@ -36,7 +36,7 @@ export function SetForm(props: StepFormProps<'set'>): ReactElement {
           />
         )}
       </Card>
-      {context.hasField && <FormNote text="A value that is already there, even null, is kept." />}
+      {context.hasField && <Note text="A value that is already there, even null, is kept." />}
     </>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../../../Components/primitives/Text';
-import { spacing } from '../../../../theme/metrics';
+import { spacing } from '../../theme/metrics';
+import { Text } from '../primitives/Text';
 
-type FormNoteProps = {
+type NoteProps = {
   text: string | null;
   color?: 'textSecondary' | 'stillFailing' | 'regression';
 };
 
 /** A hint, a warning or an error below a card. */
-export function FormNote({ text, color = 'textSecondary' }: FormNoteProps): ReactElement | null {
+export function Note({ text, color = 'textSecondary' }: NoteProps): ReactElement | null {
   return text === null ? null : (
     <Text variant="caption" color={color} style={styles.note}>
       {text}
