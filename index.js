@@ -3,8 +3,14 @@ import { name as appName } from './app.json';
 import { createApp } from './src/App';
 import { createDeviceServices } from './src/device/createDeviceServices';
 
-// Android calls the provider again for each activity that it creates in this JavaScript runtime,
-// for example after a change of font size, so the app is created outside it.
-const App = createApp(createDeviceServices());
+let App = null;
 
-AppRegistry.registerComponent(appName, () => App);
+// MainActivity and SceneDelegate pass `coreCount`, for which React Native has no API. Android mounts
+// a root for each activity in this JavaScript runtime, for example after a change of font size, so
+// only the first root creates the app.
+function Root({ coreCount }) {
+  App ??= createApp(createDeviceServices(coreCount));
+  return <App />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

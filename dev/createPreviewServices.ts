@@ -8,7 +8,7 @@ import { startWebWorker } from './startWebWorker';
 
 export async function createPreviewServices(): Promise<Services> {
   const workerServices = createWorkerServices({
-    getCoreCount: () => navigator.hardwareConcurrency,
+    coreCount: navigator.hardwareConcurrency,
     startThread: startWebWorker,
   });
   const [sqlDriver, hasher] = await Promise.all([

@@ -15,7 +15,7 @@ export async function createNodeServices(fileService: FileService): Promise<Serv
       runBatch: async statements => runSqlJsBatch(database, statements),
     },
     ...createWorkerServices({
-      getCoreCount: () => 1,
+      coreCount: 1,
       startThread: () => ({
         runTask: async (name, input) => runWorkerTask(name, input),
         terminate() {},

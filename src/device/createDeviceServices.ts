@@ -9,10 +9,10 @@ import { WebViewEditorHost } from './WebViewEditorHost';
 import { startWorkletThread } from './worker/startWorkletThread';
 
 /** Call it once in a JavaScript runtime. The database and the workers start on first use. */
-export function createDeviceServices(): Services {
+export function createDeviceServices(coreCount: number): Services {
   return {
     sqlDriver: createSqlDriver(),
-    ...createWorkerServices({ getCoreCount: () => 2, startThread: startWorkletThread }),
+    ...createWorkerServices({ coreCount, startThread: startWorkletThread }),
     hasher: { computeSha256: bytes => createHash('sha256').update(bytes).digest('hex') },
     fileService: createFileService(),
     shareService: { shareFile },

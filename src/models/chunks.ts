@@ -34,6 +34,10 @@ export function splitIntoChunks<Item>(
   return chunk.length > 0 ? [...chunks, chunk] : chunks;
 }
 
+export function getLargestItemBytes(chunk: { bytes: Uint8Array }[]): number {
+  return chunk.reduce((largestBytes, { bytes }) => Math.max(largestBytes, bytes.length), 0);
+}
+
 /**
  * Maps a prefix of `items`, at least one. It stops once the outputs exceed MAX_CHUNK_BYTES or its
  * time slice is over, so the caller sends the remaining items again.

@@ -13,7 +13,7 @@ export type TerminableWorker = EngineWorker & {
 /** The workers that long jobs start for themselves, through `mapInPool`. */
 export type WorkerPool = {
   /** How many may exist at once. */
-  getMaxWorkerCount(): number;
+  maxWorkerCount: number;
   /** A job that ends within this time is not worth a worker of its own. */
   startDelayMs: number;
   createWorker(): TerminableWorker;

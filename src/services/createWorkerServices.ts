@@ -4,7 +4,7 @@ import type { Services } from './Services';
 
 /** What a platform provides. The tasks of a thread that has ended need not settle. */
 export type WorkerPlatform = {
-  getCoreCount(): number;
+  coreCount: number;
   /** Throws, or calls `onCrash` later, if the thread cannot run tasks. */
   startThread(onCrash: (detail: string) => void): TerminableWorker;
 };
@@ -55,8 +55,7 @@ export function createWorkerServices(
     engineWorker: createWorker(platform),
     workerPool: {
       // One core is left to the main thread and the database.
-      getMaxWorkerCount: () =>
-        Math.max(1, Math.min(platform.getCoreCount() - 1, MAX_POOL_WORKER_COUNT)),
+      maxWorkerCount: Math.max(1, Math.min(platform.coreCount - 1, MAX_POOL_WORKER_COUNT)),
       startDelayMs: POOL_START_DELAY_MS,
       createWorker: () => createWorker(platform),
     },

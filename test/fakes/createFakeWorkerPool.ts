@@ -6,7 +6,7 @@ import type { EngineWorker, WorkerPool } from '../../src/services/EngineWorker';
  */
 export function createFakeWorkerPool(engineWorker: EngineWorker, workerCount?: number): WorkerPool {
   return {
-    getMaxWorkerCount: () => workerCount ?? 1,
+    maxWorkerCount: workerCount ?? 1,
     startDelayMs: workerCount === undefined ? Infinity : 0,
     createWorker: () => ({
       runTask: (name, input) => engineWorker.runTask(name, input),

@@ -95,6 +95,11 @@ export const ANDROID_CHECKS: NativeCheck[] = [
     run: () => assert.deepEqual(listPermissions(buildType), ['android.permission.INTERNET']),
   })),
   {
+    title: 'Android: the root component receives coreCount',
+    run: () =>
+      assert.match(readProjectFile(`${KOTLIN_DIRECTORY}/MainActivity.kt`), /putInt\("coreCount", /),
+  },
+  {
     title: 'Android: backups are off',
     run() {
       assert.equal(application.allowBackup, 'false');

@@ -144,6 +144,14 @@ export const IOS_CHECKS: NativeCheck[] = [
     },
   },
   {
+    title: 'iOS: the root component receives coreCount',
+    run: () =>
+      assert.match(
+        readProjectFile('ios/Schemaproof/SceneDelegate.swift'),
+        /initialProperties: \["coreCount": /,
+      ),
+  },
+  {
     title: 'iOS: the icon has light, dark and tinted images',
     run() {
       const fileNames = readProjectJson(`${ICON_DIRECTORY}/Contents.json`)

@@ -15,7 +15,11 @@ export function getQueryKey(name: string, argument: unknown): string {
 /** A query with progress and Cancel, for `useTrackedQuery`. No content is deleted while it runs. */
 export function defineTrackedQuery<Value, Argument>(
   name: string,
-  readValue: (argument: Argument, api: ThunkApi, report: ProgressReporter) => Promise<Value>,
+  readValue: (
+    argument: Argument,
+    api: ThunkApi & { signal: AbortSignal },
+    report: ProgressReporter,
+  ) => Promise<Value>,
   options?: QueryOptions,
 ): AppQuery<Value, Argument> {
   return defineQuery(

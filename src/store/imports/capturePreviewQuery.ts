@@ -13,6 +13,7 @@ export const capturePreviewQuery = defineQuery(
   'capturePreview',
   async (selection: CaptureSelection & { revision: string }, { dispatch, extra, signal }) => {
     const monitor: ProgressMonitor = {
+      signal,
       throwIfCancelled() {
         throwIfAborted(signal);
       },

@@ -3,7 +3,7 @@ import { isCaptureFileName } from '../../formats/capture/fileNames';
 import { addSkippedItem, createOversizedItem, type SkipGroup } from '../../models/skippedItems';
 import { getSourceFormat } from '../../formats/conversion/sourceFormat';
 import type { NamedBytes } from '../../formats/zip/types';
-import { MAX_CHUNK_BYTES, splitIntoChunks } from '../../models/chunks';
+import { getLargestItemBytes, MAX_CHUNK_BYTES, splitIntoChunks } from '../../models/chunks';
 import { LIMITS } from '../../models/limits';
 import type { Payload } from '../../models/payload';
 import type { LocalFile } from '../../services/FileService';
@@ -11,6 +11,7 @@ import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runWrite } from '../core/runWrite';
 import { deleteLocalFiles, readLocalFile } from '../files/localFiles';
+import { mapInPool } from '../jobs/mapInPool';
 import { type Job, runJob } from '../jobs/runJob';
 import { type PreparedPayload, stagePayloads } from '../payloads/preparePayloads';
 import { countParseErrors, prepareImportedFiles, publishPayloads } from './storePayloads';
@@ -64,6 +65,24 @@ async function readFile(context: ThunkContext, file: LocalFile): Promise<NamedBy
   return { name: file.name, bytes: await readLocalFile(context, file) };
 }
 
+async function* readChunks(
+  context: ThunkContext,
+  files: LocalFile[],
+): AsyncGenerator<NamedBytes[]> {
+  for (const chunk of splitIntoChunks(files, file => file.sizeBytes, MAX_CONCURRENT_READS)) {
+    yield await Promise.all(chunk.map(file => readFile(context, file)));
+  }
+}
+
+async function prepareChunk(
+  context: ThunkContext,
+  contents: NamedBytes[],
+): Promise<(PreparedPayload | null)[] | 'needsPreview'> {
+  const documents = contents.map(content => content.bytes);
+  const includesCapture = await context.engineWorker.runTask('includesCapture', documents);
+  return includesCapture ? 'needsPreview' : prepareImportedFiles(context, contents);
+}
+
 async function storeFiles(
   context: ThunkContext,
   job: Job,
@@ -82,17 +101,18 @@ async function storeFiles(
   }
   const readableFiles = files.filter(file => file.sizeBytes <= LIMITS.documentBytes);
   let completedCount = 0;
-  const chunks = splitIntoChunks(readableFiles, file => file.sizeBytes, MAX_CONCURRENT_READS);
-  for (const chunk of chunks) {
-    job.reportProgress(completedCount, readableFiles.length);
-    const contents = await Promise.all(chunk.map(file => readFile(context, file)));
-    const documents = contents.map(content => content.bytes);
-    if (await context.engineWorker.runTask('includesCapture', documents)) {
+  job.reportProgress(0, readableFiles.length);
+  const chunks = mapInPool(context, readChunks(context, readableFiles), prepareChunk, {
+    signal: job.signal,
+    getDocumentBytes: getLargestItemBytes,
+  });
+  for await (const chunk of chunks) {
+    if (chunk === 'needsPreview') {
       return { status: 'needsPreview' };
     }
     const acceptedPayloads: PreparedPayload[] = [];
-    (await prepareImportedFiles(context, contents)).forEach((prepared, index) => {
-      const { name } = chunk[index];
+    chunk.forEach((prepared, index) => {
+      const { name } = readableFiles[completedCount + index];
       if (prepared === null) {
         addSkippedItem(skipGroups, { name, reason: 'notUtf8' });
       } else if (storedPayloads.length + payloads.length >= LIMITS.payloadCount) {
@@ -104,6 +124,7 @@ async function storeFiles(
     });
     await stagePayloads(context, acceptedPayloads);
     completedCount += chunk.length;
+    job.reportProgress(completedCount, readableFiles.length);
   }
   await publishPayloads(context, job, projectId, payloads);
   return {

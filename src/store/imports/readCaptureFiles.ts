@@ -6,7 +6,10 @@ import {
 } from '../../models/skippedItems';
 import type { CapturePayload, CaptureSummary } from '../../formats/capture/types';
 import type { ThunkContext } from '../core/createThunkContext';
+import { mapChunksInPool } from '../jobs/mapChunksInPool';
+import type { PreparedPayload } from '../payloads/preparePayloads';
 import { readCaptureSlices } from './readCaptureSlices';
+import { prepareImportedFiles } from './storePayloads';
 import type { CaptureSelection, ProgressMonitor } from './types';
 
 type PayloadReceiver = {
@@ -14,10 +17,12 @@ type PayloadReceiver = {
   getFreeCount(): number;
   /** Whether reading goes on once it takes no more, to count the rest. */
   countsExcess: boolean;
-  receivePayloads(payloads: CapturePayload[]): Promise<void>;
+  receivePayloads(
+    payloads: { item: CapturePayload; output: PreparedPayload | null }[],
+  ): Promise<void>;
 };
 
-/** Passes the payloads of the files to `receiver` in bounded chunks. */
+/** Passes the payloads of the files to `receiver` in bounded chunks, inspected and hashed. */
 export async function readCaptureFiles(
   context: ThunkContext,
   monitor: ProgressMonitor,
@@ -28,33 +33,64 @@ export async function readCaptureFiles(
   const readerId = idGenerator.generateId();
   const skipGroups: SkipGroup[] = [];
   const skipItem = (item: SkippedItem): void => addSkippedItem(skipGroups, item);
-  const canStop = (): boolean => !receiver.countsExcess && receiver.getFreeCount() === 0;
+  /** How many more payloads the current round may read. At 0, the reader only counts them. */
+  let maxPayloadCount = 0;
+  let isEnded = false;
 
   /** Reads the slices that the worker has, while progress moves between two counts of files. */
-  async function readChunks(startCount: number, endCount: number): Promise<void> {
+  async function* readChunks(
+    startCount: number,
+    endCount: number,
+  ): AsyncGenerator<CapturePayload[]> {
     let isComplete = false;
-    while (!isComplete && !canStop()) {
-      const maxPayloadCount = receiver.getFreeCount();
+    while (!isComplete) {
       const chunk = await engineWorker.runTask('readCaptureChunk', { readerId, maxPayloadCount });
       const completedCount = startCount + chunk.readFraction * (endCount - startCount);
       monitor.reportProgress(completedCount, files.length);
       if (chunk.payloads.length > 0) {
-        await receiver.receivePayloads(chunk.payloads);
+        yield chunk.payloads;
       }
       isComplete = chunk.isComplete;
     }
   }
 
-  async function readFiles(): Promise<void> {
+  async function* readFiles(): AsyncGenerator<CapturePayload[]> {
     for (const [fileIndex, file] of files.entries()) {
       let completedCount = fileIndex;
       for await (const batch of readCaptureSlices({ context, monitor, file, skipItem })) {
         await engineWorker.runTask('addCaptureSlices', { readerId, slices: batch.slices });
-        await readChunks(completedCount, fileIndex + batch.readFraction);
-        if (canStop()) {
-          return;
-        }
+        yield* readChunks(completedCount, fileIndex + batch.readFraction);
         completedCount = fileIndex + batch.readFraction;
+      }
+    }
+  }
+
+  const chunks = readFiles();
+
+  /** A round reads ahead only as many payloads as fit. Skipped duplicates leave room for another. */
+  async function* readRound(): AsyncGenerator<CapturePayload[]> {
+    maxPayloadCount = receiver.getFreeCount();
+    do {
+      const chunk = await chunks.next();
+      if (chunk.done) {
+        isEnded = true;
+        return;
+      }
+      maxPayloadCount -= chunk.value.length;
+      yield chunk.value;
+    } while (maxPayloadCount > 0);
+  }
+
+  async function passPayloads(): Promise<void> {
+    const poolOptions = { signal: monitor.signal };
+    while (!isEnded && (receiver.countsExcess || receiver.getFreeCount() > 0)) {
+      for await (const chunk of mapChunksInPool(
+        context,
+        readRound(),
+        prepareImportedFiles,
+        poolOptions,
+      )) {
+        await receiver.receivePayloads(chunk);
       }
     }
   }
@@ -63,8 +99,9 @@ export async function readCaptureFiles(
   const captureKey = files.map(file => file.path).join();
   await engineWorker.runTask('openCaptureReader', { readerId, captureKey, options });
   try {
-    await readFiles();
+    await passPayloads();
   } finally {
+    await chunks.return(undefined);
     summary = await engineWorker.runTask('closeCaptureReader', { readerId });
   }
   summary.skipGroups.forEach(group => addSkipGroup(skipGroups, group));

@@ -7,7 +7,7 @@ import { decodeUtf8 } from '../../models/utf8';
 import type { ThunkContext } from '../core/createThunkContext';
 import type { PreparedPayload } from '../payloads/preparePayloads';
 import { readCaptureFiles } from './readCaptureFiles';
-import { countParseErrors, prepareImportedFiles } from './storePayloads';
+import { countParseErrors } from './storePayloads';
 import type { CaptureSelection, ImportSummary, ProgressMonitor } from './types';
 
 const SAMPLE_LENGTH = 300;
@@ -57,9 +57,10 @@ export async function selectCapturePayloads(
   const summary = await readCaptureFiles(context, monitor, selection, {
     getFreeCount: () => Math.max(LIMITS.payloadCount - storedPayloads.length - payloads.length, 0),
     countsExcess: stageChunk === undefined,
-    async receivePayloads(files) {
-      sample ??= { name: files[0].name, text: decodeUtf8(files[0].bytes).slice(0, SAMPLE_LENGTH) };
-      const chunk = (await prepareImportedFiles(context, files)).filter(acceptPayload);
+    async receivePayloads(received) {
+      const { name, bytes } = received[0].item;
+      sample ??= { name, text: decodeUtf8(bytes).slice(0, SAMPLE_LENGTH) };
+      const chunk = received.map(({ output }) => output).filter(acceptPayload);
       await stageChunk?.(chunk);
     },
   });

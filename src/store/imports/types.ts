@@ -23,4 +23,4 @@ export type FileImportResult =
   ({ status: 'imported' } & ImportSummary) | { status: 'needsPreview' };
 
 /** The part of a Job that reading needs. */
-export type ProgressMonitor = Pick<Job, 'throwIfCancelled' | 'reportProgress'>;
+export type ProgressMonitor = Pick<Job, 'signal' | 'throwIfCancelled' | 'reportProgress'>;

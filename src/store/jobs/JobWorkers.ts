@@ -63,7 +63,7 @@ export class JobWorkers {
     return (
       !this.hasStartFailed &&
       this.ownWorkers.length < this.plan.maxWorkerCount &&
-      runningPoolWorkers.size < workerPool.getMaxWorkerCount()
+      runningPoolWorkers.size < workerPool.maxWorkerCount
     );
   }
 
@@ -102,7 +102,7 @@ export class JobWorkers {
             ? Promise.reject(new FailureError({ code: 'cancelled' }))
             : worker.runTask(name, input),
       },
-      workerPool: { ...this.context.workerPool, getMaxWorkerCount: () => 0 },
+      workerPool: { ...this.context.workerPool, maxWorkerCount: 0 },
     };
   }
 }

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '../../models/chunks';
+import { getLargestItemBytes, splitIntoChunks } from '../../models/chunks';
 import type { ThunkContext } from '../core/createThunkContext';
 import { mapInPool, type PoolOptions } from './mapInPool';
 
@@ -22,7 +22,7 @@ export function mapChunksInPool<Item extends { bytes: Uint8Array }, Output>(
   context: ThunkContext,
   chunks: AsyncIterable<Item[]> | Item[][],
   runChunk: (workerContext: ThunkContext, items: Item[]) => Promise<Output[]>,
-  options: PoolOptions,
+  options: PoolOptions = {},
 ): AsyncGenerator<ItemOutputs<Item, Output>> {
   async function answerChunk(
     workerContext: ThunkContext,
@@ -34,7 +34,7 @@ export function mapChunksInPool<Item extends { bytes: Uint8Array }, Output>(
 
   return mapInPool(context, chunks, answerChunk, {
     ...options,
-    getDocumentBytes: chunk => chunk.reduce((max, { bytes }) => Math.max(max, bytes.length), 0),
+    getDocumentBytes: getLargestItemBytes,
     listRemainingItems: (chunk, outputs) => splitRemainder(chunk, outputs.length),
   });
 }

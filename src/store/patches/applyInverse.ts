@@ -1,4 +1,5 @@
 import { addContentSizes, readContents } from '../../database/contentRepository';
+import type { Database } from '../../database/createDatabase';
 import { listClassifiedTargets } from '../../database/patchRunRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import type { RunAddress } from '../../database/replayRunRepository';
@@ -9,10 +10,11 @@ import type { Payload } from '../../models/payload';
 import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runWrite } from '../core/runWrite';
+import { mapChunksInPool } from '../jobs/mapChunksInPool';
 import { runJob } from '../jobs/runJob';
 import { buildPayloadChanges } from '../payloads/buildPayloadChanges';
-import { preparePayloads } from '../payloads/preparePayloads';
-import { runInverses } from './runInverses';
+import { type PreparedPayload, preparePayloads, stagePayloads } from '../payloads/preparePayloads';
+import { type InvertibleDocument, runInverses } from './runInverses';
 
 type AppliedTarget = { target: ChangedPatchTarget; payload: Payload };
 
@@ -20,43 +22,51 @@ function throwProofFailure({ payload }: AppliedTarget): never {
   throw new FailureError({ code: 'proofFailed', fileName: payload.fileName });
 }
 
-/** Stages the restored content of one chunk, and returns its payloads. */
-async function stageRestoredPayloads(
-  context: ThunkContext,
-  chunk: AppliedTarget[],
-): Promise<Payload[]> {
-  const { database } = context;
-  const contents = await readContents(
+/** Yields the targets in bounded chunks, each with its patched text and its inverse. */
+async function* readTargetChunks(
+  database: Database,
+  applied: AppliedTarget[],
+): AsyncGenerator<(AppliedTarget & InvertibleDocument)[]> {
+  const inverses = await addContentSizes(
     database,
-    chunk.flatMap(({ target }) => [target.afterSha, target.inverseSha]),
+    applied.map(entry => ({ ...entry, sha256: entry.target.inverseSha })),
   );
-  const documents = chunk.map((entry, index) => ({
-    ...entry,
-    bytes: contents[2 * index],
-    inverseBytes: contents[2 * index + 1],
-  }));
-
-  const changedPayloads: Payload[] = [];
-  for await (const restorations of runInverses(context, documents)) {
-    const preparedPayloads = await preparePayloads(
-      context,
-      restorations.map(({ item, output }) => ({
-        id: item.payload.id,
-        fileName: item.payload.fileName,
-        bytes: output ?? throwProofFailure(item),
-      })),
+  const chunks = splitIntoChunks(
+    inverses,
+    inverse => inverse.payload.sizeBytes + inverse.sizeBytes,
+  );
+  for (const chunk of chunks) {
+    const contents = await readContents(
+      database,
+      chunk.flatMap(({ target }) => [target.afterSha, target.inverseSha]),
     );
-    const statements = restorations.map(({ item }, index) => {
-      const prepared = preparedPayloads[index];
-      if (prepared?.payload.sha256 !== item.target.beforeSha) {
-        throwProofFailure(item);
-      }
-      changedPayloads.push(prepared.payload);
-      return prepared.insertContent;
-    });
-    await database.runBatch(statements);
+    yield chunk.map((entry, index) => ({
+      ...entry,
+      bytes: contents[2 * index],
+      inverseBytes: contents[2 * index + 1],
+    }));
   }
-  return changedPayloads;
+}
+
+/** Answers for a prefix of `chunk`. */
+async function restorePayloads(
+  context: ThunkContext,
+  chunk: (AppliedTarget & InvertibleDocument)[],
+): Promise<PreparedPayload[]> {
+  const restorations = await runInverses(context, chunk);
+  const preparedPayloads = await preparePayloads(
+    context,
+    restorations.map((bytes, index) => ({
+      id: chunk[index].payload.id,
+      fileName: chunk[index].payload.fileName,
+      bytes: bytes ?? throwProofFailure(chunk[index]),
+    })),
+  );
+  return preparedPayloads.map((prepared, index) =>
+    prepared?.payload.sha256 === chunk[index].target.beforeSha
+      ? prepared
+      : throwProofFailure(chunk[index]),
+  );
 }
 
 /** Reverts each target that still is the run's result. Conflicts stay revertible. */
@@ -71,21 +81,22 @@ export const applyInverse = createActionThunk('patches/applyInverse', (address: 
         const payload = payloadsById.get(target.payloadId);
         return state === 'applied' && payload ? [{ target, payload }] : [];
       });
-      const inverses = await addContentSizes(
-        database,
-        applied.map(entry => ({ ...entry, sha256: entry.target.inverseSha })),
-      );
-      const chunks = splitIntoChunks(
-        inverses,
-        inverse => inverse.payload.sizeBytes + inverse.sizeBytes,
-      );
 
-      let changedPayloads: Payload[] = [];
-      let completedCount = 0;
-      for (const chunk of chunks) {
-        job.reportProgress(completedCount, applied.length);
-        changedPayloads = changedPayloads.concat(await stageRestoredPayloads(api.extra, chunk));
-        completedCount += chunk.length;
+      const changedPayloads: Payload[] = [];
+      job.reportProgress(0, applied.length);
+      const chunks = mapChunksInPool(
+        api.extra,
+        readTargetChunks(database, applied),
+        restorePayloads,
+        {
+          signal: job.signal,
+        },
+      );
+      for await (const chunk of chunks) {
+        const restored = chunk.map(({ output }) => output);
+        await stagePayloads(api.extra, restored);
+        restored.forEach(({ payload }) => changedPayloads.push(payload));
+        job.reportProgress(changedPayloads.length, applied.length);
       }
 
       await job.commit(buildPayloadChanges(address.projectId, changedPayloads));

@@ -8,8 +8,7 @@ import type { RecipePreview } from '../../models/recipePreview';
 import type { ThunkContext } from '../core/createThunkContext';
 import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
-import { throwIfAborted } from '../core/throwIfAborted';
-import { mapInWorker } from '../jobs/mapInWorker';
+import { mapChunksInPool } from '../jobs/mapChunksInPool';
 import { listTargets } from '../patches/listTargets';
 import type { TargetSelection } from '../state/patchTypes';
 import { PreviewCollector } from './PreviewCollector';
@@ -25,15 +24,17 @@ async function computePreview(
   const schemaPair = await readCurrentSchemaPairReference(database, projectId);
   const targets = listTargets(await listPayloads(database, projectId), selection);
   const isCandidateEmpty = await runSchemaTask(context, schemaPair, 'isCandidateEmpty', {});
-  const chunks = mapInWorker(readContentChunks(database, targets), chunk => {
-    throwIfAborted(signal);
-    const input = {
-      steps,
-      checksValidity: !isCandidateEmpty,
-      payloads: chunk.map(getEncodedPayload),
-    };
-    return runSchemaTask(context, schemaPair, 'previewPayloads', input);
-  });
+  const chunks = mapChunksInPool(
+    context,
+    readContentChunks(database, targets),
+    (workerContext, chunk) =>
+      runSchemaTask(workerContext, schemaPair, 'previewPayloads', {
+        steps,
+        checksValidity: !isCandidateEmpty,
+        payloads: chunk.map(getEncodedPayload),
+      }),
+    { signal, schemaPair },
+  );
   const collector = new PreviewCollector(steps.length);
   for await (const chunk of chunks) {
     chunk.forEach(({ item, output }) => collector.addPayload(item.id, output));

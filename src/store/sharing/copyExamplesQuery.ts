@@ -12,7 +12,7 @@ import type { CopyExamples } from '../../models/sharing';
 import type { ThunkContext } from '../core/createThunkContext';
 import { defineTrackedQuery, type ProgressReporter } from '../core/defineTrackedQuery';
 import { runSchemaTask } from '../core/runSchemaTask';
-import { mapInWorker } from '../jobs/mapInWorker';
+import { mapChunksInPool } from '../jobs/mapChunksInPool';
 import { reducePayload } from './reducePayload';
 import { type ReducedPayload, selectExamples } from './selectExamples';
 
@@ -26,13 +26,18 @@ async function replayPayloads(
   context: ThunkContext,
   schemaPair: SchemaPairReference,
   payloads: Payload[],
+  signal: AbortSignal,
   reportProgress: ProgressReporter,
 ): Promise<ReplayedPayload[]> {
   const replayed: ReplayedPayload[] = [];
-  const chunks = mapInWorker(readContentChunks(context.database, payloads), chunk =>
-    runSchemaTask(context, schemaPair, 'listPayloadCauses', {
-      payloads: chunk.map(getEncodedPayload),
-    }),
+  const chunks = mapChunksInPool(
+    context,
+    readContentChunks(context.database, payloads),
+    (workerContext, chunk) =>
+      runSchemaTask(workerContext, schemaPair, 'listPayloadCauses', {
+        payloads: chunk.map(getEncodedPayload),
+      }),
+    { signal, schemaPair },
   );
   for await (const chunk of chunks) {
     chunk.forEach(({ output }) =>
@@ -86,7 +91,7 @@ export const copyExamplesQuery = defineTrackedQuery(
   'copyExamples',
   async (
     { projectId }: { projectId: string; inputRevision: number },
-    { extra },
+    { extra, signal },
     reportProgress,
   ): Promise<CopyExamples> => {
     const schemaPair = await readCurrentSchemaPairReference(extra.database, projectId);
@@ -94,8 +99,12 @@ export const copyExamplesQuery = defineTrackedQuery(
       .filter(isValidJson)
       .sort((left, right) => left.sizeBytes - right.sizeBytes);
     // The replay is the first half of the progress, and the examples are the second.
-    const replayed = await replayPayloads(extra, schemaPair, payloads, (count, totalCount) =>
-      reportProgress(count, 2 * totalCount),
+    const replayed = await replayPayloads(
+      extra,
+      schemaPair,
+      payloads,
+      signal,
+      (count, totalCount) => reportProgress(count, 2 * totalCount),
     );
     const selected = selectPayloads(replayed);
     const reduced: ReducedPayload[] = [];
