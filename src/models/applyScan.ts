@@ -14,6 +14,7 @@ import {
   type FullScan,
   getMatchingScan,
   getScanBreaks,
+  isScanSuperseded,
   type StoredScan,
 } from './storedScan';
 
@@ -57,8 +58,8 @@ function createUncountedScan(
   changes: RatedChange[],
 ): UncountedScan {
   const breaks = getScanBreaks(scan);
-  // Nothing can break without a change, and a candidate that became the baseline was decided.
-  const isSettled = changes.length === 0 || scan.summary?.candidateSha === run.baselineSha;
+  // Nothing can break without a change.
+  const isSettled = changes.length === 0 || isScanSuperseded(scan, run);
   return {
     ...breaks,
     status: scan.summary === null ? 'omitted' : 'outdated',

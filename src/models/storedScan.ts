@@ -58,6 +58,19 @@ export function getScanBreaks(scan: StoredScan): ScanBreaks {
   };
 }
 
+/** True once the scanned candidate has become the baseline, so that its breaks are in the past. */
+export function isScanSuperseded(scan: StoredScan, { baselineSha }: SchemaPairReference): boolean {
+  return scan.summary?.candidateSha === baselineSha;
+}
+
+/** What a package records of `scan`, for a project with `schemaPair`. Undefined for nothing. */
+export function getPackagedBreaks(
+  scan: StoredScan | null,
+  schemaPair: SchemaPairReference,
+): ScanBreaks | undefined {
+  return scan === null || isScanSuperseded(scan, schemaPair) ? undefined : getScanBreaks(scan);
+}
+
 /** Returns `scan` when it counts for `schemaPair`, and otherwise null. */
 export function getMatchingScan(
   scan: StoredScan | null,

@@ -5,6 +5,7 @@ import type { Review } from '../../models/acceptance';
 import type { Payload } from '../../models/payload';
 import type { Project } from '../../models/project';
 import type { RecipeList } from '../../models/recipe';
+import type { ScanBreaks } from '../../models/replay';
 import type { SchemaOrigins } from '../../models/schema';
 import type { ProjectSchemaOptions } from '../../models/schemaOptions';
 import { encodeUtf8 } from '../../models/utf8';
@@ -22,13 +23,15 @@ import { omitEmptyReview } from './reviewRecords';
 export type PackagedProject = Pick<Project, 'name' | 'createdAt' | 'schemaOptions'> & {
   schemaOrigins?: SchemaOrigins;
   review: Review;
+  /** A package leaves out a scan as it does a replay, and records what that scan found. */
+  scan?: ScanBreaks;
 };
 
 export type PackagedPayload = Omit<Payload, 'inspection'>;
 
 /** `entryNames` has the entry of each of `payloads`. */
 export function encodeManifest(
-  { name, createdAt, schemaOptions, schemaOrigins, review }: PackagedProject,
+  { name, createdAt, schemaOptions, schemaOrigins, review, scan }: PackagedProject,
   payloads: PackagedPayload[],
   entryNames: string[],
   formatVersion: FormatVersion,
@@ -45,6 +48,7 @@ export function encodeManifest(
     schemaOptions: omitDefaultRole(schemaOptions),
     schemaOrigins,
     review: omitEmptyReview(review),
+    scan,
     payloads: payloads.map(({ id, fileName, sha256, updatedAt, exchange, assignment }, index) => ({
       id,
       fileName,

@@ -6,9 +6,9 @@ export const PACKAGE_EXTENSION = 'jsonforge';
  * Version 1 has an entry for each text of the history. Version 2 joins them into streams. Version 3
  * has the entries of version 2, and a role or a description that an earlier reader would misread.
  * Version 4 adds recipes and their runs, which an earlier reader would drop. Version 5 adds
- * reviews, for the same reason.
+ * reviews, and version 6 the record of a scan, for the same reason.
  */
-export const FORMAT_VERSIONS = [1, 2, 3, 4, 5] as const;
+export const FORMAT_VERSIONS = [1, 2, 3, 4, 5, 6] as const;
 export type FormatVersion = (typeof FORMAT_VERSIONS)[number];
 
 export const MANIFEST_ENTRY = 'manifest.json';

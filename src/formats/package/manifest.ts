@@ -8,6 +8,7 @@ import {
   createNameSchema,
   FileNameSchema,
   IdSchema,
+  IndexSchema,
   SchemaOptionsSchema,
   Sha256Schema,
   TimestampSchema,
@@ -26,6 +27,7 @@ const ManifestSchema = v.object({
   schemaOptions: SchemaOptionsSchema,
   schemaOrigins: SchemaOriginsSchema,
   review: ReviewSchema,
+  scan: v.optional(v.object({ regressionCount: IndexSchema, hasBreaks: v.boolean() })),
   payloads: v.optional(
     v.array(
       v.object({

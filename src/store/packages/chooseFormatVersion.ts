@@ -21,6 +21,7 @@ type PackageContents = {
   usesRecipes: boolean;
   /** Whether the project or a snapshot has an acceptance or a note. */
   hasReviews: boolean;
+  hasScan: boolean;
 };
 
 /** An exchange or an assignment affects a result only with descriptions, so it needs no test. */
@@ -39,8 +40,11 @@ async function needsVersion3(
 export async function chooseFormatVersion(
   context: ThunkContext,
   job: Job,
-  { schemaPairs, corpusShas, histories, usesRecipes, hasReviews }: PackageContents,
+  { schemaPairs, corpusShas, histories, usesRecipes, hasReviews, hasScan }: PackageContents,
 ): Promise<FormatVersion> {
+  if (hasScan) {
+    return 6;
+  }
   if (hasReviews) {
     return 5;
   }

@@ -1,6 +1,7 @@
 import { buildInsertPayloads } from '../../database/payloadRepository';
 import { buildPublishProject, buildStageProject } from '../../database/projectRepository';
 import { buildSetReview } from '../../database/reviewRepository';
+import { buildSetScan } from '../../database/scanRepository';
 import { buildSetSchema, buildSetSchemaOrigins } from '../../database/schemaRepository';
 import { unwrapFormatResult } from '../../formats/FormatError';
 import {
@@ -57,6 +58,7 @@ export async function importPackage(
     ...buildSetSchemaOrigins(projectId, manifest.schemaOrigins),
     buildInsertPayloads(projectId, payloads),
     buildSetReview(projectId, manifest.review),
+    buildSetScan(projectId, manifest.scan ? { summary: null, breaks: manifest.scan } : null),
   ]);
 
   // The app writes an index and both of these entries, so their absence there means lost history.

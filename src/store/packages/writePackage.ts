@@ -64,6 +64,7 @@ export async function writePackage(
     hasReviews:
       !isReviewEmpty(project.review) ||
       snapshots.some(({ acceptanceCount, hasNote }) => acceptanceCount > 0 || hasNote),
+    hasScan: project.scan !== undefined,
   });
   const entryNames = payloads.map(getPayloadEntryName);
   await writer.addFiles([encodeManifest(project, payloads, entryNames, formatVersion, recipeList)]);

@@ -74,7 +74,7 @@ async function readCopySource(
   copy: CopyExport,
 ): Promise<PackageSource> {
   const projectSource = await readPackageSource(context.database, copy.projectId);
-  const { name, createdAt, schemaOptions, schemaOrigins } = projectSource.project;
+  const { name, createdAt, schemaOptions, schemaOrigins, scan } = projectSource.project;
   const review = await removeOutdatedAcceptances(
     context,
     job,
@@ -88,6 +88,7 @@ async function readCopySource(
       schemaOptions,
       schemaOrigins: copy.payloads === 'all' ? schemaOrigins : undefined,
       review: copy.includesReviewTexts ? review : removeReviewTexts(review),
+      scan,
     },
     ...(copy.payloads === 'all'
       ? { payloads: projectSource.payloads }

@@ -15,7 +15,13 @@ export async function buildBackupSnapshot(
   snapshots: ListedSnapshot[],
   label: string,
 ): Promise<Backup> {
-  const identical = snapshots.find(snapshot => snapshot.equalsCurrentState);
+  const currentOutcome = await readCurrentOutcome(context.database, projectId);
+  const identical = snapshots.find(
+    ({ equalsCurrentState, outcome }) =>
+      // A scan changes the outcome of the same schemas and payloads.
+      equalsCurrentState &&
+      (!outcome || !currentOutcome || outcome.headline === currentOutcome.headline),
+  );
   if (identical === undefined) {
     return {
       statements: await buildCurrentSnapshot(context, projectId, label),
@@ -24,7 +30,7 @@ export async function buildBackupSnapshot(
     };
   }
   // The identical snapshot may have been taken before its state was replayed.
-  const outcome = identical.outcome ?? (await readCurrentOutcome(context.database, projectId));
+  const outcome = identical.outcome ?? currentOutcome;
   const statements = [buildSetSnapshotOutcome({ projectId, snapshotId: identical.id }, outcome)];
   return { statements, label: identical.label, isNew: false };
 }

@@ -140,8 +140,8 @@ test.each(
     [{ 'candidate.json': undefined }, '“candidate.json” is missing.'],
     [{ 'manifest.json': '{' }, '“manifest.json” is not valid JSON.'],
     [
-      { 'manifest.json': '{"formatVersion":6}' },
-      'The package has format version 6. This version of Schemaproof opens versions 1, 2, 3, 4 and 5.',
+      { 'manifest.json': '{"formatVersion":7}' },
+      'The package has format version 7. This version of Schemaproof opens versions 1, 2, 3, 4, 5 and 6.',
     ],
     [{ 'manifest.json': '{"formatVersion":1}' }, '“manifest.json” is missing a value at /name.'],
     [{ 'corpus/a.json': Uint8Array.of(0xff, 0xfe) }, '“corpus/a.json” is not UTF-8 text.'],

@@ -11,7 +11,11 @@ import type { ChangeProps } from '../shared/ChangeGate';
 import { formatField } from '../shared/describeChange';
 import { explainUncheckedRow, needsPayloads } from '../shared/explainMissingPayloads';
 import { concernsBodyValidation } from '../shared/listChanges';
-import { listPayloadGroups, type PayloadGroup } from '../shared/listPayloadGroups';
+import {
+  listPayloadGroups,
+  listScannedGroups,
+  type PayloadGroup,
+} from '../shared/listPayloadGroups';
 import { ExampleRow } from './ExampleRow';
 import { MissingPayloadsRow } from './MissingPayloadsRow';
 
@@ -20,6 +24,8 @@ export function EvidenceSection({ change, diff }: ChangeProps): ReactElement | n
   const dispatch = useAppDispatch();
   const { row } = change;
   const groups = listPayloadGroups(change, diff.impact);
+  const scannedGroups = listScannedGroups(change, diff.operations !== null);
+  const hasGroups = groups.length + scannedGroups.length > 0;
   const uncheckedReason = explainUncheckedRow(row, diff);
   const isChecked = uncheckedReason === null;
 
@@ -30,7 +36,7 @@ export function EvidenceSection({ change, diff }: ChangeProps): ReactElement | n
     dispatch(showLinkedSection('replay'));
   }
 
-  if (isChecked && groups.length === 0 && !needsPayloads(row)) {
+  if (isChecked && !hasGroups && !needsPayloads(row)) {
     return null;
   }
   return (
@@ -55,7 +61,15 @@ export function EvidenceSection({ change, diff }: ChangeProps): ReactElement | n
             onPress={() => showPayloads(group)}
           />
         ))}
-        {isChecked && groups.length === 0 && <MissingPayloadsRow change={change} diff={diff} />}
+        {scannedGroups.map(group => (
+          <ListRow
+            key={group.filterLabel}
+            icon={group.icon}
+            iconColor={TONES[group.tone ?? 'accent'].foreground}
+            title={capitalize(group.text)}
+          />
+        ))}
+        {isChecked && !hasGroups && <MissingPayloadsRow change={change} diff={diff} />}
         {isChecked && concernsBodyValidation(row) && <ExampleRow change={change} />}
       </Card>
     </>

@@ -14,7 +14,7 @@ export function describeExample(
 ): { title: string; explanation: string } {
   const role = route?.role ?? row.role;
   const noun = route?.messageKind ?? 'payload';
-  const readers = nameReaders(route);
+  const readers = nameReaders(route !== null);
   if (validSide === 'baseline' && role !== 'outgoing' && row.severity === 'safe') {
     return {
       title: `A ${noun} that the new rule rejects`,

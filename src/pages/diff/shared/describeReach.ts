@@ -9,10 +9,12 @@ import {
   needsPayloads,
 } from './explainMissingPayloads';
 import { type Change, countAffectedPayloads, concernsBodyValidation } from './listChanges';
-import { listPayloadGroups } from './listPayloadGroups';
+import { listPayloadGroups, listScannedGroups, type ScannedGroup } from './listPayloadGroups';
 import type { ObservedDiff } from './useObservedDiff';
 
 export type Note = { text: string; tone: Tone };
+
+const GROUP_TONES: (Tone | null)[] = ['danger', 'warning', 'info', null];
 
 function formatOperations(row: DiffRow, operations: ComparedOperation[] | null): string {
   const { operationIndexes, field } = row;
@@ -29,18 +31,30 @@ function formatOperations(row: DiffRow, operations: ComparedOperation[] | null):
   return field.startsWith(label) ? '' : label;
 }
 
+/** The first group of the corpus or of the scan: the more severe one, or else the larger one. */
+function findMainGroup(change: Change, diff: ObservedDiff): ScannedGroup | undefined {
+  const groups = [
+    ...listPayloadGroups(change, diff.impact)
+      .slice(0, 1)
+      .map(group => ({ ...group, count: group.results.length })),
+    ...listScannedGroups(change, diff.operations !== null).slice(0, 1),
+  ];
+  const getRank = ({ tone }: ScannedGroup): number => GROUP_TONES.indexOf(tone);
+  return groups.sort(
+    (left, right) => getRank(left) - getRank(right) || right.count - left.count,
+  )[0];
+}
+
 function describeTraffic(change: Change, diff: ObservedDiff): Note {
   const { row, severity } = change;
   const uncheckedReason = explainUncheckedRow(row, diff);
   if (uncheckedReason !== null) {
     return { text: uncheckedReason, tone: row.failClosedSide === null ? 'neutral' : 'warning' };
   }
-  if (diff.impact.status !== 'ready') {
-    return { text: '', tone: 'neutral' };
-  }
-  const group = listPayloadGroups(change, diff.impact).at(0);
+  const group = findMainGroup(change, diff);
   if (group === undefined) {
-    return { text: needsPayloads(row) ? explainMissingPayloads(row, diff) : '', tone: 'neutral' };
+    const isExplained = diff.impact.status === 'ready' && needsPayloads(row);
+    return { text: isExplained ? explainMissingPayloads(row, diff) : '', tone: 'neutral' };
   }
   if (group.tone !== null) {
     return { text: group.text, tone: group.tone };

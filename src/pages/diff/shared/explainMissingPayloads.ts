@@ -39,9 +39,16 @@ export function needsPayloads({ category, severity }: DiffRow): boolean {
 }
 
 /** Why the current replay has no payload for a row that it can check, in lower case. */
-export function explainMissingPayloads(row: DiffRow, { operations }: ObservedDiff): string {
+export function explainMissingPayloads(
+  row: DiffRow,
+  { operations, hasScan }: ObservedDiff,
+): string {
   if (operations !== null && row.operationIndexes.some(index => operations[index].fault !== null)) {
     return 'not fully checked';
+  }
+  // A scan does not record which incoming payloads have a field and still pass.
+  if (hasScan && row.nonJsonBodies === undefined) {
+    return explainUnreplayedRow(row) ?? 'not in the corpus, and breaks no scanned payload';
   }
   // A call without a JSON body leaves no payload, so the traffic may have had such a call.
   if (row.category === 'operations') {
@@ -49,7 +56,7 @@ export function explainMissingPayloads(row: DiffRow, { operations }: ObservedDif
   }
   const absence =
     row.nonJsonBodies === 'some'
-      ? 'no JSON payload has it, and other bodies are not replayed'
+      ? `no JSON payload ${hasScan ? 'breaks' : 'has it'}, and other bodies are not replayed`
       : 'no payload has it';
   return explainUnreplayedRow(row) ?? absence;
 }

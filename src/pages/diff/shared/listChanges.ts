@@ -20,13 +20,21 @@ import {
   listExercisingPayloadIds,
 } from '../../../models/diffImpact';
 import { SEVERITIES } from '../../../models/severities';
+import {
+  countExercisingPayloads,
+  type FullScan,
+  getScannedSeverity,
+  indexScannedChanges,
+  type ScannedChange,
+} from '../../../models/storedScan';
 
-/** A row with what the replay observed. `impact` is undefined when it concerns no payload. */
+/** A row with what the replay and the scan observed. Each is undefined without a payload. */
 export type Change = {
   row: IdentifiedRow;
   rowIndex: number;
   severity: Severity;
   impact: EntryImpact | undefined;
+  scanned: ScannedChange | undefined;
   state: ChangeState;
   /** True while it counts against the outcome, unless it fails closed. */
   canAccept: boolean;
@@ -48,8 +56,9 @@ export function concernsBodyValidation({ category, direction }: DiffRow): boolea
   return direction !== null && category !== 'operations' && category !== 'parameters';
 }
 
-export function countAffectedPayloads({ row, impact }: Change): number {
-  return listExercisingPayloadIds(row, impact).length;
+export function countAffectedPayloads({ row, impact, scanned }: Change): number {
+  const payloadCount = listExercisingPayloadIds(row, impact).length;
+  return countExercisingPayloads({ payloadCount, scanned });
 }
 
 /** A selection can accept it, or withdraw its acceptance. */
@@ -79,20 +88,24 @@ export function sortChanges(changes: Change[]): Change[] {
 export function listChanges(
   diff: FormattedDiff,
   review: Review,
+  scan: FullScan | null,
   impact: DiffImpact,
   severityImpact = impact,
 ): Change[] {
   const states = matchAcceptances(diff.rows, review);
   const isChecked = isDiffChecked(diff);
+  const scannedChanges = indexScannedChanges(scan);
   const changes = diff.rows.map((row, rowIndex): Change => {
     const state = states[rowIndex];
-    const severity = getRowSeverity(row, severityImpact[rowIndex]);
+    const scanned = scannedChanges.get(rowIndex);
+    const severity = getScannedSeverity(getRowSeverity(row, severityImpact[rowIndex]), scanned);
     // A change that is safe for readers can still cause regressions of outgoing payloads.
     const needsDecision =
-      severity !== 'safe' || Boolean(severityImpact[rowIndex]?.brokenPayloadIds.length);
+      severity !== 'safe' ||
+      Boolean(severityImpact[rowIndex]?.brokenPayloadIds.length || scanned?.brokenCount);
     const canAccept =
       isChecked && isRowChecked(row) && needsDecision && state.status !== 'accepted';
-    return { row, rowIndex, severity, impact: impact[rowIndex], state, canAccept };
+    return { row, rowIndex, severity, impact: impact[rowIndex], scanned, state, canAccept };
   });
   return sortChanges(changes);
 }

@@ -1,5 +1,4 @@
 import type { IconName } from '../../../Components/primitives/Icon';
-import type { RouteSummary } from '../../../engine/api/types';
 import { formatQuantity } from '../../../models/formatCount';
 import type { ReplayResult } from '../../../models/replay';
 import type { Tone } from '../../../theme/tones';
@@ -18,12 +17,15 @@ export type PayloadGroup = {
   tone: Tone | null;
 };
 
+/** Scanned payloads that a change concerns in the same way. Only their count is kept. */
+export type ScannedGroup = Omit<PayloadGroup, 'results'> & { count: number };
+
 type GroupKind = Omit<PayloadGroup, 'results' | 'text'> & {
-  formatText(quantity: string, results: ReplayResult[]): string;
+  formatText(quantity: string, group: { count: number; readers: string }): string;
 };
 
-export function nameReaders(route: RouteSummary | null): string {
-  return route === null ? 'readers' : 'clients';
+export function nameReaders(isApi: boolean): string {
+  return isApi ? 'clients' : 'readers';
 }
 
 const BROKEN: GroupKind = {
@@ -46,12 +48,12 @@ const RECOVERED: GroupKind = {
 };
 const RECOVERED_OUTGOING: GroupKind = {
   ...RECOVERED,
-  formatText: (quantity, [{ route }]) => `old ${nameReaders(route)} reject ${quantity}`,
+  formatText: (quantity, { readers }) => `old ${readers} reject ${quantity}`,
   filterLabel: 'Newly allowed by',
   tone: 'danger',
 };
 const CARRYING: GroupKind = {
-  formatText: (quantity, { length }) => `${quantity} ${length === 1 ? 'carries' : 'carry'} it`,
+  formatText: (quantity, { count }) => `${quantity} ${count === 1 ? 'carries' : 'carry'} it`,
   filterLabel: 'Carrying',
   icon: 'file-search-outline',
   tone: null,
@@ -66,6 +68,11 @@ function formatPayloadQuantity(results: ReplayResult[]): string {
   const messageKind = results[0].route?.messageKind;
   const isUniform = results.every(result => result.route?.messageKind === messageKind);
   return formatQuantity(results.length, isUniform && messageKind ? messageKind : 'payload');
+}
+
+/** Without its operation or status, a response is lost to the client, and not the sender's to fix. */
+function losesResponses({ row, severity }: Change): boolean {
+  return row.category === 'operations' && severity === 'breaking';
 }
 
 /** The groups that have a payload, the most telling first. A verdict is worded by its role. */
@@ -83,9 +90,8 @@ export function listPayloadGroups(change: Change, impactState: ImpactState): Pay
     carrying.length === broken.length &&
     carrying.every(({ payloadId }) => brokenIds.has(payloadId));
   const isAboutOperation = change.row.category === 'operations';
-  // Without its operation or status, a response is lost to the client, and not the sender's to fix.
   const isBroken = ({ role }: ReplayResult): boolean =>
-    role !== 'outgoing' || (isAboutOperation && change.severity === 'breaking');
+    role !== 'outgoing' || losesResponses(change);
   const groups: [GroupKind, ReplayResult[]][] = [
     [BROKEN, broken.filter(isBroken)],
     [RECOVERED_OUTGOING, recovered.filter(result => result.role !== 'incoming')],
@@ -98,6 +104,34 @@ export function listPayloadGroups(change: Change, impactState: ImpactState): Pay
     .map(([{ formatText, ...appearance }, results]) => ({
       ...appearance,
       results,
-      text: formatText(formatPayloadQuantity(results), results),
+      text: formatText(formatPayloadQuantity(results), {
+        count: results.length,
+        readers: nameReaders(results[0].route !== null),
+      }),
+    }));
+}
+
+/** The groups of the scan, in the same order. Carrying is named only when nothing else is. */
+export function listScannedGroups(change: Change, isApi: boolean): ScannedGroup[] {
+  if (change.scanned === undefined) {
+    return [];
+  }
+  const { brokenCount, incomingBrokenCount, outgoingRecoveredCount, affectedCount } =
+    change.scanned;
+  const failingCount = losesResponses(change) ? brokenCount : incomingBrokenCount;
+  const carryingCount = brokenCount + outgoingRecoveredCount === 0 ? affectedCount : 0;
+  const groups: [GroupKind, number][] = [
+    [BROKEN, failingCount],
+    [RECOVERED_OUTGOING, outgoingRecoveredCount],
+    [BROKEN_OUTGOING, brokenCount - failingCount],
+    [change.row.category === 'operations' ? CALLING : CARRYING, carryingCount],
+  ];
+  const readers = nameReaders(isApi);
+  return groups
+    .filter(([, count]) => count > 0)
+    .map(([{ formatText, ...appearance }, count]) => ({
+      ...appearance,
+      count,
+      text: formatText(formatQuantity(count, 'scanned payload'), { count, readers }),
     }));
 }

@@ -5,6 +5,7 @@ import { areFormatsChecked } from '../../../models/schemaOptions';
 import type { RootState } from '../../../store/core/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUnaffectedResults } from '../../../store/replay/replaySelectors';
+import { selectCurrentScan } from '../../../store/scanResults/scanSelectors';
 import { selectLoadedWorkspace } from '../../../store/workspace/workspaceQuery';
 import { type Change, listChanges } from './listChanges';
 import { type ImpactState, selectImpact } from './selectImpact';
@@ -15,6 +16,7 @@ export type ObservedDiff = {
   /** Null unless both sides are API descriptions. */
   operations: ComparedOperation[] | null;
   impact: ImpactState;
+  hasScan: boolean;
   checksFormats: boolean;
 };
 
@@ -31,15 +33,17 @@ const selectObservedDiff = createSelector(
     // A break that a payload has shown must not read Safe again because another payload was added.
     (state: RootState) => selectUnaffectedResults(state),
     (state: RootState) => selectLoadedWorkspace(state).review,
+    selectCurrentScan,
     selectChecksFormats,
   ],
-  (diff, impact, unaffectedResults, review, checksFormats): ObservedDiff => ({
+  (diff, impact, unaffectedResults, review, scan, checksFormats): ObservedDiff => ({
     changes:
       impact.status === 'ready'
-        ? listChanges(diff, review, impact.value)
-        : listChanges(diff, review, {}, getDiffImpact(unaffectedResults)),
+        ? listChanges(diff, review, scan, impact.value)
+        : listChanges(diff, review, scan, {}, getDiffImpact(unaffectedResults)),
     operations: diff.operations,
     impact,
+    hasScan: scan !== null,
     checksFormats,
   }),
 );

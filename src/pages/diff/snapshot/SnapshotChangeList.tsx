@@ -32,9 +32,10 @@ export function SnapshotChangeList({ diff, side }: SnapshotChangeListProps): Rea
   };
   const unobservedDiff = useMemo(
     (): ObservedDiff => ({
-      changes: listChanges(diff, EMPTY_REVIEW, {}),
+      changes: listChanges(diff, EMPTY_REVIEW, null, {}),
       operations,
       impact: { status: 'needsReplay' },
+      hasScan: false,
       checksFormats: true,
     }),
     [diff, operations],

@@ -40,25 +40,34 @@ function findMostSevere(changes: Change[]): Change {
   );
 }
 
-/** `changes` is not empty. Only a current replay gives a count. */
+/** A scan counts by change, so for several changes its largest count is a lower bound. */
+function countBrokenPayloads(changes: Change[]): { count: number; isExact: boolean } {
+  const brokenIds = new Set(changes.flatMap(({ impact }) => impact?.brokenPayloadIds ?? []));
+  const scannedCounts = changes.flatMap(({ scanned }) => scanned?.brokenCount || []);
+  const count = scannedCounts.reduce((max, next) => Math.max(max, next), brokenIds.size);
+  return { count, isExact: scannedCounts.length === 0 || changes.length === 1 };
+}
+
+/** `changes` is not empty. Only a current replay or scan gives a count. */
 export function describeMark(changes: Change[], { name, operation }: EntryRow): Mark {
   const openChanges = listOpenChanges(changes);
   const { row, severity } = findMostSevere(openChanges.length > 0 ? openChanges : changes);
   const appearance = openChanges.length > 0 ? SEVERITY_APPEARANCE[severity] : ACCEPTED_APPEARANCE;
-  const brokenIds = new Set(openChanges.flatMap(({ impact }) => impact?.brokenPayloadIds ?? []));
+  const { count: brokenCount, isExact } = countBrokenPayloads(openChanges);
+  const brokenText = `${formatCount(brokenCount)}${isExact ? '' : '+'}`;
   const countText = formatQuantity(changes.length, 'change');
   const subject = `${changes.length === 1 ? row.message : countText}, ${appearance.label}`;
   // A change's payloads can be those of another operation that shares it.
-  if (!operation && brokenIds.size > 0 && severity === 'breaking') {
+  if (!operation && brokenCount > 0 && severity === 'breaking') {
     return {
-      label: `Breaks ${formatCount(brokenIds.size)}`,
-      accessibilityLabel: `${subject}, breaks ${formatQuantity(brokenIds.size, 'payload')}`,
+      label: `Breaks ${brokenText}`,
+      accessibilityLabel: `${subject}, breaks ${isExact ? '' : 'at least '}${formatQuantity(brokenCount, 'payload')}`,
       tone: appearance.tone,
     };
   }
   // A change that is safe for readers still makes the payloads of its sender fail.
-  if (brokenIds.size > 0 && severity === 'safe') {
-    const label = operation ? countText : `Fails ${formatCount(brokenIds.size)}`;
+  if (brokenCount > 0 && severity === 'safe') {
+    const label = operation ? countText : `Fails ${brokenText}`;
     return { label, accessibilityLabel: `${subject}, but payloads fail`, tone: 'warning' };
   }
   // The row of an object also has the changes of the fields that it lacks on this side.

@@ -7,6 +7,7 @@ import {
   type Schema,
   type SchemaPairReference,
 } from '../../../models/schema';
+import type { StoredScan } from '../../../models/storedScan';
 import type { LatestReplay, Workspace } from '../../../models/workspace';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLoadedWorkspace } from '../../../store/workspace/workspaceQuery';
@@ -53,4 +54,8 @@ export function useSchemaPairReference(): SchemaPairReference {
 
 export function useReview(): Review {
   return useWorkspaceValue(workspace => workspace.review);
+}
+
+export function useScan(): StoredScan | null {
+  return useWorkspaceValue(workspace => workspace.scan);
 }

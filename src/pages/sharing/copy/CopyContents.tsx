@@ -5,13 +5,20 @@ import { ListRow } from '../../../Components/layout/ListRow';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { Text } from '../../../Components/primitives/Text';
 import { getExampleCopyName } from '../../../models/sharing';
+import { getPackagedBreaks } from '../../../models/storedScan';
 import { spacing } from '../../../theme/metrics';
-import { useProject, useReview } from '../../shared/queries/workspaceHooks';
+import {
+  useProject,
+  useReview,
+  useScan,
+  useSchemaPairReference,
+} from '../../shared/queries/workspaceHooks';
 
 /** What every copy has, whatever the choices. */
 export function CopyContents({ hasOnlyExamples }: { hasOnlyExamples: boolean }): ReactElement {
   const { name } = useProject();
   const { acceptances } = useReview();
+  const hasScan = getPackagedBreaks(useScan(), useSchemaPairReference()) !== undefined;
   return (
     <>
       <SectionHeading title="Always in the copy" />
@@ -28,6 +35,13 @@ export function CopyContents({ hasOnlyExamples }: { hasOnlyExamples: boolean }):
         />
         {acceptances.length > 0 && (
           <ListRow icon="check" title="Accepted changes" subtitle="Only those that still apply" />
+        )}
+        {hasScan && (
+          <ListRow
+            icon="text-search"
+            title="The scan’s number of regressions"
+            subtitle="Nothing else of the scan, not even its file’s name"
+          />
         )}
       </Card>
       <Text variant="caption" color="textSecondary" style={styles.note}>
