@@ -1,4 +1,9 @@
-import { MAX_CHUNK_BYTES, mapUntilChunkIsFull, splitIntoChunks } from '../../src/models/chunks';
+import {
+  MAX_CHUNK_BYTES,
+  mapUntilChunkIsFull,
+  splitIntoChunks,
+  TIME_SLICE_MS,
+} from '../../src/models/chunks';
 
 test('an item larger than a chunk gets a chunk of its own', () => {
   const sizes = [1, MAX_CHUNK_BYTES + 1, 2, 3];
@@ -16,4 +21,19 @@ test('mapping stops after the output that fills the chunk', () => {
   const outputs = mapUntilChunkIsFull(['a', 'b', 'c'], String, () => MAX_CHUNK_BYTES);
 
   expect(outputs).toEqual(['a', 'b']);
+});
+
+test('mapUntilChunkIsFull stops after the item that ends its time slice', () => {
+  let now = 0;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => now);
+  const durations = [TIME_SLICE_MS - 1, 1, 1];
+
+  const outputs = mapUntilChunkIsFull(
+    durations,
+    duration => (now += duration),
+    () => 0,
+  );
+
+  clock.mockRestore();
+  expect(outputs).toHaveLength(2);
 });
