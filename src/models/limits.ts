@@ -7,6 +7,7 @@ export const LIMITS = {
   captureBytes: 50 * 1024 * 1024,
   // react-native-fs on Android cannot read at an offset of 2 GiB or more.
   packageBytes: 2 ** 31 - 1,
+  scanBytes: 2 ** 31,
   packageEntryCount: 0xffff,
   recipeBytes: 1024 * 1024,
   recipeCount: 50,

@@ -5,6 +5,7 @@ export type SkipReason =
   | 'captureTooLarge'
   | 'projectFull'
   | 'notUtf8'
+  | 'gzipped'
   | 'notJsonFile'
   | 'notJsonBody'
   | 'formBody'

@@ -15,3 +15,8 @@ export function tryDecodeUtf8(bytes: Uint8Array): string | null {
     return null;
   }
 }
+
+/** Like `decodeUtf8`, but gives U+FFFD for bytes that are not UTF-8. */
+export function decodeUtf8Leniently(bytes: Uint8Array): string {
+  return new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes);
+}

@@ -18,6 +18,7 @@ import * as recipeDraftTasks from './recipeDraftTasks';
 import * as recipeTasks from './recipeTasks';
 import * as replayTasks from './replayTasks';
 import * as reportTasks from './reportTasks';
+import * as scanReadTasks from './scanReadTasks';
 import * as schemaEditorTasks from './schemaEditorTasks';
 import * as schemaTasks from './schemaTasks';
 import * as searchTasks from './searchTasks';
@@ -47,6 +48,7 @@ const WORKER_TASKS = {
   ...recipeTasks,
   ...replayTasks,
   ...reportTasks,
+  ...scanReadTasks,
   ...schemaEditorTasks,
   ...schemaTasks,
   ...searchTasks,

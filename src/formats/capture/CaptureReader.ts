@@ -1,13 +1,12 @@
-import { getUtf8Length, MAX_BYTES_PER_CODE_UNIT } from '../../engine/text/textLength';
 import { MAX_CHUNK_BYTES, MAX_CHUNK_ITEMS } from '../../models/chunks';
-import { LIMITS } from '../../models/limits';
 import { encodeUtf8, tryDecodeUtf8 } from '../../models/utf8';
 import { concatenateBytes } from '../concatenateBytes';
 import { getSourceFormat } from '../conversion/sourceFormat';
 import { YamlStreamCache } from '../conversion/YamlStreamCache';
-import { CallCounter } from './CallCounter';
+import { isGzip } from './isGzip';
 import { openCaptureFile } from './openCaptureFile';
-import { addSkippedItem, createOversizedItem, type SkippedItem } from '../../models/skippedItems';
+import { PayloadExtractor } from './PayloadExtractor';
+import { addSkippedItem, type SkippedItem } from '../../models/skippedItems';
 import type {
   CaptureChunk,
   CaptureEntry,
@@ -17,7 +16,6 @@ import type {
   CaptureText,
   CallCounts,
 } from './types';
-import { unwrapEnvelope } from './unwrapEnvelope';
 
 type OpenFile = {
   fileName: string;
@@ -29,24 +27,16 @@ type OpenFile = {
 /** Bounds the time of a chunk whose entries are only counted. */
 const MAX_ENTRIES_PER_CHUNK = 10_000;
 
-function isTooLarge(text: string): boolean {
-  return (
-    text.length * MAX_BYTES_PER_CODE_UNIT > LIMITS.documentBytes &&
-    getUtf8Length(text) > LIMITS.documentBytes
-  );
-}
-
 /** Turns files into payloads. Its memory depends on their size, not on their number of entries. */
 export class CaptureReader {
-  private readonly summary: Omit<CaptureSummary, keyof CallCounts> = {
+  private readonly summary: Omit<CaptureSummary, keyof CallCounts | 'jsonStringCount'> = {
     formats: [],
     arrayPointers: [],
     convertedFileNames: [],
     skipGroups: [],
     excessCount: 0,
-    jsonStringCount: 0,
   };
-  private readonly callCounter = new CallCounter();
+  private readonly extractor: PayloadExtractor;
   private readonly options: CaptureOptions;
   private readonly yamlCache: YamlStreamCache;
   private readonly openFiles: OpenFile[] = [];
@@ -54,6 +44,7 @@ export class CaptureReader {
 
   constructor(options: CaptureOptions, yamlCache = new YamlStreamCache()) {
     this.options = options;
+    this.extractor = new PayloadExtractor(options);
     this.yamlCache = yamlCache;
   }
 
@@ -62,10 +53,11 @@ export class CaptureReader {
     if (!isLastSlice) {
       return;
     }
-    const text = tryDecodeUtf8(concatenateBytes(this.pendingSlices));
+    const fileBytes = concatenateBytes(this.pendingSlices);
+    const text = tryDecodeUtf8(fileBytes);
     this.pendingSlices = [];
     if (text === null) {
-      this.skipItem({ name: fileName, reason: 'notUtf8' });
+      this.skipItem({ name: fileName, reason: isGzip(fileBytes) ? 'gzipped' : 'notUtf8' });
       return;
     }
     const file = { fileName, text, isArchived };
@@ -84,7 +76,7 @@ export class CaptureReader {
   }
 
   getSummary(): CaptureSummary {
-    return { ...this.summary, ...this.callCounter.getCounts() };
+    return { ...this.summary, ...this.extractor.getCounts() };
   }
 
   /** Returns at most `maxPayloadCount` payloads. When that is 0, it counts them as excess. */
@@ -127,25 +119,8 @@ export class CaptureReader {
 
   /** Returns null for an entry that is skipped. */
   private extractPayload({ content, call }: CaptureEntry): CaptureText | null {
-    if (call !== undefined) {
-      this.callCounter.addCall(call);
-    }
-    if ('reason' in content) {
-      return this.skipItem(content);
-    }
-    const { name } = content;
-    const value = unwrapEnvelope(content.text, this.options.envelopePointer);
-    if (value === null) {
-      return this.skipItem({ name, reason: 'pointerNotFound' });
-    }
-    let text = value.sourceText;
-    if (value.decodedText !== null) {
-      this.summary.jsonStringCount++;
-      text = this.options.decodesJsonStrings ? value.decodedText : text;
-    }
-    return isTooLarge(text)
-      ? this.skipItem(createOversizedItem(name, 'payloadTooLarge', getUtf8Length(text)))
-      : { ...content, text };
+    const payload = this.extractor.extractPayload(content, call);
+    return 'reason' in payload ? this.skipItem(payload) : payload;
   }
 
   private skipItem(item: SkippedItem): null {

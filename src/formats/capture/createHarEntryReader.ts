@@ -84,20 +84,30 @@ function readCall(
   return { call, contents: listMessageKinds(entry, options).map(readMessage) };
 }
 
-/** Returns a function that reads entries of `text`, and numbers them across its calls. */
-export function createHarEntryReader(
+export const INVALID_ENTRY_DETAIL = 'This is not a valid HAR entry.';
+
+/** Without `firstEntryNumber`, the numbers continue from the previous call. */
+type HarEntryReader = (
   text: string,
-  options: HarOptions,
-): (ranges: Iterable<SourceRange>) => Generator<CaptureEntry> {
+  ranges: Iterable<SourceRange>,
+  firstEntryNumber?: number,
+) => Generator<CaptureEntry>;
+
+export function formatEntryName(entryNumber: number): string {
+  return `Entry ${entryNumber}`;
+}
+
+export function createHarEntryReader(options: HarOptions): HarEntryReader {
   const isEndpointSelected = createEndpointMatcher(options.endpoints);
   let entryNumber = 0;
-  return function* readEntries(ranges) {
+  return function* readEntries(text, ranges, firstEntryNumber = entryNumber + 1) {
+    entryNumber = firstEntryNumber - 1;
     for (const { startOffset, endOffset } of ranges) {
       entryNumber++;
       const entry = parseHarEntry(text.slice(startOffset, endOffset));
       if (entry === null) {
-        const detail = 'This is not a valid HAR entry.';
-        yield { content: { name: `Entry ${entryNumber}`, reason: 'malformed', detail }, endOffset };
+        const name = formatEntryName(entryNumber);
+        yield { content: { name, reason: 'malformed', detail: INVALID_ENTRY_DETAIL }, endOffset };
         continue;
       }
       const { call, contents } = readCall(entry, entryNumber, options, isEndpointSelected);

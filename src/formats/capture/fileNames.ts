@@ -34,3 +34,21 @@ export function isPayloadFileName(fileName: string): boolean {
 export function getNameStem(fileName: string): string {
   return fileName.replace(/\.[^./]*$/, '').slice(0, MAX_NAME_STEM_LENGTH);
 }
+
+/** For example `orders-line-3.json`. */
+export function formatPayloadName(
+  nameStem: string,
+  unit: 'line' | 'value' | 'item',
+  number: number,
+): string {
+  return `${nameStem}-${unit}-${number}.json`;
+}
+
+export function removeGzipExtension(fileName: string): string {
+  return fileName.replace(/\.(gz|gzip)$/i, '');
+}
+
+/** Archives, YAML and JSONC can only be imported. */
+export function isScannableFileName(fileName: string): boolean {
+  return !isZipFileName(fileName) && getSourceFormat(removeGzipExtension(fileName)) === null;
+}

@@ -1,9 +1,10 @@
 import { decodeHead } from './decodeHead';
 import { detectSequenceFormat } from './detectSequenceFormat';
+import { isGzip } from './isGzip';
 import { containsHar } from './scanHarEntries';
 
-/** Whether a file, or its first bytes, holds HAR entries or several values and so is no payload. */
+/** Whether a file, or its first bytes, is gzipped, or holds HAR entries or several values. */
 export function isCaptureContent(bytes: Uint8Array): boolean {
   const text = decodeHead(bytes);
-  return containsHar(text) || detectSequenceFormat(text) !== null;
+  return isGzip(bytes) || containsHar(text) || detectSequenceFormat(text) !== null;
 }

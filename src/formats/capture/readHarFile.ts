@@ -2,7 +2,7 @@ import { skipWhitespace } from '../../engine/json/parsing/scanner';
 import type { SourceRange } from '../../engine/json/types';
 import { catchMalformedRest } from './catchMalformedRest';
 import { detectSequenceFormat } from './detectSequenceFormat';
-import { getNameStem, isHarFileName } from './fileNames';
+import { formatPayloadName, getNameStem, isHarFileName } from './fileNames';
 import { isJsonText } from './isJsonText';
 import { createHarEntryReader } from './createHarEntryReader';
 import { scanRootItems } from './scanContainers';
@@ -23,6 +23,18 @@ function scanTopLevelValues(text: string): Iterable<SourceRange> {
   return isArray ? scanRootItems(text) : [{ startOffset: 0, endOffset: text.length }];
 }
 
+/** For a top-level value that stands beside HAR entries. */
+export function readValueWithoutEntries(
+  fileName: string,
+  name: string,
+  text: string,
+): CaptureEntry['content'] {
+  if (isHarFileName(fileName)) {
+    return { name: fileName, reason: 'malformed', detail: NOT_HAR_DETAIL };
+  }
+  return isJsonText(text) ? { name, text } : { name, reason: 'malformed', detail: FRAGMENT_DETAIL };
+}
+
 /**
  * Each line, value or item with HAR entries gives their bodies, and any other is a payload.
  * Throws a FormatError, after the entries before it, where a top-level array is malformed.
@@ -32,21 +44,21 @@ export function* readHarFile(
   text: string,
   options: HarOptions,
 ): Generator<CaptureEntry> {
-  const readEntries = createHarEntryReader(text, options);
+  const readEntries = createHarEntryReader(options);
   const hasHarName = isHarFileName(fileName);
   let valueNumber = 0;
   for (const range of scanTopLevelValues(text)) {
     const { startOffset, endOffset } = range;
     const valueText = text.slice(startOffset, endOffset);
-    const name = `${getNameStem(fileName)}-value-${++valueNumber}.json`;
+    const name = formatPayloadName(getNameStem(fileName), 'value', ++valueNumber);
     if (containsHar(valueText) || (hasHarName && findLogEntries(valueText, 0) !== null)) {
-      yield* catchMalformedRest(fileName, endOffset, readEntries(scanHarEntries(text, range)));
-    } else if (hasHarName) {
-      yield { content: { name: fileName, reason: 'malformed', detail: NOT_HAR_DETAIL }, endOffset };
-    } else if (isJsonText(valueText)) {
-      yield { content: { name, text: valueText }, endOffset };
+      yield* catchMalformedRest(
+        fileName,
+        endOffset,
+        readEntries(text, scanHarEntries(text, range)),
+      );
     } else {
-      yield { content: { name, reason: 'malformed', detail: FRAGMENT_DETAIL }, endOffset };
+      yield { content: readValueWithoutEntries(fileName, name, valueText), endOffset };
     }
   }
 }

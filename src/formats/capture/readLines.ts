@@ -1,4 +1,4 @@
-import { getNameStem } from './fileNames';
+import { formatPayloadName, getNameStem } from './fileNames';
 import { assertIsNotTruncated } from './scanContainers';
 import { scanLines } from './scanLines';
 import type { CaptureEntry } from './types';
@@ -11,7 +11,7 @@ export function* readLines(fileName: string, text: string): Generator<CaptureEnt
       assertIsNotTruncated(text, range);
     }
     const { startOffset, endOffset, lineNumber } = range;
-    const name = `${nameStem}-line-${lineNumber}.json`;
+    const name = formatPayloadName(nameStem, 'line', lineNumber);
     yield { content: { name, text: text.slice(startOffset, endOffset) }, endOffset };
   }
 }

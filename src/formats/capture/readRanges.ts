@@ -1,5 +1,5 @@
 import type { SourceRange } from '../../engine/json/types';
-import { getNameStem } from './fileNames';
+import { formatPayloadName, getNameStem } from './fileNames';
 import type { CaptureEntry } from './types';
 
 /** Numbers the ranges of `text` from 1, in names such as `orders-item-3.json`. */
@@ -12,7 +12,7 @@ export function* readRanges(
   const nameStem = getNameStem(fileName);
   let rangeNumber = 0;
   for (const { startOffset, endOffset } of ranges) {
-    const name = `${nameStem}-${noun}-${++rangeNumber}.json`;
+    const name = formatPayloadName(nameStem, noun, ++rangeNumber);
     yield { content: { name, text: text.slice(startOffset, endOffset) }, endOffset };
   }
 }

@@ -26,20 +26,20 @@ function throwTruncationError(text: string, startOffset: number): never {
   throw new FormatError(`The file ends inside the value that starts at line ${position}.`);
 }
 
+export function isUnclosedValue(valueText: string): boolean {
+  // Only an unclosed string or container extends over the appended space.
+  return skipValue(`${valueText} `, 0) > valueText.length;
+}
+
 /** Throws a FormatError for a value that is the last of `text` and is never closed. */
 export function assertIsNotTruncated(text: string, { startOffset, endOffset }: SourceRange): void {
-  if (skipWhitespace(text, endOffset) < text.length) {
-    return;
-  }
-  const valueText = text.slice(startOffset);
-  // Only an unclosed string or container extends over the appended space.
-  if (skipValue(`${valueText} `, 0) > valueText.length) {
+  if (skipWhitespace(text, endOffset) >= text.length && isUnclosedValue(text.slice(startOffset))) {
     throwTruncationError(text, startOffset);
   }
 }
 
 /** For an item that extends to the end of the file. A number there may lack digits. */
-function isCompleteItem(itemText: string): boolean {
+export function isCompleteItem(itemText: string): boolean {
   return !/\d$/.test(itemText) && isJsonText(itemText);
 }
 

@@ -36,7 +36,7 @@ export function containsHar(text: string): boolean {
 }
 
 /** Returns the offset of the object with this request, or `requestOffset` when its start is lost. */
-function findEntryStart(text: string, minOffset: number, requestOffset: number): number {
+export function findEntryStart(text: string, minOffset: number, requestOffset: number): number {
   for (let offset = requestOffset - 1; offset >= minOffset; offset--) {
     if (text[offset] === '{' && findMemberValue(text, offset, 'request') === requestOffset) {
       return offset;

@@ -1,12 +1,17 @@
 import type { SourceRange } from '../../engine/json/types';
 
-type LineRange = SourceRange & { lineNumber: number; isIndentedValue: boolean };
+export type LineBreak = '\n' | '\r';
+
+export type LineRange = SourceRange & { lineNumber: number; isIndentedValue: boolean };
 
 const FIRST_LINE_OF_INDENTED_VALUE = /^[[{](.*[[{])?\s*$/;
 
+export function detectLineBreak(text: string): LineBreak {
+  return text.includes('\n') ? '\n' : '\r';
+}
+
 /** Yields each line that is not blank, without its line break. An indented value is one range. */
-export function* scanLines(text: string): Generator<LineRange> {
-  const lineBreak = text.includes('\n') ? '\n' : '\r';
+export function* scanLines(text: string, lineBreak = detectLineBreak(text)): Generator<LineRange> {
   let lineCount = 0;
   let nextOffset = 0;
 

@@ -12,7 +12,7 @@ import { scanLines } from './scanLines';
 
 const BRACKET_AT_LINE_START = /[\r\n][[{]/g;
 /** Inside a value, an opening bracket follows one of these characters. */
-const NESTING_CHARACTERS = ',:[';
+export const NESTING_CHARACTERS = ',:[';
 /** What follows a whole value: the end, a container after a container, or a value's first line. */
 const VALUE_SEPARATOR = /\s*$|(?<=[\]}])[ \t]*[[{]|[ \t]*[\r\n]\s*[^\s,:\]}]/y;
 /** A first line with more than brackets, and a second line that is not indented. */
@@ -56,19 +56,21 @@ export function* scanValues(text: string): Generator<SourceRange> {
   }
 }
 
-/** Whether a malformed line of JSON Lines has taken the records after it. */
-function startsWithMalformedLine(valueText: string): boolean {
+/** Returns the lines of a value in which a malformed line has taken the records after it, or null. */
+export function splitAfterMalformedLine(valueText: string): SourceRange[] | null {
   const secondLine = TWO_RECORD_LINES.exec(valueText)?.[1];
-  return secondLine !== undefined && isJsonText(secondLine) && !isJsonText(valueText);
+  const hasTakenRecords =
+    secondLine !== undefined && isJsonText(secondLine) && !isJsonText(valueText);
+  return hasTakenRecords ? Array.from(scanLines(valueText)) : null;
 }
 
 /** Like `scanValues`, but throws a FormatError in place of a last value that is never closed. */
 export function* scanCompleteValues(text: string): Generator<SourceRange> {
   for (const range of scanValues(text)) {
     const { startOffset, endOffset } = range;
-    const valueText = text.slice(startOffset, endOffset);
-    if (startsWithMalformedLine(valueText)) {
-      for (const line of scanLines(valueText)) {
+    const lines = splitAfterMalformedLine(text.slice(startOffset, endOffset));
+    if (lines !== null) {
+      for (const line of lines) {
         yield {
           startOffset: startOffset + line.startOffset,
           endOffset: startOffset + line.endOffset,

@@ -2,14 +2,9 @@ import CRC32 from 'crc-32';
 import { Inflate } from 'fflate';
 import { concatenateBytes } from '../concatenateBytes';
 import { FormatError } from '../FormatError';
+import { INFLATE_STEP_BYTES, MAX_INPUT_BYTES_WITHOUT_OUTPUT } from '../inflateLimits';
 import { createDataView, LOCAL_HEADER_BYTES, LOCAL_HEADER_SIGNATURE } from './records';
 import type { ZipEntry } from './types';
-
-/** Deflate expands at most 1,032 times, so one step yields at most about 4 MB. */
-const INFLATE_STEP_BYTES = 4096;
-
-/** A valid stream yields output at least once per block of 64 KB. fflate buffers the remainder. */
-const MAX_INPUT_BYTES_WITHOUT_OUTPUT = 256 * 1024;
 
 /** A call stops inflating once it has produced this many bytes. */
 const TARGET_OUTPUT_BYTES = 4 * 1024 * 1024;

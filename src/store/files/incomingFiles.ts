@@ -15,7 +15,7 @@ type GetMaxBytes = (fileName: string) => number;
 const MAX_CONCURRENT_COPIES = 100;
 
 /** For payloads and schemas. An archive may also hold files that the import ignores. */
-function getMaxImportBytes(fileName: string): number {
+export function getMaxImportBytes(fileName: string): number {
   return isZipFileName(fileName) ? LIMITS.packageBytes : LIMITS.captureBytes;
 }
 

@@ -1,7 +1,14 @@
+import { isScannableFileName } from '../../formats/capture/fileNames';
+import { LIMITS } from '../../models/limits';
 import { createActionThunk } from '../core/createAppThunk';
-import { pickLocalFiles } from '../files/incomingFiles';
+import { getMaxImportBytes, pickLocalFiles } from '../files/incomingFiles';
+
+/** A file that is too large to import is still copied when it can be scanned instead. */
+function getMaxBytes(fileName: string): number {
+  return isScannableFileName(fileName) ? LIMITS.scanBytes : getMaxImportBytes(fileName);
+}
 
 export const pickImportFiles = createActionThunk(
   'imports/pickImportFiles',
-  (_argument: void, api) => pickLocalFiles(api, { allowsMultiple: true }),
+  (_argument: void, api) => pickLocalFiles(api, { allowsMultiple: true }, getMaxBytes),
 );

@@ -89,7 +89,7 @@ function findNextBracket(text: string, offset: number): number {
 }
 
 /** Like `findNextBracket`, but may pass over whole containers, which leaves the depth unchanged. */
-function findNextDepthChange(text: string, offset: number): number {
+export function findNextDepthChange(text: string, offset: number): number {
   return skipToBracket(TEXT_WITH_FLAT_CONTAINERS, text, offset);
 }
 

@@ -11,6 +11,7 @@ const LIMIT_TEXTS: Record<LimitName, LimitText> = {
   descriptionBytes: { subject: 'This description', unit: 'bytes', scope: 'an API description' },
   captureBytes: { subject: 'This capture', unit: 'bytes', scope: 'a capture file' },
   packageBytes: { subject: 'This package', unit: 'bytes', scope: 'a package' },
+  scanBytes: { subject: 'This file', unit: 'bytes', scope: 'a scan' },
   payloadCount: { subject: 'This project', unit: 'payloads', scope: 'a project' },
   packageEntryCount: { subject: 'This package', unit: 'files', scope: 'a package' },
   recipeBytes: { subject: 'This recipe', unit: 'bytes', scope: 'a recipe' },

@@ -26,6 +26,10 @@ const REASON_TEXTS: Record<SkipReason, { title: string; advice?: string }> = {
     advice: 'Delete some payloads, or import these into another project.',
   },
   notUtf8: { title: 'Not UTF-8 text', advice: 'Save as UTF-8 and import again.' },
+  gzipped: {
+    title: 'Compressed with gzip',
+    advice: 'Scan it as it is, or unpack it to import it.',
+  },
   notJsonFile: { title: 'Not a JSON or YAML file' },
   notJsonBody: { title: 'Body is not JSON' },
   formBody: {
