@@ -12,7 +12,7 @@ export type TerminableWorker = EngineWorker & {
 
 /** The workers that long jobs start for themselves, through `mapInPool`. */
 export type WorkerPool = {
-  /** How many may exist at once. */
+  /** How many may exist at once. A job that has none may still start one, unless this is 0. */
   maxWorkerCount: number;
   /** A job that ends within this time is not worth a worker of its own. */
   startDelayMs: number;

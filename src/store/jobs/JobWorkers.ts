@@ -58,12 +58,15 @@ export class JobWorkers {
     this.ownWorkers = [];
   }
 
+  /** A job's first worker does not depend on other jobs, so that a scan cannot take them all. */
   private canStartWorker(): boolean {
     const { runningPoolWorkers, workerPool } = this.context;
+    const ownCount = this.ownWorkers.length;
+    const takenCount = ownCount === 0 ? 0 : runningPoolWorkers.size;
     return (
       !this.hasStartFailed &&
-      this.ownWorkers.length < this.plan.maxWorkerCount &&
-      runningPoolWorkers.size < workerPool.maxWorkerCount
+      ownCount < this.plan.maxWorkerCount &&
+      takenCount < workerPool.maxWorkerCount
     );
   }
 

@@ -146,14 +146,15 @@ test('after aborting, a running item can send no further task to the shared work
   await expect(task).rejects.toMatchObject(CANCELLED);
 });
 
-test('two jobs together stay within the worker count', async () => {
+test('a job that starts while another has every worker gets exactly one', async () => {
   const context = await createContext(3);
-
-  mapInPool(context, createNumbers(9), waitForever).next();
   mapInPool(context, createNumbers(9), waitForever).next();
   await flushPromises();
 
-  expect(context.runningPoolWorkers.size).toBe(3);
+  mapInPool(context, createNumbers(9), waitForever).next();
+  await flushPromises();
+
+  expect(context.runningPoolWorkers.size).toBe(3 + 1);
 });
 
 test('once its own workers are ready, a job leaves the shared worker to other actions', async () => {
