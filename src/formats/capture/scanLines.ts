@@ -7,7 +7,7 @@ export type LineRange = SourceRange & { lineNumber: number; isIndentedValue: boo
 const FIRST_LINE_OF_INDENTED_VALUE = /^[[{](.*[[{])?\s*$/;
 
 export function detectLineBreak(text: string): LineBreak {
-  return text.includes('\n') ? '\n' : '\r';
+  return text.includes('\n') || !text.includes('\r') ? '\n' : '\r';
 }
 
 /** Yields each line that is not blank, without its line break. An indented value is one range. */

@@ -31,7 +31,7 @@ export type ScanPlan = Cutting & {
   format: CaptureFormat;
   arrayPointers: string[];
   maxRecordLength: number;
-  /** Whether a longer head may show a second value, or the chosen array. */
+  /** Whether a longer head may show a second value, the line break or the chosen array. */
   isTentative: boolean;
 };
 
@@ -111,7 +111,8 @@ export function planScan(head: FileHead, options: CaptureOptions): ScanPlan {
     return { ...plan, ...planRefusal(foreignReason) };
   }
   if (format === 'lines' || format === 'values') {
-    return { ...plan, ...planSequence(text, format) };
+    const isTentative = format === 'lines' && !/[\r\n]./.test(text);
+    return { ...plan, ...planSequence(text, format), isTentative };
   }
   if (format === 'array') {
     return { ...plan, ...planArray(text, skipWhitespace(text, 0), 0) };
