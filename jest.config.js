@@ -3,7 +3,6 @@ const ESM_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
   'react-redux',
   'immer',
   '@reduxjs',

@@ -50,7 +50,7 @@ body,
 
 /*
  * The web stack hides a covered screen with `display: none`, while a device keeps its layout.
- * Without a layout, FlashList measures every row as empty and mounts all of them.
+ * Without a layout, a covered list would report an empty viewport.
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

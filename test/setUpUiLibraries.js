@@ -1,5 +1,3 @@
-require('@shopify/flash-list/jestSetup');
-
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

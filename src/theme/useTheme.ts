@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
 export type Theme = { isDark: boolean; colors: Colors };
@@ -6,6 +6,9 @@ export type Theme = { isDark: boolean; colors: Colors };
 export const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS };
 export const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
 
+/** Every text and icon reads the theme. A context spares each a subscription to the system's. */
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }

@@ -7,7 +7,7 @@ export type DialogContent = {
   onClose(): void;
   isDismissible?: boolean;
   children?: ReactNode;
-  /** `rows` removes the side padding, for ListRow and ChoiceRow. `list` is for a FlashList. */
+  /** `rows` removes the side padding, for ListRow and ChoiceRow. `list` is for a VirtualList. */
   contentLayout?: 'padded' | 'rows' | 'list';
   /** The buttons, which stay visible while the content scrolls. */
   footer?: ReactNode;

@@ -5,7 +5,7 @@ import { ActionMenu, type MenuItem } from './ActionMenu';
 
 type MenuButtonProps = { label: string; title: string; items: MenuItem[]; icon?: IconName };
 
-/** An icon button that opens an ActionMenu. Not for recycled list rows, because it has state. */
+/** An icon button that opens an ActionMenu. Not for the rows of a VirtualList, because it has state. */
 export function MenuButton({
   label,
   title,

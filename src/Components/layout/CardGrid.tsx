@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import { MIN_TALL_ROW_HEIGHT, VirtualList } from '../list/VirtualList';
 import { PAGE_CONTENT_STYLE } from './PageScrollView';
 
 const MAX_COLUMN_COUNT = 3;
@@ -29,13 +29,11 @@ export function CardGrid<Item>({
   const [width, setWidth] = useState(windowWidth);
   const fittingCount = Math.floor(width / (minColumnWidth * Math.max(1, fontScale)));
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
-  // Rows are list items, because `numColumns` keeps a stale row height when the cards change.
   return (
     <View style={styles.grid} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <FlashList
+      <VirtualList
         data={arrangeInRows(items, columnCount)}
-        // A new item is inserted at the top, where it must be visible.
-        maintainVisibleContentPosition={{ disabled: true }}
+        minRowHeight={MIN_TALL_ROW_HEIGHT}
         contentContainerStyle={PAGE_CONTENT_STYLE}
         renderItem={({ item: row }) => (
           <View style={styles.row}>

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type RefObject, useMemo } from 'react';
-import { useRevealListItem } from '../hooks/useRevealListItem';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { ScrollProps } from '../list/useListScrolling';
+import { useRevealRow } from '../list/useRevealRow';
+import { MIN_TALL_ROW_HEIGHT, VirtualList } from '../list/VirtualList';
 import { CardSegment } from './CardSegment';
-import { LIST_RENDERING_PROPS, TALL_LIST_RENDERING_PROPS } from './listRendering';
 import { PAGE_CONTENT_STYLE } from './PageScrollView';
 
 type Section = { items: unknown[] };
@@ -15,7 +15,7 @@ type CardSectionListProps<SectionType extends Section> = {
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
-  scrollProps?: ScrollProps<SectionType>;
+  scrollProps?: ScrollProps;
   /** Is scrolled into view when it changes. It needs `scrollProps`. */
   revealedItem?: SectionType['items'][number];
   /** For rows of several lines, of which few fit the screen. */
@@ -23,13 +23,7 @@ type CardSectionListProps<SectionType extends Section> = {
 };
 
 /** `itemIndex` is null for the section's heading. */
-export type Entry<SectionType> = { section: SectionType; itemIndex: number | null };
-
-/** For a list that restores its scroll position. */
-export type ScrollProps<SectionType> = Pick<
-  FlashListProps<Entry<SectionType>>,
-  'initialScrollIndex' | 'initialScrollIndexParams'
-> & { ref: RefObject<FlashListRef<Entry<SectionType>> | null> };
+type Entry<SectionType> = { section: SectionType; itemIndex: number | null };
 
 /** A virtualized list in which each section is a heading and one card. Its rows have no state. */
 export function CardSectionList<SectionType extends Section>({
@@ -60,15 +54,13 @@ export function CardSectionList<SectionType extends Section>({
       ),
     [entries, revealedItem],
   );
-  useRevealListItem(scrollProps?.ref, revealedIndex);
+  useRevealRow(scrollProps?.ref, revealedIndex);
 
   return (
-    <FlashList
-      {...(hasTallRows ? TALL_LIST_RENDERING_PROPS : LIST_RENDERING_PROPS)}
+    <VirtualList
       {...scrollProps}
       data={entries}
-      keyExtractor={(_entry, index) => String(index)}
-      getItemType={({ itemIndex }) => (itemIndex === null ? 'heading' : 'row')}
+      minRowHeight={hasTallRows ? MIN_TALL_ROW_HEIGHT : undefined}
       renderItem={({ item: { section, itemIndex } }) =>
         itemIndex === null ? (
           renderHeading(section)
@@ -83,7 +75,6 @@ export function CardSectionList<SectionType extends Section>({
       ListEmptyComponent={emptyState}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={PAGE_CONTENT_STYLE}
     />
   );

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { PAGE_PADDING, spacing } from '../../theme/metrics';
 import { useRevealFocusedInput } from '../hooks/useRevealFocusedInput';
 
-/** The padding of a page's scrolling content. Also the `contentContainerStyle` of a FlashList. */
+/** The padding of a page's scrolling content. Also the `contentContainerStyle` of a VirtualList. */
 export const PAGE_CONTENT_STYLE = {
   paddingHorizontal: PAGE_PADDING,
   paddingTop: spacing.xs,

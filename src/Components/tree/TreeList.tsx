@@ -1,14 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { CardSegment } from '../layout/CardSegment';
-import { LIST_RENDERING_PROPS } from '../layout/listRendering';
 import { PAGE_CONTENT_STYLE } from '../layout/PageScrollView';
+import type { ListHandle } from '../list/useListScrolling';
+import { VirtualList } from '../list/VirtualList';
 import type { TreeItem } from './TreeItem';
 
 type TreeListProps<Item> = {
   label: string;
   items: Item[];
-  /** Usually a TreeRow. Rows are recycled, so they keep no state. */
+  /** Usually a TreeRow. Rows unmount outside the viewport, so they keep no state. */
   renderRow(item: Item): ReactNode;
   /** Scrolls to the item with this key, once it is listed. A new object scrolls to it again. */
   reveal?: { key: string } | null;
@@ -22,7 +22,9 @@ type TreeListProps<Item> = {
 /** Leaves the revealed row's parent and earlier siblings in view, and clears a keyboard. */
 const REVEAL_VIEW_POSITION = 0.3;
 
-const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 50 };
+function getItemKey(item: TreeItem): string {
+  return item.key;
+}
 
 /** A virtualized tree that looks like one card. */
 export function TreeList<Item extends TreeItem>({
@@ -35,13 +37,11 @@ export function TreeList<Item extends TreeItem>({
   footer,
   emptyState,
 }: TreeListProps<Item>): ReactElement {
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<ListHandle>(null);
   const handledRevealRef = useRef<typeof reveal>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    const list = listRef.current;
-    if (!list || !isLoaded || !reveal || handledRevealRef.current === reveal) {
+    if (!reveal || handledRevealRef.current === reveal) {
       return;
     }
     const index = items.findIndex(item => item.key === reveal.key);
@@ -49,39 +49,32 @@ export function TreeList<Item extends TreeItem>({
       return;
     }
     handledRevealRef.current = reveal;
-    const { startIndex, endIndex } = list.computeVisibleIndices();
-    // The first and the last visible row may be cut off.
-    if (index <= startIndex || index >= endIndex) {
-      list.scrollToIndex({ index, viewPosition: REVEAL_VIEW_POSITION, animated: false });
-    }
-  }, [isLoaded, items, reveal]);
+    listRef.current?.revealRow({ index, viewPosition: REVEAL_VIEW_POSITION, needsWholeRow: true });
+  }, [items, reveal]);
 
   return (
-    <FlashList
-      {...LIST_RENDERING_PROPS}
+    <VirtualList<Item>
       ref={listRef}
       role="tree"
       aria-label={label}
       data={items}
-      keyExtractor={item => item.key}
-      // Android keeps a view's expanded state once it is set, so a leaf never reuses such a view.
-      getItemType={item => (item.isExpanded === undefined ? 'leaf' : 'branch')}
+      keyExtractor={getItemKey}
       renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+        <CardSegment
+          // Android keeps a view's expanded state once it is set, so a leaf never reuses such a view.
+          key={item.isExpanded === undefined ? 'leaf' : 'branch'}
+          isFirst={index === 0}
+          isLast={index === items.length - 1}
+        >
           {renderRow(item)}
         </CardSegment>
       )}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
-      onLoad={() => setIsLoaded(true)}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={({ viewableItems }) =>
-        onVisibleIndexesChange?.(viewableItems.flatMap(({ index }) => index ?? []))
-      }
+      onVisibleIndexesChange={onVisibleIndexesChange}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={PAGE_CONTENT_STYLE}
     />
   );

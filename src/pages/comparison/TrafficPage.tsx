@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../Components/controls/Button';
@@ -9,6 +8,7 @@ import { Card } from '../../Components/layout/Card';
 import { CardSegment } from '../../Components/layout/CardSegment';
 import { PAGE_CONTENT_STYLE } from '../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../Components/layout/SectionHeading';
+import { VirtualList } from '../../Components/list/VirtualList';
 import { OperationRow } from '../../Components/operations/OperationRow';
 import { Text } from '../../Components/primitives/Text';
 import { capitalize } from '../../engine/text/capitalize';
@@ -60,7 +60,7 @@ function TrafficList(): ReactElement {
   }
   const groups = match.value.unmatchedGroups;
   return (
-    <FlashList
+    <VirtualList
       data={groups}
       contentContainerStyle={PAGE_CONTENT_STYLE}
       ListHeaderComponent={

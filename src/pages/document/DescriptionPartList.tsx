@@ -1,12 +1,12 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../Components/controls/SearchField';
 import { EmptyState } from '../../Components/feedback/EmptyState';
 import { LoadingState } from '../../Components/feedback/LoadingState';
-import { CardSectionList, type Entry } from '../../Components/layout/CardSectionList';
+import { CardSectionList } from '../../Components/layout/CardSectionList';
 import { SectionHeading } from '../../Components/layout/SectionHeading';
-import { type ApiGroup, listApiGroups, selectGroup } from '../../engine/outline/rows/listApiGroups';
+import type { ListHandle } from '../../Components/list/useListScrolling';
+import { listApiGroups, selectGroup } from '../../engine/outline/rows/listApiGroups';
 import type { OutlineGroupName } from '../../engine/outline/rows/types';
 import type { SchemaSide } from '../../engine/schema/types';
 import { clipText } from '../../engine/text/clipText';
@@ -45,9 +45,9 @@ export function DescriptionPartList({
   );
   const group = selectGroup(groups, groupName);
   const sections = useMemo(() => (group ? [group] : []), [group]);
-  const listRef = useRef<FlashListRef<Entry<ApiGroup>>>(null);
+  const listRef = useRef<ListHandle>(null);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToTop();
   }, [group]);
 
   if (query.status === 'loading') {

@@ -14,7 +14,7 @@ export function DetailPane({ entries }: { entries: DetailEntry[] }): ReactElemen
             key={entry.key}
             aria-hidden={isCovered}
             collapsable={false}
-            // With `display: 'none'` a FlashList would measure every row as empty, and mount all.
+            // `display: 'none'` would discard the scroll position of a covered detail.
             style={[StyleSheet.absoluteFill, isCovered && { opacity: 0, pointerEvents: 'none' }]}
           >
             <DetailPage entry={entry} isFirstInPane={index === 0} />

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Severity } from '../../engine/diff/types';
+import type { ListPosition } from '../../models/listPosition';
 import { NO_PROGRESS, type Progress } from '../../models/progress';
 import { isProjectStateReset } from './openProjectSlice';
 
@@ -12,8 +13,8 @@ type DiffState = {
   view: DiffView;
   filter: DiffFilter;
   searchText: string;
-  /** The first visible item when the list was last left. `listKey` identifies its contents. */
-  scrollPosition: { listKey: string; itemIndex: number; viewOffset: number } | null;
+  /** Where the list was last left. `listKey` identifies its contents. */
+  scrollPosition: { listKey: string; position: ListPosition } | null;
   /** Of the comparison that reported last. */
   comparison: { schemaPairKey: string; progress: Progress } | null;
   /** The comparison of this pair stops at its next step. */

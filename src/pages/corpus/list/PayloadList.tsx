@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { shallowEqual } from 'react-redux';
-import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
+import type { ListHandle } from '../../../Components/list/useListScrolling';
+import { VirtualList } from '../../../Components/list/VirtualList';
 import { getPayloadDraftKey } from '../../../models/editorDraft';
 import type { Payload } from '../../../models/payload';
 import { useAppSelector } from '../../../store/hooks';
@@ -26,8 +26,8 @@ type PayloadListProps = {
   onOpenMenu(payload: Payload): void;
 };
 
-/** FlashList's default of 250 ms would leave the rows without their summaries for that long. */
-const VIEWABILITY_CONFIG = { minimumViewTime: 50 };
+/** The name and the identifying values. */
+const MIN_ROW_HEIGHT = 62;
 
 export function PayloadList({
   payloads,
@@ -57,23 +57,19 @@ export function PayloadList({
   const searchText = useAppSelector(state => selectSearchText(state, 'corpus'));
   const loadSummaries = useSummaryLoader(payloads);
 
-  const listRef = useRef<FlashListRef<Payload>>(null);
+  const listRef = useRef<ListHandle>(null);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToTop();
   }, [filter, searchText]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
-      {...LIST_RENDERING_PROPS}
       data={payloads}
-      keyExtractor={payload => payload.id}
-      // A search replaces the rows, and must not scroll to follow one of them.
-      maintainVisibleContentPosition={{ disabled: true }}
+      minRowHeight={MIN_ROW_HEIGHT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={loadSummaries}
+      onVisibleIndexesChange={loadSummaries}
       contentContainerStyle={PAGE_CONTENT_STYLE}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

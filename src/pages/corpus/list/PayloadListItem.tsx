@@ -85,7 +85,7 @@ export const PayloadListItem = memo(function PayloadListItem({
 
 const styles = StyleSheet.create({
   row: { gap: 10, paddingHorizontal: spacing.md, paddingVertical: 10 },
-  // Offsets the card's top border: FlashList ignores a height that is 1 point off its estimate.
+  // Offsets the card's top border.
   firstRow: { paddingTop: 9 },
   beforeMenu: { paddingRight: 0 },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Payload } from '../../../models/payload';
 import { useAppDispatch } from '../../../store/hooks';
 import { loadPayloadSummaries } from '../../../store/payloads/loadPayloadSummaries';
@@ -6,10 +6,8 @@ import { loadPayloadSummaries } from '../../../store/payloads/loadPayloadSummari
 /** More rows than a tablet shows at once. */
 const ROWS_PER_PAGE = 20;
 
-type ViewabilityHandler = (change: { viewableItems: { index: number | null }[] }) => void;
-
-/** Loads the summaries of the visible rows and their neighbours. Returns `onViewableItemsChanged`. */
-export function useSummaryLoader(payloads: Payload[]): ViewabilityHandler {
+/** Loads the summaries of the visible rows and their neighbours. Returns `onVisibleIndexesChange`. */
+export function useSummaryLoader(payloads: Payload[]): (visibleIndexes: number[]) => void {
   const dispatch = useAppDispatch();
   const [pageIndex, setPageIndex] = useState(0);
 
@@ -18,7 +16,5 @@ export function useSummaryLoader(payloads: Payload[]): ViewabilityHandler {
     dispatch(loadPayloadSummaries(payloads.slice(startIndex, (pageIndex + 2) * ROWS_PER_PAGE)));
   }, [dispatch, payloads, pageIndex]);
 
-  return useCallback(({ viewableItems }) => {
-    setPageIndex(Math.floor((viewableItems[0]?.index ?? 0) / ROWS_PER_PAGE));
-  }, []);
+  return ([firstIndex = 0]) => setPageIndex(Math.floor(firstIndex / ROWS_PER_PAGE));
 }

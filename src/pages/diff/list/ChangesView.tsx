@@ -13,7 +13,6 @@ import { useSelection } from '../../shared/selection/useSelection';
 import { ChangeSelectionBar } from '../acceptance/ChangeSelectionBar';
 import { ChangeList } from '../shared/ChangeList';
 import { createChangeTarget, findChange } from '../shared/changeTargets';
-import type { Group } from '../shared/GroupedList';
 import { type Change, isSelectable } from '../shared/listChanges';
 import { useFilteredChanges } from '../shared/useFilteredChanges';
 import type { ObservedDiff } from '../shared/useObservedDiff';
@@ -47,9 +46,7 @@ export function ChangesView({ diff, diffKey, header }: ChangesViewProps): ReactE
       ? findChange(changes, detail.target)
       : undefined;
   const isOpened = useAppSelector(selectHasOpenDetail);
-  const scrollProps = useScrollRestoration<Group<Change>>(
-    `${diffKey} changes ${filter} ${searchText}`,
-  );
+  const scrollProps = useScrollRestoration(`${diffKey} changes ${filter} ${searchText}`);
   const showChange = useCallback(
     (change: Change) =>
       dispatch(showDetail({ kind: 'change', target: createChangeTarget(change) })),

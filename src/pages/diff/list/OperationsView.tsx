@@ -10,7 +10,7 @@ import {
   type OperationSummary,
 } from '../operations/listOperationSummaries';
 import { OperationSummaryRow } from '../operations/OperationSummaryRow';
-import { type Group, GroupedList } from '../shared/GroupedList';
+import { GroupedList } from '../shared/GroupedList';
 import type { ObservedDiff } from '../shared/useObservedDiff';
 import { DiffSearchField } from './DiffSearchField';
 import { NoMatchesState } from './NoMatchesState';
@@ -44,9 +44,7 @@ export function OperationsView({ diff, diffKey, header }: OperationsViewProps): 
     firstMatch && { kind: 'operationChanges', operationKey: firstMatch.operation.key },
   );
   const selectedKey = detail?.kind === 'operationChanges' ? detail.operationKey : null;
-  const scrollProps = useScrollRestoration<Group<OperationSummary>>(
-    `${diffKey} operations ${searchText}`,
-  );
+  const scrollProps = useScrollRestoration(`${diffKey} operations ${searchText}`);
 
   function renderRow(summary: OperationSummary): ReactElement {
     const operationKey = summary.operation.key;

@@ -1,35 +1,20 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState } from 'react';
-import type { Entry, ScrollProps } from '../../../Components/layout/CardSectionList';
+import { useRef, useState } from 'react';
+import type { ListHandle, ScrollProps } from '../../../Components/list/useListScrolling';
 import { useAppStore } from '../../../store/hooks';
 import { selectDiffScrollPosition, setDiffScrollPosition } from '../../../store/state/diffSlice';
 
 /** Following a link unmounts the list. This restores its scroll position. */
-export function useScrollRestoration<Section>(listKey: string): ScrollProps<Section> {
+export function useScrollRestoration(listKey: string): ScrollProps {
   const store = useAppStore();
-  const listRef = useRef<FlashListRef<Entry<Section>>>(null);
-  const [position] = useState(() => selectDiffScrollPosition(store.getState()));
-
-  useLayoutEffect(() => {
-    const list = listRef.current;
-    return () => {
-      const itemIndex = list?.getFirstVisibleIndex() ?? 0;
-      if (list === null || itemIndex <= 0) {
-        store.dispatch(setDiffScrollPosition(null));
-        return;
-      }
-      const itemOffset = list.getFirstItemOffset() + (list.getLayout(itemIndex)?.y ?? 0);
-      const viewOffset = list.getAbsoluteLastScrollOffset() - itemOffset;
-      store.dispatch(setDiffScrollPosition({ listKey, itemIndex, viewOffset }));
-    };
-  }, [store, listKey]);
-
-  if (position?.listKey !== listKey) {
-    return { ref: listRef };
-  }
+  const listRef = useRef<ListHandle>(null);
+  const [initialPosition] = useState(() => {
+    const stored = selectDiffScrollPosition(store.getState());
+    return stored?.listKey === listKey ? stored.position : undefined;
+  });
   return {
     ref: listRef,
-    initialScrollIndex: position.itemIndex,
-    initialScrollIndexParams: { viewOffset: position.viewOffset },
+    initialPosition,
+    onUnmount: position =>
+      store.dispatch(setDiffScrollPosition(position.offset > 0 ? { listKey, position } : null)),
   };
 }

@@ -1,9 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { CardSectionList, type ScrollProps } from '../../../Components/layout/CardSectionList';
+import { CardSectionList } from '../../../Components/layout/CardSectionList';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import type { ScrollProps } from '../../../Components/list/useListScrolling';
 import { getOrInsert } from '../../../engine/collections';
 
-export type Group<Row> = { title: string; items: Row[] };
+type Group<Row> = { title: string; items: Row[] };
 
 export type GroupedListProps<Row> = {
   rows: Row[];
@@ -13,7 +14,7 @@ export type GroupedListProps<Row> = {
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
-  scrollProps?: ScrollProps<Group<Row>>;
+  scrollProps?: ScrollProps;
   revealedItem?: Row;
 };
 

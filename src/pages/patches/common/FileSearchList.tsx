@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../../Components/controls/SearchField';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
+import { VirtualList } from '../../../Components/list/VirtualList';
 import { spacing } from '../../../theme/metrics';
 import { filterByName } from '../../shared/search/filterByName';
 
@@ -24,13 +24,12 @@ export function FileSearchList<Item extends { fileName: string }>({
   const [searchText, setSearchText] = useState('');
   const matches = filterByName(items, searchText, item => item.fileName);
   return (
-    <FlashList
+    <VirtualList
       data={matches}
       keyExtractor={getKey}
       renderItem={({ item }) => renderRow(item)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
           <View style={styles.search}>

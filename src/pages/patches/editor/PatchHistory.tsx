@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
@@ -7,6 +6,7 @@ import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { CardSegment } from '../../../Components/layout/CardSegment';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import { VirtualList } from '../../../Components/list/VirtualList';
 import { useAppDispatch } from '../../../store/hooks';
 import { patchRunListQuery } from '../../../store/patches/patchQueries';
 import { setPatchTab } from '../../../store/state/patchesSlice';
@@ -46,10 +46,9 @@ export function PatchHistory({ hasHeading = false }: { hasHeading?: boolean }): 
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={patchRuns}
       keyExtractor={run => run.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={PAGE_CONTENT_STYLE}
       ListHeaderComponent={
         hasHeading ? <SectionHeading title="History" /> : <View style={styles.spacer} />

@@ -1,11 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRevealListItem } from '../../../Components/hooks/useRevealListItem';
 import { AddRow } from '../../../Components/layout/AddRow';
 import { Card } from '../../../Components/layout/Card';
 import { CardSegment } from '../../../Components/layout/CardSegment';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
+import type { ListHandle } from '../../../Components/list/useListScrolling';
+import { useRevealRow } from '../../../Components/list/useRevealRow';
+import { VirtualList } from '../../../Components/list/VirtualList';
 import type { RecipeStep } from '../../../engine/recipe/types';
 import type { RecipeList } from '../../../models/recipe';
 import { useAppSelector } from '../../../store/hooks';
@@ -17,7 +18,7 @@ import { NoStepsState } from './NoStepsState';
 import { ResultCard } from './result/ResultCard';
 import { useLiveResult } from './result/useLiveResult';
 import { AddStepMenu } from './steps/AddStepMenu';
-import { listStepItems, type StepItem } from './steps/listStepItems';
+import { listStepItems } from './steps/listStepItems';
 import { StepRow } from './steps/StepRow';
 import { useStepActions } from './steps/useStepActions';
 
@@ -35,18 +36,15 @@ export function RecipeView({ list, targetsRow }: RecipeViewProps): ReactElement 
   const detail = useAppSelector(selectFirstDetail);
   const highlightedIndex = useAppSelector(selectHighlightedStepIndex);
   const selectedIndex = detail?.kind === 'recipeStep' ? detail.stepIndex : highlightedIndex;
-  const listRef = useRef<FlashListRef<StepItem>>(null);
-  const [isListLoaded, setIsListLoaded] = useState(false);
-  useRevealListItem(listRef, isListLoaded ? (highlightedIndex ?? -1) : -1);
+  const listRef = useRef<ListHandle>(null);
+  useRevealRow(listRef, highlightedIndex ?? -1);
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={PAGE_CONTENT_STYLE}
-        onLoad={() => setIsListLoaded(true)}
         ListHeaderComponent={
           <>
             <ResultCard result={result} />

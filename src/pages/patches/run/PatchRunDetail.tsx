@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FilterChips } from '../../../Components/controls/FilterChips';
@@ -7,9 +6,9 @@ import { Banner } from '../../../Components/feedback/Banner';
 import { formatDateTime } from '../../../Components/formatters/formatTime';
 import { CardSegment } from '../../../Components/layout/CardSegment';
 import { DeferredMount } from '../../../Components/layout/DeferredMount';
-import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import { VirtualList } from '../../../Components/list/VirtualList';
 import { formatQuantity } from '../../../models/formatCount';
 import type {
   ChangedPatchTarget,
@@ -95,14 +94,13 @@ export function PatchRunDetail({ run, entries }: PatchRunDetailProps): ReactElem
     >
       <View style={styles.list}>
         <DeferredMount>
-          <FlashList
-            {...LIST_RENDERING_PROPS}
+          <VirtualList
             data={visibleEntries}
             keyExtractor={entry => entry.target.payloadId}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={PAGE_CONTENT_STYLE}
-            ListHeaderComponent={header}
-            ListHeaderComponentStyle={groups.length > 1 ? styles.filteredHeader : undefined}
+            ListHeaderComponent={
+              <View style={groups.length > 1 && styles.filteredHeader}>{header}</View>
+            }
             renderItem={({ item, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === visibleEntries.length - 1}>
                 <TargetRow kind={kind} entry={item} onOpen={setOpenTarget} />

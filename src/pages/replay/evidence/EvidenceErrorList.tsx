@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
@@ -6,6 +5,7 @@ import { Card } from '../../../Components/layout/Card';
 import { ListRow } from '../../../Components/layout/ListRow';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import { MIN_TALL_ROW_HEIGHT, VirtualList } from '../../../Components/list/VirtualList';
 import { Text } from '../../../Components/primitives/Text';
 import { SchemaErrorCard } from '../../../Components/source/SchemaErrorCard';
 import { SchemaPointerRow } from '../../../Components/source/SchemaPointerRow';
@@ -138,10 +138,10 @@ export function EvidenceErrorList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={listEvidenceItems(evidence, run, expansion)}
       keyExtractor={item => item.key}
-      getItemType={item => item.kind}
+      minRowHeight={MIN_TALL_ROW_HEIGHT}
       renderItem={renderItem}
       ListHeaderComponent={
         <>

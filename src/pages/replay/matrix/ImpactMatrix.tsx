@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
+import { VirtualList } from '../../../Components/list/VirtualList';
 import type { ReplayResult } from '../../../models/replay';
 import { useAppSelector } from '../../../store/hooks';
 import { selectHasOpenDetail } from '../../../store/state/navigationSlice';
@@ -51,12 +50,9 @@ export function ImpactMatrix({ allResults, header }: ImpactMatrixProps): ReactEl
 
   return (
     <View style={styles.container} onLayout={event => setListWidth(event.nativeEvent.layout.width)}>
-      <FlashList
-        {...LIST_RENDERING_PROPS}
+      <VirtualList
         ref={listRef}
         data={results}
-        // Rows have no state, so a new filter updates each one where it is instead of moving it.
-        keyExtractor={(_result, index) => String(index)}
         renderItem={({ item, index }) => (
           <MatrixRow
             result={item}
@@ -94,7 +90,6 @@ export function ImpactMatrix({ allResults, header }: ImpactMatrixProps): ReactEl
         }
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={PAGE_CONTENT_STYLE}
       />
       {selection.isActive && (

@@ -1,7 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
-import { useRevealListItem } from '../../../Components/hooks/useRevealListItem';
-import type { ReplayResult } from '../../../models/replay';
+import type { ListHandle } from '../../../Components/list/useListScrolling';
+import { useRevealRow } from '../../../Components/list/useRevealRow';
 import { useAppSelector } from '../../../store/hooks';
 import { selectReplayFilter } from '../../../store/state/replaySlice';
 import { selectSearchText } from '../../../store/state/searchSlice';
@@ -9,10 +8,8 @@ import { useLayout } from '../../../theme/useLayout';
 import { useReplay } from '../../shared/replay/useReplay';
 
 /** Keeps in view what changed: the progress, a new filter, or the row that Evidence moved to. */
-export function useMatrixScrolling(
-  openIndex: number,
-): RefObject<FlashListRef<ReplayResult> | null> {
-  const listRef = useRef<FlashListRef<ReplayResult>>(null);
+export function useMatrixScrolling(openIndex: number): RefObject<ListHandle | null> {
+  const listRef = useRef<ListHandle>(null);
   const { isReplaying } = useReplay();
   const filter = useAppSelector(selectReplayFilter);
   const searchText = useAppSelector(state => selectSearchText(state, 'replay'));
@@ -21,16 +18,16 @@ export function useMatrixScrolling(
   const scrollResetFilter = isSplit || filter.kind === 'payloads' ? filter : null;
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToTop();
   }, [scrollResetFilter, searchText]);
 
   useEffect(() => {
     if (isReplaying) {
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      listRef.current?.scrollToTop();
     }
   }, [isReplaying]);
 
-  useRevealListItem(listRef, openIndex);
+  useRevealRow(listRef, openIndex);
 
   return listRef;
 }

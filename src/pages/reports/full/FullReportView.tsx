@@ -29,20 +29,22 @@ function SideBySideReport(): ReactElement {
   );
 }
 
-/** It scrolls only when large text would otherwise leave no room for the preview. */
+/** The options scroll only when large text would otherwise leave no room for the preview. */
 function StackedReport(): ReactElement {
   const { isCompact } = useLayout();
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.stack}>
-        <View style={styles.options}>
-          <StaleBanner />
-          <ScopeRow />
-        </View>
-        <View style={[styles.stackedPreview, !isCompact && styles.padded]}>
-          <ReportPreview />
-        </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.optionsScroller}
+        contentContainerStyle={styles.options}
+      >
+        <StaleBanner />
+        <ScopeRow />
       </ScrollView>
+      <View style={[styles.stackedPreview, !isCompact && styles.padded]}>
+        <ReportPreview />
+      </View>
       <ExportBar />
     </>
   );
@@ -63,8 +65,8 @@ const styles = StyleSheet.create({
     paddingRight: PAGE_PADDING,
     paddingBottom: spacing.md,
   },
-  stack: { flexGrow: 1 },
+  optionsScroller: { flexGrow: 0 },
   options: { paddingHorizontal: PAGE_PADDING, paddingTop: spacing.xs, paddingBottom: spacing.md },
-  stackedPreview: { flexGrow: 1, minHeight: 180 },
+  stackedPreview: { flex: 1, minHeight: 180 },
   padded: { paddingHorizontal: PAGE_PADDING },
 });

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
-import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
+import { VirtualList } from '../../../Components/list/VirtualList';
 import { Text } from '../../../Components/primitives/Text';
 import type { MarkdownBlock } from '../../../formats/report/parseMarkdownBlocks';
 import { createStylesHook } from '../../../theme/createStylesHook';
@@ -22,20 +21,12 @@ export function MarkdownPreview({ blocks, status }: MarkdownPreviewProps): React
   }
   return (
     <View style={[styles.frame, !isCompact && styles.card]}>
-      {/* Without a height of its own, the list does not lengthen a scroll view around it. */}
-      <View style={styles.listArea}>
-        <View style={styles.list}>
-          <FlashList
-            {...LIST_RENDERING_PROPS}
-            nestedScrollEnabled
-            aria-label="Report preview"
-            data={blocks}
-            getItemType={block => block.kind}
-            renderItem={({ item }) => <MarkdownBlockView block={item} />}
-            contentContainerStyle={PAGE_CONTENT_STYLE}
-          />
-        </View>
-      </View>
+      <VirtualList
+        aria-label="Report preview"
+        data={blocks}
+        renderItem={({ item }) => <MarkdownBlockView block={item} />}
+        contentContainerStyle={PAGE_CONTENT_STYLE}
+      />
       <Text variant="caption" color="textSecondary" style={styles.status}>
         {status}
       </Text>
@@ -53,8 +44,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   card: { borderWidth: 1, borderRadius: radii.card },
-  listArea: { flex: 1 },
-  list: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   status: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RoleChooser } from '../../../Components/changes/RoleChooser';
 import { CardSegment } from '../../../Components/layout/CardSegment';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import { VirtualList } from '../../../Components/list/VirtualList';
 import { Text } from '../../../Components/primitives/Text';
 import type { UnsupportedKeyword } from '../../../engine/schema/types';
 import { formatCount } from '../../../models/formatCount';
@@ -68,10 +68,9 @@ export function SchemaStatusList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       key={side}
       data={keywords}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={PAGE_CONTENT_STYLE}
       ListHeaderComponent={
         <>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '../../../Components/controls/LinkButton';
@@ -9,6 +8,7 @@ import { CardSegment } from '../../../Components/layout/CardSegment';
 import { ChoiceRow } from '../../../Components/layout/ChoiceRow';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import { VirtualList } from '../../../Components/list/VirtualList';
 import { Text } from '../../../Components/primitives/Text';
 import { formatCount } from '../../../models/formatCount';
 import { getRootKind } from '../../../store/schemaImport/rootSelection';
@@ -91,13 +91,11 @@ export function ImportChoiceList({
     );
 
   return (
-    <FlashList
+    <VirtualList
       data={matches}
-      extraData={selectedNames}
       keyExtractor={name => name}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={PAGE_CONTENT_STYLE}
       ListHeaderComponent={
         <>
@@ -128,7 +126,7 @@ export function ImportChoiceList({
         </>
       }
       ListEmptyComponent={
-        names.length === 0 ? null : (
+        names.length === 0 ? undefined : (
           <EmptyState
             isInline
             icon="magnify"

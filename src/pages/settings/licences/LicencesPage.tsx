@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../Components/controls/Button';
 import { Dialog } from '../../../Components/dialogs/Dialog';
@@ -6,6 +5,7 @@ import { CardSegment } from '../../../Components/layout/CardSegment';
 import { ListRow } from '../../../Components/layout/ListRow';
 import { PAGE_CONTENT_STYLE } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import { VirtualList } from '../../../Components/list/VirtualList';
 import { Text } from '../../../Components/primitives/Text';
 import { ScreenFrame } from '../../shared/frames/ScreenFrame';
 import { getLicenceParagraphs, LICENCES, type Licence } from './licences';
@@ -39,7 +39,7 @@ export function LicencesPage(): ReactElement {
 
   return (
     <ScreenFrame title="Licences" subtitle="Open source work in Schemaproof">
-      <FlashList
+      <VirtualList
         data={LICENCES}
         contentContainerStyle={PAGE_CONTENT_STYLE}
         renderItem={renderRow}

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { FilterChips } from '../../../Components/controls/FilterChips';
 import { SearchField } from '../../../Components/controls/SearchField';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
-import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
+import { VirtualList } from '../../../Components/list/VirtualList';
 import { formatAssignment } from '../../../models/formatAddress';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
@@ -30,10 +29,6 @@ function countSubjects(targets: AssignmentTarget[]): number {
   return new Set(
     targets.map(({ subject }) => (typeof subject === 'string' ? subject : subject.key)),
   ).size;
-}
-
-function RowSeparator(): ReactElement {
-  return <View style={useStyles().separator} />;
 }
 
 export function AssignmentTargetList({
@@ -78,21 +73,22 @@ export function AssignmentTargetList({
           onSelect={group => setChosenGroup(group)}
         />
       </View>
-      <FlashList
+      <VirtualList
         // Other rows start at the top.
         key={`${selectedChip?.value} ${searchText}`}
-        {...LIST_RENDERING_PROPS}
         data={matches.filter(({ group }) => group === selectedChip?.value)}
         keyExtractor={target => target.key}
-        ItemSeparatorComponent={RowSeparator}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        renderItem={({ item }) => (
-          <AssignmentTargetRow
-            target={item}
-            isCurrent={item.key === currentKey}
-            onPress={() => onSelect(item)}
-          />
+        renderItem={({ item, index }) => (
+          <>
+            {index > 0 && <View style={styles.separator} />}
+            <AssignmentTargetRow
+              target={item}
+              isCurrent={item.key === currentKey}
+              onPress={() => onSelect(item)}
+            />
+          </>
         )}
         ListEmptyComponent={
           <EmptyState

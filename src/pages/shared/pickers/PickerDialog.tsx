@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
@@ -7,8 +6,8 @@ import { Dialog } from '../../../Components/dialogs/Dialog';
 import { DialogButtons } from '../../../Components/dialogs/DialogButtons';
 import { useCloseThenRun } from '../../../Components/dialogs/useCloseThenRun';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
-import { LIST_RENDERING_PROPS } from '../../../Components/layout/listRendering';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
+import { VirtualList } from '../../../Components/list/VirtualList';
 import { spacing } from '../../../theme/metrics';
 import type { Query } from '../queries/useQuery';
 import { createWordMatcher } from '../search/createWordMatcher';
@@ -123,16 +122,12 @@ export function PickerDialog(props: PickerDialogProps): ReactElement {
             onChangeText={setSearchText}
           />
         </View>
-        <FlashList
-          {...LIST_RENDERING_PROPS}
+        <VirtualList
           data={items}
-          keyExtractor={(_item, index) => String(index)}
-          getItemType={item => typeof item}
           renderItem={({ item }) => renderItem(item)}
           ListEmptyComponent={emptyState}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       </>
     );

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../Components/controls/Button';
 import { EmptyState } from '../../../../Components/feedback/EmptyState';
 import { useIsKeyboardVisible } from '../../../../Components/hooks/useIsKeyboardVisible';
-import { TALL_LIST_RENDERING_PROPS } from '../../../../Components/layout/listRendering';
 import { PAGE_CONTENT_STYLE } from '../../../../Components/layout/PageScrollView';
+import { MIN_TALL_ROW_HEIGHT, VirtualList } from '../../../../Components/list/VirtualList';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { selectFieldFilter } from '../../../../store/state/fieldsSlice';
 import { showCorpusTab } from '../../../../store/state/navigationSlice';
@@ -41,11 +40,10 @@ function FieldRows({ list, surveyed: { body, fields }, chooser }: FieldRowsProps
   );
   const openPath = detail?.kind === 'field' && 'path' in detail.target ? detail.target.path : null;
   return (
-    <FlashList
-      {...TALL_LIST_RENDERING_PROPS}
+    <VirtualList
+      minRowHeight={MIN_TALL_ROW_HEIGHT}
       data={listedFields}
       keyExtractor={({ entry }) => entry.path}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={PAGE_CONTENT_STYLE}

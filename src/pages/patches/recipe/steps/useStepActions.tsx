@@ -16,7 +16,7 @@ type StepDialog = { kind: 'menu' | 'delete'; stepIndex: number };
 type StepActions = {
   editStep(stepIndex: number): void;
   openMenu(stepIndex: number): void;
-  /** The caller renders it, outside the list's recycled rows. */
+  /** The caller renders it, outside the list's rows. */
   dialog: ReactNode;
 };
 

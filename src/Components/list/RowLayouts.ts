@@ -1,0 +1,77 @@
+import type { ListMeasurements } from '../../models/listPosition';
+
+export type RowLayout = { index: number; offset: number; length: number };
+
+/** The keys of a list's rows, and the height of those that have never been mounted. */
+export type Rows = { keys: string[]; estimatedHeight: number };
+
+/** How many of the first rows give the estimate for the others. */
+const SAMPLE_ROW_COUNT = 7;
+
+/** The positions of a list's rows, from the heights that their layout events have reported. */
+export class RowLayouts {
+  private headerHeight: number;
+  private readonly rowHeights: Map<string, number>;
+  private cache: { rows: Rows; offsets: number[] } | null = null;
+
+  constructor(measurements?: ListMeasurements) {
+    this.headerHeight = measurements?.headerHeight ?? 0;
+    this.rowHeights = new Map(Object.entries(measurements?.rowHeights ?? {}));
+  }
+
+  setHeaderHeight(height: number): void {
+    this.headerHeight = height;
+  }
+
+  setRowHeight(rowKey: string, height: number): void {
+    this.rowHeights.set(rowKey, height);
+    this.cache = null;
+  }
+
+  isMeasured(rowKey: string): boolean {
+    return this.rowHeights.has(rowKey);
+  }
+
+  getMeasurements(): ListMeasurements {
+    return { headerHeight: this.headerHeight, rowHeights: Object.fromEntries(this.rowHeights) };
+  }
+
+  /**
+   * The median height of the first rows, or undefined until one is measured. Later rows do not
+   * count, because a new estimate would move the content while the user scrolls.
+   */
+  estimateRowHeight(rowKeys: string[]): number | undefined {
+    const heights = rowKeys
+      .slice(0, SAMPLE_ROW_COUNT)
+      .flatMap(rowKey => this.rowHeights.get(rowKey) ?? [])
+      .sort((left, right) => left - right);
+    return heights[Math.floor(heights.length / 2)];
+  }
+
+  getLayout(rows: Rows, index: number): RowLayout {
+    const offsets = this.getOffsets(rows);
+    return {
+      index,
+      offset: this.headerHeight + offsets[index],
+      length: offsets[index + 1] - offsets[index],
+    };
+  }
+
+  /** The index of the row at `offset`. Above the rows it is the first, and below them the last. */
+  findRowIndex(rows: Rows, offset: number): number {
+    const nextIndex = this.getOffsets(rows).findIndex(top => this.headerHeight + top > offset);
+    return Math.max(0, (nextIndex === -1 ? rows.keys.length : nextIndex) - 1);
+  }
+
+  /** The top of each row, followed by the bottom of the last one. */
+  private getOffsets(rows: Rows): number[] {
+    if (this.cache?.rows !== rows) {
+      const offsets = [0];
+      rows.keys.forEach((rowKey, index) =>
+        offsets.push(offsets[index] + (this.rowHeights.get(rowKey) ?? rows.estimatedHeight)),
+      );
+      this.cache = { rows, offsets };
+    }
+    return this.cache.offsets;
+  }
+}

@@ -1,0 +1,140 @@
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { useStableCallback } from '../hooks/useStableCallback';
+import { RowLayouts } from './RowLayouts';
+import { useListScrolling, type ScrollProps } from './useListScrolling';
+
+type RenderItem<Item> = (row: { item: Item; index: number }) => ReactNode;
+
+type VirtualListProps<Item> = ScrollProps &
+  Pick<
+    FlatListProps<Item>,
+    | 'aria-label'
+    | 'role'
+    | 'contentContainerStyle'
+    | 'keyboardDismissMode'
+    | 'keyboardShouldPersistTaps'
+    | 'ListEmptyComponent'
+    | 'ListFooterComponent'
+  > & {
+    data: readonly Item[];
+    renderItem: RenderItem<Item>;
+    /** By default the index, so that new data updates each row in place. Such rows keep no state. */
+    keyExtractor?(item: Item, index: number): string;
+    /** Decides how many rows the first render has. Too large a value leaves the viewport unfilled. */
+    minRowHeight?: number;
+    ListHeaderComponent?: ReactElement;
+    /** Reports indexes, because other items can take the same positions without a call. */
+    onVisibleIndexesChange?(indexes: number[]): void;
+  };
+
+/** The `minRowHeight` of rows with several lines, and of cards. */
+export const MIN_TALL_ROW_HEIGHT = 90;
+
+/** The viewport, and one more above and below it. */
+const WINDOW_SIZE = 3;
+
+/** Rows outside the viewport are added in batches of this size, so that no task is long. */
+const ROWS_PER_BATCH = 6;
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
+
+function getIndexKey(_item: unknown, index: number): string {
+  return String(index);
+}
+
+type CellProps<Item> = {
+  item: Item;
+  index: number;
+  rowKey: string;
+  renderItem: RenderItem<Item>;
+  onMeasure(rowKey: string, height: number): void;
+};
+
+function Cell<Item>({ item, index, rowKey, renderItem, onMeasure }: CellProps<Item>): ReactElement {
+  return (
+    <View onLayout={event => onMeasure(rowKey, event.nativeEvent.layout.height)}>
+      {renderItem({ item, index })}
+    </View>
+  );
+}
+
+/** Scrolling then renders only the rows that it adds. */
+const MemoizedCell = memo(Cell) as typeof Cell;
+
+/**
+ * The app's virtualized list, for rows of any height. It mounts its first rows in one commit and
+ * never measures synchronously, so React can render it in the background.
+ */
+export function VirtualList<Item>({
+  data,
+  renderItem,
+  keyExtractor = getIndexKey,
+  minRowHeight = MIN_TOUCH_SIZE,
+  ListHeaderComponent,
+  onVisibleIndexesChange,
+  ref,
+  initialPosition,
+  onUnmount,
+  ...listProps
+}: VirtualListProps<Item>): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
+  const keys = useMemo(() => data.map(keyExtractor), [data, keyExtractor]);
+  const [layouts] = useState(() => new RowLayouts(initialPosition?.measurements));
+  const [initialIndex] = useState(initialPosition?.firstVisibleIndex);
+  const [estimatedHeight, setEstimatedHeight] = useState(
+    () => layouts.estimateRowHeight(keys) ?? minRowHeight,
+  );
+  const rows = useMemo(() => ({ keys, estimatedHeight }), [keys, estimatedHeight]);
+  const scrolling = useListScrolling<Item>(layouts, rows, { ref, initialPosition, onUnmount });
+
+  const measureRow = useStableCallback((rowKey: string, height: number) => {
+    // A hidden list reports rows without a height.
+    if (height > 0) {
+      layouts.setRowHeight(rowKey, height);
+      setEstimatedHeight(layouts.estimateRowHeight(keys) ?? estimatedHeight);
+      scrolling.onRowMeasured(rowKey);
+    }
+  });
+  const reportVisibleRows = useStableCallback(
+    (change: { viewableItems: { index?: number }[] }) =>
+      onVisibleIndexesChange?.(change.viewableItems.flatMap(({ index }) => index ?? [])),
+  );
+
+  return (
+    <FlatList
+      {...listProps}
+      {...scrolling.flatListProps}
+      data={data}
+      keyExtractor={keyExtractor}
+      renderItem={({ item, index }) => (
+        <MemoizedCell
+          item={item}
+          index={index}
+          rowKey={keys[index]}
+          renderItem={renderItem}
+          onMeasure={measureRow}
+        />
+      )}
+      // Without it, FlatList cannot scroll beyond the last row that it has mounted.
+      getItemLayout={(_data, index) => layouts.getLayout(rows, index)}
+      ListHeaderComponent={
+        <View onLayout={event => layouts.setHeaderHeight(event.nativeEvent.layout.height)}>
+          {ListHeaderComponent}
+        </View>
+      }
+      initialScrollIndex={initialIndex}
+      initialNumToRender={Math.ceil(windowHeight / minRowHeight)}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      windowSize={WINDOW_SIZE}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={reportVisibleRows}
+      // On Android, clipping would detach a search field in the header, with its focus.
+      removeClippedSubviews={false}
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,0 +1,116 @@
+import { useImperativeHandle, useLayoutEffect, useRef, type RefObject } from 'react';
+import type { FlatList, ScrollViewProps } from 'react-native';
+import type { ListPosition } from '../../models/listPosition';
+import { useStableCallback } from '../hooks/useStableCallback';
+import type { RowLayouts, Rows } from './RowLayouts';
+
+type RevealRequest = {
+  index: number;
+  /** 0 is the top of the viewport, and 1 its bottom. */
+  viewPosition: number;
+  /** Also scrolls to a row that is visible in part. */
+  needsWholeRow?: boolean;
+};
+
+export type ListHandle = {
+  scrollToTop(): void;
+  /** Scrolls to a row unless it is visible. Before the list's first layout, it waits for that. */
+  revealRow(request: RevealRequest): void;
+};
+
+export type ScrollProps = {
+  ref?: RefObject<ListHandle | null>;
+  /** Only its first value counts. */
+  initialPosition?: ListPosition;
+  onUnmount?(position: ListPosition): void;
+};
+
+type ListScrolling<Item> = {
+  flatListProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'onContentSizeChange'> & {
+    ref: RefObject<FlatList<Item> | null>;
+  };
+  onRowMeasured(rowKey: string): void;
+};
+
+/** Scrolls a VirtualList. Everything that it knows of the layout comes from events. */
+export function useListScrolling<Item>(
+  layouts: RowLayouts,
+  rows: Rows,
+  { ref, initialPosition, onUnmount }: ScrollProps,
+): ListScrolling<Item> {
+  const listRef = useRef<FlatList<Item>>(null);
+  const viewportRef = useRef({ offset: initialPosition?.offset ?? 0, height: 0 });
+  const hasContentSizeRef = useRef(false);
+  const revealRef = useRef<RevealRequest | null>(null);
+
+  function scrollToOffset(offset: number): void {
+    viewportRef.current.offset = offset;
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }
+
+  /** A row's position is an estimate until it is mounted, so the request lasts until then. */
+  function continueReveal(): void {
+    const request = revealRef.current;
+    const { offset: top, height } = viewportRef.current;
+    if (request === null || height === 0 || !hasContentSizeRef.current) {
+      return;
+    }
+    const rowKey = rows.keys.at(request.index);
+    if (rowKey === undefined || layouts.isMeasured(rowKey)) {
+      revealRef.current = null;
+    }
+    const { offset, length } = layouts.getLayout(rows, request.index);
+    const margin = request.needsWholeRow ? length : 0;
+    if (offset + length - margin < top || offset + margin > top + height) {
+      scrollToOffset(Math.max(0, offset - request.viewPosition * Math.max(0, height - length)));
+    }
+  }
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop() {
+      revealRef.current = null;
+      if (viewportRef.current.offset !== 0) {
+        scrollToOffset(0);
+      }
+    },
+    revealRow(request) {
+      revealRef.current = request;
+      continueReveal();
+    },
+  }));
+
+  const reportPosition = useStableCallback(() => {
+    const { offset } = viewportRef.current;
+    onUnmount?.({
+      offset,
+      firstVisibleIndex: layouts.findRowIndex(rows, offset),
+      measurements: layouts.getMeasurements(),
+    });
+  });
+  useLayoutEffect(() => reportPosition, [reportPosition]);
+
+  return {
+    flatListProps: {
+      ref: listRef,
+      onLayout({ nativeEvent }) {
+        viewportRef.current.height = nativeEvent.layout.height;
+        continueReveal();
+      },
+      onScroll({ nativeEvent }) {
+        viewportRef.current.offset = nativeEvent.contentOffset.y;
+      },
+      onContentSizeChange() {
+        if (!hasContentSizeRef.current && initialPosition) {
+          scrollToOffset(initialPosition.offset);
+        }
+        hasContentSizeRef.current = true;
+        continueReveal();
+      },
+    },
+    onRowMeasured(rowKey) {
+      if (revealRef.current && rows.keys[revealRef.current.index] === rowKey) {
+        continueReveal();
+      }
+    },
+  };
+}
