@@ -1,11 +1,10 @@
-import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { useStableCallback } from '../hooks/useStableCallback';
+import { ListCell, type RenderItem } from './ListCell';
 import { RowLayouts } from './RowLayouts';
 import { useListScrolling, type ScrollProps } from './useListScrolling';
-
-type RenderItem<Item> = (row: { item: Item; index: number }) => ReactNode;
 
 type VirtualListProps<Item> = ScrollProps &
   Pick<
@@ -43,25 +42,6 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 function getIndexKey(_item: unknown, index: number): string {
   return String(index);
 }
-
-type CellProps<Item> = {
-  item: Item;
-  index: number;
-  rowKey: string;
-  renderItem: RenderItem<Item>;
-  onMeasure(rowKey: string, height: number): void;
-};
-
-function Cell<Item>({ item, index, rowKey, renderItem, onMeasure }: CellProps<Item>): ReactElement {
-  return (
-    <View onLayout={event => onMeasure(rowKey, event.nativeEvent.layout.height)}>
-      {renderItem({ item, index })}
-    </View>
-  );
-}
-
-/** Scrolling then renders only the rows that it adds. */
-const MemoizedCell = memo(Cell) as typeof Cell;
 
 /**
  * The app's virtualized list, for rows of any height. It mounts its first rows in one commit and
@@ -109,11 +89,12 @@ export function VirtualList<Item>({
       data={data}
       keyExtractor={keyExtractor}
       renderItem={({ item, index }) => (
-        <MemoizedCell
+        <ListCell
           item={item}
           index={index}
           rowKey={keys[index]}
           renderItem={renderItem}
+          isUrgent={scrolling.isRowUrgent(index)}
           onMeasure={measureRow}
         />
       )}

@@ -30,6 +30,8 @@ type ListScrolling<Item> = {
     ref: RefObject<FlatList<Item> | null>;
   };
   onRowMeasured(rowKey: string): void;
+  /** Whether the row is visible, or would be at the top, where a new filter or search starts. */
+  isRowUrgent(index: number): boolean;
 };
 
 /** Scrolls a VirtualList. Everything that it knows of the layout comes from events. */
@@ -106,6 +108,11 @@ export function useListScrolling<Item>(
         hasContentSizeRef.current = true;
         continueReveal();
       },
+    },
+    isRowUrgent(index) {
+      const { offset: top, height } = viewportRef.current;
+      const { offset, length } = layouts.getLayout(rows, index);
+      return height === 0 || offset < height || (offset + length > top && offset < top + height);
     },
     onRowMeasured(rowKey) {
       if (revealRef.current && rows.keys[revealRef.current.index] === rowKey) {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../Components/primitives/Icon';
+import { Icon, type IconName } from '../../../Components/primitives/Icon';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import { getResultAppearance } from '../../../Components/verdicts/getResultAppearance';
@@ -8,6 +8,7 @@ import type { ContentMatch } from '../../../engine/search/types';
 import { formatRouteLabel } from '../../../models/labels';
 import { isChecked, type ReplayResult } from '../../../models/replay';
 import { SCHEMA_SIDES } from '../../../models/schema';
+import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
 import { MatchText } from '../../shared/payloadList/MatchText';
 import type { MatrixLayout } from './matrixLayout';
@@ -20,11 +21,11 @@ type MatrixCellsProps = {
   isSelecting: boolean;
 };
 
-function ValidityIcon({ isValid }: { isValid: boolean | null }): ReactElement {
+function getValidityIcon(isValid: boolean | null): { name: IconName; color?: ColorName } {
   if (isValid === null) {
-    return <Icon name="minus" />;
+    return { name: 'minus' };
   }
-  return isValid ? <Icon name="check" color="stable" /> : <Icon name="close" color="regression" />;
+  return isValid ? { name: 'check', color: 'stable' } : { name: 'close', color: 'regression' };
 }
 
 /** The name, the validity on each side and the verdict, in columns or stacked. */
@@ -59,9 +60,7 @@ export function MatrixCells({
           </View>
           {!isSelecting &&
             SCHEMA_SIDES.map(side => (
-              <View key={side} style={{ width: columnWidths[side] }}>
-                <ValidityIcon isValid={validity[side]} />
-              </View>
+              <Icon key={side} {...getValidityIcon(validity[side])} width={columnWidths[side]} />
             ))}
           <View style={{ width: columnWidths.verdict }}>{tag}</View>
         </View>
@@ -82,7 +81,7 @@ export function MatrixCells({
               <Text variant="caption" color="textSecondary">
                 {sideLabels[side]}
               </Text>
-              <ValidityIcon isValid={validity[side]} />
+              <Icon {...getValidityIcon(validity[side])} />
             </View>
           ))}
         </View>

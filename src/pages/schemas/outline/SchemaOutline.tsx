@@ -24,7 +24,7 @@ export function SchemaOutline({ sideState, isVisible }: SchemaOutlineProps): Rea
   const { side, isLarge } = sideState;
   const dispatch = useAppDispatch();
   const source = useOutlineSource(side);
-  const { query, shown, changes, hasMarks } = useOutlinePage(source, isVisible);
+  const { query, shown, isUpdating, changes, hasMarks } = useOutlinePage(source, isVisible);
   const { draft } = useSchemaDraft(sideState, shown !== null);
   const applyEdit = useOutlineEdit(source, draft);
   const [sheetTarget, setSheetTarget] = useState<SheetTarget | null>(null);
@@ -40,7 +40,7 @@ export function SchemaOutline({ sideState, isVisible }: SchemaOutlineProps): Rea
     <OutlineStatusBar
       draft={draft}
       status={changes.status}
-      isUpdating={query.status === 'loading'}
+      isUpdating={isUpdating}
     />
   );
   if (page === null) {

@@ -21,6 +21,8 @@ type OutlineState = {
   query: Query<unknown>;
   /** Null until the first rows have arrived. It stays while later ones load. */
   shown: { page: OutlinePage | null; request: OutlineRequest } | null;
+  /** Whether later rows than `shown` are on their way. */
+  isUpdating: boolean;
   changes: OutlineChanges;
   /** False while the shown rows have no marks, or those of another text. */
   hasMarks: boolean;
@@ -55,10 +57,13 @@ export function useOutlinePage(source: OutlineSource, isVisible: boolean): Outli
     outlinePageQuery,
     isVisible ? { source, request, hasMarks: needsMarks } : null,
   );
-  const shown = useLastValue(query);
+  const latest = useLastValue(query);
+  // A query's result would otherwise render all rows in one task.
+  const shown = useDeferredValue(latest);
   if (shown !== null && !hasRows) {
     setHasRows(true);
   }
   useLinkedRow(source, isVisible);
-  return { query, shown, changes, hasMarks: needsMarks && shown?.marksKey === getMarksKey(source) };
+  const isUpdating = query.status === 'loading' || shown !== latest;
+  return { query, shown, isUpdating, changes, hasMarks: needsMarks && shown?.marksKey === getMarksKey(source) };
 }
