@@ -4,7 +4,7 @@ jest.mock(
 );
 
 // Timers that set state would fire between two steps of a test, outside `act`, whenever the machine
-// is slow. So toasts do not expire, and the frame in which FlashList reports its load never comes.
+// is slow. So toasts do not expire, and no animation frame comes.
 jest.mock('react-native-flash-message', () => {
   const library = jest.requireActual('react-native-flash-message');
   const showMessage = options => library.showMessage({ ...options, autoHide: false });

@@ -59,8 +59,11 @@ export class RowLayouts {
 
   /** The index of the row at `offset`. Above the rows it is the first, and below them the last. */
   findRowIndex(rows: Rows, offset: number): number {
-    const nextIndex = this.getOffsets(rows).findIndex(top => this.headerHeight + top > offset);
-    return Math.max(0, (nextIndex === -1 ? rows.keys.length : nextIndex) - 1);
+    const offsets = this.getOffsets(rows);
+    const index = rows.keys.findIndex(
+      (_key, rowIndex) => this.headerHeight + offsets[rowIndex + 1] > offset,
+    );
+    return index === -1 ? Math.max(0, rows.keys.length - 1) : index;
   }
 
   /** The top of each row, followed by the bottom of the last one. */

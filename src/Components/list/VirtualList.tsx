@@ -21,8 +21,10 @@ type VirtualListProps<Item> = ScrollProps &
     renderItem: RenderItem<Item>;
     /** By default the index, so that new data updates each row in place. Such rows keep no state. */
     keyExtractor?(item: Item, index: number): string;
-    /** Decides how many rows the first render has. Too large a value leaves the viewport unfilled. */
+    /** With `reservedHeight`, decides how many rows the first render needs to fill the window. */
     minRowHeight?: number;
+    /** The least part of the window's height that bars and the list's header take. */
+    reservedHeight?: number;
     ListHeaderComponent?: ReactElement;
     /** Reports indexes, because other items can take the same positions without a call. */
     onVisibleIndexesChange?(indexes: number[]): void;
@@ -52,6 +54,7 @@ export function VirtualList<Item>({
   renderItem,
   keyExtractor = getIndexKey,
   minRowHeight = MIN_TOUCH_SIZE,
+  reservedHeight = 0,
   ListHeaderComponent,
   onVisibleIndexesChange,
   ref,
@@ -77,9 +80,8 @@ export function VirtualList<Item>({
       scrolling.onRowMeasured(rowKey);
     }
   });
-  const reportVisibleRows = useStableCallback(
-    (change: { viewableItems: { index?: number }[] }) =>
-      onVisibleIndexesChange?.(change.viewableItems.flatMap(({ index }) => index ?? [])),
+  const reportVisibleRows = useStableCallback((change: { viewableItems: { index?: number }[] }) =>
+    onVisibleIndexesChange?.(change.viewableItems.flatMap(({ index }) => index ?? [])),
   );
 
   return (
@@ -106,7 +108,7 @@ export function VirtualList<Item>({
         </View>
       }
       initialScrollIndex={initialIndex}
-      initialNumToRender={Math.ceil(windowHeight / minRowHeight)}
+      initialNumToRender={Math.max(1, Math.ceil((windowHeight - reservedHeight) / minRowHeight))}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={WINDOW_SIZE}
       viewabilityConfig={VIEWABILITY_CONFIG}

@@ -18,5 +18,13 @@ export const Icon = memo(function Icon({
   width,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} style={width !== undefined && { width }} />;
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={width !== undefined && { width }}
+    />
+  );
 });

@@ -22,6 +22,9 @@ type TreeListProps<Item> = {
 /** Leaves the revealed row's parent and earlier siblings in view, and clears a keyboard. */
 const REVEAL_VIEW_POSITION = 0.3;
 
+/** The page's header, and the bars above and below the tree. */
+const RESERVED_HEIGHT = 140;
+
 function getItemKey(item: TreeItem): string {
   return item.key;
 }
@@ -58,6 +61,7 @@ export function TreeList<Item extends TreeItem>({
       role="tree"
       aria-label={label}
       data={items}
+      reservedHeight={RESERVED_HEIGHT}
       keyExtractor={getItemKey}
       renderItem={({ item, index }) => (
         <CardSegment

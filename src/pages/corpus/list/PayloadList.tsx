@@ -29,6 +29,9 @@ type PayloadListProps = {
 /** The name and the identifying values. */
 const MIN_ROW_HEIGHT = 62;
 
+/** The page's header, its tabs, the search, the chips and the bottom bar. */
+const RESERVED_HEIGHT = 240;
+
 export function PayloadList({
   payloads,
   selection,
@@ -67,6 +70,7 @@ export function PayloadList({
       ref={listRef}
       data={payloads}
       minRowHeight={MIN_ROW_HEIGHT}
+      reservedHeight={RESERVED_HEIGHT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onVisibleIndexesChange={loadSummaries}

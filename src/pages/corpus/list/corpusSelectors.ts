@@ -31,12 +31,10 @@ export const selectPayloadMatches = createMatchSelector(
 
 export const selectOriginals = createSelector([selectPayloads, selectIsApiProject], findOriginals);
 
-export const selectFilteredPayloads = createSelector(
+const selectPayloadsByFilter = createSelector(
   [selectPayloads, selectCorpusFilter, selectStatusFinder, selectOriginals],
   (payloads, filter, findStatus, originals) => {
     switch (filter.kind) {
-      case 'all':
-        return payloads;
       case 'duplicate':
         return payloads.filter(payload => originals.has(payload));
       case 'payloads': {
@@ -48,6 +46,13 @@ export const selectFilteredPayloads = createSelector(
     }
   },
 );
+
+/** Without a filter, opening Corpus does not wait for every payload's status and duplicates. */
+export function selectFilteredPayloads(state: RootState): Payload[] {
+  return selectCorpusFilter(state).kind === 'all'
+    ? selectPayloads(state)
+    : selectPayloadsByFilter(state);
+}
 
 /** The rows of Corpus, under its filter and its search. */
 export const selectListedPayloads = createSelector(

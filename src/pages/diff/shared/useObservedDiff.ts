@@ -26,7 +26,7 @@ function selectChecksFormats(state: RootState, diff: FormattedDiff): boolean {
   return diff.operations === null ? areFormatsChecked(schemaOptions) : schemaOptions.checksFormats;
 }
 
-const selectObservedDiff = createSelector(
+export const selectObservedDiff = createSelector(
   [
     (_state: RootState, diff: FormattedDiff) => diff,
     selectImpact,

@@ -23,6 +23,9 @@ import { useSetFilter } from './useSetFilter';
 
 type ImpactMatrixProps = { allResults: ReplayResult[]; header: ReactNode };
 
+/** The page's header, the tab bar or the summary, the chips, the search and the column heading. */
+const RESERVED_HEIGHT = 240;
+
 export function ImpactMatrix({ allResults, header }: ImpactMatrixProps): ReactElement {
   const results = useAppSelector(selectListedResults);
   const matches = useAppSelector(selectResultMatches);
@@ -53,6 +56,7 @@ export function ImpactMatrix({ allResults, header }: ImpactMatrixProps): ReactEl
       <VirtualList
         ref={listRef}
         data={results}
+        reservedHeight={RESERVED_HEIGHT}
         renderItem={({ item, index }) => (
           <MatrixRow
             result={item}

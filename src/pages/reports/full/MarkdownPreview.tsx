@@ -13,6 +13,9 @@ import { MarkdownBlockView } from './MarkdownBlockView';
 /** `blocks` is null while the preview is being prepared. */
 type MarkdownPreviewProps = { blocks: MarkdownBlock[] | null; status: string };
 
+/** One line of text. */
+const MIN_BLOCK_HEIGHT = 24;
+
 export function MarkdownPreview({ blocks, status }: MarkdownPreviewProps): ReactElement {
   const styles = useStyles();
   const { isCompact } = useLayout();
@@ -24,6 +27,7 @@ export function MarkdownPreview({ blocks, status }: MarkdownPreviewProps): React
       <VirtualList
         aria-label="Report preview"
         data={blocks}
+        minRowHeight={MIN_BLOCK_HEIGHT}
         renderItem={({ item }) => <MarkdownBlockView block={item} />}
         contentContainerStyle={PAGE_CONTENT_STYLE}
       />

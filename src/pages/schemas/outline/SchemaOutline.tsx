@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { Button } from '../../../Components/controls/Button';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
+import { DeferredMount } from '../../../Components/layout/DeferredMount';
 import { useAppDispatch } from '../../../store/hooks';
 import { setOutlineGroup, setSchemaView } from '../../../store/state/schemaOutlineSlice';
 import { PAGE_PADDING } from '../../../theme/metrics';
@@ -37,11 +38,7 @@ export function SchemaOutline({ sideState, isVisible }: SchemaOutlineProps): Rea
   }
   const { page, request } = shown;
   const statusBar = (
-    <OutlineStatusBar
-      draft={draft}
-      status={changes.status}
-      isUpdating={isUpdating}
-    />
+    <OutlineStatusBar draft={draft} status={changes.status} isUpdating={isUpdating} />
   );
   if (page === null) {
     return (
@@ -77,13 +74,17 @@ export function SchemaOutline({ sideState, isVisible }: SchemaOutlineProps): Rea
           />
         </View>
       )}
-      <OutlineList
-        side={side}
-        page={page}
-        searchText={request.searchText}
-        listChanges={listChanges}
-        onOpenSheet={setSheetTarget}
-      />
+      <View style={styles.list}>
+        <DeferredMount>
+          <OutlineList
+            side={side}
+            page={page}
+            searchText={request.searchText}
+            listChanges={listChanges}
+            onOpenSheet={setSheetTarget}
+          />
+        </DeferredMount>
+      </View>
       {statusBar}
       {sheetTarget && (
         <EntrySheet
@@ -101,4 +102,4 @@ export function SchemaOutline({ sideState, isVisible }: SchemaOutlineProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ chips: { paddingHorizontal: PAGE_PADDING } });
+const styles = StyleSheet.create({ list: { flex: 1 }, chips: { paddingHorizontal: PAGE_PADDING } });

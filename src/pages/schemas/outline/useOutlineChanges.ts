@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
-import type { FormattedDiff } from '../../../engine/diff/rows/types';
 import { SCHEMA_SIDES } from '../../../models/schema';
 import { diffQuery } from '../../../store/diff/diffQuery';
 import { useAppSelector } from '../../../store/hooks';
 import { selectHasSchemaDraft, selectIsSchemaEmpty } from '../../../store/schemas/schemaSelectors';
 import { type Change, sortChanges } from '../../diff/shared/listChanges';
-import { type ObservedDiff, useObservedDiff } from '../../diff/shared/useObservedDiff';
+import { type ObservedDiff, selectObservedDiff } from '../../diff/shared/useObservedDiff';
 import { useQuery } from '../../shared/queries/useQuery';
 import { useSchemaPairReference } from '../../shared/queries/workspaceHooks';
 
@@ -17,12 +16,11 @@ export type OutlineChanges = {
   listChanges(rowIndexes: number[]): Change[];
 };
 
-const NO_DIFF: FormattedDiff = {
-  outcome: { kind: 'identical' },
-  rows: [],
-  failClosedSides: [],
-  isCandidateEmpty: false,
+const NO_DIFF: ObservedDiff = {
+  changes: [],
   operations: null,
+  impact: { status: 'needsReplay' },
+  checksFormats: false,
 };
 
 /** The comparison waits for `isEnabled`, so that it does not delay the first rows. */
@@ -36,7 +34,9 @@ export function useOutlineChanges(isEnabled: boolean): OutlineChanges {
   );
   const isComparable = !hasEmptySide && reference.baselineSha !== reference.candidateSha;
   const query = useQuery(diffQuery, isEnabled && isComparable && !hasDraft ? reference : null);
-  const diff = useObservedDiff(query.status === 'ready' ? query.value : NO_DIFF);
+  const diff = useAppSelector(state =>
+    query.status === 'ready' ? selectObservedDiff(state, query.value) : NO_DIFF,
+  );
   const listChanges = useMemo(() => {
     const changesByIndex = new Map(diff.changes.map(change => [change.rowIndex, change]));
     return (rowIndexes: number[]): Change[] =>

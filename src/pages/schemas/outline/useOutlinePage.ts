@@ -65,5 +65,11 @@ export function useOutlinePage(source: OutlineSource, isVisible: boolean): Outli
   }
   useLinkedRow(source, isVisible);
   const isUpdating = query.status === 'loading' || shown !== latest;
-  return { query, shown, isUpdating, changes, hasMarks: needsMarks && shown?.marksKey === getMarksKey(source) };
+  return {
+    query,
+    shown,
+    isUpdating,
+    changes,
+    hasMarks: needsMarks && shown?.marksKey === getMarksKey(source),
+  };
 }

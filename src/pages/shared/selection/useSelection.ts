@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { useBackButton } from '../../../Components/hooks/useBackButton';
 
 export type Selection = {
@@ -38,10 +38,15 @@ export function useSelection(listedIds: string[], isListIncomplete = false): Sel
     });
   }, []);
 
+  /** Every row changes, so React may yield while it renders them. */
+  function selectInBackground(ids: ReadonlySet<string>): void {
+    startTransition(() => setSelectedIds(ids));
+  }
+
   function toggleAll(): void {
     const nextIds = new Set(selectedIds);
     listedIds.forEach(id => (isAllSelected ? nextIds.delete(id) : nextIds.add(id)));
-    setSelectedIds(nextIds);
+    selectInBackground(nextIds);
   }
 
   return {
@@ -50,7 +55,7 @@ export function useSelection(listedIds: string[], isListIncomplete = false): Sel
     listedCount,
     isAllSelected,
     canToggleAll: listedIds.length > 0 && !isListIncomplete,
-    startSelection: () => setSelectedIds(new Set()),
+    startSelection: () => selectInBackground(new Set()),
     toggleId,
     toggleAll,
     endSelection,
