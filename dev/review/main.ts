@@ -17,11 +17,17 @@ function describeRefusal(error: unknown): string {
 }
 
 async function printReview(): Promise<void> {
-  const { reportText, skipGroups, sideProblems, recipeTargets, unexportedCount } = await runReview(
-    parseReviewOptions(process.argv.slice(2)),
-  );
+  const options = parseReviewOptions(process.argv.slice(2));
+  const { reportText, skipGroups, sideProblems, scan, recipeTargets, unexportedCount } =
+    await runReview(options);
   sideProblems.forEach(problem => console.error(problem));
-  for (const { reason, count, items } of skipGroups) {
+  if (options.scanPath !== undefined && scan === null) {
+    console.error(`Did not scan ${options.scanPath}, because the schemas cannot be checked.`);
+  }
+  if (scan?.completeness.status === 'failed') {
+    console.error(`The scan is partial. ${describeRefusal(scan.completeness.failure)}`);
+  }
+  for (const { reason, count, items } of [...skipGroups, ...(scan?.skipGroups ?? [])]) {
     const { name, detail = '' } = items[0];
     console.error(`Skipped ${count} (${reason}), starting with ${name}. ${detail}`.trimEnd());
   }

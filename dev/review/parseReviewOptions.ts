@@ -8,6 +8,7 @@ export const USAGE = `Usage: npm run -s review -- OPTIONS
   --package FILE                     A project package, in place of the two schemas
   --payloads FILE                    A payload or a capture. Repeatable
   --role incoming|outgoing|both      The role of two plain schemas
+  --scan FILE                        Scan a capture of up to 2 GiB
   --draft-recipe                     Draft a recipe, and apply it to the corpus
   --recipe FILE                      Apply this recipe to the corpus
   --output FILE                      Export the payloads as JSON Lines`;
@@ -30,6 +31,7 @@ export function parseReviewOptions(args: string[]): ReviewOptions {
       package: { type: 'string' },
       payloads: { type: 'string', multiple: true, default: [] },
       role: { type: 'string' },
+      scan: { type: 'string' },
       'draft-recipe': { type: 'boolean', default: false },
       recipe: { type: 'string' },
       output: { type: 'string' },
@@ -43,6 +45,7 @@ export function parseReviewOptions(args: string[]): ReviewOptions {
   const options = {
     payloadPaths,
     role: parseRole(values.role),
+    scanPath: values.scan,
     draftsRecipe,
     recipePath,
     outputPath,

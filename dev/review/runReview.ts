@@ -5,6 +5,7 @@ import type { Role, SchemaSide } from '../../src/engine/schema/types';
 import type { SkipGroup } from '../../src/models/skippedItems';
 import { FailureError } from '../../src/models/failure';
 import type { ClassifiedTarget } from '../../src/models/patchRun';
+import type { ScanSummary } from '../../src/models/scan';
 import { SCHEMA_SIDES } from '../../src/models/schema';
 import { listSideProblems } from '../../src/pages/comparison/describeSide';
 import { chooseSideFiles } from '../../src/store/comparison/chooseSide';
@@ -27,11 +28,13 @@ import { addPayloads } from './addPayloads';
 import { applyReviewRecipe } from './applyReviewRecipe';
 import { createNodeFileService, type NodeFileService } from './createNodeFileService';
 import { createNodeServices } from './createNodeServices';
+import { scanFile } from './scanFile';
 
 export type ReviewOptions = {
   source: { packagePath: string } | { schemaPaths: Record<SchemaSide, string> };
   payloadPaths: string[];
   role?: Role;
+  scanPath?: string;
   draftsRecipe?: boolean;
   recipePath?: string;
   outputPath?: string;
@@ -43,6 +46,8 @@ export type Review = {
   skipGroups: SkipGroup[];
   /** What Compare would list. */
   sideProblems: string[];
+  /** Null without a file to scan, and for schemas that cannot be checked. */
+  scan: ScanSummary | null;
   /** The targets of the recipe's run. */
   recipeTargets: ClassifiedTarget[];
   /** The payloads that the output leaves out, because they do not parse. */
@@ -102,7 +107,7 @@ function describeSideProblems(store: AppStore): string[] {
 
 async function reviewInDirectory(options: ReviewOptions, directory: string): Promise<Review> {
   let reportText = '';
-  const { source, draftsRecipe, recipePath, outputPath } = options;
+  const { source, scanPath, draftsRecipe, recipePath, outputPath } = options;
   const fileService = createNodeFileService(directory, async path => {
     if (outputPath !== undefined && path.endsWith('.jsonl')) {
       await copyFile(path, outputPath).catch(() => {
@@ -120,6 +125,10 @@ async function reviewInDirectory(options: ReviewOptions, directory: string): Pro
       ? replayPackage({ store, fileService }, source.packagePath, options)
       : replayComparison({ store, fileService }, source.schemaPaths, options));
     const sideProblems = describeSideProblems(store);
+    const scan =
+      scanPath === undefined
+        ? null
+        : await scanFile(store, projectId, await fileService.copyInputFile(scanPath));
     const recipeFile =
       recipePath === undefined ? null : await fileService.copyInputFile(recipePath);
     const recipeTargets =
@@ -137,6 +146,7 @@ async function reviewInDirectory(options: ReviewOptions, directory: string): Pro
       reportText,
       skipGroups,
       sideProblems,
+      scan,
       recipeTargets,
       unexportedCount: exported?.skippedCount ?? 0,
     };

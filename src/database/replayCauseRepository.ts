@@ -66,6 +66,21 @@ export async function listCausePayloadIds(
   return rows.map(row => row.payloadId);
 }
 
+/** Returns those of `encodedCauses` that a payload of the project's latest run has. */
+export async function filterLatestRunCauses(
+  database: Database,
+  projectId: string,
+  encodedCauses: string[],
+): Promise<string[]> {
+  const rows = await database.runQuery<{ value: string }>(
+    `SELECT value FROM json_each(?) WHERE EXISTS (
+      SELECT 1 FROM ReplayCause WHERE projectId = ? AND cause = value
+        AND runId = (SELECT id FROM ReplayRun WHERE projectId = ? AND isVisible))`,
+    [JSON.stringify(encodedCauses), projectId, projectId],
+  );
+  return rows.map(row => row.value);
+}
+
 export function buildInsertCause(
   { projectId, runId }: RunAddress,
   payloadId: string,

@@ -33,7 +33,9 @@ function createEmptyImpact(): EntryImpact {
 }
 
 /** The entries whose `affectedPayloadIds` include the payload of `result`. */
-export function listAffectingIndexes(result: ReplayResult): number[] {
+export function listAffectingIndexes(
+  result: Pick<ReplayResult, 'role' | 'verdict' | 'entryIndexes' | 'carriedIndexes'>,
+): number[] {
   const { role, verdict, entryIndexes, carriedIndexes } = result;
   if (role === 'incoming') {
     return verdict === 'recovered' ? [] : entryIndexes;

@@ -53,12 +53,17 @@ export function getDuplicateKey({ sha256, exchange }: Payload, isApi: boolean): 
   return JSON.stringify([sha256, method, path, messageKind, status, mediaType, queryNames]);
 }
 
+/** Also tells apart the payloads that are assigned to different bodies. */
+export function getAssignedDuplicateKey(payload: Payload, isApi: boolean): string {
+  return `${getDuplicateKey(payload, isApi)} ${isApi ? encodeAssignment(payload.assignment) : ''}`;
+}
+
 /** Maps each duplicate to the first payload that it repeats, so deleting them all loses nothing. */
 export function findOriginals(payloads: Payload[], isApi: boolean): Map<Payload, Payload> {
   const firstPayloadsByKey = new Map<string, Payload>();
   const originals = new Map<Payload, Payload>();
   for (const payload of payloads) {
-    const key = `${getDuplicateKey(payload, isApi)} ${isApi ? encodeAssignment(payload.assignment) : ''}`;
+    const key = getAssignedDuplicateKey(payload, isApi);
     const original = getOrInsert(firstPayloadsByKey, key, () => payload);
     if (original !== payload) {
       originals.set(payload, original);

@@ -221,12 +221,16 @@ export type ReplayResult = Pick<PayloadReplay, 'baselineValid' | 'candidateValid
   };
 
 /** False when the payload's operation fails closed, so that its verdict is no finding. */
-export function isChecked({ route }: ReplayResult): boolean {
+export function isChecked({ route }: Pick<ReplayResult, 'route'>): boolean {
   return route === null || !route.failsClosed;
 }
 
 /** A payload that the baseline has no route for had no old readers. */
-export function isRejectedByOldReaders({ verdict, role, route }: ReplayResult): boolean {
+export function isRejectedByOldReaders({
+  verdict,
+  role,
+  route,
+}: Pick<ReplayResult, 'verdict' | 'role' | 'route'>): boolean {
   return verdict === 'recovered' && role !== 'incoming' && route?.missingSide !== 'baseline';
 }
 

@@ -19,6 +19,7 @@ import * as recipeTasks from './recipeTasks';
 import * as replayTasks from './replayTasks';
 import * as reportTasks from './reportTasks';
 import * as scanReadTasks from './scanReadTasks';
+import * as scanTasks from './scanTasks';
 import * as schemaEditorTasks from './schemaEditorTasks';
 import * as schemaTasks from './schemaTasks';
 import * as searchTasks from './searchTasks';
@@ -49,6 +50,7 @@ const WORKER_TASKS = {
   ...replayTasks,
   ...reportTasks,
   ...scanReadTasks,
+  ...scanTasks,
   ...schemaEditorTasks,
   ...schemaTasks,
   ...searchTasks,

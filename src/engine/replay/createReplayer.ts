@@ -70,7 +70,7 @@ export const STABLE_REPLAY: PayloadReplay = {
   exceedsCauseLimit: false,
 };
 
-const PARSE_ERROR_REPLAY: PayloadReplay = {
+export const PARSE_ERROR_REPLAY: PayloadReplay = {
   ...STABLE_REPLAY,
   baselineValid: null,
   candidateValid: null,

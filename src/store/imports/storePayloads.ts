@@ -1,5 +1,6 @@
 import { buildInsertPayloads } from '../../database/payloadRepository';
 import { buildMarkReplayStale } from '../../database/projectRepository';
+import type { PayloadAddress } from '../../engine/api/types';
 import type { CapturePayload } from '../../formats/capture/types';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
@@ -11,15 +12,16 @@ import { type PreparedPayload, preparePayloads } from '../payloads/preparePayloa
 /** Names, inspects and hashes one chunk. The result is null for a file that is not UTF-8. */
 export function prepareImportedFiles(
   context: ThunkContext,
-  files: CapturePayload[],
+  files: (CapturePayload & PayloadAddress)[],
 ): Promise<(PreparedPayload | null)[]> {
   return preparePayloads(
     context,
-    files.map(({ name, bytes, exchange }) => ({
+    files.map(({ name, bytes, exchange, assignment }) => ({
       id: context.idGenerator.generateId(),
       fileName: sanitizeName(name, LIMITS.fileNameLength),
       bytes,
       exchange,
+      assignment,
     })),
   );
 }

@@ -1,15 +1,17 @@
 import type { AppThunk } from '../core/types';
-import { selectReplayJob } from '../state/jobsSlice';
+import { type JobKind, selectJobs } from '../state/jobsSlice';
 
 export function cancelJob(jobId: string): AppThunk {
   return (_dispatch, _getState, { jobCancellers }) => jobCancellers.get(jobId)?.();
 }
 
+export function cancelProjectJobs(projectId: string, kinds: JobKind[]): AppThunk {
+  return (dispatch, getState) =>
+    selectJobs(getState())
+      .filter(job => job.projectId === projectId && kinds.includes(job.kind))
+      .forEach(job => dispatch(cancelJob(job.id)));
+}
+
 export function cancelReplay(projectId: string): AppThunk {
-  return (dispatch, getState) => {
-    const job = selectReplayJob(getState(), projectId);
-    if (job !== undefined) {
-      dispatch(cancelJob(job.id));
-    }
-  };
+  return cancelProjectJobs(projectId, ['replay']);
 }

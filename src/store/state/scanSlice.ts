@@ -16,11 +16,21 @@ export type RunningScan = {
 /** `range` locates the payload's text in the file of its ScanExamples. */
 export type ScanExample = PayloadAddress & { name: string; range: ByteRange };
 
+export type AddedExamples = {
+  /** Of the examples that are in the corpus now, also of those that it had already. */
+  payloadIds: string[];
+  addedCount: number;
+  /** The examples for which the corpus had no room. */
+  omittedCount: number;
+};
+
 /** The first payloads of the causes of a project's latest scan. A restart deletes `file`. */
 export type ScanExamples = {
   file: LocalFile;
   /** The first example of every cause precedes any second one. */
   items: ScanExample[];
+  /** Null until the user adds them. */
+  added: AddedExamples | null;
 };
 
 type ScanState = {
@@ -59,6 +69,15 @@ export const scanSlice = createSlice({
     ) {
       state.examplesByProjectId[payload.projectId] = payload.examples;
     },
+    markExamplesAdded(
+      state,
+      { payload }: PayloadAction<{ projectId: string; added: AddedExamples }>,
+    ) {
+      const examples = state.examplesByProjectId[payload.projectId];
+      if (examples !== undefined) {
+        examples.added = payload.added;
+      }
+    },
     dismissScanFailure(state, { payload: projectId }: PayloadAction<string>) {
       delete state.failuresByProjectId[projectId];
     },
@@ -90,6 +109,7 @@ export const scanSlice = createSlice({
 
 export const {
   dismissScanFailure,
+  markExamplesAdded,
   markScanEnded,
   markScanStarted,
   markScanStopping,
