@@ -1,21 +1,19 @@
-import type { ScanEnding } from '../../formats/scan/types';
-import { convertToFailure, FailureError } from '../../models/failure';
+import { FailureError } from '../../models/failure';
 import { getOutcome } from '../../models/outcome';
 import { sumVerdictCounts } from '../../models/replay';
 import type { ScanCompleteness, ScanSummary } from '../../models/scan';
 import type { SchemaPairReference } from '../../models/schema';
-import { throwIfAborted } from '../core/throwIfAborted';
 import type { ThunkApi } from '../core/types';
-import { waitUntil } from '../core/waitUntil';
 import { prepareDiff } from '../diff/prepareDiff';
 import type { Job } from '../jobs/runJob';
 import { publishScan } from '../scanResults/publishScan';
 import { selectRunningScan, setRunningSummary, setScanExamples } from '../state/scanSlice';
+import { consumeChunks } from './consumeChunks';
 import { createNewCauseFinder, type NewCauseFinder } from './createNewCauseFinder';
 import { ensureCurrentRun } from './ensureCurrentRun';
 import { ExampleWriter } from './ExampleWriter';
 import { ScanCollector } from './ScanCollector';
-import { type ScanSource, tallyChunks } from './tallyChunks';
+import { type ScanSource, type TalliedChunk, tallyChunks } from './tallyChunks';
 
 export type ScanRequest = ScanSource & { projectId: string };
 
@@ -26,53 +24,25 @@ type PreparedScan = {
   findNewCauses: NewCauseFinder;
 };
 
-const UPDATE_INTERVAL_MS = 250;
-
-/** Aborted by Stop, and when the scan ends in any other way, such as by its project's deletion. */
-function createStopSignal(api: ThunkApi): AbortSignal {
-  const controller = new AbortController();
-  waitUntil(api, state => selectRunningScan(state)?.isStopping ?? true).then(() =>
-    controller.abort(),
-  );
-  return controller.signal;
-}
-
-function convertEnding(ending: ScanEnding, fileName: string): ScanCompleteness {
-  return ending.kind === 'complete'
-    ? { status: 'complete' }
-    : { status: 'failed', failure: { code: 'invalidFile', fileName, reason: ending.reason } };
-}
-
-/** Never rejects: whatever ends the reading early leaves the chunks before it counted. */
-async function countRecords(
+function countRecords(
   api: ThunkApi,
   source: ScanSource,
   { schemaPair, collector, exampleWriter, findNewCauses }: PreparedScan,
 ): Promise<ScanCompleteness> {
   const { causeList } = collector;
-  const signal = createStopSignal(api);
-  let nextUpdateTime = 0;
-  try {
-    const chunks = tallyChunks(api.extra, source, { schemaPair, causeList, signal });
-    for await (const { chunk, tally } of chunks) {
+  return consumeChunks(api, {
+    fileName: source.file.name,
+    isStopping: state => selectRunningScan(state)?.isStopping ?? true,
+    mapChunks: signal => tallyChunks(api.extra, source, { schemaPair, causeList, signal }),
+    async addOutput({ chunk, tally }: TalliedChunk) {
       const newKeys = await findNewCauses(causeList.listUnknownCauses(tally));
       await exampleWriter.appendExamples(collector.addTally(tally, chunk.readBytes, newKeys));
-      if (chunk.ending !== null) {
-        return convertEnding(chunk.ending, source.file.name);
-      }
-      throwIfAborted(signal);
-      if (Date.now() >= nextUpdateTime) {
-        nextUpdateTime = Date.now() + UPDATE_INTERVAL_MS;
-        const timestamp = api.extra.clock.getIsoTimestamp();
-        api.dispatch(setRunningSummary(collector.createSummary({ status: 'running' }, timestamp)));
-      }
-    }
-    throw new Error(`The last chunk of ${source.file.name} has no ending`);
-  } catch (error) {
-    return signal.aborted
-      ? { status: 'stopped' }
-      : { status: 'failed', failure: convertToFailure(error) };
-  }
+    },
+    reportProgress() {
+      const timestamp = api.extra.clock.getIsoTimestamp();
+      api.dispatch(setRunningSummary(collector.createSummary({ status: 'running' }, timestamp)));
+    },
+  });
 }
 
 /** A partial result without a payload must not replace the stored one. */

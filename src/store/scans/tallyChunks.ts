@@ -20,10 +20,10 @@ export type ScanSource = {
   chunkBytes?: number;
 };
 
-type TalliedChunk = { chunk: ScanChunk; tally: ChunkTally };
+export type TalliedChunk = { chunk: ScanChunk; tally: ChunkTally };
 
 /** An upper bound of the size of the chunk's largest record. */
-function getDocumentBytes(chunk: ScanChunk): number {
+export function getDocumentBytes(chunk: ScanChunk): number {
   return chunk.bytes.length;
 }
 

@@ -20,7 +20,14 @@ import { createOrderLines, formatLines, startScanApp } from './scanHarness';
 const SCHEMAS = { candidate: '{"properties":{"id":{"type":"string"},"total":{"minimum":0}}}' };
 
 /** Lines 1 to 4 have one cause, and lines 5 and 6 another. */
-const TWO_CAUSES = formatLines([{ id: 1 }, { id: 2 }, { id: 3 }, { id: 4 }, { total: -1 }, { total: -2 }]);
+const TWO_CAUSES = formatLines([
+  { id: 1 },
+  { id: 2 },
+  { id: 3 },
+  { id: 4 },
+  { total: -1 },
+  { total: -2 },
+]);
 
 function addExamples({ store, projectId }) {
   return store.dispatch(addScanExamples({ projectId })).unwrap();
@@ -75,7 +82,10 @@ test('when room is short, every cause gets its first example before any gets a s
   const { payloadIds, omittedCount } = await addExamples(app);
 
   const added = getWorkspace(app.store).payloads.filter(({ id }) => payloadIds.includes(id));
-  expect(added.map(({ fileName }) => fileName)).toEqual(['orders-line-1.json', 'orders-line-5.json']);
+  expect(added.map(({ fileName }) => fileName)).toEqual([
+    'orders-line-1.json',
+    'orders-line-5.json',
+  ]);
   expect(omittedCount).toBe(3);
 });
 
@@ -96,14 +106,27 @@ test('examples from a HAR file have the names and calls of an import', async () 
   await addExamples(app);
 
   const listPayloads = ({ store }) =>
-    getWorkspace(store).payloads.map(({ fileName, sha256, exchange }) => ({ fileName, sha256, exchange }));
+    getWorkspace(store).payloads.map(({ fileName, sha256, exchange }) => ({
+      fileName,
+      sha256,
+      exchange,
+    }));
   expect(listPayloads(imported)).toEqual(expect.arrayContaining(listPayloads(app)));
-  expect(listPayloads(app).map(({ exchange }) => exchange.path).sort()).toEqual(['/coupons', '/orders', '/orders']);
+  expect(
+    listPayloads(app)
+      .map(({ exchange }) => exchange.path)
+      .sort(),
+  ).toEqual(['/coupons', '/orders', '/orders']);
 });
 
 test('examples keep the assignment of the scan', async () => {
   const app = await startScanApp(SHOP_API);
-  const assignment = { kind: 'operation', operationKey: 'POST /orders', label: 'POST /orders', status: null };
+  const assignment = {
+    kind: 'operation',
+    operationKey: 'POST /orders',
+    label: 'POST /orders',
+    status: null,
+  };
   await app.scanFile(formatLines([{}, { items: [{}] }]), { assignment });
 
   await addExamples(app);
@@ -118,7 +141,9 @@ test('after a restart the positions remain, and the examples need a new scan', a
   const { store } = await restartStore(services);
   await store.dispatch(openProject({ projectId })).unwrap();
 
-  expect(selectStoredScan(store.getState()).summary.causes[0].positions).toMatchObject([{ number: 1 }]);
+  expect(selectStoredScan(store.getState()).summary.causes[0].positions).toMatchObject([
+    { number: 1 },
+  ]);
   expect(selectScanExamples(store.getState(), projectId)).toBeNull();
 });
 

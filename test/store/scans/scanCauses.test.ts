@@ -80,7 +80,10 @@ test.each(['tags', 'closed', 'names'])(
 test('a full list has the same causes and counts for any chunk size and worker count', async () => {
   const keyArbitrary = fc.nat(400).map(index => `key${index}`);
   const recordArbitrary = fc.record(
-    { tags: fc.dictionary(keyArbitrary, fc.constant(1)), closed: fc.dictionary(keyArbitrary, fc.constant(1)) },
+    {
+      tags: fc.dictionary(keyArbitrary, fc.constant(1)),
+      closed: fc.dictionary(keyArbitrary, fc.constant(1)),
+    },
     { requiredKeys: ['tags'] },
   );
   await fc.assert(

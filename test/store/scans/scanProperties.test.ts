@@ -87,7 +87,10 @@ const PLAIN_FILES = [
     textArbitrary: createList(
       fc.oneof(
         { weight: 5, arbitrary: orderArbitrary.map(order => JSON.stringify(order)) },
-        { weight: 1, arbitrary: fc.constantFrom('', '{"é":', '{"a":1,"a":2}', '{"amount":1e-400}') },
+        {
+          weight: 1,
+          arbitrary: fc.constantFrom('', '{"é":', '{"a":1,"a":2}', '{"amount":1e-400}'),
+        },
       ),
     ).map(lines => ['{}', '{}', ...lines].join('\n')),
   },
@@ -108,7 +111,7 @@ const PLAIN_FILES = [
   },
 ];
 
-function countBy(items, getKey, getCount = _item => 1) {
+function countBy(items, getKey, getCount = () => 1) {
   const counts = {};
   items.forEach(item => (counts[getKey(item)] = (counts[getKey(item)] ?? 0) + getCount(item)));
   return counts;
@@ -125,8 +128,10 @@ function describeScan(summary) {
       encodeCause,
       cause => cause.payloadCount,
     ),
-    operations: summary.operations.map(({ route, counts }) => [JSON.stringify(route), counts]).sort(),
-    changeImpacts: summary.changeImpacts.map(({ outgoingAffectedCount: _, ...impact }) => impact),
+    operations: summary.operations
+      .map(({ route, counts }) => [JSON.stringify(route), counts])
+      .sort(),
+    changeImpacts: summary.changeImpacts,
     regressionGroups: countBy(
       summary.regressionGroups,
       group => `${group.isOutgoing} ${group.entryIndexes}`,
@@ -137,6 +142,7 @@ function describeScan(summary) {
 
 function describeReplay({ run, results, causes }) {
   const { checkedCounts, newlyFailingCount, outgoingCounts } = run.findings;
+  const outgoingIds = new Set(results.filter(({ role }) => role !== 'incoming').map(({ payloadId }) => payloadId));
   const routes = new Set(results.flatMap(({ route }) => (route ? JSON.stringify(route) : [])));
   const listVerdicts = route =>
     results.filter(result => JSON.stringify(result.route) === route).map(({ verdict }) => verdict);
@@ -154,6 +160,7 @@ function describeReplay({ run, results, causes }) {
         affectedCount: impact.affectedPayloadIds.length,
         incomingBrokenCount: impact.incomingBrokenCount,
         outgoingRecoveredCount: impact.outgoingRecoveredCount,
+        outgoingAffectedCount: impact.affectedPayloadIds.filter(id => outgoingIds.has(id)).length,
       }))
       .filter(({ affectedCount }) => affectedCount > 0),
     regressionGroups: countBy(

@@ -97,7 +97,10 @@ describe('while a scan runs', () => {
     resume();
     await result;
 
-    expect(getStoredScan()).toMatchObject({ summary: { counts: { regression: 100 } }, isOutdated: false });
+    expect(getStoredScan()).toMatchObject({
+      summary: { counts: { regression: 100 } },
+      isOutdated: false,
+    });
   });
 
   test('editing a schema leaves the result outdated', async () => {
@@ -109,7 +112,10 @@ describe('while a scan runs', () => {
     resume();
     await result;
 
-    expect(getStoredScan()).toMatchObject({ summary: { counts: { regression: 100 } }, isOutdated: true });
+    expect(getStoredScan()).toMatchObject({
+      summary: { counts: { regression: 100 } },
+      isOutdated: true,
+    });
   });
 
   test('a second scan is refused', async () => {
@@ -161,9 +167,14 @@ describe('a scan that ends early', () => {
     const { scanFile } = await startScanApp();
     const bytes = gzipSync(createOrderLines(5000));
 
-    const summary = await scanFile(bytes.subarray(0, bytes.length / 2), { name: 'orders.jsonl.gz' });
+    const summary = await scanFile(bytes.subarray(0, bytes.length / 2), {
+      name: 'orders.jsonl.gz',
+    });
 
-    expect(summary.completeness).toMatchObject({ status: 'failed', failure: { code: 'invalidFile' } });
+    expect(summary.completeness).toMatchObject({
+      status: 'failed',
+      failure: { code: 'invalidFile' },
+    });
     expect(summary.counts.regression).toBeGreaterThan(0);
   });
 
