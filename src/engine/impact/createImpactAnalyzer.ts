@@ -4,6 +4,7 @@ import { dependsOnDraft } from '../diff/dependsOnDraft';
 import type { JsonValue } from '../json/types';
 import { mapSides, SIDES } from '../schema/comparison/sides';
 import type { Change, SchemaPairNode } from '../schema/comparison/types';
+import type { Disagreement } from './disagreements';
 import { findResponsibleChanges, type ListedPairs } from './findResponsibleChanges';
 import { findViolatedChanges } from './findViolatedChanges';
 
@@ -30,15 +31,16 @@ export function createImpactAnalyzer({ diff, graph }: SchemaComparison): ImpactA
     .forEach(pair => SIDES.forEach(side => listedPairs.set(pair.nodes[side], pair)));
 
   const findChanges = (instance: JsonValue, pair: SchemaPairNode): Change[] => {
-    const rejectingSides = SIDES.filter(
-      side => !evaluators[side].isValid(pair.nodes[side], instance),
-    );
-    const root = { evaluators, pair, instance };
-    if (rejectingSides.length === SIDES.length) {
-      return findViolatedChanges({ ...root, rejectingSide: 'candidate' }, listedPairs);
+    const isBaselineValid = evaluators.baseline.isValid(pair.nodes.baseline, instance);
+    const isCandidateValid = evaluators.candidate.isValid(pair.nodes.candidate, instance);
+    if (isBaselineValid && isCandidateValid) {
+      return [];
     }
-    const disagreements = rejectingSides.map(rejectingSide => ({ ...root, rejectingSide }));
-    return findResponsibleChanges(disagreements, listedPairs);
+    const rejectingSide = isCandidateValid ? 'baseline' : 'candidate';
+    const root: Disagreement = { evaluators, pair, instance, rejectingSide };
+    return isBaselineValid || isCandidateValid
+      ? findResponsibleChanges([root], listedPairs)
+      : findViolatedChanges(root, listedPairs);
   };
 
   return (instance, rootPair = graph.rootPairs[0]) => {

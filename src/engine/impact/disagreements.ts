@@ -5,7 +5,7 @@ import type { JsonObject, JsonValue } from '../json/types';
 import { hasMember } from '../json/values/hasMember';
 import { isJsonObject } from '../json/values/isJsonObject';
 import type { Evaluator } from '../schema/comparison/createEvaluator';
-import { SIDES, type Sides } from '../schema/comparison/sides';
+import { mapSides, SIDES, type Sides } from '../schema/comparison/sides';
 import type { Change, PairEdge, SchemaPairNode, ValueChange } from '../schema/comparison/types';
 import { ROOT_KEYWORD } from '../schema/document/keywordSyntax';
 import { getInstanceTypeMask } from '../schema/typeMasks';
@@ -19,34 +19,54 @@ export type Disagreement = {
   rejectingSide: SchemaSide;
 };
 
-/** Why a pair disagrees: changes of its own, and disagreements of its subschemas. */
+/** Collects why pairs disagree: changes of their own, and disagreements of their subschemas. */
 export type Explanation = { changes: Change[]; inner: Disagreement[] };
 
-export function mergeExplanations(explanations: Explanation[]): Explanation {
-  return {
-    changes: explanations.flatMap(({ changes }) => changes),
-    inner: explanations.flatMap(({ inner }) => inner),
-  };
+/** The parts of a pair that can make one side reject what the other side accepts. */
+type RejectingParts = {
+  changes: ValueChange[];
+  edges: PairEdge[];
+  /** The edges of that side's `unevaluated*` keywords, whatever their effect. */
+  unevaluatedEdges: PairEdge[];
+};
+
+/** A pair can have hundreds of edges, and a replay visits it for every payload that it rejects. */
+const rejectingPartsByPair = new WeakMap<SchemaPairNode, Sides<RejectingParts>>();
+
+function findRejectingParts(pair: SchemaPairNode): Sides<RejectingParts> {
+  return mapSides(pair.nodes, (_node, side) => ({
+    changes: listRejectingChanges(pair, side),
+    edges: listRejectingEdges(pair, side),
+    unevaluatedEdges: pair.edges.filter(
+      ({ combiningKeyword, slots }) =>
+        combiningKeyword?.startsWith('unevaluated') && slots[side].value !== undefined,
+    ),
+  }));
 }
 
-/** Explains `roots` and then their inner disagreements, each instance once for each pair. */
+export function getRejectingParts({ pair, rejectingSide }: Disagreement): RejectingParts {
+  const parts =
+    rejectingPartsByPair.get(pair) ??
+    getOrInsert(rejectingPartsByPair, pair, () => findRejectingParts(pair));
+  return parts[rejectingSide];
+}
+
+/** Explains `roots` and then their inner disagreements, each instance once for each pair. A change can repeat. */
 export function collectChanges(
   roots: Disagreement[],
-  explain: (disagreement: Disagreement) => Explanation,
+  explain: (disagreement: Disagreement, explanation: Explanation) => void,
 ): Change[] {
-  const allChanges = new Set<Change>();
+  const explanation: Explanation = { changes: [], inner: roots.slice() };
   const visitedInstances = new Map<SchemaPairNode, Set<JsonValue>>();
-  const queue = roots.slice();
-  for (const disagreement of queue) {
+  for (let index = 0; index < explanation.inner.length; index++) {
+    const disagreement = explanation.inner[index];
     const instances = getOrInsert(visitedInstances, disagreement.pair, () => new Set());
     if (!instances.has(disagreement.instance)) {
       instances.add(disagreement.instance);
-      const { changes, inner } = explain(disagreement);
-      changes.forEach(change => allChanges.add(change));
-      inner.forEach(next => queue.push(next));
+      explain(disagreement, explanation);
     }
   }
-  return Array.from(allChanges);
+  return explanation.changes;
 }
 
 /** True when the changed keyword, or the changed part of it, fails on the rejecting side. */
@@ -87,16 +107,21 @@ export function failsCombiningKeyword(disagreement: Disagreement, edge: PairEdge
 
 /** The pair's own changes that can reject an instance, and that this one fails. */
 export function listFailedChanges(disagreement: Disagreement): ValueChange[] {
-  return listRejectingChanges(disagreement.pair, disagreement.rejectingSide).filter(change =>
+  return getRejectingParts(disagreement).changes.filter(change =>
     failsChange(disagreement, change),
   );
 }
 
 /** Evaluates each combining keyword once, however many branches it has. */
 export function listFailedEdges(disagreement: Disagreement): PairEdge[] {
-  const results = new Map<string | null, boolean>();
-  return listRejectingEdges(disagreement.pair, disagreement.rejectingSide).filter(edge =>
-    getOrInsert(results, edge.combiningKeyword, () => failsCombiningKeyword(disagreement, edge)),
+  const { edges } = getRejectingParts(disagreement);
+  let results: Map<string, boolean> | undefined;
+  return edges.filter(
+    edge =>
+      edge.combiningKeyword === null ||
+      getOrInsert((results ??= new Map()), edge.combiningKeyword, () =>
+        failsCombiningKeyword(disagreement, edge),
+      ),
   );
 }
 
@@ -130,18 +155,24 @@ export function listSelectedValues(
   }
 }
 
-/** Finds the disagreements of the edge's subschemas that can cause that of their parent. */
-export function explainEdge(outer: Disagreement, edge: PairEdge): Explanation {
+/** Adds the disagreements of the edge's subschemas that can cause that of their parent. */
+export function explainEdge(outer: Disagreement, edge: PairEdge, explanation: Explanation): void {
   const { evaluators } = outer;
-  const inner = listSelectedValues(outer, edge).flatMap((instance): Disagreement[] => {
+  const { changes, inner } = explanation;
+  const innerCount = inner.length;
+  const values = listSelectedValues(outer, edge);
+  for (let index = 0; index < values.length; index++) {
+    const instance = values[index];
     const isBaselineValid = evaluators.baseline.isValid(edge.nodes.baseline, instance);
-    if (isBaselineValid === evaluators.candidate.isValid(edge.nodes.candidate, instance)) {
-      return [];
-    }
     const rejectingSide = isBaselineValid ? 'candidate' : 'baseline';
-    return canCauseRejection(edge, rejectingSide, outer.rejectingSide)
-      ? [{ evaluators, pair: edge.target, instance, rejectingSide }]
-      : [];
-  });
-  return { changes: edge.change !== null && inner.length > 0 ? [edge.change] : [], inner };
+    if (
+      canCauseRejection(edge, rejectingSide, outer.rejectingSide) &&
+      isBaselineValid !== evaluators.candidate.isValid(edge.nodes.candidate, instance)
+    ) {
+      inner.push({ evaluators, pair: edge.target, instance, rejectingSide });
+    }
+  }
+  if (edge.change !== null && inner.length > innerCount) {
+    changes.push(edge.change);
+  }
 }

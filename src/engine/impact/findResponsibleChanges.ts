@@ -11,10 +11,10 @@ import {
   collectChanges,
   explainEdge,
   failsCombiningKeyword,
+  getRejectingParts,
   listFailedChanges,
   listFailedEdges,
   listSelectedValues,
-  mergeExplanations,
   type Disagreement,
   type Explanation,
 } from './disagreements';
@@ -31,18 +31,17 @@ function changesEvaluation({ slots, key }: Change): boolean {
 }
 
 /** A failing `unevaluated*` also depends on in-place subschemas that pass on both sides. */
-function explainEvaluation(disagreement: Disagreement): Explanation[] {
+function explainEvaluation(disagreement: Disagreement, explanation: Explanation): void {
   const { evaluators, instance, rejectingSide } = disagreement;
   const acceptingSide = getOtherSide(rejectingSide);
-  const explanations: Explanation[] = [];
   // Iterating a Set also visits the entries that are added meanwhile.
   const pairs = new Set([disagreement.pair]);
   pairs.forEach(pair => {
-    const changes: Change[] = pair.changes.filter(changesEvaluation);
+    explanation.changes.push(...pair.changes.filter(changesEvaluation));
     for (const edge of listRejectingEdges(pair, rejectingSide)) {
       const isInPlace = isInPlaceSelector(edge.selector);
       if (isInPlace || edge.combiningKeyword === 'contains') {
-        explanations.push(explainEdge(disagreement, edge));
+        explainEdge(disagreement, edge, explanation);
       }
       const evaluatesMore = isInPlace
         ? evaluators[acceptingSide].isValid(edge.nodes[acceptingSide], instance)
@@ -53,27 +52,19 @@ function explainEvaluation(disagreement: Disagreement): Explanation[] {
       if (edge.change === null) {
         pairs.add(edge.target);
       } else {
-        changes.push(edge.change);
+        explanation.changes.push(edge.change);
       }
     }
-    explanations.push({ changes, inner: [] });
   });
-  return explanations;
 }
 
-function explainDisagreement(disagreement: Disagreement): Explanation {
-  const { pair, rejectingSide } = disagreement;
-  const failsUnevaluated = pair.edges.some(
-    edge =>
-      edge.combiningKeyword?.startsWith('unevaluated') &&
-      edge.slots[rejectingSide].value !== undefined &&
-      failsCombiningKeyword(disagreement, edge),
-  );
-  return mergeExplanations([
-    { changes: listFailedChanges(disagreement), inner: [] },
-    ...listFailedEdges(disagreement).map(edge => explainEdge(disagreement, edge)),
-    ...(failsUnevaluated ? explainEvaluation(disagreement) : []),
-  ]);
+function explainDisagreement(disagreement: Disagreement, explanation: Explanation): void {
+  listFailedChanges(disagreement).forEach(change => explanation.changes.push(change));
+  listFailedEdges(disagreement).forEach(edge => explainEdge(disagreement, edge, explanation));
+  const { unevaluatedEdges } = getRejectingParts(disagreement);
+  if (unevaluatedEdges.some(edge => failsCombiningKeyword(disagreement, edge))) {
+    explainEvaluation(disagreement, explanation);
+  }
 }
 
 function listChangesBelow(start: SchemaPairNode): Change[] {
@@ -107,15 +98,16 @@ function listDefinitionDisagreements(
  * fails anyway is not included.
  */
 export function findResponsibleChanges(roots: Disagreement[], listedPairs: ListedPairs): Change[] {
-  return collectChanges(roots, disagreement => {
-    const { pair } = disagreement;
-    const { changes, inner } = explainDisagreement(disagreement);
-    return {
-      // An evaluation limit or a dynamic scope can conceal the cause. Then no change is ruled out.
-      changes: changes.length + inner.length > 0 ? changes : listChangesBelow(pair),
-      inner: inner.concat(
-        pair.polarity === 0 ? listDefinitionDisagreements(disagreement, listedPairs) : [],
-      ),
-    };
+  return collectChanges(roots, (disagreement, explanation) => {
+    const { changes, inner } = explanation;
+    const reasonCount = changes.length + inner.length;
+    explainDisagreement(disagreement, explanation);
+    // An evaluation limit or a dynamic scope can conceal the cause. Then no change is ruled out.
+    if (changes.length + inner.length === reasonCount) {
+      listChangesBelow(disagreement.pair).forEach(change => changes.push(change));
+    }
+    if (disagreement.pair.polarity === 0) {
+      inner.push(...listDefinitionDisagreements(disagreement, listedPairs));
+    }
   });
 }

@@ -10,7 +10,6 @@ import {
   listFailedChanges,
   listFailedEdges,
   listSelectedValues,
-  mergeExplanations,
   type Disagreement,
   type Explanation,
 } from './disagreements';
@@ -47,14 +46,21 @@ function createEdgeTest({ evaluators, pair, instance: root }: Disagreement): Edg
   };
 }
 
-/** Finds the values that the edge's subschemas reject on both sides. */
-function explainSharedFailures(outer: Disagreement, edge: PairEdge): Explanation {
+/** Adds the values that the edge's subschemas reject on both sides. */
+function explainSharedFailures(
+  outer: Disagreement,
+  edge: PairEdge,
+  explanation: Explanation,
+): void {
   const { baseline, candidate } = outer.evaluators;
-  const inner = listSelectedValues(outer, edge)
+  const failures = listSelectedValues(outer, edge)
     .filter(instance => !candidate.isValid(edge.nodes.candidate, instance))
     .filter(instance => !baseline.isValid(edge.nodes.baseline, instance))
     .map(instance => ({ ...outer, pair: edge.target, instance }));
-  return { changes: edge.change !== null && inner.length > 0 ? [edge.change] : [], inner };
+  failures.forEach(failure => explanation.inner.push(failure));
+  if (edge.change !== null && failures.length > 0) {
+    explanation.changes.push(edge.change);
+  }
 }
 
 /** A value that fails both versions of an edited keyword has no new error, but a further name is one. */
@@ -69,17 +75,17 @@ function isNewFailure(failure: Disagreement, change: ValueChange): boolean {
 export function findViolatedChanges(root: Disagreement, listedPairs: ListedPairs): Change[] {
   const isReportedEdge = createEdgeTest(root);
   const disagreements: Disagreement[] = [];
-  const sharedChanges = collectChanges([root], failure => {
-    const edges = listFailedEdges(failure);
-    const { changes, inner } = mergeExplanations(edges.map(edge => explainEdge(failure, edge)));
-    inner.forEach(disagreement => disagreements.push(disagreement));
-    const ownChanges = listFailedChanges(failure).filter(change => isNewFailure(failure, change));
-    return mergeExplanations([
-      { changes: changes.concat(ownChanges), inner: [] },
-      ...edges
-        .filter(edge => isReportedEdge(failure, edge))
-        .map(edge => explainSharedFailures(failure, edge)),
-    ]);
+  const sharedChanges = collectChanges([root], (failure, explanation) => {
+    const { changes } = explanation;
+    for (const edge of listFailedEdges(failure)) {
+      explainEdge(failure, edge, { changes, inner: disagreements });
+      if (isReportedEdge(failure, edge)) {
+        explainSharedFailures(failure, edge, explanation);
+      }
+    }
+    listFailedChanges(failure)
+      .filter(change => isNewFailure(failure, change))
+      .forEach(change => changes.push(change));
   });
   return sharedChanges.concat(findResponsibleChanges(disagreements, listedPairs));
 }

@@ -142,7 +142,9 @@ function describeScan(summary) {
 
 function describeReplay({ run, results, causes }) {
   const { checkedCounts, newlyFailingCount, outgoingCounts } = run.findings;
-  const outgoingIds = new Set(results.filter(({ role }) => role !== 'incoming').map(({ payloadId }) => payloadId));
+  const outgoingIds = new Set(
+    results.filter(({ role }) => role !== 'incoming').map(({ payloadId }) => payloadId),
+  );
   const routes = new Set(results.flatMap(({ route }) => (route ? JSON.stringify(route) : [])));
   const listVerdicts = route =>
     results.filter(result => JSON.stringify(result.route) === route).map(({ verdict }) => verdict);

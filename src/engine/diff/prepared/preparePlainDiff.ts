@@ -49,6 +49,9 @@ export function preparePlainDiff(
 
   function analyzeImpact(instance: JsonValue, isAffected: boolean): PayloadImpact {
     const impacts = getAnalyzers().map(analyze => analyze(instance, isAffected));
+    if (impacts.length === 1) {
+      return impacts[0];
+    }
     return {
       entryIndexes: listSortedIndexes(impacts.flatMap(impact => impact.entryIndexes)),
       carriedIndexes: listSortedIndexes(impacts.flatMap(impact => impact.carriedIndexes)),
