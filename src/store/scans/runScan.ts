@@ -45,9 +45,9 @@ function countRecords(
   });
 }
 
-/** A partial result without a payload must not replace the stored one. */
+/** A partial result without a payload that parses must not replace the stored one. */
 function assertHasResult({ completeness, counts }: ScanSummary): void {
-  if (completeness.status !== 'complete' && sumVerdictCounts(counts) === 0) {
+  if (completeness.status !== 'complete' && sumVerdictCounts(counts) === counts.parseError) {
     throw new FailureError(
       completeness.status === 'failed' ? completeness.failure : { code: 'cancelled' },
     );
