@@ -10,6 +10,7 @@ import { mapInPool } from '../jobs/mapInPool';
 import { runInPool } from '../jobs/runInPool';
 import type { CauseList } from './CauseList';
 import { readScanChunks } from './readScanChunks';
+import { SCAN_CHUNK_BYTES } from './readScanSteps';
 
 export type ScanSource = {
   file: LocalFile;
@@ -22,9 +23,9 @@ export type ScanSource = {
 
 export type TalliedChunk = { chunk: ScanChunk; tally: ChunkTally };
 
-/** An upper bound of the size of the chunk's largest record. */
+/** Estimates the size of the chunk's largest record: only its last one takes it past its size. */
 export function getDocumentBytes(chunk: ScanChunk): number {
-  return chunk.bytes.length;
+  return chunk.bytes.length - SCAN_CHUNK_BYTES;
 }
 
 /** Yields in file order. The caller adds each tally to `causeList` before it takes the next. */

@@ -111,7 +111,7 @@ test('a removed operation is listed as a cause, and one that fails closed is not
   const { causes } = await scanFile(SHOP_API.traffic, API_REQUEST);
 
   expect(causes.map(cause => [formatCause(cause), cause.isRouteRemoved])).toEqual([
-    ['/items/* must have the property "sku" · POST /orders request', false],
+    ['/items/* must have property "sku" · POST /orders request', false],
     ['(root) belongs to no operation of the description · GET /coupons 200 response', true],
   ]);
 });
