@@ -56,10 +56,13 @@ function checkReplay(bundlePath: string) {
 
   const inspections = runTask('inspectDocuments', documents);
   runTask('prepareReplayer', { schemaPairKey: 'pair', encodedSchemas: schemas });
-  const replays = runTask('replayPayloads', {
-    schemaPairKey: 'pair',
-    payloads: documents.map((bytes, index) => ({ bytes, inspection: inspections[index] })),
-  });
+  // A task answers for at least one payload, and for more only within its time slice.
+  const replays = documents.flatMap((bytes, index) =>
+    runTask('replayPayloads', {
+      schemaPairKey: 'pair',
+      payloads: [{ bytes, inspection: inspections[index] }],
+    }),
+  );
 
   assert.deepEqual(
     replays.map(replay => replay.verdict),

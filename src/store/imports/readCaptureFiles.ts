@@ -82,14 +82,10 @@ export async function readCaptureFiles(
   }
 
   async function passPayloads(): Promise<void> {
-    const poolOptions = { signal: monitor.signal };
+    const { signal } = monitor;
     while (!isEnded && (receiver.countsExcess || receiver.getFreeCount() > 0)) {
-      for await (const chunk of mapChunksInPool(
-        context,
-        readRound(),
-        prepareImportedFiles,
-        poolOptions,
-      )) {
+      const round = mapChunksInPool(context, readRound(), prepareImportedFiles, { signal });
+      for await (const chunk of round) {
         await receiver.receivePayloads(chunk);
       }
     }
