@@ -4,7 +4,7 @@ import { createComparisonCleanupMiddleware } from './comparison/createComparison
 import { createThunkContext } from './core/createThunkContext';
 import type { AppDispatch, RootState } from './core/types';
 import { createDraftMiddleware } from './drafts/storeDrafts';
-import { createCaptureCleanupMiddleware } from './imports/createCaptureCleanupMiddleware';
+import { createFileCleanupMiddleware } from './files/createFileCleanupMiddleware';
 import { createSchemaLinkMiddleware } from './navigation/createSchemaLinkMiddleware';
 import { createSearchMiddleware } from './search/createSearchMiddleware';
 import { queryApi } from './state/queryApi';
@@ -25,7 +25,7 @@ export function createAppStore(services: Services): AppStore {
       }).concat(
         queryApi.middleware,
         createDraftMiddleware(),
-        createCaptureCleanupMiddleware(),
+        createFileCleanupMiddleware(),
         createComparisonCleanupMiddleware(),
         createSchemaLinkMiddleware(),
         createSearchMiddleware(),

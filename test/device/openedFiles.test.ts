@@ -105,7 +105,8 @@ describe('on Android', () => {
   });
 
   test.each([
-    ['calls.har', 60_000_000, 'captureBytes'],
+    ['orders.yaml', 60_000_000, 'captureBytes'],
+    ['calls.har', 3_000_000_000, 'scanBytes'],
     ['video', 3_000_000_000, 'packageBytes'],
   ])('%s of %d bytes is refused without a copy', async (name, size, limitName) => {
     sendIntent([{ ...ORDER, name, size }]);

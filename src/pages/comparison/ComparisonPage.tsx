@@ -12,12 +12,14 @@ import { SCHEMA_SIDES } from '../../models/schema';
 import { compareVersions } from '../../store/comparison/compareVersions';
 import {
   isSideReady,
+  selectComparedCaptureOptions,
   selectComparesApi,
   selectSideMismatch,
 } from '../../store/comparison/comparisonSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectComparison } from '../../store/state/comparisonSlice';
 import { spacing } from '../../theme/metrics';
+import { getScanSetup } from '../scans/scanOffers';
 import { useRunAction } from '../shared/actions/useRunAction';
 import { ScreenFrame } from '../shared/frames/ScreenFrame';
 import { describeOmissions } from './describePayloads';
@@ -33,12 +35,17 @@ export function ComparisonPage(): ReactElement {
   const mismatch = useAppSelector(selectSideMismatch);
   useAnnouncement(mismatch);
   const preview = usePayloadPreview();
-  const outcome = preview.currentOutcome;
+  const { currentOutcome: outcome, scanOffer, isScanned } = preview;
+  const options = useAppSelector(selectComparedCaptureOptions);
   const areSidesReady = SCHEMA_SIDES.every(side => isSideReady(sides[side]));
   const arePayloadsReady =
-    payloadFiles.length === 0 || (outcome !== null && outcome.payloadCount > 0);
+    payloadFiles.length === 0 || isScanned || (outcome !== null && outcome.payloadCount > 0);
 
   async function compareAndReport(): Promise<void> {
+    if (scanOffer !== null && isScanned) {
+      await runAction(compareVersions(getScanSetup(scanOffer, options)));
+      return;
+    }
     const result = await runAction(compareVersions());
     const omissions = outcome && describeOmissions(outcome);
     if (result.ok && omissions !== null) {
@@ -73,7 +80,7 @@ export function ComparisonPage(): ReactElement {
       </PageScrollView>
       <BottomActionBar>
         <Button
-          label="Compare"
+          label={isScanned ? 'Compare and scan' : 'Compare'}
           isDisabled={!areSidesReady || mismatch !== null || !arePayloadsReady}
           onPress={compareAndReport}
         />

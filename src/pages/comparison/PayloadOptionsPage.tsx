@@ -18,7 +18,7 @@ import { usePayloadPreview } from './usePayloadPreview';
 function PayloadOptions(): ReactElement {
   const dispatch = useAppDispatch();
   const options = useAppSelector(selectComparedCaptureOptions);
-  const { outcome, failure, retry } = usePayloadPreview();
+  const { outcome, failure, retry, scanOffer } = usePayloadPreview();
   if (failure !== null) {
     const message = describeFailure(failure);
     return <ErrorState title="The payloads could not be read" message={message} onRetry={retry} />;
@@ -28,13 +28,18 @@ function PayloadOptions(): ReactElement {
   }
   return (
     <PageScrollView>
-      <CaptureSummaryCard outcome={outcome} skipsDuplicates={options.skipsDuplicates} />
+      <CaptureSummaryCard
+        outcome={outcome}
+        skipsDuplicates={options.skipsDuplicates}
+        canScan={scanOffer !== null}
+      />
       <CaptureOptionsForm
+        purpose="import"
         outcome={outcome}
         options={options}
         onChange={changedOptions => dispatch(setComparedCaptureOptions(changedOptions))}
       />
-      <CaptureDetails outcome={outcome} />
+      <CaptureDetails purpose="import" outcome={outcome} />
     </PageScrollView>
   );
 }

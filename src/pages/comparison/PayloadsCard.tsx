@@ -13,7 +13,7 @@ import {
 } from '../../store/state/comparisonSlice';
 import { useRunAction } from '../shared/actions/useRunAction';
 import { RowLink } from './CardRows';
-import { describePayloads } from './describePayloads';
+import { describePayloads, describeScannedFile } from './describePayloads';
 import type { PayloadPreview } from './usePayloadPreview';
 import { usePreviewRows } from './usePreviewRows';
 
@@ -47,7 +47,8 @@ export function PayloadsCard({ preview }: { preview: PayloadPreview }): ReactEle
     );
   }
   const outcome = preview.currentOutcome;
-  const hasPayloads = outcome !== null && outcome.payloadCount > 0;
+  const hasPayloads = preview.isScanned || (outcome !== null && outcome.payloadCount > 0);
+  const describeFiles = preview.isScanned ? describeScannedFile : describePayloads;
   return (
     <Card>
       <ListRow
@@ -55,7 +56,7 @@ export function PayloadsCard({ preview }: { preview: PayloadPreview }): ReactEle
         iconColor={hasPayloads ? 'stable' : 'textSecondary'}
         title={files.length === 1 ? files[0].name : formatQuantity(files.length, 'file')}
         truncate="middle"
-        subtitle={outcome === null ? undefined : describePayloads(outcome, captureOptions)}
+        subtitle={outcome === null ? undefined : describeFiles(outcome, captureOptions)}
         accessory={
           <RowLink
             label="Remove"

@@ -1,10 +1,11 @@
-import { countSkippedItems } from '../../models/skippedItems';
 import type { CaptureOptions } from '../../formats/capture/types';
 import { describeConversion } from '../../formats/conversion/describeConversion';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';
+import { countSkippedItems } from '../../models/skippedItems';
 import type { CaptureOutcome } from '../../store/imports/selectCapturePayloads';
 import type { TrafficMatch } from '../../store/state/schemaImportTypes';
+import { countScannedPayloads } from '../scans/scanOffers';
 
 function describeBodies({ payloadCount, exchanges }: CaptureOutcome): string[] {
   const hostCount = new Set(exchanges.map(({ host }) => host)).size;
@@ -30,6 +31,12 @@ export function describePayloads(outcome: CaptureOutcome, options: CaptureOption
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Empty for a file that the preview cannot read. */
+export function describeScannedFile(outcome: CaptureOutcome, options: CaptureOptions): string {
+  const payloadCount = countScannedPayloads(outcome, options);
+  return payloadCount === 0 ? '' : formatQuantity(payloadCount, 'payload');
 }
 
 /** For example "396 match 21 operations. 16 match none." */

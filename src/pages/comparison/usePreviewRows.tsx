@@ -6,12 +6,16 @@ import { formatQuantity } from '../../models/formatCount';
 import { selectComparedCaptureOptions } from '../../store/comparison/comparisonSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { CaptureOutcome } from '../../store/imports/selectCapturePayloads';
+import { selectComparison } from '../../store/state/comparisonSlice';
 import { showComparisonStep } from '../../store/state/navigationSlice';
 import { spacing } from '../../theme/metrics';
+import { SCAN_ICON } from '../scans/scanAppearance';
+import { listScanOffers } from '../scans/scanOffers';
 import { describeFailure } from '../shared/actions/describeFailure';
 import { findPointerError } from '../shared/capture/findPointerError';
 import { OptionsRow, ProblemRow } from './CardRows';
 import { describePayloadProblem } from './describePayloads';
+import { ScanChoiceRow } from './ScanChoiceRow';
 import { TrafficMatchRow } from './TrafficMatchRow';
 import type { PayloadPreview } from './usePayloadPreview';
 
@@ -68,6 +72,7 @@ function listMatchRows(
 export function usePreviewRows(preview: PayloadPreview): ReactElement[] {
   const dispatch = useAppDispatch();
   const options = useAppSelector(selectComparedCaptureOptions);
+  const { payloadFiles: files } = useAppSelector(selectComparison);
   const pointerError = findPointerError(options);
   const { currentOutcome: outcome, failure } = preview;
   const showOptions = (): void => void dispatch(showComparisonStep('payloads'));
@@ -86,12 +91,34 @@ export function usePreviewRows(preview: PayloadPreview): ReactElement[] {
   if (outcome === null) {
     return [createProgressRow(preview)];
   }
-  const rows = options.isForApi ? listMatchRows(preview, outcome, showTraffic) : [];
+  const { scanOffer, isScanned } = preview;
+  const scanRows =
+    scanOffer === null ? [] : [<ScanChoiceRow key="scan" reason={scanOffer.reason} />];
+  if (isScanned) {
+    // The page of the scan has the options of a file that this preview cannot read.
+    return outcome.payloadCount === 0
+      ? scanRows
+      : [...scanRows, <OptionsRow key="options" onPress={showOptions} />];
+  }
+  const rows = [
+    ...scanRows,
+    ...(options.isForApi ? listMatchRows(preview, outcome, showTraffic) : []),
+  ];
   const problem = describePayloadProblem(outcome);
   if (problem !== null) {
     rows.push(<ProblemRow key="problem" {...problem} onPress={showOptions} />);
   } else if (!options.isForApi || outcome.exchanges.length === 0) {
     rows.push(<OptionsRow key="options" onPress={showOptions} />);
+  }
+  if (files.length > 1 && listScanOffers(files, outcome).length > 0) {
+    rows.push(
+      <ListRow
+        key="scanHint"
+        icon={SCAN_ICON}
+        title="A scan can check a long file whole"
+        subtitle="Add that file alone, or scan it from Replay after Compare"
+      />,
+    );
   }
   return rows;
 }

@@ -19,6 +19,8 @@ import { RunHistoryPage } from '../replay/history/RunHistoryPage';
 import { RunPage } from '../replay/history/RunPage';
 import { ReplayOperationsPage } from '../replay/operations/ReplayOperationsPage';
 import { UnmatchedPayloadsPage } from '../replay/unmatched/UnmatchedPayloadsPage';
+import { ScanPage } from '../scans/result/ScanPage';
+import { ScanSetupPage } from '../scans/setup/ScanSetupPage';
 import { SchemaImportPage } from '../schemas/import/SchemaImportPage';
 import { DetailContext } from '../shared/frames/DetailContext';
 import { ShareCopyPage } from '../sharing/copy/ShareCopyPage';
@@ -68,6 +70,10 @@ function renderDetail(detail: Detail): ReactElement {
       return <DocumentPage {...detail} />;
     case 'captureImport':
       return <CaptureImportPage {...detail} />;
+    case 'scanSetup':
+      return <ScanSetupPage {...detail} />;
+    case 'scan':
+      return <ScanPage />;
     case 'schemaImport':
       return <SchemaImportPage {...detail} />;
   }

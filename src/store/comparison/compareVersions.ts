@@ -8,10 +8,10 @@ import { getSchemaPairKey, type SchemaOrigin } from '../../models/schema';
 import type { ProjectSchemaOptions } from '../../models/schemaOptions';
 import { createActionThunk, rethrowFailure } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
-import type { ThunkApi } from '../core/types';
 import { runWrite } from '../core/runWrite';
+import type { ThunkApi } from '../core/types';
 import { selectCapturePayloads } from '../imports/selectCapturePayloads';
-import type { ImportSummary } from '../imports/types';
+import type { FileSelection, ImportSummary } from '../imports/types';
 import { type Job, runJob } from '../jobs/runJob';
 import { stagePayloads } from '../payloads/preparePayloads';
 import { buildNewProject } from '../projects/buildNewProject';
@@ -19,7 +19,8 @@ import { chooseProjectName } from '../projects/chooseProjectName';
 import { runReplay } from '../replay/runReplay';
 import { createSideContent } from '../schemaImport/createSideContent';
 import { type ComparedSide, selectComparison } from '../state/comparisonSlice';
-import { showProject } from '../state/navigationSlice';
+import { showDetail, showProject } from '../state/navigationSlice';
+import type { DetailParams } from '../state/navigationTypes';
 import type { SideSource } from '../state/schemaImportTypes';
 import {
   selectComparedCaptureOptions,
@@ -88,9 +89,13 @@ async function cacheDescriptions(
 }
 
 /** Only the last batch refers to the staged texts, so no part of the project is visible earlier. */
-async function storeProject(api: ThunkApi, job: Job, projectId: string): Promise<ImportSummary> {
+async function storeProject(
+  api: ThunkApi,
+  job: Job,
+  { projectId, files }: FileSelection,
+): Promise<ImportSummary> {
   const { extra, getState } = api;
-  const { sides, payloadFiles: files } = selectComparison(getState());
+  const { sides } = selectComparison(getState());
   const options = selectComparedCaptureOptions(getState());
   const baseline = getReadySchema(sides.baseline);
   const candidate = getReadySchema(sides.candidate);
@@ -127,15 +132,22 @@ async function storeProject(api: ThunkApi, job: Job, projectId: string): Promise
   return outcome;
 }
 
-/** Stores the comparison as a project, opens its Replay section, and replays it. */
+/**
+ * Stores the comparison as a project, opens its Replay section, and replays it. With `scanSetup`,
+ * the payload file is scanned instead of stored, which leaves the corpus free for examples.
+ */
 export const compareVersions = createActionThunk(
   'comparison/compareVersions',
-  async (_argument: void, api) => {
+  async (scanSetup: DetailParams['scanSetup'] | undefined, api) => {
     const projectId = api.extra.idGenerator.generateId();
+    const files = scanSetup ? [] : selectComparison(api.getState()).payloadFiles;
     const { skipGroups } = await runJob(api, { kind: 'createComparison', projectId: null }, job =>
-      runWrite(api, () => storeProject(api, job, projectId)),
+      runWrite(api, () => storeProject(api, job, { projectId, files })),
     );
     api.dispatch(showProject({ projectId, section: 'replay' }));
+    if (scanSetup) {
+      api.dispatch(showDetail({ kind: 'scanSetup', ...scanSetup }));
+    }
     // If this fails, the project is whole and not replayed yet, with Replay one tap away.
     await api.dispatch(runReplay({ projectId })).unwrap().catch(rethrowFailure);
     return { projectId, skipGroups };

@@ -1,5 +1,6 @@
+import { isPayloadFileName, removeGzipExtension } from '../../formats/capture/fileNames';
 import { type Failure, FailureError, getErrorMessage } from '../../models/failure';
-import { LIMITS } from '../../models/limits';
+import { type LimitName, LIMITS } from '../../models/limits';
 import type { ByteRange, LocalFile } from '../../services/FileService';
 import type { ThunkContext } from '../core/createThunkContext';
 
@@ -9,12 +10,19 @@ export function convertFileError(error: unknown, defaultFailure: Failure): Failu
   return new FailureError(isStorageFull ? { code: 'storageFull' } : defaultFailure);
 }
 
+function getExceededLimit({ name, sizeBytes }: LocalFile): LimitName {
+  if (sizeBytes <= LIMITS.packageBytes) {
+    return 'captureBytes';
+  }
+  return isPayloadFileName(removeGzipExtension(name)) ? 'scanBytes' : 'packageBytes';
+}
+
 /** Throws `limitExceeded` for a file that was too large to be copied. */
 export function assertIsCopied(file: LocalFile): asserts file is LocalFile & { path: string } {
   if (file.path === null) {
     throw new FailureError({
       code: 'limitExceeded',
-      limitName: file.sizeBytes > LIMITS.packageBytes ? 'packageBytes' : 'captureBytes',
+      limitName: getExceededLimit(file),
       actualValue: file.sizeBytes,
       fileName: file.name,
     });

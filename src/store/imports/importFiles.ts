@@ -47,8 +47,11 @@ export const importFiles = createActionThunk(
   },
 );
 
-/** For a file that is too large to be a payload, and so is not read whole. */
-async function startsLikeCapture(context: ThunkContext, file: LocalFile): Promise<boolean> {
+/** For a file that is too large to be a payload. The preview offers to scan a still larger one. */
+async function needsPreview(context: ThunkContext, file: LocalFile): Promise<boolean> {
+  if (file.sizeBytes > LIMITS.captureBytes) {
+    return true;
+  }
   const head = await readLocalFile(context, file, { offset: 0, length: MAX_CHUNK_BYTES });
   return context.engineWorker.runTask('includesCapture', [head]);
 }
@@ -94,7 +97,7 @@ async function storeFiles(
 
   for (const file of files.filter(({ sizeBytes }) => sizeBytes > LIMITS.documentBytes)) {
     job.throwIfCancelled();
-    if (file.path !== null && (await startsLikeCapture(context, file))) {
+    if (file.path !== null && (await needsPreview(context, file))) {
       return { status: 'needsPreview' };
     }
     addSkippedItem(skipGroups, createOversizedItem(file.name, 'payloadTooLarge', file.sizeBytes));

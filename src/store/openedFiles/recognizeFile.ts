@@ -78,6 +78,9 @@ function recognizeText(file: LocalFile, head: Uint8Array): UsableFile {
       'Schemaproof opens project packages, JSON, YAML, JSON Lines, HAR and zip files, and this is none of them.';
     throw createUnusableError(file, reason);
   }
+  if (file.sizeBytes > LIMITS.captureBytes) {
+    return { kind: 'capture', file };
+  }
   return { kind: RECIPE_MARKER.test(decodeHead(head)) ? 'recipe' : 'json', file };
 }
 

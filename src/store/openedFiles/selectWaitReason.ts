@@ -12,8 +12,8 @@ export function selectWaitReason(state: RootState): WaitReason | null {
   if (selectForegroundJob(state) !== undefined) {
     return 'job';
   }
-  const isImportOpen = selectDetailEntries(state).some(
-    ({ detail }) => detail.kind === 'captureImport' || detail.kind === 'schemaImport',
+  const isImportOpen = selectDetailEntries(state).some(({ detail }) =>
+    ['captureImport', 'scanSetup', 'schemaImport'].includes(detail.kind),
   );
   const isComparisonOpen = selectLocation(state).screen === 'comparison';
   return isImportOpen || isComparisonOpen ? 'unfinishedImport' : null;

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { isPayloadFileName } from '../../formats/capture/fileNames';
+import { getSourceFormat } from '../../formats/conversion/sourceFormat';
 import { convertToFailure } from '../../models/failure';
 import { LIMITS } from '../../models/limits';
 import type { IncomingFile, LocalFile } from '../../services/FileService';
@@ -9,9 +9,9 @@ import { assertIsCopied, deleteLocalFiles } from '../files/localFiles';
 import { addOpenedFile, type FileGroup, type UsableFile } from '../state/openedFilesSlice';
 import { recognizeFile } from './recognizeFile';
 
-/** Any other name may be that of a package, which only its content shows. */
+/** Any file but YAML and JSONC may be a package or a capture to scan, which its content shows. */
 function getMaxOpenedBytes(fileName: string): number {
-  return isPayloadFileName(fileName) ? LIMITS.captureBytes : LIMITS.packageBytes;
+  return getSourceFormat(fileName) === null ? LIMITS.packageBytes : LIMITS.captureBytes;
 }
 
 function groupFiles(usableFiles: UsableFile[]): FileGroup[] {

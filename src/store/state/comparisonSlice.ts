@@ -38,6 +38,8 @@ export type ComparisonState = {
   payloadFiles: LocalFile[];
   /** Read them with `selectComparedCaptureOptions`, which adapts them to the sides. */
   captureOptions: CaptureOptions;
+  /** Whether one file with more payloads than a project holds is scanned, instead of cut short. */
+  scansLongFile: boolean;
   role: Role;
   /** Null while the user keeps the preselected options. */
   editedOptions: EditedOptions | null;
@@ -47,6 +49,7 @@ const initialState: ComparisonState = {
   sides: { baseline: null, candidate: null },
   payloadFiles: [],
   captureOptions: FILE_IMPORT_OPTIONS,
+  scansLongFile: true,
   role: DEFAULT_SCHEMA_OPTIONS.role,
   editedOptions: null,
 };
@@ -64,9 +67,13 @@ export const comparisonSlice = createSlice({
     removeComparedPayloadFiles(state) {
       state.payloadFiles = [];
       state.captureOptions = initialState.captureOptions;
+      state.scansLongFile = initialState.scansLongFile;
     },
     setComparedCaptureOptions(state, { payload: options }: PayloadAction<CaptureOptions>) {
       state.captureOptions = options;
+    },
+    setScansLongFile(state, { payload: scansLongFile }: PayloadAction<boolean>) {
+      state.scansLongFile = scansLongFile;
     },
     setComparedRole(state, { payload: role }: PayloadAction<Role>) {
       state.role = role;
@@ -88,5 +95,6 @@ export const {
   setComparedRole,
   setComparedSchemaOptions,
   setComparedSide,
+  setScansLongFile,
 } = comparisonSlice.actions;
 export const { selectComparison } = comparisonSlice.selectors;

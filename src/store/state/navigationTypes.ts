@@ -1,4 +1,4 @@
-import type { PayloadAddress } from '../../engine/api/types';
+import type { Assignment, PayloadAddress } from '../../engine/api/types';
 import type { DiffRow } from '../../engine/diff/rows/types';
 import type { OccurrenceFilter } from '../../engine/fields/types';
 import type { SourceRange } from '../../engine/json/types';
@@ -39,6 +39,9 @@ export type FieldAddress = { bodyKey: string; path: string };
 /** A field, or a location in a saved payload that stands for its field. */
 export type FieldTarget = FieldAddress | { payloadId: string; pointer: string };
 
+/** Why a capture cannot be imported whole. */
+export type ScanReason = 'tooManyPayloads' | 'tooLarge' | 'gzipped';
+
 /** The props of each detail page. */
 export type DetailParams = {
   /** `payloadId` is null for a payload that is not stored yet. */
@@ -75,6 +78,16 @@ export type DetailParams = {
   snapshotComparison: { label: string; shas: Record<SchemaSide, string> };
   document: { title: string; subtitle?: string; source: DocumentSource; reveal?: RevealTarget };
   captureImport: { files: LocalFile[]; options?: CaptureOptions };
+  scanSetup: {
+    file: LocalFile;
+    options?: CaptureOptions;
+    assignment?: Assignment | null;
+    /** Why an import led here. */
+    reason?: ScanReason;
+    /** Set when the user has asked for the scan already. It then starts unless a question remains. */
+    isConfirmed?: boolean;
+  };
+  scan: Record<never, never>;
   schemaImport: { side: SchemaSide } & RootChoice;
 };
 

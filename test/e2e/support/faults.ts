@@ -53,26 +53,37 @@ export async function corruptInverses(page: Page): Promise<void> {
   });
 }
 
-/** Queues the engine's tasks after the next `allowedCount`. Returns the function that resumes. */
-export async function suspendEngine(page: Page, allowedCount = 0): Promise<() => Promise<void>> {
-  const suspension = await page.evaluateHandle(remainingCount => {
-    const { postMessage } = Worker.prototype;
-    const queuedCalls = [];
-    Worker.prototype.postMessage = function (call, transferList) {
-      const sendCall = () => postMessage.call(this, call, transferList);
-      if (call.path?.[0] === 'runTask' && remainingCount-- <= 0) {
-        queuedCalls.push(sendCall);
-      } else {
-        sendCall();
-      }
-    };
-    return {
-      resumeEngine() {
-        Worker.prototype.postMessage = postMessage;
-        queuedCalls.forEach(sendCall => sendCall());
-      },
-    };
-  }, allowedCount);
+/**
+ * Queues the engine's tasks, or only those named `taskName`, after the next `allowedCount`.
+ * Returns the function that resumes.
+ */
+export async function suspendEngine(
+  page: Page,
+  allowedCount = 0,
+  taskName?: string,
+): Promise<() => Promise<void>> {
+  const suspension = await page.evaluateHandle(
+    ({ remainingCount, name }) => {
+      const { postMessage } = Worker.prototype;
+      const queuedCalls = [];
+      Worker.prototype.postMessage = function (call, transferList) {
+        const sendCall = () => postMessage.call(this, call, transferList);
+        const isMatch = name === undefined || call.argumentList?.[0]?.value === name;
+        if (call.path?.[0] === 'runTask' && isMatch && remainingCount-- <= 0) {
+          queuedCalls.push(sendCall);
+        } else {
+          sendCall();
+        }
+      };
+      return {
+        resumeEngine() {
+          Worker.prototype.postMessage = postMessage;
+          queuedCalls.forEach(sendCall => sendCall());
+        },
+      };
+    },
+    { remainingCount: allowedCount, name: taskName },
+  );
   return () => suspension.evaluate(({ resumeEngine }) => resumeEngine());
 }
 

@@ -1,11 +1,10 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { ErrorState } from '../../../Components/feedback/ErrorState';
 import { ProgressBar } from '../../../Components/feedback/ProgressBar';
 import { showToast } from '../../../Components/feedback/Toast';
-import { formatBytes } from '../../../Components/formatters/formatBytes';
 import { BottomActionBar } from '../../../Components/layout/BottomActionBar';
 import { PageScrollView } from '../../../Components/layout/PageScrollView';
 import {
@@ -20,10 +19,18 @@ import type { CaptureOutcome } from '../../../store/imports/selectCapturePayload
 import { goBack, replaceDetail } from '../../../store/state/navigationSlice';
 import type { DetailParams } from '../../../store/state/navigationTypes';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
+import { ScanOfferList } from '../../scans/ScanOfferList';
+import {
+  countScannedPayloads,
+  findSoleScanOffer,
+  getScanSetup,
+  listScanOffers,
+} from '../../scans/scanOffers';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { CaptureDetails } from '../../shared/capture/CaptureDetails';
 import { CaptureOptionsForm } from '../../shared/capture/CaptureOptionsForm';
+import { formatFileLabel } from '../../shared/fileJobs/formatFileLabel';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useGoBack } from '../../shared/frames/useGoBack';
 import { useIsApiProject } from '../../shared/queries/useIsApiProject';
@@ -38,7 +45,7 @@ type CaptureImportProps = DetailParams['captureImport'];
 function describeFiles(files: CaptureImportProps['files']): string {
   const sizeBytes = files.reduce((total, file) => total + file.sizeBytes, 0);
   const name = files.length === 1 ? files[0].name : formatQuantity(files.length, 'file');
-  return `${name} · ${formatBytes(sizeBytes)}`;
+  return formatFileLabel({ name, sizeBytes });
 }
 
 function getImportLabel(outcome: CaptureOutcome): string {
@@ -67,6 +74,15 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
   const selection = { projectId, files, options };
   const preview = useCapturePreview({ ...selection, revision }, isImporting || isApi === null);
   const { outcome, currentOutcome, failure } = preview;
+
+  const scanOffer = useMemo(() => findSoleScanOffer(files, outcome), [files, outcome]);
+  const canOnlyScan = scanOffer !== null && scanOffer.reason !== 'tooManyPayloads';
+
+  useEffect(() => {
+    if (canOnlyScan) {
+      dispatch(replaceDetail({ kind: 'scanSetup', ...getScanSetup(scanOffer, options) }));
+    }
+  }, [canOnlyScan, scanOffer, options, dispatch]);
 
   function changeOptions(changedOptions: CaptureOptions): void {
     setOptions(changedOptions);
@@ -109,7 +125,7 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
     );
   }
   const progressBar = <ProgressBar label="Reading the capture" progress={preview.progress} />;
-  if (outcome === null) {
+  if (outcome === null || canOnlyScan) {
     return (
       <DetailFrame {...frameProps}>
         <EmptyState
@@ -130,20 +146,39 @@ export function CaptureImportPage(props: CaptureImportProps): ReactElement {
           outcome={outcome}
           skipsDuplicates={options.skipsDuplicates}
           isForApi={options.isForApi}
+          canScan={scanOffer !== null}
         />
-        {outcome.formats.length > 0 && (
-          <CaptureOptionsForm outcome={outcome} options={options} onChange={changeOptions} />
+        {files.length > 1 && (
+          <ScanOfferList offers={listScanOffers(files, outcome)} options={options} />
         )}
-        <CaptureDetails outcome={outcome} />
+        {outcome.formats.length > 0 && (
+          <CaptureOptionsForm
+            purpose="import"
+            outcome={outcome}
+            options={options}
+            onChange={changeOptions}
+          />
+        )}
+        <CaptureDetails purpose="import" outcome={outcome} />
       </PageScrollView>
       {preview.isReading && <View style={styles.progress}>{progressBar}</View>}
       <BottomActionBar>
-        {cancelButton}
+        {scanOffer === null && cancelButton}
         <Button
+          variant={scanOffer === null ? 'primary' : 'secondary'}
           label={getImportLabel(outcome)}
           isDisabled={currentOutcome === null || currentOutcome.payloadCount === 0}
           onPress={importPayloads}
         />
+        {scanOffer !== null && (
+          <Button
+            label={`Scan all ${formatCount(countScannedPayloads(outcome, options))}`}
+            isDisabled={currentOutcome === null}
+            onPress={() =>
+              dispatch(replaceDetail({ kind: 'scanSetup', ...getScanSetup(scanOffer, options) }))
+            }
+          />
+        )}
       </BottomActionBar>
     </DetailFrame>
   );

@@ -17,12 +17,24 @@ type CaptureSummaryCardProps = {
   outcome: CaptureOutcome;
   skipsDuplicates: boolean;
   isForApi?: boolean;
+  /** Whether a scan is offered for the payloads that do not fit. */
+  canScan: boolean;
 };
+
+function getExcessAdvice(payloadCount: number, canScan: boolean): string {
+  if (canScan) {
+    return 'A scan checks all of them without storing any, and finds the rare one that breaks.';
+  }
+  return payloadCount === 0
+    ? 'Delete some payloads to make room.'
+    : 'You can import those that fit.';
+}
 
 export function CaptureSummaryCard({
   outcome,
   skipsDuplicates,
   isForApi,
+  canScan,
 }: CaptureSummaryCardProps): ReactElement {
   const { payloadCount, parseErrorCount, duplicateCount, excessCount, formats } = outcome;
   const skippedCount = countSkippedItems(outcome.skipGroups);
@@ -73,7 +85,7 @@ export function CaptureSummaryCard({
           tone="warning"
           icon="alert-outline"
           title={`${formatQuantity(excessCount, 'more payload does', 'more payloads do')} not fit.`}
-          message={`A project holds ${formatCount(LIMITS.payloadCount)}. ${payloadCount === 0 ? 'Delete some payloads to make room.' : 'You can import those that fit.'}`}
+          message={`A project holds ${formatCount(LIMITS.payloadCount)}. ${getExcessAdvice(payloadCount, canScan)}`}
           style={styles.banner}
         />
       )}

@@ -57,7 +57,7 @@ export function useImportFiles(): FileImport {
         onClose={closeSummary}
         footer={<Button label="Done" onPress={closeSummary} />}
       >
-        <SkipGroupList groups={summary.skipGroups} />
+        <SkipGroupList purpose="import" groups={summary.skipGroups} />
       </Dialog>
     ),
   };

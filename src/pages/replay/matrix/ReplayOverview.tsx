@@ -6,6 +6,7 @@ import { selectReplayFilter } from '../../../store/state/replaySlice';
 import { selectSearchText } from '../../../store/state/searchSlice';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
+import { ScanRow } from '../../scans/ScanRow';
 import { useReplay } from '../../shared/replay/useReplay';
 import { RunComparisonRow } from '../history/RunComparisonRow';
 import { CauseList } from './CauseList';
@@ -38,6 +39,7 @@ export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactEleme
       {!isReplaying && showsSummary && (
         <SummaryCard replay={replay}>
           {replay.pastRunCount > 0 && <RunComparisonRow replay={replay} onFilter={setFilter} />}
+          <ScanRow />
         </SummaryCard>
       )}
       {filter.kind === 'payloads' && <PayloadFilterCard filter={filter} />}

@@ -5,6 +5,7 @@ import { PageScrollView } from '../../../Components/layout/PageScrollView';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppDispatch } from '../../../store/hooks';
 import { showSection } from '../../../store/state/navigationSlice';
+import { useHasScan } from '../../scans/useHasScan';
 import { usePayloadCount } from '../../shared/queries/workspaceHooks';
 import { ReplayBanners } from './ReplayBanners';
 import { ReplayOverview } from './ReplayOverview';
@@ -13,11 +14,12 @@ import { ReplayOverview } from './ReplayOverview';
 export function SchemaOnlyResult({ replay }: { replay: LatestReplay }): ReactElement {
   const dispatch = useAppDispatch();
   const payloadCount = usePayloadCount();
+  const hasScan = useHasScan();
   return (
     <PageScrollView>
       <ReplayBanners />
       <ReplayOverview replay={replay} />
-      {payloadCount === 0 && (
+      {payloadCount === 0 && !hasScan && (
         <EmptyState
           isInline
           icon="file-multiple-outline"

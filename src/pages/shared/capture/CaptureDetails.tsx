@@ -4,12 +4,18 @@ import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { Text } from '../../../Components/primitives/Text';
 import { JsonText } from '../../../Components/source/JsonText';
 import type { CaptureOutcome } from '../../../store/imports/selectCapturePayloads';
+import type { CapturePurpose } from './CapturePurpose';
 import { SkipGroupList } from './SkipGroupList';
 
 const SAMPLE_LINE_COUNT = 5;
 
+type CaptureDetailsProps = {
+  purpose: CapturePurpose;
+  outcome: Pick<CaptureOutcome, 'sample' | 'skipGroups'>;
+};
+
 /** The first payload, which shows the effect of the pointer, and everything that is skipped. */
-export function CaptureDetails({ outcome }: { outcome: CaptureOutcome }): ReactElement {
+export function CaptureDetails({ purpose, outcome }: CaptureDetailsProps): ReactElement {
   const { sample, skipGroups } = outcome;
   return (
     <>
@@ -27,7 +33,7 @@ export function CaptureDetails({ outcome }: { outcome: CaptureOutcome }): ReactE
       {skipGroups.length > 0 && (
         <>
           <SectionHeading title="Skipped" />
-          <SkipGroupList groups={skipGroups} />
+          <SkipGroupList purpose={purpose} groups={skipGroups} />
         </>
       )}
     </>

@@ -3,29 +3,41 @@ import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../../Components/controls/TextField';
 import { Card } from '../../../Components/layout/Card';
 import { ChoiceRow } from '../../../Components/layout/ChoiceRow';
-import type { CaptureOptions } from '../../../formats/capture/types';
+import type { CallCounts, CaptureOptions } from '../../../formats/capture/types';
 import { formatQuantity } from '../../../models/formatCount';
 import type { CaptureOutcome } from '../../../store/imports/selectCapturePayloads';
 import { spacing } from '../../../theme/metrics';
 import { ArrayChoices } from './ArrayChoices';
+import type { CapturePurpose } from './CapturePurpose';
 import { findPointerError } from './findPointerError';
 import { HarFilters } from './HarFilters';
 
+const POINTER_HINTS: Record<CapturePurpose, string> = {
+  import: 'Imports only the value at this JSON Pointer.',
+  read: 'Reads only the value at this JSON Pointer.',
+};
+
 type CaptureOptionsFormProps = {
-  outcome: CaptureOutcome;
+  purpose: CapturePurpose;
+  /** Only an import has `formats` and `duplicateCount`. */
+  outcome: CallCounts &
+    Pick<CaptureOutcome, 'arrayPointers' | 'jsonStringCount'> &
+    Partial<Pick<CaptureOutcome, 'formats' | 'duplicateCount'>>;
   options: CaptureOptions;
   onChange(options: CaptureOptions): void;
 };
 
 /** Shows the options that apply to this capture. */
 export function CaptureOptionsForm({
+  purpose,
   outcome,
   options,
   onChange,
 }: CaptureOptionsFormProps): ReactElement {
   const { splitsArray, skipsDuplicates, decodesJsonStrings } = options;
+  const { formats = [], duplicateCount = 0 } = outcome;
   const switches = [
-    outcome.formats.includes('array') && (
+    formats.includes('array') && (
       <ChoiceRow
         key="array"
         role="switch"
@@ -35,7 +47,7 @@ export function CaptureOptionsForm({
         onPress={() => onChange({ ...options, splitsArray: !splitsArray })}
       />
     ),
-    (outcome.duplicateCount > 0 || skipsDuplicates) && (
+    purpose === 'import' && (duplicateCount > 0 || skipsDuplicates) && (
       <ChoiceRow
         key="duplicates"
         role="switch"
@@ -65,6 +77,7 @@ export function CaptureOptionsForm({
     <>
       {outcome.methods.length > 0 && (
         <HarFilters
+          purpose={purpose}
           summary={outcome}
           options={options.har}
           onChange={har => onChange({ ...options, har })}
@@ -78,7 +91,7 @@ export function CaptureOptionsForm({
           isMonospace
           label="Envelope pointer (optional)"
           placeholder="For example, /body"
-          hint="Imports only the value at this JSON Pointer."
+          hint={POINTER_HINTS[purpose]}
           enterKeyHint="done"
           error={findPointerError(options)}
           value={options.envelopePointer}

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { FilterChips } from '../../../Components/controls/FilterChips';
 import { SegmentedControl } from '../../../Components/controls/SegmentedControl';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
-import type { CaptureSummary, HarOptions, ValueCount } from '../../../formats/capture/types';
+import type { CallCounts, HarOptions, ValueCount } from '../../../formats/capture/types';
 import { formatCount } from '../../../models/formatCount';
+import type { CapturePurpose } from './CapturePurpose';
 import { EndpointList } from './EndpointList';
 
 const BODY_SIDES = [
@@ -38,17 +39,19 @@ function ValueFilter(props: ValueFilterProps): ReactElement {
 }
 
 type HarFiltersProps = {
-  summary: CaptureSummary;
+  purpose: CapturePurpose;
+  summary: CallCounts;
   options: HarOptions;
   onChange(options: HarOptions): void;
 };
 
-export function HarFilters({ summary, options, onChange }: HarFiltersProps): ReactElement {
+export function HarFilters({ purpose, summary, options, onChange }: HarFiltersProps): ReactElement {
+  const title = `Bodies to ${purpose}`;
   return (
     <>
-      <SectionHeading title="Bodies to import" />
+      <SectionHeading title={title} />
       <SegmentedControl
-        label="Bodies to import"
+        label={title}
         segments={BODY_SIDES}
         selectedValue={options.bodySide}
         onSelect={bodySide => onChange({ ...options, bodySide })}

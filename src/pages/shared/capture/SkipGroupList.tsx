@@ -5,10 +5,11 @@ import { formatBytes } from '../../../Components/formatters/formatBytes';
 import { Card } from '../../../Components/layout/Card';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
-import type { SkipGroup, SkipReason } from '../../../models/skippedItems';
 import { formatCount } from '../../../models/formatCount';
 import { LIMITS } from '../../../models/limits';
+import type { SkipGroup, SkipReason } from '../../../models/skippedItems';
 import { spacing } from '../../../theme/metrics';
+import type { CapturePurpose } from './CapturePurpose';
 
 const COLLAPSED_ITEM_COUNT = 3;
 
@@ -45,7 +46,9 @@ const REASON_TEXTS: Record<SkipReason, { title: string; advice?: string }> = {
   malformed: { title: 'Could not be read' },
 };
 
-function SkipGroupRow({ group }: { group: SkipGroup }): ReactElement {
+type SkipGroupRowProps = { group: SkipGroup; purpose: CapturePurpose };
+
+function SkipGroupRow({ group, purpose }: SkipGroupRowProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const { title, advice } = REASON_TEXTS[group.reason];
   const items = isExpanded ? group.items : group.items.slice(0, COLLAPSED_ITEM_COUNT);
@@ -57,7 +60,7 @@ function SkipGroupRow({ group }: { group: SkipGroup }): ReactElement {
         <Text variant="bodyMedium">{title}</Text>
         <Tag label={formatCount(group.count)} />
       </View>
-      {advice && (
+      {advice && purpose === 'import' && (
         <Text variant="caption" color="textSecondary">
           {advice}
         </Text>
@@ -90,12 +93,14 @@ function SkipGroupRow({ group }: { group: SkipGroup }): ReactElement {
   );
 }
 
-/** What an import leaves out, by reason. */
-export function SkipGroupList({ groups }: { groups: SkipGroup[] }): ReactElement {
+type SkipGroupListProps = { groups: SkipGroup[]; purpose: CapturePurpose };
+
+/** What is left out, by reason. The advice is about importing. */
+export function SkipGroupList({ groups, purpose }: SkipGroupListProps): ReactElement {
   return (
     <Card>
       {groups.map(group => (
-        <SkipGroupRow key={group.reason} group={group} />
+        <SkipGroupRow key={group.reason} group={group} purpose={purpose} />
       ))}
     </Card>
   );
