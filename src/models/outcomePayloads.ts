@@ -4,7 +4,7 @@ import { capitalize } from '../engine/text/capitalize';
 import { joinWithAnd } from '../engine/text/joinWithAnd';
 import { formatCount, formatQuantity } from './formatCount';
 import { formatClause, type Rule } from './outcomeRule';
-import { type CountedScan, type PayloadFindings, sumVerdictCounts } from './replay';
+import { type PayloadFindings, sumVerdictCounts, type VerdictCounts } from './replay';
 
 /** `corpusBesideScan` is the corpus while a scan counts too. */
 type PayloadSource = 'corpus' | 'corpusBesideScan' | 'scan';
@@ -12,12 +12,12 @@ type PayloadSource = 'corpus' | 'corpusBesideScan' | 'scan';
 /** The corpus or the payloads of a scan. */
 export type PayloadSet = PayloadFindings & {
   source: PayloadSource;
-  counts: CountedScan['counts'];
+  counts: VerdictCounts;
   skippedCount: number;
 };
 
-function getNoun({ source }: PayloadSet): string {
-  return source === 'scan' ? 'scanned payload' : 'payload';
+function getNoun({ source }: PayloadSet, noun = 'payload'): string {
+  return source === 'scan' ? `scanned ${noun}` : noun;
 }
 
 function startSentence({ source }: PayloadSet, text: string): string {
@@ -51,7 +51,7 @@ export function listRegressionRules(sets: PayloadSet[]): Rule[] {
 function describeOutgoingRegressions(set: PayloadSet): string {
   const { incoming, outgoing } = countOpenRegressions(set);
   const noun = set.accepted?.regressionCount ? 'open regression' : 'regression';
-  const text = `${formatClause(outgoing, `outgoing ${getNoun(set)}`, 'fails', 'fail')} the candidate`;
+  const text = `${formatClause(outgoing, getNoun(set, 'outgoing payload'), 'fails', 'fail')} the candidate`;
   return incoming > 0
     ? `${text} too, which makes ${formatQuantity(incoming + outgoing, noun)}`
     : text;
@@ -90,7 +90,7 @@ export function listPayloadReviewRules(set: PayloadSet): Rule[] {
 /** An outgoing payload that is recovered is no finding of its own, and never good news. */
 export function describeRecovered(set: PayloadSet): string[] {
   const { recovered } = set.outgoingCounts;
-  const payloads = formatQuantity(recovered, `outgoing ${getNoun(set)}`);
+  const payloads = formatQuantity(recovered, getNoun(set, 'outgoing payload'));
   return recovered === 0
     ? []
     : [startSentence(set, `old readers reject ${payloads} that the candidate allows.`)];

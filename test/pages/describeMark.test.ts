@@ -26,3 +26,18 @@ test('a safe change that makes outgoing payloads fail is a warning', () => {
 
   expect(describeMark(changes, { name: 'a' })).toMatchObject({ label: 'Fails 2', tone: 'warning' });
 });
+
+test("a mark has the scan's count of one change", () => {
+  const changes = [{ ...createChange('breaking'), scanned: { brokenCount: 31 } }];
+
+  expect(describeMark(changes, { name: 'a' }).label).toBe('Breaks 31');
+});
+
+test("the scan's counts of several changes give a lower bound", () => {
+  const changes = [31, 4].map(brokenCount => ({
+    ...createChange('breaking'),
+    scanned: { brokenCount },
+  }));
+
+  expect(describeMark(changes, { name: 'a' }).label).toBe('Breaks 31+');
+});

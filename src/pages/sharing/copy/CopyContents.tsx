@@ -38,7 +38,7 @@ export function CopyContents({ hasOnlyExamples }: { hasOnlyExamples: boolean }):
         )}
         {hasScan && (
           <ListRow
-            icon="text-search"
+            icon="text-box-search-outline"
             title="The scan’s number of regressions"
             subtitle="Nothing else of the scan, not even its file’s name"
           />

@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { renderDiff, saveCandidate } from '../support/diffSteps';
+import { AMOUNT_PROJECT } from '../support/orderFixtures';
+import { pressControl, waitUntilSettled } from '../support/renderApp';
+import { NOTE_LINES, NOTE_SCHEMAS, scanText } from '../support/scanSteps';
+
+async function renderScannedDiff(lines, seed) {
+  const app = await renderDiff(seed);
+  await waitUntilSettled(() => scanText(app, lines));
+  return app;
+}
+
+test('a safe change that scanned payloads break is Breaking', async () => {
+  await renderScannedDiff(NOTE_LINES, NOTE_SCHEMAS);
+
+  expect(
+    await screen.findByRole('button', { name: /\. Breaking\. .*Breaks 2 scanned payloads/ }),
+  ).toBeOnTheScreen();
+});
+
+test("a change's page has the counts of the corpus and of the scan", async () => {
+  await renderScannedDiff(NOTE_LINES, { ...NOTE_SCHEMAS, payloads: { 'a.json': '{"note":1}' } });
+
+  await pressControl(/Breaks 2 scanned payloads/);
+
+  expect(await screen.findByText('Breaks 1 payload')).toBeOnTheScreen();
+  expect(screen.getByText('Breaks 2 scanned payloads')).toBeOnTheScreen();
+});
+
+test('a row does not claim that no scanned payload has its field', async () => {
+  await renderScannedDiff('{"amount":5}\n{}\n', { ...AMOUNT_PROJECT, payloads: { 'a.json': '{}' } });
+
+  expect(
+    await screen.findByText('Not in the corpus, and breaks no scanned payload'),
+  ).toBeOnTheScreen();
+});
+
+test('an outdated scan rates no change', async () => {
+  const app = await renderScannedDiff(NOTE_LINES, NOTE_SCHEMAS);
+  await screen.findByText('Breaks 2 scanned payloads');
+
+  await saveCandidate(app, `${NOTE_SCHEMAS.candidate}\n`);
+
+  expect(await screen.findByRole('button', { name: /\. Safe\. / })).toBeOnTheScreen();
+});

@@ -1,0 +1,52 @@
+import {
+  adaptCaptureOptions,
+  DEFAULT_CAPTURE_OPTIONS,
+} from '../../src/formats/capture/defaultCaptureOptions';
+import { formatOutcomeSentence, getOutcomeLabel } from '../../src/models/outcome';
+import { publishScan } from '../../src/store/scanResults/publishScan';
+import { startScan } from '../../src/store/scans/startScan';
+import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
+import { readDiffRows } from './acceptanceSteps';
+import { AMOUNT_BASELINE, AMOUNT_CANDIDATE } from './orderFixtures';
+import { getWorkspace, startStoreWithProject } from './startStore';
+
+/** Declaring `note` is Safe, until a payload has one that is no string. */
+export const NOTE_SCHEMAS = {
+  baseline: '{"type":"object"}',
+  candidate: '{"type":"object","properties":{"note":{"type":"string"}}}',
+};
+
+/** Two regressions of NOTE_SCHEMAS, and a stable payload. */
+export const NOTE_LINES = '{"note":1}\n{"note":"a"}\n{"note":2}\n';
+
+/** Scans `content` in the app's project. A `name` that ends in `.har` scans requests and responses. */
+export function scanText({ store, services, projectId }, content, name = 'orders.jsonl') {
+  const file = services.fileService.copyFile({ name, content });
+  const options = adaptCaptureOptions(DEFAULT_CAPTURE_OPTIONS, name.endsWith('.har'));
+  return store.dispatch(startScan({ projectId, file, options, assignment: null })).unwrap();
+}
+
+/** A project with `lines` scanned. Its candidate requires a positive `amount`, unless `seed` has another. */
+export async function startScannedApp(lines, { role = 'incoming', fileName, ...seed } = {}) {
+  const schemas = { baseline: AMOUNT_BASELINE, candidate: AMOUNT_CANDIDATE };
+  const app = await startStoreWithProject({ ...schemas, ...seed });
+  await app.store.dispatch(updateSchemaOptions({ projectId: app.projectId, role })).unwrap();
+  await scanText(app, lines, fileName);
+  return app;
+}
+
+/** Stores the open project's scan again, with `members` replaced in its summary. */
+export async function editStoredScan({ store, projectId }, members) {
+  const summary = { ...getWorkspace(store).scan.summary, ...members };
+  const rows = await readDiffRows(store);
+  await store.dispatch((dispatch, getState, extra) => {
+    const job = { commit: statements => extra.database.runBatch(statements) };
+    return publishScan({ dispatch, getState, extra }, job, { projectId, summary, rows });
+  });
+}
+
+/** The label and the sentence of the open project's outcome. */
+export function describeOutcome({ store }) {
+  const { outcome } = getWorkspace(store).project;
+  return `${getOutcomeLabel(outcome)}: ${formatOutcomeSentence(outcome)}`;
+}
