@@ -6,6 +6,7 @@ import { computeSha256 } from '../fakes/createFakeServices';
 import { getPropertyParameters } from '../support/getPropertyParameters';
 import { readRunHistory } from '../support/runHistorySteps';
 import {
+  getWorkspace,
   readText,
   readWorkspaceWithHistory,
   startStoreWithProject,
@@ -14,6 +15,7 @@ import {
 import { MODEL_COMMANDS, type ModelApp } from './modelCommands';
 import {
   createSchemaText,
+  describeModelScan,
   getModelTargetState,
   type ProjectModel,
   updateResultNames,
@@ -42,6 +44,7 @@ const FREQUENT_COMMANDS = [
   'restore',
   'replay',
   'replay',
+  'scan',
   'accept',
 ];
 const commandArbitrary = fc.record({
@@ -82,6 +85,7 @@ async function readProject({ store, projectId }: ModelApp) {
   const readSnapshot = async ({ id: snapshotId, label, outcome, ...schemaPair }) => ({
     label,
     regressionCount: outcome?.verdictCounts.regression ?? null,
+    headline: outcome?.headline ?? null,
     ...(await readInputs(
       await listSnapshotPayloads(database, { projectId, snapshotId }),
       schemaPair,
@@ -108,8 +112,13 @@ async function readProject({ store, projectId }: ModelApp) {
         verdicts.map(({ payloadId, verdict }) => `${payloadId}: ${verdict}`).sort(),
       ),
     isStale: project.replayStale,
+    scan: formatScan(replay?.run.findings.scan),
     verdicts: formatVerdicts(replay?.results),
   };
+}
+
+function formatScan(scan) {
+  return scan ? `${scan.status}: ${scan.regressionCount ?? scan.checkedCounts.regression}` : null;
 }
 
 function formatVerdicts(results) {
@@ -128,7 +137,15 @@ function getExpectedProject(model: ProjectModel) {
   const pastRuns = model.pastRuns.map(verdicts =>
     verdicts.map(({ id, verdict }) => `${id}: ${verdict}`).sort(),
   );
-  return { ...model, patchRuns, pastRuns, verdicts: formatVerdicts(model.verdicts) };
+  return {
+    ...model,
+    patchRuns,
+    pastRuns,
+    verdicts: formatVerdicts(model.verdicts),
+    scan: describeModelScan(model),
+    headline: undefined,
+    replayedSchemas: undefined,
+  };
 }
 
 test('after each action of a random sequence, the stored project equals the model', async () => {
@@ -146,6 +163,9 @@ test('after each action of a random sequence, the stored project equals the mode
       patchRuns: [],
       isStale: true,
       verdicts: null,
+      scan: null,
+      headline: null,
+      replayedSchemas: null,
     };
     const seed = { baseline: createSchemaText(0), candidate: createSchemaText(1) };
     const app = { ...(await startStoreWithProject(seed)), model };
@@ -157,6 +177,8 @@ test('after each action of a random sequence, the stored project equals the mode
         await run(app, { ...input, index: index % recordCount });
         await waitUntilIdle(app.store);
         updateResultNames(model);
+        const { replayStale, outcome } = getWorkspace(app.store).project;
+        model.headline = replayStale ? null : (outcome?.headline ?? null);
         expect(await readProject(app)).toEqual(getExpectedProject(model));
         expect(await listIntegrityProblems(app.services)).toEqual([]);
       }

@@ -13,6 +13,7 @@ import { savePayload } from '../../src/store/payloads/savePayload';
 import { deleteProject } from '../../src/store/projects/deleteProject';
 import { duplicateProject } from '../../src/store/projects/duplicateProject';
 import { runReplay } from '../../src/store/replay/runReplay';
+import { discardScan } from '../../src/store/scanResults/discardScan';
 import { saveSchema } from '../../src/store/schemas/saveSchema';
 import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
 import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
@@ -24,6 +25,7 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { openPackageBytes, savePackageBytes } from '../store/packages/packageHarness';
 import { acceptFields } from '../support/acceptanceSteps';
 import { createHar, createHarEntry, createJsonBody } from '../support/harFixtures';
+import { scanText } from '../support/scanSteps';
 import {
   getWorkspace,
   readPatchRuns,
@@ -34,12 +36,15 @@ import {
 import {
   addModelSnapshot,
   createSchemaText,
+  getSchemasKey,
   invertModelRun,
+  packageModel,
   patchModel,
   type ProjectModel,
   promoteModel,
   replayModel,
   restoreModelSnapshot,
+  scanModel,
   setPayloadText,
 } from './projectModel';
 
@@ -216,13 +221,26 @@ export const MODEL_COMMANDS: Record<string, Command> = {
       replayModel(model);
     },
   },
+  scan: {
+    async run(app, { amount }) {
+      const amounts = [0, amount, 3];
+      await scanText(app, amounts.map(value => `{"amount":${value}}\n`).join(''));
+      scanModel(app.model, amounts);
+    },
+  },
+  discardScan: {
+    async run({ store, projectId, model }) {
+      await store.dispatch(discardScan({ projectId })).unwrap();
+      model.scan = null;
+    },
+  },
   accept: {
     async run({ store, model }, { amount }) {
-      const { baselineMinimum, minimum, role } = model;
+      const { baselineMinimum, minimum } = model;
       await acceptFields(store, undefined, `Reason ${amount}`);
       if (baselineMinimum !== minimum) {
         const [{ acceptedAt }] = getWorkspace(store).review.acceptances;
-        const change = `${baselineMinimum} to ${minimum}, ${role}`;
+        const change = getSchemasKey(model);
         model.acceptances = [{ change, reason: `Reason ${amount}`, acceptedAt }];
       }
     },
@@ -258,8 +276,7 @@ export const MODEL_COMMANDS: Record<string, Command> = {
     async run(app) {
       const copy = await openPackageBytes(app, await savePackageBytes(app));
       await replaceProject(app, copy.projectId);
-      // A package holds no replay.
-      Object.assign(app.model, { verdicts: null, pastRuns: [], isStale: false });
+      packageModel(app.model);
     },
   },
   restart: {

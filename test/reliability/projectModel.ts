@@ -25,12 +25,20 @@ type ModelVerdict = { id: string; fileName: string; verdict: string };
 
 type ModelTarget = { payloadId: string; beforeText: string; afterText: string; hasFailed: boolean };
 
+/** `schemas` is the result of `getSchemasKey`, or null once a package has left the scan out. */
+type ModelScan = { schemas: string | null; regressionCount: number; minimum: number };
+
 export type ProjectModel = ModelInputs & {
   /** The newest comes first, in each list. `regressionCount` is null without an outcome. */
-  snapshots: (ModelInputs & { label: string; regressionCount: number | null })[];
+  snapshots: (ModelInputs & { label: string; regressionCount: number | null; headline: string | null })[];
   pastRuns: ModelVerdict[][];
   patchRuns: ModelTarget[][];
   isStale: boolean;
+  scan: ModelScan | null;
+  /** The app's own, as of the last command. Null without a current replay. */
+  headline: string | null;
+  /** The result of `getSchemasKey` at the latest replay. */
+  replayedSchemas: string | null;
   /** Null before the first replay. */
   verdicts: ModelVerdict[] | null;
 };
@@ -39,6 +47,10 @@ const AMOUNT = /^(\s*\{\s*"amount":\s*)(\d+)(.*\}\s*)$/s;
 
 export function createSchemaText(minimum: number) {
   return `{"properties":{"amount":{"minimum":${minimum}}}}`;
+}
+
+export function getSchemasKey({ baselineMinimum, minimum, role }: ModelInputs) {
+  return `${baselineMinimum} to ${minimum}, ${role}`;
 }
 
 function copyInputs(inputs: ModelInputs): ModelInputs {
@@ -90,18 +102,21 @@ function countCurrentRegressions({ isStale, verdicts }: ProjectModel) {
 
 export function addModelSnapshot(model: ProjectModel, label: string) {
   const regressionCount = countCurrentRegressions(model);
-  model.snapshots.unshift({ label, regressionCount, ...copyInputs(model) });
+  model.snapshots.unshift({ label, regressionCount, headline: model.headline, ...copyInputs(model) });
 }
 
 function addModelBackup(model: ProjectModel, label: string) {
   const currentText = JSON.stringify(copyInputs(model));
   const identical = model.snapshots.find(
-    snapshot => JSON.stringify(copyInputs(snapshot)) === currentText,
+    snapshot =>
+      JSON.stringify(copyInputs(snapshot)) === currentText &&
+      (!snapshot.headline || !model.headline || snapshot.headline === model.headline),
   );
   if (identical === undefined) {
     addModelSnapshot(model, label);
   } else {
     identical.regressionCount ??= countCurrentRegressions(model);
+    identical.headline ??= model.headline;
   }
 }
 
@@ -143,6 +158,33 @@ export function replayModel(model: ProjectModel) {
     verdict: getVerdict(text),
   }));
   model.isStale = false;
+  model.replayedSchemas = getSchemasKey(model);
+}
+
+export function scanModel(model: ProjectModel, amounts: number[]) {
+  const { baselineMinimum, minimum } = model;
+  if (model.isStale || model.verdicts === null) {
+    replayModel(model);
+  }
+  const regressions = amounts.filter(amount => amount >= baselineMinimum && amount < minimum);
+  model.scan = { schemas: getSchemasKey(model), regressionCount: regressions.length, minimum };
+}
+
+/** What the latest run's findings have of the scan. */
+export function describeModelScan({ scan, verdicts, replayedSchemas }: ProjectModel) {
+  if (scan === null || verdicts === null) {
+    return null;
+  }
+  const status = scan.schemas === replayedSchemas ? 'counted' : 'outdated';
+  return `${scan.schemas === null ? 'omitted' : status}: ${scan.regressionCount}`;
+}
+
+/** A package holds no replay, and only the count of a scan whose candidate is not the baseline. */
+export function packageModel(model: ProjectModel) {
+  const { scan, baselineMinimum } = model;
+  const isDropped = scan === null || (scan.schemas !== null && scan.minimum === baselineMinimum);
+  Object.assign(model, { verdicts: null, pastRuns: [], isStale: false });
+  model.scan = isDropped ? null : { ...scan, schemas: null };
 }
 
 /** A result has its payload's current name, and keeps the last one once the payload is deleted. */

@@ -12,6 +12,7 @@ import { openProject } from '../../src/store/workspace/openProject';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { savePackageBytes } from '../store/packages/packageHarness';
 import { acceptFields, readDiffRows } from '../support/acceptanceSteps';
+import { scanText } from '../support/scanSteps';
 import {
   getWorkspace,
   readWorkspaceWithHistory,
@@ -48,7 +49,7 @@ export function createAppendRequest(projectId: string, payloads: { id: string }[
   };
 }
 
-/** A project with a snapshot, a patch run, recipes, two replays, a review and drafts. */
+/** A project with a snapshot, a patch run, recipes, two replays, a scan, a review and drafts. */
 export async function createBase(noteLength: number) {
   const addTags = (text: string) => text.replace('{', '{"tags":[],');
   const app = await startStoreWithProject({
@@ -66,6 +67,7 @@ export async function createBase(noteLength: number) {
   await store.dispatch(createSnapshot({ projectId, label: 'Original' })).unwrap();
   await store.dispatch(saveReviewNote({ projectId, note: 'For release 4' })).unwrap();
   await store.dispatch(runReplay({ projectId })).unwrap();
+  await scanText(app, '{"amount":0}\n{"amount":5}\n');
   await store.dispatch(applyPatch(createAppendRequest(projectId, payloads))).unwrap();
   for (const recipeName of ['First', 'Second']) {
     await store.dispatch(createRecipe({ projectId, recipeName, steps: RECIPE.steps })).unwrap();

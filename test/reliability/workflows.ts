@@ -38,6 +38,7 @@ import { exportRecipe, importRecipe } from '../../src/store/recipes/recipeFiles'
 import { runReplay } from '../../src/store/replay/runReplay';
 import { exportReport } from '../../src/store/reports/exportReport';
 import { createSampleProject } from '../../src/store/sample/createSampleProject';
+import { discardScan } from '../../src/store/scanResults/discardScan';
 import { readSchemaFiles } from '../../src/store/schemaImport/readSchemaFiles';
 import {
   replaceCandidateWithBaseline,
@@ -59,6 +60,7 @@ import { setDraftText } from '../../src/store/state/draftsSlice';
 import type { FakeFile } from '../fakes/createFakeFileService';
 import { MINIMAL_FILES, zipFiles } from '../store/packages/packageHarness';
 import { createHar, createHarEntry, createJsonBody } from '../support/harFixtures';
+import { editStoredScan } from '../support/scanSteps';
 import {
   type BaseApp,
   createAppendRequest,
@@ -174,6 +176,9 @@ export const WORKFLOWS: Workflow[] = [
     setAnnotationKeyword({ projectId, keyword: 'x-owner', isAnnotation: true }),
   ),
   defineWorkflow('replay', ({ projectId }) => runReplay({ projectId }), LARGE),
+  // Reading a file can end in a partial scan, so only a scan's last batch is all or nothing.
+  { name: 'publish scan', run: app => editStoredScan(app, { fileName: DRAFT_TEXT, regressionGroups: [] }) },
+  defineWorkflow('discard scan', ({ projectId }) => discardScan({ projectId })),
   defineWorkflow(
     'apply patch',
     ({ projectId, payloads }) => applyPatch(createAppendRequest(projectId, payloads)),

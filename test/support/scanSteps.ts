@@ -3,6 +3,8 @@ import {
   DEFAULT_CAPTURE_OPTIONS,
 } from '../../src/formats/capture/defaultCaptureOptions';
 import { formatOutcomeSentence, getOutcomeLabel } from '../../src/models/outcome';
+import { createActionThunk } from '../../src/store/core/createAppThunk';
+import { runJob } from '../../src/store/jobs/runJob';
 import { publishScan } from '../../src/store/scanResults/publishScan';
 import { startScan } from '../../src/store/scans/startScan';
 import { updateSchemaOptions } from '../../src/store/schemas/updateSchemaOptions';
@@ -35,14 +37,15 @@ export async function startScannedApp(lines, { role = 'incoming', fileName, ...s
   return app;
 }
 
+const republishScan = createActionThunk('test/republishScan', (scan, api) =>
+  runJob(api, { kind: 'scan', projectId: scan.projectId }, job => publishScan(api, job, scan)),
+);
+
 /** Stores the open project's scan again, with `members` replaced in its summary. */
-export async function editStoredScan({ store, projectId }, members) {
+export async function editStoredScan({ store, projectId, diffRows }, members) {
   const summary = { ...getWorkspace(store).scan.summary, ...members };
-  const rows = await readDiffRows(store);
-  await store.dispatch((dispatch, getState, extra) => {
-    const job = { commit: statements => extra.database.runBatch(statements) };
-    return publishScan({ dispatch, getState, extra }, job, { projectId, summary, rows });
-  });
+  const rows = diffRows ?? (await readDiffRows(store));
+  await store.dispatch(republishScan({ projectId, summary, rows })).unwrap();
 }
 
 /** The label and the sentence of the open project's outcome. */
