@@ -28,7 +28,10 @@ test("a change's page has the counts of the corpus and of the scan", async () =>
 });
 
 test('a row does not claim that no scanned payload has its field', async () => {
-  await renderScannedDiff('{"amount":5}\n{}\n', { ...AMOUNT_PROJECT, payloads: { 'a.json': '{}' } });
+  await renderScannedDiff('{"amount":5}\n{}\n', {
+    ...AMOUNT_PROJECT,
+    payloads: { 'a.json': '{}' },
+  });
 
   expect(
     await screen.findByText('Not in the corpus, and breaks no scanned payload'),

@@ -30,7 +30,11 @@ type ModelScan = { schemas: string | null; regressionCount: number; minimum: num
 
 export type ProjectModel = ModelInputs & {
   /** The newest comes first, in each list. `regressionCount` is null without an outcome. */
-  snapshots: (ModelInputs & { label: string; regressionCount: number | null; headline: string | null })[];
+  snapshots: (ModelInputs & {
+    label: string;
+    regressionCount: number | null;
+    headline: string | null;
+  })[];
   pastRuns: ModelVerdict[][];
   patchRuns: ModelTarget[][];
   isStale: boolean;
@@ -102,7 +106,12 @@ function countCurrentRegressions({ isStale, verdicts }: ProjectModel) {
 
 export function addModelSnapshot(model: ProjectModel, label: string) {
   const regressionCount = countCurrentRegressions(model);
-  model.snapshots.unshift({ label, regressionCount, headline: model.headline, ...copyInputs(model) });
+  model.snapshots.unshift({
+    label,
+    regressionCount,
+    headline: model.headline,
+    ...copyInputs(model),
+  });
 }
 
 function addModelBackup(model: ProjectModel, label: string) {

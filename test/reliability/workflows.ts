@@ -177,7 +177,10 @@ export const WORKFLOWS: Workflow[] = [
   ),
   defineWorkflow('replay', ({ projectId }) => runReplay({ projectId }), LARGE),
   // Reading a file can end in a partial scan, so only a scan's last batch is all or nothing.
-  { name: 'publish scan', run: app => editStoredScan(app, { fileName: DRAFT_TEXT, regressionGroups: [] }) },
+  {
+    name: 'publish scan',
+    run: app => editStoredScan(app, { fileName: DRAFT_TEXT, regressionGroups: [] }),
+  },
   defineWorkflow('discard scan', ({ projectId }) => discardScan({ projectId })),
   defineWorkflow(
     'apply patch',

@@ -116,7 +116,9 @@ describe('the Markdown report', () => {
   test('has a column for the scan', async () => {
     const text = await readReport(await startScannedApp(NOTE_LINES, NOTE_PROJECT), 'markdown');
 
-    expect(text).toContain('| Verdict | Corpus | Scan |\n| --- | ---: | ---: |\n| Regression | 1 | 2 |');
+    expect(text).toContain(
+      '| Verdict | Corpus | Scan |\n| --- | ---: | ---: |\n| Regression | 1 | 2 |',
+    );
   });
 
   test("lists the scan's causes with their first position", async () => {
@@ -181,7 +183,8 @@ describe('privacy', () => {
     baseline: '{"type":"object"}',
     candidate: '{"type":"object","additionalProperties":{"type":"integer"}}',
   };
-  const MAP_LINES = '{}\n{"a@SECRET.com":"SECRET"}\n{"b@SECRET.com":"","c@SECRET.com":""}\nSECRET\n';
+  const MAP_LINES =
+    '{}\n{"a@SECRET.com":"SECRET"}\n{"b@SECRET.com":"","c@SECRET.com":""}\nSECRET\n';
 
   test.each(['summary', 'markdown', 'json'])(
     'the %s report has no scanned value or undeclared name',

@@ -88,7 +88,14 @@ describe('coverage', () => {
 
   test('a scan that skipped every record needs review', async () => {
     const app = await startScannedApp('{}\n', NOTE_SCHEMAS);
-    const counts = { stable: 0, regression: 0, recovered: 0, stillFailing: 0, parseError: 0, unmatched: 0 };
+    const counts = {
+      stable: 0,
+      regression: 0,
+      recovered: 0,
+      stillFailing: 0,
+      parseError: 0,
+      unmatched: 0,
+    };
     const skipGroups = [{ reason: 'pointerNotFound', count: 3, items: [] }];
 
     await editStoredScan(app, { counts, checkedCounts: counts, skipGroups });
