@@ -9,7 +9,7 @@ import {
   type PayloadSet,
 } from './outcomePayloads';
 import { formatClause, type OutcomeTopic, type Rule } from './outcomeRule';
-import { describeScan, listScanReviewRules } from './outcomeScan';
+import { describeCountedScan, describeUncountedScan, listScanReviewRules } from './outcomeScan';
 import type { ChangeCounts, ReplayRun, RunFindings } from './replay';
 
 export type OutcomeKind = 'not_checked' | 'breaking' | 'needs_review' | 'compatible';
@@ -134,9 +134,13 @@ export function getOutcome({ counts, findings }: OutcomeInput): Outcome {
   const acceptedGroups = listAcceptedGroups(findings);
   const listDetails = (acceptedSentences: string[]): OutcomeDetail[] => [
     ...others.map(([, topic, text]) => ({ topic, sentence: `${text}.` })),
+    ...createDetails('scan', describeUncountedScan(findings)),
     ...createDetails('acceptances', acceptedSentences),
     ...createDetails('payloads', sets.flatMap(describeRecovered)),
-    ...createDetails('scan', [...describeScan(findings), ...scans.flatMap(describeCoverage)]),
+    ...createDetails('scan', [
+      ...describeCountedScan(findings),
+      ...scans.flatMap(describeCoverage),
+    ]),
     ...createDetails('coverage', describeCoverage(corpus)),
   ];
   if (mostSevere !== undefined) {

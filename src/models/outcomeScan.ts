@@ -1,6 +1,6 @@
 import { formatQuantity } from './formatCount';
 import type { Rule } from './outcomeRule';
-import { type CountedScan, type RunFindings, sumVerdictCounts, type UncountedScan } from './replay';
+import { type RunFindings, sumVerdictCounts, type UncountedScan } from './replay';
 
 const UNCOUNTED_TEXTS: Record<UncountedScan['status'], string> = {
   outdated: 'The last scan is outdated',
@@ -14,16 +14,25 @@ export function listScanReviewRules({ scan }: RunFindings): Rule[] {
     : [[scan.needsReview, 'scan', UNCOUNTED_TEXTS[scan.status]]];
 }
 
-function describeCountedScan({ completeness, counts }: CountedScan): string {
+/** Says how much of its file a scan that counts has read. */
+export function describeCountedScan({ scan }: RunFindings): string[] {
+  if (scan?.status !== 'counted') {
+    return [];
+  }
+  const { completeness, counts } = scan;
   const payloads = formatQuantity(sumVerdictCounts(counts), 'payload');
   if (completeness === 'complete') {
-    return `The scan read ${payloads}.`;
+    return [`The scan read ${payloads}.`];
   }
   const ending = completeness === 'stopped' ? 'it was stopped' : 'an error ended it';
-  return `The scan is partial: ${ending} after ${payloads}.`;
+  return [`The scan is partial: ${ending} after ${payloads}.`];
 }
 
-function describeUncountedScan(scan: UncountedScan): string[] {
+/** Directly follows the review rules, of which this scan's is the last. */
+export function describeUncountedScan({ scan }: RunFindings): string[] {
+  if (scan === undefined || scan.status === 'counted') {
+    return [];
+  }
   const { status, needsReview, hasBreaks, regressionCount } = scan;
   // `listScanReviewRules` has said so for a scan that needs review.
   const sentences = needsReview ? [] : [`${UNCOUNTED_TEXTS[status]}.`];
@@ -34,12 +43,4 @@ function describeUncountedScan(scan: UncountedScan): string[] {
     regressionCount > 0 ? formatQuantity(regressionCount, 'regression') : 'signs of a break';
   const advice = needsReview ? ', so scan again or discard it' : '';
   return [...sentences, `That scan found ${breaks}${advice}.`];
-}
-
-/** Says how much a scan has checked, or why it does not count. */
-export function describeScan({ scan }: RunFindings): string[] {
-  if (scan === undefined) {
-    return [];
-  }
-  return scan.status === 'counted' ? [describeCountedScan(scan)] : describeUncountedScan(scan);
 }

@@ -50,7 +50,7 @@ export function formatMarkdownScan({ scan, scanCauses }: ReportOverview): string
     ? []
     : [
         '## Scan',
-        `${describeFile(scan)} The corpus can hold some of the same payloads, so the counts do not add up.`,
+        `${describeFile(scan)} The corpus can hold some of the same payloads.`,
         ...formatCauses(scan, scanCauses),
         ...formatOperations(scan),
       ];

@@ -60,7 +60,7 @@ describe('the JSON report', () => {
         {
           instancePattern: '/note',
           keyword: 'type',
-          message: 'must be string',
+          message: 'must be a string',
           route: null,
           payloadCount: 2,
           isExact: true,
@@ -125,7 +125,7 @@ describe('the Markdown report', () => {
     const text = await readReport(await startScannedApp(NOTE_LINES, NOTE_PROJECT), 'markdown');
 
     expect(text).toContain(
-      '### Causes in the scan\n\n- **2 payloads:** `/note` must be string · first at line 1',
+      '### Causes in the scan\n\n- **2 payloads:** `/note` must be a string · first at line 1',
     );
   });
 
@@ -202,7 +202,7 @@ describe('privacy', () => {
   test('causes that are equal once masked have an upper bound as their count', async () => {
     const text = await readReport(await startScannedApp(MAP_LINES, MAP_SCHEMAS), 'markdown');
 
-    expect(text).toContain('- **Up to 2 payloads:** `/*` must be integer · first at line 2\n');
+    expect(text).toContain('- **Up to 2 payloads:** `/*` must be an integer · first at line 2\n');
   });
 
   test.each(['summary', 'markdown'])("the file's name stays text in the %s", async format => {

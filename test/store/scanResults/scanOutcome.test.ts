@@ -1,4 +1,10 @@
+import {
+  adaptCaptureOptions,
+  DEFAULT_CAPTURE_OPTIONS,
+} from '../../../src/formats/capture/defaultCaptureOptions';
 import { withdrawAcceptances } from '../../../src/store/acceptances/withdrawAcceptances';
+import { importCapture } from '../../../src/store/imports/importCapture';
+import { runReplay } from '../../../src/store/replay/runReplay';
 import { acceptFields, readDiffRows } from '../../support/acceptanceSteps';
 import { SHOP_API } from '../../support/replayApiFixtures';
 import {
@@ -8,6 +14,7 @@ import {
   NOTE_SCHEMAS,
   startScannedApp,
 } from '../../support/scanSteps';
+import { getWorkspace, startStoreWithProject } from '../../support/startStore';
 
 const FREE = '{"amount":0}\n';
 const PAID = '{"amount":5}\n';
@@ -214,4 +221,39 @@ describe('acceptances', () => {
       'Breaking: 2 scanned payloads would break. The scan read 3 payloads.',
     );
   });
+});
+
+describe("an API's traffic", () => {
+  const { traffic, ...schemas } = SHOP_API;
+
+  async function startImportedApp() {
+    const app = await startStoreWithProject(schemas);
+    const { store, services, projectId } = app;
+    const files = [services.fileService.copyFile({ name: 'shop.har', content: traffic })];
+    const options = adaptCaptureOptions(DEFAULT_CAPTURE_OPTIONS, true);
+    await store.dispatch(importCapture({ projectId, files, options })).unwrap();
+    await store.dispatch(runReplay({ projectId })).unwrap();
+    return app;
+  }
+
+  test.each([[[]], [['items[].sku']], [['GET /coupons', 'Customer.email', 'Order.status']]])(
+    'gives the same findings scanned as imported, with %j accepted',
+    async fields => {
+      const apps = [
+        await startScannedApp(traffic, { ...schemas, fileName: 'shop.har' }),
+        await startImportedApp(),
+      ];
+
+      await Promise.all(apps.map(({ store }) => acceptFields(store, fields)));
+
+      const [scanned, imported] = apps.map(({ store }) => getWorkspace(store).replay.run.findings);
+      const { checkedCounts, outgoingCounts, accepted } = scanned.scan;
+      expect(imported).toMatchObject({
+        changeCounts: scanned.changeCounts,
+        checkedCounts,
+        outgoingCounts,
+        accepted: { ...accepted, changeCounts: scanned.accepted.changeCounts },
+      });
+    },
+  );
 });
