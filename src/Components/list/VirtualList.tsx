@@ -65,7 +65,12 @@ export function VirtualList<Item>({
   const { height: windowHeight } = useWindowDimensions();
   const keys = useMemo(() => data.map(keyExtractor), [data, keyExtractor]);
   const [layouts] = useState(() => new RowLayouts(initialPosition?.measurements));
-  const [initialIndex] = useState(initialPosition?.firstVisibleIndex);
+  const initialRowCount = Math.max(1, Math.ceil((windowHeight - reservedHeight) / minRowHeight));
+  // After an initial index, FlatList mounts no other row until it scrolls, and a short list cannot.
+  const [initialIndex] = useState(() => {
+    const index = initialPosition?.firstVisibleIndex ?? 0;
+    return index >= initialRowCount && index < data.length ? index : 0;
+  });
   const [estimatedHeight, setEstimatedHeight] = useState(
     () => layouts.estimateRowHeight(keys) ?? minRowHeight,
   );
@@ -108,7 +113,7 @@ export function VirtualList<Item>({
         </View>
       }
       initialScrollIndex={initialIndex}
-      initialNumToRender={Math.max(1, Math.ceil((windowHeight - reservedHeight) / minRowHeight))}
+      initialNumToRender={initialRowCount}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={WINDOW_SIZE}
       viewabilityConfig={VIEWABILITY_CONFIG}

@@ -58,7 +58,11 @@ export function useListScrolling<Item>(
       return;
     }
     const rowKey = rows.keys.at(request.index);
-    if (rowKey === undefined || layouts.isMeasured(rowKey)) {
+    if (rowKey === undefined) {
+      revealRef.current = null;
+      return;
+    }
+    if (layouts.isMeasured(rowKey)) {
       revealRef.current = null;
     }
     const { offset, length } = layouts.getLayout(rows, request.index);

@@ -1,0 +1,91 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { FlatList, Text } from 'react-native';
+import type { ListHandle } from '../../src/Components/list/useListScrolling';
+import { VirtualList } from '../../src/Components/list/VirtualList';
+
+const ROW_HEIGHT = 100;
+const VIEWPORT_HEIGHT = 500;
+
+function List({ rowCount = 1000, label = 'Row', ...props }) {
+  return (
+    <VirtualList
+      aria-label="Rows"
+      data={Array.from({ length: rowCount }, (_row, index) => index)}
+      minRowHeight={ROW_HEIGHT}
+      renderItem={({ item }) => <Text>{`${label} ${item}`}</Text>}
+      {...props}
+    />
+  );
+}
+
+function reportLayout() {
+  const list = screen.getByLabelText('Rows');
+  fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: VIEWPORT_HEIGHT } } });
+  fireEvent(list, 'contentSizeChange', 390, 1000 * ROW_HEIGHT);
+}
+
+function recordScrollOffsets() {
+  const offsets: number[] = [];
+  jest.spyOn(FlatList.prototype, 'scrollToOffset').mockImplementation(({ offset }) => {
+    offsets.push(offset);
+  });
+  return offsets;
+}
+
+const getPosition = (firstVisibleIndex: number) => ({
+  offset: firstVisibleIndex * ROW_HEIGHT + 30,
+  firstVisibleIndex,
+  measurements: { headerHeight: 0, rowHeights: {} },
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the first render has no more rows than fill the window', () => {
+  render(<List />);
+
+  expect(screen.getAllByText(/^Row/)).toHaveLength(14);
+});
+
+test('a row outside the viewport is updated too', () => {
+  render(<List />);
+  reportLayout();
+
+  screen.rerender(<List label="New" />);
+
+  expect(screen.getByText('New 8')).toBeOnTheScreen();
+});
+
+test('a row that is revealed before the first layout is scrolled to after it', () => {
+  const offsets = recordScrollOffsets();
+  const ref = createRef<ListHandle>();
+  render(<List ref={ref} />);
+  act(() => ref.current.revealRow({ index: 400, viewPosition: 0.5 }));
+
+  reportLayout();
+
+  expect(offsets).toEqual([39_800]);
+});
+
+test('revealing a visible row does not scroll', () => {
+  const offsets = recordScrollOffsets();
+  const ref = createRef<ListHandle>();
+  render(<List ref={ref} />);
+  reportLayout();
+
+  act(() => ref.current.revealRow({ index: 3, viewPosition: 0.5 }));
+
+  expect(offsets).toEqual([]);
+});
+
+test('a restored list starts with the rows at its position', () => {
+  render(<List initialPosition={getPosition(400)} />);
+
+  expect(screen.getAllByText(/^Row/)[0]).toHaveTextContent('Row 400');
+});
+
+test('a restored list that has become short shows all of its rows', () => {
+  render(<List rowCount={3} initialPosition={getPosition(400)} />);
+
+  expect(screen.getAllByText(/^Row/)).toHaveLength(3);
+});
