@@ -47,3 +47,35 @@ test.each([
 
   expect(layouts.findRowIndex(rows, offset)).toBe(expectedIndex);
 });
+
+describe('a row has not settled', () => {
+  function createMeasuredLayouts() {
+    const layouts = new RowLayouts();
+    layouts.mountRow('b');
+    layouts.setRowHeight('b', 50);
+    expect(layouts.isRowSettled(rows, 1)).toBe(true);
+    return layouts;
+  }
+
+  test('after it is unmounted, although its height is known', () => {
+    const layouts = createMeasuredLayouts();
+
+    layouts.unmountRow('b');
+
+    expect(layouts.isRowSettled(rows, 1)).toBe(false);
+  });
+
+  test('while another row awaits its layout', () => {
+    const layouts = createMeasuredLayouts();
+
+    layouts.mountRow('a');
+
+    expect(layouts.isRowSettled(rows, 1)).toBe(false);
+  });
+
+  test('while the list has an outdated estimate', () => {
+    const layouts = createMeasuredLayouts();
+
+    expect(layouts.isRowSettled({ ...rows, estimatedHeight: 44 }, 1)).toBe(false);
+  });
+});

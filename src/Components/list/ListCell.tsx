@@ -1,5 +1,13 @@
-import { memo, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
+import type { RowLayouts } from './RowLayouts';
 
 export type RenderItem<Item> = (row: { item: Item; index: number }) => ReactNode;
 
@@ -7,6 +15,7 @@ type ListCellProps<Item> = {
   item: Item;
   index: number;
   rowKey: string;
+  layouts: RowLayouts;
   renderItem: RenderItem<Item>;
   /** False for a row that the user cannot see. It is then updated in a background render. */
   isUrgent: boolean;
@@ -14,7 +23,12 @@ type ListCellProps<Item> = {
 };
 
 function Cell<Item>(props: ListCellProps<Item>): ReactElement {
-  const { item, index, rowKey, renderItem, isUrgent, onMeasure } = props;
+  const { item, index, rowKey, layouts, renderItem, isUrgent, onMeasure } = props;
+  useLayoutEffect(() => {
+    layouts.mountRow(rowKey);
+    return () => layouts.unmountRow(rowKey);
+  }, [layouts, rowKey]);
+
   const row = useMemo(() => renderItem({ item, index }), [renderItem, item, index]);
   const deferredRow = useDeferredValue(row);
   const shownRow = isUrgent ? row : deferredRow;

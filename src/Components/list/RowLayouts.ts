@@ -12,6 +12,9 @@ const SAMPLE_ROW_COUNT = 7;
 export class RowLayouts {
   private headerHeight: number;
   private readonly rowHeights: Map<string, number>;
+  private readonly mountedKeys = new Set<string>();
+  /** The mounted rows that have had no layout event yet. */
+  private readonly pendingKeys = new Set<string>();
   private cache: { rows: Rows; offsets: number[] } | null = null;
 
   constructor(measurements?: ListMeasurements) {
@@ -23,13 +26,32 @@ export class RowLayouts {
     this.headerHeight = height;
   }
 
-  setRowHeight(rowKey: string, height: number): void {
-    this.rowHeights.set(rowKey, height);
-    this.cache = null;
+  mountRow(rowKey: string): void {
+    this.mountedKeys.add(rowKey);
+    this.pendingKeys.add(rowKey);
   }
 
-  isMeasured(rowKey: string): boolean {
-    return this.rowHeights.has(rowKey);
+  unmountRow(rowKey: string): void {
+    this.mountedKeys.delete(rowKey);
+    this.pendingKeys.delete(rowKey);
+  }
+
+  setRowHeight(rowKey: string, height: number): void {
+    this.pendingKeys.delete(rowKey);
+    // A hidden list reports rows without a height.
+    if (height > 0) {
+      this.rowHeights.set(rowKey, height);
+      this.cache = null;
+    }
+  }
+
+  /** Whether the row is mounted, and no measurement that could move it is outstanding. */
+  isRowSettled({ keys, estimatedHeight }: Rows, index: number): boolean {
+    return (
+      this.mountedKeys.has(keys[index]) &&
+      this.pendingKeys.size === 0 &&
+      (this.estimateRowHeight(keys) ?? estimatedHeight) === estimatedHeight
+    );
   }
 
   getMeasurements(): ListMeasurements {

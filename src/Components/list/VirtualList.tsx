@@ -78,12 +78,9 @@ export function VirtualList<Item>({
   const scrolling = useListScrolling<Item>(layouts, rows, { ref, initialPosition, onUnmount });
 
   const measureRow = useStableCallback((rowKey: string, height: number) => {
-    // A hidden list reports rows without a height.
-    if (height > 0) {
-      layouts.setRowHeight(rowKey, height);
-      setEstimatedHeight(layouts.estimateRowHeight(keys) ?? estimatedHeight);
-      scrolling.onRowMeasured(rowKey);
-    }
+    layouts.setRowHeight(rowKey, height);
+    setEstimatedHeight(layouts.estimateRowHeight(keys) ?? estimatedHeight);
+    scrolling.continueReveal();
   });
   const reportVisibleRows = useStableCallback((change: { viewableItems: { index?: number }[] }) =>
     onVisibleIndexesChange?.(change.viewableItems.flatMap(({ index }) => index ?? [])),
@@ -100,6 +97,7 @@ export function VirtualList<Item>({
           item={item}
           index={index}
           rowKey={keys[index]}
+          layouts={layouts}
           renderItem={renderItem}
           isUrgent={scrolling.isRowUrgent(index)}
           onMeasure={measureRow}

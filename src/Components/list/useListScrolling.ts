@@ -1,4 +1,4 @@
-import { useImperativeHandle, useLayoutEffect, useRef, type RefObject } from 'react';
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { FlatList, ScrollViewProps } from 'react-native';
 import type { ListPosition } from '../../models/listPosition';
 import { useStableCallback } from '../hooks/useStableCallback';
@@ -26,10 +26,14 @@ export type ScrollProps = {
 };
 
 type ListScrolling<Item> = {
-  flatListProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'onContentSizeChange'> & {
+  flatListProps: Pick<
+    ScrollViewProps,
+    'onLayout' | 'onScroll' | 'onScrollBeginDrag' | 'onContentSizeChange'
+  > & {
     ref: RefObject<FlatList<Item> | null>;
   };
-  onRowMeasured(rowKey: string): void;
+  /** Is called after each measurement, which can move a row that is being revealed. */
+  continueReveal(): void;
   /** Whether the row is visible, or would be at the top, where a new filter or search starts. */
   isRowUrgent(index: number): boolean;
 };
@@ -50,19 +54,18 @@ export function useListScrolling<Item>(
     listRef.current?.scrollToOffset({ offset, animated: false });
   }
 
-  /** A row's position is an estimate until it is mounted, so the request lasts until then. */
+  /** A row's position is an estimate until it has settled, so the request lasts until then. */
   function continueReveal(): void {
     const request = revealRef.current;
     const { offset: top, height } = viewportRef.current;
     if (request === null || height === 0 || !hasContentSizeRef.current) {
       return;
     }
-    const rowKey = rows.keys.at(request.index);
-    if (rowKey === undefined) {
+    if (request.index >= rows.keys.length) {
       revealRef.current = null;
       return;
     }
-    if (layouts.isMeasured(rowKey)) {
+    if (layouts.isRowSettled(rows, request.index)) {
       revealRef.current = null;
     }
     const { offset, length } = layouts.getLayout(rows, request.index);
@@ -71,6 +74,9 @@ export function useListScrolling<Item>(
       scrollToOffset(Math.max(0, offset - request.viewPosition * Math.max(0, height - length)));
     }
   }
+
+  // A new estimate moves the rows too.
+  useEffect(continueReveal);
 
   useImperativeHandle(ref, () => ({
     scrollToTop() {
@@ -105,6 +111,9 @@ export function useListScrolling<Item>(
       onScroll({ nativeEvent }) {
         viewportRef.current.offset = nativeEvent.contentOffset.y;
       },
+      onScrollBeginDrag() {
+        revealRef.current = null;
+      },
       onContentSizeChange() {
         if (!hasContentSizeRef.current && initialPosition) {
           scrollToOffset(initialPosition.offset);
@@ -118,10 +127,6 @@ export function useListScrolling<Item>(
       const { offset, length } = layouts.getLayout(rows, index);
       return height === 0 || offset < height || (offset + length > top && offset < top + height);
     },
-    onRowMeasured(rowKey) {
-      if (revealRef.current && rows.keys[revealRef.current.index] === rowKey) {
-        continueReveal();
-      }
-    },
+    continueReveal,
   };
 }
