@@ -52,7 +52,7 @@ export function applyEncodedPatch(
   replayer: Replayer,
   patch: EncodedPatch,
   text: string,
-  payload: EncodedPayload,
+  payload: Omit<EncodedPayload, 'bytes'>,
 ): PatchResult | RecipeResult {
   const { parseError } = payload.inspection;
   if (parseError !== null) {

@@ -37,7 +37,7 @@ export function getEncodedSize(result: EncodedPatchResult): number {
   return resultBytes.length + recordSize;
 }
 
-function summarizeUndecided({ undecided, steps }: RecipeSuccess): UndecidedSummary | null {
+export function summarizeUndecided({ undecided, steps }: RecipeSuccess): UndecidedSummary | null {
   if (undecided.length === 0) {
     return null;
   }

@@ -19,6 +19,7 @@ import { formatRouteLabel } from '../models/labels';
 import type { EncodedPayload } from '../models/payload';
 import { decodeUtf8 } from '../models/utf8';
 import { defineSchemaTask } from './defineSchemaTask';
+import { isReplayChecked } from './isReplayChecked';
 
 export type PayloadPreview = {
   /** Whether the payload passes the candidate. Null when the schemas cannot check it. */
@@ -73,13 +74,7 @@ function previewPayload(
       }
     : applied;
 
-  const { baseline, candidate } = replayer.unsupported;
-  if (
-    !checksValidity ||
-    baseline.length + candidate.length > 0 ||
-    before.route === null ||
-    before.route?.failsClosed
-  ) {
+  if (!checksValidity || !isReplayChecked(replayer, before)) {
     return { validity: null, encodedCauses: [], result };
   }
   const after = isChanged ? replayer.replayPayload(resultText, undefined, payload) : before;

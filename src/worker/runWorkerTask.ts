@@ -7,6 +7,7 @@ import * as editTasks from './editTasks';
 import * as evidenceTasks from './evidenceTasks';
 import * as fieldTasks from './fieldTasks';
 import * as importTasks from './importTasks';
+import * as migrationTasks from './migrationTasks';
 import * as minimalExampleTasks from './minimalExampleTasks';
 import * as outlineTasks from './outlineTasks';
 import * as packageTasks from './packageTasks';
@@ -38,6 +39,7 @@ const WORKER_TASKS = {
   ...evidenceTasks,
   ...fieldTasks,
   ...importTasks,
+  ...migrationTasks,
   ...minimalExampleTasks,
   ...outlineTasks,
   ...packageTasks,
