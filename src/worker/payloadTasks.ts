@@ -1,5 +1,5 @@
 import { isDescription } from '../engine/api/readDescription';
-import { COMPACT_LAYOUT, layOutJson } from '../engine/json/display/layOutJson';
+import { compactJson } from '../engine/json/display/layOutJson';
 import { inspectPayload } from '../engine/json/parsing/inspectPayload';
 import { parseJson } from '../engine/json/parsing/parseJson';
 import { findRepair, type Repair, REPAIRS } from '../engine/json/repair/repairs';
@@ -29,15 +29,7 @@ export function identifyDescriptions(documents: Uint8Array[]): boolean[] {
 
 /** Each of `documents` is valid JSON, and becomes one line without whitespace between its tokens. */
 export function encodeJsonLines(documents: Uint8Array[]): Uint8Array {
-  const lines = documents.map(bytes => {
-    const line = layOutJson(decodeUtf8(bytes), COMPACT_LAYOUT);
-    if (line === null) {
-      throw new Error(
-        `A document of ${bytes.length} bytes exceeds the size limit without whitespace`,
-      );
-    }
-    return `${line}\n`;
-  });
+  const lines = documents.map(bytes => `${compactJson(decodeUtf8(bytes))}\n`);
   return encodeUtf8(lines.join(''));
 }
 

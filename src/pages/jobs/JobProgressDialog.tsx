@@ -12,6 +12,7 @@ import type { JobKind, JobState } from '../../store/state/jobsSlice';
 const JOB_TITLES: Record<JobKind, string> = {
   replay: 'Replaying',
   scan: 'Scanning',
+  migrateFile: 'Migrating the file',
   copyFiles: 'Copying files',
   readFiles: 'Reading files',
   importPayloads: 'Importing payloads',

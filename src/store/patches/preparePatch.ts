@@ -7,7 +7,7 @@ import type { EncodedPatch } from '../../worker/applyEncodedPatch';
 import { createContent, encodeDocumentText } from '../content/createContent';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runSchemaTask } from '../core/runSchemaTask';
-import type { PatchRequest, PatchSource } from '../state/patchTypes';
+import type { PatchSource } from '../state/patchTypes';
 
 export type PreparedPatch = {
   patch: EncodedPatch;
@@ -27,7 +27,7 @@ function encodePatch(context: ThunkContext, source: PatchSource): EncodedPatch {
 /** Refuses a patch or a recipe that does not parse. */
 export async function preparePatch(
   context: ThunkContext,
-  request: PatchRequest,
+  request: PatchSource & { projectId: string },
 ): Promise<PreparedPatch> {
   const patch = encodePatch(context, request);
   const reason = await context.engineWorker.runTask('findPatchProblem', patch);

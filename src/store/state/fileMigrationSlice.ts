@@ -10,8 +10,8 @@ export type MigrationOutputs = Record<OutputKind, LocalFile & { path: string }>;
 export type FileMigration = {
   file: LocalFile;
   recipeName: string;
-  /** Whether each record is only a part of the file's entry: an envelope's value or a HAR body. */
-  isUnwrapped: boolean;
+  /** Unless it is empty, the output holds only this part of each record. */
+  envelopePointer: string;
   completeness: ScanCompleteness;
   isStopping: boolean;
   readBytes: number;

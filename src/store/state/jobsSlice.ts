@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Progress } from '../../models/progress';
 
-/** A replay and a scan run while the user keeps working. Every other kind blocks the screen. */
 export type JobKind =
   | 'replay'
   | 'scan'
+  | 'migrateFile'
   | 'copyFiles'
   | 'readFiles'
   | 'importPayloads'
@@ -39,6 +39,9 @@ export type JobState = JobDescription & {
   isCancellable: boolean;
 };
 
+/** These run while the user keeps working. Every other kind blocks the screen. */
+const BACKGROUND_KINDS: JobKind[] = ['replay', 'scan', 'migrateFile'];
+
 const initialState: JobState[] = [];
 
 export const jobsSlice = createSlice({
@@ -55,7 +58,7 @@ export const jobsSlice = createSlice({
   },
   selectors: {
     selectJobs: jobs => jobs,
-    selectForegroundJob: jobs => jobs.find(job => job.kind !== 'replay' && job.kind !== 'scan'),
+    selectForegroundJob: jobs => jobs.find(job => !BACKGROUND_KINDS.includes(job.kind)),
     selectReplayJob: (jobs, projectId: string) =>
       jobs.find(job => job.kind === 'replay' && job.projectId === projectId),
   },

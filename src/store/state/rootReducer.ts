@@ -6,6 +6,7 @@ import { diffSlice } from './diffSlice';
 import { draftsSlice } from './draftsSlice';
 import { editedDocumentsSlice } from './editedDocumentsSlice';
 import { fieldsSlice } from './fieldsSlice';
+import { fileMigrationSlice } from './fileMigrationSlice';
 import { jobsSlice } from './jobsSlice';
 import { navigationSlice } from './navigationSlice';
 import { openedFilesSlice } from './openedFilesSlice';
@@ -31,6 +32,7 @@ export const rootReducer = combineSlices(
   draftsSlice,
   editedDocumentsSlice,
   fieldsSlice,
+  fileMigrationSlice,
   jobsSlice,
   navigationSlice,
   openedFilesSlice,

@@ -56,3 +56,12 @@ export function layOutJson(text: string, layout: JsonLayout): string | null {
   }
   return parts.join('');
 }
+
+/** Removes the whitespace between the tokens of a valid text that is within the size limit. */
+export function compactJson(text: string): string {
+  const compactText = layOutJson(text, COMPACT_LAYOUT);
+  if (compactText === null) {
+    throw new Error(`A text of length ${text.length} exceeds the size limit without whitespace`);
+  }
+  return compactText;
+}
