@@ -16,10 +16,10 @@ import {
   selectScanFailure,
 } from '../../store/state/scanSlice';
 import { spacing } from '../../theme/metrics';
+import { usePickFile } from '../shared/fileJobs/usePickFile';
 import { useProjectId } from '../shared/queries/workspaceHooks';
 import { formatScanHeadline, getScanProgress } from './describeScan';
 import { getScanTag, SCAN_ICON } from './scanAppearance';
-import { usePickScanFile } from './usePickScanFile';
 
 type RunningRowProps = { scan: RunningScan; onPress(): void };
 
@@ -50,7 +50,7 @@ function RunningRow({ scan: { file, summary }, onPress }: RunningRowProps): Reac
 /** Opens the project's running or latest scan, or else offers one. */
 export function ScanRow(): ReactElement {
   const dispatch = useAppDispatch();
-  const pickFile = usePickScanFile();
+  const pickFile = usePickFile('scanSetup');
   const projectId = useProjectId();
   const runningScan = useAppSelector(state => selectProjectScan(state, projectId));
   const hasFailed = useAppSelector(state => selectScanFailure(state, projectId) !== null);

@@ -1,22 +1,17 @@
 import { announceMessage } from '../../Components/accessibility/announceMessage';
 import { showToast } from '../../Components/feedback/Toast';
-import type { RootState } from '../../store/core/types';
 import { useAppStore } from '../../store/hooks';
 import { selectProjectOutcome } from '../../store/projects/projectListQuery';
 import { startScan } from '../../store/scans/startScan';
-import { replaceDetail, selectLocation } from '../../store/state/navigationSlice';
+import { replaceDetail } from '../../store/state/navigationSlice';
 import { settleAction } from '../shared/actions/settleAction';
 import { showFailureToast } from '../shared/actions/showFailureToast';
 import { useDraftPrompt } from '../shared/drafts/useDraftPrompt';
+import { isDetailOpen } from '../shared/fileJobs/isDetailOpen';
 import { useProjectId } from '../shared/queries/workspaceHooks';
 import { describeScanEnd, getScanFinding } from './describeScan';
 
 type ScanRequest = Omit<Parameters<typeof startScan>[0], 'projectId'>;
-
-function isScanPageOpen(state: RootState, projectId: string): boolean {
-  const location = selectLocation(state);
-  return location.projectId === projectId && location.details.at(-1)?.detail.kind === 'scan';
-}
 
 /** Starts a scan in place of the open detail, and reports its end wherever the user is by then. */
 export function useStartScan(): (request: ScanRequest) => void {
@@ -29,7 +24,7 @@ export function useStartScan(): (request: ScanRequest) => void {
     const scanning = settleAction(store.dispatch, startScan({ projectId, ...request }));
     store.dispatch(replaceDetail({ kind: 'scan' }));
     const result = await scanning;
-    if (isScanPageOpen(store.getState(), projectId)) {
+    if (isDetailOpen(store.getState(), projectId, 'scan')) {
       if (result.ok) {
         announceMessage(describeScanEnd(result.value));
       }

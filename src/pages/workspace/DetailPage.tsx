@@ -11,6 +11,8 @@ import { OperationChangesPage } from '../diff/operations/OperationChangesPage';
 import { SnapshotComparisonPage } from '../diff/snapshot/SnapshotComparisonPage';
 import { DocumentPage } from '../document/DocumentPage';
 import { DryRunPage } from '../patches/dryRun/DryRunPage';
+import { MigrationPage } from '../patches/file/MigrationPage';
+import { MigrationSetupPage } from '../patches/file/MigrationSetupPage';
 import { PatchRunPage } from '../patches/run/PatchRunPage';
 import { StepPage } from '../patches/step/StepPage';
 import { EvidencePage } from '../replay/evidence/EvidencePage';
@@ -74,6 +76,10 @@ function renderDetail(detail: Detail): ReactElement {
       return <ScanSetupPage {...detail} />;
     case 'scan':
       return <ScanPage />;
+    case 'migrationSetup':
+      return <MigrationSetupPage {...detail} />;
+    case 'migration':
+      return <MigrationPage />;
     case 'schemaImport':
       return <SchemaImportPage {...detail} />;
   }

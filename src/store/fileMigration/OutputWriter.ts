@@ -1,4 +1,4 @@
-import { getNameStem } from '../../formats/capture/fileNames';
+import { getNameStem, removeGzipExtension } from '../../formats/capture/fileNames';
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import type { FailureError } from '../../models/failure';
 import { OUTPUT_KINDS, type OutputKind } from '../../models/fileMigration';
@@ -15,10 +15,13 @@ export class OutputWriter {
 
   constructor(context: ThunkContext, sourceName: string) {
     this.context = context;
-    this.nameStem = createSafeFileName(getNameStem(sourceName.replace(/\.gz$/i, '')));
+    this.nameStem = createSafeFileName(getNameStem(removeGzipExtension(sourceName)));
   }
 
   async appendOutputs(bytesByKind: Record<OutputKind, Uint8Array>): Promise<void> {
+    if (OUTPUT_KINDS.every(kind => bytesByKind[kind].length === 0)) {
+      return;
+    }
     const { fileService } = this.context;
     for (const kind of OUTPUT_KINDS) {
       const name = `${this.nameStem}-${kind}.jsonl`;

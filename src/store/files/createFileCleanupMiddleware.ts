@@ -2,6 +2,7 @@ import { createListenerMiddleware, createSelector, type Middleware } from '@redu
 import type { LocalFile } from '../../services/FileService';
 import type { AppDispatch, RootState } from '../core/types';
 import { selectComparison } from '../state/comparisonSlice';
+import { selectMigrationFiles } from '../state/fileMigrationSlice';
 import { selectLocation } from '../state/navigationSlice';
 import type { Detail, Location } from '../state/navigationTypes';
 import { selectScanFiles } from '../state/scanSlice';
@@ -12,6 +13,7 @@ function listDetailFiles(detail: Detail): LocalFile[] {
     case 'captureImport':
       return detail.files;
     case 'scanSetup':
+    case 'migrationSetup':
       return [detail.file];
     default:
       return [];
@@ -29,11 +31,17 @@ function listPageFiles(location: Location, comparedFiles: LocalFile[]): LocalFil
 }
 
 const selectUsedFiles = createSelector(
-  [selectLocation, (state: RootState) => selectComparison(state).payloadFiles, selectScanFiles],
-  (location, comparedFiles, scanFiles) => listPageFiles(location, comparedFiles).concat(scanFiles),
+  [
+    selectLocation,
+    (state: RootState) => selectComparison(state).payloadFiles,
+    selectScanFiles,
+    selectMigrationFiles,
+  ],
+  (location, comparedFiles, scanFiles, migrationFiles) =>
+    listPageFiles(location, comparedFiles).concat(scanFiles, migrationFiles),
 );
 
-/** Deletes a temporary file once no page and no scan can read it, however they ended. */
+/** Deletes a temporary file once no page, scan or migration can read it, however they ended. */
 export function createFileCleanupMiddleware(): Middleware {
   const listener = createListenerMiddleware<RootState, AppDispatch>();
   listener.startListening({

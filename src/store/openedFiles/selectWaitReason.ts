@@ -13,7 +13,7 @@ export function selectWaitReason(state: RootState): WaitReason | null {
     return 'job';
   }
   const isImportOpen = selectDetailEntries(state).some(({ detail }) =>
-    ['captureImport', 'scanSetup', 'schemaImport'].includes(detail.kind),
+    ['captureImport', 'scanSetup', 'migrationSetup', 'schemaImport'].includes(detail.kind),
   );
   const isComparisonOpen = selectLocation(state).screen === 'comparison';
   return isImportOpen || isComparisonOpen ? 'unfinishedImport' : null;

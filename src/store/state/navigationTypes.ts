@@ -39,6 +39,9 @@ export type FieldAddress = { bodyKey: string; path: string };
 /** A field, or a location in a saved payload that stands for its field. */
 export type FieldTarget = FieldAddress | { payloadId: string; pointer: string };
 
+/** How to read a whole file. */
+export type FileChoices = { options: CaptureOptions; assignment: Assignment | null };
+
 /** Why a capture cannot be imported whole. */
 export type ScanReason = 'tooManyPayloads' | 'tooLarge' | 'gzipped';
 
@@ -78,16 +81,16 @@ export type DetailParams = {
   snapshotComparison: { label: string; shas: Record<SchemaSide, string> };
   document: { title: string; subtitle?: string; source: DocumentSource; reveal?: RevealTarget };
   captureImport: { files: LocalFile[]; options?: CaptureOptions };
-  scanSetup: {
+  scanSetup: Partial<FileChoices> & {
     file: LocalFile;
-    options?: CaptureOptions;
-    assignment?: Assignment | null;
     /** Why an import led here. */
     reason?: ScanReason;
     /** Set when the user has asked for the scan already. It then starts unless a question remains. */
     isConfirmed?: boolean;
   };
   scan: Record<never, never>;
+  migrationSetup: Partial<FileChoices> & { file: LocalFile };
+  migration: Record<never, never>;
   schemaImport: { side: SchemaSide } & RootChoice;
 };
 

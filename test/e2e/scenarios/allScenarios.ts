@@ -20,6 +20,7 @@ import { RECIPE_SCENARIOS } from './recipeScenarios';
 import { RECIPE_STEP_SCENARIOS } from './recipeStepScenarios';
 import { REPLAY_SCENARIOS } from './replayScenarios';
 import type { Scenario } from './runScenario';
+import { MIGRATION_SCENARIOS } from './migrationScenarios';
 import { SCAN_SCENARIOS } from './scanScenarios';
 import { SCHEMA_OUTLINE_SCENARIOS } from './schemaOutlineScenarios';
 import { SCHEMA_SCENARIOS } from './schemaScenarios';
@@ -46,6 +47,7 @@ export const SCENARIOS: Scenario[] = [
   ...REPLAY_SCENARIOS,
   ...API_REPLAY_SCENARIOS,
   ...HISTORY_SCENARIOS,
+  ...MIGRATION_SCENARIOS,
   ...SCAN_SCENARIOS,
   ...PATCH_SCENARIOS,
   ...RECIPE_RUN_SCENARIOS,

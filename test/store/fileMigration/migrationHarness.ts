@@ -17,7 +17,7 @@ export async function startMigrationHarness(seed: ProjectSeed = SEED, workerCoun
     return new TextDecoder().decode(bytes).split('\n').slice(0, -1);
   }
 
-  async function migrateContent(content, settings: any = {}) {
+  async function migrateContent(content, settings = {}) {
     const { name = 'orders.jsonl', steps = [CONVERT_ID], options, ...source } = settings;
     const request = {
       projectId,

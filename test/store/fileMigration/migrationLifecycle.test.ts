@@ -28,6 +28,7 @@ test('Stop keeps as many inverses as migrated lines, and marks them as partial',
   const { completeness, tally } = getMigration();
 
   expect(completeness).toEqual({ status: 'stopped' });
+  expect(tally.counts.migrated).toBeGreaterThan(0);
   expect(tally.counts.migrated).toBeLessThan(200);
   expect(readLines('migrated')).toHaveLength(tally.counts.migrated);
   expect(readLines('inverses')).toHaveLength(tally.counts.migrated);

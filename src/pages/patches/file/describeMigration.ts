@@ -80,5 +80,6 @@ export function describeBlockedGroup({ block, firstName }: BlockedGroup): {
 
 /** Whether discarding or replacing `migration` would lose its migrated payloads or their inverses. */
 export function hasUnsavedOutput({ outputs, savedKinds }: FileMigration): boolean {
-  return outputs !== null && !(savedKinds.includes('migrated') && savedKinds.includes('inverses'));
+  const isSaved = savedKinds.includes('migrated') && savedKinds.includes('inverses');
+  return outputs !== null && outputs.migrated.sizeBytes > 0 && !isSaved;
 }

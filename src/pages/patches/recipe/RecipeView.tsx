@@ -13,6 +13,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectFirstDetail } from '../../../store/state/navigationSlice';
 import { selectHighlightedStepIndex } from '../../../store/state/patchesSlice';
 import { spacing } from '../../../theme/metrics';
+import { MigrationCard } from '../file/MigrationCard';
 import { RecipeHeading } from './manage/RecipeHeading';
 import { NoStepsState } from './NoStepsState';
 import { ResultCard } from './result/ResultCard';
@@ -74,6 +75,7 @@ export function RecipeView({ list, targetsRow }: RecipeViewProps): ReactElement 
               </CardSegment>
             )}
             <Card style={styles.targets}>{targetsRow}</Card>
+            <MigrationCard hasSteps={steps.length > 0} />
           </>
         }
       />

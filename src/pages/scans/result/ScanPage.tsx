@@ -12,11 +12,11 @@ import {
 } from '../../../store/state/scanSlice';
 import { describeFailure } from '../../shared/actions/describeFailure';
 import { formatFileLabel } from '../../shared/fileJobs/formatFileLabel';
+import { usePickFile } from '../../shared/fileJobs/usePickFile';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useGoBack } from '../../shared/frames/useGoBack';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
 import { SCAN_ICON } from '../scanAppearance';
-import { usePickScanFile } from '../usePickScanFile';
 import { RunningScan } from './RunningScan';
 import { ScanResult } from './ScanResult';
 
@@ -24,7 +24,7 @@ import { ScanResult } from './ScanResult';
 export function ScanPage(): ReactElement {
   const dispatch = useAppDispatch();
   const closePage = useGoBack();
-  const pickFile = usePickScanFile();
+  const pickFile = usePickFile('scanSetup');
   const projectId = useProjectId();
   const scannedFile = useAppSelector(state => selectProjectScan(state, projectId)?.file);
   const failure = useAppSelector(state => selectScanFailure(state, projectId));

@@ -11,10 +11,10 @@ import { spacing } from '../../../theme/metrics';
 import { SkipGroupList } from '../../shared/capture/SkipGroupList';
 import { formatFileLabel } from '../../shared/fileJobs/formatFileLabel';
 import { PartialResultBanner } from '../../shared/fileJobs/PartialResultBanner';
+import { usePickFile } from '../../shared/fileJobs/usePickFile';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { compareBodies } from '../../shared/replay/compareBodies';
 import { type FinishedScan, SCAN_ICON } from '../scanAppearance';
-import { usePickScanFile } from '../usePickScanFile';
 import { CauseSection } from './CauseSection';
 import { ExampleBanner } from './ExampleBanner';
 import { ExampleButton } from './ExampleButton';
@@ -26,7 +26,7 @@ import { VerdictList } from './VerdictList';
 
 export function ScanResult(scan: FinishedScan): ReactElement {
   const { summary, isOutdated } = scan;
-  const pickFile = usePickScanFile();
+  const pickFile = usePickFile('scanSetup');
   const discard = useDiscardScan(summary);
   const examples = useScanExamples(summary);
 

@@ -1,55 +1,27 @@
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { LoadingState } from '../../../Components/feedback/LoadingState';
-import { Card } from '../../../Components/layout/Card';
-import { SectionHeading } from '../../../Components/layout/SectionHeading';
-import {
-  adaptCaptureOptions,
-  DEFAULT_CAPTURE_OPTIONS,
-} from '../../../formats/capture/defaultCaptureOptions';
-import { useAppDispatch } from '../../../store/hooks';
-import { replaceDetail } from '../../../store/state/navigationSlice';
 import type { DetailParams } from '../../../store/state/navigationTypes';
-import { AssignmentRow } from '../../shared/assignment/AssignmentRow';
 import { FileSetup } from '../../shared/fileJobs/FileSetup';
 import { formatFileLabel } from '../../shared/fileJobs/formatFileLabel';
-import { useFilePreview } from '../../shared/fileJobs/useFilePreview';
+import { useFileChoices } from '../../shared/fileJobs/useFileChoices';
+import { usePickFile } from '../../shared/fileJobs/usePickFile';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { useIsApiProject } from '../../shared/queries/useIsApiProject';
 import { describeScanReason } from '../scanOffers';
-import { usePickScanFile } from '../usePickScanFile';
 import { useStartScan } from '../useStartScan';
 import { ScanNoticeBanner } from './ScanNoticeBanner';
 import { useScanNotice } from './useScanNotice';
 
 type ScanSetupProps = DetailParams['scanSetup'];
 
-type Choices = Required<Pick<ScanSetupProps, 'options' | 'assignment'>>;
-
 function ScanSetup({ isApi, ...props }: ScanSetupProps & { isApi: boolean }): ReactElement {
-  const { file, reason, isConfirmed } = props;
-  const dispatch = useAppDispatch();
-  const pickFile = usePickScanFile();
+  const { isConfirmed, ...params } = props;
+  const { file, reason } = params;
+  const pickFile = usePickFile('scanSetup');
   const startScan = useStartScan();
   const notice = useScanNotice();
-  const [choices, setChoices] = useState<Choices>({
-    options: props.options ?? DEFAULT_CAPTURE_OPTIONS,
-    assignment: props.assignment ?? null,
-  });
-  const options = useMemo(
-    () => adaptCaptureOptions(choices.options, isApi),
-    [choices.options, isApi],
-  );
-  const { assignment } = choices;
-  const previewState = useFilePreview(file, options);
-  const isAssignable = isApi && previewState.preview?.format !== 'har';
-  const isAssigned = !isAssignable || assignment !== null;
-
-  function changeChoices(changes: Partial<Choices>): void {
-    const changedChoices = { options, assignment, ...changes };
-    setChoices(changedChoices);
-    // A resize remounts the page, which then starts from these.
-    dispatch(replaceDetail({ kind: 'scanSetup', file, reason, ...changedChoices }));
-  }
+  const { options, assignment, previewState, isAssigned, assignmentSection, changeChoices } =
+    useFileChoices({ ...params, kind: 'scanSetup' }, isApi);
 
   const start = (): void => startScan({ file, options, assignment });
   const startOrAsk = useEffectEvent(() => {
@@ -82,17 +54,7 @@ function ScanSetup({ isApi, ...props }: ScanSetupProps & { isApi: boolean }): Re
       onPickFile={pickFile}
     >
       <ScanNoticeBanner notice={notice} />
-      {isAssignable && (
-        <>
-          <SectionHeading title="Check against" />
-          <Card>
-            <AssignmentRow
-              assignment={assignment}
-              onChange={changedAssignment => changeChoices({ assignment: changedAssignment })}
-            />
-          </Card>
-        </>
-      )}
+      {assignmentSection}
     </FileSetup>
   );
 }
