@@ -22,8 +22,8 @@ import { describeMigration, hasUnsavedOutput } from './describeMigration';
 import { MigrationCounts } from './MigrationCounts';
 
 const OUTPUT_TEXTS: Record<OutputKind, { title: string; description: string }> = {
-  migrated: { title: 'Migrated payloads', description: 'With the unchanged ones, in order' },
-  inverses: { title: 'Proven inverses', description: 'Each undoes the same line' },
+  migrated: { title: 'Migrated payloads', description: 'With the unchanged ones' },
+  inverses: { title: 'Proven inverses', description: 'One for each line' },
   unchanged: { title: 'List of unchanged records', description: 'Each with its reason' },
 };
 
@@ -66,7 +66,7 @@ export function MigrationResult(props: MigrationResultProps): ReactElement {
               icon="tray-arrow-down"
               iconColor="accent"
               title={OUTPUT_TEXTS[kind].title}
-              subtitle={`${OUTPUT_TEXTS[kind].description} · ${formatBytes(outputs[kind].sizeBytes)}`}
+              subtitle={`${formatBytes(outputs[kind].sizeBytes)} · ${OUTPUT_TEXTS[kind].description}`}
               trailing={savedKinds.includes(kind) && <Tag tone="success" label="Saved" />}
               onPress={() => saveOutput(kind)}
             />
@@ -77,19 +77,19 @@ export function MigrationResult(props: MigrationResultProps): ReactElement {
         />
         <MigrationCounts tally={tally} />
       </PageScrollView>
-      <BottomActionBar>
-        {hasUnsavedOutput(migration) ? (
-          <>
-            <Button variant="secondary" label="Discard" onPress={() => setIsAsking(true)} />
-            <Button
-              label={nextKind === 'migrated' ? 'Save payloads' : 'Save inverses'}
-              onPress={() => saveOutput(nextKind)}
-            />
-          </>
-        ) : (
+      {hasUnsavedOutput(migration) ? (
+        <BottomActionBar>
+          <Button variant="secondary" label="Discard" onPress={() => setIsAsking(true)} />
+          <Button
+            label={nextKind === 'migrated' ? 'Save payloads' : 'Save inverses'}
+            onPress={() => saveOutput(nextKind)}
+          />
+        </BottomActionBar>
+      ) : (
+        <BottomActionBar>
           <Button label="Done" onPress={onDiscard} />
-        )}
-      </BottomActionBar>
+        </BottomActionBar>
+      )}
       {isAsking && (
         <ConfirmDialog
           isDestructive

@@ -24,7 +24,7 @@ function describeSetup(recipe: Recipe | null): string {
   if (recipe === null || recipe.steps.length === 0) {
     return 'The recipe has no steps. Add one in Patch Lab first.';
   }
-  return `Runs the ${formatQuantity(recipe.steps.length, 'step')} of ${quoteName(recipe.name)}, and writes the results and their proven inverses to new files. This file does not change.`;
+  return `Runs ${quoteName(recipe.name)} (${formatQuantity(recipe.steps.length, 'step')}), and writes the results and their proven inverses to new files. This file does not change.`;
 }
 
 function MigrationSetup({ params, recipe, isApi }: MigrationSetupProps): ReactElement {

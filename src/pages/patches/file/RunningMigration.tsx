@@ -25,7 +25,7 @@ export function RunningMigration({ migration }: { migration: FileMigration }): R
           progress={{ completedCount: readBytes, totalCount: file.sizeBytes }}
         />
         <MigrationCounts tally={tally} />
-        <Note text="Your file and the corpus do not change. It goes on if you leave: Patch Lab leads back to it." />
+        <Note text="Your file and the corpus do not change. The migration goes on if you leave, and Patch Lab leads back to it." />
       </PageScrollView>
       <BottomActionBar>
         <Button
