@@ -1,5 +1,6 @@
 import { skipWhitespace } from '../../engine/json/parsing/scanner';
 import { DOCUMENT_LIMIT_LABEL } from '../../engine/limits';
+import { quoteText } from '../../engine/text/clipText';
 import { LIMITS } from '../../models/limits';
 import type { RecordUnit } from '../../models/scan';
 import { detectCaptureFormat } from '../capture/detectCaptureFormat';
@@ -87,7 +88,8 @@ function planDocument({ text, isWholeFile }: FileHead, maxLength: number): Cutti
     return planRefusal('It is empty.');
   }
   if (!/^\s*\{/.test(text) && !isJsonText(text)) {
-    return planRefusal('It is not JSON Lines, a JSON array, a HAR file or other JSON.');
+    const firstLine = text.trimStart().split(/[\r\n]/, 1)[0].toWellFormed();
+    return planRefusal(`It starts with ${quoteText(firstLine)}, which is not JSON.`);
   }
   if (!isWholeFile || text.length > maxLength) {
     return planRefusal(

@@ -146,7 +146,7 @@ test.each([
   ['a.json', '[]', 'It holds no record.'],
   ['a.json', ' ', 'It is empty.'],
   ['a.har', createHar([]), 'It holds no HAR entry.'],
-  ['a.csv', 'id,name\n1,Ada\n', 'It is not JSON Lines, a JSON array, a HAR file or other JSON.'],
+  ['a.csv', 'id,name\n1,Ada\n', 'It starts with "id,name", which is not JSON.'],
   ['a.jsonl', Buffer.from('\ufeff{}\n{}', 'utf16le'), 'It is UTF-16 text. Save it as UTF-8.'],
   ['a.jsonl', Buffer.from('{}\n{}', 'utf16le').swap16(), 'It is UTF-16 text. Save it as UTF-8.'],
   ['a.json', zipSync({ 'a.json': Buffer.from('{}') }), /^It is a zip archive/],
