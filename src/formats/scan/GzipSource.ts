@@ -45,7 +45,7 @@ export class GzipSource implements ByteSource {
   }
 
   needsBytes(): boolean {
-    return this.readBytes === this.inputOffset + this.input.length;
+    return !this.hasInput() && this.outputBytes === 0;
   }
 
   addBytes(bytes: Uint8Array, isEndOfFile: boolean): void {
@@ -56,19 +56,28 @@ export class GzipSource implements ByteSource {
   }
 
   readSlice(): SourceSlice {
-    this.outputs = [];
-    this.outputBytes = 0;
-    while (this.ending === null && !this.needsBytes() && this.outputBytes < this.sliceBytes) {
+    while (this.ending === null && this.hasInput() && this.outputBytes < this.sliceBytes) {
       this.inflateStep();
     }
-    return { bytes: concatenateBytes(this.outputs), ending: this.ending };
+    const output = concatenateBytes(this.outputs);
+    const rest = output.subarray(this.sliceBytes);
+    this.outputs = [rest];
+    this.outputBytes = rest.length;
+    return {
+      bytes: output.subarray(0, this.sliceBytes),
+      ending: rest.length === 0 ? this.ending : null,
+    };
+  }
+
+  private hasInput(): boolean {
+    return this.readBytes < this.inputOffset + this.input.length;
   }
 
   private inflateStep(): void {
     const startOffset = this.readBytes - this.inputOffset;
     const bytes = this.input.subarray(startOffset, startOffset + INFLATE_STEP_BYTES);
     this.readBytes += bytes.length;
-    const isLastStep = this.isEndOfFile && this.needsBytes();
+    const isLastStep = this.isEndOfFile && !this.hasInput();
     try {
       this.gunzip.push(bytes, isLastStep);
     } catch (error) {

@@ -2,12 +2,12 @@ import { removeGzipExtension } from '../capture/fileNames';
 import { isGzip } from '../capture/isGzip';
 import type { CaptureOptions } from '../capture/types';
 import { type ByteSource, PlainSource } from './ByteSource';
-import type { CutRecord } from './cutting/TextWindow';
 import { GzipSource } from './GzipSource';
+import { HeadReader } from './HeadReader';
 import { packRecords } from './packRecords';
 import { RecordCutter } from './RecordCutter';
 import { SliceDecoder } from './SliceDecoder';
-import type { ScanChunk, ScanEnding, ScanHead, ScanStep } from './types';
+import type { ScanChunk, ScanEnding, ScanStep } from './types';
 
 export type ScanReaderSettings = {
   fileName: string;
@@ -18,78 +18,89 @@ export type ScanReaderSettings = {
   chunkBytes: number;
 };
 
-/** A fault of the gzip file is the cause of any fault in its text. */
-function chooseEnding(source: ScanEnding | null, text: ScanEnding | null): ScanEnding | null {
-  return source !== null && source.kind !== 'complete' ? source : text;
+/** The text that was stored between two offsets of the file. Only the last slice has an `ending`. */
+type TextSlice = { text: string; startBytes: number; endBytes: number; ending: ScanEnding | null };
+
+/** Shows the caller that the reader is at work, so that it can stop. */
+function createEmptyChunk(fileName: string): ScanChunk {
+  const [records] = packRecords([], 0, false);
+  return { ...records, fileName, unit: 'line', isHar: false, readBytes: 0, ending: null };
 }
 
-/** Turns the bytes of a file into chunks. Its memory depends on neither the file's size nor its content. */
+/** Turns the bytes of a file into chunks. Its memory does not depend on the size of the file. */
 export class ScanReader {
   private readonly settings: ScanReaderSettings;
   private readonly fileName: string;
   private readonly decoder = new SliceDecoder();
-  private readonly cutter: RecordCutter;
+  private readonly headReader: HeadReader;
+  /** The slices of the head wait here until the format is known. */
+  private readonly pendingSlices: TextSlice[] = [];
   private source: ByteSource | null = null;
+  private cutter: RecordCutter | null = null;
   private addedBytes = 0;
-  private reportedBytes = 0;
   private hasRecords = false;
 
   constructor(settings: ScanReaderSettings) {
     this.settings = settings;
     this.fileName = removeGzipExtension(settings.fileName);
-    this.cutter = new RecordCutter(this.fileName, settings.options);
+    this.headReader = new HeadReader(this.fileName, settings.options);
   }
 
-  /** `bytes` are the next bytes of the file. They are ignored after a step without `needsBytes`. */
+  /** Cuts one slice. `bytes` are the next bytes of the file, or none after a step without `needsBytes`. */
   readStep(bytes: Uint8Array): ScanStep {
-    const { sliceBytes, sizeBytes } = this.settings;
+    const { sliceBytes } = this.settings;
     const source = (this.source ??= isGzip(bytes) ? new GzipSource(sliceBytes) : new PlainSource());
+    if (this.cutter === null || this.pendingSlices.length === 0) {
+      this.readSlice(source, bytes);
+    }
+    if (this.cutter === null) {
+      const chunks = [createEmptyChunk(this.fileName)];
+      return { head: null, chunks, refusal: null, needsBytes: source.needsBytes() };
+    }
+    const { format, arrayPointers } = this.cutter.plan;
+    const [slice] = this.pendingSlices.splice(0, 1);
+    return {
+      ...this.cutSlice(this.cutter, slice),
+      head: { format, arrayPointers, isGzipped: source instanceof GzipSource },
+      needsBytes: this.pendingSlices.length === 0 && source.needsBytes(),
+    };
+  }
+
+  private readSlice(source: ByteSource, addedBytes: Uint8Array): void {
     if (source.needsBytes()) {
-      this.addedBytes += bytes.length;
-      source.addBytes(bytes, this.addedBytes === sizeBytes);
+      this.addedBytes += addedBytes.length;
+      source.addBytes(addedBytes, this.addedBytes === this.settings.sizeBytes);
     }
-    const slice = source.readSlice();
-    const isLastSlice = slice.ending !== null;
-    const text = this.decoder.decodeSlice(slice.bytes, isLastSlice);
-    const records = this.cutter.addSlice(text, isLastSlice);
+    const startBytes = source.readBytes;
+    const { bytes, ending } = source.readSlice();
+    const text = this.decoder.decodeSlice(bytes, ending !== null);
+    this.pendingSlices.push({ text, startBytes, endBytes: source.readBytes, ending });
+    if (this.cutter === null) {
+      const plan = this.headReader.addSlice(text, ending !== null);
+      this.cutter = plan && new RecordCutter(plan);
+    }
+  }
+
+  private cutSlice(cutter: RecordCutter, slice: TextSlice): Pick<ScanStep, 'chunks' | 'refusal'> {
+    const { records, ending: textEnding } = cutter.cutSlice(slice.text, slice.ending !== null);
+    // A fault of the gzip file is the cause of any fault in its text.
+    const ending = slice.ending?.kind === 'complete' ? textEnding : (slice.ending ?? textEnding);
+    const isHar = cutter.plan.format === 'har';
     this.hasRecords ||= records.length > 0;
-
-    const ending = chooseEnding(slice.ending, this.cutter.ending);
-    const step = { head: this.getHead(), needsBytes: source.needsBytes() };
     if (ending !== null && !this.hasRecords) {
-      const refusal = ending.kind === 'complete' ? this.describeEmptyFile() : ending.reason;
-      return { ...step, chunks: [], refusal };
+      const emptyReason = isHar ? 'It holds no HAR entry.' : 'It holds no record.';
+      return { chunks: [], refusal: ending.kind === 'complete' ? emptyReason : ending.reason };
     }
-    return { ...step, chunks: this.createChunks(records, source.readBytes, ending), refusal: null };
-  }
-
-  private getHead(): ScanHead | null {
-    const { plan } = this.cutter;
-    const isGzipped = this.source instanceof GzipSource;
-    return plan && { format: plan.format, arrayPointers: plan.arrayPointers, isGzipped };
-  }
-
-  private describeEmptyFile(): string {
-    return this.cutter.plan?.format === 'har' ? 'It holds no HAR entry.' : 'It holds no record.';
-  }
-
-  private createChunks(
-    records: CutRecord[],
-    readBytes: number,
-    ending: ScanEnding | null,
-  ): ScanChunk[] {
-    const { plan } = this.cutter;
     const groups = packRecords(records, this.settings.chunkBytes, this.decoder.hasInvalidBytes);
-    const startBytes = this.reportedBytes;
-    this.reportedBytes = plan === null ? 0 : readBytes;
-    const groupBytes = (this.reportedBytes - startBytes) / groups.length;
-    return groups.map((group, index) => ({
+    const groupBytes = (slice.endBytes - slice.startBytes) / groups.length;
+    const chunks = groups.map((group, index) => ({
       ...group,
       fileName: this.fileName,
-      unit: plan?.unit ?? 'line',
-      isHar: plan?.format === 'har',
-      readBytes: Math.round(startBytes + groupBytes * (index + 1)),
+      unit: cutter.plan.unit,
+      isHar,
+      readBytes: Math.round(slice.startBytes + groupBytes * (index + 1)),
       ending: index === groups.length - 1 ? ending : null,
     }));
+    return { chunks, refusal: null };
   }
 }

@@ -7,6 +7,10 @@ const MAX_CHUNK_RECORDS = 4000;
 
 type PackedRecords = Pick<ScanChunk, 'bytes' | 'indexJson'>;
 
+export function isEmptyChunk({ indexJson }: PackedRecords): boolean {
+  return indexJson === '[]';
+}
+
 /** Returns at least one group, of about `chunkLength` code units each. */
 export function packRecords(
   records: CutRecord[],

@@ -88,7 +88,10 @@ function planDocument({ text, isWholeFile }: FileHead, maxLength: number): Cutti
     return planRefusal('It is empty.');
   }
   if (!/^\s*\{/.test(text) && !isJsonText(text)) {
-    const firstLine = text.trimStart().split(/[\r\n]/, 1)[0].toWellFormed();
+    const firstLine = text
+      .trimStart()
+      .split(/[\r\n]/, 1)[0]
+      .toWellFormed();
     return planRefusal(`It starts with ${quoteText(firstLine)}, which is not JSON.`);
   }
   if (!isWholeFile || text.length > maxLength) {

@@ -10,8 +10,16 @@ import { prefetchItems } from '../jobs/prefetchItems';
 /** Short enough for a task that Stop has to wait for. */
 export const SCAN_CHUNK_BYTES = 256 * 1024;
 
-/** A step waits behind the other tasks of its worker, so it has to supply every worker meanwhile. */
+/** Each step costs a file read and a worker message, and a longer one would delay other tasks. */
 const CHUNKS_PER_STEP = 4;
+
+export function getReaderSizes(chunkBytes: number): { chunkBytes: number; sliceBytes: number } {
+  return { chunkBytes, sliceBytes: chunkBytes * CHUNKS_PER_STEP };
+}
+
+export function isLastStep({ refusal, chunks }: ScanStep): boolean {
+  return refusal !== null || chunks.some(chunk => chunk.ending !== null);
+}
 
 /** An empty file has one empty slice. */
 async function* readSlices(
@@ -40,23 +48,22 @@ export async function* readScanSteps(
   const { name: fileName, sizeBytes } = file;
   assertWithinLimit('scanBytes', sizeBytes, fileName);
   const readerId = idGenerator.generateId();
-  const sliceBytes = chunkBytes * CHUNKS_PER_STEP;
+  const settings = { fileName, sizeBytes, options, ...getReaderSizes(chunkBytes) };
 
   async function* runSteps(): AsyncGenerator<ScanStep> {
-    for await (const slice of prefetchItems(readSlices(context, file, sliceBytes))) {
+    for await (const slice of prefetchItems(readSlices(context, file, settings.sliceBytes))) {
       let step: ScanStep | null = null;
       while (step === null || !step.needsBytes) {
         const bytes: Uint8Array = step === null ? slice : new Uint8Array(0);
         step = await engineWorker.runTask('readScanStep', { readerId, bytes });
         yield step;
-        if (step.refusal !== null || step.chunks.some(chunk => chunk.ending !== null)) {
+        if (isLastStep(step)) {
           return;
         }
       }
     }
   }
 
-  const settings = { fileName, sizeBytes, options, sliceBytes, chunkBytes };
   await engineWorker.runTask('openScanReader', { readerId, settings });
   try {
     yield* prefetchItems(runSteps());

@@ -1,10 +1,11 @@
 import type { CaptureOptions } from '../../formats/capture/types';
-import type { ScanChunk, ScanPreview, ScanStep } from '../../formats/scan/types';
+import { isEmptyChunk } from '../../formats/scan/packRecords';
+import type { ScanChunk, ScanHead, ScanPreview, ScanStep } from '../../formats/scan/types';
 import { FailureError } from '../../models/failure';
 import type { LocalFile } from '../../services/FileService';
 import { defineQuery } from '../core/queries';
 import { throwIfAborted } from '../core/throwIfAborted';
-import { readScanSteps, SCAN_CHUNK_BYTES } from './readScanSteps';
+import { isLastStep, readScanSteps, SCAN_CHUNK_BYTES } from './readScanSteps';
 
 /** About one megabyte of records. */
 const MAX_PREVIEW_CHUNKS = 5;
@@ -12,8 +13,32 @@ const MAX_PREVIEW_CHUNKS = 5;
 /** Bounds the search for a first record behind records that are too long. */
 const MAX_PREVIEW_STEPS = 40;
 
-function hasText(step: ScanStep): boolean {
-  return step.chunks.some(chunk => chunk.bytes.length > 0);
+type FirstChunks = Pick<ScanStep, 'chunks' | 'refusal'> & { head: ScanHead };
+
+function hasText(chunk: ScanChunk): boolean {
+  return chunk.bytes.length > 0;
+}
+
+/** Reads up to the first step that gives the text of a record. */
+async function readFirstChunks(
+  steps: AsyncIterable<ScanStep>,
+  signal: AbortSignal,
+): Promise<FirstChunks> {
+  const chunks: ScanChunk[] = [];
+  let stepCount = 0;
+  for await (const step of steps) {
+    throwIfAborted(signal);
+    chunks.push(...step.chunks.filter(chunk => !isEmptyChunk(chunk) || chunk.ending !== null));
+    const isEnough = ++stepCount >= MAX_PREVIEW_STEPS || chunks.some(hasText) || isLastStep(step);
+    if (step.head !== null && isEnough) {
+      return {
+        head: step.head,
+        refusal: step.refusal,
+        chunks: chunks.slice(0, MAX_PREVIEW_CHUNKS),
+      };
+    }
+  }
+  throw new Error('The last step of a scan reader has no head.');
 }
 
 /** Reads the first records of a file. Fails with `invalidFile` when no option can make it scannable. */
@@ -23,24 +48,11 @@ export const scanPreviewQuery = defineQuery(
     { file, options }: { file: LocalFile; options: CaptureOptions },
     { extra, signal },
   ): Promise<ScanPreview> => {
-    const steps: ScanStep[] = [];
-    for await (const step of readScanSteps(extra, file, options, SCAN_CHUNK_BYTES)) {
-      throwIfAborted(signal);
-      if (step.head !== null) {
-        steps.push(step);
-      }
-      if (hasText(step) || steps.length === MAX_PREVIEW_STEPS) {
-        break;
-      }
+    const steps = readScanSteps(extra, file, options, SCAN_CHUNK_BYTES);
+    const { head, chunks, refusal } = await readFirstChunks(steps, signal);
+    if (refusal !== null && head.arrayPointers.length === 0) {
+      throw new FailureError({ code: 'invalidFile', fileName: file.name, reason: refusal });
     }
-    const { head, refusal } = steps[steps.length - 1];
-    if (head === null || (refusal !== null && head.arrayPointers.length === 0)) {
-      throw new FailureError({ code: 'invalidFile', fileName: file.name, reason: refusal ?? '' });
-    }
-    const chunks: ScanChunk[] = steps
-      .flatMap(step => step.chunks)
-      .filter(chunk => chunk.indexJson !== '[]' || chunk.ending !== null)
-      .slice(0, MAX_PREVIEW_CHUNKS);
     const records = await extra.engineWorker.runTask('previewScanChunks', { chunks, options });
     const isWholeFile = chunks.some(chunk => chunk.ending?.kind === 'complete');
     return { ...head, ...records, isWholeFile, problem: refusal };

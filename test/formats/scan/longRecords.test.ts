@@ -113,7 +113,7 @@ test('a gzip bomb is inflated in many steps that pass none of it on', () => {
 
   const steps = Array.from(readSteps('a.jsonl.gz', bomb));
 
-  expect(steps.length).toBeGreaterThan(12);
+  expect(steps.length).toBeGreaterThan(64);
   expect(
     Buffer.concat(steps.flatMap(step => step.chunks.map(chunk => chunk.bytes))).toString(),
   ).toBe('124');
