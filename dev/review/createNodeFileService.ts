@@ -1,14 +1,23 @@
-import { buffer } from 'node:stream/consumers';
-import { createReadStream } from 'node:fs';
-import { appendFile, copyFile, mkdtemp, rm, stat, writeFile } from 'node:fs/promises';
+import { appendFile, copyFile, mkdtemp, open, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { FailureError } from '../../src/models/failure';
-import type { FileService, LocalFile } from '../../src/services/FileService';
+import type { ByteRange, FileService, LocalFile } from '../../src/services/FileService';
 
 export type NodeFileService = FileService & {
   /** Makes the temporary copy that a picker would make. The store deletes it. */
   copyInputFile(inputPath: string): Promise<LocalFile>;
 };
+
+async function readFile(path: string, range?: ByteRange): Promise<Uint8Array> {
+  const file = await open(path);
+  try {
+    const { offset, length } = range ?? { offset: 0, length: (await file.stat()).size };
+    const { buffer, bytesRead } = await file.read(new Uint8Array(length), 0, length, offset);
+    return buffer.subarray(0, bytesRead);
+  } finally {
+    await file.close();
+  }
+}
 
 /** Keeps temporary files below `temporaryDirectory`. `onSave` receives each exported file. */
 export function createNodeFileService(
@@ -33,13 +42,7 @@ export function createNodeFileService(
       }
     },
     pickFiles: () => Promise.reject(new FailureError({ code: 'pickerUnavailable' })),
-    async readFile(path, range) {
-      if (range?.length === 0) {
-        return new Uint8Array();
-      }
-      const bounds = range && { start: range.offset, end: range.offset + range.length - 1 };
-      return new Uint8Array(await buffer(createReadStream(path, bounds)));
-    },
+    readFile,
     createTemporaryFile,
     appendFile: (path, bytes) => appendFile(path, bytes),
     async saveFile(path) {
