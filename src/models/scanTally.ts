@@ -40,6 +40,8 @@ export type ScanResult = Pick<
   'verdict' | 'role' | 'route' | 'entryIndexes' | 'carriedIndexes' | 'isAttributed'
 > & { hasNewErrors: boolean };
 
+export type ResultGroup = { result: ScanResult; count: number };
+
 export type CauseTally = {
   causes: TalliedCause[];
   examples: TalliedExample[];
@@ -50,7 +52,7 @@ export type CauseTally = {
 export type ChunkTally = CauseTally & {
   /** Null for a chunk without records. */
   recordUnit: RecordUnit | null;
-  resultGroups: { result: ScanResult; count: number }[];
+  resultGroups: ResultGroup[];
   skipGroups: SkipGroup[];
   parseErrorPositions: RecordPosition[];
   unmatchedPositions: RecordPosition[];

@@ -16,7 +16,7 @@ export function getRoutedOperation(result: RouteResult): Operation | null {
  * Routes a payload on both sides. The candidate may not use a fallback for a part of the call that
  * the baseline declares exactly, since that would hide a removed media type or a new base path.
  */
-export function findRoutes(
+function computeRoutes(
   descriptions: Sides<LoadedDescription>,
   address: PayloadAddress,
 ): Sides<RouteResult> {
@@ -27,4 +27,28 @@ export function findRoutes(
     requiresMediaType: route?.content?.mediaType === (address.exchange?.mediaType ?? ''),
   });
   return { baseline, candidate };
+}
+
+type LatestRoutes = {
+  candidate: LoadedDescription;
+  address: PayloadAddress;
+  routes: Sides<RouteResult>;
+};
+
+/** By baseline. A replay routes each payload three times, and the records of a file can share an address. */
+const latestRoutes = new WeakMap<LoadedDescription, LatestRoutes>();
+
+/** Consecutive calls with one `address` object return the same result. */
+export function findRoutes(
+  descriptions: Sides<LoadedDescription>,
+  address: PayloadAddress,
+): Sides<RouteResult> {
+  const { baseline, candidate } = descriptions;
+  const latest = latestRoutes.get(baseline);
+  if (latest?.address === address && latest.candidate === candidate) {
+    return latest.routes;
+  }
+  const routes = computeRoutes(descriptions, address);
+  latestRoutes.set(baseline, { candidate, address, routes });
+  return routes;
 }

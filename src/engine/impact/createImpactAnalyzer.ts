@@ -44,15 +44,15 @@ export function createImpactAnalyzer({ diff, graph }: SchemaComparison): ImpactA
   };
 
   return (instance, rootPair = graph.rootPairs[0]) => {
-    const indexes = new Set<number>();
+    const indexes: number[] = [];
     findChanges(instance, rootPair).forEach(change => {
       const index = graph.entryIndexes.get(change);
       if (index === undefined) {
         return;
       }
-      indexes.add(index);
+      indexes.push(index);
       if (draftIndex !== -1 && dependsOnDraft(graph.schemas, change)) {
-        indexes.add(draftIndex);
+        indexes.push(draftIndex);
       }
     });
     return listSortedIndexes(indexes);

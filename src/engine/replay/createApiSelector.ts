@@ -2,6 +2,7 @@ import { getMessageRole } from '../api/createRouter';
 import { findRoutes } from '../api/findRoutes';
 import type { LoadedDescription } from '../api/loadDescription';
 import type { Operation, PayloadAddress, Route, RouteResult, RouteSummary } from '../api/types';
+import { getOrInsert } from '../collections';
 import type { JsonValue } from '../json/types';
 import { mapSides, SIDES, type Sides } from '../schema/comparison/sides';
 import type { SchemaNode } from '../schema/document/SchemaNode';
@@ -10,7 +11,7 @@ import type { ErrorList } from '../schema/evaluation/types';
 import type { UnsupportedKeyword } from '../schema/types';
 import { createMissError } from './createMissError';
 import { listFailClosedErrors } from './listFailClosedErrors';
-import type { SchemaSelector } from './SchemaSelection';
+import type { SchemaSelection, SchemaSelector } from './SchemaSelection';
 
 /** `route` is null when the side cannot route the payload, which a fault can cause too. */
 type RoutedSide = {
@@ -85,17 +86,40 @@ function summarizeRoute(sides: Sides<RoutedSide>): RouteSummary | null {
   };
 }
 
+function selectSchemas(
+  descriptions: Sides<LoadedDescription>,
+  results: Sides<RouteResult>,
+  address: PayloadAddress,
+): SchemaSelection {
+  const sides = mapSides(descriptions, (loaded, side) =>
+    createRoutedSide(loaded, results[side], address),
+  );
+  return {
+    validators: mapSides(sides, side => side.validator),
+    findBaselineErrors: sides.baseline.findErrors,
+    findCandidateErrors: instance => sides.candidate.findErrors(instance),
+    route: summarizeRoute(sides),
+  };
+}
+
+/** Encodes all that a selection depends on. */
+function encodeBody({ operation, label, messageKind, status, schemaPointer }: Route): string {
+  return `${operation?.name.key} ${label} ${messageKind} ${status} ${schemaPointer}`;
+}
+
 export function createApiSelector(descriptions: Sides<LoadedDescription>): SchemaSelector {
+  const selectionsByBodies = new Map<string, SchemaSelection>();
   return address => {
     const results = findRoutes(descriptions, address);
-    const sides = mapSides(descriptions, (loaded, side) =>
-      createRoutedSide(loaded, results[side], address),
-    );
-    return {
-      validators: mapSides(sides, side => side.validator),
-      findBaselineErrors: sides.baseline.findErrors,
-      findCandidateErrors: instance => sides.candidate.findErrors(instance),
-      route: summarizeRoute(sides),
-    };
+    const { baseline, candidate } = results;
+    const createSelection = (): SchemaSelection => selectSchemas(descriptions, results, address);
+    // The error of a miss quotes the address, so only a pair of routes is shared.
+    return baseline.ok && candidate.ok
+      ? getOrInsert(
+          selectionsByBodies,
+          `${encodeBody(baseline.route)}\n${encodeBody(candidate.route)}`,
+          createSelection,
+        )
+      : createSelection();
   };
 }

@@ -2,15 +2,21 @@ import type { Assignment, PayloadAddress } from '../../engine/api/types';
 import { getOrInsert } from '../../engine/collections';
 import { parseJson } from '../../engine/json/parsing/parseJson';
 import type { JsonValue } from '../../engine/json/types';
-import { PARSE_ERROR_REPLAY, type Replayer } from '../../engine/replay/createReplayer';
+import {
+  PARSE_ERROR_REPLAY,
+  type Replayer,
+  STABLE_REPLAY,
+} from '../../engine/replay/createReplayer';
 import { isRouteRemoved } from '../../engine/replay/SchemaSelection';
 import type { PayloadReplay } from '../../engine/replay/types';
+import type { Role } from '../../engine/schema/types';
 import type { ScanRecord, ScanSkip } from '../../formats/scan/types';
 import type { RecordPosition } from '../../models/scan';
 import {
   type ChunkTally,
   encodeRoute,
   type KnownCause,
+  type ResultGroup,
   MAX_POSITIONS,
 } from '../../models/scanTally';
 import { addSkippedItem } from '../../models/skippedItems';
@@ -41,10 +47,12 @@ export class ChunkCounter {
   private readonly replayer: Replayer;
   private readonly fileAddress: PayloadAddress;
   private readonly causeCounter: CauseCounter;
-  private readonly groupsByKey = new Map<string, ChunkTally['resultGroups'][number]>();
+  private readonly groupsByKey = new Map<string, ResultGroup>();
   private readonly skipGroups: ChunkTally['skipGroups'] = [];
   private readonly parseErrorPositions: RecordPosition[] = [];
   private readonly unmatchedPositions: RecordPosition[] = [];
+  /** Most records of a plain schema are in this group, which needs no lookup. */
+  private readonly stableGroup = this.getGroup(STABLE_REPLAY, 'incoming', NO_ATTRIBUTION);
   private recordUnit: ChunkTally['recordUnit'] = null;
 
   constructor(pair: PreparedSchemaPair, assignment: Assignment | null, knownCauses: KnownCause[]) {
@@ -66,7 +74,7 @@ export class ChunkCounter {
       this.addInstance(record, parsed.value);
     } else {
       addPosition(this.parseErrorPositions, record);
-      this.countResult(PARSE_ERROR_REPLAY, NO_ATTRIBUTION);
+      this.getGroup(PARSE_ERROR_REPLAY, 'incoming', NO_ATTRIBUTION).count++;
     }
   }
 
@@ -87,12 +95,16 @@ export class ChunkCounter {
     const address = exchange === undefined ? this.fileAddress : { ...this.fileAddress, exchange };
     const replay = this.replayer.replayInstance(instance, address);
     const role = getReplayRole(this.pair, replay);
+    if (replay === STABLE_REPLAY && role === 'incoming') {
+      this.stableGroup.count++;
+      return;
+    }
     // No finding depends on the rows that an incoming payload carries or is recovered by.
     const needsRows = replay.newErrorCount > 0 || role !== 'incoming';
-    this.countResult(
-      replay,
-      needsRows ? attributeReplay(this.pair, instance, address, replay) : NO_ATTRIBUTION,
-    );
+    const attribution = needsRows
+      ? attributeReplay(this.pair, instance, address, replay)
+      : NO_ATTRIBUTION;
+    this.getGroup(replay, role, attribution).count++;
     if (replay.verdict === 'unmatched') {
       addPosition(this.unmatchedPositions, record);
     } else if (replay.newErrorCount > 0) {
@@ -110,20 +122,15 @@ export class ChunkCounter {
     }
   }
 
-  private countResult(replay: PayloadReplay, attribution: Attribution): void {
+  private getGroup(replay: PayloadReplay, role: Role, attribution: Attribution): ResultGroup {
     const { verdict, route = null } = replay;
     const { entryIndexes, carriedIndexes, isAttributed } = attribution;
     const hasNewErrors = replay.newErrorCount > 0;
-    const key = `${verdict} ${hasNewErrors} ${isAttributed} ${entryIndexes} ${carriedIndexes} ${route && encodeRoute(route)}`;
-    getOrInsert(this.groupsByKey, key, () => ({
-      result: {
-        ...attribution,
-        verdict,
-        route,
-        hasNewErrors,
-        role: getReplayRole(this.pair, replay),
-      },
+    const rowKey = `${isAttributed} ${entryIndexes.join()} ${carriedIndexes.join()}`;
+    const key = `${verdict} ${role} ${hasNewErrors} ${rowKey} ${route && encodeRoute(route)}`;
+    return getOrInsert(this.groupsByKey, key, () => ({
+      result: { ...attribution, verdict, role, route, hasNewErrors },
       count: 0,
-    })).count++;
+    }));
   }
 }

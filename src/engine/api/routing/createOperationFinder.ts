@@ -3,12 +3,18 @@ import { decodeFragment } from '../../schema/document/resolveUri';
 import { UNKNOWN_METHOD } from '../reading/readOperations';
 import type { HttpExchange, Operation } from '../types';
 
-type SegmentPattern = string | RegExp;
+/**
+ * `rank` has one digit for each segment, so that the smaller one is literal further to the left.
+ * `index` follows the order of the description.
+ */
+type PathPattern = { operation: Operation; rank: string; index: number };
 
-/** `rank` has one digit for each segment, so that the smaller one is literal further to the left. */
-type PathPattern = { operation: Operation; segments: SegmentPattern[]; rank: string };
-
-type PatternIndex = Map<string, PathPattern[]>;
+/** A node of a trie of path segments. `patterns` are those that end here. */
+type PathNode = {
+  literals: Map<string, PathNode>;
+  templates: { expression: RegExp; node: PathNode }[];
+  patterns: PathPattern[];
+};
 
 const PARAMETER = /\{[^}]*\}/;
 
@@ -20,10 +26,22 @@ function splitPath(path: string): string[] {
     .map(segment => decodeFragment(segment) ?? segment);
 }
 
-function compileSegment(segment: string): SegmentPattern {
-  const literals = segment.split(PARAMETER);
-  const escapedLiterals = literals.map(literal => literal.replace(/[^\w]/g, '\\$&'));
-  return literals.length === 1 ? segment : new RegExp(`^${escapedLiterals.join('[^]+')}$`);
+function createNode(): PathNode {
+  return { literals: new Map(), templates: [], patterns: [] };
+}
+
+function insertSegment({ literals, templates }: PathNode, segment: string): PathNode {
+  if (!PARAMETER.test(segment)) {
+    return getOrInsert(literals, segment, createNode);
+  }
+  const escapedParts = segment.split(PARAMETER).map(part => part.replace(/[^\w]/g, '\\$&'));
+  const expression = new RegExp(`^${escapedParts.join('[^]+')}$`);
+  let template = templates.find(other => other.expression.source === expression.source);
+  if (template === undefined) {
+    template = { expression, node: createNode() };
+    templates.push(template);
+  }
+  return template.node;
 }
 
 /** A literal comes first, then a mix such as `{name}.json`, then a parameter alone. */
@@ -37,36 +55,46 @@ function rankSegment(segment: string): number {
 function indexPatterns(
   operations: Operation[],
   listBasePaths: (operation: Operation) => string[],
-): PatternIndex {
-  const index: PatternIndex = new Map();
-  for (const operation of operations) {
+): PathNode {
+  const root = createNode();
+  operations.forEach((operation, index) => {
     for (const basePath of new Set(listBasePaths(operation))) {
       const segments = splitPath(`${basePath}/${operation.name.path}`);
-      getOrInsert(index, `${operation.name.method} ${segments.length}`, () => []).push({
-        operation,
-        segments: segments.map(compileSegment),
-        rank: segments.map(rankSegment).join(''),
-      });
+      const rank = segments.map(rankSegment).join('');
+      segments.reduce(insertSegment, root).patterns.push({ operation, rank, index });
     }
-  }
-  return index;
+  });
+  return root;
 }
 
-function findMatch(index: PatternIndex, { method, path }: HttpExchange): Operation | null {
-  const segments = splitPath(path);
-  const isMatch = (pattern: SegmentPattern, segmentIndex: number): boolean =>
-    typeof pattern === 'string'
-      ? pattern === segments[segmentIndex]
-      : pattern.test(segments[segmentIndex]);
+function listMatches(root: PathNode, segments: string[]): PathPattern[] {
+  let nodes = [root];
+  segments.forEach(segment => {
+    const children: PathNode[] = [];
+    nodes.forEach(({ literals, templates }) => {
+      const literalNode = literals.get(segment);
+      if (literalNode !== undefined) {
+        children.push(literalNode);
+      }
+      templates.forEach(({ expression, node }) => expression.test(segment) && children.push(node));
+    });
+    nodes = children;
+  });
+  return nodes.flatMap(node => node.patterns);
+}
+
+function findMatch(root: PathNode, { method, path }: HttpExchange): Operation | null {
   const hasSameEnding = ({ operation }: PathPattern): boolean =>
     operation.name.path.endsWith('/') === path.endsWith('/');
-  const [best] = [method, UNKNOWN_METHOD]
-    .flatMap(name => index.get(`${name} ${segments.length}`) ?? [])
-    .filter(pattern => pattern.segments.every(isMatch))
+  const hasSameMethod = ({ operation }: PathPattern): boolean => operation.name.method === method;
+  const [best] = listMatches(root, splitPath(path))
+    .filter(pattern => hasSameMethod(pattern) || pattern.operation.name.method === UNKNOWN_METHOD)
     .sort(
       (left, right) =>
         Number(left.rank > right.rank) - Number(left.rank < right.rank) ||
-        Number(hasSameEnding(right)) - Number(hasSameEnding(left)),
+        Number(hasSameEnding(right)) - Number(hasSameEnding(left)) ||
+        Number(hasSameMethod(right)) - Number(hasSameMethod(left)) ||
+        left.index - right.index,
     );
   return best?.operation ?? null;
 }

@@ -10,9 +10,9 @@ export function getBodyStatus({ status }: HttpExchange): number | null {
 
 /** Takes the exact status, then its range, then `default`. */
 export function findResponse(responses: ApiResponse[], status: string): ApiResponse | undefined {
-  return [status, `${status[0]}XX`, 'default']
-    .map(key => responses.find(response => response.status === key))
-    .find(Boolean);
+  const findStatus = (key: string): ApiResponse | undefined =>
+    responses.find(response => response.status === key);
+  return findStatus(status) ?? findStatus(`${status[0]}XX`) ?? findStatus('default');
 }
 
 /**
@@ -25,13 +25,17 @@ export function findContent(
   requiresMediaType = false,
 ): Content | undefined {
   const exactType = mediaType || JSON_MEDIA_TYPE;
+  const findType = (type: string): Content | undefined =>
+    contents.find(content => content.mediaType === type);
+  const exactMatch = findType(exactType);
+  if (exactMatch !== undefined) {
+    return exactMatch;
+  }
   const ranges = contents
     .map(content => content.mediaType)
     .filter(range => range !== ANY_MEDIA_TYPE && matchesRange(range, exactType))
     .sort((left, right) => right.length - left.length);
   const fallbackTypes = requiresMediaType ? [] : [JSON_MEDIA_TYPE];
-  const match = [exactType, ...ranges, ...fallbackTypes, ANY_MEDIA_TYPE]
-    .map(key => contents.find(content => content.mediaType === key))
-    .find(Boolean);
+  const match = [...ranges, ...fallbackTypes, ANY_MEDIA_TYPE].map(findType).find(Boolean);
   return match ?? contents.find(content => mediaType === '' && isJsonMediaType(content.mediaType));
 }
