@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { renderDiff, saveCandidate } from '../support/diffSteps';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import { pressControl, waitUntilSettled } from '../support/renderApp';
-import { NOTE_LINES, NOTE_SCHEMAS, scanText } from '../support/scanSteps';
+import { NOTE_LINES, NOTE_SCHEMAS } from '../support/noteFixtures';
+import { scanText } from '../support/scanSteps';
 
 async function renderScannedDiff(lines, seed) {
   const app = await renderDiff(seed);

@@ -12,15 +12,6 @@ import { readDiffRows } from './acceptanceSteps';
 import { AMOUNT_BASELINE, AMOUNT_CANDIDATE } from './orderFixtures';
 import { getWorkspace, startStoreWithProject } from './startStore';
 
-/** Declaring `note` is Safe, until a payload has one that is no string. */
-export const NOTE_SCHEMAS = {
-  baseline: '{"type":"object"}',
-  candidate: '{"type":"object","properties":{"note":{"type":"string"}}}',
-};
-
-/** Two regressions of NOTE_SCHEMAS, and a stable payload. */
-export const NOTE_LINES = '{"note":1}\n{"note":"a"}\n{"note":2}\n';
-
 /** Scans `content` in the app's project. A `name` that ends in `.har` scans requests and responses. */
 export function scanText({ store, services, projectId }, content, name = 'orders.jsonl') {
   const file = services.fileService.copyFile({ name, content });

@@ -21,6 +21,7 @@ import { RECIPE_STEP_SCENARIOS } from './recipeStepScenarios';
 import { REPLAY_SCENARIOS } from './replayScenarios';
 import type { Scenario } from './runScenario';
 import { MIGRATION_SCENARIOS } from './migrationScenarios';
+import { SCAN_OUTCOME_SCENARIOS } from './scanOutcomeScenarios';
 import { SCAN_SCENARIOS } from './scanScenarios';
 import { SCHEMA_OUTLINE_SCENARIOS } from './schemaOutlineScenarios';
 import { SCHEMA_SCENARIOS } from './schemaScenarios';
@@ -49,6 +50,7 @@ export const SCENARIOS: Scenario[] = [
   ...HISTORY_SCENARIOS,
   ...MIGRATION_SCENARIOS,
   ...SCAN_SCENARIOS,
+  ...SCAN_OUTCOME_SCENARIOS,
   ...PATCH_SCENARIOS,
   ...RECIPE_RUN_SCENARIOS,
   ...RECIPE_SCENARIOS,

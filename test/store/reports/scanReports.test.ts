@@ -9,7 +9,8 @@ import {
   createDescriptionText,
   createOperation,
 } from '../../support/replayApiFixtures';
-import { editStoredScan, NOTE_LINES, NOTE_SCHEMAS, startScannedApp } from '../../support/scanSteps';
+import { NOTE_LINES, NOTE_SCHEMAS } from '../../support/noteFixtures';
+import { editStoredScan, startScannedApp } from '../../support/scanSteps';
 import { readQuery } from '../../support/startStore';
 
 const NOTE_PROJECT = { ...NOTE_SCHEMAS, payloads: { 'first.json': '{"note":1}' } };

@@ -14,13 +14,8 @@ import { promoteCandidate } from '../../../src/store/snapshots/promoteCandidate'
 import { restoreSnapshot } from '../../../src/store/snapshots/restoreSnapshot';
 import { openProject } from '../../../src/store/workspace/openProject';
 import { readRunHistory } from '../../support/runHistorySteps';
-import {
-  describeOutcome,
-  NOTE_LINES,
-  NOTE_SCHEMAS,
-  scanText,
-  startScannedApp,
-} from '../../support/scanSteps';
+import { NOTE_LINES, NOTE_SCHEMAS } from '../../support/noteFixtures';
+import { describeOutcome, scanText, startScannedApp } from '../../support/scanSteps';
 import { readSnapshots, startStoreWithProject, waitUntilIdle } from '../../support/startStore';
 import { openPackageBytes, savePackageBytes, unzipTexts } from '../packages/packageHarness';
 

@@ -7,13 +7,8 @@ import { importCapture } from '../../../src/store/imports/importCapture';
 import { runReplay } from '../../../src/store/replay/runReplay';
 import { acceptFields, readDiffRows } from '../../support/acceptanceSteps';
 import { SHOP_API } from '../../support/replayApiFixtures';
-import {
-  describeOutcome,
-  editStoredScan,
-  NOTE_LINES,
-  NOTE_SCHEMAS,
-  startScannedApp,
-} from '../../support/scanSteps';
+import { NOTE_LINES, NOTE_SCHEMAS } from '../../support/noteFixtures';
+import { describeOutcome, editStoredScan, startScannedApp } from '../../support/scanSteps';
 import { getWorkspace, startStoreWithProject } from '../../support/startStore';
 
 const FREE = '{"amount":0}\n';

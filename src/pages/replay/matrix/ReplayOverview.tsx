@@ -11,6 +11,7 @@ import { useReplay } from '../../shared/replay/useReplay';
 import { RunComparisonRow } from '../history/RunComparisonRow';
 import { CauseList } from './CauseList';
 import { FailClosedNotice } from './FailClosedNotice';
+import { OmittedScanRow } from './OmittedScanRow';
 import { OperationSummary } from './OperationSummary';
 import { PayloadFilterCard } from './PayloadFilterCard';
 import { ReplayProgressCard } from './ReplayProgressCard';
@@ -40,6 +41,7 @@ export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactEleme
         <SummaryCard replay={replay}>
           {replay.pastRunCount > 0 && <RunComparisonRow replay={replay} onFilter={setFilter} />}
           <ScanRow />
+          <OmittedScanRow />
         </SummaryCard>
       )}
       {filter.kind === 'payloads' && <PayloadFilterCard filter={filter} />}
