@@ -47,3 +47,12 @@ test('an outdated scan rates no change', async () => {
 
   expect(await screen.findByRole('button', { name: /\. Safe\. / })).toBeOnTheScreen();
 });
+
+test("a change's scanned payloads lead to the scan", async () => {
+  await renderScannedDiff(NOTE_LINES, NOTE_SCHEMAS);
+  await pressControl(/Breaks 2 scanned payloads/);
+
+  await pressControl('Breaks 2 scanned payloads');
+
+  expect(await screen.findByRole('button', { name: 'Scan actions' })).toBeOnTheScreen();
+});

@@ -6,6 +6,7 @@ import { openChange } from '../support/diff';
 import { captureDownload, pickFiles } from '../support/files';
 import { closeDetail, leaveProject, openSection, revealToolbarButton } from '../support/navigation';
 import { openProject } from '../support/projects';
+import { runReplay } from '../support/replay';
 import { scanFile } from '../support/scan';
 import type { Scenario } from './runScenario';
 
@@ -53,9 +54,7 @@ export const SCAN_OUTCOME_SCENARIOS: Scenario[] = [
       await reportState('scanned-project-card', { text: '2 scanned payloads would break' });
       await pickFiles(getButton(page, 'Open package'), [packageFile]);
       await openSection(page, 'Replay');
-      await getButton(page, /^Replay/)
-        .last()
-        .click();
+      await runReplay(page);
       await reportState('scanned-package-opened', { text: 'The package left out a scan' });
       await getButton(page, 'Discard the scan that was left out').click();
       await reportState('scanned-package-discard', { text: 'Discard this scan?' });

@@ -2,6 +2,7 @@ import {
   adaptCaptureOptions,
   DEFAULT_CAPTURE_OPTIONS,
 } from '../../../src/formats/capture/defaultCaptureOptions';
+import { countVerdicts } from '../../../src/models/replay';
 import { withdrawAcceptances } from '../../../src/store/acceptances/withdrawAcceptances';
 import { importCapture } from '../../../src/store/imports/importCapture';
 import { runReplay } from '../../../src/store/replay/runReplay';
@@ -90,14 +91,7 @@ describe('coverage', () => {
 
   test('a scan that skipped every record needs review', async () => {
     const app = await startScannedApp('{}\n', NOTE_SCHEMAS);
-    const counts = {
-      stable: 0,
-      regression: 0,
-      recovered: 0,
-      stillFailing: 0,
-      parseError: 0,
-      unmatched: 0,
-    };
+    const counts = countVerdicts([]);
     const skipGroups = [{ reason: 'pointerNotFound', count: 3, items: [] }];
 
     await editStoredScan(app, { counts, checkedCounts: counts, skipGroups });

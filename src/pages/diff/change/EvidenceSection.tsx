@@ -4,7 +4,7 @@ import { ListRow } from '../../../Components/layout/ListRow';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { capitalize } from '../../../engine/text/capitalize';
 import { useAppDispatch } from '../../../store/hooks';
-import { showLinkedSection } from '../../../store/state/navigationSlice';
+import { pushDetail, showLinkedSection } from '../../../store/state/navigationSlice';
 import { setReplayFilter } from '../../../store/state/replaySlice';
 import { TONES } from '../../../theme/tones';
 import type { ChangeProps } from '../shared/ChangeGate';
@@ -19,7 +19,22 @@ import {
 import { ExampleRow } from './ExampleRow';
 import { MissingPayloadsRow } from './MissingPayloadsRow';
 
-/** The payloads of a change, each group leading to Replay, and its example. */
+type GroupRowProps = { group: Omit<PayloadGroup, 'results'>; hint: string; onPress(): void };
+
+function GroupRow({ group, hint, onPress }: GroupRowProps): ReactElement {
+  return (
+    <ListRow
+      icon={group.icon}
+      iconColor={TONES[group.tone ?? 'accent'].foreground}
+      title={capitalize(group.text)}
+      accessibilityHint={hint}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
+/** The payloads of a change, each group leading to the scan or to Replay, and its example. */
 export function EvidenceSection({ change, diff }: ChangeProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const { row } = change;
@@ -50,23 +65,20 @@ export function EvidenceSection({ change, diff }: ChangeProps): ReactElement | n
             subtitle="A replay cannot show its effect"
           />
         )}
-        {groups.map(group => (
-          <ListRow
+        {scannedGroups.map(group => (
+          <GroupRow
             key={group.filterLabel}
-            icon={group.icon}
-            iconColor={TONES[group.tone ?? 'accent'].foreground}
-            title={capitalize(group.text)}
-            accessibilityHint="Lists them in Replay"
-            hasChevron
-            onPress={() => showPayloads(group)}
+            group={group}
+            hint="Opens the scan"
+            onPress={() => dispatch(pushDetail({ kind: 'scan' }))}
           />
         ))}
-        {scannedGroups.map(group => (
-          <ListRow
+        {groups.map(group => (
+          <GroupRow
             key={group.filterLabel}
-            icon={group.icon}
-            iconColor={TONES[group.tone ?? 'accent'].foreground}
-            title={capitalize(group.text)}
+            group={group}
+            hint="Lists them in Replay"
+            onPress={() => showPayloads(group)}
           />
         ))}
         {isChecked && !hasGroups && <MissingPayloadsRow change={change} diff={diff} />}

@@ -42,10 +42,11 @@ export function SummaryCard({
   const formatRowDetails = (rowTopic: OutcomeTopic): string =>
     formatOutcomeDetails(details.filter(({ topic }) => topic === rowTopic && hasRow[topic]));
   const note = formatOutcomeDetails(details.filter(({ topic }) => !hasRow[topic]));
+  const verb = run.findings.scan?.status === 'counted' ? 'in the corpus, replayed' : 'replayed';
   const scope =
     results.length === 0
       ? 'Schemas compared'
-      : `${formatCount(results.length - run.counts.unmatched)} replayed`;
+      : `${formatCount(results.length - run.counts.unmatched)} ${verb}`;
   return (
     <Card>
       <View style={styles.summary}>
