@@ -6,6 +6,7 @@ import { runEngineSuites } from './runEngineSuites';
 import { runHistorySuite } from './runHistorySuite';
 import { runIdentitySuite } from './runIdentitySuite';
 import { runReviewSuite } from './runReviewSuite';
+import { runScanSuite } from './runScanSuite';
 import { runStripeSuite } from './runStripeSuite';
 import { printResults } from './suiteCases';
 
@@ -24,6 +25,7 @@ async function runConformance() {
     ...runIdentitySuite(testData, directory),
     ...(await runReviewSuite(testData)),
     ...(await runStripeSuite(directory)),
+    ...(await runScanSuite(directory)),
     ...(await runApiChangeSuite(directory)),
   ];
   process.exitCode = printResults(results, console.log) ? 0 : 1;
