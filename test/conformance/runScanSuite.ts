@@ -34,7 +34,10 @@ async function createScanCase(name: string, directory: string, scanPath: string,
 async function scanRevision(name: string, directory: string) {
   const texts = readFileSync(join(directory, 'instances.jsonl'), 'utf8').split('\n');
   const { lines } = readExpected(directory);
-  const repeatedLines = Array.from({ length: LINE_COUNT }, (_, index) => lines[index % lines.length]);
+  const repeatedLines = Array.from(
+    { length: LINE_COUNT },
+    (_, index) => lines[index % lines.length],
+  );
   const temporaryDirectory = mkdtempSync(join(tmpdir(), 'schemaproof-scan-'));
   try {
     const scanPath = join(temporaryDirectory, 'instances.jsonl');

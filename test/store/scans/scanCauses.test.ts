@@ -6,6 +6,8 @@ import {
 import { formatCause } from '../../../src/models/labels';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import { SHOP_API } from '../../support/replayApiFixtures';
+import { scanText } from '../../support/scanSteps';
+import { startStoreWithProject } from '../../support/startStore';
 import { createOrderLines, formatLines, startScanApp } from './scanHarness';
 
 const API_REQUEST = {
@@ -138,4 +140,32 @@ test('an assignment selects the schema of records without a call', async () => {
   expect(summary.operations).toMatchObject([
     { route: { label: 'Order' }, counts: { stable: 1, recovered: 1, unmatched: 0 } },
   ]);
+});
+
+test('a removed operation that the corpus has too is not new', async () => {
+  const app = await startStoreWithProject(SHOP_API);
+
+  const { causes } = await scanText(app, SHOP_API.traffic, 'traffic.har');
+
+  expect(causes.map(({ isRouteRemoved, isNew }) => [isRouteRemoved, isNew])).toEqual([
+    [false, false],
+    [true, false],
+  ]);
+});
+
+test('regressions beyond 500 combinations of changes share one group with all their rows', async () => {
+  const names = Array.from('abcdefghij');
+  const { scanFile } = await startScanApp({ candidate: JSON.stringify({ required: names }) });
+  const records = Array.from({ length: 1023 }, (_, mask) =>
+    Object.fromEntries(names.filter((_name, bit) => (mask >> bit) & 1).map(name => [name, 1])),
+  );
+
+  const { regressionGroups } = await scanFile(formatLines(records), { chunkBytes: 2000 });
+
+  expect(regressionGroups).toHaveLength(501);
+  expect(regressionGroups[500]).toEqual({
+    isOutgoing: false,
+    entryIndexes: [0, 1, 2, 3, 4, 5, 6, 7, 8, 9],
+    count: 523,
+  });
 });
