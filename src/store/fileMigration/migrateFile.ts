@@ -1,6 +1,7 @@
 import type { Recipe } from '../../engine/recipe/types';
 import { convertToFailure, FailureError } from '../../models/failure';
 import { createMigrationTally, mergeMigrationTallies } from '../../models/fileMigration';
+import { getSchemaPairKey } from '../../models/schema';
 import { createActionThunk } from '../core/createAppThunk';
 import { runSchemaTask } from '../core/runSchemaTask';
 import type { RootState, ThunkApi } from '../core/types';
@@ -20,7 +21,10 @@ import { OutputWriter } from './OutputWriter';
 
 type MigrationRequest = ScanSource & { projectId: string; recipe: Recipe };
 
-type MigrationResult = Pick<FileMigration, 'completeness' | 'readBytes' | 'tally'>;
+type MigrationResult = Pick<
+  FileMigration,
+  'schemaPairKey' | 'completeness' | 'readBytes' | 'tally'
+>;
 
 function isMigrationRunning(state: RootState, projectId: string): boolean {
   return selectFileMigration(state, projectId)?.completeness.status === 'running';
@@ -58,7 +62,7 @@ async function migrateChunks(
     },
     reportProgress: () => api.dispatch(updateFileMigration({ projectId, ...progress })),
   });
-  return { ...progress, completeness };
+  return { ...progress, completeness, schemaPairKey: getSchemaPairKey(schemaPair) };
 }
 
 async function runMigration(api: ThunkApi, request: MigrationRequest): Promise<void> {
@@ -91,6 +95,7 @@ export const migrateFile = createActionThunk(
       file,
       recipeName: recipe.name,
       envelopePointer: options.envelopePointer,
+      schemaPairKey: null,
       completeness: { status: 'running' },
       isStopping: false,
       readBytes: 0,

@@ -12,6 +12,8 @@ export type FileMigration = {
   recipeName: string;
   /** Unless it is empty, the output holds only this part of each record. */
   envelopePointer: string;
+  /** Of the schemas that the output was checked against. Null until the run has ended. */
+  schemaPairKey: string | null;
   completeness: ScanCompleteness;
   isStopping: boolean;
   readBytes: number;

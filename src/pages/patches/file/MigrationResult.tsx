@@ -12,11 +12,12 @@ import { PageScrollView } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { Tag } from '../../../Components/primitives/Tag';
 import { OUTPUT_KINDS, type OutputKind } from '../../../models/fileMigration';
+import { getSchemaPairKey } from '../../../models/schema';
 import { saveMigrationOutput } from '../../../store/fileMigration/saveMigrationOutput';
 import type { FileMigration, MigrationOutputs } from '../../../store/state/fileMigrationSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { PartialResultBanner } from '../../shared/fileJobs/PartialResultBanner';
-import { useProjectId } from '../../shared/queries/workspaceHooks';
+import { useProjectId, useSchemaPairReference } from '../../shared/queries/workspaceHooks';
 import { PatchStatusCard } from '../common/PatchStatusCard';
 import { describeMigration, hasUnsavedOutput } from './describeMigration';
 import { MigrationCounts } from './MigrationCounts';
@@ -38,6 +39,7 @@ export function MigrationResult(props: MigrationResultProps): ReactElement {
   const { file, recipeName, envelopePointer, savedKinds, tally } = migration;
   const runAction = useRunAction();
   const projectId = useProjectId();
+  const schemaPairKey = getSchemaPairKey(useSchemaPairReference());
   const [isAsking, setIsAsking] = useState(false);
   const nextKind = savedKinds.includes('migrated') ? 'inverses' : 'migrated';
   const envelopeNote =
@@ -57,7 +59,7 @@ export function MigrationResult(props: MigrationResultProps): ReactElement {
           result={{ ...migration, sizeBytes: file.sizeBytes }}
           consequence="The rest is not in the output."
         />
-        <PatchStatusCard {...describeMigration(migration)} />
+        <PatchStatusCard {...describeMigration(migration, schemaPairKey)} />
         <SectionHeading title="Files to save" />
         <Card>
           {OUTPUT_KINDS.filter(kind => outputs[kind].sizeBytes > 0).map(kind => (

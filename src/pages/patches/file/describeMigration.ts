@@ -11,13 +11,18 @@ import type { FileMigration } from '../../../store/state/fileMigrationSlice';
 import { describeUndecidedValue, formatPosition } from '../common/describeSource';
 import type { PatchStatusSummary } from '../common/PatchStatusCard';
 
+const OUTDATED_MESSAGE =
+  'The schemas or their options have changed since, and the output was not checked against them.';
+
 function chooseVerb(count: number, singularVerb: string, pluralVerb: string): string {
   return count === 1 ? singularVerb : pluralVerb;
 }
 
-/** For example "48,200 of 50,000 migrated". */
-export function formatMigratedShare(tally: MigrationTally): string {
-  return `${formatCount(tally.counts.migrated)} of ${formatCount(countOutputPayloads(tally))} migrated`;
+function describeBlocked({ counts }: MigrationTally): string {
+  const blockedCount = counts.undecided + counts.failed;
+  return blockedCount > 0
+    ? `${formatQuantity(blockedCount, 'payload')} could not be migrated, and ${chooseVerb(blockedCount, 'is', 'are')} in the output unchanged.`
+    : '';
 }
 
 function describeValidity(tally: MigrationTally): string[] {
@@ -50,16 +55,26 @@ function describeLosses(tally: MigrationTally): string[] {
 }
 
 /** It reads as a success only if the whole file is in the output, and all of that passes. */
-export function describeMigration({ tally, completeness }: FileMigration): PatchStatusSummary {
+export function describeMigration(
+  { tally, completeness, schemaPairKey }: FileMigration,
+  currentSchemaPairKey: string,
+): PatchStatusSummary {
   const { migrated, undecided, failed, failing, unchecked } = tally.counts;
   const problemCount =
     undecided + failed + failing + unchecked + countSkippedItems(tally.skipGroups);
-  const isClean = completeness.status === 'complete' && migrated > 0 && problemCount === 0;
+  const isComplete = completeness.status === 'complete';
+  const isOutdated = schemaPairKey !== currentSchemaPairKey;
+  const isClean = isComplete && !isOutdated && migrated > 0 && problemCount === 0;
+  const sentences = [
+    describeBlocked(tally),
+    ...(isOutdated ? [OUTDATED_MESSAGE] : describeValidity(tally)),
+    ...describeLosses(tally),
+  ];
   return {
     icon: isClean ? 'check-circle' : 'alert-outline',
     tone: isClean ? 'success' : 'warning',
-    title: formatMigratedShare(tally),
-    message: [...describeValidity(tally), ...describeLosses(tally)].filter(Boolean).join(' '),
+    title: `${formatCount(migrated)} of ${isComplete ? '' : 'the first '}${formatCount(countOutputPayloads(tally))} migrated`,
+    message: sentences.filter(Boolean).join(' '),
   };
 }
 
