@@ -3,10 +3,12 @@ import {
   type InferenceState,
 } from '../engine/infer/addPayloadsToInference';
 import { formatInferredSchema } from '../engine/infer/formatInferredSchema';
+import { scaleSlices, type Sliced } from '../engine/slices';
 import type { NamedBytes } from '../formats/zip/types';
 import type { Failure } from '../models/failure';
 import { LIMITS } from '../models/limits';
 import { decodeUtf8 } from '../models/utf8';
+import { createSliceRunner, type SliceInput, type SliceOutput } from './createSliceRunner';
 import { buildSchemaFromContent } from './schemas/buildSchemaFromContent';
 import { getImportContent, importCache } from './schemas/importCache';
 import { inspectImportContent } from './schemas/inspectImportContent';
@@ -33,12 +35,20 @@ export function beginSchemaImport(input: { importId: string; baseImportId: strin
   return null;
 }
 
-/** A file replaces an earlier one of its name. Returns why each skipped file is skipped. */
-export function addSchemaImportFiles(input: { importId: string; files: NamedBytes[] }): Failure[] {
-  const content = getImportContent(input.importId);
+type AddedFiles = { importId: string; files: NamedBytes[] };
+
+const runImportSlice = createSliceRunner(1);
+
+function* addFiles({ importId, files }: AddedFiles): Sliced<Failure[]> {
+  const content = getImportContent(importId);
   const filesByName = new Map(content.files.map(file => [file.name, file]));
   const failures: Failure[] = [];
-  for (const result of input.files.map(readImportFile)) {
+  for (const [index, file] of files.entries()) {
+    const result = yield* scaleSlices(
+      readImportFile(file),
+      index / files.length,
+      (index + 1) / files.length,
+    );
     if ('code' in result) {
       failures.push(result);
     } else {
@@ -47,6 +57,11 @@ export function addSchemaImportFiles(input: { importId: string; files: NamedByte
   }
   content.files = Array.from(filesByName.values());
   return failures;
+}
+
+/** A file replaces an earlier one of its name. The result says why each skipped file is skipped. */
+export function addSchemaImportFiles(input: SliceInput<AddedFiles>): SliceOutput<Failure[]> {
+  return runImportSlice(input, addFiles);
 }
 
 /** Only a description and its parts may exceed the limit of a schema. Returns the skipped files. */

@@ -1,191 +1,112 @@
+import { scaleSlices, type Sliced } from '../../engine/slices';
+import { FormatError } from '../FormatError';
 import {
-  EVENT_ID,
-  getScalarValue,
-  SCALAR_STYLE,
-  type AliasEvent,
-  type MappingEvent,
-  type ScalarEvent,
-  type SequenceEvent,
-} from 'js-yaml';
-import { BYTES_PER_MEGABYTE, MAX_DOCUMENT_BYTES } from '../../engine/limits';
-import type { FormatError } from '../FormatError';
-import { convertYamlScalar, isScalarTagSupported } from './convertYamlScalar';
-import { findMisreadSpace, TEMPLATE_MESSAGE } from './findYamlCause';
-import { parseYamlEvents } from './parseYamlEvents';
-import { createYamlError, type YamlSection } from './YamlSection';
+  type AliasBudget,
+  type ConvertedNode,
+  convertYamlNodes,
+  createMappingNode,
+  type NodeScope,
+} from './convertYamlNodes';
+import { findYamlBlock, listYamlPieces, type YamlBlock } from './listYamlPieces';
+import type { YamlSection } from './YamlSection';
 
-/** The JSON text of a node. A merge key needs the `members` of a mapping or a sequence's `items`. */
-type ConvertedNode = { text: string; members?: Map<string, string>; items?: ConvertedNode[] };
+/** In UTF-16 code units. */
+const PIECE_LENGTH = 128 * 1024;
 
-type ContentEvent = ScalarEvent | SequenceEvent | MappingEvent;
+/** Each level scans the text once more. */
+const MAX_SPLIT_DEPTH = 8;
 
-/** The length of text that the aliases of one file have repeated. Nested aliases multiply it. */
-export type AliasBudget = { usedLength: number };
+/** A line with nothing but a key, whose value is on the lines after it. */
+const KEY_LINE = /^ *(?:"[^"\n]*"|'[^'\n]*'|[^\s"'#]+):[ \t]*\r?\n/;
 
-const MAX_ALIAS_EXPANSION = 2 * MAX_DOCUMENT_BYTES;
+const DOCUMENT_END = '\n...';
 
-/** The offset of an anchor, a tag or a value that is not written. */
-const ABSENT = -1;
+type PieceScope = NodeScope & { pieceLength: number };
 
-const COLLECTION_TAGS = ['', '!', '!!map', '!!seq'];
+/** No user sees this error, because the section is then converted whole. */
+function assertSplit(isConsistent: boolean): asserts isConsistent {
+  if (!isConsistent) {
+    throw new FormatError('The pieces do not form one collection');
+  }
+}
+
+function convertPiece(text: string, scope: NodeScope): ConvertedNode {
+  const nodes = convertYamlNodes({ text, precedingLineCount: 0, endOffset: text.length }, scope);
+  assertSplit(nodes.length === 1);
+  return nodes[0];
+}
+
+function joinMappings(nodes: ConvertedNode[]): string {
+  const names = nodes.flatMap(({ members }) => Array.from(members?.keys() ?? []));
+  assertSplit(nodes.every(node => node.members?.size) && new Set(names).size === names.length);
+  return `{${joinContents(nodes)}}`;
+}
+
+function joinSequences(nodes: ConvertedNode[]): string {
+  assertSplit(nodes.every(node => node.items?.length));
+  return `[${joinContents(nodes)}]`;
+}
+
+function joinContents(nodes: ConvertedNode[]): string {
+  return nodes.map(({ text }) => text.slice(1, -1)).join();
+}
+
+function* convertLongEntry(text: string, scope: PieceScope): Sliced<ConvertedNode> {
+  const keyLine = KEY_LINE.exec(text)?.[0];
+  const block = keyLine === undefined ? null : findYamlBlock(text.slice(keyLine.length));
+  if (keyLine === undefined || block === null || scope.depth === MAX_SPLIT_DEPTH) {
+    return convertPiece(text, scope);
+  }
+  const [name] = Array.from(convertPiece(keyLine, scope).members?.keys() ?? []);
+  const minIndent = keyLine.search(/\S/) + (block.isSequence ? 0 : 1);
+  assertSplit(name !== undefined && block.indent >= minIndent);
+  const valueText = yield* convertBlock(block, { ...scope, depth: scope.depth + 1 });
+  return createMappingNode(new Map([[name, valueText]]));
+}
+
+function* convertBlock(block: YamlBlock, scope: PieceScope): Sliced<string> {
+  const { length } = block.text;
+  const nodes: ConvertedNode[] = [];
+  for (const { startOffset, endOffset, isLongEntry } of listYamlPieces(block, scope.pieceLength)) {
+    const text = block.text.slice(startOffset, endOffset);
+    yield startOffset / length;
+    nodes.push(
+      isLongEntry
+        ? yield* scaleSlices(
+            convertLongEntry(text, scope),
+            startOffset / length,
+            endOffset / length,
+          )
+        : convertPiece(text, scope),
+    );
+  }
+  return block.isSequence ? joinSequences(nodes) : joinMappings(nodes);
+}
 
 /**
- * Converts each document of `fileSection` that has content to compact JSON, keeping number text and
- * member order. Throws FormatError.
+ * Converts each document of `section` that has content to compact JSON. Throws FormatError.
+ *
+ * The parser cannot pause, so a long block collection is parsed in pieces of whole entries. If a
+ * piece fails, the section is parsed whole, which decides whether it has an error and where.
  */
-export function convertYamlSection(fileSection: YamlSection, aliasBudget: AliasBudget): string[] {
-  const { section, events } = parseYamlEvents(fileSection);
-  const { text: source } = section;
-  const nodesByAnchor = new Map<string, ConvertedNode>();
-  let eventIndex = 0;
-
-  function createError(offset: number, message: string): FormatError {
-    return createYamlError(section, { offset, message });
-  }
-
-  function readEvent(): ContentEvent | AliasEvent {
-    return events[eventIndex++] as ContentEvent | AliasEvent;
-  }
-
-  /** Consumes the event that ends a collection, if it is the next one. */
-  function readCollectionEnd(): boolean {
-    const isEnd = events[eventIndex].type === EVENT_ID.POP;
-    eventIndex += isEnd ? 1 : 0;
-    return isEnd;
-  }
-
-  function getTag({ tagStart, tagEnd }: ContentEvent): string {
-    return tagStart === ABSENT
-      ? ''
-      : source.slice(tagStart, tagEnd).replace(/^!<tag:yaml\.org,2002:(.*)>$/, '!!$1');
-  }
-
-  function createTagError(event: ContentEvent): FormatError {
-    const message = `A value with the tag ${getTag(event)} has no meaning in JSON`;
-    return createError(event.tagStart, message);
-  }
-
-  function readScalarValue(scalar: ScalarEvent): string {
-    const value = getScalarValue(source, scalar);
-    const problem = findMisreadSpace(source, scalar, value);
-    if (problem !== null) {
-      throw createYamlError(section, problem);
-    }
-    if (scalar.tagStart !== ABSENT && !isScalarTagSupported(getTag(scalar), value)) {
-      throw createTagError(scalar);
-    }
-    return value;
-  }
-
-  function convertAlias({ anchorStart, anchorEnd }: AliasEvent): ConvertedNode {
-    const name = source.slice(anchorStart, anchorEnd);
-    const target = nodesByAnchor.get(name);
-    if (target === undefined) {
-      throw createError(anchorStart - 1, `*${name} has no anchor before it, or contains itself`);
-    }
-    aliasBudget.usedLength += target.text.length;
-    if (aliasBudget.usedLength > MAX_ALIAS_EXPANSION) {
-      const megabytes = MAX_ALIAS_EXPANSION / BYTES_PER_MEGABYTE;
-      throw createError(anchorStart - 1, `Aliases repeat more than ${megabytes} MB`);
-    }
-    return target;
-  }
-
-  function convertScalar(scalar: ScalarEvent): ConvertedNode {
-    const value = readScalarValue(scalar);
-    const text = convertYamlScalar(scalar, value, getTag(scalar));
-    if (text === null) {
-      throw createError(scalar.valueStart, `JSON has no number ${value}`);
-    }
-    return { text };
-  }
-
-  function readKey(): ScalarEvent {
-    const key = readEvent();
-    if (key.type !== EVENT_ID.SCALAR) {
-      const offset = key.type === EVENT_ID.ALIAS ? key.anchorStart - 1 : key.start;
-      const isTemplate = source.startsWith('{{', offset - 1);
-      throw createError(offset, isTemplate ? TEMPLATE_MESSAGE : 'A key must be text or a number');
-    }
-    if (key.anchorStart !== ABSENT) {
-      convertNode(key);
-    }
-    return key;
-  }
-
-  function convertMapping(): ConvertedNode {
-    const members = new Map<string, string>();
-    const ownNames = new Set<string>();
-    while (!readCollectionEnd()) {
-      const key = readKey();
-      const name = readScalarValue(key);
-      const child = convertNode(readEvent());
-      if (name === '<<' && key.style === SCALAR_STYLE.PLAIN) {
-        for (const merged of child.items ?? [child]) {
-          if (merged.members === undefined) {
-            throw createError(key.valueStart, 'Only mappings can be merged with <<');
-          }
-          merged.members.forEach((text, member) =>
-            members.set(member, members.get(member) ?? text),
-          );
-        }
-      } else if (ownNames.has(name)) {
-        const quoteLength = key.style === SCALAR_STYLE.PLAIN ? 0 : 1;
-        throw createError(key.valueStart - quoteLength, `Duplicate key ${JSON.stringify(name)}`);
-      } else {
-        ownNames.add(name);
-        members.set(name, child.text);
+export function* convertYamlSection(
+  section: YamlSection,
+  aliasBudget: AliasBudget,
+  pieceLength = PIECE_LENGTH,
+): Sliced<string[]> {
+  const { text } = section;
+  const { usedLength } = aliasBudget;
+  const createScope = (): NodeScope => ({ aliasBudget, nodesByAnchor: new Map(), depth: 0 });
+  const block = text.length > pieceLength && !text.includes(DOCUMENT_END) && findYamlBlock(text);
+  if (block) {
+    try {
+      return [yield* convertBlock(block, { ...createScope(), pieceLength })];
+    } catch (error) {
+      if (!(error instanceof FormatError)) {
+        throw error;
       }
+      aliasBudget.usedLength = usedLength;
     }
-    const parts: string[] = [];
-    members.forEach((text, name) => parts.push(`${JSON.stringify(name)}:${text}`));
-    return { text: `{${parts.join()}}`, members };
   }
-
-  function convertSequence(): ConvertedNode {
-    const items: ConvertedNode[] = [];
-    while (!readCollectionEnd()) {
-      items.push(convertNode(readEvent()));
-    }
-    return { text: `[${items.map(item => item.text).join()}]`, items };
-  }
-
-  function convertContent(event: ContentEvent): ConvertedNode {
-    if (event.type === EVENT_ID.SCALAR) {
-      return convertScalar(event);
-    }
-    if (!COLLECTION_TAGS.includes(getTag(event))) {
-      throw createTagError(event);
-    }
-    return event.type === EVENT_ID.SEQUENCE ? convertSequence() : convertMapping();
-  }
-
-  function convertNode(event: ContentEvent | AliasEvent): ConvertedNode {
-    if (event.type === EVENT_ID.ALIAS) {
-      return convertAlias(event);
-    }
-    if (event.anchorStart === ABSENT) {
-      return convertContent(event);
-    }
-    const anchor = source.slice(event.anchorStart, event.anchorEnd);
-    nodesByAnchor.delete(anchor);
-    const converted = convertContent(event);
-    nodesByAnchor.set(anchor, converted);
-    return converted;
-  }
-
-  const jsonTexts: string[] = [];
-  while (eventIndex < events.length) {
-    // A document is its start event, one node and its end event.
-    eventIndex++;
-    const root = readEvent();
-    const isEmpty =
-      root.type === EVENT_ID.SCALAR && root.valueStart === ABSENT && root.tagStart === ABSENT;
-    if (!isEmpty) {
-      jsonTexts.push(convertNode(root).text);
-    }
-    eventIndex++;
-    nodesByAnchor.clear();
-  }
-  return jsonTexts;
+  return convertYamlNodes(section, createScope()).map(node => node.text);
 }

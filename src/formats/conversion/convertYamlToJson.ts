@@ -1,6 +1,8 @@
 import { DOCUMENT_LIMIT_LABEL, MAX_DOCUMENT_BYTES } from '../../engine/limits';
+import { finishSlices, type Sliced } from '../../engine/slices';
 import { catchFormatError, type FormatResult } from '../FormatError';
-import { type AliasBudget, convertYamlSection } from './convertYamlSection';
+import type { AliasBudget } from './convertYamlNodes';
+import { convertYamlSection } from './convertYamlSection';
 import { indentConvertedJson } from './indentConvertedJson';
 import { createYamlError, listYamlSections, type YamlSection } from './YamlSection';
 
@@ -12,7 +14,7 @@ function convertPayloadSection(section: YamlSection, aliasBudget: AliasBudget): 
     const message = `The document passes the limit of ${DOCUMENT_LIMIT_LABEL} here; split it with ---`;
     throw createYamlError(section, { offset: MAX_DOCUMENT_BYTES, message });
   }
-  return convertYamlSection(section, aliasBudget).map(indentConvertedJson);
+  return finishSlices(convertYamlSection(section, aliasBudget)).map(indentConvertedJson);
 }
 
 /** Converts one document at a time to indented JSON. A refused one does not affect the others. */
@@ -30,11 +32,11 @@ export function* convertYamlStream(yamlText: string): Generator<ConvertedDocumen
 }
 
 /** Converts the only document to compact JSON. Null when there is none. Throws FormatError. */
-export function convertYamlToJson(yamlText: string): string | null {
+export function* convertYamlToJson(yamlText: string): Sliced<string | null> {
   const aliasBudget = { usedLength: 0 };
   const jsonTexts: string[] = [];
   for (const section of listYamlSections(yamlText)) {
-    jsonTexts.push(...convertYamlSection(section, aliasBudget));
+    jsonTexts.push(...(yield* convertYamlSection(section, aliasBudget)));
     if (jsonTexts.length > 1) {
       throw createYamlError(section, { offset: 0, message: 'A second document starts here' });
     }

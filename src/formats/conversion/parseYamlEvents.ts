@@ -15,20 +15,20 @@ const NON_PRINTABLE = /[\x01-\x08\x0b\x0c\x0e-\x1f\x7f-\x84\x86-\x9f\ufffe\uffff
 const DEFICIENT_INDENTATION = 'deficient indentation';
 
 /** An event has only offsets, so a scalar that is read from `text` keeps the masked characters. */
-function parseText(text: string): Event[] {
+function parseText(text: string, maxDepth: number): Event[] {
   // The library also counts the innermost scalar, and a first try to read the root as a key.
-  return parseEvents(text.replace(NON_PRINTABLE, '\ufffd'), { maxDepth: MAX_NESTING_DEPTH + 2 });
+  return parseEvents(text.replace(NON_PRINTABLE, '\ufffd'), { maxDepth: maxDepth + 2 });
 }
 
-function parseSection(section: YamlSection): ParsedSection {
+function parseSection(section: YamlSection, maxDepth: number): ParsedSection {
   try {
-    return { section, events: parseText(section.text) };
+    return { section, events: parseText(section.text, maxDepth) };
   } catch (error) {
     if (!(error instanceof YAMLException) || error.reason !== DEFICIENT_INDENTATION) {
       throw error;
     }
-    const text = indentClosingBrackets(section.text, parseText);
-    return { section: { ...section, text }, events: parseText(text) };
+    const text = indentClosingBrackets(section.text, indented => parseText(indented, maxDepth));
+    return { section: { ...section, text }, events: parseText(text, maxDepth) };
   }
 }
 
@@ -47,9 +47,9 @@ function formatReason(reason: string, text: string, offset: number): string {
 }
 
 /** Throws FormatError for a syntax error. */
-export function parseYamlEvents(section: YamlSection): ParsedSection {
+export function parseYamlEvents(section: YamlSection, maxDepth: number): ParsedSection {
   try {
-    return parseSection(section);
+    return parseSection(section, maxDepth);
   } catch (error) {
     if (!(error instanceof YAMLException)) {
       throw error;

@@ -7,10 +7,11 @@ import { parseJson } from '../../engine/json/parsing/parseJson';
 import { removeBom } from '../../engine/json/repair/repairs';
 import type { JsonObject, JsonValue } from '../../engine/json/types';
 import type { OpenApiVersion } from '../../engine/schema/types';
+import type { Sliced } from '../../engine/slices';
 import { convertFileToJson } from '../conversion/convertFileToJson';
 import { getSourceFormat } from '../conversion/sourceFormat';
 import {
-  catchFormatError,
+  catchSlicedFormatError,
   FormatError,
   type FormatResult,
   unwrapFormatResult,
@@ -29,9 +30,11 @@ export function hasVersionMember(text: string): boolean {
 }
 
 /** A description that is saved from a URL such as `/api-docs` has no extension that says YAML. */
-function convertToJson(fileName: string, text: string): string {
+function* convertToJson(fileName: string, text: string): Sliced<string> {
   const isUnnamedYaml = getSourceFormat(fileName) === null && !JSON_START.test(text);
-  return unwrapFormatResult(convertFileToJson(isUnnamedYaml ? `${fileName}.yaml` : fileName, text));
+  return unwrapFormatResult(
+    yield* convertFileToJson(isUnnamedYaml ? `${fileName}.yaml` : fileName, text),
+  );
 }
 
 function parseRoot(text: string): JsonValue {
@@ -43,8 +46,8 @@ function parseRoot(text: string): JsonValue {
   return result.value;
 }
 
-function readDescriptionText(fileName: string, fileText: string): DescriptionFile | null {
-  const text = convertToJson(fileName, removeBom(fileText));
+function* readDescriptionText(fileName: string, fileText: string): Sliced<DescriptionFile | null> {
+  const text = yield* convertToJson(fileName, removeBom(fileText));
   const root = parseRoot(text);
   if (!isDescription(root)) {
     return null;
@@ -57,14 +60,14 @@ function readDescriptionText(fileName: string, fileText: string): DescriptionFil
 }
 
 /** Null unless the file declares itself as OpenAPI or Swagger. JSON keeps its text, without a BOM. */
-export function readDescriptionFile(
+export function* readDescriptionFile(
   fileName: string,
   fileText: string,
-): FormatResult<DescriptionFile> | null {
+): Sliced<FormatResult<DescriptionFile> | null> {
   if (!hasVersionMember(fileText)) {
     return null;
   }
-  const result = catchFormatError(() => readDescriptionText(fileName, fileText));
+  const result = yield* catchSlicedFormatError(readDescriptionText(fileName, fileText));
   if (!result.ok) {
     return result;
   }

@@ -7,6 +7,7 @@ import type { LocalFile } from '../../services/FileService';
 import type { ImportChoices } from '../../worker/schemas/types';
 import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
+import { runSlicedTask } from '../core/runSlicedTask';
 import { pickLocalFiles } from '../files/incomingFiles';
 import { deleteLocalFiles, readLocalFile } from '../files/localFiles';
 import { readZipEntries } from '../files/readZipFile';
@@ -59,7 +60,12 @@ async function loadSchemaFiles(
   let readCount = 0;
   let acceptedCount = 0;
   for await (const chunk of readSources(context, job, sources)) {
-    const failures = await engineWorker.runTask('addSchemaImportFiles', { importId, files: chunk });
+    const failures = await runSlicedTask(
+      context,
+      { importId, files: chunk },
+      input => engineWorker.runTask('addSchemaImportFiles', input),
+      fraction => job.reportProgress((readCount + fraction * chunk.length) / fileCount, STEP_COUNT),
+    );
     skippedFiles.push(...failures);
     readCount += chunk.length;
     acceptedCount += chunk.length - failures.length;

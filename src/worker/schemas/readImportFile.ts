@@ -1,3 +1,4 @@
+import type { Sliced } from '../../engine/slices';
 import { getUtf8Length } from '../../engine/text/textLength';
 import { containsHar } from '../../formats/capture/scanHarEntries';
 import { convertFileToJson } from '../../formats/conversion/convertFileToJson';
@@ -19,20 +20,20 @@ function isHarInsteadOfSchema(text: string): boolean {
 }
 
 /** Converts a file to JSON, or says why it is skipped. It keeps its name, by which references find it. */
-export function readImportFile({ name, bytes }: NamedBytes): ImportFile | Failure {
+export function* readImportFile({ name, bytes }: NamedBytes): Sliced<ImportFile | Failure> {
   const text = tryDecodeUtf8(bytes);
   if (text === null) {
     return { code: 'notUtf8', fileName: name };
   }
   const sizeBytes = bytes.length;
-  const description = readDescriptionFile(name, text);
+  const description = yield* readDescriptionFile(name, text);
   if (description !== null) {
     return { name, text: description.ok ? description.value.text : text, sizeBytes, description };
   }
   if (isHarInsteadOfSchema(text)) {
     return { code: 'invalidFile', fileName: name, reason: HAR_REASON };
   }
-  const conversion = convertFileToJson(name, text);
+  const conversion = yield* convertFileToJson(name, text);
   if (!conversion.ok) {
     return { code: 'invalidFile', fileName: name, reason: conversion.reason };
   }
@@ -43,6 +44,8 @@ export function readImportFile({ name, bytes }: NamedBytes): ImportFile | Failur
     sizeBytes: Math.max(sizeBytes, jsonBytes),
     // YAML that is indented or in flow style shows its version member only as JSON.
     description:
-      conversion.value === text ? null : readDescriptionFile(`${name}.json`, conversion.value),
+      conversion.value === text
+        ? null
+        : yield* readDescriptionFile(`${name}.json`, conversion.value),
   };
 }

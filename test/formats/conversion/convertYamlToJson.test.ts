@@ -1,36 +1,41 @@
 import fc from 'fast-check';
 import { stringify } from 'yaml';
+import { finishSlices } from '../../../src/engine/slices';
 import {
   convertYamlStream,
   convertYamlToJson,
 } from '../../../src/formats/conversion/convertYamlToJson';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 
+function convertYaml(yamlText: string) {
+  return finishSlices(convertYamlToJson(yamlText));
+}
+
 test.each([
   ['[9007199254740993, 1.10, 1e400, -0]', '[9007199254740993,1.10,1e400,-0]'],
   ['[+1, .5, 2., 007, 0x20000000000001, 0o17]', '[1,0.5,2,7,9007199254740993,15]'],
 ])('the numbers of %s keep their value', (yamlText, expected) => {
-  expect(convertYamlToJson(yamlText)).toBe(expected);
+  expect(convertYaml(yamlText)).toBe(expected);
 });
 
 test('dates and YAML 1.1 booleans stay strings', () => {
-  expect(convertYamlToJson('%YAML 1.1\n---\n[2024-01-02, NO, on, ~]')).toBe(
+  expect(convertYaml('%YAML 1.1\n---\n[2024-01-02, NO, on, ~]')).toBe(
     '["2024-01-02","NO","on",null]',
   );
 });
 
 test('keys keep their spelling and their order', () => {
-  expect(convertYamlToJson('404: a\n1.10: b\nnull: c\n__proto__:')).toBe(
+  expect(convertYaml('404: a\n1.10: b\nnull: c\n__proto__:')).toBe(
     '{"404":"a","1.10":"b","null":"c","__proto__":null}',
   );
 });
 
 test('an alias repeats the latest anchor of its name', () => {
-  expect(convertYamlToJson('[&a 1, &a [2], *a]')).toBe('[1,[2],[2]]');
+  expect(convertYaml('[&a 1, &a [2], *a]')).toBe('[1,[2],[2]]');
 });
 
 test('own keys take precedence over merged ones, and earlier merges over later ones', () => {
-  const text = convertYamlToJson('- &x {a: 1, b: 1}\n- &y {b: 2, c: 2}\n- {<<: [*x, *y], a: 3}');
+  const text = convertYaml('- &x {a: 1, b: 1}\n- &y {b: 2, c: 2}\n- {<<: [*x, *y], a: 3}');
 
   expect(JSON.parse(text)[2]).toEqual({ a: 3, b: 1, c: 2 });
 });
@@ -38,7 +43,7 @@ test('own keys take precedence over merged ones, and earlier merges over later o
 test('nested aliases are refused before they exhaust memory', () => {
   const lines = Array.from({ length: 40 }, (_, i) => `- &a${i + 1} [*a${i}, *a${i}]`);
 
-  expect(() => convertYamlToJson(`- &a0 x\n${lines.join('\n')}`)).toThrow(
+  expect(() => convertYaml(`- &a0 x\n${lines.join('\n')}`)).toThrow(
     'Aliases repeat more than 10 MB',
   );
 });
@@ -74,11 +79,11 @@ test.each([
   ['a: [\n  1\n]\na: 2', 'line 4, column 1: Duplicate key "a"'],
   ['<<: 1', 'line 1, column 1: Only mappings can be merged with <<'],
 ])('%j is refused with its position', (yamlText, expected) => {
-  expect(() => convertYamlToJson(yamlText)).toThrow(`The YAML cannot be read at ${expected}`);
+  expect(() => convertYaml(yamlText)).toThrow(`The YAML cannot be read at ${expected}`);
 });
 
 test.each([300, 20_000])('nesting of %i levels is refused', depth => {
-  expect(() => convertYamlToJson('['.repeat(depth) + ']'.repeat(depth))).toThrow(
+  expect(() => convertYaml('['.repeat(depth) + ']'.repeat(depth))).toThrow(
     'Nesting is deeper than 256 levels',
   );
 });
@@ -89,7 +94,7 @@ test.each([
   ['a byte order mark', '\ufeffa: 1\nb: |\n  x\n  y\n'],
   ['a final document marker', '---\na: 1\nb: |\n  x\n  y\n---\n'],
 ])('a file with %s reads like a clean one', (_name, yamlText) => {
-  expect(convertYamlToJson(yamlText)).toBe('{"a":1,"b":"x\\ny\\n"}');
+  expect(convertYaml(yamlText)).toBe('{"a":1,"b":"x\\ny\\n"}');
 });
 
 test.each([
@@ -97,37 +102,37 @@ test.each([
   ['a:\r\n  b: {\r\n    "c": 1\r\n  } # Note\r\n', '{"a":{"b":{"c":1}}}'],
   ['- [{\n  a: 1\n}]', '[[{"a":1}]]'],
 ])('a closing bracket may align with its parent in %j', (yamlText, expected) => {
-  expect(convertYamlToJson(yamlText)).toBe(expected);
+  expect(convertYaml(yamlText)).toBe(expected);
 });
 
 test('a closing bracket in a block scalar keeps its indentation', () => {
   const yamlText = 'a: [\n  1\n]\nb: |\n  {\n  }\nc: [\n]\n';
 
-  expect(JSON.parse(convertYamlToJson(yamlText))).toEqual({ a: [1], b: '{\n}\n', c: [] });
+  expect(JSON.parse(convertYaml(yamlText))).toEqual({ a: [1], b: '{\n}\n', c: [] });
 });
 
 test.each(['a: %s', 'a: "%s"', 'a: |-\n  %s'])('control characters are kept in %j', template => {
   const value = 'itâ\u0080\u0099s \u001b[0m';
 
-  expect(JSON.parse(convertYamlToJson(template.replace('%s', value)))).toEqual({ a: value });
+  expect(JSON.parse(convertYaml(template.replace('%s', value)))).toEqual({ a: value });
 });
 
 test('a no-break space inside text or quotes is kept', () => {
-  expect(convertYamlToJson('[10\u00a0km, "\u00a0"]')).toBe('["10\u00a0km","\u00a0"]');
+  expect(convertYaml('[10\u00a0km, "\u00a0"]')).toBe('["10\u00a0km","\u00a0"]');
 });
 
 test('a no-break space after several words is kept', () => {
-  expect(convertYamlToJson('a: The end.\u00a0')).toBe('{"a":"The end.\u00a0"}');
+  expect(convertYaml('a: The end.\u00a0')).toBe('{"a":"The end.\u00a0"}');
 });
 
 test('a tag decides the type, and a timestamp or binary value is a string', () => {
-  expect(convertYamlToJson('[!!str 1, !!int "2", !!timestamp 2024-01-02, !!binary QQ==]')).toBe(
+  expect(convertYaml('[!!str 1, !!int "2", !!timestamp 2024-01-02, !!binary QQ==]')).toBe(
     '["1",2,"2024-01-02","QQ=="]',
   );
 });
 
 test('a file of comments alone has no document', () => {
-  expect(convertYamlToJson('# Note\n')).toBeNull();
+  expect(convertYaml('# Note\n')).toBeNull();
 });
 
 function listStreamResults(yamlText) {
@@ -169,13 +174,13 @@ test.each([
 test('nesting of 256 levels is read', () => {
   const text = `${'['.repeat(256)}1${']'.repeat(256)}`;
 
-  expect(convertYamlToJson(text)).toBe(text);
+  expect(convertYaml(text)).toBe(text);
 });
 
 test('a single document may be larger than a payload', () => {
   const item = 'x'.repeat(1024 * 1024);
 
-  expect(JSON.parse(convertYamlToJson(`- ${item}\n`.repeat(6)))).toHaveLength(6);
+  expect(JSON.parse(convertYaml(`- ${item}\n`.repeat(6)))).toHaveLength(6);
 });
 
 test('any value that another library writes as YAML reads back the same', () => {
@@ -183,7 +188,7 @@ test('any value that another library writes as YAML reads back the same', () => 
     fc.property(fc.json(), jsonText => {
       const value = JSON.parse(jsonText);
 
-      expect(JSON.parse(convertYamlToJson(stringify(value)))).toEqual(value);
+      expect(JSON.parse(convertYaml(stringify(value)))).toEqual(value);
     }),
     getPropertyParameters(300),
   );

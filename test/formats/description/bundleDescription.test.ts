@@ -1,3 +1,4 @@
+import { finishSlices } from '../../../src/engine/slices';
 import { bundleDescription } from '../../../src/formats/description/bundleDescription';
 import { readDescriptionFile } from '../../../src/formats/description/readDescriptionFile';
 import { createBody, createGetItem } from '../../support/descriptionFileFixtures';
@@ -10,7 +11,7 @@ function bundleFiles(rootMembers, valuesByName = {}) {
     name,
     text: typeof value === 'string' ? value : JSON.stringify(value),
   }));
-  const description = readDescriptionFile(rootName, files[0].text).value;
+  const description = finishSlices(readDescriptionFile(rootName, files[0].text)).value;
   const { text, problemsByReference } = bundleDescription(description, rootName, files);
   return { text, root: JSON.parse(text), problems: Array.from(problemsByReference.values()) };
 }

@@ -1,4 +1,5 @@
 import { compileSchema, createReplayer } from '../../../src/engine';
+import { finishSlices } from '../../../src/engine/slices';
 import { readDescriptionFile } from '../../../src/formats/description/readDescriptionFile';
 import { extractComponentSchema } from '../../../src/formats/openapi/extractComponentSchema';
 import { isValidPayload } from '../../support/isValidPayload';
@@ -46,7 +47,10 @@ const TREE_SCHEMA = `{
 `;
 
 function extractFromText(text, componentName) {
-  return extractComponentSchema(readDescriptionFile('api', text).value, componentName);
+  return extractComponentSchema(
+    finishSlices(readDescriptionFile('api', text)).value,
+    componentName,
+  );
 }
 
 /** Extracts the first of `schemas`. */
