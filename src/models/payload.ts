@@ -79,3 +79,8 @@ export function isValidJson(payload: Payload): boolean {
 export function findPayloadRepair({ inspection }: Payload): Repair | null {
   return inspection.parseError === null ? null : findRepair(inspection.parseError);
 }
+
+/** In bytes. 0 without payloads. */
+export function getLargestSize(payloads: Pick<Payload, 'sizeBytes'>[]): number {
+  return payloads.reduce((max, { sizeBytes }) => Math.max(max, sizeBytes), 0);
+}

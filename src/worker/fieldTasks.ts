@@ -15,7 +15,6 @@ import type { SchemaField } from '../engine/fields/SchemaField';
 import type {
   FieldEntryList,
   FieldStep,
-  FieldSurvey,
   OccurrenceFilter,
   ValueList,
 } from '../engine/fields/types';
@@ -25,21 +24,12 @@ import { memoize } from '../engine/memoize';
 import type { EncodedPayload } from '../models/payload';
 import { decodeUtf8 } from '../models/utf8';
 import { defineSchemaTask, type PreparedSchemaPair } from './defineSchemaTask';
+import { parseSurvey, type Survey } from './surveyText';
 
 /** Each payload parses. */
 type Chunk = { payloads: EncodedPayload[] };
 
 type FieldSteps = { steps: FieldStep[] };
-
-/**
- * A FieldSurvey as JSON, or null before the first chunk. The main thread only passes it on, which
- * for a string does not visit each of its values.
- */
-type Survey = { surveyText: string | null };
-
-function parseSurvey({ surveyText }: Survey): FieldSurvey {
-  return surveyText === null ? [] : JSON.parse(surveyText);
-}
 
 function parsePayload({ bytes, inspection }: EncodedPayload): JsonValue {
   return parseInspectedPayload(decodeUtf8(bytes), inspection);

@@ -28,9 +28,8 @@ export function identifyDescriptions(documents: Uint8Array[]): boolean[] {
 }
 
 /** Each of `documents` is valid JSON, and becomes one line without whitespace between its tokens. */
-export function encodeJsonLines(documents: Uint8Array[]): Uint8Array {
-  const lines = documents.map(bytes => `${compactJson(decodeUtf8(bytes))}\n`);
-  return encodeUtf8(lines.join(''));
+export function encodeJsonLines(documents: Uint8Array[]): Uint8Array[] {
+  return documents.map(bytes => encodeUtf8(`${compactJson(decodeUtf8(bytes))}\n`));
 }
 
 function repairDocument(bytes: Uint8Array): RepairedDocument | null {

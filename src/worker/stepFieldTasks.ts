@@ -1,10 +1,10 @@
 import type { PayloadAddress } from '../engine/api/types';
 import { findRejectedPointers } from '../engine/fields/findRejectedPointers';
-import type { FieldSurvey, ValueList } from '../engine/fields/types';
+import type { ValueList } from '../engine/fields/types';
 import { parseJson } from '../engine/json/parsing/parseJson';
 import type { JsonValue } from '../engine/json/types';
 import { getTextBeforeStep } from '../engine/recipe/applyRecipe';
-import { addPayloadsToFields } from '../engine/recipe/fields/addPayloadsToFields';
+import { addPayloadsToFields, summarizeFields } from '../engine/recipe/fields/addPayloadsToFields';
 import {
   addPayloadsToValues,
   type ValuePayload,
@@ -12,11 +12,7 @@ import {
 } from '../engine/recipe/fields/addPayloadsToValues';
 import { describeField } from '../engine/recipe/fields/describeField';
 import { listMissingFields } from '../engine/recipe/fields/listMissingFields';
-import type {
-  FieldDeclaration,
-  FieldSummary,
-  MissingFieldList,
-} from '../engine/recipe/fields/types';
+import type { FieldDeclaration, FieldList, MissingFieldList } from '../engine/recipe/fields/types';
 import type { FieldPointer, RecipeStep } from '../engine/recipe/types';
 import type { Replayer } from '../engine/replay/createReplayer';
 import type { SchemaDocument } from '../engine/schema/document/createSchemaDocument';
@@ -24,6 +20,7 @@ import type { EncodedPayload } from '../models/payload';
 import { decodeUtf8 } from '../models/utf8';
 import { defineSchemaTask } from './defineSchemaTask';
 import { findRouteLabel } from './findRouteLabel';
+import { parseSurvey, type Survey } from './surveyText';
 
 /** `payloads` are read as `earlierSteps` leave them. Each of them parses. */
 type Chunk = { earlierSteps: RecipeStep[]; payloads: EncodedPayload[] };
@@ -57,13 +54,13 @@ export const listRouteLabels = defineSchemaTask((pair, { addresses }: Addresses)
   addresses.map(address => findRouteLabel(pair.getReplayer(), address)),
 );
 
-export const addChunkToFields = defineSchemaTask(
-  (pair, { survey, earlierSteps, payloads }: Chunk & { survey: FieldSurvey }): FieldSurvey =>
-    addPayloadsToFields(
-      survey,
-      payloads.map(payload => readPayload(pair.getReplayer(), earlierSteps, payload).instance),
-    ),
-);
+/** Returns the next `surveyText`. */
+export const addChunkToFields = defineSchemaTask((pair, input: Chunk & Survey): string => {
+  const instances = input.payloads.map(
+    payload => readPayload(pair.getReplayer(), input.earlierSteps, payload).instance,
+  );
+  return JSON.stringify(addPayloadsToFields(parseSurvey(input), instances));
+});
 
 export const addChunkToValues = defineSchemaTask(
   (pair, input: Chunk & { list: ValueList; source: ValueSource }): ValueList => {
@@ -76,9 +73,12 @@ export const addChunkToValues = defineSchemaTask(
   },
 );
 
-export const listMissingCandidateFields = defineSchemaTask(
-  (pair, { addresses, fields }: Addresses & { fields: FieldSummary[] }): MissingFieldList =>
-    listMissingFields(listCandidateDocuments(pair.getReplayer(), addresses), fields),
+export const summarizeStepFields = defineSchemaTask(
+  (pair, input: Addresses & Survey): { list: FieldList; missing: MissingFieldList } => {
+    const list = summarizeFields(parseSurvey(input));
+    const documents = listCandidateDocuments(pair.getReplayer(), input.addresses);
+    return { list, missing: listMissingFields(documents, list.fields) };
+  },
 );
 
 export const describeCandidateField = defineSchemaTask(

@@ -7,6 +7,7 @@ import { parsePatch } from '../../src/engine/patch/parsePatch';
 import { listPayloadRows } from '../../src/engine/payloadTree/listPayloadRows';
 import { parsePayloadTree } from '../../src/engine/payloadTree/PayloadNode';
 import { searchPayloadTree } from '../../src/engine/payloadTree/searchPayloadTree';
+import { finishSlices } from '../../src/engine/slices';
 import { locatePointer } from '../../src/engine/pointer/locatePointer';
 import { COMMON_DATE_FORMATS, ISO_DATE } from '../../src/engine/recipe/dates/dateFormats';
 import { reformatDate } from '../../src/engine/recipe/dates/reformatDate';
@@ -116,7 +117,7 @@ export const LIMIT_CASES: SuiteCase[] = [
 
   createCase('tree search and rows at the deepest nesting', '0.12345678901234568', () => {
     const { root } = parsePayloadTree(deepText);
-    const [revealedPointer] = searchPayloadTree(root, '345678').pointers;
+    const [revealedPointer] = finishSlices(searchPayloadTree(root, '345678')).pointers;
     return listPayloadRows(root, { expanded: [], revealedPointer }).rows[DEPTH - 1].text;
   }),
 

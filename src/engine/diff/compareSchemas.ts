@@ -11,7 +11,13 @@ import type { LoadedSchema } from '../schema/compileSchema';
 import { getKeywordPointer, type SchemaNode } from '../schema/document/SchemaNode';
 import { listSubschemas } from '../schema/query/subschemas';
 import type { SchemaPair } from '../schema/types';
-import { compareRoots, type ComparisonGraph, type SchemaComparison } from './compareRoots';
+import {
+  compareRoots,
+  type ComparisonGraph,
+  type RootComparison,
+  type SchemaComparison,
+} from './compareRoots';
+import { findUnchangedNodes, type UnchangedNodes } from './graph/findUnchangedNodes';
 import { hasAnnotationDifference } from './hasAnnotationDifference';
 import { listDocumentEntries } from './listDocumentEntries';
 import { listGraphEntries, type EntryRecord } from './listGraphEntries';
@@ -64,6 +70,18 @@ function getEmptyOutcome({ schemas, pairs }: ComparisonGraph): DiffOutcome {
   return { kind: hasAnnotationDifference(schemas, pairs) ? 'annotationsOnly' : 'identical' };
 }
 
+/** Skips the unchanged subschemas, unless no entry remains: their annotations may still differ. */
+function compareDocuments(schemas: Sides<ComparedSchema>): RootComparison {
+  const roots = [mapSides(schemas, ({ document }) => document.root)];
+  const compare = (unchangedNodes: UnchangedNodes): RootComparison =>
+    compareRoots(schemas, roots, {
+      listRecords: (pairs, effects) => listRecords(schemas, pairs, effects),
+      unchangedNodes,
+    });
+  const comparison = compare(findUnchangedNodes(schemas, roots));
+  return comparison.diff.outcome.kind === 'identical' ? compare(new Map()) : comparison;
+}
+
 /** `loaded` has the texts of `schemaPair`. */
 export function compareLoadedSchemas(
   schemaPair: SchemaPair,
@@ -90,10 +108,7 @@ export function compareLoadedSchemas(
   const schemas = mapSides(documents, (document, side) =>
     createComparedSchema(document, loaded[side].status.unsupported, loaded[side].validator),
   );
-  const roots = mapSides(documents, ({ root }) => root);
-  const { diff, graph } = compareRoots(schemas, [roots], {
-    listRecords: (pairs, effects) => listRecords(schemas, pairs, effects),
-  });
+  const { diff, graph } = compareDocuments(schemas);
   const outcome = diff.outcome.kind === 'identical' ? getEmptyOutcome(graph) : diff.outcome;
   return { diff: { ...diff, outcome, failClosedSides }, graph, isCandidateEmpty };
 }

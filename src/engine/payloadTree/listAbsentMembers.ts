@@ -1,6 +1,5 @@
 import { isJsonObject } from '../json/values/isJsonObject';
-import { describeLocation } from '../outline/words/describeLocation';
-import { appendToken } from '../pointer/formatPointer';
+import { createMemberDescriber } from '../outline/words/describeLocation';
 import { getValueAtPointer } from '../pointer/getValueAtPointer';
 import type { JsonValue } from '../json/types';
 import type { SchemaDocument } from '../schema/document/createSchemaDocument';
@@ -23,12 +22,13 @@ export function listAbsentMembers(
   }
   const nodes = listPossibleSchemasAt(document, pointer);
   const names = new Set([...listNames(nodes, 'required'), ...listNames(nodes, 'properties')]);
+  const describeMember = createMemberDescriber(document, pointer, instance);
   const members = Array.from(names)
     .filter(name => !Object.hasOwn(object, name))
     .slice(0, MAX_ABSENT_MEMBER_COUNT)
     .flatMap(name => {
       // Null for a member of a union's branch that the object is not in.
-      const wording = describeLocation(document, appendToken(pointer, name), instance);
+      const wording = describeMember(name);
       return wording ? [{ name, isRequired: wording.isRequired }] : [];
     });
   return members.sort((left, right) => Number(right.isRequired) - Number(left.isRequired));

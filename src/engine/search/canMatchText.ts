@@ -4,12 +4,24 @@ import type { FieldCondition, SearchQuery, SearchTerm } from './types';
 import { unescapeText } from './unescapeText';
 
 const PART_OF_NUMBER = /^[-+.\de]*$/i;
+const PLAIN_NUMBER = /^-?[\d.]+$/;
 
-/** A number has many spellings, so its absence from the text proves nothing. */
+/** Fewer digits could be the exponent with which a number is shown, and not its own. */
+const MIN_TESTED_DIGIT_COUNT = 4;
+
+/** Every spelling of a number has the same digits between its leading and its trailing zeros. */
+function canContainNumber(text: string, spelling: string): boolean {
+  const digits = PLAIN_NUMBER.test(spelling)
+    ? spelling.replace(/\./g, '').replace(/^-?0*|0+$/g, '')
+    : '';
+  return digits.length < MIN_TESTED_DIGIT_COUNT || text.split('.').join('').includes(digits);
+}
+
 function canContainTerm(text: string, { lowercaseTexts, jsonValue }: SearchTerm): boolean {
-  return (
-    jsonValue !== undefined ||
-    lowercaseTexts.some(spelling => PART_OF_NUMBER.test(spelling) || text.includes(spelling))
+  return lowercaseTexts.some(spelling =>
+    jsonValue !== undefined || PART_OF_NUMBER.test(spelling)
+      ? canContainNumber(text, spelling)
+      : text.includes(spelling),
   );
 }
 

@@ -1,11 +1,13 @@
 import { readContents } from '../../database/contentRepository';
 import type { DiffRow } from '../../engine/diff/rows/types';
+import { getLargestSize } from '../../models/payload';
 import type { Evidence } from '../../models/replay';
 import type { SchemaPairReference } from '../../models/schema';
 import { createTextContent } from '../content/createContent';
 import type { ThunkContext } from '../core/createThunkContext';
 import { defineQuery, fetchQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
+import { runInPool } from '../jobs/runInPool';
 import { selectLoadedWorkspace } from '../workspace/workspaceQuery';
 import { createPayloadPreview } from './createPayloadPreview';
 import { diffQuery } from './diffQuery';
@@ -72,14 +74,28 @@ export const counterexampleQuery = defineQuery(
       exchange,
       assignment,
     }));
-    const example = await runSchemaTask(extra, reference, 'findRowExample', { rowIndex, corpus });
-    if (example === null) {
-      return null;
+
+    async function findExample(context: ThunkContext): Promise<ExplainedCounterexample | null> {
+      const example = await runSchemaTask(context, reference, 'findRowExample', {
+        rowIndex,
+        corpus,
+      });
+      if (example === null) {
+        return null;
+      }
+      const { corpusIndex } = example;
+      return {
+        ...(await explainCounterexample(context, reference, diff.rows[rowIndex], example)),
+        sourceFileName: corpusIndex === null ? null : payloads[corpusIndex].fileName,
+      };
     }
-    const { corpusIndex } = example;
-    return {
-      ...(await explainCounterexample(extra, reference, diff.rows[rowIndex], example)),
-      sourceFileName: corpusIndex === null ? null : payloads[corpusIndex].fileName,
-    };
+
+    const documentBytes = getLargestSize(payloads);
+    return runInPool(extra, findExample, {
+      signal,
+      schemaPair: reference,
+      needsDiff: true,
+      documentBytes,
+    });
   },
 );

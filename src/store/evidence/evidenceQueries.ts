@@ -6,6 +6,7 @@ import type { EvidenceError } from '../../engine/replay/types';
 import type { SchemaPairReference } from '../../models/schema';
 import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
+import { runInPool } from '../jobs/runInPool';
 
 export type { ErrorDetails } from '../../worker/evidenceTasks';
 
@@ -21,19 +22,30 @@ export const evidenceQuery = defineQuery('evidence', (reference: ResultReference
 /** Returns one entry for each error of the result's evidence, in the same order. */
 export const errorDetailsQuery = defineQuery(
   'errorDetails',
-  async (reference: ResultReference, { extra }) => {
+  async (reference: ResultReference, { extra, signal }) => {
     const { errors, address } = await readEvidence(extra.database, reference, reference.payloadId);
     const bytes = await readContent(extra.database, reference.payloadSha);
-    return runSchemaTask(extra, reference, 'describeErrors', { bytes, errors, address });
+    return runInPool(
+      extra,
+      context => runSchemaTask(context, reference, 'describeErrors', { bytes, errors, address }),
+      { signal, schemaPair: reference, documentBytes: bytes.length },
+    );
   },
 );
 
 export const otherBranchesQuery = defineQuery(
   'otherBranches',
-  async ({ reference, error }: { reference: ResultReference; error: EvidenceError }, { extra }) => {
+  async (
+    { reference, error }: { reference: ResultReference; error: EvidenceError },
+    { extra, signal },
+  ) => {
     const { address } = await readEvidence(extra.database, reference, reference.payloadId);
     const bytes = await readContent(extra.database, reference.payloadSha);
-    return runSchemaTask(extra, reference, 'listOtherBranches', { bytes, error, address });
+    return runInPool(
+      extra,
+      context => runSchemaTask(context, reference, 'listOtherBranches', { bytes, error, address }),
+      { signal, schemaPair: reference, documentBytes: bytes.length },
+    );
   },
 );
 

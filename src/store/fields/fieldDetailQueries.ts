@@ -7,7 +7,8 @@ import { getEncodedPayload } from '../../models/payload';
 import { defineTrackedQuery } from '../core/defineTrackedQuery';
 import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
-import { type BodyVersion, findBody, readBody, readEncodedChunks } from './readBody';
+import { reducePayloadChunks } from '../payloads/reducePayloadChunks';
+import { type BodyVersion, findBody, readBody } from './readBody';
 
 /** Long enough for a look at a payload. A pass that is still running then is aborted. */
 const DETAIL_QUERY_OPTIONS = { keepUnusedDataFor: 20 };
@@ -32,12 +33,15 @@ export const distinctValuesQuery = defineTrackedQuery(
   'distinctValues',
   async ({ layout, steps, ...version }: FieldVersion, api, reportProgress): Promise<ValueList> => {
     const { schemaPair, payloads } = await readBody(api, version);
-    let list = EMPTY_VALUE_LIST;
-    for await (const chunk of readEncodedChunks(api.extra, payloads, reportProgress)) {
-      const input = { layout, steps, list, payloads: chunk };
-      list = await runSchemaTask(api.extra, schemaPair, 'addChunkToFieldValues', input);
-    }
-    return list;
+    const pass = { payloads, schemaPair, signal: api.signal, reportProgress };
+    return reducePayloadChunks(api.extra, pass, EMPTY_VALUE_LIST, (workerContext, list, chunk) =>
+      runSchemaTask(workerContext, schemaPair, 'addChunkToFieldValues', {
+        layout,
+        steps,
+        list,
+        payloads: chunk,
+      }),
+    );
   },
   DETAIL_QUERY_OPTIONS,
 );
@@ -51,13 +55,17 @@ export const fieldOccurrencesQuery = defineTrackedQuery(
     reportProgress,
   ): Promise<PayloadOccurrence[]> => {
     const { schemaPair, payloads } = await readBody(api, version);
-    const occurrences: (Occurrence | null)[] = [];
-    for await (const chunk of readEncodedChunks(api.extra, payloads, reportProgress)) {
-      const input = { layout, steps, filter, payloads: chunk };
-      occurrences.push(
-        ...(await runSchemaTask(api.extra, schemaPair, 'findChunkOccurrences', input)),
-      );
-    }
+    const occurrences = await reducePayloadChunks<(Occurrence | null)[]>(
+      api.extra,
+      { payloads, schemaPair, signal: api.signal, reportProgress },
+      [],
+      async (workerContext, earlierOccurrences, chunk) => {
+        const input = { layout, steps, filter, payloads: chunk };
+        return earlierOccurrences.concat(
+          await runSchemaTask(workerContext, schemaPair, 'findChunkOccurrences', input),
+        );
+      },
+    );
     return occurrences.flatMap((occurrence, index) =>
       occurrence ? { ...occurrence, payloadId: payloads[index].id } : [],
     );

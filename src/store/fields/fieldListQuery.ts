@@ -4,26 +4,30 @@ import { defineTrackedQuery } from '../core/defineTrackedQuery';
 import { defineQuery, fetchQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
 import { diffQuery } from '../diff/diffQuery';
+import { reducePayloadChunks } from '../payloads/reducePayloadChunks';
 import { FIELD_QUERY_OPTIONS } from './fieldBodiesQuery';
-import { type BodyVersion, findBody, readBody, readEncodedChunks } from './readBody';
+import { type BodyVersion, findBody, readBody } from './readBody';
 
 export type BodyFields = FieldEntryList & { layout: FieldLayout };
 
 export const fieldListQuery = defineTrackedQuery(
   'fieldList',
   async (version: BodyVersion, api, reportProgress): Promise<BodyFields> => {
-    const { extra } = api;
+    const { extra, signal } = api;
     const { schemaPair, addresses, payloads } = await readBody(api, version);
 
     async function surveyPayloads(layout: FieldLayout): Promise<BodyFields> {
-      let surveyText: string | null = null;
-      for await (const chunk of readEncodedChunks(extra, payloads, reportProgress)) {
-        surveyText = await runSchemaTask(extra, schemaPair, 'addChunkToSurvey', {
-          layout,
-          surveyText,
-          payloads: chunk,
-        });
-      }
+      const surveyText = await reducePayloadChunks<string | null>(
+        extra,
+        { payloads, schemaPair, signal, reportProgress },
+        null,
+        (workerContext, earlierText, chunk) =>
+          runSchemaTask(workerContext, schemaPair, 'addChunkToSurvey', {
+            layout,
+            surveyText: earlierText,
+            payloads: chunk,
+          }),
+      );
       const input = { layout, surveyText };
       const output = await runSchemaTask(extra, schemaPair, 'listSurveyEntries', input);
       return 'nextLayout' in output ? surveyPayloads(output.nextLayout) : { ...output, layout };

@@ -1,16 +1,7 @@
-import { readContentChunks } from '../../database/contentRepository';
 import { listPayloads } from '../../database/payloadRepository';
-import {
-  type EncodedPayload,
-  getEncodedPayload,
-  isValidJson,
-  type Payload,
-} from '../../models/payload';
-import type { ThunkContext } from '../core/createThunkContext';
-import type { ProgressReporter } from '../core/defineTrackedQuery';
+import { isValidJson, type Payload } from '../../models/payload';
 import { fetchQuery } from '../core/queries';
 import type { ThunkApi } from '../core/types';
-import { prefetchItems } from '../jobs/prefetchItems';
 import { type CorpusVersion, type FieldBody, fieldBodiesQuery } from './fieldBodiesQuery';
 
 export type BodyVersion = CorpusVersion & { bodyKey: string };
@@ -39,18 +30,4 @@ export async function readBody(
     payload => payloadIds.has(payload.id) && isValidJson(payload),
   );
   return { ...body, payloads };
-}
-
-/** Yields `payloads` for the worker, and reports each chunk once the caller has handled it. */
-export async function* readEncodedChunks(
-  { database }: ThunkContext,
-  payloads: Payload[],
-  reportProgress: ProgressReporter,
-): AsyncGenerator<EncodedPayload[]> {
-  let completedCount = 0;
-  for await (const chunk of prefetchItems(readContentChunks(database, payloads))) {
-    yield chunk.map(getEncodedPayload);
-    completedCount += chunk.length;
-    reportProgress(completedCount, payloads.length);
-  }
 }

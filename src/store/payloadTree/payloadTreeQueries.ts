@@ -4,6 +4,7 @@ import type { SchemaPairReference } from '../../models/schema';
 import { defineTrackedQuery } from '../core/defineTrackedQuery';
 import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
+import { runSlicedTask } from '../core/runSlicedTask';
 import { type KeyedText, runTextTask } from '../core/runTextTask';
 
 export type { Expectation } from '../../worker/payloadTreeTasks';
@@ -32,11 +33,17 @@ export const treeRowsQuery = defineTrackedQuery(
 
 // The source of each of the following parses.
 
-export const treeMatchesQuery = defineQuery(
+export const treeMatchesQuery = defineTrackedQuery(
   'treeMatches',
-  ({ source, searchText }: Source & { searchText: string }, { extra }) =>
-    runTextTask(source, reference =>
-      extra.engineWorker.runTask('searchTree', { ...reference, searchText }),
+  ({ source, searchText }: Source & { searchText: string }, { extra }, reportProgress) =>
+    runSlicedTask(
+      extra,
+      { searchText },
+      input =>
+        runTextTask(source, reference =>
+          extra.engineWorker.runTask('searchTree', { ...reference, ...input }),
+        ),
+      fraction => reportProgress(fraction, 1),
     ),
 );
 

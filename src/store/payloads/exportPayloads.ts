@@ -1,6 +1,7 @@
 import { readContentChunks } from '../../database/contentRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import { readProject } from '../../database/projectRepository';
+import { concatenateBytes } from '../../formats/concatenateBytes';
 import { createSafeFileName } from '../../formats/createSafeFileName';
 import { createEntryName } from '../../formats/zip/createEntryName';
 import { isValidJson, type Payload } from '../../models/payload';
@@ -8,6 +9,7 @@ import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { type AppendBytes, exportFile } from '../files/exportFile';
 import { writeContentZip } from '../files/writeContentZip';
+import { mapChunksInPool } from '../jobs/mapChunksInPool';
 import type { Job } from '../jobs/runJob';
 
 /** Also the extension of the file. */
@@ -17,15 +19,24 @@ export type PayloadExportFormat = 'jsonl' | 'zip';
 type PayloadExport = { projectId: string; format: PayloadExportFormat; payloadIds?: string[] };
 
 async function writeJsonLines(
-  { database, engineWorker }: ThunkContext,
+  context: ThunkContext,
   job: Job,
   appendBytes: AppendBytes,
   payloads: Payload[],
 ): Promise<void> {
   let completedCount = 0;
-  for await (const chunk of readContentChunks(database, payloads)) {
-    const documents = chunk.map(payload => payload.bytes);
-    await appendBytes(await engineWorker.runTask('encodeJsonLines', documents));
+  const chunks = mapChunksInPool(
+    context,
+    readContentChunks(context.database, payloads),
+    ({ engineWorker }, chunk) =>
+      engineWorker.runTask(
+        'encodeJsonLines',
+        chunk.map(({ bytes }) => bytes),
+      ),
+    { signal: job.signal },
+  );
+  for await (const chunk of chunks) {
+    await appendBytes(concatenateBytes(chunk.map(({ output }) => output)));
     completedCount += chunk.length;
     job.reportProgress(completedCount, payloads.length);
   }

@@ -5,6 +5,7 @@ import { findPayloadRepair, type Payload } from '../../models/payload';
 import { createActionThunk } from '../core/createAppThunk';
 import type { ThunkContext } from '../core/createThunkContext';
 import { runWrite } from '../core/runWrite';
+import { mapChunksInPool } from '../jobs/mapChunksInPool';
 import { type Job, runJob } from '../jobs/runJob';
 import { buildPayloadChanges } from './buildPayloadChanges';
 import { preparePayloads, stagePayloads } from './preparePayloads';
@@ -18,23 +19,30 @@ export type RepairPreview = { payloadIds: string[]; repairs: Repair[] };
 
 /** Yields, in bounded chunks, the new text of each selected payload that a repair makes valid. */
 async function* readRepairedPayloads(
-  { database, engineWorker }: ThunkContext,
+  context: ThunkContext,
   job: Job,
   { projectId, payloadIds }: PayloadSelection,
 ): AsyncGenerator<RepairedPayload[]> {
   const selectedIds = new Set(payloadIds);
-  const payloads = (await listPayloads(database, projectId)).filter(
+  const payloads = (await listPayloads(context.database, projectId)).filter(
     payload => selectedIds.has(payload.id) && findPayloadRepair(payload) !== null,
   );
   let completedCount = 0;
-  for await (const chunk of readContentChunks(database, payloads)) {
+  const chunks = mapChunksInPool(
+    context,
+    readContentChunks(context.database, payloads),
+    ({ engineWorker }, chunk) =>
+      engineWorker.runTask(
+        'repairDocuments',
+        chunk.map(({ bytes }) => bytes),
+      ),
+    { signal: job.signal },
+  );
+  for await (const chunk of chunks) {
     job.reportProgress(completedCount, payloads.length);
-    const documents = chunk.map(({ bytes }) => bytes);
-    const results = await engineWorker.runTask('repairDocuments', documents);
-    yield chunk.flatMap(({ id, fileName }, index) => {
-      const result = results[index];
-      return result === null ? [] : [{ id, fileName, ...result }];
-    });
+    yield chunk.flatMap(({ item: { id, fileName }, output }) =>
+      output === null ? [] : [{ id, fileName, ...output }],
+    );
     completedCount += chunk.length;
   }
 }

@@ -5,8 +5,7 @@ import type { RecipeStep } from '../../engine/recipe/types';
 import { FailureError } from '../../models/failure';
 import { createActionThunk } from '../core/createAppThunk';
 import { defineQuery } from '../core/queries';
-import { throwIfAborted } from '../core/throwIfAborted';
-import { openDraftCorpus, runDraftJob } from './draftCorpus';
+import { runDraftJob, runOnDraftCorpus } from './draftCorpus';
 import { editSteps } from './editSteps';
 
 type StepAddress = { projectId: string; stepIndex: number };
@@ -15,12 +14,11 @@ type StepAddress = { projectId: string; stepIndex: number };
 export const stepChoicesQuery = defineQuery(
   'stepChoices',
   (request: StepAddress & { steps: RecipeStep[]; inputRevision?: number }, { extra, signal }) =>
-    extra.cleanupLock.holdWhile(async () => {
-      const corpus = await openDraftCorpus(extra, request.projectId, () => {
-        throwIfAborted(signal);
-      });
-      return createQuestion(corpus, request.steps, request.stepIndex);
-    }),
+    extra.cleanupLock.holdWhile(() =>
+      runOnDraftCorpus(extra, request.projectId, { signal }, corpus =>
+        createQuestion(corpus, request.steps, request.stepIndex),
+      ),
+    ),
 );
 
 /** Replaces an undecided step of the current recipe with `step`, and drafts what follows from it. */

@@ -6,26 +6,39 @@ import { createOutcomes } from '../../engine/recipe/draft/tryPayloads';
 import type { DraftCorpus } from '../../engine/recipe/draft/types';
 import type { RecipeStep } from '../../engine/recipe/types';
 import { FailureError } from '../../models/failure';
-import { getEncodedPayload, isValidJson, type EncodedPayload } from '../../models/payload';
+import {
+  getEncodedPayload,
+  getLargestSize,
+  isValidJson,
+  type EncodedPayload,
+  type Payload,
+} from '../../models/payload';
+import type { SchemaPairReference } from '../../models/schema';
 import type { ThunkContext } from '../core/createThunkContext';
+import type { ProgressReporter } from '../core/defineTrackedQuery';
 import { runSchemaTask } from '../core/runSchemaTask';
+import { throwIfAborted } from '../core/throwIfAborted';
 import type { ThunkApi } from '../core/types';
+import { runInPool } from '../jobs/runInPool';
 import { runJob } from '../jobs/runJob';
 
-/** `reportProgress` is called before each chunk of a pass, and ends the work by throwing. */
-export async function openDraftCorpus(
+type DraftTargets = { schemaPair: SchemaPairReference; targets: Payload[] };
+
+/** `reportProgress` is called before each chunk of a pass. */
+type DraftMonitor = { signal: AbortSignal; reportProgress?: ProgressReporter };
+
+function createDraftCorpus(
   context: ThunkContext,
-  projectId: string,
-  reportProgress: (completedCount: number, totalCount: number) => void,
-): Promise<DraftCorpus> {
+  { schemaPair, targets }: DraftTargets,
+  { signal, reportProgress }: DraftMonitor,
+): DraftCorpus {
   const { database } = context;
-  const schemaPair = await readCurrentSchemaPairReference(database, projectId);
-  const targets = (await listPayloads(database, projectId)).filter(isValidJson);
 
   async function* readChunks(): AsyncGenerator<EncodedPayload[]> {
     let completedCount = 0;
     for await (const chunk of readContentChunks(database, targets)) {
-      reportProgress(completedCount, targets.length);
+      throwIfAborted(signal);
+      reportProgress?.(completedCount, targets.length);
       yield chunk.map(getEncodedPayload);
       completedCount += chunk.length;
     }
@@ -54,6 +67,22 @@ export async function openDraftCorpus(
   };
 }
 
+/** With a large payload, `draft` runs on a worker that aborting `monitor.signal` terminates. */
+export async function runOnDraftCorpus<Result>(
+  context: ThunkContext,
+  projectId: string,
+  monitor: DraftMonitor,
+  draft: (corpus: DraftCorpus) => Promise<Result>,
+): Promise<Result> {
+  const schemaPair = await readCurrentSchemaPairReference(context.database, projectId);
+  const targets = (await listPayloads(context.database, projectId)).filter(isValidJson);
+  return runInPool(
+    context,
+    workerContext => draft(createDraftCorpus(workerContext, { schemaPair, targets }, monitor)),
+    { signal: monitor.signal, schemaPair, documentBytes: getLargestSize(targets) },
+  );
+}
+
 async function assertCandidateIsUsable(context: ThunkContext, projectId: string): Promise<void> {
   const schemaPair = await readCurrentSchemaPairReference(context.database, projectId);
   const unsupported = await runSchemaTask(context, schemaPair, 'prepareReplayer', {});
@@ -73,7 +102,8 @@ export function runDraftJob<Result>(
   return runJob(api, { kind: 'draftRecipe', projectId }, async job => {
     await assertCandidateIsUsable(api.extra, projectId);
     const { current } = await listRecipes(api.extra.database, projectId);
-    const corpus = await openDraftCorpus(api.extra, projectId, job.reportProgress);
-    return draft(corpus, current?.steps ?? []);
+    return runOnDraftCorpus(api.extra, projectId, job, corpus =>
+      draft(corpus, current?.steps ?? []),
+    );
   });
 }

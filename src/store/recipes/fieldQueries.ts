@@ -1,24 +1,17 @@
-import { readContentChunks } from '../../database/contentRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import { readCurrentSchemaPairReference } from '../../database/readCurrentSchemaPairReference';
-import type { FieldSurvey, SeenValue, ValueList } from '../../engine/fields/types';
+import type { SeenValue, ValueList } from '../../engine/fields/types';
 import { EMPTY_VALUE_LIST } from '../../engine/fields/ValueCounter';
-import { summarizeFields } from '../../engine/recipe/fields/addPayloadsToFields';
 import type { ValueSource } from '../../engine/recipe/fields/addPayloadsToValues';
 import type { FieldDeclaration, FieldList, MissingField } from '../../engine/recipe/fields/types';
 import type { RecipeStep } from '../../engine/recipe/types';
-import {
-  type EncodedPayload,
-  getEncodedPayload,
-  getPayloadAddress,
-  type Payload,
-} from '../../models/payload';
+import { getPayloadAddress, type Payload } from '../../models/payload';
 import type { SchemaPairReference } from '../../models/schema';
 import type { ThunkContext } from '../core/createThunkContext';
 import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
-import { throwIfAborted } from '../core/throwIfAborted';
 import { listTargets } from '../patches/listTargets';
+import { reducePayloadChunks } from '../payloads/reducePayloadChunks';
 import type { TargetSelection } from '../state/patchTypes';
 
 /** The payloads that one step sees. `inputRevision` is as for `recipePreviewQuery`. */
@@ -63,35 +56,26 @@ async function readTargets(context: ThunkContext, input: StepInput): Promise<Tar
   };
 }
 
-async function* readChunks(
-  { database }: ThunkContext,
-  payloads: Payload[],
-  signal: AbortSignal,
-): AsyncGenerator<EncodedPayload[]> {
-  for await (const chunk of readContentChunks(database, payloads)) {
-    throwIfAborted(signal);
-    yield chunk.map(getEncodedPayload);
-  }
-}
-
 export const stepFieldsQuery = defineQuery('stepFields', (input: StepInput, { extra, signal }) =>
   extra.cleanupLock.holdWhile(async (): Promise<StepFields> => {
     const { schemaPair, payloads, routes } = await readTargets(extra, input);
-    let survey: FieldSurvey = [];
-    for await (const chunk of readChunks(extra, payloads, signal)) {
-      const taskInput = { survey, earlierSteps: input.earlierSteps, payloads: chunk };
-      survey = await runSchemaTask(extra, schemaPair, 'addChunkToFields', taskInput);
-    }
-    const list = summarizeFields(survey);
-    const { missingFields, isTruncated } = await runSchemaTask(
+    const { earlierSteps } = input;
+    const surveyText = await reducePayloadChunks<string | null>(
       extra,
-      schemaPair,
-      'listMissingCandidateFields',
-      {
-        addresses: payloads.map(getPayloadAddress),
-        fields: list.fields,
-      },
+      { payloads, schemaPair, signal },
+      null,
+      (workerContext, earlierText, chunk) =>
+        runSchemaTask(workerContext, schemaPair, 'addChunkToFields', {
+          surveyText: earlierText,
+          earlierSteps,
+          payloads: chunk,
+        }),
     );
+    const { list, missing } = await runSchemaTask(extra, schemaPair, 'summarizeStepFields', {
+      addresses: payloads.map(getPayloadAddress),
+      surveyText,
+    });
+    const { missingFields, isTruncated } = missing;
     return { ...list, missingFields, areMissingFieldsTruncated: isTruncated, routes };
   }),
 );
@@ -101,11 +85,19 @@ export const fieldValuesQuery = defineQuery(
   ({ source, ...input }: StepInput & { source: ValueSource }, { extra, signal }) =>
     extra.cleanupLock.holdWhile(async (): Promise<FieldValues> => {
       const { schemaPair, payloads } = await readTargets(extra, input);
-      let list = EMPTY_VALUE_LIST;
-      for await (const chunk of readChunks(extra, payloads, signal)) {
-        const taskInput = { list, source, earlierSteps: input.earlierSteps, payloads: chunk };
-        list = await runSchemaTask(extra, schemaPair, 'addChunkToValues', taskInput);
-      }
+      const { earlierSteps } = input;
+      const list = await reducePayloadChunks(
+        extra,
+        { payloads, schemaPair, signal },
+        EMPTY_VALUE_LIST,
+        (workerContext, earlierList, chunk) =>
+          runSchemaTask(workerContext, schemaPair, 'addChunkToValues', {
+            list: earlierList,
+            source,
+            earlierSteps,
+            payloads: chunk,
+          }),
+      );
       const declaration = await runSchemaTask(extra, schemaPair, 'describeCandidateField', {
         addresses: payloads.map(getPayloadAddress),
         field: source.field,

@@ -1,10 +1,10 @@
-import { readContentChunks } from '../../database/contentRepository';
 import { listPayloads } from '../../database/payloadRepository';
 import { createInferenceState } from '../../engine/infer/addPayloadsToInference';
 import { FailureError } from '../../models/failure';
 import { isValidJson } from '../../models/payload';
 import { createActionThunk } from '../core/createAppThunk';
 import { runJob } from '../jobs/runJob';
+import { reducePayloadChunks } from '../payloads/reducePayloadChunks';
 import { setDraftText } from '../state/draftsSlice';
 
 /** Replaces the baseline's draft with a schema that accepts every parseable payload. */
@@ -20,14 +20,16 @@ export const inferBaseline = createActionThunk(
         throw new FailureError({ code: 'invalidInput', reason });
       }
 
-      let state = createInferenceState();
-      let completedCount = 0;
-      for await (const chunk of readContentChunks(database, payloads)) {
-        const chunkBytes = chunk.map(({ bytes }) => bytes);
-        state = await engineWorker.runTask('extendInference', { state, payloads: chunkBytes });
-        completedCount += chunk.length;
-        job.reportProgress(completedCount, payloads.length);
-      }
+      const state = await reducePayloadChunks(
+        api.extra,
+        { payloads, signal: job.signal, reportProgress: job.reportProgress },
+        createInferenceState(),
+        (workerContext, earlierState, chunk) =>
+          workerContext.engineWorker.runTask('extendInference', {
+            state: earlierState,
+            payloads: chunk.map(({ bytes }) => bytes),
+          }),
+      );
       const text = await engineWorker.runTask('finishInference', { state });
       job.throwIfCancelled();
       api.dispatch(setDraftText({ projectId, draftKey: 'schema:baseline', text }));

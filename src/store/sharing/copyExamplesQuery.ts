@@ -64,6 +64,7 @@ async function createExample(
   context: ThunkContext,
   schemaPair: SchemaPairReference,
   payload: Payload,
+  signal: AbortSignal,
   reportProgress: ProgressReporter,
 ): Promise<ReducedPayload['example'] | null> {
   const address = await runSchemaTask(context, schemaPair, 'neutralizeAddress', {
@@ -74,7 +75,7 @@ async function createExample(
   }
   // The verdict is confirmed with the address that the copy has.
   const source = { schemaPair, payloadSha: payload.sha256, address };
-  const result = await reducePayload(context, source, reportProgress);
+  const result = await reducePayload(context, source, signal, reportProgress);
   if (!result.ok) {
     return null;
   }
@@ -109,7 +110,7 @@ export const copyExamplesQuery = defineTrackedQuery(
     const selected = selectPayloads(replayed);
     const reduced: ReducedPayload[] = [];
     for (const [index, { payload, causeKeys }] of selected.entries()) {
-      const example = await createExample(extra, schemaPair, payload, (count, totalCount) =>
+      const example = await createExample(extra, schemaPair, payload, signal, (count, totalCount) =>
         reportProgress(selected.length + index + count / totalCount, 2 * selected.length),
       );
       if (example !== null) {

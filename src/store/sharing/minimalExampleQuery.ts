@@ -4,6 +4,6 @@ import { reducePayload } from './reducePayload';
 
 export const minimalExampleQuery = defineTrackedQuery(
   'minimalExample',
-  (source: ExampleSource, { extra }, reportProgress) =>
-    reducePayload(extra, source, reportProgress),
+  (source: ExampleSource, { extra, signal }, reportProgress) =>
+    reducePayload(extra, source, signal, reportProgress),
 );

@@ -4,19 +4,24 @@ import type { ThunkContext } from '../core/createThunkContext';
 import type { ProgressReporter } from '../core/defineTrackedQuery';
 import { runSchemaTask } from '../core/runSchemaTask';
 import { runSlicedTask } from '../core/runSlicedTask';
+import { runInPool } from '../jobs/runInPool';
 
 /** Makes the minimal example of a stored payload, in as many worker tasks as it takes. */
 export async function reducePayload(
   context: ThunkContext,
   { schemaPair, payloadSha, address }: ExampleSource,
+  signal: AbortSignal,
   reportProgress: ProgressReporter,
 ): Promise<ShownExampleResult> {
   const bytes = await readContent(context.database, payloadSha);
+  const runReduction = (workerContext: ThunkContext): Promise<ShownExampleResult> =>
+    runSlicedTask(
+      workerContext,
+      { bytes, address },
+      input => runSchemaTask(workerContext, schemaPair, 'continueReduction', input),
+      fraction => reportProgress(fraction, 1),
+    );
   reportProgress(0, 1);
-  return runSlicedTask(
-    context,
-    { bytes, address },
-    input => runSchemaTask(context, schemaPair, 'continueReduction', input),
-    fraction => reportProgress(fraction, 1),
-  );
+  // Each slice replays the whole example at least once, and the first examples are the payload's size.
+  return runInPool(context, runReduction, { signal, schemaPair, documentBytes: bytes.length });
 }

@@ -1,11 +1,12 @@
 import { parsePayloadTree } from '../../../src/engine/payloadTree/PayloadNode';
 import { searchPayloadTree } from '../../../src/engine/payloadTree/searchPayloadTree';
+import { finishSlices } from '../../../src/engine/slices';
 
 const ORDER =
   '{"9":"Kettle","1":"kettle lid","items":[{"sku":"A","n":1.50},{"sku":"B","a/b":"Caf\\u00e9"}]}';
 
 function search(text: string, searchText: string) {
-  return searchPayloadTree(parsePayloadTree(text).root, searchText);
+  return finishSlices(searchPayloadTree(parsePayloadTree(text).root, searchText));
 }
 
 test.each([

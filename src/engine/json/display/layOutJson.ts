@@ -1,6 +1,5 @@
 import { MAX_DOCUMENT_BYTES } from '../../limits';
-import { isOpeningBracket, skipWhitespace } from '../parsing/scanner';
-import { readToken } from './tokenizeLine';
+import { isOpeningBracket, skipString, skipWhitespace, skipWord } from '../parsing/scanner';
 
 export type JsonLayout = {
   /** A line break and the indentation of the value's first line, or '' for a single line. */
@@ -19,6 +18,14 @@ export const INDENTED_LAYOUT: JsonLayout = {
 
 export const COMPACT_LAYOUT: JsonLayout = { lineStart: '', indentUnit: '', colon: ':', comma: ',' };
 
+function skipToken(text: string, offset: number): number {
+  const character = text[offset];
+  if (character === '"') {
+    return skipString(text, offset);
+  }
+  return '{}[],:'.includes(character) ? offset + 1 : Math.max(skipWord(text, offset), offset + 1);
+}
+
 /**
  * Replaces the whitespace of a valid text. Every token keeps its spelling. Returns null as soon as
  * the result is too long for a document, since indentation can multiply the length.
@@ -29,32 +36,46 @@ export function layOutJson(text: string, layout: JsonLayout): string | null {
   let length = 0;
   let depth = 0;
   let offset = skipWhitespace(text, 0);
+  /** The text from here to `offset` has the layout already, and is not in `parts` yet. */
+  let keptOffset = offset;
   while (offset < text.length) {
-    const { endOffset } = readToken(text, offset);
-    let part = text.slice(offset, endOffset);
-    offset = skipWhitespace(text, endOffset);
-    if (isOpeningBracket(part) && (text[offset] === '}' || text[offset] === ']')) {
-      part += text[offset];
-      offset = skipWhitespace(text, offset + 1);
-    } else if (isOpeningBracket(part)) {
+    const character = text[offset];
+    const endOffset = skipToken(text, offset);
+    let nextOffset = skipWhitespace(text, endOffset);
+    let part = character;
+    if (character === ',') {
+      part = layout.comma + lineStarts[depth];
+    } else if (character === ':') {
+      part = layout.colon;
+    } else if (character === '}' || character === ']') {
+      depth--;
+      part = lineStarts[depth] + character;
+    } else if (
+      isOpeningBracket(character) &&
+      (text[nextOffset] === '}' || text[nextOffset] === ']')
+    ) {
+      part += text[nextOffset];
+      nextOffset = skipWhitespace(text, nextOffset + 1);
+    } else if (isOpeningBracket(character)) {
       depth++;
       lineStarts[depth] ??= lineStarts[depth - 1] + layout.indentUnit;
       part += lineStarts[depth];
-    } else if (part === '}' || part === ']') {
-      depth--;
-      part = lineStarts[depth] + part;
-    } else if (part === ',') {
-      part = layout.comma + lineStarts[depth];
-    } else if (part === ':') {
-      part = layout.colon;
     }
-    length += part.length;
-    if (length > MAX_DOCUMENT_BYTES) {
+    if (part !== character || nextOffset > endOffset) {
+      const output =
+        part === character
+          ? text.slice(keptOffset, endOffset)
+          : text.slice(keptOffset, offset) + part;
+      parts.push(output);
+      length += output.length;
+      keptOffset = nextOffset;
+    }
+    offset = nextOffset;
+    if (length + offset - keptOffset > MAX_DOCUMENT_BYTES) {
       return null;
     }
-    parts.push(part);
   }
-  return parts.join('');
+  return parts.join('') + text.slice(keptOffset);
 }
 
 /** Removes the whitespace between the tokens of a valid text that is within the size limit. */

@@ -9,7 +9,7 @@ import { listPossibleSchemas } from './inPlaceSchemas';
 import { listNames } from './keywordValues';
 import { findSubschema, listSubschemas } from './subschemas';
 
-type QueriedSchema = { document: SchemaDocument; compilePattern: PatternCompiler };
+export type QueriedSchema = { document: SchemaDocument; compilePattern: PatternCompiler };
 
 /** Before 2020-12, a tuple is an array in `items`, and `additionalItems` applies after it. */
 export function getItemKeywords(node: SchemaNode): { tupleKeyword: string; restKeyword: string } {
