@@ -4,7 +4,7 @@ import { createBoundedCache } from './createBoundedCache';
 /** `workKey` is unique for each run of the work. Only its first task has `start`, which can be large. */
 export type SliceInput<Start> = { workKey: string; start?: Start };
 
-/** `missing` means that the worker has evicted the work, which must then start again. */
+/** `missing` means that the worker has evicted the work, which then starts again, so that must be harmless. */
 export type SliceOutput<Result> =
   | { status: 'missing' }
   | { status: 'running'; fraction: number }
@@ -22,16 +22,15 @@ export function createSliceRunner(capacity: number): SliceRunner {
     { workKey, start }: SliceInput<Start>,
     startWork: (start: Start) => Sliced<Result>,
   ): SliceOutput<Result> => {
-    const work =
-      start === undefined
-        ? cache.findValue(workKey)
-        : cache.prepareValue(workKey, () => startWork(start));
+    const work = start === undefined ? cache.findValue(workKey) : startWork(start);
     if (work === undefined) {
       return { status: 'missing' };
     }
     const { done, value } = work.next();
-    return done
-      ? { status: 'done', result: value as Result }
-      : { status: 'running', fraction: value };
+    if (done) {
+      return { status: 'done', result: value as Result };
+    }
+    cache.prepareValue(workKey, () => work);
+    return { status: 'running', fraction: value };
   };
 }

@@ -1,3 +1,4 @@
+import type { Sliced } from '../../engine/slices';
 import { MAX_CHUNK_BYTES, MAX_CHUNK_ITEMS } from '../../models/chunks';
 import { encodeUtf8, tryDecodeUtf8 } from '../../models/utf8';
 import { concatenateBytes } from '../concatenateBytes';
@@ -10,6 +11,7 @@ import { addSkippedItem, type SkippedItem } from '../../models/skippedItems';
 import type {
   CaptureChunk,
   CaptureEntry,
+  CaptureFile,
   CaptureOptions,
   CaptureSlice,
   CaptureSummary,
@@ -39,6 +41,8 @@ export class CaptureReader {
   private readonly extractor: PayloadExtractor;
   private readonly options: CaptureOptions;
   private readonly yamlCache: YamlStreamCache;
+  /** The files that are whole but not open yet. Converting one can take several chunks. */
+  private readonly openings: Sliced<void>[] = [];
   private readonly openFiles: OpenFile[] = [];
   private pendingSlices: Uint8Array[] = [];
 
@@ -60,7 +64,14 @@ export class CaptureReader {
       this.skipItem({ name: fileName, reason: isGzip(fileBytes) ? 'gzipped' : 'notUtf8' });
       return;
     }
-    const file = { fileName, text, isArchived };
+    this.openings.push(this.openFile({ fileName, text, isArchived }));
+  }
+
+  private *openFile(file: CaptureFile): Sliced<void> {
+    const { fileName, text } = file;
+    if (getSourceFormat(fileName) === 'YAML') {
+      yield* this.yamlCache.prepareStream(text);
+    }
     const {
       format,
       entries,
@@ -81,6 +92,12 @@ export class CaptureReader {
 
   /** Returns at most `maxPayloadCount` payloads. When that is 0, it counts them as excess. */
   readChunk(maxPayloadCount: number): CaptureChunk {
+    for (; this.openings.length > 0; this.openings.shift()) {
+      const opening = this.openings[0].next();
+      if (!opening.done) {
+        return { payloads: [], readFraction: opening.value, isComplete: false };
+      }
+    }
     const payloads: CaptureChunk['payloads'] = [];
     const fullCount = Math.min(maxPayloadCount || Infinity, MAX_CHUNK_ITEMS);
     let readFraction = 0;

@@ -11,7 +11,7 @@ import { findYamlBlock, listYamlPieces, type YamlBlock } from './listYamlPieces'
 import type { YamlSection } from './YamlSection';
 
 /** In UTF-16 code units. */
-const PIECE_LENGTH = 128 * 1024;
+export const PIECE_LENGTH = 128 * 1024;
 
 /** Each level scans the text once more. */
 const MAX_SPLIT_DEPTH = 8;

@@ -1,6 +1,7 @@
 import type { FormattedDiff } from '../../engine/diff/rows/types';
 import type { SchemaPairReference } from '../../models/schema';
 import type { ThunkContext } from '../core/createThunkContext';
+import { runSchemaSteps } from '../core/runSchemaSteps';
 import { runSchemaTask } from '../core/runSchemaTask';
 import type { Job } from '../jobs/runJob';
 
@@ -13,10 +14,9 @@ export async function prepareDiff(
   reference: SchemaPairReference,
   job?: Pick<Job, 'reportProgress'>,
 ): Promise<FormattedDiff> {
-  let stepCount = 1;
-  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
-    stepCount = await runSchemaTask(context, reference, 'runDiffStep', { stepIndex });
-    job?.reportProgress(stepIndex + 1, stepCount + 1);
-  }
+  await runSchemaSteps(
+    stepIndex => runSchemaTask(context, reference, 'runDiffStep', { stepIndex }),
+    job?.reportProgress,
+  );
   return runSchemaTask(context, reference, 'prepareDiffRows', {});
 }

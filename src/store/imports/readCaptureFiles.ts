@@ -43,10 +43,12 @@ export async function readCaptureFiles(
     endCount: number,
   ): AsyncGenerator<CapturePayload[]> {
     let isComplete = false;
+    let readFraction = 0;
     while (!isComplete) {
       const chunk = await engineWorker.runTask('readCaptureChunk', { readerId, maxPayloadCount });
-      const completedCount = startCount + chunk.readFraction * (endCount - startCount);
-      monitor.reportProgress(completedCount, files.length);
+      // A converted file is passed twice.
+      readFraction = Math.max(readFraction, chunk.readFraction);
+      monitor.reportProgress(startCount + readFraction * (endCount - startCount), files.length);
       if (chunk.payloads.length > 0) {
         yield chunk.payloads;
       }

@@ -7,10 +7,12 @@ import { FailureError } from '../../models/failure';
 import { getSchemaPairKey, type SchemaPairReference } from '../../models/schema';
 import type { TEXT_MISS } from '../../worker/createTextCache';
 import type { OutlineInput } from '../../worker/outlineTasks';
+import { defineTrackedQuery } from '../core/defineTrackedQuery';
 import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
 import { runTextTask, type KeyedText } from '../core/runTextTask';
 import type { AppThunk } from '../core/types';
+import { loadSchemaSide } from './loadSchemaSide';
 
 /** The text that an outline describes: the draft of `side`, or without one its saved text. */
 export type OutlineSource = {
@@ -34,15 +36,18 @@ type PageArguments = { source: OutlineSource; request: OutlineRequest; hasMarks:
  * `page` is null when the text has no outline. `marksKey` names the saved pair and side whose
  * diff the rows' `changeIndexes` belong to, because a page stays visible while the next one loads.
  */
-export const outlinePageQuery = defineQuery(
+export const outlinePageQuery = defineTrackedQuery(
   'outlinePage',
-  async ({ source, ...input }: PageArguments, { extra }) => ({
-    page: await runOutlineTask(source, outlineInput =>
-      runSchemaTask(extra, source.reference, 'listOutlinePage', { ...outlineInput, ...input }),
-    ),
-    request: input.request,
-    marksKey: input.hasMarks ? getMarksKey(source) : null,
-  }),
+  async ({ source, ...input }: PageArguments, { extra }, reportProgress) => {
+    await loadSchemaSide(extra, source.reference, source.side, reportProgress);
+    return {
+      page: await runOutlineTask(source, outlineInput =>
+        runSchemaTask(extra, source.reference, 'listOutlinePage', { ...outlineInput, ...input }),
+      ),
+      request: input.request,
+      marksKey: input.hasMarks ? getMarksKey(source) : null,
+    };
+  },
 );
 
 export function getMarksKey({ reference, side }: OutlineSource): string {

@@ -25,9 +25,9 @@ export type DiffPreparation = {
 };
 
 /** Each step keeps its result, and runs the earlier steps that it needs. */
-type ApiPreparation = { steps: (() => unknown)[]; prepareDiff(): PreparedDiff };
+type Preparation = { steps: (() => unknown)[]; prepareDiff(): PreparedDiff };
 
-function createApiPreparation(getDescriptions: () => Sides<LoadedDescription>): ApiPreparation {
+function createApiPreparation(getDescriptions: () => Sides<LoadedDescription>): Preparation {
   const loadingSteps = SIDES.flatMap(side =>
     MESSAGE_KINDS.map(messageKind => () => getDescriptions()[side].getSchemas(messageKind)),
   );
@@ -61,14 +61,27 @@ function createApiPreparation(getDescriptions: () => Sides<LoadedDescription>): 
 }
 
 /** In OpenAPI's dialects `readOnly` and `writeOnly` follow the role, so each role has its own load. */
-function prepareSchemaDiff(schemas: SchemaPair, sides: Sides<LoadedSide>): PreparedDiff {
+function compareByRole(schemas: SchemaPair, sides: Sides<LoadedSide>): SchemaComparison[] {
   const loaded = mapSides(sides, getPlainSchema);
   const isOpenApi = SIDES.some(side => isOpenApiDraft(loaded[side].status.draft ?? DEFAULT_DRAFT));
-  if (schemas.role === 'both' && isOpenApi) {
-    const compareAs = (role: Role): SchemaComparison => compareSchemas({ ...schemas, role });
-    return preparePlainDiff(compareAs('incoming'), 'both', compareAs('outgoing'));
-  }
-  return preparePlainDiff(compareLoadedSchemas(schemas, loaded), schemas.role);
+  const compareAs = (role: Role): SchemaComparison => compareSchemas({ ...schemas, role });
+  return schemas.role === 'both' && isOpenApi
+    ? [compareAs('incoming'), compareAs('outgoing')]
+    : [compareLoadedSchemas(schemas, loaded)];
+}
+
+function createPlainPreparation(
+  schemas: SchemaPair,
+  getSides: () => Sides<LoadedSide>,
+): Preparation {
+  const getComparisons = memoize(() => compareByRole(schemas, getSides()));
+  return {
+    steps: [getComparisons],
+    prepareDiff() {
+      const [comparison, outgoingComparison] = getComparisons();
+      return preparePlainDiff(comparison, schemas.role, outgoingComparison);
+    },
+  };
 }
 
 /** `getSide` must keep its results. */
@@ -80,8 +93,9 @@ export function createDiffPreparation(
     baseline: getSide('baseline'),
     candidate: getSide('candidate'),
   });
-  const isApi = (): boolean => findDescriptions(getSides()) !== null;
   const api = createApiPreparation(() => getSides() as Sides<LoadedDescription>);
+  const plain = createPlainPreparation(schemas, getSides);
+  const getPreparation = (): Preparation => (findDescriptions(getSides()) === null ? plain : api);
   let diff: PreparedDiff | null = null;
 
   function runDiffStep(stepIndex: number): number {
@@ -90,16 +104,12 @@ export function createDiffPreparation(
     }
     if (stepIndex < SIDES.length) {
       const { kind } = getSide(SIDES[stepIndex]);
-      return SIDES.length + (kind === 'description' ? api.steps.length : 0);
+      return SIDES.length + (kind === 'description' ? api : plain).steps.length;
     }
-    if (isApi()) {
-      api.steps[stepIndex - SIDES.length]();
-    }
-    return SIDES.length + api.steps.length;
+    const { steps } = getPreparation();
+    steps[stepIndex - SIDES.length]();
+    return SIDES.length + steps.length;
   }
 
-  return {
-    runDiffStep,
-    getDiff: () => (diff ??= isApi() ? api.prepareDiff() : prepareSchemaDiff(schemas, getSides())),
-  };
+  return { runDiffStep, getDiff: () => (diff ??= getPreparation().prepareDiff()) };
 }

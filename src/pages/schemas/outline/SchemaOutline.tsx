@@ -2,13 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../Components/feedback/EmptyState';
 import { Button } from '../../../Components/controls/Button';
-import { LoadingState } from '../../../Components/feedback/LoadingState';
 import { DeferredMount } from '../../../Components/layout/DeferredMount';
 import { useAppDispatch } from '../../../store/hooks';
 import { setOutlineGroup, setSchemaView } from '../../../store/state/schemaOutlineSlice';
 import { PAGE_PADDING } from '../../../theme/metrics';
 import { OutlineGroupChips } from '../../shared/outline/OutlineGroupChips';
-import { QueryErrorState } from '../../shared/queries/QueryErrorState';
+import { PendingQueryState } from '../../shared/queries/PendingQueryState';
 import { useSchemaDraft } from '../sides/useSchemaDraft';
 import type { SideState } from '../sides/useSideState';
 import { OutlineList } from './OutlineList';
@@ -30,11 +29,14 @@ export function SchemaOutline({ sideState, isVisible }: SchemaOutlineProps): Rea
   const applyEdit = useOutlineEdit(source, draft);
   const [sheetTarget, setSheetTarget] = useState<SheetTarget | null>(null);
 
-  if (query.status === 'error') {
-    return <QueryErrorState title={`The ${side} could not be outlined`} query={query} />;
-  }
-  if (shown === null) {
-    return <LoadingState label={`Reading the ${side}`} />;
+  if (query.status === 'error' || shown === null) {
+    const texts = {
+      loading: `Reading the ${side}`,
+      cancelledTitle: 'The outline was not opened',
+      restart: 'Open the outline',
+      errorTitle: `The ${side} could not be outlined`,
+    };
+    return <PendingQueryState query={query} texts={texts} />;
   }
   const { page, request } = shown;
   const statusBar = (

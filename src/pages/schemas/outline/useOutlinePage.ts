@@ -14,11 +14,12 @@ import {
   setSchemaView,
 } from '../../../store/state/schemaOutlineSlice';
 import { useLastValue } from '../../shared/queries/useLastValue';
-import { type Query, useQuery } from '../../shared/queries/useQuery';
+import { useQuery } from '../../shared/queries/useQuery';
+import { type TrackedQuery, useTrackedQuery } from '../../shared/queries/useTrackedQuery';
 import { type OutlineChanges, useOutlineChanges } from './useOutlineChanges';
 
 type OutlineState = {
-  query: Query<unknown>;
+  query: TrackedQuery<unknown>;
   /** Null until the first rows have arrived. It stays while later ones load. */
   shown: { page: OutlinePage | null; request: OutlineRequest } | null;
   /** Whether later rows than `shown` are on their way. */
@@ -53,7 +54,7 @@ export function useOutlinePage(source: OutlineSource, isVisible: boolean): Outli
   const [hasRows, setHasRows] = useState(false);
   const changes = useOutlineChanges(isVisible && hasRows);
   const needsMarks = changes.status === 'ready';
-  const query = useQuery(
+  const query = useTrackedQuery(
     outlinePageQuery,
     isVisible ? { source, request, hasMarks: needsMarks } : null,
   );

@@ -9,6 +9,8 @@ import { useDebouncedValue } from '../../../Components/hooks/useDebouncedValue';
 import { Text } from '../../../Components/primitives/Text';
 import type { TreeMatches } from '../../../engine/payloadTree/searchPayloadTree';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
+import { useAppSelector } from '../../../store/hooks';
+import { selectQueryProgress } from '../../../store/state/queryProgressSlice';
 import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { useTheme } from '../../../theme/useTheme';
@@ -30,10 +32,38 @@ function describeMatches({ matchCount }: TreeMatches, index: number): string {
     : `${formatCount(index + 1)} of ${formatCount(matchCount)}`;
 }
 
+function StatusText({ text }: { text: string | null }): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      hasTabularFigures
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** Another search text, or closing the search, ends it. */
+function SearchProgress({ queryKey }: { queryKey: string }): ReactElement {
+  const { colors } = useTheme();
+  const { completedCount, totalCount } = useAppSelector(state =>
+    selectQueryProgress(state, queryKey),
+  );
+  return (
+    <View style={styles.progress}>
+      {totalCount > 0 && (
+        <StatusText text={`${Math.floor((100 * completedCount) / totalCount)}%`} />
+      )}
+      <ActivityIndicator aria-label="Searching" size="small" color={colors.accent} />
+    </View>
+  );
+}
+
 export function TreeSearchBar(props: TreeSearchBarProps): ReactElement {
   const { search, selectedPointer, onShowMatch, onClose } = props;
   const { searchText, matches, setSearchText } = search;
-  const { colors } = useTheme();
   // The typed text is this component's state, so that a keystroke does not render the rows.
   const [typedText, setTypedText] = useState('');
   const debouncedText = useDebouncedValue(typedText.trim());
@@ -49,18 +79,9 @@ export function TreeSearchBar(props: TreeSearchBarProps): ReactElement {
       return <LinkButton label="Search failed. Retry" color="regression" onPress={matches.retry} />;
     }
     if (matches.status === 'loading' && searchText !== '') {
-      return <ActivityIndicator aria-label="Searching" size="small" color={colors.accent} />;
+      return <SearchProgress queryKey={matches.queryKey} />;
     }
-    return (
-      <Text
-        variant="caption"
-        color="textSecondary"
-        hasTabularFigures
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
-        {status}
-      </Text>
-    );
+    return <StatusText text={status} />;
   }
 
   return (
@@ -94,5 +115,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   field: { flex: 1 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   status: { marginLeft: -spacing.md, paddingRight: spacing.sm },
 });

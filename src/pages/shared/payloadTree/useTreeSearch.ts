@@ -4,13 +4,13 @@ import { parseSearchQuery } from '../../../engine/search/parseSearchQuery';
 import type { SearchQuery } from '../../../engine/search/types';
 import type { KeyedText } from '../../../store/core/runTextTask';
 import { treeMatchesQuery } from '../../../store/payloadTree/payloadTreeQueries';
-import { type Query, useQuery } from '../queries/useQuery';
+import { type TrackedQuery, useTrackedQuery } from '../queries/useTrackedQuery';
 
 export type TreeSearch = {
   searchText: string;
   query: SearchQuery;
   /** It stays `loading` while `searchText` is empty. */
-  matches: Query<TreeMatches>;
+  matches: TrackedQuery<TreeMatches>;
   matchedPointers: Set<string>;
   setSearchText(text: string): void;
 };
@@ -19,7 +19,10 @@ export type TreeSearch = {
 export function useTreeSearch(source: KeyedText, showMatch: (pointer: string) => void): TreeSearch {
   const [searchText, setSearchText] = useState('');
   const shownSearchTextRef = useRef('');
-  const matches = useQuery(treeMatchesQuery, searchText === '' ? null : { source, searchText });
+  const matches = useTrackedQuery(
+    treeMatchesQuery,
+    searchText === '' ? null : { source, searchText },
+  );
   const pointers = matches.status === 'ready' ? matches.value.pointers : null;
 
   const showFirstMatch = useEffectEvent(showMatch);
