@@ -5,13 +5,12 @@ import { concatenateBytes } from '../concatenateBytes';
 import { getSourceFormat } from '../conversion/sourceFormat';
 import { YamlStreamCache } from '../conversion/YamlStreamCache';
 import { isGzip } from './isGzip';
-import { openCaptureFile } from './openCaptureFile';
+import { type CaptureFile, openCaptureFile } from './openCaptureFile';
 import { PayloadExtractor } from './PayloadExtractor';
 import { addSkippedItem, type SkippedItem } from '../../models/skippedItems';
 import type {
   CaptureChunk,
   CaptureEntry,
-  CaptureFile,
   CaptureOptions,
   CaptureSlice,
   CaptureSummary,

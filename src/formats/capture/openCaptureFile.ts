@@ -14,7 +14,7 @@ import { scanItems, scanRootItems } from './scanContainers';
 import { scanCompleteValues } from './scanValues';
 import type { CaptureEntry, CaptureFormat, CaptureOptions } from './types';
 
-type CaptureFile = { fileName: string; text: string; isArchived: boolean };
+export type CaptureFile = { fileName: string; text: string; isArchived: boolean };
 
 type OpenedCaptureFile = {
   format: CaptureFormat;

@@ -26,3 +26,11 @@ test('counts the matches that it does not list', () => {
 
   expect([pointers.length, matchCount]).toEqual([1000, 1500]);
 });
+
+test('a search of a long payload pauses, and continues with the same path', () => {
+  const text = `{"a":[${'[0],'.repeat(30_000)}[7]]}`;
+  const searching = searchPayloadTree(parsePayloadTree(text).root, '7');
+
+  expect(searching.next().done).toBe(false);
+  expect(finishSlices(searching).pointers).toEqual(['/a/30000/0']);
+});

@@ -148,3 +148,14 @@ test('a value at the maximum depth is found', () => {
 
   expect(findMatchText(text, 'a = deep')).toBe('…a.a.a: <deep>');
 });
+
+test.each([
+  ['12345', '1.2345e4'],
+  ['1234000', '1.234E+6'],
+  ['-0.001234', '-1234e-6'],
+  ['12.340', '1234e-2'],
+  ['2345', '1.23456e5'],
+  ['e+21', '1000000000000000000000'],
+])('the number %s is found where it is spelled %s', (searchText, spelling) => {
+  expect(searchContent(`[${spelling}]`, parseSearchQuery(searchText))).not.toBeNull();
+});
