@@ -45,6 +45,11 @@ export function countSkippedItems(groups: SkipGroup[]): number {
   return groups.reduce((total, group) => total + group.count, 0);
 }
 
+/** A response whose status rules out a body leaves nothing unchecked. */
+export function countUncheckedItems(groups: SkipGroup[]): number {
+  return countSkippedItems(groups.filter(({ reason }) => reason !== 'noContentStatus'));
+}
+
 export function createOversizedItem(
   name: string,
   reason: 'payloadTooLarge' | 'captureTooLarge',

@@ -6,7 +6,7 @@ import { Text } from '../primitives/Text';
 
 const MAX_MESSAGE_LINE_COUNT = 2;
 
-export function CauseText({ cause, note }: { cause: Cause; note?: string }): ReactElement {
+export function CauseText({ cause }: { cause: Cause }): ReactElement {
   return (
     <View style={styles.texts}>
       <Text variant="code" truncate="middle">
@@ -18,11 +18,6 @@ export function CauseText({ cause, note }: { cause: Cause; note?: string }): Rea
       {cause.routeLabel !== undefined && (
         <Text variant="caption" color="textSecondary" truncate="middle">
           {cause.routeLabel}
-        </Text>
-      )}
-      {note !== undefined && (
-        <Text variant="caption" color="textSecondary">
-          {note}
         </Text>
       )}
     </View>

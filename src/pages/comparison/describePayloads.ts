@@ -2,7 +2,7 @@ import type { CaptureOptions } from '../../formats/capture/types';
 import { describeConversion } from '../../formats/conversion/describeConversion';
 import { formatCount, formatQuantity } from '../../models/formatCount';
 import { LIMITS } from '../../models/limits';
-import { countSkippedItems } from '../../models/skippedItems';
+import { countUncheckedItems } from '../../models/skippedItems';
 import type { CaptureOutcome } from '../../store/imports/selectCapturePayloads';
 import type { TrafficMatch } from '../../store/state/schemaImportTypes';
 import { countScannedPayloads } from '../scans/scanOffers';
@@ -51,11 +51,8 @@ export function describeTrafficMatch(match: TrafficMatch): string {
     : `${matched} ${formatQuantity(unmatchedCount, 'matches', 'match')} none.`;
 }
 
-/** A response whose status rules out a body leaves nothing unchecked. */
 function countOmissions({ skipGroups, excessCount }: CaptureOutcome): number {
-  return (
-    countSkippedItems(skipGroups.filter(({ reason }) => reason !== 'noContentStatus')) + excessCount
-  );
+  return countUncheckedItems(skipGroups) + excessCount;
 }
 
 /** Null when the files have payloads, and every item becomes one. */

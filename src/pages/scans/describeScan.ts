@@ -4,7 +4,7 @@ import { formatCount, formatQuantity } from '../../models/formatCount';
 import type { Progress } from '../../models/progress';
 import { sumVerdictCounts } from '../../models/replay';
 import type { RecordPosition, RecordUnit, ScanSummary } from '../../models/scan';
-import { countSkippedItems } from '../../models/skippedItems';
+import { countUncheckedItems } from '../../models/skippedItems';
 import type { Tone } from '../../theme/tones';
 
 /** `payloadCount` is the count that `text` states, or 0. A scan alone is never good news. */
@@ -24,7 +24,7 @@ export function countValidated({ checkedCounts }: ScanSummary): number {
 
 /** The records that were read and have no verdict of both schemas, for whatever reason. */
 export function countUnchecked(summary: ScanSummary): number {
-  const recordCount = sumVerdictCounts(summary.counts) + countSkippedItems(summary.skipGroups);
+  const recordCount = sumVerdictCounts(summary.counts) + countUncheckedItems(summary.skipGroups);
   return recordCount - countValidated(summary);
 }
 
@@ -57,7 +57,8 @@ export function formatScanHeadline(summary: ScanSummary): string {
   const { text, payloadCount } = getScanFinding(summary);
   const { status } = summary.completeness;
   if (status === 'running') {
-    return `${text} so far`;
+    const hasRecords = countValidated(summary) + countUnchecked(summary) > 0;
+    return hasRecords ? `${text} so far` : 'Reading the file…';
   }
   return status === 'complete' || payloadCount > 0 ? text : `${text} in the part read`;
 }

@@ -76,7 +76,7 @@ export const SCAN_SCENARIOS: Scenario[] = [
       await getButton(page, /^Add \d+ examples/).click();
       await reportState('scan-examples-added', { text: 'See the evidence' });
       await getButton(page, 'See the evidence').click();
-      await reportState('scan-examples-in-replay', { text: 'Examples from orders.jsonl' });
+      await reportState('scan-example-evidence', { text: 'Evidence · 1 of 7' });
     },
   },
   {

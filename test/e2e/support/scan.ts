@@ -18,7 +18,7 @@ export async function scanFile(page: Page, file: TestFile): Promise<void> {
 }
 
 /** Starts the prepared scan, which waits after `chunkCount` chunks. Returns the function that resumes. */
-export async function startSuspendedScan(page: Page, chunkCount = 1): Promise<() => Promise<void>> {
+export async function startSuspendedScan(page: Page, chunkCount = 3): Promise<() => Promise<void>> {
   const resumeScan = await suspendEngine(page, chunkCount, 'tallyScanChunk');
   await getButton(page, 'Start the scan').click();
   await waitForText(page, / so far$/);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../Components/layout/Card';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppSelector } from '../../../store/hooks';
 import { selectReplayFilter } from '../../../store/state/replaySlice';
@@ -36,6 +37,7 @@ export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactEleme
   return (
     <View style={styles.overview}>
       {isReplaying && <ReplayProgressCard />}
+      {isReplaying && <Card style={styles.scan}><ScanRow /></Card>}
       {!isReplaying && <FailClosedNotice run={replay.run} />}
       {!isReplaying && showsSummary && (
         <SummaryCard replay={replay}>
@@ -51,4 +53,4 @@ export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ overview: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({ scan: { marginTop: spacing.md }, overview: { marginBottom: spacing.sm } });

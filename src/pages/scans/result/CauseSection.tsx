@@ -55,7 +55,7 @@ export function CauseSection({ summary, action }: CauseSectionProps): ReactEleme
     <>
       <SectionHeading title="Causes" action={action} />
       <CappedList items={causes} noun="cause" renderRow={renderRow} />
-      {causes[0].isNew && <Note text="New: the corpus did not have this cause before the scan." />}
+      {causes[0].isNew && <Note text="New: not in the corpus when the scan began." />}
       {summary.hasOmittedCauses && (
         <Note text="The file has more causes than a scan keeps. The counts shown are exact." />
       )}

@@ -39,10 +39,14 @@ function getNotice(examples: ExampleState): Notice | null {
       );
     }
     case 'added': {
-      const { addedCount, omittedCount } = examples;
+      const { addedCount, omittedCount, identicalCount } = examples;
       const title = `${formatQuantity(addedCount, 'example is', 'examples are')} in the corpus.`;
+      const message =
+        identicalCount === 0
+          ? undefined
+          : `${formatQuantity(identicalCount, 'more was a duplicate', 'more were duplicates')}.`;
       return omittedCount === 0
-        ? { tone: 'accent', icon: 'check', title }
+        ? { tone: 'accent', icon: 'check', title, message }
         : createRoomNotice(`${title} ${formatCount(omittedCount)} more did not fit.`);
     }
   }

@@ -51,7 +51,7 @@ export function ScanPage(): ReactElement {
         <BottomActionBar>
           <Button
             variant="secondary"
-            label={storedScan === null ? 'Dismiss' : 'See the earlier scan'}
+            label={storedScan === null ? 'Dismiss' : 'Earlier scan'}
             onPress={dismissFailure}
           />
           <Button label="Choose a file" onPress={pickFile} />

@@ -15,6 +15,7 @@ import { usePickFile } from '../../shared/fileJobs/usePickFile';
 import { DetailFrame } from '../../shared/frames/DetailFrame';
 import { compareBodies } from '../../shared/replay/compareBodies';
 import { type FinishedScan, SCAN_ICON } from '../scanAppearance';
+import { AffectedReadersBanner } from './AffectedReadersBanner';
 import { CauseSection } from './CauseSection';
 import { ExampleBanner } from './ExampleBanner';
 import { ExampleButton } from './ExampleButton';
@@ -67,7 +68,8 @@ export function ScanResult(scan: FinishedScan): ReactElement {
         )}
         <PartialResultBanner result={summary} consequence="The rest was not checked." />
         <ScanSummaryCard {...scan} />
-        <ExampleBanner examples={examples} />
+        <AffectedReadersBanner />
+        {!(isOutdated && examples.status === 'expired') && <ExampleBanner examples={examples} />}
         <CauseSection summary={summary} action={addLink} />
         <VerdictList summary={summary} />
         <OperationList operations={[...summary.operations].sort(compareBodies)} />

@@ -3,7 +3,7 @@ import type { Verdict } from '../../../engine/replay/types';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { sumVerdictCounts, VERDICT_COUNT_KEYS } from '../../../models/replay';
 import type { RecordPosition, ScanSummary } from '../../../models/scan';
-import { countSkippedItems } from '../../../models/skippedItems';
+import { countUncheckedItems } from '../../../models/skippedItems';
 import type { Tone } from '../../../theme/tones';
 import { formatPositions } from '../describeScan';
 
@@ -55,7 +55,7 @@ function createVerdictRow(summary: ScanSummary, verdict: Verdict): VerdictRowDat
   };
 }
 
-/** Every record of the file that has been read is in exactly one row. */
+/** Every record that has been read is in exactly one row. */
 export function listVerdictRows(summary: ScanSummary): VerdictRowData[] {
   const occasionalRows: VerdictRowData[] = [
     createVerdictRow(summary, 'unmatched'),
@@ -65,7 +65,12 @@ export function listVerdictRows(summary: ScanSummary): VerdictRowData[] {
       count: sumVerdictCounts(summary.counts) - sumVerdictCounts(summary.checkedCounts),
       note: 'Their operations fail closed',
     },
-    { label: 'Skipped', tone: 'neutral', count: countSkippedItems(summary.skipGroups), note: null },
+    {
+      label: 'Skipped',
+      tone: 'neutral',
+      count: countUncheckedItems(summary.skipGroups),
+      note: null,
+    },
   ];
   return [
     ...PERMANENT_VERDICTS.map(verdict => createVerdictRow(summary, verdict)),

@@ -1,8 +1,9 @@
 import { LIMITS } from '../../../models/limits';
+import type { ReplayFilter } from '../../../models/replay';
 import type { ScanSummary } from '../../../models/scan';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { addScanExamples } from '../../../store/scans/addScanExamples';
-import { pushDetail, showLinkedSection } from '../../../store/state/navigationSlice';
+import { pushDetail } from '../../../store/state/navigationSlice';
 import { setReplayFilter } from '../../../store/state/replaySlice';
 import { selectScanExamples } from '../../../store/state/scanSlice';
 import { useRunAction } from '../../shared/actions/useRunAction';
@@ -16,7 +17,13 @@ export type ExampleState =
   | { status: 'expired' }
   /** `addableCount` is less than `exampleCount` when the corpus lacks room. */
   | { status: 'available'; exampleCount: number; addableCount: number; addExamples(): void }
-  | { status: 'added'; addedCount: number; omittedCount: number; showEvidence(): void };
+  | {
+      status: 'added';
+      addedCount: number;
+      omittedCount: number;
+      identicalCount: number;
+      showEvidence(): void;
+    };
 
 /** What can be done with the examples of the stored scan. */
 export function useScanExamples(summary: ScanSummary): ExampleState {
@@ -39,18 +46,26 @@ export function useScanExamples(summary: ScanSummary): ExampleState {
   const omittedCount = examples.added?.omittedCount ?? 0;
 
   function showEvidence(): void {
-    if (payloadIds.length === 1) {
-      dispatch(pushDetail({ kind: 'evidence', payloadId: payloadIds[0] }));
-      return;
-    }
+    // The evidence steps through the payloads that Replay lists.
     const label = `Examples from ${summary.fileName}`;
-    dispatch(setReplayFilter({ kind: 'payloads', label, payloadIds, cause: null }));
-    dispatch(showLinkedSection('replay'));
+    const filter: ReplayFilter =
+      payloadIds.length > 1
+        ? { kind: 'payloads', label, payloadIds, cause: null }
+        : { kind: 'all' };
+    dispatch(setReplayFilter(filter));
+    dispatch(pushDetail({ kind: 'evidence', payloadId: payloadIds[0] }));
   }
 
   const canAddMore = omittedCount > 0 && freeCount > 0;
   if (payloadIds.length > 0 && !canAddMore) {
-    return { status: 'added', addedCount: payloadIds.length, omittedCount, showEvidence };
+    const identicalCount = examples.items.length - addedIds.size - omittedCount;
+    return {
+      status: 'added',
+      addedCount: payloadIds.length,
+      omittedCount,
+      identicalCount,
+      showEvidence,
+    };
   }
   const exampleCount = examples.items.length - payloadIds.length;
   return {

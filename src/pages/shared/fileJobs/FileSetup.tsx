@@ -11,7 +11,6 @@ import { PageScrollView } from '../../../Components/layout/PageScrollView';
 import { Tag } from '../../../Components/primitives/Tag';
 import { Text } from '../../../Components/primitives/Text';
 import type { CaptureOptions } from '../../../formats/capture/types';
-import type { ScanPreview } from '../../../formats/scan/types';
 import { spacing } from '../../../theme/metrics';
 import { describeFailure } from '../actions/describeFailure';
 import { CaptureDetails } from '../capture/CaptureDetails';
@@ -36,24 +35,10 @@ type FileSetupProps = {
   onPickFile(): void;
 };
 
-function PreviewWarning({ preview }: { preview: ScanPreview }): ReactElement | null {
-  const { problem, recordCount, isWholeFile } = preview;
-  if (problem === null && recordCount > 0) {
-    return null;
-  }
-  return (
-    <Banner
-      tone="warning"
-      icon="alert-outline"
-      title={
-        problem === null
-          ? `${isWholeFile ? 'The file' : 'The start of the file'} gives no payload.`
-          : 'Choose what one payload is.'
-      }
-      message={problem ?? 'Check the options below.'}
-      style={styles.banner}
-    />
-  );
+const HEAD_COUNTS_NOTE = 'The counts are of the start of the file. The options apply to all of it.';
+
+function Warning(props: { title: string; message: string }): ReactElement {
+  return <Banner {...props} tone="warning" icon="alert-outline" style={styles.banner} />;
 }
 
 /** The body of a page that prepares work on a whole file: its format, options and first payload. */
@@ -85,7 +70,7 @@ export function FileSetup(props: FileSetupProps): ReactElement {
   if (preview === null) {
     return <LoadingState label="Reading the start of the file" />;
   }
-  const { format, isGzipped, isWholeFile, recordCount, samples, skipGroups, methods } = preview;
+  const { format, isGzipped, isWholeFile, recordCount, samples, skipGroups, methods, problem } = preview;
   const isEmpty = isWholeFile && recordCount === 0;
   const sample = samples.length === 0 ? null : { name: samples[0].name, text: samples[0].excerpt };
   return (
@@ -103,18 +88,21 @@ export function FileSetup(props: FileSetupProps): ReactElement {
             {isGzipped && <Tag label="gzip" />}
           </View>
         </Card>
-        <PreviewWarning preview={preview} />
+        {problem !== null && <Warning title="Choose what one payload is." message={problem} />}
         {props.children}
+        {!isWholeFile && methods.length > 0 && <Note text={HEAD_COUNTS_NOTE} />}
         <CaptureOptionsForm
           purpose="read"
           outcome={preview}
           options={props.options}
           onChange={props.onChange}
         />
-        <CaptureDetails purpose="read" outcome={{ sample, skipGroups }} />
-        {!isWholeFile && methods.length + skipGroups.length > 0 && (
-          <Note text="These counts are of the start of the file. The options apply to all of it." />
+        {/* Whatever depends on the pointer is below its field, which must not move while the user types. */}
+        {problem === null && recordCount === 0 && (
+          <Warning title={`${isWholeFile ? 'The file' : 'The start of the file'} gives no payload.`} message="Check the options above." />
         )}
+        <CaptureDetails purpose="read" outcome={{ sample, skipGroups }} />
+        {!isWholeFile && skipGroups.length > 0 && <Note text={HEAD_COUNTS_NOTE} />}
       </PageScrollView>
       <BottomActionBar>
         {cancelButton}
