@@ -7,7 +7,7 @@ import {
 } from './replay';
 import type { RegressionGroup, ScanSummary } from './scan';
 import type { SchemaPairReference } from './schema';
-import { countSkippedItems } from './skippedItems';
+import { countUncheckedItems } from './skippedItems';
 import {
   addScanToChanges,
   countExercisingPayloads,
@@ -38,7 +38,7 @@ function createCountedScan(
     status: 'counted',
     completeness: summary.completeness.status,
     counts: summary.counts,
-    skippedCount: countSkippedItems(summary.skipGroups),
+    skippedCount: countUncheckedItems(summary.skipGroups),
     checkedCounts: summary.checkedCounts,
     newlyFailingCount: summary.newlyFailingCount,
     outgoingCounts: summary.outgoingCounts,
