@@ -37,7 +37,11 @@ export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactEleme
   return (
     <View style={styles.overview}>
       {isReplaying && <ReplayProgressCard />}
-      {isReplaying && <Card style={styles.scan}><ScanRow /></Card>}
+      {isReplaying && (
+        <Card style={styles.scan}>
+          <ScanRow />
+        </Card>
+      )}
       {!isReplaying && <FailClosedNotice run={replay.run} />}
       {!isReplaying && showsSummary && (
         <SummaryCard replay={replay}>
@@ -53,4 +57,7 @@ export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ scan: { marginTop: spacing.md }, overview: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  scan: { marginTop: spacing.md },
+  overview: { marginBottom: spacing.sm },
+});

@@ -60,7 +60,7 @@ export function CauseRow({ cause, positionText, onPress }: CauseRowProps): React
               label={formatCount(payloadCount)}
             />
           </View>
-{onPress && <Icon name="chevron-right" />}
+          {onPress && <Icon name="chevron-right" />}
         </View>
         {positionText !== undefined && (
           <Text variant="caption" color="textSecondary">

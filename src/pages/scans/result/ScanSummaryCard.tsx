@@ -57,7 +57,9 @@ function OutcomeRow({ isConclusive }: { isConclusive: boolean }): ReactElement |
 export function ScanSummaryCard(scan: FinishedScan): ReactElement {
   const { summary, isOutdated } = scan;
   const tag = getScanTag(scan);
-  const shares = listVerdictRows(summary).sort((left, right) => SHARE_ORDER.indexOf(left.tone) - SHARE_ORDER.indexOf(right.tone));
+  const shares = listVerdictRows(summary).sort(
+    (left, right) => SHARE_ORDER.indexOf(left.tone) - SHARE_ORDER.indexOf(right.tone),
+  );
   const uncheckedCount = countUnchecked(summary);
   return (
     <Card>
@@ -72,10 +74,7 @@ export function ScanSummaryCard(scan: FinishedScan): ReactElement {
         {/* A full bar would suggest that the whole file has these verdicts. */}
         {tag === null && countValidated(summary) > 0 && (
           <View style={styles.spaced}>
-            <ShareBar
-              label={formatVerdictCounts(summary.checkedCounts)}
-              shares={shares}
-            />
+            <ShareBar label={formatVerdictCounts(summary.checkedCounts)} shares={shares} />
           </View>
         )}
         {uncheckedCount > 0 && (
@@ -84,7 +83,9 @@ export function ScanSummaryCard(scan: FinishedScan): ReactElement {
           </Text>
         )}
       </View>
-      {!isOutdated && <OutcomeRow isConclusive={tag === null && getScanFinding(summary).tone !== 'warning'} />}
+      {!isOutdated && (
+        <OutcomeRow isConclusive={tag === null && getScanFinding(summary).tone !== 'warning'} />
+      )}
     </Card>
   );
 }

@@ -70,7 +70,8 @@ export function FileSetup(props: FileSetupProps): ReactElement {
   if (preview === null) {
     return <LoadingState label="Reading the start of the file" />;
   }
-  const { format, isGzipped, isWholeFile, recordCount, samples, skipGroups, methods, problem } = preview;
+  const { format, isGzipped, isWholeFile, recordCount, samples, skipGroups, methods, problem } =
+    preview;
   const isEmpty = isWholeFile && recordCount === 0;
   const sample = samples.length === 0 ? null : { name: samples[0].name, text: samples[0].excerpt };
   return (
@@ -99,7 +100,10 @@ export function FileSetup(props: FileSetupProps): ReactElement {
         />
         {/* Whatever depends on the pointer is below its field, which must not move while the user types. */}
         {problem === null && recordCount === 0 && (
-          <Warning title={`${isWholeFile ? 'The file' : 'The start of the file'} gives no payload.`} message="Check the options above." />
+          <Warning
+            title={`${isWholeFile ? 'The file' : 'The start of the file'} gives no payload.`}
+            message="Check the options above."
+          />
         )}
         <CaptureDetails purpose="read" outcome={{ sample, skipGroups }} />
         {!isWholeFile && skipGroups.length > 0 && <Note text={HEAD_COUNTS_NOTE} />}
