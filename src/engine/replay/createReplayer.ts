@@ -108,12 +108,13 @@ function listEvidence(
   baseline: ErrorList,
   { errors, newErrorCount }: ComparedErrors,
 ): EvidenceError[] {
-  const evidence: EvidenceError[] = [];
-  for (let index = 0; index < baseline.errors.length; index++) {
-    evidence.push(convertToEvidence(baseline.errors[index], 'baseline'));
+  const baselineCount = baseline.errors.length;
+  const evidence = new Array<EvidenceError>(baselineCount + errors.length);
+  for (let index = 0; index < baselineCount; index++) {
+    evidence[index] = convertToEvidence(baseline.errors[index], 'baseline');
   }
   for (let index = 0; index < errors.length; index++) {
-    evidence.push(convertToEvidence(errors[index], 'candidate', index < newErrorCount));
+    evidence[baselineCount + index] = convertToEvidence(errors[index], 'candidate', index < newErrorCount);
   }
   return evidence;
 }
@@ -127,7 +128,7 @@ function replaySelection(selection: SchemaSelection, instance: JsonValue): Paylo
     return STABLE_REPLAY;
   }
   const compared = compareErrors(selection, baselineResult, candidateResult, instance);
-  return {
+  const replay: PayloadReplay = {
     baselineValid,
     candidateValid,
     verdict: getVerdict(baselineValid, candidateValid),
@@ -140,8 +141,8 @@ function replaySelection(selection: SchemaSelection, instance: JsonValue): Paylo
     causeExamples:
       compared.causeExamples?.map(error => convertToEvidence(error, 'candidate', true)) ?? null,
     exceedsCauseLimit: compared.exceedsCauseLimit,
-    ...(candidateResult.isAborted && { isAborted: true }),
   };
+  return candidateResult.isAborted ? { ...replay, isAborted: true } : replay;
 }
 
 /** Evaluates the payload again, because stored evidence does not say which unions enclose it. */

@@ -56,7 +56,7 @@ class ShallowReporter extends ErrorReporter {
     return { errors: this.finishPass().errors, childFailures: this.childFailures };
   }
 
-  protected override reportChild(subschema: Subschema, _: JsonValue, key: ChildKey): void {
+  override reportChild(subschema: Subschema, _: JsonValue, key: ChildKey): void {
     const { source, union } = this;
     const lastFailure: FailedSubschema | undefined = this.lastFailures[0];
     // Consecutive children share one list, so that each of millions of items costs one slot.

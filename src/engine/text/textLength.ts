@@ -5,8 +5,9 @@ export function getUtf8Length(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
+const HIGH_SURROGATE = /[\ud800-\udbff]/;
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 
 export function countCodePoints(text: string): number {
-  return text.replace(SURROGATE_PAIR, '_').length;
+  return HIGH_SURROGATE.test(text) ? text.replace(SURROGATE_PAIR, '_').length : text.length;
 }

@@ -85,17 +85,16 @@ export class ErrorReporter implements Reporter, ErrorList {
 
   checkChild(subschema: Subschema, child: JsonValue, key: ChildKey): void {
     if (!subschema.isValid(child)) {
-      this.reportChild(subschema, child, key);
+      this.reportChild(subschema, child, key, appendToken('', key));
     }
   }
 
-  /** For a child that is known to fail. */
-  protected reportChild(subschema: Subschema, child: JsonValue, key: ChildKey): void {
+  reportChild(subschema: Subschema, child: JsonValue, _: ChildKey, pointerSuffix: string): void {
     const { instancePointer } = this;
     // Once errors are only counted, a pointer just tells locations apart, and its end suffices.
     const isShortened = this.omittedCount > 0 && instancePointer.length > COUNTED_POINTER_LENGTH;
     const prefix = isShortened ? instancePointer.slice(-COUNTED_POINTER_LENGTH) : instancePointer;
-    this.instancePointer = appendToken(prefix, key);
+    this.instancePointer = prefix + pointerSuffix;
     this.reportSubschema(subschema, child);
     this.instancePointer = instancePointer;
   }
@@ -123,13 +122,16 @@ export class ErrorReporter implements Reporter, ErrorList {
       return;
     }
     const assertions = subschema.getAssertionsForType(getJsonType(instance));
-    for (let index = 0; index < assertions.length; index++) {
+    const { length } = assertions;
+    // The subschema fails, so its only assertion needs no second evaluation.
+    const isKnownToFail = length === 1;
+    for (let index = 0; index < length; index++) {
       const source = assertions[index];
       const { assertion } = source;
       this.source = source;
       if (assertion.reportErrors !== undefined) {
-        assertion.reportErrors(instance, this);
-      } else if (!assertion.isValid(instance)) {
+        assertion.reportErrors(instance, this, isKnownToFail);
+      } else if (isKnownToFail || !assertion.isValid(instance)) {
         this.addError((source.message ??= assertion.formatMessage?.() ?? ''));
       }
     }

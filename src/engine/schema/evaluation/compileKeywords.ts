@@ -28,7 +28,7 @@ export function compileKeywords(
     const assertion = value === undefined ? null : definition.compile(value, context, keyword);
     if (assertion !== null) {
       assertion.instanceType = definition.instanceType;
-      assertions.push({ node, keyword, assertion });
+      assertions.push({ node, keyword, assertion, pointer: undefined, message: undefined });
     }
   }
   return assertions;

@@ -20,6 +20,17 @@ function createPredicate({ context, assertions }: CompiledKeywords, memoizer: Me
     : combineByInstanceType(assertions.map(source => source.assertion));
 }
 
+const PRIMITIVE_TYPES: JsonType[] = ['string', 'number', 'boolean'];
+
+/** A fast path: the loops over members and items accept a value of this type without a call. */
+function findValidTypeName({ context, assertions }: CompiledKeywords): string | null {
+  const isAlwaysValid = (type: JsonType): boolean =>
+    !assertions.some(({ assertion }) => canFail(assertion, type));
+  return context.usesFastPaths && context.node.schema !== false
+    ? (PRIMITIVE_TYPES.find(isAlwaysValid) ?? null)
+    : null;
+}
+
 /** `compile` is called when an instance first reaches the subschema. */
 export function createSubschema(
   node: SchemaNode,
@@ -28,19 +39,23 @@ export function createSubschema(
 ): Subschema {
   const assertionsByType: Partial<Record<JsonType, KeywordAssertion[]>> = {};
   let compiled: CompiledKeywords | undefined;
-  let predicate: Predicate | undefined;
 
   const getCompiled = (): CompiledKeywords => (compiled ??= compile());
-  const getPredicate = (): Predicate => (predicate ??= createPredicate(getCompiled(), memoizer));
-  return {
+  const subschema: Subschema = {
     node,
+    pointer: undefined,
     isShared: memoizer.isShared(node),
-    isValid: instance => (predicate ?? getPredicate())(instance),
-    getPredicate,
+    isValid: instance => {
+      subschema.isValid = createPredicate(getCompiled(), memoizer);
+      subschema.validTypeName = findValidTypeName(getCompiled());
+      return subschema.isValid(instance);
+    },
+    validTypeName: null,
     getAssertions: () => getCompiled().assertions,
     getAssertionsForType: type =>
       (assertionsByType[type] ??= getCompiled().assertions.filter(source =>
         canFail(source.assertion, type),
       )),
   };
+  return subschema;
 }

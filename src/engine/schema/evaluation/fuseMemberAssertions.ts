@@ -1,16 +1,14 @@
 import type { JsonObject } from '../../json/types';
 import { getKeywordValue } from '../document/getKeywordValue';
-import type { Assertion, KeywordAssertion, KeywordContext, Predicate, Subschema } from './types';
+import type { Assertion, KeywordAssertion, KeywordContext, Subschema } from './types';
 
 /** Up to this many optional names, looking each one up is cheaper than listing the instance's. */
 const MAX_OPTIONAL_NAME_COUNT = 12;
 
-/** `isValid` is the subschema's predicate, once an instance has had the member. */
 type DeclaredMember = {
   name: string;
   isRequired: boolean;
   subschema: Subschema;
-  isValid: Predicate | null;
 };
 
 function createMemberLoop(
@@ -26,7 +24,8 @@ function createMemberLoop(
         const member = members[index];
         const value = instance[member.name];
         if (value !== undefined) {
-          if (!(member.isValid ??= member.subschema.getPredicate())(value)) {
+          const { subschema } = member;
+          if (typeof value !== subschema.validTypeName && !subschema.isValid(value)) {
             return false;
           }
           presentCount++;
@@ -68,7 +67,6 @@ export function fuseMemberAssertions(
       name,
       isRequired: requiredNames.has(name),
       subschema: getSubschema('properties', name),
-      isValid: null,
     }))
     // A member that accepts anything matters only to the other two keywords.
     .filter(

@@ -15,8 +15,11 @@ export type Assertion<Instance = JsonValue> = {
   /** The boolean pass, which builds no pointers or messages. */
   isValid(instance: Instance): boolean;
   formatMessage?(): string;
-  /** The error pass of a keyword that can fail at several locations. It also runs when none fails. */
-  reportErrors?(instance: Instance, reporter: Reporter): void;
+  /**
+   * The error pass of a keyword that can fail at several locations. It also runs when none fails,
+   * unless `isKnownToFail` is set.
+   */
+  reportErrors?(instance: Instance, reporter: Reporter, isKnownToFail?: boolean): void;
   /** For `unevaluated*`: the subschemas applied to `instance` itself whose annotations count. */
   listAppliedSubschemas?(instance: Instance): Subschema[];
   /** For `unevaluated*`: whether this keyword evaluates the member or item at `key`. */
@@ -33,9 +36,10 @@ export type Subschema = {
   node: SchemaNode;
   /** Cached on the first error of a `false` schema. */
   pointer?: string;
+  /** Its first call replaces it with the compiled predicate, so a caller does not keep it. */
   isValid: Predicate;
-  /** Returns the compiled function that `isValid` calls, for a loop to keep. */
-  getPredicate(): Predicate;
+  /** Every instance with this `typeof` is valid. Null until the first call of `isValid`. */
+  validTypeName: string | null;
   /** True when several paths lead to it, so that it could report the same error twice. */
   isShared: boolean;
   getAssertions(): KeywordAssertion[];
@@ -58,6 +62,8 @@ export type Reporter = {
   addError(message: string, key?: ChildKey, otherSource?: ErrorSource): void;
   /** Reports why `child`, the member or item at `key`, fails `subschema`, if it does. */
   checkChild(subschema: Subschema, child: JsonValue, key: ChildKey): void;
+  /** For a child that is known to fail. `pointerSuffix` is `appendToken('', key)`. */
+  reportChild(subschema: Subschema, child: JsonValue, key: ChildKey, pointerSuffix: string): void;
   /** Reports why the instance itself fails `subschema`, if it does. */
   checkInPlace(subschema: Subschema, instance: JsonValue): void;
   /** Reports the errors of an instance that is known to fail `subschema`. */

@@ -57,8 +57,8 @@ export const ANY_OF: Keyword<JsonValue[]> = {
     const union = createUnion('anyOf', schemas, context);
     return deferToMapping(context, {
       isValid: instance => union.countMatches(instance, 1) === 1,
-      reportErrors: (instance, reporter) => {
-        if (union.countMatches(instance, 1) === 0) {
+      reportErrors: (instance, reporter, isKnownToFail) => {
+        if (isKnownToFail || union.countMatches(instance, 1) === 0) {
           union.reportMismatch(instance, reporter);
         }
       },

@@ -1,7 +1,7 @@
 import type { JsonValue } from '../../json/types';
 import { compareItems } from '../comparison/compareItems';
 import { getKeywordValue } from '../document/getKeywordValue';
-import type { Assertion, KeywordContext, Predicate, Subschema } from '../evaluation/types';
+import type { Assertion, KeywordContext, Subschema } from '../evaluation/types';
 import type { Keyword } from './Keyword';
 import { SCHEMA, SCHEMA_ARRAY, SCHEMA_OR_SCHEMA_ARRAY } from './valueForms';
 
@@ -9,21 +9,23 @@ export const ITEM_KEYWORDS = ['prefixItems', 'items', 'additionalItems'];
 
 /** Builds the assertion of a keyword that applies `subschema` to the items from `startIndex` on. */
 function applyToItems(subschema: Subschema, startIndex: number): Assertion<JsonValue[]> {
-  let isValidItem: Predicate | undefined;
   return {
     isValid: items => {
-      isValidItem ??= subschema.getPredicate();
       const { length } = items;
       for (let index = startIndex; index < length; index++) {
-        if (!isValidItem(items[index])) {
+        const item = items[index];
+        if (typeof item !== subschema.validTypeName && !subschema.isValid(item)) {
           return false;
         }
       }
       return true;
     },
     reportErrors: (items, reporter) => {
-      for (let index = startIndex; index < items.length; index++) {
-        reporter.checkChild(subschema, items[index], index);
+      const { length } = items;
+      for (let index = startIndex; index < length; index++) {
+        if (!subschema.isValid(items[index])) {
+          reporter.reportChild(subschema, items[index], index, '/' + index);
+        }
       }
     },
     evaluatesChild: index => (index as number) >= startIndex,

@@ -1,57 +1,14 @@
 import type { JsonObject } from '../../json/types';
 import { compareMembers } from '../comparison/compareMembers';
 import { getKeywordValue } from '../document/getKeywordValue';
+import { applyToMembers } from '../evaluation/applyToMembers';
 import { createPatternTest } from '../evaluation/createPatternTest';
-import type { Assertion, Subschema } from '../evaluation/types';
+import type { Assertion } from '../evaluation/types';
 import { conjoinAssertions } from './assertionBuilders';
 import type { Keyword } from './Keyword';
 import { SCHEMA, SCHEMA_MAP } from './valueForms';
 
 export const MEMBER_KEYWORDS = ['properties', 'patternProperties', 'additionalProperties'];
-
-/** In UTF-16 code units. An object that is used as a map can have any number of names. */
-const MAX_CACHED_NAME_LENGTH = 20_000;
-
-/**
- * Builds the assertion of a keyword that applies at most one subschema to each member. Payloads
- * repeat their names, so it selects the subschema of a name once. False stands for none.
- */
-function applyToMembers(
-  selectSubschema: (name: string) => Subschema | false,
-): Assertion<JsonObject> {
-  const selections: Record<string, Subschema | false | undefined> = Object.create(null);
-  let cachedNameLength = 0;
-
-  function selectAndCache(name: string): Subschema | false {
-    const subschema = selectSubschema(name);
-    if (cachedNameLength + name.length <= MAX_CACHED_NAME_LENGTH) {
-      cachedNameLength += name.length;
-      selections[name] = subschema;
-    }
-    return subschema;
-  }
-
-  return {
-    isValid: instance => {
-      for (const name in instance) {
-        const subschema = selections[name] ?? selectAndCache(name);
-        if (subschema && !subschema.isValid(instance[name])) {
-          return false;
-        }
-      }
-      return true;
-    },
-    reportErrors: (instance, reporter) => {
-      for (const name in instance) {
-        const subschema = selections[name] ?? selectAndCache(name);
-        if (subschema) {
-          reporter.checkChild(subschema, instance[name], name);
-        }
-      }
-    },
-    evaluatesChild: name => selectSubschema(name as string) !== false,
-  };
-}
 
 /** Applies each subschema to the member of the same name (Core 2020-12, 10.3.2.1). */
 export const PROPERTIES: Keyword<JsonObject> = {
