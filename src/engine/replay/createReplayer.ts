@@ -114,14 +114,18 @@ function listEvidence(
     evidence[index] = convertToEvidence(baseline.errors[index], 'baseline');
   }
   for (let index = 0; index < errors.length; index++) {
-    evidence[baselineCount + index] = convertToEvidence(errors[index], 'candidate', index < newErrorCount);
+    evidence[baselineCount + index] = convertToEvidence(
+      errors[index],
+      'candidate',
+      index < newErrorCount,
+    );
   }
   return evidence;
 }
 
 function replaySelection(selection: SchemaSelection, instance: JsonValue): PayloadReplay {
   const baselineResult = selection.findBaselineErrors(instance);
-  const candidateResult = selection.findCandidateErrors(instance, baselineResult);
+  const candidateResult = selection.findCandidateErrors(instance, baselineResult, true);
   const baselineValid = baselineResult === NO_ERRORS;
   const candidateValid = candidateResult === NO_ERRORS;
   if (baselineValid && candidateValid) {
@@ -142,7 +146,7 @@ function replaySelection(selection: SchemaSelection, instance: JsonValue): Paylo
       compared.causeExamples?.map(error => convertToEvidence(error, 'candidate', true)) ?? null,
     exceedsCauseLimit: compared.exceedsCauseLimit,
   };
-  return candidateResult.isAborted ? { ...replay, isAborted: true } : replay;
+  return compared.isAborted ? { ...replay, isAborted: true } : replay;
 }
 
 /** Evaluates the payload again, because stored evidence does not say which unions enclose it. */
@@ -155,7 +159,7 @@ function recoverErrors(
     return errors.map(() => undefined);
   }
   const baselineResult = selection.findBaselineErrors(instance);
-  const candidateResult = selection.findCandidateErrors(instance, baselineResult);
+  const candidateResult = selection.findCandidateErrors(instance, baselineResult, true);
   const compared = compareErrors(selection, baselineResult, candidateResult, instance);
   const errorsBySide = {
     baseline: baselineResult.errors,

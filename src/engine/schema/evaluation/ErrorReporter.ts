@@ -4,6 +4,7 @@ import { appendToken } from '../../pointer/formatPointer';
 import { getKeywordPointer, getNodePointer, type SchemaNode } from '../document/SchemaNode';
 import type { ChildKey } from '../types';
 import type {
+  BranchSelections,
   ErrorList,
   ErrorSource,
   FailedUnion,
@@ -26,6 +27,15 @@ export function isSameError(left: ErrorIdentity, right: ErrorIdentity): boolean 
   );
 }
 
+function includesError(errors: ErrorIdentity[], error: ErrorIdentity): boolean {
+  for (let index = errors.length - 1; index >= 0; index--) {
+    if (isSameError(errors[index], error)) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /** Keeps the first errors of a pass, and counts the rest. */
 export class ErrorReporter implements Reporter, ErrorList {
   errors: ValidationError[] = [];
@@ -34,6 +44,10 @@ export class ErrorReporter implements Reporter, ErrorList {
   source: ErrorSource;
   instancePointer = '';
   union: FailedUnion | null = null;
+  branchSelections: BranchSelections | null = null;
+  isFinished = false;
+  /** Ends the pass at the first omitted error, so that `omittedCount` is only a lower bound. */
+  stopsAtLimit = false;
   private readonly rootSource: ErrorSource;
   private readonly maxErrorCount: number;
   private textLength = 0;
@@ -48,15 +62,21 @@ export class ErrorReporter implements Reporter, ErrorList {
 
   /** Returns the errors and prepares for the next pass, which is cheaper than a new reporter. */
   finishPass(): ErrorList {
-    const errorList = { errors: this.errors, omittedCount: this.omittedCount };
+    const { errors, omittedCount, branchSelections } = this;
     this.errors = [];
+    this.branchSelections = null;
+    this.resetPass();
+    return { errors, omittedCount, branchSelections };
+  }
+
+  protected resetPass(): void {
     this.omittedCount = 0;
+    this.isFinished = false;
     this.source = this.rootSource;
     this.instancePointer = '';
     this.union = null;
     this.textLength = 0;
     this.reportedPointers = null;
-    return errorList;
   }
 
   addError(message: string, key?: ChildKey, otherSource?: ErrorSource): void {
@@ -77,7 +97,7 @@ export class ErrorReporter implements Reporter, ErrorList {
   addKnownErrors(knownErrors: ValidationError[]): void {
     for (let index = 0; index < knownErrors.length; index++) {
       const knownError = knownErrors[index];
-      if (!this.errors.some(error => isSameError(error, knownError))) {
+      if (!includesError(this.errors, knownError)) {
         this.storeError(knownError);
       }
     }
@@ -125,7 +145,7 @@ export class ErrorReporter implements Reporter, ErrorList {
     const { length } = assertions;
     // The subschema fails, so its only assertion needs no second evaluation.
     const isKnownToFail = length === 1;
-    for (let index = 0; index < length; index++) {
+    for (let index = 0; index < length && !this.isFinished; index++) {
       const source = assertions[index];
       const { assertion } = source;
       this.source = source;
@@ -147,9 +167,10 @@ export class ErrorReporter implements Reporter, ErrorList {
       // The first error is kept at any length, so that an invalid payload always has evidence.
       this.errors = [error];
     } else if (errorCount < this.maxErrorCount && this.textLength <= MAX_ERROR_TEXT_LENGTH) {
-      this.errors.push(error);
+      this.errors[errorCount] = error;
     } else {
       this.omittedCount++;
+      this.isFinished = this.stopsAtLimit;
     }
   }
 

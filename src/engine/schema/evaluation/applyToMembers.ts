@@ -21,7 +21,8 @@ export function applyToMembers(
   /** Returns false for a member that cannot fail. */
   function selectAndCache(name: string): CheckedMember | false {
     const subschema = selectSubschema(name);
-    const member = subschema && subschema.node.schema !== true && { subschema, pointerSuffix: null };
+    const member = subschema &&
+      subschema.node.schema !== true && { subschema, pointerSuffix: null };
     if (cachedNameLength + name.length <= MAX_CACHED_NAME_LENGTH) {
       cachedNameLength += name.length;
       members[name] = member;
@@ -52,6 +53,9 @@ export function applyToMembers(
           if (typeof value !== subschema.validTypeName && !subschema.isValid(value)) {
             member.pointerSuffix ??= appendToken('', name);
             reporter.reportChild(subschema, value, name, member.pointerSuffix);
+            if (reporter.isFinished) {
+              return;
+            }
           }
         }
       }

@@ -58,6 +58,10 @@ export type Reporter = {
    * alternative's choices, and counts any other union as one error.
    */
   trialChoices: Map<JsonValue[], number> | null;
+  /** Created for the first selection that needs trials. */
+  branchSelections: BranchSelections | null;
+  /** True once further errors cannot matter. A loop over members or items then ends. */
+  isFinished: boolean;
   /** Adds an error at the instance, or at its member or item `key`. */
   addError(message: string, key?: ChildKey, otherSource?: ErrorSource): void;
   /** Reports why `child`, the member or item at `key`, fails `subschema`, if it does. */
@@ -81,6 +85,12 @@ export type KeywordContext = {
   /** Returns the outermost `$dynamicAnchor` of this name in the dynamic scope. */
   findDynamicAnchor(name: string): SchemaNode | undefined;
 };
+
+/** The index of the intended branch, or the message that says why there is none. */
+export type BranchSelection = number | string;
+
+/** The selections that trials made in one instance, by the union's branches and then by value. */
+export type BranchSelections = Map<Subschema[], Map<JsonValue, BranchSelection>>;
 
 /** A failed `anyOf` or `oneOf` that encloses an error. */
 export type FailedUnion = {
@@ -107,4 +117,6 @@ export type ErrorList = {
   omittedCount: number;
   /** True when a limit ended the evaluation, which the first error then describes. */
   isAborted?: boolean;
+  /** For a further pass over the same instance. */
+  branchSelections?: BranchSelections | null;
 };

@@ -78,8 +78,9 @@ export const ONE_OF: Keyword<JsonValue[]> = {
     const union = createUnion('oneOf', schemas, context);
     return deferToMapping(context, {
       isValid: instance => union.countMatches(instance, 2) === 1,
-      reportErrors: (instance, reporter) => {
-        const matchCount = union.countMatches(instance, 2);
+      reportErrors: (instance, reporter, isKnownToFail) => {
+        const hasNoMatch = isKnownToFail && union.listPossibleBranches(instance).length <= 1;
+        const matchCount = hasNoMatch ? 0 : union.countMatches(instance, 2);
         if (matchCount === 0) {
           union.reportMismatch(instance, reporter);
         } else if (matchCount > 1) {

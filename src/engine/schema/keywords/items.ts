@@ -22,7 +22,7 @@ function applyToItems(subschema: Subschema, startIndex: number): Assertion<JsonV
     },
     reportErrors: (items, reporter) => {
       const { length } = items;
-      for (let index = startIndex; index < length; index++) {
+      for (let index = startIndex; index < length && !reporter.isFinished; index++) {
         if (!subschema.isValid(items[index])) {
           reporter.reportChild(subschema, items[index], index, '/' + index);
         }

@@ -58,8 +58,8 @@ export function createCandidateErrorFinder(
     );
   }
 
-  return (instance, baselineErrors) =>
+  return (instance, baselineErrors, stopsAtLimit) =>
     baselineErrors === NO_ERRORS || hasOnlySharedErrors(instance, baselineErrors)
-      ? findResidualErrors(instance, baselineErrors)
-      : findErrors(instance);
+      ? findResidualErrors(instance, baselineErrors, stopsAtLimit)
+      : findErrors(instance, undefined, stopsAtLimit);
 }

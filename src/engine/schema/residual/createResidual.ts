@@ -76,10 +76,17 @@ export function createResidual(
             )
           : wholeContext.getSubschema(keyword, key),
     };
-    return {
-      context,
-      assertions: compileKeywords(context, keyword => isInResidual(pair, keyword)),
-    };
+    // Only a conjunction has a residual of its own. Any other keyword is compiled once for both.
+    const assertions = own
+      .getSubschema(node)
+      .getAssertions()
+      .filter(({ keyword }) => isInResidual(pair, keyword))
+      .flatMap(source =>
+        getKeywordSyntax(node, source.keyword)?.isConjunction
+          ? compileKeywords(context, keyword => keyword === source.keyword)
+          : source,
+      );
+    return { context, assertions };
   }
 
   function getResidual(nodeOrAlias: SchemaNode, otherNodeOrAlias: SchemaNode): Subschema {

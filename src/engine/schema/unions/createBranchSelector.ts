@@ -2,16 +2,17 @@ import type { JsonType, JsonValue } from '../../json/types';
 import { getJsonType } from '../../json/values/getJsonType';
 import { formatPointer } from '../../pointer/formatPointer';
 import type { SchemaDocument } from '../document/createSchemaDocument';
-import type { Subschema } from '../evaluation/types';
+import type { BranchSelection, Reporter, Subschema } from '../evaluation/types';
 import { formatAllowedValues, formatSchemaValue } from '../formatSchemaValue';
 import { acceptsType } from '../query/describeSchemas';
 import { formatTypeNames } from '../typeMasks';
 import { findTags, readTagValue, type UnionTag } from './findTags';
 import { listAlternatives, type Alternative } from './listAlternatives';
-import { selectClosestBranch, type BranchSelection, type FlatUnion } from './selectClosestBranch';
+import { selectClosestBranch, type FlatUnion } from './selectClosestBranch';
+import { TrialReporter } from './TrialReporter';
 
 /** Chooses the branch that `instance`, which fails them all, was meant for. */
-export type BranchSelector = (instance: JsonValue) => BranchSelection;
+export type BranchSelector = (instance: JsonValue, reporter: Reporter) => BranchSelection;
 
 function formatTagMismatch({ path, branchesByValue }: UnionTag): string {
   const [key] = path;
@@ -35,14 +36,15 @@ export function createBranchSelector(
     branches.map(({ node }) => node),
   );
   const tags = findTags(document, alternatives);
-  const union: FlatUnion = { keyword, branches, tags };
+  const trialReporter = new TrialReporter({ node: document.root, keyword });
+  const union: FlatUnion = { keyword, branches, tags, trialReporter };
   const tag = tags.length > 0 && !tags[0].isWeak ? tags[0] : null;
 
   const alternativesByType: Partial<Record<JsonType, Alternative[]>> = {};
   let tagMessage: string | undefined;
   let typeMessage: string | undefined;
 
-  return instance => {
+  return (instance, reporter) => {
     const type = getJsonType(instance);
     const typeMatches = (alternativesByType[type] ??= alternatives.filter(alternative =>
       acceptsType(alternative, type),
@@ -52,13 +54,13 @@ export function createBranchSelector(
     }
     const value = tag === null ? undefined : readTagValue(instance, tag);
     if (tag === null || value === undefined) {
-      return selectClosestBranch(union, typeMatches, instance);
+      return selectClosestBranch(union, typeMatches, instance, reporter);
     }
     const tagMatches =
       tag.branchesByValue.get(value) ??
       typeMatches.filter(alternative => !tag.valuesByBranch.has(alternative));
     return tagMatches.length === 0
       ? (tagMessage ??= formatTagMismatch(tag))
-      : selectClosestBranch(union, tagMatches, instance);
+      : selectClosestBranch(union, tagMatches, instance, reporter);
   };
 }

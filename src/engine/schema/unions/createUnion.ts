@@ -6,11 +6,15 @@ import { createBranchSelector, type BranchSelector } from './createBranchSelecto
 /** With fewer branches, finding and reading a discriminator costs more than it saves. */
 const MIN_DISPATCHED_BRANCH_COUNT = 3;
 
+type BranchDispatcher = (instance: JsonValue) => Subschema[];
+
 /** What `anyOf` and `oneOf` share. */
 type Union = {
   branches: Subschema[];
   /** Counts the branches that `instance` passes, and stops at `maxCount`. */
   countMatches(instance: JsonValue, maxCount: number): number;
+  /** Leaves out branches that `instance` is sure to fail. */
+  listPossibleBranches: BranchDispatcher;
   /** Reports the errors of the intended branch, for an instance that passes none. */
   reportMismatch(instance: JsonValue, reporter: Reporter): void;
   listAppliedBranches(instance: JsonValue): Subschema[];
@@ -20,11 +24,14 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
   const { document } = context;
   const branches = schemas.map((_, index) => context.getSubschema(keyword, index));
   let selectBranch: BranchSelector | undefined;
+  let dispatchBranches: BranchDispatcher | undefined;
+  const isDispatched = context.usesFastPaths && branches.length >= MIN_DISPATCHED_BRANCH_COUNT;
 
-  const listPossibleBranches =
-    context.usesFastPaths && branches.length >= MIN_DISPATCHED_BRANCH_COUNT
-      ? createBranchDispatcher(document, branches)
-      : () => branches;
+  function listPossibleBranches(instance: JsonValue): Subschema[] {
+    return isDispatched
+      ? (dispatchBranches ??= createBranchDispatcher(document, branches))(instance)
+      : branches;
+  }
 
   function countMatches(instance: JsonValue, maxCount: number): number {
     const possibleBranches = listPossibleBranches(instance);
@@ -49,7 +56,7 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
         : reporter.reportSubschema(branches[index], instance);
     }
     selectBranch ??= createBranchSelector(document, keyword, branches);
-    const selection = selectBranch(instance);
+    const selection = selectBranch(instance, reporter);
     const { source, instancePointer, union: enclosingUnion } = reporter;
     const selectedIndex = typeof selection === 'number' ? selection : -1;
     reporter.union = { source, branches, selectedIndex, instance, instancePointer, enclosingUnion };
@@ -73,5 +80,5 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
     return matches.length > 0 ? matches : branches;
   }
 
-  return { branches, countMatches, reportMismatch, listAppliedBranches };
+  return { branches, countMatches, listPossibleBranches, reportMismatch, listAppliedBranches };
 }
