@@ -2,8 +2,8 @@ import { CauseCollector } from '../causes/findCauses';
 import type { JsonValue } from '../json/types';
 import { MAX_ERRORS_PER_SIDE } from '../limits';
 import { ROOT_KEYWORD } from '../schema/document/keywordSyntax';
+import { createErrorCollector } from '../schema/evaluation/createErrorCollector';
 import type { Validator } from '../schema/evaluation/createValidator';
-import { ErrorReporter } from '../schema/evaluation/ErrorReporter';
 import { convertToLimitEvidence } from '../schema/evaluation/EvaluationLimitError';
 import { NO_ERRORS } from '../schema/evaluation/runPasses';
 import type { BranchSelections, ErrorList, ValidationError } from '../schema/evaluation/types';
@@ -23,7 +23,7 @@ export function sampleCandidateErrors(
   knownSelections?: BranchSelections,
 ): ComparedErrors {
   const rootSource = { node: candidate.compiler.document.root, keyword: ROOT_KEYWORD };
-  const reporter = new ErrorReporter(rootSource, MAX_ERRORS_PER_SIDE);
+  const { storeError, finishPass } = createErrorCollector(rootSource, MAX_ERRORS_PER_SIDE);
   const causes = new CauseCollector<ValidationError>();
   const oldErrors: ValidationError[] = [];
   let errorCount = 0;
@@ -33,18 +33,20 @@ export function sampleCandidateErrors(
     errorCount++;
     if (isNew) {
       newErrorCount++;
-      reporter.storeError(error);
+      storeError(error);
       causes.addError(error, instancePattern);
     } else if (oldErrors.length < MAX_ERRORS_PER_SIDE) {
       oldErrors.push(error);
     }
   };
   forEachCandidateError(baseline, candidate, instance, visitError, knownSelections);
-  oldErrors.forEach(error => reporter.storeError(error));
+  oldErrors.forEach(storeError);
+  const { errors } = finishPass();
 
   return {
-    errors: reporter.errors,
-    omittedCount: errorCount - reporter.errors.length,
+    errors,
+    omittedCount: errorCount - errors.length,
+    isAborted: false,
     newErrorCount,
     causeExamples: causes.listCauses().map(({ example }) => example),
     exceedsCauseLimit: causes.exceedsLimit,

@@ -5,7 +5,7 @@ import { parseJson } from '../json/parsing/parseJson';
 import type { JsonValue, PayloadInspection } from '../json/types';
 import { mapSides, type Sides } from '../schema/comparison/sides';
 import type { Validator } from '../schema/evaluation/createValidator';
-import { isSameError } from '../schema/evaluation/ErrorReporter';
+import { isSameError } from '../schema/evaluation/createErrorCollector';
 import { hasOtherBranches } from '../schema/evaluation/listOtherBranches';
 import { NO_ERRORS } from '../schema/evaluation/runPasses';
 import type { ErrorList, ValidationError } from '../schema/evaluation/types';

@@ -2,79 +2,19 @@ import { MAX_INSTANCE_PATTERN_LENGTH } from '../causes/findCauses';
 import type { JsonObject, JsonValue } from '../json/types';
 import { appendToken } from '../pointer/formatPointer';
 import { ROOT_KEYWORD } from '../schema/document/keywordSyntax';
+import { MAX_ERROR_TEXT_LENGTH } from '../schema/evaluation/createErrorCollector';
 import type { Validator } from '../schema/evaluation/createValidator';
-import { ErrorReporter, MAX_ERROR_TEXT_LENGTH } from '../schema/evaluation/ErrorReporter';
-import type {
-  BranchSelections,
-  ErrorSource,
-  FailedUnion,
-  Subschema,
-  ValidationError,
-} from '../schema/evaluation/types';
+import type { BranchSelections, ValidationError } from '../schema/evaluation/types';
 import type { ChildKey } from '../schema/types';
 import { clipText } from '../text/clipText';
+import { createOwnErrorFinder, type FailedSubschema } from './createOwnErrorFinder';
 import { selectNewErrors } from './selectNewErrors';
-
-/** A subschema that a value is known to fail, with the keyword and the union that apply it. */
-type FailedSubschema = {
-  subschema: Subschema;
-  source: ErrorSource;
-  union: FailedUnion | null;
-};
-
-/** An array for the items of an array, and otherwise an object without a prototype. */
-type FailuresByKey = Record<ChildKey, FailedSubschema[] | undefined>;
-
-/** `childFailures` is null when no member or item fails. */
-type OwnErrors = { errors: ValidationError[]; childFailures: FailuresByKey | null };
 
 export type ErrorVisitor = (
   error: ValidationError,
   instancePattern: string,
   isNew: boolean,
 ) => void;
-
-/** Records the subschemas that members and items fail, instead of descending into them. */
-class ShallowReporter extends ErrorReporter {
-  private childFailures: FailuresByKey | null = null;
-  private lastFailures: FailedSubschema[] = [];
-
-  /** Runs the error pass for one value without its members and items, and omits no error. */
-  findOwnErrors(failures: FailedSubschema[], instance: JsonValue, pointer: string): OwnErrors {
-    this.resetPass();
-    this.errors = [];
-    this.childFailures = null;
-    this.instancePointer = pointer;
-    for (let index = 0; index < failures.length; index++) {
-      const { subschema, source, union } = failures[index];
-      this.source = source;
-      this.union = union;
-      this.reportSubschema(subschema, instance);
-    }
-    return { errors: this.errors, childFailures: this.childFailures };
-  }
-
-  override reportChild(subschema: Subschema, _: JsonValue, key: ChildKey): void {
-    const { source, union } = this;
-    const lastFailure: FailedSubschema | undefined = this.lastFailures[0];
-    // Consecutive children share one list, so that each of millions of items costs one slot.
-    if (
-      lastFailure?.subschema !== subschema ||
-      lastFailure.source !== source ||
-      lastFailure.union !== union
-    ) {
-      this.lastFailures = [{ subschema, source, union }];
-    }
-    const failures: FailuresByKey =
-      this.childFailures ?? (typeof key === 'number' ? [] : Object.create(null));
-    failures[key] = failures[key]?.concat(this.lastFailures) ?? this.lastFailures;
-    this.childFailures = failures;
-  }
-
-  override storeError(error: ValidationError): void {
-    this.errors[this.errors.length] = error;
-  }
-}
 
 function listRootFailures({ compiler }: Validator): FailedSubschema[] {
   const subschema = compiler.getSubschema(compiler.document.root);
@@ -98,8 +38,10 @@ export function forEachCandidateError(
   knownSelections?: BranchSelections,
 ): void {
   const candidateRootFailures = listRootFailures(candidate);
-  const reporter = new ShallowReporter(candidateRootFailures[0].source, Infinity);
-  reporter.branchSelections = knownSelections ?? null;
+  const findOwnErrors = createOwnErrorFinder(
+    candidateRootFailures[0].source,
+    knownSelections ?? null,
+  );
   let totalPointerLength = 0;
 
   /** `instance` fails the candidate. `baselineFailures` is undefined when it passes the baseline. */
@@ -110,9 +52,8 @@ export function forEachCandidateError(
     baselineFailures: FailedSubschema[] | undefined,
     candidateFailures: FailedSubschema[],
   ): void {
-    const baselineResult =
-      baselineFailures && reporter.findOwnErrors(baselineFailures, instance, pointer);
-    const { errors, childFailures } = reporter.findOwnErrors(candidateFailures, instance, pointer);
+    const baselineResult = baselineFailures && findOwnErrors(baselineFailures, instance, pointer);
+    const { errors, childFailures } = findOwnErrors(candidateFailures, instance, pointer);
     const newErrors = baselineResult ? selectNewErrors(baselineResult.errors, errors) : errors;
     for (let index = 0, newIndex = 0; index < errors.length; index++) {
       const error = errors[index];

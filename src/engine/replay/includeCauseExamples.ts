@@ -1,4 +1,4 @@
-import { isSameError } from '../schema/evaluation/ErrorReporter';
+import { isSameError } from '../schema/evaluation/createErrorCollector';
 import type { EvidenceError } from './types';
 
 /**

@@ -34,5 +34,6 @@ export function selectPlainSchemas({ baseline, candidate }: Sides<LoadedSchema>)
     validators: { baseline: baseline.validator, candidate: candidate.validator },
     findBaselineErrors: selectErrorFinder(baseline),
     findCandidateErrors: selectCandidateErrorFinder(baseline, candidate),
+    route: undefined,
   };
 }

@@ -28,7 +28,15 @@ export function compileKeywords(
     const assertion = value === undefined ? null : definition.compile(value, context, keyword);
     if (assertion !== null) {
       assertion.instanceType = definition.instanceType;
-      assertions.push({ node, keyword, assertion, pointer: undefined, message: undefined });
+      const { reportErrors } = assertion;
+      assertions.push({
+        node,
+        keyword,
+        assertion,
+        reportErrors,
+        pointer: undefined,
+        message: undefined,
+      });
     }
   }
   return assertions;

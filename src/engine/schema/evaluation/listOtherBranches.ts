@@ -1,8 +1,8 @@
 import type { JsonObject } from '../../json/types';
 import { getNodePointer } from '../document/SchemaNode';
-import { ErrorReporter } from './ErrorReporter';
+import { createErrorCollector } from './createErrorCollector';
 import { convertToLimitEvidence } from './EvaluationLimitError';
-import type { ErrorList, FailedUnion, Subschema } from './types';
+import type { ErrorList, FailedUnion, Subschema, ValidationError } from './types';
 
 const MAX_ERRORS_PER_BRANCH = 20;
 
@@ -13,19 +13,21 @@ export type UnionBranch = ErrorList & {
 };
 
 function explainBranch(union: FailedUnion, branch: Subschema): UnionBranch {
-  const reporter = new ErrorReporter(union.source, MAX_ERRORS_PER_BRANCH);
+  const { reporter, finishPass } = createErrorCollector(union.source, MAX_ERRORS_PER_BRANCH);
+  const limitErrors: ValidationError[] = [];
   reporter.instancePointer = union.instancePointer;
   try {
     reporter.checkInPlace(branch, union.instance);
   } catch (error) {
-    reporter.errors.unshift(convertToLimitEvidence(error));
+    limitErrors.push(convertToLimitEvidence(error));
   }
+  const { errors, omittedCount } = finishPass();
   const { title } = branch.node.schema as JsonObject;
   return {
     schemaPointer: getNodePointer(branch.node),
     title: typeof title === 'string' ? title : null,
-    errors: reporter.errors,
-    omittedCount: reporter.omittedCount,
+    errors: limitErrors.concat(errors),
+    omittedCount,
   };
 }
 

@@ -1,8 +1,8 @@
 import type { JsonValue } from '../../json/types';
 import { MAX_ERRORS_PER_SIDE } from '../../limits';
 import { ROOT_KEYWORD } from '../document/keywordSyntax';
+import { createErrorCollector } from './createErrorCollector';
 import type { Memoizer } from './createMemoizer';
-import { ErrorReporter } from './ErrorReporter';
 import { convertToLimitEvidence } from './EvaluationLimitError';
 import type { ErrorList, Subschema } from './types';
 
@@ -10,7 +10,12 @@ import type { ErrorList, Subschema } from './types';
 export type Validity = 'valid' | 'invalid' | 'undecided';
 
 /** Every finder returns this very list for a valid instance without known errors. */
-export const NO_ERRORS: ErrorList = { errors: [], omittedCount: 0, branchSelections: null };
+export const NO_ERRORS: ErrorList = {
+  errors: [],
+  omittedCount: 0,
+  isAborted: false,
+  branchSelections: null,
+};
 
 export function runBooleanPass(
   subschema: Subschema,
@@ -44,18 +49,19 @@ export type ErrorFinder = (
  */
 export function createErrorFinder(subschema: Subschema, memoizer: Memoizer): ErrorFinder {
   const rootSource = { node: subschema.node, keyword: ROOT_KEYWORD };
-  const reporter = new ErrorReporter(rootSource, MAX_ERRORS_PER_SIDE);
+  const collector = createErrorCollector(rootSource, MAX_ERRORS_PER_SIDE);
 
   const runErrorPass: ErrorFinder = (instance, knownErrors, stopsAtLimit) => {
-    reporter.stopsAtLimit = stopsAtLimit;
-    reporter.reportSubschema(subschema, instance);
-    if (reporter.errors.length === 0) {
+    collector.stopsAtLimit = stopsAtLimit;
+    collector.reporter.reportSubschema(subschema, instance);
+    if (knownErrors !== NO_ERRORS) {
+      collector.addKnownErrors(knownErrors.errors);
+    }
+    const errorList = collector.finishPass();
+    if (errorList.errors.length === 0) {
       throw new Error('the error pass found no error in an instance that the boolean pass rejects');
     }
-    if (knownErrors !== NO_ERRORS) {
-      reporter.addKnownErrors(knownErrors.errors);
-    }
-    return reporter.finishPass();
+    return errorList;
   };
 
   return (instance, knownErrors, stopsAtLimit) => {
@@ -64,7 +70,7 @@ export function createErrorFinder(subschema: Subschema, memoizer: Memoizer): Err
         ? knownErrors
         : runErrorPass(instance, knownErrors, stopsAtLimit);
     } catch (error) {
-      const found = reporter.finishPass();
+      const found = collector.finishPass();
       const errors = [convertToLimitEvidence(error)].concat(found.errors);
       const omittedCount = found.omittedCount + errors.splice(MAX_ERRORS_PER_SIDE).length;
       return { errors, omittedCount, isAborted: true };

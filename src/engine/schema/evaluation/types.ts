@@ -29,7 +29,11 @@ export type Assertion<Instance = JsonValue> = {
 /** The keyword that an error belongs to. The optional fields are cached on its first error. */
 export type ErrorSource = { node: SchemaNode; keyword: string; pointer?: string; message?: string };
 
-export type KeywordAssertion = ErrorSource & { assertion: Assertion };
+/** All have the same members, because the error pass would be slow to read an absent one. */
+export type KeywordAssertion = ErrorSource & {
+  assertion: Assertion;
+  reportErrors: Assertion['reportErrors'];
+};
 
 /** A schema node whose keywords are compiled when an instance first reaches it. */
 export type Subschema = {
@@ -60,8 +64,12 @@ export type Reporter = {
   trialChoices: Map<JsonValue[], number> | null;
   /** Created for the first selection that needs trials. */
   branchSelections: BranchSelections | null;
+  /** True once errors are no longer kept. */
+  isOnlyCounting: boolean;
   /** True once further errors cannot matter. A loop over members or items then ends. */
   isFinished: boolean;
+  /** Returns to the root, also after an exception. It keeps `branchSelections`. */
+  resetPass(): void;
   /** Adds an error at the instance, or at its member or item `key`. */
   addError(message: string, key?: ChildKey, otherSource?: ErrorSource): void;
   /** Reports why `child`, the member or item at `key`, fails `subschema`, if it does. */

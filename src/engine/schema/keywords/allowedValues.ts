@@ -48,7 +48,9 @@ export const CONST: Keyword = {
   isInSubset: true,
   siblings: VALUE_KEYWORDS,
   compile: value => ({
-    isValid: instance => instance === value || areValuesEqual(value, instance),
+    isValid: isComposite(value)
+      ? instance => areValuesEqual(value, instance)
+      : instance => instance === value,
     formatMessage: () => `must be ${formatSchemaValue(value)}`,
   }),
   compare: compareValueLists,

@@ -6,10 +6,11 @@ import type { BranchSelection, Reporter, Subschema } from '../evaluation/types';
 import { formatAllowedValues, formatSchemaValue } from '../formatSchemaValue';
 import { acceptsType } from '../query/describeSchemas';
 import { formatTypeNames } from '../typeMasks';
+import { createFitLister } from './createFitLister';
+import { createTrialRunner } from './createTrialRunner';
 import { findTags, readTagValue, type UnionTag } from './findTags';
 import { listAlternatives, type Alternative } from './listAlternatives';
 import { selectClosestBranch, type FlatUnion } from './selectClosestBranch';
-import { TrialReporter } from './TrialReporter';
 
 /** Chooses the branch that `instance`, which fails them all, was meant for. */
 export type BranchSelector = (instance: JsonValue, reporter: Reporter) => BranchSelection;
@@ -36,8 +37,12 @@ export function createBranchSelector(
     branches.map(({ node }) => node),
   );
   const tags = findTags(document, alternatives);
-  const trialReporter = new TrialReporter({ node: document.root, keyword });
-  const union: FlatUnion = { keyword, branches, tags, trialReporter };
+  const union: FlatUnion = {
+    keyword,
+    branches,
+    listBestFits: createFitLister(tags),
+    runTrials: createTrialRunner({ node: document.root, keyword }, branches),
+  };
   const tag = tags.length > 0 && !tags[0].isWeak ? tags[0] : null;
 
   const alternativesByType: Partial<Record<JsonType, Alternative[]>> = {};

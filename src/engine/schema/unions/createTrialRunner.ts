@@ -1,0 +1,60 @@
+import type { JsonValue } from '../../json/types';
+import { createReporter } from '../evaluation/createReporter';
+import type { ErrorSource, Subschema } from '../evaluation/types';
+import type { Fit } from './createFitLister';
+
+/** Returns the index of the closest branch, or null for a tie that nothing in `instance` decides. */
+export type TrialRunner = (fits: Fit[], instance: JsonValue) => number | null;
+
+/** `isNested` is true when the first error is in a member or an item. */
+type Trial = { fit: Fit; errorCount: number; isNested: boolean };
+
+/** Negative when `left` is closer. Further errors of `left` can only raise the result. */
+function compareTrials(left: Trial, right: Trial): number {
+  return (
+    left.errorCount - right.errorCount ||
+    left.fit.tagPenalty - right.fit.tagPenalty ||
+    +right.isNested - +left.isNested
+  );
+}
+
+/** A trial counts the errors of one alternative, until it is clear that an earlier one is closer. */
+export function createTrialRunner(source: ErrorSource, branches: Subschema[]): TrialRunner {
+  let trial: Trial;
+  let best: Trial | null;
+  let detectsTie: boolean;
+  /** How `trial` compares with `best` so far. */
+  let order: number;
+
+  const reporter = createReporter(source, instancePointer => {
+    if (++trial.errorCount === 1) {
+      trial.isNested = instancePointer !== '';
+    }
+    order = best === null ? -1 : compareTrials(trial, best);
+    reporter.isOnlyCounting = true;
+    reporter.isFinished = order > 0 || (order === 0 && !detectsTie);
+  });
+
+  return (fits, instance) => {
+    let bestIndex: number | null = null;
+    best = null;
+    detectsTie = false;
+    for (let index = 0; index < fits.length; index++) {
+      const fit = fits[index];
+      const { branchIndex, choices } = fit.alternative;
+      trial = { fit, errorCount: 0, isNested: false };
+      reporter.resetPass();
+      reporter.trialChoices = choices;
+      reporter.reportSubschema(branches[branchIndex], instance);
+      if (order < 0) {
+        best = trial;
+        bestIndex = branchIndex;
+        detectsTie = fit.declaredCount === 0 && !trial.isNested;
+      } else if (order === 0 && detectsTie && branchIndex !== bestIndex) {
+        bestIndex = null;
+        detectsTie = false;
+      }
+    }
+    return bestIndex;
+  };
+}
