@@ -45,9 +45,6 @@ export function compareNumbers(left: JsonNumber, right: JsonNumber): number {
   if (left === right) {
     return 0;
   }
-  if (typeof left === 'number' && typeof right === 'number') {
-    return left < right ? -1 : 1;
-  }
   // Rounding keeps the order, so only numbers that round to the same double need their decimals.
   const leftDouble = convertToDouble(left);
   const rightDouble = convertToDouble(right);

@@ -1,5 +1,6 @@
 import type { JsonObject } from '../../json/types';
 import { getKeywordValue } from '../document/getKeywordValue';
+import { applyToMembers } from './applyToMembers';
 import type { Assertion, KeywordAssertion, KeywordContext, Subschema } from './types';
 
 /** Up to this many optional names, looking each one up is cheaper than listing the instance's. */
@@ -11,7 +12,7 @@ type DeclaredMember = {
   subschema: Subschema;
 };
 
-function createMemberLoop(
+function createDeclaredLoop(
   members: DeclaredMember[],
   additional?: Assertion,
 ): Assertion<JsonObject> {
@@ -42,14 +43,24 @@ function createMemberLoop(
   };
 }
 
+function createInstanceLoop({ node, getSubschema }: KeywordContext): Assertion<JsonObject> {
+  const schemas = getKeywordValue(node, 'properties') as JsonObject;
+  const additional = getSubschema('additionalProperties');
+  const { isValid } = applyToMembers(name =>
+    Object.hasOwn(schemas, name) ? getSubschema('properties', name) : additional,
+  );
+  return { instanceType: 'object', isValid };
+}
+
 /**
  * A fast path for the boolean pass. It replaces `required`, `properties` and `additionalProperties`
- * with one loop over the declared names.
+ * with one loop over the declared names, or the last two with one over the instance's names.
  */
 export function fuseMemberAssertions(
   sources: KeywordAssertion[],
-  { node, getSubschema }: KeywordContext,
+  context: KeywordContext,
 ): Assertion[] {
+  const { node, getSubschema } = context;
   const assertions = sources.map(source => source.assertion);
   const findAssertion = (keyword: string): Assertion | undefined =>
     sources.find(source => source.keyword === keyword)?.assertion;
@@ -57,6 +68,10 @@ export function fuseMemberAssertions(
   if (properties === undefined) {
     return assertions;
   }
+  const replaceProperties = (loop: Assertion, covered: (Assertion | undefined)[]): Assertion[] =>
+    assertions
+      .filter(assertion => !covered.includes(assertion))
+      .map(assertion => (assertion === properties ? loop : assertion));
   const required = findAssertion('required');
   const additional = findAssertion('additionalProperties');
   const limitingAdditional =
@@ -79,12 +94,11 @@ export function fuseMemberAssertions(
     // The loop would take an inherited member for the instance's own.
     members.some(({ name }) => name in Object.prototype)
   ) {
-    return assertions;
+    return limitingAdditional === undefined || findAssertion('patternProperties') !== undefined
+      ? assertions
+      : replaceProperties(createInstanceLoop(context), [limitingAdditional]);
   }
   const coversRequired = requiredCount === requiredNames.size;
-  return assertions
-    .filter(assertion => assertion !== additional && !(assertion === required && coversRequired))
-    .map(assertion =>
-      assertion === properties ? createMemberLoop(members, limitingAdditional) : assertion,
-    );
+  const loop = createDeclaredLoop(members, limitingAdditional);
+  return replaceProperties(loop, coversRequired ? [additional, required] : [additional]);
 }

@@ -3,6 +3,7 @@ import { compareMembers } from '../comparison/compareMembers';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { applyToMembers } from '../evaluation/applyToMembers';
 import { createPatternTest } from '../evaluation/createPatternTest';
+import { narrowToOnlyMember } from '../evaluation/narrowToOnlyMember';
 import type { Assertion } from '../evaluation/types';
 import { conjoinAssertions } from './assertionBuilders';
 import type { Keyword } from './Keyword';
@@ -19,10 +20,12 @@ export const PROPERTIES: Keyword<JsonObject> = {
   isConjunction: true,
   instanceType: 'object',
   holdsPropertyNames: true,
-  compile: (schemas, context): Assertion<JsonObject> =>
-    applyToMembers(
+  compile: (schemas, context): Assertion<JsonObject> => {
+    const assertion = applyToMembers(
       name => Object.hasOwn(schemas, name) && context.getSubschema('properties', name),
-    ),
+    );
+    return context.usesFastPaths ? narrowToOnlyMember(assertion, schemas, context) : assertion;
+  },
   compare: compareMembers,
 };
 
