@@ -1,7 +1,7 @@
 import type { JsonValue } from '../json/types';
 import type { ValidationError } from '../schema/evaluation/types';
 import { clipText } from '../text/clipText';
-import { collapseArrayIndices } from './collapseArrayIndices';
+import { collapseArrayIndices, NUMERIC_TOKEN } from './collapseArrayIndices';
 import type { Cause } from './types';
 
 /** An object that is used as a map has a cause for each of its keys, so a bound is unavoidable. */
@@ -9,8 +9,6 @@ export const MAX_CAUSES_PER_PAYLOAD = 1000;
 
 /** In UTF-16 code units. A key can have megabytes, and one query reads up to 1,000 causes. */
 export const MAX_INSTANCE_PATTERN_LENGTH = 2000;
-
-const NUMERIC_TOKEN = /\/\d+(?:\/|$)/;
 
 type LocatedError = Omit<ValidationError, 'union'>;
 

@@ -3,11 +3,9 @@ import { findRoutes } from '../api/findRoutes';
 import type { LoadedDescription } from '../api/loadDescription';
 import type { Operation, PayloadAddress, Route, RouteResult, RouteSummary } from '../api/types';
 import { getOrInsert } from '../collections';
-import type { JsonValue } from '../json/types';
 import { mapSides, SIDES, type Sides } from '../schema/comparison/sides';
 import type { SchemaNode } from '../schema/document/SchemaNode';
 import type { Validator } from '../schema/evaluation/createValidator';
-import type { ErrorList } from '../schema/evaluation/types';
 import type { UnsupportedKeyword } from '../schema/types';
 import { createMissError } from './createMissError';
 import { listFailClosedErrors } from './listFailClosedErrors';
@@ -18,7 +16,7 @@ type RoutedSide = {
   route: Route | null;
   failsClosed: boolean;
   validator: Validator | null;
-  findErrors(instance: JsonValue): ErrorList;
+  findErrors: Validator['findErrors'];
 };
 
 /** Shares the compiled subschemas of `validator`, and has `entry` as its root. */
@@ -28,7 +26,8 @@ function createEntryValidator(validator: Validator, entry: SchemaNode): Validato
     ...validator,
     compiler: { ...compiler, document: { ...compiler.document, root: entry } },
     checkInstance: (instance, node = entry) => validator.checkInstance(instance, node),
-    findErrors: (instance, node = entry) => validator.findErrors(instance, node),
+    findErrors: (instance, node = entry, stopsAtLimit = false) =>
+      validator.findErrors(instance, node, stopsAtLimit),
   };
 }
 
@@ -97,7 +96,8 @@ function selectSchemas(
   return {
     validators: mapSides(sides, side => side.validator),
     findBaselineErrors: sides.baseline.findErrors,
-    findCandidateErrors: instance => sides.candidate.findErrors(instance),
+    findCandidateErrors: (instance, _, stopsAtLimit) =>
+      sides.candidate.findErrors(instance, undefined, stopsAtLimit),
     route: summarizeRoute(sides),
   };
 }

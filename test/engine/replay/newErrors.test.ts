@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { inspectPayload } from '../../../src/engine/json/parsing/inspectPayload';
 import { createReplayer } from '../../../src/engine/replay/createReplayer';
 import { sampleCandidateErrors } from '../../../src/engine/replay/compareErrors';
+import { selectNewErrors } from '../../../src/engine/replay/selectNewErrors';
 import { loadSchema } from '../../../src/engine/schema/compileSchema';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import { replayText } from '../../support/replayText';
@@ -127,6 +128,20 @@ describe('past the 200th error', () => {
     expect(replayValue(strictBaseline, candidate, payload).newErrorCount).toBe(0);
   });
 
+  test('the omitted errors are all counted when the baseline fails closed', () => {
+    const replay = replayValue({ unknown: 1 }, { items: false }, Array(300).fill(0));
+
+    expect(replay.omittedErrorCounts.candidate).toBe(100);
+  });
+
+  test('a limit that is exceeded after the first omitted error ends the evaluation', () => {
+    const items = [...Array(300).fill('b'), `${'a'.repeat(60)}!`];
+
+    const replay = replayValue({}, { items: { pattern: '^(a+)+\\1$' } }, items);
+
+    expect(replay).toMatchObject({ isAborted: true, omittedErrorCounts: { candidate: 101 } });
+  });
+
   test('items of one array are told apart', () => {
     const items = [...Array(300).fill(0), 3];
 
@@ -195,4 +210,26 @@ test('comparing value by value agrees with comparing whole error lists', () => {
     },
   );
   fc.assert(property, getPropertyParameters(150));
+});
+
+test('searching short error lists agrees with looking up the keys of long ones', () => {
+  const errorLists = fc.array(
+    fc.record({
+      instancePointer: fc.constantFrom('', '/a', '/b'),
+      keyword: fc.constantFrom('type', 'enum', 'required'),
+      message: fc.constantFrom('first', 'second'),
+    }),
+    { minLength: 1, maxLength: 8 },
+  );
+  const sharedErrors = Array.from({ length: 20 }, (_, index) => ({
+    instancePointer: `/${index}`,
+    keyword: 'type',
+    message: 'shared',
+  }));
+  const property = fc.property(errorLists, errorLists, (baseline, candidate) => {
+    expect(selectNewErrors(baseline, candidate)).toEqual(
+      selectNewErrors(baseline.concat(sharedErrors), candidate.concat(sharedErrors)),
+    );
+  });
+  fc.assert(property, getPropertyParameters(200));
 });

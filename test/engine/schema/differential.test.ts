@@ -2,10 +2,8 @@ import Ajv from 'ajv';
 import Ajv2020 from 'ajv/dist/2020';
 import fc from 'fast-check';
 import { parseJson } from '../../../src/engine/json/parsing/parseJson';
-import { createPatternCompiler } from '../../../src/engine/schema/createPatternCompiler';
-import { loadSchema } from '../../../src/engine/schema/compileSchema';
-import { createValidator } from '../../../src/engine/schema/evaluation/createValidator';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
+import { describeErrors, loadValidators } from '../../support/loadValidators';
 import { createInstanceArbitrary, createSchemaArbitrary } from '../../support/schemaArbitraries';
 
 const AJV_OPTIONS = {
@@ -22,12 +20,6 @@ const KEYWORDS_AJV_DIFFERS_ON = ['unevaluatedItems', 'unevaluatedProperties'];
 
 const instanceLists = fc.array(createInstanceArbitrary(), { minLength: 12, maxLength: 12 });
 
-function loadValidators(schema) {
-  const { document, validator } = loadSchema(JSON.stringify(schema), { profile: 'full' });
-  const options = { compilePattern: createPatternCompiler(), usesFastPaths: false };
-  return { validator, plainValidator: createValidator(document, options) };
-}
-
 /** In a loop, Ajv's `contains` gives an empty array the result of the previous array. */
 function addImpliedMinItems(_, value) {
   const needsItem = value?.contains !== undefined && value.minContains !== 0;
@@ -39,10 +31,6 @@ function compileWithAjv(AjvClass, schema) {
   // The code that tracks evaluated members can throw, even without an `unevaluated*` keyword.
   ajv.opts.unevaluated = false;
   return ajv.compile(JSON.parse(JSON.stringify(schema, addImpliedMinItems)));
-}
-
-function describeErrors({ errors }) {
-  return errors.map(error => [error.instancePointer, error.schemaPointer, error.message]);
 }
 
 test.each([

@@ -34,12 +34,8 @@ export function applyToMembers(
     isValid: instance => {
       for (const name in instance) {
         const member = members[name] ?? selectAndCache(name);
-        if (member) {
-          const { subschema } = member;
-          const value = instance[name];
-          if (typeof value !== subschema.validTypeName && !subschema.isValid(value)) {
-            return false;
-          }
+        if (member && !member.subschema.isValid(instance[name])) {
+          return false;
         }
       }
       return true;
@@ -47,15 +43,11 @@ export function applyToMembers(
     reportErrors: (instance, reporter) => {
       for (const name in instance) {
         const member = members[name] ?? selectAndCache(name);
-        if (member) {
-          const { subschema } = member;
-          const value = instance[name];
-          if (typeof value !== subschema.validTypeName && !subschema.isValid(value)) {
-            member.pointerSuffix ??= appendToken('', name);
-            reporter.reportChild(subschema, value, name, member.pointerSuffix);
-            if (reporter.isFinished) {
-              return;
-            }
+        if (member && !member.subschema.isValid(instance[name])) {
+          member.pointerSuffix ??= appendToken('', name);
+          reporter.reportChild(member.subschema, instance[name], name, member.pointerSuffix);
+          if (reporter.isFinished) {
+            return;
           }
         }
       }

@@ -35,7 +35,11 @@ export function combineByInstanceType(assertions: Assertion[]): Predicate {
 }
 
 /** A value or a length in the range of all `bounds` needs no call of them. */
-function combineWithRange(typeName: string, hasType: Predicate, assertions: Assertion[]): Predicate {
+function combineWithRange(
+  typeName: string,
+  hasType: Predicate,
+  assertions: Assertion[],
+): Predicate {
   const bounds = assertions.filter(({ validRange }) => validRange !== undefined);
   const others = assertions.filter(({ validRange }) => validRange === undefined);
   const ranges = bounds.flatMap(({ validRange }) => validRange ?? []);

@@ -20,17 +20,6 @@ function createPredicate({ context, assertions }: CompiledKeywords, memoizer: Me
     : combineByInstanceType(assertions.map(source => source.assertion));
 }
 
-const PRIMITIVE_TYPES: JsonType[] = ['string', 'number', 'boolean'];
-
-/** A fast path: the loops over members and items accept a value of this type without a call. */
-function findValidTypeName({ context, assertions }: CompiledKeywords): string | null {
-  const isAlwaysValid = (type: JsonType): boolean =>
-    !assertions.some(({ assertion }) => canFail(assertion, type));
-  return context.usesFastPaths && context.node.schema !== false
-    ? (PRIMITIVE_TYPES.find(isAlwaysValid) ?? null)
-    : null;
-}
-
 /** `compile` is called when an instance first reaches the subschema. */
 export function createSubschema(
   node: SchemaNode,
@@ -47,10 +36,8 @@ export function createSubschema(
     isShared: memoizer.isShared(node),
     isValid: instance => {
       subschema.isValid = createPredicate(getCompiled(), memoizer);
-      subschema.validTypeName = findValidTypeName(getCompiled());
       return subschema.isValid(instance);
     },
-    validTypeName: null,
     getAssertions: () => getCompiled().assertions,
     getAssertionsForType: type =>
       (assertionsByType[type] ??= getCompiled().assertions.filter(source =>

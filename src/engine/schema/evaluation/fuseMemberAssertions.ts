@@ -25,8 +25,7 @@ function createDeclaredLoop(
         const member = members[index];
         const value = instance[member.name];
         if (value !== undefined) {
-          const { subschema } = member;
-          if (typeof value !== subschema.validTypeName && !subschema.isValid(value)) {
+          if (!member.subschema.isValid(value)) {
             return false;
           }
           presentCount++;

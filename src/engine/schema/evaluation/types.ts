@@ -44,8 +44,6 @@ export type Subschema = {
   pointer?: string;
   /** Its first call replaces it with the compiled predicate, so a caller does not keep it. */
   isValid: Predicate;
-  /** Every instance with this `typeof` is valid. Null until the first call of `isValid`. */
-  validTypeName: string | null;
   /** True when several paths lead to it, so that it could report the same error twice. */
   isShared: boolean;
   getAssertions(): KeywordAssertion[];

@@ -13,8 +13,7 @@ function applyToItems(subschema: Subschema, startIndex: number): Assertion<JsonV
     isValid: items => {
       const { length } = items;
       for (let index = startIndex; index < length; index++) {
-        const item = items[index];
-        if (typeof item !== subschema.validTypeName && !subschema.isValid(item)) {
+        if (!subschema.isValid(items[index])) {
           return false;
         }
       }

@@ -3,7 +3,6 @@ import { compareMembers } from '../comparison/compareMembers';
 import { getKeywordValue } from '../document/getKeywordValue';
 import { applyToMembers } from '../evaluation/applyToMembers';
 import { createPatternTest } from '../evaluation/createPatternTest';
-import { narrowToOnlyMember } from '../evaluation/narrowToOnlyMember';
 import type { Assertion } from '../evaluation/types';
 import { conjoinAssertions } from './assertionBuilders';
 import type { Keyword } from './Keyword';
@@ -20,12 +19,10 @@ export const PROPERTIES: Keyword<JsonObject> = {
   isConjunction: true,
   instanceType: 'object',
   holdsPropertyNames: true,
-  compile: (schemas, context): Assertion<JsonObject> => {
-    const assertion = applyToMembers(
+  compile: (schemas, context): Assertion<JsonObject> =>
+    applyToMembers(
       name => Object.hasOwn(schemas, name) && context.getSubschema('properties', name),
-    );
-    return context.usesFastPaths ? narrowToOnlyMember(assertion, schemas, context) : assertion;
-  },
+    ),
   compare: compareMembers,
 };
 

@@ -1,8 +1,7 @@
 import type { JsonType, JsonValue } from '../../json/types';
 import { getJsonType } from '../../json/values/getJsonType';
 import { formatPointer } from '../../pointer/formatPointer';
-import type { SchemaDocument } from '../document/createSchemaDocument';
-import type { BranchSelection, Reporter, Subschema } from '../evaluation/types';
+import type { BranchSelection, KeywordContext, Reporter, Subschema } from '../evaluation/types';
 import { formatAllowedValues, formatSchemaValue } from '../formatSchemaValue';
 import { acceptsType } from '../query/describeSchemas';
 import { formatTypeNames } from '../typeMasks';
@@ -28,20 +27,21 @@ function formatTypeMismatch(alternatives: Alternative[]): string {
 
 /** The selector narrows the union's alternatives by its tag or else by type, then takes the closest. */
 export function createBranchSelector(
-  document: SchemaDocument,
+  { document, node, usesFastPaths }: KeywordContext,
   keyword: string,
   branches: Subschema[],
 ): BranchSelector {
   const alternatives = listAlternatives(
     document,
-    branches.map(({ node }) => node),
+    branches.map(branch => branch.node),
   );
   const tags = findTags(document, alternatives);
   const union: FlatUnion = {
     keyword,
     branches,
-    listBestFits: createFitLister(tags),
-    runTrials: createTrialRunner({ node: document.root, keyword }, branches),
+    listBestFits: createFitLister(tags, usesFastPaths),
+    runTrials: createTrialRunner({ node, keyword }, branches, usesFastPaths),
+    usesFastPaths,
   };
   const tag = tags.length > 0 && !tags[0].isWeak ? tags[0] : null;
 

@@ -63,14 +63,15 @@ function listBestFits(
   return bestFits;
 }
 
-/** The items of an array tend to have the same names, so the lister keeps its last result. */
-export function createFitLister(tags: UnionTag[]): FitLister {
+/** The items of an array tend to have the same names, so the fast path reuses its last result. */
+export function createFitLister(tags: UnionTag[], usesFastPaths: boolean): FitLister {
   let last:
     { alternatives: Alternative[]; names: string[]; tagValues: TagValues; fits: Fit[] } | undefined;
   return (alternatives, instance) => {
     const names = isJsonObject(instance) ? Object.keys(instance) : [];
     const tagValues = tags.map(tag => readTagValue(instance, tag));
     if (
+      !usesFastPaths ||
       last?.alternatives !== alternatives ||
       !haveSameItems(last.names, names) ||
       !haveSameItems(last.tagValues, tagValues)

@@ -18,10 +18,15 @@ function compareTrials(left: Trial, right: Trial): number {
   );
 }
 
-/** A trial counts the errors of one alternative, until it is clear that an earlier one is closer. */
-export function createTrialRunner(source: ErrorSource, branches: Subschema[]): TrialRunner {
+/** A trial counts the errors of one alternative. The fast path ends it once it cannot win. */
+export function createTrialRunner(
+  source: ErrorSource,
+  branches: Subschema[],
+  usesFastPaths: boolean,
+): TrialRunner {
   let trial: Trial;
   let best: Trial | null;
+  /** True while an equal trial of another branch would leave `best` undecided. */
   let detectsTie: boolean;
   /** How `trial` compares with `best` so far. */
   let order: number;
@@ -32,7 +37,7 @@ export function createTrialRunner(source: ErrorSource, branches: Subschema[]): T
     }
     order = best === null ? -1 : compareTrials(trial, best);
     reporter.isOnlyCounting = true;
-    reporter.isFinished = order > 0 || (order === 0 && !detectsTie);
+    reporter.isFinished = usesFastPaths && (order > 0 || (order === 0 && !detectsTie));
   });
 
   return (fits, instance) => {

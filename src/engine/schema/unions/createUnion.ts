@@ -55,7 +55,7 @@ export function createUnion(keyword: string, schemas: JsonValue[], context: Keyw
         ? reporter.addError(keyword)
         : reporter.reportSubschema(branches[index], instance);
     }
-    selectBranch ??= createBranchSelector(document, keyword, branches);
+    selectBranch ??= createBranchSelector(context, keyword, branches);
     const selection = selectBranch(instance, reporter);
     const { source, instancePointer, union: enclosingUnion } = reporter;
     const selectedIndex = typeof selection === 'number' ? selection : -1;

@@ -10,6 +10,7 @@ export type FlatUnion = {
   branches: Subschema[];
   listBestFits: FitLister;
   runTrials: TrialRunner;
+  usesFastPaths: boolean;
 };
 
 function formatTie({ keyword, branches }: FlatUnion, alternatives: Alternative[]): string {
@@ -33,7 +34,8 @@ export function selectClosestBranch(
     return alternatives[0].branchIndex;
   }
   const { branches, listBestFits, runTrials } = union;
-  const selections = reporter.branchSelections?.get(branches);
+  // A fast path: equal values, and a further pass, need the trials only once.
+  const selections = union.usesFastPaths ? reporter.branchSelections?.get(branches) : undefined;
   const knownSelection = selections?.get(instance);
   if (knownSelection !== undefined) {
     return knownSelection;
