@@ -2,7 +2,7 @@ import type { RouteSummary } from '../engine/api/types';
 import type { Cause } from '../engine/causes/types';
 import type { Role } from '../engine/schema/types';
 import type { Failure } from './failure';
-import type { VerdictCounts } from './replay';
+import { sumVerdictCounts, type VerdictCounts } from './replay';
 import type { SchemaPairReference } from './schema';
 import type { SkipGroup } from './skippedItems';
 
@@ -87,3 +87,8 @@ export type ScanSummary = SchemaPairReference &
     /** In the order of their first payloads. Empty for a plain schema. */
     operations: ScanOperation[];
   };
+
+/** A partial result without such a payload has checked nothing, and is not stored. */
+export function hasParsedPayloads({ counts }: ScanSummary): boolean {
+  return sumVerdictCounts(counts) > counts.parseError;
+}

@@ -1,7 +1,6 @@
 import { FailureError } from '../../models/failure';
 import { getOutcome } from '../../models/outcome';
-import { sumVerdictCounts } from '../../models/replay';
-import type { ScanCompleteness, ScanSummary } from '../../models/scan';
+import { hasParsedPayloads, type ScanCompleteness, type ScanSummary } from '../../models/scan';
 import type { SchemaPairReference } from '../../models/schema';
 import type { ThunkApi } from '../core/types';
 import { prepareDiff } from '../diff/prepareDiff';
@@ -45,9 +44,9 @@ function countRecords(
   });
 }
 
-/** A partial result without a payload that parses must not replace the stored one. */
-function assertHasResult({ completeness, counts }: ScanSummary): void {
-  if (completeness.status !== 'complete' && sumVerdictCounts(counts) === counts.parseError) {
+function assertHasResult(summary: ScanSummary): void {
+  const { completeness } = summary;
+  if (completeness.status !== 'complete' && !hasParsedPayloads(summary)) {
     throw new FailureError(
       completeness.status === 'failed' ? completeness.failure : { code: 'cancelled' },
     );

@@ -6,8 +6,7 @@ import { PageScrollView } from '../../../Components/layout/PageScrollView';
 import { SectionHeading } from '../../../Components/layout/SectionHeading';
 import { encodeCause } from '../../../engine/causes/findCauses';
 import { NO_PROGRESS } from '../../../models/progress';
-import { sumVerdictCounts } from '../../../models/replay';
-import type { ScanSummary } from '../../../models/scan';
+import { hasParsedPayloads, type ScanSummary } from '../../../models/scan';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { stopScan } from '../../../store/scans/stopScan';
 import { selectRunningScan } from '../../../store/state/scanSlice';
@@ -63,7 +62,7 @@ function StopButton(): ReactElement {
   const dispatch = useAppDispatch();
   const hasCounts = useAppSelector(state => {
     const summary = selectRunningScan(state)?.summary;
-    return summary ? sumVerdictCounts(summary.counts) > 0 : false;
+    return summary ? hasParsedPayloads(summary) : false;
   });
   const isStopping = useAppSelector(state => selectRunningScan(state)?.isStopping);
   const label = hasCounts ? 'Stop and see results' : 'Cancel';
