@@ -35,6 +35,19 @@ async function requireStatus() {
 }
 
 describe('the first view', () => {
+  test('can be cancelled while the worker is busy, and opened again', async () => {
+    const { services } = await renderWorkspace(ORDER_OUTLINE_PROJECT);
+    const task = services.engineWorker.pauseNextTask('listOutlinePage');
+    await pressControl('Schema Bay', 'tab');
+
+    await pressControl('Cancel');
+    await screen.findByText('The outline was not opened');
+    await waitUntilSettled(task.resume);
+    await pressControl('Open the outline');
+
+    expect(await findRow(/^id, string/)).toBeOnTheScreen();
+  });
+
   test('is the outline on a phone', async () => {
     await renderCandidate();
 

@@ -178,4 +178,16 @@ export const PAYLOAD_TREE_SCENARIOS: Scenario[] = [
       await reportState('payload-tree-api', { text: 'Fails the candidate' });
     },
   },
+  {
+    name: 'payload tree: a slow search',
+    async run(page, reportState) {
+      const text = JSON.stringify({ readings: createList(120_000, index => index % 10) });
+      await openProject(page, { ...TREE_PROJECT, payloads: { [ORDER_NAME]: text } });
+      await openPayloadView(page, ORDER_NAME, 'Tree');
+      await suspendEngine(page, 1, 'searchTree');
+      await getButton(page, 'Search').click();
+      await searchTree(page, '7');
+      await reportState('payload-tree-searching', { text: '41%', isBusy: true });
+    },
+  },
 ];

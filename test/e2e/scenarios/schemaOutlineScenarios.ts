@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createLongSchemaText, ORDER_OUTLINE_PROJECT } from '../../support/schemaOutlineFixtures';
 import { getButton, getDialogButton, getRadio } from '../support/controls';
 import { setEditorText } from '../support/editor';
+import { suspendEngine } from '../support/faults';
 import { openProject, openSampleApi, type ProjectContent } from '../support/projects';
 import { runReplay } from '../support/replay';
 import {
@@ -131,6 +132,17 @@ export const SCHEMA_OUTLINE_SCENARIOS: Scenario[] = [
       await reportState('schema-outline-api-search', { text: 'Customer.country' });
       await getOutlineRow(page, 'Customer.country').click();
       await reportState('schema-outline-api-field', { text: 'is shared' });
+    },
+  },
+  {
+    name: 'schema outline: a slow load',
+    async run(page, reportState) {
+      await openProject(page, ORDER_OUTLINE_PROJECT);
+      await suspendEngine(page, 0, 'listOutlinePage');
+      await openOutline(page);
+      await reportState('schema-outline-loading', { text: 'Cancel', isBusy: true });
+      await getButton(page, 'Cancel').click();
+      await reportState('schema-outline-cancelled', { text: 'The outline was not opened' });
     },
   },
 ];
