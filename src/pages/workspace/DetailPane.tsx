@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DetailEntry } from '../../store/state/navigationTypes';
+import { useAppSelector } from '../../store/hooks';
+import { selectPaneEntries } from '../../store/state/navigationSlice';
 import { DetailPage } from './DetailPage';
 
 /** Shows the top detail. Those below it stay mounted, as they do on the native stack. */
-export function DetailPane({ entries }: { entries: DetailEntry[] }): ReactElement {
+export function DetailPane(): ReactElement {
+  const entries = useAppSelector(selectPaneEntries);
   return (
     <>
       {entries.map((entry, index) => {

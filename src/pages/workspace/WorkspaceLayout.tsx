@@ -37,7 +37,7 @@ const SECTION_PAGES: Record<Section, ReactElement> = {
 export function WorkspaceLayout(): ReactElement {
   const { isCompact, isSplit } = useLayout();
   const storedSection = useAppSelector(selectSection);
-  const paneEntries = useAppSelector(state => (isSplit ? selectPaneEntries(state) : null));
+  const hasDetailPane = useAppSelector(state => isSplit && selectPaneEntries(state).length > 0);
   const createSnapshot = useCreateSnapshot();
   const savePackage = useSavePackage();
   const shareCopy = useShareCopy();
@@ -57,7 +57,7 @@ export function WorkspaceLayout(): ReactElement {
     { label: 'Export report', icon: 'export-variant', onPress: exportReport.start },
   ];
   const banner = <DraftBanner section={section} />;
-  const detailPane = paneEntries?.length ? <DetailPane entries={paneEntries} /> : null;
+  const detailPane = hasDetailPane ? <DetailPane /> : null;
 
   return (
     <Screen
