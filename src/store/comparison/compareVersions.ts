@@ -19,8 +19,8 @@ import { chooseProjectName } from '../projects/chooseProjectName';
 import { runReplay } from '../replay/runReplay';
 import { createSideContent } from '../schemaImport/createSideContent';
 import { type ComparedSide, selectComparison } from '../state/comparisonSlice';
-import { showDetail, showProject } from '../state/navigationSlice';
-import type { DetailParams } from '../state/navigationTypes';
+import { showProject } from '../state/navigationSlice';
+import type { Detail, DetailParams } from '../state/navigationTypes';
 import type { SideSource } from '../state/schemaImportTypes';
 import {
   selectComparedCaptureOptions,
@@ -144,10 +144,9 @@ export const compareVersions = createActionThunk(
     const { skipGroups } = await runJob(api, { kind: 'createComparison', projectId: null }, job =>
       runWrite(api, () => storeProject(api, job, { projectId, files })),
     );
-    api.dispatch(showProject({ projectId, section: 'replay' }));
-    if (scanSetup) {
-      api.dispatch(showDetail({ kind: 'scanSetup', ...scanSetup }));
-    }
+    // In one action, since the file is deleted as soon as no page refers to it.
+    const detail: Detail | undefined = scanSetup && { kind: 'scanSetup', ...scanSetup };
+    api.dispatch(showProject({ projectId, section: 'replay', detail }));
     // If this fails, the project is whole and not replayed yet, with Replay one tap away.
     await api.dispatch(runReplay({ projectId })).unwrap().catch(rethrowFailure);
     return { projectId, skipGroups };

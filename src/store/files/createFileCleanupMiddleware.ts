@@ -47,10 +47,8 @@ export function createFileCleanupMiddleware(): Middleware {
   listener.startListening({
     predicate: (_action, state, previousState) =>
       selectUsedFiles(previousState) !== selectUsedFiles(state),
-    async effect(_action, api) {
+    effect(_action, api) {
       const previousFiles = selectUsedFiles(api.getOriginalState());
-      // One page can hand a file to another with several actions in a row.
-      await Promise.resolve();
       const usedPaths = new Set(selectUsedFiles(api.getState()).map(file => file.path));
       const unusedFiles = previousFiles.filter(file => !usedPaths.has(file.path));
       api.dispatch((_dispatch, _getState, extra) => deleteLocalFiles(extra, unusedFiles));

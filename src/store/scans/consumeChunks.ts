@@ -12,7 +12,7 @@ type ChunkConsumer<Output> = {
   /** Yields one output for each chunk, in file order, and throws once `signal` is aborted. */
   mapChunks(signal: AbortSignal): AsyncIterable<Output>;
   addOutput(output: Output): Promise<void>;
-  /** Called after the first chunk, and then at most once in PROGRESS_INTERVAL_MS. */
+  /** Called after the first chunk with records, and otherwise at most once in PROGRESS_INTERVAL_MS. */
   reportProgress(): void;
 };
 
@@ -32,7 +32,8 @@ export async function consumeChunks<Output extends { chunk: ScanChunk }>(
   const controller = new AbortController();
   const { signal } = controller;
   waitUntil(api, isStopping).then(() => controller.abort());
-  let nextReportTime = 0;
+  let nextReportTime = Date.now() + PROGRESS_INTERVAL_MS;
+  let hasRecords = false;
   try {
     for await (const output of mapChunks(signal)) {
       await addOutput(output);
@@ -40,7 +41,9 @@ export async function consumeChunks<Output extends { chunk: ScanChunk }>(
         return convertEnding(output.chunk.ending, fileName);
       }
       throwIfAborted(signal);
-      if (Date.now() >= nextReportTime) {
+      const hasFirstRecords: boolean = !hasRecords && output.chunk.bytes.length > 0;
+      hasRecords ||= hasFirstRecords;
+      if (hasFirstRecords || Date.now() >= nextReportTime) {
         nextReportTime = Date.now() + PROGRESS_INTERVAL_MS;
         reportProgress();
       }

@@ -23,6 +23,8 @@ import type {
 /** `pointer` is shown in the text, unless `view` says otherwise. */
 type SchemaLink = { side: SchemaSide; pointer?: string; view?: SchemaView };
 
+type ProjectLink = { projectId: string; section?: Section; detail?: Detail };
+
 const initialState: NavigationState = {
   location: INITIAL_LOCATION,
   defaultEntry: null,
@@ -82,13 +84,14 @@ export const navigationSlice = createSlice({
       const comparisonSteps = step === null ? [] : [...otherSteps, step];
       moveTo(state, { ...state.location, comparisonSteps });
     },
-    showProject(state, { payload }: PayloadAction<{ projectId: string; section?: Section }>) {
-      const { projectId, section = 'corpus' } = payload;
+    showProject(state, { payload }: PayloadAction<ProjectLink>) {
+      const { projectId, section = 'corpus', detail } = payload;
       if (projectId !== state.location.projectId) {
         state.schemaSide = initialState.schemaSide;
       }
       state.schemaReveal = null;
-      moveTo(state, { ...INITIAL_LOCATION, screen: 'workspace', projectId, section });
+      const details = detail === undefined ? [] : [createEntry(state, detail)];
+      moveTo(state, { ...INITIAL_LOCATION, screen: 'workspace', projectId, section, details });
     },
     /** For tabs and the sidebar: Back then leaves the project. */
     showSection(state, { payload: section }: PayloadAction<Section>) {
