@@ -26,7 +26,7 @@ export type MigratedChunk = { tally: MigrationTally; outputs: Record<OutputKind,
 
 type InspectedPayload = PayloadAddress & { inspection: PayloadInspection };
 
-/** The members of a line of the `unchanged` file that say why. See docs/scans.md. */
+/** The members of a line of the `unchanged` file that say why. See docs/recipes.md. */
 type ListedReason = { reason: string; step?: number; pointer?: string; message?: string };
 
 function describeBlock(block: MigrationBlock | null): ListedReason {
