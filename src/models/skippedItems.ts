@@ -46,8 +46,12 @@ export function countSkippedItems(groups: SkipGroup[]): number {
 }
 
 /** A response whose status rules out a body leaves nothing unchecked. */
+export function listUncheckedGroups(groups: SkipGroup[]): SkipGroup[] {
+  return groups.filter(({ reason }) => reason !== 'noContentStatus');
+}
+
 export function countUncheckedItems(groups: SkipGroup[]): number {
-  return countSkippedItems(groups.filter(({ reason }) => reason !== 'noContentStatus'));
+  return countSkippedItems(listUncheckedGroups(groups));
 }
 
 export function createOversizedItem(

@@ -37,7 +37,7 @@ describe('the scan of a version 9 database', () => {
       fileName: 'März.har',
       counts: { stable: 3, regression: 4, recovered: 1 },
       unmatchedCount: 2,
-      skippedCount: 3,
+      skippedCount: 0,
       causes: [{ instancePattern: '/items/*', firstPosition: 1 }, { keyword: 'paths' }],
     });
   });

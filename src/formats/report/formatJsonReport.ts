@@ -9,7 +9,7 @@ import {
 } from '../../models/replay';
 import type { ScanSummary } from '../../models/scan';
 import { areFormatsChecked } from '../../models/schemaOptions';
-import { countSkippedItems } from '../../models/skippedItems';
+import { countUncheckedItems, listUncheckedGroups } from '../../models/skippedItems';
 import type {
   ReportedChange,
   ReportedOperation,
@@ -111,8 +111,8 @@ function describeScan(scan: ScanSummary, causes: ReportedScanCause[]): object {
     readBytes: scan.readBytes,
     recordUnit: scan.recordUnit,
     ...describeCounts(scan.counts),
-    skippedCount: countSkippedItems(scan.skipGroups),
-    skipped: scan.skipGroups.map(({ reason, count }) => ({ reason, count })),
+    skippedCount: countUncheckedItems(scan.skipGroups),
+    skipped: listUncheckedGroups(scan.skipGroups).map(({ reason, count }) => ({ reason, count })),
     hasOmittedCauses: scan.hasOmittedCauses,
     causes: causes.map(cause => ({
       ...describeCause(cause),

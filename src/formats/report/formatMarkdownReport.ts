@@ -17,7 +17,7 @@ import {
 import { ROLE_LABELS } from '../../models/roles';
 import { SCHEMA_SIDES } from '../../models/schema';
 import { areFormatsChecked } from '../../models/schemaOptions';
-import { countSkippedItems } from '../../models/skippedItems';
+import { countUncheckedItems } from '../../models/skippedItems';
 import { formatMarkdownChanges } from './formatMarkdownChanges';
 import { formatCauseText } from './formatMarkdownFindings';
 import { formatMarkdownOperations, formatOperationWarning } from './formatMarkdownOperations';
@@ -132,7 +132,7 @@ function listCountColumns(overview: ReportOverview): CountColumn[] {
     columns.push({ title: 'In this report', all: scopeCounts, checked: scopeCheckedCounts });
   }
   if (scan !== null) {
-    const skippedCount = countSkippedItems(scan.skipGroups);
+    const skippedCount = countUncheckedItems(scan.skipGroups);
     columns.push({ title: 'Scan', all: scan.counts, checked: scan.checkedCounts, skippedCount });
   }
   return columns;

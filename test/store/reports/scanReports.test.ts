@@ -102,6 +102,13 @@ describe('the JSON report', () => {
     ]);
   });
 
+  test('does not count a response without a body as skipped', async () => {
+    expect((await readJsonReport(await startApiApp())).scan).toMatchObject({
+      skippedCount: 0,
+      skipped: [],
+    });
+  });
+
   test('leaves out an outdated scan', async () => {
     const app = await startScannedApp(NOTE_LINES, NOTE_SCHEMAS);
     const { store, projectId } = app;
@@ -128,6 +135,10 @@ describe('the Markdown report', () => {
     expect(text).toContain(
       '### Causes in the scan\n\n- **2 payloads:** `/note` must be a string · first at line 1',
     );
+  });
+
+  test('does not count a response without a body as skipped', async () => {
+    expect(await readReport(await startApiApp(), 'markdown')).not.toContain('| Skipped |');
   });
 
   test("lists the scan's operations", async () => {

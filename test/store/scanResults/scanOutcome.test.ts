@@ -120,7 +120,7 @@ describe('coverage', () => {
     const app = await startScannedApp(traffic, { ...schemas, fileName: 'shop.har' });
 
     expect(describeOutcome(app)).toContain(
-      '1 scanned payload fails the baseline, 2 scanned payloads match no operation, 1 scanned payload is in an operation that fails closed',
+      '1 scanned payload fails the baseline, 2 scanned payloads match no operation and 1 scanned payload is in an operation that fails closed, so',
     );
   });
 });
