@@ -15,13 +15,7 @@ export async function buildBackupSnapshot(
   snapshots: ListedSnapshot[],
   label: string,
 ): Promise<Backup> {
-  const currentOutcome = await readCurrentOutcome(context.database, projectId);
-  const identical = snapshots.find(
-    ({ equalsCurrentState, outcome }) =>
-      // A scan changes the outcome of the same schemas and payloads.
-      equalsCurrentState &&
-      (!outcome || !currentOutcome || outcome.headline === currentOutcome.headline),
-  );
+  const identical = snapshots.find(snapshot => snapshot.equalsCurrentState);
   if (identical === undefined) {
     return {
       statements: await buildCurrentSnapshot(context, projectId, label),
@@ -30,7 +24,7 @@ export async function buildBackupSnapshot(
     };
   }
   // The identical snapshot may have been taken before its state was replayed.
-  const outcome = identical.outcome ?? currentOutcome;
+  const outcome = identical.outcome ?? (await readCurrentOutcome(context.database, projectId));
   const statements = [buildSetSnapshotOutcome({ projectId, snapshotId: identical.id }, outcome)];
   return { statements, label: identical.label, isNew: false };
 }

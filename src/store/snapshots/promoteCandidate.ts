@@ -6,7 +6,6 @@ import {
   readSchemaOrigins,
   readSchemas,
 } from '../../database/schemaRepository';
-import { listSnapshots } from '../../database/snapshotRepository';
 import { EMPTY_REVIEW } from '../../models/acceptance';
 import { LIMITS } from '../../models/limits';
 import { findUnusedName, sanitizeName } from '../../models/names';
@@ -16,6 +15,7 @@ import { createActionThunk } from '../core/createAppThunk';
 import { runDraftWrite } from '../core/runDraftWrite';
 import { cancelReplay } from '../jobs/cancelJob';
 import { buildBackupSnapshot } from './buildBackupSnapshot';
+import { readSnapshotList } from './readSnapshotList';
 
 function chooseBackupLabel(candidateOrigin: SchemaOrigin | null, snapshots: Snapshot[]): string {
   const suffix = candidateOrigin === null ? '' : `: ${candidateOrigin.fileName}`;
@@ -35,7 +35,7 @@ export const promoteCandidate = createActionThunk(
       const { clock, database } = api.extra;
       const schemas = await readSchemas(database, projectId);
       const { candidate: origin } = await readSchemaOrigins(database, projectId);
-      const snapshots = await listSnapshots(database, projectId);
+      const snapshots = await readSnapshotList(database, projectId);
       const label = chooseBackupLabel(origin, snapshots);
       const backup = await buildBackupSnapshot(api.extra, projectId, snapshots, label);
       const updatedAt = clock.getIsoTimestamp();

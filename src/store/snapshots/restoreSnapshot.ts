@@ -5,7 +5,6 @@ import { buildSetReview } from '../../database/reviewRepository';
 import { buildSetSchema, buildSetSchemaOrigins } from '../../database/schemaRepository';
 import {
   buildReplaceCorpus,
-  listSnapshots,
   readSnapshotReview,
   type SnapshotAddress,
 } from '../../database/snapshotRepository';
@@ -16,6 +15,7 @@ import type { RootState } from '../core/types';
 import { cancelReplay } from '../jobs/cancelJob';
 import { selectDrafts } from '../state/draftsSlice';
 import { buildBackupSnapshot } from './buildBackupSnapshot';
+import { readSnapshotList } from './readSnapshotList';
 
 /** The drafts of the schemas and the stored payloads, which are the texts that a restore replaces. */
 export function selectReplacedDraftKeys(state: RootState, projectId: string): DraftKey[] {
@@ -36,7 +36,7 @@ export const restoreSnapshot = createActionThunk(
   ({ projectId, snapshotId }: SnapshotAddress, api) =>
     runDraftWrite(api, async commit => {
       const { clock, database } = api.extra;
-      const snapshots = await listSnapshots(database, projectId);
+      const snapshots = await readSnapshotList(database, projectId);
       const restored = getRequiredRow(snapshots.filter(snapshot => snapshot.id === snapshotId));
       const backup = await buildBackupSnapshot(api.extra, projectId, snapshots, BACKUP_LABEL);
       const updatedAt = clock.getIsoTimestamp();

@@ -1,11 +1,11 @@
-import { listSnapshots } from '../../database/snapshotRepository';
 import { defineQuery } from '../core/queries';
+import { readSnapshotList } from './readSnapshotList';
 
 export const snapshotListQuery = defineQuery(
   'snapshotList',
-  (projectId: string, { extra }) => listSnapshots(extra.database, projectId),
+  (projectId: string, { extra }) => readSnapshotList(extra.database, projectId),
   {
-    tags: ['Snapshot', 'SnapshotPayload', 'Project', 'Schema', 'Payload', 'Review'],
+    tags: ['Snapshot', 'SnapshotPayload', 'Project', 'Schema', 'Payload', 'Review', 'ReplayRun'],
     keepUnusedDataFor: Infinity,
   },
 );
