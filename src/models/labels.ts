@@ -63,7 +63,7 @@ export function describeTrafficCoverage(
   { covered, total }: OperationCounts,
   { scan }: RunFindings,
 ): string {
-  const subject = scan?.status === 'counted' ? 'The corpus' : 'Traffic';
+  const subject = scan === undefined ? 'Traffic' : 'The corpus';
   return `${subject} covers ${formatCount(covered)} of ${formatQuantity(total, 'operation')}`;
 }
 

@@ -74,11 +74,15 @@ function describeBreakingChanges(findings: RunFindings, hasRegressions: boolean)
   if (breaking === 0) {
     return [];
   }
+  // A payload of a scan that does not count may exercise them.
+  const { scan } = findings;
+  const noun =
+    scan === undefined || scan.status === 'counted' ? 'payload' : 'payload in the corpus';
   if (unexercised === breaking) {
-    return [`${changes} that no payload exercises`];
+    return [`${changes} that no ${noun} exercises`];
   }
   if (unexercised > 0) {
-    return [changes, `No payload exercises ${formatCount(unexercised)} of them`];
+    return [changes, `No ${noun} exercises ${formatCount(unexercised)} of them`];
   }
   const text = describeExercisedChanges(findings, breaking, hasRegressions);
   return text === null ? [] : [text];

@@ -14,6 +14,7 @@ import {
   createOperation,
   SHOP_API,
 } from '../support/replayApiFixtures';
+import { scanText } from '../support/scanSteps';
 
 const COVERAGE = /Traffic covers 5 of 7 operations/;
 
@@ -119,6 +120,15 @@ describe('the operations', () => {
       'Changed, without traffic · 1',
       'Others without traffic · 1',
     ]);
+  });
+
+  test('that only a scan covers are not said to be without traffic', async () => {
+    const app = await renderReplay({ traffic: undefined });
+    await waitUntilSettled(() => scanText(app, SHOP_API.traffic, 'shop.har'));
+
+    await pressControl(/The corpus covers 0 of 7 operations/);
+
+    expect(await screen.findByText(/^Changed, not in the corpus · /)).toBeOnTheScreen();
   });
 
   test('lead to the changes of one that has no traffic', async () => {

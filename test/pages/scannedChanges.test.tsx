@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { runReplay } from '../../src/store/replay/runReplay';
 import { renderDiff, saveCandidate } from '../support/diffSteps';
 import { AMOUNT_PROJECT } from '../support/orderFixtures';
 import { pressControl, waitUntilSettled } from '../support/renderApp';
@@ -46,6 +47,16 @@ test('an outdated scan rates no change', async () => {
   await saveCandidate(app, `${NOTE_SCHEMAS.candidate}\n`);
 
   expect(await screen.findByRole('button', { name: /\. Safe\. / })).toBeOnTheScreen();
+});
+
+test('a row does not claim that no payload of an outdated scan has its field', async () => {
+  const seed = { ...AMOUNT_PROJECT, payloads: { 'a.json': '{}' } };
+  const app = await renderScannedDiff('{"amount":0}\n{}\n', seed);
+
+  await saveCandidate(app, `${seed.candidate}\n`);
+  await waitUntilSettled(() => app.store.dispatch(runReplay({ projectId: app.projectId })));
+
+  expect(await screen.findByText('Not in the corpus')).toBeOnTheScreen();
 });
 
 test("a change's scanned payloads lead to the scan", async () => {

@@ -41,11 +41,15 @@ export function needsPayloads({ category, severity }: DiffRow): boolean {
 /** Why the current replay has no payload for a row that it can check, in lower case. */
 export function explainMissingPayloads(
   row: DiffRow,
-  { operations, hasScan }: ObservedDiff,
+  { operations, scanStatus }: ObservedDiff,
 ): string {
   if (operations !== null && row.operationIndexes.some(index => operations[index].fault !== null)) {
     return 'not fully checked';
   }
+  if (scanStatus === 'uncounted') {
+    return explainUnreplayedRow(row) ?? 'not in the corpus';
+  }
+  const hasScan = scanStatus === 'counted';
   // A scan does not record which incoming payloads have a field and still pass.
   if (hasScan && row.nonJsonBodies === undefined) {
     return explainUnreplayedRow(row) ?? 'not in the corpus, and breaks no scanned payload';

@@ -16,7 +16,8 @@ export type ObservedDiff = {
   /** Null unless both sides are API descriptions. */
   operations: ComparedOperation[] | null;
   impact: ImpactState;
-  hasScan: boolean;
+  /** A scan that is outdated, or that a package left out, is `uncounted`. */
+  scanStatus: 'none' | 'counted' | 'uncounted';
   checksFormats: boolean;
 };
 
@@ -24,6 +25,13 @@ function selectChecksFormats(state: RootState, diff: FormattedDiff): boolean {
   const { schemaOptions } = selectLoadedWorkspace(state).project;
   // A description is always read with the full profile.
   return diff.operations === null ? areFormatsChecked(schemaOptions) : schemaOptions.checksFormats;
+}
+
+function selectScanStatus(state: RootState): ObservedDiff['scanStatus'] {
+  if (selectLoadedWorkspace(state).scan === null) {
+    return 'none';
+  }
+  return selectCurrentScan(state) === null ? 'uncounted' : 'counted';
 }
 
 export const selectObservedDiff = createSelector(
@@ -34,16 +42,17 @@ export const selectObservedDiff = createSelector(
     (state: RootState) => selectUnaffectedResults(state),
     (state: RootState) => selectLoadedWorkspace(state).review,
     selectCurrentScan,
+    selectScanStatus,
     selectChecksFormats,
   ],
-  (diff, impact, unaffectedResults, review, scan, checksFormats): ObservedDiff => ({
+  (diff, impact, unaffectedResults, review, scan, scanStatus, checksFormats): ObservedDiff => ({
     changes:
       impact.status === 'ready'
         ? listChanges(diff, review, scan, impact.value)
         : listChanges(diff, review, scan, {}, getDiffImpact(unaffectedResults)),
     operations: diff.operations,
     impact,
-    hasScan: scan !== null,
+    scanStatus,
     checksFormats,
   }),
 );

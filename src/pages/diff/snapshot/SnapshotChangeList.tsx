@@ -35,7 +35,7 @@ export function SnapshotChangeList({ diff, side }: SnapshotChangeListProps): Rea
       changes: listChanges(diff, EMPTY_REVIEW, null, {}),
       operations,
       impact: { status: 'needsReplay' },
-      hasScan: false,
+      scanStatus: 'none',
       checksFormats: true,
     }),
     [diff, operations],

@@ -15,7 +15,12 @@ import { PAGE_PADDING, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { StaleBanner } from '../../shared/replay/StaleBanner';
 import { groupResultsByBody } from './groupResultsByBody';
-import { filterOperationSections, listOperationSections } from './listOperationSections';
+import {
+  type CoverageLabels,
+  filterOperationSections,
+  getCoverageLabels,
+  listOperationSections,
+} from './listOperationSections';
 import { OperationItemRow } from './OperationItemRow';
 
 type OperationBrowserProps = {
@@ -25,11 +30,14 @@ type OperationBrowserProps = {
   group: OperationGroup;
 };
 
-function listChips({ total, covered, failClosed }: OperationCounts): FilterChip<OperationGroup>[] {
+function listChips(
+  { total, covered, failClosed }: OperationCounts,
+  labels: CoverageLabels,
+): FilterChip<OperationGroup>[] {
   const chips: FilterChip<OperationGroup>[] = [
     { value: 'all', label: 'All', count: total },
-    { value: 'covered', label: 'With traffic', count: covered },
-    { value: 'uncovered', label: 'Without', count: total - covered },
+    { value: 'covered', label: labels.covered, count: covered },
+    { value: 'uncovered', label: labels.uncovered, count: total - covered },
   ];
   return failClosed === 0
     ? chips
@@ -45,9 +53,10 @@ export function OperationBrowser({
   const dispatch = useAppDispatch();
   const { isSplit } = useLayout();
   const [searchText, setSearchText] = useState('');
+  const labels = getCoverageLabels(replay.run.findings);
   const allSections = useMemo(
-    () => listOperationSections(operations, groupResultsByBody(replay)),
-    [operations, replay],
+    () => listOperationSections(operations, groupResultsByBody(replay), labels),
+    [operations, replay, labels],
   );
   const sections = useMemo(
     () => filterOperationSections(allSections, group, searchText),
@@ -69,7 +78,7 @@ export function OperationBrowser({
         <SearchField label="Search operations" value={searchText} onChangeText={setSearchText} />
         <FilterChips
           label="Filter by coverage"
-          chips={listChips(counts)}
+          chips={listChips(counts, labels)}
           selectedValue={group}
           onSelect={showGroup}
         />

@@ -1,5 +1,5 @@
 import { formatCount } from '../../../models/formatCount';
-import type { RunOperation } from '../../../models/replay';
+import type { RunFindings, RunOperation } from '../../../models/replay';
 import { SEVERITIES } from '../../../models/severities';
 import type { OperationGroup } from '../../../store/state/navigationTypes';
 import { createWordMatcher } from '../../shared/search/createWordMatcher';
@@ -11,6 +11,28 @@ export type OperationItem =
   | { kind: 'fault'; operation: RunOperation; fault: NonNullable<RunOperation['fault']> };
 
 type OperationSection = { title: string; group: OperationGroup; items: OperationItem[] };
+
+/** The titles of the sections and of their chips. */
+export type CoverageLabels = Record<'covered' | 'uncovered' | 'changed' | 'others', string>;
+
+const TRAFFIC_LABELS: CoverageLabels = {
+  covered: 'With traffic',
+  uncovered: 'Without',
+  changed: 'Changed, without traffic',
+  others: 'Others without traffic',
+};
+
+const CORPUS_LABELS: CoverageLabels = {
+  covered: 'In the corpus',
+  uncovered: 'Not in it',
+  changed: 'Changed, not in the corpus',
+  others: 'Others not in the corpus',
+};
+
+/** A scan can have traffic for an operation that the corpus lacks. */
+export function getCoverageLabels({ scan }: RunFindings): CoverageLabels {
+  return scan === undefined ? TRAFFIC_LABELS : CORPUS_LABELS;
+}
 
 function getItemLabel(item: OperationItem): string {
   return item.kind === 'body' ? item.body.label : item.operation.label;
@@ -27,6 +49,7 @@ function countOperations(items: OperationItem[]): number {
 export function listOperationSections(
   operations: RunOperation[],
   bodies: BodyResults[],
+  labels: CoverageLabels,
 ): OperationSection[] {
   const coveredKeys = new Set(bodies.map(({ route }) => route.operation?.key));
   const uncoveredOperations = operations.filter(({ key }) => !coveredKeys.has(key));
@@ -38,7 +61,7 @@ export function listOperationSections(
       .map(operation => ({ kind: 'uncovered', operation }));
   return [
     {
-      title: 'Changed, without traffic',
+      title: labels.changed,
       group: 'uncovered',
       items: listUncovered(({ changeCount }) => changeCount > 0),
     },
@@ -50,12 +73,12 @@ export function listOperationSections(
       ),
     },
     {
-      title: 'With traffic',
+      title: labels.covered,
       group: 'covered',
       items: bodies.map(body => ({ kind: 'body', body })),
     },
     {
-      title: 'Others without traffic',
+      title: labels.others,
       group: 'uncovered',
       items: listUncovered(({ changeCount }) => changeCount === 0),
     },

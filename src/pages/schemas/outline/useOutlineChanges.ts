@@ -21,7 +21,7 @@ const NO_DIFF: ObservedDiff = {
   operations: null,
   impact: { status: 'needsReplay' },
   checksFormats: false,
-  hasScan: false,
+  scanStatus: 'none',
 };
 
 /** The comparison waits for `isEnabled`, so that it does not delay the first rows. */
