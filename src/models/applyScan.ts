@@ -52,14 +52,10 @@ function createCountedScan(
   };
 }
 
-function createUncountedScan(
-  scan: StoredScan,
-  run: SchemaPairReference,
-  changes: RatedChange[],
-): UncountedScan {
-  const breaks = getScanBreaks(scan);
-  // Nothing can break without a change.
-  const isSettled = changes.length === 0 || isScanSuperseded(scan, run);
+function createUncountedScan(scan: StoredScan, run: SchemaPairReference): UncountedScan {
+  const breaks = getScanBreaks(scan, run);
+  // An empty diff is not enough: a call can lose its route without a change being listed.
+  const isSettled = run.baselineSha === run.candidateSha || isScanSuperseded(scan, run);
   return {
     ...breaks,
     status: scan.summary === null ? 'omitted' : 'outdated',
@@ -95,5 +91,5 @@ export function applyScan(
   if (matchingScan !== null) {
     return { ...findings, scan: createCountedScan(matchingScan, new Set(accepted.entryIndexes)) };
   }
-  return { ...findings, scan: scan === null ? undefined : createUncountedScan(scan, run, changes) };
+  return { ...findings, scan: scan === null ? undefined : createUncountedScan(scan, run) };
 }

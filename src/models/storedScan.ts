@@ -47,20 +47,31 @@ export function createFullScan(summary: ScanSummary, rows: DiffRow[]): FullScan 
   return { summary, changes, breakingOperationIndexes: Array.from(new Set(operationIndexes)) };
 }
 
-export function getScanBreaks(scan: StoredScan): ScanBreaks {
+function isPairSwapped(scanned: SchemaPairReference, current: SchemaPairReference): boolean {
+  return (
+    scanned.baselineSha === current.candidateSha && scanned.candidateSha === current.baselineSha
+  );
+}
+
+/** What is still said of `scan` for `schemaPair`. A swap makes its recovered payloads regressions. */
+export function getScanBreaks(scan: StoredScan, schemaPair: SchemaPairReference): ScanBreaks {
   if (scan.summary === null) {
     return scan.breaks;
   }
   const { checkedCounts, newlyFailingCount, outgoingCounts } = scan.summary;
+  const { recovered } = isPairSwapped(scan.summary, schemaPair) ? checkedCounts : outgoingCounts;
   return {
     regressionCount: checkedCounts.regression,
-    hasBreaks: checkedCounts.regression + newlyFailingCount + outgoingCounts.recovered > 0,
+    hasBreaks: checkedCounts.regression + newlyFailingCount + recovered > 0,
   };
 }
 
-/** True once the scanned candidate has become the baseline, so that its breaks are in the past. */
-export function isScanSuperseded(scan: StoredScan, { baselineSha }: SchemaPairReference): boolean {
-  return scan.summary?.candidateSha === baselineSha;
+/** True once the scanned candidate has become the baseline, other than by a swap. */
+export function isScanSuperseded(
+  { summary }: StoredScan,
+  schemaPair: SchemaPairReference,
+): boolean {
+  return summary?.candidateSha === schemaPair.baselineSha && !isPairSwapped(summary, schemaPair);
 }
 
 /** What a package records of `scan`, for a project with `schemaPair`. Undefined for nothing. */
@@ -68,7 +79,9 @@ export function getPackagedBreaks(
   scan: StoredScan | null,
   schemaPair: SchemaPairReference,
 ): ScanBreaks | undefined {
-  return scan === null || isScanSuperseded(scan, schemaPair) ? undefined : getScanBreaks(scan);
+  return scan === null || isScanSuperseded(scan, schemaPair)
+    ? undefined
+    : getScanBreaks(scan, schemaPair);
 }
 
 /** Returns `scan` when it counts for `schemaPair`, and otherwise null. */

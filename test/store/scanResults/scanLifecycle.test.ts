@@ -13,6 +13,13 @@ import { createSnapshot } from '../../../src/store/snapshots/createSnapshot';
 import { promoteCandidate } from '../../../src/store/snapshots/promoteCandidate';
 import { restoreSnapshot } from '../../../src/store/snapshots/restoreSnapshot';
 import { openProject } from '../../../src/store/workspace/openProject';
+import { createHar } from '../../support/harFixtures';
+import { AMOUNT_BASELINE, AMOUNT_CANDIDATE } from '../../support/orderFixtures';
+import {
+  createCall,
+  createDescriptionText,
+  createOperation,
+} from '../../support/replayApiFixtures';
 import { readRunHistory } from '../../support/runHistorySteps';
 import { NOTE_LINES, NOTE_SCHEMAS } from '../../support/noteFixtures';
 import { describeOutcome, scanText, startScannedApp } from '../../support/scanSteps';
@@ -119,6 +126,26 @@ describe('a scan counts', () => {
   });
 });
 
+describe('a snapshot', () => {
+  test('from before a scan no longer equals the current state', async () => {
+    const app = await startStoreWithProject(PROJECT);
+    await dispatchAction(app, runReplay);
+    await dispatchAction(app, createSnapshot, { label: 'Unscanned' });
+
+    await scanText(app, NOTE_LINES);
+
+    expect(await readSnapshots(app.store)).toMatchObject([{ equalsCurrentState: false }]);
+  });
+
+  test('from after a scan equals the current state', async () => {
+    const app = await startScannedApp(NOTE_LINES, PROJECT);
+
+    await dispatchAction(app, createSnapshot, { label: 'Scanned' });
+
+    expect(await readSnapshots(app.store)).toMatchObject([{ equalsCurrentState: true }]);
+  });
+});
+
 describe('an outdated scan', () => {
   test('is marked as soon as a schema is saved', async () => {
     const app = await startScannedApp(NOTE_LINES, PROJECT);
@@ -165,6 +192,17 @@ describe('an outdated scan', () => {
 
     expect(await replayAndDescribe(app)).toBe(
       'Compatible: No breaking changes. The last scan is outdated. That scan found 2 regressions.',
+    );
+  });
+
+  test('with recovered payloads needs review after a swap, which makes them regressions', async () => {
+    const reversed = { baseline: NOTE_SCHEMAS.candidate, candidate: NOTE_SCHEMAS.baseline };
+    const app = await startScannedApp(NOTE_LINES, { ...PROJECT, ...reversed });
+
+    await dispatchAction(app, swapSchemasAndDrafts);
+
+    expect(await replayAndDescribe(app)).toBe(
+      'Needs review: The last scan is outdated. That scan found signs of a break, so scan again or discard it.',
     );
   });
 
@@ -226,6 +264,45 @@ describe('a package', () => {
 
   test('needs review when it has left out a scan with regressions', async () => {
     const copy = await openSavedPackage(await startScannedApp(NOTE_LINES, PROJECT));
+
+    expect(await replayAndDescribe(copy)).toBe(LEFT_OUT);
+  });
+
+  test('needs review when it has left out regressions of descriptions without a change', async () => {
+    const paths = { '/orders': { post: createOperation({ request: {} }) } };
+    const createApi = hosts =>
+      JSON.stringify({
+        ...JSON.parse(createDescriptionText(paths)),
+        servers: hosts.map(host => ({ url: `https://${host}.example.com/v1` })),
+      });
+    // A call may lack the base path only while the description does not name its host.
+    const call = createCall('POST /orders', { request: {} });
+    const app = await startScannedApp(createHar([call, call]), {
+      baseline: createApi(['shop']),
+      candidate: createApi(['shop', 'api']),
+      fileName: 'orders.har',
+    });
+
+    const copy = await openSavedPackage(app);
+
+    expect(await replayAndDescribe(copy)).toBe(`${LEFT_OUT} No payloads were replayed.`);
+  });
+
+  test('limits "no payload exercises" to the corpus when it has left out regressions', async () => {
+    const seed = { ...PROJECT, baseline: AMOUNT_BASELINE, candidate: AMOUNT_CANDIDATE };
+    const copy = await openSavedPackage(await startScannedApp('{"amount":0}\n{}\n', seed));
+
+    expect(await replayAndDescribe(copy)).toMatch(
+      /^Breaking: 1 breaking change that no payload in the corpus exercises\./,
+    );
+  });
+
+  test('keeps the record of a scan while the sides are swapped', async () => {
+    const app = await startScannedApp(NOTE_LINES, PROJECT);
+    await dispatchAction(app, swapSchemasAndDrafts);
+    const copy = await openSavedPackage(app);
+
+    await dispatchAction(copy, swapSchemasAndDrafts);
 
     expect(await replayAndDescribe(copy)).toBe(LEFT_OUT);
   });
