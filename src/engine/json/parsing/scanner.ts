@@ -7,6 +7,8 @@ const WORD = /[^\s,:"[\]{}/'#\u2000-\u206f]*/y;
 const NUMBER = /^-?(?:0|[1-9]\d*)(?:\.\d+)?(?:[eE][-+]?\d+)?$/;
 // The repetition is bounded so that the backtracking stack stays small on any input.
 const TEXT_WITHOUT_BRACKETS = /[^"[\]{}]*(?:"[^"\\]*"[^"[\]{}]*){0,256}/y;
+/** A string that holds JSON, such as a HAR body, has an escaped quote every few characters. */
+const TEXT_UP_TO_LAST_ESCAPE = /(?:[^"\\]*\\[^]){0,256}/y;
 const FLAT_TEXT = TEXT_WITHOUT_BRACKETS.source;
 /** Also passes over containers that hold no others, which spares two calls for each. */
 const TEXT_WITH_FLAT_CONTAINERS = new RegExp(
@@ -64,7 +66,7 @@ export function isEscaped(text: string, offset: number): boolean {
 export function findClosingQuote(text: string, offset: number): number {
   let quoteOffset = text.indexOf('"', offset + 1);
   while (text[quoteOffset - 1] === '\\' && isEscaped(text, quoteOffset)) {
-    quoteOffset = text.indexOf('"', quoteOffset + 1);
+    quoteOffset = text.indexOf('"', skipPattern(TEXT_UP_TO_LAST_ESCAPE, text, quoteOffset + 1));
   }
   return quoteOffset;
 }
