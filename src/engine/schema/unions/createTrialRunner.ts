@@ -1,4 +1,7 @@
-import type { JsonValue } from '../../json/types';
+import { listDistinct } from '../../collections';
+import type { JsonObject, JsonValue } from '../../json/types';
+import { isJsonObject } from '../../json/values/isJsonObject';
+import { getKeywordValue } from '../document/getKeywordValue';
 import { createReporter } from '../evaluation/createReporter';
 import type { ErrorSource, Subschema } from '../evaluation/types';
 import type { Fit } from './createFitLister';
@@ -18,12 +21,23 @@ function compareTrials(left: Trial, right: Trial): number {
   );
 }
 
+function countMissingMembers(requiredNames: string[], instance: JsonObject): number {
+  let missingCount = 0;
+  for (let index = 0; index < requiredNames.length; index++) {
+    missingCount += Object.hasOwn(instance, requiredNames[index]) ? 0 : 1;
+  }
+  return missingCount;
+}
+
 /** A trial counts the errors of one alternative. The fast path ends it once it cannot win. */
 export function createTrialRunner(
   source: ErrorSource,
   branches: Subschema[],
   usesFastPaths: boolean,
 ): TrialRunner {
+  const requiredNameLists = branches.map(({ node }) =>
+    listDistinct((getKeywordValue(node, 'required') ?? []) as string[]),
+  );
   let trial: Trial;
   let best: Trial | null;
   /** True while an equal trial of another branch would leave `best` undecided. */
@@ -31,23 +45,35 @@ export function createTrialRunner(
   /** How `trial` compares with `best` so far. */
   let order: number;
 
+  /** Sets `order`, and returns true when further errors of `trial` cannot matter. */
+  function compareWithBest(): boolean {
+    order = best === null ? -1 : compareTrials(trial, best);
+    return usesFastPaths && (order > 0 || (order === 0 && !detectsTie));
+  }
+
   const reporter = createReporter(source, instancePointer => {
     if (++trial.errorCount === 1) {
       trial.isNested = instancePointer !== '';
     }
-    order = best === null ? -1 : compareTrials(trial, best);
     reporter.isOnlyCounting = true;
-    reporter.isFinished = usesFastPaths && (order > 0 || (order === 0 && !detectsTie));
+    reporter.isFinished = compareWithBest();
   });
 
   return (fits, instance) => {
+    const isObject = isJsonObject(instance);
     let bestIndex: number | null = null;
     best = null;
     detectsTie = false;
     for (let index = 0; index < fits.length; index++) {
       const fit = fits[index];
       const { branchIndex, choices } = fit.alternative;
-      trial = { fit, errorCount: 0, isNested: false };
+      // `required` precedes every keyword that descends, so a missing member starts at the root.
+      const missingCount = isObject ? countMissingMembers(requiredNameLists[branchIndex], instance) : 0;
+      trial = { fit, errorCount: missingCount, isNested: false };
+      if (missingCount > 0 && compareWithBest()) {
+        continue;
+      }
+      trial.errorCount = 0;
       reporter.resetPass();
       reporter.trialChoices = choices;
       reporter.reportSubschema(branches[branchIndex], instance);
