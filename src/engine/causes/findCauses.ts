@@ -35,23 +35,12 @@ export class CauseCollector<Example extends LocatedError> {
   private readonly causeKeys = new Set<string>();
   private readonly firstByConstraint = new Map<string, FoundCause<Example>>();
   private readonly furtherCauses: FoundCause<Example>[] = [];
-  /** The cause that was last found in `causeKeys`. The items of an array tend to repeat one. */
-  private repeatedCause: Cause | null = null;
 
   addError(example: Example, wholePattern: string): void {
     const { schemaPointer, keyword, message } = example;
-    const { repeatedCause } = this;
-    if (
-      repeatedCause?.instancePattern === wholePattern &&
-      repeatedCause.message === message &&
-      repeatedCause.keyword === keyword
-    ) {
-      return;
-    }
     const instancePattern = clipText(wholePattern, MAX_INSTANCE_PATTERN_LENGTH);
     const causeKey = `${keyword}\n${message}\n${instancePattern}`;
     if (this.causeKeys.has(causeKey)) {
-      this.repeatedCause = { instancePattern: wholePattern, keyword, message };
       return;
     }
     this.exceedsLimit = this.causeKeys.size >= MAX_CAUSES_PER_PAYLOAD;

@@ -2,8 +2,6 @@ import type { JsonType } from '../../json/types';
 import { getJsonType } from '../../json/values/getJsonType';
 import type { Assertion, Predicate } from './types';
 
-const { isArray } = Array;
-
 export function canFail({ instanceType, typeNames }: Assertion, type: JsonType): boolean {
   return (instanceType ?? type) === type && !typeNames?.includes(type);
 }
@@ -34,41 +32,6 @@ export function combineByInstanceType(assertions: Assertion[]): Predicate {
   };
 }
 
-/** A value or a length in the range of all `bounds` needs no call of them. */
-function combineWithRange(
-  typeName: string,
-  hasType: Predicate,
-  assertions: Assertion[],
-): Predicate {
-  const bounds = assertions.filter(({ validRange }) => validRange !== undefined);
-  const others = assertions.filter(({ validRange }) => validRange === undefined);
-  const ranges = bounds.flatMap(({ validRange }) => validRange ?? []);
-  const lower = Math.max(...ranges.map(range => range.lower));
-  const upper = Math.min(...ranges.map(range => range.upper));
-  const meetsBounds = conjoin(bounds);
-  const rest = others.length === 0 ? null : conjoin(others);
-  switch (typeName) {
-    case 'string':
-      return instance =>
-        typeof instance === 'string' &&
-        ((instance.length > lower && instance.length < upper) || meetsBounds(instance)) &&
-        (rest === null || rest(instance));
-    case 'array':
-      return instance =>
-        isArray(instance) &&
-        ((instance.length > lower && instance.length < upper) || meetsBounds(instance)) &&
-        (rest === null || rest(instance));
-    default: {
-      const isInteger = typeName === 'integer';
-      return instance =>
-        (typeof instance === 'number' && instance > lower && instance < upper
-          ? !isInteger || Number.isInteger(instance)
-          : hasType(instance) && meetsBounds(instance)) &&
-        (rest === null || rest(instance));
-    }
-  }
-}
-
 /**
  * A fast path of `combineByInstanceType`. It selects the assertions once when none depends on the
  * type, or when the first one allows a single type, whose usual values it recognizes without a call.
@@ -80,14 +43,23 @@ export function combineByDeclaredType(assertions: Assertion[]): Predicate {
     return dependsOnType ? combineByInstanceType(assertions) : conjoin(assertions);
   }
   const typeName = typeNames[0];
-  const type = typeName === 'integer' ? 'number' : (typeName as JsonType);
   const hasType = assertions[0].isValid;
-  const others = assertions.slice(1).filter(assertion => canFail(assertion, type));
-  if (type === 'string' || type === 'array' || type === 'number') {
-    return combineWithRange(typeName, hasType, others);
+  const rest = conjoinForType(
+    assertions.slice(1),
+    typeName === 'integer' ? 'number' : (typeName as JsonType),
+  );
+  switch (typeName) {
+    case 'string':
+      return instance => typeof instance === 'string' && rest(instance);
+    case 'number':
+      return instance => (typeof instance === 'number' || hasType(instance)) && rest(instance);
+    case 'integer':
+      return instance => (Number.isInteger(instance) || hasType(instance)) && rest(instance);
+    case 'array':
+      return instance => Array.isArray(instance) && rest(instance);
+    case 'object':
+      return instance => (instance?.constructor === Object || hasType(instance)) && rest(instance);
+    default:
+      return instance => hasType(instance) && rest(instance);
   }
-  const rest = conjoin(others);
-  return type === 'object'
-    ? instance => (instance?.constructor === Object || hasType(instance)) && rest(instance)
-    : instance => hasType(instance) && rest(instance);
 }

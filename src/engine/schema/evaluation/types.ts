@@ -12,8 +12,6 @@ export type Assertion<Instance = JsonValue> = {
   instanceType?: JsonType;
   /** Set by `type`. The assertion holds for every instance of these types. */
   typeNames?: string[];
-  /** The assertion holds for every plain number, or every `length`, strictly between the two. */
-  validRange?: { lower: number; upper: number };
   /** The boolean pass, which builds no pointers or messages. */
   isValid(instance: Instance): boolean;
   formatMessage?(): string;

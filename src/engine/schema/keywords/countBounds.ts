@@ -46,25 +46,21 @@ export const MIN_LENGTH = defineCountBound<string>('at least', 'string', count =
   // A code point has at most two code units, so a longer text needs no count.
   const safeLength = 2 * (count - 1);
   return {
-    validRange: { lower: safeLength, upper: Infinity },
     isValid: text =>
       text.length > safeLength || (text.length >= count && countCodePoints(text) >= count),
   };
 });
 
 export const MAX_LENGTH = defineCountBound<string>('at most', 'string', count => ({
-  validRange: { lower: -Infinity, upper: count + 1 },
   // A code point has at least one code unit, so a short text needs no count.
   isValid: text => text.length <= count || countCodePoints(text) <= count,
 }));
 
 export const MIN_ITEMS = defineCountBound<JsonValue[]>('at least', 'array', count => ({
-  validRange: { lower: count - 1, upper: Infinity },
   isValid: items => items.length >= count,
 }));
 
 export const MAX_ITEMS = defineCountBound<JsonValue[]>('at most', 'array', count => ({
-  validRange: { lower: -Infinity, upper: count + 1 },
   isValid: items => items.length <= count,
 }));
 

@@ -68,7 +68,9 @@ export function createTrialRunner(
       const fit = fits[index];
       const { branchIndex, choices } = fit.alternative;
       // `required` precedes every keyword that descends, so a missing member starts at the root.
-      const missingCount = isObject ? countMissingMembers(requiredNameLists[branchIndex], instance) : 0;
+      const missingCount = isObject
+        ? countMissingMembers(requiredNameLists[branchIndex], instance)
+        : 0;
       trial = { fit, errorCount: missingCount, isNested: false };
       if (missingCount > 0 && compareWithBest()) {
         continue;
