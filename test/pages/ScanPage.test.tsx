@@ -202,6 +202,16 @@ describe('the result', () => {
     expect(screen.getByLabelText(/^\/id .*: 1 payload\. New\. Line 17$/)).toBeOnTheScreen();
   });
 
+  test('a long list of causes grows on request', async () => {
+    const candidate = '{"additionalProperties":{"type":"string"}}';
+    const log = createOrderLog(8, lineNumber => `{"field${lineNumber}":1}`);
+    await renderFinishedScan(log, { baseline: '{"type":"object"}', candidate });
+
+    await pressControl('Show 2 more causes');
+
+    expect(screen.getAllByText(/^\/field\d$/)).toHaveLength(8);
+  });
+
   test('without regressions, it still shows that the outcome is breaking', async () => {
     await renderFinishedScan(createOrderLog(5));
 

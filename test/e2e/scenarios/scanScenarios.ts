@@ -17,7 +17,7 @@ import { closeDetail, openSection } from '../support/navigation';
 import { openProject } from '../support/projects';
 import { pickScanFile, scanFile, startSuspendedScan } from '../support/scan';
 import { setSchema } from '../support/schemas';
-import { createList, LONG_FILE_NAME } from './projectContents';
+import { AWKWARD_PROJECT, createList, LONG_FILE_NAME } from './projectContents';
 import type { Scenario } from './runScenario';
 
 const ORDER_PROJECT = {
@@ -159,6 +159,21 @@ export const SCAN_SCENARIOS: Scenario[] = [
       await getButton(page, /^Scan of /).click();
       await pickFiles(getButton(page, 'Scan again'), [createOrderLog(30)]);
       await reportState('scan-setup-fails-closed', { text: 'The candidate fails closed.' });
+    },
+  },
+  {
+    name: 'scan: many causes with long pointers',
+    async run(page, reportState) {
+      const { baseline, candidate, payloads } = AWKWARD_PROJECT;
+      const deepText = payloads[LONG_FILE_NAME].replace(/\n/g, '');
+      const lines = [deepText, ...createList(9, index => `{"field${index}":1}`)];
+      const schema = { ...JSON.parse(candidate), additionalProperties: { type: 'string' } };
+      await openProject(page, { baseline, candidate: JSON.stringify(schema) });
+      await scanFile(
+        page,
+        createOrderLog(120_000, number => lines[(number - 1) % lines.length]),
+      );
+      await reportState('scan-many-causes', { text: /^Show \d+ more causes/ });
     },
   },
   {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../Components/layout/Card';
 import { Row } from '../../../Components/layout/Row';
@@ -11,7 +11,12 @@ import { TONES } from '../../../theme/tones';
 import { useTheme } from '../../../theme/useTheme';
 import { listVerdictRows, type VerdictRowData } from './listVerdictRows';
 
-function VerdictRow({ label, tone, count, note }: VerdictRowData): ReactElement {
+const VerdictRow = memo(function VerdictRow({
+  label,
+  tone,
+  count,
+  note,
+}: VerdictRowData): ReactElement {
   const { colors } = useTheme();
   const countText = formatCount(count);
   return (
@@ -30,7 +35,7 @@ function VerdictRow({ label, tone, count, note }: VerdictRowData): ReactElement 
       </Text>
     </Row>
   );
-}
+});
 
 export function VerdictList({ summary }: { summary: ScanSummary }): ReactElement {
   return (
