@@ -143,6 +143,15 @@ describe('Compare two versions', () => {
     expect(screen.getByRole('button', { name: 'Compare' })).toBeEnabled();
   });
 
+  test('does not promise to add the payloads of a log that it scans', async () => {
+    await renderComparison(LONG_LOG);
+
+    await pressControl(/Preview and options/);
+
+    await expectText('Reads only the value at this JSON Pointer.');
+    expect(screen.queryByText(/payloads to add$/)).toBeNull();
+  });
+
   test('leads to the options of a gzipped log', async () => {
     await renderComparison(GZIPPED_LOG);
 

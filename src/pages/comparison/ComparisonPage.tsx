@@ -39,7 +39,7 @@ export function ComparisonPage(): ReactElement {
   const options = useAppSelector(selectComparedCaptureOptions);
   const areSidesReady = SCHEMA_SIDES.every(side => isSideReady(sides[side]));
   const arePayloadsReady =
-    payloadFiles.length === 0 || isScanned || (outcome !== null && outcome.payloadCount > 0);
+    payloadFiles.length === 0 || (outcome !== null && (isScanned || outcome.payloadCount > 0));
 
   async function compareAndReport(): Promise<void> {
     if (scanOffer !== null && isScanned) {

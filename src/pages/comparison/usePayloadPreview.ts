@@ -31,7 +31,7 @@ export function usePayloadPreview(): PayloadPreview {
   const preview = useCapturePreview(selection, files.length === 0);
   const canMatch = references.length > 0 && preview.currentOutcome !== null;
   const match = useQuery(trafficMatchQuery, canMatch ? { references, selection } : null);
-  const scanOffer = findSoleScanOffer(files, preview.currentOutcome);
+  const scanOffer = findSoleScanOffer(files, preview.outcome);
   const isScanned = scanOffer !== null && (scansLongFile || scanOffer.reason !== 'tooManyPayloads');
   return { ...preview, match, scanOffer, isScanned };
 }
