@@ -29,8 +29,10 @@ function isIndented({ text }: SampleValue): boolean {
   return /[\r\n]/.test(text) && (/[\r\n][\]}]+$/.test(text) || isJsonText(text));
 }
 
-function sharesLine([first, second]: SampleValue[]): boolean {
-  return !second.startsLine && isJsonText(first.text) && isJsonText(second.text);
+/** A malformed line can look like two values, so a malformed one needs a third on its line. */
+function sharesLine([first, second, ...rest]: SampleValue[]): boolean {
+  const isOneLine = rest.length > 0 && !rest.some(({ startsLine }) => startsLine);
+  return !second.startsLine && (isOneLine || (isJsonText(first.text) && isJsonText(second.text)));
 }
 
 /** Returns null when `text` is one document, even a malformed one. */

@@ -17,6 +17,8 @@ export const NESTING_CHARACTERS = ',:[';
 const VALUE_SEPARATOR = /\s*$|(?<=[\]}])[ \t]*[[{]|[ \t]*[\r\n]\s*[^\s,:\]}]/y;
 /** A first line with more than brackets, and a second line that is not indented. */
 const TWO_RECORD_LINES = /^[[{].{2,}\r?\n(\S.*)/;
+/** Between the braces of `}{"key`, which no valid value contains, not even in a string. */
+const ADJACENT_OBJECTS = /(?<=\})(?=\{\s*"[^\s,:\]}])/;
 
 /**
  * Returns the offset of the next top-level object or array that starts a line, or the length of
@@ -40,6 +42,22 @@ function findValueEnd(block: string, offset: number): number {
   return endOffset > offset && VALUE_SEPARATOR.test(block) ? endOffset : block.length;
 }
 
+/** Whether a malformed value has taken the objects that follow it without a separator. */
+function hasTakenObjects(valueText: string): boolean {
+  return valueText[0] !== '[' && valueText.includes('}{') && ADJACENT_OBJECTS.test(valueText);
+}
+
+/** Adds `baseOffset` to each range. */
+function* scanAdjacentObjects(text: string, baseOffset: number): Generator<SourceRange> {
+  let partOffset = baseOffset;
+  for (const part of text.split(ADJACENT_OBJECTS)) {
+    for (const { startOffset, endOffset } of scanValues(part)) {
+      yield { startOffset: partOffset + startOffset, endOffset: partOffset + endOffset };
+    }
+    partOffset += part.length;
+  }
+}
+
 /** Yields each top-level value. A malformed one ends at the next boundary, so later ones stay whole. */
 export function* scanValues(text: string): Generator<SourceRange> {
   let blockOffset = skipWhitespace(text, 0);
@@ -49,6 +67,10 @@ export function* scanValues(text: string): Generator<SourceRange> {
     let offset = 0;
     while (offset < block.length) {
       const endOffset = findValueEnd(block, offset);
+      if (hasTakenObjects(block.slice(offset, endOffset))) {
+        yield* scanAdjacentObjects(block.slice(offset), blockOffset + offset);
+        break;
+      }
       yield { startOffset: blockOffset + offset, endOffset: blockOffset + endOffset };
       offset = skipWhitespace(block, endOffset);
     }

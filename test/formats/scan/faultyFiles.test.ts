@@ -38,6 +38,32 @@ describe('a malformed record', () => {
     });
   });
 
+  describe.each([16, 1024 * 1024])(
+    'among concatenated objects, in slices of %i bytes',
+    sliceBytes => {
+      const objects = ['{"c":3}', '{"d":"}{"}', '{"e":5}'];
+
+      test.each([
+        ['text between two objects', '{"b":2}END{"b":2}'],
+        ['an extra brace', '{"b":2}}'],
+        ['an object that is cut off', '{"b":[{"b":2}'],
+        ['a string that is cut off', '{"b":"x{"b":2}'],
+      ])('leaves the next ones whole after %s', (_title, malformedText) => {
+        const texts = [...objects, malformedText, ...objects];
+
+        const scan = readScan('a.json', texts.join(''), { sliceBytes });
+
+        expect(scan).toMatchObject({ texts, ending: { kind: 'complete' } });
+      });
+
+      test('may be the first one', () => {
+        const texts = ['b":2}', ...objects];
+
+        expect(readScan('a.json', texts.join(''), { sliceBytes }).texts).toEqual(texts);
+      });
+    },
+  );
+
   test('in a HAR file is skipped, and the next entry is read', () => {
     const text = createHar([1, 2, 3].map(createEntry)).replace('{\\"id\\":2}"', '');
 
@@ -132,6 +158,31 @@ test('text after an array is reported', () => {
   expect(readScan('a.json', '[1,2] and more').ending).toEqual({
     kind: 'damaged',
     reason: 'More text follows the JSON document, and was not read.',
+  });
+});
+
+describe('after a HAR file that fills the head', () => {
+  const har = createHar([createEntry(1)]).replace(/}$/, `,"note":"${'x'.repeat(1_100_000)}"}`);
+  const otherHar = createHar([createEntry(2)]);
+
+  test('a second HAR file is read', () => {
+    expect(readScan('a.json', `${har}\n${otherHar}\n`)).toMatchObject({
+      texts: ['{"id":1}', '{"id":2}'],
+      ending: { kind: 'complete' },
+    });
+  });
+
+  test.each([
+    ['at the end', `${har}\n${otherHar}\n{"a":1}\n`],
+    ['before further entries', `${har}\n{"a":1}\n${otherHar}\n`],
+  ])('a value without entries %s makes the scan partial', (_title, text) => {
+    expect(readScan('a.json', text)).toMatchObject({
+      texts: ['{"id":1}', '{"id":2}'],
+      ending: {
+        kind: 'damaged',
+        reason: 'The file also has JSON values without a HAR entry, which were not read.',
+      },
+    });
   });
 });
 
