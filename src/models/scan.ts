@@ -18,7 +18,7 @@ export type ScanCause = Cause & {
   payloadCount: number;
   /** Of its first payloads, in file order. */
   positions: RecordPosition[];
-  /** True when the corpus's run lacked this cause at the start of the scan. */
+  /** True when the corpus's run lacked this cause when the scan found it. */
   isNew: boolean;
   /** True when the candidate has no route for the payloads. A replay lists no such cause. */
   isRouteRemoved: boolean;
@@ -88,7 +88,7 @@ export type ScanSummary = SchemaPairReference &
     operations: ScanOperation[];
   };
 
-/** A partial result without such a payload has checked nothing, and is not stored. */
+/** A result without such a payload has checked nothing. */
 export function hasParsedPayloads({ counts }: ScanSummary): boolean {
   return sumVerdictCounts(counts) > counts.parseError;
 }

@@ -1,7 +1,11 @@
+import type { Database } from '../../database/createDatabase';
+import { readScan } from '../../database/scanRepository';
 import { FailureError } from '../../models/failure';
+import { formatCount } from '../../models/formatCount';
 import { getOutcome } from '../../models/outcome';
 import { hasParsedPayloads, type ScanCompleteness, type ScanSummary } from '../../models/scan';
 import type { SchemaPairReference } from '../../models/schema';
+import { countSkippedItems } from '../../models/skippedItems';
 import type { ThunkApi } from '../core/types';
 import { prepareDiff } from '../diff/prepareDiff';
 import type { Job } from '../jobs/runJob';
@@ -44,12 +48,25 @@ function countRecords(
   });
 }
 
-function assertHasResult(summary: ScanSummary): void {
-  const { completeness } = summary;
-  if (completeness.status !== 'complete' && !hasParsedPayloads(summary)) {
+/** A scan that checked no payload is stored only when it is complete and replaces no other. */
+async function assertIsStorable(
+  database: Database,
+  projectId: string,
+  summary: ScanSummary,
+): Promise<void> {
+  if (hasParsedPayloads(summary)) {
+    return;
+  }
+  const { completeness, counts, fileName, skipGroups } = summary;
+  if (completeness.status !== 'complete') {
     throw new FailureError(
       completeness.status === 'failed' ? completeness.failure : { code: 'cancelled' },
     );
+  }
+  if ((await readScan(database, projectId)) !== null) {
+    const causes = `${formatCount(countSkippedItems(skipGroups))} skipped, ${formatCount(counts.parseError)} not parsed`;
+    const reason = `It gave no payload to check (${causes}), so the earlier scan is kept.`;
+    throw new FailureError({ code: 'invalidFile', fileName, reason });
   }
 }
 
@@ -82,7 +99,7 @@ export async function runScan(api: ThunkApi, job: Job, request: ScanRequest): Pr
     const scan = { schemaPair, collector, exampleWriter, findNewCauses };
     const completeness = await countRecords(api, request, scan);
     const summary = collector.createSummary(completeness, clock.getIsoTimestamp());
-    assertHasResult(summary);
+    await assertIsStorable(database, projectId, summary);
     await publishScan(api, job, { projectId, summary, rows });
     const examples = exampleWriter.takeExamples(collector.causeList.listExamplePositions());
     api.dispatch(setScanExamples({ projectId, examples }));

@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import { DEFAULT_CAPTURE_OPTIONS } from '../../../src/formats/capture/defaultCaptureOptions';
 import { getOutcome } from '../../../src/models/outcome';
 import { sumVerdictCounts } from '../../../src/models/replay';
 import { addPayload } from '../../../src/store/payloads/addPayload';
@@ -70,6 +71,33 @@ test('the live summary is updated at most four times a second', async () => {
 
   timeSpy.mockRestore();
   expect(Array.from(summaries).filter(Boolean)).toHaveLength(1);
+});
+
+describe('a complete scan in which no payload parses', () => {
+  const options = { ...DEFAULT_CAPTURE_OPTIONS, envelopePointer: '/body' };
+
+  test('does not replace the stored scan', async () => {
+    const { scanFile, getStoredScan } = await startScanApp();
+    const stored = await scanFile(createOrderLines(4));
+
+    await expect(scanFile(`${STABLE_LINES}oops\n`, { options })).rejects.toEqual({
+      code: 'invalidFile',
+      fileName: 'orders.jsonl',
+      reason: 'It gave no payload to check (2 skipped, 1 not parsed), so the earlier scan is kept.',
+    });
+
+    expect(getStoredScan().summary).toEqual(stored);
+  });
+
+  test('is stored as the first scan, with its reasons for skipping', async () => {
+    const { scanFile, getStoredScan } = await startScanApp();
+
+    await scanFile(STABLE_LINES, { options });
+
+    expect(getStoredScan().summary.skipGroups).toMatchObject([
+      { reason: 'pointerNotFound', count: 2 },
+    ]);
+  });
 });
 
 describe('while a scan runs', () => {
