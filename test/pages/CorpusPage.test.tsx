@@ -72,7 +72,7 @@ test('a read failure names the file', async () => {
   await addPayloads('Import files');
 
   expect(
-    (await findToast()).getByText('“a.json” could not be read, so nothing was imported.'),
+    (await findToast()).getByText('“a.json” could not be read, so nothing was changed.'),
   ).toBeOnTheScreen();
 });
 

@@ -64,7 +64,7 @@ export function describeFailure(failure: Failure): string {
     case 'clipboardUnwritable':
       return 'Nothing was copied. The text may be too large for the clipboard, so copy a part of it.';
     case 'fileUnreadable':
-      return `${quoteName(failure.fileName)} could not be read, so nothing was imported.`;
+      return `${quoteName(failure.fileName)} could not be read, so nothing was changed.`;
     case 'fileUnwritable':
       return `${quoteName(failure.fileName)} could not be written. Check the free space and try again.`;
     case 'notUtf8':
