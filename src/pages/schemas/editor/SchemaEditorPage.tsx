@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../Components/controls/Button';
 import { useIsKeyboardVisible } from '../../../Components/hooks/useIsKeyboardVisible';
+import { DeferredMount } from '../../../Components/layout/DeferredMount';
 import { LazyView } from '../../../Components/layout/LazyView';
 import { SCHEMA_SIDES } from '../../../models/schema';
 import { useAppSelector } from '../../../store/hooks';
@@ -64,35 +65,37 @@ export function SchemaEditorPage(): ReactElement {
       asideWidth={view === 'outline' && hasDetail ? 'wide' : 'narrow'}
     >
       <SchemaControls sides={sides} current={current} view={view} setView={setView} />
-      <LazyView isVisible={view === 'outline'}>
-        <SchemaOutline sideState={current} isVisible={view === 'outline'} />
-      </LazyView>
-      <View
-        style={[
-          view === 'text' && styles.body,
-          !isCompact && (view === 'text' || hasFooter) && styles.paddedBody,
-        ]}
-      >
-        {SCHEMA_SIDES.map(side => (
-          <SchemaSideEditor
-            key={side}
-            sideState={sides[side]}
-            isVisible={view === 'text' && side === current.side}
-          />
-        ))}
-        {hasFooter &&
-          (current.isPristine && !hasLargeText ? (
-            <CompilationCard sideState={current} style={isCompact && styles.edgeToEdge}>
-              <StartButtons side={current.side} actions={actions} />
-            </CompilationCard>
-          ) : (
-            <SchemaStatusButton
-              sideState={current}
-              placement={isCompact ? 'edge' : 'card'}
-              hasOffer={isTall && !current.isUnsaved}
+      <DeferredMount>
+        <LazyView isVisible={view === 'outline'}>
+          <SchemaOutline sideState={current} isVisible={view === 'outline'} />
+        </LazyView>
+        <View
+          style={[
+            view === 'text' && styles.body,
+            !isCompact && (view === 'text' || hasFooter) && styles.paddedBody,
+          ]}
+        >
+          {SCHEMA_SIDES.map(side => (
+            <SchemaSideEditor
+              key={side}
+              sideState={sides[side]}
+              isVisible={view === 'text' && side === current.side}
             />
           ))}
-      </View>
+          {hasFooter &&
+            (current.isPristine && !hasLargeText ? (
+              <CompilationCard sideState={current} style={isCompact && styles.edgeToEdge}>
+                <StartButtons side={current.side} actions={actions} />
+              </CompilationCard>
+            ) : (
+              <SchemaStatusButton
+                sideState={current}
+                placement={isCompact ? 'edge' : 'card'}
+                hasOffer={isTall && !current.isUnsaved}
+              />
+            ))}
+        </View>
+      </DeferredMount>
       {actions.dialog}
     </SectionFrame>
   );
