@@ -15,7 +15,13 @@ export function resemblesDescription(bytes: Uint8Array): boolean {
   return hasVersionMember(decodeHead(bytes));
 }
 
-/** One step of `buildSchemaImport`, which also reports why a description cannot be used. */
+/** The first step of `buildSchemaImport`, which also reports why a description cannot be used. */
+export function readImportedOperations(reference: DescriptionReference): null {
+  catchFormatError(() => getImportedApi(reference));
+  return null;
+}
+
+/** One of the following steps. */
 export function loadImportedSchemas(input: {
   reference: DescriptionReference;
   messageKind: MessageKind;

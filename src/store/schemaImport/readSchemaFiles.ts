@@ -106,6 +106,7 @@ async function loadOnlyApi(
     return;
   }
   const reference = { importId: choices.importId, fileName: apiNames[0] };
+  await engineWorker.runTask('readImportedOperations', reference);
   for (const [index, messageKind] of MESSAGE_KINDS.entries()) {
     job.reportProgress(index + 1, STEP_COUNT);
     await engineWorker.runTask('loadImportedSchemas', { reference, messageKind });
