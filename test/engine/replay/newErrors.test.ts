@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { inspectPayload } from '../../../src/engine/json/parsing/inspectPayload';
 import { createReplayer } from '../../../src/engine/replay/createReplayer';
 import { sampleCandidateErrors } from '../../../src/engine/replay/compareErrors';
-import { loadSchema } from '../../../src/engine/schema/compileSchema';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
+import { loadValidators } from '../../support/loadValidators';
 import { replayText } from '../../support/replayText';
 import {
   createInstanceArbitrary,
@@ -183,9 +183,12 @@ describe('past the 200th error', () => {
   });
 });
 
+function loadValidator(schema) {
+  return loadValidators(schema).validator;
+}
+
 test('comparing value by value agrees with comparing whole error lists', () => {
   const instanceLists = fc.array(createInstanceArbitrary(), { minLength: 20, maxLength: 20 });
-  const loadValidator = schema => loadSchema(JSON.stringify(schema), { profile: 'full' }).validator;
   const property = fc.property(
     createSchemaPairArbitrary({ dialect: '2020-12' }),
     instanceLists,
@@ -196,7 +199,7 @@ test('comparing value by value agrees with comparing whole error lists', () => {
         const replay = replayText(replayer, JSON.stringify(instance));
         if (!replay.candidateValid) {
           const { errors, newErrorCount } = sampleCandidateErrors(
-            replay.baselineValid ? null : baselineValidator,
+            replay.baselineValid ? [] : baselineValidator,
             candidateValidator,
             instance,
           );
@@ -205,6 +208,27 @@ test('comparing value by value agrees with comparing whole error lists', () => {
             new Set(replay.errors.filter(error => error.isNew).map(formatError)),
           );
         }
+      }
+    },
+  );
+  fc.assert(property, getPropertyParameters(150));
+});
+
+test("reusing the baseline's errors agrees with evaluating it again", () => {
+  const instanceLists = fc.array(createInstanceArbitrary(), { minLength: 20, maxLength: 20 });
+  const property = fc.property(
+    createSchemaPairArbitrary({ dialect: '2020-12' }),
+    instanceLists,
+    (schemas, instances) => {
+      const [baseline, candidate] = [schemas.baseline, schemas.candidate].map(loadValidator);
+      const failsBoth = instance =>
+        [baseline, candidate].every(validator => validator.checkInstance(instance) === 'invalid');
+      for (const instance of instances.filter(failsBoth)) {
+        const { errors } = baseline.findErrors(instance);
+
+        expect(sampleCandidateErrors(errors, candidate, instance)).toEqual(
+          sampleCandidateErrors(baseline, candidate, instance),
+        );
       }
     },
   );

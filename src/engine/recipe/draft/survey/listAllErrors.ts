@@ -15,7 +15,7 @@ export function listAllErrors(validator: Validator, instance: JsonValue): Valida
   }
   const allErrors: ValidationError[] = [];
   try {
-    forEachCandidateError(null, validator, instance, error => allErrors.push(error));
+    forEachCandidateError([], validator, instance, error => allErrors.push(error));
     return allErrors;
   } catch (error) {
     // This throws again unless the error is an exceeded limit.
