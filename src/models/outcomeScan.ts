@@ -1,6 +1,6 @@
 import { formatQuantity } from './formatCount';
 import type { Rule } from './outcomeRule';
-import { type RunFindings, sumVerdictCounts, type UncountedScan } from './replay';
+import { type RunFindings, type ScanBreaks, sumVerdictCounts, type UncountedScan } from './replay';
 
 const UNCOUNTED_TEXTS: Record<UncountedScan['status'], string> = {
   outdated: 'The last scan is outdated',
@@ -28,19 +28,22 @@ export function describeCountedScan({ scan }: RunFindings): string[] {
   return [`The scan is partial: ${ending} after ${payloads}.`];
 }
 
+/** For a scan that has breaks. */
+export function describeScanBreaks({ regressionCount }: ScanBreaks): string {
+  return regressionCount > 0 ? formatQuantity(regressionCount, 'regression') : 'signs of a break';
+}
+
 /** Directly follows the review rules, of which this scan's is the last. */
 export function describeUncountedScan({ scan }: RunFindings): string[] {
   if (scan === undefined || scan.status === 'counted') {
     return [];
   }
-  const { status, needsReview, hasBreaks, regressionCount } = scan;
+  const { status, needsReview, hasBreaks } = scan;
   // `listScanReviewRules` has said so for a scan that needs review.
   const sentences = needsReview ? [] : [`${UNCOUNTED_TEXTS[status]}.`];
   if (!hasBreaks) {
     return sentences;
   }
-  const breaks =
-    regressionCount > 0 ? formatQuantity(regressionCount, 'regression') : 'signs of a break';
   const advice = needsReview ? ', so scan again or discard it' : '';
-  return [...sentences, `That scan found ${breaks}${advice}.`];
+  return [...sentences, `That scan found ${describeScanBreaks(scan)}${advice}.`];
 }

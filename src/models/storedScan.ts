@@ -53,17 +53,21 @@ function isPairSwapped(scanned: SchemaPairReference, current: SchemaPairReferenc
   );
 }
 
-/** What is still said of `scan` for `schemaPair`. A swap makes its recovered payloads regressions. */
-export function getScanBreaks(scan: StoredScan, schemaPair: SchemaPairReference): ScanBreaks {
-  if (scan.summary === null) {
-    return scan.breaks;
-  }
-  const { checkedCounts, newlyFailingCount, outgoingCounts } = scan.summary;
-  const { recovered } = isPairSwapped(scan.summary, schemaPair) ? checkedCounts : outgoingCounts;
+/** A swap of the scanned sides in `schemaPair` makes the recovered payloads regressions. */
+export function getSummaryBreaks(
+  summary: ScanSummary,
+  schemaPair: SchemaPairReference = summary,
+): ScanBreaks {
+  const { checkedCounts, newlyFailingCount, outgoingCounts } = summary;
+  const { recovered } = isPairSwapped(summary, schemaPair) ? checkedCounts : outgoingCounts;
   return {
     regressionCount: checkedCounts.regression,
     hasBreaks: checkedCounts.regression + newlyFailingCount + recovered > 0,
   };
+}
+
+export function getScanBreaks(scan: StoredScan, schemaPair: SchemaPairReference): ScanBreaks {
+  return scan.summary === null ? scan.breaks : getSummaryBreaks(scan.summary, schemaPair);
 }
 
 /** True once the scanned candidate has become the baseline, other than by a swap. */

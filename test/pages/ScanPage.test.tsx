@@ -122,6 +122,20 @@ describe('before the start', () => {
 
     await expectText(/The scan of orders.jsonl found 1 regression\./);
   });
+
+  test('a second scan warns that it replaces the new errors of the first', async () => {
+    const { services } = await renderFinishedScan(createLog('{"note":1}', '{"id":1}'), {
+      baseline: '{"required":["id"]}',
+      candidate: '{"required":["id"],"properties":{"note":{"type":"string"}}}',
+      payloads: { 'a.json': '{"id":1}' },
+    });
+    services.fileService.pickNext([createOrderLog(2)]);
+
+    await pressControl('Scan actions');
+    await pressControl('Scan another file');
+
+    await expectText(/The scan of orders.jsonl found signs of a break\./);
+  });
 });
 
 describe('while it runs', () => {

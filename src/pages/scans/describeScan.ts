@@ -1,10 +1,12 @@
 import { formatShare } from '../../Components/formatters/formatShare';
 import { capitalize } from '../../engine/text/capitalize';
 import { formatCount, formatQuantity } from '../../models/formatCount';
+import { describeScanBreaks } from '../../models/outcomeScan';
 import type { Progress } from '../../models/progress';
 import { sumVerdictCounts } from '../../models/replay';
 import type { RecordPosition, RecordUnit, ScanSummary } from '../../models/scan';
 import { countUncheckedItems } from '../../models/skippedItems';
+import { getSummaryBreaks } from '../../models/storedScan';
 import type { Tone } from '../../theme/tones';
 
 /** `payloadCount` is the count that `text` states, or 0. A scan alone is never good news. */
@@ -94,11 +96,12 @@ export function describeScanEnd(summary: ScanSummary): string {
   return `The scan of ${summary.fileName} ${ending}. ${formatScanHeadline(summary)}.`;
 }
 
-/** What replacing or discarding `summary` loses. Null when it found no regression. */
-export function describeLostRegressions({ checkedCounts, fileName }: ScanSummary): string | null {
-  return checkedCounts.regression === 0
-    ? null
-    : `The scan of ${fileName} found ${formatQuantity(checkedCounts.regression, 'regression')}. Only examples in the corpus will still count.`;
+/** What replacing or discarding `summary` loses. Null when it found no break. */
+export function describeLostBreaks(summary: ScanSummary): string | null {
+  const breaks = getSummaryBreaks(summary);
+  return breaks.hasBreaks
+    ? `The scan of ${summary.fileName} found ${describeScanBreaks(breaks)}. Only examples in the corpus will still count.`
+    : null;
 }
 
 export function getScanProgress({ readBytes, sizeBytes }: ScanSummary): Progress {

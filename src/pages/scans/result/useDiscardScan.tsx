@@ -7,7 +7,7 @@ import type { PageAction } from '../../shared/actions/PageAction';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { useGoBack } from '../../shared/frames/useGoBack';
 import { useProjectId } from '../../shared/queries/workspaceHooks';
-import { describeLostRegressions } from '../describeScan';
+import { describeLostBreaks } from '../describeScan';
 
 export function useDiscardScan(summary: ScanSummary): PageAction {
   const runAction = useRunAction();
@@ -29,7 +29,7 @@ export function useDiscardScan(summary: ScanSummary): PageAction {
         isDestructive
         title="Discard this scan?"
         message={
-          describeLostRegressions(summary) ??
+          describeLostBreaks(summary) ??
           'The outcome will rest on the corpus and the schema changes alone.'
         }
         confirmLabel="Discard"

@@ -5,7 +5,7 @@ import { selectStoredScan } from '../../../store/scanResults/scanSelectors';
 import { selectRunningScan } from '../../../store/state/scanSlice';
 import { useQuery } from '../../shared/queries/useQuery';
 import { useSchemaPairReference } from '../../shared/queries/workspaceHooks';
-import { describeLostRegressions } from '../describeScan';
+import { describeLostBreaks } from '../describeScan';
 
 /** What the user must know before a scan. It can start with `none` and with `replacesScan`. */
 export type ScanNotice =
@@ -34,6 +34,6 @@ export function useScanNotice(): ScanNotice {
   if (diff.status === 'ready' && diff.value.isCandidateEmpty) {
     return { kind: 'emptyCandidate' };
   }
-  const lossText = storedScan && describeLostRegressions(storedScan.summary);
+  const lossText = storedScan && describeLostBreaks(storedScan.summary);
   return lossText === null ? { kind: 'none' } : { kind: 'replacesScan', lossText };
 }
