@@ -6,6 +6,7 @@ import { closeTruncatedJson } from '../../../src/engine/search/closeTruncatedJso
 import { parseSearchQuery } from '../../../src/engine/search/parseSearchQuery';
 import { searchContent } from '../../../src/engine/search/searchContent';
 import { searchValue } from '../../../src/engine/search/searchValue';
+import { searchValue } from '../../../src/engine/search/searchValue';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import {
   createJsonTextArbitrary,
@@ -170,6 +171,19 @@ test('the fast path never rules out a payload that has a match', () => {
       for (const query of searchTexts.map(parseSearchQuery)) {
         expect(searchContent(text, query)).toEqual(searchValue(parseValidJson(text), query));
       }
+    }),
+    getPropertyParameters(500),
+  );
+});
+
+test('a scan of the text never rules out a number that a visit of the values finds', () => {
+  const numberTexts = fc.stringMatching(/^-?(0|[12][01]{0,5})(\.[012]{1,4})?(e-?[1-4])?$/);
+  fc.assert(
+    fc.property(numberTexts, fc.nat(3), (text, startIndex) => {
+      const searchText = String(Number(text)).slice(startIndex);
+      const isVisited = searchValue(Number(text), parseSearchQuery(searchText)) !== null;
+
+      expect(isFound(text, searchText)).toBe(isVisited);
     }),
     getPropertyParameters(500),
   );
