@@ -20,6 +20,8 @@ const MIME_TYPES = [
   'text/x-yaml',
   'application/zip',
   'application/x-zip-compressed',
+  'application/gzip',
+  'application/x-gzip',
   'application/octet-stream',
 ];
 
@@ -122,7 +124,7 @@ export const ANDROID_CHECKS: NativeCheck[] = [
     { actionName: 'SEND', uriData: [] },
     { actionName: 'SEND_MULTIPLE', uriData: [] },
   ].map(({ actionName, uriData }) => ({
-    title: `Android: ${actionName} delivers packages, JSON, JSON Lines, HAR, YAML and zip files`,
+    title: `Android: ${actionName} delivers packages, JSON, JSON Lines, HAR, YAML, zip and gzip files`,
     run() {
       const { category, data } = findIntentFilter(actionName);
       assert.equal(category.name, 'android.intent.category.DEFAULT');

@@ -9,6 +9,7 @@ const PNG_COLOR_TYPE_OFFSET = 25;
 const PNG_COLOR_TYPE_RGB = 2;
 
 const SYSTEM_TYPE_EXTENSIONS = {
+  'org.gnu.gnu-zip-archive': ['gz', 'gzip'],
   'public.json': ['json'],
   'public.ndjson': ['ndjson'],
   'public.yaml': ['yaml', 'yml'],
@@ -99,14 +100,26 @@ export const IOS_CHECKS: NativeCheck[] = [
     },
   },
   {
-    title: 'iOS: packages, JSON, JSONC, JSON Lines, HAR, YAML and zip files open in the app',
+    title: 'iOS: packages, JSON, JSONC, JSON Lines, HAR, YAML, zip and gzip files open in the app',
     run() {
       const extensions = info.CFBundleDocumentTypes.flatMap(
         type => type.LSItemContentTypes,
       ).flatMap(listExtensions);
       assert.deepEqual(
         new Set(extensions),
-        new Set(['jsonforge', 'json', 'jsonc', 'jsonl', 'ndjson', 'har', 'yaml', 'yml', 'zip']),
+        new Set([
+          'jsonforge',
+          'json',
+          'jsonc',
+          'jsonl',
+          'ndjson',
+          'har',
+          'yaml',
+          'yml',
+          'zip',
+          'gz',
+          'gzip',
+        ]),
       );
     },
   },

@@ -8,7 +8,7 @@ import { formatBytes } from '../../Components/formatters/formatBytes';
 import { formatNameList } from '../../Components/formatters/formatNameList';
 import { SectionHeading } from '../../Components/layout/SectionHeading';
 import type { SchemaSide } from '../../engine/schema/types';
-import { getNameStem } from '../../formats/capture/fileNames';
+import { getNameStem, removeGzipExtension } from '../../formats/capture/fileNames';
 import { LIMITS } from '../../models/limits';
 import { sanitizeName } from '../../models/names';
 import { useAppSelector } from '../../store/hooks';
@@ -78,7 +78,10 @@ export function DestinationDialog({
       <NameDialog
         title="New project"
         label="Project name"
-        initialName={sanitizeName(getNameStem(files[0].name), LIMITS.projectNameLength)}
+        initialName={sanitizeName(
+          getNameStem(removeGzipExtension(files[0].name)),
+          LIMITS.projectNameLength,
+        )}
         submitLabel="Create"
         onSubmit={projectName =>
           submitName(createProject({ projectName }), project => onChoose({ ...project, role }))

@@ -75,7 +75,7 @@ function recognizeText(file: LocalFile, head: Uint8Array): UsableFile {
   }
   if (!/\.json$/i.test(file.name) && !/^[{[]/.test(decodeHead(head))) {
     const reason =
-      'Schemaproof opens project packages, JSON, YAML, JSON Lines, HAR and zip files, and this is none of them.';
+      'Schemaproof opens project packages, JSON, YAML, JSON Lines, HAR, zip and gzip files, and this is none of them.';
     throw createUnusableError(file, reason);
   }
   if (file.sizeBytes > LIMITS.captureBytes) {

@@ -52,6 +52,8 @@
                 <data android:mimeType="text/x-yaml" />
                 <data android:mimeType="application/zip" />
                 <data android:mimeType="application/x-zip-compressed" />
+                <data android:mimeType="application/gzip" />
+                <data android:mimeType="application/x-gzip" />
                 <data android:mimeType="application/octet-stream" />
             </intent-filter>
 
@@ -70,6 +72,8 @@
                 <data android:mimeType="text/x-yaml" />
                 <data android:mimeType="application/zip" />
                 <data android:mimeType="application/x-zip-compressed" />
+                <data android:mimeType="application/gzip" />
+                <data android:mimeType="application/x-gzip" />
                 <data android:mimeType="application/octet-stream" />
             </intent-filter>
         </activity>
