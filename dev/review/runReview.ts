@@ -77,7 +77,7 @@ async function replayPackage(
   return { projectId, skipGroups };
 }
 
-/** Compare two versions, with everything that it preselects. */
+/** Compare two versions with what it preselects, except that `payloadPaths` are never scanned. */
 async function replayComparison(
   { store, fileService }: ReviewApp,
   schemaPaths: Record<SchemaSide, string>,

@@ -134,6 +134,24 @@ describe('Compare two versions', () => {
     expect(getWorkspace(store).payloads).toEqual([]);
   });
 
+  test('says that the scan leaves the corpus empty, and how to fill it instead', async () => {
+    await renderComparison(LONG_LOG);
+
+    await expectText(
+      'The corpus stays empty. Turn this off to store and check only the first 2,000.',
+    );
+  });
+
+  test('stores the first 2,000 payloads when the user turns the scan off', async () => {
+    const { store } = await renderComparison(LONG_LOG);
+    await pressControl('Scan every payload', 'switch');
+
+    await pressControl('Compare');
+
+    await expectText(/^2,000 replayed/);
+    expect(getWorkspace(store).payloads).toHaveLength(LIMITS.payloadCount);
+  });
+
   test('says what it leaves out when the user turns the scan off', async () => {
     await renderComparison(LONG_LOG);
 
