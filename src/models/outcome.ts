@@ -141,7 +141,7 @@ export function getOutcome({ counts, findings }: OutcomeInput): Outcome {
     ...createDetails('scan', describeUncountedScan(findings)),
     ...createDetails('acceptances', acceptedSentences),
     ...createDetails('payloads', sets.flatMap(describeRecovered)),
-    ...createDetails('scan', [
+    ...createDetails('scanCoverage', [
       ...describeCountedScan(findings),
       ...scans.flatMap(describeCoverage),
     ]),
@@ -167,6 +167,11 @@ export function getOutcome({ counts, findings }: OutcomeInput): Outcome {
   }
   const headline = changeCounts?.safe === 0 ? 'No changes to validation' : 'No breaking changes';
   return { kind: 'compatible', headline, details: listDetails([]) };
+}
+
+/** The corpus's verdicts then do not illustrate `outcome`: all can be stable while it is breaking. */
+export function isScanCounted({ details }: Outcome): boolean {
+  return details.some(({ topic }) => topic === 'scanCoverage');
 }
 
 export function formatOutcomeDetails(details: OutcomeDetail[]): string {

@@ -246,6 +246,12 @@ describe('the result', () => {
     await expectText('None passes the baseline');
   });
 
+  test('new errors of payloads that fail the baseline do not read as no regressions', async () => {
+    await renderFinishedScan(createLog(formatOrder(1), '{"id":"a","amount":0}'));
+
+    expect(await screen.findByRole('heading', { name: '1 has new errors' })).toBeOnTheScreen();
+  });
+
   test('an outgoing regression is not said to break', async () => {
     await renderOutgoingScan(RARE_BREAK_LOG);
 

@@ -22,10 +22,10 @@ function isUtf16(head: string): boolean {
 /** Returns why a file that starts with `head` cannot be scanned, as text for users, or null. */
 export function describeForeignFormat(fileName: string, head: string): string | null {
   if (head.startsWith('PK\x03\x04') || head.startsWith('PK\x05\x06')) {
-    return 'It is a zip archive. Unpack it and scan the file in it, or import the archive.';
+    return 'It is a zip archive. Unpack it and choose the file in it, or import the archive.';
   }
   if (head.startsWith('ustar', TAR_SIGNATURE_OFFSET) && head.includes('\0')) {
-    return 'It is a tar archive. Unpack it and scan the file in it.';
+    return 'It is a tar archive. Unpack it and choose the file in it.';
   }
   if (COMPRESSION_SIGNATURES.some(signature => head.startsWith(signature))) {
     return 'It is compressed with something other than gzip, or twice. Unpack it first.';
@@ -36,5 +36,5 @@ export function describeForeignFormat(fileName: string, head: string): string | 
   const sourceFormat = getSourceFormat(fileName);
   return sourceFormat === null
     ? null
-    : `It is ${sourceFormat}, and a scan reads only JSON. Import it, or convert it to JSON Lines.`;
+    : `It is ${sourceFormat}, not JSON. Import it, or convert it to JSON Lines.`;
 }

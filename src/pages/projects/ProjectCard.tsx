@@ -9,7 +9,7 @@ import { formatVerdictCounts } from '../../Components/verdicts/formatVerdictCoun
 import { VerdictBar } from '../../Components/verdicts/VerdictBar';
 import { VerdictCountTags } from '../../Components/verdicts/VerdictCountTags';
 import { formatQuantity } from '../../models/formatCount';
-import { formatOutcomeSentence } from '../../models/outcome';
+import { formatOutcomeSentence, isScanCounted } from '../../models/outcome';
 import type { Project } from '../../models/project';
 import { spacing } from '../../theme/metrics';
 import { NO_OUTCOME_TEXT, ProjectOutcome } from './ProjectOutcome';
@@ -30,7 +30,9 @@ function describeProject({ payloadCount, lastReplayAt, replayStale }: Project): 
 export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): ReactElement {
   const { name, outcome } = project;
   const description = describeProject(project);
-  const verdictCounts = outcome?.kind === 'not_checked' ? null : project.verdictCounts;
+  const hidesCounts =
+    outcome !== null && (outcome.kind === 'not_checked' || isScanCounted(outcome));
+  const verdictCounts = hidesCounts ? null : project.verdictCounts;
   const countText = verdictCounts && formatVerdictCounts(verdictCounts);
   const outcomeText = outcome === null ? NO_OUTCOME_TEXT : formatOutcomeSentence(outcome);
   return (

@@ -18,7 +18,7 @@ import {
 import { spacing } from '../../theme/metrics';
 import { usePickFile } from '../shared/fileJobs/usePickFile';
 import { useProjectId } from '../shared/queries/workspaceHooks';
-import { formatScanHeadline, getScanProgress } from './describeScan';
+import { describeScanCoverage, formatScanHeadline, getScanProgress } from './describeScan';
 import { getScanTag, SCAN_ICON } from './scanAppearance';
 
 type RunningRowProps = { scan: RunningScan; onPress(): void };
@@ -89,15 +89,16 @@ export function ScanRow(): ReactElement {
   const tag = getScanTag(storedScan);
   const title = `Scan of ${summary.fileName}`;
   const headline = formatScanHeadline(summary);
+  const subtitle = tag === null ? `${headline}. ${describeScanCoverage(summary)}` : headline;
   return (
     <ListRow
       icon={SCAN_ICON}
       title={title}
       titleVariant="captionMedium"
       truncate="middle"
-      subtitle={headline}
+      subtitle={subtitle}
       trailing={tag && <Tag label={tag.label} tone={tag.tone} />}
-      accessibilityLabel={[title, tag?.label, headline].filter(Boolean).join('. ')}
+      accessibilityLabel={[title, tag?.label, subtitle].filter(Boolean).join('. ')}
       hasChevron
       onPress={showScan}
     />

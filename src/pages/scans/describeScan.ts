@@ -24,15 +24,28 @@ export function countValidated({ checkedCounts }: ScanSummary): number {
   return stable + regression + stillFailing + recovered;
 }
 
+function countRecords({ counts, skipGroups }: ScanSummary): number {
+  return sumVerdictCounts(counts) + countUncheckedItems(skipGroups);
+}
+
 /** The records that were read and have no verdict of both schemas, for whatever reason. */
 export function countUnchecked(summary: ScanSummary): number {
-  const recordCount = sumVerdictCounts(summary.counts) + countUncheckedItems(summary.skipGroups);
-  return recordCount - countValidated(summary);
+  return countRecords(summary) - countValidated(summary);
+}
+
+/** For example "Of 50,000 read, 135 could not show a regression." */
+export function describeScanCoverage(summary: ScanSummary): string {
+  const { stable, regression } = summary.checkedCounts;
+  const recordCount = countRecords(summary);
+  const inconclusiveCount = recordCount - stable - regression;
+  return inconclusiveCount === 0
+    ? `${formatCount(recordCount)} checked.`
+    : `Of ${formatCount(recordCount)} read, ${formatCount(inconclusiveCount)} could not show a regression.`;
 }
 
 /** The worst that the payloads show, in the words of their role. */
 export function getScanFinding(summary: ScanSummary): ScanFinding {
-  const { checkedCounts, outgoingCounts } = summary;
+  const { checkedCounts, outgoingCounts, newlyFailingCount } = summary;
   const brokenCount = checkedCounts.regression - outgoingCounts.regression;
   if (brokenCount > 0) {
     const text = `${formatCount(brokenCount)} would break`;
@@ -49,8 +62,12 @@ export function getScanFinding(summary: ScanSummary): ScanFinding {
   if (countValidated(summary) === 0) {
     return { text: 'Nothing could be checked', payloadCount: 0, tone: 'warning' };
   }
-  return checkedCounts.stable === 0
-    ? { text: 'None passes the baseline', payloadCount: 0, tone: 'warning' }
+  if (checkedCounts.stable === 0) {
+    return { text: 'None passes the baseline', payloadCount: 0, tone: 'warning' };
+  }
+  const newErrorText = `${formatQuantity(newlyFailingCount, 'has', 'have')} new errors`;
+  return newlyFailingCount > 0
+    ? { text: newErrorText, payloadCount: newlyFailingCount, tone: 'warning' }
     : { text: 'No regressions', payloadCount: 0, tone: 'neutral' };
 }
 
@@ -59,8 +76,7 @@ export function formatScanHeadline(summary: ScanSummary): string {
   const { text, payloadCount } = getScanFinding(summary);
   const { status } = summary.completeness;
   if (status === 'running') {
-    const hasRecords = countValidated(summary) + countUnchecked(summary) > 0;
-    return hasRecords ? `${text} so far` : 'Reading the file…';
+    return countRecords(summary) > 0 ? `${text} so far` : 'Reading the file…';
   }
   return status === 'complete' || payloadCount > 0 ? text : `${text} in the part read`;
 }

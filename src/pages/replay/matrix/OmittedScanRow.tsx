@@ -3,17 +3,13 @@ import { ConfirmDialog } from '../../../Components/dialogs/ConfirmDialog';
 import { ListRow } from '../../../Components/layout/ListRow';
 import { discardScan } from '../../../store/scanResults/discardScan';
 import { useRunAction } from '../../shared/actions/useRunAction';
-import { useProjectId, useScan } from '../../shared/queries/workspaceHooks';
+import { useProjectId } from '../../shared/queries/workspaceHooks';
 
 /** Offers to discard the record of a scan that a package left out, which has no page of its own. */
-export function OmittedScanRow(): ReactElement | null {
+export function OmittedScanRow(): ReactElement {
   const runAction = useRunAction();
   const projectId = useProjectId();
-  const scan = useScan();
   const [isAsking, setIsAsking] = useState(false);
-  if (scan === null || scan.summary !== null) {
-    return null;
-  }
   return (
     <>
       <ListRow

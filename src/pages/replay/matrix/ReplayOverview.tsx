@@ -8,6 +8,7 @@ import { selectSearchText } from '../../../store/state/searchSlice';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { ScanRow } from '../../scans/ScanRow';
+import { useScan } from '../../shared/queries/workspaceHooks';
 import { useReplay } from '../../shared/replay/useReplay';
 import { RunComparisonRow } from '../history/RunComparisonRow';
 import { CauseList } from './CauseList';
@@ -23,6 +24,7 @@ import { useSetFilter } from './useSetFilter';
 export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactElement {
   const { isReplaying } = useReplay();
   const { isSplit } = useLayout();
+  const isScanOmitted = useScan()?.summary === null;
   const setFilter = useSetFilter();
   const filter = useAppSelector(selectReplayFilter);
   const isSearching = useAppSelector(state => selectSearchText(state, 'replay') !== '');
@@ -47,7 +49,7 @@ export function ReplayOverview({ replay }: { replay: LatestReplay }): ReactEleme
         <SummaryCard replay={replay}>
           {replay.pastRunCount > 0 && <RunComparisonRow replay={replay} onFilter={setFilter} />}
           <ScanRow />
-          <OmittedScanRow />
+          {isScanOmitted && <OmittedScanRow />}
         </SummaryCard>
       )}
       {filter.kind === 'payloads' && <PayloadFilterCard filter={filter} />}

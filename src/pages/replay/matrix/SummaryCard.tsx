@@ -9,13 +9,14 @@ import { getOutcomeTag } from '../../../Components/verdicts/outcomeAppearance';
 import { VerdictBar } from '../../../Components/verdicts/VerdictBar';
 import { formatCount, formatQuantity } from '../../../models/formatCount';
 import { describeTrafficCoverage } from '../../../models/labels';
-import { formatOutcomeDetails, getOutcome } from '../../../models/outcome';
+import { formatOutcomeDetails, getOutcome, isScanCounted } from '../../../models/outcome';
 import type { OutcomeTopic } from '../../../models/outcomeRule';
 import { sumVerdictCounts } from '../../../models/replay';
 import type { LatestReplay } from '../../../models/workspace';
 import { useAppDispatch } from '../../../store/hooks';
 import { showDetail, showLinkedSection, showSchema } from '../../../store/state/navigationSlice';
 import { spacing } from '../../../theme/metrics';
+import { useHasScanCoverageRow } from '../../scans/useHasScanCoverageRow';
 import { getFollowUp } from './getFollowUp';
 
 /** `children` are further rows, which precede the one about traffic. */
@@ -26,7 +27,9 @@ export function SummaryCard({
   children,
 }: SummaryCardProps): ReactElement {
   const dispatch = useAppDispatch();
+  const hasScanCoverageRow = useHasScanCoverageRow();
   const outcome = getOutcome(run);
+  const hasScan = isScanCounted(outcome);
   const { kind, headline, details } = outcome;
   const followUp = getFollowUp(run, outcome);
   const { checkedCounts, operationCounts } = run.findings;
@@ -35,6 +38,7 @@ export function SummaryCard({
     payloads: false,
     acceptances: false,
     scan: false,
+    scanCoverage: hasScanCoverageRow,
     changes: followUp?.target === 'diff',
     operations: true,
     coverage: operationCounts !== null,
@@ -42,11 +46,11 @@ export function SummaryCard({
   const formatRowDetails = (rowTopic: OutcomeTopic): string =>
     formatOutcomeDetails(details.filter(({ topic }) => topic === rowTopic && hasRow[topic]));
   const note = formatOutcomeDetails(details.filter(({ topic }) => !hasRow[topic]));
-  const verb = run.findings.scan?.status === 'counted' ? 'in the corpus, replayed' : 'replayed';
+  const scopeSuffix = hasScan ? 'in the corpus ·' : 'replayed';
   const scope =
     results.length === 0
       ? 'Schemas compared'
-      : `${formatCount(results.length - run.counts.unmatched)} ${verb}`;
+      : `${formatCount(results.length - run.counts.unmatched)} ${scopeSuffix}`;
   return (
     <Card>
       <View style={styles.summary}>
@@ -57,7 +61,7 @@ export function SummaryCard({
         <Text variant="caption" color="textSecondary">
           {`${scope} ${formatRelativeTime(run.finishedAt)} · informational only`}
         </Text>
-        {kind !== 'not_checked' && sumVerdictCounts(checkedCounts) > 0 && (
+        {kind !== 'not_checked' && !hasScan && sumVerdictCounts(checkedCounts) > 0 && (
           <View style={styles.bar}>
             <VerdictBar counts={checkedCounts} />
           </View>

@@ -81,7 +81,7 @@ export function RunningScan(): ReactElement {
     <>
       <PageScrollView>
         <LiveCounts />
-        <Note text="No payload is stored. When the scan ends, you can keep a few examples of each cause. It goes on if you leave: Replay leads back to it." />
+        <Note text="No payload is stored. You can keep a few examples of each cause at the end. The scan goes on if you leave this page." />
       </PageScrollView>
       <BottomActionBar>
         <StopButton />
