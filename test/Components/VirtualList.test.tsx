@@ -25,6 +25,22 @@ function reportLayout() {
   fireEvent(list, 'contentSizeChange', 390, 1000 * ROW_HEIGHT);
 }
 
+function reportRowHeights(height: number, pattern = /^Row/) {
+  for (const row of screen.getAllByText(pattern)) {
+    fireEvent(row, 'layout', { nativeEvent: { layout: { width: 390, height } } });
+  }
+}
+
+function reportScroll(offset: number) {
+  fireEvent.scroll(screen.getByLabelText('Rows'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offset },
+      contentSize: { width: 390, height: 1000 * ROW_HEIGHT },
+      layoutMeasurement: { width: 390, height: VIEWPORT_HEIGHT },
+    },
+  });
+}
+
 function recordScrollOffsets() {
   const offsets: number[] = [];
   jest.spyOn(FlatList.prototype, 'scrollToOffset').mockImplementation(({ offset }) => {
@@ -65,6 +81,44 @@ test('a row that is revealed before the first layout is scrolled to after it', (
   reportLayout();
 
   expect(offsets).toEqual([39_800]);
+});
+
+describe('after a jump to a row', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  /** Reveals row 400, measures the viewport's rows, and lets FlatList mount those around them. */
+  function revealDistantRow() {
+    const offsets = recordScrollOffsets();
+    const ref = createRef<ListHandle>();
+    render(<List ref={ref} />);
+    reportLayout();
+    reportRowHeights(ROW_HEIGHT);
+    act(() => ref.current.revealRow({ index: 400, viewPosition: 0.5 }));
+    reportScroll(39_800);
+    reportRowHeights(ROW_HEIGHT);
+    act(() => jest.runOnlyPendingTimers());
+    return offsets;
+  }
+
+  test('a tall row that mounts above the viewport does not push it out of view', () => {
+    const offsets = revealDistantRow();
+
+    reportRowHeights(ROW_HEIGHT + 600, /^Row 396$/);
+
+    expect(offsets).toEqual([39_800, 40_400]);
+  });
+
+  test('a scroll without a drag, as by a screen reader, is not undone', () => {
+    const offsets = revealDistantRow();
+    act(() => jest.runOnlyPendingTimers());
+    reportRowHeights(ROW_HEIGHT);
+
+    reportScroll(60_000);
+    reportRowHeights(ROW_HEIGHT);
+
+    expect(offsets).toEqual([39_800]);
+  });
 });
 
 test('revealing a visible row does not scroll', () => {

@@ -65,13 +65,16 @@ export function useListScrolling<Item>(
       revealRef.current = null;
       return;
     }
-    if (layouts.isRowSettled(rows, request.index)) {
-      revealRef.current = null;
-    }
     const { offset, length } = layouts.getLayout(rows, request.index);
     const margin = request.needsWholeRow ? length : 0;
     if (offset + length - margin < top || offset + margin > top + height) {
       scrollToOffset(Math.max(0, offset - request.viewPosition * Math.max(0, height - length)));
+    }
+    // FlatList goes on to mount one viewport of rows above the visible ones. Their heights move the
+    // content, and a native scroll view, unlike a browser's, does not compensate for that.
+    const overscanIndex = layouts.findRowIndex(rows, viewportRef.current.offset - height);
+    if (layouts.isRowSettled(rows, request.index) && layouts.isRowSettled(rows, overscanIndex)) {
+      revealRef.current = null;
     }
   }
 
