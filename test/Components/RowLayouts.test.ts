@@ -76,6 +76,8 @@ describe('a row has not settled', () => {
   test('while the list has an outdated estimate', () => {
     const layouts = createMeasuredLayouts();
 
+    layouts.updateEstimate(rows);
+
     expect(layouts.isRowSettled({ ...rows, estimatedHeight: 44 }, 1)).toBe(false);
   });
 });

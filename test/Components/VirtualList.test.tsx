@@ -121,6 +121,25 @@ describe('after a jump to a row', () => {
   });
 });
 
+describe('when the first rows grow by 20', () => {
+  function getLastRowOffsetAfterGrowth(scrollOffset: number) {
+    render(<List />);
+    reportLayout();
+    reportRowHeights(ROW_HEIGHT);
+    reportScroll(scrollOffset);
+    reportRowHeights(ROW_HEIGHT + 20, /^Row [0-6]$/);
+    return screen.UNSAFE_getByType(FlatList).props.getItemLayout(null, 999).offset;
+  }
+
+  test('at the top, the rows that were never mounted are estimated to be as tall', () => {
+    expect(getLastRowOffsetAfterGrowth(0)).toBe(999 * (ROW_HEIGHT + 20) - 7 * 20);
+  });
+
+  test('far down the list, the estimate stays, so that the visible rows do not jump', () => {
+    expect(getLastRowOffsetAfterGrowth(40_000)).toBe(999 * ROW_HEIGHT + 7 * 20);
+  });
+});
+
 test('revealing a visible row does not scroll', () => {
   const offsets = recordScrollOffsets();
   const ref = createRef<ListHandle>();

@@ -6,7 +6,7 @@ export type RowLayout = { index: number; offset: number; length: number };
 export type Rows = { keys: string[]; estimatedHeight: number };
 
 /** How many of the first rows give the estimate for the others. */
-const SAMPLE_ROW_COUNT = 7;
+export const SAMPLE_ROW_COUNT = 7;
 
 /** The positions of a list's rows, from the heights that their layout events have reported. */
 export class RowLayouts {
@@ -15,6 +15,8 @@ export class RowLayouts {
   private readonly mountedKeys = new Set<string>();
   /** The mounted rows that have had no layout event yet. */
   private readonly pendingKeys = new Set<string>();
+  /** The result of `updateEstimate`, which reaches `Rows` with the list's next render. */
+  private latestEstimate: number | undefined;
   private cache: { rows: Rows; offsets: number[] } | null = null;
 
   constructor(measurements?: ListMeasurements) {
@@ -50,7 +52,7 @@ export class RowLayouts {
     return (
       this.mountedKeys.has(keys[index]) &&
       this.pendingKeys.size === 0 &&
-      (this.estimateRowHeight(keys) ?? estimatedHeight) === estimatedHeight
+      (this.latestEstimate ?? estimatedHeight) === estimatedHeight
     );
   }
 
@@ -68,6 +70,12 @@ export class RowLayouts {
       .flatMap(rowKey => this.rowHeights.get(rowKey) ?? [])
       .sort((left, right) => left - right);
     return heights[Math.floor(heights.length / 2)];
+  }
+
+  /** Returns the `estimatedHeight` that the list must render with before a row can settle. */
+  updateEstimate({ keys, estimatedHeight }: Rows): number {
+    this.latestEstimate = this.estimateRowHeight(keys) ?? estimatedHeight;
+    return this.latestEstimate;
   }
 
   getLayout(rows: Rows, index: number): RowLayout {

@@ -79,7 +79,9 @@ export function VirtualList<Item>({
 
   const measureRow = useStableCallback((rowKey: string, height: number) => {
     layouts.setRowHeight(rowKey, height);
-    setEstimatedHeight(layouts.estimateRowHeight(keys) ?? estimatedHeight);
+    if (scrolling.canUpdateEstimate()) {
+      setEstimatedHeight(layouts.updateEstimate(rows));
+    }
     scrolling.continueReveal();
   });
   const reportVisibleRows = useStableCallback((change: { viewableItems: { index?: number }[] }) =>

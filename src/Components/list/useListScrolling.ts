@@ -2,7 +2,7 @@ import { useEffect, useImperativeHandle, useLayoutEffect, useRef, type RefObject
 import type { FlatList, ScrollViewProps } from 'react-native';
 import type { ListPosition } from '../../models/listPosition';
 import { useStableCallback } from '../hooks/useStableCallback';
-import type { RowLayouts, Rows } from './RowLayouts';
+import { SAMPLE_ROW_COUNT, type RowLayouts, type Rows } from './RowLayouts';
 
 type RevealRequest = {
   index: number;
@@ -34,6 +34,8 @@ type ListScrolling<Item> = {
   };
   /** Is called after each measurement, which can move a row that is being revealed. */
   continueReveal(): void;
+  /** False further down the list, where a new estimate would move the visible rows far away. */
+  canUpdateEstimate(): boolean;
   /** Whether the row is visible, or would be at the top, where a new filter or search starts. */
   isRowUrgent(index: number): boolean;
 };
@@ -124,6 +126,12 @@ export function useListScrolling<Item>(
         hasContentSizeRef.current = true;
         continueReveal();
       },
+    },
+    canUpdateEstimate() {
+      return (
+        revealRef.current !== null ||
+        layouts.findRowIndex(rows, viewportRef.current.offset) < SAMPLE_ROW_COUNT
+      );
     },
     isRowUrgent(index) {
       const { offset: top, height } = viewportRef.current;
