@@ -18,9 +18,14 @@ function describeRefusal(error: unknown): string {
 
 async function printReview(): Promise<void> {
   const options = parseReviewOptions(process.argv.slice(2));
-  const { reportText, skipGroups, sideProblems, scan, recipeTargets, unexportedCount } =
-    await runReview(options);
+  const review = await runReview(options);
+  const { reportText, skipGroups, sideProblems, scan, recipeTargets, unexportedCount } = review;
   sideProblems.forEach(problem => console.error(problem));
+  if (options.payloadPaths.length > 0 && review.isCorpusFull) {
+    console.error(
+      'The corpus is full, so any further payloads are left out. --scan checks a whole file.',
+    );
+  }
   if (options.scanPath !== undefined && scan === null) {
     console.error(`Did not scan ${options.scanPath}, because the schemas cannot be checked.`);
   }

@@ -1,9 +1,11 @@
 import { copyFile, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { listPayloads } from '../../src/database/payloadRepository';
 import type { Role, SchemaSide } from '../../src/engine/schema/types';
 import type { SkipGroup } from '../../src/models/skippedItems';
 import { FailureError } from '../../src/models/failure';
+import { LIMITS } from '../../src/models/limits';
 import type { ClassifiedTarget } from '../../src/models/patchRun';
 import type { ScanSummary } from '../../src/models/scan';
 import { SCHEMA_SIDES } from '../../src/models/schema';
@@ -44,6 +46,8 @@ export type Review = {
   reportText: string;
   /** What the app's import summaries would list. */
   skipGroups: SkipGroup[];
+  /** An import stops reading at the limit, so `skipGroups` does not count the payloads after it. */
+  isCorpusFull: boolean;
   /** What Compare would list. */
   sideProblems: string[];
   /** Null without a file to scan, and for schemas that cannot be checked. */
@@ -124,6 +128,9 @@ async function reviewInDirectory(options: ReviewOptions, directory: string): Pro
     const { projectId, skipGroups } = await ('packagePath' in source
       ? replayPackage({ store, fileService }, source.packagePath, options)
       : replayComparison({ store, fileService }, source.schemaPaths, options));
+    const payloads = await store.dispatch((_dispatch, _getState, { database }) =>
+      listPayloads(database, projectId),
+    );
     const sideProblems = describeSideProblems(store);
     const scan =
       scanPath === undefined
@@ -145,6 +152,7 @@ async function reviewInDirectory(options: ReviewOptions, directory: string): Pro
     return {
       reportText,
       skipGroups,
+      isCorpusFull: payloads.length >= LIMITS.payloadCount,
       sideProblems,
       scan,
       recipeTargets,
