@@ -111,6 +111,8 @@ describe('a file above the limit', () => {
 
 test.each([
   ['calls.har', 50 * 2 ** 20, pickImportFiles()],
+  ['orders.jsonl.gz', 900_000_000, pickImportFiles()],
+  ['access.log.1', 900_000_000, pickImportFiles()],
   ['corpus.zip', 900_000_000, pickImportFiles()],
   ['Orders', 900_000_000, openPackage({})],
 ])('%s of %d bytes is within its limit and is copied', async (name, size, action) => {

@@ -52,3 +52,10 @@ export function removeGzipExtension(fileName: string): string {
 export function isScannableFileName(fileName: string): boolean {
   return !isZipFileName(fileName) && getSourceFormat(removeGzipExtension(fileName)) === null;
 }
+
+/** Whether the name suggests records. Unlike `isScannableFileName`, it rules out a video or an image. */
+export function isLogFileName(fileName: string): boolean {
+  const isRecordsName =
+    isPayloadFileName(fileName) || /^[^.]*$|\.(gz|log|txt|\d+)$/i.test(fileName);
+  return isRecordsName && isScannableFileName(fileName);
+}

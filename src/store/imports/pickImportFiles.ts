@@ -1,11 +1,11 @@
-import { isScannableFileName } from '../../formats/capture/fileNames';
+import { isLogFileName } from '../../formats/capture/fileNames';
 import { LIMITS } from '../../models/limits';
 import { createActionThunk } from '../core/createAppThunk';
 import { getMaxImportBytes, pickLocalFiles } from '../files/incomingFiles';
 
 /** A file that is too large to import is still copied when it can be scanned instead. */
 function getMaxBytes(fileName: string): number {
-  return isScannableFileName(fileName) ? LIMITS.scanBytes : getMaxImportBytes(fileName);
+  return isLogFileName(fileName) ? LIMITS.scanBytes : getMaxImportBytes(fileName);
 }
 
 export const pickImportFiles = createActionThunk(
