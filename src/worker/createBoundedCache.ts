@@ -3,6 +3,7 @@ type BoundedCache<Value> = {
   prepareValue(key: string, createValue: () => Value): Value;
   /** Undefined when `key` has not been prepared, or has been evicted since. */
   findValue(key: string): Value | undefined;
+  deleteValue(key: string): void;
   clearValues(): void;
 };
 
@@ -32,6 +33,7 @@ export function createBoundedCache<Value>(capacity: number): BoundedCache<Value>
 
   return {
     prepareValue,
+    deleteValue: key => values.delete(key),
     clearValues: () => values.clear(),
     findValue(key) {
       const value = values.get(key);

@@ -15,16 +15,13 @@ import { mapUntilChunkIsFull } from '../models/chunks';
 import { type EncodedPayload, getPayloadAddress } from '../models/payload';
 import type { ShownExampleResult } from '../models/sharing';
 import { decodeUtf8 } from '../models/utf8';
-import { createSliceRunner, type SliceInput } from './createSliceRunner';
 import { defineSchemaTask } from './defineSchemaTask';
+import { runSlice, type SliceInput } from './runSlice';
 
 /** A task ends after this many steps, so that progress is shown and Cancel frees the worker. */
 const STEPS_PER_TASK = 150_000;
 
 type ExampleStart = { bytes: Uint8Array; address: PayloadAddress };
-
-/** A copy and an example can be prepared at once, beside one that was cancelled. */
-const runReductionSlice = createSliceRunner(3);
 
 function* sliceReduction<Result>(reducing: Reducing<Result>): Sliced<Result> {
   let lastStep = STEPS_PER_TASK;
@@ -62,7 +59,7 @@ function* createShownExample(
 }
 
 export const continueReduction = defineSchemaTask((pair, input: SliceInput<ExampleStart>) =>
-  runReductionSlice(input, start => createShownExample(pair.getReplayer(), start)),
+  runSlice(input, start => createShownExample(pair.getReplayer(), start)),
 );
 
 /** Answers for a prefix of `payloads`, which are valid JSON. See `listCauseKeys`. */

@@ -9,9 +9,9 @@ import { parsePayloadTree, type PayloadNode } from '../engine/payloadTree/Payloa
 import { searchPayloadTree, type TreeMatches } from '../engine/payloadTree/searchPayloadTree';
 import type { Expansion, PayloadRowList } from '../engine/payloadTree/types';
 import type { SchemaDocument } from '../engine/schema/document/createSchemaDocument';
-import { createSliceRunner, type SliceInput, type SliceOutput } from './createSliceRunner';
 import { createTextCache, type TEXT_MISS, type TextReference } from './createTextCache';
 import { defineSchemaTask, type PreparedSchemaPair } from './defineSchemaTask';
+import { runSlice, type SliceInput, type SliceOutput } from './runSlice';
 
 export type TreeRowsResult = ({ ok: true } & PayloadRowList) | { ok: false; error: ParseError };
 
@@ -22,8 +22,6 @@ type Location = TextReference & { address: PayloadAddress; pointer: string };
 
 /** An open payload, and one that is pushed above it. */
 const readTree = createTextCache(2, parsePayloadTree);
-
-const runSearchSlice = createSliceRunner(2);
 
 /** For a text whose rows have been listed, so it is known to parse. */
 function readRoot<Output>(
@@ -55,7 +53,7 @@ export function searchTree(
   input: TextReference & SliceInput<{ searchText: string }>,
 ): SliceOutput<TreeMatches> | typeof TEXT_MISS {
   return readRoot(input, root =>
-    runSearchSlice(input, ({ searchText }) => searchPayloadTree(root, searchText)),
+    runSlice(input, ({ searchText }) => searchPayloadTree(root, searchText)),
   );
 }
 

@@ -8,7 +8,7 @@ import type { NamedBytes } from '../formats/zip/types';
 import type { Failure } from '../models/failure';
 import { LIMITS } from '../models/limits';
 import { decodeUtf8 } from '../models/utf8';
-import { createSliceRunner, type SliceInput, type SliceOutput } from './createSliceRunner';
+import { runSlice, type SliceInput, type SliceOutput } from './runSlice';
 import { buildSchemaFromContent } from './schemas/buildSchemaFromContent';
 import { getImportContent, importCache } from './schemas/importCache';
 import { inspectImportContent } from './schemas/inspectImportContent';
@@ -37,8 +37,6 @@ export function beginSchemaImport(input: { importId: string; baseImportId: strin
 
 type AddedFiles = { importId: string; files: NamedBytes[] };
 
-const runImportSlice = createSliceRunner(1);
-
 function* addFiles({ importId, files }: AddedFiles): Sliced<Failure[]> {
   const content = getImportContent(importId);
   const filesByName = new Map(content.files.map(file => [file.name, file]));
@@ -61,7 +59,7 @@ function* addFiles({ importId, files }: AddedFiles): Sliced<Failure[]> {
 
 /** A file replaces an earlier one of its name. The result says why each skipped file is skipped. */
 export function addSchemaImportFiles(input: SliceInput<AddedFiles>): SliceOutput<Failure[]> {
-  return runImportSlice(input, addFiles);
+  return runSlice(input, addFiles);
 }
 
 /** Only a description and its parts may exceed the limit of a schema. Returns the skipped files. */

@@ -1,8 +1,7 @@
 import { runSlicedTask } from '../../src/store/core/runSlicedTask';
 import { clearCaches } from '../../src/worker/cacheTasks';
-import { createSliceRunner } from '../../src/worker/createSliceRunner';
-
-const context = { idGenerator: { generateId: () => 'work' } };
+import { runSlice } from '../../src/worker/runSlice';
+import { createFakeEngineWorker } from '../fakes/createFakeEngineWorker';
 
 function* doubleNumber(value: number) {
   yield 0.25;
@@ -10,8 +9,13 @@ function* doubleNumber(value: number) {
   return 2 * value;
 }
 
-function runDoubling(reportFraction: (fraction: number) => void) {
-  const runSlice = createSliceRunner(1);
+function throwCancelled() {
+  throw new Error('cancelled');
+}
+
+function runDoubling(reportFraction: (fraction: number) => void, workKey = 'work') {
+  const context = {
+ engineWorker: createFakeEngineWorker(), idGenerator: { generateId: () => workKey } };
   return runSlicedTask(context, 21, async input => runSlice(input, doubleNumber), reportFraction);
 }
 
@@ -22,7 +26,7 @@ test('sliced work reports each pause and resolves to its result', async () => {
   expect(fractions).toEqual([0.25, 0.5]);
 });
 
-test('sliced work starts again when the worker has evicted it', async () => {
+test('sliced work starts again when the worker has lost it', async () => {
   const fractions = [];
 
   const result = await runDoubling(fraction => fractions.push(fraction) === 1 && clearCaches());
@@ -32,9 +36,26 @@ test('sliced work starts again when the worker has evicted it', async () => {
 });
 
 test('sliced work ends when reporting throws', async () => {
-  const doubling = runDoubling(() => {
-    throw new Error('cancelled');
-  });
+  await expect(runDoubling(throwCancelled)).rejects.toThrow('cancelled');
+});
 
-  await expect(doubling).rejects.toThrow('cancelled');
+test('abandoned work leaves the worker', async () => {
+  await runDoubling(throwCancelled).catch(() => undefined);
+
+  expect(runSlice({ workKey: 'work' }, doubleNumber)).toEqual({ status: 'missing' });
+});
+
+test('finished work leaves the worker', async () => {
+  await runDoubling(() => undefined);
+
+  expect(runSlice({ workKey: 'work' }, doubleNumber)).toEqual({ status: 'missing' });
+});
+
+test('concurrent works do not make each other start again', async () => {
+  const fractions = [];
+  const workKeys = ['a', 'b', 'c', 'd'];
+
+  await Promise.all(workKeys.map(key => runDoubling(fraction => fractions.push(fraction), key)));
+
+  expect(fractions).toEqual([0.25, 0.25, 0.25, 0.25, 0.5, 0.5, 0.5, 0.5]);
 });

@@ -14,9 +14,10 @@ export async function reducePayload(
   reportProgress: ProgressReporter,
 ): Promise<ShownExampleResult> {
   const bytes = await readContent(context.database, payloadSha);
+  // After an abort, `workerContext` runs no task, so `context` releases the shared worker's work.
   const runReduction = (workerContext: ThunkContext): Promise<ShownExampleResult> =>
     runSlicedTask(
-      workerContext,
+      context,
       { bytes, address },
       input => runSchemaTask(workerContext, schemaPair, 'continueReduction', input),
       fraction => reportProgress(fraction, 1),
