@@ -164,6 +164,18 @@ describe('Replay with drafts', () => {
     expect(getWorkspace(store).replay).toBeNull();
   });
 
+  test('cancelling the save of a large draft leaves the prompt usable', async () => {
+    const { services } = await renderWithDrafts({ 'a.json': JSON.stringify('x'.repeat(300_000)) });
+    await pressControl('Replay');
+    services.engineWorker.pauseNextTask('inspectDocuments');
+    await pressControl('Save and continue');
+    await screen.findByText('Saving the payload');
+
+    await pressControl('Cancel');
+
+    expect(await screen.findByRole('button', { name: 'Save and continue' })).toBeEnabled();
+  });
+
   test('a named draft opens in its editor', async () => {
     await renderWithDrafts({ 'schema:candidate': 'true' });
 

@@ -16,6 +16,7 @@ const JOB_TITLES: Record<JobKind, string> = {
   copyFiles: 'Copying files',
   readFiles: 'Reading files',
   importPayloads: 'Importing payloads',
+  savePayload: 'Saving the payload',
   createComparison: 'Creating the project',
   previewRepairs: 'Checking payloads',
   repairPayloads: 'Fixing payloads',

@@ -18,7 +18,7 @@ export type WorkerPlan = {
 };
 
 /** The slowest known payloads take Hermes under a second at this size. */
-const MAX_SHARED_DOCUMENT_BYTES = 256 * 1024;
+export const MAX_SHARED_DOCUMENT_BYTES = 256 * 1024;
 
 /** The schema text that a job's own workers may load in total. Loaded, it takes 16 times that. */
 const MAX_LOADED_SCHEMA_BYTES = 10 * 1024 * 1024;

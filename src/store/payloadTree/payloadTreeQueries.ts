@@ -6,6 +6,7 @@ import { defineQuery } from '../core/queries';
 import { runSchemaTask } from '../core/runSchemaTask';
 import { runSlicedTask } from '../core/runSlicedTask';
 import { type KeyedText, runTextTask } from '../core/runTextTask';
+import { runInPool } from '../jobs/runInPool';
 
 export type { Expectation } from '../../worker/payloadTreeTasks';
 
@@ -49,9 +50,14 @@ export const treeMatchesQuery = defineTrackedQuery(
 
 export const treeCheckQuery = defineQuery(
   'treeCheck',
-  ({ source, schemas, address }: Source & TreeSchema, { extra }) =>
-    runTextTask(source, reference =>
-      runSchemaTask(extra, schemas, 'checkTree', { ...reference, address }),
+  ({ source, schemas, address }: Source & TreeSchema, { extra, signal }) =>
+    runInPool(
+      extra,
+      workerContext =>
+        runTextTask(source, reference =>
+          runSchemaTask(workerContext, schemas, 'checkTree', { ...reference, address }),
+        ),
+      { signal, schemaPair: schemas, documentBytes: source.text.length },
     ),
 );
 

@@ -7,7 +7,7 @@ import { parseName } from '../../models/names';
 import { encodeDocumentText } from '../content/createContent';
 import { createActionThunk } from '../core/createAppThunk';
 import { runDraftWrite, selectSavedDraftChange } from '../core/runDraftWrite';
-import { preparePayload } from './preparePayloads';
+import { prepareEditedPayload } from './prepareEditedPayload';
 
 type AddPayloadArguments = {
   projectId: string;
@@ -24,7 +24,7 @@ export const addPayload = createActionThunk(
       const name = parseName(fileName, LIMITS.fileNameLength);
       const { payloadCount } = await readProject(database, projectId);
       assertWithinLimit('payloadCount', payloadCount + 1, name);
-      const { payload, insertContent } = await preparePayload(api.extra, {
+      const { payload, insertContent } = await prepareEditedPayload(api, projectId, {
         id: idGenerator.generateId(),
         fileName: name,
         bytes: encodeDocumentText(text, name),

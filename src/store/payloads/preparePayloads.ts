@@ -1,12 +1,11 @@
 import { buildInsertContent } from '../../database/contentRepository';
 import type { PayloadAddress } from '../../engine/api/types';
-import { FailureError } from '../../models/failure';
 import { getPayloadAddress, type Payload } from '../../models/payload';
 import type { SqlStatement } from '../../services/SqlDriver';
 import { createContent } from '../content/createContent';
 import type { ThunkContext } from '../core/createThunkContext';
 
-type PayloadSource = PayloadAddress & { id: string; fileName: string; bytes: Uint8Array };
+export type PayloadSource = PayloadAddress & { id: string; fileName: string; bytes: Uint8Array };
 
 /** `insertContent` must run before, or in the same batch as, the statement that stores `payload`. */
 export type PreparedPayload = { payload: Payload; insertContent: SqlStatement };
@@ -42,17 +41,6 @@ export async function preparePayloads(
       insertContent: buildInsertContent(content),
     };
   });
-}
-
-export async function preparePayload(
-  context: ThunkContext,
-  source: PayloadSource,
-): Promise<PreparedPayload> {
-  const [prepared] = await preparePayloads(context, [source]);
-  if (prepared === null) {
-    throw new FailureError({ code: 'notUtf8', fileName: source.fileName });
-  }
-  return prepared;
 }
 
 /** Stores the text of one chunk, which no query sees before a payload refers to it. */

@@ -4,7 +4,7 @@ import { getPayloadDraftKey } from '../../models/editorDraft';
 import { encodeDocumentText } from '../content/createContent';
 import { createActionThunk } from '../core/createAppThunk';
 import { runDraftWrite, selectSavedDraftChange } from '../core/runDraftWrite';
-import { preparePayload } from './preparePayloads';
+import { prepareEditedPayload } from './prepareEditedPayload';
 
 type SavePayloadArguments = { projectId: string; payloadId: string; text: string };
 
@@ -15,7 +15,7 @@ export const savePayload = createActionThunk(
       const { fileName, sha256 } = await readPayload(api.extra.database, projectId, payloadId);
       const bytes = encodeDocumentText(text, fileName);
       const source = { id: payloadId, fileName, bytes };
-      const { payload, insertContent } = await preparePayload(api.extra, source);
+      const { payload, insertContent } = await prepareEditedPayload(api, projectId, source);
       const changes = [
         insertContent,
         buildUpdatePayloads(projectId, [payload]),

@@ -8,6 +8,7 @@ export type JobKind =
   | 'copyFiles'
   | 'readFiles'
   | 'importPayloads'
+  | 'savePayload'
   | 'createComparison'
   | 'previewRepairs'
   | 'repairPayloads'

@@ -1,12 +1,15 @@
+import { readCurrentSchemaPairReference } from '../../../src/database/readCurrentSchemaPairReference';
 import { cancelJob, cancelReplay } from '../../../src/store/jobs/cancelJob';
 import { applyPatch } from '../../../src/store/patches/applyPatch';
 import { addPayload } from '../../../src/store/payloads/addPayload';
+import { treeCheckQuery } from '../../../src/store/payloadTree/payloadTreeQueries';
 import { deleteAllData } from '../../../src/store/settings/deleteAllData';
 import { selectForegroundJob } from '../../../src/store/state/jobsSlice';
 import { getWorkspace } from '../../support/startStore';
 import { createAmountTexts, startPoolHarness } from './poolHarness';
 
-const LARGE_PAYLOADS = { 'large.json': JSON.stringify({ amount: 1, note: 'x'.repeat(300_000) }) };
+const LARGE_TEXT = JSON.stringify({ amount: 1, note: 'x'.repeat(300_000) });
+const LARGE_PAYLOADS = { 'large.json': LARGE_TEXT };
 
 const startWithLargePayload = (seed = {}) =>
   startPoolHarness({ startDelayMs: Infinity }, { payloads: LARGE_PAYLOADS, ...seed });
@@ -73,6 +76,33 @@ describe('while a task on a large payload does not end', () => {
     store.dispatch(cancelJob(selectForegroundJob(store.getState()).id));
 
     expect(await addSmallPayload(harness)).toContain('small.json');
+  });
+
+  test('a cancelled save stores nothing and does not hold up the next one', async () => {
+    const harness = await startPoolHarness({ startDelayMs: Infinity });
+    const { store, projectId } = harness;
+    const blocked = harness.workers.blockNextTask('inspectDocuments');
+    store.dispatch(addPayload({ projectId, fileName: 'large.json', text: LARGE_TEXT }));
+    await blocked;
+
+    store.dispatch(cancelJob(selectForegroundJob(store.getState()).id));
+
+    expect(await addSmallPayload(harness)).toEqual(['small.json']);
+  });
+
+  test('aborting the check of its tree terminates its worker', async () => {
+    const { store, projectId, workers } = await startWithLargePayload();
+    const source = { key: 'large', text: LARGE_TEXT, toJSON: () => 'large' };
+    const schemas = await store.dispatch((_dispatch, _getState, { database }) =>
+      readCurrentSchemaPairReference(database, projectId),
+    );
+    const blocked = workers.blockNextTask('checkTree');
+    const check = store.dispatch(treeCheckQuery.initiate({ source, schemas, address: {} }));
+    const blockedThread = await blocked;
+
+    check.abort();
+
+    expect(blockedThread.isTerminated).toBe(true);
   });
 });
 

@@ -22,11 +22,14 @@ function OpenPrompt({ prompt, onClose }: OpenPromptProps): ReactElement {
   const { projectId, actionName, documents, runAction } = prompt;
   const dispatch = useAppDispatch();
   const closeThenRun = useCloseThenRun(onClose);
-  const [isSaving, setIsSaving] = useState(false);
+  // A second tap's save ends as `cancelled` while the first one still runs.
+  const [runningSaveCount, setRunningSaveCount] = useState(0);
+  const isSaving = runningSaveCount > 0;
 
   async function saveAndContinue(): Promise<void> {
-    setIsSaving(true);
+    setRunningSaveCount(count => count + 1);
     const result = await settleAction(dispatch, saveDocuments({ projectId, documents }));
+    setRunningSaveCount(count => count - 1);
     if (result.ok) {
       closeThenRun(runAction);
     } else if (result.failure.code !== 'cancelled') {
