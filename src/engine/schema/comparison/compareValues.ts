@@ -3,6 +3,7 @@ import { compareNumbers } from '../../json/numbers/numbers';
 import type { JsonValue } from '../../json/types';
 import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
+import { isComposite } from '../../json/values/isComposite';
 import { getKeywordSyntax } from '../document/SchemaNode';
 import { CHANGES, createEffect, NO_EFFECT, type Effect } from './effects';
 import type { Sides } from './sides';
@@ -22,8 +23,11 @@ export function compareUpperBounds(before: JsonNumber, after: JsonNumber): Effec
 
 /** Lists the items of `values` that equal none of `otherValues`. */
 export function listMissingValues(values: JsonValue[], otherValues: JsonValue[]): JsonValue[] {
-  const otherKeys = new Set(otherValues.map(getCanonicalKey));
-  return values.filter(value => !otherKeys.has(getCanonicalKey(value)));
+  const otherItems = new Set(otherValues);
+  const otherKeys = new Set(otherValues.filter(isComposite).map(getCanonicalKey));
+  return values.filter(value =>
+    isComposite(value) ? !otherKeys.has(getCanonicalKey(value)) : !otherItems.has(value),
+  );
 }
 
 export function compareAllowedValues(before: JsonValue[], after: JsonValue[]): Effect {
