@@ -14,6 +14,7 @@ import { reformatDate } from '../../src/engine/recipe/dates/reformatDate';
 import { createReplayer } from '../../src/engine/replay/createReplayer';
 import { parseSearchQuery } from '../../src/engine/search/parseSearchQuery';
 import { searchContent } from '../../src/engine/search/searchContent';
+import { finishSlices } from '../../src/engine/slices';
 import { parseMarkdownBlocks } from '../../src/formats/report/parseMarkdownBlocks';
 import type { SuiteCase } from '../conformance/suiteCases';
 import { applyPatchWithProof } from '../support/applyPatchWithProof';
@@ -63,7 +64,9 @@ function getPatchOutcome(documentText: string, operationText: string) {
 }
 
 function findMatchedText(payloadText: string, searchText: string) {
-  return searchContent(payloadText, parseSearchQuery(searchText))?.matched ?? 'no match';
+  return (
+    finishSlices(searchContent(payloadText, parseSearchQuery(searchText)))?.matched ?? 'no match'
+  );
 }
 
 function createCase(name: string, expectedStart: string, getAnswer: () => string): SuiteCase {

@@ -15,7 +15,9 @@ function throwCancelled() {
 
 function runDoubling(reportFraction: (fraction: number) => void, workKey = 'work') {
   const context = {
- engineWorker: createFakeEngineWorker(), idGenerator: { generateId: () => workKey } };
+    engineWorker: createFakeEngineWorker(),
+    idGenerator: { generateId: () => workKey },
+  };
   return runSlicedTask(context, 21, async input => runSlice(input, doubleNumber), reportFraction);
 }
 

@@ -51,6 +51,34 @@ async function startSearchOfTwoChunks() {
   return { store, resume: secondTask.resume };
 }
 
+describe('a search of a payload with many values', () => {
+  const payloads = { 'long.json': JSON.stringify({ items: [...Array(120_000).fill(1), 27] }) };
+
+  test('finds a match after its pauses', async () => {
+    const { store } = await startStoreWithProject({ payloads });
+
+    searchCorpus(store, '27');
+    await waitUntilSearched(store);
+
+    const { matchesBySha } = selectSearch(store.getState(), 'corpus');
+    expect(Object.values(matchesBySha)).toMatchObject([{ pointer: '/items/120000' }]);
+  });
+
+  test('ends at its next pause after Cancel', async () => {
+    const { store, services } = await startStoreWithProject({ payloads });
+    const { started, resume } = services.engineWorker.pauseNextTask('searchDocuments');
+    searchCorpus(store, '27');
+    await started;
+    const runTask = jest.spyOn(services.engineWorker, 'runTask');
+
+    store.dispatch(stopSearch({ list: 'corpus', failure: { code: 'cancelled' } }));
+    resume();
+    await waitUntilIdle(store);
+
+    expect(runTask.mock.calls.map(([name]) => name)).toEqual(['releaseSlicedWork']);
+  });
+});
+
 describe('a search', () => {
   test('reports the matches and the progress of each chunk', async () => {
     const { store } = await startSearchOfTwoChunks();

@@ -5,14 +5,12 @@ import { canMatchText } from '../search/canMatchText';
 import { findText } from '../search/findText';
 import { normalizeCharacters } from '../search/normalizeSearchText';
 import { parseSearchQuery } from '../search/parseSearchQuery';
-import { findMatchInValue } from '../search/searchValue';
+import { findMatchInValue, VALUES_PER_SLICE } from '../search/searchValue';
 import type { SearchQuery, ValuePath } from '../search/types';
 import type { Sliced } from '../slices';
 import type { PayloadNode } from './PayloadNode';
 
 const MAX_LISTED_MATCH_COUNT = 1000;
-
-const VALUES_PER_SLICE = 50_000;
 
 /** `pointers` has the first matches, in the order of the text. */
 export type TreeMatches = { pointers: string[]; matchCount: number };

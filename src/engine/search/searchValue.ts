@@ -2,12 +2,18 @@ import { isJsonNumber } from '../json/numbers/numbers';
 import type { JsonValue, SourceRange } from '../json/types';
 import { areValuesEqual } from '../json/values/areValuesEqual';
 import { isJsonObject } from '../json/values/isJsonObject';
+import type { Sliced } from '../slices';
 import { createContentMatch } from './createContentMatch';
 import { matchesFieldPattern } from './fieldPatterns';
 import { findText } from './findText';
 import { formatScalar } from './formatScalar';
 import { normalizeCharacters, normalizeSearchText } from './normalizeSearchText';
 import type { ContentMatch, FieldCondition, SearchQuery, SearchTerm, ValuePath } from './types';
+
+export const VALUES_PER_SLICE = 50_000;
+
+/** A container whose children are being visited. `keys` is null for an array. */
+type OpenContainer = { children: JsonValue[]; keys: string[] | null; nextIndex: number };
 
 function formatValue(value: JsonValue): string {
   if (Array.isArray(value)) {
@@ -63,7 +69,8 @@ export function findMatchInValue(
 }
 
 /** Returns the first value that matches, a container before its children. Names are no values. */
-export function searchValue(root: JsonValue, query: SearchQuery): ContentMatch | null {
+export function* searchValue(root: JsonValue, query: SearchQuery): Sliced<ContentMatch | null> {
+  const containers: OpenContainer[] = [];
   const path: ValuePath = [];
 
   function visitValue(value: JsonValue): ContentMatch | null {
@@ -71,26 +78,34 @@ export function searchValue(root: JsonValue, query: SearchQuery): ContentMatch |
     if (range !== null) {
       return createContentMatch(path, formatValue(value), range);
     }
-    let match: ContentMatch | null = null;
     if (Array.isArray(value)) {
-      for (let index = 0; match === null && index < value.length; index++) {
-        match = visitChild(index, value[index]);
-      }
+      containers.push({ children: value, keys: null, nextIndex: 0 });
     } else if (isJsonObject(value)) {
-      const keys = Object.keys(value);
-      for (let index = 0; match === null && index < keys.length; index++) {
-        match = visitChild(keys[index], value[keys[index]]);
-      }
+      containers.push({ children: Object.values(value), keys: Object.keys(value), nextIndex: 0 });
     }
-    return match;
+    return null;
   }
 
-  function visitChild(token: string | number, child: JsonValue): ContentMatch | null {
-    path.push(token);
-    const match = visitValue(child);
-    path.pop();
-    return match;
+  /** Visits the next child of the innermost open container, or closes that. */
+  function visitNext(): ContentMatch | null {
+    const depth = containers.length - 1;
+    const container = containers[depth];
+    const index = container.nextIndex++;
+    if (index === container.children.length) {
+      containers.pop();
+      path.length = depth;
+      return null;
+    }
+    path[depth] = container.keys === null ? index : container.keys[index];
+    return visitValue(container.children[index]);
   }
 
-  return visitValue(root);
+  let match = visitValue(root);
+  for (let stepCount = 1; match === null && containers.length > 0; stepCount++) {
+    if (stepCount % VALUES_PER_SLICE === 0) {
+      yield containers[0].nextIndex / containers[0].children.length;
+    }
+    match = visitNext();
+  }
+  return match;
 }

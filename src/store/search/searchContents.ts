@@ -1,5 +1,6 @@
 import { readContentsBySha } from '../../database/contentRepository';
-import { convertToFailure } from '../../models/failure';
+import { convertToFailure, FailureError } from '../../models/failure';
+import { runSlicedTask } from '../core/runSlicedTask';
 import type { AppThunk } from '../core/types';
 import {
   type SearchedList,
@@ -12,12 +13,19 @@ import { selectLoadedWorkspace } from '../workspace/workspaceQuery';
 
 /** Searches `shas` chunk by chunk. It ends early after Cancel, or once the text has changed. */
 export function searchContents(list: SearchedList, shas: string[]): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { cleanupLock, database, engineWorker }) => {
+  return async (dispatch, getState, context) => {
+    const { cleanupLock, database, engineWorker } = context;
     const searchText = selectSearchText(getState(), list);
 
     function isAborted(): boolean {
       const { text, failure } = selectSearch(getState(), list);
       return text !== searchText || failure !== null;
+    }
+
+    function throwIfSearchAborted(): void {
+      if (isAborted()) {
+        throw new FailureError({ code: 'cancelled' });
+      }
     }
 
     async function searchChunks(): Promise<void> {
@@ -28,10 +36,13 @@ export function searchContents(list: SearchedList, shas: string[]): AppThunk<Pro
           bytes,
           inspection: inspections.get(sha256) ?? null,
         }));
-        const matches = await engineWorker.runTask('searchDocuments', { searchText, documents });
-        if (isAborted()) {
-          return;
-        }
+        const matches = await runSlicedTask(
+          context,
+          { searchText, documents },
+          input => engineWorker.runTask('searchDocuments', input),
+          throwIfSearchAborted,
+        );
+        throwIfSearchAborted();
         const matchesBySha = { ...selectSearch(getState(), list).matchesBySha };
         chunk.forEach(({ sha256 }, index) => (matchesBySha[sha256] = matches[index]));
         dispatch(setSearchMatches({ list, matchesBySha }));

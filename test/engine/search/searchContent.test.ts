@@ -1,5 +1,6 @@
 import { parseSearchQuery } from '../../../src/engine/search/parseSearchQuery';
 import { searchContent } from '../../../src/engine/search/searchContent';
+import { finishSlices } from '../../../src/engine/slices';
 
 const ORDER = `{
   "id": "ord_10482",
@@ -23,7 +24,7 @@ const ORDER = `{
 
 /** Returns the match as a row shows it, with the marked part in angle brackets. */
 function findMatchText(text: string, searchText: string) {
-  const match = searchContent(text, parseSearchQuery(searchText));
+  const match = finishSlices(searchContent(text, parseSearchQuery(searchText)));
   return match && `${match.field}: ${match.before}<${match.matched}>${match.after}`;
 }
 
@@ -115,7 +116,7 @@ describe('a payload that does not parse', () => {
     ['order.status = paid', '"status": "paid"'],
     ['/order/count = 12', 'count: 12'],
   ])('is searched as text: %j finds %j', (searchText, expected) => {
-    expect(searchContent(TEXT, parseSearchQuery(searchText))?.matched).toBe(expected);
+    expect(finishSlices(searchContent(TEXT, parseSearchQuery(searchText)))?.matched).toBe(expected);
   });
 
   test.each(['status = pa', 'count = 1', 'us = paid', 'status = (', 'total ='])(
@@ -157,5 +158,5 @@ test.each([
   ['2345', '1.23456e5'],
   ['e+21', '1000000000000000000000'],
 ])('the number %s is found where it is spelled %s', (searchText, spelling) => {
-  expect(searchContent(`[${spelling}]`, parseSearchQuery(searchText))).not.toBeNull();
+  expect(finishSlices(searchContent(`[${spelling}]`, parseSearchQuery(searchText)))).not.toBeNull();
 });

@@ -7,6 +7,7 @@ import { parseSearchQuery } from '../../../src/engine/search/parseSearchQuery';
 import { searchContent } from '../../../src/engine/search/searchContent';
 import { searchValue } from '../../../src/engine/search/searchValue';
 import { searchValue } from '../../../src/engine/search/searchValue';
+import { finishSlices } from '../../../src/engine/slices';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
 import {
   createJsonTextArbitrary,
@@ -51,7 +52,7 @@ function equalsTypedValue(scalar: Scalar, typed: Scalar) {
 }
 
 function isFound(text: string, searchText: string) {
-  return searchContent(text, parseSearchQuery(searchText)) !== null;
+  return finishSlices(searchContent(text, parseSearchQuery(searchText))) !== null;
 }
 
 /** A payload, and two scalars of it or of another payload, so that both hits and misses are common. */
@@ -169,7 +170,9 @@ test('the fast path never rules out a payload that has a match', () => {
         `${field.path.at(-1)}=${typed.value}`,
       ];
       for (const query of searchTexts.map(parseSearchQuery)) {
-        expect(searchContent(text, query)).toEqual(searchValue(parseValidJson(text), query));
+        expect(finishSlices(searchContent(text, query))).toEqual(
+          finishSlices(searchValue(parseValidJson(text), query)),
+        );
       }
     }),
     getPropertyParameters(500),
@@ -181,7 +184,8 @@ test('a scan of the text never rules out a number that a visit of the values fin
   fc.assert(
     fc.property(numberTexts, fc.nat(3), (text, startIndex) => {
       const searchText = String(Number(text)).slice(startIndex);
-      const isVisited = searchValue(Number(text), parseSearchQuery(searchText)) !== null;
+      const isVisited =
+        finishSlices(searchValue(Number(text), parseSearchQuery(searchText))) !== null;
 
       expect(isFound(text, searchText)).toBe(isVisited);
     }),
