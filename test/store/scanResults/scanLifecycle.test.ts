@@ -111,6 +111,17 @@ describe('a scan counts', () => {
     );
   });
 
+  test("in a snapshot, which then leaves out the corpus's stable verdicts", async () => {
+    const app = await startScannedApp(NOTE_LINES, PROJECT);
+
+    await dispatchAction(app, createSnapshot, { label: 'Scanned' });
+
+    expect((await readSnapshots(app.store))[0].outcome).toMatchObject({
+      kind: 'breaking',
+      verdictCounts: { stable: 0 },
+    });
+  });
+
   test('in the backup of a promotion, although a snapshot from before the scan exists', async () => {
     const app = await startStoreWithProject(PROJECT);
     await dispatchAction(app, runReplay);
