@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { createReplayer } from '../../../src/engine/replay/createReplayer';
 import { findEvidence } from '../../support/findEvidence';
 import { getPropertyParameters } from '../../support/getPropertyParameters';
+import { loadValidators } from '../../support/loadValidators';
 import { replayText } from '../../support/replayText';
 import {
   createInstanceArbitrary,
@@ -147,4 +148,46 @@ test('an error in a definition that was renamed has the location of each side', 
     '/$defs/a/minimum',
     '/$defs/b/minimum',
   ]);
+});
+
+describe('an object with many optional properties', () => {
+  const optionalProperties = Object.fromEntries(
+    Array.from({ length: 20 }, (_, index) => [`optional${index}`, {}]),
+  );
+
+  test('a member of an unchanged pattern is not checked as an additional one', () => {
+    const createSchema = maxLength => ({
+      properties: { ...optionalProperties, name: { maxLength } },
+      patternProperties: { '^x-': { type: 'string' } },
+      additionalProperties: { maxLength },
+    });
+    const replayer = createFullReplayer(createSchema(9), createSchema(2));
+
+    expect(replayText(replayer, '{"x-note":"long"}').verdict).toBe('stable');
+  });
+
+  test('the verdict of the candidate agrees with a validator without fast paths', () => {
+    const memberSchemas = fc.constantFrom({ minimum: 1 }, { minimum: 2 }, true, false);
+    const schemas = fc.record(
+      {
+        properties: memberSchemas.map(name => ({ ...optionalProperties, name })),
+        patternProperties: fc.record({ '^x-': memberSchemas }),
+        additionalProperties: memberSchemas,
+      },
+      { requiredKeys: ['properties', 'additionalProperties'] },
+    );
+    const names = fc.constantFrom('name', 'x-note', 'other', '__proto__');
+    const instances = fc.dictionary(names, fc.constantFrom(0, 1, 2), { maxKeys: 2 });
+    const instanceLists = fc.array(instances, { minLength: 20, maxLength: 20 });
+    const property = fc.property(schemas, schemas, instanceLists, (baseline, candidate, list) => {
+      const replayer = createFullReplayer(baseline, candidate);
+      const { plainValidator } = loadValidators(candidate);
+      const texts = list.map(instance => JSON.stringify(instance));
+
+      expect(texts.map(text => replayText(replayer, text).candidateValid)).toEqual(
+        texts.map(text => plainValidator.checkInstance(JSON.parse(text)) === 'valid'),
+      );
+    });
+    fc.assert(property, getPropertyParameters(300));
+  });
 });

@@ -93,7 +93,9 @@ export function fuseMemberAssertions(
     // The loop would take an inherited member for the instance's own.
     members.some(({ name }) => name in Object.prototype)
   ) {
-    return limitingAdditional === undefined || findAssertion('patternProperties') !== undefined
+    // Unchanged patterns are absent from the `sources` of a residual, yet still declare names.
+    const hasPatterns = getKeywordValue(node, 'patternProperties') !== undefined;
+    return limitingAdditional === undefined || hasPatterns
       ? assertions
       : replaceProperties(createInstanceLoop(context), [limitingAdditional]);
   }
