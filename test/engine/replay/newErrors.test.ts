@@ -234,3 +234,18 @@ test("reusing the baseline's errors agrees with evaluating it again", () => {
   );
   fc.assert(property, getPropertyParameters(150));
 });
+
+test("reusing a pass's branch selections agrees with running the trials again", () => {
+  const candidate = loadValidator({
+    items: { anyOf: [{ items: { minimum: 1 } }, { items: { maximum: 1 } }] },
+  });
+  const items = fc.array(fc.constantFrom(0, 2), { maxLength: 4 }).map(rest => [0, 2, ...rest]);
+  const property = fc.property(fc.array(items, { minLength: 1 }), instance => {
+    const { branchSelections } = candidate.findErrors(instance);
+
+    expect(sampleCandidateErrors([], candidate, instance, branchSelections)).toEqual(
+      sampleCandidateErrors([], candidate, instance),
+    );
+  });
+  fc.assert(property, getPropertyParameters(50));
+});
