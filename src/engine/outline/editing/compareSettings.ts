@@ -1,6 +1,7 @@
 import { compareNumbers, parseNumber } from '../../json/numbers/numbers';
 import { parseJson } from '../../json/parsing/parseJson';
 import type { JsonValue } from '../../json/types';
+import { areValuesEqual } from '../../json/values/areValuesEqual';
 import { getCanonicalKey } from '../../json/values/getCanonicalKey';
 import { ALL_TYPES, getTypeMask } from '../../schema/typeMasks';
 import { BOUND_SIDES, listMeasures } from '../findBounds';
@@ -37,7 +38,7 @@ export function listChangedSettings(left: FieldSettings, right: FieldSettings): 
     isRequired: left.isRequired === right.isRequired,
     typeNames: getTypeMask(left.typeNames) === getTypeMask(right.typeNames),
     isNullable: left.isNullable === right.isNullable,
-    values: getValuesKey(left) === getValuesKey(right),
+    values: areValuesEqual(left.values, right.values) || getValuesKey(left) === getValuesKey(right),
     bounds: listMeasures(ALL_TYPES).every(measure =>
       BOUND_SIDES.every(side =>
         areBoundsEqual(left.bounds[measure][side], right.bounds[measure][side]),
