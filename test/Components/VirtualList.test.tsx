@@ -111,8 +111,6 @@ describe('after a jump to a row', () => {
 
   test('a scroll without a drag, as by a screen reader, is not undone', () => {
     const offsets = revealDistantRow();
-    act(() => jest.runOnlyPendingTimers());
-    reportRowHeights(ROW_HEIGHT);
 
     reportScroll(60_000);
     reportRowHeights(ROW_HEIGHT);

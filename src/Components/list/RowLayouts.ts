@@ -38,6 +38,10 @@ export class RowLayouts {
     this.pendingKeys.delete(rowKey);
   }
 
+  isRowMounted(rowKey: string): boolean {
+    return this.mountedKeys.has(rowKey);
+  }
+
   setRowHeight(rowKey: string, height: number): void {
     this.pendingKeys.delete(rowKey);
     // A hidden list reports rows without a height.
@@ -50,7 +54,7 @@ export class RowLayouts {
   /** Whether the row is mounted, and no measurement that could move it is outstanding. */
   isRowSettled({ keys, estimatedHeight }: Rows, index: number): boolean {
     return (
-      this.mountedKeys.has(keys[index]) &&
+      this.isRowMounted(keys[index]) &&
       this.pendingKeys.size === 0 &&
       (this.latestEstimate ?? estimatedHeight) === estimatedHeight
     );

@@ -56,10 +56,17 @@ export function useListScrolling<Item>(
     listRef.current?.scrollToOffset({ offset, animated: false });
   }
 
+  function isRowRevealed({ index, needsWholeRow }: RevealRequest): boolean {
+    const { offset: top, height } = viewportRef.current;
+    const { offset, length } = layouts.getLayout(rows, index);
+    const margin = needsWholeRow ? length : 0;
+    return offset + length - margin >= top && offset + margin <= top + height;
+  }
+
   /** A row's position is an estimate until it has settled, so the request lasts until then. */
   function continueReveal(): void {
     const request = revealRef.current;
-    const { offset: top, height } = viewportRef.current;
+    const { height } = viewportRef.current;
     if (request === null || height === 0 || !hasContentSizeRef.current) {
       return;
     }
@@ -67,9 +74,8 @@ export function useListScrolling<Item>(
       revealRef.current = null;
       return;
     }
-    const { offset, length } = layouts.getLayout(rows, request.index);
-    const margin = request.needsWholeRow ? length : 0;
-    if (offset + length - margin < top || offset + margin > top + height) {
+    if (!isRowRevealed(request)) {
+      const { offset, length } = layouts.getLayout(rows, request.index);
       scrollToOffset(Math.max(0, offset - request.viewPosition * Math.max(0, height - length)));
     }
     // FlatList goes on to mount one viewport of rows above the visible ones. Their heights move the
@@ -115,6 +121,11 @@ export function useListScrolling<Item>(
       },
       onScroll({ nativeEvent }) {
         viewportRef.current.offset = nativeEvent.contentOffset.y;
+        // A mouse wheel or a screen reader scrolls away from the row without a drag.
+        const request = revealRef.current;
+        if (request && layouts.isRowMounted(rows.keys[request.index]) && !isRowRevealed(request)) {
+          revealRef.current = null;
+        }
       },
       onScrollBeginDrag() {
         revealRef.current = null;
