@@ -98,9 +98,13 @@ export function invertModelRun(model: ProjectModel, runIndex: number) {
   }
 }
 
-function countCurrentRegressions({ isStale, verdicts }: ProjectModel) {
-  return isStale || verdicts === null
-    ? null
+/** A recorded outcome has no verdict counts when a scan counted toward it. */
+function countCurrentRegressions({ isStale, verdicts, scan, replayedSchemas }: ProjectModel) {
+  if (isStale || verdicts === null) {
+    return null;
+  }
+  return scan?.schemas === replayedSchemas
+    ? 0
     : verdicts.filter(({ verdict }) => verdict === 'regression').length;
 }
 
