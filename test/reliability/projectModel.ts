@@ -26,7 +26,12 @@ type ModelVerdict = { id: string; fileName: string; verdict: string };
 type ModelTarget = { payloadId: string; beforeText: string; afterText: string; hasFailed: boolean };
 
 /** `schemas` is the result of `getSchemasKey`, or null once a package has left the scan out. */
-type ModelScan = { schemas: string | null; regressionCount: number; minimum: number };
+type ModelScan = {
+  schemas: string | null;
+  regressionCount: number;
+  baselineMinimum: number;
+  minimum: number;
+};
 
 export type ProjectModel = ModelInputs & {
   /** The newest comes first, in each list. `regressionCount` is null without an outcome. */
@@ -180,7 +185,12 @@ export function scanModel(model: ProjectModel, amounts: number[]) {
     replayModel(model);
   }
   const regressions = amounts.filter(amount => amount >= baselineMinimum && amount < minimum);
-  model.scan = { schemas: getSchemasKey(model), regressionCount: regressions.length, minimum };
+  model.scan = {
+    schemas: getSchemasKey(model),
+    regressionCount: regressions.length,
+    baselineMinimum,
+    minimum,
+  };
 }
 
 /** What the latest run's findings have of the scan. */
@@ -192,10 +202,12 @@ export function describeModelScan({ scan, verdicts, replayedSchemas }: ProjectMo
   return `${scan.schemas === null ? 'omitted' : status}: ${scan.regressionCount}`;
 }
 
-/** A package holds no replay, and only the count of a scan whose candidate is not the baseline. */
+/** A package holds no replay, and a scan's count unless its candidate became the baseline without a swap. */
 export function packageModel(model: ProjectModel) {
-  const { scan, baselineMinimum } = model;
-  const isDropped = scan === null || (scan.schemas !== null && scan.minimum === baselineMinimum);
+  const { scan, baselineMinimum, minimum } = model;
+  const isDropped =
+    scan === null ||
+    (scan.schemas !== null && scan.minimum === baselineMinimum && scan.baselineMinimum !== minimum);
   Object.assign(model, { verdicts: null, pastRuns: [], isStale: false });
   model.scan = isDropped ? null : { ...scan, schemas: null };
 }
