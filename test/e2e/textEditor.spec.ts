@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 import { getButton, getDialogButton, getTab } from './support/controls';
-import { getEditorContent, getEditorFrame, getEditorText } from './support/editor';
+import {
+  getEditorContent,
+  getEditorFrame,
+  getEditorText,
+  waitForEditorMessages,
+} from './support/editor';
 import { expect, test } from './support/fixtures';
 import { closeDetail, isCompact, openSection } from './support/navigation';
 import { getTreeRow, openPayloadView, showPayloadView } from './support/payloadTree';
@@ -90,6 +95,7 @@ test.describe('arrow keys @phone', () => {
       for (const direction of directions) {
         await getButton(page, `Cursor ${direction}`).click();
       }
+      await waitForEditorMessages(page);
       await page.keyboard.type('x');
 
       expect(await getEditorText(page)).toBe(expectedText);

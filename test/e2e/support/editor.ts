@@ -12,6 +12,13 @@ export function getEditorContent(page: Page, label?: string): Locator {
   return getEditorFrame(page, label).locator('.cm-content[aria-label]');
 }
 
+/** Chromium delivers a key before the messages that a tap posted to the editor in the same frame. */
+export async function waitForEditorMessages(page: Page): Promise<void> {
+  await getEditorContent(page).evaluate(
+    () => new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve))),
+  );
+}
+
 /** Selects all, pastes `text` and dismisses the keyboard, so that the status bar is visible. */
 export async function setEditorText(page: Page, text: string, label?: string): Promise<void> {
   const content = getEditorContent(page, label);
